@@ -1,0 +1,71 @@
+import type { Actor } from '@trace/domain/commands/command';
+import type { Role } from '@trace/domain/organizations/roles';
+import type { Provenance } from '@trace/domain/records/record-type';
+import type { Tables as RecordTables } from '@trace/domain/records/registry';
+import type { Details, RefusalCode } from '@trace/domain/refusals';
+import type { Generated } from 'kysely';
+
+/** One entry of the audit log. */
+export interface LoggedChange {
+  org_id: string;
+  id: string;
+  type: string;
+  device_id: string;
+  user_id: string | null;
+  schema_version: number | null;
+  acted_at: string;
+  received_at: string;
+  seen_step: number | null;
+  digest: string;
+  /** JSON, less the personal fields. Null if it did not pass the command's schema. */
+  data: string | null;
+  status: number;
+  code: RefusalCode | null;
+  details: Details | null;
+  /** Ids that it would have created, had it been applied. */
+  makes: string[] | null;
+  /** Ids of this organization's records that it wrote. */
+  touched: string[] | null;
+  /** While it is open: the id or code that it waits for, and the rights that it was sent with. */
+  awaits: string | null;
+  actor: Actor | null;
+}
+
+export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & Required<Provenance> } & {
+  feeds: { org_id: string; step: Generated<number>; lot_serial: Generated<number> };
+  feed_steps: { org_id: string; step: number; token: string; tables: string[] };
+  changes: LoggedChange & { position: Generated<number> };
+  change_personal: { org_id: string; change_id: string; subject_id: string | null; data: string };
+  devices: {
+    org_id: string;
+    id: string;
+    user_id: string | null;
+    prefix: string;
+    enrolled_at: Generated<string>;
+  };
+  credentials: {
+    id: Generated<string>;
+    secret_hash: string;
+    kind: 'session' | 'token';
+    org_id: string;
+    user_id: string;
+    /** For a session: the address that its holder proved, which lets them switch organization. */
+    email: string | null;
+    name: string | null;
+    /** For a token. A session has its user's present roles. */
+    roles: Role[] | null;
+    facility_ids: string[] | null;
+    created_at: Generated<string>;
+    expires_at: string | null;
+    revoked_at: string | null;
+  };
+  one_time_secrets: {
+    secret_hash: string;
+    purpose: string;
+    subject: string;
+    created_at: Generated<string>;
+    expires_at: string;
+    used_at: string | null;
+  };
+  server_settings: { name: string; value: string };
+};

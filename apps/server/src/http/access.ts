@@ -1,0 +1,38 @@
+import { hasAnyRole, type Role } from '@trace/domain/organizations/roles';
+import { refuse } from '@trace/domain/refusals';
+import type { Services } from '../services.ts';
+import { callerWith, type Caller } from '../sign-in/credentials.ts';
+import type { App } from './routes.ts';
+
+/** Who may call a route: anyone, any signed-in member, or the holders of some roles. */
+export type Access = 'public' | 'member' | readonly Role[];
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    /** Set on every route that is not public. */
+    caller: Caller;
+  }
+}
+
+/** Guards every route added to `app` from here on. One that names no rule stops the server from starting. */
+export function enforceAccess(app: App, services: Services): void {
+  app.decorateRequest('caller');
+
+  app.addHook('onRoute', (route) => {
+    const access = route.config?.access;
+    if (!access) throw new Error(`${route.url} does not say who may call it.`);
+    route.schema = { ...route.schema, security: access === 'public' ? [] : [{ bearer: [] }] };
+  });
+
+  app.addHook('onRequest', async (request, reply) => {
+    const { access = 'member' } = request.routeOptions.config;
+    if (access === 'public') return;
+    reply.header('cache-control', 'no-store');
+    const secret = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? refuse('signed_out');
+    request.caller = await callerWith(services.db, secret);
+    if (access !== 'member' && !hasAnyRole(request.caller.actor.roles, access)) refuse('role_not_allowed');
+  });
+}

@@ -1,0 +1,30 @@
+import { fileURLToPath } from 'node:url';
+import serveStatic from '@fastify/static';
+import { refuse } from '@trace/domain/refusals';
+import type { App } from './routes.ts';
+
+const BUILD = fileURLToPath(new URL('../../../app/dist', import.meta.url));
+const HASHED_NAME = /[.-][0-9a-f]{32}\./;
+const SERVER_PATHS = /^\/(api|auth|t)(\/|$)/;
+
+export async function serveWebApp(app: App): Promise<void> {
+  await app.register(serveStatic, {
+    root: BUILD,
+    preCompressed: true,
+    cacheControl: false,
+    suppressWarning: true,
+    setHeaders: (reply, path) =>
+      void reply.header(
+        'cache-control',
+        HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      ),
+  });
+
+  // The app routes in the browser, so any other page is its shell.
+  app.setNotFoundHandler((request, reply) => {
+    const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
+    return wantsPage && !SERVER_PATHS.test(request.url)
+      ? reply.sendFile('index.html')
+      : refuse('no_such_record');
+  });
+}

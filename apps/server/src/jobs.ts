@@ -1,0 +1,39 @@
+import { vacuumGrownTables } from './database/upkeep.ts';
+import { flagUnmatchedReceipts } from './lots/unmatched-receipts.ts';
+import type { Services } from './services.ts';
+import { forgetExpiredSecrets } from './sign-in/secrets.ts';
+
+/** A job looks for what is due and is safe to run twice, so it catches up after downtime and needs no leader. */
+interface Job {
+  name: string;
+  everyMinutes: number;
+  run: (services: Services) => Promise<void>;
+}
+
+const JOBS: readonly Job[] = [
+  {
+    name: 'vacuum',
+    everyMinutes: 0.5,
+    run: async ({ db, config }) => (config.DATABASE_URL ? undefined : vacuumGrownTables(db)),
+  },
+  { name: 'expired secrets', everyMinutes: 60, run: ({ db }) => forgetExpiredSecrets(db) },
+  { name: 'unmatched receipts', everyMinutes: 60, run: flagUnmatchedReceipts },
+];
+
+/** Runs each job now and at its interval, one at a time. The returned function stops them and waits. */
+export function startJobs(services: Services): () => Promise<void> {
+  let queue = Promise.resolve();
+  const timers = JOBS.map(({ name, everyMinutes, run }) => {
+    const enqueue = (): void => {
+      queue = queue
+        .then(() => run(services))
+        .catch((error: Error) => services.log.error({ job: name, stack: error.stack }, 'A job failed'));
+    };
+    enqueue();
+    return setInterval(enqueue, everyMinutes * 60_000);
+  });
+  return () => {
+    timers.forEach(clearInterval);
+    return queue;
+  };
+}

@@ -1,0 +1,58 @@
+import { originSchema } from '@trace/domain/lots/origins';
+import { LOT_ROLES } from '@trace/domain/organizations/roles';
+import { z } from 'zod';
+import { readOrg } from '../database/database.ts';
+import { idParams, recordId, type Routes } from '../http/routes.ts';
+import { publicPage, unknownLotPage } from './public-page.ts';
+import { readPublicStory } from './public-story.ts';
+import { originsOf, readDownstream, readUpstream } from './trace.ts';
+
+export const lotRoutes: Routes = (app, { db }) => {
+  const config = { access: ['admin', ...LOT_ROLES] } as const;
+
+  app.get(
+    '/api/lots/:id/origins',
+    {
+      config,
+      schema: {
+        summary: 'Where a lot came from. The shares add up to 1.',
+        params: idParams,
+        response: { 200: z.object({ origins: z.array(originSchema) }) },
+      },
+    },
+    async ({ caller, params }) => ({
+      origins: originsOf(await readOrg(db, caller.orgId, (tx) => readUpstream(tx, recordId(params)))),
+    }),
+  );
+
+  const contained = z.object({
+    lots: z.array(z.object({ id: z.guid(), code: z.string(), share: z.number() })),
+  });
+  app.get(
+    '/api/lots/:id/downstream',
+    {
+      config,
+      schema: {
+        summary: "The caller's other lots that contain a lot",
+        params: idParams,
+        response: { 200: contained },
+      },
+    },
+    async ({ caller: { orgId }, params }) => ({
+      lots: await readOrg(db, orgId, (tx) => readDownstream(tx, orgId, recordId(params))),
+    }),
+  );
+
+  app.get(
+    '/t/:id',
+    { config: { access: 'public' }, schema: { summary: "A lot's public page, as HTML", params: idParams } },
+    async ({ params }, reply) => {
+      const lotId = z.guid().safeParse(params.id).data;
+      const story = lotId && (await readPublicStory(db, lotId));
+      reply.type('text/html; charset=utf-8');
+      return story
+        ? reply.header('cache-control', 'public, max-age=60').send(publicPage(story))
+        : reply.status(404).send(unknownLotPage());
+    },
+  );
+};

@@ -1,0 +1,112 @@
+import { mergeOrigins, UNKNOWN_ORIGIN, type Origin } from '@trace/domain/lots/origins';
+import { downstreamShares, originShares, upstreamOrder, type TraceNode } from '@trace/domain/lots/trace';
+import type { Disclosure, FacilityKind } from '@trace/domain/organizations/records';
+import { refuse } from '@trace/domain/refusals';
+import { sql } from 'kysely';
+import type { OrgTransaction } from '../database/database.ts';
+
+type Links = [key: number, parents: number[] | null, weights: number[] | null];
+
+interface PackedUpstream {
+  root: number | null;
+  nodes: [...Links, disclose: Disclosure | null, producer: string | null, orgId: string, stops: string[]][];
+  producers: Record<string, [id: string, name: string, country: string, region: string | null]> | null;
+  facilities: Record<string, FacilityKind>;
+}
+
+interface UpstreamNode extends TraceNode<number> {
+  disclose: Disclosure | null;
+  origin?: Omit<Origin, 'share'>;
+  stops: FacilityKind[];
+}
+
+export interface Upstream {
+  root: number;
+  graph: Map<number, UpstreamNode>;
+}
+
+/** Below this, what is left of a share after taking its named part away is rounding. */
+const NEGLIGIBLE = 1e-9;
+
+export async function readUpstream(tx: OrgTransaction, lotId: string): Promise<Upstream> {
+  const { rows } = await sql<{ packed: string }>`select trace_upstream(${lotId}) as packed`.execute(tx);
+  const { root, nodes, producers, facilities } = JSON.parse(rows[0]?.packed ?? '{}') as PackedUpstream;
+  if (!root) refuse('no_such_record');
+  const graph = new Map<number, UpstreamNode>();
+  for (const [key, parents, weights, disclose, producer, orgId, stops] of nodes) {
+    const [producer_id, producer_name, country = null, region = null] =
+      (producer && producers?.[producer]) || [];
+    graph.set(key, {
+      parents: parents ?? [],
+      weights: weights ?? [],
+      disclose,
+      origin: producer ? { country, region, producer_id, producer_name } : undefined,
+      stops: stops.map((stop) => facilities[`${orgId}/${stop}`] as FacilityKind),
+    });
+  }
+  return { root, graph };
+}
+
+/** A producer is named only for the share that came along paths on which every seller disclosed names. */
+export function originsOf({ root, graph }: Upstream): Origin[] {
+  const shares = originShares(graph, root);
+  const veiled = [...graph].filter(([, node]) => node.disclose && node.disclose !== 'producers');
+  const open = new Map(graph);
+  for (const [key] of veiled) open.delete(key);
+  const named = veiled.length > 0 ? originShares(open, root) : shares;
+
+  const origins: Origin[] = [];
+  for (const [key, share] of shares) {
+    const { origin } = graph.get(key) as UpstreamNode;
+    const namedShare = origin ? (named.get(key) ?? 0) : 0;
+    if (origin && namedShare > 0) origins.push({ share: namedShare, ...origin });
+    if (share - namedShare > share * NEGLIGIBLE) {
+      const { country, region } = origin ?? UNKNOWN_ORIGIN;
+      origins.push({ share: share - namedShare, country, region });
+    }
+  }
+  return mergeOrigins(origins);
+}
+
+/** The kinds of facility that the goods passed, from the farm on, each named where it first comes. */
+export function chainOf({ root, graph }: Upstream): FacilityKind[] {
+  return [
+    ...new Set(
+      upstreamOrder(graph, root)
+        .toReversed()
+        .flatMap((key) => graph.get(key)?.stops ?? []),
+    ),
+  ];
+}
+
+/** The caller's other lots that contain this one, and how much of each it makes up. */
+export async function readDownstream(
+  tx: OrgTransaction,
+  orgId: string,
+  lotId: string,
+): Promise<{ id: string; code: string; share: number }[]> {
+  const { rows } = await sql<{ packed: string | null }>`select trace_downstream(${lotId}) as packed`.execute(
+    tx,
+  );
+  const nodes = JSON.parse(rows[0]?.packed ?? refuse('no_such_record')) as [
+    ...Links,
+    ownLotId: string | null,
+  ][];
+  const graph = new Map(
+    nodes.map(([key, parents, weights, id]) => [key, { parents: parents ?? [], weights: weights ?? [], id }]),
+  );
+  const source = nodes.find(([, , , id]) => id === lotId)?.[0] as number;
+
+  const own = [...downstreamShares(graph, source)].flatMap(([key, share]) => {
+    const id = graph.get(key)?.id;
+    return id ? [{ id, share }] : [];
+  });
+  const coded = await tx
+    .selectFrom('lots')
+    .select(['id', 'code'])
+    .where('org_id', '=', orgId)
+    .where(sql<boolean>`id = any(${own.map(({ id }) => id)}::uuid[])`)
+    .execute();
+  const codes = new Map(coded.map(({ id, code }) => [id, code]));
+  return own.map(({ id, share }) => ({ id, code: codes.get(id) as string, share }));
+}

@@ -1,0 +1,74 @@
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import fastify from 'fastify';
+import type { Config } from '../config.ts';
+import { StoreBusy } from '../database/store-lock.ts';
+import { openServices, type Services } from '../services.ts';
+import { hashOf, newSecret } from '../sign-in/secrets.ts';
+import { perform, type TaskInput, type TaskName, type TaskResult } from './tasks.ts';
+
+const addressFile = (dataDir: string): string => join(dataDir, 'operator.json');
+
+/** How long a command waits for a store whose holder is starting, or is another command. */
+const PATIENCE_MS = 60_000;
+
+/**
+ * Only one process may open the embedded store, so the server does the command line's work for it. The
+ * secret lies in the data folder: whoever can read it could read the store too.
+ */
+export async function openOperatorChannel(services: Services, dataDir: string): Promise<() => Promise<void>> {
+  const secret = newSecret('operator');
+  const channel = fastify();
+  channel.post<{ Params: { task: TaskName } }>('/:task', async ({ headers, params, body }, reply) =>
+    hashOf(headers.authorization ?? '') === hashOf(secret)
+      ? perform(services, params.task, body)
+      : reply.status(401).send({ message: 'Wrong secret.' }),
+  );
+  const address = await channel.listen({ host: '127.0.0.1', port: 0 });
+  await writeFile(addressFile(dataDir), JSON.stringify({ address, secret }), { mode: 0o600 });
+  return async () => {
+    await rm(addressFile(dataDir), { force: true });
+    await channel.close();
+  };
+}
+
+async function askServer(dataDir: string, name: TaskName, input: unknown): Promise<Response | undefined> {
+  try {
+    const { address, secret } = JSON.parse(await readFile(addressFile(dataDir), 'utf8')) as {
+      address: string;
+      secret: string;
+    };
+    return await fetch(`${address}/${name}`, {
+      method: 'POST',
+      headers: { authorization: secret, 'content-type': 'application/json' },
+      body: JSON.stringify(input),
+    });
+  } catch (error) {
+    const { code, cause } = error as { code?: string; cause?: { code?: string } };
+    if (code === 'ENOENT' || cause?.code === 'ECONNREFUSED') return undefined;
+    throw error;
+  }
+}
+
+/** Runs a task on the store itself or, while a server holds the store, through that server. */
+export async function runTask<Name extends TaskName>(
+  config: Config,
+  dataDir: string,
+  name: Name,
+  input: TaskInput<Name>,
+): Promise<TaskResult<Name>> {
+  const deadline = Date.now() + PATIENCE_MS;
+  for (;;) {
+    try {
+      const services = await openServices(config, dataDir);
+      return await perform(services, name, input).finally(() => services.db.destroy());
+    } catch (error) {
+      if (!(error instanceof StoreBusy) || Date.now() > deadline) throw error;
+    }
+    const response = await askServer(dataDir, name, input);
+    if (response?.ok) return (await response.json()) as TaskResult<Name>;
+    if (response) throw new Error(((await response.json()) as { message: string }).message);
+    await sleep(250);
+  }
+}

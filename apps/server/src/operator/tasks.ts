@@ -1,0 +1,32 @@
+import { createOrganization } from '../organizations/create.ts';
+import type { Services } from '../services.ts';
+import { issueToken } from '../sign-in/credentials.ts';
+
+/** What the command line can ask of a store. Input and result are JSON, since a running server may do the work. */
+export const TASKS = {
+  async createOrganization(
+    services: Services,
+    organization: unknown,
+  ): Promise<{ org_id: string; token: string }> {
+    const { org_id, user_id, roles } = await createOrganization(services, organization);
+    const { token } = await issueToken(services.db, {
+      org_id,
+      user_id,
+      roles,
+      name: 'Created with the organization',
+      facility_ids: [],
+    });
+    return { org_id, token };
+  },
+};
+
+export type TaskName = keyof typeof TASKS;
+export type TaskInput<Name extends TaskName> = Parameters<(typeof TASKS)[Name]>[1];
+export type TaskResult<Name extends TaskName> = Awaited<ReturnType<(typeof TASKS)[Name]>>;
+
+export const perform = <Name extends TaskName>(
+  services: Services,
+  name: Name,
+  input: TaskInput<Name>,
+): Promise<TaskResult<Name>> =>
+  (TASKS[name] as (services: Services, input: unknown) => Promise<TaskResult<Name>>)(services, input);

@@ -1,0 +1,102 @@
+import type { Actor } from '@trace/domain/commands/command';
+import type { Role } from '@trace/domain/organizations/roles';
+import type { Session } from '@trace/domain/organizations/session';
+import { refuse } from '@trace/domain/refusals';
+import { json, type Database } from '../database/database.ts';
+import { hashOf, minutesFromNow, newSecret } from './secrets.ts';
+
+/** Long enough for a season in the field. A session is checked on every request, so it can be ended at once. */
+const SESSION_DAYS = 180;
+
+export interface Caller {
+  credentialId: string;
+  orgId: string;
+  /** The address that a session's holder proved. A token has none. */
+  email: string | null;
+  actor: Actor & { user_id: string };
+}
+
+export async function callerWith(db: Database, secret: string): Promise<Caller> {
+  const found = await db
+    .selectFrom('credentials')
+    .innerJoin('users', (join) =>
+      join.onRef('users.org_id', '=', 'credentials.org_id').onRef('users.id', '=', 'credentials.user_id'),
+    )
+    .selectAll('credentials')
+    .select(['users.roles as user_roles', 'users.facility_ids as user_facility_ids', 'users.deleted_at'])
+    .where('secret_hash', '=', hashOf(secret))
+    .executeTakeFirst();
+  const hasEnded =
+    found?.revoked_at ||
+    found?.deleted_at ||
+    (found?.expires_at && found.expires_at < new Date().toISOString());
+  if (!found || hasEnded) refuse('signed_out');
+  const { user_id, roles, facility_ids } = found;
+  const actor = {
+    user_id,
+    roles: roles ?? found.user_roles,
+    facility_ids: facility_ids ?? found.user_facility_ids,
+  };
+  return { credentialId: found.id, orgId: found.org_id, email: found.email, actor };
+}
+
+export async function startSession(
+  db: Database,
+  member: { org_id: string; user_id: string },
+  email: string | null,
+): Promise<Session> {
+  const { org_id, user_id } = member;
+  const names = await db
+    .selectFrom('users')
+    .innerJoin('organizations', 'organizations.org_id', 'users.org_id')
+    .select(['users.name as user_name', 'organizations.name as org_name'])
+    .where('users.org_id', '=', org_id)
+    .where('users.id', '=', user_id)
+    .executeTakeFirstOrThrow();
+  const token = newSecret('session');
+  const expires_at = minutesFromNow(SESSION_DAYS * 24 * 60);
+  await db
+    .insertInto('credentials')
+    .values({ kind: 'session', secret_hash: hashOf(token), org_id, user_id, email, expires_at })
+    .execute();
+  return { token, expires_at, org_id, user_id, ...names };
+}
+
+export interface TokenRequest {
+  org_id: string;
+  /** Changes sent with the token are logged under this user, and it ends when they are deactivated. */
+  user_id: string;
+  name: string;
+  roles: Role[];
+  facility_ids: string[];
+}
+
+export async function issueToken(
+  db: Database,
+  { roles, facility_ids, ...owner }: TokenRequest,
+): Promise<{ id: string; token: string }> {
+  const token = newSecret('token');
+  const { id } = await db
+    .insertInto('credentials')
+    .values({
+      ...owner,
+      kind: 'token',
+      secret_hash: hashOf(token),
+      roles: json(roles),
+      facility_ids: json(facility_ids),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return { id, token };
+}
+
+export async function revokeCredential(db: Database, orgId: string, id: string): Promise<void> {
+  const revoked = await db
+    .updateTable('credentials')
+    .set({ revoked_at: new Date().toISOString() })
+    .where('org_id', '=', orgId)
+    .where('id', '=', id)
+    .returning('id')
+    .execute();
+  if (revoked.length === 0) refuse('no_such_record');
+}

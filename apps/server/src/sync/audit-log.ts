@@ -1,0 +1,98 @@
+import type { Intent } from '@trace/domain/commands/run';
+import { explain } from '@trace/domain/refusals';
+import { APPLIED, isOpen, type Outcome } from '@trace/domain/sync/protocol';
+import { sql } from 'kysely';
+import { rowsOf, type OrgTransaction } from '../database/database.ts';
+import type { LoggedChange } from '../database/tables.ts';
+
+/** A change as it arrived: the parts of its log entry that never change. */
+export type Arrival = Pick<
+  LoggedChange,
+  | 'org_id'
+  | 'id'
+  | 'type'
+  | 'device_id'
+  | 'user_id'
+  | 'schema_version'
+  | 'acted_at'
+  | 'received_at'
+  | 'seen_step'
+  | 'digest'
+>;
+
+/** What became of it. For a change that is open, this is rewritten each time it is tried. */
+export type Verdict = Pick<
+  LoggedChange,
+  'status' | 'code' | 'details' | 'makes' | 'touched' | 'awaits' | 'actor'
+>;
+
+export type Entry = Arrival & Verdict;
+
+export function outcomeOf({
+  id,
+  status,
+  code,
+  details,
+}: Pick<Entry, 'id' | 'status' | 'code' | 'details'>): Outcome {
+  if (!code) return { id, status };
+  return { id, status, code, message: explain({ code, details: details ?? {} }), details: details ?? {} };
+}
+
+export async function findEntries(
+  tx: OrgTransaction,
+  orgId: string,
+  ids: string[],
+): Promise<Map<string, Entry>> {
+  const { rows } = await sql<Entry>`
+    select found.* from unnest(${ids}::uuid[]) as wanted (id), lateral (
+      select org_id, id, type, device_id, user_id, schema_version, acted_at, received_at, seen_step, digest,
+        status, code, details, makes, null as touched, awaits, actor
+      from changes where org_id = ${orgId} and id = wanted.id offset 0
+    ) found`.execute(tx);
+  return new Map(rows.map((entry) => [entry.id, entry]));
+}
+
+function splitPersonal({ command, data }: Intent): { shared: object; personal?: object } {
+  if (!command.personal) return { shared: data as object };
+  const { personal, shared = [] } = Object.groupBy(Object.entries(data as object), ([key]) =>
+    command.personal?.includes(key) ? 'personal' : 'shared',
+  );
+  return { shared: Object.fromEntries(shared), personal: personal && Object.fromEntries(personal) };
+}
+
+const VERDICT_COLUMNS = ['status', 'code', 'details', 'makes', 'touched', 'awaits', 'actor'];
+const COLUMNS = sql.raw(
+  `org_id, id, type, device_id, user_id, schema_version, acted_at, received_at, seen_step, digest, data, ${VERDICT_COLUMNS.join()}`,
+);
+
+/** Logs new changes and brings the verdicts of open ones up to date. A refused change keeps no personal field. */
+export async function writeEntries(
+  tx: OrgTransaction,
+  written: readonly { entry: Entry; intent?: Intent }[],
+): Promise<void> {
+  if (written.length === 0) return;
+  const personalRows: object[] = [];
+  const rows = written.map(({ entry, intent }) => {
+    if (!intent) return entry;
+    const { shared, personal } = splitPersonal(intent);
+    if (personal && (entry.status === APPLIED || isOpen(entry.status))) {
+      const { id, producer_id } = shared as { id?: string; producer_id?: string };
+      personalRows.push({
+        org_id: entry.org_id,
+        change_id: entry.id,
+        subject_id: producer_id ?? id,
+        data: JSON.stringify(personal),
+      });
+    }
+    return { ...entry, data: JSON.stringify(shared) };
+  });
+  await sql`insert into changes (${COLUMNS}) select ${COLUMNS} from ${rowsOf('changes', rows)}
+    on conflict (org_id, id) do update set ${sql.raw(VERDICT_COLUMNS.map((name) => `${name} = excluded.${name}`).join())}`.execute(
+    tx,
+  );
+  if (personalRows.length > 0) {
+    await sql`insert into change_personal select * from ${rowsOf('change_personal', personalRows)} on conflict do nothing`.execute(
+      tx,
+    );
+  }
+}

@@ -1,0 +1,179 @@
+import type { Actor } from '@trace/domain/commands/command';
+import { isIntent } from '@trace/domain/commands/registry';
+import { decide, prefetch, type Decision, type Intent } from '@trace/domain/commands/run';
+import { Workspace } from '@trace/domain/commands/workspace';
+import { statusOf, type Problem } from '@trace/domain/refusals';
+import { APPLIED, isOpen, type Outcome } from '@trace/domain/sync/protocol';
+import { sqlStateOf, UNIQUE_VIOLATION } from '../database/database.ts';
+import type { Services } from '../services.ts';
+import { findEntries, outcomeOf, writeEntries, type Arrival, type Entry, type Verdict } from './audit-log.ts';
+import { Blockers } from './blockers.ts';
+import { FeedStorage, NeedsLocks } from './feed-storage.ts';
+
+export interface Submission {
+  arrival: Arrival;
+  actor: Actor;
+  /** A problem here refuses the change without deciding it. */
+  intent: Intent | Problem;
+  /** The ids that it would create, as far as they can be read. */
+  makes: string[];
+}
+
+export interface BatchResult {
+  outcomes: Outcome[];
+  announced: Decision['announced'];
+}
+
+function verdictOf({ arrival, actor, makes }: Submission, { problem, touched }: Decision): Verdict {
+  if (!problem) {
+    const own = new Set(touched.filter(({ orgId }) => orgId === arrival.org_id).map(({ id }) => id));
+    return {
+      status: APPLIED,
+      code: null,
+      details: null,
+      makes: null,
+      touched: [...own],
+      awaits: null,
+      actor: null,
+    };
+  }
+  const status = statusOf(problem.code);
+  const open = isOpen(status) ? { awaits: problem.details.id ?? null, actor } : { awaits: null, actor: null };
+  return { status, ...problem, makes, touched: null, ...open };
+}
+
+async function decideAll(
+  { log }: Services,
+  workspace: Workspace,
+  storage: FeedStorage,
+  submissions: readonly Submission[],
+): Promise<BatchResult> {
+  const logged = await findEntries(
+    storage.tx,
+    storage.orgId,
+    submissions.map(({ arrival }) => arrival.id),
+  );
+  const isSettled = (entry: Entry | undefined): entry is Entry =>
+    entry !== undefined && !isOpen(entry.status);
+  await prefetch(
+    workspace,
+    submissions
+      .filter(({ arrival }) => !isSettled(logged.get(arrival.id)))
+      .map(({ intent }) => intent)
+      .filter(isIntent),
+  );
+
+  const now = new Date().toISOString();
+  const blockers = new Blockers(storage);
+  const written = new Map<string, { entry: Entry; intent?: Intent }>();
+  const result: BatchResult = { outcomes: [], announced: [] };
+
+  for (const submission of submissions) {
+    const { arrival, actor, intent } = submission;
+    const { id } = arrival;
+    const earlier = logged.get(id);
+    if (earlier && earlier.digest !== arrival.digest) {
+      result.outcomes.push(
+        outcomeOf({ id, status: statusOf('change_id_reused'), code: 'change_id_reused', details: {} }),
+      );
+      continue;
+    }
+    if (isSettled(earlier)) {
+      result.outcomes.push(outcomeOf(earlier));
+      continue;
+    }
+
+    const occasion = {
+      changeId: id,
+      actor,
+      deviceId: arrival.device_id,
+      now,
+      actedAt: arrival.acted_at < arrival.received_at ? arrival.acted_at : arrival.received_at,
+      seenStep: arrival.seen_step ?? undefined,
+    };
+    const decision: Decision = isIntent(intent)
+      ? await decide(workspace, occasion, intent)
+      : { problem: intent, touched: [], announced: [] };
+    if (decision.crash) log.error({ err: decision.crash, type: arrival.type }, 'A command crashed');
+    if (decision.problem && (await blockers.holds(id, decision.problem))) {
+      decision.problem = { code: 'held', details: { id: decision.problem.details.id } };
+    }
+
+    const entry = { ...arrival, ...verdictOf(submission, decision) };
+    blockers.note(entry);
+    logged.set(id, entry);
+    written.set(id, { entry, intent: isIntent(intent) ? intent : undefined });
+    result.outcomes.push(outcomeOf(entry));
+    for (const announcement of decision.announced) result.announced.push(announcement);
+  }
+
+  await storage.save(workspace.writes());
+  await writeEntries(storage.tx, [...written.values()]);
+  return result;
+}
+
+/** One transaction. Which other organizations it must lock shows only while reading, so it may start again. */
+async function commit(
+  services: Services,
+  orgId: string,
+  submissions: readonly Submission[],
+): Promise<BatchResult> {
+  const locks = new Set([orgId]);
+  for (;;) {
+    let workspace: Workspace | undefined;
+    try {
+      return await services.db.transaction().execute(async (tx) => {
+        const storage = new FeedStorage(tx, orgId, [...locks]);
+        workspace = new Workspace(storage);
+        await storage.lock();
+        return decideAll(services, workspace, storage, submissions);
+      });
+    } catch (error) {
+      if (!(error instanceof NeedsLocks)) throw error;
+      for (const reached of workspace?.orgIds ?? []) locks.add(reached);
+    }
+  }
+}
+
+/** Bad data, a broken constraint or a value past a limit: sending it again cannot help. Other errors pass. */
+const isCausedByData = (error: unknown): boolean => /^(22|23|54)...$/.test(sqlStateOf(error));
+
+function problemOf(error: unknown): Problem {
+  const constraint = sqlStateOf(error) === UNIQUE_VIOLATION && (error as { constraint?: string }).constraint;
+  if (constraint === 'lot_id_is_unique') return { code: 'id_taken', details: { field: 'lot_id' } };
+  if (constraint === 'org_code_is_unique') return { code: 'org_code_taken', details: { field: 'code' } };
+  return { code: 'could_not_apply', details: {} };
+}
+
+/** Applies changes in order, exactly once each. One that the database rejects is found by halving, and refused alone. */
+export async function applyBatch(
+  services: Services,
+  orgId: string,
+  submissions: readonly Submission[],
+): Promise<BatchResult> {
+  try {
+    return await commit(services, orgId, submissions);
+  } catch (error) {
+    if (!isCausedByData(error)) throw error;
+    if (submissions.length > 1) {
+      const half = Math.floor(submissions.length / 2);
+      const first = await applyBatch(services, orgId, submissions.slice(0, half));
+      const second = await applyBatch(services, orgId, submissions.slice(half));
+      return {
+        outcomes: [...first.outcomes, ...second.outcomes],
+        announced: [...first.announced, ...second.announced],
+      };
+    }
+    const problem = problemOf(error);
+    if (problem.code === 'could_not_apply')
+      services.log.error(
+        { sqlState: sqlStateOf(error), type: submissions[0]?.arrival.type },
+        'The database rejected a change',
+      );
+    return commit(
+      services,
+      orgId,
+      submissions.map((submission) => ({ ...submission, intent: problem })),
+    );
+  }
+}

@@ -1,0 +1,52 @@
+import type { Problem } from '@trace/domain/refusals';
+import { APPLIED, WAITING } from '@trace/domain/sync/protocol';
+import { sql } from 'kysely';
+import type { Entry } from './audit-log.ts';
+import type { FeedStorage } from './feed-storage.ts';
+
+type Blocker = Pick<Entry, 'id' | 'status' | 'makes' | 'awaits'>;
+
+/** Tells a change that is wrong from one that only lacks what an earlier, unapplied change would have given it. */
+export class Blockers {
+  readonly #storage: FeedStorage;
+  readonly #byChange = new Map<string, Blocker>();
+  /** Record id or lot code, then the changes that may block it. */
+  readonly #byKey = new Map<string, Set<string>>();
+  #isLoaded = false;
+
+  constructor(storage: FeedStorage) {
+    this.#storage = storage;
+  }
+
+  note(blocker: Blocker): void {
+    this.#byChange.set(blocker.id, blocker);
+    for (const key of [...(blocker.makes ?? []), ...(blocker.awaits ? [blocker.awaits] : [])]) {
+      this.#byKey.set(key, (this.#byKey.get(key) ?? new Set<string>()).add(blocker.id));
+    }
+  }
+
+  async holds(changeId: string, { code, details: { id } }: Problem): Promise<boolean> {
+    if (!id || code === 'awaits_transfer' || code === 'conflict') return false;
+    await this.#load();
+    return [...(this.#byKey.get(id) ?? [])].some((blockerId) => {
+      const { status, makes, awaits } = this.#byChange.get(blockerId) as Blocker;
+      if (blockerId === changeId || status === APPLIED) return false;
+      return (code === 'not_found' && makes?.includes(id)) || (status === WAITING && awaits === id);
+    });
+  }
+
+  /** Only a batch with a refusal pays for this. */
+  async #load(): Promise<void> {
+    if (this.#isLoaded) return;
+    const { tx, orgId } = this.#storage;
+    await this.#storage.enter(orgId);
+    const stored = await tx
+      .selectFrom('changes')
+      .select(['id', 'status', 'makes', 'awaits'])
+      .where('org_id', '=', orgId)
+      .where('status', '<>', sql.lit(APPLIED))
+      .execute();
+    for (const blocker of stored) if (!this.#byChange.has(blocker.id)) this.note(blocker);
+    this.#isLoaded = true;
+  }
+}

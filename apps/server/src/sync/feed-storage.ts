@@ -1,0 +1,118 @@
+import { randomBytes } from 'node:crypto';
+import type { Storage, TableWrites } from '@trace/domain/commands/workspace';
+import { lotSerial, SERVER_PREFIX } from '@trace/domain/lots/label';
+import { allColumns, type AnyRow, type RecordType } from '@trace/domain/records/record-type';
+import { RECORDS } from '@trace/domain/records/registry';
+import { sql } from 'kysely';
+import { enterOrg, json, rowsOf, type OrgTransaction } from '../database/database.ts';
+
+/** A batch reached an organization whose feed it had not locked. It starts again with that lock too. */
+export class NeedsLocks extends Error {}
+
+/** The database under a batch: the locked feeds of its organizations, and their records. */
+export class FeedStorage implements Storage {
+  readonly side = 'server';
+  readonly orgId: string;
+  readonly tx: OrgTransaction;
+  readonly #locked: readonly string[];
+  readonly #steps = new Map<string, number>();
+  #lotSerial = 0;
+  #entered: string | undefined;
+
+  constructor(tx: OrgTransaction, orgId: string, locked: readonly string[]) {
+    this.tx = tx;
+    this.orgId = orgId;
+    this.#locked = locked;
+  }
+
+  /** In id order, so that two batches never wait for each other. */
+  async lock(): Promise<void> {
+    for (const orgId of this.#locked.toSorted()) {
+      await this.enter(orgId);
+      const select = this.tx.selectFrom('feeds').selectAll().where('org_id', '=', orgId).forUpdate();
+      let feed = await select.executeTakeFirst();
+      if (orgId === this.orgId) {
+        feed ??= await this.tx
+          .insertInto('feeds')
+          .values({ org_id: orgId })
+          .returningAll()
+          .executeTakeFirstOrThrow();
+        this.#lotSerial = feed.lot_serial;
+      }
+      // Steps follow the server's clock when they can, so a restored copy does not reuse those it lost.
+      this.#steps.set(orgId, Math.max((feed?.step ?? 0) + 1, Date.now()));
+    }
+    await this.enter(this.orgId);
+  }
+
+  /** Points row-level security at one of the locked organizations. */
+  async enter(orgId: string): Promise<void> {
+    if (!this.#locked.includes(orgId)) throw new NeedsLocks();
+    if (this.#entered !== orgId) await enterOrg(this.tx, orgId);
+    this.#entered = orgId;
+  }
+
+  async load(orgId: string, record: RecordType, column: string, values: string[]): Promise<AnyRow[]> {
+    await this.enter(orgId);
+    const type = allColumns(record)[column]?.kind === 'text' ? 'text' : 'uuid';
+    // One index probe per value, whatever the statistics say: a new table has none yet.
+    const { rows } = await sql<AnyRow>`
+      select found.* from unnest(${values}::${sql.raw(type)}[]) as wanted (value), lateral (
+        select * from ${sql.table(record.name)} where org_id = ${orgId} and ${sql.ref(column)} = wanted.value offset 0
+      ) found`.execute(this.tx);
+    return rows;
+  }
+
+  nextLotSerial(): string {
+    return lotSerial(SERVER_PREFIX, ++this.#lotSerial);
+  }
+
+  /** Writes the rows, and moves each feed that got any one step on. */
+  async save(writes: readonly TableWrites[]): Promise<void> {
+    for (const [orgId, tables] of Map.groupBy(writes, (table) => table.orgId)) {
+      await this.enter(orgId);
+      const step = this.#steps.get(orgId) as number;
+      for (const table of inWritingOrder(tables)) await this.#saveTable(table, step);
+      const names = tables.map((table) => table.record.name);
+      await this.tx
+        .insertInto('feed_steps')
+        .values({ org_id: orgId, step, token: randomBytes(6).toString('base64url'), tables: json(names) })
+        .execute();
+      const serial = orgId === this.orgId ? { lot_serial: this.#lotSerial } : {};
+      await this.tx
+        .updateTable('feeds')
+        .set({ step, ...serial })
+        .where('org_id', '=', orgId)
+        .execute();
+    }
+    await this.enter(this.orgId);
+  }
+
+  async #saveTable({ record, inserted, updated }: TableWrites, step: number): Promise<void> {
+    for (const row of [...inserted, ...updated]) row.step = step;
+    const table = sql.table(record.name);
+    const names = ['org_id', 'step', 'editor', 'editor_base', ...Object.keys(allColumns(record))];
+    const columns = sql.join(names.map((name) => sql.ref(name)));
+    if (inserted.length > 0) {
+      await sql`insert into ${table} (${columns}) select ${columns} from ${rowsOf(record.name, inserted)}`.execute(
+        this.tx,
+      );
+    }
+    if (updated.length > 0) {
+      // As an upsert, each row is found by its key; a join could be planned as a scan of the organization.
+      const assignments = sql.join(
+        names
+          .filter((name) => name !== 'id' && name !== 'org_id')
+          .map((name) => sql`${sql.ref(name)} = excluded.${sql.ref(name)}`),
+      );
+      await sql`insert into ${table} (${columns}) select ${columns} from ${rowsOf(record.name, updated)}
+        on conflict (org_id, id) do update set ${assignments}`.execute(this.tx);
+    }
+  }
+}
+
+const placeOf = ({ record }: TableWrites): number => RECORDS.findIndex(({ name }) => name === record.name);
+
+/** The registry's order, which puts a record before those that name it, as triggers need. */
+const inWritingOrder = (tables: readonly TableWrites[]): TableWrites[] =>
+  tables.toSorted((a, b) => placeOf(a) - placeOf(b));

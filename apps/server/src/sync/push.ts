@@ -1,0 +1,92 @@
+import { hash, randomUUID } from 'node:crypto';
+import { schemaVersionOf, type Actor, type Command } from '@trace/domain/commands/command';
+import { check } from '@trace/domain/commands/input';
+import { idsMadeBy, isIntent, readIntent } from '@trace/domain/commands/registry';
+import type { Intent } from '@trace/domain/commands/run';
+import { ROLES } from '@trace/domain/organizations/roles';
+import { refuse, type Problem } from '@trace/domain/refusals';
+import type { Change, Outcome, Push } from '@trace/domain/sync/protocol';
+import { stringify } from 'safe-stable-stringify';
+import type { z } from 'zod';
+import type { Services } from '../services.ts';
+import type { Caller } from '../sign-in/credentials.ts';
+import { applyBatch, type Submission } from './batch.ts';
+import { stepSeenAt } from './cursor.ts';
+import { wakeOpenChanges, withdraw } from './open-changes.ts';
+
+interface Sender {
+  orgId: string;
+  deviceId: string;
+  actor: Actor;
+}
+
+function submissionOf(
+  { orgId, deviceId, actor }: Sender,
+  change: Change,
+  intent: Intent | Problem,
+  received_at: string,
+): Submission {
+  const arrival = {
+    org_id: orgId,
+    id: change.id,
+    type: change.type,
+    device_id: deviceId,
+    user_id: actor.user_id,
+    // The log holds the data as upgraded.
+    schema_version: isIntent(intent) ? schemaVersionOf(intent.command) : null,
+    acted_at: new Date(change.updated_at).toISOString(),
+    received_at,
+    seen_step: typeof change.seen === 'string' ? stepSeenAt(change.seen) : null,
+    digest: hash('sha256', stringify([change.type, change.data]), 'base64url').slice(0, 22),
+  };
+  return { arrival, actor, intent, makes: idsMadeBy(change) };
+}
+
+async function apply(services: Services, orgId: string, submissions: Submission[]): Promise<Outcome[]> {
+  if (submissions.length === 0) return [];
+  const { outcomes, announced } = await applyBatch(services, orgId, submissions);
+  await wakeOpenChanges(services, announced);
+  return outcomes;
+}
+
+export async function push(
+  services: Services,
+  { orgId, actor }: Pick<Caller, 'orgId' | 'actor'>,
+  { device_id, changes, withdrawn }: Push,
+): Promise<Outcome[]> {
+  if (withdrawn?.length) await withdraw(services, orgId, device_id, withdrawn);
+  const sender = { orgId, deviceId: device_id, actor };
+  const now = new Date().toISOString();
+  return apply(
+    services,
+    orgId,
+    changes.map((change) => submissionOf(sender, change, readIntent(change), now)),
+  );
+}
+
+const SERVER: Actor = { user_id: null, roles: ROLES, facility_ids: [] };
+
+/**
+ * Runs a command of the server's own, logged like any other, and throws its refusal. With a change id
+ * derived from the occasion it runs once, however many servers try.
+ */
+export async function runAsServer<Schema extends z.ZodType>(
+  services: Services,
+  orgId: string,
+  command: Command<Schema>,
+  given: z.input<Schema>,
+  changeId: string = randomUUID(),
+): Promise<void> {
+  const { data, problems } = check(command.schema, given);
+  if (problems) refuse(problems[0].code, problems[0].details);
+  const now = new Date().toISOString();
+  const change = { id: changeId, type: command.type, updated_at: now, data };
+  const submission = submissionOf(
+    { orgId, deviceId: 'server', actor: SERVER },
+    change,
+    { command, data },
+    now,
+  );
+  const [outcome] = await apply(services, orgId, [submission]);
+  if (outcome?.code) refuse(outcome.code, outcome.details);
+}

@@ -1,0 +1,33 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+const CLI = ['--disable-warning=ExperimentalWarning', 'apps/server/src/cli.ts'];
+
+export function runCli(...args: string[]): Promise<{ exitCode: number; stdout: string; stderr: string }> {
+  return new Promise((resolve) => {
+    execFile(process.execPath, [...CLI, ...args], (error, stdout, stderr) =>
+      resolve({ exitCode: Number(error?.code ?? 0), stdout, stderr }),
+    );
+  });
+}
+
+/** `serve` as a process of its own, on a free port. */
+export async function startCli(args: string[], env: NodeJS.ProcessEnv = {}) {
+  const child = spawn(process.execPath, [...CLI, 'serve', '--port', '0', ...args], {
+    env: { ...process.env, ...env },
+  });
+  const exited = once(child, 'exit');
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
+
+  async function printed(pattern: RegExp) {
+    while (!pattern.test(output)) {
+      if (child.exitCode !== null) throw new Error(output);
+      await new Promise((resolve) => setTimeout(resolve, 50));
+    }
+    return pattern.exec(output)![0];
+  }
+
+  const url = await printed(/(?<=ready at )\S+(?=\n)/);
+  return { url, printed, stop: (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), exited) };
+}

@@ -1,0 +1,121 @@
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { readConfig } from '../../apps/server/src/config.ts';
+import { buildApp } from '../../apps/server/src/http/app.ts';
+import { TASKS } from '../../apps/server/src/operator/tasks.ts';
+import { openServices } from '../../apps/server/src/services.ts';
+import type { Mail } from '../../apps/server/src/sign-in/mailer.ts';
+import { Client, newId } from './client.ts';
+import { furnish } from './cooperative.ts';
+
+async function onPostgres(statement: string) {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** An empty store or a copy of another: embedded, or on the Postgres server that TEST_DATABASE_URL names. */
+async function createStore(copyOf?: { dataDir: string; database: string }) {
+  const { TEST_SCRATCH, TEST_DATABASE_URL } = process.env;
+  const store = {
+    dataDir: mkdtempSync(join(TEST_SCRATCH ?? tmpdir(), 'store-')),
+    database: `test_${newId().slice(0, 8)}`,
+  };
+  const template = copyOf?.dataDir ?? (TEST_SCRATCH && join(TEST_SCRATCH, 'empty'));
+  if (TEST_DATABASE_URL)
+    await onPostgres(`create database ${store.database} template ${copyOf?.database ?? 'template1'}`);
+  else if (template) cpSync(template, store.dataDir, { recursive: true });
+  return { ...store, url: TEST_DATABASE_URL && new URL(store.database, TEST_DATABASE_URL).href };
+}
+
+/** The real server in this process, on a free loopback port, with its mail caught in `inbox`. */
+export async function startServer(env: NodeJS.ProcessEnv = {}) {
+  const inbox: Mail[] = [];
+  let store = await createStore();
+  let organizations = 0;
+
+  async function listen(port: number) {
+    const services = await openServices(readConfig({ DATABASE_URL: store.url, ...env }), store.dataDir);
+    if (!env.SMTP_URL) services.mailer = { delivery: 'email', send: async (mail) => void inbox.push(mail) };
+    const app = await buildApp(services);
+    const url = await app.listen({ host: '127.0.0.1', port });
+    services.publicUrl ||= url;
+    return { services, app, url };
+  }
+  let running = await listen(0);
+  const { url } = running;
+
+  async function halt() {
+    const closing = running.app.close();
+    running.app.server.closeAllConnections();
+    await closing;
+    await running.services.db.destroy();
+  }
+
+  async function whileHalted(work: () => Promise<void>) {
+    await halt();
+    await work();
+    running = await listen(Number(new URL(url).port));
+  }
+
+  const server = {
+    url,
+    inbox,
+    get services() {
+      return running.services;
+    },
+
+    async createOrg(fields: object = {}) {
+      const code = `T${++organizations}`;
+      const organization = {
+        name: `Cooperative ${code}`,
+        code,
+        type: 'producer_org',
+        country: 'CI',
+        admin_email: `${code}@example.org`,
+        ...fields,
+      };
+      const { org_id, token } = await TASKS.createOrganization(running.services, organization);
+      return new Client(url, token, org_id);
+    },
+
+    cooperative: async (fields?: object) => furnish(await server.createOrg(fields)),
+
+    async linkFor(email: string) {
+      await new Client(url).ok('POST', '/auth/link', { email });
+      return /http\S+/.exec(inbox.findLast((mail) => mail.to === email.toLowerCase())!.text)![0];
+    },
+
+    /** Adds a user with these roles, and gives their email. */
+    async addUser(admin: Client, roles: string[], facility_ids: string[] = []) {
+      const email = `${newId().slice(0, 8)}@example.org`;
+      await admin.create('user', { name: roles.join(' and '), email, roles, facility_ids });
+      return email;
+    },
+
+    async signIn(email: string, org_id: string) {
+      const anyone = new Client(url);
+      const token = new URL(await server.linkFor(email)).searchParams.get('token');
+      const { ticket } = await anyone.ok('POST', '/auth/admit', { token });
+      return anyone.ok('POST', '/auth/session', { ticket, org_id });
+    },
+
+    /** Copies the store as it is now. The function returned puts the server back on that copy. */
+    async snapshot() {
+      let copy = store;
+      await whileHalted(async () => void (copy = await createStore(store)));
+      return () => whileHalted(async () => void (store = copy));
+    },
+
+    async stop() {
+      await halt();
+      rmSync(store.dataDir, { recursive: true, force: true });
+      if (store.url) await onPostgres(`drop database ${store.database} with (force)`);
+    },
+  };
+  return server;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startServer>>;

@@ -1,0 +1,148 @@
+import type { Command } from '@trace/domain/commands/command';
+import { check } from '@trace/domain/commands/input';
+import type { Intent } from '@trace/domain/commands/run';
+import { refuse } from '@trace/domain/refusals';
+import { Mutex } from 'async-mutex';
+import type { z } from 'zod';
+import { enqueue, type Clock, type LocalResult } from './outbox/enqueue.ts';
+import { isRefusal, type Owner } from './outbox/local-batch.ts';
+import { correct, discard } from './outbox/repair.ts';
+import type { ServerApi } from './server-api.ts';
+import { migrate } from './storage/migrate.ts';
+import { readSettings } from './storage/settings.ts';
+import { connect, type Sqlite } from './storage/sqlite.ts';
+import type { LocalDb } from './storage/tables.ts';
+import type { Link } from './sync/link.ts';
+import { enrol, syncRound } from './sync/round.ts';
+import { failureOf, readStoredStatus, type SyncStatus } from './sync/status.ts';
+
+export interface DeviceParts {
+  sqlite: Sqlite;
+  api: ServerApi;
+  owner: Owner;
+  clock: Clock;
+}
+
+type Listener = () => unknown;
+
+function listen(listeners: Set<Listener>, listener: Listener): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+/** One user's database for one organization: read it through `db`, and change it through commands. */
+export class Device implements Link {
+  readonly db: LocalDb;
+  readonly api: ServerApi;
+  readonly owner: Owner;
+  readonly clock: Clock;
+  readonly deviceId: string;
+  #status: SyncStatus;
+  #isEnrolled = false;
+  readonly #syncing = new Mutex();
+  readonly #listeners = {
+    records: new Set<Listener>(),
+    status: new Set<Listener>(),
+    queued: new Set<Listener>(),
+  };
+
+  static async open(parts: DeviceParts): Promise<Device> {
+    const db = connect(parts.sqlite);
+    await migrate(db, () => parts.clock.newId());
+    const { device_id } = await readSettings(db);
+    return new Device(parts, db, device_id, {
+      ...(await readStoredStatus(db)),
+      isSyncing: false,
+      pulledRows: 0,
+    });
+  }
+
+  private constructor({ api, owner, clock }: DeviceParts, db: LocalDb, deviceId: string, status: SyncStatus) {
+    this.db = db;
+    this.api = api;
+    this.owner = owner;
+    this.clock = clock;
+    this.deviceId = deviceId;
+    this.#status = status;
+  }
+
+  get status(): SyncStatus {
+    return this.#status;
+  }
+
+  readonly onRecords = (listener: Listener): (() => void) => listen(this.#listeners.records, listener);
+  readonly onStatus = (listener: Listener): (() => void) => listen(this.#listeners.status, listener);
+  readonly onQueued = (listener: Listener): (() => void) => listen(this.#listeners.queued, listener);
+
+  /** Applies a command here and now, and queues it for the server. Throws its `Refusal`. */
+  async run<Schema extends z.ZodType>(
+    command: Command<Schema>,
+    data: z.input<Schema>,
+  ): Promise<LocalResult<z.output<Schema>>> {
+    const [result] = (await this.runAll([{ command, data }])) as [LocalResult<z.output<Schema>>];
+    if (isRefusal(result.problem)) refuse(result.problem.code, result.problem.details);
+    return result;
+  }
+
+  /** Many commands in one transaction. Those that are refused are left out, and the others go on. */
+  async runAll(given: readonly Intent[]): Promise<LocalResult[]> {
+    const checked = given.map(({ command, data }) => ({ command, ...check(command.schema, data) }));
+    const valid = checked.flatMap(({ command, data, problems }) => (problems ? [] : [{ command, data }]));
+    const decided = (await this.#queue((db) => enqueue(db, this.owner, this.clock, valid))).values();
+    return checked.map(({ problems }, index) =>
+      problems ? { data: given[index]?.data, problem: problems[0] } : (decided.next().value as LocalResult),
+    );
+  }
+
+  /** Sends a refused or conflicting change again, with `fixes` laid over its data. Throws its `Refusal`. */
+  correct(entryId: string, fixes: object = {}): Promise<void> {
+    return this.#queue((db) => correct(db, this.owner, this.clock, entryId, fixes));
+  }
+
+  discard(entryId: string): Promise<void> {
+    return this.#queue((db) => discard(db, this.owner, entryId));
+  }
+
+  /** One round with the server. Returns whether it finished; if not, `status.failure` says why. */
+  sync(): Promise<boolean> {
+    return this.#syncing.runExclusive(async () => {
+      this.#report({ isSyncing: true, pulledRows: 0 });
+      try {
+        if (!this.#isEnrolled) await enrol(this);
+        this.#isEnrolled = true;
+        await syncRound(this, (count) => this.#report({ pulledRows: this.#status.pulledRows + count }));
+        this.#report({ ...(await readStoredStatus(this.db)), isSyncing: false, failure: undefined });
+        return true;
+      } catch (error) {
+        const failure = failureOf(error);
+        if (failure === 'storage') console.error(error);
+        this.#report({ isSyncing: false, failure });
+        return false;
+      }
+    });
+  }
+
+  async write<Result>(work: (db: LocalDb) => Promise<Result>): Promise<Result> {
+    const [result, stored] = await this.db
+      .transaction()
+      .execute(async (db) => [await work(db), await readStoredStatus(db)] as const);
+    this.#report(stored);
+    for (const listener of this.#listeners.records) listener();
+    return result;
+  }
+
+  close(): Promise<void> {
+    return this.#syncing.runExclusive(() => this.db.destroy());
+  }
+
+  async #queue<Result>(work: (db: LocalDb) => Promise<Result>): Promise<Result> {
+    const result = await this.write(work);
+    for (const listener of this.#listeners.queued) listener();
+    return result;
+  }
+
+  #report(change: Partial<SyncStatus>): void {
+    this.#status = { ...this.#status, ...change };
+    for (const listener of this.#listeners.status) listener();
+  }
+}

@@ -1,0 +1,105 @@
+import { mergeOrigins, type Origin } from '@trace/domain/lots/origins';
+import type { Lot } from '@trace/domain/lots/records';
+import { downstreamShares, walkUpstream, type TraceNode } from '@trace/domain/lots/trace';
+import { sql, type RawBuilder } from 'kysely';
+import type { LocalDb } from '../storage/tables.ts';
+
+export interface TracedLot extends Pick<
+  Lot,
+  'id' | 'code' | 'made_by' | 'state' | 'qty_g' | 'unit' | 'sources' | 'supplier' | 'producer_id'
+> {
+  facility: string;
+  producer_name: string | null;
+  region: string | null;
+  country: string | null;
+}
+
+/** A step of the goods from one lot to the next, by its part of the traced lot. */
+export interface TraceLink {
+  from: string;
+  to: string;
+  share: number;
+}
+
+/** A trace as far as the organization's own gate, which is as far as a device can see. */
+export interface LocalTrace {
+  lots: Map<string, TracedLot>;
+  links: TraceLink[];
+  /** Upstream, each lot's share of the traced one. Downstream, the traced one's share of each lot. */
+  shares: Map<string, number>;
+}
+
+async function readLots(
+  db: LocalDb,
+  lotId: string,
+  step: RawBuilder<unknown>,
+): Promise<Map<string, TracedLot>> {
+  const { rows } = await sql<TracedLot>`
+    with recursive reached (id) as (select ${lotId} union ${step})
+    select lots.id, lots.code, made_by, state, qty_g, unit, sources, supplier, producer_id,
+      facilities.name as facility, producers.name as producer_name, producers.region, producers.country
+    from reached cross join lots on lots.id = reached.id
+    left join facilities on facilities.id = lots.facility_id
+    left join producers on producers.id = lots.producer_id`.execute(db);
+  return new Map(rows.map((lot) => [lot.id, lot]));
+}
+
+function graphOf(lots: Map<string, TracedLot>): Map<string, TraceNode<string>> {
+  const graph = new Map<string, TraceNode<string>>();
+  for (const { id, sources } of lots.values()) {
+    const own = sources.filter((source) => !source.disclose);
+    graph.set(id, {
+      parents: own.map((source) => source.lot_id),
+      weights: own.map((source) => source.mass_g),
+    });
+  }
+  return graph;
+}
+
+export async function traceUpstream(db: LocalDb, lotId: string): Promise<LocalTrace> {
+  const lots = await readLots(
+    db,
+    lotId,
+    sql`
+    select source.value ->> 'lot_id' from reached cross join lots on lots.id = reached.id, json_each(lots.sources) source
+    where source.value ->> 'disclose' is null`,
+  );
+  const links: TraceLink[] = [];
+  const shares = walkUpstream(graphOf(lots), lotId, (from, to, share) => links.push({ from, to, share }));
+  return { lots, links, shares };
+}
+
+export async function traceDownstream(db: LocalDb, lotId: string): Promise<LocalTrace> {
+  const lots = await readLots(
+    db,
+    lotId,
+    sql`
+    select made.value from reached cross join lot_events event on event.lot_id = reached.id, json_each(event.linked_lot_ids) made
+    where event.kind in ('transform_in', 'split')`,
+  );
+  const shares = downstreamShares(graphOf(lots), lotId);
+  const whole_g = lots.get(lotId)?.qty_g ?? 1;
+  const links = [...lots.values()].flatMap(({ id, sources }) =>
+    sources.flatMap(({ lot_id, mass_g }) => {
+      const share = lot_id === lotId ? 1 : shares.get(lot_id);
+      return share && id !== lotId
+        ? [{ from: lot_id, to: id, share: Math.min(1, (share * mass_g) / whole_g) }]
+        : [];
+    }),
+  );
+  return { lots, links, shares };
+}
+
+export const isOrigin = (lot: TracedLot): boolean => lot.made_by !== 'transform' && lot.made_by !== 'split';
+
+/** Goods that came from another business count as of unknown origin here; the server can see past a partner's gate. */
+export function localOrigins({ lots, shares }: LocalTrace): Origin[] {
+  return mergeOrigins(
+    [...lots.values()].filter(isOrigin).map(({ id, country, region, producer_id, producer_name }) => ({
+      share: shares.get(id) ?? 0,
+      country,
+      region,
+      ...(producer_id && { producer_id, producer_name: producer_name ?? undefined }),
+    })),
+  );
+}

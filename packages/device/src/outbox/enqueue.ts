@@ -1,0 +1,56 @@
+import { schemaVersionOf } from '@trace/domain/commands/command';
+import type { Intent } from '@trace/domain/commands/run';
+import type { Problem } from '@trace/domain/refusals';
+import { putRows } from '../storage/replica.ts';
+import type { LocalDb } from '../storage/tables.ts';
+import { isRefusal, LocalBatch, type Owner } from './local-batch.ts';
+
+export interface Clock {
+  now(): string;
+  newId(): string;
+}
+
+export interface LocalResult<Data = unknown> {
+  /** The data as queued, with its lot codes. */
+  data: Data;
+  /** Why it was refused and not queued, or why it was queued but has to wait. */
+  problem?: Problem;
+}
+
+/** Decides each intent and queues those that pass. Effects and queue entries share the caller's transaction. */
+export async function enqueue(
+  db: LocalDb,
+  owner: Owner,
+  clock: Clock,
+  given: readonly Intent[],
+): Promise<LocalResult[]> {
+  const batch = await LocalBatch.open(db, owner);
+  const actedAt = clock.now();
+  const changes: { id: string; intent: Intent }[] = [];
+  for (const intent of given) {
+    const id = clock.newId();
+    changes.push({ id, intent: await batch.withCodes(intent, id, actedAt) });
+  }
+  await batch.prefetch(changes.map(({ intent }) => intent));
+
+  const results: LocalResult[] = [];
+  const entries: unknown[][] = [];
+  for (const { id, intent } of changes) {
+    const problem = await batch.decide(intent, id, actedAt);
+    results.push({ data: intent.data, problem });
+    if (isRefusal(problem)) continue;
+    entries.push([
+      id,
+      intent.command.type,
+      schemaVersionOf(intent.command),
+      intent.data,
+      actedAt,
+      batch.settings.seen ?? '',
+      'queued',
+    ]);
+  }
+  if (entries.length === 0) return results;
+  await batch.save();
+  await putRows(db, 'outbox', ['id', 'type', 'schema_version', 'data', 'acted_at', 'seen', 'state'], entries);
+  return results;
+}

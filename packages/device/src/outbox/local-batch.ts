@@ -1,0 +1,95 @@
+import type { Actor } from '@trace/domain/commands/command';
+import { attempt, decide, prefetch, type Intent } from '@trace/domain/commands/run';
+import { Workspace, type Storage } from '@trace/domain/commands/workspace';
+import { lotSerial } from '@trace/domain/lots/label';
+import type { AnyRow, RecordType } from '@trace/domain/records/record-type';
+import { refuse, statusOf, type Problem } from '@trace/domain/refusals';
+import { WAITING } from '@trace/domain/sync/protocol';
+import { loadRows, putPending } from '../storage/replica.ts';
+import { readSettings, writeSettings, type Settings } from '../storage/settings.ts';
+import type { LocalDb } from '../storage/tables.ts';
+
+/** Whose database this is. */
+export interface Owner {
+  orgId: string;
+  userId: string;
+}
+
+/** Decides changes against the replica, within the caller's transaction. */
+export class LocalBatch implements Storage {
+  readonly side = 'device';
+  readonly orgId: string;
+  readonly settings: Settings;
+  readonly #db: LocalDb;
+  readonly #actor: Actor;
+  readonly #workspace = new Workspace(this);
+  #lotSerial: number;
+
+  static async open(db: LocalDb, { orgId, userId }: Owner): Promise<LocalBatch> {
+    const user = await db
+      .selectFrom('users')
+      .select(['roles', 'facility_ids'])
+      .where('id', '=', userId)
+      .executeTakeFirst();
+    return new LocalBatch(
+      db,
+      orgId,
+      { user_id: userId, roles: [], facility_ids: [], ...user },
+      await readSettings(db),
+    );
+  }
+
+  private constructor(db: LocalDb, orgId: string, actor: Actor, settings: Settings) {
+    this.#db = db;
+    this.orgId = orgId;
+    this.#actor = actor;
+    this.settings = settings;
+    this.#lotSerial = Number(settings.lot_serial ?? 0);
+  }
+
+  load(_: string, record: RecordType, column: string, values: string[]): Promise<AnyRow[]> {
+    return loadRows(this.#db, record, column, values);
+  }
+
+  nextLotSerial(): string {
+    return lotSerial(this.settings.prefix ?? refuse('not_synced_yet'), ++this.#lotSerial);
+  }
+
+  prefetch(intents: readonly Intent[]): Promise<void> {
+    return prefetch(this.#workspace, intents);
+  }
+
+  /** The intent with the lot codes that it lacked. */
+  async withCodes({ command, data }: Intent, changeId: string, actedAt: string): Promise<Intent> {
+    let coded = data;
+    if (command.withCodes) {
+      await attempt(this.#workspace, this.#occasion(changeId, actedAt), (context) => {
+        coded = command.withCodes?.(data, () => context.newLotCode());
+      });
+    }
+    return { command, data: coded };
+  }
+
+  /** A change that must wait is no failure: it is shown as far as it can be, and its problem says why. */
+  async decide(intent: Intent, changeId: string, actedAt: string): Promise<Problem | undefined> {
+    const occasion = this.#occasion(changeId, actedAt);
+    const { problem } = await decide(this.#workspace, occasion, intent);
+    if (problem && statusOf(problem.code) === WAITING) {
+      await attempt(this.#workspace, occasion, (context) => intent.command.meanwhile?.(intent.data, context));
+    }
+    return problem;
+  }
+
+  async save(): Promise<void> {
+    await putPending(this.#db, this.#workspace.writes());
+    if (this.#lotSerial !== Number(this.settings.lot_serial ?? 0))
+      await writeSettings(this.#db, { lot_serial: String(this.#lotSerial) });
+  }
+
+  #occasion(changeId: string, actedAt: string): Parameters<typeof decide>[1] {
+    return { changeId, actor: this.#actor, deviceId: this.settings.device_id, now: actedAt, actedAt };
+  }
+}
+
+export const isRefusal = (problem: Problem | undefined): problem is Problem =>
+  problem !== undefined && statusOf(problem.code) !== WAITING;

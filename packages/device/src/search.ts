@@ -1,0 +1,16 @@
+import { fold } from '@trace/domain/text';
+import { sql, type RawBuilder } from 'kysely';
+
+/** True where every typed word occurs in one of the `search` columns, whatever the case and accents. */
+export function matches(typed: string | undefined, ...columns: `${string}.search`[]): RawBuilder<boolean> {
+  const words = fold(typed ?? '')
+    .split(/\s+/)
+    .filter(Boolean);
+  if (words.length === 0) return sql`1`;
+  const inAnyColumn = (word: string): RawBuilder<unknown> =>
+    sql`(${sql.join(
+      columns.map((column) => sql`instr(${sql.ref(column)}, ${word})`),
+      sql` or `,
+    )})`;
+  return sql`(${sql.join(words.map(inAnyColumn), sql` and `)})`;
+}

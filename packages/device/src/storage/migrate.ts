@@ -1,0 +1,87 @@
+import type { ColumnKind } from '@trace/domain/records/column';
+import { allColumns, type RecordType } from '@trace/domain/records/record-type';
+import { RECORDS } from '@trace/domain/records/registry';
+import { Refusal } from '@trace/domain/refusals';
+import { sql } from 'kysely';
+import { readSettings, writeSettings } from './settings.ts';
+import type { LocalDb } from './tables.ts';
+
+/** For what exists only on the device. Each entry is one version; never edit one that has been released. */
+const MIGRATIONS: readonly (readonly string[])[] = [
+  [
+    'create table settings (name text primary key, value text not null) without rowid',
+    `create table outbox (
+      position integer primary key autoincrement, id text not null unique, type text not null,
+      schema_version integer not null, data text not null, acted_at text not null, seen text not null,
+      state text not null, code text, details text, answered_at text)`,
+    'create index outbox_state on outbox (state, position)',
+    'create table confirmed (record text not null, id text not null, row text, primary key (record, id)) without rowid',
+  ],
+];
+
+const AFFINITY: Partial<Record<ColumnKind, string>> = {
+  integer: 'integer',
+  boolean: 'integer',
+  grams: 'integer',
+  real: 'real',
+};
+
+const indexesOf = ({ indexes = [], searchable, listedBy }: RecordType): string[] => [
+  ...indexes,
+  ...(searchable ? ['search'] : []),
+  ...(listedBy ? [listedBy] : []),
+];
+
+async function shapeTable(db: LocalDb, record: RecordType): Promise<void> {
+  const table = sql.table(record.name);
+  const wanted = Object.entries(allColumns(record))
+    .filter(([name]) => name !== 'id')
+    .map(([name, column]) => ({
+      name,
+      column,
+      definition: sql`${sql.ref(name)} ${sql.raw(AFFINITY[column.kind] ?? 'text')}`,
+    }));
+  await sql`create table if not exists ${table} (
+    id text primary key, org_id text, sync_state text, search text, ${sql.join(wanted.map(({ definition }) => definition))})`.execute(
+    db,
+  );
+
+  const present = await sql<{ name: string }>`select name from pragma_table_info(${record.name})`.execute(db);
+  for (const { name, column, definition } of wanted) {
+    if (present.rows.some((row) => row.name === name)) continue;
+    await sql`alter table ${table} add column ${definition}`.execute(db);
+    if ('fallback' in column)
+      await sql`update ${table} set ${sql.ref(name)} = ${column.fallback}`.execute(db);
+  }
+  for (const name of indexesOf(record)) {
+    await sql`create index if not exists ${sql.ref(`${record.name}_${name}`)} on ${table} (${sql.ref(name)})`.execute(
+      db,
+    );
+  }
+}
+
+/**
+ * The replica's tables follow from the record declarations. When those have grown, the old rows stay
+ * usable offline, and the next sync pulls everything afresh to fill the new columns.
+ */
+async function shapeReplica(db: LocalDb): Promise<void> {
+  const replica_shape = JSON.stringify(
+    RECORDS.map((record) => [record.name, Object.keys(record.columns), indexesOf(record)]),
+  );
+  if ((await readSettings(db)).replica_shape === replica_shape) return;
+  for (const record of RECORDS) await shapeTable(db, record);
+  await writeSettings(db, { replica_shape, cursor: undefined });
+}
+
+export async function migrate(db: LocalDb, newId: () => string): Promise<void> {
+  await db.transaction().execute(async (tx) => {
+    const version =
+      (await sql<{ user_version: number }>`select * from pragma_user_version`.execute(tx)).rows[0]
+        ?.user_version ?? 0;
+    if (version > MIGRATIONS.length) throw new Refusal('newer_data');
+    for (const statement of MIGRATIONS.slice(version).flat()) await sql.raw(statement).execute(tx);
+    if (version < MIGRATIONS.length) await sql.raw(`pragma user_version = ${MIGRATIONS.length}`).execute(tx);
+    if (version === 0) await writeSettings(tx, { device_id: newId() });
+    await shapeReplica(tx);
+  });
+}

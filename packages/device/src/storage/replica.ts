@@ -1,0 +1,119 @@
+import type { TableWrites } from '@trace/domain/commands/workspace';
+import { allColumns, type AnyRow, type RecordType } from '@trace/domain/records/record-type';
+import { recordNamed, RECORDS } from '@trace/domain/records/registry';
+import { unpackColumn, type PackedTable } from '@trace/domain/sync/packing';
+import { fold } from '@trace/domain/text';
+import { sql, type RawBuilder } from 'kysely';
+import type { LocalDb, SyncState } from './tables.ts';
+
+/** A list as one parameter, for `in`. SQLite limits how many parameters a statement may have. */
+export const listOf = (values: readonly string[]): RawBuilder<string> =>
+  sql`(select value from json_each(${values}))`;
+
+/** Any number of rows in one statement: one by one is 25 times slower in a browser. */
+export async function putRows(
+  db: LocalDb,
+  table: string,
+  names: readonly string[],
+  rows: readonly unknown[][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  await sql`insert or replace into ${sql.table(table)} (${sql.join(names.map((name) => sql.ref(name)))})
+    select ${sql.raw(names.map((_, index) => `value ->> ${index}`).join())} from json_each(${rows})`.execute(
+    db,
+  );
+}
+
+function putRecords(
+  db: LocalDb,
+  record: RecordType,
+  names: string[],
+  rows: unknown[][],
+  state: SyncState,
+): Promise<void> {
+  const searched = (record.searchable ?? []).map((name) => names.indexOf(name));
+  for (const row of rows)
+    row.push(state, searched.length > 0 ? fold(searched.map((index) => row[index]).join(' ')) : null);
+  return putRows(db, record.name, [...names, 'sync_state', 'search'], rows);
+}
+
+function putObjects(
+  db: LocalDb,
+  record: RecordType,
+  rows: readonly AnyRow[],
+  state: SyncState,
+): Promise<void> {
+  const names = ['org_id', ...Object.keys(allColumns(record))];
+  return putRecords(
+    db,
+    record,
+    names,
+    rows.map((row) => names.map((name) => row[name] ?? null)),
+    state,
+  );
+}
+
+export async function loadRows(
+  db: LocalDb,
+  record: RecordType,
+  column: string,
+  values: string[],
+): Promise<AnyRow[]> {
+  return (
+    await sql<AnyRow>`select * from ${sql.table(record.name)} where ${sql.ref(column)} in ${listOf(values)}`.execute(
+      db,
+    )
+  ).rows;
+}
+
+/** Stores rows from the server. Tables and columns that only a newer app knows are pulled again by that app. */
+export async function putPulled(
+  db: LocalDb,
+  orgId: string,
+  { name, count, columns }: PackedTable,
+): Promise<void> {
+  const record = recordNamed(name);
+  if (!record) return;
+  const known = Object.entries(allColumns(record)).filter(([column]) => column in columns);
+  const lists = known.map(([column, { kind }]) => unpackColumn(kind, columns[column] as unknown[]));
+  const rows = Array.from({ length: count }, (_, index) => [orgId, ...lists.map((list) => list[index])]);
+  await putRecords(db, record, ['org_id', ...known.map(([column]) => column)], rows, 'synced');
+}
+
+/** Shows the effects of unsent work, after putting the server's version of each row aside. */
+export async function putPending(
+  db: LocalDb,
+  writes: readonly TableWrites[],
+  state: SyncState = 'pending',
+): Promise<void> {
+  const aside = writes.flatMap(({ record, inserted, replaced }) => [
+    ...inserted.map((row) => [record.name, row.id, null]),
+    ...replaced.map((row) => [record.name, row.id, row]),
+  ]);
+  if (aside.length === 0) return;
+  await sql`insert or ignore into confirmed select value ->> 0, value ->> 1, value ->> 2 from json_each(${aside})`.execute(
+    db,
+  );
+  for (const { record, inserted, updated } of writes)
+    await putObjects(db, record, [...inserted, ...updated], state);
+}
+
+/** Takes all unsent work's effects out again, leaving what the server has confirmed. */
+export async function restoreConfirmed(db: LocalDb): Promise<void> {
+  const aside = await db.selectFrom('confirmed').selectAll().execute();
+  for (const name of new Set(aside.map((entry) => entry.record))) {
+    const record = recordNamed(name) as RecordType;
+    await sql`delete from ${sql.table(name)} where id in (select id from confirmed where record = ${name} and row is null)`.execute(
+      db,
+    );
+    const rows = aside.flatMap((entry) =>
+      entry.record === name && entry.row ? [JSON.parse(entry.row) as AnyRow] : [],
+    );
+    await putObjects(db, record, rows, 'synced');
+  }
+  if (aside.length > 0) await db.deleteFrom('confirmed').execute();
+}
+
+export async function clearReplica(db: LocalDb): Promise<void> {
+  for (const { name } of RECORDS) await db.deleteFrom(name).execute();
+}

@@ -1,0 +1,25 @@
+import type { LocalDb } from './tables.ts';
+
+export interface Settings {
+  device_id: string;
+  /** Where the next pull starts. Without one it starts afresh, and replaces the replica. */
+  cursor?: string;
+  /** The last cursor whose rows are in the replica. */
+  seen?: string;
+  prefix?: string;
+  lot_serial?: string;
+  public_url?: string;
+  last_sync_at?: string;
+  /** The tables and columns that the replica was last shaped for. */
+  replica_shape?: string;
+}
+
+export async function readSettings(db: LocalDb): Promise<Settings> {
+  const rows = await db.selectFrom('settings').selectAll().execute();
+  return Object.fromEntries(rows.map(({ name, value }) => [name, value])) as unknown as Settings;
+}
+
+export async function writeSettings(db: LocalDb, settings: Partial<Settings>): Promise<void> {
+  const rows = Object.entries(settings).map(([name, value]) => ({ name, value: value ?? '' }));
+  await db.insertInto('settings').orReplace().values(rows).execute();
+}

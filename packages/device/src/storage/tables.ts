@@ -1,0 +1,52 @@
+import type { Tables as RecordTables } from '@trace/domain/records/registry';
+import type { Details, RefusalCode } from '@trace/domain/refusals';
+import type { Generated, Kysely, Selectable } from 'kysely';
+
+export type SyncState = 'synced' | 'pending' | 'conflict';
+
+/** What a device adds to each record. `search` is its searchable columns, folded. */
+export interface LocalColumns {
+  sync_state: SyncState;
+  search: string | null;
+}
+
+export type EntryState =
+  /** Not answered yet. */
+  | 'queued'
+  /** Accepted, and its rows not pulled yet. */
+  | 'applied'
+  /** Accepted and pulled. Kept for a while, in case the server goes back to a backup. */
+  | 'settled'
+  /** Settled, and to be sent again because the server did. */
+  | 'resend'
+  | 'waiting'
+  | 'held'
+  | 'refused'
+  | 'conflict'
+  /** Discarded while it was waiting or held, which the server has yet to hear. */
+  | 'withdrawn';
+
+interface OutboxTable {
+  position: Generated<number>;
+  id: string;
+  type: string;
+  schema_version: number;
+  data: Record<string, unknown>;
+  acted_at: string;
+  seen: string;
+  state: EntryState;
+  code: RefusalCode | null;
+  details: Details | null;
+  answered_at: string | null;
+}
+export type Entry = Selectable<OutboxTable>;
+
+export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & LocalColumns } & {
+  outbox: OutboxTable;
+  /** The server's version of each row that unsent work has changed, as JSON; null where that work made the row. */
+  confirmed: { record: string; id: string; row: string | null };
+  settings: { name: string; value: string };
+};
+
+/** A user's own copy of their organization's records, with their unsent work laid over it. */
+export type LocalDb = Kysely<Tables>;

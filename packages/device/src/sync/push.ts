@@ -1,0 +1,121 @@
+import { Refusal, statusOf } from '@trace/domain/refusals';
+import {
+  APPLIED,
+  CONFLICT,
+  HELD,
+  MAX_CHANGES_PER_PUSH,
+  WAITING,
+  type Outcome,
+} from '@trace/domain/sync/protocol';
+import { sql } from 'kysely';
+import { rebase } from '../outbox/rebase.ts';
+import { listOf } from '../storage/replica.ts';
+import type { Entry, EntryState } from '../storage/tables.ts';
+import type { Link } from './link.ts';
+
+const TO_SEND: EntryState[] = ['queued', 'resend', 'waiting', 'held'];
+/** Small enough to get through a weak link before the timeout. A larger change travels alone. */
+const PUSH_BYTES = 1_000_000;
+
+const STATE_AFTER: Record<number, EntryState> = {
+  [APPLIED]: 'applied',
+  [WAITING]: 'waiting',
+  [HELD]: 'held',
+  [CONFLICT]: 'conflict',
+};
+
+function stateAfter(entry: Entry, { status }: Outcome): EntryState {
+  // The replica still has a resent change's rows, so it must not be replayed over them.
+  if (status === APPLIED && entry.state === 'resend') return 'settled';
+  return STATE_AFTER[status] ?? 'refused';
+}
+
+/** If the server rejects a whole request as malformed or too large, the change at fault is found by halving. */
+async function send(link: Link, entries: Entry[]): Promise<Outcome[]> {
+  const changes = entries.map(({ id, type, schema_version, data, seen, acted_at }) => ({
+    id,
+    type,
+    schema_version,
+    data,
+    seen,
+    updated_at: acted_at,
+  }));
+  try {
+    return (await link.api.post<{ results: Outcome[] }>('/sync', { device_id: link.deviceId, changes }))
+      .results;
+  } catch (error) {
+    if (!(error instanceof Refusal) || (error.code !== 'bad_request' && error.code !== 'too_large'))
+      throw error;
+    if (entries.length === 1)
+      return entries.map(({ id }) => ({
+        id,
+        status: statusOf(error.code),
+        code: error.code,
+        details: error.details,
+      }));
+    const half = Math.floor(entries.length / 2);
+    return [...(await send(link, entries.slice(0, half))), ...(await send(link, entries.slice(half)))];
+  }
+}
+
+async function record(link: Link, entries: Entry[], outcomes: Outcome[]): Promise<void> {
+  const answers = entries
+    .map((entry, index) => {
+      const outcome = outcomes[index] as Outcome;
+      return {
+        id: entry.id,
+        was: entry.state,
+        state: stateAfter(entry, outcome),
+        code: outcome.code,
+        details: outcome.details,
+      };
+    })
+    .filter(({ was, state }) => state !== was);
+  if (answers.length === 0) return;
+
+  await link.write(async (db) => {
+    // An entry that the user discarded while it was under way keeps its new state.
+    const store = (): Promise<unknown> =>
+      sql`update outbox set state = value ->> 'state', code = value ->> 'code', details = value ->> 'details', answered_at = ${link.clock.now()}
+        from json_each(${answers}) where outbox.id = value ->> 'id' and outbox.state = value ->> 'was'`.execute(
+        db,
+      );
+    const hasLostEffects = answers.some(({ state }) => state === 'refused' || state === 'conflict');
+    await (hasLostEffects ? rebase(db, link.owner, store) : store());
+  });
+}
+
+async function pushWithdrawals(link: Link): Promise<void> {
+  const entries = await link.db
+    .selectFrom('outbox')
+    .select('id')
+    .where('state', '=', 'withdrawn')
+    .limit(MAX_CHANGES_PER_PUSH)
+    .execute();
+  if (entries.length === 0) return;
+  const withdrawn = entries.map(({ id }) => id);
+  await link.api.post('/sync', { device_id: link.deviceId, changes: [], withdrawn });
+  await link.write((db) => db.deleteFrom('outbox').where('id', 'in', listOf(withdrawn)).execute());
+}
+
+/** Sends the queue, oldest first, and stores each answer. */
+export async function push(link: Link): Promise<void> {
+  await pushWithdrawals(link);
+  for (let after = 0; ;) {
+    const due = await link.db
+      .selectFrom('outbox')
+      .selectAll()
+      .select(sql<number>`length(data)`.as('bytes'))
+      .where('state', 'in', TO_SEND)
+      .where('position', '>', after)
+      .orderBy('position')
+      .limit(MAX_CHANGES_PER_PUSH)
+      .execute();
+    let bytes = 0;
+    const entries = due.filter((entry, index) => (bytes += entry.bytes) <= PUSH_BYTES || index === 0);
+    const last = entries.at(-1);
+    if (!last) return;
+    await record(link, entries, await send(link, entries));
+    after = last.position;
+  }
+}

@@ -1,0 +1,40 @@
+import type { Enrolment } from '@trace/domain/sync/protocol';
+import { readSettings, writeSettings } from '../storage/settings.ts';
+import type { Link } from './link.ts';
+import { pull } from './pull.ts';
+import { push } from './push.ts';
+
+/** How far back a server can be restored without losing what this device sent. */
+const KEEP_SETTLED_DAYS = 90;
+const DAY_MS = 86_400_000;
+
+export async function enrol(link: Link): Promise<void> {
+  const { prefix } = await readSettings(link.db);
+  await writeSettings(
+    link.db,
+    await link.api.post<Enrolment>('/api/devices', { device_id: link.deviceId, prefix }),
+  );
+}
+
+/** Pushes, then pulls. Nothing is pulled unless the push got through, or a lost reply could be replayed twice. */
+export async function syncRound(link: Link, onRows: (count: number) => void): Promise<void> {
+  await push(link);
+  while ((await pull(link, onRows)) === 'restored') {
+    await enrol(link);
+    await link.write(async (db) => {
+      await db.updateTable('outbox').set({ state: 'resend' }).where('state', '=', 'settled').execute();
+      await db.updateTable('outbox').set({ state: 'queued' }).where('state', '=', 'applied').execute();
+      await writeSettings(db, { cursor: undefined });
+    });
+    await push(link);
+  }
+
+  const now = link.clock.now();
+  const expired = new Date(Date.parse(now) - KEEP_SETTLED_DAYS * DAY_MS).toISOString();
+  await link.db
+    .deleteFrom('outbox')
+    .where('state', '=', 'settled')
+    .where('answered_at', '<', expired)
+    .execute();
+  await writeSettings(link.db, { last_sync_at: now });
+}

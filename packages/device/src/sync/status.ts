@@ -1,0 +1,51 @@
+import { Refusal } from '@trace/domain/refusals';
+import { Unreachable } from '../server-api.ts';
+import { readSettings } from '../storage/settings.ts';
+import type { EntryState, LocalDb } from '../storage/tables.ts';
+
+/** Why the last sync did not finish. None of these costs the user any work. */
+export type SyncFailure = 'offline' | 'signed_out' | 'server' | 'storage';
+
+export interface StoredStatus {
+  /** Changes that the server has not answered yet. */
+  pending: number;
+  /** Changes that wait for another one. */
+  waiting: number;
+  /** Refusals and conflicts, which need the user. */
+  problems: number;
+  lastSyncAt?: string;
+  /** The address that labels point to. */
+  publicUrl?: string;
+}
+
+export interface SyncStatus extends StoredStatus {
+  isSyncing: boolean;
+  /** Rows received so far in the running sync. */
+  pulledRows: number;
+  failure?: SyncFailure;
+}
+
+export function failureOf(error: unknown): SyncFailure {
+  if (error instanceof Unreachable) return 'offline';
+  if (error instanceof Refusal) return error.code === 'signed_out' ? 'signed_out' : 'server';
+  return 'storage';
+}
+
+export async function readStoredStatus(db: LocalDb): Promise<StoredStatus> {
+  const counted = await db
+    .selectFrom('outbox')
+    .select(({ fn }) => ['state', fn.countAll<number>().as('count')])
+    .where('state', 'in', ['queued', 'resend', 'withdrawn', 'waiting', 'held', 'refused', 'conflict'])
+    .groupBy('state')
+    .execute();
+  const total = (...states: EntryState[]): number =>
+    counted.reduce((sum, { state, count }) => sum + (states.includes(state) ? count : 0), 0);
+  const { last_sync_at, public_url } = await readSettings(db);
+  return {
+    pending: total('queued', 'resend', 'withdrawn'),
+    waiting: total('waiting', 'held'),
+    problems: total('refused', 'conflict'),
+    lastSyncAt: last_sync_at,
+    publicUrl: public_url,
+  };
+}

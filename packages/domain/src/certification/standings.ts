@@ -1,0 +1,26 @@
+import type { Standing, Status } from './records.ts';
+
+/** A decision earns a claim for this long, unless the standard says otherwise. */
+export const VALID_MONTHS = 12;
+
+const WORST_TO_BEST: readonly Status[] = ['registered', 'in_conversion', 'compliant', 'certified'];
+
+/** The latest entry under each standard. The organization's own rules count only until there is another. */
+export function currentStandings(history: readonly Standing[]): Standing[] {
+  const latest = new Map<string | null, Standing>();
+  for (const entry of history) {
+    if (entry.position > (latest.get(entry.standard_id)?.position ?? 0)) latest.set(entry.standard_id, entry);
+  }
+  if (latest.size > 1) latest.delete(null);
+  return [...latest.values()];
+}
+
+/** Any suspension suspends the producer; otherwise the best standing counts. */
+export function overallStatus(history: readonly Standing[]): Status {
+  const held = new Set(currentStandings(history).map((standing) => standing.status));
+  if (held.has('suspended')) return 'suspended';
+  return WORST_TO_BEST.findLast((status) => held.has(status)) ?? 'registered';
+}
+
+export const earnsClaim = (standing: Standing, today: string): boolean =>
+  (standing.status === 'compliant' || standing.status === 'certified') && today <= standing.valid_until;

@@ -1,0 +1,81 @@
+import type { AnyRow, RecordType } from '../records/record-type.ts';
+import { TableCache } from './table-cache.ts';
+
+/** What a workspace needs from the database under it. */
+export interface Storage {
+  readonly orgId: string;
+  /** The server numbers versions and reaches other organizations; a device does neither. */
+  readonly side: 'server' | 'device';
+  /** The rows whose column holds one of the values. The column `org_id` asks for the whole table. */
+  load(orgId: string, record: RecordType, column: string, values: string[]): Promise<AnyRow[]>;
+  /** The prefix and running number of a lot code that no other device can make. */
+  nextLotSerial(): string;
+}
+
+export interface TableWrites {
+  orgId: string;
+  record: RecordType;
+  inserted: AnyRow[];
+  updated: AnyRow[];
+  /** The stored state of each row in `updated`, in the same order. */
+  replaced: AnyRow[];
+}
+
+/** The memory in which a batch of changes is decided, to be written out in one go. */
+export class Workspace {
+  readonly storage: Storage;
+  readonly #caches = new Map<string, Map<RecordType, TableCache>>();
+
+  constructor(storage: Storage) {
+    this.storage = storage;
+  }
+
+  table(orgId: string, record: RecordType): TableCache {
+    let tables = this.#caches.get(orgId);
+    if (!tables) this.#caches.set(orgId, (tables = new Map()));
+    let cache = tables.get(record);
+    if (!cache) tables.set(record, (cache = new TableCache()));
+    return cache;
+  }
+
+  /** Every organization that has been read or asked for. */
+  get orgIds(): string[] {
+    return [...this.#caches.keys()];
+  }
+
+  get hasMisses(): boolean {
+    for (const tables of this.#caches.values()) {
+      for (const cache of tables.values()) if (cache.misses.size > 0) return true;
+    }
+    return false;
+  }
+
+  /** Loads all that was asked for in vain, with one query per table and column. */
+  async loadMisses(): Promise<void> {
+    for (const [orgId, tables] of this.#caches) {
+      for (const [record, cache] of tables) {
+        for (const [column, missing] of cache.misses) {
+          const values = [...missing];
+          cache.fill(column, values, await this.storage.load(orgId, record, column, values));
+        }
+        cache.misses.clear();
+      }
+    }
+  }
+
+  writes(): TableWrites[] {
+    const all: TableWrites[] = [];
+    for (const [orgId, tables] of this.#caches) {
+      for (const [record, cache] of tables) {
+        if (cache.before.size === 0) continue;
+        const writes: TableWrites = { orgId, record, inserted: [], updated: [], replaced: [] };
+        for (const [id, before] of cache.before) {
+          (before ? writes.updated : writes.inserted).push(cache.get(id) as AnyRow);
+          if (before) writes.replaced.push(before);
+        }
+        all.push(writes);
+      }
+    }
+    return all;
+  }
+}

@@ -1,0 +1,23 @@
+/** What a lot's QR holds. The id is random, so public pages cannot be found by counting. */
+export const publicPageUrl = (publicUrl: string, lotId: string): string => `${publicUrl}/t/${lotId}`;
+
+const LOT_ID = /(?:^|\/t\/)([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})(?:[/?#]|$)/i;
+
+/** Reads what a scanner or a person entered: a label's address, a bare id, or a lot code. */
+export function readLabel(
+  text: string,
+): { lot_id: string; lot_code?: undefined } | { lot_id?: undefined; lot_code: string } {
+  const id = LOT_ID.exec(text.trim())?.[1];
+  return id ? { lot_id: id.toLowerCase() } : { lot_code: text.trim().toUpperCase() };
+}
+
+/** No 0, 1, I, L, O or U: nothing that a worn label or a hurried reader confuses. */
+export const PREFIX_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+/** The server's own prefix, for lots that come without a code. Nobody else may use it, so it needs no look-up. */
+export const SERVER_PREFIX = 'ZZ';
+
+export const isServerCode = (orgCode: string, code: string): boolean =>
+  new RegExp(`^${orgCode}-\\d{4}-${SERVER_PREFIX}\\d+$`).test(code);
+
+export const lotSerial = (prefix: string, count: number): string => prefix + String(count).padStart(6, '0');

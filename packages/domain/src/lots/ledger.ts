@@ -1,0 +1,132 @@
+import { openException } from '../certification/exceptions.ts';
+import type { Context, View } from '../commands/command.ts';
+import { freeCode } from '../commands/free-code.ts';
+import { input } from '../commands/input.ts';
+import { commodities } from '../organizations/records.ts';
+import { massOf, toKg } from '../quantity.ts';
+import type { Fields, NewRow } from '../records/record-type.ts';
+import { refuse } from '../refusals.ts';
+import { isServerCode } from './label.ts';
+import { lotEvents, lots, type Lot } from './records.ts';
+
+/** Codes are compared in upper case, however they were typed. */
+export const lotCodeInput = input.code.toUpperCase();
+
+export const isInStock = (lot: Pick<Lot, 'state'>): boolean =>
+  lot.state === 'created' || lot.state === 'received';
+
+export function readNewLot(view: View, id: string | null | undefined, code?: string | null): void {
+  view.get(lots, id);
+  view.where(lots, 'code', code);
+  view.where(lotEvents, 'lot_id', id);
+}
+
+export function readLot(view: View, id: string | null | undefined): Lot | undefined {
+  const lot = view.get(lots, id);
+  view.get(commodities, lot?.commodity_id);
+  view.where(lotEvents, 'lot_id', id);
+  return lot;
+}
+
+type NewLot = Omit<NewRow<typeof lots>, 'code' | 'remaining_g' | 'state' | 'unit' | 'made_at'> & {
+  code?: string | null;
+  state?: Lot['state'];
+};
+
+export function createLot(context: Context, lot: NewLot): Lot {
+  if (context.get(lots, lot.id)) refuse('id_taken', { field: 'lot_id' });
+  const wanted = lot.code;
+  const refuseCode = (): never => refuse('lot_code_taken', { field: 'lot_code', code: wanted ?? '' });
+  if (wanted && isServerCode(context.org.code, wanted)) refuseCode();
+  const code = wanted ? freeCode(context, lots, lot.id ?? '', wanted, refuseCode) : context.newLotCode();
+  const created = context.insert(lots, {
+    ...lot,
+    code,
+    unit: context.need(commodities, lot.commodity_id, 'commodity_id').unit,
+    remaining_g: lot.qty_g,
+    state: lot.state ?? 'created',
+    made_at: context.actedAt,
+  });
+  if (wanted && code !== wanted)
+    openException(context, 'lot_code_clash', { lot_id: created.id }, { code: wanted });
+  return created;
+}
+
+/** A lot that can be worked with now, by this actor, and at `facilityId` if one is given. */
+export function needInStock(context: Context, id: string, field: string, facilityId?: string | null): Lot {
+  const lot = context.need(lots, id, field);
+  const details = { id, field, code: lot.code };
+  if (lot.state === 'in_transit') refuse('lot_in_transit', details);
+  if (!isInStock(lot)) refuse('lot_closed', details);
+  if (facilityId && lot.facility_id !== facilityId) refuse('lot_not_here', details);
+  context.workAt(lot.facility_id, id);
+  return lot;
+}
+
+type NewEvent = Omit<NewRow<typeof lotEvents>, 'lot_id' | 'position' | 'at' | 'actor_id'>;
+
+/** Appends an event and moves the lot with it. This is the only place where stock changes. */
+export function post(
+  context: Context,
+  lotId: string,
+  event: NewEvent,
+  moved: Partial<Fields<typeof lots>> = {},
+  field = 'qty',
+): Lot {
+  const lot = context.need(lots, lotId);
+  const remaining_g = lot.remaining_g - (event.drawn_g ?? 0);
+  if (remaining_g < 0) {
+    refuse('over_draw', {
+      field,
+      code: lot.code,
+      remaining: toKg(lot.remaining_g),
+      unit: lot.unit === 'l' ? 'l' : 'kg',
+    });
+  }
+  context.insert(lotEvents, {
+    ...event,
+    lot_id: lot.id,
+    position: context.where(lotEvents, 'lot_id', lot.id).length + 1,
+    at: context.actedAt,
+    actor_id: context.actor.user_id,
+  });
+  return context.update(lots, lot.id, {
+    remaining_g,
+    state: remaining_g === 0 ? 'consumed' : lot.state,
+    ...moved,
+  });
+}
+
+/** Never 0, so that the smallest part still has a place in the trace. */
+export const massIn = (context: Context, lot: Lot, qty_g: number): number =>
+  Math.max(1, massOf(context.need(commodities, lot.commodity_id), qty_g));
+
+/** Takes part or all of a lot's stock into a new lot of the same goods. */
+export function split(
+  context: Context,
+  lot: Lot,
+  qty_g: number,
+  part: { id?: string | null; code?: string | null },
+): Lot {
+  const { commodity_id, facility_id, certified_share, claims, grade } = lot;
+  const created = createLot(context, {
+    id: part.id ?? undefined,
+    code: part.code,
+    commodity_id,
+    facility_id,
+    certified_share,
+    claims,
+    grade,
+    qty_g,
+    made_by: 'split',
+    sources: [{ lot_id: lot.id, mass_g: massIn(context, lot, qty_g) }],
+  });
+  post(context, lot.id, {
+    kind: 'split',
+    from_facility: facility_id,
+    qty_g,
+    drawn_g: qty_g,
+    linked_lot_ids: [created.id],
+  });
+  return created;
+}

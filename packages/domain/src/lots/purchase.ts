@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import { dayIn } from '../calendar.ts';
+import { claimsOf, lowerClaims, type Claimed } from '../certification/claims.ts';
+import { openException, type ExceptionSubject } from '../certification/exceptions.ts';
+import { standings } from '../certification/records.ts';
+import { overallStatus } from '../certification/standings.ts';
+import { defineCommand, type Context } from '../commands/command.ts';
+import { input } from '../commands/input.ts';
+import { needLive } from '../commands/references.ts';
+import { commodities, facilities } from '../organizations/records.ts';
+import { FIELD_ROLES } from '../organizations/roles.ts';
+import { plots } from '../plots/records.ts';
+import { producers } from '../producers/records.ts';
+import { quantityOf, toGrams } from '../quantity.ts';
+import { refuse } from '../refusals.ts';
+import { createLot, lotCodeInput } from './ledger.ts';
+import { lots, purchases } from './records.ts';
+
+/**
+ * A device that knew of a suspension is refused. One that did not has already paid, so the purchase
+ * stands, with the lower of what the device saw and what holds on arrival.
+ */
+function earnedClaims(context: Context, producerId: string, subject: ExceptionSubject): Claimed {
+  const history = context.where(standings, 'producer_id', producerId);
+  const known = history.filter((standing) => context.knew(standing));
+  if (overallStatus(known) === 'suspended') refuse('producer_suspended', { field: 'producer_id' });
+
+  const { today } = context;
+  const seen = claimsOf(known, today);
+  if (known.length === history.length) return seen;
+  const earned = lowerClaims(seen, claimsOf(history, today));
+  const hasLost =
+    earned.certified_share < seen.certified_share ||
+    Object.keys(seen.claims).some((id) => !earned.claims[id]);
+  if (overallStatus(history) === 'suspended') openException(context, 'bought_while_suspended', subject);
+  else if (hasLost) openException(context, 'claim_lowered', subject);
+  return earned;
+}
+
+export const recordPurchase = defineCommand({
+  type: 'purchase.record',
+  summary: 'Buys a harvest from a producer, which creates its lot.',
+  schema: z.strictObject({
+    id: input.id,
+    lot_id: input.id,
+    lot_code: lotCodeInput.nullish(),
+    facility_id: input.id,
+    producer_id: input.id,
+    plot_id: input.id.nullish(),
+    commodity_id: input.id,
+    gross_kg: input.kg,
+    net_kg: input.kg,
+    price_per_kg: input.money,
+    currency: input.currency,
+    grade: input.code.nullish(),
+    paid: z.boolean().optional(),
+  }),
+  roles: FIELD_ROLES,
+  module: 'traceability',
+  makes: ({ id, lot_id }) => [id, lot_id],
+  withCodes: (data, newLotCode) => ({ ...data, lot_code: data.lot_code ?? newLotCode() }),
+  reads(data, view) {
+    view.get(purchases, data.id);
+    view.get(lots, data.lot_id);
+    view.where(lots, 'code', data.lot_code);
+    view.get(facilities, data.facility_id);
+    view.get(commodities, data.commodity_id);
+    view.get(producers, data.producer_id);
+    view.get(plots, data.plot_id);
+    view.where(standings, 'producer_id', data.producer_id);
+  },
+  decide(data, context) {
+    const { id, lot_id, facility_id, producer_id, plot_id, commodity_id, grade } = data;
+    context.workAt(facility_id);
+    if (data.net_kg > data.gross_kg) refuse('net_exceeds_gross', { field: 'net_kg' });
+
+    const subject = { producer_id, purchase_id: id, lot_id };
+    needLive(context, facilities, facility_id, 'facility_id', subject);
+    needLive(context, producers, producer_id, 'producer_id', subject);
+    const commodity = needLive(context, commodities, commodity_id, 'commodity_id', subject);
+    const plot = plot_id ? needLive(context, plots, plot_id, 'plot_id', subject) : undefined;
+    if (plot && plot.producer_id !== producer_id) {
+      if (context.knew(plot)) refuse('plot_of_other_producer', { field: 'plot_id' });
+      openException(context, 'plot_reassigned', subject);
+    }
+
+    const claimed = earnedClaims(context, producer_id, subject);
+    const net_g = toGrams(data.net_kg);
+    const qty_g = quantityOf(commodity, net_g);
+    if (qty_g === 0) refuse('field_not_positive', { field: 'net_kg' });
+    createLot(context, {
+      id: lot_id,
+      code: data.lot_code,
+      commodity_id,
+      facility_id,
+      producer_id,
+      grade,
+      qty_g,
+      made_by: 'purchase',
+      ...claimed,
+    });
+    context.insert(purchases, {
+      ...data,
+      ...claimed,
+      gross_g: toGrams(data.gross_kg),
+      net_g,
+      at: context.actedAt,
+      date: dayIn(context.org.time_zone, context.actedAt),
+      actor_id: context.actor.user_id,
+    });
+  },
+});

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { defineCommand, type Books, type View } from '../commands/command.ts';
+import { input } from '../commands/input.ts';
+import type { Fields } from '../records/record-type.ts';
+import { refuse } from '../refusals.ts';
+import { organizations, partners, type Partner } from './records.ts';
+
+const partnerRow = (view: View, orgId: string): Partner | undefined =>
+  view.where(partners, 'partner_org_id', orgId)[0];
+
+export const isActivePartner = (partner: Partner): boolean => partner.added_by_us && partner.added_by_them;
+
+export function needPartner(view: View, orgId: string, field: string): Partner {
+  const partner = partnerRow(view, orgId);
+  return partner && isActivePartner(partner) ? partner : refuse('not_a_partner', { field });
+}
+
+function notePartner(books: Books, orgId: string, fields: Partial<Fields<typeof partners>>): void {
+  const stored = partnerRow(books, orgId);
+  if (stored) books.update(partners, stored.id, fields);
+  else books.insert(partners, { ...fields, partner_org_id: orgId });
+}
+
+export const addPartner = defineCommand({
+  type: 'partner.add',
+  summary: 'Adds another organization. The two are partners once each has added the other.',
+  schema: z.strictObject({ org_id: input.id }),
+  roles: ['admin'],
+  reads({ org_id }, view) {
+    partnerRow(view, org_id);
+    const other = view.abroad(org_id);
+    if (other?.get(organizations, org_id)) partnerRow(other, view.orgId);
+  },
+  decide({ org_id }, context) {
+    if (org_id === context.orgId) refuse('partner_is_self', { field: 'org_id' });
+    const other = context.abroad(org_id);
+    notePartner(context, org_id, { added_by_us: true, name: other?.org.name });
+    if (other) notePartner(other, context.orgId, { added_by_them: true, name: context.org.name });
+  },
+});

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { openException } from '../certification/exceptions.ts';
+import { freeCode } from '../commands/free-code.ts';
+import { input } from '../commands/input.ts';
+import { plainCommands } from '../commands/plain.ts';
+import { lots } from '../lots/records.ts';
+import { FIELD_ROLES } from '../organizations/roles.ts';
+import { refuse } from '../refusals.ts';
+import { GENDERS, producers } from './records.ts';
+
+export const producerCommands = plainCommands({
+  noun: 'producer',
+  record: producers,
+  roles: FIELD_ROLES,
+  fields: z.object({
+    code: input.code,
+    name: input.name,
+    gender: z.enum(GENDERS).nullish(),
+    birth_year: input.year.nullish(),
+    village: input.name.nullish(),
+    region: input.name.nullish(),
+    country: input.country.nullish(),
+    household_size: z.int().min(1).max(200).nullish(),
+    group: input.name.nullish(),
+    consent: z.boolean().optional(),
+    photo_key: input.name.nullish(),
+  }),
+  personal: ['name', 'gender', 'birth_year', 'village', 'household_size', 'group', 'photo_key'],
+  reads: ({ code }, view) => view.where(producers, 'code', code),
+  settle(fields, context, stored) {
+    if (!fields.consent) refuse('consent_required', { field: 'consent' });
+    if (fields.birth_year && fields.birth_year > Number(context.today.slice(0, 4))) {
+      refuse('birth_year_in_future', { field: 'birth_year' });
+    }
+    const code = freeCode(context, producers, fields.id, fields.code, () =>
+      refuse('producer_code_taken', { field: 'code', code: fields.code }),
+    );
+    if (code !== fields.code) {
+      openException(context, 'producer_code_clash', { producer_id: fields.id }, { code: fields.code });
+    }
+    return {
+      ...fields,
+      code,
+      country: fields.country ?? context.org.country,
+      consent: true,
+      consent_at: stored?.consent_at ?? context.actedAt,
+      status: stored?.status,
+    };
+  },
+  beforeArchive({ id }, context) {
+    if (context.where(lots, 'producer_id', id).some((lot) => lot.remaining_g > 0))
+      refuse('producer_has_open_lots');
+  },
+});

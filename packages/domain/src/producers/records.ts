@@ -1,0 +1,33 @@
+import { STATUSES } from '../certification/records.ts';
+import { FIELD_ROLES } from '../organizations/roles.ts';
+import { column, optional, withDefault } from '../records/column.ts';
+import { defineRecord, type Row } from '../records/record-type.ts';
+
+export const GENDERS = ['female', 'male', 'other'] as const;
+export type Gender = (typeof GENDERS)[number];
+
+export const producers = defineRecord({
+  name: 'producers',
+  columns: {
+    code: column.text,
+    name: column.text,
+    gender: optional(column.oneOf(GENDERS)),
+    birth_year: optional(column.integer),
+    village: optional(column.text),
+    /** The finest place that buyers and the public see, so it never falls back to the village. */
+    region: optional(column.text),
+    country: column.text,
+    household_size: optional(column.integer),
+    group: optional(column.text),
+    consent: column.boolean,
+    consent_at: optional(column.instant),
+    photo_key: optional(column.text),
+    /** Follows from the producer's standings. */
+    status: withDefault(column.oneOf(STATUSES), 'registered'),
+  },
+  readers: [...FIELD_ROLES, 'project_manager'],
+  glimpses: { facility_operator: ['code', 'name', 'region', 'country'] },
+  indexes: ['code'],
+  searchable: ['name', 'code'],
+});
+export type Producer = Row<typeof producers>;

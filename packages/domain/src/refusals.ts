@@ -1,0 +1,163 @@
+import { msg } from './text.ts';
+
+const answer =
+  <const Status extends number>(status: Status) =>
+  (message: string) => ({ status, message });
+const waits = answer(202);
+const malformed = answer(400);
+const unauthenticated = answer(401);
+const forbidden = answer(403);
+const rule = answer(422);
+
+/**
+ * Every way the product says no. Codes are stable and never reused. Each sentence names the next
+ * step, and `{{name}}` is filled from the refusal's details, which hold no personal data.
+ */
+export const CATALOGUE = {
+  // Requests
+  bad_request: malformed(msg('The request is not valid: {{problem}}')),
+  too_large: answer(413)(msg('This is too large to send at once. Send it in smaller parts.')),
+  too_many_requests: answer(429)(msg('Too many requests. Wait a minute, then try again.')),
+  no_such_record: answer(404)(msg('There is no such record.')),
+  server_error: answer(500)(msg('The server could not answer. Nothing was lost; try again.')),
+
+  // Sign-in and access
+  signed_out: unauthenticated(msg('Your session has ended. Sign in again; your unsent work is kept.')),
+  link_expired: unauthenticated(msg('Link expired')),
+  no_access: forbidden(msg('No access to this organization')),
+  sign_in_unavailable: answer(503)(msg('Sign-in unavailable, try again')),
+  role_not_allowed: forbidden(msg('Your role does not allow this. Ask an admin of your organization.')),
+  facility_not_allowed: forbidden(msg('You do not work at this facility. Ask an admin to add you to it.')),
+  module_off: forbidden(msg('This part of the product is switched off. An admin can switch it on.')),
+
+  // Devices
+  not_synced_yet: rule(msg('This device has not synced yet. Connect it once, then try again.')),
+  newer_data: rule(msg('The records on this device were saved by a newer app. Update the app to open them.')),
+
+  // Files
+  not_geojson: rule(msg('This file is not GeoJSON. Export it again as GeoJSON, in UTF-8.')),
+  crs_not_wgs84: rule(msg('The coordinates are in {{crs}}. Export the file again in WGS84 (EPSG:4326).')),
+
+  // Changes
+  conflict: answer(409)(msg('Someone else changed this record meanwhile. Choose which version to keep.')),
+  held: answer(424)(msg('This waits for an earlier change that has not been accepted yet.')),
+  withdrawn: rule(msg('This change was withdrawn.')),
+  unknown_command: rule(msg('The server does not know this kind of change. It may need an update.')),
+  change_id_reused: rule(msg('This change id was already used for other content. Send it under a new id.')),
+  could_not_apply: rule(msg('The server could not apply this change. It is kept; try sending it again.')),
+  id_taken: rule(msg('A record with this id already exists.')),
+  not_found: rule(msg('This names a record that does not exist. Choose another one.')),
+  archived: rule(msg('This names a record that is archived. Choose another one.')),
+
+  // Fields
+  field_required: rule(msg('Fill this in.')),
+  field_invalid: rule(msg('This is not a valid value.')),
+  field_unknown: rule(msg('There is no such field.')),
+  field_not_a_number: rule(msg('Enter a number.')),
+  field_not_whole: rule(msg('Enter a whole number.')),
+  field_too_long: rule(msg('Use at most {{maximum}} characters.')),
+  field_too_many: rule(msg('Use at most {{maximum}} entries.')),
+  field_not_positive: rule(msg('Enter more than 0.')),
+  field_too_small: rule(msg('Enter {{minimum}} or more.')),
+  field_too_large: rule(msg('Enter {{maximum}} or less.')),
+  field_too_precise: rule(msg('Use at most 3 decimals.')),
+
+  // Organizations
+  org_code_taken: rule(msg('Another organization already uses this code. Choose another.')),
+  org_code_invalid: rule(msg('Use 2 to 6 letters or digits, starting with a letter.')),
+  role_needs_auditing_body: rule(msg('Only an auditing body can have auditors.')),
+  email_taken: rule(msg('Another user of this organization already has this email.')),
+  last_admin: rule(msg('The organization needs an admin. Make someone else an admin first.')),
+  density_required: rule(msg('A commodity in litres needs its density, in kg per litre.')),
+  measure_in_use: rule(
+    msg('Lots of this commodity exist, so its measure cannot change. Add a new commodity.'),
+  ),
+  position_incomplete: rule(msg('Give both latitude and longitude, or neither.')),
+  facility_has_stock: rule(msg('Lots are in stock at this facility or on their way to it. Move them first.')),
+  commodity_has_stock: rule(msg('Lots of this commodity are still in stock. Use or dispatch them first.')),
+  partner_is_self: rule(msg('An organization cannot be its own partner.')),
+  not_a_partner: rule(msg('This organization is not your partner yet. Each must add the other.')),
+
+  // Producers
+  consent_required: rule(msg("Personal data cannot be saved without the producer's consent.")),
+  producer_code_taken: rule(msg('Another producer already has the code {{code}}. Choose another.')),
+  producer_has_open_lots: rule(
+    msg('Lots bought from this producer are still in stock. Use or dispatch them first.'),
+  ),
+  birth_year_in_future: rule(msg('The birth year cannot be in the future.')),
+
+  // Plots
+  geometry_invalid: rule(msg('A plot is a point, a polygon or several polygons.')),
+  coordinates_out_of_range: rule(msg('Latitude must be from -90 to 90, and longitude from -180 to 180.')),
+  too_few_points: rule(msg('At least 3 points')),
+  too_many_points: rule(msg('A plot can have at most {{maximum}} points. Simplify its boundary.')),
+  straight_line: rule(msg('The points lie on a straight line. Add the other corners of the plot.')),
+  boundary_crosses: rule(
+    msg('The boundary crosses itself near {{lat}}, {{lng}}. Move or remove a point there.'),
+  ),
+  parts_misplaced: rule(msg('The parts or holes of this plot do not fit together near {{lat}}, {{lng}}.')),
+  area_required: rule(msg('A plot given as one point needs its area in hectares.')),
+  point_too_large: rule(msg('One point is enough only for a plot under {{maximum}} ha. Map its boundary.')),
+  plot_of_other_producer: rule(msg('This plot belongs to another producer.')),
+
+  // Purchases and lots
+  net_exceeds_gross: rule(msg('Net weight cannot be more than gross weight.')),
+  producer_suspended: rule(msg('This producer is suspended, so nothing can be bought from them.')),
+  lot_code_taken: rule(msg('Another lot already has the code {{code}}.')),
+  lot_not_here: rule(msg('Lot {{code}} is not in stock at this facility. Receive it here first.')),
+  lot_in_transit: rule(msg('Lot {{code}} is in transit. Receive it first.')),
+  lot_closed: rule(msg('Lot {{code}} has no stock left.')),
+  lot_listed_twice: rule(msg('Lot {{code}} is listed twice. List it once.')),
+  over_draw: rule(msg('Lot {{code}} has only {{remaining}} {{unit}} left.')),
+  yield_too_high: rule(msg('The outputs weigh more than the inputs. Check the quantities.')),
+  same_facility: rule(msg('The lot is already at this facility. Choose another.')),
+  wrong_facility: rule(msg('This lot is not addressed to this facility')),
+  already_received: rule(msg('Lot {{code}} is already received.')),
+  awaits_transfer: waits(
+    msg('No transfer of this lot has arrived yet. It is received as soon as the sender syncs.'),
+  ),
+
+  // Certification
+  certified_needs_inspection: rule(
+    msg('Certified needs an approved inspection from the last 12 months, with no critical failure.'),
+  ),
+} satisfies Record<string, { status: number; message: string }>;
+
+export type RefusalCode = keyof typeof CATALOGUE;
+
+/** `field` is the input to blame, as a dotted path. `id` is the record that the change waits for or lacks. */
+export type Details = { field?: string; id?: string } & Record<string, string | number | undefined>;
+
+export interface Problem {
+  code: RefusalCode;
+  details: Details;
+}
+
+export class Refusal extends Error implements Problem {
+  readonly code: RefusalCode;
+  readonly details: Details;
+
+  constructor(code: RefusalCode, details: Details = {}) {
+    super(explain({ code, details }));
+    this.code = code;
+    this.details = details;
+  }
+}
+
+export function refuse(code: RefusalCode, details?: Details): never {
+  throw new Refusal(code, details);
+}
+
+export const statusOf = (code: RefusalCode): number => CATALOGUE[code].status;
+
+export const isRefusalCode = (code: string): code is RefusalCode => Object.hasOwn(CATALOGUE, code);
+
+/** The English sentence for programs. A form shows a field's problem beside it; here the field is named. */
+export function explain({ code, details }: Problem): string {
+  const sentence = CATALOGUE[code].message.replace(/\{\{(\w+)\}\}/g, (_, name: string) =>
+    String(details[name] ?? ''),
+  );
+  const needsField =
+    code.startsWith('field_') || code === 'not_found' || code === 'archived' || code === 'id_taken';
+  return needsField && details.field ? `${details.field}: ${sentence}` : sentence;
+}

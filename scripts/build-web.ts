@@ -1,0 +1,91 @@
+// Builds the web app into apps/app/dist, unless nothing that goes into it has changed.
+import { createHash } from 'node:crypto';
+import {
+  cpSync,
+  existsSync,
+  globSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { dirname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { APP, ROOT, run } from './tools.ts';
+
+const DIST = join(APP, 'dist');
+const DRAFT = join(APP, '.expo', 'web-build');
+const STAMP = '.sources';
+const SOURCES = [
+  'package-lock.json',
+  'scripts/build-web.ts',
+  'apps/app/*.{js,json,ts}',
+  'apps/app/{src,public,assets}/**',
+  'packages/*/src/**',
+];
+
+/** Files of dependencies that the app loads by address, and where it looks for them. */
+const SERVED_FILES = {
+  '@fontsource/ibm-plex-sans/files/ibm-plex-sans-latin-400-normal.woff2': 'fonts/plex-400.woff2',
+  '@fontsource/ibm-plex-sans/files/ibm-plex-sans-latin-500-normal.woff2': 'fonts/plex-500.woff2',
+  '@fontsource/ibm-plex-sans/files/ibm-plex-sans-latin-600-normal.woff2': 'fonts/plex-600.woff2',
+};
+
+function hashSources(): string {
+  const hash = createHash('sha256');
+  for (const path of globSync(SOURCES, { cwd: ROOT, exclude: ['**/*.test.*'] }).toSorted()) {
+    if (statSync(join(ROOT, path)).isFile()) hash.update(path).update(readFileSync(join(ROOT, path)));
+  }
+  return hash.digest('hex');
+}
+
+function copyServedFiles(): void {
+  const copy = (source: string, target: string): void =>
+    cpSync(fileURLToPath(import.meta.resolve(source)), join(DRAFT, target));
+  for (const [source, target] of Object.entries(SERVED_FILES)) copy(source, target);
+  // SQLite looks for its binary beside the worker that runs it.
+  const [worker] = globSync('**/*.worker-*.js', { cwd: DRAFT });
+  if (!worker) throw new Error('The build has no SQLite worker.');
+  copy('@sqlite.org/sqlite-wasm/sqlite3.wasm', join(dirname(worker), 'sqlite3.wasm'));
+}
+
+async function addServiceWorker(): Promise<void> {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: DRAFT,
+    globPatterns: ['**/*.{html,js,css,wasm,woff2,png,svg,webmanifest}'],
+    globIgnores: ['assets/**/*.wasm'],
+    swDest: join(DRAFT, 'service-worker.js'),
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(t|api|auth)\//, /^\/(health|openapi\.json)$/],
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    sourcemap: false,
+  });
+}
+
+function compress(): void {
+  for (const path of globSync(join(DRAFT, '**/*.{html,js,css,wasm,svg}'))) {
+    const bytes = readFileSync(path);
+    writeFileSync(
+      `${path}.br`,
+      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    );
+    writeFileSync(`${path}.gz`, gzipSync(bytes));
+  }
+}
+
+const sources = hashSources();
+if (!existsSync(join(DIST, STAMP)) || readFileSync(join(DIST, STAMP), 'utf8') !== sources) {
+  console.error('Building the web app (about a minute, the first time)…');
+  run('expo', ['export', '--platform', 'web', '--output-dir', DRAFT], APP);
+  copyServedFiles();
+  await addServiceWorker();
+  compress();
+  writeFileSync(join(DRAFT, STAMP), sources);
+  rmSync(DIST, { recursive: true, force: true });
+  renameSync(DRAFT, DIST);
+}

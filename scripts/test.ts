@@ -1,0 +1,4 @@
+import { APP, run } from './tools.ts';
+
+run('vitest', ['run']);
+run('jest', [], APP);
