@@ -46,7 +46,7 @@ function copyServedFiles(): void {
     cpSync(fileURLToPath(import.meta.resolve(source)), join(DRAFT, target));
   for (const [source, target] of Object.entries(SERVED_FILES)) copy(source, target);
   // SQLite looks for its binary beside the worker that runs it.
-  const [worker] = globSync('**/*.worker-*.js', { cwd: DRAFT });
+  const [worker] = globSync('**/opsqlite-web-*.js', { cwd: DRAFT });
   if (!worker) throw new Error('The build has no SQLite worker.');
   copy('@sqlite.org/sqlite-wasm/sqlite3.wasm', join(dirname(worker), 'sqlite3.wasm'));
 }

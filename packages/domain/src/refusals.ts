@@ -35,6 +35,8 @@ export const CATALOGUE = {
   newer_data: rule(msg('The records on this device were saved by a newer app. Update the app to open them.')),
 
   // Files
+  file_too_large: rule(msg('This file is larger than {{maximum}} MB. Split it into smaller ones.')),
+  plot_exists: rule(msg('The producer already has this plot.')),
   not_geojson: rule(msg('This file is not GeoJSON. Export it again as GeoJSON, in UTF-8.')),
   crs_not_wgs84: rule(msg('The coordinates are in {{crs}}. Export the file again in WGS84 (EPSG:4326).')),
 
@@ -53,7 +55,7 @@ export const CATALOGUE = {
   field_required: rule(msg('Fill this in.')),
   field_invalid: rule(msg('This is not a valid value.')),
   field_unknown: rule(msg('There is no such field.')),
-  field_not_a_number: rule(msg('Enter a number.')),
+  field_not_a_number: rule(msg('Enter a number, without thousands separators.')),
   field_not_whole: rule(msg('Enter a whole number.')),
   field_too_long: rule(msg('Use at most {{maximum}} characters.')),
   field_too_many: rule(msg('Use at most {{maximum}} entries.')),

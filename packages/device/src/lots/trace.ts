@@ -79,12 +79,10 @@ export async function traceDownstream(db: LocalDb, lotId: string): Promise<Local
   );
   const shares = downstreamShares(graphOf(lots), lotId);
   const whole_g = lots.get(lotId)?.qty_g ?? 1;
-  const links = [...lots.values()].flatMap(({ id, sources }) =>
-    sources.flatMap(({ lot_id, mass_g }) => {
+  const links = [...shares.keys()].flatMap((id) =>
+    (lots.get(id) as TracedLot).sources.flatMap(({ lot_id, mass_g }) => {
       const share = lot_id === lotId ? 1 : shares.get(lot_id);
-      return share && id !== lotId
-        ? [{ from: lot_id, to: id, share: Math.min(1, (share * mass_g) / whole_g) }]
-        : [];
+      return share ? [{ from: lot_id, to: id, share: Math.min(1, (share * mass_g) / whole_g) }] : [];
     }),
   );
   return { lots, links, shares };

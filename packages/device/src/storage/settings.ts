@@ -10,6 +10,8 @@ export interface Settings {
   lot_serial?: string;
   public_url?: string;
   last_sync_at?: string;
+  /** What the user chose last time in each form, as JSON. */
+  remembered?: string;
   /** The tables and columns that the replica was last shaped for. */
   replica_shape?: string;
 }

@@ -14,9 +14,6 @@ const MAX_OUTPUTS = 500;
 /** Each output lists every input, so the product of the two is what costs. */
 const MAX_LINKS = 250_000;
 
-export const yieldPercent = (input_g: number, output_g: number): number =>
-  input_g > 0 ? (output_g / input_g) * 100 : 0;
-
 export const transformLots = defineCommand({
   type: 'lot.transform',
   summary: 'Makes new lots from quantities of lots in stock: drying, processing or blending.',

@@ -1,0 +1,1 @@
+export { TransformScreen as default } from '~/features/lots/transform-screen';

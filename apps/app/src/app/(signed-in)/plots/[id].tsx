@@ -1,0 +1,1 @@
+export { PlotScreen as default } from '~/features/plots/plot-screen';

@@ -1,0 +1,1 @@
+export { PlotImportScreen as default } from '~/features/plots/plot-import-screen';

@@ -1,0 +1,1 @@
+export { PlotsScreen as default } from '~/features/plots/plots-screen';

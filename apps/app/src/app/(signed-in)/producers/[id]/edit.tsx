@@ -1,0 +1,1 @@
+export { EditProducerScreen as default } from '~/features/producers/producer-form-screen';

@@ -1,0 +1,1 @@
+export { ProducerScreen as default } from '~/features/producers/producer-screen';

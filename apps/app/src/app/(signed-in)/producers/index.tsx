@@ -1,0 +1,1 @@
+export { ProducersScreen as default } from '~/features/producers/producers-screen';

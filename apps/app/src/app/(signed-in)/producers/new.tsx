@@ -1,0 +1,1 @@
+export { ProducerForm as default } from '~/features/producers/producer-form-screen';

@@ -1,0 +1,1 @@
+export { CommoditiesScreen as default } from '~/features/organizations/commodities-screen';

@@ -1,0 +1,1 @@
+export { Root as default, Crash as ErrorBoundary } from '~/shell/root';

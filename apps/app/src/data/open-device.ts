@@ -1,0 +1,42 @@
+import { Device } from '@trace/device/device';
+import { AutoSync } from '@trace/device/sync/auto-sync';
+import type { Session } from '@trace/domain/organizations/session';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { openSqlite } from '~/platform/sqlite';
+import { claimStorage } from '~/platform/storage-claim';
+import type { OpenDevice } from './device';
+import { newId } from './ids';
+import { serverApi } from './session';
+
+/** A database must be closed before it is opened again, as when a user signs in anew. */
+let closing: Promise<unknown> = Promise.resolve();
+
+/** Opens the session's own database and keeps it in sync until it is closed. */
+export async function openDevice(
+  session: Session,
+  onBusy: (takeOver: () => void) => void,
+): Promise<OpenDevice & { close: () => void }> {
+  await closing;
+  const release = await claimStorage(onBusy);
+  const device = await Device.open({
+    sqlite: await openSqlite(`${session.org_id}-${session.user_id}.db`),
+    api: serverApi(session),
+    owner: { orgId: session.org_id, userId: session.user_id },
+    clock: { newId, now: () => new Date().toISOString() },
+  });
+
+  const autoSync = new AutoSync(device);
+  const subscriptions = [
+    addNetworkStateListener(() => void autoSync.now()),
+    AppState.addEventListener('change', (state) => state === 'active' && void autoSync.now()),
+  ];
+  void autoSync.now();
+
+  function close(): void {
+    autoSync.stop();
+    for (const subscription of subscriptions) subscription.remove();
+    closing = device.close().then(release, release);
+  }
+  return { device, autoSync, close };
+}

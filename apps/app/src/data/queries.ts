@@ -1,0 +1,64 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { LocalDb } from '@trace/device/storage/tables';
+import { useIsFocused } from 'expo-router';
+import type { SelectQueryBuilder } from 'kysely';
+import { useState } from 'react';
+import { useDevice } from './device';
+
+/** Queries under this key are read again whenever the device's records change. */
+export const LOCAL = 'local';
+
+/**
+ * Reads the device's database, and again after each change. `undefined` means not read yet; a query that
+ * finds nothing gives `null`. `key` must hold everything that the query depends on.
+ */
+export function useLocal<Result>(
+  key: readonly unknown[],
+  read: (db: LocalDb) => Promise<Result | undefined>,
+  { keepPrevious = false } = {},
+): Result | null | undefined {
+  const { db } = useDevice();
+  return useQuery({
+    queryKey: [LOCAL, ...key],
+    queryFn: async () => (await read(db)) ?? null,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    subscribed: useIsFocused(),
+    // A form starts from what it first reads, which must never be a cached copy.
+    gcTime: 0,
+    throwOnError: true,
+  }).data;
+}
+
+export interface Listing<Row> {
+  rows: Row[] | undefined;
+  total: number | undefined;
+  showMore: () => void;
+}
+
+/** The first rows of a query and its count. `showMore` reads further. */
+export function useListing<Tables, From extends keyof Tables, Row>(
+  key: readonly unknown[],
+  select: (db: LocalDb) => SelectQueryBuilder<Tables, From, Row>,
+  pageSize = 100,
+): Listing<Row> {
+  const [limit, setLimit] = useState(pageSize);
+  const rows =
+    useLocal([...key, limit], (db) => select(db).limit(limit).execute() as Promise<Row[]>, {
+      keepPrevious: true,
+    }) ?? undefined;
+  const count = (db: LocalDb): Promise<{ total: number } | undefined> =>
+    select(db)
+      .clearSelect()
+      .clearOrderBy()
+      .select(({ fn }) => fn.countAll<number>().as('total'))
+      .$castTo<{ total: number }>()
+      .executeTakeFirst();
+  const total = useLocal([...key, 'count'], count, { keepPrevious: true })?.total;
+  return { rows, total, showMore: () => rows?.length === limit && setLimit(limit * 2) };
+}
+
+/** Reads what only the server has. Offline it fails at once, so that the screen can say so. */
+export function useOnline<Result>(path: string, { enabled = true } = {}): UseQueryResult<Result> {
+  const { api } = useDevice();
+  return useQuery({ queryKey: ['online', path], queryFn: () => api.get<Result>(path), enabled });
+}

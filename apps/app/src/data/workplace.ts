@@ -1,0 +1,78 @@
+import { readSettings, writeSettings } from '@trace/device/storage/settings';
+import type { LocalDb } from '@trace/device/storage/tables';
+import type { Device } from '@trace/device/device';
+import type { Command } from '@trace/domain/commands/command';
+import type { Commodity, Facility, Organization, User } from '@trace/domain/organizations/records';
+import { hasAnyRole } from '@trace/domain/organizations/roles';
+import { readableColumns, type RecordType } from '@trace/domain/records/record-type';
+import { createContext, use } from 'react';
+
+/** The few small records that nearly every screen needs. Archived ones are included, since old rows name them. */
+export interface WorkplaceRecords {
+  org: Organization;
+  user: User;
+  facilities: Facility[];
+  commodities: Commodity[];
+  /** What the user chose last time, by field. */
+  remembered: Record<string, string | undefined>;
+}
+
+export interface Workplace extends WorkplaceRecords {
+  /** Whether the user's roles and the organization's modules allow a command. */
+  can: (command: Pick<Command, 'roles' | 'module'>) => boolean;
+  /** Whether the user may read a record type, or one column of it. */
+  reads: (record: RecordType, column?: string) => boolean;
+  facility: (id: string | null | undefined) => Facility | undefined;
+  commodity: (id: string | null | undefined) => Commodity | undefined;
+  liveFacilities: Facility[];
+  /** The live facilities that the user may write at. */
+  ownFacilities: Facility[];
+  liveCommodities: Commodity[];
+}
+
+export async function readWorkplace(db: LocalDb, userId: string): Promise<WorkplaceRecords | null> {
+  const org = await db.selectFrom('organizations').selectAll().executeTakeFirst();
+  const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+  if (!org || !user) return null;
+  return {
+    org,
+    user,
+    facilities: await db.selectFrom('facilities').selectAll().orderBy('search').execute(),
+    commodities: await db.selectFrom('commodities').selectAll().orderBy('search').execute(),
+    remembered: JSON.parse((await readSettings(db)).remembered ?? '{}') as Record<string, string>,
+  };
+}
+
+export function workplaceOf(records: WorkplaceRecords): Workplace {
+  const { org, user, facilities, commodities } = records;
+  const liveFacilities = facilities.filter((facility) => !facility.deleted_at);
+  return {
+    ...records,
+    can: ({ roles, module }) => hasAnyRole(user.roles, roles) && (!module || org.modules.includes(module)),
+    reads: (record, column = 'id') => readableColumns(record, user.roles).includes(column),
+    facility: (id) => facilities.find((facility) => facility.id === id),
+    commodity: (id) => commodities.find((commodity) => commodity.id === id),
+    liveFacilities,
+    ownFacilities: liveFacilities.filter(
+      ({ id }) => user.facility_ids.length === 0 || user.facility_ids.includes(id),
+    ),
+    liveCommodities: commodities.filter((commodity) => !commodity.deleted_at),
+  };
+}
+
+export const WorkplaceContext = createContext<Workplace | null>(null);
+
+export const useWorkplace = (): Workplace => use(WorkplaceContext) as Workplace;
+
+export function remember(device: Device, choices: Record<string, string | null | undefined>): Promise<void> {
+  return device.write(async (db) => {
+    const earlier = JSON.parse((await readSettings(db)).remembered ?? '{}') as object;
+    await writeSettings(db, { remembered: JSON.stringify({ ...earlier, ...choices }) });
+  });
+}
+
+/** The record chosen last time if it is still on offer, or the only one that is. */
+export const usualChoice = (
+  offered: readonly { id: string }[],
+  last: string | undefined,
+): string | undefined => (offered.length === 1 ? offered[0] : offered.find(({ id }) => id === last))?.id;

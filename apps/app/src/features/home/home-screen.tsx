@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useWorkplace } from '~/data/workplace';
+import { SyncSummary } from '~/features/sync/sync-summary';
+import { SyncWarnings } from '~/features/sync/sync-warnings';
+import { formatDay } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { usePageTitle } from '~/platform/pages';
+import { Column, Row } from '~/ui/layout';
+import { Logo } from '~/ui/logo';
+import { Screen } from '~/ui/screen';
+import { Heading, Text } from '~/ui/text';
+import { makeStyles, useLayout } from '~/ui/theme';
+import { Figures } from './figures';
+import { Jobs } from './jobs';
+import { RecentWork } from './recent-work';
+import { SetupPrompts } from './setup-prompts';
+
+export function HomeScreen(): ReactNode {
+  const [styles, { org, user }, { isWide }] = [useStyles(), useWorkplace(), useLayout()];
+  usePageTitle(t('Home'));
+  // Each part shows itself only to the roles that it serves.
+  const parts = (
+    <>
+      <SyncWarnings />
+      <SetupPrompts />
+      <Jobs />
+      <Figures />
+      <RecentWork />
+    </>
+  );
+  if (isWide)
+    return (
+      <Screen title={t('Home')} subtitle={formatDay(new Date().toISOString())}>
+        {parts}
+      </Screen>
+    );
+  return (
+    <ScrollView style={styles.page}>
+      <Column gap={16} style={styles.band}>
+        <Row gap={12}>
+          <Logo size={36} />
+          <Column fill>
+            <Heading level={1} variant="heading" color="onForest">
+              {org.name}
+            </Heading>
+            <Text variant="small" color="onForestMuted">
+              {user.name}
+            </Text>
+          </Column>
+        </Row>
+        <SyncSummary />
+      </Column>
+      <View style={styles.parts}>{parts}</View>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  page: { backgroundColor: colors.ground },
+  band: { padding: 16, paddingTop: 20, backgroundColor: colors.forest },
+  parts: { gap: 16, padding: 16, paddingBottom: 32 },
+}));

@@ -1,0 +1,87 @@
+import { sum } from '@trace/domain/quantity';
+import { fold } from '@trace/domain/text';
+import { useState, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { dotted, formatQuantity, formatShare } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { NoItems } from '~/ui/card';
+import { Checkbox } from '~/ui/choice';
+import { Dialog } from '~/ui/dialog';
+import { SearchInput } from '~/ui/input';
+import { Column } from '~/ui/layout';
+import { Text } from '~/ui/text';
+import { makeStyles } from '~/ui/theme';
+import { sayLotQuantity, type LotRow } from './lot-rows';
+
+interface Props {
+  lots: readonly LotRow[];
+  chosen: readonly string[];
+  onChoose: (lots: LotRow[]) => void;
+  onClose: () => void;
+}
+
+/** Picks many lots at once: one by one, or all that a search finds. */
+export function LotChooser({ lots, chosen, onChoose, onClose }: Props): ReactNode {
+  const styles = useStyles();
+  const [ids, setIds] = useState(new Set(chosen));
+  const [typed, setTyped] = useState('');
+  const found = typed
+    ? lots.filter((lot) =>
+        fold(dotted(lot.code, lot.producer, lot.commodity, lot.grade)).includes(fold(typed)),
+      )
+    : lots;
+  const picked = lots.filter(({ id }) => ids.has(id));
+
+  function tick(some: readonly LotRow[], isTicked: boolean): void {
+    const next = new Set(ids);
+    for (const { id } of some) next[isTicked ? 'add' : 'delete'](id);
+    setIds(next);
+  }
+  const total =
+    lots.every(({ unit }) => unit !== 'l') && formatQuantity(sum(picked, (lot) => lot.remaining_g));
+  const use = {
+    label: dotted(plural(picked.length, 'Use {{count}} lot', 'Use {{count}} lots'), total),
+    onPress: () => (onChoose(picked), onClose()),
+  };
+
+  return (
+    <Dialog tall title={t('Choose lots')} onClose={onClose} primary={use}>
+      <Column gap={4} style={styles.tools}>
+        <SearchInput label={t('Search by code, producer or grade')} value={typed} onChangeText={setTyped} />
+        {found.length > 0 && (
+          <Checkbox
+            label={t('Select all {{count}}', { count: found.length })}
+            value={found.every(({ id }) => ids.has(id))}
+            onChange={(isTicked) => tick(found, isTicked)}
+          />
+        )}
+      </Column>
+      <FlatList
+        data={found}
+        extraData={ids}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={<NoItems>{t('No such lot is in stock at this facility.')}</NoItems>}
+        renderItem={({ item: lot }) => (
+          <Checkbox
+            label={lot.code}
+            hint={dotted(
+              lot.producer ?? lot.commodity,
+              lot.grade,
+              t('{{share}} certified', { share: formatShare(lot.certified_share) }),
+            )}
+            trailing={<Text variant="strong">{sayLotQuantity(lot)}</Text>}
+            value={ids.has(lot.id)}
+            onChange={(isTicked) => tick([lot], isTicked)}
+          />
+        )}
+      />
+    </Dialog>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  tools: { paddingHorizontal: 20, paddingTop: 2, borderBottomWidth: 1, borderColor: colors.line },
+  list: { paddingHorizontal: 20, gap: 2 },
+}));

@@ -1,0 +1,56 @@
+import Package from 'lucide-react-native/icons/package';
+import type { ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { dotted, formatMoment, formatQuantity } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Card, Item } from '~/ui/card';
+import { Text } from '~/ui/text';
+import { EVENT_LOOKS, MAKER_LABELS } from './labels';
+import type { LotRow } from './lot-rows';
+
+export function LotHistory({ lot }: { lot: LotRow }): ReactNode {
+  const { facility } = useWorkplace();
+  const events = useLocal(['lot events', lot.id], (db) =>
+    db
+      .selectFrom('lot_events')
+      .leftJoin('users', 'users.id', 'actor_id')
+      .selectAll('lot_events')
+      .select('users.name as actor')
+      .where('lot_id', '=', lot.id)
+      .orderBy('position')
+      .execute(),
+  );
+  const quantity = (grams: number): ReactNode => (
+    <Text variant="strong">{formatQuantity(grams, lot.unit)}</Text>
+  );
+  const hasOwnFirstEvent = lot.made_by === 'transform' || lot.made_by === 'receipt';
+  return (
+    <Card list>
+      {!hasOwnFirstEvent && (
+        <Item
+          icon={Package}
+          title={t(MAKER_LABELS[lot.made_by])}
+          detail={dotted(lot.producer ?? lot.supplier, formatMoment(lot.made_at))}
+          trailing={quantity(lot.qty_g)}
+        />
+      )}
+      {events?.map((event) => {
+        const route = [facility(event.from_facility)?.name, facility(event.to_facility)?.name]
+          .filter(Boolean)
+          .join(' → ');
+        const [linked, ...others] = event.linked_lot_ids;
+        return (
+          <Item
+            key={event.id}
+            icon={EVENT_LOOKS[event.kind].icon}
+            title={t(EVENT_LOOKS[event.kind].label)}
+            detail={`${dotted(route, event.note)}\n${dotted(formatMoment(event.at), event.actor)}`}
+            trailing={quantity(event.qty_g)}
+            href={linked && others.length === 0 ? `/lots/${linked}` : undefined}
+          />
+        );
+      })}
+    </Card>
+  );
+}

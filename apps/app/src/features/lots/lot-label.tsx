@@ -1,0 +1,55 @@
+import { publicPageUrl } from '@trace/domain/lots/label';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { useSyncStatus } from '~/data/device';
+import { useWorkplace } from '~/data/workplace';
+import { dotted, formatDay, formatQuantity } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Text } from '~/ui/text';
+import { makeStyles, PAPER, radius } from '~/ui/theme';
+import type { LotRow } from './lot-rows';
+
+export const usePublicPage = (lotId: string): string => publicPageUrl(useSyncStatus().publicUrl ?? '', lotId);
+
+/** It travels with the goods, so it names no producer. */
+export function LotLabel({ lot }: { lot: LotRow }): ReactNode {
+  const [styles, { org }] = [useStyles(), useWorkplace()];
+  return (
+    <View style={styles.label}>
+      <View role="img" aria-label={t('QR label of lot {{code}}', { code: lot.code })}>
+        <QRCode
+          value={usePublicPage(lot.id)}
+          size={208}
+          quietZone={12}
+          color={PAPER.ink}
+          backgroundColor={PAPER.ground}
+        />
+      </View>
+      <Text variant="title" align="center" selectable style={styles.ink}>
+        {lot.code}
+      </Text>
+      <Text align="center" style={styles.ink}>
+        {dotted(lot.commodity, lot.grade, formatQuantity(lot.qty_g, lot.unit))}
+      </Text>
+      <Text variant="small" align="center" style={styles.ink}>
+        {dotted(org.name, formatDay(lot.made_at))}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  label: {
+    alignItems: 'center',
+    gap: 2,
+    padding: 16,
+    paddingBottom: 20,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: PAPER.ground,
+  },
+  ink: { color: PAPER.ink },
+}));

@@ -1,0 +1,67 @@
+import type { LocalColumns, LocalDb, Tables } from '@trace/device/storage/tables';
+import { lots, type Lot } from '@trace/domain/lots/records';
+import type { SelectQueryBuilder } from 'kysely';
+import { useLocal } from '~/data/queries';
+import { dotted, formatQuantity } from '~/i18n/format';
+import type { ItemProps } from '~/ui/card';
+import { Badge } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { LOT_STATE_LOOKS } from './labels';
+
+export interface LotRow extends Omit<Lot & LocalColumns, 'sources'> {
+  commodity: string | null;
+  facility: string | null;
+  producer: string | null;
+}
+
+const COLUMNS = [
+  'id',
+  'org_id',
+  'version',
+  'created_at',
+  'updated_at',
+  'deleted_at',
+  'sync_state',
+  'search',
+  ...Object.keys(lots.columns),
+]
+  // A blend's sources can run to megabytes, and only the trace needs them.
+  .filter((name) => name !== 'sources')
+  .map((name) => `lots.${name}` as 'lots.id');
+
+/** Lots with the names that they are shown by. */
+export function selectLots(db: LocalDb): SelectQueryBuilder<Tables, 'lots' | 'producers', LotRow> {
+  return db
+    .selectFrom('lots')
+    .leftJoin('commodities', 'commodities.id', 'lots.commodity_id')
+    .leftJoin('facilities', 'facilities.id', 'lots.facility_id')
+    .leftJoin('producers', 'producers.id', 'lots.producer_id')
+    .select([
+      ...COLUMNS,
+      'commodities.name as commodity',
+      'facilities.name as facility',
+      'producers.name as producer',
+    ]) as never;
+}
+
+export const useLot = (id: string | null | undefined): LotRow | null | undefined =>
+  useLocal(['lot', id], (db) =>
+    selectLots(db)
+      .where('lots.id', '=', id ?? '')
+      .executeTakeFirst(),
+  );
+
+/** What is left of a lot or, once nothing is, what it was. */
+export const sayLotQuantity = ({ remaining_g, qty_g, unit }: LotRow): string =>
+  formatQuantity(remaining_g || qty_g, unit);
+
+export const lotItem = (lot: LotRow): ItemProps => ({
+  title: lot.code,
+  detail: dotted(lot.producer ?? lot.commodity, lot.facility),
+  trailing: (
+    <>
+      <Text variant="strong">{sayLotQuantity(lot)}</Text>
+      <Badge {...LOT_STATE_LOOKS[lot.state]} />
+    </>
+  ),
+});

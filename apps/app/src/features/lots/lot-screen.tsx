@@ -1,0 +1,114 @@
+import { isInStock } from '@trace/domain/lots/ledger';
+import { transferLot } from '@trace/domain/lots/send';
+import { useLocalSearchParams } from 'expo-router';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Globe from 'lucide-react-native/icons/globe';
+import Merge from 'lucide-react-native/icons/merge';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Truck from 'lucide-react-native/icons/truck';
+import { useState, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { useWorkplace } from '~/data/workplace';
+import { SyncBadge } from '~/features/sync/sync-badge';
+import { dotted, formatDay, formatQuantity, formatShare } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { Card, Facts } from '~/ui/card';
+import { Tabs } from '~/ui/choice';
+import { Row } from '~/ui/layout';
+import { Found, Screen } from '~/ui/screen';
+import { Badge } from '~/ui/status';
+import { LOT_STATE_LOOKS, MAKER_LABELS } from './labels';
+import { LotHistory } from './lot-history';
+import { LotLabel, usePublicPage } from './lot-label';
+import { useLot, type LotRow } from './lot-rows';
+import { DispatchDialog, TransferDialog } from './send-dialogs';
+import { Downstream, Upstream } from './trace/trace-views';
+
+type View = 'upstream' | 'downstream' | 'history' | 'label';
+
+function Summary({ lot }: { lot: LotRow }): ReactNode {
+  const { facility } = useWorkplace();
+  return (
+    <Card>
+      <Row wrap>
+        <Badge {...LOT_STATE_LOOKS[lot.state]} />
+        <SyncBadge state={lot.sync_state} />
+      </Row>
+      <Facts
+        facts={[
+          [t('Remaining'), formatQuantity(lot.remaining_g, lot.unit)],
+          [t('Started with'), formatQuantity(lot.qty_g, lot.unit)],
+          [t('Certified share'), formatShare(lot.certified_share)],
+          [isInStock(lot) ? t('Location') : t('Last at'), lot.facility],
+          [t('Destination'), facility(lot.to_facility)?.name],
+          [t('Producer'), lot.producer],
+          [t('Supplier'), lot.supplier],
+          [t(MAKER_LABELS[lot.made_by]), formatDay(lot.made_at)],
+        ]}
+      />
+    </Card>
+  );
+}
+
+function LotPage({ lot }: { lot: LotRow }): ReactNode {
+  const [{ can, ownFacilities }, publicPage] = [useWorkplace(), usePublicPage(lot.id)];
+  const [view, setView] = useState<View>('upstream');
+  const [sending, setSending] = useState<'transfer' | 'dispatch'>();
+  const worksAt = (facilityId: string | null): boolean =>
+    can(transferLot) && ownFacilities.some(({ id }) => id === facilityId);
+  const isMovable = isInStock(lot) && worksAt(lot.facility_id);
+  const receive = worksAt(lot.to_facility) && {
+    label: t('Receive'),
+    icon: ScanLine,
+    href: `/lots/receive?lot=${lot.id}`,
+  };
+
+  return (
+    <Screen
+      title={lot.code}
+      subtitle={dotted(lot.commodity, lot.grade)}
+      back="/lots"
+      primary={
+        isMovable ? { label: t('Transfer'), icon: Truck, onPress: () => setSending('transfer') } : receive
+      }
+      actions={[
+        isMovable && { label: t('Transform'), icon: Merge, href: `/lots/transform?lot=${lot.id}` },
+        isMovable && { label: t('Dispatch'), icon: ArrowUpRight, onPress: () => setSending('dispatch') },
+      ]}
+    >
+      <Summary lot={lot} />
+      <Tabs
+        value={view}
+        onChange={setView}
+        options={[
+          { value: 'upstream', label: t('Upstream') },
+          { value: 'downstream', label: t('Downstream') },
+          { value: 'history', label: t('History') },
+          { value: 'label', label: t('Label') },
+        ]}
+      />
+      {view === 'upstream' && <Upstream lot={lot} />}
+      {view === 'downstream' && <Downstream lot={lot} />}
+      {view === 'history' && <LotHistory lot={lot} />}
+      {view === 'label' && <LotLabel lot={lot} />}
+      {view === 'label' && (
+        <Button label={t('Open the public page')} icon={Globe} onPress={() => Linking.openURL(publicPage)} />
+      )}
+      {sending === 'transfer' && <TransferDialog lot={lot} onClose={() => setSending(undefined)} />}
+      {sending === 'dispatch' && <DispatchDialog lot={lot} onClose={() => setSending(undefined)} />}
+    </Screen>
+  );
+}
+
+export function LotDetail({ id }: { id: string }): ReactNode {
+  return (
+    <Found record={useLot(id)} back="/lots">
+      {(lot) => <LotPage key={lot.id} lot={lot} />}
+    </Found>
+  );
+}
+
+export function LotScreen(): ReactNode {
+  return <LotDetail id={useLocalSearchParams<{ id: string }>().id} />;
+}

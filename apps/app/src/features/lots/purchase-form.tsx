@@ -1,0 +1,164 @@
+import { input } from '@trace/domain/commands/input';
+import { recordPurchase } from '@trace/domain/lots/purchase';
+import { toGrams } from '@trace/domain/quantity';
+import { useRef, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { useNewId } from '~/data/ids';
+import { useLocal } from '~/data/queries';
+import { remember, useWorkplace, usualChoice } from '~/data/workplace';
+import { currencyOptions } from '~/features/organizations/labels';
+import { STATUS_LOOKS } from '~/features/producers/labels';
+import { ProducerField } from '~/features/producers/producer-picker';
+import { useProducer } from '~/features/producers/queries';
+import { CheckField, FormFailure, NumberField, PickerField, saveAction, TextField } from '~/forms/fields';
+import { useCommandForm } from '~/forms/use-command-form';
+import { dotted, formatHectares } from '~/i18n/format';
+import { sayProblem, t } from '~/i18n/t';
+import { Card } from '~/ui/card';
+import { namedOptions } from '~/ui/choice';
+import { Grid, Row } from '~/ui/layout';
+import { Screen } from '~/ui/screen';
+import { Badge } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { sayAmount } from './purchase-rows';
+import { confirmWeight } from './weight-doubt';
+
+export function PurchaseForm({
+  producerId,
+  onSaved,
+}: {
+  producerId?: string;
+  onSaved: (lotId: string) => void;
+}): ReactNode {
+  const [device, { org, ownFacilities, liveCommodities, remembered }] = [useDevice(), useWorkplace()];
+  const isNetTyped = useRef(false);
+  const form = useCommandForm({
+    command: recordPurchase,
+    defaults: {
+      id: useNewId(),
+      lot_id: useNewId(),
+      producer_id: producerId,
+      facility_id: usualChoice(ownFacilities, remembered.facility_id),
+      commodity_id: usualChoice(liveCommodities, remembered.commodity_id),
+      price_per_kg: remembered.price_per_kg,
+      currency: remembered.currency ?? org.currency,
+      grade: remembered.grade,
+      paid: remembered.paid === 'yes',
+    },
+    shouldSave: (purchase) => confirmWeight(device.db, purchase),
+    onSaved({ data: { lot_id, facility_id, commodity_id, price_per_kg, currency, grade, paid } }) {
+      onSaved(lot_id);
+      void remember(device, {
+        facility_id,
+        commodity_id,
+        price_per_kg,
+        currency,
+        grade,
+        paid: paid ? 'yes' : 'no',
+      });
+    },
+  });
+
+  const [producer_id, net_kg, price_per_kg, currency] = form.state.watch([
+    'producer_id',
+    'net_kg',
+    'price_per_kg',
+    'currency',
+  ]) as [string | null, number, string, string];
+  const producer = useProducer(producer_id);
+  const plots =
+    useLocal(['plot options', producer_id], (db) =>
+      db
+        .selectFrom('plots')
+        .select(['id', 'ref', 'area_ha'])
+        .where('producer_id', '=', producer_id ?? '')
+        .where('deleted_at', 'is', null)
+        .execute(),
+    ) ?? [];
+  const isPriced = net_kg > 0 && input.money.safeParse(price_per_kg).success;
+  const suspension =
+    producer?.status === 'suspended' ? sayProblem({ code: 'producer_suspended', details: {} }) : undefined;
+
+  return (
+    <Screen
+      kind="form"
+      title={t('New purchase')}
+      back="/purchases"
+      primary={saveAction(form, t('Save purchase'))}
+    >
+      <Card>
+        <ProducerField
+          form={form}
+          name="producer_id"
+          label={t('Producer')}
+          error={suspension}
+          onPick={() => form.state.setValue('plot_id', null)}
+        />
+        {producer && !suspension && <Badge {...STATUS_LOOKS[producer.status]} />}
+        <Grid min={130} gap={12}>
+          <NumberField
+            form={form}
+            name="gross_kg"
+            label={t('Gross weight')}
+            suffix="kg"
+            large
+            onValue={(gross) =>
+              isNetTyped.current || form.state.setValue('net_kg', Number.isNaN(gross) ? null : gross)
+            }
+          />
+          <NumberField
+            form={form}
+            name="net_kg"
+            label={t('Net weight')}
+            suffix="kg"
+            large
+            onValue={() => (isNetTyped.current = true)}
+          />
+        </Grid>
+        <Grid min={130} gap={12}>
+          <NumberField form={form} name="price_per_kg" label={t('Price per kg')} exact />
+          <PickerField form={form} name="currency" label={t('Currency')} options={currencyOptions()} />
+        </Grid>
+        <Row justify="space-between">
+          <Text color="muted">{t('Amount')}</Text>
+          <Text variant="title" color="primary">
+            {isPriced ? sayAmount({ net_g: toGrams(net_kg), price_per_kg, currency }) : '—'}
+          </Text>
+        </Row>
+        <CheckField form={form} name="paid" label={t('Paid now')} />
+      </Card>
+      <Card>
+        <Grid min={220} gap={12}>
+          <PickerField
+            form={form}
+            name="commodity_id"
+            label={t('Commodity')}
+            options={namedOptions(liveCommodities)}
+          />
+          <PickerField
+            form={form}
+            name="facility_id"
+            label={t('Bought at')}
+            options={namedOptions(ownFacilities)}
+          />
+        </Grid>
+        <Grid min={220} gap={12}>
+          <TextField form={form} name="grade" label={t('Grade')} optional />
+          {plots.length > 0 && (
+            <PickerField
+              form={form}
+              name="plot_id"
+              label={t('Plot')}
+              optional
+              options={plots.map(({ id, ref, area_ha }) => ({
+                value: id,
+                label: dotted(ref, formatHectares(area_ha)),
+              }))}
+            />
+          )}
+        </Grid>
+      </Card>
+      <FormFailure form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,136 @@
+import type { LocalDb } from '@trace/device/storage/tables';
+import { readLabel } from '@trace/domain/lots/label';
+import { receiveLot } from '@trace/domain/lots/receive';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { newId } from '~/data/ids';
+import { useListing, useLocal } from '~/data/queries';
+import { remember, useWorkplace, usualChoice } from '~/data/workplace';
+import { FormFailure, NumberField, PickerField, saveAction, TextField } from '~/forms/fields';
+import { useCommandForm } from '~/forms/use-command-form';
+import { dotted, entryUnit } from '~/i18n/format';
+import { sayProblem, t } from '~/i18n/t';
+import { Card } from '~/ui/card';
+import { namedOptions } from '~/ui/choice';
+import { RowsCard } from '~/ui/rows-card';
+import { Screen } from '~/ui/screen';
+import { Loading } from '~/ui/states';
+import { Notice } from '~/ui/status';
+import { lotItem, sayLotQuantity, selectLots, useLot, type LotRow } from './lot-rows';
+
+function findLot(db: LocalDb, scanned: string | null | undefined): Promise<LotRow | undefined> {
+  const { lot_id, lot_code } = readLabel(scanned ?? '');
+  return selectLots(db)
+    .where(lot_id ? 'lots.id' : 'lots.code', '=', lot_id ?? lot_code)
+    .executeTakeFirst();
+}
+
+function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
+  const [device, { ownFacilities, liveCommodities, remembered }] = [useDevice(), useWorkplace()];
+  const [last, setLast] = useState<{ tone: 'good' | 'info'; text: string }>();
+
+  const form = useCommandForm({
+    command: receiveLot,
+    defaults: {
+      facility_id: expected?.to_facility ?? usualChoice(ownFacilities, remembered.receiving_at),
+      lot_code: expected?.code,
+    },
+    // Goods that this device has not heard of go on under a lot of its own, so that work need not wait.
+    toData: async ({ lot_code: scanned, commodity_id, ...receipt }) => {
+      const label = scanned ? readLabel(scanned as string) : {};
+      return (await findLot(device.db, scanned as string))
+        ? { ...receipt, ...label }
+        : { ...receipt, ...label, commodity_id, new_lot_id: newId() };
+    },
+    async onSaved({ data: { facility_id, lot_id, lot_code }, problem }) {
+      const code = (await findLot(device.db, lot_id ?? lot_code))?.code ?? lot_code;
+      setLast(
+        problem
+          ? { tone: 'info', text: sayProblem(problem) }
+          : { tone: 'good', text: t('Lot {{code}} is received.', { code }) },
+      );
+      form.state.reset({ facility_id });
+      await remember(device, { receiving_at: facility_id });
+    },
+  });
+
+  const [facilityId, scanned] = form.state.watch(['facility_id', 'lot_code']) as (string | null)[];
+  const lot = useLocal(['scanned lot', scanned], (db) => findLot(db, scanned), { keepPrevious: true });
+  const isUnknown = lot === null && (scanned?.length ?? 0) >= SHORTEST_CODE;
+  const incoming = useListing(
+    ['incoming', facilityId],
+    (db) =>
+      selectLots(db)
+        .where('lots.to_facility', '=', facilityId ?? '')
+        .orderBy('lots.updated_at'),
+    20,
+  );
+
+  return (
+    <Screen kind="form" title={t('Receive a lot')} back="/lots" primary={saveAction(form, t('Receive'))}>
+      {last && !scanned && <Notice tone={last.tone}>{last.text}</Notice>}
+      <Card>
+        <PickerField
+          form={form}
+          name="facility_id"
+          label={t('Receiving at')}
+          options={namedOptions(ownFacilities)}
+        />
+        <TextField
+          form={form}
+          name="lot_code"
+          label={t('Lot code')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          hint={
+            lot ? dotted(lot.commodity, sayLotQuantity(lot), lot.facility) : t('As printed on the label.')
+          }
+        />
+        <NumberField
+          form={form}
+          name="qty"
+          label={t('Weight on the scale')}
+          optional
+          suffix={entryUnit(lot?.unit)}
+          hint={t('A loss is written off. A gain is noted, and adds nothing.')}
+        />
+        {isUnknown && (
+          <Notice>
+            {t(
+              'This device has not heard of this lot. With its weight and commodity, you can work with it until the sender syncs.',
+            )}
+          </Notice>
+        )}
+        {isUnknown && (
+          <PickerField
+            form={form}
+            name="commodity_id"
+            label={t('Commodity')}
+            optional
+            options={namedOptions(liveCommodities)}
+          />
+        )}
+      </Card>
+      <FormFailure form={form} />
+      {facilityId && (
+        <RowsCard
+          title={t('On the way here')}
+          listing={incoming}
+          item={(row) => ({ ...lotItem(row), onPress: () => form.state.setValue('lot_code', row.code) })}
+          empty={t('Nothing is on its way to this facility.')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Anything shorter is still being typed. */
+const SHORTEST_CODE = 16;
+
+export function ReceiveScreen(): ReactNode {
+  const expected = useLot(useLocalSearchParams<{ lot?: string }>().lot);
+  return expected === undefined ? <Loading /> : <ReceiveForm expected={expected} />;
+}

@@ -1,0 +1,126 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useWorkplace } from '~/data/workplace';
+import { NumberField, PickerField, TextField, useField } from '~/forms/fields';
+import type { Form } from '~/forms/use-form';
+import { dotted, entryUnit } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Button, IconButton } from '~/ui/button';
+import { Card } from '~/ui/card';
+import { namedOptions } from '~/ui/choice';
+import { Column, Grid, Row } from '~/ui/layout';
+import { Text } from '~/ui/text';
+import { sayLotQuantity, type LotRow } from './lot-rows';
+
+export interface InputLine {
+  lot_id: string;
+  qty: number | null;
+}
+
+export interface OutputLine extends InputLine {
+  commodity_id?: string | null;
+}
+
+/** Hundreds of purchases go in whole; a field for each would only slow the screen. */
+const FIRST_SHOWN = 8;
+
+export function InputLines({
+  form,
+  stock,
+  onChoose,
+}: {
+  form: Form;
+  stock: Map<string, LotRow>;
+  onChoose: () => void;
+}): ReactNode {
+  const [{ value, error }] = useField<InputLine[]>(form, 'inputs');
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  const lines = value ?? [];
+  return (
+    <Card title={t('Goes in')} action={{ label: t('Choose lots'), icon: Plus, onPress: onChoose }}>
+      {lines.length === 0 && (
+        <Text color={error ? 'bad' : 'muted'}>{t('Choose one or more lots that are in stock here.')}</Text>
+      )}
+      {lines.slice(0, shown).map(({ lot_id }, index) => {
+        const lot = stock.get(lot_id);
+        return (
+          <Row key={lot_id} align="flex-start">
+            <Column fill>
+              <Text variant="strong">{lot?.code}</Text>
+              <Text variant="small">
+                {lot &&
+                  dotted(
+                    lot.producer ?? lot.commodity,
+                    t('{{quantity}} left', { quantity: sayLotQuantity(lot) }),
+                  )}
+              </Text>
+            </Column>
+            <View style={{ width: 140 }}>
+              <NumberField
+                bare
+                form={form}
+                name={`inputs.${index}.qty`}
+                label={t('Quantity from {{code}}', { code: lot?.code })}
+                suffix={entryUnit(lot?.unit)}
+              />
+            </View>
+          </Row>
+        );
+      })}
+      {lines.length > shown && (
+        <Button
+          kind="quiet"
+          label={t('Show more ({{count}} left)', { count: lines.length - shown })}
+          onPress={() => setShown(shown * 5)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function OutputLines({
+  form,
+  lines,
+  onAdd,
+}: {
+  form: Form;
+  lines: OutputLine[];
+  onAdd: () => void;
+}): ReactNode {
+  const { liveCommodities, commodity } = useWorkplace();
+  const remove = (line: OutputLine): void =>
+    form.state.setValue(
+      'outputs',
+      lines.filter((other) => other !== line),
+    );
+  return (
+    <Card title={t('Comes out')} action={{ label: t('Add output'), icon: Plus, onPress: onAdd }}>
+      {lines.map((line, index) => (
+        <Row key={`${line.lot_id} ${index}`} align="flex-end">
+          <Column fill>
+            <Grid min={130} gap={12}>
+              <PickerField
+                form={form}
+                name={`outputs.${index}.commodity_id`}
+                label={t('Commodity')}
+                options={namedOptions(liveCommodities)}
+              />
+              <NumberField
+                form={form}
+                name={`outputs.${index}.qty`}
+                label={t('Output quantity')}
+                suffix={entryUnit(commodity(line.commodity_id)?.unit)}
+              />
+              <TextField form={form} name={`outputs.${index}.grade`} label={t('Grade')} optional />
+            </Grid>
+          </Column>
+          {lines.length > 1 && (
+            <IconButton label={t('Remove this output')} icon={X} onPress={() => remove(line)} />
+          )}
+        </Row>
+      ))}
+    </Card>
+  );
+}

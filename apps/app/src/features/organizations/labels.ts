@@ -1,0 +1,50 @@
+import type { FacilityKind, OrgType } from '@trace/domain/organizations/records';
+import type { Role } from '@trace/domain/organizations/roles';
+import type { Unit } from '@trace/domain/quantity';
+import { countries } from 'countries-list';
+import Factory from 'lucide-react-native/icons/factory';
+import Scale from 'lucide-react-native/icons/scale';
+import Store from 'lucide-react-native/icons/store';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import { countryName } from '~/i18n/format';
+import { msg } from '~/i18n/t';
+import type { Option } from '~/ui/choice';
+import type { Glyph } from '~/ui/icon';
+
+export const ORG_TYPE_LABELS: Record<OrgType, string> = {
+  producer_org: msg('Producer organization'),
+  trader: msg('Trader'),
+  processor: msg('Processor'),
+  retailer: msg('Retailer'),
+  auditor: msg('Auditing body'),
+  standard_body: msg('Standard body'),
+};
+
+export const ROLE_LABELS: Record<Role, string> = {
+  admin: msg('Admin'),
+  field_officer: msg('Field officer'),
+  facility_operator: msg('Facility operator'),
+  project_manager: msg('Project manager'),
+  ims_manager: msg('IMS manager'),
+  auditor: msg('Auditor'),
+  standard_setter: msg('Standard setter'),
+};
+
+export const FACILITY_KIND_LOOKS: Record<FacilityKind, { label: string; icon: Glyph }> = {
+  collection_point: { label: msg('Collection point'), icon: Scale },
+  warehouse: { label: msg('Warehouse'), icon: Warehouse },
+  processing: { label: msg('Processing'), icon: Factory },
+  retail: { label: msg('Retail'), icon: Store },
+};
+
+export const UNIT_LABELS: Record<Unit, string> = { kg: msg('Kilograms'), t: msg('Tonnes'), l: msg('Litres') };
+
+export const countryOptions = (): Option[] =>
+  Object.keys(countries)
+    .map((code) => ({ value: code, label: countryName(code) }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+
+export const currencyOptions = (): Option[] =>
+  [...new Set(Object.values(countries).flatMap(({ currency }) => currency))]
+    .sort()
+    .map((code) => ({ value: code, label: code }));

@@ -1,0 +1,52 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { Card, Item, type ItemProps } from '~/ui/card';
+import { Screen } from '~/ui/screen';
+import { Empty, type EmptyProps } from '~/ui/states';
+
+export interface EditorProps<Row> {
+  /** Absent when adding. */
+  stored: Row | undefined;
+  onClose: () => void;
+}
+
+interface Props<Row> {
+  title: string;
+  add: string;
+  rows: readonly Row[];
+  item: (row: Row) => ItemProps;
+  empty: EmptyProps;
+  editor: (props: EditorProps<Row>) => ReactNode;
+}
+
+/** A settings page for a handful of records, each edited in a dialog. `?edit=new` opens it ready to add. */
+export function SettingsList<Row extends { id: string }>({
+  title,
+  add,
+  rows,
+  item,
+  empty,
+  editor: Editor,
+}: Props<Row>): ReactNode {
+  const { edit } = useLocalSearchParams<{ edit?: string }>();
+  const open = (id: string | undefined): void => router.setParams({ edit: id });
+  const stored = rows.find(({ id }) => id === edit);
+  return (
+    <Screen
+      kind="form"
+      title={title}
+      back="/settings"
+      primary={{ label: add, icon: Plus, onPress: () => open('new') }}
+    >
+      <Card list>
+        {rows.length === 0 ? (
+          <Empty {...empty} />
+        ) : (
+          rows.map((row) => <Item key={row.id} {...item(row)} onPress={() => open(row.id)} />)
+        )}
+      </Card>
+      {(stored || edit === 'new') && <Editor key={edit} stored={stored} onClose={() => open(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import { producerCommands } from '@trace/domain/producers/commands';
+import { producers, type Producer } from '@trace/domain/producers/records';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { remember, useWorkplace } from '~/data/workplace';
+import { countryOptions } from '~/features/organizations/labels';
+import {
+  CheckField,
+  ChoiceField,
+  FormFailure,
+  NumberField,
+  PickerField,
+  saveAction,
+  TextField,
+} from '~/forms/fields';
+import { useRecordForm } from '~/forms/use-command-form';
+import { t } from '~/i18n/t';
+import { Card } from '~/ui/card';
+import { optionsOf } from '~/ui/choice';
+import { Grid } from '~/ui/layout';
+import { toast } from '~/ui/overlays';
+import { Found, goBack, Screen } from '~/ui/screen';
+import { GENDER_LABELS } from './labels';
+import { useProducer } from './queries';
+
+export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
+  const [device, { org, remembered }] = [useDevice(), useWorkplace()];
+  const back = stored ? `/producers/${stored.id}` : '/producers';
+  const form = useRecordForm({
+    record: producers,
+    commands: producerCommands,
+    stored,
+    defaults: {
+      country: org.country,
+      village: remembered.village,
+      region: remembered.region,
+      group: remembered.group,
+    },
+    onSaved() {
+      const { village, region, group } = form.state.getValues() as Producer;
+      if (!stored) void remember(device, { village, region, group });
+      toast(t('Producer saved.'));
+      goBack(back);
+    },
+  });
+
+  return (
+    <Screen
+      kind="form"
+      title={stored ? t('Edit producer') : t('New producer')}
+      back={back}
+      primary={saveAction(form, t('Save producer'))}
+    >
+      {!stored && (
+        <Card>
+          <CheckField
+            form={form}
+            name="consent"
+            label={t('The producer consents')}
+            hint={t(
+              'They agree that {{organization}} keeps their personal data. Ask first: nothing is saved without it.',
+              { organization: org.name },
+            )}
+          />
+        </Card>
+      )}
+      <Card title={t('Person')}>
+        <TextField form={form} name="name" label={t('Name')} autoCapitalize="words" />
+        <TextField
+          form={form}
+          name="code"
+          label={t('Code')}
+          hint={t('Their member number. No two producers share one.')}
+          autoCapitalize="characters"
+        />
+        <ChoiceField
+          form={form}
+          name="gender"
+          label={t('Gender')}
+          optional
+          options={optionsOf(GENDER_LABELS)}
+        />
+        <Grid min={140}>
+          <NumberField form={form} name="birth_year" label={t('Birth year')} optional whole />
+          <NumberField form={form} name="household_size" label={t('Household size')} optional whole />
+        </Grid>
+      </Card>
+      <Card title={t('Place')}>
+        <Grid min={220}>
+          <TextField form={form} name="village" label={t('Village')} optional autoCapitalize="words" />
+          <TextField form={form} name="group" label={t('Group')} optional />
+        </Grid>
+        <Grid min={220}>
+          <TextField
+            form={form}
+            name="region"
+            label={t('Region')}
+            optional
+            hint={t('Buyers and the public see this, never the village.')}
+            autoCapitalize="words"
+          />
+          <PickerField form={form} name="country" label={t('Country')} options={countryOptions()} />
+        </Grid>
+      </Card>
+      <FormFailure form={form} />
+    </Screen>
+  );
+}
+
+export function EditProducerScreen(): ReactNode {
+  const producer = useProducer(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <Found record={producer} back="/producers">
+      {(stored) => <ProducerForm stored={stored} />}
+    </Found>
+  );
+}

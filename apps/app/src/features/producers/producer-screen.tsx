@@ -1,0 +1,87 @@
+import { standings } from '@trace/domain/certification/records';
+import { recordPurchase } from '@trace/domain/lots/purchase';
+import { purchases } from '@trace/domain/lots/records';
+import { plots } from '@trace/domain/plots/records';
+import { producerCommands } from '@trace/domain/producers/commands';
+import { useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactNode } from 'react';
+import { useWorkplace } from '~/data/workplace';
+import { ProducerStandings } from '~/features/certification/producer-standings';
+import { ProducerPurchases } from '~/features/lots/producer-purchases';
+import { ProducerPlots } from '~/features/plots/producer-plots';
+import { SyncBadge } from '~/features/sync/sync-badge';
+import { useArchive } from '~/forms/use-archive';
+import { countryName, dotted, formatDay } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Card, Facts } from '~/ui/card';
+import { Row } from '~/ui/layout';
+import { Found, Screen } from '~/ui/screen';
+import { Badge, Notice } from '~/ui/status';
+import { GENDER_LABELS, STATUS_LOOKS } from './labels';
+import { useProducer, type LocalProducer } from './queries';
+
+function Profile({ producer }: { producer: LocalProducer }): ReactNode {
+  const { can, reads } = useWorkplace();
+  const { id, status, gender, consent_at } = producer;
+  const isLive = !producer.deleted_at;
+  const archive = useArchive(producerCommands.archive, producer, producer.name);
+  return (
+    <Screen
+      title={producer.name}
+      subtitle={dotted(producer.code, producer.village)}
+      back="/producers"
+      primary={
+        isLive &&
+        can(recordPurchase) && {
+          label: t('Record purchase'),
+          icon: Scale,
+          href: `/purchases/new?producer=${id}`,
+        }
+      }
+      actions={[
+        isLive &&
+          can(producerCommands.update) && { label: t('Edit'), icon: Pencil, href: `/producers/${id}/edit` },
+        archive,
+      ]}
+    >
+      {producer.deleted_at && (
+        <Notice tone="neutral">{t('Archived on {{day}}.', { day: formatDay(producer.deleted_at) })}</Notice>
+      )}
+      <Card>
+        <Row wrap>
+          {status && <Badge {...STATUS_LOOKS[status]} />}
+          <SyncBadge state={producer.sync_state} />
+        </Row>
+        <Facts
+          facts={[
+            [t('Village'), producer.village],
+            [t('Region'), producer.region],
+            [t('Country'), countryName(producer.country)],
+            [t('Group'), producer.group],
+            [t('Gender'), gender && t(GENDER_LABELS[gender])],
+            [t('Birth year'), producer.birth_year],
+            [t('Household size'), producer.household_size],
+            [t('Consent given'), consent_at && formatDay(consent_at)],
+          ]}
+        />
+      </Card>
+      {reads(plots) && <ProducerPlots producer={producer} />}
+      {reads(purchases) && <ProducerPurchases producerId={id} />}
+      {reads(standings) && <ProducerStandings producer={producer} />}
+    </Screen>
+  );
+}
+
+export function ProducerDetail({ id }: { id: string }): ReactNode {
+  return (
+    <Found record={useProducer(id)} back="/producers">
+      {(producer) => <Profile producer={producer} />}
+    </Found>
+  );
+}
+
+export function ProducerScreen(): ReactNode {
+  return <ProducerDetail id={useLocalSearchParams<{ id: string }>().id} />;
+}

@@ -1,0 +1,82 @@
+import { matches } from '@trace/device/search';
+import type { Status } from '@trace/domain/certification/records';
+import { producerCommands } from '@trace/domain/producers/commands';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useListing } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { dotted } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { optionsOf } from '~/ui/choice';
+import { sortColumn, useListParams } from '~/ui/list-params';
+import { ListScreen } from '~/ui/list-screen';
+import { Badge } from '~/ui/status';
+import { STATUS_LOOKS } from './labels';
+import { ProducerDetail } from './producer-screen';
+import { usePlaces } from './queries';
+
+const SORTS = {
+  name: 'search',
+  code: 'code',
+  status: 'status',
+  village: 'village',
+  region: 'region',
+  group: 'group',
+} as const;
+
+export function ProducersScreen(): ReactNode {
+  const [{ can }, params] = [useWorkplace(), useListParams('name')];
+  const { q, village, status } = params.values;
+  const listing = useListing(['producers', params.key], (db) =>
+    db
+      .selectFrom('producers')
+      .select(['id', 'name', 'code', 'village', 'region', 'group', 'status'])
+      .where('deleted_at', status === 'archived' ? 'is not' : 'is', null)
+      .where(matches(q, 'producers.search'))
+      .$if(Boolean(village), (select) => select.where('village', '=', village ?? ''))
+      .$if(Boolean(status) && status !== 'archived', (select) =>
+        select.where('status', '=', status as Status),
+      )
+      .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
+  );
+  const badge = (row: { status: Status | null }): ReactNode =>
+    row.status && <Badge {...STATUS_LOOKS[row.status]} />;
+
+  return (
+    <ListScreen
+      title={t('Producers')}
+      count={(total) => plural(total, '{{count}} producer', '{{count}} producers')}
+      primary={
+        can(producerCommands.create) && { label: t('Add producer'), icon: Plus, href: '/producers/new' }
+      }
+      params={params}
+      search={t('Search by name or code')}
+      filters={[
+        { name: 'village', label: t('Village'), options: usePlaces('village') },
+        {
+          name: 'status',
+          label: t('Status'),
+          options: [...optionsOf(STATUS_LOOKS), { value: 'archived', label: t('Archived') }],
+        },
+      ]}
+      listing={listing}
+      columns={[
+        { title: t('Name'), sort: 'name', width: 190, cell: (row) => row.name },
+        { title: t('Code'), sort: 'code', width: 90, cell: (row) => row.code },
+        { title: t('Status'), sort: 'status', width: 130, cell: badge },
+        { title: t('Village'), sort: 'village', width: 120, cell: (row) => row.village },
+        { title: t('Region'), sort: 'region', width: 120, cell: (row) => row.region },
+        { title: t('Group'), sort: 'group', width: 140, cell: (row) => row.group },
+      ]}
+      item={(row) => ({ title: row.name, detail: dotted(row.code, row.village), trailing: badge(row) })}
+      empty={{
+        icon: Users,
+        title: t('No producers yet'),
+        text: t('Add the farmers whom you buy from. It works without a signal.'),
+      }}
+      href={({ id }) => `/producers/${id}`}
+      detail={(id) => <ProducerDetail id={id} />}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { Membership } from '@trace/domain/organizations/session';
+import Building from 'lucide-react-native/icons/building-2';
+import type { ReactNode } from 'react';
+import { ORG_TYPE_LABELS } from '~/features/organizations/labels';
+import { t } from '~/i18n/t';
+import { Card, Item } from '~/ui/card';
+
+export function OrganizationList({
+  title,
+  organizations,
+  onPick,
+}: {
+  title?: string;
+  organizations: Membership[];
+  onPick: (orgId: string) => void;
+}): ReactNode {
+  return (
+    <Card list title={title}>
+      {organizations.map(({ org_id, name, type }) => (
+        <Item
+          key={org_id}
+          icon={Building}
+          title={name}
+          detail={t(ORG_TYPE_LABELS[type])}
+          onPress={() => onPick(org_id)}
+        />
+      ))}
+    </Card>
+  );
+}

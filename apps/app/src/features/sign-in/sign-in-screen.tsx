@@ -1,0 +1,65 @@
+import { useQuery } from '@tanstack/react-query';
+import { input } from '@trace/domain/commands/input';
+import type { SignInOptions } from '@trace/domain/organizations/session';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+import { serverApi, useSession } from '~/data/session';
+import { FormFailure, saveAction, TextField } from '~/forms/fields';
+import { useForm } from '~/forms/use-form';
+import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { DemoPersonas } from './demo-personas';
+import { askToSignIn } from './enter';
+import { OpenedLink } from './opened-link';
+import { Porch } from './porch';
+
+const request = z.object({ email: input.email });
+
+function AskForLink(): ReactNode {
+  const [sentTo, setSentTo] = useState<string>();
+  const options = useQuery({
+    queryKey: ['sign-in options'],
+    queryFn: () => serverApi().get<SignInOptions>('/auth/options'),
+  }).data;
+  const form = useForm({
+    schema: request,
+    defaults: {},
+    save: (data) => askToSignIn('/auth/link', data).then(() => setSentTo(data.email)),
+  });
+
+  if (sentTo) {
+    const byTerminal = options?.delivery === 'terminal';
+    const text = byTerminal
+      ? t("This server sends no mail yet, so the link for {{email}} is printed on the server's terminal.", {
+          email: sentTo,
+        })
+      : t('A link is on its way to {{email}}. Open it on this device within an hour.', { email: sentTo });
+    return (
+      <Porch title={byTerminal ? t('Your link is ready') : t('Check your email')} text={text}>
+        <Button label={t('Use another email')} onPress={() => setSentTo(undefined)} />
+      </Porch>
+    );
+  }
+  return (
+    <Porch title={t('Sign in')} text={t('We send you a link. There is no password.')}>
+      <TextField
+        form={form}
+        name="email"
+        label={t('Email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+      />
+      <FormFailure form={form} />
+      <Button kind="primary" {...saveAction(form, t('Send me a link'))} />
+      {options && options.demo.length > 0 && <DemoPersonas personas={options.demo} />}
+    </Porch>
+  );
+}
+
+export function SignInScreen(): ReactNode {
+  const [{ token }, session] = [useLocalSearchParams<{ token?: string }>(), useSession()];
+  if (token) return <OpenedLink token={token} />;
+  return session ? <Redirect href="/" /> : <AskForLink />;
+}

@@ -1,0 +1,85 @@
+import type { Entry } from '@trace/device/storage/tables';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useDevice } from '~/data/device';
+import { useWorkplace } from '~/data/workplace';
+import { ProducerField } from '~/features/producers/producer-picker';
+import { NumberField, PickerField, TextField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useForm } from '~/forms/use-form';
+import { dotted } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { namedOptions } from '~/ui/choice';
+import { Text } from '~/ui/text';
+import type { Names } from './entry-names';
+import { FIELD_LABELS } from './labels';
+
+/** A blend can have thousands of inputs. The one to blame is always shown. */
+const MOST_FIELDS = 24;
+const NOT_TYPED = new Set(['kind', 'unit', 'gender', 'country']);
+
+interface Leaf {
+  path: string;
+  key: string;
+  value: string | number;
+  /** The lot that the line of a list is about. */
+  lot?: string;
+}
+
+function leavesOf(data: Entry['data'], names: Names, prefix = ''): Leaf[] {
+  const lot = prefix ? ((data.lot_code as string | undefined) ?? names[String(data.lot_id)]) : undefined;
+  return Object.entries(data).flatMap(([key, value]) => {
+    if (Array.isArray(value))
+      return value.flatMap((line, index) =>
+        typeof line === 'object' && line
+          ? leavesOf(line as Entry['data'], names, `${prefix}${key}.${index}.`)
+          : [],
+      );
+    const isTyped =
+      (typeof value === 'string' || typeof value === 'number') && key in FIELD_LABELS && !NOT_TYPED.has(key);
+    return isTyped ? [{ path: prefix + key, key, value, lot }] : [];
+  });
+}
+
+/** Edits a refused change. It is sent again with the same record ids, so its labels stay true. */
+export function CorrectionDialog({
+  entry,
+  names,
+  onClose,
+}: {
+  entry: Entry;
+  names: Names;
+  onClose: () => void;
+}): ReactNode {
+  const [device, { liveFacilities, liveCommodities }] = [useDevice(), useWorkplace()];
+  const form = useForm({
+    schema: z.looseObject({}),
+    defaults: entry.data,
+    save: (fixes) => device.correct(entry.id, fixes).then(onClose),
+  });
+  const leaves = leavesOf(entry.data, names).filter(
+    ({ path }, index) =>
+      index < MOST_FIELDS || path === entry.details?.field || path.startsWith('outputs.0.'),
+  );
+
+  function fieldFor({ path, key, value, lot }: Leaf): ReactNode {
+    const props = { form, name: path, label: dotted(t(FIELD_LABELS[key] as string), lot) };
+    if (key === 'producer_id') return <ProducerField key={path} {...props} />;
+    if (key === 'commodity_id')
+      return <PickerField key={path} {...props} options={namedOptions(liveCommodities)} />;
+    if (key.includes('facility'))
+      return <PickerField key={path} {...props} options={namedOptions(liveFacilities)} />;
+    if (typeof value === 'number' || key === 'price_per_kg')
+      return <NumberField key={path} {...props} exact={typeof value === 'string'} />;
+    return <TextField key={path} {...props} />;
+  }
+
+  return (
+    <FormDialog form={form} title={t('Correct and send again')} save={t('Send again')} onClose={onClose}>
+      <Text color="muted">
+        {t('Printed labels stay valid, and the changes held behind this one follow it.')}
+      </Text>
+      {leaves.map(fieldFor)}
+    </FormDialog>
+  );
+}

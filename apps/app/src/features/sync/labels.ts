@@ -1,0 +1,111 @@
+import type { EntryState, SyncState } from '@trace/device/storage/tables';
+import type { SyncFailure } from '@trace/device/sync/status';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import GitCompare from 'lucide-react-native/icons/git-compare';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { msg, t } from '~/i18n/t';
+import type { StatusLook } from '~/ui/status';
+
+export const FAILURES: Record<SyncFailure, { title: string; text: string }> = {
+  offline: {
+    title: msg('Offline'),
+    text: msg('The server cannot be reached. Your work is saved here, and is sent when it can be.'),
+  },
+  signed_out: {
+    title: msg('Signed out'),
+    text: msg('Your session has ended. Sign in again; your unsent work is kept.'),
+  },
+  server: {
+    title: msg('Server busy'),
+    text: msg('The server could not take the sync. Nothing is lost, and it is tried again soon.'),
+  },
+  storage: {
+    title: msg('Storage problem'),
+    text: msg('This device could not store what came. Free some space, then sync again.'),
+  },
+};
+
+const unsent: StatusLook = { label: msg('Not synced'), tone: 'warn', icon: CloudUpload };
+const conflict: StatusLook = { label: msg('Conflict'), tone: 'bad', icon: GitCompare };
+
+export const ENTRY_LOOKS = {
+  queued: unsent,
+  resend: unsent,
+  waiting: { label: msg('Waiting'), tone: 'info', icon: Hourglass },
+  held: { label: msg('Held'), tone: 'info', icon: Hourglass },
+  refused: { label: msg('Refused'), tone: 'bad', icon: CircleX },
+  conflict,
+} satisfies Partial<Record<EntryState, StatusLook>>;
+
+export const SYNC_STATE_LOOKS: Partial<Record<SyncState, StatusLook>> = { pending: unsent, conflict };
+
+/** Every command that a device can send. A test holds this to the registry. */
+export const COMMAND_LABELS: Record<string, string> = {
+  'user.create': msg('New user'),
+  'user.update': msg('User edited'),
+  'user.archive': msg('User deactivated'),
+  'facility.create': msg('New facility'),
+  'facility.update': msg('Facility edited'),
+  'facility.archive': msg('Facility archived'),
+  'commodity.create': msg('New commodity'),
+  'commodity.update': msg('Commodity edited'),
+  'commodity.archive': msg('Commodity archived'),
+  'partner.add': msg('Partner added'),
+
+  'producer.create': msg('New producer'),
+  'producer.update': msg('Producer edited'),
+  'producer.archive': msg('Producer archived'),
+  'producer.set_status': msg('Status change'),
+
+  'plot.create': msg('New plot'),
+  'plot.update': msg('Plot edited'),
+  'plot.archive': msg('Plot archived'),
+
+  'purchase.record': msg('Purchase'),
+  'lot.intake': msg('Intake'),
+  'lot.transform': msg('Transform'),
+  'lot.transfer': msg('Transfer'),
+  'lot.receive': msg('Receipt'),
+  'lot.dispatch': msg('Dispatch'),
+};
+
+export const commandLabel = (type: string): string => t(COMMAND_LABELS[type] ?? msg('Change'));
+
+/** The fields of a change that the conflict chooser and the correction form can name. */
+export const FIELD_LABELS: Record<string, string> = {
+  name: msg('Name'),
+  code: msg('Code'),
+  email: msg('Email'),
+  roles: msg('Roles'),
+  kind: msg('Kind'),
+  lat: msg('Latitude'),
+  lng: msg('Longitude'),
+  unit: msg('Counted in'),
+  density: msg('Density'),
+
+  gender: msg('Gender'),
+  birth_year: msg('Birth year'),
+  village: msg('Village'),
+  region: msg('Region'),
+  country: msg('Country'),
+  household_size: msg('Household size'),
+  group: msg('Group'),
+  reason: msg('Reason'),
+
+  ref: msg('Plot name or number'),
+  geometry: msg('Boundary'),
+  area_ha: msg('Area'),
+  planting_year: msg('Planting year'),
+  trees: msg('Trees'),
+
+  producer_id: msg('Producer'),
+  commodity_id: msg('Commodity'),
+  facility_id: msg('Facility'),
+  to_facility: msg('Destination'),
+  gross_kg: msg('Gross weight'),
+  net_kg: msg('Net weight'),
+  price_per_kg: msg('Price per kg'),
+  qty: msg('Quantity'),
+  grade: msg('Grade'),
+};

@@ -1,0 +1,75 @@
+import { hasAnyRole } from '@trace/domain/organizations/roles';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useSyncNow, useSyncStatus } from '~/data/device';
+import { useListing, useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { dotted, formatMoment } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { RowsCard } from '~/ui/rows-card';
+import { Screen } from '~/ui/screen';
+import { Notice } from '~/ui/status';
+import { readNames, subjectOf } from './entry-names';
+import { commandLabel, FAILURES } from './labels';
+import { sayLastSync, sayPending } from './sync-summary';
+import { SyncWarnings } from './sync-warnings';
+import { TeamRefusals } from './team-refusals';
+import { UnacceptedChange } from './unaccepted-change';
+
+export function SyncScreen(): ReactNode {
+  const [status, syncNow, { user }] = [useSyncStatus(), useSyncNow(), useWorkplace()];
+  const queue = useListing(
+    ['queue'],
+    (db) =>
+      db.selectFrom('outbox').selectAll().where('state', 'in', ['queued', 'resend']).orderBy('position'),
+    20,
+  );
+  const unaccepted = useListing(
+    ['unaccepted'],
+    (db) =>
+      db
+        .selectFrom('outbox')
+        .selectAll()
+        .where('state', 'in', ['refused', 'conflict', 'waiting', 'held'])
+        .orderBy('position'),
+    20,
+  );
+  const shown = [...(queue.rows ?? []), ...(unaccepted.rows ?? [])];
+  const names =
+    useLocal(['entry names', shown.map(({ id }) => id)], (db) => readNames(db, shown), {
+      keepPrevious: true,
+    }) ?? {};
+  const { failure } = status;
+
+  return (
+    <Screen
+      title={t('Sync')}
+      subtitle={dotted(sayPending(status), sayLastSync(status))}
+      primary={{ label: t('Sync now'), icon: RefreshCw, onPress: syncNow, busy: status.isSyncing }}
+    >
+      {failure && failure !== 'signed_out' && (
+        <Notice tone={failure === 'offline' ? 'neutral' : 'warn'} title={t(FAILURES[failure].title)}>
+          {t(FAILURES[failure].text)}
+        </Notice>
+      )}
+      <SyncWarnings />
+      {unaccepted.rows?.map((entry) => (
+        <UnacceptedChange key={entry.id} entry={entry} names={names} />
+      ))}
+      {(unaccepted.total ?? 0) > (unaccepted.rows?.length ?? 0) && (
+        <Button label={t('Show more')} onPress={unaccepted.showMore} />
+      )}
+      <RowsCard
+        title={t('Queue')}
+        listing={queue}
+        item={({ type, data, acted_at }) => ({
+          title: commandLabel(type),
+          detail: dotted(subjectOf(data, names), formatMoment(acted_at)),
+        })}
+        empty={t('This device has nothing left to send.')}
+      />
+      {hasAnyRole(user.roles, ['admin', 'ims_manager']) && !failure && <TeamRefusals key={status.problems} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import type { SyncStatus } from '@trace/device/sync/status';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactNode } from 'react';
+import { useSyncStatus } from '~/data/device';
+import { dotted, formatMoment } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { Icon, type Glyph } from '~/ui/icon';
+import { Column } from '~/ui/layout';
+import { Text } from '~/ui/text';
+import { makeStyles, radius } from '~/ui/theme';
+import { Touchable } from '~/ui/touchable';
+import { FAILURES } from './labels';
+
+export const sayPending = ({ pending }: SyncStatus): string =>
+  t('{{count}} waiting to sync', { count: pending });
+
+export function sayLastSync({ isSyncing, pulledRows, lastSyncAt }: SyncStatus): string {
+  if (isSyncing && (pulledRows > 500 || !lastSyncAt))
+    return plural(pulledRows, 'Fetched {{count}} record…', 'Fetched {{count}} records…');
+  return lastSyncAt ? t('Last sync {{time}}', { time: formatMoment(lastSyncAt) }) : t('Not synced yet');
+}
+
+function iconOf({ failure, pending, problems }: SyncStatus): Glyph {
+  if (problems > 0) return CloudAlert;
+  if (failure) return CloudOff;
+  return pending > 0 ? CloudUpload : CloudCheck;
+}
+
+/** The pending count and the last sync, on the `forest` ground. */
+export function SyncSummary(): ReactNode {
+  const [styles, status] = [useStyles(), useSyncStatus()];
+  const { failure, pending, problems } = status;
+  const trouble = dotted(
+    failure && t(FAILURES[failure].title),
+    problems > 0 && plural(problems, '{{count}} needs you', '{{count}} need you'),
+  );
+  return (
+    <Touchable href="/sync" highlight="none" style={styles.summary}>
+      <Icon glyph={iconOf(status)} color={trouble || pending > 0 ? 'gold' : 'onForestMuted'} size={22} />
+      <Column fill>
+        {trouble ? (
+          <Text variant="label" color="gold">
+            {trouble}
+          </Text>
+        ) : null}
+        <Text variant="label" color="onForest">
+          {sayPending(status)}
+        </Text>
+        <Text variant="small" color="onForestMuted">
+          {sayLastSync(status)}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    borderRadius: radius.control,
+    backgroundColor: colors.forestRaised,
+  },
+}));

@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSyncStatus } from '~/data/device';
+import { signOut } from '~/data/session';
+import { plural, t } from '~/i18n/t';
+import { isStorageDurable } from '~/platform/storage-claim';
+import { Notice } from '~/ui/status';
+import { FAILURES } from './labels';
+
+/** What the user must know to keep their unsent work safe. */
+export function SyncWarnings(): ReactNode {
+  const { failure, pending, problems } = useSyncStatus();
+  const isDurable = useQuery({
+    queryKey: ['durable storage'],
+    queryFn: isStorageDurable,
+    staleTime: Infinity,
+  }).data;
+  const isOnSyncScreen = usePathname() === '/sync';
+  return (
+    <>
+      {failure === 'signed_out' && (
+        <Notice tone="warn" action={{ label: t('Sign in again'), onPress: signOut }}>
+          {t(FAILURES.signed_out.text)}
+        </Notice>
+      )}
+      {problems > 0 && !isOnSyncScreen && (
+        <Notice tone="bad" action={{ label: t('Review'), href: '/sync' }}>
+          {plural(
+            problems,
+            'The server did not accept {{count}} change. It is kept until you decide.',
+            'The server did not accept {{count}} changes. They are kept until you decide.',
+          )}
+        </Notice>
+      )}
+      {isDurable === false && pending > 0 && failure && (
+        <Notice tone="warn">
+          {t(
+            'This browser may clear unsent work if the device runs out of space. Sync soon, or add the app to your home screen.',
+          )}
+        </Notice>
+      )}
+    </>
+  );
+}

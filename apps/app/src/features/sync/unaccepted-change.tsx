@@ -1,0 +1,55 @@
+import type { Entry } from '@trace/device/storage/tables';
+import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { dotted, formatMoment } from '~/i18n/format';
+import { sayProblem, t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { Card } from '~/ui/card';
+import { Column, Row } from '~/ui/layout';
+import { confirm, tryAction } from '~/ui/overlays';
+import { Badge } from '~/ui/status';
+import { Heading, Text } from '~/ui/text';
+import { ConflictChooser } from './conflict-chooser';
+import { CorrectionDialog } from './correction-dialog';
+import { subjectOf, type Names } from './entry-names';
+import { commandLabel, ENTRY_LOOKS } from './labels';
+
+/** A change that the server has answered but not applied: its reason, and what can be done. */
+export function UnacceptedChange({ entry, names }: { entry: Entry; names: Names }): ReactNode {
+  const device = useDevice();
+  const [isCorrecting, setCorrecting] = useState(false);
+
+  async function discard(): Promise<void> {
+    const question = {
+      title: t('Discard this change?'),
+      text: t('It is never applied, and neither is anything that depends on it.'),
+      yes: t('Discard'),
+      destructive: true,
+    };
+    if (await confirm(question)) await tryAction(() => device.discard(entry.id));
+  }
+
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Column fill>
+          <Heading>{commandLabel(entry.type)}</Heading>
+          <Text variant="small">{dotted(subjectOf(entry.data, names), formatMoment(entry.acted_at))}</Text>
+        </Column>
+        <Badge {...ENTRY_LOOKS[entry.state as keyof typeof ENTRY_LOOKS]} />
+      </Row>
+      {entry.code && <Text>{sayProblem({ code: entry.code, details: entry.details ?? {} })}</Text>}
+      {entry.state === 'conflict' ? (
+        <ConflictChooser entry={entry} />
+      ) : (
+        <Row wrap>
+          {entry.state === 'refused' && (
+            <Button label={t('Correct and send again')} onPress={() => setCorrecting(true)} />
+          )}
+          <Button label={t('Discard')} destructive onPress={discard} />
+        </Row>
+      )}
+      {isCorrecting && <CorrectionDialog entry={entry} names={names} onClose={() => setCorrecting(false)} />}
+    </Card>
+  );
+}

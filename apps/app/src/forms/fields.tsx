@@ -1,0 +1,125 @@
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { useController } from 'react-hook-form';
+import { formatEntry, readEntry } from '~/i18n/format';
+import type { Action } from '~/ui/button';
+import { Checkbox, Choice, type Option } from '~/ui/choice';
+import { Input, type InputProps, type LabelProps } from '~/ui/input';
+import { Picker, type PickerProps } from '~/ui/picker';
+import { Notice } from '~/ui/status';
+import type { Form } from './use-form';
+
+export interface FieldProps extends LabelProps {
+  form: Form;
+  /** Its path in the command's data, such as `inputs.0.qty`. */
+  name: string;
+}
+
+interface Field<Value> {
+  value: Value | null | undefined;
+  onChange: (value: Value | null) => void;
+  error: string | undefined;
+}
+
+/** Binds a control to a form. A new kind of field is this hook and one component of `ui`. */
+export function useField<Value>(form: Form, name: string): [Field<Value>, Ref<never>] {
+  const { field, fieldState } = useController({ control: form.state.control, name });
+  const { shown } = form;
+  useEffect(() => {
+    shown.add(name);
+    return () => void shown.delete(name);
+  }, [shown, name]);
+  function onChange(value: Value | null): void {
+    form.state.clearErrors(name);
+    field.onChange(value);
+  }
+  return [{ value: field.value as Value, onChange, error: fieldState.error?.message }, field.ref];
+}
+
+type TypedProps = FieldProps & Omit<InputProps, 'value'>;
+
+export function TextField({ form, name, ...props }: TypedProps): ReactNode {
+  const [{ value, onChange, error }, ref] = useField<string>(form, name);
+  return (
+    <Input
+      ref={ref}
+      error={error}
+      value={value ?? ''}
+      onChangeText={(text) => onChange(text.trimStart() || null)}
+      onSubmitEditing={props.multiline ? undefined : form.submit}
+      {...props}
+    />
+  );
+}
+
+/** Takes `12,5` as well as `12.5`. With `exact` the value is a decimal string, as money is. */
+export function NumberField({
+  form,
+  name,
+  whole,
+  exact,
+  signed,
+  onValue,
+  ...props
+}: TypedProps & {
+  whole?: boolean;
+  exact?: boolean;
+  signed?: boolean;
+  onValue?: (value: unknown) => void;
+}): ReactNode {
+  const [{ value, onChange, error }, ref] = useField<number | string>(form, name);
+  const [typed, setTyped] = useState('');
+
+  function valueOf(text: string): number | string | null {
+    if (text.trim() === '') return null;
+    return exact ? (readEntry(text) ?? text) : Number(readEntry(text));
+  }
+  function change(text: string): void {
+    setTyped(text);
+    onChange(valueOf(text));
+    onValue?.(valueOf(text));
+  }
+  // What was typed stays as it is, half-finished too, until the form is given another value.
+  const text = Object.is(valueOf(typed), value ?? null) ? typed : formatEntry(value ?? '');
+  // The phones' number pads have no minus sign.
+  const inputMode = signed ? 'text' : whole ? 'numeric' : 'decimal';
+  return (
+    <Input
+      ref={ref}
+      error={error}
+      value={text}
+      onChangeText={change}
+      onSubmitEditing={form.submit}
+      inputMode={inputMode}
+      selectTextOnFocus
+      {...props}
+    />
+  );
+}
+
+export function ChoiceField({
+  form,
+  name,
+  ...props
+}: FieldProps & { options: readonly Option[] }): ReactNode {
+  return <Choice {...useField<string>(form, name)[0]} {...props} />;
+}
+
+export function PickerField({ form, name, ...props }: FieldProps & Pick<PickerProps, 'options'>): ReactNode {
+  return <Picker {...useField<string>(form, name)[0]} {...props} />;
+}
+
+export function CheckField({ form, name, ...props }: FieldProps): ReactNode {
+  const [{ value, ...field }] = useField<boolean>(form, name);
+  return <Checkbox value={value ?? false} {...field} {...props} />;
+}
+
+/** What went wrong that no field can show. It belongs at the form's end, by its button. */
+export function FormFailure({ form }: { form: Form }): ReactNode {
+  return form.failure && <Notice tone="bad">{form.failure}</Notice>;
+}
+
+export const saveAction = (form: Form, label: string): Action => ({
+  label,
+  onPress: form.submit,
+  busy: form.isSaving,
+});

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { t } from '~/i18n/t';
+import type { Actions } from '~/ui/button';
+import { Dialog } from '~/ui/dialog';
+import { confirm } from '~/ui/overlays';
+import { FormFailure, saveAction } from './fields';
+import type { Form } from './use-form';
+
+interface Props {
+  form: Form;
+  title: string;
+  /** The label of the button that saves. */
+  save: string;
+  actions?: Actions;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A short form over the screen that it belongs to. A stray tap outside does not lose what was typed. */
+export function FormDialog({ form, title, save, actions, onClose, children }: Props): ReactNode {
+  const { dirtyFields } = useFormState({ control: form.state.control });
+  async function close(): Promise<void> {
+    const question = {
+      title: t('Discard what you entered?'),
+      text: t('It has not been saved.'),
+      yes: t('Discard'),
+      no: t('Keep editing'),
+      destructive: true,
+    };
+    if (Object.keys(dirtyFields).length === 0 || (await confirm(question))) onClose();
+  }
+  return (
+    <Dialog title={title} onClose={() => void close()} actions={actions} primary={saveAction(form, save)}>
+      {children}
+      <FormFailure form={form} />
+    </Dialog>
+  );
+}

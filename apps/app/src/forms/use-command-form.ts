@@ -1,0 +1,74 @@
+import type { LocalResult } from '@trace/device/outbox/enqueue';
+import type { Command } from '@trace/domain/commands/command';
+import type { PlainCommands } from '@trace/domain/commands/plain';
+import { present } from '@trace/domain/records/present';
+import type { CommonRow, RecordType } from '@trace/domain/records/record-type';
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { useDevice } from '~/data/device';
+import { useNewId } from '~/data/ids';
+import { useForm, type Form, type FormOptions } from './use-form';
+
+interface CommandFormOptions<Schema extends z.ZodType> extends Pick<
+  FormOptions<Schema>,
+  'defaults' | 'toData'
+> {
+  command: Command<Schema>;
+  /** A last question before saving. */
+  shouldSave?: (data: z.output<Schema>) => Promise<boolean>;
+  onSaved: (result: LocalResult<z.output<Schema>>) => unknown;
+}
+
+/** A form whose rules are its command's: the schema first, then `decide`. It declares none of its own. */
+export function useCommandForm<Schema extends z.ZodType>({
+  command,
+  shouldSave,
+  onSaved,
+  ...options
+}: CommandFormOptions<Schema>): Form {
+  const device = useDevice();
+  return useForm({
+    ...options,
+    schema: command.schema,
+    async save(data) {
+      if (!shouldSave || (await shouldSave(data)))
+        await onSaved(await device.run(command, data as z.input<Schema>));
+    },
+  });
+}
+
+interface RecordFormOptions<Shape extends z.ZodRawShape> {
+  record: RecordType;
+  commands: PlainCommands<Shape>;
+  /** The record to edit. Without one, the form adds. */
+  stored?: CommonRow;
+  defaults?: FieldValues;
+  onSaved: (id: string) => unknown;
+}
+
+/** Adds or edits a plain record. An edit sends what changed, and the version that the form was opened on. */
+export function useRecordForm<Shape extends z.ZodRawShape>({
+  record,
+  commands,
+  stored,
+  defaults,
+  onSaved,
+}: RecordFormOptions<Shape>): Form {
+  const newId = useNewId();
+  const [opened] = useState(() => stored && present(record, { ...stored }));
+  const id = stored?.id ?? newId;
+  const changedIn = (values: FieldValues): FieldValues =>
+    Object.fromEntries(
+      Object.entries(values).filter(
+        ([name, value]) => JSON.stringify(value) !== JSON.stringify(opened?.[name]),
+      ),
+    );
+  return useCommandForm({
+    command: (opened ? commands.update : commands.create) as Command,
+    defaults: opened ?? defaults ?? {},
+    toData: (values) =>
+      opened ? { ...changedIn(values), id, base_version: opened.version } : { ...values, id },
+    onSaved: () => onSaved(id),
+  });
+}

@@ -1,0 +1,75 @@
+import { check } from '@trace/domain/commands/input';
+import { Refusal, type Problem } from '@trace/domain/refusals';
+import { useRef, useState } from 'react';
+import { useForm as useHookForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import { sayError, sayProblem, t } from '~/i18n/t';
+
+export interface Form {
+  /** react-hook-form's own state, for watching and setting values. */
+  state: UseFormReturn;
+  /** The fields on screen. A problem that blames any other is shown for the whole form. */
+  shown: Set<string>;
+  failure: string | undefined;
+  isSaving: boolean;
+  submit: () => void;
+}
+
+export interface FormOptions<Schema extends z.ZodType> {
+  schema: Schema;
+  /** Fields hold the data itself: text or null, numbers, booleans. */
+  defaults: FieldValues;
+  /** For data that is not exactly the fields' values. */
+  toData?: (values: FieldValues) => unknown;
+  /** May throw a `Refusal`, which is shown beside the field that it blames. */
+  save: (data: z.output<Schema>) => Promise<unknown>;
+}
+
+export function useForm<Schema extends z.ZodType>({
+  schema,
+  defaults,
+  toData = (values) => values,
+  save,
+}: FormOptions<Schema>): Form {
+  const state = useHookForm({ defaultValues: defaults });
+  const [shown] = useState(() => new Set<string>());
+  const [failure, setFailure] = useState<string>();
+  const [isSaving, setSaving] = useState(false);
+  // State lags a render behind, and a double tap is faster than that.
+  const isBusy = useRef(false);
+
+  function blame(problems: Problem[]): void {
+    const isShown = ({ details }: Problem): boolean => shown.has(details.field ?? '');
+    const beside = problems.filter(isShown);
+    // Backwards, so that a field keeps its first problem and the first field gets the focus.
+    for (const problem of beside.reverse())
+      state.setError(
+        problem.details.field as string,
+        { message: sayProblem(problem) },
+        { shouldFocus: true },
+      );
+    const other = problems.find((problem) => !isShown(problem));
+    if (other) setFailure(sayProblem(other));
+    else if (beside.length > 1) setFailure(t('Some fields need another look.'));
+  }
+
+  async function submit(): Promise<void> {
+    state.clearErrors();
+    setFailure(undefined);
+    isBusy.current = true;
+    setSaving(true);
+    try {
+      const { data, problems } = check(schema, await toData(state.getValues()));
+      if (problems) blame(problems);
+      else await save(data);
+    } catch (error) {
+      if (error instanceof Refusal) blame([error]);
+      else setFailure(sayError(error));
+    } finally {
+      isBusy.current = false;
+      setSaving(false);
+    }
+  }
+
+  return { state, shown, failure, isSaving, submit: () => void (isBusy.current || submit()) };
+}

@@ -1,0 +1,68 @@
+import { readDecimal } from '@trace/domain/decimal';
+import { decimalsOf } from '@trace/domain/money';
+import { toKg, type Unit } from '@trace/domain/quantity';
+import { countries, type TCountryCode } from 'countries-list';
+import { parseISO } from 'date-fns/parseISO';
+import { getLocales } from 'expo-localization';
+
+const locale = getLocales()[0].languageTag;
+
+// A table formats thousands of cells, and building a formatter costs far more than using one.
+const numberFormats = new Map<string, Intl.NumberFormat>();
+function number(value: number, options: Intl.NumberFormatOptions): string {
+  const key = JSON.stringify(options);
+  if (!numberFormats.has(key)) numberFormats.set(key, new Intl.NumberFormat(locale, options));
+  return (numberFormats.get(key) as Intl.NumberFormat).format(value);
+}
+
+export const formatNumber = (value: number, maximumFractionDigits = 3): string =>
+  number(value, { maximumFractionDigits });
+
+/** For a field: no grouping, so that it reads back the same. */
+export const formatEntry = (value: number | string): string => String(value).replace('.', decimalSign());
+
+const decimalSign = (): string => formatNumber(1.5).charAt(1);
+
+export const readEntry = (text: string): string | undefined => readDecimal(text, decimalSign());
+
+export function formatQuantity(grams: number, unit: Unit = 'kg'): string {
+  return unit === 't'
+    ? `${formatNumber(toKg(grams) / 1000, 6)}\u00a0t`
+    : `${formatNumber(toKg(grams))}\u00a0${unit}`;
+}
+
+/** Fields take kilograms also for a commodity that is shown in tonnes. */
+export const entryUnit = (unit: Unit | undefined): 'kg' | 'l' => (unit === 'l' ? 'l' : 'kg');
+
+export const formatHectares = (hectares: number): string =>
+  `${number(hectares, { minimumFractionDigits: 2, maximumFractionDigits: 2 })}\u00a0ha`;
+
+/** Never rounds up to the whole or down to nothing: both would be claims. */
+export function formatShare(share: number): string {
+  const shown = share > 1e-9 && share < 1 - 1e-9 ? Math.min(Math.max(share, 0.001), 0.999) : share;
+  return (
+    (share > 1e-9 && share < 0.0005 ? '<' : '') +
+    number(shown, { style: 'percent', maximumFractionDigits: 1 })
+  );
+}
+
+export const formatMoney = (amount: string, currency: string): string =>
+  `${number(Number(amount), { minimumFractionDigits: decimalsOf(currency), maximumFractionDigits: 6 })}\u00a0${currency}`;
+
+const dayFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', year: 'numeric' });
+const momentFormat = new Intl.DateTimeFormat(locale, {
+  day: 'numeric',
+  month: 'short',
+  hour: 'numeric',
+  minute: '2-digit',
+});
+
+/** Takes a day or an instant. */
+export const formatDay = (iso: string): string => dayFormat.format(parseISO(iso));
+export const formatMoment = (instant: string): string => momentFormat.format(parseISO(instant));
+
+export const countryName = (code: string): string => countries[code as TCountryCode]?.name ?? code;
+
+/** Joins the parts that are there into one line of detail. */
+export const dotted = (...parts: (string | null | undefined | false)[]): string =>
+  parts.filter(Boolean).join(' · ');

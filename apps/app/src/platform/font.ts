@@ -1,0 +1,3 @@
+import type { TextStyle } from 'react-native';
+
+export const font = (weight: 400 | 500 | 600): TextStyle => ({ fontFamily: `plex${weight}` });

@@ -1,0 +1,1 @@
+export const serverUrl = (): string => location.origin;

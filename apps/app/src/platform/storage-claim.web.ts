@@ -1,0 +1,32 @@
+const NAME = 'commodity-trace-storage';
+/** Long enough for an idle or reloading tab to let go, so that the user is not asked for nothing. */
+const GRACE_MS = 700;
+
+let held: Promise<void> | undefined;
+let users = 0;
+
+function acquire(onBusy: (takeOver: () => void) => void): Promise<void> {
+  const tabs = new BroadcastChannel(NAME);
+  const ask = (message: 'if-idle' | 'now'): void => tabs.postMessage(message); // oxlint-disable-line unicorn/require-post-message-target-origin
+  const timer = setTimeout(() => onBusy(() => ask('now')), GRACE_MS);
+  ask('if-idle');
+  return new Promise((resolve) => {
+    void navigator.locks.request(NAME, () => {
+      clearTimeout(timer);
+      // SQLite's worker keeps its files open for the page's life, so only a reload hands them over.
+      tabs.addEventListener('message', ({ data }) => (data === 'now' || users === 0) && location.reload());
+      resolve();
+      return new Promise(() => undefined);
+    });
+  });
+}
+
+/** Only one tab may open the databases. Resolves when this one may, with a function to call when it is done. */
+export async function claimStorage(onBusy: (takeOver: () => void) => void): Promise<() => void> {
+  users += 1;
+  await (held ??= acquire(onBusy));
+  return () => void (users -= 1);
+}
+
+/** Without this promise, a browser that runs short of space may clear the site's data. */
+export const isStorageDurable = (): Promise<boolean> => navigator.storage.persist();

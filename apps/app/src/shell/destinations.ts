@@ -1,0 +1,58 @@
+import { lots, purchases } from '@trace/domain/lots/records';
+import { plots } from '@trace/domain/plots/records';
+import { producers } from '@trace/domain/producers/records';
+import House from 'lucide-react-native/icons/house';
+import LandPlot from 'lucide-react-native/icons/land-plot';
+import Package from 'lucide-react-native/icons/package';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Scale from 'lucide-react-native/icons/scale';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import { useWorkplace, type Workplace } from '~/data/workplace';
+import { msg } from '~/i18n/t';
+import type { Glyph } from '~/ui/icon';
+
+export interface Destination {
+  href: string;
+  label: string;
+  icon: Glyph;
+  /** The heading that it stands under in the sidebar. */
+  group?: string;
+  isFor?: (workplace: Workplace) => boolean;
+}
+
+const CHAIN = msg('Supply chain');
+const ORGANIZATION = msg('Organization');
+
+/** The top-level screens. A phone has tabs for the first few that a user has, and the rest under More. */
+const DESTINATIONS: readonly Destination[] = [
+  { href: '/', label: msg('Home'), icon: House },
+  {
+    href: '/producers',
+    label: msg('Producers'),
+    icon: Users,
+    group: CHAIN,
+    isFor: ({ reads }) => reads(producers, 'status'),
+  },
+  {
+    href: '/purchases',
+    label: msg('Purchases'),
+    icon: Scale,
+    group: CHAIN,
+    isFor: ({ reads }) => reads(purchases, 'price_per_kg'),
+  },
+  { href: '/lots', label: msg('Lots'), icon: Package, group: CHAIN, isFor: ({ reads }) => reads(lots) },
+  { href: '/plots', label: msg('Plots'), icon: LandPlot, group: CHAIN, isFor: ({ reads }) => reads(plots) },
+  { href: '/sync', label: msg('Sync'), icon: RefreshCw, group: ORGANIZATION },
+  { href: '/settings', label: msg('Settings'), icon: Settings, group: ORGANIZATION },
+];
+
+export const TAB_COUNT = 4;
+
+export function useDestinations(): Destination[] {
+  const workplace = useWorkplace();
+  return DESTINATIONS.filter(({ isFor }) => isFor?.(workplace) ?? true);
+}
+
+export const isWithin = (pathname: string, { href }: Destination): boolean =>
+  pathname === href || pathname.startsWith(`${href}/`);

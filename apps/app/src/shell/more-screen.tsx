@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { t } from '~/i18n/t';
+import { Card, Item } from '~/ui/card';
+import { Screen } from '~/ui/screen';
+import { TAB_COUNT, useDestinations } from './destinations';
+
+export function MoreScreen(): ReactNode {
+  const rest = useDestinations().slice(TAB_COUNT);
+  return (
+    <Screen title={t('More')}>
+      {[...new Set(rest.map(({ group }) => group))].map((group) => (
+        <Card list key={group} title={group && t(group)}>
+          {rest
+            .filter((destination) => destination.group === group)
+            .map(({ href, label, icon }) => (
+              <Item key={href} title={t(label)} icon={icon} href={href} />
+            ))}
+        </Card>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { usePathname } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useWorkplace } from '~/data/workplace';
+import { SyncSummary } from '~/features/sync/sync-summary';
+import { t } from '~/i18n/t';
+import { switchSection } from '~/platform/pages';
+import { Icon } from '~/ui/icon';
+import { Column, Row } from '~/ui/layout';
+import { Logo } from '~/ui/logo';
+import { Text } from '~/ui/text';
+import { makeStyles, radius, useLayout } from '~/ui/theme';
+import { Touchable } from '~/ui/touchable';
+import { isWithin, useDestinations } from './destinations';
+
+export function Sidebar(): ReactNode {
+  const [styles, pathname, destinations, { org, user }, { controlHeight }] = [
+    useStyles(),
+    usePathname(),
+    useDestinations(),
+    useWorkplace(),
+    useLayout(),
+  ];
+  const groups = [...new Set(destinations.map(({ group }) => group))];
+  return (
+    <View role="navigation" style={styles.sidebar}>
+      <Row gap={10} style={styles.brand}>
+        <Logo />
+        <Column fill>
+          <Text variant="strong" color="onForest" numberOfLines={2} style={styles.orgName}>
+            {org.name}
+          </Text>
+          <Text variant="small" color="onForestMuted" numberOfLines={1}>
+            {user.name}
+          </Text>
+        </Column>
+      </Row>
+      <ScrollView contentContainerStyle={styles.links}>
+        {groups.map((group) => (
+          <Fragment key={group ?? ''}>
+            {group && (
+              <Text variant="small" color="onForestMuted" style={styles.group}>
+                {t(group)}
+              </Text>
+            )}
+            {destinations
+              .filter((destination) => destination.group === group)
+              .map((destination) => {
+                const isCurrent = isWithin(pathname, destination);
+                return (
+                  <Touchable
+                    key={destination.href}
+                    role="link"
+                    aria-current={isCurrent ? 'page' : undefined}
+                    highlight="forestRaised"
+                    onPress={() => switchSection(destination.href)}
+                    style={[styles.link, { minHeight: controlHeight - 4 }, isCurrent && styles.current]}
+                  >
+                    <Icon glyph={destination.icon} size={18} color={isCurrent ? 'gold' : 'onForestMuted'} />
+                    <Text variant={isCurrent ? 'strong' : 'body'} color="onForest" style={styles.label}>
+                      {t(destination.label)}
+                    </Text>
+                  </Touchable>
+                );
+              })}
+          </Fragment>
+        ))}
+      </ScrollView>
+      <View style={styles.foot}>
+        <SyncSummary />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  sidebar: { width: 244, backgroundColor: colors.forest },
+  brand: { padding: 16, paddingTop: 24 },
+  orgName: { lineHeight: 19 },
+  links: { paddingHorizontal: 12, paddingVertical: 4, gap: 1 },
+  group: { paddingHorizontal: 10, paddingTop: 14, paddingBottom: 4 },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 10,
+    borderRadius: radius.control,
+  },
+  current: { backgroundColor: colors.forestRaised },
+  label: { flex: 1 },
+  foot: { padding: 12 },
+}));

@@ -1,0 +1,82 @@
+import { Refusal } from '@trace/domain/refusals';
+import type { Session } from '@trace/domain/organizations/session';
+import { Redirect } from 'expo-router';
+import AppWindow from 'lucide-react-native/icons/app-window';
+import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import { useEffect, useState, type ReactNode } from 'react';
+import type { OpenDevice } from '~/data/device';
+import { openDevice } from '~/data/open-device';
+import { useSession } from '~/data/session';
+import { sayProblem, t } from '~/i18n/t';
+import { Pages } from '~/platform/pages';
+import { Empty, Loading } from '~/ui/states';
+import { Ground, Shell } from './shell';
+import { WithDevice } from './with-device';
+
+interface Opening {
+  open?: OpenDevice;
+  takeOver?: () => void;
+  error?: unknown;
+}
+
+function useOpening(session: Session): Opening {
+  const [opening, setOpening] = useState<Opening>({});
+  useEffect(() => {
+    const opened = openDevice(session, (takeOver) => setOpening({ takeOver }));
+    opened.then(
+      (open) => setOpening({ open }),
+      (error: unknown) => setOpening({ error }),
+    );
+    return () =>
+      void opened.then(
+        ({ close }) => close(),
+        () => undefined,
+      );
+  }, [session]);
+  return opening;
+}
+
+function NotOpen({ takeOver, error }: Opening): ReactNode {
+  if (takeOver) {
+    const text = t('It works in one tab at a time, to keep the records on this device safe.');
+    return (
+      <Empty
+        icon={AppWindow}
+        title={t('Commodity Trace is open in another tab')}
+        text={text}
+        action={{ label: t('Use it here'), onPress: takeOver }}
+      />
+    );
+  }
+  if (!error) return <Loading />;
+  const text =
+    error instanceof Refusal
+      ? sayProblem(error)
+      : t(
+          'Nothing was deleted. In a browser, use an https address and a window that is not private, then reload.',
+        );
+  return <Empty icon={DatabaseZap} title={t('The storage on this device could not be opened')} text={text} />;
+}
+
+function ForSession({ session }: { session: Session }): ReactNode {
+  const opening = useOpening(session);
+  if (!opening.open)
+    return (
+      <Ground>
+        <NotOpen {...opening} />
+      </Ground>
+    );
+  return (
+    <WithDevice open={opening.open}>
+      <Shell>
+        <Pages />
+      </Shell>
+    </WithDevice>
+  );
+}
+
+/** Everything behind sign-in. Nothing of one session is kept in memory for the next. */
+export function SignedIn(): ReactNode {
+  const session = useSession();
+  return session ? <ForSession key={session.token} session={session} /> : <Redirect href="/sign-in" />;
+}

@@ -1,0 +1,62 @@
+import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { DeviceContext, useDevice, useSyncNow, useSyncStatus, type OpenDevice } from '~/data/device';
+import { LOCAL } from '~/data/queries';
+import { signOut } from '~/data/session';
+import { readWorkplace, WorkplaceContext, workplaceOf } from '~/data/workplace';
+import { FAILURES } from '~/features/sync/labels';
+import { t } from '~/i18n/t';
+import { Empty, Loading } from '~/ui/states';
+import { newQueryClient } from './root';
+import { Ground } from './shell';
+
+function FirstSync(): ReactNode {
+  const [{ failure, isSyncing }, syncNow] = [useSyncStatus(), useSyncNow()];
+  if (!failure || isSyncing)
+    return <Loading text={t('Fetching your records, so that you can work offline…')} />;
+  const action =
+    failure === 'signed_out'
+      ? { label: t('Sign in again'), onPress: signOut }
+      : { label: t('Try again'), onPress: syncNow };
+  return (
+    <Empty
+      icon={CloudOff}
+      title={t('This device needs to sync once')}
+      text={t(FAILURES[failure].text)}
+      action={action}
+    />
+  );
+}
+
+function WithWorkplace({ children }: { children: ReactNode }): ReactNode {
+  const { db, owner } = useDevice();
+  const { data } = useQuery({
+    queryKey: [LOCAL, 'workplace'],
+    queryFn: () => readWorkplace(db, owner.userId),
+    throwOnError: true,
+  });
+  const workplace = useMemo(() => data && workplaceOf(data), [data]);
+  if (workplace) return <WorkplaceContext value={workplace}>{children}</WorkplaceContext>;
+  return <Ground>{workplace === null ? <FirstSync /> : <Loading />}</Ground>;
+}
+
+/** Gives screens an open device, and keeps what they have read from it current. */
+export function WithDevice({ open, children }: { open: OpenDevice; children: ReactNode }): ReactNode {
+  const [queries] = useState(newQueryClient);
+  useEffect(() => {
+    async function readAgain(): Promise<void> {
+      // A query that is still on its first read would otherwise keep that read's stale answer.
+      await queries.cancelQueries({ queryKey: [LOCAL] });
+      await queries.invalidateQueries({ queryKey: [LOCAL] });
+    }
+    return open.device.onRecords(readAgain);
+  }, [open, queries]);
+  return (
+    <DeviceContext value={open}>
+      <QueryClientProvider client={queries}>
+        <WithWorkplace>{children}</WithWorkplace>
+      </QueryClientProvider>
+    </DeviceContext>
+  );
+}

@@ -1,0 +1,179 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, type Action } from './button';
+import { Icon, type Glyph } from './icon';
+import { Column, Row } from './layout';
+import { Heading, Text } from './text';
+import { makeStyles, radius, type ColorName } from './theme';
+import { Touchable } from './touchable';
+
+interface CardProps {
+  title?: string;
+  action?: Action | false;
+  /** For rows that run from edge to edge, with a hairline between them. */
+  list?: boolean;
+  children: ReactNode;
+}
+
+export function Card({ title, action, list, children }: CardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      {title ? (
+        <Row justify="space-between" style={styles.header}>
+          <Heading style={styles.shrink}>{title}</Heading>
+          {action && <Button kind="quiet" {...action} />}
+        </Row>
+      ) : null}
+      {list ? (
+        Children.toArray(children).map((row, index) => (
+          <View
+            key={(row as { key?: string }).key ?? index}
+            style={(index > 0 || Boolean(title)) && styles.divided}
+          >
+            {row}
+          </View>
+        ))
+      ) : (
+        <Column gap={16} style={[styles.body, Boolean(title) && styles.underHeader]}>
+          {children}
+        </Column>
+      )}
+    </View>
+  );
+}
+
+export interface ItemProps {
+  title: string;
+  detail?: string | null;
+  icon?: Glyph;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  href?: string;
+  onPress?: () => void;
+  isSelected?: boolean;
+}
+
+/** One row of a list. */
+export function Item({
+  title,
+  detail,
+  icon,
+  leading,
+  trailing,
+  href,
+  onPress,
+  isSelected,
+}: ItemProps): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading ?? (icon && <Icon glyph={icon} color="primary" />)}
+      <Column fill>
+        <Text variant="strong">{title}</Text>
+        {detail ? <Text variant="small">{detail}</Text> : null}
+      </Column>
+      {trailing ? (
+        <Column gap={2} align="flex-end">
+          {trailing}
+        </Column>
+      ) : (
+        href && <Icon glyph={ChevronRight} size={18} />
+      )}
+    </>
+  );
+  const style = [styles.item, isSelected && styles.selected];
+  return href || onPress ? (
+    <Touchable href={href} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+}
+
+/** The one line of a list that has no rows. */
+export function NoItems({ children }: { children: string }): ReactNode {
+  return (
+    <Text color="muted" style={useStyles().body}>
+      {children}
+    </Text>
+  );
+}
+
+/** Labelled values in columns. Those without a value are left out. */
+export function Facts({
+  facts,
+}: {
+  facts: readonly (readonly [label: string, value: ReactNode])[];
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row wrap gap={16} align="flex-start">
+      {facts
+        .filter(([, value]) => value || value === 0)
+        .map(([label, value]) => (
+          <Column key={label} gap={2} style={styles.fact}>
+            <Text variant="small">{label}</Text>
+            {typeof value === 'object' ? value : <Text variant="strong">{value}</Text>}
+          </Column>
+        ))}
+    </Row>
+  );
+}
+
+export interface TileProps {
+  label: string;
+  figure: string;
+  detail?: string;
+  icon: Glyph;
+  color?: ColorName;
+  /** The rows behind the figure. */
+  href: string;
+}
+
+export function Tile({ label, figure, detail, icon, color = 'ink', href }: TileProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable href={href} style={[styles.card, styles.tile]}>
+      <Row align="flex-start">
+        <Text variant="label" color="muted" style={styles.grow}>
+          {label}
+        </Text>
+        <Icon glyph={icon} color="primary" size={18} />
+      </Row>
+      <Text variant="title" color={color}>
+        {figure}
+      </Text>
+      {detail ? <Text variant="small">{detail}</Text> : null}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: {
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+  header: { minHeight: 52, paddingLeft: 16, paddingRight: 6 },
+  body: { padding: 16 },
+  underHeader: { paddingTop: 2 },
+  divided: { borderTopWidth: 1, borderColor: colors.line },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 56,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+  },
+  selected: { backgroundColor: colors.primarySoft },
+  fact: { width: 148 },
+  tile: { flexGrow: 1, gap: 4, padding: 16 },
+  shrink: { flexShrink: 1 },
+  grow: { flex: 1 },
+}));

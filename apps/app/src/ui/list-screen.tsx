@@ -1,0 +1,184 @@
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { t } from '~/i18n/t';
+import type { Action, Actions } from './button';
+import type { Option } from './choice';
+import { Icon } from './icon';
+import { SearchInput } from './input';
+import { Row } from './layout';
+import type { ListParams } from './list-params';
+import { OptionsDialog } from './picker';
+import { PaneContext, Screen } from './screen';
+import { Empty, type EmptyProps } from './states';
+import { Table, type TableProps } from './table';
+import { Text } from './text';
+import { makeStyles, radius, useLayout } from './theme';
+import { Touchable } from './touchable';
+
+export interface Filter {
+  /** Its parameter in the address. */
+  name: string;
+  label: string;
+  options: readonly Option[] | undefined;
+}
+
+export function FilterChip({
+  name,
+  label,
+  options,
+  params,
+}: Filter & { params: Pick<ListParams, 'values' | 'set'> }): ReactNode {
+  const [styles, { controlHeight }] = [useStyles(), useLayout()];
+  const [isOpen, setOpen] = useState(false);
+  const value = params.values[name];
+  const chosen = options?.find((option) => option.value === value)?.label;
+  return (
+    <>
+      <Touchable
+        aria-label={t('Filter by {{filter}}', { filter: chosen ? `${label}: ${chosen}` : label })}
+        onPress={() => setOpen(true)}
+        style={[styles.chip, { minHeight: controlHeight }, Boolean(chosen) && styles.activeChip]}
+      >
+        <Text variant="label" color={chosen ? 'primary' : 'ink'}>
+          {chosen ?? label}
+        </Text>
+        <Icon glyph={ChevronDown} size={16} />
+      </Touchable>
+      {isOpen && (
+        <OptionsDialog
+          title={label}
+          options={options}
+          value={value}
+          none={t('All')}
+          onPick={(picked) => params.set({ [name]: picked })}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface Props<Row> extends Pick<TableProps<Row>, 'listing' | 'columns' | 'item'> {
+  title: string;
+  /** Words the number of rows. */
+  count: (total: number) => string;
+  back?: string;
+  primary?: Action | false;
+  actions?: Actions;
+  params: ListParams;
+  /** What the search box finds by. */
+  search?: string;
+  filters?: readonly (Filter | false)[];
+  empty: EmptyProps;
+  /** A row's own screen. Where there is room and `detail` is given, that shows beside the list instead. */
+  href?: (row: Row) => string;
+  detail?: (id: string) => ReactNode;
+  onOpen?: (row: Row) => void;
+}
+
+/** A searchable, filterable list of records, with the open one beside it on a wide screen. */
+export function ListScreen<Row extends { id: string }>({
+  title,
+  count,
+  back,
+  primary,
+  actions,
+  params,
+  search,
+  filters = [],
+  empty,
+  href,
+  detail,
+  onOpen,
+  ...table
+}: Props<Row>): ReactNode {
+  const [styles, { isWide, hasPanes }] = [useStyles(), useLayout()];
+  // The address follows a moment later, which would make the caret jump.
+  const [typed, setTyped] = useState(params.values.q ?? '');
+  const openId = hasPanes && detail ? params.values.open : undefined;
+  const openRow = (row: Row): void =>
+    hasPanes && detail ? params.set({ open: row.id }) : router.push(href?.(row) ?? '');
+  const { total } = table.listing;
+
+  const chips = filters.map(
+    (filter) => filter && <FilterChip key={filter.name} {...filter} params={params} />,
+  );
+  const searchBox = search && (
+    <SearchInput label={search} value={typed} onChangeText={(q) => (setTyped(q), params.set({ q }))} />
+  );
+  const hasTools = total !== 0 || params.isFiltered;
+
+  return (
+    <Row fill gap={0} align="stretch">
+      <Screen
+        kind="list"
+        title={title}
+        subtitle={total === undefined ? ' ' : count(total)}
+        {...{ back, primary, actions }}
+      >
+        {hasTools && isWide && (
+          <Row wrap>
+            {searchBox && <View style={styles.wideSearch}>{searchBox}</View>}
+            {chips}
+          </Row>
+        )}
+        {hasTools && !isWide && searchBox && <View style={styles.inset}>{searchBox}</View>}
+        {hasTools && !isWide && chips.some(Boolean) && (
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.chipScroll}
+            contentContainerStyle={[styles.inset, styles.chips]}
+          >
+            {chips}
+          </ScrollView>
+        )}
+        <Table
+          {...table}
+          sorting={params.sorting}
+          openId={openId}
+          onOpen={onOpen ?? (href && openRow)}
+          empty={
+            params.isFiltered ? (
+              <Empty
+                icon={SearchX}
+                title={t('Nothing matches')}
+                text={t('Check the spelling, or loosen the filters.')}
+              />
+            ) : (
+              <Empty {...empty} />
+            )
+          }
+        />
+      </Screen>
+      {openId && (
+        <View key={openId} style={styles.pane}>
+          <PaneContext value={() => params.set({ open: undefined })}>{detail?.(openId)}</PaneContext>
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: 12,
+    paddingRight: 8,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
+  activeChip: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
+  wideSearch: { flexGrow: 1, flexBasis: 220, maxWidth: 340 },
+  inset: { paddingHorizontal: 16 },
+  chipScroll: { flexGrow: 0, flexShrink: 0, marginTop: -4 },
+  chips: { gap: 8 },
+  pane: { width: '46%', maxWidth: 720, borderLeftWidth: 1, borderColor: colors.line },
+}));

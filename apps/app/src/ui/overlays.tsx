@@ -1,0 +1,96 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore } from '~/data/store';
+import { sayError, t } from '~/i18n/t';
+import { Dialog } from './dialog';
+import { Icon } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+import { makeStyles, radius } from './theme';
+
+interface Question {
+  title: string;
+  text: string;
+  /** Names the action, never "OK". */
+  yes: string;
+  no?: string;
+  destructive?: boolean;
+}
+
+const question = createStore<(Question & { answer: (isYes: boolean) => void }) | null>(null);
+const note = createStore<{ text: string; isFailure: boolean } | null>(null);
+
+export function confirm(asked: Question): Promise<boolean> {
+  return new Promise((resolve) => {
+    question.set({ ...asked, answer: (isYes) => (question.set(null), resolve(isYes)) });
+  });
+}
+
+export const toast = (text: string): void => note.set({ text, isFailure: false });
+
+/** For an action that has no form to show its failure in. Returns whether it worked. */
+export async function tryAction(action: () => Promise<unknown>, done?: string): Promise<boolean> {
+  try {
+    await action();
+    if (done) toast(done);
+    return true;
+  } catch (error) {
+    note.set({ text: sayError(error), isFailure: true });
+    return false;
+  }
+}
+
+function Toast(): ReactNode {
+  const [shown, styles, insets] = [note.use(), useStyles(), useSafeAreaInsets()];
+  useEffect(() => {
+    const timer = shown && setTimeout(() => note.set(null), shown.isFailure ? 8000 : 3000);
+    return () => void (timer && clearTimeout(timer));
+  }, [shown]);
+  return (
+    <View aria-live="polite" style={[styles.perch, { bottom: insets.bottom + 140 }]}>
+      {shown && (
+        <Row gap={10} style={styles.toast}>
+          <Icon glyph={shown.isFailure ? CircleAlert : CircleCheck} color="ground" />
+          <Text color="ground" style={styles.words}>
+            {shown.text}
+          </Text>
+        </Row>
+      )}
+    </View>
+  );
+}
+
+/** Where `confirm` and `toast` appear. Rendered once, above every screen. */
+export function Overlays(): ReactNode {
+  const asked = question.use();
+  return (
+    <>
+      <Toast />
+      {asked && (
+        <Dialog
+          title={asked.title}
+          onClose={() => asked.answer(false)}
+          actions={[{ label: asked.no ?? t('Cancel'), onPress: () => asked.answer(false) }]}
+          primary={{ label: asked.yes, destructive: asked.destructive, onPress: () => asked.answer(true) }}
+        >
+          <Text>{asked.text}</Text>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  perch: { position: 'absolute', left: 16, right: 16, alignItems: 'center', pointerEvents: 'none' },
+  toast: {
+    maxWidth: 520,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderRadius: radius.card,
+    backgroundColor: colors.ink,
+  },
+  words: { flexShrink: 1 },
+}));

@@ -1,0 +1,141 @@
+import { fold } from '@trace/domain/text';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import { t } from '~/i18n/t';
+import { Item, NoItems } from './card';
+import type { Option } from './choice';
+import { Dialog } from './dialog';
+import { Icon } from './icon';
+import { Labelled, SearchInput, useControlStyle, type LabelProps } from './input';
+import { Loading } from './states';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { Touchable } from './touchable';
+
+/** With more options than this, a search box is quicker than the eye. */
+const SEARCH_FROM = 8;
+
+export interface OptionsDialogProps {
+  title: string;
+  /** `undefined` while they are being read. */
+  options: readonly Option[] | undefined;
+  value?: string | null;
+  /** Given when the caller does the searching, as for options from the database. */
+  onSearch?: (text: string) => void;
+  /** The label of an option that chooses nothing. */
+  none?: string;
+  onPick: (value: string | null) => void;
+  onClose: () => void;
+}
+
+export function OptionsDialog({
+  title,
+  options,
+  value,
+  onSearch,
+  none,
+  onPick,
+  onClose,
+}: OptionsDialogProps): ReactNode {
+  const styles = useStyles();
+  const [typed, setTyped] = useState('');
+  const isSearchable = Boolean(onSearch) || (options?.length ?? 0) > SEARCH_FROM;
+  const found = onSearch
+    ? options
+    : options?.filter(({ label, detail }) => fold(`${label} ${detail ?? ''}`).includes(fold(typed)));
+  const shown = found && (none && !typed ? [{ value: '', label: none }, ...found] : found);
+
+  function pick(option: Option | undefined): void {
+    if (!option || option.disabled) return;
+    onClose();
+    onPick(option.value || null);
+  }
+  const row = (option: Option): ReactNode => (
+    <Item
+      key={option.value}
+      title={option.label}
+      detail={option.detail}
+      icon={option.icon}
+      trailing={option.trailing}
+      isSelected={option.value === (value ?? '')}
+      onPress={option.disabled ? undefined : () => pick(option)}
+    />
+  );
+  const nothing = shown ? (
+    <NoItems>
+      {typed ? t('Nothing matches. Check the spelling.') : t('There is nothing to choose yet.')}
+    </NoItems>
+  ) : (
+    <Loading />
+  );
+
+  return (
+    <Dialog title={title} onClose={onClose} tall={isSearchable}>
+      {isSearchable ? (
+        <>
+          <View style={styles.search}>
+            <SearchInput
+              autoFocus
+              label={t('Search')}
+              value={typed}
+              onChangeText={(text) => (setTyped(text), onSearch?.(text))}
+              onSubmitEditing={() => typed && pick(shown?.[0])}
+            />
+          </View>
+          <FlatList
+            data={shown}
+            keyExtractor={(option) => option.value}
+            renderItem={({ item }) => <>{row(item)}</>}
+            ListEmptyComponent={<>{nothing}</>}
+            keyboardShouldPersistTaps="handled"
+          />
+        </>
+      ) : (
+        <View style={styles.short}>{shown?.length ? shown.map(row) : nothing}</View>
+      )}
+    </Dialog>
+  );
+}
+
+export interface PickerProps extends LabelProps, Pick<OptionsDialogProps, 'options' | 'value' | 'onSearch'> {
+  onChange: (value: string | null) => void;
+  /** What to show for `value` when it may not be among the options. */
+  chosen?: string;
+}
+
+/** One of many options, chosen in a searchable dialog. */
+export function Picker({ options, value, onSearch, onChange, chosen, ...labels }: PickerProps): ReactNode {
+  const [styles, control] = [useStyles(), useControlStyle(labels.error)];
+  const [isOpen, setOpen] = useState(false);
+  const text = chosen ?? options?.find((option) => option.value === value)?.label;
+  return (
+    <Labelled {...labels}>
+      <Touchable
+        aria-label={text ? `${labels.label}: ${text}` : labels.label}
+        onPress={() => (onSearch?.(''), setOpen(true))}
+        style={control}
+      >
+        <Text color={text ? 'ink' : 'muted'} numberOfLines={1} style={styles.value}>
+          {text ?? (labels.bare ? labels.label : t('Choose…'))}
+        </Text>
+        <Icon glyph={ChevronDown} size={18} />
+      </Touchable>
+      {isOpen && (
+        <OptionsDialog
+          title={labels.label}
+          {...{ options, value, onSearch }}
+          none={labels.optional ? t('None') : undefined}
+          onPick={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Labelled>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  search: { paddingHorizontal: 16, paddingBottom: 8, paddingTop: 2 },
+  short: { marginHorizontal: -20, marginBottom: -12 },
+  value: { flex: 1, fontSize: 16 },
+}));

@@ -1,0 +1,168 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
+import { createContext, use, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { t } from '~/i18n/t';
+import { usePageTitle } from '~/platform/pages';
+import { Button, IconButton, offered, type Action, type Actions } from './button';
+import { Dialog } from './dialog';
+import { Column, Row } from './layout';
+import { Empty, Loading } from './states';
+import { Heading, Text } from './text';
+import { makeStyles, useLayout } from './theme';
+
+/** Set while a screen is shown beside a list. It closes that pane. */
+export const PaneContext = createContext<(() => void) | null>(null);
+
+/** Returns to where the user came from or, after a reload, to `href`. */
+export const goBack = (href: string): void => (router.canGoBack() ? router.back() : router.replace(href));
+
+const MAX_WIDTHS = { form: 680, page: 1100, list: undefined };
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** The screen above this one. Top-level screens have none. */
+  back?: string;
+  /** The one main action. On a phone it sits under the thumb. */
+  primary?: Action | false;
+  /** Other actions. On a phone they are behind one button. */
+  actions?: Actions;
+  /** A `list` fills the screen and scrolls by itself. A `form` has its main action at its end. */
+  kind?: keyof typeof MAX_WIDTHS;
+  children: ReactNode;
+}
+
+function MoreActions({ actions }: { actions: Action[] }): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  function choose({ href, onPress }: Action): void {
+    setOpen(false);
+    if (href) router.push(href);
+    onPress?.();
+  }
+  return (
+    <>
+      <IconButton label={t('More actions')} icon={Ellipsis} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Dialog title={t('More actions')} onClose={() => setOpen(false)}>
+          <Column gap={8}>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} href={undefined} onPress={() => choose(action)} />
+            ))}
+          </Column>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export function Screen({
+  title,
+  subtitle,
+  back,
+  primary,
+  actions,
+  kind = 'page',
+  children,
+}: Props): ReactNode {
+  const [styles, layout, closePane] = [useStyles(), useLayout(), use(PaneContext)];
+  usePageTitle(closePane ? undefined : title);
+  const isRoomy = layout.isWide && !closePane;
+  const others = offered(actions);
+  const main = primary && <Button kind="primary" {...primary} />;
+  const buttons = others.map((action) => <Button key={action.label} {...action} />);
+  const frame = [styles.frame, { maxWidth: MAX_WIDTHS[kind], paddingHorizontal: isRoomy ? 32 : 16 }];
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Row wrap={isRoomy} style={[frame, layout.isWide ? styles.wideHeader : styles.header]}>
+        {back && !closePane && (
+          <View style={styles.back}>
+            <IconButton label={t('Back')} icon={ArrowLeft} onPress={() => goBack(back)} />
+          </View>
+        )}
+        <Column style={styles.titles}>
+          <Heading
+            level={closePane ? 2 : 1}
+            variant={back && !layout.isWide ? 'heading' : 'title'}
+            numberOfLines={2}
+          >
+            {title}
+          </Heading>
+          {subtitle ? <Text variant="small">{subtitle}</Text> : null}
+        </Column>
+        {isRoomy && (
+          <Row wrap>
+            {buttons}
+            {kind !== 'form' && main}
+          </Row>
+        )}
+        {!layout.isWide && others.length > 0 && <MoreActions actions={others} />}
+        {closePane && <IconButton label={t('Close')} icon={X} onPress={closePane} />}
+      </Row>
+
+      {kind === 'list' ? (
+        <Column fill gap={12} style={layout.isWide && [frame, styles.wideList]}>
+          {children}
+        </Column>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[frame, styles.content]}>
+          {closePane && (main || buttons.length > 0) && (
+            <Row wrap>
+              {main}
+              {buttons}
+            </Row>
+          )}
+          {children}
+          {isRoomy && kind === 'form' && <Row>{main}</Row>}
+        </ScrollView>
+      )}
+
+      {!layout.isWide && main && <View style={styles.thumbBar}>{main}</View>}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** For a screen about one record: shows it once it is read, or that this device does not have it. */
+export function Found<Record>({
+  record,
+  back,
+  children,
+}: {
+  record: Record | null | undefined;
+  back: string;
+  children: (record: Record) => ReactNode;
+}): ReactNode {
+  if (record === undefined) return <Loading />;
+  if (record !== null) return children(record);
+  return (
+    <Screen title={t('Not found')} back={back}>
+      <Empty
+        icon={SearchX}
+        title={t('This device has no such record')}
+        text={t('If it was added elsewhere, it appears after the next sync.')}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  frame: { width: '100%' },
+  header: { minHeight: 60, paddingVertical: 6 },
+  wideHeader: { paddingTop: 24, paddingBottom: 16, minHeight: 88 },
+  back: { marginLeft: -12 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  content: { flexGrow: 1, gap: 16, paddingTop: 2, paddingBottom: 32 },
+  wideList: { paddingBottom: 24 },
+  thumbBar: {
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+}));
