@@ -1,7 +1,7 @@
 // The screens as a phone runs them, over real SQLite. See docs/architecture.md.
 const forPlatform = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const { watchPlugins: _, ...project } = preset;
+  const { watchPlugins: _, passWithNoTests: __, ...project } = preset;
   return {
     ...project,
     testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],

@@ -17,6 +17,8 @@ async function fieldDay(roles?: string[], path?: string) {
   return { coop, aya, phone: await openPhone(server, coop.api, roles, path) };
 }
 
+const byName = (a: string, b: string) => a.localeCompare(b);
+
 const isPush = (url: any, options?: RequestInit) =>
   options?.method === 'POST' && String(url).endsWith('/sync');
 
@@ -198,7 +200,7 @@ test('a producer archived meanwhile, or a code used twice, opens an exception an
   });
   await phone.sync();
   expect(await phone.row('producers', id)).toMatchObject({ code: '007-2' });
-  expect((await coop.api.list('exceptions')).map(({ kind }) => kind).toSorted()).toEqual([
+  expect((await coop.api.list('exceptions')).map(({ kind }) => kind).toSorted(byName)).toEqual([
     'archived_meanwhile',
     'producer_code_clash',
   ]);
@@ -308,7 +310,7 @@ test('a server restored from a backup is noticed, and gets back what it lost', a
   await coop.addProducer('After the restore');
   await phone.sync();
   expect(await coop.lot(lot_id)).toMatchObject({ code: lot_code, certified_share: 1 });
-  expect((await phone.rows('producers')).map(({ name }) => name).toSorted()).toEqual([
+  expect((await phone.rows('producers')).map(({ name }) => name).toSorted(byName)).toEqual([
     'After the restore',
     'Aya',
   ]);

@@ -112,7 +112,7 @@ export function Facts({
   return (
     <Row wrap gap={16} align="flex-start">
       {facts
-        .filter(([, value]) => value || value === 0)
+        .filter(([, value]) => Boolean(value) || value === 0)
         .map(([label, value]) => (
           <Column key={label} gap={2} style={styles.fact}>
             <Text variant="small">{label}</Text>
@@ -172,7 +172,7 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: 10,
   },
   selected: { backgroundColor: colors.primarySoft },
-  fact: { width: 148 },
+  fact: { width: 132 },
   tile: { flexGrow: 1, gap: 4, padding: 16 },
   shrink: { flexShrink: 1 },
   grow: { flex: 1 },

@@ -152,7 +152,7 @@ export function Found<Record>({
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   frame: { width: '100%' },
-  header: { minHeight: 60, paddingVertical: 6 },
+  header: { minHeight: 64, paddingVertical: 10 },
   wideHeader: { paddingTop: 24, paddingBottom: 16, minHeight: 88 },
   back: { marginLeft: -12 },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },

@@ -21,8 +21,8 @@ const STOPS: Record<FacilityKind, [title: string, text: string]> = {
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 const percent = new Intl.NumberFormat('en', { style: 'percent', maximumFractionDigits: 1 });
-/** Rounded down, so that 99.96% never reads as wholly certified. */
-const claimedPercent = (share: number): string => percent.format(Math.floor(share * 1000 + 1e-9) / 1000);
+/** 99.96% must never read as wholly certified. */
+const claimedPercent = (share: number): string => percent.format(share < 1 ? Math.min(share, 0.999) : 1);
 
 const placeOf = ({ country, region }: Origin): string =>
   country ? [region, countryNames.of(country)].filter(Boolean).join(', ') : 'Unknown origin';
@@ -73,6 +73,7 @@ function page(title: string, subtitle: string, sections: (VNode | false)[]): str
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="robots" content="noindex" />
+        <link rel="icon" href="/icon.svg" />
         <title>${title} · ${subtitle}</title>
         <style dangerouslySetInnerHTML=${{ __html: STYLE }}></style>
       </head>

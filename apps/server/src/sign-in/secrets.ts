@@ -27,12 +27,12 @@ export async function issueOneTimeSecret(db: Database, purpose: Purpose, subject
   return secret;
 }
 
-/** Spends a secret on `use`, which gets its subject. If `use` refuses, the secret can be tried again. */
+/** Spends a secret on `redeem`, which gets its subject. If `redeem` refuses, the secret can be tried again. */
 export async function spendOneTimeSecret<Result>(
   db: Database,
   purpose: Purpose,
   secret: string,
-  use: (subject: string) => Promise<Result>,
+  redeem: (subject: string) => Promise<Result>,
 ): Promise<Result> {
   const now = new Date().toISOString();
   const update = db.updateTable('one_time_secrets').where('secret_hash', '=', hashOf(secret));
@@ -45,7 +45,7 @@ export async function spendOneTimeSecret<Result>(
     .executeTakeFirst();
   if (!spent) refuse('link_expired');
   try {
-    return await use(spent.subject);
+    return await redeem(spent.subject);
   } catch (error) {
     await update.set({ used_at: null }).execute();
     throw error;

@@ -3,7 +3,6 @@ import { ScrollView, View } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
 import { SyncSummary } from '~/features/sync/sync-summary';
 import { SyncWarnings } from '~/features/sync/sync-warnings';
-import { formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { usePageTitle } from '~/platform/pages';
 import { Column, Row } from '~/ui/layout';
@@ -31,7 +30,7 @@ export function HomeScreen(): ReactNode {
   );
   if (isWide)
     return (
-      <Screen title={t('Home')} subtitle={formatDay(new Date().toISOString())}>
+      <Screen title={t('Home')} subtitle={org.name}>
         {parts}
       </Screen>
     );
