@@ -50,7 +50,7 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
           ? { tone: 'info', text: sayProblem(problem) }
           : { tone: 'good', text: t('Lot {{code}} is received.', { code }) },
       );
-      form.state.reset({ facility_id });
+      form.state.reset({ facility_id, lot_code: null, qty: null, commodity_id: null });
       await remember(device, { receiving_at: facility_id });
     },
   });
