@@ -28,6 +28,7 @@ const SOURCES = [
 
 /** Files of dependencies that the app loads by address, and where it looks for them. */
 const SERVED_FILES = {
+  'zxing-wasm/reader/zxing_reader.wasm': 'zxing_reader.wasm',
   '@fontsource/ibm-plex-sans/files/ibm-plex-sans-latin-400-normal.woff2': 'fonts/plex-400.woff2',
   '@fontsource/ibm-plex-sans/files/ibm-plex-sans-latin-500-normal.woff2': 'fonts/plex-500.woff2',
   '@fontsource/ibm-plex-sans/files/ibm-plex-sans-latin-600-normal.woff2': 'fonts/plex-600.woff2',

@@ -10,6 +10,8 @@ const environment = z.object({
     .optional(),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@host:465').optional(),
   MAIL_FROM: z.string().default('Commodity Trace <no-reply@localhost>'),
+  MAPTILER_KEY: z.string().optional(),
+  MAP_STYLE_URL: url(/^https?$/, 'https://tiles.example.org/style.json').optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
 });
 

@@ -7,6 +7,8 @@ import type { z } from 'zod';
 import { enqueue, type Clock, type LocalResult } from './outbox/enqueue.ts';
 import { isRefusal, type Owner } from './outbox/local-batch.ts';
 import { correct, discard } from './outbox/repair.ts';
+import { forgetOldPhotos, queuePhotosOf } from './photos/album.ts';
+import { uploadPhotos } from './photos/upload.ts';
 import type { ServerApi } from './server-api.ts';
 import { migrate } from './storage/migrate.ts';
 import { readSettings } from './storage/settings.ts';
@@ -39,7 +41,9 @@ export class Device implements Link {
   readonly deviceId: string;
   #status: SyncStatus;
   #isEnrolled = false;
+  #isClosed = false;
   readonly #syncing = new Mutex();
+  readonly #uploading = new Mutex();
   readonly #listeners = {
     records: new Set<Listener>(),
     status: new Set<Listener>(),
@@ -88,7 +92,14 @@ export class Device implements Link {
   async runAll(given: readonly Intent[]): Promise<LocalResult[]> {
     const checked = given.map(({ command, data }) => ({ command, ...check(command.schema, data) }));
     const valid = checked.flatMap(({ command, data, problems }) => (problems ? [] : [{ command, data }]));
-    const decided = (await this.#queue((db) => enqueue(db, this.owner, this.clock, valid))).values();
+    const decided = await this.#queue(async (db) => {
+      const results = await enqueue(db, this.owner, this.clock, valid);
+      await queuePhotosOf(
+        db,
+        results.filter(({ problem }) => !isRefusal(problem)),
+      );
+      return results.values();
+    });
     return checked.map(({ problems }, index) =>
       problems ? { data: given[index]?.data, problem: problems[0] } : (decided.next().value as LocalResult),
     );
@@ -122,6 +133,17 @@ export class Device implements Link {
     });
   }
 
+  /** Sends pending photos, apart from `sync`, so that a slow picture never holds up a purchase. */
+  async sendPhotos(): Promise<void> {
+    if (this.#uploading.isLocked()) return;
+    await this.#uploading
+      .runExclusive(async () => {
+        await uploadPhotos(this, () => this.#isClosed);
+        await forgetOldPhotos(this);
+      })
+      .catch((error: unknown) => this.#isClosed || console.error(error));
+  }
+
   async write<Result>(work: (db: LocalDb) => Promise<Result>): Promise<Result> {
     const [result, stored] = await this.db
       .transaction()
@@ -132,6 +154,7 @@ export class Device implements Link {
   }
 
   close(): Promise<void> {
+    this.#isClosed = true;
     return this.#syncing.runExclusive(() => this.db.destroy());
   }
 

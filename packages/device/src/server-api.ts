@@ -1,3 +1,4 @@
+import type { SignedUpload } from '@trace/domain/photos/key';
 import { isRefusalCode, Refusal, type Details } from '@trace/domain/refusals';
 
 /** The server did not answer, or something other than the server did. It is never a refusal. */
@@ -5,6 +6,7 @@ export class Unreachable extends Error {}
 
 /** Long enough for a full page over a weak mobile link. */
 const TIMEOUT_MS = 120_000;
+const UPLOAD_TIMEOUT_MS = 300_000;
 
 export interface ServerAddress {
   url: string;
@@ -26,6 +28,22 @@ export class ServerApi {
 
   post<Result>(path: string, body: object = {}): Promise<Result> {
     return this.send('POST', path, body);
+  }
+
+  /** Sends bytes to a signed address, which may be another host's and so gets no token. Returns the status. */
+  async putSigned({ url, headers }: SignedUpload, bytes: Uint8Array): Promise<number> {
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), UPLOAD_TIMEOUT_MS);
+    try {
+      const body = bytes as Uint8Array<ArrayBuffer>;
+      return (
+        await (this.#address.fetch ?? fetch)(url, { method: 'PUT', headers, body, signal: abort.signal })
+      ).status;
+    } catch (cause) {
+      throw new Unreachable('The photo store cannot be reached.', { cause });
+    } finally {
+      clearTimeout(timer);
+    }
   }
 
   async send<Result>(method: string, path: string, body?: object): Promise<Result> {

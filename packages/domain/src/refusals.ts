@@ -102,6 +102,11 @@ export const CATALOGUE = {
   point_too_large: rule(msg('One point is enough only for a plot under {{maximum}} ha. Map its boundary.')),
   plot_of_other_producer: rule(msg('This plot belongs to another producer.')),
 
+  // Photos
+  not_a_photo: rule(msg('This file cannot be read as a photo. Choose a JPEG, or take a new one.')),
+  photo_not_allowed: rule(msg('Allow the camera and photos in the settings of this device, then try again.')),
+  photo_url_expired: forbidden(msg('This address is not valid, or no longer. Ask for a new one.')),
+
   // Purchases and lots
   net_exceeds_gross: rule(msg('Net weight cannot be more than gross weight.')),
   producer_suspended: rule(msg('This producer is suspended, so nothing can be bought from them.')),

@@ -28,10 +28,10 @@ export async function openDevice(
 
   const autoSync = new AutoSync(device);
   const subscriptions = [
-    addNetworkStateListener(() => void autoSync.now()),
-    AppState.addEventListener('change', (state) => state === 'active' && void autoSync.now()),
+    addNetworkStateListener(() => void autoSync.wake()),
+    AppState.addEventListener('change', (state) => state === 'active' && void autoSync.wake()),
   ];
-  void autoSync.now();
+  void autoSync.wake();
 
   function close(): void {
     autoSync.stop();

@@ -35,12 +35,18 @@ export interface Listing<Row> {
   showMore: () => void;
 }
 
+export interface LocalListing<Row> extends Listing<Row> {
+  /** Reads as far as a caller needs, apart from what is shown. */
+  read: (limit: number) => Promise<Row[]>;
+}
+
 /** The first rows of a query and its count. `showMore` reads further. */
 export function useListing<Tables, From extends keyof Tables, Row>(
   key: readonly unknown[],
   select: (db: LocalDb) => SelectQueryBuilder<Tables, From, Row>,
   pageSize = 100,
-): Listing<Row> {
+): LocalListing<Row> {
+  const device = useDevice();
   const [limit, setLimit] = useState(pageSize);
   const rows =
     useLocal([...key, limit], (db) => select(db).limit(limit).execute() as Promise<Row[]>, {
@@ -54,7 +60,8 @@ export function useListing<Tables, From extends keyof Tables, Row>(
       .$castTo<{ total: number }>()
       .executeTakeFirst();
   const total = useLocal([...key, 'count'], count, { keepPrevious: true })?.total;
-  return { rows, total, showMore: () => rows?.length === limit && setLimit(limit * 2) };
+  const read = (most: number): Promise<Row[]> => select(device.db).limit(most).execute() as Promise<Row[]>;
+  return { rows, total, read, showMore: () => rows?.length === limit && setLimit(limit * 2) };
 }
 
 /** Reads what only the server has. Offline it fails at once, so that the screen can say so. */

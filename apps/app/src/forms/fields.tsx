@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { useController } from 'react-hook-form';
 import { formatEntry, readEntry } from '~/i18n/format';
+import { t } from '~/i18n/t';
 import type { Action } from '~/ui/button';
 import { Checkbox, Choice, type Option } from '~/ui/choice';
 import { Input, type InputProps, type LabelProps } from '~/ui/input';
@@ -116,6 +117,17 @@ export function CheckField({ form, name, ...props }: FieldProps): ReactNode {
 /** What went wrong that no field can show. It belongs at the form's end, by its button. */
 export function FormFailure({ form }: { form: Form }): ReactNode {
   return form.failure && <Notice tone="bad">{form.failure}</Notice>;
+}
+
+/** Says that a form was filled from its draft. It belongs at the form's start. */
+export function DraftNotice({ form: { draft } }: { form: Form }): ReactNode {
+  return (
+    draft?.isRestored && (
+      <Notice action={{ label: t('Discard draft'), onPress: draft.discard }}>
+        {t('This is your unsaved draft.')}
+      </Notice>
+    )
+  );
 }
 
 export const saveAction = (form: Form, label: string): Action => ({

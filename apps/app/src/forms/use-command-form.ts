@@ -8,6 +8,7 @@ import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDevice } from '~/data/device';
 import { useNewId } from '~/data/ids';
+import { useDraft, type DraftOptions } from './use-draft';
 import { useForm, type Form, type FormOptions } from './use-form';
 
 interface CommandFormOptions<Schema extends z.ZodType> extends Pick<
@@ -15,6 +16,8 @@ interface CommandFormOptions<Schema extends z.ZodType> extends Pick<
   'defaults' | 'toData'
 > {
   command: Command<Schema>;
+  /** Keeps unsaved work through a killed app. Show it with `DraftNotice`. */
+  draft?: DraftOptions;
   /** A last question before saving. */
   shouldSave?: (data: z.output<Schema>) => Promise<boolean>;
   onSaved: (result: LocalResult<z.output<Schema>>) => unknown;
@@ -28,14 +31,18 @@ export function useCommandForm<Schema extends z.ZodType>({
   ...options
 }: CommandFormOptions<Schema>): Form {
   const device = useDevice();
-  return useForm({
+  const form = useForm({
     ...options,
     schema: command.schema,
     async save(data) {
-      if (!shouldSave || (await shouldSave(data)))
-        await onSaved(await device.run(command, data as z.input<Schema>));
+      if (shouldSave && !(await shouldSave(data))) return;
+      const result = await device.run(command, data as z.input<Schema>);
+      await draft.forget();
+      await onSaved(result);
     },
   });
+  const draft = useDraft(form.state, options.draft);
+  return { ...form, draft };
 }
 
 interface RecordFormOptions<Shape extends z.ZodRawShape> {
@@ -44,6 +51,7 @@ interface RecordFormOptions<Shape extends z.ZodRawShape> {
   /** The record to edit. Without one, the form adds. */
   stored?: CommonRow;
   defaults?: FieldValues;
+  draft?: DraftOptions;
   onSaved: (id: string) => unknown;
 }
 
@@ -53,6 +61,7 @@ export function useRecordForm<Shape extends z.ZodRawShape>({
   commands,
   stored,
   defaults,
+  draft,
   onSaved,
 }: RecordFormOptions<Shape>): Form {
   const newId = useNewId();
@@ -67,6 +76,7 @@ export function useRecordForm<Shape extends z.ZodRawShape>({
   return useCommandForm({
     command: (opened ? commands.update : commands.create) as Command,
     defaults: opened ?? defaults ?? {},
+    draft,
     toData: (values) =>
       opened ? { ...changedIn(values), id, base_version: opened.version } : { ...values, id },
     onSaved: () => onSaved(id),

@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { useForm as useHookForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { sayError, sayProblem, t } from '~/i18n/t';
+import type { FormDraft } from './use-draft';
 
 export interface Form {
   /** react-hook-form's own state, for watching and setting values. */
@@ -13,6 +14,8 @@ export interface Form {
   failure: string | undefined;
   isSaving: boolean;
   submit: () => void;
+  /** Set on a command's form. */
+  draft?: FormDraft;
 }
 
 export interface FormOptions<Schema extends z.ZodType> {

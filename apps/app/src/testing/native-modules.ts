@@ -3,6 +3,23 @@ jest.mock('~/platform/sqlite', () => ({ openSqlite: async () => require('./phone
 jest.mock('~/platform/startup', () => ({ useStartup: () => true }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
+jest.mock('~/platform/map-canvas', () => ({ MapCanvas: 'MapCanvas' }));
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: { requestCameraPermissionsAsync: jest.fn() },
+}));
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  requestForegroundPermissionsAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
+}));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
+jest.mock('react-native-image-crop-picker', () => ({
+  openCamera: jest.fn(),
+  openPicker: jest.fn(),
+  clean: async () => undefined,
+}));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

@@ -8,6 +8,7 @@ import type { Option } from './choice';
 import { Dialog } from './dialog';
 import { Icon } from './icon';
 import { Labelled, SearchInput, useControlStyle, type LabelProps } from './input';
+import { Row } from './layout';
 import { Loading } from './states';
 import { Text } from './text';
 import { makeStyles } from './theme';
@@ -102,25 +103,38 @@ export interface PickerProps extends LabelProps, Pick<OptionsDialogProps, 'optio
   onChange: (value: string | null) => void;
   /** What to show for `value` when it may not be among the options. */
   chosen?: string;
+  /** Another way to choose, such as a scan button. */
+  beside?: ReactNode;
 }
 
 /** One of many options, chosen in a searchable dialog. */
-export function Picker({ options, value, onSearch, onChange, chosen, ...labels }: PickerProps): ReactNode {
+export function Picker({
+  options,
+  value,
+  onSearch,
+  onChange,
+  chosen,
+  beside,
+  ...labels
+}: PickerProps): ReactNode {
   const [styles, control] = [useStyles(), useControlStyle(labels.error)];
   const [isOpen, setOpen] = useState(false);
   const text = chosen ?? options?.find((option) => option.value === value)?.label;
   return (
     <Labelled {...labels}>
-      <Touchable
-        aria-label={text ? `${labels.label}: ${text}` : labels.label}
-        onPress={() => (onSearch?.(''), setOpen(true))}
-        style={control}
-      >
-        <Text color={text ? 'ink' : 'muted'} numberOfLines={1} style={styles.value}>
-          {text ?? (labels.bare ? labels.label : t('Choose…'))}
-        </Text>
-        <Icon glyph={ChevronDown} size={18} />
-      </Touchable>
+      <Row gap={4}>
+        <Touchable
+          aria-label={text ? `${labels.label}: ${text}` : labels.label}
+          onPress={() => (onSearch?.(''), setOpen(true))}
+          style={[control, styles.control]}
+        >
+          <Text color={text ? 'ink' : 'muted'} numberOfLines={1} style={styles.value}>
+            {text ?? (labels.bare ? labels.label : t('Choose…'))}
+          </Text>
+          <Icon glyph={ChevronDown} size={18} />
+        </Touchable>
+        {beside}
+      </Row>
       {isOpen && (
         <OptionsDialog
           title={labels.label}
@@ -137,5 +151,6 @@ export function Picker({ options, value, onSearch, onChange, chosen, ...labels }
 const useStyles = makeStyles(() => ({
   search: { paddingHorizontal: 16, paddingBottom: 8, paddingTop: 2 },
   short: { marginHorizontal: -20, marginBottom: -12 },
+  control: { flex: 1 },
   value: { flex: 1, fontSize: 16 },
 }));

@@ -6,6 +6,8 @@ import fastify, { LogController } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { lotRoutes } from '../lots/routes.ts';
+import { photoRoutes } from '../photos/routes.ts';
+import { mapOrigins } from '../plots/map-styles.ts';
 import { recordRoutes } from '../records/routes.ts';
 import type { Services } from '../services.ts';
 import { signInRoutes } from '../sign-in/routes.ts';
@@ -31,7 +33,14 @@ const serviceRoutes: Routes = (app, { db, config }) => {
   );
 };
 
-const ROUTES: readonly Routes[] = [serviceRoutes, signInRoutes, syncRoutes, recordRoutes, lotRoutes];
+const ROUTES: readonly Routes[] = [
+  serviceRoutes,
+  signInRoutes,
+  syncRoutes,
+  photoRoutes,
+  recordRoutes,
+  lotRoutes,
+];
 
 export async function buildApp(services: Services): Promise<App> {
   // Request lines are not logged: a sign-in link carries its secret in the address.
@@ -44,11 +53,14 @@ export async function buildApp(services: Services): Promise<App> {
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   answerErrors(app);
 
+  const otherHosts = [...mapOrigins(services.config), ...services.photos.origins];
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        imgSrc: ["'self'", 'data:', 'blob:'],
+        imgSrc: ["'self'", 'data:', 'blob:', ...otherHosts],
+        connectSrc: ["'self'", ...otherHosts],
+        workerSrc: ["'self'", 'blob:'],
         upgradeInsecureRequests: null,
       },
     },

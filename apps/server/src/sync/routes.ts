@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { readOrg } from '../database/database.ts';
 import { pageLimit, pageOf } from '../http/paging.ts';
 import type { Routes } from '../http/routes.ts';
+import { mapStyles } from '../plots/map-styles.ts';
 import { outcomeOf } from './audit-log.ts';
 import { enrolDevice } from './devices.ts';
 import { pull, ROWS_PER_PAGE } from './pull.ts';
@@ -78,6 +79,7 @@ export const syncRoutes: Routes = (app, services) => {
     async ({ caller, body }): Promise<Enrolment> => ({
       prefix: await enrolDevice(services.db, caller, body.device_id, body.prefix),
       public_url: services.publicUrl,
+      map_styles: mapStyles(services.config),
     }),
   );
 

@@ -17,6 +17,11 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     'create index outbox_state on outbox (state, position)',
     'create table confirmed (record text not null, id text not null, row text, primary key (record, id)) without rowid',
   ],
+  [
+    'create table drafts (name text primary key, data text not null)',
+    'create table photos (key text primary key, state text not null, taken_at text not null, jpeg text not null)',
+    'create index photos_state on photos (state, taken_at)',
+  ],
 ];
 
 const AFFINITY: Partial<Record<ColumnKind, string>> = {

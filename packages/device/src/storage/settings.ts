@@ -9,6 +9,10 @@ export interface Settings {
   prefix?: string;
   lot_serial?: string;
   public_url?: string;
+  /** As JSON. */
+  map_styles?: string;
+  /** `off` while the device syncs only when asked. */
+  auto_sync?: string;
   last_sync_at?: string;
   /** What the user chose last time in each form, as JSON. */
   remembered?: string;

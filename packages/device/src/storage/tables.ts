@@ -46,6 +46,9 @@ export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & LocalC
   /** The server's version of each row that unsent work has changed, as JSON; null where that work made the row. */
   confirmed: { record: string; id: string; row: string | null };
   settings: { name: string; value: string };
+  drafts: { name: string; data: Record<string, unknown> };
+  /** A photo is `taken` until a saved change names it. `jpeg` is in base64. */
+  photos: { key: string; state: 'taken' | 'pending' | 'uploaded'; taken_at: string; jpeg: string };
 };
 
 /** A user's own copy of their organization's records, with their unsent work laid over it. */

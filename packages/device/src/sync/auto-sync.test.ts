@@ -5,7 +5,11 @@ test('retries come at 30 s, 2 min, then every 10 min, and at once when asked', a
   vi.useFakeTimers({ now: 0 });
   const triedAt: number[] = [];
   const sync = async () => triedAt.push(Date.now() / 1000) < 0;
-  const auto = new AutoSync({ sync, status: { pending: 1 }, onQueued: () => () => undefined } as any);
+  const auto = new AutoSync({
+    sync,
+    status: { pending: 1, isAutoSync: true },
+    onQueued: () => () => undefined,
+  } as any);
   await auto.now();
   await vi.advanceTimersByTimeAsync(1_400_000);
   await auto.now();

@@ -7,7 +7,7 @@ const POLL_MS = 60_000;
 /** Lets a burst of scans leave in one request. */
 const GATHER_MS = 300;
 
-type Syncable = Pick<Device, 'sync' | 'status' | 'onQueued'>;
+type Syncable = Pick<Device, 'sync' | 'sendPhotos' | 'status' | 'onQueued'>;
 
 /** Decides when a device syncs. */
 export class AutoSync {
@@ -23,10 +23,16 @@ export class AutoSync {
     this.#unsubscribe = device.onQueued(() => this.#failures === 0 && this.#schedule(GATHER_MS));
   }
 
-  /** For the start, a regained connection and "Sync now". */
+  /** For the start, a regained connection and the timer. It does nothing while auto-sync is off. */
+  async wake(): Promise<void> {
+    if (this.#device.status.isAutoSync) await this.now();
+  }
+
+  /** For "Sync now". */
   async now(): Promise<void> {
     clearTimeout(this.#timer);
     this.#failures = (await this.#device.sync()) ? 0 : this.#failures + 1;
+    if (this.#failures === 0) void this.#device.sendPhotos();
     if (this.#failures > 0)
       this.#schedule(RETRY_DELAYS_MS[Math.min(this.#failures, RETRY_DELAYS_MS.length) - 1] as number);
     else this.#schedule(this.#device.status.pending > 0 ? GATHER_MS : POLL_MS);
@@ -40,6 +46,6 @@ export class AutoSync {
 
   #schedule(delay: number): void {
     clearTimeout(this.#timer);
-    if (!this.#isStopped) this.#timer = setTimeout(() => void this.now(), delay);
+    if (!this.#isStopped) this.#timer = setTimeout(() => void this.wake(), delay);
   }
 }

@@ -10,10 +10,8 @@ const DAY_MS = 86_400_000;
 
 export async function enrol(link: Link): Promise<void> {
   const { prefix } = await readSettings(link.db);
-  await writeSettings(
-    link.db,
-    await link.api.post<Enrolment>('/api/devices', { device_id: link.deviceId, prefix }),
-  );
+  const enrolment = await link.api.post<Enrolment>('/api/devices', { device_id: link.deviceId, prefix });
+  await writeSettings(link.db, { ...enrolment, map_styles: JSON.stringify(enrolment.map_styles) });
 }
 
 /** Pushes, then pulls. Nothing is pulled unless the push got through, or a lost reply could be replayed twice. */

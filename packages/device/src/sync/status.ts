@@ -13,6 +13,10 @@ export interface StoredStatus {
   waiting: number;
   /** Refusals and conflicts, which need the user. */
   problems: number;
+  /** Photos that saved changes name, and the server does not have yet. */
+  pendingPhotos: number;
+  /** Off, the device syncs only when asked. */
+  isAutoSync: boolean;
   lastSyncAt?: string;
   /** The address that labels point to. */
   publicUrl?: string;
@@ -40,8 +44,15 @@ export async function readStoredStatus(db: LocalDb): Promise<StoredStatus> {
     .execute();
   const total = (...states: EntryState[]): number =>
     counted.reduce((sum, { state, count }) => sum + (states.includes(state) ? count : 0), 0);
-  const { last_sync_at, public_url } = await readSettings(db);
+  const { last_sync_at, public_url, auto_sync } = await readSettings(db);
+  const photos = await db
+    .selectFrom('photos')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('state', '=', 'pending')
+    .executeTakeFirstOrThrow();
   return {
+    pendingPhotos: photos.count,
+    isAutoSync: auto_sync !== 'off',
     pending: total('queued', 'resend', 'withdrawn'),
     waiting: total('waiting', 'held'),
     problems: total('refused', 'conflict'),

@@ -4,6 +4,7 @@ import { plainCommands } from '../commands/plain.ts';
 import { needLive } from '../commands/references.ts';
 import { commodities } from '../organizations/records.ts';
 import { FIELD_ROLES } from '../organizations/roles.ts';
+import { photoKeySchema } from '../photos/key.ts';
 import { producers } from '../producers/records.ts';
 import { refuse } from '../refusals.ts';
 import { areaHa } from './area.ts';
@@ -24,8 +25,9 @@ export const plotCommands = plainCommands({
     area_ha: z.number().positive().nullish().describe('For a point. A polygon is measured.'),
     planting_year: input.year.nullish(),
     trees: z.int().min(0).max(100_000_000).nullish(),
+    photo_key: photoKeySchema.nullish(),
   }),
-  personal: ['geometry'],
+  personal: ['geometry', 'photo_key'],
   reads: ({ producer_id, commodity_id }, view) => [
     view.get(producers, producer_id),
     view.get(commodities, commodity_id),

@@ -34,6 +34,22 @@ export interface Bounds {
   north: number;
 }
 
+export const centreOf = ({ west, south, east, north }: Bounds): Position => [
+  besideLongitude((west + east) / 2, 0),
+  (south + north) / 2,
+];
+
+/** The bounds that hold all of these, if there are any. */
+export function enclose(all: readonly Bounds[]): Bounds | undefined {
+  if (all.length === 0) return undefined;
+  return all.reduce((a, b) => ({
+    west: Math.min(a.west, b.west),
+    south: Math.min(a.south, b.south),
+    east: Math.max(a.east, b.east),
+    north: Math.max(a.north, b.north),
+  }));
+}
+
 /** Across the antimeridian, `east` or `west` runs past 180. */
 export function boundsOf(geometry: PlotGeometry): Bounds {
   const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };

@@ -16,6 +16,7 @@ export const plots = defineRecord({
     area_declared: column.boolean,
     planting_year: optional(column.integer),
     trees: optional(column.integer),
+    photo_key: optional(column.text),
     west: column.real,
     south: column.real,
     east: column.real,

@@ -62,9 +62,13 @@ export interface Pull {
   tables: PackedTable[];
 }
 
+/** The addresses of a map's backgrounds. */
+export type MapStyles = { satellite?: string; streets?: string };
+
 /** What a device needs to know about itself, from `POST /api/devices`. */
 export interface Enrolment {
   /** Starts the serial of each lot code that the device makes. */
   prefix: string;
   public_url: string;
+  map_styles: MapStyles;
 }

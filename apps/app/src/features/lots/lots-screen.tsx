@@ -8,6 +8,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { usePrintLabels } from '~/features/printing/lot-labels';
 import { formatDay, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { namedOptions, optionsOf } from '~/ui/choice';
@@ -44,12 +45,17 @@ export function LotsScreen(): ReactNode {
       .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
   );
 
+  const printLabels = usePrintLabels(listing.read);
+
   return (
     <ListScreen
       title={t('Lots')}
       count={(total) => plural(total, '{{count}} lot', '{{count}} lots')}
       primary={can(receiveLot) && { label: t('Receive a lot'), icon: ScanLine, href: '/lots/receive' }}
-      actions={[can(transformLots) && { label: t('Transform lots'), icon: Merge, href: '/lots/transform' }]}
+      actions={[
+        can(transformLots) && { label: t('Transform lots'), icon: Merge, href: '/lots/transform' },
+        Boolean(listing.total) && printLabels,
+      ]}
       params={params}
       search={t('Search by code or producer')}
       filters={[

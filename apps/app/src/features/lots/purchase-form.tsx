@@ -10,7 +10,15 @@ import { currencyOptions } from '~/features/organizations/labels';
 import { STATUS_LOOKS } from '~/features/producers/labels';
 import { ProducerField } from '~/features/producers/producer-picker';
 import { useProducer } from '~/features/producers/queries';
-import { CheckField, FormFailure, NumberField, PickerField, saveAction, TextField } from '~/forms/fields';
+import {
+  CheckField,
+  DraftNotice,
+  FormFailure,
+  NumberField,
+  PickerField,
+  saveAction,
+  TextField,
+} from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatHectares } from '~/i18n/format';
 import { sayProblem, t } from '~/i18n/t';
@@ -45,6 +53,7 @@ export function PurchaseForm({
       grade: remembered.grade,
       paid: remembered.paid === 'yes',
     },
+    draft: { name: `purchase ${producerId ?? ''}` },
     shouldSave: (purchase) => confirmWeight(device.db, purchase),
     onSaved({ data: { lot_id, facility_id, commodity_id, price_per_kg, currency, grade, paid } }) {
       onSaved(lot_id);
@@ -86,6 +95,7 @@ export function PurchaseForm({
       back="/purchases"
       primary={saveAction(form, t('Save purchase'))}
     >
+      <DraftNotice form={form} />
       <Card>
         <ProducerField
           form={form}

@@ -7,6 +7,7 @@ import { useDevice } from '~/data/device';
 import { newId } from '~/data/ids';
 import { useListing, useLocal } from '~/data/queries';
 import { remember, useWorkplace, usualChoice } from '~/data/workplace';
+import { LotScanner } from '~/features/scanning/lot-scanner';
 import { FormFailure, NumberField, PickerField, saveAction, TextField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, entryUnit } from '~/i18n/format';
@@ -69,6 +70,7 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
 
   return (
     <Screen kind="form" title={t('Receive a lot')} back="/lots" primary={saveAction(form, t('Receive'))}>
+      <LotScanner form={form} />
       {last && !scanned && <Notice tone={last.tone}>{last.text}</Notice>}
       <Card>
         <PickerField

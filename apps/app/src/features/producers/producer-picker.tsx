@@ -1,8 +1,12 @@
 import { matches } from '@trace/device/search';
+import { readCard } from '@trace/domain/producers/card';
 import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
+import { ScanButton } from '~/features/scanning/scanner';
 import { useField, type FieldProps } from '~/forms/fields';
 import { dotted } from '~/i18n/format';
+import { t } from '~/i18n/t';
 import type { Option } from '~/ui/choice';
 import type { LabelProps } from '~/ui/input';
 import { Picker } from '~/ui/picker';
@@ -39,13 +43,37 @@ export function ProducerPicker(
   props: LabelProps & { value: string | null | undefined; onChange: (id: string | null) => void },
 ): ReactNode {
   const [search, setSearch] = useState('');
-  const chosen = useProducer(props.value);
+  const [cardsRead, setCardsRead] = useState(0);
+  const [{ db }, chosen] = [useDevice(), useProducer(props.value)];
+
+  /** Returns why the card will not do, if it will not. */
+  async function takeCard(text: string): Promise<string | undefined> {
+    const id = readCard(text);
+    if (!id) return t('This is not a producer card.');
+    const holder = await db
+      .selectFrom('producers')
+      .select('deleted_at')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (!holder) return t('This device does not know this producer. Sync, then scan again.');
+    if (holder.deleted_at) return t('This producer is archived.');
+    props.onChange(id);
+    return undefined;
+  }
+  // A USB scanner types the card into the search box. A new key closes the picker's dialog.
+  async function searchOrScan(text: string): Promise<void> {
+    setSearch(text);
+    if (readCard(text) && !(await takeCard(text))) setCardsRead(cardsRead + 1);
+  }
+
   return (
     <Picker
+      key={cardsRead}
       {...props}
       options={useProducerOptions(search)}
-      onSearch={setSearch}
+      onSearch={(text) => void searchOrScan(text)}
       chosen={chosen ? dotted(chosen.name, chosen.code) : undefined}
+      beside={<ScanButton label={t('Scan a card')} onScan={takeCard} />}
     />
   );
 }

@@ -1,0 +1,78 @@
+'use dom';
+
+// This folder is web code on every platform. On a phone, Expo runs it in react-native-webview.
+import '@maptiler/sdk/dist/maptiler-sdk.css';
+import './map-canvas.css';
+import type { StyleSpecification } from '@maptiler/sdk';
+import type { DOMProps } from 'expo/dom';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import type { MapEvent, Scene } from '../scene';
+import { Painter, type Setup } from './painter';
+import { centreShapes, hereShapes, markerShapes, outlineShapes } from './shapes';
+import { fetchKept, parseJson } from './tile-cache';
+
+interface Props extends Scene, Setup {
+  onEvent: (event: MapEvent) => Promise<void>;
+  dom?: DOMProps;
+}
+
+export default function MapCanvas(props: Props): ReactNode {
+  const { plots, outlines, markers, sketch, here, focus, colors, styleUrl, words } = props;
+  const container = useRef<HTMLDivElement>(null);
+  // Null on a device without WebGL 2.
+  const [painter, setPainter] = useState<Painter | null>();
+
+  const emit = useEffectEvent((event: MapEvent) => void props.onEvent(event));
+  const open = useEffectEvent((): Painter | null => {
+    try {
+      return new Painter(container.current as HTMLElement, props, (event) => emit(event));
+    } catch {
+      return null;
+    }
+  });
+  useEffect(() => {
+    const opened = open();
+    // oxlint-disable-next-line react/set-state-in-effect -- A map can be made only once its element is on the page.
+    setPainter(opened);
+    return () => opened?.remove();
+  }, []);
+
+  // A web view gets fresh copies of all props at each render, so these two go by value.
+  const [palette, view] = [JSON.stringify(colors), JSON.stringify(focus)];
+  const painted = useRef(palette);
+  useEffect(() => {
+    let isCurrent = true;
+    const paint = (tiles?: unknown): void => {
+      if (isCurrent && (tiles || painted.current !== palette))
+        painter?.setBackground(JSON.parse(palette) as Setup['colors'], tiles as StyleSpecification);
+      painted.current = palette;
+    };
+    if (styleUrl && painter)
+      fetchKept(styleUrl)
+        .then(parseJson)
+        .then(paint, () => paint());
+    else paint();
+    return () => void (isCurrent = false);
+  }, [painter, palette, styleUrl]);
+  useEffect(
+    () => void (view && painter?.show(JSON.parse(view) as NonNullable<Scene['focus']>)),
+    [painter, view],
+  );
+
+  useEffect(() => {
+    painter?.draw('centres', centreShapes(plots));
+    painter?.draw('shapes', outlineShapes(plots?.filter(({ geometry }) => geometry.type !== 'Point')));
+  }, [painter, plots]);
+  useEffect(() => painter?.draw('outlines', outlineShapes(outlines)), [painter, outlines]);
+  useEffect(() => painter?.draw('markers', markerShapes(markers)), [painter, markers]);
+  useEffect(() => painter?.drawSketch(sketch), [painter, sketch]);
+  useEffect(() => painter?.draw('here', hereShapes(here)), [painter, here]);
+
+  return (
+    <div ref={container} data-testid="map" style={{ position: 'absolute', inset: 0 }}>
+      {painter === null && (
+        <p style={{ margin: 16, font: '15px system-ui', color: colors.muted }}>{words.unsupported}</p>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,133 @@
+import {
+  config,
+  Language,
+  Map as TileMap,
+  NavigationControl,
+  type GeoJSONSource,
+  type StyleSpecification,
+} from '@maptiler/sdk';
+import type { Bounds } from '@trace/domain/plots/geometry';
+import type { Feature } from 'geojson';
+import type { Colors } from '~/ui/theme';
+import type { MapEvent, Sketch } from '../scene';
+import { followGestures } from './gestures';
+import { collect, countryShapes, gridShapes, sketchShapes } from './shapes';
+import { BLANK_LAYERS, composeStyle, type SourceName } from './style';
+import { startTileCache, throughCache } from './tile-cache';
+
+config.telemetry = false;
+// A session's id would be in every address, and no tile would be found in the cache again.
+config.session = false;
+config.caching = false;
+startTileCache();
+
+export interface Setup {
+  colors: Colors;
+  styleUrl?: string;
+  /** The map is part of a page that scrolls, and must not catch that gesture. */
+  inPage: boolean;
+  words: Record<'map' | 'zoomIn' | 'zoomOut' | 'twoFingers' | 'holdKey' | 'unsupported', string>;
+}
+
+/** One map, and the shapes on it, which it keeps through changes of background. */
+export class Painter {
+  readonly #map: TileMap;
+  readonly #data: Record<SourceName, Feature[]> = {
+    countries: countryShapes(),
+    grid: [],
+    centres: [],
+    shapes: [],
+    outlines: [],
+    markers: [],
+    sketch: [],
+    here: [],
+  };
+  #sketch: Sketch | undefined;
+
+  constructor(
+    container: HTMLElement,
+    { colors, styleUrl, inPage, words }: Setup,
+    emit: (event: MapEvent) => void,
+  ) {
+    const isMapTiler = styleUrl?.startsWith('https://api.maptiler.com/') ?? false;
+    const map = new TileMap({
+      container,
+      // Inline, since the SDK answers a style that fails to load by fetching another.
+      style: composeStyle(colors, this.#data),
+      apiKey: (isMapTiler && new URL(styleUrl as string).searchParams.get('key')) || undefined,
+      maptilerLogo: isMapTiler,
+      transformRequest: throughCache,
+      language: Language.STYLE_LOCK,
+      rtlTextPlugin: false,
+      logSDKVersion: false,
+      navigationControl: false,
+      geolocateControl: false,
+      scaleControl: 'bottom-left',
+      cooperativeGestures: inPage,
+      dragRotate: false,
+      touchPitch: false,
+      doubleClickZoom: false,
+      zoom: 1,
+      maxZoom: 20,
+      locale: {
+        'Map.Title': words.map,
+        'NavigationControl.ZoomIn': words.zoomIn,
+        'NavigationControl.ZoomOut': words.zoomOut,
+        'CooperativeGesturesHandler.MobileHelpText': words.twoFingers,
+        'CooperativeGesturesHandler.WindowsHelpText': words.holdKey,
+        'CooperativeGesturesHandler.MacHelpText': words.holdKey,
+      },
+    });
+    this.#map = map;
+    map.touchZoomRotate.disableRotation();
+    map.addControl(new NavigationControl({ showCompass: false }));
+    followGestures(map, emit, (moved, position) =>
+      this.draw(
+        'sketch',
+        sketchShapes({
+          corners: (this.#sketch?.corners ?? []).map((corner, index) =>
+            index === moved ? position : corner,
+          ),
+        }),
+      ),
+    );
+
+    const look = (): void => {
+      const [west, south, east, north] = map.getBounds().toArray().flat() as [number, number, number, number];
+      this.draw('grid', gridShapes({ west, south, east, north }));
+      emit({ type: 'view', bounds: { west, south, east, north }, zoom: map.getZoom() });
+    };
+    map.on('moveend', look);
+    map.on('style.load', () => {
+      for (const [name, features] of Object.entries(this.#data)) this.draw(name as SourceName, features);
+      look();
+    });
+    map.on('error', () => {
+      for (const id of BLANK_LAYERS) if (map.getLayer(id)) map.setLayoutProperty(id, 'visibility', 'visible');
+    });
+    map.on('dataloading', () => container.setAttribute('aria-busy', 'true'));
+    map.on('idle', () => container.setAttribute('aria-busy', 'false'));
+  }
+
+  draw(name: SourceName, features: Feature[]): void {
+    this.#data[name] = features;
+    this.#map.getSource<GeoJSONSource>(`own-${name}`)?.setData(collect(features));
+  }
+
+  drawSketch(sketch: Sketch | undefined): void {
+    this.#sketch = sketch;
+    this.draw('sketch', sketchShapes(sketch));
+  }
+
+  setBackground(colors: Colors, tiles?: StyleSpecification): void {
+    this.#map.setStyle(composeStyle(colors, this.#data, tiles), { diff: false });
+  }
+
+  show({ west, south, east, north }: Bounds): void {
+    this.#map.fitBounds([west, south, east, north], { padding: 48, maxZoom: 17, animate: false });
+  }
+
+  remove(): void {
+    this.#map.remove();
+  }
+}

@@ -1,0 +1,115 @@
+import { readSettings } from '@trace/device/storage/settings';
+import { boundsOf, enclose, type Bounds, type Position } from '@trace/domain/plots/geometry';
+import type { MapStyles } from '@trace/domain/sync/protocol';
+import Layers from 'lucide-react-native/icons/layers';
+import { Suspense, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLocal } from '~/data/queries';
+import { t } from '~/i18n/t';
+import { MapCanvas } from '~/platform/map-canvas';
+import { Button } from '~/ui/button';
+import { Loading } from '~/ui/states';
+import { makeStyles, radius, useColors } from '~/ui/theme';
+import type { MapEvent, MapMarker, Scene } from './scene';
+
+interface Props extends Omit<Scene, 'markers'> {
+  markers?: readonly (MapMarker & { onPress?: () => void })[];
+  /** Without one, the map fills the room that it is given. */
+  height?: number;
+  label?: string;
+  onPlotPress?: (id: string) => void;
+  onTap?: (position: Position) => void;
+  onCornerDrag?: (index: number, position: Position) => void;
+  onView?: (bounds: Bounds, zoom: number) => void;
+}
+
+const WEB_VIEW = {
+  useExpoDOMWebView: false,
+  scrollEnabled: false,
+  nestedScrollEnabled: true,
+  style: { flex: 1 },
+};
+
+/** A map that works offline. Unless given a `focus`, it shows all of its plots and markers. */
+export function MapView({
+  height,
+  label = t('Map'),
+  onPlotPress,
+  onTap,
+  onCornerDrag,
+  onView,
+  focus,
+  ...scene
+}: Props): ReactNode {
+  const [styles, colors, { plots, markers }] = [useStyles(), useColors(), scene];
+  const backgrounds = useLocal(
+    ['map styles'],
+    async (db) => JSON.parse((await readSettings(db)).map_styles || '{}') as MapStyles,
+  );
+  const [wantsStreets, setWantsStreets] = useState(false);
+  const { satellite, streets } = backgrounds ?? {};
+  const everything = useMemo(
+    () =>
+      enclose([
+        ...(plots ?? []).map(({ geometry }) => boundsOf(geometry)),
+        ...(markers ?? []).map(({ position }) => boundsOf({ type: 'Point', coordinates: position })),
+      ]),
+    [plots, markers],
+  );
+
+  async function handle(event: MapEvent): Promise<void> {
+    if (event.type === 'plot') onPlotPress?.(event.id);
+    if (event.type === 'marker') markers?.find(({ id }) => id === event.id)?.onPress?.();
+    if (event.type === 'tap') onTap?.(event.position);
+    if (event.type === 'drag') onCornerDrag?.(event.index, event.position);
+    if (event.type === 'view') onView?.(event.bounds, event.zoom);
+  }
+
+  return (
+    <View style={[styles.frame, height ? { height } : styles.fill]}>
+      <Suspense fallback={<Loading />}>
+        {backgrounds && (
+          <MapCanvas
+            {...scene}
+            focus={focus ?? everything}
+            styleUrl={wantsStreets ? streets : (satellite ?? streets)}
+            colors={colors}
+            inPage={Boolean(height)}
+            words={{
+              map: label,
+              zoomIn: t('Zoom in'),
+              zoomOut: t('Zoom out'),
+              twoFingers: t('Use two fingers to move the map'),
+              holdKey: t('Hold Ctrl or ⌘ while scrolling to zoom'),
+              unsupported: t('This device cannot draw a map. Everything else still works.'),
+            }}
+            onEvent={handle}
+            dom={WEB_VIEW}
+          />
+        )}
+      </Suspense>
+      {satellite && streets ? (
+        <View style={styles.switch}>
+          <Button
+            label={wantsStreets ? t('Satellite') : t('Streets')}
+            icon={Layers}
+            onPress={() => setWantsStreets(!wantsStreets)}
+          />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: {
+    alignSelf: 'stretch',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.card,
+    backgroundColor: colors.sunken,
+  },
+  fill: { flex: 1 },
+  switch: { position: 'absolute', top: 10, left: 10 },
+}));

@@ -1,0 +1,46 @@
+import type { Bounds, PlotGeometry, Position } from '@trace/domain/plots/geometry';
+import type { Tone } from '~/ui/theme';
+
+export interface MapPlot {
+  id: string;
+  geometry: PlotGeometry;
+  tone?: Tone;
+}
+
+export interface MapMarker {
+  id: string;
+  position: Position;
+  label: string;
+  /** In any unit. A marker's area is in proportion to it. */
+  weight?: number;
+}
+
+/** A boundary or a point that is being mapped. Its corners can be dragged. */
+export interface Sketch {
+  corners: Position[];
+  /** Where the boundary crosses itself. */
+  fault?: Position;
+}
+
+/** What a map shows. It is plain data, since on a phone it crosses into a web view. */
+export interface Scene {
+  /** Gathered into clusters from afar. */
+  plots?: readonly MapPlot[];
+  /** Drawn from near only, and never counted in a cluster. */
+  outlines?: readonly MapPlot[];
+  markers?: readonly MapMarker[];
+  sketch?: Sketch;
+  /** Where the user stands. */
+  here?: Position;
+  /** The map moves to show these whenever they change. */
+  focus?: Bounds;
+}
+
+export type MapEvent =
+  | { type: 'plot' | 'marker'; id: string }
+  | { type: 'tap'; position: Position }
+  | { type: 'drag'; index: number; position: Position }
+  | { type: 'view'; bounds: Bounds; zoom: number };
+
+/** From this zoom on, plots are apart and their outlines can be made out. */
+export const NEAR_ZOOM = 13;

@@ -1,0 +1,49 @@
+import { publicPageUrl } from '@trace/domain/lots/label';
+import Printer from 'lucide-react-native/icons/printer';
+import type { ReactNode } from 'react';
+import { useSyncStatus } from '~/data/device';
+import { useWorkplace } from '~/data/workplace';
+import type { LotRow } from '~/features/lots/lot-rows';
+import { dotted, formatDay, formatQuantity } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Button, type Action } from '~/ui/button';
+import { confirm, tryAction } from '~/ui/overlays';
+import { printTags } from './tags';
+
+const LOOPBACK = /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])(:|$)/;
+
+/** The action that prints the labels of the lots that `read` gives. */
+export function usePrintLabels(
+  read: (limit: number) => Promise<readonly LotRow[]>,
+  label = t('Print labels'),
+): Action {
+  const [{ publicUrl = '' }, { org }] = [useSyncStatus(), useWorkplace()];
+  async function print(): Promise<void> {
+    const warning = {
+      title: t('These labels will not open on other phones'),
+      text: t(
+        'They point to {{address}}, which only the server itself can reach. The app can still scan them. Ask an admin to set PUBLIC_URL.',
+        { address: publicUrl },
+      ),
+      yes: t('Print anyway'),
+    };
+    if (LOOPBACK.test(publicUrl) && !(await confirm(warning))) return;
+    await printTags(t('Lot labels'), async (limit) =>
+      (await read(limit)).map((lot) => ({
+        qr: publicPageUrl(publicUrl, lot.id),
+        title: lot.code,
+        lines: [
+          dotted(lot.commodity, lot.grade),
+          formatQuantity(lot.qty_g, lot.unit),
+          org.name,
+          formatDay(lot.made_at),
+        ],
+      })),
+    );
+  }
+  return { label, icon: Printer, onPress: () => tryAction(print) };
+}
+
+export function PrintLabelButton({ lot }: { lot: LotRow }): ReactNode {
+  return <Button {...usePrintLabels(async () => [lot], t('Print label'))} />;
+}

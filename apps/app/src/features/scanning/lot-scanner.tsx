@@ -1,0 +1,27 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useState, type ReactNode } from 'react';
+import type { Form } from '~/forms/use-form';
+import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { Card } from '~/ui/card';
+import { Checkbox } from '~/ui/choice';
+import { Scanner } from './scanner';
+
+/** For unloading a truck: each label goes into the form's `lot_code` and is saved, or waits for its weight. */
+export function LotScanner({ form }: { form: Form }): ReactNode {
+  const [isOn, setOn] = useState(false);
+  const [isWeighing, setWeighing] = useState(false);
+  const isOnScale = isWeighing && Boolean(form.state.watch('lot_code'));
+  function take(text: string): void {
+    form.state.setValue('lot_code', text);
+    if (isWeighing) form.state.setFocus('qty');
+    else form.submit();
+  }
+  if (!isOn) return <Button label={t('Scan labels')} icon={ScanLine} onPress={() => setOn(true)} />;
+  return (
+    <Card title={t('Scan labels')} action={{ label: t('Stop'), onPress: () => setOn(false) }}>
+      <Scanner onScan={take} paused={form.isSaving || isOnScale} />
+      <Checkbox label={t('Weigh each lot before receiving it')} value={isWeighing} onChange={setWeighing} />
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { readDraft, writeDraft, type Draft } from '@trace/device/drafts';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useDevice } from '~/data/device';
+import { tryAction } from '~/ui/overlays';
+
+export interface DraftOptions {
+  /** Forms that share a name share a draft, so it names the record too. */
+  name: string;
+  /** Fields that must not be kept, given what the form holds now. */
+  withhold?: (values: FieldValues) => readonly string[];
+}
+
+export interface FormDraft {
+  isRestored: boolean;
+  /** Takes the form back to how it opens without a draft. */
+  discard: () => void;
+  /** For when the form is saved. */
+  forget: () => Promise<void>;
+}
+
+/** Keeps what the user changed on the device, at each change, and lays it over the form when that opens again. */
+export function useDraft(state: UseFormReturn, options: DraftOptions | undefined): FormDraft {
+  const [{ db }, name] = [useDevice(), options?.name];
+  const [isRestored, setRestored] = useState(false);
+
+  const changes = useEffectEvent((): Draft => {
+    const [values, defaults] = [state.getValues(), state.formState.defaultValues];
+    const withheld = options?.withhold?.(values) ?? [];
+    return Object.fromEntries(
+      Object.entries(values).filter(
+        ([field, value]) =>
+          !withheld.includes(field) &&
+          JSON.stringify(value ?? null) !== JSON.stringify(defaults?.[field] ?? null),
+      ),
+    );
+  });
+
+  useEffect(() => {
+    if (!name) return undefined;
+    let isOpen = true;
+    let kept: string | undefined;
+    function keep(): void {
+      const draft = changes();
+      if (kept === undefined || kept === JSON.stringify(draft)) return;
+      kept = JSON.stringify(draft);
+      void tryAction(() => writeDraft(db, name as string, draft));
+    }
+    void tryAction(async () => {
+      const draft = await readDraft(db, name);
+      if (!isOpen) return;
+      if (draft) state.reset({ ...state.getValues(), ...draft, ...changes() }, { keepDefaultValues: true });
+      setRestored(Boolean(draft));
+      kept = JSON.stringify(draft ?? {});
+      keep();
+    });
+    const { unsubscribe } = state.watch(keep);
+    return () => ((isOpen = false), unsubscribe());
+  }, [db, name, state]);
+
+  async function forget(): Promise<void> {
+    setRestored(false);
+    if (name) await writeDraft(db, name, {});
+  }
+  function discard(): void {
+    // A reset alone leaves a field that has no default as it is.
+    const blank = Object.fromEntries(Object.keys(state.getValues()).map((field) => [field, null]));
+    state.reset({ ...blank, ...state.formState.defaultValues }, { keepDefaultValues: true });
+    void tryAction(forget);
+  }
+  return { isRestored, forget, discard };
+}

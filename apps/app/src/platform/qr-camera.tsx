@@ -1,0 +1,1 @@
+export { default as QrCamera } from './qr-camera-view';

@@ -1,0 +1,37 @@
+import { FIELD_ROLES, hasAnyRole } from '@trace/domain/organizations/roles';
+import { orgOfPhoto } from '@trace/domain/photos/key';
+import { producers } from '@trace/domain/producers/records';
+import { readableColumns } from '@trace/domain/records/record-type';
+import { readOrg, type Database } from '../database/database.ts';
+import type { Caller } from '../sign-in/credentials.ts';
+
+/**
+ * One ground for reading a photo. `ownerId` is the organization that took it. A record can name any key, so a
+ * rule must look only at that organization's records.
+ */
+type ReadRule = (asked: { db: Database; caller: Caller; key: string; ownerId: string }) => Promise<boolean>;
+
+const fieldStaff: ReadRule = async ({ caller, ownerId }) =>
+  caller.orgId === ownerId && hasAnyRole(caller.actor.roles, ['admin', ...FIELD_ROLES]);
+
+const readerOfProducers: ReadRule = async ({ db, caller, key, ownerId }) =>
+  caller.orgId === ownerId &&
+  readableColumns(producers, caller.actor.roles).includes('photo_key') &&
+  Boolean(
+    await readOrg(db, ownerId, (tx) =>
+      tx
+        .selectFrom('producers')
+        .select('id')
+        .where('org_id', '=', ownerId)
+        .where('photo_key', '=', key)
+        .executeTakeFirst(),
+    ),
+  );
+
+const READ_RULES: readonly ReadRule[] = [fieldStaff, readerOfProducers];
+
+export async function mayReadPhoto(db: Database, caller: Caller, key: string): Promise<boolean> {
+  for (const allows of READ_RULES)
+    if (await allows({ db, caller, key, ownerId: orgOfPhoto(key) })) return true;
+  return false;
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+export const PHOTO_TYPE = 'image/jpeg';
+export const MAX_PHOTO_PIXELS = 1600;
+/** Twice what the noisiest picture of that size takes. */
+export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+
+const UUID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
+
+export const photoKeySchema = z.string().regex(new RegExp(`^org/${UUID}/${UUID}\\.jpg$`));
+
+export const photoKey = (orgId: string, id: string): string => `org/${orgId}/${id}.jpg`;
+
+export const orgOfPhoto = (key: string): string => key.split('/')[1] ?? '';
+
+/** Where to send a photo, with the headers that the signature covers. */
+export interface SignedUpload {
+  url: string;
+  headers: Record<string, string>;
+}
+
+/** A photo is evidence, so one that is stored is never replaced. */
+export type UploadTicket = { stored: true } | ({ stored: false } & SignedUpload);
