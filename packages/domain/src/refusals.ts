@@ -77,6 +77,7 @@ export const CATALOGUE = {
   position_incomplete: rule(msg('Give both latitude and longitude, or neither.')),
   facility_has_stock: rule(msg('Lots are in stock at this facility or on their way to it. Move them first.')),
   commodity_has_stock: rule(msg('Lots of this commodity are still in stock. Use or dispatch them first.')),
+  no_such_organization: answer(404)(msg('No organization has this code. Ask your partner for the one in their settings.')),
   partner_is_self: rule(msg('An organization cannot be its own partner.')),
   not_a_partner: rule(msg('This organization is not your partner yet. Each must add the other.')),
 
@@ -120,6 +121,26 @@ export const CATALOGUE = {
   same_facility: rule(msg('The lot is already at this facility. Choose another.')),
   wrong_facility: rule(msg('This lot is not addressed to this facility')),
   already_received: rule(msg('Lot {{code}} is already received.')),
+  lot_on_hold: rule(msg('Lot {{code}} is on hold under a recall. A manager can release it.')),
+  lot_not_on_hold: rule(msg('Lot {{code}} is not on hold.')),
+  lot_not_sent: rule(
+    msg('Lot {{code}} is neither in transit nor dispatched, so there is nothing to cancel.'),
+  ),
+  lot_moved_on: rule(
+    msg('Lot {{code}} has been used or moved since. Undo that first, or write off the difference.'),
+  ),
+  not_a_transform: rule(msg('Lot {{code}} was not made by a transform.')),
+  load_of_mixed_goods: rule(msg('A load holds one commodity. Put lot {{code}} into another load.')),
+  shipment_closed: rule(msg('The shipment of lot {{code}} was already refused or cancelled.')),
+  disclosure_not_raised: rule(msg('What a buyer has seen cannot be taken back. Choose a higher level.')),
+  process_closed: rule(msg('This process has ended. Start a new one.')),
+  yield_range_reversed: rule(msg('The highest yield cannot be below the lowest.')),
+  recall_needs_one_source: rule(msg('Choose one lot, producer or plot to recall from.')),
+  nothing_to_recall: rule(msg('No lot has come from here, so there is nothing to recall.')),
+  gtin_invalid: rule(
+    msg('A GTIN has 8, 12, 13 or 14 digits, and its last one checks the rest. Compare it with the barcode.'),
+  ),
+  product_exists: rule(msg('This commodity already has a product page. Edit that one.')),
   awaits_transfer: waits(
     msg('No transfer of this lot has arrived yet. It is received as soon as the sender syncs.'),
   ),

@@ -6,6 +6,7 @@ import fastify, { LogController } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { lotRoutes } from '../lots/routes.ts';
+import { directoryRoutes } from '../organizations/directory.ts';
 import { photoRoutes } from '../photos/routes.ts';
 import { mapOrigins } from '../plots/map-styles.ts';
 import { recordRoutes } from '../records/routes.ts';
@@ -39,7 +40,7 @@ const ROUTES: readonly Routes[] = [
   syncRoutes,
   photoRoutes,
   recordRoutes,
-  lotRoutes,
+  directoryRoutes, lotRoutes,
 ];
 
 export async function buildApp(services: Services): Promise<App> {

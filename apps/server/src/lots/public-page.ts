@@ -1,107 +1,100 @@
 import { readFileSync } from 'node:fs';
 import type { Origin } from '@trace/domain/lots/origins';
-import type { FacilityKind } from '@trace/domain/organizations/records';
 import { sum } from '@trace/domain/quantity';
 import { html } from 'htm/preact';
 import type { VNode } from 'preact';
 import { renderToStaticMarkup } from 'preact-render-to-string';
+import { originMap } from './public-map.ts';
 import type { PublicStory } from './public-story.ts';
+import type { Reader } from './public-words.ts';
 
 const STYLE = readFileSync(new URL('./public-page.css', import.meta.url), 'utf8').replace(/\s+/g, ' ');
 
 /** Keeps the page light for a blend from very many places. */
 const MOST_REGIONS = 24;
 
-const STOPS: Record<FacilityKind, [title: string, text: string]> = {
-  collection_point: ['Collection point', 'Weighed and bought near the farm'],
-  warehouse: ['Warehouse', 'Stored and graded'],
-  processing: ['Processing', 'Dried, blended or made into a product'],
-  retail: ['Retail', 'On its way to you'],
-};
+/** 99.96% must never read as the whole. */
+const percent = ({ language }: Reader, share: number): string =>
+  (share < 1 - 1e-9 ? Math.min(share, 0.999) : 1).toLocaleString(language, { style: 'percent', maximumFractionDigits: 1 });
 
-const countryNames = new Intl.DisplayNames('en', { type: 'region' });
-const percent = new Intl.NumberFormat('en', { style: 'percent', maximumFractionDigits: 1 });
-/** 99.96% must never read as wholly certified. */
-const claimedPercent = (share: number): string => percent.format(share < 1 ? Math.min(share, 0.999) : 1);
+const bar = (share: number): VNode => html`<div class="bar"><i style=${`width:${(share * 100).toFixed(1)}%`}></i></div>`;
 
-const placeOf = ({ country, region }: Origin): string =>
-  country ? [region, countryNames.of(country)].filter(Boolean).join(', ') : 'Unknown origin';
+const recallNotice = ({ t, language }: Reader, at: string): VNode =>
+  html`<section class="recall" role="alert">
+    <h2>${t('recalled')}</h2>
+    <p>${t('recalledText', { date: new Date(at).toLocaleDateString(language, { dateStyle: 'long', timeZone: 'UTC' }) })}</p>
+  </section>`;
 
-const bar = (share: number): VNode =>
-  html`<div class="bar"><i style=${`width:${(share * 100).toFixed(1)}%`}></i></div>`;
-
-function regions(all: Origin[]): VNode {
-  const rows = all.slice(0, MOST_REGIONS).map((origin) => [placeOf(origin), origin.share] as const);
-  if (all.length > MOST_REGIONS)
-    rows.push(['Other regions', sum(all.slice(MOST_REGIONS), (origin) => origin.share)]);
+function origins(reader: Reader, { regions, marks }: PublicStory): VNode {
+  const { t, language } = reader;
+  const countryNames = new Intl.DisplayNames(language, { type: 'region' });
+  const placeOf = ({ country, region }: Origin): string =>
+    country ? [region, countryNames.of(country)].filter(Boolean).join(', ') : t('unknownOrigin');
+  const rows = regions.slice(0, MOST_REGIONS).map((origin) => [placeOf(origin), origin.share] as const);
+  if (regions.length > MOST_REGIONS) rows.push([t('otherRegions'), sum(regions.slice(MOST_REGIONS), (origin) => origin.share)]);
   return html`<section>
-    <h2>Where it was grown</h2>
+    <h2>${t('grown')}</h2>
+    ${originMap(regions.flatMap(({ country }) => country ?? []), marks, t('map'))}
     <ul class="regions">
-      ${rows.map(
-        ([place, share]) =>
-          html`<li>
-            <div class="row"><span>${place}</span><b>${percent.format(share)}</b></div>
-            ${bar(share)}
-          </li>`,
-      )}
+      ${rows.map(([place, share]) => html`<li><div class="row"><span>${place}</span><b>${percent(reader, share)}</b></div>${bar(share)}</li>`)}
     </ul>
   </section>`;
 }
 
-const certified = (share: number): VNode =>
+const certified = (reader: Reader, share: number, standards: PublicStory['standards']): VNode =>
   html`<section>
-    <h2>Certified input</h2>
-    <p class="figure">${claimedPercent(share)}</p>
+    <h2>${reader.t('certified')}</h2>
+    <p class="figure">${percent(reader, share)}</p>
     ${bar(share)}
-    <small style="margin-top:10px"
-      >of what went into this lot came from producers in good standing when it was bought.</small
-    >
+    <small style="margin-top:10px">${reader.t('certifiedText')}</small>
+    ${standards.map(
+      (standard) => html`<div class="standard">
+        <div class="row"><b>${standard.name}</b><b>${percent(reader, standard.share)}</b></div>
+        <small>${reader.t(standard.isMassBalance ? 'massBalance' : 'segregated')}</small>
+      </div>`,
+    )}
   </section>`;
 
-const journey = (chain: FacilityKind[]): VNode =>
+const journey = ({ t }: Reader, chain: PublicStory['chain']): VNode =>
   html`<section>
-    <h2>Its journey</h2>
-    <ol class="chain">
-      ${chain.map((kind) => html`<li><b>${STOPS[kind][0]}</b><small>${STOPS[kind][1]}</small></li>`)}
-    </ol>
+    <h2>${t('journey')}</h2>
+    <ol class="chain">${chain.map((kind) => html`<li><b>${t(kind)}</b><small>${t(`${kind}Text`)}</small></li>`)}</ol>
   </section>`;
 
-function page(title: string, subtitle: string, sections: (VNode | false)[]): string {
+function page({ t, language }: Reader, title: string, lines: string[], sections: unknown[]): string {
   return `<!doctype html>${renderToStaticMarkup(
-    html`<html lang="en">
+    html`<html lang=${language}>
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="robots" content="noindex" />
         <link rel="icon" href="/icon.svg" />
-        <title>${title} · ${subtitle}</title>
+        <title>${title} · ${lines[0]}</title>
         <style dangerouslySetInnerHTML=${{ __html: STYLE }}></style>
       </head>
       <body>
         <header>
-          <p class="lead">Traced to its origin</p>
+          <p class="lead">${t('lead')}</p>
           <h1>${title}</h1>
-          <p>${subtitle}</p>
+          ${lines.map((line) => html`<p>${line}</p>`)}
         </header>
         <main>${sections}</main>
-        <footer>
-          To protect the people who grew it, this page names regions and never a person or a farm.
-        </footer>
+        <footer>${t('footer')}</footer>
       </body>
     </html>`,
   )}`;
 }
 
-export const publicPage = (story: PublicStory): string =>
-  page(story.commodity, `Lot ${story.code}`, [
-    regions(story.regions),
-    story.certifiedShare !== null && certified(story.certifiedShare),
-    journey(story.chain),
+export function publicPage(reader: Reader, story: PublicStory): string {
+  const { name, code, product, recalledAt, certifiedShare } = story;
+  const lines = [product?.brand, reader.t('lot', { code }), product?.gtin && `GTIN ${product.gtin}`];
+  return page(reader, name, lines.flatMap((line) => line || []), [
+    recalledAt && recallNotice(reader, recalledAt),
+    origins(reader, story),
+    certifiedShare !== null && certified(reader, certifiedShare, story.standards),
+    journey(reader, story.chain),
   ]);
+}
 
-export const unknownLotPage = (): string =>
-  page('Not here yet', 'No lot has this label', [
-    html`<section>
-      A label printed without a signal gets its page once that device is back online. Try again later.
-    </section>`,
-  ]);
+export const unknownLotPage = (reader: Reader): string =>
+  page(reader, reader.t('missing'), [reader.t('missingLot')], [html`<section>${reader.t('missingText')}</section>`]);

@@ -1,49 +1,96 @@
 import { byRegion, type Origin } from '@trace/domain/lots/origins';
 import type { FacilityKind } from '@trace/domain/organizations/records';
 import { sql } from 'kysely';
-import { enterOrg, readOrg, type Database } from '../database/database.ts';
+import { enterOrg, readOrg, type Database, type OrgTransaction } from '../database/database.ts';
+import { firstLotsOf, type FirstLot } from './disclosure.ts';
 import { chainOf, originsOf, readUpstream } from './trace.ts';
 
 /** All that the public may know of a lot. The page is given nothing else, so it can show nothing else. */
 export interface PublicStory {
   code: string;
-  commodity: string;
+  name: string;
+  product?: { brand: string; gtin: string | null };
   regions: Origin[];
+  /** Roughly where the regions lie, as longitude and latitude. */
+  marks: [number, number][];
   chain: FacilityKind[];
   /** Null while it would tell one producer's standing to whoever finds the label. */
   certifiedShare: number | null;
+  standards: { name: string; share: number; isMassBalance: boolean }[];
+  /** When it was recalled. A recall's own words could name a person, so they stay with the businesses. */
+  recalledAt?: string;
 }
 
 const NOBODY = '00000000-0000-0000-0000-000000000000';
 
+/** About 55 km: enough to find a region on a map, and far too coarse to find a village. */
+const MARK_GRID_DEGREES = 0.5;
+const MOST_MARKS = 24;
+
+async function readMarks(tx: OrgTransaction, firstLots: readonly FirstLot[]): Promise<PublicStory['marks']> {
+  const grown = firstLots.filter(({ origin }) => origin?.region);
+  const regions = [...Map.groupBy(grown, ({ orgId, origin }) => `${orgId} ${origin?.region}`).values()];
+  const onGrid = (degrees: number): number => Math.round(degrees / MARK_GRID_DEGREES) * MARK_GRID_DEGREES;
+  const marks: PublicStory['marks'] = [];
+  for (const lots of regions.sort((a, b) => b.length - a.length).slice(0, MOST_MARKS)) {
+    const { orgId } = lots[0] as FirstLot;
+    await enterOrg(tx, orgId);
+    const { rows } = await sql<{ lng: number | null; lat: number }>`
+      select avg(west) as lng, avg(south) as lat from plots
+      where org_id = ${orgId} and producer_id = any(${lots.slice(0, 50).map(({ origin }) => origin?.producer_id)}::uuid[])`.execute(tx);
+    for (const { lng, lat } of rows) if (lng !== null) marks.push([onGrid(lng), onGrid(lat)]);
+  }
+  return marks;
+}
+
 export function readPublicStory(db: Database, lotId: string): Promise<PublicStory | undefined> {
   return readOrg(db, NOBODY, async (tx) => {
-    const orgId = (await sql<{ org_id: string | null }>`select lot_holder(${lotId}) as org_id`.execute(tx))
-      .rows[0]?.org_id;
+    const orgId = (await sql<{ org_id: string | null }>`select lot_holder(${lotId}) as org_id`.execute(tx)).rows[0]?.org_id;
     if (!orgId) return undefined;
     await enterOrg(tx, orgId);
     const lot = await tx
       .selectFrom('lots')
-      .innerJoin('commodities', (join) =>
-        join
-          .onRef('commodities.org_id', '=', 'lots.org_id')
-          .onRef('commodities.id', '=', 'lots.commodity_id'),
-      )
-      .select(['lots.code', 'lots.state', 'lots.certified_share', 'commodities.name as commodity'])
+      .innerJoin('organizations', 'organizations.org_id', 'lots.org_id')
+      .innerJoin('commodities', (join) => join.onRef('commodities.org_id', '=', 'lots.org_id').onRef('commodities.id', '=', 'lots.commodity_id'))
+      .select(['lots.code', 'lots.state', 'lots.certified_share', 'lots.claims', 'lots.hold_ids', 'lots.commodity_id'])
+      .select(['commodities.name as commodity', 'organizations.name as brand'])
       .where('lots.org_id', '=', orgId)
       .where('lots.id', '=', lotId)
       .executeTakeFirstOrThrow();
+    const product = await tx
+      .selectFrom('products')
+      .selectAll()
+      .where('org_id', '=', orgId)
+      .where('commodity_id', '=', lot.commodity_id)
+      .where('deleted_at', 'is', null)
+      .executeTakeFirst();
+    const recall = await tx
+      .selectFrom('recalls')
+      .select('at')
+      .where('org_id', '=', orgId)
+      .where(sql<boolean>`id = any(${lot.hold_ids}::uuid[])`)
+      .orderBy('at')
+      .executeTakeFirst();
+    const known = await tx.selectFrom('standards').selectAll().where('org_id', '=', orgId).where('state', '<>', 'draft').orderBy('created_at').execute();
 
     const upstream = await readUpstream(tx, lotId);
-    const nodes = [...upstream.graph.values()];
-    const producers = new Set(nodes.flatMap(({ origin }) => origin?.producer_id ?? []));
-    const hasLeftItsBuyer = lot.state === 'dispatched' || nodes.some(({ disclose }) => disclose);
+    const firstLots = firstLotsOf(upstream);
+    const producers = new Set(firstLots.flatMap(({ origin }) => origin?.producer_id ?? []));
+    const hasLeftItsBuyer = lot.state === 'dispatched' || [...upstream.graph.values()].some(({ disclose }) => disclose);
+    const showsShares = producers.size !== 1 || hasLeftItsBuyer;
+    const claimable = [...new Map(known.map((standard) => [standard.family_id, standard])).values()]
+      .map(({ name, family_id, custody }) => ({ name, share: lot.claims[family_id] ?? 0, isMassBalance: custody === 'mass_balance' }))
+      .filter(({ share, isMassBalance }) => (isMassBalance ? share > 0 : share === 1));
     return {
       code: lot.code,
-      commodity: lot.commodity,
-      regions: byRegion(originsOf(upstream)),
+      name: product?.name ?? lot.commodity,
+      product: product && { brand: lot.brand, gtin: product.gtin },
+      regions: byRegion(originsOf(firstLots)),
+      marks: await readMarks(tx, firstLots),
       chain: chainOf(upstream),
-      certifiedShare: producers.size === 1 && !hasLeftItsBuyer ? null : lot.certified_share,
+      certifiedShare: showsShares ? lot.certified_share : null,
+      standards: showsShares ? claimable : [],
+      recalledAt: recall?.at,
     };
   });
 }

@@ -1,10 +1,14 @@
+import { chainUpstreamSchema, placesAheadSchema } from '@trace/domain/lots/chain';
 import { originSchema } from '@trace/domain/lots/origins';
 import { LOT_ROLES } from '@trace/domain/organizations/roles';
 import { z } from 'zod';
 import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
+import { readChain } from './chain.ts';
+import { firstLotsOf } from './disclosure.ts';
 import { publicPage, unknownLotPage } from './public-page.ts';
 import { readPublicStory } from './public-story.ts';
+import { readerOf } from './public-words.ts';
 import { originsOf, readDownstream, readUpstream } from './trace.ts';
 
 export const lotRoutes: Routes = (app, { db }) => {
@@ -21,11 +25,18 @@ export const lotRoutes: Routes = (app, { db }) => {
       },
     },
     async ({ caller, params }) => ({
-      origins: originsOf(await readOrg(db, caller.orgId, (tx) => readUpstream(tx, recordId(params)))),
+      origins: originsOf(firstLotsOf(await readOrg(db, caller.orgId, (tx) => readUpstream(tx, recordId(params))))),
     }),
   );
 
+  app.get(
+    '/api/lots/:id/chain',
+    { config, schema: { summary: 'What lies behind a lot across all organizations, as far as its sellers disclosed it', params: idParams, response: { 200: chainUpstreamSchema } } },
+    ({ caller: { orgId }, params }) => readOrg(db, orgId, (tx) => readChain(tx, orgId, recordId(params))),
+  );
+
   const contained = z.object({
+    places: placesAheadSchema.describe('Where other organizations have taken it.'),
     lots: z.array(z.object({ id: z.guid(), code: z.string(), share: z.number() })),
   });
   app.get(
@@ -38,21 +49,20 @@ export const lotRoutes: Routes = (app, { db }) => {
         response: { 200: contained },
       },
     },
-    async ({ caller: { orgId }, params }) => ({
-      lots: await readOrg(db, orgId, (tx) => readDownstream(tx, orgId, recordId(params))),
-    }),
+    ({ caller: { orgId }, params }) => readOrg(db, orgId, (tx) => readDownstream(tx, orgId, recordId(params))),
   );
 
   app.get(
     '/t/:id',
     { config: { access: 'public' }, schema: { summary: "A lot's public page, as HTML", params: idParams } },
-    async ({ params }, reply) => {
+    async ({ params, headers }, reply) => {
       const lotId = z.guid().safeParse(params.id).data;
       const story = lotId && (await readPublicStory(db, lotId));
-      reply.type('text/html; charset=utf-8');
+      const reader = readerOf(headers['accept-language']);
+      reply.type('text/html; charset=utf-8').header('vary', 'accept-language').header('content-language', reader.language);
       return story
-        ? reply.header('cache-control', 'public, max-age=60').send(publicPage(story))
-        : reply.status(404).send(unknownLotPage());
+        ? reply.header('cache-control', 'public, max-age=60').send(publicPage(reader, story))
+        : reply.status(404).send(unknownLotPage(reader));
     },
   );
 };

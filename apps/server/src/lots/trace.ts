@@ -1,20 +1,28 @@
+import type { PlacesAhead } from '@trace/domain/lots/chain';
 import { mergeOrigins, UNKNOWN_ORIGIN, type Origin } from '@trace/domain/lots/origins';
-import { downstreamShares, originShares, upstreamOrder, type TraceNode } from '@trace/domain/lots/trace';
+import { downstreamShares, upstreamOrder, type TraceNode } from '@trace/domain/lots/trace';
 import type { Disclosure, FacilityKind } from '@trace/domain/organizations/records';
 import { refuse } from '@trace/domain/refusals';
 import { sql } from 'kysely';
 import type { OrgTransaction } from '../database/database.ts';
+import type { FirstLot } from './disclosure.ts';
 
 type Links = [key: number, parents: number[] | null, weights: number[] | null];
 
 interface PackedUpstream {
   root: number | null;
-  nodes: [...Links, disclose: Disclosure | null, producer: string | null, orgId: string, stops: string[]][];
+  nodes: [...Links, disclose: Disclosure | null, producer: string | null, orgId: string, stops: string[], lotId: string][];
+  countries: Record<string, string>;
   producers: Record<string, [id: string, name: string, country: string, region: string | null]> | null;
   facilities: Record<string, FacilityKind>;
 }
 
-interface UpstreamNode extends TraceNode<number> {
+/** As it is, before any disclosure. It must not leave the server. */
+export interface UpstreamNode extends TraceNode<number> {
+  orgId: string;
+  lotId: string;
+  /** That of its organization. */
+  country: string;
   disclose: Disclosure | null;
   origin?: Omit<Origin, 'share'>;
   stops: FacilityKind[];
@@ -30,16 +38,19 @@ const NEGLIGIBLE = 1e-9;
 
 export async function readUpstream(tx: OrgTransaction, lotId: string): Promise<Upstream> {
   const { rows } = await sql<{ packed: string }>`select trace_upstream(${lotId}) as packed`.execute(tx);
-  const { root, nodes, producers, facilities } = JSON.parse(rows[0]?.packed ?? '{}') as PackedUpstream;
+  const { root, nodes, producers, facilities, countries } = JSON.parse(rows[0]?.packed ?? '{}') as PackedUpstream;
   if (!root) refuse('no_such_record');
   const graph = new Map<number, UpstreamNode>();
-  for (const [key, parents, weights, disclose, producer, orgId, stops] of nodes) {
+  for (const [key, parents, weights, disclose, producer, orgId, stops, nodeLotId] of nodes) {
     const [producer_id, producer_name, country = null, region = null] =
       (producer && producers?.[producer]) || [];
     graph.set(key, {
       parents: parents ?? [],
       weights: weights ?? [],
       disclose,
+      orgId,
+      lotId: nodeLotId,
+      country: countries[orgId] as string,
       origin: producer ? { country, region, producer_id, producer_name } : undefined,
       stops: stops.map((stop) => facilities[`${orgId}/${stop}`] as FacilityKind),
     });
@@ -48,21 +59,14 @@ export async function readUpstream(tx: OrgTransaction, lotId: string): Promise<U
 }
 
 /** A producer is named only for the share that came along paths on which every seller disclosed names. */
-export function originsOf({ root, graph }: Upstream): Origin[] {
-  const shares = originShares(graph, root);
-  const veiled = [...graph].filter(([, node]) => node.disclose && node.disclose !== 'producers');
-  const open = new Map(graph);
-  for (const [key] of veiled) open.delete(key);
-  const named = veiled.length > 0 ? originShares(open, root) : shares;
-
+export function originsOf(firstLots: readonly FirstLot[]): Origin[] {
   const origins: Origin[] = [];
-  for (const [key, share] of shares) {
-    const { origin } = graph.get(key) as UpstreamNode;
-    const namedShare = origin ? (named.get(key) ?? 0) : 0;
+  for (const { origin, shares } of firstLots) {
+    const namedShare = origin ? shares.producers : 0;
     if (origin && namedShare > 0) origins.push({ share: namedShare, ...origin });
-    if (share - namedShare > share * NEGLIGIBLE) {
+    if (shares.region - namedShare > shares.region * NEGLIGIBLE) {
       const { country, region } = origin ?? UNKNOWN_ORIGIN;
-      origins.push({ share: share - namedShare, country, region });
+      origins.push({ share: shares.region - namedShare, country, region });
     }
   }
   return mergeOrigins(origins);
@@ -79,18 +83,19 @@ export function chainOf({ root, graph }: Upstream): FacilityKind[] {
   ];
 }
 
-/** The caller's other lots that contain this one, and how much of each it makes up. */
+/** The caller's other lots that contain this one, how much of each it makes up, and the places where others took it. */
 export async function readDownstream(
   tx: OrgTransaction,
   orgId: string,
   lotId: string,
-): Promise<{ id: string; code: string; share: number }[]> {
+): Promise<{ lots: { id: string; code: string; share: number }[]; places: PlacesAhead }> {
   const { rows } = await sql<{ packed: string | null }>`select trace_downstream(${lotId}) as packed`.execute(
     tx,
   );
   const nodes = JSON.parse(rows[0]?.packed ?? refuse('no_such_record')) as [
     ...Links,
     ownLotId: string | null,
+    places: PlacesAhead | null,
   ][];
   const graph = new Map(
     nodes.map(([key, parents, weights, id]) => [key, { parents: parents ?? [], weights: weights ?? [], id }]),
@@ -108,5 +113,6 @@ export async function readDownstream(
     .where(sql<boolean>`id = any(${own.map(({ id }) => id)}::uuid[])`)
     .execute();
   const codes = new Map(coded.map(({ id, code }) => [id, code]));
-  return own.map(({ id, share }) => ({ id, code: codes.get(id) as string, share }));
+  const places = nodes.flatMap((node) => node[4] ?? []);
+  return { lots: own.map(({ id, share }) => ({ id, code: codes.get(id) as string, share })), places: [...new Map(places.map((place) => [place.country + place.facility_kind, place])).values()] };
 }

@@ -55,6 +55,9 @@ export const EXCEPTION_KINDS = [
   'producer_code_clash',
   'lot_code_clash',
   'receipt_unmatched',
+  'yield_out_of_range',
+  'moved_while_recalled',
+  'claims_reworked',
 ] as const;
 export type ExceptionKind = (typeof EXCEPTION_KINDS)[number];
 

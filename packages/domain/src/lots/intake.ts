@@ -6,7 +6,7 @@ import { needLive } from '../commands/references.ts';
 import { commodities, facilities } from '../organizations/records.ts';
 import { LOT_ROLES } from '../organizations/roles.ts';
 import { toGrams } from '../quantity.ts';
-import { createLot, lotCodeInput, readNewLot } from './ledger.ts';
+import { createLot, lotCodeInput, measuresInput, readNewLot } from './ledger.ts';
 
 export const intakeLot = defineCommand({
   type: 'lot.intake',
@@ -19,6 +19,7 @@ export const intakeLot = defineCommand({
     qty: input.kg,
     supplier: input.name,
     grade: input.code.nullish(),
+    ...measuresInput,
   }),
   roles: LOT_ROLES,
   module: 'traceability',

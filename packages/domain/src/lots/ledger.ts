@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { openException } from '../certification/exceptions.ts';
 import type { Context, View } from '../commands/command.ts';
 import { freeCode } from '../commands/free-code.ts';
@@ -7,7 +8,12 @@ import { massOf, toKg } from '../quantity.ts';
 import type { Fields, NewRow } from '../records/record-type.ts';
 import { refuse } from '../refusals.ts';
 import { isServerCode } from './label.ts';
-import { lotEvents, lots, type Lot } from './records.ts';
+import { lotEvents, lots, recalls, type Lot } from './records.ts';
+
+export const measuresInput = {
+  bags: z.int().min(1).max(10_000_000).nullish(),
+  moisture: z.number().min(0).max(100).nullish().describe('In percent.'),
+};
 
 /** Codes are compared in upper case, however they were typed. */
 export const lotCodeInput = input.code.toUpperCase();
@@ -46,6 +52,7 @@ export function createLot(context: Context, lot: NewLot): Lot {
     remaining_g: lot.qty_g,
     state: lot.state ?? 'created',
     made_at: context.actedAt,
+    recall_ids: lot.hold_ids,
   });
   if (wanted && code !== wanted)
     openException(context, 'lot_code_clash', { lot_id: created.id }, { code: wanted });
@@ -63,7 +70,21 @@ export function needInStock(context: Context, id: string, field: string, facilit
   return lot;
 }
 
+/**
+ * Like `needInStock`, for using or moving the goods, which a recall forbids. If the device had not heard of it,
+ * the deed is done: it stands, the hold goes on with the goods, and a manager gets an exception.
+ */
+export function needFree(context: Context, id: string, field: string, facilityId?: string | null): Lot {
+  const lot = needInStock(context, id, field, facilityId);
+  if (lot.hold_ids.some((recallId) => context.knew(context.get(recalls, recallId) ?? lot)))
+    refuse('lot_on_hold', { field, code: lot.code });
+  if (lot.hold_ids.length > 0) openException(context, 'moved_while_recalled', { lot_id: id });
+  return lot;
+}
+
 type NewEvent = Omit<NewRow<typeof lotEvents>, 'lot_id' | 'position' | 'at' | 'actor_id'>;
+
+const DIVIDING = new Set<NewEvent['kind']>(['split', 'transform_in', 'process_in']);
 
 /** Appends an event and moves the lot with it. This is the only place where stock changes. */
 export function post(
@@ -93,6 +114,9 @@ export function post(
   return context.update(lots, lot.id, {
     remaining_g,
     state: remaining_g === 0 ? 'consumed' : lot.state,
+    // Once part of the goods has gone into another lot, the last count of bags no longer holds.
+    bags: event.bags ?? (event.drawn_g && DIVIDING.has(event.kind) ? null : undefined),
+    moisture: event.moisture ?? undefined,
     ...moved,
   });
 }
@@ -101,6 +125,22 @@ export function post(
 export const massIn = (context: Context, lot: Lot, qty_g: number): number =>
   Math.max(1, massOf(context.need(commodities, lot.commodity_id), qty_g));
 
+/** Puts a lot back into stock where it last was, with `qty_g` more than it has. */
+export function restock(
+  context: Context,
+  lot: Lot,
+  qty_g: number,
+  event: Pick<NewEvent, 'kind' | 'note' | 'qty_g'>,
+): void {
+  const wasReceived = context.where(lotEvents, 'lot_id', lot.id).some(({ kind }) => kind === 'receive');
+  post(
+    context,
+    lot.id,
+    { ...event, to_facility: lot.facility_id, drawn_g: qty_g && -qty_g },
+    { state: wasReceived ? 'received' : 'created', to_facility: null },
+  );
+}
+
 /** Takes part or all of a lot's stock into a new lot of the same goods. */
 export function split(
   context: Context,
@@ -108,7 +148,7 @@ export function split(
   qty_g: number,
   part: { id?: string | null; code?: string | null },
 ): Lot {
-  const { commodity_id, facility_id, certified_share, claims, grade } = lot;
+  const { commodity_id, facility_id, certified_share, claims, grade, moisture, by_product, hold_ids } = lot;
   const created = createLot(context, {
     id: part.id ?? undefined,
     code: part.code,
@@ -118,6 +158,9 @@ export function split(
     claims,
     grade,
     qty_g,
+    moisture,
+    by_product,
+    hold_ids,
     made_by: 'split',
     sources: [{ lot_id: lot.id, mass_g: massIn(context, lot, qty_g) }],
   });

@@ -9,7 +9,16 @@ import { LOT_ROLES } from '../organizations/roles.ts';
 import { massOf, quantityOf, toGrams } from '../quantity.ts';
 import { refuse } from '../refusals.ts';
 import { fold } from '../text.ts';
-import { createLot, isInStock, lotCodeInput, post, readLot, readNewLot, split } from './ledger.ts';
+import {
+  createLot,
+  isInStock,
+  lotCodeInput,
+  measuresInput,
+  post,
+  readLot,
+  readNewLot,
+  split,
+} from './ledger.ts';
 import { lots, shipments, type Lot, type Shipment } from './records.ts';
 
 const receiptSchema = z
@@ -24,6 +33,7 @@ const receiptSchema = z
         "For a partner's lot, or one that the device does not know: the id under which the goods go on.",
       ),
     new_lot_code: lotCodeInput.nullish(),
+    ...measuresInput,
     commodity_id: input.id
       .nullish()
       .describe("For a partner's lot: one's own name for the goods. Matched by name by default."),
@@ -42,14 +52,15 @@ function incomingShipment(view: View, { lot_id, lot_code }: Receipt): Shipment |
     ? view.where(shipments, 'lot_id', lot_id)
     : view.where(shipments, 'lot_code', lot_code);
   const incoming = named.filter((shipment) => shipment.direction === 'in');
-  return incoming.find((shipment) => shipment.state === 'sent') ?? incoming[0];
+  // One that was refused or cancelled may have been sent again, so its scan waits like that of an unknown lot.
+  return incoming.find(({ state }) => state === 'sent') ?? incoming.find(({ state }) => state === 'received');
 }
 
 /** Books the weight on the scale. A loss is written off; a gain is noted, but adds no quantity. */
 function weighIn(
   context: Context,
   lot: Lot,
-  { facility_id, qty }: Receipt,
+  { facility_id, qty, bags, moisture }: Receipt,
   from_facility: string | null,
 ): Lot {
   const weighed_g = qty ? toGrams(qty) : lot.remaining_g;
@@ -57,7 +68,7 @@ function weighIn(
   const received = post(
     context,
     lot.id,
-    { kind: 'receive', from_facility, to_facility: facility_id, qty_g: weighed_g },
+    { kind: 'receive', from_facility, to_facility: facility_id, qty_g: weighed_g, bags, moisture },
     arrived,
   );
   const lost_g = lot.remaining_g - weighed_g;
@@ -101,6 +112,9 @@ function receiveShipment(context: Context, shipment: Shipment, receipt: Receipt)
     facility_id: receipt.facility_id,
     qty_g: isSameMeasure ? shipment.qty_g : quantityOf(commodity, mass_g),
     grade: shipment.grade,
+    bags: shipment.bags,
+    moisture: shipment.moisture,
+    hold_ids: shipment.hold_ids,
     certified_share: shipment.certified_share,
     claims: shipment.claims,
     made_by: 'receipt',

@@ -6,7 +6,14 @@ import { UNITS } from '../quantity.ts';
 import { column, optional, withDefault } from '../records/column.ts';
 import { defineRecord, type Row } from '../records/record-type.ts';
 
-export const LOT_STATES = ['created', 'in_transit', 'received', 'consumed', 'dispatched'] as const;
+export const LOT_STATES = [
+  'created',
+  'in_transit',
+  'received',
+  'consumed',
+  'dispatched',
+  'reversed',
+] as const;
 export type LotState = (typeof LOT_STATES)[number];
 
 export const LOT_MAKERS = ['purchase', 'intake', 'transform', 'split', 'receipt'] as const;
@@ -20,6 +27,11 @@ export const LOT_EVENT_KINDS = [
   'dispatch',
   'split',
   'write_off',
+  'process_in',
+  'cancel',
+  'reverse',
+  'measure',
+  'release',
 ] as const;
 export type LotEventKind = (typeof LOT_EVENT_KINDS)[number];
 
@@ -32,6 +44,11 @@ const sourceSchema = z.object({
 export type Source = z.output<typeof sourceSchema>;
 
 const claimed = { certified_share: column.real, claims: column.json(claimsSchema) };
+const ids = withDefault(column.json(z.array(z.guid())), []);
+/** As last counted and measured. Moisture is in percent. */
+const measured = { bags: optional(column.integer), moisture: optional(column.real) };
+/** The lots that left on one delivery note share its id, and the waybill or vehicle that it names. */
+const delivered = { delivery_id: optional(column.id), reference: optional(column.text) };
 
 /** For a commodity in litres, the `_g` columns of lots, events and shipments hold millilitres. */
 export const lots = defineRecord({
@@ -58,6 +75,11 @@ export const lots = defineRecord({
     /** Who it came from, when that is another business. */
     supplier: optional(column.text),
     sources: withDefault(column.json(z.array(sourceSchema)), []),
+    ...measured,
+    by_product: withDefault(column.boolean, false),
+    /** Every recall that has reached it, and those from which it has not been released. */
+    recall_ids: ids,
+    hold_ids: ids,
   },
   readers: LOT_ROLES,
   indexes: ['code', 'producer_id', 'facility_id', 'to_facility', 'commodity_id'],
@@ -99,7 +121,7 @@ export const purchases = defineRecord({
       'date',
     ],
   },
-  indexes: ['producer_id', 'lot_id'],
+  indexes: ['producer_id', 'lot_id', 'plot_id'],
   listedBy: 'at',
 });
 export type Purchase = Row<typeof purchases>;
@@ -117,9 +139,11 @@ export const lotEvents = defineRecord({
     to_org_id: optional(column.id),
     /** The quantity moved, used or weighed. */
     qty_g: column.grams('qty'),
-    /** What the event took out of the lot's stock. */
+    /** What the event took out of the lot's stock. Below 0 when it put a mistake right. */
     drawn_g: withDefault(column.grams('drawn'), 0),
-    linked_lot_ids: withDefault(column.json(z.array(z.guid())), []),
+    linked_lot_ids: ids,
+    ...measured,
+    ...delivered,
     note: optional(column.text),
     at: column.instant,
     actor_id: optional(column.id),
@@ -129,13 +153,16 @@ export const lotEvents = defineRecord({
 });
 export type LotEvent = Row<typeof lotEvents>;
 
+export const SHIPMENT_STATES = ['sent', 'received', 'refused', 'cancelled'] as const;
+export type ShipmentState = (typeof SHIPMENT_STATES)[number];
+
 /** A dispatch to a partner. Seller and buyer each hold a row, under the same id. */
 export const shipments = defineRecord({
   name: 'shipments',
   columns: {
     direction: column.oneOf(['out', 'in']),
     partner_org_id: column.id,
-    state: withDefault(column.oneOf(['sent', 'received']), 'sent'),
+    state: withDefault(column.oneOf(SHIPMENT_STATES), 'sent'),
     /** The seller's lot. */
     lot_id: column.id,
     lot_code: column.text,
@@ -153,10 +180,93 @@ export const shipments = defineRecord({
     received_g: optional(column.grams('received')),
     /** The buyer's own lot. Only the buyer's row has it. */
     received_lot_id: optional(column.id),
+    ...measured,
+    ...delivered,
+    /** Why it was refused or cancelled. */
+    reason: optional(column.text),
+    /** Recalls that reached it on the way. The buyer's lot starts on hold under them. */
+    hold_ids: ids,
   },
+  searchable: ['lot_code'],
+  listedBy: 'at',
   readers: LOT_ROLES,
   indexes: ['lot_id', 'lot_code'],
 });
 export type Shipment = Row<typeof shipments>;
 
-export const LOT_RECORDS = [lots, purchases, lotEvents, shipments] as const;
+/** A named kind of work, such as drying, and the main output that it should give, in percent of its input. */
+export const processTypes = defineRecord({
+  name: 'process_types',
+  columns: { name: column.text, min_yield: column.real, max_yield: column.real },
+  readers: LOT_ROLES,
+  searchable: ['name'],
+});
+export type ProcessType = Row<typeof processTypes>;
+
+const drawSchema = z.object({ lot_id: z.guid(), qty_g: z.number() });
+export type Draw = z.output<typeof drawSchema>;
+
+/** A transform that takes days. What it has drawn is in no lot's stock until it closes. */
+export const processes = defineRecord({
+  name: 'processes',
+  columns: {
+    process_type_id: column.id,
+    facility_id: column.id,
+    state: withDefault(column.oneOf(['open', 'closed', 'cancelled']), 'open'),
+    draws: withDefault(column.json(z.array(drawSchema)), []),
+    input_g: withDefault(column.grams('input_kg'), 0),
+    /** Without by-products. */
+    output_g: optional(column.grams('output_kg')),
+    output_lot_ids: ids,
+    opened_at: column.instant,
+    closed_at: optional(column.instant),
+  },
+  readers: LOT_ROLES,
+  listedBy: 'opened_at',
+});
+export type Process = Row<typeof processes>;
+
+/** Each organization that a recall reaches has a row under its id. Only the issuer's says where it began, and why. */
+export const recalls = defineRecord({
+  name: 'recalls',
+  columns: {
+    direction: column.oneOf(['out', 'in']),
+    notice: column.text,
+    at: column.instant,
+    reason: optional(column.text),
+    lot_id: optional(column.id),
+    producer_id: optional(column.id),
+    plot_id: optional(column.id),
+    /** How many other organizations were told when it was issued. */
+    reached: optional(column.integer),
+  },
+  readers: LOT_ROLES,
+  listedBy: 'at',
+});
+export type Recall = Row<typeof recalls>;
+
+/** How a brand presents the lots of one of its commodities on their public pages. */
+export const products = defineRecord({
+  name: 'products',
+  columns: {
+    commodity_id: column.id,
+    name: column.text,
+    gtin: optional(column.text),
+    photo_key: optional(column.text),
+  },
+  readers: LOT_ROLES,
+  indexes: ['commodity_id'],
+  searchable: ['name'],
+});
+export type Product = Row<typeof products>;
+
+export const LOT_RECORDS = [
+  processTypes,
+  products,
+  recalls,
+  lots,
+  purchases,
+  lotEvents,
+  shipments,
+  processes,
+] as const;

@@ -5,7 +5,7 @@ import { plainCommands } from '../commands/plain.ts';
 import { lots } from '../lots/records.ts';
 import { UNITS } from '../quantity.ts';
 import { refuse } from '../refusals.ts';
-import { addPartner } from './partners.ts';
+import { addPartner, removePartner, setPartnerDisclosure } from './partners.ts';
 import { commodities, facilities, FACILITY_KINDS } from './records.ts';
 import { userCommands } from './users.ts';
 
@@ -59,4 +59,6 @@ export const ORGANIZATION_COMMANDS: readonly Command[] = [
   ...Object.values(facilityCommands),
   ...Object.values(commodityCommands),
   addPartner,
+  removePartner,
+  setPartnerDisclosure,
 ];

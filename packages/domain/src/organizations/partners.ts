@@ -3,7 +3,7 @@ import { defineCommand, type Books, type View } from '../commands/command.ts';
 import { input } from '../commands/input.ts';
 import type { Fields } from '../records/record-type.ts';
 import { refuse } from '../refusals.ts';
-import { organizations, partners, type Partner } from './records.ts';
+import { DISCLOSURES, organizations, partners, type Partner } from './records.ts';
 
 const partnerRow = (view: View, orgId: string): Partner | undefined =>
   view.where(partners, 'partner_org_id', orgId)[0];
@@ -36,5 +36,31 @@ export const addPartner = defineCommand({
     const other = context.abroad(org_id);
     notePartner(context, org_id, { added_by_us: true, name: other?.org.name });
     if (other) notePartner(other, context.orgId, { added_by_them: true, name: context.org.name });
+  },
+});
+
+export const removePartner = defineCommand({
+  type: 'partner.remove',
+  summary: 'Declines or withdraws an invitation, or ends a partnership. What was shipped stays traceable.',
+  schema: z.strictObject({ org_id: input.id }),
+  roles: ['admin'],
+  reads: ({ org_id }, view) => void partnerRow(view, org_id),
+  decide({ org_id }, context) {
+    if (!partnerRow(context, org_id)) refuse('not_a_partner', { field: 'org_id' });
+    const ended = { added_by_us: false, added_by_them: false };
+    notePartner(context, org_id, ended);
+    const other = context.abroad(org_id);
+    if (other) notePartner(other, context.orgId, ended);
+  },
+});
+
+export const setPartnerDisclosure = defineCommand({
+  type: 'partner.set_disclosure',
+  summary: 'Sets how much of their origin dispatches to a partner disclose by default.',
+  schema: z.strictObject({ org_id: input.id, default_disclose: z.enum(DISCLOSURES) }),
+  roles: ['admin'],
+  reads: ({ org_id }, view) => void partnerRow(view, org_id),
+  decide({ org_id, default_disclose }, context) {
+    context.update(partners, needPartner(context, org_id, 'org_id').id, { default_disclose });
   },
 });

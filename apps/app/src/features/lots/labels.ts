@@ -1,4 +1,11 @@
-import type { LotEventKind, LotMaker, LotState } from '@trace/domain/lots/records';
+import type { LotEventKind, LotMaker, LotState, Process, ShipmentState } from '@trace/domain/lots/records';
+import type { Disclosure } from '@trace/domain/organizations/records';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import PackageX from 'lucide-react-native/icons/package-x';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Merge from 'lucide-react-native/icons/merge';
 import Package from 'lucide-react-native/icons/package';
@@ -16,6 +23,34 @@ export const LOT_STATE_LOOKS: Record<LotState, StatusLook> = {
   received: { label: msg('Received'), tone: 'good', icon: PackageCheck },
   consumed: { label: msg('Consumed'), tone: 'neutral', icon: Merge },
   dispatched: { label: msg('Dispatched'), tone: 'info', icon: ArrowUpRight },
+  reversed: { label: msg('Reversed'), tone: 'neutral', icon: Undo2 },
+};
+
+export const ON_HOLD: StatusLook = { label: msg('On hold'), tone: 'bad', icon: OctagonAlert };
+
+export const SHIPMENT_LOOKS: Record<ShipmentState, StatusLook> = {
+  sent: { label: msg('On its way'), tone: 'warn', icon: Truck },
+  received: { label: msg('Received'), tone: 'good', icon: PackageCheck },
+  refused: { label: msg('Refused'), tone: 'bad', icon: PackageX },
+  cancelled: { label: msg('Cancelled'), tone: 'neutral', icon: Undo2 },
+};
+
+export const PROCESS_LOOKS: Record<Process['state'], StatusLook> = {
+  open: { label: msg('Under way'), tone: 'warn', icon: Hourglass },
+  closed: { label: msg('Closed'), tone: 'good', icon: PackageCheck },
+  cancelled: { label: msg('Cancelled'), tone: 'neutral', icon: Undo2 },
+};
+
+export const DISCLOSURE_LABELS: Record<Disclosure, string> = {
+  region: msg('Regions'),
+  plots: msg('Plots'),
+  producers: msg('Producers'),
+};
+
+export const DISCLOSURE_HINTS: Record<Disclosure, string> = {
+  region: msg('The buyer sees regions and countries only.'),
+  plots: msg('The buyer also sees the boundaries of plots, under pseudonyms, as EUDR needs.'),
+  producers: msg('The buyer also sees the boundaries of plots and the names of producers.'),
 };
 
 export const MAKER_LABELS: Record<LotMaker, string> = {
@@ -34,4 +69,9 @@ export const EVENT_LOOKS: Record<LotEventKind, { label: string; icon: Glyph }> =
   dispatch: { label: msg('Dispatched'), icon: ArrowUpRight },
   split: { label: msg('Part split off'), icon: Split },
   write_off: { label: msg('Written off'), icon: PackageMinus },
+  process_in: { label: msg('Put into a process'), icon: Hourglass },
+  cancel: { label: msg('Back in stock'), icon: Undo2 },
+  reverse: { label: msg('Reversed'), icon: Undo2 },
+  measure: { label: msg('Counted and measured'), icon: Droplets },
+  release: { label: msg('Released from a hold'), icon: LockOpen },
 };

@@ -1,4 +1,5 @@
-import { dispatchLot, transferLot } from '@trace/domain/lots/send';
+import { dispatchLot } from '@trace/domain/lots/dispatch';
+import { transferLot } from '@trace/domain/lots/send';
 import type { ReactNode } from 'react';
 import { useWorkplace, usualChoice } from '~/data/workplace';
 import { PickerField, TextField } from '~/forms/fields';

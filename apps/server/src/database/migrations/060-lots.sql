@@ -15,6 +15,11 @@ call create_record_table('lots', $$
   producer_id uuid,
   supplier text,
   sources jsonb not null,
+  bags integer,
+  moisture float8,
+  by_product boolean not null,
+  recall_ids jsonb not null,
+  hold_ids jsonb not null,
   unique (org_id, code)
 $$);
 create index on lots (org_id, producer_id) where producer_id is not null;
@@ -42,6 +47,7 @@ call create_record_table('purchases', $$
   unique (org_id, lot_id)
 $$);
 create index on purchases (org_id, producer_id);
+create index on purchases (org_id, plot_id) where plot_id is not null;
 
 call create_record_table('lot_events', $$
   lot_id uuid not null,
@@ -54,6 +60,10 @@ call create_record_table('lot_events', $$
   drawn_g bigint not null,
   linked_lot_ids jsonb not null,
   note text,
+  bags integer,
+  moisture float8,
+  delivery_id uuid,
+  reference text,
   at timestamptz not null,
   actor_id uuid,
   unique (org_id, lot_id, position)
@@ -75,8 +85,51 @@ call create_record_table('shipments', $$
   claims jsonb not null,
   disclose text not null,
   at timestamptz not null,
+  bags integer,
+  moisture float8,
+  delivery_id uuid,
+  reference text,
+  reason text,
+  hold_ids jsonb not null,
   received_g bigint,
   received_lot_id uuid
 $$);
 create index on shipments (org_id, lot_id);
 create index on shipments (org_id, lot_code);
+
+call create_record_table('process_types', $$
+  name text not null,
+  min_yield float8 not null,
+  max_yield float8 not null
+$$);
+
+call create_record_table('processes', $$
+  process_type_id uuid not null,
+  facility_id uuid not null,
+  state text not null,
+  draws jsonb not null,
+  input_g bigint not null,
+  output_g bigint,
+  output_lot_ids jsonb not null,
+  opened_at timestamptz not null,
+  closed_at timestamptz
+$$);
+
+call create_record_table('recalls', $$
+  direction text not null,
+  notice text not null,
+  at timestamptz not null,
+  reason text,
+  lot_id uuid,
+  producer_id uuid,
+  plot_id uuid,
+  reached integer
+$$);
+
+call create_record_table('products', $$
+  commodity_id uuid not null,
+  name text not null,
+  gtin text,
+  photo_key text
+$$);
+create index on products (org_id, commodity_id);

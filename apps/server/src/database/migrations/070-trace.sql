@@ -68,7 +68,8 @@ begin atomic
   )
   select json_build_object(
     'root', (select key from nodes where lot_id = lot),
-    'nodes', (select json_agg(json_build_array(key, parents, weights, disclose, org_id || '/' || producer_id, org_id, stops)) from nodes),
+    'nodes', (select json_agg(json_build_array(key, parents, weights, disclose, org_id || '/' || producer_id, org_id, stops, lot_id)) from nodes),
+    'countries', (select json_object_agg(org_id, country) from organizations where org_id in (select org_id from nodes)),
     'producers', (
       select json_object_agg(org_id || '/' || producer_id, (
         select json_build_array(id, name, country, region) from producers where org_id = used.org_id and id = used.producer_id))
@@ -79,7 +80,7 @@ begin atomic
   )::text;
 end;
 
--- Everything made from one of the caller's own lots. Only the caller's lots are named.
+-- Everything made from one of the caller's own lots. Of others' lots it tells only countries and kinds of facility.
 create function trace_downstream(lot uuid) returns text language sql stable security definer set search_path = public
 begin atomic
   with recursive ahead (key) as (
@@ -88,7 +89,10 @@ begin atomic
     select child.key from ahead,
       lateral (select key from trace_nodes where parents is not null and parents @> array[ahead.key] offset 0) child
   )
-  select json_agg(json_build_array(node.key, parents, weights, case when org_id = current_org() then lot_id end))::text
+  select json_agg(json_build_array(node.key, parents, weights, case when org_id = current_org() then lot_id end,
+    case when org_id <> current_org() then (
+      select json_agg(json_build_object('country', country, 'facility_kind', kind))
+      from facilities join organizations using (org_id) where org_id = node.org_id and facilities.id = any (stops)) end))::text
   from ahead, lateral (select * from trace_nodes where key = ahead.key offset 0) node;
 end;
 

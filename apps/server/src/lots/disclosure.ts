@@ -1,0 +1,62 @@
+import { DISCLOSURES, type Disclosure } from '@trace/domain/organizations/records';
+import type { Plot } from '@trace/domain/plots/records';
+import { originShares } from '@trace/domain/lots/trace';
+import { sql } from 'kysely';
+import { v5 as uuidFromName } from 'uuid';
+import { enterOrg, type OrgTransaction } from '../database/database.ts';
+import type { Upstream, UpstreamNode } from './trace.ts';
+
+export const rankOf = (level: Disclosure | null): number => DISCLOSURES.indexOf(level ?? 'producers');
+
+/** A lot with nothing behind it: a purchase or, without `origin`, an intake. */
+export interface FirstLot extends Pick<UpstreamNode, 'orgId' | 'lotId' | 'origin'> {
+  /** For each level, the share of the traced lot that came from here by paths that disclose at least that much. */
+  shares: Record<Disclosure, number>;
+}
+
+export function firstLotsOf({ root, graph }: Upstream): FirstLot[] {
+  const all = originShares(graph, root);
+  function sharesAt(level: Disclosure): Map<number, number> {
+    const open = new Map([...graph].filter(([, node]) => rankOf(node.disclose) >= rankOf(level)));
+    return open.size === graph.size ? all : originShares(open, root);
+  }
+  const [plots, producers] = [sharesAt('plots'), sharesAt('producers')];
+  return [...all].map(([key, region]) => {
+    const { orgId, lotId, origin } = graph.get(key) as UpstreamNode;
+    return { orgId, lotId, origin, shares: { region, plots: plots.get(key) ?? 0, producers: producers.get(key) ?? 0 } };
+  });
+}
+
+/** A plot's id is random and never leaves its organization, so two buyers cannot match their pseudonyms. */
+export const pseudonymFor = (buyerOrgId: string, plotId: string): string => uuidFromName(`${buyerOrgId} ${plotId}`, uuidFromName.URL);
+
+export interface DisclosedPlot extends Pick<Plot, 'id' | 'geometry' | 'area_ha'> {
+  /** The purchases that came from it, or that name no plot of its producer's. */
+  lots: FirstLot[];
+}
+
+/** The plots that `orgId` may see behind its lot. Those of other organizations come under pseudonyms. */
+export async function readDisclosedPlots(tx: OrgTransaction, orgId: string, firstLots: readonly FirstLot[]): Promise<DisclosedPlot[]> {
+  const disclosed = firstLots.filter(({ origin, shares }) => origin && shares.plots > 0);
+  const found: DisclosedPlot[] = [];
+  for (const [ownerId, lots] of Map.groupBy(disclosed, (lot) => lot.orgId)) {
+    await enterOrg(tx, ownerId);
+    const byId = new Map(lots.map((lot) => [lot.lotId, lot]));
+    const { rows } = await sql<Omit<DisclosedPlot, 'lots'> & { lot_ids: string[] }>`
+      select plot.*, used.lot_ids from (
+        select plot_id, json_agg(lot_id) as lot_ids from (
+          select bought.lot_id, coalesce(bought.plot_id, any_plot.id) as plot_id
+          from unnest(${[...byId.keys()]}::uuid[]) as wanted (id)
+          cross join lateral (select * from purchases where org_id = ${ownerId} and lot_id = wanted.id offset 0) bought
+          left join lateral (
+            select id from plots
+            where bought.plot_id is null and org_id = ${ownerId} and producer_id = bought.producer_id and deleted_at is null offset 0
+          ) any_plot on true
+        ) pairs group by plot_id
+      ) used, lateral (select id, geometry, area_ha from plots where org_id = ${ownerId} and id = used.plot_id offset 0) plot`.execute(tx);
+    for (const { id, lot_ids, ...plot } of rows)
+      found.push({ ...plot, id: ownerId === orgId ? id : pseudonymFor(orgId, id), lots: lot_ids.flatMap((lotId) => byId.get(lotId) ?? []) });
+  }
+  await enterOrg(tx, orgId);
+  return found;
+}

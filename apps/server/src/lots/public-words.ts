@@ -1,0 +1,102 @@
+import { createInstance, type TFunction } from 'i18next';
+import Negotiator from 'negotiator';
+
+const en = {
+  lead: 'Traced to its origin',
+  lot: 'Lot {{code}}',
+  footer: 'To protect the people who grew it, this page names regions and never a person or a farm.',
+  recalled: 'This lot has been recalled',
+  recalledText: 'It was recalled on {{date}}. Do not use it, and take it back to where you bought it.',
+  grown: 'Where it was grown',
+  map: 'Map of where it was grown',
+  unknownOrigin: 'Unknown origin',
+  otherRegions: 'Other regions',
+  certified: 'Certified input',
+  certifiedText: 'of what went into this lot came from producers in good standing when it was bought.',
+  segregated: 'All of it is certified, and was kept apart from other goods.',
+  massBalance: 'By mass balance: this share was bought as certified, and may have been mixed with other goods.',
+  journey: 'Its journey',
+  collection_point: 'Collection point',
+  collection_pointText: 'Weighed and bought near the farm',
+  warehouse: 'Warehouse',
+  warehouseText: 'Stored and graded',
+  processing: 'Processing',
+  processingText: 'Dried, blended or made into a product',
+  retail: 'Retail',
+  retailText: 'On its way to you',
+  missing: 'Not here yet',
+  missingLot: 'No lot has this label',
+  missingText: 'A label printed without a signal gets its page once that device is back online. Try again later.',
+};
+
+const fr: typeof en = {
+  lead: 'Tracé jusqu’à son origine',
+  lot: 'Lot {{code}}',
+  footer: 'Pour protéger celles et ceux qui l’ont cultivé, cette page cite des régions, jamais une personne ni une exploitation.',
+  recalled: 'Ce lot fait l’objet d’un rappel',
+  recalledText: 'Il a été rappelé le {{date}}. Ne l’utilisez pas et rapportez-le au point de vente.',
+  grown: 'Où il a été cultivé',
+  map: 'Carte des lieux de culture',
+  unknownOrigin: 'Origine inconnue',
+  otherRegions: 'Autres régions',
+  certified: 'Part certifiée',
+  certifiedText: 'des matières de ce lot viennent de producteurs en règle au moment de l’achat.',
+  segregated: 'Entièrement certifié, et tenu à l’écart des autres marchandises.',
+  massBalance: 'En bilan massique : cette part a été achetée certifiée et a pu être mélangée à d’autres marchandises.',
+  journey: 'Son parcours',
+  collection_point: 'Point de collecte',
+  collection_pointText: 'Pesé et acheté près de l’exploitation',
+  warehouse: 'Entrepôt',
+  warehouseText: 'Stocké et classé',
+  processing: 'Transformation',
+  processingText: 'Séché, assemblé ou transformé en produit',
+  retail: 'Magasin',
+  retailText: 'En route vers vous',
+  missing: 'Pas encore là',
+  missingLot: 'Aucun lot ne porte cette étiquette',
+  missingText: 'Une étiquette imprimée sans réseau reçoit sa page dès que l’appareil se reconnecte. Réessayez plus tard.',
+};
+
+const es: typeof en = {
+  lead: 'Trazado hasta su origen',
+  lot: 'Lote {{code}}',
+  footer: 'Para proteger a quienes lo cultivaron, esta página nombra regiones, nunca a una persona ni una finca.',
+  recalled: 'Este lote ha sido retirado',
+  recalledText: 'Se retiró el {{date}}. No lo use y devuélvalo donde lo compró.',
+  grown: 'Dónde se cultivó',
+  map: 'Mapa de los lugares de cultivo',
+  unknownOrigin: 'Origen desconocido',
+  otherRegions: 'Otras regiones',
+  certified: 'Parte certificada',
+  certifiedText: 'de la materia prima de este lote viene de productores en regla en el momento de la compra.',
+  segregated: 'Certificado en su totalidad, y mantenido aparte de otras mercancías.',
+  massBalance: 'Por balance de masa: esta parte se compró certificada y pudo mezclarse con otras mercancías.',
+  journey: 'Su recorrido',
+  collection_point: 'Punto de acopio',
+  collection_pointText: 'Pesado y comprado cerca de la finca',
+  warehouse: 'Almacén',
+  warehouseText: 'Almacenado y clasificado',
+  processing: 'Procesamiento',
+  processingText: 'Secado, mezclado o convertido en producto',
+  retail: 'Tienda',
+  retailText: 'De camino a usted',
+  missing: 'Aún no está aquí',
+  missingLot: 'Ningún lote tiene esta etiqueta',
+  missingText: 'Una etiqueta impresa sin señal recibe su página cuando el dispositivo vuelve a conectarse. Inténtelo más tarde.',
+};
+
+const resources = { en: { translation: en }, fr: { translation: fr }, es: { translation: es } };
+const i18n = createInstance();
+// The page's renderer escapes all text.
+await i18n.init({ resources, fallbackLng: 'en', interpolation: { escapeValue: false } });
+
+export interface Reader {
+  language: string;
+  t: (key: keyof typeof en, values?: Record<string, string>) => string;
+}
+
+export function readerOf(acceptLanguage: string | undefined): Reader {
+  const language = new Negotiator({ headers: { 'accept-language': acceptLanguage } }).language(Object.keys(resources)) ?? 'en';
+  const translate: TFunction = i18n.getFixedT(language);
+  return { language, t: (key, values = {}) => translate(key, values) };
+}

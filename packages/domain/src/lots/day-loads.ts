@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import type { Claimed } from '../certification/claims.ts';
+import { defineCommand } from '../commands/command.ts';
+import { input } from '../commands/input.ts';
+import { facilities } from '../organizations/records.ts';
+import { LOT_ROLES } from '../organizations/roles.ts';
+import { sum, toKg } from '../quantity.ts';
+import { refuse } from '../refusals.ts';
+import { lotCodeInput, measuresInput, needInStock, readLot, readNewLot } from './ledger.ts';
+import { lots, type Lot } from './records.ts';
+import { sendTo } from './send.ts';
+import { drawInputs, makeOutputs, MAX_INPUTS } from './transform.ts';
+
+const MAX_LOADS = 100;
+
+/** The same for lots that can be mixed without any of them losing a claim. */
+export const claimKey = ({ certified_share, claims }: Claimed): string =>
+  JSON.stringify([certified_share, Object.entries(claims).sort(([a], [b]) => a.localeCompare(b))]);
+
+/** One load for each commodity and claim, the most certified first. */
+export function planLoads<Bought extends Claimed & Pick<Lot, 'commodity_id'>>(
+  bought: readonly Bought[],
+): [Bought, ...Bought[]][] {
+  const loads = new Map<string, [Bought, ...Bought[]]>();
+  for (const lot of bought) {
+    const key = lot.commodity_id + claimKey(lot);
+    if (!loads.get(key)?.push(lot)) loads.set(key, [lot]);
+  }
+  return [...loads.values()].sort(([a], [b]) => b.certified_share - a.certified_share);
+}
+
+export const closeDay = defineCommand({
+  type: 'lot.close_day',
+  summary: 'Gathers whole lots into loads, each with one label, and sends these on.',
+  schema: z.strictObject({
+    facility_id: input.id,
+    to_facility: input.id.nullish().describe('Without it, the loads stay where they are.'),
+    loads: z
+      .array(
+        z.strictObject({
+          lot_id: input.id,
+          lot_code: lotCodeInput.nullish(),
+          lot_ids: z.array(input.id).min(1).max(MAX_INPUTS),
+          ...measuresInput,
+        }),
+      )
+      .min(1)
+      .max(MAX_LOADS),
+  }),
+  roles: LOT_ROLES,
+  module: 'traceability',
+  makes: ({ loads }) => loads.map(({ lot_id }) => lot_id),
+  withCodes: (data, newLotCode) => ({
+    ...data,
+    loads: data.loads.map((load) => ({ ...load, lot_code: load.lot_code ?? newLotCode() })),
+  }),
+  reads({ to_facility, loads }, view) {
+    view.get(facilities, to_facility);
+    for (const { lot_id, lot_code, lot_ids } of loads) {
+      readNewLot(view, lot_id, lot_code);
+      for (const id of lot_ids) readLot(view, id);
+    }
+  },
+  decide({ facility_id, to_facility, loads }, context) {
+    for (const { lot_ids, ...load } of loads) {
+      const gathered = lot_ids.map((id) => needInStock(context, id, 'loads', facility_id));
+      const { commodity_id, grade } = gathered[0] as Lot;
+      const stray = gathered.find((lot) => lot.commodity_id !== commodity_id);
+      if (stray) refuse('load_of_mixed_goods', { field: 'loads', code: stray.code });
+
+      const inputs = gathered.map((lot) => ({ lot_id: lot.id, qty: toKg(lot.remaining_g) }));
+      const draws = drawInputs(context, facility_id, inputs, {
+        kind: 'transform_in',
+        linked_lot_ids: [load.lot_id],
+      });
+      const goods = {
+        commodity_id,
+        qty: toKg(sum(gathered, (lot) => lot.remaining_g)),
+        grade: gathered.every((lot) => lot.grade === grade) ? grade : null,
+      };
+      makeOutputs(context, facility_id, draws, [{ ...load, ...goods }]);
+      if (to_facility) sendTo(context, context.need(lots, load.lot_id), to_facility);
+    }
+  },
+});

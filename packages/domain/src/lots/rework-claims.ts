@@ -1,0 +1,51 @@
+import { blendClaims, type Claimed } from '../certification/claims.ts';
+import { exceptions } from '../certification/records.ts';
+import type { Context } from '../commands/command.ts';
+import { claimKey } from './day-loads.ts';
+import { introduceStandards } from './dispatch.ts';
+import { booksOf, walkDownstream } from './downstream.ts';
+import { lots, shipments, type Lot } from './records.ts';
+
+/**
+ * Works out again the claims of everything made from a lot whose own claims have just been corrected. Each
+ * other organization whose goods changed gets one exception, which says nothing of the cause.
+ */
+export function reworkClaimsDownstream(context: Context, lotId: string): void {
+  const downstream = walkDownstream(context, [lotId]);
+  const current = new Map<string, Lot>(downstream.lots.map((lot) => [lot.id, lot]));
+  const told = new Set([context.orgId]);
+
+  function tell(row: { org_id: string }, lot_id: string | undefined, code: string): void {
+    if (told.has(row.org_id)) return;
+    told.add(row.org_id);
+    booksOf(context, row).insert(exceptions, {
+      kind: 'claims_reworked',
+      change_id: context.changeId,
+      lot_id,
+      details: { code },
+    });
+  }
+
+  for (const lot of downstream.lots.slice(1)) {
+    const books = booksOf(context, lot);
+    const parts = lot.sources.map(({ lot_id, mass_g }) => {
+      const { certified_share, claims } = current.get(lot_id) ?? books.need(lots, lot_id);
+      return { mass_g, certified_share, claims };
+    });
+    const { certified_share, claims }: Claimed =
+      lot.made_by === 'transform' ? blendClaims(parts) : (parts[0] ?? lot);
+    if (claimKey({ certified_share, claims }) === claimKey(lot)) continue;
+    current.set(lot.id, books.update(lots, lot.id, { certified_share, claims }));
+    tell(lot, lot.id, lot.code);
+  }
+
+  for (const shipment of downstream.shipments) {
+    const { certified_share, claims } = current.get(shipment.lot_id) ?? shipment;
+    if (claimKey({ certified_share, claims }) === claimKey(shipment)) continue;
+    const books = booksOf(context, shipment);
+    books.update(shipments, shipment.id, { certified_share, claims });
+    if (shipment.direction === 'out') continue;
+    introduceStandards(context, books, claims);
+    tell(shipment, undefined, shipment.lot_code);
+  }
+}
