@@ -77,7 +77,9 @@ export const CATALOGUE = {
   position_incomplete: rule(msg('Give both latitude and longitude, or neither.')),
   facility_has_stock: rule(msg('Lots are in stock at this facility or on their way to it. Move them first.')),
   commodity_has_stock: rule(msg('Lots of this commodity are still in stock. Use or dispatch them first.')),
-  no_such_organization: answer(404)(msg('No organization has this code. Ask your partner for the one in their settings.')),
+  no_such_organization: answer(404)(
+    msg('No organization has this code. Ask your partner for the one in their settings.'),
+  ),
   partner_is_self: rule(msg('An organization cannot be its own partner.')),
   not_a_partner: rule(msg('This organization is not your partner yet. Each must add the other.')),
 

@@ -40,7 +40,8 @@ const ROUTES: readonly Routes[] = [
   syncRoutes,
   photoRoutes,
   recordRoutes,
-  directoryRoutes, lotRoutes,
+  directoryRoutes,
+  lotRoutes,
 ];
 
 export async function buildApp(services: Services): Promise<App> {

@@ -16,7 +16,10 @@ interface Way {
 }
 
 /** Folds the lots behind one into a stop for each business, so that none of another's lots is told apart. */
-function foldChain({ root, graph }: Upstream, partnerNames: Map<string, string | null>): Pick<ChainUpstream, 'stops' | 'links'> {
+function foldChain(
+  { root, graph }: Upstream,
+  partnerNames: Map<string, string | null>,
+): Pick<ChainUpstream, 'stops' | 'links'> {
   const stops = new Map<string, ChainStop>();
   const links = new Map<string, ChainUpstream['links'][number] & { sales: number }>();
   function stopFor(identity: unknown, shown: Omit<ChainStop, 'id'>): ChainStop {
@@ -28,7 +31,9 @@ function foldChain({ root, graph }: Upstream, partnerNames: Map<string, string |
     const key = `${stop.id} ${to.id}`;
     links.set(key, { from: stop.id, to: to.id, sales, share: share + (links.get(key)?.share ?? 0) });
   }
-  const ways = new Map<number, Way[]>([[root, [{ stop: stopFor(0, { kind: 'own' }), sales: 0, isNamed: true, share: 1 }]]]);
+  const ways = new Map<number, Way[]>([
+    [root, [{ stop: stopFor(0, { kind: 'own' }), sales: 0, isNamed: true, share: 1 }]],
+  ]);
   function extend(key: number, way: Way): void {
     const known = ways.get(key) ?? [];
     const same = known.find(({ stop, isNamed }) => stop === way.stop && isNamed === way.isNamed);
@@ -43,7 +48,11 @@ function foldChain({ root, graph }: Upstream, partnerNames: Map<string, string |
       if (parents.length === 0) {
         const { country, region } = origin ?? UNKNOWN_ORIGIN;
         const named = way.isNamed ? origin : undefined;
-        link(way, stopFor(named?.producer_id, { kind: 'origin', country, region, name: named?.producer_name }), way.share);
+        link(
+          way,
+          stopFor(named?.producer_id, { kind: 'origin', country, region, name: named?.producer_name }),
+          way.share,
+        );
       }
       parents.forEach((parent, index) => {
         const share = (way.share * (weights[index] as number)) / total;
@@ -54,13 +63,20 @@ function foldChain({ root, graph }: Upstream, partnerNames: Map<string, string |
             ? stopFor(orgId, { kind: 'partner', country, name: partnerNames.get(orgId) ?? undefined })
             : stopFor(way.sales, { kind: 'beyond', country, facility_kind: kinds.at(-1) });
         link(way, stop, share);
-        extend(parent, { stop, share, sales: way.sales + 1, isNamed: way.isNamed && disclose === 'producers' });
+        extend(parent, {
+          stop,
+          share,
+          sales: way.sales + 1,
+          isNamed: way.isNamed && disclose === 'producers',
+        });
       });
     }
   }
   return {
     stops: [...stops.values()],
-    links: [...links.values()].sort((a, b) => a.sales - b.sales).map(({ from, to, share }) => ({ from, to, share })),
+    links: [...links.values()]
+      .sort((a, b) => a.sales - b.sales)
+      .map(({ from, to, share }) => ({ from, to, share })),
   };
 }
 
@@ -68,7 +84,11 @@ function foldChain({ root, graph }: Upstream, partnerNames: Map<string, string |
 export async function readChain(tx: OrgTransaction, orgId: string, lotId: string): Promise<ChainUpstream> {
   const upstream = await readUpstream(tx, lotId);
   const firstLots = firstLotsOf(upstream);
-  const partners = await tx.selectFrom('partners').select(['partner_org_id', 'name']).where('org_id', '=', orgId).execute();
+  const partners = await tx
+    .selectFrom('partners')
+    .select(['partner_org_id', 'name'])
+    .where('org_id', '=', orgId)
+    .execute();
   const plots = await readDisclosedPlots(tx, orgId, firstLots);
   return {
     origins: originsOf(firstLots),

@@ -23,12 +23,18 @@ export function firstLotsOf({ root, graph }: Upstream): FirstLot[] {
   const [plots, producers] = [sharesAt('plots'), sharesAt('producers')];
   return [...all].map(([key, region]) => {
     const { orgId, lotId, origin } = graph.get(key) as UpstreamNode;
-    return { orgId, lotId, origin, shares: { region, plots: plots.get(key) ?? 0, producers: producers.get(key) ?? 0 } };
+    return {
+      orgId,
+      lotId,
+      origin,
+      shares: { region, plots: plots.get(key) ?? 0, producers: producers.get(key) ?? 0 },
+    };
   });
 }
 
 /** A plot's id is random and never leaves its organization, so two buyers cannot match their pseudonyms. */
-export const pseudonymFor = (buyerOrgId: string, plotId: string): string => uuidFromName(`${buyerOrgId} ${plotId}`, uuidFromName.URL);
+export const pseudonymFor = (buyerOrgId: string, plotId: string): string =>
+  uuidFromName(`${buyerOrgId} ${plotId}`, uuidFromName.URL);
 
 export interface DisclosedPlot extends Pick<Plot, 'id' | 'geometry' | 'area_ha'> {
   /** The purchases that came from it, or that name no plot of its producer's. */
@@ -36,7 +42,11 @@ export interface DisclosedPlot extends Pick<Plot, 'id' | 'geometry' | 'area_ha'>
 }
 
 /** The plots that `orgId` may see behind its lot. Those of other organizations come under pseudonyms. */
-export async function readDisclosedPlots(tx: OrgTransaction, orgId: string, firstLots: readonly FirstLot[]): Promise<DisclosedPlot[]> {
+export async function readDisclosedPlots(
+  tx: OrgTransaction,
+  orgId: string,
+  firstLots: readonly FirstLot[],
+): Promise<DisclosedPlot[]> {
   const disclosed = firstLots.filter(({ origin, shares }) => origin && shares.plots > 0);
   const found: DisclosedPlot[] = [];
   for (const [ownerId, lots] of Map.groupBy(disclosed, (lot) => lot.orgId)) {
@@ -53,9 +63,15 @@ export async function readDisclosedPlots(tx: OrgTransaction, orgId: string, firs
             where bought.plot_id is null and org_id = ${ownerId} and producer_id = bought.producer_id and deleted_at is null offset 0
           ) any_plot on true
         ) pairs group by plot_id
-      ) used, lateral (select id, geometry, area_ha from plots where org_id = ${ownerId} and id = used.plot_id offset 0) plot`.execute(tx);
+      ) used, lateral (select id, geometry, area_ha from plots where org_id = ${ownerId} and id = used.plot_id offset 0) plot`.execute(
+      tx,
+    );
     for (const { id, lot_ids, ...plot } of rows)
-      found.push({ ...plot, id: ownerId === orgId ? id : pseudonymFor(orgId, id), lots: lot_ids.flatMap((lotId) => byId.get(lotId) ?? []) });
+      found.push({
+        ...plot,
+        id: ownerId === orgId ? id : pseudonymFor(orgId, id),
+        lots: lot_ids.flatMap((lotId) => byId.get(lotId) ?? []),
+      });
   }
   await enterOrg(tx, orgId);
   return found;

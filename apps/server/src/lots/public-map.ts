@@ -15,17 +15,27 @@ const MARGIN_DEGREES = 2.5;
 const LEAST_STEP = 6;
 
 /** A small drawing of the countries of origin, with a dot for each region. It needs no tiles and no script. */
-export function originMap(countryCodes: readonly string[], marks: readonly [number, number][], label: string): VNode | false {
+export function originMap(
+  countryCodes: readonly string[],
+  marks: readonly [number, number][],
+  label: string,
+): VNode | false {
   const ids = new Set(countryCodes.map((code) => isoCountries.alpha2ToNumeric(code)));
   const origins = COUNTRIES.filter(({ id }) => id !== undefined && ids.has(String(id)));
   const corners = [...origins.flatMap((country) => geoBounds(country)), ...marks];
   if (corners.length === 0) return false;
   const coordinates = corners.flatMap(([lng, lat]) =>
-    [-MARGIN_DEGREES, MARGIN_DEGREES].map((margin) => [Math.max(-180, Math.min(180, lng + margin)), lat + margin]),
+    [-MARGIN_DEGREES, MARGIN_DEGREES].map((margin) => [
+      Math.max(-180, Math.min(180, lng + margin)),
+      lat + margin,
+    ]),
   );
   const projection = geoEquirectangular()
     .fitSize([WIDTH, HEIGHT], { type: 'MultiPoint', coordinates })
-    .clipExtent([[-2, -2], [WIDTH + 2, HEIGHT + 2]]);
+    .clipExtent([
+      [-2, -2],
+      [WIDTH + 2, HEIGHT + 2],
+    ]);
 
   function outline(features: ExtendedFeature[]): string {
     let [path, ring] = ['', [] as [number, number][]];

@@ -144,12 +144,49 @@ footer {
 footer {
   padding-block: 10px 40px;
 }
-svg { background: var(--sea); border-radius: 6px; display: block; margin-bottom: 16px; width: 100%; }
-path { fill: var(--line); stroke: var(--surface); stroke-linejoin: round; stroke-width: 1.5; }
-path.origin { fill: var(--green); }
-circle { fill: var(--gold); stroke: var(--forest); stroke-width: 2; }
-.standard { border-top: 1px solid var(--line); margin-top: 14px; padding-top: 14px; }
-.standard b:first-child { white-space: normal; }
-.recall { background: #9c2a1e; border-color: #9c2a1e; color: #fff; }
-.recall h2 { color: inherit; font-size: 20px; margin-bottom: 4px; }
-.picture { display: block; margin: 0 auto; max-height: 280px; max-width: 100%; border-radius: 6px; }
+svg {
+  background: var(--sea);
+  border-radius: 6px;
+  display: block;
+  margin-bottom: 16px;
+  width: 100%;
+}
+path {
+  fill: var(--line);
+  stroke: var(--surface);
+  stroke-linejoin: round;
+  stroke-width: 1.5;
+}
+path.origin {
+  fill: var(--green);
+}
+circle {
+  fill: var(--gold);
+  stroke: var(--forest);
+  stroke-width: 2;
+}
+.standard {
+  border-top: 1px solid var(--line);
+  margin-top: 14px;
+  padding-top: 14px;
+}
+.standard b:first-child {
+  white-space: normal;
+}
+.recall {
+  background: #9c2a1e;
+  border-color: #9c2a1e;
+  color: #fff;
+}
+.recall h2 {
+  color: inherit;
+  font-size: 20px;
+  margin-bottom: 4px;
+}
+.picture {
+  display: block;
+  margin: 0 auto;
+  max-height: 280px;
+  max-width: 100%;
+  border-radius: 6px;
+}

@@ -15,14 +15,20 @@ const MOST_REGIONS = 24;
 
 /** 99.96% must never read as the whole. */
 const percent = ({ language }: Reader, share: number): string =>
-  (share < 1 - 1e-9 ? Math.min(share, 0.999) : 1).toLocaleString(language, { style: 'percent', maximumFractionDigits: 1 });
+  (share < 1 - 1e-9 ? Math.min(share, 0.999) : 1).toLocaleString(language, {
+    style: 'percent',
+    maximumFractionDigits: 1,
+  });
 
-const bar = (share: number): VNode => html`<div class="bar"><i style=${`width:${(share * 100).toFixed(1)}%`}></i></div>`;
+const bar = (share: number): VNode =>
+  html`<div class="bar"><i style=${`width:${(share * 100).toFixed(1)}%`}></i></div>`;
 
 const recallNotice = ({ t, language }: Reader, at: string): VNode =>
   html`<section class="recall" role="alert">
     <h2>${t('recalled')}</h2>
-    <p>${t('recalledText', { date: new Date(at).toLocaleDateString(language, { dateStyle: 'long', timeZone: 'UTC' }) })}</p>
+    <p>
+      ${t('recalledText', { date: new Date(at).toLocaleDateString(language, { dateStyle: 'long', timeZone: 'UTC' }) })}
+    </p>
   </section>`;
 
 function origins(reader: Reader, { regions, marks }: PublicStory): VNode {
@@ -31,12 +37,23 @@ function origins(reader: Reader, { regions, marks }: PublicStory): VNode {
   const placeOf = ({ country, region }: Origin): string =>
     country ? [region, countryNames.of(country)].filter(Boolean).join(', ') : t('unknownOrigin');
   const rows = regions.slice(0, MOST_REGIONS).map((origin) => [placeOf(origin), origin.share] as const);
-  if (regions.length > MOST_REGIONS) rows.push([t('otherRegions'), sum(regions.slice(MOST_REGIONS), (origin) => origin.share)]);
+  if (regions.length > MOST_REGIONS)
+    rows.push([t('otherRegions'), sum(regions.slice(MOST_REGIONS), (origin) => origin.share)]);
   return html`<section>
     <h2>${t('grown')}</h2>
-    ${originMap(regions.flatMap(({ country }) => country ?? []), marks, t('map'))}
+    ${originMap(
+      regions.flatMap(({ country }) => country ?? []),
+      marks,
+      t('map'),
+    )}
     <ul class="regions">
-      ${rows.map(([place, share]) => html`<li><div class="row"><span>${place}</span><b>${percent(reader, share)}</b></div>${bar(share)}</li>`)}
+      ${rows.map(
+        ([place, share]) =>
+          html`<li>
+            <div class="row"><span>${place}</span><b>${percent(reader, share)}</b></div>
+            ${bar(share)}
+          </li>`,
+      )}
     </ul>
   </section>`;
 }
@@ -48,17 +65,20 @@ const certified = (reader: Reader, share: number, standards: PublicStory['standa
     ${bar(share)}
     <small style="margin-top:10px">${reader.t('certifiedText')}</small>
     ${standards.map(
-      (standard) => html`<div class="standard">
-        <div class="row"><b>${standard.name}</b><b>${percent(reader, standard.share)}</b></div>
-        <small>${reader.t(standard.isMassBalance ? 'massBalance' : 'segregated')}</small>
-      </div>`,
+      (standard) =>
+        html`<div class="standard">
+          <div class="row"><b>${standard.name}</b><b>${percent(reader, standard.share)}</b></div>
+          <small>${reader.t(standard.isMassBalance ? 'massBalance' : 'segregated')}</small>
+        </div>`,
     )}
   </section>`;
 
 const journey = ({ t }: Reader, chain: PublicStory['chain']): VNode =>
   html`<section>
     <h2>${t('journey')}</h2>
-    <ol class="chain">${chain.map((kind) => html`<li><b>${t(kind)}</b><small>${t(`${kind}Text`)}</small></li>`)}</ol>
+    <ol class="chain">
+      ${chain.map((kind) => html`<li><b>${t(kind)}</b><small>${t(`${kind}Text`)}</small></li>`)}
+    </ol>
   </section>`;
 
 function page({ t, language }: Reader, title: string, lines: string[], sections: unknown[]): string {
@@ -88,13 +108,23 @@ function page({ t, language }: Reader, title: string, lines: string[], sections:
 export function publicPage(reader: Reader, story: PublicStory): string {
   const { name, code, product, recalledAt, certifiedShare } = story;
   const lines = [product?.brand, reader.t('lot', { code }), product?.gtin && `GTIN ${product.gtin}`];
-  return page(reader, name, lines.flatMap((line) => line || []), [
-    recalledAt && recallNotice(reader, recalledAt),
-    origins(reader, story),
-    certifiedShare !== null && certified(reader, certifiedShare, story.standards),
-    journey(reader, story.chain),
-  ]);
+  return page(
+    reader,
+    name,
+    lines.flatMap((line) => line || []),
+    [
+      recalledAt && recallNotice(reader, recalledAt),
+      origins(reader, story),
+      certifiedShare !== null && certified(reader, certifiedShare, story.standards),
+      journey(reader, story.chain),
+    ],
+  );
 }
 
 export const unknownLotPage = (reader: Reader): string =>
-  page(reader, reader.t('missing'), [reader.t('missingLot')], [html`<section>${reader.t('missingText')}</section>`]);
+  page(
+    reader,
+    reader.t('missing'),
+    [reader.t('missingLot')],
+    [html`<section>${reader.t('missingText')}</section>`],
+  );

@@ -37,7 +37,9 @@ async function readMarks(tx: OrgTransaction, firstLots: readonly FirstLot[]): Pr
     await enterOrg(tx, orgId);
     const { rows } = await sql<{ lng: number | null; lat: number }>`
       select avg(west) as lng, avg(south) as lat from plots
-      where org_id = ${orgId} and producer_id = any(${lots.slice(0, 50).map(({ origin }) => origin?.producer_id)}::uuid[])`.execute(tx);
+      where org_id = ${orgId} and producer_id = any(${lots.slice(0, 50).map(({ origin }) => origin?.producer_id)}::uuid[])`.execute(
+      tx,
+    );
     for (const { lng, lat } of rows) if (lng !== null) marks.push([onGrid(lng), onGrid(lat)]);
   }
   return marks;
@@ -45,14 +47,26 @@ async function readMarks(tx: OrgTransaction, firstLots: readonly FirstLot[]): Pr
 
 export function readPublicStory(db: Database, lotId: string): Promise<PublicStory | undefined> {
   return readOrg(db, NOBODY, async (tx) => {
-    const orgId = (await sql<{ org_id: string | null }>`select lot_holder(${lotId}) as org_id`.execute(tx)).rows[0]?.org_id;
+    const orgId = (await sql<{ org_id: string | null }>`select lot_holder(${lotId}) as org_id`.execute(tx))
+      .rows[0]?.org_id;
     if (!orgId) return undefined;
     await enterOrg(tx, orgId);
     const lot = await tx
       .selectFrom('lots')
       .innerJoin('organizations', 'organizations.org_id', 'lots.org_id')
-      .innerJoin('commodities', (join) => join.onRef('commodities.org_id', '=', 'lots.org_id').onRef('commodities.id', '=', 'lots.commodity_id'))
-      .select(['lots.code', 'lots.state', 'lots.certified_share', 'lots.claims', 'lots.hold_ids', 'lots.commodity_id'])
+      .innerJoin('commodities', (join) =>
+        join
+          .onRef('commodities.org_id', '=', 'lots.org_id')
+          .onRef('commodities.id', '=', 'lots.commodity_id'),
+      )
+      .select([
+        'lots.code',
+        'lots.state',
+        'lots.certified_share',
+        'lots.claims',
+        'lots.hold_ids',
+        'lots.commodity_id',
+      ])
       .select(['commodities.name as commodity', 'organizations.name as brand'])
       .where('lots.org_id', '=', orgId)
       .where('lots.id', '=', lotId)
@@ -71,15 +85,26 @@ export function readPublicStory(db: Database, lotId: string): Promise<PublicStor
       .where(sql<boolean>`id = any(${lot.hold_ids}::uuid[])`)
       .orderBy('at')
       .executeTakeFirst();
-    const known = await tx.selectFrom('standards').selectAll().where('org_id', '=', orgId).where('state', '<>', 'draft').orderBy('created_at').execute();
+    const known = await tx
+      .selectFrom('standards')
+      .selectAll()
+      .where('org_id', '=', orgId)
+      .where('state', '<>', 'draft')
+      .orderBy('created_at')
+      .execute();
 
     const upstream = await readUpstream(tx, lotId);
     const firstLots = firstLotsOf(upstream);
     const producers = new Set(firstLots.flatMap(({ origin }) => origin?.producer_id ?? []));
-    const hasLeftItsBuyer = lot.state === 'dispatched' || [...upstream.graph.values()].some(({ disclose }) => disclose);
+    const hasLeftItsBuyer =
+      lot.state === 'dispatched' || [...upstream.graph.values()].some(({ disclose }) => disclose);
     const showsShares = producers.size !== 1 || hasLeftItsBuyer;
     const claimable = [...new Map(known.map((standard) => [standard.family_id, standard])).values()]
-      .map(({ name, family_id, custody }) => ({ name, share: lot.claims[family_id] ?? 0, isMassBalance: custody === 'mass_balance' }))
+      .map(({ name, family_id, custody }) => ({
+        name,
+        share: lot.claims[family_id] ?? 0,
+        isMassBalance: custody === 'mass_balance',
+      }))
       .filter(({ share, isMassBalance }) => (isMassBalance ? share > 0 : share === 1));
     return {
       code: lot.code,

@@ -14,7 +14,8 @@ const en = {
   certified: 'Certified input',
   certifiedText: 'of what went into this lot came from producers in good standing when it was bought.',
   segregated: 'All of it is certified, and was kept apart from other goods.',
-  massBalance: 'By mass balance: this share was bought as certified, and may have been mixed with other goods.',
+  massBalance:
+    'By mass balance: this share was bought as certified, and may have been mixed with other goods.',
   journey: 'Its journey',
   collection_point: 'Collection point',
   collection_pointText: 'Weighed and bought near the farm',
@@ -26,13 +27,15 @@ const en = {
   retailText: 'On its way to you',
   missing: 'Not here yet',
   missingLot: 'No lot has this label',
-  missingText: 'A label printed without a signal gets its page once that device is back online. Try again later.',
+  missingText:
+    'A label printed without a signal gets its page once that device is back online. Try again later.',
 };
 
 const fr: typeof en = {
   lead: 'Tracé jusqu’à son origine',
   lot: 'Lot {{code}}',
-  footer: 'Pour protéger celles et ceux qui l’ont cultivé, cette page cite des régions, jamais une personne ni une exploitation.',
+  footer:
+    'Pour protéger celles et ceux qui l’ont cultivé, cette page cite des régions, jamais une personne ni une exploitation.',
   recalled: 'Ce lot fait l’objet d’un rappel',
   recalledText: 'Il a été rappelé le {{date}}. Ne l’utilisez pas et rapportez-le au point de vente.',
   grown: 'Où il a été cultivé',
@@ -42,7 +45,8 @@ const fr: typeof en = {
   certified: 'Part certifiée',
   certifiedText: 'des matières de ce lot viennent de producteurs en règle au moment de l’achat.',
   segregated: 'Entièrement certifié, et tenu à l’écart des autres marchandises.',
-  massBalance: 'En bilan massique : cette part a été achetée certifiée et a pu être mélangée à d’autres marchandises.',
+  massBalance:
+    'En bilan massique : cette part a été achetée certifiée et a pu être mélangée à d’autres marchandises.',
   journey: 'Son parcours',
   collection_point: 'Point de collecte',
   collection_pointText: 'Pesé et acheté près de l’exploitation',
@@ -54,13 +58,15 @@ const fr: typeof en = {
   retailText: 'En route vers vous',
   missing: 'Pas encore là',
   missingLot: 'Aucun lot ne porte cette étiquette',
-  missingText: 'Une étiquette imprimée sans réseau reçoit sa page dès que l’appareil se reconnecte. Réessayez plus tard.',
+  missingText:
+    'Une étiquette imprimée sans réseau reçoit sa page dès que l’appareil se reconnecte. Réessayez plus tard.',
 };
 
 const es: typeof en = {
   lead: 'Trazado hasta su origen',
   lot: 'Lote {{code}}',
-  footer: 'Para proteger a quienes lo cultivaron, esta página nombra regiones, nunca a una persona ni una finca.',
+  footer:
+    'Para proteger a quienes lo cultivaron, esta página nombra regiones, nunca a una persona ni una finca.',
   recalled: 'Este lote ha sido retirado',
   recalledText: 'Se retiró el {{date}}. No lo use y devuélvalo donde lo compró.',
   grown: 'Dónde se cultivó',
@@ -82,7 +88,8 @@ const es: typeof en = {
   retailText: 'De camino a usted',
   missing: 'Aún no está aquí',
   missingLot: 'Ningún lote tiene esta etiqueta',
-  missingText: 'Una etiqueta impresa sin señal recibe su página cuando el dispositivo vuelve a conectarse. Inténtelo más tarde.',
+  missingText:
+    'Una etiqueta impresa sin señal recibe su página cuando el dispositivo vuelve a conectarse. Inténtelo más tarde.',
 };
 
 const resources = { en: { translation: en }, fr: { translation: fr }, es: { translation: es } };
@@ -96,7 +103,9 @@ export interface Reader {
 }
 
 export function readerOf(acceptLanguage: string | undefined): Reader {
-  const language = new Negotiator({ headers: { 'accept-language': acceptLanguage } }).language(Object.keys(resources)) ?? 'en';
+  const language =
+    new Negotiator({ headers: { 'accept-language': acceptLanguage } }).language(Object.keys(resources)) ??
+    'en';
   const translate: TFunction = i18n.getFixedT(language);
   return { language, t: (key, values = {}) => translate(key, values) };
 }

@@ -25,13 +25,22 @@ export const lotRoutes: Routes = (app, { db }) => {
       },
     },
     async ({ caller, params }) => ({
-      origins: originsOf(firstLotsOf(await readOrg(db, caller.orgId, (tx) => readUpstream(tx, recordId(params))))),
+      origins: originsOf(
+        firstLotsOf(await readOrg(db, caller.orgId, (tx) => readUpstream(tx, recordId(params)))),
+      ),
     }),
   );
 
   app.get(
     '/api/lots/:id/chain',
-    { config, schema: { summary: 'What lies behind a lot across all organizations, as far as its sellers disclosed it', params: idParams, response: { 200: chainUpstreamSchema } } },
+    {
+      config,
+      schema: {
+        summary: 'What lies behind a lot across all organizations, as far as its sellers disclosed it',
+        params: idParams,
+        response: { 200: chainUpstreamSchema },
+      },
+    },
     ({ caller: { orgId }, params }) => readOrg(db, orgId, (tx) => readChain(tx, orgId, recordId(params))),
   );
 
@@ -49,7 +58,8 @@ export const lotRoutes: Routes = (app, { db }) => {
         response: { 200: contained },
       },
     },
-    ({ caller: { orgId }, params }) => readOrg(db, orgId, (tx) => readDownstream(tx, orgId, recordId(params))),
+    ({ caller: { orgId }, params }) =>
+      readOrg(db, orgId, (tx) => readDownstream(tx, orgId, recordId(params))),
   );
 
   app.get(
@@ -59,7 +69,10 @@ export const lotRoutes: Routes = (app, { db }) => {
       const lotId = z.guid().safeParse(params.id).data;
       const story = lotId && (await readPublicStory(db, lotId));
       const reader = readerOf(headers['accept-language']);
-      reply.type('text/html; charset=utf-8').header('vary', 'accept-language').header('content-language', reader.language);
+      reply
+        .type('text/html; charset=utf-8')
+        .header('vary', 'accept-language')
+        .header('content-language', reader.language);
       return story
         ? reply.header('cache-control', 'public, max-age=60').send(publicPage(reader, story))
         : reply.status(404).send(unknownLotPage(reader));

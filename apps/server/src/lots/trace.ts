@@ -11,7 +11,14 @@ type Links = [key: number, parents: number[] | null, weights: number[] | null];
 
 interface PackedUpstream {
   root: number | null;
-  nodes: [...Links, disclose: Disclosure | null, producer: string | null, orgId: string, stops: string[], lotId: string][];
+  nodes: [
+    ...Links,
+    disclose: Disclosure | null,
+    producer: string | null,
+    orgId: string,
+    stops: string[],
+    lotId: string,
+  ][];
   countries: Record<string, string>;
   producers: Record<string, [id: string, name: string, country: string, region: string | null]> | null;
   facilities: Record<string, FacilityKind>;
@@ -38,7 +45,9 @@ const NEGLIGIBLE = 1e-9;
 
 export async function readUpstream(tx: OrgTransaction, lotId: string): Promise<Upstream> {
   const { rows } = await sql<{ packed: string }>`select trace_upstream(${lotId}) as packed`.execute(tx);
-  const { root, nodes, producers, facilities, countries } = JSON.parse(rows[0]?.packed ?? '{}') as PackedUpstream;
+  const { root, nodes, producers, facilities, countries } = JSON.parse(
+    rows[0]?.packed ?? '{}',
+  ) as PackedUpstream;
   if (!root) refuse('no_such_record');
   const graph = new Map<number, UpstreamNode>();
   for (const [key, parents, weights, disclose, producer, orgId, stops, nodeLotId] of nodes) {
@@ -114,5 +123,8 @@ export async function readDownstream(
     .execute();
   const codes = new Map(coded.map(({ id, code }) => [id, code]));
   const places = nodes.flatMap((node) => node[4] ?? []);
-  return { lots: own.map(({ id, share }) => ({ id, code: codes.get(id) as string, share })), places: [...new Map(places.map((place) => [place.country + place.facility_kind, place])).values()] };
+  return {
+    lots: own.map(({ id, share }) => ({ id, code: codes.get(id) as string, share })),
+    places: [...new Map(places.map((place) => [place.country + place.facility_kind, place])).values()],
+  };
 }

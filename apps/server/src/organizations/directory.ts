@@ -12,11 +12,16 @@ export const directoryRoutes: Routes = (app, { db }) => {
       schema: {
         summary: 'Finds an organization by its exact code, to invite it as a partner',
         params: z.object({ code: input.code }),
-        response: { 200: z.object({ id: z.guid(), name: z.string(), type: z.enum(ORG_TYPES), country: z.string() }) },
+        response: {
+          200: z.object({ id: z.guid(), name: z.string(), type: z.enum(ORG_TYPES), country: z.string() }),
+        },
       },
     },
     async ({ params }) =>
-      (await db.selectFrom('organizations').select(['id', 'name', 'type', 'country']).where('code', '=', params.code.toUpperCase()).executeTakeFirst()) ??
-      refuse('no_such_organization'),
+      (await db
+        .selectFrom('organizations')
+        .select(['id', 'name', 'type', 'country'])
+        .where('code', '=', params.code.toUpperCase())
+        .executeTakeFirst()) ?? refuse('no_such_organization'),
   );
 };

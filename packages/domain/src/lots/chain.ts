@@ -17,7 +17,9 @@ export type ChainStop = z.output<typeof stopSchema>;
 export const chainUpstreamSchema = z.object({
   origins: z.array(originSchema),
   stops: z.array(stopSchema).describe("The first is the caller's own."),
-  links: z.array(z.object({ from: z.string(), to: z.string(), share: z.number() })).describe('From each stop to those behind it, nearest first.'),
+  links: z
+    .array(z.object({ from: z.string(), to: z.string(), share: z.number() }))
+    .describe('From each stop to those behind it, nearest first.'),
   plots: z.array(
     z.object({
       id: z.guid().describe("For another organization's plot, a pseudonym that differs for each caller."),
@@ -29,5 +31,7 @@ export const chainUpstreamSchema = z.object({
 });
 export type ChainUpstream = z.output<typeof chainUpstreamSchema>;
 
-export const placesAheadSchema = z.array(z.object({ country: z.string(), facility_kind: z.enum(FACILITY_KINDS) }));
+export const placesAheadSchema = z.array(
+  z.object({ country: z.string(), facility_kind: z.enum(FACILITY_KINDS) }),
+);
 export type PlacesAhead = z.output<typeof placesAheadSchema>;

@@ -1,0 +1,315 @@
+import { sum } from '@trace/domain/quantity';
+import * as fc from 'fast-check';
+import { afterAll, expect, test } from 'vitest';
+import { change, newId } from '../support/client.ts';
+import { makePartners, SQUARE, type Cooperative } from '../support/cooperative.ts';
+import { noSignal, openPhone } from '../support/phone.ts';
+import { startServer } from '../support/server.ts';
+
+const server = await startServer();
+afterAll(() => server.stop());
+
+async function businesses(...names: string[]) {
+  const all: Cooperative[] = [];
+  for (const name of names) all.push(await server.cooperative({ name }));
+  for (const [index, buyer] of all.slice(1).entries()) await makePartners(all[index].api, buyer.api);
+  return all;
+}
+
+async function sell(seller: Cooperative, buyer: Cooperative, lot_id: string, terms = {}, receipt = {}) {
+  await seller.api.apply('lot.dispatch', { lot_id, to_org_id: buyer.api.orgId, ...terms });
+  return (
+    await buyer.api.apply('lot.receive', {
+      lot_id,
+      facility_id: buyer.point,
+      new_lot_id: newId(),
+      ...receipt,
+    })
+  ).new_lot_id;
+}
+
+const page = async (id: string, language = 'en') =>
+  (await fetch(`${server.url}/t/${id}`, { headers: { 'accept-language': language } })).text();
+const recall = (source: object) => ({
+  id: newId(),
+  reason: 'Residue at Aya Koné',
+  notice: 'Do not use.',
+  ...source,
+});
+
+test('a delivery is received once with its weight difference, or refused, taken back and sent again', async () => {
+  const [seller, buyer] = await businesses('Seller', 'Buyer');
+  const producer = await seller.addProducer('Aya');
+  const [kept, wet] = [await seller.buy(producer, 100), await seller.buy(producer, 50)];
+  await seller.api.apply('delivery.dispatch', {
+    id: newId(),
+    to_org_id: buyer.api.orgId,
+    lots: [{ lot_id: kept }, { lot_id: wet }],
+  });
+  const receipt = (lot_id: string) => ({ lot_id, facility_id: buyer.point, new_lot_id: newId(), qty: 49 });
+  await buyer.api.apply('lot.receive', { ...receipt(kept), qty: 98.5 });
+  expect((await seller.api.send('lot.cancel', { lot_id: kept, reason: 'Mistake' })).code).toBe(
+    'already_received',
+  );
+
+  const { id } = (await buyer.api.list('shipments')).find(({ lot_id }) => lot_id === wet);
+  await buyer.api.apply('shipment.refuse', { id, reason: 'Mould' });
+  expect(await seller.api.list('shipments')).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({ qty: 100, received: 98.5 }),
+      expect.objectContaining({ state: 'refused', reason: 'Mould' }),
+    ]),
+  );
+  const scans = [change('lot.receive', receipt(wet)), change('lot.receive', receipt(wet))];
+  expect(await buyer.api.push(...scans)).toMatchObject([{ status: 202 }, { status: 202 }]);
+  await seller.api.apply('lot.cancel', { lot_id: wet, reason: 'Came back' });
+  expect(await seller.lot(wet)).toMatchObject({ state: 'created', remaining: 50 });
+  await seller.api.apply('lot.dispatch', { lot_id: wet, to_org_id: buyer.api.orgId });
+  expect(sum(await buyer.api.list('lots'), (lot) => lot.remaining)).toBe(147.5);
+});
+
+test('an open process takes inputs for days, flags an odd yield, and can be reversed while untouched', async () => {
+  const coop = await server.cooperative();
+  const producer = await coop.addProducer('Aya', 'compliant');
+  const [first, second] = [await coop.buy(producer, 100), await coop.buy(await coop.addProducer('Yao'), 100)];
+  const process_type_id = await coop.api.create('process_type', {
+    name: 'Hulling',
+    min_yield: 78,
+    max_yield: 84,
+  });
+  const { id } = await coop.api.apply('process.open', {
+    id: newId(),
+    process_type_id,
+    facility_id: coop.point,
+    inputs: [{ lot_id: first, qty: 50 }],
+  });
+  await coop.api.apply('process.feed', {
+    id,
+    inputs: [
+      { lot_id: first, qty: 25 },
+      { lot_id: second, qty: 25 },
+    ],
+  });
+  const [beans, husks] = coop.transform([], [60, 20]).outputs;
+  await coop.api.apply('process.close', { id, outputs: [beans, { ...husks, by_product: true }] });
+  expect(await coop.lot(beans.lot_id)).toMatchObject({ certified_share: 0.75 });
+  expect(await coop.api.list('exceptions')).toMatchObject([
+    { kind: 'yield_out_of_range', details: { yield: 60 } },
+  ]);
+  expect((await coop.api.send('process.feed', { id, inputs: [{ lot_id: first, qty: 1 }] })).code).toBe(
+    'process_closed',
+  );
+
+  const undo = { lot_id: husks.lot_id, reason: 'Wrong weight' };
+  await coop.api.apply('lot.reverse', undo);
+  expect((await coop.api.send('lot.reverse', undo)).code).toBe('lot_moved_on');
+  expect(await coop.lot(beans.lot_id)).toMatchObject({ state: 'reversed', remaining: 0 });
+  expect([(await coop.lot(first)).remaining, (await coop.lot(second)).remaining]).toEqual([100, 100]);
+});
+
+test('a recall holds stock everywhere, follows goods that moved offline, and ends with a release', async () => {
+  const [coop, exporter, maker] = await businesses('Kavali', 'Lagune', 'Morelle');
+  const producer_id = await coop.addProducer('Aya Koné');
+  const clean = await coop.buy(await coop.addProducer('Yao'), 10);
+  const bought = await sell(coop, exporter, await coop.buy(producer_id, 100));
+  const { new_lot_id: underWay } = await exporter.api.apply('lot.dispatch', {
+    lot_id: bought,
+    qty: 40,
+    new_lot_id: newId(),
+    to_org_id: maker.api.orgId,
+  });
+  const phone = await openPhone(server, exporter.api, ['facility_operator']);
+  phone.network = noSignal;
+  const [blend] = (await phone.run('lot.transform', exporter.transform([[bought, 10]], [10]))).outputs;
+
+  const { id: recall_id } = await coop.api.apply('recall.issue', recall({ producer_id }));
+  phone.network = fetch;
+  await phone.sync();
+  const { new_lot_id: arrived } = await maker.api.apply('lot.receive', {
+    lot_id: underWay,
+    facility_id: maker.point,
+    new_lot_id: newId(),
+  });
+  for (const lot of [await exporter.lot(bought), await exporter.lot(blend.lot_id), await maker.lot(arrived)])
+    expect(lot.hold_ids).toEqual([recall_id]);
+  expect((await coop.lot(clean)).hold_ids).toEqual([]);
+  expect(await exporter.api.list('exceptions')).toMatchObject([{ kind: 'moved_while_recalled' }]);
+  expect(await maker.api.list('recalls')).toMatchObject([
+    { notice: 'Do not use.', reason: null, producer_id: null, reached: null },
+  ]);
+  expect(await page(arrived, 'fr-CH, en;q=0.5')).toContain('Ce lot fait l’objet d’un rappel');
+  expect((await maker.api.send('lot.dispatch', { lot_id: arrived })).code).toBe('lot_on_hold');
+
+  await maker.api.apply('recall.release', { recall_id, lot_ids: [arrived], reason: 'Tested clean' });
+  await maker.api.apply('lot.dispatch', { lot_id: arrived });
+  expect(await page(arrived)).not.toContain('recalled');
+  expect((await exporter.lot(bought)).hold_ids).toEqual([recall_id]);
+});
+
+test('nothing that a buyer or the public can get holds what was not disclosed', async () => {
+  const [coop, exporter, maker] = await businesses('Kavali', 'Lagune', 'Morelle');
+  const rival = await server.cooperative({ name: 'Rivalco' });
+  await makePartners(exporter.api, rival.api);
+  const facility_id = await coop.api.create('facility', {
+    name: 'Hidden shed',
+    kind: 'collection_point',
+    lat: 5.4321,
+    lng: -6.5432,
+  });
+  const producer_id = await coop.addProducer('Aya Koné', 'compliant');
+  const plot_id = await coop.api.create('plot', { producer_id, commodity_id: coop.cocoa, geometry: SQUARE });
+  const harvest = await coop.buy(producer_id, 100, { plot_id, facility_id, price_per_kg: '1873.25' });
+  const load = await coop.blend([[harvest, 100]], 100, facility_id);
+  const bought = await sell(coop, exporter, load, { disclose: 'plots' });
+  const [forMaker, forRival] = (
+    await exporter.api.apply('lot.transform', exporter.transform([[bought, 100]], [60, 40]))
+  ).outputs;
+  const bar = await sell(exporter, maker, forMaker.lot_id);
+  await sell(exporter, rival, forRival.lot_id);
+  await coop.api.apply('recall.issue', recall({ plot_id }));
+
+  async function allSeenBy({ api, point }: Cooperative, lotId: string) {
+    const paths = [
+      '/sync',
+      '/api/shipments',
+      '/api/recalls',
+      `/api/plots/${plot_id}`,
+      `/api/producers/${producer_id}`,
+    ];
+    for (const id of [lotId, load, harvest])
+      paths.push(...['', '/origins', '/chain', '/downstream'].map((end) => `/api/lots/${id}${end}`));
+    const answers = await Promise.all(paths.map((path) => api.request('GET', path)));
+    const errors = [
+      await api.send('lot.transfer', { lot_id: harvest, to_facility: point }),
+      await api.send('recall.issue', recall({ lot_id: harvest })),
+    ];
+    return JSON.stringify([answers, errors.map(({ message }) => message)]);
+  }
+  const never = ['Aya', 'Touadji', 'Hidden shed', '5.4321', '1873.25', producer_id, plot_id, harvest];
+  const distant = [...never, '-1.599', 'Kavali', coop.api.orgId, load, 'Rivalco', rival.api.orgId];
+  const leaked = (text: string, secrets: string[]) => secrets.filter((secret) => text.includes(secret));
+  expect(leaked(await allSeenBy(exporter, bought), [...never, '-1.599'])).toEqual(['-1.599']);
+  expect(leaked(await allSeenBy(maker, bar), distant)).toEqual([]);
+  expect(leaked(await page(bar), [...distant, 'Lagune'])).toEqual([]);
+  expect(
+    leaked(
+      JSON.stringify([await coop.api.get('/sync'), await coop.api.get(`/api/lots/${load}/downstream`)]),
+      ['Morelle', 'Rivalco', bar],
+    ),
+  ).toEqual([]);
+
+  const { id } = (await exporter.api.list('shipments')).find(({ lot_id }) => lot_id === forMaker.lot_id);
+  await exporter.api.apply('shipment.disclose', { id, disclose: 'producers' });
+  expect((await exporter.api.send('shipment.disclose', { id, disclose: 'region' })).code).toBe(
+    'disclosure_not_raised',
+  );
+  expect(leaked(await allSeenBy(maker, bar), distant)).toEqual(['-1.599']);
+  const chain = await maker.api.get(`/api/lots/${bar}/chain`);
+  expect(chain.stops).toMatchObject([
+    { kind: 'own' },
+    { name: 'Lagune' },
+    { kind: 'beyond', country: 'CI' },
+    { region: 'Nawa' },
+  ]);
+  expect(chain.plots[0].id).not.toBe((await exporter.api.get(`/api/lots/${bought}/chain`)).plots[0].id);
+});
+
+test('random chains of several organizations conserve mass and each claim', async () => {
+  const step = fc.record({
+    kind: fc.constantFrom('sell', 'sell', 'blend', 'lose', 'recant'),
+    lot: fc.nat(),
+    other: fc.nat(),
+    percent: fc.integer({ min: 1, max: 100 }),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 12, maxLength: 20 }), async (steps) => {
+      const ring = await businesses('A', 'B', 'C');
+      await makePartners(ring[2].api, ring[0].api);
+      const producers = [
+        await ring[0].addProducer('Aya', 'compliant'),
+        await ring[0].addProducer('Yao'),
+        await ring[0].addProducer('Awa', 'compliant'),
+      ];
+      const shareOf = (lot: any) => [1, lot.certified_share];
+      const bought = [600, 400];
+
+      // The model keeps grams of goods and of each claim, and knows nothing of shares.
+      const stock: { id: string; at: number; grams: number; held: number[] }[] = [];
+      for (const [index, producer] of producers.entries()) {
+        const id = await ring[0].buy(producer, (index + 1) * 100);
+        const grams = (index + 1) * 100_000;
+        stock.push({ id, at: 0, grams, held: shareOf(await ring[0].lot(id)).map((share) => share * grams) });
+      }
+      const lost = bought.map(() => 0);
+      function take(lot: (typeof stock)[number], grams: number) {
+        const taken = lot.held.map((held) => (held * grams) / lot.grams);
+        lot.held = lot.held.map((held, index) => held - taken[index]);
+        lot.grams -= grams;
+        return taken;
+      }
+      const lose = (taken: number[]) => taken.forEach((grams, index) => (lost[index] += grams));
+
+      for (const { kind, percent, ...picks } of steps) {
+        const open = stock.filter(({ grams }) => grams > 1);
+        const lot = open[picks.lot % open.length];
+        const [holder, grams] = [ring[lot.at], Math.ceil((lot.grams * percent) / 101)];
+        const [next, qty] = [(lot.at + 1) % 3, grams / 1000];
+        if (kind === 'lose') {
+          await holder.api.apply('lot.write_off', { lot_id: lot.id, qty, reason: 'Spilt' });
+          lose(take(lot, grams));
+        } else if (kind === 'blend') {
+          const beside = open.filter(({ at }) => at === lot.at);
+          const parts = [...new Set([lot, beside[picks.other % beside.length]])];
+          const total = sum(parts, (part) => part.grams);
+          const id = await holder.blend(
+            parts.map((part) => [part.id, part.grams / 1000]),
+            total / 1000,
+          );
+          const taken = parts.map((part) => take(part, part.grams));
+          stock.push({
+            id,
+            at: lot.at,
+            grams: total,
+            held: bought.map((_, index) => sum(taken, (part) => part[index])),
+          });
+        } else {
+          const sent = await holder.api.apply('lot.dispatch', {
+            lot_id: lot.id,
+            qty,
+            new_lot_id: newId(),
+            to_org_id: ring[next].api.orgId,
+          });
+          const part = { id: sent.new_lot_id, at: lot.at, grams, held: take(lot, grams) };
+          stock.push(part);
+          if (kind === 'recant') {
+            await holder.api.apply('lot.cancel', { lot_id: part.id, reason: 'Wrong buyer' });
+            continue;
+          }
+          const weighed = Math.ceil(grams * 0.99);
+          const receipt = await ring[next].api.apply('lot.receive', {
+            lot_id: part.id,
+            facility_id: ring[next].point,
+            new_lot_id: newId(),
+            qty: weighed / 1000,
+          });
+          lose(take(part, grams - weighed));
+          Object.assign(part, { id: receipt.new_lot_id, at: next });
+        }
+      }
+
+      const lots = (await Promise.all(ring.map(({ api }) => api.list('lots')))).flat();
+      for (const [index, kg] of bought.entries())
+        expect(sum(lots, (lot) => lot.remaining * shareOf(lot)[index]) + lost[index] / 1000).toBeCloseTo(
+          kg,
+          6,
+        );
+      const last = stock.at(-1)!;
+      const { origins, links, stops } = await ring[last.at].api.get(`/api/lots/${last.id}/chain`);
+      expect(sum<any>(origins, ({ share }) => share)).toBeCloseTo(1, 9);
+      expect(
+        sum<any>(links, ({ to, share }) => (stops[Number(to)].kind === 'origin' ? share : 0)),
+      ).toBeCloseTo(1, 9);
+    }),
+    { seed: 2027, numRuns: 6 },
+  );
+});
