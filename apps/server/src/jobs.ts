@@ -1,3 +1,4 @@
+import { markOverdueActions, passOnRetirements } from './certification/jobs.ts';
 import { vacuumGrownTables } from './database/upkeep.ts';
 import { flagUnmatchedReceipts } from './lots/unmatched-receipts.ts';
 import type { Services } from './services.ts';
@@ -16,6 +17,8 @@ const JOBS: readonly Job[] = [
     everyMinutes: 0.5,
     run: async ({ db, config }) => (config.DATABASE_URL ? undefined : vacuumGrownTables(db)),
   },
+  { name: 'overdue actions', everyMinutes: 15, run: (services) => markOverdueActions(services) },
+  { name: 'retired standards', everyMinutes: 15, run: passOnRetirements },
   { name: 'expired secrets', everyMinutes: 60, run: ({ db }) => forgetExpiredSecrets(db) },
   { name: 'unmatched receipts', everyMinutes: 60, run: flagUnmatchedReceipts },
 ];

@@ -151,6 +151,28 @@ export const CATALOGUE = {
   certified_needs_inspection: rule(
     msg('Certified needs an approved inspection from the last 12 months, with no critical failure.'),
   ),
+  major_finding_open: rule(msg('A major audit finding is open. The auditor must close it first.')),
+  critical_failure: rule(msg('A critical requirement failed. Choose suspended or in conversion.')),
+  standard_published: rule(msg('A published standard cannot be edited. Create a new version.')),
+  standard_not_yours: rule(msg('Only the organization that wrote this standard can change it.')),
+  standard_not_published: rule(msg('This version of the standard is not published. Choose another.')),
+  standard_not_applied: rule(msg('Your organization does not apply this standard. An admin can apply it.')),
+  standard_empty: rule(msg('Add at least one requirement before publishing.')),
+  version_taken: rule(msg('The standard already has this version. Choose another.')),
+  custody_is_fixed: rule(
+    msg('Every version of a standard has the same custody model. Start a new standard.'),
+  ),
+  requirement_code_taken: rule(msg('Another requirement already has the code {{code}}. Choose another.')),
+  answers_incomplete: rule(msg('Requirement {{code}} has no answer. Answer every requirement.')),
+  answer_misplaced: rule(msg('An answer is given twice, or is for a requirement of another standard.')),
+  date_in_future: rule(msg('This date cannot be in the future.')),
+  ends_before_start: rule(msg('The end cannot be before the start.')),
+  already_reviewed: rule(msg('This inspection has already been reviewed.')),
+  certificate_needed: rule(msg("Record the group's valid certificate for this standard first.")),
+  inspection_too_old: rule(msg('Producer {{code}} has no passed inspection from the last 12 months.')),
+  share_with_self: rule(msg('An organization cannot share with itself.')),
+  no_live_share: forbidden(msg('This organization does not share its evidence with you. Ask it for access.')),
+  season_overlaps: rule(msg('These dates overlap the season {{name}}.')),
 } satisfies Record<string, { status: number; message: string }>;
 
 export type RefusalCode = keyof typeof CATALOGUE;

@@ -1,3 +1,4 @@
+import type { EvidenceRead } from '@trace/domain/certification/reports';
 import type { Actor } from '@trace/domain/commands/command';
 import type { Role } from '@trace/domain/organizations/roles';
 import type { Provenance } from '@trace/domain/records/record-type';
@@ -67,5 +68,6 @@ export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & Requir
     expires_at: string;
     used_at: string | null;
   };
+  evidence_reads: EvidenceRead<Generated<string>> & { org_id: string };
   server_settings: { name: string; value: string };
 };

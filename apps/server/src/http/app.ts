@@ -5,6 +5,7 @@ import rateLimit from '@fastify/rate-limit';
 import fastify, { LogController } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
+import { certificationRoutes } from '../certification/routes.ts';
 import { lotRoutes } from '../lots/routes.ts';
 import { directoryRoutes } from '../organizations/directory.ts';
 import { photoRoutes } from '../photos/routes.ts';
@@ -40,6 +41,7 @@ const ROUTES: readonly Routes[] = [
   syncRoutes,
   photoRoutes,
   recordRoutes,
+  certificationRoutes,
   directoryRoutes,
   lotRoutes,
 ];

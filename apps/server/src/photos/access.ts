@@ -2,6 +2,7 @@ import { FIELD_ROLES, hasAnyRole } from '@trace/domain/organizations/roles';
 import { orgOfPhoto } from '@trace/domain/photos/key';
 import { producers } from '@trace/domain/producers/records';
 import { readableColumns } from '@trace/domain/records/record-type';
+import { liveShares, noteRead } from '../certification/evidence.ts';
 import { readOrg, type Database } from '../database/database.ts';
 import type { Caller } from '../sign-in/credentials.ts';
 
@@ -28,7 +29,13 @@ const readerOfProducers: ReadRule = async ({ db, caller, key, ownerId }) =>
     ),
   );
 
-const READ_RULES: readonly ReadRule[] = [fieldStaff, readerOfProducers];
+const auditorUnderShare: ReadRule = async ({ db, caller, ownerId }) => {
+  const share = (await liveShares(db, caller, 'audit')).find(({ from_org_id }) => from_org_id === ownerId);
+  if (share) await noteRead(db, caller, share, 'photos');
+  return Boolean(share);
+};
+
+const READ_RULES: readonly ReadRule[] = [fieldStaff, readerOfProducers, auditorUnderShare];
 
 export async function mayReadPhoto(db: Database, caller: Caller, key: string): Promise<boolean> {
   for (const allows of READ_RULES)

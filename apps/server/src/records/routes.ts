@@ -6,33 +6,79 @@ import { RECORDS } from '@trace/domain/records/registry';
 import { refuse } from '@trace/domain/refusals';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
+import { evidenceColumns, liveShares, noteRead, openEvidence } from '../certification/evidence.ts';
 import { readOrg, type Database } from '../database/database.ts';
 import { pageLimit, pageOf } from '../http/paging.ts';
 import { idParams, recordId, type App, type Routes } from '../http/routes.ts';
 import type { Caller } from '../sign-in/credentials.ts';
 
+/** Whose rows are read, and which of their columns. */
+interface Sight {
+  orgId: string;
+  columns: string[];
+}
+
 async function selectRows(
   db: Database,
-  { orgId, actor }: Caller,
+  { orgId, columns: names }: Sight,
   record: RecordType,
   conditions: RawBuilder<unknown>[],
   limit: number,
 ): Promise<AnyRow[]> {
-  const columns = ['org_id', ...readableColumns(record, actor.roles)].map((name) => sql.ref(name));
+  const columns = ['org_id', ...names].map((name) => sql.ref(name));
   const query = sql<AnyRow>`
     select ${sql.join(columns)} from ${sql.table(record.name)}
     where ${sql.join([sql`org_id = ${orgId}`, ...conditions], sql` and `)} order by id limit ${limit}`;
   return (await readOrg(db, orgId, (tx) => query.execute(tx))).rows;
 }
 
+const ownSight = ({ orgId, actor }: Caller, record: RecordType): Sight => ({
+  orgId,
+  columns: readableColumns(record, actor.roles),
+});
+
+async function listSight(
+  db: Database,
+  caller: Caller,
+  record: RecordType,
+  orgId = caller.orgId,
+): Promise<Sight> {
+  const isOwn = orgId === caller.orgId;
+  const sight = isOwn ? ownSight(caller, record) : { orgId, columns: evidenceColumns(record) };
+  if (sight.columns.length === 0) refuse(isOwn ? 'role_not_allowed' : 'no_such_record');
+  if (!isOwn) await openEvidence(db, caller, orgId, record.name);
+  return sight;
+}
+
+/** The caller's own record or, for an auditor, that of an organization whose Share is live. */
+async function findRow(db: Database, caller: Caller, record: RecordType, id: string): Promise<AnyRow> {
+  const find = async (sight: Sight): Promise<AnyRow | undefined> =>
+    sight.columns.length > 0 ? (await selectRows(db, sight, record, [sql`id = ${id}`], 1))[0] : undefined;
+  const own = await find(ownSight(caller, record));
+  if (own) return own;
+  for (const share of await liveShares(db, caller, 'audit')) {
+    const row = await find({ orgId: share.from_org_id, columns: evidenceColumns(record) });
+    if (!row) continue;
+    await noteRead(db, caller, share, record.name, id);
+    return row;
+  }
+  return refuse('no_such_record');
+}
+
 function addRecordRoutes(app: App, db: Database, record: RecordType): void {
-  const config = { access: ROLES.filter((role) => readableColumns(record, [role]).length > 0) };
+  const isEvidence = evidenceColumns(record).length > 0;
+  const config = {
+    access: ROLES.filter(
+      (role) => readableColumns(record, [role]).length > 0 || (role === 'auditor' && isEvidence),
+    ),
+  };
   const item = presentedSchema(record);
   const filters = (record.indexes ?? []).map(
     (name) => [name, (record.columns[name]?.kind === 'id' ? input.id : input.name).optional()] as const,
   );
   const querystring = z.object({
     ...Object.fromEntries(filters),
+    org_id: input.id.optional().describe('For an auditor: the organization whose evidence to list.'),
     limit: pageLimit,
     after: z
       .union([input.id, z.literal('')])
@@ -51,15 +97,16 @@ function addRecordRoutes(app: App, db: Database, record: RecordType): void {
         response: { 200: z.object({ items: z.array(item), next: z.string().nullable() }) },
       },
     },
-    async ({ caller, query: { limit, after, archived, ...wanted } }) => {
+    async ({ caller, query: { limit, after, archived, org_id, ...wanted } }) => {
+      const sight = await listSight(db, caller, record, org_id);
       const conditions = [sql`(deleted_at is not null) = ${archived}`];
       if (after) conditions.push(sql`id > ${after}`);
       for (const [name, value] of Object.entries(wanted)) {
-        if (!readableColumns(record, caller.actor.roles).includes(name)) refuse('role_not_allowed');
+        if (!sight.columns.includes(name)) refuse('role_not_allowed');
         conditions.push(sql`${sql.ref(name)} = ${value}`);
       }
       const { items, next } = pageOf(
-        await selectRows(db, caller, record, conditions, limit + 1),
+        await selectRows(db, sight, record, conditions, limit + 1),
         limit,
         (row) => row.id,
       );
@@ -77,10 +124,7 @@ function addRecordRoutes(app: App, db: Database, record: RecordType): void {
         response: { 200: item },
       },
     },
-    async ({ caller, params }) => {
-      const [row] = await selectRows(db, caller, record, [sql`id = ${recordId(params)}`], 1);
-      return present(record, row ?? refuse('no_such_record'));
-    },
+    async ({ caller, params }) => present(record, await findRow(db, caller, record, recordId(params))),
   );
 }
 

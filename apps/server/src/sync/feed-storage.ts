@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { CATALOGUE_ID } from '@trace/domain/certification/standards';
 import type { Storage, TableWrites } from '@trace/domain/commands/workspace';
 import { lotSerial, SERVER_PREFIX } from '@trace/domain/lots/label';
 import { allColumns, type AnyRow, type RecordType } from '@trace/domain/records/record-type';
@@ -30,6 +31,9 @@ export class FeedStorage implements Storage {
     for (const orgId of this.#locked.toSorted()) {
       await this.enter(orgId);
       const select = this.tx.selectFrom('feeds').selectAll().where('org_id', '=', orgId).forUpdate();
+      // The catalogue has no founder whose first change would have made its row.
+      if (orgId === CATALOGUE_ID)
+        await sql`insert into feeds (org_id) values (${orgId}) on conflict do nothing`.execute(this.tx);
       let feed = await select.executeTakeFirst();
       if (orgId === this.orgId) {
         feed ??= await this.tx

@@ -22,5 +22,11 @@ export function overallStatus(history: readonly Standing[]): Status {
   return WORST_TO_BEST.findLast((status) => held.has(status)) ?? 'registered';
 }
 
+export const isGood = (status: Status): boolean => status === 'compliant' || status === 'certified';
+
 export const earnsClaim = (standing: Standing, today: string): boolean =>
-  (standing.status === 'compliant' || standing.status === 'certified') && today <= standing.valid_until;
+  isGood(standing.status) && !standing.withheld && today <= standing.valid_until;
+
+/** The status stays, but harvests earn no claim. */
+export const hasLapsed = (standing: Standing, today: string): boolean =>
+  isGood(standing.status) && !earnsClaim(standing, today);

@@ -1,9 +1,10 @@
-import { setStatus } from '../certification/set-status.ts';
+import { CERTIFICATION_COMMANDS } from '../certification/commands.ts';
 import { LOT_COMMANDS } from '../lots/commands.ts';
 import { ORGANIZATION_COMMANDS } from '../organizations/commands.ts';
 import { plotCommands } from '../plots/commands.ts';
 import { producerCommands } from '../producers/commands.ts';
 import type { Problem } from '../refusals.ts';
+import { seasonCommands } from '../seasons/commands.ts';
 import { schemaVersionOf, type Command } from './command.ts';
 import { check, input } from './input.ts';
 import type { Intent } from './run.ts';
@@ -13,7 +14,8 @@ export const COMMANDS: readonly Command[] = [
   ...Object.values(producerCommands),
   ...Object.values(plotCommands),
   ...LOT_COMMANDS,
-  setStatus,
+  ...CERTIFICATION_COMMANDS,
+  ...Object.values(seasonCommands),
 ];
 
 const byType = new Map(COMMANDS.map((command) => [command.type, command]));

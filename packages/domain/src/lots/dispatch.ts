@@ -39,7 +39,7 @@ export function introduceStandards(seller: View, buyer: Books, claims: Lot['clai
   const known = new Set(buyer.all(standards).map(({ id }) => id));
   for (const standard of seller.all(standards)) {
     if (claims[standard.family_id] && standard.state !== 'draft' && !known.has(standard.id))
-      buyer.insert(standards, standard);
+      buyer.insert(standards, { ...standard, applied: false });
   }
 }
 

@@ -25,10 +25,8 @@ function earnedClaims(context: Context, producerId: string, subject: ExceptionSu
   const known = history.filter((standing) => context.knew(standing));
   if (overallStatus(known) === 'suspended') refuse('producer_suspended', { field: 'producer_id' });
 
-  const { today } = context;
-  const seen = claimsOf(known, today);
-  if (known.length === history.length) return seen;
-  const earned = lowerClaims(seen, claimsOf(history, today));
+  const seen = claimsOf(known, dayIn(context.org.time_zone, context.actedAt));
+  const earned = lowerClaims(seen, claimsOf(history, context.today));
   const hasLost =
     earned.certified_share < seen.certified_share ||
     Object.keys(seen.claims).some((id) => !earned.claims[id]);

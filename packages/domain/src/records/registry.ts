@@ -3,6 +3,7 @@ import { LOT_RECORDS } from '../lots/records.ts';
 import { ORGANIZATION_RECORDS } from '../organizations/records.ts';
 import { plots } from '../plots/records.ts';
 import { producers } from '../producers/records.ts';
+import { seasons } from '../seasons/records.ts';
 import type { RecordType, Row } from './record-type.ts';
 
 /** In the order of a first sync: what a user needs soonest comes first. */
@@ -12,6 +13,7 @@ export const RECORDS = [
   standings,
   producers,
   plots,
+  seasons,
   ...CERTIFICATION_RECORDS,
   ...LOT_RECORDS,
 ] as const;

@@ -9,6 +9,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
+import { ClaimBadges } from '~/features/certification/claim-badges';
 import { SyncBadge } from '~/features/sync/sync-badge';
 import { dotted, formatDay, formatQuantity, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -35,6 +36,7 @@ function Summary({ lot }: { lot: LotRow }): ReactNode {
         <Badge {...LOT_STATE_LOOKS[lot.state]} />
         <SyncBadge state={lot.sync_state} />
       </Row>
+      <ClaimBadges claims={lot.claims} />
       <Facts
         facts={[
           [t('Remaining'), formatQuantity(lot.remaining_g, lot.unit)],

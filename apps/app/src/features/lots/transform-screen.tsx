@@ -7,6 +7,7 @@ import { useDevice } from '~/data/device';
 import { newId, useNewId } from '~/data/ids';
 import { useLocal } from '~/data/queries';
 import { remember, useWorkplace, usualChoice } from '~/data/workplace';
+import { BlendWarning } from '~/features/certification/claim-badges';
 import { FormFailure, saveAction, useField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { formatQuantity, formatShare } from '~/i18n/format';
@@ -114,6 +115,7 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
           ]}
         />
       </Card>
+      <BlendWarning parts={parts} />
       <FormFailure form={form} />
       {isChoosing && (
         <LotChooser

@@ -1,0 +1,39 @@
+import { dayIn } from '@trace/domain/calendar';
+import type { Requirement, Standard } from '@trace/domain/certification/records';
+import { useState } from 'react';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import type { Option } from '~/ui/choice';
+
+/** Every version that the organization holds, latest first. */
+export const useStandards = (): Standard[] | undefined =>
+  useLocal(['standards'], (db) =>
+    db.selectFrom('standards').selectAll().orderBy('created_at', 'desc').execute(),
+  ) ?? undefined;
+
+export const useChecklist = (standardId: string | null | undefined): Requirement[] | undefined =>
+  useLocal(['checklist', standardId], (db) =>
+    db
+      .selectFrom('requirements')
+      .selectAll()
+      .where('standard_id', '=', standardId ?? '')
+      .where('deleted_at', 'is', null)
+      .orderBy('position')
+      .orderBy('code')
+      .execute(),
+  ) ?? undefined;
+
+/** The applied standards, each once across its versions. */
+export const familyOptions = (standards: readonly Standard[] = []): Option[] =>
+  standards
+    .filter((standard) => standard.applied)
+    .filter(({ family_id }, index, all) => all.findIndex((other) => other.family_id === family_id) === index)
+    .map(({ family_id, name }) => ({ value: family_id, label: name }));
+
+export const titleOf = ({ name, edition }: Pick<Standard, 'name' | 'edition'>): string =>
+  `${name} ${edition}`;
+
+/** The moment at which the screen opened. */
+export const useNow = (): string => useState(() => new Date().toISOString())[0];
+
+export const useToday = (): string => dayIn(useWorkplace().org.time_zone, useNow());

@@ -1,0 +1,56 @@
+import type { AuditDashboard, SampledProducer } from '@trace/domain/certification/reports';
+import { findings as findingRecord, samples } from '@trace/domain/certification/records';
+import { present } from '@trace/domain/records/present';
+import { sql } from 'kysely';
+import { enterOrg, type OrgTransaction } from '../database/database.ts';
+import { readScope, type Filters } from './scope.ts';
+
+/** Starts inside the audited organization. The caller has checked the Share. */
+export async function readAuditDashboard(
+  tx: OrgTransaction,
+  auditorOrgId: string,
+  filters: Filters,
+): Promise<AuditDashboard> {
+  const { org, choices, inSeason, inRegion } = await readScope(tx, filters);
+
+  await enterOrg(tx, auditorOrgId);
+  const drawn = await tx
+    .selectFrom('samples')
+    .selectAll()
+    .where('audited_org_id', '=', org.id)
+    .where(inSeason('date'))
+    .orderBy('created_at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  await enterOrg(tx, org.id);
+
+  const sampled = await sql<SampledProducer>`
+    select p.id, code, name, region, status, place.lng, place.lat from producers p
+    left join lateral (select (west + east) / 2 as lng, (south + north) / 2 as lat from plots
+      where producer_id = p.id and deleted_at is null order by id limit 1) place on true
+    where p.id = any(${drawn?.producer_ids ?? []}::uuid[]) and ${inRegion('p.id')} order by code`.execute(tx);
+
+  const findings = await tx
+    .selectFrom('findings')
+    .innerJoin('producers', 'producers.id', 'findings.producer_id')
+    .selectAll('findings')
+    .select('producers.name as producer_name')
+    .where('auditor_org_id', '=', auditorOrgId)
+    .where(inSeason('date'))
+    .where(inRegion('producer_id'))
+    .orderBy('findings.created_at', 'desc')
+    .execute();
+
+  return {
+    ...choices,
+    name: org.name,
+    sample: drawn
+      ? (present(samples, { ...drawn, producer_ids: undefined }) as AuditDashboard['sample'])
+      : null,
+    sampled: sampled.rows,
+    findings: findings.map((row) => ({
+      ...present(findingRecord, row),
+      producer_name: row.producer_name,
+    })) as AuditDashboard['findings'],
+  };
+}

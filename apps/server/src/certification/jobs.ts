@@ -1,0 +1,43 @@
+import { markOverdue } from '@trace/domain/certification/corrective-actions';
+import { CATALOGUE_ID, noteRetirement } from '@trace/domain/certification/standards';
+import { dayIn } from '@trace/domain/calendar';
+import { sql } from 'kysely';
+import { v5 as uuidFromName } from 'uuid';
+import type { Services } from '../services.ts';
+import { runAsServer } from '../sync/push.ts';
+
+/** Each organization's night falls at another hour, so this looks often, and finds work once a day. */
+export async function markOverdueActions(services: Services, now = new Date().toISOString()): Promise<void> {
+  const { rows } = await sql<{ org_id: string; time_zone: string; actions: { id: string; due: string }[] }>`
+    select a.org_id, o.time_zone, json_agg(json_build_object('id', a.id, 'due', a.due) order by a.id) as actions
+    from corrective_actions a join organizations o on o.org_id = a.org_id
+    where a.state = 'open' and a.due <= ${now.slice(0, 10)}::date group by 1, 2`.execute(services.db);
+  for (const { org_id, time_zone, actions } of rows) {
+    const today = dayIn(time_zone, now);
+    const ids = actions.filter(({ due }) => due < today).map(({ id }) => id);
+    if (ids.length > 0)
+      await runAsServer(
+        services,
+        org_id,
+        markOverdue,
+        { ids },
+        uuidFromName(`overdue ${ids.join()}`, uuidFromName.URL),
+      );
+  }
+}
+
+export async function passOnRetirements(services: Services): Promise<void> {
+  const { rows } = await sql<{ org_id: string; id: string }>`
+    select held.org_id, held.id from standards listed join standards held on held.id = listed.id and held.owner_org_id = listed.owner_org_id
+    where listed.org_id = ${CATALOGUE_ID} and listed.state = 'retired' and held.state = 'published'`.execute(
+    services.db,
+  );
+  for (const { org_id, id } of rows)
+    await runAsServer(
+      services,
+      org_id,
+      noteRetirement,
+      { standard_id: id },
+      uuidFromName(`retired ${id}`, uuidFromName.URL),
+    );
+}

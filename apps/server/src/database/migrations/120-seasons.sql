@@ -1,0 +1,5 @@
+call create_record_table('seasons', $$
+  name text not null,
+  starts date not null,
+  ends date not null check (ends >= starts)
+$$);

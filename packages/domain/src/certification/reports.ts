@@ -1,0 +1,85 @@
+import type { Period } from '../seasons/periods.ts';
+import type { Finding, Requirement, Sample, Standard, Status } from './records.ts';
+
+/** Figures for a standard setter leave out any cell with fewer producers. */
+export const SMALLEST_CELL = 5;
+
+/** What a dashboard's filters offer. */
+export interface Choices {
+  seasons: Period[];
+  regions: string[];
+}
+
+/** Producers whose plots lie within about a kilometre of one another. */
+export interface Cluster {
+  lng: number;
+  lat: number;
+  producers: number;
+  good: number;
+}
+
+export interface ImsDashboard extends Choices {
+  statuses: Record<Status, number>;
+  lapsed: number;
+  inspections_due: number;
+  awaiting_review: number;
+  open_actions: number;
+  overdue_actions: number;
+  months: { month: string; purchased_kg: number; certified_kg: number }[];
+  clusters: Cluster[];
+}
+
+export interface SampledProducer {
+  id: string;
+  code: string;
+  name: string;
+  region: string | null;
+  status: Status;
+  lng: number | null;
+  lat: number | null;
+}
+
+export interface AuditDashboard extends Choices {
+  name: string;
+  /** The latest that was drawn in the season. */
+  sample: Omit<Sample, 'producer_ids'> | null;
+  sampled: SampledProducer[];
+  findings: (Finding & { producer_name: string })[];
+}
+
+/** opening + in - out - lost = closing, in kg. `closing` is worked back from today's stock, as a check. */
+export type Reconciliation = Record<'opening' | 'in' | 'out' | 'lost' | 'closing', number>;
+
+export interface ComplianceDashboard extends Choices {
+  organizations: number;
+  /** A producer counts once in each year, with their last approved inspection. */
+  inspected: number;
+  /** `rate` is null where too few producers had the requirement apply. */
+  requirements: (Pick<Requirement, 'id' | 'code' | 'text' | 'critical'> & {
+    applicable: number;
+    rate: number | null;
+  })[];
+}
+
+export type CatalogueEntry = Pick<Standard, 'id' | 'name' | 'edition' | 'custody'> & {
+  owner: string;
+  requirements: number;
+};
+
+export interface HistoryEntry {
+  id: string;
+  type: string;
+  user_name: string | null;
+  acted_at: string;
+  received_at: string;
+}
+
+export interface EvidenceRead<Filled = string> {
+  id: Filled;
+  at: Filled;
+  body: string;
+  reader: string | null;
+  /** A record type's name, or `photos`, `dashboard`, `history` or `reconciliation`. */
+  subject: string;
+  record_id: string | null;
+}
