@@ -8,6 +8,8 @@ export default defineConfig({
       'e2e/**/*.test.ts',
       'scripts/**/*.test.ts',
     ],
+    // These need the real services that .ci/hosted starts.
+    exclude: process.env.TEST_S3_URL ? [] : ['e2e/hosted/**'],
     globalSetup: 'e2e/support/empty-store.ts',
     testTimeout: 60_000,
     hookTimeout: 90_000,

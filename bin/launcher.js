@@ -7,6 +7,8 @@ import { delimiter, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+/** Otherwise it is an installed package, which comes built and with its dependencies. */
+export const IS_CHECKOUT = existsSync(join(ROOT, 'scripts'));
 const NODE_MAJOR = 24;
 
 /** @type {(message: string) => never} */
@@ -54,7 +56,9 @@ function installDependencies(env) {
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === lockHash()) return;
   console.error('Installing dependencies (about a minute, the first time)…');
   const verb = existsSync(dirname(stamp)) ? 'install' : 'ci';
-  if (!step('npm', [verb, '--include=dev', '--loglevel=error'], env))
+  // Inside `npm install --global` or `npm pack --dry-run`, npm's own settings would be inherited.
+  const here = ['--include=dev', '--global=false', '--dry-run=false', `--prefix=${ROOT}`, '--loglevel=error'];
+  if (!step('npm', [verb, ...here], { ...env, COMMODITY_TRACE_INSTALLING: '1' }))
     fail('The dependencies could not be installed.');
   writeFileSync(stamp, lockHash());
 }
@@ -67,7 +71,7 @@ export function prepare() {
   const node = findNode();
   const PATH = [dirname(node), join(ROOT, 'node_modules', '.bin'), process.env.PATH].join(delimiter);
   const env = { ...process.env, PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  installDependencies(env);
+  if (IS_CHECKOUT) installDependencies(env);
   return { node, env };
 }
 

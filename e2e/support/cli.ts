@@ -3,9 +3,14 @@ import { once } from 'node:events';
 
 const CLI = ['--disable-warning=ExperimentalWarning', 'apps/server/src/cli.ts'];
 
-export function runCli(...args: string[]): Promise<{ exitCode: number; stdout: string; stderr: string }> {
+/** Takes the arguments, and after them any variables to set. */
+export function runCli(
+  ...given: (string | NodeJS.ProcessEnv)[]
+): Promise<{ exitCode: number; stdout: string; stderr: string }> {
+  const args = given.filter((each) => typeof each === 'string');
+  const env = Object.assign({}, process.env, ...given.filter((each) => typeof each !== 'string'));
   return new Promise((resolve) => {
-    execFile(process.execPath, [...CLI, ...args], (error, stdout, stderr) =>
+    execFile(process.execPath, [...CLI, ...args], { env, maxBuffer: 2 ** 28 }, (error, stdout, stderr) =>
       resolve({ exitCode: Number(error?.code ?? 0), stdout, stderr }),
     );
   });

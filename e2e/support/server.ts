@@ -17,8 +17,9 @@ async function onPostgres(statement: string) {
 }
 
 /** An empty store or a copy of another: embedded, or on the Postgres server that TEST_DATABASE_URL names. */
-async function createStore(copyOf?: { dataDir: string; database: string }) {
-  const { TEST_SCRATCH, TEST_DATABASE_URL } = process.env;
+export async function createStore(copyOf?: { dataDir: string; database: string }, embedded = false) {
+  const { TEST_SCRATCH } = process.env;
+  const TEST_DATABASE_URL = embedded ? undefined : process.env.TEST_DATABASE_URL;
   const store = {
     dataDir: mkdtempSync(join(TEST_SCRATCH ?? tmpdir(), 'store-')),
     database: `test_${newId().slice(0, 8)}`,
@@ -31,14 +32,16 @@ async function createStore(copyOf?: { dataDir: string; database: string }) {
 }
 
 /** The real server in this process, on a free loopback port, with its mail caught in `inbox`. */
-export async function startServer(env: NodeJS.ProcessEnv = {}) {
+export async function startServer(env: NodeJS.ProcessEnv = {}, { embedded = false } = {}) {
   const inbox: Mail[] = [];
-  let store = await createStore();
+  let store = await createStore(undefined, embedded);
   let organizations = 0;
 
   async function listen(port: number) {
-    const services = await openServices(readConfig({ DATABASE_URL: store.url, ...env }), store.dataDir);
-    if (!env.SMTP_URL) services.mailer = { delivery: 'email', send: async (mail) => void inbox.push(mail) };
+    const caught = { delivery: 'email' as const, send: async (mail: Mail) => void inbox.push(mail) };
+    const services = await openServices(readConfig({ DATABASE_URL: store.url, ...env }), store.dataDir, {
+      mailer: env.SMTP_URL ? undefined : caught,
+    });
     const app = await buildApp(services);
     const url = await app.listen({ host: '127.0.0.1', port });
     services.publicUrl ||= url;
@@ -51,7 +54,7 @@ export async function startServer(env: NodeJS.ProcessEnv = {}) {
     const closing = running.app.close();
     running.app.server.closeAllConnections();
     await closing;
-    await running.services.db.destroy();
+    await running.services.close();
   }
 
   async function whileHalted(work: () => Promise<void>) {

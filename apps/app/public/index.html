@@ -8,6 +8,8 @@
     />
     <meta name="theme-color" content="#10362A" />
     <title>Commodity Trace</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="icon" href="/icon.svg" />
     <link rel="preload" href="/fonts/plex-400.woff2" as="font" crossorigin />
     <link rel="preload" href="/fonts/plex-600.woff2" as="font" crossorigin />

@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { ORG_TYPES } from '@trace/domain/organizations/records';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { readConfig } from './config.ts';
@@ -73,6 +74,35 @@ program
       );
     },
   );
+
+const STORE_FILES = [
+  ['backup', 'backUp', 'write all records and photos to one file, also while serving', 'Backed up'],
+  ['restore', 'restore', 'fill an empty store from a backup', 'Restored'],
+] as const;
+for (const [name, task, description, done] of STORE_FILES) {
+  program
+    .command(`${name} <file>`)
+    .description(description)
+    .addOption(dataOption())
+    .addOption(jsonOption())
+    .action(async (file: string, { data, json }: { data: string; json?: true }) => {
+      const tally = await runTask(readConfig(process.env), data, task, resolve(file));
+      console.log(json ? JSON.stringify(tally) : `${done} ${tally.rows} rows and ${tally.photos} photos.`);
+    });
+}
+
+program
+  .command('verify')
+  .description('recheck every ledger')
+  .addOption(dataOption())
+  .addOption(jsonOption())
+  .action(async ({ data, json }: { data: string; json?: true }) => {
+    const verdict = await runTask(readConfig(process.env), data, 'verify', undefined);
+    if (json) console.log(JSON.stringify(verdict));
+    if (verdict.faults.length > 0)
+      throw new Error(verdict.faults.map(({ rule, records }) => `${rule}: ${records.join(', ')}`).join('; '));
+    if (!json) console.log(`The ledgers of ${verdict.lots} lots balance.`);
+  });
 
 try {
   await program.parseAsync();

@@ -1,6 +1,9 @@
 import { markOverdueActions, passOnRetirements } from './certification/jobs.ts';
+import { backUpNightly } from './backup/automatic.ts';
 import { vacuumGrownTables } from './database/upkeep.ts';
 import { flagUnmatchedReceipts } from './lots/unmatched-receipts.ts';
+import { forgetOldCounts } from './http/shared-rate-limit.ts';
+import { refreshFlags } from './monitoring/flags.ts';
 import type { Services } from './services.ts';
 import { forgetExpiredSecrets } from './sign-in/secrets.ts';
 
@@ -20,6 +23,10 @@ const JOBS: readonly Job[] = [
   { name: 'overdue actions', everyMinutes: 15, run: (services) => markOverdueActions(services) },
   { name: 'retired standards', everyMinutes: 15, run: passOnRetirements },
   { name: 'expired secrets', everyMinutes: 60, run: ({ db }) => forgetExpiredSecrets(db) },
+  { name: 'old request counts', everyMinutes: 60, run: ({ db }) => forgetOldCounts(db) },
+  { name: 'backup', everyMinutes: 30, run: backUpNightly },
+  { name: 'members', everyMinutes: 2, run: async ({ identity }) => identity.hosted?.syncMembers() },
+  { name: 'feature flags', everyMinutes: 10, run: refreshFlags },
   { name: 'unmatched receipts', everyMinutes: 60, run: flagUnmatchedReceipts },
 ];
 

@@ -27,8 +27,8 @@ export async function serve(config: Config, { host, port, dataDir, demo }: Serve
   await using running = new AsyncDisposableStack();
 
   say(config.DATABASE_URL ? 'Connecting to Postgres…' : `Opening the store in ${dataDir}…`);
-  const services = { ...(await openServices(config, dataDir)), isDemo: demo };
-  running.defer(() => services.db.destroy());
+  const services = await openServices(config, dataDir, { isDemo: demo });
+  running.defer(() => services.close());
   if (demo) await prepareDemo(services, say);
   if (!config.DATABASE_URL) running.defer(await openOperatorChannel(services, dataDir));
 

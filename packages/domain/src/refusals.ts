@@ -26,6 +26,11 @@ export const CATALOGUE = {
   link_expired: unauthenticated(msg('Link expired')),
   no_access: forbidden(msg('No access to this organization')),
   sign_in_unavailable: answer(503)(msg('Sign-in unavailable, try again')),
+  link_for_other_device: unauthenticated(msg('Open this link on the device that asked for it.')),
+  wrong_code: unauthenticated(msg('That code is wrong or too old. Try again.')),
+  sign_in_method_unsupported: forbidden(
+    msg('Your organization requires a way of signing in that you have not set up. Ask its admin.'),
+  ),
   role_not_allowed: forbidden(msg('Your role does not allow this. Ask an admin of your organization.')),
   facility_not_allowed: forbidden(msg('You do not work at this facility. Ask an admin to add you to it.')),
   module_off: forbidden(msg('This part of the product is switched off. An admin can switch it on.')),

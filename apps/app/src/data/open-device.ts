@@ -1,5 +1,6 @@
 import { Device } from '@trace/device/device';
 import { AutoSync } from '@trace/device/sync/auto-sync';
+import { reportFailures } from '@trace/device/sync/report-failures';
 import type { Session } from '@trace/domain/organizations/session';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
@@ -26,6 +27,7 @@ export async function openDevice(
     clock: { newId, now: () => new Date().toISOString() },
   });
 
+  reportFailures(device);
   const autoSync = new AutoSync(device);
   const subscriptions = [
     addNetworkStateListener(() => void autoSync.wake()),

@@ -5,6 +5,8 @@ import { vault } from '~/platform/vault';
 import { createStore } from './store';
 
 const KEY = 'session';
+/** A short-lived token lasts five minutes. Its age is counted here, since the device's clock may be wrong. */
+const TOKEN_LIFE_MS = 4 * 60_000;
 
 function storedSession(): Session | null {
   const session = JSON.parse(vault.read(KEY) ?? 'null') as Session | null;
@@ -12,14 +14,26 @@ function storedSession(): Session | null {
 }
 
 const store = createStore(storedSession());
+const freshTokens = new WeakMap<Session, { token: string; at: number }>();
 
 export const useSession = store.use;
 
+async function tokenOf(session: Session): Promise<string> {
+  const { refresh_token } = session;
+  if (!refresh_token) return session.token;
+  const fresh = freshTokens.get(session);
+  if (fresh && Math.abs(Date.now() - fresh.at) < TOKEN_LIFE_MS) return fresh.token;
+  const { token } = await serverApi().post<Session>('/auth/refresh', { refresh_token });
+  freshTokens.set(session, { token, at: Date.now() });
+  return token;
+}
+
 /** The server, for signing in or for one session. */
 export const serverApi = (session?: Session): ServerApi =>
-  new ServerApi({ url: serverUrl(), token: () => session?.token });
+  new ServerApi({ url: serverUrl(), token: session && (() => tokenOf(session)) });
 
 export function startSession(session: Session): void {
+  freshTokens.set(session, { token: session.token, at: Date.now() });
   vault.write(KEY, JSON.stringify(session));
   store.set(session);
 }

@@ -2,7 +2,13 @@ import { readSettings, writeSettings } from '@trace/device/storage/settings';
 import type { LocalDb } from '@trace/device/storage/tables';
 import type { Device } from '@trace/device/device';
 import type { Command } from '@trace/domain/commands/command';
-import type { Commodity, Facility, Organization, User } from '@trace/domain/organizations/records';
+import {
+  isModuleOn,
+  type Commodity,
+  type Facility,
+  type Organization,
+  type User,
+} from '@trace/domain/organizations/records';
 import { hasAnyRole } from '@trace/domain/organizations/roles';
 import { readableColumns, type RecordType } from '@trace/domain/records/record-type';
 import { createContext, use } from 'react';
@@ -48,7 +54,7 @@ export function workplaceOf(records: WorkplaceRecords): Workplace {
   const liveFacilities = facilities.filter((facility) => !facility.deleted_at);
   return {
     ...records,
-    can: ({ roles, module }) => hasAnyRole(user.roles, roles) && (!module || org.modules.includes(module)),
+    can: ({ roles, module }) => hasAnyRole(user.roles, roles) && (!module || isModuleOn(org, module)),
     reads: (record, column = 'id') => readableColumns(record, user.roles).includes(column),
     facility: (id) => facilities.find((facility) => facility.id === id),
     commodity: (id) => commodities.find((commodity) => commodity.id === id),

@@ -13,3 +13,5 @@ export function usePageTitle(title: string | undefined): void {
     if (title) document.title = `${title} · Commodity Trace`;
   }, [title]);
 }
+
+export const leaveFor = (url: string): void => location.assign(url);

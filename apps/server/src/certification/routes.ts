@@ -45,13 +45,11 @@ const auditRoutes: Routes = (app, { db }) => {
     },
   );
 
-  const claim = filtersSchema
-    .pick({ season: true })
-    .extend({
-      standard_id: input.id
-        .optional()
-        .describe("The id of a standard's first version. Any standing by default."),
-    });
+  const claim = filtersSchema.pick({ season: true }).extend({
+    standard_id: input.id
+      .optional()
+      .describe("The id of a standard's first version. Any standing by default."),
+  });
   app.get(
     '/api/audits/:id/reconciliation',
     {

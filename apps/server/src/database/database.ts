@@ -2,7 +2,6 @@ import { Kysely, sql, type RawBuilder, type Transaction } from 'kysely';
 import type { Logger } from 'pino';
 import { embeddedDialect } from './embedded.ts';
 import { hostedDialect } from './hosted.ts';
-import { migrate } from './migrate.ts';
 import type { Tables } from './tables.ts';
 
 /** Connected as the tables' owner, which row-level security does not bind. Requests go through `inOrg`. */
@@ -15,14 +14,7 @@ export async function openDatabase(options: {
   log: Logger;
 }): Promise<Database> {
   const { url, dataDir, log } = options;
-  const db = new Kysely<Tables>({ dialect: url ? hostedDialect(url, log) : await embeddedDialect(dataDir) });
-  try {
-    await migrate(db);
-  } catch (error) {
-    await db.destroy();
-    throw error;
-  }
-  return db;
+  return new Kysely<Tables>({ dialect: url ? hostedDialect(url, log) : await embeddedDialect(dataDir) });
 }
 
 /** Both settings end with the transaction, so a pooled connection carries nothing to the next request. */

@@ -69,5 +69,14 @@ export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & Requir
     used_at: string | null;
   };
   evidence_reads: EvidenceRead<Generated<string>> & { org_id: string };
+  stytch_organizations: { org_id: string; stytch_id: string };
+  stytch_members: {
+    org_id: string;
+    user_id: string;
+    member_id: string;
+    email: string;
+    roles: Role[];
+    agreed_at: string;
+  };
   server_settings: { name: string; value: string };
 };

@@ -1,7 +1,7 @@
 import { hasAnyRole, type Role } from '@trace/domain/organizations/roles';
 import { refuse } from '@trace/domain/refusals';
 import type { Services } from '../services.ts';
-import { callerWith, type Caller } from '../sign-in/credentials.ts';
+import type { Caller } from '../sign-in/credentials.ts';
 import type { App } from './routes.ts';
 
 /** Who may call a route: anyone, any signed-in member, or the holders of some roles. */
@@ -32,7 +32,7 @@ export function enforceAccess(app: App, services: Services): void {
     if (access === 'public') return;
     reply.header('cache-control', 'no-store');
     const secret = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? refuse('signed_out');
-    request.caller = await callerWith(services.db, secret);
+    request.caller = await services.identity.callerWith(secret);
     if (access !== 'member' && !hasAnyRole(request.caller.actor.roles, access)) refuse('role_not_allowed');
   });
 }

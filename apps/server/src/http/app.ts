@@ -7,6 +7,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import { sql } from 'kysely';
 import { certificationRoutes } from '../certification/routes.ts';
 import { lotRoutes } from '../lots/routes.ts';
+import { monitoringRoutes } from '../monitoring/routes.ts';
 import { directoryRoutes } from '../organizations/directory.ts';
 import { photoRoutes } from '../photos/routes.ts';
 import { mapOrigins } from '../plots/map-styles.ts';
@@ -18,6 +19,7 @@ import { enforceAccess } from './access.ts';
 import { answerErrors } from './errors.ts';
 import { describeApi } from './openapi.ts';
 import type { App, Routes } from './routes.ts';
+import { sharedRateLimit } from './shared-rate-limit.ts';
 import { serveWebApp } from './web-app.ts';
 
 const serviceRoutes: Routes = (app, { db, config }) => {
@@ -36,6 +38,7 @@ const serviceRoutes: Routes = (app, { db, config }) => {
 };
 
 const ROUTES: readonly Routes[] = [
+  monitoringRoutes,
   serviceRoutes,
   signInRoutes,
   syncRoutes,
@@ -50,6 +53,7 @@ export async function buildApp(services: Services): Promise<App> {
   // Request lines are not logged: a sign-in link carries its secret in the address.
   const app = fastify({
     loggerInstance: services.log,
+    trustProxy: services.config.TRUST_PROXY,
     logController: new LogController({ disableRequestLogging: true }),
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
@@ -73,7 +77,7 @@ export async function buildApp(services: Services): Promise<App> {
     encodings: ['br', 'gzip'],
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
   });
-  await app.register(rateLimit, { global: false });
+  await app.register(rateLimit, { global: false, store: sharedRateLimit(services.db) });
   await describeApi(app);
   await serveWebApp(app);
 

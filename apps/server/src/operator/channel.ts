@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -20,10 +21,12 @@ const PATIENCE_MS = 60_000;
 export async function openOperatorChannel(services: Services, dataDir: string): Promise<() => Promise<void>> {
   const secret = newSecret('operator');
   const channel = fastify();
-  channel.post<{ Params: { task: TaskName } }>('/:task', async ({ headers, params, body }, reply) =>
-    hashOf(headers.authorization ?? '') === hashOf(secret)
-      ? perform(services, params.task, body)
-      : reply.status(401).send({ message: 'Wrong secret.' }),
+  channel.post<{ Params: { task: TaskName }; Body: { input: never } }>(
+    '/:task',
+    async ({ headers, params, body }, reply) =>
+      hashOf(headers.authorization ?? '') === hashOf(secret)
+        ? perform(services, params.task, body.input)
+        : reply.status(401).send({ message: 'Wrong secret.' }),
   );
   const address = await channel.listen({ host: '127.0.0.1', port: 0 });
   await writeFile(addressFile(dataDir), JSON.stringify({ address, secret }), { mode: 0o600 });
@@ -42,7 +45,7 @@ async function askServer(dataDir: string, name: TaskName, input: unknown): Promi
     return await fetch(`${address}/${name}`, {
       method: 'POST',
       headers: { authorization: secret, 'content-type': 'application/json' },
-      body: JSON.stringify(input),
+      body: JSON.stringify({ input }),
     });
   } catch (error) {
     const { code, cause } = error as { code?: string; cause?: { code?: string } };
@@ -58,11 +61,15 @@ export async function runTask<Name extends TaskName>(
   name: Name,
   input: TaskInput<Name>,
 ): Promise<TaskResult<Name>> {
+  const readsStore = name === 'backUp' || name === 'verify';
+  // A mistyped folder would otherwise be created, and give a fine backup of nothing.
+  if (readsStore && !config.DATABASE_URL && !existsSync(join(dataDir, 'postgres')))
+    throw new Error(`There is no store in ${dataDir}. Name its folder with --data.`);
   const deadline = Date.now() + PATIENCE_MS;
   for (;;) {
     try {
-      const services = await openServices(config, dataDir);
-      return await perform(services, name, input).finally(() => services.db.destroy());
+      const services = await openServices(config, dataDir, { unmigrated: name === 'restore' });
+      return await perform(services, name, input).finally(() => services.close());
     } catch (error) {
       if (!(error instanceof StoreBusy) || Date.now() > deadline) throw error;
     }

@@ -1,6 +1,9 @@
+import { backUp, type Tally } from '../backup/backup.ts';
+import { restore } from '../backup/restore.ts';
 import { createOrganization } from '../organizations/create.ts';
 import type { Services } from '../services.ts';
 import { issueToken } from '../sign-in/credentials.ts';
+import { verify, type Verdict } from './verify.ts';
 
 /** What the command line can ask of a store. Input and result are JSON, since a running server may do the work. */
 export const TASKS = {
@@ -16,8 +19,12 @@ export const TASKS = {
       name: 'Created with the organization',
       facility_ids: [],
     });
+    await services.identity.hosted?.syncMembers();
     return { org_id, token };
   },
+  backUp: (services: Services, file: string): Promise<Tally> => backUp(services, file),
+  restore,
+  verify: ({ db }: Services): Promise<Verdict> => verify(db),
 };
 
 export type TaskName = keyof typeof TASKS;

@@ -29,26 +29,32 @@ async function signingSecret(db: Database): Promise<string> {
 }
 
 /** Photos in a local folder, behind addresses that this server signs and answers. */
-export async function openFolderStore(db: Database, folder: string): Promise<PhotoStore> {
-  const secret = await signingSecret(db);
+export function openFolderStore(db: Database, folder: string): PhotoStore {
+  // Read on first use: the store is opened before the database is migrated or restored.
+  let secret: string | undefined;
   const fileOf = (key: string): string => join(folder, photoKeySchema.parse(key));
-  const sign = (action: string, key: string, expires: number): Buffer =>
-    createHmac('sha256', secret).update(`${action}\n${key}\n${expires}`).digest();
+  const sign = async (action: string, key: string, expires: number): Promise<Buffer> =>
+    createHmac('sha256', (secret ??= await signingSecret(db)))
+      .update(`${action}\n${key}\n${expires}`)
+      .digest();
 
-  function address(action: string, key: string): string {
+  async function address(action: string, key: string): Promise<string> {
     const expires = Math.floor(Date.now() / 1000) + URL_LIFETIME_SECONDS;
-    return `${PATH}?key=${key}&expires=${expires}&signature=${sign(action, key, expires).toString('hex')}`;
+    return `${PATH}?key=${key}&expires=${expires}&signature=${(await sign(action, key, expires)).toString('hex')}`;
   }
 
-  function verify(action: string, { key, expires, signature }: z.output<typeof signedQuery>): void {
-    const isGenuine = timingSafeEqual(sign(action, key, expires), Buffer.from(signature, 'hex'));
+  async function verify(
+    action: string,
+    { key, expires, signature }: z.output<typeof signedQuery>,
+  ): Promise<void> {
+    const isGenuine = timingSafeEqual(await sign(action, key, expires), Buffer.from(signature, 'hex'));
     if (!isGenuine || expires * 1000 < Date.now()) refuse('photo_url_expired');
   }
 
   const store: PhotoStore = {
     origins: [],
     signUpload: async (key, bytes) => ({
-      url: address(`PUT ${bytes}`, key),
+      url: await address(`PUT ${bytes}`, key),
       headers: { 'content-type': PHOTO_TYPE },
     }),
     signDownload: async (key) => address('GET', key),
@@ -79,7 +85,7 @@ export async function openFolderStore(db: Database, folder: string): Promise<Pho
         },
         async ({ query, body }) => {
           if (!Buffer.isBuffer(body)) refuse('not_a_photo');
-          verify(`PUT ${body.length}`, query);
+          await verify(`PUT ${body.length}`, query);
           if (!body.subarray(0, JPEG_START.length).equals(JPEG_START)) refuse('not_a_photo');
           if (!(await store.has(query.key))) await store.write(query.key, body);
           return { stored: true };
@@ -92,7 +98,7 @@ export async function openFolderStore(db: Database, folder: string): Promise<Pho
           schema: { summary: 'Gives a photo at its signed address', querystring: signedQuery },
         },
         async ({ query }, reply) => {
-          verify('GET', query);
+          await verify('GET', query);
           const jpeg = (await store.read(query.key)) ?? refuse('no_such_record');
           return reply
             .type(PHOTO_TYPE)

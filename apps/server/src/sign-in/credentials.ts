@@ -13,6 +13,8 @@ export interface Caller {
   orgId: string;
   /** The address that a session's holder proved. A token has none. */
   email: string | null;
+  /** The token that Stytch issued, if it was Stytch. */
+  jwt?: string;
   actor: Actor & { user_id: string };
 }
 
@@ -40,19 +42,27 @@ export async function callerWith(db: Database, secret: string): Promise<Caller> 
   return { credentialId: found.id, orgId: found.org_id, email: found.email, actor };
 }
 
-export async function startSession(
+export function namesOf(
   db: Database,
-  member: { org_id: string; user_id: string },
-  email: string | null,
-): Promise<Session> {
-  const { org_id, user_id } = member;
-  const names = await db
+  org_id: string,
+  user_id: string,
+): Promise<Pick<Session, 'user_name' | 'org_name'>> {
+  return db
     .selectFrom('users')
     .innerJoin('organizations', 'organizations.org_id', 'users.org_id')
     .select(['users.name as user_name', 'organizations.name as org_name'])
     .where('users.org_id', '=', org_id)
     .where('users.id', '=', user_id)
     .executeTakeFirstOrThrow();
+}
+
+export async function startSession(
+  db: Database,
+  member: { org_id: string; user_id: string },
+  email: string | null,
+): Promise<Session> {
+  const { org_id, user_id } = member;
+  const names = await namesOf(db, org_id, user_id);
   const token = newSecret('session');
   const expires_at = minutesFromNow(SESSION_DAYS * 24 * 60);
   await db

@@ -1,70 +1,71 @@
 import { input } from '@trace/domain/commands/input';
-import { checkRolesFit, rolesInput } from '@trace/domain/organizations/founding';
 import type { SignInOptions } from '@trace/domain/organizations/session';
 import { refuse } from '@trace/domain/refusals';
 import { z } from 'zod';
-import { readOrg } from '../database/database.ts';
 import { demoPersonas } from '../demo/personas.ts';
-import { idParams, recordId, type Routes } from '../http/routes.ts';
+import type { Routes } from '../http/routes.ts';
 import { createOrganization, hasOrganizations } from '../organizations/create.ts';
-import { issueToken, revokeCredential, startSession } from './credentials.ts';
-import { enterOrganization, membershipsOf, openLink, sendLink } from './links.ts';
+import { startSession } from './credentials.ts';
 import { spendOneTimeSecret } from './secrets.ts';
+import { tokenRoutes } from './token-routes.ts';
 
-/** Per address of the caller. A whole office may sign in from one. */
-const open = { access: 'public', rateLimit: { max: 120, timeWindow: '1 minute' } } as const;
-const secret = z.string().max(200);
+/** Per route and address of the caller. A whole office may sign in from one. */
+export const OPEN_DOOR = { access: 'public', rateLimit: { max: 120, timeWindow: '1 minute' } } as const;
+
+const secret = z.string().max(4000);
+const returning = z.object({
+  app: z.boolean().optional().describe('Return to the phone app.'),
+  challenge: z.string().max(200).optional().describe('PKCE, by SHA-256.'),
+});
 
 const linkRoutes: Routes = (app, services) => {
-  const { db } = services;
+  const { db, identity } = services;
+  const config = OPEN_DOOR;
 
   app.get(
     '/auth/options',
     { config: { access: 'public' }, schema: { summary: 'The ways to sign in' } },
     async (): Promise<SignInOptions> => ({
-      delivery: services.mailer.delivery,
+      delivery: identity.delivery,
+      has_sso: identity.hosted !== undefined,
       demo: await demoPersonas(services),
     }),
   );
 
+  const linkRequest = returning.extend({ email: input.email, language: z.string().max(10).optional() });
   app.post(
     '/auth/link',
-    { config: open, schema: { summary: 'Send a sign-in link', body: z.object({ email: input.email }) } },
+    { config, schema: { summary: 'Send a sign-in link', body: linkRequest } },
     async ({ body }, reply) => {
-      await sendLink(services, body.email);
+      await identity.sendLink(body);
       return reply.status(202).send({});
     },
   );
 
+  const opened = z.object({
+    token: secret,
+    kind: z.string().max(60).optional(),
+    verifier: secret.optional(),
+  });
   app.post(
     '/auth/admit',
-    {
-      config: open,
-      schema: {
-        summary: "Exchange a link's token for a ticket and the organizations to choose from",
-        body: z.object({ token: secret }),
-      },
-    },
-    ({ body }) => openLink(db, body.token),
+    { config, schema: { summary: "Exchange a link's token for the next step of signing in", body: opened } },
+    ({ body }) => identity.admit(body),
   );
 
   app.post(
     '/auth/session',
     {
-      config: open,
-      schema: {
-        summary: 'Exchange a ticket for a session',
-        body: z.object({ ticket: secret, org_id: input.id }),
-      },
+      config,
+      schema: { summary: 'Choose the organization', body: z.object({ ticket: secret, org_id: input.id }) },
     },
-    ({ body }) =>
-      spendOneTimeSecret(db, 'ticket', body.ticket, (email) => enterOrganization(db, email, body.org_id)),
+    ({ body }) => identity.enter(body.ticket, body.org_id),
   );
 
   app.post(
     '/auth/setup',
     {
-      config: open,
+      config,
       schema: {
         summary: 'Create the first organization, with the link that the server printed',
         body: z.object({ token: secret, organization: z.unknown() }),
@@ -92,86 +93,72 @@ const linkRoutes: Routes = (app, services) => {
   );
 };
 
-const sessionRoutes: Routes = (app, { db }) => {
+const hostedRoutes: Routes = (app, { identity: { hosted } }) => {
+  if (!hosted) return;
+  const config = OPEN_DOOR;
+
+  app.post(
+    '/auth/sso',
+    {
+      config,
+      schema: {
+        summary: "Where an organization's single sign-on starts",
+        body: returning.extend({ org_code: input.code.toUpperCase() }),
+      },
+    },
+    async ({ body }) => ({
+      url: await hosted.ssoUrl(body),
+    }),
+  );
+
+  const confirmation = z.object({
+    ticket: secret,
+    org_id: input.id,
+    member_id: input.name,
+    method: z.enum(['sms', 'totp']),
+    code: input.code,
+  });
+  app.post(
+    '/auth/code',
+    { config, schema: { summary: 'Give the second factor', body: confirmation } },
+    ({ body }) => hosted.confirmCode(body),
+  );
+
+  // Every device behind a carrier's one address calls this every few minutes.
+  const often = { ...config, rateLimit: { ...config.rateLimit, max: 1200 } };
+  app.post(
+    '/auth/refresh',
+    {
+      config: often,
+      schema: { summary: 'A new token for a session', body: z.object({ refresh_token: secret }) },
+    },
+    ({ body }) => hosted.refresh(body.refresh_token),
+  );
+};
+
+const sessionRoutes: Routes = (app, { identity }) => {
   const config = { access: 'member' } as const;
 
   app.get(
     '/auth/organizations',
     { config, schema: { summary: "The organizations of the session's holder" } },
     async ({ caller }) => ({
-      organizations: await membershipsOf(db, caller.email),
+      organizations: await identity.membershipsOf(caller),
     }),
   );
 
   app.post(
     '/auth/switch',
-    { config, schema: { summary: 'A session for another of them', body: z.object({ org_id: input.id }) } },
-    ({ caller, body }) => enterOrganization(db, caller.email, body.org_id),
+    { config, schema: { summary: 'Sign in to another of them', body: z.object({ org_id: input.id }) } },
+    ({ caller, body }) => identity.switchTo(caller, body.org_id),
   );
 
   app.post('/auth/sign-out', { config, schema: { summary: 'End the session' } }, async ({ caller }) => {
-    await revokeCredential(db, caller.orgId, caller.credentialId);
+    await identity.signOut(caller);
     return {};
   });
 };
 
-const tokenRoutes: Routes = (app, { db }) => {
-  const config = { access: ['admin'] } as const;
-  const body = z.object({
-    name: input.name,
-    roles: rolesInput,
-    facility_ids: z.array(input.id).max(1000).default([]),
-  });
-
-  app.post(
-    '/api/tokens',
-    { config, schema: { summary: 'Create an API token. It is shown only once.', body } },
-    async ({ caller: { orgId, actor }, body: wanted }) => {
-      await readOrg(db, orgId, async (tx) => {
-        checkRolesFit(
-          (
-            await tx
-              .selectFrom('organizations')
-              .select('type')
-              .where('org_id', '=', orgId)
-              .executeTakeFirstOrThrow()
-          ).type,
-          wanted.roles,
-        );
-        const own = await tx.selectFrom('facilities').select('id').where('org_id', '=', orgId).execute();
-        if (!wanted.facility_ids.every((id) => own.some((facility) => facility.id === id)))
-          refuse('not_found', { field: 'facility_ids' });
-      });
-      return issueToken(db, { ...wanted, org_id: orgId, user_id: actor.user_id });
-    },
-  );
-
-  app.get(
-    '/api/tokens',
-    { config, schema: { summary: 'List the API tokens in force' } },
-    async ({ caller }) => ({
-      items: await db
-        .selectFrom('credentials')
-        .select(['id', 'name', 'roles', 'facility_ids', 'user_id', 'created_at'])
-        .where('org_id', '=', caller.orgId)
-        .where('kind', '=', 'token')
-        .where('revoked_at', 'is', null)
-        .orderBy('created_at')
-        .execute(),
-      next: null,
-    }),
-  );
-
-  app.delete(
-    '/api/tokens/:id',
-    { config, schema: { summary: 'Revoke an API token', params: idParams } },
-    async ({ caller, params }) => {
-      await revokeCredential(db, caller.orgId, recordId(params));
-      return {};
-    },
-  );
-};
-
 export const signInRoutes: Routes = (app, services) => {
-  for (const addRoutes of [linkRoutes, sessionRoutes, tokenRoutes]) addRoutes(app, services);
+  for (const addRoutes of [linkRoutes, hostedRoutes, sessionRoutes, tokenRoutes]) addRoutes(app, services);
 };

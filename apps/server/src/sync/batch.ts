@@ -7,6 +7,7 @@ import { APPLIED, isOpen, type Outcome } from '@trace/domain/sync/protocol';
 import { sqlStateOf, UNIQUE_VIOLATION } from '../database/database.ts';
 import type { Services } from '../services.ts';
 import { findEntries, outcomeOf, writeEntries, type Arrival, type Entry, type Verdict } from './audit-log.ts';
+import { tellOutsideServices } from './after-commit.ts';
 import { Blockers } from './blockers.ts';
 import { FeedStorage, NeedsLocks } from './feed-storage.ts';
 
@@ -22,6 +23,8 @@ export interface Submission {
 export interface BatchResult {
   outcomes: Outcome[];
   announced: Decision['announced'];
+  /** The type of each change that this batch applied, and so not of one that was only sent again. */
+  applied: string[];
 }
 
 function verdictOf({ arrival, actor, makes }: Submission, { problem, touched }: Decision): Verdict {
@@ -66,7 +69,7 @@ async function decideAll(
   const now = new Date().toISOString();
   const blockers = new Blockers(storage);
   const written = new Map<string, { entry: Entry; intent?: Intent }>();
-  const result: BatchResult = { outcomes: [], announced: [] };
+  const result: BatchResult = { outcomes: [], announced: [], applied: [] };
 
   for (const submission of submissions) {
     const { arrival, actor, intent } = submission;
@@ -100,6 +103,7 @@ async function decideAll(
     }
 
     const entry = { ...arrival, ...verdictOf(submission, decision) };
+    if (!decision.problem) result.applied.push(arrival.type);
     blockers.note(entry);
     logged.set(id, entry);
     written.set(id, { entry, intent: isIntent(intent) ? intent : undefined });
@@ -152,7 +156,9 @@ export async function applyBatch(
   submissions: readonly Submission[],
 ): Promise<BatchResult> {
   try {
-    return await commit(services, orgId, submissions);
+    const result = await commit(services, orgId, submissions);
+    tellOutsideServices(services, orgId, result.applied);
+    return result;
   } catch (error) {
     if (!isCausedByData(error)) throw error;
     if (submissions.length > 1) {
@@ -162,6 +168,7 @@ export async function applyBatch(
       return {
         outcomes: [...first.outcomes, ...second.outcomes],
         announced: [...first.announced, ...second.announced],
+        applied: [],
       };
     }
     const problem = problemOf(error);

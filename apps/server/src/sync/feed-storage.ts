@@ -10,6 +10,14 @@ import { enterOrg, json, rowsOf, type OrgTransaction } from '../database/databas
 /** A batch reached an organization whose feed it had not locked. It starts again with that lock too. */
 export class NeedsLocks extends Error {}
 
+const storedColumns = (record: RecordType): string[] => [
+  'org_id',
+  'step',
+  'editor',
+  'editor_base',
+  ...Object.keys(allColumns(record)),
+];
+
 /** The database under a batch: the locked feeds of its organizations, and their records. */
 export class FeedStorage implements Storage {
   readonly side = 'server';
@@ -62,7 +70,7 @@ export class FeedStorage implements Storage {
     // One index probe per value, whatever the statistics say: a new table has none yet.
     const { rows } = await sql<AnyRow>`
       select found.* from unnest(${values}::${sql.raw(type)}[]) as wanted (value), lateral (
-        select * from ${sql.table(record.name)} where org_id = ${orgId} and ${sql.ref(column)} = wanted.value offset 0
+        select ${sql.join(storedColumns(record).map((name) => sql.ref(name)))} from ${sql.table(record.name)} where org_id = ${orgId} and ${sql.ref(column)} = wanted.value offset 0
       ) found`.execute(this.tx);
     return rows;
   }
@@ -95,7 +103,7 @@ export class FeedStorage implements Storage {
   async #saveTable({ record, inserted, updated }: TableWrites, step: number): Promise<void> {
     for (const row of [...inserted, ...updated]) row.step = step;
     const table = sql.table(record.name);
-    const names = ['org_id', 'step', 'editor', 'editor_base', ...Object.keys(allColumns(record))];
+    const names = storedColumns(record);
     const columns = sql.join(names.map((name) => sql.ref(name)));
     if (inserted.length > 0) {
       await sql`insert into ${table} (${columns}) select ${columns} from ${rowsOf(record.name, inserted)}`.execute(

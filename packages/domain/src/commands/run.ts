@@ -1,4 +1,4 @@
-import { organizations } from '../organizations/records.ts';
+import { isModuleOn, organizations } from '../organizations/records.ts';
 import { hasAnyRole } from '../organizations/roles.ts';
 import { Refusal, refuse, type Problem } from '../refusals.ts';
 import { newJournal, WorkspaceContext, WorkspaceView, type Journal } from './books.ts';
@@ -62,7 +62,7 @@ export function decide(
 ): Promise<Decision> {
   return attempt(workspace, occasion, (context) => {
     if (!hasAnyRole(occasion.actor.roles, command.roles)) refuse('role_not_allowed');
-    if (command.module && !context.org.modules.includes(command.module)) refuse('module_off');
+    if (command.module && !isModuleOn(context.org, command.module)) refuse('module_off');
     command.decide(data, context);
   });
 }

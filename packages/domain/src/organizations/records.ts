@@ -34,11 +34,19 @@ export const organizations = defineRecord({
     country: column.text,
     time_zone: column.text,
     currency: column.text,
+    /** What the admin has switched on. */
     modules: column.json(z.array(z.enum(MODULES))),
+    /** What the operator's feature flags have switched off. */
+    modules_withheld: withDefault(column.json(z.array(z.enum(MODULES))), []),
   },
   readers: ROLES,
 });
 export type Organization = Row<typeof organizations>;
+
+export const isModuleOn = (
+  org: Pick<Organization, 'modules' | 'modules_withheld'>,
+  module: Module,
+): boolean => org.modules.includes(module) && !org.modules_withheld.includes(module);
 
 /** A person's membership of one organization. */
 export const users = defineRecord({

@@ -9,21 +9,24 @@ export interface Membership {
   roles: Role[];
 }
 
-/** The answer to an opened link: who it proved to be, and where they may go. */
-export interface Admission {
-  /** Exchanged for a session within ten minutes. */
-  ticket: string;
-  organizations: Membership[];
-}
-
 export interface Session {
   token: string;
+  /** Until when the app may work offline. */
   expires_at: string;
+  /** Present when `token` lasts only minutes. `POST /auth/refresh` exchanges it for a new one. */
+  refresh_token?: string;
   user_id: string;
   user_name: string;
   org_id: string;
   org_name: string;
 }
+
+/** What a person who is signing in must do next. A ticket lasts ten minutes. */
+export type SignInStep =
+  | { step: 'choose'; ticket: string; organizations: Membership[] }
+  | { step: 'code'; ticket: string; org_id: string; member_id: string; method: 'sms' | 'totp' }
+  | { step: 'sso'; org_code: string }
+  | ({ step: 'done' } & Session);
 
 /** Someone whom the demo signs in with one click. */
 export interface DemoPersona {
@@ -35,5 +38,6 @@ export interface DemoPersona {
 export interface SignInOptions {
   /** How a requested link reaches the person. */
   delivery: 'email' | 'terminal';
+  has_sso: boolean;
   demo: DemoPersona[];
 }

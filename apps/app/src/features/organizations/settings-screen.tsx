@@ -1,5 +1,5 @@
 import { commodityCommands, facilityCommands } from '@trace/domain/organizations/commands';
-import type { Membership, Session } from '@trace/domain/organizations/session';
+import type { Membership, SignInStep } from '@trace/domain/organizations/session';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sprout from 'lucide-react-native/icons/sprout';
@@ -9,7 +9,7 @@ import { useDevice } from '~/data/device';
 import { useOnline } from '~/data/queries';
 import { signOut } from '~/data/session';
 import { useWorkplace } from '~/data/workplace';
-import { enter } from '~/features/sign-in/enter';
+import { proceed } from '~/features/sign-in/enter';
 import { OrganizationList } from '~/features/sign-in/organization-list';
 import { countryName, dotted } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -35,7 +35,7 @@ function Account(): ReactNode {
     if (pending === 0 || (await confirm({ title: t('Sign out?'), text, yes: t('Sign out') }))) signOut();
   }
   const switchTo = (org_id: string): void =>
-    void tryAction(async () => enter(await device.api.post<Session>('/auth/switch', { org_id })));
+    void tryAction(async () => proceed(await device.api.post<SignInStep>('/auth/switch', { org_id })));
 
   return (
     <>

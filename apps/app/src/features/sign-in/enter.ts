@@ -1,11 +1,14 @@
 import { Unreachable } from '@trace/device/server-api';
-import type { Session } from '@trace/domain/organizations/session';
+import type { Session, SignInStep } from '@trace/domain/organizations/session';
 import { refuse } from '@trace/domain/refusals';
 import { router } from 'expo-router';
 import { serverApi, startSession } from '~/data/session';
+import { createStore } from '~/data/store';
+import { leaveFor } from '~/platform/pages';
+import { forgetVerifier, returnHere } from './pkce';
 
 /** Before sign-in there is no offline work to fall back on, so an absent server has one plain answer. */
-export async function askToSignIn<Result>(path: string, body: object): Promise<Result> {
+export async function askToSignIn<Result = SignInStep>(path: string, body: object): Promise<Result> {
   try {
     return await serverApi().post<Result>(path, body);
   } catch (error) {
@@ -14,7 +17,28 @@ export async function askToSignIn<Result>(path: string, body: object): Promise<R
   }
 }
 
+/** The step that the sign-in screen is waiting for the user to take. */
+export const openStep = createStore<Extract<SignInStep, { step: 'choose' | 'code' }> | null>(null);
+
 export function enter(session: Session): void {
   startSession(session);
+  forgetVerifier();
   router.replace('/');
+  openStep.set(null);
+}
+
+export async function startSso(org_code: string): Promise<void> {
+  leaveFor((await askToSignIn<{ url: string }>('/auth/sso', { org_code, ...(await returnHere()) })).url);
+}
+
+/** Takes the next step of signing in, or shows it if it needs the user. */
+export async function proceed(next: SignInStep): Promise<void> {
+  if (next.step === 'done') return enter(next);
+  if (next.step === 'sso') return startSso(next.org_code);
+  if (next.step === 'choose' && next.organizations.length < 2) {
+    const { org_id } = next.organizations[0] ?? refuse('no_access');
+    return proceed(await askToSignIn('/auth/session', { ticket: next.ticket, org_id }));
+  }
+  openStep.set(next);
+  router.replace('/sign-in');
 }

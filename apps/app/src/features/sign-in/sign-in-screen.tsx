@@ -10,14 +10,17 @@ import { useForm } from '~/forms/use-form';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { DemoPersonas } from './demo-personas';
-import { askToSignIn } from './enter';
+import { askToSignIn, openStep } from './enter';
 import { OpenedLink } from './opened-link';
+import { returnHere } from './pkce';
 import { Porch } from './porch';
+import { ChooseOrganization, SecondFactor, SingleSignOn } from './steps';
 
 const request = z.object({ email: input.email });
 
 function AskForLink(): ReactNode {
   const [sentTo, setSentTo] = useState<string>();
+  const [isSso, setSso] = useState(false);
   const options = useQuery({
     queryKey: ['sign-in options'],
     queryFn: () => serverApi().get<SignInOptions>('/auth/options'),
@@ -25,9 +28,11 @@ function AskForLink(): ReactNode {
   const form = useForm({
     schema: request,
     defaults: {},
-    save: (data) => askToSignIn('/auth/link', data).then(() => setSentTo(data.email)),
+    save: async (data) =>
+      askToSignIn('/auth/link', { ...data, ...(await returnHere()) }).then(() => setSentTo(data.email)),
   });
 
+  if (isSso) return <SingleSignOn onBack={() => setSso(false)} />;
   if (sentTo) {
     const byTerminal = options?.delivery === 'terminal';
     const text = byTerminal
@@ -53,13 +58,16 @@ function AskForLink(): ReactNode {
       />
       <FormFailure form={form} />
       <Button kind="primary" {...saveAction(form, t('Send me a link'))} />
+      {options?.has_sso && <Button label={t('Use single sign-on')} onPress={() => setSso(true)} />}
       {options && options.demo.length > 0 && <DemoPersonas personas={options.demo} />}
     </Porch>
   );
 }
 
 export function SignInScreen(): ReactNode {
-  const [{ token }, session] = [useLocalSearchParams<{ token?: string }>(), useSession()];
-  if (token) return <OpenedLink token={token} />;
+  const { token, stytch_token_type } = useLocalSearchParams<{ token?: string; stytch_token_type?: string }>();
+  const [session, open] = [useSession(), openStep.use()];
+  if (token) return <OpenedLink token={token} kind={stytch_token_type} />;
+  if (open) return open.step === 'choose' ? <ChooseOrganization {...open} /> : <SecondFactor {...open} />;
   return session ? <Redirect href="/" /> : <AskForLink />;
 }

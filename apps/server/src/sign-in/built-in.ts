@@ -1,15 +1,16 @@
-import type { Admission, Membership, Session } from '@trace/domain/organizations/session';
+import type { Membership, SignInStep } from '@trace/domain/organizations/session';
 import { refuse } from '@trace/domain/refusals';
 import type { Database } from '../database/database.ts';
 import type { Services } from '../services.ts';
-import { startSession } from './credentials.ts';
+import { callerWith, revokeCredential, startSession } from './credentials.ts';
+import type { Identity } from './identity.ts';
 import { issueOneTimeSecret, minutesFromNow, spendOneTimeSecret } from './secrets.ts';
 
 /** So that the server cannot be used to flood someone's inbox. */
 const LINKS_PER_QUARTER_HOUR = 10;
 
 /** Any address gets a link, member or not, so the answer tells nobody who has an account. */
-export async function sendLink({ db, mailer, publicUrl, log }: Services, email: string): Promise<void> {
+async function sendLink({ db, mailer, publicUrl, log }: Services, email: string): Promise<void> {
   const recent = await db
     .selectFrom('one_time_secrets')
     .select('purpose')
@@ -26,10 +27,7 @@ export async function sendLink({ db, mailer, publicUrl, log }: Services, email: 
   });
 }
 
-export function membershipsOf(
-  db: Database,
-  email: string | null,
-): Promise<(Membership & { user_id: string })[]> {
+function membershipsOf(db: Database, email: string | null): Promise<(Membership & { user_id: string })[]> {
   return db
     .selectFrom('users')
     .innerJoin('organizations', 'organizations.org_id', 'users.org_id')
@@ -46,14 +44,26 @@ export function membershipsOf(
     .execute();
 }
 
-export function openLink(db: Database, token: string): Promise<Admission> {
-  return spendOneTimeSecret(db, 'link', token, async (email) => ({
-    ticket: await issueOneTimeSecret(db, 'ticket', email),
-    organizations: await membershipsOf(db, email),
-  }));
+async function enter(db: Database, email: string | null, orgId: string): Promise<SignInStep> {
+  const membership = (await membershipsOf(db, email)).find(({ org_id }) => org_id === orgId);
+  return { step: 'done', ...(await startSession(db, membership ?? refuse('no_access'), email)) };
 }
 
-export async function enterOrganization(db: Database, email: string | null, orgId: string): Promise<Session> {
-  const membership = (await membershipsOf(db, email)).find(({ org_id }) => org_id === orgId);
-  return startSession(db, membership ?? refuse('no_access'), email);
+export function builtInIdentity(services: Services): Identity {
+  const { db } = services;
+  return {
+    delivery: services.mailer.delivery,
+    sendLink: ({ email }) => sendLink(services, email),
+    admit: ({ token }) =>
+      spendOneTimeSecret(db, 'link', token, async (email) => ({
+        step: 'choose',
+        ticket: await issueOneTimeSecret(db, 'ticket', email),
+        organizations: await membershipsOf(db, email),
+      })),
+    enter: (ticket, orgId) => spendOneTimeSecret(db, 'ticket', ticket, (email) => enter(db, email, orgId)),
+    membershipsOf: ({ email }) => membershipsOf(db, email),
+    switchTo: ({ email }, orgId) => enter(db, email, orgId),
+    signOut: ({ orgId, credentialId }) => revokeCredential(db, orgId, credentialId),
+    callerWith: (bearer) => callerWith(db, bearer),
+  };
 }

@@ -1,0 +1,82 @@
+import { useMutation } from '@tanstack/react-query';
+import { input } from '@trace/domain/commands/input';
+import type { SignInStep } from '@trace/domain/organizations/session';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { FormFailure, saveAction, TextField } from '~/forms/fields';
+import { useForm } from '~/forms/use-form';
+import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { askToSignIn, openStep, proceed, startSso } from './enter';
+import { SignInFailure } from './opened-link';
+import { OrganizationList } from './organization-list';
+import { Porch } from './porch';
+
+export function ChooseOrganization({
+  ticket,
+  organizations,
+}: Extract<SignInStep, { step: 'choose' }>): ReactNode {
+  const { mutate, error, reset } = useMutation({
+    mutationFn: async (org_id: string) => proceed(await askToSignIn('/auth/session', { ticket, org_id })),
+    networkMode: 'always',
+  });
+  if (error) return <SignInFailure error={error} retry={reset} />;
+  return (
+    <Porch title={t('Choose an organization')} text={t('You can switch later, in Settings.')}>
+      <OrganizationList organizations={organizations} onPick={mutate} />
+    </Porch>
+  );
+}
+
+export function SecondFactor(step: Extract<SignInStep, { step: 'code' }>): ReactNode {
+  const form = useForm({
+    schema: z.object({ code: input.code }),
+    defaults: {},
+    save: async ({ code }) => proceed(await askToSignIn('/auth/code', { ...step, code })),
+  });
+  return (
+    <Porch
+      title={t('Enter your code')}
+      text={
+        step.method === 'sms'
+          ? t('It was sent to your phone by text message.')
+          : t('It is in your authenticator app.')
+      }
+    >
+      <TextField
+        form={form}
+        name="code"
+        label={t('Code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+      />
+      <FormFailure form={form} />
+      <Button kind="primary" {...saveAction(form, t('Sign in'))} />
+      <Button kind="quiet" label={t('Cancel')} onPress={() => openStep.set(null)} />
+    </Porch>
+  );
+}
+
+export function SingleSignOn({ onBack }: { onBack: () => void }): ReactNode {
+  const form = useForm({
+    schema: z.object({ org_code: input.code }),
+    defaults: {},
+    save: ({ org_code }) => startSso(org_code),
+  });
+  return (
+    <Porch title={t('Single sign-on')} text={t("You continue on your organization's own sign-in page.")}>
+      <TextField
+        form={form}
+        name="org_code"
+        label={t('Organization code')}
+        hint={t('The letters that start your lot codes.')}
+        autoCapitalize="characters"
+        autoFocus
+      />
+      <FormFailure form={form} />
+      <Button kind="primary" {...saveAction(form, t('Continue'))} />
+      <Button kind="quiet" label={t('Use an email link instead')} onPress={onBack} />
+    </Porch>
+  );
+}

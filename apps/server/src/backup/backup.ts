@@ -1,0 +1,95 @@
+import { createWriteStream } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
+import { sql } from 'kysely';
+import { pack } from 'tar-stream';
+import type { OrgTransaction } from '../database/database.ts';
+import { appliedMigrations } from '../database/migrate.ts';
+import type { Services } from '../services.ts';
+import { END, MANIFEST, storedTables } from './archive.ts';
+
+const ROWS_PER_ENTRY = 2000;
+
+export interface Tally {
+  rows: number;
+  photos: number;
+}
+
+type AddEntry = (name: string, content: string | Uint8Array) => Promise<void>;
+
+async function addTables(tx: OrgTransaction, add: AddEntry): Promise<number> {
+  await add(
+    MANIFEST,
+    JSON.stringify({
+      format: 1,
+      created_at: new Date().toISOString(),
+      migrations: await appliedMigrations(tx),
+    }),
+  );
+  let count = 0;
+  for (const { name, columns } of await storedTables(tx)) {
+    const select = sql`select ${sql.join(columns.map((column) => sql.id(column)))} from ${sql.id(name)}`;
+    // The JSON stays text all the way, so no decimal passes through a float.
+    await sql`declare copied no scroll cursor for select row_to_json(stored)::text as line from (${select}) stored`.execute(
+      tx,
+    );
+    for (let part = 0; ; part++) {
+      const { rows } = await sql<{ line: string }>`fetch ${sql.lit(ROWS_PER_ENTRY)} from copied`.execute(tx);
+      if (rows.length === 0) break;
+      await add(`tables/${name}/${part}.json`, `[${rows.map(({ line }) => line).join(',\n')}]`);
+      count += rows.length;
+    }
+    await sql`close copied`.execute(tx);
+  }
+  return count;
+}
+
+/** Writes all records as of one moment, and the photos. The file gets its name only when it is whole and on disk. */
+export async function backUp({ db, photos }: Pick<Services, 'db' | 'photos'>, file: string): Promise<Tally> {
+  const draft = `${file}.partial`;
+  const archive = pack();
+  const written = pipeline(
+    archive,
+    createGzip({ level: 3 }),
+    createWriteStream(draft, { mode: 0o600, flush: true }),
+  );
+  const add: AddEntry = (name, content) =>
+    Promise.race([
+      written,
+      new Promise<void>((resolve, reject) =>
+        archive
+          .entry({ name }, Buffer.from(content), (error) => (error ? reject(error) : resolve()))
+          .on('error', reject),
+      ),
+    ]);
+
+  try {
+    const tally = {
+      rows: await db
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .setAccessMode('read only')
+        .execute((tx) => addTables(tx, add)),
+      photos: 0,
+    };
+    for await (const key of photos.list()) {
+      const bytes = await photos.read(key);
+      if (!bytes) continue;
+      await add(`photos/${key}`, bytes);
+      tally.photos += 1;
+    }
+    await add(END, '');
+    archive.finalize();
+    await written;
+    await rename(draft, file);
+    return tally;
+  } catch (error) {
+    archive.destroy();
+    const cause = await written.catch((failure: NodeJS.ErrnoException) =>
+      failure.syscall ? failure : undefined,
+    );
+    await rm(draft, { force: true });
+    throw cause ?? error;
+  }
+}

@@ -1,0 +1,61 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/database.ts';
+
+/** Each query finds the lots that break one rule, by their codes. They are written apart from `decide`. */
+const CHECKS: Record<string, string> = {
+  'remaining is not the quantity less what was drawn': `
+    select code from lots left join (select org_id, lot_id as id, sum(drawn_g) as drawn_g from lot_events group by 1, 2) drawn using (org_id, id)
+    where remaining_g <> qty_g - coalesce(drawn_g, 0)`,
+  'the state does not fit the stock': `
+    select code from lots where (remaining_g = 0) <> (state in ('consumed', 'dispatched'))`,
+  'a purchase and its lot differ in mass': `
+    select lots.code from purchases join lots on (lots.org_id, lots.id) = (purchases.org_id, purchases.lot_id)
+    join commodities on (commodities.org_id, commodities.id) = (lots.org_id, lots.commodity_id)
+    where abs(qty_g * coalesce(density, 1) - net_g) > 5`,
+  'more came out than went in': `
+    select min(code) as code from lots join commodities on (commodities.org_id, commodities.id) = (lots.org_id, lots.commodity_id)
+    where sources <> '[]' group by lots.org_id, lots.id, qty_g, density, sources
+    having qty_g * coalesce(density, 1) > 1 + (select sum((source ->> 'mass_g')::bigint) from jsonb_array_elements(sources) source)`,
+  'a share is not the average of its sources': `
+    with parts as (
+      select lots.id, lots.code, lots.certified_share, lots.claims, mass_g, source.certified_share as source_share, source.claims as source_claims
+      from lots, jsonb_to_recordset(sources) as part (lot_id uuid, mass_g bigint)
+      join trace_nodes on trace_nodes.lot_id = part.lot_id
+      join lots source on (source.org_id, source.id) = (trace_nodes.org_id, part.lot_id))
+    select code from parts group by id, code, certified_share having abs(certified_share - sum(mass_g * source_share) / sum(mass_g)) > 1e-9
+    union
+    select code from parts, jsonb_each_text(claims) claim group by id, code, claim.key, claim.value
+    having claim.value::float8 - sum(mass_g * coalesce((source_claims ->> claim.key)::float8, 0)) / sum(mass_g) > 1e-9`,
+  'the trace does not match the sources': `
+    select code from lots left join trace_nodes on lot_id = id
+    where key is null or jsonb_array_length(sources) <> coalesce(cardinality(array_remove(parents, null)), 0)`,
+};
+
+const MOST_NAMED = 20;
+
+export interface Verdict {
+  lots: number;
+  faults: { rule: string; records: string[] }[];
+}
+
+/** Rechecks every organization's ledgers on one snapshot. */
+export function verify(db: Database): Promise<Verdict> {
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute(async (tx) => {
+      const faults: Verdict['faults'] = [];
+      for (const [rule, query] of Object.entries(CHECKS)) {
+        const { rows } = await sql
+          .raw<{ code: string }>(`select code from (${query}) broken limit ${MOST_NAMED}`)
+          .execute(tx);
+        if (rows.length > 0) faults.push({ rule, records: rows.map(({ code }) => code) });
+      }
+      const { lots } = await tx
+        .selectFrom('lots')
+        .select(({ fn }) => fn.countAll<number>().as('lots'))
+        .executeTakeFirstOrThrow();
+      return { lots, faults };
+    });
+}

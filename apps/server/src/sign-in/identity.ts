@@ -1,0 +1,41 @@
+import type { Membership, SignInStep } from '@trace/domain/organizations/session';
+import type { Caller } from './credentials.ts';
+
+/** Where a sign-in returns to. The phone app's own scheme needs a PKCE challenge. */
+export interface Return {
+  app?: boolean;
+  challenge?: string;
+}
+
+export interface OpenedLink {
+  token: string;
+  /** Stytch's `stytch_token_type`. */
+  kind?: string;
+  verifier?: string;
+}
+
+/** Proves who someone is: by the built-in links, or through Stytch. */
+export interface Identity {
+  delivery: 'email' | 'terminal';
+  sendLink(request: Return & { email: string; language?: string }): Promise<void>;
+  admit(link: OpenedLink): Promise<SignInStep>;
+  enter(ticket: string, orgId: string): Promise<SignInStep>;
+  membershipsOf(caller: Caller): Promise<Membership[]>;
+  switchTo(caller: Caller, orgId: string): Promise<SignInStep>;
+  signOut(caller: Caller): Promise<void>;
+  callerWith(bearer: string): Promise<Caller>;
+  hosted?: HostedIdentity;
+}
+
+/** What only a sign-in service has. */
+export interface HostedIdentity {
+  ssoUrl(request: Return & { org_code: string }): Promise<string>;
+  confirmCode(
+    step: Omit<Extract<SignInStep, { step: 'code' }>, 'step'> & { code: string },
+  ): Promise<SignInStep>;
+  refresh(refreshToken: string): Promise<SignInStep>;
+  /** Brings the service's members into line with this server's users. */
+  syncMembers(): Promise<void>;
+}
+
+export const APP_SCHEME = 'commoditytrace';

@@ -1,0 +1,64 @@
+import { input } from '@trace/domain/commands/input';
+import { checkRolesFit, rolesInput } from '@trace/domain/organizations/founding';
+import { refuse } from '@trace/domain/refusals';
+import { z } from 'zod';
+import { readOrg } from '../database/database.ts';
+import { idParams, recordId, type Routes } from '../http/routes.ts';
+import { issueToken, revokeCredential } from './credentials.ts';
+
+export const tokenRoutes: Routes = (app, { db }) => {
+  const config = { access: ['admin'] } as const;
+  const body = z.object({
+    name: input.name,
+    roles: rolesInput,
+    facility_ids: z.array(input.id).max(1000).default([]),
+  });
+
+  app.post(
+    '/api/tokens',
+    { config, schema: { summary: 'Create an API token. It is shown only once.', body } },
+    async ({ caller: { orgId, actor }, body: wanted }) => {
+      await readOrg(db, orgId, async (tx) => {
+        checkRolesFit(
+          (
+            await tx
+              .selectFrom('organizations')
+              .select('type')
+              .where('org_id', '=', orgId)
+              .executeTakeFirstOrThrow()
+          ).type,
+          wanted.roles,
+        );
+        const own = await tx.selectFrom('facilities').select('id').where('org_id', '=', orgId).execute();
+        if (!wanted.facility_ids.every((id) => own.some((facility) => facility.id === id)))
+          refuse('not_found', { field: 'facility_ids' });
+      });
+      return issueToken(db, { ...wanted, org_id: orgId, user_id: actor.user_id });
+    },
+  );
+
+  app.get(
+    '/api/tokens',
+    { config, schema: { summary: 'List the API tokens in force' } },
+    async ({ caller }) => ({
+      items: await db
+        .selectFrom('credentials')
+        .select(['id', 'name', 'roles', 'facility_ids', 'user_id', 'created_at'])
+        .where('org_id', '=', caller.orgId)
+        .where('kind', '=', 'token')
+        .where('revoked_at', 'is', null)
+        .orderBy('created_at')
+        .execute(),
+      next: null,
+    }),
+  );
+
+  app.delete(
+    '/api/tokens/:id',
+    { config, schema: { summary: 'Revoke an API token', params: idParams } },
+    async ({ caller, params }) => {
+      await revokeCredential(db, caller.orgId, recordId(params));
+      return {};
+    },
+  );
+};
