@@ -36,6 +36,10 @@ export const CATALOGUE = {
   module_off: forbidden(msg('This part of the product is switched off. An admin can switch it on.')),
 
   // Devices
+  server_not_found: rule(
+    msg('No Commodity Trace server answers there. Check the address and your connection.'),
+  ),
+  server_not_secure: rule(msg('Use an https address, so that others cannot read your records on the way.')),
   not_synced_yet: rule(msg('This device has not synced yet. Connect it once, then try again.')),
   newer_data: rule(msg('The records on this device were saved by a newer app. Update the app to open them.')),
 

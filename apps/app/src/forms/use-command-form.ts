@@ -51,6 +51,8 @@ interface RecordFormOptions<Shape extends z.ZodRawShape> {
   /** The record to edit. Without one, the form adds. */
   stored?: CommonRow;
   defaults?: FieldValues;
+  /** Fields that are the form's own and not the record's, with their first values. */
+  unsent?: FieldValues;
   draft?: DraftOptions;
   onSaved: (id: string) => unknown;
 }
@@ -61,6 +63,7 @@ export function useRecordForm<Shape extends z.ZodRawShape>({
   commands,
   stored,
   defaults,
+  unsent = {},
   draft,
   onSaved,
 }: RecordFormOptions<Shape>): Form {
@@ -70,15 +73,14 @@ export function useRecordForm<Shape extends z.ZodRawShape>({
   const changedIn = (values: FieldValues): FieldValues =>
     Object.fromEntries(
       Object.entries(values).filter(
-        ([name, value]) => JSON.stringify(value) !== JSON.stringify(opened?.[name]),
+        ([name, value]) => !(name in unsent) && JSON.stringify(value) !== JSON.stringify(opened?.[name]),
       ),
     );
   return useCommandForm({
     command: (opened ? commands.update : commands.create) as Command,
-    defaults: opened ?? defaults ?? {},
+    defaults: { ...(opened ?? defaults), ...unsent },
     draft,
-    toData: (values) =>
-      opened ? { ...changedIn(values), id, base_version: opened.version } : { ...values, id },
+    toData: (values) => ({ ...changedIn(values), id, ...(opened && { base_version: opened.version }) }),
     onSaved: () => onSaved(id),
   });
 }

@@ -1,3 +1,15 @@
-import Constants from 'expo-constants';
+import { createStore } from '~/data/store';
+import { vault } from './vault';
 
-export const serverUrl = (): string => String(Constants.expoConfig?.extra?.serverUrl ?? '');
+const KEY = 'server_url';
+const address = createStore(vault.read(KEY) ?? '');
+
+/** Empty until the user has given it. */
+export const serverUrl = address.get;
+export const useServerUrl = address.use;
+
+/** Absent on the web, where the server is the one that the page came from. */
+export const setServerUrl: ((url: string) => void) | undefined = (url) => {
+  vault.write(KEY, url);
+  address.set(url);
+};

@@ -16,3 +16,15 @@ test('retries come at 30 s, 2 min, then every 10 min, and at once when asked', a
   auto.stop();
   expect(triedAt).toEqual([0, 30, 150, 750, 1350, 1400]);
 });
+
+test('with auto-sync off, a device syncs only when asked', async () => {
+  vi.useFakeTimers();
+  const [sync, sendPhotos, onQueued] = [vi.fn(async () => true), vi.fn(), vi.fn(() => vi.fn())] as any[];
+  const auto = new AutoSync({ sync, sendPhotos, onQueued, status: { pending: 1, isAutoSync: false } } as any);
+  await auto.wake();
+  await auto.now();
+  onQueued.mock.lastCall[0]();
+  await vi.advanceTimersByTimeAsync(1_400_000);
+  auto.stop();
+  expect([sync.mock.calls.length, sendPhotos.mock.calls.length]).toEqual([1, 1]);
+});

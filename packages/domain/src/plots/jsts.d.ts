@@ -32,3 +32,16 @@ declare module 'jsts/org/locationtech/jts/operation/valid/TopologyValidationErro
   const TopologyValidationError: { SELF_INTERSECTION: number; RING_SELF_INTERSECTION: number };
   export default TopologyValidationError;
 }
+
+declare module 'jsts/org/locationtech/jts/io/GeoJSONWriter.js' {
+  import type Geometry from 'jsts/org/locationtech/jts/geom/Geometry.js';
+  export default class GeoJSONWriter {
+    write(geometry: Geometry): { type: string };
+  }
+}
+
+declare module 'jsts/org/locationtech/jts/operation/overlay/OverlayOp.js' {
+  import type Geometry from 'jsts/org/locationtech/jts/geom/Geometry.js';
+  const OverlayOp: { intersection(one: Geometry, other: Geometry): Geometry };
+  export default OverlayOp;
+}

@@ -19,6 +19,7 @@ interface Props extends Omit<Scene, 'markers'> {
   label?: string;
   onPlotPress?: (id: string) => void;
   onTap?: (position: Position) => void;
+  onCornerPress?: (index: number) => void;
   onCornerDrag?: (index: number, position: Position) => void;
   onView?: (bounds: Bounds, zoom: number) => void;
 }
@@ -36,18 +37,21 @@ export function MapView({
   label = t('Map'),
   onPlotPress,
   onTap,
+  onCornerPress,
   onCornerDrag,
   onView,
   focus,
+  plots,
   ...scene
 }: Props): ReactNode {
-  const [styles, colors, { plots, markers }] = [useStyles(), useColors(), scene];
+  const [styles, colors, { markers }] = [useStyles(), useColors(), scene];
   const backgrounds = useLocal(
     ['map styles'],
     async (db) => JSON.parse((await readSettings(db)).map_styles || '{}') as MapStyles,
   );
   const [wantsStreets, setWantsStreets] = useState(false);
   const { satellite, streets } = backgrounds ?? {};
+  const plotsJson = useMemo(() => JSON.stringify(plots ?? []), [plots]);
   const everything = useMemo(
     () =>
       enclose([
@@ -61,6 +65,7 @@ export function MapView({
     if (event.type === 'plot') onPlotPress?.(event.id);
     if (event.type === 'marker') markers?.find(({ id }) => id === event.id)?.onPress?.();
     if (event.type === 'tap') onTap?.(event.position);
+    if (event.type === 'corner') onCornerPress?.(event.index);
     if (event.type === 'drag') onCornerDrag?.(event.index, event.position);
     if (event.type === 'view') onView?.(event.bounds, event.zoom);
   }
@@ -71,6 +76,7 @@ export function MapView({
         {backgrounds && (
           <MapCanvas
             {...scene}
+            plotsJson={plotsJson}
             focus={focus ?? everything}
             styleUrl={wantsStreets ? streets : (satellite ?? streets)}
             colors={colors}

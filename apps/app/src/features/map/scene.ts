@@ -32,12 +32,13 @@ export interface Scene {
   sketch?: Sketch;
   /** Where the user stands. */
   here?: Position;
-  /** The map moves to show these whenever they change. */
-  focus?: Bounds;
+  /** The map moves to show these whenever they change. A new `turn` brings it back to the same ones. */
+  focus?: Bounds & { turn?: number };
 }
 
 export type MapEvent =
   | { type: 'plot' | 'marker'; id: string }
+  | { type: 'corner'; index: number }
   | { type: 'tap'; position: Position }
   | { type: 'drag'; index: number; position: Position }
   | { type: 'view'; bounds: Bounds; zoom: number };

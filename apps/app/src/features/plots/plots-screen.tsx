@@ -2,6 +2,8 @@ import { matches } from '@trace/device/search';
 import { plotCommands } from '@trace/domain/plots/commands';
 import FileUp from 'lucide-react-native/icons/file-up';
 import LandPlot from 'lucide-react-native/icons/land-plot';
+import MapIcon from 'lucide-react-native/icons/map';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
@@ -60,9 +62,11 @@ export function PlotsScreen(): ReactNode {
           !params.isFiltered && Boolean(all?.ha) && formatHectares(all?.ha ?? 0),
         )
       }
-      primary={
-        can(plotCommands.create) && { label: t('Load from file'), icon: FileUp, href: '/plots/import' }
-      }
+      primary={can(plotCommands.create) && { label: t('Map a plot'), icon: Plus, href: '/plots/editor' }}
+      actions={[
+        { label: t('Show on a map'), icon: MapIcon, href: '/plots/map' },
+        can(plotCommands.create) && { label: t('Load from file'), icon: FileUp, href: '/plots/import' },
+      ]}
       params={params}
       search={t('Search by plot or producer')}
       filters={[{ name: 'commodity', label: t('Commodity'), options: namedOptions(liveCommodities) }]}
@@ -101,7 +105,7 @@ export function PlotsScreen(): ReactNode {
       empty={{
         icon: LandPlot,
         title: t('No plots yet'),
-        text: t('Load their boundaries from a GeoJSON file.'),
+        text: t('Walk a boundary with this device, or load boundaries from a file.'),
       }}
       href={({ id }) => `/plots/${id}`}
       detail={(id) => <PlotDetail id={id} />}

@@ -26,7 +26,7 @@ export function ProducerPlots({ producer: { id, deleted_at } }: { producer: Prod
       title={t('Plots')}
       action={
         can(plotCommands.create) &&
-        !deleted_at && { label: t('Load from file'), href: `/plots/import?producer=${id}` }
+        !deleted_at && { label: t('Map a plot'), href: `/plots/editor?producer=${id}` }
       }
       listing={listing}
       item={(plot) => ({

@@ -5,9 +5,11 @@ import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { remember, useWorkplace } from '~/data/workplace';
 import { countryOptions } from '~/features/organizations/labels';
+import { PhotoField } from '~/features/photos/photos-input';
 import {
   CheckField,
   ChoiceField,
+  DraftNotice,
   FormFailure,
   NumberField,
   PickerField,
@@ -37,6 +39,10 @@ export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
       region: remembered.region,
       group: remembered.group,
     },
+    draft: {
+      name: `producer ${stored?.id ?? ''}`,
+      withhold: ({ consent }) => (consent ? [] : (producerCommands.create.personal ?? [])),
+    },
     onSaved() {
       const { village, region, group } = form.state.getValues() as Producer;
       if (!stored) void remember(device, { village, region, group });
@@ -45,6 +51,9 @@ export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
     },
   });
 
+  // A photo is kept on the device as soon as it is taken, so it waits for consent.
+  const [consent, photoKey] = form.state.watch(['consent', 'photo_key']) as [boolean?, string?];
+
   return (
     <Screen
       kind="form"
@@ -52,6 +61,7 @@ export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
       back={back}
       primary={saveAction(form, t('Save producer'))}
     >
+      <DraftNotice form={form} />
       {!stored && (
         <Card>
           <CheckField
@@ -85,6 +95,7 @@ export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
           <NumberField form={form} name="birth_year" label={t('Birth year')} optional whole />
           <NumberField form={form} name="household_size" label={t('Household size')} optional whole />
         </Grid>
+        {(consent || photoKey) && <PhotoField form={form} name="photo_key" label={t('Photo')} optional />}
       </Card>
       <Card title={t('Place')}>
         <Grid min={220}>

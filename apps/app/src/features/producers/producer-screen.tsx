@@ -1,16 +1,20 @@
 import { standings } from '@trace/domain/certification/records';
 import { recordPurchase } from '@trace/domain/lots/purchase';
 import { purchases } from '@trace/domain/lots/records';
+import { plotCommands } from '@trace/domain/plots/commands';
 import { plots } from '@trace/domain/plots/records';
 import { producerCommands } from '@trace/domain/producers/commands';
 import { useLocalSearchParams } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
 import { ProducerStandings } from '~/features/certification/producer-standings';
 import { ProducerPurchases } from '~/features/lots/producer-purchases';
+import { Photo } from '~/features/photos/photo';
 import { ProducerPlots } from '~/features/plots/producer-plots';
+import { usePrintCards } from '~/features/printing/producer-cards';
 import { SyncBadge } from '~/features/sync/sync-badge';
 import { useArchive } from '~/forms/use-archive';
 import { countryName, dotted, formatDay } from '~/i18n/format';
@@ -26,6 +30,7 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
   const { can, reads } = useWorkplace();
   const { id, status, gender, consent_at } = producer;
   const isLive = !producer.deleted_at;
+  const printCard = usePrintCards(async () => [producer], t('Print card'));
   const archive = useArchive(producerCommands.archive, producer, producer.name);
   return (
     <Screen
@@ -43,6 +48,13 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
       actions={[
         isLive &&
           can(producerCommands.update) && { label: t('Edit'), icon: Pencil, href: `/producers/${id}/edit` },
+        isLive && printCard,
+        isLive &&
+          can(plotCommands.create) && {
+            label: t('Load plots'),
+            icon: FileUp,
+            href: `/plots/import?producer=${id}`,
+          },
         archive,
       ]}
     >
@@ -50,6 +62,7 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
         <Notice tone="neutral">{t('Archived on {{day}}.', { day: formatDay(producer.deleted_at) })}</Notice>
       )}
       <Card>
+        {producer.photo_key && <Photo photoKey={producer.photo_key} />}
         <Row wrap>
           {status && <Badge {...STATUS_LOOKS[status]} />}
           <SyncBadge state={producer.sync_state} />

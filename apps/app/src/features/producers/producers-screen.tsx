@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { usePrintCards } from '~/features/printing/producer-cards';
 import { dotted } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
@@ -40,6 +41,7 @@ export function ProducersScreen(): ReactNode {
       )
       .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
   );
+  const printCards = usePrintCards(listing.read);
   const badge = (row: { status: Status | null }): ReactNode =>
     row.status && <Badge {...STATUS_LOOKS[row.status]} />;
 
@@ -50,6 +52,7 @@ export function ProducersScreen(): ReactNode {
       primary={
         can(producerCommands.create) && { label: t('Add producer'), icon: Plus, href: '/producers/new' }
       }
+      actions={[Boolean(listing.total) && printCards]}
       params={params}
       search={t('Search by name or code')}
       filters={[

@@ -8,6 +8,7 @@ import { serverApi, useSession } from '~/data/session';
 import { FormFailure, saveAction, TextField } from '~/forms/fields';
 import { useForm } from '~/forms/use-form';
 import { t } from '~/i18n/t';
+import { useServerUrl } from '~/platform/server-url';
 import { Button } from '~/ui/button';
 import { DemoPersonas } from './demo-personas';
 import { askToSignIn, openStep } from './enter';
@@ -15,6 +16,7 @@ import { OpenedLink } from './opened-link';
 import { returnHere } from './pkce';
 import { Porch } from './porch';
 import { ChooseOrganization, SecondFactor, SingleSignOn } from './steps';
+import { ChangeServer, PasteLink, ServerAddress } from './server-address';
 
 const request = z.object({ email: input.email });
 
@@ -42,6 +44,7 @@ function AskForLink(): ReactNode {
       : t('A link is on its way to {{email}}. Open it on this device within an hour.', { email: sentTo });
     return (
       <Porch title={byTerminal ? t('Your link is ready') : t('Check your email')} text={text}>
+        <PasteLink />
         <Button label={t('Use another email')} onPress={() => setSentTo(undefined)} />
       </Porch>
     );
@@ -60,6 +63,7 @@ function AskForLink(): ReactNode {
       <Button kind="primary" {...saveAction(form, t('Send me a link'))} />
       {options?.has_sso && <Button label={t('Use single sign-on')} onPress={() => setSso(true)} />}
       {options && options.demo.length > 0 && <DemoPersonas personas={options.demo} />}
+      <ChangeServer />
     </Porch>
   );
 }
@@ -67,6 +71,7 @@ function AskForLink(): ReactNode {
 export function SignInScreen(): ReactNode {
   const { token, stytch_token_type } = useLocalSearchParams<{ token?: string; stytch_token_type?: string }>();
   const [session, open] = [useSession(), openStep.use()];
+  if (!useServerUrl()) return <ServerAddress />;
   if (token) return <OpenedLink token={token} kind={stytch_token_type} />;
   if (open) return open.step === 'choose' ? <ChooseOrganization {...open} /> : <SecondFactor {...open} />;
   return session ? <Redirect href="/" /> : <AskForLink />;

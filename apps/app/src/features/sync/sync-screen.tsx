@@ -12,6 +12,7 @@ import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { readNames, subjectOf } from './entry-names';
 import { commandLabel, FAILURES } from './labels';
+import { SyncChoices } from './sync-choices';
 import { sayLastSync, sayPending } from './sync-summary';
 import { SyncWarnings } from './sync-warnings';
 import { TeamRefusals } from './team-refusals';
@@ -69,6 +70,7 @@ export function SyncScreen(): ReactNode {
         })}
         empty={t('This device has nothing left to send.')}
       />
+      <SyncChoices />
       {hasAnyRole(user.roles, ['admin', 'ims_manager']) && !failure && <TeamRefusals key={status.problems} />}
     </Screen>
   );

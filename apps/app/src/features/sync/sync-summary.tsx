@@ -35,6 +35,7 @@ export function SyncSummary(): ReactNode {
   const { failure, pending, problems } = status;
   const trouble = dotted(
     failure && t(FAILURES[failure].title),
+    !status.isAutoSync && t('Auto-sync is off'),
     problems > 0 && plural(problems, '{{count}} needs you', '{{count}} need you'),
   );
   return (

@@ -12,6 +12,7 @@ type Pointer = MapMouseEvent | MapTouchEvent;
 
 /** Half a fingertip, in pixels. */
 const REACH = 14;
+const SLIP = 4;
 const PLOT_LAYERS = ['own-dots', 'own-shapes-fill', 'own-outlines-fill'];
 
 /** To seven decimals, which is about a centimetre. */
@@ -40,19 +41,26 @@ export function followGestures(
   emit: (event: MapEvent) => void,
   preview: (index: number, position: Position) => void,
 ): void {
-  let drag: { index: number; position?: Position } | undefined;
+  let drag: { index: number; from: Pointer['point']; position?: Position } | undefined;
 
   function grab(event: Pointer): void {
     const corner = under(map, event, ['own-corners']);
     if (!corner || ('points' in event && event.points.length > 1)) return;
     event.preventDefault();
-    drag = { index: corner.properties.index as number };
+    drag = { index: corner.properties.index as number, from: event.point };
   }
   function move(event: Pointer): void {
-    if (drag) preview(drag.index, (drag.position = positionOf(event)));
+    // A finger that taps never holds quite still.
+    if (drag && (drag.position || event.point.dist(drag.from) > SLIP))
+      preview(drag.index, (drag.position = positionOf(event)));
   }
   function drop(): void {
-    if (drag?.position) emit({ type: 'drag', index: drag.index, position: drag.position });
+    if (drag)
+      emit(
+        drag.position
+          ? { type: 'drag', index: drag.index, position: drag.position }
+          : { type: 'corner', index: drag.index },
+      );
     drag = undefined;
   }
   async function tap(event: MapMouseEvent): Promise<void> {

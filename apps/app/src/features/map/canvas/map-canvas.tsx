@@ -6,18 +6,20 @@ import './map-canvas.css';
 import type { StyleSpecification } from '@maptiler/sdk';
 import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import type { MapEvent, Scene } from '../scene';
+import type { MapEvent, MapPlot, Scene } from '../scene';
 import { Painter, type Setup } from './painter';
 import { centreShapes, hereShapes, markerShapes, outlineShapes } from './shapes';
 import { fetchKept, parseJson } from './tile-cache';
 
-interface Props extends Scene, Setup {
+interface Props extends Omit<Scene, 'plots'>, Setup {
+  /** As text, so that thousands are clustered again only when they have changed. */
+  plotsJson: string;
   onEvent: (event: MapEvent) => Promise<void>;
   dom?: DOMProps;
 }
 
 export default function MapCanvas(props: Props): ReactNode {
-  const { plots, outlines, markers, sketch, here, focus, colors, styleUrl, words } = props;
+  const { plotsJson, outlines, markers, sketch, here, focus, colors, styleUrl, words } = props;
   const container = useRef<HTMLDivElement>(null);
   // Null on a device without WebGL 2.
   const [painter, setPainter] = useState<Painter | null>();
@@ -60,9 +62,10 @@ export default function MapCanvas(props: Props): ReactNode {
   );
 
   useEffect(() => {
+    const plots = JSON.parse(plotsJson) as MapPlot[];
     painter?.draw('centres', centreShapes(plots));
-    painter?.draw('shapes', outlineShapes(plots?.filter(({ geometry }) => geometry.type !== 'Point')));
-  }, [painter, plots]);
+    painter?.draw('shapes', outlineShapes(plots.filter(({ geometry }) => geometry.type !== 'Point')));
+  }, [painter, plotsJson]);
   useEffect(() => painter?.draw('outlines', outlineShapes(outlines)), [painter, outlines]);
   useEffect(() => painter?.draw('markers', markerShapes(markers)), [painter, markers]);
   useEffect(() => painter?.drawSketch(sketch), [painter, sketch]);

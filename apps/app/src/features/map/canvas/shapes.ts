@@ -8,7 +8,7 @@ import {
 } from '@trace/domain/plots/geometry';
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
 import { feature as readTopology } from 'topojson-client';
-import world from 'world-atlas/countries-110m.json';
+import world from 'world-atlas/countries-50m.json';
 import type { MapMarker, MapPlot, Sketch } from '../scene';
 
 const METRES_PER_DEGREE = 111_320;

@@ -8,7 +8,7 @@ export type SourceName =
   'countries' | 'grid' | 'centres' | 'shapes' | 'outlines' | 'markers' | 'sketch' | 'here';
 
 /** The coarse outlines would put a coastal farm in the sea, so from here on all is land. */
-const COAST_ZOOM = 8;
+const COAST_ZOOM = 10;
 const FONT = ['Noto Sans Regular'];
 
 /** The layers that stand in for tiles. */

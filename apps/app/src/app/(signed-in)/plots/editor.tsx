@@ -1,0 +1,1 @@
+export { PlotEditorScreen as default } from '~/features/plots/editor/plot-editor-screen';

@@ -1,0 +1,1 @@
+export { PlotsMapScreen as default } from '~/features/plots/plots-map-screen';

@@ -1,0 +1,90 @@
+import { plotCommands } from '@trace/domain/plots/commands';
+import { plots, type Plot } from '@trace/domain/plots/records';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { remember, useWorkplace, usualChoice } from '~/data/workplace';
+import { PhotoField } from '~/features/photos/photos-input';
+import { ProducerField } from '~/features/producers/producer-picker';
+import { DraftNotice, FormFailure, NumberField, PickerField, saveAction, TextField } from '~/forms/fields';
+import { useRecordForm } from '~/forms/use-command-form';
+import { t } from '~/i18n/t';
+import { Card } from '~/ui/card';
+import { namedOptions } from '~/ui/choice';
+import { Column, Grid, Row } from '~/ui/layout';
+import { toast } from '~/ui/overlays';
+import { Found, goBack, Screen } from '~/ui/screen';
+import { Notice } from '~/ui/status';
+import { usePlot } from '../queries';
+import { Mapper } from './mapper';
+import { NO_BOUNDARY } from './use-sketch';
+
+function PlotEditor({ stored, producerId }: { stored?: Plot; producerId?: string }): ReactNode {
+  const [device, { liveCommodities, remembered }] = [useDevice(), useWorkplace()];
+  const back = stored ? `/plots/${stored.id}` : '/plots';
+  const form = useRecordForm({
+    record: plots,
+    commands: plotCommands,
+    stored,
+    defaults: {
+      producer_id: producerId,
+      commodity_id: usualChoice(liveCommodities, remembered.commodity_id),
+      geometry: NO_BOUNDARY,
+    },
+    unsent: { method: stored ? (stored.area_declared ? 'point' : 'tap') : 'walk' },
+    draft: { name: `plot ${stored?.id ?? producerId ?? ''}` },
+    onSaved(id) {
+      void remember(device, { commodity_id: form.state.getValues('commodity_id') as string });
+      toast(t('Plot saved.'));
+      if (stored) goBack(back);
+      else router.replace(`/plots/${id}`);
+    },
+  });
+  const hasErrors = Object.keys(form.state.formState.errors).some((field) => field !== 'geometry');
+
+  return (
+    <Screen
+      title={stored ? t('Edit plot') : t('New plot')}
+      back={back}
+      primary={saveAction(form, t('Save plot'))}
+    >
+      <DraftNotice form={form} />
+      <FormFailure form={form} />
+      {hasErrors && !form.failure && <Notice tone="bad">{t('Some fields need another look.')}</Notice>}
+      <Row wrap gap={20} align="flex-start">
+        <Column style={{ flexGrow: 3, flexShrink: 1, flexBasis: 460 }}>
+          <Mapper form={form} plotId={stored?.id} />
+        </Column>
+        <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 320 }}>
+          <Card>
+            <ProducerField form={form} name="producer_id" label={t('Producer')} />
+            <PickerField
+              form={form}
+              name="commodity_id"
+              label={t('Commodity')}
+              options={namedOptions(liveCommodities)}
+            />
+            <TextField form={form} name="ref" label={t('Plot name or number')} optional />
+            <Grid min={130}>
+              <NumberField form={form} name="planting_year" label={t('Planting year')} optional whole />
+              <NumberField form={form} name="trees" label={t('Trees')} optional whole />
+            </Grid>
+            <PhotoField form={form} name="photo_key" label={t('Photo')} optional />
+          </Card>
+        </Column>
+      </Row>
+    </Screen>
+  );
+}
+
+/** One route for adding and editing, which keeps the editor out of the code that every screen loads. */
+export function PlotEditorScreen(): ReactNode {
+  const { id, producer } = useLocalSearchParams<{ id?: string; producer?: string }>();
+  const plot = usePlot(id);
+  if (!id) return <PlotEditor producerId={producer} />;
+  return (
+    <Found record={plot} back="/plots">
+      {(stored) => <PlotEditor stored={stored} />}
+    </Found>
+  );
+}

@@ -1,0 +1,91 @@
+import { ServerApi } from '@trace/device/server-api';
+import { input } from '@trace/domain/commands/input';
+import type { SignInOptions } from '@trace/domain/organizations/session';
+import { refuse } from '@trace/domain/refusals';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { FormFailure, saveAction, TextField } from '~/forms/fields';
+import { useForm } from '~/forms/use-form';
+import { t } from '~/i18n/t';
+import { setServerUrl, useServerUrl } from '~/platform/server-url';
+import { Button } from '~/ui/button';
+import { Porch } from './porch';
+
+const ADDRESS = /^(https?:\/\/)?([^\s/?#@]+)(?:[/?#]|$)/i;
+const AS_ADDRESS = { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false } as const;
+
+const addressEntry = z.object({ address: input.text(500) });
+const linkEntry = z.object({ link: input.text(2000) });
+
+async function connect(typed: string): Promise<void> {
+  const [, scheme = 'https://', host] =
+    ADDRESS.exec(typed) ?? refuse('server_not_found', { field: 'address' });
+  const url = `${scheme}${host}`.toLowerCase();
+  if (url.startsWith('http:') && !__DEV__) refuse('server_not_secure', { field: 'address' });
+  const options = await new ServerApi({ url })
+    .get<Partial<SignInOptions>>('/auth/options')
+    .catch(() => undefined);
+  if (!options?.delivery) refuse('server_not_found', { field: 'address' });
+  setServerUrl?.(url);
+}
+
+/** A phone's first screen. */
+export function ServerAddress(): ReactNode {
+  const form = useForm({ schema: addressEntry, defaults: {}, save: ({ address }) => connect(address) });
+  return (
+    <Porch
+      title={t('Connect to your organization')}
+      text={t('Enter the address at which your organization opens Commodity Trace in a browser.')}
+    >
+      <TextField
+        form={form}
+        name="address"
+        label={t('Server address')}
+        placeholder="trace.example.org"
+        {...AS_ADDRESS}
+      />
+      <FormFailure form={form} />
+      <Button kind="primary" {...saveAction(form, t('Connect'))} />
+    </Porch>
+  );
+}
+
+export function ChangeServer(): ReactNode {
+  const address = useServerUrl();
+  return (
+    setServerUrl && (
+      <Button
+        kind="quiet"
+        label={t('Use a server other than {{address}}', { address })}
+        onPress={() => setServerUrl?.('')}
+      />
+    )
+  );
+}
+
+/** A phone opens a mailed link in its browser, which would sign in there and not here. */
+export function PasteLink(): ReactNode {
+  const form = useForm({
+    schema: linkEntry,
+    defaults: {},
+    save: async ({ link }) =>
+      router.replace(
+        `/sign-in?${/\?(\S*\btoken=\S+)/.exec(link)?.[1] ?? refuse('field_invalid', { field: 'link' })}`,
+      ),
+  });
+  return (
+    setServerUrl && (
+      <>
+        <TextField
+          form={form}
+          name="link"
+          label={t('Sign-in link')}
+          hint={t('Copy the link without opening it, and paste it here.')}
+          {...AS_ADDRESS}
+        />
+        <Button kind="primary" {...saveAction(form, t('Sign in'))} />
+      </>
+    )
+  );
+}
