@@ -53,7 +53,9 @@ test('2. Invalid plot, and 3. Plot area, with location denied', async ({ page, s
   await expect(page.getByText('Overlaps another plot by 0.50 ha')).toBeVisible();
   await button(page, 'Save plot').click();
   await expect
-    .poll(async () => (await coop.api.list('plots')).map(({ area_ha }) => area_ha.toFixed(3)).toSorted())
+    .poll(async () =>
+      (await coop.api.list('plots')).map(({ area_ha }) => area_ha.toFixed(3)).toSorted((a, b) => a - b),
+    )
     .toEqual(['0.612', '1.000']);
 });
 

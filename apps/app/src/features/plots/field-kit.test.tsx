@@ -51,7 +51,7 @@ test('a boundary is walked, and saved with a photo', async () => {
     [-1.599, 6.101, 4],
   ])
     await act(async () => report({ coords: { longitude, latitude, accuracy } }));
-  jest.mocked(ImagePicker.openCamera).mockResolvedValue({ data: '/9j/4AAQ' });
+  jest.mocked(ImagePicker).openCamera.mockResolvedValue({ data: '/9j/4AAQ' });
   await press('Take photo');
   await screen.findByLabelText('Remove photo');
   await press('Save plot');
