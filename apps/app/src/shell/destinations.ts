@@ -3,6 +3,10 @@ import { plots } from '@trace/domain/plots/records';
 import { producers } from '@trace/domain/producers/records';
 import House from 'lucide-react-native/icons/house';
 import LandPlot from 'lucide-react-native/icons/land-plot';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import Ship from 'lucide-react-native/icons/ship';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import Package from 'lucide-react-native/icons/package';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Scale from 'lucide-react-native/icons/scale';
@@ -43,6 +47,28 @@ const DESTINATIONS: readonly Destination[] = [
   },
   { href: '/lots', label: msg('Lots'), icon: Package, group: CHAIN, isFor: ({ reads }) => reads(lots) },
   { href: '/plots', label: msg('Plots'), icon: LandPlot, group: CHAIN, isFor: ({ reads }) => reads(plots) },
+  { href: '/stock', label: msg('Stock'), icon: Warehouse, group: CHAIN, isFor: ({ reads }) => reads(lots) },
+  {
+    href: '/shipments',
+    label: msg('Shipments'),
+    icon: Ship,
+    group: CHAIN,
+    isFor: ({ reads }) => reads(lots),
+  },
+  {
+    href: '/processes',
+    label: msg('Processes'),
+    icon: Hourglass,
+    group: CHAIN,
+    isFor: ({ reads }) => reads(lots),
+  },
+  {
+    href: '/recalls',
+    label: msg('Recalls'),
+    icon: OctagonAlert,
+    group: CHAIN,
+    isFor: ({ reads }) => reads(lots),
+  },
   { href: '/sync', label: msg('Sync'), icon: RefreshCw, group: ORGANIZATION },
   { href: '/settings', label: msg('Settings'), icon: Settings, group: ORGANIZATION },
 ];

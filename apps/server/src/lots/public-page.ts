@@ -68,7 +68,7 @@ const certified = (reader: Reader, share: number, standards: PublicStory['standa
       (standard) =>
         html`<div class="standard">
           <div class="row"><b>${standard.name}</b><b>${percent(reader, standard.share)}</b></div>
-          <small>${reader.t(standard.isMassBalance ? 'massBalance' : 'segregated')}</small>
+          <small>${reader.t(standard.custody === 'mass_balance' ? 'massBalance' : 'segregated')}</small>
         </div>`,
     )}
   </section>`;
@@ -114,6 +114,7 @@ export function publicPage(reader: Reader, story: PublicStory): string {
     lines.flatMap((line) => line || []),
     [
       recalledAt && recallNotice(reader, recalledAt),
+      product?.picture && html`<section><img class="picture" src=${product.picture} alt=${name} /></section>`,
       origins(reader, story),
       certifiedShare !== null && certified(reader, certifiedShare, story.standards),
       journey(reader, story.chain),

@@ -1,5 +1,7 @@
+import { judgeClaims, type Claim } from '@trace/domain/certification/custody';
 import { byRegion, type Origin } from '@trace/domain/lots/origins';
 import type { FacilityKind } from '@trace/domain/organizations/records';
+import { orgOfPhoto } from '@trace/domain/photos/key';
 import { sql } from 'kysely';
 import { enterOrg, readOrg, type Database, type OrgTransaction } from '../database/database.ts';
 import { firstLotsOf, type FirstLot } from './disclosure.ts';
@@ -9,14 +11,14 @@ import { chainOf, originsOf, readUpstream } from './trace.ts';
 export interface PublicStory {
   code: string;
   name: string;
-  product?: { brand: string; gtin: string | null };
+  product?: { brand: string; gtin: string | null; picture: string | null };
   regions: Origin[];
   /** Roughly where the regions lie, as longitude and latitude. */
   marks: [number, number][];
   chain: FacilityKind[];
   /** Null while it would tell one producer's standing to whoever finds the label. */
   certifiedShare: number | null;
-  standards: { name: string; share: number; isMassBalance: boolean }[];
+  standards: Claim[];
   /** When it was recalled. A recall's own words could name a person, so they stay with the businesses. */
   recalledAt?: string;
 }
@@ -43,6 +45,21 @@ async function readMarks(tx: OrgTransaction, firstLots: readonly FirstLot[]): Pr
     for (const { lng, lat } of rows) if (lng !== null) marks.push([onGrid(lng), onGrid(lat)]);
   }
   return marks;
+}
+
+/** Whether a brand has made this photo public, by putting it on a product page. */
+export async function isProductPicture(db: Database, key: string): Promise<boolean> {
+  const orgId = orgOfPhoto(key);
+  const product = await readOrg(db, orgId, (tx) =>
+    tx
+      .selectFrom('products')
+      .select('id')
+      .where('org_id', '=', orgId)
+      .where('photo_key', '=', key)
+      .where('deleted_at', 'is', null)
+      .executeTakeFirst(),
+  );
+  return product !== undefined;
 }
 
 export function readPublicStory(db: Database, lotId: string): Promise<PublicStory | undefined> {
@@ -99,17 +116,15 @@ export function readPublicStory(db: Database, lotId: string): Promise<PublicStor
     const hasLeftItsBuyer =
       lot.state === 'dispatched' || [...upstream.graph.values()].some(({ disclose }) => disclose);
     const showsShares = producers.size !== 1 || hasLeftItsBuyer;
-    const claimable = [...new Map(known.map((standard) => [standard.family_id, standard])).values()]
-      .map(({ name, family_id, custody }) => ({
-        name,
-        share: lot.claims[family_id] ?? 0,
-        isMassBalance: custody === 'mass_balance',
-      }))
-      .filter(({ share, isMassBalance }) => (isMassBalance ? share > 0 : share === 1));
+    const claimable = judgeClaims(lot.claims, known).filter((claim) => claim.claimable > 0);
     return {
       code: lot.code,
       name: product?.name ?? lot.commodity,
-      product: product && { brand: lot.brand, gtin: product.gtin },
+      product: product && {
+        brand: lot.brand,
+        gtin: product.gtin,
+        picture: product.photo_key && `/t/pictures/${product.photo_key}`,
+      },
       regions: byRegion(originsOf(firstLots)),
       marks: await readMarks(tx, firstLots),
       chain: chainOf(upstream),

@@ -1,17 +1,19 @@
 import { chainUpstreamSchema, placesAheadSchema } from '@trace/domain/lots/chain';
 import { originSchema } from '@trace/domain/lots/origins';
 import { LOT_ROLES } from '@trace/domain/organizations/roles';
+import { PHOTO_TYPE, photoKeySchema } from '@trace/domain/photos/key';
+import { refuse } from '@trace/domain/refusals';
 import { z } from 'zod';
 import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { readChain } from './chain.ts';
 import { firstLotsOf } from './disclosure.ts';
 import { publicPage, unknownLotPage } from './public-page.ts';
-import { readPublicStory } from './public-story.ts';
+import { isProductPicture, readPublicStory } from './public-story.ts';
 import { readerOf } from './public-words.ts';
 import { originsOf, readDownstream, readUpstream } from './trace.ts';
 
-export const lotRoutes: Routes = (app, { db }) => {
+export const lotRoutes: Routes = (app, { db, photos }) => {
   const config = { access: ['admin', ...LOT_ROLES] } as const;
 
   app.get(
@@ -60,6 +62,23 @@ export const lotRoutes: Routes = (app, { db }) => {
     },
     ({ caller: { orgId }, params }) =>
       readOrg(db, orgId, (tx) => readDownstream(tx, orgId, recordId(params))),
+  );
+
+  app.get(
+    '/t/pictures/org/:org/:file',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'The picture of a product page',
+        params: z.object({ org: z.string(), file: z.string() }),
+      },
+    },
+    async ({ params }, reply) => {
+      const key = photoKeySchema.safeParse(`org/${params.org}/${params.file}`).data;
+      const jpeg =
+        (key && (await isProductPicture(db, key)) && (await photos.read(key))) || refuse('no_such_record');
+      return reply.type(PHOTO_TYPE).header('cache-control', 'public, max-age=86400').send(Buffer.from(jpeg));
+    },
   );
 
   app.get(

@@ -3,6 +3,7 @@ import { coded, input } from '../commands/input.ts';
 import { plainCommands } from '../commands/plain.ts';
 import { needLive } from '../commands/references.ts';
 import { commodities } from '../organizations/records.ts';
+import { orgOfPhoto, photoKeySchema } from '../photos/key.ts';
 import { sum } from '../quantity.ts';
 import { refuse } from '../refusals.ts';
 import { products } from './records.ts';
@@ -23,7 +24,12 @@ export const productCommands = plainCommands({
   record: products,
   roles: ['admin'],
   module: 'traceability',
-  fields: z.object({ commodity_id: input.id, name: input.name, gtin: gtin.nullish() }),
+  fields: z.object({
+    commodity_id: input.id,
+    name: input.name,
+    gtin: gtin.nullish(),
+    photo_key: photoKeySchema.nullish(),
+  }),
   settle(fields, context) {
     needLive(context, commodities, fields.commodity_id, 'commodity_id');
     if (
@@ -32,6 +38,9 @@ export const productCommands = plainCommands({
         .some(({ id, deleted_at }) => id !== fields.id && !deleted_at)
     )
       refuse('product_exists', { field: 'commodity_id' });
+    // The public page shows it to anyone.
+    if (fields.photo_key && orgOfPhoto(fields.photo_key) !== context.orgId)
+      refuse('field_invalid', { field: 'photo_key' });
     return fields;
   },
 });

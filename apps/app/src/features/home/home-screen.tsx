@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
+import { ActiveHolds } from '~/features/lots/recalls/hold-notices';
+import { IncomingShipments } from '~/features/lots/shipments/incoming-shipments';
 import { SyncSummary } from '~/features/sync/sync-summary';
 import { SyncWarnings } from '~/features/sync/sync-warnings';
 import { t } from '~/i18n/t';
@@ -23,7 +25,9 @@ export function HomeScreen(): ReactNode {
     <>
       <SyncWarnings />
       <SetupPrompts />
+      <ActiveHolds />
       <Jobs />
+      <IncomingShipments />
       <Figures />
       <RecentWork />
     </>

@@ -1,4 +1,5 @@
 import type { Command } from '@trace/domain/commands/command';
+import { closeDay } from '@trace/domain/lots/day-loads';
 import { recordPurchase } from '@trace/domain/lots/purchase';
 import { receiveLot } from '@trace/domain/lots/receive';
 import { transformLots } from '@trace/domain/lots/transform';
@@ -6,6 +7,7 @@ import { producerCommands } from '@trace/domain/producers/commands';
 import Merge from 'lucide-react-native/icons/merge';
 import Scale from 'lucide-react-native/icons/scale';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Truck from 'lucide-react-native/icons/truck';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
@@ -19,6 +21,7 @@ import { Touchable } from '~/ui/touchable';
 /** The daily jobs, most frequent first. A user sees those that their roles allow. */
 const JOBS: readonly { command: Command; label: string; icon: Glyph; href: string }[] = [
   { command: recordPurchase, label: msg('Record purchase'), icon: Scale, href: '/purchases/new' },
+  { command: closeDay, label: msg('Close the day'), icon: Truck, href: '/lots/close-day' },
   { command: receiveLot, label: msg('Receive a lot'), icon: ScanLine, href: '/lots/receive' },
   { command: transformLots, label: msg('Transform lots'), icon: Merge, href: '/lots/transform' },
   { command: producerCommands.create, label: msg('Add producer'), icon: UserPlus, href: '/producers/new' },

@@ -8,15 +8,18 @@ import { Card, Item } from '~/ui/card';
 import { Text } from '~/ui/text';
 import { EVENT_LOOKS, MAKER_LABELS } from './labels';
 import type { LotRow } from './lot-rows';
+import { sayMeasures } from './measure-fields';
+import { useDeliveryNote } from './shipments/delivery-note';
 
 export function LotHistory({ lot }: { lot: LotRow }): ReactNode {
-  const { facility } = useWorkplace();
+  const [{ facility }, deliveryNote] = [useWorkplace(), useDeliveryNote()];
   const events = useLocal(['lot events', lot.id], (db) =>
     db
       .selectFrom('lot_events')
       .leftJoin('users', 'users.id', 'actor_id')
+      .leftJoin('partners', 'partners.partner_org_id', 'to_org_id')
       .selectAll('lot_events')
-      .select('users.name as actor')
+      .select(['users.name as actor', 'partners.name as partner'])
       .where('lot_id', '=', lot.id)
       .orderBy('position')
       .execute(),
@@ -25,8 +28,14 @@ export function LotHistory({ lot }: { lot: LotRow }): ReactNode {
     <Text variant="strong">{formatQuantity(grams, lot.unit)}</Text>
   );
   const hasOwnFirstEvent = lot.made_by === 'transform' || lot.made_by === 'receipt';
+  const deliveryId =
+    lot.state === 'dispatched' && events?.filter(({ kind }) => kind === 'dispatch').pop()?.delivery_id;
   return (
-    <Card list>
+    <Card
+      list
+      action={deliveryId ? deliveryNote(deliveryId) : false}
+      title={deliveryId ? t('History') : undefined}
+    >
       {!hasOwnFirstEvent && (
         <Item
           icon={Package}
@@ -45,7 +54,7 @@ export function LotHistory({ lot }: { lot: LotRow }): ReactNode {
             key={event.id}
             icon={EVENT_LOOKS[event.kind].icon}
             title={t(EVENT_LOOKS[event.kind].label)}
-            detail={`${dotted(route, event.note)}\n${dotted(formatMoment(event.at), event.actor)}`}
+            detail={`${dotted(route, event.partner, event.note, sayMeasures(event))}\n${dotted(formatMoment(event.at), event.actor)}`}
             trailing={quantity(event.qty_g)}
             href={linked && others.length === 0 ? `/lots/${linked}` : undefined}
           />

@@ -4,9 +4,9 @@ import type { SelectQueryBuilder } from 'kysely';
 import { useLocal } from '~/data/queries';
 import { dotted, formatQuantity } from '~/i18n/format';
 import type { ItemProps } from '~/ui/card';
-import { Badge } from '~/ui/status';
+import { Badge, type StatusLook } from '~/ui/status';
 import { Text } from '~/ui/text';
-import { LOT_STATE_LOOKS } from './labels';
+import { LOT_STATE_LOOKS, ON_HOLD } from './labels';
 
 export interface LotRow extends Omit<Lot & LocalColumns, 'sources'> {
   commodity: string | null;
@@ -55,13 +55,17 @@ export const useLot = (id: string | null | undefined): LotRow | null | undefined
 export const sayLotQuantity = ({ remaining_g, qty_g, unit }: LotRow): string =>
   formatQuantity(remaining_g || qty_g, unit);
 
+/** For stock, being on hold matters more than how it came. */
+export const lookOf = (lot: LotRow): StatusLook =>
+  lot.hold_ids.length > 0 && lot.remaining_g > 0 ? ON_HOLD : LOT_STATE_LOOKS[lot.state];
+
 export const lotItem = (lot: LotRow): ItemProps => ({
   title: lot.code,
   detail: dotted(lot.producer ?? lot.commodity, lot.facility),
   trailing: (
     <>
       <Text variant="strong">{sayLotQuantity(lot)}</Text>
-      <Badge {...LOT_STATE_LOOKS[lot.state]} />
+      <Badge {...lookOf(lot)} />
     </>
   ),
 });

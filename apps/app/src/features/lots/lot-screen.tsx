@@ -23,6 +23,9 @@ import { LOT_STATE_LOOKS, MAKER_LABELS } from './labels';
 import { LotHistory } from './lot-history';
 import { LotLabel, usePublicPage } from './lot-label';
 import { useLot, type LotRow } from './lot-rows';
+import { LotCorrections } from './lot-corrections';
+import { sayMeasures } from './measure-fields';
+import { HoldNotices } from './recalls/hold-notices';
 import { DispatchDialog, TransferDialog } from './send-dialogs';
 import { Downstream, Upstream } from './trace/trace-views';
 
@@ -46,6 +49,7 @@ function Summary({ lot }: { lot: LotRow }): ReactNode {
           [t('Destination'), facility(lot.to_facility)?.name],
           [t('Producer'), lot.producer],
           [t('Supplier'), lot.supplier],
+          [t('Bags and moisture'), sayMeasures(lot)],
           [t(MAKER_LABELS[lot.made_by]), formatDay(lot.made_at)],
         ]}
       />
@@ -59,7 +63,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
   const [sending, setSending] = useState<'transfer' | 'dispatch'>();
   const worksAt = (facilityId: string | null): boolean =>
     can(transferLot) && ownFacilities.some(({ id }) => id === facilityId);
-  const isMovable = isInStock(lot) && worksAt(lot.facility_id);
+  const isMovable = isInStock(lot) && lot.hold_ids.length === 0 && worksAt(lot.facility_id);
   const receive = worksAt(lot.to_facility) && {
     label: t('Receive'),
     icon: ScanLine,
@@ -69,7 +73,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
   return (
     <Screen
       title={lot.code}
-      subtitle={dotted(lot.commodity, lot.grade)}
+      subtitle={dotted(lot.commodity, lot.grade, lot.by_product && t('By-product'))}
       back="/lots"
       primary={
         isMovable ? { label: t('Transfer'), icon: Truck, onPress: () => setSending('transfer') } : receive
@@ -79,7 +83,9 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
         isMovable && { label: t('Dispatch'), icon: ArrowUpRight, onPress: () => setSending('dispatch') },
       ]}
     >
+      {lot.hold_ids.length > 0 && <HoldNotices recallIds={lot.hold_ids} />}
       <Summary lot={lot} />
+      <LotCorrections lot={lot} worksHere={worksAt(lot.facility_id)} />
       <Tabs
         value={view}
         onChange={setView}

@@ -16,7 +16,7 @@ import { sortColumn, useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
 import { LOT_STATE_LOOKS } from './labels';
-import { lotItem, sayLotQuantity, selectLots } from './lot-rows';
+import { lookOf, lotItem, sayLotQuantity, selectLots } from './lot-rows';
 import { LotDetail } from './lot-screen';
 
 const SORTS = {
@@ -77,7 +77,7 @@ export function LotsScreen(): ReactNode {
           title: t('State'),
           sort: 'state',
           width: 115,
-          cell: (lot) => <Badge {...LOT_STATE_LOOKS[lot.state]} />,
+          cell: (lot) => <Badge {...lookOf(lot)} />,
         },
         { title: t('Commodity'), width: 140, cell: (lot) => lot.commodity },
         { title: t('Facility'), width: 180, cell: (lot) => lot.facility },

@@ -12,18 +12,30 @@ import { FormFailure, NumberField, PickerField, saveAction, TextField } from '~/
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, entryUnit } from '~/i18n/format';
 import { sayProblem, t } from '~/i18n/t';
-import { Card } from '~/ui/card';
+import { Card, Item } from '~/ui/card';
 import { namedOptions } from '~/ui/choice';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Loading } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { lotItem, sayLotQuantity, selectLots, useLot, type LotRow } from './lot-rows';
+import { MeasureFields } from './measure-fields';
+import { IncomingShipments } from './shipments/incoming-shipments';
+import { selectShipments, shipmentItem, type ShipmentRow } from './shipments/shipment-rows';
 
 function findLot(db: LocalDb, scanned: string | null | undefined): Promise<LotRow | undefined> {
   const { lot_id, lot_code } = readLabel(scanned ?? '');
   return selectLots(db)
     .where(lot_id ? 'lots.id' : 'lots.code', '=', lot_id ?? lot_code)
+    .executeTakeFirst();
+}
+
+function findShipment(db: LocalDb, scanned: string | null | undefined): Promise<ShipmentRow | undefined> {
+  const { lot_id, lot_code } = readLabel(scanned ?? '');
+  return selectShipments(db)
+    .where(lot_id ? 'shipments.lot_id' : 'shipments.lot_code', '=', lot_id ?? lot_code)
+    .where('shipments.direction', '=', 'in')
+    .where('shipments.state', 'in', ['sent', 'received'])
     .executeTakeFirst();
 }
 
@@ -45,20 +57,33 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
         : { ...receipt, ...label, commodity_id, new_lot_id: newId() };
     },
     async onSaved({ data: { facility_id, lot_id, lot_code }, problem }) {
-      const code = (await findLot(device.db, lot_id ?? lot_code))?.code ?? lot_code;
+      const code =
+        (await findLot(device.db, lot_id ?? lot_code))?.code ??
+        (await findShipment(device.db, lot_id))?.lot_code ??
+        lot_code;
       setLast(
         problem
           ? { tone: 'info', text: sayProblem(problem) }
           : { tone: 'good', text: t('Lot {{code}} is received.', { code }) },
       );
-      form.state.reset({ facility_id, lot_code: null, qty: null, commodity_id: null });
+      form.state.reset({
+        facility_id,
+        lot_code: null,
+        qty: null,
+        bags: null,
+        moisture: null,
+        commodity_id: null,
+      });
       await remember(device, { receiving_at: facility_id });
     },
   });
 
   const [facilityId, scanned] = form.state.watch(['facility_id', 'lot_code']) as (string | null)[];
   const lot = useLocal(['scanned lot', scanned], (db) => findLot(db, scanned), { keepPrevious: true });
-  const isUnknown = lot === null && (scanned?.length ?? 0) >= SHORTEST_CODE;
+  const shipment = useLocal(['scanned shipment', scanned], (db) => findShipment(db, scanned), {
+    keepPrevious: true,
+  });
+  const isUnknown = lot === null && shipment === null && (scanned?.length ?? 0) >= SHORTEST_CODE;
   const incoming = useListing(
     ['incoming', facilityId],
     (db) =>
@@ -91,14 +116,16 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
             lot ? dotted(lot.commodity, sayLotQuantity(lot), lot.facility) : t('As printed on the label.')
           }
         />
+        {shipment && <Item {...shipmentItem(shipment)} href={`/shipments/${shipment.id}`} />}
         <NumberField
           form={form}
           name="qty"
           label={t('Weight on the scale')}
           optional
-          suffix={entryUnit(lot?.unit)}
+          suffix={entryUnit((lot ?? shipment)?.unit)}
           hint={t('A loss is written off. A gain is noted, and adds nothing.')}
         />
+        <MeasureFields form={form} />
         {isUnknown && (
           <Notice>
             {t(
@@ -117,6 +144,7 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
         )}
       </Card>
       <FormFailure form={form} />
+      <IncomingShipments />
       {facilityId && (
         <RowsCard
           title={t('On the way here')}

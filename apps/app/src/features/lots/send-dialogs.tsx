@@ -2,7 +2,14 @@ import { dispatchLot } from '@trace/domain/lots/dispatch';
 import { transferLot } from '@trace/domain/lots/send';
 import type { ReactNode } from 'react';
 import { useWorkplace, usualChoice } from '~/data/workplace';
-import { PickerField, TextField } from '~/forms/fields';
+import { newId } from '~/data/ids';
+import { NumberField, PickerField } from '~/forms/fields';
+import type { Form } from '~/forms/use-form';
+import { entryUnit, formatQuantity } from '~/i18n/format';
+import { toGrams } from '@trace/domain/quantity';
+import { router } from 'expo-router';
+import type { FieldValues } from 'react-hook-form';
+import { BuyerFields } from './shipments/buyer-fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
@@ -15,6 +22,31 @@ interface Props {
   onClose: () => void;
 }
 
+function PartField({ form, lot }: { form: Form; lot: LotRow }): ReactNode {
+  return (
+    <NumberField
+      form={form}
+      name="qty"
+      label={t('Only part of it')}
+      optional
+      suffix={entryUnit(lot.unit)}
+      hint={t('The part becomes a new lot, with its own label.')}
+    />
+  );
+}
+
+const withPartId = (values: FieldValues): FieldValues =>
+  values.qty ? { ...values, new_lot_id: newId() } : values;
+
+function showPart({ new_lot_id }: { new_lot_id?: string | null }): void {
+  if (new_lot_id) router.push(`/lots/${new_lot_id}`);
+}
+
+function sayLeaving(form: Form, lot: LotRow): string {
+  const qty = form.state.watch('qty') as number | null | undefined;
+  return qty ? formatQuantity(toGrams(qty), lot.unit) : sayLotQuantity(lot);
+}
+
 export function TransferDialog({ lot, onClose }: Props): ReactNode {
   const destinations = useWorkplace().liveFacilities.filter(({ id }) => id !== lot.facility_id);
   const form = useCommandForm({
@@ -24,7 +56,8 @@ export function TransferDialog({ lot, onClose }: Props): ReactNode {
       from_facility: lot.facility_id,
       to_facility: usualChoice(destinations, undefined),
     },
-    onSaved: onClose,
+    toData: withPartId,
+    onSaved: ({ data }) => (onClose(), showPart(data)),
   });
   return (
     <FormDialog
@@ -35,7 +68,7 @@ export function TransferDialog({ lot, onClose }: Props): ReactNode {
     >
       <Text color="muted">
         {t('{{quantity}} leaves {{facility}}, and is in transit until it is received.', {
-          quantity: sayLotQuantity(lot),
+          quantity: sayLeaving(form, lot),
           facility: lot.facility,
         })}
       </Text>
@@ -45,6 +78,7 @@ export function TransferDialog({ lot, onClose }: Props): ReactNode {
         label={t('Destination')}
         options={namedOptions(destinations)}
       />
+      <PartField form={form} lot={lot} />
     </FormDialog>
   );
 }
@@ -53,7 +87,8 @@ export function DispatchDialog({ lot, onClose }: Props): ReactNode {
   const form = useCommandForm({
     command: dispatchLot,
     defaults: { lot_id: lot.id, from_facility: lot.facility_id },
-    onSaved: onClose,
+    toData: withPartId,
+    onSaved: ({ data }) => (onClose(), showPart(data)),
   });
   return (
     <FormDialog
@@ -63,9 +98,10 @@ export function DispatchDialog({ lot, onClose }: Props): ReactNode {
       onClose={onClose}
     >
       <Text color="muted">
-        {t('{{quantity}} leaves your organization and its stock.', { quantity: sayLotQuantity(lot) })}
+        {t('{{quantity}} leaves your organization and its stock.', { quantity: sayLeaving(form, lot) })}
       </Text>
-      <TextField form={form} name="buyer" label={t('Buyer')} optional />
+      <BuyerFields form={form} />
+      <PartField form={form} lot={lot} />
     </FormDialog>
   );
 }

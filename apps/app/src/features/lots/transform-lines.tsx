@@ -3,7 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
-import { NumberField, PickerField, TextField, useField } from '~/forms/fields';
+import { MeasureFields } from './measure-fields';
+import { CheckField, NumberField, PickerField, TextField, useField } from '~/forms/fields';
 import type { Form } from '~/forms/use-form';
 import { dotted, entryUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -21,6 +22,7 @@ export interface InputLine {
 
 export interface OutputLine extends InputLine {
   commodity_id?: string | null;
+  by_product?: boolean | null;
 }
 
 /** Hundreds of purchases go in whole; a field for each would only slow the screen. */
@@ -28,10 +30,12 @@ const FIRST_SHOWN = 8;
 
 export function InputLines({
   form,
+  title = t('Goes in'),
   stock,
   onChoose,
 }: {
   form: Form;
+  title?: string;
   stock: Map<string, LotRow>;
   onChoose: () => void;
 }): ReactNode {
@@ -39,7 +43,7 @@ export function InputLines({
   const [shown, setShown] = useState(FIRST_SHOWN);
   const lines = value ?? [];
   return (
-    <Card title={t('Goes in')} action={{ label: t('Choose lots'), icon: Plus, onPress: onChoose }}>
+    <Card title={title} action={{ label: t('Choose lots'), icon: Plus, onPress: onChoose }}>
       {lines.length === 0 && (
         <Text color={error ? 'bad' : 'muted'}>{t('Choose one or more lots that are in stock here.')}</Text>
       )}
@@ -99,7 +103,7 @@ export function OutputLines({
     <Card title={t('Comes out')} action={{ label: t('Add output'), icon: Plus, onPress: onAdd }}>
       {lines.map((line, index) => (
         <Row key={`${line.lot_id} ${index}`} align="flex-end">
-          <Column fill>
+          <Column fill gap={12}>
             <Grid min={130} gap={12}>
               <PickerField
                 form={form}
@@ -115,6 +119,15 @@ export function OutputLines({
               />
               <TextField form={form} name={`outputs.${index}.grade`} label={t('Grade')} optional />
             </Grid>
+            <MeasureFields form={form} at={`outputs.${index}.`} />
+            {index > 0 && (
+              <CheckField
+                form={form}
+                name={`outputs.${index}.by_product`}
+                label={t('By-product')}
+                hint={t('Such as husks. It does not count in the yield.')}
+              />
+            )}
           </Column>
           {lines.length > 1 && (
             <IconButton label={t('Remove this output')} icon={X} onPress={() => remove(line)} />

@@ -5,7 +5,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { newId, useNewId } from '~/data/ids';
-import { useLocal } from '~/data/queries';
 import { remember, useWorkplace, usualChoice } from '~/data/workplace';
 import { BlendWarning } from '~/features/certification/claim-badges';
 import { FormFailure, saveAction, useField } from '~/forms/fields';
@@ -13,13 +12,13 @@ import { useCommandForm } from '~/forms/use-command-form';
 import { formatQuantity, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card, Facts } from '~/ui/card';
-import { namedOptions } from '~/ui/choice';
 import { toast } from '~/ui/overlays';
-import { Picker } from '~/ui/picker';
 import { Screen } from '~/ui/screen';
 import { Loading } from '~/ui/states';
 import { LotChooser } from './lot-chooser';
-import { selectLots, useLot, type LotRow } from './lot-rows';
+import { useLot, type LotRow } from './lot-rows';
+import { ProcessTypeField } from './processes/process-types';
+import { StockFacility, useStock } from './stock';
 import { InputLines, OutputLines, type InputLine, type OutputLine } from './transform-lines';
 
 const allOf = (lot: LotRow): InputLine => ({ lot_id: lot.id, qty: toKg(lot.remaining_g) });
@@ -44,14 +43,7 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
   });
   const [facility] = useField<string>(form, 'facility_id');
   const [inputs, outputs] = form.state.watch(['inputs', 'outputs']) as [InputLine[], OutputLine[]];
-  const inStock =
-    useLocal(['stock', facility.value], (db) =>
-      selectLots(db)
-        .where('lots.facility_id', '=', facility.value ?? '')
-        .where('lots.state', 'in', ['created', 'received'])
-        .orderBy('lots.made_at')
-        .execute(),
-    ) ?? [];
+  const inStock = useStock(facility.value);
   const stock = new Map(inStock.map((lot) => [lot.id, lot]));
 
   function massIn(commodityId: string | null | undefined, qty: number | null): number {
@@ -68,7 +60,8 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
     sum(parts, (part) => part.mass_g),
     sum(outputs, (line) => massIn(line.commodity_id, line.qty)),
   ];
-  const sayYield = input_g > 0 && output_g > 0 ? formatShare(output_g / input_g) : '—';
+  const main_g = sum(outputs, (line) => (line.by_product ? 0 : massIn(line.commodity_id, line.qty)));
+  const sayYield = input_g > 0 && main_g > 0 ? formatShare(main_g / input_g) : '—';
 
   function choose(lots: LotRow[]): void {
     const typed = new Map(inputs.map((line) => [line.lot_id, line]));
@@ -88,12 +81,8 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
       back="/lots"
       primary={saveAction(form, t('Save transform'))}
     >
-      <Picker
-        label={t('Facility')}
-        options={namedOptions(ownFacilities)}
-        {...facility}
-        onChange={(id) => (facility.onChange(id), form.state.setValue('inputs', []))}
-      />
+      <StockFacility form={form} />
+      <ProcessTypeField form={form} optional />
       <InputLines form={form} stock={stock} onChoose={() => setChoosing(true)} />
       <OutputLines
         form={form}

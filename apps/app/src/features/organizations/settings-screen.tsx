@@ -9,6 +9,7 @@ import { useDevice } from '~/data/device';
 import { useOnline } from '~/data/queries';
 import { signOut } from '~/data/session';
 import { useWorkplace } from '~/data/workplace';
+import { ChainSettings } from '~/features/lots/chain-settings';
 import { proceed } from '~/features/sign-in/enter';
 import { OrganizationList } from '~/features/sign-in/organization-list';
 import { countryName, dotted } from '~/i18n/format';
@@ -82,6 +83,7 @@ export function SettingsScreen(): ReactNode {
           />
         )}
       </Card>
+      <ChainSettings />
       <Account />
     </Screen>
   );

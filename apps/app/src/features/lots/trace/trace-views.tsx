@@ -2,13 +2,21 @@ import { localOrigins, traceDownstream, traceUpstream } from '@trace/device/lots
 import type { Origin } from '@trace/domain/lots/origins';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLocal } from '~/data/queries';
+import type { ChainUpstream, PlacesAhead } from '@trace/domain/lots/chain';
+import { useListing, useLocal, useOnline } from '~/data/queries';
+import { FACILITY_KIND_LOOKS } from '~/features/organizations/labels';
+import { Button } from '~/ui/button';
+import MapIcon from 'lucide-react-native/icons/map';
+import { selectShipments, shipmentItem } from '../shipments/shipment-rows';
+import { ChainDiagram, OriginMap } from './chain-views';
+import { listOf } from '@trace/device/storage/replica';
+import { sql } from 'kysely';
 import { countryName, dotted, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
-import type { ItemProps } from '~/ui/card';
+import { Card, Item, type ItemProps } from '~/ui/card';
 import { RowsCard } from '~/ui/rows-card';
-import { Loading } from '~/ui/states';
-import { Meter } from '~/ui/status';
+import { Loading, Online } from '~/ui/states';
+import { Meter, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { LOT_STATE_LOOKS } from '../labels';
 import type { LotRow } from '../lot-rows';
@@ -39,7 +47,10 @@ function ShareTable({ title, rows, empty }: { title: string; rows: ShareRow[]; e
   );
 }
 
-function originRow({ share, country, region, producer_id, producer_name }: Origin): ShareRow {
+function originRow(
+  { share, country, region, producer_id, producer_name }: Origin,
+  ownProducers: Set<string | null>,
+): ShareRow {
   const place = country ? dotted(region, countryName(country)) : t('Unknown origin');
   return producer_id
     ? {
@@ -47,23 +58,85 @@ function originRow({ share, country, region, producer_id, producer_name }: Origi
         share,
         title: producer_name ?? place,
         detail: place,
-        href: `/producers/${producer_id}`,
+        href: ownProducers.has(producer_id) ? `/producers/${producer_id}` : undefined,
       }
     : { id: place, share, title: place };
 }
 
-export function Upstream({ lot }: { lot: LotRow }): ReactNode {
-  const trace = useLocal(['upstream', lot.id], (db) => traceUpstream(db, lot.id));
-  if (!trace) return <Loading />;
-  const origins = localOrigins(trace);
+/** The server may not know it yet. */
+const isUnsent = (lot: LotRow): boolean => lot.sync_state === 'pending';
+
+/** The direct buyers of a lot and of those made from it and, beyond them, only countries and kinds of facility. */
+function Buyers({ lotId, lotIds }: { lotId: string; lotIds: string[] }): ReactNode {
+  const sold = useListing(
+    ['buyers', lotId, lotIds.length],
+    (db) =>
+      selectShipments(db)
+        .where(sql<boolean>`shipments.lot_id in ${listOf(lotIds)}`)
+        .orderBy('shipments.at'),
+    10,
+  );
+  const isReceived = sold.rows?.some(({ state }) => state === 'received') ?? false;
+  const ahead = useOnline<{ places: PlacesAhead }>(`/api/lots/${lotId}/downstream`, { enabled: isReceived });
+  if (!sold.total) return null;
   return (
     <>
+      <RowsCard
+        title={t('Direct buyers')}
+        listing={sold}
+        item={(row) => ({ ...shipmentItem(row), href: `/shipments/${row.id}` })}
+        empty=""
+      />
+      {isReceived && (
+        <Online query={ahead}>
+          {({ places }) => (
+            <Card list title={t('Where it has gone since')}>
+              {places.map(({ country, facility_kind }) => (
+                <Item
+                  key={country + facility_kind}
+                  icon={FACILITY_KIND_LOOKS[facility_kind].icon}
+                  title={t(FACILITY_KIND_LOOKS[facility_kind].label)}
+                  detail={countryName(country)}
+                />
+              ))}
+            </Card>
+          )}
+        </Online>
+      )}
+    </>
+  );
+}
+
+export function Upstream({ lot }: { lot: LotRow }): ReactNode {
+  const trace = useLocal(['upstream', lot.id], (db) => traceUpstream(db, lot.id));
+  const [showsMap, setShowsMap] = useState(false);
+  const lots = [...(trace?.lots.values() ?? [])];
+  // What lies past the organization's own gate is never stored on a device.
+  const crossesGate = lots.some(({ made_by }) => made_by === 'receipt');
+  const chain = useOnline<ChainUpstream>(`/api/lots/${lot.id}/chain`, {
+    enabled: (crossesGate || showsMap) && !isUnsent(lot),
+  });
+  if (!trace) return <Loading />;
+  const origins = (crossesGate && chain.data?.origins) || localOrigins(trace);
+  const ownProducers = new Set(lots.map(({ producer_id }) => producer_id));
+  return (
+    <>
+      {crossesGate && isUnsent(lot) && (
+        <Notice tone="neutral">{t('What lies behind your suppliers shows once this lot has synced.')}</Notice>
+      )}
+      {crossesGate && !isUnsent(lot) && (
+        <Online query={chain}>{(found) => <ChainDiagram lot={lot} chain={found} />}</Online>
+      )}
       {trace.links.length > 0 && <TraceDiagram rootId={lot.id} trace={trace} direction="upstream" />}
       <ShareTable
         title={plural(origins.length, '{{count}} origin', '{{count}} origins')}
-        rows={origins.map(originRow)}
+        rows={origins.map((origin) => originRow(origin, ownProducers))}
         empty={t('Its origins have not been synced yet.')}
       />
+      {showsMap && <Online query={chain}>{({ plots }) => <OriginMap plots={plots} />}</Online>}
+      {!showsMap && !isUnsent(lot) && (
+        <Button label={t('Show its plots on a map')} icon={MapIcon} onPress={() => setShowsMap(true)} />
+      )}
     </>
   );
 }
@@ -93,6 +166,7 @@ export function Downstream({ lot }: { lot: LotRow }): ReactNode {
         rows={rows}
         empty={t('Nothing has been made from this lot.')}
       />
+      <Buyers lotId={lot.id} lotIds={[...trace.lots.keys()]} />
     </>
   );
 }

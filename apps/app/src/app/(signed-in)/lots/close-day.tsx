@@ -1,0 +1,1 @@
+export { CloseDayScreen as default } from '~/features/lots/close-day-screen';

@@ -1,0 +1,1 @@
+export { ProcessScreen as default } from '~/features/lots/processes/process-screen';

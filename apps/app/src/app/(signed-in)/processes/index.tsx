@@ -1,0 +1,1 @@
+export { ProcessesScreen as default } from '~/features/lots/processes/processes-screen';

@@ -1,0 +1,1 @@
+export { StartProcessScreen as default } from '~/features/lots/processes/start-process-screen';

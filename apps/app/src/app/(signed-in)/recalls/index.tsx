@@ -1,0 +1,1 @@
+export { RecallsScreen as default } from '~/features/lots/recalls/recalls-screen';

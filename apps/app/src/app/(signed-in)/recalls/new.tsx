@@ -1,0 +1,1 @@
+export { NewRecallScreen as default } from '~/features/lots/recalls/new-recall-screen';

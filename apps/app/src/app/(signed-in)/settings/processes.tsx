@@ -1,0 +1,1 @@
+export { ProcessTypesScreen as default } from '~/features/lots/processes/process-types';

@@ -1,0 +1,1 @@
+export { IntakeScreen as default } from '~/features/lots/intake-screen';

@@ -1,0 +1,132 @@
+import { closeDay, planLoads } from '@trace/domain/lots/day-loads';
+import { sum } from '@trace/domain/quantity';
+import Scale from 'lucide-react-native/icons/scale';
+import { useState, type ReactNode } from 'react';
+import { newId } from '~/data/ids';
+import { useDevice } from '~/data/device';
+import { useLocal } from '~/data/queries';
+import { remember, useWorkplace, usualChoice } from '~/data/workplace';
+import { usePrintLabels } from '~/features/printing/lot-labels';
+import { FormFailure, NumberField, PickerField, saveAction } from '~/forms/fields';
+import { useCommandForm } from '~/forms/use-command-form';
+import { formatQuantity } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { Card, Facts } from '~/ui/card';
+import { namedOptions } from '~/ui/choice';
+import { Grid } from '~/ui/layout';
+import { Screen } from '~/ui/screen';
+import { Empty } from '~/ui/states';
+import { Notice } from '~/ui/status';
+import { useClaimWords } from './claim-words';
+import { LotLabel } from './lot-label';
+import { selectLots } from './lot-rows';
+import { useStock } from './stock';
+
+function ClosedDay({ loadIds }: { loadIds: string[] }): ReactNode {
+  const loads =
+    useLocal(['loads', loadIds], (db) =>
+      selectLots(db).where('lots.id', 'in', loadIds).orderBy('lots.code').execute(),
+    ) ?? [];
+  return (
+    <Screen title={t('The day is closed')} back="/lots" primary={usePrintLabels(async () => loads)}>
+      <Notice tone="good">
+        {t('Put one label on each load. It is scanned and weighed once when it arrives.')}
+      </Notice>
+      <Grid min={280} gap={16}>
+        {loads.map((load) => (
+          <LotLabel key={load.id} lot={load} />
+        ))}
+      </Grid>
+    </Screen>
+  );
+}
+
+function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): ReactNode {
+  const [device, { ownFacilities, liveFacilities, remembered }, sayClaim] = [
+    useDevice(),
+    useWorkplace(),
+    useClaimWords(),
+  ];
+  const form = useCommandForm({
+    command: closeDay,
+    defaults: {
+      facility_id: usualChoice(ownFacilities, remembered.facility_id),
+      to_facility: remembered.loads_to,
+    },
+    toData: ({ loads: typed, ...places }) => ({
+      ...places,
+      loads: planned.map((lots, index) => ({
+        ...(typed as object[] | undefined)?.[index],
+        lot_id: newId(),
+        lot_ids: lots.map(({ id }) => id),
+      })),
+    }),
+    onSaved({ data }) {
+      void remember(device, { loads_to: data.to_facility });
+      onClosed(data.loads.map(({ lot_id }) => lot_id));
+    },
+  });
+  const facilityId = form.state.watch('facility_id') as string | undefined;
+  const planned = planLoads(useStock(facilityId).filter(({ made_by }) => made_by === 'purchase'));
+
+  return (
+    <Screen
+      kind="form"
+      title={t('Close the day')}
+      subtitle={t('One load for each claim')}
+      back="/lots"
+      primary={
+        planned.length > 0 &&
+        saveAction(form, plural(planned.length, 'Make {{count}} load', 'Make {{count}} loads'))
+      }
+    >
+      <Card>
+        <PickerField
+          form={form}
+          name="facility_id"
+          label={t('Facility')}
+          options={namedOptions(ownFacilities)}
+        />
+        <PickerField
+          form={form}
+          name="to_facility"
+          label={t('Send to')}
+          optional
+          hint={t('Leave it empty to keep the loads here.')}
+          options={namedOptions(liveFacilities.filter(({ id }) => id !== facilityId))}
+        />
+      </Card>
+      {planned.map((lots, index) => (
+        <Card key={lots[0].id} title={sayClaim(lots[0])}>
+          <Facts
+            facts={[
+              [t('Commodity'), lots[0].commodity],
+              [t('Purchases'), String(lots.length)],
+              [
+                t('Quantity'),
+                formatQuantity(
+                  sum(lots, (lot) => lot.remaining_g),
+                  lots[0].unit,
+                ),
+              ],
+            ]}
+          />
+          <NumberField form={form} name={`loads.${index}.bags`} label={t('Bags')} whole optional />
+        </Card>
+      ))}
+      {facilityId && planned.length === 0 && (
+        <Empty
+          icon={Scale}
+          title={t('No purchases to load')}
+          text={t('Purchases that are still in stock at this facility show here.')}
+        />
+      )}
+      <FormFailure form={form} />
+    </Screen>
+  );
+}
+
+export function CloseDayScreen(): ReactNode {
+  const [loadIds, setLoadIds] = useState<string[]>();
+  return loadIds ? <ClosedDay loadIds={loadIds} /> : <CloseDayForm onClosed={setLoadIds} />;
+}

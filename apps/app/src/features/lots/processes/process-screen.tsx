@@ -1,0 +1,180 @@
+import { listOf } from '@trace/device/storage/replica';
+import { cancelProcess, closeProcess, feedProcess } from '@trace/domain/lots/processes';
+import type { Process, ProcessType } from '@trace/domain/lots/records';
+import { isExpectedYield } from '@trace/domain/lots/transform';
+import { useLocalSearchParams } from 'expo-router';
+import { sql } from 'kysely';
+import Plus from 'lucide-react-native/icons/plus';
+import Scale from 'lucide-react-native/icons/scale';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+import { newId, useNewId } from '~/data/ids';
+import { useListing, useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { FormDialog } from '~/forms/form-dialog';
+import { useCommandForm } from '~/forms/use-command-form';
+import { dotted, formatMoment, formatQuantity, formatShare } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Card, Facts } from '~/ui/card';
+import { Row } from '~/ui/layout';
+import { RowsCard } from '~/ui/rows-card';
+import { Found, Screen } from '~/ui/screen';
+import { Badge, Notice } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { PROCESS_LOOKS } from '../labels';
+import { lotItem, selectLots, useLot, type LotRow } from '../lot-rows';
+import { ReasonDialog } from '../reason-dialog';
+import { StockInputs, useStock } from '../stock';
+import { OutputLines, type OutputLine } from '../transform-lines';
+import { sayExpectedYield } from './process-types';
+
+interface Props {
+  process: Process;
+  onClose: () => void;
+}
+
+function FeedDialog({ process, onClose }: Props): ReactNode {
+  const form = useCommandForm({
+    command: feedProcess,
+    defaults: { id: process.id, inputs: [] },
+    onSaved: onClose,
+  });
+  return (
+    <FormDialog form={form} title={t('Add inputs')} save={t('Add')} onClose={onClose}>
+      <StockInputs form={form} stock={useStock(process.facility_id)} />
+    </FormDialog>
+  );
+}
+
+function CloseDialog({
+  process,
+  commodity_id,
+  onClose,
+}: Props & { commodity_id: string | undefined }): ReactNode {
+  const form = useCommandForm({
+    command: closeProcess,
+    defaults: { id: process.id, outputs: [{ lot_id: useNewId(), commodity_id }] },
+    onSaved: onClose,
+  });
+  const outputs = form.state.watch('outputs') as OutputLine[];
+  return (
+    <FormDialog form={form} title={t('Weigh the outputs')} save={t('Close the process')} onClose={onClose}>
+      <Text color="muted">{t('{{quantity}} went in.', { quantity: formatQuantity(process.input_g) })}</Text>
+      <OutputLines
+        form={form}
+        lines={outputs}
+        onAdd={() => form.state.setValue('outputs', [...outputs, { lot_id: newId() }])}
+      />
+    </FormDialog>
+  );
+}
+
+function ProcessPage({ process, type }: { process: Process; type: ProcessType }): ReactNode {
+  const { can, facility } = useWorkplace();
+  const [open, setOpen] = useState<'feed' | 'close' | 'cancel'>();
+  const close = (): void => setOpen(undefined);
+  const { id, state, draws, input_g, output_g } = process;
+  const drawn = new Map(draws.map(({ lot_id, qty_g }) => [lot_id, qty_g]));
+  const inputs = useListing(
+    ['process inputs', id, draws.length],
+    (db) => selectLots(db).where(sql<boolean>`lots.id in ${listOf([...drawn.keys()])}`),
+    10,
+  );
+  const outputs = useListing(['process outputs', id, state], (db) =>
+    selectLots(db).where(sql<boolean>`lots.id in ${listOf(process.output_lot_ids)}`),
+  );
+  const first = useLot(draws[0]?.lot_id);
+  const isOpen = state === 'open' && can(closeProcess);
+  const sayDrawn = (lot: LotRow): string => formatQuantity(drawn.get(lot.id) ?? 0, lot.unit);
+
+  return (
+    <Screen
+      title={type.name}
+      subtitle={facility(process.facility_id)?.name}
+      back="/processes"
+      primary={isOpen && { label: t('Weigh the outputs'), icon: Scale, onPress: () => setOpen('close') }}
+      actions={[
+        isOpen && { label: t('Add inputs'), icon: Plus, onPress: () => setOpen('feed') },
+        isOpen && {
+          label: t('Cancel the process'),
+          icon: Undo2,
+          destructive: true,
+          onPress: () => setOpen('cancel'),
+        },
+      ]}
+    >
+      {output_g !== null && !isExpectedYield(type, input_g, output_g) && (
+        <Notice tone="warn" title={t('Unusual yield')}>
+          {sayExpectedYield(type)}
+        </Notice>
+      )}
+      <Card>
+        <Row>
+          <Badge {...PROCESS_LOOKS[state]} />
+        </Row>
+        <Facts
+          facts={[
+            [t('In'), formatQuantity(input_g)],
+            [t('Out'), output_g !== null && formatQuantity(output_g)],
+            [t('Yield'), output_g !== null && formatShare(output_g / input_g)],
+            [t('Started'), formatMoment(process.opened_at)],
+            [t('Ended'), process.closed_at && formatMoment(process.closed_at)],
+          ]}
+        />
+      </Card>
+      {state === 'closed' && (
+        <RowsCard
+          title={t('Comes out')}
+          listing={outputs}
+          item={(lot) => ({ ...lotItem(lot), href: `/lots/${lot.id}` })}
+          empty={t('No lots yet')}
+        />
+      )}
+      <RowsCard
+        title={t('Goes in')}
+        listing={inputs}
+        item={(lot) => ({
+          title: lot.code,
+          detail: dotted(lot.producer, lot.commodity),
+          trailing: <Text variant="strong">{sayDrawn(lot)}</Text>,
+          href: `/lots/${lot.id}`,
+        })}
+        empty={t('No lots yet')}
+      />
+      {open === 'feed' && <FeedDialog process={process} onClose={close} />}
+      {open === 'close' && (
+        <CloseDialog process={process} commodity_id={first?.commodity_id} onClose={close} />
+      )}
+      {open === 'cancel' && (
+        <ReasonDialog
+          label={t('Cancel the process')}
+          text={t('Its inputs are in stock again.')}
+          command={cancelProcess}
+          data={{ id }}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ProcessDetail({ id }: { id: string }): ReactNode {
+  const found = useLocal(['process', id], async (db) => {
+    const process = await db.selectFrom('processes').selectAll().where('id', '=', id).executeTakeFirst();
+    const type = await db
+      .selectFrom('process_types')
+      .selectAll()
+      .where('id', '=', process?.process_type_id ?? '')
+      .executeTakeFirst();
+    return process && type && { process, type };
+  });
+  return (
+    <Found record={found} back="/processes">
+      {(both) => <ProcessPage key={id} {...both} />}
+    </Found>
+  );
+}
+
+export function ProcessScreen(): ReactNode {
+  return <ProcessDetail id={useLocalSearchParams<{ id: string }>().id} />;
+}

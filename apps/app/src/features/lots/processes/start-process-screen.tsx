@@ -1,0 +1,39 @@
+import { openProcess } from '@trace/domain/lots/processes';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useNewId } from '~/data/ids';
+import { useWorkplace, usualChoice } from '~/data/workplace';
+import { FormFailure, saveAction } from '~/forms/fields';
+import { useCommandForm } from '~/forms/use-command-form';
+import { t } from '~/i18n/t';
+import { Screen } from '~/ui/screen';
+import { StockFacility, StockInputs, useStock } from '../stock';
+import { ProcessTypeField } from './process-types';
+
+export function StartProcessScreen(): ReactNode {
+  const { ownFacilities, remembered } = useWorkplace();
+  const form = useCommandForm({
+    command: openProcess,
+    defaults: {
+      id: useNewId(),
+      facility_id: usualChoice(ownFacilities, remembered.transforming_at ?? remembered.facility_id),
+      inputs: [],
+    },
+    onSaved: ({ data }) => router.replace(`/processes/${data.id}`),
+  });
+  const stock = useStock(form.state.watch('facility_id') as string | undefined);
+  return (
+    <Screen
+      kind="form"
+      title={t('Start a process')}
+      subtitle={t('You can add more to it later')}
+      back="/processes"
+      primary={saveAction(form, t('Start'))}
+    >
+      <StockFacility form={form} />
+      <ProcessTypeField form={form} />
+      <StockInputs form={form} stock={stock} />
+      <FormFailure form={form} />
+    </Screen>
+  );
+}

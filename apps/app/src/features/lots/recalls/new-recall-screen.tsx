@@ -1,0 +1,133 @@
+import { matches } from '@trace/device/search';
+import type { LocalDb } from '@trace/device/storage/tables';
+import { issueRecall } from '@trace/domain/lots/recall';
+import { router, useLocalSearchParams } from 'expo-router';
+import { sql, type RawBuilder } from 'kysely';
+import { useState, type ReactNode } from 'react';
+import { useNewId } from '~/data/ids';
+import { useListing, useLocal } from '~/data/queries';
+import { FormFailure, saveAction, TextField } from '~/forms/fields';
+import { useCommandForm } from '~/forms/use-command-form';
+import { msg, plural, t } from '~/i18n/t';
+import { Card } from '~/ui/card';
+import { optionsOf, Tabs, type Option } from '~/ui/choice';
+import { confirm } from '~/ui/overlays';
+import { Picker } from '~/ui/picker';
+import { RowsCard } from '~/ui/rows-card';
+import { Screen } from '~/ui/screen';
+import { lotItem, selectLots } from '../lot-rows';
+
+const SOURCES = { lot: msg('Lot'), producer: msg('Producer'), plot: msg('Plot') };
+type Source = keyof typeof SOURCES;
+
+const MOST_OPTIONS = 50;
+
+function findSources(db: LocalDb, source: Source, typed: string, chosenId: string | null): Promise<Option[]> {
+  const [rows, found] = {
+    lot: [
+      sql`select lots.id as value, code as label, commodities.name as detail from lots join commodities on commodities.id = commodity_id`,
+      matches(typed, 'lots.search'),
+    ],
+    producer: [
+      sql`select id as value, name as label, code as detail from producers`,
+      matches(typed, 'producers.search'),
+    ],
+    plot: [
+      sql`select plots.id as value, name || coalesce(' · ' || ref, '') as label, code || ' · ' || round(area_ha, 2) || ' ha' as detail from plots join producers on producers.id = producer_id`,
+      matches(typed, 'producers.search', 'plots.search'),
+    ],
+  }[source];
+  return sql<Option>`${rows} where ${found} order by value = ${chosenId} desc, label limit ${MOST_OPTIONS}`
+    .execute(db)
+    .then((result) => result.rows);
+}
+
+/** What the recall will reach within the organization. */
+function isAffected(source: Source, id: string | null): RawBuilder<boolean> {
+  const first = {
+    lot: sql`select ${id}`,
+    producer: sql`select id from lots where producer_id = ${id}`,
+    plot: sql`select lot_id from purchases where plot_id = ${id} or (plot_id is null and producer_id = (select producer_id from plots where id = ${id}))`,
+  }[source];
+  return sql`lots.state <> 'reversed' and lots.id in (
+    with recursive reached (id) as (${first} union
+      select made.value from reached cross join lot_events event on event.lot_id = reached.id, json_each(event.linked_lot_ids) made
+      where event.kind in ('transform_in', 'split'))
+    select id from reached)`;
+}
+
+export function NewRecallScreen(): ReactNode {
+  const { lot } = useLocalSearchParams<{ lot?: string }>();
+  const [[source, id], setSource] = useState<[Source, string | null]>(['lot', lot ?? null]);
+  const [typed, setTyped] = useState('');
+  const options =
+    useLocal(['recall sources', source, typed, id], (db) => findSources(db, source, typed, id), {
+      keepPrevious: true,
+    }) ?? undefined;
+  const affected = useListing(
+    ['to recall', source, id],
+    (db) => selectLots(db).where(isAffected(source, id)).orderBy('lots.remaining_g', 'desc'),
+    10,
+  );
+  const form = useCommandForm({
+    command: issueRecall,
+    defaults: { id: useNewId() },
+    toData: (values) => ({ ...values, [`${source}_id`]: id }),
+    shouldSave: () =>
+      confirm({
+        title: t('Send this recall?'),
+        text: t(
+          'Every organization that got any of the goods is told, and the public pages show a notice. It cannot be taken back.',
+        ),
+        yes: t('Send the recall'),
+        destructive: true,
+      }),
+    onSaved: ({ data }) => router.replace(`/recalls/${data.id}`),
+  });
+
+  return (
+    <Screen kind="form" title={t('Start a recall')} back="/recalls" primary={saveAction(form, t('Recall'))}>
+      <Card>
+        <Tabs
+          value={source}
+          options={optionsOf(SOURCES)}
+          onChange={(next) => (setSource([next, null]), setTyped(''))}
+        />
+        <Picker
+          label={t(SOURCES[source])}
+          options={options}
+          value={id}
+          onSearch={setTyped}
+          onChange={(next) => setSource([source, next])}
+        />
+        <TextField
+          form={form}
+          name="reason"
+          label={t('Reason')}
+          hint={t('Stays within your organization.')}
+          multiline
+        />
+        <TextField
+          form={form}
+          name="notice"
+          label={t('Notice to holders')}
+          hint={t('Goes to all who got any of the goods. Name no producer or business.')}
+          multiline
+        />
+      </Card>
+      {id && (
+        <RowsCard
+          title={plural(
+            affected.total ?? 0,
+            '{{count}} affected lot of yours',
+            '{{count}} affected lots of yours',
+          )}
+          listing={affected}
+          item={lotItem}
+          empty={t('No lot has come from here.')}
+        />
+      )}
+      <FormFailure form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { dispatchDelivery } from '@trace/domain/lots/dispatch';
+import { toGrams } from '@trace/domain/quantity';
+import { useState, type ReactNode } from 'react';
+import { newId, useNewId } from '~/data/ids';
+import { useListing } from '~/data/queries';
+import { useWorkplace, usualChoice } from '~/data/workplace';
+import { usePrintLabels } from '~/features/printing/lot-labels';
+import { FormFailure, saveAction } from '~/forms/fields';
+import { useCommandForm } from '~/forms/use-command-form';
+import { t } from '~/i18n/t';
+import { Card } from '~/ui/card';
+import { RowsCard } from '~/ui/rows-card';
+import { Screen } from '~/ui/screen';
+import { Notice } from '~/ui/status';
+import { lotItem, selectLots } from '../lot-rows';
+import { StockFacility, StockInputs, useStock } from '../stock';
+import type { InputLine } from '../transform-lines';
+import { BuyerFields } from './buyer-fields';
+import { useDeliveryNote } from './delivery-note';
+
+function Dispatched({ id }: { id: string }): ReactNode {
+  const listing = useListing(['delivery', id], (db) =>
+    selectLots(db).where(
+      'lots.id',
+      'in',
+      db.selectFrom('lot_events').select('lot_id').where('delivery_id', '=', id),
+    ),
+  );
+  return (
+    <Screen
+      kind="form"
+      title={t('Dispatched')}
+      back="/shipments"
+      primary={useDeliveryNote()(id)}
+      actions={[usePrintLabels(listing.read)]}
+    >
+      <Notice tone="good">
+        {t('Send the delivery note with the goods. A part that was split off has a new label.')}
+      </Notice>
+      <RowsCard
+        listing={listing}
+        item={(lot) => ({ ...lotItem(lot), href: `/lots/${lot.id}` })}
+        empty={t('No lots yet')}
+      />
+    </Screen>
+  );
+}
+
+function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): ReactNode {
+  const { ownFacilities, remembered } = useWorkplace();
+  const form = useCommandForm({
+    command: dispatchDelivery,
+    defaults: {
+      id,
+      facility_id: usualChoice(ownFacilities, remembered.transforming_at ?? remembered.receiving_at),
+      inputs: [],
+    },
+    toData({ facility_id: from_facility, inputs, ...terms }) {
+      const left = new Map(stock.map((lot) => [lot.id, lot.remaining_g]));
+      // An emptied quantity must be refused, and not taken for the whole lot.
+      const lots = (inputs as InputLine[]).map(({ lot_id, qty }) =>
+        toGrams(qty ?? 0) === left.get(lot_id)
+          ? { lot_id, from_facility }
+          : { lot_id, from_facility, qty: qty ?? 0, new_lot_id: newId() },
+      );
+      return { ...terms, lots };
+    },
+    onSaved,
+  });
+  const stock = useStock(form.state.watch('facility_id') as string | undefined);
+  const isEmpty = (form.state.watch('inputs') as InputLine[]).length === 0;
+  return (
+    <Screen
+      kind="form"
+      title={t('Dispatch lots')}
+      back="/shipments"
+      primary={{ ...saveAction(form, t('Dispatch')), disabled: isEmpty }}
+    >
+      <StockFacility form={form} />
+      <StockInputs form={form} stock={stock} title={t('Goes out')} />
+      <Card>
+        <BuyerFields form={form} />
+      </Card>
+      <FormFailure form={form} />
+    </Screen>
+  );
+}
+
+export function DispatchScreen(): ReactNode {
+  const [id, [isSaved, setSaved]] = [useNewId(), useState(false)];
+  return isSaved ? <Dispatched id={id} /> : <DispatchForm id={id} onSaved={() => setSaved(true)} />;
+}

@@ -1,0 +1,44 @@
+import type { LocalDb, Tables } from '@trace/device/storage/tables';
+import type { Shipment } from '@trace/domain/lots/records';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import type { SelectQueryBuilder } from 'kysely';
+import { dotted, formatQuantity } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import type { ItemProps } from '~/ui/card';
+import { Badge } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { SHIPMENT_LOOKS } from '../labels';
+
+export type ShipmentRow = Shipment & { partner: string | null };
+
+export const selectShipments = (
+  db: LocalDb,
+): SelectQueryBuilder<Tables, 'shipments' | 'partners', ShipmentRow> =>
+  db
+    .selectFrom('shipments')
+    .leftJoin('partners', 'partners.partner_org_id', 'shipments.partner_org_id')
+    .selectAll('shipments')
+    .select('partners.name as partner') as never;
+
+export const sayPartner = ({ direction, partner }: ShipmentRow): string =>
+  direction === 'in' ? t('From {{partner}}', { partner }) : t('To {{partner}}', { partner });
+
+/** The buyer's scale less the seller's. */
+export function sayDifference({ qty_g, received_g, unit }: Shipment): string | null {
+  if (received_g === null) return null;
+  const sign = received_g > qty_g ? '+' : received_g < qty_g ? '−' : '';
+  return sign + formatQuantity(Math.abs(received_g - qty_g), unit);
+}
+
+export const shipmentItem = (shipment: ShipmentRow): ItemProps => ({
+  icon: shipment.direction === 'in' ? ArrowDownLeft : ArrowUpRight,
+  title: sayPartner(shipment),
+  detail: dotted(shipment.lot_code, shipment.commodity_name, sayDifference(shipment)),
+  trailing: (
+    <>
+      <Text variant="strong">{formatQuantity(shipment.qty_g, shipment.unit)}</Text>
+      <Badge {...SHIPMENT_LOOKS[shipment.state]} />
+    </>
+  ),
+});

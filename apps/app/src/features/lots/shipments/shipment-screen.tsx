@@ -1,0 +1,203 @@
+import { receiveLot } from '@trace/domain/lots/receive';
+import { raiseDisclosure, refuseShipment } from '@trace/domain/lots/shipments';
+import { useLocalSearchParams } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import Package from 'lucide-react-native/icons/package';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import PackageX from 'lucide-react-native/icons/package-x';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+import { useNewId } from '~/data/ids';
+import { useLocal } from '~/data/queries';
+import { useWorkplace, usualChoice } from '~/data/workplace';
+import { NumberField, PickerField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useCommandForm } from '~/forms/use-command-form';
+import { dotted, entryUnit, formatMoment, formatQuantity } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Card, Facts, Item } from '~/ui/card';
+import { namedOptions } from '~/ui/choice';
+import { Row } from '~/ui/layout';
+import { Found, Screen } from '~/ui/screen';
+import { Badge, Notice } from '~/ui/status';
+import { useClaimWords } from '../claim-words';
+import { DISCLOSURE_LABELS, SHIPMENT_LOOKS } from '../labels';
+import { takingBack } from '../lot-corrections';
+import { useLot } from '../lot-rows';
+import { MeasureFields, sayMeasures } from '../measure-fields';
+import { ReasonDialog } from '../reason-dialog';
+import { HoldNotices } from '../recalls/hold-notices';
+import { DisclosureField } from './buyer-fields';
+import { useDeliveryNote } from './delivery-note';
+import { sayDifference, sayPartner, selectShipments, type ShipmentRow } from './shipment-rows';
+
+interface Props {
+  shipment: ShipmentRow;
+  onClose: () => void;
+}
+
+function AcceptDialog({ shipment, onClose }: Props): ReactNode {
+  const { ownFacilities, liveCommodities, commodity, remembered } = useWorkplace();
+  const form = useCommandForm({
+    command: receiveLot,
+    defaults: {
+      lot_id: shipment.lot_id,
+      new_lot_id: useNewId(),
+      facility_id: shipment.to_facility ?? usualChoice(ownFacilities, remembered.receiving_at),
+    },
+    onSaved: onClose,
+  });
+  const { unit } = commodity(form.state.watch('commodity_id') as string | undefined) ?? shipment;
+  return (
+    <FormDialog
+      form={form}
+      title={t('Accept {{code}}', { code: shipment.lot_code })}
+      save={t('Accept')}
+      onClose={onClose}
+    >
+      <PickerField
+        form={form}
+        name="facility_id"
+        label={t('Receiving at')}
+        options={namedOptions(ownFacilities)}
+      />
+      <NumberField
+        form={form}
+        name="qty"
+        label={t('Weight on the scale')}
+        optional
+        suffix={entryUnit(unit)}
+        hint={t('{{quantity}} was sent. The seller sees any difference.', {
+          quantity: formatQuantity(shipment.qty_g, shipment.unit),
+        })}
+      />
+      <MeasureFields form={form} />
+      <PickerField
+        form={form}
+        name="commodity_id"
+        label={t('Keep it as')}
+        optional
+        hint={t('Otherwise it stays {{name}}.', { name: shipment.commodity_name })}
+        options={namedOptions(liveCommodities)}
+      />
+    </FormDialog>
+  );
+}
+
+function DiscloseDialog({ shipment: { id, disclose }, onClose }: Props): ReactNode {
+  const form = useCommandForm({ command: raiseDisclosure, defaults: { id, disclose }, onSaved: onClose });
+  return (
+    <FormDialog form={form} title={t('Disclose more')} save={t('Disclose')} onClose={onClose}>
+      <DisclosureField form={form} />
+    </FormDialog>
+  );
+}
+
+function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
+  const [{ can }, sayClaim, deliveryNote] = [useWorkplace(), useClaimWords(), useDeliveryNote()];
+  const [open, setOpen] = useState<'accept' | 'refuse' | 'disclose' | 'take_back'>();
+  const close = (): void => setOpen(undefined);
+  const { id, direction, state, unit, received_g, delivery_id } = shipment;
+  const isOurs = direction === 'out';
+  const lot = useLot(isOurs ? shipment.lot_id : shipment.received_lot_id);
+  const awaitsUs = !isOurs && state === 'sent' && can(receiveLot);
+  const isLive = state === 'sent' || state === 'received';
+  const isOut = isOurs && lot?.state === 'dispatched' && (state === 'sent' || state === 'refused');
+
+  return (
+    <Screen
+      title={shipment.lot_code}
+      subtitle={sayPartner(shipment)}
+      back="/shipments"
+      primary={
+        awaitsUs
+          ? { label: t('Weigh and accept'), icon: PackageCheck, onPress: () => setOpen('accept') }
+          : isOurs && delivery_id !== null && deliveryNote(delivery_id)
+      }
+      actions={[
+        awaitsUs && {
+          label: t('Refuse'),
+          icon: PackageX,
+          destructive: true,
+          onPress: () => setOpen('refuse'),
+        },
+        isOut &&
+          can(receiveLot) && {
+            label: t('Take back into stock'),
+            icon: Undo2,
+            onPress: () => setOpen('take_back'),
+          },
+        isOurs &&
+          isLive &&
+          shipment.disclose !== 'producers' &&
+          can(raiseDisclosure) && {
+            label: t('Disclose more'),
+            icon: Eye,
+            onPress: () => setOpen('disclose'),
+          },
+      ]}
+    >
+      {state === 'sent' && <HoldNotices recallIds={shipment.hold_ids} />}
+      {shipment.reason && (
+        <Notice tone="warn" title={t(SHIPMENT_LOOKS[state].label)}>
+          {shipment.reason}
+        </Notice>
+      )}
+      <Card>
+        <Row>
+          <Badge {...SHIPMENT_LOOKS[state]} />
+        </Row>
+        <Facts
+          facts={[
+            [t('Sent'), formatQuantity(shipment.qty_g, unit)],
+            [t('Weight on the scale'), received_g !== null && formatQuantity(received_g, unit)],
+            [t('Difference'), sayDifference(shipment)],
+            [t('Commodity'), dotted(shipment.commodity_name, shipment.grade)],
+            [t('Claim'), sayClaim(shipment)],
+            [t('Bags and moisture'), sayMeasures(shipment)],
+            [t('Origin disclosed'), t(DISCLOSURE_LABELS[shipment.disclose])],
+            [t('Waybill or vehicle'), shipment.reference],
+            [t('Dispatched'), formatMoment(shipment.at)],
+          ]}
+        />
+      </Card>
+      {lot && (
+        <Card list>
+          <Item
+            icon={Package}
+            title={t('Your lot {{code}}', { code: lot.code })}
+            detail={lot.facility}
+            href={`/lots/${lot.id}`}
+          />
+        </Card>
+      )}
+      {open === 'accept' && <AcceptDialog shipment={shipment} onClose={close} />}
+      {open === 'disclose' && <DiscloseDialog shipment={shipment} onClose={close} />}
+      {open === 'take_back' && <ReasonDialog {...takingBack(shipment.lot_id)} onClose={close} />}
+      {open === 'refuse' && (
+        <ReasonDialog
+          label={t('Refuse the shipment')}
+          text={t('It adds nothing to your stock. The seller reads your reason.')}
+          command={refuseShipment}
+          data={{ id }}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ShipmentDetail({ id }: { id: string }): ReactNode {
+  const found = useLocal(['shipment', id], (db) =>
+    selectShipments(db).where('shipments.id', '=', id).executeTakeFirst(),
+  );
+  return (
+    <Found record={found} back="/shipments">
+      {(shipment) => <ShipmentPage key={id} shipment={shipment} />}
+    </Found>
+  );
+}
+
+export function ShipmentScreen(): ReactNode {
+  return <ShipmentDetail id={useLocalSearchParams<{ id: string }>().id} />;
+}

@@ -1,0 +1,75 @@
+import { toKg } from '@trace/domain/quantity';
+import { useState, type ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import type { Form } from '~/forms/use-form';
+import { t } from '~/i18n/t';
+import { namedOptions } from '~/ui/choice';
+import { Picker } from '~/ui/picker';
+import { useField } from '~/forms/fields';
+import { LotChooser } from './lot-chooser';
+import { selectLots, type LotRow } from './lot-rows';
+import { InputLines, type InputLine } from './transform-lines';
+
+/** The lots that can be worked with at a facility, oldest first. */
+export const useStock = (facilityId: string | null | undefined): LotRow[] =>
+  useLocal(['stock', facilityId], (db) =>
+    selectLots(db)
+      .where('lots.facility_id', '=', facilityId ?? '')
+      .where('lots.state', 'in', ['created', 'received'])
+      .orderBy('lots.made_at')
+      .execute(),
+  )?.filter(({ hold_ids }) => hold_ids.length === 0) ?? [];
+
+/** A form's `facility_id`. Another choice empties its `inputs`. */
+export function StockFacility({ form }: { form: Form }): ReactNode {
+  const [facility] = useField<string>(form, 'facility_id');
+  return (
+    <Picker
+      label={t('Facility')}
+      options={namedOptions(useWorkplace().ownFacilities)}
+      {...facility}
+      onChange={(id) => (facility.onChange(id), form.state.setValue('inputs', []))}
+    />
+  );
+}
+
+/** A form's `inputs`: lots chosen from the stock, each whole unless less is typed. */
+export function StockInputs({
+  form,
+  stock,
+  title,
+}: {
+  form: Form;
+  stock: LotRow[];
+  title?: string;
+}): ReactNode {
+  const [isChoosing, setChoosing] = useState(false);
+  const inputs = form.state.watch('inputs') as InputLine[];
+  function choose(lots: LotRow[]): void {
+    const typed = new Map(inputs.map((line) => [line.lot_id, line]));
+    form.state.clearErrors();
+    form.state.setValue(
+      'inputs',
+      lots.map((lot) => typed.get(lot.id) ?? { lot_id: lot.id, qty: toKg(lot.remaining_g) }),
+    );
+  }
+  return (
+    <>
+      <InputLines
+        form={form}
+        title={title}
+        stock={new Map(stock.map((lot) => [lot.id, lot]))}
+        onChoose={() => setChoosing(true)}
+      />
+      {isChoosing && (
+        <LotChooser
+          lots={stock}
+          chosen={inputs.map(({ lot_id }) => lot_id)}
+          onChoose={choose}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

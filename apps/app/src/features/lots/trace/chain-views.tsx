@@ -1,0 +1,75 @@
+import type { ChainStop, ChainUpstream } from '@trace/domain/lots/chain';
+import type { ReactNode } from 'react';
+import { useWorkplace } from '~/data/workplace';
+import { MapView } from '~/features/map/map-view';
+import { FACILITY_KIND_LOOKS } from '~/features/organizations/labels';
+import { countryName, formatQuantity, formatShare } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { Notice } from '~/ui/status';
+import type { LotRow } from '../lot-rows';
+import { FlowDiagram, type GroupLook } from './flow-diagram';
+import { foldFlow, type FlowGroup } from './fold';
+
+const placeOf = ({ region, country }: ChainStop): string =>
+  region ?? (country ? countryName(country) : t('Unknown origin'));
+
+/** The businesses that a lot passed through, as far as its sellers let them be told apart. */
+export function ChainDiagram({
+  lot,
+  chain: { stops, links },
+}: {
+  lot: LotRow;
+  chain: ChainUpstream;
+}): ReactNode {
+  const { org } = useWorkplace();
+  const byId = new Map(stops.map((stop) => [stop.id, stop]));
+  const stopOf = (id: string): ChainStop => byId.get(id) as ChainStop;
+
+  function look({ members, kind, share }: FlowGroup): GroupLook {
+    const [stop, figure] = [stopOf(members[0] as string), formatShare(share)];
+    if (stop.kind === 'own')
+      return { title: org.name, detail: lot.commodity ?? '', figure: formatQuantity(lot.qty_g, lot.unit) };
+    if (members.length > 1) {
+      const detail =
+        stop.kind === 'origin'
+          ? plural(members.length, '{{count}} origin', '{{count}} origins')
+          : plural(members.length, '{{count}} supplier', '{{count}} suppliers');
+      return { title: kind ?? t('Others'), detail, figure };
+    }
+    const title = stop.name ?? (stop.facility_kind && t(FACILITY_KIND_LOOKS[stop.facility_kind].label));
+    return title
+      ? { title, detail: placeOf(stop), figure }
+      : { title: placeOf(stop), detail: stop.country ? countryName(stop.country) : '', figure };
+  }
+  return (
+    <FlowDiagram
+      rootAt="bottom"
+      look={look}
+      fold={(perRow) =>
+        foldFlow({
+          root: stops[0]?.id ?? '',
+          links,
+          perRow,
+          isOutermost: (id) => stopOf(id).kind === 'origin',
+          kindsOf: (id) => [placeOf(stopOf(id))],
+        })
+      }
+    />
+  );
+}
+
+export function OriginMap({ plots }: Pick<ChainUpstream, 'plots'>): ReactNode {
+  if (plots.length === 0)
+    return (
+      <Notice tone="neutral">
+        {t('No plot behind this lot is mapped and disclosed to you. Its seller can disclose more.')}
+      </Notice>
+    );
+  return (
+    <MapView
+      height={380}
+      label={plural(plots.length, 'Map of {{count}} plot', 'Map of {{count}} plots')}
+      plots={plots}
+    />
+  );
+}
