@@ -179,6 +179,9 @@ export const CATALOGUE = {
   already_reviewed: rule(msg('This inspection has already been reviewed.')),
   certificate_needed: rule(msg("Record the group's valid certificate for this standard first.")),
   inspection_too_old: rule(msg('Producer {{code}} has no passed inspection from the last 12 months.')),
+  no_claim_to_restore: rule(
+    msg('The producer must have been in good standing at the purchase, and be so again now.'),
+  ),
   share_with_self: rule(msg('An organization cannot share with itself.')),
   no_live_share: forbidden(msg('This organization does not share its evidence with you. Ask it for access.')),
   season_overlaps: rule(msg('These dates overlap the season {{name}}.')),

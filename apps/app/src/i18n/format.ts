@@ -61,6 +61,11 @@ const momentFormat = new Intl.DateTimeFormat(locale, {
 export const formatDay = (iso: string): string => dayFormat.format(parseISO(iso));
 export const formatMoment = (instant: string): string => momentFormat.format(parseISO(instant));
 
+const monthFormat = new Intl.DateTimeFormat(locale, { month: 'short', year: 'numeric' });
+
+/** Takes yyyy-mm. */
+export const formatMonth = (month: string): string => monthFormat.format(parseISO(month));
+
 export const countryName = (code: string): string => countries[code as TCountryCode]?.name ?? code;
 
 /** Joins the parts that are there into one line of detail. */

@@ -1,6 +1,16 @@
+import { recordFinding } from '@trace/domain/certification/findings';
+import { approveInspection } from '@trace/domain/certification/inspections';
+import { exceptions, inspections } from '@trace/domain/certification/records';
+import { createStandard } from '@trace/domain/certification/standards';
 import { lots, purchases } from '@trace/domain/lots/records';
 import { plots } from '@trace/domain/plots/records';
 import { producers } from '@trace/domain/producers/records';
+import BookCheck from 'lucide-react-native/icons/book-check';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Eye from 'lucide-react-native/icons/eye';
+import FileSearch from 'lucide-react-native/icons/file-search';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import House from 'lucide-react-native/icons/house';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -26,7 +36,12 @@ export interface Destination {
 }
 
 const CHAIN = msg('Supply chain');
+const CERTIFICATION = msg('Certification');
 const ORGANIZATION = msg('Organization');
+
+const certifies = ({ org }: Workplace): boolean =>
+  org.modules.includes('certification') && org.type !== 'auditor' && org.type !== 'standard_body';
+const oversees = (workplace: Workplace): boolean => certifies(workplace) && workplace.reads(exceptions);
 
 /** The top-level screens. A phone has tabs for the first few that a user has, and the rest under More. */
 const DESTINATIONS: readonly Destination[] = [
@@ -68,6 +83,45 @@ const DESTINATIONS: readonly Destination[] = [
     icon: OctagonAlert,
     group: CHAIN,
     isFor: ({ reads }) => reads(lots),
+  },
+  { href: '/compliance', label: msg('Compliance'), icon: ChartPie, group: CERTIFICATION, isFor: oversees },
+  {
+    href: '/inspections',
+    label: msg('Inspections'),
+    icon: ClipboardCheck,
+    group: CERTIFICATION,
+    isFor: (workplace) => certifies(workplace) && workplace.reads(inspections),
+  },
+  {
+    href: '/audits',
+    label: msg('Audits'),
+    icon: FileSearch,
+    group: CERTIFICATION,
+    isFor: ({ can }) => can(recordFinding),
+  },
+  {
+    href: '/rates',
+    label: msg('Rates'),
+    icon: ChartPie,
+    group: CERTIFICATION,
+    isFor: ({ org, user }) =>
+      user.roles.includes('standard_setter') &&
+      (org.type === 'standard_body' || !user.roles.includes('admin')),
+  },
+  {
+    href: '/standards',
+    label: msg('Standards'),
+    icon: BookCheck,
+    group: CERTIFICATION,
+    isFor: ({ can }) => can(createStandard) || can(approveInspection),
+  },
+  { href: '/shares', label: msg('Auditors'), icon: Eye, group: CERTIFICATION, isFor: oversees },
+  {
+    href: '/exceptions',
+    label: msg('Exceptions'),
+    icon: TriangleAlert,
+    group: CERTIFICATION,
+    isFor: ({ reads }) => reads(exceptions),
   },
   { href: '/sync', label: msg('Sync'), icon: RefreshCw, group: ORGANIZATION },
   { href: '/settings', label: msg('Settings'), icon: Settings, group: ORGANIZATION },

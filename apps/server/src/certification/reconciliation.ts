@@ -24,7 +24,7 @@ export async function reconcile(
     moves as (
       select made_at as at, case when made_by in ('purchase', 'intake', 'receipt') then 'in' else 'inner' end as way, qty_g * weight as grams from held
       union all
-      select at, case when kind = 'dispatch' then 'out' else 'inner' end, -drawn_g * weight
+      select at, case when kind in ('dispatch', 'cancel') then 'out' else 'inner' end, -drawn_g * weight
       from lot_events join held on held.id = lot_id where drawn_g <> 0)
     select sum(grams) filter (where at < ${from}) as opening,
       sum(grams) filter (where at >= ${from} and at < ${until} and way = 'in') as "in",

@@ -38,8 +38,8 @@ export function openFolderStore(db: Database, folder: string): PhotoStore {
       .update(`${action}\n${key}\n${expires}`)
       .digest();
 
-  async function address(action: string, key: string): Promise<string> {
-    const expires = Math.floor(Date.now() / 1000) + URL_LIFETIME_SECONDS;
+  async function address(action: string, key: string, seconds = URL_LIFETIME_SECONDS): Promise<string> {
+    const expires = Math.floor(Date.now() / 1000) + seconds;
     return `${PATH}?key=${key}&expires=${expires}&signature=${(await sign(action, key, expires)).toString('hex')}`;
   }
 
@@ -57,7 +57,7 @@ export function openFolderStore(db: Database, folder: string): PhotoStore {
       url: await address(`PUT ${bytes}`, key),
       headers: { 'content-type': PHOTO_TYPE },
     }),
-    signDownload: async (key) => address('GET', key),
+    signDownload: async (key, seconds) => address('GET', key, seconds),
     has: async (key) => existsSync(fileOf(key)),
     read: async (key) => ((await store.has(key)) ? readFile(fileOf(key)) : undefined),
     delete: (key) => rm(fileOf(key), { force: true }),

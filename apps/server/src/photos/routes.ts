@@ -6,6 +6,9 @@ import { z } from 'zod';
 import type { Routes } from '../http/routes.ts';
 import { mayReadPhoto } from './access.ts';
 
+/** A signed address cannot be taken back, so an auditor's must not outlast a revoked Share by much. */
+const SHARED_URL_SECONDS = 30;
+
 export const photoRoutes: Routes = (app, services) => {
   const { db, config, photos } = services;
   const absolute = (url: string, { protocol, host }: Pick<FastifyRequest, 'protocol' | 'host'>): string =>
@@ -40,7 +43,8 @@ export const photoRoutes: Routes = (app, services) => {
     },
     async (request) => {
       if (!(await mayReadPhoto(db, request.caller, request.query.key))) refuse('no_such_record');
-      return { url: absolute(await photos.signDownload(request.query.key), request) };
+      const seconds = orgOfPhoto(request.query.key) === request.caller.orgId ? undefined : SHARED_URL_SECONDS;
+      return { url: absolute(await photos.signDownload(request.query.key, seconds), request) };
     },
   );
 

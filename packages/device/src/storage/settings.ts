@@ -16,6 +16,8 @@ export interface Settings {
   last_sync_at?: string;
   /** What the user chose last time in each form, as JSON. */
   remembered?: string;
+  /** The last answers of the organization's own dashboard, as JSON. */
+  last_figures?: string;
   /** The tables and columns that the replica was last shaped for. */
   replica_shape?: string;
 }

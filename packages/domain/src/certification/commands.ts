@@ -1,7 +1,7 @@
 import type { Command } from '../commands/command.ts';
 import { certificateCommands, setManyStandings } from './certificates.ts';
 import { addCorrectiveAction, closeCorrectiveAction } from './corrective-actions.ts';
-import { resolveException } from './exceptions.ts';
+import { resolveException } from './resolve-exception.ts';
 import { answerFinding, closeFinding, recordFinding } from './findings.ts';
 import { approveInspection, rejectInspection, submitInspection } from './inspections.ts';
 import { reorderRequirements, requirementCommands } from './requirements.ts';

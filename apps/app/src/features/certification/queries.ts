@@ -1,5 +1,5 @@
 import { dayIn } from '@trace/domain/calendar';
-import type { Requirement, Standard } from '@trace/domain/certification/records';
+import type { Requirement, Standard, Standing } from '@trace/domain/certification/records';
 import { useState } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
@@ -21,6 +21,11 @@ export const useChecklist = (standardId: string | null | undefined): Requirement
       .orderBy('position')
       .orderBy('code')
       .execute(),
+  ) ?? undefined;
+
+export const useStandings = (producerId: string): Standing[] | undefined =>
+  useLocal(['all standings', producerId], (db) =>
+    db.selectFrom('standings').selectAll().where('producer_id', '=', producerId).execute(),
   ) ?? undefined;
 
 /** The applied standards, each once across its versions. */

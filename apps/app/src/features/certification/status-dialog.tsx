@@ -7,8 +7,10 @@ import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
+import { familyOptions, useStandards } from './queries';
 
 export function StatusDialog({ producer, onClose }: { producer: Producer; onClose: () => void }): ReactNode {
+  const families = familyOptions(useStandards());
   const form = useCommandForm({
     command: setStatus,
     defaults: { producer_id: producer.id, status: producer.status },
@@ -21,6 +23,16 @@ export function StatusDialog({ producer, onClose }: { producer: Producer; onClos
       save={t('Save status')}
       onClose={onClose}
     >
+      {families.length > 0 && (
+        <ChoiceField
+          form={form}
+          name="standard_id"
+          label={t('Standard')}
+          optional
+          options={families}
+          hint={t("With none chosen, this applies to all of the producer's.")}
+        />
+      )}
       <ChoiceField
         form={form}
         name="status"

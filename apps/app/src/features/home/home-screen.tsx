@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
 import { ActiveHolds } from '~/features/lots/recalls/hold-notices';
 import { IncomingShipments } from '~/features/lots/shipments/incoming-shipments';
+import { CertificationTiles } from '~/features/certification/home-tiles';
 import { SyncSummary } from '~/features/sync/sync-summary';
 import { SyncWarnings } from '~/features/sync/sync-warnings';
 import { t } from '~/i18n/t';
@@ -28,6 +29,7 @@ export function HomeScreen(): ReactNode {
       <ActiveHolds />
       <Jobs />
       <IncomingShipments />
+      <CertificationTiles />
       <Figures />
       <RecentWork />
     </>

@@ -28,7 +28,7 @@ const SORTS = {
 
 export function ProducersScreen(): ReactNode {
   const [{ can }, params] = [useWorkplace(), useListParams('name')];
-  const { q, village, status } = params.values;
+  const { q, village, region, status } = params.values;
   const listing = useListing(['producers', params.key], (db) =>
     db
       .selectFrom('producers')
@@ -36,6 +36,7 @@ export function ProducersScreen(): ReactNode {
       .where('deleted_at', status === 'archived' ? 'is not' : 'is', null)
       .where(matches(q, 'producers.search'))
       .$if(Boolean(village), (select) => select.where('village', '=', village ?? ''))
+      .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
       .$if(Boolean(status) && status !== 'archived', (select) =>
         select.where('status', '=', status as Status),
       )
@@ -57,6 +58,7 @@ export function ProducersScreen(): ReactNode {
       search={t('Search by name or code')}
       filters={[
         { name: 'village', label: t('Village'), options: usePlaces('village') },
+        { name: 'region', label: t('Region'), options: usePlaces('region') },
         {
           name: 'status',
           label: t('Status'),

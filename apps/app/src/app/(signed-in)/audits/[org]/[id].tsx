@@ -1,0 +1,1 @@
+export { AuditedProducerScreen as default } from '~/features/certification/audits/audited-producer-screen';

@@ -1,0 +1,1 @@
+export { AuditsScreen as default } from '~/features/certification/audits/audits-screen';

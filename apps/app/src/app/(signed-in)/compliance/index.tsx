@@ -1,0 +1,1 @@
+export { ImsScreen as default } from '~/features/certification/dashboards/ims-screen';

@@ -1,0 +1,1 @@
+export { BulkStandingsScreen as default } from '~/features/certification/certificates/bulk-standings-screen';

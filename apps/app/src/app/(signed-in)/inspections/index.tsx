@@ -1,0 +1,1 @@
+export { InspectionsScreen as default } from '~/features/certification/inspections/inspections-screen';

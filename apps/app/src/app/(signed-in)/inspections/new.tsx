@@ -1,0 +1,1 @@
+export { RunnerScreen as default } from '~/features/certification/inspections/runner-screen';

@@ -1,0 +1,1 @@
+export { RatesScreen as default } from '~/features/certification/dashboards/rates-screen';

@@ -1,0 +1,1 @@
+export { SharesScreen as default } from '~/features/certification/audits/shares-screen';

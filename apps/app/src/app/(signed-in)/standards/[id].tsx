@@ -1,0 +1,1 @@
+export { StandardScreen as default } from '~/features/certification/standards/standard-screen';

@@ -1,0 +1,41 @@
+import type { Choices } from '@trace/domain/certification/reports';
+import type { ReactNode } from 'react';
+import { t } from '~/i18n/t';
+import { Row } from '~/ui/layout';
+import type { ListParams } from '~/ui/list-params';
+import { FilterChip } from '~/ui/list-screen';
+
+export function withFilters(path: string, filters: Record<string, string | null | undefined>): string {
+  const search = new URLSearchParams(
+    Object.entries(filters).filter((entry): entry is [string, string] => Boolean(entry[1])),
+  ).toString();
+  return search ? `${path}?${search}` : path;
+}
+
+export function DashboardFilters({
+  choices,
+  params,
+  children,
+}: {
+  choices: Choices;
+  params: ListParams;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <Row wrap>
+      {children}
+      <FilterChip
+        name="season"
+        label={t('Season')}
+        options={choices.seasons.map(({ key, name }) => ({ value: key, label: name }))}
+        params={params}
+      />
+      <FilterChip
+        name="region"
+        label={t('Region')}
+        options={choices.regions.map((region) => ({ value: region, label: region }))}
+        params={params}
+      />
+    </Row>
+  );
+}

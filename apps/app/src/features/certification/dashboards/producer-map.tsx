@@ -1,0 +1,38 @@
+import type { Cluster } from '@trace/domain/certification/reports';
+import { useMemo, useState, type ReactNode } from 'react';
+import { MapView } from '~/features/map/map-view';
+import type { MapMarker } from '~/features/map/scene';
+import { t } from '~/i18n/t';
+import { Card } from '~/ui/card';
+import { Text } from '~/ui/text';
+
+interface Props {
+  title: string;
+  clusters: readonly Cluster[];
+  height: number;
+}
+
+export function ProducerMap({ title, clusters, height }: Props): ReactNode {
+  const [chosen, choose] = useState<Cluster>();
+  const markers = useMemo(
+    () =>
+      clusters.map((cluster, index): MapMarker & { onPress: () => void } => ({
+        id: String(index),
+        position: [cluster.lng, cluster.lat],
+        label: '',
+        weight: cluster.producers,
+        onPress: () => choose(cluster),
+      })),
+    [clusters],
+  );
+  return (
+    <Card title={title}>
+      <MapView markers={markers} height={height} label={title} />
+      <Text variant="small" aria-live="polite">
+        {chosen
+          ? t('In good standing here: {{good}} of {{count}}.', { good: chosen.good, count: chosen.producers })
+          : t('Choose a circle to see how its producers stand.')}
+      </Text>
+    </Card>
+  );
+}

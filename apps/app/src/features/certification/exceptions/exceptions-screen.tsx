@@ -1,0 +1,141 @@
+import { loweredAClaim, resolveException } from '@trace/domain/certification/resolve-exception';
+import type { Exception, ExceptionKind } from '@trace/domain/certification/records';
+import Check from 'lucide-react-native/icons/check';
+import Package from 'lucide-react-native/icons/package';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import User from 'lucide-react-native/icons/user';
+import { useState, type ReactNode } from 'react';
+import { useListing } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { ChoiceField, TextField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useCommandForm } from '~/forms/use-command-form';
+import { dotted, formatDay } from '~/i18n/format';
+import { msg, plural, t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { optionsOf } from '~/ui/choice';
+import { Dialog } from '~/ui/dialog';
+import { Row } from '~/ui/layout';
+import { useListParams } from '~/ui/list-params';
+import { ListScreen } from '~/ui/list-screen';
+import { Badge, type StatusLook } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { router } from 'expo-router';
+import { OPEN } from '../labels';
+import { EXCEPTION_WORDS } from './kinds';
+
+const LOOKS: Record<Exception['state'], StatusLook> = {
+  open: OPEN,
+  resolved: { label: msg('Resolved'), tone: 'good', icon: Check },
+};
+
+type Listed = Exception & { producer: string | null; lot: string | null };
+
+const titleOf = ({ kind }: Listed): string => t(EXCEPTION_WORDS[kind].title);
+const badge = ({ state }: Listed): ReactNode => <Badge {...LOOKS[state]} />;
+
+function ExceptionDialog({ exception, onClose }: { exception: Listed; onClose: () => void }): ReactNode {
+  const { can } = useWorkplace();
+  const { id, kind, details, producer, lot, resolution } = exception;
+  const form = useCommandForm({
+    command: resolveException,
+    defaults: { exception_id: id },
+    onSaved: onClose,
+  });
+  const remedies = [
+    ...(loweredAClaim(exception) ? [{ value: 'restore', label: t('Restore') }] : []),
+    { value: 'withdraw', label: t('Withdraw') },
+  ];
+  const leaveFor = (href: string) => () => (onClose(), router.push(href));
+  const story = (
+    <>
+      <Text>{t(EXCEPTION_WORDS[kind].text, details)}</Text>
+      <Row wrap>
+        {producer && (
+          <Button label={producer} icon={User} onPress={leaveFor(`/producers/${exception.producer_id}`)} />
+        )}
+        {lot && <Button label={lot} icon={Package} onPress={leaveFor(`/lots/${exception.lot_id}`)} />}
+      </Row>
+    </>
+  );
+  const dialog = { title: titleOf(exception), onClose };
+  return exception.state === 'open' && can(resolveException) ? (
+    <FormDialog {...dialog} form={form} save={t('Resolve')}>
+      {story}
+      <TextField form={form} name="resolution" label={t('What was done')} multiline />
+      {exception.purchase_id && (
+        <ChoiceField
+          form={form}
+          name="claim"
+          label={t("The purchase's claim")}
+          optional
+          options={remedies}
+          hint={t('Every lot made from it is worked out again, and its holder is told.')}
+        />
+      )}
+    </FormDialog>
+  ) : (
+    <Dialog {...dialog}>
+      {story}
+      {resolution ? <Text variant="strong">{resolution}</Text> : null}
+    </Dialog>
+  );
+}
+
+export function ExceptionsScreen(): ReactNode {
+  const params = useListParams('opened');
+  const [open, setOpen] = useState<Listed>();
+  const { state, kind } = params.values;
+  const listing = useListing(['exceptions', params.key], (db) =>
+    db
+      .selectFrom('exceptions')
+      .leftJoin('producers', 'producers.id', 'exceptions.producer_id')
+      .leftJoin('lots', 'lots.id', 'lot_id')
+      .selectAll('exceptions')
+      .select(['producers.name as producer', 'lots.code as lot'])
+      .$if(Boolean(state), (select) => select.where('exceptions.state', '=', state as Exception['state']))
+      .$if(Boolean(kind), (select) => select.where('kind', '=', kind as ExceptionKind))
+      .orderBy('exceptions.state')
+      .orderBy('exceptions.created_at', 'desc'),
+  );
+  return (
+    <>
+      <ListScreen<Listed>
+        title={t('Exceptions')}
+        count={(total) => plural(total, '{{count}} exception', '{{count}} exceptions')}
+        params={params}
+        filters={[
+          { name: 'state', label: t('State'), options: optionsOf(LOOKS) },
+          {
+            name: 'kind',
+            label: t('Kind'),
+            options: Object.entries(EXCEPTION_WORDS).map(([value, { title }]) => ({
+              value,
+              label: t(title),
+            })),
+          },
+        ]}
+        listing={listing}
+        columns={[
+          { title: t('What happened'), width: 240, cell: titleOf },
+          { title: t('State'), width: 100, cell: badge },
+          { title: t('Opened'), width: 100, cell: (row) => formatDay(row.created_at) },
+          { title: t('Producer'), width: 150, cell: (row) => row.producer },
+          { title: t('Lot'), width: 170, cell: (row) => row.lot },
+        ]}
+        item={(row) => ({
+          title: titleOf(row),
+          detail: dotted(formatDay(row.created_at), row.producer, row.lot),
+          trailing: badge(row),
+        })}
+        empty={{
+          icon: ShieldCheck,
+          title: t('No exceptions'),
+          text: t('Work that was kept, but that needs a second look, appears here.'),
+        }}
+        onOpen={setOpen}
+      />
+      {open && <ExceptionDialog exception={open} onClose={() => setOpen(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ExceptionKind } from '@trace/domain/certification/records';
+import { msg } from '~/i18n/t';
+
+/** What each kind is called, and what happened with the next step. `{{name}}` is filled from its details. */
+export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: string }> = {
+  bought_while_suspended: {
+    title: msg('Bought from a suspended producer'),
+    text: msg(
+      'The device had not heard of the suspension. The purchase stands, with no claim. Keep the goods apart from certified stock.',
+    ),
+  },
+  claim_lowered: {
+    title: msg('Claim lowered'),
+    text: msg(
+      "The producer's standing changed before the purchase was synced, so the lot claims less than the officer saw. Check where it is stored.",
+    ),
+  },
+  archived_meanwhile: {
+    title: msg('Used after it was archived'),
+    text: msg(
+      'A device used a record that had been archived meanwhile. The work is kept. Check that it was meant.',
+    ),
+  },
+  plot_reassigned: {
+    title: msg('Plot of another producer'),
+    text: msg(
+      'The plot was given to another producer before the purchase was synced. Check whose harvest it was.',
+    ),
+  },
+  producer_code_clash: {
+    title: msg('Producer code used twice'),
+    text: msg(
+      'Two devices registered the code {{code}}. Both producers are kept, the later under a suffix. Check that they are two people.',
+    ),
+  },
+  lot_code_clash: {
+    title: msg('Lot code used twice'),
+    text: msg('The code {{code}} was already taken, so the lot got a suffix. Print its label again.'),
+  },
+  yield_out_of_range: {
+    title: msg('Unusual yield'),
+    text: msg(
+      '{{process}} yielded {{yield}}%, where {{min_yield}} to {{max_yield}}% is expected. Check the weights, and reverse it if they are wrong.',
+    ),
+  },
+  moved_while_recalled: {
+    title: msg('Recalled goods were moved'),
+    text: msg('The device had not heard of the recall. Find where the goods went, and hold them.'),
+  },
+  claims_reworked: {
+    title: msg('A supplier corrected its claims'),
+    text: msg(
+      'The claims of lot {{code}}, and of all made from it, have changed. Check what you told your buyers.',
+    ),
+  },
+  receipt_unmatched: {
+    title: msg('Receipt without a transfer'),
+    text: msg(
+      'Lot {{scanned}} was scanned over 30 days ago, and no transfer has arrived. Ask the sender to sync.',
+    ),
+  },
+};

@@ -1,0 +1,63 @@
+import { matches } from '@trace/device/search';
+import type { CorrectiveAction } from '@trace/domain/certification/records';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { useListing } from '~/data/queries';
+import { usePlaces } from '~/features/producers/queries';
+import { dotted, formatDay } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { optionsOf } from '~/ui/choice';
+import { useListParams } from '~/ui/list-params';
+import { ListScreen } from '~/ui/list-screen';
+import { Badge } from '~/ui/status';
+import { ACTION_LOOKS } from '../labels';
+
+type State = CorrectiveAction['state'];
+
+const badge = ({ state }: { state: State }): ReactNode => <Badge {...ACTION_LOOKS[state]} />;
+
+export function ActionsScreen(): ReactNode {
+  const params = useListParams('due');
+  const { q, state, region } = params.values;
+  const listing = useListing(['corrective actions', params.key], (db) =>
+    db
+      .selectFrom('corrective_actions')
+      .innerJoin('producers', 'producers.id', 'producer_id')
+      .select(['corrective_actions.id', 'inspection_id', 'text', 'due', 'state', 'name'])
+      .where('state', state ? '=' : '<>', (state ?? 'done') as State)
+      .where(matches(q, 'producers.search'))
+      .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
+      .orderBy('due', params.sorting.direction),
+  );
+  return (
+    <ListScreen
+      title={t('Corrective actions')}
+      back="/inspections"
+      count={(total) =>
+        state
+          ? plural(total, '{{count}} action', '{{count}} actions')
+          : t('{{count}} not done yet', { count: total })
+      }
+      params={{ ...params, isFiltered: true }}
+      search={t('Search by name or code')}
+      filters={[
+        { name: 'state', label: t('State'), options: optionsOf(ACTION_LOOKS) },
+        { name: 'region', label: t('Region'), options: usePlaces('region') },
+      ]}
+      listing={listing}
+      columns={[
+        { title: t('Producer'), width: 140, cell: (row) => row.name },
+        { title: t('Due'), sort: 'due', width: 90, cell: (row) => formatDay(row.due) },
+        { title: t('State'), width: 95, cell: badge },
+        { title: t('Action'), width: 320, cell: (row) => row.text },
+      ]}
+      item={(row) => ({
+        title: row.name,
+        detail: dotted(formatDay(row.due), row.text),
+        trailing: badge(row),
+      })}
+      empty={{ icon: Wrench, title: t('Nothing to put right') }}
+      href={({ inspection_id }) => `/inspections/${inspection_id}`}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { matches } from '@trace/device/search';
+import { submitInspection } from '@trace/domain/certification/inspections';
+import type { Inspection } from '@trace/domain/certification/records';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { useListing } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { usePlaces } from '~/features/producers/queries';
+import { dotted, formatDay } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { optionsOf } from '~/ui/choice';
+import { sortColumn, useListParams } from '~/ui/list-params';
+import { ListScreen } from '~/ui/list-screen';
+import { Badge } from '~/ui/status';
+import { CRITICAL, formatScore, INSPECTION_LOOKS } from '../labels';
+import { selectInspections, type InspectionRow } from './inspection-rows';
+import { InspectionDetail } from './inspection-screen';
+
+const SORTS = {
+  date: 'date',
+  producer: 'producers.search',
+  score: 'score',
+  state: 'inspections.state',
+} as const;
+
+const stateBadge = ({ state }: InspectionRow): ReactNode => <Badge {...INSPECTION_LOOKS[state]} />;
+const criticalBadge = ({ critical_failures }: InspectionRow): ReactNode =>
+  critical_failures > 0 && <Badge {...CRITICAL} />;
+
+export function InspectionsScreen(): ReactNode {
+  const [{ can }, params] = [useWorkplace(), useListParams('-date')];
+  const { q, state, region } = params.values;
+  const listing = useListing(['inspections', params.key], (db) =>
+    selectInspections(db)
+      .where(matches(q, 'producers.search'))
+      .$if(Boolean(state), (select) => select.where('inspections.state', '=', state as Inspection['state']))
+      .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
+      .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction)
+      .orderBy('inspections.id'),
+  );
+  return (
+    <ListScreen
+      title={t('Inspections')}
+      count={(total) => plural(total, '{{count}} inspection', '{{count}} inspections')}
+      primary={
+        can(submitInspection) && {
+          label: t('New inspection'),
+          icon: ClipboardCheck,
+          href: '/inspections/new',
+        }
+      }
+      actions={[
+        { label: t('Due'), icon: CalendarClock, href: '/inspections/due' },
+        { label: t('Corrective actions'), icon: Wrench, href: '/inspections/actions' },
+      ]}
+      params={params}
+      search={t('Search by name or code')}
+      filters={[
+        { name: 'state', label: t('State'), options: optionsOf(INSPECTION_LOOKS) },
+        { name: 'region', label: t('Region'), options: usePlaces('region') },
+      ]}
+      listing={listing}
+      columns={[
+        { title: t('Producer'), sort: 'producer', width: 160, cell: (row) => row.producer },
+        { title: t('Date'), sort: 'date', width: 100, cell: (row) => formatDay(row.date) },
+        {
+          title: t('Score'),
+          sort: 'score',
+          width: 70,
+          isFigure: true,
+          cell: (row) => formatScore(row.score),
+        },
+        { title: t('State'), sort: 'state', width: 105, cell: stateBadge },
+        { title: t('Failure'), width: 90, cell: criticalBadge },
+        { title: t('Standard'), width: 200, cell: (row) => row.standard },
+      ]}
+      item={(row) => ({
+        title: row.producer,
+        detail: dotted(
+          formatDay(row.date),
+          formatScore(row.score),
+          row.critical_failures > 0 && t('Critical failure'),
+        ),
+        trailing: stateBadge(row),
+      })}
+      empty={{
+        icon: ClipboardCheck,
+        title: t('No inspections yet'),
+        text: t("Visit a producer with a standard's checklist. It works without a signal."),
+      }}
+      href={({ id }) => `/inspections/${id}`}
+      detail={(id) => <InspectionDetail id={id} />}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  approveInspection,
+  mayBeApprovedAs,
+  rejectInspection,
+} from '@trace/domain/certification/inspections';
+import type { Inspection, Status } from '@trace/domain/certification/records';
+import { useState, type ReactNode } from 'react';
+import { STATUS_LOOKS } from '~/features/producers/labels';
+import { ChoiceField, FormFailure, saveAction, TextField } from '~/forms/fields';
+import { useCommandForm } from '~/forms/use-command-form';
+import { t } from '~/i18n/t';
+import { HAS_KEYS, useKeys } from '~/platform/keys';
+import { Button } from '~/ui/button';
+import { Card } from '~/ui/card';
+import { Row } from '~/ui/layout';
+import { toast } from '~/ui/overlays';
+import { Text } from '~/ui/text';
+import { useLayout } from '~/ui/theme';
+import { NoteDialog } from '../note-dialog';
+
+/** In the order of their number keys. */
+const VERDICTS: readonly Status[] = ['compliant', 'certified', 'in_conversion', 'suspended'];
+
+export function Review({
+  inspection,
+  producer,
+  onDone,
+}: {
+  inspection: Inspection;
+  producer: string;
+  onDone: () => void;
+}): ReactNode {
+  const { isWide } = useLayout();
+  const [isRejecting, setRejecting] = useState(false);
+  const named = { inspection_id: inspection.id };
+  const form = useCommandForm({
+    command: approveInspection,
+    defaults: named,
+    onSaved: () => (toast(t("{{name}}'s inspection is approved.", { name: producer })), onDone()),
+  });
+  const options = VERDICTS.map((value) => ({
+    value,
+    label: t(STATUS_LOOKS[value].label),
+    icon: STATUS_LOOKS[value].icon,
+    disabled: !mayBeApprovedAs(inspection, value),
+  }));
+  useKeys({
+    ...Object.fromEntries(
+      options.map(({ value, disabled }, index) => [
+        index + 1,
+        disabled ? undefined : () => form.state.setValue('status', value),
+      ]),
+    ),
+    a: form.submit,
+    r: () => setRejecting(true),
+  });
+  return (
+    <Card title={t('Review')}>
+      <ChoiceField form={form} name="status" label={t("Producer's status")} options={options} />
+      <TextField form={form} name="note" label={t('Note')} optional />
+      <FormFailure form={form} />
+      <Row wrap>
+        <Button kind="primary" {...saveAction(form, t('Approve'))} />
+        <Button label={t('Reject')} destructive onPress={() => setRejecting(true)} />
+      </Row>
+      {HAS_KEYS && isWide && (
+        <Text variant="small">
+          {t(
+            'Keys: 1 to 4 choose the status, A approves, R rejects, C adds a corrective action, J and K move through the queue.',
+          )}
+        </Text>
+      )}
+      {isRejecting && (
+        <NoteDialog
+          command={rejectInspection}
+          data={named}
+          name="reason"
+          title={t('Reject inspection')}
+          label={t('Reason')}
+          save={t('Reject')}
+          onClose={() => setRejecting(false)}
+          onSaved={onDone}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Wording } from '@trace/domain/certification/example-standard';
+import type { Requirement, Standard } from '@trace/domain/certification/records';
+import { revisionsBetween } from '@trace/domain/certification/requirements';
+import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { dotted } from '~/i18n/format';
+import { msg, t } from '~/i18n/t';
+import { Card, Item, NoItems } from '~/ui/card';
+import { Badge, type StatusLook } from '~/ui/status';
+import { useChecklist } from '../queries';
+
+const ADDED: StatusLook = { label: msg('Added'), tone: 'good', icon: Plus };
+const CHANGED: StatusLook = { label: msg('Changed'), tone: 'info', icon: Pencil };
+const REMOVED: StatusLook = { label: msg('Removed'), tone: 'bad', icon: Minus };
+
+const describe = ({ text, level, critical }: Wording): string =>
+  dotted(text, t('Level {{level}}', { level }), critical && t('Critical'));
+
+export function Revisions({
+  previous,
+  checklist,
+}: {
+  previous: Standard;
+  checklist: readonly Requirement[];
+}): ReactNode {
+  const before = useChecklist(previous.id);
+  if (!before) return null;
+  const revisions = revisionsBetween(before, checklist);
+  return (
+    <Card list title={t('Changes since version {{version}}', { version: previous.edition })}>
+      {revisions.map(({ code, before: was, after }) => (
+        <Item
+          key={code}
+          title={dotted(code, after && describe(after))}
+          detail={was && t('Was: {{wording}}', { wording: describe(was) })}
+          trailing={<Badge {...(was ? (after ? CHANGED : REMOVED) : ADDED)} />}
+        />
+      ))}
+      {revisions.length === 0 && <NoItems>{t('No requirement has changed.')}</NoItems>}
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Standard, Standing } from '@trace/domain/certification/records';
+import { currentStandings, hasLapsed, isGood } from '@trace/domain/certification/standings';
+import type { ReactNode } from 'react';
+import { STATUS_LOOKS } from '~/features/producers/labels';
+import { formatDay } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Card, Item } from '~/ui/card';
+import { Badge } from '~/ui/status';
+import { LAPSED } from './labels';
+import { useToday } from './queries';
+
+export const standardName = (
+  standards: readonly Standard[] | undefined,
+  family: string | null,
+): string | undefined =>
+  family ? standards?.find(({ family_id }) => family_id === family)?.name : t('Own rules');
+
+function claimOf(standing: Standing, today: string): string | undefined {
+  if (!isGood(standing.status)) return undefined;
+  if (standing.withheld) return t('No claim while a major finding is open');
+  const day = formatDay(standing.valid_until);
+  return hasLapsed(standing, today)
+    ? t('No claim since {{day}}', { day })
+    : t('Earns its claim until {{day}}', { day });
+}
+
+/** Where a producer stands today under each standard. */
+export function CurrentStandings({
+  history,
+  standards,
+}: {
+  history: readonly Standing[];
+  standards: readonly Standard[] | undefined;
+}): ReactNode {
+  const today = useToday();
+  if (history.length === 0) return null;
+  return (
+    <Card list title={t('Standing')}>
+      {currentStandings(history).map((standing) => (
+        <Item
+          key={standing.id}
+          title={standardName(standards, standing.standard_id) ?? ''}
+          detail={claimOf(standing, today)}
+          trailing={
+            <>
+              <Badge {...STATUS_LOOKS[standing.status]} />
+              {hasLapsed(standing, today) && <Badge {...LAPSED} />}
+            </>
+          }
+        />
+      ))}
+    </Card>
+  );
+}

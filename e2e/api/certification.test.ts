@@ -1,0 +1,377 @@
+import { v5 } from 'uuid';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { markOverdueActions, passOnRetirements } from '../../apps/server/src/certification/jobs.ts';
+import { dayFromNow, grant, publishStandard } from '../support/certification.ts';
+import { newId } from '../support/client.ts';
+import { openPhone } from '../support/phone.ts';
+import { startServer, type TestServer } from '../support/server.ts';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startServer()));
+afterAll(() => server.stop());
+
+async function certifiedGroup(fields?: object) {
+  const coop = await server.cooperative(fields);
+  return { coop, api: coop.api, standard: await publishStandard(coop.api) };
+}
+
+test("a standard body's standard is frozen, applied from the catalogue, versioned and retired", async () => {
+  const [author, coop] = [await server.createOrg({ type: 'standard_body' }), await server.cooperative()];
+  const standard = await publishStandard(author);
+  const edit = { id: standard.requirements[0], base_version: 1, text: 'Softer' };
+  expect(await author.send('requirement.update', edit)).toMatchObject({
+    status: 422,
+    code: 'standard_published',
+  });
+  const producer = await coop.addProducer('Aya');
+  expect(
+    (await coop.api.send('inspection.submit', standard.inspection(producer, 'yes yes yes'))).status,
+  ).toBe(422);
+
+  expect((await coop.api.get('/api/catalogue')).items).toContainEqual(
+    expect.objectContaining({ id: standard.id, requirements: 3 }),
+  );
+  await coop.api.apply('standard.apply', { standard_id: standard.id });
+  expect(await coop.api.send('requirement.update', edit)).toMatchObject({ code: 'standard_not_yours' });
+
+  const next = await author.create('standard', {
+    name: 'Fair Canopy',
+    version: '2.0',
+    previous_id: standard.id,
+    start_from: 'previous',
+  });
+  const copies = async () =>
+    (await author.get(`/api/requirements?standard_id=${next}`)).items.toSorted(
+      (a: any, b: any) => a.position - b.position,
+    );
+  await author.apply('standard.reorder', { requirement_id: (await copies())[2].id, position: 1 });
+  expect((await copies()).map(({ code }: any) => code)).toEqual(['R3', 'R1', 'R2']);
+  await author.apply('standard.publish', { standard_id: next });
+  await coop.api.apply('standard.apply', { standard_id: next });
+  await coop.api.apply('producer.set_status', {
+    producer_id: producer,
+    status: 'compliant',
+    reason: 'Visit',
+    standard_id: next,
+  });
+  expect((await coop.lot(await coop.buy(producer, 10))).claims).toEqual({ [standard.id]: 1 });
+
+  await author.apply('standard.retire', { standard_id: standard.id });
+  await passOnRetirements(server.services);
+  expect(
+    await coop.api.send('inspection.submit', standard.inspection(producer, 'yes yes yes')),
+  ).toMatchObject({ code: 'standard_not_published' });
+
+  const own = await publishStandard(coop.api);
+  expect((await author.send('standard.apply', { standard_id: own.id })).code).toBe('not_found');
+});
+
+test('the server scores inspections, and enforces the critical rule and the conditions for certified', async () => {
+  const { coop, api, standard } = await certifiedGroup();
+  const producer = await coop.addProducer('Aya');
+  const scoreOf = async (values: string) =>
+    (await api.get(`/api/inspections/${await standard.inspect(coop, producer, values)}`)).score;
+  expect([await scoreOf('yes no na'), await scoreOf('na na na')]).toEqual([50, null]);
+  const submit = async (values: string, date?: string) =>
+    (await api.send('inspection.submit', standard.inspection(producer, values, date))).code;
+  expect([await submit('yes yes'), await submit('yes yes yes', dayFromNow(3))]).toEqual([
+    'answers_incomplete',
+    'date_in_future',
+  ]);
+
+  const approve = async (inspection_id: string, status: string) =>
+    (await api.send('inspection.approve', { inspection_id, status })).code;
+  const old = await standard.inspect(coop, producer, 'yes yes yes', undefined, dayFromNow(-400));
+  expect(await approve(old, 'certified')).toBe('certified_needs_inspection');
+  expect(await approve(old, 'compliant')).toBeUndefined();
+  expect((await coop.lot(await coop.buy(producer, 10))).certified_share).toBe(0);
+
+  const failed = await standard.inspect(coop, producer, 'no yes yes');
+  for (const status of ['compliant', 'certified', 'registered'])
+    expect(await approve(failed, status)).toBe('critical_failure');
+  expect(await approve(failed, 'suspended')).toBeUndefined();
+  expect(await approve(failed, 'in_conversion')).toBe('already_reviewed');
+  expect(
+    await approve(
+      await standard.inspect(coop, producer, 'yes yes yes', undefined, dayFromNow(-5)),
+      'compliant',
+    ),
+  ).toBe('critical_failure');
+
+  await standard.inspect(coop, producer, 'yes no yes', 'certified');
+  expect((await coop.lot(await coop.buy(producer, 10))).claims).toEqual({ [standard.id]: 1 });
+});
+
+test('a certified group sets standings in bulk, with its certificate and past dates', async () => {
+  const { coop, api, standard } = await certifiedGroup();
+  const [recent, late] = [await coop.addProducer('Aya'), await coop.addProducer('Yao')];
+  const bulk = async (lateDay: number) => {
+    const producers = [
+      { producer_id: recent, inspected_on: dayFromNow(-30) },
+      { producer_id: late, inspected_on: dayFromNow(lateDay) },
+    ];
+    return (
+      await api.send('standing.set_many', {
+        standard_id: standard.id,
+        status: 'certified',
+        reason: 'Register',
+        producers,
+      })
+    ).code;
+  };
+  expect(await bulk(-300)).toBe('certificate_needed');
+  await api.create('certificate', {
+    standard_id: standard.id,
+    number: 'C-1',
+    body: 'Verita',
+    valid_from: dayFromNow(-9),
+    valid_until: dayFromNow(99),
+  });
+  expect([await bulk(-400), await bulk(-300)]).toEqual(['inspection_too_old', undefined]);
+  expect((await api.list('producers')).map(({ status }) => status)).toEqual(['certified', 'certified']);
+  expect(await api.list('inspections')).toHaveLength(2);
+});
+
+test('a major finding withholds claims, also of an offline purchase, which a manager can restore', async () => {
+  const { coop, api, standard } = await certifiedGroup();
+  const auditor = await server.createOrg({ type: 'auditor' });
+  const producer_id = await coop.addProducer('Aya');
+  await standard.inspect(coop, producer_id, 'yes yes yes', 'certified');
+  const phone = await openPhone(server, api);
+  const finding = { id: newId(), producer_id, severity: 'major', text: 'Records are missing' };
+  expect((await auditor.send('finding.record', finding)).code).toBe('no_live_share');
+  await grant(api, auditor, 'audit');
+  const { lot_id } = await phone.run('purchase.record', coop.purchase(producer_id, 40));
+  await auditor.apply('finding.record', finding);
+  await phone.sync();
+  const blend = await coop.blend([[lot_id, 40]], 30);
+  expect(await coop.lot(blend)).toMatchObject({ certified_share: 0 });
+  expect((await api.get(`/api/producers/${producer_id}`)).status).toBe('certified');
+  expect(
+    (await api.send('producer.set_status', { producer_id, status: 'certified', reason: 'Again' })).code,
+  ).toBe('major_finding_open');
+
+  await api.apply('finding.answer', { id: finding.id, response: 'Found them' });
+  expect((await auditor.get(`/api/findings/${finding.id}`)).response).toBe('Found them');
+  expect((await api.send('finding.close', { id: finding.id })).status).toBe(403);
+  const [exception] = await api.list('exceptions');
+  const restore = { exception_id: exception.id, resolution: 'Cleared', claim: 'restore' };
+  expect([exception.kind, (await api.send('exception.resolve', restore)).code]).toEqual([
+    'claim_lowered',
+    'no_claim_to_restore',
+  ]);
+  await auditor.apply('finding.close', { id: finding.id });
+  await api.apply('exception.resolve', restore);
+  expect((await coop.lot(blend)).claims).toEqual({ [standard.id]: 1 });
+});
+
+test('only a live audit Share opens evidence and photos, and each reading is logged', async () => {
+  const { coop, api, standard } = await certifiedGroup();
+  const body = await server.createOrg({ type: 'auditor' });
+  const auditor = await body.withRoles(['auditor']);
+  const producer = await coop.addProducer('Aya');
+  const inspection = await standard.inspect(coop, producer, 'yes yes yes', 'compliant');
+  await coop.buy(producer, 10);
+  const audit = `/api/audits/${api.orgId}`;
+  const history = `${audit}/history/inspections/${inspection}`;
+  const paths = [
+    `/api/producers/${producer}`,
+    `/api/inspections/${inspection}`,
+    `/api/lots?org_id=${api.orgId}`,
+    `/api/photos/url?key=org/${api.orgId}/${newId()}.jpg`,
+    `${audit}/dashboard`,
+    `${audit}/reconciliation`,
+    history,
+  ];
+  const statuses = async (reader = auditor) =>
+    new Set(await Promise.all(paths.map(async (path) => (await reader.request('GET', path)).status)));
+
+  await grant(api, body, 'audit', dayFromNow(-1));
+  await grant(api, body, 'standard_stats');
+  expect(await statuses()).toEqual(new Set([404]));
+
+  const id = await grant(api, body, 'audit', dayFromNow(0));
+  expect(await statuses()).toEqual(new Set([200]));
+  expect((await api.get('/api/evidence-reads')).items.map(({ subject }: any) => subject).toSorted()).toEqual([
+    'dashboard',
+    'history',
+    'inspections',
+    'lots',
+    'photos',
+    'producers',
+    'reconciliation',
+  ]);
+  expect(await statuses(await body.withRoles(['admin']))).toEqual(new Set([403, 404]));
+  expect((await auditor.get(history)).items.map(({ type }: any) => type)).toEqual([
+    'inspection.approve',
+    'inspection.submit',
+  ]);
+  expect(JSON.stringify(await auditor.get(`/api/purchases?org_id=${api.orgId}`))).not.toContain('price');
+  expect((await body.request('GET', `/api/users?org_id=${api.orgId}`)).status).toBe(404);
+  expect((await body.send('producer.update', { id: producer, base_version: 9, name: 'X' })).code).toBe(
+    'not_found',
+  );
+  expect(JSON.stringify(await body.get('/sync'))).not.toContain('Aya');
+
+  await api.apply('share.revoke', { id });
+  expect(await statuses()).toEqual(new Set([404]));
+  expect(
+    (
+      await auditor.send('sample.draw', {
+        id: newId(),
+        audited_org_id: api.orgId,
+        rule: 'square_root',
+        seed: 'a',
+      })
+    ).code,
+  ).toBe('no_live_share');
+});
+
+test('a sample has the size of its rule, and anyone can repeat the draw', async () => {
+  const [coop, auditor] = [await server.cooperative(), await server.createOrg({ type: 'auditor' })];
+  for (let count = 0; count < 17; count++) await coop.addProducer('Member');
+  await grant(coop.api, auditor, 'audit');
+  async function draw(rule: string) {
+    const { id } = await auditor.apply('sample.draw', {
+      id: newId(),
+      audited_org_id: coop.api.orgId,
+      rule,
+      seed: 'harvest',
+    });
+    return (await auditor.get(`/api/samples/${id}`)).producer_ids;
+  }
+  const ticket = ({ code }: any) => v5(`harvest ${code}`, v5.URL);
+  const order = (await coop.api.list('producers'))
+    .toSorted((a, b) => (ticket(a) < ticket(b) ? -1 : 1))
+    .map(({ id }) => id);
+  expect([await draw('square_root'), await draw('percent')]).toEqual([order.slice(0, 5), order.slice(0, 10)]);
+});
+
+test("actions become overdue at the organization's midnight, once, also after downtime", async () => {
+  const { coop, api, standard } = await certifiedGroup({ time_zone: 'Pacific/Auckland' });
+  const inspection_id = await standard.inspect(
+    coop,
+    await coop.addProducer('Aya'),
+    'yes no yes',
+    undefined,
+    dayFromNow(-2),
+  );
+  const add = async (due: string) =>
+    (await api.apply('corrective_action.add', { id: newId(), inspection_id, text: 'Pay', due })).id;
+  const ids = [await add('2020-06-01'), await add('2020-06-10'), await add('2020-06-01')];
+  await api.apply('corrective_action.close', { id: ids[2], evidence: 'Payslips' });
+  async function statesAt(now: string) {
+    await Promise.all([markOverdueActions(server.services, now), markOverdueActions(server.services, now)]);
+    return Promise.all(ids.map(async (id) => (await api.get(`/api/corrective_actions/${id}`)).state));
+  }
+  expect(await statesAt('2020-06-10T11:59:00Z')).toEqual(['overdue', 'open', 'done']);
+  expect(await statesAt('2020-06-10T12:01:00Z')).toEqual(['overdue', 'overdue', 'done']);
+  expect(
+    await server.services.db
+      .selectFrom('changes')
+      .select('id')
+      .where('type', '=', 'corrective_action.mark_overdue')
+      .execute(),
+  ).toHaveLength(2);
+});
+
+test('the IMS figures and the reconciliation equal sums worked out by hand', async () => {
+  const { coop, api, standard } = await certifiedGroup();
+  const [good, stale, fresh] = [
+    await coop.addProducer('Good'),
+    await coop.addProducer('Stale'),
+    await coop.addProducer('New', undefined, { region: 'Gôh' }),
+  ];
+  await coop.addProducer('Banned', 'suspended');
+  const inspection_id = await standard.inspect(coop, good, 'yes no yes', 'certified');
+  await standard.inspect(coop, stale, 'yes yes yes', 'compliant', dayFromNow(-400));
+  await standard.inspect(coop, fresh, 'yes yes yes');
+  await api.apply('corrective_action.add', { id: newId(), inspection_id, text: 'Pay', due: dayFromNow(9) });
+  const season = await api.create('season', {
+    name: 'Main crop',
+    starts: dayFromNow(-10),
+    ends: dayFromNow(10),
+  });
+  await api.send('purchase.record', coop.purchase(good, 70), { updated_at: `${dayFromNow(-50)}T10:00:00Z` });
+  const [a, b, c] = [await coop.buy(good, 100), await coop.buy(fresh, 100), await coop.buy(good, 30)];
+  await api.apply('lot.dispatch', {
+    lot_id: await coop.blend(
+      [
+        [a, 100],
+        [b, 100],
+      ],
+      180,
+    ),
+    qty: 80,
+  });
+  await api.apply('lot.write_off', { lot_id: c, qty: 5, reason: 'Mould' });
+
+  async function figures(query: string) {
+    const { months, ...rest } = await api.get(`/api/dashboards/ims?${query}`);
+    const total = (name: string) => months.reduce((sum: number, month: any) => sum + month[name], 0);
+    return { ...rest, volume: [total('certified_kg'), total('purchased_kg')] };
+  }
+  expect(await figures('')).toMatchObject({
+    statuses: { certified: 1, compliant: 1, registered: 1, suspended: 1, in_conversion: 0 },
+    lapsed: 1,
+    inspections_due: 2,
+    awaiting_review: 1,
+    open_actions: 1,
+    overdue_actions: 0,
+    volume: [200, 300],
+    regions: ['Gôh', 'Nawa'],
+  });
+  expect(await figures(`season=${season}&region=Nawa`)).toMatchObject({
+    statuses: { registered: 0 },
+    awaiting_review: 0,
+    open_actions: 1,
+    volume: [130, 130],
+  });
+
+  const auditor = await server.createOrg({ type: 'auditor' });
+  await grant(api, auditor, 'audit');
+  // Of the half-certified blend, 20 kg were lost in making it and 80 kg dispatched.
+  expect(
+    await auditor.get(`/api/audits/${api.orgId}/reconciliation?season=${season}&standard_id=${standard.id}`),
+  ).toEqual({ opening: 70, in: 130, out: 40, lost: 15, closing: 145 });
+});
+
+test("a standard setter's rates leave small cells out of the totals too", async () => {
+  const author = await server.createOrg({ type: 'standard_body' });
+  const standard = await publishStandard(author);
+  async function group(visits: [region: string, values: string][]) {
+    const coop = await server.cooperative();
+    await coop.api.apply('standard.apply', { standard_id: standard.id });
+    for (const [region, values] of visits)
+      await standard.inspect(
+        coop,
+        await coop.addProducer('Secret name', undefined, { region }),
+        values,
+        'in_conversion',
+      );
+    return coop.api;
+  }
+  const first = await group([
+    ['Nawa', 'yes no yes'],
+    ['Nawa', 'yes yes na'],
+    ['Nawa', 'no yes no'],
+    ['Lone', 'no no no'],
+  ]);
+  const second = await group([
+    ['Nawa', 'yes no yes'],
+    ['Nawa', 'yes yes yes'],
+  ]);
+  await group([['Nawa', 'no no no']]);
+  await grant(first, author, 'standard_stats');
+  const id = await grant(second, author, 'standard_stats');
+
+  const read = (query = '') => author.get(`/api/standards/${standard.id}/compliance?${query}`);
+  const rates = async (query?: string) => (await read(query)).requirements.map(({ rate }: any) => rate);
+  expect(await rates()).toEqual([4 / 5, 3 / 5, null]);
+  expect(await read('region=Nawa')).toEqual(await read());
+  expect(JSON.stringify(await read())).not.toMatch(/Secret|Lone/);
+  expect(await rates('region=Lone')).toEqual([null, null, null]);
+  expect((await first.request('GET', `/api/standards/${standard.id}/compliance`)).status).toBe(404);
+  await second.apply('share.revoke', { id });
+  expect(await read()).toMatchObject({ organizations: 1, inspected: 0 });
+});

@@ -1,0 +1,220 @@
+import type { Page } from '@playwright/test';
+import { grant, publishStandard } from '../support/certification.ts';
+import type { Client } from '../support/client.ts';
+import {
+  button,
+  DESKTOP,
+  expect,
+  expectSynced,
+  field,
+  goOffline,
+  link,
+  openLink,
+  PHONE,
+  pick,
+  test,
+} from './fixtures.ts';
+
+test.use(DESKTOP);
+
+const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+
+test('7: a critical failure disables "Compliant", and the queue is cleared by keyboard', async ({
+  page,
+  coop,
+  signIn,
+}) => {
+  const standard = await publishStandard(coop.api);
+  const [failing, passing] = [await coop.addProducer('Aya Koné'), await coop.addProducer('Yao Brou')];
+  const id = await standard.inspect(coop, failing, 'no yes yes');
+  await standard.inspect(coop, passing, 'yes yes yes');
+  await signIn(['ims_manager']);
+  await page.goto(`/inspections?state=submitted&open=${id}`);
+  await expect(page.getByText('1 critical requirement failed')).toBeVisible();
+  await expect(radio(page, 'Compliant')).toBeDisabled();
+
+  await page.keyboard.press('c');
+  await field(page, 'What must be done').fill('Send the child back to school');
+  await button(page, 'Add action').click();
+  await expect(button(page, 'Close with evidence')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  for (const key of ['4', '1', 'a']) await page.keyboard.press(key);
+  await expect(page.getByRole('heading', { name: 'Yao Brou' })).toBeVisible();
+  for (const key of ['2', 'a']) await page.keyboard.press(key);
+  await expect(page.getByText('0 inspections')).toBeVisible();
+  await expectSynced(page);
+  const statusOf = async (producer: string) => (await coop.api.get(`/api/producers/${producer}`)).status;
+  expect([await statusOf(failing), await statusOf(passing)]).toEqual(['suspended', 'certified']);
+
+  await page.goto('/compliance');
+  await expect(link(page, /^Suspended/)).toContainText('1');
+  await goOffline(page);
+  await page.reload();
+  await expect(page.getByText(/^Offline\. These figures are from/)).toBeVisible();
+  await expect(link(page, /^Certified/)).toContainText('1');
+});
+
+test('12: editing a published standard offers a new version, which shows what changed', async ({
+  page,
+  coop,
+  signIn,
+}) => {
+  const standard = await publishStandard(coop.api);
+  await signIn(['admin']);
+  await page.goto(`/standards/${standard.id}`);
+  await button(page, 'Edit R2').click();
+  await field(page, 'Version').fill('2.0');
+  await button(page, 'Create new version').click();
+  await expect(page.getByText('No requirement has changed.')).toBeVisible();
+  await button(page, 'Edit R2').click();
+  await field(page, 'Requirement').fill('Living wages');
+  await button(page, 'Save requirement').click();
+  await expect(page.getByText('Was: Fair wages')).toBeVisible();
+  await expectSynced(page);
+  expect(
+    (await coop.api.list('requirements'))
+      .map(({ text }) => text)
+      .filter((text) => /wages/.test(text))
+      .toSorted((a, b) => a.localeCompare(b)),
+  ).toEqual(['Fair wages', 'Living wages']);
+});
+
+test("a standard goes from its author through inspection, review and audit to the author's dashboard", async ({
+  page,
+  browser,
+  server,
+  coop,
+  signIn,
+}) => {
+  test.slow();
+  async function enter(org: Client, role: string, options: object = DESKTOP) {
+    const other = await browser.newPage({ ...options, baseURL: server.url });
+    await openLink(other, await server.linkFor(await server.addUser(org, [role])));
+    return other;
+  }
+  const [council, body] = [
+    await server.createOrg({ type: 'standard_body' }),
+    await server.createOrg({ type: 'auditor', name: 'Verita Audits' }),
+  ];
+
+  const author = await enter(council, 'standard_setter');
+  await link(author, 'Standards').click();
+  await button(author, 'New standard').click();
+  await field(author, 'Name').fill('Shade Code');
+  await button(author, 'Create draft').click();
+  for (const [code, text] of [
+    ['A1', 'No forest is cleared'],
+    ['A2', 'Shade trees grow'],
+  ]) {
+    await button(author, 'Add requirement').click();
+    await field(author, 'Code').fill(code);
+    await field(author, 'Requirement').fill(text);
+    await button(author, 'Save requirement').click();
+    await expect(button(author, `Edit ${code}`)).toBeVisible();
+  }
+  await button(author, 'Publish').click();
+  await button(author.getByRole('dialog'), 'Publish').click();
+  await expect(button(author, 'New version')).toBeVisible();
+  await expectSynced(author);
+
+  await signIn(['admin', 'ims_manager']);
+  await link(page, 'Standards').click();
+  await button(page, 'Apply').click();
+  await expect(link(page, /^Shade Code 1.0/)).toBeVisible();
+  const [standard] = await coop.api.list('standards');
+  const answers = (await coop.api.list('requirements')).map(({ id }) => ({
+    requirement_id: id,
+    value: 'yes',
+  }));
+  for (const name of ['One', 'Two', 'Three', 'Four']) {
+    const visit = {
+      id: crypto.randomUUID(),
+      producer_id: await coop.addProducer(name),
+      standard_id: standard.id,
+      date: standard.created_at.slice(0, 10),
+      answers,
+    };
+    await coop.api.apply('inspection.submit', visit);
+    await coop.api.apply('inspection.approve', { inspection_id: visit.id, status: 'compliant' });
+  }
+  await coop.addProducer('Aya Koné');
+
+  const officer = await enter(coop.api, 'field_officer', {
+    ...PHONE,
+    permissions: ['geolocation'],
+    geolocation: { latitude: 5.4, longitude: -6.5 },
+  });
+  await goOffline(officer);
+  await officer.goto('/inspections/new');
+  await pick(officer, 'Producer', 'Aya');
+  await button(officer, 'Start inspection').click();
+  await radio(officer, 'Yes').click();
+  await radio(officer, 'No').click();
+  await field(officer, 'Comment').fill('Full sun');
+  const choosing = officer.waitForEvent('filechooser');
+  await button(officer, /^(Add|Take) photo/)
+    .first()
+    .click();
+  await (
+    await choosing
+  ).setFiles({ name: 'plot.png', mimeType: 'image/png', buffer: await page.screenshot() });
+  await expect(button(officer, 'Remove photo')).toBeVisible();
+  await button(officer, 'Next').click();
+  await expect(officer.getByText('Ready to submit')).toBeVisible();
+  await button(officer, 'Back').click();
+  await officer.goto('/inspections/new');
+  await button(officer, /^Aya Koné/).click();
+  await button(officer, 'Submit for review').click();
+  await expect(officer.getByText('Comment: Full sun')).toBeVisible();
+  await officer.context().setOffline(false);
+  await expectSynced(officer);
+  const [submitted] = (await coop.api.get('/api/inspections?state=submitted')).items;
+  expect(submitted).toMatchObject({ score: 50, lat: 5.4, lng: -6.5 });
+
+  await expectSynced(page);
+  await page.goto(`/inspections/${submitted.id}`);
+  await radio(page, 'Compliant').click();
+  await button(page, 'Approve').click();
+  await link(page, 'Auditors').click();
+  await button(page, 'Grant a Share').click();
+  await pick(page, 'With', 'Verita');
+  await button(page, 'Grant').click();
+  await expect(button(page, 'Revoke')).toBeVisible();
+  await expectSynced(page);
+
+  const auditor = await enter(body, 'auditor');
+  await link(auditor, 'Audits').click();
+  await link(auditor, /^Cooperative/).click();
+  await button(auditor, 'Draw a sample').click();
+  await radio(auditor, 'A percentage').click();
+  await button(auditor, 'Draw').click();
+  await link(auditor, /^Aya Koné/).click();
+  await expect(auditor.getByText('Comment: Full sun')).toBeVisible();
+  await expect
+    .poll(() =>
+      auditor.locator('img[src*="photos"]').evaluate((image: HTMLImageElement) => image.naturalWidth),
+    )
+    .toBeGreaterThan(0);
+  await button(auditor, 'Record finding').click();
+  await radio(auditor, 'Minor').click();
+  await field(auditor, 'What you found').fill('No plan for planting shade');
+  await button(auditor, 'Save finding').click();
+  await expect(auditor.getByRole('dialog')).toBeHidden();
+
+  await expectSynced(page);
+  await link(page, 'Auditors').click();
+  await expect(page.getByText('No plan for planting shade')).toBeVisible();
+  await expect(page.getByText('Producers · Aya Koné').first()).toBeVisible();
+  await button(page, 'Revoke').click();
+  await button(page.getByRole('dialog'), 'Revoke').click();
+  await expect(page.getByText('Revoked')).toBeVisible();
+  await expectSynced(page);
+  await auditor.reload();
+  await expect(auditor.getByText('There is no such record.')).toBeVisible();
+
+  await grant(coop.api, council, 'standard_stats');
+  await link(author, 'Rates').click();
+  await expect(author.getByRole('group', { name: /^A1/ })).toContainText('100%');
+  await expect(author.getByRole('group', { name: /^A2/ })).toContainText('80%');
+  for (const other of [author, officer, auditor]) await other.close();
+});
