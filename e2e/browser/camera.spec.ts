@@ -49,6 +49,7 @@ test('a truck is unloaded offline, one label after another, and a card picks its
   film,
 }) => {
   const aya = await coop.addProducer('Aya <b>Koné</b>');
+  const yao = await coop.addProducer('Yao');
   const lots = [await coop.buy(aya, 60), await coop.buy(aya, 70)];
   for (const lot_id of lots) await coop.api.apply('lot.transfer', { lot_id, to_facility: coop.warehouseX });
   await signIn(['field_officer'], { facilities: [coop.warehouseX] });
@@ -63,6 +64,12 @@ test('a truck is unloaded offline, one label after another, and a card picks its
   await page.goto('/purchases/new');
   await button(page, 'Scan a card').click();
   await expect(button(page, /^Producer: Aya/)).toBeVisible();
+
+  // A USB scanner is a fast keyboard.
+  await button(page, /^Producer: Aya/).click();
+  await page.getByRole('searchbox').pressSequentially(`commoditytrace://producers/${yao}\n`);
+  await expect(button(page, /^Producer: Yao/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   const printed = page.frameLocator('iframe[name=print]');
   await page.goto(`/producers/${aya}`);

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { Page } from '@playwright/test';
 import { SQUARE } from '../support/cooperative.ts';
 import { startServer } from '../support/server.ts';
-import { button, expect, field, goOffline, openLink, PHONE, test } from './fixtures.ts';
+import { button, expect, field, goOffline, link, openLink, PHONE, test } from './fixtures.ts';
 
 test.use(PHONE);
 
@@ -96,6 +96,15 @@ test('a boundary is walked offline, through a bad fix, a turn and a killed app',
 
   await context.setOffline(false);
   await expect.poll(() => coop.api.list('plots')).toMatchObject([{ geometry: SQUARE }]);
+
+  await link(page, 'Edit').click();
+  await expect(reading(page, 'Points: 4')).toBeVisible();
+  await button(page, 'Undo').click();
+  await field(page, 'Trees').fill('700');
+  await button(page, 'Save plot').click();
+  await expect
+    .poll(() => coop.api.list('plots'))
+    .toMatchObject([{ trees: 700, area_ha: expect.closeTo(0.612, 3) }]);
 });
 
 test('points are tapped, dragged and removed over tiles, which are there again offline', async ({

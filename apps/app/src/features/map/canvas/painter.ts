@@ -99,7 +99,9 @@ export class Painter {
     };
     map.on('moveend', look);
     map.on('style.load', () => {
-      for (const [name, features] of Object.entries(this.#data)) this.draw(name as SourceName, features);
+      // What was drawn while the style loaded. The countries came with it, and never change.
+      for (const [name, features] of Object.entries(this.#data))
+        if (name !== 'countries') this.draw(name as SourceName, features);
       look();
     });
     map.on('error', () => {
