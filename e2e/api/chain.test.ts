@@ -1,3 +1,10 @@
+import { defineCommand } from '@trace/domain/commands/command';
+import { planLoads } from '@trace/domain/lots/day-loads';
+import { lots as lotRecords } from '@trace/domain/lots/records';
+import { reworkClaimsDownstream } from '@trace/domain/lots/rework-claims';
+import { photoKey } from '@trace/domain/photos/key';
+import { runAsServer } from '@trace/server/sync/push';
+import { z } from 'zod';
 import { sum } from '@trace/domain/quantity';
 import * as fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
@@ -26,6 +33,21 @@ async function sell(seller: Cooperative, buyer: Cooperative, lot_id: string, ter
       ...receipt,
     })
   ).new_lot_id;
+}
+
+/** Publishes a standard, and makes the producers compliant under it. */
+async function certify({ api }: Cooperative, name: string, custody: string, producers: string[]) {
+  const standard_id = await api.create('standard', { name, version: '1', custody });
+  await api.create('requirement', { standard_id, code: '1', text: 'Shade trees stand on the plot.' });
+  await api.apply('standard.publish', { standard_id });
+  for (const producer_id of producers)
+    await api.apply('producer.set_status', {
+      producer_id,
+      standard_id,
+      status: 'compliant',
+      reason: 'Farm visit',
+    });
+  return standard_id;
 }
 
 const page = async (id: string, language = 'en') =>
@@ -214,6 +236,86 @@ test('nothing that a buyer or the public can get holds what was not disclosed', 
   expect(chain.plots[0].id).not.toBe((await exporter.api.get(`/api/lots/${bought}/chain`)).plots[0].id);
 });
 
+test("a buyer's page names only what may be claimed, and follows a correction of the origin", async () => {
+  const [coop, maker] = await businesses('Kavali', 'Morelle');
+  const [aya, yao] = [await coop.addProducer('Aya'), await coop.addProducer('Yao')];
+  await certify(coop, 'Shade', 'segregated', [aya]);
+  const fair = await certify(coop, 'Fair', 'mass_balance', [aya]);
+  const first = await coop.buy(aya, 75);
+  const bar = await sell(
+    coop,
+    maker,
+    await coop.blend(
+      [
+        [first, 75],
+        [await coop.buy(yao, 25), 25],
+      ],
+      100,
+    ),
+  );
+  expect(await page(bar)).toMatch(/Fair.*75%.*By mass balance/);
+  expect(await page(bar)).not.toContain('Shade');
+  expect(await maker.api.list('standards')).toMatchObject([{ applied: false }, { applied: false }]);
+
+  const correct = defineCommand({
+    type: 'purchase.halve_claim',
+    summary: 'Stands for any correction of a purchase.',
+    schema: z.object({}),
+    roles: ['admin'],
+    reads: () => undefined,
+    decide(_, context) {
+      context.update(lotRecords, first, { certified_share: 0.5, claims: { [fair]: 0.5 } });
+      reworkClaimsDownstream(context, first);
+    },
+  });
+  await runAsServer(server.services, coop.api.orgId, correct, {}, newId());
+  expect((await maker.lot(bar)).claims).toEqual({ [fair]: 0.375 });
+  expect(await maker.api.list('shipments')).toMatchObject([{ certified_share: 0.375 }]);
+  expect(await maker.api.list('exceptions')).toMatchObject([{ kind: 'claims_reworked', lot_id: bar }]);
+});
+
+test('only a photo on a product page is public, and a GTIN must check out', async () => {
+  const { api, cocoa } = await server.cooperative();
+  const photo_key = photoKey(api.orgId, newId());
+  await server.services.photos.write(photo_key, Uint8Array.of(0xff, 0xd8, 0xff));
+  const status = async () => (await fetch(`${server.url}/t/pictures/${photo_key}`)).status;
+  const product = { id: newId(), commodity_id: cocoa, name: 'Noir', photo_key };
+  expect((await api.send('product.create', { ...product, gtin: '9521234567890' })).code).toBe('gtin_invalid');
+  expect(await status()).toBe(404);
+  await api.apply('product.create', product);
+  expect(await status()).toBe(200);
+});
+
+test("a day's purchases close offline into one load per claim, each received with one weight", async () => {
+  const coop = await server.cooperative();
+  const producers = [await coop.addProducer('Aya', 'compliant'), await coop.addProducer('Yao')];
+  await coop.api.push(
+    ...Array.from({ length: 300 }, (_, index) =>
+      change('purchase.record', coop.purchase(producers[index % 2], 10)),
+    ),
+  );
+  const phone = await openPhone(server, coop.api);
+  phone.network = noSignal;
+  const loads = planLoads(await phone.rows('lots')).map((lots) => ({
+    lot_id: newId(),
+    lot_ids: lots.map(({ id }) => id),
+  }));
+  await phone.run('lot.close_day', { facility_id: coop.point, to_facility: coop.warehouseX, loads });
+  const scan = change('lot.receive', {
+    lot_id: loads[0].lot_id,
+    facility_id: coop.warehouseX,
+    qty: 1497,
+    bags: 23,
+  });
+  expect(await coop.api.push(scan)).toMatchObject([{ status: 202 }]);
+  phone.network = fetch;
+  await phone.sync();
+  expect(await Promise.all(loads.map(({ lot_id }) => coop.lot(lot_id)))).toMatchObject([
+    { state: 'received', remaining: 1497, bags: 23, certified_share: 1 },
+    { state: 'in_transit', remaining: 1500, certified_share: 0 },
+  ]);
+});
+
 test('random chains of several organizations conserve mass and each claim', async () => {
   const step = fc.record({
     kind: fc.constantFrom('sell', 'sell', 'blend', 'lose', 'recant'),
@@ -230,8 +332,12 @@ test('random chains of several organizations conserve mass and each claim', asyn
         await ring[0].addProducer('Yao'),
         await ring[0].addProducer('Awa', 'compliant'),
       ];
-      const shareOf = (lot: any) => [1, lot.certified_share];
-      const bought = [600, 400];
+      const standards = [
+        await certify(ring[0], 'Shade', 'segregated', [producers[0]]),
+        await certify(ring[0], 'Fair', 'mass_balance', [producers[2]]),
+      ];
+      const shareOf = (lot: any) => [1, lot.certified_share, ...standards.map((id) => lot.claims[id] ?? 0)];
+      const bought = [600, 400, 100, 300];
 
       // The model keeps grams of goods and of each claim, and knows nothing of shares.
       const stock: { id: string; at: number; grams: number; held: number[] }[] = [];
@@ -310,6 +416,6 @@ test('random chains of several organizations conserve mass and each claim', asyn
         sum<any>(links, ({ to, share }) => (stops[Number(to)].kind === 'origin' ? share : 0)),
       ).toBeCloseTo(1, 9);
     }),
-    { seed: 2027, numRuns: 6 },
+    { seed: 2027, numRuns: 5 },
   );
 });

@@ -4,6 +4,7 @@ import { upstreamOrder } from '@trace/domain/lots/trace';
 import { sum } from '@trace/domain/quantity';
 import type { OrgTransaction } from '../database/database.ts';
 import { firstLotsOf, readDisclosedPlots } from './disclosure.ts';
+import { readRegionMarks } from './region-marks.ts';
 import { originsOf, readUpstream, type Upstream, type UpstreamNode } from './trace.ts';
 
 /** A way by which goods reached the caller: the stop that it has got back to, and what its sellers allow. */
@@ -93,6 +94,7 @@ export async function readChain(tx: OrgTransaction, orgId: string, lotId: string
   return {
     origins: originsOf(firstLots),
     ...foldChain(upstream, new Map(partners.map(({ partner_org_id, name }) => [partner_org_id, name]))),
+    regions: await readRegionMarks(tx, orgId, firstLots),
     plots: plots.map(({ id, geometry, area_ha, lots }) => ({
       id,
       geometry,

@@ -3,8 +3,9 @@ import { byRegion, type Origin } from '@trace/domain/lots/origins';
 import type { FacilityKind } from '@trace/domain/organizations/records';
 import { orgOfPhoto } from '@trace/domain/photos/key';
 import { sql } from 'kysely';
-import { enterOrg, readOrg, type Database, type OrgTransaction } from '../database/database.ts';
-import { firstLotsOf, type FirstLot } from './disclosure.ts';
+import { enterOrg, readOrg, type Database } from '../database/database.ts';
+import { firstLotsOf } from './disclosure.ts';
+import { readRegionMarks } from './region-marks.ts';
 import { chainOf, originsOf, readUpstream } from './trace.ts';
 
 /** All that the public may know of a lot. The page is given nothing else, so it can show nothing else. */
@@ -24,28 +25,6 @@ export interface PublicStory {
 }
 
 const NOBODY = '00000000-0000-0000-0000-000000000000';
-
-/** About 55 km: enough to find a region on a map, and far too coarse to find a village. */
-const MARK_GRID_DEGREES = 0.5;
-const MOST_MARKS = 24;
-
-async function readMarks(tx: OrgTransaction, firstLots: readonly FirstLot[]): Promise<PublicStory['marks']> {
-  const grown = firstLots.filter(({ origin }) => origin?.region);
-  const regions = [...Map.groupBy(grown, ({ orgId, origin }) => `${orgId} ${origin?.region}`).values()];
-  const onGrid = (degrees: number): number => Math.round(degrees / MARK_GRID_DEGREES) * MARK_GRID_DEGREES;
-  const marks: PublicStory['marks'] = [];
-  for (const lots of regions.sort((a, b) => b.length - a.length).slice(0, MOST_MARKS)) {
-    const { orgId } = lots[0] as FirstLot;
-    await enterOrg(tx, orgId);
-    const { rows } = await sql<{ lng: number | null; lat: number }>`
-      select avg(west) as lng, avg(south) as lat from plots
-      where org_id = ${orgId} and producer_id = any(${lots.slice(0, 50).map(({ origin }) => origin?.producer_id)}::uuid[])`.execute(
-      tx,
-    );
-    for (const { lng, lat } of rows) if (lng !== null) marks.push([onGrid(lng), onGrid(lat)]);
-  }
-  return marks;
-}
 
 /** Whether a brand has made this photo public, by putting it on a product page. */
 export async function isProductPicture(db: Database, key: string): Promise<boolean> {
@@ -126,7 +105,7 @@ export function readPublicStory(db: Database, lotId: string): Promise<PublicStor
         picture: product.photo_key && `/t/pictures/${product.photo_key}`,
       },
       regions: byRegion(originsOf(firstLots)),
-      marks: await readMarks(tx, firstLots),
+      marks: (await readRegionMarks(tx, orgId, firstLots)).map(({ position }) => position),
       chain: chainOf(upstream),
       certifiedShare: showsShares ? lot.certified_share : null,
       standards: showsShares ? claimable : [],

@@ -14,12 +14,20 @@ const stopSchema = z.object({
 });
 export type ChainStop = z.output<typeof stopSchema>;
 
+const regionMarkSchema = z.object({
+  region: z.string(),
+  share: z.number(),
+  position: z.tuple([z.number(), z.number()]).describe('Longitude and latitude, to half a degree.'),
+});
+export type RegionMark = z.output<typeof regionMarkSchema>;
+
 export const chainUpstreamSchema = z.object({
   origins: z.array(originSchema),
   stops: z.array(stopSchema).describe("The first is the caller's own."),
   links: z
     .array(z.object({ from: z.string(), to: z.string(), share: z.number() }))
     .describe('From each stop to those behind it, nearest first.'),
+  regions: z.array(regionMarkSchema),
   plots: z.array(
     z.object({
       id: z.guid().describe("For another organization's plot, a pseudonym that differs for each caller."),

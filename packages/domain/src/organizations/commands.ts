@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Command } from '../commands/command.ts';
 import { input } from '../commands/input.ts';
 import { plainCommands } from '../commands/plain.ts';
-import { lots } from '../lots/records.ts';
+import { lots, processes } from '../lots/records.ts';
 import { UNITS } from '../quantity.ts';
 import { refuse } from '../refusals.ts';
 import { addPartner, removePartner, setPartnerDisclosure } from './partners.ts';
@@ -26,7 +26,10 @@ export const facilityCommands = plainCommands({
   },
   beforeArchive({ id }, context) {
     const hasStock = context.where(lots, 'facility_id', id).some((lot) => lot.remaining_g > 0);
-    if (hasStock || context.where(lots, 'to_facility', id).length > 0) refuse('facility_has_stock');
+    const isBusy = context
+      .all(processes)
+      .some(({ facility_id, state }) => facility_id === id && state === 'open');
+    if (hasStock || isBusy || context.where(lots, 'to_facility', id).length > 0) refuse('facility_has_stock');
   },
 });
 

@@ -2,7 +2,6 @@ import { cancelSending, measureLot, reverseTransform, writeOffLot } from '@trace
 import { isInStock } from '@trace/domain/lots/ledger';
 import { issueRecall } from '@trace/domain/lots/recall';
 import Droplets from 'lucide-react-native/icons/droplets';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -83,7 +82,7 @@ export function LotCorrections({ lot, worksHere }: { lot: LotRow; worksHere: boo
 
   return (
     <>
-      <Button kind="quiet" label={t('Adjust or recall')} icon={Ellipsis} onPress={() => setOpen('menu')} />
+      <Button kind="quiet" label={t('Adjust or recall')} onPress={() => setOpen('menu')} />
       {open === 'menu' && (
         <OptionsDialog
           title={lot.code}

@@ -16,7 +16,7 @@ import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card, Facts } from '~/ui/card';
 import { Tabs } from '~/ui/choice';
-import { Row } from '~/ui/layout';
+import { Column, Row } from '~/ui/layout';
 import { Found, Screen } from '~/ui/screen';
 import { Badge } from '~/ui/status';
 import { LOT_STATE_LOOKS, MAKER_LABELS } from './labels';
@@ -31,13 +31,16 @@ import { Downstream, Upstream } from './trace/trace-views';
 
 type View = 'upstream' | 'downstream' | 'history' | 'label';
 
-function Summary({ lot }: { lot: LotRow }): ReactNode {
+function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): ReactNode {
   const { facility } = useWorkplace();
   return (
     <Card>
       <Row wrap>
         <Badge {...LOT_STATE_LOOKS[lot.state]} />
         <SyncBadge state={lot.sync_state} />
+        <Column fill align="flex-end">
+          <LotCorrections lot={lot} worksHere={worksHere} />
+        </Column>
       </Row>
       <ClaimBadges claims={lot.claims} />
       <Facts
@@ -84,8 +87,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
       ]}
     >
       {lot.hold_ids.length > 0 && <HoldNotices recallIds={lot.hold_ids} />}
-      <Summary lot={lot} />
-      <LotCorrections lot={lot} worksHere={worksAt(lot.facility_id)} />
+      <Summary lot={lot} worksHere={worksAt(lot.facility_id)} />
       <Tabs
         value={view}
         onChange={setView}

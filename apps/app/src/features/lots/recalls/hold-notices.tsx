@@ -34,6 +34,7 @@ export function ActiveHolds(): ReactNode {
       .select('hold_ids')
       .distinct()
       .where('state', '=', 'sent')
+      .where('direction', '=', 'in')
       .execute();
     return [...new Set([...stock, ...coming].flatMap(({ hold_ids }) => hold_ids))];
   });

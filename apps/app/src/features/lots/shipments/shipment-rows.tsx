@@ -34,7 +34,11 @@ export function sayDifference({ qty_g, received_g, unit }: Shipment): string | n
 export const shipmentItem = (shipment: ShipmentRow): ItemProps => ({
   icon: shipment.direction === 'in' ? ArrowDownLeft : ArrowUpRight,
   title: sayPartner(shipment),
-  detail: dotted(shipment.lot_code, shipment.commodity_name, sayDifference(shipment)),
+  detail: dotted(
+    shipment.lot_code,
+    shipment.commodity_name,
+    shipment.received_g !== shipment.qty_g && sayDifference(shipment),
+  ),
   trailing: (
     <>
       <Text variant="strong">{formatQuantity(shipment.qty_g, shipment.unit)}</Text>

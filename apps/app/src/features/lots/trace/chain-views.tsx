@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
 import { MapView } from '~/features/map/map-view';
 import { FACILITY_KIND_LOOKS } from '~/features/organizations/labels';
-import { countryName, formatQuantity, formatShare } from '~/i18n/format';
+import { countryName, dotted, formatQuantity, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Notice } from '~/ui/status';
+import { Text } from '~/ui/text';
 import type { LotRow } from '../lot-rows';
 import { FlowDiagram, type GroupLook } from './flow-diagram';
 import { foldFlow, type FlowGroup } from './fold';
@@ -58,18 +59,33 @@ export function ChainDiagram({
   );
 }
 
-export function OriginMap({ plots }: Pick<ChainUpstream, 'plots'>): ReactNode {
-  if (plots.length === 0)
-    return (
-      <Notice tone="neutral">
-        {t('No plot behind this lot is mapped and disclosed to you. Its seller can disclose more.')}
-      </Notice>
-    );
+/** The plots that were disclosed or, without any, the regions. */
+export function OriginMap({ chain: { plots, regions } }: { chain: ChainUpstream }): ReactNode {
+  if (plots.length + regions.length === 0)
+    return <Notice tone="neutral">{t('No plot behind this lot has been mapped.')}</Notice>;
+  const markers = regions.map(({ region, share, position }, index) => ({
+    id: String(index),
+    position,
+    label: dotted(region, formatShare(share)),
+    weight: share,
+  }));
   return (
-    <MapView
-      height={380}
-      label={plural(plots.length, 'Map of {{count}} plot', 'Map of {{count}} plots')}
-      plots={plots}
-    />
+    <>
+      <MapView
+        height={380}
+        label={t('Map of its origins')}
+        plots={plots}
+        markers={plots.length > 0 ? [] : markers}
+      />
+      <Text variant="small">
+        {plots.length > 0
+          ? plural(
+              plots.length,
+              '{{count}} plot is mapped and disclosed to you.',
+              '{{count}} plots are mapped and disclosed to you.',
+            )
+          : t('Only regions are disclosed to you. The seller can disclose more.')}
+      </Text>
+    </>
   );
 }

@@ -1,25 +1,25 @@
 import { localOrigins, traceDownstream, traceUpstream } from '@trace/device/lots/trace';
+import { listOf } from '@trace/device/storage/replica';
+import type { ChainUpstream, PlacesAhead } from '@trace/domain/lots/chain';
 import type { Origin } from '@trace/domain/lots/origins';
+import { sql } from 'kysely';
+import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { ChainUpstream, PlacesAhead } from '@trace/domain/lots/chain';
 import { useListing, useLocal, useOnline } from '~/data/queries';
 import { FACILITY_KIND_LOOKS } from '~/features/organizations/labels';
-import { Button } from '~/ui/button';
-import MapIcon from 'lucide-react-native/icons/map';
-import { selectShipments, shipmentItem } from '../shipments/shipment-rows';
-import { ChainDiagram, OriginMap } from './chain-views';
-import { listOf } from '@trace/device/storage/replica';
-import { sql } from 'kysely';
 import { countryName, dotted, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
+import { Button } from '~/ui/button';
 import { Card, Item, type ItemProps } from '~/ui/card';
 import { RowsCard } from '~/ui/rows-card';
 import { Loading, Online } from '~/ui/states';
 import { Meter, Notice } from '~/ui/status';
-import { Text } from '~/ui/text';
+import { Heading, Text } from '~/ui/text';
 import { LOT_STATE_LOOKS } from '../labels';
 import type { LotRow } from '../lot-rows';
+import { selectShipments, shipmentItem } from '../shipments/shipment-rows';
+import { ChainDiagram, OriginMap } from './chain-views';
 import { TraceDiagram } from './trace-diagram';
 
 type ShareRow = Omit<ItemProps, 'trailing'> & { id: string; share: number };
@@ -127,15 +127,16 @@ export function Upstream({ lot }: { lot: LotRow }): ReactNode {
       {crossesGate && !isUnsent(lot) && (
         <Online query={chain}>{(found) => <ChainDiagram lot={lot} chain={found} />}</Online>
       )}
+      {crossesGate && trace.links.length > 0 && <Heading>{t('Within your organization')}</Heading>}
       {trace.links.length > 0 && <TraceDiagram rootId={lot.id} trace={trace} direction="upstream" />}
       <ShareTable
         title={plural(origins.length, '{{count}} origin', '{{count}} origins')}
         rows={origins.map((origin) => originRow(origin, ownProducers))}
         empty={t('Its origins have not been synced yet.')}
       />
-      {showsMap && <Online query={chain}>{({ plots }) => <OriginMap plots={plots} />}</Online>}
+      {showsMap && <Online query={chain}>{(found) => <OriginMap chain={found} />}</Online>}
       {!showsMap && !isUnsent(lot) && (
-        <Button label={t('Show its plots on a map')} icon={MapIcon} onPress={() => setShowsMap(true)} />
+        <Button label={t('Show its origins on a map')} icon={MapIcon} onPress={() => setShowsMap(true)} />
       )}
     </>
   );
