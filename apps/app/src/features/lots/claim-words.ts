@@ -1,19 +1,23 @@
 import type { Claimed } from '@trace/domain/certification/claims';
-import { useLocal } from '~/data/queries';
+import { judgeClaims } from '@trace/domain/certification/custody';
+import { useStandards } from '~/features/certification/queries';
 import { dotted, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
 
-/** Words the shares of some goods in one line. */
+/** Words in one line what some goods may claim. A segregated standard that was mixed is not named. */
 export function useClaimWords(): (claimed: Claimed) => string {
-  const standards = useLocal(['standard names'], (db) =>
-    db.selectFrom('standards').select(['family_id', 'name']).execute(),
-  );
-  const names = new Map(standards?.map(({ family_id, name }) => [family_id, name]));
-  return ({ certified_share, claims }) =>
-    dotted(
-      ...Object.entries(claims).map(
-        ([id, share]) => names.has(id) && `${names.get(id)} ${formatShare(share)}`,
-      ),
-    ) ||
-    (certified_share > 0 ? t('{{share}} certified', { share: formatShare(certified_share) }) : t('No claim'));
+  const standards = useStandards() ?? [];
+  return ({ certified_share, claims }) => {
+    const named = judgeClaims(claims, standards).map(({ name, claimable }) =>
+      claimable === 1
+        ? name
+        : claimable > 0 && t('{{name}}, {{share}} by mass balance', { name, share: formatShare(claimable) }),
+    );
+    return (
+      dotted(...named) ||
+      (certified_share > 0
+        ? t('{{share}} certified', { share: formatShare(certified_share) })
+        : t('No claim'))
+    );
+  };
 }

@@ -2,11 +2,12 @@ import { toKg } from '@trace/domain/quantity';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { BlendWarning } from '~/features/certification/claim-badges';
+import { useField } from '~/forms/fields';
 import type { Form } from '~/forms/use-form';
 import { t } from '~/i18n/t';
 import { namedOptions } from '~/ui/choice';
 import { Picker } from '~/ui/picker';
-import { useField } from '~/forms/fields';
 import { LotChooser } from './lot-chooser';
 import { selectLots, type LotRow } from './lot-rows';
 import { InputLines, type InputLine } from './transform-lines';
@@ -39,15 +40,18 @@ export function StockInputs({
   form,
   stock,
   title,
+  mixedWith,
 }: {
   form: Form;
   stock: LotRow[];
   title?: string;
+  /** For inputs that will be mixed: what else is in the mix. */
+  mixedWith?: readonly Pick<LotRow, 'claims'>[];
 }): ReactNode {
   const [isChoosing, setChoosing] = useState(false);
   const inputs = form.state.watch('inputs') as InputLine[];
+  const typed = new Map(inputs.map((line) => [line.lot_id, line]));
   function choose(lots: LotRow[]): void {
-    const typed = new Map(inputs.map((line) => [line.lot_id, line]));
     form.state.clearErrors();
     form.state.setValue(
       'inputs',
@@ -62,6 +66,7 @@ export function StockInputs({
         stock={new Map(stock.map((lot) => [lot.id, lot]))}
         onChoose={() => setChoosing(true)}
       />
+      {mixedWith && <BlendWarning parts={[...mixedWith, ...stock.filter(({ id }) => typed.has(id))]} />}
       {isChoosing && (
         <LotChooser
           lots={stock}

@@ -3,7 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
-import { MeasureFields } from './measure-fields';
 import { CheckField, NumberField, PickerField, TextField, useField } from '~/forms/fields';
 import type { Form } from '~/forms/use-form';
 import { dotted, entryUnit } from '~/i18n/format';
@@ -14,6 +13,7 @@ import { namedOptions } from '~/ui/choice';
 import { Column, Grid, Row } from '~/ui/layout';
 import { Text } from '~/ui/text';
 import { sayLotQuantity, type LotRow } from './lot-rows';
+import { MeasureFields } from './measure-fields';
 
 export interface InputLine {
   lot_id: string;

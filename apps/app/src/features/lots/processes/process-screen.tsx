@@ -34,6 +34,14 @@ interface Props {
 }
 
 function FeedDialog({ process, onClose }: Props): ReactNode {
+  const inside = useLocal(['process claims', process.id], (db) =>
+    db
+      .selectFrom('lots')
+      .select('claims')
+      .distinct()
+      .where(sql<boolean>`id in ${listOf(process.draws.map(({ lot_id }) => lot_id))}`)
+      .execute(),
+  );
   const form = useCommandForm({
     command: feedProcess,
     defaults: { id: process.id, inputs: [] },
@@ -41,7 +49,7 @@ function FeedDialog({ process, onClose }: Props): ReactNode {
   });
   return (
     <FormDialog form={form} title={t('Add inputs')} save={t('Add')} onClose={onClose}>
-      <StockInputs form={form} stock={useStock(process.facility_id)} />
+      <StockInputs form={form} stock={useStock(process.facility_id)} mixedWith={inside ?? []} />
     </FormDialog>
   );
 }

@@ -32,7 +32,7 @@ export function StartProcessScreen(): ReactNode {
     >
       <StockFacility form={form} />
       <ProcessTypeField form={form} />
-      <StockInputs form={form} stock={stock} />
+      <StockInputs form={form} stock={stock} mixedWith={[]} />
       <FormFailure form={form} />
     </Screen>
   );
