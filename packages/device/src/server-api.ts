@@ -1,5 +1,6 @@
 import type { SignedUpload } from '@trace/domain/photos/key';
 import { isRefusalCode, Refusal, type Details } from '@trace/domain/refusals';
+import { gzipSync, strToU8 } from 'fflate';
 
 /** The server did not answer, or something other than the server did. It is never a refusal. */
 export class Unreachable extends Error {}
@@ -7,6 +8,9 @@ export class Unreachable extends Error {}
 /** Long enough for a full page over a weak mobile link. */
 const TIMEOUT_MS = 120_000;
 const UPLOAD_TIMEOUT_MS = 300_000;
+
+/** A day's purchases shrink to a sixth, and an uplink is the slowest part of a weak signal. */
+const ZIP_FROM = 4096;
 
 export interface ServerAddress {
   url: string;
@@ -48,9 +52,12 @@ export class ServerApi {
 
   async send<Result>(method: string, path: string, body?: object): Promise<Result> {
     const token = await this.#address.token?.();
+    const json = body && JSON.stringify(body);
+    const zipped = json && json.length > ZIP_FROM ? gzipSync(strToU8(json), { level: 3 }) : undefined;
     const headers = {
       ...(token && { authorization: `Bearer ${token}` }),
       ...(body && { 'content-type': 'application/json' }),
+      ...(zipped && { 'content-encoding': 'gzip' }),
     };
     const abort = new AbortController();
     const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
@@ -60,7 +67,7 @@ export class ServerApi {
       const response = await (this.#address.fetch ?? fetch)(this.#address.url + path, {
         method,
         headers,
-        body: body && JSON.stringify(body),
+        body: (zipped as Uint8Array<ArrayBuffer> | undefined) ?? json,
         signal: abort.signal,
       });
       isOk = response.ok;

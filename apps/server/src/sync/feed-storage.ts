@@ -6,6 +6,7 @@ import { allColumns, type AnyRow, type RecordType } from '@trace/domain/records/
 import { RECORDS } from '@trace/domain/records/registry';
 import { sql } from 'kysely';
 import { enterOrg, json, rowsOf, type OrgTransaction } from '../database/database.ts';
+import { inJson } from './column-sql.ts';
 
 /** A batch reached an organization whose feed it had not locked. It starts again with that lock too. */
 export class NeedsLocks extends Error {}
@@ -67,12 +68,17 @@ export class FeedStorage implements Storage {
   async load(orgId: string, record: RecordType, column: string, values: string[]): Promise<AnyRow[]> {
     await this.enter(orgId);
     const type = allColumns(record)[column]?.kind === 'text' ? 'text' : 'uuid';
+    const kinds = allColumns(record);
+    const columns = storedColumns(record).map(
+      (name) => sql`${inJson(name, kinds[name]?.kind, 'iso')} as ${sql.ref(name)}`,
+    );
     // One index probe per value, whatever the statistics say: a new table has none yet.
-    const { rows } = await sql<AnyRow>`
-      select found.* from unnest(${values}::${sql.raw(type)}[]) as wanted (value), lateral (
-        select ${sql.join(storedColumns(record).map((name) => sql.ref(name)))} from ${sql.table(record.name)} where org_id = ${orgId} and ${sql.ref(column)} = wanted.value offset 0
+    const { rows } = await sql<{ found: string | null }>`
+      select json_agg(found)::text as found from unnest(${values}::${sql.raw(type)}[]) as wanted (value), lateral (
+        select ${sql.join(columns)} from ${sql.table(record.name)} stored
+        where org_id = ${orgId} and stored.${sql.ref(column)} = wanted.value offset 0
       ) found`.execute(this.tx);
-    return rows;
+    return JSON.parse(rows[0]?.found ?? '[]') as AnyRow[];
   }
 
   nextLotSerial(): string {

@@ -5,9 +5,10 @@ import { RECORDS } from '@trace/domain/records/registry';
 import { refuse } from '@trace/domain/refusals';
 import { packColumn, type PackedTable } from '@trace/domain/sync/packing';
 import type { Pull } from '@trace/domain/sync/protocol';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { readOrg, type Database, type OrgTransaction } from '../database/database.ts';
 import type { Caller } from '../sign-in/credentials.ts';
+import { inJson } from './column-sql.ts';
 import { formatCursor, parseCursor, START, type Cursor, type Mark } from './cursor.ts';
 
 export const ROWS_PER_PAGE = 10_000;
@@ -18,11 +19,6 @@ interface Readable {
   columns: string[];
 }
 
-function selectValue(name: string, kind: ColumnKind): RawBuilder<unknown> {
-  if (kind === 'instant') return sql`(extract(epoch from ${sql.ref(name)}) * 1000)::bigint`;
-  return kind === 'decimal' ? sql`${sql.ref(name)}::text` : sql.ref(name);
-}
-
 /** Postgres builds the columns, so that no row is ever parsed singly. */
 async function readRows(
   tx: OrgTransaction,
@@ -31,9 +27,7 @@ async function readRows(
   range: { after: { step: number; id: string }; upTo: number; limit: number },
 ): Promise<{ table: PackedTable; lastStep: number } | undefined> {
   const kinds = columns.map((name) => allColumns(record)[name]?.kind as ColumnKind);
-  const values = columns.map(
-    (name, index) => sql`json_agg(${selectValue(name, kinds[index] as ColumnKind)})`,
-  );
+  const values = columns.map((name, index) => sql`json_agg(${inJson(name, kinds[index], 'epoch')})`);
   const { rows } = await sql<{ last_step: number | null; packed: string }>`
     select max(step) as last_step, json_build_array(${sql.join(values)})::text as packed from (
       select * from ${sql.table(record.name)}

@@ -3,6 +3,7 @@ import { allColumns, type RecordType } from '@trace/domain/records/record-type';
 import { RECORDS } from '@trace/domain/records/registry';
 import { Refusal } from '@trace/domain/refusals';
 import { sql } from 'kysely';
+import { createIndexes, indexesOf } from './indexes.ts';
 import { readSettings, writeSettings } from './settings.ts';
 import type { LocalDb } from './tables.ts';
 
@@ -31,12 +32,6 @@ const AFFINITY: Partial<Record<ColumnKind, string>> = {
   real: 'real',
 };
 
-const indexesOf = ({ indexes = [], searchable, listedBy }: RecordType): string[] => [
-  ...indexes,
-  ...(searchable ? ['search'] : []),
-  ...(listedBy ? [listedBy] : []),
-];
-
 async function shapeTable(db: LocalDb, record: RecordType): Promise<void> {
   const table = sql.table(record.name);
   const wanted = Object.entries(allColumns(record))
@@ -58,11 +53,7 @@ async function shapeTable(db: LocalDb, record: RecordType): Promise<void> {
     if ('fallback' in column)
       await sql`update ${table} set ${sql.ref(name)} = ${column.fallback}`.execute(db);
   }
-  for (const name of indexesOf(record)) {
-    await sql`create index if not exists ${sql.ref(`${record.name}_${name}`)} on ${table} (${sql.ref(name)})`.execute(
-      db,
-    );
-  }
+  await createIndexes(db, record);
 }
 
 /**
@@ -79,6 +70,9 @@ async function shapeReplica(db: LocalDb): Promise<void> {
 }
 
 export async function migrate(db: LocalDb, newId: () => string): Promise<void> {
+  // There is one connection, so the file stays locked and its pages stay cached between statements.
+  for (const pragma of ['locking_mode = exclusive', 'journal_mode = truncate', 'cache_size = -32768'])
+    await sql.raw(`pragma ${pragma}`).execute(db);
   await db.transaction().execute(async (tx) => {
     const version =
       (await sql<{ user_version: number }>`select * from pragma_user_version`.execute(tx)).rows[0]

@@ -10,31 +10,49 @@ import type { LocalDb, SyncState } from './tables.ts';
 export const listOf = (values: readonly string[]): RawBuilder<string> =>
   sql`(select value from json_each(${values}))`;
 
-/** Any number of rows in one statement: one by one is 25 times slower in a browser. */
+/**
+ * Any number of rows in one statement: one by one is 25 times slower in a browser. `shared` holds the
+ * columns that are the same in all of them.
+ */
 export async function putRows(
   db: LocalDb,
   table: string,
   names: readonly string[],
   rows: readonly unknown[][],
+  shared: Record<string, unknown> = {},
 ): Promise<void> {
   if (rows.length === 0) return;
-  await sql`insert or replace into ${sql.table(table)} (${sql.join(names.map((name) => sql.ref(name)))})
-    select ${sql.raw(names.map((_, index) => `value ->> ${index}`).join())} from json_each(${rows})`.execute(
-    db,
-  );
+  const values = [...names.map((_, index) => sql.raw(`value ->> ${index}`)), ...Object.values(shared)];
+  await sql`insert or replace into ${sql.table(table)} (${sql.join([...names, ...Object.keys(shared)].map((name) => sql.ref(name)))})
+    select ${sql.join(values)} from jsonb_each(${rows})`.execute(db);
 }
 
+/** Takes each column's values, or its one value for all `count` rows. */
 function putRecords(
   db: LocalDb,
   record: RecordType,
-  names: string[],
-  rows: unknown[][],
-  state: SyncState,
+  count: number,
+  columns: Record<string, unknown[]>,
 ): Promise<void> {
-  const searched = (record.searchable ?? []).map((name) => names.indexOf(name));
-  for (const row of rows)
-    row.push(state, searched.length > 0 ? fold(searched.map((index) => row[index]).join(' ')) : null);
-  return putRows(db, record.name, [...names, 'sync_state', 'search'], rows);
+  const searched = (record.searchable ?? []).flatMap((name) => (columns[name] ? [columns[name]] : []));
+  const searchOf = (_: unknown, index: number): string =>
+    fold(searched.map((list) => list[list.length > 1 ? index : 0]).join(' '));
+  const lists = Object.entries({
+    ...columns,
+    search: record.searchable ? Array.from({ length: count }, searchOf) : [null],
+  });
+  const varying = lists.filter(([, list]) => list.length > 1);
+  const rows = Array.from({ length: count }, (_, index) => varying.map(([, list]) => list[index]));
+  const shared = Object.fromEntries(
+    lists.flatMap(([name, list]) => (list.length === 1 ? [[name, list[0]]] : [])),
+  );
+  return putRows(
+    db,
+    record.name,
+    varying.map(([name]) => name),
+    rows,
+    shared,
+  );
 }
 
 function putObjects(
@@ -43,14 +61,11 @@ function putObjects(
   rows: readonly AnyRow[],
   state: SyncState,
 ): Promise<void> {
-  const names = ['org_id', ...Object.keys(allColumns(record))];
-  return putRecords(
-    db,
-    record,
-    names,
-    rows.map((row) => names.map((name) => row[name] ?? null)),
-    state,
-  );
+  const columns = ['org_id', ...Object.keys(allColumns(record))].map((name) => [
+    name,
+    rows.map((row) => row[name] ?? null),
+  ]);
+  return putRecords(db, record, rows.length, { ...Object.fromEntries(columns), sync_state: [state] });
 }
 
 export async function loadRows(
@@ -75,9 +90,15 @@ export async function putPulled(
   const record = recordNamed(name);
   if (!record) return;
   const known = Object.entries(allColumns(record)).filter(([column]) => column in columns);
-  const lists = known.map(([column, { kind }]) => unpackColumn(kind, columns[column] as unknown[]));
-  const rows = Array.from({ length: count }, (_, index) => [orgId, ...lists.map((list) => list[index])]);
-  await putRecords(db, record, ['org_id', ...known.map(([column]) => column)], rows, 'synced');
+  const unpacked = known.map(([column, { kind }]) => [
+    column,
+    unpackColumn(kind, columns[column] as unknown[]),
+  ]);
+  await putRecords(db, record, count, {
+    ...Object.fromEntries(unpacked),
+    org_id: [orgId],
+    sync_state: ['synced'],
+  });
 }
 
 /** Shows the effects of unsent work, after putting the server's version of each row aside. */

@@ -20,6 +20,7 @@ export interface Settings {
   last_figures?: string;
   /** The tables and columns that the replica was last shaped for. */
   replica_shape?: string;
+  indexes_suspended?: string;
 }
 
 export async function readSettings(db: LocalDb): Promise<Settings> {

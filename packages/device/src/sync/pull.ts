@@ -1,5 +1,6 @@
 import type { Pull } from '@trace/domain/sync/protocol';
 import { rebase } from '../outbox/rebase.ts';
+import { resumeIndexes, suspendIndexes } from '../storage/indexes.ts';
 import { clearReplica, putPulled } from '../storage/replica.ts';
 import { readSettings, writeSettings } from '../storage/settings.ts';
 import type { Link } from './link.ts';
@@ -9,7 +10,9 @@ async function applyPages(link: Link, pages: Pull[], isFresh: boolean): Promise<
   await link.write((db) =>
     rebase(db, link.owner, async () => {
       if (isFresh) await clearReplica(db);
+      if (isFresh && more) await suspendIndexes(db);
       for (const page of pages) for (const table of page.tables) await putPulled(db, link.owner.orgId, table);
+      if (!more) await resumeIndexes(db);
       await writeSettings(db, { cursor, seen: cursor });
       if (!more)
         await db.updateTable('outbox').set({ state: 'settled' }).where('state', '=', 'applied').execute();

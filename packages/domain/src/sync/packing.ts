@@ -1,8 +1,8 @@
 import type { ColumnKind } from '../records/column.ts';
 
 /**
- * Rows as columns. Like values then lie side by side and compress well; times are sent as
- * milliseconds since the previous row's.
+ * Rows as columns, so that like values lie side by side and compress well. A column with one value has it
+ * in every row. Times are milliseconds since the previous row's.
  */
 export interface PackedTable {
   name: string;
@@ -10,8 +10,16 @@ export interface PackedTable {
   columns: Record<string, unknown[]>;
 }
 
+function isUniform(values: unknown[]): boolean {
+  const [first] = values;
+  if (typeof first !== 'object' || first === null) return values.every((value) => value === first);
+  const text = JSON.stringify(first);
+  return values.every((value) => JSON.stringify(value) === text);
+}
+
 /** Takes one column's values, with instants as epoch milliseconds. */
 export function packColumn(kind: ColumnKind, values: unknown[]): unknown[] {
+  if (isUniform(values)) return values.slice(0, 1);
   if (kind !== 'instant') return values;
   let previous = 0;
   return values.map((value) => {
@@ -22,7 +30,7 @@ export function packColumn(kind: ColumnKind, values: unknown[]): unknown[] {
   });
 }
 
-/** Gives one column's values as a row holds them. */
+/** Gives one column's values as rows hold them, or its one value. */
 export function unpackColumn(kind: ColumnKind, packed: unknown[]): unknown[] {
   if (kind !== 'instant') return packed;
   let time = 0;
