@@ -25,6 +25,11 @@ test('a person of two organizations picks one, and a spent or foreign link says 
   await expect(page.getByText('No access to this organization')).toBeVisible();
 });
 
+test('the Sync screen opens by its address, before the app has stored itself', async ({ page }) => {
+  await page.goto('/sync');
+  await expect(field(page, 'Email')).toBeVisible();
+});
+
 test('a second tab does no harm to unsent work', async ({ page, signIn, coop }) => {
   await signIn(['admin']);
   await goOffline(page);

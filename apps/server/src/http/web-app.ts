@@ -20,6 +20,13 @@ export async function serveWebApp(app: App): Promise<void> {
       ),
   });
 
+  // /sync is both a screen and a call. A browser that opens it sends no token.
+  app.addHook('onRequest', async ({ method, url, headers }, reply) =>
+    method === 'GET' && url === '/sync' && !headers.authorization && headers.accept?.includes('text/html')
+      ? reply.sendFile('index.html')
+      : undefined,
+  );
+
   // The app routes in the browser, so any other page is its shell.
   app.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
