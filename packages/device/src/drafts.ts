@@ -7,8 +7,20 @@ export async function readDraft(db: LocalDb, name: string): Promise<Draft | unde
   return (await db.selectFrom('drafts').select('data').where('name', '=', name).executeTakeFirst())?.data;
 }
 
-/** An empty draft is no draft. */
-export async function writeDraft(db: LocalDb, name: string, data: Draft): Promise<void> {
-  if (Object.keys(data).length === 0) await db.deleteFrom('drafts').where('name', '=', name).execute();
-  else await db.insertInto('drafts').orReplace().values({ name, data }).execute();
+const unwritten = new WeakMap<LocalDb, Map<string, Draft>>();
+
+/**
+ * An empty draft is no draft. Taps can come faster than storage commits, so each turn writes the newest state
+ * and the turns that it overtook write nothing.
+ */
+export function writeDraft(db: LocalDb, name: string, draft: Draft): Promise<void> {
+  const newest = unwritten.get(db) ?? new Map<string, Draft>();
+  unwritten.set(db, newest.set(name, draft));
+  return db.connection().execute(async (turn) => {
+    const data = newest.get(name);
+    if (!data) return;
+    newest.delete(name);
+    if (Object.keys(data).length === 0) await turn.deleteFrom('drafts').where('name', '=', name).execute();
+    else await turn.insertInto('drafts').orReplace().values({ name, data }).execute();
+  });
 }

@@ -46,18 +46,18 @@ export async function readImsDashboard(tx: OrgTransaction, filters: Filters): Pr
   );
 
   const months = await sql<ImsDashboard['months'][number]>`
-    select to_char(date, 'YYYY-MM') as month, sum(net_g)::float8 / 1000 as purchased_kg, round(sum(certified_g)) / 1000 as certified_kg
+    select to_char(date, 'YYYY-MM') as month, sum(net_g) / 1000 as purchased_kg, round(sum(certified_g)) / 1000 as certified_kg
     from (
-      select date, sum(net_g) as net_g, sum(net_g * certified_share) as certified_g from purchases
+      select date, sum(net_g::float8) as net_g, sum(net_g * certified_share) as certified_g from purchases
       where deleted_at is null and ${inSeason('date')} and ${inRegion('producer_id')} group by date) days
     group by 1 order by 1`.execute(tx);
 
   const clusters = await sql<Cluster>`
-    select avg(lng) as lng, avg(lat) as lat, count(*) as producers, count(*) filter (where status in ('compliant', 'certified')) as good
+    select name, avg(lng) as lng, avg(lat) as lat, count(*) as producers, count(*) filter (where status in ('compliant', 'certified')) as good
     from (select distinct on (producer_id) producer_id, (west + east) / 2 as lng, (south + north) / 2 as lat
       from plots where deleted_at is null order by producer_id, id) places
-    join (select id, status from ${members}) member on member.id = producer_id
-    group by floor(lng * 100), floor(lat * 100) order by 3 desc limit ${MAX_CLUSTERS}`.execute(tx);
+    join (select id, status, ${sql.ref(filters.region ? 'village' : 'region')} as name from ${members}) member on member.id = producer_id
+    group by name order by producers desc limit ${MAX_CLUSTERS}`.execute(tx);
 
   const countOf = (status: Status): number => statuses.rows.find((row) => row.status === status)?.count ?? 0;
   return {

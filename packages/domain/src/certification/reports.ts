@@ -10,8 +10,9 @@ export interface Choices {
   regions: string[];
 }
 
-/** Producers whose plots lie within about a kilometre of one another. */
+/** The mapped producers of a region or, within one region, of a village. */
 export interface Cluster {
+  name: string | null;
   lng: number;
   lat: number;
   producers: number;

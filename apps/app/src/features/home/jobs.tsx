@@ -1,9 +1,11 @@
+import { submitInspection } from '@trace/domain/certification/inspections';
 import type { Command } from '@trace/domain/commands/command';
 import { closeDay } from '@trace/domain/lots/day-loads';
 import { recordPurchase } from '@trace/domain/lots/purchase';
 import { receiveLot } from '@trace/domain/lots/receive';
 import { transformLots } from '@trace/domain/lots/transform';
 import { producerCommands } from '@trace/domain/producers/commands';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Merge from 'lucide-react-native/icons/merge';
 import Scale from 'lucide-react-native/icons/scale';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -24,6 +26,7 @@ const JOBS: readonly { command: Command; label: string; icon: Glyph; href: strin
   { command: closeDay, label: msg('Close the day'), icon: Truck, href: '/lots/close-day' },
   { command: receiveLot, label: msg('Receive a lot'), icon: ScanLine, href: '/lots/receive' },
   { command: transformLots, label: msg('Transform lots'), icon: Merge, href: '/lots/transform' },
+  { command: submitInspection, label: msg('New inspection'), icon: ClipboardCheck, href: '/inspections/new' },
   { command: producerCommands.create, label: msg('Add producer'), icon: UserPlus, href: '/producers/new' },
 ];
 

@@ -3,6 +3,7 @@ import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
+import { ClaimBadges } from '~/features/certification/claim-badges';
 import { SyncBadge } from '~/features/sync/sync-badge';
 import { dotted, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -36,6 +37,7 @@ function PurchaseSaved({ lotId }: { lotId: string }): ReactNode {
               )}
             </Notice>
           )}
+          <ClaimBadges claims={lot.claims} />
           <LotLabel lot={lot} />
           <Card list>
             <Item

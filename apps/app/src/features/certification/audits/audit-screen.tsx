@@ -38,8 +38,8 @@ function Overview({
   const [send, [shown, setShown]] = [useSend(), useState(10)];
   const open = findings.filter(({ state }) => state === 'open');
   const major = open.filter(({ severity }) => severity === 'major').length;
-  const places = sampled.flatMap(({ lng, lat, status }) =>
-    lng === null || lat === null ? [] : [{ lng, lat, producers: 1, good: Number(isGood(status)) }],
+  const places = sampled.flatMap(({ name, lng, lat, status }) =>
+    lng === null || lat === null ? [] : [{ name, lng, lat, producers: 1, good: Number(isGood(status)) }],
   );
   return (
     <>

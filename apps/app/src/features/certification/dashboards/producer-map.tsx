@@ -19,8 +19,8 @@ export function ProducerMap({ title, clusters, height }: Props): ReactNode {
       clusters.map((cluster, index): MapMarker & { onPress: () => void } => ({
         id: String(index),
         position: [cluster.lng, cluster.lat],
-        label: '',
-        weight: cluster.producers,
+        label: cluster.name ?? '',
+        weight: clusters.some(({ producers }) => producers > 1) ? cluster.producers : undefined,
         onPress: () => choose(cluster),
       })),
     [clusters],
@@ -30,7 +30,7 @@ export function ProducerMap({ title, clusters, height }: Props): ReactNode {
       <MapView markers={markers} height={height} label={title} />
       <Text variant="small" aria-live="polite">
         {chosen
-          ? t('In good standing here: {{good}} of {{count}}.', { good: chosen.good, count: chosen.producers })
+          ? t('{{name}}: {{good}} of {{count}} in good standing.', { name: chosen.name ?? t('No place given'), good: chosen.good, count: chosen.producers })
           : t('Choose a circle to see how its producers stand.')}
       </Text>
     </Card>
