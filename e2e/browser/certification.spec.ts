@@ -200,6 +200,11 @@ test("a standard goes from its author through inspection, review and audit to th
   await field(auditor, 'What you found').fill('No plan for planting shade');
   await button(auditor, 'Save finding').click();
   await expect(auditor.getByRole('dialog')).toBeHidden();
+  await button(auditor, 'Back').click();
+  await auditor.getByRole('tab', { name: 'Records' }).click();
+  await link(auditor, /^Aya Koné/).click();
+  await button(auditor, 'History').click();
+  await expect(auditor.getByText(/^Inspection approved/)).toBeVisible();
 
   await expectSynced(page);
   await link(page, 'Auditors').click();

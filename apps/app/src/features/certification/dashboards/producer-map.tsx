@@ -30,7 +30,11 @@ export function ProducerMap({ title, clusters, height }: Props): ReactNode {
       <MapView markers={markers} height={height} label={title} />
       <Text variant="small" aria-live="polite">
         {chosen
-          ? t('{{name}}: {{good}} of {{count}} in good standing.', { name: chosen.name ?? t('No place given'), good: chosen.good, count: chosen.producers })
+          ? t('{{name}}: {{good}} of {{count}} in good standing.', {
+              name: chosen.name ?? t('No place given'),
+              good: chosen.good,
+              count: chosen.producers,
+            })
           : t('Choose a circle to see how its producers stand.')}
       </Text>
     </Card>
