@@ -10,15 +10,29 @@ import type { OpenDevice } from './device';
 import { newId } from './ids';
 import { serverApi } from './session';
 
-/** A database must be closed before it is opened again, as when a user signs in anew. */
-let closing: Promise<unknown> = Promise.resolve();
+type Closable = OpenDevice & { close: () => void };
+
+/** A database must be closed before it is opened again, also when it is asked for while it is still opening. */
+let closed: Promise<unknown> = Promise.resolve();
 
 /** Opens the session's own database and keeps it in sync until it is closed. */
-export async function openDevice(
+export function openDevice(session: Session, onBusy: (takeOver: () => void) => void): Promise<Closable> {
+  const earlier = closed;
+  let onClosed: () => void;
+  closed = new Promise<void>((resolve) => (onClosed = resolve));
+  return earlier
+    .then(() => open(session, onBusy, onClosed))
+    .catch((error: unknown) => {
+      onClosed();
+      throw error;
+    });
+}
+
+async function open(
   session: Session,
   onBusy: (takeOver: () => void) => void,
-): Promise<OpenDevice & { close: () => void }> {
-  await closing;
+  onClosed: () => void,
+): Promise<Closable> {
   const release = await claimStorage(onBusy);
   const device = await Device.open({
     sqlite: await openSqlite(`${session.org_id}-${session.user_id}.db`),
@@ -38,7 +52,7 @@ export async function openDevice(
   function close(): void {
     autoSync.stop();
     for (const subscription of subscriptions) subscription.remove();
-    closing = device.close().then(release, release);
+    void device.close().then(release, release).then(onClosed);
   }
   return { device, autoSync, close };
 }
