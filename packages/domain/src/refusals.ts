@@ -74,6 +74,8 @@ export const CATALOGUE = {
   field_too_precise: rule(msg('Use at most 3 decimals.')),
 
   // Organizations
+  custom_field_fixed: rule(msg('This cannot change once the field exists. Retire it and add another.')),
+  custom_field_exists: rule(msg('There is already such a field, perhaps a retired one.')),
   org_code_taken: rule(msg('Another organization already uses this code. Choose another.')),
   org_code_invalid: rule(msg('Use 2 to 6 letters or digits, starting with a letter.')),
   role_needs_auditing_body: rule(msg('Only an auditing body can have auditors.')),

@@ -1,4 +1,5 @@
 import { CERTIFICATION_COMMANDS } from '../certification/commands.ts';
+import { CUSTOM_FIELD_COMMANDS } from '../custom-fields/commands.ts';
 import { LOT_COMMANDS } from '../lots/commands.ts';
 import { ORGANIZATION_COMMANDS } from '../organizations/commands.ts';
 import { plotCommands } from '../plots/commands.ts';
@@ -11,6 +12,7 @@ import type { Intent } from './run.ts';
 
 export const COMMANDS: readonly Command[] = [
   ...ORGANIZATION_COMMANDS,
+  ...CUSTOM_FIELD_COMMANDS,
   ...Object.values(producerCommands),
   ...Object.values(plotCommands),
   ...LOT_COMMANDS,

@@ -3,6 +3,7 @@ import { NO_CLAIM } from '../certification/claims.ts';
 import { defineCommand } from '../commands/command.ts';
 import { input } from '../commands/input.ts';
 import { needLive } from '../commands/references.ts';
+import { customInput, readCustomFields, settleCustom } from '../custom-fields/values.ts';
 import { commodities, facilities } from '../organizations/records.ts';
 import { LOT_ROLES } from '../organizations/roles.ts';
 import { toGrams } from '../quantity.ts';
@@ -20,6 +21,7 @@ export const intakeLot = defineCommand({
     supplier: input.name,
     grade: input.code.nullish(),
     ...measuresInput,
+    custom: customInput,
   }),
   roles: LOT_ROLES,
   module: 'traceability',
@@ -29,6 +31,7 @@ export const intakeLot = defineCommand({
     readNewLot(view, data.lot_id, data.lot_code);
     view.get(facilities, data.facility_id);
     view.get(commodities, data.commodity_id);
+    readCustomFields(view);
   },
   decide({ lot_id, lot_code, qty, ...goods }, context) {
     context.workAt(goods.facility_id);
@@ -40,6 +43,7 @@ export const intakeLot = defineCommand({
       id: lot_id,
       code: lot_code,
       qty_g: toGrams(qty),
+      custom: settleCustom(context, 'lots', goods.custom),
       made_by: 'intake',
     });
   },

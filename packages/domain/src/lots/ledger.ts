@@ -161,6 +161,7 @@ export function split(
     moisture,
     by_product,
     hold_ids,
+    custom: lot.custom,
     made_by: 'split',
     sources: [{ lot_id: lot.id, mass_g: massIn(context, lot, qty_g) }],
   });

@@ -7,6 +7,7 @@ import { overallStatus } from '../certification/standings.ts';
 import { defineCommand, type Context } from '../commands/command.ts';
 import { input } from '../commands/input.ts';
 import { needLive } from '../commands/references.ts';
+import { customInput, readCustomFields, settleCustom } from '../custom-fields/values.ts';
 import { commodities, facilities } from '../organizations/records.ts';
 import { FIELD_ROLES } from '../organizations/roles.ts';
 import { plots } from '../plots/records.ts';
@@ -52,9 +53,11 @@ export const recordPurchase = defineCommand({
     currency: input.currency,
     grade: input.code.nullish(),
     paid: z.boolean().optional(),
+    custom: customInput,
   }),
   roles: FIELD_ROLES,
   module: 'traceability',
+  personal: ['custom'],
   makes: ({ id, lot_id }) => [id, lot_id],
   withCodes: (data, newLotCode) => ({ ...data, lot_code: data.lot_code ?? newLotCode() }),
   reads(data, view) {
@@ -65,6 +68,7 @@ export const recordPurchase = defineCommand({
     view.get(commodities, data.commodity_id);
     view.get(producers, data.producer_id);
     view.get(plots, data.plot_id);
+    readCustomFields(view);
     view.where(standings, 'producer_id', data.producer_id);
   },
   decide(data, context) {
@@ -100,6 +104,7 @@ export const recordPurchase = defineCommand({
     context.insert(purchases, {
       ...data,
       ...claimed,
+      custom: settleCustom(context, 'purchases', data.custom),
       gross_g: toGrams(data.gross_kg),
       net_g,
       at: context.actedAt,

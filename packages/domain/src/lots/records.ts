@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { claimsSchema } from '../certification/claims.ts';
+import { customColumn } from '../custom-fields/records.ts';
 import { DISCLOSURES } from '../organizations/records.ts';
 import { FIELD_ROLES, LOT_ROLES } from '../organizations/roles.ts';
 import { UNITS } from '../quantity.ts';
@@ -80,6 +81,7 @@ export const lots = defineRecord({
     /** Every recall that has reached it, and those from which it has not been released. */
     recall_ids: ids,
     hold_ids: ids,
+    custom: customColumn,
   },
   readers: LOT_ROLES,
   indexes: ['code', 'producer_id', 'facility_id', 'to_facility', 'commodity_id'],
@@ -106,6 +108,7 @@ export const purchases = defineRecord({
     at: column.instant,
     /** The day of `at` in the organization's time zone. */
     date: column.day,
+    custom: customColumn,
     actor_id: optional(column.id),
   },
   readers: FIELD_ROLES,

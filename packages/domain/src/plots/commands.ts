@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { input } from '../commands/input.ts';
 import { plainCommands } from '../commands/plain.ts';
 import { needLive } from '../commands/references.ts';
+import { customInput, readCustomFields, settleCustom } from '../custom-fields/values.ts';
 import { commodities } from '../organizations/records.ts';
 import { FIELD_ROLES } from '../organizations/roles.ts';
 import { photoKeySchema } from '../photos/key.ts';
@@ -26,11 +27,13 @@ export const plotCommands = plainCommands({
     planting_year: input.year.nullish(),
     trees: z.int().min(0).max(100_000_000).nullish(),
     photo_key: photoKeySchema.nullish(),
+    custom: customInput,
   }),
-  personal: ['geometry', 'photo_key'],
+  personal: ['geometry', 'photo_key', 'ref', 'custom'],
   reads: ({ producer_id, commodity_id }, view) => [
     view.get(producers, producer_id),
     view.get(commodities, commodity_id),
+    readCustomFields(view),
   ],
   settle(fields, context, stored) {
     const { geometry } = tidyGeometry(fields.geometry);
@@ -46,6 +49,7 @@ export const plotCommands = plainCommands({
       needLive(context, commodities, fields.commodity_id, 'commodity_id', subject);
 
     const area_ha = area_declared ? Number(fields.area_ha) : areaHa(geometry);
-    return { ...fields, ...boundsOf(geometry), geometry, area_ha, area_declared };
+    const custom = settleCustom(context, 'plots', fields.custom, stored?.custom);
+    return { ...fields, ...boundsOf(geometry), geometry, area_ha, area_declared, custom };
   },
 });

@@ -1,3 +1,4 @@
+import { customColumn } from '../custom-fields/records.ts';
 import { FIELD_ROLES } from '../organizations/roles.ts';
 import { column, optional } from '../records/column.ts';
 import { defineRecord, type Row } from '../records/record-type.ts';
@@ -21,6 +22,7 @@ export const plots = defineRecord({
     south: column.real,
     east: column.real,
     north: column.real,
+    custom: customColumn,
   },
   readers: FIELD_ROLES,
   indexes: ['producer_id'],

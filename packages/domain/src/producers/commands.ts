@@ -3,6 +3,7 @@ import { openException } from '../certification/exceptions.ts';
 import { freeCode } from '../commands/free-code.ts';
 import { input } from '../commands/input.ts';
 import { plainCommands } from '../commands/plain.ts';
+import { customInput, readCustomFields, settleCustom } from '../custom-fields/values.ts';
 import { lots } from '../lots/records.ts';
 import { FIELD_ROLES } from '../organizations/roles.ts';
 import { refuse } from '../refusals.ts';
@@ -24,9 +25,10 @@ export const producerCommands = plainCommands({
     group: input.name.nullish(),
     consent: z.boolean().optional(),
     photo_key: input.name.nullish(),
+    custom: customInput,
   }),
-  personal: ['name', 'gender', 'birth_year', 'village', 'household_size', 'group', 'photo_key'],
-  reads: ({ code }, view) => view.where(producers, 'code', code),
+  personal: ['name', 'gender', 'birth_year', 'village', 'household_size', 'group', 'photo_key', 'custom'],
+  reads: ({ code }, view) => [view.where(producers, 'code', code), readCustomFields(view)],
   settle(fields, context, stored) {
     if (!fields.consent) refuse('consent_required', { field: 'consent' });
     if (fields.birth_year && fields.birth_year > Number(context.today.slice(0, 4))) {
@@ -44,6 +46,7 @@ export const producerCommands = plainCommands({
       country: fields.country ?? context.org.country,
       consent: true,
       consent_at: stored?.consent_at ?? context.actedAt,
+      custom: settleCustom(context, 'producers', fields.custom, stored?.custom),
       status: stored?.status,
     };
   },

@@ -1,4 +1,5 @@
 import { STATUSES } from '../certification/records.ts';
+import { customColumn } from '../custom-fields/records.ts';
 import { FIELD_ROLES } from '../organizations/roles.ts';
 import { column, optional, withDefault } from '../records/column.ts';
 import { defineRecord, type Row } from '../records/record-type.ts';
@@ -24,6 +25,7 @@ export const producers = defineRecord({
     photo_key: optional(column.text),
     /** Follows from the producer's standings. */
     status: withDefault(column.oneOf(STATUSES), 'registered'),
+    custom: customColumn,
   },
   readers: [...FIELD_ROLES, 'project_manager'],
   glimpses: { facility_operator: ['code', 'name', 'region', 'country'] },

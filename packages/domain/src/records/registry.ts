@@ -1,4 +1,5 @@
 import { CERTIFICATION_RECORDS, standings } from '../certification/records.ts';
+import { customFields } from '../custom-fields/records.ts';
 import { LOT_RECORDS } from '../lots/records.ts';
 import { ORGANIZATION_RECORDS } from '../organizations/records.ts';
 import { plots } from '../plots/records.ts';
@@ -9,6 +10,7 @@ import type { RecordType, Row } from './record-type.ts';
 /** In the order of a first sync: what a user needs soonest comes first. */
 export const RECORDS = [
   ...ORGANIZATION_RECORDS,
+  customFields,
   // Before producers, so that a device cut off in its first sync knows of any suspension of those it has.
   standings,
   producers,

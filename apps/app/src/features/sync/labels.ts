@@ -42,6 +42,9 @@ export const SYNC_STATE_LOOKS: Partial<Record<SyncState, StatusLook>> = { pendin
 
 /** Every command that a device can send. A test holds this to the registry. */
 export const COMMAND_LABELS: Record<string, string> = {
+  'custom_field.create': msg('New custom field'),
+  'custom_field.update': msg('Custom field edited'),
+  'lot.set_custom': msg('Lot details edited'),
   'user.create': msg('New user'),
   'user.update': msg('User edited'),
   'user.archive': msg('User deactivated'),
