@@ -45,6 +45,61 @@ export const CATALOGUE = {
 
   // Files
   file_too_large: rule(msg('This file is larger than {{maximum}} MB. Split it into smaller ones.')),
+  file_too_many_rows: rule(msg('This file has more than {{maximum}} rows. Split it into smaller ones.')),
+  file_too_many_columns: rule(msg('This file has more than {{maximum}} columns. Remove those not needed.')),
+  file_empty: rule(msg('This file is empty. Choose another.')),
+  file_not_text: rule(
+    msg('This kind of file, or its encoding, cannot be read. Save it as XLSX, or as CSV in UTF-8.'),
+  ),
+  file_damaged: rule(msg('{{name}} is damaged or cut short ({{cause}}). Save it again.')),
+  file_quote_open: rule(msg('A quotation mark in row {{line}} is misplaced or never closed. Correct it.')),
+  not_a_plot_file: rule(
+    msg(
+      'No plots were found. Use GeoJSON, KML, KMZ, GPX, WKT, a zipped Shapefile, or a spreadsheet with latitude and longitude or a shape column.',
+    ),
+  ),
+  shapefile_not_zipped: rule(msg('A Shapefile is several files. Zip the .shp with its .dbf and .prj.')),
+  zip_has_several_layers: rule(msg('This archive holds several layers ({{names}}). Import one at a time.')),
+  column_missing: rule(msg('No column was found for "{{name}}". Name one so in the header, or choose it.')),
+  crs_unknown: rule(
+    msg('The coordinate system {{crs}} is not known. Give its PROJ definition, or export the file in WGS84.'),
+  ),
+  crs_needed: rule(
+    msg('These coordinates are not degrees. Which coordinate system (CRS) are they in? Give its EPSG code.'),
+  ),
+  coordinates_swapped: rule(
+    msg(
+      'This lies outside {{country}}, but inside it with latitude and longitude swapped. Say which is meant.',
+    ),
+  ),
+  shape_missing: rule(msg('This row has no position or boundary. Add one.')),
+  row_too_long: rule(
+    msg('This row has more cells than the header. Put text with a comma in quotation marks.'),
+  ),
+  row_repeated: rule(msg('Row {{line}} already has {{value}}. Keep one of the two.')),
+  cell_not_number: rule(msg('"{{value}}" is not a number.')),
+  cell_not_date: rule(msg('"{{value}}" is not a date. Write it like 2026-12-31.')),
+  cell_not_understood: rule(msg('"{{value}}" is not one of the values that this column takes.')),
+  cell_unit_unknown: rule(
+    msg('The unit "{{value}}" is not known. Convert the column to hectares or kilograms.'),
+  ),
+  cell_number_ambiguous: rule(
+    msg('"{{value}}" may have decimals or thousands. Say which decimal mark the file uses.'),
+  ),
+  cell_date_ambiguous: rule(
+    msg('"{{value}}" can be read two ways. Say whether the day or the month comes first.'),
+  ),
+  cell_code_is_number: rule(
+    msg(
+      'The spreadsheet holds this code as the number {{value}}, which loses digits. Store the column as text.',
+    ),
+  ),
+  cell_names_nothing: rule(
+    msg('There is no "{{value}}" in your records. Add it first, or correct the spelling.'),
+  ),
+  consent_not_stated: rule(
+    msg('Add a consent column, or state that the consent of these producers is held.'),
+  ),
   plot_exists: rule(msg('The producer already has this plot.')),
   not_geojson: rule(msg('This file is not GeoJSON. Export it again as GeoJSON, in UTF-8.')),
   crs_not_wgs84: rule(msg('The coordinates are in {{crs}}. Export the file again in WGS84 (EPSG:4326).')),

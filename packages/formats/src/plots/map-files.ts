@@ -1,0 +1,125 @@
+// oxlint-disable-next-line typescript/triple-slash-reference
+/// <reference path="./shpjs.d.ts" />
+import { gpx, kml } from '@tmcw/togeojson';
+import { refuse } from '@trace/domain/refusals';
+import { msg } from '@trace/domain/text';
+import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseDbf, parseShp } from 'shpjs';
+import { z } from 'zod';
+import { decodeText, isZip, unlessDamaged, unzip, type Archive } from '../files/bytes.ts';
+import { checkRowCount, checkSize, MAX_COLUMNS } from '../files/limits.ts';
+import type { Field, Sheet } from '../sheets/sheet.ts';
+import { cellOf, isWorkbook, readCsv, readWorkbook } from '../sheets/spreadsheet.ts';
+import { WKT_START } from './shapes.ts';
+
+const feature = z.object({
+  type: z.literal('Feature'),
+  id: z.union([z.string(), z.number()]).nullish(),
+  geometry: z.unknown().optional(),
+  properties: z.record(z.string(), z.unknown()).nullish(),
+});
+type Feature = Omit<z.output<typeof feature>, 'type'>;
+
+const crs = z.object({ properties: z.object({ name: z.string() }) }).nullish();
+const collection = z.object({ features: z.array(feature), crs });
+const geoJson = z.union([
+  collection,
+  z
+    .array(collection)
+    .transform((all) => ({ features: all.flatMap(({ features }) => features), crs: all[0]?.crs })),
+  feature.extend({ crs }).transform((only) => ({ features: [only], crs: only.crs })),
+  z
+    .looseObject({ type: z.string().regex(/Point|Polygon|LineString|GeometryCollection/), crs })
+    .transform((geometry) => ({ features: [{ geometry }], crs: geometry.crs })),
+]);
+
+/** The header for a feature's own id, which is not among its properties. */
+export const FEATURE_ID = 'Feature id';
+
+function sheetOf(features: readonly Feature[], system?: string): Sheet {
+  checkRowCount(features.length);
+  const values = features.map(({ id, properties }): Record<string, unknown> =>
+    id === undefined || id === null ? (properties ?? {}) : { ...properties, [FEATURE_ID]: id },
+  );
+  const headers = [...new Set(values.flatMap(Object.keys))];
+  if (headers.length > MAX_COLUMNS) refuse('file_too_many_columns', { maximum: MAX_COLUMNS });
+  const rows = features.map(({ geometry }, index) => ({
+    line: index + 1,
+    cells: headers.map((header) => cellOf(values[index]?.[header])),
+    shape: geometry,
+  }));
+  return { headers, rows, hasShapes: true, crs: system, decimal: '.' };
+}
+
+function readGeoJson(text: string): Sheet {
+  const document = geoJson.safeParse(JSON.parse(text)).data ?? refuse('not_a_plot_file');
+  return sheetOf(document.features, document.crs?.properties.name);
+}
+
+function xmlFeatures(text: string): Feature[] {
+  const document = new DOMParser({ onError: onErrorStopParsing }).parseFromString(text, 'text/xml');
+  const root = document.documentElement?.localName;
+  if (root === 'kml') return kml(document).features;
+  if (root !== 'gpx') refuse('not_a_plot_file');
+  // A track is a walk around a plot, with a new segment after each pause.
+  return gpx(document).features.map(({ geometry, properties }) => ({
+    properties: { name: properties?.name, description: properties?.desc },
+    geometry: geometry?.type.endsWith('LineString') ? { ...geometry, isWalk: true } : geometry,
+  }));
+}
+
+function readShapefile(archive: Archive, path: string): Sheet {
+  const beside = (extension: string): Uint8Array | undefined =>
+    Object.entries(archive).find(
+      ([name]) => name.toLowerCase() === `${path.slice(0, -3).toLowerCase()}${extension}`,
+    )?.[1];
+  const [dbf, cpg, prj] = [beside('dbf'), beside('cpg'), beside('prj')];
+  let records = dbf ? parseDbf(dbf, cpg && decodeText(cpg)) : [];
+  if (dbf && !cpg && JSON.stringify(records).includes('\ufffd')) records = parseDbf(dbf, 'windows-1252');
+  const features = parseShp(archive[path] as Uint8Array).map((geometry, index) => ({
+    geometry,
+    // The library builds dates in the machine's time zone.
+    properties: Object.fromEntries(
+      Object.entries(records[index] ?? {}).map(([name, value]) => [
+        name,
+        value instanceof Date && value.getFullYear() > 1899
+          ? lightFormat(value, 'yyyy-MM-dd')
+          : value instanceof Date
+            ? ''
+            : value,
+      ]),
+    ),
+  }));
+  return {
+    ...sheetOf(features, prj && decodeText(prj)),
+    notes: prj ? [] : [msg('The Shapefile has no .prj file.')],
+  };
+}
+
+function readText(given: string, fields: readonly Field[]): Sheet {
+  const text = given.trimStart();
+  if (/^[{[]/.test(text)) return readGeoJson(text);
+  if (text.startsWith('<')) return sheetOf(xmlFeatures(text));
+  if (!WKT_START.test(text)) return readCsv(given, fields);
+  return sheetOf(
+    text.split(/(?<=\))\s*[\r\n]\s*(?=[a-z])/i).map((geometry) => ({ geometry: geometry.trim() })),
+  );
+}
+
+/** Any file of plots, told apart by content. */
+export function readPlotSheet(bytes: Uint8Array, fileName: string, fields: readonly Field[]): Promise<Sheet> {
+  return unlessDamaged(fileName, async () => {
+    checkSize(bytes.length);
+    if (/\.(shp|dbf|shx)$/i.test(fileName)) refuse('shapefile_not_zipped');
+    if (!isZip(bytes)) return readText(decodeText(bytes), fields);
+    const archive = unzip(bytes);
+    if (isWorkbook(archive)) return readWorkbook(archive, fields);
+    const layers = Object.keys(archive).filter((name) => /\.(shp|kml|geojson|gpx)$/i.test(name));
+    const [path = refuse('not_a_plot_file')] = layers;
+    if (layers.length > 1) refuse('zip_has_several_layers', { names: layers.slice(0, 5).join(', ') });
+    return /\.shp$/i.test(path)
+      ? readShapefile(archive, path)
+      : readText(decodeText(archive[path] as Uint8Array), fields);
+  });
+}

@@ -1,0 +1,120 @@
+import { looseGeometry, type LooseGeometry } from '@trace/domain/plots/tidy';
+import { refuse } from '@trace/domain/refusals';
+import { msg } from '@trace/domain/text';
+import { wktToGeoJSON } from 'betterknown';
+import proj4 from 'proj4';
+
+export const WKT_START =
+  /^(SRID=\d+;\s*)?((MULTI)?(POINT|POLYGON|LINESTRING)|GEOMETRYCOLLECTION)\s*(Z|M|ZM)?\s*\(/i;
+const ODK_POINT = /^-?\d+(\.\d+)?([\s,]+-?\d+(\.\d+)?(e-?\d+)?){1,3}$/i;
+
+interface AnyShape {
+  type?: string;
+  coordinates?: unknown;
+  geometries?: AnyShape[];
+  /** A line that was recorded in order to go round a plot. */
+  isWalk?: boolean;
+}
+
+/** ODK and Kobo write "latitude longitude altitude accuracy", with a semicolon after each point. */
+function odkShape(text: string): AnyShape | undefined {
+  const points = text
+    .split(';')
+    .map((point) => point.trim())
+    .filter(Boolean);
+  // A comma between digits is a decimal mark unless the numbers have points.
+  if (!points.every((point) => ODK_POINT.test(point) && (point.includes('.') || !point.includes(','))))
+    return undefined;
+  const ring = points.map((point) =>
+    point
+      .split(/[\s,]+/)
+      .slice(0, 2)
+      .map(Number)
+      .reverse(),
+  );
+  return ring.length === 1
+    ? { type: 'Point', coordinates: ring[0] }
+    : { type: 'Polygon', coordinates: [ring] };
+}
+
+function parseShape(text: string): AnyShape | undefined {
+  try {
+    if (text.startsWith('{')) return JSON.parse(text) as AnyShape;
+    if (!WKT_START.test(text)) return odkShape(text);
+    return (
+      wktToGeoJSON(
+        text
+          .replace(/^SRID=\d+;\s*/i, '')
+          .replace(/\s+/g, ' ')
+          .toUpperCase(),
+      ) ?? undefined
+    );
+  } catch {
+    return undefined;
+  }
+}
+
+const depthOf = (value: unknown): number => (Array.isArray(value) ? 1 + depthOf(value[0]) : 0);
+const isClosed = (line: number[][]): boolean =>
+  String(line[0]?.slice(0, 2)) === String(line.at(-1)?.slice(0, 2));
+
+function asPlot(shape: AnyShape | undefined, notes: string[]): AnyShape | undefined {
+  const { type, coordinates, geometries, isWalk } = shape ?? {};
+  const depth = depthOf(coordinates);
+  if (Array.isArray(geometries)) {
+    const members = geometries.map((member) => (member?.geometries ? undefined : asPlot(member, notes)));
+    const areas = members.filter((member) => member?.type?.endsWith('Polygon'));
+    if (members.length === 1) return members[0];
+    if (areas.length < members.length) notes.push(msg('Points and lines beside the boundary were left out.'));
+    const parts = areas.flatMap((area) =>
+      area?.type === 'Polygon' ? [area.coordinates] : area?.coordinates,
+    );
+    return parts.length === 1
+      ? { type: 'Polygon', coordinates: parts[0] }
+      : { type: 'MultiPolygon', coordinates: parts };
+  }
+  if (type?.endsWith('Polygon') && (depth === 3 || depth === 4)) {
+    const nested = depth === 3 ? 'Polygon' : 'MultiPolygon';
+    if (nested !== type) notes.push(msg('The kind of shape was corrected to fit its coordinates.'));
+    return { type: nested, coordinates };
+  }
+  if (type?.endsWith('LineString') && (depth === 2 || depth === 3)) {
+    const lines = (depth === 2 ? [coordinates] : coordinates) as number[][][];
+    const areClosed = lines.every((line) => Array.isArray(line) && isClosed(line));
+    if (!areClosed && !isWalk) return undefined;
+    notes.push(msg('A line was taken as the boundary.'));
+    return areClosed && lines.length > 1
+      ? { type: 'MultiPolygon', coordinates: lines.map((line) => [line]) }
+      : { type: 'Polygon', coordinates: [lines.flat()] };
+  }
+  if (type === 'MultiPoint' && Array.isArray(coordinates) && coordinates.length === 1)
+    return { type: 'Point', coordinates: coordinates[0] };
+  return shape;
+}
+
+/** A GeoJSON geometry, or its text as WKT, GeoJSON or an ODK shape, as a point or polygons. */
+export function looseShape(given: unknown, notes: string[]): LooseGeometry | undefined {
+  const shape = typeof given === 'string' ? parseShape(given) : (given as AnyShape | undefined);
+  return typeof shape?.type === 'string' ? looseGeometry.safeParse(asPlot(shape, notes)).data : undefined;
+}
+
+type Move = (position: number[]) => number[];
+
+export function moved(geometry: LooseGeometry, move: Move): LooseGeometry {
+  const walk = (nested: unknown[]): unknown[] =>
+    typeof nested[0] === 'number' ? move(nested as number[]) : (nested as unknown[][]).map(walk);
+  return { type: geometry.type, coordinates: walk(geometry.coordinates) } as LooseGeometry;
+}
+
+/** From an EPSG code, a URN, a PROJ string or a .prj file. Nothing for WGS84 itself. */
+export function toWgs84(crs: string): Move | undefined {
+  if (/^[\w:./]*(CRS:?84|WGS ?84|\b4326)$|^GEOGCS\["(GCS_)?WGS[ _](19)?84"/i.test(crs.trim()))
+    return undefined;
+  const code = /^(?:[\w:./]*EPSG[\d:./]*[:/])?(\d+)$/i.exec(crs.trim())?.[1];
+  try {
+    const converter = proj4(code ? `EPSG:${code}` : crs, 'EPSG:4326');
+    return ([x = 0, y = 0, ...rest]) => [...converter.forward([x, y]), ...rest];
+  } catch {
+    return refuse('crs_unknown', { crs: crs.slice(0, 80) });
+  }
+}

@@ -1,0 +1,47 @@
+export type DecimalMark = '.' | ',';
+
+const compact = (text: string): string =>
+  text
+    .replace(/(?<=\d)[\s'’](?=\d{3}(\D|$))/g, '')
+    .replace(/^[−–]/, '-')
+    .replace(/^\+/, '');
+
+const SPELLINGS = {
+  '.': /^-?(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d+)?(e[+-]?\d+)?$/i,
+  ',': /^-?(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d+)?(e[+-]?\d+)?$/i,
+};
+
+/** The number that the text is under one decimal mark, if it is one. */
+export function numberWith(mark: DecimalMark, text: string): number | undefined {
+  const digits = compact(text);
+  if (!SPELLINGS[mark].test(digits)) return undefined;
+  const value = Number(
+    mark === '.' ? digits.replaceAll(',', '') : digits.replaceAll('.', '').replace(',', '.'),
+  );
+  return digits && Number.isFinite(value) ? value : undefined;
+}
+
+/** The mark that these texts show, unless they show both or neither. */
+export function decimalMarkOf(texts: readonly string[]): DecimalMark | undefined {
+  const shows = (mark: DecimalMark, other: DecimalMark): boolean =>
+    texts.some((text) => numberWith(other, text) === undefined && numberWith(mark, text) !== undefined);
+  const [point, comma] = [shows('.', ','), shows(',', '.')];
+  if (point === comma) return undefined;
+  return point ? '.' : ',';
+}
+
+const DEGREES =
+  /^([NSEWO])?\s*(-?[\d.,]+)\s*[°º]?\s*(?:([\d.,]+)\s*['′’]\s*(?:([\d.,]+)\s*(?:["″”]|'')?)?)?\s*([NSEWO])?$/i;
+
+/** A coordinate as a decimal, or in degrees, minutes and seconds. O is west in French and Spanish. */
+export function coordinateOf(text: string): number | undefined {
+  const simple = numberWith('.', text.includes('.') ? text : text.replace(',', '.')) ?? numberWith(',', text);
+  if (simple !== undefined) return simple;
+  const [, before, degrees, minutes = '0', seconds = '0', after] = DEGREES.exec(text) ?? [];
+  if (!degrees) return undefined;
+  const [d = 0, m = 0, s = 0] = [degrees, minutes, seconds].map((part) =>
+    Math.abs(Number(part.replace(',', '.'))),
+  );
+  const sign = degrees.startsWith('-') || /[SWO]/i.test(before ?? after ?? '') ? -1 : 1;
+  return m < 60 && s < 60 && Number.isFinite(d) ? sign * (d + m / 60 + s / 3600) : undefined;
+}

@@ -1,0 +1,113 @@
+import { refuse } from '@trace/domain/refusals';
+import { strFromU8, zipSync } from 'fflate';
+import Papa from 'papaparse';
+import readXlsxFile from 'read-excel-file/universal';
+import { decodeText, isZip, unlessDamaged, unzip, type Archive } from '../files/bytes.ts';
+import { checkRowCount, checkSize, MAX_COLUMNS, MAX_ROWS } from '../files/limits.ts';
+import { guessColumns, type Cell, type Field, type Sheet } from './sheet.ts';
+
+const HEADER_WITHIN = 30;
+const DELIMITERS = [',', ';', '\t', '|'];
+/** The apostrophe that keeps a spreadsheet from running text as a formula. */
+const FORMULA_GUARD = /^'(?='*[=+\-@])/;
+
+const tidy = (text: string): string => text.trim().normalize('NFC');
+const isFilled = (cell: Cell): boolean => cell !== '';
+
+/** The row that names most fields is the header. What stands above it is a title. */
+function findHeader(grid: Cell[][], fields: readonly Field[]): { index: number; score: number } {
+  let best = { index: 0, score: -1 };
+  for (const [index, cells] of grid.slice(0, HEADER_WITHIN).entries()) {
+    if (cells.length > MAX_COLUMNS) refuse('file_too_many_columns', { maximum: MAX_COLUMNS });
+    const named = Object.keys(guessColumns(cells.map(String), fields)).length;
+    const score = named || cells.filter(isFilled).length / (MAX_COLUMNS + 1);
+    if (score > best.score) best = { index, score };
+  }
+  return best;
+}
+
+const bestOf = <Candidate extends { grid: Cell[][] }>(
+  all: Candidate[],
+  fields: readonly Field[],
+): Candidate | undefined =>
+  all
+    .map((candidate) => ({ candidate, ...findHeader(candidate.grid, fields) }))
+    .sort((a, b) => b.score - a.score)[0]?.candidate;
+
+function sheetOf(grid: Cell[][], fields: readonly Field[]): Sheet {
+  const { index } = findHeader(grid, fields);
+  const headers = (grid[index] ?? []).map(String);
+  const isHeader = (cells: Cell[]): boolean => headers.every((header, column) => header === cells[column]);
+  const rows = grid
+    .map((cells, at) => ({ line: at + 1, cells }))
+    .filter(({ line, cells }) => line > index + 1 && cells.some(isFilled) && !isHeader(cells));
+  checkRowCount(rows.length);
+  if (!headers.some(isFilled)) refuse('file_empty');
+  return { headers, rows };
+}
+
+export function readCsv(given: string, fields: readonly Field[]): Sheet {
+  const text = given.replace(/\r\n?/g, '\n');
+  const parse = (delimiter: string, preview: number): { grid: Cell[][]; errors: Papa.ParseError[] } => {
+    const transform = (cell: string): string => tidy(cell).replace(FORMULA_GUARD, '');
+    const { data, errors } = Papa.parse<string[]>(text, {
+      delimiter,
+      newline: '\n',
+      preview,
+      transform,
+      fastMode: false,
+    });
+    return { grid: data, errors };
+  };
+  // Titles and decimal commas mislead a count of separators, so the one that reveals the header wins.
+  const tries = DELIMITERS.map((delimiter) => ({ delimiter, ...parse(delimiter, HEADER_WITHIN) }));
+  const delimiter =
+    bestOf(
+      tries.filter(({ grid }) => grid.length > 0),
+      fields,
+    )?.delimiter ?? ',';
+  const mostLines = 11 * MAX_ROWS;
+  const {
+    grid,
+    errors: [error],
+  } = parse(delimiter, mostLines);
+  if (grid.length >= mostLines) checkRowCount(grid.length);
+  if (error) refuse('file_quote_open', { line: (error.row ?? 0) + 1 });
+  return { ...sheetOf(grid, fields), decimal: delimiter === ',' ? '.' : undefined };
+}
+
+export function cellOf(value: unknown): Cell {
+  if (typeof value === 'number') return Number.isNaN(value) ? '' : value;
+  if (typeof value === 'string') return tidy(value);
+  if (value instanceof Date) return Number.isNaN(value.getTime()) ? '' : value.toISOString().slice(0, 10);
+  return value === null || value === undefined ? '' : JSON.stringify(value);
+}
+
+export const isWorkbook = (archive: Archive): boolean => 'xl/workbook.xml' in archive;
+
+/** The sheet whose header names most fields. */
+export async function readWorkbook(archive: Archive, fields: readonly Field[]): Promise<Sheet> {
+  // Stored again without compression: the library would inflate in workers, which phones lack, and without a limit.
+  const tabs = await readXlsxFile(zipSync(archive, { level: 0 }).buffer as ArrayBuffer);
+  const grids = tabs.map(({ data }) => ({ grid: data.map((row) => row.map(cellOf)) }));
+  const styles = strFromU8(archive['xl/styles.xml'] ?? new Uint8Array());
+  const paddedTo = Math.max(
+    0,
+    ...[...styles.matchAll(/formatCode="(00+)"/g)].map(([, zeros = '']) => zeros.length),
+  );
+  return { ...sheetOf(bestOf(grids, fields)?.grid ?? [], fields), paddedTo };
+}
+
+/** CSV or XLSX, told apart by content. */
+export function readSpreadsheet(
+  bytes: Uint8Array,
+  fileName: string,
+  fields: readonly Field[],
+): Promise<Sheet> {
+  return unlessDamaged(fileName, async () => {
+    checkSize(bytes.length);
+    if (!isZip(bytes)) return readCsv(decodeText(bytes), fields);
+    const archive = unzip(bytes);
+    return isWorkbook(archive) ? readWorkbook(archive, fields) : refuse('file_not_text');
+  });
+}
