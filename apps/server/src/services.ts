@@ -24,6 +24,8 @@ export interface Services {
   /** Where people reach the server. Unless configured, it is known only once the port is bound. */
   publicUrl: string;
   isDemo: boolean;
+  /** When this process last committed to each organization, by `performance.now()`, for caches. */
+  lastWriteAt: Map<string, number>;
   close(): Promise<void>;
 }
 
@@ -56,6 +58,7 @@ export async function openServices(
     monitor,
     photos,
     isDemo,
+    lastWriteAt: new Map(),
     close,
     publicUrl: config.PUBLIC_URL ?? '',
   } as Services;

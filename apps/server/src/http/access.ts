@@ -24,7 +24,8 @@ export function enforceAccess(app: App, services: Services): void {
   app.addHook('onRoute', (route) => {
     const access = route.config?.access;
     if (!access) throw new Error(`${route.url} does not say who may call it.`);
-    route.schema = { ...route.schema, security: access === 'public' ? [] : [{ bearer: [] }] };
+    const documented = { security: access === 'public' ? [] : [{ bearer: [] }], 'x-access': access };
+    route.schema = { ...route.schema, ...documented };
   });
 
   app.addHook('onRequest', async (request, reply) => {

@@ -5,7 +5,8 @@ import { sum } from '@trace/domain/quantity';
 import type { OrgTransaction } from '../database/database.ts';
 import { firstLotsOf, readDisclosedPlots } from './disclosure.ts';
 import { readRegionMarks } from './region-marks.ts';
-import { originsOf, readUpstream, type Upstream, type UpstreamNode } from './trace.ts';
+import { originsOf } from './origins.ts';
+import { readUpstream, type Upstream, type UpstreamNode } from './trace.ts';
 
 /** A way by which goods reached the caller: the stop that it has got back to, and what its sellers allow. */
 interface Way {

@@ -1,6 +1,6 @@
 import { DISCLOSURES, type Disclosure } from '@trace/domain/organizations/records';
 import type { Plot } from '@trace/domain/plots/records';
-import { originShares } from '@trace/domain/lots/trace';
+import { originShares, type TraceNode } from '@trace/domain/lots/trace';
 import { sql } from 'kysely';
 import { v5 as uuidFromName } from 'uuid';
 import { enterOrg, type OrgTransaction } from '../database/database.ts';
@@ -14,21 +14,29 @@ export interface FirstLot extends Pick<UpstreamNode, 'orgId' | 'lotId' | 'origin
   shares: Record<Disclosure, number>;
 }
 
-export function firstLotsOf({ root, graph }: Upstream): FirstLot[] {
+type Disclosing = TraceNode<number> & Pick<UpstreamNode, 'disclose'>;
+
+/** Each origin's key, with its share at each level. A seller who discloses less ends the paths through them. */
+export function sharesByDisclosure(
+  graph: ReadonlyMap<number, Disclosing>,
+  root: number,
+): [number, FirstLot['shares']][] {
   const all = originShares(graph, root);
   function sharesAt(level: Disclosure): Map<number, number> {
     const open = new Map([...graph].filter(([, node]) => rankOf(node.disclose) >= rankOf(level)));
     return open.size === graph.size ? all : originShares(open, root);
   }
   const [plots, producers] = [sharesAt('plots'), sharesAt('producers')];
-  return [...all].map(([key, region]) => {
+  return [...all].map(([key, region]) => [
+    key,
+    { region, plots: plots.get(key) ?? 0, producers: producers.get(key) ?? 0 },
+  ]);
+}
+
+export function firstLotsOf({ root, graph }: Upstream): FirstLot[] {
+  return sharesByDisclosure(graph, root).map(([key, shares]) => {
     const { orgId, lotId, origin } = graph.get(key) as UpstreamNode;
-    return {
-      orgId,
-      lotId,
-      origin,
-      shares: { region, plots: plots.get(key) ?? 0, producers: producers.get(key) ?? 0 },
-    };
+    return { orgId, lotId, origin, shares };
   });
 }
 

@@ -6,7 +6,8 @@ import { sql } from 'kysely';
 import { enterOrg, readOrg, type Database } from '../database/database.ts';
 import { firstLotsOf } from './disclosure.ts';
 import { readRegionMarks } from './region-marks.ts';
-import { chainOf, originsOf, readUpstream } from './trace.ts';
+import { originsOf } from './origins.ts';
+import { chainOf, readUpstream } from './trace.ts';
 
 /** All that the public may know of a lot. The page is given nothing else, so it can show nothing else. */
 export interface PublicStory {
@@ -41,7 +42,10 @@ export async function isProductPicture(db: Database, key: string): Promise<boole
   return product !== undefined;
 }
 
-export function readPublicStory(db: Database, lotId: string): Promise<PublicStory | undefined> {
+export function readPublicStory(
+  db: Database,
+  lotId: string,
+): Promise<{ holder: string; story: PublicStory } | undefined> {
   return readOrg(db, NOBODY, async (tx) => {
     const orgId = (await sql<{ org_id: string | null }>`select lot_holder(${lotId}) as org_id`.execute(tx))
       .rows[0]?.org_id;
@@ -96,7 +100,7 @@ export function readPublicStory(db: Database, lotId: string): Promise<PublicStor
       lot.state === 'dispatched' || [...upstream.graph.values()].some(({ disclose }) => disclose);
     const showsShares = producers.size !== 1 || hasLeftItsBuyer;
     const claimable = judgeClaims(lot.claims, known).filter((claim) => claim.claimable > 0);
-    return {
+    const story = {
       code: lot.code,
       name: product?.name ?? lot.commodity,
       product: product && {
@@ -111,5 +115,6 @@ export function readPublicStory(db: Database, lotId: string): Promise<PublicStor
       standards: showsShares ? claimable : [],
       recalledAt: recall?.at,
     };
+    return { holder: orgId, story };
   });
 }

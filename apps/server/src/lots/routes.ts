@@ -7,13 +7,16 @@ import { z } from 'zod';
 import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { readChain } from './chain.ts';
-import { firstLotsOf } from './disclosure.ts';
-import { publicPage, unknownLotPage } from './public-page.ts';
-import { isProductPicture, readPublicStory } from './public-story.ts';
+import { readOrigins } from './origins.ts';
+import { cachedPublicPages, PUBLIC_PAGE_SECONDS } from './public-cache.ts';
+import { unknownLotPage } from './public-page.ts';
+import { isProductPicture } from './public-story.ts';
 import { readerOf } from './public-words.ts';
-import { originsOf, readDownstream, readUpstream } from './trace.ts';
+import { readDownstream } from './trace.ts';
 
-export const lotRoutes: Routes = (app, { db, photos }) => {
+export const lotRoutes: Routes = (app, services) => {
+  const { db, photos } = services;
+  const pageOf = cachedPublicPages(services);
   const config = { access: ['admin', ...LOT_ROLES] } as const;
 
   app.get(
@@ -27,9 +30,7 @@ export const lotRoutes: Routes = (app, { db, photos }) => {
       },
     },
     async ({ caller, params }) => ({
-      origins: originsOf(
-        firstLotsOf(await readOrg(db, caller.orgId, (tx) => readUpstream(tx, recordId(params)))),
-      ),
+      origins: await readOrg(db, caller.orgId, (tx) => readOrigins(tx, recordId(params))),
     }),
   );
 
@@ -86,14 +87,14 @@ export const lotRoutes: Routes = (app, { db, photos }) => {
     { config: { access: 'public' }, schema: { summary: "A lot's public page, as HTML", params: idParams } },
     async ({ params, headers }, reply) => {
       const lotId = z.guid().safeParse(params.id).data;
-      const story = lotId && (await readPublicStory(db, lotId));
       const reader = readerOf(headers['accept-language']);
+      const page = lotId && (await pageOf(lotId, reader));
       reply
         .type('text/html; charset=utf-8')
         .header('vary', 'accept-language')
         .header('content-language', reader.language);
-      return story
-        ? reply.header('cache-control', 'public, max-age=60').send(publicPage(reader, story))
+      return page
+        ? reply.header('cache-control', `public, max-age=${PUBLIC_PAGE_SECONDS}`).send(page)
         : reply.status(404).send(unknownLotPage(reader));
     },
   );

@@ -1,11 +1,10 @@
 import type { PlacesAhead } from '@trace/domain/lots/chain';
-import { mergeOrigins, UNKNOWN_ORIGIN, type Origin } from '@trace/domain/lots/origins';
+import type { Origin } from '@trace/domain/lots/origins';
 import { downstreamShares, upstreamOrder, type TraceNode } from '@trace/domain/lots/trace';
 import type { Disclosure, FacilityKind } from '@trace/domain/organizations/records';
 import { refuse } from '@trace/domain/refusals';
 import { sql } from 'kysely';
 import type { OrgTransaction } from '../database/database.ts';
-import type { FirstLot } from './disclosure.ts';
 
 type Links = [key: number, parents: number[] | null, weights: number[] | null];
 
@@ -40,9 +39,6 @@ export interface Upstream {
   graph: Map<number, UpstreamNode>;
 }
 
-/** Below this, what is left of a share after taking its named part away is rounding. */
-const NEGLIGIBLE = 1e-9;
-
 export async function readUpstream(tx: OrgTransaction, lotId: string): Promise<Upstream> {
   const { rows } = await sql<{ packed: string }>`select trace_upstream(${lotId}) as packed`.execute(tx);
   const { root, nodes, producers, facilities, countries } = JSON.parse(
@@ -65,20 +61,6 @@ export async function readUpstream(tx: OrgTransaction, lotId: string): Promise<U
     });
   }
   return { root, graph };
-}
-
-/** A producer is named only for the share that came along paths on which every seller disclosed names. */
-export function originsOf(firstLots: readonly FirstLot[]): Origin[] {
-  const origins: Origin[] = [];
-  for (const { origin, shares } of firstLots) {
-    const namedShare = origin ? shares.producers : 0;
-    if (origin && namedShare > 0) origins.push({ share: namedShare, ...origin });
-    if (shares.region - namedShare > shares.region * NEGLIGIBLE) {
-      const { country, region } = origin ?? UNKNOWN_ORIGIN;
-      origins.push({ share: shares.region - namedShare, country, region });
-    }
-  }
-  return mergeOrigins(origins);
 }
 
 /** The kinds of facility that the goods passed, from the farm on, each named where it first comes. */

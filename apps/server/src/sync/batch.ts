@@ -98,7 +98,7 @@ async function decideAll(
       ? await decide(workspace, occasion, intent)
       : { problem: intent, touched: [], announced: [] };
     if (decision.crash) log.error({ err: decision.crash, type: arrival.type }, 'A command crashed');
-    if (decision.problem && (await blockers.holds(id, decision.problem))) {
+    if (decision.problem && (await blockers.holds(arrival, decision.problem))) {
       decision.problem = { code: 'held', details: { id: decision.problem.details.id } };
     }
 
@@ -126,12 +126,14 @@ async function commit(
   for (;;) {
     let workspace: Workspace | undefined;
     try {
-      return await services.db.transaction().execute(async (tx) => {
+      const result = await services.db.transaction().execute(async (tx) => {
         const storage = new FeedStorage(tx, orgId, [...locks]);
         workspace = new Workspace(storage);
         await storage.lock();
         return decideAll(services, workspace, storage, submissions);
       });
+      for (const locked of locks) services.lastWriteAt.set(locked, performance.now());
+      return result;
     } catch (error) {
       if (!(error instanceof NeedsLocks)) throw error;
       for (const reached of workspace?.orgIds ?? []) locks.add(reached);

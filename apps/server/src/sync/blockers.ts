@@ -12,6 +12,7 @@ export class Blockers {
   readonly #byChange = new Map<string, Blocker>();
   /** Record id or lot code, then the changes that may block it. */
   readonly #byKey = new Map<string, Set<string>>();
+  readonly #lostSteps = new Map<number, boolean>();
   #isLoaded = false;
 
   constructor(storage: FeedStorage) {
@@ -25,14 +26,35 @@ export class Blockers {
     }
   }
 
-  async holds(changeId: string, { code, details: { id } }: Problem): Promise<boolean> {
+  async holds(
+    { id: changeId, seen_step }: Pick<Entry, 'id' | 'seen_step'>,
+    { code, details: { id } }: Problem,
+  ): Promise<boolean> {
     if (!id || code === 'awaits_transfer' || code === 'conflict') return false;
     await this.#load();
+    if (code !== 'lot_closed' && (await this.#isLost(seen_step))) return true;
     return [...(this.#byKey.get(id) ?? [])].some((blockerId) => {
       const { status, makes, awaits } = this.#byChange.get(blockerId) as Blocker;
       if (blockerId === changeId || status === APPLIED) return false;
       return (code === 'not_found' && makes?.includes(id)) || (status === WAITING && awaits === id);
     });
+  }
+
+  /** A step that a restore took away. The device saw records that other devices have yet to send again. */
+  async #isLost(step: number | null): Promise<boolean> {
+    if (!step) return false;
+    const { tx, orgId } = this.#storage;
+    await this.#storage.enter(orgId);
+    if (!this.#lostSteps.has(step)) {
+      const found = await tx
+        .selectFrom('feed_steps')
+        .select('step')
+        .where('org_id', '=', orgId)
+        .where('step', '=', step)
+        .executeTakeFirst();
+      this.#lostSteps.set(step, !found);
+    }
+    return this.#lostSteps.get(step) as boolean;
   }
 
   /** Only a batch with a refusal pays for this. */

@@ -26,17 +26,26 @@ export async function enqueue(
 ): Promise<LocalResult[]> {
   const batch = await LocalBatch.open(db, owner);
   const actedAt = clock.now();
-  const changes: { id: string; intent: Intent }[] = [];
+  const changes: { id: string; intent: Intent; uncoded: Intent }[] = [];
   for (const intent of given) {
     const id = clock.newId();
-    changes.push({ id, intent: await batch.withCodes(intent, id, actedAt) });
+    changes.push({ id, uncoded: intent, intent: await batch.withCodes(intent, id, actedAt) });
   }
   await batch.prefetch(changes.map(({ intent }) => intent));
 
   const results: LocalResult[] = [];
   const entries: unknown[][] = [];
-  for (const { id, intent } of changes) {
-    const problem = await batch.decide(intent, id, actedAt);
+  for (const { id, uncoded, intent: first } of changes) {
+    let intent = first;
+    let problem = await batch.decide(intent, id, actedAt);
+    // A copy of this device, such as a phone restored from its backup, has used the code. Later ones are free.
+    while (
+      problem?.code === 'lot_code_taken' &&
+      !JSON.stringify(uncoded.data).includes(String(problem.details.code))
+    ) {
+      intent = await batch.withCodes(uncoded, id, actedAt);
+      problem = await batch.decide(intent, id, actedAt);
+    }
     results.push({ data: intent.data, problem });
     if (isRefusal(problem)) continue;
     entries.push([

@@ -13,7 +13,8 @@ import { listOf } from '../storage/replica.ts';
 import type { Entry, EntryState } from '../storage/tables.ts';
 import type { Link } from './link.ts';
 
-const TO_SEND: EntryState[] = ['queued', 'resend', 'waiting', 'held'];
+/** An accepted change whose rows never came is asked about again: the cursor cannot tell if a restore took it. */
+const TO_SEND: EntryState[] = ['queued', 'applied', 'resend', 'waiting', 'held'];
 /** Small enough to get through a weak link before the timeout. A larger change travels alone. */
 const PUSH_BYTES = 1_000_000;
 

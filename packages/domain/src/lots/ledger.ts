@@ -44,7 +44,9 @@ export function createLot(context: Context, lot: NewLot): Lot {
   const wanted = lot.code;
   const refuseCode = (): never => refuse('lot_code_taken', { field: 'lot_code', code: wanted ?? '' });
   if (wanted && isServerCode(context.org.code, wanted)) refuseCode();
-  const code = wanted ? freeCode(context, lots, lot.id ?? '', wanted, refuseCode) : context.newLotCode();
+  // A device never repeats a code, so a clash means that it was copied. Its label is printed, so the lot is kept.
+  const onClash = (): void => (context.seenStep === undefined ? refuseCode() : undefined);
+  const code = wanted ? freeCode(context, lots, lot.id ?? '', wanted, onClash) : context.newLotCode();
   const created = context.insert(lots, {
     ...lot,
     code,

@@ -34,9 +34,9 @@ export const producerCommands = plainCommands({
     if (fields.birth_year && fields.birth_year > Number(context.today.slice(0, 4))) {
       refuse('birth_year_in_future', { field: 'birth_year' });
     }
-    const code = freeCode(context, producers, fields.id, fields.code, () =>
-      refuse('producer_code_taken', { field: 'code', code: fields.code }),
-    );
+    const code = freeCode(context, producers, fields.id, fields.code, (holder) => {
+      if (context.knew(holder)) refuse('producer_code_taken', { field: 'code', code: fields.code });
+    });
     if (code !== fields.code) {
       openException(context, 'producer_code_clash', { producer_id: fields.id }, { code: fields.code });
     }

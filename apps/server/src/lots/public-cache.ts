@@ -1,0 +1,44 @@
+import { LRUCache } from 'lru-cache';
+import type { Services } from '../services.ts';
+import { publicPage } from './public-page.ts';
+import { readPublicStory, type PublicStory } from './public-story.ts';
+
+/** As long as browsers may keep the page. A write by this process to the lot's holder ends it at once. */
+export const PUBLIC_PAGE_SECONDS = 60;
+const MOST_LOTS = 2000;
+
+interface Told {
+  story: PublicStory;
+  holder: string;
+  /** When the reading began, on the clock of `lastWriteAt`. */
+  readAt: number;
+  pages: Map<string, string>;
+}
+
+type Reader = Parameters<typeof publicPage>[0];
+
+/** A product's label is scanned by many people at once, and its trace is walked for one of them. */
+export function cachedPublicPages({
+  db,
+  lastWriteAt,
+}: Services): (lotId: string, reader: Reader) => Promise<string | undefined> {
+  const cache = new LRUCache<string, Told>({
+    max: MOST_LOTS,
+    ttl: PUBLIC_PAGE_SECONDS * 1000,
+    ignoreFetchAbort: true,
+    async fetchMethod(lotId) {
+      const readAt = performance.now();
+      const found = await readPublicStory(db, lotId);
+      return found && { ...found, readAt, pages: new Map() };
+    },
+  });
+
+  return async (lotId, reader) => {
+    const known = cache.peek(lotId);
+    if (known && known.readAt <= (lastWriteAt.get(known.holder) ?? 0)) cache.delete(lotId);
+    const told = await cache.fetch(lotId);
+    if (told && !told.pages.has(reader.language))
+      told.pages.set(reader.language, publicPage(reader, told.story));
+    return told?.pages.get(reader.language);
+  };
+}
