@@ -316,3 +316,22 @@ test('a server restored from a backup is noticed, and gets back what it lost', a
   ]);
   expect(await phone.queue()).toEqual([]);
 });
+
+test("a producer's recall also holds what was bought from them offline before it", async () => {
+  const { coop, aya, phone } = await fieldDay();
+  await coop.buy(aya, 10);
+  const { lot_id } = await phone.run('purchase.record', coop.purchase(aya, 50));
+  const { outputs } = await phone.run('lot.transform', coop.transform([[lot_id, 50]], [45]));
+  const { id } = await coop.api.apply('recall.issue', {
+    id: newId(),
+    producer_id: aya,
+    reason: 'Residue',
+    notice: 'Do not use',
+  });
+  await phone.sync();
+  expect((await coop.lot(outputs[0].lot_id)).hold_ids).toEqual([id]);
+
+  const later = await phone.run('purchase.record', coop.purchase(aya, 5));
+  await phone.sync();
+  expect((await coop.lot(later.lot_id)).hold_ids).toEqual([]);
+});

@@ -14,3 +14,7 @@ export function matches(typed: string | undefined, ...columns: `${string}.search
     )})`;
   return sql`(${sql.join(words.map(inAnyColumn), sql` and `)})`;
 }
+
+/** True where a name begins as typed. Those are likelier meant than the ones that only contain it. */
+export const startsWith = (typed: string, column: `${string}.search`): RawBuilder<boolean> =>
+  typed.trim() ? sql`instr(${sql.ref(column)}, ${fold(typed.trim())}) = 1` : sql`null`;

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { LocalDb } from '@trace/device/storage/tables';
 import { useIsFocused } from 'expo-router';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { useState } from 'react';
 import { useDevice } from './device';
 
@@ -52,13 +52,11 @@ export function useListing<Tables, From extends keyof Tables, Row>(
     useLocal([...key, limit], (db) => select(db).limit(limit).execute() as Promise<Row[]>, {
       keepPrevious: true,
     }) ?? undefined;
-  const count = (db: LocalDb): Promise<{ total: number } | undefined> =>
-    select(db)
-      .clearSelect()
-      .clearOrderBy()
-      .select(({ fn }) => fn.countAll<number>().as('total'))
-      .$castTo<{ total: number }>()
-      .executeTakeFirst();
+  async function count(db: LocalDb): Promise<{ total: number } | undefined> {
+    // Under a limit, SQLite keeps the subquery apart and drops the joins that only fetch names.
+    const matching = select(db).clearSelect().clearOrderBy().select(sql.lit(1).as('one')).limit(-1);
+    return (await sql<{ total: number }>`select count(*) as total from ${matching}`.execute(db)).rows[0];
+  }
   const total = useLocal([...key, 'count'], count, { keepPrevious: true })?.total;
   const read = (most: number): Promise<Row[]> => select(device.db).limit(most).execute() as Promise<Row[]>;
   return { rows, total, read, showMore: () => rows?.length === limit && setLimit(limit * 2) };

@@ -70,11 +70,14 @@ export const WorkplaceContext = createContext<Workplace | null>(null);
 
 export const useWorkplace = (): Workplace => use(WorkplaceContext) as Workplace;
 
-export function remember(device: Device, choices: Record<string, string | null | undefined>): Promise<void> {
-  return device.write(async (db) => {
-    const earlier = JSON.parse((await readSettings(db)).remembered ?? '{}') as object;
-    await writeSettings(db, { remembered: JSON.stringify({ ...earlier, ...choices }) });
-  });
+export async function remember(
+  device: Device,
+  choices: Record<string, string | null | undefined>,
+): Promise<void> {
+  const { remembered: earlier = '{}' } = await readSettings(device.db);
+  const remembered = JSON.stringify({ ...(JSON.parse(earlier) as object), ...choices });
+  // A write has every screen read again, and most saves repeat the last choices.
+  if (remembered !== earlier) await device.write((db) => writeSettings(db, { remembered }));
 }
 
 /** The record chosen last time if it is still on offer, or the only one that is. */

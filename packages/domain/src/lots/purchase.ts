@@ -15,7 +15,7 @@ import { producers } from '../producers/records.ts';
 import { quantityOf, toGrams } from '../quantity.ts';
 import { refuse } from '../refusals.ts';
 import { createLot, lotCodeInput } from './ledger.ts';
-import { lots, purchases } from './records.ts';
+import { lots, purchases, recalls } from './records.ts';
 
 /**
  * A device that knew of a suspension is refused. One that did not has already paid, so the purchase
@@ -34,6 +34,21 @@ function earnedClaims(context: Context, producerId: string, subject: ExceptionSu
   if (overallStatus(history) === 'suspended') openException(context, 'bought_while_suspended', subject);
   else if (hasLost) openException(context, 'claim_lowered', subject);
   return earned;
+}
+
+/** Recalls of this harvest that were issued while the purchase was still on its device. They hold its lot too. */
+function recallsMissed(
+  context: Context,
+  { producer_id, plot_id }: { producer_id: string; plot_id?: string | null },
+): string[] {
+  const isOfPlot = (recalled: string | null): boolean =>
+    plot_id ? recalled === plot_id : context.get(plots, recalled)?.producer_id === producer_id;
+  return context
+    .all(recalls)
+    .filter(
+      (recall) => !context.knew(recall) && (recall.producer_id === producer_id || isOfPlot(recall.plot_id)),
+    )
+    .map(({ id }) => id);
 }
 
 export const recordPurchase = defineCommand({
@@ -69,6 +84,7 @@ export const recordPurchase = defineCommand({
     view.get(producers, data.producer_id);
     view.get(plots, data.plot_id);
     readCustomFields(view);
+    view.all(recalls);
     view.where(standings, 'producer_id', data.producer_id);
   },
   decide(data, context) {
@@ -99,6 +115,7 @@ export const recordPurchase = defineCommand({
       grade,
       qty_g,
       made_by: 'purchase',
+      hold_ids: recallsMissed(context, data),
       ...claimed,
     });
     context.insert(purchases, {

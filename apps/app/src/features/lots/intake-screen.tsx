@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useWorkplace, usualChoice } from '~/data/workplace';
-import { FormFailure, NumberField, PickerField, saveAction, TextField } from '~/forms/fields';
+import { DraftNotice, FormFailure, NumberField, PickerField, saveAction, TextField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { entryUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -16,6 +16,7 @@ export function IntakeScreen(): ReactNode {
   const { ownFacilities, liveCommodities, commodity, remembered } = useWorkplace();
   const form = useCommandForm({
     command: intakeLot,
+    draft: { name: 'intake' },
     defaults: {
       lot_id: useNewId(),
       facility_id: usualChoice(ownFacilities, remembered.receiving_at),
@@ -31,6 +32,7 @@ export function IntakeScreen(): ReactNode {
       back="/stock"
       primary={saveAction(form, t('Take in'))}
     >
+      <DraftNotice form={form} />
       <Card>
         <PickerField
           form={form}

@@ -1,7 +1,7 @@
 import { input } from '@trace/domain/commands/input';
 import { recordPurchase } from '@trace/domain/lots/purchase';
 import { toGrams } from '@trace/domain/quantity';
-import { useRef, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useNewId } from '~/data/ids';
 import { useLocal } from '~/data/queries';
@@ -39,7 +39,6 @@ export function PurchaseForm({
   onSaved: (lotId: string) => void;
 }): ReactNode {
   const [device, { org, ownFacilities, liveCommodities, remembered }] = [useDevice(), useWorkplace()];
-  const isNetTyped = useRef(false);
   const form = useCommandForm({
     command: recordPurchase,
     defaults: {
@@ -84,6 +83,8 @@ export function PurchaseForm({
         .where('deleted_at', 'is', null)
         .execute(),
     ) ?? [];
+  // The net weight follows the gross until the user gives it a value of its own.
+  const isNetOwn = Boolean(net_kg) && net_kg !== form.state.watch('gross_kg');
   const isPriced = net_kg > 0 && input.money.safeParse(price_per_kg).success;
   const suspension =
     producer?.status === 'suspended' ? sayProblem({ code: 'producer_suspended', details: {} }) : undefined;
@@ -112,18 +113,9 @@ export function PurchaseForm({
             label={t('Gross weight')}
             suffix="kg"
             large
-            onValue={(gross) =>
-              isNetTyped.current || form.state.setValue('net_kg', Number.isNaN(gross) ? null : gross)
-            }
+            onValue={(gross) => isNetOwn || form.state.setValue('net_kg', Number.isNaN(gross) ? null : gross)}
           />
-          <NumberField
-            form={form}
-            name="net_kg"
-            label={t('Net weight')}
-            suffix="kg"
-            large
-            onValue={() => (isNetTyped.current = true)}
-          />
+          <NumberField form={form} name="net_kg" label={t('Net weight')} suffix="kg" large />
         </Grid>
         <Grid min={130} gap={12}>
           <NumberField form={form} name="price_per_kg" label={t('Price per kg')} exact />

@@ -7,7 +7,7 @@ import { useDevice } from '~/data/device';
 import { newId, useNewId } from '~/data/ids';
 import { remember, useWorkplace, usualChoice } from '~/data/workplace';
 import { BlendWarning } from '~/features/certification/claim-badges';
-import { FormFailure, saveAction, useField } from '~/forms/fields';
+import { DraftNotice, FormFailure, saveAction, useField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { formatQuantity, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -28,6 +28,7 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
   const [isChoosing, setChoosing] = useState(false);
   const form = useCommandForm({
     command: transformLots,
+    draft: { name: `transform ${first?.id ?? ''}` },
     defaults: {
       facility_id:
         first?.facility_id ??
@@ -81,6 +82,7 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
       back="/lots"
       primary={saveAction(form, t('Save transform'))}
     >
+      <DraftNotice form={form} />
       <StockFacility form={form} />
       <ProcessTypeField form={form} optional />
       <InputLines form={form} stock={stock} onChoose={() => setChoosing(true)} />

@@ -1,4 +1,4 @@
-import { matches } from '@trace/device/search';
+import { matches, startsWith } from '@trace/device/search';
 import { readCard } from '@trace/domain/producers/card';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
@@ -26,6 +26,7 @@ export function useProducerOptions(search: string): Option[] | undefined {
         .select(['id', 'name', 'code', 'village', 'status'])
         .where('deleted_at', 'is', null)
         .where(matches(search, 'producers.search'))
+        .orderBy(startsWith(search, 'producers.search'), 'desc')
         .orderBy('search')
         .limit(SHOWN)
         .execute(),

@@ -70,7 +70,9 @@ function AskForLink(): ReactNode {
 
 export function SignInScreen(): ReactNode {
   const { token, stytch_token_type } = useLocalSearchParams<{ token?: string; stytch_token_type?: string }>();
-  const [session, open] = [useSession(), openStep.use()];
+  const open = openStep.use();
+  // A session that starts on this screen is followed by its own navigation.
+  const [session] = useState(useSession());
   if (!useServerUrl()) return <ServerAddress />;
   if (token) return <OpenedLink token={token} kind={stytch_token_type} />;
   if (open) return open.step === 'choose' ? <ChooseOrganization {...open} /> : <SecondFactor {...open} />;

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useWorkplace, usualChoice } from '~/data/workplace';
-import { FormFailure, saveAction } from '~/forms/fields';
+import { DraftNotice, FormFailure, saveAction } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { Screen } from '~/ui/screen';
@@ -14,6 +14,7 @@ export function StartProcessScreen(): ReactNode {
   const { ownFacilities, remembered } = useWorkplace();
   const form = useCommandForm({
     command: openProcess,
+    draft: { name: 'process' },
     defaults: {
       id: useNewId(),
       facility_id: usualChoice(ownFacilities, remembered.transforming_at ?? remembered.facility_id),
@@ -30,6 +31,7 @@ export function StartProcessScreen(): ReactNode {
       back="/processes"
       primary={saveAction(form, t('Start'))}
     >
+      <DraftNotice form={form} />
       <StockFacility form={form} />
       <ProcessTypeField form={form} />
       <StockInputs form={form} stock={stock} mixedWith={[]} />

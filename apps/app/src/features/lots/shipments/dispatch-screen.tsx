@@ -5,7 +5,7 @@ import { newId, useNewId } from '~/data/ids';
 import { useListing } from '~/data/queries';
 import { useWorkplace, usualChoice } from '~/data/workplace';
 import { usePrintLabels } from '~/features/printing/lot-labels';
-import { FormFailure, saveAction } from '~/forms/fields';
+import { DraftNotice, FormFailure, saveAction } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
@@ -50,6 +50,7 @@ function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): Rea
   const { ownFacilities, remembered } = useWorkplace();
   const form = useCommandForm({
     command: dispatchDelivery,
+    draft: { name: 'delivery' },
     defaults: {
       id,
       facility_id: usualChoice(ownFacilities, remembered.transforming_at ?? remembered.receiving_at),
@@ -76,6 +77,7 @@ function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): Rea
       back="/shipments"
       primary={{ ...saveAction(form, t('Dispatch')), disabled: isEmpty }}
     >
+      <DraftNotice form={form} />
       <StockFacility form={form} />
       <StockInputs form={form} stock={stock} title={t('Goes out')} />
       <Card>
