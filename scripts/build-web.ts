@@ -68,12 +68,17 @@ async function addServiceWorker(): Promise<void> {
   });
 }
 
+/** The best compression is slow, so it is spent on what a visitor waits for. */
+const FIRST_VISIT = /(entry|__common)-\w+\.js$/;
+
 function compress(): void {
   for (const path of globSync(join(DRAFT, '**/*.{html,js,css,wasm,svg}'))) {
     const bytes = readFileSync(path);
     writeFileSync(
       `${path}.br`,
-      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+      brotliCompressSync(bytes, {
+        params: { [constants.BROTLI_PARAM_QUALITY]: FIRST_VISIT.test(path) ? 11 : 7 },
+      }),
     );
     writeFileSync(`${path}.gz`, gzipSync(bytes));
   }

@@ -2,12 +2,12 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { Suspense, type ReactNode } from 'react';
 import { t } from '~/i18n/t';
 import { Pages } from '~/platform/pages';
 import { useStartup } from '~/platform/startup';
 import { Overlays } from '~/ui/overlays';
-import { Empty } from '~/ui/states';
+import { Empty, Loading } from '~/ui/states';
 
 /** The device knows better than the browser whether the server answers, and retries on its own schedule. */
 export const newQueryClient = (): QueryClient =>
@@ -20,7 +20,9 @@ export function Root(): ReactNode {
   return (
     <QueryClientProvider client={signedOutQueries}>
       <StatusBar style="light" />
-      <Pages />
+      <Suspense fallback={<Loading />}>
+        <Pages />
+      </Suspense>
       <Overlays />
     </QueryClientProvider>
   );

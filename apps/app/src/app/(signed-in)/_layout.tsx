@@ -1,1 +1,3 @@
-export { SignedIn as default } from '~/shell/signed-in';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('SignedIn');

@@ -1,1 +1,3 @@
-export { ExceptionsScreen as default } from '~/features/certification/exceptions/exceptions-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ExceptionsScreen');

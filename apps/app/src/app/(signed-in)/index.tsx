@@ -1,1 +1,3 @@
-export { HomeScreen as default } from '~/features/home/home-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('HomeScreen');

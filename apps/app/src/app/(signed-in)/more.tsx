@@ -1,1 +1,3 @@
-export { MoreScreen as default } from '~/shell/more-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('MoreScreen');

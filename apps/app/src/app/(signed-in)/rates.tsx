@@ -1,1 +1,3 @@
-export { RatesScreen as default } from '~/features/certification/dashboards/rates-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('RatesScreen');

@@ -1,1 +1,3 @@
-export { SharesScreen as default } from '~/features/certification/audits/shares-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('SharesScreen');

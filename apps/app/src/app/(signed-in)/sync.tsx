@@ -1,1 +1,3 @@
-export { SyncScreen as default } from '~/features/sync/sync-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('SyncScreen');

@@ -1,1 +1,3 @@
-export { AuditsScreen as default } from '~/features/certification/audits/audits-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('AuditsScreen');

@@ -1,1 +1,3 @@
-export { CertificatesScreen as default } from '~/features/certification/certificates/certificates-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('CertificatesScreen');

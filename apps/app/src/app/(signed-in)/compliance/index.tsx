@@ -1,1 +1,3 @@
-export { ImsScreen as default } from '~/features/certification/dashboards/ims-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ImsScreen');

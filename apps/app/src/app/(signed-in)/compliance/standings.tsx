@@ -1,1 +1,3 @@
-export { BulkStandingsScreen as default } from '~/features/certification/certificates/bulk-standings-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('BulkStandingsScreen');

@@ -1,1 +1,3 @@
-export { InspectionScreen as default } from '~/features/certification/inspections/inspection-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('InspectionScreen');

@@ -1,1 +1,3 @@
-export { ActionsScreen as default } from '~/features/certification/inspections/actions-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ActionsScreen');

@@ -1,1 +1,3 @@
-export { DueScreen as default } from '~/features/certification/inspections/due-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('DueScreen');

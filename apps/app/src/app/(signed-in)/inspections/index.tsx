@@ -1,1 +1,3 @@
-export { InspectionsScreen as default } from '~/features/certification/inspections/inspections-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('InspectionsScreen');

@@ -1,1 +1,3 @@
-export { RunnerScreen as default } from '~/features/certification/inspections/runner-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('RunnerScreen');

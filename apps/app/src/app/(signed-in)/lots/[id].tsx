@@ -1,1 +1,3 @@
-export { LotScreen as default } from '~/features/lots/lot-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('LotScreen');

@@ -1,1 +1,3 @@
-export { CloseDayScreen as default } from '~/features/lots/close-day-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('CloseDayScreen');

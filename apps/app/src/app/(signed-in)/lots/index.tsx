@@ -1,1 +1,3 @@
-export { LotsScreen as default } from '~/features/lots/lots-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('LotsScreen');

@@ -1,1 +1,3 @@
-export { ReceiveScreen as default } from '~/features/lots/receive-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ReceiveScreen');

@@ -1,1 +1,3 @@
-export { TransformScreen as default } from '~/features/lots/transform-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('TransformScreen');

@@ -1,1 +1,3 @@
-export { PlotScreen as default } from '~/features/plots/plot-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('PlotScreen');

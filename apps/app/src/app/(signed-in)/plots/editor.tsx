@@ -1,1 +1,3 @@
-export { PlotEditorScreen as default } from '~/features/plots/editor/plot-editor-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('PlotEditorScreen');

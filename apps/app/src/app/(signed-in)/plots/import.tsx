@@ -1,1 +1,3 @@
-export { PlotImportScreen as default } from '~/features/plots/plot-import-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('PlotImportScreen');

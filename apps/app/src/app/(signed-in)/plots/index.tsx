@@ -1,1 +1,3 @@
-export { PlotsScreen as default } from '~/features/plots/plots-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('PlotsScreen');

@@ -1,1 +1,3 @@
-export { PlotsMapScreen as default } from '~/features/plots/plots-map-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('PlotsMapScreen');

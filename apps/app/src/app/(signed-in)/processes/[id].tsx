@@ -1,1 +1,3 @@
-export { ProcessScreen as default } from '~/features/lots/processes/process-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ProcessScreen');

@@ -1,1 +1,3 @@
-export { ProcessesScreen as default } from '~/features/lots/processes/processes-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ProcessesScreen');

@@ -1,1 +1,3 @@
-export { StartProcessScreen as default } from '~/features/lots/processes/start-process-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('StartProcessScreen');

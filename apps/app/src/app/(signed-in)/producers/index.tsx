@@ -1,1 +1,3 @@
-export { ProducersScreen as default } from '~/features/producers/producers-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ProducersScreen');

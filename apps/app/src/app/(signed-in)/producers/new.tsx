@@ -1,1 +1,3 @@
-export { ProducerForm as default } from '~/features/producers/producer-form-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ProducerForm');

@@ -1,1 +1,3 @@
-export { PurchasesScreen as default } from '~/features/lots/purchases-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('PurchasesScreen');

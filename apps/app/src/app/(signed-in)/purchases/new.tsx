@@ -1,1 +1,3 @@
-export { PurchaseScreen as default } from '~/features/lots/purchase-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('PurchaseScreen');

@@ -1,1 +1,3 @@
-export { RecallScreen as default } from '~/features/lots/recalls/recall-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('RecallScreen');

@@ -1,1 +1,3 @@
-export { RecallsScreen as default } from '~/features/lots/recalls/recalls-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('RecallsScreen');

@@ -1,1 +1,3 @@
-export { NewRecallScreen as default } from '~/features/lots/recalls/new-recall-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('NewRecallScreen');

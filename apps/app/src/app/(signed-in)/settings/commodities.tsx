@@ -1,1 +1,3 @@
-export { CommoditiesScreen as default } from '~/features/organizations/commodities-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('CommoditiesScreen');

@@ -1,1 +1,3 @@
-export { FacilitiesScreen as default } from '~/features/organizations/facilities-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('FacilitiesScreen');

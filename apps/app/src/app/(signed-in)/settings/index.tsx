@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '~/features/organizations/settings-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('SettingsScreen');

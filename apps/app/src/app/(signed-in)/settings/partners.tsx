@@ -1,1 +1,3 @@
-export { PartnersScreen as default } from '~/features/organizations/partners-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('PartnersScreen');

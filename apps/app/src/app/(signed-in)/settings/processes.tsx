@@ -1,1 +1,3 @@
-export { ProcessTypesScreen as default } from '~/features/lots/processes/process-types';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ProcessTypesScreen');

@@ -1,1 +1,3 @@
-export { ProductsScreen as default } from '~/features/lots/products-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ProductsScreen');

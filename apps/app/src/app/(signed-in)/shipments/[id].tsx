@@ -1,1 +1,3 @@
-export { ShipmentScreen as default } from '~/features/lots/shipments/shipment-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ShipmentScreen');

@@ -1,1 +1,3 @@
-export { ShipmentsScreen as default } from '~/features/lots/shipments/shipments-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ShipmentsScreen');

@@ -1,1 +1,3 @@
-export { DispatchScreen as default } from '~/features/lots/shipments/dispatch-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('DispatchScreen');

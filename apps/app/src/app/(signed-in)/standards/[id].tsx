@@ -1,1 +1,3 @@
-export { StandardScreen as default } from '~/features/certification/standards/standard-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('StandardScreen');

@@ -1,1 +1,3 @@
-export { StandardsScreen as default } from '~/features/certification/standards/standards-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('StandardsScreen');

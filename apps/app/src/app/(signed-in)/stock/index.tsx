@@ -1,1 +1,3 @@
-export { StockScreen as default } from '~/features/lots/stock-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('StockScreen');

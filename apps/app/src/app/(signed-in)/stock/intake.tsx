@@ -1,1 +1,3 @@
-export { IntakeScreen as default } from '~/features/lots/intake-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('IntakeScreen');

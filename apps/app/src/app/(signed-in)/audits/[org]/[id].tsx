@@ -1,1 +1,3 @@
-export { AuditedProducerScreen as default } from '~/features/certification/audits/audited-producer-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('AuditedProducerScreen');

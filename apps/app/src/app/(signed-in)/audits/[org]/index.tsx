@@ -1,1 +1,3 @@
-export { AuditScreen as default } from '~/features/certification/audits/audit-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('AuditScreen');

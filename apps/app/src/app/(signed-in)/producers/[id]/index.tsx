@@ -1,1 +1,3 @@
-export { ProducerScreen as default } from '~/features/producers/producer-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ProducerScreen');
