@@ -4,6 +4,7 @@ import { vacuumGrownTables } from './database/upkeep.ts';
 import { flagUnmatchedReceipts } from './lots/unmatched-receipts.ts';
 import { forgetOldCounts } from './http/shared-rate-limit.ts';
 import { refreshFlags } from './monitoring/flags.ts';
+import { finishErasures } from './producers/erasure.ts';
 import type { Services } from './services.ts';
 import { forgetExpiredSecrets } from './sign-in/secrets.ts';
 
@@ -22,6 +23,7 @@ const JOBS: readonly Job[] = [
   },
   { name: 'overdue actions', everyMinutes: 15, run: (services) => markOverdueActions(services) },
   { name: 'retired standards', everyMinutes: 15, run: passOnRetirements },
+  { name: 'erasures', everyMinutes: 5, run: finishErasures },
   { name: 'expired secrets', everyMinutes: 60, run: ({ db }) => forgetExpiredSecrets(db) },
   { name: 'old request counts', everyMinutes: 60, run: ({ db }) => forgetOldCounts(db) },
   { name: 'backup', everyMinutes: 30, run: backUpNightly },

@@ -128,7 +128,11 @@ export const CATALOGUE = {
   field_too_large: rule(msg('Enter {{maximum}} or less.')),
   field_too_precise: rule(msg('Use at most 3 decimals.')),
 
+  // Projects
+  project_closed: rule(msg('This project is closed. Its manager can open it again.')),
+
   // Organizations
+  user_has_email: rule(msg('This user has an email, and signs in with the link that is sent to it.')),
   custom_field_fixed: rule(msg('This cannot change once the field exists. Retire it and add another.')),
   custom_field_exists: rule(msg('There is already such a field, perhaps a retired one.')),
   org_code_taken: rule(msg('Another organization already uses this code. Choose another.')),
@@ -150,6 +154,7 @@ export const CATALOGUE = {
   not_a_partner: rule(msg('This organization is not your partner yet. Each must add the other.')),
 
   // Producers
+  consent_withdrawn: rule(msg('This producer has withdrawn consent, so nothing more is kept about them.')),
   consent_required: rule(msg("Personal data cannot be saved without the producer's consent.")),
   producer_code_taken: rule(msg('Another producer already has the code {{code}}. Choose another.')),
   producer_has_open_lots: rule(

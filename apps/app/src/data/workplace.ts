@@ -55,7 +55,9 @@ export function workplaceOf(records: WorkplaceRecords): Workplace {
   return {
     ...records,
     can: ({ roles, module }) => hasAnyRole(user.roles, roles) && (!module || isModuleOn(org, module)),
-    reads: (record, column = 'id') => readableColumns(record, user.roles).includes(column),
+    reads: (record, column = 'id') =>
+      (!record.module || isModuleOn(org, record.module)) &&
+      readableColumns(record, user.roles).includes(column),
     facility: (id) => facilities.find((facility) => facility.id === id),
     commodity: (id) => commodities.find((commodity) => commodity.id === id),
     liveFacilities,

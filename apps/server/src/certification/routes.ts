@@ -15,8 +15,8 @@ import { readImsDashboard } from './ims-dashboard.ts';
 import { reconcile } from './reconciliation.ts';
 import { filtersSchema } from './scope.ts';
 
-const MANAGERS = { access: ['admin', 'ims_manager'] } as const;
-const AUDITORS = { access: ['auditor'] } as const;
+const MANAGERS = { access: ['admin', 'ims_manager'], module: 'certification' } as const;
+const AUDITORS = { access: ['auditor'], module: 'certification' } as const;
 
 async function readHistory(tx: OrgTransaction, table: string, id: string): Promise<HistoryEntry[]> {
   const { rows } = await sql<HistoryEntry>`
@@ -109,7 +109,10 @@ const auditRoutes: Routes = (app, { db }) => {
 const directoryRoutes: Routes = (app, { db }) => {
   app.get(
     '/api/catalogue',
-    { config: { access: 'member' }, schema: { summary: 'The standards that any organization can apply' } },
+    {
+      config: { access: 'member', module: 'certification' },
+      schema: { summary: 'The standards that any organization can apply' },
+    },
     async () => {
       const { rows } = await sql<CatalogueEntry>`
       select s.id, s.name, edition, custody, o.name as owner,
@@ -125,7 +128,7 @@ const directoryRoutes: Routes = (app, { db }) => {
   app.get(
     '/api/oversight-bodies',
     {
-      config: { access: ['admin'] },
+      config: { access: ['admin'], module: 'certification' },
       schema: { summary: 'The auditing and standard bodies that a Share can go to' },
     },
     async () => ({
@@ -153,7 +156,7 @@ export const certificationRoutes: Routes = (app, services) => {
   app.get(
     '/api/standards/:id/compliance',
     {
-      config: { access: ['standard_setter'] },
+      config: { access: ['standard_setter'], module: 'certification' },
       schema: {
         summary: 'Compliance by requirement, across the organizations that share',
         params: idParams,

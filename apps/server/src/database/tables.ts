@@ -43,6 +43,9 @@ export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & Requir
     user_id: string | null;
     prefix: string;
     enrolled_at: Generated<string>;
+    /** The session that it last enrolled with. */
+    credential_id: string | null;
+    last_sync_at: string | null;
   };
   credentials: {
     id: Generated<string>;

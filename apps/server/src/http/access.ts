@@ -1,5 +1,7 @@
+import type { Module } from '@trace/domain/organizations/records';
 import { hasAnyRole, type Role } from '@trace/domain/organizations/roles';
 import { refuse } from '@trace/domain/refusals';
+import { requireModule } from '../organizations/modules.ts';
 import type { Services } from '../services.ts';
 import type { Caller } from '../sign-in/credentials.ts';
 import type { App } from './routes.ts';
@@ -10,6 +12,8 @@ export type Access = 'public' | 'member' | readonly Role[];
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
+    /** The route is refused while the caller's organization has this module off. */
+    module?: Module;
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */
@@ -29,11 +33,12 @@ export function enforceAccess(app: App, services: Services): void {
   });
 
   app.addHook('onRequest', async (request, reply) => {
-    const { access = 'member' } = request.routeOptions.config;
+    const { access = 'member', module } = request.routeOptions.config;
     if (access === 'public') return;
     reply.header('cache-control', 'no-store');
     const secret = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? refuse('signed_out');
     request.caller = await services.identity.callerWith(secret);
     if (access !== 'member' && !hasAnyRole(request.caller.actor.roles, access)) refuse('role_not_allowed');
+    if (module) await requireModule(services.db, request.caller.orgId, module);
   });
 }

@@ -9,8 +9,10 @@ import { certificationRoutes } from '../certification/routes.ts';
 import { lotRoutes } from '../lots/routes.ts';
 import { monitoringRoutes } from '../monitoring/routes.ts';
 import { directoryRoutes } from '../organizations/directory.ts';
+import { memberRoutes } from '../organizations/member-routes.ts';
 import { photoRoutes } from '../photos/routes.ts';
 import { mapOrigins } from '../plots/map-styles.ts';
+import { producerRoutes } from '../producers/routes.ts';
 import { recordRoutes } from '../records/routes.ts';
 import type { Services } from '../services.ts';
 import { signInRoutes } from '../sign-in/routes.ts';
@@ -46,6 +48,8 @@ const ROUTES: readonly Routes[] = [
   recordRoutes,
   certificationRoutes,
   directoryRoutes,
+  memberRoutes,
+  producerRoutes,
   lotRoutes,
 ];
 

@@ -71,9 +71,8 @@ export async function readDisclosedPlots(
             where bought.plot_id is null and org_id = ${ownerId} and producer_id = bought.producer_id and deleted_at is null offset 0
           ) any_plot on true
         ) pairs group by plot_id
-      ) used, lateral (select id, geometry, area_ha from plots where org_id = ${ownerId} and id = used.plot_id offset 0) plot`.execute(
-      tx,
-    );
+      ) used, lateral (select id, geometry, area_ha from plots where org_id = ${ownerId} and id = used.plot_id offset 0) plot
+      where plot.geometry -> 'coordinates' <> '[]' -- An erased plot has no boundary.`.execute(tx);
     for (const { id, lot_ids, ...plot } of rows)
       found.push({
         ...plot,

@@ -17,7 +17,7 @@ import { readDownstream } from './trace.ts';
 export const lotRoutes: Routes = (app, services) => {
   const { db, photos } = services;
   const pageOf = cachedPublicPages(services);
-  const config = { access: ['admin', ...LOT_ROLES] } as const;
+  const config = { access: ['admin', ...LOT_ROLES], module: 'traceability' } as const;
 
   app.get(
     '/api/lots/:id/origins',

@@ -68,6 +68,7 @@ async function findRow(db: Database, caller: Caller, record: RecordType, id: str
 function addRecordRoutes(app: App, db: Database, record: RecordType): void {
   const isEvidence = evidenceColumns(record).length > 0;
   const config = {
+    module: record.module,
     access: ROLES.filter(
       (role) => readableColumns(record, [role]).length > 0 || (role === 'auditor' && isEvidence),
     ),

@@ -49,17 +49,26 @@ async function enter(db: Database, email: string | null, orgId: string): Promise
   return { step: 'done', ...(await startSession(db, membership ?? refuse('no_access'), email)) };
 }
 
+/** Spends the QR that an admin showed to a user who has no email. */
+const redeemPass = (db: Database, pass: string): Promise<SignInStep> =>
+  spendOneTimeSecret(db, 'pass', pass, async (subject) => {
+    const [org_id = '', user_id = ''] = subject.split(' ');
+    return { step: 'done', ...(await startSession(db, { org_id, user_id }, null)) };
+  });
+
 export function builtInIdentity(services: Services): Identity {
   const { db } = services;
   return {
     delivery: services.mailer.delivery,
     sendLink: ({ email }) => sendLink(services, email),
     admit: ({ token }) =>
-      spendOneTimeSecret(db, 'link', token, async (email) => ({
-        step: 'choose',
-        ticket: await issueOneTimeSecret(db, 'ticket', email),
-        organizations: await membershipsOf(db, email),
-      })),
+      token.startsWith('pass_')
+        ? redeemPass(db, token)
+        : spendOneTimeSecret(db, 'link', token, async (email) => ({
+            step: 'choose',
+            ticket: await issueOneTimeSecret(db, 'ticket', email),
+            organizations: await membershipsOf(db, email),
+          })),
     enter: (ticket, orgId) => spendOneTimeSecret(db, 'ticket', ticket, (email) => enter(db, email, orgId)),
     membershipsOf: ({ email }) => membershipsOf(db, email),
     switchTo: ({ email }, orgId) => enter(db, email, orgId),

@@ -2,6 +2,7 @@ import type { Actor } from '@trace/domain/commands/command';
 import type { Role } from '@trace/domain/organizations/roles';
 import type { Session } from '@trace/domain/organizations/session';
 import { refuse } from '@trace/domain/refusals';
+import { sql, type RawBuilder } from 'kysely';
 import { json, type Database } from '../database/database.ts';
 import { hashOf, minutesFromNow, newSecret } from './secrets.ts';
 
@@ -18,6 +19,12 @@ export interface Caller {
   actor: Actor & { user_id: string };
 }
 
+/** Whether an admin has ended a session or a token with `credential.revoke`. Takes values or columns. */
+export const isRevoked = (orgId: unknown, credentialId: unknown): RawBuilder<boolean> =>
+  sql`exists (select from revocations where org_id = ${orgId} and credential_id = ${credentialId})`;
+
+export const IS_REVOKED = isRevoked(sql`credentials.org_id`, sql`credentials.id::text`);
+
 export async function callerWith(db: Database, secret: string): Promise<Caller> {
   const found = await db
     .selectFrom('credentials')
@@ -27,6 +34,7 @@ export async function callerWith(db: Database, secret: string): Promise<Caller> 
     .selectAll('credentials')
     .select(['users.roles as user_roles', 'users.facility_ids as user_facility_ids', 'users.deleted_at'])
     .where('secret_hash', '=', hashOf(secret))
+    .where(({ not }) => not(IS_REVOKED))
     .executeTakeFirst();
   const hasEnded =
     found?.revoked_at ||

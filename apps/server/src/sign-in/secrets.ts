@@ -10,7 +10,7 @@ export const hashOf = (secret: string): string => hash('sha256', secret, 'base64
 export const minutesFromNow = (minutes: number): string =>
   new Date(Date.now() + minutes * 60_000).toISOString();
 
-const LIFETIME_MINUTES = { link: 60, ticket: 10, setup: 24 * 60 };
+const LIFETIME_MINUTES = { link: 60, ticket: 10, pass: 15, setup: 24 * 60 };
 type Purpose = keyof typeof LIFETIME_MINUTES;
 
 export async function issueOneTimeSecret(db: Database, purpose: Purpose, subject: string): Promise<string> {

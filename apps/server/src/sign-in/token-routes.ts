@@ -4,7 +4,7 @@ import { refuse } from '@trace/domain/refusals';
 import { z } from 'zod';
 import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
-import { issueToken, revokeCredential } from './credentials.ts';
+import { IS_REVOKED, issueToken, revokeCredential } from './credentials.ts';
 
 export const tokenRoutes: Routes = (app, { db }) => {
   const config = { access: ['admin'] } as const;
@@ -47,6 +47,7 @@ export const tokenRoutes: Routes = (app, { db }) => {
         .where('org_id', '=', caller.orgId)
         .where('kind', '=', 'token')
         .where('revoked_at', 'is', null)
+        .where(({ not }) => not(IS_REVOKED))
         .orderBy('created_at')
         .execute(),
       next: null,

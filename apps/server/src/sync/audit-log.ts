@@ -76,11 +76,11 @@ export async function writeEntries(
     if (!intent) return entry;
     const { shared, personal } = splitPersonal(intent);
     if (personal && (entry.status === APPLIED || isOpen(entry.status))) {
-      const { id, producer_id } = shared as { id?: string; producer_id?: string };
+      const { id, producer_id, inspection_id } = shared as Record<string, string | undefined>;
       personalRows.push({
         org_id: entry.org_id,
         change_id: entry.id,
-        subject_id: producer_id ?? id,
+        subject_id: producer_id ?? inspection_id ?? id,
         data: JSON.stringify(personal),
       });
     }

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { PREFIX_ALPHABET, SERVER_PREFIX } from '@trace/domain/lots/label';
 import { inOrg, type Database } from '../database/database.ts';
 import type { Caller } from '../sign-in/credentials.ts';
+import { minutesFromNow } from '../sign-in/secrets.ts';
 
 /** Prefixes grow by a letter after this many clashes, so an organization never runs out. */
 const TRIES_PER_LENGTH = 4;
@@ -15,11 +16,19 @@ const randomPrefix = (length: number): string =>
  */
 export function enrolDevice(
   db: Database,
-  { orgId, actor }: Caller,
+  { orgId, actor, credentialId }: Caller,
   id: string,
   held?: string,
 ): Promise<string> {
   return inOrg(db, orgId, async (tx) => {
+    await tx
+      .updateTable('devices')
+      .set({ credential_id: credentialId })
+      .where('org_id', '=', orgId)
+      .where('id', '=', id)
+      .where('user_id', '=', actor.user_id)
+      .where('credential_id', 'is distinct from', credentialId)
+      .execute();
     for (let attempt = 0; ; attempt++) {
       const known = await tx
         .selectFrom('devices')
@@ -32,9 +41,20 @@ export function enrolDevice(
       if (prefix === SERVER_PREFIX) continue;
       await tx
         .insertInto('devices')
-        .values({ org_id: orgId, id, user_id: actor.user_id, prefix })
+        .values({ org_id: orgId, id, user_id: actor.user_id, prefix, credential_id: credentialId })
         .onConflict((clash) => clash.doNothing())
         .execute();
     }
   });
+}
+
+/** To the minute, so that most pulls write nothing. */
+export async function noteSync(db: Database, { orgId, credentialId }: Caller): Promise<void> {
+  await db
+    .updateTable('devices')
+    .set({ last_sync_at: new Date().toISOString() })
+    .where('org_id', '=', orgId)
+    .where('credential_id', '=', credentialId)
+    .where(({ or, eb }) => or([eb('last_sync_at', 'is', null), eb('last_sync_at', '<', minutesFromNow(-1))]))
+    .execute();
 }

@@ -1,4 +1,5 @@
 import { PREFIX_ALPHABET } from '@trace/domain/lots/label';
+import { withdrawConsent } from '@trace/domain/producers/erasure';
 import { APPLIED, deviceIdSchema, pushSchema, type Enrolment } from '@trace/domain/sync/protocol';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -6,8 +7,9 @@ import { readOrg } from '../database/database.ts';
 import { pageLimit, pageOf } from '../http/paging.ts';
 import type { Routes } from '../http/routes.ts';
 import { mapStyles } from '../plots/map-styles.ts';
+import { finishErasures } from '../producers/erasure.ts';
 import { outcomeOf } from './audit-log.ts';
-import { enrolDevice } from './devices.ts';
+import { enrolDevice, noteSync } from './devices.ts';
 import { pull, ROWS_PER_PAGE } from './pull.ts';
 import { push } from './push.ts';
 
@@ -42,13 +44,19 @@ export const syncRoutes: Routes = (app, services) => {
         response: { 200: z.object({ results: z.array(outcomeSchema) }) },
       },
     },
-    async ({ caller, body }) => ({ results: await push(services, caller, body) }),
+    async ({ caller, body }) => {
+      const results = await push(services, caller, body);
+      if (body.changes.some(({ type }) => type === withdrawConsent.type)) await finishErasures(services);
+      return { results };
+    },
   );
 
   app.get(
     '/sync',
     {
       config: { access: 'member' },
+      onResponse: async ({ caller }, reply) =>
+        reply.statusCode === 200 ? noteSync(services.db, caller) : undefined,
       schema: {
         summary: 'The rows that changed after a cursor',
         querystring: z.object({

@@ -16,6 +16,8 @@ export interface Settings {
   last_sync_at?: string;
   /** What the user chose last time in each form, as JSON. */
   remembered?: string;
+  /** The erased producers of whom nothing is left here, as JSON. */
+  forgotten?: string;
   /** The last answers of the organization's own dashboard, as JSON. */
   last_figures?: string;
   /** The tables and columns that the replica was last shaped for. */

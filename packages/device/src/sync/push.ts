@@ -25,9 +25,11 @@ const STATE_AFTER: Record<number, EntryState> = {
   [CONFLICT]: 'conflict',
 };
 
-function stateAfter(entry: Entry, { status }: Outcome): EntryState {
+function stateAfter(entry: Entry, { status, code }: Outcome): EntryState {
   // The replica still has a resent change's rows, so it must not be replayed over them.
   if (status === APPLIED && entry.state === 'resend') return 'settled';
+  // An erasure has taken the person out of this change, and the server still has it as it was.
+  if (code === 'change_id_reused' && entry.state === 'resend') return 'settled';
   return STATE_AFTER[status] ?? 'refused';
 }
 

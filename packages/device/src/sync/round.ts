@@ -1,4 +1,5 @@
 import type { Enrolment } from '@trace/domain/sync/protocol';
+import { forgetErased } from '../producers/erasure.ts';
 import { readSettings, writeSettings } from '../storage/settings.ts';
 import type { Link } from './link.ts';
 import { pull } from './pull.ts';
@@ -27,6 +28,7 @@ export async function syncRound(link: Link, onRows: (count: number) => void): Pr
     await push(link);
   }
 
+  await forgetErased(link);
   const now = link.clock.now();
   const expired = new Date(Date.parse(now) - KEEP_SETTLED_DAYS * DAY_MS).toISOString();
   await link.db

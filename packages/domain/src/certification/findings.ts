@@ -31,6 +31,7 @@ export const recordFinding = defineCommand({
     const audited =
       auditedBooks(context, data.audited_org_id).find((books) => books.get(producers, producer_id)) ??
       refuse('no_live_share');
+    if (!audited.need(producers, producer_id).consent) refuse('consent_withdrawn', { field: 'producer_id' });
     if (inspection_id && audited.get(inspections, inspection_id)?.producer_id !== producer_id)
       refuse('not_found', { field: 'inspection_id' });
     const finding = {

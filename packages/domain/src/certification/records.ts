@@ -30,6 +30,7 @@ export const standards = defineRecord({
     applied: withDefault(column.boolean, false),
   },
   readers: ROLES,
+  module: 'certification',
 });
 export type Standard = Row<typeof standards>;
 
@@ -44,6 +45,7 @@ export const requirements = defineRecord({
     position: column.integer,
   },
   readers: ROLES,
+  module: 'certification',
   indexes: ['standard_id'],
 });
 export type Requirement = Row<typeof requirements>;
@@ -60,6 +62,7 @@ export const certificates = defineRecord({
     valid_until: column.day,
   },
   readers: FIELD_ROLES,
+  module: 'certification',
 });
 export type Certificate = Row<typeof certificates>;
 
@@ -83,6 +86,7 @@ export const standings = defineRecord({
     actor_id: optional(column.id),
   },
   readers: FIELD_ROLES,
+  module: 'certification',
   indexes: ['producer_id'],
 });
 export type Standing = Row<typeof standings>;
@@ -124,6 +128,7 @@ export const inspections = defineRecord({
     reviewer_id: optional(column.id),
   },
   readers: FIELD_ROLES,
+  module: 'certification',
   indexes: ['producer_id', 'state'],
   listedBy: 'date',
 });
@@ -143,6 +148,7 @@ export const correctiveActions = defineRecord({
     closed_on: optional(column.day),
   },
   readers: FIELD_ROLES,
+  module: 'certification',
   indexes: ['inspection_id'],
   listedBy: 'due',
 });
@@ -166,6 +172,7 @@ export const shares = defineRecord({
     revoked_at: optional(column.instant),
   },
   readers: ['ims_manager', 'auditor', 'standard_setter'],
+  module: 'certification',
 });
 export type Share = Row<typeof shares>;
 
@@ -190,6 +197,7 @@ export const findings = defineRecord({
     closed_on: optional(column.day),
   },
   readers: ['ims_manager', 'auditor'],
+  module: 'certification',
   indexes: ['producer_id'],
 });
 export type Finding = Row<typeof findings>;
@@ -210,6 +218,7 @@ export const samples = defineRecord({
     date: column.day,
   },
   readers: ['auditor'],
+  module: 'certification',
 });
 export type Sample = Row<typeof samples>;
 

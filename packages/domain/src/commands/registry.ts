@@ -4,6 +4,8 @@ import { LOT_COMMANDS } from '../lots/commands.ts';
 import { ORGANIZATION_COMMANDS } from '../organizations/commands.ts';
 import { plotCommands } from '../plots/commands.ts';
 import { producerCommands } from '../producers/commands.ts';
+import { withdrawConsent } from '../producers/erasure.ts';
+import { PROJECT_COMMANDS } from '../projects/commands.ts';
 import type { Problem } from '../refusals.ts';
 import { seasonCommands } from '../seasons/commands.ts';
 import { schemaVersionOf, type Command } from './command.ts';
@@ -14,6 +16,8 @@ export const COMMANDS: readonly Command[] = [
   ...ORGANIZATION_COMMANDS,
   ...CUSTOM_FIELD_COMMANDS,
   ...Object.values(producerCommands),
+  withdrawConsent,
+  ...PROJECT_COMMANDS,
   ...Object.values(plotCommands),
   ...LOT_COMMANDS,
   ...CERTIFICATION_COMMANDS,

@@ -84,6 +84,7 @@ export const lots = defineRecord({
     custom: customColumn,
   },
   readers: LOT_ROLES,
+  module: 'traceability',
   indexes: ['code', 'producer_id', 'facility_id', 'to_facility', 'commodity_id'],
   searchable: ['code'],
   listedBy: 'made_at',
@@ -112,6 +113,7 @@ export const purchases = defineRecord({
     actor_id: optional(column.id),
   },
   readers: FIELD_ROLES,
+  module: 'traceability',
   glimpses: {
     facility_operator: [
       'lot_id',
@@ -152,6 +154,7 @@ export const lotEvents = defineRecord({
     actor_id: optional(column.id),
   },
   readers: LOT_ROLES,
+  module: 'traceability',
   indexes: ['lot_id'],
 });
 export type LotEvent = Row<typeof lotEvents>;
@@ -193,6 +196,7 @@ export const shipments = defineRecord({
   searchable: ['lot_code'],
   listedBy: 'at',
   readers: LOT_ROLES,
+  module: 'traceability',
   indexes: ['lot_id', 'lot_code'],
 });
 export type Shipment = Row<typeof shipments>;
@@ -202,6 +206,7 @@ export const processTypes = defineRecord({
   name: 'process_types',
   columns: { name: column.text, min_yield: column.real, max_yield: column.real },
   readers: LOT_ROLES,
+  module: 'traceability',
   searchable: ['name'],
 });
 export type ProcessType = Row<typeof processTypes>;
@@ -225,6 +230,7 @@ export const processes = defineRecord({
     closed_at: optional(column.instant),
   },
   readers: LOT_ROLES,
+  module: 'traceability',
   listedBy: 'opened_at',
 });
 export type Process = Row<typeof processes>;
@@ -244,6 +250,7 @@ export const recalls = defineRecord({
     reached: optional(column.integer),
   },
   readers: LOT_ROLES,
+  module: 'traceability',
   listedBy: 'at',
 });
 export type Recall = Row<typeof recalls>;
@@ -258,6 +265,7 @@ export const products = defineRecord({
     photo_key: optional(column.text),
   },
   readers: LOT_ROLES,
+  module: 'traceability',
   indexes: ['commodity_id'],
   searchable: ['name'],
 });

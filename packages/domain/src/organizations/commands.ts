@@ -7,6 +7,8 @@ import { UNITS } from '../quantity.ts';
 import { refuse } from '../refusals.ts';
 import { addPartner, removePartner, setPartnerDisclosure } from './partners.ts';
 import { commodities, facilities, FACILITY_KINDS } from './records.ts';
+import { revokeAccess } from './revocation.ts';
+import { updateOrganization } from './settings.ts';
 import { userCommands } from './users.ts';
 
 export const facilityCommands = plainCommands({
@@ -41,6 +43,7 @@ export const commodityCommands = plainCommands({
     name: input.name,
     unit: z.enum(UNITS),
     density: z.number().min(0.1).max(5).nullish(),
+    grades: z.array(input.code).max(100).optional(),
   }),
   settle(fields, context, stored) {
     const density =
@@ -49,7 +52,7 @@ export const commodityCommands = plainCommands({
     if (stored && stored.density !== density && context.where(lots, 'commodity_id', stored.id).length > 0) {
       refuse('measure_in_use', { field: 'unit' });
     }
-    return { ...fields, density };
+    return { ...fields, density, grades: [...new Set(fields.grades)] };
   },
   beforeArchive({ id }, context) {
     if (context.where(lots, 'commodity_id', id).some((lot) => lot.remaining_g > 0))
@@ -61,6 +64,8 @@ export const ORGANIZATION_COMMANDS: readonly Command[] = [
   ...Object.values(userCommands),
   ...Object.values(facilityCommands),
   ...Object.values(commodityCommands),
+  updateOrganization,
+  revokeAccess,
   addPartner,
   removePartner,
   setPartnerDisclosure,

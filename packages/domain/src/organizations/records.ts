@@ -34,6 +34,8 @@ export const organizations = defineRecord({
     country: column.text,
     time_zone: column.text,
     currency: column.text,
+    /** The regions that forms offer. With none, a region is typed. */
+    regions: withDefault(column.json(z.array(z.string())), []),
     /** What the admin has switched on. */
     modules: column.json(z.array(z.enum(MODULES))),
     /** What the operator's feature flags have switched off. */
@@ -83,6 +85,8 @@ export const commodities = defineRecord({
     unit: column.oneOf(UNITS),
     /** Kilograms per litre. */
     density: optional(column.real),
+    /** The grades that forms offer. With none, a grade is typed. */
+    grades: withDefault(column.json(z.array(z.string())), []),
   },
   readers: ROLES,
   searchable: ['name'],
@@ -104,4 +108,19 @@ export const partners = defineRecord({
 });
 export type Partner = Row<typeof partners>;
 
-export const ORGANIZATION_RECORDS = [organizations, users, facilities, commodities, partners] as const;
+/** A session or an API token that an admin has ended. */
+export const revocations = defineRecord({
+  name: 'revocations',
+  columns: { credential_id: column.text },
+  readers: [],
+  indexes: ['credential_id'],
+});
+
+export const ORGANIZATION_RECORDS = [
+  organizations,
+  users,
+  facilities,
+  commodities,
+  partners,
+  revocations,
+] as const;

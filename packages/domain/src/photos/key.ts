@@ -21,3 +21,7 @@ export interface SignedUpload {
 
 /** A photo is evidence, so one that is stored is never replaced. */
 export type UploadTicket = { stored: true } | ({ stored: false } & SignedUpload);
+
+/** The keys that a text, such as a record in JSON, names. */
+export const photoKeysIn = (text: string): string[] =>
+  text.match(/org\/[0-9a-f-]{36}\/[0-9a-f-]{36}\.jpg/g) ?? [];

@@ -46,6 +46,7 @@ export const producerCommands = plainCommands({
       country: fields.country ?? context.org.country,
       consent: true,
       consent_at: stored?.consent_at ?? context.actedAt,
+      consent_by: stored ? stored.consent_by : context.actor.user_id,
       custom: settleCustom(context, 'producers', fields.custom, stored?.custom),
       status: stored?.status,
     };

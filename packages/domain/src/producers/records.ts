@@ -1,6 +1,6 @@
 import { STATUSES } from '../certification/records.ts';
 import { customColumn } from '../custom-fields/records.ts';
-import { FIELD_ROLES } from '../organizations/roles.ts';
+import { FIELD_ROLES, ROLES } from '../organizations/roles.ts';
 import { column, optional, withDefault } from '../records/column.ts';
 import { defineRecord, type Row } from '../records/record-type.ts';
 
@@ -22,6 +22,8 @@ export const producers = defineRecord({
     group: optional(column.text),
     consent: column.boolean,
     consent_at: optional(column.instant),
+    /** The user who took the consent. */
+    consent_by: optional(column.id),
     photo_key: optional(column.text),
     /** Follows from the producer's standings. */
     status: withDefault(column.oneOf(STATUSES), 'registered'),
@@ -33,3 +35,10 @@ export const producers = defineRecord({
   searchable: ['name', 'code'],
 });
 export type Producer = Row<typeof producers>;
+
+/** A withdrawal of consent, under the producer's id. An auditing body with findings on them gets a row too. */
+export const erasures = defineRecord({
+  name: 'erasures',
+  columns: { owner_org_id: column.id, actor_id: optional(column.id) },
+  readers: ROLES,
+});

@@ -1,3 +1,4 @@
+import type { Module } from '../organizations/records.ts';
 import type { Role } from '../organizations/roles.ts';
 import { column, optional, type Column } from './column.ts';
 
@@ -28,6 +29,8 @@ export interface RecordType<Name extends string = string, Own extends Columns = 
   columns: Own;
   /** Roles that read whole rows. An admin reads everything. */
   readers: readonly Role[];
+  /** While this module is off, the API and the screens do not show the record. */
+  module?: Module;
   /** Roles that read only the columns listed. */
   glimpses?: Partial<Record<Role, readonly string[]>>;
   /** Columns that commands and screens look rows up by. Devices index them; the server's migration must. */

@@ -3,7 +3,8 @@ import { customFields } from '../custom-fields/records.ts';
 import { LOT_RECORDS } from '../lots/records.ts';
 import { ORGANIZATION_RECORDS } from '../organizations/records.ts';
 import { plots } from '../plots/records.ts';
-import { producers } from '../producers/records.ts';
+import { erasures, producers } from '../producers/records.ts';
+import { PROJECT_RECORDS } from '../projects/records.ts';
 import { seasons } from '../seasons/records.ts';
 import type { RecordType, Row } from './record-type.ts';
 
@@ -18,6 +19,8 @@ export const RECORDS = [
   seasons,
   ...CERTIFICATION_RECORDS,
   ...LOT_RECORDS,
+  ...PROJECT_RECORDS,
+  erasures,
 ] as const;
 
 type Declared = (typeof RECORDS)[number];

@@ -16,6 +16,7 @@ export const usePlot = (id: string | undefined): (Plot & LocalColumns) | null | 
       .selectFrom('plots')
       .selectAll()
       .where('id', '=', id ?? '')
+      .where('producer_id', 'not in', db.selectFrom('erasures').select('id'))
       .executeTakeFirst(),
   );
 

@@ -4,7 +4,7 @@ import { refuse } from '@trace/domain/refusals';
 import { Mutex } from 'async-mutex';
 import type { B2BDiscoveryIntermediateSessionsExchangeResponse, DiscoveredOrganization } from 'stytch';
 import type { Services } from '../../services.ts';
-import { namesOf, type Caller } from '../credentials.ts';
+import { isRevoked, namesOf, type Caller } from '../credentials.ts';
 import { APP_SCHEME, type HostedIdentity, type Identity, type OpenedLink, type Return } from '../identity.ts';
 import { connectStytch } from './client.ts';
 import { syncMembers, userOf, type Claims } from './members.ts';
@@ -152,6 +152,8 @@ export function stytchIdentity(services: Services, builtIn: Identity): Identity 
   async function callerWith(jwt: string): Promise<Caller> {
     const claims = await claimsOf(jwt);
     const { org_id, ...actor } = await userOf(services, claims);
+    const revoked = services.db.selectNoFrom(isRevoked(org_id, claims.member_session_id).as('yes'));
+    if ((await revoked.executeTakeFirstOrThrow()).yes) refuse('signed_out');
     return { credentialId: claims.member_session_id, orgId: org_id, email: null, jwt, actor };
   }
 

@@ -1,0 +1,126 @@
+import { z } from 'zod';
+import { dayIn } from '../calendar.ts';
+import { defineCommand, type Context, type View } from '../commands/command.ts';
+import { input } from '../commands/input.ts';
+import { needLive } from '../commands/references.ts';
+import { producers } from '../producers/records.ts';
+import { refuse } from '../refusals.ts';
+import { total } from './amounts.ts';
+import {
+  activities,
+  attendances,
+  participants,
+  PROJECT_ROLES,
+  projects,
+  type Activity,
+  type Attendance,
+} from './records.ts';
+
+/** The actual value that the field records give, or `undefined` where it is typed in. */
+export function tallyOf(view: View, { id, tally }: Pick<Activity, 'id' | 'tally'>): number | undefined {
+  if (tally === 'manual') return undefined;
+  const rows = view.where(attendances, 'activity_id', id).filter((row) => !row.deleted_at);
+  return tally === 'producers'
+    ? new Set(rows.map((row) => row.producer_id)).size
+    : total(rows.map((row) => row.received ?? 0));
+}
+
+const visitsOf = (view: View, activityId: string, producerId: string): Attendance[] =>
+  view
+    .where(attendances, 'producer_id', producerId)
+    .filter((row) => row.activity_id === activityId && !row.deleted_at);
+
+const placesOf = (view: View, projectId: string, producerId: string): { id: string }[] =>
+  view
+    .where(participants, 'producer_id', producerId)
+    .filter((row) => row.project_id === projectId && !row.deleted_at);
+
+function enrol(context: Context, project_id: string, producer_id: string): void {
+  if (placesOf(context, project_id, producer_id).length === 0)
+    context.insert(participants, { project_id, producer_id });
+}
+
+function readProducer(view: View, id: string): void {
+  view.get(producers, id);
+  view.where(participants, 'producer_id', id);
+  view.where(attendances, 'producer_id', id);
+}
+
+export const recordAttendance = defineCommand({
+  type: 'attendance.record',
+  summary: 'Notes that a producer attended an activity, which counts once, or received inputs, which add up.',
+  schema: z.strictObject({
+    activity_id: input.id,
+    producer_id: input.id,
+    received: input.kg.nullish().describe("In the activity's unit."),
+  }),
+  roles: PROJECT_ROLES,
+  module: 'projects',
+  reads({ activity_id, producer_id }, view) {
+    view.get(projects, view.get(activities, activity_id)?.project_id);
+    readProducer(view, producer_id);
+  },
+  decide({ activity_id, producer_id, received }, context) {
+    const activity = needLive(context, activities, activity_id, 'activity_id', { producer_id });
+    needLive(context, producers, producer_id, 'producer_id', { producer_id });
+    const project = context.need(projects, activity.project_id);
+    if (project.state === 'closed' && context.knew(project)) refuse('project_closed');
+    const isFirst = visitsOf(context, activity_id, producer_id).length === 0;
+    if (!isFirst && !received) return;
+
+    enrol(context, project.id, producer_id);
+    context.insert(attendances, {
+      activity_id,
+      producer_id,
+      received,
+      date: dayIn(context.org.time_zone, context.actedAt),
+      actor_id: context.actor.user_id,
+    });
+    const gain = { manual: 0, producers: Number(isFirst), quantity: received ?? 0 }[activity.tally];
+    context.update(activities, activity_id, {
+      actual: total([activity.actual, gain]),
+      state: activity.state === 'todo' ? 'doing' : activity.state,
+    });
+  },
+});
+
+export const removeAttendance = defineCommand({
+  type: 'attendance.remove',
+  summary: 'Takes back all that was noted of a producer at an activity.',
+  schema: z.strictObject({ activity_id: input.id, producer_id: input.id }),
+  roles: PROJECT_ROLES,
+  module: 'projects',
+  reads: ({ activity_id, producer_id }, view) => void visitsOf(view, activity_id, producer_id),
+  decide({ activity_id, producer_id }, context) {
+    const activity = context.need(activities, activity_id, 'activity_id');
+    for (const { id } of visitsOf(context, activity_id, producer_id))
+      context.update(attendances, id, { deleted_at: context.now });
+    context.update(activities, activity_id, { actual: tallyOf(context, activity) });
+  },
+});
+
+export const enrolProducers = defineCommand({
+  type: 'project.enrol',
+  summary: 'Makes producers participants of a project.',
+  schema: z.strictObject({ project_id: input.id, producer_ids: z.array(input.id).min(1).max(20_000) }),
+  roles: PROJECT_ROLES,
+  module: 'projects',
+  reads: ({ producer_ids }, view) => producer_ids.forEach((id) => readProducer(view, id)),
+  decide({ project_id, producer_ids }, context) {
+    context.need(projects, project_id, 'project_id');
+    for (const id of producer_ids) enrol(context, project_id, context.need(producers, id, 'producer_ids').id);
+  },
+});
+
+export const unenrolProducer = defineCommand({
+  type: 'project.unenrol',
+  summary: 'Takes a producer out of a project. What they attended still counts.',
+  schema: z.strictObject({ project_id: input.id, producer_id: input.id }),
+  roles: ['project_manager'],
+  module: 'projects',
+  reads: ({ project_id, producer_id }, view) => void placesOf(view, project_id, producer_id),
+  decide({ project_id, producer_id }, context) {
+    for (const { id } of placesOf(context, project_id, producer_id))
+      context.update(participants, id, { deleted_at: context.now });
+  },
+});
