@@ -129,6 +129,7 @@ export const CATALOGUE = {
   field_too_precise: rule(msg('Use at most 3 decimals.')),
 
   // Projects
+  plan_line_exists: rule(msg('The plan already has this line.')),
   project_closed: rule(msg('This project is closed. Its manager can open it again.')),
 
   // Organizations

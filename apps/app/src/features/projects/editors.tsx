@@ -1,0 +1,82 @@
+import { hasAnyRole } from '@trace/domain/organizations/roles';
+import { activityCommands, projectCommands, reportActivity } from '@trace/domain/projects/commands';
+import { activities, PROJECT_ROLES, projects, type Activity, type Project } from '@trace/domain/projects/records';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
+import { DayField } from '~/forms/day-field';
+import { ChoiceField, NumberField, PickerField, TextField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useCommandForm, useRecordForm } from '~/forms/use-command-form';
+import type { Form } from '~/forms/use-form';
+import { t } from '~/i18n/t';
+import { namedOptions, optionsOf } from '~/ui/choice';
+import { Grid } from '~/ui/layout';
+import { ACTIVITY_LOOKS, PROJECT_LOOKS, TALLY_LABELS } from './labels';
+
+function Dates({ form }: { form: Form }): ReactNode {
+  return (
+    <Grid min={220}>
+      <DayField form={form} name="start" label={t('Start')} />
+      <DayField form={form} name="end" label={t('End')} />
+    </Grid>
+  );
+}
+
+export function ProjectEditor({ stored, onClose }: { stored?: Project; onClose: () => void }): ReactNode {
+  const form = useRecordForm({
+    record: projects,
+    commands: projectCommands,
+    stored,
+    defaults: { state: 'planned' },
+    onSaved(id) {
+      onClose();
+      if (!stored) router.push(`/projects/${id}`);
+    },
+  });
+  return (
+    <FormDialog form={form} title={stored ? t('Edit project') : t('New project')} save={t('Save project')} onClose={onClose}>
+      <TextField form={form} name="name" label={t('Name')} autoFocus={!stored} />
+      <TextField form={form} name="goal" label={t('Goal')} optional multiline />
+      <TextField form={form} name="funder" label={t('Funder')} optional />
+      <Dates form={form} />
+      <ChoiceField form={form} name="state" label={t('State')} options={optionsOf(PROJECT_LOOKS)} />
+    </FormDialog>
+  );
+}
+
+export function ActivityEditor({ project, stored, onClose }: { project?: Project; stored?: Activity; onClose: () => void }): ReactNode {
+  const staff = useLocal(['project staff'], (db) =>
+    db.selectFrom('users').select(['id', 'name', 'roles']).where('deleted_at', 'is', null).orderBy('name').execute(),
+  );
+  const form = useRecordForm({
+    record: activities,
+    commands: activityCommands,
+    stored,
+    defaults: { project_id: project?.id, start: project?.start, end: project?.end, tally: 'producers' },
+    onSaved: onClose,
+  });
+  const assignees = namedOptions((staff ?? []).filter(({ roles }) => hasAnyRole(roles, PROJECT_ROLES)));
+  return (
+    <FormDialog form={form} title={stored ? t('Edit activity') : t('New activity')} save={t('Save activity')} onClose={onClose}>
+      <TextField form={form} name="title" label={t('Title')} autoFocus={!stored} />
+      <PickerField form={form} name="assignee_id" label={t('Assignee')} optional options={assignees} />
+      <Dates form={form} />
+      <ChoiceField form={form} name="tally" label={t('Measured by')} options={optionsOf(TALLY_LABELS)} />
+      <Grid min={130}>
+        <NumberField form={form} name="target" label={t('Target')} optional />
+        <TextField form={form} name="unit" label={t('Unit')} optional />
+      </Grid>
+    </FormDialog>
+  );
+}
+
+export function ProgressDialog({ activity: { id, state, actual, tally, unit }, onClose }: { activity: Activity; onClose: () => void }): ReactNode {
+  const form = useCommandForm({ command: reportActivity, defaults: { id, state, actual }, onSaved: onClose });
+  return (
+    <FormDialog form={form} title={t('Report progress')} save={t('Save progress')} onClose={onClose}>
+      <ChoiceField form={form} name="state" label={t('State')} options={optionsOf(ACTIVITY_LOOKS)} />
+      {tally === 'manual' && <NumberField form={form} name="actual" label={t('Actual')} suffix={unit ?? undefined} />}
+    </FormDialog>
+  );
+}

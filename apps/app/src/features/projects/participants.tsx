@@ -1,0 +1,70 @@
+import { enrolProducers, unenrolProducer } from '@trace/domain/projects/attendance';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { useListing } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { ProducerPicker } from '~/features/producers/producer-picker';
+import { usePlaces } from '~/features/producers/queries';
+import { dotted } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { IconButton } from '~/ui/button';
+import { Card } from '~/ui/card';
+import { Grid } from '~/ui/layout';
+import { tryAction } from '~/ui/overlays';
+import { Picker } from '~/ui/picker';
+import { RowsCard } from '~/ui/rows-card';
+
+export function Participants({ projectId: project_id }: { projectId: string }): ReactNode {
+  const [device, { can }, villages] = [useDevice(), useWorkplace(), usePlaces('village')];
+  const listing = useListing(
+    ['participants', project_id],
+    (db) =>
+      db
+        .selectFrom('participants')
+        .innerJoin('producers', 'producers.id', 'producer_id')
+        .select(['producers.id', 'name', 'code', 'village'])
+        .where('project_id', '=', project_id)
+        .where('participants.deleted_at', 'is', null)
+        .orderBy('producers.search'),
+    20,
+  );
+  const enrol = (producer_ids: string[]): Promise<unknown> => device.run(enrolProducers, { project_id, producer_ids });
+  async function enrolVillage(village: string): Promise<void> {
+    const rows = await device.db.selectFrom('producers').select('id').where('village', '=', village).where('deleted_at', 'is', null).execute();
+    await enrol(rows.map(({ id }) => id));
+  }
+  return (
+    <>
+      {can(enrolProducers) && (
+        <Card>
+          <Grid min={240}>
+            <ProducerPicker label={t('Add a producer')} value={null} onChange={(id) => void (id && tryAction(() => enrol([id])))} />
+            <Picker
+              label={t('Add a whole village')}
+              options={villages}
+              value={null}
+              onChange={(village) => void (village && tryAction(() => enrolVillage(village)))}
+            />
+          </Grid>
+        </Card>
+      )}
+      <RowsCard
+        title={plural(listing.total ?? 0, '{{count}} participant', '{{count}} participants')}
+        listing={listing}
+        item={({ id, name, code, village }) => ({
+          title: name,
+          detail: dotted(code, village),
+          trailing: can(unenrolProducer) && (
+            <IconButton
+              label={t('Remove {{name}}', { name })}
+              icon={X}
+              onPress={() => tryAction(() => device.run(unenrolProducer, { project_id, producer_id: id }))}
+            />
+          ),
+        })}
+        empty={t('Add producers here. Whoever attends an activity joins by itself.')}
+      />
+    </>
+  );
+}

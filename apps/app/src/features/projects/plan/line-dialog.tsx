@@ -1,0 +1,103 @@
+import { input } from '@trace/domain/commands/input';
+import { decimalsOf } from '@trace/domain/money';
+import { amountInput, spread } from '@trace/domain/projects/amounts';
+import type { Sum } from '@trace/domain/projects/plan';
+import { RESOURCE_KINDS, type ResourceKind } from '@trace/domain/projects/records';
+import { removePlanLine, setPlanLine } from '@trace/domain/projects/resources';
+import { refuse } from '@trace/domain/refusals';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useDevice } from '~/data/device';
+import { useWorkplace } from '~/data/workplace';
+import { currencyOptions } from '~/features/organizations/labels';
+import { ChoiceField, NumberField, PickerField, TextField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useForm } from '~/forms/use-form';
+import { formatMonth } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { optionsOf } from '~/ui/choice';
+import { Grid } from '~/ui/layout';
+import { confirm, tryAction } from '~/ui/overlays';
+import { KIND_LABELS } from '../labels';
+import { lineOf } from './amounts';
+
+const entry = z.object({
+  kind: z.enum(RESOURCE_KINDS),
+  name: input.name,
+  currency: input.currency,
+  unit: input.code.nullish(),
+  whole: amountInput.nullish(),
+  from: z.string(),
+  to: z.string(),
+});
+
+interface Props {
+  projectId: string;
+  months: readonly string[];
+  lines: readonly Sum[];
+  /** Absent when adding. */
+  line?: Sum;
+  onClose: () => void;
+}
+
+export function LineDialog({ projectId, months, lines, line, onClose }: Props): ReactNode {
+  const [device, { org }] = [useDevice(), useWorkplace()];
+  const form = useForm({
+    schema: entry,
+    defaults: { kind: line?.kind ?? 'budget', name: line?.name, currency: org.currency, from: months[0], to: months.at(-1) },
+    async save({ kind, name, currency, whole, from, to, ...typed }) {
+      const unit = line?.unit ?? { budget: currency, input: typed.unit ?? '', labor: 'days' }[kind];
+      if (lines.some((other) => other.key !== line?.key && other.kind === kind && other.unit === unit && other.name === name))
+        refuse('plan_line_exists', { field: 'name' });
+      if (to < from) refuse('ends_before_start', { field: 'to' });
+      const span = months.filter((month) => from <= month && month <= to);
+      const parts = typeof whole === 'number' ? spread(whole, span.length, kind === 'budget' ? decimalsOf(unit) : 0) : [];
+      const cells = parts.map((planned, index) => ({ month: span[index] as string, planned }));
+      // A line exists through its months, so a new one needs at least one.
+      await device.run(setPlanLine, {
+        project_id: projectId,
+        kind,
+        unit,
+        name: line?.name ?? name,
+        new_name: name,
+        cells: line || cells.length > 0 ? cells : [{ month: from }],
+      });
+      onClose();
+    },
+  });
+  async function remove(removed: Sum): Promise<void> {
+    const question = {
+      title: t('Remove {{name}}', { name: removed.name }),
+      text: t('Its planned and actual amounts leave the plan, in every month.'),
+      yes: t('Remove'),
+      destructive: true,
+    };
+    if ((await confirm(question)) && (await tryAction(() => device.run(removePlanLine, lineOf(removed))))) onClose();
+  }
+  const kind = form.state.watch('kind') as ResourceKind;
+  const options = months.map((month) => ({ value: month, label: formatMonth(month) }));
+  return (
+    <FormDialog
+      form={form}
+      title={line ? t('Edit line') : t('New line')}
+      save={t('Save line')}
+      actions={[line && { label: t('Remove'), destructive: true, onPress: () => remove(line) }]}
+      onClose={onClose}
+    >
+      {!line && <ChoiceField form={form} name="kind" label={t('Kind')} options={optionsOf(KIND_LABELS)} />}
+      <TextField
+        form={form}
+        name="name"
+        label={t('Name')}
+        hint={kind === 'labor' ? t("One person's name. Write it the same in every project, so that overbooking shows.") : undefined}
+      />
+      {!line && kind === 'budget' && <PickerField form={form} name="currency" label={t('Currency')} options={currencyOptions()} />}
+      {!line && kind === 'input' && <TextField form={form} name="unit" label={t('Unit')} optional />}
+      <NumberField form={form} name="whole" label={t('Total to spread')} optional hint={t('It replaces the planned amounts of these months, in equal parts.')} />
+      <Grid min={130}>
+        <PickerField form={form} name="from" label={t('From')} options={options} />
+        <PickerField form={form} name="to" label={t('To')} options={options} />
+      </Grid>
+    </FormDialog>
+  );
+}

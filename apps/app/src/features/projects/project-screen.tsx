@@ -1,0 +1,98 @@
+import { activityCommands, projectCommands } from '@trace/domain/projects/commands';
+import { resources, type Project } from '@trace/domain/projects/records';
+import { useLocalSearchParams } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
+import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { useArchive } from '~/forms/use-archive';
+import { dotted } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Card } from '~/ui/card';
+import { Tabs } from '~/ui/choice';
+import { Column, Row } from '~/ui/layout';
+import { useListParams } from '~/ui/list-params';
+import { tryAction } from '~/ui/overlays';
+import { Found, goBack, Screen } from '~/ui/screen';
+import { Empty } from '~/ui/states';
+import { Badge } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { ActivityEditor, ProjectEditor } from './editors';
+import { PROJECT_LOOKS, sayDates } from './labels';
+import { Participants } from './participants';
+import { Plan } from './plan/plan';
+import { selectActivities, useProject } from './queries';
+import { ReachCards } from './reach';
+import { printReport } from './report';
+import { Timeline } from './timeline';
+
+function ProjectPage({ project }: { project: Project }): ReactNode {
+  const [{ db }, { org, can, reads }, params] = [useDevice(), useWorkplace(), useListParams('')];
+  const [editing, setEditing] = useState<'project' | 'activity'>();
+  const close = (): void => setEditing(undefined);
+  const view = params.values.view ?? 'activities';
+  const rows = useLocal(['project activities', project.id], () =>
+    selectActivities(db).where('project_id', '=', project.id).orderBy('activities.start').execute(),
+  );
+  const archive = useArchive(projectCommands.archive, project, project.name, () => goBack('/projects'));
+  const print = (): Promise<unknown> => tryAction(() => printReport(db, org.name, project, rows ?? [], reads(resources)));
+  return (
+    <Screen
+      title={project.name}
+      subtitle={dotted(sayDates(project), project.funder)}
+      back="/projects"
+      primary={view === 'activities' && can(activityCommands.create) && { label: t('Add activity'), icon: Plus, onPress: () => setEditing('activity') }}
+      actions={[
+        can(projectCommands.update) && { label: t('Edit'), icon: Pencil, onPress: () => setEditing('project') },
+        { label: t('Print report'), icon: Printer, onPress: print },
+        archive,
+      ]}
+    >
+      <Row gap={12}>
+        <Column>
+          <Badge {...PROJECT_LOOKS[project.state]} />
+        </Column>
+        <Column fill>
+          <Text color="muted">{project.goal}</Text>
+        </Column>
+      </Row>
+      <Tabs
+        value={view}
+        onChange={(chosen) => params.set({ view: chosen })}
+        options={[
+          { value: 'activities', label: t('Activities') },
+          { value: 'participants', label: t('Participants') },
+          ...(reads(resources) ? [{ value: 'plan', label: t('Resource plan') }] : []),
+        ]}
+      />
+      {view === 'activities' && rows && (
+        <>
+          <Card>
+            {rows.length > 0 ? (
+              <Timeline project={project} rows={rows} />
+            ) : (
+              <Empty icon={ListChecks} title={t('No activities yet')} text={t('Add each training, handout or task, with its target.')} />
+            )}
+          </Card>
+          <ReachCards activityIds={rows.map(({ id }) => id)} />
+        </>
+      )}
+      {view === 'participants' && <Participants projectId={project.id} />}
+      {view === 'plan' && reads(resources) && <Plan project={project} />}
+      {editing === 'project' && <ProjectEditor stored={project} onClose={close} />}
+      {editing === 'activity' && <ActivityEditor project={project} onClose={close} />}
+    </Screen>
+  );
+}
+
+export function ProjectScreen(): ReactNode {
+  return (
+    <Found record={useProject(useLocalSearchParams<{ id: string }>().id)} back="/projects">
+      {(project) => <ProjectPage project={project} />}
+    </Found>
+  );
+}

@@ -1,0 +1,51 @@
+import type { LocalDb, Tables } from '@trace/device/storage/tables';
+import type { Gender } from '@trace/domain/producers/records';
+import type { Activity, Project, Resource } from '@trace/domain/projects/records';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { useLocal } from '~/data/queries';
+import { GENDER_LABELS } from '~/features/producers/labels';
+import { t } from '~/i18n/t';
+
+export const useProject = (id: string): Project | null | undefined =>
+  useLocal(['project', id], (db) => db.selectFrom('projects').selectAll().where('id', '=', id).executeTakeFirst());
+
+export interface ActivityRow extends Activity {
+  project: string;
+  assignee: string | null;
+}
+
+/** The live activities of live projects. */
+export const selectActivities = (db: LocalDb): SelectQueryBuilder<Tables, 'activities' | 'projects' | 'users', ActivityRow> =>
+  db
+    .selectFrom('activities')
+    .innerJoin('projects', 'projects.id', 'activities.project_id')
+    .leftJoin('users', 'users.id', 'activities.assignee_id')
+    .selectAll('activities')
+    .select(['projects.name as project', 'users.name as assignee'])
+    .where('activities.deleted_at', 'is', null)
+    .where('projects.deleted_at', 'is', null) as never;
+
+export const readPlan = (db: LocalDb, projectId: string): Promise<Resource[]> =>
+  db.selectFrom('resources').selectAll().where('project_id', '=', projectId).where('deleted_at', 'is', null).execute();
+
+export interface Reached {
+  label: string;
+  producers: number;
+  received: number;
+}
+
+export type Reach = Record<'gender' | 'region', Reached[]>;
+
+/** The producers who came to any of these activities, each counted once. */
+export async function readReach(db: LocalDb, activityIds: readonly string[]): Promise<Reach> {
+  async function by(column: keyof Reach): Promise<Reached[]> {
+    const { rows } = await sql<Omit<Reached, 'label'> & { label: string | null }>`
+      select ${sql.ref(column)} as label, count(distinct producer_id) as producers, total(received) as received
+      from attendances join producers on producers.id = producer_id
+      where attendances.deleted_at is null and activity_id in (select value from json_each(${activityIds}))
+      group by 1 order by 2 desc, 1`.execute(db);
+    const say = (label: string): string => (column === 'gender' ? t(GENDER_LABELS[label as Gender]) : label);
+    return rows.map(({ label, producers, received }) => ({ label: label ? say(label) : t('Not recorded'), producers, received }));
+  }
+  return { gender: await by('gender'), region: await by('region') };
+}
