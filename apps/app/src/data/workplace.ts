@@ -2,6 +2,7 @@ import { readSettings, writeSettings } from '@trace/device/storage/settings';
 import type { LocalDb } from '@trace/device/storage/tables';
 import type { Device } from '@trace/device/device';
 import type { Command } from '@trace/domain/commands/command';
+import type { CustomField } from '@trace/domain/custom-fields/records';
 import {
   isModuleOn,
   type Commodity,
@@ -19,6 +20,9 @@ export interface WorkplaceRecords {
   user: User;
   facilities: Facility[];
   commodities: Commodity[];
+  customFields: CustomField[];
+  /** Whether the organization is of a type that works with farms, or has producers all the same. */
+  hasFarms: boolean;
   /** What the user chose last time, by field. */
   remembered: Record<string, string | undefined>;
 }
@@ -45,6 +49,11 @@ export async function readWorkplace(db: LocalDb, userId: string): Promise<Workpl
     user,
     facilities: await db.selectFrom('facilities').selectAll().orderBy('search').execute(),
     commodities: await db.selectFrom('commodities').selectAll().orderBy('search').execute(),
+    customFields: await db.selectFrom('custom_fields').selectAll().orderBy('created_at').execute(),
+    hasFarms:
+      org.type === 'producer_org' ||
+      org.type === 'trader' ||
+      Boolean(await db.selectFrom('producers').select('id').limit(1).executeTakeFirst()),
     remembered: JSON.parse((await readSettings(db)).remembered ?? '{}') as Record<string, string>,
   };
 }

@@ -5,11 +5,13 @@ import { createStandard } from '@trace/domain/certification/standards';
 import { lots, purchases } from '@trace/domain/lots/records';
 import { plots } from '@trace/domain/plots/records';
 import { producers } from '@trace/domain/producers/records';
+import { projects } from '@trace/domain/projects/records';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Eye from 'lucide-react-native/icons/eye';
 import FileSearch from 'lucide-react-native/icons/file-search';
+import Target from 'lucide-react-native/icons/target';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import House from 'lucide-react-native/icons/house';
 import LandPlot from 'lucide-react-native/icons/land-plot';
@@ -39,8 +41,9 @@ const CHAIN = msg('Supply chain');
 const CERTIFICATION = msg('Certification');
 const ORGANIZATION = msg('Organization');
 
-const certifies = ({ org }: Workplace): boolean =>
-  org.modules.includes('certification') && org.type !== 'auditor' && org.type !== 'standard_body';
+const certifies = ({ hasFarms, reads }: Workplace): boolean => hasFarms && reads(inspections);
+const handlesGoods = ({ org, reads }: Workplace): boolean =>
+  org.type !== 'auditor' && org.type !== 'standard_body' && reads(lots);
 const oversees = (workplace: Workplace): boolean => certifies(workplace) && workplace.reads(exceptions);
 
 /** The top-level screens. A phone has tabs for the first few that a user has, and the rest under More. */
@@ -51,38 +54,45 @@ const DESTINATIONS: readonly Destination[] = [
     label: msg('Producers'),
     icon: Users,
     group: CHAIN,
-    isFor: ({ reads }) => reads(producers, 'status'),
+    isFor: ({ hasFarms, reads }) => hasFarms && reads(producers, 'status'),
   },
   {
     href: '/purchases',
     label: msg('Purchases'),
     icon: Scale,
     group: CHAIN,
-    isFor: ({ reads }) => reads(purchases, 'price_per_kg'),
+    isFor: ({ hasFarms, reads }) => hasFarms && reads(purchases, 'price_per_kg'),
   },
-  { href: '/lots', label: msg('Lots'), icon: Package, group: CHAIN, isFor: ({ reads }) => reads(lots) },
-  { href: '/plots', label: msg('Plots'), icon: LandPlot, group: CHAIN, isFor: ({ reads }) => reads(plots) },
-  { href: '/stock', label: msg('Stock'), icon: Warehouse, group: CHAIN, isFor: ({ reads }) => reads(lots) },
+  { href: '/lots', label: msg('Lots'), icon: Package, group: CHAIN, isFor: handlesGoods },
+  {
+    href: '/plots',
+    label: msg('Plots'),
+    icon: LandPlot,
+    group: CHAIN,
+    isFor: ({ hasFarms, reads }) => hasFarms && reads(plots),
+  },
+  { href: '/stock', label: msg('Stock'), icon: Warehouse, group: CHAIN, isFor: handlesGoods },
   {
     href: '/shipments',
     label: msg('Shipments'),
     icon: Ship,
     group: CHAIN,
-    isFor: ({ reads }) => reads(lots),
+    isFor: handlesGoods,
   },
+  // Other types of organization reach these two from Stock.
   {
     href: '/processes',
     label: msg('Processes'),
     icon: Hourglass,
     group: CHAIN,
-    isFor: ({ reads }) => reads(lots),
+    isFor: ({ org, reads }) => org.type === 'processor' && reads(lots),
   },
   {
     href: '/recalls',
     label: msg('Recalls'),
     icon: OctagonAlert,
     group: CHAIN,
-    isFor: ({ reads }) => reads(lots),
+    isFor: ({ org, reads }) => org.type === 'retailer' && reads(lots),
   },
   { href: '/compliance', label: msg('Compliance'), icon: ChartPie, group: CERTIFICATION, isFor: oversees },
   {
@@ -90,7 +100,7 @@ const DESTINATIONS: readonly Destination[] = [
     label: msg('Inspections'),
     icon: ClipboardCheck,
     group: CERTIFICATION,
-    isFor: (workplace) => certifies(workplace) && workplace.reads(inspections),
+    isFor: certifies,
   },
   {
     href: '/audits',
@@ -122,6 +132,13 @@ const DESTINATIONS: readonly Destination[] = [
     icon: TriangleAlert,
     group: CERTIFICATION,
     isFor: ({ reads }) => reads(exceptions),
+  },
+  {
+    href: '/projects',
+    label: msg('Projects'),
+    icon: Target,
+    group: ORGANIZATION,
+    isFor: ({ org, reads }) => org.type !== 'auditor' && reads(projects),
   },
   { href: '/sync', label: msg('Sync'), icon: RefreshCw, group: ORGANIZATION },
   { href: '/settings', label: msg('Settings'), icon: Settings, group: ORGANIZATION },

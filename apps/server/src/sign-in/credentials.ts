@@ -34,7 +34,7 @@ export async function callerWith(db: Database, secret: string): Promise<Caller> 
     .selectAll('credentials')
     .select(['users.roles as user_roles', 'users.facility_ids as user_facility_ids', 'users.deleted_at'])
     .where('secret_hash', '=', hashOf(secret))
-    .where(({ not }) => not(IS_REVOKED))
+    .where((eb) => eb.not(IS_REVOKED))
     .executeTakeFirst();
   const hasEnded =
     found?.revoked_at ||

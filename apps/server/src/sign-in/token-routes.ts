@@ -1,22 +1,15 @@
-import { input } from '@trace/domain/commands/input';
-import { checkRolesFit, rolesInput } from '@trace/domain/organizations/founding';
+import { checkRolesFit, tokenInput } from '@trace/domain/organizations/founding';
 import { refuse } from '@trace/domain/refusals';
-import { z } from 'zod';
 import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { IS_REVOKED, issueToken, revokeCredential } from './credentials.ts';
 
 export const tokenRoutes: Routes = (app, { db }) => {
   const config = { access: ['admin'] } as const;
-  const body = z.object({
-    name: input.name,
-    roles: rolesInput,
-    facility_ids: z.array(input.id).max(1000).default([]),
-  });
 
   app.post(
     '/api/tokens',
-    { config, schema: { summary: 'Create an API token. It is shown only once.', body } },
+    { config, schema: { summary: 'Create an API token. It is shown only once.', body: tokenInput } },
     async ({ caller: { orgId, actor }, body: wanted }) => {
       await readOrg(db, orgId, async (tx) => {
         checkRolesFit(
@@ -47,7 +40,7 @@ export const tokenRoutes: Routes = (app, { db }) => {
         .where('org_id', '=', caller.orgId)
         .where('kind', '=', 'token')
         .where('revoked_at', 'is', null)
-        .where(({ not }) => not(IS_REVOKED))
+        .where((eb) => eb.not(IS_REVOKED))
         .orderBy('created_at')
         .execute(),
       next: null,

@@ -55,6 +55,6 @@ export async function noteSync(db: Database, { orgId, credentialId }: Caller): P
     .set({ last_sync_at: new Date().toISOString() })
     .where('org_id', '=', orgId)
     .where('credential_id', '=', credentialId)
-    .where(({ or, eb }) => or([eb('last_sync_at', 'is', null), eb('last_sync_at', '<', minutesFromNow(-1))]))
+    .where((eb) => eb.or([eb('last_sync_at', 'is', null), eb('last_sync_at', '<', minutesFromNow(-1))]))
     .execute();
 }

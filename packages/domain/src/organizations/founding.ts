@@ -53,6 +53,12 @@ export const foundOrganization = defineCommand({
 
 export const rolesInput = z.array(z.enum(ROLES)).min(1).max(ROLES.length);
 
+export const tokenInput = z.object({
+  name: input.name,
+  roles: rolesInput,
+  facility_ids: z.array(input.id).max(1000).default([]),
+});
+
 export function checkRolesFit(orgType: string, roles: z.output<typeof rolesInput>): void {
   const open = rolesOpenTo(orgType);
   if (!roles.every((role) => open.includes(role))) refuse('role_needs_auditing_body', { field: 'roles' });

@@ -36,13 +36,13 @@ async function readCounts(db: LocalDb): Promise<Counts | undefined> {
 const wholeKg = (grams: number): string => formatQuantity(Math.round(grams / 1000) * 1000);
 
 export function Figures(): ReactNode {
-  const { reads, facilities } = useWorkplace();
+  const { reads, facilities, hasFarms } = useWorkplace();
   const counts = useLocal(['home figures'], readCounts);
   if (!counts || facilities.length + counts.members === 0) return null;
   const inLots = (count: number): string => plural(count, '{{count}} lot', '{{count}} lots');
   return (
     <Grid min={150} gap={12}>
-      {reads(producers, 'status') && (
+      {hasFarms && reads(producers, 'status') && (
         <Tile
           icon={Users}
           label={t('Producers')}
@@ -51,7 +51,7 @@ export function Figures(): ReactNode {
           href="/producers"
         />
       )}
-      {reads(purchases, 'price_per_kg') && (
+      {hasFarms && reads(purchases, 'price_per_kg') && (
         <Tile
           icon={Scale}
           label={t('Bought in 7 days')}

@@ -4,6 +4,7 @@ import { useWorkplace } from '~/data/workplace';
 import { ActiveHolds } from '~/features/lots/recalls/hold-notices';
 import { IncomingShipments } from '~/features/lots/shipments/incoming-shipments';
 import { CertificationTiles } from '~/features/certification/home-tiles';
+import { MyActivities } from '~/features/projects/activity-cards';
 import { SyncSummary } from '~/features/sync/sync-summary';
 import { SyncWarnings } from '~/features/sync/sync-warnings';
 import { t } from '~/i18n/t';
@@ -28,6 +29,7 @@ export function HomeScreen(): ReactNode {
       <SetupPrompts />
       <ActiveHolds />
       <Jobs />
+      <MyActivities />
       <IncomingShipments />
       <CertificationTiles />
       <Figures />

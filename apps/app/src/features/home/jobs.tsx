@@ -30,9 +30,11 @@ const JOBS: readonly { command: Command; label: string; icon: Glyph; href: strin
   { command: producerCommands.create, label: msg('Add producer'), icon: UserPlus, href: '/producers/new' },
 ];
 
+const FARM_JOBS = new Set<Command>([recordPurchase, closeDay, submitInspection, producerCommands.create]);
+
 export function Jobs(): ReactNode {
-  const [styles, { can, facilities }] = [useStyles(), useWorkplace()];
-  const jobs = JOBS.filter(({ command }) => can(command));
+  const [styles, { can, facilities, hasFarms }] = [useStyles(), useWorkplace()];
+  const jobs = JOBS.filter(({ command }) => can(command) && (hasFarms || !FARM_JOBS.has(command)));
   if (facilities.length === 0 || jobs.length === 0) return null;
   return (
     <Grid min={150} gap={12}>

@@ -11,12 +11,11 @@ import { Card, Item } from '~/ui/card';
 
 /** What an empty organization needs before its first lot. */
 export function SetupPrompts(): ReactNode {
-  const { org, can, facilities, commodities } = useWorkplace();
+  const { org, can, hasFarms, facilities, commodities } = useWorkplace();
   const anyProducer = useLocal(['any producer'], (db) =>
     db.selectFrom('producers').select('id').limit(1).executeTakeFirst(),
   );
   if (org.type === 'auditor' || org.type === 'standard_body') return null;
-  const buysFromFarms = org.type === 'producer_org' || org.type === 'trader';
   const prompts = [
     facilities.length === 0 &&
       can(facilityCommands.create) && {
@@ -33,7 +32,7 @@ export function SetupPrompts(): ReactNode {
         href: '/settings/commodities?edit=new',
       },
     anyProducer === null &&
-      buysFromFarms &&
+      hasFarms &&
       can(producerCommands.create) && {
         icon: UserPlus,
         title: t('Add first producer'),

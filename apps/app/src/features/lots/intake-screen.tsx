@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useWorkplace, usualChoice } from '~/data/workplace';
+import { CustomInputs } from '~/features/custom-fields/fields';
 import { DraftNotice, FormFailure, NumberField, PickerField, saveAction, TextField } from '~/forms/fields';
+import { ListedField } from '~/forms/list-fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { entryUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -53,8 +55,15 @@ export function IntakeScreen(): ReactNode {
           label={t('Quantity')}
           suffix={entryUnit(commodity(form.state.watch('commodity_id') as string)?.unit)}
         />
-        <TextField form={form} name="grade" label={t('Grade')} optional />
+        <ListedField
+          form={form}
+          name="grade"
+          label={t('Grade')}
+          optional
+          list={commodity(form.state.watch('commodity_id') as string)?.grades}
+        />
         <MeasureFields form={form} />
+        <CustomInputs form={form} host="lots" />
       </Card>
       <FormFailure form={form} />
     </Screen>

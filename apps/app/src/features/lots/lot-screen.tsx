@@ -10,6 +10,7 @@ import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
 import { ClaimBadges } from '~/features/certification/claim-badges';
+import { LotFields } from '~/features/custom-fields/lot-fields';
 import { SyncBadge } from '~/features/sync/sync-badge';
 import { dotted, formatDay, formatQuantity, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -88,6 +89,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
     >
       {lot.hold_ids.length > 0 && <HoldNotices recallIds={lot.hold_ids} />}
       <Summary lot={lot} worksHere={worksAt(lot.facility_id)} />
+      <LotFields lot={lot} mayEdit={worksAt(lot.facility_id)} />
       <Tabs
         value={view}
         onChange={setView}

@@ -8,6 +8,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { useCustomFilters } from '~/features/custom-fields/filters';
 import { usePrintLabels } from '~/features/printing/lot-labels';
 import { formatDay, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -30,9 +31,11 @@ const SORTS = {
 export function LotsScreen(): ReactNode {
   const [{ can, liveFacilities, liveCommodities }, params] = [useWorkplace(), useListParams('-made')];
   const { q, state, facility, commodity } = params.values;
+  const custom = useCustomFilters('lots', params);
   const listing = useListing(['lots', params.key], (db) =>
     selectLots(db)
       .where(matches(q, 'lots.search', 'producers.search'))
+      .where(custom.condition)
       .$if(Boolean(state), (select) =>
         select.where(
           'lots.state',
@@ -69,6 +72,7 @@ export function LotsScreen(): ReactNode {
         },
         { name: 'facility', label: t('Facility'), options: namedOptions(liveFacilities) },
         { name: 'commodity', label: t('Commodity'), options: namedOptions(liveCommodities) },
+        ...custom.filters,
       ]}
       listing={listing}
       columns={[

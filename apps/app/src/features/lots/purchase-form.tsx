@@ -6,19 +6,13 @@ import { useDevice } from '~/data/device';
 import { useNewId } from '~/data/ids';
 import { useLocal } from '~/data/queries';
 import { remember, useWorkplace, usualChoice } from '~/data/workplace';
+import { CustomInputs } from '~/features/custom-fields/fields';
 import { currencyOptions } from '~/features/organizations/labels';
 import { STATUS_LOOKS } from '~/features/producers/labels';
 import { ProducerField } from '~/features/producers/producer-picker';
 import { useProducer } from '~/features/producers/queries';
-import {
-  CheckField,
-  DraftNotice,
-  FormFailure,
-  NumberField,
-  PickerField,
-  saveAction,
-  TextField,
-} from '~/forms/fields';
+import { CheckField, DraftNotice, FormFailure, NumberField, PickerField, saveAction } from '~/forms/fields';
+import { ListedField } from '~/forms/list-fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatHectares } from '~/i18n/format';
 import { sayProblem, t } from '~/i18n/t';
@@ -38,7 +32,10 @@ export function PurchaseForm({
   producerId?: string;
   onSaved: (lotId: string) => void;
 }): ReactNode {
-  const [device, { org, ownFacilities, liveCommodities, remembered }] = [useDevice(), useWorkplace()];
+  const [device, { org, ownFacilities, liveCommodities, commodity, remembered }] = [
+    useDevice(),
+    useWorkplace(),
+  ];
   const form = useCommandForm({
     command: recordPurchase,
     defaults: {
@@ -145,7 +142,13 @@ export function PurchaseForm({
           />
         </Grid>
         <Grid min={220} gap={12}>
-          <TextField form={form} name="grade" label={t('Grade')} optional />
+          <ListedField
+            form={form}
+            name="grade"
+            label={t('Grade')}
+            optional
+            list={commodity(form.state.watch('commodity_id') as string)?.grades}
+          />
           {plots.length > 0 && (
             <PickerField
               form={form}
@@ -159,6 +162,7 @@ export function PurchaseForm({
             />
           )}
         </Grid>
+        <CustomInputs form={form} host="purchases" />
       </Card>
       <FormFailure form={form} />
     </Screen>

@@ -5,6 +5,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { useCustomFilters } from '~/features/custom-fields/filters';
 import { formatDay, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { namedOptions } from '~/ui/choice';
@@ -26,9 +27,11 @@ export function PurchasesScreen(): ReactNode {
     useListParams('-date'),
   ];
   const { q, facility: facilityId, commodity: commodityId } = params.values;
+  const custom = useCustomFilters('purchases', params);
   const listing = useListing(['purchases', params.key], (db) =>
     selectPurchases(db)
       .where(matches(q, 'producers.search', 'lots.search'))
+      .where(custom.condition)
       .$if(Boolean(facilityId), (select) => select.where('purchases.facility_id', '=', facilityId ?? ''))
       .$if(Boolean(commodityId), (select) => select.where('purchases.commodity_id', '=', commodityId ?? ''))
       .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
@@ -46,6 +49,7 @@ export function PurchasesScreen(): ReactNode {
       filters={[
         { name: 'facility', label: t('Facility'), options: namedOptions(liveFacilities) },
         { name: 'commodity', label: t('Commodity'), options: namedOptions(liveCommodities) },
+        ...custom.filters,
       ]}
       listing={{ ...listing, rows }}
       columns={[

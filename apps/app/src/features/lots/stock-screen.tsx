@@ -1,5 +1,7 @@
 import { closeDay } from '@trace/domain/lots/day-loads';
 import { intakeLot } from '@trace/domain/lots/intake';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Truck from 'lucide-react-native/icons/truck';
 import Warehouse from 'lucide-react-native/icons/warehouse';
@@ -43,7 +45,11 @@ export function StockScreen(): ReactNode {
       primary={
         can(intakeLot) && { label: t('Take in from a supplier'), icon: PackagePlus, href: '/stock/intake' }
       }
-      actions={[can(closeDay) && { label: t('Close the day'), icon: Truck, href: '/lots/close-day' }]}
+      actions={[
+        { label: t('Processes'), icon: Hourglass, href: '/processes' },
+        { label: t('Recalls'), icon: OctagonAlert, href: '/recalls' },
+        can(closeDay) && { label: t('Close the day'), icon: Truck, href: '/lots/close-day' },
+      ]}
     >
       {!lines && <Loading />}
       {lines?.length === 0 && (

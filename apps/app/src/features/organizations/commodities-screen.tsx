@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
 import { ChoiceField, NumberField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
+import { LinesField } from '~/forms/list-fields';
 import { useArchive } from '~/forms/use-archive';
 import { useRecordForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
@@ -46,6 +47,7 @@ function CommodityEditor({ stored, onClose }: EditorProps<Commodity>): ReactNode
           hint={t('So that litres can be balanced against kilograms.')}
         />
       )}
+      <LinesField form={form} name="grades" label={t('Grades')} optional />
     </FormDialog>
   );
 }

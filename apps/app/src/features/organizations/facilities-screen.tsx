@@ -1,5 +1,6 @@
 import { facilityCommands } from '@trace/domain/organizations/commands';
 import { facilities, type Facility } from '@trace/domain/organizations/records';
+import { router } from 'expo-router';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
@@ -10,6 +11,7 @@ import { useRecordForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
 import { Grid } from '~/ui/layout';
+import { FacilityMap } from './facility-map';
 import { FACILITY_KIND_LOOKS } from './labels';
 import { SettingsList, type EditorProps } from './settings-list';
 
@@ -41,11 +43,12 @@ function FacilityEditor({ stored, onClose }: EditorProps<Facility>): ReactNode {
 }
 
 export function FacilitiesScreen(): ReactNode {
+  const { liveFacilities } = useWorkplace();
   return (
     <SettingsList
       title={t('Facilities')}
       add={t('Add facility')}
-      rows={useWorkplace().liveFacilities}
+      rows={liveFacilities}
       item={({ name, kind }) => ({
         title: name,
         detail: t(FACILITY_KIND_LOOKS[kind].label),
@@ -57,6 +60,8 @@ export function FacilitiesScreen(): ReactNode {
         text: t('Add each place where goods are bought, stored or processed.'),
       }}
       editor={FacilityEditor}
-    />
+    >
+      <FacilityMap facilities={liveFacilities} onPress={(edit) => router.setParams({ edit })} />
+    </SettingsList>
   );
 }

@@ -7,7 +7,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Store from 'lucide-react-native/icons/store';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { countryName } from '~/i18n/format';
-import { msg } from '~/i18n/t';
+import { msg, t } from '~/i18n/t';
 import type { Option } from '~/ui/choice';
 import type { Glyph } from '~/ui/icon';
 
@@ -48,3 +48,6 @@ export const currencyOptions = (): Option[] =>
   [...new Set(Object.values(countries).flatMap(({ currency }) => currency))]
     .sort()
     .map((code) => ({ value: code, label: code }));
+
+export const sayRoles = (roles: readonly Role[]): string =>
+  roles.map((role) => t(ROLE_LABELS[role])).join(', ');

@@ -18,6 +18,8 @@ interface Props<Row> {
   item: (row: Row) => ItemProps;
   empty: EmptyProps;
   editor: (props: EditorProps<Row>) => ReactNode;
+  /** Shown above the list. */
+  children?: ReactNode;
 }
 
 /** A settings page for a handful of records, each edited in a dialog. `?edit=new` opens it ready to add. */
@@ -28,6 +30,7 @@ export function SettingsList<Row extends { id: string }>({
   item,
   empty,
   editor: Editor,
+  children,
 }: Props<Row>): ReactNode {
   const { edit } = useLocalSearchParams<{ edit?: string }>();
   const open = (id: string | undefined): void => router.setParams({ edit: id });
@@ -39,6 +42,7 @@ export function SettingsList<Row extends { id: string }>({
       back="/settings"
       primary={{ label: add, icon: Plus, onPress: () => open('new') }}
     >
+      {children}
       <Card list>
         {rows.length === 0 ? (
           <Empty {...empty} />

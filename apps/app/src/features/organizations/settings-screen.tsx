@@ -1,8 +1,11 @@
 import { commodityCommands, facilityCommands } from '@trace/domain/organizations/commands';
 import type { Membership, SignInStep } from '@trace/domain/organizations/session';
+import { updateOrganization } from '@trace/domain/organizations/settings';
+import { producerCommands } from '@trace/domain/producers/commands';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sprout from 'lucide-react-native/icons/sprout';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
@@ -17,7 +20,8 @@ import { plural, t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
 import { confirm, tryAction } from '~/ui/overlays';
 import { Screen } from '~/ui/screen';
-import { ORG_TYPE_LABELS, ROLE_LABELS } from './labels';
+import { AdminSettings } from './admin-settings';
+import { ORG_TYPE_LABELS, sayRoles } from './labels';
 
 function Account(): ReactNode {
   const [device, { org, user }] = [useDevice(), useWorkplace()];
@@ -41,7 +45,7 @@ function Account(): ReactNode {
   return (
     <>
       <Card list title={t('You')}>
-        <Item title={user.name} detail={user.roles.map((role) => t(ROLE_LABELS[role])).join(', ')} />
+        <Item title={user.name} detail={sayRoles(user.roles)} />
         <Item
           icon={RefreshCw}
           title={t('Sync')}
@@ -58,13 +62,14 @@ function Account(): ReactNode {
 }
 
 export function SettingsScreen(): ReactNode {
-  const { org, can } = useWorkplace();
+  const { org, can, hasFarms } = useWorkplace();
   return (
     <Screen kind="form" title={t('Settings')}>
       <Card list title={t('Organization')}>
         <Item
           title={org.name}
           detail={dotted(org.code, t(ORG_TYPE_LABELS[org.type]), countryName(org.country))}
+          href={can(updateOrganization) ? '/settings/organization' : undefined}
         />
         {can(facilityCommands.create) && (
           <Item
@@ -82,7 +87,16 @@ export function SettingsScreen(): ReactNode {
             href="/settings/commodities"
           />
         )}
+        {!hasFarms && can(producerCommands.create) && (
+          <Item
+            icon={UserPlus}
+            title={t('Buy from farms')}
+            detail={t('Add a producer, and the screens for farms appear')}
+            href="/producers/new"
+          />
+        )}
       </Card>
+      <AdminSettings />
       <ChainSettings />
       <Account />
     </Screen>

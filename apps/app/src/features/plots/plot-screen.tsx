@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import User from 'lucide-react-native/icons/user';
 import { useMemo, type ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
+import { useCustomFacts } from '~/features/custom-fields/fields';
 import { MapView } from '~/features/map/map-view';
 import { Photo } from '~/features/photos/photo';
 import { useProducer } from '~/features/producers/queries';
@@ -19,6 +20,7 @@ import { Notice } from '~/ui/status';
 import { usePlot, usePlotsInView } from './queries';
 
 function PlotPage({ plot }: { plot: Plot & LocalColumns }): ReactNode {
+  const custom = useCustomFacts('plots', plot.custom);
   const [{ can, commodity }, producer] = [useWorkplace(), useProducer(plot.producer_id)];
   const [neighbours, onView] = usePlotsInView(plot.id);
   const shown = useMemo(() => [{ id: plot.id, geometry: plot.geometry }], [plot]);
@@ -47,6 +49,7 @@ function PlotPage({ plot }: { plot: Plot & LocalColumns }): ReactNode {
             [t('Trees'), plot.trees !== null && formatNumber(plot.trees)],
             [t('Latitude'), formatNumber((plot.south + plot.north) / 2, 6)],
             [t('Longitude'), formatNumber((plot.west + plot.east) / 2, 6)],
+            ...custom,
           ]}
         />
         {plot.photo_key && <Photo photoKey={plot.photo_key} />}

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { useCustomFilters } from '~/features/custom-fields/filters';
 import { dotted, formatHectares } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { namedOptions } from '~/ui/choice';
@@ -27,6 +28,7 @@ const SORTS = {
 export function PlotsScreen(): ReactNode {
   const [{ can, commodity, liveCommodities }, params] = [useWorkplace(), useListParams('ref')];
   const { q, commodity: commodityId } = params.values;
+  const custom = useCustomFilters('plots', params);
   const listing = useListing(['plots', params.key], (db) =>
     db
       .selectFrom('plots')
@@ -42,6 +44,7 @@ export function PlotsScreen(): ReactNode {
       ])
       .where('plots.deleted_at', 'is', null)
       .where(matches(q, 'plots.search', 'producers.search'))
+      .where(custom.condition)
       .$if(Boolean(commodityId), (select) => select.where('commodity_id', '=', commodityId ?? ''))
       .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
   );
@@ -69,7 +72,10 @@ export function PlotsScreen(): ReactNode {
       ]}
       params={params}
       search={t('Search by plot or producer')}
-      filters={[{ name: 'commodity', label: t('Commodity'), options: namedOptions(liveCommodities) }]}
+      filters={[
+        { name: 'commodity', label: t('Commodity'), options: namedOptions(liveCommodities) },
+        ...custom.filters,
+      ]}
       listing={listing}
       columns={[
         {

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { remember, useWorkplace } from '~/data/workplace';
+import { CustomInputs } from '~/features/custom-fields/fields';
 import { countryOptions } from '~/features/organizations/labels';
 import { PhotoField } from '~/features/photos/photos-input';
 import {
@@ -16,6 +17,7 @@ import {
   saveAction,
   TextField,
 } from '~/forms/fields';
+import { ListedField } from '~/forms/list-fields';
 import { useRecordForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
@@ -95,6 +97,7 @@ export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
           <NumberField form={form} name="birth_year" label={t('Birth year')} optional whole />
           <NumberField form={form} name="household_size" label={t('Household size')} optional whole />
         </Grid>
+        <CustomInputs form={form} host="producers" />
         {(consent || photoKey) && <PhotoField form={form} name="photo_key" label={t('Photo')} optional />}
       </Card>
       <Card title={t('Place')}>
@@ -103,13 +106,13 @@ export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
           <TextField form={form} name="group" label={t('Group')} optional />
         </Grid>
         <Grid min={220}>
-          <TextField
+          <ListedField
             form={form}
             name="region"
             label={t('Region')}
             optional
             hint={t('Buyers and the public see this, never the village.')}
-            autoCapitalize="words"
+            list={org.regions}
           />
           <PickerField form={form} name="country" label={t('Country')} options={countryOptions()} />
         </Grid>

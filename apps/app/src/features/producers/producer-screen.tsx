@@ -11,10 +11,12 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
 import { ProducerStandings } from '~/features/certification/producer-standings';
+import { useCustomFacts } from '~/features/custom-fields/fields';
 import { ProducerPurchases } from '~/features/lots/producer-purchases';
 import { Photo } from '~/features/photos/photo';
 import { ProducerPlots } from '~/features/plots/producer-plots';
 import { usePrintCards } from '~/features/printing/producer-cards';
+import { ProducerActivities } from '~/features/projects/activity-cards';
 import { SyncBadge } from '~/features/sync/sync-badge';
 import { useArchive } from '~/forms/use-archive';
 import { countryName, dotted, formatDay } from '~/i18n/format';
@@ -23,12 +25,14 @@ import { Card, Facts } from '~/ui/card';
 import { Row } from '~/ui/layout';
 import { Found, Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
+import { Consent } from './consent';
 import { GENDER_LABELS, STATUS_LOOKS } from './labels';
 import { useProducer, type LocalProducer } from './queries';
 
 function Profile({ producer }: { producer: LocalProducer }): ReactNode {
   const { can, reads } = useWorkplace();
-  const { id, status, gender, consent_at } = producer;
+  const { id, status, gender } = producer;
+  const custom = useCustomFacts('producers', producer.custom);
   const isLive = !producer.deleted_at;
   const printCard = usePrintCards(async () => [producer], t('Print card'));
   const archive = useArchive(producerCommands.archive, producer, producer.name);
@@ -76,13 +80,15 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
             [t('Gender'), gender && t(GENDER_LABELS[gender])],
             [t('Birth year'), producer.birth_year],
             [t('Household size'), producer.household_size],
-            [t('Consent given'), consent_at && formatDay(consent_at)],
+            ...custom,
           ]}
         />
       </Card>
       {reads(plots) && <ProducerPlots producer={producer} />}
       {reads(purchases) && <ProducerPurchases producerId={id} />}
       {reads(standings) && <ProducerStandings producer={producer} />}
+      <ProducerActivities producerId={id} />
+      <Consent producer={producer} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { useCustomFilters } from '~/features/custom-fields/filters';
 import { usePrintCards } from '~/features/printing/producer-cards';
 import { dotted } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -29,12 +30,14 @@ const SORTS = {
 export function ProducersScreen(): ReactNode {
   const [{ can }, params] = [useWorkplace(), useListParams('name')];
   const { q, village, region, status } = params.values;
+  const custom = useCustomFilters('producers', params);
   const listing = useListing(['producers', params.key], (db) =>
     db
       .selectFrom('producers')
       .select(['id', 'name', 'code', 'village', 'region', 'group', 'status'])
       .where('deleted_at', status === 'archived' ? 'is not' : 'is', null)
       .where(matches(q, 'producers.search'))
+      .where(custom.condition)
       .$if(Boolean(village), (select) => select.where('village', '=', village ?? ''))
       .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
       .$if(Boolean(status) && status !== 'archived', (select) =>
@@ -64,6 +67,7 @@ export function ProducersScreen(): ReactNode {
           label: t('Status'),
           options: [...optionsOf(STATUS_LOOKS), { value: 'archived', label: t('Archived') }],
         },
+        ...custom.filters,
       ]}
       listing={listing}
       columns={[

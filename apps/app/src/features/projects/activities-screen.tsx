@@ -46,7 +46,11 @@ export function ActivitiesScreen(): ReactNode {
         { title: t('Assignee'), width: 130, cell: (row) => row.assignee },
       ]}
       item={(row) => ({ ...activityItem(row), href: undefined })}
-      empty={{ icon: ListChecks, title: t('No activities yet'), text: t('Open a project to add its activities.') }}
+      empty={{
+        icon: ListChecks,
+        title: t('No activities yet'),
+        text: t('Open a project to add its activities.'),
+      }}
       href={({ id }) => `/projects/activities/${id}`}
     />
   );

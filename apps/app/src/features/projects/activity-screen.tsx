@@ -52,8 +52,14 @@ function Attendees({ activity }: { activity: ActivityRow }): ReactNode {
         const label = t('Remove {{name}}', { name });
         return {
           title: name,
-          detail: dotted(code, formatDay(date), received !== null && `${formatNumber(received)} ${activity.unit ?? ''}`),
-          trailing: can(removeAttendance) && <IconButton label={label} icon={X} onPress={() => remove(producer_id, label)} />,
+          detail: dotted(
+            code,
+            formatDay(date),
+            received !== null && `${formatNumber(received)} ${activity.unit ?? ''}`,
+          ),
+          trailing: can(removeAttendance) && (
+            <IconButton label={label} icon={X} onPress={() => remove(producer_id, label)} />
+          ),
         };
       }}
       empty={t('Nobody is recorded yet. It works without a signal.')}
@@ -69,7 +75,11 @@ function ActivityPage({ activity }: { activity: ActivityRow }): ReactNode {
   const archive = useArchive(activityCommands.archive, activity, activity.title, () => goBack(back));
   const manages = can(activityCommands.update);
   const reports = can(reportActivity) && (manages || activity.assignee_id === user.id);
-  const report = reports && { label: t('Report progress'), icon: Check, onPress: () => setEditing('progress') };
+  const report = reports && {
+    label: t('Report progress'),
+    icon: Check,
+    onPress: () => setEditing('progress'),
+  };
   const isInField = activity.tally !== 'manual';
   return (
     <Screen
@@ -77,7 +87,11 @@ function ActivityPage({ activity }: { activity: ActivityRow }): ReactNode {
       subtitle={activity.project}
       back={back}
       primary={!isInField && report}
-      actions={[isInField && report, manages && { label: t('Edit'), icon: Pencil, onPress: () => setEditing('activity') }, archive]}
+      actions={[
+        isInField && report,
+        manages && { label: t('Edit'), icon: Pencil, onPress: () => setEditing('activity') },
+        archive,
+      ]}
     >
       <Card>
         <Row justify="space-between" wrap>
@@ -88,7 +102,10 @@ function ActivityPage({ activity }: { activity: ActivityRow }): ReactNode {
         <Text variant="small">{dotted(activity.assignee, sayDates(activity))}</Text>
       </Card>
       {isInField && can(recordAttendance) && <RollCall activity={activity} />}
-      <ReachCards activityIds={[activity.id]} unit={activity.tally === 'quantity' ? (activity.unit ?? '') : undefined} />
+      <ReachCards
+        activityIds={[activity.id]}
+        unit={activity.tally === 'quantity' ? (activity.unit ?? '') : undefined}
+      />
       {isInField && <Attendees activity={activity} />}
       {editing === 'activity' && <ActivityEditor stored={activity} onClose={close} />}
       {editing === 'progress' && <ProgressDialog activity={activity} onClose={close} />}
@@ -98,7 +115,9 @@ function ActivityPage({ activity }: { activity: ActivityRow }): ReactNode {
 
 export function ActivityScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const activity = useLocal(['activity', id], (db) => selectActivities(db).where('activities.id', '=', id).executeTakeFirst());
+  const activity = useLocal(['activity', id], (db) =>
+    selectActivities(db).where('activities.id', '=', id).executeTakeFirst(),
+  );
   return (
     <Found record={activity} back="/projects">
       {(found) => <ActivityPage activity={found} />}

@@ -1,6 +1,12 @@
 import { hasAnyRole } from '@trace/domain/organizations/roles';
 import { activityCommands, projectCommands, reportActivity } from '@trace/domain/projects/commands';
-import { activities, PROJECT_ROLES, projects, type Activity, type Project } from '@trace/domain/projects/records';
+import {
+  activities,
+  PROJECT_ROLES,
+  projects,
+  type Activity,
+  type Project,
+} from '@trace/domain/projects/records';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
@@ -35,7 +41,12 @@ export function ProjectEditor({ stored, onClose }: { stored?: Project; onClose: 
     },
   });
   return (
-    <FormDialog form={form} title={stored ? t('Edit project') : t('New project')} save={t('Save project')} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={stored ? t('Edit project') : t('New project')}
+      save={t('Save project')}
+      onClose={onClose}
+    >
       <TextField form={form} name="name" label={t('Name')} autoFocus={!stored} />
       <TextField form={form} name="goal" label={t('Goal')} optional multiline />
       <TextField form={form} name="funder" label={t('Funder')} optional />
@@ -45,9 +56,22 @@ export function ProjectEditor({ stored, onClose }: { stored?: Project; onClose: 
   );
 }
 
-export function ActivityEditor({ project, stored, onClose }: { project?: Project; stored?: Activity; onClose: () => void }): ReactNode {
+export function ActivityEditor({
+  project,
+  stored,
+  onClose,
+}: {
+  project?: Project;
+  stored?: Activity;
+  onClose: () => void;
+}): ReactNode {
   const staff = useLocal(['project staff'], (db) =>
-    db.selectFrom('users').select(['id', 'name', 'roles']).where('deleted_at', 'is', null).orderBy('name').execute(),
+    db
+      .selectFrom('users')
+      .select(['id', 'name', 'roles'])
+      .where('deleted_at', 'is', null)
+      .orderBy('name')
+      .execute(),
   );
   const form = useRecordForm({
     record: activities,
@@ -58,7 +82,12 @@ export function ActivityEditor({ project, stored, onClose }: { project?: Project
   });
   const assignees = namedOptions((staff ?? []).filter(({ roles }) => hasAnyRole(roles, PROJECT_ROLES)));
   return (
-    <FormDialog form={form} title={stored ? t('Edit activity') : t('New activity')} save={t('Save activity')} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={stored ? t('Edit activity') : t('New activity')}
+      save={t('Save activity')}
+      onClose={onClose}
+    >
       <TextField form={form} name="title" label={t('Title')} autoFocus={!stored} />
       <PickerField form={form} name="assignee_id" label={t('Assignee')} optional options={assignees} />
       <Dates form={form} />
@@ -71,12 +100,20 @@ export function ActivityEditor({ project, stored, onClose }: { project?: Project
   );
 }
 
-export function ProgressDialog({ activity: { id, state, actual, tally, unit }, onClose }: { activity: Activity; onClose: () => void }): ReactNode {
+export function ProgressDialog({
+  activity: { id, state, actual, tally, unit },
+  onClose,
+}: {
+  activity: Activity;
+  onClose: () => void;
+}): ReactNode {
   const form = useCommandForm({ command: reportActivity, defaults: { id, state, actual }, onSaved: onClose });
   return (
     <FormDialog form={form} title={t('Report progress')} save={t('Save progress')} onClose={onClose}>
       <ChoiceField form={form} name="state" label={t('State')} options={optionsOf(ACTIVITY_LOOKS)} />
-      {tally === 'manual' && <NumberField form={form} name="actual" label={t('Actual')} suffix={unit ?? undefined} />}
+      {tally === 'manual' && (
+        <NumberField form={form} name="actual" label={t('Actual')} suffix={unit ?? undefined} />
+      )}
     </FormDialog>
   );
 }

@@ -1,4 +1,11 @@
-import type { Activity, ActivityState, ProjectState, Resource, ResourceKind, Tally } from '@trace/domain/projects/records';
+import type {
+  Activity,
+  ActivityState,
+  ProjectState,
+  Resource,
+  ResourceKind,
+  Tally,
+} from '@trace/domain/projects/records';
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Play from 'lucide-react-native/icons/play';

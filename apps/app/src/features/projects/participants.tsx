@@ -29,9 +29,15 @@ export function Participants({ projectId: project_id }: { projectId: string }): 
         .orderBy('producers.search'),
     20,
   );
-  const enrol = (producer_ids: string[]): Promise<unknown> => device.run(enrolProducers, { project_id, producer_ids });
+  const enrol = (producer_ids: string[]): Promise<unknown> =>
+    device.run(enrolProducers, { project_id, producer_ids });
   async function enrolVillage(village: string): Promise<void> {
-    const rows = await device.db.selectFrom('producers').select('id').where('village', '=', village).where('deleted_at', 'is', null).execute();
+    const rows = await device.db
+      .selectFrom('producers')
+      .select('id')
+      .where('village', '=', village)
+      .where('deleted_at', 'is', null)
+      .execute();
     await enrol(rows.map(({ id }) => id));
   }
   return (
@@ -39,7 +45,11 @@ export function Participants({ projectId: project_id }: { projectId: string }): 
       {can(enrolProducers) && (
         <Card>
           <Grid min={240}>
-            <ProducerPicker label={t('Add a producer')} value={null} onChange={(id) => void (id && tryAction(() => enrol([id])))} />
+            <ProducerPicker
+              label={t('Add a producer')}
+              value={null}
+              onChange={(id) => void (id && tryAction(() => enrol([id])))}
+            />
             <Picker
               label={t('Add a whole village')}
               options={villages}

@@ -39,15 +39,27 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
     selectActivities(db).where('project_id', '=', project.id).orderBy('activities.start').execute(),
   );
   const archive = useArchive(projectCommands.archive, project, project.name, () => goBack('/projects'));
-  const print = (): Promise<unknown> => tryAction(() => printReport(db, org.name, project, rows ?? [], reads(resources)));
+  const print = (): Promise<unknown> =>
+    tryAction(() => printReport(db, org.name, project, rows ?? [], reads(resources)));
   return (
     <Screen
       title={project.name}
       subtitle={dotted(sayDates(project), project.funder)}
       back="/projects"
-      primary={view === 'activities' && can(activityCommands.create) && { label: t('Add activity'), icon: Plus, onPress: () => setEditing('activity') }}
+      primary={
+        view === 'activities' &&
+        can(activityCommands.create) && {
+          label: t('Add activity'),
+          icon: Plus,
+          onPress: () => setEditing('activity'),
+        }
+      }
       actions={[
-        can(projectCommands.update) && { label: t('Edit'), icon: Pencil, onPress: () => setEditing('project') },
+        can(projectCommands.update) && {
+          label: t('Edit'),
+          icon: Pencil,
+          onPress: () => setEditing('project'),
+        },
         { label: t('Print report'), icon: Printer, onPress: print },
         archive,
       ]}
@@ -75,7 +87,11 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
             {rows.length > 0 ? (
               <Timeline project={project} rows={rows} />
             ) : (
-              <Empty icon={ListChecks} title={t('No activities yet')} text={t('Add each training, handout or task, with its target.')} />
+              <Empty
+                icon={ListChecks}
+                title={t('No activities yet')}
+                text={t('Add each training, handout or task, with its target.')}
+              />
             )}
           </Card>
           <ReachCards activityIds={rows.map(({ id }) => id)} />

@@ -45,7 +45,13 @@ export function ProjectsScreen(): ReactNode {
       <ListScreen
         title={t('Projects')}
         count={(total) => plural(total, '{{count}} project', '{{count}} projects')}
-        primary={can(projectCommands.create) && { label: t('Add project'), icon: Plus, onPress: () => setAdding(true) }}
+        primary={
+          can(projectCommands.create) && {
+            label: t('Add project'),
+            icon: Plus,
+            onPress: () => setAdding(true),
+          }
+        }
         actions={[
           { label: t('Activities'), icon: ListChecks, href: '/projects/activities' },
           reads(resources) && { label: t('Resources'), icon: Wallet, href: '/projects/resources' },
@@ -59,7 +65,12 @@ export function ProjectsScreen(): ReactNode {
           { title: t('State'), sort: 'state', width: 100, cell: badge },
           { title: t('Dates'), sort: 'start', width: 200, cell: sayDates },
           { title: t('Funder'), width: 150, cell: (row) => row.funder },
-          { title: t('Participants'), width: 100, isFigure: true, cell: (row) => formatNumber(row.participants) },
+          {
+            title: t('Participants'),
+            width: 100,
+            isFigure: true,
+            cell: (row) => formatNumber(row.participants),
+          },
           {
             title: t('Activities done'),
             width: 110,
@@ -68,7 +79,11 @@ export function ProjectsScreen(): ReactNode {
           },
         ]}
         item={(row) => ({ title: row.name, detail: sayDates(row), trailing: badge(row) })}
-        empty={{ icon: Target, title: t('No projects yet'), text: t('A project plans trainings, inputs and budgets for your producers.') }}
+        empty={{
+          icon: Target,
+          title: t('No projects yet'),
+          text: t('A project plans trainings, inputs and budgets for your producers.'),
+        }}
         href={({ id }) => `/projects/${id}`}
       />
       {isAdding && <ProjectEditor onClose={() => setAdding(false)} />}

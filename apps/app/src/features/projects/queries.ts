@@ -7,7 +7,9 @@ import { GENDER_LABELS } from '~/features/producers/labels';
 import { t } from '~/i18n/t';
 
 export const useProject = (id: string): Project | null | undefined =>
-  useLocal(['project', id], (db) => db.selectFrom('projects').selectAll().where('id', '=', id).executeTakeFirst());
+  useLocal(['project', id], (db) =>
+    db.selectFrom('projects').selectAll().where('id', '=', id).executeTakeFirst(),
+  );
 
 export interface ActivityRow extends Activity {
   project: string;
@@ -15,7 +17,9 @@ export interface ActivityRow extends Activity {
 }
 
 /** The live activities of live projects. */
-export const selectActivities = (db: LocalDb): SelectQueryBuilder<Tables, 'activities' | 'projects' | 'users', ActivityRow> =>
+export const selectActivities = (
+  db: LocalDb,
+): SelectQueryBuilder<Tables, 'activities' | 'projects' | 'users', ActivityRow> =>
   db
     .selectFrom('activities')
     .innerJoin('projects', 'projects.id', 'activities.project_id')
@@ -26,7 +30,12 @@ export const selectActivities = (db: LocalDb): SelectQueryBuilder<Tables, 'activ
     .where('projects.deleted_at', 'is', null) as never;
 
 export const readPlan = (db: LocalDb, projectId: string): Promise<Resource[]> =>
-  db.selectFrom('resources').selectAll().where('project_id', '=', projectId).where('deleted_at', 'is', null).execute();
+  db
+    .selectFrom('resources')
+    .selectAll()
+    .where('project_id', '=', projectId)
+    .where('deleted_at', 'is', null)
+    .execute();
 
 export interface Reached {
   label: string;
@@ -45,7 +54,11 @@ export async function readReach(db: LocalDb, activityIds: readonly string[]): Pr
       where attendances.deleted_at is null and activity_id in (select value from json_each(${activityIds}))
       group by 1 order by 2 desc, 1`.execute(db);
     const say = (label: string): string => (column === 'gender' ? t(GENDER_LABELS[label as Gender]) : label);
-    return rows.map(({ label, producers, received }) => ({ label: label ? say(label) : t('Not recorded'), producers, received }));
+    return rows.map(({ label, producers, received }) => ({
+      label: label ? say(label) : t('Not recorded'),
+      producers,
+      received,
+    }));
   }
   return { gender: await by('gender'), region: await by('region') };
 }

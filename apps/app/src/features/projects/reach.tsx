@@ -9,7 +9,13 @@ import { Grid } from '~/ui/layout';
 import { readReach, type Reached } from './queries';
 
 /** With `unit`, also what each group received. Only one activity has a single unit. */
-export function ReachCards({ activityIds, unit }: { activityIds: readonly string[]; unit?: string }): ReactNode {
+export function ReachCards({
+  activityIds,
+  unit,
+}: {
+  activityIds: readonly string[];
+  unit?: string;
+}): ReactNode {
   const reach = useLocal(['reach', activityIds], (db) => readReach(db, activityIds));
   if (!reach?.gender.length) return null;
   const all = sum(reach.gender, (group) => group.producers);

@@ -9,28 +9,68 @@ import { ACTIVITY_LOOKS, sayDates, sayMeasure, sayProgress, sayVariance } from '
 import { readPlan, readReach, type ActivityRow, type Reached } from './queries';
 
 const STYLE = html`<style>
-  table { width: 100%; margin: 6mm 0; border-collapse: collapse; table-layout: fixed; }
-  th, td { padding: 1.5mm 2mm; border-bottom: 0.2mm solid #bbb; text-align: right; }
-  th:first-child, td:first-child { width: 34%; text-align: left; }
-  th { border-bottom: 0.5mm solid #14533c; }
-  tr { break-inside: avoid; }
+  table {
+    width: 100%;
+    margin: 6mm 0;
+    border-collapse: collapse;
+    table-layout: fixed;
+  }
+  th,
+  td {
+    padding: 1.5mm 2mm;
+    border-bottom: 0.2mm solid #bbb;
+    text-align: right;
+  }
+  th:first-child,
+  td:first-child {
+    width: 34%;
+    text-align: left;
+  }
+  th {
+    border-bottom: 0.5mm solid #14533c;
+  }
+  tr {
+    break-inside: avoid;
+  }
 </style>`;
 
 const table = (heads: string[], rows: string[][]): Html | false =>
   rows.length > 0 &&
   html`<table>
-    <thead><tr>${heads.map((head) => html`<th>${head}</th>`)}</tr></thead>
-    ${rows.map((row) => html`<tr>${row.map((cell) => html`<td>${cell}</td>`)}</tr>`)}
+    <thead>
+      <tr>
+        ${heads.map((head) => html`<th>${head}</th>`)}
+      </tr>
+    </thead>
+    ${rows.map(
+      (row) =>
+        html`<tr>
+          ${row.map((cell) => html`<td>${cell}</td>`)}
+        </tr>`,
+    )}
   </table>`;
 
 /** For the funder, so it counts producers and names none. */
-export async function printReport(db: LocalDb, orgName: string, project: Project, rows: readonly ActivityRow[], withPlan: boolean): Promise<void> {
-  const reach = await readReach(db, rows.map(({ id }) => id));
+export async function printReport(
+  db: LocalDb,
+  orgName: string,
+  project: Project,
+  rows: readonly ActivityRow[],
+  withPlan: boolean,
+): Promise<void> {
+  const reach = await readReach(
+    db,
+    rows.map(({ id }) => id),
+  );
   const reached = sum(reach.gender, (group) => group.producers);
   const split = (title: string, groups: Reached[]): Html | false =>
     table(
       [title, t('Producers'), t('Share')],
-      groups.map(({ label, producers }) => [label, formatNumber(producers), formatShare(producers / reached)]),
+      groups.map(({ label, producers }) => [
+        label,
+        formatNumber(producers),
+        formatShare(producers / reached),
+      ]),
     );
   const plan = sumsBy(withPlan ? await readPlan(db, project.id) : []).map((measure) =>
     table(
@@ -53,7 +93,9 @@ export async function printReport(db: LocalDb, orgName: string, project: Project
       <h1>${project.name}</h1>
       <p>${dotted(orgName, project.funder, sayDates(project))}</p>
       <p>${project.goal}</p>
-      <p>${t('Producers reached by {{day}}: {{count}}', { day: formatDay(new Date().toISOString()), count: reached })}</p>
+      <p>
+        ${t('Producers reached by {{day}}: {{count}}', { day: formatDay(new Date().toISOString()), count: reached })}
+      </p>
       ${progress}${split(t('Gender'), reach.gender)}${split(t('Region'), reach.region)}${plan}`,
   );
 }

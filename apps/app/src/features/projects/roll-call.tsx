@@ -27,10 +27,12 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
   async function record(producer_id: string | undefined): Promise<typeof last> {
     if (!producer_id) return { tone: 'bad', text: t('This is not a producer card.') };
     const received = handsOut ? Number(readEntry(each)) : undefined;
-    if (handsOut && !received) return { tone: 'bad', text: t('Enter first how much each producer receives.') };
+    if (handsOut && !received)
+      return { tone: 'bad', text: t('Enter first how much each producer receives.') };
     const { db } = device;
     const { name } =
-      (await db.selectFrom('producers').select('name').where('id', '=', producer_id).executeTakeFirst()) ?? refuse('not_found');
+      (await db.selectFrom('producers').select('name').where('id', '=', producer_id).executeTakeFirst()) ??
+      refuse('not_found');
     const earlier = await db
       .selectFrom('attendances')
       .select('id')
@@ -38,7 +40,11 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
       .where('activity_id', '=', activity.id)
       .where('deleted_at', 'is', null)
       .executeTakeFirst();
-    const again = { title: t('Hand out again?'), text: t('{{name}} is already recorded.', { name }), yes: t('Record again') };
+    const again = {
+      title: t('Hand out again?'),
+      text: t('{{name}} is already recorded.', { name }),
+      yes: t('Record again'),
+    };
     if (earlier && !(handsOut && (await confirm(again)))) return { tone: 'warn', text: again.text };
     await device.run(recordAttendance, { activity_id: activity.id, producer_id, received });
     return { tone: 'good', text: t('{{name}} is recorded.', { name }) };
@@ -49,7 +55,13 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
   return (
     <Card title={handsOut ? t('Record who received inputs') : t('Record who attended')}>
       {handsOut && (
-        <Input label={t('Each receives')} value={each} onChangeText={setEach} inputMode="decimal" suffix={activity.unit ?? undefined} />
+        <Input
+          label={t('Each receives')}
+          value={each}
+          onChangeText={setEach}
+          inputMode="decimal"
+          suffix={activity.unit ?? undefined}
+        />
       )}
       {isScanning && <Scanner onScan={(text) => take(readCard(text))} />}
       {last && <Notice tone={last.tone}>{last.text}</Notice>}

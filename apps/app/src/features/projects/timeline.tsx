@@ -1,6 +1,6 @@
 import { dayIn } from '@trace/domain/calendar';
 import type { Project } from '@trace/domain/projects/records';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
 import { dotted, formatDay } from '~/i18n/format';
@@ -23,7 +23,7 @@ export function Timeline({ project, rows }: { project: Project; rows: readonly A
   const [first, last] = [days[0] as string, days.at(-1) as string];
   const span = Date.parse(last) - Date.parse(first) + DAY_MS;
   const placeOf = (day: string): number => (Date.parse(day) - Date.parse(first)) / span;
-  const today = dayIn(org.time_zone, new Date().toISOString());
+  const [today] = useState(() => dayIn(org.time_zone, new Date().toISOString()));
   const isRunning = first <= today && today <= last;
   return (
     <Column gap={4}>
@@ -42,7 +42,15 @@ export function Timeline({ project, rows }: { project: Project; rows: readonly A
             <Badge {...ACTIVITY_LOOKS[row.state]} />
           </Row>
           <View aria-hidden style={styles.track}>
-            <View style={[styles.bar, { left: percent(placeOf(row.start)), width: percent(placeOf(row.end) - placeOf(row.start) + DAY_MS / span) }]}>
+            <View
+              style={[
+                styles.bar,
+                {
+                  left: percent(placeOf(row.start)),
+                  width: percent(placeOf(row.end) - placeOf(row.start) + DAY_MS / span),
+                },
+              ]}
+            >
               <View style={[styles.fill, { width: percent(progressOf(row)) }]} />
             </View>
             {isRunning && <View style={[styles.today, { left: percent(placeOf(today)) }]} />}

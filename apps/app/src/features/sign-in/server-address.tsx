@@ -11,6 +11,7 @@ import { t } from '~/i18n/t';
 import { setServerUrl, useServerUrl } from '~/platform/server-url';
 import { Button } from '~/ui/button';
 import { Porch } from './porch';
+import { ScanPass } from './scan-pass';
 
 const ADDRESS = /^(https?:\/\/)?([^\s/?#@]+)(?:[/?#]|$)/i;
 const AS_ADDRESS = { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false } as const;
@@ -18,7 +19,7 @@ const AS_ADDRESS = { inputMode: 'url', autoCapitalize: 'none', autoCorrect: fals
 const addressEntry = z.object({ address: input.text(500) });
 const linkEntry = z.object({ link: input.text(2000) });
 
-async function connect(typed: string): Promise<void> {
+export async function connect(typed: string): Promise<void> {
   const [, scheme = 'https://', host] =
     ADDRESS.exec(typed) ?? refuse('server_not_found', { field: 'address' });
   const url = `${scheme}${host}`.toLowerCase();
@@ -47,6 +48,7 @@ export function ServerAddress(): ReactNode {
       />
       <FormFailure form={form} />
       <Button kind="primary" {...saveAction(form, t('Connect'))} />
+      <ScanPass connect={connect} />
     </Porch>
   );
 }

@@ -15,8 +15,9 @@ import { askToSignIn, openStep } from './enter';
 import { OpenedLink } from './opened-link';
 import { returnHere } from './pkce';
 import { Porch } from './porch';
+import { ScanPass } from './scan-pass';
 import { ChooseOrganization, SecondFactor, SingleSignOn } from './steps';
-import { ChangeServer, PasteLink, ServerAddress } from './server-address';
+import { ChangeServer, connect, PasteLink, ServerAddress } from './server-address';
 
 const request = z.object({ email: input.email });
 
@@ -63,6 +64,7 @@ function AskForLink(): ReactNode {
       <Button kind="primary" {...saveAction(form, t('Send me a link'))} />
       {options?.has_sso && <Button label={t('Use single sign-on')} onPress={() => setSso(true)} />}
       {options && options.demo.length > 0 && <DemoPersonas personas={options.demo} />}
+      <ScanPass connect={connect} />
       <ChangeServer />
     </Porch>
   );

@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { remember, useWorkplace, usualChoice } from '~/data/workplace';
+import { CustomInputs } from '~/features/custom-fields/fields';
 import { PhotoField } from '~/features/photos/photos-input';
 import { ProducerField } from '~/features/producers/producer-picker';
 import { DraftNotice, FormFailure, NumberField, PickerField, saveAction, TextField } from '~/forms/fields';
@@ -69,6 +70,7 @@ function PlotEditor({ stored, producerId }: { stored?: Plot; producerId?: string
               <NumberField form={form} name="planting_year" label={t('Planting year')} optional whole />
               <NumberField form={form} name="trees" label={t('Trees')} optional whole />
             </Grid>
+            <CustomInputs form={form} host="plots" />
             <PhotoField form={form} name="photo_key" label={t('Photo')} optional />
           </Card>
         </Column>

@@ -12,10 +12,21 @@ export function readAmount(text: string): number | undefined {
   return amount >= 0 ? amount : undefined;
 }
 
-export const lineOf = ({ project_id, kind, name, unit }: Sum): Pick<Sum, 'project_id' | 'kind' | 'name' | 'unit'> => ({ project_id, kind, name, unit });
+export const lineOf = ({
+  project_id,
+  kind,
+  name,
+  unit,
+}: Sum): Pick<Sum, 'project_id' | 'kind' | 'name' | 'unit'> => ({ project_id, kind, name, unit });
 
 /** Sets the amounts of the first of `months`, in order. */
-export const setAmounts = (device: Device, line: Sum, side: Side, months: readonly string[], amounts: readonly number[]): Promise<unknown> =>
+export const setAmounts = (
+  device: Device,
+  line: Sum,
+  side: Side,
+  months: readonly string[],
+  amounts: readonly number[],
+): Promise<unknown> =>
   device.run(setPlanLine, {
     ...lineOf(line),
     cells: amounts.map((amount, index) => ({ month: months[index] as string, [side]: amount })),

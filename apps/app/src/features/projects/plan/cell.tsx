@@ -35,8 +35,10 @@ export function Cell({ label, amount, onSave, onMove, onFocus, ref }: Props): Re
   const wanted = typed === undefined ? amount : readAmount(typed);
 
   async function save(): Promise<void> {
-    if (wanted === undefined) return toast(t('“{{text}}” is not an amount, and is not saved.', { text: typed }));
-    if (wanted === amount || (await tryAction(() => onSave(wanted)))) setTyped((now) => (now === typed ? undefined : now));
+    if (wanted === undefined)
+      return toast(t('“{{text}}” is not an amount, and is not saved.', { text: typed }));
+    if (wanted === amount || (await tryAction(() => onSave(wanted))))
+      setTyped((now) => (now === typed ? undefined : now));
   }
   const onKeyPress: TextInputProps['onKeyPress'] = (event) => {
     const { key } = event.nativeEvent;
@@ -61,7 +63,13 @@ export function Cell({ label, amount, onSave, onMove, onFocus, ref }: Props): Re
       onKeyPress={onKeyPress}
       inputMode="decimal"
       selectTextOnFocus
-      style={[type.body, styles.cell, onMove ? styles.inGrid : styles.alone, isFocused && styles.focused, wanted === undefined && styles.bad]}
+      style={[
+        type.body,
+        styles.cell,
+        onMove ? styles.inGrid : styles.alone,
+        isFocused && styles.focused,
+        wanted === undefined && styles.bad,
+      ]}
     />
   );
 }

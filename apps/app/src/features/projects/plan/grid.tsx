@@ -32,22 +32,38 @@ export function PlanGrid({ rows, months, shown, side, onOpen }: Props): ReactNod
   usePaste((text) => {
     const { row, column } = focused.current;
     if (!inputs.get(`${row} ${column}`)?.isFocused() || !/[\t\n]/.test(text)) return false;
-    const table = text.replace(/\r?\n$/, '').split(/\r?\n/).map((line) => line.split('\t'));
+    const table = text
+      .replace(/\r?\n$/, '')
+      .split(/\r?\n/)
+      .map((line) => line.split('\t'));
     const onward = months.slice(months.indexOf(shown[column] as string));
     const unread = table.flat().find((cell) => readAmount(cell) === undefined);
-    if (unread !== undefined) toast(t('“{{text}}” is not an amount, so nothing was pasted.', { text: unread }));
+    if (unread !== undefined)
+      toast(t('“{{text}}” is not an amount, so nothing was pasted.', { text: unread }));
     else if (row + table.length > lines.length || table.some((cells) => cells.length > onward.length))
       toast(t('That runs past the last line or month, so nothing was pasted.'));
     else
       void tryAction(() =>
-        Promise.all(table.map((cells, index) => setAmounts(device, lines[row + index] as Sum, side, onward, cells.map((cell) => readAmount(cell) ?? 0)))),
+        Promise.all(
+          table.map((cells, index) =>
+            setAmounts(
+              device,
+              lines[row + index] as Sum,
+              side,
+              onward,
+              cells.map((cell) => readAmount(cell) ?? 0),
+            ),
+          ),
+        ),
       );
     return true;
   });
 
   const figure = (key: string, text: string, color?: ColorName): ReactNode => (
     <View key={key} role="cell" style={styles.cell}>
-      <Text variant="label" color={color} align="right" style={styles.padded}>{text}</Text>
+      <Text variant="label" color={color} align="right" style={styles.padded}>
+        {text}
+      </Text>
     </View>
   );
   const totals = (sum: Sum): ReactNode => [
@@ -60,12 +76,16 @@ export function PlanGrid({ rows, months, shown, side, onOpen }: Props): ReactNod
     <View role="table" aria-label={t('Resource plan')}>
       <View role="row" style={styles.row}>
         <View style={styles.name} />
-        {[...shown.map(formatMonth), t('Planned in all'), t('Actual in all'), t('Variance')].map((title) => figure(title, title, 'muted'))}
+        {[...shown.map(formatMonth), t('Planned in all'), t('Actual in all'), t('Variance')].map((title) =>
+          figure(title, title, 'muted'),
+        )}
       </View>
       {sumsBy(rows).map((measure) => (
         <Fragment key={measure.key}>
           <View role="row" style={[styles.row, styles.sum]}>
-            <Text role="rowheader" variant="label" style={styles.name}>{sayMeasure(measure)}</Text>
+            <Text role="rowheader" variant="label" style={styles.name}>
+              {sayMeasure(measure)}
+            </Text>
             {shown.map((month) => figure(month, formatNumber(amountIn(measure, month, side))))}
             {totals(measure)}
           </View>

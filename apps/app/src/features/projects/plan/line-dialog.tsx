@@ -44,14 +44,26 @@ export function LineDialog({ projectId, months, lines, line, onClose }: Props): 
   const [device, { org }] = [useDevice(), useWorkplace()];
   const form = useForm({
     schema: entry,
-    defaults: { kind: line?.kind ?? 'budget', name: line?.name, currency: org.currency, from: months[0], to: months.at(-1) },
+    defaults: {
+      kind: line?.kind ?? 'budget',
+      name: line?.name,
+      currency: org.currency,
+      from: months[0],
+      to: months.at(-1),
+    },
     async save({ kind, name, currency, whole, from, to, ...typed }) {
       const unit = line?.unit ?? { budget: currency, input: typed.unit ?? '', labor: 'days' }[kind];
-      if (lines.some((other) => other.key !== line?.key && other.kind === kind && other.unit === unit && other.name === name))
+      if (
+        lines.some(
+          (other) =>
+            other.key !== line?.key && other.kind === kind && other.unit === unit && other.name === name,
+        )
+      )
         refuse('plan_line_exists', { field: 'name' });
       if (to < from) refuse('ends_before_start', { field: 'to' });
       const span = months.filter((month) => from <= month && month <= to);
-      const parts = typeof whole === 'number' ? spread(whole, span.length, kind === 'budget' ? decimalsOf(unit) : 0) : [];
+      const parts =
+        typeof whole === 'number' ? spread(whole, span.length, kind === 'budget' ? decimalsOf(unit) : 0) : [];
       const cells = parts.map((planned, index) => ({ month: span[index] as string, planned }));
       // A line exists through its months, so a new one needs at least one.
       await device.run(setPlanLine, {
@@ -72,7 +84,8 @@ export function LineDialog({ projectId, months, lines, line, onClose }: Props): 
       yes: t('Remove'),
       destructive: true,
     };
-    if ((await confirm(question)) && (await tryAction(() => device.run(removePlanLine, lineOf(removed))))) onClose();
+    if ((await confirm(question)) && (await tryAction(() => device.run(removePlanLine, lineOf(removed)))))
+      onClose();
   }
   const kind = form.state.watch('kind') as ResourceKind;
   const options = months.map((month) => ({ value: month, label: formatMonth(month) }));
@@ -89,11 +102,23 @@ export function LineDialog({ projectId, months, lines, line, onClose }: Props): 
         form={form}
         name="name"
         label={t('Name')}
-        hint={kind === 'labor' ? t("One person's name. Write it the same in every project, so that overbooking shows.") : undefined}
+        hint={
+          kind === 'labor'
+            ? t("One person's name. Write it the same in every project, so that overbooking shows.")
+            : undefined
+        }
       />
-      {!line && kind === 'budget' && <PickerField form={form} name="currency" label={t('Currency')} options={currencyOptions()} />}
+      {!line && kind === 'budget' && (
+        <PickerField form={form} name="currency" label={t('Currency')} options={currencyOptions()} />
+      )}
       {!line && kind === 'input' && <TextField form={form} name="unit" label={t('Unit')} optional />}
-      <NumberField form={form} name="whole" label={t('Total to spread')} optional hint={t('It replaces the planned amounts of these months, in equal parts.')} />
+      <NumberField
+        form={form}
+        name="whole"
+        label={t('Total to spread')}
+        optional
+        hint={t('It replaces the planned amounts of these months, in equal parts.')}
+      />
       <Grid min={130}>
         <PickerField form={form} name="from" label={t('From')} options={options} />
         <PickerField form={form} name="to" label={t('To')} options={options} />

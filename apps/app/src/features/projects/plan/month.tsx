@@ -15,7 +15,15 @@ import { Cell } from './cell';
 const SIDES = ['planned', 'actual'] as const;
 
 /** The plan where there is no room for a grid. */
-export function PlanMonth({ rows, month, onOpen }: { rows: readonly Resource[]; month: string; onOpen: (line: Sum) => void }): ReactNode {
+export function PlanMonth({
+  rows,
+  month,
+  onOpen,
+}: {
+  rows: readonly Resource[];
+  month: string;
+  onOpen: (line: Sum) => void;
+}): ReactNode {
   const device = useDevice();
   const labels = { planned: t('Planned'), actual: t('Actual') };
   return sumsBy(rows).map((measure) => (
@@ -23,8 +31,12 @@ export function PlanMonth({ rows, month, onOpen }: { rows: readonly Resource[]; 
       <Row>
         {SIDES.map((side) => (
           <Column key={side} fill>
-            <Text variant="small" align="right">{labels[side]}</Text>
-            <Text variant="strong" align="right">{formatNumber(amountIn(measure, month, side))}</Text>
+            <Text variant="small" align="right">
+              {labels[side]}
+            </Text>
+            <Text variant="strong" align="right">
+              {formatNumber(amountIn(measure, month, side))}
+            </Text>
           </Column>
         ))}
       </Row>

@@ -33,7 +33,13 @@ function Chart({ rows, months }: { rows: readonly Resource[]; months: readonly s
   const measure = measures.find(({ key }) => key === chosen) ?? (measures[0] as Sum);
   return (
     <Card title={t('Planned and actual')}>
-      <Choice bare label={t('Show')} options={measures.map((sum) => ({ value: sum.key, label: sayMeasure(sum) }))} value={measure.key} onChange={setChosen} />
+      <Choice
+        bare
+        label={t('Show')}
+        options={measures.map((sum) => ({ value: sum.key, label: sayMeasure(sum) }))}
+        value={measure.key}
+        onChange={setChosen}
+      />
       <Facts
         facts={[
           [t('Planned in all'), sayAmount(measure.planned, measure)],
@@ -42,8 +48,14 @@ function Chart({ rows, months }: { rows: readonly Resource[]; months: readonly s
         ]}
       />
       <Columns
-        series={[{ label: t('Planned'), color: 'border' }, { label: t('Actual'), color: 'primary' }]}
-        groups={months.map((month) => ({ label: formatMonth(month), values: [amountIn(measure, month, 'planned'), amountIn(measure, month, 'actual')] }))}
+        series={[
+          { label: t('Planned'), color: 'border' },
+          { label: t('Actual'), color: 'primary' },
+        ]}
+        groups={months.map((month) => ({
+          label: formatMonth(month),
+          values: [amountIn(measure, month, 'planned'), amountIn(measure, month, 'actual')],
+        }))}
         format={formatNumber}
       />
     </Card>
@@ -72,21 +84,43 @@ export function Plan({ project }: { project: Project }): ReactNode {
     <Column gap={16} onLayout={onLayout}>
       {rows.length === 0 ? (
         <Card>
-          <Empty icon={Wallet} title={t('Nothing is planned yet')} text={t('Add budget lines, inputs and staff days.')} action={add} />
+          <Empty
+            icon={Wallet}
+            title={t('Nothing is planned yet')}
+            text={t('Add budget lines, inputs and staff days.')}
+            action={add}
+          />
         </Card>
       ) : (
         <>
           <Row justify="space-between" wrap>
             <Row gap={4}>
-              <IconButton label={t('Earlier')} icon={ChevronLeft} disabled={first === 0} onPress={() => turn(-count)} />
-              <Text variant="strong">{[...new Set([shown[0], shown.at(-1)])].map((month) => formatMonth(month as string)).join(' – ')}</Text>
-              <IconButton label={t('Later')} icon={ChevronRight} disabled={first + count >= months.length} onPress={() => turn(count)} />
+              <IconButton
+                label={t('Earlier')}
+                icon={ChevronLeft}
+                disabled={first === 0}
+                onPress={() => turn(-count)}
+              />
+              <Text variant="strong">
+                {[...new Set([shown[0], shown.at(-1)])]
+                  .map((month) => formatMonth(month as string))
+                  .join(' – ')}
+              </Text>
+              <IconButton
+                label={t('Later')}
+                icon={ChevronRight}
+                disabled={first + count >= months.length}
+                onPress={() => turn(count)}
+              />
             </Row>
             {isWide && (
               <Choice<Side>
                 bare
                 label={t('Amounts')}
-                options={[{ value: 'planned', label: t('Planned') }, { value: 'actual', label: t('Actual') }]}
+                options={[
+                  { value: 'planned', label: t('Planned') },
+                  { value: 'actual', label: t('Actual') },
+                ]}
                 value={side}
                 onChange={(chosen) => setSide(chosen ?? side)}
               />
@@ -98,15 +132,34 @@ export function Plan({ project }: { project: Project }): ReactNode {
               <Card list>
                 <PlanGrid key={side} rows={rows} months={months} shown={shown} side={side} onOpen={open} />
               </Card>
-              <Text variant="small">{t('Move with the arrow keys, or paste cells from a spreadsheet. Open a line to spread a total.')}</Text>
+              <Text variant="small">
+                {t(
+                  'Move with the arrow keys, or paste cells from a spreadsheet. Open a line to spread a total.',
+                )}
+              </Text>
             </>
           ) : (
             <PlanMonth rows={rows} month={shown[0] as string} onOpen={open} />
           )}
-          <Chart rows={rows} months={isWide ? months.slice(Math.max(first - 6, 0), first + 18) : months.slice(Math.max(first - 2, 0)).slice(0, 4)} />
+          <Chart
+            rows={rows}
+            months={
+              isWide
+                ? months.slice(Math.max(first - 6, 0), first + 18)
+                : months.slice(Math.max(first - 2, 0)).slice(0, 4)
+            }
+          />
         </>
       )}
-      {opened && <LineDialog projectId={project.id} months={months} lines={sumsBy(rows, 'name')} line={opened.line} onClose={() => setOpened(undefined)} />}
+      {opened && (
+        <LineDialog
+          projectId={project.id}
+          months={months}
+          lines={sumsBy(rows, 'name')}
+          line={opened.line}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
     </Column>
   );
 }

@@ -1,4 +1,11 @@
-import { overbooked, overspent, sumsBy, varianceOf, workingDaysIn, type Sum } from '@trace/domain/projects/plan';
+import {
+  overbooked,
+  overspent,
+  sumsBy,
+  varianceOf,
+  workingDaysIn,
+  type Sum,
+} from '@trace/domain/projects/plan';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { dotted, formatMonth, formatNumber } from '~/i18n/format';
@@ -13,7 +20,9 @@ import { sayAmount, sayMeasure } from '../labels';
 const sayUse = (sum: Sum): string =>
   t('{{actual}} of {{target}}', { actual: formatNumber(sum.actual), target: sayAmount(sum.planned, sum) });
 
-const excess = (amount: number, sum: Sum): ReactNode => <Text variant="strong" color="bad">{`+${sayAmount(amount, sum)}`}</Text>;
+const excess = (amount: number, sum: Sum): ReactNode => (
+  <Text variant="strong" color="bad">{`+${sayAmount(amount, sum)}`}</Text>
+);
 
 /** The plans of all projects that are not closed. */
 export function ResourcesScreen(): ReactNode {
@@ -37,16 +46,28 @@ export function ResourcesScreen(): ReactNode {
       <Card list title={t('Overspent budgets')}>
         {spent.length === 0 && <NoItems>{t('No budget line is overspent.')}</NoItems>}
         {spent.map((line) => (
-          <Item key={line.key} title={line.name} detail={dotted(names.get(line.project_id), sayUse(line))} trailing={excess(varianceOf(line), line)} href={planOf(line)} />
+          <Item
+            key={line.key}
+            title={line.name}
+            detail={dotted(names.get(line.project_id), sayUse(line))}
+            trailing={excess(varianceOf(line), line)}
+            href={planOf(line)}
+          />
         ))}
       </Card>
       <Card list title={t('Overbooked staff')}>
-        {booked.length === 0 && <NoItems>{t('Nobody is planned for more days than a month has weekdays.')}</NoItems>}
+        {booked.length === 0 && (
+          <NoItems>{t('Nobody is planned for more days than a month has weekdays.')}</NoItems>
+        )}
         {booked.map((sum) => (
           <Item
             key={sum.key}
             title={dotted(sum.name, formatMonth(sum.month))}
-            detail={dotted(...sumsBy(sum.rows, 'project_id').map((part) => `${names.get(part.project_id)}: ${sayAmount(part.planned, part)}`))}
+            detail={dotted(
+              ...sumsBy(sum.rows, 'project_id').map(
+                (part) => `${names.get(part.project_id)}: ${sayAmount(part.planned, part)}`,
+              ),
+            )}
             trailing={excess(sum.planned - workingDaysIn(sum.month), sum)}
             href={planOf(sum)}
           />

@@ -1,0 +1,1 @@
+export { CustomFieldsScreen as default } from '~/features/custom-fields/custom-fields-screen';

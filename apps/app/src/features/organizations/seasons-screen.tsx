@@ -1,0 +1,57 @@
+import { seasonCommands } from '@trace/domain/seasons/commands';
+import { seasons, type Season } from '@trace/domain/seasons/records';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import type { ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
+import { DayField } from '~/forms/day-field';
+import { TextField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useArchive } from '~/forms/use-archive';
+import { useRecordForm } from '~/forms/use-command-form';
+import { formatDay } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Loading } from '~/ui/states';
+import { SettingsList, type EditorProps } from './settings-list';
+
+function SeasonEditor({ stored, onClose }: EditorProps<Season>): ReactNode {
+  const form = useRecordForm({ record: seasons, commands: seasonCommands, stored, onSaved: onClose });
+  const archive = useArchive(seasonCommands.archive, stored, stored?.name ?? '', onClose);
+  return (
+    <FormDialog
+      form={form}
+      title={stored ? t('Edit season') : t('New season')}
+      save={t('Save season')}
+      actions={[archive]}
+      onClose={onClose}
+    >
+      <TextField form={form} name="name" label={t('Name')} autoFocus={!stored} />
+      <DayField form={form} name="starts" label={t('First day')} />
+      <DayField form={form} name="ends" label={t('Last day')} />
+    </FormDialog>
+  );
+}
+
+export function SeasonsScreen(): ReactNode {
+  const rows = useLocal(['season settings'], (db) =>
+    db.selectFrom('seasons').selectAll().where('deleted_at', 'is', null).orderBy('starts', 'desc').execute(),
+  );
+  if (!rows) return <Loading />;
+  return (
+    <SettingsList
+      title={t('Seasons')}
+      add={t('Add season')}
+      rows={rows}
+      item={({ name, starts, ends }) => ({
+        title: name,
+        detail: `${formatDay(starts)} – ${formatDay(ends)}`,
+        icon: CalendarRange,
+      })}
+      empty={{
+        icon: CalendarRange,
+        title: t('No seasons yet'),
+        text: t('Add the harvest seasons by which you report.'),
+      }}
+      editor={SeasonEditor}
+    />
+  );
+}
