@@ -92,7 +92,7 @@ test('plots load from GeoJSON: 2 imported, 1 refused', async ({ page, signIn, co
     features: features.map((feature) => ({ type: 'Feature', ...feature })),
   });
   await signIn(['field_officer']);
-  await page.goto('/plots/import');
+  await page.goto('/import/plots');
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose a file').click();
   await (
@@ -100,7 +100,7 @@ test('plots load from GeoJSON: 2 imported, 1 refused', async ({ page, signIn, co
   ).setFiles({ name: 'plots.geojson', mimeType: 'application/json', buffer: Buffer.from(file) });
   await button(page, /^Choose one producer/).click();
   await button(page.getByRole('dialog'), /^Aya/).click();
-  await button(page, 'Add 2 plots').click();
+  await button(page, 'Import 2 rows').click();
   await expect(page.getByText('2 imported, 1 refused')).toBeVisible();
 
   await expectSynced(page);

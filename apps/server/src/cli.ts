@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { ORG_TYPES } from '@trace/domain/organizations/records';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { readConfig } from './config.ts';
+import { checkCommand } from './files/check-command.ts';
 import { runTask } from './operator/channel.ts';
 import { serve } from './serve.ts';
 
@@ -74,6 +75,8 @@ program
       );
     },
   );
+
+program.addCommand(checkCommand());
 
 const STORE_FILES = [
   ['backup', 'backUp', 'write all records and photos to one file, also while serving', 'Backed up'],

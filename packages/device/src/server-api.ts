@@ -34,6 +34,20 @@ export class ServerApi {
     return this.send('POST', path, body);
   }
 
+  /** A file. There is no time limit, since the server may take minutes to write a large one. */
+  async download(path: string): Promise<Uint8Array> {
+    const headers = { authorization: `Bearer ${await this.#address.token?.()}` };
+    let code: string | undefined;
+    try {
+      const response = await (this.#address.fetch ?? fetch)(this.#address.url + path, { headers });
+      if (response.ok) return new Uint8Array(await response.arrayBuffer());
+      ({ code } = (await response.json()) as { code?: string });
+    } catch (cause) {
+      throw new Unreachable('The server cannot be reached.', { cause });
+    }
+    throw new Refusal(code && isRefusalCode(code) ? code : 'server_error');
+  }
+
   /** Sends bytes to a signed address, which may be another host's and so gets no token. Returns the status. */
   async putSigned({ url, headers }: SignedUpload, bytes: Uint8Array): Promise<number> {
     const abort = new AbortController();

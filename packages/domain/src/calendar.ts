@@ -23,6 +23,12 @@ export function dayIn(timeZone: string, instant: string): string {
   return `${parts.year?.padStart(4, '0')}-${parts.month}-${parts.day}`;
 }
 
+/** An instant that stands for a day whose hour is not known. East of UTC+11, noon UTC is already the next day. */
+export function middayOf(timeZone: string, day: string): string {
+  const noon = `${day}T12:00:00.000Z`;
+  return dayIn(timeZone, noon) === day ? noon : `${day}T00:00:00.000Z`;
+}
+
 export function monthsAfter(day: string, months: number): string {
   return lightFormat(addMonths(parseISO(day), months), 'yyyy-MM-dd');
 }

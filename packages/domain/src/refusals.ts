@@ -100,9 +100,12 @@ export const CATALOGUE = {
   consent_not_stated: rule(
     msg('Add a consent column, or state that the consent of these producers is held.'),
   ),
+  cell_gender_ambiguous: rule(msg('"M" may be masculino or mujer here. Write the word in full.')),
+  producer_missing: rule(msg('This plot names no producer. Choose one.')),
+  purchase_differs: rule(msg('This purchase is already recorded with other figures. Correct it on its lot.')),
+  row_partly_saved: rule(msg('The producer was saved, but not this standing.')),
+  receipt_taken: rule(msg('Another purchase already has the receipt number {{code}}. Check it.')),
   plot_exists: rule(msg('The producer already has this plot.')),
-  not_geojson: rule(msg('This file is not GeoJSON. Export it again as GeoJSON, in UTF-8.')),
-  crs_not_wgs84: rule(msg('The coordinates are in {{crs}}. Export the file again in WGS84 (EPSG:4326).')),
 
   // Changes
   conflict: answer(409)(msg('Someone else changed this record meanwhile. Choose which version to keep.')),

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Download from 'lucide-react-native/icons/download';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import type { LocalListing } from '~/data/queries';
+import { ExportDialog, type ExportedRecords } from '~/features/files/export-dialog';
 import { t } from '~/i18n/t';
 import type { Action, Actions } from './button';
 import type { Option } from './choice';
@@ -77,6 +80,8 @@ interface Props<Row> extends Pick<TableProps<Row>, 'listing' | 'columns' | 'item
   href?: (row: Row) => string;
   detail?: (id: string) => ReactNode;
   onOpen?: (row: Row) => void;
+  /** Exports whole records, which can be imported again, in place of the columns shown. */
+  records?: ExportedRecords;
 }
 
 /** A searchable, filterable list of records, with the open one beside it on a wide screen. */
@@ -93,6 +98,7 @@ export function ListScreen<Row extends { id: string }>({
   href,
   detail,
   onOpen,
+  records,
   ...table
 }: Props<Row>): ReactNode {
   const [styles, { isWide, hasPanes }] = [useStyles(), useLayout()];
@@ -101,7 +107,13 @@ export function ListScreen<Row extends { id: string }>({
   const openId = hasPanes && detail ? params.values.open : undefined;
   const openRow = (row: Row): void =>
     hasPanes && detail ? params.set({ open: row.id }) : router.push(href?.(row) ?? '');
-  const { total } = table.listing;
+  const { total, rows = [], read } = table.listing as Props<Row>['listing'] & Partial<LocalListing<Row>>;
+  const [isExporting, setExporting] = useState(false);
+  const exportAll = Boolean(total) && {
+    label: t('Export'),
+    icon: Download,
+    onPress: () => setExporting(true),
+  };
 
   const chips = filters.map(
     (filter) => filter && <FilterChip key={filter.name} {...filter} params={params} />,
@@ -117,7 +129,8 @@ export function ListScreen<Row extends { id: string }>({
         kind="list"
         title={title}
         subtitle={total === undefined ? ' ' : count(total)}
-        {...{ back, primary, actions }}
+        actions={[...(actions ?? []), exportAll]}
+        {...{ back, primary }}
       >
         {hasTools && isWide && (
           <Row wrap>
@@ -154,6 +167,14 @@ export function ListScreen<Row extends { id: string }>({
           }
         />
       </Screen>
+      {isExporting && (
+        <ExportDialog
+          {...{ title, records }}
+          columns={table.columns.filter((column) => column !== false)}
+          readRows={async () => read?.(Number.MAX_SAFE_INTEGER) ?? rows}
+          onClose={() => setExporting(false)}
+        />
+      )}
       {openId && (
         <View key={openId} style={styles.pane}>
           <PaneContext value={() => params.set({ open: undefined })}>{detail?.(openId)}</PaneContext>

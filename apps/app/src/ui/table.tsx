@@ -21,6 +21,8 @@ export interface TableColumn<Row> {
   /** Its name in the list's `sort` parameter, if it can be sorted by. */
   sort?: string;
   isFigure?: boolean;
+  /** What an export has in its place, by header, so that figures stay numbers. */
+  exported?: (row: Row) => Record<string, string | number>;
 }
 
 export interface Sorting {

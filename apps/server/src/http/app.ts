@@ -6,6 +6,7 @@ import fastify, { LogController } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { certificationRoutes } from '../certification/routes.ts';
+import { fileRoutes } from '../files/routes.ts';
 import { lotRoutes } from '../lots/routes.ts';
 import { monitoringRoutes } from '../monitoring/routes.ts';
 import { directoryRoutes } from '../organizations/directory.ts';
@@ -51,6 +52,7 @@ const ROUTES: readonly Routes[] = [
   memberRoutes,
   producerRoutes,
   lotRoutes,
+  fileRoutes,
 ];
 
 export async function buildApp(services: Services): Promise<App> {

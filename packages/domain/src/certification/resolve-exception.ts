@@ -16,7 +16,7 @@ export const loweredAClaim = ({ kind }: Pick<Exception, 'kind'>): boolean =>
 /** What the producer held when the purchase was made, as far as they hold it again today. */
 function restoredClaims(context: Context, { producer_id, at, date }: Purchase): Claimed {
   const history = context.where(standings, 'producer_id', producer_id);
-  const then = history.filter((entry) => entry.created_at <= at);
+  const then = history.filter((entry) => entry.created_at <= at && entry.decided_on <= date);
   const restored = lowerClaims(claimsOf(then, date), claimsOf(history, context.today));
   return restored.certified_share > 0 ? restored : refuse('no_claim_to_restore', { field: 'claim' });
 }

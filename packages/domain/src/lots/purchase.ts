@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dayIn } from '../calendar.ts';
+import { dayIn, middayOf } from '../calendar.ts';
 import { claimsOf, lowerClaims, type Claimed } from '../certification/claims.ts';
 import { openException, type ExceptionSubject } from '../certification/exceptions.ts';
 import { standings } from '../certification/records.ts';
@@ -36,19 +36,42 @@ function earnedClaims(context: Context, producerId: string, subject: ExceptionSu
   return earned;
 }
 
-/** Recalls of this harvest that were issued while the purchase was still on its device. They hold its lot too. */
+/** Recalls of this harvest that were issued while the purchase was still on its device or on paper. They hold its lot too. */
 function recallsMissed(
   context: Context,
-  { producer_id, plot_id }: { producer_id: string; plot_id?: string | null },
+  { producer_id, plot_id, date }: { producer_id: string; plot_id?: string | null; date?: string | null },
 ): string[] {
   const isOfPlot = (recalled: string | null): boolean =>
     plot_id ? recalled === plot_id : context.get(plots, recalled)?.producer_id === producer_id;
+  const isBackdatedPast = (instant: string): boolean =>
+    Boolean(
+      date &&
+      date < dayIn(context.org.time_zone, context.actedAt) &&
+      date <= dayIn(context.org.time_zone, instant),
+    );
   return context
     .all(recalls)
     .filter(
-      (recall) => !context.knew(recall) && (recall.producer_id === producer_id || isOfPlot(recall.plot_id)),
+      (recall) =>
+        (!context.knew(recall) || isBackdatedPast(recall.created_at)) &&
+        (recall.producer_id === producer_id || isOfPlot(recall.plot_id)),
     )
     .map(({ id }) => id);
+}
+
+/** A purchase entered after its day claims only what the producer held from the start of that day to its end. */
+function claimsOnPastDay(
+  context: Context,
+  producerId: string,
+  day: string,
+  subject: ExceptionSubject,
+): Claimed {
+  const history = context.where(standings, 'producer_id', producerId);
+  const byEvening = history.filter(({ decided_on }) => decided_on <= day);
+  const byMorning = byEvening.filter(({ decided_on }) => decided_on < day);
+  if (overallStatus(byEvening) === 'suspended' && overallStatus(history) !== 'suspended')
+    openException(context, 'bought_while_suspended', subject);
+  return lowerClaims(claimsOf(byMorning, day), claimsOf(byEvening, day));
 }
 
 export const recordPurchase = defineCommand({
@@ -68,6 +91,11 @@ export const recordPurchase = defineCommand({
     currency: input.currency,
     grade: input.code.nullish(),
     paid: z.boolean().optional(),
+    date: input.day.nullish().describe('The day of a purchase that is entered later.'),
+    receipt_no: input.code
+      .toUpperCase()
+      .nullish()
+      .describe('From a paper receipt. No two purchases share one.'),
     custom: customInput,
   }),
   roles: FIELD_ROLES,
@@ -77,6 +105,7 @@ export const recordPurchase = defineCommand({
   withCodes: (data, newLotCode) => ({ ...data, lot_code: data.lot_code ?? newLotCode() }),
   reads(data, view) {
     view.get(purchases, data.id);
+    view.where(purchases, 'receipt_no', data.receipt_no);
     view.get(lots, data.lot_id);
     view.where(lots, 'code', data.lot_code);
     view.get(facilities, data.facility_id);
@@ -92,6 +121,15 @@ export const recordPurchase = defineCommand({
     context.workAt(facility_id);
     if (data.net_kg > data.gross_kg) refuse('net_exceeds_gross', { field: 'net_kg' });
 
+    const actedOn = dayIn(context.org.time_zone, context.actedAt);
+    const date = data.date ?? actedOn;
+    if (date > context.today) refuse('date_in_future', { field: 'date' });
+    if (
+      data.receipt_no &&
+      context.where(purchases, 'receipt_no', data.receipt_no).some((other) => !other.deleted_at)
+    )
+      refuse('receipt_taken', { field: 'receipt_no', code: data.receipt_no });
+
     const subject = { producer_id, purchase_id: id, lot_id };
     needLive(context, facilities, facility_id, 'facility_id', subject);
     needLive(context, producers, producer_id, 'producer_id', subject);
@@ -102,7 +140,9 @@ export const recordPurchase = defineCommand({
       openException(context, 'plot_reassigned', subject);
     }
 
-    const claimed = earnedClaims(context, producer_id, subject);
+    const earned = earnedClaims(context, producer_id, subject);
+    const claimed =
+      date < actedOn ? lowerClaims(earned, claimsOnPastDay(context, producer_id, date, subject)) : earned;
     const net_g = toGrams(data.net_kg);
     const qty_g = quantityOf(commodity, net_g);
     if (qty_g === 0) refuse('field_not_positive', { field: 'net_kg' });
@@ -124,8 +164,8 @@ export const recordPurchase = defineCommand({
       custom: settleCustom(context, 'purchases', data.custom),
       gross_g: toGrams(data.gross_kg),
       net_g,
-      at: context.actedAt,
-      date: dayIn(context.org.time_zone, context.actedAt),
+      at: date < actedOn ? middayOf(context.org.time_zone, date) : context.actedAt,
+      date,
       actor_id: context.actor.user_id,
     });
   },

@@ -105,6 +105,8 @@ export const purchases = defineRecord({
     currency: column.text,
     grade: optional(column.text),
     paid: withDefault(column.boolean, false),
+    /** The number on the paper receipt, in capitals. */
+    receipt_no: optional(column.text),
     ...claimed,
     at: column.instant,
     /** The day of `at` in the organization's time zone. */
@@ -126,7 +128,7 @@ export const purchases = defineRecord({
       'date',
     ],
   },
-  indexes: ['producer_id', 'lot_id', 'plot_id'],
+  indexes: ['producer_id', 'lot_id', 'plot_id', 'receipt_no'],
   listedBy: 'at',
 });
 export type Purchase = Row<typeof purchases>;

@@ -24,6 +24,7 @@ export const producerCommands = plainCommands({
     household_size: z.int().min(1).max(200).nullish(),
     group: input.name.nullish(),
     consent: z.boolean().optional(),
+    consent_basis: input.name.optional().describe('How the consent is known. It is kept in the audit log.'),
     photo_key: input.name.nullish(),
     custom: customInput,
   }),

@@ -10,6 +10,8 @@ const HEADER_WITHIN = 30;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The apostrophe that keeps a spreadsheet from running text as a formula. */
 const FORMULA_GUARD = /^'(?='*[=+\-@])/;
+const UNIT = /^[([]?(kgs?|t|lbs?|qq|ha|hectares?|acres?|ac|mz|m2|m²|m|°|%|\w{3}\/\w{1,2})[)\]]?$/i;
+const TOTAL = /^((grand|sub|sous)[ -]?)?(total(s|es)?|totaux)( g[eé]n[eé]ral)?\s*:?$/i;
 
 const tidy = (text: string): string => text.trim().normalize('NFC');
 const isFilled = (cell: Cell): boolean => cell !== '';
@@ -36,11 +38,17 @@ const bestOf = <Candidate extends { grid: Cell[][] }>(
 
 function sheetOf(grid: Cell[][], fields: readonly Field[]): Sheet {
   const { index } = findHeader(grid, fields);
-  const headers = (grid[index] ?? []).map(String);
-  const isHeader = (cells: Cell[]): boolean => headers.every((header, column) => header === cells[column]);
+  const [names = [], below = []] = grid.slice(index, index + 2);
+  const hasUnits = below.some(isFilled) && below.filter(isFilled).every((cell) => UNIT.test(String(cell)));
+  const headers = names.map((name, column) =>
+    hasUnits && below[column] ? `${name} (${String(below[column]).replace(/[()[\]]/g, '')})` : String(name),
+  );
+  const isHeader = (cells: Cell[]): boolean => names.every((name, column) => name === cells[column]);
+  const isRecord = (cells: Cell[]): boolean =>
+    cells.some(isFilled) && !isHeader(cells) && !TOTAL.test(String(cells.find(isFilled)));
   const rows = grid
     .map((cells, at) => ({ line: at + 1, cells }))
-    .filter(({ line, cells }) => line > index + 1 && cells.some(isFilled) && !isHeader(cells));
+    .filter(({ line, cells }) => line > index + (hasUnits ? 2 : 1) && isRecord(cells));
   checkRowCount(rows.length);
   if (!headers.some(isFilled)) refuse('file_empty');
   return { headers, rows };

@@ -11,6 +11,7 @@ import { useWorkplace } from '~/data/workplace';
 import { useCustomFilters } from '~/features/custom-fields/filters';
 import { usePrintLabels } from '~/features/printing/lot-labels';
 import { formatDay, formatShare } from '~/i18n/format';
+import { quantityCells } from '~/features/files/exported';
 import { plural, t } from '~/i18n/t';
 import { namedOptions, optionsOf } from '~/ui/choice';
 import { sortColumn, useListParams } from '~/ui/list-params';
@@ -85,7 +86,14 @@ export function LotsScreen(): ReactNode {
         },
         { title: t('Commodity'), width: 140, cell: (lot) => lot.commodity },
         { title: t('Facility'), width: 180, cell: (lot) => lot.facility },
-        { title: t('Quantity'), sort: 'quantity', width: 95, isFigure: true, cell: sayLotQuantity },
+        {
+          title: t('Quantity'),
+          sort: 'quantity',
+          width: 95,
+          isFigure: true,
+          cell: sayLotQuantity,
+          exported: (lot) => quantityCells(lot.remaining_g || lot.qty_g, lot.unit),
+        },
         {
           title: t('Certified'),
           sort: 'certified',

@@ -1,5 +1,6 @@
 import { matches } from '@trace/device/search';
 import { recordPurchase } from '@trace/domain/lots/purchase';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
@@ -44,6 +45,8 @@ export function PurchasesScreen(): ReactNode {
       title={t('Purchases')}
       count={(total) => plural(total, '{{count}} purchase', '{{count}} purchases')}
       primary={can(recordPurchase) && { label: t('Record purchase'), icon: Plus, href: '/purchases/new' }}
+      actions={[can(recordPurchase) && { label: t('Import'), icon: FileUp, href: '/import/purchases' }]}
+      records="purchases"
       params={params}
       search={t('Search by producer or lot')}
       filters={[

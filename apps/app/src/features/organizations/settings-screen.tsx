@@ -12,6 +12,7 @@ import { useDevice } from '~/data/device';
 import { useOnline } from '~/data/queries';
 import { signOut } from '~/data/session';
 import { useWorkplace } from '~/data/workplace';
+import { FilesSettings } from '~/features/files/files-settings';
 import { ChainSettings } from '~/features/lots/chain-settings';
 import { proceed } from '~/features/sign-in/enter';
 import { OrganizationList } from '~/features/sign-in/organization-list';
@@ -98,6 +99,7 @@ export function SettingsScreen(): ReactNode {
       </Card>
       <AdminSettings />
       <ChainSettings />
+      <FilesSettings />
       <Account />
     </Screen>
   );

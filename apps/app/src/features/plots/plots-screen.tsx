@@ -68,8 +68,9 @@ export function PlotsScreen(): ReactNode {
       primary={can(plotCommands.create) && { label: t('Map a plot'), icon: Plus, href: '/plots/editor' }}
       actions={[
         { label: t('Show on a map'), icon: MapIcon, href: '/plots/map' },
-        can(plotCommands.create) && { label: t('Load from file'), icon: FileUp, href: '/plots/import' },
+        can(plotCommands.create) && { label: t('Import'), icon: FileUp, href: '/import/plots' },
       ]}
+      records="plots"
       params={params}
       search={t('Search by plot or producer')}
       filters={[

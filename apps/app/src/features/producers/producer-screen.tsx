@@ -57,7 +57,7 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
           can(plotCommands.create) && {
             label: t('Load plots'),
             icon: FileUp,
-            href: `/plots/import?producer=${id}`,
+            href: `/import/plots?producer=${id}`,
           },
         archive,
       ]}

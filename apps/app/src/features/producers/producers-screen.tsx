@@ -1,6 +1,7 @@
 import { matches } from '@trace/device/search';
 import type { Status } from '@trace/domain/certification/records';
 import { producerCommands } from '@trace/domain/producers/commands';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -56,7 +57,11 @@ export function ProducersScreen(): ReactNode {
       primary={
         can(producerCommands.create) && { label: t('Add producer'), icon: Plus, href: '/producers/new' }
       }
-      actions={[Boolean(listing.total) && printCards]}
+      actions={[
+        Boolean(listing.total) && printCards,
+        can(producerCommands.create) && { label: t('Import'), icon: FileUp, href: '/import/producers' },
+      ]}
+      records="producers"
       params={params}
       search={t('Search by name or code')}
       filters={[

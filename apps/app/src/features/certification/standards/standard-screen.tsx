@@ -6,6 +6,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
@@ -84,6 +85,11 @@ function StandardPage({ standard, previous }: { standard: Standard; previous?: S
           : isAuthor && { label: t('New version'), icon: CopyPlus, onPress: () => setOpen('version') }
       }
       actions={[
+        isEditable && {
+          label: t('Import checklist'),
+          icon: FileUp,
+          href: `/import/checklist?standard=${standard.id}`,
+        },
         isEditable && { label: t('Edit details'), icon: Pencil, onPress: () => setOpen('details') },
         isAuthor &&
           standard.state === 'published' && {

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { formatDay, formatQuantity } from '~/i18n/format';
+import { quantityCells } from '~/features/files/exported';
 import { plural, t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
 import { sortColumn, useListParams } from '~/ui/list-params';
@@ -63,6 +64,7 @@ export function ShipmentsScreen(): ReactNode {
           width: 95,
           isFigure: true,
           cell: (row) => formatQuantity(row.qty_g, row.unit),
+          exported: (row) => quantityCells(row.qty_g, row.unit),
         },
         { title: t('Difference'), width: 90, isFigure: true, cell: sayDifference },
         { title: t('Lot'), width: 170, cell: (row) => row.lot_code },

@@ -1,3 +1,3 @@
 import { screenNamed } from '~/shell/lazy-screens';
 
-export default screenNamed('PlotImportScreen');
+export default screenNamed('FilesScreen');

@@ -1,0 +1,139 @@
+import type { PlannedRow } from '@trace/formats/imports/importer';
+import type { Tally } from '@trace/formats/imports/run';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactNode } from 'react';
+import { MapView } from '~/features/map/map-view';
+import type { MapPlot } from '~/features/map/scene';
+import { PlotShape } from '~/features/plots/plot-shape';
+import { useProducerOptions } from '~/features/producers/producer-picker';
+import { dotted, formatHectares, formatNumber } from '~/i18n/format';
+import { msg, t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { Tabs } from '~/ui/choice';
+import { OptionsDialog } from '~/ui/picker';
+import { RowsCard } from '~/ui/rows-card';
+import { Badge, type StatusLook } from '~/ui/status';
+import { sayInFile, type OpenFile } from './import-file';
+
+const LOOKS: Record<keyof Tally, StatusLook> = {
+  refused: { label: msg('Refused'), tone: 'bad', icon: CircleAlert },
+  added: { label: msg('New'), tone: 'good', icon: Plus },
+  updated: { label: msg('Changed'), tone: 'info', icon: Pencil },
+  unchanged: { label: msg('Unchanged'), tone: 'neutral', icon: Check },
+};
+
+function ProducerDialog({
+  onPick,
+  onClose,
+}: {
+  onPick: (id: string | null) => void;
+  onClose: () => void;
+}): ReactNode {
+  const [search, setSearch] = useState('');
+  return (
+    <OptionsDialog
+      title={t('Producer')}
+      options={useProducerOptions(search)}
+      onSearch={setSearch}
+      {...{ onPick, onClose }}
+    />
+  );
+}
+
+const lacksProducer = ({ problems }: PlannedRow): boolean =>
+  problems.some(({ details }) => details.field === 'producer_code');
+
+interface Props {
+  file: OpenFile;
+  rows: readonly PlannedRow[];
+  startsOnRefused: boolean;
+  /** Given while plots can be assigned to producers by hand. */
+  onAssign?: (lines: number[], producerId: string | undefined) => void;
+}
+
+export function ImportRows({ file: { formats, fields }, rows, startsOnRefused, onAssign }: Props): ReactNode {
+  const [tab, setTab] = useState<keyof Tally | 'all'>(startsOnRefused ? 'refused' : 'all');
+  const [most, setMost] = useState(50);
+  const [assigning, setAssigning] = useState<PlannedRow[]>();
+  const plots = useMemo(
+    () =>
+      rows.flatMap(({ line, geometry, area_ha, problems }): MapPlot[] =>
+        geometry && area_ha
+          ? [{ id: String(line), geometry, tone: problems.length > 0 ? 'warn' : 'good' }]
+          : [],
+      ),
+    [rows],
+  );
+  const counts = formats.tally(rows);
+  const effects = (Object.keys(LOOKS) as (keyof Tally)[]).filter(
+    (effect) => counts[effect] > 0 || effect === tab,
+  );
+  const listed = tab === 'all' ? rows : rows.filter((row) => formats.effectOf(row) === tab);
+  const unassigned = rows.filter(lacksProducer);
+
+  return (
+    <>
+      {onAssign && unassigned.length > 0 && (
+        <Button
+          label={t('Choose one producer for the {{count}} without', { count: unassigned.length })}
+          onPress={() => setAssigning(unassigned)}
+        />
+      )}
+      {plots.length > 0 && (
+        <MapView
+          height={280}
+          plots={plots}
+          onPlotPress={(id) => onAssign && setAssigning(rows.filter(({ line }) => String(line) === id))}
+        />
+      )}
+      <Tabs
+        value={tab}
+        onChange={setTab}
+        options={[
+          { value: 'all', label: t('All') },
+          ...effects.map((value) => ({
+            value,
+            label: dotted(t(LOOKS[value].label), formatNumber(counts[value])),
+          })),
+        ]}
+      />
+      <RowsCard
+        listing={{
+          rows: listed.slice(0, most).map((row) => ({ id: String(row.line), row })),
+          total: listed.length,
+          showMore: () => setMost(most * 2),
+        }}
+        empty={t('There are no rows here.')}
+        item={({ row }) => ({
+          title: row.title || t('Row {{line}}', { line: row.line }),
+          detail: [
+            dotted(
+              t('Row {{line}}', { line: row.line }),
+              ...row.summary.map((value) => value?.toString()),
+              row.area_ha ? formatHectares(row.area_ha) : undefined,
+            ),
+            ...row.problems.map((problem) => sayInFile(problem, fields)),
+            ...row.notes.map((note) => t(note)),
+          ].join('\n'),
+          leading: row.geometry && row.area_ha ? <PlotShape geometry={row.geometry} /> : undefined,
+          trailing: <Badge {...LOOKS[formats.effectOf(row)]} />,
+          onPress: onAssign && row.area_ha ? () => setAssigning([row]) : undefined,
+        })}
+      />
+      {assigning && (
+        <ProducerDialog
+          onClose={() => setAssigning(undefined)}
+          onPick={(id) =>
+            onAssign?.(
+              assigning.map(({ line }) => line),
+              id ?? undefined,
+            )
+          }
+        />
+      )}
+    </>
+  );
+}

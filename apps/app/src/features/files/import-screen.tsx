@@ -1,0 +1,54 @@
+import type { ImportKind } from '@trace/formats/imports/kinds';
+import { useLocalSearchParams } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { sayError, t } from '~/i18n/t';
+import { pickFile } from '~/platform/pick-file';
+import { Card } from '~/ui/card';
+import { Screen } from '~/ui/screen';
+import { Empty } from '~/ui/states';
+import { Notice } from '~/ui/status';
+import { openFile, type OpenFile } from './import-file';
+import { ImportReview } from './import-review';
+import { IMPORTS } from './kinds';
+
+export function ImportScreen(): ReactNode {
+  const device = useDevice();
+  const params = useLocalSearchParams<{ kind: string; producer?: string; standard?: string }>();
+  const kind = (Object.hasOwn(IMPORTS, params.kind) ? params.kind : 'producers') as ImportKind;
+  const [file, setFile] = useState<OpenFile>();
+  const [failure, setFailure] = useState<string>();
+  const [isBusy, setBusy] = useState(false);
+
+  async function choose(): Promise<void> {
+    const picked = await pickFile();
+    if (!picked) return;
+    setFile(undefined);
+    setFailure(undefined);
+    setBusy(true);
+    await openFile(device, kind, picked).then(setFile, (error: unknown) => setFailure(sayError(error)));
+    setBusy(false);
+  }
+
+  const chooseFile = { label: t('Choose a file'), icon: FileUp, onPress: choose, busy: isBusy };
+  const given = { producer_id: params.producer, standard_id: params.standard };
+  if (file) return <ImportReview key={file.id} {...{ kind, file, given, chooseFile }} />;
+  return (
+    <Screen kind="form" title={t(IMPORTS[kind].title)} back={IMPORTS[kind].list}>
+      {failure && (
+        <Notice tone="bad" title={t('This file was not read')}>
+          {failure}
+        </Notice>
+      )}
+      <Card>
+        <Empty
+          icon={FileUp}
+          title={t('You see each row before anything is saved')}
+          text={t(IMPORTS[kind].about)}
+          action={chooseFile}
+        />
+      </Card>
+    </Screen>
+  );
+}

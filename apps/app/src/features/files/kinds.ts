@@ -1,0 +1,38 @@
+import { requirementCommands } from '@trace/domain/certification/requirements';
+import { recordPurchase } from '@trace/domain/lots/purchase';
+import { plotCommands } from '@trace/domain/plots/commands';
+import { producerCommands } from '@trace/domain/producers/commands';
+import { msg } from '~/i18n/t';
+
+export const IMPORTS = {
+  producers: {
+    title: msg('Import producers'),
+    about: msg(
+      'An Excel or CSV file with a code and a name for each member. Headers may be in English, French or Spanish.',
+    ),
+    list: '/producers',
+    command: producerCommands.create,
+  },
+  plots: {
+    title: msg('Import plots'),
+    about: msg(
+      'GeoJSON, KML, KMZ, GPX, WKT, a zipped Shapefile, or a spreadsheet with positions or ODK shapes.',
+    ),
+    list: '/plots',
+    command: plotCommands.create,
+  },
+  purchases: {
+    title: msg('Import purchases'),
+    about: msg(
+      "An Excel or CSV file with the producer's code, the date, the weight and the price of each purchase.",
+    ),
+    list: '/purchases',
+    command: recordPurchase,
+  },
+  checklist: {
+    title: msg('Import a checklist'),
+    about: msg('An Excel or CSV file with a code and a text for each requirement.'),
+    list: '/standards',
+    command: requirementCommands.create,
+  },
+};

@@ -1,0 +1,126 @@
+import { Readable } from 'node:stream';
+import { requirementCommands } from '@trace/domain/certification/requirements';
+import { input } from '@trace/domain/commands/input';
+import { FIELD_ROLES } from '@trace/domain/organizations/roles';
+import { refuse } from '@trace/domain/refusals';
+import { EXPORTS, MEDIA_TYPES, type ExportKind } from '@trace/formats/exports/kinds';
+import { checkSize, MAX_BYTES } from '@trace/formats/files/limits';
+import { IMPORT_KINDS } from '@trace/formats/imports/kinds';
+import { z } from 'zod';
+import type { App, Routes } from '../http/routes.ts';
+import type { Services } from '../services.ts';
+import { archiveOf } from './archive.ts';
+import { runTask } from './run-task.ts';
+
+const importQuery = z.strictObject({
+  name: z.string().max(200).default('The file'),
+  dry_run: z.stringbool().default(false).describe('Reads and checks the rows, and saves nothing.'),
+  consent_held: z.stringbool().optional().describe('States that the consent of these producers is held.'),
+  commodity_id: input.id.optional(),
+  facility_id: input.id.optional(),
+  producer_id: input.id.optional(),
+  standard_id: input.id.optional(),
+  currency: input.currency.optional(),
+  crs: z.string().max(4000).optional().describe('An EPSG code or a PROJ definition.'),
+  swap: z.stringbool().optional().describe('Whether latitude and longitude are the wrong way round.'),
+  decimal: z.enum(['.', ',']).optional(),
+  dates: z.enum(['dmy', 'mdy']).optional(),
+  columns: z.string().max(4000).optional().describe('JSON: the header of each field that is guessed wrong.'),
+});
+
+const reportSchema = z.object({
+  added: z.int(),
+  updated: z.int(),
+  unchanged: z.int(),
+  refused: z.int(),
+  columns: z.record(z.string(), z.string()),
+  rows: z
+    .array(
+      z.object({
+        line: z.int(),
+        title: z.string(),
+        notes: z.array(z.string()),
+        problems: z.array(z.object({ code: z.string(), message: z.string() })),
+      }),
+    )
+    .describe('Those with problems or notes.'),
+});
+
+function columnsIn(json = '{}'): Record<string, string | null> {
+  try {
+    return z.record(z.string(), z.string().nullable()).parse(JSON.parse(json));
+  } catch {
+    return refuse('field_invalid', { field: 'columns' });
+  }
+}
+
+function addImports(app: App, services: Services): void {
+  // The body is the file, whatever type the sender calls it.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
+  for (const kind of IMPORT_KINDS) {
+    app.post(
+      `/api/imports/${kind}`,
+      {
+        config: { access: kind === 'checklist' ? requirementCommands.create.roles : FIELD_ROLES },
+        bodyLimit: MAX_BYTES,
+        preParsing: async ({ headers }) => checkSize(Number(headers['content-length'])),
+        schema: {
+          summary: `Import ${kind} from the file that is the body`,
+          querystring: importQuery,
+          response: { 200: reportSchema },
+        },
+      },
+      async ({ caller, body, headers, query: { name, dry_run, columns, ...choices } }, reply) => {
+        if (headers['content-type']?.startsWith('multipart/'))
+          refuse('bad_request', { problem: 'send the file itself as the body, not a form' });
+        const bytes = body instanceof Uint8Array ? body : refuse('file_empty');
+        const report = await runTask(services, caller, {
+          import: { kind, bytes, name, dry_run, choices, columns: columnsIn(columns) },
+        });
+        return reply.type('application/json').send(report as never);
+      },
+    );
+  }
+}
+
+export const fileRoutes: Routes = (app, services) => {
+  void app.register(async (scope) => addImports(scope as unknown as App, services));
+
+  for (const kind of Object.keys(EXPORTS) as ExportKind[]) {
+    for (const format of EXPORTS[kind]) {
+      const querystring = z.object(
+        kind === 'registry'
+          ? {
+              without: z.string().max(2000).optional().describe('Headers to leave out, separated by commas.'),
+            }
+          : {},
+      );
+      app.get(
+        `/api/exports/${kind}.${format}`,
+        {
+          config: { access: ['admin', ...FIELD_ROLES] },
+          schema: { summary: `Export ${kind} as ${format}`, querystring },
+        },
+        async ({ caller, query }, reply) => {
+          const without = (query as { without?: string }).without?.split(',');
+          const file = await runTask(services, caller, { export: { kind, format, without } });
+          return reply
+            .type(MEDIA_TYPES[format])
+            .header('content-disposition', `attachment; filename="${kind}.${format}"`)
+            .send(file);
+        },
+      );
+    }
+  }
+
+  app.get(
+    '/api/exports/everything.zip',
+    { config: { access: ['admin'] }, schema: { summary: 'All records, the audit log and the photos' } },
+    ({ caller }, reply) =>
+      reply
+        .type('application/zip')
+        .header('content-disposition', 'attachment; filename="everything.zip"')
+        .send(Readable.from(archiveOf(services, caller), { objectMode: false })),
+  );
+};

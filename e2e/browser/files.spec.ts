@@ -1,0 +1,62 @@
+import { readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import { button, DESKTOP, expect, expectSynced, link, pick, test } from './fixtures.ts';
+
+test.use(DESKTOP);
+
+async function choose(page: Page, name: string, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file').click();
+  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}
+
+async function download(page: Page, label: string) {
+  const started = page.waitForEvent('download');
+  await button(page, label).click();
+  return readFileSync(await (await started).path());
+}
+
+test('a member list is imported, exported under a filter, and comes back unchanged', async ({
+  page,
+  signIn,
+  coop,
+}) => {
+  await signIn(['ims_manager', 'admin']);
+  await page.goto('/producers');
+  await link(page, 'Import').click();
+  const file =
+    'Membres 2026\n\nCode;Nom;Sexe;Lieu-dit\n001;Aya Koné;F;Touadji\n002;Yao;M;Méagui\n003;Awa;?;Méagui';
+  await choose(page, 'membres.csv', Buffer.from(file, 'latin1'));
+  await button(page, 'Change columns').click();
+  await pick(page, 'Lieu-dit', 'Village');
+  await page.getByRole('checkbox').click();
+  await button(page, 'Import 2 rows').click();
+  await expect(page.getByText('2 imported, 1 refused')).toBeVisible();
+  expect(String(await download(page, 'Download refused rows'))).toMatch(
+    /6,"Sexe: .*not one of.*,003,Awa,\?,Méagui/,
+  );
+  await expectSynced(page);
+  expect(await coop.api.list('producers')).toHaveLength(2);
+
+  await page.goto('/producers?village=Touadji');
+  await button(page, 'Export').click();
+  const workbook = await download(page, 'Excel (XLSX)');
+  await link(page, 'Import').click();
+  await choose(page, 'Producers.xlsx', workbook);
+  await expect(page.getByText('Producers.xlsx · 1 row')).toBeVisible();
+  await expect(page.getByText('Your records already hold everything in this file.')).toBeVisible();
+
+  await page.goto('/settings/files');
+  expect(String(await download(page, /^Everything in one archive/))).toContain('records/producers.jsonl');
+});
+
+test('the lists of purchases and lots export their rows', async ({ page, signIn, coop }) => {
+  const { code } = await coop.lot(await coop.buy(await coop.addProducer('=Aya'), 62.5));
+  await signIn(['ims_manager']);
+  for (const list of ['/purchases', '/lots']) {
+    await page.goto(list);
+    await button(page, 'Export').click();
+    const [, row] = String(await download(page, 'CSV')).split('\r\n');
+    expect(row.split(',')).toEqual(expect.arrayContaining([code, '62.5']));
+  }
+});

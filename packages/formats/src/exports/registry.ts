@@ -1,0 +1,108 @@
+import { dayIn } from '@trace/domain/calendar';
+import { centreOf } from '@trace/domain/plots/geometry';
+import type { Plot } from '@trace/domain/plots/records';
+import { sum, toKg } from '@trace/domain/quantity';
+import type { Tables } from '@trace/domain/records/registry';
+import { seasonOn } from '@trace/domain/seasons/periods';
+import { customFieldsOf } from '../imports/custom.ts';
+import { grouped, isLive, loadHeld, type Held } from '../imports/importer.ts';
+import { plain } from '../sheets/sheet.ts';
+import { writeXlsx, type Grid, type Value } from './grid.ts';
+import { REGISTRY_COLUMNS, type RegistryColumn } from './registry-columns.ts';
+
+type More = 'inspections' | 'users' | 'seasons';
+export type Registry = Held & { [Name in More]: Tables[Name][] };
+type Line = Partial<Record<RegistryColumn, Value>>;
+
+export async function loadRegistry(rowsOf: (table: keyof Registry) => Promise<unknown[]>): Promise<Registry> {
+  return {
+    ...(await loadHeld(
+      ['organizations', 'commodities', 'custom_fields', 'producers', 'plots', 'purchases'],
+      rowsOf,
+    )),
+    inspections: await rowsOf('inspections'),
+    users: await rowsOf('users'),
+    seasons: await rowsOf('seasons'),
+  } as Registry;
+}
+
+const hectares = (plots: readonly Plot[]): number => Number(sum(plots, ({ area_ha }) => area_ha).toFixed(4));
+
+/** A column that the product has no field for is filled from the producers' custom field of the same name. */
+export function writeRegistry(all: Registry, without: readonly string[] = []): Promise<Uint8Array> {
+  const season = seasonOn(
+    all.seasons,
+    dayIn(all.organizations[0]?.time_zone ?? 'UTC', new Date().toISOString()),
+  );
+  const plotsOf = grouped(all.plots.filter(isLive), ({ producer_id }) => producer_id);
+  const salesOf = grouped(
+    all.purchases.filter((sale) => isLive(sale) && season.starts <= sale.date && sale.date <= season.ends),
+    ({ producer_id }) => producer_id,
+  );
+  const inspectionsOf = grouped(
+    all.inspections.filter(({ state }) => state === 'approved'),
+    ({ producer_id }) => producer_id,
+  );
+  const names = new Map<string | null | undefined, string>(
+    [...all.users, ...all.commodities].map(({ id, name }) => [id, name]),
+  );
+  const customKeys = new Map(
+    Object.values(REGISTRY_COLUMNS)
+      .flat()
+      .map((column) => [
+        column,
+        customFieldsOf(all, 'producers').find(({ label }) => plain(label) === plain(column))?.key ?? '',
+      ]),
+  );
+
+  const columnsOf = (sheet: keyof typeof REGISTRY_COLUMNS): RegistryColumn[] =>
+    REGISTRY_COLUMNS[sheet].filter((column) => !without.includes(column));
+  const columns = { Farm: columnsOf('Farm'), Crop: columnsOf('Crop'), Unit: columnsOf('Unit') };
+  const tabs: Record<keyof typeof columns, Grid> = {
+    Farm: [columns.Farm],
+    Crop: [columns.Crop],
+    Unit: [columns.Unit],
+  };
+
+  for (const producer of all.producers.filter(isLive).sort((a, b) => (a.code < b.code ? -1 : 1))) {
+    const add = (sheet: keyof typeof tabs, given: Line): void => {
+      const line: Line = { 'Internal farm id': producer.code, ...given };
+      tabs[sheet].push(
+        columns[sheet].map((column) => line[column] ?? producer.custom?.[customKeys.get(column) ?? '']),
+      );
+    };
+    const [plots, sales] = [plotsOf.get(producer.id) ?? [], salesOf.get(producer.id) ?? []];
+    const crops = new Set([...plots, ...sales].map(({ commodity_id }) => commodity_id));
+    const inspection = inspectionsOf.get(producer.id)?.reduce((a, b) => (a.date > b.date ? a : b));
+    add('Farm', {
+      Village: producer.village,
+      Region: producer.region,
+      'Farm area (ha)': hectares(plots),
+      'Number of units': plots.length,
+      'Number of crops': crops.size,
+      'Operator name': producer.name,
+      Gender: producer.gender,
+      'Birth year': producer.birth_year,
+      Inspector: names.get(inspection?.inspector_id),
+      'Inspection date': inspection?.date,
+    });
+    for (const crop of crops) {
+      const isOfCrop = ({ commodity_id }: { commodity_id: string }): boolean => commodity_id === crop;
+      add('Crop', {
+        Crop: names.get(crop),
+        'Crop area (ha)': hectares(plots.filter(isOfCrop)),
+        'Sold to the group (kg)': toKg(sum(sales.filter(isOfCrop), ({ net_g }) => net_g)),
+      });
+    }
+    for (const plot of plots) {
+      const [Longitude, Latitude] = centreOf(plot).map((degrees) => Number(degrees.toFixed(6)));
+      add('Unit', {
+        'Unit id': plot.ref ?? plot.id,
+        'Unit area (ha)': hectares([plot]),
+        Latitude,
+        Longitude,
+      });
+    }
+  }
+  return writeXlsx(tabs);
+}

@@ -1,0 +1,52 @@
+import { requirementCommands } from '@trace/domain/certification/requirements';
+import { refuse } from '@trace/domain/refusals';
+import { msg } from '@trace/domain/text';
+import { RowReader } from '../sheets/row-reader.ts';
+import { guessColumns, type Field } from '../sheets/sheet.ts';
+import { readSpreadsheet } from '../sheets/spreadsheet.ts';
+import { isLive, needColumn, repeatGuard, saveChanges, type Importer } from './importer.ts';
+
+const FIELDS: Field[] = [
+  { key: 'code', label: msg('Code'), names: 'ref,reference,number,no,n°,id,numéro,código,número' },
+  {
+    key: 'text',
+    label: msg('Requirement'),
+    names:
+      'text,question,criterion,description,exigence,critère,texte,requisito,criterio,pregunta,texto,descripción',
+  },
+  { key: 'critical', label: msg('Critical'), names: 'mandatory,critique,obligatoire,crítico,obligatorio' },
+  { key: 'level', label: msg('Level'), names: 'niveau,nivel' },
+];
+
+export const checklistImporter: Importer = {
+  tables: ['standards', 'requirements'],
+  fields: () => FIELDS,
+  open: readSpreadsheet,
+  guess: ({ headers }, fields) => guessColumns(headers, fields),
+  plan({ sheet, columns, held, choices, newId }) {
+    for (const key of ['code', 'text']) needColumn(columns, FIELDS, key);
+    const { standard_id } = choices;
+    if (!held.standards.some(({ id }) => id === standard_id)) refuse('not_found', { field: 'standard_id' });
+    const read = new RowReader(sheet, columns, choices);
+    const noRepeat = repeatGuard(read, 'code');
+    const byCode = new Map(
+      held.requirements
+        .filter((item) => isLive(item) && item.standard_id === standard_id)
+        .map((item) => [item.code, item]),
+    );
+    return sheet.rows.map((row) => {
+      const checked = read.start(row);
+      const fields = {
+        standard_id,
+        code: read.code('code'),
+        text: read.text('text'),
+        critical: read.yesNo('critical'),
+        level: read.count('level'),
+      };
+      const stored = byCode.get(fields.code ?? '');
+      const changes = saveChanges(read, requirementCommands, stored?.id ?? newId(), fields, stored);
+      if (fields.code) noRepeat(fields.code);
+      return { ...checked, title: fields.code ?? '', summary: [fields.text], isNew: !stored, changes };
+    });
+  },
+};

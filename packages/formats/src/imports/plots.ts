@@ -1,0 +1,112 @@
+import { plotCommands } from '@trace/domain/plots/commands';
+import { boundsOf, partsOf, type PlotGeometry } from '@trace/domain/plots/geometry';
+import type { Plot } from '@trace/domain/plots/records';
+import { readPlotSheet } from '../plots/map-files.ts';
+import { guessPlotColumns, hasPlaces, PLOT_FIELDS, plotReader } from '../plots/read-plots.ts';
+import { RowReader } from '../sheets/row-reader.ts';
+import { customColumns, customFieldsOf, readCustom } from './custom.ts';
+import {
+  finder,
+  grouped,
+  isLive,
+  namedIn,
+  needColumn,
+  repeatGuard,
+  saveChanges,
+  type Importer,
+} from './importer.ts';
+
+/** Alike for a polygon and a multi-polygon of one part, which some formats cannot tell apart. */
+const placeOf = (geometry: PlotGeometry | null): string =>
+  JSON.stringify(geometry && (geometry.type === 'Point' ? geometry.coordinates : partsOf(geometry)));
+
+function meets(plot: Plot, geometry: PlotGeometry | null): boolean {
+  if (!geometry) return false;
+  const { west, south, east, north } = boundsOf(geometry);
+  return plot.west < east && west < plot.east && plot.south < north && south < plot.north;
+}
+
+export const plotImporter: Importer = {
+  tables: ['organizations', 'custom_fields', 'commodities', 'producers', 'plots'],
+  fields: (held) => [...PLOT_FIELDS, ...customColumns(held, 'plots', PLOT_FIELDS)],
+  open: readPlotSheet,
+  guess: guessPlotColumns,
+  plan({ sheet, columns, held, choices, newId, assigned }) {
+    if (!hasPlaces(sheet, columns)) needColumn({}, PLOT_FIELDS, columns.lat === undefined ? 'lat' : 'lng');
+    const read = new RowReader(sheet, columns, choices);
+    const producers = new Map(held.producers.map((producer) => [producer.id, producer]));
+    const byCode = finder(held.producers, ({ code }) => code);
+    const country = producers.get(choices.producer_id ?? '')?.country ?? held.organizations[0]?.country;
+    const readPlot = plotReader(sheet, read, {
+      ...choices,
+      country,
+      countryOf: (code) => byCode(code)?.country,
+    });
+    const commodityOf = namedIn(read, 'commodity', held.commodities, choices.commodity_id);
+    const customFields = customFieldsOf(held, 'plots');
+    const live = held.plots.filter(isLive);
+    const byPlace = grouped(live, ({ geometry }) => placeOf(geometry));
+    const byRef = grouped(live, ({ producer_id, ref }) => `${producer_id} ${ref}`);
+    // Map programs number the features of every file afresh, so such a number alone identifies no plot.
+    const isSerial = /^(feature id|fid|objectid)$/i.test(read.header('ref'));
+    const noRepeat = repeatGuard(read, 'ref');
+
+    /** A plot is the same one if two of its producer, its id and its place are. */
+    function find(
+      producerId: string | undefined,
+      ref: string | undefined,
+      geometry: PlotGeometry | null,
+    ): Plot | undefined {
+      const here = byPlace.get(placeOf(geometry)) ?? [];
+      const [own, named] = [
+        here.filter((plot) => plot.producer_id === producerId),
+        here.filter((plot) => (plot.ref ?? undefined) === ref),
+      ];
+      const exact = own.find((plot) => named.includes(plot));
+      const redrawn = ref
+        ? byRef.get(`${producerId} ${ref}`)?.find((plot) => !isSerial || meets(plot, geometry))
+        : undefined;
+      // Several producers' plots may be given by one point, such as their village's.
+      const handedOver = !producerId || (ref && geometry?.type !== 'Point') ? named[0] : undefined;
+      return exact ?? redrawn ?? own.find((plot) => !ref || !plot.ref) ?? handedOver;
+    }
+
+    return sheet.rows.map((row, index) => {
+      const { line, problems, notes, geometry, area_ha, ...plot } = readPlot(row, index);
+      const [ref, place] = [plot.hasOwnRef ? plot.ref : undefined, placeOf(geometry)];
+      const namedId =
+        assigned?.[line] ?? (plot.producer_code ? byCode(plot.producer_code)?.id : choices.producer_id);
+      const stored = find(namedId, ref, geometry);
+      const producer_id = namedId ?? (plot.producer_code ? undefined : stored?.producer_id);
+      const isPoint = geometry?.type === 'Point';
+      if (!stored && !isPoint && byPlace.get(place)?.some((other) => other.producer_id === producer_id))
+        read.blame('shape', 'plot_exists');
+      const fields = {
+        producer_id,
+        ref,
+        geometry: stored && placeOf(stored.geometry) === place ? undefined : geometry,
+        commodity_id: stored && !plot.commodity ? undefined : commodityOf(),
+        area_ha: isPoint ? area_ha : undefined,
+        planting_year: plot.planting_year,
+        trees: plot.trees,
+        custom: readCustom(read, customFields),
+      };
+      if (!producer_id && problems.length === 0)
+        read.blame('producer_code', plot.producer_code ? 'cell_names_nothing' : 'producer_missing');
+      const changes =
+        problems.length > 0 ? [] : saveChanges(read, plotCommands, stored?.id ?? newId(), fields, stored);
+      if (producer_id) noRepeat(stored?.id ?? `${producer_id} ${ref ?? place}`);
+      return {
+        line,
+        problems,
+        notes,
+        geometry,
+        area_ha,
+        title: plot.ref,
+        summary: [producers.get(producer_id ?? '')?.name],
+        isNew: !stored,
+        changes,
+      };
+    });
+  },
+};

@@ -1,0 +1,176 @@
+import { recordPurchase } from '@trace/domain/lots/purchase';
+import type { Purchase } from '@trace/domain/lots/records';
+import { toGrams } from '@trace/domain/quantity';
+import { msg } from '@trace/domain/text';
+import { COMMODITY_NAMES, PRODUCER_CODE_NAMES } from '../plots/read-plots.ts';
+import { RowReader, vocabulary } from '../sheets/row-reader.ts';
+import { guessColumns, plain, type Field } from '../sheets/sheet.ts';
+import { readSpreadsheet } from '../sheets/spreadsheet.ts';
+import { customColumns, customFieldsOf, readCustom } from './custom.ts';
+import {
+  changeOf,
+  finder,
+  grouped,
+  isLive,
+  namedIn,
+  needColumn,
+  repeatGuard,
+  type Importer,
+} from './importer.ts';
+
+const FIELDS: readonly Field[] = [
+  {
+    key: 'receipt_no',
+    label: msg('Receipt no'),
+    names:
+      'receipt,receipt number,reçu,n° reçu,no reçu,numéro reçu,recibo,n° recibo,no recibo,número recibo,ticket',
+  },
+  { key: 'date', label: msg('Date'), names: 'purchase date,date achat,fecha,fecha compra' },
+  {
+    key: 'producer_code',
+    label: msg('Producer code'),
+    names: `${PRODUCER_CODE_NAMES},code,código,producer,farmer,producteur,planteur,productor`,
+  },
+  { key: 'plot', label: msg('Plot id'), names: 'plot,parcelle,code parcelle,parcela' },
+  { key: 'commodity', label: msg('Commodity'), names: COMMODITY_NAMES },
+  {
+    key: 'facility',
+    label: msg('Facility'),
+    names: 'collection point,buying station,site,magasin,point de collecte,centro de acopio,bodega',
+  },
+  {
+    key: 'gross_kg',
+    label: msg('Gross kg'),
+    names: 'gross,gross weight,gross weight kg,poids brut,brut,peso bruto,bruto',
+  },
+  {
+    key: 'net_kg',
+    label: msg('Net kg'),
+    names:
+      'net,net weight,net weight kg,poids net,poids net kg,peso neto,peso neto kg,neto,weight,weight kg,kg,kilos,quantity,qty,poids,quantité,peso,cantidad',
+  },
+  { key: 'unit', label: msg('Weight unit'), names: 'unit,unité,unidad' },
+  {
+    key: 'price_per_kg',
+    label: msg('Price per kg'),
+    names:
+      'price kg,unit price,price,prix par kg,prix kg,prix au kg,prix unitaire,prix,precio por kg,precio kg,precio unitario,precio',
+  },
+  { key: 'currency', label: msg('Currency'), names: 'devise,monnaie,moneda' },
+  { key: 'grade', label: msg('Grade'), names: 'quality,qualité,calidad' },
+  { key: 'paid', label: msg('Paid'), names: 'payé,pagado' },
+  { key: 'lot_code', label: msg('Lot code') },
+];
+
+const KILOGRAMS = vocabulary({ kg: 'kgs,kilo,kilos,kilogram,kilograms,kilogramme,kilogrammes,kilogramos' });
+const OTHER_MEASURE =
+  /\b(t|mt|tons?|tonnes?|toneladas?|lbs?|libras?|pounds?|qq|quintal|quintales|bags?|sacs?|sacos?|g|l)\b/i;
+
+/** A price goes with its weight's unit, so other units are refused and never converted. */
+function kilogramsIn(read: RowReader, key: string): number | undefined {
+  const unit = read.unit(key) ?? read.text('unit') ?? OTHER_MEASURE.exec(read.header(key))?.[0];
+  if (unit && !KILOGRAMS.has(plain(unit))) return read.blame(key, 'cell_unit_unknown', { value: unit });
+  return read.number(key, true);
+}
+
+type Deal = Partial<
+  Pick<Purchase, 'producer_id' | 'commodity_id' | 'date' | 'net_g' | 'price_per_kg' | 'currency'>
+>;
+const termsOf = (deal: Deal): string =>
+  [
+    deal.producer_id,
+    deal.commodity_id,
+    deal.date,
+    deal.net_g,
+    Number(deal.price_per_kg),
+    deal.currency,
+  ].join();
+
+export const purchaseImporter: Importer = {
+  tables: ['custom_fields', 'commodities', 'facilities', 'producers', 'plots', 'purchases', 'lots'],
+  fields: (held) => [...FIELDS, ...customColumns(held, 'purchases', FIELDS)],
+  open: readSpreadsheet,
+  guess: ({ headers }, fields) => guessColumns(headers, fields),
+  plan({ sheet, columns, held, choices, newId }) {
+    for (const key of ['producer_code', 'date', 'net_kg', 'price_per_kg']) needColumn(columns, FIELDS, key);
+    const read = new RowReader(sheet, columns, choices);
+    const byCode = finder(held.producers, ({ code }) => code);
+    const plotOf = finder(held.plots.filter(isLive), ({ producer_id, ref }) => `${producer_id} ${ref}`);
+    const commodityOf = namedIn(read, 'commodity', held.commodities, choices.commodity_id);
+    const facilityOf = namedIn(read, 'facility', held.facilities, choices.facility_id);
+    const customFields = customFieldsOf(held, 'purchases');
+    const lotCodes = new Map(held.lots.map(({ id, code }) => [id, code]));
+    const byLot = grouped(held.purchases, ({ lot_id }) => lotCodes.get(lot_id) ?? lot_id);
+    const byReceipt = grouped(held.purchases, ({ id, receipt_no }) => receipt_no ?? id);
+    const unmatched = grouped(held.purchases, termsOf);
+    const noRepeat = repeatGuard(read, 'receipt_no');
+
+    /** Each stored purchase answers for one row, so two like sales on one day stay two. */
+    function takeAlike(terms: string, receipt_no: string | undefined): Purchase | undefined {
+      const alike = unmatched.get(terms) ?? [];
+      const index = alike.findIndex((purchase) => !receipt_no || !purchase.receipt_no);
+      return index < 0 ? undefined : alike.splice(index, 1)[0];
+    }
+
+    return sheet.rows.map((row) => {
+      const checked = read.start(row);
+      const code = read.code('producer_code');
+      const producer =
+        byCode(code) ?? read.blame('producer_code', code ? 'cell_names_nothing' : 'field_required');
+      const plot = read.code('plot');
+      const net_kg = kilogramsIn(read, 'net_kg');
+      const priceUnit = OTHER_MEASURE.exec(read.header('price_per_kg'))?.[0];
+      if (priceUnit) read.blame('price_per_kg', 'cell_unit_unknown', { value: priceUnit });
+      const price = read.number('price_per_kg');
+      const data = {
+        id: newId(),
+        lot_id: newId(),
+        lot_code: read.code('lot_code')?.toUpperCase(),
+        receipt_no: read.code('receipt_no')?.toUpperCase(),
+        date: read.day('date') ?? read.blame('date', 'field_required'),
+        producer_id: producer?.id,
+        plot_id:
+          plot && producer
+            ? (plotOf(`${producer.id} ${plot}`)?.id ?? read.blame('plot', 'cell_names_nothing'))
+            : undefined,
+        commodity_id: commodityOf(),
+        facility_id: facilityOf(),
+        net_kg,
+        gross_kg: kilogramsIn(read, 'gross_kg') ?? net_kg,
+        price_per_kg: price === undefined ? undefined : String(Number(price.toPrecision(15))),
+        currency: (read.text('currency') ?? choices.currency)?.toUpperCase(),
+        grade: read.text('grade'),
+        paid: read.yesNo('paid'),
+        custom: readCustom(read, customFields),
+      };
+      // The CFA is two currencies, XOF and XAF.
+      if (data.currency === 'CFA') read.blame('currency', 'cell_not_understood');
+      const change = changeOf(read, recordPurchase, { ...data, gross_kg: data.gross_kg ?? 1 });
+      if (data.receipt_no) noRepeat(data.receipt_no);
+
+      const terms = termsOf({ ...data, net_g: toGrams(net_kg ?? 0) });
+      const named = (byReceipt.get(data.receipt_no ?? '') ?? byLot.get(data.lot_code ?? ''))?.[0];
+      if (named)
+        unmatched.set(
+          termsOf(named),
+          (unmatched.get(termsOf(named)) ?? []).filter((other) => other !== named),
+        );
+      if (named && termsOf(named) !== terms && checked.problems.length === 0)
+        read.blame('receipt_no', 'purchase_differs');
+      const stored = named ?? takeAlike(terms, data.receipt_no);
+      const summary = [
+        data.date,
+        net_kg && `${net_kg} kg`,
+        price && `${price} ${data.currency ?? ''}`,
+        data.receipt_no,
+      ];
+      return {
+        ...checked,
+        title: producer?.name ?? code ?? '',
+        summary,
+        isNew: !stored,
+        changes: stored ? [] : [change],
+      };
+    });
+  },
+};
