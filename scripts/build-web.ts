@@ -61,7 +61,7 @@ async function addServiceWorker(): Promise<void> {
     swDest: join(DRAFT, 'service-worker.js'),
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(t|api|auth)\//, /^\/(health|openapi\.json)$/],
+    navigateFallbackDenylist: [/^\/(t|01|api|auth)\//, /^\/(health|openapi\.json)$/],
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     sourcemap: false,

@@ -3,6 +3,7 @@ import { ORG_TYPES } from '@trace/domain/organizations/records';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { readConfig } from './config.ts';
 import { checkCommand } from './files/check-command.ts';
+import { addForestCommands } from './eudr/cli.ts';
 import { runTask } from './operator/channel.ts';
 import { serve } from './serve.ts';
 
@@ -77,6 +78,7 @@ program
   );
 
 program.addCommand(checkCommand());
+addForestCommands(program, dataOption, jsonOption);
 
 const STORE_FILES = [
   ['backup', 'backUp', 'write all records and photos to one file, also while serving', 'Backed up'],

@@ -1,6 +1,7 @@
 import { markOverdueActions, passOnRetirements } from './certification/jobs.ts';
 import { backUpNightly } from './backup/automatic.ts';
 import { vacuumGrownTables } from './database/upkeep.ts';
+import { screenDuePlots } from './eudr/screenings.ts';
 import { flagUnmatchedReceipts } from './lots/unmatched-receipts.ts';
 import { forgetOldCounts } from './http/shared-rate-limit.ts';
 import { refreshFlags } from './monitoring/flags.ts';
@@ -26,6 +27,7 @@ const JOBS: readonly Job[] = [
   { name: 'erasures', everyMinutes: 5, run: finishErasures },
   { name: 'expired secrets', everyMinutes: 60, run: ({ db }) => forgetExpiredSecrets(db) },
   { name: 'old request counts', everyMinutes: 60, run: ({ db }) => forgetOldCounts(db) },
+  { name: 'screening', everyMinutes: 5, run: async (services) => void (await screenDuePlots(services)) },
   { name: 'backup', everyMinutes: 30, run: backUpNightly },
   { name: 'members', everyMinutes: 2, run: async ({ identity }) => identity.hosted?.syncMembers() },
   { name: 'feature flags', everyMinutes: 10, run: refreshFlags },

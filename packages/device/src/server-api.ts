@@ -64,7 +64,21 @@ export class ServerApi {
     }
   }
 
-  async send<Result>(method: string, path: string, body?: object): Promise<Result> {
+  getFile(path: string): Promise<Uint8Array> {
+    return this.send(
+      'GET',
+      path,
+      undefined,
+      async (response) => new Uint8Array(await response.arrayBuffer()),
+    );
+  }
+
+  async send<Result>(
+    method: string,
+    path: string,
+    body?: object,
+    read = (response: Response): Promise<unknown> => response.json(),
+  ): Promise<Result> {
     const token = await this.#address.token?.();
     const json = body && JSON.stringify(body);
     const zipped = json && json.length > ZIP_FROM ? gzipSync(strToU8(json), { level: 3 }) : undefined;
@@ -85,7 +99,7 @@ export class ServerApi {
         signal: abort.signal,
       });
       isOk = response.ok;
-      answer = (await response.json()) as typeof answer;
+      answer = (await (isOk ? read(response) : response.json())) as typeof answer;
     } catch (cause) {
       throw new Unreachable('The server cannot be reached.', { cause });
     } finally {

@@ -222,6 +222,19 @@ export const CATALOGUE = {
     msg('No transfer of this lot has arrived yet. It is received as soon as the sender syncs.'),
   ),
 
+  // EUDR
+  geolocation_incomplete: rule(msg('The geolocation file would be incomplete. {{missing}}.')),
+  not_ready: rule(msg('The lot is not ready for a statement. {{missing}}.')),
+  geolocation_in_parts: rule(
+    msg('The geolocation file is over the limits of one statement. Ask for part 1 to {{parts}}.'),
+  ),
+  boundary_too_fine: rule(msg('Plot {{plot}} is too narrow to be written at 6 decimals. Map it again.')),
+  not_an_intake: rule(msg('Lot {{code}} was not taken in from a supplier, so its plots are already traced.')),
+  not_dispatched: rule(msg('Dispatch lot {{code}} first.')),
+  certificate_not_valid: rule(msg('The certificate is not valid today. Ask the supplier for a current one.')),
+  plot_changed_meanwhile: rule(msg('The plot was edited meanwhile. Look at its screening again.')),
+  supplier_plot_unfit: rule(msg('Plot {{plot}}: {{problem}} Ask the supplier for a corrected file.')),
+
   // Certification
   certified_needs_inspection: rule(
     msg('Certified needs an approved inspection from the last 12 months, with no critical failure.'),

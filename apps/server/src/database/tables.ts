@@ -5,6 +5,7 @@ import type { Provenance } from '@trace/domain/records/record-type';
 import type { Tables as RecordTables } from '@trace/domain/records/registry';
 import type { Details, RefusalCode } from '@trace/domain/refusals';
 import type { Generated } from 'kysely';
+import type { EudrTables } from '../eudr/tables.ts';
 
 /** One entry of the audit log. */
 export interface LoggedChange {
@@ -82,4 +83,4 @@ export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & Requir
     agreed_at: string;
   };
   server_settings: { name: string; value: string };
-};
+} & EudrTables;

@@ -7,6 +7,8 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import { sql } from 'kysely';
 import { certificationRoutes } from '../certification/routes.ts';
 import { fileRoutes } from '../files/routes.ts';
+import { epcisRoutes } from '../eudr/epcis-routes.ts';
+import { eudrRoutes } from '../eudr/routes.ts';
 import { lotRoutes } from '../lots/routes.ts';
 import { monitoringRoutes } from '../monitoring/routes.ts';
 import { directoryRoutes } from '../organizations/directory.ts';
@@ -48,6 +50,8 @@ const ROUTES: readonly Routes[] = [
   photoRoutes,
   recordRoutes,
   certificationRoutes,
+  eudrRoutes,
+  epcisRoutes,
   directoryRoutes,
   memberRoutes,
   producerRoutes,

@@ -1,7 +1,7 @@
 import { DISCLOSURES, type Disclosure } from '@trace/domain/organizations/records';
 import type { Plot } from '@trace/domain/plots/records';
 import { originShares, type TraceNode } from '@trace/domain/lots/trace';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { v5 as uuidFromName } from 'uuid';
 import { enterOrg, type OrgTransaction } from '../database/database.ts';
 import type { Upstream, UpstreamNode } from './trace.ts';
@@ -44,6 +44,22 @@ export function firstLotsOf({ root, graph }: Upstream): FirstLot[] {
 export const pseudonymFor = (buyerOrgId: string, plotId: string): string =>
   uuidFromName(`${buyerOrgId} ${plotId}`, uuidFromName.URL);
 
+/**
+ * Rows of `plot_id` and `lot_ids`. A purchase that names no plot stands for all its producer's plots of that
+ * commodity, and archiving one later does not take it out of goods already bought.
+ */
+export const plotsOfPurchases = (ownerId: string, lotIds: readonly string[]): RawBuilder<unknown> => sql`
+  select plot_id, json_agg(lot_id) as lot_ids from (
+    select bought.lot_id, coalesce(bought.plot_id, any_plot.id) as plot_id
+    from unnest(${lotIds}::uuid[]) as wanted (id)
+    cross join lateral (select * from purchases where org_id = ${ownerId} and lot_id = wanted.id offset 0) bought
+    left join lateral (
+      select id from plots
+      where bought.plot_id is null and org_id = ${ownerId} and producer_id = bought.producer_id
+        and commodity_id = bought.commodity_id and (deleted_at is null or deleted_at > bought.created_at) offset 0
+    ) any_plot on true
+  ) pairs group by plot_id`;
+
 export interface DisclosedPlot extends Pick<Plot, 'id' | 'geometry' | 'area_ha'> {
   /** The purchases that came from it, or that name no plot of its producer's. */
   lots: FirstLot[];
@@ -61,17 +77,8 @@ export async function readDisclosedPlots(
     await enterOrg(tx, ownerId);
     const byId = new Map(lots.map((lot) => [lot.lotId, lot]));
     const { rows } = await sql<Omit<DisclosedPlot, 'lots'> & { lot_ids: string[] }>`
-      select plot.*, used.lot_ids from (
-        select plot_id, json_agg(lot_id) as lot_ids from (
-          select bought.lot_id, coalesce(bought.plot_id, any_plot.id) as plot_id
-          from unnest(${[...byId.keys()]}::uuid[]) as wanted (id)
-          cross join lateral (select * from purchases where org_id = ${ownerId} and lot_id = wanted.id offset 0) bought
-          left join lateral (
-            select id from plots
-            where bought.plot_id is null and org_id = ${ownerId} and producer_id = bought.producer_id and deleted_at is null offset 0
-          ) any_plot on true
-        ) pairs group by plot_id
-      ) used, lateral (select id, geometry, area_ha from plots where org_id = ${ownerId} and id = used.plot_id offset 0) plot
+      select plot.*, used.lot_ids from (${plotsOfPurchases(ownerId, [...byId.keys()])}) used,
+        lateral (select id, geometry, area_ha from plots where org_id = ${ownerId} and id = used.plot_id offset 0) plot
       where plot.geometry -> 'coordinates' <> '[]' -- An erased plot has no boundary.`.execute(tx);
     for (const { id, lot_ids, ...plot } of rows)
       found.push({

@@ -1,5 +1,6 @@
 import { backUp, type Tally } from '../backup/backup.ts';
 import { restore } from '../backup/restore.ts';
+import { addDataset, listDatasets, removeDataset } from '../eudr/datasets.ts';
 import { createOrganization } from '../organizations/create.ts';
 import type { Services } from '../services.ts';
 import { issueToken } from '../sign-in/credentials.ts';
@@ -24,6 +25,9 @@ export const TASKS = {
   },
   backUp: (services: Services, file: string): Promise<Tally> => backUp(services, file),
   restore,
+  addDataset,
+  listDatasets,
+  removeDataset,
   verify: ({ db }: Services): Promise<Verdict> => verify(db),
 };
 

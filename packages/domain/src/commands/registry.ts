@@ -1,5 +1,6 @@
 import { CERTIFICATION_COMMANDS } from '../certification/commands.ts';
 import { CUSTOM_FIELD_COMMANDS } from '../custom-fields/commands.ts';
+import { EUDR_COMMANDS } from '../eudr/commands.ts';
 import { LOT_COMMANDS } from '../lots/commands.ts';
 import { ORGANIZATION_COMMANDS } from '../organizations/commands.ts';
 import { plotCommands } from '../plots/commands.ts';
@@ -20,6 +21,7 @@ export const COMMANDS: readonly Command[] = [
   ...PROJECT_COMMANDS,
   ...Object.values(plotCommands),
   ...LOT_COMMANDS,
+  ...EUDR_COMMANDS,
   ...CERTIFICATION_COMMANDS,
   ...Object.values(seasonCommands),
 ];

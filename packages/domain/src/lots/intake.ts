@@ -1,9 +1,17 @@
 import { z } from 'zod';
-import { NO_CLAIM } from '../certification/claims.ts';
+import { standards } from '../certification/records.ts';
 import { defineCommand } from '../commands/command.ts';
 import { input } from '../commands/input.ts';
 import { needLive } from '../commands/references.ts';
 import { customInput, readCustomFields, settleCustom } from '../custom-fields/values.ts';
+import {
+  declareCertificate,
+  declarePlots,
+  statementNumbersInput,
+  supplierCertificateInput,
+  supplierPlotsInput,
+} from '../eudr/declaration.ts';
+import { statements } from '../eudr/records.ts';
 import { commodities, facilities } from '../organizations/records.ts';
 import { LOT_ROLES } from '../organizations/roles.ts';
 import { toGrams } from '../quantity.ts';
@@ -11,7 +19,8 @@ import { createLot, lotCodeInput, measuresInput, readNewLot } from './ledger.ts'
 
 export const intakeLot = defineCommand({
   type: 'lot.intake',
-  summary: 'Takes in goods from a supplier outside the platform, with unknown origin and no claim.',
+  summary:
+    'Takes in goods from a supplier outside the platform, with any plots and certificate that it declares.',
   schema: z.strictObject({
     lot_id: input.id,
     lot_code: lotCodeInput.nullish(),
@@ -22,9 +31,13 @@ export const intakeLot = defineCommand({
     grade: input.code.nullish(),
     ...measuresInput,
     custom: customInput,
+    plots: supplierPlotsInput.nullish(),
+    certificate: supplierCertificateInput.nullish(),
+    statements: z.array(statementNumbersInput).max(2000).nullish(),
   }),
   roles: LOT_ROLES,
   module: 'traceability',
+  personal: ['plots'],
   makes: ({ lot_id }) => [lot_id],
   withCodes: (data, newLotCode) => ({ ...data, lot_code: data.lot_code ?? newLotCode() }),
   reads(data, view) {
@@ -32,19 +45,22 @@ export const intakeLot = defineCommand({
     view.get(facilities, data.facility_id);
     view.get(commodities, data.commodity_id);
     readCustomFields(view);
+    if (data.certificate) view.all(standards);
   },
-  decide({ lot_id, lot_code, qty, ...goods }, context) {
+  decide({ lot_id, lot_code, qty, plots, certificate, statements: filed, ...goods }, context) {
     context.workAt(goods.facility_id);
     needLive(context, facilities, goods.facility_id, 'facility_id', { lot_id });
     needLive(context, commodities, goods.commodity_id, 'commodity_id', { lot_id });
     createLot(context, {
       ...goods,
-      ...NO_CLAIM,
+      ...declareCertificate(context, lot_id, certificate),
       id: lot_id,
       code: lot_code,
       qty_g: toGrams(qty),
       custom: settleCustom(context, 'lots', goods.custom),
       made_by: 'intake',
     });
+    if (plots) declarePlots(context, lot_id, plots);
+    for (const numbers of filed ?? []) context.insert(statements, { ...numbers, lot_id });
   },
 });

@@ -1,6 +1,16 @@
 /** What a lot's QR holds. The id is random, so public pages cannot be found by counting. */
 export const publicPageUrl = (publicUrl: string, lotId: string): string => `${publicUrl}/t/${lotId}`;
 
+/** What GS1 allows as a batch number. */
+const GS1_BATCH = /^[\w!"%&'()*+,./:;<=>?-]{1,20}$/;
+
+/** The GS1 Digital Link of a product's lot, or else its public page. */
+export const lotUrl = (publicUrl: string, lot: { id: string; code: string; gtin?: string | null }): string =>
+  lot.gtin && GS1_BATCH.test(lot.code)
+    ? `${publicUrl}/01/${lot.gtin.padStart(14, '0')}/10/${encodeURIComponent(lot.code)}`
+    : publicPageUrl(publicUrl, lot.id);
+
+const DIGITAL_LINK = /\/01\/\d{14}\/10\/((?:[^/?#%]|%[2-7][0-9a-f])+)/i;
 const LOT_ID = /(?:^|\/t\/)([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})(?:[/?#]|$)/i;
 
 /** Reads what a scanner or a person entered: a label's address, a bare id, or a lot code. */
@@ -8,7 +18,9 @@ export function readLabel(
   text: string,
 ): { lot_id: string; lot_code?: undefined } | { lot_id?: undefined; lot_code: string } {
   const id = LOT_ID.exec(text.trim())?.[1];
-  return id ? { lot_id: id.toLowerCase() } : { lot_code: text.trim().toUpperCase() };
+  const batch = DIGITAL_LINK.exec(text.trim())?.[1];
+  const code = batch ? decodeURIComponent(batch) : text.trim();
+  return id ? { lot_id: id.toLowerCase() } : { lot_code: code.toUpperCase() };
 }
 
 /** No 0, 1, I, L, O or U: nothing that a worn label or a hurried reader confuses. */

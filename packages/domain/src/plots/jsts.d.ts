@@ -45,3 +45,9 @@ declare module 'jsts/org/locationtech/jts/operation/overlay/OverlayOp.js' {
   const OverlayOp: { intersection(one: Geometry, other: Geometry): Geometry };
   export default OverlayOp;
 }
+
+declare module 'jsts/org/locationtech/jts/operation/buffer/BufferOp.js' {
+  import type Geometry from 'jsts/org/locationtech/jts/geom/Geometry.js';
+  const BufferOp: { bufferOp(geometry: Geometry, distance: number): Geometry };
+  export default BufferOp;
+}

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { correctiveActions, exceptions, findings, inspections, standings } from '../certification/records.ts';
 import { defineCommand, type Books } from '../commands/command.ts';
 import { input } from '../commands/input.ts';
+import { overrules } from '../eudr/records.ts';
 import { lots, purchases, recalls } from '../lots/records.ts';
 import { plots } from '../plots/records.ts';
 import { attendances, participants } from '../projects/records.ts';
@@ -42,6 +43,11 @@ export const HOLDINGS: readonly Holding[] = [
       photo_key: null,
       custom: {},
     },
+    true,
+  ),
+  holding(
+    overrules,
+    { geometry: { type: 'MultiPolygon', coordinates: [] }, reason: GONE, photo_keys: [] },
     true,
   ),
   holding(purchases, { custom: {} }),

@@ -1,5 +1,6 @@
 import { CERTIFICATION_RECORDS, standings } from '../certification/records.ts';
 import { customFields } from '../custom-fields/records.ts';
+import { EUDR_RECORDS } from '../eudr/records.ts';
 import { LOT_RECORDS } from '../lots/records.ts';
 import { ORGANIZATION_RECORDS } from '../organizations/records.ts';
 import { plots } from '../plots/records.ts';
@@ -21,6 +22,7 @@ export const RECORDS = [
   ...LOT_RECORDS,
   ...PROJECT_RECORDS,
   erasures,
+  ...EUDR_RECORDS,
 ] as const;
 
 type Declared = (typeof RECORDS)[number];

@@ -6,6 +6,7 @@ import { useWorkplace, usualChoice } from '~/data/workplace';
 import { CustomInputs } from '~/features/custom-fields/fields';
 import { DraftNotice, FormFailure, NumberField, PickerField, saveAction, TextField } from '~/forms/fields';
 import { ListedField } from '~/forms/list-fields';
+import { SupplierFields } from '~/features/eudr/supplier-fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { entryUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -30,7 +31,7 @@ export function IntakeScreen(): ReactNode {
     <Screen
       kind="form"
       title={t('Take in from a supplier')}
-      subtitle={t('Of unknown origin, and with no claim')}
+      subtitle={t('Of unknown origin and with no claim, unless the supplier declares them')}
       back="/stock"
       primary={saveAction(form, t('Take in'))}
     >
@@ -65,6 +66,7 @@ export function IntakeScreen(): ReactNode {
         <MeasureFields form={form} />
         <CustomInputs form={form} host="lots" />
       </Card>
+      <SupplierFields form={form} />
       <FormFailure form={form} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { publicPageUrl } from '@trace/domain/lots/label';
+import { lotUrl, publicPageUrl } from '@trace/domain/lots/label';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -21,7 +21,7 @@ export function LotLabel({ lot }: { lot: LotRow }): ReactNode {
       <View style={styles.label}>
         <View role="img" aria-label={t('QR label of lot {{code}}', { code: lot.code })}>
           <QRCode
-            value={usePublicPage(lot.id)}
+            value={lotUrl(useSyncStatus().publicUrl ?? '', lot)}
             size={208}
             quietZone={12}
             color={PAPER.ink}

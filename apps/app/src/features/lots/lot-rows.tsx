@@ -12,6 +12,7 @@ export interface LotRow extends Omit<Lot & LocalColumns, 'sources'> {
   commodity: string | null;
   facility: string | null;
   producer: string | null;
+  gtin: string | null;
 }
 
 const COLUMNS = [
@@ -41,7 +42,15 @@ export function selectLots(db: LocalDb): SelectQueryBuilder<Tables, 'lots' | 'pr
       'commodities.name as commodity',
       'facilities.name as facility',
       'producers.name as producer',
-    ]) as never;
+    ])
+    .select((lot) =>
+      lot
+        .selectFrom('products')
+        .select('gtin')
+        .whereRef('products.commodity_id', '=', 'lots.commodity_id')
+        .where('products.deleted_at', 'is', null)
+        .as('gtin'),
+    ) as never;
 }
 
 export const useLot = (id: string | null | undefined): LotRow | null | undefined =>

@@ -11,6 +11,9 @@ import { Linking } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
 import { ClaimBadges } from '~/features/certification/claim-badges';
 import { LotFields } from '~/features/custom-fields/lot-fields';
+import { LotEudr } from '~/features/eudr/lot-eudr';
+import { useHasEudr } from '~/features/eudr/queries';
+import { SupplierDeclaration } from '~/features/eudr/supplier-declaration';
 import { SyncBadge } from '~/features/sync/sync-badge';
 import { dotted, formatDay, formatQuantity, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -30,7 +33,7 @@ import { HoldNotices } from './recalls/hold-notices';
 import { DispatchDialog, TransferDialog } from './send-dialogs';
 import { Downstream, Upstream } from './trace/trace-views';
 
-type View = 'upstream' | 'downstream' | 'history' | 'label';
+type View = 'upstream' | 'downstream' | 'history' | 'eudr' | 'label';
 
 function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): ReactNode {
   const { facility } = useWorkplace();
@@ -63,6 +66,7 @@ function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): React
 
 function LotPage({ lot }: { lot: LotRow }): ReactNode {
   const [{ can, ownFacilities }, publicPage] = [useWorkplace(), usePublicPage(lot.id)];
+  const eudr = useHasEudr() ? [{ value: 'eudr' as const, label: t('EUDR') }] : [];
   const [view, setView] = useState<View>('upstream');
   const [sending, setSending] = useState<'transfer' | 'dispatch'>();
   const worksAt = (facilityId: string | null): boolean =>
@@ -90,6 +94,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
       {lot.hold_ids.length > 0 && <HoldNotices recallIds={lot.hold_ids} />}
       <Summary lot={lot} worksHere={worksAt(lot.facility_id)} />
       <LotFields lot={lot} mayEdit={worksAt(lot.facility_id)} />
+      {lot.made_by === 'intake' && <SupplierDeclaration lotId={lot.id} />}
       <Tabs
         value={view}
         onChange={setView}
@@ -97,11 +102,13 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
           { value: 'upstream', label: t('Upstream') },
           { value: 'downstream', label: t('Downstream') },
           { value: 'history', label: t('History') },
+          ...eudr,
           { value: 'label', label: t('Label') },
         ]}
       />
       {view === 'upstream' && <Upstream lot={lot} />}
       {view === 'downstream' && <Downstream lot={lot} />}
+      {view === 'eudr' && <LotEudr lot={lot} />}
       {view === 'history' && <LotHistory lot={lot} />}
       {view === 'label' && <LotLabel lot={lot} />}
       {view === 'label' && (

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { BlendWarning } from '~/features/certification/claim-badges';
+import { BlendReadiness } from '~/features/eudr/blend-readiness';
 import { useField } from '~/forms/fields';
 import type { Form } from '~/forms/use-form';
 import { t } from '~/i18n/t';
@@ -46,7 +47,7 @@ export function StockInputs({
   stock: LotRow[];
   title?: string;
   /** For inputs that will be mixed: what else is in the mix. */
-  mixedWith?: readonly Pick<LotRow, 'claims'>[];
+  mixedWith?: readonly Pick<LotRow, 'id' | 'claims'>[];
 }): ReactNode {
   const [isChoosing, setChoosing] = useState(false);
   const inputs = form.state.watch('inputs') as InputLine[];
@@ -67,6 +68,9 @@ export function StockInputs({
         onChoose={() => setChoosing(true)}
       />
       {mixedWith && <BlendWarning parts={[...mixedWith, ...stock.filter(({ id }) => typed.has(id))]} />}
+      {mixedWith && (
+        <BlendReadiness lotIds={[...new Set([...mixedWith.map(({ id }) => id), ...typed.keys()])]} />
+      )}
       {isChoosing && (
         <LotChooser
           lots={stock}

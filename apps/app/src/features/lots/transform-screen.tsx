@@ -8,6 +8,7 @@ import { newId, useNewId } from '~/data/ids';
 import { remember, useWorkplace, usualChoice } from '~/data/workplace';
 import { BlendWarning } from '~/features/certification/claim-badges';
 import { DraftNotice, FormFailure, saveAction, useField } from '~/forms/fields';
+import { BlendReadiness } from '~/features/eudr/blend-readiness';
 import { useCommandForm } from '~/forms/use-command-form';
 import { formatQuantity, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -107,6 +108,7 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
         />
       </Card>
       <BlendWarning parts={parts} />
+      <BlendReadiness lotIds={inputs.map(({ lot_id }) => lot_id)} />
       <FormFailure form={form} />
       {isChoosing && (
         <LotChooser

@@ -7,6 +7,7 @@ import User from 'lucide-react-native/icons/user';
 import { useMemo, type ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
 import { useCustomFacts } from '~/features/custom-fields/fields';
+import { PlotScreening } from '~/features/eudr/plot-screening';
 import { MapView } from '~/features/map/map-view';
 import { Photo } from '~/features/photos/photo';
 import { useProducer } from '~/features/producers/queries';
@@ -54,6 +55,7 @@ function PlotPage({ plot }: { plot: Plot & LocalColumns }): ReactNode {
         />
         {plot.photo_key && <Photo photoKey={plot.photo_key} />}
       </Card>
+      <PlotScreening id={plot.id} isSynced={plot.sync_state === 'synced'} />
       {producer && (
         <Card list>
           <Item

@@ -3,11 +3,13 @@ import { plotCommands } from '@trace/domain/plots/commands';
 import FileUp from 'lucide-react-native/icons/file-up';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import MapIcon from 'lucide-react-native/icons/map';
+import TreePine from 'lucide-react-native/icons/tree-pine';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useCustomFilters } from '~/features/custom-fields/filters';
+import { useHasEudr } from '~/features/eudr/queries';
 import { dotted, formatHectares } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { namedOptions } from '~/ui/choice';
@@ -69,6 +71,7 @@ export function PlotsScreen(): ReactNode {
       actions={[
         { label: t('Show on a map'), icon: MapIcon, href: '/plots/map' },
         can(plotCommands.create) && { label: t('Import'), icon: FileUp, href: '/import/plots' },
+        useHasEudr() && { label: t('Plot quality'), icon: TreePine, href: '/plots/quality' },
       ]}
       records="plots"
       params={params}

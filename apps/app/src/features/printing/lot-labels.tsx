@@ -1,4 +1,4 @@
-import { publicPageUrl } from '@trace/domain/lots/label';
+import { lotUrl } from '@trace/domain/lots/label';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useSyncStatus } from '~/data/device';
@@ -30,7 +30,7 @@ export function usePrintLabels(
     if (LOOPBACK.test(publicUrl) && !(await confirm(warning))) return;
     await printTags(t('Lot labels'), async (limit) =>
       (await read(limit)).map((lot) => ({
-        qr: publicPageUrl(publicUrl, lot.id),
+        qr: lotUrl(publicUrl, lot),
         title: lot.code,
         lines: [
           dotted(lot.commodity, lot.grade),

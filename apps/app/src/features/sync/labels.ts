@@ -114,6 +114,11 @@ export const COMMAND_LABELS: Record<string, string> = {
   'plot.create': msg('New plot'),
   'plot.update': msg('Plot edited'),
   'plot.archive': msg('Plot archived'),
+  'screening.overrule': msg('Screening overruled'),
+  'lot.declare_plots': msg('Supplier’s plots'),
+  'statement.create': msg('Statement filed'),
+  'statement.update': msg('Statement edited'),
+  'statement.archive': msg('Statement withdrawn'),
 
   'purchase.record': msg('Purchase'),
   'lot.intake': msg('Intake'),

@@ -37,8 +37,7 @@ function FeedDialog({ process, onClose }: Props): ReactNode {
   const inside = useLocal(['process claims', process.id], (db) =>
     db
       .selectFrom('lots')
-      .select('claims')
-      .distinct()
+      .select(['id', 'claims'])
       .where(sql<boolean>`id in ${listOf(process.draws.map(({ lot_id }) => lot_id))}`)
       .execute(),
   );

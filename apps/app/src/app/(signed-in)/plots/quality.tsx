@@ -1,0 +1,1 @@
+export { PlotQualityScreen as default } from '~/features/eudr/plot-quality-screen';

@@ -1,0 +1,109 @@
+import { REMAPPED, type Flaw, type PlotQuality } from '@trace/domain/eudr/reports';
+import { toGrams } from '@trace/domain/quantity';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { MapView } from '~/features/map/map-view';
+import type { MapPlot } from '~/features/map/scene';
+import { PlotShape } from '~/features/plots/plot-shape';
+import { dotted, formatNumber, formatQuantity } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Card, Facts, type ItemProps } from '~/ui/card';
+import { Tabs } from '~/ui/choice';
+import { RowsCard } from '~/ui/rows-card';
+import { Screen } from '~/ui/screen';
+import { Online } from '~/ui/states';
+import { Notice } from '~/ui/status';
+import { FLAW_LABELS } from './labels';
+import { sayFoundHa } from './plot-screening';
+import { useVerdict } from './queries';
+
+const PAGE = 50;
+
+function itemOf({ kind, plot_id, geometry, ha, kg, other_producer_name: name, ...flaw }: Flaw): ItemProps {
+  return {
+    title: dotted(
+      t(FLAW_LABELS[kind]),
+      ha !== undefined && sayFoundHa(ha),
+      kg !== undefined && formatQuantity(toGrams(kg)),
+    ),
+    detail: dotted(
+      flaw.village,
+      flaw.producer_name,
+      flaw.plot_ref,
+      name && t('with a plot of {{name}}', { name }),
+    ),
+    leading: geometry && <PlotShape geometry={geometry} />,
+    href: plot_id ? `/plots/${plot_id}` : `/producers/${flaw.producer_id}`,
+  };
+}
+
+function Worklist({ quality: { plots, screened, datasets, flaws } }: { quality: PlotQuality }): ReactNode {
+  const [view, setView] = useState<'remap' | 'forest'>('remap');
+  const [limit, setLimit] = useState(PAGE);
+  const listed = useMemo(
+    () => flaws.filter(({ kind }) => REMAPPED.includes(kind) === (view === 'remap')),
+    [flaws, view],
+  );
+  const shapes = useMemo(() => {
+    const byId = new Map<string, MapPlot>();
+    for (const { other_plot_id: id, other_geometry: geometry } of listed)
+      if (id && geometry) byId.set(id, { id, geometry, tone: 'neutral' });
+    for (const { plot_id: id, geometry } of listed)
+      if (id && geometry) byId.set(id, { id, geometry, tone: view === 'remap' ? 'warn' : 'bad' });
+    return [...byId.values()];
+  }, [listed, view]);
+  const toRemap = flaws.filter(({ kind }) => REMAPPED.includes(kind)).length;
+  return (
+    <>
+      {datasets.length === 0 && (
+        <Notice tone="warn" title={t('No forest data yet')}>
+          {t('Ask whoever runs the server to add it. Until then no lot is ready for the EU.')}
+        </Notice>
+      )}
+      <Card>
+        <Facts
+          facts={[
+            [t('Plots'), formatNumber(plots)],
+            [t('Clear'), formatNumber(screened.clear)],
+            [t('Forest loss after 2020'), formatNumber(screened.loss)],
+            [t('Not screened'), formatNumber(screened.not_screened)],
+            [t('Forest data'), datasets.join(', ')],
+          ]}
+        />
+      </Card>
+      <Tabs
+        value={view}
+        onChange={setView}
+        options={[
+          { value: 'remap', label: t('To map again ({{count}})', { count: toRemap }) },
+          { value: 'forest', label: t('Forest ({{count}})', { count: flaws.length - toRemap }) },
+        ]}
+      />
+      {shapes.length > 0 && (
+        <MapView key={view} height={300} plots={shapes} onPlotPress={(id) => router.push(`/plots/${id}`)} />
+      )}
+      <RowsCard
+        listing={{
+          rows: listed.slice(0, limit).map((flaw, index) => ({ id: String(index), flaw })),
+          total: listed.length,
+          showMore: () => setLimit(limit * 2),
+        }}
+        item={({ flaw }) => itemOf(flaw)}
+        empty={view === 'remap' ? t('No plot needs mapping again.') : t('Screening has found nothing.')}
+      />
+    </>
+  );
+}
+
+export function PlotQualityScreen(): ReactNode {
+  const query = useVerdict<PlotQuality>('/api/eudr/plots');
+  return (
+    <Screen
+      title={t('Plot quality')}
+      subtitle={t('Boundaries to put right, and forest screening')}
+      back="/plots"
+    >
+      <Online query={query}>{(quality) => <Worklist quality={quality} />}</Online>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { declareSupplierPlots } from '@trace/domain/eudr/commands';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useState, type ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { MapView } from '~/features/map/map-view';
+import { Photo } from '~/features/photos/photo';
+import { FormDialog } from '~/forms/form-dialog';
+import { useCommandForm } from '~/forms/use-command-form';
+import { dotted, formatDay } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { Card, Facts } from '~/ui/card';
+import { Text } from '~/ui/text';
+import { SupplierPlotsField } from './supplier-fields';
+
+function DeclareDialog({ lotId, onClose }: { lotId: string; onClose: () => void }): ReactNode {
+  const form = useCommandForm({
+    command: declareSupplierPlots,
+    defaults: { lot_id: lotId },
+    onSaved: onClose,
+  });
+  return (
+    <FormDialog form={form} title={t('The supplier’s plots')} save={t('Save')} onClose={onClose}>
+      <Text color="muted">
+        {t('The file must hold every plot behind these goods. It replaces any earlier one.')}
+      </Text>
+      <SupplierPlotsField form={form} />
+    </FormDialog>
+  );
+}
+
+/** What an intake's origin and claim rest on. */
+export function SupplierDeclaration({ lotId }: { lotId: string }): ReactNode {
+  const [{ can }, [isDeclaring, setDeclaring]] = [useWorkplace(), useState(false)];
+  const plots = useLocal(['supplier plots', lotId], (db) =>
+    db
+      .selectFrom('supplier_plots')
+      .select(['id', 'geometry'])
+      .where('lot_id', '=', lotId)
+      .where('deleted_at', 'is', null)
+      .execute(),
+  );
+  const certificate = useLocal(['supplier certificate', lotId], (db) =>
+    db.selectFrom('supplier_certificates').selectAll().where('lot_id', '=', lotId).executeTakeFirst(),
+  );
+  if (!plots || (plots.length === 0 && !certificate && !can(declareSupplierPlots))) return null;
+  const declare = { label: t('Plot file'), icon: FileUp, onPress: () => setDeclaring(true) };
+  return (
+    <Card title={t('Supplier-declared')} action={can(declareSupplierPlots) && declare}>
+      <Facts
+        facts={[
+          [
+            t('Plots'),
+            plots.length > 0 ? plural(plots.length, '{{count}} plot', '{{count}} plots') : t('None yet'),
+          ],
+          [t('Certificate'), certificate && dotted(certificate.number, certificate.body)],
+          [t('Valid until'), certificate && formatDay(certificate.valid_until)],
+        ]}
+      />
+      {plots.length > 0 && <MapView height={220} plots={plots} />}
+      {certificate?.photo_key && <Photo photoKey={certificate.photo_key} />}
+      {isDeclaring && <DeclareDialog lotId={lotId} onClose={() => setDeclaring(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { findShapeFlaws, type CheckedPlot, type ShapeFlaw } from '@trace/domain/eudr/quality';
+import { centreOf } from '@trace/domain/plots/geometry';
+import { geoContains } from 'd3-geo';
+import { outlinesOf } from './countries.ts';
+
+/** About 5 km. The outlines are no finer, so a plot counts as inside if a cell beside its own is. */
+const CELL_DEGREES = 0.05;
+const STEPS = [0, -1, 1];
+
+export function checkShapes(plots: (CheckedPlot & { country: string })[]): ShapeFlaw[] {
+  const cells = new Map<string, boolean>();
+  function isAbroad(plot: (typeof plots)[number]): boolean {
+    const [x = 0, y = 0] = centreOf(plot).map((degrees) => Math.round(degrees / CELL_DEGREES));
+    const key = `${plot.country} ${x} ${y}`;
+    if (!cells.has(key)) {
+      const outlines = outlinesOf(plot.country);
+      const isNear = outlines.some((outline) =>
+        STEPS.some((dx) =>
+          STEPS.some((dy) => geoContains(outline, [(x + dx) * CELL_DEGREES, (y + dy) * CELL_DEGREES])),
+        ),
+      );
+      cells.set(key, outlines.length > 0 && !isNear);
+    }
+    return cells.get(key) as boolean;
+  }
+  const abroad = plots
+    .filter(isAbroad)
+    .map(({ id }): ShapeFlaw => ({ kind: 'outside_country', plot_id: id }));
+  return [...abroad, ...findShapeFlaws(plots)];
+}

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream, createWriteStream, existsSync } from 'node:fs';
+import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { meet } from '@trace/domain/eudr/footprint';
+import type { Bounds } from '@trace/domain/plots/geometry';
+import type { Selectable } from 'kysely';
+import { json, type Database } from '../database/database.ts';
+import type { Services } from '../services.ts';
+import type { ForestFile } from './forest-files.ts';
+import { readStoredFile, storeFile } from './stored-files.ts';
+import type { EudrTables } from './tables.ts';
+
+export type Dataset = Selectable<EudrTables['forest_datasets']>;
+
+/** Published tiles can share a pixel or two along their edges. */
+const SEAM_DEGREES = 0.001;
+
+const inset = ({ west, south, east, north }: Bounds): Bounds => ({
+  west: west + SEAM_DEGREES,
+  south: south + SEAM_DEGREES,
+  east: east - SEAM_DEGREES,
+  north: north - SEAM_DEGREES,
+});
+
+const covers = (outer: Bounds, inner: Bounds): boolean =>
+  outer.west <= inner.west &&
+  outer.east >= inner.east &&
+  outer.south <= inner.south &&
+  outer.north >= inner.north;
+
+export const listDatasets = ({ db }: { db: Database }): Promise<Dataset[]> =>
+  db.selectFrom('forest_datasets').selectAll().orderBy('added_at').execute();
+
+async function forget(db: Database, id: string): Promise<void> {
+  await db.deleteFrom('forest_datasets').where('id', '=', id).execute();
+  await db.deleteFrom('file_pieces').where('file_id', '=', id).execute();
+}
+
+export async function removeDataset({ db }: Services, id: string): Promise<Dataset[]> {
+  if (!(await listDatasets({ db })).some((dataset) => dataset.id === id))
+    throw new Error(`There is no dataset ${id}. "forest list" shows their ids.`);
+  await db.transaction().execute((tx) => forget(tx, id));
+  return listDatasets({ db });
+}
+
+/** A raster replaces those of its kind that it covers, and protected areas those of the same name. */
+export async function addDataset({ db }: Services, file: ForestFile): Promise<Dataset[]> {
+  const { readProtectedAreas, withRasters } = await import('./forest-files.ts');
+  const { kind, name, path } = file;
+  const areas = kind === 'protected' && Buffer.from(JSON.stringify(await readProtectedAreas(path)));
+  const raster = areas ? undefined : await withRasters((open) => open(file));
+  const extent = raster && { west: raster.west, south: raster.south, east: raster.east, north: raster.north };
+
+  const replaced = (await listDatasets({ db })).filter((old) => {
+    if (old.kind !== kind) return false;
+    if (!extent || !old.extent) return old.name === name;
+    if (!meet(inset(extent), inset(old.extent))) return false;
+    if (covers(extent, inset(old.extent))) return true;
+    throw new Error(
+      `${name} overlaps part of ${old.name}. Merge the two, or run "forest remove ${old.id}" first.`,
+    );
+  });
+  const id = randomUUID();
+  try {
+    await storeFile(db, id, areas ? [areas] : createReadStream(path, { highWaterMark: 2 ** 20 }));
+    await db.transaction().execute(async (tx) => {
+      for (const old of replaced) await forget(tx, old.id);
+      await tx
+        .insertInto('forest_datasets')
+        .values({ id, kind, name, extent: extent ? json(extent) : null })
+        .execute();
+    });
+  } catch (error) {
+    await forget(db, id);
+    throw error;
+  }
+  return listDatasets({ db });
+}
+
+/** The datasets as files. These are only copies of what the database holds, made again whenever one is missing. */
+export async function unpackDatasets({ db, dataDir }: Services, datasets: Dataset[]): Promise<ForestFile[]> {
+  const folder = join(dataDir, 'forest-cache');
+  await mkdir(folder, { recursive: true });
+  for (const name of await readdir(folder))
+    if (!datasets.some(({ id }) => name.startsWith(id))) await rm(join(folder, name), { force: true });
+  for (const { id } of datasets) {
+    const [path, draft] = [join(folder, id), join(folder, `${id}.${randomUUID()}`)];
+    if (existsSync(path)) continue;
+    await pipeline(readStoredFile(db, id), createWriteStream(draft, { flush: true }));
+    await rename(draft, path);
+  }
+  return datasets.map(({ id, kind, name }) => ({ kind, name, path: join(folder, id) }));
+}

@@ -1,0 +1,210 @@
+import { createRequire } from 'node:module';
+import { buffer } from 'node:stream/consumers';
+import { BLOCKER_LABELS, screeningBlocker, type StatementFields } from '@trace/domain/eudr/reports';
+import { sum } from '@trace/domain/quantity';
+import isoCountries from 'i18n-iso-countries';
+import PDFDocument from 'pdfkit';
+import { drawMap, INK } from './dossier-map.ts';
+import type { Papers } from './papers.ts';
+import type { Provenance } from './provenance.ts';
+import { disclosedPlots, holderOf, judge, locate } from './readiness.ts';
+
+const font = (weight: string): string =>
+  createRequire(import.meta.url).resolve(
+    `@expo-google-fonts/ibm-plex-sans/${weight}/IBMPlexSans_${weight}.ttf`,
+  );
+
+const [MARGIN, WIDTH, MAP_HEIGHT] = [48, 499, 190];
+/** The geolocation file lists all of them. */
+const MOST_PLOTS_LISTED = 300;
+
+const figure = (value: number, digits = 0): string =>
+  value.toLocaleString('en', { maximumFractionDigits: digits });
+const kg = (value: number): string => `${figure(value, 3)} kg`;
+const percent = (share: number): string => `${figure(Math.floor(share * 1000 + 1e-6) / 10, 1)}%`;
+const countryName = (code: string): string => isoCountries.getName(code, 'en') ?? code;
+
+/** In English, the language in which importers and the authorities exchange these. */
+export function writeDossier(
+  provenance: Provenance,
+  papers: Papers,
+  fields?: StatementFields,
+): Promise<Buffer> {
+  const { lot, firstLots } = provenance;
+  const [readiness, plots] = [judge(provenance), disclosedPlots(provenance)];
+  const pdf = new PDFDocument({
+    size: 'A4',
+    margin: MARGIN,
+    bufferPages: true,
+    font: font('400Regular'),
+    info: { Title: `EUDR dossier ${lot.code}` },
+  });
+  pdf.registerFont('regular', font('400Regular')).registerFont('strong', font('600SemiBold'));
+
+  function makeRoom(height: number): void {
+    if (pdf.y + height > pdf.page.maxY()) pdf.addPage();
+  }
+  function say(text: string, size = 9.5, color = INK.text, face = 'regular'): void {
+    pdf.font(face).fontSize(size).fillColor(color).text(text, MARGIN, pdf.y, { width: WIDTH });
+  }
+  function heading(text: string, room = 60): void {
+    pdf.y += 16;
+    makeRoom(room);
+    say(text, 12, INK.text, 'strong');
+    pdf.y += 4;
+  }
+  function table(widths: number[], rows: string[][], header?: string[]): void {
+    for (const row of header ? [header, ...rows] : rows) {
+      pdf
+        .font('regular')
+        .fontSize(9)
+        .fillColor(row === header ? INK.muted : INK.text);
+      const room = (column: number): { width: number } => ({ width: (widths[column] as number) - 8 });
+      const height = Math.max(...row.map((cell, column) => pdf.heightOfString(cell, room(column)))) + 7;
+      makeRoom(height);
+      const top = pdf.y;
+      row.forEach((cell, column) =>
+        pdf.text(cell, MARGIN + sum(widths.slice(0, column), Number), top + 3, room(column)),
+      );
+      pdf
+        .moveTo(MARGIN, top + height)
+        .lineTo(MARGIN + WIDTH, top + height)
+        .lineWidth(0.5)
+        .stroke(INK.line);
+      pdf.y = top + height;
+    }
+  }
+  const facts = (rows: [string, string | null | undefined | false][]): void =>
+    table(
+      [150, 349],
+      rows.filter((row): row is [string, string] => Boolean(row[1])),
+    );
+
+  say(`EUDR dossier · ${papers.holder}`, 10, INK.muted);
+  say(`Lot ${lot.code}`, 22, INK.text, 'strong');
+  if (readiness.ready)
+    say('Ready: every plot is located and clear of forest loss after 2020.', 11, INK.good, 'strong');
+  else say(`Not ready: ${kg(readiness.blocked_kg)} of ${kg(lot.kg)} is blocked.`, 11, INK.bad, 'strong');
+  facts(readiness.blockers.map((blocker) => [BLOCKER_LABELS[blocker.kind], kg(blocker.kg)]));
+
+  heading('Product');
+  facts([
+    ['Commodity', lot.commodity],
+    ['Mass of the lot', kg(lot.kg)],
+    ['Supplier-declared origin', readiness.supplier_declared_kg > 0 && kg(readiness.supplier_declared_kg)],
+    ['Activity', fields?.activity],
+    ['HS heading', fields?.hs_heading],
+    ['Description', fields?.description],
+    ['Net mass declared', fields && kg(fields.net_mass_kg)],
+    ['EORI number', fields?.eori],
+  ]);
+
+  heading('Origins');
+  const declaredIn = Map.groupBy(
+    plots.filter(({ isDeclared }) => isDeclared),
+    ({ lots }) => lots[0],
+  );
+  const regions = Map.groupBy(firstLots, (first) => {
+    const { country, region } = first.origin ?? {};
+    if (country) return [region, countryName(country)].filter(Boolean).join(', ');
+    const declared = new Set(declaredIn.get(first)?.map((plot) => countryName(plot.country)));
+    return declared.size > 0 ? `${[...declared].join(', ')} (supplier-declared)` : 'Unknown or not disclosed';
+  });
+  const origins = [...regions].map(([name, lots]) => ({
+    name,
+    share: sum(lots, ({ shares }) => shares.region),
+  }));
+  table(
+    [299, 80, 120],
+    origins
+      .sort((a, b) => b.share - a.share)
+      .map(({ name, share }) => [name, percent(share), kg(Math.round(share * lot.kg))]),
+    ['Region', 'Share', 'Mass'],
+  );
+
+  if (plots.length > 0) {
+    heading('Map', MAP_HEIGHT + 50);
+    const top = pdf.y;
+    drawMap(pdf, plots, { left: MARGIN, top, width: WIDTH, height: MAP_HEIGHT });
+    pdf.y = top + MAP_HEIGHT + 4;
+    say(
+      'Where the plots lie, and the first boundaries, each at its own scale. Red is not clear. Outlines: Natural Earth.',
+      8,
+      INK.muted,
+    );
+  }
+
+  heading('Screening');
+  facts([
+    ['Plots', `${figure(plots.length)}, of ${figure(readiness.area_ha, 2)} ha`],
+    ['Clear', figure(plots.filter(({ screening }) => !screeningBlocker(screening)).length)],
+    ['Decided by a manager', readiness.overruled_plots > 0 && figure(readiness.overruled_plots)],
+    ['Datasets', readiness.datasets.join('\n') || 'None covers these plots'],
+    ['Screened on or after', readiness.screened_on],
+    [
+      'Method',
+      'Exact overlap of each boundary with the pixels of loss after 31 December 2020. A point is a circle of its declared area.',
+    ],
+  ]);
+
+  heading('Certificates');
+  facts(papers.claims.map(({ standard, share }) => [standard, `${percent(share)} of the lot`]));
+  facts(
+    papers.certificates.map((held) => [
+      `Certificate ${held.number}`,
+      `${held.standard}, by ${held.body}, ${held.valid_from} to ${held.valid_until}${held.supplier_declared ? ' (supplier-declared)' : ''}`,
+    ]),
+  );
+  if (papers.claims.length === 0) say('The lot carries no claim under a standard.');
+
+  if (papers.statements.length > 0) {
+    heading('Statements filed');
+    table(
+      [150, 150, 199],
+      papers.statements.map((filed) => [
+        filed.reference_number,
+        filed.verification_number,
+        filed.upstream ? 'Goods that went into it' : 'This lot',
+      ]),
+      ['Reference number', 'Verification number', 'For'],
+    );
+  }
+
+  if (plots.length > 0) {
+    const concern = ({ screening }: (typeof plots)[number]): number =>
+      screeningBlocker(screening) ? 2 : Number(screening.overruled);
+    const listed = plots.toSorted((a, b) => concern(b) - concern(a)).slice(0, MOST_PLOTS_LISTED);
+    heading(
+      listed.length < plots.length ? `The first ${listed.length} of ${figure(plots.length)} plots` : 'Plots',
+      90,
+    );
+    table(
+      [120, 140, 50, 50, 139],
+      listed.map((plot) => {
+        const [{ place, producer }, { screening }] = [locate(plot, holderOf(provenance)), plot];
+        const blocker = screeningBlocker(screening);
+        const notes = [
+          blocker ? BLOCKER_LABELS[blocker] : 'Clear',
+          screening.loss_ha > 0 && `${figure(screening.loss_ha, 4)} ha of loss in the data`,
+          screening.overruled && 'decided by a manager',
+          plot.isDeclared && 'supplier-declared',
+        ];
+        return [place, producer, plot.country, figure(plot.area_ha, 2), notes.filter(Boolean).join(', ')];
+      }),
+      ['Plot', 'Producer', 'Country', 'ha', 'Result'],
+    );
+  }
+
+  const { count } = pdf.bufferedPageRange();
+  for (let page = 0; page < count; page++) {
+    pdf.switchToPage(page);
+    const footer = `${lot.code} · ${new Date().toISOString().slice(0, 10)} · Page ${page + 1} of ${count}`;
+    pdf
+      .font('regular')
+      .fontSize(8)
+      .fillColor(INK.muted)
+      .text(footer, MARGIN, pdf.page.height - 34, { lineBreak: false });
+  }
+  pdf.end();
+  return buffer(pdf);
+}

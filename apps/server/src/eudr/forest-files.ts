@@ -1,0 +1,73 @@
+import { readFile, stat } from 'node:fs/promises';
+import { basename } from 'node:path';
+import { extentOf, footprintOf } from '@trace/domain/eudr/footprint';
+import { openRaster, type Raster } from '@trace/formats/forest/raster';
+import {
+  screenPlots,
+  type Finding,
+  type ForestData,
+  type ProtectedAreas,
+  type ScreenedShape,
+} from '@trace/formats/forest/screen';
+import { readNamedPlots } from '@trace/formats/eudr/named-plots';
+import { fromFile } from 'geotiff';
+import type { DatasetKind } from './tables.ts';
+
+export interface ForestFile {
+  kind: DatasetKind;
+  name: string;
+  path: string;
+}
+
+export async function withRasters<Result>(
+  work: (open: (file: Omit<ForestFile, 'kind'>) => Promise<Raster>) => Promise<Result>,
+): Promise<Result> {
+  const tiffs: Awaited<ReturnType<typeof fromFile>>[] = [];
+  try {
+    return await work(async ({ path, name }) => {
+      await stat(path);
+      const tiff = await fromFile(path).catch(() => {
+        throw new Error(`${name} is not a GeoTIFF file.`);
+      });
+      tiffs.push(tiff);
+      return openRaster(tiff, name);
+    });
+  } finally {
+    for (const tiff of tiffs) await tiff.close();
+  }
+}
+
+/** Reads any map file. Its points have no extent, and are left out. */
+export async function readProtectedAreas(path: string): Promise<ProtectedAreas['areas']> {
+  const rows = await readNamedPlots(await readFile(path), basename(path), 'name,name_eng,nom,nombre');
+  const areas = rows.flatMap(({ ref, geometry, name = ref, problems }) => {
+    if (!geometry || problems.some(({ code }) => code === 'coordinates_out_of_range'))
+      throw new Error(`The shape of ${ref} in ${basename(path)} cannot be read.`);
+    if (geometry.type === 'Point') return [];
+    const ground = footprintOf(geometry, 0);
+    return [{ name, ground, extent: extentOf(ground) }];
+  });
+  if (areas.length === 0) throw new Error(`${basename(path)} holds no areas.`);
+  return areas;
+}
+
+/** A file of protected areas holds what `readProtectedAreas` gave, as JSON. */
+export const screenAgainst = ({
+  files,
+  plots,
+}: {
+  files: ForestFile[];
+  plots: ScreenedShape[];
+}): Promise<Finding[]> =>
+  withRasters(async (open) => {
+    const data: ForestData = { loss: [], forest: [], protected: [] };
+    for (const { kind, name, path } of files) {
+      if (kind === 'protected')
+        data.protected.push({
+          name,
+          areas: JSON.parse(await readFile(path, 'utf8')) as ProtectedAreas['areas'],
+        });
+      else data[kind].push(await open({ name, path }));
+    }
+    return screenPlots(data, plots);
+  });

@@ -1,0 +1,82 @@
+import type { FiledStatement } from '@trace/domain/eudr/reports';
+import { sql } from 'kysely';
+import { enterOrg, readOrg, type Database } from '../database/database.ts';
+import type { Provenance } from './provenance.ts';
+
+export interface CertificateShown {
+  standard_id: string;
+  standard: string;
+  number: string;
+  body: string;
+  valid_from: string;
+  valid_until: string;
+  supplier_declared: boolean;
+  /** Held by the lot's holder. */
+  own: boolean;
+}
+
+export interface Papers {
+  holder: string;
+  claims: { standard: string; share: number }[];
+  certificates: CertificateShown[];
+  statements: FiledStatement[];
+}
+
+/**
+ * The statements filed for a lot and for all that went into it, and the certificates behind its claims. A
+ * certificate's number names its holder, so another organization's is shown only where names were disclosed.
+ */
+export function readPapers(db: Database, { orgId, lot, upstream, firstLots }: Provenance): Promise<Papers> {
+  return readOrg(db, orgId, async (tx) => {
+    const org = await tx
+      .selectFrom('organizations')
+      .select('name')
+      .where('org_id', '=', orgId)
+      .executeTakeFirstOrThrow();
+    const standards = await tx
+      .selectFrom('standards')
+      .select(['family_id', 'name'])
+      .where('org_id', '=', orgId)
+      .execute();
+    const names = new Map(standards.map(({ family_id, name }) => [family_id, name]));
+    const claims = Object.entries(lot.claims).map(([id, share]) => ({
+      standard: names.get(id) ?? id,
+      share,
+    }));
+    const papers: Papers = { holder: org.name, claims, certificates: [], statements: [] };
+
+    for (const [ownerId, nodes] of Map.groupBy(upstream.graph.values(), (node) => node.orgId)) {
+      await enterOrg(tx, ownerId);
+      const filed = await tx
+        .selectFrom('statements')
+        .select(['lot_id', 'reference_number', 'verification_number'])
+        .where('org_id', '=', ownerId)
+        .where(sql<boolean>`lot_id = any(${nodes.map(({ lotId }) => lotId)}::uuid[])`)
+        .where('deleted_at', 'is', null)
+        .orderBy('created_at')
+        .execute();
+      for (const { lot_id, ...numbers } of filed)
+        papers.statements.push({ ...numbers, upstream: lot_id !== lot.id });
+
+      const named = firstLots.filter((first) => first.orgId === ownerId && first.shares.producers > 0);
+      const intakes = named.filter(({ origin }) => !origin).map(({ lotId }) => lotId);
+      const own = ownerId === orgId;
+      const columns = sql`standard_id, number, body, valid_from, valid_until`;
+      const { rows } = await sql<Omit<CertificateShown, 'standard' | 'own'>>`
+        select ${columns}, false as supplier_declared from certificates
+        where org_id = ${ownerId} and deleted_at is null and ${sql.lit(own || named.length > intakes.length)}
+        union
+        select ${columns}, true from supplier_certificates
+        where org_id = ${ownerId} and lot_id = any(${intakes}::uuid[])
+        order by valid_until desc`.execute(tx);
+      for (const row of rows)
+        if (lot.claims[row.standard_id])
+          papers.certificates.push({
+            ...row,
+            own: own && !row.supplier_declared,
+            standard: names.get(row.standard_id) ?? '',
+          });
+    }
+    return papers;
+  });
+}

@@ -1,0 +1,62 @@
+import type { CheckedPlot } from '@trace/domain/eudr/quality';
+import { screeningBlocker, type Flaw, type PlotQuality } from '@trace/domain/eudr/reports';
+import { sql } from 'kysely';
+import { readOrg } from '../database/database.ts';
+import type { Services } from '../services.ts';
+import { listDatasets } from './datasets.ts';
+import { inWorker } from './in-worker.ts';
+import { screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './screenings.ts';
+
+type Whose = Pick<Flaw, 'producer_id' | 'producer_name' | 'village'>;
+type OwnPlot = CheckedPlot & Whose & { ref: string | null; country: string; screening: PackedScreening };
+
+export async function readPlotQuality(services: Services, orgId: string): Promise<PlotQuality> {
+  await screenDuePlots(services, [orgId]);
+  const whose = sql`producer.id as producer_id, producer.name as producer_name, producer.village`;
+  const [{ rows: plots }, { rows: plotless }] = await readOrg(services.db, orgId, (tx) =>
+    Promise.all([
+      sql<OwnPlot>`
+        select plot.id, ref, geometry, area_ha, west, south, east, north, producer.country, ${whose}, ${SCREENING} as screening
+        from plots plot, lateral (select * from producers where org_id = ${orgId} and id = plot.producer_id offset 0) producer
+        where plot.org_id = ${orgId} and plot.deleted_at is null`.execute(tx),
+      sql<Whose & { kg: number }>`
+        select ${whose}, bought.grams::float8 / 1000 as kg from (
+          select producer_id, sum(net_g) as grams from purchases
+          where org_id = ${orgId} and deleted_at is null and plot_id is null and not exists (
+            select from plots where org_id = ${orgId} and producer_id = purchases.producer_id
+              and commodity_id = purchases.commodity_id and deleted_at is null)
+          group by producer_id
+        ) bought, lateral (select * from producers where org_id = ${orgId} and id = bought.producer_id offset 0) producer`.execute(
+        tx,
+      ),
+    ]),
+  );
+
+  const byId = new Map(plots.map((plot) => [plot.id, plot]));
+  function about(plot_id: string): Omit<Flaw, 'kind'> {
+    const { ref, geometry, producer_id, producer_name, village } = byId.get(plot_id) as OwnPlot;
+    return { plot_id, plot_ref: ref, geometry, producer_id, producer_name, village };
+  }
+  const flaws = (await inWorker('checkShapes', plots)).map((flaw): Flaw => ({
+    ...about(flaw.plot_id),
+    ...flaw,
+    other_geometry: byId.get(flaw.other_plot_id ?? '')?.geometry,
+    other_producer_name: byId.get(flaw.other_plot_id ?? '')?.producer_name,
+  }));
+  for (const producer of plotless) flaws.push({ kind: 'no_plot', ...producer });
+  const screened = { clear: 0, loss: 0, not_screened: 0 };
+  for (const plot of plots) {
+    const screening = screeningOf(plot.screening);
+    const kind = screeningBlocker(screening);
+    screened[screening.result] += 1;
+    if (kind === 'loss') flaws.push({ kind, ...about(plot.id), ha: screening.loss_ha });
+    if (kind === 'protected_area') flaws.push({ kind, ...about(plot.id), ha: screening.protected_ha });
+  }
+  // In the order of an officer's round.
+  const { compare } = new Intl.Collator();
+  flaws.sort(
+    (a, b) => compare(a.village ?? '', b.village ?? '') || compare(a.producer_name, b.producer_name),
+  );
+  const datasets = [...new Set((await listDatasets(services)).map(({ name }) => name))];
+  return { plots: plots.length, screened, datasets, flaws };
+}

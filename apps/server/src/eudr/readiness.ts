@@ -1,0 +1,139 @@
+import { createHash } from 'node:crypto';
+import {
+  BLOCKER_KINDS,
+  BLOCKER_LABELS,
+  GAPS,
+  screeningBlocker,
+  type BlockerKind,
+  type Cause,
+  type Readiness,
+} from '@trace/domain/eudr/reports';
+import { sum } from '@trace/domain/quantity';
+import { refuse } from '@trace/domain/refusals';
+import type { LocatedPlot } from '@trace/formats/eudr/geolocation';
+import type { FirstLot } from '../lots/disclosure.ts';
+import type { Provenance, SourcePlot } from './provenance.ts';
+
+const MOST_CAUSES = 50;
+/** Below this, what is left of a share after taking its disclosed part away is rounding. */
+const NEGLIGIBLE = 1e-9;
+
+/** Who reads the names. Pseudonyms differ from one reader to the next. */
+export interface Reader {
+  id: string;
+  /** False hides even the names that the lot's holder knows. */
+  seesNames: boolean;
+}
+
+const pseudonym = (reader: Reader, key: string): string =>
+  createHash('sha256').update(`${reader.id} ${key}`).digest('hex').slice(0, 12).toUpperCase();
+
+export const holderOf = ({ orgId }: Provenance): Reader => ({ id: orgId, seesNames: true });
+
+export const disclosedPlots = ({ plots }: Provenance): SourcePlot[] =>
+  plots.filter(({ lots }) => lots.some(({ shares }) => shares.plots > 0));
+
+export function locate(plot: SourcePlot, reader: Reader): LocatedPlot {
+  const { id, ref, producerKey, producerName, lots, country, geometry, area_ha, isDeclared } = plot;
+  const isNamed = reader.seesNames && lots.some(({ shares }) => shares.producers > 0);
+  return {
+    producerKey,
+    producer: (isNamed && producerName) || `Producer ${pseudonym(reader, producerKey)}`,
+    place: (isNamed && ref) || `Plot ${pseudonym(reader, `plot ${id}`)}`,
+    country,
+    geometry,
+    area_ha,
+    isDeclared,
+  };
+}
+
+/** Nothing is averaged: one plot that fails blocks all that may have come from it, and so the whole lot. */
+export function judge(provenance: Provenance): Readiness {
+  const { orgId, lot, firstLots, plots } = provenance;
+  const kgOf = (share: number): number =>
+    share > 0 ? Math.max(0.001, Number((share * lot.kg).toFixed(3))) : 0;
+  const blocks = new Map<BlockerKind, { shares: Map<FirstLot, number>; causes: Map<string, Cause> }>();
+  function block(kind: BlockerKind, first: FirstLot, share: number, cause?: Cause): void {
+    const found = blocks.get(kind) ?? { shares: new Map(), causes: new Map() };
+    blocks.set(kind, found);
+    found.shares.set(first, share);
+    if (cause && found.causes.size < MOST_CAUSES) found.causes.set(JSON.stringify(cause), cause);
+  }
+
+  const located = new Set(plots.flatMap(({ lots }) => lots));
+  for (const first of firstLots) {
+    const { origin, shares, lotId } = first;
+    const isOwn = first.orgId === orgId;
+    if (!origin && !located.has(first)) {
+      block('unknown_origin', first, shares.region, isOwn ? { name: 'Intake', lot_id: lotId } : undefined);
+      continue;
+    }
+    if (shares.region - shares.plots > shares.region * NEGLIGIBLE)
+      block('not_disclosed', first, shares.region - shares.plots);
+    if (shares.plots > 0 && !located.has(first)) {
+      const name = shares.producers > 0 && origin?.producer_name;
+      const cause = name ? { name, producer_id: isOwn ? origin?.producer_id : undefined } : undefined;
+      block('no_plot', first, shares.plots, cause);
+    }
+  }
+  const shown = disclosedPlots(provenance);
+  for (const plot of shown) {
+    const kind = screeningBlocker(plot.screening);
+    if (!kind) continue;
+    const isListed = (blocks.get(kind)?.causes.size ?? 0) < MOST_CAUSES;
+    const named = isListed ? locate(plot, holderOf(provenance)) : undefined;
+    const cause = named && {
+      name: `${named.place} · ${named.producer}`,
+      plot_id: plot.ownerId === orgId ? plot.id : undefined,
+    };
+    for (const first of plot.lots) block(kind, first, first.shares.plots, cause);
+  }
+
+  const blockedShare = (first: FirstLot): number =>
+    Math.min(
+      first.shares.region,
+      (blocks.get('not_disclosed')?.shares.get(first) ?? 0) +
+        Math.max(
+          ...BLOCKER_KINDS.map((kind) =>
+            kind === 'not_disclosed' ? 0 : (blocks.get(kind)?.shares.get(first) ?? 0),
+          ),
+        ),
+    );
+  return {
+    ready: blocks.size === 0,
+    kg: lot.kg,
+    blocked_kg: blocks.size > 0 ? kgOf(sum(firstLots, blockedShare)) : 0,
+    supplier_declared_kg: kgOf(sum(located, ({ origin, shares }) => (origin ? 0 : shares.region))),
+    blockers: BLOCKER_KINDS.flatMap((kind) => {
+      const found = blocks.get(kind);
+      return found
+        ? { kind, kg: kgOf(sum(found.shares.values(), Number)), causes: [...found.causes.values()] }
+        : [];
+    }),
+    plots: shown.length,
+    area_ha: sum(shown, ({ area_ha }) => area_ha),
+    overruled_plots: shown.filter(({ screening }) => screening.overruled).length,
+    datasets: [...new Set(shown.flatMap(({ screening }) => screening.datasets))],
+    screened_on:
+      [...new Set(shown.flatMap(({ screening }) => screening.screened_on ?? []))].sort()[0] ?? null,
+  };
+}
+
+function sayBlockers(blockers: Readiness['blockers']): string {
+  return blockers
+    .map(({ kind, kg, causes }) => {
+      const names = kind === 'unknown_origin' ? [] : causes.slice(0, 5).map(({ name }) => name);
+      const more = causes.length > names.length ? ', …' : '';
+      return `${BLOCKER_LABELS[kind]}: ${kg} kg${names.length > 0 ? ` (${names.join(', ')}${more})` : ''}`;
+    })
+    .join('; ');
+}
+
+export function needComplete({ blockers }: Readiness): void {
+  const gaps = blockers.filter(({ kind }) => GAPS.includes(kind));
+  if (gaps.length > 0) refuse('geolocation_incomplete', { missing: sayBlockers(gaps) });
+}
+
+export function needReady({ ready, blockers }: Readiness): void {
+  if (!ready) refuse('not_ready', { missing: sayBlockers(blockers) });
+}

@@ -1,0 +1,221 @@
+import { Readable } from 'node:stream';
+import { check, input } from '@trace/domain/commands/input';
+import { EXPORT_ROLES } from '@trace/domain/eudr/commands';
+import {
+  keptExportSchema,
+  lotReportSchema,
+  plotQualitySchema,
+  screeningSchema,
+  statementFieldsSchema,
+} from '@trace/domain/eudr/reports';
+import { isModuleOn } from '@trace/domain/organizations/records';
+import { FIELD_ROLES } from '@trace/domain/organizations/roles';
+import { Refusal, refuse } from '@trace/domain/refusals';
+import { writeGeolocation } from '@trace/formats/eudr/geolocation';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { readOrg } from '../database/database.ts';
+import { idParams, recordId, type Routes } from '../http/routes.ts';
+import { dossierOf, exportLot, fileStem, GEOJSON, geolocationOf, packageOf, readExports } from './exports.ts';
+import { readPapers } from './papers.ts';
+import { readPlotQuality } from './plot-quality.ts';
+import { readProvenance } from './provenance.ts';
+import { judge } from './readiness.ts';
+import { screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './screenings.ts';
+import { readStoredFile } from './stored-files.ts';
+
+const asFile = (reply: FastifyReply, type: string, name: string): FastifyReply =>
+  reply.type(type).header('content-disposition', `attachment; filename="${name}"`);
+
+export const eudrRoutes: Routes = (app, services) => {
+  const { db } = services;
+
+  async function preHandler({ caller: { orgId } }: Pick<FastifyRequest, 'caller'>): Promise<void> {
+    const org = await readOrg(db, orgId, (tx) =>
+      tx
+        .selectFrom('organizations')
+        .select(['modules', 'modules_withheld'])
+        .where('org_id', '=', orgId)
+        .executeTakeFirstOrThrow(),
+    );
+    if (!isModuleOn(org, 'eudr')) refuse('module_off');
+  }
+  const guarded = { config: { access: EXPORT_ROLES }, preHandler };
+  const params = idParams;
+
+  app.get(
+    '/api/lots/:id/eudr',
+    {
+      ...guarded,
+      schema: {
+        summary: 'Whether a lot may enter the EU, with its statements and kept exports',
+        params,
+        response: { 200: lotReportSchema },
+      },
+    },
+    async ({ caller: { orgId }, params: path }) => {
+      const provenance = await readProvenance(services, orgId, recordId(path), { screening: true });
+      const { statements } = await readPapers(db, provenance);
+      return {
+        ...judge(provenance),
+        statements,
+        exports: await readExports(db, orgId, 'lot_id', provenance.lot.id),
+      };
+    },
+  );
+
+  app.post(
+    '/api/eudr/readiness',
+    {
+      ...guarded,
+      schema: {
+        summary: 'Which of some lots are ready. Those that the server does not know are left out.',
+        body: z.object({ lot_ids: z.array(input.id).max(1000) }),
+        response: {
+          200: z.object({ lots: z.array(z.object({ id: z.guid(), code: z.string(), ready: z.boolean() })) }),
+        },
+      },
+    },
+    async ({ caller: { orgId }, body }) => {
+      const known = await readOrg(db, orgId, (tx) =>
+        tx
+          .selectFrom('lots')
+          .select(['id', 'code'])
+          .where('org_id', '=', orgId)
+          .where(sql<boolean>`id = any(${body.lot_ids}::uuid[])`)
+          .execute(),
+      );
+      const lots = [];
+      for (const lot of known)
+        lots.push({
+          ...lot,
+          ready: judge(await readProvenance(services, orgId, lot.id, { screening: true })).ready,
+        });
+      return { lots };
+    },
+  );
+
+  app.get(
+    '/api/lots/:id/eudr.geojson',
+    {
+      ...guarded,
+      schema: {
+        summary: "A lot's geolocation file, or 422 naming what is missing",
+        params,
+        querystring: z.object({
+          part: z.coerce
+            .number()
+            .int()
+            .min(1)
+            .optional()
+            .describe('For a lot that needs several statements.'),
+        }),
+      },
+    },
+    async ({ caller, params: path, query: { part } }, reply) => {
+      const provenance = await readProvenance(services, caller.orgId, recordId(path), { geometry: true });
+      const statements = geolocationOf(provenance);
+      if (!part && statements.length > 1) refuse('geolocation_in_parts', { parts: statements.length });
+      const lines = statements[(part ?? 1) - 1] ?? refuse('no_such_record');
+      return asFile(reply, GEOJSON, `${fileStem(provenance)}${part ? `-${part}` : ''}.geojson`).send(
+        writeGeolocation(lines.flat()),
+      );
+    },
+  );
+
+  app.get(
+    '/api/lots/:id/eudr.pdf',
+    { ...guarded, schema: { summary: "A lot's dossier as it stands now, ready or not", params } },
+    async ({ caller, params: path }, reply) => {
+      const provenance = await readProvenance(services, caller.orgId, recordId(path), {
+        geometry: true,
+        screening: true,
+      });
+      const dossier = await dossierOf(db, provenance);
+      return asFile(reply, 'application/pdf', `${fileStem(provenance)}-dossier.pdf`).send(dossier);
+    },
+  );
+
+  app.get(
+    '/api/lots/:id/package.geojson',
+    {
+      ...guarded,
+      schema: {
+        summary: "A dispatched lot's plots and papers, for a buyer outside this server",
+        params,
+        querystring: z.object({ disclose: z.enum(['plots', 'producers']).default('plots') }),
+      },
+    },
+    async ({ caller, params: path, query }, reply) => {
+      const provenance = await readProvenance(services, caller.orgId, recordId(path), { geometry: true });
+      const file = await packageOf(db, provenance, query.disclose === 'producers');
+      return asFile(reply, GEOJSON, `${fileStem(provenance)}-package.geojson`).send(file);
+    },
+  );
+
+  app.post(
+    '/api/lots/:id/eudr/exports',
+    {
+      ...guarded,
+      attachValidation: true,
+      schema: {
+        summary: 'Makes and keeps the geolocation files or, given its fields, all that a statement needs',
+        params,
+        body: z.object({ statement: statementFieldsSchema.optional() }),
+        response: { 200: keptExportSchema },
+      },
+    },
+    ({ caller, params: path, body }) => {
+      // Checked as a command is, so that a refusal names its field.
+      const checked =
+        body?.statement === undefined ? undefined : check(statementFieldsSchema, body.statement);
+      if (checked?.problems) throw new Refusal(checked.problems[0].code, checked.problems[0].details);
+      return exportLot(services, caller, recordId(path), checked?.data);
+    },
+  );
+
+  app.get(
+    '/api/eudr/exports/:id',
+    { config: guarded.config, schema: { summary: 'The file of an export, as it was made', params } },
+    async ({ caller, params: path }, reply) => {
+      const kept = (await readExports(db, caller.orgId, 'id', recordId(path)))[0] ?? refuse('no_such_record');
+      return asFile(reply, kept.media_type, kept.file_name).send(Readable.from(readStoredFile(db, kept.id)));
+    },
+  );
+
+  app.get(
+    '/api/eudr/plots',
+    {
+      config: { access: ['admin', ...FIELD_ROLES] },
+      preHandler,
+      schema: {
+        summary: "What is wrong with the organization's plots",
+        response: { 200: plotQualitySchema },
+      },
+    },
+    ({ caller }) => readPlotQuality(services, caller.orgId),
+  );
+
+  app.get(
+    '/api/eudr/plots/:id',
+    {
+      ...guarded,
+      schema: {
+        summary: "The screening of a plot, or of a supplier's plot",
+        params,
+        response: { 200: screeningSchema },
+      },
+    },
+    async ({ caller: { orgId }, params: path }) => {
+      const id = recordId(path);
+      await screenDuePlots(services, [orgId]);
+      const from = (table: string): ReturnType<typeof sql> =>
+        sql`select ${SCREENING} as packed from ${sql.table(table)} plot where org_id = ${orgId} and id = ${id}`;
+      const { rows } = await readOrg(db, orgId, (tx) =>
+        sql<{ packed: PackedScreening }>`${from('plots')} union all ${from('supplier_plots')}`.execute(tx),
+      );
+      return screeningOf((rows[0] ?? refuse('no_such_record')).packed);
+    },
+  );
+};

@@ -1,0 +1,390 @@
+import { mkdtempSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { readLabel } from '@trace/domain/lots/label';
+import { readSupplierFile } from '@trace/formats/eudr/package';
+import { Ajv } from 'ajv';
+import addFormats from 'ajv-formats';
+import { unzipSync } from 'fflate';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { TASKS } from '../../apps/server/src/operator/tasks.ts';
+import { runCli } from '../support/cli.ts';
+import { newId, type Client } from '../support/client.ts';
+import { makePartners, type Cooperative } from '../support/cooperative.ts';
+import { box, CLEARED, writeLossYears, writeRaster } from '../support/rasters.ts';
+import { startServer, type TestServer } from '../support/server.ts';
+
+const { SAMPLES_DIR = '' } = process.env;
+const folder = mkdtempSync(join(tmpdir(), 'forest-'));
+const loss = writeLossYears(join(folder, 'loss.tif'));
+const STANDING = box(-5.98, 6.02);
+
+let server: TestServer;
+beforeAll(async () => void (server = await startServer()));
+afterAll(() => server.stop().then(() => rmSync(folder, { recursive: true })));
+
+function writePlots(name: string, shapes: Record<string, object>) {
+  const features = Object.entries(shapes).map(([name, geometry]) => ({
+    type: 'Feature',
+    properties: { name, Area: 1 },
+    geometry,
+  }));
+  writeFileSync(join(folder, name), JSON.stringify({ type: 'FeatureCollection', features }));
+  return join(folder, name);
+}
+
+async function farm(coop: Cooperative, name: string, geometry: object, kg = 100) {
+  const producer_id = await coop.addProducer(name);
+  const plot_id = await coop.api.create('plot', { producer_id, commodity_id: coop.cocoa, geometry });
+  return { producer_id, plot_id, lot_id: await coop.buy(producer_id, kg) };
+}
+
+async function sell(seller: Cooperative, buyer: Cooperative, lot_id: string, disclose: string) {
+  await seller.api.apply('lot.dispatch', { lot_id, to_org_id: buyer.api.orgId, disclose });
+  return (await buyer.api.apply('lot.receive', { lot_id, facility_id: buyer.point, new_lot_id: newId() }))
+    .new_lot_id;
+}
+
+const blockers = async (api: Client, id: string) =>
+  (await api.get(`/api/lots/${id}/eudr`)).blockers.map(({ kind, kg }: any) => [kind, kg]);
+const download = async (api: Client, path: string) =>
+  new Uint8Array(
+    await (await fetch(api.url + path, { headers: { authorization: `Bearer ${api.token}` } })).arrayBuffer(),
+  );
+
+describe('the screen command', () => {
+  const screen = async (...args: string[]) =>
+    JSON.parse((await runCli('screen', ...args, '--json')).stdout).plots;
+
+  test.runIf(SAMPLES_DIR)("gives PostGIS's results on a clip of Hansen's data", async () => {
+    const file = join(SAMPLES_DIR, 'forest/plots.geojson');
+    const plots = await screen(
+      file,
+      '--loss',
+      join(SAMPLES_DIR, 'forest/Hansen_GFC-2023-v1.11_lossyear_20N_080W.tif'),
+    );
+    JSON.parse(readFileSync(file, 'utf8')).features.forEach(({ properties: wanted }: any, index: number) => {
+      expect(plots[index]).toMatchObject({ ref: wanted.plot_id, result: wanted.expected_result });
+      expect(Math.abs(plots[index].loss_ha - wanted.expected_loss_ha)).toBeLessThanOrEqual(
+        0.02 * wanted.expected_loss_ha,
+      );
+    });
+  });
+
+  test('counts loss only on the mask, and never clears ground without data', async () => {
+    const row = (y: number) => new Uint8Array(600).fill(1, 0, 12).fill(y > 500 ? 255 : 0, 12);
+    const mask = writeRaster(join(folder, 'mask.tif'), {
+      west: -6,
+      north: 6.05,
+      size: 600,
+      step: 1 / 12_000,
+      row,
+    });
+    const file = writePlots('plots.geojson', {
+      half: CLEARED,
+      touching: box(-5.998, 6.048),
+      point: { type: 'Point', coordinates: [-5.98, 6.03] },
+      edge: box(-5.9505, 6.02),
+      gap: box(-5.98, 6.001),
+    });
+    const plots = await screen(file, '--loss', loss, '--forest', mask);
+    expect(plots.map(({ result }: any) => result)).toEqual([
+      'loss',
+      'clear',
+      'clear',
+      'not_screened',
+      'not_screened',
+    ]);
+    expect(plots[0].loss_ha).toBeCloseTo(0.612, 2);
+  });
+
+  test('names what is wrong with a raster', async () => {
+    const file = writePlots('one.geojson', { one: CLEARED });
+    const cut = writeLossYears(join(folder, 'cut.tif'));
+    truncateSync(cut, 900);
+    const other = writeRaster(join(folder, 'nad.tif'), {
+      west: 0,
+      north: 1,
+      size: 4,
+      epsg: 4269,
+      row: () => new Uint8Array(4),
+    });
+    const faults = [file, cut, other, writeLossYears(join(folder, 'cover.tif'), 90)];
+    const failures = await Promise.all(faults.map((raster) => runCli('screen', file, '--loss', raster)));
+    expect(failures.map(({ stderr }) => stderr)).toEqual(
+      ['not a GeoTIFF', 'cut.tif', 'not in EPSG:4326', 'not a loss-year'].map((words) =>
+        expect.stringContaining(words),
+      ),
+    );
+  });
+});
+
+test('without forest data the geolocation file is given, and the statement is not', async () => {
+  const coop = await server.cooperative();
+  const { lot_id } = await farm(coop, 'Awa', STANDING);
+  expect((await coop.api.get(`/api/lots/${lot_id}/eudr.geojson`)).features).toMatchObject([
+    { properties: { ProducerName: 'Awa', ProducerCountry: 'CI' } },
+  ]);
+  expect(await blockers(coop.api, lot_id)).toEqual([['not_screened', 100]]);
+  const statement = { activity: 'DOMESTIC', hs_heading: '1801', description: 'Beans', net_mass_kg: 100 };
+  expect((await coop.api.request('POST', `/api/lots/${lot_id}/eudr/exports`, { statement })).body.code).toBe(
+    'not_ready',
+  );
+});
+
+describe('with forest data', () => {
+  beforeAll(async () => {
+    await TASKS.addDataset(server.services, {
+      kind: 'loss',
+      name: 'Old',
+      path: writeLossYears(join(folder, 'old.tif'), 20),
+    });
+    await TASKS.addDataset(server.services, { kind: 'loss', name: 'Loss 2025', path: loss });
+    const path = writePlots('parks.geojson', { Taï: box(-5.97, 6.03, 0.005) });
+    await TASKS.addDataset(server.services, { kind: 'protected', name: 'Parks', path });
+  });
+
+  test('readiness names each blocker with its kg, across organizations', async () => {
+    const [coop, trader] = [await server.cooperative(), await server.cooperative()];
+    await makePartners(coop.api, trader.api);
+    const plotless = await coop.addProducer('Yao');
+    const coffee = await coop.api.create('commodity', { name: 'Coffee', unit: 'kg' });
+    await coop.api.create('plot', { producer_id: plotless, commodity_id: coffee, geometry: STANDING });
+    const intake = {
+      lot_id: newId(),
+      facility_id: trader.point,
+      commodity_id: trader.cocoa,
+      qty: 10,
+      supplier: 'Roadside',
+    };
+    const parts: [string, number][] = [
+      [(await trader.api.apply('lot.intake', intake)).lot_id, 10],
+      [await sell(coop, trader, (await farm(coop, 'Awa', CLEARED, 20)).lot_id, 'region'), 20],
+      [await sell(coop, trader, await coop.buy(plotless, 30), 'plots'), 30],
+      [await sell(coop, trader, (await farm(coop, 'Ama', box(-5, 6), 40)).lot_id, 'plots'), 40],
+      [await sell(coop, trader, (await farm(coop, 'Kofi', CLEARED, 50)).lot_id, 'plots'), 50],
+      [(await farm(trader, 'Efua', box(-5.9705, 6.031), 60)).lot_id, 60],
+      [(await farm(trader, 'Kojo', STANDING, 70)).lot_id, 70],
+    ];
+    const blend = await trader.blend(parts, 280);
+    const report = await trader.api.get(`/api/lots/${blend}/eudr`);
+    expect(report).toMatchObject({ ready: false, blocked_kg: 210 });
+    expect(JSON.stringify(report)).not.toMatch(/Awa|Yao|Ama|Kofi/);
+    expect(Object.fromEntries(await blockers(trader.api, blend))).toEqual({
+      unknown_origin: 10,
+      not_disclosed: 20,
+      no_plot: 30,
+      not_screened: 40,
+      loss: 50,
+      protected_area: 60,
+    });
+    expect(await trader.api.request('GET', `/api/lots/${blend}/eudr.geojson`)).toMatchObject({
+      status: 422,
+      body: {
+        message: expect.stringContaining(
+          'Unknown origin: 10 kg; Boundaries not disclosed: 20 kg; No plot: 30 kg',
+        ),
+      },
+    });
+    expect((await coop.api.request('GET', `/api/lots/${blend}/eudr`)).status).toBe(404);
+  });
+
+  test('an overrule ends with the boundary, and an export stays as it was', async () => {
+    const coop = await server.cooperative();
+    const { lot_id, plot_id } = await farm(coop, 'Awa', CLEARED);
+    const found = await coop.api.get(`/api/eudr/plots/${plot_id}`);
+    expect(found).toMatchObject({
+      result: 'loss',
+      datasets: ['Loss 2025', 'Parks'],
+      screened_on: expect.any(String),
+    });
+    const decision = {
+      id: newId(),
+      plot_id,
+      result: 'clear',
+      reason: 'Old cocoa was replanted.',
+      loss_ha: found.loss_ha,
+    };
+    expect(
+      (await (await coop.api.withRoles(['field_officer'])).send('screening.overrule', decision)).status,
+    ).toBe(403);
+    await coop.api.apply('screening.overrule', decision);
+
+    const statement = { activity: 'IMPORT', hs_heading: '1801', description: 'Beans', net_mass_kg: 100 };
+    const path = `/api/lots/${lot_id}/eudr/exports`;
+    expect((await coop.api.request('POST', path, { statement })).body.message).toContain('eori');
+    const kept = await coop.api.ok('POST', path, { statement: { ...statement, eori: 'BE0123456789' } });
+    const before = await download(coop.api, `/api/eudr/exports/${kept.id}`);
+    expect(Object.keys(unzipSync(before)).map((name) => name.split('.')[1])).toEqual([
+      'geojson',
+      'json',
+      'pdf',
+    ]);
+
+    await coop.api.apply('plot.update', {
+      id: plot_id,
+      base_version: 1,
+      geometry: box(-5.9995, 6.0485, 0.0005),
+    });
+    expect(await blockers(coop.api, lot_id)).toEqual([['loss', 100]]);
+    await coop.api.apply('plot.update', { id: plot_id, base_version: 2, geometry: STANDING });
+    expect(await blockers(coop.api, lot_id)).toEqual([]);
+    expect(await download(coop.api, `/api/eudr/exports/${kept.id}`)).toEqual(before);
+    expect((await (await server.createOrg()).request('GET', `/api/eudr/exports/${kept.id}`)).status).toBe(
+      404,
+    );
+  });
+
+  test("a seller's package is taken in elsewhere, and counts for screening, claims and export", async () => {
+    const [coop, importer] = [await server.cooperative(), await server.cooperative()];
+    const { lot_id } = await farm(coop, 'Awa', STANDING);
+    await coop.api.create('statement', {
+      lot_id,
+      reference_number: '27BEAAAA000001',
+      verification_number: 'V1',
+    });
+    await coop.api.apply('lot.dispatch', { lot_id, buyer: 'Elsewhere' });
+    const { rows, papers } = await readSupplierFile(
+      await download(coop.api, `/api/lots/${lot_id}/package.geojson`),
+      'a.geojson',
+    );
+    expect(rows).toMatchObject([
+      { country: 'CI', producer_name: expect.stringMatching(/^Producer \w{12}$/), problems: [] },
+    ]);
+
+    const standard_id = await importer.api.create('standard', { name: 'Fair', version: '1' });
+    await importer.api.create('requirement', { standard_id, code: '1', text: 'Be fair' });
+    await importer.api.apply('standard.publish', { standard_id });
+    const certificate = {
+      standard_id,
+      number: 'C-1',
+      body: 'Cert',
+      valid_from: '2020-01-01',
+      valid_until: '2099-01-01',
+    };
+    const intake = {
+      lot_id: newId(),
+      facility_id: importer.point,
+      commodity_id: importer.cocoa,
+      qty: papers!.kg,
+      supplier: papers!.supplier,
+      statements: papers!.statements,
+      plots: rows.map((row) => ({ ...row, problems: undefined })),
+    };
+    const expired = {
+      ...intake,
+      lot_id: newId(),
+      certificate: { ...certificate, valid_until: '2021-01-01' },
+    };
+    expect((await importer.api.send('lot.intake', expired)).code).toBe('certificate_not_valid');
+    await importer.api.apply('lot.intake', { ...intake, certificate });
+    const blend = await importer.blend([[intake.lot_id, 100]], 80);
+    expect((await importer.lot(blend)).claims).toEqual({ [standard_id]: 1 });
+    expect(await importer.api.get(`/api/lots/${blend}/eudr`)).toMatchObject({
+      ready: true,
+      supplier_declared_kg: 80,
+      statements: [{ reference_number: '27BEAAAA000001', upstream: true }],
+    });
+    expect(
+      (await importer.api.get(`/api/lots/${blend}/eudr.geojson`)).features[0].properties.SupplierDeclared,
+    ).toBe(true);
+    await importer.api.apply('lot.declare_plots', {
+      lot_id: intake.lot_id,
+      plots: [{ ref: '1', country: 'CI', geometry: CLEARED }],
+    });
+    expect(await blockers(importer.api, blend)).toEqual([['loss', 80]]);
+  });
+
+  test('goods of an erased producer have no plot', async () => {
+    const coop = await server.cooperative();
+    const { lot_id, producer_id } = await farm(coop, 'Awa', STANDING);
+    await coop.api.apply('producer.withdraw_consent', { producer_id });
+    expect(await blockers(coop.api, lot_id)).toEqual([['no_plot', 100]]);
+    expect((await coop.api.get('/api/eudr/plots')).plots).toBe(0);
+  });
+
+  test('the worklist finds each kind of flaw', async () => {
+    const coop = await server.cooperative();
+    const spiked = box(-5.96, 6.01);
+    spiked.coordinates[0].splice(2, 0, [-5.959, 6.0104], [-5.956, 6.0105], [-5.959, 6.0105]);
+    const shapes = [
+      STANDING,
+      box(-5.9795, 6.02),
+      box(-5.99, 6.01),
+      box(-5.99, 6.01),
+      box(-5.989, 6.01),
+      spiked,
+      box(-1.6, 6.1),
+      CLEARED,
+    ];
+    for (const [index, shape] of shapes.entries()) await farm(coop, `Farmer ${index}`, shape);
+    await coop.buy(await coop.addProducer('Yao'), 30);
+    const { flaws } = await (await coop.api.withRoles(['field_officer'])).get('/api/eudr/plots');
+    expect(flaws).toMatchObject([
+      { kind: 'overlap', ha: expect.closeTo(0.612, 2) },
+      { kind: 'duplicate' },
+      { kind: 'spike' },
+      { kind: 'outside_country' },
+      { kind: 'loss' },
+      { kind: 'no_plot', kg: 30 },
+    ]);
+  });
+});
+
+describe('EPCIS', () => {
+  let [document, hidden]: [any, string[]] = [undefined, []];
+  beforeAll(async () => {
+    const [coop, maker] = [await server.cooperative(), await server.cooperative()];
+    await makePartners(coop.api, maker.api);
+    const bought = await farm(coop, 'Awa', STANDING);
+    await coop.api.create('statement', {
+      lot_id: bought.lot_id,
+      reference_number: 'R1',
+      verification_number: 'V1',
+    });
+    const received = await sell(coop, maker, await coop.blend([[bought.lot_id, 100]], 100), 'plots');
+    const commodity_id = await maker.api.create('commodity', { name: 'Bars', unit: 'kg' });
+    await maker.api.create('product', { commodity_id, name: 'Noir', gtin: '9521234567899' });
+    const inputs = [received, (await farm(maker, 'Kojo', STANDING)).lot_id].map((lot_id) => ({
+      lot_id,
+      qty: 100,
+    }));
+    const lot_id = newId();
+    await maker.api.apply('lot.transform', {
+      facility_id: maker.point,
+      inputs,
+      outputs: [{ lot_id, lot_code: 'B/1', commodity_id, qty: 150 }],
+    });
+    await maker.api.apply('lot.transfer', { lot_id, to_facility: maker.warehouseX });
+    await maker.api.apply('lot.receive', { lot_id, facility_id: maker.warehouseX });
+    await maker.api.apply('lot.dispatch', { lot_id, buyer: 'A shop' });
+    expect((await maker.api.get(`/api/lots/${lot_id}/eudr`)).statements).toMatchObject([
+      { reference_number: 'R1' },
+    ]);
+    document = await maker.api.get(`/api/lots/${lot_id}/epcis.json`);
+    hidden = ['Awa', ...Object.values(bought), coop.point];
+  });
+
+  test('tells the history up to the supplier, and nothing that it did not disclose', () => {
+    expect(document.epcisBody.eventList.map(({ bizStep }: any) => bizStep).join(' ')).toBe(
+      'commissioning shipping receiving repackaging commissioning shipping receiving shipping',
+    );
+    for (const secret of hidden) expect(JSON.stringify(document)).not.toContain(secret);
+  });
+
+  test("a product's Digital Link opens its page, and scans as its lot", async () => {
+    const link = document.epcisBody.eventList.at(-1).quantityList[0].epcClass;
+    expect(link).toBe(`${server.url}/01/09521234567899/10/B%2F1`);
+    expect(await (await fetch(link)).text()).toContain('Noir');
+    expect(readLabel(link)).toEqual({ lot_code: 'B/1' });
+  });
+
+  test.runIf(SAMPLES_DIR)("is valid by GS1's schema", () => {
+    const ajv = addFormats.default(new Ajv({ strict: false }));
+    ajv.validate(
+      JSON.parse(readFileSync(join(SAMPLES_DIR, 'epcis/EPCIS-JSON-Schema.json'), 'utf8')),
+      document,
+    );
+    expect(ajv.errors).toBeNull();
+  });
+});

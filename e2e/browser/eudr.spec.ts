@@ -1,0 +1,50 @@
+import { readFileSync } from 'node:fs';
+import { TASKS } from '../../apps/server/src/operator/tasks.ts';
+import { box, CLEARED, writeLossYears } from '../support/rasters.ts';
+import { button, DESKTOP, expect, field, pick, test } from './fixtures.ts';
+
+test.use(DESKTOP);
+
+test("a supplier's plots are screened, overruled and exported", async ({ server, page, signIn }, info) => {
+  const path = writeLossYears(info.outputPath('loss.tif'));
+  const [dataset] = await TASKS.addDataset(server.services, { kind: 'loss', name: 'Loss years', path });
+  await signIn(['ims_manager']);
+  await page.goto('/stock/intake');
+  await pick(page, 'Facility', 'Warehouse X');
+  await field(page, 'Supplier').fill('A neighbouring group');
+  await field(page, 'Quantity').fill('500');
+  const features = [CLEARED, box(-5.98, 6.02)].map((geometry, index) => ({
+    type: 'Feature',
+    id: `N-${index}`,
+    geometry,
+  }));
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose the plot file').click(),
+  ]);
+  const buffer = Buffer.from(JSON.stringify({ type: 'FeatureCollection', features }));
+  await chooser.setFiles({ name: 'plots.geojson', mimeType: 'application/geo+json', buffer });
+  await pick(page, 'Country of the plots', 'Ghana');
+  await button(page, 'Take in').click();
+
+  await page.getByRole('tab', { name: 'EUDR' }).click();
+  await expect(page.getByText('Forest loss after 2020 · 500 kg')).toBeVisible({ timeout: 20_000 });
+  await button(page, /^N-0/).click();
+  await button(page, 'Overrule').click();
+  await page.getByRole('radio', { name: 'Clear' }).click();
+  await field(page, 'Evidence').fill('Old cocoa was replanted.');
+  await button(page, 'Save the decision').click();
+  await expect(page.getByText('Ready for the EU', { exact: true })).toBeVisible({ timeout: 20_000 });
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Geolocation file').click(),
+  ]);
+  expect(JSON.parse(readFileSync(await download.path(), 'utf8')).features).toHaveLength(2);
+  await button(page, 'Add numbers').click();
+  await field(page, 'Reference number').fill('27beaaaa000001');
+  await field(page, 'Verification number').fill('V1');
+  await button(page, 'Save').click();
+  await expect(page.getByText('27BEAAAA000001', { exact: true })).toBeVisible();
+  await TASKS.removeDataset(server.services, dataset.id);
+});

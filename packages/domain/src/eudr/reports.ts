@@ -1,0 +1,148 @@
+import { z } from 'zod';
+import { coded, input } from '../commands/input.ts';
+import { geometrySchema } from '../plots/geometry.ts';
+import { msg } from '../text.ts';
+
+export const SCREENING_RESULTS = ['clear', 'loss', 'not_screened'] as const;
+export type ScreeningResult = (typeof SCREENING_RESULTS)[number];
+
+export const screeningSchema = z.object({
+  result: z.enum(SCREENING_RESULTS).describe("A manager's, where one has overruled the data."),
+  loss_ha: z.number(),
+  protected_ha: z.number(),
+  protected_area: z.string().nullable(),
+  datasets: z.array(z.string()),
+  screened_on: z.iso.date().nullable(),
+  overruled: z.boolean(),
+});
+export type Screening = z.output<typeof screeningSchema>;
+
+export const BLOCKER_LABELS = {
+  unknown_origin: msg('Unknown origin'),
+  not_disclosed: msg('Boundaries not disclosed'),
+  no_plot: msg('No plot'),
+  not_screened: msg('Not screened'),
+  loss: msg('Forest loss after 2020'),
+  protected_area: msg('In a protected area'),
+};
+export type BlockerKind = keyof typeof BLOCKER_LABELS;
+export const BLOCKER_KINDS = Object.keys(BLOCKER_LABELS) as BlockerKind[];
+
+/** These leave the geolocation file incomplete. The others block only the statement. */
+export const GAPS: readonly BlockerKind[] = ['unknown_origin', 'not_disclosed', 'no_plot'];
+
+export function screeningBlocker({ result, protected_ha, overruled }: Screening): BlockerKind | undefined {
+  if (result !== 'clear') return result;
+  return protected_ha > 0 && !overruled ? 'protected_area' : undefined;
+}
+
+const causeSchema = z.object({
+  name: z.string(),
+  lot_id: z.guid().optional(),
+  producer_id: z.guid().optional(),
+  plot_id: z.guid().optional(),
+});
+export type Cause = z.output<typeof causeSchema>;
+
+export const readinessSchema = z.object({
+  ready: z.boolean(),
+  kg: z.number(),
+  blocked_kg: z.number().describe('Each kg once, though several blockers may touch it.'),
+  supplier_declared_kg: z.number(),
+  blockers: z.array(
+    z.object({
+      kind: z.enum(BLOCKER_KINDS),
+      kg: z.number(),
+      causes: z.array(causeSchema).describe("The first 50. Ids are given for the caller's own records only."),
+    }),
+  ),
+  plots: z.int(),
+  area_ha: z.number(),
+  overruled_plots: z.int(),
+  datasets: z.array(z.string()),
+  screened_on: z.iso.date().nullable(),
+});
+export type Readiness = z.output<typeof readinessSchema>;
+
+export const filedStatementSchema = z.object({
+  reference_number: z.string(),
+  verification_number: z.string(),
+  upstream: z.boolean().describe('Filed for goods that went into the lot.'),
+});
+export type FiledStatement = z.output<typeof filedStatementSchema>;
+
+export const keptExportSchema = z.object({
+  id: z.guid(),
+  kind: z.enum(['geolocation', 'statement']),
+  file_name: z.string(),
+  media_type: z.string(),
+  plots: z.int(),
+  at: z.iso.datetime(),
+});
+export type KeptExport = z.output<typeof keptExportSchema>;
+
+export const lotReportSchema = readinessSchema.extend({
+  statements: z.array(filedStatementSchema),
+  exports: z.array(keptExportSchema),
+});
+export type LotReport = z.output<typeof lotReportSchema>;
+
+/** What the EU's system asks for beside the geolocation. */
+export const statementFieldsSchema = z
+  .strictObject({
+    activity: z.enum(['DOMESTIC', 'IMPORT', 'EXPORT']),
+    hs_heading: z
+      .string()
+      .overwrite((typed) => typed.replace(/[\s.]/g, ''))
+      .regex(/^\d{2,6}$/),
+    description: input.text(150),
+    net_mass_kg: input.kg,
+    eori: z
+      .string()
+      .overwrite((typed) => typed.replace(/\s/g, '').toUpperCase())
+      .regex(/^[A-Z]{2}[A-Z0-9]{1,15}$/)
+      .nullish(),
+  })
+  .refine(({ activity, eori }) => activity === 'DOMESTIC' || Boolean(eori), {
+    ...coded('field_required'),
+    path: ['eori'],
+  });
+export type StatementFields = z.output<typeof statementFieldsSchema>;
+
+export const FLAW_KINDS = [
+  'overlap',
+  'duplicate',
+  'spike',
+  'outside_country',
+  'no_plot',
+  'loss',
+  'protected_area',
+] as const;
+export type FlawKind = (typeof FLAW_KINDS)[number];
+
+/** Those that an officer puts right in the field. */
+export const REMAPPED: readonly FlawKind[] = ['overlap', 'duplicate', 'spike', 'outside_country', 'no_plot'];
+
+export const flawSchema = z.object({
+  kind: z.enum(FLAW_KINDS),
+  producer_id: z.guid(),
+  producer_name: z.string(),
+  village: z.string().nullable(),
+  plot_id: z.guid().optional(),
+  plot_ref: z.string().nullish(),
+  geometry: geometrySchema.optional(),
+  other_plot_id: z.guid().optional(),
+  other_geometry: geometrySchema.optional(),
+  other_producer_name: z.string().optional(),
+  ha: z.number().optional(),
+  kg: z.number().optional(),
+});
+export type Flaw = z.output<typeof flawSchema>;
+
+export const plotQualitySchema = z.object({
+  plots: z.int(),
+  screened: z.record(z.enum(SCREENING_RESULTS), z.int()),
+  datasets: z.array(z.string()),
+  flaws: z.array(flawSchema),
+});
+export type PlotQuality = z.output<typeof plotQualitySchema>;

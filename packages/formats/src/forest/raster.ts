@@ -1,0 +1,97 @@
+import type { Bounds } from '@trace/domain/plots/geometry';
+import { getDecoder, type GeoTIFF } from 'geotiff';
+import { LzwDecoder } from './lzw.ts';
+
+/** A north-up grid of bytes in WGS84 degrees, read a block at a time. */
+export interface Raster extends Bounds {
+  name: string;
+  width: number;
+  height: number;
+  /** The value that marks a pixel without data. Never 0, which in these datasets is a finding. */
+  noData?: number;
+  /** The pixels of a row, from one column up to but not including another. */
+  readRow(row: number, from: number, to: number): Promise<Uint8Array>;
+}
+
+const [LZW, GEOGRAPHIC, WGS84, PIXEL_IS_POINT] = [5, 2, 4326, 2];
+const CACHED_BYTES = 64 * 2 ** 20;
+
+/** Shared by all rasters, the oldest first. Plots are read from north to south, so old blocks are not needed again. */
+const cache = new Map<string, Uint8Array>();
+let [cachedBytes, opened] = [0, 0];
+
+function keep(key: string, block: Uint8Array): Uint8Array {
+  for (const [oldKey, old] of cache) {
+    if (cachedBytes + block.length <= CACHED_BYTES) break;
+    cache.delete(oldKey);
+    cachedBytes -= old.length;
+  }
+  cache.set(key, block);
+  cachedBytes += block.length;
+  return block;
+}
+
+export async function openRaster(tiff: GeoTIFF, name: string): Promise<Raster> {
+  const image = await tiff.getImage();
+  const [keys, tags, id] = [image.getGeoKeys(), image.getFileDirectory(), ++opened];
+  if (keys?.GTModelTypeGeoKey !== GEOGRAPHIC || keys.GeographicTypeGeoKey !== WGS84)
+    throw new Error(`${name} is not in EPSG:4326. Convert it with gdalwarp -t_srs EPSG:4326.`);
+  if (image.getSamplesPerPixel() !== 1 || image.getBitsPerSample() > 8)
+    throw new Error(`${name} is not one band of 8 bits. Convert it with gdal_translate -b 1 -ot Byte.`);
+  const [[x = 0, y = 0], [stepX = 0, stepY = 0]] = [image.getOrigin(), image.getResolution()];
+  if (!tags.hasTag('ModelPixelScale') || stepX <= 0 || stepY >= 0)
+    throw new Error(`${name} does not have north at the top. Convert it with gdalwarp.`);
+
+  const [width, height] = [image.getWidth(), image.getHeight()];
+  const [tileWidth, tileHeight] = [image.getTileWidth(), image.getTileHeight()];
+  const layout = {
+    tileWidth,
+    tileHeight,
+    planarConfiguration: 1,
+    bitsPerSample: [image.getBitsPerSample()],
+    predictor: (await tags.loadValue('Predictor')) ?? 1,
+  };
+  const compression = tags.getValue('Compression') ?? 1;
+  const decoder = compression === LZW ? new LzwDecoder(layout) : await getDecoder(compression, layout);
+  // Otherwise each block's place would be read from the file singly.
+  for (const tag of ['StripOffsets', 'StripByteCounts', 'TileOffsets', 'TileByteCounts'] as const)
+    await tags.loadValue(tag);
+
+  async function decode(across: number, down: number): Promise<Uint8Array> {
+    const block = await image.getTileOrStrip(across, down, 0, decoder).catch(() => undefined);
+    if (!block || block.data.byteLength < tileWidth * Math.min(tileHeight, height - down * tileHeight))
+      throw new Error(`${name} is damaged or cut off. Fetch it again.`);
+    return new Uint8Array(block.data);
+  }
+
+  async function readRow(row: number, from: number, to: number): Promise<Uint8Array> {
+    const [pixels, down] = [new Uint8Array(to - from), Math.floor(row / tileHeight)];
+    for (let column = from; column < to;) {
+      const across = Math.floor(column / tileWidth);
+      const key = `${id} ${across} ${down}`;
+      const block = cache.get(key) ?? keep(key, await decode(across, down));
+      const count = Math.min(to, (across + 1) * tileWidth) - column;
+      const start = (row % tileHeight) * tileWidth + (column % tileWidth);
+      pixels.set(block.subarray(start, start + count), column - from);
+      column += count;
+    }
+    return pixels;
+  }
+  // A download that broke off shows in the last block.
+  await readRow(height - 1, width - 1, width);
+
+  const half = keys.GTRasterTypeGeoKey === PIXEL_IS_POINT ? 0.5 : 0;
+  const [west, north] = [x - half * stepX, y - half * stepY];
+  const [east, south] = [west + width * stepX, north + height * stepY];
+  return {
+    name,
+    width,
+    height,
+    west,
+    north,
+    east,
+    south,
+    noData: image.getGDALNoData() || undefined,
+    readRow,
+  };
+}

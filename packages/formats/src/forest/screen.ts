@@ -1,0 +1,136 @@
+import {
+  between,
+  extentOf,
+  footprintOf,
+  hectaresInside,
+  hectaresOf,
+  meet,
+  signedArea,
+  within,
+  type Footprint,
+} from '@trace/domain/eudr/footprint';
+import type { Screening } from '@trace/domain/eudr/reports';
+import { besideLongitude, boundsOf, type Bounds, type PlotGeometry } from '@trace/domain/plots/geometry';
+import { sum } from '@trace/domain/quantity';
+import type { Raster } from './raster.ts';
+
+export interface ProtectedAreas {
+  name: string;
+  areas: { name: string; ground: Footprint; extent: Bounds }[];
+}
+
+/** The rasters of one kind are tiles, which do not overlap. */
+export interface ForestData {
+  loss: Raster[];
+  /** With any, loss counts only where they show forest. */
+  forest: Raster[];
+  protected: ProtectedAreas[];
+}
+
+export type Finding = Omit<Screening, 'screened_on' | 'overruled'>;
+
+export interface ScreenedShape {
+  geometry: PlotGeometry;
+  area_ha: number;
+}
+
+/** Loss years count from 2000, and the regulation's cut-off is the end of 2020. */
+const CUT_OFF = 20;
+/** A hundredth of a square metre: what arithmetic leaves of a boundary that runs along a pixel's edge. */
+const NOISE_HA = 1e-6;
+const rounded = (ha: number): number => (ha > NOISE_HA ? Math.max(0.0001, Number(ha.toFixed(4))) : 0);
+
+/** The tiles under an extent, moved by whole turns where it runs past the antimeridian. */
+function tilesUnder(rasters: Raster[], extent: Bounds): Raster[] {
+  return rasters.flatMap((raster) => {
+    const middle = (raster.west + raster.east) / 2;
+    const turns = besideLongitude(middle, extent.west) - middle;
+    const tile = turns ? { ...raster, west: raster.west + turns, east: raster.east + turns } : raster;
+    return meet(tile, extent) ? [tile] : [];
+  });
+}
+
+/** The exact pieces of the ground that lie on the pixels wanted, one for each run of them in a row. */
+async function piecesOn(
+  tiles: Raster[],
+  ground: Footprint,
+  isWanted: (value: number, tile: Raster) => boolean,
+): Promise<Footprint[]> {
+  const [pieces, extent] = [[] as Footprint[], extentOf(ground)];
+  for (const tile of tiles) {
+    const [stepX, stepY] = [(tile.east - tile.west) / tile.width, (tile.north - tile.south) / tile.height];
+    const from = Math.max(0, Math.floor((extent.west - tile.west) / stepX));
+    const to = Math.min(tile.width, Math.ceil((extent.east - tile.west) / stepX));
+    const top = Math.max(0, Math.floor((tile.north - extent.north) / stepY));
+    const bottom = Math.min(tile.height, Math.ceil((tile.north - extent.south) / stepY));
+    for (let row = top; row < bottom && from < to; row++) {
+      const pixels = await tile.readRow(row, from, to);
+      let band: Footprint | undefined;
+      for (let end = 0; end < pixels.length; end++) {
+        const start = end;
+        while (end < pixels.length && isWanted(pixels[end] as number, tile)) end++;
+        if (end === start) continue;
+        band ??= between(ground, 1, tile.north - (row + 1) * stepY, tile.north - row * stepY);
+        const piece = between(band, 0, tile.west + (from + start) * stepX, tile.west + (from + end) * stepX);
+        if (piece.length > 0) pieces.push(piece);
+      }
+    }
+  }
+  return pieces;
+}
+
+async function isCovered(tiles: Raster[], ground: Footprint): Promise<boolean> {
+  const coveredShare = sum(tiles, (tile) => sum(within(ground, tile), signedArea)) / sum(ground, signedArea);
+  if (!(coveredShare > 1 - 1e-7)) return false;
+  const gappy = tiles.filter(({ noData }) => noData !== undefined);
+  const gaps = await piecesOn(gappy, ground, (value, { noData }) => value === noData);
+  return sum(gaps, hectaresOf) <= NOISE_HA;
+}
+
+async function screenPlot(data: ForestData, ground: Footprint, thisYear: number): Promise<Finding> {
+  const extent = extentOf(ground);
+  const [loss, forest] = [tilesUnder(data.loss, extent), tilesUnder(data.forest, extent)];
+  const isMasked = data.forest.length > 0;
+
+  const lost = await piecesOn(loss, ground, (year, { noData, name }) => {
+    if (year <= CUT_OFF || year === noData) return false;
+    if (2000 + year > thisYear)
+      throw new Error(`${name} is not a loss-year raster: it holds the value ${year}.`);
+    return true;
+  });
+  let lostHa = 0;
+  for (const piece of lost) {
+    const counted = isMasked
+      ? await piecesOn(forest, piece, (value, { noData }) => value !== 0 && value !== noData)
+      : [piece];
+    lostHa += sum(counted, hectaresOf);
+  }
+  const isKnown = (await isCovered(loss, ground)) && (!isMasked || (await isCovered(forest, ground)));
+
+  const [reserve] = data.protected
+    .flatMap(({ areas }) => areas.filter((area) => meet(area.extent, extent)))
+    .map(({ name, ground: area }) => ({ name, ha: rounded(hectaresInside(ground, area)) }))
+    .filter(({ ha }) => ha > 0)
+    .sort((a, b) => b.ha - a.ha);
+  const loss_ha = rounded(lostHa);
+  const found = loss_ha > 0 ? 'loss' : 'clear';
+  return {
+    result: isKnown ? found : 'not_screened',
+    loss_ha,
+    protected_ha: reserve?.ha ?? 0,
+    protected_area: reserve?.name ?? null,
+    datasets: [...new Set([...loss, ...forest, ...data.protected].map(({ name }) => name))],
+  };
+}
+
+/** One finding for each plot, in the order given. */
+export async function screenPlots(data: ForestData, plots: readonly ScreenedShape[]): Promise<Finding[]> {
+  const findings: Finding[] = [];
+  const thisYear = new Date().getUTCFullYear();
+  const southward = plots
+    .map((plot, index) => ({ plot, index, north: boundsOf(plot.geometry).north }))
+    .sort((a, b) => b.north - a.north);
+  for (const { plot, index } of southward)
+    findings[index] = await screenPlot(data, footprintOf(plot.geometry, plot.area_ha), thisYear);
+  return findings;
+}
