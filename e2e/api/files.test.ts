@@ -130,6 +130,10 @@ test('every export comes back unchanged, and fills another organization alike', 
     });
   }
 
+  expect(await send(coop.api, 'plots', 'plot,producer,lat,lon,area\n007-A,007,6.1,-1.6,1')).toMatchObject({
+    unchanged: 1,
+  });
+
   const archive = unzipSync(await fetchFile(coop.api, 'everything.zip'));
   expect(strFromU8(archive['producers.csv'])).toContain(`"'=SUM(A1) & <Koné>"`);
   expect(JSON.parse(strFromU8(archive['records/lots.jsonl']))).toMatchObject({

@@ -45,8 +45,8 @@ async function importFile({
     if (header !== null && !sheet.headers.includes(header)) refuse('column_missing', { name: header });
     columns[key] = header === null ? undefined : sheet.headers.indexOf(header);
   }
-  const planned = importer.plan({ sheet, columns, held, choices, newId });
-  const rows = dry_run ? planned : await runImport(planned, (apply) => ask<Applied>({ apply }));
+  const planned = sheet.rows.values().map(importer.planner({ sheet, columns, held, choices, newId }));
+  const rows = dry_run ? [...planned] : await runImport(planned, (apply) => ask<Applied>({ apply }));
   return {
     ...tally(rows),
     columns: Object.fromEntries(

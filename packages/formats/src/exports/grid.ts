@@ -1,3 +1,4 @@
+import { refuse } from '@trace/domain/refusals';
 import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 import writeXlsxFile from 'write-excel-file/universal';
@@ -35,9 +36,12 @@ export async function writeXlsx(tabs: Record<string, Grid>): Promise<Uint8Array>
     })),
     data: [
       headers.map((header) => ({ value: String(header), fontWeight: 'bold' as const })),
-      // A boundary that is too long for a cell is cut, and is then refused on import for its missing bracket.
       ...rows.map((row) =>
-        row.map((value) => (typeof value === 'string' ? value.slice(0, XLSX_CELL_LIMIT) : cellOf(value))),
+        row.map((value) =>
+          typeof value === 'string' && value.length > XLSX_CELL_LIMIT
+            ? refuse('too_long_for_xlsx')
+            : cellOf(value),
+        ),
       ),
     ],
   }));

@@ -23,7 +23,7 @@ export const checklistImporter: Importer = {
   fields: () => FIELDS,
   open: readSpreadsheet,
   guess: ({ headers }, fields) => guessColumns(headers, fields),
-  plan({ sheet, columns, held, choices, newId }) {
+  planner({ sheet, columns, held, choices, newId }) {
     for (const key of ['code', 'text']) needColumn(columns, FIELDS, key);
     const { standard_id } = choices;
     if (!held.standards.some(({ id }) => id === standard_id)) refuse('not_found', { field: 'standard_id' });
@@ -34,7 +34,7 @@ export const checklistImporter: Importer = {
         .filter((item) => isLive(item) && item.standard_id === standard_id)
         .map((item) => [item.code, item]),
     );
-    return sheet.rows.map((row) => {
+    return (row) => {
       const checked = read.start(row);
       const fields = {
         standard_id,
@@ -47,6 +47,6 @@ export const checklistImporter: Importer = {
       const changes = saveChanges(read, requirementCommands, stored?.id ?? newId(), fields, stored);
       if (fields.code) noRepeat(fields.code);
       return { ...checked, title: fields.code ?? '', summary: [fields.text], isNew: !stored, changes };
-    });
+    };
   },
 };

@@ -6,7 +6,7 @@ import { refuse } from '@trace/domain/refusals';
 import { fold } from '@trace/domain/text';
 import type { PlotOptions } from '../plots/read-plots.ts';
 import type { CheckedRow, RowReader } from '../sheets/row-reader.ts';
-import type { Columns, Field, Sheet } from '../sheets/sheet.ts';
+import type { Columns, Field, Sheet, SheetRow } from '../sheets/sheet.ts';
 
 export type HeldTable =
   | 'organizations'
@@ -89,8 +89,8 @@ export interface Importer {
   fields(held: Held): Field[];
   open(bytes: Uint8Array, fileName: string, fields: readonly Field[]): Promise<Sheet>;
   guess(sheet: Sheet, fields: readonly Field[]): Columns;
-  /** What each row would do. It refuses a file that lacks a column which every row needs. */
-  plan(job: Job): PlannedRow[];
+  /** Tells what each row would do, given the rows in order. It refuses a file that lacks a column which every row needs. */
+  planner(job: Job): (row: SheetRow, index: number) => PlannedRow;
 }
 
 export function needColumn(columns: Columns, fields: readonly Field[], ...anyOf: string[]): void {

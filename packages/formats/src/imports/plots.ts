@@ -1,6 +1,7 @@
 import { plotCommands } from '@trace/domain/plots/commands';
 import { boundsOf, partsOf, type PlotGeometry } from '@trace/domain/plots/geometry';
 import type { Plot } from '@trace/domain/plots/records';
+import { msg } from '@trace/domain/text';
 import { readPlotSheet } from '../plots/map-files.ts';
 import { guessPlotColumns, hasPlaces, PLOT_FIELDS, plotReader } from '../plots/read-plots.ts';
 import { RowReader } from '../sheets/row-reader.ts';
@@ -31,7 +32,7 @@ export const plotImporter: Importer = {
   fields: (held) => [...PLOT_FIELDS, ...customColumns(held, 'plots', PLOT_FIELDS)],
   open: readPlotSheet,
   guess: guessPlotColumns,
-  plan({ sheet, columns, held, choices, newId, assigned }) {
+  planner({ sheet, columns, held, choices, newId, assigned }) {
     if (!hasPlaces(sheet, columns)) needColumn({}, PLOT_FIELDS, columns.lat === undefined ? 'lat' : 'lng');
     const read = new RowReader(sheet, columns, choices);
     const producers = new Map(held.producers.map((producer) => [producer.id, producer]));
@@ -71,7 +72,7 @@ export const plotImporter: Importer = {
       return exact ?? redrawn ?? own.find((plot) => !ref || !plot.ref) ?? handedOver;
     }
 
-    return sheet.rows.map((row, index) => {
+    return (row, index) => {
       const { line, problems, notes, geometry, area_ha, ...plot } = readPlot(row, index);
       const [ref, place] = [plot.hasOwnRef ? plot.ref : undefined, placeOf(geometry)];
       const namedId =
@@ -81,12 +82,14 @@ export const plotImporter: Importer = {
       const isPoint = geometry?.type === 'Point';
       if (!stored && !isPoint && byPlace.get(place)?.some((other) => other.producer_id === producer_id))
         read.blame('shape', 'plot_exists');
+      const keepsBoundary = isPoint && stored?.area_declared === false;
+      if (keepsBoundary) notes.push(msg('The plot keeps its mapped boundary in place of this point.'));
       const fields = {
         producer_id,
         ref,
-        geometry: stored && placeOf(stored.geometry) === place ? undefined : geometry,
+        geometry: keepsBoundary || (stored && placeOf(stored.geometry) === place) ? undefined : geometry,
         commodity_id: stored && !plot.commodity ? undefined : commodityOf(),
-        area_ha: isPoint ? area_ha : undefined,
+        area_ha: isPoint && !keepsBoundary ? area_ha : undefined,
         planting_year: plot.planting_year,
         trees: plot.trees,
         custom: readCustom(read, customFields),
@@ -107,6 +110,6 @@ export const plotImporter: Importer = {
         isNew: !stored,
         changes,
       };
-    });
+    };
   },
 };

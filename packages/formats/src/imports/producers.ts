@@ -218,7 +218,7 @@ export const producerImporter: Importer = {
   ],
   open: readSpreadsheet,
   guess: ({ headers }, fields) => guessColumns(headers, fields),
-  plan({ sheet, columns, held, choices, newId }) {
+  planner({ sheet, columns, held, choices, newId }) {
     needColumns(columns);
     const read = new RowReader(sheet, columns, choices);
     const noRepeat = repeatGuard(read, 'code');
@@ -228,7 +228,7 @@ export const producerImporter: Importer = {
     const histories = grouped(held.standings, ({ producer_id }) => producer_id);
     const [standards, customFields] = [appliedStandards(held), customFieldsOf(held, 'producers')];
 
-    return sheet.rows.map((row) => {
+    return (row) => {
       const checked = read.start(row);
       const fields = readFields(read);
       const stored = byCode(fields.code);
@@ -259,6 +259,6 @@ export const producerImporter: Importer = {
         isNew: !stored,
         changes,
       };
-    });
+    };
   },
 };

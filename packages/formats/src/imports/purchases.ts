@@ -91,7 +91,7 @@ export const purchaseImporter: Importer = {
   fields: (held) => [...FIELDS, ...customColumns(held, 'purchases', FIELDS)],
   open: readSpreadsheet,
   guess: ({ headers }, fields) => guessColumns(headers, fields),
-  plan({ sheet, columns, held, choices, newId }) {
+  planner({ sheet, columns, held, choices, newId }) {
     for (const key of ['producer_code', 'date', 'net_kg', 'price_per_kg']) needColumn(columns, FIELDS, key);
     const read = new RowReader(sheet, columns, choices);
     const byCode = finder(held.producers, ({ code }) => code);
@@ -112,7 +112,7 @@ export const purchaseImporter: Importer = {
       return index < 0 ? undefined : alike.splice(index, 1)[0];
     }
 
-    return sheet.rows.map((row) => {
+    return (row) => {
       const checked = read.start(row);
       const code = read.code('producer_code');
       const producer =
@@ -171,6 +171,6 @@ export const purchaseImporter: Importer = {
         isNew: !stored,
         changes: stored ? [] : [change],
       };
-    });
+    };
   },
 };

@@ -37,17 +37,15 @@ export function tally(rows: readonly PlannedRow[]): Tally {
 
 /** Sends the rows' changes, and gives the rows again with what the commands refused. */
 export async function runImport(
-  planned: readonly PlannedRow[],
+  planned: Iterable<PlannedRow>,
   apply: (changes: RowChange[]) => Promise<(Problem | undefined)[]>,
   onProgress?: (done: number) => void,
 ): Promise<PlannedRow[]> {
-  const rows = planned.map((row) => ({ ...row }));
-  for (let start = 0; start < rows.length; start += BATCH_ROWS) {
-    const batch = rows.slice(start, start + BATCH_ROWS);
+  async function send(batch: PlannedRow[]): Promise<void> {
     // A row's later changes go only once its earlier ones have been accepted.
     for (let step = 0; ; step++) {
       const due = batch.filter(({ problems, changes }) => problems.length === 0 && changes[step]);
-      if (due.length === 0) break;
+      if (due.length === 0) return;
       const problems = await apply(due.map(({ changes }) => changes[step] as RowChange));
       for (const [index, row] of due.entries()) {
         const problem = problems[index];
@@ -55,8 +53,21 @@ export async function runImport(
           row.problems = step > 0 ? [{ code: 'row_partly_saved', details: {} }, problem] : [problem];
       }
     }
-    onProgress?.(start + batch.length);
   }
+
+  const rows: PlannedRow[] = [];
+  let sent = 0;
+  let sending = Promise.resolve();
+  // The next batch is planned while the last one is being saved.
+  for (const row of planned) {
+    if (rows.push({ ...row }) - sent < BATCH_ROWS) continue;
+    await sending;
+    onProgress?.(sent);
+    sending = send(rows.slice(sent));
+    sent = rows.length;
+  }
+  await sending;
+  await send(rows.slice(sent));
   return rows;
 }
 

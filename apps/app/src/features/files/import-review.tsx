@@ -48,7 +48,7 @@ export function ImportReview({ kind, file, given, chooseFile }: Props): ReactNod
 
   const plan = useMemo((): { rows: PlannedRow[]; failure?: string } => {
     try {
-      return { rows: importer.plan({ sheet, columns, held, choices, assigned, newId }) };
+      return { rows: sheet.rows.map(importer.planner({ sheet, columns, held, choices, assigned, newId })) };
     } catch (error) {
       return { rows: [], failure: sayError(error) };
     }
