@@ -44,6 +44,14 @@ test('a new user is invited, and gets a session that lasts through a season offl
   expect((await open(lastLinkTo(email))).body.message).toBe('Link expired');
 });
 
+test("a revoked device's session ends", async () => {
+  const { org, person } = await signedIn(['field_officer']);
+  await person.ok('POST', '/api/devices', { device_id: person.deviceId });
+  const [{ credential_id }] = await org.list('devices');
+  await org.apply('credential.revoke', { credential_id });
+  expect((await person.request('GET', '/sync')).status).toBe(401);
+});
+
 test('discovery lists organizations, a phone needs its PKCE secret, and a session can switch', async () => {
   const email = 'both@example.org';
   const [one, other, foreign] = [

@@ -69,7 +69,24 @@ for (const [size, options] of Object.entries({ phone: PHONE, desktop: DESKTOP })
       await page.goto('/settings/organization');
       await field(page, 'Regions').fill('Nawa\nGôh');
       await button(page, 'Save organization').click();
-      await link(page, /^Custom fields/).click();
+      await link(page, /^Seasons/).click();
+      await button(page, 'Add season').click();
+      for (const [label, text] of Object.entries({
+        Name: 'Main crop',
+        'First day': '20261001',
+        'Last day': '20270331',
+      }))
+        await field(page, label).fill(text);
+      await button(page, 'Save season').click();
+      await expect(button(page, /^Main crop/)).toBeVisible();
+      await page.goto(`/settings/commodities?edit=${coop.cocoa}`);
+      await field(page, 'Grades').fill('Grade I\nGrade II');
+      await button(page, 'Save commodity').click();
+      await expect(page.getByRole('dialog')).toBeHidden();
+      await page.goto('/purchases/new');
+      await pick(page, 'Grade', 'Grade II');
+
+      await page.goto('/settings/fields');
       await button(page, 'Add field').click();
       await field(page, 'Label').fill('Language');
       await page.getByRole('radio', { name: 'Choice' }).click();
@@ -88,7 +105,8 @@ for (const [size, options] of Object.entries({ phone: PHONE, desktop: DESKTOP })
       await pick(page, 'Language', 'Dioula');
       await button(page, 'Save producer').click();
       await expect(page.getByText('2 producers')).toBeVisible();
-      await pick(page, 'Language', 'Dioula');
+      await button(page, 'Filter by Language').click();
+      await button(page.getByRole('dialog'), 'Dioula').click();
       await expect(page.getByText('1 producer', { exact: true })).toBeVisible();
       await expectSynced(page);
 
