@@ -1,6 +1,7 @@
 import { MAX_SUPPLIER_PLOTS, type SupplierPlotsInput } from '@trace/domain/eudr/declaration';
 import { refuse } from '@trace/domain/refusals';
 import type { SupplierPackage } from '@trace/formats/eudr/package';
+import { loadFormats } from '~/features/files/load-formats';
 import { sayProblem } from '~/i18n/t';
 import { pickFile } from '~/platform/pick-file';
 
@@ -15,7 +16,7 @@ export interface SupplierFile {
 export async function pickSupplierFile(): Promise<SupplierFile | undefined> {
   const file = await pickFile();
   if (!file) return undefined;
-  const { readSupplierFile } = await import('@trace/formats/eudr/package');
+  const { readSupplierFile } = await loadFormats();
   const { rows, papers } = await readSupplierFile(await file.read(), file.name);
   if (rows.length === 0) refuse('not_a_plot_file');
   if (rows.length > MAX_SUPPLIER_PLOTS) refuse('field_too_many', { maximum: MAX_SUPPLIER_PLOTS });

@@ -1,7 +1,7 @@
 // Loaded only through `loadFormats`, so that the readers and writers are one chunk which no screen waits for.
+export { readSupplierFile } from '@trace/formats/eudr/package';
 export { writeGrid, writeRecords } from '@trace/formats/exports/records';
 export { loadRegistry, writeRegistry } from '@trace/formats/exports/registry';
 export { loadHeld } from '@trace/formats/imports/importer';
 export { writeRefused } from '@trace/formats/imports/refused';
 export { effectOf, IMPORTERS, runImport, tally } from '@trace/formats/imports/run';
-export { readPlots } from '@trace/formats/plots/read-plots';
