@@ -1,4 +1,5 @@
-import { readFile, stat } from 'node:fs/promises';
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { extentOf, footprintOf } from '@trace/domain/eudr/footprint';
 import { openRaster, type Raster } from '@trace/formats/forest/raster';
@@ -10,7 +11,7 @@ import {
   type ScreenedShape,
 } from '@trace/formats/forest/screen';
 import { readNamedPlots } from '@trace/formats/eudr/named-plots';
-import { fromFile } from 'geotiff';
+import { GeoTIFF } from 'geotiff';
 import type { DatasetKind } from './tables.ts';
 
 export interface ForestFile {
@@ -19,21 +20,40 @@ export interface ForestFile {
   path: string;
 }
 
+/** A tile is 40,000 small reads, and each would wait longer for the thread pool than for the disk. */
+function sourceOf(descriptor: number): Parameters<typeof GeoTIFF.fromSource>[0] {
+  const fileSize = fstatSync(descriptor).size;
+  function read({ offset, length }: { offset: number; length: number }): ArrayBuffer {
+    if (offset >= fileSize) throw new Error('The file is cut off.');
+    const bytes = new Uint8Array(length);
+    readSync(descriptor, bytes, 0, length, offset);
+    return bytes.buffer;
+  }
+  return {
+    fileSize,
+    fetch: async (slices) => slices.map(read),
+    fetchSlice: async (slice) => ({ ...slice, data: read(slice) }),
+    close: async () => undefined,
+  };
+}
+
 export async function withRasters<Result>(
   work: (open: (file: Omit<ForestFile, 'kind'>) => Promise<Raster>) => Promise<Result>,
 ): Promise<Result> {
-  const tiffs: Awaited<ReturnType<typeof fromFile>>[] = [];
+  const descriptors: number[] = [];
   try {
     return await work(async ({ path, name }) => {
-      await stat(path);
-      const tiff = await fromFile(path).catch(() => {
-        throw new Error(`${name} is not a GeoTIFF file.`);
-      });
-      tiffs.push(tiff);
+      const descriptor = openSync(path, 'r');
+      descriptors.push(descriptor);
+      const tiff = await GeoTIFF.fromSource(sourceOf(descriptor))
+        .then((opened) => opened.getImage().then(() => opened))
+        .catch(() => {
+          throw new Error(`${name} is not a GeoTIFF file, or is cut off.`);
+        });
       return openRaster(tiff, name);
     });
   } finally {
-    for (const tiff of tiffs) await tiff.close();
+    for (const descriptor of descriptors) closeSync(descriptor);
   }
 }
 

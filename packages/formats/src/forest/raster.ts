@@ -14,7 +14,8 @@ export interface Raster extends Bounds {
 }
 
 const [LZW, GEOGRAPHIC, WGS84, PIXEL_IS_POINT] = [5, 2, 4326, 2];
-const CACHED_BYTES = 64 * 2 ** 20;
+/** Enough for a row of blocks across a whole tile. */
+const CACHED = { bytes: 64 * 2 ** 20, blocks: 512 };
 
 /** Shared by all rasters, the oldest first. Plots are read from north to south, so old blocks are not needed again. */
 const cache = new Map<string, Uint8Array>();
@@ -22,7 +23,7 @@ let [cachedBytes, opened] = [0, 0];
 
 function keep(key: string, block: Uint8Array): Uint8Array {
   for (const [oldKey, old] of cache) {
-    if (cachedBytes + block.length <= CACHED_BYTES) break;
+    if (cachedBytes + block.length <= CACHED.bytes && cache.size < CACHED.blocks) break;
     cache.delete(oldKey);
     cachedBytes -= old.length;
   }

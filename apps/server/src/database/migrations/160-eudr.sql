@@ -49,7 +49,6 @@ create table forest_datasets (
   extent jsonb,
   added_at timestamptz not null default now()
 );
-grant select on forest_datasets to trace_app;
 
 -- The bytes of datasets and of kept exports, in pieces small enough for a backup to copy many at a time.
 create table file_pieces (
@@ -60,7 +59,7 @@ create table file_pieces (
 );
 
 -- Changes whenever a dataset is added or removed.
-create function forest_edition() returns text language sql stable
+create function forest_edition() returns text language sql stable security definer set search_path = public
   return (select md5(string_agg(id::text, '' order by id)) from forest_datasets);
 
 -- What the data showed of a plot or a supplier's plot. It holds for that version of the plot and that edition only.
