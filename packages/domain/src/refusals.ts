@@ -235,6 +235,15 @@ export const CATALOGUE = {
   certificate_not_valid: rule(msg('The certificate is not valid today. Ask the supplier for a current one.')),
   plot_changed_meanwhile: rule(msg('The plot was edited meanwhile. Look at its screening again.')),
   supplier_plot_unfit: rule(msg('Plot {{plot}}: {{problem}} Ask the supplier for a corrected file.')),
+  // Payments
+  amount_too_precise: rule(msg('{{currency}} has {{decimals}} decimals. Enter an amount that can be paid.')),
+  reference_taken: rule(msg('This producer has already been paid under this reference.')),
+  already_reversed: rule(msg('This entry is a reversal, or has been reversed already.')),
+  price_under_own_floor: rule(msg('The price cannot be below its own floor.')),
+  nothing_certified: rule(
+    msg('No certified kilograms were delivered in this season. Choose another season or commodity.'),
+  ),
+  nothing_corrected: rule(msg('This would change nothing.')),
 
   // Certification
   certified_needs_inspection: rule(

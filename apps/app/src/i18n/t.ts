@@ -29,6 +29,13 @@ export function t(sentence: string, values: Values = {}): string {
   return i18n.t(sentence, { replace });
 }
 
+export type Translate = typeof t;
+
+/** For what is read by someone other than the user, such as a producer's receipt. Without a language it is the user's. */
+export async function translatorFor(language: string | null): Promise<Translate> {
+  return (sentence, values) => i18n.t(sentence, { replace: values, lng: language ?? undefined });
+}
+
 /** Picks the sentence that fits `count`, which both can use as `{{count}}`. */
 export const plural = (count: number, one: string, other: string, values: Values = {}): string =>
   t(count === 1 ? one : other, { count, ...values });

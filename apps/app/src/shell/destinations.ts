@@ -13,6 +13,8 @@ import Eye from 'lucide-react-native/icons/eye';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import Target from 'lucide-react-native/icons/target';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { accounts } from '@trace/domain/payments/records';
+import Banknote from 'lucide-react-native/icons/banknote';
 import House from 'lucide-react-native/icons/house';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -70,6 +72,13 @@ const DESTINATIONS: readonly Destination[] = [
     icon: LandPlot,
     group: CHAIN,
     isFor: ({ hasFarms, reads }) => hasFarms && reads(plots),
+  },
+  {
+    href: '/payments',
+    label: msg('Payments'),
+    icon: Banknote,
+    group: CHAIN,
+    isFor: ({ hasFarms, reads }) => hasFarms && reads(accounts),
   },
   { href: '/stock', label: msg('Stock'), icon: Warehouse, group: CHAIN, isFor: handlesGoods },
   {

@@ -6,6 +6,7 @@ import fastify, { LogController } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { certificationRoutes } from '../certification/routes.ts';
+import { paymentRoutes } from '../payments/routes.ts';
 import { fileRoutes } from '../files/routes.ts';
 import { epcisRoutes } from '../eudr/epcis-routes.ts';
 import { eudrRoutes } from '../eudr/routes.ts';
@@ -49,6 +50,7 @@ const ROUTES: readonly Routes[] = [
   syncRoutes,
   photoRoutes,
   recordRoutes,
+  paymentRoutes,
   certificationRoutes,
   eudrRoutes,
   epcisRoutes,

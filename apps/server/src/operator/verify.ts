@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 
-/** Each query finds the lots that break one rule, by their codes. They are written apart from `decide`. */
+/** Each query finds the lots or producers that break one rule, by their codes. They are written apart from `decide`. */
 const CHECKS: Record<string, string> = {
   'remaining is not the quantity less what was drawn': `
     select code from lots left join (select org_id, lot_id as id, sum(drawn_g) as drawn_g from lot_events group by 1, 2) drawn using (org_id, id)
@@ -11,11 +11,12 @@ const CHECKS: Record<string, string> = {
   'a purchase and its lot differ in mass': `
     select lots.code from purchases join lots on (lots.org_id, lots.id) = (purchases.org_id, purchases.lot_id)
     join commodities on (commodities.org_id, commodities.id) = (lots.org_id, lots.commodity_id)
-    where abs(qty_g * coalesce(density, 1) - net_g) > 5`,
+    where abs(qty_g * coalesce(density, 1) - net_g) > 5
+      and purchases.id not in (select purchase_id from purchase_corrections where was ->> 'net_kg' is not null)`,
   'more came out than went in': `
     select min(code) as code from lots join commodities on (commodities.org_id, commodities.id) = (lots.org_id, lots.commodity_id)
     where sources <> '[]' group by lots.org_id, lots.id, qty_g, density, sources
-    having qty_g * coalesce(density, 1) > 1 + (select sum((source ->> 'mass_g')::bigint) from jsonb_array_elements(sources) source)`,
+    having qty_g * coalesce(density, 1) > 1 + (select sum(coalesce(source ->> 'booked_g', source ->> 'mass_g')::bigint) from jsonb_array_elements(sources) source)`,
   'a share is not the average of its sources': `
     with parts as (
       select lots.id, lots.code, lots.certified_share, lots.claims, mass_g, source.certified_share as source_share, source.claims as source_claims
@@ -26,6 +27,16 @@ const CHECKS: Record<string, string> = {
     union
     select code from parts, jsonb_each_text(claims) claim group by id, code, claim.key, claim.value
     having claim.value::float8 - sum(mass_g * coalesce((source_claims ->> claim.key)::float8, 0)) / sum(mass_g) > 1e-9`,
+  'an account is not its purchases and premiums less what was paid': `
+    select code from producers join (
+      select org_id, producer_id as id from (
+        select org_id, producer_id, currency, owed * -1 as amount from accounts
+        union all select org_id, producer_id, currency, case kind when 'premium' then amount else -amount end from payments
+        union all select org_id, producer_id, currency, round(price_per_kg * net_g * 0.001, coalesce(
+          (select scale(owed) from accounts where (org_id, producer_id, currency) = (bought.org_id, bought.producer_id, bought.currency)),
+          (select scale(amount) from payments where (org_id, producer_id, currency) = (bought.org_id, bought.producer_id, bought.currency) limit 1), 0))
+        from purchases bought) entries
+      group by org_id, producer_id, currency having sum(amount) <> 0) uneven using (org_id, id)`,
   'the trace does not match the sources': `
     select code from lots left join trace_nodes on lot_id = id
     where key is null or jsonb_array_length(sources) <> coalesce(cardinality(array_remove(parents, null)), 0)`,

@@ -233,6 +233,10 @@ export const EXCEPTION_KINDS = [
   'yield_out_of_range',
   'moved_while_recalled',
   'claims_reworked',
+  'origin_corrected',
+  'over_estimate',
+  'price_below_floor',
+  'cash_difference',
 ] as const;
 export type ExceptionKind = (typeof EXCEPTION_KINDS)[number];
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCommand, type Context } from '../commands/command.ts';
+import { withinQuota } from '../payments/quota.ts';
 import { input } from '../commands/input.ts';
 import { lots, purchases, type Purchase } from '../lots/records.ts';
 import { reworkClaimsDownstream } from '../lots/rework-claims.ts';
@@ -41,9 +42,13 @@ export const resolveException = defineCommand({
     const purchase = context.get(purchases, exception.purchase_id);
     if (!purchase || (claim === 'restore' && !loweredAClaim(exception)))
       refuse('field_invalid', { field: 'claim' });
-    const claimed = claim === 'restore' ? restoredClaims(context, purchase) : NO_CLAIM;
+    const earned = claim === 'restore' ? restoredClaims(context, purchase) : NO_CLAIM;
+    const claimed = withinQuota(earned, purchase.net_g, purchase.over_g);
     context.update(purchases, purchase.id, claimed);
-    context.update(lots, purchase.lot_id, claimed);
+    context.update(lots, purchase.lot_id, {
+      certified_share: claimed.certified_share,
+      claims: claimed.claims,
+    });
     reworkClaimsDownstream(context, purchase.lot_id);
   },
 });

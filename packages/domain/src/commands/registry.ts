@@ -1,6 +1,7 @@
 import { CERTIFICATION_COMMANDS } from '../certification/commands.ts';
 import { CUSTOM_FIELD_COMMANDS } from '../custom-fields/commands.ts';
 import { EUDR_COMMANDS } from '../eudr/commands.ts';
+import { PAYMENT_COMMANDS } from '../payments/commands.ts';
 import { LOT_COMMANDS } from '../lots/commands.ts';
 import { ORGANIZATION_COMMANDS } from '../organizations/commands.ts';
 import { plotCommands } from '../plots/commands.ts';
@@ -22,6 +23,7 @@ export const COMMANDS: readonly Command[] = [
   ...Object.values(plotCommands),
   ...LOT_COMMANDS,
   ...EUDR_COMMANDS,
+  ...PAYMENT_COMMANDS,
   ...CERTIFICATION_COMMANDS,
   ...Object.values(seasonCommands),
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dayIn, middayOf } from '../calendar.ts';
+import { bookPurchase, claimsUnderQuota, readTerms } from '../payments/terms.ts';
 import { claimsOf, lowerClaims, type Claimed } from '../certification/claims.ts';
 import { openException, type ExceptionSubject } from '../certification/exceptions.ts';
 import { standings } from '../certification/records.ts';
@@ -114,6 +115,7 @@ export const recordPurchase = defineCommand({
     view.get(plots, data.plot_id);
     readCustomFields(view);
     view.all(recalls);
+    readTerms(view, data.producer_id);
     view.where(standings, 'producer_id', data.producer_id);
   },
   decide(data, context) {
@@ -141,9 +143,11 @@ export const recordPurchase = defineCommand({
     }
 
     const earned = earnedClaims(context, producer_id, subject);
-    const claimed =
+    const onItsDay =
       date < actedOn ? lowerClaims(earned, claimsOnPastDay(context, producer_id, date, subject)) : earned;
     const net_g = toGrams(data.net_kg);
+    const deal = { ...data, date, net_g };
+    const claimed = claimsUnderQuota(context, deal, onItsDay, subject);
     const qty_g = quantityOf(commodity, net_g);
     if (qty_g === 0) refuse('field_not_positive', { field: 'net_kg' });
     createLot(context, {
@@ -161,6 +165,7 @@ export const recordPurchase = defineCommand({
     context.insert(purchases, {
       ...data,
       ...claimed,
+      ...bookPurchase(context, deal, subject),
       custom: settleCustom(context, 'purchases', data.custom),
       gross_g: toGrams(data.gross_kg),
       net_g,

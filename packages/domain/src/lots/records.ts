@@ -33,6 +33,7 @@ export const LOT_EVENT_KINDS = [
   'reverse',
   'measure',
   'release',
+  'correction',
 ] as const;
 export type LotEventKind = (typeof LOT_EVENT_KINDS)[number];
 
@@ -40,6 +41,8 @@ export type LotEventKind = (typeof LOT_EVENT_KINDS)[number];
 const sourceSchema = z.object({
   lot_id: z.guid(),
   mass_g: z.number(),
+  /** What was drawn at the time, where a corrected purchase weight has since changed `mass_g`. */
+  booked_g: z.number().optional(),
   disclose: z.enum(DISCLOSURES).optional(),
 });
 export type Source = z.output<typeof sourceSchema>;
@@ -104,7 +107,13 @@ export const purchases = defineRecord({
     price_per_kg: column.decimal,
     currency: column.text,
     grade: optional(column.text),
+    /** Follows from the producer's account. */
     paid: withDefault(column.boolean, false),
+    paid_on: optional(column.day),
+    /** What is beyond the harvest estimate, and the claims that the purchase would have had without that. */
+    over_g: withDefault(column.grams('over_kg'), 0),
+    full_claim: optional(column.json(z.object({ certified_share: z.number(), claims: claimsSchema }))),
+    excess_accepted: withDefault(column.boolean, false),
     /** The number on the paper receipt, in capitals. */
     receipt_no: optional(column.text),
     ...claimed,
@@ -128,7 +137,7 @@ export const purchases = defineRecord({
       'date',
     ],
   },
-  indexes: ['producer_id', 'lot_id', 'plot_id', 'receipt_no'],
+  indexes: ['producer_id', 'lot_id', 'plot_id', 'receipt_no', 'commodity_id'],
   listedBy: 'at',
 });
 export type Purchase = Row<typeof purchases>;

@@ -7,7 +7,7 @@ import { customInput, readCustomFields, settleCustom } from '../custom-fields/va
 import { lots } from '../lots/records.ts';
 import { FIELD_ROLES } from '../organizations/roles.ts';
 import { refuse } from '../refusals.ts';
-import { GENDERS, producers } from './records.ts';
+import { GENDERS, LANGUAGES, producers } from './records.ts';
 
 export const producerCommands = plainCommands({
   noun: 'producer',
@@ -23,12 +23,25 @@ export const producerCommands = plainCommands({
     country: input.country.nullish(),
     household_size: z.int().min(1).max(200).nullish(),
     group: input.name.nullish(),
+    mobile_money: input.code.nullish(),
+    language: z.enum(LANGUAGES).nullish(),
     consent: z.boolean().optional(),
     consent_basis: input.name.optional().describe('How the consent is known. It is kept in the audit log.'),
     photo_key: input.name.nullish(),
     custom: customInput,
   }),
-  personal: ['name', 'gender', 'birth_year', 'village', 'household_size', 'group', 'photo_key', 'custom'],
+  personal: [
+    'name',
+    'mobile_money',
+    'language',
+    'gender',
+    'birth_year',
+    'village',
+    'household_size',
+    'group',
+    'photo_key',
+    'custom',
+  ],
   reads: ({ code }, view) => [view.where(producers, 'code', code), readCustomFields(view)],
   settle(fields, context, stored) {
     if (!fields.consent) refuse('consent_required', { field: 'consent' });

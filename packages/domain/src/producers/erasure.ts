@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { correctiveActions, exceptions, findings, inspections, standings } from '../certification/records.ts';
+import { accounts, estimates, payments, purchaseCorrections } from '../payments/records.ts';
 import { defineCommand, type Books } from '../commands/command.ts';
 import { input } from '../commands/input.ts';
 import { overrules } from '../eudr/records.ts';
@@ -58,6 +59,10 @@ export const HOLDINGS: readonly Holding[] = [
   holding(correctiveActions, { text: GONE, evidence: null, photo_keys: [] }),
   FINDINGS,
   holding(exceptions, { details: {}, resolution: null }),
+  holding(payments, { reference: null, note: null }),
+  holding(purchaseCorrections, { reason: null }),
+  holding(accounts, {}),
+  holding(estimates, {}),
   holding(participants, {}),
   holding(attendances, {}),
 ];
@@ -97,6 +102,8 @@ export const withdrawConsent = defineCommand({
       village: null,
       household_size: null,
       group: null,
+      mobile_money: null,
+      language: null,
       photo_key: null,
       custom: {},
       consent: false,

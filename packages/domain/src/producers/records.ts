@@ -7,6 +7,8 @@ import { defineRecord, type Row } from '../records/record-type.ts';
 export const GENDERS = ['female', 'male', 'other'] as const;
 export type Gender = (typeof GENDERS)[number];
 
+export const LANGUAGES = ['en', 'fr', 'es'] as const;
+
 export const producers = defineRecord({
   name: 'producers',
   columns: {
@@ -20,6 +22,9 @@ export const producers = defineRecord({
     country: column.text,
     household_size: optional(column.integer),
     group: optional(column.text),
+    mobile_money: optional(column.text),
+    /** For their receipts and statements. */
+    language: optional(column.oneOf(LANGUAGES)),
     consent: column.boolean,
     consent_at: optional(column.instant),
     /** The user who took the consent. */

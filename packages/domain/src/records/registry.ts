@@ -1,6 +1,7 @@
 import { CERTIFICATION_RECORDS, standings } from '../certification/records.ts';
 import { customFields } from '../custom-fields/records.ts';
 import { EUDR_RECORDS } from '../eudr/records.ts';
+import { PAYMENT_RECORDS } from '../payments/records.ts';
 import { LOT_RECORDS } from '../lots/records.ts';
 import { ORGANIZATION_RECORDS } from '../organizations/records.ts';
 import { plots } from '../plots/records.ts';
@@ -20,6 +21,7 @@ export const RECORDS = [
   seasons,
   ...CERTIFICATION_RECORDS,
   ...LOT_RECORDS,
+  ...PAYMENT_RECORDS,
   ...PROJECT_RECORDS,
   erasures,
   ...EUDR_RECORDS,

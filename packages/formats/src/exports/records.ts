@@ -79,6 +79,7 @@ function purchaseGrid(purchases: Held['purchases'], held: Held): Grid {
   const rows = purchases.map(({ custom, ...purchase }) => ({
     ...purchase,
     claims: undefined,
+    full_claim: undefined,
     ...customValues(custom),
     producer_code: producers.get(purchase.producer_id)?.code,
     'Producer name': producers.get(purchase.producer_id)?.name,

@@ -5,3 +5,4 @@ export { loadRegistry, writeRegistry } from '@trace/formats/exports/registry';
 export { loadHeld } from '@trace/formats/imports/importer';
 export { writeRefused } from '@trace/formats/imports/refused';
 export { effectOf, IMPORTERS, runImport, tally } from '@trace/formats/imports/run';
+export { readPaymentResults, writePaymentRun } from '@trace/formats/payments/payment-run';

@@ -68,6 +68,7 @@ export const EVENT_LOOKS: Record<LotEventKind, { label: string; icon: Glyph }> =
   transform_out: { label: msg('Made in a transform'), icon: Package },
   dispatch: { label: msg('Dispatched'), icon: ArrowUpRight },
   split: { label: msg('Part split off'), icon: Split },
+  correction: { label: msg('Weight corrected'), icon: PackageMinus },
   write_off: { label: msg('Written off'), icon: PackageMinus },
   process_in: { label: msg('Put into a process'), icon: Hourglass },
   cancel: { label: msg('Back in stock'), icon: Undo2 },

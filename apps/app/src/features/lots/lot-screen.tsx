@@ -9,6 +9,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
+import { PurchaseCard } from '~/features/payments/purchase-card';
 import { ClaimBadges } from '~/features/certification/claim-badges';
 import { LotFields } from '~/features/custom-fields/lot-fields';
 import { LotEudr } from '~/features/eudr/lot-eudr';
@@ -95,6 +96,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
       <Summary lot={lot} worksHere={worksAt(lot.facility_id)} />
       <LotFields lot={lot} mayEdit={worksAt(lot.facility_id)} />
       {lot.made_by === 'intake' && <SupplierDeclaration lotId={lot.id} />}
+      {lot.made_by === 'purchase' && <PurchaseCard lotId={lot.id} />}
       <Tabs
         value={view}
         onChange={setView}

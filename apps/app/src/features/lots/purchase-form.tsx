@@ -3,18 +3,27 @@ import { recordPurchase } from '@trace/domain/lots/purchase';
 import { toGrams } from '@trace/domain/quantity';
 import { type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import { PurchaseTerms } from '~/features/payments/purchase-terms';
+import { usePlotOptions } from '~/features/plots/plot-options';
+import { DayField } from '~/forms/day-field';
 import { useNewId } from '~/data/ids';
-import { useLocal } from '~/data/queries';
 import { remember, useWorkplace, usualChoice } from '~/data/workplace';
 import { CustomInputs } from '~/features/custom-fields/fields';
 import { currencyOptions } from '~/features/organizations/labels';
 import { STATUS_LOOKS } from '~/features/producers/labels';
 import { ProducerField } from '~/features/producers/producer-picker';
 import { useProducer } from '~/features/producers/queries';
-import { CheckField, DraftNotice, FormFailure, NumberField, PickerField, saveAction } from '~/forms/fields';
+import {
+  CheckField,
+  DraftNotice,
+  FormFailure,
+  NumberField,
+  PickerField,
+  saveAction,
+  TextField,
+} from '~/forms/fields';
 import { ListedField } from '~/forms/list-fields';
 import { useCommandForm } from '~/forms/use-command-form';
-import { dotted, formatHectares } from '~/i18n/format';
 import { sayProblem, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { namedOptions } from '~/ui/choice';
@@ -71,15 +80,7 @@ export function PurchaseForm({
     'currency',
   ]) as [string | null, number, string, string];
   const producer = useProducer(producer_id);
-  const plots =
-    useLocal(['plot options', producer_id], (db) =>
-      db
-        .selectFrom('plots')
-        .select(['id', 'ref', 'area_ha'])
-        .where('producer_id', '=', producer_id ?? '')
-        .where('deleted_at', 'is', null)
-        .execute(),
-    ) ?? [];
+  const plots = usePlotOptions(producer_id);
   // The net weight follows the gross until the user gives it a value of its own.
   const isNetOwn = Boolean(net_kg) && net_kg !== form.state.watch('gross_kg');
   const isPriced = net_kg > 0 && input.money.safeParse(price_per_kg).success;
@@ -124,6 +125,7 @@ export function PurchaseForm({
             {isPriced ? sayAmount({ net_g: toGrams(net_kg), price_per_kg, currency }) : '—'}
           </Text>
         </Row>
+        <PurchaseTerms form={form} />
         <CheckField form={form} name="paid" label={t('Paid now')} />
       </Card>
       <Card>
@@ -150,19 +152,16 @@ export function PurchaseForm({
             list={commodity(form.state.watch('commodity_id') as string)?.grades}
           />
           {plots.length > 0 && (
-            <PickerField
-              form={form}
-              name="plot_id"
-              label={t('Plot')}
-              optional
-              options={plots.map(({ id, ref, area_ha }) => ({
-                value: id,
-                label: dotted(ref, formatHectares(area_ha)),
-              }))}
-            />
+            <PickerField form={form} name="plot_id" label={t('Plot')} optional options={plots} />
           )}
         </Grid>
         <CustomInputs form={form} host="purchases" />
+      </Card>
+      <Card title={t('From a paper receipt')}>
+        <Grid min={130} gap={12}>
+          <DayField form={form} name="date" label={t('Date')} optional />
+          <TextField form={form} name="receipt_no" label={t('Receipt number')} optional />
+        </Grid>
       </Card>
       <FormFailure form={form} />
     </Screen>

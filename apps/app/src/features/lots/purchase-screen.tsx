@@ -1,8 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
+import { SlipDialog } from '~/features/payments/slip-dialog';
+import { receiptOf } from '~/features/payments/slips';
 import { ClaimBadges } from '~/features/certification/claim-badges';
 import { SyncBadge } from '~/features/sync/sync-badge';
 import { dotted, formatQuantity } from '~/i18n/format';
@@ -19,6 +22,7 @@ function PurchaseSaved({ lotId }: { lotId: string }): ReactNode {
   const purchase = useLocal(['purchase of', lotId], (db) =>
     selectPurchases(db).where('purchases.lot_id', '=', lotId).executeTakeFirst(),
   );
+  const [showsReceipt, setShowsReceipt] = useState(false);
   const next = {
     label: t('Next purchase'),
     icon: Plus,
@@ -39,7 +43,9 @@ function PurchaseSaved({ lotId }: { lotId: string }): ReactNode {
           )}
           <ClaimBadges claims={lot.claims} />
           <LotLabel lot={lot} />
+          {showsReceipt && <SlipDialog id={lotId} read={receiptOf} onClose={() => setShowsReceipt(false)} />}
           <Card list>
+            <Item icon={ReceiptText} title={t('Receipt')} onPress={() => setShowsReceipt(true)} />
             <Item
               icon={Package}
               title={t('Open the lot')}

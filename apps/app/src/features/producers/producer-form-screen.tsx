@@ -3,6 +3,7 @@ import { producers, type Producer } from '@trace/domain/producers/records';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import { LANGUAGE_OPTIONS } from '~/features/payments/labels';
 import { remember, useWorkplace } from '~/data/workplace';
 import { CustomInputs } from '~/features/custom-fields/fields';
 import { countryOptions } from '~/features/organizations/labels';
@@ -99,6 +100,22 @@ export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
         </Grid>
         <CustomInputs form={form} host="producers" />
         {(consent || photoKey) && <PhotoField form={form} name="photo_key" label={t('Photo')} optional />}
+      </Card>
+      <Card title={t('Payments')}>
+        <TextField
+          form={form}
+          name="mobile_money"
+          label={t('Mobile money number')}
+          optional
+          inputMode="tel"
+        />
+        <ChoiceField
+          form={form}
+          name="language"
+          label={t('Language of receipts')}
+          optional
+          options={LANGUAGE_OPTIONS}
+        />
       </Card>
       <Card title={t('Place')}>
         <Grid min={220}>

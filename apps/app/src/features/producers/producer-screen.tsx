@@ -2,6 +2,7 @@ import { standings } from '@trace/domain/certification/records';
 import { recordPurchase } from '@trace/domain/lots/purchase';
 import { purchases } from '@trace/domain/lots/records';
 import { plotCommands } from '@trace/domain/plots/commands';
+import { accounts } from '@trace/domain/payments/records';
 import { plots } from '@trace/domain/plots/records';
 import { producerCommands } from '@trace/domain/producers/commands';
 import { useLocalSearchParams } from 'expo-router';
@@ -10,6 +11,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
+import { ProducerAccount } from '~/features/payments/producer-account';
+import { ProducerEstimates } from '~/features/payments/quota';
 import { ProducerStandings } from '~/features/certification/producer-standings';
 import { useCustomFacts } from '~/features/custom-fields/fields';
 import { ProducerPurchases } from '~/features/lots/producer-purchases';
@@ -80,11 +83,14 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
             [t('Gender'), gender && t(GENDER_LABELS[gender])],
             [t('Birth year'), producer.birth_year],
             [t('Household size'), producer.household_size],
+            [t('Mobile money number'), producer.mobile_money],
             ...custom,
           ]}
         />
       </Card>
       {reads(plots) && <ProducerPlots producer={producer} />}
+      {reads(accounts) && <ProducerAccount producerId={id} />}
+      {reads(accounts) && <ProducerEstimates producerId={id} />}
       {reads(purchases) && <ProducerPurchases producerId={id} />}
       {reads(standings) && <ProducerStandings producer={producer} />}
       <ProducerActivities producerId={id} />

@@ -2,7 +2,7 @@ call create_record_table('lots', $$
   code text not null,
   commodity_id uuid not null,
   qty_g bigint not null check (qty_g > 0),
-  remaining_g bigint not null check (remaining_g between 0 and qty_g),
+  remaining_g bigint not null check (remaining_g >= 0),
   unit text not null,
   facility_id uuid not null,
   to_facility uuid,

@@ -1,1 +1,3 @@
-export { ProjectScreen as default } from '~/features/projects/project-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ProjectScreen');

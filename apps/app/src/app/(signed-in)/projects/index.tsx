@@ -1,1 +1,3 @@
-export { ProjectsScreen as default } from '~/features/projects/projects-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ProjectsScreen');

@@ -1,1 +1,3 @@
-export { ResourcesScreen as default } from '~/features/projects/plan/resources-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ResourcesScreen');

@@ -1,1 +1,3 @@
-export { DevicesScreen as default } from '~/features/organizations/devices-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('DevicesScreen');

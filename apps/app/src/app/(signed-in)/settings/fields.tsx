@@ -1,1 +1,3 @@
-export { CustomFieldsScreen as default } from '~/features/custom-fields/custom-fields-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('CustomFieldsScreen');

@@ -1,1 +1,3 @@
-export { ModulesScreen as default } from '~/features/organizations/modules-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ModulesScreen');

@@ -1,1 +1,3 @@
-export { OrganizationScreen as default } from '~/features/organizations/organization-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('OrganizationScreen');

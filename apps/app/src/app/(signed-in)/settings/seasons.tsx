@@ -1,1 +1,3 @@
-export { SeasonsScreen as default } from '~/features/organizations/seasons-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('SeasonsScreen');

@@ -1,1 +1,3 @@
-export { TokensScreen as default } from '~/features/organizations/tokens-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('TokensScreen');

@@ -1,1 +1,3 @@
-export { UsersScreen as default } from '~/features/organizations/users-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('UsersScreen');

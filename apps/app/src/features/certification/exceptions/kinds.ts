@@ -47,6 +47,30 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
     title: msg('Recalled goods were moved'),
     text: msg('The device had not heard of the recall. Find where the goods went, and hold them.'),
   },
+  origin_corrected: {
+    title: msg('Origin corrected'),
+    text: msg(
+      'A supplier corrected a purchase behind this lot, so its origins have changed. Check any statement that you made on it.',
+    ),
+  },
+  over_estimate: {
+    title: msg('Over the harvest estimate'),
+    text: msg(
+      '{{over}} kg is beyond the estimate of {{estimate}} kg, and earns no claim. If the harvest is real, open the lot and accept the excess.',
+    ),
+  },
+  price_below_floor: {
+    title: msg('Price below the floor'),
+    text: msg(
+      '{{price}} {{currency}} was paid where the floor is {{floor}}. Open the lot to correct the price, and the producer is owed the rest.',
+    ),
+  },
+  cash_difference: {
+    title: msg('Cash box differs'),
+    text: msg(
+      'A count differed from the cash book by {{difference}} {{currency}}. Go through the payouts with the agent.',
+    ),
+  },
   claims_reworked: {
     title: msg('A supplier corrected its claims'),
     text: msg(

@@ -1,1 +1,3 @@
-export { ActivityScreen as default } from '~/features/projects/activity-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ActivityScreen');

@@ -1,1 +1,3 @@
-export { ActivitiesScreen as default } from '~/features/projects/activities-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('ActivitiesScreen');

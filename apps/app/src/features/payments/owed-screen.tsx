@@ -1,0 +1,107 @@
+import { matches } from '@trace/device/search';
+import { total } from '@trace/domain/payments/account';
+import { distributePremium } from '@trace/domain/payments/premiums';
+import { sql } from 'kysely';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Download from 'lucide-react-native/icons/download';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { useListing, useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { ProducerDetail } from '~/features/producers/producer-screen';
+import { dotted, formatMoney } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { sortColumn, useListParams } from '~/ui/list-params';
+import { ListScreen } from '~/ui/list-screen';
+import { tryAction } from '~/ui/overlays';
+import { Text } from '~/ui/text';
+import { exportRun, importResults, RunOutcomeDialog, type RunOutcome } from './payment-run';
+import { useToday } from './quota';
+
+const OWED = sql<number>`cast(owed as real)`;
+const SORTS = { name: 'search', village: 'village' } as const;
+
+export function OwedScreen(): ReactNode {
+  const [device, { can }, params, today] = [useDevice(), useWorkplace(), useListParams('-owed'), useToday()];
+  const [outcome, setOutcome] = useState<RunOutcome>();
+  const owesUs = params.values.side === 'advances';
+  const listing = useListing(['owed', params.key], (db) =>
+    db
+      .selectFrom('accounts')
+      .innerJoin('producers', 'producers.id', 'producer_id')
+      .select(['producers.id', 'name', 'code', 'village', 'mobile_money', 'owed', 'currency'])
+      .where(OWED, owesUs ? '<' : '>', 0)
+      .where(matches(params.values.q, 'producers.search'))
+      .orderBy(
+        params.sorting.by in SORTS
+          ? sql.ref(`producers.${sortColumn(SORTS, params.sorting)}`)
+          : sql`abs(${OWED})`,
+        params.sorting.direction,
+      ),
+  );
+  const all = useLocal(['owed in all', params.key], () => listing.read(-1)) ?? [];
+  const sums = [...new Set(all.map(({ currency }) => currency))].map((currency) =>
+    formatMoney(
+      total(all.filter((row) => row.currency === currency).map(({ owed }) => owed))
+        .abs()
+        .toFixed(),
+      currency,
+    ),
+  );
+  const amount = (row: { owed: string; currency: string }): string =>
+    formatMoney(row.owed.replace('-', ''), row.currency);
+  const isManager = can(distributePremium);
+
+  return (
+    <>
+      <ListScreen
+        title={owesUs ? t('Open advances') : t('Owed to producers')}
+        count={(count) => dotted(plural(count, '{{count}} producer', '{{count}} producers'), ...sums)}
+        back="/payments"
+        primary={
+          isManager &&
+          !owesUs &&
+          all.length > 0 && {
+            label: t('Export a payment run'),
+            icon: Download,
+            onPress: () => tryAction(() => exportRun(all, today)),
+          }
+        }
+        actions={[
+          isManager && {
+            label: t('Import results'),
+            icon: FileUp,
+            onPress: () => tryAction(async () => setOutcome(await importResults(device))),
+          },
+        ]}
+        params={params}
+        search={t('Search by name or code')}
+        filters={[
+          { name: 'side', label: t('Show'), options: [{ value: 'advances', label: t('Open advances') }] },
+        ]}
+        listing={listing}
+        columns={[
+          { title: t('Producer'), sort: 'name', width: 190, cell: (row) => row.name },
+          { title: t('Amount'), sort: 'owed', width: 130, isFigure: true, cell: amount },
+          { title: t('Code'), width: 90, cell: (row) => row.code },
+          { title: t('Mobile money number'), width: 160, cell: (row) => row.mobile_money },
+          { title: t('Village'), sort: 'village', width: 120, cell: (row) => row.village },
+        ]}
+        item={(row) => ({
+          title: row.name,
+          detail: dotted(row.code, row.mobile_money),
+          trailing: <Text variant="strong">{amount(row)}</Text>,
+        })}
+        empty={{
+          icon: Banknote,
+          title: t('Nothing is owed'),
+          text: t('Purchases that were not paid on the spot appear here, and so do premiums.'),
+        }}
+        href={({ id }) => `/producers/${id}`}
+        detail={(id) => <ProducerDetail id={id} />}
+      />
+      {outcome && <RunOutcomeDialog outcome={outcome} onClose={() => setOutcome(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { distributePremium } from '@trace/domain/payments/premiums';
+import { periodsOffered, periodWithKey, seasonOn } from '@trace/domain/seasons/periods';
+import type { Season } from '@trace/domain/seasons/records';
+import { useState, type ReactNode } from 'react';
+import { useNewId } from '~/data/ids';
+import { useListing, useLocal } from '~/data/queries';
+import { useWorkplace, usualChoice } from '~/data/workplace';
+import { PickerField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useCommandForm } from '~/forms/use-command-form';
+import { dotted, formatMoney, formatQuantity } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { namedOptions } from '~/ui/choice';
+import { RowsCard } from '~/ui/rows-card';
+import { Text } from '~/ui/text';
+import { MoneyFields } from './money-fields';
+import { useToday } from './quota';
+
+function PremiumDialog({ seasons, onClose }: { seasons: Season[]; onClose: () => void }): ReactNode {
+  const [{ org, liveCommodities, remembered }, today] = [useWorkplace(), useToday()];
+  const current = seasonOn(seasons, today);
+  const form = useCommandForm({
+    command: distributePremium,
+    defaults: {
+      id: useNewId(),
+      commodity_id: usualChoice(liveCommodities, remembered.commodity_id),
+      currency: org.currency,
+      season_id: current.key,
+    },
+    onSaved: onClose,
+  });
+  const periods = [current, ...periodsOffered(seasons, today).filter(({ key }) => key !== current.key)];
+  return (
+    <FormDialog form={form} title={t('Distribute a premium')} save={t('Distribute')} onClose={onClose}>
+      <Text color="muted">
+        {t(
+          "It is shared by the certified kilograms that each producer delivered, and added to their accounts. Have the officers' devices sync first.",
+        )}
+      </Text>
+      <PickerField
+        form={form}
+        name="commodity_id"
+        label={t('Commodity')}
+        options={namedOptions(liveCommodities)}
+      />
+      <PickerField
+        form={form}
+        name="season_id"
+        label={t('Season')}
+        options={periods.map(({ key, name }) => ({ value: key, label: name }))}
+      />
+      <MoneyFields form={form} />
+    </FormDialog>
+  );
+}
+
+export function PremiumsCard(): ReactNode {
+  const { can, commodity } = useWorkplace();
+  const [isOpen, setOpen] = useState(false);
+  const seasons = useLocal(['all seasons'], (db) => db.selectFrom('seasons').selectAll().execute()) ?? [];
+  const listing = useListing(
+    ['premiums'],
+    (db) => db.selectFrom('premiums').selectAll().orderBy('at', 'desc'),
+    5,
+  );
+  return (
+    <>
+      <RowsCard
+        title={t('Premiums')}
+        action={can(distributePremium) && { label: t('Distribute a premium'), onPress: () => setOpen(true) }}
+        listing={listing}
+        empty={t('No premium has been distributed yet.')}
+        item={({ commodity_id, season, producer_count, certified_g, amount, currency }) => ({
+          title: dotted(commodity(commodity_id)?.name, periodWithKey(seasons, season)?.name),
+          detail: dotted(
+            plural(producer_count, '{{count}} producer', '{{count}} producers'),
+            formatQuantity(certified_g),
+          ),
+          trailing: <Text variant="strong">{formatMoney(amount, currency)}</Text>,
+        })}
+      />
+      {isOpen && <PremiumDialog seasons={seasons} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

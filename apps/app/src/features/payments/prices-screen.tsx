@@ -1,0 +1,152 @@
+import { setHarvestRule } from '@trace/domain/payments/estimates';
+import { priceCommands } from '@trace/domain/payments/prices';
+import { prices, type Price } from '@trace/domain/payments/records';
+import type { Commodity } from '@trace/domain/organizations/records';
+import { useState, type ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
+import { useWorkplace, usualChoice } from '~/data/workplace';
+import { DayField } from '~/forms/day-field';
+import { NumberField, PickerField, TextField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useArchive } from '~/forms/use-archive';
+import { useCommandForm, useRecordForm } from '~/forms/use-command-form';
+import { dotted, formatDay, formatMoney } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Card, Item, NoItems } from '~/ui/card';
+import { namedOptions } from '~/ui/choice';
+import { Grid } from '~/ui/layout';
+import { Screen } from '~/ui/screen';
+import { Text } from '~/ui/text';
+import { MoneyFields } from './money-fields';
+import { usePrices } from './purchase-terms';
+import { useToday } from './quota';
+
+function PriceDialog({ stored, onClose }: { stored?: Price; onClose: () => void }): ReactNode {
+  const { org, liveCommodities } = useWorkplace();
+  const defaults = {
+    commodity_id: usualChoice(liveCommodities, undefined),
+    currency: org.currency,
+    valid_from: useToday(),
+  };
+  const form = useRecordForm({ record: prices, commands: priceCommands, stored, defaults, onSaved: onClose });
+  const archive = useArchive(priceCommands.archive, stored, t('this price'), onClose);
+  return (
+    <FormDialog form={form} title={t('Price')} save={t('Save price')} actions={[archive]} onClose={onClose}>
+      <PickerField
+        form={form}
+        name="commodity_id"
+        label={t('Commodity')}
+        options={namedOptions(liveCommodities)}
+      />
+      <Grid min={160} gap={12}>
+        <TextField form={form} name="grade" label={t('Grade')} optional />
+        <DayField form={form} name="valid_from" label={t('Valid from')} />
+      </Grid>
+      <MoneyFields form={form} name="price_per_kg" label={t('Price per kg')} />
+      <NumberField
+        form={form}
+        name="floor_per_kg"
+        label={t('Floor')}
+        hint={t('A purchase below it is flagged.')}
+        optional
+        exact
+      />
+      <NumberField
+        form={form}
+        name="reference_per_kg"
+        label={t('Reference price')}
+        hint={t('What the income figures compare with, such as a living-income price.')}
+        optional
+        exact
+      />
+    </FormDialog>
+  );
+}
+
+interface Rule {
+  yield_kg_per_ha: number | null;
+  tolerance_percent: number;
+}
+
+function RuleDialog({
+  commodity,
+  rule,
+  onClose,
+}: {
+  commodity: Commodity;
+  rule?: Rule;
+  onClose: () => void;
+}): ReactNode {
+  const defaults = {
+    commodity_id: commodity.id,
+    yield_kg_per_ha: rule?.yield_kg_per_ha,
+    tolerance_percent: rule?.tolerance_percent ?? 0,
+  };
+  const form = useCommandForm({ command: setHarvestRule, defaults, onSaved: onClose });
+  return (
+    <FormDialog form={form} title={commodity.name} save={t('Save')} onClose={onClose}>
+      <NumberField
+        form={form}
+        name="yield_kg_per_ha"
+        label={t('Yield per hectare')}
+        suffix="kg"
+        optional
+        hint={t('It gives an estimate to each producer who has plots.')}
+      />
+      <NumberField
+        form={form}
+        name="tolerance_percent"
+        label={t('Tolerance')}
+        suffix="%"
+        hint={t('How far a harvest may exceed its estimate.')}
+      />
+    </FormDialog>
+  );
+}
+
+export function PricesScreen(): ReactNode {
+  const [{ commodity, liveCommodities }, list] = [useWorkplace(), usePrices()];
+  const rules = useLocal(['harvest rules'], (db) => db.selectFrom('harvest_rules').selectAll().execute());
+  const [open, setOpen] = useState<{ price?: Price; commodity?: Commodity }>();
+  const ruleOf = (id: string): Rule | undefined => rules?.find(({ commodity_id }) => commodity_id === id);
+  const close = (): void => setOpen(undefined);
+
+  function sayRule(rule: Rule | undefined): string {
+    const yielded = rule?.yield_kg_per_ha
+      ? t('{{kg}} kg per hectare', { kg: rule.yield_kg_per_ha })
+      : t('Only entered estimates');
+    return dotted(yielded, t('{{percent}}% tolerance', { percent: rule?.tolerance_percent ?? 0 }));
+  }
+
+  return (
+    <Screen kind="form" title={t('Prices and yields')} back="/payments">
+      <Card list title={t('Prices')} action={{ label: t('Add price'), onPress: () => setOpen({}) }}>
+        {list?.map((price) => (
+          <Item
+            key={price.id}
+            title={dotted(commodity(price.commodity_id)?.name, price.grade)}
+            detail={t('From {{day}}', { day: formatDay(price.valid_from) })}
+            trailing={<Text variant="strong">{formatMoney(price.price_per_kg, price.currency)}</Text>}
+            onPress={() => setOpen({ price })}
+          />
+        ))}
+        {list?.length === 0 && <NoItems>{t('A listed price fills in each purchase.')}</NoItems>}
+      </Card>
+      <Card list title={t('Yields')}>
+        {liveCommodities.map((each) => (
+          <Item
+            key={each.id}
+            title={each.name}
+            detail={sayRule(ruleOf(each.id))}
+            onPress={() => setOpen({ commodity: each })}
+          />
+        ))}
+      </Card>
+      {open?.commodity ? (
+        <RuleDialog commodity={open.commodity} rule={ruleOf(open.commodity.id)} onClose={close} />
+      ) : (
+        open && <PriceDialog stored={open.price} onClose={close} />
+      )}
+    </Screen>
+  );
+}

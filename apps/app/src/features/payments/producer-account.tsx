@@ -1,0 +1,140 @@
+import { isReversed, recordPayment, reversePayment } from '@trace/domain/payments/entries';
+import type { Payment } from '@trace/domain/payments/records';
+import Banknote from 'lucide-react-native/icons/banknote';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState, type ReactNode } from 'react';
+import { useNewId } from '~/data/ids';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { ReasonDialog } from '~/features/lots/reason-dialog';
+import { ChoiceField, TextField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useCommandForm } from '~/forms/use-command-form';
+import { dotted, formatDay, formatMoney } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { Card } from '~/ui/card';
+import { optionsOf } from '~/ui/choice';
+import { Column, Row } from '~/ui/layout';
+import { RowsCard } from '~/ui/rows-card';
+import { Text } from '~/ui/text';
+import { METHOD_LABELS, PAYMENT_KIND_LABELS } from './labels';
+import { MoneyFields } from './money-fields';
+import { SlipDialog } from './slip-dialog';
+import { statementOf } from './slips';
+import { readStatement } from './statement';
+
+function PaymentDialog({
+  producer_id,
+  due,
+  onClose,
+}: {
+  producer_id: string;
+  due?: { owed: string; currency: string };
+  onClose: () => void;
+}): ReactNode {
+  const { org } = useWorkplace();
+  const form = useCommandForm({
+    command: recordPayment,
+    defaults: {
+      id: useNewId(),
+      producer_id,
+      kind: due ? 'payment' : 'advance',
+      amount: due?.owed,
+      currency: due?.currency ?? org.currency,
+      method: 'cash',
+    },
+    toData: (values) => (values.kind === 'deduction' ? { ...values, method: null } : values),
+    onSaved: onClose,
+  });
+  return (
+    <FormDialog form={form} title={t('Record money')} save={t('Save')} onClose={onClose}>
+      <ChoiceField
+        form={form}
+        name="kind"
+        label={t('Kind')}
+        options={optionsOf(PAYMENT_KIND_LABELS).filter(({ value }) => value !== 'premium')}
+      />
+      <MoneyFields form={form} />
+      {form.state.watch('kind') !== 'deduction' && (
+        <ChoiceField form={form} name="method" label={t('Method')} options={optionsOf(METHOD_LABELS)} />
+      )}
+      <TextField form={form} name="reference" label={t('Reference')} optional />
+      <TextField form={form} name="note" label={t('Note')} optional />
+    </FormDialog>
+  );
+}
+
+export function ProducerAccount({ producerId }: { producerId: string }): ReactNode {
+  const { can, org } = useWorkplace();
+  const [open, setOpen] = useState<'payment' | 'statement' | Payment>();
+  const [shown, setShown] = useState(4);
+  const accounts = useLocal(['accounts', producerId], (db) =>
+    db.selectFrom('accounts').select(['owed', 'currency']).where('producer_id', '=', producerId).execute(),
+  );
+  const lines = useLocal(['statement', producerId], (db) => readStatement(db, producerId));
+  if (!accounts || !lines) return null;
+  const entries = lines.flatMap(({ entry }) => entry ?? []);
+  const moved = lines.filter(({ entry }) => entry).reverse();
+  const close = (): void => setOpen(undefined);
+
+  return (
+    <>
+      <Card title={t('Account')}>
+        {(accounts.length > 0 ? accounts : [{ owed: '0', currency: org.currency }]).map(
+          ({ owed, currency }) => (
+            <Column key={currency} role="group" aria-label={t('Balance')}>
+              <Text variant="small">
+                {Number(owed) < 0 ? t('The producer owes') : t('Owed to the producer')}
+              </Text>
+              <Text variant="title" color="primary">
+                {formatMoney(owed.replace('-', ''), currency)}
+              </Text>
+            </Column>
+          ),
+        )}
+        <Row wrap>
+          {can(recordPayment) && (
+            <Button label={t('Record money')} icon={Banknote} onPress={() => setOpen('payment')} />
+          )}
+          {lines.length > 0 && (
+            <Button label={t('Statement')} icon={ReceiptText} onPress={() => setOpen('statement')} />
+          )}
+        </Row>
+      </Card>
+      {moved.length > 0 && (
+        <RowsCard
+          title={t('Payments')}
+          listing={{ rows: moved.slice(0, shown), total: moved.length, showMore: () => setShown(shown * 5) }}
+          empty=""
+          item={({ id, label, date, detail, entry, amount, currency }) => ({
+            title: t(label),
+            detail: dotted(formatDay(date), entry?.method && t(METHOD_LABELS[entry.method]), detail),
+            trailing: <Text variant="strong">{formatMoney(amount.replace('-', ''), currency)}</Text>,
+            onPress:
+              can(reversePayment) && !entry?.reverses_id && !isReversed(entries, id)
+                ? () => setOpen(entry)
+                : undefined,
+          })}
+        />
+      )}
+      {open === 'payment' && (
+        <PaymentDialog
+          producer_id={producerId}
+          due={accounts.find(({ owed }) => Number(owed) > 0)}
+          onClose={close}
+        />
+      )}
+      {open === 'statement' && <SlipDialog id={producerId} read={statementOf} onClose={close} />}
+      {typeof open === 'object' && (
+        <ReasonDialog
+          label={t('Reverse this entry')}
+          text={t('It stays on the account, and its opposite is added.')}
+          command={reversePayment}
+          data={{ payment_id: open.id }}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

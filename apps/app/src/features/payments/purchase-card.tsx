@@ -1,0 +1,136 @@
+import type { Purchase } from '@trace/domain/lots/records';
+import { acceptExcess, correctPurchase } from '@trace/domain/payments/corrections';
+import { toKg } from '@trace/domain/quantity';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState, type ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { sayAmount } from '~/features/lots/purchase-rows';
+import { ReasonDialog } from '~/features/lots/reason-dialog';
+import { usePlotOptions } from '~/features/plots/plot-options';
+import { ProducerField } from '~/features/producers/producer-picker';
+import { NumberField, PickerField, TextField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useCommandForm } from '~/forms/use-command-form';
+import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { Card, Facts } from '~/ui/card';
+import { Grid, Row } from '~/ui/layout';
+import { Notice } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { SlipDialog } from './slip-dialog';
+import { receiptOf } from './slips';
+
+function CorrectDialog({
+  purchase: { id, producer_id, plot_id, price_per_kg, gross_g, net_g },
+  onClose,
+}: {
+  purchase: Purchase;
+  onClose: () => void;
+}): ReactNode {
+  const form = useCommandForm({
+    command: correctPurchase,
+    defaults: {
+      purchase_id: id,
+      producer_id,
+      plot_id,
+      price_per_kg,
+      gross_kg: toKg(gross_g),
+      net_kg: toKg(net_g),
+    },
+    onSaved: onClose,
+  });
+  const plots = usePlotOptions(form.state.watch('producer_id') as string);
+  return (
+    <FormDialog form={form} title={t('Correct the purchase')} save={t('Save correction')} onClose={onClose}>
+      <Text color="muted">
+        {t('Accounts, origins and claims follow, also in later lots. Buyers are told.')}
+      </Text>
+      <ProducerField
+        form={form}
+        name="producer_id"
+        label={t('Producer')}
+        onPick={() => form.state.setValue('plot_id', null)}
+      />
+      {plots.length > 0 && (
+        <PickerField form={form} name="plot_id" label={t('Plot')} optional options={plots} />
+      )}
+      <Grid min={130} gap={12}>
+        <NumberField form={form} name="gross_kg" label={t('Gross weight')} suffix="kg" />
+        <NumberField form={form} name="net_kg" label={t('Net weight')} suffix="kg" />
+        <NumberField form={form} name="price_per_kg" label={t('Price per kg')} exact />
+      </Grid>
+      <TextField form={form} name="reason" label={t('Reason')} multiline />
+    </FormDialog>
+  );
+}
+
+/** On the page of a lot that was bought from a producer. */
+export function PurchaseCard({ lotId }: { lotId: string }): ReactNode {
+  const { can } = useWorkplace();
+  const [open, setOpen] = useState<'receipt' | 'correct' | 'accept'>();
+  const purchase = useLocal(['purchase of lot', lotId], (db) =>
+    db.selectFrom('purchases').selectAll().where('lot_id', '=', lotId).executeTakeFirst(),
+  );
+  const corrections = useLocal(['corrections', purchase?.id], (db) =>
+    db
+      .selectFrom('purchase_corrections')
+      .selectAll()
+      .where('purchase_id', '=', purchase?.id ?? '')
+      .orderBy('at')
+      .execute(),
+  );
+  if (!purchase?.price_per_kg) return null;
+  const close = (): void => setOpen(undefined);
+  return (
+    <Card title={t('Purchase')}>
+      <Facts
+        facts={[
+          [t('Net weight'), formatQuantity(purchase.net_g)],
+          [t('Price per kg'), formatMoney(purchase.price_per_kg, purchase.currency)],
+          [t('Amount'), sayAmount(purchase)],
+          [t('Paid'), purchase.paid_on ? formatDay(purchase.paid_on) : t('Not paid yet')],
+          [t('Receipt number'), purchase.receipt_no],
+        ]}
+      />
+      {purchase.over_g > 0 && (
+        <Notice
+          tone="warn"
+          action={
+            can(acceptExcess)
+              ? { label: t('Accept the excess'), onPress: () => setOpen('accept') }
+              : undefined
+          }
+        >
+          {t('{{over}} is over the harvest estimate. It is bought, but earns no certified share.', {
+            over: formatQuantity(purchase.over_g),
+          })}
+        </Notice>
+      )}
+      {corrections?.map(({ id, date, reason }) => (
+        <Text key={id} variant="small">
+          {dotted(t('Corrected on {{day}}', { day: formatDay(date) }), reason)}
+        </Text>
+      ))}
+      <Row wrap>
+        <Button label={t('Receipt')} icon={ReceiptText} onPress={() => setOpen('receipt')} />
+        {can(correctPurchase) && (
+          <Button label={t('Correct')} icon={Pencil} onPress={() => setOpen('correct')} />
+        )}
+      </Row>
+      {open === 'receipt' && <SlipDialog id={lotId} read={receiptOf} onClose={close} />}
+      {open === 'correct' && <CorrectDialog purchase={purchase} onClose={close} />}
+      {open === 'accept' && (
+        <ReasonDialog
+          label={t('Accept the excess')}
+          text={t('The whole purchase gets its claim, also in later lots.')}
+          command={acceptExcess}
+          data={{ purchase_id: purchase.id }}
+          onClose={close}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { isBelowFloor, priceFor } from '@trace/domain/payments/prices';
+import type { Price } from '@trace/domain/payments/records';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
+import type { Form } from '~/forms/use-form';
+import { formatMoney } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Notice } from '~/ui/status';
+import { RemainingQuota, useToday } from './quota';
+
+export const usePrices = (): Price[] | null | undefined =>
+  useLocal(['prices'], (db) =>
+    db
+      .selectFrom('prices')
+      .selectAll()
+      .where('deleted_at', 'is', null)
+      .orderBy('valid_from', 'desc')
+      .execute(),
+  );
+
+/** On the purchase form: fills in the listed price, and warns of the floor and the estimate. */
+export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
+  const deal = state.watch() as {
+    producer_id: string;
+    commodity_id: string;
+    grade: string;
+    date: string | null;
+    net_kg: number;
+    price_per_kg: string;
+    currency: string;
+  };
+  const today = useToday();
+  const date = deal.date ?? today;
+  const listed = priceFor(usePrices() ?? [], { ...deal, date });
+  const filledFrom = useRef<string>(undefined);
+
+  useEffect(() => {
+    if (!listed || filledFrom.current === listed.id) return;
+    // A price that was typed, also in a draft, is only replaced once the goods change.
+    const isTyped =
+      !filledFrom.current && state.getValues('price_per_kg') !== state.formState.defaultValues?.price_per_kg;
+    filledFrom.current = listed.id;
+    if (isTyped) return;
+    const { price_per_kg, currency } = listed;
+    state.reset(
+      { ...state.formState.defaultValues, price_per_kg, currency },
+      { keepValues: true, keepErrors: true },
+    );
+    state.setValue('price_per_kg', price_per_kg);
+    state.setValue('currency', currency);
+  }, [listed, state]);
+
+  return (
+    <>
+      {deal.producer_id && deal.commodity_id && <RemainingQuota {...deal} date={date} />}
+      {deal.price_per_kg && isBelowFloor(listed, deal) && (
+        <Notice tone="warn">
+          {t('This is below the floor of {{floor}}. A manager is told.', {
+            floor: formatMoney(String(listed?.floor_per_kg), deal.currency),
+          })}
+        </Notice>
+      )}
+    </>
+  );
+}
