@@ -98,6 +98,14 @@ describe('the screen command', () => {
     expect(plots[0].loss_ha).toBeCloseTo(0.612, 2);
   });
 
+  test('leaves a plot on a damaged part of a raster unscreened, and screens the rest', async () => {
+    const file = writePlots('two.geojson', { damaged: CLEARED, sound: STANDING });
+    const raster = writeLossYears(join(folder, 'damaged.tif'));
+    writeFileSync(raster, readFileSync(raster).fill(255, 8, 300));
+    const { stdout } = await runCli('screen', file, '--loss', raster, '--json');
+    expect(JSON.parse(stdout).plots).toMatchObject([{ result: 'not_screened' }, { result: 'clear' }]);
+  });
+
   test('names what is wrong with a raster', async () => {
     const file = writePlots('one.geojson', { one: CLEARED });
     const cut = writeLossYears(join(folder, 'cut.tif'));

@@ -13,6 +13,9 @@ export interface Raster extends Bounds {
   readRow(row: number, from: number, to: number): Promise<Uint8Array>;
 }
 
+/** Part of a raster cannot be decoded. The rest of it may be sound. */
+export class DamagedBlock extends Error {}
+
 const [LZW, GEOGRAPHIC, WGS84, PIXEL_IS_POINT] = [5, 2, 4326, 2];
 /** Enough for a row of blocks across a whole tile. */
 const CACHED = { bytes: 64 * 2 ** 20, blocks: 512 };
@@ -61,7 +64,7 @@ export async function openRaster(tiff: GeoTIFF, name: string): Promise<Raster> {
   async function decode(across: number, down: number): Promise<Uint8Array> {
     const block = await image.getTileOrStrip(across, down, 0, decoder).catch(() => undefined);
     if (!block || block.data.byteLength < tileWidth * Math.min(tileHeight, height - down * tileHeight))
-      throw new Error(`${name} is damaged or cut off. Fetch it again.`);
+      throw new DamagedBlock(`${name} is damaged or cut off. Fetch it again.`);
     return new Uint8Array(block.data);
   }
 

@@ -12,7 +12,7 @@ import {
 import type { Screening } from '@trace/domain/eudr/reports';
 import { besideLongitude, boundsOf, type Bounds, type PlotGeometry } from '@trace/domain/plots/geometry';
 import { sum } from '@trace/domain/quantity';
-import type { Raster } from './raster.ts';
+import { DamagedBlock, type Raster } from './raster.ts';
 
 export interface ProtectedAreas {
   name: string;
@@ -87,11 +87,13 @@ async function isCovered(tiles: Raster[], ground: Footprint): Promise<boolean> {
   return sum(gaps, hectaresOf) <= NOISE_HA;
 }
 
-async function screenPlot(data: ForestData, ground: Footprint, thisYear: number): Promise<Finding> {
-  const extent = extentOf(ground);
-  const [loss, forest] = [tilesUnder(data.loss, extent), tilesUnder(data.forest, extent)];
-  const isMasked = data.forest.length > 0;
-
+/** The hectares lost, and whether the rasters have data for all of the ground. */
+async function measureLoss(
+  { loss, forest }: Pick<ForestData, 'loss' | 'forest'>,
+  isMasked: boolean,
+  ground: Footprint,
+  thisYear: number,
+): Promise<{ lostHa: number; isKnown: boolean }> {
   const lost = await piecesOn(loss, ground, (year, { noData, name }) => {
     if (year <= CUT_OFF || year === noData) return false;
     if (2000 + year > thisYear)
@@ -106,6 +108,20 @@ async function screenPlot(data: ForestData, ground: Footprint, thisYear: number)
     lostHa += sum(counted, hectaresOf);
   }
   const isKnown = (await isCovered(loss, ground)) && (!isMasked || (await isCovered(forest, ground)));
+  return { lostHa, isKnown };
+}
+
+async function screenPlot(data: ForestData, ground: Footprint, thisYear: number): Promise<Finding> {
+  const extent = extentOf(ground);
+  const [loss, forest] = [tilesUnder(data.loss, extent), tilesUnder(data.forest, extent)];
+  const isMasked = data.forest.length > 0;
+  const { lostHa, isKnown } = await measureLoss({ loss, forest }, isMasked, ground, thisYear).catch(
+    (error: unknown) => {
+      // Damage under one plot must not keep the others from being screened.
+      if (error instanceof DamagedBlock) return { lostHa: 0, isKnown: false };
+      throw error;
+    },
+  );
 
   const [reserve] = data.protected
     .flatMap(({ areas }) => areas.filter((area) => meet(area.extent, extent)))
