@@ -2,6 +2,7 @@ import { localOrigins, traceDownstream, traceUpstream } from '@trace/device/lots
 import { listOf } from '@trace/device/storage/replica';
 import type { ChainUpstream, PlacesAhead } from '@trace/domain/lots/chain';
 import type { Origin } from '@trace/domain/lots/origins';
+import { sum } from '@trace/domain/quantity';
 import { sql } from 'kysely';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
@@ -63,6 +64,22 @@ function originRow(
     : { id: place, share, title: place };
 }
 
+/** Less than this is left over from adding shares up. */
+const NO_SHARE = 1e-6;
+
+/** Sets apart, from the goods whose origin nobody recorded, the share that came with a supplier's plot file. */
+function originRows(origins: Origin[], ownProducers: Set<string | null>, declared: number): ShareRow[] {
+  return origins
+    .flatMap((origin) => {
+      const row = originRow(origin, ownProducers);
+      if (origin.country || origin.producer_id || declared === 0) return [row];
+      const rest = row.share - declared;
+      const marked = { id: 'declared', share: declared, title: t('Supplier-declared') };
+      return rest > NO_SHARE ? [marked, { ...row, share: rest }] : [marked];
+    })
+    .sort((a, b) => b.share - a.share);
+}
+
 /** The server may not know it yet. */
 const isUnsent = (lot: LotRow): boolean => lot.sync_state === 'pending';
 
@@ -116,9 +133,22 @@ export function Upstream({ lot }: { lot: LotRow }): ReactNode {
   const chain = useOnline<ChainUpstream>(`/api/lots/${lot.id}/chain`, {
     enabled: (crossesGate || showsMap) && !isUnsent(lot),
   });
+  const intakeIds = lots.filter(({ made_by }) => made_by === 'intake').map(({ id }) => id);
+  const declared = useLocal(['declared intakes', intakeIds], (db) =>
+    db
+      .selectFrom('supplier_plots')
+      .select('lot_id')
+      .distinct()
+      .where(sql<boolean>`lot_id in ${listOf(intakeIds)}`)
+      .where('deleted_at', 'is', null)
+      .execute(),
+  );
   if (!trace) return <Loading />;
-  const origins = (crossesGate && chain.data?.origins) || localOrigins(trace);
-  const ownProducers = new Set(lots.map(({ producer_id }) => producer_id));
+  const origins = originRows(
+    (crossesGate && chain.data?.origins) || localOrigins(trace),
+    new Set(lots.map(({ producer_id }) => producer_id)),
+    sum(declared ?? [], ({ lot_id }) => trace.shares.get(lot_id) ?? 0),
+  );
   return (
     <>
       {crossesGate && isUnsent(lot) && (
@@ -131,7 +161,7 @@ export function Upstream({ lot }: { lot: LotRow }): ReactNode {
       {trace.links.length > 0 && <TraceDiagram rootId={lot.id} trace={trace} direction="upstream" />}
       <ShareTable
         title={plural(origins.length, '{{count}} origin', '{{count}} origins')}
-        rows={origins.map((origin) => originRow(origin, ownProducers))}
+        rows={origins}
         empty={t('Its origins have not been synced yet.')}
       />
       {showsMap && <Online query={chain}>{(found) => <OriginMap chain={found} />}</Online>}
