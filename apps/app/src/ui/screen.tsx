@@ -95,7 +95,7 @@ export function Screen({
           {subtitle ? <Text variant="small">{subtitle}</Text> : null}
         </Column>
         {isRoomy && (
-          <Row wrap>
+          <Row wrap style={styles.actions}>
             {buttons}
             {kind !== 'form' && main}
           </Row>
@@ -156,6 +156,8 @@ const useStyles = makeStyles((colors) => ({
   wideHeader: { paddingTop: 24, paddingBottom: 16, minHeight: 88 },
   back: { marginLeft: -12 },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  // Without a limit the row never wraps, and its last button slides under an open pane.
+  actions: { maxWidth: '100%' },
   content: { flexGrow: 1, gap: 16, paddingTop: 2, paddingBottom: 32 },
   wideList: { paddingBottom: 24 },
   thumbBar: {

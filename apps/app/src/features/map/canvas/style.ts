@@ -95,17 +95,6 @@ function sceneLayers(colors: Colors): LayerSpecification[] {
       paint: { 'circle-color': toned, 'circle-radius': 5, ...rim },
     },
     {
-      id: 'own-clusters',
-      type: 'circle',
-      source: 'own-centres',
-      filter: isCluster,
-      paint: {
-        'circle-color': primary,
-        'circle-radius': ['step', ['get', 'point_count'], 15, 100, 19, 1000, 24],
-        ...rim,
-      },
-    },
-    {
       id: 'own-markers',
       type: 'circle',
       source: 'own-markers',
@@ -114,6 +103,18 @@ function sceneLayers(colors: Colors): LayerSpecification[] {
         'circle-radius': ['get', 'radius'],
         'circle-stroke-color': colors.forest,
         'circle-stroke-width': 1.5,
+      },
+    },
+    // Over the markers: a collection point stands amid its plots, and would hide their count.
+    {
+      id: 'own-clusters',
+      type: 'circle',
+      source: 'own-centres',
+      filter: isCluster,
+      paint: {
+        'circle-color': primary,
+        'circle-radius': ['step', ['get', 'point_count'], 15, 100, 19, 1000, 24],
+        ...rim,
       },
     },
     {
