@@ -150,12 +150,14 @@ test('every export comes back unchanged, and fills another organization alike', 
     expect(lines(await fetchFile(other.api, name))).toEqual(lines(archive[name]));
   }
 
+  await coop.api.apply('estimate.set', { producer_id, commodity_id: coop.cocoa, kg: 840 });
   const [farms, crops, units] = await readXlsxFile(
     (await fetchFile(coop.api, 'registry.xlsx?without=Variety')).buffer,
   );
   expect(farms.data[1]).toEqual(expect.arrayContaining(['007', '+225 07 01', 2]));
   expect(crops.data[0]).not.toContain('Variety');
   expect(crops.data[1].at(-1)).toBe(12.125);
+  expect(crops.data[1][crops.data[0].indexOf('Harvest estimate (kg)')]).toBe(840);
   expect(units.data).toContainEqual(['007', '007-A', expect.any(Number), 6.1005, -1.5995]);
 });
 

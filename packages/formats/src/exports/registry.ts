@@ -1,4 +1,5 @@
 import { dayIn } from '@trace/domain/calendar';
+import { quotaFrom } from '@trace/domain/payments/quota';
 import { centreOf } from '@trace/domain/plots/geometry';
 import type { Plot } from '@trace/domain/plots/records';
 import { sum, toKg } from '@trace/domain/quantity';
@@ -10,7 +11,7 @@ import { plain } from '../sheets/sheet.ts';
 import { writeXlsx, type Grid, type Value } from './grid.ts';
 import { REGISTRY_COLUMNS, type RegistryColumn } from './registry-columns.ts';
 
-type More = 'inspections' | 'users' | 'seasons';
+type More = 'inspections' | 'users' | 'seasons' | 'estimates' | 'harvest_rules';
 export type Registry = Held & { [Name in More]: Tables[Name][] };
 type Line = Partial<Record<RegistryColumn, Value>>;
 
@@ -23,6 +24,8 @@ export async function loadRegistry(rowsOf: (table: keyof Registry) => Promise<un
     inspections: await rowsOf('inspections'),
     users: await rowsOf('users'),
     seasons: await rowsOf('seasons'),
+    estimates: await rowsOf('estimates'),
+    harvest_rules: await rowsOf('harvest_rules'),
   } as Registry;
 }
 
@@ -30,10 +33,9 @@ const hectares = (plots: readonly Plot[]): number => Number(sum(plots, ({ area_h
 
 /** A column that the product has no field for is filled from the producers' custom field of the same name. */
 export function writeRegistry(all: Registry, without: readonly string[] = []): Promise<Uint8Array> {
-  const season = seasonOn(
-    all.seasons,
-    dayIn(all.organizations[0]?.time_zone ?? 'UTC', new Date().toISOString()),
-  );
+  const date = dayIn(all.organizations[0]?.time_zone ?? 'UTC', new Date().toISOString());
+  const season = seasonOn(all.seasons, date);
+  const estimatesOf = grouped(all.estimates, ({ producer_id }) => producer_id);
   const plotsOf = grouped(all.plots.filter(isLive), ({ producer_id }) => producer_id);
   const salesOf = grouped(
     all.purchases.filter((sale) => isLive(sale) && season.starts <= sale.date && sale.date <= season.ends),
@@ -88,7 +90,18 @@ export function writeRegistry(all: Registry, without: readonly string[] = []): P
     });
     for (const crop of crops) {
       const isOfCrop = ({ commodity_id }: { commodity_id: string }): boolean => commodity_id === crop;
+      const quota = quotaFrom(
+        {
+          seasons: all.seasons,
+          rules: all.harvest_rules,
+          estimates: estimatesOf.get(producer.id) ?? [],
+          plots: () => plots,
+          purchases: () => sales,
+        },
+        { commodity_id: crop, date },
+      );
       add('Crop', {
+        'Harvest estimate (kg)': quota && toKg(quota.estimate_g),
         Crop: names.get(crop),
         'Crop area (ha)': hectares(plots.filter(isOfCrop)),
         'Sold to the group (kg)': toKg(sum(sales.filter(isOfCrop), ({ net_g }) => net_g)),
