@@ -16,6 +16,7 @@ export { RunnerScreen } from '~/features/certification/inspections/runner-screen
 export { StandardScreen } from '~/features/certification/standards/standard-screen';
 export { StandardsScreen } from '~/features/certification/standards/standards-screen';
 export { CustomFieldsScreen } from '~/features/custom-fields/custom-fields-screen';
+export { PlotQualityScreen } from '~/features/eudr/plot-quality-screen';
 export { FilesScreen } from '~/features/files/files-screen';
 export { ImportScreen } from '~/features/files/import-screen';
 export { HomeScreen } from '~/features/home/home-screen';

@@ -1,1 +1,3 @@
-export { PlotQualityScreen as default } from '~/features/eudr/plot-quality-screen';
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('PlotQualityScreen');
