@@ -101,7 +101,7 @@ test("beans go from an offline purchase to a bar's public page, and are recalled
     await pick(factory, 'Facility', 'Warehouse X');
     await pick(factory, 'Process', 'Grinding');
     await chooseAllLots(factory);
-    await button(factory, 'Start').click();
+    await button(factory, 'Start process').click();
     await button(factory, 'Weigh the outputs').click();
     await pick(factory, 'Commodity', 'Bars');
     await field(factory, 'Output quantity').fill('80');

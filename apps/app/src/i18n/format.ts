@@ -3,20 +3,35 @@ import { decimalsOf } from '@trace/domain/money';
 import { toKg, type Unit } from '@trace/domain/quantity';
 import { countries, type TCountryCode } from 'countries-list';
 import { parseISO } from 'date-fns/parseISO';
-import { getLocales } from 'expo-localization';
-
-const locale = getLocales()[0].languageTag;
+import { reader } from './language';
 
 // A table formats thousands of cells, and building a formatter costs far more than using one.
-const numberFormats = new Map<string, Intl.NumberFormat>();
-function number(value: number, options: Intl.NumberFormatOptions): string {
-  const key = JSON.stringify(options);
-  if (!numberFormats.has(key)) numberFormats.set(key, new Intl.NumberFormat(locale, options));
-  return (numberFormats.get(key) as Intl.NumberFormat).format(value);
+function kept<Options, Format>(
+  build: (locale: string, options: Options) => Format,
+): (options: Options, locale?: string) => Format {
+  const formats = new Map<string, Format>();
+  return (options, locale = reader().locale) => {
+    const key = locale + JSON.stringify(options);
+    if (!formats.has(key)) formats.set(key, build(locale, options));
+    return formats.get(key) as Format;
+  };
 }
 
-export const formatNumber = (value: number, maximumFractionDigits = 3): string =>
-  number(value, { maximumFractionDigits });
+const numberFormat = kept(
+  (locale, options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
+);
+const dateFormat = kept(
+  (locale, options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options),
+);
+const displayNames = kept(
+  (locale, options: Intl.DisplayNamesOptions) => new Intl.DisplayNames(locale, options),
+);
+
+const number = (value: number, options: Intl.NumberFormatOptions): string =>
+  numberFormat(options).format(value);
+
+export const formatNumber = (value: number, maximumFractionDigits = 3, locale?: string): string =>
+  numberFormat({ maximumFractionDigits }, locale).format(value);
 
 /** For a field: no grouping, so that it reads back the same. */
 export const formatEntry = (value: number | string): string => String(value).replace('.', decimalSign());
@@ -49,24 +64,25 @@ export function formatShare(share: number): string {
 export const formatMoney = (amount: string, currency: string): string =>
   `${number(Number(amount), { minimumFractionDigits: decimalsOf(currency), maximumFractionDigits: 6 })}\u00a0${currency}`;
 
-const dayFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', year: 'numeric' });
-const momentFormat = new Intl.DateTimeFormat(locale, {
-  day: 'numeric',
-  month: 'short',
-  hour: 'numeric',
-  minute: '2-digit',
-});
-
 /** Takes a day or an instant. */
-export const formatDay = (iso: string): string => dayFormat.format(parseISO(iso));
-export const formatMoment = (instant: string): string => momentFormat.format(parseISO(instant));
+export const formatDay = (iso: string): string =>
+  dateFormat({ day: 'numeric', month: 'short', year: 'numeric' }).format(parseISO(iso));
 
-const monthFormat = new Intl.DateTimeFormat(locale, { month: 'short', year: 'numeric' });
+export const formatMoment = (instant: string): string =>
+  dateFormat({ day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' }).format(
+    parseISO(instant),
+  );
 
 /** Takes yyyy-mm. */
-export const formatMonth = (month: string): string => monthFormat.format(parseISO(month));
+export const formatMonth = (month: string): string =>
+  dateFormat({ month: 'short', year: 'numeric' }).format(parseISO(month));
 
-export const countryName = (code: string): string => countries[code as TCountryCode]?.name ?? code;
+/** Hermes has no `Intl.DisplayNames`, so phones name countries in English. */
+export function countryName(code: string): string {
+  const english = countries[code as TCountryCode]?.name;
+  if (!english || reader().language === 'en' || !Intl.DisplayNames) return english ?? code;
+  return displayNames({ type: 'region' }).of(code) ?? english;
+}
 
 /** Joins the parts that are there into one line of detail. */
 export const dotted = (...parts: (string | null | undefined | false)[]): string =>

@@ -1,4 +1,5 @@
 import { use, type ReactNode } from 'react';
+import { useLanguage } from '~/i18n/language';
 import type * as Screens from './screens';
 
 let loading: Promise<typeof Screens> | undefined;
@@ -9,6 +10,7 @@ let loading: Promise<typeof Screens> | undefined;
  */
 export function screenNamed(name: keyof typeof Screens): () => ReactNode {
   return function Route() {
+    useLanguage();
     const Screen = use((loading ??= import('./screens')))[name];
     return <Screen />;
   };

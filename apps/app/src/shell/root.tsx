@@ -3,6 +3,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Suspense, type ReactNode } from 'react';
+import { useLanguage } from '~/i18n/language';
 import { t } from '~/i18n/t';
 import { Pages } from '~/platform/pages';
 import { useStartup } from '~/platform/startup';
@@ -16,7 +17,8 @@ export const newQueryClient = (): QueryClient =>
 const signedOutQueries = newQueryClient();
 
 export function Root(): ReactNode {
-  if (!useStartup()) return null;
+  const [isReady, language] = [useStartup(), useLanguage()];
+  if (!isReady || !language) return null;
   return (
     <QueryClientProvider client={signedOutQueries}>
       <StatusBar style="light" />

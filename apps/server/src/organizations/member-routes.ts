@@ -1,8 +1,10 @@
 import type { EnrolledDevice } from '@trace/domain/organizations/revocation';
 import { refuse } from '@trace/domain/refusals';
+import { z } from 'zod';
 import type { Database } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { namesOf } from '../sign-in/credentials.ts';
+import { invitationMail } from '../sign-in/mails.ts';
 import { issueOneTimeSecret } from '../sign-in/secrets.ts';
 
 async function emailOf(db: Database, orgId: string, userId: string): Promise<string | null> {
@@ -41,14 +43,17 @@ export const memberRoutes: Routes = (app, services) => {
     '/api/users/:id/invitation',
     {
       config: { ...config, rateLimit: { max: 60, timeWindow: '1 minute' } },
-      schema: { summary: 'Tell a user by email where to sign in', params: idParams },
+      schema: {
+        summary: 'Tell a user by email where to sign in',
+        params: idParams,
+        querystring: z.object({ language: z.string().max(35).optional() }),
+      },
     },
-    async ({ caller: { orgId }, params }) => {
+    async ({ caller: { orgId }, params, query }) => {
       const id = recordId(params);
       const to = (await emailOf(db, orgId, id)) ?? refuse('field_required', { field: 'email' });
       const { org_name } = await namesOf(db, orgId, id);
-      const text = `${org_name} has added you to Commodity Trace. Sign in with this email address at\n${services.publicUrl}/sign-in\n`;
-      await mailer.send({ to, subject: 'You are invited to Commodity Trace', text });
+      await mailer.send({ to, ...invitationMail(org_name, `${services.publicUrl}/sign-in`, query.language) });
       return { delivery: mailer.delivery };
     },
   );

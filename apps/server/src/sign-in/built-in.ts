@@ -4,13 +4,18 @@ import type { Database } from '../database/database.ts';
 import type { Services } from '../services.ts';
 import { callerWith, revokeCredential, startSession } from './credentials.ts';
 import type { Identity } from './identity.ts';
+import { signInMail } from './mails.ts';
 import { issueOneTimeSecret, minutesFromNow, spendOneTimeSecret } from './secrets.ts';
 
 /** So that the server cannot be used to flood someone's inbox. */
 const LINKS_PER_QUARTER_HOUR = 10;
 
 /** Any address gets a link, member or not, so the answer tells nobody who has an account. */
-async function sendLink({ db, mailer, publicUrl, log }: Services, email: string): Promise<void> {
+async function sendLink(
+  { db, mailer, publicUrl, log }: Services,
+  email: string,
+  language?: string,
+): Promise<void> {
   const recent = await db
     .selectFrom('one_time_secrets')
     .select('purpose')
@@ -20,8 +25,7 @@ async function sendLink({ db, mailer, publicUrl, log }: Services, email: string)
     .execute();
   if (recent.length >= LINKS_PER_QUARTER_HOUR) refuse('too_many_requests');
   const link = `${publicUrl}/sign-in?token=${await issueOneTimeSecret(db, 'link', email)}`;
-  const text = `Open this link to sign in to Commodity Trace. It works once, for an hour.\n${link}\n`;
-  await mailer.send({ to: email, subject: 'Your sign-in link', text }).catch((error: unknown) => {
+  await mailer.send({ to: email, ...signInMail(link, language) }).catch((error: unknown) => {
     log.error({ reason: (error as { code?: string }).code }, 'A sign-in link could not be sent');
     refuse('sign_in_unavailable');
   });
@@ -60,7 +64,7 @@ export function builtInIdentity(services: Services): Identity {
   const { db } = services;
   return {
     delivery: services.mailer.delivery,
-    sendLink: ({ email }) => sendLink(services, email),
+    sendLink: ({ email, language }) => sendLink(services, email, language),
     admit: ({ token }) =>
       token.startsWith('pass_')
         ? redeemPass(db, token)

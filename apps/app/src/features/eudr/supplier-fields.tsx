@@ -1,12 +1,12 @@
-import { countries } from 'countries-list';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { PhotoField } from '~/features/photos/photos-input';
+import { countryOptions } from '~/features/organizations/labels';
 import { DayField } from '~/forms/day-field';
 import { PickerField, TextField } from '~/forms/fields';
 import type { Form } from '~/forms/use-form';
-import { countryName, dotted } from '~/i18n/format';
+import { dotted } from '~/i18n/format';
 import { plural, sayError, t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
@@ -17,8 +17,6 @@ import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { useHasEudr } from './queries';
 import { pickSupplierFile, type SupplierFile } from './supplier-file';
-
-const COUNTRY_OPTIONS = Object.keys(countries).map((value) => ({ value, label: countryName(value) }));
 
 /** Fills the form's `plots`. */
 export function SupplierPlotsField({
@@ -64,7 +62,7 @@ export function SupplierPlotsField({
       {file?.plots.some((plot) => !plot.country) && (
         <Picker
           label={t('Country of the plots')}
-          options={COUNTRY_OPTIONS}
+          options={countryOptions()}
           value={country}
           error={country ? undefined : t('The file does not say. Choose one.')}
           onChange={(code) => choose(file, code)}

@@ -17,6 +17,7 @@ import { ChainSettings } from '~/features/lots/chain-settings';
 import { proceed } from '~/features/sign-in/enter';
 import { OrganizationList } from '~/features/sign-in/organization-list';
 import { countryName, dotted } from '~/i18n/format';
+import { LanguageChoice } from '~/i18n/language-choice';
 import { plural, t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
 import { confirm, tryAction } from '~/ui/overlays';
@@ -100,6 +101,9 @@ export function SettingsScreen(): ReactNode {
       <AdminSettings />
       <ChainSettings />
       <FilesSettings />
+      <Card>
+        <LanguageChoice />
+      </Card>
       <Account />
     </Screen>
   );

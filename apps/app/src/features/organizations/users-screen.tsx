@@ -10,6 +10,7 @@ import { TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useRecordForm } from '~/forms/use-command-form';
 import { dotted } from '~/i18n/format';
+import { reader } from '~/i18n/language';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Column } from '~/ui/layout';
@@ -33,7 +34,10 @@ function UserEditor({ stored, onClose }: EditorProps<User>): ReactNode {
   }
   const invite = (id: string): Promise<boolean> =>
     tryAction(async () => {
-      const { delivery } = await ask<Pick<SignInOptions, 'delivery'>>(id, 'invitation');
+      const { delivery } = await ask<Pick<SignInOptions, 'delivery'>>(
+        id,
+        `invitation?language=${reader().language}`,
+      );
       toast(
         delivery === 'email'
           ? t('The invitation is sent.')

@@ -65,7 +65,7 @@ export async function printReport(
   const reached = sum(reach.gender, (group) => group.producers);
   const split = (title: string, groups: Reached[]): Html | false =>
     table(
-      [title, t('Producers'), t('Share')],
+      [title, t('Producers'), t('Proportion')],
       groups.map(({ label, producers }) => [
         label,
         formatNumber(producers),

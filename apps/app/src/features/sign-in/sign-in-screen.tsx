@@ -7,6 +7,8 @@ import { z } from 'zod';
 import { serverApi, useSession } from '~/data/session';
 import { FormFailure, saveAction, TextField } from '~/forms/fields';
 import { useForm } from '~/forms/use-form';
+import { useLanguage } from '~/i18n/language';
+import { LanguageChoice } from '~/i18n/language-choice';
 import { t } from '~/i18n/t';
 import { useServerUrl } from '~/platform/server-url';
 import { Button } from '~/ui/button';
@@ -23,6 +25,7 @@ const request = z.object({ email: input.email });
 
 function AskForLink(): ReactNode {
   const [sentTo, setSentTo] = useState<string>();
+  const language = useLanguage();
   const [isSso, setSso] = useState(false);
   const options = useQuery({
     queryKey: ['sign-in options'],
@@ -32,7 +35,9 @@ function AskForLink(): ReactNode {
     schema: request,
     defaults: {},
     save: async (data) =>
-      askToSignIn('/auth/link', { ...data, ...(await returnHere()) }).then(() => setSentTo(data.email)),
+      askToSignIn('/auth/link', { ...data, language, ...(await returnHere()) }).then(() =>
+        setSentTo(data.email),
+      ),
   });
 
   if (isSso) return <SingleSignOn onBack={() => setSso(false)} />;
@@ -66,6 +71,7 @@ function AskForLink(): ReactNode {
       {options && options.demo.length > 0 && <DemoPersonas personas={options.demo} />}
       <ScanPass connect={connect} />
       <ChangeServer />
+      <LanguageChoice />
     </Porch>
   );
 }

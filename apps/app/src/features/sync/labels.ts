@@ -136,7 +136,7 @@ export const COMMAND_LABELS: Record<string, string> = {
   'lot.intake': msg('Intake'),
   'lot.transform': msg('Transform'),
   'lot.transfer': msg('Transfer'),
-  'lot.receive': msg('Receipt'),
+  'lot.receive': msg('Lot received'),
   'lot.dispatch': msg('Dispatch'),
   'delivery.dispatch': msg('Dispatch'),
   'shipment.refuse': msg('Shipment refused'),

@@ -60,7 +60,7 @@ function Members({ chosen, onChange }: { chosen: Chosen; onChange: (chosen: Chos
   return (
     <Card
       title={plural(chosen.size, '{{count}} producer chosen', '{{count}} producers chosen')}
-      action={chosen.size > 0 && { label: t('Clear'), onPress: () => onChange(new Map()) }}
+      action={chosen.size > 0 && { label: t('Clear selection'), onPress: () => onChange(new Map()) }}
     >
       <SearchInput label={t('Search by name or code')} value={search} onChangeText={setSearch} />
       <Row wrap>

@@ -29,7 +29,7 @@ export function StartProcessScreen(): ReactNode {
       title={t('Start a process')}
       subtitle={t('You can add more to it later')}
       back="/processes"
-      primary={saveAction(form, t('Start'))}
+      primary={saveAction(form, t('Start process'))}
     >
       <DraftNotice form={form} />
       <StockFacility form={form} />

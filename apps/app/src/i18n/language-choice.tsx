@@ -1,0 +1,19 @@
+import { LANGUAGE_NAMES, type Language } from '@trace/domain/locales/languages';
+import type { ReactNode } from 'react';
+import { Choice } from '~/ui/choice';
+import { tryAction } from '~/ui/overlays';
+import { chooseLanguage, reader } from './language';
+import { t } from './t';
+
+const OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value: value as Language, label }));
+
+export function LanguageChoice(): ReactNode {
+  return (
+    <Choice
+      label={t('Language')}
+      options={OPTIONS}
+      value={reader().language}
+      onChange={(language) => language && void tryAction(() => chooseLanguage(language))}
+    />
+  );
+}
