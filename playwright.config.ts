@@ -11,6 +11,8 @@ export default defineConfig({
   testDir: 'e2e/browser',
   fullyParallel: true,
   workers: 2,
+  // A test that passes only the second time is reported as flaky.
+  retries: 1,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -60,16 +60,16 @@ export function PurchaseForm({
     },
     draft: { name: `purchase ${producerId ?? ''}` },
     shouldSave: (purchase) => confirmWeight(device.db, purchase),
-    onSaved({ data: { lot_id, facility_id, commodity_id, price_per_kg, currency, grade, paid } }) {
-      onSaved(lot_id);
-      void remember(device, {
+    async onSaved({ data: { lot_id, facility_id, commodity_id, price_per_kg, currency, grade, paid } }) {
+      // The next screen starts from these choices. The purchase is saved, so its label shows even if they are not.
+      await remember(device, {
         facility_id,
         commodity_id,
         price_per_kg,
         currency,
         grade,
         paid: paid ? 'yes' : 'no',
-      });
+      }).finally(() => onSaved(lot_id));
     },
   });
 
