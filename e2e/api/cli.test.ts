@@ -1,27 +1,11 @@
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { runCli, startCli } from '../support/cli.ts';
+import { runCli, runOrgCreate, startCli } from '../support/cli.ts';
 import { Client } from '../support/client.ts';
 
 test('a store from its first start, through a crash, to a refused demo', async () => {
   const data = ['--data', join(process.env.TEST_SCRATCH!, 'cli')];
-  const createOrg = (code: string) =>
-    runCli(
-      'org',
-      'create',
-      '--name',
-      'Kavali',
-      '--code',
-      code,
-      '--type',
-      'trader',
-      '--country',
-      'GH',
-      '--admin',
-      'a@example.org',
-      '--json',
-      ...data,
-    );
+  const createOrg = (code: string) => runOrgCreate(code, ...data);
 
   const first = await startCli(data);
   const token = await first.printed(/(?<=setup\?token=)\S+/);

@@ -1,7 +1,7 @@
 // KILLS=100 runs longer.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { runCli, startCli } from '../support/cli.ts';
+import { runCli, runOrgCreate, startCli } from '../support/cli.ts';
 import { change, Client } from '../support/client.ts';
 import { furnish } from '../support/cooperative.ts';
 import { createStore } from '../support/server.ts';
@@ -13,23 +13,7 @@ test(
   async () => {
     const { dataDir, url } = await createStore();
     const [data, env] = [['--data', dataDir], { DATABASE_URL: url ?? '' }];
-    const { stdout } = await runCli(
-      'org',
-      'create',
-      '--name',
-      'K',
-      '--code',
-      'KILL',
-      '--type',
-      'trader',
-      '--country',
-      'GH',
-      '--admin',
-      'a@example.org',
-      '--json',
-      ...data,
-      env,
-    );
+    const { stdout } = await runOrgCreate('KILL', ...data, env);
     let server = await startCli(data, env);
     const api = new Client(server.url, JSON.parse(stdout).token);
     const coop = await furnish(api);

@@ -4,7 +4,7 @@ import { geometryProblem } from '@trace/domain/plots/validity';
 import * as fc from 'fast-check';
 import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { runCli, startCli } from '../support/cli.ts';
+import { runOrgCreate, startCli } from '../support/cli.ts';
 import { change, Client } from '../support/client.ts';
 import { furnish, SQUARE } from '../support/cooperative.ts';
 import { createStore, startServer } from '../support/server.ts';
@@ -71,22 +71,7 @@ test('three processes behind a transaction pooler behave as one', async () => {
   onTestFinished(async () => void (await Promise.all(processes.map((each) => each.stop()))));
 
   async function organization(code: string) {
-    const { stdout } = await runCli(
-      'org',
-      'create',
-      '--name',
-      code,
-      '--code',
-      code,
-      '--type',
-      'trader',
-      '--country',
-      'GH',
-      '--admin',
-      'a@example.org',
-      '--json',
-      env,
-    );
+    const { stdout } = await runOrgCreate(code, env);
     const clients = processes.map(({ url }) => new Client(url, JSON.parse(stdout).token));
     const coop = await furnish(clients[0]);
     return { clients, coop, producer: await coop.addProducer(code) };

@@ -16,6 +16,12 @@ export function runCli(
   });
 }
 
+/** `org create` for a trader, whose name is its code. What follows goes to `runCli`. */
+export function runOrgCreate(code: string, ...more: Parameters<typeof runCli>) {
+  const fixed = '--type trader --country GH --admin a@example.org --json'.split(' ');
+  return runCli('org', 'create', '--name', code, '--code', code, ...fixed, ...more);
+}
+
 /** `serve` as a process of its own, on a free port. */
 export async function startCli(args: string[], env: NodeJS.ProcessEnv = {}) {
   const child = spawn(process.execPath, [...CLI, 'serve', '--port', '0', ...args], {
