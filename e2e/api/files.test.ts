@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { afterAll, expect, test } from 'vitest';
-import { dayFromNow } from '../support/certification.ts';
+import { dayFromNow, publishStandard } from '../support/certification.ts';
 import { runCli } from '../support/cli.ts';
 import { newId, type Client } from '../support/client.ts';
 import { SQUARE } from '../support/cooperative.ts';
@@ -68,6 +68,48 @@ test('purchases keep their dates, never double, and earn no claim from before a 
     (await coop.api.send('purchase.record', coop.purchase(producer, 5, fields))).code;
   expect(await refusal({ receipt_no: 'r1' })).toBe('receipt_taken');
   expect(await refusal({ date: dayFromNow(2) })).toBe('date_in_future');
+});
+
+test('a standing counts from its inspection, so that older purchases carry its claim', async () => {
+  const coop = await server.cooperative();
+  const { api } = coop;
+  const { id } = await publishStandard(api);
+  const certificate = { number: 'C-1', body: 'Cert', valid_until: dayFromNow(200) };
+  await api.create('certificate', { ...certificate, standard_id: id, valid_from: dayFromNow(-60) });
+  const header = 'Code,Name,Status,Standard,Inspection date\n';
+  const undated = await send(api, 'producers?consent_held=true', `${header}A,Aya,compliant,Fair Canopy,`);
+  expect(undated.rows[0].notes).toEqual([expect.stringContaining('counts from today')]);
+  await send(api, 'producers?consent_held=true', `${header}D,Didi,suspended,Fair Canopy,`);
+  const members = ['A,Aya,compliant,Fair Canopy', 'B,Bi,certified,Fair Canopy', 'C,Cho,compliant,']
+    .concat('D,Didi,compliant,Fair Canopy')
+    .map((line) => `${line},${dayFromNow(-100)}`)
+    .join('\n');
+  expect(await send(api, 'producers?consent_held=true', header + members)).toMatchObject({
+    added: 2,
+    updated: 2,
+  });
+  expect(await send(api, 'producers', header + members)).toMatchObject({ unchanged: 4 });
+
+  const sales = ['A', 'B', 'C', 'D'].flatMap((code) =>
+    [110, 80, 30].map((age) => `${code}${age},${code},${dayFromNow(-age)},10,1800`),
+  );
+  const file = ['Receipt,Producer code,Date,Kg,Price', ...sales].join('\n');
+  expect(await send(api, `purchases?currency=XOF&facility_id=${coop.point}`, file)).toMatchObject({
+    added: 12,
+  });
+  const claimed = (await api.list('purchases')).filter(({ certified_share }) => certified_share === 1);
+  expect(claimed.map(({ receipt_no }) => receipt_no)).toEqual(['A80', 'A30', 'B30', 'C80', 'C30']);
+  expect(claimed[0].claims).toEqual({ [id]: 1 });
+});
+
+test('a purchase entered after a recall of its harvest is held, and a later harvest is not', async () => {
+  const coop = await server.cooperative();
+  const producer_id = await coop.addProducer('Aya');
+  await coop.buy(producer_id, 10);
+  const recall = { id: newId(), producer_id, notice: 'Pesticide residue', reason: 'Laboratory result' };
+  await coop.api.apply('recall.issue', recall);
+  const lots = [await coop.buy(producer_id, 5, { date: dayFromNow(-3) }), await coop.buy(producer_id, 5)];
+  expect(await Promise.all(lots.map(async (id) => (await coop.lot(id)).hold_ids))).toEqual([[recall.id], []]);
 });
 
 test('a checklist fills a draft in order', async () => {

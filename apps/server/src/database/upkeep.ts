@@ -10,5 +10,9 @@ export async function vacuumGrownTables(db: Database): Promise<void> {
     select relname as name from pg_class
     where relkind = 'r' and relnamespace = 'public'::regnamespace
       and pg_relation_size(oid) / current_setting('block_size')::int > relpages * 1.25 + 8`.execute(db);
-  for (const { name } of grown.rows) await sql`vacuum analyze ${sql.table(name)}`.execute(db);
+  // Two statements, so that waiting requests get the one connection in between.
+  for (const { name } of grown.rows) {
+    await sql`vacuum ${sql.table(name)}`.execute(db);
+    await sql`analyze ${sql.table(name)}`.execute(db);
+  }
 }

@@ -9,6 +9,7 @@ import type { Selectable } from 'kysely';
 import { json, type Database } from '../database/database.ts';
 import type { Services } from '../services.ts';
 import type { ForestFile } from './forest-files.ts';
+import { inWorker } from './in-worker.ts';
 import { readStoredFile, storeFile } from './stored-files.ts';
 import type { EudrTables } from './tables.ts';
 
@@ -47,11 +48,10 @@ export async function removeDataset({ db }: Services, id: string): Promise<Datas
 
 /** A raster replaces those of its kind that it covers, and protected areas those of the same name. */
 export async function addDataset({ db }: Services, file: ForestFile): Promise<Dataset[]> {
-  const { readProtectedAreas, withRasters } = await import('./forest-files.ts');
+  const { readProtectedAreas } = await import('./forest-files.ts');
   const { kind, name, path } = file;
   const areas = kind === 'protected' && Buffer.from(JSON.stringify(await readProtectedAreas(path)));
-  const raster = areas ? undefined : await withRasters((open) => open(file));
-  const extent = raster && { west: raster.west, south: raster.south, east: raster.east, north: raster.north };
+  const extent = kind === 'protected' ? undefined : await inWorker('checkRaster', { kind, name, path });
 
   const replaced = (await listDatasets({ db })).filter((old) => {
     if (old.kind !== kind) return false;

@@ -1,10 +1,10 @@
 import { EXPORT_ROLES } from '@trace/domain/eudr/commands';
-import { refuse } from '@trace/domain/refusals';
 import { writeEpcis } from '@trace/formats/epcis/document';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
+import { scanAgainPage } from '../lots/public-page.ts';
+import { readerOf } from '../lots/public-words.ts';
 import { readHistory } from './history.ts';
 
 export const epcisRoutes: Routes = (app, services) => {
@@ -31,14 +31,17 @@ export const epcisRoutes: Routes = (app, services) => {
       schema: {
         summary: "Leads from a product's GS1 Digital Link to its lot's public page",
         params: z.object({ gtin: z.string().regex(/^\d{14}$/), code: z.string().regex(/^[!-~]{1,20}$/) }),
+        querystring: z.object({ lot: z.string().optional().describe("The lot's id, as its label has it.") }),
       },
     },
-    async ({ params: { gtin, code } }, reply) => {
-      const { rows } = await sql<{ id: string }>`
-        select lots.id from products join lots using (org_id, commodity_id)
-        where lpad(gtin, 14, '0') = ${gtin} and lots.code = ${code.toUpperCase()}
-        order by lots.created_at limit 1`.execute(db);
-      return reply.redirect(`/t/${rows[0]?.id ?? refuse('no_such_record')}`);
+    // The path is never looked up, so that no answer tells which codes exist.
+    ({ query, headers }, reply) => {
+      const lotId = z.guid().safeParse(query.lot).data;
+      if (lotId) return reply.redirect(`/t/${lotId}`);
+      return reply
+        .status(404)
+        .type('text/html; charset=utf-8')
+        .send(scanAgainPage(readerOf(headers['accept-language'])));
     },
   );
 };

@@ -2,8 +2,10 @@ import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { extentOf, footprintOf } from '@trace/domain/eudr/footprint';
+import type { Bounds } from '@trace/domain/plots/geometry';
 import { openRaster, type Raster } from '@trace/formats/forest/raster';
 import {
+  checkRaster,
   screenPlots,
   type Finding,
   type ForestData,
@@ -56,6 +58,14 @@ export async function withRasters<Result>(
     for (const descriptor of descriptors) closeSync(descriptor);
   }
 }
+
+/** The extent of a raster that is sound throughout. */
+export const checkedExtent = (file: ForestFile & { kind: 'loss' | 'forest' }): Promise<Bounds> =>
+  withRasters(async (open) => {
+    const raster = await open(file);
+    await checkRaster(raster, file.kind);
+    return { west: raster.west, south: raster.south, east: raster.east, north: raster.north };
+  });
 
 /** Reads any map file. Its points have no extent, and are left out. */
 export async function readProtectedAreas(path: string): Promise<ProtectedAreas['areas']> {

@@ -2,6 +2,7 @@ import { parentPort, workerData } from 'node:worker_threads';
 
 const WORK = {
   screen: async () => (await import('./forest-files.ts')).screenAgainst,
+  checkRaster: async () => (await import('./forest-files.ts')).checkedExtent,
   checkShapes: async () => (await import('./check-shapes.ts')).checkShapes,
 };
 

@@ -44,15 +44,21 @@ function foldChain(
   }
 
   for (const key of upstreamOrder(graph, root)) {
-    const { parents, weights, disclose, origin } = graph.get(key) as UpstreamNode;
+    const { parents, weights, disclose, origin, declared } = graph.get(key) as UpstreamNode;
     const total = sum(weights, Number);
     for (const way of ways.get(key) ?? []) {
       if (parents.length === 0) {
-        const { country, region } = origin ?? UNKNOWN_ORIGIN;
+        const { country, region, supplier_declared } = origin ?? declared ?? UNKNOWN_ORIGIN;
         const named = way.isNamed ? origin : undefined;
         link(
           way,
-          stopFor(named?.producer_id, { kind: 'origin', country, region, name: named?.producer_name }),
+          stopFor(named?.producer_id, {
+            kind: 'origin',
+            country,
+            region,
+            supplier_declared,
+            name: named?.producer_name,
+          }),
           way.share,
         );
       }

@@ -9,7 +9,7 @@ import type { Upstream, UpstreamNode } from './trace.ts';
 export const rankOf = (level: Disclosure | null): number => DISCLOSURES.indexOf(level ?? 'producers');
 
 /** A lot with nothing behind it: a purchase or, without `origin`, an intake. */
-export interface FirstLot extends Pick<UpstreamNode, 'orgId' | 'lotId' | 'origin'> {
+export interface FirstLot extends Pick<UpstreamNode, 'orgId' | 'lotId' | 'origin' | 'declared'> {
   /** For each level, the share of the traced lot that came from here by paths that disclose at least that much. */
   shares: Record<Disclosure, number>;
 }
@@ -35,8 +35,8 @@ export function sharesByDisclosure(
 
 export function firstLotsOf({ root, graph }: Upstream): FirstLot[] {
   return sharesByDisclosure(graph, root).map(([key, shares]) => {
-    const { orgId, lotId, origin } = graph.get(key) as UpstreamNode;
-    return { orgId, lotId, origin, shares };
+    const { orgId, lotId, origin, declared } = graph.get(key) as UpstreamNode;
+    return { orgId, lotId, origin, declared, shares };
   });
 }
 

@@ -3,6 +3,7 @@ import type { Disclosure } from '@trace/domain/organizations/records';
 import { refuse } from '@trace/domain/refusals';
 import { sql } from 'kysely';
 import type { OrgTransaction } from '../database/database.ts';
+import { readDeclarations } from './declarations.ts';
 import { sharesByDisclosure, type FirstLot } from './disclosure.ts';
 
 interface Packed {
@@ -15,14 +16,14 @@ interface Packed {
 const NEGLIGIBLE = 1e-9;
 
 /** A producer is named only for the share that came along paths on which every seller disclosed names. */
-export function originsOf(firstLots: readonly Pick<FirstLot, 'origin' | 'shares'>[]): Origin[] {
+export function originsOf(firstLots: readonly Pick<FirstLot, 'origin' | 'declared' | 'shares'>[]): Origin[] {
   const origins: Origin[] = [];
-  for (const { origin, shares } of firstLots) {
+  for (const { origin, declared, shares } of firstLots) {
     const namedShare = origin ? shares.producers : 0;
     if (origin && namedShare > 0) origins.push({ share: namedShare, ...origin });
     if (shares.region - namedShare > shares.region * NEGLIGIBLE) {
       const { country, region } = origin ?? UNKNOWN_ORIGIN;
-      origins.push({ share: shares.region - namedShare, country, region });
+      origins.push({ share: shares.region - namedShare, country, region, ...declared });
     }
   }
   return mergeOrigins(origins);
@@ -42,7 +43,12 @@ export async function readOrigins(tx: OrgTransaction, lotId: string): Promise<Or
       { country, region, producer_id, producer_name },
     ]),
   );
+  const firsts = sharesByDisclosure(graph, root);
+  const declared = await readDeclarations(
+    tx,
+    firsts.map(([key]) => key).filter((key) => !places.has(key)),
+  );
   return originsOf(
-    sharesByDisclosure(graph, root).map(([key, shares]) => ({ origin: places.get(key), shares })),
+    firsts.map(([key, shares]) => ({ origin: places.get(key), declared: declared.get(key), shares })),
   );
 }

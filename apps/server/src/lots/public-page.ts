@@ -34,8 +34,12 @@ const recallNotice = ({ t, language }: Reader, at: string): VNode =>
 function origins(reader: Reader, { regions, marks }: PublicStory): VNode {
   const { t, language } = reader;
   const countryNames = new Intl.DisplayNames(language, { type: 'region' });
-  const placeOf = ({ country, region }: Origin): string =>
-    country ? [region, countryNames.of(country)].filter(Boolean).join(', ') : t('unknownOrigin');
+  function placeOf({ country, region, supplier_declared }: Origin): string {
+    const place = country && [region, countryNames.of(country)].filter(Boolean).join(', ');
+    return supplier_declared
+      ? `${place ?? t('severalCountries')} (${t('supplierDeclared')})`
+      : (place ?? t('unknownOrigin'));
+  }
   const rows = regions.slice(0, MOST_REGIONS).map((origin) => [placeOf(origin), origin.share] as const);
   if (regions.length > MOST_REGIONS)
     rows.push([t('otherRegions'), sum(regions.slice(MOST_REGIONS), (origin) => origin.share)]);
@@ -58,12 +62,22 @@ function origins(reader: Reader, { regions, marks }: PublicStory): VNode {
   </section>`;
 }
 
-const certified = (reader: Reader, share: number, standards: PublicStory['standards']): VNode =>
+const certified = (
+  reader: Reader,
+  share: number,
+  { standards, supplierCertifiedShare }: PublicStory,
+): VNode =>
   html`<section>
     <h2>${reader.t('certified')}</h2>
     <p class="figure">${percent(reader, share)}</p>
     ${bar(share)}
     <small style="margin-top:10px">${reader.t('certifiedText')}</small>
+    ${
+      supplierCertifiedShare > 0 &&
+      html`<small
+        >${reader.t('supplierCertified', { share: percent(reader, supplierCertifiedShare) })}</small
+      >`
+    }
     ${standards.map(
       (standard) =>
         html`<div class="standard">
@@ -116,11 +130,14 @@ export function publicPage(reader: Reader, story: PublicStory): string {
       recalledAt && recallNotice(reader, recalledAt),
       product?.picture && html`<section><img class="picture" src=${product.picture} alt=${name} /></section>`,
       origins(reader, story),
-      certifiedShare !== null && certified(reader, certifiedShare, story.standards),
+      certifiedShare !== null && certified(reader, certifiedShare, story),
       journey(reader, story.chain),
     ],
   );
 }
+
+export const scanAgainPage = (reader: Reader): string =>
+  page(reader, reader.t('scan'), [reader.t('scanLead')], [html`<section>${reader.t('scanText')}</section>`]);
 
 export const unknownLotPage = (reader: Reader): string =>
   page(

@@ -2,6 +2,7 @@ import { judgeClaims, type Claim } from '@trace/domain/certification/custody';
 import { byRegion, type Origin } from '@trace/domain/lots/origins';
 import type { FacilityKind } from '@trace/domain/organizations/records';
 import { orgOfPhoto } from '@trace/domain/photos/key';
+import { sum } from '@trace/domain/quantity';
 import { sql } from 'kysely';
 import { enterOrg, readOrg, type Database } from '../database/database.ts';
 import { firstLotsOf } from './disclosure.ts';
@@ -20,6 +21,8 @@ export interface PublicStory {
   chain: FacilityKind[];
   /** Null while it would tell one producer's standing to whoever finds the label. */
   certifiedShare: number | null;
+  /** The share whose claim rests on a certificate that an outside supplier showed. */
+  supplierCertifiedShare: number;
   standards: Claim[];
   /** When it was recalled. A recall's own words could name a person, so they stay with the businesses. */
   recalledAt?: string;
@@ -112,6 +115,9 @@ export function readPublicStory(
       marks: (await readRegionMarks(tx, orgId, firstLots)).map(({ position }) => position),
       chain: chainOf(upstream),
       certifiedShare: showsShares ? lot.certified_share : null,
+      supplierCertifiedShare: sum(firstLots, ({ declared, shares }) =>
+        declared?.supplier_certified ? shares.region : 0,
+      ),
       standards: showsShares ? claimable : [],
       recalledAt: recall?.at,
     };

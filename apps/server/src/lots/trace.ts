@@ -1,10 +1,11 @@
 import type { PlacesAhead } from '@trace/domain/lots/chain';
-import type { Origin } from '@trace/domain/lots/origins';
+import type { Origin, Place } from '@trace/domain/lots/origins';
 import { downstreamShares, upstreamOrder, type TraceNode } from '@trace/domain/lots/trace';
 import type { Disclosure, FacilityKind } from '@trace/domain/organizations/records';
 import { refuse } from '@trace/domain/refusals';
 import { sql } from 'kysely';
 import type { OrgTransaction } from '../database/database.ts';
+import { readDeclarations } from './declarations.ts';
 
 type Links = [key: number, parents: number[] | null, weights: number[] | null];
 
@@ -31,6 +32,8 @@ export interface UpstreamNode extends TraceNode<number> {
   country: string;
   disclose: Disclosure | null;
   origin?: Omit<Origin, 'share'>;
+  /** For an intake, in place of `origin`. */
+  declared?: Place;
   stops: FacilityKind[];
 }
 
@@ -60,6 +63,9 @@ export async function readUpstream(tx: OrgTransaction, lotId: string): Promise<U
       stops: stops.map((stop) => facilities[`${orgId}/${stop}`] as FacilityKind),
     });
   }
+  const intakes = nodes.filter(([, parents, , , producer]) => !parents && !producer).map(([key]) => key);
+  for (const [key, declared] of await readDeclarations(tx, intakes))
+    (graph.get(key) as UpstreamNode).declared = declared;
   return { root, graph };
 }
 

@@ -1,4 +1,4 @@
-import { mergeOrigins, type Origin } from '@trace/domain/lots/origins';
+import { intakeOrigin, mergeOrigins, type Origin, type Place } from '@trace/domain/lots/origins';
 import type { Lot } from '@trace/domain/lots/records';
 import { downstreamShares, walkUpstream, type TraceNode } from '@trace/domain/lots/trace';
 import { sql, type RawBuilder } from 'kysely';
@@ -12,6 +12,9 @@ export interface TracedLot extends Pick<
   producer_name: string | null;
   region: string | null;
   country: string | null;
+  /** For an intake: the countries of its supplier's plots, separated by commas. */
+  declared_countries: string | null;
+  supplier_certificate_id: string | null;
 }
 
 /** A step of the goods from one lot to the next, by its part of the traced lot. */
@@ -37,7 +40,11 @@ async function readLots(
   const { rows } = await sql<TracedLot>`
     with recursive reached (id) as (select ${lotId} union ${step})
     select lots.id, lots.code, made_by, state, qty_g, unit, sources, supplier, producer_id,
-      facilities.name as facility, producers.name as producer_name, producers.region, producers.country
+      facilities.name as facility, producers.name as producer_name, producers.region, producers.country,
+      case when made_by = 'intake' then (select group_concat(distinct country) from supplier_plots
+        where lot_id = lots.id and deleted_at is null) end as declared_countries,
+      case when made_by = 'intake' then (select id from supplier_certificates
+        where lot_id = lots.id and deleted_at is null) end as supplier_certificate_id
     from reached cross join lots on lots.id = reached.id
     left join facilities on facilities.id = lots.facility_id
     left join producers on producers.id = lots.producer_id`.execute(db);
@@ -90,14 +97,20 @@ export async function traceDownstream(db: LocalDb, lotId: string): Promise<Local
 
 export const isOrigin = (lot: TracedLot): boolean => lot.made_by !== 'transform' && lot.made_by !== 'split';
 
+export function placeOfLot(lot: TracedLot): Place {
+  const { country, region, declared_countries: countries } = lot;
+  if (lot.made_by !== 'intake') return { country, region };
+  const only = countries?.includes(',') ? null : countries;
+  return intakeOrigin(countries !== null, only, lot.supplier_certificate_id !== null);
+}
+
 /** Goods that came from another business count as of unknown origin here; the server can see past a partner's gate. */
 export function localOrigins({ lots, shares }: LocalTrace): Origin[] {
   return mergeOrigins(
-    [...lots.values()].filter(isOrigin).map(({ id, country, region, producer_id, producer_name }) => ({
-      share: shares.get(id) ?? 0,
-      country,
-      region,
-      ...(producer_id && { producer_id, producer_name: producer_name ?? undefined }),
+    [...lots.values()].filter(isOrigin).map((lot) => ({
+      share: shares.get(lot.id) ?? 0,
+      ...placeOfLot(lot),
+      ...(lot.producer_id && { producer_id: lot.producer_id, producer_name: lot.producer_name ?? undefined }),
     })),
   );
 }

@@ -51,17 +51,20 @@ export const setManyStandings = defineCommand({
     const standard = needFamily(context, standard_id);
     const { family_id } = standard;
     const { today } = context;
-    const hasCertificate = context
+    const [certifiedFrom] = context
       .all(certificates)
-      .some(
+      .filter(
         (held) =>
           !held.deleted_at &&
           held.standard_id === family_id &&
           held.valid_from <= today &&
           today <= held.valid_until,
-      );
+      )
+      .map(({ valid_from }) => valid_from)
+      .sort();
     // An inspection of which only the date is known certifies nobody without the certificate that it led to.
-    if (status === 'certified' && !hasCertificate) refuse('certificate_needed', { field: 'standard_id' });
+    if (status === 'certified' && !certifiedFrom) refuse('certificate_needed', { field: 'standard_id' });
+    const earliest = (status === 'certified' && certifiedFrom) || '';
 
     for (const [index, { producer_id, inspected_on: date }] of listed.entries()) {
       const field = `producers.${index}.inspected_on`;
@@ -83,7 +86,8 @@ export const setManyStandings = defineCommand({
         : undefined;
       if (status === 'certified' && !supportsCertified(lastApproved(context, producer_id, family_id), today))
         refuse('inspection_too_old', { field, code });
-      decideStanding(context, standard, { producer_id, status, reason, inspection_id: onPaper?.id });
+      const since = date && date < earliest ? earliest : date;
+      decideStanding(context, standard, { producer_id, status, reason, since, inspection_id: onPaper?.id });
     }
   },
 });

@@ -12,7 +12,7 @@ import {
   type Standard,
   type Status,
 } from './records.ts';
-import { currentStandings, overallStatus, VALID_MONTHS } from './standings.ts';
+import { countsFrom, currentStandings, overallStatus, VALID_MONTHS } from './standings.ts';
 
 /** All that a decision on a producer reads. */
 export function readProducerFile(view: View, producerId: string | undefined): void {
@@ -66,10 +66,16 @@ interface Decision {
   status: Status;
   reason?: string | null;
   inspection_id?: string;
+  /** The day of a decision that was made before the platform. */
+  since?: string | null;
 }
 
 /** The one way that a status changes. Without a standard, the organization's own rules apply. */
-export function decideStanding(context: Context, standard: Standard | undefined, decision: Decision): void {
+export function decideStanding(
+  context: Context,
+  standard: Standard | undefined,
+  { since, ...decision }: Decision,
+): void {
   const { producer_id, status } = decision;
   const family = standard?.family_id ?? null;
   const inspection = lastApproved(context, producer_id, family);
@@ -82,8 +88,10 @@ export function decideStanding(context: Context, standard: Standard | undefined,
   append(context, {
     ...decision,
     standard_id: family,
-    decided_on: context.today,
-    valid_until: monthsAfter(inspection?.date ?? context.today, months),
+    decided_on: since
+      ? countsFrom(context.where(standings, 'producer_id', producer_id), family, since)
+      : context.today,
+    valid_until: monthsAfter(inspection?.date ?? since ?? context.today, months),
     actor_id: context.actor.user_id,
   });
 }

@@ -24,6 +24,16 @@ export function overallStatus(history: readonly Standing[]): Status {
 
 export const isGood = (status: Status): boolean => status === 'compliant' || status === 'certified';
 
+/**
+ * The day from which a decision counts that was made on paper on `since`. It never reaches back past an entry
+ * that gave no claim, such as a suspension.
+ */
+export const countsFrom = (history: readonly Standing[], family: string | null, since: string): string =>
+  history
+    .filter(({ standard_id }) => standard_id === null || standard_id === family)
+    .filter(({ status, withheld }) => !isGood(status) || withheld)
+    .reduce((day, { decided_on }) => (decided_on > day ? decided_on : day), since);
+
 export const earnsClaim = (standing: Standing, today: string): boolean =>
   isGood(standing.status) && !standing.withheld && today <= standing.valid_until;
 

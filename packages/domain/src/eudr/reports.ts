@@ -106,6 +106,8 @@ export const statementFieldsSchema = z
   .refine(({ activity, eori }) => activity === 'DOMESTIC' || Boolean(eori), {
     ...coded('field_required'),
     path: ['eori'],
+    // Also beside the problems of other fields, so that a form shows all at once.
+    when: ({ value }) => value instanceof Object,
   });
 export type StatementFields = z.output<typeof statementFieldsSchema>;
 

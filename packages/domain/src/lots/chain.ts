@@ -11,6 +11,7 @@ const stopSchema = z.object({
   facility_kind: z.enum(FACILITY_KINDS).optional(),
   country: z.string().nullable().optional(),
   region: z.string().nullable().optional(),
+  supplier_declared: originSchema.shape.supplier_declared,
 });
 export type ChainStop = z.output<typeof stopSchema>;
 

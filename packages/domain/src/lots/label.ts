@@ -4,14 +4,29 @@ export const publicPageUrl = (publicUrl: string, lotId: string): string => `${pu
 /** What GS1 allows as a batch number. */
 const GS1_BATCH = /^[\w!"%&'()*+,./:;<=>?-]{1,20}$/;
 
-/** The GS1 Digital Link of a product's lot, or else its public page. */
-export const lotUrl = (publicUrl: string, lot: { id: string; code: string; gtin?: string | null }): string =>
-  lot.gtin && GS1_BATCH.test(lot.code)
-    ? `${publicUrl}/01/${lot.gtin.padStart(14, '0')}/10/${encodeURIComponent(lot.code)}`
-    : publicPageUrl(publicUrl, lot.id);
+interface Labelled {
+  id: string;
+  code: string;
+  gtin?: string | null;
+}
+
+const digitalLink = (publicUrl: string, { code, gtin }: Labelled): string | undefined =>
+  gtin && GS1_BATCH.test(code)
+    ? `${publicUrl}/01/${gtin.padStart(14, '0')}/10/${encodeURIComponent(code)}`
+    : undefined;
+
+/** What names a lot to other systems: the GS1 Digital Link of a product's lot, or else its public page. */
+export const lotUri = (publicUrl: string, lot: Labelled): string =>
+  digitalLink(publicUrl, lot) ?? publicPageUrl(publicUrl, lot.id);
+
+/** What its label holds. Lot codes can be counted through, so a Digital Link opens only with the lot's id. */
+export function lotUrl(publicUrl: string, lot: Labelled): string {
+  const link = digitalLink(publicUrl, lot);
+  return link ? `${link}?lot=${lot.id}` : publicPageUrl(publicUrl, lot.id);
+}
 
 const DIGITAL_LINK = /\/01\/\d{14}\/10\/((?:[^/?#%]|%[2-7][0-9a-f])+)/i;
-const LOT_ID = /(?:^|\/t\/)([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})(?:[/?#]|$)/i;
+const LOT_ID = /(?:^|\/t\/|[?&]lot=)([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})(?:[/?#&]|$)/i;
 
 /** Reads what a scanner or a person entered: a label's address, a bare id, or a lot code. */
 export function readLabel(

@@ -1,5 +1,5 @@
 import type { Origin } from '@trace/domain/lots/origins';
-import { lotUrl, publicPageUrl } from '@trace/domain/lots/label';
+import { lotUri, publicPageUrl } from '@trace/domain/lots/label';
 import type { Lot, LotEvent } from '@trace/domain/lots/records';
 import { toKg } from '@trace/domain/quantity';
 
@@ -58,7 +58,7 @@ export function writeEpcis({ publicUrl, orgId, lots, events, deliveries, origins
     quantity: toKg(grams),
     uom: unit === 'l' ? 'LTR' : 'KGM',
   });
-  const of = (lot: HistoryLot, grams: number): object => amount(lotUrl(publicUrl, lot), grams, lot.unit);
+  const of = (lot: HistoryLot, grams: number): object => amount(lotUri(publicUrl, lot), grams, lot.unit);
 
   function making(lot: HistoryLot): object[] {
     const firstMove = eventsOf.get(lot.id)?.find(({ kind }) => kind === 'transfer');
@@ -71,12 +71,15 @@ export function writeEpcis({ publicUrl, orgId, lots, events, deliveries, origins
       'trace:supplierDeclared': lot.is_declared || undefined,
       'trace:origins':
         lot === lots.at(-1)
-          ? origins.map(({ share, country, region, producer_name }) => ({
-              'trace:share': share,
-              'trace:country': country ?? undefined,
-              'trace:region': region ?? undefined,
-              'trace:producer': producer_name,
-            }))
+          ? origins.map(
+              ({ share, country, region, producer_name, supplier_declared, supplier_certified }) => ({
+                'trace:share': share,
+                'trace:country': country ?? undefined,
+                'trace:region': region ?? undefined,
+                'trace:producer': producer_name,
+                'trace:supplierDeclared': supplier_declared ?? supplier_certified,
+              }),
+            )
           : undefined,
     };
     if (lot.sources.length === 0) {
@@ -90,7 +93,7 @@ export function writeEpcis({ publicUrl, orgId, lots, events, deliveries, origins
     if (!delivery) {
       const inputQuantityList = lot.sources.map(({ lot_id, mass_g }) => {
         const source = byId.get(lot_id);
-        return amount(source ? lotUrl(publicUrl, source) : publicPageUrl(publicUrl, lot_id), mass_g, 'kg');
+        return amount(source ? lotUri(publicUrl, source) : publicPageUrl(publicUrl, lot_id), mass_g, 'kg');
       });
       return [
         {

@@ -40,6 +40,7 @@ export class LzwDecoder extends BaseDecoder {
       }
       written += lastLength;
     }
+    if (written > pixels.length) throw new Error('A block is damaged.');
     return pixels.buffer;
   }
 }

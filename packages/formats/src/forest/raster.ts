@@ -11,6 +11,8 @@ export interface Raster extends Bounds {
   noData?: number;
   /** The pixels of a row, from one column up to but not including another. */
   readRow(row: number, from: number, to: number): Promise<Uint8Array>;
+  /** Decodes every block in turn. Those at the edges may be padded. */
+  blocks(): AsyncGenerator<Uint8Array>;
 }
 
 /** Part of a raster cannot be decoded. The rest of it may be sound. */
@@ -64,7 +66,9 @@ export async function openRaster(tiff: GeoTIFF, name: string): Promise<Raster> {
   async function decode(across: number, down: number): Promise<Uint8Array> {
     const block = await image.getTileOrStrip(across, down, 0, decoder).catch(() => undefined);
     if (!block || block.data.byteLength < tileWidth * Math.min(tileHeight, height - down * tileHeight))
-      throw new DamagedBlock(`${name} is damaged or cut off. Fetch it again.`);
+      throw new DamagedBlock(
+        `${name} is damaged or cut off at row ${down * tileHeight + 1} of ${height}. Fetch it again.`,
+      );
     return new Uint8Array(block.data);
   }
 
@@ -80,6 +84,10 @@ export async function openRaster(tiff: GeoTIFF, name: string): Promise<Raster> {
       column += count;
     }
     return pixels;
+  }
+  async function* blocks(): AsyncGenerator<Uint8Array> {
+    for (let down = 0; down * tileHeight < height; down++)
+      for (let across = 0; across * tileWidth < width; across++) yield await decode(across, down);
   }
   // A download that broke off shows in the last block.
   await readRow(height - 1, width - 1, width);
@@ -97,5 +105,6 @@ export async function openRaster(tiff: GeoTIFF, name: string): Promise<Raster> {
     south,
     noData: image.getGDALNoData() || undefined,
     readRow,
+    blocks,
   };
 }

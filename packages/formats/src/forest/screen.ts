@@ -27,6 +27,28 @@ export interface ForestData {
   protected: ProtectedAreas[];
 }
 
+function checkLossYear(name: string, year: number, thisYear: number): void {
+  if (2000 + year > thisYear)
+    throw new Error(`${name} is not a loss-year raster: it holds the value ${year}.`);
+}
+
+/** Reads a raster whole, and throws if any part is damaged or, as loss years, makes no sense. */
+export async function checkRaster(raster: Raster, kind: 'loss' | 'forest'): Promise<void> {
+  const [{ name, noData }, thisYear] = [raster, new Date().getFullYear()];
+  for await (const block of raster.blocks()) {
+    if (kind === 'loss') checkLossYear(name, highestOf(block, noData), thisYear);
+  }
+}
+
+function highestOf(pixels: Uint8Array, noData = 0): number {
+  let highest = 0;
+  for (let index = 0; index < pixels.length; index++) {
+    const value = pixels[index] as number;
+    if (value > highest && value !== noData) highest = value;
+  }
+  return highest;
+}
+
 export type Finding = Omit<Screening, 'screened_on' | 'overruled'>;
 
 export interface ScreenedShape {
@@ -96,8 +118,7 @@ async function measureLoss(
 ): Promise<{ lostHa: number; isKnown: boolean }> {
   const lost = await piecesOn(loss, ground, (year, { noData, name }) => {
     if (year <= CUT_OFF || year === noData) return false;
-    if (2000 + year > thisYear)
-      throw new Error(`${name} is not a loss-year raster: it holds the value ${year}.`);
+    checkLossYear(name, year, thisYear);
     return true;
   });
   let lostHa = 0;

@@ -1,7 +1,7 @@
 import { setManyStandings } from '@trace/domain/certification/certificates';
 import type { Standard, Standing, Status } from '@trace/domain/certification/records';
 import { setStatus } from '@trace/domain/certification/set-status';
-import { currentStandings, overallStatus } from '@trace/domain/certification/standings';
+import { countsFrom, currentStandings, isGood, overallStatus } from '@trace/domain/certification/standings';
 import { producerCommands } from '@trace/domain/producers/commands';
 import type { Gender } from '@trace/domain/producers/records';
 import { fold, msg } from '@trace/domain/text';
@@ -71,7 +71,8 @@ const FIELDS: readonly Field[] = [
   {
     key: 'inspected_on',
     label: msg('Inspection date'),
-    names: 'last inspection,inspected on,date inspection,fecha inspección',
+    names:
+      'last inspection,inspected on,status date,date inspection,dernière inspection,date statut,fecha inspección,última inspección,fecha estado',
   },
 ];
 
@@ -195,17 +196,25 @@ function standingChanges(
     wanted.push({ standard_id, status: read.oneOf('status', STATUSES) });
   }
   return wanted.flatMap(({ standard_id, status }) => {
-    const entry = currentStandings(history).find((standing) => standing.standard_id === standard_id);
-    const now = standard_id ? entry?.status : overallStatus(history);
-    if (!status || status === now) return [];
+    if (!status) return [];
+    const family = standard_id ?? null;
+    const entry = currentStandings(history).find((standing) => standing.standard_id === family);
+    const since = read.day('inspected_on');
+    if (status === (standard_id ? entry?.status : overallStatus(history))) {
+      // A file that came first without its dates can come again with them.
+      const isUndated = entry && isGood(status) && !entry.inspection_id;
+      if (!isUndated || !since || countsFrom(history, family, since) >= entry.decided_on) return [];
+    }
+    if (isGood(status) && !since)
+      read.row.notes.push(msg('Without an inspection date, the status counts from today.'));
     const decision = { status, reason: STANDING_REASON };
     return standard_id
       ? changeOf(read, setManyStandings, {
           ...decision,
           standard_id,
-          producers: [{ producer_id, inspected_on: read.day('inspected_on') }],
+          producers: [{ producer_id, inspected_on: since }],
         })
-      : changeOf(read, setStatus, { ...decision, producer_id });
+      : changeOf(read, setStatus, { ...decision, producer_id, since });
   });
 }
 

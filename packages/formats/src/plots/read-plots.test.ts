@@ -109,6 +109,18 @@ test('files past the limits, or cut short, are refused', async () => {
   await expect(read(KML.slice(0, -9))).rejects.toMatchObject({ code: 'file_damaged' });
 });
 
+test('a national grid is known by its EPSG code, and asked about where its datum is only named', async () => {
+  const placeIn = async (crs: string, [x, y]: number[]) =>
+    (await readPlots(Buffer.from(`x,y,area\n${x},${y},1`), 'plots.csv', { crs }))[0].geometry!.coordinates;
+  // Colombia's grid has its origin at 4° N, 73° W.
+  expect(await placeIn('EPSG:9377', [5e6, 2e6])).toEqual([expect.closeTo(-73, 6), expect.closeTo(4, 6)]);
+  const [local, global] = [await placeIn('2041', [3e5, 7e5]), await placeIn('32630', [3e5, 7e5])];
+  expect(Number(local[1]) - Number(global[1])).toBeGreaterThan(0.003);
+  const named =
+    'GEOGCS["GCS_Abidjan_1987",DATUM["D_Abidjan_1987",SPHEROID["Clarke_1880_RGS",6378249.145,293.465]],PRIMEM["Greenwich",0],UNIT["Degree",0.0174532925199433]]';
+  await expect(placeIn(named, [-5, 6])).rejects.toThrow('how GCS_Abidjan_1987 relates to WGS84');
+});
+
 describe.runIf(process.env.SAMPLES_DIR)('public samples', () => {
   const sample = (name) => readFileSync(`${process.env.SAMPLES_DIR}/plots/${name}`);
 

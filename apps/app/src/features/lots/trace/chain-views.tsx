@@ -11,8 +11,10 @@ import type { LotRow } from '../lot-rows';
 import { FlowDiagram, type GroupLook } from './flow-diagram';
 import { foldFlow, type FlowGroup } from './fold';
 
-const placeOf = ({ region, country }: ChainStop): string =>
-  region ?? (country ? countryName(country) : t('Unknown origin'));
+const placeOf = ({ region, country, supplier_declared }: ChainStop): string =>
+  supplier_declared
+    ? t('Supplier-declared')
+    : (region ?? (country ? countryName(country) : t('Unknown origin')));
 
 /** The businesses that a lot passed through, as far as its sellers let them be told apart. */
 export function ChainDiagram({

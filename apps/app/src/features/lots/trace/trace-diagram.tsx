@@ -13,6 +13,9 @@ const placeOf = (lot: TracedLot): string =>
 /** The organization's code and the year are the same on most lots, and a small box has no room for them. */
 const shortCode = (code: string): string => code.replace(/^[A-Z0-9]+-\d{4}-/, '');
 
+const sayIntake = (lot: TracedLot): string =>
+  lot.declared_countries || lot.supplier_certificate_id ? t('Supplier-declared') : shortCode(lot.code);
+
 export function TraceDiagram({
   rootId,
   trace,
@@ -50,7 +53,7 @@ export function TraceDiagram({
         isFarm(first) && first.id !== rootId
           ? {
               title: first.producer_name ?? placeOf(first),
-              detail: first.producer_name ? placeOf(first) : shortCode(first.code),
+              detail: first.producer_name ? placeOf(first) : sayIntake(first),
             }
           : { title: shortCode(first.code), detail: first.facility };
       return { ...words, figure, onPress: () => open(first.id) };

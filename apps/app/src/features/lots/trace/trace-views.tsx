@@ -2,7 +2,6 @@ import { localOrigins, traceDownstream, traceUpstream } from '@trace/device/lots
 import { listOf } from '@trace/device/storage/replica';
 import type { ChainUpstream, PlacesAhead } from '@trace/domain/lots/chain';
 import type { Origin } from '@trace/domain/lots/origins';
-import { sum } from '@trace/domain/quantity';
 import { sql } from 'kysely';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
@@ -49,10 +48,13 @@ function ShareTable({ title, rows, empty }: { title: string; rows: ShareRow[]; e
 }
 
 function originRow(
-  { share, country, region, producer_id, producer_name }: Origin,
+  { share, country, region, producer_id, producer_name, supplier_declared, supplier_certified }: Origin,
   ownProducers: Set<string | null>,
 ): ShareRow {
-  const place = country ? dotted(region, countryName(country)) : t('Unknown origin');
+  const place =
+    dotted(region, country && countryName(country), supplier_declared && t('Supplier-declared')) ||
+    t('Unknown origin');
+  const detail = supplier_certified && t("Its claim rests on the supplier's certificate");
   return producer_id
     ? {
         id: producer_id,
@@ -61,23 +63,7 @@ function originRow(
         detail: place,
         href: ownProducers.has(producer_id) ? `/producers/${producer_id}` : undefined,
       }
-    : { id: place, share, title: place };
-}
-
-/** Less than this is left over from adding shares up. */
-const NO_SHARE = 1e-6;
-
-/** Sets apart, from the goods whose origin nobody recorded, the share that came with a supplier's plot file. */
-function originRows(origins: Origin[], ownProducers: Set<string | null>, declared: number): ShareRow[] {
-  return origins
-    .flatMap((origin) => {
-      const row = originRow(origin, ownProducers);
-      if (origin.country || origin.producer_id || declared === 0) return [row];
-      const rest = row.share - declared;
-      const marked = { id: 'declared', share: declared, title: t('Supplier-declared') };
-      return rest > NO_SHARE ? [marked, { ...row, share: rest }] : [marked];
-    })
-    .sort((a, b) => b.share - a.share);
+    : { id: dotted(place, detail), share, title: place, detail };
 }
 
 /** The server may not know it yet. */
@@ -133,21 +119,10 @@ export function Upstream({ lot }: { lot: LotRow }): ReactNode {
   const chain = useOnline<ChainUpstream>(`/api/lots/${lot.id}/chain`, {
     enabled: (crossesGate || showsMap) && !isUnsent(lot),
   });
-  const intakeIds = lots.filter(({ made_by }) => made_by === 'intake').map(({ id }) => id);
-  const declared = useLocal(['declared intakes', intakeIds], (db) =>
-    db
-      .selectFrom('supplier_plots')
-      .select('lot_id')
-      .distinct()
-      .where(sql<boolean>`lot_id in ${listOf(intakeIds)}`)
-      .where('deleted_at', 'is', null)
-      .execute(),
-  );
   if (!trace) return <Loading />;
-  const origins = originRows(
-    (crossesGate && chain.data?.origins) || localOrigins(trace),
-    new Set(lots.map(({ producer_id }) => producer_id)),
-    sum(declared ?? [], ({ lot_id }) => trace.shares.get(lot_id) ?? 0),
+  const ownProducers = new Set(lots.map(({ producer_id }) => producer_id));
+  const origins = ((crossesGate && chain.data?.origins) || localOrigins(trace)).map((origin) =>
+    originRow(origin, ownProducers),
   );
   return (
     <>
