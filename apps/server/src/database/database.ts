@@ -1,3 +1,4 @@
+import { isUniform } from '@trace/domain/sync/packing';
 import { Kysely, sql, type RawBuilder, type Transaction } from 'kysely';
 import type { Logger } from 'pino';
 import { embeddedDialect } from './embedded.ts';
@@ -55,9 +56,24 @@ export function readOrg<Result>(
 /** A JSON parameter. Left to the drivers, an array would be sent as a Postgres array. */
 export const json = <Value>(value: Value): RawBuilder<Value> => sql`${JSON.stringify(value)}::text::jsonb`;
 
-/** Many rows of a table as one parameter, to select from. Keys that are not columns are ignored. */
-export const rowsOf = (table: string, rows: readonly object[]): RawBuilder<unknown> =>
-  sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)}::text::json)`;
+/**
+ * Many rows of a table, to select from. Keys that are not columns are ignored. A value that all rows have
+ * is sent once: parsing costs Postgres more than storing does.
+ */
+export function rowsOf(table: string, given: readonly object[]): RawBuilder<unknown> {
+  const rows = given as readonly Record<string, unknown>[];
+  const names = new Set<string>();
+  for (const row of rows) for (const name in row) names.add(name);
+  const shared: Record<string, unknown> = {};
+  const own = rows.map((): Record<string, unknown> => ({}));
+  for (const name of names) {
+    const values = rows.map((row) => row[name]);
+    if (isUniform(values)) shared[name] = values[0];
+    else own.forEach((row, index) => (row[name] = values[index]));
+  }
+  return sql`json_populate_recordset(
+    json_populate_record(null::${sql.table(table)}, ${JSON.stringify(shared)}::text::json), ${JSON.stringify(own)}::text::json)`;
+}
 
 /** The SQLSTATE of a database error. */
 export const sqlStateOf = (error: unknown): string => String((error as { code?: unknown } | null)?.code);

@@ -28,6 +28,12 @@ export type Verdict = Pick<
 
 export type Entry = Arrival & Verdict;
 
+export interface Written {
+  entry: Entry;
+  intent?: Intent;
+  wasOpen: boolean;
+}
+
 export function outcomeOf({
   id,
   status,
@@ -66,10 +72,7 @@ const COLUMNS = sql.raw(
 );
 
 /** Logs new changes and brings the verdicts of open ones up to date. A refused change keeps no personal field. */
-export async function writeEntries(
-  tx: OrgTransaction,
-  written: readonly { entry: Entry; intent?: Intent }[],
-): Promise<void> {
+export async function writeEntries(tx: OrgTransaction, written: readonly Written[]): Promise<void> {
   if (written.length === 0) return;
   const personalRows: object[] = [];
   const rows = written.map(({ entry, intent }) => {
@@ -86,8 +89,11 @@ export async function writeEntries(
     }
     return { ...entry, data: JSON.stringify(shared) };
   });
-  await sql`insert into changes (${COLUMNS}) select ${COLUMNS} from ${rowsOf('changes', rows)}
-    on conflict (org_id, id) do update set ${sql.raw(VERDICT_COLUMNS.map((name) => `${name} = excluded.${name}`).join())}`.execute(
+  // Looking out for a conflict costs a second search of the index for each row.
+  const onConflict = written.some(({ wasOpen }) => wasOpen)
+    ? `on conflict (org_id, id) do update set ${VERDICT_COLUMNS.map((name) => `${name} = excluded.${name}`).join()}`
+    : '';
+  await sql`insert into changes (${COLUMNS}) select ${COLUMNS} from ${rowsOf('changes', rows)} ${sql.raw(onConflict)}`.execute(
     tx,
   );
   if (personalRows.length > 0) {

@@ -6,7 +6,15 @@ import { statusOf, type Problem } from '@trace/domain/refusals';
 import { APPLIED, isOpen, type Outcome } from '@trace/domain/sync/protocol';
 import { sqlStateOf, UNIQUE_VIOLATION } from '../database/database.ts';
 import type { Services } from '../services.ts';
-import { findEntries, outcomeOf, writeEntries, type Arrival, type Entry, type Verdict } from './audit-log.ts';
+import {
+  findEntries,
+  outcomeOf,
+  writeEntries,
+  type Arrival,
+  type Entry,
+  type Verdict,
+  type Written,
+} from './audit-log.ts';
 import { tellOutsideServices } from './after-commit.ts';
 import { Blockers } from './blockers.ts';
 import { FeedStorage, NeedsLocks } from './feed-storage.ts';
@@ -68,7 +76,7 @@ async function decideAll(
 
   const now = new Date().toISOString();
   const blockers = new Blockers(storage);
-  const written = new Map<string, { entry: Entry; intent?: Intent }>();
+  const written = new Map<string, Written>();
   const result: BatchResult = { outcomes: [], announced: [], applied: [] };
 
   for (const submission of submissions) {
@@ -106,7 +114,7 @@ async function decideAll(
     if (!decision.problem) result.applied.push(arrival.type);
     blockers.note(entry);
     logged.set(id, entry);
-    written.set(id, { entry, intent: isIntent(intent) ? intent : undefined });
+    written.set(id, { entry, intent: isIntent(intent) ? intent : undefined, wasOpen: earlier !== undefined });
     result.outcomes.push(outcomeOf(entry));
     for (const announcement of decision.announced) result.announced.push(announcement);
   }

@@ -1,50 +1,17 @@
 import { hash } from 'node:crypto';
-import type { ColumnKind } from '@trace/domain/records/column';
-import { allColumns, readableColumns, type RecordType } from '@trace/domain/records/record-type';
+import { sum } from '@trace/domain/quantity';
+import { readableColumns } from '@trace/domain/records/record-type';
 import { RECORDS } from '@trace/domain/records/registry';
 import { refuse } from '@trace/domain/refusals';
-import { packColumn, type PackedTable } from '@trace/domain/sync/packing';
+import type { PackedTable } from '@trace/domain/sync/packing';
 import type { Pull } from '@trace/domain/sync/protocol';
 import { sql } from 'kysely';
 import { readOrg, type Database, type OrgTransaction } from '../database/database.ts';
 import type { Caller } from '../sign-in/credentials.ts';
-import { inJson } from './column-sql.ts';
 import { formatCursor, parseCursor, START, type Cursor, type Mark } from './cursor.ts';
+import { endOfStep, readSection, sectionsOf, type Readable } from './sections.ts';
 
 export const ROWS_PER_PAGE = 10_000;
-const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
-
-interface Readable {
-  record: RecordType;
-  columns: string[];
-}
-
-/** Postgres builds the columns, so that no row is ever parsed singly. */
-async function readRows(
-  tx: OrgTransaction,
-  orgId: string,
-  { record, columns }: Readable,
-  range: { after: { step: number; id: string }; upTo: number; limit: number },
-): Promise<{ table: PackedTable; lastStep: number } | undefined> {
-  const kinds = columns.map((name) => allColumns(record)[name]?.kind as ColumnKind);
-  const values = columns.map((name, index) => sql`json_agg(${inJson(name, kinds[index], 'epoch')})`);
-  const { rows } = await sql<{ last_step: number | null; packed: string }>`
-    select max(step) as last_step, json_build_array(${sql.join(values)})::text as packed from (
-      select * from ${sql.table(record.name)}
-      where org_id = ${orgId} and (step, id) > (${range.after.step}::bigint, ${range.after.id}::uuid) and step <= ${range.upTo}
-      order by step, id limit ${range.limit}
-    ) page`.execute(tx);
-  if (!rows[0]?.last_step) return undefined;
-  const lists = JSON.parse(rows[0].packed) as unknown[][];
-  const packed = columns.map((name, index) => [
-    name,
-    packColumn(kinds[index] as ColumnKind, lists[index] as unknown[]),
-  ]);
-  return {
-    table: { name: record.name, count: lists[0]?.length ?? 0, columns: Object.fromEntries(packed) },
-    lastStep: rows[0].last_step,
-  };
-}
 
 async function isInHistory(tx: OrgTransaction, orgId: string, { step, token }: Mark): Promise<boolean> {
   if (step === START.step) return true;
@@ -66,7 +33,7 @@ async function tablesWrittenAfter(tx: OrgTransaction, orgId: string, step: numbe
 }
 
 /**
- * One page of the rows written after the cursor, table by table. The feed's head when a pull begins is its
+ * One page of the rows written after the cursor, section by section. The feed's head when a pull begins is its
  * upper bound; a row written again meanwhile moves above it, and comes in the pull that follows at once.
  */
 async function readPage(
@@ -80,20 +47,22 @@ async function readPage(
   const upTo = from.page?.upTo ?? head;
   const tables: PackedTable[] = [];
   const written = from.step === START.step ? undefined : await tablesWrittenAfter(tx, orgId, from.step);
-  const resumeAt = readable.findIndex(({ record }) => record.name === from.page?.table);
+  const sections = sectionsOf(readable);
+  const resumeAt = sections.findIndex(({ name }) => name === from.page?.table);
   let room = limit;
 
-  for (const source of readable.slice(Math.max(resumeAt, 0))) {
-    const { name } = source.record;
-    if (written && !written.has(name)) continue;
-    const after = from.page?.table === name ? from.page : { step: from.step, id: LAST_ID };
-    const found = await readRows(tx, orgId, source, { after, upTo: upTo.step, limit: room });
-    if (!found) continue;
-    tables.push(found.table);
-    room -= found.table.count;
-    if (room > 0) continue;
-    const page = { upTo, table: name, step: found.lastStep, id: found.table.columns.id?.at(-1) as string };
-    return { cursor: formatCursor({ ...from, page }), more: true, tables };
+  for (const { name, sources } of sections.slice(Math.max(resumeAt, 0))) {
+    const changed = sources.filter(({ record }) => !written || written.has(record.name));
+    const after = from.page?.table === name ? from.page : endOfStep(from.step);
+    const found = await readSection(tx, orgId, changed, { after, until: endOfStep(upTo.step), limit: room });
+    tables.push(...found.tables);
+    room -= sum(found.tables, ({ count }) => count);
+    if (found.stoppedAt)
+      return {
+        cursor: formatCursor({ ...from, page: { upTo, table: name, ...found.stoppedAt } }),
+        more: true,
+        tables,
+      };
   }
   return { cursor: formatCursor({ ...upTo, scope: from.scope }), more: head.step > upTo.step, tables };
 }

@@ -1,5 +1,6 @@
 import { PREFIX_ALPHABET } from '@trace/domain/lots/label';
 import { withdrawConsent } from '@trace/domain/producers/erasure';
+import { compact } from '@trace/domain/sync/compact';
 import { APPLIED, deviceIdSchema, pushSchema, type Enrolment } from '@trace/domain/sync/protocol';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -62,11 +63,15 @@ export const syncRoutes: Routes = (app, services) => {
         querystring: z.object({
           since: z.string().max(400).optional(),
           limit: z.coerce.number().int().min(1).max(ROWS_PER_PAGE).optional(),
+          compact: z.stringbool().optional().describe("The app's own layout, which may change."),
         }),
         response: { 200: pullSchema },
       },
     },
-    ({ caller, query }) => pull(services.db, caller, query.since, query.limit),
+    async ({ caller, query }) => {
+      const page = await pull(services.db, caller, query.since, query.limit);
+      return query.compact ? compact(page) : page;
+    },
   );
 
   app.post(

@@ -1,3 +1,4 @@
+import { expand } from '@trace/domain/sync/compact';
 import type { Pull } from '@trace/domain/sync/protocol';
 import { rebase } from '../outbox/rebase.ts';
 import { resumeIndexes, suspendIndexes } from '../storage/indexes.ts';
@@ -23,7 +24,8 @@ async function applyPages(link: Link, pages: Pull[], isFresh: boolean): Promise<
 /** Brings the replica up to date, or reports that the server has gone back to a backup. */
 export async function pull(link: Link, onRows: (count: number) => void): Promise<'done' | 'restored'> {
   let { cursor } = await readSettings(link.db);
-  const fetchPage = (): Promise<Pull> => link.api.get<Pull>(cursor ? `/sync?since=${cursor}` : '/sync');
+  const fetchPage = (): Promise<Pull> =>
+    link.api.get<Pull>(`/sync?compact=true${cursor ? `&since=${cursor}` : ''}`).then(expand);
   // An accepted change is replayed until its rows have come. Over half of them it would count twice, so
   // then the pages are applied together. Otherwise each is kept as it comes, and a cut pull resumes.
   const mustBeWhole = Boolean(

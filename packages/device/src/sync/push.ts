@@ -10,13 +10,15 @@ import {
 import { sql } from 'kysely';
 import { rebase } from '../outbox/rebase.ts';
 import { listOf } from '../storage/replica.ts';
-import type { Entry, EntryState } from '../storage/tables.ts';
+import type { Entry as StoredEntry, EntryState } from '../storage/tables.ts';
 import type { Link } from './link.ts';
 
 /** An accepted change whose rows never came is asked about again: the cursor cannot tell if a restore took it. */
 const TO_SEND: EntryState[] = ['queued', 'applied', 'resend', 'waiting', 'held'];
 /** Small enough to get through a weak link before the timeout. A larger change travels alone. */
 const PUSH_BYTES = 1_000_000;
+
+type Entry = Omit<StoredEntry, 'code' | 'details' | 'answered_at'>;
 
 const STATE_AFTER: Record<number, EntryState> = {
   [APPLIED]: 'applied',
@@ -101,24 +103,33 @@ async function pushWithdrawals(link: Link): Promise<void> {
   await link.write((db) => db.deleteFrom('outbox').where('id', 'in', listOf(withdrawn)).execute());
 }
 
-/** Sends the queue, oldest first, and stores each answer. */
+async function nextBatch({ db }: Link, after: number): Promise<Entry[]> {
+  const due = await db
+    .selectFrom('outbox')
+    .select(['position', 'id', 'type', 'schema_version', 'data', 'acted_at', 'seen', 'state'])
+    .select(sql<number>`length(data)`.as('bytes'))
+    .where('state', 'in', TO_SEND)
+    .where('position', '>', after)
+    .orderBy('position')
+    .limit(MAX_CHANGES_PER_PUSH)
+    .execute();
+  let bytes = 0;
+  return due.filter((entry, index) => (bytes += entry.bytes) <= PUSH_BYTES || index === 0);
+}
+
+/** Sends the queue, oldest first. While a batch travels, the last one's answers are stored and the next is read. */
 export async function push(link: Link): Promise<void> {
   await pushWithdrawals(link);
-  for (let after = 0; ;) {
-    const due = await link.db
-      .selectFrom('outbox')
-      .selectAll()
-      .select(sql<number>`length(data)`.as('bytes'))
-      .where('state', 'in', TO_SEND)
-      .where('position', '>', after)
-      .orderBy('position')
-      .limit(MAX_CHANGES_PER_PUSH)
-      .execute();
-    let bytes = 0;
-    const entries = due.filter((entry, index) => (bytes += entry.bytes) <= PUSH_BYTES || index === 0);
-    const last = entries.at(-1);
-    if (!last) return;
-    await record(link, entries, await send(link, entries));
-    after = last.position;
+  let entries = await nextBatch(link, 0);
+  let answered: [Entry[], Outcome[]] = [[], []];
+  while (entries.length > 0) {
+    const { position } = entries.at(-1) as Entry;
+    const sending = send(link, entries);
+    const reading = record(link, ...answered).then(() => nextBatch(link, position));
+    // Neither may outlive the round when the other fails.
+    await Promise.allSettled([sending, reading]);
+    answered = [entries, await sending];
+    entries = await reading;
   }
+  await record(link, ...answered);
 }

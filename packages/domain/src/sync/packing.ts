@@ -8,13 +8,15 @@ export interface PackedTable {
   name: string;
   count: number;
   columns: Record<string, unknown[]>;
+  /** In a compact page, the columns that hold numbers for ids. */
+  numbered?: string[];
 }
 
-function isUniform(values: unknown[]): boolean {
+export function isUniform(values: unknown[]): boolean {
   const [first] = values;
   if (typeof first !== 'object' || first === null) return values.every((value) => value === first);
   const text = JSON.stringify(first);
-  return values.every((value) => JSON.stringify(value) === text);
+  return values.every((value) => value === first || JSON.stringify(value) === text);
 }
 
 /** Takes one column's values, with instants as epoch milliseconds. */

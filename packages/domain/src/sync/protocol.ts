@@ -60,6 +60,8 @@ export interface Pull {
    */
   reset?: 'roles' | 'restored';
   tables: PackedTable[];
+  /** Only in a compact page. */
+  ids?: string;
 }
 
 /** The addresses of a map's backgrounds. */

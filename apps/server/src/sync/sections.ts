@@ -1,0 +1,99 @@
+import type { ColumnKind } from '@trace/domain/records/column';
+import { allColumns, type RecordType } from '@trace/domain/records/record-type';
+import { packColumn, type PackedTable } from '@trace/domain/sync/packing';
+import { sql, type RawBuilder } from 'kysely';
+import type { OrgTransaction } from '../database/database.ts';
+import { inJson } from './column-sql.ts';
+
+export interface Readable {
+  record: RecordType;
+  columns: string[];
+}
+
+/** Where a row stands in its organization's feed. */
+interface Place {
+  step: number;
+  id: string;
+}
+
+interface Stretch {
+  after: Place;
+  until: Place;
+  limit: number;
+}
+
+export const endOfStep = (step: number): Place => ({ step, id: 'ffffffff-ffff-ffff-ffff-ffffffffffff' });
+
+/** One purchase writes to several of these. Sent side by side, their rows share most of their ids. */
+const LEDGER = new Set(['lots', 'purchases', 'lot_events', 'accounts', 'payments']);
+
+/** A pull sends one table after another, but the ledger's together, where the last of them stands. */
+export function sectionsOf(readable: readonly Readable[]): { name: string; sources: Readable[] }[] {
+  const ledger = readable.filter(({ record }) => LEDGER.has(record.name));
+  return readable.flatMap((source) => {
+    if (source === ledger.at(-1)) return [{ name: 'ledger', sources: ledger }];
+    return ledger.includes(source) ? [] : [{ name: source.record.name, sources: [source] }];
+  });
+}
+
+const rowsIn = (orgId: string, { record }: Readable, { after, until, limit }: Stretch): RawBuilder<unknown> =>
+  sql`${sql.table(record.name)} where org_id = ${orgId}
+    and (step, id) > (${after.step}::bigint, ${after.id}::uuid) and (step, id) <= (${until.step}::bigint, ${until.id}::uuid)
+    order by step, id limit ${limit}`;
+
+/** Postgres builds the columns, so that no row is ever parsed singly. */
+async function readTable(
+  tx: OrgTransaction,
+  orgId: string,
+  source: Readable,
+  stretch: Stretch,
+): Promise<{ table: PackedTable; last: Place } | undefined> {
+  const { record, columns } = source;
+  const kinds = columns.map((name) => allColumns(record)[name]?.kind as ColumnKind);
+  const values = columns.map((name, index) => sql`json_agg(${inJson(name, kinds[index], 'epoch')})`);
+  const { rows } = await sql<{ last_step: number | null; packed: string }>`
+    select max(step) as last_step, json_build_array(${sql.join(values)})::text as packed
+    from (select * from ${rowsIn(orgId, source, stretch)}) page`.execute(tx);
+  if (!rows[0]?.last_step) return undefined;
+  const lists = JSON.parse(rows[0].packed) as unknown[][];
+  const packed = columns.map((name, index) => [
+    name,
+    packColumn(kinds[index] as ColumnKind, lists[index] as unknown[]),
+  ]);
+  const table = { name: record.name, count: lists[0]?.length ?? 0, columns: Object.fromEntries(packed) };
+  return { table, last: { step: rows[0].last_step, id: table.columns.id.at(-1) } };
+}
+
+/** Where these tables fill the page between them, if they do. A step is split only when it comes first. */
+async function whereFull(
+  tx: OrgTransaction,
+  orgId: string,
+  sources: readonly Readable[],
+  stretch: Stretch,
+): Promise<Place | undefined> {
+  const places = sources.map((source) => sql`(select step, id from ${rowsIn(orgId, source, stretch)})`);
+  const inOrder = sql`(${sql.join(places, sql` union all `)}) places order by step, id`;
+  const { rows } = await sql<Place & { first_step: number }>`
+    select step, id, (select step from ${inOrder} limit 1) as first_step
+    from ${inOrder} offset ${stretch.limit - 1} limit 1`.execute(tx);
+  const [full] = rows;
+  return full && (full.step > full.first_step ? endOfStep(full.step - 1) : { step: full.step, id: full.id });
+}
+
+/** `stoppedAt` is set when the page is full, and rows may follow. */
+export async function readSection(
+  tx: OrgTransaction,
+  orgId: string,
+  sources: readonly Readable[],
+  stretch: Stretch,
+): Promise<{ tables: PackedTable[]; stoppedAt?: Place }> {
+  let stoppedAt = sources.length > 1 ? await whereFull(tx, orgId, sources, stretch) : undefined;
+  const within = { ...stretch, until: stoppedAt ?? stretch.until };
+  const tables: PackedTable[] = [];
+  for (const source of sources) {
+    const found = await readTable(tx, orgId, source, within);
+    if (found) tables.push(found.table);
+    if (found?.table.count === stretch.limit) stoppedAt ??= found.last;
+  }
+  return { tables, stoppedAt };
+}
