@@ -7,10 +7,12 @@ export function diceFor(seed: number) {
   generator.jump();
   let ids = 0;
   const below = (limit: number) => Math.floor(uniformFloat64(generator) * limit);
+  const chance = (percent: number) => below(100) < percent;
   return {
     below,
-    chance: (percent: number) => below(100) < percent,
+    chance,
     pick: <Item>(items: readonly Item[]): Item => items[below(items.length)],
+    maybe: <Value>(percent: number, value: Value) => (chance(percent) ? value : undefined),
     id: () => v5(`${seed} ${++ids}`, v5.URL),
   };
 }

@@ -7,7 +7,7 @@ const CHECKS: Record<string, string> = {
     select code from lots left join (select org_id, lot_id as id, sum(drawn_g) as drawn_g from lot_events group by 1, 2) drawn using (org_id, id)
     where remaining_g <> qty_g - coalesce(drawn_g, 0)`,
   'the state does not fit the stock': `
-    select code from lots where (remaining_g = 0) <> (state in ('consumed', 'dispatched'))`,
+    select code from lots where (remaining_g = 0) <> (state in ('consumed', 'dispatched', 'reversed'))`,
   'a purchase and its lot differ in mass': `
     select lots.code from purchases join lots on (lots.org_id, lots.id) = (purchases.org_id, purchases.lot_id)
     join commodities on (commodities.org_id, commodities.id) = (lots.org_id, lots.commodity_id)

@@ -1,0 +1,27 @@
+import type { Dice } from '../dice.ts';
+import { INSPECTION_ACTIONS, STANDARD_ACTIONS } from './certification.ts';
+import { LOT_ACTIONS } from './lots.ts';
+import { MONEY_ACTIONS } from './money.ts';
+import { PROJECT_ACTIONS } from './projects.ts';
+import { REGISTRY_ACTIONS } from './registry.ts';
+import { SETTING_ACTIONS } from './settings.ts';
+import type { Actions } from './user.ts';
+
+const THEMES = [
+  MONEY_ACTIONS,
+  INSPECTION_ACTIONS,
+  STANDARD_ACTIONS,
+  REGISTRY_ACTIONS,
+  PROJECT_ACTIONS,
+  SETTING_ACTIONS,
+];
+
+export const ACTIONS: Actions = Object.assign({}, LOT_ACTIONS, ...THEMES);
+
+/** The commands of one run, each as often as its weight. With only some themes, users get in each other's way. */
+export function repertoire(dice: Dice): string[] {
+  const themes = [LOT_ACTIONS, ...THEMES.filter(() => dice.chance(45))];
+  return themes.flatMap((theme) =>
+    Object.entries(theme).flatMap(([type, [weight]]) => Array<string>(weight).fill(type)),
+  );
+}

@@ -1,0 +1,175 @@
+import { plain, type Actions, type User } from './user.ts';
+
+const isDraft = ({ state }: any) => state === 'draft';
+const applied = (user: User) => user.idOf('standards', (standard) => standard.applied);
+const draft = (user: User) => user.idOf('standards', isDraft);
+const status = ({ pick }: User) =>
+  pick(['compliant', 'compliant', 'compliant', 'certified', 'suspended', 'in_conversion']);
+const submitted = (user: User) => user.idOf('inspections', ({ state }) => state === 'submitted');
+const audited = async (user: User): Promise<string> =>
+  (await user.row('shares', ({ to_org_id }) => to_org_id === user.org_id)).from_org_id;
+
+async function draftRequirement(user: User) {
+  const id = await draft(user);
+  return user.row('requirements', ({ standard_id }) => standard_id === id);
+}
+
+export const STANDARD_ACTIONS: Actions = {
+  'standard.create': [
+    2,
+    async (user) => {
+      const previous_id = user.pick(
+        await user.all('standards', (own) => own.owner_org_id === user.org_id),
+      )?.id;
+      const next = previous_id && user.maybe(60, { previous_id, start_from: 'previous' });
+      return { id: user.id(), name: user.word(), version: user.word(), ...next };
+    },
+  ],
+  'standard.update': [
+    1,
+    async (user) => ({ standard_id: await draft(user), name: user.word(), version: user.word() }),
+  ],
+  'standard.publish': [2, async (user) => ({ standard_id: await draft(user) })],
+  'standard.retire': [1, async (user) => ({ standard_id: await applied(user) })],
+  'standard.apply': [
+    3,
+    async (user) => ({
+      standard_id: await user.idOf(
+        'standards',
+        ({ state }) => state === 'published',
+        user.phoneIn(user.otherOrg()),
+      ),
+    }),
+  ],
+  'standard.reorder': [
+    1,
+    async (user) => ({ requirement_id: (await draftRequirement(user)).id, position: 1 + user.below(2) }),
+  ],
+  'requirement.create': [
+    2,
+    async (user) => ({
+      id: user.id(),
+      standard_id: await draft(user),
+      code: user.word(),
+      text: 'Shade trees',
+      critical: user.chance(50),
+    }),
+  ],
+  'requirement.update': [
+    1,
+    async (user) => {
+      const { id, version } = await draftRequirement(user);
+      return { id, base_version: version, text: user.word() };
+    },
+  ],
+  'requirement.archive': [1, async (user) => ({ id: (await draftRequirement(user)).id })],
+  ...plain(
+    'certificate',
+    'certificates',
+    async (user) => ({
+      standard_id: await applied(user),
+      number: user.word(),
+      body: 'Certifier',
+      valid_from: user.day(-30),
+      valid_until: user.day(300),
+    }),
+    ({ word }) => ({ number: word() }),
+  ),
+};
+
+export const INSPECTION_ACTIONS: Actions = {
+  'inspection.submit': [
+    5,
+    async (user) => {
+      const standard_id = await applied(user);
+      const checklist = await user.all('requirements', (each) => each.standard_id === standard_id);
+      const answers = checklist.map(({ id }) => ({
+        requirement_id: id,
+        value: user.pick(['yes', 'yes', 'yes', 'no', 'na']),
+      }));
+      return {
+        id: user.id(),
+        producer_id: await user.idOf('producers'),
+        standard_id,
+        date: user.day(-user.below(3)),
+        answers,
+      };
+    },
+  ],
+  'inspection.approve': [5, async (user) => ({ inspection_id: await submitted(user), status: status(user) })],
+  'inspection.reject': [1, async (user) => ({ inspection_id: await submitted(user), reason: user.reason })],
+  'corrective_action.add': [
+    2,
+    async ({ id, idOf, day }) => ({
+      id: id(),
+      inspection_id: await idOf('inspections'),
+      text: 'Plant trees',
+      due: day(30),
+    }),
+  ],
+  'corrective_action.close': [
+    2,
+    async ({ idOf }) => ({ id: await idOf('corrective_actions'), evidence: 'Planted' }),
+  ],
+  'producer.set_status': [
+    7,
+    async (user) => ({
+      producer_id: await user.idOf('producers'),
+      status: status(user),
+      reason: user.reason,
+      standard_id: user.maybe(60, await applied(user)),
+    }),
+  ],
+  'standing.set_many': [
+    2,
+    async (user) => ({
+      standard_id: await applied(user),
+      status: status(user),
+      reason: user.reason,
+      producers: (await user.all('producers', () => user.chance(60))).map(({ id }) => ({
+        producer_id: id,
+        inspected_on: user.maybe(50, user.day(-40)),
+      })),
+    }),
+  ],
+  'exception.resolve': [
+    6,
+    async ({ row, pick }) => {
+      const { id, purchase_id } = await row('exceptions');
+      return { exception_id: id, resolution: 'Seen', claim: purchase_id && pick(['restore', 'withdraw']) };
+    },
+  ],
+  'share.grant': [
+    1,
+    ({ id, otherOrg, pick, day }) => ({
+      id: id(),
+      to_org_id: otherOrg(),
+      scope: pick(['audit', 'standard_stats']),
+      expires: day(pick([-2, 30])),
+    }),
+  ],
+  'share.revoke': [
+    1,
+    async ({ idOf, org_id }) => ({ id: await idOf('shares', (share) => share.from_org_id === org_id) }),
+  ],
+  'sample.draw': [
+    4,
+    async (user) => ({
+      id: user.id(),
+      audited_org_id: await audited(user),
+      rule: 'square_root',
+      seed: user.word(),
+    }),
+  ],
+  'finding.record': [
+    10,
+    async (user) => ({
+      id: user.id(),
+      producer_id: await user.idOf('producers', undefined, user.phoneIn(await audited(user))),
+      severity: user.pick(['minor', 'major']),
+      text: 'No records',
+    }),
+  ],
+  'finding.answer': [2, async ({ idOf }) => ({ id: await idOf('findings'), response: 'Kept now' })],
+  'finding.close': [6, async ({ idOf }) => ({ id: await idOf('findings') })],
+};

@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { verify } from '../../../apps/server/src/operator/verify.ts';
+import { modelOfLots, type Shares } from '../model/lots.ts';
+import { minorUnits, modelOfMoney } from '../model/money.ts';
+import { ANY, modelOfStandings } from '../model/standings.ts';
+import type { SentChange } from '../network.ts';
+import type { World } from '../world.ts';
+
+const sharesOf = ({ certified_share, claims }: any): Shares => ({ [ANY]: certified_share, ...claims });
+
+function assertShares(found: Shares, expected: Shares, what: string) {
+  for (const claim of Object.keys({ ...found, ...expected }))
+    assert(
+      Math.abs((found[claim] ?? 0) - (expected[claim] ?? 0)) < 1e-9,
+      `${what} claims ${found[claim]} under ${claim}, and its origins give ${expected[claim]}`,
+    );
+}
+
+function totals(amounts: [key: string, amount: bigint][]) {
+  const sums = new Map<string, bigint>();
+  for (const [key, amount] of amounts) sums.set(key, (sums.get(key) ?? 0n) + amount);
+  return new Map([...sums].filter(([, sum]) => sum !== 0n));
+}
+
+/** The server's mass, claims and money are what the model makes of the applied changes. */
+export async function checkBooks({ server }: World, applied: SentChange[]) {
+  const table = (name: string) => server.query(`select * from ${name}`);
+  const [lots, purchases, payments] = [
+    await table('lots'),
+    await table('purchases'),
+    await table('payments'),
+  ];
+
+  const { earnable, familyOf } = modelOfStandings(
+    applied,
+    await table('exceptions'),
+    await table('inspections'),
+  );
+  for (const purchase of purchases) {
+    for (const [claim, share] of Object.entries(sharesOf(purchase)))
+      assert(
+        share <= Number(earnable.get(purchase.id)!.has(claim)),
+        `Purchase ${purchase.id} did not earn ${claim}`,
+      );
+  }
+
+  const bought = new Map(purchases.map((purchase) => [purchase.lot_id, sharesOf(purchase)]));
+  const model = modelOfLots(applied, bought, familyOf);
+  assert.deepEqual(new Map(lots.map(({ id, remaining_g }) => [id, remaining_g])), model.stock);
+  for (const lot of lots) assertShares(sharesOf(lot), model.sharesOf(lot.id), `Lot ${lot.id}`);
+  for (const shipment of await server.query(`select * from shipments where state in ('sent', 'received')`))
+    assertShares(sharesOf(shipment), model.sharesOf(shipment.lot_id), `The shipment of ${shipment.lot_id}`);
+
+  const money = modelOfMoney(applied, payments);
+  const held = (rows: any[], holder: string, column: string, sign = 1n) =>
+    rows.flatMap((row): [string, bigint][] =>
+      row[holder] ? [[`${row[holder]} ${row.currency}`, sign * minorUnits(row[column], row.currency)]] : [],
+    );
+  assert.deepEqual(totals(held(await table('accounts'), 'producer_id', 'owed')), totals(money.owed));
+  assert.deepEqual(
+    totals([
+      ...held(await table('cash_entries'), 'agent_id', 'amount'),
+      ...held(payments, 'agent_id', 'amount', -1n),
+    ]),
+    totals(money.cash),
+  );
+
+  assert.deepEqual((await verify(server.db)).faults, []);
+}

@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import type { SentChange } from '../network.ts';
+import { grams } from './lots.ts';
+
+const PER_UNIT: Record<string, bigint> = { XOF: 1n, EUR: 100n };
+const MILLION = 1_000_000n;
+
+const millionths = (decimal: string) => BigInt(Math.round(Number(decimal) * 1000)) * 1000n;
+export const minorUnits = (amount: string, currency: string) =>
+  (millionths(amount) * PER_UNIT[currency]) / MILLION;
+
+/** Half a minor unit rounds up. */
+const costOf = ({ net_kg, price_per_kg, currency }: any) =>
+  (BigInt(grams(net_kg)) * millionths(price_per_kg) * PER_UNIT[currency] + 500n * MILLION) /
+  (1000n * MILLION);
+
+interface Entry {
+  producer_id: string;
+  currency: string;
+  /** What it takes off the amount owed. */
+  amount: bigint;
+  /** Whose cash box it came from. */
+  agent_id?: string;
+}
+
+/** What each producer is owed and each agent holds. `rows` tell what an id refers to, and how a premium was split. */
+export function modelOfMoney(applied: SentChange[], rows: any[]) {
+  const purchases = new Map<string, any>();
+  /** By their own id or, for cash paid at the scale, by the purchase's. */
+  const entries = new Map<string, Entry>();
+  const floats: [key: string, amount: bigint][] = [];
+
+  const cash = (): typeof floats => [
+    ...floats,
+    ...[...entries.values()].flatMap(({ agent_id, currency, amount }): typeof floats =>
+      agent_id ? [[`${agent_id} ${currency}`, -amount]] : [],
+    ),
+  ];
+
+  const RULES: Record<string, (data: any, userId: string) => unknown> = {
+    'purchase.record'(data, agent_id) {
+      purchases.set(data.id, data);
+      if (data.paid) entries.set(data.id, { ...data, amount: costOf(data), agent_id });
+    },
+    'purchase.correct'({ purchase_id, ...corrected }) {
+      purchases.set(purchase_id, { ...purchases.get(purchase_id), ...corrected });
+      const paid = entries.get(purchase_id);
+      if (paid) paid.producer_id = purchases.get(purchase_id).producer_id;
+    },
+    'payment.record'(data, userId) {
+      const agent_id = data.method === 'cash' && data.kind !== 'deduction' ? userId : undefined;
+      entries.set(data.id, { ...data, amount: minorUnits(data.amount, data.currency), agent_id });
+    },
+    'payment.reverse'({ payment_id }) {
+      const key = rows.find(({ id }) => id === payment_id).purchase_id ?? payment_id;
+      assert(entries.delete(key), `Payment ${payment_id} was taken back twice`);
+    },
+    'premium.distribute'({ id, amount, currency }) {
+      let left = minorUnits(amount, currency);
+      for (const share of rows.filter(({ premium_id, reverses_id }) => premium_id === id && !reverses_id)) {
+        entries.set(share.id, {
+          producer_id: share.producer_id,
+          currency,
+          amount: -minorUnits(share.amount, currency),
+        });
+        left -= minorUnits(share.amount, currency);
+      }
+      assert.equal(left, 0n, `The shares of premium ${id} do not add up`);
+    },
+    'cash.record'({ agent_id, kind, amount, currency }) {
+      const [key, given] = [`${agent_id} ${currency}`, minorUnits(amount, currency)];
+      const expected = cash().reduce((total, [box, part]) => (box === key ? total + part : total), 0n);
+      floats.push([key, { top_up: given, hand_back: -given, count: given - expected }[kind as 'count']]);
+    },
+  };
+  for (const { type, data, user_id } of applied) RULES[type]?.(data, user_id);
+
+  const account = ({ producer_id, currency }: any, amount: bigint): [string, bigint] => [
+    `${producer_id} ${currency}`,
+    amount,
+  ];
+  const owed = [
+    ...[...purchases.values()].map((purchase) => account(purchase, costOf(purchase))),
+    ...[...entries.values()].map((entry) => account(entry, -entry.amount)),
+  ];
+  return { owed, cash: cash() };
+}

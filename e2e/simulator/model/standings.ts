@@ -1,0 +1,61 @@
+import type { SentChange } from '../network.ts';
+
+/** Stands for `certified_share` among the claims, and for an organization's own rules among the standards. */
+export const ANY = 'any';
+
+/** The most that each purchase may claim. `exceptions` and `inspections` only tell what an id refers to. */
+export function modelOfStandings(applied: SentChange[], exceptions: any[], inspections: any[]) {
+  const families = new Map<string, string>();
+  const familyOf = (id: string) => families.get(id)!;
+  const standings = new Map<string, Map<string, string>>();
+  const majorFindings = new Map<string, string>();
+  const sellers = new Map<string, string>();
+  const earnable = new Map<string, Set<string>>();
+
+  function decide(producerId: string, family: string, status: string) {
+    const held = standings.get(producerId) ?? new Map<string, string>();
+    if (family !== ANY) held.delete(ANY);
+    standings.set(producerId, held.set(family, status));
+  }
+
+  function earn(purchaseId: string, producerId = sellers.get(purchaseId)!) {
+    const held = [...(standings.get(producerId) ?? [])];
+    const good = held
+      .filter(([, status]) => status === 'compliant' || status === 'certified')
+      .map(([family]) => family);
+    const isBarred =
+      held.some(([, status]) => status === 'suspended') || [...majorFindings.values()].includes(producerId);
+    sellers.set(purchaseId, producerId);
+    earnable.set(purchaseId, new Set(isBarred || good.length === 0 ? [] : [ANY, ...good]));
+  }
+
+  const RULES: Record<string, (data: any) => unknown> = {
+    'standard.create': ({ id, previous_id }) => families.set(id, previous_id ? familyOf(previous_id) : id),
+    'producer.set_status'({ producer_id, standard_id, status }) {
+      const named = standard_id
+        ? [familyOf(standard_id)]
+        : [...(standings.get(producer_id)?.keys() ?? [ANY])];
+      for (const family of named) decide(producer_id, family, status);
+    },
+    'standing.set_many'({ standard_id, status, producers }) {
+      for (const { producer_id } of producers) decide(producer_id, familyOf(standard_id), status);
+    },
+    'inspection.approve'({ inspection_id, status }) {
+      const { producer_id, standard_id } = inspections.find(({ id }) => id === inspection_id);
+      decide(producer_id, familyOf(standard_id), status);
+    },
+    'finding.record': ({ id, producer_id, severity }) =>
+      severity === 'major' && majorFindings.set(id, producer_id),
+    'finding.close': ({ id }) => majorFindings.delete(id),
+    'purchase.record': ({ id, producer_id }) => earn(id, producer_id),
+    'purchase.correct': ({ purchase_id, producer_id }) =>
+      producer_id && producer_id !== sellers.get(purchase_id) && earn(purchase_id, producer_id),
+    'exception.resolve'({ exception_id, claim }) {
+      const { purchase_id } = exceptions.find(({ id }) => id === exception_id);
+      if (claim === 'restore') earn(purchase_id);
+      if (claim === 'withdraw') earnable.set(purchase_id, new Set());
+    },
+  };
+  for (const { type, data } of applied) RULES[type]?.(data);
+  return { earnable, familyOf };
+}

@@ -1,0 +1,107 @@
+import assert from 'node:assert/strict';
+import { checkBooks } from './checks/books.ts';
+import { checkDevices } from './checks/devices.ts';
+import { checkOutcomes } from './checks/outcomes.ts';
+import { prepareOpening } from './opening.ts';
+import { DAY_MS, type Phone } from './phone.ts';
+import { Crash, openServer } from './server.ts';
+import type { Storage } from './storage.ts';
+import { createWorld, isExpected, type World } from './world.ts';
+
+const STEPS = 100;
+const SKEWS_MS = [0, 0, 0, 0, 3_600_000, -2 * DAY_MS, -400 * DAY_MS, 400 * DAY_MS];
+const MOST_ROUNDS_TO_DRAIN = 12;
+
+async function repair({ dice }: World, phone: Phone) {
+  const entry = dice.pick(await phone.entries('refused', 'conflict', 'waiting', 'held'));
+  if (!entry) return;
+  if (dice.chance(50)) return phone.device.discard(entry.id);
+  const isConflict = entry.state === 'conflict';
+  await phone.device.correct(entry.id, isConflict ? { base_version: entry.details?.version } : {});
+}
+
+async function takeStep(world: World) {
+  const { dice, phones } = world;
+  const [phone, draw] = [dice.pick(phones), dice.below(100)];
+  if (dice.chance(8)) phone.fuse = dice.below(draw < 70 ? 25 : 60);
+  try {
+    if (draw < 70) await world.act(phone);
+    else if (draw < 90) await world.sync(phone);
+    else if (draw < 95) await repair(world, phone);
+    else if (draw < 97) await world.network.deliverLate();
+    else if (draw < 98) await world.perform(phone, 'user.update');
+    else if (draw < 99) phone.skewMs = dice.pick(SKEWS_MS);
+    else phones.push(await world.openPhone(phone.login, phone.storage.save()));
+  } catch (error) {
+    if (!isExpected(error)) throw error;
+  }
+  if (phone.fuse !== Infinity) await phone.start();
+}
+
+/** Calm weather: devices sync until nothing moves any more. */
+async function drain(world: World) {
+  const state = async () =>
+    JSON.stringify([
+      await world.server.query('select sum(step)::text from feeds'),
+      world.phones.map(({ login }) => login.token),
+    ]);
+  for (let round = 0, before = ''; before !== (before = await state()); round++) {
+    assert(round < MOST_ROUNDS_TO_DRAIN, 'The queues never come to rest');
+    for (const phone of world.phones)
+      assert(
+        (await world.sync(phone)) || phone.device.status.failure === 'signed_out',
+        'A sync failed in calm weather',
+      );
+  }
+}
+
+async function play(world: World) {
+  const { dice, network, server } = world;
+  const backupAt = dice.chance(33) ? dice.below(STEPS - 20) : Infinity;
+  const restoreAt = backupAt + 5 + dice.below(STEPS - 5 - backupAt);
+  network.isStormy = true;
+  for (let step = 0; step < STEPS; step++) {
+    if (step === backupAt) await server.backUp('nightly');
+    if (step === restoreAt) {
+      await server.restore('nightly');
+      network.era += 1;
+    }
+    await takeStep(world);
+  }
+  network.isStormy = false;
+  await drain(world);
+}
+
+export async function openSimulator(store: { url?: string; dataDir: string }) {
+  const server = await openServer(store);
+  const opening = await prepareOpening(server);
+  const storages: Storage[] = [];
+
+  return {
+    /** Throws at a broken promise. Gives the type of each change that the server applied. */
+    async run(seed: number): Promise<string[]> {
+      await server.restore('opening');
+      server.complaints = [];
+      const world = createWorld(server, storages, seed, opening);
+      const { error: logError } = console;
+      console.error = (error) => void (error instanceof Crash || server.complaints.push(error.stack));
+      try {
+        for (const { login, image } of opening.phones) world.phones.push(await world.openPhone(login, image));
+        for (const phone of world.phones) phone.skewMs = world.dice.pick(SKEWS_MS);
+        await play(world);
+        assert.deepEqual(server.complaints, []);
+        const applied = await checkOutcomes(world);
+        await checkBooks(world, applied);
+        await checkDevices(world, opening.blank);
+        return applied.filter(({ id }) => !opening.sent.has(id)).map(({ type }) => type);
+      } finally {
+        console.error = logError;
+        for (const { device } of world.phones) await device.close();
+      }
+    },
+
+    /** Each run leaves a store's worth of dead rows. */
+    vacuum: () => server.query('vacuum'),
+    close: server.close,
+  };
+}
