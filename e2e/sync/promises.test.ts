@@ -305,6 +305,8 @@ test('a server restored from a backup is noticed, and gets back what it lost', a
   const { lot_id, lot_code } = await phone.run('purchase.record', coop.purchase(aya, 50));
   await coop.addProducer('Lost for good');
   await phone.sync();
+  phone.clockSkewMs = 400 * 86_400_000;
+  await phone.sync();
 
   await restore();
   await coop.addProducer('After the restore');

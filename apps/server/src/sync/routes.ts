@@ -42,13 +42,18 @@ export const syncRoutes: Routes = (app, services) => {
       schema: {
         summary: 'Apply changes, in order',
         body: pushSchema,
-        response: { 200: z.object({ results: z.array(outcomeSchema) }) },
+        response: {
+          200: z.object({
+            results: z.array(outcomeSchema),
+            now: z.iso.datetime().describe("The server's time."),
+          }),
+        },
       },
     },
     async ({ caller, body }) => {
       const results = await push(services, caller, body);
       if (body.changes.some(({ type }) => type === withdrawConsent.type)) await finishErasures(services);
-      return { results };
+      return { results, now: new Date().toISOString() };
     },
   );
 

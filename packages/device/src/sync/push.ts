@@ -10,13 +10,19 @@ import {
 import { sql } from 'kysely';
 import { rebase } from '../outbox/rebase.ts';
 import { listOf } from '../storage/replica.ts';
-import type { Entry as StoredEntry, EntryState } from '../storage/tables.ts';
+import type { Entry as StoredEntry, EntryState, LocalDb } from '../storage/tables.ts';
 import type { Link } from './link.ts';
 
 /** An accepted change whose rows never came is asked about again: the cursor cannot tell if a restore took it. */
 const TO_SEND: EntryState[] = ['queued', 'applied', 'resend', 'waiting', 'held'];
 /** Small enough to get through a weak link before the timeout. A larger change travels alone. */
 const PUSH_BYTES = 1_000_000;
+/** How far back a server can be restored without losing what this device sent. */
+const KEEP_SETTLED_DAYS = 90;
+const DAY_MS = 86_400_000;
+
+/** With the server's time, if it was the server that answered. */
+type Answer = Outcome & { now?: string };
 
 type Entry = Omit<StoredEntry, 'code' | 'details' | 'answered_at'>;
 
@@ -36,7 +42,7 @@ function stateAfter(entry: Entry, { status, code }: Outcome): EntryState {
 }
 
 /** If the server rejects a whole request as malformed or too large, the change at fault is found by halving. */
-async function send(link: Link, entries: Entry[]): Promise<Outcome[]> {
+async function send(link: Link, entries: Entry[]): Promise<Answer[]> {
   const changes = entries.map(({ id, type, schema_version, data, seen, acted_at }) => ({
     id,
     type,
@@ -46,8 +52,11 @@ async function send(link: Link, entries: Entry[]): Promise<Outcome[]> {
     updated_at: acted_at,
   }));
   try {
-    return (await link.api.post<{ results: Outcome[] }>('/sync', { device_id: link.deviceId, changes }))
-      .results;
+    const { results, now } = await link.api.post<{ results: Outcome[]; now?: string }>('/sync', {
+      device_id: link.deviceId,
+      changes,
+    });
+    return results.map((outcome) => ({ ...outcome, now }));
   } catch (error) {
     if (!(error instanceof Refusal) || (error.code !== 'bad_request' && error.code !== 'too_large'))
       throw error;
@@ -63,7 +72,14 @@ async function send(link: Link, entries: Entry[]): Promise<Outcome[]> {
   }
 }
 
-async function record(link: Link, entries: Entry[], outcomes: Outcome[]): Promise<void> {
+/** By the server's clock: a device's may jump by years, and would then drop what a restore needs. */
+async function forgetOld(db: LocalDb, now: string): Promise<void> {
+  const expired = new Date(Date.parse(now) - KEEP_SETTLED_DAYS * DAY_MS).toISOString();
+  await db.deleteFrom('outbox').where('state', '=', 'settled').where('answered_at', '<', expired).execute();
+}
+
+async function record(link: Link, entries: Entry[], outcomes: Answer[]): Promise<void> {
+  const now = outcomes[0]?.now;
   const answers = entries
     .map((entry, index) => {
       const outcome = outcomes[index] as Outcome;
@@ -81,12 +97,13 @@ async function record(link: Link, entries: Entry[], outcomes: Outcome[]): Promis
   await link.write(async (db) => {
     // An entry that the user discarded while it was under way keeps its new state.
     const store = (): Promise<unknown> =>
-      sql`update outbox set state = value ->> 'state', code = value ->> 'code', details = value ->> 'details', answered_at = ${link.clock.now()}
+      sql`update outbox set state = value ->> 'state', code = value ->> 'code', details = value ->> 'details', answered_at = ${now ?? link.clock.now()}
         from json_each(${answers}) where outbox.id = value ->> 'id' and outbox.state = value ->> 'was'`.execute(
         db,
       );
     const hasLostEffects = answers.some(({ state }) => state === 'refused' || state === 'conflict');
     await (hasLostEffects ? rebase(db, link.owner, store) : store());
+    if (now) await forgetOld(db, now);
   });
 }
 
@@ -121,7 +138,7 @@ async function nextBatch({ db }: Link, after: number): Promise<Entry[]> {
 export async function push(link: Link): Promise<void> {
   await pushWithdrawals(link);
   let entries = await nextBatch(link, 0);
-  let answered: [Entry[], Outcome[]] = [[], []];
+  let answered: [Entry[], Answer[]] = [[], []];
   while (entries.length > 0) {
     const { position } = entries.at(-1) as Entry;
     const sending = send(link, entries);

@@ -5,10 +5,6 @@ import type { Link } from './link.ts';
 import { pull } from './pull.ts';
 import { push } from './push.ts';
 
-/** How far back a server can be restored without losing what this device sent. */
-const KEEP_SETTLED_DAYS = 90;
-const DAY_MS = 86_400_000;
-
 export async function enrol(link: Link): Promise<void> {
   const { prefix } = await readSettings(link.db);
   const enrolment = await link.api.post<Enrolment>('/api/devices', { device_id: link.deviceId, prefix });
@@ -29,12 +25,5 @@ export async function syncRound(link: Link, onRows: (count: number) => void): Pr
   }
 
   await forgetErased(link);
-  const now = link.clock.now();
-  const expired = new Date(Date.parse(now) - KEEP_SETTLED_DAYS * DAY_MS).toISOString();
-  await link.db
-    .deleteFrom('outbox')
-    .where('state', '=', 'settled')
-    .where('answered_at', '<', expired)
-    .execute();
-  await writeSettings(link.db, { last_sync_at: now });
+  await writeSettings(link.db, { last_sync_at: link.clock.now() });
 }
