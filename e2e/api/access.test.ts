@@ -115,6 +115,7 @@ test("another organization's records are not found, also with the application's 
     `lots/${lot}`,
     `lots/${lot}/origins`,
     `lots/${lot}/downstream`,
+    `lots/${lot}/destinations`,
   ]) {
     expect((await other.api.request('GET', `/api/${path}`)).status).toBe(404);
   }

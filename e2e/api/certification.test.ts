@@ -1,8 +1,13 @@
 import { v5 } from 'uuid';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { markOverdueActions, passOnRetirements } from '../../apps/server/src/certification/jobs.ts';
+import {
+  flagEndedCertificates,
+  markOverdueActions,
+  passOnRetirements,
+} from '../../apps/server/src/certification/jobs.ts';
 import { dayFromNow, grant, publishStandard } from '../support/certification.ts';
 import { newId } from '../support/client.ts';
+import { SQUARE } from '../support/cooperative.ts';
 import { openPhone } from '../support/phone.ts';
 import { startServer, type TestServer } from '../support/server.ts';
 
@@ -213,8 +218,18 @@ test('only a live audit Share opens evidence and photos, and each reading is log
   );
   expect(JSON.stringify(await body.get('/sync'))).not.toContain('Aya');
 
+  const key = `org/${api.orgId}/${newId()}.jpg`;
+  await server.services.photos.write(key, Buffer.from([0xff, 0xd8, 0xff]));
+  const { url } = await auditor.get(`/api/photos/url?key=${key}`);
+  const photo = await fetch(url);
+  expect([photo.status, photo.headers.get('cache-control')]).toEqual([200, 'no-store']);
+
   await api.apply('share.revoke', { id });
   expect(await statuses()).toEqual(new Set([404]));
+  expect((await fetch(url)).status).toBe(404);
+  const other = await server.createOrg({ type: 'auditor' });
+  await grant(api, other, 'audit');
+  expect((await fetch(url.replace(body.orgId, other.orgId))).status).toBe(403);
   expect(
     (
       await auditor.send('sample.draw', {
@@ -374,4 +389,86 @@ test("a standard setter's rates leave small cells out of the totals too", async 
   expect((await first.request('GET', `/api/standards/${standard.id}/compliance`)).status).toBe(404);
   await second.apply('share.revoke', { id });
   expect(await read()).toMatchObject({ organizations: 1, inspected: 0 });
+});
+
+test("a standard setter's seasons and map are sums of large cells too", async () => {
+  const author = await server.createOrg({ type: 'standard_body' });
+  const [standard, coop] = [await publishStandard(author), await server.cooperative()];
+  await coop.api.apply('standard.apply', { standard_id: standard.id });
+  await coop.api.create('season', { name: '2024/25', starts: '2024-10-01', ends: '2025-09-30' });
+  await coop.api.create('season', { name: '2025/26', starts: '2025-10-01', ends: '2026-09-30' });
+  const visit = (producer: string, values: string, date: string) =>
+    standard.inspect(coop, producer, values, 'in_conversion', date);
+  for (let index = 0; index < 5; index++) {
+    const mapped = await coop.addProducer('Aya');
+    await coop.api.create('plot', { producer_id: mapped, commodity_id: coop.cocoa, geometry: SQUARE });
+    await visit(mapped, 'yes no yes', '2025-03-01');
+    await visit(mapped, index === 0 ? 'yes no yes' : 'yes yes yes', '2025-11-01');
+    const producer_id = await coop.addProducer('Yao', undefined, { region: 'Gôh' });
+    await visit(producer_id, 'yes yes yes', '2025-03-01');
+    if (index === 0)
+      await coop.api.create('plot', { producer_id, commodity_id: coop.cocoa, geometry: SQUARE });
+  }
+  // Alone in the part of its season that lies in 2026: the season less the year would give it away.
+  await visit(await coop.addProducer('Lone'), 'no no no', '2026-02-01');
+  await grant(coop.api, author, 'standard_stats');
+
+  const read = (season = '') =>
+    author.get(`/api/standards/${standard.id}/compliance?${season && `season=${season}`}`);
+  expect((await read()).seasons.map(({ name }: any) => name)).toEqual(['2025/26', '2024/25', '2025']);
+  expect(await read('2025/26')).toMatchObject({
+    inspected: 5,
+    requirements: [{ rate: 1 }, { rate: 0.8 }, { rate: 1 }],
+    clusters: [{ name: 'Nawa', lng: -1.5, lat: 6, producers: 5, good: 4 }],
+  });
+  expect(await read('2024/25')).toMatchObject({ inspected: 10, clusters: [{ name: 'Nawa', good: 0 }] });
+  expect(await read('2025')).toEqual(await read());
+  expect(await read('2026')).toMatchObject({ inspected: 0, clusters: [] });
+});
+
+test('a certificate that ends with no other in its place opens one exception', async () => {
+  const { api, standard } = await certifiedGroup();
+  const add = (number: string, from: number, until: number) =>
+    api.create('certificate', {
+      standard_id: standard.id,
+      number,
+      body: 'Verita',
+      valid_from: dayFromNow(from),
+      valid_until: dayFromNow(until),
+    });
+  await add('OLD', -400, -30);
+  await add('NEW', -29, 3);
+  await add('NEXT', 30, 400);
+  await flagEndedCertificates(server.services, `${dayFromNow(3)}T12:00:00Z`);
+  expect(await api.list('exceptions')).toEqual([]);
+  for (const days of [4, 5]) await flagEndedCertificates(server.services, `${dayFromNow(days)}T12:00:00Z`);
+  expect(await api.list('exceptions')).toMatchObject([
+    { kind: 'certificate_ended', details: { number: 'NEW' } },
+  ]);
+});
+
+test("a record's history says what changed, but never a price", async () => {
+  const { coop, api } = await certifiedGroup();
+  const body = await server.createOrg({ type: 'auditor' });
+  await grant(api, body, 'audit');
+  const history = (path: string) => body.get(`/api/audits/${api.orgId}/history/${path}`);
+  const id = await coop.addProducer('Aya');
+  await api.apply('producer.update', { id, base_version: 1, name: 'Aya', village: 'Oupoyo' });
+  expect((await history(`producers/${id}`)).items[0].changes).toEqual([
+    { field: 'village', from: 'Touadji', to: 'Oupoyo' },
+  ]);
+
+  const bought = await api.apply('purchase.record', coop.purchase(id, 50, { price_per_kg: '1873.25' }));
+  const correction = {
+    purchase_id: bought.id,
+    net_kg: 45,
+    price_per_kg: '1999.75',
+    reason: 'It was 1999.75',
+  };
+  await api.apply('purchase.correct', correction);
+  const told = await history(`purchases/${bought.id}`);
+  expect(told.items[0].changes).toEqual([{ field: 'net_kg', from: 50, to: 45 }]);
+  expect(told.names[coop.point]).toBe('Village scale');
+  const all = [told, await history(`lots/${bought.lot_id}`), await history(`producers/${id}`)];
+  expect(JSON.stringify(all)).not.toMatch(/1873\.25|1999\.75|XOF/);
 });

@@ -86,6 +86,12 @@ test('a delivery is received once with its weight difference, or refused, taken 
   expect(await buyer.api.push(...scans)).toMatchObject([{ status: 202 }, { status: 202 }]);
   await seller.api.apply('lot.cancel', { lot_id: wet, reason: 'Came back' });
   expect(await seller.lot(wet)).toMatchObject({ state: 'created', remaining: 50 });
+  for (const { api } of [seller, buyer])
+    expect(await api.get(`/api/shipments/${id}`)).toMatchObject({
+      state: 'refused',
+      reason: 'Mould',
+      taken_back_at: expect.any(String),
+    });
   await seller.api.apply('lot.dispatch', { lot_id: wet, to_org_id: buyer.api.orgId });
   expect(sum(await buyer.api.list('lots'), (lot) => lot.remaining)).toBe(147.5);
 });
@@ -199,7 +205,9 @@ test('nothing that a buyer or the public can get holds what was not disclosed', 
       `/api/producers/${producer_id}`,
     ];
     for (const id of [lotId, load, harvest])
-      paths.push(...['', '/origins', '/chain', '/downstream'].map((end) => `/api/lots/${id}${end}`));
+      paths.push(
+        ...['', '/origins', '/chain', '/downstream', '/destinations'].map((end) => `/api/lots/${id}${end}`),
+      );
     const answers = await Promise.all(paths.map((path) => api.request('GET', path)));
     const errors = [
       await api.send('lot.transfer', { lot_id: harvest, to_facility: point }),
@@ -219,6 +227,13 @@ test('nothing that a buyer or the public can get holds what was not disclosed', 
       ['Morelle', 'Rivalco', bar],
     ),
   ).toEqual([]);
+
+  expect(await coop.api.get(`/api/lots/${harvest}/destinations`)).toEqual({
+    facilities: [{ name: 'Hidden shed', position: [-6.5432, 5.4321] }],
+    countries: [
+      { country: 'CI', position: [expect.closeTo(-5.6, 0), expect.closeTo(7.6, 0)], buyers: ['Lagune'] },
+    ],
+  });
 
   const { id } = (await exporter.api.list('shipments')).find(({ lot_id }) => lot_id === forMaker.lot_id);
   await exporter.api.apply('shipment.disclose', { id, disclose: 'producers' });

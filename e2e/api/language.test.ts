@@ -1,4 +1,6 @@
+import { CATALOGUES } from '@trace/domain/locales/catalogues';
 import { afterAll, expect, test } from 'vitest';
+import { change, newId } from '../support/client.ts';
 import { startServer } from '../support/server.ts';
 
 const server = await startServer();
@@ -17,4 +19,32 @@ test.each([
   expect(server.inbox.at(-1)?.subject).toBe(subject);
   await api.ok('POST', `/api/users/${id}/invitation?language=${language}`, {});
   expect(server.inbox.at(-1)?.text).toContain(invited);
+});
+
+test('refusals and the EUDR dossier follow Accept-Language', async () => {
+  const coop = await server.cooperative();
+  const call = (path: string, language: string, body?: object) =>
+    fetch(server.url + path, {
+      ...(body && { method: 'POST', body: JSON.stringify(body) }),
+      headers: {
+        authorization: `Bearer ${coop.api.token}`,
+        'accept-language': language,
+        'content-type': 'application/json',
+      },
+    });
+  const missing = async (language: string) =>
+    (await (await call(`/api/lots/${newId()}`, language)).json()).message;
+  expect(await missing('de, fr-CH;q=0.8, en;q=0.5')).toBe(CATALOGUES.fr['There is no such record.']);
+  expect(await missing('de')).toBe('There is no such record.');
+
+  const changes = [change('producer.create', { id: newId(), code: 'A', name: 'Aya' })];
+  const { results } = await (await call('/sync', 'es', { device_id: 'erp', changes })).json();
+  expect(results[0]).toMatchObject({
+    code: 'consent_required',
+    message: expect.stringMatching(/consentimiento/i),
+  });
+
+  const lot = await coop.buy(await coop.addProducer('Aya'), 10);
+  // Of a PDF's words, only its title is stored as plain text.
+  expect(await (await call(`/api/lots/${lot}/eudr.pdf`, 'es')).text()).toContain('Expediente EUDR');
 });

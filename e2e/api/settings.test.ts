@@ -128,3 +128,37 @@ test('an erasure reaches every table and device, and neither it nor a revocation
   expect(await tablesHolding(server, name)).toContain('producers');
   await expectGone();
 });
+
+test("a token revoked through the API stays revoked after a restore, once an admin's device syncs", async () => {
+  const { api } = await server.cooperative();
+  const { id, token } = await api.ok('POST', '/api/tokens', { name: 'ERP', roles: ['field_officer'] });
+  const status = async () => (await new Client(server.url, token).request('GET', '/api/producers')).status;
+  const admin = await openPhone(server, api, ['admin']);
+  const restore = await server.snapshot();
+  await api.ok('DELETE', `/api/tokens/${id}`);
+  await admin.sync();
+  await restore();
+  expect(await status()).toBe(200);
+  await admin.sync();
+  expect([await status(), await admin.queue()]).toEqual([401, []]);
+});
+
+test('an old file does not bring an erased producer back', async () => {
+  const { api, addProducer } = await server.cooperative();
+  const producer_id = await addProducer('Aya', undefined, { code: '007' });
+  await api.apply('producer.withdraw_consent', { producer_id });
+  async function importRows(rows: string) {
+    const response = await fetch(`${server.url}/api/imports/producers`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${api.token}` },
+      body: `code,name,consent\n${rows}`,
+    });
+    return response.json();
+  }
+  const refused = { refused: 1, rows: [{ problems: [{ code: 'producer_erased' }] }] };
+  expect(await importRows('7,Aya,yes\n8,Yao,yes')).toMatchObject({ added: 1, ...refused });
+
+  await addProducer('Awa', undefined, { code: '007' });
+  expect(await importRows('007,Aya,yes')).toMatchObject(refused);
+  expect(await importRows('007,Awa,yes')).toMatchObject({ unchanged: 1 });
+});

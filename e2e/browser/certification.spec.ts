@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { grant, publishStandard } from '../support/certification.ts';
+import { dayFromNow, grant, publishStandard } from '../support/certification.ts';
 import type { Client } from '../support/client.ts';
+import { SQUARE } from '../support/cooperative.ts';
 import {
   button,
   DESKTOP,
@@ -134,10 +135,17 @@ test("a standard goes from its author through inspection, review and audit to th
       date: standard.created_at.slice(0, 10),
       answers,
     };
+    await coop.api.create('plot', {
+      producer_id: visit.producer_id,
+      commodity_id: coop.cocoa,
+      geometry: SQUARE,
+    });
     await coop.api.apply('inspection.submit', visit);
     await coop.api.apply('inspection.approve', { inspection_id: visit.id, status: 'compliant' });
   }
-  await coop.addProducer('Aya Koné');
+  const aya = await coop.addProducer('Aya Koné');
+  await coop.api.create('plot', { producer_id: aya, commodity_id: coop.cocoa, geometry: SQUARE });
+  await coop.api.create('season', { name: 'Main crop', starts: dayFromNow(-90), ends: dayFromNow(90) });
 
   const officer = await enter(coop.api, 'field_officer', {
     ...PHONE,
@@ -188,6 +196,7 @@ test("a standard goes from its author through inspection, review and audit to th
   await button(auditor, 'Draw a sample').click();
   await radio(auditor, 'A percentage').click();
   await button(auditor, 'Draw').click();
+  await expect(auditor.getByRole('region', { name: 'Where the sample farms' })).toBeVisible();
   await link(auditor, /^Aya Koné/).click();
   await expect(auditor.getByText('Comment: Full sun')).toBeVisible();
   await expect
@@ -205,6 +214,7 @@ test("a standard goes from its author through inspection, review and audit to th
   await link(auditor, /^Aya Koné/).click();
   await button(auditor, 'History').click();
   await expect(auditor.getByText(/^Inspection approved/)).toBeVisible();
+  await expect(auditor.getByRole('dialog')).toContainText(/Village\s*Touadji/);
 
   await expectSynced(page);
   await link(page, 'Auditors').click();
@@ -219,7 +229,48 @@ test("a standard goes from its author through inspection, review and audit to th
 
   await grant(coop.api, council, 'standard_stats');
   await link(author, 'Rates').click();
+  await button(author, 'Filter by Season').click();
+  await button(author.getByRole('dialog'), 'Main crop').click();
+  await expect(author.getByRole('region', { name: 'Inspections by region' })).toBeVisible();
   await expect(author.getByRole('group', { name: /^A1/ })).toContainText('100%');
   await expect(author.getByRole('group', { name: /^A2/ })).toContainText('80%');
   for (const other of [author, officer, auditor]) await other.close();
+});
+
+test('an ended certificate is flagged until its successor is recorded, with whole dates only', async ({
+  page,
+  coop,
+  signIn,
+}) => {
+  const { id: standard_id } = await publishStandard(coop.api);
+  const ended = { number: 'C-1', body: 'Verita', valid_from: '2020-01-01', valid_until: '2020-12-31' };
+  await coop.api.create('certificate', { standard_id, ...ended });
+  await coop.addProducer('Aya');
+  await signIn(['ims_manager']);
+  await page.goto('/compliance');
+  const warning = page.getByText('The Fair Canopy certificate ended on 31 Dec 2020');
+  await expect(warning).toBeVisible();
+
+  await page.goto('/compliance/certificates');
+  await button(page, 'Add certificate').click();
+  await field(page, 'Certificate number').fill('C-2');
+  await field(page, 'Certification body').fill('Verita');
+  await field(page, 'Valid from').fill('2021-01-01');
+  await field(page, 'Valid until').fill(dayFromNow(30));
+  await button(page, 'Save certificate').click();
+  await expect(button(page, /C-2/)).toBeVisible();
+  await expect(warning).toBeHidden();
+
+  await link(page, 'Set statuses in bulk').click();
+  await expect(radio(page, 'Fair Canopy')).toBeChecked();
+  await radio(page, 'Compliant').click();
+  await field(page, 'Last inspected on').pressSequentially('0101');
+  await field(page, 'Reason').fill('From the register');
+  await button(page, /^Choose all/).click();
+  await button(page, 'Set statuses').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByText('Give the day, the month and the year.')).toBeVisible();
+  await field(page, 'Last inspected on').fill(dayFromNow(-10));
+  await button(page, 'Set statuses').click();
+  await expect.poll(() => coop.api.list('inspections')).toMatchObject([{ date: dayFromNow(-10) }]);
 });

@@ -127,6 +127,16 @@ test("beans go from an offline purchase to a bar's public page, and are recalled
   await expect(factory.getByText(/^Nawa, Côte/)).toBeVisible();
   await expect(factory.getByRole('alert')).toHaveCount(0);
 
+  await test.step('the cooperative sees on a map where its beans went', async () => {
+    await expectSynced(page);
+    await page.goto(`/lots/${(await coop.api.list('shipments'))[0].lot_id}`);
+    await page.getByRole('tab', { name: 'Downstream' }).click();
+    await button(page, 'Show where it went on a map').click();
+    await expect(page.getByRole('region', { name: 'Map of where it went' })).toBeVisible();
+    await expect(page.getByText('Drawing the map…')).toBeHidden();
+    await expect(page.getByText('Morelle', { exact: true })).toBeVisible();
+  });
+
   await test.step('the cooperative recalls one producer', async () => {
     await page.goto('/recalls/new');
     await page.getByRole('tab', { name: 'Producer' }).click();

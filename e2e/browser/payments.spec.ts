@@ -83,3 +83,68 @@ test('one producer goes from an advance through offline purchases to a premium a
   expect(await coop.api.list('purchases')).toMatchObject([{ paid: true }, { paid: true }]);
   await office.close();
 });
+
+test("a receipt is shown, printed and shared in its producer's language", async ({ page, signIn, coop }) => {
+  const lot = await coop.buy(await coop.addProducer('Aya', undefined, { language: 'fr' }), 12.5, {
+    date: '2026-02-03',
+  });
+  // Chromium on Linux has no share sheet.
+  await page.addInitScript(() => {
+    navigator.share = async ({ text } = {}) => void (document.body.dataset.shared = text);
+  });
+  await signIn(['field_officer']);
+  await page.goto(`/lots/${lot}`);
+  await button(page, 'Receipt').click();
+  const french = /3 févr\. 2026.*12,5\skg.*1\s800\sXOF.*22\s500\sXOF/s;
+  await expect(page.getByRole('dialog')).toContainText(french);
+  await button(page, 'Print on a roll').click();
+  await expect(page.frameLocator('iframe[name=print]').locator('body')).toContainText(french);
+  await button(page, 'Share').click();
+  await expect(page.locator('body')).toHaveAttribute('data-shared', french);
+});
+
+test('what was typed in a dialog outlives the app, for that record only, until saved or discarded', async ({
+  page,
+  signIn,
+  coop,
+}) => {
+  const [aya, yao] = [await coop.addProducer('Aya'), await coop.addProducer('Yao')];
+  const lot = await coop.buy(yao, 50);
+  await signIn(['field_officer']);
+  const notice = page.getByText('This is your unsaved draft.');
+  async function open(path: string, action?: string) {
+    // A draft is written in the background, and nothing on the screen says when.
+    await page.waitForTimeout(300);
+    await page.goto(path);
+    if (action) await button(page, action).click();
+  }
+
+  await open(`/producers/${aya}`, 'Record money');
+  await field(page, 'Amount').fill('5000');
+  await open(`/producers/${yao}`, 'Record money');
+  await field(page, 'Reference').fill('TX-1');
+  await expect(field(page, 'Amount')).not.toHaveValue('5000');
+  await open(`/producers/${aya}`, 'Record money');
+  await expect(field(page, 'Amount')).toHaveValue('5000');
+  await expect(notice).toBeVisible();
+  await button(page, 'Save').click();
+  await expect.poll(() => coop.api.list('payments')).toMatchObject([{ producer_id: aya, amount: '5000' }]);
+  await button(page, 'Record money').click();
+  await expect(field(page, 'Amount')).toHaveValue('');
+
+  await open(`/lots/${lot}`, 'Transfer');
+  await pick(page, 'Destination', 'Warehouse Y');
+  await open(`/lots/${lot}`, 'Transfer');
+  await expect(button(page, 'Destination: Warehouse Y')).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+  await open(`/lots/${lot}`, 'Transfer');
+  await expect(button(page, 'Destination')).toBeVisible();
+  await expect(notice).toBeHidden();
+
+  await open('/lots/close-day');
+  await pick(page, 'Facility', 'Village scale');
+  await field(page, 'Bags').fill('3');
+  await open('/lots/close-day');
+  await expect(field(page, 'Bags')).toHaveValue('3');
+});

@@ -73,8 +73,8 @@ for (const [size, options] of Object.entries({ phone: PHONE, desktop: DESKTOP })
       await button(page, 'Add season').click();
       for (const [label, text] of Object.entries({
         Name: 'Main crop',
-        'First day': '20261001',
-        'Last day': '20270331',
+        'First day': '2026-10-01',
+        'Last day': '2027-03-31',
       }))
         await field(page, label).fill(text);
       await button(page, 'Save season').click();

@@ -1,4 +1,4 @@
-import { markOverdueActions, passOnRetirements } from './certification/jobs.ts';
+import { flagEndedCertificates, markOverdueActions, passOnRetirements } from './certification/jobs.ts';
 import { backUpNightly } from './backup/automatic.ts';
 import { vacuumGrownTables } from './database/upkeep.ts';
 import { screenDuePlots } from './eudr/screenings.ts';
@@ -23,6 +23,7 @@ const JOBS: readonly Job[] = [
     run: async ({ db, config }) => (config.DATABASE_URL ? undefined : vacuumGrownTables(db)),
   },
   { name: 'overdue actions', everyMinutes: 15, run: (services) => markOverdueActions(services) },
+  { name: 'ended certificates', everyMinutes: 60, run: (services) => flagEndedCertificates(services) },
   { name: 'retired standards', everyMinutes: 15, run: passOnRetirements },
   { name: 'erasures', everyMinutes: 5, run: finishErasures },
   { name: 'expired secrets', everyMinutes: 60, run: ({ db }) => forgetExpiredSecrets(db) },

@@ -15,6 +15,8 @@ const ZIP_FROM = 4096;
 export interface ServerAddress {
   url: string;
   token?: () => string | undefined | Promise<string | undefined>;
+  /** For the papers that the server writes. */
+  language?: () => string;
   fetch?: typeof fetch;
 }
 
@@ -24,6 +26,14 @@ export class ServerApi {
 
   constructor(address: ServerAddress) {
     this.#address = address;
+  }
+
+  async #headers(): Promise<Record<string, string>> {
+    const [token, language] = [await this.#address.token?.(), this.#address.language?.()];
+    return {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(language && { 'accept-language': language }),
+    };
   }
 
   get<Result>(path: string): Promise<Result> {
@@ -36,7 +46,7 @@ export class ServerApi {
 
   /** A file. There is no time limit, since the server may take minutes to write a large one. */
   async download(path: string): Promise<Uint8Array> {
-    const headers = { authorization: `Bearer ${await this.#address.token?.()}` };
+    const headers = await this.#headers();
     let code: string | undefined;
     try {
       const response = await (this.#address.fetch ?? fetch)(this.#address.url + path, { headers });
@@ -79,11 +89,10 @@ export class ServerApi {
     body?: object,
     read = (response: Response): Promise<unknown> => response.json(),
   ): Promise<Result> {
-    const token = await this.#address.token?.();
     const json = body && JSON.stringify(body);
     const zipped = json && json.length > ZIP_FROM ? gzipSync(strToU8(json), { level: 3 }) : undefined;
     const headers = {
-      ...(token && { authorization: `Bearer ${token}` }),
+      ...(await this.#headers()),
       ...(body && { 'content-type': 'application/json' }),
       ...(zipped && { 'content-encoding': 'gzip' }),
     };

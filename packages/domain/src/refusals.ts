@@ -1,3 +1,4 @@
+import type { Catalogue } from './locales/languages.ts';
 import { msg } from './text.ts';
 
 const answer =
@@ -91,6 +92,11 @@ export const CATALOGUE = {
   ),
   cell_date_ambiguous: rule(
     msg('"{{value}}" can be read two ways. Say whether the day or the month comes first.'),
+  ),
+  producer_erased: rule(
+    msg(
+      'The producer with this code withdrew consent and was erased. Remove the row. If they have consented again, or the code is now someone else’s, add them in the app.',
+    ),
   ),
   cell_code_is_number: rule(
     msg(
@@ -308,9 +314,10 @@ export const statusOf = (code: RefusalCode): number => CATALOGUE[code].status;
 
 export const isRefusalCode = (code: string): code is RefusalCode => Object.hasOwn(CATALOGUE, code);
 
-/** The English sentence for programs. A form shows a field's problem beside it; here the field is named. */
-export function explain({ code, details }: Problem): string {
-  const sentence = CATALOGUE[code].message.replace(/\{\{(\w+)\}\}/g, (_, name: string) =>
+/** The sentence for programs, English by default. A form shows a field's problem beside it; here the field is named. */
+export function explain({ code, details }: Problem, translations: Catalogue = {}): string {
+  const { message } = CATALOGUE[code];
+  const sentence = (translations[message] ?? message).replace(/\{\{(\w+)\}\}/g, (_, name: string) =>
     String(details[name] ?? ''),
   );
   const needsField =

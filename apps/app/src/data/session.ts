@@ -1,5 +1,6 @@
 import { ServerApi } from '@trace/device/server-api';
 import type { Session } from '@trace/domain/organizations/session';
+import { reader } from '~/i18n/language';
 import { serverUrl } from '~/platform/server-url';
 import { vault } from '~/platform/vault';
 import { createStore } from './store';
@@ -30,7 +31,11 @@ async function tokenOf(session: Session): Promise<string> {
 
 /** The server, for signing in or for one session. */
 export const serverApi = (session?: Session): ServerApi =>
-  new ServerApi({ url: serverUrl(), token: session && (() => tokenOf(session)) });
+  new ServerApi({
+    url: serverUrl(),
+    token: session && (() => tokenOf(session)),
+    language: () => reader().language,
+  });
 
 export function startSession(session: Session): void {
   freshTokens.set(session, { token: session.token, at: Date.now() });

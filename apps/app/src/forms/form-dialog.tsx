@@ -3,8 +3,8 @@ import { useFormState } from 'react-hook-form';
 import { t } from '~/i18n/t';
 import type { Actions } from '~/ui/button';
 import { Dialog } from '~/ui/dialog';
-import { confirm } from '~/ui/overlays';
-import { FormFailure, saveAction } from './fields';
+import { confirm, tryAction } from '~/ui/overlays';
+import { DraftNotice, FormFailure, saveAction } from './fields';
 import type { Form } from './use-form';
 
 interface Props {
@@ -28,10 +28,13 @@ export function FormDialog({ form, title, save, actions, onClose, children }: Pr
       no: t('Keep editing'),
       destructive: true,
     };
-    if (Object.keys(dirtyFields).length === 0 || (await confirm(question))) onClose();
+    if (Object.keys(dirtyFields).length > 0 && !(await confirm(question))) return;
+    onClose();
+    if (form.draft) await tryAction(form.draft.forget);
   }
   return (
     <Dialog title={title} onClose={() => void close()} actions={actions} primary={saveAction(form, save)}>
+      <DraftNotice form={form} />
       {children}
       <FormFailure form={form} />
     </Dialog>

@@ -4,18 +4,20 @@ import { Checkbox, type Option } from '~/ui/choice';
 import { Input, Labelled } from '~/ui/input';
 import { PickerField, TextField, useField, type FieldProps } from './fields';
 
+const linesOf = (text: string): string[] =>
+  text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);
+
 /** A short list of names, one on each line. */
 export function LinesField({ form, name, ...labels }: FieldProps): ReactNode {
   const [{ value, onChange, error }, ref] = useField<string[]>(form, name);
-  const [typed, setTyped] = useState(value?.join('\n') ?? '');
+  const [typed, setTyped] = useState('');
+  const held = value?.join('\n') ?? '';
   function change(text: string): void {
     setTyped(text);
-    onChange(
-      text
-        .split('\n')
-        .map((line) => line.trim())
-        .filter(Boolean),
-    );
+    onChange(linesOf(text));
   }
   return (
     <Input
@@ -23,7 +25,7 @@ export function LinesField({ form, name, ...labels }: FieldProps): ReactNode {
       hint={t('One on each line.')}
       {...labels}
       error={error}
-      value={typed}
+      value={linesOf(typed).join('\n') === held ? typed : held}
       onChangeText={change}
       multiline
     />

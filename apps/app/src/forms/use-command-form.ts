@@ -1,5 +1,6 @@
 import type { LocalResult } from '@trace/device/outbox/enqueue';
 import type { Command } from '@trace/domain/commands/command';
+import { input } from '@trace/domain/commands/input';
 import type { PlainCommands } from '@trace/domain/commands/plain';
 import { present } from '@trace/domain/records/present';
 import type { CommonRow, RecordType } from '@trace/domain/records/record-type';
@@ -16,11 +17,20 @@ interface CommandFormOptions<Schema extends z.ZodType> extends Pick<
   'defaults' | 'toData'
 > {
   command: Command<Schema>;
-  /** Keeps unsaved work through a killed app. Show it with `DraftNotice`. */
-  draft?: DraftOptions;
+  /** Unsaved work outlives a killed app unless this is false. A `FormDialog` says so, and a screen needs a `DraftNotice`. */
+  draft?: DraftOptions | false;
   /** A last question before saving. */
   shouldSave?: (data: z.output<Schema>) => Promise<boolean>;
   onSaved: (result: LocalResult<z.output<Schema>>) => unknown;
+}
+
+/** A command and the stored records that its form opens on, so that one lot's draft never shows on another. */
+function draftAbout(command: Command, defaults: FieldValues): DraftOptions {
+  const made = command.makes?.(defaults) ?? [];
+  const subjects = Object.values(defaults).filter(
+    (value) => input.id.safeParse(value).success && !made.includes(value as string),
+  );
+  return { name: [command.type, ...subjects].join(' ') };
 }
 
 /** A form whose rules are its command's: the schema first, then `decide`. It declares none of its own. */
@@ -41,7 +51,11 @@ export function useCommandForm<Schema extends z.ZodType>({
       await onSaved(result);
     },
   });
-  const draft = useDraft(form.state, options.draft);
+  // The defaults may move on with a sync, and the form stays as it was opened.
+  const [usual] = useState(() =>
+    options.draft === undefined ? draftAbout(command as Command, options.defaults) : undefined,
+  );
+  const draft = useDraft(form.state, options.draft || usual);
   return { ...form, draft };
 }
 
@@ -79,7 +93,7 @@ export function useRecordForm<Shape extends z.ZodRawShape>({
   return useCommandForm({
     command: (opened ? commands.update : commands.create) as Command,
     defaults: { ...(opened ?? defaults), ...unsent },
-    draft,
+    draft: draft ?? (stored && { name: `${record.name} ${id}` }),
     toData: (values) => ({ ...changedIn(values), id, ...(opened && { base_version: opened.version }) }),
     onSaved: () => onSaved(id),
   });

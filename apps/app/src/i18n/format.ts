@@ -27,8 +27,8 @@ const displayNames = kept(
   (locale, options: Intl.DisplayNamesOptions) => new Intl.DisplayNames(locale, options),
 );
 
-const number = (value: number, options: Intl.NumberFormatOptions): string =>
-  numberFormat(options).format(value);
+const number = (value: number, options: Intl.NumberFormatOptions, locale?: string): string =>
+  numberFormat(options, locale).format(value);
 
 export const formatNumber = (value: number, maximumFractionDigits = 3, locale?: string): string =>
   numberFormat({ maximumFractionDigits }, locale).format(value);
@@ -40,10 +40,10 @@ const decimalSign = (): string => formatNumber(1.5).charAt(1);
 
 export const readEntry = (text: string): string | undefined => readDecimal(text, decimalSign());
 
-export function formatQuantity(grams: number, unit: Unit = 'kg'): string {
+export function formatQuantity(grams: number, unit: Unit = 'kg', locale?: string): string {
   return unit === 't'
-    ? `${formatNumber(toKg(grams) / 1000, 6)}\u00a0t`
-    : `${formatNumber(toKg(grams))}\u00a0${unit}`;
+    ? `${formatNumber(toKg(grams) / 1000, 6, locale)}\u00a0t`
+    : `${formatNumber(toKg(grams), 3, locale)}\u00a0${unit}`;
 }
 
 /** Fields take kilograms also for a commodity that is shown in tonnes. */
@@ -61,12 +61,12 @@ export function formatShare(share: number): string {
   );
 }
 
-export const formatMoney = (amount: string, currency: string): string =>
-  `${number(Number(amount), { minimumFractionDigits: decimalsOf(currency), maximumFractionDigits: 6 })}\u00a0${currency}`;
+export const formatMoney = (amount: string, currency: string, locale?: string): string =>
+  `${number(Number(amount), { minimumFractionDigits: decimalsOf(currency), maximumFractionDigits: 6 }, locale)}\u00a0${currency}`;
 
 /** Takes a day or an instant. */
-export const formatDay = (iso: string): string =>
-  dateFormat({ day: 'numeric', month: 'short', year: 'numeric' }).format(parseISO(iso));
+export const formatDay = (iso: string, locale?: string): string =>
+  dateFormat({ day: 'numeric', month: 'short', year: 'numeric' }, locale).format(parseISO(iso));
 
 export const formatMoment = (instant: string): string =>
   dateFormat({ day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' }).format(

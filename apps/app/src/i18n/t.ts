@@ -20,11 +20,16 @@ export const t = (sentence: string, values?: Values): string => say(reader(), se
 
 export type Translate = typeof t;
 
+export interface Translator {
+  t: Translate;
+  /** For the functions in `format.ts`. */
+  locale: string;
+}
+
 /** For what is read by someone other than the user, such as a producer's receipt. Without a language it is the user's. */
-export async function translatorFor(language: string | null): Promise<Translate> {
-  if (!language) return t;
-  const other = await readerOf(languageAmong(language, reader().language));
-  return (sentence, values) => say(other, sentence, values);
+export async function translatorFor(language: string | null): Promise<Translator> {
+  const other = language ? await readerOf(languageAmong(language, reader().language)) : reader();
+  return { t: (sentence, values) => say(other, sentence, values), locale: other.locale };
 }
 
 const isSingular = (count: number): boolean => (reader().language === 'fr' ? count < 2 : count === 1);

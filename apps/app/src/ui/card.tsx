@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, type Action } from './button';
 import { Icon, type Glyph } from './icon';
-import { Column, Row } from './layout';
+import { Column, Row, useWidth } from './layout';
 import { Heading, Text } from './text';
 import { makeStyles, radius, type ColorName } from './theme';
 import { Touchable } from './touchable';
@@ -102,24 +102,29 @@ export function NoItems({ children }: { children: string }): ReactNode {
   );
 }
 
-/** Labelled values in columns. Those without a value are left out. */
+const [FACT_WIDTH, ROOMY_FACT_WIDTH, FACT_GAP] = [132, 164, 16];
+
+/** Labelled values in columns, which share the width and grow with the text size. Those without a value are left out. */
 export function Facts({
   facts,
 }: {
   facts: readonly (readonly [label: string, value: ReactNode])[];
 }): ReactNode {
-  const styles = useStyles();
+  const [[room, onLayout], { fontScale }] = [useWidth(), useWindowDimensions()];
+  const shown = facts.filter(([, value]) => Boolean(value) || value === 0);
+  const columnsIn = (least: number): number => Math.floor((room + FACT_GAP) / (least * fontScale + FACT_GAP));
+  // Two fit on a phone. Where there is room for more, each is wide enough for a long label.
+  const columns = Math.max(columnsIn(ROOMY_FACT_WIDTH), Math.min(columnsIn(FACT_WIDTH), 2), 1);
+  const width = room ? Math.floor((room + FACT_GAP) / columns) - FACT_GAP : FACT_WIDTH;
   return (
-    <Row wrap gap={16} align="flex-start">
-      {facts
-        .filter(([, value]) => Boolean(value) || value === 0)
-        .map(([label, value]) => (
-          <Column key={label} gap={2} style={styles.fact}>
-            <Text variant="small">{label}</Text>
-            {typeof value === 'object' ? value : <Text variant="strong">{value}</Text>}
-          </Column>
-        ))}
-    </Row>
+    <View onLayout={onLayout} style={useStyles().facts}>
+      {shown.map(([label, value], index) => (
+        <Column key={index} gap={2} style={{ width }}>
+          <Text variant="small">{label}</Text>
+          {typeof value === 'object' ? value : <Text variant="strong">{value}</Text>}
+        </Column>
+      ))}
+    </View>
   );
 }
 
@@ -172,7 +177,7 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: 10,
   },
   selected: { backgroundColor: colors.primarySoft },
-  fact: { width: 132 },
+  facts: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: FACT_GAP },
   tile: { flexGrow: 1, gap: 4, padding: 16 },
   shrink: { flexShrink: 1 },
   grow: { flex: 1 },

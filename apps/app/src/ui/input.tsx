@@ -50,9 +50,14 @@ export function Labelled({
 }
 
 /** The outline that text fields and pickers share. */
-export function useControlStyle(error?: string): ViewProps['style'] {
+export function useControlStyle(error?: string, isFocused = false): ViewProps['style'] {
   const [styles, { controlHeight }] = [useStyles(), useLayout()];
-  return [styles.control, { minHeight: controlHeight }, Boolean(error) && styles.invalid];
+  return [
+    styles.control,
+    { minHeight: controlHeight },
+    Boolean(error) && styles.invalid,
+    isFocused && styles.focused,
+  ];
 }
 
 export interface InputProps extends LabelProps, TextInputProps {
@@ -75,11 +80,11 @@ export function Input({
   large,
   ...props
 }: InputProps): ReactNode {
-  const [styles, colors, control] = [useStyles(), useColors(), useControlStyle(error)];
   const [isFocused, setFocused] = useState(false);
+  const [styles, colors, control] = [useStyles(), useColors(), useControlStyle(error, isFocused)];
   return (
     <Labelled {...{ label, optional, hint, error, bare }}>
-      <View style={[control, isFocused && styles.focused]}>
+      <View style={control}>
         {icon && <Icon glyph={icon} size={18} />}
         <TextInput
           aria-label={label}

@@ -1,48 +1,102 @@
 import { SMALLEST_CELL, type ComplianceDashboard } from '@trace/domain/certification/reports';
 import { sum } from '@trace/domain/quantity';
 import { refuse } from '@trace/domain/refusals';
-import { calendarYear } from '@trace/domain/seasons/periods';
+import { calendarYear, type Period } from '@trace/domain/seasons/periods';
 import { sql } from 'kysely';
 import { readOrg, type Database, type OrgTransaction } from '../database/database.ts';
+import { onGrid } from '../lots/region-marks.ts';
 import type { Caller } from '../sign-in/credentials.ts';
 import { liveShares } from './evidence.ts';
 import type { Filters } from './scope.ts';
 
-/** The producers of one region in one year. `counts` is by answer and requirement, or `all` for the cell. */
+/** The producers of one region in one year and season. Outside an organization's seasons, the season is the year. */
 interface Cell {
   year: string;
+  season: string;
   region: string | null;
+  /** By answer and requirement, `flawless` for those without a "no", and `all` for the cell. */
   counts: Map<string, number>;
 }
 
-interface Count {
-  year: string;
-  region: string | null;
-  key: string;
-  count: number;
+type Count = Omit<Cell, 'counts'> & { key: string; count: number };
+
+/** The mapped producers of a region, with their coordinates summed so that organizations can be added up. */
+interface Spread {
+  region: string;
+  mapped: number;
+  lng: number;
+  lat: number;
 }
 
-async function readCounts(tx: OrgTransaction, standardId: string): Promise<Count[]> {
-  const { rows } = await sql<Count>`
+async function readFigures(
+  tx: OrgTransaction,
+  standardId: string,
+): Promise<{ counts: Count[]; seasons: Period[]; spreads: Spread[] }> {
+  const counts = await sql<Count>`
     with latest as materialized (
-      select distinct on (producer_id, extract(year from date)) extract(year from date)::text as year, region, failed_ids, skipped_ids
+      select distinct on (producer_id, season) to_char(date, 'YYYY') as year,
+        coalesce((select min(name) from seasons where deleted_at is null and date between starts and ends), to_char(date, 'YYYY')) as season,
+        region, failed_ids, skipped_ids
       from inspections i join producers on producers.id = producer_id
       where standard_id = ${standardId} and state = 'approved' and answer_count > 0
-      order by producer_id, extract(year from date), date desc, i.updated_at desc)
-    select year, region, 'all' as key, count(*) from latest group by 1, 2
-    union all select year, region, 'no ' || id, count(*) from latest, jsonb_array_elements_text(failed_ids) id group by year, region, id
-    union all select year, region, 'na ' || id, count(*) from latest, jsonb_array_elements_text(skipped_ids) id group by year, region, id`.execute(
+      order by producer_id, season, date desc, i.updated_at desc)
+    select year, season, region, 'all' as key, count(*) from latest group by 1, 2, 3
+    union all select year, season, region, 'flawless', count(*) from latest where failed_ids = '[]' group by 1, 2, 3
+    union all select year, season, region, 'no ' || id, count(*) from latest, jsonb_array_elements_text(failed_ids) id group by 1, 2, 3, id
+    union all select year, season, region, 'na ' || id, count(*) from latest, jsonb_array_elements_text(skipped_ids) id group by 1, 2, 3, id`.execute(
     tx,
   );
-  return rows;
+  const seasons = await sql<Period>`
+    select name as key, null as id, name, starts, ends from seasons where deleted_at is null`.execute(tx);
+  const spreads = await sql<Spread>`
+    select region, count(*) as mapped, sum(lng) as lng, sum(lat) as lat
+    from (select producer_id, avg(west) as lng, avg(south) as lat from plots where deleted_at is null group by 1) places
+    join producers on producers.id = producer_id where region is not null group by 1`.execute(tx);
+  return { counts: counts.rows, seasons: seasons.rows, spreads: spreads.rows };
 }
 
 const countIn = (cell: Cell, key: string): number => cell.counts.get(key) ?? 0;
+const total = (cells: Cell[], key: string): number => sum(cells, (cell) => countIn(cell, key));
+
+function cellsOf(counts: Count[]): Cell[] {
+  const cells = new Map<string, Cell>();
+  for (const { key, count, ...place } of counts) {
+    const name = JSON.stringify(place);
+    const cell = cells.get(name) ?? { ...place, counts: new Map() };
+    cells.set(name, cell);
+    cell.counts.set(key, countIn(cell, key) + count);
+  }
+  return [...cells.values()];
+}
+
+/** The seasons that have figures, latest first, and then the years. Seasons of one name are one. */
+function periodsOf(cells: Cell[], seasons: Period[]): Period[] {
+  const named = seasons
+    .filter(({ key }) => cells.some(({ season }) => season === key))
+    .toSorted((a, b) => b.starts.localeCompare(a.starts));
+  const years = cells
+    .map(({ year }) => year)
+    .toSorted()
+    .toReversed();
+  return [...new Map([...named, ...years.map(calendarYear)].map((each) => [each.key, each])).values()];
+}
+
+/** A region's place comes from all of its mapped producers whatever the filters, and only if they are many. */
+function marksOf(cells: Cell[], spreads: Spread[]): ComplianceDashboard['clusters'] {
+  return [...Map.groupBy(cells, ({ region }) => region)].flatMap(([name, own]) => {
+    const parts = spreads.filter(({ region }) => region === name);
+    const mapped = sum(parts, (part) => part.mapped);
+    if (mapped < SMALLEST_CELL) return [];
+    const middle = (axis: 'lng' | 'lat'): number => onGrid(sum(parts, (part) => part[axis]) / mapped);
+    const [producers, good] = [total(own, 'all'), total(own, 'flawless')];
+    return [{ name, lng: middle('lng'), lat: middle('lat'), producers, good }];
+  });
+}
 
 /**
  * Every figure is a sum of whole cells, and a small cell is in no figure at all, totals included. So the
- * difference of any two answers is again a sum of large cells. Seasons are calendar years here: with date
- * ranges of their own choosing, a reader could cut out a single visit.
+ * difference of any two answers is again a sum of large cells. Seasons are those of the organizations that
+ * share: with date ranges of their own choosing, a reader could cut out a single visit.
  */
 export async function readComplianceDashboard(
   db: Database,
@@ -66,34 +120,35 @@ export async function readComplianceDashboard(
       .execute();
   });
 
-  const shares = await liveShares(db, caller, 'standard_stats');
-  const cells = new Map<string, Cell>();
-  for (const { from_org_id } of shares) {
-    for (const { key, count, ...place } of await readOrg(db, from_org_id, (tx) =>
-      readCounts(tx, standardId),
-    )) {
-      const name = JSON.stringify(place);
-      const cell = cells.get(name) ?? { ...place, counts: new Map() };
-      cells.set(name, cell);
-      cell.counts.set(key, countIn(cell, key) + count);
-    }
-  }
-  const large = [...cells.values()].filter((cell) => countIn(cell, 'all') >= SMALLEST_CELL);
+  const shared = [];
+  for (const { from_org_id } of await liveShares(db, caller, 'standard_stats'))
+    shared.push(await readOrg(db, from_org_id, (tx) => readFigures(tx, standardId)));
+  const large = cellsOf(shared.flatMap(({ counts }) => counts)).filter(
+    (cell) => countIn(cell, 'all') >= SMALLEST_CELL,
+  );
   const chosen = large.filter(
-    (cell) => (!season || cell.year === season) && (!region || cell.region === region),
+    (cell) =>
+      (!season || cell.season === season || cell.year === season) && (!region || cell.region === region),
   );
 
   return {
-    seasons: [...new Set(large.map((cell) => cell.year))].toSorted().toReversed().map(calendarYear),
+    seasons: periodsOf(
+      large,
+      shared.flatMap(({ seasons }) => seasons),
+    ),
     regions: [...new Set(large.flatMap((cell) => cell.region ?? []))].toSorted(),
-    organizations: shares.length,
-    inspected: sum(chosen, (cell) => countIn(cell, 'all')),
+    organizations: shared.length,
+    inspected: total(chosen, 'all'),
+    clusters: marksOf(
+      chosen,
+      shared.flatMap(({ spreads }) => spreads),
+    ),
     requirements: checklist.map((requirement) => {
       const applicableIn = (cell: Cell): number =>
         countIn(cell, 'all') - countIn(cell, `na ${requirement.id}`);
       const counted = chosen.filter((cell) => applicableIn(cell) >= SMALLEST_CELL);
       const applicable = sum(counted, applicableIn);
-      const met = applicable - sum(counted, (cell) => countIn(cell, `no ${requirement.id}`));
+      const met = applicable - total(counted, `no ${requirement.id}`);
       return { ...requirement, applicable, rate: applicable > 0 ? met / applicable : null };
     }),
   };

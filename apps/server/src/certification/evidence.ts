@@ -32,12 +32,13 @@ export const evidenceColumns = (record: RecordType): string[] =>
 const READERS: Record<ShareScope, Role> = { audit: 'auditor', standard_stats: 'standard_setter' };
 
 /** One for each organization that is open to the caller at this moment. */
-export async function liveShares(
+export const liveShares = async (
   db: Database,
   { orgId, actor }: Caller,
   scope: ShareScope,
-): Promise<Share[]> {
-  if (!actor.roles.includes(READERS[scope])) return [];
+): Promise<Share[]> => (actor.roles.includes(READERS[scope]) ? sharesOpenTo(db, orgId, scope) : []);
+
+export async function sharesOpenTo(db: Database, orgId: string, scope: ShareScope): Promise<Share[]> {
   const held = await readOrg(db, orgId, (tx) => tx.selectFrom('shares').selectAll().execute());
   const now = new Date().toISOString();
   return [

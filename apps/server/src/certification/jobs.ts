@@ -1,3 +1,4 @@
+import { endedCertificates, noteCertificateEnd } from '@trace/domain/certification/certificates';
 import { markOverdue } from '@trace/domain/certification/corrective-actions';
 import { CATALOGUE_ID, noteRetirement } from '@trace/domain/certification/standards';
 import { dayIn } from '@trace/domain/calendar';
@@ -22,6 +23,29 @@ export async function markOverdueActions(services: Services, now = new Date().to
         markOverdue,
         { ids },
         uuidFromName(`overdue ${ids.join()}`, uuidFromName.URL),
+      );
+  }
+}
+
+/** Each end is flagged once: the change's id follows from the certificate and its last day. */
+export async function flagEndedCertificates(
+  services: Services,
+  now = new Date().toISOString(),
+): Promise<void> {
+  const held = await services.db
+    .selectFrom('certificates')
+    .innerJoin('organizations', 'organizations.org_id', 'certificates.org_id')
+    .selectAll('certificates')
+    .select('time_zone')
+    .execute();
+  for (const [orgId, own] of Map.groupBy(held, ({ org_id }) => org_id)) {
+    for (const { id, valid_until } of endedCertificates(own, dayIn(own[0]?.time_zone ?? 'UTC', now)))
+      await runAsServer(
+        services,
+        orgId,
+        noteCertificateEnd,
+        { id },
+        uuidFromName(`ended ${id} ${valid_until}`, uuidFromName.URL),
       );
   }
 }

@@ -1,31 +1,23 @@
-import type { CatalogueEntry, HistoryEntry } from '@trace/domain/certification/reports';
+import type { CatalogueEntry } from '@trace/domain/certification/reports';
 import { CATALOGUE_ID } from '@trace/domain/certification/standards';
 import { input } from '@trace/domain/commands/input';
 import { recordNamed } from '@trace/domain/records/registry';
 import { refuse } from '@trace/domain/refusals';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { readOrg, type OrgTransaction } from '../database/database.ts';
+import { readOrg } from '../database/database.ts';
 import { pageLimit } from '../http/paging.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { readAuditDashboard } from './audit-dashboard.ts';
 import { readComplianceDashboard } from './compliance-dashboard.ts';
 import { evidenceColumns, openEvidence } from './evidence.ts';
+import { readHistory } from './history.ts';
 import { readImsDashboard } from './ims-dashboard.ts';
 import { reconcile } from './reconciliation.ts';
 import { filtersSchema } from './scope.ts';
 
 const MANAGERS = { access: ['admin', 'ims_manager'], module: 'certification' } as const;
 const AUDITORS = { access: ['auditor'], module: 'certification' } as const;
-
-async function readHistory(tx: OrgTransaction, table: string, id: string): Promise<HistoryEntry[]> {
-  const { rows } = await sql<HistoryEntry>`
-    select changes.id, type, users.name as user_name, acted_at, received_at from changes left join users on users.id = user_id
-    where touched @> to_jsonb(${id}::text) and exists (select from ${sql.table(table)} where id = ${id}::uuid) order by position desc`.execute(
-    tx,
-  );
-  return rows;
-}
 
 const auditRoutes: Routes = (app, { db }) => {
   app.get(
@@ -72,7 +64,7 @@ const auditRoutes: Routes = (app, { db }) => {
     {
       config: AUDITORS,
       schema: {
-        summary: 'Who wrote a record, and when',
+        summary: 'Who wrote a record, when, and what they changed',
         params: idParams.extend({ records: z.string(), record_id: z.string() }),
       },
     },
@@ -84,7 +76,7 @@ const auditRoutes: Routes = (app, { db }) => {
       ];
       if (!record || evidenceColumns(record).length === 0) refuse('no_such_record');
       await openEvidence(db, caller, orgId, 'history', id);
-      return { items: await readOrg(db, orgId, (tx) => readHistory(tx, record.name, id)) };
+      return readOrg(db, orgId, (tx) => readHistory(tx, record, id));
     },
   );
 
@@ -160,7 +152,11 @@ export const certificationRoutes: Routes = (app, services) => {
       schema: {
         summary: 'Compliance by requirement, across the organizations that share',
         params: idParams,
-        querystring: filtersSchema,
+        querystring: filtersSchema.extend({
+          season: input.name
+            .optional()
+            .describe("A season's name, as the organizations that share call it, or a calendar year."),
+        }),
       },
     },
     ({ caller, params, query }) => readComplianceDashboard(db, caller, recordId(params), query),

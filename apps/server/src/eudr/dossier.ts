@@ -1,10 +1,11 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { BLOCKER_LABELS, screeningBlocker, type StatementFields } from '@trace/domain/eudr/reports';
+import type { Language } from '@trace/domain/locales/languages';
 import { sum } from '@trace/domain/quantity';
-import isoCountries from 'i18n-iso-countries';
 import PDFDocument from 'pdfkit';
 import { drawMap, INK } from './dossier-map.ts';
+import { wordsIn } from './dossier-words.ts';
 import type { Papers } from './papers.ts';
 import type { Provenance } from './provenance.ts';
 import { disclosedPlots, holderOf, judge, locate } from './readiness.ts';
@@ -18,18 +19,13 @@ const [MARGIN, WIDTH, MAP_HEIGHT] = [48, 499, 190];
 /** The geolocation file lists all of them. */
 const MOST_PLOTS_LISTED = 300;
 
-const figure = (value: number, digits = 0): string =>
-  value.toLocaleString('en', { maximumFractionDigits: digits });
-const kg = (value: number): string => `${figure(value, 3)} kg`;
-const percent = (share: number): string => `${figure(Math.floor(share * 1000 + 1e-6) / 10, 1)}%`;
-const countryName = (code: string): string => isoCountries.getName(code, 'en') ?? code;
-
-/** In English, the language in which importers and the authorities exchange these. */
 export function writeDossier(
   provenance: Provenance,
   papers: Papers,
+  language: Language,
   fields?: StatementFields,
 ): Promise<Buffer> {
+  const { t, figure, kg, percent, day, countryName } = wordsIn(language);
   const { lot, firstLots } = provenance;
   const [readiness, plots] = [judge(provenance), disclosedPlots(provenance)];
   const pdf = new PDFDocument({
@@ -37,7 +33,8 @@ export function writeDossier(
     margin: MARGIN,
     bufferPages: true,
     font: font('400Regular'),
-    info: { Title: `EUDR dossier ${lot.code}` },
+    info: { Title: `${t('EUDR dossier')} ${lot.code}` },
+    lang: language,
   });
   pdf.registerFont('regular', font('400Regular')).registerFont('strong', font('600SemiBold'));
 
@@ -80,26 +77,35 @@ export function writeDossier(
       rows.filter((row): row is [string, string] => Boolean(row[1])),
     );
 
-  say(`EUDR dossier · ${papers.holder}`, 10, INK.muted);
-  say(`Lot ${lot.code}`, 22, INK.text, 'strong');
+  say(`${t('EUDR dossier')} · ${papers.holder}`, 10, INK.muted);
+  say(`${t('Lot')} ${lot.code}`, 22, INK.text, 'strong');
   if (readiness.ready)
-    say('Ready: every plot is located and clear of forest loss after 2020.', 11, INK.good, 'strong');
-  else say(`Not ready: ${kg(readiness.blocked_kg)} of ${kg(lot.kg)} is blocked.`, 11, INK.bad, 'strong');
-  facts(readiness.blockers.map((blocker) => [BLOCKER_LABELS[blocker.kind], kg(blocker.kg)]));
+    say(t('Ready: every plot is located and clear of forest loss after 2020.'), 11, INK.good, 'strong');
+  else
+    say(
+      t('Not ready: {{blocked}} of {{mass}} is blocked.', {
+        blocked: kg(readiness.blocked_kg),
+        mass: kg(lot.kg),
+      }),
+      11,
+      INK.bad,
+      'strong',
+    );
+  facts(readiness.blockers.map((blocker) => [t(BLOCKER_LABELS[blocker.kind]), kg(blocker.kg)]));
 
-  heading('Product');
+  heading(t('Product'));
   facts([
-    ['Commodity', lot.commodity],
-    ['Mass of the lot', kg(lot.kg)],
-    ['Supplier-declared origin', readiness.supplier_declared_kg > 0 && kg(readiness.supplier_declared_kg)],
-    ['Activity', fields?.activity],
-    ['HS heading', fields?.hs_heading],
-    ['Description', fields?.description],
-    ['Net mass declared', fields && kg(fields.net_mass_kg)],
-    ['EORI number', fields?.eori],
+    [t('Commodity'), lot.commodity],
+    [t('Mass of the lot'), kg(lot.kg)],
+    [t('Supplier-declared origin'), readiness.supplier_declared_kg > 0 && kg(readiness.supplier_declared_kg)],
+    [t('Activity'), fields?.activity],
+    [t('HS heading'), fields?.hs_heading],
+    [t('Description'), fields?.description],
+    [t('Net mass declared'), fields && kg(fields.net_mass_kg)],
+    [t('EORI number'), fields?.eori],
   ]);
 
-  heading('Origins');
+  heading(t('Origins'));
   const declaredIn = Map.groupBy(
     plots.filter(({ isDeclared }) => isDeclared),
     ({ lots }) => lots[0],
@@ -108,7 +114,9 @@ export function writeDossier(
     const { country, region } = first.origin ?? {};
     if (country) return [region, countryName(country)].filter(Boolean).join(', ');
     const declared = new Set(declaredIn.get(first)?.map((plot) => countryName(plot.country)));
-    return declared.size > 0 ? `${[...declared].join(', ')} (supplier-declared)` : 'Unknown or not disclosed';
+    return declared.size > 0
+      ? `${[...declared].join(', ')} (${t('supplier-declared')})`
+      : t('Unknown or not disclosed');
   });
   const origins = [...regions].map(([name, lots]) => ({
     name,
@@ -119,54 +127,71 @@ export function writeDossier(
     origins
       .sort((a, b) => b.share - a.share)
       .map(({ name, share }) => [name, percent(share), kg(Math.round(share * lot.kg))]),
-    ['Region', 'Share', 'Mass'],
+    [t('Region'), t('Share of the lot'), t('Mass')],
   );
 
   if (plots.length > 0) {
-    heading('Map', MAP_HEIGHT + 50);
+    heading(t('Map'), MAP_HEIGHT + 50);
     const top = pdf.y;
     drawMap(pdf, plots, { left: MARGIN, top, width: WIDTH, height: MAP_HEIGHT });
     pdf.y = top + MAP_HEIGHT + 4;
     say(
-      'Where the plots lie, and the first boundaries, each at its own scale. Red is not clear. Outlines: Natural Earth.',
+      t(
+        'Where the plots lie, and the first boundaries, each at its own scale. Red is not clear. Outlines: Natural Earth.',
+      ),
       8,
       INK.muted,
     );
   }
 
-  heading('Screening');
+  heading(t('Screening'));
   facts([
-    ['Plots', `${figure(plots.length)}, of ${figure(readiness.area_ha, 2)} ha`],
-    ['Clear', figure(plots.filter(({ screening }) => !screeningBlocker(screening)).length)],
-    ['Decided by a manager', readiness.overruled_plots > 0 && figure(readiness.overruled_plots)],
-    ['Datasets', readiness.datasets.join('\n') || 'None covers these plots'],
-    ['Screened on or after', readiness.screened_on],
     [
-      'Method',
-      'Exact overlap of each boundary with the pixels of loss after 31 December 2020. A point is a circle of its declared area.',
+      t('Plots'),
+      t('{{count}}, of {{area}} ha', { count: figure(plots.length), area: figure(readiness.area_ha, 2) }),
+    ],
+    [t('Clear of forest loss'), figure(plots.filter(({ screening }) => !screeningBlocker(screening)).length)],
+    [t('Decided by a manager'), readiness.overruled_plots > 0 && figure(readiness.overruled_plots)],
+    [t('Datasets'), readiness.datasets.join('\n') || t('None covers these plots')],
+    [t('Screened on or after'), readiness.screened_on && day(readiness.screened_on)],
+    [
+      t('Screening method'),
+      t(
+        'Exact overlap of each boundary with the pixels of loss after 31 December 2020. A point is a circle of its declared area.',
+      ),
     ],
   ]);
 
-  heading('Certificates');
-  facts(papers.claims.map(({ standard, share }) => [standard, `${percent(share)} of the lot`]));
+  heading(t('Certificates'));
   facts(
-    papers.certificates.map((held) => [
-      `Certificate ${held.number}`,
-      `${held.standard}, by ${held.body}, ${held.valid_from} to ${held.valid_until}${held.supplier_declared ? ' (supplier-declared)' : ''}`,
+    papers.claims.map(({ standard, share }) => [
+      standard,
+      t('{{share}} of the lot', { share: percent(share) }),
     ]),
   );
-  if (papers.claims.length === 0) say('The lot carries no claim under a standard.');
+  facts(
+    papers.certificates.map((held) => [
+      `${t('Certificate')} ${held.number}`,
+      t('{{standard}}, by {{body}}, {{from}} to {{until}}', {
+        standard: held.standard,
+        body: held.body,
+        from: day(held.valid_from),
+        until: day(held.valid_until),
+      }) + (held.supplier_declared ? ` (${t('supplier-declared')})` : ''),
+    ]),
+  );
+  if (papers.claims.length === 0) say(t('The lot carries no claim under a standard.'));
 
   if (papers.statements.length > 0) {
-    heading('Statements filed');
+    heading(t('Statements filed'));
     table(
       [150, 150, 199],
       papers.statements.map((filed) => [
         filed.reference_number,
         filed.verification_number,
-        filed.upstream ? 'Goods that went into it' : 'This lot',
+        filed.upstream ? t('Goods that went into it') : t('This lot'),
       ]),
-      ['Reference number', 'Verification number', 'For'],
+      [t('Reference number'), t('Verification number'), t('Filed for')],
     );
   }
 
@@ -175,7 +200,12 @@ export function writeDossier(
       screeningBlocker(screening) ? 2 : Number(screening.overruled);
     const listed = plots.toSorted((a, b) => concern(b) - concern(a)).slice(0, MOST_PLOTS_LISTED);
     heading(
-      listed.length < plots.length ? `The first ${listed.length} of ${figure(plots.length)} plots` : 'Plots',
+      listed.length < plots.length
+        ? t('The first {{listed}} of {{count}} plots', {
+            listed: figure(listed.length),
+            count: figure(plots.length),
+          })
+        : t('Plots'),
       90,
     );
     table(
@@ -184,21 +214,22 @@ export function writeDossier(
         const [{ place, producer }, { screening }] = [locate(plot, holderOf(provenance)), plot];
         const blocker = screeningBlocker(screening);
         const notes = [
-          blocker ? BLOCKER_LABELS[blocker] : 'Clear',
-          screening.loss_ha > 0 && `${figure(screening.loss_ha, 4)} ha of loss in the data`,
-          screening.overruled && 'decided by a manager',
-          plot.isDeclared && 'supplier-declared',
+          blocker ? t(BLOCKER_LABELS[blocker]) : t('Clear of forest loss'),
+          screening.loss_ha > 0 &&
+            t('{{area}} ha of loss in the data', { area: figure(screening.loss_ha, 4) }),
+          screening.overruled && t('decided by a manager'),
+          plot.isDeclared && t('supplier-declared'),
         ];
         return [place, producer, plot.country, figure(plot.area_ha, 2), notes.filter(Boolean).join(', ')];
       }),
-      ['Plot', 'Producer', 'Country', 'ha', 'Result'],
+      [t('Plot'), t('Producer'), t('Country'), 'ha', t('Result')],
     );
   }
 
   const { count } = pdf.bufferedPageRange();
   for (let page = 0; page < count; page++) {
     pdf.switchToPage(page);
-    const footer = `${lot.code} · ${new Date().toISOString().slice(0, 10)} · Page ${page + 1} of ${count}`;
+    const footer = `${lot.code} · ${day(new Date().toISOString())} · ${t('Page {{page}} of {{count}}', { page: figure(page + 1), count: figure(count) })}`;
     pdf
       .font('regular')
       .fontSize(8)

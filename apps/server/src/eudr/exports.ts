@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import type { KeptExport, StatementFields } from '@trace/domain/eudr/reports';
+import type { Language } from '@trace/domain/locales/languages';
 import { refuse } from '@trace/domain/refusals';
 import { splitIntoStatements, writeGeolocation, type Line } from '@trace/formats/eudr/geolocation';
 import { zip, type AsyncZippable } from 'fflate';
@@ -26,10 +27,11 @@ export function geolocationOf(provenance: Provenance, reader = holderOf(provenan
 export async function dossierOf(
   db: Database,
   provenance: Provenance,
+  language: Language,
   fields?: StatementFields,
 ): Promise<Buffer> {
   const { writeDossier } = await import('./dossier.ts');
-  return writeDossier(provenance, await readPapers(db, provenance), fields);
+  return writeDossier(provenance, await readPapers(db, provenance), language, fields);
 }
 
 /** With `fields` it is all that a statement needs, and the lot must be ready. Either is kept byte for byte. */
@@ -37,6 +39,7 @@ export async function exportLot(
   services: Services,
   { orgId, actor }: Caller,
   lotId: string,
+  language: Language,
   fields?: StatementFields,
 ): Promise<KeptExport> {
   const { db } = services;
@@ -65,7 +68,7 @@ export async function exportLot(
       referenced_statements: filed.filter(({ upstream }) => upstream),
     };
     files['statement.json'] = Buffer.from(JSON.stringify(statement, null, 2));
-    files[`${stem}-dossier.pdf`] = await dossierOf(db, provenance, fields);
+    files[`${stem}-dossier.pdf`] = await dossierOf(db, provenance, language, fields);
   }
 
   const [id, single] = [randomUUID(), !fields && !isSplit && files[`${stem}.geojson`]];

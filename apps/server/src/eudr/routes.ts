@@ -16,6 +16,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { readOrg } from '../database/database.ts';
+import { languageOf } from '../http/language.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { dossierOf, exportLot, fileStem, GEOJSON, geolocationOf, packageOf, readExports } from './exports.ts';
 import { readPapers } from './papers.ts';
@@ -127,12 +128,12 @@ export const eudrRoutes: Routes = (app, services) => {
   app.get(
     '/api/lots/:id/eudr.pdf',
     { ...guarded, schema: { summary: "A lot's dossier as it stands now, ready or not", params } },
-    async ({ caller, params: path }, reply) => {
+    async ({ caller, params: path, headers }, reply) => {
       const provenance = await readProvenance(services, caller.orgId, recordId(path), {
         geometry: true,
         screening: true,
       });
-      const dossier = await dossierOf(db, provenance);
+      const dossier = await dossierOf(db, provenance, languageOf({ headers }));
       return asFile(reply, 'application/pdf', `${fileStem(provenance)}-dossier.pdf`).send(dossier);
     },
   );
@@ -166,12 +167,12 @@ export const eudrRoutes: Routes = (app, services) => {
         response: { 200: keptExportSchema },
       },
     },
-    ({ caller, params: path, body }) => {
+    ({ caller, params: path, body, headers }) => {
       // Checked as a command is, so that a refusal names its field.
       const checked =
         body?.statement === undefined ? undefined : check(statementFieldsSchema, body.statement);
       if (checked?.problems) throw new Refusal(checked.problems[0].code, checked.problems[0].details);
-      return exportLot(services, caller, recordId(path), checked?.data);
+      return exportLot(services, caller, recordId(path), languageOf({ headers }), checked?.data);
     },
   );
 

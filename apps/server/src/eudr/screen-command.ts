@@ -26,7 +26,7 @@ export async function screenFile(file: string, { loss, forest, crs, json }: Scre
   const byRow = new Map(sound.map(({ index }, place) => [index, findings[place]]));
   const plots = rows.map(({ ref, problems }, index) => {
     const { result = 'not_screened', loss_ha = 0, datasets = [] } = byRow.get(index) ?? {};
-    return { ref, result, loss_ha, datasets, problems: problems.map(explain) };
+    return { ref, result, loss_ha, datasets, problems: problems.map((problem) => explain(problem)) };
   });
   const lines = plots.map(({ ref, result, loss_ha, problems }) =>
     [ref, result, ...(loss_ha ? [`${loss_ha} ha`] : []), ...problems].join('\t'),

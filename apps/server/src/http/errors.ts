@@ -1,5 +1,7 @@
-import { Refusal, refuse, statusOf } from '@trace/domain/refusals';
+import { CATALOGUES } from '@trace/domain/locales/catalogues';
+import { explain, Refusal, refuse, statusOf } from '@trace/domain/refusals';
 import type { FastifyError } from 'fastify';
+import { languageOf } from './language.ts';
 import type { App } from './routes.ts';
 
 /** The deepest real input, a multi-part plot in a push, nests 9 levels. */
@@ -29,7 +31,8 @@ export function answerErrors(app: App): void {
   });
 
   app.setErrorHandler((error: FastifyError, request, reply) => {
-    const { code, message, details } = refusalFor(error);
+    const { code, details } = refusalFor(error);
+    const message = explain({ code, details }, CATALOGUES[languageOf(request)]);
     // Only the stack: a driver's error also carries the row that it failed on.
     if (code === 'server_error') request.log.error({ stack: error.stack }, 'A request failed');
     return reply.status(statusOf(code)).type('application/json').send({ code, message, details });

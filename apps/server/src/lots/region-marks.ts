@@ -9,7 +9,7 @@ const GRID_DEGREES = 0.5;
 const MOST_MARKS = 24;
 const SAMPLED_PRODUCERS = 50;
 
-const onGrid = (degrees: number): number => Math.round(degrees / GRID_DEGREES) * GRID_DEGREES;
+export const onGrid = (degrees: number): number => Math.round(degrees / GRID_DEGREES) * GRID_DEGREES;
 
 /** Roughly where the largest regions of origin lie. It leaves the transaction in `orgId`. */
 export async function readRegionMarks(

@@ -1,4 +1,4 @@
-import { chainUpstreamSchema, placesAheadSchema } from '@trace/domain/lots/chain';
+import { chainUpstreamSchema, destinationsSchema, placesAheadSchema } from '@trace/domain/lots/chain';
 import { originSchema } from '@trace/domain/lots/origins';
 import { LOT_ROLES } from '@trace/domain/organizations/roles';
 import { PHOTO_TYPE, photoKeySchema } from '@trace/domain/photos/key';
@@ -63,6 +63,23 @@ export const lotRoutes: Routes = (app, services) => {
     },
     ({ caller: { orgId }, params }) =>
       readOrg(db, orgId, (tx) => readDownstream(tx, orgId, recordId(params))),
+  );
+
+  app.get(
+    '/api/lots/:id/destinations',
+    {
+      config,
+      schema: {
+        summary: 'Where a lot went: own facilities, direct buyers, and countries beyond them',
+        params: idParams,
+        response: { 200: destinationsSchema },
+      },
+    },
+    async ({ caller, params }) => {
+      // It loads the atlas, which a server's start need not wait for.
+      const { readDestinations } = await import('./destinations.ts');
+      return readDestinations(db, caller.orgId, recordId(params));
+    },
   );
 
   app.get(

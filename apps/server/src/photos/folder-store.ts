@@ -1,55 +1,22 @@
-import { createHmac, randomBytes, randomUUID, timingSafeEqual } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { glob, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, sep } from 'node:path';
 import { MAX_PHOTO_BYTES, PHOTO_TYPE, photoKeySchema } from '@trace/domain/photos/key';
 import { refuse } from '@trace/domain/refusals';
-import { z } from 'zod';
 import type { Database } from '../database/database.ts';
+import { openSigner, signedQuery } from './signer.ts';
 import { URL_LIFETIME_SECONDS, type PhotoStore } from './store.ts';
 
 const PATH = '/api/photos/file';
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
-const signedQuery = z.object({
-  key: photoKeySchema,
-  expires: z.coerce.number().int(),
-  signature: z.string().regex(/^[0-9a-f]{64}$/),
-});
-
-/** In the database, so that every process of one server honours the others' addresses. */
-async function signingSecret(db: Database): Promise<string> {
-  const { value } = await db
-    .insertInto('server_settings')
-    .values({ name: 'photo_secret', value: randomBytes(32).toString('hex') })
-    .onConflict((clash) => clash.column('name').doUpdateSet({ name: 'photo_secret' }))
-    .returning('value')
-    .executeTakeFirstOrThrow();
-  return value;
-}
-
 /** Photos in a local folder, behind addresses that this server signs and answers. */
 export function openFolderStore(db: Database, folder: string): PhotoStore {
-  // Read on first use: the store is opened before the database is migrated or restored.
-  let secret: string | undefined;
   const fileOf = (key: string): string => join(folder, photoKeySchema.parse(key));
-  const sign = async (action: string, key: string, expires: number): Promise<Buffer> =>
-    createHmac('sha256', (secret ??= await signingSecret(db)))
-      .update(`${action}\n${key}\n${expires}`)
-      .digest();
-
-  async function address(action: string, key: string, seconds = URL_LIFETIME_SECONDS): Promise<string> {
-    const expires = Math.floor(Date.now() / 1000) + seconds;
-    return `${PATH}?key=${key}&expires=${expires}&signature=${(await sign(action, key, expires)).toString('hex')}`;
-  }
-
-  async function verify(
-    action: string,
-    { key, expires, signature }: z.output<typeof signedQuery>,
-  ): Promise<void> {
-    const isGenuine = timingSafeEqual(await sign(action, key, expires), Buffer.from(signature, 'hex'));
-    if (!isGenuine || expires * 1000 < Date.now()) refuse('photo_url_expired');
-  }
+  const signer = openSigner(db);
+  const address = async (action: string, key: string): Promise<string> =>
+    `${PATH}?${await signer.sign(action, key, URL_LIFETIME_SECONDS)}`;
 
   const store: PhotoStore = {
     origins: [],
@@ -57,7 +24,7 @@ export function openFolderStore(db: Database, folder: string): PhotoStore {
       url: await address(`PUT ${bytes}`, key),
       headers: { 'content-type': PHOTO_TYPE },
     }),
-    signDownload: async (key, seconds) => address('GET', key, seconds),
+    signDownload: (key) => address('GET', key),
     has: async (key) => existsSync(fileOf(key)),
     read: async (key) => ((await store.has(key)) ? readFile(fileOf(key)) : undefined),
     delete: (key) => rm(fileOf(key), { force: true }),
@@ -85,7 +52,7 @@ export function openFolderStore(db: Database, folder: string): PhotoStore {
         },
         async ({ query, body }) => {
           if (!Buffer.isBuffer(body)) refuse('not_a_photo');
-          await verify(`PUT ${body.length}`, query);
+          await signer.verify(`PUT ${body.length}`, query);
           if (!body.subarray(0, JPEG_START.length).equals(JPEG_START)) refuse('not_a_photo');
           if (!(await store.has(query.key))) await store.write(query.key, body);
           return { stored: true };
@@ -98,7 +65,7 @@ export function openFolderStore(db: Database, folder: string): PhotoStore {
           schema: { summary: 'Gives a photo at its signed address', querystring: signedQuery },
         },
         async ({ query }, reply) => {
-          await verify('GET', query);
+          await signer.verify('GET', query);
           const jpeg = (await store.read(query.key)) ?? refuse('no_such_record');
           return reply
             .type(PHOTO_TYPE)

@@ -1,16 +1,27 @@
+import { input } from '@trace/domain/commands/input';
 import { LOT_ROLES } from '@trace/domain/organizations/roles';
-import { MAX_PHOTO_BYTES, orgOfPhoto, photoKeySchema, type UploadTicket } from '@trace/domain/photos/key';
+import {
+  MAX_PHOTO_BYTES,
+  orgOfPhoto,
+  PHOTO_TYPE,
+  photoKeySchema,
+  type UploadTicket,
+} from '@trace/domain/photos/key';
 import { refuse } from '@trace/domain/refusals';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { sharesOpenTo } from '../certification/evidence.ts';
 import type { Routes } from '../http/routes.ts';
 import { mayReadPhoto } from './access.ts';
+import { openSigner, signedQuery } from './signer.ts';
 
-/** A signed address cannot be taken back, so an auditor's must not outlast a revoked Share by much. */
+const SHARED_PATH = '/api/photos/shared';
+/** The address names a body and not a person, so it must not outlast an auditor's own access by much. */
 const SHARED_URL_SECONDS = 30;
 
 export const photoRoutes: Routes = (app, services) => {
   const { db, config, photos } = services;
+  const signer = openSigner(db);
   const absolute = (url: string, { protocol, host }: Pick<FastifyRequest, 'protocol' | 'host'>): string =>
     new URL(url, config.PUBLIC_URL ?? `${protocol}://${host}`).href;
 
@@ -42,9 +53,32 @@ export const photoRoutes: Routes = (app, services) => {
       },
     },
     async (request) => {
-      if (!(await mayReadPhoto(db, request.caller, request.query.key))) refuse('no_such_record');
-      const seconds = orgOfPhoto(request.query.key) === request.caller.orgId ? undefined : SHARED_URL_SECONDS;
-      return { url: absolute(await photos.signDownload(request.query.key, seconds), request) };
+      const [{ orgId }, { key }] = [request.caller, request.query];
+      if (!(await mayReadPhoto(db, request.caller, key))) refuse('no_such_record');
+      const url =
+        orgOfPhoto(key) === orgId
+          ? await photos.signDownload(key)
+          : `${SHARED_PATH}?reader=${orgId}&${await signer.sign(`GET by ${orgId}`, key, SHARED_URL_SECONDS)}`;
+      return { url: absolute(url, request) };
+    },
+  );
+
+  // A store's own address cannot be taken back. This one asks after the Share each time it is opened.
+  app.get(
+    SHARED_PATH,
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Gives a photo at its signed address, while the Share that opened it is live',
+        querystring: signedQuery.extend({ reader: input.id }),
+      },
+    },
+    async ({ query }, reply) => {
+      await signer.verify(`GET by ${query.reader}`, query);
+      const shares = await sharesOpenTo(db, query.reader, 'audit');
+      if (!shares.some(({ from_org_id }) => from_org_id === orgOfPhoto(query.key))) refuse('no_such_record');
+      const jpeg = (await photos.read(query.key)) ?? refuse('no_such_record');
+      return reply.type(PHOTO_TYPE).header('cache-control', 'no-store').send(jpeg);
     },
   );
 

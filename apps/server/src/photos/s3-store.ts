@@ -36,8 +36,8 @@ export async function openS3Store({
     requestHandler: { connectionTimeout: 10_000, socketTimeout: 60_000 },
   });
   const expiresIn = URL_LIFETIME_SECONDS;
-  const signDownload = (Key: string, seconds = expiresIn): Promise<string> =>
-    getSignedUrl(client, new GetObjectCommand({ Bucket, Key }), { expiresIn: seconds });
+  const signDownload = (Key: string): Promise<string> =>
+    getSignedUrl(client, new GetObjectCommand({ Bucket, Key }), { expiresIn });
 
   return {
     origins: [new URL(await signDownload('any')).origin],

@@ -7,7 +7,7 @@ export const URL_LIFETIME_SECONDS = 900;
 export interface PhotoStore {
   /** For a PUT of a JPEG of exactly this length. The address may be relative to this server. */
   signUpload(key: string, bytes: number): Promise<SignedUpload>;
-  signDownload(key: string, seconds?: number): Promise<string>;
+  signDownload(key: string): Promise<string>;
   has(key: string): Promise<boolean>;
   read(key: string): Promise<Uint8Array | undefined>;
   write(key: string, jpeg: Uint8Array): Promise<void>;

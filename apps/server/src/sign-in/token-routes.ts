@@ -1,10 +1,13 @@
 import { checkRolesFit, tokenInput } from '@trace/domain/organizations/founding';
+import { revokeAccess } from '@trace/domain/organizations/revocation';
 import { refuse } from '@trace/domain/refusals';
 import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
+import { runAsServer } from '../sync/push.ts';
 import { IS_REVOKED, issueToken, revokeCredential } from './credentials.ts';
 
-export const tokenRoutes: Routes = (app, { db }) => {
+export const tokenRoutes: Routes = (app, services) => {
+  const { db } = services;
   const config = { access: ['admin'] } as const;
 
   app.post(
@@ -51,7 +54,10 @@ export const tokenRoutes: Routes = (app, { db }) => {
     '/api/tokens/:id',
     { config, schema: { summary: 'Revoke an API token', params: idParams } },
     async ({ caller, params }) => {
-      await revokeCredential(db, caller.orgId, recordId(params));
+      const credential_id = recordId(params);
+      await revokeCredential(db, caller.orgId, credential_id);
+      // As a record it reaches the admins' devices, which send it again after a restore.
+      await runAsServer(services, caller.orgId, revokeAccess, { credential_id });
       return {};
     },
   );

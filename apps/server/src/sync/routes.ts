@@ -3,7 +3,10 @@ import { withdrawConsent } from '@trace/domain/producers/erasure';
 import { compact } from '@trace/domain/sync/compact';
 import { APPLIED, deviceIdSchema, pushSchema, type Enrolment } from '@trace/domain/sync/protocol';
 import { sql } from 'kysely';
+import { CATALOGUES } from '@trace/domain/locales/catalogues';
+import { explain } from '@trace/domain/refusals';
 import { z } from 'zod';
+import { languageOf } from '../http/language.ts';
 import { readOrg } from '../database/database.ts';
 import { pageLimit, pageOf } from '../http/paging.ts';
 import type { Routes } from '../http/routes.ts';
@@ -50,8 +53,12 @@ export const syncRoutes: Routes = (app, services) => {
         },
       },
     },
-    async ({ caller, body }) => {
+    async ({ caller, body, headers }) => {
       const results = await push(services, caller, body);
+      const translations = CATALOGUES[languageOf({ headers })];
+      for (const result of results)
+        if (result.code)
+          result.message = explain({ code: result.code, details: result.details ?? {} }, translations);
       if (body.changes.some(({ type }) => type === withdrawConsent.type)) await finishErasures(services);
       return { results, now: new Date().toISOString() };
     },

@@ -1,4 +1,6 @@
+import { revokeAccess } from '@trace/domain/organizations/revocation';
 import type { Enrolment } from '@trace/domain/sync/protocol';
+import { enqueue } from '../outbox/enqueue.ts';
 import { forgetErased } from '../producers/erasure.ts';
 import { readSettings, writeSettings } from '../storage/settings.ts';
 import type { Link } from './link.ts';
@@ -19,6 +21,10 @@ export async function syncRound(link: Link, onRows: (count: number) => void): Pr
     await link.write(async (db) => {
       await db.updateTable('outbox').set({ state: 'resend' }).where('state', '=', 'settled').execute();
       await db.updateTable('outbox').set({ state: 'queued' }).where('state', '=', 'applied').execute();
+      // Also those made through the API, which are in no device's queue. Only an admin's device holds any.
+      const revoked = await db.selectFrom('revocations').select('credential_id').execute();
+      const again = revoked.map((data) => ({ command: revokeAccess, data }));
+      await enqueue(db, link.owner, link.clock, again);
       await writeSettings(db, { cursor: undefined });
     });
     await push(link);

@@ -5,7 +5,8 @@ import { plainCommands } from '../commands/plain.ts';
 import { producers } from '../producers/records.ts';
 import { refuse } from '../refusals.ts';
 import { decideStanding, lastApproved, readProducerFile, supportsCertified } from './decisions.ts';
-import { certificates, inspections, standards, STATUSES } from './records.ts';
+import { openException } from './exceptions.ts';
+import { certificates, inspections, standards, STATUSES, type Certificate } from './records.ts';
 import { needFamily } from './standards.ts';
 
 export const MAX_BULK_STANDINGS = 10_000;
@@ -26,6 +27,30 @@ export const certificateCommands = plainCommands({
   settle(fields, context) {
     if (fields.valid_until < fields.valid_from) refuse('ends_before_start', { field: 'valid_until' });
     return { ...fields, standard_id: needFamily(context, fields.standard_id).family_id };
+  },
+});
+
+type Validity = Pick<Certificate, 'standard_id' | 'valid_from' | 'valid_until' | 'deleted_at'>;
+
+/** For each standard that had a certificate and has none today, the last that ended. */
+export function endedCertificates<Held extends Validity>(all: readonly Held[], today: string): Held[] {
+  const latest = new Map<string, Held>();
+  for (const held of all.filter(({ deleted_at, valid_from }) => !deleted_at && valid_from <= today))
+    if (held.valid_until > (latest.get(held.standard_id)?.valid_until ?? ''))
+      latest.set(held.standard_id, held);
+  return [...latest.values()].filter(({ valid_until }) => valid_until < today);
+}
+
+/** Sent by the server alone. Claims follow standings, so what an ended certificate means for them is a manager's call. */
+export const noteCertificateEnd = defineCommand({
+  type: 'certificate.note_end',
+  summary: 'Opens an exception for a certificate that has ended with no other in its place.',
+  schema: z.strictObject({ id: input.id }),
+  roles: ['admin'],
+  reads: ({ id }, view) => void view.get(certificates, id),
+  decide({ id }, context) {
+    const { number, valid_until } = context.need(certificates, id, 'id');
+    openException(context, 'certificate_ended', {}, { number, valid_until });
   },
 });
 

@@ -237,6 +237,7 @@ export const EXCEPTION_KINDS = [
   'over_estimate',
   'price_below_floor',
   'cash_difference',
+  'certificate_ended',
 ] as const;
 export type ExceptionKind = (typeof EXCEPTION_KINDS)[number];
 

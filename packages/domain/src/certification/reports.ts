@@ -53,8 +53,10 @@ export type Reconciliation = Record<'opening' | 'in' | 'out' | 'lost' | 'closing
 
 export interface ComplianceDashboard extends Choices {
   organizations: number;
-  /** A producer counts once in each year, with their last approved inspection. */
+  /** A producer counts once in each season, with their last approved inspection. */
   inspected: number;
+  /** Regions, to half a degree. They count inspections, and `good` those that met every requirement. */
+  clusters: Cluster[];
   /** `rate` is null where too few producers had the requirement apply. */
   requirements: (Pick<Requirement, 'id' | 'code' | 'text' | 'critical'> & {
     applicable: number;
@@ -67,8 +69,16 @@ export type CatalogueEntry = Pick<Standard, 'id' | 'name' | 'edition' | 'custody
   requirements: number;
 };
 
+/** `from` is there when the value took the place of another. */
+export interface FieldChange {
+  field: string;
+  from?: unknown;
+  to: unknown;
+}
+
 export interface HistoryEntry {
   id: string;
+  changes: FieldChange[];
   type: string;
   user_name: string | null;
   acted_at: string;

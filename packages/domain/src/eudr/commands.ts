@@ -50,6 +50,7 @@ export const overruleScreening = defineCommand({
   roles: ['ims_manager'],
   module: 'eudr',
   personal: ['reason', 'photo_keys'],
+  makes: ({ id }) => [id],
   reads({ id, plot_id }, view) {
     view.get(overrules, id);
     view.get(plots, plot_id);

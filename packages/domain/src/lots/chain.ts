@@ -44,3 +44,17 @@ export const placesAheadSchema = z.array(
   z.object({ country: z.string(), facility_kind: z.enum(FACILITY_KINDS) }),
 );
 export type PlacesAhead = z.output<typeof placesAheadSchema>;
+
+const position = z.tuple([z.number(), z.number()]);
+
+export const destinationsSchema = z.object({
+  facilities: z.array(z.object({ name: z.string(), position })).describe("The caller's own."),
+  countries: z.array(
+    z.object({
+      country: z.string(),
+      position: position.nullable().describe('The middle of the country, as longitude and latitude.'),
+      buyers: z.array(z.string()).describe('The direct buyers that are based there.'),
+    }),
+  ),
+});
+export type Destinations = z.output<typeof destinationsSchema>;

@@ -72,6 +72,8 @@ export const cancelSending = defineCommand({
     for (const shipment of context.where(shipments, 'lot_id', lot_id)) {
       if (shipment.state === 'received') refuse('already_received', details);
       if (shipment.state === 'sent') updateBothSides(context, shipment, { state: 'cancelled', reason });
+      if (shipment.state === 'refused' && !shipment.taken_back_at)
+        updateBothSides(context, shipment, { taken_back_at: context.actedAt });
     }
     const dispatch =
       lot.state === 'dispatched' ? lastOf(context.where(lotEvents, 'lot_id', lot_id), 'dispatch') : undefined;

@@ -201,6 +201,8 @@ export const shipments = defineRecord({
     ...delivered,
     /** Why it was refused or cancelled. */
     reason: optional(column.text),
+    /** When the seller had a refused shipment in stock again. */
+    taken_back_at: optional(column.instant),
     /** Recalls that reached it on the way. The buyer's lot starts on hold under them. */
     hold_ids: ids,
   },

@@ -3,7 +3,7 @@ import { defineCommand } from '../commands/command.ts';
 import { input } from '../commands/input.ts';
 import { revocations } from './records.ts';
 
-/** A command, so that the admin's device sends it again if the server goes back to a backup. */
+/** A command, so that any admin's device sends it again if the server goes back to a backup. */
 export const revokeAccess = defineCommand({
   type: 'credential.revoke',
   summary: "Ends a device's session or an API token for good.",

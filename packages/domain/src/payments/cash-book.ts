@@ -30,6 +30,7 @@ export const recordCash = defineCommand({
   }),
   roles: ['admin', ...FIELD_ROLES],
   module: 'payments',
+  makes: ({ id }) => [id],
   reads: ({ id, agent_id }, view) => [
     view.get(cashEntries, id),
     view.get(users, agent_id),

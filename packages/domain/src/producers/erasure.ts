@@ -1,3 +1,4 @@
+import { v5 as uuidFromName } from 'uuid';
 import { z } from 'zod';
 import { correctiveActions, exceptions, findings, inspections, standings } from '../certification/records.ts';
 import { accounts, estimates, payments, purchaseCorrections } from '../payments/records.ts';
@@ -8,6 +9,7 @@ import { lots, purchases, recalls } from '../lots/records.ts';
 import { plots } from '../plots/records.ts';
 import { attendances, participants } from '../projects/records.ts';
 import type { Fields, RecordType } from '../records/record-type.ts';
+import { fold } from '../text.ts';
 import { erasures, producers } from './records.ts';
 
 export interface Holding {
@@ -73,6 +75,10 @@ export const TELLING_KEYS: readonly string[] = ['code', 'reason', 'note', 'resol
 /** The name and code of an erased producer. */
 export const aliasOf = (producerId: string): string => `#${producerId.slice(0, 8)}${producerId.slice(-4)}`;
 
+/** The same for a code in any case, and without the zeros in front that a spreadsheet drops. */
+export const codeDigest = (orgId: string, code: string): string =>
+  uuidFromName(`${orgId} ${fold(code).replace(/^0+(?=\d+$)/, '')}`, uuidFromName.URL);
+
 function blankRows(books: Books, { record, blank, archive }: Holding, producerId: string, now: string): void {
   for (const row of books.where(record, 'producer_id', producerId)) {
     const patch = archive ? { ...blank, deleted_at: row.deleted_at ?? now } : blank;
@@ -94,6 +100,7 @@ export const withdrawConsent = defineCommand({
   decide({ producer_id: id }, context) {
     const { now } = context;
     const producer = context.need(producers, id, 'producer_id');
+    const code_digest = codeDigest(context.orgId, producer.code);
     context.update(producers, id, {
       name: aliasOf(id),
       code: aliasOf(id),
@@ -114,8 +121,8 @@ export const withdrawConsent = defineCommand({
     for (const held of HOLDINGS) blankRows(context, held, id, now);
     for (const books of auditors) blankRows(books, FINDINGS, id, now);
     for (const books of [context, ...auditors]) {
-      const actor_id = books === context ? context.actor.user_id : null;
-      if (!books.get(erasures, id)) books.insert(erasures, { id, owner_org_id: context.orgId, actor_id });
+      const own = books === context && { actor_id: context.actor.user_id, code_digest };
+      if (!books.get(erasures, id)) books.insert(erasures, { id, owner_org_id: context.orgId, ...own });
     }
   },
 });

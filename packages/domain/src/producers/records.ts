@@ -44,6 +44,11 @@ export type Producer = Row<typeof producers>;
 /** A withdrawal of consent, under the producer's id. An auditing body with findings on them gets a row too. */
 export const erasures = defineRecord({
   name: 'erasures',
-  columns: { owner_org_id: column.id, actor_id: optional(column.id) },
+  columns: {
+    owner_org_id: column.id,
+    actor_id: optional(column.id),
+    /** Of the member code that was erased, so that an old file cannot bring the person back. */
+    code_digest: optional(column.id),
+  },
   readers: ROLES,
 });

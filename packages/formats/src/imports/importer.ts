@@ -17,6 +17,7 @@ export type HeldTable =
   | 'requirements'
   | 'producers'
   | 'standings'
+  | 'erasures'
   | 'plots'
   | 'purchases'
   | 'lots';
@@ -33,6 +34,7 @@ export const NOTHING_HELD: Held = {
   requirements: [],
   producers: [],
   standings: [],
+  erasures: [],
   plots: [],
   purchases: [],
   lots: [],

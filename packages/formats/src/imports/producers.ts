@@ -3,6 +3,7 @@ import type { Standard, Standing, Status } from '@trace/domain/certification/rec
 import { setStatus } from '@trace/domain/certification/set-status';
 import { countsFrom, currentStandings, isGood, overallStatus } from '@trace/domain/certification/standings';
 import { producerCommands } from '@trace/domain/producers/commands';
+import { codeDigest } from '@trace/domain/producers/erasure';
 import type { Gender } from '@trace/domain/producers/records';
 import { fold, msg } from '@trace/domain/text';
 import { COUNTRIES } from '../plots/countries.ts';
@@ -219,7 +220,7 @@ function standingChanges(
 }
 
 export const producerImporter: Importer = {
-  tables: ['custom_fields', 'standards', 'producers', 'standings'],
+  tables: ['custom_fields', 'standards', 'producers', 'standings', 'erasures'],
   fields: (held) => [
     ...FIELDS,
     ...appliedStandards(held).map(({ family_id, name }) => ({ key: `standing.${family_id}`, label: name })),
@@ -237,11 +238,18 @@ export const producerImporter: Importer = {
     const histories = grouped(held.standings, ({ producer_id }) => producer_id);
     const [standards, customFields] = [appliedStandards(held), customFieldsOf(held, 'producers')];
 
+    const erased = new Set(held.erasures.map(({ code_digest }) => code_digest));
+    const orgId = held.erasures[0]?.org_id;
+
     return (row) => {
       const checked = read.start(row);
       const fields = readFields(read);
       const stored = byCode(fields.code);
       if (stored?.deleted_at) read.blame('code', 'archived');
+      // Someone who was added under the code since then is a member like any other.
+      const isMember = stored && fold(stored.name) === fold(fields.name ?? '');
+      if (orgId && fields.code && !isMember && erased.has(codeDigest(orgId, fields.code)))
+        read.blame('code', 'producer_erased');
       // A spreadsheet drops the zeros in front when it saves a file again, and the member must not double.
       const namesake = stored ? undefined : byNumber(unpadded(fields.code));
       if (namesake && fold(namesake.name) === fold(fields.name ?? ''))

@@ -7,7 +7,7 @@ import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
 import { remember, useWorkplace, usualChoice } from '~/data/workplace';
 import { usePrintLabels } from '~/features/printing/lot-labels';
-import { FormFailure, NumberField, PickerField, saveAction } from '~/forms/fields';
+import { DraftNotice, FormFailure, NumberField, PickerField, saveAction } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -49,6 +49,7 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
   ];
   const form = useCommandForm({
     command: closeDay,
+    draft: { name: 'close day' },
     defaults: {
       facility_id: usualChoice(ownFacilities, remembered.facility_id),
       to_facility: remembered.loads_to,
@@ -80,6 +81,7 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
         saveAction(form, plural(planned.length, 'Make {{count}} load', 'Make {{count}} loads'))
       }
     >
+      <DraftNotice form={form} />
       <Card>
         <PickerField
           form={form}

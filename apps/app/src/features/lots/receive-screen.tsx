@@ -45,6 +45,8 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
 
   const form = useCommandForm({
     command: receiveLot,
+    // A weight that came back would go to whichever lot is scanned next.
+    draft: false,
     defaults: {
       facility_id: expected?.to_facility ?? usualChoice(ownFacilities, remembered.receiving_at),
       lot_code: expected?.code,

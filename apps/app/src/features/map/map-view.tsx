@@ -3,7 +3,7 @@ import { boundsOf, enclose, type Bounds, type Position } from '@trace/domain/plo
 import type { MapStyles } from '@trace/domain/sync/protocol';
 import Layers from 'lucide-react-native/icons/layers';
 import { Suspense, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLocal } from '~/data/queries';
 import { t } from '~/i18n/t';
 import { MapCanvas } from '~/platform/map-canvas';
@@ -17,6 +17,8 @@ interface Props extends Omit<Scene, 'markers'> {
   /** Without one, the map fills the room that it is given. */
   height?: number;
   label?: string;
+  /** Degrees to show around each marker, so that a single one has its surroundings. */
+  margin?: number;
   onPlotPress?: (id: string) => void;
   onTap?: (position: Position) => void;
   onCornerPress?: (index: number) => void;
@@ -35,6 +37,7 @@ const WEB_VIEW = {
 export function MapView({
   height,
   label = t('Map'),
+  margin = 0,
   onPlotPress,
   onTap,
   onCornerPress,
@@ -50,18 +53,25 @@ export function MapView({
     async (db) => JSON.parse((await readSettings(db)).map_styles || '{}') as MapStyles,
   );
   const [wantsStreets, setWantsStreets] = useState(false);
+  const [isReady, setReady] = useState(false);
   const { satellite, streets } = backgrounds ?? {};
   const plotsJson = useMemo(() => JSON.stringify(plots ?? []), [plots]);
   const everything = useMemo(
     () =>
       enclose([
         ...(plots ?? []).map(({ geometry }) => boundsOf(geometry)),
-        ...(markers ?? []).map(({ position }) => boundsOf({ type: 'Point', coordinates: position })),
+        ...(markers ?? []).map(({ position: [lng, lat] }) => ({
+          west: lng - margin,
+          east: lng + margin,
+          south: Math.max(lat - margin, -90),
+          north: Math.min(lat + margin, 90),
+        })),
       ]),
-    [plots, markers],
+    [plots, markers, margin],
   );
 
   async function handle(event: MapEvent): Promise<void> {
+    if (event.type === 'ready') setReady(true);
     if (event.type === 'plot') onPlotPress?.(event.id);
     if (event.type === 'marker') markers?.find(({ id }) => id === event.id)?.onPress?.();
     if (event.type === 'tap') onTap?.(event.position);
@@ -72,7 +82,7 @@ export function MapView({
 
   return (
     <View style={[styles.frame, height ? { height } : styles.fill]}>
-      <Suspense fallback={<Loading />}>
+      <Suspense>
         {backgrounds && (
           <MapCanvas
             {...scene}
@@ -94,6 +104,11 @@ export function MapView({
           />
         )}
       </Suspense>
+      {!isReady && (
+        <View style={[StyleSheet.absoluteFill, styles.waiting]}>
+          <Loading text={t('Drawing the map…')} />
+        </View>
+      )}
       {satellite && streets ? (
         <View style={styles.switch}>
           <Button
@@ -117,5 +132,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.sunken,
   },
   fill: { flex: 1 },
+  waiting: { pointerEvents: 'none' },
   switch: { position: 'absolute', top: 10, left: 10 },
 }));

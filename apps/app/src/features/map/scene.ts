@@ -37,6 +37,8 @@ export interface Scene {
 }
 
 export type MapEvent =
+  /** The first picture is there, or the words that say why there can be none. */
+  | { type: 'ready' }
   | { type: 'plot' | 'marker'; id: string }
   | { type: 'corner'; index: number }
   | { type: 'tap'; position: Position }

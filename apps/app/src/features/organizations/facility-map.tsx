@@ -1,5 +1,5 @@
 import type { Facility } from '@trace/domain/organizations/records';
-import { enclose, type Position } from '@trace/domain/plots/geometry';
+import type { Position } from '@trace/domain/plots/geometry';
 import type { ReactNode } from 'react';
 import { MapView } from '~/features/map/map-view';
 
@@ -18,13 +18,5 @@ export function FacilityMap({ facilities, onPress }: Props): ReactNode {
       : [],
   );
   if (markers.length === 0) return null;
-  const focus = enclose(
-    markers.map(({ position: [lng, lat] }) => ({
-      west: lng - MARGIN,
-      east: lng + MARGIN,
-      south: lat - MARGIN,
-      north: lat + MARGIN,
-    })),
-  );
-  return <MapView height={260} markers={markers} focus={focus} />;
+  return <MapView height={260} markers={markers} margin={MARGIN} />;
 }

@@ -23,6 +23,8 @@ export function ModulesScreen(): ReactNode {
   const { id, version, modules, modules_withheld } = useWorkplace().org;
   const form = useCommandForm({
     command: updateOrganization,
+    // Switches that came back would look like the modules that are on.
+    draft: false,
     defaults: { id, base_version: version, modules },
     onSaved() {
       toast(t('Modules saved.'));

@@ -17,6 +17,7 @@ export function OrganizationScreen(): ReactNode {
   const { id, version, name, country, time_zone, currency, regions } = useWorkplace().org;
   const form = useCommandForm({
     command: updateOrganization,
+    draft: false,
     defaults: { id, base_version: version, name, country, time_zone, currency, regions },
     onSaved() {
       toast(t('Organization saved.'));

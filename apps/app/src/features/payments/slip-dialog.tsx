@@ -47,7 +47,7 @@ export function SlipDialog({
         CAN_SHARE && {
           label: t('Share'),
           icon: Share2,
-          onPress: () => shareSlip(slip).catch(() => undefined),
+          onPress: () => tryAction(() => shareSlip(slip)),
         },
         { label: t('Print on A4'), onPress: () => tryAction(() => printSlip(slip, 'a4')) },
       ]}

@@ -3,11 +3,11 @@ import { costOf, exactly } from '@trace/domain/payments/account';
 import type { Producer } from '@trace/domain/producers/records';
 import { Share } from 'react-native';
 import { html, printHtml } from '~/features/printing/html';
-import { dotted, formatMoney, formatQuantity } from '~/i18n/format';
-import { translatorFor, type Translate } from '~/i18n/t';
+import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
+import { translatorFor, type Translator } from '~/i18n/t';
 import { readStatement } from './statement';
 
-/** A receipt or a statement, already in its producer's language. Days are written in figures, which every reader knows. */
+/** A receipt or a statement, with its words, figures and days in its producer's language. */
 export interface Slip {
   title: string;
   heading: string[];
@@ -18,7 +18,7 @@ export interface Slip {
 async function frameOf(
   db: LocalDb,
   producerId: string,
-): Promise<Pick<Slip, 'heading' | 'totals'> & { t: Translate }> {
+): Promise<Pick<Slip, 'heading' | 'totals'> & Translator> {
   const producer: Producer = await db
     .selectFrom('producers')
     .selectAll()
@@ -30,13 +30,14 @@ async function frameOf(
     .selectAll()
     .where('producer_id', '=', producerId)
     .execute();
-  const t = await translatorFor(producer.language);
+  const { t, locale } = await translatorFor(producer.language);
   return {
     t,
+    locale,
     heading: [org.name, dotted(producer.name, producer.code)],
     totals: accounts.map(({ owed, currency }) => [
       owed.startsWith('-') ? t('You owe') : t('Owed to you'),
-      formatMoney(owed.replace('-', ''), currency),
+      formatMoney(owed.replace('-', ''), currency, locale),
     ]),
   };
 }
@@ -50,33 +51,33 @@ export async function receiptOf(db: LocalDb, lotId: string): Promise<Slip> {
     .select(['lots.code', 'commodities.name as commodity'])
     .where('lot_id', '=', lotId)
     .executeTakeFirstOrThrow();
-  const { t, ...frame } = await frameOf(db, purchase.producer_id);
+  const { t, locale, ...frame } = await frameOf(db, purchase.producer_id);
   const { currency } = purchase;
   return {
     ...frame,
     title: dotted(t('Receipt'), purchase.receipt_no),
     rows: [
-      [t('Date'), purchase.date],
+      [t('Date'), formatDay(purchase.date, locale)],
       [t('Lot'), purchase.code],
       [t('Commodity'), dotted(purchase.commodity, purchase.grade)],
-      [t('Gross weight'), formatQuantity(purchase.gross_g)],
-      [t('Net weight'), formatQuantity(purchase.net_g)],
-      [t('Price per kg'), formatMoney(purchase.price_per_kg, currency)],
-      [t('Amount'), formatMoney(exactly(costOf(purchase), currency), currency)],
+      [t('Gross weight'), formatQuantity(purchase.gross_g, 'kg', locale)],
+      [t('Net weight'), formatQuantity(purchase.net_g, 'kg', locale)],
+      [t('Price per kg'), formatMoney(purchase.price_per_kg, currency, locale)],
+      [t('Amount'), formatMoney(exactly(costOf(purchase), currency), currency, locale)],
       [t('Paid'), purchase.paid ? t('Yes') : t('No')],
     ],
   };
 }
 
 export async function statementOf(db: LocalDb, producerId: string): Promise<Slip> {
-  const { t, ...frame } = await frameOf(db, producerId);
-  const lines = await readStatement(db, producerId);
+  const { t, locale, ...frame } = await frameOf(db, producerId);
+  const lines = await readStatement(db, producerId, locale);
   return {
     ...frame,
     title: t('Statement'),
     rows: lines.map(({ date, label, detail, amount, currency }) => [
-      dotted(date, t(label), detail),
-      formatMoney(amount, currency),
+      dotted(formatDay(date, locale), t(label), detail),
+      formatMoney(amount, currency, locale),
     ]),
   };
 }
@@ -137,5 +138,8 @@ export async function shareSlip({ title, heading, rows, totals }: Slip): Promise
   await Share.share({
     title,
     message: [...heading, title, ...[...rows, ...totals].map((row) => row.join(': '))].join('\n'),
+  }).catch((error: Error) => {
+    // This is how a browser reports a share sheet that the user closed.
+    if (error.name !== 'AbortError') throw error;
   });
 }

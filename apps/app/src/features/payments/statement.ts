@@ -18,14 +18,14 @@ export interface Line {
 }
 
 /** Oldest first. */
-export async function readStatement(db: LocalDb, producerId: string): Promise<Line[]> {
+export async function readStatement(db: LocalDb, producerId: string, locale?: string): Promise<Line[]> {
   const bought = await db.selectFrom('purchases').selectAll().where('producer_id', '=', producerId).execute();
   const entries = await db.selectFrom('payments').selectAll().where('producer_id', '=', producerId).execute();
   const lines: Line[] = [
     ...bought.map((purchase) => ({
       ...purchase,
       label: msg('Purchase'),
-      detail: formatQuantity(purchase.net_g),
+      detail: formatQuantity(purchase.net_g, 'kg', locale),
       amount: exactly(costOf(purchase), purchase.currency),
     })),
     ...entries.map((entry) => ({

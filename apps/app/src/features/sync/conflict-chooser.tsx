@@ -1,47 +1,20 @@
 import { loadRows } from '@trace/device/storage/replica';
 import type { Entry, LocalDb } from '@trace/device/storage/tables';
-import type { PlotGeometry } from '@trace/domain/plots/geometry';
 import { present } from '@trace/domain/records/present';
 import { recordNamed } from '@trace/domain/records/registry';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
-import { FACILITY_KIND_LOOKS, ROLE_LABELS, UNIT_LABELS } from '~/features/organizations/labels';
-import { PlotShape } from '~/features/plots/plot-shape';
-import { GENDER_LABELS } from '~/features/producers/labels';
-import { countryName, formatEntry } from '~/i18n/format';
-import { msg, t } from '~/i18n/t';
+import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
-import { optionsOf } from '~/ui/choice';
 import { Column, Row } from '~/ui/layout';
 import { tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
 import { makeStyles, radius } from '~/ui/theme';
 import { readNames, type Names } from './entry-names';
-import { FIELD_LABELS } from './labels';
+import { fieldLabel, FieldValue } from './field-value';
 
 type Version = Record<string, unknown>;
-
-const WORDS: Record<string, Parameters<typeof optionsOf>[0]> = {
-  gender: GENDER_LABELS,
-  kind: FACILITY_KIND_LOOKS,
-  unit: UNIT_LABELS,
-  roles: ROLE_LABELS,
-};
-
-function sayValue(field: string, value: unknown, names: Names): string {
-  if (value === null || value === undefined) return '—';
-  if (Array.isArray(value)) return value.map((item) => sayValue(field, item, names)).join(', ');
-  if (typeof value === 'object')
-    return Object.values(value)
-      .map((item) => sayValue(field, item, names))
-      .join(', ');
-  if (typeof value === 'boolean') return value ? t('Yes') : t('No');
-  if (typeof value === 'number') return formatEntry(value);
-  const text = value as string;
-  if (field === 'country') return countryName(text);
-  return names[text] ?? optionsOf(WORDS[field] ?? {}).find((option) => option.value === text)?.label ?? text;
-}
 
 async function readTheirs(
   db: LocalDb,
@@ -69,12 +42,8 @@ export function ConflictChooser({ entry }: { entry: Entry }): ReactNode {
       <Column fill gap={8}>
         {fields.map((field) => (
           <Column key={field}>
-            <Text variant="small">{t(FIELD_LABELS[field] ?? msg('Other details'))}</Text>
-            {field === 'geometry' ? (
-              <PlotShape geometry={version[field] as PlotGeometry} size={96} />
-            ) : (
-              <Text>{sayValue(field, version[field], names)}</Text>
-            )}
+            <Text variant="small">{fieldLabel(field)}</Text>
+            <FieldValue field={field} value={version[field]} names={names} />
           </Column>
         ))}
       </Column>

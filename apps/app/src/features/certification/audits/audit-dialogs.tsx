@@ -1,19 +1,12 @@
 import { recordFinding } from '@trace/domain/certification/findings';
-import type { HistoryEntry } from '@trace/domain/certification/reports';
 import { drawSample, USUAL_PERCENT_RULE } from '@trace/domain/certification/samples';
 import type { ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
-import { useOnline } from '~/data/queries';
-import { commandLabel } from '~/features/sync/labels';
 import { ChoiceField, NumberField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
-import { dotted, formatDay, formatMoment } from '~/i18n/format';
 import { t } from '~/i18n/t';
-import { Card, Item } from '~/ui/card';
 import { optionsOf, type Option } from '~/ui/choice';
-import { Dialog } from '~/ui/dialog';
-import { Online } from '~/ui/states';
 import { SEVERITY_LOOKS } from '../labels';
 import { useRefresh } from './send';
 
@@ -94,33 +87,5 @@ export function FindingDialog({
         />
       )}
     </FormDialog>
-  );
-}
-
-export interface Subject {
-  records: string;
-  id: string;
-}
-
-export function HistoryDialog({ orgId, records, id, onClose }: Props & Subject): ReactNode {
-  return (
-    <Dialog title={t('History')} onClose={onClose}>
-      <Online query={useOnline<{ items: HistoryEntry[] }>(`/api/audits/${orgId}/history/${records}/${id}`)}>
-        {({ items }) => (
-          <Card list>
-            {items.map((entry) => (
-              <Item
-                key={entry.id}
-                title={dotted(commandLabel(entry.type), formatDay(entry.acted_at))}
-                detail={dotted(
-                  entry.user_name ?? t('The server'),
-                  t('Reached the server {{moment}}', { moment: formatMoment(entry.received_at) }),
-                )}
-              />
-            ))}
-          </Card>
-        )}
-      </Online>
-    </Dialog>
   );
 }

@@ -24,7 +24,8 @@ import { ActionRow } from '../inspections/corrective-actions';
 import { InspectionAnswers, InspectionSummary } from '../inspections/inspection-report';
 import { familyOptions } from '../queries';
 import { CurrentStandings } from '../standing-item';
-import { FindingDialog, HistoryDialog, type Subject } from './audit-dialogs';
+import { FindingDialog } from './audit-dialogs';
+import { HistoryDialog, type Subject } from './history-dialog';
 import { useEvidence } from './evidence';
 import { EvidenceList } from './evidence-list';
 

@@ -11,7 +11,7 @@ import { Button } from '~/ui/button';
 import { Card, Item, NoItems, type ItemProps } from '~/ui/card';
 import { Online } from '~/ui/states';
 import { SUBJECT_LABELS } from '../labels';
-import { HistoryDialog } from './audit-dialogs';
+import { HistoryDialog } from './history-dialog';
 
 const certified = (share: number): string => t('{{share}} certified', { share: formatShare(share) });
 

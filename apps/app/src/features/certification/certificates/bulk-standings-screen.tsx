@@ -6,13 +6,13 @@ import { useLocal } from '~/data/queries';
 import { STATUS_LOOKS } from '~/features/producers/labels';
 import { usePlaces } from '~/features/producers/queries';
 import { DayField, DayInput } from '~/forms/day-field';
-import { ChoiceField, FormFailure, saveAction, TextField } from '~/forms/fields';
+import { ChoiceField, DraftNotice, FormFailure, saveAction, TextField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
-import { Checkbox, optionsOf } from '~/ui/choice';
+import { Checkbox, optionsOf, type Option } from '~/ui/choice';
 import { SearchInput } from '~/ui/input';
 import { Column, Row } from '~/ui/layout';
 import { useListParams } from '~/ui/list-params';
@@ -83,7 +83,7 @@ function Members({ chosen, onChange }: { chosen: Chosen; onChange: (chosen: Chos
               />
             </Column>
             {chosen.has(id) && (
-              <View style={{ width: 136 }}>
+              <View style={{ width: 164 }}>
                 <DayInput
                   bare
                   label={t('Inspection date of {{name}}', { name })}
@@ -104,12 +104,11 @@ function Members({ chosen, onChange }: { chosen: Chosen; onChange: (chosen: Chos
   );
 }
 
-export function BulkStandingsScreen(): ReactNode {
-  const families = familyOptions(useStandards());
+function BulkForm({ families }: { families: Option[] }): ReactNode {
   const [chosen, setChosen] = useState<Chosen>(new Map());
   const form = useCommandForm({
     command: setManyStandings,
-    defaults: { status: 'certified' },
+    defaults: { status: 'certified', standard_id: families.length === 1 ? families[0]?.value : undefined },
     toData: ({ inspected_on, ...values }) => ({
       ...values,
       producers: [...chosen].map(([producer_id, day]) => ({
@@ -129,6 +128,7 @@ export function BulkStandingsScreen(): ReactNode {
       back="/compliance/certificates"
       primary={{ ...saveAction(form, t('Set statuses')), disabled: chosen.size === 0 }}
     >
+      <DraftNotice form={form} />
       <Notice>
         {t(
           'For members who were inspected before you used the platform. Each claim lapses a year after its inspection.',
@@ -148,4 +148,9 @@ export function BulkStandingsScreen(): ReactNode {
       <FormFailure form={form} />
     </Screen>
   );
+}
+
+export function BulkStandingsScreen(): ReactNode {
+  const standards = useStandards();
+  return standards && <BulkForm families={familyOptions(standards)} />;
 }

@@ -22,6 +22,7 @@ import { Empty } from '~/ui/states';
 import { Badge, type StatusLook } from '~/ui/status';
 import { familyOptions, useStandards, useToday } from '../queries';
 import { standardName } from '../standing-item';
+import { EndedCertificates } from './ended-certificates';
 
 function lookOf({ valid_from, valid_until }: Certificate, today: string): StatusLook {
   if (today < valid_from) return { label: msg('Not valid yet'), tone: 'neutral', icon: Clock };
@@ -91,6 +92,7 @@ export function CertificatesScreen(): ReactNode {
           },
       ]}
     >
+      <EndedCertificates />
       {held?.length === 0 ? (
         <Empty
           icon={Award}

@@ -21,6 +21,7 @@ import { Online } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import type { ColorName } from '~/ui/theme';
+import { EndedCertificates } from '../certificates/ended-certificates';
 import { DashboardFilters, withFilters } from './filters';
 import { useOwnFigures } from './last-figures';
 import { ProducerMap } from './producer-map';
@@ -139,6 +140,7 @@ export function ImsScreen(): ReactNode {
       subtitle={t('Internal management system')}
       actions={[{ label: t('Certificates'), icon: Award, href: '/compliance/certificates' }]}
     >
+      <EndedCertificates />
       {query.isError && params.isFiltered && (
         <Row>
           <Button label={t('Clear the filters')} onPress={() => params.set({ season: null, region: null })} />

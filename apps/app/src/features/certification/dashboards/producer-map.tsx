@@ -2,7 +2,7 @@ import type { Cluster } from '@trace/domain/certification/reports';
 import { useMemo, useState, type ReactNode } from 'react';
 import { MapView } from '~/features/map/map-view';
 import type { MapMarker } from '~/features/map/scene';
-import { t } from '~/i18n/t';
+import { msg, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Text } from '~/ui/text';
 
@@ -10,10 +10,21 @@ interface Props {
   title: string;
   clusters: readonly Cluster[];
   height: number;
+  /** What a chosen circle says, with `name`, `good` and `count`. */
+  sentence?: string;
+  margin?: number;
 }
 
-export function ProducerMap({ title, clusters, height }: Props): ReactNode {
-  const [chosen, choose] = useState<Cluster>();
+export function ProducerMap({
+  title,
+  clusters,
+  height,
+  sentence = msg('{{name}}: {{good}} of {{count}} in good standing.'),
+  margin = 0.01,
+}: Props): ReactNode {
+  const [picked, choose] = useState<Cluster>();
+  // A change of filters brings other figures.
+  const chosen = clusters.find((cluster) => cluster === picked);
   const markers = useMemo(
     () =>
       clusters.map((cluster, index): MapMarker & { onPress: () => void } => ({
@@ -27,10 +38,10 @@ export function ProducerMap({ title, clusters, height }: Props): ReactNode {
   );
   return (
     <Card title={title}>
-      <MapView markers={markers} height={height} label={title} />
+      <MapView markers={markers} height={height} label={title} margin={margin} />
       <Text variant="small" aria-live="polite">
         {chosen
-          ? t('{{name}}: {{good}} of {{count}} in good standing.', {
+          ? t(sentence, {
               name: chosen.name ?? t('No place given'),
               good: chosen.good,
               count: chosen.producers,

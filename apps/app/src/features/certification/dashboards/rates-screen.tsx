@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useOnline } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dotted, formatNumber, formatShare } from '~/i18n/format';
-import { t } from '~/i18n/t';
+import { msg, t } from '~/i18n/t';
 import { Card, Facts } from '~/ui/card';
 import { Bars } from '~/ui/charts/bars';
 import { useListParams, type ListParams } from '~/ui/list-params';
@@ -15,6 +15,7 @@ import { Empty, Online } from '~/ui/states';
 import { Text } from '~/ui/text';
 import { titleOf, useStandards } from '../queries';
 import { DashboardFilters, withFilters } from './filters';
+import { ProducerMap } from './producer-map';
 
 /** Below this, a requirement stands out. */
 const WEAK = 0.8;
@@ -60,11 +61,20 @@ function Rates({
             />
             <Text variant="small">
               {t(
-                "Each producer's last approved inspection of a year counts. A region with fewer than {{count}} producers in a year is left out of every figure.",
+                "Each producer's last approved inspection of a season counts. A region with fewer than {{count}} producers in a season and year is left out of every figure.",
                 { count: SMALLEST_CELL },
               )}
             </Text>
           </Card>
+          {data.clusters.length > 0 && (
+            <ProducerMap
+              title={t('Inspections by region')}
+              clusters={data.clusters}
+              height={300}
+              margin={1}
+              sentence={msg('{{name}}: {{good}} of {{count}} inspections met every requirement.')}
+            />
+          )}
           <Card title={t('Compliance rate by requirement')}>
             <Bars
               bars={data.requirements.map(({ id, code, text, critical, applicable, rate }) => ({

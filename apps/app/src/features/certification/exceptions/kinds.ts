@@ -71,6 +71,12 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
       'A count differed from the cash book by {{difference}} {{currency}}. Go through the payouts with the agent.',
     ),
   },
+  certificate_ended: {
+    title: msg('Certificate ended'),
+    text: msg(
+      'Certificate {{number}} has ended, and purchases still earn its claim. Record the new one or, if there is none, set the members’ statuses in bulk.',
+    ),
+  },
   claims_reworked: {
     title: msg('A supplier corrected its claims'),
     text: msg(

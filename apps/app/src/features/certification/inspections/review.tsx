@@ -35,6 +35,8 @@ export function Review({
   const named = { inspection_id: inspection.id };
   const form = useCommandForm({
     command: approveInspection,
+    // One key approves, so a status must never be chosen already.
+    draft: false,
     defaults: named,
     onSaved: () => (toast(t("{{name}}'s inspection is approved.", { name: producer })), onDone()),
   });

@@ -6,7 +6,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { useState, type ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useListing, useLocal } from '~/data/queries';
-import { FormFailure, saveAction, TextField } from '~/forms/fields';
+import { DraftNotice, FormFailure, saveAction, TextField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { msg, plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
@@ -71,6 +71,7 @@ export function NewRecallScreen(): ReactNode {
   );
   const form = useCommandForm({
     command: issueRecall,
+    draft: { name: 'recall' },
     defaults: { id: useNewId() },
     toData: (values) => ({ ...values, [`${source}_id`]: id }),
     shouldSave: () =>
@@ -87,6 +88,7 @@ export function NewRecallScreen(): ReactNode {
 
   return (
     <Screen kind="form" title={t('Start a recall')} back="/recalls" primary={saveAction(form, t('Recall'))}>
+      <DraftNotice form={form} />
       <Card>
         <Tabs
           value={source}

@@ -4,11 +4,14 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { SelectQueryBuilder } from 'kysely';
 import { dotted, formatQuantity } from '~/i18n/format';
-import { t } from '~/i18n/t';
+import { msg, t } from '~/i18n/t';
 import type { ItemProps } from '~/ui/card';
-import { Badge } from '~/ui/status';
+import { Badge, type StatusLook } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { SHIPMENT_LOOKS } from '../labels';
+
+export const shipmentLook = ({ state, taken_back_at }: Shipment): StatusLook =>
+  taken_back_at ? { ...SHIPMENT_LOOKS.cancelled, label: msg('Taken back') } : SHIPMENT_LOOKS[state];
 
 export type ShipmentRow = Shipment & { partner: string | null };
 
@@ -42,7 +45,7 @@ export const shipmentItem = (shipment: ShipmentRow): ItemProps => ({
   trailing: (
     <>
       <Text variant="strong">{formatQuantity(shipment.qty_g, shipment.unit)}</Text>
-      <Badge {...SHIPMENT_LOOKS[shipment.state]} />
+      <Badge {...shipmentLook(shipment)} />
     </>
   ),
 });

@@ -29,7 +29,7 @@ import { ReasonDialog } from '../reason-dialog';
 import { HoldNotices } from '../recalls/hold-notices';
 import { DisclosureField } from './buyer-fields';
 import { useDeliveryNote } from './delivery-note';
-import { sayDifference, sayPartner, selectShipments, type ShipmentRow } from './shipment-rows';
+import { sayDifference, sayPartner, selectShipments, shipmentLook, type ShipmentRow } from './shipment-rows';
 
 interface Props {
   shipment: ShipmentRow;
@@ -97,12 +97,13 @@ function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
   const [{ can }, sayClaim, deliveryNote] = [useWorkplace(), useClaimWords(), useDeliveryNote()];
   const [open, setOpen] = useState<'accept' | 'refuse' | 'disclose' | 'take_back'>();
   const close = (): void => setOpen(undefined);
-  const { id, direction, state, unit, received_g, delivery_id } = shipment;
+  const { id, direction, state, unit, received_g, delivery_id, taken_back_at } = shipment;
   const isOurs = direction === 'out';
   const lot = useLot(isOurs ? shipment.lot_id : shipment.received_lot_id);
   const awaitsUs = !isOurs && state === 'sent' && can(receiveLot);
   const isLive = state === 'sent' || state === 'received';
-  const isOut = isOurs && lot?.state === 'dispatched' && (state === 'sent' || state === 'refused');
+  const isOut =
+    isOurs && lot?.state === 'dispatched' && (state === 'sent' || state === 'refused') && !taken_back_at;
 
   return (
     <Screen
@@ -145,7 +146,7 @@ function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
       )}
       <Card>
         <Row>
-          <Badge {...SHIPMENT_LOOKS[state]} />
+          <Badge {...shipmentLook(shipment)} />
         </Row>
         <Facts
           facts={[
@@ -158,6 +159,7 @@ function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
             [t('Origin disclosed'), t(DISCLOSURE_LABELS[shipment.disclose])],
             [t('Waybill or vehicle'), shipment.reference],
             [t('Dispatched'), formatMoment(shipment.at)],
+            [t('Back in the seller’s stock'), taken_back_at && formatMoment(taken_back_at)],
           ]}
         />
       </Card>

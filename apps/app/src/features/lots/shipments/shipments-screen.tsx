@@ -16,7 +16,7 @@ import { sortColumn, useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
 import { SHIPMENT_LOOKS } from '../labels';
-import { sayDifference, sayPartner, selectShipments, shipmentItem } from './shipment-rows';
+import { sayDifference, sayPartner, selectShipments, shipmentItem, shipmentLook } from './shipment-rows';
 import { ShipmentDetail } from './shipment-screen';
 
 const SORTS = { sent: 'shipments.at', partner: 'partners.name', quantity: 'shipments.qty_g' } as const;
@@ -57,7 +57,7 @@ export function ShipmentsScreen(): ReactNode {
       listing={listing}
       columns={[
         { title: t('Partner'), sort: 'partner', width: 220, cell: sayPartner },
-        { title: t('State'), width: 115, cell: (row) => <Badge {...SHIPMENT_LOOKS[row.state]} /> },
+        { title: t('State'), width: 115, cell: (row) => <Badge {...shipmentLook(row)} /> },
         {
           title: t('Quantity'),
           sort: 'quantity',

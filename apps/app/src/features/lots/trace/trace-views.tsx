@@ -20,6 +20,7 @@ import { LOT_STATE_LOOKS } from '../labels';
 import type { LotRow } from '../lot-rows';
 import { selectShipments, shipmentItem } from '../shipments/shipment-rows';
 import { ChainDiagram, OriginMap } from './chain-views';
+import { DestinationMap } from './destination-map';
 import { TraceDiagram } from './trace-diagram';
 
 type ShareRow = Omit<ItemProps, 'trailing'> & { id: string; share: number };
@@ -173,6 +174,7 @@ export function Downstream({ lot }: { lot: LotRow }): ReactNode {
         empty={t('Nothing has been made from this lot.')}
       />
       <Buyers lotId={lot.id} lotIds={[...trace.lots.keys()]} />
+      {!isUnsent(lot) && <DestinationMap lotId={lot.id} />}
     </>
   );
 }

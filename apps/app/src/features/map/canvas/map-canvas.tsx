@@ -29,6 +29,7 @@ export default function MapCanvas(props: Props): ReactNode {
     try {
       return new Painter(container.current as HTMLElement, props, (event) => emit(event));
     } catch {
+      emit({ type: 'ready' });
       return null;
     }
   });

@@ -107,6 +107,7 @@ export class Painter {
     map.on('error', () => {
       for (const id of BLANK_LAYERS) if (map.getLayer(id)) map.setLayoutProperty(id, 'visibility', 'visible');
     });
+    map.on('load', () => emit({ type: 'ready' }));
     map.on('dataloading', () => container.setAttribute('aria-busy', 'true'));
     map.on('idle', () => container.setAttribute('aria-busy', 'false'));
   }

@@ -1,0 +1,44 @@
+import { useState, type ReactNode, type SyntheticEvent } from 'react';
+import { View } from 'react-native';
+import type { DayInputProps } from '~/forms/day-field';
+import { useControlStyle } from '~/ui/input';
+import { useColors } from '~/ui/theme';
+
+/** A browser gives a half-typed day as none. An optional field would save that, so the form gets this and refuses it. */
+const UNFINISHED = '0000-00-00';
+
+export function DayPicker({ label, error, value, onChange }: DayInputProps): ReactNode {
+  const [isFocused, setFocused] = useState(false);
+  const [control, colors] = [useControlStyle(error, isFocused), useColors()];
+  function report({ currentTarget: field }: SyntheticEvent<HTMLInputElement>): void {
+    const day = field.validity.badInput ? UNFINISHED : field.value || null;
+    if (day !== (value ?? null)) onChange(day);
+  }
+  return (
+    <View style={control}>
+      <input
+        type="date"
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        // Without it, a year takes six digits.
+        max="9999-12-31"
+        value={value && value !== UNFINISHED ? value : ''}
+        onChange={report}
+        onKeyUp={report}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={{
+          flex: 1,
+          minWidth: 0,
+          alignSelf: 'stretch',
+          padding: 0,
+          border: 0,
+          outline: 0,
+          background: 'none',
+          font: "16px 'IBM Plex Sans', sans-serif",
+          color: value ? colors.ink : colors.muted,
+        }}
+      />
+    </View>
+  );
+}

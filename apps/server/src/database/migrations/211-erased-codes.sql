@@ -1,0 +1,1 @@
+alter table erasures add column code_digest uuid;

@@ -1,0 +1,30 @@
+import { CATALOGUES } from '@trace/domain/locales/catalogues';
+import { translate, type Language } from '@trace/domain/locales/languages';
+import isoCountries from 'i18n-iso-countries';
+
+interface Words {
+  t: (sentence: string, values?: Record<string, string>) => string;
+  figure: (value: number, digits?: number) => string;
+  kg: (value: number) => string;
+  /** Rounded down, so that it never claims more than there is. */
+  percent: (share: number) => string;
+  day: (iso: string) => string;
+  countryName: (code: string) => string;
+}
+
+export function wordsIn(language: Language): Words {
+  const figure: Words['figure'] = (value, digits = 0) =>
+    value.toLocaleString(language, { maximumFractionDigits: digits });
+  return {
+    t: (sentence, values) => translate(CATALOGUES[language], sentence, values),
+    figure,
+    kg: (value) => `${figure(value, 3)} kg`,
+    percent: (share) =>
+      (Math.floor(share * 1000 + 1e-6) / 1000).toLocaleString(language, {
+        style: 'percent',
+        maximumFractionDigits: 1,
+      }),
+    day: (iso) => new Date(iso).toLocaleDateString(language, { dateStyle: 'medium', timeZone: 'UTC' }),
+    countryName: (code) => isoCountries.getName(code, language) ?? code,
+  };
+}
