@@ -1,6 +1,7 @@
 import { dueIfBefore } from '@trace/domain/certification/inspections';
 import { STATUSES, type Status } from '@trace/domain/certification/records';
 import type { Cluster, ImsDashboard } from '@trace/domain/certification/reports';
+import { sum } from '@trace/domain/quantity';
 import { sql } from 'kysely';
 import type { OrgTransaction } from '../database/database.ts';
 import { readScope, type Filters } from './scope.ts';
@@ -14,60 +15,62 @@ const MAX_CLUSTERS = 2000;
 
 /** Statuses and what is due are today's. The season picks purchases, and inspections with their actions. */
 export async function readImsDashboard(tx: OrgTransaction, filters: Filters): Promise<ImsDashboard> {
-  const { today, choices, inSeason, inRegion } = await readScope(tx, filters);
-  const members = sql`producers where deleted_at is null and ${filters.region ? sql`region = ${filters.region}` : sql`true`}`;
+  const { today, choices, own, inSeason, inRegion } = await readScope(tx, filters);
+  const isOfRegion = filters.region ? sql`region = ${filters.region}` : sql`true`;
+  const members = sql`(select * from ${own('producers')} where deleted_at is null and ${isOfRegion}) members`;
+  const place = sql.ref(filters.region ? 'village' : 'region');
 
-  const statuses = await sql<{
-    status: Status;
-    count: number;
-  }>`select status, count(*) from ${members} group by 1`.execute(tx);
+  const tallies = await sql<{ name: string | null; status: Status; count: number }>`
+    select ${place} as name, status, count(*) from ${members} group by 1, 2`.execute(tx);
 
   // A standing under the organization's own rules counts only while it is the producer's latest entry.
   const counts = await sql<Counts>`
     select * from
-      (select count(*) as lapsed from (
-        select producer_id from (
-          select producer_id, standard_id, status, withheld, valid_until, position,
-            max(position) over (partition by producer_id, standard_id) as last_of_standard,
-            max(position) over (partition by producer_id) as last_of_all
-          from standings) entries
-        where position = case when standard_id is null then last_of_all else last_of_standard end
-          and status in ('compliant', 'certified') and (withheld or valid_until < ${today}::date)
-        intersect select id from ${members}) ids) lapsed,
-      (select count(*) as inspections_due from (
-        select id from ${members}
-        except select producer_id from inspections where state <> 'rejected' and date >= ${dueIfBefore(today)}::date) ids) due,
-      (select count(*) as awaiting_review from inspections
+      (select count(*) as lapsed from ${members} where exists (
+        select from ${own('standings', 'held')}
+        where producer_id = members.id and status in ('compliant', 'certified') and (withheld or valid_until < ${today}::date)
+          and not exists (
+            select from ${own('standings')} where producer_id = held.producer_id and position > held.position
+              and (held.standard_id is null or standard_id = held.standard_id)))) lapsed,
+      (select count(*) as inspections_due from ${members} where not exists (
+        select from ${own('inspections')}
+        where producer_id = members.id and state <> 'rejected' and date >= ${dueIfBefore(today)}::date)) due,
+      (select count(*) as awaiting_review from ${own('inspections')}
         where state = 'submitted' and ${inSeason('date')} and ${inRegion('producer_id')}) queue,
-      (select count(*) as open_actions, count(*) filter (where state = 'overdue') as overdue_actions from corrective_actions
+      (select count(*) as open_actions, count(*) filter (where state = 'overdue') as overdue_actions from ${own('corrective_actions')}
         where state <> 'done' and ${inRegion('producer_id')}
-          and ${filters.season ? sql`inspection_id in (select id from inspections where ${inSeason('date')})` : sql`true`}) actions`.execute(
+          and ${filters.season ? sql`inspection_id in (select id from ${own('inspections')} where ${inSeason('date')})` : sql`true`}) actions`.execute(
     tx,
   );
 
   const months = await sql<ImsDashboard['months'][number]>`
-    select to_char(date, 'YYYY-MM') as month, sum(net_g) / 1000 as purchased_kg, round(sum(certified_g)) / 1000 as certified_kg
-    from (
-      select date, sum(net_g::float8) as net_g, sum(net_g * certified_share) as certified_g from purchases
-      where deleted_at is null and ${inSeason('date')} and ${inRegion('producer_id')} group by date) days
-    group by 1 order by 1`.execute(tx);
+    select to_char(date, 'YYYY-MM') as month, sum(net_g)::float8 / 1000 as purchased_kg, round(sum(certified_g))::float8 / 1000 as certified_kg
+    from ${own('purchase_days')} where purchases > 0 and ${inSeason('date')} and ${isOfRegion} group by 1 order by 1`.execute(
+    tx,
+  );
 
-  const clusters = await sql<Cluster>`
-    select name, avg(lng) as lng, avg(lat) as lat, count(*) as producers, count(*) filter (where status in ('compliant', 'certified')) as good
-    from (select distinct on (producer_id) producer_id, (west + east) / 2 as lng, (south + north) / 2 as lat
-      from plots where deleted_at is null order by producer_id, id) places
-    join (select id, status, ${sql.ref(filters.region ? 'village' : 'region')} as name from ${members}) member on member.id = producer_id
-    group by name order by producers desc limit ${MAX_CLUSTERS}`.execute(tx);
+  const places = await sql<Pick<Cluster, 'name' | 'lng' | 'lat'>>`
+    select ${place} as name, avg(west + east) / 2 as lng, avg(south + north) / 2 as lat
+    from ${own('plots')} join ${members} on members.id = producer_id
+    where plots.deleted_at is null group by 1 order by count(*) desc limit ${MAX_CLUSTERS}`.execute(tx);
 
-  const countOf = (status: Status): number => statuses.rows.find((row) => row.status === status)?.count ?? 0;
+  const byPlace = Map.groupBy(tallies.rows, ({ name }) => name);
+  const countOf = (statuses: readonly Status[], among = tallies.rows): number =>
+    sum(among, ({ status, count }) => (statuses.includes(status) ? count : 0));
   return {
     ...choices,
     ...(counts.rows[0] as Counts),
-    statuses: Object.fromEntries(STATUSES.map((status) => [status, countOf(status)])) as Record<
+    statuses: Object.fromEntries(STATUSES.map((status) => [status, countOf([status])])) as Record<
       Status,
       number
     >,
     months: months.rows,
-    clusters: clusters.rows,
+    clusters: places.rows.map(({ name, lng, lat }) => ({
+      name,
+      lng,
+      lat,
+      producers: countOf(STATUSES, byPlace.get(name)),
+      good: countOf(['compliant', 'certified'], byPlace.get(name)),
+    })),
   };
 }

@@ -13,19 +13,19 @@ export async function reconcile(
   season?: string,
   family?: string,
 ): Promise<Reconciliation> {
-  const { org, starts, ends } = await readScope(tx, { season });
+  const { org, own, starts, ends } = await readScope(tx, { season });
   const share = family ? sql`coalesce((claims ->> ${family})::float8, 0)` : sql`certified_share`;
   const from = sql`(${starts}::date::timestamp at time zone ${org.time_zone})`;
   const until = sql`((${ends}::date + 1)::timestamp at time zone ${org.time_zone})`;
   const { rows } = await sql<Record<keyof Reconciliation, number | null>>`
-    with held as materialized (
+    with held as not materialized (
       select lots.id, made_at, made_by, qty_g, remaining_g, ${share} * coalesce(density, 1) as weight
-      from lots join commodities on commodities.id = commodity_id where ${share} > 0),
+      from ${own('lots')} join ${own('commodities')} on commodities.id = commodity_id where ${share} > 0),
     moves as (
       select made_at as at, case when made_by in ('purchase', 'intake', 'receipt') then 'in' else 'inner' end as way, qty_g * weight as grams from held
       union all
       select at, case when kind in ('dispatch', 'cancel') then 'out' else 'inner' end, -drawn_g * weight
-      from lot_events join held on held.id = lot_id where drawn_g <> 0)
+      from ${own('lot_events')} join held on held.id = lot_id where drawn_g <> 0)
     select sum(grams) filter (where at < ${from}) as opening,
       sum(grams) filter (where at >= ${from} and at < ${until} and way = 'in') as "in",
       -sum(grams) filter (where at >= ${from} and at < ${until} and way = 'out') as "out",

@@ -6,7 +6,7 @@ import { refuse } from '@trace/domain/refusals';
 import { periodsOffered, periodWithKey } from '@trace/domain/seasons/periods';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
-import type { OrgTransaction } from '../database/database.ts';
+import { ownRows, type OrgTransaction } from '../database/database.ts';
 
 export const filtersSchema = z.object({
   season: input.code.optional().describe("A season's id, or a calendar year. All time by default."),
@@ -21,6 +21,7 @@ export interface Scope {
   starts: string;
   ends: string;
   choices: Choices;
+  own: (table: string, alias?: string) => RawBuilder<unknown>;
   inSeason: (column: string) => RawBuilder<boolean>;
   /** Takes a column that holds a producer's id. */
   inRegion: (column: string) => RawBuilder<boolean>;
@@ -29,7 +30,9 @@ export interface Scope {
 export async function readScope(tx: OrgTransaction, { season, region }: Filters): Promise<Scope> {
   const org = await tx.selectFrom('organizations').selectAll().executeTakeFirstOrThrow();
   const seasons = await tx.selectFrom('seasons').selectAll().execute();
-  const regions = await tx.selectFrom('producers').select('region').distinct().orderBy('region').execute();
+  const own: Scope['own'] = (table, alias) => ownRows(org.id, table, alias);
+  const { rows: regions } = await sql<{ region: string | null }>`
+    select distinct region from ${own('producers')} order by region`.execute(tx);
   const today = dayIn(org.time_zone, new Date().toISOString());
   const { starts, ends } = season
     ? (periodWithKey(seasons, season) ?? refuse('no_such_record'))
@@ -40,9 +43,12 @@ export async function readScope(tx: OrgTransaction, { season, region }: Filters)
     starts,
     ends,
     choices: { seasons: periodsOffered(seasons, today), regions: regions.flatMap((row) => row.region ?? []) },
+    own,
     inSeason: (column) =>
       season ? sql`${sql.ref(column)} between ${starts}::date and ${ends}::date` : sql`true`,
     inRegion: (column) =>
-      region ? sql`${sql.ref(column)} in (select id from producers where region = ${region})` : sql`true`,
+      region
+        ? sql`${sql.ref(column)} in (select id from ${own('producers')} where region = ${region})`
+        : sql`true`,
   };
 }

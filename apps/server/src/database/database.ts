@@ -18,9 +18,12 @@ export async function openDatabase(options: {
   return new Kysely<Tables>({ dialect: url ? hostedDialect(url, log) : await embeddedDialect(dataDir) });
 }
 
-/** Both settings end with the transaction, so a pooled connection carries nothing to the next request. */
+/**
+ * The settings end with the transaction, so a pooled connection carries nothing to the next request.
+ * Compiling a query takes longer than any of a request's should run.
+ */
 export async function enterOrg(tx: OrgTransaction, orgId: string): Promise<void> {
-  await sql`select set_config('role', 'trace_app', true), set_config('app.org_id', ${orgId}, true)`.execute(
+  await sql`select set_config('role', 'trace_app', true), set_config('app.org_id', ${orgId}, true), set_config('jit', 'off', true)`.execute(
     tx,
   );
 }
@@ -52,6 +55,10 @@ export function readOrg<Result>(
       return work(tx);
     });
 }
+
+/** For a query that reads many rows. Told the organization, Postgres checks row-level security once and not for each. */
+export const ownRows = (orgId: string, table: string, alias = table): RawBuilder<unknown> =>
+  sql`(select * from ${sql.table(table)} where org_id = ${orgId}) ${sql.id(alias)}`;
 
 /** A JSON parameter. Left to the drivers, an array would be sent as a Postgres array. */
 export const json = <Value>(value: Value): RawBuilder<Value> => sql`${JSON.stringify(value)}::text::jsonb`;

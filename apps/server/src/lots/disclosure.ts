@@ -23,8 +23,9 @@ export function sharesByDisclosure(
 ): [number, FirstLot['shares']][] {
   const all = originShares(graph, root);
   function sharesAt(level: Disclosure): Map<number, number> {
-    const open = new Map([...graph].filter(([, node]) => rankOf(node.disclose) >= rankOf(level)));
-    return open.size === graph.size ? all : originShares(open, root);
+    const isOpen = ({ disclose }: Disclosing): boolean => !disclose || rankOf(disclose) >= rankOf(level);
+    if (graph.values().every(isOpen)) return all;
+    return originShares(new Map(graph.entries().filter(([, node]) => isOpen(node))), root);
   }
   const [plots, producers] = [sharesAt('plots'), sharesAt('producers')];
   return [...all].map(([key, region]) => [

@@ -12,7 +12,7 @@ const querystring = filtersSchema.extend({
 });
 
 async function readIncome(tx: OrgTransaction, query: z.output<typeof querystring>): Promise<IncomeDashboard> {
-  const { choices, inSeason, inRegion } = await readScope(tx, query);
+  const { choices, own, inSeason, inRegion } = await readScope(tx, query);
   const commodity_id =
     query.commodity ??
     (
@@ -25,30 +25,33 @@ async function readIncome(tx: OrgTransaction, query: z.output<typeof querystring
     )?.commodity_id ??
     null;
 
+  // A grade's own price comes before the one for all grades.
+  const reference = sql`case when graded.grade is null then plain.reference else graded.reference end`;
   const { rows } = await sql<IncomeRow>`
-    with days as (
-      select date, grade, currency, (
-        select reference_per_kg from prices
-        where deleted_at is null and commodity_id = ${commodity_id} and currency = bought.currency and valid_from <= date
-          and (grade is null or lower(grade) = lower(bought.grade))
-        order by grade is null, valid_from desc limit 1)::float8 as reference
-      from (select distinct date, grade, currency from purchases where commodity_id = ${commodity_id}) bought
+    with listed as (
+      select currency, lower(grade) as grade, valid_from, reference_per_kg::float8 as reference,
+        lead(valid_from, 1, 'infinity') over (partition by currency, lower(grade) order by valid_from) as valid_until
+      from ${own('prices')} where deleted_at is null and commodity_id = ${commodity_id}
     ), sold as (
-      select producer_id, purchases.currency, sum(net_g / 1000.0::float8) as kg, sum(net_g / 1000.0::float8 * price_per_kg::float8) as cost,
-        sum(net_g * reference) as referenced, sum(net_g) filter (where reference is not null) as referenced_g,
-        sum(greatest(paid_on - purchases.date, 0)) filter (where paid) as days, count(paid_on) as paid
-      from purchases join days on (days.date, coalesce(days.grade, ''), days.currency) = (purchases.date, coalesce(purchases.grade, ''), purchases.currency)
-      where commodity_id = ${commodity_id} and ${inSeason('purchases.date')} and ${inRegion('producer_id')} group by 1, 2
+      select producer_id, purchases.currency, sum(net_g::float8) / 1000 as kg, sum(net_g * price_per_kg)::float8 / 1000 as cost,
+        sum(net_g * ${reference}) as referenced, sum(net_g::float8) filter (where ${reference} is not null) as referenced_g,
+        sum(greatest(paid_on - date, 0)) filter (where paid) as days, count(paid_on) as paid
+      from ${own('purchases')}
+      left join listed graded on (graded.currency, graded.grade) = (purchases.currency, lower(purchases.grade))
+        and date >= graded.valid_from and date < graded.valid_until
+      left join listed plain on plain.currency = purchases.currency and plain.grade is null
+        and date >= plain.valid_from and date < plain.valid_until
+      where commodity_id = ${commodity_id} and ${inSeason('date')} and ${inRegion('producer_id')} group by 1, 2
     ), extra as (
       select producer_id, payments.currency, sum(payments.amount)::float8 as premium
-      from payments join premiums on premiums.id = premium_id
+      from ${own('payments')} join ${own('premiums')} on premiums.id = premium_id
       where commodity_id = ${commodity_id} and ${query.season ? sql`season = ${query.season}` : sql`true`} group by 1, 2
     ), land as (
-      select producer_id, sum(area_ha) as ha from plots where deleted_at is null and commodity_id = ${commodity_id} group by 1
+      select producer_id, sum(area_ha) as ha from ${own('plots')} where deleted_at is null and commodity_id = ${commodity_id} group by 1
     ), households as (
       select sold.*, coalesce(premium, 0) as premium, ha, region, gender,
-        case when producer_id in (select producer_id from participants where deleted_at is null and project_id = ${query.project ?? null}) then 'in' else 'out' end as project
-      from sold left join extra using (producer_id, currency) left join land using (producer_id) join producers on producers.id = producer_id
+        case when producer_id in (select producer_id from ${own('participants')} where deleted_at is null and project_id = ${query.project ?? null}) then 'in' else 'out' end as project
+      from sold left join extra using (producer_id, currency) left join land using (producer_id) join ${own('producers')} on producers.id = producer_id
     )
     select case when grouping(region) = 0 then 'region' when grouping(gender) = 0 then 'gender' when grouping(project) = 0 then 'project' else 'all' end as split,
       coalesce(region, gender, project) as "group", currency, count(*) as households, sum(kg) as kg, sum(cost) / sum(kg) as price_per_kg,

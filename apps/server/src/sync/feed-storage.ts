@@ -81,6 +81,20 @@ export class FeedStorage implements Storage {
     return JSON.parse(rows[0]?.found ?? '[]') as AnyRow[];
   }
 
+  async loadLotsAhead(orgId: string, lotIds: string[]): Promise<string[]> {
+    await this.enter(orgId);
+    const { rows } = await sql<{ id: string }>`
+      with recursive reached (id) as (
+        select unnest(${lotIds}::uuid[])
+        union
+        select made::uuid from reached, lateral (
+          select linked_lot_ids from lot_events
+          where org_id = ${orgId} and lot_id = reached.id and kind in ('transform_in', 'split') offset 0
+        ) event, jsonb_array_elements_text(linked_lot_ids) made)
+      select id from reached`.execute(this.tx);
+    return rows.map(({ id }) => id);
+  }
+
   nextLotSerial(): string {
     return lotSerial(SERVER_PREFIX, ++this.#lotSerial);
   }

@@ -76,14 +76,20 @@ export async function traceUpstream(db: LocalDb, lotId: string): Promise<LocalTr
   return { lots, links, shares };
 }
 
-export async function traceDownstream(db: LocalDb, lotId: string): Promise<LocalTrace> {
-  const lots = await readLots(
+const STEP_AHEAD = sql`
+  select made.value from reached cross join lot_events event on event.lot_id = reached.id, json_each(event.linked_lot_ids) made
+  where event.kind in ('transform_in', 'split')`;
+
+export async function lotsAhead(db: LocalDb, lotIds: string[]): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    with recursive reached (id) as (select value from json_each(${lotIds}) union ${STEP_AHEAD}) select id from reached`.execute(
     db,
-    lotId,
-    sql`
-    select made.value from reached cross join lot_events event on event.lot_id = reached.id, json_each(event.linked_lot_ids) made
-    where event.kind in ('transform_in', 'split')`,
   );
+  return rows.map(({ id }) => id);
+}
+
+export async function traceDownstream(db: LocalDb, lotId: string): Promise<LocalTrace> {
+  const lots = await readLots(db, lotId, STEP_AHEAD);
   const shares = downstreamShares(graphOf(lots), lotId);
   const whole_g = lots.get(lotId)?.qty_g ?? 1;
   const links = [...shares.keys()].flatMap((id) =>

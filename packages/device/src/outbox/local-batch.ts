@@ -5,6 +5,7 @@ import { lotSerial } from '@trace/domain/lots/label';
 import type { AnyRow, RecordType } from '@trace/domain/records/record-type';
 import { refuse, statusOf, type Problem } from '@trace/domain/refusals';
 import { WAITING } from '@trace/domain/sync/protocol';
+import { lotsAhead } from '../lots/trace.ts';
 import { loadRows, putPending } from '../storage/replica.ts';
 import { readSettings, writeSettings, type Settings } from '../storage/settings.ts';
 import type { LocalDb } from '../storage/tables.ts';
@@ -49,6 +50,10 @@ export class LocalBatch implements Storage {
 
   load(_: string, record: RecordType, column: string, values: string[]): Promise<AnyRow[]> {
     return loadRows(this.#db, record, column, values);
+  }
+
+  loadLotsAhead(_: string, lotIds: string[]): Promise<string[]> {
+    return lotsAhead(this.#db, lotIds);
   }
 
   nextLotSerial(): string {

@@ -48,6 +48,10 @@ export class WorkspaceView implements View {
     return this.where(record, 'org_id', this.orgId);
   }
 
+  lotsAhead(lotId: string): readonly string[] {
+    return this.workspace.lotsAhead(this.orgId, lotId);
+  }
+
   abroad(orgId: string | null | undefined): View | undefined {
     return this.reaches(orgId) ? new WorkspaceView(this.workspace, orgId) : undefined;
   }

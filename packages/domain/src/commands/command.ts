@@ -22,6 +22,8 @@ export interface View {
   ): Row<R>[];
   /** For small tables only. */
   all<R extends RecordType>(record: R): Row<R>[];
+  /** A hint for reading ahead: roughly, the stored lots that contain this one. Nothing may be decided by it. */
+  lotsAhead(lotId: string): readonly string[];
   /** Another organization's records. A device holds none, so there the command does only its own half. */
   abroad(orgId: string | null | undefined): View | undefined;
 }

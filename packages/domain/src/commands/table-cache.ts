@@ -76,7 +76,7 @@ export class TableCache {
   }
 }
 
-function addTo<Key>(sets: Map<Key, Set<string>>, key: Key, value: string): void {
+export function addTo<Key>(sets: Map<Key, Set<string>>, key: Key, value: string): void {
   const set = sets.get(key);
   if (set) set.add(value);
   else sets.set(key, new Set([value]));

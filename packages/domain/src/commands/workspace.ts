@@ -1,5 +1,5 @@
 import type { AnyRow, RecordType } from '../records/record-type.ts';
-import { TableCache } from './table-cache.ts';
+import { addTo, TableCache } from './table-cache.ts';
 
 /** What a workspace needs from the database under it. */
 export interface Storage {
@@ -8,6 +8,8 @@ export interface Storage {
   readonly side: 'server' | 'device';
   /** The rows whose column holds one of the values. The column `org_id` asks for the whole table. */
   load(orgId: string, record: RecordType, column: string, values: string[]): Promise<AnyRow[]>;
+  /** The organization's lots that were made from any of these, however many steps later. */
+  loadLotsAhead(orgId: string, lotIds: string[]): Promise<string[]>;
   /** The prefix and running number of a lot code that no other device can make. */
   nextLotSerial(): string;
 }
@@ -25,6 +27,8 @@ export interface TableWrites {
 export class Workspace {
   readonly storage: Storage;
   readonly #caches = new Map<string, Map<RecordType, TableCache>>();
+  readonly #lotsAhead = new Map<string, readonly string[]>();
+  readonly #missesAhead = new Map<string, Set<string>>();
 
   constructor(storage: Storage) {
     this.storage = storage;
@@ -38,6 +42,12 @@ export class Workspace {
     return cache;
   }
 
+  lotsAhead(orgId: string, lotId: string): readonly string[] {
+    const known = this.#lotsAhead.get(lotId);
+    if (!known) addTo(this.#missesAhead, orgId, lotId);
+    return known ?? [];
+  }
+
   /** Every organization that has been read or asked for. */
   get orgIds(): string[] {
     return [...this.#caches.keys()];
@@ -47,7 +57,7 @@ export class Workspace {
     for (const tables of this.#caches.values()) {
       for (const cache of tables.values()) if (cache.misses.size > 0) return true;
     }
-    return false;
+    return this.#missesAhead.size > 0;
   }
 
   /** Loads all that was asked for in vain, with one query per table and column. */
@@ -61,6 +71,11 @@ export class Workspace {
         cache.misses.clear();
       }
     }
+    for (const [orgId, lotIds] of this.#missesAhead) {
+      const ahead = await this.storage.loadLotsAhead(orgId, [...lotIds]);
+      for (const id of lotIds) this.#lotsAhead.set(id, ahead);
+    }
+    this.#missesAhead.clear();
   }
 
   writes(): TableWrites[] {

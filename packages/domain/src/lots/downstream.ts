@@ -11,6 +11,16 @@ export interface Downstream {
 
 const START = 'start';
 
+/** Without this, each blend of a silo that is topped up all season would cost another round of loading. */
+function readAhead(view: View, lotIds: readonly string[]): void {
+  for (const ahead of new Set(lotIds.map((id) => view.lotsAhead(id)))) {
+    for (const id of ahead) {
+      view.get(lots, id);
+      view.where(lotEvents, 'lot_id', id);
+    }
+  }
+}
+
 /**
  * Follows goods forwards, on the server through every organization that got any. Each row's `org_id` says whose
  * it is. A device gets as far as its own gate.
@@ -21,6 +31,7 @@ export function walkDownstream(view: View, lotIds: readonly string[]): Downstrea
   const next = new Map<string, TraceNode<string>>([[START, { parents: [...holders.keys()], weights: [] }]]);
   const shipped: Shipment[] = [];
 
+  readAhead(view, lotIds);
   for (const [id, holder] of holders) {
     const lot = holder.get(lots, id);
     if (lot) found.set(id, lot);
@@ -38,6 +49,7 @@ export function walkDownstream(view: View, lotIds: readonly string[]): Downstrea
       const theirs = buyer?.get(shipments, sent.id);
       shipped.push(sent, ...(theirs ? [theirs] : []));
       if (!buyer || !theirs?.received_lot_id) continue;
+      readAhead(buyer, [theirs.received_lot_id]);
       children.push(theirs.received_lot_id);
       holders.set(theirs.received_lot_id, buyer);
     }
