@@ -351,6 +351,36 @@ test('the IMS figures and the reconciliation equal sums worked out by hand', asy
   ).toEqual({ opening: 70, in: 130, out: 40, lost: 15, closing: 145 });
 });
 
+test("the dashboard's volumes follow a corrected purchase, and a producer to another region", async () => {
+  const coop = await server.cooperative();
+  const [aya, kofi] = [
+    await coop.addProducer('Aya', 'compliant'),
+    await coop.addProducer('Kofi', undefined, { region: 'Gôh' }),
+  ];
+  async function volumes() {
+    const asked = ['Nawa', 'Gôh'].map((region) => coop.api.get(`/api/dashboards/ims?region=${region}`));
+    return (await Promise.all(asked)).map(({ months }) =>
+      months.flatMap((month: any) => [month.certified_kg, month.purchased_kg]),
+    );
+  }
+  const { id } = await coop.api.apply('purchase.record', coop.purchase(aya, 100));
+  await coop.buy(aya, 30.5);
+  expect(await volumes()).toEqual([[130.5, 130.5], []]);
+  await coop.api.apply('purchase.correct', {
+    purchase_id: id,
+    producer_id: kofi,
+    net_kg: 80,
+    reason: 'Wrong card',
+  });
+  expect(await volumes()).toEqual([
+    [30.5, 30.5],
+    [0, 80],
+  ]);
+  const { version } = await coop.api.get(`/api/producers/${aya}`);
+  await coop.api.apply('producer.update', { id: aya, base_version: version, region: 'Gôh' });
+  expect(await volumes()).toEqual([[], [30.5, 110.5]]);
+});
+
 test("a standard setter's rates leave small cells out of the totals too", async () => {
   const author = await server.createOrg({ type: 'standard_body' });
   const standard = await publishStandard(author);

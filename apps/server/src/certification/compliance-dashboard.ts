@@ -2,8 +2,8 @@ import { SMALLEST_CELL, type ComplianceDashboard } from '@trace/domain/certifica
 import { sum } from '@trace/domain/quantity';
 import { refuse } from '@trace/domain/refusals';
 import { calendarYear, type Period } from '@trace/domain/seasons/periods';
-import { sql } from 'kysely';
-import { readOrg, type Database, type OrgTransaction } from '../database/database.ts';
+import { sql, type RawBuilder } from 'kysely';
+import { ownRows, readOrg, type Database, type OrgTransaction } from '../database/database.ts';
 import { onGrid } from '../lots/region-marks.ts';
 import type { Caller } from '../sign-in/credentials.ts';
 import { liveShares } from './evidence.ts';
@@ -28,30 +28,39 @@ interface Spread {
   lat: number;
 }
 
+/** Enough producers to find a region's middle on a coarse grid. */
+const PLACED_BY = 200;
+
 async function readFigures(
   tx: OrgTransaction,
+  orgId: string,
   standardId: string,
 ): Promise<{ counts: Count[]; seasons: Period[]; spreads: Spread[] }> {
+  const own = (table: string): RawBuilder<unknown> => ownRows(orgId, table);
+  const year = sql`date_part('year', date)::int::text`;
+  // Inspections with the same outcome are counted before their lists are opened.
   const counts = await sql<Count>`
-    with latest as materialized (
-      select distinct on (producer_id, season) to_char(date, 'YYYY') as year,
-        coalesce((select min(name) from seasons where deleted_at is null and date between starts and ends), to_char(date, 'YYYY')) as season,
-        region, failed_ids, skipped_ids
-      from inspections i join producers on producers.id = producer_id
+    with latest as (
+      select distinct on (producer_id, season) producer_id, ${year} as year, coalesce(seasons.name, ${year}) collate "C" as season, failed_ids, skipped_ids
+      from ${own('inspections')} left join ${own('seasons')} on seasons.deleted_at is null and date between starts and ends
       where standard_id = ${standardId} and state = 'approved' and answer_count > 0
-      order by producer_id, season, date desc, i.updated_at desc)
-    select year, season, region, 'all' as key, count(*) from latest group by 1, 2, 3
-    union all select year, season, region, 'flawless', count(*) from latest where failed_ids = '[]' group by 1, 2, 3
-    union all select year, season, region, 'no ' || id, count(*) from latest, jsonb_array_elements_text(failed_ids) id group by 1, 2, 3, id
-    union all select year, season, region, 'na ' || id, count(*) from latest, jsonb_array_elements_text(skipped_ids) id group by 1, 2, 3, id`.execute(
-    tx,
-  );
+      order by producer_id, season, date desc, inspections.updated_at desc),
+    alike as materialized (
+      select year, season, region, failed_ids, skipped_ids, count(*)
+      from latest join ${own('producers')} on producers.id = producer_id group by 1, 2, 3, 4, 5)
+    select year, season, region, key, sum(count)::bigint as count from alike, lateral (
+      select 'all' union all select 'flawless' where failed_ids = '[]'
+      union all select 'no ' || jsonb_array_elements_text(failed_ids)
+      union all select 'na ' || jsonb_array_elements_text(skipped_ids)) keys (key)
+    group by 1, 2, 3, 4`.execute(tx);
   const seasons = await sql<Period>`
     select name as key, null as id, name, starts, ends from seasons where deleted_at is null`.execute(tx);
   const spreads = await sql<Spread>`
-    select region, count(*) as mapped, sum(lng) as lng, sum(lat) as lat
-    from (select producer_id, avg(west) as lng, avg(south) as lat from plots where deleted_at is null group by 1) places
-    join producers on producers.id = producer_id where region is not null group by 1`.execute(tx);
+    select region, spread.* from (select distinct region from ${own('producers')}) regions, lateral (
+      select count(*) as mapped, coalesce(sum(west), 0) as lng, coalesce(sum(south), 0) as lat from (
+        select west, south from ${own('producers')}, lateral (
+          select west, south from ${own('plots')} where producer_id = producers.id and deleted_at is null limit 1) plot
+        where region = regions.region limit ${PLACED_BY}) placed) spread`.execute(tx);
   return { counts: counts.rows, seasons: seasons.rows, spreads: spreads.rows };
 }
 
@@ -81,7 +90,7 @@ function periodsOf(cells: Cell[], seasons: Period[]): Period[] {
   return [...new Map([...named, ...years.map(calendarYear)].map((each) => [each.key, each])).values()];
 }
 
-/** A region's place comes from all of its mapped producers whatever the filters, and only if they are many. */
+/** A region's place comes from its mapped producers whatever the filters, and only if they are many. */
 function marksOf(cells: Cell[], spreads: Spread[]): ComplianceDashboard['clusters'] {
   return [...Map.groupBy(cells, ({ region }) => region)].flatMap(([name, own]) => {
     const parts = spreads.filter(({ region }) => region === name);
@@ -122,7 +131,7 @@ export async function readComplianceDashboard(
 
   const shared = [];
   for (const { from_org_id } of await liveShares(db, caller, 'standard_stats'))
-    shared.push(await readOrg(db, from_org_id, (tx) => readFigures(tx, standardId)));
+    shared.push(await readOrg(db, from_org_id, (tx) => readFigures(tx, from_org_id, standardId)));
   const large = cellsOf(shared.flatMap(({ counts }) => counts)).filter(
     (cell) => countIn(cell, 'all') >= SMALLEST_CELL,
   );

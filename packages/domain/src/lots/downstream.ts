@@ -12,12 +12,14 @@ export interface Downstream {
 const START = 'start';
 
 /** Without this, each blend of a silo that is topped up all season would cost another round of loading. */
-function readAhead(view: View, lotIds: readonly string[]): void {
-  for (const ahead of new Set(lotIds.map((id) => view.lotsAhead(id)))) {
-    for (const id of ahead) {
-      view.get(lots, id);
-      view.where(lotEvents, 'lot_id', id);
-    }
+function readAhead(view: View, lotId: string, done: Set<unknown>): void {
+  // Lots that were asked about together share one list.
+  const ahead = view.lotsAhead(lotId);
+  if (done.has(ahead)) return;
+  done.add(ahead);
+  for (const id of ahead) {
+    view.get(lots, id);
+    view.where(lotEvents, 'lot_id', id);
   }
 }
 
@@ -31,7 +33,8 @@ export function walkDownstream(view: View, lotIds: readonly string[]): Downstrea
   const next = new Map<string, TraceNode<string>>([[START, { parents: [...holders.keys()], weights: [] }]]);
   const shipped: Shipment[] = [];
 
-  readAhead(view, lotIds);
+  const readLists = new Set();
+  for (const id of lotIds) readAhead(view, id, readLists);
   for (const [id, holder] of holders) {
     const lot = holder.get(lots, id);
     if (lot) found.set(id, lot);
@@ -49,7 +52,7 @@ export function walkDownstream(view: View, lotIds: readonly string[]): Downstrea
       const theirs = buyer?.get(shipments, sent.id);
       shipped.push(sent, ...(theirs ? [theirs] : []));
       if (!buyer || !theirs?.received_lot_id) continue;
-      readAhead(buyer, [theirs.received_lot_id]);
+      readAhead(buyer, theirs.received_lot_id, readLists);
       children.push(theirs.received_lot_id);
       holders.set(theirs.received_lot_id, buyer);
     }

@@ -1,6 +1,8 @@
 -- Without this, no query under row-level security may use a second core.
 alter function current_org parallel safe;
 
+create index on producers (org_id, region);
+
 -- Each day's purchases added up by the producer's region, so that a dashboard need not read them. Triggers keep it.
 create table purchase_days (
   org_id uuid not null,
