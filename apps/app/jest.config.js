@@ -8,7 +8,11 @@ const forPlatform = (platform) => {
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     // Many dependencies ship only ES modules, so all but the test tools are transformed.
     transformIgnorePatterns: ['/node_modules/(@?babel|@?jest[^/]*|react|react-reconciler)/'],
-    moduleNameMapper: { ...preset.moduleNameMapper, '^~/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^~/(.*)$': '<rootDir>/src/$1',
+      '^write-excel-file/universal$': '<rootDir>/src/platform/write-xlsx.ts',
+    },
     setupFilesAfterEnv: ['<rootDir>/src/testing/native-modules.ts'],
   };
 };

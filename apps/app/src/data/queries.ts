@@ -33,7 +33,14 @@ export interface Listing<Row> {
   rows: Row[] | undefined;
   total: number | undefined;
   showMore: () => void;
+  read?: (limit: number) => Promise<Row[]>;
 }
+
+/** Reads every row of a listing, also those that are not shown yet. */
+export const allOf =
+  <Row>({ read, rows = [] }: Listing<Row>) =>
+  async (): Promise<Row[]> =>
+    read?.(Number.MAX_SAFE_INTEGER) ?? rows;
 
 export interface LocalListing<Row> extends Listing<Row> {
   /** Reads as far as a caller needs, apart from what is shown. */

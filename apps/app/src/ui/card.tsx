@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, type Action } from './button';
+import { Button, IconButton, type Action } from './button';
 import { Icon, type Glyph } from './icon';
 import { Column, Row, useWidth } from './layout';
 import { Heading, Text } from './text';
@@ -11,19 +11,22 @@ import { Touchable } from './touchable';
 interface CardProps {
   title?: string;
   action?: Action | false;
+  /** A lesser action, shown as its icon. */
+  tool?: (Action & { icon: Glyph }) | false;
   /** For rows that run from edge to edge, with a hairline between them. */
   list?: boolean;
   children: ReactNode;
 }
 
-export function Card({ title, action, list, children }: CardProps): ReactNode {
+export function Card({ title, action, tool, list, children }: CardProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.card}>
       {title ? (
         <Row justify="space-between" style={styles.header}>
-          <Heading style={styles.shrink}>{title}</Heading>
+          <Heading style={styles.grow}>{title}</Heading>
           {action && <Button kind="quiet" {...action} />}
+          {tool && <IconButton {...tool} label={`${tool.label}: ${title}`} color="primary" />}
         </Row>
       ) : null}
       {list ? (
@@ -179,6 +182,5 @@ const useStyles = makeStyles((colors) => ({
   selected: { backgroundColor: colors.primarySoft },
   facts: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: FACT_GAP },
   tile: { flexGrow: 1, gap: 4, padding: 16 },
-  shrink: { flexShrink: 1 },
   grow: { flex: 1 },
 }));

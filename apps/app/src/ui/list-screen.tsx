@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Download from 'lucide-react-native/icons/download';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { LocalListing } from '~/data/queries';
-import { ExportDialog, type ExportedRecords } from '~/features/files/export-dialog';
+import { useDevice } from '~/data/device';
+import { allOf } from '~/data/queries';
+import { exportRecords, exportRows, type Cells, type ExportedRecords } from '~/features/files/exported';
 import { t } from '~/i18n/t';
 import type { Action, Actions } from './button';
 import type { Option } from './choice';
@@ -17,6 +17,7 @@ import { OptionsDialog } from './picker';
 import { PaneContext, Screen } from './screen';
 import { Empty, type EmptyProps } from './states';
 import { Table, type TableProps } from './table';
+import { cellsOf } from './table-cells';
 import { Text } from './text';
 import { makeStyles, radius, useLayout } from './theme';
 import { Touchable } from './touchable';
@@ -82,6 +83,8 @@ interface Props<Row> extends Pick<TableProps<Row>, 'listing' | 'columns' | 'item
   onOpen?: (row: Row) => void;
   /** Exports whole records, which can be imported again, in place of the columns shown. */
   records?: ExportedRecords;
+  /** Exports these cells in place of the columns shown. */
+  exported?: (row: Row) => Cells;
 }
 
 /** A searchable, filterable list of records, with the open one beside it on a wide screen. */
@@ -99,6 +102,7 @@ export function ListScreen<Row extends { id: string }>({
   detail,
   onOpen,
   records,
+  exported,
   ...table
 }: Props<Row>): ReactNode {
   const [styles, { isWide, hasPanes }] = [useStyles(), useLayout()];
@@ -107,13 +111,12 @@ export function ListScreen<Row extends { id: string }>({
   const openId = hasPanes && detail ? params.values.open : undefined;
   const openRow = (row: Row): void =>
     hasPanes && detail ? params.set({ open: row.id }) : router.push(href?.(row) ?? '');
-  const { total, rows = [], read } = table.listing as Props<Row>['listing'] & Partial<LocalListing<Row>>;
-  const [isExporting, setExporting] = useState(false);
-  const exportAll = Boolean(total) && {
-    label: t('Export'),
-    icon: Download,
-    onPress: () => setExporting(true),
-  };
+  const [{ db }, { total }, readAll] = [useDevice(), table.listing, allOf(table.listing)];
+  const exportAll =
+    Boolean(total) &&
+    (records
+      ? exportRecords(title, db, records, readAll)
+      : exportRows(title, readAll, exported ?? ((row) => cellsOf(table.columns, row))));
 
   const chips = filters.map(
     (filter) => filter && <FilterChip key={filter.name} {...filter} params={params} />,
@@ -167,14 +170,6 @@ export function ListScreen<Row extends { id: string }>({
           }
         />
       </Screen>
-      {isExporting && (
-        <ExportDialog
-          {...{ title, records }}
-          columns={table.columns.filter((column) => column !== false)}
-          readRows={async () => read?.(Number.MAX_SAFE_INTEGER) ?? rows}
-          onClose={() => setExporting(false)}
-        />
-      )}
       {openId && (
         <View key={openId} style={styles.pane}>
           <PaneContext value={() => params.set({ open: undefined })}>{detail?.(openId)}</PaneContext>

@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
+import type { Value } from '@trace/formats/exports/grid';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import type { Listing } from '~/data/queries';
+import type { Cells } from '~/features/files/exported';
 import { t } from '~/i18n/t';
 import { Item, type ItemProps } from './card';
 import { Icon } from './icon';
@@ -21,8 +23,8 @@ export interface TableColumn<Row> {
   /** Its name in the list's `sort` parameter, if it can be sorted by. */
   sort?: string;
   isFigure?: boolean;
-  /** What an export has in its place, by header, so that figures stay numbers. */
-  exported?: (row: Row) => Record<string, string | number>;
+  /** What an export has in its place, so that figures stay numbers: one value, or several by their headers. */
+  exported?: (row: Row) => Value | Cells;
 }
 
 export interface Sorting {

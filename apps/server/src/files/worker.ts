@@ -4,7 +4,7 @@ import { parentPort, type MessagePort } from 'node:worker_threads';
 import { Refusal, refuse } from '@trace/domain/refusals';
 import { writeRecords } from '@trace/formats/exports/records';
 import { loadRegistry, writeRegistry } from '@trace/formats/exports/registry';
-import { loadHeld } from '@trace/formats/imports/importer';
+import { inPages, loadHeld } from '@trace/formats/imports/importer';
 import { explainInFile, IMPORTERS, runImport, tally } from '@trace/formats/imports/run';
 import { v7 as newId } from 'uuid';
 import type { Applied, Ending, ImportTask, Question, Task } from './protocol.ts';
@@ -16,14 +16,7 @@ async function ask<Answer>(question: Question): Promise<Answer> {
   return (await once(port, 'message'))[0] as Answer;
 }
 
-async function rowsOf(table: string): Promise<unknown[]> {
-  const rows: { id: string }[] = [];
-  for (;;) {
-    const page = await ask<{ id: string }[]>({ page: { table, after: rows.at(-1)?.id } });
-    if (page.length === 0) return rows;
-    rows.push(...page);
-  }
-}
+const rowsOf = inPages((table: string, after) => ask({ page: { table, after } }));
 
 async function importFile({
   kind,

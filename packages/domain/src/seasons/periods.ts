@@ -1,3 +1,7 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
+import { monthsAfter } from '../calendar.ts';
 import type { Season } from './records.ts';
 
 /** A season that was set, or a calendar year. */
@@ -25,6 +29,15 @@ const periodOf = ({ id, name, starts, ends }: Season): Period => ({ key: id, id,
 export function seasonOn(all: readonly Season[], day: string): Period {
   const season = all.find(({ deleted_at, starts, ends }) => !deleted_at && starts <= day && day <= ends);
   return season ? periodOf(season) : calendarYear(day.slice(0, 4));
+}
+
+/** The last season that ended before this one or, without any, the twelve months before it. */
+export function seasonBefore(all: readonly Season[], { starts }: Period): Pick<Period, 'starts' | 'ends'> {
+  const yearBefore = monthsAfter(starts, -12);
+  const [last] = all
+    .filter(({ deleted_at, ends }) => !deleted_at && yearBefore <= ends && ends < starts)
+    .sort((a, b) => b.ends.localeCompare(a.ends));
+  return last ?? { starts: yearBefore, ends: lightFormat(subDays(parseISO(starts), 1), 'yyyy-MM-dd') };
 }
 
 export function periodWithKey(all: readonly Season[], key: string): Period | undefined {

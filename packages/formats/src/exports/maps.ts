@@ -2,12 +2,15 @@ import { partsOf, type PlotGeometry, type Ring } from '@trace/domain/plots/geome
 import escape from 'escape-html';
 import { strToU8 } from 'fflate';
 import type { Grid } from './grid.ts';
+import { withoutDate } from './values.ts';
 
 /** The rows of `grid` describe the geometries, in the same order, and start with their names. */
 export function writeGeoJson([headers = [], ...rows]: Grid, geometries: readonly PlotGeometry[]): Uint8Array {
   const features = rows.map((row, index) => ({
     type: 'Feature',
-    properties: Object.fromEntries(headers.map((header, column) => [header, row[column] ?? null])),
+    properties: Object.fromEntries(
+      headers.map((header, column) => [header, withoutDate(row[column]) ?? null]),
+    ),
     geometry: geometries[index],
   }));
   return strToU8(JSON.stringify({ type: 'FeatureCollection', features }));
@@ -31,7 +34,7 @@ export function writeKml([headers = [], ...rows]: Grid, geometries: readonly Plo
   const placemarks = rows.map((row, index) => {
     const data = headers.map(
       (header, column) =>
-        `<Data name="${escape(String(header))}"><value>${escape(String(row[column] ?? ''))}</value></Data>`,
+        `<Data name="${escape(String(header))}"><value>${escape(String(withoutDate(row[column]) ?? ''))}</value></Data>`,
     );
     return `<Placemark><name>${escape(String(row[0] ?? ''))}</name><ExtendedData>${data.join('')}</ExtendedData>${geometryXml(geometries[index] as PlotGeometry)}</Placemark>\n`;
   });

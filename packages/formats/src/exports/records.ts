@@ -1,21 +1,25 @@
 import { currentStandings } from '@trace/domain/certification/standings';
-import type { CustomValues } from '@trace/domain/custom-fields/records';
+import type { CustomHost, CustomValues } from '@trace/domain/custom-fields/records';
 import { toKg } from '@trace/domain/quantity';
 import { geoJSONToWkt } from 'betterknown';
+import { customFieldsOf } from '../imports/custom.ts';
 import { grouped, isLive, type Held } from '../imports/importer.ts';
 import type { ImportKind } from '../imports/kinds.ts';
 import { IMPORTERS } from '../imports/run.ts';
 import { writeCsv, writeXlsx, type Grid, type Value } from './grid.ts';
 import type { Format } from './kinds.ts';
 import { writeGeoJson, writeKml } from './maps.ts';
+import { customCell, dayCell } from './values.ts';
 
 type Values = Record<string, Value>;
 
 const byId = <Row extends { id: string }>(rows: readonly Row[]): Map<string | null, Row> =>
   new Map(rows.map((row) => [row.id, row]));
 
-const customValues = (custom: CustomValues | null): Values =>
-  Object.fromEntries(Object.entries(custom ?? {}).map(([key, value]) => [`custom.${key}`, value]));
+const customValues = (held: Held, host: CustomHost, custom: CustomValues | null): Values =>
+  Object.fromEntries(
+    customFieldsOf(held, host).map((field) => [`custom.${field.key}`, customCell(field, custom)]),
+  );
 
 /** Under the importer's own headers, so that the file can come back. A key that it lacks is its own header. */
 function gridOf(kind: ImportKind, held: Held, keys: string[], rows: Values[]): Grid {
@@ -31,7 +35,7 @@ function producerGrid(producers: Held['producers'], held: Held): Grid {
   const histories = grouped(held.standings, ({ producer_id }) => producer_id);
   const rows = producers.map(({ custom, ...producer }) => ({
     ...producer,
-    ...customValues(custom),
+    ...customValues(held, 'producers', custom),
     ...Object.fromEntries(
       currentStandings(histories.get(producer.id) ?? []).map(({ standard_id, status }) => [
         `standing.${standard_id}`,
@@ -63,7 +67,7 @@ function plotGrid(plots: Held['plots'], held: Held, hasShapes: boolean): Grid {
   const [producers, commodities] = [byId(held.producers), byId(held.commodities)];
   const rows = plots.map(({ custom, geometry, ...plot }) => ({
     ...plot,
-    ...customValues(custom),
+    ...customValues(held, 'plots', custom),
     producer_code: producers.get(plot.producer_id)?.code,
     'Producer name': producers.get(plot.producer_id)?.name,
     commodity: commodities.get(plot.commodity_id)?.name,
@@ -80,7 +84,8 @@ function purchaseGrid(purchases: Held['purchases'], held: Held): Grid {
     ...purchase,
     claims: undefined,
     full_claim: undefined,
-    ...customValues(custom),
+    ...customValues(held, 'purchases', custom),
+    date: dayCell(purchase.date),
     producer_code: producers.get(purchase.producer_id)?.code,
     'Producer name': producers.get(purchase.producer_id)?.name,
     plot: plots.get(purchase.plot_id)?.ref,

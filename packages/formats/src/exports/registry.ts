@@ -4,12 +4,13 @@ import { centreOf } from '@trace/domain/plots/geometry';
 import type { Plot } from '@trace/domain/plots/records';
 import { sum, toKg } from '@trace/domain/quantity';
 import type { Tables } from '@trace/domain/records/registry';
-import { seasonOn } from '@trace/domain/seasons/periods';
+import { seasonBefore, seasonOn, type Period } from '@trace/domain/seasons/periods';
 import { customFieldsOf } from '../imports/custom.ts';
 import { grouped, isLive, loadHeld, type Held } from '../imports/importer.ts';
 import { plain } from '../sheets/sheet.ts';
 import { writeXlsx, type Grid, type Value } from './grid.ts';
 import { REGISTRY_COLUMNS, type RegistryColumn } from './registry-columns.ts';
+import { dayCell } from './values.ts';
 
 type More = 'inspections' | 'users' | 'seasons' | 'estimates' | 'harvest_rules';
 export type Registry = Held & { [Name in More]: Tables[Name][] };
@@ -37,10 +38,12 @@ export function writeRegistry(all: Registry, without: readonly string[] = []): P
   const season = seasonOn(all.seasons, date);
   const estimatesOf = grouped(all.estimates, ({ producer_id }) => producer_id);
   const plotsOf = grouped(all.plots.filter(isLive), ({ producer_id }) => producer_id);
-  const salesOf = grouped(
-    all.purchases.filter((sale) => isLive(sale) && season.starts <= sale.date && sale.date <= season.ends),
-    ({ producer_id }) => producer_id,
-  );
+  const salesIn = ({ starts, ends }: Pick<Period, 'starts' | 'ends'>): Map<string, Held['purchases']> =>
+    grouped(
+      all.purchases.filter((sale) => isLive(sale) && starts <= sale.date && sale.date <= ends),
+      ({ producer_id }) => producer_id,
+    );
+  const [salesOf, earlierSalesOf] = [salesIn(season), salesIn(seasonBefore(all.seasons, season))];
   const inspectionsOf = grouped(
     all.inspections.filter(({ state }) => state === 'approved'),
     ({ producer_id }) => producer_id,
@@ -74,7 +77,8 @@ export function writeRegistry(all: Registry, without: readonly string[] = []): P
       );
     };
     const [plots, sales] = [plotsOf.get(producer.id) ?? [], salesOf.get(producer.id) ?? []];
-    const crops = new Set([...plots, ...sales].map(({ commodity_id }) => commodity_id));
+    const earlierSales = earlierSalesOf.get(producer.id) ?? [];
+    const crops = new Set([...plots, ...sales, ...earlierSales].map(({ commodity_id }) => commodity_id));
     const inspection = inspectionsOf.get(producer.id)?.reduce((a, b) => (a.date > b.date ? a : b));
     add('Farm', {
       Village: producer.village,
@@ -86,7 +90,7 @@ export function writeRegistry(all: Registry, without: readonly string[] = []): P
       Gender: producer.gender,
       'Birth year': producer.birth_year,
       Inspector: names.get(inspection?.inspector_id),
-      'Inspection date': inspection?.date,
+      'Inspection date': inspection && dayCell(inspection.date),
     });
     for (const crop of crops) {
       const isOfCrop = ({ commodity_id }: { commodity_id: string }): boolean => commodity_id === crop;
@@ -102,6 +106,8 @@ export function writeRegistry(all: Registry, without: readonly string[] = []): P
       );
       add('Crop', {
         'Harvest estimate (kg)': quota && toKg(quota.estimate_g),
+        // Without sales, the harvest is not known to have been nothing.
+        'Previous harvest (kg)': toKg(sum(earlierSales.filter(isOfCrop), ({ net_g }) => net_g)) || undefined,
         Crop: names.get(crop),
         'Crop area (ha)': hectares(plots.filter(isOfCrop)),
         'Sold to the group (kg)': toKg(sum(sales.filter(isOfCrop), ({ net_g }) => net_g)),

@@ -4,8 +4,8 @@ const [CLEAR, END, FIRST_FREE, TABLE_SIZE] = [256, 257, 258, 4096];
 const [starts, lengths] = [new Uint32Array(TABLE_SIZE), new Uint32Array(TABLE_SIZE)];
 
 /**
- * Hansen's tiles are 1.6 GB of LZW. The library's decoder builds an array for each code, which takes minutes
- * there. This one copies each string from where it last stood in the output.
+ * Hansen's tiles are 1.6 GB of LZW. The library's decoder builds an array for each code, and with it the
+ * screening benchmark misses its goal (see docs/speed.md). This one copies each string from where it last stood.
  */
 export class LzwDecoder extends BaseDecoder {
   override decodeBlock(buffer: ArrayBufferLike): ArrayBufferLike {

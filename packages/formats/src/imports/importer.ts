@@ -49,6 +49,18 @@ export async function loadHeld(
   return held;
 }
 
+/** Reads whole tables by pages in the order of their ids, so that whoever has the database is never held up. */
+export const inPages =
+  <Table extends string>(readPage: (table: Table, after?: string) => Promise<{ id: string }[]>) =>
+  async (table: Table): Promise<unknown[]> => {
+    const rows: { id: string }[] = [];
+    for (;;) {
+      const page = await readPage(table, rows.at(-1)?.id);
+      if (page.length === 0) return rows;
+      rows.push(...page);
+    }
+  };
+
 /** What the user says about a file. The ids stand in where a row names nothing. */
 export interface Choices extends Pick<PlotOptions, 'crs' | 'swap' | 'decimal' | 'dates'> {
   consent_held?: boolean;

@@ -3,18 +3,25 @@ import { writeCsv } from '../exports/grid.ts';
 import type { Sheet } from '../sheets/sheet.ts';
 import type { PlannedRow } from './importer.ts';
 
+const WORDED_AT_ONCE = 1000;
+
 /** The refused rows as they came, each with its reasons, in a file that can be corrected and imported. */
-export function writeRefused(
+export async function writeRefused(
   sheet: Sheet,
   rows: readonly PlannedRow[],
-  say: (problem: Problem) => string,
-): Uint8Array {
-  const problemsAt = new Map(rows.map(({ line, problems }) => [line, problems]));
+  sayEach: (problemsOfRows: Problem[][]) => Promise<string[]>,
+): Promise<Uint8Array> {
+  const refused = rows.filter(({ problems }) => problems.length > 0);
+  const reasons = new Map<number, string | undefined>();
+  for (let from = 0; from < refused.length; from += WORDED_AT_ONCE) {
+    const batch = refused.slice(from, from + WORDED_AT_ONCE);
+    const said = await sayEach(batch.map(({ problems }) => problems));
+    for (const [index, { line }] of batch.entries()) reasons.set(line, said[index]);
+  }
   const lines = sheet.rows.flatMap(({ line, cells, shape }) => {
-    const problems = problemsAt.get(line) ?? [];
-    if (problems.length === 0) return [];
+    if (!reasons.has(line)) return [];
     const drawn = sheet.hasShapes ? [typeof shape === 'string' ? shape : JSON.stringify(shape)] : [];
-    return [[line, problems.map(say).join(' '), ...drawn, ...cells]];
+    return [[line, reasons.get(line), ...drawn, ...cells]];
   });
   return writeCsv([['Row', 'Reason', ...(sheet.hasShapes ? ['Shape'] : []), ...sheet.headers], ...lines]);
 }

@@ -2,6 +2,7 @@ import { REMAPPED, type Flaw, type PlotQuality } from '@trace/domain/eudr/report
 import { toGrams } from '@trace/domain/quantity';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
+import { type Cells } from '~/features/files/exported';
 import { MapView } from '~/features/map/map-view';
 import type { MapPlot } from '~/features/map/scene';
 import { PlotShape } from '~/features/plots/plot-shape';
@@ -37,6 +38,16 @@ function itemOf({ kind, plot_id, geometry, ha, kg, other_producer_name: name, ..
   };
 }
 
+const flawCells = (flaw: Flaw): Cells => ({
+  [t('Kind')]: t(FLAW_LABELS[flaw.kind]),
+  [t('Village')]: flaw.village,
+  [t('Producer')]: flaw.producer_name,
+  [t('Plot id')]: flaw.plot_ref,
+  [t('Area (ha)')]: flaw.ha,
+  [t('Net kg')]: flaw.kg,
+  [t('Other producer')]: flaw.other_producer_name,
+});
+
 function Worklist({ quality: { plots, screened, datasets, flaws } }: { quality: PlotQuality }): ReactNode {
   const [view, setView] = useState<'remap' | 'forest'>('remap');
   const [limit, setLimit] = useState(PAGE);
@@ -52,6 +63,8 @@ function Worklist({ quality: { plots, screened, datasets, flaws } }: { quality: 
       if (id && geometry) byId.set(id, { id, geometry, tone: view === 'remap' ? 'warn' : 'bad' });
     return [...byId.values()];
   }, [listed, view]);
+  const rowsUpTo = (most: number): { id: string; flaw: Flaw }[] =>
+    listed.slice(0, most).map((flaw, index) => ({ id: String(index), flaw }));
   const toRemap = flaws.filter(({ kind }) => REMAPPED.includes(kind)).length;
   return (
     <>
@@ -83,8 +96,11 @@ function Worklist({ quality: { plots, screened, datasets, flaws } }: { quality: 
         <MapView key={view} height={300} plots={shapes} onPlotPress={(id) => router.push(`/plots/${id}`)} />
       )}
       <RowsCard
+        title={view === 'remap' ? t('Plots to map again') : t('Forest findings')}
+        exported={({ flaw }) => flawCells(flaw)}
         listing={{
-          rows: listed.slice(0, limit).map((flaw, index) => ({ id: String(index), flaw })),
+          rows: rowsUpTo(limit),
+          read: async (most) => rowsUpTo(most),
           total: listed.length,
           showMore: () => setLimit(limit * 2),
         }}

@@ -17,7 +17,7 @@ import { tryAction } from '~/ui/overlays';
 import { Screen } from '~/ui/screen';
 import { Text } from '~/ui/text';
 import { IMPORTS } from './kinds';
-import { loadFormats, rowsIn, WRITES_XLSX } from './load-formats';
+import { loadFormats, rowsIn } from './load-formats';
 
 function RegistryDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { db } = useDevice();
@@ -100,14 +100,12 @@ export function FilesScreen(): ReactNode {
         </Card>
       )}
       <Card list title={t('Export')}>
-        {WRITES_XLSX && (
-          <Item
-            icon={FileSpreadsheet}
-            title={t('Member registry')}
-            detail={t('Farms, crops and units, as certifiers ask for them')}
-            onPress={() => setRegistryOpen(true)}
-          />
-        )}
+        <Item
+          icon={FileSpreadsheet}
+          title={t('Member registry')}
+          detail={t('Farms, crops and units, as certifiers ask for them')}
+          onPress={() => setRegistryOpen(true)}
+        />
         {user.roles.includes('admin') && (
           <Item
             icon={Archive}

@@ -3,6 +3,6 @@ export { readSupplierFile } from '@trace/formats/eudr/package';
 export { writeGrid, writeRecords } from '@trace/formats/exports/records';
 export { loadRegistry, writeRegistry } from '@trace/formats/exports/registry';
 export { loadHeld } from '@trace/formats/imports/importer';
-export { writeRefused } from '@trace/formats/imports/refused';
-export { effectOf, IMPORTERS, runImport, tally } from '@trace/formats/imports/run';
+export { Preview } from '@trace/formats/imports/preview';
+export { IMPORTERS } from '@trace/formats/imports/run';
 export { readPaymentResults, writePaymentRun } from '@trace/formats/payments/payment-run';

@@ -1,34 +1,35 @@
 import type { RefusalCode } from '@trace/domain/refusals';
-import type { Choices, PlannedRow } from '@trace/formats/imports/importer';
+import type { Choices } from '@trace/formats/imports/importer';
 import type { ImportKind } from '@trace/formats/imports/kinds';
 import type { Columns } from '@trace/formats/sheets/sheet';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
-import { familyOptions } from '~/features/certification/queries';
+import { familyOptions, useStandards } from '~/features/certification/queries';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Checkbox, Choice, namedOptions } from '~/ui/choice';
 import { Input } from '~/ui/input';
 import { Picker } from '~/ui/picker';
 import type { OpenFile } from './import-file';
+import type { Plan } from './use-plan';
 
 interface Props {
   kind: ImportKind;
   file: OpenFile;
   columns: Columns;
-  rows: readonly PlannedRow[];
+  plan: Plan;
   choices: Choices;
   onChange: (choices: Choices) => void;
 }
 
 /** Asks only what the file leaves open. A question stays once it has an answer. */
-export function ImportChoices({ kind, file, columns, rows, choices, onChange }: Props): ReactNode {
+export function ImportChoices({ kind, file, columns, plan, choices, onChange }: Props): ReactNode {
   const { liveCommodities, ownFacilities } = useWorkplace();
   const set = (change: Choices): void => onChange({ ...choices, ...change });
-  const raised = new Set(rows.flatMap(({ problems }) => problems.map(({ code }) => code)));
+  const raised = new Set(plan.summary?.raised);
   const asks = (code: RefusalCode, choice: keyof Choices): boolean => raised.has(code) || choice in choices;
   const lacks = (key: string): boolean => columns[key] === undefined;
-  const standards = familyOptions(file.held.standards);
+  const standards = familyOptions(useStandards());
 
   const questions = [
     kind === 'producers' && lacks('consent') && (
@@ -78,7 +79,7 @@ export function ImportChoices({ kind, file, columns, rows, choices, onChange }: 
         onChangeText={(text) => set({ currency: text.length === 3 ? text : undefined })}
       />
     ),
-    (asks('crs_needed', 'crs') || (file.sheet.crs !== undefined && rows.length === 0)) && (
+    (asks('crs_needed', 'crs') || (file.crs !== undefined && plan.failure !== undefined)) && (
       <Input
         key="crs"
         label={t('Coordinate system')}

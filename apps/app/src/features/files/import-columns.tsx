@@ -12,7 +12,7 @@ const PLACE_FIELDS = ['shape', 'lat', 'lng', 'point'];
 
 /** Which field each of the file's columns fills. */
 export function ImportColumns({
-  file: { sheet, fields },
+  file: { headers, hasShapes, samples: firstRows, fields },
   columns,
   onChange,
 }: {
@@ -21,15 +21,15 @@ export function ImportColumns({
   onChange: (columns: Columns) => void;
 }): ReactNode {
   const [isEditing, setEditing] = useState(false);
-  if (sheet.headers.length === 0) return null;
+  if (headers.length === 0) return null;
   const options = fields
-    .filter(({ key }) => !sheet.hasShapes || !PLACE_FIELDS.includes(key))
+    .filter(({ key }) => !hasShapes || !PLACE_FIELDS.includes(key))
     .map(({ key, label }) => ({ value: key, label: t(label) }));
-  const all = sheet.headers.map((header, index) => ({
+  const all = headers.map((header, index) => ({
     index,
     header: header || t('Column {{number}}', { number: index + 1 }),
     field: options.find(({ value }) => columns[value] === index),
-    samples: sheet.rows.slice(0, 2).map(({ cells }) => String(cells[index] ?? '').slice(0, 24)),
+    samples: firstRows.map((cells) => cells[index]),
   }));
   const unused = all.filter(({ field }) => !field).map(({ header }) => header);
 

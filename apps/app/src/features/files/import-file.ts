@@ -1,55 +1,61 @@
 import type { Device } from '@trace/device/device';
 import type { Command } from '@trace/domain/commands/command';
 import { commandOfType } from '@trace/domain/commands/registry';
-import type { Problem } from '@trace/domain/refusals';
+import { refuse, type Problem } from '@trace/domain/refusals';
 import { checkSize } from '@trace/formats/files/limits';
-import type { Held, Importer, PlannedRow } from '@trace/formats/imports/importer';
+import type { Held, RowChange } from '@trace/formats/imports/importer';
 import type { ImportKind } from '@trace/formats/imports/kinds';
-import type { Field, Sheet } from '@trace/formats/sheets/sheet';
+import type { OrRefused, Outline, Summary } from '@trace/formats/imports/preview';
+import type { Field } from '@trace/formats/sheets/sheet';
 import { newId } from '~/data/ids';
 import { sayProblem } from '~/i18n/t';
 import type { PickedFile } from '~/platform/pick-file';
-import { loadFormats, rowsIn, type Formats } from './load-formats';
+import { startPreview, type StartedPreview } from '~/platform/preview';
 
-/** A file that has been read, with the records that it is compared with. */
-export interface OpenFile {
+const PAGE_ROWS = 2000;
+
+/** A file that has been read. Whoever opened it stops it. */
+export interface OpenFile extends Outline, StartedPreview {
   id: string;
   name: string;
-  formats: Formats;
-  importer: Importer;
-  held: Held;
-  fields: Field[];
-  sheet: Sheet;
 }
+
+export const resultOf = <Result>(answer: OrRefused<Result>): Result =>
+  answer.refusal ? refuse(answer.refusal.code, answer.refusal.details) : answer.result;
 
 export async function openFile({ db }: Device, kind: ImportKind, file: PickedFile): Promise<OpenFile> {
   checkSize(file.size);
-  const formats = await loadFormats();
-  const importer = formats.IMPORTERS[kind];
-  const held = await formats.loadHeld(importer.tables, rowsIn(db));
-  const fields = importer.fields(held);
-  const sheet = await importer.open(await file.read(), file.name, fields);
-  return { id: newId(), name: file.name, formats, importer, held, fields, sheet };
+  const readPage = (table: keyof Held, after = ''): Promise<{ id: string }[]> =>
+    db.selectFrom(table).selectAll().where('id', '>', after).orderBy('id').limit(PAGE_ROWS).execute();
+  const started = await startPreview();
+  try {
+    const outline = await started.preview.open(
+      kind,
+      await file.read(),
+      file.name,
+      started.callback(readPage),
+    );
+    return { ...started, ...resultOf(outline), id: newId(), name: file.name };
+  } catch (error) {
+    started.stop();
+    throw error;
+  }
 }
 
 export function importRows(
   device: Device,
-  { formats }: OpenFile,
-  rows: readonly PlannedRow[],
+  { preview, callback }: OpenFile,
   onProgress: (done: number) => void,
-): Promise<PlannedRow[]> {
-  return formats.runImport(
-    rows,
-    async (changes) => {
-      // Lets the screen draw its progress.
-      await new Promise((resolve) => setTimeout(resolve));
-      const results = await device.runAll(
-        changes.map(({ type, data }) => ({ command: commandOfType(type) as Command, data })),
-      );
-      return results.map(({ problem }) => problem);
-    },
-    onProgress,
-  );
+): Promise<Summary> {
+  async function apply(changes: RowChange[]): Promise<(Problem | undefined)[]> {
+    // Lets the screen draw its progress.
+    await new Promise((resolve) => setTimeout(resolve));
+    const results = await device.runAll(
+      changes.map(({ type, data }) => ({ command: commandOfType(type) as Command, data })),
+    );
+    return results.map(({ problem }) => problem && { code: problem.code, details: problem.details });
+  }
+  return preview.run(callback(apply), callback(onProgress));
 }
 
 export function sayInFile(problem: Problem, fields: readonly Field[]): string {
@@ -58,3 +64,10 @@ export function sayInFile(problem: Problem, fields: readonly Field[]): string {
     column || (problem.code.startsWith('field_') && fields.find(({ key }) => key === field)?.label);
   return place ? `${place}: ${sayProblem(problem)}` : sayProblem(problem);
 }
+
+export const refusedRows = ({ preview, callback, fields }: OpenFile): Promise<Uint8Array> =>
+  preview.writeRefused(
+    callback(async (rows: Problem[][]) =>
+      rows.map((problems) => problems.map((problem) => sayInFile(problem, fields)).join(' ')),
+    ),
+  );

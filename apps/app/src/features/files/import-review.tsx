@@ -1,27 +1,28 @@
-import { sum } from '@trace/domain/quantity';
 import { MEDIA_TYPES } from '@trace/formats/exports/kinds';
-import type { Choices, PlannedRow } from '@trace/formats/imports/importer';
+import type { Choices } from '@trace/formats/imports/importer';
 import type { ImportKind } from '@trace/formats/imports/kinds';
+import type { Answers, Summary } from '@trace/formats/imports/preview';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { newId } from '~/data/ids';
 import { useWorkplace, usualChoice } from '~/data/workplace';
 import { dotted, formatHectares } from '~/i18n/format';
-import { plural, sayError, t } from '~/i18n/t';
+import { plural, t } from '~/i18n/t';
 import { saveFile } from '~/platform/save-file';
 import type { Action } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { tryAction } from '~/ui/overlays';
 import { Screen } from '~/ui/screen';
+import { Loading } from '~/ui/states';
 import { Meter, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { ImportChoices } from './import-choices';
 import { ImportColumns } from './import-columns';
-import { importRows, sayInFile, type OpenFile } from './import-file';
+import { importRows, refusedRows, type OpenFile } from './import-file';
 import { ImportRows } from './import-rows';
 import { IMPORTS } from './kinds';
+import { usePlan } from './use-plan';
 
 interface Props {
   kind: ImportKind;
@@ -34,57 +35,52 @@ interface Props {
 /** From the guessed columns to the outcome. Every answer is tried on the rows at once. */
 export function ImportReview({ kind, file, given, chooseFile }: Props): ReactNode {
   const [device, { liveCommodities, ownFacilities, remembered }] = [useDevice(), useWorkplace()];
-  const { formats, importer, sheet, held, fields } = file;
-  const [columns, setColumns] = useState(() => importer.guess(sheet, fields));
-  const [choices, setChoices] = useState<Choices>({
-    ...given,
-    commodity_id: usualChoice(liveCommodities, remembered.commodity_id) ?? undefined,
-    facility_id: usualChoice(ownFacilities, remembered.facility_id) ?? undefined,
+  const [answers, setAnswers] = useState<Answers>({
+    columns: file.guess,
+    choices: {
+      ...given,
+      commodity_id: usualChoice(liveCommodities, remembered.commodity_id) ?? undefined,
+      facility_id: usualChoice(ownFacilities, remembered.facility_id) ?? undefined,
+    },
   });
-  const [assigned, setAssigned] = useState<Record<number, string | undefined>>({});
+  const answer = (change: Partial<Answers>): void => setAnswers({ ...answers, ...change });
   const [progress, setProgress] = useState<number>();
-  const [outcome, setOutcome] = useState<PlannedRow[]>();
+  const [outcome, setOutcome] = useState<Summary>();
   const [isCutShort, setCutShort] = useState(false);
+  // An import goes on to its end if the user leaves the screen.
+  const running = useRef(Promise.resolve());
+  useEffect(() => () => void running.current.then(file.stop), [file]);
 
-  const plan = useMemo((): { rows: PlannedRow[]; failure?: string } => {
-    try {
-      return { rows: sheet.rows.map(importer.planner({ sheet, columns, held, choices, assigned, newId })) };
-    } catch (error) {
-      return { rows: [], failure: sayError(error) };
-    }
-  }, [importer, sheet, columns, held, choices, assigned]);
-  const rows = outcome ?? plan.rows;
-  const { added, updated, unchanged, refused } = formats.tally(rows);
+  const plan = usePlan(file, answers);
+  const summary = outcome ?? plan.summary;
+  const { added = 0, updated = 0, unchanged = 0, refused = 0 } = summary?.tally ?? {};
   const due = added + updated;
 
-  async function start(): Promise<void> {
+  function start(): void {
     setProgress(0);
-    await importRows(device, file, plan.rows, setProgress).then(setOutcome, () => setCutShort(true));
-    setProgress(undefined);
+    running.current = importRows(device, file, setProgress)
+      .then(setOutcome, () => setCutShort(true))
+      .then(() => setProgress(undefined));
   }
   const saveRefused = {
     label: t('Download refused rows'),
     icon: Download,
     onPress: () =>
-      tryAction(() =>
-        saveFile(
-          `${file.name.replace(/\.\w+$/, '')} refused.csv`,
-          formats.writeRefused(sheet, rows, (problem) => sayInFile(problem, fields)),
-          MEDIA_TYPES.csv,
-        ),
+      tryAction(async () =>
+        saveFile(`${file.name.replace(/\.\w+$/, '')} refused.csv`, await refusedRows(file), MEDIA_TYPES.csv),
       ),
   };
   const list = kind === 'checklist' ? `/standards/${given.standard_id}` : IMPORTS[kind].list;
   const isOpen = !outcome && !isCutShort && progress === undefined;
-  const area = sum(rows, ({ area_ha }) => area_ha ?? 0);
+  const { columns, choices, assigned } = answers;
 
   return (
     <Screen
       title={t(IMPORTS[kind].title)}
       subtitle={dotted(
         file.name,
-        plural(sheet.rows.length, '{{count}} row', '{{count}} rows'),
-        area > 0 && formatHectares(area),
+        plural(file.rowCount, '{{count}} row', '{{count}} rows'),
+        summary && summary.area_ha > 0 && formatHectares(summary.area_ha),
       )}
       back={list}
       actions={[progress === undefined && chooseFile, isOpen && refused > 0 && saveRefused]}
@@ -94,7 +90,7 @@ export function ImportReview({ kind, file, given, chooseFile }: Props): ReactNod
           : {
               label: plural(due, 'Import {{count}} row', 'Import {{count}} rows'),
               disabled: due === 0 || !isOpen,
-              busy: progress !== undefined,
+              busy: progress !== undefined || plan.isPlanning,
               onPress: start,
             }
       }
@@ -102,9 +98,9 @@ export function ImportReview({ kind, file, given, chooseFile }: Props): ReactNod
       {progress !== undefined && (
         <Card>
           <Text role="status">
-            {t('Importing: {{done}} of {{total}} rows', { done: progress, total: rows.length })}
+            {t('Importing: {{done}} of {{total}} rows', { done: progress, total: file.rowCount })}
           </Text>
-          <Meter share={progress / rows.length} />
+          <Meter share={progress / file.rowCount} />
         </Card>
       )}
       {isCutShort && (
@@ -126,22 +122,28 @@ export function ImportReview({ kind, file, given, chooseFile }: Props): ReactNod
       {isOpen && (
         <>
           {plan.failure && <Notice tone="bad">{plan.failure}</Notice>}
-          {unchanged > 0 && unchanged === rows.length && (
+          {unchanged > 0 && unchanged === file.rowCount && (
             <Notice tone="good">{t('Your records already hold everything in this file.')}</Notice>
           )}
-          <ImportColumns {...{ file, columns }} onChange={setColumns} />
-          <ImportChoices {...{ kind, file, columns, rows, choices }} onChange={setChoices} />
+          <ImportColumns {...{ file, columns }} onChange={(chosen) => answer({ columns: chosen })} />
+          <ImportChoices
+            {...{ kind, file, columns, choices, plan }}
+            onChange={(chosen) => answer({ choices: chosen })}
+          />
         </>
       )}
-      {!plan.failure && (
+      {!summary && !plan.failure && <Loading text={t('Checking the rows…')} />}
+      {summary && (
         <ImportRows
           key={String(Boolean(outcome))}
-          {...{ file, rows }}
+          {...{ file, summary }}
           startsOnRefused={Boolean(outcome) && refused > 0}
           onAssign={
             kind === 'plots' && isOpen
               ? (lines, id) =>
-                  setAssigned({ ...assigned, ...Object.fromEntries(lines.map((line) => [line, id])) })
+                  answer({
+                    assigned: { ...assigned, ...Object.fromEntries(lines.map((line) => [line, id])) },
+                  })
               : undefined
           }
         />

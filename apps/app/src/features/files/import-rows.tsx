@@ -1,10 +1,10 @@
-import type { PlannedRow } from '@trace/formats/imports/importer';
+import type { ShownRow, Summary } from '@trace/formats/imports/preview';
 import type { Tally } from '@trace/formats/imports/run';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { MapView } from '~/features/map/map-view';
 import type { MapPlot } from '~/features/map/scene';
 import { PlotShape } from '~/features/plots/plot-shape';
@@ -16,6 +16,7 @@ import { Tabs } from '~/ui/choice';
 import { OptionsDialog } from '~/ui/picker';
 import { RowsCard } from '~/ui/rows-card';
 import { Badge, type StatusLook } from '~/ui/status';
+import { Text } from '~/ui/text';
 import { sayInFile, type OpenFile } from './import-file';
 
 const LOOKS: Record<keyof Tally, StatusLook> = {
@@ -43,36 +44,38 @@ function ProducerDialog({
   );
 }
 
-const lacksProducer = ({ problems }: PlannedRow): boolean =>
-  problems.some(({ details }) => details.field === 'producer_code');
-
 interface Props {
   file: OpenFile;
-  rows: readonly PlannedRow[];
+  summary: Summary;
   startsOnRefused: boolean;
   /** Given while plots can be assigned to producers by hand. */
   onAssign?: (lines: number[], producerId: string | undefined) => void;
 }
 
-export function ImportRows({ file: { formats, fields }, rows, startsOnRefused, onAssign }: Props): ReactNode {
+export function ImportRows({
+  file: { preview, fields, rowCount },
+  summary,
+  startsOnRefused,
+  onAssign,
+}: Props): ReactNode {
   const [tab, setTab] = useState<keyof Tally | 'all'>(startsOnRefused ? 'refused' : 'all');
   const [most, setMost] = useState(50);
-  const [assigning, setAssigning] = useState<PlannedRow[]>();
+  const [assigning, setAssigning] = useState<number[]>();
+  const [listed, setListed] = useState<ShownRow[]>();
+  useEffect(() => void preview.list(tab, most).then(setListed), [preview, summary, tab, most]);
   const plots = useMemo(
     () =>
-      rows.flatMap(({ line, geometry, area_ha, problems }): MapPlot[] =>
-        geometry && area_ha
-          ? [{ id: String(line), geometry, tone: problems.length > 0 ? 'warn' : 'good' }]
-          : [],
-      ),
-    [rows],
+      summary.plots.map(({ line, geometry, isRefused }): MapPlot => ({
+        id: String(line),
+        geometry,
+        tone: isRefused ? 'warn' : 'good',
+      })),
+    [summary],
   );
-  const counts = formats.tally(rows);
+  const { tally: counts, linesWithoutProducer: unassigned, plotCount } = summary;
   const effects = (Object.keys(LOOKS) as (keyof Tally)[]).filter(
     (effect) => counts[effect] > 0 || effect === tab,
   );
-  const listed = tab === 'all' ? rows : rows.filter((row) => formats.effectOf(row) === tab);
-  const unassigned = rows.filter(lacksProducer);
 
   return (
     <>
@@ -83,11 +86,10 @@ export function ImportRows({ file: { formats, fields }, rows, startsOnRefused, o
         />
       )}
       {plots.length > 0 && (
-        <MapView
-          height={280}
-          plots={plots}
-          onPlotPress={(id) => onAssign && setAssigning(rows.filter(({ line }) => String(line) === id))}
-        />
+        <MapView height={280} plots={plots} onPlotPress={(id) => onAssign && setAssigning([Number(id)])} />
+      )}
+      {plotCount > plots.length && (
+        <Text variant="small">{t('The map shows the first {{count}} plots.', { count: plots.length })}</Text>
       )}
       <Tabs
         value={tab}
@@ -102,8 +104,8 @@ export function ImportRows({ file: { formats, fields }, rows, startsOnRefused, o
       />
       <RowsCard
         listing={{
-          rows: listed.slice(0, most).map((row) => ({ id: String(row.line), row })),
-          total: listed.length,
+          rows: listed?.map((row) => ({ id: String(row.line), row })),
+          total: tab === 'all' ? rowCount : counts[tab],
           showMore: () => setMost(most * 2),
         }}
         empty={t('There are no rows here.')}
@@ -119,19 +121,14 @@ export function ImportRows({ file: { formats, fields }, rows, startsOnRefused, o
             ...row.notes.map((note) => t(note)),
           ].join('\n'),
           leading: row.geometry && row.area_ha ? <PlotShape geometry={row.geometry} /> : undefined,
-          trailing: <Badge {...LOOKS[formats.effectOf(row)]} />,
-          onPress: onAssign && row.area_ha ? () => setAssigning([row]) : undefined,
+          trailing: <Badge {...LOOKS[row.effect]} />,
+          onPress: onAssign && row.area_ha ? () => setAssigning([row.line]) : undefined,
         })}
       />
       {assigning && (
         <ProducerDialog
           onClose={() => setAssigning(undefined)}
-          onPick={(id) =>
-            onAssign?.(
-              assigning.map(({ line }) => line),
-              id ?? undefined,
-            )
-          }
+          onPick={(id) => onAssign?.(assigning, id ?? undefined)}
         />
       )}
     </>

@@ -11,13 +11,13 @@ import { useWorkplace } from '~/data/workplace';
 import { useCustomFilters } from '~/features/custom-fields/filters';
 import { usePrintLabels } from '~/features/printing/lot-labels';
 import { formatDay, formatShare } from '~/i18n/format';
-import { quantityCells } from '~/features/files/exported';
 import { plural, t } from '~/i18n/t';
 import { namedOptions, optionsOf } from '~/ui/choice';
 import { sortColumn, useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
 import { LOT_STATE_LOOKS } from './labels';
+import { useLotCells } from './lot-cells';
 import { lookOf, lotItem, sayLotQuantity, selectLots } from './lot-rows';
 import { LotDetail } from './lot-screen';
 
@@ -49,7 +49,7 @@ export function LotsScreen(): ReactNode {
       .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
   );
 
-  const printLabels = usePrintLabels(listing.read);
+  const [printLabels, lotCells] = [usePrintLabels(listing.read), useLotCells()];
 
   return (
     <ListScreen
@@ -92,7 +92,6 @@ export function LotsScreen(): ReactNode {
           width: 95,
           isFigure: true,
           cell: sayLotQuantity,
-          exported: (lot) => quantityCells(lot.remaining_g || lot.qty_g, lot.unit),
         },
         {
           title: t('Certified'),
@@ -103,6 +102,7 @@ export function LotsScreen(): ReactNode {
         },
         { title: t('Made'), sort: 'made', width: 100, isFigure: true, cell: (lot) => formatDay(lot.made_at) },
       ]}
+      exported={lotCells}
       item={lotItem}
       empty={{
         icon: Package,

@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { exportRows, quantityCells } from '~/features/files/exported';
 import { dotted, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
@@ -38,6 +39,18 @@ export function StockScreen(): ReactNode {
       .orderBy('total_g', 'desc')
       .execute(),
   );
+  const exportStock =
+    Boolean(lines?.length) &&
+    exportRows(t('Stock'), lines ?? [], (line) => ({
+      [t('Facility')]: facilities.find(({ id }) => id === line.place)?.name,
+      [t('Commodity')]: commodity(line.commodity_id)?.name,
+      [t('Grade')]: line.grade,
+      [t('Claim')]: sayClaim(line),
+      [t('Lots')]: line.lot_count,
+      ...quantityCells(line.total_g, commodity(line.commodity_id)?.unit),
+      [t('In transit')]: Boolean(line.is_coming),
+      [t('On hold')]: Boolean(line.is_held),
+    }));
   return (
     <Screen
       title={t('Stock')}
@@ -49,6 +62,7 @@ export function StockScreen(): ReactNode {
         { label: t('Processes'), icon: Hourglass, href: '/processes' },
         { label: t('Recalls'), icon: OctagonAlert, href: '/recalls' },
         can(closeDay) && { label: t('Close the day'), icon: Truck, href: '/lots/close-day' },
+        exportStock,
       ]}
     >
       {!lines && <Loading />}

@@ -49,6 +49,12 @@ export function FacilitiesScreen(): ReactNode {
       title={t('Facilities')}
       add={t('Add facility')}
       rows={liveFacilities}
+      exported={({ name, kind, lat, lng }) => ({
+        [t('Name')]: name,
+        [t('Kind')]: t(FACILITY_KIND_LOOKS[kind].label),
+        [t('Latitude')]: lat,
+        [t('Longitude')]: lng,
+      })}
       item={({ name, kind }) => ({
         title: name,
         detail: t(FACILITY_KIND_LOOKS[kind].label),

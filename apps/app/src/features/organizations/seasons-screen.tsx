@@ -3,6 +3,7 @@ import { seasons, type Season } from '@trace/domain/seasons/records';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
+import { periodCells } from '~/features/files/exported';
 import { DayField } from '~/forms/day-field';
 import { TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
@@ -41,6 +42,7 @@ export function SeasonsScreen(): ReactNode {
       title={t('Seasons')}
       add={t('Add season')}
       rows={rows}
+      exported={({ name, starts, ends }) => ({ [t('Name')]: name, ...periodCells(starts, ends) })}
       item={({ name, starts, ends }) => ({
         title: name,
         detail: `${formatDay(starts)} – ${formatDay(ends)}`,

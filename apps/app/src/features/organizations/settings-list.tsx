@@ -1,6 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { exportRows, type Cells } from '~/features/files/exported';
+import { t } from '~/i18n/t';
 import { Card, Item, type ItemProps } from '~/ui/card';
 import { Screen } from '~/ui/screen';
 import { Empty, type EmptyProps } from '~/ui/states';
@@ -16,6 +18,8 @@ interface Props<Row> {
   add: string;
   rows: readonly Row[];
   item: (row: Row) => ItemProps;
+  /** In place of each row's title and detail. */
+  exported?: (row: Row) => Cells;
   empty: EmptyProps;
   editor: (props: EditorProps<Row>) => ReactNode;
   /** Shown above the list. */
@@ -28,6 +32,7 @@ export function SettingsList<Row extends { id: string }>({
   add,
   rows,
   item,
+  exported = (row) => ({ [t('Name')]: item(row).title, [t('Details')]: item(row).detail }),
   empty,
   editor: Editor,
   children,
@@ -40,6 +45,7 @@ export function SettingsList<Row extends { id: string }>({
       kind="form"
       title={title}
       back="/settings"
+      actions={[rows.length > 0 && exportRows(title, rows, exported)]}
       primary={{ label: add, icon: Plus, onPress: () => open('new') }}
     >
       {children}

@@ -116,6 +116,11 @@ export function UsersScreen(): ReactNode {
       title={t('Users')}
       add={t('Invite user')}
       rows={rows}
+      exported={({ name, email, roles }) => ({
+        [t('Name')]: name,
+        [t('Email')]: email,
+        [t('Roles')]: sayRoles(roles),
+      })}
       item={({ name, email, roles }) => ({
         title: name,
         detail: dotted(email, sayRoles(roles)),

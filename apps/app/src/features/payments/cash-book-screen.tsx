@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { exportRows, momentCell, moneyCells } from '~/features/files/exported';
 import { ChoiceField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -108,6 +109,16 @@ export function CashBookScreen(): ReactNode {
       kind="page"
       title={t('Cash book')}
       back="/payments"
+      actions={[
+        Boolean(book?.lines.length) &&
+          exportRows(t('Cash book'), book?.lines ?? [], ({ at, title, detail, amount, currency }) => ({
+            [t('Date')]: momentCell(at),
+            [t('Agent')]: staff.find(({ id }) => id === agentId)?.name,
+            [t('Description')]: title,
+            [t('Details')]: detail,
+            ...moneyCells(amount, currency),
+          })),
+      ]}
       primary={{ label: isManager ? t('Record cash') : t('Count the cash'), onPress: () => setOpen(true) }}
     >
       <Card>

@@ -7,6 +7,7 @@ import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { DashboardFilters, withFilters } from '~/features/certification/dashboards/filters';
 import { useOwnFigures } from '~/features/certification/dashboards/last-figures';
+import { exportRows, type Cells } from '~/features/files/exported';
 import { GENDER_LABELS } from '~/features/producers/labels';
 import { dotted, formatMoment, formatMoney, formatNumber, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -29,6 +30,16 @@ function groupOf({ split, group }: IncomeRow): string {
   return split === 'gender' ? t(GENDER_LABELS[group as Gender]) : group;
 }
 
+const incomeCells = (row: IncomeRow): Cells => ({
+  [t('Group')]: groupOf(row),
+  [t('Households')]: row.households,
+  [t('Income per household')]: row.income_per_household,
+  [t('Price per kg')]: row.price_per_kg,
+  [t('Currency')]: row.currency,
+  [t('Yield per hectare')]: row.kg_per_ha,
+  [t('Days to payment')]: row.days_to_payment,
+});
+
 function Split({ title, rows }: { title: string; rows: IncomeRow[] }): ReactNode {
   const most = Math.max(...rows.map((row) => row.income_per_household));
   const detailOf = (row: IncomeRow): string =>
@@ -40,7 +51,7 @@ function Split({ title, rows }: { title: string; rows: IncomeRow[] }): ReactNode
         t('paid after {{days}} days', { days: formatNumber(row.days_to_payment, 1) }),
     );
   return (
-    <Card title={title}>
+    <Card title={title} tool={exportRows(title, rows, incomeCells)}>
       <Bars
         bars={rows.map((row) => ({
           key: row.group ?? '',

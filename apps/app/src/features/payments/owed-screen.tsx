@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { moneyCells } from '~/features/files/exported';
 import { ProducerDetail } from '~/features/producers/producer-screen';
 import { dotted, formatMoney } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -83,7 +84,14 @@ export function OwedScreen(): ReactNode {
         listing={listing}
         columns={[
           { title: t('Producer'), sort: 'name', width: 190, cell: (row) => row.name },
-          { title: t('Amount'), sort: 'owed', width: 130, isFigure: true, cell: amount },
+          {
+            title: t('Amount'),
+            sort: 'owed',
+            width: 130,
+            isFigure: true,
+            cell: amount,
+            exported: (row) => moneyCells(row.owed.replace('-', ''), row.currency),
+          },
           { title: t('Code'), width: 90, cell: (row) => row.code },
           { title: t('Mobile money number'), width: 160, cell: (row) => row.mobile_money },
           { title: t('Village'), sort: 'village', width: 120, cell: (row) => row.village },

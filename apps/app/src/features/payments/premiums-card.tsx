@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace, usualChoice } from '~/data/workplace';
+import { dateCell, moneyCells, quantityCells } from '~/features/files/exported';
 import { PickerField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -69,6 +70,14 @@ export function PremiumsCard(): ReactNode {
         title={t('Premiums')}
         action={can(distributePremium) && { label: t('Distribute a premium'), onPress: () => setOpen(true) }}
         listing={listing}
+        exported={(premium) => ({
+          [t('Date')]: dateCell(premium.at),
+          [t('Commodity')]: commodity(premium.commodity_id)?.name,
+          [t('Season')]: periodWithKey(seasons, premium.season)?.name,
+          [t('Producers')]: premium.producer_count,
+          ...quantityCells(premium.certified_g, 'kg'),
+          ...moneyCells(premium.amount, premium.currency),
+        })}
         empty={t('No premium has been distributed yet.')}
         item={({ commodity_id, season, producer_count, certified_g, amount, currency }) => ({
           title: dotted(commodity(commodity_id)?.name, periodWithKey(seasons, season)?.name),

@@ -5,6 +5,7 @@ import type { Commodity } from '@trace/domain/organizations/records';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace, usualChoice } from '~/data/workplace';
+import { dateCell, exportRows, type Cells } from '~/features/files/exported';
 import { DayField } from '~/forms/day-field';
 import { NumberField, PickerField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
@@ -111,6 +112,16 @@ export function PricesScreen(): ReactNode {
   const ruleOf = (id: string): Rule | undefined => rules?.find(({ commodity_id }) => commodity_id === id);
   const close = (): void => setOpen(undefined);
 
+  const priceCells = (price: Price): Cells => ({
+    [t('Commodity')]: commodity(price.commodity_id)?.name,
+    [t('Grade')]: price.grade,
+    [t('Valid from')]: dateCell(price.valid_from),
+    [t('Price per kg')]: Number(price.price_per_kg),
+    [t('Floor')]: price.floor_per_kg && Number(price.floor_per_kg),
+    [t('Reference price')]: price.reference_per_kg && Number(price.reference_per_kg),
+    [t('Currency')]: price.currency,
+  });
+
   function sayRule(rule: Rule | undefined): string {
     const yielded = rule?.yield_kg_per_ha
       ? t('{{kg}} kg per hectare', { kg: rule.yield_kg_per_ha })
@@ -120,7 +131,12 @@ export function PricesScreen(): ReactNode {
 
   return (
     <Screen kind="form" title={t('Prices and yields')} back="/payments">
-      <Card list title={t('Prices')} action={{ label: t('Add price'), onPress: () => setOpen({}) }}>
+      <Card
+        list
+        title={t('Prices')}
+        tool={Boolean(list?.length) && exportRows(t('Prices'), list ?? [], priceCells)}
+        action={{ label: t('Add price'), onPress: () => setOpen({}) }}
+      >
         {list?.map((price) => (
           <Item
             key={price.id}

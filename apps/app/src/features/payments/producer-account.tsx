@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { dateCell, moneyCells } from '~/features/files/exported';
 import { ReasonDialog } from '~/features/lots/reason-dialog';
 import { ChoiceField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
@@ -105,7 +106,19 @@ export function ProducerAccount({ producerId }: { producerId: string }): ReactNo
       {moved.length > 0 && (
         <RowsCard
           title={t('Payments')}
-          listing={{ rows: moved.slice(0, shown), total: moved.length, showMore: () => setShown(shown * 5) }}
+          listing={{
+            rows: moved.slice(0, shown),
+            total: moved.length,
+            showMore: () => setShown(shown * 5),
+            read: async () => moved,
+          }}
+          exported={({ date, label, entry, detail, amount, currency }) => ({
+            [t('Date')]: dateCell(date),
+            [t('Kind')]: t(label),
+            [t('Method')]: entry?.method && t(METHOD_LABELS[entry.method]),
+            [t('Details')]: detail,
+            ...moneyCells(amount, currency),
+          })}
           empty=""
           item={({ id, label, date, detail, entry, amount, currency }) => ({
             title: t(label),

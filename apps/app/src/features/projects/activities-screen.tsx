@@ -4,6 +4,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { periodCells } from '~/features/files/exported';
 import { plural, t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
 import { sortColumn, useListParams } from '~/ui/list-params';
@@ -40,9 +41,24 @@ export function ActivitiesScreen(): ReactNode {
       columns={[
         { title: t('Activity'), sort: 'title', width: 190, cell: (row) => row.title },
         { title: t('State'), width: 110, cell: (row) => <Badge {...ACTIVITY_LOOKS[row.state]} /> },
-        { title: t('Progress'), width: 170, cell: sayProgress },
+        {
+          title: t('Progress'),
+          width: 170,
+          cell: sayProgress,
+          exported: (row) => ({
+            [t('Actual')]: row.actual,
+            [t('Target')]: row.target,
+            [t('Unit')]: row.unit,
+          }),
+        },
         { title: t('Project'), sort: 'project', width: 170, cell: (row) => row.project },
-        { title: t('Dates'), sort: 'end', width: 190, cell: sayDates },
+        {
+          title: t('Dates'),
+          sort: 'end',
+          width: 190,
+          cell: sayDates,
+          exported: (row) => periodCells(row.start, row.end),
+        },
         { title: t('Assignee'), width: 130, cell: (row) => row.assignee },
       ]}
       item={(row) => ({ ...activityItem(row), href: undefined })}

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { dateCell } from '~/features/files/exported';
 import { useArchive } from '~/forms/use-archive';
 import { dotted, formatDay, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -48,6 +49,13 @@ function Attendees({ activity }: { activity: ActivityRow }): ReactNode {
     <RowsCard
       title={t('Recorded')}
       listing={listing}
+      exported={({ code, name, date, received }) => ({
+        [t('Code')]: code,
+        [t('Name')]: name,
+        [t('Date')]: dateCell(date),
+        [t('Quantity')]: received,
+        [t('Unit')]: activity.unit,
+      })}
       item={({ producer_id, name, code, date, received }) => {
         const label = t('Remove {{name}}', { name });
         return {

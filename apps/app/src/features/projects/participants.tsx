@@ -62,6 +62,11 @@ export function Participants({ projectId: project_id }: { projectId: string }): 
       <RowsCard
         title={plural(listing.total ?? 0, '{{count}} participant', '{{count}} participants')}
         listing={listing}
+        exported={({ code, name, village }) => ({
+          [t('Code')]: code,
+          [t('Name')]: name,
+          [t('Village')]: village,
+        })}
         item={({ id, name, code, village }) => ({
           title: name,
           detail: dotted(code, village),

@@ -9,6 +9,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { periodCells } from '~/features/files/exported';
 import { formatNumber } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
@@ -63,19 +64,27 @@ export function ProjectsScreen(): ReactNode {
         columns={[
           { title: t('Project'), sort: 'name', width: 220, cell: (row) => row.name },
           { title: t('State'), sort: 'state', width: 100, cell: badge },
-          { title: t('Dates'), sort: 'start', width: 200, cell: sayDates },
+          {
+            title: t('Dates'),
+            sort: 'start',
+            width: 200,
+            cell: sayDates,
+            exported: (row) => periodCells(row.start, row.end),
+          },
           { title: t('Funder'), width: 150, cell: (row) => row.funder },
           {
             title: t('Participants'),
             width: 100,
             isFigure: true,
             cell: (row) => formatNumber(row.participants),
+            exported: (row) => row.participants,
           },
           {
             title: t('Activities done'),
             width: 110,
             isFigure: true,
             cell: (row) => t('{{actual}} of {{target}}', { actual: row.finished, target: row.count }),
+            exported: (row) => ({ [t('Activities')]: row.count, [t('Activities done')]: row.finished }),
           },
         ]}
         item={(row) => ({ title: row.name, detail: sayDates(row), trailing: badge(row) })}

@@ -4,6 +4,7 @@ import { isGood } from '@trace/domain/certification/standings';
 import Dices from 'lucide-react-native/icons/dices';
 import { useState, type ReactNode } from 'react';
 import { useOnline } from '~/data/queries';
+import { exportRows } from '~/features/files/exported';
 import { STATUS_LOOKS } from '~/features/producers/labels';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -22,6 +23,7 @@ import { Text } from '~/ui/text';
 import { DashboardFilters, withFilters } from '../dashboards/filters';
 import { ProducerMap } from '../dashboards/producer-map';
 import { SUBJECT_LABELS } from '../labels';
+import { findingCells } from './audit-cells';
 import { SampleDialog } from './audit-dialogs';
 import { EvidenceList, LISTABLE, type Listable } from './evidence-list';
 import { FindingRow } from './finding-row';
@@ -64,7 +66,14 @@ function Overview({
           rows: sampled.slice(0, shown),
           total: sampled.length,
           showMore: () => setShown(shown * 10),
+          read: async () => sampled,
         }}
+        exported={({ code, name, region, status }) => ({
+          [t('Code')]: code,
+          [t('Name')]: name,
+          [t('Region')]: region,
+          [t('Status')]: t(STATUS_LOOKS[status].label),
+        })}
         item={({ id, name, code, region, status }) => ({
           title: name,
           detail: dotted(code, region),
@@ -86,7 +95,17 @@ function Overview({
           })}
         </Text>
       )}
-      <Card list title={t('Findings')}>
+      <Card
+        list
+        title={t('Findings')}
+        tool={
+          findings.length > 0 &&
+          exportRows(t('Findings'), findings, (finding) => ({
+            [t('Producer')]: finding.producer_name,
+            ...findingCells(finding),
+          }))
+        }
+      >
         {findings.map((finding) => (
           <FindingRow
             key={finding.id}

@@ -4,6 +4,7 @@ import Building from 'lucide-react-native/icons/building';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
+import { exportRows } from '~/features/files/exported';
 import { formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
@@ -12,6 +13,7 @@ import { Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
 import { Badge } from '~/ui/status';
 import { useNow } from '../queries';
+import { findingCells } from './audit-cells';
 import { FindingRow } from './finding-row';
 import { useSend } from './send';
 import { shareLook, useShares } from './share-look';
@@ -25,6 +27,8 @@ export function AuditsScreen(): ReactNode {
   const open = useLocal(['open findings'], (db) =>
     db.selectFrom('findings').selectAll().where('state', '=', 'open').orderBy('date').execute(),
   );
+  const nameOf = (finding: { audited_org_id: string }): string =>
+    shares?.find(({ from_org_id }) => from_org_id === finding.audited_org_id)?.from_name ?? '';
   return (
     <Screen title={t('Audits')}>
       {shares?.length === 0 ? (
@@ -48,14 +52,19 @@ export function AuditsScreen(): ReactNode {
         </Card>
       )}
       {Boolean(open?.length) && (
-        <Card list title={t('Open findings')}>
+        <Card
+          list
+          title={t('Open findings')}
+          tool={exportRows(t('Open findings'), open ?? [], (finding) => ({
+            [t('Organization')]: nameOf(finding),
+            ...findingCells(finding),
+          }))}
+        >
           {open?.map((finding) => (
             <FindingRow
               key={finding.id}
               finding={finding}
-              title={
-                shares?.find(({ from_org_id }) => from_org_id === finding.audited_org_id)?.from_name ?? ''
-              }
+              title={nameOf(finding)}
               action={{
                 label: t('Close finding'),
                 onPress: () =>

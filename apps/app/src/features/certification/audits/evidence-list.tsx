@@ -11,6 +11,7 @@ import { Button } from '~/ui/button';
 import { Card, Item, NoItems, type ItemProps } from '~/ui/card';
 import { Online } from '~/ui/states';
 import { SUBJECT_LABELS } from '../labels';
+import { useEvidenceExport } from './audit-cells';
 import { HistoryDialog } from './history-dialog';
 
 const certified = (share: number): string => t('{{share}} certified', { share: formatShare(share) });
@@ -55,6 +56,7 @@ export function EvidenceList({
   filters?: Record<string, string>;
 }): ReactNode {
   const [[after, setAfter], [openId, setOpenId]] = [useState(''), useState<string>()];
+  const exportAll = useEvidenceExport(orgId, records, filters);
   const search = new URLSearchParams({ ...filters, org_id: orgId, limit: '25', after }).toString();
   return (
     <>
@@ -65,6 +67,7 @@ export function EvidenceList({
           <Card
             list
             title={t(SUBJECT_LABELS[records] ?? '')}
+            tool={items.length > 0 && exportAll}
             action={Boolean(after) && { label: t('First page'), onPress: () => setAfter('') }}
           >
             {items.map((row) => {

@@ -8,6 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { exportRows } from '~/features/files/exported';
 import { DayField } from '~/forms/day-field';
 import { ChoiceField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
@@ -20,6 +21,7 @@ import type { Option } from '~/ui/choice';
 import { Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
 import { Badge, type StatusLook } from '~/ui/status';
+import { certificateCells } from '../audits/audit-cells';
 import { familyOptions, useStandards, useToday } from '../queries';
 import { standardName } from '../standing-item';
 import { EndedCertificates } from './ended-certificates';
@@ -90,6 +92,11 @@ export function CertificatesScreen(): ReactNode {
             icon: Users,
             href: '/compliance/standings',
           },
+        Boolean(held?.length) &&
+          exportRows(t('Certificates'), held ?? [], (each) => ({
+            [t('Standard')]: standardName(standards, each.standard_id),
+            ...certificateCells(each),
+          })),
       ]}
     >
       <EndedCertificates />

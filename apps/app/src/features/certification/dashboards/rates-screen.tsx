@@ -4,6 +4,7 @@ import BookCheck from 'lucide-react-native/icons/book-check';
 import type { ReactNode } from 'react';
 import { useOnline } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { exportRows, inPercent, percentCell } from '~/features/files/exported';
 import { dotted, formatNumber, formatShare } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import { Card, Facts } from '~/ui/card';
@@ -75,7 +76,20 @@ function Rates({
               sentence={msg('{{name}}: {{good}} of {{count}} inspections met every requirement.')}
             />
           )}
-          <Card title={t('Compliance rate by requirement')}>
+          <Card
+            title={t('Compliance rate by requirement')}
+            tool={exportRows(
+              t('Compliance rates'),
+              data.requirements,
+              ({ code, text, critical, applicable, rate }) => ({
+                [t('Code')]: code,
+                [t('Requirement')]: text,
+                [t('Critical')]: critical,
+                [t('Inspections counted')]: rate === null ? null : applicable,
+                [inPercent(t('Compliance rates'))]: rate && percentCell(rate),
+              }),
+            )}
+          >
             <Bars
               bars={data.requirements.map(({ id, code, text, critical, applicable, rate }) => ({
                 key: id,

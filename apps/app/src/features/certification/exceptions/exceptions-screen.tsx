@@ -7,6 +7,7 @@ import User from 'lucide-react-native/icons/user';
 import { useState, type ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { dateCell } from '~/features/files/exported';
 import { ChoiceField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -119,9 +120,23 @@ export function ExceptionsScreen(): ReactNode {
         columns={[
           { title: t('What happened'), width: 240, cell: titleOf },
           { title: t('State'), width: 100, cell: badge },
-          { title: t('Opened'), width: 100, cell: (row) => formatDay(row.created_at) },
+          {
+            title: t('Opened'),
+            width: 100,
+            cell: (row) => formatDay(row.created_at),
+            exported: (row) => dateCell(row.created_at),
+          },
           { title: t('Producer'), width: 150, cell: (row) => row.producer },
-          { title: t('Lot'), width: 170, cell: (row) => row.lot },
+          {
+            title: t('Lot'),
+            width: 170,
+            cell: (row) => row.lot,
+            exported: ({ lot, kind, details, resolution }) => ({
+              [t('Lot')]: lot,
+              [t('Details')]: t(EXCEPTION_WORDS[kind].text, details),
+              [t('Resolution')]: resolution,
+            }),
+          },
         ]}
         item={(row) => ({
           title: titleOf(row),

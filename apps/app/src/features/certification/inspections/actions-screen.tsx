@@ -3,6 +3,7 @@ import type { CorrectiveAction } from '@trace/domain/certification/records';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
+import { dateCell } from '~/features/files/exported';
 import { usePlaces } from '~/features/producers/queries';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -47,7 +48,13 @@ export function ActionsScreen(): ReactNode {
       listing={listing}
       columns={[
         { title: t('Producer'), width: 140, cell: (row) => row.name },
-        { title: t('Due'), sort: 'due', width: 90, cell: (row) => formatDay(row.due) },
+        {
+          title: t('Due'),
+          sort: 'due',
+          width: 90,
+          cell: (row) => formatDay(row.due),
+          exported: (row) => dateCell(row.due),
+        },
         { title: t('State'), width: 95, cell: badge },
         { title: t('Action'), width: 320, cell: (row) => row.text },
       ]}

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
+import { dateCell } from '~/features/files/exported';
 import { STATUS_LOOKS } from '~/features/producers/labels';
 import { usePlaces } from '~/features/producers/queries';
 import { dotted, formatDay } from '~/i18n/format';
@@ -54,7 +55,12 @@ export function DueScreen(): ReactNode {
       columns={[
         { title: t('Name'), width: 180, cell: (row) => row.name },
         { title: t('Code'), width: 90, cell: (row) => row.code },
-        { title: t('Last inspection'), width: 130, cell: (row) => sayLast(row.last) },
+        {
+          title: t('Last inspection'),
+          width: 130,
+          cell: (row) => sayLast(row.last),
+          exported: (row) => dateCell(row.last),
+        },
         { title: t('Status'), width: 130, cell: (row) => <Badge {...STATUS_LOOKS[row.status]} /> },
         { title: t('Village'), width: 120, cell: (row) => row.village },
       ]}

@@ -7,6 +7,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { dateCell, inPercent } from '~/features/files/exported';
 import { usePlaces } from '~/features/producers/queries';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -64,13 +65,20 @@ export function InspectionsScreen(): ReactNode {
       listing={listing}
       columns={[
         { title: t('Producer'), sort: 'producer', width: 160, cell: (row) => row.producer },
-        { title: t('Date'), sort: 'date', width: 100, cell: (row) => formatDay(row.date) },
+        {
+          title: t('Date'),
+          sort: 'date',
+          width: 100,
+          cell: (row) => formatDay(row.date),
+          exported: (row) => dateCell(row.date),
+        },
         {
           title: t('Score'),
           sort: 'score',
           width: 70,
           isFigure: true,
           cell: (row) => formatScore(row.score),
+          exported: (row) => ({ [inPercent(t('Score'))]: row.score }),
         },
         { title: t('State'), sort: 'state', width: 105, cell: stateBadge },
         { title: t('Failure'), width: 90, cell: criticalBadge },

@@ -11,6 +11,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useWorkplace } from '~/data/workplace';
+import { exportRows } from '~/features/files/exported';
 import { t } from '~/i18n/t';
 import { IconButton } from '~/ui/button';
 import { Card, Facts, NoItems } from '~/ui/card';
@@ -115,6 +116,15 @@ function StandardPage({ standard, previous }: { standard: Standard; previous?: S
       <Card
         list
         title={t('Requirements')}
+        tool={
+          checklist.length > 0 &&
+          exportRows(standard.name, checklist, ({ code, text, critical, level }) => ({
+            [t('Code')]: code,
+            [t('Requirement')]: text,
+            [t('Critical')]: critical,
+            [t('Level')]: level,
+          }))
+        }
         action={isEditable && { label: t('Add requirement'), onPress: () => setOpen('requirement') }}
       >
         {checklist.map((requirement, index) => {

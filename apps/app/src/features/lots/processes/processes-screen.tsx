@@ -1,11 +1,13 @@
 import { openProcess } from '@trace/domain/lots/processes';
 import type { Process } from '@trace/domain/lots/records';
+import { toKg } from '@trace/domain/quantity';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Merge from 'lucide-react-native/icons/merge';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { dateCell, inPercent, percentCell } from '~/features/files/exported';
 import { dotted, formatDay, formatQuantity, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
@@ -39,12 +41,21 @@ export function ProcessesScreen(): ReactNode {
       columns={[
         { title: t('Process'), width: 130, cell: (row) => row.name },
         { title: t('State'), width: 115, cell: (row) => <Badge {...PROCESS_LOOKS[row.state]} /> },
-        { title: t('In'), width: 95, isFigure: true, cell: (row) => formatQuantity(row.input_g) },
+        {
+          title: t('In'),
+          width: 95,
+          isFigure: true,
+          cell: (row) => formatQuantity(row.input_g),
+          exported: (row) => ({ [`${t('In')} (kg)`]: toKg(row.input_g) }),
+        },
         {
           title: t('Yield'),
           width: 70,
           isFigure: true,
           cell: (row) => row.output_g !== null && formatShare(row.output_g / row.input_g),
+          exported: ({ input_g, output_g }) => ({
+            [inPercent(t('Yield'))]: output_g && percentCell(output_g / input_g),
+          }),
         },
         { title: t('Facility'), width: 180, cell: (row) => facility(row.facility_id)?.name },
         {
@@ -53,6 +64,7 @@ export function ProcessesScreen(): ReactNode {
           width: 100,
           isFigure: true,
           cell: (row) => formatDay(row.opened_at),
+          exported: (row) => dateCell(row.opened_at),
         },
       ]}
       item={(row) => ({

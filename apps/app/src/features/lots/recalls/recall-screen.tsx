@@ -12,6 +12,7 @@ import { Card, Facts } from '~/ui/card';
 import { RowsCard } from '~/ui/rows-card';
 import { Found, Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
+import { shipmentCells, useLotCells } from '../lot-cells';
 import { LotChooser } from '../lot-chooser';
 import { lotItem, selectLots } from '../lot-rows';
 import { ReasonDialog } from '../reason-dialog';
@@ -47,6 +48,7 @@ function RecallPage({ recall }: { recall: Recall }): ReactNode {
       ),
     10,
   );
+  const lotCells = useLotCells();
   const mayRelease = useWorkplace().can(releaseLots) && held.length > 0;
 
   return (
@@ -77,6 +79,7 @@ function RecallPage({ recall }: { recall: Recall }): ReactNode {
       <RowsCard
         title={t('Your affected lots')}
         listing={affected}
+        exported={lotCells}
         item={(lot) => ({ ...lotItem(lot), href: `/lots/${lot.id}` })}
         empty={t('None of it has reached your stock yet.')}
       />
@@ -84,6 +87,7 @@ function RecallPage({ recall }: { recall: Recall }): ReactNode {
         <RowsCard
           title={t('Affected shipments')}
           listing={shipped}
+          exported={shipmentCells}
           item={(row) => ({ ...shipmentItem(row), href: `/shipments/${row.id}` })}
           empty=""
         />

@@ -5,6 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { dateCell } from '~/features/files/exported';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { useListParams } from '~/ui/list-params';
@@ -25,7 +26,13 @@ export function RecallsScreen(): ReactNode {
       listing={listing}
       columns={[
         { title: t('Notice'), width: 280, cell: (row) => row.notice },
-        { title: t('Date'), sort: 'at', width: 100, cell: (row) => formatDay(row.at) },
+        {
+          title: t('Date'),
+          sort: 'at',
+          width: 100,
+          cell: (row) => formatDay(row.at),
+          exported: (row) => dateCell(row.at),
+        },
         { title: t('Source'), width: 170, cell: sayIssuer },
       ]}
       item={(row) => ({

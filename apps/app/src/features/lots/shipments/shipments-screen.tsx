@@ -9,13 +9,13 @@ import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { formatDay, formatQuantity } from '~/i18n/format';
-import { quantityCells } from '~/features/files/exported';
 import { plural, t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
 import { sortColumn, useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
 import { SHIPMENT_LOOKS } from '../labels';
+import { shipmentCells } from '../lot-cells';
 import { sayDifference, sayPartner, selectShipments, shipmentItem, shipmentLook } from './shipment-rows';
 import { ShipmentDetail } from './shipment-screen';
 
@@ -64,13 +64,13 @@ export function ShipmentsScreen(): ReactNode {
           width: 95,
           isFigure: true,
           cell: (row) => formatQuantity(row.qty_g, row.unit),
-          exported: (row) => quantityCells(row.qty_g, row.unit),
         },
         { title: t('Difference'), width: 90, isFigure: true, cell: sayDifference },
         { title: t('Lot'), width: 170, cell: (row) => row.lot_code },
         { title: t('Commodity'), width: 150, cell: (row) => row.commodity_name },
         { title: t('Sent'), sort: 'sent', width: 100, isFigure: true, cell: (row) => formatDay(row.at) },
       ]}
+      exported={shipmentCells}
       item={shipmentItem}
       empty={{
         icon: Ship,

@@ -7,6 +7,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useListing, useLocal, useOnline } from '~/data/queries';
+import { inPercent, percentCell } from '~/features/files/exported';
 import { FACILITY_KIND_LOOKS } from '~/features/organizations/labels';
 import { countryName, dotted, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -17,6 +18,7 @@ import { Loading, Online } from '~/ui/states';
 import { Meter, Notice } from '~/ui/status';
 import { Heading, Text } from '~/ui/text';
 import { LOT_STATE_LOOKS } from '../labels';
+import { shipmentCells } from '../lot-cells';
 import type { LotRow } from '../lot-rows';
 import { selectShipments, shipmentItem } from '../shipments/shipment-rows';
 import { ChainDiagram, OriginMap } from './chain-views';
@@ -41,7 +43,17 @@ function ShareTable({ title, rows, empty }: { title: string; rows: ShareRow[]; e
   return (
     <RowsCard
       title={title}
-      listing={{ rows: rows.slice(0, shown), total: rows.length, showMore: () => setShown(shown * 5) }}
+      listing={{
+        rows: rows.slice(0, shown),
+        total: rows.length,
+        showMore: () => setShown(shown * 5),
+        read: async () => rows,
+      }}
+      exported={(row) => ({
+        [t('Name')]: row.title,
+        [t('Details')]: row.detail,
+        [inPercent(t('Share of the lot'))]: percentCell(row.share),
+      })}
       item={item}
       empty={empty}
     />
@@ -88,6 +100,7 @@ function Buyers({ lotId, lotIds }: { lotId: string; lotIds: string[] }): ReactNo
       <RowsCard
         title={t('Direct buyers')}
         listing={sold}
+        exported={shipmentCells}
         item={(row) => ({ ...shipmentItem(row), href: `/shipments/${row.id}` })}
         empty=""
       />

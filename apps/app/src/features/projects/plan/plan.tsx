@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
+import { dateCell, exportRows, type Cells } from '~/features/files/exported';
 import { formatMonth, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button, IconButton } from '~/ui/button';
@@ -16,7 +17,7 @@ import { Column, Row, useWidth } from '~/ui/layout';
 import { Empty, Loading } from '~/ui/states';
 import { Text } from '~/ui/text';
 import { useLayout } from '~/ui/theme';
-import { sayAmount, sayMeasure, sayVariance } from '../labels';
+import { KIND_LABELS, sayAmount, sayMeasure, sayVariance } from '../labels';
 import { readPlan } from '../queries';
 import type { Side } from './amounts';
 import { PlanGrid } from './grid';
@@ -26,6 +27,18 @@ import { PlanMonth } from './month';
 const CELL_WIDTH = 92;
 /** The names and the totals take the room of this many months. */
 const FIXED_CELLS = 5;
+
+const byLineAndMonth = (a: Resource, b: Resource): number =>
+  a.kind.localeCompare(b.kind) || a.name.localeCompare(b.name) || a.month.localeCompare(b.month);
+
+const planCells = (row: Resource): Cells => ({
+  [t('Kind')]: t(KIND_LABELS[row.kind]),
+  [t('Name')]: row.name,
+  [t('Month')]: dateCell(`${row.month}-01`),
+  [t('Planned')]: row.planned,
+  [t('Actual')]: row.actual,
+  [t('Unit')]: row.kind === 'labor' ? t('days') : row.unit,
+});
 
 function Chart({ rows, months }: { rows: readonly Resource[]; months: readonly string[] }): ReactNode {
   const [chosen, setChosen] = useState<string | null>(null);
@@ -125,7 +138,10 @@ export function Plan({ project }: { project: Project }): ReactNode {
                 onChange={(chosen) => setSide(chosen ?? side)}
               />
             )}
-            <Button {...add} />
+            <Row>
+              <Button {...exportRows(project.name, [...rows].sort(byLineAndMonth), planCells)} />
+              <Button {...add} />
+            </Row>
           </Row>
           {isWide ? (
             <>

@@ -1,0 +1,28 @@
+import type { Answers, Summary } from '@trace/formats/imports/preview';
+import { useEffect, useState } from 'react';
+import { sayError } from '~/i18n/t';
+import { resultOf, type OpenFile } from './import-file';
+
+export interface Plan {
+  summary?: Summary;
+  failure?: string;
+  /** While it is, the rest tells of earlier answers. */
+  isPlanning: boolean;
+}
+
+/** What the file would do under these answers. It is worked out for one set at a time, and skips outdated ones. */
+export function usePlan({ preview }: OpenFile, answers: Answers): Plan {
+  const [made, setMade] = useState<Omit<Plan, 'isPlanning'> & { answers: Answers }>();
+  const [asked, setAsked] = useState(answers);
+  if (made?.answers === asked && asked !== answers) setAsked(answers);
+  useEffect(() => {
+    preview
+      .plan(asked)
+      .then(resultOf)
+      .then(
+        (summary) => setMade({ answers: asked, summary }),
+        (error: unknown) => setMade({ answers: asked, failure: sayError(error) }),
+      );
+  }, [preview, asked]);
+  return { summary: made?.summary, failure: made?.failure, isPlanning: made?.answers !== answers };
+}

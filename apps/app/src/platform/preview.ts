@@ -1,0 +1,16 @@
+import type { Preview } from '@trace/formats/imports/preview';
+import { newId } from '~/data/ids';
+import { loadFormats } from '~/features/files/load-formats';
+
+export interface StartedPreview {
+  preview: Pick<Preview, keyof Preview>;
+  /** Makes a function fit to be handed to the preview. */
+  callback: <Callback extends object>(callback: Callback) => Callback;
+  stop: () => void;
+}
+
+/** React Native has no workers, so a phone reads the file on its one thread. */
+export async function startPreview(): Promise<StartedPreview> {
+  const formats = await loadFormats();
+  return { preview: new formats.Preview(newId), callback: (callback) => callback, stop: () => undefined };
+}
