@@ -53,7 +53,7 @@ test('producers need consent, take their standings, and update when imported aga
 test('purchases keep their dates, never double, and earn no claim from before a standing', async () => {
   const coop = await server.cooperative();
   const producer = await coop.addProducer('Aya', 'compliant');
-  const file = `Reçu;Date;Code planteur;Poids net;Prix\nr1;25/03/2026;P-1;62,5;1.800\n;03/04/2026;P-1;10;1800\n;03/04/2026;P-1;10;1800\nr2;${dayFromNow(0)};P-1;5;1800`;
+  const file = `Reçu;Date;Code planteur;Poids net;Prix\nr1;25/03/2026;P-1;62,5;1.800\n;03/04/2026;P-1;10;1800\n;03/04/2026;P-1;10 kg;1 800 FCFA/kg\nr2;${dayFromNow(0)};P-1;5;1800`;
   const path = `purchases?currency=XOF&facility_id=${coop.point}`;
   expect(await send(coop.api, path, file)).toMatchObject({ added: 4 });
   expect(await send(coop.api, path, file)).toMatchObject({ added: 0, unchanged: 4 });
@@ -192,13 +192,17 @@ test('every export comes back unchanged, and fills another organization alike', 
     expect(lines(await fetchFile(other.api, name))).toEqual(lines(archive[name]));
   }
 
+  await coop.buy(producer_id, 700, { date: `${new Date().getUTCFullYear() - 1}-06-15` });
+  await coop.buy(producer_id, 5, { date: `${new Date().getUTCFullYear() - 2}-06-15` });
+  const [{ data: sales }] = await readXlsxFile((await fetchFile(coop.api, 'purchases.xlsx')).buffer);
+  expect(sales.slice(1).map(([date]) => date)).toContainEqual(new Date(dayFromNow(0)));
   await coop.api.apply('estimate.set', { producer_id, commodity_id: coop.cocoa, kg: 840 });
   const [farms, crops, units] = await readXlsxFile(
     (await fetchFile(coop.api, 'registry.xlsx?without=Variety')).buffer,
   );
   expect(farms.data[1]).toEqual(expect.arrayContaining(['007', '+225 07 01', 2]));
   expect(crops.data[0]).not.toContain('Variety');
-  expect(crops.data[1].at(-1)).toBe(12.125);
+  expect(crops.data[1].slice(-2)).toEqual([700, 12.125]);
   expect(crops.data[1][crops.data[0].indexOf('Harvest estimate (kg)')]).toBe(840);
   expect(units.data).toContainEqual(['007', '007-A', expect.any(Number), 6.1005, -1.5995]);
 });

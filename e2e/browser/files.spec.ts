@@ -1,5 +1,8 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import readXlsxFile from 'read-excel-file/universal';
+import { dayFromNow } from '../support/certification.ts';
+import { newId } from '../support/client.ts';
 import { button, DESKTOP, expect, expectSynced, link, pick, test } from './fixtures.ts';
 
 test.use(DESKTOP);
@@ -50,13 +53,35 @@ test('a member list is imported, exported under a filter, and comes back unchang
   expect(String(await download(page, /^Everything in one archive/))).toContain('records/producers.jsonl');
 });
 
-test('the lists of purchases and lots export their rows', async ({ page, signIn, coop }) => {
-  const { code } = await coop.lot(await coop.buy(await coop.addProducer('=Aya'), 62.5));
+test('lists export figures as numbers and days as dates, with custom fields', async ({
+  page,
+  signIn,
+  coop,
+}) => {
+  const lot_id = await coop.buy(await coop.addProducer('=Aya'), 62.5, { price_per_kg: '1800', paid: false });
+  await coop.api.apply('custom_field.create', {
+    id: newId(),
+    applies_to: 'lots',
+    label: 'Dried',
+    kind: 'date',
+  });
+  await coop.api.apply('lot.set_custom', { lot_id, custom: { dried: '2026-03-25' } });
+  const { code } = await coop.lot(lot_id);
   await signIn(['ims_manager']);
-  for (const list of ['/purchases', '/lots']) {
+  const today = new Date(dayFromNow(0));
+  const lists = {
+    '/purchases': { Date: today, 'Lot code': code, 'Net kg': 62.5 },
+    '/lots': { Code: code, Quantity: 62.5, 'Certified (%)': 0, Dried: new Date('2026-03-25') },
+    '/stock': { Lots: 1, Quantity: 62.5, Unit: 'kg' },
+    '/payments/owed': { Producer: '=Aya', Amount: 112_500, Currency: 'XOF' },
+    '/plots/quality': { Producer: '=Aya', 'Net kg': 62.5 },
+  };
+  for (const [list, cells] of Object.entries(lists)) {
     await page.goto(list);
-    await button(page, 'Export').click();
-    const [, row] = String(await download(page, 'CSV')).split('\r\n');
-    expect(row.split(',')).toEqual(expect.arrayContaining([code, '62.5']));
+    await button(page, /^Export($|:)/).click();
+    const [{ data }] = await readXlsxFile(new Uint8Array(await download(page, 'Excel (XLSX)')).buffer);
+    expect(Object.fromEntries(data[0].map((header, column) => [header, data[1][column]]))).toMatchObject(
+      cells,
+    );
   }
 });

@@ -87,6 +87,11 @@ export const CATALOGUE = {
   cell_unit_unknown: rule(
     msg('The unit "{{value}}" is not known. Convert the column to hectares or kilograms.'),
   ),
+  cell_currency_unclear: rule(
+    msg(
+      '"{{value}}" is not clearly the currency of this row. Give the figure alone, and a code such as XOF.',
+    ),
+  ),
   cell_number_ambiguous: rule(
     msg('"{{value}}" may have decimals or thousands. Say which decimal mark the file uses.'),
   ),

@@ -3,6 +3,7 @@ import type { Purchase } from '@trace/domain/lots/records';
 import { toGrams } from '@trace/domain/quantity';
 import { msg } from '@trace/domain/text';
 import { COMMODITY_NAMES, PRODUCER_CODE_NAMES } from '../plots/read-plots.ts';
+import { readMoney } from '../sheets/money.ts';
 import { RowReader, vocabulary } from '../sheets/row-reader.ts';
 import { guessColumns, plain, type Field } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
@@ -87,7 +88,16 @@ const termsOf = (deal: Deal): string =>
   ].join();
 
 export const purchaseImporter: Importer = {
-  tables: ['custom_fields', 'commodities', 'facilities', 'producers', 'plots', 'purchases', 'lots'],
+  tables: [
+    'organizations',
+    'custom_fields',
+    'commodities',
+    'facilities',
+    'producers',
+    'plots',
+    'purchases',
+    'lots',
+  ],
   fields: (held) => [...FIELDS, ...customColumns(held, 'purchases', FIELDS)],
   open: readSpreadsheet,
   guess: ({ headers }, fields) => guessColumns(headers, fields),
@@ -99,6 +109,7 @@ export const purchaseImporter: Importer = {
     const commodityOf = namedIn(read, 'commodity', held.commodities, choices.commodity_id);
     const facilityOf = namedIn(read, 'facility', held.facilities, choices.facility_id);
     const customFields = customFieldsOf(held, 'purchases');
+    const currencies = { chosen: choices.currency, home: held.organizations[0]?.currency };
     const lotCodes = new Map(held.lots.map(({ id, code }) => [id, code]));
     const byLot = grouped(held.purchases, ({ lot_id }) => lotCodes.get(lot_id) ?? lot_id);
     const byReceipt = grouped(held.purchases, ({ id, receipt_no }) => receipt_no ?? id);
@@ -121,7 +132,7 @@ export const purchaseImporter: Importer = {
       const net_kg = kilogramsIn(read, 'net_kg');
       const priceUnit = OTHER_MEASURE.exec(read.header('price_per_kg'))?.[0];
       if (priceUnit) read.blame('price_per_kg', 'cell_unit_unknown', { value: priceUnit });
-      const price = read.number('price_per_kg');
+      const { amount: price, currency } = readMoney(read, 'price_per_kg', currencies);
       const data = {
         id: newId(),
         lot_id: newId(),
@@ -138,13 +149,13 @@ export const purchaseImporter: Importer = {
         net_kg,
         gross_kg: kilogramsIn(read, 'gross_kg') ?? net_kg,
         price_per_kg: price === undefined ? undefined : String(Number(price.toPrecision(15))),
-        currency: (read.text('currency') ?? choices.currency)?.toUpperCase(),
+        currency,
         grade: read.text('grade'),
         paid: read.yesNo('paid'),
         custom: readCustom(read, customFields),
       };
       // The CFA is two currencies, XOF and XAF.
-      if (data.currency === 'CFA') read.blame('currency', 'cell_not_understood');
+      if (currency === 'CFA') read.blame('currency', 'cell_currency_unclear', { value: currency });
       const change = changeOf(read, recordPurchase, { ...data, gross_kg: data.gross_kg ?? 1 });
       if (data.receipt_no) noRepeat(data.receipt_no);
 

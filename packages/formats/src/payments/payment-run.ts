@@ -1,6 +1,6 @@
 import { msg } from '@trace/domain/text';
 import { writeCsv } from '../exports/grid.ts';
-import { decimalMarkOf } from '../sheets/numbers.ts';
+import { readMoney } from '../sheets/money.ts';
 import { RowReader, vocabulary, type CheckedRow } from '../sheets/row-reader.ts';
 import { guessColumns, type Field } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
@@ -45,21 +45,23 @@ export interface RunResult extends CheckedRow {
 }
 
 /** Each paid row needs its transaction's reference, so that importing the file again pays nobody twice. */
-export async function readPaymentResults(bytes: Uint8Array, fileName: string): Promise<RunResult[]> {
+export async function readPaymentResults(
+  bytes: Uint8Array,
+  fileName: string,
+  homeCurrency: string,
+): Promise<RunResult[]> {
   const sheet = await readSpreadsheet(bytes, fileName, FIELDS);
   const columns = guessColumns(sheet.headers, FIELDS);
-  const amounts = sheet.rows
-    .map(({ cells }) => cells[columns.amount ?? -1])
-    .filter((cell) => typeof cell === 'string');
-  const reader = new RowReader(sheet, columns, { decimal: decimalMarkOf(amounts) });
+  const reader = new RowReader(sheet, columns, {});
   return sheet.rows.map((row) => {
     const checked = reader.start(row);
     const outcome = reader.oneOf('status', OUTCOMES);
+    const { amount, currency } = readMoney(reader, 'amount', { home: homeCurrency });
     const result = {
       code: reader.code('code'),
-      amount: reader.number('amount')?.toString(),
-      currency: reader.text('currency'),
-      reference: reader.text('reference'),
+      amount: amount?.toString(),
+      currency,
+      reference: reader.code('reference'),
     };
     const missing = Object.entries(outcome === 'unpaid' ? {} : { status: outcome, ...result }).find(
       ([, value]) => !value,

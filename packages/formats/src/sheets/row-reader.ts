@@ -29,7 +29,11 @@ const YES_NO = vocabulary({ yes: 'y,true,1,x,oui,o,vrai,si,verdadero', no: 'n,fa
 const BLANK = /^(-+|–|—|n\/a|#n\/a|null)$/i;
 const SPREADSHEET_ERROR = /^#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|#+)$/;
 const SHORTENED = /^\d[.,]\d+E\+\d+$/i;
-const UNIT_AFTER = /(?<=\d)\s*(\p{L}[\p{L}²2. ]*|[€$])$/u;
+/** Before the digits or after them, such as "12 kg", "GH₵ 40" and "1800 F/kg". */
+const UNIT = /^[\p{L}\p{Sc}][\p{L}\p{Sc} ]*(?=-?\d)|(?<=\d)\s*[\p{L}\p{Sc}][\p{L}\p{Sc}²2./ ]*$/u;
+
+/** Full-width digits and letters become plain ones. Normalizing all of it would turn "5º" into "5o", which is west. */
+const narrow = (text: string): string => text.replace(/[\uff01-\uff5e]+/g, (wide) => wide.normalize('NFKC'));
 
 /** Reads one row's cells by field. What cannot be read is `undefined`, and leaves a problem on the row. */
 export class RowReader {
@@ -81,24 +85,34 @@ export class RowReader {
     return lostZeros || SHORTENED.test(text ?? '') ? this.blame(key, 'cell_code_is_number') : text;
   }
 
-  /** What follows the digits, such as "kg". */
-  unit(key: string): string | undefined {
-    return UNIT_AFTER.exec(this.text(key) ?? '')?.[1];
+  /** Text that is read for its meaning and not kept as typed. */
+  figures(key: string): string | undefined {
+    const text = this.text(key);
+    return text && narrow(text);
   }
 
-  /** With `hasUnit`, the caller answers for what `unit` gives. */
-  number(key: string, hasUnit = false): number | undefined {
+  /** What stands beside the digits, such as "kg". */
+  unit(key: string): string | undefined {
+    return UNIT.exec(this.figures(key) ?? '')?.[0].trim();
+  }
+
+  /**
+   * With `hasUnit`, the caller answers for what `unit` gives. With `isWhole`, a separator groups thousands unless
+   * the user or the column says otherwise.
+   */
+  number(key: string, hasUnit = false, isWhole = false): number | undefined {
     const cell = this.#cell(key);
     if (typeof cell !== 'string') return cell;
-    const text = hasUnit ? cell.replace(UNIT_AFTER, '') : cell;
+    const text = hasUnit ? narrow(cell).replace(UNIT, '') : narrow(cell);
     const [point, comma] = [numberWith('.', text), numberWith(',', text)];
     if (point === undefined || comma === undefined || point === comma)
       return point ?? comma ?? this.blame(key, 'cell_not_number');
     const mark =
       this.#spelling.decimal ??
       this.#habit(`decimal ${key}`, () =>
-        decimalMarkOf(this.#texts(key).map((each) => each.replace(UNIT_AFTER, ''))),
+        decimalMarkOf(this.#texts(key).map((each) => each.replace(UNIT, ''))),
       ) ??
+      (isWhole ? (text.includes('.') ? ',' : '.') : undefined) ??
       this.#habit('decimal', () =>
         decimalMarkOf(
           Object.keys(this.#columns)
@@ -113,7 +127,7 @@ export class RowReader {
 
   /** A whole number, in which a separator can only group thousands. */
   count(key: string): number | undefined {
-    const text = this.text(key) ?? '';
+    const text = this.figures(key) ?? '';
     return /^[1-9]\d{0,2}[.,]\d{3}$/.test(text) && typeof this.#cell(key) === 'string'
       ? Number(text.replace(/\D/, ''))
       : this.number(key);
@@ -121,11 +135,13 @@ export class RowReader {
 
   coordinate(key: string): number | undefined {
     const cell = this.#cell(key);
-    return typeof cell === 'string' ? (coordinateOf(cell) ?? this.blame(key, 'cell_not_number')) : cell;
+    return typeof cell === 'string'
+      ? (coordinateOf(narrow(cell)) ?? this.blame(key, 'cell_not_number'))
+      : cell;
   }
 
   day(key: string): string | undefined {
-    const text = this.text(key);
+    const text = this.figures(key);
     if (!text) return undefined;
     const [dmy, mdy] = [dayWith('dmy', text), dayWith('mdy', text)];
     if (dmy === mdy) return dmy ?? this.blame(key, 'cell_not_date');
@@ -136,14 +152,14 @@ export class RowReader {
 
   /** A year, or the year of a date. */
   year(key: string): number | undefined {
-    const text = this.text(key) ?? '';
+    const text = this.figures(key) ?? '';
     const day = dayWith('dmy', text) ?? dayWith('mdy', text);
     const isBareNumber = /^\d{5}$/.test(text) && !/date|fecha/i.test(this.header(key));
     return day && !isBareNumber ? Number(day.slice(0, 4)) : this.count(key);
   }
 
   oneOf<Value>(key: string, words: ReadonlyMap<string, Value>): Value | undefined {
-    const text = this.text(key);
+    const text = this.figures(key);
     return text ? (words.get(plain(text)) ?? this.blame(key, 'cell_not_understood')) : undefined;
   }
 
@@ -164,7 +180,10 @@ export class RowReader {
 
   #texts(key: string): string[] {
     const column = this.#columns[key] ?? -1;
-    return this.#sheet.rows.map(({ cells }) => cells[column]).filter((cell) => typeof cell === 'string');
+    return this.#sheet.rows
+      .map(({ cells }) => cells[column])
+      .filter((cell) => typeof cell === 'string')
+      .map(narrow);
   }
 
   #habit<Habit>(name: string, find: () => Habit): Habit {

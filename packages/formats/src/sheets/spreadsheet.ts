@@ -11,10 +11,13 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** The apostrophe that keeps a spreadsheet from running text as a formula. */
 const FORMULA_GUARD = /^'(?='*[=+\-@])/;
 const UNIT = /^[([]?(kgs?|t|lbs?|qq|ha|hectares?|acres?|ac|mz|m2|m²|m|°|%|\w{3}\/\w{1,2})[)\]]?$/i;
+const CURRENCY = /^[([]?([A-Z]{3}|F ?CFA|[A-Z]{0,2}\p{Sc})(\/kg)?[)\]]?$/u;
+const DASHES = /^[-–—]*$/;
 const TOTAL = /^((grand|sub|sous)[ -]?)?(total(s|es)?|totaux)( g[eé]n[eé]ral)?\s*:?$/i;
 
 const tidy = (text: string): string => text.trim().normalize('NFC');
 const isFilled = (cell: Cell): boolean => cell !== '';
+const says = (cell: Cell = ''): boolean => typeof cell === 'number' || !DASHES.test(cell);
 
 /** The row that names most fields is the header. What stands above it is a title. */
 function findHeader(grid: Cell[][], fields: readonly Field[]): { index: number; score: number } {
@@ -39,13 +42,18 @@ const bestOf = <Candidate extends { grid: Cell[][] }>(
 function sheetOf(grid: Cell[][], fields: readonly Field[]): Sheet {
   const { index } = findHeader(grid, fields);
   const [names = [], below = []] = grid.slice(index, index + 2);
-  const hasUnits = below.some(isFilled) && below.filter(isFilled).every((cell) => UNIT.test(String(cell)));
+  // A name can look like a currency, but a record does not leave its first column empty.
+  const isUnit = (cell: Cell): boolean =>
+    UNIT.test(String(cell)) || (!says(below[0]) && CURRENCY.test(String(cell)));
+  const hasUnits = below.some(says) && below.filter(says).every(isUnit);
   const headers = names.map((name, column) =>
-    hasUnits && below[column] ? `${name} (${String(below[column]).replace(/[()[\]]/g, '')})` : String(name),
+    hasUnits && says(below[column])
+      ? `${name} (${String(below[column]).replace(/[()[\]]/g, '')})`
+      : String(name),
   );
   const isHeader = (cells: Cell[]): boolean => names.every((name, column) => name === cells[column]);
   const isRecord = (cells: Cell[]): boolean =>
-    cells.some(isFilled) && !isHeader(cells) && !TOTAL.test(String(cells.find(isFilled)));
+    cells.some(says) && !isHeader(cells) && !TOTAL.test(String(cells.find(isFilled)));
   const rows = grid
     .map((cells, at) => ({ line: at + 1, cells }))
     .filter(({ line, cells }) => line > index + (hasUnits ? 2 : 1) && isRecord(cells));

@@ -76,6 +76,7 @@ export function ImportChoices({ kind, file, columns, plan, choices, onChange }: 
         hint={t('Three letters, such as XOF')}
         autoCapitalize="characters"
         maxLength={3}
+        defaultValue={choices.currency}
         onChangeText={(text) => set({ currency: text.length === 3 ? text : undefined })}
       />
     ),

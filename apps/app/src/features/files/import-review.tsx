@@ -34,11 +34,12 @@ interface Props {
 
 /** From the guessed columns to the outcome. Every answer is tried on the rows at once. */
 export function ImportReview({ kind, file, given, chooseFile }: Props): ReactNode {
-  const [device, { liveCommodities, ownFacilities, remembered }] = [useDevice(), useWorkplace()];
+  const [device, { org, liveCommodities, ownFacilities, remembered }] = [useDevice(), useWorkplace()];
   const [answers, setAnswers] = useState<Answers>({
     columns: file.guess,
     choices: {
       ...given,
+      currency: file.guess.currency === undefined ? org.currency : undefined,
       commodity_id: usualChoice(liveCommodities, remembered.commodity_id) ?? undefined,
       facility_id: usualChoice(ownFacilities, remembered.facility_id) ?? undefined,
     },

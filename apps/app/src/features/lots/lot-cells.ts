@@ -28,7 +28,7 @@ export function useLotCells(): (lot: LotRow) => Cells {
         [t('In stock')]: toKg(lot.remaining_g),
         [inPercent(t('Certified'))]: percentCell(lot.certified_share),
         [t('Claim')]: sayClaim(lot),
-        [t('Made')]: dateCell(lot.made_at),
+        [t('Date')]: dateCell(lot.made_at),
       },
       fields,
       lot.custom,

@@ -24,7 +24,12 @@ const OWED = sql<number>`cast(owed as real)`;
 const SORTS = { name: 'search', village: 'village' } as const;
 
 export function OwedScreen(): ReactNode {
-  const [device, { can }, params, today] = [useDevice(), useWorkplace(), useListParams('-owed'), useToday()];
+  const [device, { can, org }, params, today] = [
+    useDevice(),
+    useWorkplace(),
+    useListParams('-owed'),
+    useToday(),
+  ];
   const [outcome, setOutcome] = useState<RunOutcome>();
   const owesUs = params.values.side === 'advances';
   const listing = useListing(['owed', params.key], (db) =>
@@ -73,7 +78,7 @@ export function OwedScreen(): ReactNode {
           isManager && {
             label: t('Import results'),
             icon: FileUp,
-            onPress: () => tryAction(async () => setOutcome(await importResults(device))),
+            onPress: () => tryAction(async () => setOutcome(await importResults(device, org.currency))),
           },
         ]}
         params={params}

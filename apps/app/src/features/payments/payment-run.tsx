@@ -23,10 +23,10 @@ export interface RunOutcome {
   refused: { line: number; code?: string; problem: Problem }[];
 }
 
-export async function importResults(device: Device): Promise<RunOutcome | undefined> {
+export async function importResults(device: Device, homeCurrency: string): Promise<RunOutcome | undefined> {
   const file = await pickFile();
   if (!file) return undefined;
-  const rows = await (await loadFormats()).readPaymentResults(await file.read(), file.name);
+  const rows = await (await loadFormats()).readPaymentResults(await file.read(), file.name, homeCurrency);
   const ids = new Map(
     (await device.db.selectFrom('producers').select(['code', 'id']).execute()).map(({ code, id }) => [
       code,

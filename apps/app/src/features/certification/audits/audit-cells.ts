@@ -48,7 +48,7 @@ const EVIDENCE_CELLS = {
   lots: (row: Lot & { qty: number }) => ({
     [t('Lot id')]: row.id,
     [t('Code')]: row.code,
-    [t('Made')]: dateCell(row.made_at),
+    [t('Date')]: dateCell(row.made_at),
     ...quantityCells(toGrams(row.qty), row.unit),
     [inPercent(t('Certified'))]: percentCell(row.certified_share),
   }),
