@@ -53,10 +53,10 @@ export function createWorld(server: Server, storages: Storage[], seed: number, o
     },
 
     /** The user does something that their device allows, if they find anything. */
-    act: async (phone: Phone) => {
+    act: async (phone: Phone, among = types) => {
       for (let tries = 0; tries < TRIES_FOR_AN_ACTION; tries++) {
         try {
-          await world.perform(phone, dice.pick(types));
+          await world.perform(phone, dice.pick(among));
           const last = phone.device.db.selectFrom('outbox').select('id').orderBy('position', 'desc').limit(1);
           return void world.queued.add((await last.executeTakeFirstOrThrow()).id);
         } catch (error) {

@@ -93,6 +93,7 @@ export const removeAttendance = defineCommand({
   reads: ({ activity_id, producer_id }, view) => void visitsOf(view, activity_id, producer_id),
   decide({ activity_id, producer_id }, context) {
     const activity = context.need(activities, activity_id, 'activity_id');
+    context.need(producers, producer_id, 'producer_id');
     for (const { id } of visitsOf(context, activity_id, producer_id))
       context.update(attendances, id, { deleted_at: context.now });
     context.update(activities, activity_id, { actual: tallyOf(context, activity) });
@@ -120,6 +121,8 @@ export const unenrolProducer = defineCommand({
   module: 'projects',
   reads: ({ project_id, producer_id }, view) => void placesOf(view, project_id, producer_id),
   decide({ project_id, producer_id }, context) {
+    context.need(projects, project_id, 'project_id');
+    context.need(producers, producer_id, 'producer_id');
     for (const { id } of placesOf(context, project_id, producer_id))
       context.update(participants, id, { deleted_at: context.now });
   },

@@ -107,6 +107,7 @@ export const removePlanLine = defineCommand({
   module: 'planning',
   reads: ({ project_id }, view) => void view.where(resources, 'project_id', project_id),
   decide(line, context) {
+    context.need(projects, line.project_id, 'project_id');
     for (const { id } of rowsOf(line, context)) context.update(resources, id, { deleted_at: context.now });
   },
 });

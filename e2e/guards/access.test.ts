@@ -1,0 +1,159 @@
+// Generated from the lists of routes, commands and tables, so that nothing new escapes it.
+import { commandOfType } from '@trace/domain/commands/registry';
+import { ROLES } from '@trace/domain/organizations/roles';
+import { RECORDS } from '@trace/domain/records/registry';
+import fastify from 'fastify';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { inOrg } from '../../apps/server/src/database/database.ts';
+import { enforceAccess } from '../../apps/server/src/http/access.ts';
+import { grant } from '../support/certification.ts';
+import { change, Client, newId } from '../support/client.ts';
+import { makePartners } from '../support/cooperative.ts';
+import { bodyOf, leavesOf, replaced, urlOf } from './samples.ts';
+import { openStage, type Sample } from './stage.ts';
+
+const stage = await openStage();
+const { server, routes } = stage;
+const home = await stage.clientOf(stage.home.login.org_id);
+const guarded = routes.filter(({ access, path }) => access !== 'public' && path !== '/auth/sign-out');
+const TABLES = RECORDS.map(({ name }) => name);
+
+const stateOf = (tables: string[]) =>
+  server.query(tables.map((name) => `select '${name}' as name, count(*), max(step) from ${name} where org_id = '${home.orgId}'`).join(' union all '));
+
+/** The answers to a command with the id of another organization's record in one place, for each place. */
+const withForeignIds: { type: string; place: string; status: number }[] = [];
+/** The answers to a user who works at a facility where nothing happens. */
+const fromElsewhere = new Map<string, number>();
+
+const neighbourId = stage.neighbour.login.org_id;
+/** A recall reaches wherever the goods are, and the others are not about a place. */
+const NOT_AT_A_FACILITY = /^(recall\.issue|product\.|process_type\.|shipment\.refuse)/;
+/** Other organizations' ids are what these are for. */
+const ABOUT_OTHERS = /^(finding\.record|standard\.apply)/;
+
+/** Each variation is sent just before the command itself, which then applies. So only the variation is at fault. */
+const samples = await stage.tour(async ({ type, data, orgId }: Sample, phone) => {
+  const owner = phone === stage.home ? stage.neighbour : stage.home;
+  const variations = leavesOf(ABOUT_OTHERS.test(type) ? {} : data).flatMap(([path, value]) => {
+    const table = typeof value === 'string' && TABLES.find((name) => phone.storedRows(name).some(({ id }) => id === value));
+    const isNew = commandOfType(type)!.makes?.(data).includes(value as string) || (table === 'overrules' && path[0] === 'id');
+    const foreign = table && !isNew && (owner.storedRows(table).find(({ id }) => !phone.storedRows(table).some((own) => own.id === id))?.id as string);
+    return foreign ? [{ place: path.join('.'), change: change(type, replaced(data, path, foreign)) }] : [];
+  });
+  const results = await (await stage.clientOf(orgId)).push(...variations.map((each) => each.change));
+  for (const [index, { status }] of results.entries()) withForeignIds.push({ type, place: variations[index].place, status });
+
+  if (commandOfType(type)!.module === 'traceability' && !NOT_AT_A_FACILITY.test(type)) {
+    const limited = await stage.clientOf(orgId, [...ROLES], [newId()]);
+    fromElsewhere.set(type, (await limited.send(type, data)).status);
+  }
+});
+const ids = stage.idsOn(stage.home);
+const idFor = ({ path }: any) => (path.includes('audits') ? home.orgId : (ids[path.split('/').findLast((part: string) => part in ids)] ?? ids.lots));
+
+test('a route that names no rule stops the server from starting', () => {
+  const app: any = fastify();
+  enforceAccess(app, server.services);
+  expect(() => app.get('/new', () => 'open')).toThrow(/does not say who may call it/);
+});
+
+test('only these routes are open to anyone', () => {
+  expect([...new Set(routes.filter(({ access }) => access === 'public').map(({ path }) => path))].toSorted()).toEqual([
+    '/01/{gtin}/10/{code}',
+    '/api/photos/file',
+    '/auth/admit',
+    '/auth/link',
+    '/auth/options',
+    '/auth/session',
+    '/auth/setup',
+    '/health',
+    '/openapi.json',
+    '/t/pictures/org/{org}/{file}',
+    '/t/{id}',
+  ]);
+});
+
+test('nobody, and a revoked token, get 401 from every guarded route', async () => {
+  const { id, token } = await home.ok('POST', '/api/tokens', { name: 'Revoked', roles: ['admin'] });
+  await home.ok('DELETE', `/api/tokens/${id}`);
+  for (const bearer of ['', token]) {
+    const caller = new Client(stage.url, bearer);
+    for (const route of guarded)
+      expect([route.path, (await caller.request(route.method, urlOf(route, idFor(route)))).status]).toEqual([route.path, 401]);
+  }
+});
+
+test.each(ROLES)('the role %s gets 403 from each route and command that is not its own', async (role) => {
+  const client = await stage.clientOf(home.orgId, [role]);
+  for (const route of guarded.filter(({ access }) => access !== 'member' && !access.includes(role)))
+    expect([route.path, (await client.request(route.method, urlOf(route, idFor(route)))).status]).toEqual([route.path, 403]);
+
+  const results = await client.push(...samples.map(({ type, data }) => change(type, data)).filter(({ type }) => !commandOfType(type)!.roles.includes(role)));
+  expect(new Set(results.map(({ code }) => code))).toEqual(new Set(['role_not_allowed']));
+});
+
+test('a user limited to one facility is refused each command on goods elsewhere', () => {
+  expect(fromElsewhere.size).toBeGreaterThan(15);
+  expect([...fromElsewhere].filter(([, status]) => status !== 403)).toEqual([]);
+});
+
+test("the id of another organization's record inside a command is refused", () => {
+  expect(withForeignIds.length).toBeGreaterThan(100);
+  expect(withForeignIds.filter(({ status }) => status === 200)).toEqual([]);
+});
+
+async function auditorWith(spoil?: string) {
+  const auditor = await stage.createOrg('auditor');
+  const id = await grant(home, auditor, 'audit');
+  if (spoil) await server.query(`update shares set ${spoil} where id = '${id}'`);
+  return auditor;
+}
+
+const EVIDENCE = `producers plots standings standards requirements certificates inspections corrective_actions exceptions
+  facilities commodities seasons purchases lots lot_events`.split(/\s+/);
+/** Rows that evidence names by id, though they cannot be read. */
+const NAMED_BY_EVIDENCE = ['users', 'recalls'];
+
+test.each([
+  ['another organization', () => stage.createOrg(), []],
+  ['a partner', () => stage.createOrg().then(async (partner) => (await makePartners(home, partner), partner)), []],
+  ['an auditor with a live Share', () => auditorWith(), EVIDENCE],
+  ['an auditor with an expired Share', () => auditorWith('expires = current_date - 2'), []],
+  ['an auditor with a revoked Share', () => auditorWith('revoked_at = now()'), []],
+])('%s reads only what was opened to it, and changes nothing', async (_, create, opened: string[]) => {
+  const outsider = await create();
+  const before = await stateOf(TABLES.filter((name) => name !== 'partners' && name !== 'shares'));
+
+  let seen = '';
+  for (const route of guarded.filter(({ path }) => !/^\/api\/(exports|imports)\/|^\/api\/catalogue/.test(path))) {
+    const id = idFor(route);
+    const { status, body } = await outsider.request(route.method, `${urlOf(route, id)}?org_id=${home.orgId}`, bodyOf(route, id));
+    expect([route.path, status < 500]).toEqual([route.path, true]);
+    const isOpened = route.method === 'GET' && opened.length > 0 && (route.path.includes('audits') || opened.some((name) => route.path === `/api/${name}/{id}`));
+    if (route.path.includes('{id}') && !isOpened) expect([route.path, status === 403 || status === 404]).toEqual([route.path, true]);
+    if (status === 200) seen += JSON.stringify(body);
+  }
+  for (const { path } of guarded.filter((route) => /^\/api\/exports\/.*(csv|json|kml)$/.test(route.path))) seen += JSON.stringify(await outsider.get(path));
+  const read = TABLES.filter((name) => name !== 'organizations' && stage.home.storedRows(name).some(({ id }) => seen.includes(id)));
+  expect(read.filter((name) => opened.length === 0 || ![...NAMED_BY_EVIDENCE, 'erasures'].includes(name)).toSorted()).toEqual(opened.toSorted());
+  expect(seen).not.toContain('"price_per_kg":"');
+
+  // Recording a finding is what a live Share is for.
+  const tried = samples.filter(({ type }) => !(opened.length > 0 && type === 'finding.record'));
+  await outsider.push(...tried.map(({ type, data }) => change(type, data)));
+  expect(await stateOf(before.map(({ name }) => name))).toEqual(before);
+});
+
+test("with the application's check taken away, row-level security hides and guards every table", async () => {
+  const tables = await server.query(`
+    select relname as name, relrowsecurity as secured, has_table_privilege('trace_app', oid, 'insert') as insertable from pg_class
+    where relkind = 'r' and relnamespace = 'public'::regnamespace and relname <> 'spatial_ref_sys' and has_table_privilege('trace_app', oid, 'select')`);
+  expect(tables.filter(({ secured }) => !secured)).toEqual([]);
+  const asNeighbour = (text: string) => inOrg(server.db, neighbourId, async (tx) => (await sql.raw(text).execute(tx)).rows);
+  for (const { name, insertable } of tables) {
+    expect([name, await asNeighbour(`select from ${name} where org_id <> '${neighbourId}'`)]).toEqual([name, []]);
+    if (insertable) await expect(asNeighbour(`insert into ${name} (org_id) values ('${home.orgId}')`)).rejects.toThrow(/row-level security/);
+  }
+});
