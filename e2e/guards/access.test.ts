@@ -20,7 +20,13 @@ const guarded = routes.filter(({ access, path }) => access !== 'public' && path 
 const TABLES = RECORDS.map(({ name }) => name);
 
 const stateOf = (tables: string[]) =>
-  server.query(tables.map((name) => `select '${name}' as name, count(*), max(step) from ${name} where org_id = '${home.orgId}'`).join(' union all '));
+  server.query(
+    tables
+      .map(
+        (name) => `select '${name}' as name, count(*), max(step) from ${name} where org_id = '${home.orgId}'`,
+      )
+      .join(' union all '),
+  );
 
 /** The answers to a command with the id of another organization's record in one place, for each place. */
 const withForeignIds: { type: string; place: string; status: number }[] = [];
@@ -37,13 +43,24 @@ const ABOUT_OTHERS = /^(finding\.record|standard\.apply)/;
 const samples = await stage.tour(async ({ type, data, orgId }: Sample, phone) => {
   const owner = phone === stage.home ? stage.neighbour : stage.home;
   const variations = leavesOf(ABOUT_OTHERS.test(type) ? {} : data).flatMap(([path, value]) => {
-    const table = typeof value === 'string' && TABLES.find((name) => phone.storedRows(name).some(({ id }) => id === value));
-    const isNew = commandOfType(type)!.makes?.(data).includes(value as string) || (table === 'overrules' && path[0] === 'id');
-    const foreign = table && !isNew && (owner.storedRows(table).find(({ id }) => !phone.storedRows(table).some((own) => own.id === id))?.id as string);
+    const table =
+      typeof value === 'string' &&
+      TABLES.find((name) => phone.storedRows(name).some(({ id }) => id === value));
+    const isNew =
+      commandOfType(type)!
+        .makes?.(data)
+        .includes(value as string) ||
+      (table === 'overrules' && path[0] === 'id');
+    const foreign =
+      table &&
+      !isNew &&
+      (owner.storedRows(table).find(({ id }) => !phone.storedRows(table).some((own) => own.id === id))
+        ?.id as string);
     return foreign ? [{ place: path.join('.'), change: change(type, replaced(data, path, foreign)) }] : [];
   });
   const results = await (await stage.clientOf(orgId)).push(...variations.map((each) => each.change));
-  for (const [index, { status }] of results.entries()) withForeignIds.push({ type, place: variations[index].place, status });
+  for (const [index, { status }] of results.entries())
+    withForeignIds.push({ type, place: variations[index].place, status });
 
   if (commandOfType(type)!.module === 'traceability' && !NOT_AT_A_FACILITY.test(type)) {
     const limited = await stage.clientOf(orgId, [...ROLES], [newId()]);
@@ -51,7 +68,10 @@ const samples = await stage.tour(async ({ type, data, orgId }: Sample, phone) =>
   }
 });
 const ids = stage.idsOn(stage.home);
-const idFor = ({ path }: any) => (path.includes('audits') ? home.orgId : (ids[path.split('/').findLast((part: string) => part in ids)] ?? ids.lots));
+const idFor = ({ path }: any) =>
+  path.includes('audits')
+    ? home.orgId
+    : (ids[path.split('/').findLast((part: string) => part in ids)] ?? ids.lots);
 
 test('a route that names no rule stops the server from starting', () => {
   const app: any = fastify();
@@ -60,9 +80,14 @@ test('a route that names no rule stops the server from starting', () => {
 });
 
 test('only these routes are open to anyone', () => {
-  expect([...new Set(routes.filter(({ access }) => access === 'public').map(({ path }) => path))].toSorted()).toEqual([
+  expect(
+    [
+      ...new Set<string>(routes.filter(({ access }) => access === 'public').map(({ path }) => path)),
+    ].toSorted(),
+  ).toEqual([
     '/01/{gtin}/10/{code}',
     '/api/photos/file',
+    '/api/photos/shared',
     '/auth/admit',
     '/auth/link',
     '/auth/options',
@@ -81,16 +106,26 @@ test('nobody, and a revoked token, get 401 from every guarded route', async () =
   for (const bearer of ['', token]) {
     const caller = new Client(stage.url, bearer);
     for (const route of guarded)
-      expect([route.path, (await caller.request(route.method, urlOf(route, idFor(route)))).status]).toEqual([route.path, 401]);
+      expect([route.path, (await caller.request(route.method, urlOf(route, idFor(route)))).status]).toEqual([
+        route.path,
+        401,
+      ]);
   }
 });
 
 test.each(ROLES)('the role %s gets 403 from each route and command that is not its own', async (role) => {
   const client = await stage.clientOf(home.orgId, [role]);
   for (const route of guarded.filter(({ access }) => access !== 'member' && !access.includes(role)))
-    expect([route.path, (await client.request(route.method, urlOf(route, idFor(route)))).status]).toEqual([route.path, 403]);
+    expect([route.path, (await client.request(route.method, urlOf(route, idFor(route)))).status]).toEqual([
+      route.path,
+      403,
+    ]);
 
-  const results = await client.push(...samples.map(({ type, data }) => change(type, data)).filter(({ type }) => !commandOfType(type)!.roles.includes(role)));
+  const results = await client.push(
+    ...samples
+      .map(({ type, data }) => change(type, data))
+      .filter(({ type }) => !commandOfType(type)!.roles.includes(role)),
+  );
   expect(new Set(results.map(({ code }) => code))).toEqual(new Set(['role_not_allowed']));
 });
 
@@ -111,14 +146,19 @@ async function auditorWith(spoil?: string) {
   return auditor;
 }
 
-const EVIDENCE = `producers plots standings standards requirements certificates inspections corrective_actions exceptions
+const EVIDENCE =
+  `producers plots standings standards requirements certificates inspections corrective_actions exceptions
   facilities commodities seasons purchases lots lot_events`.split(/\s+/);
 /** Rows that evidence names by id, though they cannot be read. */
 const NAMED_BY_EVIDENCE = ['users', 'recalls'];
 
 test.each([
   ['another organization', () => stage.createOrg(), []],
-  ['a partner', () => stage.createOrg().then(async (partner) => (await makePartners(home, partner), partner)), []],
+  [
+    'a partner',
+    () => stage.createOrg().then(async (partner) => (await makePartners(home, partner), partner)),
+    [],
+  ],
   ['an auditor with a live Share', () => auditorWith(), EVIDENCE],
   ['an auditor with an expired Share', () => auditorWith('expires = current_date - 2'), []],
   ['an auditor with a revoked Share', () => auditorWith('revoked_at = now()'), []],
@@ -127,17 +167,34 @@ test.each([
   const before = await stateOf(TABLES.filter((name) => name !== 'partners' && name !== 'shares'));
 
   let seen = '';
-  for (const route of guarded.filter(({ path }) => !/^\/api\/(exports|imports)\/|^\/api\/catalogue/.test(path))) {
+  for (const route of guarded.filter(
+    ({ path }) => !/^\/api\/(exports|imports)\/|^\/api\/catalogue/.test(path),
+  )) {
     const id = idFor(route);
-    const { status, body } = await outsider.request(route.method, `${urlOf(route, id)}?org_id=${home.orgId}`, bodyOf(route, id));
+    const { status, body } = await outsider.request(
+      route.method,
+      `${urlOf(route, id)}?org_id=${home.orgId}`,
+      bodyOf(route, id),
+    );
     expect([route.path, status < 500]).toEqual([route.path, true]);
-    const isOpened = route.method === 'GET' && opened.length > 0 && (route.path.includes('audits') || opened.some((name) => route.path === `/api/${name}/{id}`));
-    if (route.path.includes('{id}') && !isOpened) expect([route.path, status === 403 || status === 404]).toEqual([route.path, true]);
+    const isOpened =
+      route.method === 'GET' &&
+      opened.length > 0 &&
+      (route.path.includes('audits') || opened.some((name) => route.path === `/api/${name}/{id}`));
+    if (route.path.includes('{id}') && !isOpened)
+      expect([route.path, status === 403 || status === 404]).toEqual([route.path, true]);
     if (status === 200) seen += JSON.stringify(body);
   }
-  for (const { path } of guarded.filter((route) => /^\/api\/exports\/.*(csv|json|kml)$/.test(route.path))) seen += JSON.stringify(await outsider.get(path));
-  const read = TABLES.filter((name) => name !== 'organizations' && stage.home.storedRows(name).some(({ id }) => seen.includes(id)));
-  expect(read.filter((name) => opened.length === 0 || ![...NAMED_BY_EVIDENCE, 'erasures'].includes(name)).toSorted()).toEqual(opened.toSorted());
+  for (const { path } of guarded.filter((route) => /^\/api\/exports\/.*(csv|json|kml)$/.test(route.path)))
+    seen += JSON.stringify(await outsider.get(path));
+  const read = TABLES.filter(
+    (name) => name !== 'organizations' && stage.home.storedRows(name).some(({ id }) => seen.includes(id)),
+  );
+  expect(
+    read
+      .filter((name) => opened.length === 0 || ![...NAMED_BY_EVIDENCE, 'erasures'].includes(name))
+      .toSorted(),
+  ).toEqual(opened.toSorted());
   expect(seen).not.toContain('"price_per_kg":"');
 
   // Recording a finding is what a live Share is for.
@@ -151,9 +208,16 @@ test("with the application's check taken away, row-level security hides and guar
     select relname as name, relrowsecurity as secured, has_table_privilege('trace_app', oid, 'insert') as insertable from pg_class
     where relkind = 'r' and relnamespace = 'public'::regnamespace and relname <> 'spatial_ref_sys' and has_table_privilege('trace_app', oid, 'select')`);
   expect(tables.filter(({ secured }) => !secured)).toEqual([]);
-  const asNeighbour = (text: string) => inOrg(server.db, neighbourId, async (tx) => (await sql.raw(text).execute(tx)).rows);
+  const asNeighbour = (text: string) =>
+    inOrg(server.db, neighbourId, async (tx) => (await sql.raw(text).execute(tx)).rows);
   for (const { name, insertable } of tables) {
-    expect([name, await asNeighbour(`select from ${name} where org_id <> '${neighbourId}'`)]).toEqual([name, []]);
-    if (insertable) await expect(asNeighbour(`insert into ${name} (org_id) values ('${home.orgId}')`)).rejects.toThrow(/row-level security/);
+    expect([name, await asNeighbour(`select from ${name} where org_id <> '${neighbourId}'`)]).toEqual([
+      name,
+      [],
+    ]);
+    if (insertable)
+      await expect(asNeighbour(`insert into ${name} (org_id) values ('${home.orgId}')`)).rejects.toThrow(
+        /row-level security/,
+      );
   }
 });

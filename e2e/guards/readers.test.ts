@@ -11,13 +11,36 @@ import { newId } from '../support/client.ts';
 import { MAPS, SHEETS } from './files.ts';
 
 const DAMAGES = Number(process.env.DAMAGES ?? 100);
-const SPLINTERS = ['"', ',', '\n', '\0', '<', '[', ']', '{', 'null', '[]', '{}', '-', '.', '1e999', '99999999999', '\xff\xff\xff\x7f', '__proto__', 'constructor'];
+const SPLINTERS = [
+  '"',
+  ',',
+  '\n',
+  '\0',
+  '<',
+  '[',
+  ']',
+  '{',
+  'null',
+  '[]',
+  '{}',
+  '-',
+  '.',
+  '1e999',
+  '99999999999',
+  '\xff\xff\xff\x7f',
+  '__proto__',
+  'constructor',
+];
 
 /** A place in the file, how many bytes go from there, and what comes instead. */
 const cut = fc.tuple(
   fc.nat(),
   fc.constantFrom(0, 1, 1, 4, 30, 'word' as const, 'word' as const, 'word' as const, Infinity),
-  fc.oneof(fc.constantFrom(...SPLINTERS), fc.constant(''), fc.uint8Array({ maxLength: 4 }).map((bytes) => String.fromCharCode(...bytes))),
+  fc.oneof(
+    fc.constantFrom(...SPLINTERS),
+    fc.constant(''),
+    fc.uint8Array({ maxLength: 4 }).map((bytes) => String.fromCharCode(...bytes)),
+  ),
 );
 type Cut = typeof cut extends fc.Arbitrary<infer Value> ? Value : never;
 
@@ -25,7 +48,9 @@ function spliced(bytes: Uint8Array, [place, length, splinter]: Cut) {
   const text = Buffer.from(bytes).toString('latin1');
   const words = [...text.matchAll(/"[^"<>,]*"|\[[^[\]]*\]|[\w.-]+/g)];
   const word = length === 'word' ? words[place % words.length] : undefined;
-  const [from, count] = word ? [word.index, word[0].length] : [place % (text.length + 1), Number(length) || 0];
+  const [from, count] = word
+    ? [word.index, word[0].length]
+    : [place % (text.length + 1), Number(length) || 0];
   return Buffer.from(text.slice(0, from) + splinter + text.slice(from + count), 'latin1');
 }
 
@@ -38,14 +63,18 @@ function damaged(bytes: Uint8Array, part: number, cuts: Cut[]) {
   return zipSync(Object.fromEntries(parts), { level: 0 });
 }
 
-const damages = await fc.sample(fc.tuple(fc.nat(), fc.array(cut, { minLength: 1, maxLength: 3 })), { seed: 11, numRuns: DAMAGES, unbiased: true });
+const damages = await fc.sample(fc.tuple(fc.nat(), fc.array(cut, { minLength: 1, maxLength: 3 })), {
+  seed: 11,
+  numRuns: DAMAGES,
+  unbiased: true,
+});
 
 const id = newId();
 const live = { id, deleted_at: null };
 const held: any = {
   ...NOTHING_HELD,
   organizations: [{ ...live, country: 'GH', currency: 'XOF', time_zone: 'UTC' }],
-  producers: [{ ...live, code: 'P-1', name: 'Aya', custom: {} }],
+  producers: [{ ...live, code: 'P-1', name: 'Aya', version: 1, custom: {} }],
   commodities: [{ ...live, name: 'Cocoa', grades: [] }],
   facilities: [{ ...live, name: 'Store' }],
   standards: [{ ...live, name: 'Draft', state: 'draft' }],
@@ -61,20 +90,30 @@ for (const [kind, importer] of Object.entries(IMPORTERS)) {
   READERS[kind] = async (bytes, name) => {
     const fields = importer.fields(held);
     const sheet = await importer.open(bytes, name, fields);
-    return sheet.rows.map(importer.planner({ sheet, columns: importer.guess(sheet, fields), held, choices, newId }));
+    return sheet.rows.map(
+      importer.planner({ sheet, columns: importer.guess(sheet, fields), held, choices, newId }),
+    );
   };
 }
 
 const cases = Object.keys(READERS).flatMap((kind) =>
-  Object.entries({ ...SHEETS, ...(kind.endsWith('plots') && MAPS) }).map(([name, bytes]) => ({ kind, name, bytes })),
+  Object.entries({ ...SHEETS, ...(kind.endsWith('plots') && MAPS) }).map(([name, bytes]) => ({
+    kind,
+    name,
+    bytes,
+  })),
 );
 
-test.each(cases)('damage to $name, read as $kind, gives rows or a coded refusal', async ({ kind, name, bytes }) => {
-  expect((await READERS[kind](bytes, name))[0].problems).toEqual([]);
-  for (const [part, cuts] of damages) {
-    const file = damaged(bytes, part, cuts);
-    await READERS[kind](file, name).catch((error) => {
-      if (!(error instanceof Refusal)) throw new Error(`${error.stack}\n${String(file).slice(0, 1000)}`);
-    });
-  }
-}, 60_000 + DAMAGES * 100);
+test.each(cases)(
+  'damage to $name, read as $kind, gives rows or a coded refusal',
+  async ({ kind, name, bytes }) => {
+    expect((await READERS[kind](bytes, name))[0].problems).toEqual([]);
+    for (const [part, cuts] of damages) {
+      const file = damaged(bytes, part, cuts);
+      await READERS[kind](file, name).catch((error) => {
+        if (!(error instanceof Refusal)) throw new Error(`${error.stack}\n${String(file).slice(0, 1000)}`);
+      });
+    }
+  },
+  60_000 + DAMAGES * 100,
+);

@@ -36,7 +36,8 @@ test('a link ends after an hour, a pass after 15 minutes, a ticket after 10, and
   const { ticket } = (await admit(await linkToken(email))).body;
   const [link, pass] = [await linkToken(email), await passFor()];
   const session = new Client(server.url, (await server.signIn(email, org_id)).token);
-  const wait = (minutes: number) => query(`update one_time_secrets set expires_at = expires_at - interval '${minutes} minutes'`);
+  const wait = (minutes: number) =>
+    query(`update one_time_secrets set expires_at = expires_at - interval '${minutes} minutes'`);
 
   await wait(10);
   expect((await anyone.request('POST', '/auth/session', { ticket, org_id })).body.code).toBe('link_expired');
@@ -54,14 +55,25 @@ test('no table holds a secret, and what is stored in its place opens nothing', a
   const link = await linkToken(email);
   const { ticket } = (await admit(link)).body;
   const { token } = await anyone.ok('POST', '/auth/session', { ticket, org_id });
-  const secrets = [link, ticket, token, await linkToken(email), await passFor(), (await coop.api.withRoles(['admin'])).token];
+  const secrets = [
+    link,
+    ticket,
+    token,
+    await linkToken(email),
+    await passFor(),
+    (await coop.api.withRoles(['admin'])).token,
+  ];
 
   let dump = '';
-  for (const { tablename } of await query(`select tablename from pg_tables where schemaname = 'public' and tablename <> 'spatial_ref_sys'`))
+  for (const { tablename } of await query(
+    `select tablename from pg_tables where schemaname = 'public' and tablename <> 'spatial_ref_sys'`,
+  ))
     dump += JSON.stringify(await query(`select * from ${tablename}`));
   expect(dump).toContain(email);
   expect(secrets.filter((secret) => dump.includes(secret.slice(-20)))).toEqual([]);
-  for (const { secret_hash } of await query('select secret_hash from credentials union all select secret_hash from one_time_secrets')) {
+  for (const { secret_hash } of await query(
+    'select secret_hash from credentials union all select secret_hash from one_time_secrets',
+  )) {
     expect((await new Client(server.url, secret_hash).request('GET', '/sync')).status).toBe(401);
     expect((await admit(secret_hash)).status).toBe(401);
   }
@@ -70,8 +82,11 @@ test('no table holds a secret, and what is stored in its place opens nothing', a
 test('a member and a stranger get the same answers, up to and past the limit of 10 links', async () => {
   async function answersTo(email: string) {
     const answers = [];
-    for (let count = 0; count < 11; count++) answers.push(await anyone.request('POST', '/auth/link', { email }));
-    const texts = server.inbox.filter(({ to }) => to === email).map(({ subject, text }) => subject + text.replace(/token=\S+/, ''));
+    for (let count = 0; count < 11; count++)
+      answers.push(await anyone.request('POST', '/auth/link', { email }));
+    const texts = server.inbox
+      .filter(({ to }) => to === email)
+      .map(({ subject, text }) => subject + text.replace(/token=\S+/, ''));
     return { answers, texts };
   }
   const member = await answersTo(await server.addUser(coop.api, ['admin']));
@@ -83,19 +98,24 @@ test('a member and a stranger get the same answers, up to and past the limit of 
   expect(await enter(org_id)).toEqual(await enter(newId()));
 });
 
-test.each(['link', 'admit', 'session', 'setup'])('/auth/%s takes 120 requests a minute from one address, whatever it claims to be', async (name) => {
-  const statuses = [];
-  for (let count = 0; count < 121; count++) {
-    const headers = { 'x-forwarded-for': `192.0.2.${count}` };
-    statuses.push((await fetch(`${server.url}/auth/${name}`, { method: 'POST', headers })).status);
-  }
-  expect(statuses.slice(119)).toEqual([400, 429]);
-});
+test.each(['link', 'admit', 'session', 'setup'])(
+  '/auth/%s takes 120 requests a minute from one address, whatever it claims to be',
+  async (name) => {
+    const statuses = [];
+    for (let count = 0; count < 121; count++) {
+      const headers = { 'x-forwarded-for': `192.0.2.${count}` };
+      statuses.push((await fetch(`${server.url}/auth/${name}`, { method: 'POST', headers })).status);
+    }
+    expect(statuses.slice(119)).toEqual([400, 429]);
+  },
+);
 
 test('every kind of answer has the security headers, and a policy that runs no inline or foreign script', async () => {
   const lot = await coop.buy(await coop.addProducer('Aya'), 5);
   for (const path of ['/', '/sign-in?token=x', `/t/${lot}`, '/api/lots', '/health', '/no/such/page']) {
-    const headers = Object.fromEntries((await fetch(server.url + path, { headers: { accept: 'text/html' } })).headers);
+    const headers = Object.fromEntries(
+      (await fetch(server.url + path, { headers: { accept: 'text/html' } })).headers,
+    );
     expect([path, headers]).toMatchObject([
       path,
       {
@@ -105,9 +125,13 @@ test('every kind of answer has the security headers, and a policy that runs no i
         'strict-transport-security': expect.stringContaining('max-age'),
       },
     ]);
-    expect(headers['content-security-policy']).toMatch(/default-src 'none'|script-src 'self' 'wasm-unsafe-eval';/);
+    expect(headers['content-security-policy']).toMatch(
+      /default-src 'none'|script-src 'self' 'wasm-unsafe-eval';/,
+    );
     expect(headers).not.toHaveProperty('access-control-allow-origin');
   }
-  const own = await fetch(`${server.url}/api/lots`, { headers: { authorization: `Bearer ${coop.api.token}` } });
+  const own = await fetch(`${server.url}/api/lots`, {
+    headers: { authorization: `Bearer ${coop.api.token}` },
+  });
   expect(own.headers.get('cache-control')).toBe('no-store');
 });

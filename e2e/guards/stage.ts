@@ -49,23 +49,42 @@ export async function openStage() {
   const url = (server.services.publicUrl = await server.app.listen({ host: '127.0.0.1', port: 0 }));
   const world = createWorld(server, [], 1, opening);
   for (const { login, image } of opening.phones) world.phones.push(await world.openPhone(login, image));
-  const [home, neighbour, auditor] = opening.orgIds.map((id) => world.phones.find(({ login }) => login.org_id === id)!);
+  const [home, neighbour, auditor] = opening.orgIds.map((id) =>
+    world.phones.find(({ login }) => login.org_id === id)!,
+  );
   let organizations = 0;
 
   async function clientOf(org_id: string, roles: any[] = [...ROLES], facility_ids: string[] = []) {
     const { user_id } = world.phones.find(({ login }) => login.org_id === org_id)!.login;
-    return new Client(url, (await issueToken(server.db, { org_id, user_id, name: 'Test', roles, facility_ids })).token, org_id);
+    return new Client(
+      url,
+      (await issueToken(server.db, { org_id, user_id, name: 'Test', roles, facility_ids })).token,
+      org_id,
+    );
   }
 
   async function createOrg(type = 'trader') {
     const code = `OUT${++organizations}`;
-    const { token, org_id } = await TASKS.createOrganization(server.services, { name: code, code, type, country: 'GH', admin_email: 'a@example.org' });
+    const { token, org_id } = await TASKS.createOrganization(server.services, {
+      name: code,
+      code,
+      type,
+      country: 'GH',
+      admin_email: 'a@example.org',
+    });
     return new Client(url, token, org_id);
   }
 
   /** One record of each type that the device holds. */
   const idsOn = (phone: Phone): Record<string, string> =>
-    Object.fromEntries(RECORDS.flatMap(({ name }) => phone.storedRows(name).slice(0, 1).map(({ id }) => [name, id])));
+    Object.fromEntries(
+      RECORDS.flatMap(({ name }) =>
+        phone
+          .storedRows(name)
+          .slice(0, 1)
+          .map(({ id }) => [name, id]),
+      ),
+    );
 
   /** Has every command applied once, and gives the data of each. `before` gets it just before it is sent. */
   async function tour(before?: (sample: Sample, sender: Phone) => Promise<void>) {
@@ -74,7 +93,8 @@ export async function openStage() {
       const { roles } = commandOfType(type)!;
       const phone = roles.join() === 'auditor' ? auditor : AS_BUYER.test(type) ? neighbour : home;
       for (const needed of NEEDS[type] ?? []) await world.perform(home, needed);
-      const spare = type.endsWith('.archive') && (await world.perform(home, type.replace('archive', 'create')));
+      const spare =
+        type.endsWith('.archive') && (await world.perform(home, type.replace('archive', 'create')));
       if (NEEDS[type] || spare) await world.sync(home);
       if (phone !== home || type.startsWith('finding')) await world.sync(phone);
       const data = spare ? { id: spare.id } : await ACTIONS[type][1](userOf(world, phone));
@@ -89,7 +109,11 @@ export async function openStage() {
     for (const types of [all.filter((type) => !ENDING.test(type)), all.filter((type) => ENDING.test(type))]) {
       for (let round = 0; round < ROUNDS; round++) {
         for (const type of types.filter((each) => !samples.has(each))) {
-          if ((await home.rows('lots')).filter(({ remaining_g, hold_ids }) => remaining_g && !hold_ids.length).length < 4) await world.act(home, ['purchase.record']).then(() => world.sync(home));
+          if (
+            (await home.rows('lots')).filter(({ remaining_g, hold_ids }) => remaining_g && !hold_ids.length)
+              .length < 4
+          )
+            await world.act(home, ['purchase.record']).then(() => world.sync(home));
           await attempt(type).catch((error) => isExpected(error) || Promise.reject(error));
         }
       }
@@ -98,13 +122,20 @@ export async function openStage() {
     if (missed.length > 0) throw new Error(`The tour could not apply ${missed.join(', ')}`);
 
     // The tour may have switched modules off, and a route that is off would refuse anyone.
-    await server.query(`update organizations set modules = (select jsonb_agg(distinct module) from organizations, jsonb_array_elements(modules) module)`);
+    await server.query(
+      `update organizations set modules = (select jsonb_agg(distinct module) from organizations, jsonb_array_elements(modules) module)`,
+    );
     return [...samples.values()];
   }
 
   const { paths } = await new Client(url).get('/openapi.json');
   const routes = Object.entries<any>(paths).flatMap(([path, methods]) =>
-    Object.entries<any>(methods).map(([method, route]) => ({ ...route, path, method: method.toUpperCase(), access: route['x-access'] })),
+    Object.entries<any>(methods).map(([method, route]) => ({
+      ...route,
+      path,
+      method: method.toUpperCase(),
+      access: route['x-access'],
+    })),
   );
   return { server, url, home, neighbour, auditor, routes, clientOf, createOrg, idsOn, tour };
 }

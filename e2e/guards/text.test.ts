@@ -20,11 +20,24 @@ const commodity_id = await api.create('commodity', { name: TRAP, unit: 'kg' });
 await api.create('product', { commodity_id, name: TRAP });
 await api.create('custom_field', { applies_to: 'producers', key: 'trap', label: TRAP, kind: 'text' });
 const standard = await publishStandard(api, { name: TRAP });
-const producer_id = await coop.addProducer(TRAP, undefined, { code: TRAP, village: TRAP, region: TRAP, group: TRAP, custom: { trap: TRAP } });
+const producer_id = await coop.addProducer(TRAP, undefined, {
+  code: TRAP,
+  village: TRAP,
+  region: TRAP,
+  group: TRAP,
+  custom: { trap: TRAP },
+});
 await standard.inspect(coop, producer_id, 'yes yes yes', 'compliant');
 const plot_id = await api.create('plot', { producer_id, commodity_id, ref: TRAP, geometry: SQUARE });
 const facility_id = await api.create('facility', { name: TRAP, kind: 'warehouse' });
-const lot = await coop.buy(producer_id, 5, { commodity_id, plot_id, facility_id, grade: TRAP, lot_code: TRAP, receipt_no: TRAP });
+const lot = await coop.buy(producer_id, 5, {
+  commodity_id,
+  plot_id,
+  facility_id,
+  grade: TRAP,
+  lot_code: TRAP,
+  receipt_no: TRAP,
+});
 await api.apply('lot.dispatch', { lot_id: lot, buyer: TRAP });
 
 async function download(path: string) {
@@ -46,7 +59,9 @@ function expectNoFormula(csv: Uint8Array) {
   expect(cells.filter((cell) => cell.startsWith('='))).toEqual([]);
 }
 
-const exportPaths = Object.keys((await api.get('/openapi.json')).paths).filter((path) => /^\/api\/exports\/.*(csv|xlsx|kml)$/.test(path));
+const exportPaths = Object.keys((await api.get('/openapi.json')).paths).filter((path) =>
+  /^\/api\/exports\/.*(csv|xlsx|kml)$/.test(path),
+);
 
 test('on the public page', async () => {
   expectText(String(await download(`/t/${lot}`)), 'text/html');
@@ -62,7 +77,9 @@ test.each(exportPaths)('in %s', async (path) => {
 });
 
 test('in a payment run', () => {
-  expectNoFormula(writePaymentRun([{ code: TRAP, name: TRAP, mobile_money: TRAP, owed: '5', currency: 'XOF' }]));
+  expectNoFormula(
+    writePaymentRun([{ code: TRAP, name: TRAP, mobile_money: TRAP, owed: '5', currency: 'XOF' }]),
+  );
 });
 
 test('in a dossier', async ({ skip }) => {
@@ -75,7 +92,11 @@ test('in a dossier', async ({ skip }) => {
 test('in mail, which is plain text, and whose headers hold nothing that a user wrote but the address', async () => {
   const id = await api.create('user', { name: TRAP, email: 'new@example.org', roles: ['admin'] });
   await api.ok('POST', `/api/users/${id}/invitation`);
-  expect(server.inbox.at(-1)).toEqual({ to: 'new@example.org', subject: 'You are invited to Commodity Trace', text: expect.stringContaining(TRAP) });
+  expect(server.inbox.at(-1)).toEqual({
+    to: 'new@example.org',
+    subject: 'You are invited to Commodity Trace',
+    text: expect.stringContaining(TRAP),
+  });
   const smuggled = await api.request('POST', '/auth/link', { email: 'a@example.org\r\nBcc: b@example.org' });
   expect(smuggled.status).toBe(400);
 });

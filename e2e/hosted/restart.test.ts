@@ -19,7 +19,12 @@ test(
     const server = await startCli([], env);
     onTestFinished(async () => void (await server.stop()));
     const [one, two] = tokens.map((token) => new Client(server.url, token));
-    const clients = [one, two, await one.withRoles(['admin', 'ims_manager']), await two.withRoles(['admin', 'ims_manager'])];
+    const clients = [
+      one,
+      two,
+      await one.withRoles(['admin', 'ims_manager']),
+      await two.withRoles(['admin', 'ims_manager']),
+    ];
     const buyers = await Promise.all(clients.map(startBuyer));
 
     for (let restart = 0; restart < RESTARTS; restart++) {
@@ -33,10 +38,15 @@ test(
       await postgres.restart(restart % 2 ? 'SIGINT' : 'SIGQUIT');
       isBack = true;
       await Promise.all(pushing);
-      expect(new Set(failures.map((message) => /500.*"(server_error)"/.exec(message)?.[1] ?? message))).toEqual(new Set(['server_error']));
+      expect(
+        new Set(failures.map((message) => /500.*"(server_error)"/.exec(message)?.[1] ?? message)),
+      ).toEqual(new Set(['server_error']));
       await Promise.all(buyers.map((buyer) => buyer.pushNext()));
     }
-    await expectWhole(buyers.reduce((total, { lots }) => total + lots, 0), env);
+    await expectWhole(
+      buyers.reduce((total, { lots }) => total + lots, 0),
+      env,
+    );
   },
   90_000 + RESTARTS * 20_000,
 );

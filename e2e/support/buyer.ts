@@ -8,7 +8,7 @@ const PAIRS = 25;
 /** A program that pushes batch after batch, and sends one again until it is answered, as a device does. */
 export async function startBuyer(api: Client) {
   const coop = await furnish(api);
-  const producer = await coop.addProducer('Aya');
+  const producer = await coop.addProducer('Aya', undefined, { code: coop.point });
   // Each batch buys and draws, so that half of one, or one twice, would show in the stock.
   const newBatch = () =>
     Array.from({ length: PAIRS }, () => coop.purchase(producer, 10)).flatMap((purchase) => [

@@ -14,6 +14,8 @@ import { push } from '../sync/push.ts';
 import type { Applied, Ending, Question, Task } from './protocol.ts';
 
 const PAGE_ROWS = 2000;
+/** Enough for the largest file allowed. One that needs more ends its worker, and not the server. */
+const HEAP_MB = 2048;
 const REST_MS = 30_000;
 /** A large file takes hundreds of megabytes to work on. */
 const workers = new Semaphore(3);
@@ -46,7 +48,11 @@ async function apply(services: Services, caller: Caller, given: RowChange[]): Pr
 const resting = new Map<Worker, NodeJS.Timeout>();
 
 function takeWorker(): Worker {
-  const [worker = new Worker(new URL('./worker.ts', import.meta.url))] = resting.keys();
+  const [
+    worker = new Worker(new URL('./worker.ts', import.meta.url), {
+      resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
+    }),
+  ] = resting.keys();
   clearTimeout(resting.get(worker));
   resting.delete(worker);
   return worker;
@@ -81,6 +87,9 @@ async function inWorker(services: Services, caller: Caller, task: Task): Promise
       );
     }
     throw new Error('The file worker ended without an answer.');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') refuse('too_large');
+    throw error;
   } finally {
     if (isIdle) rest(worker);
     else await worker.terminate();

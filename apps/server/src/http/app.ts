@@ -23,6 +23,7 @@ import { signInRoutes } from '../sign-in/routes.ts';
 import { syncRoutes } from '../sync/routes.ts';
 import { enforceAccess } from './access.ts';
 import { answerErrors } from './errors.ts';
+import { limitJsonBodies } from './json-body.ts';
 import { describeApi } from './openapi.ts';
 import type { App, Routes } from './routes.ts';
 import { sharedRateLimit } from './shared-rate-limit.ts';
@@ -72,6 +73,7 @@ export async function buildApp(services: Services): Promise<App> {
   // Response schemas are for the OpenAPI document. Parsing each answer against one would only cost time.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   answerErrors(app);
+  limitJsonBodies(app);
 
   const otherHosts = [...mapOrigins(services.config), ...services.photos.origins];
   await app.register(helmet, {

@@ -1,16 +1,8 @@
 import { CATALOGUES } from '@trace/domain/locales/catalogues';
-import { explain, Refusal, refuse, statusOf } from '@trace/domain/refusals';
+import { explain, Refusal, statusOf } from '@trace/domain/refusals';
 import type { FastifyError } from 'fastify';
 import { languageOf } from './language.ts';
 import type { App } from './routes.ts';
-
-/** The deepest real input, a multi-part plot in a push, nests 9 levels. */
-const MAX_NESTING = 32;
-
-function nestsDeeperThan(value: unknown, levels: number): boolean {
-  if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return false;
-  return levels === 0 || Object.values(value).some((inner) => nestsDeeperThan(inner, levels - 1));
-}
 
 function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
@@ -25,11 +17,6 @@ function refusalFor(error: FastifyError): Refusal {
 
 /** Every failure leaves as `{code, message}` from the catalogue. */
 export function answerErrors(app: App): void {
-  app.addHook('preValidation', async ({ body }) => {
-    if (nestsDeeperThan(body, MAX_NESTING))
-      refuse('bad_request', { problem: `it nests deeper than ${MAX_NESTING} levels` });
-  });
-
   app.setErrorHandler((error: FastifyError, request, reply) => {
     const { code, details } = refusalFor(error);
     const message = explain({ code, details }, CATALOGUES[languageOf(request)]);

@@ -32,7 +32,7 @@ const decimal = z.string().regex(/^-?\d{1,15}(\.\d{1,6})?$/);
 
 /** The building blocks of command schemas, with the product's limits. */
 export const input = {
-  id: z.guid().toLowerCase(),
+  id: z.guid({ abort: true }).toLowerCase(),
   text,
   name: text(200),
   code: text(60),
@@ -87,9 +87,14 @@ function problemOf(issue: z.core.$ZodIssue): Problem {
 export type Checked<Data> =
   { data: Data; problems?: undefined } | { data?: undefined; problems: [Problem, ...Problem[]] };
 
-/** The one check of input, for forms, imports and the server. */
-export function check<Schema extends z.ZodType>(schema: Schema, value: unknown): Checked<z.output<Schema>> {
-  const result = schema.safeParse(value, { reportInput: true });
+/** The one check of input, for forms, imports and the server. `abortEarly` spares listing millions of problems. */
+export function check<Schema extends z.ZodType>(
+  schema: Schema,
+  value: unknown,
+  { abortEarly = false } = {},
+): Checked<z.output<Schema>> {
+  const context = { reportInput: true, abortEarly };
+  const result = schema.safeParse(value, context);
   if (result.success) return { data: result.data };
   return { problems: result.error.issues.map(problemOf) as [Problem, ...Problem[]] };
 }

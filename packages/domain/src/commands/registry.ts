@@ -45,7 +45,7 @@ export function readIntent(change: {
   const upgraded = (command.upgrades ?? [])
     .slice(version - 1)
     .reduce((data, upgrade) => upgrade(data), change.data);
-  const { data, problems } = check(command.schema, upgraded);
+  const { data, problems } = check(command.schema, upgraded, { abortEarly: true });
   return problems ? problems[0] : { command, data };
 }
 

@@ -1,5 +1,6 @@
 // oxlint-disable-next-line typescript/triple-slash-reference
 /// <reference path="./shpjs.d.ts" />
+import { extentOfJson } from '@trace/domain/json-extent';
 import { gpx, kml } from '@tmcw/togeojson';
 import { refuse } from '@trace/domain/refusals';
 import { msg } from '@trace/domain/text';
@@ -52,12 +53,32 @@ function sheetOf(features: readonly Feature[], system?: string): Sheet {
   return { headers, rows, hasShapes: true, crs: system, decimal: '.' };
 }
 
+/** Three to a point, which is more than 100 MB of boundaries hold. */
+const MAX_VALUES = 16_000_000;
+
 function readGeoJson(text: string): Sheet {
+  const { isTooDeep, values } = extentOfJson(text);
+  if (isTooDeep || values > MAX_VALUES) refuse('not_a_plot_file');
   const document = geoJson.safeParse(JSON.parse(text)).data ?? refuse('not_a_plot_file');
   return sheetOf(document.features, document.crs?.properties.name);
 }
 
+/** KML folders nest, but never this deep. */
+const MAX_XML_NESTING = 200;
+/** Opening and closing tags: a hundred for each plot of the longest file. */
+const MAX_XML_TAGS = 10_000_000;
+
+function checkXmlExtent(text: string): void {
+  let [level, tags] = [0, 0];
+  // Descriptions hold HTML, whose tags need not close.
+  for (const [mark] of text.matchAll(/<!\[CDATA\[[^]*?(?:\]\]>|$)|<!--[^]*?(?:-->|$)|<\/|\/>|<\w/g)) {
+    if (!mark.startsWith('<!')) level += mark.includes('/') ? -1 : 1;
+    if (level > MAX_XML_NESTING || ++tags > MAX_XML_TAGS) refuse('not_a_plot_file');
+  }
+}
+
 function xmlFeatures(text: string): Feature[] {
+  checkXmlExtent(text);
   const document = new DOMParser({ onError: onErrorStopParsing }).parseFromString(text, 'text/xml');
   const root = document.documentElement?.localName;
   if (root === 'kml') return kml(document).features;
@@ -69,12 +90,21 @@ function xmlFeatures(text: string): Feature[] {
   }));
 }
 
+/** The library makes as many rows as the header says, whether the file has them or not. */
+function checkRecordCount(dbf: Uint8Array): void {
+  const header = new DataView(dbf.buffer, dbf.byteOffset, dbf.length);
+  const count = header.getUint32(4, true);
+  if (count * header.getUint16(10, true) > dbf.length) throw new Error('the .dbf lacks rows');
+  checkRowCount(count);
+}
+
 function readShapefile(archive: Archive, path: string): Sheet {
   const beside = (extension: string): Uint8Array | undefined =>
     Object.entries(archive).find(
       ([name]) => name.toLowerCase() === `${path.slice(0, -3).toLowerCase()}${extension}`,
     )?.[1];
   const [dbf, cpg, prj] = [beside('dbf'), beside('cpg'), beside('prj')];
+  if (dbf) checkRecordCount(dbf);
   let records = dbf ? parseDbf(dbf, cpg && decodeText(cpg)) : [];
   if (dbf && !cpg && JSON.stringify(records).includes('\ufffd')) records = parseDbf(dbf, 'windows-1252');
   const features = parseShp(archive[path] as Uint8Array).map((geometry, index) => ({

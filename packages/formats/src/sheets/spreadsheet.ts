@@ -7,6 +7,7 @@ import { checkRowCount, checkSize, MAX_COLUMNS, MAX_ROWS } from '../files/limits
 import { guessColumns, type Cell, type Field, type Sheet } from './sheet.ts';
 
 const HEADER_WITHIN = 30;
+const BYTES_PER_CELL = 8;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The apostrophe that keeps a spreadsheet from running text as a formula. */
 const FORMULA_GUARD = /^'(?='*[=+\-@])/;
@@ -62,8 +63,23 @@ function sheetOf(grid: Cell[][], fields: readonly Field[]): Sheet {
   return { headers, rows };
 }
 
+/** Far above a row of 1,000 columns, or of the longest boundary. */
+const MAX_LINE_LENGTH = 5_000_000;
+
+/** Before parsing, which makes every cell of a line before any can be counted. */
+function checkLines(text: string): void {
+  for (let start = 0, lines = 1; start < text.length; lines++) {
+    const end = text.indexOf('\n', start) + 1 || text.length;
+    if (end - start > MAX_LINE_LENGTH) refuse('file_too_many_columns', { maximum: MAX_COLUMNS });
+    // Titles, totals, blank lines and cells of several lines are not rows.
+    if (lines > 11 * MAX_ROWS) checkRowCount(lines);
+    start = end;
+  }
+}
+
 export function readCsv(given: string, fields: readonly Field[]): Sheet {
   const text = given.replace(/\r\n?/g, '\n');
+  checkLines(text);
   const parse = (delimiter: string, preview: number): { grid: Cell[][]; errors: Papa.ParseError[] } => {
     const transform = (cell: string): string => tidy(cell).replace(FORMULA_GUARD, '');
     const { data, errors } = Papa.parse<string[]>(text, {
@@ -82,12 +98,10 @@ export function readCsv(given: string, fields: readonly Field[]): Sheet {
       tries.filter(({ grid }) => grid.length > 0),
       fields,
     )?.delimiter ?? ',';
-  const mostLines = 11 * MAX_ROWS;
   const {
     grid,
     errors: [error],
-  } = parse(delimiter, mostLines);
-  if (grid.length >= mostLines) checkRowCount(grid.length);
+  } = parse(delimiter, 0);
   if (error) refuse('file_quote_open', { line: (error.row ?? 0) + 1 });
   return { ...sheetOf(grid, fields), decimal: delimiter === ',' ? '.' : undefined };
 }
@@ -101,8 +115,23 @@ export function cellOf(value: unknown): Cell {
 
 export const isWorkbook = (archive: Archive): boolean => 'xl/workbook.xml' in archive;
 
+/** The library fills the whole grid up to the farthest cell, so one stray value can cost gigabytes. */
+function checkGrid(sheet: Uint8Array): void {
+  let [columns, rows] = [0, 0];
+  for (const [, letters = '', row] of strFromU8(sheet).matchAll(/c r="([A-Z]+)(\d+)"[^<>/]*>/g)) {
+    columns = Math.max(
+      columns,
+      letters.split('').reduce((count, letter) => count * 26 + parseInt(letter, 36) - 9, 0),
+    );
+    rows = Math.max(rows, Number(row));
+  }
+  if (columns > MAX_COLUMNS) refuse('file_too_many_columns', { maximum: MAX_COLUMNS });
+  checkSize(columns * rows * BYTES_PER_CELL);
+}
+
 /** The sheet whose header names most fields. */
 export async function readWorkbook(archive: Archive, fields: readonly Field[]): Promise<Sheet> {
+  for (const [name, part] of Object.entries(archive)) if (name.startsWith('xl/worksheets/')) checkGrid(part);
   // Stored again without compression: the library would inflate in workers, which phones lack, and without a limit.
   const tabs = await readXlsxFile(zipSync(archive, { level: 0 }).buffer as ArrayBuffer);
   const grids = tabs.map(({ data }) => ({ grid: data.map((row) => row.map(cellOf)) }));
