@@ -338,6 +338,7 @@ describe('with forest data', () => {
     expect(await shop.api.get(`/api/lots/${bought}/origins`)).toEqual({ origins });
     expect(await shop.api.get(`/api/lots/${bought}/chain`)).toMatchObject({
       origins,
+      plots: [{ supplier_declared: true }],
       stops: expect.arrayContaining([expect.objectContaining({ country: 'CI', supplier_declared: true })]),
     });
     expect(await shop.api.get(`/api/lots/${bought}/eudr`)).toMatchObject({

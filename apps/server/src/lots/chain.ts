@@ -107,6 +107,7 @@ export async function readChain(tx: OrgTransaction, orgId: string, lotId: string
       geometry,
       area_ha,
       producer_name: lots.find(({ shares }) => shares.producers > 0)?.origin?.producer_name,
+      supplier_declared: lots[0]?.declared?.supplier_declared,
     })),
   };
 }

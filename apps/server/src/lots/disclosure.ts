@@ -62,7 +62,7 @@ export const plotsOfPurchases = (ownerId: string, lotIds: readonly string[]): Ra
   ) pairs group by plot_id`;
 
 export interface DisclosedPlot extends Pick<Plot, 'id' | 'geometry' | 'area_ha'> {
-  /** The purchases that came from it, or that name no plot of its producer's. */
+  /** The purchases that came from it, or that name no plot of its producer's; or the intake that declared it. */
   lots: FirstLot[];
 }
 
@@ -72,12 +72,16 @@ export async function readDisclosedPlots(
   orgId: string,
   firstLots: readonly FirstLot[],
 ): Promise<DisclosedPlot[]> {
-  const disclosed = firstLots.filter(({ origin, shares }) => origin && shares.plots > 0);
+  const disclosed = firstLots.filter(({ shares }) => shares.plots > 0);
   const found: DisclosedPlot[] = [];
   for (const [ownerId, lots] of Map.groupBy(disclosed, (lot) => lot.orgId)) {
     await enterOrg(tx, ownerId);
     const byId = new Map(lots.map((lot) => [lot.lotId, lot]));
+    const declaredIds = lots.filter(({ declared }) => declared?.supplier_declared).map(({ lotId }) => lotId);
     const { rows } = await sql<Omit<DisclosedPlot, 'lots'> & { lot_ids: string[] }>`
+      select id, geometry, area_ha, json_build_array(lot_id) as lot_ids from supplier_plots
+      where org_id = ${ownerId} and lot_id = any(${declaredIds}::uuid[]) and deleted_at is null
+      union all
       select plot.*, used.lot_ids from (${plotsOfPurchases(ownerId, [...byId.keys()])}) used,
         lateral (select id, geometry, area_ha from plots where org_id = ${ownerId} and id = used.plot_id offset 0) plot
       where plot.geometry -> 'coordinates' <> '[]' -- An erased plot has no boundary.`.execute(tx);

@@ -35,6 +35,7 @@ export const chainUpstreamSchema = z.object({
       geometry: geometrySchema,
       area_ha: z.number(),
       producer_name: z.string().optional(),
+      supplier_declared: z.literal(true).optional(),
     }),
   ),
 });

@@ -38,6 +38,15 @@ test.each([
   ]);
 });
 
+test('M beside H is a man in French, and a woman in Spanish', async () => {
+  const genders = async (header) =>
+    (await read(`code,name,${header}\n1,A,M\n2,B,H`)).map(({ gender }) => gender);
+  expect([await genders('Sexe'), await genders('Sexo')]).toEqual([
+    ['male', 'male'],
+    ['female', 'male'],
+  ]);
+});
+
 test.each([
   ['code,name,sexo\n1,Ana,M', 'cell_gender_ambiguous'],
   ['code,name,consent\n1,Ana,non', 'consent_required'],

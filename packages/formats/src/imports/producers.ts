@@ -99,9 +99,10 @@ export const appliedStandards = ({ standards }: Held): Standard[] => [
   ).values(),
 ];
 
-/** M is a man beside F, and a woman (mujer) beside H in Spanish. */
+/** M is a man beside F, and a woman (mujer) beside H in Spanish. In French both M and H are men. */
 function genderOf(read: RowReader): Gender | undefined {
   if (fold(read.text('gender') ?? '') !== 'm') return read.oneOf('gender', GENDERS);
+  if (/^(sexe|genre)\b/.test(fold(read.header('gender')))) return 'male';
   const [hasF, hasH] = [read.columnHas('gender', /^f/i), read.columnHas('gender', /^h(ombre)?$/i)];
   if (hasH) return hasF ? read.blame('gender', 'cell_gender_ambiguous') : 'female';
   return hasF || !/sexo|genero/.test(fold(read.header('gender')))

@@ -56,6 +56,7 @@ const FIELDS: readonly Field[] = [
     label: msg('Price per kg'),
     names:
       'price kg,unit price,price,prix par kg,prix kg,prix au kg,prix unitaire,prix,precio por kg,precio kg,precio unitario,precio',
+    pattern: /^(price|prix|precio)(achat|compra)?(per|par|por|au)?(kg|kilo)/,
   },
   { key: 'currency', label: msg('Currency'), names: 'devise,monnaie,moneda' },
   { key: 'grade', label: msg('Grade'), names: 'quality,qualité,calidad' },

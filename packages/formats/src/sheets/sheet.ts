@@ -66,9 +66,13 @@ export function guessColumns(headers: readonly string[], fields: readonly Field[
       .find((index) => index >= 0);
   const whole = headers.map(plain);
   assign(whole, byName);
-  // Without a remark in brackets, and without the groups that ODK and Kobo put in front.
+  const withoutRemarks = headers.map((header) => header.replace(/\(.*\)|\[.*\]/g, ''));
+  assign(withoutRemarks.map(plain), byName);
+  // Without the groups that ODK and Kobo put in front. In "Prix/kg" the slash means "per".
   assign(
-    headers.map((header) => plain(header.replace(/\(.*\)|\[.*\]/g, '').replace(/^.*\//, ''))),
+    withoutRemarks.map((header) =>
+      plain(header.replace(/^.*\/(?!\s*(kgs?|kilos?|ha|hectares?|acres?)\b)/i, '')),
+    ),
     byName,
   );
   assign(whole, ({ pattern }, free) => pattern && free.findIndex((header) => pattern.test(header)));

@@ -65,6 +65,7 @@ export function ChainDiagram({
 export function OriginMap({ chain: { plots, regions } }: { chain: ChainUpstream }): ReactNode {
   if (plots.length + regions.length === 0)
     return <Notice tone="neutral">{t('No plot behind this lot has been mapped.')}</Notice>;
+  const declared = plots.filter(({ supplier_declared }) => supplier_declared).length;
   const markers = regions.map(({ region, share, position }, index) => ({
     id: String(index),
     position,
@@ -76,7 +77,7 @@ export function OriginMap({ chain: { plots, regions } }: { chain: ChainUpstream 
       <MapView
         height={380}
         label={t('Map of its origins')}
-        plots={plots}
+        plots={plots.map((plot) => (plot.supplier_declared ? { ...plot, tone: 'warn' } : plot))}
         markers={plots.length > 0 ? [] : markers}
       />
       <Text variant="small">
@@ -88,6 +89,9 @@ export function OriginMap({ chain: { plots, regions } }: { chain: ChainUpstream 
             )
           : t('Only regions are disclosed to you. The seller can disclose more.')}
       </Text>
+      {declared > 0 && (
+        <Text variant="small">{t('Supplier-declared, in amber: {{count}}', { count: declared })}</Text>
+      )}
     </>
   );
 }
