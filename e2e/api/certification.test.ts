@@ -483,10 +483,14 @@ test("a record's history says what changed, but never a price", async () => {
   await grant(api, body, 'audit');
   const history = (path: string) => body.get(`/api/audits/${api.orgId}/history/${path}`);
   const id = await coop.addProducer('Aya');
-  await api.apply('producer.update', { id, base_version: 1, name: 'Aya', village: 'Oupoyo' });
-  expect((await history(`producers/${id}`)).items[0].changes).toEqual([
+  await api.create('custom_field', { applies_to: 'producers', label: 'Pupils', kind: 'number' });
+  await api.apply('producer.update', { id, base_version: 1, name: 'Aya', village: 'Oupoyo', custom: { pupils: 2 } });
+  const edited = await history(`producers/${id}`);
+  expect(edited.items[0].changes).toEqual([
+    { field: 'custom.pupils', from: null, to: 2 },
     { field: 'village', from: 'Touadji', to: 'Oupoyo' },
   ]);
+  expect(edited.names['custom.pupils']).toBe('Pupils');
 
   const bought = await api.apply('purchase.record', coop.purchase(id, 50, { price_per_kg: '1873.25' }));
   const correction = {

@@ -1,13 +1,16 @@
+import { input } from '@trace/domain/commands/input';
 import { useState, type ReactNode, type SyntheticEvent } from 'react';
 import { View } from 'react-native';
 import type { DayInputProps } from '~/forms/day-field';
+import { formatDay } from '~/i18n/format';
 import { useControlStyle } from '~/ui/input';
+import { Text } from '~/ui/text';
 import { useColors } from '~/ui/theme';
 
 /** A browser gives a half-typed day as none. An optional field would save that, so the form gets this and refuses it. */
 const UNFINISHED = '0000-00-00';
 
-export function DayPicker({ label, error, value, onChange }: DayInputProps): ReactNode {
+export function DayPicker({ label, bare, error, value, onChange }: DayInputProps): ReactNode {
   const [isFocused, setFocused] = useState(false);
   const [control, colors] = [useControlStyle(error, isFocused), useColors()];
   function report({ currentTarget: field }: SyntheticEvent<HTMLInputElement>): void {
@@ -39,6 +42,8 @@ export function DayPicker({ label, error, value, onChange }: DayInputProps): Rea
           color: value ? colors.ink : colors.muted,
         }}
       />
+      {/* The field follows the browser's order of day and month, which may not be the reader's. */}
+      {!bare && value && input.day.safeParse(value).success ? <Text color="muted">{formatDay(value)}</Text> : null}
     </View>
   );
 }

@@ -116,8 +116,9 @@ export function Facts({
   const [[room, onLayout], { fontScale }] = [useWidth(), useWindowDimensions()];
   const shown = facts.filter(([, value]) => Boolean(value) || value === 0);
   const columnsIn = (least: number): number => Math.floor((room + FACT_GAP) / (least * fontScale + FACT_GAP));
-  // Two fit on a phone. Where there is room for more, each is wide enough for a long label.
-  const columns = Math.max(columnsIn(ROOMY_FACT_WIDTH), Math.min(columnsIn(FACT_WIDTH), 2), 1);
+  // Narrow columns only to have two on a phone, or all in one row. Otherwise each has room for a long label.
+  const narrow = Math.min(columnsIn(FACT_WIDTH), shown.length <= columnsIn(FACT_WIDTH) ? shown.length : 2);
+  const columns = Math.max(columnsIn(ROOMY_FACT_WIDTH), narrow, 1);
   const width = room ? Math.floor((room + FACT_GAP) / columns) - FACT_GAP : FACT_WIDTH;
   return (
     <View onLayout={onLayout} style={useStyles().facts}>

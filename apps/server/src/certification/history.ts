@@ -20,11 +20,23 @@ function shownKeys(record: RecordType): Set<string> {
   return keys;
 }
 
-async function readNames(tx: OrgTransaction, entries: HistoryEntry[]): Promise<Record<string, string>> {
+/** Each custom field stands by itself, as `custom.<key>`. */
+const valuesIn = (data: Data, keys: Set<string>): [string, unknown][] =>
+  Object.entries(data)
+    .filter(([key]) => keys.has(key))
+    .flatMap(([key, value]): [string, unknown][] =>
+      key === 'custom'
+        ? Object.entries(value ?? {}).map(([name, own]) => [`custom.${name}`, own])
+        : [[key, value]],
+    );
+
+/** Of the records that the values refer to, and of the custom fields. */
+async function readNames(tx: OrgTransaction, record: RecordType, entries: HistoryEntry[]): Promise<Record<string, string>> {
   const values = entries.flatMap(({ changes }) => changes.flatMap(({ from, to }) => [from, to]));
   const ids = values.filter((value) => typeof value === 'string' && /^[0-9a-f-]{36}$/.test(value));
   const { rows } = await sql<{ id: string; name: string }>`
-    select id, name from (
+    select 'custom.' || key as id, label as name from custom_fields where applies_to = ${record.name}
+    union all select id::text, name from (
       select id, name from producers union all select id, name from facilities
       union all select id, name from commodities union all select id, name from standards
       union all select id, coalesce(ref, '—') from plots) named
@@ -47,17 +59,16 @@ export async function readHistory(
 
   const [keys, reference, held] = [shownKeys(record), `${record.name.slice(0, -1)}_id`, {} as Data];
   const items = rows.map(({ data, ...entry }): HistoryEntry => {
-    const isSubject = data.id === id || data[reference] === id;
+    // An approval names only its inspection, but the status that it gives is the producer's.
+    const isSubject = data.id === id || data[reference] === id || entry.type === 'inspection.approve';
     const isReplacing = REPLACING.test(entry.type);
-    const changes = Object.entries(isSubject ? data : {}).flatMap(([field, given]): FieldChange[] => {
-      if (!keys.has(field)) return [];
+    const changes = valuesIn(isSubject ? data : {}, keys).flatMap(([field, to]): FieldChange[] => {
       const from = held[field] ?? null;
-      const to = field === 'custom' ? { ...(from as Data), ...(given as Data) } : given;
       held[field] = to;
-      if (!isReplacing) return to === null || JSON.stringify(to) === '{}' ? [] : [{ field, to }];
+      if (!isReplacing) return to === null ? [] : [{ field, to }];
       return JSON.stringify(from) === JSON.stringify(to) ? [] : [{ field, from, to }];
     });
     return { ...entry, changes };
   });
-  return { items: items.toReversed(), names: await readNames(tx, items) };
+  return { items: items.toReversed(), names: await readNames(tx, record, items) };
 }

@@ -58,7 +58,7 @@ export function HistoryDialog({
               {entry.changes.length > 0 && (
                 <Facts
                   facts={entry.changes.map((change) => [
-                    fieldLabel(change.field),
+                    names[change.field] ?? fieldLabel(change.field),
                     <Change key={change.field} {...change} names={names} />,
                   ])}
                 />
