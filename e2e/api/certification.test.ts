@@ -484,7 +484,13 @@ test("a record's history says what changed, but never a price", async () => {
   const history = (path: string) => body.get(`/api/audits/${api.orgId}/history/${path}`);
   const id = await coop.addProducer('Aya');
   await api.create('custom_field', { applies_to: 'producers', label: 'Pupils', kind: 'number' });
-  await api.apply('producer.update', { id, base_version: 1, name: 'Aya', village: 'Oupoyo', custom: { pupils: 2 } });
+  await api.apply('producer.update', {
+    id,
+    base_version: 1,
+    name: 'Aya',
+    village: 'Oupoyo',
+    custom: { pupils: 2 },
+  });
   const edited = await history(`producers/${id}`);
   expect(edited.items[0].changes).toEqual([
     { field: 'custom.pupils', from: null, to: 2 },

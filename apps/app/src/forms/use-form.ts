@@ -53,7 +53,8 @@ export function useForm<Schema extends z.ZodType>({
       );
     const other = problems.find((problem) => !isShown(problem));
     if (other) setFailure(sayProblem(other));
-    else if (beside.length > 1) setFailure(t('Some fields need another look.'));
+    else if (new Set(beside.map(({ details }) => details.field)).size > 1)
+      setFailure(t('Some fields need another look.'));
   }
 
   async function submit(): Promise<void> {

@@ -3,6 +3,7 @@ import { decimalsOf } from '@trace/domain/money';
 import { toKg, type Unit } from '@trace/domain/quantity';
 import { countries, type TCountryCode } from 'countries-list';
 import { parseISO } from 'date-fns/parseISO';
+import { foreignCountryName } from './country-names';
 import { reader } from './language';
 
 // A table formats thousands of cells, and building a formatter costs far more than using one.
@@ -22,9 +23,6 @@ const numberFormat = kept(
 );
 const dateFormat = kept(
   (locale, options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options),
-);
-const displayNames = kept(
-  (locale, options: Intl.DisplayNamesOptions) => new Intl.DisplayNames(locale, options),
 );
 
 const number = (value: number, options: Intl.NumberFormatOptions, locale?: string): string =>
@@ -77,11 +75,10 @@ export const formatMoment = (instant: string): string =>
 export const formatMonth = (month: string): string =>
   dateFormat({ month: 'short', year: 'numeric' }).format(parseISO(month));
 
-/** Hermes has no `Intl.DisplayNames`, so phones name countries in English. */
 export function countryName(code: string): string {
-  const english = countries[code as TCountryCode]?.name;
-  if (!english || reader().language === 'en' || !Intl.DisplayNames) return english ?? code;
-  return displayNames({ type: 'region' }).of(code) ?? english;
+  const [english, { language }] = [countries[code as TCountryCode]?.name, reader()];
+  if (!english || language === 'en') return english ?? code;
+  return foreignCountryName(code, language) ?? english;
 }
 
 /** Joins the parts that are there into one line of detail. */

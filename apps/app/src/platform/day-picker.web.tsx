@@ -4,21 +4,24 @@ import { View } from 'react-native';
 import type { DayInputProps } from '~/forms/day-field';
 import { formatDay } from '~/i18n/format';
 import { useControlStyle } from '~/ui/input';
+import { useWidth } from '~/ui/layout';
 import { Text } from '~/ui/text';
 import { useColors } from '~/ui/theme';
 
 /** A browser gives a half-typed day as none. An optional field would save that, so the form gets this and refuses it. */
 const UNFINISHED = '0000-00-00';
+const READ_BACK_FROM = 260;
 
-export function DayPicker({ label, bare, error, value, onChange }: DayInputProps): ReactNode {
+export function DayPicker({ label, error, value, onChange }: DayInputProps): ReactNode {
   const [isFocused, setFocused] = useState(false);
   const [control, colors] = [useControlStyle(error, isFocused), useColors()];
+  const [width, onLayout] = useWidth();
   function report({ currentTarget: field }: SyntheticEvent<HTMLInputElement>): void {
     const day = field.validity.badInput ? UNFINISHED : field.value || null;
     if (day !== (value ?? null)) onChange(day);
   }
   return (
-    <View style={control}>
+    <View style={control} onLayout={onLayout}>
       <input
         type="date"
         aria-label={label}
@@ -43,7 +46,9 @@ export function DayPicker({ label, bare, error, value, onChange }: DayInputProps
         }}
       />
       {/* The field follows the browser's order of day and month, which may not be the reader's. */}
-      {!bare && value && input.day.safeParse(value).success ? <Text color="muted">{formatDay(value)}</Text> : null}
+      {width >= READ_BACK_FROM && value && input.day.safeParse(value).success ? (
+        <Text color="muted">{formatDay(value)}</Text>
+      ) : null}
     </View>
   );
 }

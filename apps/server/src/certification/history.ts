@@ -31,7 +31,11 @@ const valuesIn = (data: Data, keys: Set<string>): [string, unknown][] =>
     );
 
 /** Of the records that the values refer to, and of the custom fields. */
-async function readNames(tx: OrgTransaction, record: RecordType, entries: HistoryEntry[]): Promise<Record<string, string>> {
+async function readNames(
+  tx: OrgTransaction,
+  record: RecordType,
+  entries: HistoryEntry[],
+): Promise<Record<string, string>> {
   const values = entries.flatMap(({ changes }) => changes.flatMap(({ from, to }) => [from, to]));
   const ids = values.filter((value) => typeof value === 'string' && /^[0-9a-f-]{36}$/.test(value));
   const { rows } = await sql<{ id: string; name: string }>`

@@ -105,7 +105,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
           { value: 'downstream', label: t('Downstream') },
           { value: 'history', label: t('History') },
           ...eudr,
-          { value: 'label', label: t('Label') },
+          { value: 'label', label: t('QR label') },
         ]}
       />
       {view === 'upstream' && <Upstream lot={lot} />}

@@ -72,7 +72,7 @@ function Rates({
               title={t('Inspections by region')}
               clusters={data.clusters}
               height={300}
-              margin={1}
+              margin={0.4}
               sentence={msg('{{name}}: {{good}} of {{count}} inspections met every requirement.')}
             />
           )}

@@ -12,6 +12,7 @@ import { useWorkplace } from '~/data/workplace';
 import { currencyOptions } from '~/features/organizations/labels';
 import { ChoiceField, NumberField, PickerField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
+import { useDraft } from '~/forms/use-draft';
 import { useForm } from '~/forms/use-form';
 import { formatMonth } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -74,9 +75,11 @@ export function LineDialog({ projectId, months, lines, line, onClose }: Props): 
         new_name: name,
         cells: line || cells.length > 0 ? cells : [{ month: from }],
       });
+      await draft.forget();
       onClose();
     },
   });
+  const draft = useDraft(form.state, { name: `plan line ${projectId} ${line?.key ?? ''}` });
   async function remove(removed: Sum): Promise<void> {
     const question = {
       title: t('Remove {{name}}', { name: removed.name }),
@@ -91,7 +94,7 @@ export function LineDialog({ projectId, months, lines, line, onClose }: Props): 
   const options = months.map((month) => ({ value: month, label: formatMonth(month) }));
   return (
     <FormDialog
-      form={form}
+      form={{ ...form, draft }}
       title={line ? t('Edit line') : t('New line')}
       save={t('Save line')}
       actions={[line && { label: t('Remove'), destructive: true, onPress: () => remove(line) }]}
