@@ -147,6 +147,8 @@ export async function push(link: Link): Promise<void> {
     await Promise.allSettled([sending, reading]);
     answered = [entries, await sending];
     entries = await reading;
+    // What was queued while the last batch travelled goes in this round too.
+    if (entries.length === 0) entries = await nextBatch(link, position);
   }
   await record(link, ...answered);
 }
