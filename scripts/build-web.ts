@@ -52,6 +52,13 @@ function copyServedFiles(): void {
   copy('@sqlite.org/sqlite-wasm/sqlite3.wasm', join(dirname(worker), 'sqlite3.wasm'));
 }
 
+/** Expo loads what the later parts share ahead of the sign-in page, which needs none of it. See lazy-screens.web.tsx. */
+function deferSharedScript(): void {
+  const page = join(DRAFT, 'index.html');
+  const tag = /<script src="([^"]*__common-[^"]*)" defer><\/script>/;
+  writeFileSync(page, readFileSync(page, 'utf8').replace(tag, '<meta name="shared-script" content="$1">'));
+}
+
 async function addServiceWorker(): Promise<void> {
   const { generateSW } = await import('workbox-build');
   await generateSW({
@@ -69,7 +76,7 @@ async function addServiceWorker(): Promise<void> {
 }
 
 /** The best compression is slow, so it is spent on what a visitor waits for. */
-const FIRST_VISIT = /(entry|__common)-\w+\.js$/;
+const FIRST_VISIT = /entry-\w+\.js$/;
 
 function compress(): void {
   for (const path of globSync(join(DRAFT, '**/*.{html,js,css,wasm,svg}'))) {
@@ -89,6 +96,7 @@ if (!existsSync(join(DIST, STAMP)) || readFileSync(join(DIST, STAMP), 'utf8') !=
   console.error('Building the web app (about a minute, the first time)…');
   run('expo', ['export', '--platform', 'web', '--output-dir', DRAFT], APP);
   copyServedFiles();
+  deferSharedScript();
   await addServiceWorker();
   compress();
   writeFileSync(join(DRAFT, STAMP), sources);

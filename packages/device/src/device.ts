@@ -26,6 +26,7 @@ export interface DeviceParts {
 }
 
 type Listener = () => unknown;
+type Work = (db: LocalDb) => Promise<unknown>;
 
 function listen(listeners: Set<Listener>, listener: Listener): () => void {
   listeners.add(listener);
@@ -78,26 +79,29 @@ export class Device implements Link {
   readonly onStatus = (listener: Listener): (() => void) => listen(this.#listeners.status, listener);
   readonly onQueued = (listener: Listener): (() => void) => listen(this.#listeners.queued, listener);
 
-  /** Applies a command here and now, and queues it for the server. Throws its `Refusal`. */
+  /**
+   * Applies a command here and now, and queues it for the server. Throws its `Refusal`. What `alongside` writes
+   * is committed with it.
+   */
   async run<Schema extends z.ZodType>(
     command: Command<Schema>,
     data: z.input<Schema>,
+    alongside?: Work,
   ): Promise<LocalResult<z.output<Schema>>> {
-    const [result] = (await this.runAll([{ command, data }])) as [LocalResult<z.output<Schema>>];
+    const [result] = (await this.runAll([{ command, data }], alongside)) as [LocalResult<z.output<Schema>>];
     if (isRefusal(result.problem)) refuse(result.problem.code, result.problem.details);
     return result;
   }
 
   /** Many commands in one transaction. Those that are refused are left out, and the others go on. */
-  async runAll(given: readonly Intent[]): Promise<LocalResult[]> {
+  async runAll(given: readonly Intent[], alongside?: Work): Promise<LocalResult[]> {
     const checked = given.map(({ command, data }) => ({ command, ...check(command.schema, data) }));
     const valid = checked.flatMap(({ command, data, problems }) => (problems ? [] : [{ command, data }]));
     const decided = await this.#queue(async (db) => {
       const results = await enqueue(db, this.owner, this.clock, valid);
-      await queuePhotosOf(
-        db,
-        results.filter(({ problem }) => !isRefusal(problem)),
-      );
+      const queued = results.filter(({ problem }) => !isRefusal(problem));
+      await queuePhotosOf(db, queued);
+      if (queued.length > 0) await alongside?.(db);
       return results.values();
     });
     return checked.map(({ problems }, index) =>

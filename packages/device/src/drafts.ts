@@ -7,6 +7,10 @@ export async function readDraft(db: LocalDb, name: string): Promise<Draft | unde
   return (await db.selectFrom('drafts').select('data').where('name', '=', name).executeTakeFirst())?.data;
 }
 
+export async function deleteDraft(db: LocalDb, name: string): Promise<void> {
+  await db.deleteFrom('drafts').where('name', '=', name).execute();
+}
+
 const unwritten = new WeakMap<LocalDb, Map<string, Draft>>();
 
 /**
@@ -20,7 +24,7 @@ export function writeDraft(db: LocalDb, name: string, draft: Draft): Promise<voi
     const data = newest.get(name);
     if (!data) return;
     newest.delete(name);
-    if (Object.keys(data).length === 0) await turn.deleteFrom('drafts').where('name', '=', name).execute();
+    if (Object.keys(data).length === 0) await deleteDraft(turn, name);
     else await turn.insertInto('drafts').orReplace().values({ name, data }).execute();
   });
 }

@@ -81,15 +81,17 @@ export const WorkplaceContext = createContext<Workplace | null>(null);
 
 export const useWorkplace = (): Workplace => use(WorkplaceContext) as Workplace;
 
-export async function remember(
-  device: Device,
-  choices: Record<string, string | null | undefined>,
-): Promise<void> {
-  const { remembered: earlier = '{}' } = await readSettings(device.db);
-  const remembered = JSON.stringify({ ...(JSON.parse(earlier) as object), ...choices });
-  // A write has every screen read again, and most saves repeat the last choices.
-  if (remembered !== earlier) await device.write((db) => writeSettings(db, { remembered }));
+export type Choices = Record<string, string | null | undefined>;
+
+export async function storeChoices(db: LocalDb, choices: Choices): Promise<void> {
+  const { remembered = '{}' } = await readSettings(db);
+  await writeSettings(db, {
+    remembered: JSON.stringify({ ...(JSON.parse(remembered) as object), ...choices }),
+  });
 }
+
+export const remember = (device: Device, choices: Choices): Promise<void> =>
+  device.write((db) => storeChoices(db, choices));
 
 /** The record chosen last time if it is still on offer, or the only one that is. */
 export const usualChoice = (

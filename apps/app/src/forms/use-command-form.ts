@@ -9,6 +9,7 @@ import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDevice } from '~/data/device';
 import { useNewId } from '~/data/ids';
+import { storeChoices, type Choices } from '~/data/workplace';
 import { useDraft, type DraftOptions } from './use-draft';
 import { useForm, type Form, type FormOptions } from './use-form';
 
@@ -21,6 +22,8 @@ interface CommandFormOptions<Schema extends z.ZodType> extends Pick<
   draft?: DraftOptions | false;
   /** A last question before saving. */
   shouldSave?: (data: z.output<Schema>) => Promise<boolean>;
+  /** The choices that the next form starts from. */
+  remembers?: (data: z.output<Schema>) => Choices;
   onSaved: (result: LocalResult<z.output<Schema>>) => unknown;
 }
 
@@ -37,6 +40,7 @@ function draftAbout(command: Command, defaults: FieldValues): DraftOptions {
 export function useCommandForm<Schema extends z.ZodType>({
   command,
   shouldSave,
+  remembers,
   onSaved,
   ...options
 }: CommandFormOptions<Schema>): Form {
@@ -46,8 +50,11 @@ export function useCommandForm<Schema extends z.ZodType>({
     schema: command.schema,
     async save(data) {
       if (shouldSave && !(await shouldSave(data))) return;
-      const result = await device.run(command, data as z.input<Schema>);
-      await draft.forget();
+      // In one commit, or a crash in between would offer a saved purchase again as a draft.
+      const result = await device.run(command, data as z.input<Schema>, async (db) => {
+        await draft.forget(db);
+        if (remembers) await storeChoices(db, remembers(data));
+      });
       await onSaved(result);
     },
   });

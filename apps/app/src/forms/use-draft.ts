@@ -1,4 +1,5 @@
-import { readDraft, writeDraft, type Draft } from '@trace/device/drafts';
+import { deleteDraft, readDraft, writeDraft, type Draft } from '@trace/device/drafts';
+import type { LocalDb } from '@trace/device/storage/tables';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useDevice } from '~/data/device';
@@ -15,8 +16,8 @@ export interface FormDraft {
   isRestored: boolean;
   /** Takes the form back to how it opens without a draft. */
   discard: () => void;
-  /** For when the form is saved. */
-  forget: () => Promise<void>;
+  /** Takes the transaction that saves the form, if there is one. */
+  forget: (within?: LocalDb) => Promise<void>;
 }
 
 /** Keeps what the user changed on the device, at each change, and lays it over the form when that opens again. */
@@ -58,9 +59,9 @@ export function useDraft(state: UseFormReturn, options: DraftOptions | undefined
     return () => ((isOpen = false), unsubscribe());
   }, [db, name, state]);
 
-  async function forget(): Promise<void> {
+  async function forget(within?: LocalDb): Promise<void> {
     setRestored(false);
-    if (name) await writeDraft(db, name, {});
+    if (name) await (within ? deleteDraft(within, name) : writeDraft(db, name, {}));
   }
   function discard(): void {
     // A reset alone leaves a field that has no default as it is.

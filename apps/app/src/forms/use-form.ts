@@ -28,6 +28,9 @@ export interface FormOptions<Schema extends z.ZodType> {
   save: (data: z.output<Schema>) => Promise<unknown>;
 }
 
+/** Most saves take less, and on a slow phone rendering the form again to say so would double their time. */
+const UNNOTICED_MS = 200;
+
 export function useForm<Schema extends z.ZodType>({
   schema,
   defaults,
@@ -40,8 +43,10 @@ export function useForm<Schema extends z.ZodType>({
   const [isSaving, setSaving] = useState(false);
   // State lags a render behind, and a double tap is faster than that.
   const isBusy = useRef(false);
+  const hasBlamed = useRef(false);
 
   function blame(problems: Problem[]): void {
+    hasBlamed.current = true;
     const isShown = ({ details }: Problem): boolean => shown.has(details.field ?? '');
     const beside = problems.filter(isShown);
     // Backwards, so that a field keeps its first problem and the first field gets the focus.
@@ -58,10 +63,10 @@ export function useForm<Schema extends z.ZodType>({
   }
 
   async function submit(): Promise<void> {
-    state.clearErrors();
+    if (hasBlamed.current) state.clearErrors();
     setFailure(undefined);
     isBusy.current = true;
-    setSaving(true);
+    const slow = setTimeout(() => setSaving(true), UNNOTICED_MS);
     try {
       const { data, problems } = check(schema, await toData(state.getValues()));
       if (problems) blame(problems);
@@ -70,6 +75,7 @@ export function useForm<Schema extends z.ZodType>({
       if (error instanceof Refusal) blame([error]);
       else setFailure(sayError(error));
     } finally {
+      clearTimeout(slow);
       isBusy.current = false;
       setSaving(false);
     }

@@ -4,6 +4,16 @@ import type * as Screens from './screens';
 
 let loading: Promise<typeof Screens> | undefined;
 
+/** The build keeps what the later parts share out of the first visit, and leaves its address in the page. */
+async function loadScreens(): Promise<typeof Screens> {
+  const src = document.querySelector<HTMLMetaElement>('meta[name=shared-script]')?.content;
+  if (src)
+    await new Promise((onload, onerror) => {
+      document.head.append(Object.assign(document.createElement('script'), { src, onload, onerror }));
+    });
+  return import('./screens');
+}
+
 /**
  * A route's screen, from the one part of the web app that is loaded after sign-in. With a part per route, the
  * bundler would put all that they share in front of the sign-in page.
@@ -11,7 +21,7 @@ let loading: Promise<typeof Screens> | undefined;
 export function screenNamed(name: keyof typeof Screens): () => ReactNode {
   return function Route() {
     useLanguage();
-    const Screen = use((loading ??= import('./screens')))[name];
+    const Screen = use((loading ??= loadScreens()))[name];
     return <Screen />;
   };
 }

@@ -1,6 +1,5 @@
 import { Refusal } from '@trace/domain/refusals';
 import type { Session } from '@trace/domain/organizations/session';
-import { Redirect } from 'expo-router';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -78,5 +77,5 @@ function ForSession({ session }: { session: Session }): ReactNode {
 /** Everything behind sign-in. Nothing of one session is kept in memory for the next. */
 export function SignedIn(): ReactNode {
   const session = useSession();
-  return session ? <ForSession key={session.token} session={session} /> : <Redirect href="/sign-in" />;
+  return session && <ForSession key={session.token} session={session} />;
 }

@@ -11,6 +11,8 @@ import { Empty, Loading } from '~/ui/states';
 import { newQueryClient } from './root';
 import { Ground } from './shell';
 
+const FRAME_MS = 16;
+
 function FirstSync(): ReactNode {
   const [{ failure, isSyncing }, syncNow] = [useSyncStatus(), useSyncNow()];
   if (!failure || isSyncing)
@@ -50,7 +52,12 @@ export function WithDevice({ open, children }: { open: OpenDevice; children: Rea
       await queries.cancelQueries({ queryKey: [LOCAL] });
       await queries.invalidateQueries({ queryKey: [LOCAL] });
     }
-    return open.device.onRecords(readAgain);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // Not at once: the screen that saved is usually on its way out, and its reads would hold up the next one's.
+    const stop = open.device.onRecords(() => {
+      timer ??= setTimeout(() => ((timer = undefined), void readAgain()), FRAME_MS);
+    });
+    return () => (stop(), clearTimeout(timer));
   }, [open, queries]);
   return (
     <DeviceContext value={open}>

@@ -1,3 +1,1 @@
-import { screenNamed } from '~/shell/lazy-screens';
-
-export default screenNamed('SignedIn');
+export { Gate as default } from '~/shell/gate';

@@ -3,9 +3,8 @@ import { sum } from '@trace/domain/quantity';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactNode } from 'react';
 import { newId } from '~/data/ids';
-import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
-import { remember, useWorkplace, usualChoice } from '~/data/workplace';
+import { useWorkplace, usualChoice } from '~/data/workplace';
 import { usePrintLabels } from '~/features/printing/lot-labels';
 import { DraftNotice, FormFailure, NumberField, PickerField, saveAction } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -42,11 +41,7 @@ function ClosedDay({ loadIds }: { loadIds: string[] }): ReactNode {
 }
 
 function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): ReactNode {
-  const [device, { ownFacilities, liveFacilities, remembered }, sayClaim] = [
-    useDevice(),
-    useWorkplace(),
-    useClaimWords(),
-  ];
+  const [{ ownFacilities, liveFacilities, remembered }, sayClaim] = [useWorkplace(), useClaimWords()];
   const form = useCommandForm({
     command: closeDay,
     draft: { name: 'close day' },
@@ -62,10 +57,8 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
         lot_ids: lots.map(({ id }) => id),
       })),
     }),
-    onSaved({ data }) {
-      void remember(device, { loads_to: data.to_facility });
-      onClosed(data.loads.map(({ lot_id }) => lot_id));
-    },
+    remembers: ({ to_facility }) => ({ loads_to: to_facility }),
+    onSaved: ({ data }) => onClosed(data.loads.map(({ lot_id }) => lot_id)),
   });
   const facilityId = form.state.watch('facility_id') as string | undefined;
   const planned = planLoads(useStock(facilityId).filter(({ made_by }) => made_by === 'purchase'));

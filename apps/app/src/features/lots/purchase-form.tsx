@@ -7,7 +7,7 @@ import { PurchaseTerms } from '~/features/payments/purchase-terms';
 import { usePlotOptions } from '~/features/plots/plot-options';
 import { DayField } from '~/forms/day-field';
 import { useNewId } from '~/data/ids';
-import { remember, useWorkplace, usualChoice } from '~/data/workplace';
+import { useWorkplace, usualChoice } from '~/data/workplace';
 import { CustomInputs } from '~/features/custom-fields/fields';
 import { currencyOptions } from '~/features/organizations/labels';
 import { STATUS_LOOKS } from '~/features/producers/labels';
@@ -60,17 +60,15 @@ export function PurchaseForm({
     },
     draft: { name: `purchase ${producerId ?? ''}` },
     shouldSave: (purchase) => confirmWeight(device.db, purchase),
-    async onSaved({ data: { lot_id, facility_id, commodity_id, price_per_kg, currency, grade, paid } }) {
-      // The next screen starts from these choices. The purchase is saved, so its label shows even if they are not.
-      await remember(device, {
-        facility_id,
-        commodity_id,
-        price_per_kg,
-        currency,
-        grade,
-        paid: paid ? 'yes' : 'no',
-      }).finally(() => onSaved(lot_id));
-    },
+    remembers: ({ facility_id, commodity_id, price_per_kg, currency, grade, paid }) => ({
+      facility_id,
+      commodity_id,
+      price_per_kg,
+      currency,
+      grade,
+      paid: paid ? 'yes' : 'no',
+    }),
+    onSaved: ({ data }) => onSaved(data.lot_id),
   });
 
   const [producer_id, net_kg, price_per_kg, currency] = form.state.watch([

@@ -1,8 +1,9 @@
+import type { LocalDb } from '@trace/device/storage/tables';
 import { router, useLocalSearchParams } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { SlipDialog } from '~/features/payments/slip-dialog';
 import { receiptOf } from '~/features/payments/slips';
@@ -14,59 +15,79 @@ import { Card, Item } from '~/ui/card';
 import { Found, Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { LotLabel } from './lot-label';
-import { useLot } from './lot-rows';
+import { selectLots, type LotRow } from './lot-rows';
 import { PurchaseForm } from './purchase-form';
-import { sayAmount, selectPurchases } from './purchase-rows';
+import { sayAmount, selectPurchases, type PurchaseRow } from './purchase-rows';
 
-function PurchaseSaved({ lotId }: { lotId: string }): ReactNode {
-  const purchase = useLocal(['purchase of', lotId], (db) =>
-    selectPurchases(db).where('purchases.lot_id', '=', lotId).executeTakeFirst(),
-  );
-  const [showsReceipt, setShowsReceipt] = useState(false);
-  const next = {
-    label: t('Next purchase'),
-    icon: Plus,
-    onPress: () => router.setParams({ saved: undefined }),
+interface Saved {
+  lot: LotRow;
+  purchase: PurchaseRow | undefined;
+}
+
+async function readSaved(db: LocalDb, lotId: string | undefined): Promise<Saved | undefined> {
+  const lot = lotId && (await selectLots(db).where('lots.id', '=', lotId).executeTakeFirst());
+  if (!lot) return undefined;
+  return {
+    lot,
+    purchase: await selectPurchases(db).where('purchases.lot_id', '=', lot.id).executeTakeFirst(),
   };
+}
+
+function PurchaseSaved({ lot, purchase, onNext }: Saved & { onNext: () => void }): ReactNode {
+  const [showsReceipt, setShowsReceipt] = useState(false);
+  const next = { label: t('Next purchase'), icon: Plus, onPress: onNext };
   return (
-    <Found record={useLot(lotId)} back="/purchases">
-      {(lot) => (
-        <Screen kind="form" title={t('Purchase saved')} back="/purchases" primary={next}>
-          {purchase && (
-            <Notice tone="good" title={purchase.producer ?? ''}>
-              {dotted(
-                formatQuantity(purchase.net_g),
-                sayAmount(purchase),
-                purchase.paid ? t('Paid') : t('Not paid yet'),
-              )}
-            </Notice>
+    <Screen kind="form" title={t('Purchase saved')} back="/purchases" primary={next}>
+      {purchase && (
+        <Notice tone="good" title={purchase.producer ?? ''}>
+          {dotted(
+            formatQuantity(purchase.net_g),
+            sayAmount(purchase),
+            purchase.paid ? t('Paid') : t('Not paid yet'),
           )}
-          <ClaimBadges claims={lot.claims} />
-          <LotLabel lot={lot} />
-          {showsReceipt && <SlipDialog id={lotId} read={receiptOf} onClose={() => setShowsReceipt(false)} />}
-          <Card list>
-            <Item icon={ReceiptText} title={t('Receipt')} onPress={() => setShowsReceipt(true)} />
-            <Item
-              icon={Package}
-              title={t('Open the lot')}
-              href={`/lots/${lot.id}`}
-              trailing={lot.sync_state !== 'synced' && <SyncBadge state={lot.sync_state} />}
-            />
-          </Card>
-        </Screen>
+        </Notice>
       )}
-    </Found>
+      <ClaimBadges claims={lot.claims} />
+      <LotLabel lot={lot} />
+      {showsReceipt && <SlipDialog id={lot.id} read={receiptOf} onClose={() => setShowsReceipt(false)} />}
+      <Card list>
+        <Item icon={ReceiptText} title={t('Receipt')} onPress={() => setShowsReceipt(true)} />
+        <Item
+          icon={Package}
+          title={t('Open the lot')}
+          href={`/lots/${lot.id}`}
+          trailing={lot.sync_state !== 'synced' && <SyncBadge state={lot.sync_state} />}
+        />
+      </Card>
+    </Screen>
   );
 }
 
-/** The form, then the label. The saved lot is in the address, so that a reload does not lose the label. */
+/**
+ * The form, then the label. The saved lot is in the address, so that a reload does not lose the label. It gets
+ * there only once the label shows, since a change of address renders the whole app.
+ */
 export function PurchaseScreen(): ReactNode {
   const { producer, saved } = useLocalSearchParams<{ producer?: string; saved?: string }>();
-  if (saved) return <PurchaseSaved lotId={saved} />;
+  const [justSaved, setJustSaved] = useState<string>();
+  const lotId = saved ?? justSaved;
+  const found = useLocal(['saved purchase', lotId], (db) => readSaved(db, lotId));
+  const shownId = found?.lot.id;
+  useEffect(() => {
+    if (saved) setJustSaved(undefined);
+    if (saved || !shownId) return undefined;
+    const timer = setTimeout(() => router.setParams({ saved: shownId, producer: undefined }));
+    return () => clearTimeout(timer);
+  }, [saved, shownId]);
+  function next(): void {
+    setJustSaved(undefined);
+    router.setParams({ saved: undefined, producer: undefined });
+  }
+
+  if (!lotId) return <PurchaseForm producerId={producer} onSaved={setJustSaved} />;
   return (
-    <PurchaseForm
-      producerId={producer}
-      onSaved={(lotId) => router.setParams({ saved: lotId, producer: undefined })}
-    />
+    <Found record={found} back="/purchases">
+      {(read) => <PurchaseSaved {...read} onNext={next} />}
+    </Found>
   );
 }

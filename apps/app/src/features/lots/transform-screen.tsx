@@ -3,9 +3,8 @@ import { transformLots } from '@trace/domain/lots/transform';
 import { massOf, sum, toGrams, toKg } from '@trace/domain/quantity';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useDevice } from '~/data/device';
 import { newId, useNewId } from '~/data/ids';
-import { remember, useWorkplace, usualChoice } from '~/data/workplace';
+import { useWorkplace, usualChoice } from '~/data/workplace';
 import { BlendWarning } from '~/features/certification/claim-badges';
 import { DraftNotice, FormFailure, saveAction, useField } from '~/forms/fields';
 import { BlendReadiness } from '~/features/eudr/blend-readiness';
@@ -25,7 +24,7 @@ import { InputLines, OutputLines, type InputLine, type OutputLine } from './tran
 const allOf = (lot: LotRow): InputLine => ({ lot_id: lot.id, qty: toKg(lot.remaining_g) });
 
 function TransformForm({ first }: { first: LotRow | null }): ReactNode {
-  const [device, { ownFacilities, commodity, remembered }] = [useDevice(), useWorkplace()];
+  const { ownFacilities, commodity, remembered } = useWorkplace();
   const [isChoosing, setChoosing] = useState(false);
   const form = useCommandForm({
     command: transformLots,
@@ -37,9 +36,9 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
       inputs: first ? [allOf(first)] : [],
       outputs: [{ lot_id: useNewId(), commodity_id: first?.commodity_id }],
     },
+    remembers: ({ facility_id }) => ({ transforming_at: facility_id }),
     onSaved({ data }) {
       toast(t('Transformed, with a yield of {{yield}}.', { yield: sayYield }));
-      void remember(device, { transforming_at: data.facility_id });
       router.replace(data.outputs.length === 1 ? `/lots/${data.outputs[0]?.lot_id}` : '/lots');
     },
   });

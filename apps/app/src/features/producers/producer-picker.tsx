@@ -26,7 +26,7 @@ export function useProducerOptions(search: string): Option[] | undefined {
         .select(['id', 'name', 'code', 'village', 'status'])
         .where('deleted_at', 'is', null)
         .where(matches(search, 'producers.search'))
-        .orderBy(startsWith(search, 'producers.search'), 'desc')
+        .$if(search !== '', (found) => found.orderBy(startsWith(search, 'producers.search'), 'desc'))
         .orderBy('search')
         .limit(SHOWN)
         .execute(),
@@ -71,6 +71,7 @@ export function ProducerPicker(
     <Picker
       key={cardsRead}
       {...props}
+      onChange={(id) => (setSearch(''), props.onChange(id))}
       options={useProducerOptions(search)}
       onSearch={(text) => void searchOrScan(text)}
       chosen={chosen ? dotted(chosen.name, chosen.code) : undefined}
