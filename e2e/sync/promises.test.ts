@@ -1,6 +1,7 @@
 // Each test is named in docs/sync.md, beside the promise that it keeps.
 import { mkdtempSync } from 'node:fs';
 import { join } from 'node:path';
+import { readSettings } from '@trace/device/storage/settings';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { flagUnmatchedReceipts } from '../../apps/server/src/lots/unmatched-receipts.ts';
@@ -336,4 +337,23 @@ test("a producer's recall also holds what was bought from them offline before it
   const later = await phone.run('purchase.record', coop.purchase(aya, 5));
   await phone.sync();
   expect((await coop.lot(later.lot_id)).hold_ids).toEqual([]);
+});
+
+test('a change saved at any moment of a sync still counts as waiting', async () => {
+  const { coop, aya, phone } = await fieldDay();
+  for (let turns = 0; turns < 30; turns++) {
+    let saving: Promise<unknown> | undefined;
+    async function saveLater() {
+      for (let turn = 0; turn < turns; turn++) await readSettings(phone.device.db);
+      await phone.run('purchase.record', coop.purchase(aya, 5));
+    }
+    phone.network = async (...call) => {
+      const body = await (await fetch(...call)).json();
+      if (!isPush(...call)) saving ??= saveLater();
+      return { ok: true, json: async () => body } as Response;
+    };
+    await phone.sync();
+    await saving;
+    expect(phone.device.status.pending).toBe(1);
+  }
 });

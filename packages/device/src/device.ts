@@ -126,7 +126,9 @@ export class Device implements Link {
         if (!this.#isEnrolled) await enrol(this);
         this.#isEnrolled = true;
         await syncRound(this, (count) => this.#report({ pulledRows: this.#status.pulledRows + count }));
-        this.#report({ ...(await readStoredStatus(this.db)), isSyncing: false, failure: undefined });
+        // In one turn: a change saved between its reads would be reported as sent.
+        const stored = await this.db.connection().execute(readStoredStatus);
+        this.#report({ ...stored, isSyncing: false, failure: undefined });
         return true;
       } catch (error) {
         const failure = failureOf(error);

@@ -14,6 +14,8 @@ export interface Form {
   failure: string | undefined;
   isSaving: boolean;
   submit: () => void;
+  /** Unlike `isSaving`, this is true from the first moment. */
+  isBusy: () => boolean;
   /** Set on a command's form. */
   draft?: FormDraft;
 }
@@ -81,5 +83,12 @@ export function useForm<Schema extends z.ZodType>({
     }
   }
 
-  return { state, shown, failure, isSaving, submit: () => void (isBusy.current || submit()) };
+  return {
+    state,
+    shown,
+    failure,
+    isSaving,
+    isBusy: () => isBusy.current,
+    submit: () => void (isBusy.current || submit()),
+  };
 }

@@ -73,8 +73,8 @@ export function PurchaseScreen(): ReactNode {
   const lotId = saved ?? justSaved;
   const found = useLocal(['saved purchase', lotId], (db) => readSaved(db, lotId));
   const shownId = found?.lot.id;
+  if (saved && justSaved) setJustSaved(undefined);
   useEffect(() => {
-    if (saved) setJustSaved(undefined);
     if (saved || !shownId) return undefined;
     const timer = setTimeout(() => router.setParams({ saved: shownId, producer: undefined }));
     return () => clearTimeout(timer);

@@ -20,7 +20,7 @@ export function LotScanner({ form }: { form: Form }): ReactNode {
   if (!isOn) return <Button label={t('Scan labels')} icon={ScanLine} onPress={() => setOn(true)} />;
   return (
     <Card title={t('Scan labels')} action={{ label: t('Stop'), onPress: () => setOn(false) }}>
-      <Scanner onScan={take} paused={form.isSaving || isOnScale} />
+      <Scanner onScan={take} isPaused={() => form.isBusy() || isOnScale} />
       <Checkbox label={t('Weigh each lot before receiving it')} value={isWeighing} onChange={setWeighing} />
     </Card>
   );

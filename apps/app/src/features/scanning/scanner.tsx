@@ -14,7 +14,7 @@ const OUT_OF_SIGHT_MS = 3000;
 interface Props {
   onScan: (text: string) => unknown;
   /** While the last scan is being dealt with. A code in view meanwhile counts afterwards. */
-  paused?: boolean;
+  isPaused?: () => boolean;
 }
 
 /** The camera, reading one QR code after another. */
@@ -28,7 +28,7 @@ export function Scanner(props: Props): ReactNode {
   const read = useCallback(
     (text: string): void => {
       const isNew = Date.now() - (lastSeen.get(text) ?? 0) > OUT_OF_SIGHT_MS;
-      if (isNew && latest.current.paused) return;
+      if (isNew && latest.current.isPaused?.()) return;
       lastSeen.set(text, Date.now());
       if (!isNew) return;
       Vibration.vibrate(40);
