@@ -1,9 +1,20 @@
 import { readFileSync } from 'node:fs';
 import { TASKS } from '../../apps/server/src/operator/tasks.ts';
 import { box, CLEARED, writeLossYears } from '../support/rasters.ts';
-import { button, DESKTOP, expect, field, pick, test } from './fixtures.ts';
+import { button, DESKTOP, expect, field, goOffline, link, pick, test } from './fixtures.ts';
 
 test.use(DESKTOP);
+
+test('an officer keeps the plots to map again without a signal', async ({ page, signIn, coop }) => {
+  await coop.buy(await coop.addProducer('Aya Koné'), 30);
+  await signIn(['field_officer']);
+  await page.goto('/plots/quality');
+  await expect(page.getByText('To map again (1)')).toBeVisible();
+  await goOffline(page);
+  await page.reload();
+  await expect(page.getByText(/^Offline\. These are the figures/)).toBeVisible();
+  await expect(link(page, /Aya Koné/)).toBeVisible();
+});
 
 test("a supplier's plots are screened, overruled and exported", async ({ server, page, signIn }, info) => {
   const path = writeLossYears(info.outputPath('loss.tif'));

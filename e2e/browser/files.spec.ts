@@ -31,6 +31,9 @@ test('a member list is imported, exported under a filter, and comes back unchang
     'Membres 2026\n\nCode;Nom;Sexe;Lieu-dit\n001;Aya Koné;F;Touadji\n002;Yao;M;Méagui\n003;Awa;?;Méagui';
   await choose(page, 'membres.csv', Buffer.from(file, 'latin1'));
   await button(page, 'Change columns').click();
+  expect(page.workers().map((worker) => worker.url())).toContainEqual(
+    expect.stringContaining('preview-worker'),
+  );
   await pick(page, 'Lieu-dit', 'Village');
   await page.getByRole('checkbox').click();
   await button(page, 'Import 2 rows').click();

@@ -66,7 +66,9 @@ export const CATALOGUE = {
     msg('The coordinate system {{crs}} is not known. Give its PROJ definition, or export the file in WGS84.'),
   ),
   crs_not_tied: rule(
-    msg('The file does not say how {{crs}} relates to WGS84. Give the EPSG code of its coordinate system.'),
+    msg(
+      'The file does not say how {{crs}} relates to WGS84. Give its EPSG code, or export the file in WGS84.',
+    ),
   ),
   crs_needed: rule(
     msg('These coordinates are not degrees. Which coordinate system (CRS) are they in? Give its EPSG code.'),

@@ -1,3 +1,4 @@
+import { Unreachable } from '@trace/device/server-api';
 import { REMAPPED, type Flaw, type PlotQuality } from '@trace/domain/eudr/reports';
 import { toGrams } from '@trace/domain/quantity';
 import { router } from 'expo-router';
@@ -6,7 +7,7 @@ import { type Cells } from '~/features/files/exported';
 import { MapView } from '~/features/map/map-view';
 import type { MapPlot } from '~/features/map/scene';
 import { PlotShape } from '~/features/plots/plot-shape';
-import { dotted, formatNumber, formatQuantity } from '~/i18n/format';
+import { dotted, formatMoment, formatNumber, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card, Facts, type ItemProps } from '~/ui/card';
 import { Tabs } from '~/ui/choice';
@@ -14,6 +15,7 @@ import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Online } from '~/ui/states';
 import { Notice } from '~/ui/status';
+import { useKeptWorklist } from './kept-worklist';
 import { FLAW_LABELS } from './labels';
 import { sayFoundHa } from './plot-screening';
 import { useVerdict } from './queries';
@@ -48,7 +50,13 @@ const flawCells = (flaw: Flaw): Cells => ({
   [t('Other producer')]: flaw.other_producer_name,
 });
 
-function Worklist({ quality: { plots, screened, datasets, flaws } }: { quality: PlotQuality }): ReactNode {
+function Worklist({
+  quality: { plots, screened, datasets, flaws },
+  isKept,
+}: {
+  quality: PlotQuality;
+  isKept?: boolean;
+}): ReactNode {
   const [view, setView] = useState<'remap' | 'forest'>('remap');
   const [limit, setLimit] = useState(PAGE);
   const listed = useMemo(
@@ -84,14 +92,16 @@ function Worklist({ quality: { plots, screened, datasets, flaws } }: { quality: 
           ]}
         />
       </Card>
-      <Tabs
-        value={view}
-        onChange={setView}
-        options={[
-          { value: 'remap', label: t('To map again ({{count}})', { count: toRemap }) },
-          { value: 'forest', label: t('Forest ({{count}})', { count: flaws.length - toRemap }) },
-        ]}
-      />
+      {!isKept && (
+        <Tabs
+          value={view}
+          onChange={setView}
+          options={[
+            { value: 'remap', label: t('To map again ({{count}})', { count: toRemap }) },
+            { value: 'forest', label: t('Forest ({{count}})', { count: flaws.length - toRemap }) },
+          ]}
+        />
+      )}
       {shapes.length > 0 && (
         <MapView key={view} height={300} plots={shapes} onPlotPress={(id) => router.push(`/plots/${id}`)} />
       )}
@@ -113,13 +123,23 @@ function Worklist({ quality: { plots, screened, datasets, flaws } }: { quality: 
 
 export function PlotQualityScreen(): ReactNode {
   const query = useVerdict<PlotQuality>('/api/eudr/plots');
+  const kept = useKeptWorklist(query.data, query.error instanceof Unreachable);
   return (
     <Screen
       title={t('Plot quality')}
       subtitle={t('Boundaries to put right, and forest screening')}
       back="/plots"
     >
-      <Online query={query}>{(quality) => <Worklist quality={quality} />}</Online>
+      {kept ? (
+        <>
+          <Notice tone="neutral">
+            {t('Offline. These are the figures of {{time}}.', { time: formatMoment(kept.at) })}
+          </Notice>
+          <Worklist quality={kept} isKept />
+        </>
+      ) : (
+        <Online query={query}>{(quality) => <Worklist quality={quality} />}</Online>
+      )}
     </Screen>
   );
 }
