@@ -4,7 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { openSimulator } from './simulate.ts';
+import { plant } from './faults.ts';
 
 const VACUUM_EVERY = 25;
 
@@ -17,8 +17,12 @@ pg.Client.prototype.query = function (this: pg.Client, text: any, values: any) {
   return query.call(this, { name: names.get(text), text, values });
 } as any;
 
+const [url, fault] = process.argv.slice(2);
+if (fault) plant(fault);
+const { openSimulator } = await import('./simulate.ts');
+
 const dataDir = mkdtempSync(join(tmpdir(), 'trace-simulator-'));
-const simulator = await openSimulator({ url: process.argv[2], dataDir });
+const simulator = await openSimulator({ url, dataDir });
 
 for (let count = 1, result = {}; ; count++) {
   process.send!(result);
@@ -26,7 +30,7 @@ for (let count = 1, result = {}; ; count++) {
   if (!seed) break;
   result = await simulator.run(seed).then(
     (applied) => ({ seed, applied }),
-    (error) => ({ seed, failure: error.stack }),
+    (error) => ({ seed, applied: [], failure: error.stack }),
   );
   if (count % VACUUM_EVERY === 0) await simulator.vacuum();
 }

@@ -66,6 +66,7 @@ export async function startServer(env: NodeJS.ProcessEnv = {}, { embedded = fals
   const server = {
     url,
     inbox,
+    whileHalted,
     get services() {
       return running.services;
     },

@@ -8,6 +8,7 @@ import { newId } from '../support/client.ts';
 import { SQUARE } from '../support/cooperative.ts';
 import { openPhone } from '../support/phone.ts';
 import { startServer } from '../support/server.ts';
+import { packStore } from './store-folder.ts';
 
 const folder = join(import.meta.dirname, 'fixtures', process.argv[2]);
 mkdirSync(folder, { recursive: true });
@@ -53,4 +54,5 @@ writeFileSync(
   join(folder, 'expected.json'),
   JSON.stringify({ session: phone.session, records, unsentLot: lot_id }),
 );
+await server.whileHalted(async () => packStore(server.services.dataDir, process.argv[2]));
 await server.stop();

@@ -1,0 +1,46 @@
+import { registerHooks } from 'node:module';
+
+/** Bugs that the simulator must catch: a file, some of its text, and what stands there instead. */
+export const FAULTS: Record<string, [file: string, sound: string, faulty: string]> = {
+  'a resend is decided again': ['server/src/sync/batch.ts', 'if (isSettled(earlier)) {', 'if (false) {'],
+  'a refused command leaves its rows': [
+    'domain/src/commands/run.ts',
+    'while (journal.undo.length',
+    'while (isVoid && journal.undo.length',
+  ],
+  'a blend ignores mass': [
+    'domain/src/lots/transform.ts',
+    'blendClaims(parts)',
+    'blendClaims(parts.map((part) => ({ ...part, mass_g: 1 })))',
+  ],
+  'a pull skips a step': [
+    'server/src/sync/pull.ts',
+    'and step > ${step}`',
+    'and step > ${step} and step < (select max(step) from feed_steps)`',
+  ],
+  'a restore goes unnoticed': [
+    'server/src/sync/pull.ts',
+    'const isRestored = ',
+    'const isRestored = false && ',
+  ],
+  'a purchase keeps a claim that was lost meanwhile': [
+    'domain/src/lots/purchase.ts',
+    'lowerClaims(seen, claimsOf(history, context.today))',
+    'seen',
+  ],
+  "a premium's last units go to nobody": ['domain/src/payments/premiums.ts', 'BigInt(rank < left)', '0n'],
+};
+
+/** Changes the file as this process loads it. The checkout stays as it is. */
+export function plant(name: string) {
+  const [file, sound, faulty] = FAULTS[name];
+  registerHooks({
+    load(url, context, next) {
+      const loaded = next(url, context);
+      if (!url.endsWith(file)) return loaded;
+      const source = Buffer.from(loaded.source as Uint8Array).toString();
+      if (!source.includes(sound)) throw new Error(`${file} no longer has: ${sound}`);
+      return { ...loaded, source: source.replace(sound, () => faulty) };
+    },
+  });
+}
