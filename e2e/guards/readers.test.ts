@@ -1,4 +1,6 @@
 // DAMAGES=5000 runs longer.
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { Refusal } from '@trace/domain/refusals';
 import { readSupplierFile } from '@trace/formats/eudr/package';
 import { NOTHING_HELD } from '@trace/formats/imports/importer';
@@ -7,7 +9,9 @@ import { readPaymentResults } from '@trace/formats/payments/payment-run';
 import * as fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import { checkedExtent } from '../../apps/server/src/eudr/forest-files.ts';
 import { newId } from '../support/client.ts';
+import { writeLossYears } from '../support/rasters.ts';
 import { MAPS, SHEETS } from './files.ts';
 
 const DAMAGES = Number(process.env.DAMAGES ?? 100);
@@ -113,6 +117,27 @@ test.each(cases)(
       await READERS[kind](file, name).catch((error) => {
         if (!(error instanceof Refusal)) throw new Error(`${error.stack}\n${String(file).slice(0, 1000)}`);
       });
+    }
+  },
+  60_000 + DAMAGES * 100,
+);
+
+test(
+  'damage to a raster gives its extent, or an error that names the file',
+  async () => {
+    const path = writeLossYears(join(process.env.TEST_SCRATCH!, 'damaged.tif'));
+    const [sound, file] = [readFileSync(path), { kind: 'loss', name: 'loss.tif', path }] as const;
+    for (const [part, cuts] of damages) {
+      const bytes = Buffer.from(sound);
+      // In place, since all that follows a cut would be out of step. Every other time, in the tags at the end.
+      for (const [place, , splinter] of cuts)
+        bytes.write(
+          splinter,
+          part % 2 ? Math.min(sound.readUInt32LE(4) + (place % 160), bytes.length) : place % bytes.length,
+          'latin1',
+        );
+      writeFileSync(path, bytes);
+      await checkedExtent(file).catch(({ message }) => expect(message).toMatch(/^loss\.tif /));
     }
   },
   60_000 + DAMAGES * 100,

@@ -4,6 +4,21 @@ import type { World } from '../world.ts';
 
 const isOpen = (status: number) => status === 202 || status === 424;
 
+/** What cannot be sent without the person. Once they are erased, no device keeps it for a restore. */
+const PERSONAL = /^(plot|inspection|corrective_action|finding|screening)\./;
+
+function erasedChanges(sent: SentChange[]) {
+  const subjects = new Set(
+    sent.flatMap(({ type, data }) => (type === 'producer.withdraw_consent' ? [data.producer_id] : [])),
+  );
+  const isAboutOne = ({ data }: SentChange) => Object.values(data).some((value) => subjects.has(value));
+  const personal = sent.filter(({ type }) => PERSONAL.test(type));
+  // A plot or an inspection names its producer, and what follows names only the plot or the inspection.
+  for (const change of [...personal, ...personal])
+    if (change.data.id && isAboutOne(change)) subjects.add(change.data.id);
+  return new Set(personal.filter(isAboutOne).map(({ id }) => id));
+}
+
 /** Each change has one outcome, which nothing takes back. Gives those that were applied, in that order. */
 export async function checkOutcomes({ server, network, phones, queued }: World): Promise<SentChange[]> {
   const { sent, replies, era } = network;
@@ -36,8 +51,9 @@ export async function checkOutcomes({ server, network, phones, queued }: World):
   }
 
   // After a restore, devices may resend in another order than before. What no longer fits is shown to its user.
+  const erased = erasedChanges([...sent.values()]);
   for (const { id } of replies.filter(({ status }) => status === 200)) {
-    if (outcomes.get(id) === 200) continue;
+    if (outcomes.get(id) === 200 || erased.has(id)) continue;
     const wasToldSince = replies.some((reply) => reply.id === id && reply.era === era);
     assert(wasToldSince || shownAsProblem.has(id), `${named(id)} was acknowledged, and is lost`);
   }

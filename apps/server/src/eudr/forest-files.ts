@@ -52,7 +52,11 @@ export async function withRasters<Result>(
         .catch(() => {
           throw new Error(`${name} is not a GeoTIFF file, or is cut off.`);
         });
-      return openRaster(tiff, name);
+      return openRaster(tiff, name).catch((error: Error) => {
+        throw error.message.startsWith(name)
+          ? error
+          : new Error(`${name} is damaged, or not placed on the Earth: ${error.message}`);
+      });
     });
   } finally {
     for (const descriptor of descriptors) closeSync(descriptor);
