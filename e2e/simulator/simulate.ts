@@ -63,6 +63,8 @@ async function play(world: World) {
   for (let step = 0; step < STEPS; step++) {
     if (step === backupAt) await server.backUp('nightly');
     if (step === restoreAt) {
+      for (const { id } of await server.query(`select id from changes where touched = '[]'`))
+        world.idle.add(id);
       await server.restore('nightly');
       network.era += 1;
     }

@@ -36,6 +36,8 @@ export function createWorld(server: Server, storages: Storage[], seed: number, o
     labels: [] as Label[],
     /** The id of each change that a device took from its user. */
     queued: new Set<string>(),
+    /** Changes that wrote nothing. A restore takes nothing of theirs, and may give their device no cause to resend. */
+    idle: new Set<string>(),
 
     signIn: async (member: Member): Promise<Login> => startSession(server.db, member, null),
 

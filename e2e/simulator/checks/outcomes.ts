@@ -20,7 +20,7 @@ function erasedChanges(sent: SentChange[]) {
 }
 
 /** Each change has one outcome, which nothing takes back. Gives those that were applied, in that order. */
-export async function checkOutcomes({ server, network, phones, queued }: World): Promise<SentChange[]> {
+export async function checkOutcomes({ server, network, phones, queued, idle }: World): Promise<SentChange[]> {
   const { sent, replies, era } = network;
   const named = (id: string) => `${sent.get(id)?.type} ${id}`;
 
@@ -53,7 +53,7 @@ export async function checkOutcomes({ server, network, phones, queued }: World):
   // After a restore, devices may resend in another order than before. What no longer fits is shown to its user.
   const erased = erasedChanges([...sent.values()]);
   for (const { id } of replies.filter(({ status }) => status === 200)) {
-    if (outcomes.get(id) === 200 || erased.has(id)) continue;
+    if (outcomes.get(id) === 200 || erased.has(id) || idle.has(id)) continue;
     const wasToldSince = replies.some((reply) => reply.id === id && reply.era === era);
     assert(wasToldSince || shownAsProblem.has(id), `${named(id)} was acknowledged, and is lost`);
   }

@@ -22,11 +22,14 @@ export interface ForestFile {
   path: string;
 }
 
+/** The library reads a little past what it needs. Far more than the file has means that a count in it is wrong. */
+const READ_AHEAD = 65_536;
+
 /** A tile is 40,000 small reads, and each would wait longer for the thread pool than for the disk. */
 function sourceOf(descriptor: number): Parameters<typeof GeoTIFF.fromSource>[0] {
   const fileSize = fstatSync(descriptor).size;
   function read({ offset, length }: { offset: number; length: number }): ArrayBuffer {
-    if (offset >= fileSize) throw new Error('The file is cut off.');
+    if (offset >= fileSize || length > fileSize + READ_AHEAD) throw new Error('The file is cut off.');
     const bytes = new Uint8Array(length);
     readSync(descriptor, bytes, 0, length, offset);
     return bytes.buffer;
