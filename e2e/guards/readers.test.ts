@@ -12,7 +12,7 @@ import { expect, test } from 'vitest';
 import { checkedExtent } from '../../apps/server/src/eudr/forest-files.ts';
 import { newId } from '../support/client.ts';
 import { writeLossYears } from '../support/rasters.ts';
-import { MAPS, SHEETS } from './files.ts';
+import { MAPS, SHEETS } from '../support/files.ts';
 
 const DAMAGES = Number(process.env.DAMAGES ?? 100);
 const SPLINTERS = [

@@ -8,6 +8,8 @@ import { openServices } from '../../apps/server/src/services.ts';
 export default async function createEmptyStore() {
   const scratch = mkdtempSync(join(tmpdir(), 'trace-tests-'));
   process.env.TEST_SCRATCH = scratch;
+  // Tests start the command line dozens of times.
+  process.env.NODE_COMPILE_CACHE ??= join(scratch, 'compiled');
   await (await openServices(readConfig({}), join(scratch, 'empty'))).db.destroy();
   return () => rmSync(scratch, { recursive: true, force: true });
 }

@@ -5,7 +5,7 @@ import { runOrgCreate, startCli } from '../support/cli.ts';
 import { change, Client, newId } from '../support/client.ts';
 import { furnish } from '../support/cooperative.ts';
 import { createStore } from '../support/server.ts';
-import { shapefileParts, SHEETS } from './files.ts';
+import { shapefileParts, SHEETS } from '../support/files.ts';
 
 const MB = 2 ** 20;
 /** For each thread's heap. A server that read any of these inputs to its end would die of it. */

@@ -1,6 +1,6 @@
 import { writeXlsx } from '@trace/formats/exports/grid';
 import { strToU8, zipSync } from 'fflate';
-import { SQUARE } from '../support/cooperative.ts';
+import { SQUARE } from './cooperative.ts';
 
 const RING = SQUARE.coordinates[0];
 
