@@ -14,7 +14,7 @@ import { migrate } from './storage/migrate.ts';
 import { readSettings } from './storage/settings.ts';
 import { connect, type Sqlite } from './storage/sqlite.ts';
 import type { LocalDb } from './storage/tables.ts';
-import type { Link } from './sync/link.ts';
+import type { Link, Written } from './sync/link.ts';
 import { enrol, syncRound } from './sync/round.ts';
 import { failureOf, readStoredStatus, type SyncStatus } from './sync/status.ts';
 
@@ -26,9 +26,10 @@ export interface DeviceParts {
 }
 
 type Listener = () => unknown;
+type RecordsListener = (written: Written) => unknown;
 type Work = (db: LocalDb) => Promise<unknown>;
 
-function listen(listeners: Set<Listener>, listener: Listener): () => void {
+function listen<Each>(listeners: Set<Each>, listener: Each): () => void {
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }
@@ -46,7 +47,7 @@ export class Device implements Link {
   readonly #syncing = new Mutex();
   readonly #uploading = new Mutex();
   readonly #listeners = {
-    records: new Set<Listener>(),
+    records: new Set<RecordsListener>(),
     status: new Set<Listener>(),
     queued: new Set<Listener>(),
   };
@@ -75,7 +76,7 @@ export class Device implements Link {
     return this.#status;
   }
 
-  readonly onRecords = (listener: Listener): (() => void) => listen(this.#listeners.records, listener);
+  readonly onRecords = (listener: RecordsListener): (() => void) => listen(this.#listeners.records, listener);
   readonly onStatus = (listener: Listener): (() => void) => listen(this.#listeners.status, listener);
   readonly onQueued = (listener: Listener): (() => void) => listen(this.#listeners.queued, listener);
 
@@ -150,12 +151,12 @@ export class Device implements Link {
       .catch((error: unknown) => this.#isClosed || console.error(error));
   }
 
-  async write<Result>(work: (db: LocalDb) => Promise<Result>): Promise<Result> {
+  async write<Result>(work: (db: LocalDb) => Promise<Result>, written: Written = {}): Promise<Result> {
     const [result, stored] = await this.db
       .transaction()
       .execute(async (db) => [await work(db), await readStoredStatus(db)] as const);
     this.#report(stored);
-    for (const listener of this.#listeners.records) listener();
+    for (const listener of this.#listeners.records) listener(written);
     return result;
   }
 

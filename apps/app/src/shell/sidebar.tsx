@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
+import { SearchBox } from '~/features/search/search-box';
 import { SyncSummary } from '~/features/sync/sync-summary';
 import { t } from '~/i18n/t';
 import { switchSection } from '~/platform/pages';
@@ -35,6 +36,9 @@ export function Sidebar(): ReactNode {
           </Text>
         </Column>
       </Row>
+      <View style={styles.search}>
+        <SearchBox />
+      </View>
       <ScrollView contentContainerStyle={styles.links}>
         {groups.map((group) => (
           <Fragment key={group ?? ''}>
@@ -50,7 +54,7 @@ export function Sidebar(): ReactNode {
                 return (
                   <Touchable
                     key={destination.href}
-                    role="link"
+                    href={destination.href}
                     aria-current={isCurrent ? 'page' : undefined}
                     highlight="forestRaised"
                     onPress={() => switchSection(destination.href)}
@@ -76,6 +80,7 @@ export function Sidebar(): ReactNode {
 const useStyles = makeStyles((colors) => ({
   sidebar: { width: 244, backgroundColor: colors.forest },
   brand: { padding: 16, paddingTop: 24 },
+  search: { paddingHorizontal: 12, paddingBottom: 4 },
   orgName: { lineHeight: 19 },
   links: { paddingHorizontal: 12, paddingVertical: 4, gap: 1 },
   group: { paddingHorizontal: 10, paddingTop: 14, paddingBottom: 4 },

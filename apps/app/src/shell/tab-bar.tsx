@@ -24,7 +24,7 @@ export function TabBar(): ReactNode {
       {tabs.map((tab) => (
         <Touchable
           key={tab.href}
-          role="link"
+          href={tab.href}
           aria-current={tab === current ? 'page' : undefined}
           highlight="none"
           onPress={() => switchSection(tab.href)}

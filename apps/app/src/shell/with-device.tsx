@@ -2,6 +2,7 @@ import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { DeviceContext, useDevice, useSyncNow, useSyncStatus, type OpenDevice } from '~/data/device';
+import { keepCurrent } from '~/data/keep-current';
 import { LOCAL } from '~/data/queries';
 import { signOut } from '~/data/session';
 import { readWorkplace, WorkplaceContext, workplaceOf } from '~/data/workplace';
@@ -10,8 +11,6 @@ import { t } from '~/i18n/t';
 import { Empty, Loading } from '~/ui/states';
 import { newQueryClient } from './root';
 import { Ground } from './shell';
-
-const FRAME_MS = 16;
 
 function FirstSync(): ReactNode {
   const [{ failure, isSyncing }, syncNow] = [useSyncStatus(), useSyncNow()];
@@ -46,19 +45,7 @@ function WithWorkplace({ children }: { children: ReactNode }): ReactNode {
 /** Gives screens an open device, and keeps what they have read from it current. */
 export function WithDevice({ open, children }: { open: OpenDevice; children: ReactNode }): ReactNode {
   const [queries] = useState(newQueryClient);
-  useEffect(() => {
-    async function readAgain(): Promise<void> {
-      // A query that is still on its first read would otherwise keep that read's stale answer.
-      await queries.cancelQueries({ queryKey: [LOCAL] });
-      await queries.invalidateQueries({ queryKey: [LOCAL] });
-    }
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    // Not at once: the screen that saved is usually on its way out, and its reads would hold up the next one's.
-    const stop = open.device.onRecords(() => {
-      timer ??= setTimeout(() => ((timer = undefined), void readAgain()), FRAME_MS);
-    });
-    return () => (stop(), clearTimeout(timer));
-  }, [open, queries]);
+  useEffect(() => keepCurrent(open.device, queries), [open, queries]);
   return (
     <DeviceContext value={open}>
       <QueryClientProvider client={queries}>

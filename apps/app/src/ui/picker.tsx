@@ -120,16 +120,17 @@ export function Picker({
   const [styles, control] = [useStyles(), useControlStyle(labels.error)];
   const [isOpen, setOpen] = useState(false);
   const text = chosen ?? options?.find((option) => option.value === value)?.label;
+  const shown = text ?? (labels.bare ? labels.label : t('Choose…'));
   return (
     <Labelled {...labels}>
       <Row gap={4}>
         <Touchable
-          aria-label={text ? `${labels.label}: ${text}` : labels.label}
+          aria-label={shown === labels.label ? shown : `${labels.label}: ${shown}`}
           onPress={() => (onSearch?.(''), setOpen(true))}
           style={[control, styles.control]}
         >
           <Text color={text ? 'ink' : 'muted'} numberOfLines={1} style={styles.value}>
-            {text ?? (labels.bare ? labels.label : t('Choose…'))}
+            {shown}
           </Text>
           <Icon glyph={ChevronDown} size={18} />
         </Touchable>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import { linkTo } from '~/platform/link';
 import { useColors, type ColorName } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -26,7 +27,7 @@ export function Touchable({
     <Pressable
       role={href ? 'link' : 'button'}
       {...props}
-      onPress={onPress ?? (href ? () => router.push(href) : undefined)}
+      {...(href ? linkTo(href, onPress ?? (() => router.push(href))) : { onPress })}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
       style={({ pressed }) => [

@@ -3,6 +3,11 @@ import type { Owner } from '../outbox/local-batch.ts';
 import type { ServerApi } from '../server-api.ts';
 import type { LocalDb } from '../storage/tables.ts';
 
+export interface Written {
+  /** A page of a pull, with more to come. */
+  isPartial?: boolean;
+}
+
 /** What one round of sync works with. */
 export interface Link {
   db: LocalDb;
@@ -11,5 +16,5 @@ export interface Link {
   clock: Clock;
   deviceId: string;
   /** A transaction, after which screens are told to read again. */
-  write<Result>(work: (db: LocalDb) => Promise<Result>): Promise<Result>;
+  write<Result>(work: (db: LocalDb) => Promise<Result>, written?: Written): Promise<Result>;
 }

@@ -8,16 +8,19 @@ import type { Link } from './link.ts';
 
 async function applyPages(link: Link, pages: Pull[], isFresh: boolean): Promise<void> {
   const { cursor, more } = pages.at(-1) as Pull;
-  await link.write((db) =>
-    rebase(db, link.owner, async () => {
-      if (isFresh) await clearReplica(db);
-      if (isFresh && more) await suspendIndexes(db);
-      for (const page of pages) for (const table of page.tables) await putPulled(db, link.owner.orgId, table);
-      if (!more) await resumeIndexes(db);
-      await writeSettings(db, { cursor, seen: cursor });
-      if (!more)
-        await db.updateTable('outbox').set({ state: 'settled' }).where('state', '=', 'applied').execute();
-    }),
+  await link.write(
+    (db) =>
+      rebase(db, link.owner, async () => {
+        if (isFresh) await clearReplica(db);
+        if (isFresh && more) await suspendIndexes(db);
+        for (const page of pages)
+          for (const table of page.tables) await putPulled(db, link.owner.orgId, table);
+        if (!more) await resumeIndexes(db);
+        await writeSettings(db, { cursor, seen: cursor });
+        if (!more)
+          await db.updateTable('outbox').set({ state: 'settled' }).where('state', '=', 'applied').execute();
+      }),
+    { isPartial: more },
   );
 }
 

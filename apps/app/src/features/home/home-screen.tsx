@@ -5,6 +5,7 @@ import { ActiveHolds } from '~/features/lots/recalls/hold-notices';
 import { IncomingShipments } from '~/features/lots/shipments/incoming-shipments';
 import { CertificationTiles } from '~/features/certification/home-tiles';
 import { MyActivities } from '~/features/projects/activity-cards';
+import { SearchBox } from '~/features/search/search-box';
 import { SyncSummary } from '~/features/sync/sync-summary';
 import { SyncWarnings } from '~/features/sync/sync-warnings';
 import { t } from '~/i18n/t';
@@ -57,6 +58,7 @@ export function HomeScreen(): ReactNode {
           </Column>
         </Row>
         <SyncSummary />
+        <SearchBox />
       </Column>
       <View style={styles.parts}>{parts}</View>
     </ScrollView>

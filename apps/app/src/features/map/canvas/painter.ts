@@ -2,6 +2,7 @@ import {
   config,
   Language,
   Map as TileMap,
+  MapMLGL,
   NavigationControl,
   type GeoJSONSource,
   type StyleSpecification,
@@ -54,7 +55,8 @@ export class Painter {
       container,
       // Inline, since the SDK answers a style that fails to load by fetching another.
       style: composeStyle(colors, this.#data),
-      apiKey: (isMapTiler && new URL(styleUrl as string).searchParams.get('key')) || undefined,
+      // It warns without a key, even when nothing is asked of MapTiler.
+      apiKey: (isMapTiler && new URL(styleUrl as string).searchParams.get('key')) || 'unused',
       maptilerLogo: isMapTiler,
       transformRequest: throughCache,
       language: Language.STYLE_LOCK,
@@ -131,6 +133,12 @@ export class Painter {
   }
 
   remove(): void {
+    // The SDK takes the empty style of a removal for a mistake, and keeps the old one or fetches its default.
+    this.#map.setStyle = MapMLGL.prototype.setStyle.bind(this.#map) as TileMap['setStyle'];
+    // It would also warn that the removed map has lost its context.
+    this.#map
+      .getCanvas()
+      .addEventListener('webglcontextlost', (event) => event.stopImmediatePropagation(), true);
     this.#map.remove();
   }
 }
