@@ -233,6 +233,34 @@ test('the public page is light, escapes text, names nobody, and hides the share 
   expect((await fetch(`${server.url}/t/${newId()}`)).status).toBe(404);
 });
 
+test('the public page claims only as much tracing as there was, in the language that the reader picks', async () => {
+  const coop = await server.cooperative();
+  const bought = await coop.buy(await coop.addProducer('Aya'), 50);
+  const takenIn = newId();
+  await coop.api.apply('lot.intake', {
+    lot_id: takenIn,
+    facility_id: coop.point,
+    commodity_id: coop.cocoa,
+    supplier: 'A trader',
+    qty: 50,
+  });
+  const blend = await coop.blend(
+    [
+      [bought, 10],
+      [takenIn, 30],
+    ],
+    40,
+  );
+  const page = async (path: string) => (await fetch(`${server.url}/t/${path}`)).text();
+
+  expect(await page(bought)).toContain('Traced to its origin');
+  expect(await page(takenIn)).toMatch(/Origin not traced.*no certification claim/s);
+  expect(await page(blend)).toContain('Partly traced to its origin');
+  expect(await page(newId())).not.toMatch(/traced/i);
+  expect(await page(`${blend}?lang=fr`)).toContain('En partie tracé');
+  expect(await page(`${blend}?lang=xx&lang=yy&utm=1`)).toContain('Partly traced');
+});
+
 test('a producer or facility with stock cannot be archived', async () => {
   const coop = await server.cooperative();
   const id = await coop.addProducer('Aya');

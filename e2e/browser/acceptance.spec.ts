@@ -39,6 +39,8 @@ test.describe('on a phone', () => {
     await page.getByRole('checkbox', { name: /consents/ }).click();
     await button(page, 'Save producer').click();
 
+    await expect(link(page, 'Map a plot')).toBeVisible();
+    await button(page, 'Back').click();
     await expect(page.getByText('1 producer', { exact: true })).toBeVisible();
     await page.getByRole('searchbox').fill('kone');
     await expect(button(page, /Aya Koné/)).toContainText('Registered');

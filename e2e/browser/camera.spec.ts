@@ -56,6 +56,7 @@ test('a truck is unloaded offline, one label after another, and a card picks its
   await goOffline(page);
 
   writeFileSync(film, filmOf(lots.map((id) => `${server.url}/t/${id}`)));
+  await link(page, 'Lots').click();
   await link(page, 'Receive a lot').click();
   await button(page, 'Scan labels').click();
   await expect(page.getByText('Nothing is on its way to this facility.')).toBeVisible();

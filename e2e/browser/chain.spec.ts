@@ -105,8 +105,9 @@ test("beans go from an offline purchase to a bar's public page, and are recalled
     await button(factory, 'Weigh the outputs').click();
     await pick(factory, 'Commodity', 'Bars');
     await field(factory, 'Output quantity').fill('80');
+    await expect(factory.getByText('A yield of 81.6%')).toBeVisible();
     await button(factory, 'Close the process').click();
-    await expect(factory.getByText('81.6%')).toBeVisible();
+    await expect(factory.getByText('81.6%', { exact: true })).toBeVisible();
     await expectSynced(factory);
   });
 

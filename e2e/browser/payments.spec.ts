@@ -33,7 +33,7 @@ test('one producer goes from an advance through offline purchases to a premium a
   await goOffline(page);
 
   await page.goto(`/producers/${aya}`);
-  await button(page, 'Record money').click();
+  await button(page, 'Pay or advance').click();
   await field(page, 'Amount').fill('50000');
   await button(page, 'Save').click();
   await expect(page.getByRole('group', { name: 'Balance' })).toContainText(/producer owes\s*50,000/);
@@ -41,7 +41,9 @@ test('one producer goes from an advance through offline purchases to a premium a
   await link(page, 'Record purchase').click();
   await field(page, 'Gross weight').fill('60');
   await expect(field(page, 'Price per kg')).toHaveValue('1800');
+  await expect(page.getByText(/^The producer owes 50,000/)).toBeVisible();
   await button(page, 'Save purchase').click();
+  await expect(button(page, /^Pay the 58,000\sXOF owed/)).toBeVisible();
   await button(page, 'Next purchase').click();
   await pick(page, 'Producer', 'Aya');
   await expect(page.getByText(/^40\skg of the estimate is left/)).toBeVisible();
@@ -119,17 +121,17 @@ test('what was typed in a dialog outlives the app, for that record only, until s
     if (action) await button(page, action).click();
   }
 
-  await open(`/producers/${aya}`, 'Record money');
+  await open(`/producers/${aya}`, 'Pay or advance');
   await field(page, 'Amount').fill('5000');
-  await open(`/producers/${yao}`, 'Record money');
+  await open(`/producers/${yao}`, 'Pay or advance');
   await field(page, 'Reference').fill('TX-1');
   await expect(field(page, 'Amount')).not.toHaveValue('5000');
-  await open(`/producers/${aya}`, 'Record money');
+  await open(`/producers/${aya}`, 'Pay or advance');
   await expect(field(page, 'Amount')).toHaveValue('5000');
   await expect(notice).toBeVisible();
   await button(page, 'Save').click();
   await expect.poll(() => coop.api.list('payments')).toMatchObject([{ producer_id: aya, amount: '5000' }]);
-  await button(page, 'Record money').click();
+  await button(page, 'Pay or advance').click();
   await expect(field(page, 'Amount')).toHaveValue('');
 
   await open(`/lots/${lot}`, 'Transfer');

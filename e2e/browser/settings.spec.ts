@@ -49,6 +49,8 @@ for (const [size, options] of Object.entries({ phone: PHONE, desktop: DESKTOP })
       await field(page, 'Name').fill('Awa');
       await page.getByRole('checkbox', { name: 'Field officer' }).click();
       await button(page, 'Save user').click();
+      await expect(page.getByRole('img', { name: 'Sign-in QR' })).toBeVisible();
+      await button(page, 'Close').click();
       await button(page, /^Awa/).click();
       const answer = page.waitForResponse(/\/pass$/);
       await button(page, 'Show a sign-in QR').click();
@@ -104,6 +106,8 @@ for (const [size, options] of Object.entries({ phone: PHONE, desktop: DESKTOP })
       await expect(page.getByRole('alert')).toBeVisible();
       await pick(page, 'Language', 'Dioula');
       await button(page, 'Save producer').click();
+      await expect(page.getByRole('heading', { name })).toBeVisible();
+      await page.goto('/producers');
       await expect(page.getByText('2 producers')).toBeVisible();
       await button(page, 'Filter by Language').click();
       await button(page.getByRole('dialog'), 'Dioula').click();

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 import { formatEntry, readEntry } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import type { Action } from '~/ui/button';
@@ -34,6 +35,15 @@ export function useField<Value>(form: Form, name: string): [Field<Value>, Ref<ne
     field.onChange(value);
   }
   return [{ value: field.value as Value, onChange, error: fieldState.error?.message }, field.ref];
+}
+
+/** Lets a form move to a control that takes no typing, so that its error is not left out of sight. */
+export function FocusTarget({ ref, children }: { ref: Ref<never>; children: ReactNode }): ReactNode {
+  return (
+    <View ref={ref} tabIndex={-1}>
+      {children}
+    </View>
+  );
 }
 
 type TypedProps = FieldProps & Omit<InputProps, 'value'>;
@@ -102,16 +112,30 @@ export function ChoiceField({
   name,
   ...props
 }: FieldProps & { options: readonly Option[] }): ReactNode {
-  return <Choice {...useField<string>(form, name)[0]} {...props} />;
+  const [field, ref] = useField<string>(form, name);
+  return (
+    <FocusTarget ref={ref}>
+      <Choice {...field} {...props} />
+    </FocusTarget>
+  );
 }
 
 export function PickerField({ form, name, ...props }: FieldProps & Pick<PickerProps, 'options'>): ReactNode {
-  return <Picker {...useField<string>(form, name)[0]} {...props} />;
+  const [field, ref] = useField<string>(form, name);
+  return (
+    <FocusTarget ref={ref}>
+      <Picker {...field} {...props} />
+    </FocusTarget>
+  );
 }
 
 export function CheckField({ form, name, ...props }: FieldProps): ReactNode {
-  const [{ value, ...field }] = useField<boolean>(form, name);
-  return <Checkbox value={value ?? false} {...field} {...props} />;
+  const [{ value, ...field }, ref] = useField<boolean>(form, name);
+  return (
+    <FocusTarget ref={ref}>
+      <Checkbox value={value ?? false} {...field} {...props} />
+    </FocusTarget>
+  );
 }
 
 /** What went wrong that no field can show. It belongs at the form's end, by its button. */

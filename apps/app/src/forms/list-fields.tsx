@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { t } from '~/i18n/t';
 import { Checkbox, type Option } from '~/ui/choice';
 import { Input, Labelled } from '~/ui/input';
-import { PickerField, TextField, useField, type FieldProps } from './fields';
+import { FocusTarget, PickerField, TextField, useField, type FieldProps } from './fields';
 
 const linesOf = (text: string): string[] =>
   text
@@ -38,22 +38,24 @@ export function ChecksField({
   options,
   ...labels
 }: FieldProps & { options: readonly Option[] }): ReactNode {
-  const [{ value, onChange, error }] = useField<string[]>(form, name);
+  const [{ value, onChange, error }, ref] = useField<string[]>(form, name);
   const chosen = value ?? [];
   return (
-    <Labelled {...labels} error={error}>
-      {options.map((option) => (
-        <Checkbox
-          key={option.value}
-          label={option.label}
-          hint={option.detail}
-          value={chosen.includes(option.value)}
-          onChange={(isOn) =>
-            onChange(isOn ? [...chosen, option.value] : chosen.filter((other) => other !== option.value))
-          }
-        />
-      ))}
-    </Labelled>
+    <FocusTarget ref={ref}>
+      <Labelled {...labels} error={error}>
+        {options.map((option) => (
+          <Checkbox
+            key={option.value}
+            label={option.label}
+            hint={option.detail}
+            value={chosen.includes(option.value)}
+            onChange={(isOn) =>
+              onChange(isOn ? [...chosen, option.value] : chosen.filter((other) => other !== option.value))
+            }
+          />
+        ))}
+      </Labelled>
+    </FocusTarget>
   );
 }
 

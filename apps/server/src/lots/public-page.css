@@ -107,6 +107,22 @@ li {
   display: block;
   height: 100%;
 }
+.bar.unknown i {
+  background: var(--muted);
+}
+nav {
+  display: flex;
+  gap: 20px;
+}
+nav a {
+  color: var(--green);
+  padding-block: 12px;
+}
+nav a[aria-current='true'] {
+  color: var(--ink);
+  font-weight: 600;
+  text-decoration: none;
+}
 .figure {
   color: var(--green);
   font-size: 44px;

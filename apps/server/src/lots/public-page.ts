@@ -6,7 +6,7 @@ import type { VNode } from 'preact';
 import { renderToStaticMarkup } from 'preact-render-to-string';
 import { originMap } from './public-map.ts';
 import type { PublicStory } from './public-story.ts';
-import type { Reader } from './public-words.ts';
+import { LANGUAGE_NAMES, type Reader } from './public-words.ts';
 
 const STYLE = readFileSync(new URL('./public-page.css', import.meta.url), 'utf8').replace(/\s+/g, ' ');
 
@@ -20,8 +20,19 @@ const percent = ({ language }: Reader, share: number): string =>
     maximumFractionDigits: 1,
   });
 
-const bar = (share: number): VNode =>
-  html`<div class="bar"><i style=${`width:${(share * 100).toFixed(1)}%`}></i></div>`;
+const bar = (share: number, isGrey = false): VNode =>
+  html`<div class=${isGrey ? 'bar unknown' : 'bar'}>
+    <i style=${`width:${(share * 100).toFixed(1)}%`}></i>
+  </div>`;
+
+const isUnknown = ({ country, supplier_declared }: Origin): boolean => !country && !supplier_declared;
+
+/** A supplier's word is no trace, so only a lot that was followed from its farms is called traced. */
+function howTraced({ regions }: PublicStory): 'traced' | 'partlyTraced' | 'untraced' {
+  const traced = regions.filter(({ country, supplier_declared }) => country && !supplier_declared);
+  if (traced.length === 0) return 'untraced';
+  return traced.length === regions.length ? 'traced' : 'partlyTraced';
+}
 
 const recallNotice = ({ t, language }: Reader, at: string): VNode =>
   html`<section class="recall" role="alert">
@@ -40,9 +51,11 @@ function origins(reader: Reader, { regions, marks }: PublicStory): VNode {
       ? `${place ?? t('severalCountries')} (${t('supplierDeclared')})`
       : (place ?? t('unknownOrigin'));
   }
-  const rows = regions.slice(0, MOST_REGIONS).map((origin) => [placeOf(origin), origin.share] as const);
+  const rows = regions
+    .slice(0, MOST_REGIONS)
+    .map((origin) => [placeOf(origin), origin.share, isUnknown(origin)] as const);
   if (regions.length > MOST_REGIONS)
-    rows.push([t('otherRegions'), sum(regions.slice(MOST_REGIONS), (origin) => origin.share)]);
+    rows.push([t('otherRegions'), sum(regions.slice(MOST_REGIONS), (origin) => origin.share), false]);
   return html`<section>
     <h2>${t('grown')}</h2>
     ${originMap(
@@ -52,10 +65,10 @@ function origins(reader: Reader, { regions, marks }: PublicStory): VNode {
     )}
     <ul class="regions">
       ${rows.map(
-        ([place, share]) =>
+        ([place, share, isGrey]) =>
           html`<li>
             <div class="row"><span>${place}</span><b>${percent(reader, share)}</b></div>
-            ${bar(share)}
+            ${bar(share, isGrey)}
           </li>`,
       )}
     </ul>
@@ -87,6 +100,21 @@ const certified = (
     )}
   </section>`;
 
+/** A share of 0% in good standing would read as a charge against growers who never sought a certificate. */
+const uncertified = ({ t }: Reader): VNode =>
+  html`<section>
+    <h2>${t('certified')}</h2>
+    <p>${t('uncertified')}</p>
+  </section>`;
+
+const languages = ({ t, language }: Reader): VNode =>
+  html`<nav aria-label=${t('language')}>
+    ${Object.entries(LANGUAGE_NAMES).map(
+      ([code, name]) =>
+        html`<a href=${`?lang=${code}`} lang=${code} aria-current=${code === language}>${name}</a>`,
+    )}
+  </nav>`;
+
 const journey = ({ t }: Reader, chain: PublicStory['chain']): VNode =>
   html`<section>
     <h2>${t('journey')}</h2>
@@ -95,7 +123,18 @@ const journey = ({ t }: Reader, chain: PublicStory['chain']): VNode =>
     </ol>
   </section>`;
 
-function page({ t, language }: Reader, title: string, lines: string[], sections: unknown[]): string {
+interface Page {
+  lead?: string;
+  title: string;
+  lines: string[];
+  sections: unknown[];
+  footer?: unknown[];
+}
+
+function page(
+  { language }: Reader,
+  { lead = 'Commodity Trace', title, lines, sections, footer }: Page,
+): string {
   return `<!doctype html>${renderToStaticMarkup(
     html`<html lang=${language}>
       <head>
@@ -108,12 +147,12 @@ function page({ t, language }: Reader, title: string, lines: string[], sections:
       </head>
       <body>
         <header>
-          <p class="lead">${t('lead')}</p>
+          <p class="lead">${lead}</p>
           <h1>${title}</h1>
           ${lines.map((line) => html`<p>${line}</p>`)}
         </header>
         <main>${sections}</main>
-        <footer>${t('footer')}</footer>
+        <footer>${footer}</footer>
       </body>
     </html>`,
   )}`;
@@ -122,27 +161,33 @@ function page({ t, language }: Reader, title: string, lines: string[], sections:
 export function publicPage(reader: Reader, story: PublicStory): string {
   const { name, code, product, recalledAt, certifiedShare } = story;
   const lines = [product?.brand, reader.t('lot', { code }), product?.gtin && `GTIN ${product.gtin}`];
-  return page(
-    reader,
-    name,
-    lines.flatMap((line) => line || []),
-    [
+  return page(reader, {
+    lead: reader.t(howTraced(story)),
+    title: name,
+    lines: lines.flatMap((line) => line || []),
+    sections: [
       recalledAt && recallNotice(reader, recalledAt),
       product?.picture && html`<section><img class="picture" src=${product.picture} alt=${name} /></section>`,
       origins(reader, story),
-      certifiedShare !== null && certified(reader, certifiedShare, story),
+      certifiedShare !== null &&
+        (certifiedShare > 0 ? certified(reader, certifiedShare, story) : uncertified(reader)),
       journey(reader, story.chain),
     ],
-  );
+    footer: [reader.t('footer'), languages(reader)],
+  });
 }
 
 export const scanAgainPage = (reader: Reader): string =>
-  page(reader, reader.t('scan'), [reader.t('scanLead')], [html`<section>${reader.t('scanText')}</section>`]);
+  page(reader, {
+    title: reader.t('scan'),
+    lines: [reader.t('scanLead')],
+    sections: [html`<section>${reader.t('scanText')}</section>`],
+  });
 
 export const unknownLotPage = (reader: Reader): string =>
-  page(
-    reader,
-    reader.t('missing'),
-    [reader.t('missingLot')],
-    [html`<section>${reader.t('missingText')}</section>`],
-  );
+  page(reader, {
+    title: reader.t('missing'),
+    lines: [reader.t('missingLot')],
+    sections: [html`<section>${reader.t('missingText')}</section>`],
+    footer: [languages(reader)],
+  });

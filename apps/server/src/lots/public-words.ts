@@ -2,7 +2,10 @@ import { createInstance, type TFunction } from 'i18next';
 import Negotiator from 'negotiator';
 
 const en = {
-  lead: 'Traced to its origin',
+  traced: 'Traced to its origin',
+  partlyTraced: 'Partly traced to its origin',
+  untraced: 'Origin not traced',
+  language: 'Language',
   lot: 'Lot {{code}}',
   footer: 'To protect the people who grew it, this page names regions and never a person or a farm.',
   recalled: 'This lot has been recalled',
@@ -19,6 +22,7 @@ const en = {
   scanText: 'A product number and a lot code alone open no page. Scan the QR code on the label.',
   certified: 'Certified input',
   certifiedText: 'of what went into this lot came from producers in good standing when it was bought.',
+  uncertified: 'This lot carries no certification claim.',
   segregated: 'All of it is certified, and was kept apart from other goods.',
   massBalance:
     'By mass balance: this share was bought as certified, and may have been mixed with other goods.',
@@ -38,7 +42,10 @@ const en = {
 };
 
 const fr: typeof en = {
-  lead: 'Tracé jusqu’à son origine',
+  traced: 'Tracé jusqu’à son origine',
+  partlyTraced: 'En partie tracé jusqu’à son origine',
+  untraced: 'Origine non tracée',
+  language: 'Langue',
   lot: 'Lot {{code}}',
   footer:
     'Pour protéger celles et ceux qui l’ont cultivé, cette page cite des régions, jamais une personne ni une exploitation.',
@@ -57,6 +64,7 @@ const fr: typeof en = {
     'Un numéro de produit et un code de lot ne suffisent pas à ouvrir une page. Scannez le code QR de l’étiquette.',
   certified: 'Part certifiée',
   certifiedText: 'des matières de ce lot viennent de producteurs en règle au moment de l’achat.',
+  uncertified: 'Ce lot ne revendique aucune certification.',
   segregated: 'Entièrement certifié, et tenu à l’écart des autres marchandises.',
   massBalance:
     'En bilan massique : cette part a été achetée certifiée et a pu être mélangée à d’autres marchandises.',
@@ -69,14 +77,17 @@ const fr: typeof en = {
   processingText: 'Séché, assemblé ou transformé en produit',
   retail: 'Magasin',
   retailText: 'En route vers vous',
-  missing: 'Pas encore là',
+  missing: 'Page pas encore disponible',
   missingLot: 'Aucun lot ne porte cette étiquette',
   missingText:
     'Une étiquette imprimée sans réseau reçoit sa page dès que l’appareil se reconnecte. Réessayez plus tard.',
 };
 
 const es: typeof en = {
-  lead: 'Trazado hasta su origen',
+  traced: 'Trazado hasta su origen',
+  partlyTraced: 'Trazado en parte hasta su origen',
+  untraced: 'Origen no trazado',
+  language: 'Idioma',
   lot: 'Lote {{code}}',
   footer:
     'Para proteger a quienes lo cultivaron, esta página nombra regiones, nunca a una persona ni una finca.',
@@ -95,6 +106,7 @@ const es: typeof en = {
     'Un número de producto y un código de lote no bastan para abrir una página. Escanee el código QR de la etiqueta.',
   certified: 'Parte certificada',
   certifiedText: 'de la materia prima de este lote viene de productores en regla en el momento de la compra.',
+  uncertified: 'Este lote no declara ninguna certificación.',
   segregated: 'Certificado en su totalidad, y mantenido aparte de otras mercancías.',
   massBalance: 'Por balance de masa: esta parte se compró certificada y pudo mezclarse con otras mercancías.',
   journey: 'Su recorrido',
@@ -113,6 +125,11 @@ const es: typeof en = {
 };
 
 const resources = { en: { translation: en }, fr: { translation: fr }, es: { translation: es } };
+export const LANGUAGE_NAMES: Record<keyof typeof resources, string> = {
+  en: 'English',
+  fr: 'Français',
+  es: 'Español',
+};
 const i18n = createInstance();
 // The page's renderer escapes all text.
 await i18n.init({ resources, fallbackLng: 'en', interpolation: { escapeValue: false } });
@@ -122,9 +139,12 @@ export interface Reader {
   t: (key: keyof typeof en, values?: Record<string, string>) => string;
 }
 
-export function readerOf(acceptLanguage: string | undefined): Reader {
+/** `chosen` is a language that the reader picked on the page, and comes before their browser's. */
+export function readerOf(acceptLanguage: string | undefined, chosen?: string): Reader {
+  const offered = Object.keys(resources);
   const language =
-    new Negotiator({ headers: { 'accept-language': acceptLanguage } }).language(Object.keys(resources)) ??
+    offered.find((one) => one === chosen) ??
+    new Negotiator({ headers: { 'accept-language': acceptLanguage } }).language(offered) ??
     'en';
   const translate: TFunction = i18n.getFixedT(language);
   return { language, t: (key, values = {}) => translate(key, values) };

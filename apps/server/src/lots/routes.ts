@@ -101,10 +101,17 @@ export const lotRoutes: Routes = (app, services) => {
 
   app.get(
     '/t/:id',
-    { config: { access: 'public' }, schema: { summary: "A lot's public page, as HTML", params: idParams } },
-    async ({ params, headers }, reply) => {
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: "A lot's public page, as HTML",
+        params: idParams,
+        querystring: z.object({ lang: z.string().or(z.array(z.string())).optional() }),
+      },
+    },
+    async ({ params, query, headers }, reply) => {
       const lotId = z.guid().safeParse(params.id).data;
-      const reader = readerOf(headers['accept-language']);
+      const reader = readerOf(headers['accept-language'], String(query.lang));
       const page = lotId && (await pageOf(lotId, reader));
       reply
         .type('text/html; charset=utf-8')

@@ -8,10 +8,11 @@ import {
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
-import { SettingsList, type EditorProps } from '~/features/organizations/settings-list';
+import { SettingsList } from '~/features/organizations/settings-list';
 import { CheckField, ChoiceField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { LinesField } from '~/forms/list-fields';
+import type { EditorProps } from '~/forms/record-editor';
 import { useRecordForm } from '~/forms/use-command-form';
 import { dotted } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
@@ -92,7 +93,7 @@ export function CustomFieldsScreen(): ReactNode {
         title: t('No custom fields yet'),
         text: t('Add what you need to know about producers, plots, purchases or lots.'),
       }}
-      editor={FieldEditor}
+      editor={(props) => <FieldEditor {...props} />}
     />
   );
 }

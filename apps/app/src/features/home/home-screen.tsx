@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
+import { OpenProcesses } from '~/features/lots/processes/open-processes';
 import { ActiveHolds } from '~/features/lots/recalls/hold-notices';
-import { IncomingShipments } from '~/features/lots/shipments/incoming-shipments';
+import { IncomingShipments, RefusedShipments } from '~/features/lots/shipments/open-shipments';
 import { CertificationTiles } from '~/features/certification/home-tiles';
+import { PartnerInvitations } from '~/features/organizations/partner-invitations';
 import { MyActivities } from '~/features/projects/activity-cards';
 import { SearchBox } from '~/features/search/search-box';
 import { SyncSummary } from '~/features/sync/sync-summary';
@@ -16,9 +18,9 @@ import { Screen } from '~/ui/screen';
 import { Heading, Text } from '~/ui/text';
 import { makeStyles, useLayout } from '~/ui/theme';
 import { Figures } from './figures';
+import { FirstSteps } from './first-steps';
 import { Jobs } from './jobs';
 import { RecentWork } from './recent-work';
-import { SetupPrompts } from './setup-prompts';
 
 export function HomeScreen(): ReactNode {
   const [styles, { org, user }, { isWide }] = [useStyles(), useWorkplace(), useLayout()];
@@ -27,13 +29,17 @@ export function HomeScreen(): ReactNode {
   const parts = (
     <>
       <SyncWarnings />
-      <SetupPrompts />
+      <PartnerInvitations />
+      <FirstSteps stage="before_first_lot" />
       <ActiveHolds />
       <Jobs />
       <MyActivities />
       <IncomingShipments />
+      <RefusedShipments />
+      <OpenProcesses />
       <CertificationTiles />
       <Figures />
+      <FirstSteps stage="after_first_lot" />
       <RecentWork />
     </>
   );

@@ -1,43 +1,86 @@
 import { submitInspection } from '@trace/domain/certification/inspections';
-import type { Command } from '@trace/domain/commands/command';
 import { closeDay } from '@trace/domain/lots/day-loads';
+import { dispatchDelivery } from '@trace/domain/lots/dispatch';
+import { intakeLot } from '@trace/domain/lots/intake';
+import { openProcess } from '@trace/domain/lots/processes';
 import { recordPurchase } from '@trace/domain/lots/purchase';
 import { receiveLot } from '@trace/domain/lots/receive';
 import { transformLots } from '@trace/domain/lots/transform';
+import { hasAnyRole } from '@trace/domain/organizations/roles';
+import { recordCash } from '@trace/domain/payments/cash-book';
+import { plotCommands } from '@trace/domain/plots/commands';
 import { producerCommands } from '@trace/domain/producers/commands';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import LandPlot from 'lucide-react-native/icons/land-plot';
 import Merge from 'lucide-react-native/icons/merge';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Scale from 'lucide-react-native/icons/scale';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Truck from 'lucide-react-native/icons/truck';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { useWorkplace } from '~/data/workplace';
+import { useWorkplace, type Workplace } from '~/data/workplace';
 import { msg, t } from '~/i18n/t';
-import { Icon, type Glyph } from '~/ui/icon';
+import { Icon } from '~/ui/icon';
 import { Grid } from '~/ui/layout';
 import { Text } from '~/ui/text';
 import { makeStyles, radius } from '~/ui/theme';
 import { Touchable } from '~/ui/touchable';
 
-/** The daily jobs, most frequent first. A user sees those that their roles allow. */
-const JOBS: readonly { command: Command; label: string; icon: Glyph; href: string }[] = [
-  { command: recordPurchase, label: msg('Record purchase'), icon: Scale, href: '/purchases/new' },
-  { command: closeDay, label: msg('Close the day'), icon: Truck, href: '/lots/close-day' },
-  { command: receiveLot, label: msg('Receive a lot'), icon: ScanLine, href: '/lots/receive' },
-  { command: transformLots, label: msg('Transform lots'), icon: Merge, href: '/lots/transform' },
-  { command: submitInspection, label: msg('New inspection'), icon: ClipboardCheck, href: '/inspections/new' },
-  { command: producerCommands.create, label: msg('Add producer'), icon: UserPlus, href: '/producers/new' },
-];
+const JOBS = {
+  buy: { command: recordPurchase, label: msg('Record purchase'), icon: Scale, href: '/purchases/new' },
+  closeDay: { command: closeDay, label: msg('Close the day'), icon: Truck, href: '/lots/close-day' },
+  register: {
+    command: producerCommands.create,
+    label: msg('Add producer'),
+    icon: UserPlus,
+    href: '/producers/new',
+  },
+  map: { command: plotCommands.create, label: msg('Map a plot'), icon: LandPlot, href: '/plots/editor' },
+  inspect: {
+    command: submitInspection,
+    label: msg('New inspection'),
+    icon: ClipboardCheck,
+    href: '/inspections/new',
+  },
+  cash: { command: recordCash, label: msg('Cash book'), icon: Wallet, href: '/payments/cash' },
+  receive: { command: receiveLot, label: msg('Receive a lot'), icon: ScanLine, href: '/lots/receive' },
+  takeIn: {
+    command: intakeLot,
+    label: msg('Take in from a supplier'),
+    icon: PackagePlus,
+    href: '/stock/intake',
+  },
+  process: { command: openProcess, label: msg('Start a process'), icon: Hourglass, href: '/processes/new' },
+  transform: { command: transformLots, label: msg('Transform lots'), icon: Merge, href: '/lots/transform' },
+  dispatch: {
+    command: dispatchDelivery,
+    label: msg('Dispatch lots'),
+    icon: ArrowUpRight,
+    href: '/shipments/new',
+  },
+};
 
-const FARM_JOBS = new Set<Command>([recordPurchase, closeDay, submitInspection, producerCommands.create]);
+/** The daily jobs of each kind of user, most frequent first. Six fill a phone's first screen. */
+function dailyJobs({ can, hasFarms, user }: Workplace): (keyof typeof JOBS)[] {
+  if (!hasFarms || !can(producerCommands.create))
+    return ['receive', 'takeIn', 'process', 'transform', 'dispatch'];
+  return hasAnyRole(user.roles, ['facility_operator', 'ims_manager'])
+    ? ['buy', 'closeDay', 'receive', 'transform', 'inspect', 'register']
+    : ['buy', 'closeDay', 'register', 'map', 'inspect', 'cash'];
+}
 
 export function Jobs(): ReactNode {
-  const [styles, { can, facilities, hasFarms }] = [useStyles(), useWorkplace()];
-  const jobs = JOBS.filter(({ command }) => can(command) && (hasFarms || !FARM_JOBS.has(command)));
-  if (facilities.length === 0 || jobs.length === 0) return null;
+  const [styles, workplace] = [useStyles(), useWorkplace()];
+  const jobs = dailyJobs(workplace)
+    .map((name) => JOBS[name])
+    .filter(({ command }) => workplace.can(command));
+  if (workplace.facilities.length === 0 || jobs.length === 0) return null;
   return (
-    <Grid min={150} gap={12}>
+    <Grid min={140} gap={12}>
       {jobs.map(({ label, icon, href }, index) => (
         <Touchable key={href} href={href} highlight="none" style={[styles.job, index === 0 && styles.first]}>
           <Icon glyph={icon} size={24} color={index === 0 ? 'onPrimary' : 'primary'} />

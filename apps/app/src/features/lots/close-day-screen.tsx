@@ -1,16 +1,19 @@
 import { closeDay, planLoads } from '@trace/domain/lots/day-loads';
+import { recordCash } from '@trace/domain/payments/cash-book';
 import { sum } from '@trace/domain/quantity';
 import Scale from 'lucide-react-native/icons/scale';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
 import { newId } from '~/data/ids';
 import { useLocal } from '~/data/queries';
-import { useWorkplace, usualChoice } from '~/data/workplace';
+import { useWorkplace } from '~/data/workplace';
+import { FacilityField, useUsualFacility } from '~/features/organizations/fields';
 import { usePrintLabels } from '~/features/printing/lot-labels';
 import { DraftNotice, FormFailure, NumberField, PickerField, saveAction } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
-import { Card, Facts } from '~/ui/card';
+import { Card, Facts, Item } from '~/ui/card';
 import { namedOptions } from '~/ui/choice';
 import { Grid } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
@@ -26,8 +29,14 @@ function ClosedDay({ loadIds }: { loadIds: string[] }): ReactNode {
     useLocal(['loads', loadIds], (db) =>
       selectLots(db).where('lots.id', 'in', loadIds).orderBy('lots.code').execute(),
     ) ?? [];
+  const { can } = useWorkplace();
   return (
-    <Screen title={t('The day is closed')} back="/lots" primary={usePrintLabels(async () => loads)}>
+    <Screen
+      kind="form"
+      title={t('The day is closed')}
+      back="/lots"
+      primary={usePrintLabels(async () => loads)}
+    >
       <Notice tone="good">
         {t('Put one label on each load. It is scanned and weighed once when it arrives.')}
       </Notice>
@@ -36,17 +45,22 @@ function ClosedDay({ loadIds }: { loadIds: string[] }): ReactNode {
           <LotLabel key={load.id} lot={load} />
         ))}
       </Grid>
+      {can(recordCash) && (
+        <Card list>
+          <Item icon={Wallet} title={t('Count the cash')} href="/payments/cash" />
+        </Card>
+      )}
     </Screen>
   );
 }
 
 function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): ReactNode {
-  const [{ ownFacilities, liveFacilities, remembered }, sayClaim] = [useWorkplace(), useClaimWords()];
+  const [{ liveFacilities, remembered }, sayClaim] = [useWorkplace(), useClaimWords()];
   const form = useCommandForm({
     command: closeDay,
     draft: { name: 'close day' },
     defaults: {
-      facility_id: usualChoice(ownFacilities, remembered.facility_id),
+      facility_id: useUsualFacility('buying'),
       to_facility: remembered.loads_to,
     },
     toData: ({ loads: typed, ...places }) => ({
@@ -67,7 +81,7 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
     <Screen
       kind="form"
       title={t('Close the day')}
-      subtitle={t('One load for each claim')}
+      subtitle={t('Purchases are gathered into loads, certified goods apart')}
       back="/lots"
       primary={
         planned.length > 0 &&
@@ -76,12 +90,7 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
     >
       <DraftNotice form={form} />
       <Card>
-        <PickerField
-          form={form}
-          name="facility_id"
-          label={t('Facility')}
-          options={namedOptions(ownFacilities)}
-        />
+        <FacilityField form={form} />
         <PickerField
           form={form}
           name="to_facility"

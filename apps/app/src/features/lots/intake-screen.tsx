@@ -2,29 +2,35 @@ import { intakeLot } from '@trace/domain/lots/intake';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
-import { useWorkplace, usualChoice } from '~/data/workplace';
+import { useWorkplace } from '~/data/workplace';
 import { CustomInputs } from '~/features/custom-fields/fields';
-import { DraftNotice, FormFailure, NumberField, PickerField, saveAction, TextField } from '~/forms/fields';
-import { ListedField } from '~/forms/list-fields';
+import {
+  CommodityField,
+  FacilityField,
+  GradeField,
+  useUsualCommodity,
+  useUsualFacility,
+} from '~/features/organizations/fields';
+import { DraftNotice, FormFailure, NumberField, saveAction, TextField } from '~/forms/fields';
 import { SupplierFields } from '~/features/eudr/supplier-fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { entryUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
-import { namedOptions } from '~/ui/choice';
 import { Screen } from '~/ui/screen';
 import { MeasureFields } from './measure-fields';
 
 export function IntakeScreen(): ReactNode {
-  const { ownFacilities, liveCommodities, commodity, remembered } = useWorkplace();
+  const { commodity } = useWorkplace();
   const form = useCommandForm({
     command: intakeLot,
     draft: { name: 'intake' },
     defaults: {
       lot_id: useNewId(),
-      facility_id: usualChoice(ownFacilities, remembered.receiving_at),
-      commodity_id: usualChoice(liveCommodities, undefined),
+      facility_id: useUsualFacility('receiving'),
+      commodity_id: useUsualCommodity(),
     },
+    remembers: ({ facility_id }) => ({ receiving_at: facility_id }),
     onSaved: ({ data }) => router.replace(`/lots/${data.lot_id}`),
   });
   return (
@@ -37,32 +43,16 @@ export function IntakeScreen(): ReactNode {
     >
       <DraftNotice form={form} />
       <Card>
-        <PickerField
-          form={form}
-          name="facility_id"
-          label={t('Facility')}
-          options={namedOptions(ownFacilities)}
-        />
+        <FacilityField form={form} />
         <TextField form={form} name="supplier" label={t('Supplier')} />
-        <PickerField
-          form={form}
-          name="commodity_id"
-          label={t('Commodity')}
-          options={namedOptions(liveCommodities)}
-        />
+        <CommodityField form={form} />
         <NumberField
           form={form}
           name="qty"
           label={t('Quantity')}
           suffix={entryUnit(commodity(form.state.watch('commodity_id') as string)?.unit)}
         />
-        <ListedField
-          form={form}
-          name="grade"
-          label={t('Grade')}
-          optional
-          list={commodity(form.state.watch('commodity_id') as string)?.grades}
-        />
+        <GradeField form={form} />
         <MeasureFields form={form} />
         <CustomInputs form={form} host="lots" />
       </Card>

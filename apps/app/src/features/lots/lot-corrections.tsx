@@ -82,7 +82,11 @@ export function LotCorrections({ lot, worksHere }: { lot: LotRow; worksHere: boo
 
   return (
     <>
-      <Button kind="quiet" label={t('Adjust or recall')} onPress={() => setOpen('menu')} />
+      <Button
+        kind="quiet"
+        label={can(issueRecall) ? t('Adjust or recall') : t('Adjust')}
+        onPress={() => setOpen('menu')}
+      />
       {open === 'menu' && (
         <OptionsDialog
           title={lot.code}

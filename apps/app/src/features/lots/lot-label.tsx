@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useSyncStatus } from '~/data/device';
 import { useWorkplace } from '~/data/workplace';
-import { PrintLabelButton } from '~/features/printing/lot-labels';
 import { dotted, formatDay, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Text } from '~/ui/text';
@@ -17,29 +16,26 @@ export const usePublicPage = (lotId: string): string => publicPageUrl(useSyncSta
 export function LotLabel({ lot }: { lot: LotRow }): ReactNode {
   const [styles, { org }] = [useStyles(), useWorkplace()];
   return (
-    <>
-      <View style={styles.label}>
-        <View role="img" aria-label={t('QR label of lot {{code}}', { code: lot.code })}>
-          <QRCode
-            value={lotUrl(useSyncStatus().publicUrl ?? '', lot)}
-            size={208}
-            quietZone={12}
-            color={PAPER.ink}
-            backgroundColor={PAPER.ground}
-          />
-        </View>
-        <Text variant="title" align="center" selectable style={styles.ink}>
-          {lot.code}
-        </Text>
-        <Text align="center" style={styles.ink}>
-          {dotted(lot.commodity, lot.grade, formatQuantity(lot.qty_g, lot.unit))}
-        </Text>
-        <Text variant="small" align="center" style={styles.ink}>
-          {dotted(org.name, formatDay(lot.made_at))}
-        </Text>
+    <View style={styles.label}>
+      <View role="img" aria-label={t('QR label of lot {{code}}', { code: lot.code })}>
+        <QRCode
+          value={lotUrl(useSyncStatus().publicUrl ?? '', lot)}
+          size={208}
+          quietZone={12}
+          color={PAPER.ink}
+          backgroundColor={PAPER.ground}
+        />
       </View>
-      <PrintLabelButton lot={lot} />
-    </>
+      <Text variant="title" align="center" selectable style={styles.ink}>
+        {lot.code}
+      </Text>
+      <Text align="center" style={styles.ink}>
+        {dotted(lot.commodity, lot.grade, formatQuantity(lot.qty_g, lot.unit))}
+      </Text>
+      <Text variant="small" align="center" style={styles.ink}>
+        {dotted(org.name, formatDay(lot.made_at))}
+      </Text>
+    </View>
   );
 }
 

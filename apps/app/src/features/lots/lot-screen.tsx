@@ -15,6 +15,7 @@ import { LotFields } from '~/features/custom-fields/lot-fields';
 import { LotEudr } from '~/features/eudr/lot-eudr';
 import { useHasEudr } from '~/features/eudr/queries';
 import { SupplierDeclaration } from '~/features/eudr/supplier-declaration';
+import { PrintLabelButton } from '~/features/printing/lot-labels';
 import { SyncBadge } from '~/features/sync/sync-badge';
 import { dotted, formatDay, formatQuantity, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -113,6 +114,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
       {view === 'eudr' && <LotEudr lot={lot} />}
       {view === 'history' && <LotHistory lot={lot} />}
       {view === 'label' && <LotLabel lot={lot} />}
+      {view === 'label' && <PrintLabelButton lot={lot} />}
       {view === 'label' && (
         <Button label={t('Open the public page')} icon={Globe} onPress={() => Linking.openURL(publicPage)} />
       )}

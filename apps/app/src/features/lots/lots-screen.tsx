@@ -107,7 +107,7 @@ export function LotsScreen(): ReactNode {
       empty={{
         icon: Package,
         title: t('No lots yet'),
-        text: t('A lot is made by a purchase or a transform.'),
+        text: t('Each purchase, and each delivery that you take in, becomes a lot.'),
       }}
       href={({ id }) => `/lots/${id}`}
       detail={(id) => <LotDetail id={id} />}

@@ -4,55 +4,48 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { SettingsList, type EditorProps } from '~/features/organizations/settings-list';
+import { CommodityField } from '~/features/organizations/fields';
+import { SettingsList } from '~/features/organizations/settings-list';
 import { PhotoField } from '~/features/photos/photos-input';
-import { PickerField, TextField } from '~/forms/fields';
-import { FormDialog } from '~/forms/form-dialog';
-import { useArchive } from '~/forms/use-archive';
-import { useRecordForm } from '~/forms/use-command-form';
+import { TextField } from '~/forms/fields';
+import { RecordEditor, type EditorProps } from '~/forms/record-editor';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
-import { namedOptions } from '~/ui/choice';
 
-function ProductEditor({ stored, onClose }: EditorProps<Product>): ReactNode {
-  const form = useRecordForm({ record: products, commands: productCommands, stored, onSaved: onClose });
-  const archive = useArchive(productCommands.archive, stored, stored?.name ?? '', onClose);
+function ProductEditor(props: EditorProps<Product>): ReactNode {
   return (
-    <FormDialog
-      form={form}
-      title={stored ? t('Edit product page') : t('New product page')}
-      save={t('Save product page')}
-      actions={[archive]}
-      onClose={onClose}
-    >
-      <PickerField
-        form={form}
-        name="commodity_id"
-        label={t('Commodity')}
-        options={namedOptions(useWorkplace().liveCommodities)}
-      />
-      <TextField
-        form={form}
-        name="name"
-        label={t('Product name')}
-        hint={t("Public, together with your organization's name.")}
-      />
-      <TextField
-        form={form}
-        name="gtin"
-        label={t('GTIN')}
-        hint={t('The number under the barcode.')}
-        inputMode="numeric"
-        optional
-      />
-      <PhotoField
-        form={form}
-        name="photo_key"
-        label={t('Picture')}
-        hint={t('Anyone who scans a label sees it.')}
-        optional
-      />
-    </FormDialog>
+    <RecordEditor
+      {...props}
+      record={products}
+      commands={productCommands}
+      words={{ add: t('New product page'), edit: t('Edit product page'), save: t('Save product page') }}
+      fields={(form) => (
+        <>
+          <CommodityField form={form} />
+          <TextField
+            form={form}
+            name="name"
+            label={t('Product name')}
+            hint={t("Public, together with your organization's name.")}
+          />
+          <TextField
+            form={form}
+            name="gtin"
+            label={t('GTIN')}
+            hint={t('The number under the barcode.')}
+            inputMode="numeric"
+            optional
+          />
+          <PhotoField
+            form={form}
+            name="photo_key"
+            label={t('Picture')}
+            hint={t('Anyone who scans a label sees it.')}
+            optional
+          />
+        </>
+      )}
+    />
   );
 }
 
@@ -76,7 +69,7 @@ export function ProductsScreen(): ReactNode {
         title: t('No product pages yet'),
         text: t('Give a commodity the name and picture that consumers see when they scan its label.'),
       }}
-      editor={ProductEditor}
+      editor={(props) => <ProductEditor {...props} />}
     />
   );
 }

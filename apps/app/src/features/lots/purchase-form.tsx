@@ -1,15 +1,24 @@
 import { input } from '@trace/domain/commands/input';
 import { recordPurchase } from '@trace/domain/lots/purchase';
+import { producerCommands } from '@trace/domain/producers/commands';
 import { toGrams } from '@trace/domain/quantity';
-import { type ReactNode } from 'react';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import {
+  CommodityField,
+  FacilityField,
+  GradeField,
+  useUsualCommodity,
+  useUsualFacility,
+} from '~/features/organizations/fields';
+import { MoneyFields } from '~/features/payments/money-fields';
 import { PurchaseTerms } from '~/features/payments/purchase-terms';
 import { usePlotOptions } from '~/features/plots/plot-options';
 import { DayField } from '~/forms/day-field';
 import { useNewId } from '~/data/ids';
-import { useWorkplace, usualChoice } from '~/data/workplace';
+import { useWorkplace } from '~/data/workplace';
 import { CustomInputs } from '~/features/custom-fields/fields';
-import { currencyOptions } from '~/features/organizations/labels';
 import { STATUS_LOOKS } from '~/features/producers/labels';
 import { ProducerField } from '~/features/producers/producer-picker';
 import { useProducer } from '~/features/producers/queries';
@@ -22,11 +31,9 @@ import {
   saveAction,
   TextField,
 } from '~/forms/fields';
-import { ListedField } from '~/forms/list-fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { sayProblem, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
-import { namedOptions } from '~/ui/choice';
 import { Grid, Row } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Badge } from '~/ui/status';
@@ -41,18 +48,15 @@ export function PurchaseForm({
   producerId?: string;
   onSaved: (lotId: string) => void;
 }): ReactNode {
-  const [device, { org, ownFacilities, liveCommodities, commodity, remembered }] = [
-    useDevice(),
-    useWorkplace(),
-  ];
+  const [device, { org, can, remembered }] = [useDevice(), useWorkplace()];
   const form = useCommandForm({
     command: recordPurchase,
     defaults: {
       id: useNewId(),
       lot_id: useNewId(),
       producer_id: producerId,
-      facility_id: usualChoice(ownFacilities, remembered.facility_id),
-      commodity_id: usualChoice(liveCommodities, remembered.commodity_id),
+      facility_id: useUsualFacility('buying'),
+      commodity_id: useUsualCommodity(),
       price_per_kg: remembered.price_per_kg,
       currency: remembered.currency ?? org.currency,
       grade: remembered.grade,
@@ -91,6 +95,9 @@ export function PurchaseForm({
       title={t('New purchase')}
       back="/purchases"
       primary={saveAction(form, t('Save purchase'))}
+      actions={[
+        can(producerCommands.create) && { label: t('Add producer'), icon: UserPlus, href: '/producers/new' },
+      ]}
     >
       <DraftNotice form={form} />
       <Card>
@@ -113,10 +120,7 @@ export function PurchaseForm({
           />
           <NumberField form={form} name="net_kg" label={t('Net weight')} suffix="kg" large />
         </Grid>
-        <Grid min={130} gap={12}>
-          <NumberField form={form} name="price_per_kg" label={t('Price per kg')} exact />
-          <PickerField form={form} name="currency" label={t('Currency')} options={currencyOptions()} />
-        </Grid>
+        <MoneyFields form={form} name="price_per_kg" label={t('Price per kg')} />
         <Row justify="space-between">
           <Text color="muted">{t('Amount')}</Text>
           <Text variant="title" color="primary">
@@ -124,31 +128,15 @@ export function PurchaseForm({
           </Text>
         </Row>
         <PurchaseTerms form={form} />
-        <CheckField form={form} name="paid" label={t('Paid now')} />
+        <CheckField form={form} name="paid" label={t('Paid now')} hint={t('The whole amount, in cash.')} />
       </Card>
       <Card>
         <Grid min={220} gap={12}>
-          <PickerField
-            form={form}
-            name="commodity_id"
-            label={t('Commodity')}
-            options={namedOptions(liveCommodities)}
-          />
-          <PickerField
-            form={form}
-            name="facility_id"
-            label={t('Bought at')}
-            options={namedOptions(ownFacilities)}
-          />
+          <CommodityField form={form} />
+          <FacilityField form={form} label={t('Bought at')} />
         </Grid>
         <Grid min={220} gap={12}>
-          <ListedField
-            form={form}
-            name="grade"
-            label={t('Grade')}
-            optional
-            list={commodity(form.state.watch('commodity_id') as string)?.grades}
-          />
+          <GradeField form={form} />
           {plots.length > 0 && (
             <PickerField form={form} name="plot_id" label={t('Plot')} optional options={plots} />
           )}

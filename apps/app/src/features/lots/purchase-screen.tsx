@@ -5,9 +5,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
+import { PayBalance } from '~/features/payments/balance-at-scale';
 import { SlipDialog } from '~/features/payments/slip-dialog';
 import { receiptOf } from '~/features/payments/slips';
 import { ClaimBadges } from '~/features/certification/claim-badges';
+import { PrintLabelButton } from '~/features/printing/lot-labels';
 import { SyncBadge } from '~/features/sync/sync-badge';
 import { dotted, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -47,14 +49,17 @@ function PurchaseSaved({ lot, purchase, onNext }: Saved & { onNext: () => void }
           )}
         </Notice>
       )}
+      {purchase && <PayBalance {...purchase} />}
       <ClaimBadges claims={lot.claims} />
       <LotLabel lot={lot} />
+      <PrintLabelButton lot={lot} />
       {showsReceipt && <SlipDialog id={lot.id} read={receiptOf} onClose={() => setShowsReceipt(false)} />}
       <Card list>
         <Item icon={ReceiptText} title={t('Receipt')} onPress={() => setShowsReceipt(true)} />
         <Item
           icon={Package}
           title={t('Open the lot')}
+          detail={t('Its trace, history and public page')}
           href={`/lots/${lot.id}`}
           trailing={lot.sync_state !== 'synced' && <SyncBadge state={lot.sync_state} />}
         />

@@ -6,21 +6,21 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { newId } from '~/data/ids';
 import { useListing, useLocal } from '~/data/queries';
-import { remember, useWorkplace, usualChoice } from '~/data/workplace';
+import { remember, useWorkplace } from '~/data/workplace';
+import { CommodityField, FacilityField, useUsualFacility } from '~/features/organizations/fields';
 import { LotScanner } from '~/features/scanning/lot-scanner';
-import { FormFailure, NumberField, PickerField, saveAction, TextField } from '~/forms/fields';
+import { FormFailure, NumberField, saveAction, TextField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, entryUnit } from '~/i18n/format';
 import { sayProblem, t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
-import { namedOptions } from '~/ui/choice';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Loading } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { lotItem, sayLotQuantity, selectLots, useLot, type LotRow } from './lot-rows';
 import { MeasureFields } from './measure-fields';
-import { IncomingShipments } from './shipments/incoming-shipments';
+import { IncomingShipments } from './shipments/open-shipments';
 import { selectShipments, shipmentItem, type ShipmentRow } from './shipments/shipment-rows';
 
 function findLot(db: LocalDb, scanned: string | null | undefined): Promise<LotRow | undefined> {
@@ -40,7 +40,8 @@ function findShipment(db: LocalDb, scanned: string | null | undefined): Promise<
 }
 
 function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
-  const [device, { ownFacilities, liveCommodities, remembered }] = [useDevice(), useWorkplace()];
+  const [device, { ownFacilities, facility }] = [useDevice(), useWorkplace()];
+  const usualFacility = useUsualFacility('receiving');
   const [last, setLast] = useState<{ tone: 'good' | 'info'; text: string }>();
 
   const form = useCommandForm({
@@ -48,7 +49,7 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
     // A weight that came back would go to whichever lot is scanned next.
     draft: false,
     defaults: {
-      facility_id: expected?.to_facility ?? usualChoice(ownFacilities, remembered.receiving_at),
+      facility_id: expected?.to_facility ?? usualFacility,
       lot_code: expected?.code,
     },
     // Goods that this device has not heard of go on under a lot of its own, so that work need not wait.
@@ -86,26 +87,25 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
     keepPrevious: true,
   });
   const isUnknown = lot === null && shipment === null && (scanned?.length ?? 0) >= SHORTEST_CODE;
+  const awaitedAt = facilityId ? [facilityId] : ownFacilities.map(({ id }) => id);
   const incoming = useListing(
-    ['incoming', facilityId],
-    (db) =>
-      selectLots(db)
-        .where('lots.to_facility', '=', facilityId ?? '')
-        .orderBy('lots.updated_at'),
+    ['incoming', awaitedAt],
+    (db) => selectLots(db).where('lots.to_facility', 'in', awaitedAt).orderBy('lots.updated_at'),
     20,
   );
+  function choose({ code, to_facility }: LotRow): void {
+    form.state.clearErrors();
+    form.state.setValue('facility_id', to_facility);
+    form.state.setValue('lot_code', code);
+    form.state.setFocus('qty');
+  }
 
   return (
     <Screen kind="form" title={t('Receive a lot')} back="/lots" primary={saveAction(form, t('Receive'))}>
       <LotScanner form={form} />
       {last && !scanned && <Notice tone={last.tone}>{last.text}</Notice>}
       <Card>
-        <PickerField
-          form={form}
-          name="facility_id"
-          label={t('Receiving at')}
-          options={namedOptions(ownFacilities)}
-        />
+        <FacilityField form={form} label={t('Receiving at')} />
         <TextField
           form={form}
           name="lot_code"
@@ -135,26 +135,20 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
             )}
           </Notice>
         )}
-        {isUnknown && (
-          <PickerField
-            form={form}
-            name="commodity_id"
-            label={t('Commodity')}
-            optional
-            options={namedOptions(liveCommodities)}
-          />
-        )}
+        {isUnknown && <CommodityField form={form} optional />}
       </Card>
       <FormFailure form={form} />
       <IncomingShipments />
-      {facilityId && (
-        <RowsCard
-          title={t('On the way here')}
-          listing={incoming}
-          item={(row) => ({ ...lotItem(row), onPress: () => form.state.setValue('lot_code', row.code) })}
-          empty={t('Nothing is on its way to this facility.')}
-        />
-      )}
+      <RowsCard
+        title={t('On the way here')}
+        listing={incoming}
+        item={(row) => ({
+          ...lotItem(row),
+          detail: dotted(row.commodity, `${row.facility} → ${facility(row.to_facility)?.name}`),
+          onPress: () => choose(row),
+        })}
+        empty={t('Nothing is on its way to this facility.')}
+      />
     </Screen>
   );
 }

@@ -1,14 +1,10 @@
 import { toKg } from '@trace/domain/quantity';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
-import { useWorkplace } from '~/data/workplace';
 import { BlendWarning } from '~/features/certification/claim-badges';
 import { BlendReadiness } from '~/features/eudr/blend-readiness';
-import { useField } from '~/forms/fields';
+import { FacilityField } from '~/features/organizations/fields';
 import type { Form } from '~/forms/use-form';
-import { t } from '~/i18n/t';
-import { namedOptions } from '~/ui/choice';
-import { Picker } from '~/ui/picker';
 import { LotChooser } from './lot-chooser';
 import { selectLots, type LotRow } from './lot-rows';
 import { InputLines, type InputLine } from './transform-lines';
@@ -23,17 +19,11 @@ export const useStock = (facilityId: string | null | undefined): LotRow[] =>
       .execute(),
   )?.filter(({ hold_ids }) => hold_ids.length === 0) ?? [];
 
+export const allOf = (lot: LotRow): InputLine => ({ lot_id: lot.id, qty: toKg(lot.remaining_g) });
+
 /** A form's `facility_id`. Another choice empties its `inputs`. */
 export function StockFacility({ form }: { form: Form }): ReactNode {
-  const [facility] = useField<string>(form, 'facility_id');
-  return (
-    <Picker
-      label={t('Facility')}
-      options={namedOptions(useWorkplace().ownFacilities)}
-      {...facility}
-      onChange={(id) => (facility.onChange(id), form.state.setValue('inputs', []))}
-    />
-  );
+  return <FacilityField form={form} onPick={() => form.state.setValue('inputs', [])} />;
 }
 
 /** A form's `inputs`: lots chosen from the stock, each whole unless less is typed. */
@@ -42,12 +32,14 @@ export function StockInputs({
   stock,
   title,
   mixedWith,
+  onChosen,
 }: {
   form: Form;
   stock: LotRow[];
   title?: string;
   /** For inputs that will be mixed: what else is in the mix. */
   mixedWith?: readonly Pick<LotRow, 'id' | 'claims'>[];
+  onChosen?: (lots: LotRow[]) => void;
 }): ReactNode {
   const [isChoosing, setChoosing] = useState(false);
   const inputs = form.state.watch('inputs') as InputLine[];
@@ -56,8 +48,9 @@ export function StockInputs({
     form.state.clearErrors();
     form.state.setValue(
       'inputs',
-      lots.map((lot) => typed.get(lot.id) ?? { lot_id: lot.id, qty: toKg(lot.remaining_g) }),
+      lots.map((lot) => typed.get(lot.id) ?? allOf(lot)),
     );
+    onChosen?.(lots);
   }
   return (
     <>

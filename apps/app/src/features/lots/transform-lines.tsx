@@ -1,15 +1,17 @@
+import { massOf, sum, toGrams } from '@trace/domain/quantity';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { newId } from '~/data/ids';
 import { useWorkplace } from '~/data/workplace';
-import { CheckField, NumberField, PickerField, TextField, useField } from '~/forms/fields';
+import { CommodityField, GradeField } from '~/features/organizations/fields';
+import { CheckField, NumberField, useField } from '~/forms/fields';
 import type { Form } from '~/forms/use-form';
 import { dotted, entryUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button, IconButton } from '~/ui/button';
 import { Card } from '~/ui/card';
-import { namedOptions } from '~/ui/choice';
 import { Column, Grid, Row } from '~/ui/layout';
 import { Text } from '~/ui/text';
 import { sayLotQuantity, type LotRow } from './lot-rows';
@@ -84,40 +86,44 @@ export function InputLines({
   );
 }
 
-export function OutputLines({
-  form,
-  lines,
-  onAdd,
-}: {
-  form: Form;
-  lines: OutputLine[];
-  onAdd: () => void;
-}): ReactNode {
-  const { liveCommodities, commodity } = useWorkplace();
+/** The grams in a typed quantity of a commodity, or 0 while either is missing. */
+export function useMass(): (commodityId: string | null | undefined, qty: number | null) => number {
+  const { commodity } = useWorkplace();
+  return (commodityId, qty) => {
+    const measure = commodity(commodityId);
+    return measure && qty && qty > 0 ? massOf(measure, toGrams(qty)) : 0;
+  };
+}
+
+/** The grams of a form's `outputs` that count in its yield. */
+export function useMainOutput(form: Form): number {
+  const [massIn, lines] = [useMass(), form.state.watch('outputs') as OutputLine[]];
+  return sum(lines, (line) => (line.by_product ? 0 : massIn(line.commodity_id, line.qty)));
+}
+
+export function OutputLines({ form }: { form: Form }): ReactNode {
+  const [{ commodity }, lines] = [useWorkplace(), form.state.watch('outputs') as OutputLine[]];
+  const add = (): void =>
+    form.state.setValue('outputs', [...lines, { lot_id: newId(), commodity_id: lines[0]?.commodity_id }]);
   const remove = (line: OutputLine): void =>
     form.state.setValue(
       'outputs',
       lines.filter((other) => other !== line),
     );
   return (
-    <Card title={t('Comes out')} action={{ label: t('Add output'), icon: Plus, onPress: onAdd }}>
+    <Card title={t('Comes out')} action={{ label: t('Add output'), icon: Plus, onPress: add }}>
       {lines.map((line, index) => (
         <Row key={`${line.lot_id} ${index}`} align="flex-end">
           <Column fill gap={12}>
             <Grid min={130} gap={12}>
-              <PickerField
-                form={form}
-                name={`outputs.${index}.commodity_id`}
-                label={t('Commodity')}
-                options={namedOptions(liveCommodities)}
-              />
+              <CommodityField form={form} name={`outputs.${index}.commodity_id`} />
               <NumberField
                 form={form}
                 name={`outputs.${index}.qty`}
                 label={t('Output quantity')}
                 suffix={entryUnit(commodity(line.commodity_id)?.unit)}
               />
-              <TextField form={form} name={`outputs.${index}.grade`} label={t('Grade')} optional />
+              <GradeField form={form} at={`outputs.${index}.`} />
             </Grid>
             <MeasureFields form={form} at={`outputs.${index}.`} />
             {index > 0 && (

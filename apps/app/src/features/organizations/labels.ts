@@ -1,6 +1,7 @@
 import type { FacilityKind, OrgType } from '@trace/domain/organizations/records';
 import type { Role } from '@trace/domain/organizations/roles';
 import type { Unit } from '@trace/domain/quantity';
+import { fold } from '@trace/domain/text';
 import { countries } from 'countries-list';
 import Factory from 'lucide-react-native/icons/factory';
 import Scale from 'lucide-react-native/icons/scale';
@@ -30,6 +31,16 @@ export const ROLE_LABELS: Record<Role, string> = {
   standard_setter: msg('Standard setter'),
 };
 
+export const ROLE_HINTS: Record<Role, string> = {
+  admin: msg('Settings, users and partners'),
+  field_officer: msg('Registers producers, maps plots, buys and inspects'),
+  facility_operator: msg('Receives, processes and dispatches lots'),
+  project_manager: msg('Runs projects and their budgets'),
+  ims_manager: msg('Leads the internal management system: approves inspections, corrects and recalls'),
+  auditor: msg('Audits the organizations that share their records'),
+  standard_setter: msg('Writes standards, and follows how they are met'),
+};
+
 export const FACILITY_KIND_LOOKS: Record<FacilityKind, { label: string; icon: Glyph }> = {
   collection_point: { label: msg('Collection point'), icon: Scale },
   warehouse: { label: msg('Warehouse'), icon: Warehouse },
@@ -39,9 +50,13 @@ export const FACILITY_KIND_LOOKS: Record<FacilityKind, { label: string; icon: Gl
 
 export const UNIT_LABELS: Record<Unit, string> = { kg: msg('Kilograms'), t: msg('Tonnes'), l: msg('Litres') };
 
+/** With the country's name for itself, so that a search for "Côte" finds the Ivory Coast. */
 export const countryOptions = (): Option[] =>
-  Object.keys(countries)
-    .map((code) => ({ value: code, label: countryName(code) }))
+  Object.entries(countries)
+    .map(([code, { native }]) => {
+      const label = countryName(code);
+      return { value: code, label, detail: fold(native) === fold(label) ? undefined : native };
+    })
     .sort((a, b) => a.label.localeCompare(b.label));
 
 export const currencyOptions = (): Option[] =>

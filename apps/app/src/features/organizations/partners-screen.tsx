@@ -23,7 +23,7 @@ import type { Action } from '~/ui/button';
 import { confirm, tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
 import { ORG_TYPE_LABELS } from './labels';
-import { SettingsList, type EditorProps } from './settings-list';
+import { SettingsList } from './settings-list';
 
 const codeSchema = z.object({ code: input.code });
 
@@ -44,6 +44,9 @@ function InviteDialog({ onClose }: { onClose: () => void }): ReactNode {
   });
   return (
     <FormDialog form={form} title={t('Invite a partner')} save={t('Find')} onClose={onClose}>
+      <Text color="muted">
+        {t('A partner has its own organization on this server. Whoever runs the server can add one.')}
+      </Text>
       <TextField
         form={form}
         name="code"
@@ -118,9 +121,6 @@ function PartnerDialog({ partner, onClose }: { partner: Partner; onClose: () => 
   );
 }
 
-const PartnerEditor = ({ stored, onClose }: EditorProps<Partner>): ReactNode =>
-  stored ? <PartnerDialog partner={stored} onClose={onClose} /> : <InviteDialog onClose={onClose} />;
-
 export function PartnersScreen(): ReactNode {
   return (
     <SettingsList
@@ -137,7 +137,9 @@ export function PartnersScreen(): ReactNode {
         title: t('No partners yet'),
         text: t('Invite a buyer or a supplier, and the trace goes on across both of you.'),
       }}
-      editor={PartnerEditor}
+      editor={({ stored, onClose }) =>
+        stored ? <PartnerDialog partner={stored} onClose={onClose} /> : <InviteDialog onClose={onClose} />
+      }
     />
   );
 }

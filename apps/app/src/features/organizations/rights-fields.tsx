@@ -5,7 +5,7 @@ import { ChecksField } from '~/forms/list-fields';
 import type { Form } from '~/forms/use-form';
 import { t } from '~/i18n/t';
 import { namedOptions } from '~/ui/choice';
-import { ROLE_LABELS } from './labels';
+import { ROLE_HINTS, ROLE_LABELS } from './labels';
 
 /** What a user or a token may do, and where. */
 export function RightsFields({ form }: { form: Form }): ReactNode {
@@ -18,7 +18,11 @@ export function RightsFields({ form }: { form: Form }): ReactNode {
         form={form}
         name="roles"
         label={t('Roles')}
-        options={rolesOpenTo(org.type).map((role) => ({ value: role, label: t(ROLE_LABELS[role]) }))}
+        options={rolesOpenTo(org.type).map((role) => ({
+          value: role,
+          label: t(ROLE_LABELS[role]),
+          detail: t(ROLE_HINTS[role]),
+        }))}
       />
       {offered.length > 0 && (
         <ChecksField

@@ -6,29 +6,33 @@ import { useLocal } from '~/data/queries';
 import { periodCells } from '~/features/files/exported';
 import { DayField } from '~/forms/day-field';
 import { TextField } from '~/forms/fields';
-import { FormDialog } from '~/forms/form-dialog';
-import { useArchive } from '~/forms/use-archive';
-import { useRecordForm } from '~/forms/use-command-form';
+import { RecordEditor, type EditorProps } from '~/forms/record-editor';
 import { formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Loading } from '~/ui/states';
-import { SettingsList, type EditorProps } from './settings-list';
+import { SettingsList } from './settings-list';
 
-function SeasonEditor({ stored, onClose }: EditorProps<Season>): ReactNode {
-  const form = useRecordForm({ record: seasons, commands: seasonCommands, stored, onSaved: onClose });
-  const archive = useArchive(seasonCommands.archive, stored, stored?.name ?? '', onClose);
+function SeasonEditor(props: EditorProps<Season>): ReactNode {
   return (
-    <FormDialog
-      form={form}
-      title={stored ? t('Edit season') : t('New season')}
-      save={t('Save season')}
-      actions={[archive]}
-      onClose={onClose}
-    >
-      <TextField form={form} name="name" label={t('Name')} autoFocus={!stored} />
-      <DayField form={form} name="starts" label={t('First day')} />
-      <DayField form={form} name="ends" label={t('Last day')} />
-    </FormDialog>
+    <RecordEditor
+      {...props}
+      record={seasons}
+      commands={seasonCommands}
+      words={{ add: t('New season'), edit: t('Edit season'), save: t('Save season') }}
+      fields={(form) => (
+        <>
+          <TextField
+            form={form}
+            name="name"
+            label={t('Name')}
+            hint={t('Such as “Main crop 2026/27”.')}
+            autoFocus={!props.stored}
+          />
+          <DayField form={form} name="starts" label={t('First day')} />
+          <DayField form={form} name="ends" label={t('Last day')} />
+        </>
+      )}
+    />
   );
 }
 
@@ -53,7 +57,7 @@ export function SeasonsScreen(): ReactNode {
         title: t('No seasons yet'),
         text: t('Add the harvest seasons by which you report.'),
       }}
-      editor={SeasonEditor}
+      editor={(props) => <SeasonEditor {...props} />}
     />
   );
 }

@@ -1,17 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { exportRows, type Cells } from '~/features/files/exported';
+import type { EditorProps } from '~/forms/record-editor';
 import { t } from '~/i18n/t';
 import { Card, Item, type ItemProps } from '~/ui/card';
 import { Screen } from '~/ui/screen';
 import { Empty, type EmptyProps } from '~/ui/states';
-
-export interface EditorProps<Row> {
-  /** Absent when adding. */
-  stored: Row | undefined;
-  onClose: () => void;
-}
 
 interface Props<Row> {
   title: string;
@@ -34,7 +29,7 @@ export function SettingsList<Row extends { id: string }>({
   item,
   exported = (row) => ({ [t('Name')]: item(row).title, [t('Details')]: item(row).detail }),
   empty,
-  editor: Editor,
+  editor,
   children,
 }: Props<Row>): ReactNode {
   const { edit } = useLocalSearchParams<{ edit?: string }>();
@@ -56,7 +51,9 @@ export function SettingsList<Row extends { id: string }>({
           rows.map((row) => <Item key={row.id} {...item(row)} onPress={() => open(row.id)} />)
         )}
       </Card>
-      {(stored || edit === 'new') && <Editor key={edit} stored={stored} onClose={() => open(undefined)} />}
+      {(stored || edit === 'new') && (
+        <Fragment key={edit}>{editor({ stored, onClose: () => open(undefined) })}</Fragment>
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Device } from '@trace/device/device';
 import { users, type User } from '@trace/domain/organizations/records';
 import type { SignInOptions } from '@trace/domain/organizations/session';
 import { userCommands } from '@trace/domain/organizations/users';
@@ -8,33 +10,66 @@ import { useDevice } from '~/data/device';
 import { useLocal, useOnline } from '~/data/queries';
 import { TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
+import type { EditorProps } from '~/forms/record-editor';
 import { useRecordForm } from '~/forms/use-command-form';
 import { dotted } from '~/i18n/format';
 import { reader } from '~/i18n/language';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
+import { Dialog } from '~/ui/dialog';
 import { Column } from '~/ui/layout';
 import { confirm, toast, tryAction } from '~/ui/overlays';
-import { Loading } from '~/ui/states';
+import { Loading, Online } from '~/ui/states';
 import { Text } from '~/ui/text';
 import { PAPER } from '~/ui/theme';
 import { sayRoles } from './labels';
 import { RightsFields } from './rights-fields';
-import { SettingsList, type EditorProps } from './settings-list';
+import { SettingsList } from './settings-list';
 
-function UserEditor({ stored, onClose }: EditorProps<User>): ReactNode {
+/** The server must have heard of the user first. */
+async function askAbout<Answer>(device: Device, userId: string, what: string): Promise<Answer> {
+  await device.sync();
+  return device.api.post<Answer>(`/api/users/${userId}/${what}`);
+}
+
+function PassDialog({ user: { id, name }, onClose }: { user: User; onClose: () => void }): ReactNode {
+  const device = useDevice();
+  const pass = useQuery({
+    queryKey: ['sign-in pass', id],
+    queryFn: () => askAbout<{ url: string }>(device, id, 'pass'),
+    // Each request makes another pass, and one that was shown may be spent.
+    staleTime: Infinity,
+    gcTime: 0,
+    retry: false,
+  });
+  return (
+    <Dialog title={name} onClose={onClose}>
+      <Online query={pass}>
+        {({ url }) => (
+          <Column gap={8} align="center" role="img" aria-label={t('Sign-in QR')}>
+            <QRCode value={url} size={220} quietZone={12} color={PAPER.ink} backgroundColor={PAPER.ground} />
+            <Text variant="small" align="center">
+              {t('Whoever scans this is signed in as this user. It works once, for 15 minutes.')}
+            </Text>
+          </Column>
+        )}
+      </Online>
+    </Dialog>
+  );
+}
+
+function UserEditor({
+  stored,
+  onClose,
+  onShowPass,
+}: EditorProps<User> & { onShowPass: (id: string) => void }): ReactNode {
   const device = useDevice();
   const isBuiltIn = useOnline<SignInOptions>('/auth/options').data?.has_sso === false;
-  const [pass, setPass] = useState<string>();
 
-  /** The server must have heard of the user first. */
-  async function ask<Answer>(id: string, what: string): Promise<Answer> {
-    await device.sync();
-    return device.api.post<Answer>(`/api/users/${id}/${what}`);
-  }
   const invite = (id: string): Promise<boolean> =>
     tryAction(async () => {
-      const { delivery } = await ask<Pick<SignInOptions, 'delivery'>>(
+      const { delivery } = await askAbout<Pick<SignInOptions, 'delivery'>>(
+        device,
         id,
         `invitation?language=${reader().language}`,
       );
@@ -50,8 +85,10 @@ function UserEditor({ stored, onClose }: EditorProps<User>): ReactNode {
     stored,
     defaults: { roles: [] },
     onSaved(id) {
-      if (!stored && isBuiltIn && form.state.getValues('email')) void invite(id);
       onClose();
+      if (stored || !isBuiltIn) return;
+      if (form.state.getValues('email')) void invite(id);
+      else onShowPass(id);
     },
   });
   async function deactivate({ id, name }: User): Promise<void> {
@@ -64,8 +101,6 @@ function UserEditor({ stored, onClose }: EditorProps<User>): ReactNode {
     if ((await confirm(question)) && (await tryAction(() => device.run(userCommands.archive, { id }))))
       onClose();
   }
-  const showPass = (id: string): Promise<boolean> =>
-    tryAction(async () => setPass((await ask<{ url: string }>(id, 'pass')).url));
 
   return (
     <FormDialog
@@ -75,18 +110,10 @@ function UserEditor({ stored, onClose }: EditorProps<User>): ReactNode {
       actions={[stored && { label: t('Deactivate'), destructive: true, onPress: () => deactivate(stored) }]}
       onClose={onClose}
     >
-      {pass && (
-        <Column gap={8} align="center" role="img" aria-label={t('Sign-in QR')}>
-          <QRCode value={pass} size={220} quietZone={12} color={PAPER.ink} backgroundColor={PAPER.ground} />
-          <Text variant="small" align="center">
-            {t('Whoever scans this is signed in as this user. It works once, for 15 minutes.')}
-          </Text>
-        </Column>
-      )}
-      {stored && isBuiltIn && !pass && (
+      {stored && isBuiltIn && (
         <Button
           label={stored.email ? t('Send the invitation again') : t('Show a sign-in QR')}
-          onPress={() => (stored.email ? invite(stored.id) : showPass(stored.id))}
+          onPress={() => (stored.email ? invite(stored.id) : (onClose(), onShowPass(stored.id)))}
         />
       )}
       <TextField form={form} name="name" label={t('Name')} autoFocus={!stored} autoCapitalize="words" />
@@ -95,9 +122,7 @@ function UserEditor({ stored, onClose }: EditorProps<User>): ReactNode {
         name="email"
         label={t('Email')}
         optional
-        hint={
-          isBuiltIn ? t('Without one, open the user after saving and show them a sign-in QR.') : undefined
-        }
+        hint={isBuiltIn ? t('Without one, they sign in by scanning a QR on your screen.') : undefined}
         inputMode="email"
         autoCapitalize="none"
       />
@@ -110,7 +135,9 @@ export function UsersScreen(): ReactNode {
   const rows = useLocal(['users'], (db) =>
     db.selectFrom('users').selectAll().where('deleted_at', 'is', null).orderBy('name').execute(),
   );
+  const [passFor, setPassFor] = useState<string>();
   if (!rows) return <Loading />;
+  const holder = rows.find(({ id }) => id === passFor);
   return (
     <SettingsList
       title={t('Users')}
@@ -127,7 +154,9 @@ export function UsersScreen(): ReactNode {
         icon: UserIcon,
       })}
       empty={{ icon: UserIcon, title: t('No users yet') }}
-      editor={UserEditor}
-    />
+      editor={(props) => <UserEditor {...props} onShowPass={setPassFor} />}
+    >
+      {holder && <PassDialog user={holder} onClose={() => setPassFor(undefined)} />}
+    </SettingsList>
   );
 }

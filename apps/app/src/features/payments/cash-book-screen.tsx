@@ -18,6 +18,7 @@ import { Column } from '~/ui/layout';
 import { Picker } from '~/ui/picker';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
+import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { CASH_KIND_LABELS, PAYMENT_KIND_LABELS } from './labels';
 import { MoneyFields } from './money-fields';
@@ -141,6 +142,11 @@ export function CashBookScreen(): ReactNode {
           ),
         )}
       </Card>
+      {book?.inHand.some(({ amount }) => Number(amount) < 0) && (
+        <Notice tone="warn">
+          {t('More was paid out than was handed over. An admin or a manager records the float here.')}
+        </Notice>
+      )}
       <RowsCard
         listing={{
           rows: book?.lines.slice(0, shown),

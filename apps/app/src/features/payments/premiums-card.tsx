@@ -4,27 +4,27 @@ import type { Season } from '@trace/domain/seasons/records';
 import { useState, type ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useListing, useLocal } from '~/data/queries';
-import { useWorkplace, usualChoice } from '~/data/workplace';
+import { useWorkplace } from '~/data/workplace';
 import { dateCell, moneyCells, quantityCells } from '~/features/files/exported';
+import { CommodityField, useUsualCommodity } from '~/features/organizations/fields';
 import { PickerField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatMoney, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
-import { namedOptions } from '~/ui/choice';
 import { RowsCard } from '~/ui/rows-card';
 import { Text } from '~/ui/text';
 import { MoneyFields } from './money-fields';
 import { useToday } from './quota';
 
 function PremiumDialog({ seasons, onClose }: { seasons: Season[]; onClose: () => void }): ReactNode {
-  const [{ org, liveCommodities, remembered }, today] = [useWorkplace(), useToday()];
+  const [{ org }, today] = [useWorkplace(), useToday()];
   const current = seasonOn(seasons, today);
   const form = useCommandForm({
     command: distributePremium,
     defaults: {
       id: useNewId(),
-      commodity_id: usualChoice(liveCommodities, remembered.commodity_id),
+      commodity_id: useUsualCommodity(),
       currency: org.currency,
       season_id: current.key,
     },
@@ -38,12 +38,7 @@ function PremiumDialog({ seasons, onClose }: { seasons: Season[]; onClose: () =>
           "It is shared by the certified kilograms that each producer delivered, and added to their accounts. Have the officers' devices sync first.",
         )}
       </Text>
-      <PickerField
-        form={form}
-        name="commodity_id"
-        label={t('Commodity')}
-        options={namedOptions(liveCommodities)}
-      />
+      <CommodityField form={form} />
       <PickerField
         form={form}
         name="season_id"

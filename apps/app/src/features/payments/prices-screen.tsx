@@ -4,17 +4,17 @@ import { prices, type Price } from '@trace/domain/payments/records';
 import type { Commodity } from '@trace/domain/organizations/records';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
-import { useWorkplace, usualChoice } from '~/data/workplace';
+import { useWorkplace } from '~/data/workplace';
 import { dateCell, exportRows, type Cells } from '~/features/files/exported';
+import { CommodityField, GradeField, useUsualCommodity } from '~/features/organizations/fields';
 import { DayField } from '~/forms/day-field';
-import { NumberField, PickerField, TextField } from '~/forms/fields';
+import { NumberField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
-import { useArchive } from '~/forms/use-archive';
-import { useCommandForm, useRecordForm } from '~/forms/use-command-form';
+import { RecordEditor, type EditorProps } from '~/forms/record-editor';
+import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatDay, formatMoney } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card, Item, NoItems } from '~/ui/card';
-import { namedOptions } from '~/ui/choice';
 import { Grid } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Text } from '~/ui/text';
@@ -22,45 +22,46 @@ import { MoneyFields } from './money-fields';
 import { usePrices } from './purchase-terms';
 import { useToday } from './quota';
 
-function PriceDialog({ stored, onClose }: { stored?: Price; onClose: () => void }): ReactNode {
-  const { org, liveCommodities } = useWorkplace();
+function PriceEditor(props: EditorProps<Price>): ReactNode {
   const defaults = {
-    commodity_id: usualChoice(liveCommodities, undefined),
-    currency: org.currency,
+    commodity_id: useUsualCommodity(),
+    currency: useWorkplace().org.currency,
     valid_from: useToday(),
   };
-  const form = useRecordForm({ record: prices, commands: priceCommands, stored, defaults, onSaved: onClose });
-  const archive = useArchive(priceCommands.archive, stored, t('this price'), onClose);
   return (
-    <FormDialog form={form} title={t('Price')} save={t('Save price')} actions={[archive]} onClose={onClose}>
-      <PickerField
-        form={form}
-        name="commodity_id"
-        label={t('Commodity')}
-        options={namedOptions(liveCommodities)}
-      />
-      <Grid min={160} gap={12}>
-        <TextField form={form} name="grade" label={t('Grade')} optional />
-        <DayField form={form} name="valid_from" label={t('Valid from')} />
-      </Grid>
-      <MoneyFields form={form} name="price_per_kg" label={t('Price per kg')} />
-      <NumberField
-        form={form}
-        name="floor_per_kg"
-        label={t('Floor')}
-        hint={t('A purchase below it is flagged.')}
-        optional
-        exact
-      />
-      <NumberField
-        form={form}
-        name="reference_per_kg"
-        label={t('Reference price')}
-        hint={t('What the income figures compare with, such as a living-income price.')}
-        optional
-        exact
-      />
-    </FormDialog>
+    <RecordEditor
+      {...props}
+      record={prices}
+      commands={priceCommands}
+      defaults={defaults}
+      words={{ add: t('New price'), edit: t('Edit price'), save: t('Save price'), name: t('this price') }}
+      fields={(form) => (
+        <>
+          <CommodityField form={form} />
+          <Grid min={160} gap={12}>
+            <GradeField form={form} />
+            <DayField form={form} name="valid_from" label={t('Valid from')} />
+          </Grid>
+          <MoneyFields form={form} name="price_per_kg" label={t('Price per kg')} />
+          <NumberField
+            form={form}
+            name="floor_per_kg"
+            label={t('Floor price')}
+            hint={t('A purchase below it is flagged.')}
+            optional
+            exact
+          />
+          <NumberField
+            form={form}
+            name="reference_per_kg"
+            label={t('Reference price')}
+            hint={t('What the income figures compare with, such as a living-income price.')}
+            optional
+            exact
+          />
+        </>
+      )}
+    />
   );
 }
 
@@ -161,7 +162,7 @@ export function PricesScreen(): ReactNode {
       {open?.commodity ? (
         <RuleDialog commodity={open.commodity} rule={ruleOf(open.commodity.id)} onClose={close} />
       ) : (
-        open && <PriceDialog stored={open.price} onClose={close} />
+        open && <PriceEditor stored={open.price} onClose={close} />
       )}
     </Screen>
   );

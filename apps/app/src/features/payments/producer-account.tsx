@@ -3,76 +3,28 @@ import type { Payment } from '@trace/domain/payments/records';
 import Banknote from 'lucide-react-native/icons/banknote';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
-import { useNewId } from '~/data/ids';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dateCell, moneyCells } from '~/features/files/exported';
 import { ReasonDialog } from '~/features/lots/reason-dialog';
-import { ChoiceField, TextField } from '~/forms/fields';
-import { FormDialog } from '~/forms/form-dialog';
-import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatDay, formatMoney } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
-import { optionsOf } from '~/ui/choice';
 import { Column, Row } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Text } from '~/ui/text';
-import { METHOD_LABELS, PAYMENT_KIND_LABELS } from './labels';
-import { MoneyFields } from './money-fields';
+import { METHOD_LABELS } from './labels';
+import { PaymentDialog, useBalances } from './payment-dialog';
 import { SlipDialog } from './slip-dialog';
 import { statementOf } from './slips';
 import { readStatement } from './statement';
-
-function PaymentDialog({
-  producer_id,
-  due,
-  onClose,
-}: {
-  producer_id: string;
-  due?: { owed: string; currency: string };
-  onClose: () => void;
-}): ReactNode {
-  const { org } = useWorkplace();
-  const form = useCommandForm({
-    command: recordPayment,
-    defaults: {
-      id: useNewId(),
-      producer_id,
-      kind: due ? 'payment' : 'advance',
-      amount: due?.owed,
-      currency: due?.currency ?? org.currency,
-      method: 'cash',
-    },
-    toData: (values) => (values.kind === 'deduction' ? { ...values, method: null } : values),
-    onSaved: onClose,
-  });
-  return (
-    <FormDialog form={form} title={t('Record money')} save={t('Save')} onClose={onClose}>
-      <ChoiceField
-        form={form}
-        name="kind"
-        label={t('Kind')}
-        options={optionsOf(PAYMENT_KIND_LABELS).filter(({ value }) => value !== 'premium')}
-      />
-      <MoneyFields form={form} />
-      {form.state.watch('kind') !== 'deduction' && (
-        <ChoiceField form={form} name="method" label={t('Method')} options={optionsOf(METHOD_LABELS)} />
-      )}
-      <TextField form={form} name="reference" label={t('Reference')} optional />
-      <TextField form={form} name="note" label={t('Note')} optional />
-    </FormDialog>
-  );
-}
 
 export function ProducerAccount({ producerId }: { producerId: string }): ReactNode {
   const { can, org } = useWorkplace();
   const [open, setOpen] = useState<'payment' | 'statement' | Payment>();
   const [shown, setShown] = useState(4);
-  const accounts = useLocal(['accounts', producerId], (db) =>
-    db.selectFrom('accounts').select(['owed', 'currency']).where('producer_id', '=', producerId).execute(),
-  );
+  const accounts = useBalances(producerId);
   const lines = useLocal(['statement', producerId], (db) => readStatement(db, producerId));
   if (!accounts || !lines) return null;
   const entries = lines.flatMap(({ entry }) => entry ?? []);
@@ -96,7 +48,7 @@ export function ProducerAccount({ producerId }: { producerId: string }): ReactNo
         )}
         <Row wrap>
           {can(recordPayment) && (
-            <Button label={t('Record money')} icon={Banknote} onPress={() => setOpen('payment')} />
+            <Button label={t('Pay or advance')} icon={Banknote} onPress={() => setOpen('payment')} />
           )}
           {lines.length > 0 && (
             <Button label={t('Statement')} icon={ReceiptText} onPress={() => setOpen('statement')} />

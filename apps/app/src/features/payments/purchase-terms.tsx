@@ -6,6 +6,7 @@ import type { Form } from '~/forms/use-form';
 import { formatMoney } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Notice } from '~/ui/status';
+import { OpenAdvance } from './balance-at-scale';
 import { RemainingQuota, useToday } from './quota';
 
 export const usePrices = (): Price[] | null | undefined =>
@@ -18,7 +19,7 @@ export const usePrices = (): Price[] | null | undefined =>
       .execute(),
   );
 
-/** On the purchase form: fills in the listed price, and warns of the floor and the estimate. */
+/** On the purchase form: fills in the listed price, and warns of the floor, the estimate and an advance. */
 export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
   const deal = state.watch() as {
     producer_id: string;
@@ -28,6 +29,7 @@ export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
     net_kg: number;
     price_per_kg: string;
     currency: string;
+    paid: boolean;
   };
   const today = useToday();
   const date = deal.date ?? today;
@@ -53,6 +55,7 @@ export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
   return (
     <>
       {deal.producer_id && deal.commodity_id && <RemainingQuota {...deal} date={date} />}
+      {deal.producer_id && <OpenAdvance {...deal} />}
       {deal.price_per_kg && isBelowFloor(listed, deal) && (
         <Notice tone="warn">
           {t('This is below the floor of {{floor}}. A manager is told.', {

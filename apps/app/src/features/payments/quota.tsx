@@ -6,15 +6,15 @@ import { estimates } from '@trace/domain/payments/records';
 import { sum, toGrams } from '@trace/domain/quantity';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
-import { useWorkplace, usualChoice } from '~/data/workplace';
-import { NumberField, PickerField } from '~/forms/fields';
+import { useWorkplace } from '~/data/workplace';
+import { CommodityField, useUsualCommodity } from '~/features/organizations/fields';
+import { NumberField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Bars } from '~/ui/charts/bars';
-import { namedOptions } from '~/ui/choice';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 
@@ -80,20 +80,14 @@ export function RemainingQuota({
 }
 
 function EstimateDialog({ producer_id, onClose }: { producer_id: string; onClose: () => void }): ReactNode {
-  const { liveCommodities, remembered } = useWorkplace();
   const form = useCommandForm({
     command: setEstimate,
-    defaults: { producer_id, commodity_id: usualChoice(liveCommodities, remembered.commodity_id) },
+    defaults: { producer_id, commodity_id: useUsualCommodity() },
     onSaved: onClose,
   });
   return (
     <FormDialog form={form} title={t('Harvest estimate')} save={t('Save estimate')} onClose={onClose}>
-      <PickerField
-        form={form}
-        name="commodity_id"
-        label={t('Commodity')}
-        options={namedOptions(liveCommodities)}
-      />
+      <CommodityField form={form} />
       <NumberField form={form} name="kg" label={t('Expected this season')} suffix="kg" />
     </FormDialog>
   );

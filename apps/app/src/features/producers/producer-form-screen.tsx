@@ -1,6 +1,6 @@
 import { producerCommands } from '@trace/domain/producers/commands';
 import { producers, type Producer } from '@trace/domain/producers/records';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { LANGUAGE_OPTIONS } from '~/features/payments/labels';
@@ -46,11 +46,13 @@ export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
       name: `producer ${stored?.id ?? ''}`,
       withhold: ({ consent }) => (consent ? [] : (producerCommands.create.personal ?? [])),
     },
-    onSaved() {
+    onSaved(id) {
       const { village, region, group } = form.state.getValues() as Producer;
       if (!stored) void remember(device, { village, region, group });
       toast(t('Producer saved.'));
-      goBack(back);
+      // What follows for a new producer, a plot, a card or a purchase, starts on their page.
+      if (stored) goBack(back);
+      else router.replace(`/producers/${id}`);
     },
   });
 

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
 import { ScanButton } from '~/features/scanning/scanner';
-import { useField, type FieldProps } from '~/forms/fields';
+import { FocusTarget, useField, type FieldProps } from '~/forms/fields';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import type { Option } from '~/ui/choice';
@@ -86,13 +86,15 @@ export function ProducerField({
   onPick,
   ...labels
 }: FieldProps & { onPick?: () => void }): ReactNode {
-  const [{ value, onChange, error }] = useField<string>(form, name);
+  const [{ value, onChange, error }, ref] = useField<string>(form, name);
   return (
-    <ProducerPicker
-      {...labels}
-      value={value}
-      error={error ?? labels.error}
-      onChange={(id) => (onChange(id), onPick?.())}
-    />
+    <FocusTarget ref={ref}>
+      <ProducerPicker
+        {...labels}
+        value={value}
+        error={error ?? labels.error}
+        onChange={(id) => (onChange(id), onPick?.())}
+      />
+    </FocusTarget>
   );
 }

@@ -58,7 +58,7 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
         isLive && printCard,
         isLive &&
           can(plotCommands.create) && {
-            label: t('Load plots'),
+            label: t('Import plots'),
             icon: FileUp,
             href: `/import/plots?producer=${id}`,
           },

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { countryOptions, ORG_TYPE_LABELS } from '~/features/organizations/labels';
 import { FormFailure, PickerField, saveAction, TextField } from '~/forms/fields';
 import { useForm } from '~/forms/use-form';
+import { LanguageChoice } from '~/i18n/language-choice';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { optionsOf } from '~/ui/choice';
@@ -42,6 +43,7 @@ export function SetupScreen(): ReactNode {
       />
       <FormFailure form={form} />
       <Button kind="primary" {...saveAction(form, t('Create organization'))} />
+      <LanguageChoice />
     </Porch>
   );
 }

@@ -25,7 +25,7 @@ export function SyncWarnings(): ReactNode {
         </Notice>
       )}
       {problems > 0 && !isOnSyncScreen && (
-        <Notice tone="bad" action={{ label: t('Review'), href: '/sync' }}>
+        <Notice tone="bad" action={{ label: t('See why'), href: '/sync' }}>
           {plural(
             problems,
             'The server did not accept {{count}} change. It is kept until you decide.',

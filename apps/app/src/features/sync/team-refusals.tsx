@@ -25,7 +25,7 @@ export function TeamRefusals(): ReactNode {
   return (
     <Online query={log}>
       {({ items }) => (
-        <Card list title={t('Lately not accepted, from any device')}>
+        <Card list title={t('Recently refused, from all devices')}>
           {items.map((change) => (
             <Item
               key={change.id}

@@ -8,7 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
-import { newId, useNewId } from '~/data/ids';
+import { useNewId } from '~/data/ids';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { FormDialog } from '~/forms/form-dialog';
@@ -25,7 +25,7 @@ import { PROCESS_LOOKS } from '../labels';
 import { lotItem, selectLots, useLot, type LotRow } from '../lot-rows';
 import { ReasonDialog } from '../reason-dialog';
 import { StockInputs, useStock } from '../stock';
-import { OutputLines, type OutputLine } from '../transform-lines';
+import { OutputLines, useMainOutput } from '../transform-lines';
 import { sayExpectedYield } from './process-types';
 
 interface Props {
@@ -55,23 +55,28 @@ function FeedDialog({ process, onClose }: Props): ReactNode {
 
 function CloseDialog({
   process,
+  type,
   commodity_id,
   onClose,
-}: Props & { commodity_id: string | undefined }): ReactNode {
+}: Props & { type: ProcessType; commodity_id: string | undefined }): ReactNode {
   const form = useCommandForm({
     command: closeProcess,
     defaults: { id: process.id, outputs: [{ lot_id: useNewId(), commodity_id }] },
     onSaved: onClose,
   });
-  const outputs = form.state.watch('outputs') as OutputLine[];
+  const output_g = useMainOutput(form);
   return (
     <FormDialog form={form} title={t('Weigh the outputs')} save={t('Close the process')} onClose={onClose}>
       <Text color="muted">{t('{{quantity}} went in.', { quantity: formatQuantity(process.input_g) })}</Text>
-      <OutputLines
-        form={form}
-        lines={outputs}
-        onAdd={() => form.state.setValue('outputs', [...outputs, { lot_id: newId() }])}
-      />
+      <OutputLines form={form} />
+      {output_g > 0 && (
+        <Notice
+          tone={isExpectedYield(type, process.input_g, output_g) ? 'good' : 'warn'}
+          title={t('A yield of {{yield}}', { yield: formatShare(output_g / process.input_g) })}
+        >
+          {sayExpectedYield(type)}
+        </Notice>
+      )}
     </FormDialog>
   );
 }
@@ -150,7 +155,7 @@ function ProcessPage({ process, type }: { process: Process; type: ProcessType })
       />
       {open === 'feed' && <FeedDialog process={process} onClose={close} />}
       {open === 'close' && (
-        <CloseDialog process={process} commodity_id={first?.commodity_id} onClose={close} />
+        <CloseDialog process={process} type={type} commodity_id={first?.commodity_id} onClose={close} />
       )}
       {open === 'cancel' && (
         <ReasonDialog

@@ -3,16 +3,15 @@ import { processTypes, type ProcessType } from '@trace/domain/lots/records';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
-import { SettingsList, type EditorProps } from '~/features/organizations/settings-list';
-import { NumberField, PickerField, TextField } from '~/forms/fields';
-import { FormDialog } from '~/forms/form-dialog';
-import { useArchive } from '~/forms/use-archive';
-import { useRecordForm } from '~/forms/use-command-form';
+import { useWorkplace } from '~/data/workplace';
+import { SettingsList } from '~/features/organizations/settings-list';
+import { NumberField, TextField } from '~/forms/fields';
+import { RecordEditor, type EditorProps } from '~/forms/record-editor';
+import { RecordField } from '~/forms/record-field';
 import type { Form } from '~/forms/use-form';
 import { formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Grid } from '~/ui/layout';
-import { Notice } from '~/ui/status';
 
 const useProcessTypes = (): ProcessType[] | undefined =>
   useLocal(['process types'], (db) =>
@@ -26,16 +25,12 @@ export const sayExpectedYield = ({ min_yield, max_yield }: ProcessType): string 
   });
 
 export function ProcessTypeField({ form, optional }: { form: Form; optional?: boolean }): ReactNode {
-  const types = useProcessTypes();
-  if (types?.length === 0)
-    return (
-      !optional && (
-        <Notice>{t('No process has a name yet. An admin adds them under Processes in Settings.')}</Notice>
-      )
-    );
+  const [types, { can }] = [useProcessTypes(), useWorkplace()];
+  if (optional && types?.length === 0) return null;
   const chosen = types?.find(({ id }) => id === form.state.watch('process_type_id'));
   return (
-    <PickerField
+    <RecordField
+      add={can(processTypeCommands.create) && { label: t('Add process'), editor: ProcessTypeEditor }}
       form={form}
       name="process_type_id"
       label={t('Process')}
@@ -46,34 +41,35 @@ export function ProcessTypeField({ form, optional }: { form: Form; optional?: bo
   );
 }
 
-function ProcessTypeEditor({ stored, onClose }: EditorProps<ProcessType>): ReactNode {
-  const form = useRecordForm({
-    record: processTypes,
-    commands: processTypeCommands,
-    stored,
-    onSaved: onClose,
-  });
-  const archive = useArchive(processTypeCommands.archive, stored, stored?.name ?? '', onClose);
+function ProcessTypeEditor(props: EditorProps<ProcessType>): ReactNode {
   return (
-    <FormDialog
-      form={form}
-      title={stored ? t('Edit process') : t('New process')}
-      save={t('Save process')}
-      actions={[archive]}
-      onClose={onClose}
-    >
-      <TextField
-        form={form}
-        name="name"
-        label={t('Name')}
-        hint={t('Such as drying, hulling, grinding, blending or packing.')}
-        autoFocus={!stored}
-      />
-      <Grid min={130} gap={12}>
-        <NumberField form={form} name="min_yield" label={t('Lowest yield')} suffix="%" />
-        <NumberField form={form} name="max_yield" label={t('Highest yield')} suffix="%" />
-      </Grid>
-    </FormDialog>
+    <RecordEditor
+      {...props}
+      record={processTypes}
+      commands={processTypeCommands}
+      words={{ add: t('New process'), edit: t('Edit process'), save: t('Save process') }}
+      fields={(form) => (
+        <>
+          <TextField
+            form={form}
+            name="name"
+            label={t('Name')}
+            hint={t('Such as drying, hulling, grinding, blending or packing.')}
+            autoFocus={!props.stored}
+          />
+          <Grid min={130} gap={12}>
+            <NumberField
+              form={form}
+              name="min_yield"
+              label={t('Lowest yield')}
+              hint={t('What comes out, of what went in.')}
+              suffix="%"
+            />
+            <NumberField form={form} name="max_yield" label={t('Highest yield')} suffix="%" />
+          </Grid>
+        </>
+      )}
+    />
   );
 }
 
@@ -89,7 +85,7 @@ export function ProcessTypesScreen(): ReactNode {
         title: t('No processes yet'),
         text: t('Name each kind of work and its usual yield. A yield outside it opens an exception.'),
       }}
-      editor={ProcessTypeEditor}
+      editor={(props) => <ProcessTypeEditor {...props} />}
     />
   );
 }

@@ -2,7 +2,7 @@ import { openProcess } from '@trace/domain/lots/processes';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
-import { useWorkplace, usualChoice } from '~/data/workplace';
+import { useUsualFacility } from '~/features/organizations/fields';
 import { DraftNotice, FormFailure, saveAction } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
@@ -11,15 +11,15 @@ import { StockFacility, StockInputs, useStock } from '../stock';
 import { ProcessTypeField } from './process-types';
 
 export function StartProcessScreen(): ReactNode {
-  const { ownFacilities, remembered } = useWorkplace();
   const form = useCommandForm({
     command: openProcess,
     draft: { name: 'process' },
     defaults: {
       id: useNewId(),
-      facility_id: usualChoice(ownFacilities, remembered.transforming_at ?? remembered.facility_id),
+      facility_id: useUsualFacility('processing'),
       inputs: [],
     },
+    remembers: ({ facility_id }) => ({ transforming_at: facility_id }),
     onSaved: ({ data }) => router.replace(`/processes/${data.id}`),
   });
   const stock = useStock(form.state.watch('facility_id') as string | undefined);

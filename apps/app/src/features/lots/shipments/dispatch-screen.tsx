@@ -3,7 +3,7 @@ import { toGrams } from '@trace/domain/quantity';
 import { useState, type ReactNode } from 'react';
 import { newId, useNewId } from '~/data/ids';
 import { useListing } from '~/data/queries';
-import { useWorkplace, usualChoice } from '~/data/workplace';
+import { useUsualFacility } from '~/features/organizations/fields';
 import { usePrintLabels } from '~/features/printing/lot-labels';
 import { DraftNotice, FormFailure, saveAction } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -47,13 +47,12 @@ function Dispatched({ id }: { id: string }): ReactNode {
 }
 
 function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): ReactNode {
-  const { ownFacilities, remembered } = useWorkplace();
   const form = useCommandForm({
     command: dispatchDelivery,
     draft: { name: 'delivery' },
     defaults: {
       id,
-      facility_id: usualChoice(ownFacilities, remembered.transforming_at ?? remembered.receiving_at),
+      facility_id: useUsualFacility('processing'),
       inputs: [],
     },
     toData({ facility_id: from_facility, inputs, ...terms }) {

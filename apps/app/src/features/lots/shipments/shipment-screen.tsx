@@ -9,14 +9,14 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useLocal } from '~/data/queries';
-import { useWorkplace, usualChoice } from '~/data/workplace';
-import { NumberField, PickerField } from '~/forms/fields';
+import { useWorkplace } from '~/data/workplace';
+import { CommodityField, FacilityField, useUsualFacility } from '~/features/organizations/fields';
+import { NumberField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, entryUnit, formatMoment, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card, Facts, Item } from '~/ui/card';
-import { namedOptions } from '~/ui/choice';
 import { Row } from '~/ui/layout';
 import { Found, Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
@@ -37,14 +37,15 @@ interface Props {
 }
 
 function AcceptDialog({ shipment, onClose }: Props): ReactNode {
-  const { ownFacilities, liveCommodities, commodity, remembered } = useWorkplace();
+  const [{ commodity, liveCommodities }, usualFacility] = [useWorkplace(), useUsualFacility('receiving')];
   const form = useCommandForm({
     command: receiveLot,
     defaults: {
       lot_id: shipment.lot_id,
       new_lot_id: useNewId(),
-      facility_id: shipment.to_facility ?? usualChoice(ownFacilities, remembered.receiving_at),
+      facility_id: shipment.to_facility ?? usualFacility,
     },
+    remembers: ({ facility_id }) => ({ receiving_at: facility_id }),
     onSaved: onClose,
   });
   const { unit } = commodity(form.state.watch('commodity_id') as string | undefined) ?? shipment;
@@ -55,12 +56,7 @@ function AcceptDialog({ shipment, onClose }: Props): ReactNode {
       save={t('Accept')}
       onClose={onClose}
     >
-      <PickerField
-        form={form}
-        name="facility_id"
-        label={t('Receiving at')}
-        options={namedOptions(ownFacilities)}
-      />
+      <FacilityField form={form} label={t('Receiving at')} />
       <NumberField
         form={form}
         name="qty"
@@ -72,14 +68,14 @@ function AcceptDialog({ shipment, onClose }: Props): ReactNode {
         })}
       />
       <MeasureFields form={form} />
-      <PickerField
-        form={form}
-        name="commodity_id"
-        label={t('Keep it as')}
-        optional
-        hint={t('Otherwise it stays {{name}}.', { name: shipment.commodity_name })}
-        options={namedOptions(liveCommodities)}
-      />
+      {liveCommodities.length > 0 && (
+        <CommodityField
+          form={form}
+          label={t('Keep it as')}
+          optional
+          hint={t('Otherwise it stays {{name}}.', { name: shipment.commodity_name })}
+        />
+      )}
     </FormDialog>
   );
 }
@@ -104,6 +100,8 @@ function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
   const isLive = state === 'sent' || state === 'received';
   const isOut =
     isOurs && lot?.state === 'dispatched' && (state === 'sent' || state === 'refused') && !taken_back_at;
+  const takeBack = isOut &&
+    can(receiveLot) && { label: t('Take back into stock'), icon: Undo2, onPress: () => setOpen('take_back') };
 
   return (
     <Screen
@@ -113,7 +111,9 @@ function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
       primary={
         awaitsUs
           ? { label: t('Weigh and accept'), icon: PackageCheck, onPress: () => setOpen('accept') }
-          : isOurs && delivery_id !== null && deliveryNote(delivery_id)
+          : state === 'refused'
+            ? takeBack
+            : isOurs && delivery_id !== null && deliveryNote(delivery_id)
       }
       actions={[
         awaitsUs && {
@@ -122,12 +122,7 @@ function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
           destructive: true,
           onPress: () => setOpen('refuse'),
         },
-        isOut &&
-          can(receiveLot) && {
-            label: t('Take back into stock'),
-            icon: Undo2,
-            onPress: () => setOpen('take_back'),
-          },
+        state !== 'refused' && takeBack,
         isOurs &&
           isLive &&
           shipment.disclose !== 'producers' &&

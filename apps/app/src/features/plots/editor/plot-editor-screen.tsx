@@ -3,15 +3,15 @@ import { plots, type Plot } from '@trace/domain/plots/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { remember, useWorkplace, usualChoice } from '~/data/workplace';
+import { remember } from '~/data/workplace';
 import { CustomInputs } from '~/features/custom-fields/fields';
+import { CommodityField, useUsualCommodity } from '~/features/organizations/fields';
 import { PhotoField } from '~/features/photos/photos-input';
 import { ProducerField } from '~/features/producers/producer-picker';
-import { DraftNotice, FormFailure, NumberField, PickerField, saveAction, TextField } from '~/forms/fields';
+import { DraftNotice, FormFailure, NumberField, saveAction, TextField } from '~/forms/fields';
 import { useRecordForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
-import { namedOptions } from '~/ui/choice';
 import { Column, Grid, Row } from '~/ui/layout';
 import { toast } from '~/ui/overlays';
 import { Found, goBack, Screen } from '~/ui/screen';
@@ -21,7 +21,7 @@ import { Mapper } from './mapper';
 import { NO_BOUNDARY } from './use-sketch';
 
 function PlotEditor({ stored, producerId }: { stored?: Plot; producerId?: string }): ReactNode {
-  const [device, { liveCommodities, remembered }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
   const back = stored ? `/plots/${stored.id}` : '/plots';
   const form = useRecordForm({
     record: plots,
@@ -29,7 +29,7 @@ function PlotEditor({ stored, producerId }: { stored?: Plot; producerId?: string
     stored,
     defaults: {
       producer_id: producerId,
-      commodity_id: usualChoice(liveCommodities, remembered.commodity_id),
+      commodity_id: useUsualCommodity(),
       geometry: NO_BOUNDARY,
     },
     unsent: { method: stored ? (stored.area_declared ? 'point' : 'tap') : 'walk' },
@@ -59,12 +59,7 @@ function PlotEditor({ stored, producerId }: { stored?: Plot; producerId?: string
         <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 320 }}>
           <Card>
             <ProducerField form={form} name="producer_id" label={t('Producer')} />
-            <PickerField
-              form={form}
-              name="commodity_id"
-              label={t('Commodity')}
-              options={namedOptions(liveCommodities)}
-            />
+            <CommodityField form={form} />
             <TextField form={form} name="ref" label={t('Plot name or number')} optional />
             <Grid min={130}>
               <NumberField form={form} name="planting_year" label={t('Planting year')} optional whole />

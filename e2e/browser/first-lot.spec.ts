@@ -1,0 +1,57 @@
+import { button, expect, field, link, openLink, PHONE, pick, test } from './fixtures.ts';
+
+test.use(PHONE);
+
+test('Home leads a new organization to its first traced lot, and on to the next steps', async ({
+  page,
+  server,
+}) => {
+  await server.createOrg({ admin_email: 'founder@example.org' });
+  await openLink(page, await server.linkFor('founder@example.org'));
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 5.78, longitude: -6.6 });
+
+  await button(page, /^Add first facility/).click();
+  await field(page, 'Name').fill('Village scale');
+  await button(page, 'Use my position').click();
+  await expect(field(page, 'Longitude')).toHaveValue('-6.6');
+  await button(page, 'Save facility').click();
+  await expect(page.getByText(/1 of 4 done/)).toBeVisible();
+
+  await link(page, /^Add first producer/).click();
+  await page.getByRole('checkbox', { name: /consents/ }).click();
+  await field(page, 'Name').fill('Aya Koné');
+  await field(page, 'Code').fill('1');
+  await button(page, 'Save producer').click();
+  await link(page, 'Record purchase').click();
+  await field(page, 'Gross weight').fill('60');
+  await field(page, 'Price per kg').fill('1800');
+
+  // The step that was skipped is made up for on the way.
+  await button(page, 'Add commodity').click();
+  await field(page, 'Name').fill('Cocoa');
+  await button(page, 'Save commodity').click();
+  await button(page, 'Save purchase').click();
+  await link(page, /^Open the lot/).click();
+  await expect(page.getByRole('heading', { name: '1 origin' })).toBeVisible();
+
+  await page.goto('/');
+  await expect(link(page, /^Invite your team/)).toBeVisible();
+  await expect(page.getByText('Get started')).toBeHidden();
+  await button(page, 'Hide').click();
+  await expect(page.getByText('Next steps')).toBeHidden();
+});
+
+test('a refused save moves to a field out of sight, also one that takes no typing', async ({
+  page,
+  signIn,
+}) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await signIn(['field_officer']);
+  await page.goto('/producers/new');
+  await field(page, 'Name').fill('Aya');
+  await field(page, 'Code').fill('1');
+  await pick(page, 'Country', 'Ghana');
+  await button(page, 'Save producer').click();
+  await expect(page.getByText(/^Personal data cannot be saved/)).toBeInViewport();
+});
