@@ -134,6 +134,27 @@ test('a user limited to one facility is refused each command on goods elsewhere'
   expect([...fromElsewhere].filter(([, status]) => status !== 403)).toEqual([]);
 });
 
+test('nor can that user change goods through any route, an import included', async () => {
+  const limited = await stage.clientOf(home.orgId, [...ROLES], [newId()]);
+  const before = await stateOf(['lots', 'lot_events', 'purchases']);
+  for (const route of guarded.filter(({ method }) => method !== 'GET'))
+    await limited.request(route.method, urlOf(route, idFor(route)), bodyOf(route, idFor(route)));
+
+  const [[producer], [commodity], [facility]] = await Promise.all(
+    ['producers', 'commodities', 'facilities'].map(home.list),
+  );
+  const response = await fetch(
+    `${stage.url}/api/imports/purchases?facility_id=${facility.id}&commodity_id=${commodity.id}`,
+    {
+      method: 'POST',
+      headers: { authorization: `Bearer ${limited.token}` },
+      body: `Producer code,Date,Net kg,Price per kg,Currency,Receipt no\n${producer.code},2026-10-21,5,1800,XOF,A1`,
+    },
+  );
+  expect(await response.json()).toMatchObject({ rows: [{ problems: [{ code: 'facility_not_allowed' }] }] });
+  expect(await stateOf(before.map(({ name }) => name))).toEqual(before);
+});
+
 test("the id of another organization's record inside a command is refused", () => {
   expect(withForeignIds.length).toBeGreaterThan(100);
   expect(withForeignIds.filter(({ status }) => status === 200)).toEqual([]);

@@ -38,7 +38,7 @@ const NEEDS: Record<string, string[]> = {
 };
 const AS_BUYER = /lot\.receive|shipment\.refuse/;
 /** These take away what others need, so they come last. */
-const ENDING = /remove|revoke|retire|publish|withdraw|organization/;
+const ENDING = /remove|revoke|retire|publish|withdraw|(organization|project|custom_field)\.update/;
 const ROUNDS = 30;
 
 /** The simulator's organizations in calm weather, on a port, for tests that go through every command and route. */
