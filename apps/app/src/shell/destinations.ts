@@ -140,7 +140,7 @@ const DESTINATIONS: readonly Destination[] = [
     label: msg('Exceptions'),
     icon: TriangleAlert,
     group: CERTIFICATION,
-    isFor: ({ reads }) => reads(exceptions),
+    isFor: (workplace) => handlesGoods(workplace) && workplace.reads(exceptions),
   },
   {
     href: '/projects',

@@ -80,6 +80,12 @@ function addRecordRoutes(app: App, db: Database, record: RecordType): void {
   const querystring = z.object({
     ...Object.fromEntries(filters),
     org_id: input.id.optional().describe('For an auditor: the organization whose evidence to list.'),
+    ids: z
+      .string()
+      .transform((text) => text.split(','))
+      .pipe(z.array(input.id).max(100))
+      .optional()
+      .describe('Only these, separated by commas.'),
     limit: pageLimit,
     after: z
       .union([input.id, z.literal('')])
@@ -98,9 +104,10 @@ function addRecordRoutes(app: App, db: Database, record: RecordType): void {
         response: { 200: z.object({ items: z.array(item), next: z.string().nullable() }) },
       },
     },
-    async ({ caller, query: { limit, after, archived, org_id, ...wanted } }) => {
+    async ({ caller, query: { limit, after, archived, org_id, ids, ...wanted } }) => {
       const sight = await listSight(db, caller, record, org_id);
       const conditions = [sql`(deleted_at is not null) = ${archived}`];
+      if (ids) conditions.push(sql`id = any(${ids}::uuid[])`);
       if (after) conditions.push(sql`id > ${after}`);
       for (const [name, value] of Object.entries(wanted)) {
         if (!sight.columns.includes(name)) refuse('role_not_allowed');

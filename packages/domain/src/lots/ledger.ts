@@ -37,6 +37,7 @@ export function readLot(view: View, id: string | null | undefined): Lot | undefi
 type NewLot = Omit<NewRow<typeof lots>, 'code' | 'remaining_g' | 'state' | 'unit' | 'made_at'> & {
   code?: string | null;
   state?: Lot['state'];
+  made_at?: string;
 };
 
 export function createLot(context: Context, lot: NewLot): Lot {
@@ -53,7 +54,7 @@ export function createLot(context: Context, lot: NewLot): Lot {
     unit: context.need(commodities, lot.commodity_id, 'commodity_id').unit,
     remaining_g: lot.qty_g,
     state: lot.state ?? 'created',
-    made_at: context.actedAt,
+    made_at: lot.made_at ?? context.actedAt,
     recall_ids: lot.hold_ids,
   });
   if (wanted && code !== wanted)

@@ -150,6 +150,7 @@ export const recordPurchase = defineCommand({
     const claimed = claimsUnderQuota(context, deal, onItsDay, subject);
     const qty_g = quantityOf(commodity, net_g);
     if (qty_g === 0) refuse('field_not_positive', { field: 'net_kg' });
+    const at = date < actedOn ? middayOf(context.org.time_zone, date) : context.actedAt;
     createLot(context, {
       id: lot_id,
       code: data.lot_code,
@@ -159,6 +160,7 @@ export const recordPurchase = defineCommand({
       grade,
       qty_g,
       made_by: 'purchase',
+      made_at: at,
       hold_ids: recallsMissed(context, data),
       ...claimed,
     });
@@ -169,7 +171,7 @@ export const recordPurchase = defineCommand({
       custom: settleCustom(context, 'purchases', data.custom),
       gross_g: toGrams(data.gross_kg),
       net_g,
-      at: date < actedOn ? middayOf(context.org.time_zone, date) : context.actedAt,
+      at,
       date,
       actor_id: context.actor.user_id,
     });

@@ -2,6 +2,7 @@ import type {
   AnswerValue,
   CorrectiveAction,
   Custody,
+  Exception,
   Finding,
   Inspection,
   ShareScope,
@@ -20,7 +21,7 @@ import { formatShare } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import type { StatusLook } from '~/ui/status';
 
-export const OPEN: StatusLook = { label: msg('Open'), tone: 'warn', icon: CircleDot };
+const OPEN: StatusLook = { label: msg('Open'), tone: 'warn', icon: CircleDot };
 export const CRITICAL: StatusLook = { label: msg('Critical'), tone: 'bad', icon: TriangleAlert };
 export const LAPSED: StatusLook = { label: msg('Lapsed'), tone: 'warn', icon: Clock };
 
@@ -61,6 +62,11 @@ export const SEVERITY_LOOKS: Record<Finding['severity'], StatusLook> = {
 export const FINDING_LOOKS: Record<Finding['state'], StatusLook> = {
   open: OPEN,
   closed: { label: msg('Closed'), tone: 'good', icon: Check },
+};
+
+export const EXCEPTION_LOOKS: Record<Exception['state'], StatusLook> = {
+  open: OPEN,
+  resolved: { label: msg('Resolved'), tone: 'good', icon: Check },
 };
 
 export const SCOPE_LABELS: Record<ShareScope, string> = {

@@ -9,10 +9,11 @@ import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
+import { inspectionCells, standingCells } from './cells';
 import { selectInspections } from './inspections/inspection-rows';
 import { formatScore, INSPECTION_LOOKS } from './labels';
-import { useStandards, useStandings } from './queries';
-import { CurrentStandings, standardName } from './standing-item';
+import { standardName, useStandards, useStandings } from './queries';
+import { CurrentStandings } from './standing-item';
 import { StatusDialog } from './status-dialog';
 
 function ProducerInspections({ producer }: { producer: Producer }): ReactNode {
@@ -30,6 +31,7 @@ function ProducerInspections({ producer }: { producer: Producer }): ReactNode {
         !producer.deleted_at && { label: t('Inspect'), href: `/inspections/new?producer=${producer.id}` }
       }
       listing={listing}
+      exported={(row) => ({ [t('Standard')]: row.standard, ...inspectionCells(row) })}
       item={({ id, date, standard, score, state }) => ({
         title: formatDay(date),
         detail: dotted(standard, formatScore(score)),
@@ -74,6 +76,10 @@ export function ProducerStandings({ producer }: { producer: Producer }): ReactNo
           !producer.deleted_at && { label: t('Change status'), onPress: () => setDeciding(true) }
         }
         listing={history}
+        exported={(row) => ({
+          [t('Standard')]: standardName(standards, row.standard_id),
+          ...standingCells(row),
+        })}
         item={({ standard_id, status, reason, withheld, decided_on, actor }) => ({
           title: dotted(formatDay(decided_on), actor),
           detail: dotted(

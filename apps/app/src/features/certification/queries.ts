@@ -3,6 +3,7 @@ import type { Requirement, Standard, Standing } from '@trace/domain/certificatio
 import { useState } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { t } from '~/i18n/t';
 import type { Option } from '~/ui/choice';
 
 /** Every version that the organization holds, latest first. */
@@ -34,6 +35,12 @@ export const familyOptions = (standards: readonly Standard[] = []): Option[] =>
     .filter((standard) => standard.applied)
     .filter(({ family_id }, index, all) => all.findIndex((other) => other.family_id === family_id) === index)
     .map(({ family_id, name }) => ({ value: family_id, label: name }));
+
+export const standardName = (
+  standards: readonly Standard[] | undefined,
+  family: string | null,
+): string | undefined =>
+  family ? standards?.find(({ family_id }) => family_id === family)?.name : t('Own rules');
 
 export const titleOf = ({ name, edition }: Pick<Standard, 'name' | 'edition'>): string =>
   `${name} ${edition}`;

@@ -7,13 +7,7 @@ import { t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
 import { Badge } from '~/ui/status';
 import { LAPSED } from './labels';
-import { useToday } from './queries';
-
-export const standardName = (
-  standards: readonly Standard[] | undefined,
-  family: string | null,
-): string | undefined =>
-  family ? standards?.find(({ family_id }) => family_id === family)?.name : t('Own rules');
+import { standardName, useToday } from './queries';
 
 function claimOf(standing: Standing, today: string): string | undefined {
   if (!isGood(standing.status)) return undefined;

@@ -5,11 +5,13 @@ import type {
   Standard,
   Standing,
 } from '@trace/domain/certification/records';
+import type { Plot } from '@trace/domain/plots/records';
 import type { Producer } from '@trace/domain/producers/records';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
-import { useOnline } from '~/data/queries';
+import { useLocal, useOnline } from '~/data/queries';
+import { MapView } from '~/features/map/map-view';
 import { STATUS_LOOKS } from '~/features/producers/labels';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -20,14 +22,16 @@ import { Row } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Online } from '~/ui/states';
 import { Badge, Notice } from '~/ui/status';
+import { Heading } from '~/ui/text';
 import { ActionRow } from '../inspections/corrective-actions';
 import { InspectionAnswers, InspectionSummary } from '../inspections/inspection-report';
-import { familyOptions } from '../queries';
+import { familyOptions, titleOf } from '../queries';
 import { CurrentStandings } from '../standing-item';
 import { FindingDialog } from './audit-dialogs';
-import { HistoryDialog, type Subject } from './history-dialog';
 import { useEvidence } from './evidence';
 import { EvidenceList } from './evidence-list';
+import { FindingsCard } from './findings-card';
+import { HistoryDialog, type Subject } from './history-dialog';
 
 function AuditedInspection({
   orgId,
@@ -66,17 +70,21 @@ function AuditedInspection({
 }
 
 export function AuditedProducerScreen(): ReactNode {
-  const { org: orgId, id } = useLocalSearchParams<{ org: string; id: string }>();
-  const [[isRecording, setRecording], [historyOf, setHistoryOf], [chosenId, choose]] = [
-    useState(false),
-    useState<Subject>(),
-    useState<string>(),
-  ];
+  const {
+    org: orgId,
+    id,
+    inspection: chosenId,
+  } = useLocalSearchParams<{ org: string; id: string; inspection?: string }>();
+  const [[isRecording, setRecording], [historyOf, setHistoryOf]] = [useState(false), useState<Subject>()];
+  const findings = useLocal(['findings on', id], (db) =>
+    db.selectFrom('findings').selectAll().where('producer_id', '=', id).orderBy('date', 'desc').execute(),
+  );
   const query = useOnline<Producer>(`/api/producers/${id}`);
   const producer = query.isError ? undefined : query.data;
   const own = { producer_id: id };
   const standards = useEvidence<Standard>(orgId, 'standards').data;
   const standings = useEvidence<Standing>(orgId, 'standings', own).data;
+  const plots = useEvidence<Plot>(orgId, 'plots', own).data;
   const found = useEvidence<Inspection>(orgId, 'inspections', own).data;
   const inspections = [...(found ?? [])].sort((a, b) => b.date.localeCompare(a.date));
   const dates = inspections.map((inspection) => ({
@@ -84,6 +92,7 @@ export function AuditedProducerScreen(): ReactNode {
     label: formatDay(inspection.date),
   }));
   const chosen = inspections.find((inspection) => inspection.id === chosenId) ?? inspections[0];
+  const against = standards?.find((standard) => standard.id === chosen?.standard_id);
   return (
     <Screen
       title={producer?.name ?? t('Producer')}
@@ -107,11 +116,19 @@ export function AuditedProducerScreen(): ReactNode {
                 ]}
               />
             </Card>
+            <FindingsCard title={t('Findings')} findings={findings ?? []} />
             <CurrentStandings history={standings ?? []} standards={standards} />
             {found?.length === 0 && (
               <Notice tone="warn">{t('This producer has never been inspected.')}</Notice>
             )}
-            {chosen && dates.length > 1 && <Tabs options={dates} value={chosen.id} onChange={choose} />}
+            {chosen && <Heading>{dotted(t('Inspections'), against && titleOf(against))}</Heading>}
+            {chosen && dates.length > 1 && (
+              <Tabs
+                options={dates}
+                value={chosen.id}
+                onChange={(inspection) => router.setParams({ inspection })}
+              />
+            )}
             {chosen && (
               <AuditedInspection
                 key={chosen.id}
@@ -120,7 +137,9 @@ export function AuditedProducerScreen(): ReactNode {
                 onHistory={() => setHistoryOf({ records: 'inspections', id: chosen.id })}
               />
             )}
+            <EvidenceList orgId={orgId} records="standings" filters={own} />
             <EvidenceList orgId={orgId} records="plots" filters={own} />
+            {plots && plots.length > 0 && <MapView height={260} plots={plots} />}
             <EvidenceList orgId={orgId} records="purchases" filters={own} />
           </>
         )}

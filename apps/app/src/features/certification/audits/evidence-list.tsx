@@ -1,79 +1,73 @@
-import type { Certificate } from '@trace/domain/certification/records';
-import type { Lot, Purchase } from '@trace/domain/lots/records';
-import type { Plot } from '@trace/domain/plots/records';
 import type { Producer } from '@trace/domain/producers/records';
-import { toGrams } from '@trace/domain/quantity';
 import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
 import { useOnline } from '~/data/queries';
-import { dotted, formatDay, formatHectares, formatQuantity, formatShare } from '~/i18n/format';
+import { exportRows } from '~/features/files/exported';
+import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
-import { Card, Item, NoItems, type ItemProps } from '~/ui/card';
+import { Card, Item, NoItems } from '~/ui/card';
+import { Input } from '~/ui/input';
+import { Grid } from '~/ui/layout';
+import { Picker } from '~/ui/picker';
 import { Online } from '~/ui/states';
+import { withFilters } from '../dashboards/filters';
 import { SUBJECT_LABELS } from '../labels';
-import { useEvidenceExport } from './audit-cells';
+import { readEvidence } from './evidence';
+import { EVIDENCE_KINDS, type EvidenceKind, type Listable } from './evidence-kinds';
 import { HistoryDialog } from './history-dialog';
 
-const certified = (share: number): string => t('{{share}} certified', { share: formatShare(share) });
+interface AnyRow {
+  id: string;
+  producer_id?: string | null;
+}
 
-/** How each kind of record reads in a list. One with no page of its own opens its history. */
-const ITEMS = {
-  producers: (row: Producer) => ({
-    title: row.name,
-    detail: dotted(row.code, row.village),
-    href: `/audits/${row.org_id}/${row.id}`,
-  }),
-  lots: (row: Lot & { qty: number }) => ({
-    title: row.code,
-    detail: dotted(
-      formatDay(row.made_at),
-      formatQuantity(toGrams(row.qty), row.unit),
-      certified(row.certified_share),
-    ),
-  }),
-  purchases: (row: Purchase & { net_kg: number }) => ({
-    title: formatQuantity(toGrams(row.net_kg)),
-    detail: dotted(formatDay(row.date), certified(row.certified_share)),
-  }),
-  plots: (row: Plot) => ({ title: row.ref ?? t('Plot'), detail: formatHectares(row.area_ha) }),
-  certificates: (row: Certificate) => ({
-    title: row.number,
-    detail: dotted(row.body, t('Until {{day}}', { day: formatDay(row.valid_until) })),
-  }),
-} satisfies Record<string, (row: never) => ItemProps>;
+const subjectOf = (records: string): string => t(SUBJECT_LABELS[records] ?? '');
 
-export type Listable = keyof typeof ITEMS;
-export const LISTABLE = Object.keys(ITEMS) as Listable[];
+function useProducersOf(orgId: string, rows: readonly AnyRow[] = []): Producer[] {
+  const ids = [...new Set(rows.flatMap(({ producer_id }) => producer_id ?? []))].join();
+  const path = withFilters('/api/producers', { org_id: orgId, ids });
+  return useOnline<{ items: Producer[] }>(path, { enabled: ids !== '' }).data?.items ?? [];
+}
 
-/** A page at a time, since a large group has a million purchases. */
-export function EvidenceList({
-  orgId,
-  records,
-  filters,
-}: {
+interface Props {
   orgId: string;
   records: Listable;
   filters?: Record<string, string>;
-}): ReactNode {
-  const [[after, setAfter], [openId, setOpenId]] = [useState(''), useState<string>()];
-  const exportAll = useEvidenceExport(orgId, records, filters);
-  const search = new URLSearchParams({ ...filters, org_id: orgId, limit: '25', after }).toString();
+}
+
+/** A page at a time, since a large group has a million purchases. */
+export function EvidenceList({ orgId, records, filters }: Props): ReactNode {
+  const [{ api }, [after, setAfter], [openId, setOpenId]] = [useDevice(), useState(''), useState<string>()];
+  const kind = EVIDENCE_KINDS[records] as EvidenceKind<AnyRow>;
+  const page = useOnline<{ items: AnyRow[]; next: string | null }>(
+    withFilters(`/api/${records}`, { ...filters, org_id: orgId, limit: '25', after }),
+  );
+  const producers = useProducersOf(orgId, filters?.producer_id ? [] : page.data?.items);
+  const exportAll = exportRows(
+    subjectOf(records),
+    () => readEvidence<AnyRow>(api, orgId, records, filters),
+    (row) => ({ ...kind.cells(row), ...('producer_id' in row && { [t('Producer id')]: row.producer_id }) }),
+  );
   return (
     <>
-      <Online
-        query={useOnline<{ items: { id: string }[]; next: string | null }>(`/api/${records}?${search}`)}
-      >
+      <Online query={page}>
         {({ items, next }) => (
           <Card
             list
-            title={t(SUBJECT_LABELS[records] ?? '')}
+            title={subjectOf(records)}
             tool={items.length > 0 && exportAll}
             action={Boolean(after) && { label: t('First page'), onPress: () => setAfter('') }}
           >
             {items.map((row) => {
-              const item: ItemProps = ITEMS[records](row as never);
+              const [item, whose] = [kind.item(row), producers.find(({ id }) => id === row.producer_id)];
               return (
-                <Item key={row.id} {...item} onPress={item.href ? undefined : () => setOpenId(row.id)} />
+                <Item
+                  key={row.id}
+                  {...item}
+                  detail={dotted(whose?.name, whose?.code, item.detail)}
+                  onPress={item.href ? undefined : () => setOpenId(row.id)}
+                />
               );
             })}
             {items.length === 0 && <NoItems>{t('None found.')}</NoItems>}
@@ -84,6 +78,37 @@ export function EvidenceList({
       {openId && (
         <HistoryDialog orgId={orgId} records={records} id={openId} onClose={() => setOpenId(undefined)} />
       )}
+    </>
+  );
+}
+
+export function Records({ orgId }: { orgId: string }): ReactNode {
+  const [[records, setRecords], [code, setCode]] = [useState<Listable>('producers'), useState('')];
+  return (
+    <>
+      <Grid min={240}>
+        <Picker
+          label={t('Show')}
+          options={Object.keys(EVIDENCE_KINDS).map((value) => ({ value, label: subjectOf(value) }))}
+          value={records}
+          onChange={(value) => (setRecords((value ?? records) as Listable), setCode(''))}
+        />
+        {(records === 'producers' || records === 'lots') && (
+          <Input
+            key={records}
+            label={t('Find by code')}
+            hint={t('Type the whole code, then press Enter.')}
+            autoCapitalize="characters"
+            onSubmitEditing={(event) => setCode(event.nativeEvent.text.trim())}
+          />
+        )}
+      </Grid>
+      <EvidenceList
+        key={`${records} ${code}`}
+        orgId={orgId}
+        records={records}
+        filters={code ? { code } : {}}
+      />
     </>
   );
 }

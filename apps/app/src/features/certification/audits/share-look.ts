@@ -6,8 +6,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { msg } from '~/i18n/t';
+import { dateCell, type Cells } from '~/features/files/exported';
+import { msg, t } from '~/i18n/t';
 import type { StatusLook } from '~/ui/status';
+import { SCOPE_LABELS } from '../labels';
 
 export function shareLook(share: Share, now: string): StatusLook {
   if (share.revoked_at) return { label: msg('Revoked'), tone: 'neutral', icon: Ban };
@@ -15,6 +17,13 @@ export function shareLook(share: Share, now: string): StatusLook {
     ? { label: msg('Live'), tone: 'good', icon: Eye }
     : { label: msg('Expired'), tone: 'neutral', icon: Clock };
 }
+
+export const shareCells = (share: Share, organization: string | null, now: string): Cells => ({
+  [t('Organization')]: organization,
+  [t('What to share')]: t(SCOPE_LABELS[share.scope]),
+  [t('Last day')]: dateCell(share.expires),
+  [t('State')]: t(shareLook(share, now).label),
+});
 
 /** The Shares that the organization has granted, or been granted. */
 export function useShares(side: 'from_org_id' | 'to_org_id'): (Share & LocalColumns)[] | undefined {

@@ -3,6 +3,7 @@ import type { Reconciliation } from '@trace/domain/certification/reports';
 import { toGrams } from '@trace/domain/quantity';
 import { useState, type ReactNode } from 'react';
 import { useOnline } from '~/data/queries';
+import { exportRows, quantityCells } from '~/features/files/exported';
 import { formatQuantity } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
@@ -37,7 +38,7 @@ export function Volume({ orgId, season }: { orgId: string; season?: string }): R
     <>
       <Choice
         label={t('Claim')}
-        options={[{ value: '', label: t('Any standing') }, ...families]}
+        options={[{ value: '', label: t('Any standard') }, ...families]}
         value={standard_id ?? ''}
         onChange={setStandard}
       />
@@ -52,7 +53,14 @@ export function Volume({ orgId, season }: { orgId: string; season?: string }): R
           );
           return (
             <>
-              <Card list title={t('Certified volume, in all regions')}>
+              <Card
+                list
+                title={t('Certified volume, in all regions')}
+                tool={exportRows(t('Certified volume'), LINES, ({ name, label }) => ({
+                  [t('Certified volume')]: t(label),
+                  ...quantityCells(toGrams(volume[name]), 'kg'),
+                }))}
+              >
                 {LINES.map(({ name, sign, label, detail }) => (
                   <Item
                     key={name}

@@ -21,9 +21,8 @@ import type { Option } from '~/ui/choice';
 import { Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
 import { Badge, type StatusLook } from '~/ui/status';
-import { certificateCells } from '../audits/audit-cells';
-import { familyOptions, useStandards, useToday } from '../queries';
-import { standardName } from '../standing-item';
+import { certificateCells } from '../cells';
+import { familyOptions, standardName, useStandards, useToday } from '../queries';
 import { EndedCertificates } from './ended-certificates';
 
 function lookOf({ valid_from, valid_until }: Certificate, today: string): StatusLook {

@@ -4,8 +4,7 @@ import { useLocal } from '~/data/queries';
 import { formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Notice } from '~/ui/status';
-import { useStandards, useToday } from '../queries';
-import { standardName } from '../standing-item';
+import { standardName, useStandards, useToday } from '../queries';
 
 /** Stays until the next certificate is recorded, or the ended one is archived. */
 export function EndedCertificates(): ReactNode {

@@ -12,30 +12,31 @@ export function withFilters(path: string, filters: Record<string, string | null 
   return search ? `${path}?${search}` : path;
 }
 
-export function DashboardFilters({
-  choices,
-  params,
-  children,
-}: {
-  choices: Choices;
+interface Props {
+  /** Without `regions`, the figures cannot be split by region. */
+  choices: Pick<Choices, 'seasons'> & Partial<Choices>;
   params: ListParams;
   children?: ReactNode;
-}): ReactNode {
+}
+
+export function DashboardFilters({ choices: { seasons, regions }, params, children }: Props): ReactNode {
   return (
     <Row wrap>
       {children}
       <FilterChip
         name="season"
         label={t('Season')}
-        options={choices.seasons.map(({ key, name }) => ({ value: key, label: name }))}
+        options={seasons.map(({ key, name }) => ({ value: key, label: name }))}
         params={params}
       />
-      <FilterChip
-        name="region"
-        label={t('Region')}
-        options={choices.regions.map((region) => ({ value: region, label: region }))}
-        params={params}
-      />
+      {regions && (
+        <FilterChip
+          name="region"
+          label={t('Region')}
+          options={regions.map((region) => ({ value: region, label: region }))}
+          params={params}
+        />
+      )}
     </Row>
   );
 }

@@ -24,6 +24,7 @@ import type { ColorName } from '~/ui/theme';
 import { EndedCertificates } from '../certificates/ended-certificates';
 import { DashboardFilters, withFilters } from './filters';
 import { useOwnFigures } from './last-figures';
+import { NextStep } from './next-step';
 import { ProducerMap } from './producer-map';
 
 const STATUS_COLORS: Record<Status, ColorName> = {
@@ -140,6 +141,7 @@ export function ImsScreen(): ReactNode {
       subtitle={t('Internal management system')}
       actions={[{ label: t('Certificates'), icon: Award, href: '/compliance/certificates' }]}
     >
+      <NextStep />
       <EndedCertificates />
       {query.isError && params.isFiltered && (
         <Row>

@@ -1,6 +1,5 @@
 import { loweredAClaim, resolveException } from '@trace/domain/certification/resolve-exception';
 import type { Exception, ExceptionKind } from '@trace/domain/certification/records';
-import Check from 'lucide-react-native/icons/check';
 import Package from 'lucide-react-native/icons/package';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
@@ -12,28 +11,23 @@ import { ChoiceField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatDay } from '~/i18n/format';
-import { msg, plural, t } from '~/i18n/t';
+import { plural, t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { optionsOf } from '~/ui/choice';
 import { Dialog } from '~/ui/dialog';
 import { Row } from '~/ui/layout';
 import { useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
-import { Badge, type StatusLook } from '~/ui/status';
+import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { router } from 'expo-router';
-import { OPEN } from '../labels';
+import { EXCEPTION_LOOKS } from '../labels';
 import { EXCEPTION_WORDS } from './kinds';
-
-const LOOKS: Record<Exception['state'], StatusLook> = {
-  open: OPEN,
-  resolved: { label: msg('Resolved'), tone: 'good', icon: Check },
-};
 
 type Listed = Exception & { producer: string | null; lot: string | null };
 
 const titleOf = ({ kind }: Listed): string => t(EXCEPTION_WORDS[kind].title);
-const badge = ({ state }: Listed): ReactNode => <Badge {...LOOKS[state]} />;
+const badge = ({ state }: Listed): ReactNode => <Badge {...EXCEPTION_LOOKS[state]} />;
 
 function ExceptionDialog({ exception, onClose }: { exception: Listed; onClose: () => void }): ReactNode {
   const { can } = useWorkplace();
@@ -106,7 +100,7 @@ export function ExceptionsScreen(): ReactNode {
         count={(total) => plural(total, '{{count}} exception', '{{count}} exceptions')}
         params={params}
         filters={[
-          { name: 'state', label: t('State'), options: optionsOf(LOOKS) },
+          { name: 'state', label: t('State'), options: optionsOf(EXCEPTION_LOOKS) },
           {
             name: 'kind',
             label: t('Kind'),

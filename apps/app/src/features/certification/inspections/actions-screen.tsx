@@ -39,7 +39,7 @@ export function ActionsScreen(): ReactNode {
           ? plural(total, '{{count}} action', '{{count}} actions')
           : t('{{count}} not done yet', { count: total })
       }
-      params={{ ...params, isFiltered: true }}
+      params={params}
       search={t('Search by name or code')}
       filters={[
         { name: 'state', label: t('State'), options: optionsOf(ACTION_LOOKS) },
@@ -63,7 +63,12 @@ export function ActionsScreen(): ReactNode {
         detail: dotted(formatDay(row.due), row.text),
         trailing: badge(row),
       })}
-      empty={{ icon: Wrench, title: t('Nothing to put right') }}
+      empty={{
+        icon: Wrench,
+        title: t('Nothing to put right'),
+        text: t('A manager asks for these when reviewing an inspection.'),
+        action: { label: t('Show those that are done'), onPress: () => params.set({ state: 'done' }) },
+      }}
       href={({ inspection_id }) => `/inspections/${inspection_id}`}
     />
   );

@@ -18,6 +18,7 @@ import { Card, NoItems } from '~/ui/card';
 import { Column, Row } from '~/ui/layout';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
+import { Entry } from '../entry';
 import { ACTION_LOOKS } from '../labels';
 import { useToday } from '../queries';
 import { EvidencePhotos } from './evidence-photos';
@@ -45,6 +46,7 @@ function AddDialog({ inspection, checklist, onClose }: Props & { onClose: () => 
         name="requirement_id"
         label={t('Requirement')}
         optional
+        hint={checklist.find(({ id }) => id === form.state.watch('requirement_id'))?.text}
         options={checklist.map(({ id, code, text }) => ({ value: id, label: code, detail: text }))}
       />
       <TextField form={form} name="text" label={t('What must be done')} multiline autoFocus />
@@ -84,7 +86,7 @@ export function ActionRow({
 }): ReactNode {
   const { text, state, due, closed_on, evidence } = action;
   return (
-    <Column gap={6} style={{ paddingHorizontal: 16, paddingVertical: 12 }}>
+    <Entry>
       <Text>{text}</Text>
       <Row wrap>
         <Column>
@@ -99,7 +101,7 @@ export function ActionRow({
       </Row>
       {evidence ? <Text color="muted">{t('Evidence: {{evidence}}', { evidence })}</Text> : null}
       <EvidencePhotos keys={action.photo_keys} />
-    </Column>
+    </Entry>
   );
 }
 
@@ -131,9 +133,7 @@ export function InspectionActions({ inspection, checklist }: Props): ReactNode {
             )}
           </ActionRow>
         ))}
-        {actions?.length === 0 && inspection.failed_ids.length > 0 && (
-          <NoItems>{t('None has been asked for yet.')}</NoItems>
-        )}
+        {actions?.length === 0 && <NoItems>{t('None has been asked for yet.')}</NoItems>}
       </Card>
       {open === 'new' && <AddDialog inspection={inspection} checklist={checklist} onClose={close} />}
       {typeof open === 'object' && <CloseDialog action={open} onClose={close} />}

@@ -8,6 +8,7 @@ import { Card, Facts, NoItems } from '~/ui/card';
 import { Column, Row } from '~/ui/layout';
 import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
+import { Entry } from '../entry';
 import { ANSWER_LOOKS, CRITICAL, formatScore, INSPECTION_LOOKS } from '../labels';
 import { EvidencePhotos } from './evidence-photos';
 
@@ -62,7 +63,7 @@ export function InspectionSummary({
 
 function AnswerRow({ requirement, answer }: { requirement: Requirement; answer: Answer }): ReactNode {
   return (
-    <Column gap={6} style={{ paddingHorizontal: 16, paddingVertical: 12 }}>
+    <Entry>
       <Row>
         <Text variant="strong">{requirement.code}</Text>
         <Column fill>
@@ -75,7 +76,7 @@ function AnswerRow({ requirement, answer }: { requirement: Requirement; answer: 
         <Text color="muted">{t('Comment: {{comment}}', { comment: answer.comment })}</Text>
       ) : null}
       <EvidencePhotos keys={answer.photo_keys} />
-    </Column>
+    </Entry>
   );
 }
 

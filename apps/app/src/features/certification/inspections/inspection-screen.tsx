@@ -9,9 +9,11 @@ import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { useKeys } from '~/platform/keys';
 import { Found, PaneContext, Screen } from '~/ui/screen';
+import { useLayout } from '~/ui/theme';
 import { titleOf, useChecklist } from '../queries';
 import { InspectionActions } from './corrective-actions';
 import { InspectionAnswers, InspectionSummary } from './inspection-report';
+import { useNeighbours } from './queue';
 import { Review } from './review';
 
 type Named = Inspection & {
@@ -21,22 +23,6 @@ type Named = Inspection & {
   edition: string;
   inspector: string | null;
 };
-
-/** The neighbours of an inspection among those that wait, in the list's own order. */
-function useNeighbours(id: string): { before?: string; after?: string } {
-  const queue =
-    useLocal(['review queue', id], (db) =>
-      db
-        .selectFrom('inspections')
-        .select('id')
-        .where((where) => where.or([where('state', '=', 'submitted'), where('id', '=', id)]))
-        .orderBy('date', 'desc')
-        .orderBy('id')
-        .execute(),
-    ) ?? [];
-  const place = queue.findIndex((row) => row.id === id);
-  return { before: queue[place - 1]?.id, after: queue[place + 1]?.id };
-}
 
 function InspectionPage({ inspection }: { inspection: Named }): ReactNode {
   const [{ can }, isPane, checklist = []] = [
@@ -49,21 +35,29 @@ function InspectionPage({ inspection }: { inspection: Named }): ReactNode {
     if (id) router.setParams(isPane ? { open: id } : { id });
   }
   useKeys({ j: () => show(after), k: () => show(before) });
+  // With a keyboard, the choice and any refusal must be in sight. With a thumb, they come after the reading.
+  const { isWide } = useLayout();
+  const review = inspection.state === 'submitted' && can(approveInspection) && (
+    <Review inspection={inspection} producer={inspection.producer} onDone={() => show(after ?? before)} />
+  );
   return (
     <Screen
       title={inspection.producer}
       subtitle={dotted(inspection.code, titleOf(inspection))}
       back="/inspections"
       actions={[
-        !isPane && { label: t('Open producer'), icon: User, href: `/producers/${inspection.producer_id}` },
+        !(isPane && review) && {
+          label: t('Open producer'),
+          icon: User,
+          href: `/producers/${inspection.producer_id}`,
+        },
       ]}
     >
       <InspectionSummary inspection={inspection} checklist={checklist} inspector={inspection.inspector} />
+      {isWide && review}
       <InspectionAnswers inspection={inspection} checklist={checklist} />
       <InspectionActions inspection={inspection} checklist={checklist} />
-      {inspection.state === 'submitted' && can(approveInspection) && (
-        <Review inspection={inspection} producer={inspection.producer} onDone={() => show(after ?? before)} />
-      )}
+      {!isWide && review}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { matches } from '@trace/device/search';
 import { submitInspection } from '@trace/domain/certification/inspections';
 import type { Inspection } from '@trace/domain/certification/records';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -11,36 +10,33 @@ import { dateCell, inPercent } from '~/features/files/exported';
 import { usePlaces } from '~/features/producers/queries';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
+import { useKeys } from '~/platform/keys';
 import { optionsOf } from '~/ui/choice';
-import { sortColumn, useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
 import { CRITICAL, formatScore, INSPECTION_LOOKS } from '../labels';
-import { selectInspections, type InspectionRow } from './inspection-rows';
+import type { InspectionRow } from './inspection-rows';
 import { InspectionDetail } from './inspection-screen';
-
-const SORTS = {
-  date: 'date',
-  producer: 'producers.search',
-  score: 'score',
-  state: 'inspections.state',
-} as const;
+import { selectListed, useInspectionParams } from './queue';
 
 const stateBadge = ({ state }: InspectionRow): ReactNode => <Badge {...INSPECTION_LOOKS[state]} />;
 const criticalBadge = ({ critical_failures }: InspectionRow): ReactNode =>
   critical_failures > 0 && <Badge {...CRITICAL} />;
 
 export function InspectionsScreen(): ReactNode {
-  const [{ can }, params] = [useWorkplace(), useListParams('-date')];
-  const { q, state, region } = params.values;
+  const [{ can }, params] = [useWorkplace(), useInspectionParams()];
+  const { q, state, region, open } = params.values;
   const listing = useListing(['inspections', params.key], (db) =>
-    selectInspections(db)
-      .where(matches(q, 'producers.search'))
-      .$if(Boolean(state), (select) => select.where('inspections.state', '=', state as Inspection['state']))
-      .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
-      .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction)
-      .orderBy('inspections.id'),
+    selectListed(db, params).$if(Boolean(state), (select) =>
+      select.where('inspections.state', '=', state as Inspection['state']),
+    ),
   );
+  const isWholeQueue = state === 'submitted' && !q && !region;
+  useKeys({
+    j: open
+      ? undefined
+      : () => params.set({ open: listing.rows?.find((row) => row.state === 'submitted')?.id }),
+  });
   return (
     <ListScreen
       title={t('Inspections')}
@@ -56,7 +52,7 @@ export function InspectionsScreen(): ReactNode {
         { label: t('Due'), icon: CalendarClock, href: '/inspections/due' },
         { label: t('Corrective actions'), icon: Wrench, href: '/inspections/actions' },
       ]}
-      params={params}
+      params={{ ...params, isFiltered: params.isFiltered && !isWholeQueue }}
       search={t('Search by name or code')}
       filters={[
         { name: 'state', label: t('State'), options: optionsOf(INSPECTION_LOOKS) },
@@ -93,11 +89,19 @@ export function InspectionsScreen(): ReactNode {
         ),
         trailing: stateBadge(row),
       })}
-      empty={{
-        icon: ClipboardCheck,
-        title: t('No inspections yet'),
-        text: t("Visit a producer with a standard's checklist. It works without a signal."),
-      }}
+      empty={
+        isWholeQueue
+          ? {
+              icon: ClipboardCheck,
+              title: t('Nothing waits for review'),
+              action: { label: t('Show all inspections'), onPress: () => params.set({ state: null }) },
+            }
+          : {
+              icon: ClipboardCheck,
+              title: t('No inspections yet'),
+              text: t("Visit a producer with a standard's checklist. It works without a signal."),
+            }
+      }
       href={({ id }) => `/inspections/${id}`}
       detail={(id) => <InspectionDetail id={id} />}
     />

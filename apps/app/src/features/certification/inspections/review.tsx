@@ -36,7 +36,7 @@ export function Review({
   const form = useCommandForm({
     command: approveInspection,
     // One key approves, so a status must never be chosen already.
-    draft: false,
+    draft: { name: `review ${inspection.producer_id} ${inspection.id}`, withhold: () => ['status'] },
     defaults: named,
     onSaved: () => (toast(t("{{name}}'s inspection is approved.", { name: producer })), onDone()),
   });
@@ -58,7 +58,17 @@ export function Review({
   });
   return (
     <Card title={t('Review')}>
-      <ChoiceField form={form} name="status" label={t("Producer's status")} options={options} />
+      <ChoiceField
+        form={form}
+        name="status"
+        label={t("Producer's status")}
+        options={options}
+        hint={
+          inspection.critical_failures > 0
+            ? t('After a critical failure, it can only be in conversion or suspended.')
+            : undefined
+        }
+      />
       <TextField form={form} name="note" label={t('Note')} optional />
       <FormFailure form={form} />
       <Row wrap>
@@ -81,7 +91,7 @@ export function Review({
           label={t('Reason')}
           save={t('Reject')}
           onClose={() => setRejecting(false)}
-          onSaved={onDone}
+          onSaved={() => (void form.draft?.forget(), onDone())}
         />
       )}
     </Card>

@@ -1,10 +1,11 @@
 import type { Standard } from '@trace/domain/certification/records';
+import { applyStandard } from '@trace/domain/certification/standards';
 import { router, useLocalSearchParams } from 'expo-router';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
-import { usualChoice } from '~/data/workplace';
+import { useWorkplace } from '~/data/workplace';
 import { ProducerPicker } from '~/features/producers/producer-picker';
 import { useProducer } from '~/features/producers/queries';
 import { t } from '~/i18n/t';
@@ -12,7 +13,7 @@ import { Card, Item } from '~/ui/card';
 import { Picker } from '~/ui/picker';
 import { Screen } from '~/ui/screen';
 import { Empty, Loading } from '~/ui/states';
-import { titleOf, useChecklist, useStandards } from '../queries';
+import { familyOptions, titleOf, useChecklist, useStandards } from '../queries';
 import { draftName, Runner } from './runner';
 
 function Unfinished({ standards }: { standards: readonly Standard[] }): ReactNode {
@@ -64,9 +65,12 @@ function Start({
   standards: readonly Standard[];
   producerId?: string;
 }): ReactNode {
+  const { can } = useWorkplace();
   const offered = standards.filter(({ applied, state }) => applied && state === 'published');
   const [producer, setProducer] = useState(producerId ?? null);
-  const [standard, setStandard] = useState(usualChoice(offered, undefined) ?? null);
+  const [standard, setStandard] = useState(
+    familyOptions(offered).length === 1 ? (offered[0]?.id ?? null) : null,
+  );
   return (
     <Screen
       kind="form"
@@ -86,6 +90,7 @@ function Start({
           icon={BookCheck}
           title={t('No standard to inspect against')}
           text={t('Ask an admin to apply or publish one under Standards.')}
+          action={can(applyStandard) && { label: t('Choose a standard'), href: '/standards' }}
         />
       ) : (
         <>

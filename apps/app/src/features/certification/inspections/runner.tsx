@@ -14,14 +14,14 @@ import { dotted } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { watchPosition } from '~/platform/gps';
 import { Button } from '~/ui/button';
-import { Card, Facts } from '~/ui/card';
+import { Card, Facts, Item } from '~/ui/card';
 import { Column, Row } from '~/ui/layout';
 import { confirm, toast } from '~/ui/overlays';
 import { OptionsDialog } from '~/ui/picker';
 import { goBack, Screen } from '~/ui/screen';
 import { Badge, Meter, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
-import { ANSWER_LOOKS, formatScore } from '../labels';
+import { ANSWER_LOOKS, CRITICAL, formatScore } from '../labels';
 import { titleOf, useToday } from '../queries';
 import { Question, type Reply } from './question';
 
@@ -96,6 +96,7 @@ export function Runner({ producer, standard, checklist }: Props): ReactNode {
   const answers = answersOf(checklist, visit);
   const requirement = checklist[visit.place];
   const firstOpen = checklist.findIndex((other) => !visit.replies[other.id]?.value);
+  const failed = checklist.filter((other) => visit.replies[other.id]?.value === 'no');
   const { score, critical_failures } = tally(checklist, answers);
 
   // From the form, not from this render: a photo arrives well after its tap.
@@ -201,6 +202,19 @@ export function Runner({ producer, standard, checklist }: Props): ReactNode {
               )}
             </Notice>
           )}
+        </Card>
+      )}
+      {!requirement && failed.length > 0 && (
+        <Card list title={t('Not met')}>
+          {failed.map((other) => (
+            <Item
+              key={other.id}
+              title={other.code}
+              detail={other.text}
+              trailing={other.critical && <Badge {...CRITICAL} />}
+              onPress={() => goTo(checklist.indexOf(other))}
+            />
+          ))}
         </Card>
       )}
       <FormFailure form={form} />

@@ -22,14 +22,18 @@ function StandardFields({ form }: { form: Form }): ReactNode {
       <NumberField
         form={form}
         name="compliant_months"
-        label={t('Compliant lasts')}
+        label={t('Compliant status lasts')}
         suffix={t('months')}
         whole
-        hint={t('More than 12 suits a standard that inspects by sample.')}
+        hint={t('From an approved inspection. More than 12 suits a standard that inspects by sample.')}
       />
     </>
   );
 }
+
+/** 1.0 gives 2.0, and 2026 gives 2027. */
+const versionAfter = (edition: string): string =>
+  edition.replace(/\d+(\.\d+)?/, (number, minor) => `${parseInt(number, 10) + 1}${minor ? '.0' : ''}`);
 
 /** A new standard or, given `previous`, its next version, which starts with the same requirements. */
 export function NewStandardDialog({
@@ -46,11 +50,13 @@ export function NewStandardDialog({
       ? {
           id,
           name: previous.name,
+          version: versionAfter(previous.edition),
           compliant_months: previous.compliant_months,
           previous_id: previous.id,
           start_from: 'previous',
         }
-      : { id, version: '1.0', compliant_months: 12, custody: 'segregated' },
+      : { id, version: '1.0', compliant_months: 12, custody: 'segregated', start_from: 'nothing' },
+    toData: (values) => (values.start_from === 'nothing' ? { ...values, start_from: null } : values),
     onSaved: () => (onClose(), router.push(`/standards/${id}`)),
   });
   return (
@@ -79,8 +85,10 @@ export function NewStandardDialog({
             form={form}
             name="start_from"
             label={t('Start from')}
-            optional
-            options={[{ value: 'example', label: t('The example: environment and fair work') }]}
+            options={[
+              { value: 'nothing', label: t('An empty checklist') },
+              { value: 'example', label: t('The example: environment and fair work') },
+            ]}
           />
         </>
       )}
@@ -141,7 +149,13 @@ export function RequirementDialog({
         multiline
         hint={t('Word it so that "yes" means that it is met.')}
       />
-      <NumberField form={form} name="level" label={t('Level')} whole />
+      <NumberField
+        form={form}
+        name="level"
+        label={t('Level')}
+        whole
+        hint={t('Your own tiers, such as 1 for basic and 2 for advanced. It does not change the score.')}
+      />
       <CheckField
         form={form}
         name="critical"

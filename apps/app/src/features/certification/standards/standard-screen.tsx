@@ -18,7 +18,7 @@ import { Card, Facts, NoItems } from '~/ui/card';
 import { Column, Row } from '~/ui/layout';
 import { confirm, tryAction } from '~/ui/overlays';
 import { Found, Screen } from '~/ui/screen';
-import { Badge } from '~/ui/status';
+import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { CRITICAL, CUSTODY_LABELS, STANDARD_LOOKS } from '../labels';
 import { titleOf, useChecklist, useStandards } from '../queries';
@@ -47,7 +47,9 @@ function RequirementRow({
   );
 }
 
-function StandardPage({ standard, previous }: { standard: Standard; previous?: Standard }): ReactNode {
+function StandardPage({ standard, others }: { standard: Standard; others: readonly Standard[] }): ReactNode {
+  const previous = others.find(({ id, applied }) => id === standard.previous_id && applied);
+  const next = others.find(({ previous_id, state }) => previous_id === standard.id && state === 'draft');
   const [device, { can, org }, checklist = []] = [useDevice(), useWorkplace(), useChecklist(standard.id)];
   const [open, setOpen] = useState<'version' | 'details' | 'requirement' | Requirement>();
   const close = (): void => setOpen(undefined);
@@ -101,12 +103,17 @@ function StandardPage({ standard, previous }: { standard: Standard; previous?: S
           },
       ]}
     >
+      {next && (
+        <Notice action={{ label: t('Open the draft'), href: `/standards/${next.id}` }}>
+          {t('Version {{version}} is being drafted.', { version: next.edition })}
+        </Notice>
+      )}
       <Card>
         <Facts
           facts={[
             [t('State'), <Badge key="state" {...STANDARD_LOOKS[standard.state]} />],
             [t('Custody'), t(CUSTODY_LABELS[standard.custody])],
-            [t('Compliant lasts'), t('{{count}} months', { count: standard.compliant_months })],
+            [t('Compliant status lasts'), t('{{count}} months', { count: standard.compliant_months })],
             [t('Requirements'), checklist.length],
             [t('Critical'), checklist.filter(({ critical }) => critical).length],
           ]}
@@ -175,13 +182,7 @@ export function StandardScreen(): ReactNode {
   const [{ id }, standards] = [useLocalSearchParams<{ id: string }>(), useStandards()];
   return (
     <Found record={standards && (standards.find((standard) => standard.id === id) ?? null)} back="/standards">
-      {(standard) => (
-        <StandardPage
-          key={id}
-          standard={standard}
-          previous={standards?.find((other) => other.id === standard.previous_id && other.applied)}
-        />
-      )}
+      {(standard) => <StandardPage key={id} standard={standard} others={standards ?? []} />}
     </Found>
   );
 }

@@ -1,6 +1,5 @@
 import type { CatalogueEntry } from '@trace/domain/certification/reports';
 import { applyStandard, createStandard } from '@trace/domain/certification/standards';
-import BookCheck from 'lucide-react-native/icons/book-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useDevice, useSyncNow } from '~/data/device';
@@ -13,19 +12,19 @@ import { Card, Item, NoItems } from '~/ui/card';
 import { tryAction } from '~/ui/overlays';
 import { Screen } from '~/ui/screen';
 import { Online } from '~/ui/states';
-import { Badge } from '~/ui/status';
-import { CUSTODY_LABELS, STANDARD_LOOKS } from '../labels';
-import { titleOf, useStandards } from '../queries';
+import { CUSTODY_LABELS } from '../labels';
+import { titleOf } from '../queries';
+import { HeldStandards, useHeldStandards } from './held-standards';
 import { NewStandardDialog } from './standard-dialogs';
 
-function Catalogue({ held }: { held: Set<string> }): ReactNode {
-  const [device, syncNow] = [useDevice(), useSyncNow()];
+function Catalogue(): ReactNode {
+  const [device, syncNow, held] = [useDevice(), useSyncNow(), useHeldStandards()];
   const apply = (standard_id: string): Promise<boolean> =>
     tryAction(() => device.run(applyStandard, { standard_id }).then(syncNow));
   return (
     <Online query={useOnline<{ items: CatalogueEntry[] }>('/api/catalogue')}>
       {({ items }) => {
-        const offered = items.filter(({ id }) => !held.has(id));
+        const offered = items.filter((entry) => held?.every(({ id }) => id !== entry.id));
         return (
           <Card list title={t('Catalogue')}>
             {offered.map((entry) => (
@@ -51,9 +50,7 @@ function Catalogue({ held }: { held: Set<string> }): ReactNode {
 }
 
 export function StandardsScreen(): ReactNode {
-  const { can, org } = useWorkplace();
-  const [isAdding, setAdding] = useState(false);
-  const held = useStandards()?.filter(({ applied, owner_org_id }) => applied || owner_org_id === org.id);
+  const [{ can, org }, [isAdding, setAdding]] = [useWorkplace(), useState(false)];
   return (
     <Screen
       title={t('Standards')}
@@ -61,25 +58,8 @@ export function StandardsScreen(): ReactNode {
         can(createStandard) && { label: t('New standard'), icon: Plus, onPress: () => setAdding(true) }
       }
     >
-      <Card list title={t('Your standards')}>
-        {held?.map((standard) => (
-          <Item
-            key={standard.id}
-            icon={BookCheck}
-            title={titleOf(standard)}
-            detail={dotted(
-              standard.owner_org_id === org.id ? t('Written by you') : t('From the catalogue'),
-              t(CUSTODY_LABELS[standard.custody]),
-            )}
-            trailing={<Badge {...STANDARD_LOOKS[standard.state]} />}
-            href={`/standards/${standard.id}`}
-          />
-        ))}
-        {held?.length === 0 && (
-          <NoItems>{t('No standards yet. An admin can apply one from the catalogue, or write one.')}</NoItems>
-        )}
-      </Card>
-      {held && can(applyStandard) && <Catalogue held={new Set(held.map(({ id }) => id))} />}
+      <HeldStandards />
+      {can(applyStandard) && org.type !== 'standard_body' && <Catalogue />}
       {isAdding && <NewStandardDialog onClose={() => setAdding(false)} />}
     </Screen>
   );

@@ -1,0 +1,142 @@
+import type {
+  Certificate,
+  CorrectiveAction,
+  Exception,
+  Inspection,
+  Standing,
+} from '@trace/domain/certification/records';
+import type { Lot, Purchase } from '@trace/domain/lots/records';
+import type { Plot } from '@trace/domain/plots/records';
+import type { Producer } from '@trace/domain/producers/records';
+import { toGrams } from '@trace/domain/quantity';
+import { dateCell, inPercent, percentCell, quantityCells, type Cells } from '~/features/files/exported';
+import { PlotShape } from '~/features/plots/plot-shape';
+import { STATUS_LOOKS } from '~/features/producers/labels';
+import { dotted, formatDay, formatHectares, formatQuantity, formatShare } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import type { ItemProps } from '~/ui/card';
+import { Badge } from '~/ui/status';
+import { certificateCells, inspectionCells, standingCells } from '../cells';
+import { EXCEPTION_WORDS } from '../exceptions/kinds';
+import { ACTION_LOOKS, EXCEPTION_LOOKS, formatScore, INSPECTION_LOOKS } from '../labels';
+
+export interface EvidenceKind<Row> {
+  /** A row with no page of its own opens its history. */
+  item: (row: Row) => ItemProps;
+  cells: (row: Row) => Cells;
+}
+
+const kind = <Row,>(described: EvidenceKind<Row>): EvidenceKind<never> => described;
+
+const certified = (share: number): string => t('{{share}} certified', { share: formatShare(share) });
+
+/** How an auditor reads each kind of record. Exports have ids, by which one list joins another. */
+export const EVIDENCE_KINDS = {
+  producers: kind<Producer>({
+    item: (row) => ({
+      title: row.name,
+      detail: dotted(row.code, row.village),
+      trailing: <Badge {...STATUS_LOOKS[row.status]} />,
+      href: `/audits/${row.org_id}/${row.id}`,
+    }),
+    cells: (row) => ({
+      [t('Producer id')]: row.id,
+      [t('Code')]: row.code,
+      [t('Name')]: row.name,
+      [t('Village')]: row.village,
+      [t('Region')]: row.region,
+      [t('Status')]: t(STATUS_LOOKS[row.status].label),
+    }),
+  }),
+  inspections: kind<Inspection>({
+    item: (row) => ({
+      title: formatDay(row.date),
+      detail: dotted(formatScore(row.score), row.critical_failures > 0 && t('Critical failure')),
+      trailing: <Badge {...INSPECTION_LOOKS[row.state]} />,
+      href: `/audits/${row.org_id}/${row.producer_id}?inspection=${row.id}`,
+    }),
+    cells: inspectionCells,
+  }),
+  corrective_actions: kind<CorrectiveAction>({
+    item: (row) => ({
+      title: row.text,
+      detail: t('Due {{day}}', { day: formatDay(row.due) }),
+      trailing: <Badge {...ACTION_LOOKS[row.state]} />,
+      href: `/audits/${row.org_id}/${row.producer_id}?inspection=${row.inspection_id}`,
+    }),
+    cells: (row) => ({
+      [t('Action')]: row.text,
+      [t('Due')]: dateCell(row.due),
+      [t('State')]: t(ACTION_LOOKS[row.state].label),
+      [t('Evidence')]: row.evidence,
+    }),
+  }),
+  standings: kind<Standing>({
+    item: (row) => ({
+      title: formatDay(row.decided_on),
+      detail: dotted(row.reason, row.withheld && t('A major finding withholds the claim')),
+      trailing: <Badge {...STATUS_LOOKS[row.status]} />,
+    }),
+    cells: standingCells,
+  }),
+  plots: kind<Plot>({
+    item: (row) => ({
+      title: row.ref ?? t('Plot'),
+      detail: formatHectares(row.area_ha),
+      leading: <PlotShape geometry={row.geometry} />,
+    }),
+    cells: (row) => ({ [t('Plot id')]: row.ref, [t('Area (ha)')]: row.area_ha }),
+  }),
+  purchases: kind<Purchase & { net_kg: number }>({
+    item: (row) => ({
+      title: formatQuantity(toGrams(row.net_kg)),
+      detail: dotted(formatDay(row.date), certified(row.certified_share)),
+    }),
+    cells: (row) => ({
+      [t('Date')]: dateCell(row.date),
+      [t('Net kg')]: row.net_kg,
+      [inPercent(t('Certified'))]: percentCell(row.certified_share),
+      [t('Lot id')]: row.lot_id,
+    }),
+  }),
+  lots: kind<Lot & { qty: number }>({
+    item: (row) => ({
+      title: row.code,
+      detail: dotted(
+        formatDay(row.made_at),
+        formatQuantity(toGrams(row.qty), row.unit),
+        certified(row.certified_share),
+      ),
+    }),
+    cells: (row) => ({
+      [t('Lot id')]: row.id,
+      [t('Code')]: row.code,
+      [t('Date')]: dateCell(row.made_at),
+      ...quantityCells(toGrams(row.qty), row.unit),
+      [inPercent(t('Certified'))]: percentCell(row.certified_share),
+    }),
+  }),
+  exceptions: kind<Exception>({
+    item: (row) => ({
+      title: t(EXCEPTION_WORDS[row.kind].title),
+      detail: dotted(formatDay(row.created_at), row.resolution),
+      trailing: <Badge {...EXCEPTION_LOOKS[row.state]} />,
+    }),
+    cells: (row) => ({
+      [t('What happened')]: t(EXCEPTION_WORDS[row.kind].title),
+      [t('Opened')]: dateCell(row.created_at),
+      [t('State')]: t(EXCEPTION_LOOKS[row.state].label),
+      [t('Resolution')]: row.resolution,
+      [t('Lot id')]: row.lot_id,
+    }),
+  }),
+  certificates: kind<Certificate>({
+    item: (row) => ({
+      title: row.number,
+      detail: dotted(row.body, t('Until {{day}}', { day: formatDay(row.valid_until) })),
+    }),
+    cells: certificateCells,
+  }),
+};
+
+export type Listable = keyof typeof EVIDENCE_KINDS;

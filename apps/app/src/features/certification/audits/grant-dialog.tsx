@@ -1,0 +1,58 @@
+import { monthsAfter } from '@trace/domain/calendar';
+import { grantShare } from '@trace/domain/certification/shares';
+import type { Organization } from '@trace/domain/organizations/records';
+import type { ReactNode } from 'react';
+import { useNewId } from '~/data/ids';
+import { useOnline } from '~/data/queries';
+import { DayField } from '~/forms/day-field';
+import { PickerField, useField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useCommandForm } from '~/forms/use-command-form';
+import { t } from '~/i18n/t';
+import { Choice, optionsOf } from '~/ui/choice';
+import { Online } from '~/ui/states';
+import { SCOPE_LABELS } from '../labels';
+import { useToday } from '../queries';
+
+export function GrantDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const form = useCommandForm({
+    command: grantShare,
+    defaults: { id: useNewId(), scope: 'audit', expires: monthsAfter(useToday(), 3) },
+    onSaved: onClose,
+  });
+  const [scope] = useField<string>(form, 'scope');
+  const isAudit = scope.value === 'audit';
+  const bodies = useOnline<{ items: Pick<Organization, 'id' | 'name' | 'code' | 'type'>[] }>(
+    '/api/oversight-bodies',
+  );
+  return (
+    <FormDialog form={form} title={t('Grant a Share')} save={t('Grant')} onClose={onClose}>
+      <Choice
+        {...scope}
+        // Each scope goes to its own kind of body.
+        onChange={(chosen) => (scope.onChange(chosen), form.state.setValue('to_org_id', null))}
+        label={t('What to share')}
+        options={optionsOf(SCOPE_LABELS)}
+        hint={
+          isAudit
+            ? t('Producers, plots, inspections, photos and lots, without prices. Nothing can be changed.')
+            : t('Rates by requirement and region. No producer can be made out.')
+        }
+      />
+      <Online query={bodies}>
+        {({ items }) => (
+          <PickerField
+            form={form}
+            name="to_org_id"
+            label={t('With')}
+            hint={t('A body that is missing here needs an organization on this server. Ask whoever runs it.')}
+            options={items
+              .filter(({ type }) => (type === 'auditor') === isAudit)
+              .map(({ id, name, code }) => ({ value: id, label: name, detail: code }))}
+          />
+        )}
+      </Online>
+      <DayField form={form} name="expires" label={t('Last day')} />
+    </FormDialog>
+  );
+}
