@@ -37,18 +37,21 @@ async function readLots(
   lotId: string,
   step: RawBuilder<unknown>,
 ): Promise<Map<string, TracedLot>> {
-  const { rows } = await sql<TracedLot>`
+  // As one text: a container has tens of thousands of lots behind it, and rows come over one value at a time.
+  const { rows } = await sql<{ packed: string }>`
     with recursive reached (id) as (select ${lotId} union ${step})
-    select lots.id, lots.code, made_by, state, qty_g, unit, sources, supplier, producer_id,
-      facilities.name as facility, producers.name as producer_name, producers.region, producers.country,
-      case when made_by = 'intake' then (select group_concat(distinct country) from supplier_plots
-        where lot_id = lots.id and deleted_at is null) end as declared_countries,
-      case when made_by = 'intake' then (select id from supplier_certificates
-        where lot_id = lots.id and deleted_at is null) end as supplier_certificate_id
+    select json_group_array(json_object(
+      'id', lots.id, 'code', lots.code, 'made_by', made_by, 'state', state, 'qty_g', qty_g, 'unit', unit,
+      'sources', json(sources), 'supplier', supplier, 'producer_id', producer_id, 'facility', facilities.name,
+      'producer_name', producers.name, 'region', producers.region, 'country', producers.country,
+      'declared_countries', case when made_by = 'intake' then (select group_concat(distinct country) from supplier_plots
+        where lot_id = lots.id and deleted_at is null) end,
+      'supplier_certificate_id', case when made_by = 'intake' then (select id from supplier_certificates
+        where lot_id = lots.id and deleted_at is null) end)) as packed
     from reached cross join lots on lots.id = reached.id
     left join facilities on facilities.id = lots.facility_id
     left join producers on producers.id = lots.producer_id`.execute(db);
-  return new Map(rows.map((lot) => [lot.id, lot]));
+  return new Map((JSON.parse(rows[0]?.packed ?? '[]') as TracedLot[]).map((lot) => [lot.id, lot]));
 }
 
 function graphOf(lots: Map<string, TracedLot>): Map<string, TraceNode<string>> {

@@ -1,3 +1,4 @@
+import RBush, { type BBox } from 'rbush';
 import { centreOf, partsOf, type Bounds, type PlotGeometry, type Position } from '../plots/geometry.ts';
 import { overlapHa } from '../plots/overlap.ts';
 import { meet, metresPerDegree } from './footprint.ts';
@@ -51,15 +52,20 @@ function clashOf(one: CheckedPlot, other: CheckedPlot): Pick<ShapeFlaw, 'kind' |
 /** Each pair is named once, and a plot that was entered many times once for each copy. */
 export function findShapeFlaws(plots: readonly CheckedPlot[]): ShapeFlaw[] {
   const flaws = plots.filter(hasSpike).map(({ id }): ShapeFlaw => ({ kind: 'spike', plot_id: id }));
-  let open: CheckedPlot[] = [];
+  const seen = new RBush<BBox & { plot: CheckedPlot }>();
   for (const plot of [...plots].sort((a, b) => a.west - b.west)) {
-    open = open.filter(({ east }) => east + SAME_POINT_DEGREES >= plot.west);
-    const isCopy = open.some((other) => {
+    const box = {
+      minX: plot.west - SAME_POINT_DEGREES,
+      minY: plot.south - SAME_POINT_DEGREES,
+      maxX: plot.east,
+      maxY: plot.north,
+    };
+    const isCopy = seen.search(box).some(({ plot: other }) => {
       const clash = clashOf(plot, other);
       if (clash) flaws.push({ ...clash, plot_id: plot.id, other_plot_id: other.id });
       return clash?.kind === 'duplicate';
     });
-    if (!isCopy) open.push(plot);
+    if (!isCopy) seen.insert({ ...box, plot });
   }
   return flaws;
 }
