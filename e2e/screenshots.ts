@@ -2,6 +2,7 @@
 import { join } from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import type { Client } from './support/client.ts';
+import { button, field, pick } from './browser/fixtures.ts';
 import { startDemo } from './support/demo.ts';
 import { comeToRest, openSignedIn } from './support/screens.ts';
 import config from '../playwright.config.ts';
@@ -35,7 +36,11 @@ async function weighHarvest(page: Page): Promise<void> {
     .getByRole('button', { name: /Certified/ })
     .first()
     .click();
-  await page.getByRole('textbox', { name: 'Gross weight' }).fill('64.5');
+  await field(page, 'Gross weight').fill('64.5');
+  await pick(page, 'Commodity', 'Cocoa beans');
+  await pick(page, 'Bought at', '(?!Close)\\w');
+  await button(page, 'Save purchase').focus();
+  await field(page, 'Gross weight').evaluate((input) => input.scrollIntoView({ block: 'end' }));
 }
 
 const PICTURES: Record<string, Picture> = {
@@ -66,7 +71,7 @@ const PICTURES: Record<string, Picture> = {
   'setter-rates': { role: 'standard_setter', path: '/rates' },
   project: {
     role: 'project_manager',
-    path: best('/projects', 'projects', (row) => Number(row.state === 'active')),
+    path: best('/projects', 'projects', (row) => Number(String(row.name).startsWith('Shade'))),
   },
   'project-resources': { role: 'project_manager', path: '/projects/resources' },
   'consumer-page': {

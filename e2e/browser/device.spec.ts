@@ -63,7 +63,7 @@ test('a conflict is shown side by side, and a refusal can be corrected', async (
 
   await coop.api.apply('producer.update', { id, base_version: 1, village: 'Bayota' });
   await coop.blend([[lot, 20]], 20);
-  await link(page, 'Sync').click();
+  await link(page, /waiting to sync/).click();
   await page.context().setOffline(false);
   await expect(page.getByRole('group', { name: 'Your version' })).toContainText('Oupoyo');
   await expect(page.getByRole('group', { name: 'Their version' })).toContainText('Bayota');

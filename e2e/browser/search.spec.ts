@@ -23,6 +23,9 @@ test.describe('on a desktop', () => {
       await expect(page.getByRole('dialog')).toBeHidden();
       await expect(page.getByRole('heading', { level: 1 })).toHaveText(heading);
     }
+    await button(page, 'Find anything').press('Enter');
+    await page.getByRole('dialog').getByRole('searchbox').press('Escape');
+    await expect(button(page, 'Find anything')).toBeFocused();
   });
 });
 

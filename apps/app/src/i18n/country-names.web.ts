@@ -1,7 +1,6 @@
-const names = {
-  fr: new Intl.DisplayNames('fr', { type: 'region' }),
-  es: new Intl.DisplayNames('es', { type: 'region' }),
-};
+import type { Language } from '@trace/domain/locales/languages';
 
-export const foreignCountryName = (code: string, language: keyof typeof names): string | undefined =>
-  names[language].of(code);
+const names: Partial<Record<Language, Intl.DisplayNames>> = {};
+
+export const countryNameIn = (language: Language, code: string): string | undefined =>
+  (names[language] ??= new Intl.DisplayNames(language, { type: 'region' })).of(code);

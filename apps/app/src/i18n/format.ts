@@ -1,9 +1,8 @@
 import { readDecimal } from '@trace/domain/decimal';
 import { decimalsOf } from '@trace/domain/money';
 import { toKg, type Unit } from '@trace/domain/quantity';
-import { countries, type TCountryCode } from 'countries-list';
 import { parseISO } from 'date-fns/parseISO';
-import { foreignCountryName } from './country-names';
+import { countryNameIn } from './country-names';
 import { reader } from './language';
 
 // A table formats thousands of cells, and building a formatter costs far more than using one.
@@ -75,11 +74,9 @@ export const formatMoment = (instant: string): string =>
 export const formatMonth = (month: string): string =>
   dateFormat({ month: 'short', year: 'numeric' }).format(parseISO(month));
 
-export function countryName(code: string): string {
-  const [english, { language }] = [countries[code as TCountryCode]?.name, reader()];
-  if (!english || language === 'en') return english ?? code;
-  return foreignCountryName(code, language) ?? english;
-}
+/** A refused change may hold anything as its country, and `Intl` throws at what is no code. */
+export const countryName = (code: string): string =>
+  (/^[A-Z]{2}$/.test(code) && countryNameIn(reader().language, code)) || code;
 
 /** Joins the parts that are there into one line of detail. */
 export const dotted = (...parts: (string | null | undefined | false)[]): string =>

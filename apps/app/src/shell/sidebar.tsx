@@ -15,13 +15,15 @@ import { Touchable } from '~/ui/touchable';
 import { isWithin, useDestinations } from './destinations';
 
 export function Sidebar(): ReactNode {
-  const [styles, pathname, destinations, { org, user }, { controlHeight }] = [
+  const [styles, pathname, offered, { org, user }, { hasPanes }] = [
     useStyles(),
     usePathname(),
     useDestinations(),
     useWorkplace(),
     useLayout(),
   ];
+  // The summary at the foot leads to Sync.
+  const destinations = offered.filter(({ href }) => href !== '/sync');
   const groups = [...new Set(destinations.map(({ group }) => group))];
   return (
     <View role="navigation" style={styles.sidebar}>
@@ -58,7 +60,7 @@ export function Sidebar(): ReactNode {
                     aria-current={isCurrent ? 'page' : undefined}
                     highlight="forestRaised"
                     onPress={() => switchSection(destination.href)}
-                    style={[styles.link, { minHeight: controlHeight - 4 }, isCurrent && styles.current]}
+                    style={[styles.link, { minHeight: hasPanes ? 30 : 44 }, isCurrent && styles.current]}
                   >
                     <Icon glyph={destination.icon} size={18} color={isCurrent ? 'gold' : 'onForestMuted'} />
                     <Text variant={isCurrent ? 'strong' : 'body'} color="onForest" style={styles.label}>
@@ -79,11 +81,11 @@ export function Sidebar(): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   sidebar: { width: 244, backgroundColor: colors.forest },
-  brand: { padding: 16, paddingTop: 24 },
+  brand: { padding: 16, paddingBottom: 12 },
   search: { paddingHorizontal: 12, paddingBottom: 4 },
   orgName: { lineHeight: 19 },
   links: { paddingHorizontal: 12, paddingVertical: 4, gap: 1 },
-  group: { paddingHorizontal: 10, paddingTop: 14, paddingBottom: 4 },
+  group: { paddingHorizontal: 10, paddingTop: 10, paddingBottom: 2 },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '~/i18n/t';
+import { useFocusReturn } from '~/platform/focus';
 import { Button, IconButton, offered, type Action, type Actions } from './button';
 import { Column, Row } from './layout';
 import { Heading } from './text';
@@ -21,6 +22,7 @@ interface Props {
 /** A sheet on a phone, and a box of readable width on a desktop. It is open while it is rendered. */
 export function Dialog({ title, onClose, primary, actions, tall, children }: Props): ReactNode {
   const [styles, { isWide }, insets] = [useStyles(), useLayout(), useSafeAreaInsets()];
+  useFocusReturn();
   const buttons = [
     ...offered(actions).map((action) => <Button key={action.label} {...action} />),
     ...(primary ? [<Button key="primary" kind="primary" {...primary} />] : []),

@@ -44,7 +44,7 @@ export function Scanner(props: Props): ReactNode {
       </Notice>
     );
   return (
-    <View aria-label={t('Camera')} style={styles.finder}>
+    <View role="img" aria-label={t('Camera')} style={styles.finder}>
       <Suspense>
         <QrCamera onCode={read} onUnavailable={() => setUnavailable(true)} />
       </Suspense>

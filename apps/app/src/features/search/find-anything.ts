@@ -136,6 +136,8 @@ const FINDERS: readonly Finder[] = [
   },
 ];
 
+export const hasAnythingToFind = ({ reads }: Workplace): boolean => FINDERS.some(({ isFor }) => isFor(reads));
+
 /** The records on this device that a name, a code, a receipt number, a label or a card stands for. */
 export async function findAnything(db: LocalDb, { reads }: Workplace, typed: string): Promise<Found[]> {
   const text = typed.trim();

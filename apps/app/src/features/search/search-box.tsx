@@ -19,7 +19,7 @@ import { tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
 import { makeStyles, radius, useLayout } from '~/ui/theme';
 import { Touchable } from '~/ui/touchable';
-import { findAnything, type Found } from './find-anything';
+import { findAnything, hasAnythingToFind, type Found } from './find-anything';
 
 function SearchDialog({ onClose }: { onClose: () => void }): ReactNode {
   const [styles, { db }, workplace, destinations] = [
@@ -80,9 +80,11 @@ function SearchDialog({ onClose }: { onClose: () => void }): ReactNode {
 
 /** Looks like a field on the dark band, and opens the search. */
 export function SearchBox(): ReactNode {
-  const [styles, { controlHeight, isWide }] = [useStyles(), useLayout()];
+  const [styles, { controlHeight, isWide }, workplace] = [useStyles(), useLayout(), useWorkplace()];
   const [isOpen, setOpen] = useState(false);
   useKeys({ '/': () => setOpen(true) });
+  // An auditor's and a standard setter's records are other organizations', and are not on the device.
+  if (!hasAnythingToFind(workplace)) return null;
   return (
     <>
       <Touchable
