@@ -85,6 +85,11 @@ for (const [name, look] of [
       for (const route of routes) {
         await comeToRest(page, await addressOf(demo, route), 150);
         (await faultsOn(page)).forEach(note);
+        for (const name of await page.getByRole('tab', { selected: false }).allTextContents()) {
+          await page.getByRole('tab', { name, exact: true }).first().press('Enter');
+          await comeToRest(page, undefined, 150);
+          (await faultsOn(page)).forEach(note);
+        }
       }
     }
     await using stranger = await browser.newContext(look);

@@ -23,8 +23,8 @@ export function Card({ title, action, tool, list, children }: CardProps): ReactN
   return (
     <View style={styles.card}>
       {title ? (
-        <Row justify="space-between" style={styles.header}>
-          <Heading style={styles.grow}>{title}</Heading>
+        <Row wrap gap={0} style={styles.header}>
+          <Heading style={styles.title}>{title}</Heading>
           {action && <Button kind="quiet" {...action} />}
           {tool && <IconButton {...tool} label={`${tool.label}: ${title}`} color="primary" />}
         </Row>
@@ -169,6 +169,8 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
   },
   header: { minHeight: 52, paddingLeft: 16, paddingRight: 6 },
+  // Where a long action leaves it less than this, the action goes under it.
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingVertical: 12, paddingRight: 8 },
   body: { padding: 16 },
   underHeader: { paddingTop: 2 },
   divided: { borderTopWidth: 1, borderColor: colors.line },

@@ -18,8 +18,8 @@ export interface Bar {
 export function Bars({ bars }: { bars: readonly Bar[] }): ReactNode {
   return bars.map(({ key, label, detail, share, figure, color }) => (
     <Column key={key} role="group" aria-label={label} gap={6}>
-      <Row gap={16} align="flex-end">
-        <Column fill>
+      <Row wrap align="flex-end">
+        <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120 }}>
           <Text>{label}</Text>
           {detail ? <Text variant="small">{detail}</Text> : null}
         </Column>

@@ -94,9 +94,11 @@ export function PlanGrid({ rows, months, shown, side, onOpen }: Props): ReactNod
               line.kind === measure.kind &&
               line.unit === measure.unit && (
                 <View key={line.key} role="row" style={styles.row}>
-                  <Touchable onPress={() => onOpen(line)} style={styles.name}>
-                    <Text color="primary">{line.name}</Text>
-                  </Touchable>
+                  <View role="rowheader">
+                    <Touchable onPress={() => onOpen(line)} style={styles.name}>
+                      <Text color="primary">{line.name}</Text>
+                    </Touchable>
+                  </View>
                   {shown.map((month, column) => (
                     <View key={month} role="cell" style={styles.cell}>
                       <Cell
