@@ -32,7 +32,27 @@ async function furnish({ perform }: World, admin: Phone) {
   }
   for (const noun of FURNITURE) await perform(admin, `${noun}.create`);
   for (let count = 0; count < 3; count++) await perform(admin, 'purchase.record', { receipt_no: null });
-  await perform(admin, 'inspection.submit');
+
+  // Something for each of the rarer commands to work on.
+  const [{ id: producer_id }] = (await admin.rows('producers')).filter(({ code }) => code === 'P1');
+  const { commodity_id } = await perform(admin, 'estimate.set', { producer_id, kg: 20 });
+  await perform(admin, 'purchase.record', {
+    producer_id,
+    commodity_id,
+    plot_id: null,
+    gross_kg: 50,
+    net_kg: 50,
+    date: null,
+    receipt_no: null,
+  });
+  for (const type of [
+    'inspection.submit',
+    'corrective_action.add',
+    'statement.create',
+    'user.create',
+    'facility.create',
+  ])
+    await perform(admin, type);
 }
 
 /** Sets up the three organizations once, through their own devices, so that a seed spends its time on trouble. */
@@ -73,7 +93,10 @@ export async function prepareOpening(server: Server): Promise<Opening> {
     scope: 'audit',
     expires: '2199-01-01',
   });
-  for (const phone of [...admins, ...phones]) await sync(phone);
+  for (const admin of admins) await sync(admin);
+  await world.perform(admins[2], 'finding.record', { severity: 'minor' });
+  await sync(admins[2]);
+  for (const phone of phones) await sync(phone);
   assert.deepEqual(
     world.network.replies.filter(({ code }) => code),
     [],

@@ -180,7 +180,7 @@ export const LOT_ACTIONS: Actions = {
     }),
   ],
   'shipment.refuse': [
-    1,
+    4,
     async ({ idOf, reason }) => ({
       id: await idOf('shipments', ({ direction, state }) => direction === 'in' && state === 'sent'),
       reason,

@@ -75,7 +75,7 @@ export const plain = (
   [`${noun}.create`]: [2, async (user) => ({ id: user.id(), ...(await fields(user)) })],
   [`${noun}.update`]: [2, async (user) => ({ ...(await user.edit(table)), ...(await changed(user)) })],
   [`${noun}.archive`]: [
-    1,
+    2,
     async (user) => ({ id: await user.idOf(table, fits && ((row) => fits(row, user))) }),
   ],
 });
