@@ -51,6 +51,7 @@ async function furnish({ perform }: World, admin: Phone) {
     'statement.create',
     'user.create',
     'facility.create',
+    'commodity.create',
   ])
     await perform(admin, type);
 }
