@@ -212,6 +212,9 @@ test('only a live audit Share opens evidence and photos, and each reading is log
     'inspection.submit',
   ]);
   expect(JSON.stringify(await auditor.get(`/api/purchases?org_id=${api.orgId}`))).not.toContain('price');
+  const named = async (ids: string[]) =>
+    (await auditor.get(`/api/producers?org_id=${api.orgId}&ids=${ids.join()}`)).items;
+  expect([await named([producer, newId()]), await named([newId()])]).toMatchObject([[{ id: producer }], []]);
   expect((await body.request('GET', `/api/users?org_id=${api.orgId}`)).status).toBe(404);
   expect((await body.send('producer.update', { id: producer, base_version: 9, name: 'X' })).code).toBe(
     'not_found',

@@ -162,6 +162,16 @@ test('a raster is not added if it is damaged in the middle, or holds no loss yea
   expect(await TASKS.listDatasets(server.services)).toEqual([]);
 });
 
+test('protected areas in metres are added once their coordinate system is named', async () => {
+  const path = join(folder, 'reserve.wkt');
+  writeFileSync(path, 'POLYGON((170000 660000, 171000 660000, 171000 661000, 170000 660000))');
+  const file = { kind: 'protected', name: 'Reserve', path } as const;
+  await expect(TASKS.addDataset(server.services, file)).rejects.toThrow('--crs');
+  const added = await TASKS.addDataset(server.services, { ...file, crs: 'EPSG:32630' });
+  expect(added).toMatchObject([{ name: 'Reserve' }]);
+  await TASKS.removeDataset(server.services, added[0].id);
+});
+
 describe('with forest data', () => {
   beforeAll(async () => {
     await TASKS.addDataset(server.services, {
@@ -389,6 +399,7 @@ describe('with forest data', () => {
       { kind: 'duplicate' },
       { kind: 'spike' },
       { kind: 'outside_country' },
+      { kind: 'not_screened' },
       { kind: 'loss' },
       { kind: 'no_plot', kg: 30 },
     ]);

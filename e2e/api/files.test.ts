@@ -112,6 +112,16 @@ test('a purchase entered after a recall of its harvest is held, and a later harv
   expect(await Promise.all(lots.map(async (id) => (await coop.lot(id)).hold_ids))).toEqual([[recall.id], []]);
 });
 
+test('past purchases are paid if the importer says so, and their lots bear their day', async () => {
+  const coop = await server.cooperative();
+  const producer = await coop.api.get(`/api/producers/${await coop.addProducer('Aya')}`);
+  const [facility] = await coop.api.list('facilities');
+  const query = `paid=true&currency=XOF&commodity_id=${coop.cocoa}&facility_id=${facility.id}`;
+  await send(coop.api, `purchases?${query}`, `Code,Date,Net kg,Price\n${producer.code},2025-03-25,60,1800`);
+  expect(await coop.api.list('purchases')).toMatchObject([{ paid: true }]);
+  expect(await coop.api.list('lots')).toMatchObject([{ made_at: expect.stringMatching(/^2025-03-25/) }]);
+});
+
 test('a checklist fills a draft in order', async () => {
   const { api } = await server.cooperative();
   const id = await api.create('standard', { name: 'Own rules', version: '1' });

@@ -29,12 +29,20 @@ test("a supplier's plots are screened, overruled and exported", async ({ server,
     id: `N-${index}`,
     geometry,
   }));
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose the plot file').click(),
-  ]);
-  const buffer = Buffer.from(JSON.stringify({ type: 'FeatureCollection', features }));
-  await chooser.setFiles({ name: 'plots.geojson', mimeType: 'application/geo+json', buffer });
+  async function choose(label: string, name: string, text: string) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
+    await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+  }
+  const inMetres = 'POLYGON((170000 660000, 170100 660000, 170100 660100, 170000 660000))';
+  await choose('Choose the plot file', 'metres.wkt', inMetres);
+  await field(page, 'Coordinate system').pressSequentially('EPSG:32630');
+  await expect(page.getByText('metres.wkt · 1 plot')).toBeVisible();
+  await choose(
+    'Choose another file',
+    'plots.geojson',
+    JSON.stringify({ type: 'FeatureCollection', features }),
+  );
+  await expect(page.getByText('plots.geojson · 2 plots')).toBeVisible();
   await pick(page, 'Country of the plots', 'Ghana');
   await button(page, 'Take in').click();
 

@@ -56,6 +56,32 @@ test('a member list is imported, exported under a filter, and comes back unchang
   expect(String(await download(page, /^Everything in one archive/))).toContain('records/producers.jsonl');
 });
 
+test("purchases are imported once it is said whether they are paid, and export from the producer's page", async ({
+  page,
+  signIn,
+  coop,
+}) => {
+  const producer = await coop.api.get(`/api/producers/${await coop.addProducer('Aya')}`);
+  await signIn(['ims_manager', 'admin']);
+  await page.goto('/import/purchases');
+  const [{ data: empty }] = await readXlsxFile(
+    new Blob([await download(page, 'Download an empty sheet to fill in')]),
+  );
+  expect(empty).toEqual([expect.arrayContaining(['Producer code', 'Net kg'])]);
+  await choose(
+    page,
+    'achats.csv',
+    Buffer.from(`Code;Date;Poids net;Prix;Magasin\n${producer.code};25/03/2025;62,5;1800;Warehouse X`),
+  );
+  await expect(button(page, 'Import 1 row')).toBeDisabled();
+  await page.getByRole('radio', { name: 'All paid' }).click();
+  await button(page, 'Import 1 row').click();
+  await expect(page.getByText('1 imported, 0 refused')).toBeVisible();
+  await page.goto(`/producers/${producer.id}`);
+  await button(page, 'Export: Purchases').click();
+  expect(String(await download(page, 'CSV'))).toMatch(/2025-03-25.*62\.5.*yes/i);
+});
+
 test('lists export figures as numbers and days as dates, with custom fields', async ({
   page,
   signIn,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { useDevice } from '~/data/device';
 import { allOf, type Listing } from '~/data/queries';
-import { exportRows, type Cells } from '~/features/files/exported';
+import { exportRecords, exportRows, type Cells, type ExportedRecords } from '~/features/files/exported';
 import { t } from '~/i18n/t';
 import { Button, type Action } from './button';
 import { Card, Item, NoItems, type ItemProps } from './card';
@@ -13,6 +14,8 @@ interface Props<Row> {
   empty: string;
   /** Offers all its rows as a file. It needs a title, and a listing that holds or can read them all. */
   exported?: (row: Row) => Cells;
+  /** Offers whole records instead, which can be imported again. */
+  records?: ExportedRecords;
 }
 
 /** A short list within a page, which grows on request. */
@@ -23,16 +26,16 @@ export function RowsCard<Row extends { id: string }>({
   item,
   empty,
   exported,
+  records,
 }: Props<Row>): ReactNode {
+  const { db } = useDevice();
+  const exportAll = records
+    ? exportRecords(title ?? '', db, records, allOf(listing))
+    : exported && exportRows(title ?? '', allOf(listing), exported);
   const { rows, total = 0, showMore } = listing;
   const hidden = total - (rows?.length ?? total);
   return (
-    <Card
-      list
-      title={title}
-      action={action}
-      tool={total > 0 && exported && exportRows(title ?? '', allOf(listing), exported)}
-    >
+    <Card list title={title} action={action} tool={total > 0 && exportAll}>
       {rows?.map((row) => (
         <Item key={row.id} {...item(row)} />
       ))}

@@ -45,8 +45,13 @@ export function addForestCommands(
     .addArgument(new Argument('<kind>').choices(['loss', 'forest', 'protected']))
     .argument('<file>')
     .option('--name <name>', "what results call it (default: the file's name)")
-    .action((kind: DatasetKind, file: string, options: StoreOptions & { name?: string }) =>
-      onStore(options, 'addDataset', { kind, path: resolve(file), name: options.name ?? basename(file) }),
+    .option('--crs <EPSG:N>', 'the coordinate system of protected areas, if their file names none')
+    .action(
+      (
+        kind: DatasetKind,
+        file: string,
+        { name = basename(file), crs, ...options }: StoreOptions & { name?: string; crs?: string },
+      ) => onStore(options, 'addDataset', { kind, path: resolve(file), name, crs }),
     );
   command('list', 'list the datasets').action((options: StoreOptions) =>
     onStore(options, 'listDatasets', undefined),

@@ -47,10 +47,10 @@ export async function removeDataset({ db }: Services, id: string): Promise<Datas
 }
 
 /** A raster replaces those of its kind that it covers, and protected areas those of the same name. */
-export async function addDataset({ db }: Services, file: ForestFile): Promise<Dataset[]> {
+export async function addDataset({ db }: Services, file: ForestFile & { crs?: string }): Promise<Dataset[]> {
   const { readProtectedAreas } = await import('./forest-files.ts');
   const { kind, name, path } = file;
-  const areas = kind === 'protected' && Buffer.from(JSON.stringify(await readProtectedAreas(path)));
+  const areas = kind === 'protected' && Buffer.from(JSON.stringify(await readProtectedAreas(path, file.crs)));
   const extent = kind === 'protected' ? undefined : await inWorker('checkRaster', { kind, name, path });
 
   const replaced = (await listDatasets({ db })).filter((old) => {

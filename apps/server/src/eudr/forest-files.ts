@@ -75,9 +75,15 @@ export const checkedExtent = (file: ForestFile & { kind: 'loss' | 'forest' }): P
   });
 
 /** Reads any map file. Its points have no extent, and are left out. */
-export async function readProtectedAreas(path: string): Promise<ProtectedAreas['areas']> {
-  const rows = await readNamedPlots(await readFile(path), basename(path), 'name,name_eng,nom,nombre');
+export async function readProtectedAreas(path: string, crs?: string): Promise<ProtectedAreas['areas']> {
+  const rows = await readNamedPlots(await readFile(path), basename(path), 'name,name_eng,nom,nombre', {
+    crs,
+  });
   const areas = rows.flatMap(({ ref, geometry, name = ref, problems }) => {
+    if (problems.some(({ code }) => code === 'crs_needed'))
+      throw new Error(
+        `The coordinates in ${basename(path)} are not degrees. Name their system with --crs, such as EPSG:32630.`,
+      );
     if (!geometry || problems.some(({ code }) => code === 'coordinates_out_of_range'))
       throw new Error(`The shape of ${ref} in ${basename(path)} cannot be read.`);
     if (geometry.type === 'Point') return [];

@@ -44,6 +44,7 @@ export async function readPlotQuality(services: Services, orgId: string): Promis
     other_producer_name: byId.get(flaw.other_plot_id ?? '')?.producer_name,
   }));
   for (const producer of plotless) flaws.push({ kind: 'no_plot', ...producer });
+  const datasets = [...new Set((await listDatasets(services)).map(({ name }) => name))];
   const screened = { clear: 0, loss: 0, not_screened: 0 };
   for (const plot of plots) {
     const screening = screeningOf(plot.screening);
@@ -51,12 +52,13 @@ export async function readPlotQuality(services: Services, orgId: string): Promis
     screened[screening.result] += 1;
     if (kind === 'loss') flaws.push({ kind, ...about(plot.id), ha: screening.loss_ha });
     if (kind === 'protected_area') flaws.push({ kind, ...about(plot.id), ha: screening.protected_ha });
+    // With no data at all, that would be every plot.
+    if (kind === 'not_screened' && datasets.length > 0) flaws.push({ kind, ...about(plot.id) });
   }
   // In the order of an officer's round.
   const { compare } = new Intl.Collator();
   flaws.sort(
     (a, b) => compare(a.village ?? '', b.village ?? '') || compare(a.producer_name, b.producer_name),
   );
-  const datasets = [...new Set((await listDatasets(services)).map(({ name }) => name))];
   return { plots: plots.length, screened, datasets, flaws };
 }

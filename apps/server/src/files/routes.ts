@@ -16,6 +16,7 @@ const importQuery = z.strictObject({
   name: z.string().max(200).default('The file'),
   dry_run: z.stringbool().default(false).describe('Reads and checks the rows, and saves nothing.'),
   consent_held: z.stringbool().optional().describe('States that the consent of these producers is held.'),
+  paid: z.stringbool().optional().describe('Whether the purchases of a file with no such column are paid.'),
   commodity_id: input.id.optional(),
   facility_id: input.id.optional(),
   producer_id: input.id.optional(),

@@ -119,6 +119,7 @@ export const FLAW_KINDS = [
   'no_plot',
   'loss',
   'protected_area',
+  'not_screened',
 ] as const;
 export type FlawKind = (typeof FLAW_KINDS)[number];
 

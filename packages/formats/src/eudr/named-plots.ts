@@ -1,6 +1,13 @@
 import { refuse } from '@trace/domain/refusals';
 import { readPlotSheet } from '../plots/map-files.ts';
-import { guessPlotColumns, hasPlaces, PLOT_FIELDS, plotReader, type PlotRow } from '../plots/read-plots.ts';
+import {
+  guessPlotColumns,
+  hasPlaces,
+  PLOT_FIELDS,
+  plotReader,
+  type PlotRow,
+  type Reading,
+} from '../plots/read-plots.ts';
 import { RowReader } from '../sheets/row-reader.ts';
 import { guessColumns } from '../sheets/sheet.ts';
 
@@ -11,12 +18,13 @@ export async function readNamedPlots(
   bytes: Uint8Array,
   fileName: string,
   names: string,
+  reading: Reading = {},
 ): Promise<NamedPlot[]> {
   const sheet = await readPlotSheet(bytes, fileName, PLOT_FIELDS);
   const columns = guessPlotColumns(sheet);
   if (!hasPlaces(sheet, columns)) refuse('not_a_plot_file');
   const named = guessColumns(sheet.headers, [{ key: 'name', label: '', names }]);
-  const read = new RowReader(sheet, { ...columns, ...named }, {});
-  const plotOf = plotReader(sheet, read, {});
+  const read = new RowReader(sheet, { ...columns, ...named }, reading);
+  const plotOf = plotReader(sheet, read, reading);
   return sheet.rows.map((row, index) => ({ ...plotOf(row, index), name: read.text('name') }));
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Reading } from '../plots/read-plots.ts';
 import { readNamedPlots, type NamedPlot } from './named-plots.ts';
 
 /** The member `package` of the GeoJSON file that a seller on another server exported. */
@@ -39,11 +40,13 @@ function packageIn(bytes: Uint8Array): SupplierPackage | undefined {
 export async function readSupplierFile(
   bytes: Uint8Array,
   fileName: string,
+  reading?: Reading,
 ): Promise<{ rows: SupplierRow[]; papers?: SupplierPackage }> {
   const named = await readNamedPlots(
     bytes,
     fileName,
     'producer name,farmer name,nom producteur,nombre productor',
+    reading,
   );
   const rows = named.map(({ ref, geometry, area_ha, problems, country, name }) => ({
     ref,

@@ -4,7 +4,7 @@ import type { PlotGeometry } from '@trace/domain/plots/geometry';
 import type { Tables } from '@trace/domain/records/registry';
 import { refuse } from '@trace/domain/refusals';
 import { fold } from '@trace/domain/text';
-import type { PlotOptions } from '../plots/read-plots.ts';
+import type { Reading } from '../plots/read-plots.ts';
 import type { CheckedRow, RowReader } from '../sheets/row-reader.ts';
 import type { Columns, Field, Sheet, SheetRow } from '../sheets/sheet.ts';
 
@@ -62,7 +62,8 @@ export const inPages =
   };
 
 /** What the user says about a file. The ids stand in where a row names nothing. */
-export interface Choices extends Pick<PlotOptions, 'crs' | 'swap' | 'decimal' | 'dates'> {
+export interface Choices extends Reading {
+  paid?: boolean;
   consent_held?: boolean;
   commodity_id?: string;
   facility_id?: string;

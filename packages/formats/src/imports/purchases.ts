@@ -152,7 +152,7 @@ export const purchaseImporter: Importer = {
         price_per_kg: price === undefined ? undefined : String(Number(price.toPrecision(15))),
         currency,
         grade: read.text('grade'),
-        paid: read.yesNo('paid'),
+        paid: columns.paid === undefined ? choices.paid : read.yesNo('paid'),
         custom: readCustom(read, customFields),
       };
       // The CFA is two currencies, XOF and XAF.

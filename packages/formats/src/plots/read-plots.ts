@@ -105,6 +105,9 @@ export interface PlotOptions extends Spelling {
   countryOf?: (producerCode: string) => string | undefined;
 }
 
+/** The answers to what has two meanings in a file. */
+export type Reading = Pick<PlotOptions, 'crs' | 'swap' | 'decimal' | 'dates'>;
+
 function declaredHa(read: RowReader): number | undefined {
   const area = read.number('area_ha', true);
   if (area === undefined) return undefined;

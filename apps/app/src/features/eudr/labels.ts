@@ -30,6 +30,7 @@ export const FLAW_LABELS: Record<FlawKind, string> = {
   no_plot: msg('Purchases but no plot'),
   loss: msg('Forest loss after 2020'),
   protected_area: msg('In a protected area'),
+  not_screened: msg('Outside the forest data'),
 };
 
 export const ACTIVITY_LABELS = {

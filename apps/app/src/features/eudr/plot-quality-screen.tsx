@@ -3,7 +3,8 @@ import { REMAPPED, type Flaw, type PlotQuality } from '@trace/domain/eudr/report
 import { toGrams } from '@trace/domain/quantity';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
-import { type Cells } from '~/features/files/exported';
+import { useListed } from '~/data/listed';
+import type { Cells } from '~/features/files/exported';
 import { MapView } from '~/features/map/map-view';
 import type { MapPlot } from '~/features/map/scene';
 import { PlotShape } from '~/features/plots/plot-shape';
@@ -15,12 +16,11 @@ import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Online } from '~/ui/states';
 import { Notice } from '~/ui/status';
+import { ForestData } from './forest-data';
 import { useKeptWorklist } from './kept-worklist';
 import { FLAW_LABELS } from './labels';
 import { sayFoundHa } from './plot-screening';
 import { useVerdict } from './queries';
-
-const PAGE = 50;
 
 function itemOf({ kind, plot_id, geometry, ha, kg, other_producer_name: name, ...flaw }: Flaw): ItemProps {
   return {
@@ -58,9 +58,11 @@ function Worklist({
   isKept?: boolean;
 }): ReactNode {
   const [view, setView] = useState<'remap' | 'forest'>('remap');
-  const [limit, setLimit] = useState(PAGE);
   const listed = useMemo(
-    () => flaws.filter(({ kind }) => REMAPPED.includes(kind) === (view === 'remap')),
+    () =>
+      flaws
+        .filter(({ kind }) => REMAPPED.includes(kind) === (view === 'remap'))
+        .map((flaw, index) => ({ ...flaw, id: String(index) })),
     [flaws, view],
   );
   const shapes = useMemo(() => {
@@ -71,8 +73,7 @@ function Worklist({
       if (id && geometry) byId.set(id, { id, geometry, tone: view === 'remap' ? 'warn' : 'bad' });
     return [...byId.values()];
   }, [listed, view]);
-  const rowsUpTo = (most: number): { id: string; flaw: Flaw }[] =>
-    listed.slice(0, most).map((flaw, index) => ({ id: String(index), flaw }));
+  const listing = useListed(listed, 50);
   const toRemap = flaws.filter(({ kind }) => REMAPPED.includes(kind)).length;
   return (
     <>
@@ -88,9 +89,9 @@ function Worklist({
             [t('Clear'), formatNumber(screened.clear)],
             [t('Forest loss after 2020'), formatNumber(screened.loss)],
             [t('Not screened'), formatNumber(screened.not_screened)],
-            [t('Forest data'), datasets.join(', ')],
           ]}
         />
+        <ForestData datasets={datasets} />
       </Card>
       {!isKept && (
         <Tabs
@@ -107,14 +108,9 @@ function Worklist({
       )}
       <RowsCard
         title={view === 'remap' ? t('Plots to map again') : t('Forest findings')}
-        exported={({ flaw }) => flawCells(flaw)}
-        listing={{
-          rows: rowsUpTo(limit),
-          read: async (most) => rowsUpTo(most),
-          total: listed.length,
-          showMore: () => setLimit(limit * 2),
-        }}
-        item={({ flaw }) => itemOf(flaw)}
+        exported={flawCells}
+        listing={listing}
+        item={itemOf}
         empty={view === 'remap' ? t('No plot needs mapping again.') : t('Screening has found nothing.')}
       />
     </>

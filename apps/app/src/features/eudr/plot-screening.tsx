@@ -19,6 +19,7 @@ import { Row } from '~/ui/layout';
 import { Online } from '~/ui/states';
 import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
+import { ForestData } from './forest-data';
 import { SCREENING_LOOKS } from './labels';
 import { useHasEudr, useVerdict } from './queries';
 
@@ -84,9 +85,9 @@ function Finding({ id, screening }: { id: string; screening: Screening }): React
           [t('Loss in the data'), loss_ha > 0 && sayFoundHa(loss_ha)],
           [t('Protected area'), protected_ha > 0 && dotted(protected_area, sayFoundHa(protected_ha))],
           [t('Screened'), screened_on && formatDay(screened_on)],
-          [t('Forest data'), datasets.join(', ')],
         ]}
       />
+      <ForestData datasets={datasets} />
       {overruled && (
         <Notice title={dotted(t('Decided by a manager'), decision && formatDay(decision.created_at))}>
           {decision?.reason}

@@ -3,18 +3,17 @@ import { statements, type Statement } from '@trace/domain/eudr/records';
 import { statementFieldsSchema, type FiledStatement, type StatementFields } from '@trace/domain/eudr/reports';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
 import { SyncBadge } from '~/features/sync/sync-badge';
 import { ChoiceField, NumberField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
+import { useArchive } from '~/forms/use-archive';
 import { useRecordForm } from '~/forms/use-command-form';
 import { useForm } from '~/forms/use-form';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card, Item, NoItems } from '~/ui/card';
 import { optionsOf } from '~/ui/choice';
-import { tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
 import { ACTIVITY_LABELS } from './labels';
 
@@ -54,6 +53,7 @@ export function PrepareStatementDialog({ defaults, prepare, onClose }: PreparePr
         form={form}
         name="eori"
         label={t('EORI number')}
+        hint={t('The operator’s number with EU customs.')}
         optional={form.state.watch('activity') === 'DOMESTIC'}
       />
     </FormDialog>
@@ -69,7 +69,6 @@ function NumbersDialog({
   stored?: Statement;
   onClose: () => void;
 }): ReactNode {
-  const device = useDevice();
   const form = useRecordForm({
     record: statements,
     commands: statementCommands,
@@ -77,17 +76,13 @@ function NumbersDialog({
     defaults: { lot_id: lotId },
     onSaved: onClose,
   });
-  const withdraw = stored && {
-    label: t('Withdrawn'),
-    destructive: true,
-    onPress: () => tryAction(() => device.run(statementCommands.archive, { id: stored.id }).then(onClose)),
-  };
+  const archive = useArchive(statementCommands.archive, stored, stored?.reference_number ?? '', onClose);
   return (
     <FormDialog
       form={form}
       title={t('Filed statement')}
       save={t('Save')}
-      actions={[withdraw]}
+      actions={[archive]}
       onClose={onClose}
     >
       <Text color="muted">

@@ -11,7 +11,7 @@ import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card, Facts } from '~/ui/card';
 import { Text } from '~/ui/text';
-import { SupplierPlotsField } from './supplier-fields';
+import { SupplierPlotsField } from './supplier-plots-field';
 
 function DeclareDialog({ lotId, onClose }: { lotId: string; onClose: () => void }): ReactNode {
   const form = useCommandForm({

@@ -1,76 +1,15 @@
-import FileUp from 'lucide-react-native/icons/file-up';
-import { useState, type ReactNode } from 'react';
+import type { SupplierPackage } from '@trace/formats/eudr/package';
+import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { PhotoField } from '~/features/photos/photos-input';
-import { countryOptions } from '~/features/organizations/labels';
 import { DayField } from '~/forms/day-field';
 import { PickerField, TextField } from '~/forms/fields';
 import type { Form } from '~/forms/use-form';
-import { dotted } from '~/i18n/format';
-import { plural, sayError, t } from '~/i18n/t';
-import { Button } from '~/ui/button';
+import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Checkbox } from '~/ui/choice';
-import { Row } from '~/ui/layout';
-import { Picker } from '~/ui/picker';
-import { Notice } from '~/ui/status';
-import { Text } from '~/ui/text';
 import { useHasEudr } from './queries';
-import { pickSupplierFile, type SupplierFile } from './supplier-file';
-
-/** Fills the form's `plots`. */
-export function SupplierPlotsField({
-  form,
-  onRead,
-}: {
-  form: Form;
-  onRead?: (file: SupplierFile) => void;
-}): ReactNode {
-  const [{ file, country }, setChosen] = useState<{ file?: SupplierFile; country?: string | null }>({});
-  const [failure, setFailure] = useState<string>();
-  function choose(next: SupplierFile | undefined, fallback?: string | null): void {
-    setChosen({ file: next, country: fallback });
-    const plots = next?.plots.map((plot) => ({ ...plot, country: plot.country ?? fallback }));
-    form.state.setValue('plots', plots, { shouldDirty: true });
-  }
-  async function pick(): Promise<void> {
-    try {
-      const picked = await pickSupplierFile();
-      if (!picked) return;
-      setFailure(undefined);
-      choose(picked);
-      onRead?.(picked);
-    } catch (error) {
-      choose(undefined);
-      setFailure(sayError(error));
-    }
-  }
-  return (
-    <>
-      {file && (
-        <Text>{dotted(file.name, plural(file.plots.length, '{{count}} plot', '{{count}} plots'))}</Text>
-      )}
-      {failure && <Notice tone="bad">{failure}</Notice>}
-      <Row wrap>
-        <Button
-          label={file ? t('Choose another file') : t('Choose the plot file')}
-          icon={FileUp}
-          onPress={pick}
-        />
-        {file && <Button kind="quiet" label={t('Remove')} onPress={() => choose(undefined)} />}
-      </Row>
-      {file?.plots.some((plot) => !plot.country) && (
-        <Picker
-          label={t('Country of the plots')}
-          options={countryOptions()}
-          value={country}
-          error={country ? undefined : t('The file does not say. Choose one.')}
-          onChange={(code) => choose(file, code)}
-        />
-      )}
-    </>
-  );
-}
+import { SupplierPlotsField } from './supplier-plots-field';
 
 export function SupplierFields({ form }: { form: Form }): ReactNode {
   const hasEudr = useHasEudr();
@@ -85,8 +24,7 @@ export function SupplierFields({ form }: { form: Form }): ReactNode {
     ) ?? [];
   const hasCertificate = Boolean(form.state.watch('certificate'));
 
-  function prefill({ papers }: SupplierFile): void {
-    if (!papers) return;
+  function prefill(papers: SupplierPackage): void {
     if (!form.state.getValues('supplier')) form.state.setValue('supplier', papers.supplier);
     if (!form.state.getValues('qty')) form.state.setValue('qty', papers.kg);
     form.state.setValue('statements', papers.statements);
@@ -99,7 +37,7 @@ export function SupplierFields({ form }: { form: Form }): ReactNode {
   return (
     (hasEudr || standards.length > 0) && (
       <Card title={t('Declared by the supplier')}>
-        {hasEudr && <SupplierPlotsField form={form} onRead={prefill} />}
+        {hasEudr && <SupplierPlotsField form={form} onPapers={prefill} />}
         {standards.length > 0 && (
           <Checkbox
             label={t('The goods come with a certificate')}

@@ -2,7 +2,7 @@ import type { LocalDb } from '@trace/device/storage/tables';
 import type { CustomField, CustomValues } from '@trace/domain/custom-fields/records';
 import { toKg, type Unit } from '@trace/domain/quantity';
 import type { Value } from '@trace/formats/exports/grid';
-import { EXPORTS } from '@trace/formats/exports/kinds';
+import { EXPORTS, type Format } from '@trace/formats/exports/kinds';
 import { customCell, dayCell } from '@trace/formats/exports/values';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -31,7 +31,18 @@ export function exportRows<Row>(title: string, rows: AllRows<Row>, cells: (row: 
   });
 }
 
-/** Whole records, which can be imported again. */
+/** Whole records, which can be imported again. With no ids, the headers alone. */
+export async function writeRecords(
+  db: LocalDb,
+  kind: ExportedRecords,
+  format: Format,
+  ids: string[],
+): Promise<Uint8Array> {
+  const formats = await loadFormats();
+  const held = await formats.loadHeld(formats.IMPORTERS[kind].tables, rowsIn(db));
+  return formats.writeRecords(kind, format, held, ids);
+}
+
 export function exportRecords(
   title: string,
   db: LocalDb,
@@ -41,12 +52,13 @@ export function exportRecords(
   return exportAction({
     title,
     formats: EXPORTS[kind],
-    async write(format) {
-      const formats = await loadFormats();
-      const held = await formats.loadHeld(formats.IMPORTERS[kind].tables, rowsIn(db));
-      const ids = (await read()).map(({ id }) => id);
-      return formats.writeRecords(kind, format, held, ids);
-    },
+    write: async (format) =>
+      writeRecords(
+        db,
+        kind,
+        format,
+        (await read()).map(({ id }) => id),
+      ),
   });
 }
 

@@ -1,4 +1,4 @@
-import type { RefusalCode } from '@trace/domain/refusals';
+import { commodityCommands, facilityCommands } from '@trace/domain/organizations/commands';
 import type { Choices } from '@trace/formats/imports/importer';
 import type { ImportKind } from '@trace/formats/imports/kinds';
 import type { Columns } from '@trace/formats/sheets/sheet';
@@ -9,9 +9,41 @@ import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Checkbox, Choice, namedOptions } from '~/ui/choice';
 import { Input } from '~/ui/input';
+import { Grid } from '~/ui/layout';
 import { Picker } from '~/ui/picker';
+import { Notice } from '~/ui/status';
 import type { OpenFile } from './import-file';
+import { readingQuestions } from './reading-questions';
 import type { Plan } from './use-plan';
+
+/** Taking old purchases for unpaid would have their producers paid twice, so this has no default. */
+export const mustSayIfPaid = (kind: ImportKind, columns: Columns): boolean =>
+  kind === 'purchases' && columns.paid === undefined;
+
+/** What rows must name, and a new organization does not have yet. */
+export function MissingSettings({ kind }: { kind: ImportKind }): ReactNode {
+  const { can, liveCommodities, ownFacilities } = useWorkplace();
+  const missing =
+    (kind === 'plots' || kind === 'purchases') && liveCommodities.length === 0
+      ? {
+          label: t('Add first commodity'),
+          href: '/settings/commodities?edit=new',
+          command: commodityCommands.create,
+        }
+      : kind === 'purchases' &&
+        ownFacilities.length === 0 && {
+          label: t('Add first facility'),
+          href: '/settings/facilities?edit=new',
+          command: facilityCommands.create,
+        };
+  if (!missing) return null;
+  const { command, ...action } = missing;
+  return (
+    <Notice tone="warn" action={can(command) ? action : undefined}>
+      {t('Plots need a commodity, and purchases a facility too. An admin adds them in Settings.')}
+    </Notice>
+  );
+}
 
 interface Props {
   kind: ImportKind;
@@ -22,14 +54,13 @@ interface Props {
   onChange: (choices: Choices) => void;
 }
 
-/** Asks only what the file leaves open. A question stays once it has an answer. */
+/** Asks only what the file leaves open. */
 export function ImportChoices({ kind, file, columns, plan, choices, onChange }: Props): ReactNode {
   const { liveCommodities, ownFacilities } = useWorkplace();
   const set = (change: Choices): void => onChange({ ...choices, ...change });
-  const raised = new Set(plan.summary?.raised);
-  const asks = (code: RefusalCode, choice: keyof Choices): boolean => raised.has(code) || choice in choices;
   const lacks = (key: string): boolean => columns[key] === undefined;
   const standards = familyOptions(useStandards());
+  const hasUnfitCrs = file.crs !== undefined && plan.failure !== undefined;
 
   const questions = [
     kind === 'producers' && lacks('consent') && (
@@ -49,6 +80,19 @@ export function ImportChoices({ kind, file, columns, plan, choices, onChange }: 
         options={standards}
         value={choices.standard_id}
         onChange={(id) => set({ standard_id: id ?? undefined })}
+      />
+    ),
+    mustSayIfPaid(kind, columns) && (
+      <Choice
+        key="paid"
+        label={t('Have these purchases been paid?')}
+        options={[
+          { value: 'true', label: t('All paid') },
+          { value: 'false', label: t('Still owed') },
+        ]}
+        error={choices.paid === undefined ? t('Answer this to import.') : undefined}
+        value={choices.paid?.toString()}
+        onChange={(answer) => set({ paid: answer === 'true' })}
       />
     ),
     (kind === 'plots' || kind === 'purchases') && lacks('commodity') && (
@@ -80,51 +124,13 @@ export function ImportChoices({ kind, file, columns, plan, choices, onChange }: 
         onChangeText={(text) => set({ currency: text.length === 3 ? text : undefined })}
       />
     ),
-    (asks('crs_needed', 'crs') || (file.crs !== undefined && plan.failure !== undefined)) && (
-      <Input
-        key="crs"
-        label={t('Coordinate system')}
-        hint={t('Such as EPSG:32630 for UTM zone 30 north. Whoever mapped the plots knows it.')}
-        autoCapitalize="none"
-        onChangeText={(text) => set({ crs: /\d{4}|\+proj/.test(text) ? text : undefined })}
-      />
-    ),
-    asks('coordinates_swapped', 'swap') && (
-      <Choice
-        key="swap"
-        label={t('Are latitude and longitude swapped in this file?')}
-        options={[
-          { value: 'true', label: t('Yes, swap them') },
-          { value: 'false', label: t('No, they are right') },
-        ]}
-        value={choices.swap?.toString()}
-        onChange={(answer) => set({ swap: answer === 'true' })}
-      />
-    ),
-    asks('cell_number_ambiguous', 'decimal') && (
-      <Choice
-        key="decimal"
-        label={t('Decimal mark')}
-        options={[
-          { value: '.', label: t('Point: 1,234.5') },
-          { value: ',', label: t('Comma: 1.234,5') },
-        ]}
-        value={choices.decimal}
-        onChange={(decimal) => set({ decimal: decimal ?? undefined })}
-      />
-    ),
-    asks('cell_date_ambiguous', 'dates') && (
-      <Choice
-        key="dates"
-        label={t('Order of dates')}
-        options={[
-          { value: 'dmy', label: t('Day first: 31/12') },
-          { value: 'mdy', label: t('Month first: 12/31') },
-        ]}
-        value={choices.dates}
-        onChange={(dates) => set({ dates: dates ?? undefined })}
-      />
-    ),
+    ...readingQuestions(hasUnfitCrs ? ['crs_needed'] : (plan.summary?.raised ?? []), choices, set),
   ].filter(Boolean);
-  return questions.length > 0 && <Card title={t('What the file does not say')}>{questions}</Card>;
+  return (
+    questions.length > 0 && (
+      <Card title={t('What the file does not say')}>
+        <Grid min={230}>{questions}</Grid>
+      </Card>
+    )
+  );
 }

@@ -60,7 +60,12 @@ export function ImportColumns({
         <>
           <Facts facts={all.map(({ header, field }) => [header, field?.label])} />
           {unused.length > 0 && (
-            <Text variant="small">{t('Left out: {{columns}}', { columns: unused.join(', ') })}</Text>
+            <Text variant="small">
+              {t(
+                'Left out: {{columns}}. To keep a column, choose its field or add a custom field of that name.',
+                { columns: unused.join(', ') },
+              )}
+            </Text>
           )}
         </>
       )}

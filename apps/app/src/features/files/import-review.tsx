@@ -17,7 +17,7 @@ import { Screen } from '~/ui/screen';
 import { Loading } from '~/ui/states';
 import { Meter, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
-import { ImportChoices } from './import-choices';
+import { ImportChoices, MissingSettings, mustSayIfPaid } from './import-choices';
 import { ImportColumns } from './import-columns';
 import { importRows, refusedRows, type OpenFile } from './import-file';
 import { ImportRows } from './import-rows';
@@ -84,13 +84,16 @@ export function ImportReview({ kind, file, given, chooseFile }: Props): ReactNod
         summary && summary.area_ha > 0 && formatHectares(summary.area_ha),
       )}
       back={list}
-      actions={[progress === undefined && chooseFile, isOpen && refused > 0 && saveRefused]}
+      actions={[
+        progress === undefined && { ...chooseFile, label: t('Choose another file') },
+        isOpen && refused > 0 && saveRefused,
+      ]}
       primary={
         outcome
           ? { label: t('Done'), onPress: () => router.replace(list) }
           : {
               label: plural(due, 'Import {{count}} row', 'Import {{count}} rows'),
-              disabled: due === 0 || !isOpen,
+              disabled: due === 0 || !isOpen || (mustSayIfPaid(kind, columns) && choices.paid === undefined),
               busy: progress !== undefined || plan.isPlanning,
               onPress: start,
             }
@@ -126,11 +129,12 @@ export function ImportReview({ kind, file, given, chooseFile }: Props): ReactNod
           {unchanged > 0 && unchanged === file.rowCount && (
             <Notice tone="good">{t('Your records already hold everything in this file.')}</Notice>
           )}
-          <ImportColumns {...{ file, columns }} onChange={(chosen) => answer({ columns: chosen })} />
+          <MissingSettings kind={kind} />
           <ImportChoices
             {...{ kind, file, columns, choices, plan }}
             onChange={(chosen) => answer({ choices: chosen })}
           />
+          <ImportColumns {...{ file, columns }} onChange={(chosen) => answer({ columns: chosen })} />
         </>
       )}
       {!summary && !plan.failure && <Loading text={t('Checking the rows…')} />}

@@ -113,7 +113,7 @@ export function ImportRows({
           title: row.title || t('Row {{line}}', { line: row.line }),
           detail: [
             dotted(
-              t('Row {{line}}', { line: row.line }),
+              Boolean(row.title) && t('Row {{line}}', { line: row.line }),
               ...row.summary.map((value) => value?.toString()),
               row.area_ha ? formatHectares(row.area_ha) : undefined,
             ),

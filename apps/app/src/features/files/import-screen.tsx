@@ -1,14 +1,21 @@
+import { MEDIA_TYPES } from '@trace/formats/exports/kinds';
 import type { ImportKind } from '@trace/formats/imports/kinds';
 import { useLocalSearchParams } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { sayError, t } from '~/i18n/t';
 import { pickFile } from '~/platform/pick-file';
+import { saveFile } from '~/platform/save-file';
+import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
+import { tryAction } from '~/ui/overlays';
 import { Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
 import { Notice } from '~/ui/status';
+import { writeRecords } from './exported';
+import { MissingSettings } from './import-choices';
 import { openFile, type OpenFile } from './import-file';
 import { ImportReview } from './import-review';
 import { IMPORTS } from './kinds';
@@ -36,6 +43,7 @@ export function ImportScreen(): ReactNode {
   if (file) return <ImportReview key={file.id} {...{ kind, file, given, chooseFile }} />;
   return (
     <Screen kind="form" title={t(IMPORTS[kind].title)} back={IMPORTS[kind].list}>
+      <MissingSettings kind={kind} />
       {failure && (
         <Notice tone="bad" title={t('This file was not read')}>
           {failure}
@@ -49,6 +57,22 @@ export function ImportScreen(): ReactNode {
           action={chooseFile}
         />
       </Card>
+      {kind !== 'checklist' && (
+        <Button
+          kind="quiet"
+          icon={Download}
+          label={t('Download an empty sheet to fill in')}
+          onPress={() =>
+            tryAction(async () =>
+              saveFile(
+                `${t(IMPORTS[kind].title)}.xlsx`,
+                await writeRecords(device.db, kind, 'xlsx', []),
+                MEDIA_TYPES.xlsx,
+              ),
+            )
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ export function ProducerPurchases({ producerId }: { producerId: string }): React
     <RowsCard
       title={t('Purchases')}
       listing={listing}
+      records="purchases"
       item={(purchase) => ({
         ...purchaseItem(purchase),
         title: formatDay(purchase.date),

@@ -3,6 +3,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useLocal, useOnline } from '~/data/queries';
+import { exportRows, momentCell } from '~/features/files/exported';
 import { dotted, formatMoment } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
@@ -18,7 +19,19 @@ export function DevicesScreen(): ReactNode {
     'It can no longer sync until its user signs in again. What it already holds stays on it.',
   );
   return (
-    <Screen kind="form" title={t('Devices')} back="/settings">
+    <Screen
+      kind="form"
+      title={t('Devices')}
+      back="/settings"
+      actions={[
+        query.data &&
+          exportRows(t('Devices'), query.data.items, ({ user_id, prefix, last_sync_at }) => ({
+            [t('Name')]: users?.find(({ id }) => id === user_id)?.name,
+            [t('Code')]: prefix,
+            [t('Last sync')]: last_sync_at && momentCell(last_sync_at),
+          })),
+      ]}
+    >
       <Online query={query}>
         {({ items }) => (
           <Card list>

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useOnline } from '~/data/queries';
+import { dateCell, exportRows } from '~/features/files/exported';
 import { TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useForm } from '~/forms/use-form';
@@ -67,6 +68,15 @@ export function TokensScreen(): ReactNode {
       title={t('API tokens')}
       back="/settings"
       primary={{ label: t('Add token'), icon: Plus, onPress: () => setAdding(true) }}
+      actions={[
+        query.data &&
+          query.data.items.length > 0 &&
+          exportRows(t('API tokens'), query.data.items, ({ name, roles, created_at }) => ({
+            [t('Name')]: name,
+            [t('Roles')]: sayRoles(roles),
+            [t('Date')]: dateCell(created_at),
+          })),
+      ]}
     >
       {secret && (
         <Card>

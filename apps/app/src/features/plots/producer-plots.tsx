@@ -29,6 +29,7 @@ export function ProducerPlots({ producer: { id, deleted_at } }: { producer: Prod
         !deleted_at && { label: t('Map a plot'), href: `/plots/editor?producer=${id}` }
       }
       listing={listing}
+      records="plots"
       item={(plot) => ({
         title: plot.ref ?? t('Plot'),
         detail: dotted(formatHectares(plot.area_ha), commodity(plot.commodity_id)?.name),

@@ -3,7 +3,6 @@ import type { ActivityState } from '@trace/domain/projects/records';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
-import { useWorkplace } from '~/data/workplace';
 import { periodCells } from '~/features/files/exported';
 import { plural, t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
@@ -12,12 +11,12 @@ import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
 import { activityItem } from './activity-cards';
 import { ACTIVITY_LOOKS, sayDates, sayProgress } from './labels';
-import { selectActivities } from './queries';
+import { selectActivities, useAssignees } from './queries';
 
 const SORTS = { end: 'activities.end', title: 'activities.search', project: 'projects.search' } as const;
 
 export function ActivitiesScreen(): ReactNode {
-  const [{ user }, params] = [useWorkplace(), useListParams('end')];
+  const [assignees, params] = [useAssignees(), useListParams('end')];
   const { q, state, assignee } = params.values;
   const listing = useListing(['activities', params.key], (db) =>
     selectActivities(db)
@@ -35,7 +34,7 @@ export function ActivitiesScreen(): ReactNode {
       search={t('Search by activity or project')}
       filters={[
         { name: 'state', label: t('State'), options: optionsOf(ACTIVITY_LOOKS) },
-        { name: 'assignee', label: t('Assignee'), options: [{ value: user.id, label: user.name }] },
+        { name: 'assignee', label: t('Assignee'), options: assignees },
       ]}
       listing={listing}
       columns={[

@@ -2,6 +2,7 @@ import { activities } from '@trace/domain/projects/records';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { dateCell } from '~/features/files/exported';
 import { dotted, formatDay, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import type { ItemProps } from '~/ui/card';
@@ -54,6 +55,13 @@ export function ProducerActivities({ producerId }: { producerId: string }): Reac
   return (
     <RowsCard
       title={t('Trainings and inputs')}
+      exported={({ title, name, date, received, unit }) => ({
+        [t('Project')]: name,
+        [t('Activity')]: title,
+        [t('Date')]: dateCell(date),
+        [t('Quantity')]: received,
+        [t('Unit')]: unit,
+      })}
       listing={listing}
       item={({ title, name, date, received, unit, activity_id }) => ({
         title,

@@ -1,24 +1,17 @@
-import { hasAnyRole } from '@trace/domain/organizations/roles';
 import { activityCommands, projectCommands, reportActivity } from '@trace/domain/projects/commands';
-import {
-  activities,
-  PROJECT_ROLES,
-  projects,
-  type Activity,
-  type Project,
-} from '@trace/domain/projects/records';
+import { activities, projects, type Activity, type Project } from '@trace/domain/projects/records';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { DayField } from '~/forms/day-field';
 import { ChoiceField, NumberField, PickerField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm, useRecordForm } from '~/forms/use-command-form';
 import type { Form } from '~/forms/use-form';
 import { t } from '~/i18n/t';
-import { namedOptions, optionsOf } from '~/ui/choice';
+import { optionsOf } from '~/ui/choice';
 import { Grid } from '~/ui/layout';
 import { ACTIVITY_LOOKS, PROJECT_LOOKS, TALLY_LABELS } from './labels';
+import { useAssignees } from './queries';
 
 function Dates({ form }: { form: Form }): ReactNode {
   return (
@@ -65,14 +58,6 @@ export function ActivityEditor({
   stored?: Activity;
   onClose: () => void;
 }): ReactNode {
-  const staff = useLocal(['project staff'], (db) =>
-    db
-      .selectFrom('users')
-      .select(['id', 'name', 'roles'])
-      .where('deleted_at', 'is', null)
-      .orderBy('name')
-      .execute(),
-  );
   const form = useRecordForm({
     record: activities,
     commands: activityCommands,
@@ -80,7 +65,8 @@ export function ActivityEditor({
     defaults: { project_id: project?.id, start: project?.start, end: project?.end, tally: 'producers' },
     onSaved: onClose,
   });
-  const assignees = namedOptions((staff ?? []).filter(({ roles }) => hasAnyRole(roles, PROJECT_ROLES)));
+  const assignees = useAssignees();
+  const needsUnit = form.state.watch('tally') !== 'producers' || Boolean(stored?.unit);
   return (
     <FormDialog
       form={form}
@@ -93,8 +79,14 @@ export function ActivityEditor({
       <Dates form={form} />
       <ChoiceField form={form} name="tally" label={t('Measured by')} options={optionsOf(TALLY_LABELS)} />
       <Grid min={130}>
-        <NumberField form={form} name="target" label={t('Target')} optional />
-        <TextField form={form} name="unit" label={t('Unit')} optional />
+        <NumberField
+          form={form}
+          name="target"
+          label={t('Target')}
+          optional
+          suffix={needsUnit ? undefined : t('producers')}
+        />
+        {needsUnit && <TextField form={form} name="unit" label={t('Unit')} optional />}
       </Grid>
     </FormDialog>
   );

@@ -1,15 +1,30 @@
 import type { LocalDb, Tables } from '@trace/device/storage/tables';
+import { hasAnyRole } from '@trace/domain/organizations/roles';
 import type { Gender } from '@trace/domain/producers/records';
-import type { Activity, Project, Resource } from '@trace/domain/projects/records';
+import { PROJECT_ROLES, type Activity, type Project, type Resource } from '@trace/domain/projects/records';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { useLocal } from '~/data/queries';
 import { GENDER_LABELS } from '~/features/producers/labels';
 import { t } from '~/i18n/t';
+import { namedOptions, type Option } from '~/ui/choice';
 
 export const useProject = (id: string): Project | null | undefined =>
   useLocal(['project', id], (db) =>
     db.selectFrom('projects').selectAll().where('id', '=', id).executeTakeFirst(),
   );
+
+/** Those who can be given an activity. */
+export function useAssignees(): Option[] {
+  const staff = useLocal(['project staff'], (db) =>
+    db
+      .selectFrom('users')
+      .select(['id', 'name', 'roles'])
+      .where('deleted_at', 'is', null)
+      .orderBy('name')
+      .execute(),
+  );
+  return namedOptions((staff ?? []).filter(({ roles }) => hasAnyRole(roles, PROJECT_ROLES)));
+}
 
 export interface ActivityRow extends Activity {
   project: string;

@@ -2,19 +2,67 @@ import { readCard } from '@trace/domain/producers/card';
 import { recordAttendance } from '@trace/domain/projects/attendance';
 import type { Activity } from '@trace/domain/projects/records';
 import { refuse } from '@trace/domain/refusals';
+import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import { useListing } from '~/data/queries';
 import { ProducerPicker } from '~/features/producers/producer-picker';
 import { Scanner } from '~/features/scanning/scanner';
-import { readEntry } from '~/i18n/format';
+import { dotted, readEntry } from '~/i18n/format';
 import { sayError, t } from '~/i18n/t';
-import { Button } from '~/ui/button';
+import { Button, IconButton } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { Input } from '~/ui/input';
+import { Column, Grid } from '~/ui/layout';
 import { confirm } from '~/ui/overlays';
+import { RowsCard } from '~/ui/rows-card';
 import { Notice } from '~/ui/status';
 import type { Tone } from '~/ui/theme';
+
+/** The project's participants who are not recorded yet, to tick off from a paper list. */
+function Expected({ activity, onPick }: { activity: Activity; onPick: (id: string) => void }): ReactNode {
+  const listing = useListing(
+    ['expected at', activity.id],
+    (db) =>
+      db
+        .selectFrom('participants')
+        .innerJoin('producers', 'producers.id', 'producer_id')
+        .select(['producers.id', 'name', 'code', 'village'])
+        .where('project_id', '=', activity.project_id)
+        .where('participants.deleted_at', 'is', null)
+        .where('producers.deleted_at', 'is', null)
+        .where('producer_id', 'not in', (inner) =>
+          inner
+            .selectFrom('attendances')
+            .select('attendances.producer_id')
+            .where('activity_id', '=', activity.id)
+            .where('attendances.deleted_at', 'is', null),
+        )
+        .orderBy('producers.search'),
+    5,
+  );
+  if (!listing.total) return null;
+  return (
+    <RowsCard
+      title={t('Participants not recorded yet')}
+      listing={listing}
+      item={({ id, name, code, village }) => ({
+        title: name,
+        detail: dotted(code, village),
+        trailing: (
+          <IconButton
+            label={t('Record {{name}}', { name })}
+            icon={Plus}
+            color="primary"
+            onPress={() => onPick(id)}
+          />
+        ),
+      })}
+      empty=""
+    />
+  );
+}
 
 /** Takes one card after another. Each is saved as it is read. */
 export function RollCall({ activity }: { activity: Activity }): ReactNode {
@@ -53,25 +101,32 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
     void record(id).then(setLast, (error: unknown) => setLast({ tone: 'bad', text: sayError(error) }));
 
   return (
-    <Card title={handsOut ? t('Record who received inputs') : t('Record who attended')}>
-      {handsOut && (
-        <Input
-          label={t('Each receives')}
-          value={each}
-          onChangeText={setEach}
-          inputMode="decimal"
-          suffix={activity.unit ?? undefined}
-        />
-      )}
-      {isScanning && <Scanner onScan={(text) => take(readCard(text))} />}
-      {last && <Notice tone={last.tone}>{last.text}</Notice>}
-      <Button
-        kind={isScanning ? 'secondary' : 'primary'}
-        icon={ScanLine}
-        label={isScanning ? t('Stop scanning') : t('Scan cards')}
-        onPress={() => setScanning(!isScanning)}
-      />
-      <ProducerPicker label={t('Without a card')} value={null} onChange={(id) => id && take(id)} />
-    </Card>
+    <>
+      <Card title={handsOut ? t('Record who received inputs') : t('Record who attended')}>
+        {handsOut && (
+          <Input
+            label={t('Each receives')}
+            value={each}
+            onChangeText={setEach}
+            inputMode="decimal"
+            suffix={activity.unit ?? undefined}
+          />
+        )}
+        {isScanning && <Scanner onScan={(text) => take(readCard(text))} />}
+        {last && <Notice tone={last.tone}>{last.text}</Notice>}
+        <Grid min={280}>
+          <Column fill justify="flex-end" style={{ flexBasis: 'auto' }}>
+            <Button
+              kind={isScanning ? 'secondary' : 'primary'}
+              icon={ScanLine}
+              label={isScanning ? t('Stop scanning') : t('Scan cards')}
+              onPress={() => setScanning(!isScanning)}
+            />
+          </Column>
+          <ProducerPicker label={t('Without a card')} value={null} onChange={(id) => id && take(id)} />
+        </Grid>
+      </Card>
+      <Expected activity={activity} onPick={take} />
+    </>
   );
 }

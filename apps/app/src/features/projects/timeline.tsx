@@ -1,8 +1,7 @@
-import { dayIn } from '@trace/domain/calendar';
 import type { Project } from '@trace/domain/projects/records';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import { useWorkplace } from '~/data/workplace';
+import { useToday } from '~/features/certification/queries';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Column, Row } from '~/ui/layout';
@@ -18,12 +17,11 @@ const percent = (share: number): DimensionValue => `${share * 100}%`;
 
 /** Each activity as a bar over its dates, filled as far as it has come towards its target. */
 export function Timeline({ project, rows }: { project: Project; rows: readonly ActivityRow[] }): ReactNode {
-  const [styles, { org }] = [useStyles(), useWorkplace()];
+  const [styles, today] = [useStyles(), useToday()];
   const days = [project, ...rows].flatMap(({ start, end }) => [start, end]).sort();
   const [first, last] = [days[0] as string, days.at(-1) as string];
   const span = Date.parse(last) - Date.parse(first) + DAY_MS;
   const placeOf = (day: string): number => (Date.parse(day) - Date.parse(first)) / span;
-  const [today] = useState(() => dayIn(org.time_zone, new Date().toISOString()));
   const isRunning = first <= today && today <= last;
   return (
     <Column gap={4}>

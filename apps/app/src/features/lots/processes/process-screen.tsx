@@ -11,6 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { quantityCells } from '~/features/files/exported';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatMoment, formatQuantity, formatShare } from '~/i18n/format';
@@ -22,6 +23,7 @@ import { Found, Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { PROCESS_LOOKS } from '../labels';
+import { useLotCells } from '../lot-cells';
 import { lotItem, selectLots, useLot, type LotRow } from '../lot-rows';
 import { ReasonDialog } from '../reason-dialog';
 import { StockInputs, useStock } from '../stock';
@@ -95,6 +97,7 @@ function ProcessPage({ process, type }: { process: Process; type: ProcessType })
   const outputs = useListing(['process outputs', id, state], (db) =>
     selectLots(db).where(sql<boolean>`lots.id in ${listOf(process.output_lot_ids)}`),
   );
+  const lotCells = useLotCells();
   const first = useLot(draws[0]?.lot_id);
   const isOpen = state === 'open' && can(closeProcess);
   const sayDrawn = (lot: LotRow): string => formatQuantity(drawn.get(lot.id) ?? 0, lot.unit);
@@ -138,6 +141,7 @@ function ProcessPage({ process, type }: { process: Process; type: ProcessType })
         <RowsCard
           title={t('Comes out')}
           listing={outputs}
+          exported={lotCells}
           item={(lot) => ({ ...lotItem(lot), href: `/lots/${lot.id}` })}
           empty={t('No lots yet')}
         />
@@ -145,6 +149,7 @@ function ProcessPage({ process, type }: { process: Process; type: ProcessType })
       <RowsCard
         title={t('Goes in')}
         listing={inputs}
+        exported={(lot) => ({ ...lotCells(lot), ...quantityCells(drawn.get(lot.id) ?? 0, lot.unit) })}
         item={(lot) => ({
           title: lot.code,
           detail: dotted(lot.producer, lot.commodity),

@@ -6,7 +6,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
-import { dateCell, exportRows, type Cells } from '~/features/files/exported';
+import { useToday } from '~/features/certification/queries';
+import { exportRows } from '~/features/files/exported';
 import { formatMonth, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button, IconButton } from '~/ui/button';
@@ -17,9 +18,10 @@ import { Column, Row, useWidth } from '~/ui/layout';
 import { Empty, Loading } from '~/ui/states';
 import { Text } from '~/ui/text';
 import { useLayout } from '~/ui/theme';
-import { KIND_LABELS, sayAmount, sayMeasure, sayVariance } from '../labels';
+import { sayAmount, sayMeasure, sayVariance } from '../labels';
 import { readPlan } from '../queries';
 import type { Side } from './amounts';
+import { byLineAndMonth, planCells } from './cells';
 import { PlanGrid } from './grid';
 import { LineDialog } from './line-dialog';
 import { PlanMonth } from './month';
@@ -27,18 +29,6 @@ import { PlanMonth } from './month';
 const CELL_WIDTH = 92;
 /** The names and the totals take the room of this many months. */
 const FIXED_CELLS = 5;
-
-const byLineAndMonth = (a: Resource, b: Resource): number =>
-  a.kind.localeCompare(b.kind) || a.name.localeCompare(b.name) || a.month.localeCompare(b.month);
-
-const planCells = (row: Resource): Cells => ({
-  [t('Kind')]: t(KIND_LABELS[row.kind]),
-  [t('Name')]: row.name,
-  [t('Month')]: dateCell(`${row.month}-01`),
-  [t('Planned')]: row.planned,
-  [t('Actual')]: row.actual,
-  [t('Unit')]: row.kind === 'labor' ? t('days') : row.unit,
-});
 
 function Chart({ rows, months }: { rows: readonly Resource[]; months: readonly string[] }): ReactNode {
   const [chosen, setChosen] = useState<string | null>(null);
@@ -81,7 +71,7 @@ export function Plan({ project }: { project: Project }): ReactNode {
   const [side, setSide] = useState<Side>('planned');
   const [opened, setOpened] = useState<{ line?: Sum }>();
   const [turnedTo, setTurnedTo] = useState<number>();
-  const [thisMonth] = useState(() => new Date().toISOString().slice(0, 7));
+  const thisMonth = useToday().slice(0, 7);
   if (!rows) return <Loading />;
 
   const months = monthsSpanning([project.start, project.end, ...rows.map(({ month }) => month)]);

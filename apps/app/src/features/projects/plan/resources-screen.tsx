@@ -7,15 +7,19 @@ import {
   type Sum,
 } from '@trace/domain/projects/plan';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
+import { useListed } from '~/data/listed';
+import { useLocal, type Listing } from '~/data/queries';
+import { exportRows } from '~/features/files/exported';
 import { dotted, formatMonth, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
-import { Card, Item, NoItems } from '~/ui/card';
+import { Card } from '~/ui/card';
 import { Bars } from '~/ui/charts/bars';
+import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Loading } from '~/ui/states';
 import { Text } from '~/ui/text';
 import { sayAmount, sayMeasure } from '../labels';
+import { byLineAndMonth, planCells } from './cells';
 
 const sayUse = (sum: Sum): string =>
   t('{{actual}} of {{target}}', { actual: formatNumber(sum.actual), target: sayAmount(sum.planned, sum) });
@@ -23,6 +27,12 @@ const sayUse = (sum: Sum): string =>
 const excess = (amount: number, sum: Sum): ReactNode => (
   <Text variant="strong" color="bad">{`+${sayAmount(amount, sum)}`}</Text>
 );
+
+const useSums = (sums: readonly Sum[]): Listing<Sum & { id: string }> =>
+  useListed(
+    sums.map((sum) => ({ ...sum, id: sum.key })),
+    5,
+  );
 
 /** The plans of all projects that are not closed. */
 export function ResourcesScreen(): ReactNode {
@@ -37,42 +47,51 @@ export function ResourcesScreen(): ReactNode {
       .where('projects.state', '<>', 'closed')
       .execute(),
   );
+  const [spent, booked] = [useSums(overspent(rows ?? [])), useSums(overbooked(rows ?? []))];
   if (!rows) return <Loading />;
   const names = new Map(rows.map(({ project_id, project }) => [project_id, project]));
-  const [spent, booked] = [overspent(rows), overbooked(rows)];
   const planOf = ({ project_id }: Sum): string => `/projects/${project_id}?view=plan`;
   return (
-    <Screen title={t('Resources')} subtitle={t('Across all projects that are not closed')} back="/projects">
-      <Card list title={t('Overspent budgets')}>
-        {spent.length === 0 && <NoItems>{t('No budget line is overspent.')}</NoItems>}
-        {spent.map((line) => (
-          <Item
-            key={line.key}
-            title={line.name}
-            detail={dotted(names.get(line.project_id), sayUse(line))}
-            trailing={excess(varianceOf(line), line)}
-            href={planOf(line)}
-          />
-        ))}
-      </Card>
-      <Card list title={t('Overbooked staff')}>
-        {booked.length === 0 && (
-          <NoItems>{t('Nobody is planned for more days than a month has weekdays.')}</NoItems>
-        )}
-        {booked.map((sum) => (
-          <Item
-            key={sum.key}
-            title={dotted(sum.name, formatMonth(sum.month))}
-            detail={dotted(
-              ...sumsBy(sum.rows, 'project_id').map(
-                (part) => `${names.get(part.project_id)}: ${sayAmount(part.planned, part)}`,
-              ),
-            )}
-            trailing={excess(sum.planned - workingDaysIn(sum.month), sum)}
-            href={planOf(sum)}
-          />
-        ))}
-      </Card>
+    <Screen
+      title={t('Resources')}
+      subtitle={t('Across all projects that are not closed')}
+      back="/projects"
+      actions={[
+        rows.length > 0 &&
+          exportRows(
+            t('Resources'),
+            [...rows].sort((a, b) => a.project.localeCompare(b.project) || byLineAndMonth(a, b)),
+            (row) => ({ [t('Project')]: row.project, ...planCells(row) }),
+          ),
+      ]}
+    >
+      <RowsCard
+        title={t('Overspent budgets')}
+        listing={spent}
+        item={(line) => ({
+          title: line.name,
+          detail: dotted(names.get(line.project_id), sayUse(line)),
+          trailing: excess(varianceOf(line), line),
+          href: planOf(line),
+        })}
+        empty={t('No budget line is overspent.')}
+      />
+      <RowsCard
+        title={t('Overbooked staff')}
+        listing={booked}
+        item={(sum) => ({
+          title: dotted(sum.name, formatMonth(sum.month)),
+          detail: dotted(
+            ...sumsBy(sum.rows, 'project_id').map(
+              (part) => `${names.get(part.project_id)}: ${sayAmount(part.planned, part)}`,
+            ),
+            t('The month has {{count}} weekdays', { count: workingDaysIn(sum.month) }),
+          ),
+          trailing: excess(sum.planned - workingDaysIn(sum.month), sum),
+          href: planOf(sum),
+        })}
+        empty={t('Nobody is planned for more days than a month has weekdays.')}
+      />
       {sumsBy(rows).map((measure) => (
         <Card key={measure.key} title={sayMeasure(measure)}>
           <Bars

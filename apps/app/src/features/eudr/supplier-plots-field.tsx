@@ -1,0 +1,121 @@
+import { MAX_SUPPLIER_PLOTS, type SupplierPlotsInput } from '@trace/domain/eudr/declaration';
+import { Refusal, refuse, type RefusalCode } from '@trace/domain/refusals';
+import type { SupplierPackage } from '@trace/formats/eudr/package';
+import type { Reading } from '@trace/formats/plots/read-plots';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useRef, useState, type ReactNode } from 'react';
+import { loadFormats } from '~/features/files/load-formats';
+import { readingQuestions } from '~/features/files/reading-questions';
+import { countryOptions } from '~/features/organizations/labels';
+import type { Form } from '~/forms/use-form';
+import { dotted } from '~/i18n/format';
+import { plural, sayError, sayProblem, t } from '~/i18n/t';
+import { pickFile, type PickedFile } from '~/platform/pick-file';
+import { Button } from '~/ui/button';
+import { Row } from '~/ui/layout';
+import { Picker } from '~/ui/picker';
+import { Notice } from '~/ui/status';
+import { Text } from '~/ui/text';
+
+interface Outcome {
+  /** A plot whose row names no country has none yet. */
+  plots?: (Omit<SupplierPlotsInput[number], 'country'> & { country?: string })[];
+  papers?: SupplierPackage;
+  failure?: string;
+  raised: RefusalCode[];
+}
+
+/** One unfit plot refuses the file: without it, the goods would seem to come from the others alone. */
+async function readPlots(file: PickedFile, answers: Reading): Promise<Outcome> {
+  let raised: RefusalCode[] = [];
+  try {
+    const { readSupplierFile } = await loadFormats();
+    const { rows, papers } = await readSupplierFile(await file.read(), file.name, answers);
+    if (rows.length === 0) refuse('not_a_plot_file');
+    if (rows.length > MAX_SUPPLIER_PLOTS) refuse('field_too_many', { maximum: MAX_SUPPLIER_PLOTS });
+    raised = rows.flatMap(({ problems }) => problems.map(({ code }) => code));
+    const plots = rows.map(({ problems: [problem], geometry, ...plot }) =>
+      geometry && !problem
+        ? { ...plot, geometry }
+        : refuse('supplier_plot_unfit', { plot: plot.ref, problem: problem && sayProblem(problem) }),
+    );
+    return { plots, papers, raised };
+  } catch (error) {
+    const hasUnfitCrs = error instanceof Refusal && error.code.startsWith('crs_');
+    return { failure: sayError(error), raised: hasUnfitCrs ? ['crs_needed'] : raised };
+  }
+}
+
+interface Chosen extends Outcome {
+  file: PickedFile;
+  answers: Reading;
+  country?: string | null;
+}
+
+/** Fills the form's `plots`. */
+export function SupplierPlotsField({
+  form,
+  onPapers,
+}: {
+  form: Form;
+  onPapers?: (papers: SupplierPackage) => void;
+}): ReactNode {
+  const [chosen, setChosen] = useState<Chosen>();
+  const latest = useRef<Reading>(undefined);
+  function choose(next: Chosen | undefined): void {
+    setChosen(next);
+    const plots = next?.plots?.map((plot) => ({ ...plot, country: plot.country ?? next.country }));
+    form.state.setValue('plots', plots, { shouldDirty: true });
+  }
+  async function read(file: PickedFile, answers: Reading): Promise<void> {
+    latest.current = answers;
+    const outcome = await readPlots(file, answers);
+    // Each typed digit of a code starts a reading, and an earlier one may end later.
+    if (latest.current !== answers) return;
+    choose({ ...outcome, file, answers });
+    if (outcome.papers) onPapers?.(outcome.papers);
+  }
+  async function pick(): Promise<void> {
+    const file = await pickFile();
+    if (!file) return;
+    choose(undefined);
+    await read(file, {});
+  }
+  const count = chosen?.plots?.length;
+  return (
+    <>
+      {chosen && (
+        <Text>
+          {dotted(
+            chosen.file.name,
+            count !== undefined && plural(count, '{{count}} plot', '{{count}} plots'),
+          )}
+        </Text>
+      )}
+      {chosen?.failure && <Notice tone="bad">{chosen.failure}</Notice>}
+      {chosen &&
+        readingQuestions(
+          chosen.raised,
+          chosen.answers,
+          (change) => void read(chosen.file, { ...chosen.answers, ...change }),
+        )}
+      <Row wrap>
+        <Button
+          label={chosen ? t('Choose another file') : t('Choose the plot file')}
+          icon={FileUp}
+          onPress={pick}
+        />
+        {chosen && <Button kind="quiet" label={t('Remove')} onPress={() => choose(undefined)} />}
+      </Row>
+      {chosen?.plots?.some((plot) => !plot.country) && (
+        <Picker
+          label={t('Country of the plots')}
+          options={countryOptions()}
+          value={chosen.country}
+          error={chosen.country ? undefined : t('The file does not say. Choose one.')}
+          onChange={(country) => choose({ ...chosen, country })}
+        />
+      )}
+    </>
+  );
+}

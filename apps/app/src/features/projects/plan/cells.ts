@@ -1,0 +1,16 @@
+import type { Resource } from '@trace/domain/projects/records';
+import { dateCell, type Cells } from '~/features/files/exported';
+import { t } from '~/i18n/t';
+import { KIND_LABELS } from '../labels';
+
+export const byLineAndMonth = (a: Resource, b: Resource): number =>
+  a.kind.localeCompare(b.kind) || a.name.localeCompare(b.name) || a.month.localeCompare(b.month);
+
+export const planCells = (row: Resource): Cells => ({
+  [t('Kind')]: t(KIND_LABELS[row.kind]),
+  [t('Name')]: row.name,
+  [t('Month')]: dateCell(`${row.month}-01`),
+  [t('Planned')]: row.planned,
+  [t('Actual')]: row.actual,
+  [t('Unit')]: row.kind === 'labor' ? t('days') : row.unit,
+});
