@@ -61,7 +61,7 @@ export function LotPapers({ lot, report, refresh }: Props): ReactNode {
   }
   return (
     <>
-      <Card title={t('Papers for the EU’s deforestation regulation')}>
+      <Card title={t('Papers for the EU')}>
         <Grid min={220}>
           <Paper
             kind="primary"

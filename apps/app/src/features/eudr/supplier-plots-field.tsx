@@ -52,6 +52,13 @@ interface Chosen extends Outcome {
   country?: string | null;
 }
 
+const Questions = ({
+  raised,
+  answers,
+  onAnswer,
+}: Chosen & { onAnswer: (answers: Reading) => void }): ReactNode =>
+  readingQuestions(raised, answers, (change) => onAnswer({ ...answers, ...change }));
+
 /** Fills the form's `plots`. */
 export function SupplierPlotsField({
   form,
@@ -93,12 +100,7 @@ export function SupplierPlotsField({
         </Text>
       )}
       {chosen?.failure && <Notice tone="bad">{chosen.failure}</Notice>}
-      {chosen &&
-        readingQuestions(
-          chosen.raised,
-          chosen.answers,
-          (change) => void read(chosen.file, { ...chosen.answers, ...change }),
-        )}
+      {chosen && <Questions {...chosen} onAnswer={(answers) => void read(chosen.file, answers)} />}
       <Row wrap>
         <Button
           label={chosen ? t('Choose another file') : t('Choose the plot file')}

@@ -20,7 +20,13 @@ import { HistoryDialog } from './history-dialog';
 interface AnyRow {
   id: string;
   producer_id?: string | null;
+  date?: string;
+  created_at: string;
 }
+
+/** The server pages by id, which is no order to a reader. */
+const latestFirst = (a: AnyRow, b: AnyRow): number =>
+  (b.date ?? b.created_at).localeCompare(a.date ?? a.created_at);
 
 const subjectOf = (records: string): string => t(SUBJECT_LABELS[records] ?? '');
 
@@ -59,7 +65,7 @@ export function EvidenceList({ orgId, records, filters }: Props): ReactNode {
             tool={items.length > 0 && exportAll}
             action={Boolean(after) && { label: t('First page'), onPress: () => setAfter('') }}
           >
-            {items.map((row) => {
+            {[...items].sort(latestFirst).map((row) => {
               const [item, whose] = [kind.item(row), producers.find(({ id }) => id === row.producer_id)];
               return (
                 <Item

@@ -15,6 +15,7 @@ import { confirm, tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Badge } from '~/ui/status';
+import { Text } from '~/ui/text';
 import { SCOPE_LABELS } from '../labels';
 import { useNow } from '../queries';
 import { EvidenceReads } from './evidence-reads';
@@ -86,6 +87,9 @@ export function SharesScreen(): ReactNode {
           'Nothing is shared. A Share lets an auditing body read your evidence, or a standard setter your compliance figures, until a day that an admin chooses.',
         )}
       />
+      {!can(grantShare) && Boolean(granted.total) && (
+        <Text variant="small">{t('Only an admin grants or revokes a Share.')}</Text>
+      )}
       <OurFindings />
       <EvidenceReads />
       {isGranting && <GrantDialog onClose={() => setGranting(false)} />}

@@ -23,7 +23,8 @@ export function InspectionSummary({
   inspector,
 }: Props & { inspector?: string | null }): ReactNode {
   const { lat, lng, status, critical_failures, failed_ids, answer_count } = inspection;
-  const failed = checklist.filter(({ id, critical }) => critical && failed_ids.includes(id));
+  const notMet = checklist.filter(({ id }) => failed_ids.includes(id));
+  const failed = notMet.filter(({ critical }) => critical);
   return (
     <>
       <Card>
@@ -34,6 +35,7 @@ export function InspectionSummary({
         <Facts
           facts={[
             [t('Score'), formatScore(inspection.score)],
+            [t('Not met'), notMet.map(({ code }) => code).join(', ')],
             [t('Date'), formatDay(inspection.date)],
             [t('Inspector'), inspector],
             [t('Submitted'), answer_count > 0 && formatMoment(inspection.at)],
