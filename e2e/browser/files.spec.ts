@@ -96,18 +96,40 @@ test('lists export figures as numbers and days as dates, with custom fields', as
   });
   await coop.api.apply('lot.set_custom', { lot_id, custom: { dried: '2026-03-25' } });
   const { code } = await coop.lot(lot_id);
+  const process_type_id = await coop.api.create('process_type', {
+    name: 'Hulling',
+    min_yield: 78,
+    max_yield: 84,
+  });
+  const inputs = [{ lot_id, qty: 50 }];
+  const { id } = await coop.api.apply('process.open', {
+    id: newId(),
+    process_type_id,
+    facility_id: coop.point,
+    inputs,
+  });
+  await coop.api.apply('process.close', { id, outputs: coop.transform([], [30]).outputs });
   await signIn(['ims_manager']);
   const today = new Date(dayFromNow(0));
   const lists = {
     '/purchases': { Date: today, 'Lot code': code, 'Net kg': 62.5 },
-    '/lots': { Code: code, Quantity: 62.5, 'Certified (%)': 0, Dried: new Date('2026-03-25') },
-    '/stock': { Lots: 1, Quantity: 62.5, Unit: 'kg' },
+    '/exceptions': {
+      'What happened': 'Unusual yield',
+      Opened: today,
+      Details: expect.stringContaining('60%'),
+    },
+    '/processes': { Process: 'Hulling', 'In (kg)': 50, 'Out (kg)': 30, 'Yield (%)': 60, Started: today },
+    [`/processes/${id}`]: { Quantity: 30 },
+    [`/lots?q=${code}`]: { Code: code, Quantity: 62.5, 'Certified (%)': 0, Dried: new Date('2026-03-25') },
+    '/stock': { Lots: 2, Quantity: 42.5, Unit: 'kg' },
     '/payments/owed': { Producer: '=Aya', Amount: 112_500, Currency: 'XOF' },
     '/plots/quality': { Producer: '=Aya', 'Net kg': 62.5 },
   };
   for (const [list, cells] of Object.entries(lists)) {
     await page.goto(list);
-    await button(page, /^Export($|:)/).click();
+    await button(page, /^Export($|:)/)
+      .first()
+      .click();
     const [{ data }] = await readXlsxFile(new Uint8Array(await download(page, 'Excel (XLSX)')).buffer);
     expect(Object.fromEntries(data[0].map((header, column) => [header, data[1][column]]))).toMatchObject(
       cells,

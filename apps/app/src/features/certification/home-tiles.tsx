@@ -1,7 +1,9 @@
 import { answerFinding, recordFinding } from '@trace/domain/certification/findings';
 import { approveInspection, submitInspection } from '@trace/domain/certification/inspections';
+import { isLive } from '@trace/domain/certification/shares';
 import { createStandard } from '@trace/domain/certification/standards';
 import { sql } from 'kysely';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Flag from 'lucide-react-native/icons/flag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -10,10 +12,12 @@ import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { formatNumber } from '~/i18n/format';
-import { t } from '~/i18n/t';
-import { Tile } from '~/ui/card';
+import { plural, t } from '~/i18n/t';
+import { Card, Item, Tile } from '~/ui/card';
 import { Grid } from '~/ui/layout';
 import { AuditWork } from './audits/audit-work';
+import { useShares } from './audits/share-look';
+import { useNow } from './queries';
 import { HeldStandards } from './standards/held-standards';
 
 const countWaiting = sql<Record<'reviews' | 'actions' | 'exceptions' | 'findings', number>>`select
@@ -63,9 +67,29 @@ function Waiting(): ReactNode {
   );
 }
 
+function SetterWork(): ReactNode {
+  const [shares, now] = [useShares('to_org_id') ?? [], useNow()];
+  const sharing = new Set(shares.filter((share) => isLive(share, now)).map(({ from_org_id }) => from_org_id));
+  return (
+    <>
+      <HeldStandards />
+      {sharing.size > 0 && (
+        <Card list>
+          <Item
+            icon={ChartPie}
+            title={t('Compliance rates')}
+            detail={plural(sharing.size, 'From {{count}} organization', 'From {{count}} organizations')}
+            href="/rates"
+          />
+        </Card>
+      )}
+    </>
+  );
+}
+
 /** The certification work that waits for this user. */
 export function CertificationTiles(): ReactNode {
   const { can, org } = useWorkplace();
   if (org.type === 'auditor' && can(recordFinding)) return <AuditWork />;
-  return org.type === 'standard_body' && can(createStandard) ? <HeldStandards /> : <Waiting />;
+  return org.type === 'standard_body' && can(createStandard) ? <SetterWork /> : <Waiting />;
 }

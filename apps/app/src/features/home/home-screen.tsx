@@ -7,6 +7,7 @@ import { IncomingShipments, RefusedShipments } from '~/features/lots/shipments/o
 import { CertificationTiles } from '~/features/certification/home-tiles';
 import { PartnerInvitations } from '~/features/organizations/partner-invitations';
 import { MyActivities } from '~/features/projects/activity-cards';
+import { ProjectWork } from '~/features/projects/project-work';
 import { SearchBox } from '~/features/search/search-box';
 import { SyncSummary } from '~/features/sync/sync-summary';
 import { SyncWarnings } from '~/features/sync/sync-warnings';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactNode {
       <ActiveHolds />
       <Jobs />
       <MyActivities />
+      <ProjectWork />
       <IncomingShipments />
       <RefusedShipments />
       <OpenProcesses />

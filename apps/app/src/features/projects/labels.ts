@@ -6,7 +6,7 @@ import type {
   ResourceKind,
   Tally,
 } from '@trace/domain/projects/records';
-import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Play from 'lucide-react-native/icons/play';
 import { formatDay, formatNumber } from '~/i18n/format';
@@ -16,13 +16,13 @@ import type { StatusLook } from '~/ui/status';
 export const PROJECT_LOOKS: Record<ProjectState, StatusLook> = {
   planned: { label: msg('Planned'), tone: 'neutral', icon: CircleDashed },
   active: { label: msg('Active'), tone: 'info', icon: Play },
-  closed: { label: msg('Closed'), tone: 'good', icon: Check },
+  closed: { label: msg('Closed'), tone: 'good', icon: CircleCheck },
 };
 
 export const ACTIVITY_LOOKS: Record<ActivityState, StatusLook> = {
   todo: { label: msg('To do'), tone: 'neutral', icon: CircleDashed },
   doing: { label: msg('Under way'), tone: 'info', icon: Play },
-  done: { label: msg('Done'), tone: 'good', icon: Check },
+  done: { label: msg('Done'), tone: 'good', icon: CircleCheck },
 };
 
 export const TALLY_LABELS: Record<Tally, string> = {

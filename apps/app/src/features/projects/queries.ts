@@ -52,6 +52,20 @@ export const readPlan = (db: LocalDb, projectId: string): Promise<Resource[]> =>
     .where('deleted_at', 'is', null)
     .execute();
 
+/** The plans of all projects that are not closed. */
+export const useOpenPlans = (): (Resource & { project: string })[] | undefined =>
+  useLocal(['all plans'], (db) =>
+    db
+      .selectFrom('resources')
+      .innerJoin('projects', 'projects.id', 'project_id')
+      .selectAll('resources')
+      .select('projects.name as project')
+      .where('resources.deleted_at', 'is', null)
+      .where('projects.deleted_at', 'is', null)
+      .where('projects.state', '<>', 'closed')
+      .execute(),
+  ) ?? undefined;
+
 export interface Reached {
   label: string;
   producers: number;

@@ -54,6 +54,7 @@ export function ProcessesScreen(): ReactNode {
           isFigure: true,
           cell: (row) => row.output_g !== null && formatShare(row.output_g / row.input_g),
           exported: ({ input_g, output_g }) => ({
+            [`${t('Out')} (kg)`]: output_g && toKg(output_g),
             [inPercent(t('Yield'))]: output_g && percentCell(output_g / input_g),
           }),
         },

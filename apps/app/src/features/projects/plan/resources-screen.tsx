@@ -8,7 +8,7 @@ import {
 } from '@trace/domain/projects/plan';
 import type { ReactNode } from 'react';
 import { useListed } from '~/data/listed';
-import { useLocal, type Listing } from '~/data/queries';
+import type { Listing } from '~/data/queries';
 import { exportRows } from '~/features/files/exported';
 import { dotted, formatMonth, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -19,6 +19,7 @@ import { Screen } from '~/ui/screen';
 import { Loading } from '~/ui/states';
 import { Text } from '~/ui/text';
 import { sayAmount, sayMeasure } from '../labels';
+import { useOpenPlans } from '../queries';
 import { byLineAndMonth, planCells } from './cells';
 
 const sayUse = (sum: Sum): string =>
@@ -34,19 +35,8 @@ const useSums = (sums: readonly Sum[]): Listing<Sum & { id: string }> =>
     5,
   );
 
-/** The plans of all projects that are not closed. */
 export function ResourcesScreen(): ReactNode {
-  const rows = useLocal(['all plans'], (db) =>
-    db
-      .selectFrom('resources')
-      .innerJoin('projects', 'projects.id', 'project_id')
-      .selectAll('resources')
-      .select('projects.name as project')
-      .where('resources.deleted_at', 'is', null)
-      .where('projects.deleted_at', 'is', null)
-      .where('projects.state', '<>', 'closed')
-      .execute(),
-  );
+  const rows = useOpenPlans();
   const [spent, booked] = [useSums(overspent(rows ?? [])), useSums(overbooked(rows ?? []))];
   if (!rows) return <Loading />;
   const names = new Map(rows.map(({ project_id, project }) => [project_id, project]));
