@@ -42,6 +42,32 @@ test('Home leads a new organization to its first traced lot, and on to the next 
   await expect(page.getByText('Next steps')).toBeHidden();
 });
 
+test('a phone finds its way back from the screens under Stock', async ({ page, signIn }) => {
+  await signIn(['facility_operator']);
+  for (const path of ['/processes', '/recalls']) {
+    await page.goto(path);
+    await button(page, 'Back').click();
+    await expect(page.getByRole('heading', { name: 'Stock', exact: true })).toBeVisible();
+  }
+});
+
+test('a day closes at the facility to which loads usually go', async ({ page, signIn, coop }) => {
+  const aya = await coop.addProducer('Aya');
+  const [, lot_id] = [await coop.buy(aya, 50), await coop.buy(aya, 60)];
+  await coop.api.apply('lot.transfer', { lot_id, to_facility: coop.warehouseX });
+  await coop.api.apply('lot.receive', { lot_id, facility_id: coop.warehouseX });
+  await signIn(['field_officer']);
+  await page.goto('/lots/close-day');
+  await pick(page, 'Send to', 'Warehouse X');
+  await button(page, 'Make 1 load').click();
+  await expect(page.getByText('The day is closed')).toBeVisible();
+
+  await page.reload();
+  await pick(page, 'Facility', 'Warehouse X');
+  await button(page, 'Make 1 load').click();
+  await expect(page.getByText('The day is closed')).toBeVisible();
+});
+
 test('a refused save moves to a field out of sight, also one that takes no typing', async ({
   page,
   signIn,

@@ -141,7 +141,7 @@ test('what was typed in a dialog outlives the app, for that record only, until s
   await button(page, 'Close').click();
   await button(page, 'Discard').click();
   await open(`/lots/${lot}`, 'Transfer');
-  await expect(button(page, 'Destination')).toBeVisible();
+  await expect(button(page, 'Destination: Choose…')).toBeVisible();
   await expect(notice).toBeHidden();
 
   await open('/lots/close-day');

@@ -74,7 +74,10 @@ export function Screen({
   const others = offered(actions);
   const main = primary && <Button kind="primary" {...primary} />;
   const buttons = others.map((action) => <Button key={action.label} {...action} />);
-  const frame = [styles.frame, { maxWidth: MAX_WIDTHS[kind], paddingHorizontal: isRoomy ? 32 : 16 }];
+  const frame = [
+    styles.frame,
+    { maxWidth: layout.isWide ? MAX_WIDTHS[kind] : undefined, paddingHorizontal: isRoomy ? 32 : 16 },
+  ];
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

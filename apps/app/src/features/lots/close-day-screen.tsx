@@ -11,13 +11,13 @@ import { FacilityField, useUsualFacility } from '~/features/organizations/fields
 import { usePrintLabels } from '~/features/printing/lot-labels';
 import { DraftNotice, FormFailure, NumberField, PickerField, saveAction } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
-import { formatQuantity } from '~/i18n/format';
+import { formatDay, formatNumber, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card, Facts, Item } from '~/ui/card';
 import { namedOptions } from '~/ui/choice';
 import { Grid } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
-import { Empty } from '~/ui/states';
+import { Empty, Loading } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { useClaimWords } from './claim-words';
 import { LotLabel } from './lot-label';
@@ -63,8 +63,10 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
       facility_id: useUsualFacility('buying'),
       to_facility: remembered.loads_to,
     },
-    toData: ({ loads: typed, ...places }) => ({
-      ...places,
+    toData: ({ loads: typed, facility_id, to_facility }) => ({
+      facility_id,
+      // The usual destination may be archived or this very facility, and then the field shows as empty.
+      to_facility: destinations.find(({ id }) => id === to_facility)?.id,
       loads: planned.map((lots, index) => ({
         ...(typed as object[] | undefined)?.[index],
         lot_id: newId(),
@@ -75,13 +77,15 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
     onSaved: ({ data }) => onClosed(data.loads.map(({ lot_id }) => lot_id)),
   });
   const facilityId = form.state.watch('facility_id') as string | undefined;
-  const planned = planLoads(useStock(facilityId).filter(({ made_by }) => made_by === 'purchase'));
+  const destinations = liveFacilities.filter(({ id }) => id !== facilityId);
+  const stock = useStock(facilityId);
+  const planned = planLoads(stock?.filter(({ made_by }) => made_by === 'purchase') ?? []);
 
   return (
     <Screen
       kind="form"
       title={t('Close the day')}
-      subtitle={t('Purchases are gathered into loads, certified goods apart')}
+      subtitle={t('Gather purchases into loads')}
       back="/lots"
       primary={
         planned.length > 0 &&
@@ -97,7 +101,7 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
           label={t('Send to')}
           optional
           hint={t('Leave it empty to keep the loads here.')}
-          options={namedOptions(liveFacilities.filter(({ id }) => id !== facilityId))}
+          options={namedOptions(destinations)}
         />
       </Card>
       {planned.map((lots, index) => (
@@ -105,7 +109,8 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
           <Facts
             facts={[
               [t('Commodity'), lots[0].commodity],
-              [t('Purchases'), String(lots.length)],
+              [t('Purchases'), formatNumber(lots.length)],
+              [t('Oldest purchase'), formatDay(lots[0].made_at)],
               [
                 t('Quantity'),
                 formatQuantity(
@@ -118,7 +123,8 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
           <NumberField form={form} name={`loads.${index}.bags`} label={t('Bags')} whole optional />
         </Card>
       ))}
-      {facilityId && planned.length === 0 && (
+      {!stock && <Loading />}
+      {facilityId && stock && planned.length === 0 && (
         <Empty
           icon={Scale}
           title={t('No purchases to load')}

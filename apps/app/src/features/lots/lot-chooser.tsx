@@ -9,20 +9,22 @@ import { Checkbox } from '~/ui/choice';
 import { Dialog } from '~/ui/dialog';
 import { SearchInput } from '~/ui/input';
 import { Column } from '~/ui/layout';
+import { Loading } from '~/ui/states';
 import { Text } from '~/ui/text';
 import { makeStyles } from '~/ui/theme';
 import { sayLotQuantity, type LotRow } from './lot-rows';
 
 interface Props {
-  lots: readonly LotRow[];
+  /** `undefined` while they are being read. */
+  lots: readonly LotRow[] | undefined;
   chosen: readonly string[];
   onChoose: (lots: LotRow[]) => void;
   onClose: () => void;
 }
 
 /** Picks many lots at once: one by one, or all that a search finds. */
-export function LotChooser({ lots, chosen, onChoose, onClose }: Props): ReactNode {
-  const styles = useStyles();
+export function LotChooser({ lots: stock, chosen, onChoose, onClose }: Props): ReactNode {
+  const [styles, lots] = [useStyles(), stock ?? []];
   const [ids, setIds] = useState(new Set(chosen));
   const [typed, setTyped] = useState('');
   const found = typed
@@ -41,6 +43,7 @@ export function LotChooser({ lots, chosen, onChoose, onClose }: Props): ReactNod
     lots.every(({ unit }) => unit !== 'l') && formatQuantity(sum(picked, (lot) => lot.remaining_g));
   const use = {
     label: dotted(plural(picked.length, 'Use {{count}} lot', 'Use {{count}} lots'), total),
+    disabled: !stock,
     onPress: () => (onChoose(picked), onClose()),
   };
 
@@ -62,7 +65,9 @@ export function LotChooser({ lots, chosen, onChoose, onClose }: Props): ReactNod
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        ListEmptyComponent={<NoItems>{t('No such lot is in stock at this facility.')}</NoItems>}
+        ListEmptyComponent={
+          stock ? <NoItems>{t('No such lot is in stock at this facility.')}</NoItems> : <Loading />
+        }
         renderItem={({ item: lot }) => (
           <Checkbox
             label={lot.code}

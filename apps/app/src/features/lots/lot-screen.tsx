@@ -22,13 +22,13 @@ import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card, Facts } from '~/ui/card';
 import { Tabs } from '~/ui/choice';
-import { Column, Row } from '~/ui/layout';
+import { Row } from '~/ui/layout';
 import { Found, Screen } from '~/ui/screen';
 import { Badge } from '~/ui/status';
-import { LOT_STATE_LOOKS, MAKER_LABELS } from './labels';
+import { MAKER_LABELS } from './labels';
 import { LotHistory } from './lot-history';
 import { LotLabel, usePublicPage } from './lot-label';
-import { useLot, type LotRow } from './lot-rows';
+import { lookOf, useLot, type LotRow } from './lot-rows';
 import { LotCorrections } from './lot-corrections';
 import { sayMeasures } from './measure-fields';
 import { HoldNotices } from './recalls/hold-notices';
@@ -41,12 +41,12 @@ function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): React
   const { facility } = useWorkplace();
   return (
     <Card>
-      <Row wrap>
-        <Badge {...LOT_STATE_LOOKS[lot.state]} />
-        <SyncBadge state={lot.sync_state} />
-        <Column fill align="flex-end">
-          <LotCorrections lot={lot} worksHere={worksHere} />
-        </Column>
+      <Row>
+        <Row fill wrap>
+          <Badge {...lookOf(lot)} />
+          <SyncBadge state={lot.sync_state} />
+        </Row>
+        <LotCorrections lot={lot} worksHere={worksHere} />
       </Row>
       <ClaimBadges claims={lot.claims} />
       <Facts

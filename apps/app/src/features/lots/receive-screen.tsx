@@ -1,8 +1,9 @@
 import type { LocalDb } from '@trace/device/storage/tables';
 import { readLabel } from '@trace/domain/lots/label';
 import { receiveLot } from '@trace/domain/lots/receive';
+import { toGrams } from '@trace/domain/quantity';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { newId } from '~/data/ids';
 import { useListing, useLocal } from '~/data/queries';
@@ -11,7 +12,7 @@ import { CommodityField, FacilityField, useUsualFacility } from '~/features/orga
 import { LotScanner } from '~/features/scanning/lot-scanner';
 import { FormFailure, NumberField, saveAction, TextField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
-import { dotted, entryUnit } from '~/i18n/format';
+import { dotted, entryUnit, formatQuantity } from '~/i18n/format';
 import { sayProblem, t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
 import { RowsCard } from '~/ui/rows-card';
@@ -22,6 +23,9 @@ import { lotItem, sayLotQuantity, selectLots, useLot, type LotRow } from './lot-
 import { MeasureFields } from './measure-fields';
 import { IncomingShipments } from './shipments/open-shipments';
 import { selectShipments, shipmentItem, type ShipmentRow } from './shipments/shipment-rows';
+
+/** Anything shorter is still being typed. */
+const SHORTEST_CODE = 16;
 
 function findLot(db: LocalDb, scanned: string | null | undefined): Promise<LotRow | undefined> {
   const { lot_id, lot_code } = readLabel(scanned ?? '');
@@ -39,10 +43,21 @@ function findShipment(db: LocalDb, scanned: string | null | undefined): Promise<
     .executeTakeFirst();
 }
 
+function sayWeighed(lot: LotRow | undefined, qty: number | null | undefined): string | undefined {
+  if (!lot || !qty) return undefined;
+  return t('{{sent}} was sent, and {{weighed}} was weighed.', {
+    sent: formatQuantity(lot.remaining_g, lot.unit),
+    weighed: formatQuantity(toGrams(qty), lot.unit),
+  });
+}
+
 function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
   const [device, { ownFacilities, facility }] = [useDevice(), useWorkplace()];
   const usualFacility = useUsualFacility('receiving');
-  const [last, setLast] = useState<{ tone: 'good' | 'info'; text: string }>();
+  const [last, setLast] = useState<{ tone: 'good' | 'info'; title?: string; text?: string }>();
+
+  // As it was before the receipt, which writes off what is missing.
+  const sent = useRef<LotRow>(undefined);
 
   const form = useCommandForm({
     command: receiveLot,
@@ -55,11 +70,13 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
     // Goods that this device has not heard of go on under a lot of its own, so that work need not wait.
     toData: async ({ lot_code: scanned, commodity_id, ...receipt }) => {
       const label = scanned ? readLabel(scanned as string) : {};
-      return (await findLot(device.db, scanned as string))
-        ? { ...receipt, ...label }
+      const known = await findLot(device.db, scanned as string);
+      sent.current = known;
+      return known
+        ? { ...receipt, ...label, facility_id: receipt.facility_id ?? known.to_facility }
         : { ...receipt, ...label, commodity_id, new_lot_id: newId() };
     },
-    async onSaved({ data: { facility_id, lot_id, lot_code }, problem }) {
+    async onSaved({ data: { facility_id, lot_id, lot_code, qty }, problem }) {
       const code =
         (await findLot(device.db, lot_id ?? lot_code))?.code ??
         (await findShipment(device.db, lot_id))?.lot_code ??
@@ -67,7 +84,11 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
       setLast(
         problem
           ? { tone: 'info', text: sayProblem(problem) }
-          : { tone: 'good', text: t('Lot {{code}} is received.', { code }) },
+          : {
+              tone: 'good',
+              title: t('Lot {{code}} is received.', { code }),
+              text: sayWeighed(sent.current, qty),
+            },
       );
       form.state.reset({
         facility_id,
@@ -103,7 +124,11 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
   return (
     <Screen kind="form" title={t('Receive a lot')} back="/lots" primary={saveAction(form, t('Receive'))}>
       <LotScanner form={form} />
-      {last && !scanned && <Notice tone={last.tone}>{last.text}</Notice>}
+      {last && !scanned && (
+        <Notice tone={last.tone} title={last.title}>
+          {last.text}
+        </Notice>
+      )}
       <Card>
         <FacilityField form={form} label={t('Receiving at')} />
         <TextField
@@ -152,9 +177,6 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
     </Screen>
   );
 }
-
-/** Anything shorter is still being typed. */
-const SHORTEST_CODE = 16;
 
 export function ReceiveScreen(): ReactNode {
   const expected = useLot(useLocalSearchParams<{ lot?: string }>().lot);

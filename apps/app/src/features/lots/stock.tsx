@@ -9,15 +9,16 @@ import { LotChooser } from './lot-chooser';
 import { selectLots, type LotRow } from './lot-rows';
 import { InputLines, type InputLine } from './transform-lines';
 
-/** The lots that can be worked with at a facility, oldest first. */
-export const useStock = (facilityId: string | null | undefined): LotRow[] =>
-  useLocal(['stock', facilityId], (db) =>
-    selectLots(db)
+/** The lots that can be worked with at a facility, oldest first, once they are read. */
+export const useStock = (facilityId: string | null | undefined): LotRow[] | undefined =>
+  useLocal(['stock', facilityId], async (db) => {
+    const lots = await selectLots(db)
       .where('lots.facility_id', '=', facilityId ?? '')
       .where('lots.state', 'in', ['created', 'received'])
       .orderBy('lots.made_at')
-      .execute(),
-  )?.filter(({ hold_ids }) => hold_ids.length === 0) ?? [];
+      .execute();
+    return lots.filter(({ hold_ids }) => hold_ids.length === 0);
+  }) ?? undefined;
 
 export const allOf = (lot: LotRow): InputLine => ({ lot_id: lot.id, qty: toKg(lot.remaining_g) });
 
@@ -35,7 +36,7 @@ export function StockInputs({
   onChosen,
 }: {
   form: Form;
-  stock: LotRow[];
+  stock: LotRow[] | undefined;
   title?: string;
   /** For inputs that will be mixed: what else is in the mix. */
   mixedWith?: readonly Pick<LotRow, 'id' | 'claims'>[];
@@ -57,10 +58,12 @@ export function StockInputs({
       <InputLines
         form={form}
         title={title}
-        stock={new Map(stock.map((lot) => [lot.id, lot]))}
+        stock={new Map(stock?.map((lot) => [lot.id, lot]))}
         onChoose={() => setChoosing(true)}
       />
-      {mixedWith && <BlendWarning parts={[...mixedWith, ...stock.filter(({ id }) => typed.has(id))]} />}
+      {mixedWith && (
+        <BlendWarning parts={[...mixedWith, ...(stock ?? []).filter(({ id }) => typed.has(id))]} />
+      )}
       {mixedWith && (
         <BlendReadiness lotIds={[...new Set([...mixedWith.map(({ id }) => id), ...typed.keys()])]} />
       )}

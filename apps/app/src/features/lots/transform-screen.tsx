@@ -36,7 +36,7 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
   });
   const [inputs, outputs] = form.state.watch(['inputs', 'outputs']) as [InputLine[], OutputLine[]];
   const inStock = useStock(form.state.watch('facility_id') as string | undefined);
-  const stock = new Map(inStock.map((lot) => [lot.id, lot]));
+  const stock = new Map(inStock?.map((lot) => [lot.id, lot]));
 
   const parts = inputs.flatMap(({ lot_id, qty }) => {
     const lot = stock.get(lot_id);
@@ -64,8 +64,10 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
       primary={saveAction(form, t('Save transform'))}
     >
       <DraftNotice form={form} />
-      <StockFacility form={form} />
-      <ProcessTypeField form={form} optional />
+      <Card>
+        <StockFacility form={form} />
+        <ProcessTypeField form={form} optional />
+      </Card>
       <StockInputs form={form} stock={inStock} mixedWith={[]} onChosen={suggestOutput} />
       <OutputLines form={form} />
       <Card>

@@ -60,6 +60,9 @@ export function DevicesScreen(): ReactNode {
           </Card>
         )}
       </Online>
+      <Text variant="small">
+        {t('The two characters after a name are in the code of each lot made on that device.')}
+      </Text>
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ interface Deal {
 /** Before a purchase is saved. Paying it in full would leave an advance unrecovered. */
 export function OpenAdvance({ producer_id, currency, paid }: Deal & { paid: boolean }): ReactNode {
   const owed = useBalances(producer_id)?.find((balance) => balance.currency === currency)?.owed;
-  if (!owed || Number(owed) >= 0) return null;
+  if (!useWorkplace().can(recordPayment) || !owed || Number(owed) >= 0) return null;
   const amount = formatMoney(owed.replace('-', ''), currency);
   return (
     <Notice tone={paid ? 'warn' : 'info'} title={t('The producer owes {{amount}}', { amount })}>

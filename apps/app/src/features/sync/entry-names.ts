@@ -1,7 +1,7 @@
 import { listOf } from '@trace/device/storage/replica';
 import type { Entry, LocalDb } from '@trace/device/storage/tables';
 import { sql } from 'kysely';
-import { dotted, formatNumber } from '~/i18n/format';
+import { dotted, formatMoney, formatNumber } from '~/i18n/format';
 
 export type Names = Record<string, string | undefined>;
 
@@ -26,11 +26,12 @@ export async function readNames(db: LocalDb, changes: unknown): Promise<Names> {
 /** Enough of a change to recognise it by. */
 export function subjectOf(data: Entry['data'], names: Names): string {
   const [output] = (data.outputs ?? []) as Entry['data'][];
-  const { name, ref, id, lot_code, lot_id, producer_id, net_kg } = { ...data, ...output };
+  const { name, ref, id, lot_code, lot_id, producer_id, net_kg, amount, currency } = { ...data, ...output };
   const own = name ?? ref ?? lot_code ?? names[String(lot_id)] ?? names[String(id)];
   return dotted(
     own as string | undefined,
     names[String(producer_id)],
-    typeof net_kg === 'number' && `${formatNumber(net_kg)} kg`,
+    typeof net_kg === 'number' && `${formatNumber(net_kg)}\u00a0kg`,
+    typeof amount === 'string' && typeof currency === 'string' && formatMoney(amount, currency),
   );
 }

@@ -125,7 +125,7 @@ export const COMMAND_LABELS: Record<string, string> = {
   'price.create': msg('New price'),
   'price.update': msg('Price edited'),
   'price.archive': msg('Price archived'),
-  'payment.record': msg('Payment'),
+  'payment.record': msg('Payment or advance'),
   'payment.reverse': msg('Reversal'),
   'premium.distribute': msg('Premium'),
   'cash.record': msg('Cash book'),

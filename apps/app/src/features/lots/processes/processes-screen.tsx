@@ -16,6 +16,7 @@ import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { PROCESS_LOOKS } from '../labels';
+import { useBackToStock } from '../stock-back';
 import { ProcessDetail } from './process-screen';
 
 export function ProcessesScreen(): ReactNode {
@@ -32,6 +33,7 @@ export function ProcessesScreen(): ReactNode {
   return (
     <ListScreen
       title={t('Processes')}
+      back={useBackToStock('/processes')}
       count={(total) => plural(total, '{{count}} process', '{{count}} processes')}
       primary={can(openProcess) && { label: t('Start a process'), icon: Plus, href: '/processes/new' }}
       actions={[can(openProcess) && { label: t('Transform lots'), icon: Merge, href: '/lots/transform' }]}

@@ -6,6 +6,7 @@ import { useUsualFacility } from '~/features/organizations/fields';
 import { DraftNotice, FormFailure, saveAction } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
+import { Card } from '~/ui/card';
 import { Screen } from '~/ui/screen';
 import { StockFacility, StockInputs, useStock } from '../stock';
 import { ProcessTypeField } from './process-types';
@@ -32,8 +33,10 @@ export function StartProcessScreen(): ReactNode {
       primary={saveAction(form, t('Start process'))}
     >
       <DraftNotice form={form} />
-      <StockFacility form={form} />
-      <ProcessTypeField form={form} />
+      <Card>
+        <StockFacility form={form} />
+        <ProcessTypeField form={form} />
+      </Card>
       <StockInputs form={form} stock={stock} mixedWith={[]} />
       <FormFailure form={form} />
     </Screen>

@@ -10,6 +10,7 @@ import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
+import { useBackToStock } from '../stock-back';
 import { RecallDetail, sayIssuer } from './recall-screen';
 
 export function RecallsScreen(): ReactNode {
@@ -20,6 +21,7 @@ export function RecallsScreen(): ReactNode {
   return (
     <ListScreen<Recall>
       title={t('Recalls')}
+      back={useBackToStock('/recalls')}
       count={(total) => plural(total, '{{count}} recall', '{{count}} recalls')}
       primary={can(issueRecall) && { label: t('Start a recall'), icon: OctagonAlert, href: '/recalls/new' }}
       params={params}
@@ -43,7 +45,7 @@ export function RecallsScreen(): ReactNode {
       empty={{
         icon: ShieldCheck,
         title: t('No recalls'),
-        text: t('Those that you issue show here, and those that reach goods you bought.'),
+        text: t('Those that your IMS manager issues show here, and those that reach goods you bought.'),
       }}
       href={({ id }) => `/recalls/${id}`}
       detail={(id) => <RecallDetail id={id} />}

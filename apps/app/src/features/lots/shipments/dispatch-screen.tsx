@@ -56,7 +56,7 @@ function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): Rea
       inputs: [],
     },
     toData({ facility_id: from_facility, inputs, ...terms }) {
-      const left = new Map(stock.map((lot) => [lot.id, lot.remaining_g]));
+      const left = new Map(stock?.map((lot) => [lot.id, lot.remaining_g]));
       // An emptied quantity must be refused, and not taken for the whole lot.
       const lots = (inputs as InputLine[]).map(({ lot_id, qty }) =>
         toGrams(qty ?? 0) === left.get(lot_id)
@@ -77,7 +77,9 @@ function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): Rea
       primary={{ ...saveAction(form, t('Dispatch')), disabled: isEmpty }}
     >
       <DraftNotice form={form} />
-      <StockFacility form={form} />
+      <Card>
+        <StockFacility form={form} />
+      </Card>
       <StockInputs form={form} stock={stock} title={t('Goes out')} />
       <Card>
         <BuyerFields form={form} />

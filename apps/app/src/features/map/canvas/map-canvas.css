@@ -3,3 +3,10 @@
   width: 44px;
   height: 44px;
 }
+
+@media (prefers-color-scheme: dark) {
+  .maplibregl-map .maplibregl-ctrl-group,
+  .maplibregl-map .maplibregl-ctrl-scale {
+    filter: invert(0.88);
+  }
+}

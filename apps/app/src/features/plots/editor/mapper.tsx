@@ -19,7 +19,7 @@ import { msg, sayProblem, t } from '~/i18n/t';
 import { useKeepAwake } from '~/platform/keep-awake';
 import { Button, IconButton } from '~/ui/button';
 import { Tabs } from '~/ui/choice';
-import { Column, Row } from '~/ui/layout';
+import { Column, Grid, Row } from '~/ui/layout';
 import { confirm } from '~/ui/overlays';
 import { Picker } from '~/ui/picker';
 import { Notice } from '~/ui/status';
@@ -135,50 +135,50 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
       </View>
       <Readings sketch={sketch} gps={gps} />
       {trouble ? <Notice tone="bad">{trouble}</Notice> : null}
-      <Row wrap>
-        {method === 'walk' && !gps.isUnavailable && (
-          <Button
-            {...(isWalking
-              ? { label: t('Pause'), icon: Pause, onPress: () => setWalking(false) }
-              : {
-                  label: corners.length > 0 ? t('Continue walking') : t('Start walking'),
-                  icon: Footprints,
-                  onPress: startWalk,
-                })}
-          />
-        )}
-        {method !== 'tap' && !gps.isUnavailable && (
+      {method !== 'tap' && !gps.isUnavailable && (
+        <Grid min={160} gap={8}>
+          {method === 'walk' && (
+            <Button
+              {...(isWalking
+                ? { label: t('Pause'), icon: Pause, onPress: () => setWalking(false) }
+                : {
+                    label: corners.length > 0 ? t('Continue walking') : t('Start walking'),
+                    icon: Footprints,
+                    onPress: startWalk,
+                  })}
+            />
+          )}
           <Button
             label={t('Add my position')}
             icon={MapPin}
             disabled={!goodFix}
             onPress={() => goodFix && addAndShow(goodFix.position)}
           />
+        </Grid>
+      )}
+      <Row gap={0}>
+        <IconButton
+          label={t('Undo')}
+          icon={Undo}
+          disabled={!sketch.canUndo}
+          onPress={() => (focus.release(), sketch.undo())}
+        />
+        <IconButton
+          label={t('Clear all points')}
+          icon={Eraser}
+          disabled={positionsOf(geometry).length === 0}
+          onPress={sketch.clear}
+        />
+        {fix && (
+          <IconButton
+            label={t('Show my position')}
+            icon={LocateFixed}
+            onPress={() => focus.show([fix.position])}
+          />
         )}
-        <Row gap={0}>
-          <IconButton
-            label={t('Undo')}
-            icon={Undo}
-            disabled={!sketch.canUndo}
-            onPress={() => (focus.release(), sketch.undo())}
-          />
-          <IconButton
-            label={t('Clear all points')}
-            icon={Eraser}
-            disabled={positionsOf(geometry).length === 0}
-            onPress={sketch.clear}
-          />
-          {fix && (
-            <IconButton
-              label={t('Show my position')}
-              icon={LocateFixed}
-              onPress={() => focus.show([fix.position])}
-            />
-          )}
-          {!gps.isUnavailable && (
-            <IconButton label={t('Type coordinates')} icon={Keyboard} onPress={() => setTyping(!isTyping)} />
-          )}
-        </Row>
+        {!gps.isUnavailable && (
+          <IconButton label={t('Type coordinates')} icon={Keyboard} onPress={() => setTyping(!isTyping)} />
+        )}
       </Row>
       {fix && !goodFix && method !== 'tap' && (
         <Notice tone="warn">
