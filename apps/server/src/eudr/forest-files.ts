@@ -42,7 +42,7 @@ function sourceOf(descriptor: number): Parameters<typeof GeoTIFF.fromSource>[0] 
   };
 }
 
-export async function withRasters<Result>(
+async function withRasters<Result>(
   work: (open: (file: Omit<ForestFile, 'kind'>) => Promise<Raster>) => Promise<Result>,
 ): Promise<Result> {
   const descriptors: number[] = [];

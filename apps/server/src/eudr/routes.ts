@@ -1,18 +1,10 @@
 import { Readable } from 'node:stream';
 import { check, input } from '@trace/domain/commands/input';
 import { EXPORT_ROLES } from '@trace/domain/eudr/commands';
-import {
-  keptExportSchema,
-  lotReportSchema,
-  plotQualitySchema,
-  screeningSchema,
-  statementFieldsSchema,
-} from '@trace/domain/eudr/reports';
-import { isModuleOn } from '@trace/domain/organizations/records';
-import { FIELD_ROLES } from '@trace/domain/organizations/roles';
+import { keptExportSchema, lotReportSchema, statementFieldsSchema } from '@trace/domain/eudr/reports';
 import { Refusal, refuse } from '@trace/domain/refusals';
 import { writeGeolocation } from '@trace/formats/eudr/geolocation';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { readOrg } from '../database/database.ts';
@@ -20,10 +12,9 @@ import { languageOf } from '../http/language.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { dossierOf, exportLot, fileStem, GEOJSON, geolocationOf, packageOf, readExports } from './exports.ts';
 import { readPapers } from './papers.ts';
-import { readPlotQuality } from './plot-quality.ts';
+import { plotRoutes } from './plot-routes.ts';
 import { readProvenance } from './provenance.ts';
 import { judge } from './readiness.ts';
-import { screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './screenings.ts';
 import { readStoredFile } from './stored-files.ts';
 
 const asFile = (reply: FastifyReply, type: string, name: string): FastifyReply =>
@@ -32,17 +23,7 @@ const asFile = (reply: FastifyReply, type: string, name: string): FastifyReply =
 export const eudrRoutes: Routes = (app, services) => {
   const { db } = services;
 
-  async function preHandler({ caller: { orgId } }: Pick<FastifyRequest, 'caller'>): Promise<void> {
-    const org = await readOrg(db, orgId, (tx) =>
-      tx
-        .selectFrom('organizations')
-        .select(['modules', 'modules_withheld'])
-        .where('org_id', '=', orgId)
-        .executeTakeFirstOrThrow(),
-    );
-    if (!isModuleOn(org, 'eudr')) refuse('module_off');
-  }
-  const guarded = { config: { access: EXPORT_ROLES }, preHandler };
+  const guarded = { config: { access: EXPORT_ROLES, module: 'eudr' } } as const;
   const params = idParams;
 
   app.get(
@@ -178,45 +159,15 @@ export const eudrRoutes: Routes = (app, services) => {
 
   app.get(
     '/api/eudr/exports/:id',
-    { config: guarded.config, schema: { summary: 'The file of an export, as it was made', params } },
+    {
+      config: { access: EXPORT_ROLES },
+      schema: { summary: 'The file of an export, as it was made', params },
+    },
     async ({ caller, params: path }, reply) => {
       const kept = (await readExports(db, caller.orgId, 'id', recordId(path)))[0] ?? refuse('no_such_record');
       return asFile(reply, kept.media_type, kept.file_name).send(Readable.from(readStoredFile(db, kept.id)));
     },
   );
 
-  app.get(
-    '/api/eudr/plots',
-    {
-      config: { access: ['admin', ...FIELD_ROLES] },
-      preHandler,
-      schema: {
-        summary: "What is wrong with the organization's plots",
-        response: { 200: plotQualitySchema },
-      },
-    },
-    ({ caller }) => readPlotQuality(services, caller.orgId),
-  );
-
-  app.get(
-    '/api/eudr/plots/:id',
-    {
-      ...guarded,
-      schema: {
-        summary: "The screening of a plot, or of a supplier's plot",
-        params,
-        response: { 200: screeningSchema },
-      },
-    },
-    async ({ caller: { orgId }, params: path }) => {
-      const id = recordId(path);
-      await screenDuePlots(services, [orgId]);
-      const from = (table: string): ReturnType<typeof sql> =>
-        sql`select ${SCREENING} as packed from ${sql.table(table)} plot where org_id = ${orgId} and id = ${id}`;
-      const { rows } = await readOrg(db, orgId, (tx) =>
-        sql<{ packed: PackedScreening }>`${from('plots')} union all ${from('supplier_plots')}`.execute(tx),
-      );
-      return screeningOf((rows[0] ?? refuse('no_such_record')).packed);
-    },
-  );
+  plotRoutes(app, services);
 };

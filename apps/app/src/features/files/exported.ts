@@ -2,18 +2,19 @@ import type { LocalDb } from '@trace/device/storage/tables';
 import type { CustomField, CustomValues } from '@trace/domain/custom-fields/records';
 import { toKg, type Unit } from '@trace/domain/quantity';
 import type { Value } from '@trace/formats/exports/grid';
-import { EXPORTS, type Format } from '@trace/formats/exports/kinds';
+import { EXPORTS } from '@trace/formats/exports/kinds';
 import { customCell, dayCell } from '@trace/formats/exports/values';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from '~/i18n/t';
 import { exportAction, type ExportAction } from './export-dialog';
-import { loadFormats, rowsIn } from './load-formats';
+import { loadFormats } from './load-formats';
+import { writeRecords, type ExportedRecords } from './write-records';
 
 /** One row of an export, by header. Figures stay numbers and days dates, so that a spreadsheet can work with them. */
 export type Cells = Record<string, Value>;
 
-export type ExportedRecords = 'producers' | 'plots' | 'purchases';
+export type { ExportedRecords };
 
 /** All rows of a list, or what reads them. */
 export type AllRows<Row> = readonly Row[] | (() => Promise<readonly Row[]>);
@@ -29,18 +30,6 @@ export function exportRows<Row>(title: string, rows: AllRows<Row>, cells: (row: 
       return (await loadFormats()).writeGrid(title, grid, format);
     },
   });
-}
-
-/** Whole records, which can be imported again. With no ids, the headers alone. */
-export async function writeRecords(
-  db: LocalDb,
-  kind: ExportedRecords,
-  format: Format,
-  ids: string[],
-): Promise<Uint8Array> {
-  const formats = await loadFormats();
-  const held = await formats.loadHeld(formats.IMPORTERS[kind].tables, rowsIn(db));
-  return formats.writeRecords(kind, format, held, ids);
 }
 
 export function exportRecords(

@@ -1,5 +1,3 @@
-import { MEDIA_TYPES } from '@trace/formats/exports/kinds';
-import { REGISTRY_COLUMNS } from '@trace/formats/exports/registry-columns';
 import Archive from 'lucide-react-native/icons/archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -10,61 +8,10 @@ import { useWorkplace } from '~/data/workplace';
 import { t } from '~/i18n/t';
 import { saveFile } from '~/platform/save-file';
 import { Card, Item, NoItems } from '~/ui/card';
-import { Checkbox } from '~/ui/choice';
-import { Dialog } from '~/ui/dialog';
-import { Column } from '~/ui/layout';
 import { tryAction } from '~/ui/overlays';
 import { Screen } from '~/ui/screen';
-import { Text } from '~/ui/text';
 import { IMPORTS } from './kinds';
-import { loadFormats, rowsIn } from './load-formats';
-
-function RegistryDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const { db } = useDevice();
-  const [without, setWithout] = useState<string[]>([]);
-  const [isBusy, setBusy] = useState(false);
-
-  async function save(): Promise<void> {
-    setBusy(true);
-    const isSaved = await tryAction(async () => {
-      const { loadRegistry, writeRegistry } = await loadFormats();
-      await saveFile(
-        'Member registry.xlsx',
-        await writeRegistry(await loadRegistry(rowsIn(db)), without),
-        MEDIA_TYPES.xlsx,
-      );
-    });
-    setBusy(false);
-    if (isSaved) onClose();
-  }
-
-  return (
-    <Dialog
-      title={t('Member registry')}
-      onClose={onClose}
-      primary={{ label: t('Download'), busy: isBusy, onPress: save }}
-    >
-      <Text color="muted">
-        {t("Choose the columns. One such as Phone is filled from the producers' custom field of that name.")}
-      </Text>
-      {Object.entries(REGISTRY_COLUMNS).map(([sheet, [_farmId, ...columns]]) => (
-        <Column key={sheet}>
-          <Text variant="strong">{sheet}</Text>
-          {columns.map((column) => (
-            <Checkbox
-              key={column}
-              label={column}
-              value={!without.includes(column)}
-              onChange={(isOn) =>
-                setWithout(isOn ? without.filter((other) => other !== column) : [...without, column])
-              }
-            />
-          ))}
-        </Column>
-      ))}
-    </Dialog>
-  );
-}
+import { RegistryDialog } from './registry-dialog';
 
 export function FilesScreen(): ReactNode {
   const [{ api }, { can, org, user }] = [useDevice(), useWorkplace()];

@@ -14,11 +14,11 @@ import { tryAction } from '~/ui/overlays';
 import { Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
 import { Notice } from '~/ui/status';
-import { writeRecords } from './exported';
 import { MissingSettings } from './import-choices';
 import { openFile, type OpenFile } from './import-file';
 import { ImportReview } from './import-review';
 import { IMPORTS } from './kinds';
+import { writeRecords } from './write-records';
 
 export function ImportScreen(): ReactNode {
   const device = useDevice();

@@ -106,7 +106,7 @@ function ActivityPage({ activity }: { activity: ActivityRow }): ReactNode {
           <Text variant="title">{sayProgress(activity)}</Text>
           <Badge {...ACTIVITY_LOOKS[activity.state]} />
         </Row>
-        <Meter share={progressOf(activity)} />
+        {Boolean(activity.target) && <Meter share={progressOf(activity)} />}
         <Text variant="small">{dotted(activity.assignee, sayDates(activity))}</Text>
       </Card>
       {isInField && can(recordAttendance) && <RollCall activity={activity} />}

@@ -10,7 +10,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Play from 'lucide-react-native/icons/play';
 import { formatDay, formatNumber } from '~/i18n/format';
-import { msg, t } from '~/i18n/t';
+import { msg, plural, t } from '~/i18n/t';
 import type { StatusLook } from '~/ui/status';
 
 export const PROJECT_LOOKS: Record<ProjectState, StatusLook> = {
@@ -41,6 +41,8 @@ export const sayDates = ({ start, end }: { start: string; end: string }): string
   `${formatDay(start)} – ${formatDay(end)}`;
 
 export function sayProgress({ actual, target, unit, tally }: Activity): string {
+  if (!target && !unit && tally === 'producers')
+    return plural(actual, '{{count}} producer', '{{count}} producers');
   const figure = target ? t('{{actual}} of {{target}}', { actual, target }) : formatNumber(actual);
   return `${figure} ${unit ?? (tally === 'producers' ? t('producers') : '')}`.trim();
 }

@@ -29,6 +29,16 @@ const STYLE = html`<style>
   th {
     border-bottom: 0.5mm solid #14533c;
   }
+  table:first-of-type {
+    table-layout: auto;
+  }
+  table:first-of-type td + td {
+    white-space: nowrap;
+  }
+  h2 {
+    margin: 8mm 0 -3mm;
+    break-after: avoid;
+  }
   tr {
     break-inside: avoid;
   }
@@ -96,6 +106,8 @@ export async function printReport(
       <p>
         ${t('Producers reached by {{day}}: {{count}}', { day: formatDay(new Date().toISOString()), count: reached })}
       </p>
-      ${progress}${split(t('Gender'), reach.gender)}${split(t('Region'), reach.region)}${plan}`,
+      ${rows.length > 0 && html`<h2>${t('Activities')}</h2>`}${progress}
+      ${reached > 0 && html`<h2>${t('Producers')}</h2>`}${split(t('Gender'), reach.gender)}${split(t('Region'), reach.region)}
+      ${plan.length > 0 && html`<h2>${t('Resources')}</h2>`}${plan}`,
   );
 }

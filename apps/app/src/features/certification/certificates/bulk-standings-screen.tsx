@@ -131,7 +131,7 @@ function BulkForm({ families }: { families: Option[] }): ReactNode {
       <DraftNotice form={form} />
       <Notice>
         {t(
-          'For members who were inspected before you used the platform. Each claim lapses a year after its inspection.',
+          'For members who were inspected before you used the platform. Each claim lapses a year after its inspection. Purchases that are already recorded keep the claim that they have.',
         )}
       </Notice>
       <ChoiceField form={form} name="standard_id" label={t('Standard')} options={families} />

@@ -1,0 +1,59 @@
+import { MEDIA_TYPES } from '@trace/formats/exports/kinds';
+import { REGISTRY_COLUMNS } from '@trace/formats/exports/registry-columns';
+import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { t } from '~/i18n/t';
+import { saveFile } from '~/platform/save-file';
+import { Checkbox } from '~/ui/choice';
+import { Dialog } from '~/ui/dialog';
+import { Column } from '~/ui/layout';
+import { tryAction } from '~/ui/overlays';
+import { Text } from '~/ui/text';
+import { loadFormats, rowsIn } from './load-formats';
+
+export function RegistryDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const { db } = useDevice();
+  const [without, setWithout] = useState<string[]>([]);
+  const [isBusy, setBusy] = useState(false);
+
+  async function save(): Promise<void> {
+    setBusy(true);
+    const isSaved = await tryAction(async () => {
+      const { loadRegistry, writeRegistry } = await loadFormats();
+      await saveFile(
+        'Member registry.xlsx',
+        await writeRegistry(await loadRegistry(rowsIn(db)), without),
+        MEDIA_TYPES.xlsx,
+      );
+    });
+    setBusy(false);
+    if (isSaved) onClose();
+  }
+
+  return (
+    <Dialog
+      title={t('Member registry')}
+      onClose={onClose}
+      primary={{ label: t('Download'), busy: isBusy, onPress: save }}
+    >
+      <Text color="muted">
+        {t("Choose the columns. One such as Phone is filled from the producers' custom field of that name.")}
+      </Text>
+      {Object.entries(REGISTRY_COLUMNS).map(([sheet, [_farmId, ...columns]]) => (
+        <Column key={sheet}>
+          <Text variant="strong">{sheet}</Text>
+          {columns.map((column) => (
+            <Checkbox
+              key={column}
+              label={column}
+              value={!without.includes(column)}
+              onChange={(isOn) =>
+                setWithout(isOn ? without.filter((other) => other !== column) : [...without, column])
+              }
+            />
+          ))}
+        </Column>
+      ))}
+    </Dialog>
+  );
+}

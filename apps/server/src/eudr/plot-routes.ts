@@ -1,0 +1,47 @@
+import { EXPORT_ROLES } from '@trace/domain/eudr/commands';
+import { plotQualitySchema, screeningSchema } from '@trace/domain/eudr/reports';
+import { FIELD_ROLES } from '@trace/domain/organizations/roles';
+import { refuse } from '@trace/domain/refusals';
+import { sql } from 'kysely';
+import { readOrg } from '../database/database.ts';
+import { idParams, recordId, type Routes } from '../http/routes.ts';
+import { readPlotQuality } from './plot-quality.ts';
+import { screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './screenings.ts';
+
+export const plotRoutes: Routes = (app, services) => {
+  const { db } = services;
+
+  app.get(
+    '/api/eudr/plots',
+    {
+      config: { access: ['admin', ...FIELD_ROLES], module: 'eudr' },
+      schema: {
+        summary: "What is wrong with the organization's plots",
+        response: { 200: plotQualitySchema },
+      },
+    },
+    ({ caller }) => readPlotQuality(services, caller.orgId),
+  );
+
+  app.get(
+    '/api/eudr/plots/:id',
+    {
+      config: { access: EXPORT_ROLES, module: 'eudr' },
+      schema: {
+        summary: "The screening of a plot, or of a supplier's plot",
+        params: idParams,
+        response: { 200: screeningSchema },
+      },
+    },
+    async ({ caller: { orgId }, params }) => {
+      const id = recordId(params);
+      await screenDuePlots(services, [orgId]);
+      const from = (table: string): ReturnType<typeof sql> =>
+        sql`select ${SCREENING} as packed from ${sql.table(table)} plot where org_id = ${orgId} and id = ${id}`;
+      const { rows } = await readOrg(db, orgId, (tx) =>
+        sql<{ packed: PackedScreening }>`${from('plots')} union all ${from('supplier_plots')}`.execute(tx),
+      );
+      return screeningOf((rows[0] ?? refuse('no_such_record')).packed);
+    },
+  );
+};
