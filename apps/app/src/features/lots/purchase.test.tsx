@@ -14,7 +14,7 @@ test('a purchase is recorded offline, and ends on its label and a receipt to sha
   await phone.start('/');
 
   await fireEvent.press(await screen.findByText('Record purchase'));
-  await fireEvent.press(await screen.findByLabelText('Producer'));
+  await fireEvent.press(await screen.findByLabelText('Producer: Choose…'));
   await fireEvent.press(await screen.findByText('Aya Koné'));
   await fireEvent.changeText(screen.getByLabelText('Gross weight'), '12,5');
   await fireEvent.changeText(screen.getByLabelText('Price per kg'), '1800');
