@@ -1,7 +1,7 @@
 const TEXTS = ['2027-01-01', '12.5', 'XOF', 'CI', 'a@example.org', '2027-01', '2027-01-01T00:00:00Z', 'UTC'];
 
 /** The least that a JSON schema allows, with `id` wherever it wants one. */
-export function sampleOf(schema: any, id: string): any {
+function sampleOf(schema: any, id: string): any {
   if (schema.anyOf ?? schema.oneOf) return sampleOf((schema.anyOf ?? schema.oneOf)[0], id);
   if (schema.enum ?? schema.const) return schema.const ?? schema.enum[0];
   if (schema.type === 'object')

@@ -10,7 +10,7 @@ export const ROUTES = globSync('**/[!_]*.tsx', {
   .toSorted();
 
 /** Has the page note when it last asked its database or its server anything, or changed what it shows. */
-export const watchWork = (page: Page) =>
+const watchWork = (page: Page) =>
   page.addInitScript(() => {
     const work = { open: 0, at: 0 };
     const note = (opened: number) => Object.assign(work, { open: work.open + opened, at: performance.now() });

@@ -106,7 +106,7 @@ export async function traceDownstream(db: LocalDb, lotId: string): Promise<Local
 
 export const isOrigin = (lot: TracedLot): boolean => lot.made_by !== 'transform' && lot.made_by !== 'split';
 
-export function placeOfLot(lot: TracedLot): Place {
+function placeOfLot(lot: TracedLot): Place {
   const { country, region, declared_countries: countries } = lot;
   if (lot.made_by !== 'intake') return { country, region };
   const only = countries?.includes(',') ? null : countries;

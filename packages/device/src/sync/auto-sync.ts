@@ -1,7 +1,7 @@
 import type { Device } from '../device.ts';
 
 /** After the first, second and every later failure in a row. */
-export const RETRY_DELAYS_MS = [30_000, 120_000, 600_000] as const;
+const RETRY_DELAYS_MS = [30_000, 120_000, 600_000] as const;
 /** How often other people's work is fetched while all is well. */
 const POLL_MS = 60_000;
 /** Lets a burst of scans leave in one request. */

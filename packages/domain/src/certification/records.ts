@@ -222,7 +222,7 @@ export const samples = defineRecord({
 });
 export type Sample = Row<typeof samples>;
 
-export const EXCEPTION_KINDS = [
+const EXCEPTION_KINDS = [
   'bought_while_suspended',
   'claim_lowered',
   'archived_meanwhile',

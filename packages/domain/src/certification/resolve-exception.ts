@@ -8,7 +8,7 @@ import { refuse } from '../refusals.ts';
 import { claimsOf, lowerClaims, NO_CLAIM, type Claimed } from './claims.ts';
 import { exceptions, standings, type Exception } from './records.ts';
 
-export const CLAIM_REMEDIES = ['restore', 'withdraw'] as const;
+const CLAIM_REMEDIES = ['restore', 'withdraw'] as const;
 
 /** Whether the exception is about a purchase that claims less than its officer saw. */
 export const loweredAClaim = ({ kind }: Pick<Exception, 'kind'>): boolean =>

@@ -10,7 +10,7 @@ import { auditedBooks } from './shares.ts';
 /** The EU organic rule. */
 export const USUAL_PERCENT_RULE = { percent: 5, minimum: 10 };
 
-export function sampleSize(
+function sampleSize(
   population: number,
   { rule, percent, minimum }: Pick<Sample, 'rule' | 'percent' | 'minimum'>,
 ): number {

@@ -36,7 +36,7 @@ export interface PlainCommands<Shape extends z.ZodRawShape> {
 }
 
 /** Refuses an edit that started before someone else's. A device's own run of edits never conflicts. */
-export function checkBaseVersion(
+function checkBaseVersion(
   record: RecordType,
   stored: CommonRow & Provenance,
   baseVersion: number,

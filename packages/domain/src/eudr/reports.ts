@@ -3,7 +3,7 @@ import { coded, input } from '../commands/input.ts';
 import { geometrySchema } from '../plots/geometry.ts';
 import { msg } from '../text.ts';
 
-export const SCREENING_RESULTS = ['clear', 'loss', 'not_screened'] as const;
+const SCREENING_RESULTS = ['clear', 'loss', 'not_screened'] as const;
 export type ScreeningResult = (typeof SCREENING_RESULTS)[number];
 
 export const screeningSchema = z.object({
@@ -44,7 +44,7 @@ const causeSchema = z.object({
 });
 export type Cause = z.output<typeof causeSchema>;
 
-export const readinessSchema = z.object({
+const readinessSchema = z.object({
   ready: z.boolean(),
   kg: z.number(),
   blocked_kg: z.number().describe('Each kg once, though several blockers may touch it.'),
@@ -64,7 +64,7 @@ export const readinessSchema = z.object({
 });
 export type Readiness = z.output<typeof readinessSchema>;
 
-export const filedStatementSchema = z.object({
+const filedStatementSchema = z.object({
   reference_number: z.string(),
   verification_number: z.string(),
   upstream: z.boolean().describe('Filed for goods that went into the lot.'),
@@ -111,7 +111,7 @@ export const statementFieldsSchema = z
   });
 export type StatementFields = z.output<typeof statementFieldsSchema>;
 
-export const FLAW_KINDS = [
+const FLAW_KINDS = [
   'overlap',
   'duplicate',
   'spike',
@@ -126,7 +126,7 @@ export type FlawKind = (typeof FLAW_KINDS)[number];
 /** Those that an officer puts right in the field. */
 export const REMAPPED: readonly FlawKind[] = ['overlap', 'duplicate', 'spike', 'outside_country', 'no_plot'];
 
-export const flawSchema = z.object({
+const flawSchema = z.object({
   kind: z.enum(FLAW_KINDS),
   producer_id: z.guid(),
   producer_name: z.string(),

@@ -7,20 +7,13 @@ import { UNITS } from '../quantity.ts';
 import { column, optional, withDefault } from '../records/column.ts';
 import { defineRecord, type Row } from '../records/record-type.ts';
 
-export const LOT_STATES = [
-  'created',
-  'in_transit',
-  'received',
-  'consumed',
-  'dispatched',
-  'reversed',
-] as const;
+const LOT_STATES = ['created', 'in_transit', 'received', 'consumed', 'dispatched', 'reversed'] as const;
 export type LotState = (typeof LOT_STATES)[number];
 
-export const LOT_MAKERS = ['purchase', 'intake', 'transform', 'split', 'receipt'] as const;
+const LOT_MAKERS = ['purchase', 'intake', 'transform', 'split', 'receipt'] as const;
 export type LotMaker = (typeof LOT_MAKERS)[number];
 
-export const LOT_EVENT_KINDS = [
+const LOT_EVENT_KINDS = [
   'transfer',
   'receive',
   'transform_in',
@@ -170,7 +163,7 @@ export const lotEvents = defineRecord({
 });
 export type LotEvent = Row<typeof lotEvents>;
 
-export const SHIPMENT_STATES = ['sent', 'received', 'refused', 'cancelled'] as const;
+const SHIPMENT_STATES = ['sent', 'received', 'refused', 'cancelled'] as const;
 export type ShipmentState = (typeof SHIPMENT_STATES)[number];
 
 /** A dispatch to a partner. Seller and buyer each hold a row, under the same id. */

@@ -50,7 +50,7 @@ export const prices = defineRecord({
 });
 export type Price = Row<typeof prices>;
 
-export const PAYMENT_KINDS = ['payment', 'advance', 'deduction', 'premium'] as const;
+const PAYMENT_KINDS = ['payment', 'advance', 'deduction', 'premium'] as const;
 export type PaymentKind = (typeof PAYMENT_KINDS)[number];
 export const METHODS = ['cash', 'mobile_money', 'bank', 'in_kind'] as const;
 export type Method = (typeof METHODS)[number];

@@ -13,7 +13,7 @@ import {
 } from './geometry.ts';
 
 /** A day's walk with a fix every few seconds stays well below this. */
-export const MAX_POINTS = 20_000;
+const MAX_POINTS = 20_000;
 /** The EU takes one point in place of a boundary only for small plots. */
 export const POINT_CUTOFF_HA = 4;
 /** About a centimetre: no GPS tells points this close to a line from points on it. */

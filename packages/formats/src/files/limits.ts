@@ -2,7 +2,7 @@ import { refuse } from '@trace/domain/refusals';
 
 export const MAX_ROWS = 100_000;
 export const MAX_COLUMNS = 1000;
-export const MAX_MB = 100;
+const MAX_MB = 100;
 export const MAX_BYTES = MAX_MB * 1024 * 1024;
 
 export function checkSize(bytes: number): void {

@@ -93,7 +93,7 @@ const STANDING_REASON = 'Imported from a file';
 const CONSENT_STATEMENT = 'The importer stated that the consent of this producer is held.';
 
 /** Each applied standard once, across its versions. */
-export const appliedStandards = ({ standards }: Held): Standard[] => [
+const appliedStandards = ({ standards }: Held): Standard[] => [
   ...new Map(
     standards.filter(({ applied }) => applied).map((standard) => [standard.family_id, standard]),
   ).values(),
