@@ -34,6 +34,8 @@ async function readPlots(file: PickedFile, answers: Reading): Promise<Outcome> {
     if (rows.length === 0) refuse('not_a_plot_file');
     if (rows.length > MAX_SUPPLIER_PLOTS) refuse('field_too_many', { maximum: MAX_SUPPLIER_PLOTS });
     raised = rows.flatMap(({ problems }) => problems.map(({ code }) => code));
+    // The user can answer this, so the supplier is not blamed for it.
+    if (raised.includes('crs_needed')) refuse('crs_needed');
     const plots = rows.map(({ problems: [problem], geometry, ...plot }) =>
       geometry && !problem
         ? { ...plot, geometry }
