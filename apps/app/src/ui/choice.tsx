@@ -52,7 +52,8 @@ export function Choice<Value extends string>({
       <Row wrap role="radiogroup" aria-label={labels.label}>
         {options.map((option) => {
           const isChosen = option.value === value;
-          const glyph = isChosen ? Check : option.icon;
+          // Several statuses have a tick for their icon, which would make them look chosen.
+          const glyph = isChosen && Check;
           return (
             <Touchable
               key={option.value}
@@ -63,7 +64,7 @@ export function Choice<Value extends string>({
               onPress={() => onChange(isChosen && labels.optional ? null : option.value)}
               style={[styles.option, { minHeight: controlHeight }, isChosen && styles.chosen]}
             >
-              {glyph && <Icon glyph={glyph} size={16} color={isChosen ? 'primary' : 'muted'} />}
+              {glyph && <Icon glyph={glyph} size={16} color="primary" />}
               <Text variant="strong" color={isChosen ? 'primary' : 'ink'}>
                 {option.label}
               </Text>

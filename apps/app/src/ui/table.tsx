@@ -62,6 +62,7 @@ const cellStyle = <Row,>({ width, isFigure }: TableColumn<Row>): ViewStyle => ({
   flexGrow: width,
   flexBasis: width,
   width,
+  paddingRight: isFigure ? 12 : 0,
   justifyContent: isFigure ? 'flex-end' : 'flex-start',
 });
 

@@ -43,12 +43,13 @@ function Waiting(): ReactNode {
       count: counts.actions,
       href: '/inspections/actions',
     },
-    can(answerFinding) && {
-      icon: Flag,
-      label: t('Findings to answer'),
-      count: counts.findings,
-      href: '/shares',
-    },
+    can(answerFinding) &&
+      can(approveInspection) && {
+        icon: Flag,
+        label: t('Findings to answer'),
+        count: counts.findings,
+        href: '/shares',
+      },
     (can(approveInspection) || counts.exceptions > 0) && {
       icon: TriangleAlert,
       label: t('Open exceptions'),

@@ -5,6 +5,7 @@ import { useSyncStatus } from '~/data/device';
 import { signOut } from '~/data/session';
 import { plural, t } from '~/i18n/t';
 import { isStorageDurable } from '~/platform/storage-claim';
+import { useUpdate } from '~/platform/update';
 import { Notice } from '~/ui/status';
 import { FAILURES } from './labels';
 
@@ -17,8 +18,14 @@ export function SyncWarnings(): ReactNode {
     staleTime: Infinity,
   }).data;
   const isOnSyncScreen = usePathname() === '/sync';
+  const update = useUpdate();
   return (
     <>
+      {update && (
+        <Notice tone="info" action={{ label: t('Update now'), onPress: update }}>
+          {t('A new version is ready. Your unsent work is kept.')}
+        </Notice>
+      )}
       {failure === 'signed_out' && (
         <Notice tone="warn" action={{ label: t('Sign in again'), onPress: signOut }}>
           {t(FAILURES.signed_out.text)}
