@@ -1,6 +1,7 @@
 import { present } from '@trace/domain/records/present';
 import type { RecordType } from '@trace/domain/records/record-type';
 import { RECORDS } from '@trace/domain/records/registry';
+import { MAX_ROWS } from '@trace/formats/files/limits';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { sql } from 'kysely';
 import { readOrg } from '../database/database.ts';
@@ -41,9 +42,17 @@ async function* logLines({ db }: Services, orgId: string): AsyncGenerator<Buffer
   }
 }
 
+/** A larger file could not be imported, and making it could run out of memory and cut the archive off. */
+async function fitsOneImport({ db }: Services, orgId: string, table: string): Promise<boolean> {
+  const beyond = sql`select id from ${sql.table(table)} where org_id = ${orgId} and deleted_at is null offset ${MAX_ROWS} limit 1`;
+  return (await readOrg(db, orgId, (tx) => beyond.execute(tx))).rows.length === 0;
+}
+
 async function* entries(services: Services, caller: Caller): AsyncGenerator<[string, Content]> {
-  for (const [kind, format] of READY_TO_IMPORT)
-    yield [`${kind}.${format}`, [await runTask(services, caller, { export: { kind, format } })]];
+  for (const [kind, format] of READY_TO_IMPORT) {
+    if (await fitsOneImport(services, caller.orgId, kind))
+      yield [`${kind}.${format}`, [await runTask(services, caller, { export: { kind, format } })]];
+  }
   for (const record of RECORDS) yield [`records/${record.name}.jsonl`, recordLines(services, caller, record)];
   yield ['audit-log.jsonl', logLines(services, caller.orgId)];
   for await (const key of services.photos.list(caller.orgId)) {
