@@ -16,10 +16,11 @@ export interface ImportTask {
 export type Task =
   { import: ImportTask } | { export: { kind: ExportKind; format: Format; without?: string[] } };
 
-/** What the worker asks of the thread that has the database, one thing at a time. */
+/** What the worker asks of the server, which has the database, one thing at a time. */
 export type Question = { page: { table: string; after?: string } } | { apply: RowChange[] };
 
 /** Either is the worker's last word. */
-export type Ending = { bytes: Uint8Array } | { refusal: { code: RefusalCode; details: Details } };
+export type Ending =
+  { crash: Error } | { bytes: Uint8Array } | { refusal: { code: RefusalCode; details: Details } };
 
 export type Applied = (Problem | undefined)[];

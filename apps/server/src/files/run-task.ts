@@ -1,5 +1,5 @@
+import { fork, type ChildProcess } from 'node:child_process';
 import { on } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import { readableColumns, type AnyRow, type RecordType } from '@trace/domain/records/record-type';
 import { recordNamed } from '@trace/domain/records/registry';
 import { refuse } from '@trace/domain/refusals';
@@ -45,37 +45,50 @@ async function apply(services: Services, caller: Caller, given: RowChange[]): Pr
 }
 
 /** Starting a worker takes most of a second, and files come in runs, so one rests a while before it ends. */
-const resting = new Map<Worker, NodeJS.Timeout>();
+const resting = new Map<ChildProcess, NodeJS.Timeout>();
 
-function takeWorker(): Worker {
-  const [
-    worker = new Worker(new URL('./worker.ts', import.meta.url), {
-      resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
-    }),
-  ] = resting.keys();
+/** A process and not a thread: one that runs out of memory in a large allocation takes its whole process with it. */
+function startWorker(): ChildProcess {
+  const worker = fork(new URL('./worker.ts', import.meta.url), {
+    // The operator's own limit comes later, and wins.
+    env: {
+      ...process.env,
+      NODE_OPTIONS: `--max-old-space-size=${HEAP_MB} ${process.env.NODE_OPTIONS ?? ''}`,
+    },
+    serialization: 'advanced',
+    stdio: 'ignore',
+  });
+  worker.unref();
+  worker.channel?.unref();
+  // A message to one that has just died fails. Its exit tells of that.
+  return worker.on('error', () => undefined).on('exit', () => resting.delete(worker));
+}
+
+function takeWorker(): ChildProcess {
+  const [worker = startWorker()] = resting.keys();
   clearTimeout(resting.get(worker));
   resting.delete(worker);
   return worker;
 }
 
-function rest(worker: Worker): void {
-  worker.unref();
-  resting.set(worker, setTimeout(() => resting.delete(worker) && void worker.terminate(), REST_MS).unref());
+function rest(worker: ChildProcess): void {
+  resting.set(worker, setTimeout(() => resting.delete(worker) && worker.kill('SIGKILL'), REST_MS).unref());
 }
 
 async function inWorker(services: Services, caller: Caller, task: Task): Promise<Buffer> {
   const worker = takeWorker();
   let isIdle = false;
   try {
-    worker.postMessage(task);
+    worker.send(task);
     for await (const [message] of on(worker, 'message', { close: ['exit'] }) as AsyncIterable<
       [Question | Ending]
     >) {
       isIdle = 'bytes' in message || 'refusal' in message;
       if ('bytes' in message)
         return Buffer.from(message.bytes.buffer, message.bytes.byteOffset, message.bytes.length);
+      if ('crash' in message) throw message.crash;
       if ('refusal' in message) refuse(message.refusal.code, message.refusal.details);
-      worker.postMessage(
+      worker.send(
         'apply' in message
           ? await apply(services, caller, message.apply)
           : await readPage(
@@ -86,13 +99,12 @@ async function inWorker(services: Services, caller: Caller, task: Task): Promise
             ),
       );
     }
+    // Aborted by Node or killed by the system, it ran out of memory.
+    if (worker.signalCode) refuse('too_large');
     throw new Error('The file worker ended without an answer.');
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') refuse('too_large');
-    throw error;
   } finally {
     if (isIdle) rest(worker);
-    else await worker.terminate();
+    else worker.kill('SIGKILL');
   }
 }
 

@@ -1,6 +1,5 @@
-// Reading, checking and writing files takes seconds, so it has a thread of its own.
+// Reading, checking and writing files takes seconds, so it has a process of its own.
 import { once } from 'node:events';
-import { parentPort, type MessagePort } from 'node:worker_threads';
 import { Refusal, refuse } from '@trace/domain/refusals';
 import { writeRecords } from '@trace/formats/exports/records';
 import { loadRegistry, writeRegistry } from '@trace/formats/exports/registry';
@@ -9,11 +8,15 @@ import { explainInFile, IMPORTERS, runImport, tally } from '@trace/formats/impor
 import { v7 as newId } from 'uuid';
 import type { Applied, Ending, ImportTask, Question, Task } from './protocol.ts';
 
-const port = parentPort as MessagePort;
+// A signal to stop is for the server, which finishes the requests in hand. This process ends with it.
+process
+  .on('SIGINT', () => undefined)
+  .on('SIGTERM', () => undefined)
+  .on('disconnect', () => process.exit());
 
 async function ask<Answer>(question: Question): Promise<Answer> {
-  port.postMessage(question);
-  return (await once(port, 'message'))[0] as Answer;
+  process.send?.(question);
+  return (await once(process, 'message'))[0] as Answer;
 }
 
 const rowsOf = inPages((table: string, after) => ask({ page: { table, after } }));
@@ -63,12 +66,12 @@ async function run(task: Task): Promise<Uint8Array> {
   return writeRecords(kind, format, await loadHeld(IMPORTERS[kind].tables, rowsOf));
 }
 
-function refusalOf(error: unknown): Ending {
-  if (!(error instanceof Refusal)) throw error;
+function endingOf(error: unknown): Ending {
+  if (!(error instanceof Refusal)) return { crash: error as Error };
   return { refusal: { code: error.code, details: error.details } };
 }
 
 for (;;) {
-  const [task] = (await once(port, 'message')) as [Task];
-  port.postMessage(await run(task).then((bytes): Ending => ({ bytes }), refusalOf));
+  const [task] = (await once(process, 'message')) as [Task];
+  process.send?.(await run(task).then((bytes): Ending => ({ bytes }), endingOf));
 }
