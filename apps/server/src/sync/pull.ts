@@ -57,9 +57,12 @@ async function readPage(
     const found = await readSection(tx, orgId, changed, { after, until: endOfStep(upTo.step), limit: room });
     tables.push(...found.tables);
     room -= sum(found.tables, ({ count }) => count);
-    if (found.stoppedAt)
+    // A long list of producers is what a user waits for, so its end does not wait for a page of boundaries.
+    const endsEarly = name === 'producers' && from.page?.table === name && found.tables.length > 0;
+    const stoppedAt = found.stoppedAt ?? (endsEarly ? endOfStep(upTo.step) : undefined);
+    if (stoppedAt)
       return {
-        cursor: formatCursor({ ...from, page: { upTo, table: name, ...found.stoppedAt } }),
+        cursor: formatCursor({ ...from, page: { upTo, table: name, ...stoppedAt } }),
         more: true,
         tables,
       };
