@@ -7,7 +7,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { newId } from '~/data/ids';
 import { useListing, useLocal } from '~/data/queries';
-import { remember, useWorkplace } from '~/data/workplace';
+import { useWorkplace } from '~/data/workplace';
 import { CommodityField, FacilityField, useUsualFacility } from '~/features/organizations/fields';
 import { LotScanner } from '~/features/scanning/lot-scanner';
 import { FormFailure, NumberField, saveAction, TextField } from '~/forms/fields';
@@ -76,6 +76,7 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
         ? { ...receipt, ...label, facility_id: receipt.facility_id ?? known.to_facility }
         : { ...receipt, ...label, commodity_id, new_lot_id: newId() };
     },
+    remembers: ({ facility_id }) => ({ receiving_at: facility_id }),
     async onSaved({ data: { facility_id, lot_id, lot_code, qty }, problem }) {
       const code =
         (await findLot(device.db, lot_id ?? lot_code))?.code ??
@@ -98,7 +99,6 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
         moisture: null,
         commodity_id: null,
       });
-      await remember(device, { receiving_at: facility_id });
     },
   });
 
