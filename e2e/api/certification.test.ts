@@ -5,20 +5,14 @@ import {
   markOverdueActions,
   passOnRetirements,
 } from '../../apps/server/src/certification/jobs.ts';
-import { dayFromNow, grant, publishStandard } from '../support/certification.ts';
+import { certifiedGroup, dayFromNow, grant, publishStandard } from '../support/certification.ts';
 import { newId } from '../support/client.ts';
-import { SQUARE } from '../support/cooperative.ts';
 import { openPhone } from '../support/phone.ts';
 import { startServer, type TestServer } from '../support/server.ts';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.stop());
-
-async function certifiedGroup(fields?: object) {
-  const coop = await server.cooperative(fields);
-  return { coop, api: coop.api, standard: await publishStandard(coop.api) };
-}
 
 test("a standard body's standard is frozen, applied from the catalogue, versioned and retired", async () => {
   const [author, coop] = [await server.createOrg({ type: 'standard_body' }), await server.cooperative()];
@@ -72,7 +66,7 @@ test("a standard body's standard is frozen, applied from the catalogue, versione
 });
 
 test('the server scores inspections, and enforces the critical rule and the conditions for certified', async () => {
-  const { coop, api, standard } = await certifiedGroup();
+  const { coop, api, standard } = await certifiedGroup(server);
   const producer = await coop.addProducer('Aya');
   const scoreOf = async (values: string) =>
     (await api.get(`/api/inspections/${await standard.inspect(coop, producer, values)}`)).score;
@@ -108,7 +102,7 @@ test('the server scores inspections, and enforces the critical rule and the cond
 });
 
 test('a certified group sets standings in bulk, with its certificate and past dates', async () => {
-  const { coop, api, standard } = await certifiedGroup();
+  const { coop, api, standard } = await certifiedGroup(server);
   const [recent, late] = [await coop.addProducer('Aya'), await coop.addProducer('Yao')];
   const bulk = async (lateDay: number) => {
     const producers = [
@@ -138,7 +132,7 @@ test('a certified group sets standings in bulk, with its certificate and past da
 });
 
 test('a major finding withholds claims, also of an offline purchase, which a manager can restore', async () => {
-  const { coop, api, standard } = await certifiedGroup();
+  const { coop, api, standard } = await certifiedGroup(server);
   const auditor = await server.createOrg({ type: 'auditor' });
   const producer_id = await coop.addProducer('Aya');
   await standard.inspect(coop, producer_id, 'yes yes yes', 'certified');
@@ -171,7 +165,7 @@ test('a major finding withholds claims, also of an offline purchase, which a man
 });
 
 test('only a live audit Share opens evidence and photos, and each reading is logged', async () => {
-  const { coop, api, standard } = await certifiedGroup();
+  const { coop, api, standard } = await certifiedGroup(server);
   const body = await server.createOrg({ type: 'auditor' });
   const auditor = await body.withRoles(['auditor']);
   const producer = await coop.addProducer('Aya');
@@ -266,7 +260,7 @@ test('a sample has the size of its rule, and anyone can repeat the draw', async 
 });
 
 test("actions become overdue at the organization's midnight, once, also after downtime", async () => {
-  const { coop, api, standard } = await certifiedGroup({ time_zone: 'Pacific/Auckland' });
+  const { coop, api, standard } = await certifiedGroup(server, { time_zone: 'Pacific/Auckland' });
   const inspection_id = await standard.inspect(
     coop,
     await coop.addProducer('Aya'),
@@ -293,174 +287,8 @@ test("actions become overdue at the organization's midnight, once, also after do
   ).toHaveLength(2);
 });
 
-test('the IMS figures and the reconciliation equal sums worked out by hand', async () => {
-  const { coop, api, standard } = await certifiedGroup();
-  const [good, stale, fresh] = [
-    await coop.addProducer('Good'),
-    await coop.addProducer('Stale'),
-    await coop.addProducer('New', undefined, { region: 'Gôh' }),
-  ];
-  await coop.addProducer('Banned', 'suspended');
-  const inspection_id = await standard.inspect(coop, good, 'yes no yes', 'certified');
-  await standard.inspect(coop, stale, 'yes yes yes', 'compliant', dayFromNow(-400));
-  await standard.inspect(coop, fresh, 'yes yes yes');
-  await api.apply('corrective_action.add', { id: newId(), inspection_id, text: 'Pay', due: dayFromNow(9) });
-  const season = await api.create('season', {
-    name: 'Main crop',
-    starts: dayFromNow(-10),
-    ends: dayFromNow(10),
-  });
-  await api.send('purchase.record', coop.purchase(good, 70), { updated_at: `${dayFromNow(-50)}T10:00:00Z` });
-  const [a, b, c] = [await coop.buy(good, 100), await coop.buy(fresh, 100), await coop.buy(good, 30)];
-  await api.apply('lot.dispatch', {
-    lot_id: await coop.blend(
-      [
-        [a, 100],
-        [b, 100],
-      ],
-      180,
-    ),
-    qty: 80,
-  });
-  await api.apply('lot.write_off', { lot_id: c, qty: 5, reason: 'Mould' });
-
-  async function figures(query: string) {
-    const { months, ...rest } = await api.get(`/api/dashboards/ims?${query}`);
-    const total = (name: string) => months.reduce((sum: number, month: any) => sum + month[name], 0);
-    return { ...rest, volume: [total('certified_kg'), total('purchased_kg')] };
-  }
-  expect(await figures('')).toMatchObject({
-    statuses: { certified: 1, compliant: 1, registered: 1, suspended: 1, in_conversion: 0 },
-    lapsed: 1,
-    inspections_due: 2,
-    awaiting_review: 1,
-    open_actions: 1,
-    overdue_actions: 0,
-    volume: [200, 300],
-    regions: ['Gôh', 'Nawa'],
-  });
-  expect(await figures(`season=${season}&region=Nawa`)).toMatchObject({
-    statuses: { registered: 0 },
-    awaiting_review: 0,
-    open_actions: 1,
-    volume: [130, 130],
-  });
-
-  const auditor = await server.createOrg({ type: 'auditor' });
-  await grant(api, auditor, 'audit');
-  // Of the half-certified blend, 20 kg were lost in making it and 80 kg dispatched.
-  expect(
-    await auditor.get(`/api/audits/${api.orgId}/reconciliation?season=${season}&standard_id=${standard.id}`),
-  ).toEqual({ opening: 70, in: 130, out: 40, lost: 15, closing: 145 });
-});
-
-test("the dashboard's volumes follow a corrected purchase, and a producer to another region", async () => {
-  const coop = await server.cooperative();
-  const [aya, kofi] = [
-    await coop.addProducer('Aya', 'compliant'),
-    await coop.addProducer('Kofi', undefined, { region: 'Gôh' }),
-  ];
-  async function volumes() {
-    const asked = ['Nawa', 'Gôh'].map((region) => coop.api.get(`/api/dashboards/ims?region=${region}`));
-    return (await Promise.all(asked)).map(({ months }) =>
-      months.flatMap((month: any) => [month.certified_kg, month.purchased_kg]),
-    );
-  }
-  const { id } = await coop.api.apply('purchase.record', coop.purchase(aya, 100));
-  await coop.buy(aya, 30.5);
-  expect(await volumes()).toEqual([[130.5, 130.5], []]);
-  await coop.api.apply('purchase.correct', {
-    purchase_id: id,
-    producer_id: kofi,
-    net_kg: 80,
-    reason: 'Wrong card',
-  });
-  expect(await volumes()).toEqual([
-    [30.5, 30.5],
-    [0, 80],
-  ]);
-  const { version } = await coop.api.get(`/api/producers/${aya}`);
-  await coop.api.apply('producer.update', { id: aya, base_version: version, region: 'Gôh' });
-  expect(await volumes()).toEqual([[], [30.5, 110.5]]);
-});
-
-test("a standard setter's rates leave small cells out of the totals too", async () => {
-  const author = await server.createOrg({ type: 'standard_body' });
-  const standard = await publishStandard(author);
-  async function group(visits: [region: string, values: string][]) {
-    const coop = await server.cooperative();
-    await coop.api.apply('standard.apply', { standard_id: standard.id });
-    for (const [region, values] of visits)
-      await standard.inspect(
-        coop,
-        await coop.addProducer('Secret name', undefined, { region }),
-        values,
-        'in_conversion',
-      );
-    return coop.api;
-  }
-  const first = await group([
-    ['Nawa', 'yes no yes'],
-    ['Nawa', 'yes yes na'],
-    ['Nawa', 'no yes no'],
-    ['Lone', 'no no no'],
-  ]);
-  const second = await group([
-    ['Nawa', 'yes no yes'],
-    ['Nawa', 'yes yes yes'],
-  ]);
-  await group([['Nawa', 'no no no']]);
-  await grant(first, author, 'standard_stats');
-  const id = await grant(second, author, 'standard_stats');
-
-  const read = (query = '') => author.get(`/api/standards/${standard.id}/compliance?${query}`);
-  const rates = async (query?: string) => (await read(query)).requirements.map(({ rate }: any) => rate);
-  expect(await rates()).toEqual([4 / 5, 3 / 5, null]);
-  expect(await read('region=Nawa')).toEqual(await read());
-  expect(JSON.stringify(await read())).not.toMatch(/Secret|Lone/);
-  expect(await rates('region=Lone')).toEqual([null, null, null]);
-  expect((await first.request('GET', `/api/standards/${standard.id}/compliance`)).status).toBe(404);
-  await second.apply('share.revoke', { id });
-  expect(await read()).toMatchObject({ organizations: 1, inspected: 0 });
-});
-
-test("a standard setter's seasons and map are sums of large cells too", async () => {
-  const author = await server.createOrg({ type: 'standard_body' });
-  const [standard, coop] = [await publishStandard(author), await server.cooperative()];
-  await coop.api.apply('standard.apply', { standard_id: standard.id });
-  await coop.api.create('season', { name: '2024/25', starts: '2024-10-01', ends: '2025-09-30' });
-  await coop.api.create('season', { name: '2025/26', starts: '2025-10-01', ends: '2026-09-30' });
-  const visit = (producer: string, values: string, date: string) =>
-    standard.inspect(coop, producer, values, 'in_conversion', date);
-  for (let index = 0; index < 5; index++) {
-    const mapped = await coop.addProducer('Aya');
-    await coop.api.create('plot', { producer_id: mapped, commodity_id: coop.cocoa, geometry: SQUARE });
-    await visit(mapped, 'yes no yes', '2025-03-01');
-    await visit(mapped, index === 0 ? 'yes no yes' : 'yes yes yes', '2025-11-01');
-    const producer_id = await coop.addProducer('Yao', undefined, { region: 'Gôh' });
-    await visit(producer_id, 'yes yes yes', '2025-03-01');
-    if (index === 0)
-      await coop.api.create('plot', { producer_id, commodity_id: coop.cocoa, geometry: SQUARE });
-  }
-  // Alone in the part of its season that lies in 2026: the season less the year would give it away.
-  await visit(await coop.addProducer('Lone'), 'no no no', '2026-02-01');
-  await grant(coop.api, author, 'standard_stats');
-
-  const read = (season = '') =>
-    author.get(`/api/standards/${standard.id}/compliance?${season && `season=${season}`}`);
-  expect((await read()).seasons.map(({ name }: any) => name)).toEqual(['2025/26', '2024/25', '2025']);
-  expect(await read('2025/26')).toMatchObject({
-    inspected: 5,
-    requirements: [{ rate: 1 }, { rate: 0.8 }, { rate: 1 }],
-    clusters: [{ name: 'Nawa', lng: -1.5, lat: 6, producers: 5, good: 4 }],
-  });
-  expect(await read('2024/25')).toMatchObject({ inspected: 10, clusters: [{ name: 'Nawa', good: 0 }] });
-  expect(await read('2025')).toEqual(await read());
-  expect(await read('2026')).toMatchObject({ inspected: 0, clusters: [] });
-});
-
 test('a certificate that ends with no other in its place opens one exception', async () => {
-  const { api, standard } = await certifiedGroup();
+  const { api, standard } = await certifiedGroup(server);
   const add = (number: string, from: number, until: number) =>
     api.create('certificate', {
       standard_id: standard.id,
@@ -481,7 +309,7 @@ test('a certificate that ends with no other in its place opens one exception', a
 });
 
 test("a record's history says what changed, but never a price", async () => {
-  const { coop, api } = await certifiedGroup();
+  const { coop, api } = await certifiedGroup(server);
   const body = await server.createOrg({ type: 'auditor' });
   await grant(api, body, 'audit');
   const history = (path: string) => body.get(`/api/audits/${api.orgId}/history/${path}`);

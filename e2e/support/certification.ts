@@ -1,5 +1,6 @@
 import { newId, type Client } from './client.ts';
 import type { Cooperative } from './cooperative.ts';
+import type { TestServer } from './server.ts';
 
 export const dayFromNow = (days: number) =>
   new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);
@@ -49,3 +50,8 @@ export async function publishStandard(
 
 export const grant = async (from: Client, to: Client, scope: string, expires = dayFromNow(30)) =>
   (await from.apply('share.grant', { id: newId(), to_org_id: to.orgId, scope, expires })).id;
+
+export async function certifiedGroup(server: TestServer, fields?: object) {
+  const coop = await server.cooperative(fields);
+  return { coop, api: coop.api, standard: await publishStandard(coop.api) };
+}
