@@ -9,24 +9,12 @@ import { sum } from '@trace/domain/quantity';
 import { afterAll, expect, test } from 'vitest';
 import { businesses, certify } from '../support/businesses.ts';
 import { change, newId } from '../support/client.ts';
-import { makePartners, SQUARE, type Cooperative } from '../support/cooperative.ts';
+import { sell, makePartners, SQUARE, type Cooperative } from '../support/cooperative.ts';
 import { noSignal, openPhone } from '../support/phone.ts';
 import { startServer } from '../support/server.ts';
 
 const server = await startServer();
 afterAll(() => server.stop());
-
-async function sell(seller: Cooperative, buyer: Cooperative, lot_id: string, terms = {}, receipt = {}) {
-  await seller.api.apply('lot.dispatch', { lot_id, to_org_id: buyer.api.orgId, ...terms });
-  return (
-    await buyer.api.apply('lot.receive', {
-      lot_id,
-      facility_id: buyer.point,
-      new_lot_id: newId(),
-      ...receipt,
-    })
-  ).new_lot_id;
-}
 
 const page = async (id: string, language = 'en') =>
   (await fetch(`${server.url}/t/${id}`, { headers: { 'accept-language': language } })).text();

@@ -68,3 +68,29 @@ export async function makePartners(one: Client, other: Client) {
   await one.apply('partner.add', { org_id: other.orgId });
   await other.apply('partner.add', { org_id: one.orgId });
 }
+
+/** A new producer with one plot, and a purchase from them. */
+export async function farm(coop: Cooperative, name: string, geometry: object, kg = 100) {
+  const producer_id = await coop.addProducer(name);
+  const plot_id = await coop.api.create('plot', { producer_id, commodity_id: coop.cocoa, geometry });
+  return { producer_id, plot_id, lot_id: await coop.buy(producer_id, kg) };
+}
+
+/** Gives the lot as the buyer has received it. */
+export async function sell(
+  seller: Cooperative,
+  buyer: Cooperative,
+  lot_id: string,
+  terms = {},
+  receipt = {},
+) {
+  await seller.api.apply('lot.dispatch', { lot_id, to_org_id: buyer.api.orgId, ...terms });
+  return (
+    await buyer.api.apply('lot.receive', {
+      lot_id,
+      facility_id: buyer.point,
+      new_lot_id: newId(),
+      ...receipt,
+    })
+  ).new_lot_id;
+}

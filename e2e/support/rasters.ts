@@ -112,3 +112,15 @@ export const writeLossYears = (path: string, year = 22) =>
   });
 
 export const CLEARED = box(-5.9995, 6.0485);
+
+export const STANDING = box(-5.98, 6.02);
+
+export function writePlots(path: string, shapes: Record<string, object>) {
+  const features = Object.entries(shapes).map(([name, geometry]) => ({
+    type: 'Feature',
+    properties: { name, Area: 1 },
+    geometry,
+  }));
+  writeFileSync(path, JSON.stringify({ type: 'FeatureCollection', features }));
+  return path;
+}
