@@ -1,5 +1,4 @@
 import type { Intent } from '@trace/domain/commands/run';
-import { explain } from '@trace/domain/refusals';
 import { APPLIED, isOpen, type Outcome } from '@trace/domain/sync/protocol';
 import { sql } from 'kysely';
 import { rowsOf, type OrgTransaction } from '../database/database.ts';
@@ -40,8 +39,7 @@ export function outcomeOf({
   code,
   details,
 }: Pick<Entry, 'id' | 'status' | 'code' | 'details'>): Outcome {
-  if (!code) return { id, status };
-  return { id, status, code, message: explain({ code, details: details ?? {} }), details: details ?? {} };
+  return code ? { id, status, code, details: details ?? {} } : { id, status };
 }
 
 export async function findEntries(

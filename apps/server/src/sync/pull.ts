@@ -51,14 +51,13 @@ async function readPage(
   const resumeAt = sections.findIndex(({ name }) => name === from.page?.table);
   let room = limit;
 
-  for (const { name, sources } of sections.slice(Math.max(resumeAt, 0))) {
+  for (const { name, sources, isAwaited } of sections.slice(Math.max(resumeAt, 0))) {
     const changed = sources.filter(({ record }) => !written || written.has(record.name));
     const after = from.page?.table === name ? from.page : endOfStep(from.step);
     const found = await readSection(tx, orgId, changed, { after, until: endOfStep(upTo.step), limit: room });
     tables.push(...found.tables);
     room -= sum(found.tables, ({ count }) => count);
-    // A long list of producers is what a user waits for, so its end does not wait for a page of boundaries.
-    const endsEarly = name === 'producers' && from.page?.table === name && found.tables.length > 0;
+    const endsEarly = isAwaited && from.page?.table === name && found.tables.length > 0;
     const stoppedAt = found.stoppedAt ?? (endsEarly ? endOfStep(upTo.step) : undefined);
     if (stoppedAt)
       return {

@@ -1,7 +1,14 @@
 import { PREFIX_ALPHABET } from '@trace/domain/lots/label';
 import { withdrawConsent } from '@trace/domain/producers/erasure';
 import { compact } from '@trace/domain/sync/compact';
-import { APPLIED, deviceIdSchema, pushSchema, type Enrolment } from '@trace/domain/sync/protocol';
+import {
+  APPLIED,
+  deviceIdSchema,
+  pushSchema,
+  type Enrolment,
+  type Outcome,
+} from '@trace/domain/sync/protocol';
+import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import { CATALOGUES } from '@trace/domain/locales/catalogues';
 import { explain } from '@trace/domain/refusals';
@@ -36,6 +43,15 @@ const pullSchema = z.object({
   ),
 });
 
+/** Adds the sentence for a refusal, in the request's language. */
+function wordedFor(request: Pick<FastifyRequest, 'headers'>): (outcome: Outcome) => Outcome {
+  const translations = CATALOGUES[languageOf(request)];
+  return (outcome) => {
+    const { code, details = {} } = outcome;
+    return code ? { ...outcome, message: explain({ code, details }, translations) } : outcome;
+  };
+}
+
 export const syncRoutes: Routes = (app, services) => {
   app.post(
     '/sync',
@@ -55,12 +71,9 @@ export const syncRoutes: Routes = (app, services) => {
     },
     async ({ caller, body, headers }) => {
       const results = await push(services, caller, body);
-      const translations = CATALOGUES[languageOf({ headers })];
-      for (const result of results)
-        if (result.code)
-          result.message = explain({ code: result.code, details: result.details ?? {} }, translations);
+
       if (body.changes.some(({ type }) => type === withdrawConsent.type)) await finishErasures(services);
-      return { results, now: new Date().toISOString() };
+      return { results: results.map(wordedFor({ headers })), now: new Date().toISOString() };
     },
   );
 
@@ -121,7 +134,7 @@ export const syncRoutes: Routes = (app, services) => {
         }),
       },
     },
-    async ({ caller: { orgId }, query: { limit, after, applied } }) => {
+    async ({ caller: { orgId }, query: { limit, after, applied }, headers }) => {
       const rows = await readOrg(services.db, orgId, (tx) =>
         tx
           .selectFrom('changes')
@@ -148,9 +161,10 @@ export const syncRoutes: Routes = (app, services) => {
           .execute(),
       );
       const { items, next } = pageOf(rows, limit, (row) => String(row.position));
+      const worded = wordedFor({ headers });
       return {
         items: items.map((row) =>
-          Object.assign(row, outcomeOf(row), { data: JSON.parse(row.data ?? 'null') }),
+          Object.assign(row, worded(outcomeOf(row)), { data: JSON.parse(row.data ?? 'null') }),
         ),
         next,
       };

@@ -1,3 +1,4 @@
+import { producers } from '@trace/domain/producers/records';
 import type { ColumnKind } from '@trace/domain/records/column';
 import { allColumns, type RecordType } from '@trace/domain/records/record-type';
 import { packColumn, type PackedTable } from '@trace/domain/sync/packing';
@@ -27,12 +28,20 @@ export const endOfStep = (step: number): Place => ({ step, id: 'ffffffff-ffff-ff
 /** One purchase writes to several of these. Sent side by side, their rows share most of their ids. */
 const LEDGER = new Set(['lots', 'purchases', 'lot_events', 'accounts', 'payments']);
 
+interface Section {
+  name: string;
+  sources: Readable[];
+  /** A user waits for this list, so once it has run over a page, its end does not wait for the next section. */
+  isAwaited?: boolean;
+}
+
 /** A pull sends one table after another, but the ledger's together, where the last of them stands. */
-export function sectionsOf(readable: readonly Readable[]): { name: string; sources: Readable[] }[] {
+export function sectionsOf(readable: readonly Readable[]): Section[] {
   const ledger = readable.filter(({ record }) => LEDGER.has(record.name));
   return readable.flatMap((source) => {
     if (source === ledger.at(-1)) return [{ name: 'ledger', sources: ledger }];
-    return ledger.includes(source) ? [] : [{ name: source.record.name, sources: [source] }];
+    if (ledger.includes(source)) return [];
+    return [{ name: source.record.name, sources: [source], isAwaited: source.record === producers }];
   });
 }
 
