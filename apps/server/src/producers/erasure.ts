@@ -34,8 +34,10 @@ async function finish(services: Services, { org_id, id, owner_org_id, subjects }
   // The log names every photo that a row has ever had.
   for (const key of personal.flatMap(({ data }) => photoKeysIn(data)))
     if (orgOfPhoto(key) === org_id) await photos.delete(key);
+  // Few entries have anything telling, and looking for that first spares the long search for ids in all the rest.
+  const isTelling = sql`details ? 'code' or data like any(${TELLING_KEYS.map((key) => `%"${key}":%`)}::text[])`;
   await sql`update changes set data = (data::jsonb - ${TELLING_KEYS}::text[])::text, details = details - 'code'
-    where org_id = ${org_id} and data ~ ${subjects.join('|')}`.execute(db);
+    where org_id = ${org_id} and case when ${isTelling} then data ~ ${subjects.join('|')} end`.execute(db);
   await sql`delete from change_personal
     where org_id = ${org_id} and change_id = any(${personal.map((row) => row.change_id)}::uuid[])`.execute(
     db,
