@@ -1,9 +1,8 @@
 // A new route file is covered unasked.
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
-import { newId } from '../support/client.ts';
-import { startDemo, type Demo } from '../support/demo.ts';
-import { comeToRest, openSignedIn, ROUTES } from '../support/screens.ts';
+import { addMissingRecords, startDemo, type Demo } from '../support/demo.ts';
+import { addressOf, comeToRest, openSignedIn, ROUTES_BY_ROLE } from '../support/screens.ts';
 import { DESKTOP } from './fixtures.ts';
 
 const test = base.extend<object, { demo: Demo }>({
@@ -19,36 +18,6 @@ const test = base.extend<object, { demo: Demo }>({
 });
 
 const NOT_THE_APPS = /blocked by Playwright|GL Driver Message|software WebGL/;
-
-/** Gives the cooperative the kinds of record that the demo has only elsewhere, or not at all. */
-async function addMissingRecords(demo: Demo) {
-  const { api } = await demo.as('admin');
-  const { id: lot_id, facility_id } = (await api.list('lots')).find(
-    ({ state, remaining }) => state !== 'in_transit' && remaining > 1,
-  );
-  const process_type_id = await api.create('process_type', { name: 'Sorting', min_yield: 0.9, max_yield: 1 });
-  await api.apply('process.open', {
-    id: newId(),
-    process_type_id,
-    facility_id,
-    inputs: [{ lot_id, qty: 1 }],
-  });
-  await api.apply('recall.issue', { id: newId(), lot_id, reason: 'Mould', notice: 'Do not use' });
-}
-
-/** Those that the cooperative's admin has no use for. */
-const VISITORS: [RegExp, string][] = [
-  [/^\/audits/, 'auditor'],
-  [/^\/rates/, 'standard_setter'],
-];
-
-async function addressOf(demo: Demo, route: string) {
-  if (!route.includes('[')) return route;
-  const { api } = await demo.as('admin');
-  const records = route.startsWith('/audits') ? 'producers' : /(\w+)\/\[id\]/.exec(route)?.[1];
-  const [record] = records ? await api.list(records) : [];
-  return route.replace('[org]', api.orgId).replace('[kind]', 'producers').replace('[id]', record?.id);
-}
 
 async function faultsOn(page: Page) {
   const { violations } = await new AxeBuilder({ page })
@@ -74,8 +43,7 @@ for (const [name, look] of [
   }) => {
     test.setTimeout(480_000);
     const faults: string[] = [];
-    const byRole = Map.groupBy(ROUTES, (route) => VISITORS.find(([own]) => own.test(route))?.[1] ?? 'admin');
-    for (const [role, routes] of byRole) {
+    for (const [role, routes] of ROUTES_BY_ROLE) {
       await using context = await browser.newContext({ ...look, serviceWorkers: 'block' });
       const page = await context.newPage();
       const note = (fault: string) => faults.push(`${page.url()} ${fault}`);

@@ -40,5 +40,6 @@ export async function startCli(args: string[], env: NodeJS.ProcessEnv = {}) {
   }
 
   const url = await printed(/(?<=ready at )\S+(?=\n)/);
-  return { url, printed, stop: (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), exited) };
+  const stop = (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), exited);
+  return { url, pid: child.pid!, printed, stop };
 }

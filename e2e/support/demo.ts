@@ -2,16 +2,17 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startCli } from './cli.ts';
-import { Client } from './client.ts';
+import { Client, newId } from './client.ts';
 
 /** The demo in a folder of its own. */
-export async function startDemo() {
+export async function startDemo(env?: NodeJS.ProcessEnv) {
   const folder = mkdtempSync(join(tmpdir(), 'trace-demo-'));
-  const server = await startCli(['--demo', '--data', folder]);
+  const server = await startCli(['--demo', '--data', folder], env);
   const anyone = new Client(server.url);
   const { demo: personas } = await anyone.get('/auth/options');
   return {
     url: server.url,
+    pid: server.pid,
     /** Signs in as the first person with this role, which is the cooperative's where it has one. */
     async as(role: string, orgName = '') {
       const { user_id } = personas.find(
@@ -28,3 +29,22 @@ export async function startDemo() {
 }
 
 export type Demo = Awaited<ReturnType<typeof startDemo>>;
+
+/** Gives the cooperative the kinds of record that the demo has only elsewhere, or not at all. */
+export async function addMissingRecords(demo: Demo) {
+  const { api } = await demo.as('admin');
+  const { id: lot_id, facility_id } = (await api.list('lots')).find(
+    ({ state, remaining }) => state !== 'in_transit' && remaining > 1,
+  );
+  const process_type_id = await api.create('process_type', { name: 'Sorting', min_yield: 0.9, max_yield: 1 });
+  await api.apply('process.open', {
+    id: newId(),
+    process_type_id,
+    facility_id,
+    inputs: [{ lot_id, qty: 1 }],
+  });
+  await api.apply('recall.issue', { id: newId(), lot_id, reason: 'Mould', notice: 'Do not use' });
+}
+
+export const firstIdOf = async (api: Client, records: string): Promise<string | undefined> =>
+  (await api.request('GET', `/api/${records}?limit=1`)).body.items?.[0]?.id;

@@ -1,6 +1,7 @@
 import { globSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
+import { firstIdOf, type Demo } from './demo.ts';
 
 /** The address of each screen behind sign-in, from the app's own route files. `[id]` and the like are left in. */
 export const ROUTES = globSync('**/[!_]*.tsx', {
@@ -8,6 +9,26 @@ export const ROUTES = globSync('**/[!_]*.tsx', {
 })
   .map((file) => `/${file.replace(/\/?(index)?\.tsx$/, '')}`)
   .toSorted();
+
+/** Those that the cooperative's admin has no use for. */
+const VISITORS: [RegExp, string][] = [
+  [/^\/audits/, 'auditor'],
+  [/^\/rates/, 'standard_setter'],
+];
+
+export const ROUTES_BY_ROLE = Map.groupBy(
+  ROUTES,
+  (route) => VISITORS.find(([own]) => own.test(route))?.[1] ?? 'admin',
+);
+
+/** A route's address in the demo's cooperative, for the record of its kind in `chosen`, or else the first. */
+export async function addressOf(demo: Pick<Demo, 'as'>, route: string, chosen: Record<string, string> = {}) {
+  if (!route.includes('[')) return route;
+  const { api } = await demo.as('admin');
+  const records = route.startsWith('/audits') ? 'producers' : /(\w+)\/\[id\]/.exec(route)?.[1];
+  const id = records && (chosen[records] ?? (await firstIdOf(api, records)));
+  return route.replace('[org]', api.orgId).replace('[kind]', 'producers').replace('[id]', `${id}`);
+}
 
 /** Has the page note when it last asked its database or its server anything, or changed what it shows. */
 const watchWork = (page: Page) =>
