@@ -11,8 +11,6 @@ const forPlatform = (platform) => {
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^~/(.*)$': '<rootDir>/src/$1',
-      '^write-excel-file/modules/.*': '<rootDir>/../../node_modules/$0',
-      '^write-excel-file/universal$': '<rootDir>/src/platform/write-xlsx.ts',
     },
     setupFilesAfterEnv: ['<rootDir>/src/testing/native-modules.ts'],
   };

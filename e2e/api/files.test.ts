@@ -1,9 +1,13 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { writeExport } from '@trace/formats/exports/run';
+import { SOURCES } from '@trace/formats/exports/sources';
+import { PAGE_ROWS } from '@trace/formats/files/stored';
 import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { afterAll, expect, test } from 'vitest';
+import { onSnapshot } from '../../apps/server/src/files/reading.ts';
 import { dayFromNow, publishStandard } from '../support/certification.ts';
 import { runCli } from '../support/cli.ts';
 import { newId, type Client } from '../support/client.ts';
@@ -215,6 +219,103 @@ test('every export comes back unchanged, and fills another organization alike', 
   expect(crops.data[1].slice(-2)).toEqual([700, 12.125]);
   expect(crops.data[1][crops.data[0].indexOf('Harvest estimate (kg)')]).toBe(840);
   expect(units.data).toContainEqual(['007', '007-A', expect.any(Number), 6.1005, -1.5995]);
+});
+
+test('an import finds what its rows refer to among other records, however they are spelt', async () => {
+  const coop = await server.cooperative();
+  const { api } = coop;
+  await send(api, 'producers?consent_held=true', 'code,name\nKÉ-1,Aya\n0042,Yao\nab,Small\nAB,Capital\nZ,Zo');
+  expect(await send(api, 'producers', 'code,name,village\nke-1,Aya,Oupoyo\nab,Small,')).toMatchObject({
+    updated: 1,
+    unchanged: 1,
+  });
+  expect(codes(await send(api, 'producers?consent_held=true', 'code,name\n42,Yao'))).toEqual([
+    'cell_code_is_number',
+  ]);
+
+  const square = (x) => `"POLYGON((${x} 6,${x + 0.001} 6,${x + 0.001} 6.001,${x} 6.001,${x} 6))"`;
+  const plots = (...lines) => send(api, 'plots', ['plot,producer,wkt', ...lines].join('\n'));
+  await plots(`A,ke-1,${square(-5.1)}`, `B,0042,${square(-5.2)}`, `C,Z,${square(-5.3)}`);
+  // By its id and place with no producer, handed to another, and drawn again.
+  expect(await plots(`A,,${square(-5.1)}`)).toMatchObject({ unchanged: 1 });
+  expect(await plots(`B,AB,${square(-5.2)}`)).toMatchObject({ updated: 1 });
+  expect(await plots(`C,z,${square(-5.4)}`)).toMatchObject({ updated: 1 });
+  const withNul = { type: 'Feature', properties: { producer: 'a\0' }, geometry: SQUARE };
+  expect(await send(api, 'plots', JSON.stringify(withNul))).toMatchObject({ refused: 1 });
+
+  const sales = (...lines) =>
+    send(
+      api,
+      `purchases?currency=XOF&facility_id=${coop.point}`,
+      ['Receipt,Lot code,Code,Plot,Date,Kg,Price', ...lines].join('\n'),
+    );
+  expect(await sales('R1,,ke-1,a,2026-03-25,10,1800', ',,Z,,2026-03-26,20,1800')).toMatchObject({ added: 2 });
+  const { code } = await coop.lot((await api.list('purchases'))[1].lot_id);
+  expect(await sales(',,z,,2026-03-26,20,1800')).toMatchObject({ unchanged: 1 });
+  // A receipt or a lot is found under another producer and day, too.
+  for (const numbers of ['r1,', `,${code}`])
+    expect(codes(await sales(`${numbers},AB,,2026-04-01,10,1800`))).toEqual(['purchase_differs']);
+  expect(await sales(`,${code.slice(0, -4)}0000,Z,,2026-03-26,20,1800`)).toMatchObject({ unchanged: 0 });
+  expect(await sales(',,Z,,0000-03-26,20,1800')).toMatchObject({ refused: 1 });
+});
+
+test('an export of several pages has each row once, as it was at one instant', async () => {
+  const coop = await server.cooperative();
+  const { api } = coop;
+  const numbers = Array.from({ length: PAGE_ROWS + 3 }, (_, index) => 10_000 + index);
+  const lines = numbers.map((number) => `M${number},Member ${number}`);
+  await send(api, 'producers?consent_held=true', ['code,name', ...lines].join('\n'));
+  const namesIn = (csv) =>
+    strFromU8(csv)
+      .trim()
+      .split('\r\n')
+      .slice(1)
+      .map((line) => line.split(',', 2).join());
+  const before = await fetchFile(api, 'producers.csv');
+  expect(namesIn(before)).toEqual(lines);
+  const [{ data }] = await readXlsxFile((await fetchFile(api, 'producers.xlsx')).buffer);
+  const [farms] = await readXlsxFile((await fetchFile(api, 'registry.xlsx')).buffer);
+  for (const rows of [data, farms.data])
+    expect(rows.slice(1).map(([code]) => code)).toEqual(numbers.map((number) => `M${number}`));
+
+  const admin: any = { orgId: api.orgId, actor: { roles: ['admin'] } };
+  const change = `code,name,status\nM${numbers.at(-1)},Renamed,compliant\nN1,Newcomer,`;
+  const during = await onSnapshot(server.services, admin, SOURCES.producers, (read) =>
+    writeExport({ kind: 'producers', format: 'csv' }, async (query) => {
+      if (query.page?.after)
+        expect(await send(api, 'producers?consent_held=true', change)).toMatchObject({
+          added: 1,
+          updated: 1,
+        });
+      return JSON.parse(await read(query));
+    }),
+  );
+  expect(strFromU8(during)).toBe(strFromU8(before));
+  expect(namesIn(await fetchFile(api, 'producers.csv')).slice(-2)).toEqual([
+    `M${numbers.at(-1)},Renamed`,
+    'N1,Newcomer',
+  ]);
+});
+
+test('a boundary too long for a cell refuses the workbook, and a download that is given up holds nothing', async () => {
+  const coop = await server.cooperative();
+  const ring = Array.from({ length: 2001 }, (_, index) => {
+    const angle = ((index % 2000) * Math.PI) / 1000;
+    return [-5.5 + Math.cos(angle) / 100, 6.2 + Math.sin(angle) / 100];
+  });
+  const geometry = { type: 'Polygon', coordinates: [ring] };
+  await coop.api.create('plot', {
+    producer_id: await coop.addProducer('Aya'),
+    commodity_id: coop.cocoa,
+    geometry,
+  });
+  expect(await (await call(coop.api, 'exports/plots.xlsx')).json()).toMatchObject({
+    code: 'too_long_for_xlsx',
+  });
+  await (await call(coop.api, 'exports/everything.zip')).body.cancel();
+  expect(await send(coop.api, 'plots', await fetchFile(coop.api, 'plots.csv'))).toMatchObject({
+    unchanged: 1,
+  });
 });
 
 test('`check` exits 0 for a file that it could read, whatever its rows', async () => {

@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Refusal } from '@trace/domain/refusals';
 import { readSupplierFile } from '@trace/formats/eudr/package';
-import { NOTHING_HELD } from '@trace/formats/imports/importer';
+import { NOTHING_HELD, startPlanning } from '@trace/formats/imports/importer';
 import { IMPORTERS } from '@trace/formats/imports/run';
 import { readPaymentResults } from '@trace/formats/payments/payment-run';
 import * as fc from 'fast-check';
@@ -85,6 +85,10 @@ const held: any = {
 };
 const choices = { consent_held: true, commodity_id: id, facility_id: id, producer_id: id, standard_id: id };
 
+/** With more plots than any file, so that the file's shapes are looked up. */
+const stored = async ({ table, page }: any) =>
+  table === 'plots' && page ? Array.from({ length: page.limit }, () => live) : (held[table] ?? []);
+
 type Reader = (bytes: Uint8Array, name: string) => Promise<{ problems: unknown[] }[]>;
 const READERS: Record<string, Reader> = {
   'payment results': readPaymentResults,
@@ -94,9 +98,8 @@ for (const [kind, importer] of Object.entries(IMPORTERS)) {
   READERS[kind] = async (bytes, name) => {
     const fields = importer.fields(held);
     const sheet = await importer.open(bytes, name, fields);
-    return sheet.rows.map(
-      importer.planner({ sheet, columns: importer.guess(sheet, fields), held, choices, newId }),
-    );
+    const job = { sheet, columns: importer.guess(sheet, fields), held, choices, newId };
+    return sheet.rows.map(await startPlanning(importer, job, stored));
   };
 }
 

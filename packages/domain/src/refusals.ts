@@ -121,6 +121,7 @@ export const CATALOGUE = {
   purchase_differs: rule(msg('This purchase is already recorded with other figures. Correct it on its lot.')),
   row_partly_saved: rule(msg('The producer was saved, but not this standing.')),
   receipt_taken: rule(msg('Another purchase already has the receipt number {{code}}. Check it.')),
+  too_large_for_xlsx: rule(msg('This is too much for one Excel file. Export it as CSV.')),
   too_long_for_xlsx: rule(msg('A boundary has too many points for an Excel cell. Export in another format.')),
   plot_exists: rule(msg('The producer already has this plot.')),
 

@@ -1,13 +1,15 @@
+import { Readable } from 'node:stream';
 import { present } from '@trace/domain/records/present';
-import type { RecordType } from '@trace/domain/records/record-type';
+import type { AnyRow, RecordType } from '@trace/domain/records/record-type';
 import { RECORDS } from '@trace/domain/records/registry';
-import { MAX_ROWS } from '@trace/formats/files/limits';
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { PAGE_ROWS, type TableName } from '@trace/formats/files/stored';
 import { sql } from 'kysely';
+import ZipStream from 'zip-stream';
 import { readOrg } from '../database/database.ts';
 import type { Services } from '../services.ts';
 import type { Caller } from '../sign-in/credentials.ts';
-import { readPage, runTask } from './run-task.ts';
+import { readLatest } from './reading.ts';
+import { startExport } from './run-task.ts';
 
 const READY_TO_IMPORT = [
   ['producers', 'csv'],
@@ -15,71 +17,84 @@ const READY_TO_IMPORT = [
   ['purchases', 'csv'],
 ] as const;
 const LOG_PAGE_ROWS = 1000;
-/** Compressing this much holds up other requests for a few milliseconds. */
-const SLICE_BYTES = 256 * 1024;
 
 type Content = AsyncIterable<Uint8Array> | Uint8Array[];
 
-const linesOf = (rows: readonly object[]): Buffer =>
-  Buffer.from(rows.map((row) => `${JSON.stringify(row)}\n`).join(''));
-
-async function* recordLines(services: Services, caller: Caller, record: RecordType): AsyncGenerator<Buffer> {
-  let page = await readPage(services, caller, record);
-  for (; page.length > 0; page = await readPage(services, caller, record, page.at(-1)?.id))
-    yield linesOf(page.map((row) => present(record, row)));
+/** A table as JSON lines. The database works on the next page while one is written. */
+async function* linesOf<Row extends { id: string }>(
+  readPage: (after?: string) => Promise<Row[]>,
+  shown: (row: Row) => object = (row) => row,
+): AsyncGenerator<Buffer> {
+  for (let rows = await readPage(); rows.length > 0;) {
+    const next = readPage(rows.at(-1)?.id);
+    // Its failure is met below, unless the download has been given up by then.
+    next.catch(() => undefined);
+    await new Promise(setImmediate);
+    yield Buffer.from(rows.map((row) => `${JSON.stringify(shown(row))}\n`).join(''));
+    rows = await next;
+  }
 }
 
-async function* logLines({ db }: Services, orgId: string): AsyncGenerator<Buffer> {
-  for (let after: string | undefined; ;) {
+const recordLines = (services: Services, caller: Caller, record: RecordType): Content =>
+  linesOf(
+    async (after) => {
+      const query = { table: record.name as TableName, page: { after, limit: PAGE_ROWS } };
+      return JSON.parse(await readLatest(services, caller, query)) as AnyRow[];
+    },
+    (row) => present(record, row),
+  );
+
+const logLines = ({ db }: Services, orgId: string): Content =>
+  linesOf(async (after) => {
     const query = sql<{ id: string }>`
       select changes.*, personal.data as personal
       from changes left join change_personal personal on personal.org_id = changes.org_id and change_id = id
       where changes.org_id = ${orgId} ${after ? sql`and id > ${after}` : sql``} order by id limit ${LOG_PAGE_ROWS}`;
-    const { rows } = await readOrg(db, orgId, (tx) => query.execute(tx));
-    if (rows.length === 0) return;
-    yield linesOf(rows);
-    after = rows.at(-1)?.id;
-  }
-}
-
-/** A larger file could not be imported, and making it could run out of memory and cut the archive off. */
-async function fitsOneImport({ db }: Services, orgId: string, table: string): Promise<boolean> {
-  const beyond = sql`select id from ${sql.table(table)} where org_id = ${orgId} and deleted_at is null offset ${MAX_ROWS} limit 1`;
-  return (await readOrg(db, orgId, (tx) => beyond.execute(tx))).rows.length === 0;
-}
+    return (await readOrg(db, orgId, (tx) => query.execute(tx))).rows;
+  });
 
 async function* entries(services: Services, caller: Caller): AsyncGenerator<[string, Content]> {
+  await using opened = new AsyncDisposableStack();
+  // The worker makes these while the records are being written.
+  const copies = [];
   for (const [kind, format] of READY_TO_IMPORT) {
-    if (await fitsOneImport(services, caller.orgId, kind))
-      yield [`${kind}.${format}`, [await runTask(services, caller, { export: { kind, format } })]];
+    const spool = await startExport(services, caller, { kind, format, inParts: true });
+    opened.defer(() => spool.close());
+    copies.push({ kind, format, spool });
   }
   for (const record of RECORDS) yield [`records/${record.name}.jsonl`, recordLines(services, caller, record)];
   yield ['audit-log.jsonl', logLines(services, caller.orgId)];
+  for (const { kind, format, spool } of copies)
+    for (let part = 1; spool.hasNextPart; part++)
+      yield [`${kind}${part > 1 ? `-${part}` : ''}.${format}`, spool.nextPart()];
   for await (const key of services.photos.list(caller.orgId)) {
     const jpeg = await services.photos.read(key);
     if (jpeg) yield [`photos/${key}`, [jpeg]];
   }
 }
 
-/** Everything that an organization owns as a zip, made no faster than it is downloaded. */
-export async function* archiveOf(services: Services, caller: Caller): AsyncGenerator<Uint8Array> {
-  const ready: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    ready.push(chunk);
-  });
-  for await (const [name, content] of entries(services, caller)) {
-    const file = name.startsWith('photos/') ? new ZipPassThrough(name) : new ZipDeflate(name, { level: 3 });
-    zip.add(file);
-    for await (const bytes of content) {
-      for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
-        file.push(bytes.subarray(start, start + SLICE_BYTES));
-        yield* ready.splice(0);
-        await new Promise(setImmediate);
-      }
+/** Made no faster than it is read, and with zip64 where its size calls for that. */
+export function zipOf(files: AsyncIterable<[string, Content]>): Readable {
+  const zip = new ZipStream({ zlib: { level: 3, chunkSize: 256 * 1024 } });
+  let giveUp: (() => void) | undefined;
+  zip.once('close', () => giveUp?.());
+  async function fill(): Promise<void> {
+    for await (const [name, content] of files) {
+      if (zip.destroyed) return;
+      const source = Readable.from(content, { objectMode: false });
+      await new Promise<void>((resolve, reject) => {
+        giveUp = reject;
+        source.on('error', reject);
+        zip.entry(source, { name, store: name.endsWith('.jpg') }, (error) =>
+          error ? reject(error) : resolve(),
+        );
+      }).finally(() => source.destroy());
     }
-    file.push(new Uint8Array(), true);
+    zip.finalize();
   }
-  zip.end();
-  yield* ready;
+  fill().catch((error: Error) => zip.destroy(error));
+  return zip;
 }
+
+/** Everything that an organization owns. */
+export const archiveOf = (services: Services, caller: Caller): Readable => zipOf(entries(services, caller));

@@ -1,5 +1,6 @@
 import type { Details, Problem, RefusalCode } from '@trace/domain/refusals';
-import type { ExportKind, Format } from '@trace/formats/exports/kinds';
+import type { Export } from '@trace/formats/exports/run';
+import type { Query } from '@trace/formats/files/stored';
 import type { Choices, RowChange } from '@trace/formats/imports/importer';
 import type { ImportKind } from '@trace/formats/imports/kinds';
 
@@ -13,14 +14,18 @@ export interface ImportTask {
   dry_run: boolean;
 }
 
-export type Task =
-  { import: ImportTask } | { export: { kind: ExportKind; format: Format; without?: string[] } };
+export type Task = { import: ImportTask } | { export: Export };
 
-/** What the worker asks of the server, which has the database, one thing at a time. */
-export type Question = { page: { table: string; after?: string } } | { apply: RowChange[] };
+/** What the worker asks of the server, which has the database and the disk. */
+export type Question =
+  { query: Query } | { apply: RowChange[] } | { save: { bytes: Uint8Array; isPartOver?: boolean } };
 
-/** Either is the worker's last word. */
+export interface Answer {
+  answer: unknown;
+}
+
+/** Each is the worker's last word. An import is done with its report, in JSON. */
 export type Ending =
-  { crash: Error } | { bytes: Uint8Array } | { refusal: { code: RefusalCode; details: Details } };
+  { crash: Error } | { done: string } | { refusal: { code: RefusalCode; details: Details } };
 
 export type Applied = (Problem | undefined)[];

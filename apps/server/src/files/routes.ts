@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { finished, Readable } from 'node:stream';
 import { requirementCommands } from '@trace/domain/certification/requirements';
 import { input } from '@trace/domain/commands/input';
 import { FIELD_ROLES } from '@trace/domain/organizations/roles';
@@ -10,7 +10,7 @@ import { z } from 'zod';
 import type { App, Routes } from '../http/routes.ts';
 import type { Services } from '../services.ts';
 import { archiveOf } from './archive.ts';
-import { runTask } from './run-task.ts';
+import { importFile, startExport } from './run-task.ts';
 
 const importQuery = z.strictObject({
   name: z.string().max(200).default('The file'),
@@ -76,10 +76,15 @@ function addImports(app: App, services: Services): void {
         if (headers['content-type']?.startsWith('multipart/'))
           refuse('bad_request', { problem: 'send the file itself as the body, not a form' });
         const bytes = body instanceof Uint8Array ? body : refuse('file_empty');
-        const report = await runTask(services, caller, {
-          import: { kind, bytes, name, dry_run, choices, columns: columnsIn(columns) },
+        const report = await importFile(services, caller, {
+          kind,
+          bytes,
+          name,
+          dry_run,
+          choices,
+          columns: columnsIn(columns),
         });
-        return reply.type('application/json').send(report as never);
+        return reply.type('application/json').send(Buffer.from(report) as never);
       },
     );
   }
@@ -105,11 +110,14 @@ export const fileRoutes: Routes = (app, services) => {
         },
         async ({ caller, query }, reply) => {
           const without = (query as { without?: string }).without?.split(',');
-          const file = await runTask(services, caller, { export: { kind, format, without } });
+          const spool = await startExport(services, caller, { kind, format, without });
+          finished(reply.raw, () => void spool.close());
+          // Any row may be too much for a workbook, and a refusal must come before the first byte.
+          await (format === 'xlsx' ? spool.filled : spool.begun);
           return reply
             .type(MEDIA_TYPES[format])
             .header('content-disposition', `attachment; filename="${kind}.${format}"`)
-            .send(file);
+            .send(Readable.from(spool.nextPart(), { objectMode: false }));
         },
       );
     }
@@ -122,6 +130,6 @@ export const fileRoutes: Routes = (app, services) => {
       reply
         .type('application/zip')
         .header('content-disposition', 'attachment; filename="everything.zip"')
-        .send(Readable.from(archiveOf(services, caller), { objectMode: false })),
+        .send(archiveOf(services, caller)),
   );
 };

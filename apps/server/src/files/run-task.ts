@@ -1,19 +1,18 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { on } from 'node:events';
-import { readableColumns, type AnyRow, type RecordType } from '@trace/domain/records/record-type';
-import { recordNamed } from '@trace/domain/records/registry';
 import { refuse } from '@trace/domain/refusals';
+import type { Export } from '@trace/formats/exports/run';
+import { SOURCES } from '@trace/formats/exports/sources';
 import type { RowChange } from '@trace/formats/imports/importer';
 import { Mutex, Semaphore } from 'async-mutex';
-import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { readOrg } from '../database/database.ts';
 import type { Services } from '../services.ts';
 import type { Caller } from '../sign-in/credentials.ts';
 import { push } from '../sync/push.ts';
-import type { Applied, Ending, Question, Task } from './protocol.ts';
+import type { Answer, Applied, Ending, ImportTask, Question, Task } from './protocol.ts';
+import { onSnapshot, readLatest } from './reading.ts';
+import { Spool } from './spool.ts';
 
-const PAGE_ROWS = 2000;
 /** Enough for the largest file allowed. One that needs more ends its worker, and not the server. */
 const HEAP_MB = 2048;
 const REST_MS = 30_000;
@@ -21,21 +20,6 @@ const REST_MS = 30_000;
 const workers = new Semaphore(3);
 /** One task of an organization at a time, so that a file sent twice meets its own rows. */
 const turns = new Map<string, Mutex>();
-
-/** The next rows of a table, archived ones included, in the columns that the caller may read. */
-export async function readPage(
-  { db }: Services,
-  { orgId, actor }: Caller,
-  record: RecordType,
-  after?: string,
-): Promise<AnyRow[]> {
-  const columns = readableColumns(record, actor.roles).map((name) => sql.ref(name));
-  if (columns.length === 0) return [];
-  const query = sql<AnyRow>`
-    select org_id, ${sql.join(columns)} from ${sql.table(record.name)}
-    where org_id = ${orgId} ${after ? sql`and id > ${after}` : sql``} order by id limit ${PAGE_ROWS}`;
-  return (await readOrg(db, orgId, (tx) => query.execute(tx))).rows;
-}
 
 async function apply(services: Services, caller: Caller, given: RowChange[]): Promise<Applied> {
   const updated_at = new Date().toISOString();
@@ -75,7 +59,7 @@ function rest(worker: ChildProcess): void {
   resting.set(worker, setTimeout(() => resting.delete(worker) && worker.kill('SIGKILL'), REST_MS).unref());
 }
 
-async function inWorker(services: Services, caller: Caller, task: Task): Promise<Buffer> {
+async function inWorker(task: Task, answer: (question: Question) => Promise<unknown>): Promise<string> {
   const worker = takeWorker();
   let isIdle = false;
   try {
@@ -83,21 +67,11 @@ async function inWorker(services: Services, caller: Caller, task: Task): Promise
     for await (const [message] of on(worker, 'message', { close: ['exit'] }) as AsyncIterable<
       [Question | Ending]
     >) {
-      isIdle = 'bytes' in message || 'refusal' in message;
-      if ('bytes' in message)
-        return Buffer.from(message.bytes.buffer, message.bytes.byteOffset, message.bytes.length);
+      isIdle = 'done' in message || 'refusal' in message;
+      if ('done' in message) return message.done;
       if ('crash' in message) throw message.crash;
       if ('refusal' in message) refuse(message.refusal.code, message.refusal.details);
-      worker.send(
-        'apply' in message
-          ? await apply(services, caller, message.apply)
-          : await readPage(
-              services,
-              caller,
-              recordNamed(message.page.table) as RecordType,
-              message.page.after,
-            ),
-      );
+      worker.send({ answer: await answer(message) } satisfies Answer);
     }
     // Aborted by Node or killed by the system, it ran out of memory.
     if (worker.signalCode) refuse('too_large');
@@ -108,8 +82,32 @@ async function inWorker(services: Services, caller: Caller, task: Task): Promise
   }
 }
 
-export function runTask(services: Services, caller: Caller, task: Task): Promise<Buffer> {
-  const turn = turns.get(caller.orgId) ?? new Mutex();
-  turns.set(caller.orgId, turn);
-  return turn.runExclusive(() => workers.runExclusive(() => inWorker(services, caller, task)));
+function inTurn<Result>({ orgId }: Caller, work: () => Promise<Result>): Promise<Result> {
+  const turn = turns.get(orgId) ?? new Mutex();
+  turns.set(orgId, turn);
+  return turn.runExclusive(() => workers.runExclusive(work));
+}
+
+/** Gives the report, in JSON. */
+export const importFile = (services: Services, caller: Caller, task: ImportTask): Promise<string> =>
+  inTurn(caller, () =>
+    inWorker({ import: task }, async (question) => {
+      if ('query' in question) return readLatest(services, caller, question.query);
+      return 'apply' in question && apply(services, caller, question.apply);
+    }),
+  );
+
+/** The records of one instant, on their way into a spool. The caller closes it. */
+export function startExport(services: Services, caller: Caller, wanted: Export): Promise<Spool> {
+  return Spool.open(services.dataDir, (spool) =>
+    inTurn(caller, async () => {
+      if (spool.isClosed) return;
+      await onSnapshot(services, caller, SOURCES[wanted.kind], (read) =>
+        inWorker({ export: wanted }, async (question) => {
+          if ('query' in question) return read(question.query);
+          return 'save' in question && spool.add(question.save.bytes, question.save.isPartOver);
+        }),
+      );
+    }),
+  );
 }

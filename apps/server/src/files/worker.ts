@@ -1,12 +1,11 @@
 // Reading, checking and writing files takes seconds, so it has a process of its own.
-import { once } from 'node:events';
 import { Refusal, refuse } from '@trace/domain/refusals';
-import { writeRecords } from '@trace/formats/exports/records';
-import { loadRegistry, writeRegistry } from '@trace/formats/exports/registry';
-import { inPages, loadHeld } from '@trace/formats/imports/importer';
+import { runExport } from '@trace/formats/exports/run';
+import type { Read } from '@trace/formats/files/stored';
+import { loadHeld, startPlanning } from '@trace/formats/imports/importer';
 import { explainInFile, IMPORTERS, runImport, tally } from '@trace/formats/imports/run';
 import { v7 as newId } from 'uuid';
-import type { Applied, Ending, ImportTask, Question, Task } from './protocol.ts';
+import type { Answer, Applied, Ending, ImportTask, Question, Task } from './protocol.ts';
 
 // A signal to stop is for the server, which finishes the requests in hand. This process ends with it.
 process
@@ -14,23 +13,23 @@ process
   .on('SIGTERM', () => undefined)
   .on('disconnect', () => process.exit());
 
-async function ask<Answer>(question: Question): Promise<Answer> {
-  process.send?.(question);
-  return (await once(process, 'message'))[0] as Answer;
-}
+/** The server answers in the order of the questions. */
+const awaiting: ((answer: unknown) => void)[] = [];
 
-const rowsOf = inPages((table: string, after) => ask({ page: { table, after } }));
+type Ask = <Result>(question: Question) => Promise<Result>;
 
-async function importFile({
-  kind,
-  bytes,
-  name,
-  choices,
-  columns: chosen = {},
-  dry_run,
-}: ImportTask): Promise<object> {
+const storedThrough =
+  (ask: Ask): Read =>
+  async (query) =>
+    JSON.parse(await ask<string>({ query })) as { id: string }[];
+
+async function importFile(
+  { kind, bytes, name, choices, columns: chosen = {}, dry_run }: ImportTask,
+  ask: Ask,
+): Promise<object> {
+  const stored = storedThrough(ask);
   const importer = IMPORTERS[kind];
-  const held = await loadHeld(importer.tables, rowsOf);
+  const held = await loadHeld(importer.tables, stored);
   const fields = importer
     .fields(held)
     .map((field) => ({ ...field, label: chosen[field.key] ?? field.label }));
@@ -41,7 +40,8 @@ async function importFile({
     if (header !== null && !sheet.headers.includes(header)) refuse('column_missing', { name: header });
     columns[key] = header === null ? undefined : sheet.headers.indexOf(header);
   }
-  const planned = sheet.rows.values().map(importer.planner({ sheet, columns, held, choices, newId }));
+  const planner = await startPlanning(importer, { sheet, columns, held, choices, newId }, stored);
+  const planned = sheet.rows.values().map(planner);
   const rows = dry_run ? [...planned] : await runImport(planned, (apply) => ask<Applied>({ apply }));
   return {
     ...tally(rows),
@@ -59,11 +59,12 @@ async function importFile({
   };
 }
 
-async function run(task: Task): Promise<Uint8Array> {
-  if ('import' in task) return Buffer.from(JSON.stringify(await importFile(task.import)));
-  const { kind, format, without } = task.export;
-  if (kind === 'registry') return writeRegistry(await loadRegistry(rowsOf), without);
-  return writeRecords(kind, format, await loadHeld(IMPORTERS[kind].tables, rowsOf));
+async function run(task: Task, ask: Ask): Promise<Ending> {
+  if ('import' in task) return { done: JSON.stringify(await importFile(task.import, ask)) };
+  await runExport(task.export, storedThrough(ask), (bytes, isPartOver) =>
+    ask({ save: { bytes, isPartOver } }),
+  );
+  return { done: '' };
 }
 
 function endingOf(error: unknown): Ending {
@@ -71,7 +72,20 @@ function endingOf(error: unknown): Ending {
   return { refusal: { code: error.code, details: error.details } };
 }
 
-for (;;) {
-  const [task] = (await once(process, 'message')) as [Task];
-  process.send?.(await run(task).then((bytes): Ending => ({ bytes }), endingOf));
+async function take(task: Task): Promise<void> {
+  let isOver = false;
+  const ask: Ask = (question) =>
+    new Promise((resolve) => {
+      // What a refused task had begun must not speak up during the next one.
+      if (isOver) return;
+      awaiting.push(resolve as (answer: unknown) => void);
+      process.send?.(question);
+    });
+  const ending = await run(task, ask).catch(endingOf);
+  isOver = true;
+  process.send?.(ending);
 }
+
+process.on('message', (message: Task | Answer) =>
+  'answer' in message ? awaiting.shift()?.(message.answer) : void take(message),
+);

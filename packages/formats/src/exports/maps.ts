@@ -1,20 +1,46 @@
 import { partsOf, type PlotGeometry, type Ring } from '@trace/domain/plots/geometry';
 import escape from 'escape-html';
 import { strToU8 } from 'fflate';
-import type { Grid } from './grid.ts';
+import type { Grid, Value, Writer } from './grid.ts';
 import { withoutDate } from './values.ts';
 
 /** The rows of `grid` describe the geometries, in the same order, and start with their names. */
-export function writeGeoJson([headers = [], ...rows]: Grid, geometries: readonly PlotGeometry[]): Uint8Array {
-  const features = rows.map((row, index) => ({
-    type: 'Feature',
-    properties: Object.fromEntries(
-      headers.map((header, column) => [header, withoutDate(row[column]) ?? null]),
-    ),
-    geometry: geometries[index],
-  }));
-  return strToU8(JSON.stringify({ type: 'FeatureCollection', features }));
+interface Features {
+  grid: Grid;
+  geometries: readonly PlotGeometry[];
 }
+
+function featureWriter(
+  { start, between, end }: { start: string; between: string; end: string },
+  textOf: (headers: Value[], row: Value[], geometry: PlotGeometry) => string,
+): Writer<Features> {
+  let [isStarted, count] = [false, 0];
+  return {
+    add({ grid: [headers = [], ...rows], geometries }) {
+      const texts = rows.map(
+        (row, index) =>
+          (count++ > 0 ? between : '') + textOf(headers, row, geometries[index] as PlotGeometry),
+      );
+      if (!isStarted) texts.unshift(start);
+      isStarted = true;
+      return strToU8(texts.join(''));
+    },
+    end: () => strToU8(end),
+  };
+}
+
+export const geoJsonWriter = (): Writer<Features> =>
+  featureWriter(
+    { start: '{"type":"FeatureCollection","features":[', between: ',', end: ']}' },
+    (headers, row, geometry) =>
+      JSON.stringify({
+        type: 'Feature',
+        properties: Object.fromEntries(
+          headers.map((header, column) => [header, withoutDate(row[column]) ?? null]),
+        ),
+        geometry,
+      }),
+  );
 
 const ringXml = (ring: Ring, index: number): string => {
   const side = index === 0 ? 'outerBoundaryIs' : 'innerBoundaryIs';
@@ -30,15 +56,17 @@ function geometryXml(geometry: PlotGeometry): string {
   return geometry.type === 'Polygon' ? parts : `<MultiGeometry>${parts}</MultiGeometry>`;
 }
 
-export function writeKml([headers = [], ...rows]: Grid, geometries: readonly PlotGeometry[]): Uint8Array {
-  const placemarks = rows.map((row, index) => {
+const KML = {
+  start: '<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2"><Document>\n',
+  between: '',
+  end: '</Document></kml>\n',
+};
+
+export const kmlWriter = (): Writer<Features> =>
+  featureWriter(KML, (headers, row, geometry) => {
     const data = headers.map(
       (header, column) =>
         `<Data name="${escape(String(header))}"><value>${escape(String(withoutDate(row[column]) ?? ''))}</value></Data>`,
     );
-    return `<Placemark><name>${escape(String(row[0] ?? ''))}</name><ExtendedData>${data.join('')}</ExtendedData>${geometryXml(geometries[index] as PlotGeometry)}</Placemark>\n`;
+    return `<Placemark><name>${escape(String(row[0] ?? ''))}</name><ExtendedData>${data.join('')}</ExtendedData>${geometryXml(geometry)}</Placemark>\n`;
   });
-  return strToU8(
-    `<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2"><Document>\n${placemarks.join('')}</Document></kml>\n`,
-  );
-}

@@ -3,47 +3,44 @@ import { quotaFrom } from '@trace/domain/payments/quota';
 import { centreOf } from '@trace/domain/plots/geometry';
 import type { Plot } from '@trace/domain/plots/records';
 import { sum, toKg } from '@trace/domain/quantity';
-import type { Tables } from '@trace/domain/records/registry';
 import { seasonBefore, seasonOn, type Period } from '@trace/domain/seasons/periods';
 import { customFieldsOf } from '../imports/custom.ts';
-import { grouped, isLive, loadHeld, type Held } from '../imports/importer.ts';
+import { grouped, isLive } from '../imports/importer.ts';
 import { plain } from '../sheets/sheet.ts';
-import { writeXlsx, type Grid, type Value } from './grid.ts';
+import type { Grid, Value } from './grid.ts';
 import { REGISTRY_COLUMNS, type RegistryColumn } from './registry-columns.ts';
+import type { Page } from './sources.ts';
 import { dayCell } from './values.ts';
 
-type More = 'inspections' | 'users' | 'seasons' | 'estimates' | 'harvest_rules';
-export type Registry = Held & { [Name in More]: Tables[Name][] };
 type Line = Partial<Record<RegistryColumn, Value>>;
+type Span = Pick<Period, 'starts' | 'ends'>;
 
-export async function loadRegistry(rowsOf: (table: keyof Registry) => Promise<unknown[]>): Promise<Registry> {
-  return {
-    ...(await loadHeld(
-      ['organizations', 'commodities', 'custom_fields', 'producers', 'plots', 'purchases'],
-      rowsOf,
-    )),
-    inspections: await rowsOf('inspections'),
-    users: await rowsOf('users'),
-    seasons: await rowsOf('seasons'),
-    estimates: await rowsOf('estimates'),
-    harvest_rules: await rowsOf('harvest_rules'),
-  } as Registry;
+export function registrySeasons({ organizations, seasons }: Page): {
+  date: string;
+  season: Span;
+  before: Span;
+} {
+  const date = dayIn(organizations[0]?.time_zone ?? 'UTC', new Date().toISOString());
+  const season = seasonOn(seasons, date);
+  return { date, season, before: seasonBefore(seasons, season) };
 }
 
 const hectares = (plots: readonly Plot[]): number => Number(sum(plots, ({ area_ha }) => area_ha).toFixed(4));
 
 /** A column that the product has no field for is filled from the producers' custom field of the same name. */
-export function writeRegistry(all: Registry, without: readonly string[] = []): Promise<Uint8Array> {
-  const date = dayIn(all.organizations[0]?.time_zone ?? 'UTC', new Date().toISOString());
-  const season = seasonOn(all.seasons, date);
+export function registryTabs(
+  all: Page,
+  { date, season, before }: ReturnType<typeof registrySeasons>,
+  without: readonly string[],
+): Record<string, Grid> {
   const estimatesOf = grouped(all.estimates, ({ producer_id }) => producer_id);
   const plotsOf = grouped(all.plots.filter(isLive), ({ producer_id }) => producer_id);
-  const salesIn = ({ starts, ends }: Pick<Period, 'starts' | 'ends'>): Map<string, Held['purchases']> =>
+  const salesIn = ({ starts, ends }: Span): Map<string, Page['purchases']> =>
     grouped(
       all.purchases.filter((sale) => isLive(sale) && starts <= sale.date && sale.date <= ends),
       ({ producer_id }) => producer_id,
     );
-  const [salesOf, earlierSalesOf] = [salesIn(season), salesIn(seasonBefore(all.seasons, season))];
+  const [salesOf, earlierSalesOf] = [salesIn(season), salesIn(before)];
   const inspectionsOf = grouped(
     all.inspections.filter(({ state }) => state === 'approved'),
     ({ producer_id }) => producer_id,
@@ -69,7 +66,7 @@ export function writeRegistry(all: Registry, without: readonly string[] = []): P
     Unit: [columns.Unit],
   };
 
-  for (const producer of all.producers.filter(isLive).sort((a, b) => (a.code < b.code ? -1 : 1))) {
+  for (const producer of all.producers) {
     const add = (sheet: keyof typeof tabs, given: Line): void => {
       const line: Line = { 'Internal farm id': producer.code, ...given };
       tabs[sheet].push(
@@ -100,7 +97,8 @@ export function writeRegistry(all: Registry, without: readonly string[] = []): P
           rules: all.harvest_rules,
           estimates: estimatesOf.get(producer.id) ?? [],
           plots: () => plots,
-          purchases: () => sales,
+          // Only the estimate is wanted, and not what remains of it.
+          purchases: () => [],
         },
         { commodity_id: crop, date },
       );
@@ -123,5 +121,5 @@ export function writeRegistry(all: Registry, without: readonly string[] = []): P
       });
     }
   }
-  return writeXlsx(tabs);
+  return tabs;
 }

@@ -1,6 +1,7 @@
 import { requirementCommands } from '@trace/domain/certification/requirements';
 import { refuse } from '@trace/domain/refusals';
 import { msg } from '@trace/domain/text';
+import { readAmong } from '../files/stored.ts';
 import { RowReader } from '../sheets/row-reader.ts';
 import { guessColumns, type Field } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
@@ -19,10 +20,13 @@ const FIELDS: Field[] = [
 ];
 
 export const checklistImporter: Importer = {
-  tables: ['standards', 'requirements'],
+  tables: ['standards'],
   fields: () => FIELDS,
   open: readSpreadsheet,
   guess: ({ headers }, fields) => guessColumns(headers, fields),
+  referredTo: async ({ choices }, stored) => ({
+    requirements: await readAmong(stored, { table: 'requirements' }, 'standard_id', [choices.standard_id]),
+  }),
   planner({ sheet, columns, held, choices, newId }) {
     for (const key of ['code', 'text']) needColumn(columns, FIELDS, key);
     const { standard_id } = choices;

@@ -4,6 +4,7 @@ import type { PlotGeometry } from '@trace/domain/plots/geometry';
 import type { Tables } from '@trace/domain/records/registry';
 import { refuse } from '@trace/domain/refusals';
 import { fold } from '@trace/domain/text';
+import { readAll, type Read } from '../files/stored.ts';
 import type { Reading } from '../plots/read-plots.ts';
 import type { CheckedRow, RowReader } from '../sheets/row-reader.ts';
 import type { Columns, Field, Sheet, SheetRow } from '../sheets/sheet.ts';
@@ -22,7 +23,7 @@ export type HeldTable =
   | 'purchases'
   | 'lots';
 
-/** What the organization has already, archived records included. Only the tables asked for are filled. */
+/** What the organization has already, archived records included. It has only the tables and rows asked for. */
 export type Held = { [Name in HeldTable]: Tables[Name][] };
 
 export const NOTHING_HELD: Held = {
@@ -40,26 +41,11 @@ export const NOTHING_HELD: Held = {
   lots: [],
 };
 
-export async function loadHeld(
-  tables: readonly HeldTable[],
-  rowsOf: (table: HeldTable) => Promise<unknown[]>,
-): Promise<Held> {
+export async function loadHeld(tables: readonly HeldTable[], stored: Read): Promise<Held> {
   const held = { ...NOTHING_HELD };
-  for (const table of tables) Object.assign(held, { [table]: await rowsOf(table) });
+  for (const table of tables) Object.assign(held, { [table]: await readAll(stored, { table }) });
   return held;
 }
-
-/** Reads whole tables by pages in the order of their ids, so that whoever has the database is never held up. */
-export const inPages =
-  <Table extends string>(readPage: (table: Table, after?: string) => Promise<{ id: string }[]>) =>
-  async (table: Table): Promise<unknown[]> => {
-    const rows: { id: string }[] = [];
-    for (;;) {
-      const page = await readPage(table, rows.at(-1)?.id);
-      if (page.length === 0) return rows;
-      rows.push(...page);
-    }
-  };
 
 /** What the user says about a file. The ids stand in where a row names nothing. */
 export interface Choices extends Reading {
@@ -100,12 +86,23 @@ export interface Job {
 
 /** One kind of import. */
 export interface Importer {
+  /** Small tables, which are held whole. */
   tables: readonly HeldTable[];
   fields(held: Held): Field[];
   open(bytes: Uint8Array, fileName: string, fields: readonly Field[]): Promise<Sheet>;
   guess(sheet: Sheet, fields: readonly Field[]): Columns;
+  /** Of the large tables, at least the rows that the planner will look for. */
+  referredTo(job: Job, stored: Read): Promise<Partial<Held>>;
   /** Tells what each row would do, given the rows in order. It refuses a file that lacks a column which every row needs. */
   planner(job: Job): (row: SheetRow, index: number) => PlannedRow;
+}
+
+export async function startPlanning(
+  importer: Importer,
+  job: Job,
+  stored: Read,
+): Promise<ReturnType<Importer['planner']>> {
+  return importer.planner({ ...job, held: { ...job.held, ...(await importer.referredTo(job, stored)) } });
 }
 
 export function needColumn(columns: Columns, fields: readonly Field[], ...anyOf: string[]): void {

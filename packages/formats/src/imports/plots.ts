@@ -2,6 +2,7 @@ import { plotCommands } from '@trace/domain/plots/commands';
 import { boundsOf, partsOf, type PlotGeometry } from '@trace/domain/plots/geometry';
 import type { Plot } from '@trace/domain/plots/records';
 import { msg } from '@trace/domain/text';
+import { distinct, merged, readAll, readAmong, readRows, slicesOf, type Read } from '../files/stored.ts';
 import { readPlotSheet } from '../plots/map-files.ts';
 import { guessPlotColumns, hasPlaces, PLOT_FIELDS, plotReader } from '../plots/read-plots.ts';
 import { RowReader } from '../sheets/row-reader.ts';
@@ -15,7 +16,9 @@ import {
   repeatGuard,
   saveChanges,
   type Importer,
+  type Job,
 } from './importer.ts';
+import { readNamedProducers } from './named-producers.ts';
 
 /** Alike for a polygon and a multi-polygon of one part, which some formats cannot tell apart. */
 const placeOf = (geometry: PlotGeometry | null): string =>
@@ -27,11 +30,49 @@ function meets(plot: Plot, geometry: PlotGeometry | null): boolean {
   return plot.west < east && west < plot.east && plot.south < north && south < plot.north;
 }
 
+/** The plots of these producers, and those that begin where one of the file's does. */
+async function readLikePlots(
+  stored: Read,
+  { sheet, columns, choices }: Job,
+  producerIds: string[],
+): Promise<Plot[]> {
+  // Reading the file's shapes costs more than reading as many plots.
+  const beyond = { table: 'plots', columns: [], page: { limit: sheet.rows.length + 1 } } as const;
+  if ((await stored(beyond)).length <= sheet.rows.length) return readAll(stored, { table: 'plots' });
+  const readPlot = plotReader(sheet, new RowReader(sheet, columns, choices), choices);
+  const corners = sheet.rows.flatMap((row, index) => {
+    const { geometry } = readPlot(row, index);
+    return geometry ? boundsOf(geometry) : [];
+  });
+  const found = [await readAmong(stored, { table: 'plots' }, 'producer_id', producerIds)];
+  for (const slice of slicesOf(corners.filter(({ west, south }) => Number.isFinite(west + south)))) {
+    const among = { west: slice.map(({ west }) => west), south: slice.map(({ south }) => south) };
+    found.push(await readRows(stored, { table: 'plots', among }));
+  }
+  return merged(found);
+}
+
 export const plotImporter: Importer = {
-  tables: ['organizations', 'custom_fields', 'commodities', 'producers', 'plots'],
+  tables: ['organizations', 'custom_fields', 'commodities'],
   fields: (held) => [...PLOT_FIELDS, ...customColumns(held, 'plots', PLOT_FIELDS)],
   open: readPlotSheet,
   guess: guessPlotColumns,
+  async referredTo(job, stored) {
+    const read = new RowReader(job.sheet, job.columns, job.choices);
+    const codes = read.eachRow(() => read.code('producer_code'));
+    const columns = ['code', 'name', 'country'];
+    const named = await readNamedProducers(stored, codes, columns);
+    const namedIds = new Set(named.map(({ id }) => id));
+    const chosen = distinct([job.choices.producer_id, ...Object.values(job.assigned ?? {})]);
+    const plots = await readLikePlots(stored, job, [...namedIds, ...chosen]);
+    const others = [...chosen, ...plots.map(({ producer_id }) => producer_id)].filter(
+      (id) => !namedIds.has(id),
+    );
+    return {
+      plots,
+      producers: [...named, ...(await readAmong(stored, { table: 'producers', columns }, 'id', others))],
+    };
+  },
   planner({ sheet, columns, held, choices, newId, assigned }) {
     if (!hasPlaces(sheet, columns)) needColumn({}, PLOT_FIELDS, columns.lat === undefined ? 'lat' : 'lng');
     const read = new RowReader(sheet, columns, choices);

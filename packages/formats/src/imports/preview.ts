@@ -1,10 +1,11 @@
 import type { PlotGeometry } from '@trace/domain/plots/geometry';
 import { sum } from '@trace/domain/quantity';
 import { Refusal, type Problem, type RefusalCode } from '@trace/domain/refusals';
+import type { Read } from '../files/stored.ts';
 import type { Columns, Field, Sheet } from '../sheets/sheet.ts';
 import {
-  inPages,
   loadHeld,
+  startPlanning,
   type Held,
   type Importer,
   type Job,
@@ -69,28 +70,30 @@ function summaryOf(rows: readonly PlannedRow[]): Summary {
   };
 }
 
+interface Opened {
+  importer: Importer;
+  held: Held;
+  sheet: Sheet;
+  stored: Read;
+}
+
 /** One file on its way in. It keeps the rows and tells only a little at a time, so that it can live in a worker. */
 export class Preview {
   readonly #newId: () => string;
-  #file?: { importer: Importer; held: Held; sheet: Sheet };
+  #file?: Opened;
   #rows: PlannedRow[] = [];
 
   constructor(newId: () => string) {
     this.#newId = newId;
   }
 
-  open(
-    kind: ImportKind,
-    bytes: Uint8Array,
-    name: string,
-    readPage: (table: keyof Held, after?: string) => Promise<{ id: string }[]>,
-  ): Promise<OrRefused<Outline>> {
+  open(kind: ImportKind, bytes: Uint8Array, name: string, stored: Read): Promise<OrRefused<Outline>> {
     return orRefused(async () => {
       const importer = IMPORTERS[kind];
-      const held = await loadHeld(importer.tables, inPages(readPage));
+      const held = await loadHeld(importer.tables, stored);
       const fields = importer.fields(held);
       const sheet = await importer.open(bytes, name, fields);
-      this.#file = { importer, held, sheet };
+      this.#file = { importer, held, sheet, stored };
       const { rows, headers, hasShapes, crs } = sheet;
       const samples = rows
         .slice(0, 2)
@@ -108,10 +111,11 @@ export class Preview {
   }
 
   plan(answers: Answers): Promise<OrRefused<Summary>> {
-    return orRefused(() => {
-      const { importer, held, sheet } = this.#opened();
-      this.#rows = [];
-      this.#rows = sheet.rows.map(importer.planner({ ...answers, sheet, held, newId: this.#newId }));
+    return orRefused(async () => {
+      const { importer, held, sheet, stored } = this.#opened();
+      // Until then, the screen may still list the rows of the last plan.
+      const planning = startPlanning(importer, { ...answers, sheet, held, newId: this.#newId }, stored);
+      this.#rows = sheet.rows.map(await planning.finally(() => (this.#rows = [])));
       return summaryOf(this.#rows);
     });
   }
@@ -136,7 +140,7 @@ export class Preview {
     return writeRefused(this.#opened().sheet, this.#rows, say);
   }
 
-  #opened(): { importer: Importer; held: Held; sheet: Sheet } {
+  #opened(): Opened {
     if (!this.#file) throw new Error('No file is open.');
     return this.#file;
   }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { writeXlsx } from '../exports/grid.ts';
+import { writeXlsx } from '../exports/xlsx.ts';
 import { readProducers } from './producers.ts';
 
 const read = (file, spelling?) =>

@@ -6,6 +6,7 @@ import { producerCommands } from '@trace/domain/producers/commands';
 import { codeDigest } from '@trace/domain/producers/erasure';
 import type { Gender } from '@trace/domain/producers/records';
 import { fold, msg } from '@trace/domain/text';
+import { readAmong } from '../files/stored.ts';
 import { COUNTRIES } from '../plots/countries.ts';
 import { PRODUCER_CODE_NAMES } from '../plots/read-plots.ts';
 import { RowReader, vocabulary, type CheckedRow, type Spelling } from '../sheets/row-reader.ts';
@@ -23,6 +24,7 @@ import {
   type Importer,
   type RowChange,
 } from './importer.ts';
+import { readNamedProducers, unpadded } from './named-producers.ts';
 
 const FIELDS: readonly Field[] = [
   {
@@ -93,7 +95,7 @@ const STANDING_REASON = 'Imported from a file';
 const CONSENT_STATEMENT = 'The importer stated that the consent of this producer is held.';
 
 /** Each applied standard once, across its versions. */
-const appliedStandards = ({ standards }: Held): Standard[] => [
+export const appliedStandards = ({ standards }: Held): Standard[] => [
   ...new Map(
     standards.filter(({ applied }) => applied).map((standard) => [standard.family_id, standard]),
   ).values(),
@@ -221,7 +223,7 @@ function standingChanges(
 }
 
 export const producerImporter: Importer = {
-  tables: ['custom_fields', 'standards', 'producers', 'standings', 'erasures'],
+  tables: ['custom_fields', 'standards', 'erasures'],
   fields: (held) => [
     ...FIELDS,
     ...appliedStandards(held).map(({ family_id, name }) => ({ key: `standing.${family_id}`, label: name })),
@@ -229,12 +231,18 @@ export const producerImporter: Importer = {
   ],
   open: readSpreadsheet,
   guess: ({ headers }, fields) => guessColumns(headers, fields),
+  async referredTo({ sheet, columns, choices }, stored) {
+    const read = new RowReader(sheet, columns, choices);
+    const codes = read.eachRow(() => read.code('code'));
+    const producers = await readNamedProducers(stored, codes);
+    const ids = producers.map(({ id }) => id);
+    return { producers, standings: await readAmong(stored, { table: 'standings' }, 'producer_id', ids) };
+  },
   planner({ sheet, columns, held, choices, newId }) {
     needColumns(columns);
     const read = new RowReader(sheet, columns, choices);
     const noRepeat = repeatGuard(read, 'code');
     const byCode = finder(held.producers, ({ code }) => code);
-    const unpadded = (code = ''): string => code.replace(/^0+(?=\d+$)/, '');
     const byNumber = finder(held.producers, ({ code }) => unpadded(code));
     const histories = grouped(held.standings, ({ producer_id }) => producer_id);
     const [standards, customFields] = [appliedStandards(held), customFieldsOf(held, 'producers')];

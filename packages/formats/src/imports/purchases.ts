@@ -2,6 +2,7 @@ import { recordPurchase } from '@trace/domain/lots/purchase';
 import type { Purchase } from '@trace/domain/lots/records';
 import { toGrams } from '@trace/domain/quantity';
 import { msg } from '@trace/domain/text';
+import { distinct, merged, readAmong, readRows, slicesOf, type Query, type Read } from '../files/stored.ts';
 import { COMMODITY_NAMES, PRODUCER_CODE_NAMES } from '../plots/read-plots.ts';
 import { readMoney } from '../sheets/money.ts';
 import { RowReader, vocabulary } from '../sheets/row-reader.ts';
@@ -16,8 +17,10 @@ import {
   namedIn,
   needColumn,
   repeatGuard,
+  type Held,
   type Importer,
 } from './importer.ts';
+import { readNamedProducers } from './named-producers.ts';
 
 const FIELDS: readonly Field[] = [
   {
@@ -88,20 +91,82 @@ const termsOf = (deal: Deal): string =>
     deal.currency,
   ].join();
 
-export const purchaseImporter: Importer = {
-  tables: [
-    'organizations',
-    'custom_fields',
-    'commodities',
-    'facilities',
-    'producers',
-    'plots',
-    'purchases',
-    'lots',
+const HISTORIES_AT_ONCE = 200;
+
+const dayKeyOf = ({ producer_id, date }: Deal): string => `${producer_id} ${date}`;
+
+const numbersOf = (read: RowReader): { lot_code?: string; receipt_no?: string } => ({
+  lot_code: read.code('lot_code')?.toUpperCase(),
+  receipt_no: read.code('receipt_no')?.toUpperCase(),
+});
+
+type Sale = ReturnType<typeof numbersOf> & Pick<Deal, 'producer_id' | 'date'>;
+
+const COMPARED: Query<'purchases'> = {
+  table: 'purchases',
+  columns: [
+    'lot_id',
+    'receipt_no',
+    'producer_id',
+    'commodity_id',
+    'date',
+    'net_g',
+    'price_per_kg',
+    'currency',
   ],
+};
+
+/** The purchases that these sales could be: by their receipt, by their lot, or by their producer and day. */
+async function readEarlier(stored: Read, sales: Sale[]): Promise<Pick<Held, 'purchases' | 'lots'>> {
+  const [receipts, lotCodes] = [sales.map((sale) => sale.receipt_no), sales.map((sale) => sale.lot_code)];
+  const lots = await readAmong(stored, { table: 'lots', columns: ['code'] }, 'code', lotCodes);
+  const lotIds = lots.map(({ id }) => id);
+  const found = [
+    await readAmong(stored, COMPARED, 'receipt_no', receipts),
+    await readAmong(stored, COMPARED, 'lot_id', lotIds),
+  ];
+  const byDay = grouped(
+    sales.filter(({ lot_code, producer_id, date }) => !lot_code && producer_id && date),
+    ({ producer_id }) => producer_id ?? '',
+  );
+  // A producer's sales are looked up together, so that each history is searched once.
+  for (const slice of slicesOf([...byDay.values()], HISTORIES_AT_ONCE)) {
+    const days = slice.flat();
+    const wanted = new Set(days.map(dayKeyOf));
+    const among = {
+      producer_id: distinct(days.map(({ producer_id }) => producer_id)),
+      date: distinct(days.map(({ date }) => date)),
+    };
+    found.push((await readRows(stored, { ...COMPARED, among })).filter((sale) => wanted.has(dayKeyOf(sale))));
+  }
+  return { lots, purchases: merged(found) };
+}
+
+export const purchaseImporter: Importer = {
+  tables: ['organizations', 'custom_fields', 'commodities', 'facilities'],
   fields: (held) => [...FIELDS, ...customColumns(held, 'purchases', FIELDS)],
   open: readSpreadsheet,
   guess: ({ headers }, fields) => guessColumns(headers, fields),
+  async referredTo({ sheet, columns, choices }, stored) {
+    const read = new RowReader(sheet, columns, choices);
+    const rows = read.eachRow(() => ({
+      ...numbersOf(read),
+      code: read.code('producer_code'),
+      date: read.day('date'),
+      plot: read.code('plot'),
+    }));
+    const codes = rows.map(({ code }) => code);
+    const producers = await readNamedProducers(stored, codes, ['code', 'name']);
+    const byCode = finder(producers, ({ code }) => code);
+    const sales = rows.map((row) => ({ ...row, producer_id: byCode(row.code)?.id }));
+    const plots = await readAmong(
+      stored,
+      { table: 'plots', columns: ['producer_id', 'ref', 'deleted_at'] },
+      'producer_id',
+      sales.map(({ plot, producer_id }) => (plot ? producer_id : undefined)),
+    );
+    return { producers, plots, ...(await readEarlier(stored, sales)) };
+  },
   planner({ sheet, columns, held, choices, newId }) {
     for (const key of ['producer_code', 'date', 'net_kg', 'price_per_kg']) needColumn(columns, FIELDS, key);
     const read = new RowReader(sheet, columns, choices);
@@ -137,8 +202,7 @@ export const purchaseImporter: Importer = {
       const data = {
         id: newId(),
         lot_id: newId(),
-        lot_code: read.code('lot_code')?.toUpperCase(),
-        receipt_no: read.code('receipt_no')?.toUpperCase(),
+        ...numbersOf(read),
         date: read.day('date') ?? read.blame('date', 'field_required'),
         producer_id: producer?.id,
         plot_id:
@@ -169,7 +233,8 @@ export const purchaseImporter: Importer = {
         );
       if (named && termsOf(named) !== terms && checked.problems.length === 0)
         read.blame('receipt_no', 'purchase_differs');
-      const stored = named ?? takeAlike(terms, data.receipt_no);
+      // Every purchase has a lot code, so a row with an unknown one is another purchase, however like.
+      const stored = named ?? (data.lot_code ? undefined : takeAlike(terms, data.receipt_no));
       const summary = [
         data.date,
         net_kg && `${net_kg} kg`,

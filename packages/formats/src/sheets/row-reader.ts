@@ -168,6 +168,11 @@ export class RowReader {
     return answer && answer === 'yes';
   }
 
+  /** What is read from each row, in order. */
+  eachRow<Value>(valueOf: () => Value): Value[] {
+    return this.#sheet.rows.map((row) => (this.start(row), valueOf()));
+  }
+
   /** Whether any row has this word in the field's column. */
   columnHas(key: string, word: RegExp): boolean {
     return this.#habit(`${key} ${word.source}`, () => this.#texts(key).some((text) => word.test(text)));

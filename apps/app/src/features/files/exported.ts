@@ -9,12 +9,12 @@ import { parseISO } from 'date-fns/parseISO';
 import { t } from '~/i18n/t';
 import { exportAction, type ExportAction } from './export-dialog';
 import { loadFormats } from './load-formats';
-import { writeRecords, type ExportedRecords } from './write-records';
+import { writeExport } from './stored';
 
 /** One row of an export, by header. Figures stay numbers and days dates, so that a spreadsheet can work with them. */
 export type Cells = Record<string, Value>;
 
-export type { ExportedRecords };
+export type ExportedRecords = 'producers' | 'plots' | 'purchases';
 
 /** All rows of a list, or what reads them. */
 export type AllRows<Row> = readonly Row[] | (() => Promise<readonly Row[]>);
@@ -41,13 +41,7 @@ export function exportRecords(
   return exportAction({
     title,
     formats: EXPORTS[kind],
-    write: async (format) =>
-      writeRecords(
-        db,
-        kind,
-        format,
-        (await read()).map(({ id }) => id),
-      ),
+    write: async (format) => writeExport(db, { kind, format, ids: (await read()).map(({ id }) => id) }),
   });
 }
 

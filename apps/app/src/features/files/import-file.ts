@@ -3,7 +3,7 @@ import type { Command } from '@trace/domain/commands/command';
 import { commandOfType } from '@trace/domain/commands/registry';
 import { refuse, type Problem } from '@trace/domain/refusals';
 import { checkSize } from '@trace/formats/files/limits';
-import type { Held, RowChange } from '@trace/formats/imports/importer';
+import type { RowChange } from '@trace/formats/imports/importer';
 import type { ImportKind } from '@trace/formats/imports/kinds';
 import type { OrRefused, Outline, Summary } from '@trace/formats/imports/preview';
 import type { Field } from '@trace/formats/sheets/sheet';
@@ -11,8 +11,7 @@ import { newId } from '~/data/ids';
 import { sayProblem } from '~/i18n/t';
 import type { PickedFile } from '~/platform/pick-file';
 import { startPreview, type StartedPreview } from '~/platform/preview';
-
-const PAGE_ROWS = 2000;
+import { storedIn } from './stored';
 
 /** A file that has been read. Whoever opened it stops it. */
 export interface OpenFile extends Outline, StartedPreview {
@@ -25,15 +24,13 @@ export const resultOf = <Result>(answer: OrRefused<Result>): Result =>
 
 export async function openFile({ db }: Device, kind: ImportKind, file: PickedFile): Promise<OpenFile> {
   checkSize(file.size);
-  const readPage = (table: keyof Held, after = ''): Promise<{ id: string }[]> =>
-    db.selectFrom(table).selectAll().where('id', '>', after).orderBy('id').limit(PAGE_ROWS).execute();
   const started = await startPreview();
   try {
     const outline = await started.preview.open(
       kind,
       await file.read(),
       file.name,
-      started.callback(readPage),
+      started.callback(storedIn(db)),
     );
     return { ...started, ...resultOf(outline), id: newId(), name: file.name };
   } catch (error) {

@@ -18,7 +18,7 @@ import { MissingSettings } from './import-choices';
 import { openFile, type OpenFile } from './import-file';
 import { ImportReview } from './import-review';
 import { IMPORTS } from './kinds';
-import { writeRecords } from './write-records';
+import { writeExport } from './stored';
 
 export function ImportScreen(): ReactNode {
   const device = useDevice();
@@ -66,7 +66,7 @@ export function ImportScreen(): ReactNode {
             tryAction(async () =>
               saveFile(
                 `${t(IMPORTS[kind].title)}.xlsx`,
-                await writeRecords(device.db, kind, 'xlsx', []),
+                await writeExport(device.db, { kind, format: 'xlsx', ids: [] }),
                 MEDIA_TYPES.xlsx,
               ),
             )

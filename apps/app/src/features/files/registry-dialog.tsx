@@ -9,7 +9,7 @@ import { Dialog } from '~/ui/dialog';
 import { Column } from '~/ui/layout';
 import { tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
-import { loadFormats, rowsIn } from './load-formats';
+import { writeExport } from './stored';
 
 export function RegistryDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { db } = useDevice();
@@ -19,12 +19,8 @@ export function RegistryDialog({ onClose }: { onClose: () => void }): ReactNode 
   async function save(): Promise<void> {
     setBusy(true);
     const isSaved = await tryAction(async () => {
-      const { loadRegistry, writeRegistry } = await loadFormats();
-      await saveFile(
-        'Member registry.xlsx',
-        await writeRegistry(await loadRegistry(rowsIn(db)), without),
-        MEDIA_TYPES.xlsx,
-      );
+      const bytes = await writeExport(db, { kind: 'registry', format: 'xlsx', without });
+      await saveFile('Member registry.xlsx', bytes, MEDIA_TYPES.xlsx);
     });
     setBusy(false);
     if (isSaved) onClose();

@@ -1,0 +1,127 @@
+import { MAX_BYTES, MAX_ROWS } from '../files/limits.ts';
+import { PAGE_ROWS, pagesOf, readAll, readAmong, readRows, slicesOf, type Read } from '../files/stored.ts';
+import { isLive } from '../imports/importer.ts';
+import { csvWriter, joined, writeCsv, type Grid, type Writer } from './grid.ts';
+import type { ExportKind, Format } from './kinds.ts';
+import { geoJsonWriter, kmlWriter } from './maps.ts';
+import { plotGrid, producerGrid, purchaseGrid } from './records.ts';
+import { registrySeasons, registryTabs } from './registry.ts';
+import { SOURCES, type Page, type Sources } from './sources.ts';
+import { writeXlsx, xlsxWriter } from './xlsx.ts';
+
+export interface Export {
+  kind: ExportKind;
+  format: Format;
+  /** The records with these ids in this order. Without, all live ones. */
+  ids?: readonly string[];
+  /** The registry's headers to leave out. */
+  without?: readonly string[];
+  /** As several files, each small enough to import. For formats of plain text. */
+  inParts?: boolean;
+}
+
+/** Takes a file's next bytes. With `isPartOver`, those that follow are another file's. */
+export type Save = (bytes: Uint8Array, isPartOver?: boolean) => Promise<void>;
+
+type Rows = Page[Sources['table']][number][];
+
+/** Each member brings two seasons of purchases. */
+const REGISTRY_PAGE_ROWS = 500;
+/** For the few bytes that end a file. */
+const ROOM_TO_END = 100;
+
+const GRIDS = {
+  producers: producerGrid,
+  plots: (page: Page) => plotGrid(page, true),
+  purchases: purchaseGrid,
+};
+
+const fedWith = <Input>(writer: Writer<Input>, inputOf: (page: Page) => Input): Writer<Page> => ({
+  add: (page) => writer.add(inputOf(page)),
+  end: () => writer.end(),
+});
+
+function writerFor({ kind, format, without = [] }: Export, small: Page): Writer<Page> {
+  if (kind === 'registry') {
+    const seasons = registrySeasons(small);
+    return fedWith(xlsxWriter(), (page) => registryTabs(page, seasons, without));
+  }
+  if (format === 'csv') return fedWith(csvWriter(), GRIDS[kind]);
+  if (format === 'xlsx') return fedWith(xlsxWriter(), (page) => ({ [kind]: GRIDS[kind](page) }));
+  return fedWith(format === 'kml' ? kmlWriter() : geoJsonWriter(), (page) => ({
+    grid: plotGrid(page, false),
+    geometries: page.plots.map(({ geometry }) => geometry),
+  }));
+}
+
+async function idsByCode(read: Read): Promise<string[]> {
+  const members = await readAll(read, { table: 'producers', columns: ['code', 'deleted_at'] }, isLive);
+  return members.sort((a, b) => (a.code < b.code ? -1 : 1)).map(({ id }) => id);
+}
+
+/** Each call gives the next rows, and nothing after the last. The first always gives a list, for the headers' sake. */
+async function rowsInPages({ kind, ids }: Export, read: Read): Promise<() => Promise<Rows | undefined>> {
+  const { table, columns } = SOURCES[kind];
+  const listed = kind === 'registry' ? await idsByCode(read) : ids;
+  if (!listed) {
+    const next = pagesOf(read, { table, columns });
+    return async () => (await next())?.filter(isLive);
+  }
+  const slices =
+    listed.length > 0 ? slicesOf(listed, kind === 'registry' ? REGISTRY_PAGE_ROWS : PAGE_ROWS) : [[]];
+  return async () => {
+    const slice = slices.shift();
+    if (!slice) return undefined;
+    const rows = await readRows(read, { table, columns, among: { id: slice } });
+    const found = new Map(rows.map((row) => [row.id, row]));
+    return slice.flatMap((id) => found.get(id) ?? []);
+  };
+}
+
+/** Writes an export a page at a time, so that its size makes no difference to the memory that it takes. */
+export async function runExport(wanted: Export, read: Read, save: Save): Promise<void> {
+  const sources = SOURCES[wanted.kind];
+  const small = {} as Page;
+  for (const table of sources.whole) Object.assign(small, { [table]: await readAll(read, { table }) });
+  const salesSince = wanted.kind === 'registry' ? registrySeasons(small).before.starts : undefined;
+
+  async function pageOf(rows: Rows): Promise<Page> {
+    const related = sources.related.map(async ({ table, columns, by, from }) => {
+      const query = { table, columns, since: table === 'purchases' ? salesSince : undefined };
+      const keys = rows.map((row) => row[from as 'id']);
+      return [table, await readAmong(read, query, by, keys)] as const;
+    });
+    return { ...small, ...Object.fromEntries(await Promise.all(related)), [sources.table]: rows };
+  }
+
+  let part = { writer: writerFor(wanted, small), rows: 0, bytes: ROOM_TO_END };
+  async function write(page: Page): Promise<void> {
+    const [bytes, rows] = [part.writer.add(page), page[sources.table].length];
+    const isFull = part.rows + rows > MAX_ROWS || part.bytes + bytes.length > MAX_BYTES;
+    if (wanted.inParts && isFull && part.rows > 0) {
+      await save(await part.writer.end(), true);
+      part = { writer: writerFor(wanted, small), rows: 0, bytes: ROOM_TO_END };
+      return write(page);
+    }
+    part.rows += rows;
+    part.bytes += bytes.length;
+    await save(bytes);
+  }
+
+  const next = await rowsInPages(wanted, read);
+  let [rows, page] = [await next(), undefined as Page | undefined];
+  // The database works on the next pages while this one is written.
+  while (rows) [page, rows] = await Promise.all([pageOf(rows), next(), page && write(page)]);
+  if (page) await write(page);
+  await save(await part.writer.end());
+}
+
+/** The whole file at once, as a device hands it over. */
+export async function writeExport(wanted: Export, read: Read): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  await runExport(wanted, read, async (bytes) => void chunks.push(bytes));
+  return joined(chunks);
+}
+
+export const writeGrid = async (name: string, grid: Grid, format: Format): Promise<Uint8Array> =>
+  format === 'xlsx' ? writeXlsx({ [name]: grid }) : writeCsv(grid);
