@@ -1,3 +1,4 @@
+import { execFileSync, spawnSync } from 'node:child_process';
 import { CATALOGUES } from '@trace/domain/locales/catalogues';
 import { afterAll, expect, test } from 'vitest';
 import { change, newId } from '../support/client.ts';
@@ -47,4 +48,13 @@ test('refusals and the EUDR dossier follow Accept-Language', async () => {
   const lot = await coop.buy(await coop.addProducer('Aya'), 10);
   // Of a PDF's words, only its title is stored as plain text.
   expect(await (await call(`/api/lots/${lot}/eudr.pdf`, 'es')).text()).toContain('Expediente EUDR');
+});
+
+test("a dossier writes an origin's mass as it does the lot's", async ({ skip }) => {
+  skip(Boolean(spawnSync('pdftotext', ['-v']).error), 'pdftotext is not installed');
+  const coop = await server.cooperative();
+  const lot = await coop.buy(await coop.addProducer('Aya'), 43.5);
+  const headers = { authorization: `Bearer ${coop.api.token}` };
+  const input = await (await fetch(`${server.url}/api/lots/${lot}/eudr.pdf`, { headers })).bytes();
+  expect(String(execFileSync('pdftotext', ['-layout', '-', '-'], { input }))).toMatch(/100% +43\.5 kg/);
 });

@@ -47,6 +47,33 @@ test('a second tab does no harm to unsent work', async ({ page, signIn, coop }) 
   await expect.poll(() => coop.api.list('commodities')).toHaveLength(2);
 });
 
+test('a reload waits without a word for files that the last page still holds', async ({ page, signIn }) => {
+  await signIn(['admin']);
+  const holder = await page.context().newPage();
+  await holder.route('**/holder', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('about:blank');
+  await holder.goto('/holder');
+  await holder.evaluate(() => {
+    const holds = `(async () => {
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('.opsqlite-opfs-sahpool');
+      const { value: file } = await (await pool.getDirectoryHandle('.opaque')).values().next();
+      while (!(self.held = await file.createSyncAccessHandle().catch(() => null)));
+      postMessage('held');
+    })()`;
+    const worker = new Worker(URL.createObjectURL(new Blob([holds])));
+    return new Promise((resolve) => worker.addEventListener('message', () => resolve(true)));
+  });
+
+  const logged: string[] = [];
+  page.on('console', (message) => logged.push(message.text()));
+  await Promise.all([page.waitForEvent('worker'), page.goto('/')]);
+  await page.waitForTimeout(1000);
+  await expect(page.getByText(/^Last sync/)).toBeHidden();
+  await holder.close();
+  await expect(page.getByText(/^Last sync/)).toBeVisible();
+  expect(logged).toEqual([]);
+});
+
 test('a conflict is shown side by side, and a refusal can be corrected', async ({ page, signIn, coop }) => {
   const id = await coop.addProducer('Aya');
   const lot = await coop.buy(id, 100);
@@ -75,6 +102,8 @@ test('a conflict is shown side by side, and a refusal can be corrected', async (
     .getByRole('textbox', { name: /^Quantity/ })
     .first()
     .fill('80');
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
   await button(page, 'Send again').click();
   await expect.poll(async () => (await coop.lot(lot)).state).toBe('consumed');
   expect((await coop.api.get(`/api/producers/${id}`)).village).toBe('Oupoyo');

@@ -51,6 +51,48 @@ test('a phone finds its way back from the screens under Stock', async ({ page, s
   }
 });
 
+test('a tablet has the actions in sight, and so has a phone when there is only one', async ({
+  page,
+  signIn,
+}) => {
+  await signIn(['field_officer']);
+  await page.goto('/purchases/new');
+  await expect(link(page, 'Add producer')).toBeVisible();
+  await page.goto('/stock');
+  await expect(button(page, 'More actions')).toBeVisible();
+  for (const width of [820, 1180]) {
+    await page.setViewportSize({ width, height: 820 });
+    await expect(link(page, 'Recalls')).toBeInViewport();
+  }
+  await link(page, 'Recalls').click();
+  await expect(link(page, 'Stock')).toHaveAttribute('aria-current', 'page');
+});
+
+test('a receipt comes back as a draft, and its weight stays with its lot', async ({ page, signIn, coop }) => {
+  const aya = await coop.addProducer('Aya');
+  const codes = [];
+  for (const lot_id of [await coop.buy(aya, 50), await coop.buy(aya, 60)]) {
+    await coop.api.apply('lot.transfer', { lot_id, to_facility: coop.warehouseX });
+    codes.push((await coop.lot(lot_id)).code);
+  }
+  await signIn(['facility_operator']);
+  await link(page, 'Receive a lot').click();
+  await field(page, 'Lot code').fill(codes[0]);
+  await field(page, 'Weight on the scale').fill('49');
+  await button(page, 'Back').click();
+  await link(page, 'Receive a lot').click();
+  await expect(field(page, 'Weight on the scale')).toHaveValue('49');
+
+  await button(page, new RegExp(`^${codes[1]}`)).click();
+  await expect(field(page, 'Lot code')).toHaveValue(codes[1]);
+  await expect(field(page, 'Weight on the scale')).toHaveValue('');
+  await button(page, 'Receive').click();
+  await expect(page.getByText(`Lot ${codes[1]} is received.`)).toBeVisible();
+  await page.reload();
+  await expect(button(page, new RegExp(`^${codes[0]}`))).toBeVisible();
+  await expect(field(page, 'Lot code')).toHaveValue('');
+});
+
 test('a day closes at the facility to which loads usually go', async ({ page, signIn, coop }) => {
   const aya = await coop.addProducer('Aya');
   const [, lot_id] = [await coop.buy(aya, 50), await coop.buy(aya, 60)];
@@ -80,4 +122,11 @@ test('a refused save moves to a field out of sight, also one that takes no typin
   await pick(page, 'Country', 'Ghana');
   await button(page, 'Save producer').click();
   await expect(page.getByText(/^Personal data cannot be saved/)).toBeInViewport();
+
+  await page.getByRole('checkbox', { name: /^The producer consents/ }).click();
+  await field(page, 'Village').fill('Oupoyo');
+  await button(page, 'Save producer').click();
+  await expect(page.getByRole('heading', { name: 'Aya' })).toBeVisible();
+  await page.goto('/producers/new');
+  await expect(field(page, 'Village')).toHaveValue('Oupoyo');
 });

@@ -70,7 +70,7 @@ test('one producer goes from an advance through offline purchases to a premium a
   expect(run).toContain('0700000001');
   for (const outcome of [/^1 paid/, /^0 paid.*1 refused/]) {
     const chooser = office.waitForEvent('filechooser');
-    await button(office, 'Import results').click();
+    await button(office, 'Import payment results').click();
     await (
       await chooser
     ).setFiles({

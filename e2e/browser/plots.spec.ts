@@ -107,6 +107,43 @@ test('a boundary is walked offline, through a bad fix, a turn and a killed app',
     .toMatchObject([{ trees: 700, area_ha: expect.closeTo(0.612, 3) }]);
 });
 
+test('a map fits its box again until it is moved, and changes theme without a word', async ({
+  page,
+  signIn,
+  coop,
+}) => {
+  const producer_id = await coop.addProducer('Aya');
+  const id = await coop.api.create('plot', { producer_id, commodity_id: coop.cocoa, geometry: SQUARE });
+  const logged: string[] = [];
+  page.on('console', (message) => /language/.test(message.text()) && logged.push(message.text()));
+  const pixelsPerMetre = () =>
+    page
+      .locator('.maplibregl-ctrl-scale')
+      .evaluate((bar: HTMLElement) => parseFloat(bar.style.width) / parseFloat(bar.textContent));
+  async function resize(width: number) {
+    await page.setViewportSize({ width, height: 844 });
+    await expect
+      .poll(async () => (await page.locator('canvas').boundingBox())!.width)
+      .toBe((await page.getByTestId('map').boundingBox())!.width);
+    await mapIsDrawn(page);
+  }
+  await signIn(['field_officer']);
+  await page.goto(`/plots/${id}`);
+  await mapIsDrawn(page);
+  const fitted = await pixelsPerMetre();
+  await resize(250);
+  await expect.poll(pixelsPerMetre).toBeLessThan(fitted);
+  await resize(390);
+  await expect.poll(pixelsPerMetre).toBeCloseTo(fitted);
+
+  await button(page, 'Zoom in').click();
+  await expect.poll(pixelsPerMetre).toBeCloseTo(fitted * 2);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await resize(250);
+  expect(await pixelsPerMetre()).toBeCloseTo(fitted * 2);
+  expect(logged).toEqual([]);
+});
+
 test('points are tapped, dragged and removed over tiles, which are there again offline', async ({
   page,
   context,

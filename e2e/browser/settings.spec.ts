@@ -129,7 +129,11 @@ for (const [size, options] of Object.entries({ phone: PHONE, desktop: DESKTOP })
       await expect(page.getByText('Withdrawn and erased')).toBeVisible();
       await expect.poll(() => tablesHolding(server, name)).toEqual([]);
       await expect(page.getByText(name)).toHaveCount(0);
+      await expect(page.getByRole('heading', { name: 'Erased producer' })).toBeVisible();
       expect((await coop.lot(lot)).remaining).toBe(50);
+      await page.goto(`/lots/${lot}`);
+      await expect(link(page, /^Erased producer/)).toBeVisible();
+      await expect(page.getByText(`#${id.slice(0, 8)}`)).toHaveCount(0);
 
       await page.goto('/settings/modules');
       await page.getByRole('checkbox', { name: /^Traceability/ }).click();

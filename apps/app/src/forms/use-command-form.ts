@@ -75,6 +75,8 @@ interface RecordFormOptions<Shape extends z.ZodRawShape> {
   /** Fields that are the form's own and not the record's, with their first values. */
   unsent?: FieldValues;
   draft?: DraftOptions;
+  /** The choices that the next form starts from, given all that this one holds. */
+  remembers?: (values: FieldValues) => Choices;
   onSaved: (id: string) => unknown;
 }
 
@@ -86,6 +88,7 @@ export function useRecordForm<Shape extends z.ZodRawShape>({
   defaults,
   unsent = {},
   draft,
+  remembers,
   onSaved,
 }: RecordFormOptions<Shape>): Form {
   const newId = useNewId();
@@ -102,6 +105,7 @@ export function useRecordForm<Shape extends z.ZodRawShape>({
     defaults: { ...(opened ?? defaults), ...unsent },
     draft: draft ?? (stored && { name: `${record.name} ${id}` }),
     toData: (values) => ({ ...changedIn(values), id, ...(opened && { base_version: opened.version }) }),
+    remembers: remembers && ((data) => remembers({ ...opened, ...(data as FieldValues) })),
     onSaved: () => onSaved(id),
   });
 }

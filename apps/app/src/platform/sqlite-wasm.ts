@@ -14,7 +14,13 @@ export default async function initSafely(): Promise<SqliteModule> {
   const install = sqlite.installOpfsSAHPoolVfs.bind(sqlite);
   sqlite.installOpfsSAHPoolVfs = async (options) => {
     // Without preserveOnInitFailure, an open that fails deletes every database, unsent work included.
-    const safe = { ...options, preserveOnInitFailure: true, forceReinitIfPreviouslyFailed: true };
+    const safe = {
+      ...options,
+      preserveOnInitFailure: true,
+      forceReinitIfPreviouslyFailed: true,
+      // It would log each attempt that finds the files held. A failure that lasts is thrown.
+      verbosity: 0,
+    };
     for (let attempt = 1; ; attempt++) {
       try {
         const pool = await install(safe);

@@ -36,6 +36,8 @@ export interface Destination {
   icon: Glyph;
   /** The heading that it stands under in the sidebar. */
   group?: string;
+  /** Other addresses that are reached from it. */
+  covers?: readonly string[];
   isFor?: (workplace: Workplace) => boolean;
 }
 
@@ -53,6 +55,7 @@ const DESTINATIONS: readonly Destination[] = [
   { href: '/', label: msg('Home'), icon: House },
   {
     href: '/producers',
+    covers: ['/import/producers'],
     label: msg('Producers'),
     icon: Users,
     group: CHAIN,
@@ -60,6 +63,7 @@ const DESTINATIONS: readonly Destination[] = [
   },
   {
     href: '/purchases',
+    covers: ['/import/purchases'],
     label: msg('Purchases'),
     icon: Scale,
     group: CHAIN,
@@ -68,6 +72,7 @@ const DESTINATIONS: readonly Destination[] = [
   { href: '/lots', label: msg('Lots'), icon: Package, group: CHAIN, isFor: handlesGoods },
   {
     href: '/plots',
+    covers: ['/import/plots'],
     label: msg('Plots'),
     icon: LandPlot,
     group: CHAIN,
@@ -80,7 +85,14 @@ const DESTINATIONS: readonly Destination[] = [
     group: CHAIN,
     isFor: ({ hasFarms, reads }) => hasFarms && reads(accounts),
   },
-  { href: '/stock', label: msg('Stock'), icon: Warehouse, group: CHAIN, isFor: handlesGoods },
+  {
+    href: '/stock',
+    covers: ['/processes', '/recalls'],
+    label: msg('Stock'),
+    icon: Warehouse,
+    group: CHAIN,
+    isFor: handlesGoods,
+  },
   {
     href: '/shipments',
     label: msg('Shipments'),
@@ -160,5 +172,5 @@ export function useDestinations(): Destination[] {
   return DESTINATIONS.filter(({ isFor }) => isFor?.(workplace) ?? true);
 }
 
-export const isWithin = (pathname: string, { href }: Destination): boolean =>
-  pathname === href || pathname.startsWith(`${href}/`);
+export const isWithin = (pathname: string, { href, covers = [] }: Destination): boolean =>
+  [href, ...covers].some((path) => pathname === path || pathname.startsWith(`${path}/`));

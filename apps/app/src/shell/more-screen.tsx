@@ -7,7 +7,7 @@ import { TAB_COUNT, useDestinations } from './destinations';
 export function MoreScreen(): ReactNode {
   const rest = useDestinations().slice(TAB_COUNT);
   return (
-    <Screen title={t('More')}>
+    <Screen kind="narrow" title={t('More')}>
       {[...new Set(rest.map(({ group }) => group))].map((group) => (
         <Card list key={group} title={group && t(group)}>
           {rest

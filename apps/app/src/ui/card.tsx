@@ -55,6 +55,8 @@ export interface ItemProps {
   trailing?: ReactNode;
   href?: string;
   onPress?: () => void;
+  /** Its `onPress` opens something, as a link does. */
+  opens?: boolean;
   isSelected?: boolean;
 }
 
@@ -67,6 +69,7 @@ export function Item({
   trailing,
   href,
   onPress,
+  opens,
   isSelected,
 }: ItemProps): ReactNode {
   const styles = useStyles();
@@ -82,7 +85,7 @@ export function Item({
           {trailing}
         </Column>
       ) : (
-        href && <Icon glyph={ChevronRight} size={18} />
+        (href || opens) && <Icon glyph={ChevronRight} size={18} />
       )}
     </>
   );
@@ -118,7 +121,7 @@ export function Facts({
   const columnsIn = (least: number): number => Math.floor((room + FACT_GAP) / (least * fontScale + FACT_GAP));
   // Narrow columns only to have two on a phone, or all in one row. Otherwise each has room for a long label.
   const narrow = Math.min(columnsIn(FACT_WIDTH), shown.length <= columnsIn(FACT_WIDTH) ? shown.length : 2);
-  const columns = Math.max(columnsIn(ROOMY_FACT_WIDTH), narrow, 1);
+  const columns = Math.max(Math.min(columnsIn(ROOMY_FACT_WIDTH), Math.max(shown.length, 2)), narrow, 1);
   const width = room ? Math.floor((room + FACT_GAP) / columns) - FACT_GAP : FACT_WIDTH;
   return (
     <View onLayout={onLayout} style={useStyles().facts}>

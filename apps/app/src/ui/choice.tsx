@@ -117,7 +117,8 @@ export function Tabs<Value extends string>({
   value: Value;
   onChange: (value: Value) => void;
 }): ReactNode {
-  const styles = useStyles();
+  const [styles, { isPhone }] = [useStyles(), useLayout()];
+  const paddingHorizontal = isPhone && options.length > 4 ? 5 : 12;
   return (
     <View style={styles.tabs}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
@@ -128,7 +129,7 @@ export function Tabs<Value extends string>({
               role="tab"
               aria-selected={option.value === value}
               onPress={() => onChange(option.value)}
-              style={[styles.tab, option.value === value && styles.currentTab]}
+              style={[styles.tab, { paddingHorizontal }, option.value === value && styles.currentTab]}
             >
               <Text variant="strong" color={option.value === value ? 'primary' : 'muted'}>
                 {option.label}
@@ -167,9 +168,10 @@ const useStyles = makeStyles((colors) => ({
   ticked: { borderColor: colors.primary, backgroundColor: colors.primary },
   tabs: { borderBottomWidth: 1, borderColor: colors.line },
   tab: {
+    alignItems: 'center',
     justifyContent: 'center',
+    minWidth: 48,
     minHeight: 48,
-    paddingHorizontal: 12,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },

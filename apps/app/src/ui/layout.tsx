@@ -50,6 +50,18 @@ export function Grid({
   );
 }
 
+/** Cards in two columns where there is room, the first half on the left, and in one where not. */
+export function Columns({ children }: { children: ReactNode }): ReactNode {
+  const cards = Children.toArray(children);
+  const half = Math.ceil(cards.length / 2);
+  return (
+    <Grid min={400}>
+      {half > 0 && <Column gap={16}>{cards.slice(0, half)}</Column>}
+      {cards.length > half && <Column gap={16}>{cards.slice(half)}</Column>}
+    </Grid>
+  );
+}
+
 /** A view's own width, which in a pane is not the window's. It is 0 until measured. */
 export function useWidth(): [number, (event: LayoutChangeEvent) => void] {
   const [width, setWidth] = useState(0);

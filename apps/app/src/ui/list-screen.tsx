@@ -27,12 +27,15 @@ export interface Filter {
   name: string;
   label: string;
   options: readonly Option[] | undefined;
+  /** What the list holds while nothing is chosen, if that is not all. */
+  none?: string;
 }
 
 export function FilterChip({
   name,
   label,
   options,
+  none,
   params,
 }: Filter & { params: Pick<ListParams, 'values' | 'set'> }): ReactNode {
   const [styles, { controlHeight }] = [useStyles(), useLayout()];
@@ -47,7 +50,7 @@ export function FilterChip({
         style={[styles.chip, { minHeight: controlHeight }, Boolean(chosen) && styles.activeChip]}
       >
         <Text variant="label" color={chosen ? 'primary' : 'ink'}>
-          {chosen ?? label}
+          {chosen ?? none ?? label}
         </Text>
         <Icon glyph={ChevronDown} size={16} />
       </Touchable>
@@ -56,7 +59,7 @@ export function FilterChip({
           title={label}
           options={options}
           value={value}
-          none={t('All')}
+          none={none ?? t('All')}
           onPick={(picked) => params.set({ [name]: picked })}
           onClose={() => setOpen(false)}
         />
@@ -105,7 +108,7 @@ export function ListScreen<Row extends { id: string }>({
   exported,
   ...table
 }: Props<Row>): ReactNode {
-  const [styles, { isWide, hasPanes }] = [useStyles(), useLayout()];
+  const [styles, { isPhone, isWide, hasPanes }] = [useStyles(), useLayout()];
   // The address follows a moment later, which would make the caret jump.
   const [typed, setTyped] = useState(params.values.q ?? '');
   const openId = hasPanes && detail ? params.values.open : undefined;
@@ -124,7 +127,9 @@ export function ListScreen<Row extends { id: string }>({
   const searchBox = search && (
     <SearchInput label={search} value={typed} onChangeText={(q) => (setTyped(q), params.set({ q }))} />
   );
-  const hasTools = total !== 0 || params.isFiltered;
+  const chipCount = chips.filter(Boolean).length;
+  const hasTools = (total !== 0 || params.isFiltered) && (Boolean(search) || chipCount > 0);
+  const toolsFitOneRow = !isPhone || !search || chipCount < 2;
 
   return (
     <Row fill gap={0} align="stretch">
@@ -135,14 +140,13 @@ export function ListScreen<Row extends { id: string }>({
         actions={[...(actions ?? []), exportAll]}
         {...{ back, primary }}
       >
-        {hasTools && isWide && (
-          <Row wrap>
-            {searchBox && <View style={styles.wideSearch}>{searchBox}</View>}
-            {chips}
+        {hasTools && (
+          <Row wrap style={!isWide && styles.inset}>
+            {searchBox && <View style={[styles.search, !isPhone && styles.wideSearch]}>{searchBox}</View>}
+            {toolsFitOneRow && chips}
           </Row>
         )}
-        {hasTools && !isWide && searchBox && <View style={styles.inset}>{searchBox}</View>}
-        {hasTools && !isWide && chips.some(Boolean) && (
+        {hasTools && !toolsFitOneRow && (
           <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
@@ -192,7 +196,8 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   activeChip: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
-  wideSearch: { flexGrow: 1, flexBasis: 220, maxWidth: 340 },
+  search: { flexGrow: 1, flexBasis: 240 },
+  wideSearch: { maxWidth: 340 },
   inset: { paddingHorizontal: 16 },
   chipScroll: { flexGrow: 0, flexShrink: 0, marginTop: -4 },
   chips: { gap: 8 },

@@ -20,7 +20,7 @@ export const PaneContext = createContext<(() => void) | null>(null);
 /** Returns to where the user came from or, after a reload, to `href`. */
 export const goBack = (href: string): void => (router.canGoBack() ? router.back() : router.replace(href));
 
-const MAX_WIDTHS = { form: 680, page: 1100, list: undefined };
+const MAX_WIDTHS = { form: 680, narrow: 680, page: 1200, list: undefined };
 
 interface Props {
   title: string;
@@ -29,15 +29,20 @@ interface Props {
   back?: string;
   /** The one main action. On a phone it sits under the thumb. */
   primary?: Action | false;
-  /** Other actions. On a phone they are behind one button. */
+  /** Other actions. On a phone, several are behind one button. */
   actions?: Actions;
   /** A `list` fills the screen and scrolls by itself. A `form` has its main action at its end. */
   kind?: keyof typeof MAX_WIDTHS;
+  /** What follows a form and its main action. */
+  below?: ReactNode;
   children: ReactNode;
 }
 
 function MoreActions({ actions }: { actions: Action[] }): ReactNode {
   const [isOpen, setOpen] = useState(false);
+  const [only] = actions;
+  if (only?.icon && actions.length === 1 && !only.destructive)
+    return <IconButton {...only} icon={only.icon} color="primary" />;
   function choose({ href, onPress }: Action): void {
     setOpen(false);
     if (href) router.push(href);
@@ -66,6 +71,7 @@ export function Screen({
   primary,
   actions,
   kind = 'page',
+  below,
   children,
 }: Props): ReactNode {
   const [styles, layout, closePane] = [useStyles(), useLayout(), use(PaneContext)];
@@ -81,7 +87,10 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <Row wrap={isRoomy} style={[frame, layout.isWide ? styles.wideHeader : styles.header]}>
+      <Row
+        wrap={!layout.isPhone && !closePane}
+        style={[frame, layout.isWide ? styles.wideHeader : styles.header]}
+      >
         {back && !closePane && (
           <View style={styles.back}>
             <IconButton label={t('Back')} icon={ArrowLeft} onPress={() => goBack(back)} />
@@ -97,13 +106,13 @@ export function Screen({
           </Heading>
           {subtitle ? <Text variant="small">{subtitle}</Text> : null}
         </Column>
-        {isRoomy && (
+        {!layout.isPhone && !closePane && (
           <Row wrap style={styles.actions}>
             {buttons}
-            {kind !== 'form' && main}
+            {isRoomy && kind !== 'form' && main}
           </Row>
         )}
-        {!layout.isWide && others.length > 0 && <MoreActions actions={others} />}
+        {layout.isPhone && others.length > 0 && <MoreActions actions={others} />}
         {closePane && <IconButton label={t('Close')} icon={X} onPress={closePane} />}
       </Row>
 
@@ -121,6 +130,7 @@ export function Screen({
           )}
           {children}
           {isRoomy && kind === 'form' && <Row>{main}</Row>}
+          {below}
         </ScrollView>
       )}
 

@@ -48,19 +48,22 @@ export function Notice({
   action?: Action;
   children?: string;
 }): ReactNode {
+  const styles = useStyles();
   return (
     <Row
       role={tone === 'bad' ? 'alert' : 'status'}
       gap={10}
       align="flex-start"
-      style={[useStyles().notice, { backgroundColor: useColors()[`${tone}Soft`] }]}
+      style={[styles.notice, { backgroundColor: useColors()[`${tone}Soft`] }]}
     >
       <Icon glyph={NOTICE_ICONS[tone]} color={tone} />
-      <Column fill gap={action ? 8 : 2} align="flex-start">
-        {title ? <Text variant="strong">{title}</Text> : null}
-        {children ? <Text>{children}</Text> : null}
+      <Row fill wrap>
+        <Column gap={2} style={styles.words}>
+          {title ? <Text variant="strong">{title}</Text> : null}
+          {children ? <Text>{children}</Text> : null}
+        </Column>
         {action && <Button {...action} />}
-      </Column>
+      </Row>
     </Row>
   );
 }
@@ -89,6 +92,8 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.round,
   },
   notice: { padding: 12, borderRadius: radius.control },
+  // Where the action leaves them less than this, it goes under them.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 260, alignSelf: 'flex-start' },
   track: {
     alignSelf: 'stretch',
     height: 6,

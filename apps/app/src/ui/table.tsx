@@ -62,7 +62,7 @@ const cellStyle = <Row,>({ width, isFigure }: TableColumn<Row>): ViewStyle => ({
   flexGrow: width,
   flexBasis: width,
   width,
-  paddingRight: isFigure ? 12 : 0,
+  paddingRight: isFigure ? 16 : 0,
   justifyContent: isFigure ? 'flex-end' : 'flex-start',
 });
 

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { createStore } from '~/data/store';
 
 export type Tone = 'good' | 'info' | 'warn' | 'bad' | 'neutral';
 
@@ -68,7 +69,11 @@ export const PAPER = { ground: '#FFFFFF', ink: '#111111' };
 
 export const radius = { control: 8, card: 10, sheet: 16, round: 999 };
 
-export const useColors = (): Colors => (useColorScheme() === 'dark' ? dark : light);
+// One copy for all. With `useColorScheme`, a part that mounts as the theme changes leaves the others in the old one.
+const scheme = createStore(Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) => scheme.set(colorScheme));
+
+export const useColors = (): Colors => (scheme.use() === 'dark' ? dark : light);
 
 /** A hook for styles that depend on the theme. Each sheet is built once. */
 export function makeStyles<Styles extends Parameters<typeof StyleSheet.create>[0]>(
@@ -83,6 +88,8 @@ export function makeStyles<Styles extends Parameters<typeof StyleSheet.create>[0
 }
 
 export interface Layout {
+  /** Too narrow for several buttons beside a title. */
+  isPhone: boolean;
   /** There is a sidebar, and most likely a pointer. */
   isWide: boolean;
   /** A list has room for its detail beside it. */
@@ -92,5 +99,10 @@ export interface Layout {
 
 export function useLayout(): Layout {
   const { width } = useWindowDimensions();
-  return { isWide: width >= 900, hasPanes: width >= 1200, controlHeight: width >= 1200 ? 40 : 48 };
+  return {
+    isPhone: width < 720,
+    isWide: width >= 900,
+    hasPanes: width >= 1200,
+    controlHeight: width >= 1200 ? 40 : 48,
+  };
 }

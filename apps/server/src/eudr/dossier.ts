@@ -126,7 +126,7 @@ export function writeDossier(
     [299, 80, 120],
     origins
       .sort((a, b) => b.share - a.share)
-      .map(({ name, share }) => [name, percent(share), kg(Math.round(share * lot.kg))]),
+      .map(({ name, share }) => [name, percent(share), kg(share * lot.kg)]),
     [t('Region'), t('Share of the lot'), t('Mass')],
   );
 

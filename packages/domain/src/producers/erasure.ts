@@ -75,6 +75,8 @@ export const TELLING_KEYS: readonly string[] = ['code', 'reason', 'note', 'resol
 /** The name and code of an erased producer. */
 export const aliasOf = (producerId: string): string => `#${producerId.slice(0, 8)}${producerId.slice(-4)}`;
 
+export const isAlias = (name: string): boolean => /^#[\da-f]{12}$/.test(name);
+
 /** The same for a code in any case, and without the zeros in front that a spreadsheet drops. */
 export const codeDigest = (orgId: string, code: string): string =>
   uuidFromName(`${orgId} ${fold(code).replace(/^0+(?=\d+$)/, '')}`, uuidFromName.URL);

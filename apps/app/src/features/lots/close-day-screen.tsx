@@ -19,6 +19,7 @@ import { Grid } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Empty, Loading } from '~/ui/states';
 import { Notice } from '~/ui/status';
+import { Text } from '~/ui/text';
 import { useClaimWords } from './claim-words';
 import { LotLabel } from './lot-label';
 import { selectLots } from './lot-rows';
@@ -123,6 +124,7 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
           <NumberField form={form} name={`loads.${index}.bags`} label={t('Bags')} whole optional />
         </Card>
       ))}
+      {!facilityId && <Text color="muted">{t('Choose a facility to see its loads.')}</Text>}
       {!stock && <Loading />}
       {facilityId && stock && planned.length === 0 && (
         <Empty

@@ -36,7 +36,7 @@ export const SHIPMENT_LOOKS: Record<ShipmentState, StatusLook> = {
 };
 
 export const PROCESS_LOOKS: Record<Process['state'], StatusLook> = {
-  open: { label: msg('Under way'), tone: 'warn', icon: Hourglass },
+  open: { label: msg('Under way'), tone: 'info', icon: Hourglass },
   closed: { label: msg('Closed'), tone: 'good', icon: PackageCheck },
   cancelled: { label: msg('Cancelled'), tone: 'neutral', icon: Undo2 },
 };

@@ -8,6 +8,7 @@ import {
   withCustom,
   type Cells,
 } from '~/features/files/exported';
+import { sayProducer } from '~/features/producers/labels';
 import { t } from '~/i18n/t';
 import { useClaimWords } from './claim-words';
 import { lookOf, type LotRow } from './lot-rows';
@@ -23,7 +24,7 @@ export function useLotCells(): (lot: LotRow) => Cells {
         [t('Commodity')]: lot.commodity,
         [t('Grade')]: lot.grade,
         [t('Facility')]: lot.facility,
-        [t('Producer')]: lot.producer,
+        [t('Producer')]: sayProducer(lot.producer),
         ...quantityCells(lot.qty_g, lot.unit),
         [t('In stock')]: toKg(lot.remaining_g),
         [inPercent(t('Certified'))]: percentCell(lot.certified_share),

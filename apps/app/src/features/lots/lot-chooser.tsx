@@ -2,6 +2,7 @@ import { sum } from '@trace/domain/quantity';
 import { fold } from '@trace/domain/text';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
+import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatQuantity, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { NoItems } from '~/ui/card';
@@ -29,7 +30,7 @@ export function LotChooser({ lots: stock, chosen, onChoose, onClose }: Props): R
   const [typed, setTyped] = useState('');
   const found = typed
     ? lots.filter((lot) =>
-        fold(dotted(lot.code, lot.producer, lot.commodity, lot.grade)).includes(fold(typed)),
+        fold(dotted(lot.code, sayProducer(lot.producer), lot.commodity, lot.grade)).includes(fold(typed)),
       )
     : lots;
   const picked = lots.filter(({ id }) => ids.has(id));
@@ -72,7 +73,7 @@ export function LotChooser({ lots: stock, chosen, onChoose, onClose }: Props): R
           <Checkbox
             label={lot.code}
             hint={dotted(
-              lot.producer ?? lot.commodity,
+              sayProducer(lot.producer) ?? lot.commodity,
               lot.grade,
               t('{{share}} certified', { share: formatShare(lot.certified_share) }),
             )}

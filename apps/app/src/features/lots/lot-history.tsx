@@ -2,6 +2,7 @@ import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatMoment, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
@@ -40,7 +41,7 @@ export function LotHistory({ lot }: { lot: LotRow }): ReactNode {
         <Item
           icon={Package}
           title={t(MAKER_LABELS[lot.made_by])}
-          detail={dotted(lot.producer ?? lot.supplier, formatMoment(lot.made_at))}
+          detail={dotted(sayProducer(lot.producer) ?? lot.supplier, formatMoment(lot.made_at))}
           trailing={quantity(lot.qty_g)}
         />
       )}

@@ -2,6 +2,7 @@ import type { LocalColumns, LocalDb, Tables } from '@trace/device/storage/tables
 import { lots, type Lot } from '@trace/domain/lots/records';
 import type { SelectQueryBuilder } from 'kysely';
 import { useLocal } from '~/data/queries';
+import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatQuantity } from '~/i18n/format';
 import type { ItemProps } from '~/ui/card';
 import { Badge, type StatusLook } from '~/ui/status';
@@ -70,7 +71,7 @@ export const lookOf = (lot: LotRow): StatusLook =>
 
 export const lotItem = (lot: LotRow): ItemProps => ({
   title: lot.code,
-  detail: dotted(lot.producer ?? lot.commodity, lot.facility),
+  detail: dotted(sayProducer(lot.producer) ?? lot.commodity, lot.facility),
   trailing: (
     <>
       <Text variant="strong">{sayLotQuantity(lot)}</Text>

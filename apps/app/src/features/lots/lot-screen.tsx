@@ -16,15 +16,17 @@ import { LotEudr } from '~/features/eudr/lot-eudr';
 import { useHasEudr } from '~/features/eudr/queries';
 import { SupplierDeclaration } from '~/features/eudr/supplier-declaration';
 import { PrintLabelButton } from '~/features/printing/lot-labels';
+import { sayProducer } from '~/features/producers/labels';
 import { SyncBadge } from '~/features/sync/sync-badge';
 import { dotted, formatDay, formatQuantity, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card, Facts } from '~/ui/card';
 import { Tabs } from '~/ui/choice';
-import { Row } from '~/ui/layout';
+import { Column, Row } from '~/ui/layout';
 import { Found, Screen } from '~/ui/screen';
 import { Badge } from '~/ui/status';
+import { useLayout } from '~/ui/theme';
 import { MAKER_LABELS } from './labels';
 import { LotHistory } from './lot-history';
 import { LotLabel, usePublicPage } from './lot-label';
@@ -38,17 +40,19 @@ import { Downstream, Upstream } from './trace/trace-views';
 type View = 'upstream' | 'downstream' | 'history' | 'eudr' | 'label';
 
 function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): ReactNode {
-  const { facility } = useWorkplace();
+  const [{ facility }, { isPhone }] = [useWorkplace(), useLayout()];
+  const claims = <ClaimBadges claims={lot.claims} />;
   return (
     <Card>
       <Row>
         <Row fill wrap>
           <Badge {...lookOf(lot)} />
           <SyncBadge state={lot.sync_state} />
+          {!isPhone && claims}
         </Row>
         <LotCorrections lot={lot} worksHere={worksHere} />
       </Row>
-      <ClaimBadges claims={lot.claims} />
+      {isPhone && claims}
       <Facts
         facts={[
           [t('Remaining'), formatQuantity(lot.remaining_g, lot.unit)],
@@ -56,7 +60,7 @@ function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): React
           [t('Certified share'), formatShare(lot.certified_share)],
           [isInStock(lot) ? t('Location') : t('Last at'), lot.facility],
           [t('Destination'), facility(lot.to_facility)?.name],
-          [t('Producer'), lot.producer],
+          [t('Producer'), sayProducer(lot.producer)],
           [t('Supplier'), lot.supplier],
           [t('Bags and moisture'), sayMeasures(lot)],
           [t(MAKER_LABELS[lot.made_by]), formatDay(lot.made_at)],
@@ -113,10 +117,16 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
       {view === 'downstream' && <Downstream lot={lot} />}
       {view === 'eudr' && <LotEudr lot={lot} />}
       {view === 'history' && <LotHistory lot={lot} />}
-      {view === 'label' && <LotLabel lot={lot} />}
-      {view === 'label' && <PrintLabelButton lot={lot} />}
       {view === 'label' && (
-        <Button label={t('Open the public page')} icon={Globe} onPress={() => Linking.openURL(publicPage)} />
+        <Column gap={12} style={{ maxWidth: 420 }}>
+          <LotLabel lot={lot} />
+          <PrintLabelButton lot={lot} />
+          <Button
+            label={t('Open the public page')}
+            icon={Globe}
+            onPress={() => Linking.openURL(publicPage)}
+          />
+        </Column>
       )}
       {sending === 'transfer' && <TransferDialog lot={lot} onClose={() => setSending(undefined)} />}
       {sending === 'dispatch' && <DispatchDialog lot={lot} onClose={() => setSending(undefined)} />}

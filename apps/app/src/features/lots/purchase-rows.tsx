@@ -2,6 +2,7 @@ import type { LocalColumns, LocalDb, Tables } from '@trace/device/storage/tables
 import type { Purchase } from '@trace/domain/lots/records';
 import { amountFor } from '@trace/domain/money';
 import type { SelectQueryBuilder } from 'kysely';
+import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
 import type { ItemProps } from '~/ui/card';
 import { Text } from '~/ui/text';
@@ -31,7 +32,7 @@ export const sayAmount = ({
   price_per_kg ? formatMoney(amountFor(net_g, price_per_kg, currency), currency) : '';
 
 export const purchaseItem = (purchase: PurchaseRow): ItemProps => ({
-  title: purchase.producer ?? '',
+  title: sayProducer(purchase.producer) ?? '',
   detail: dotted(formatDay(purchase.date), purchase.lot_code),
   trailing: (
     <>

@@ -10,6 +10,7 @@ import { SlipDialog } from '~/features/payments/slip-dialog';
 import { receiptOf } from '~/features/payments/slips';
 import { ClaimBadges } from '~/features/certification/claim-badges';
 import { PrintLabelButton } from '~/features/printing/lot-labels';
+import { sayProducer } from '~/features/producers/labels';
 import { SyncBadge } from '~/features/sync/sync-badge';
 import { dotted, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -41,7 +42,7 @@ function PurchaseSaved({ lot, purchase, onNext }: Saved & { onNext: () => void }
   return (
     <Screen kind="form" title={t('Purchase saved')} back="/purchases" primary={next}>
       {purchase && (
-        <Notice tone="good" title={purchase.producer ?? ''}>
+        <Notice tone="good" title={sayProducer(purchase.producer) ?? ''}>
           {dotted(
             formatQuantity(purchase.net_g),
             sayAmount(purchase),

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useCustomFilters } from '~/features/custom-fields/filters';
+import { sayProducer } from '~/features/producers/labels';
 import { formatDay, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { namedOptions } from '~/ui/choice';
@@ -56,7 +57,7 @@ export function PurchasesScreen(): ReactNode {
       ]}
       listing={{ ...listing, rows }}
       columns={[
-        { title: t('Producer'), sort: 'producer', width: 170, cell: (row) => row.producer },
+        { title: t('Producer'), sort: 'producer', width: 170, cell: (row) => sayProducer(row.producer) },
         { title: t('Date'), sort: 'date', width: 100, cell: (row) => formatDay(row.date) },
         {
           title: t('Net weight'),

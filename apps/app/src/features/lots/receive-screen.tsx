@@ -4,13 +4,14 @@ import { receiveLot } from '@trace/domain/lots/receive';
 import { toGrams } from '@trace/domain/quantity';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useDevice } from '~/data/device';
 import { newId } from '~/data/ids';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { CommodityField, FacilityField, useUsualFacility } from '~/features/organizations/fields';
 import { LotScanner } from '~/features/scanning/lot-scanner';
-import { FormFailure, NumberField, saveAction, TextField } from '~/forms/fields';
+import { DraftNotice, FormFailure, NumberField, saveAction, TextField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, entryUnit, formatQuantity } from '~/i18n/format';
 import { sayProblem, t } from '~/i18n/t';
@@ -43,6 +44,12 @@ function findShipment(db: LocalDb, scanned: string | null | undefined): Promise<
     .executeTakeFirst();
 }
 
+const UNWEIGHED = { qty: null, bags: null, moisture: null, commodity_id: null };
+
+/** A weight without its code would go to whichever lot is scanned next, and a scan alone is quickly done again. */
+const isWorthKeeping = ({ lot_code, qty, bags, moisture }: FieldValues): boolean =>
+  Boolean(lot_code && (qty || bags || moisture || !readLabel(lot_code as string).lot_id));
+
 function sayWeighed(lot: LotRow | undefined, qty: number | null | undefined): string | undefined {
   if (!lot || !qty) return undefined;
   return t('{{sent}} was sent, and {{weighed}} was weighed.', {
@@ -61,8 +68,10 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
 
   const form = useCommandForm({
     command: receiveLot,
-    // A weight that came back would go to whichever lot is scanned next.
-    draft: false,
+    draft: {
+      name: `receipt ${expected?.id ?? ''}`,
+      withhold: (values) => (isWorthKeeping(values) ? [] : Object.keys(values)),
+    },
     defaults: {
       facility_id: expected?.to_facility ?? usualFacility,
       lot_code: expected?.code,
@@ -91,14 +100,7 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
               text: sayWeighed(sent.current, qty),
             },
       );
-      form.state.reset({
-        facility_id,
-        lot_code: null,
-        qty: null,
-        bags: null,
-        moisture: null,
-        commodity_id: null,
-      });
+      form.state.reset({ facility_id, lot_code: null, ...UNWEIGHED });
     },
   });
 
@@ -114,16 +116,45 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
     (db) => selectLots(db).where('lots.to_facility', 'in', awaitedAt).orderBy('lots.updated_at'),
     20,
   );
-  function choose({ code, to_facility }: LotRow): void {
+  /** What was weighed for one lot never passes to another. */
+  async function turnTo(label: string): Promise<void> {
+    const held = form.state.getValues('lot_code') as string | null;
+    const isSame = !held || held === label || (lot && lot.id === (await findLot(device.db, label))?.id);
+    if (!isSame) for (const name of Object.keys(UNWEIGHED)) form.state.setValue(name, null);
+    form.state.setValue('lot_code', label);
+  }
+  async function choose({ code, to_facility }: LotRow): Promise<void> {
     form.state.clearErrors();
     form.state.setValue('facility_id', to_facility);
-    form.state.setValue('lot_code', code);
+    await turnTo(code);
     form.state.setFocus('qty');
   }
+  const awaited = (
+    <>
+      <IncomingShipments />
+      <RowsCard
+        title={t('On the way here')}
+        listing={incoming}
+        item={(row) => ({
+          ...lotItem(row),
+          detail: dotted(row.commodity, `${row.facility} → ${facility(row.to_facility)?.name}`),
+          onPress: () => void choose(row),
+        })}
+        empty={t('Nothing is on its way to this facility.')}
+      />
+    </>
+  );
 
   return (
-    <Screen kind="form" title={t('Receive a lot')} back="/lots" primary={saveAction(form, t('Receive'))}>
-      <LotScanner form={form} />
+    <Screen
+      kind="form"
+      title={t('Receive a lot')}
+      back="/lots"
+      primary={saveAction(form, t('Receive'))}
+      below={awaited}
+    >
+      <DraftNotice form={form} />
+      <LotScanner form={form} onLabel={turnTo} />
       {last && !scanned && (
         <Notice tone={last.tone} title={last.title}>
           {last.text}
@@ -163,17 +194,6 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
         {isUnknown && <CommodityField form={form} optional />}
       </Card>
       <FormFailure form={form} />
-      <IncomingShipments />
-      <RowsCard
-        title={t('On the way here')}
-        listing={incoming}
-        item={(row) => ({
-          ...lotItem(row),
-          detail: dotted(row.commodity, `${row.facility} → ${facility(row.to_facility)?.name}`),
-          onPress: () => choose(row),
-        })}
-        empty={t('Nothing is on its way to this facility.')}
-      />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { exportRows, quantityCells } from '~/features/files/exported';
 import { dotted, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
+import { Columns } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Empty, Loading } from '~/ui/states';
 import { Badge } from '~/ui/status';
@@ -73,32 +74,34 @@ export function StockScreen(): ReactNode {
           text={t('Buy, receive or take in goods, and they show here.')}
         />
       )}
-      {facilities.map(({ id, name }) => {
-        const here = lines?.filter(({ place }) => place === id) ?? [];
-        return (
-          here.length > 0 && (
-            <Card key={id} list title={name}>
-              {here.map((line) => (
-                <Item
-                  key={JSON.stringify(line)}
-                  title={dotted(commodity(line.commodity_id)?.name, line.grade)}
-                  detail={dotted(sayClaim(line), plural(line.lot_count, '{{count}} lot', '{{count}} lots'))}
-                  href={`/lots?commodity=${line.commodity_id}&${line.is_coming ? 'state=in_transit' : `state=in_stock&facility=${id}`}`}
-                  trailing={
-                    <>
-                      <Text variant="strong">
-                        {formatQuantity(line.total_g, commodity(line.commodity_id)?.unit)}
-                      </Text>
-                      {line.is_coming ? <Badge {...LOT_STATE_LOOKS.in_transit} /> : null}
-                      {line.is_held ? <Badge {...ON_HOLD} /> : null}
-                    </>
-                  }
-                />
-              ))}
-            </Card>
-          )
-        );
-      })}
+      <Columns>
+        {facilities.map(({ id, name }) => {
+          const here = lines?.filter(({ place }) => place === id) ?? [];
+          return (
+            here.length > 0 && (
+              <Card key={id} list title={name}>
+                {here.map((line) => (
+                  <Item
+                    key={JSON.stringify(line)}
+                    title={dotted(commodity(line.commodity_id)?.name, line.grade)}
+                    detail={dotted(sayClaim(line), plural(line.lot_count, '{{count}} lot', '{{count}} lots'))}
+                    href={`/lots?commodity=${line.commodity_id}&${line.is_coming ? 'state=in_transit' : `state=in_stock&facility=${id}`}`}
+                    trailing={
+                      <>
+                        <Text variant="strong">
+                          {formatQuantity(line.total_g, commodity(line.commodity_id)?.unit)}
+                        </Text>
+                        {line.is_coming ? <Badge {...LOT_STATE_LOOKS.in_transit} /> : null}
+                        {line.is_held ? <Badge {...ON_HOLD} /> : null}
+                      </>
+                    }
+                  />
+                ))}
+              </Card>
+            )
+          );
+        })}
+      </Columns>
     </Screen>
   );
 }

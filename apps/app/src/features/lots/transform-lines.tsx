@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { newId } from '~/data/ids';
 import { useWorkplace } from '~/data/workplace';
 import { CommodityField, GradeField } from '~/features/organizations/fields';
+import { sayProducer } from '~/features/producers/labels';
 import { CheckField, NumberField, useField } from '~/forms/fields';
 import type { Form } from '~/forms/use-form';
 import { dotted, entryUnit } from '~/i18n/format';
@@ -58,7 +59,7 @@ export function InputLines({
               <Text variant="small">
                 {lot &&
                   dotted(
-                    lot.producer ?? lot.commodity,
+                    sayProducer(lot.producer) ?? lot.commodity,
                     t('{{quantity}} left', { quantity: sayLotQuantity(lot) }),
                   )}
               </Text>

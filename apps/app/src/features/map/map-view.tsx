@@ -12,7 +12,9 @@ import { Loading } from '~/ui/states';
 import { makeStyles, radius, useColors } from '~/ui/theme';
 import type { MapEvent, MapMarker, Scene } from './scene';
 
-interface Props extends Omit<Scene, 'markers'> {
+interface Props extends Omit<Scene, 'markers' | 'focus'> {
+  /** `null` leaves the map where it is. */
+  focus?: Scene['focus'] | null;
   markers?: readonly (MapMarker & { onPress?: () => void })[];
   /** Without one, the map fills the room that it is given. */
   height?: number;
@@ -87,7 +89,7 @@ export function MapView({
           <MapCanvas
             {...scene}
             plotsJson={plotsJson}
-            focus={focus ?? everything}
+            focus={focus === null ? undefined : (focus ?? everything)}
             styleUrl={wantsStreets ? streets : (satellite ?? streets)}
             colors={colors}
             inPage={Boolean(height)}

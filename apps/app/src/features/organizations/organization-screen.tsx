@@ -48,7 +48,13 @@ export function OrganizationScreen(): ReactNode {
           options={currencyOptions()}
           hint={t('For new records. Earlier amounts keep theirs.')}
         />
-        <LinesField form={form} name="regions" label={t('Regions')} optional />
+        <LinesField
+          form={form}
+          name="regions"
+          label={t('Regions')}
+          optional
+          hint={t('One on each line. Forms then offer these, so that each is spelt one way.')}
+        />
       </Card>
       <FormFailure form={form} />
     </Screen>

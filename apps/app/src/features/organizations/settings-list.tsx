@@ -37,7 +37,7 @@ export function SettingsList<Row extends { id: string }>({
   const stored = rows.find(({ id }) => id === edit);
   return (
     <Screen
-      kind="form"
+      kind="narrow"
       title={title}
       back="/settings"
       actions={[rows.length > 0 && exportRows(title, rows, exported)]}
@@ -48,7 +48,7 @@ export function SettingsList<Row extends { id: string }>({
         {rows.length === 0 ? (
           <Empty {...empty} />
         ) : (
-          rows.map((row) => <Item key={row.id} {...item(row)} onPress={() => open(row.id)} />)
+          rows.map((row) => <Item key={row.id} {...item(row)} opens onPress={() => open(row.id)} />)
         )}
       </Card>
       {(stored || edit === 'new') && (

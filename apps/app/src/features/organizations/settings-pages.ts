@@ -117,7 +117,7 @@ export const SETTINGS_PAGES = {
     {
       href: '/settings/processes',
       icon: Hourglass,
-      title: msg('Processes'),
+      title: msg('Kinds of process'),
       detail: msg('Kinds of work and their expected yields'),
       isFor: ({ can }) => can(processTypeCommands.create),
     },

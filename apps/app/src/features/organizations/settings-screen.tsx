@@ -7,6 +7,7 @@ import { countryName, dotted } from '~/i18n/format';
 import { LanguageChoice } from '~/i18n/language-choice';
 import { t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
+import { Columns } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Account } from './account';
 import { ORG_TYPE_LABELS } from './labels';
@@ -43,23 +44,25 @@ function Pages({
 export function SettingsScreen(): ReactNode {
   const { org, can } = useWorkplace();
   return (
-    <Screen kind="form" title={t('Settings')}>
-      <Pages title={t('Organization')} pages={SETTINGS_PAGES.organization}>
-        <Item
-          icon={Building}
-          title={org.name}
-          detail={dotted(org.code, t(ORG_TYPE_LABELS[org.type]), countryName(org.country))}
-          href={can(updateOrganization) ? '/settings/organization' : undefined}
-        />
-      </Pages>
-      <Pages title={t('Access')} pages={SETTINGS_PAGES.access} />
-      <Pages title={t('Your way of working')} pages={SETTINGS_PAGES.working} />
-      <Pages title={t('Supply chain')} pages={SETTINGS_PAGES.chain} />
-      <FilesSettings />
-      <Card>
-        <LanguageChoice />
-      </Card>
-      <Account />
+    <Screen title={t('Settings')}>
+      <Columns>
+        <Pages title={t('Organization')} pages={SETTINGS_PAGES.organization}>
+          <Item
+            icon={Building}
+            title={org.name}
+            detail={dotted(org.code, t(ORG_TYPE_LABELS[org.type]), countryName(org.country))}
+            href={can(updateOrganization) ? '/settings/organization' : undefined}
+          />
+        </Pages>
+        <Pages title={t('Access')} pages={SETTINGS_PAGES.access} />
+        <Pages title={t('Your way of working')} pages={SETTINGS_PAGES.working} />
+        <Pages title={t('Supply chain')} pages={SETTINGS_PAGES.chain} />
+        <FilesSettings />
+        <Card>
+          <LanguageChoice />
+        </Card>
+        <Account />
+      </Columns>
     </Screen>
   );
 }

@@ -11,10 +11,10 @@ import { FormDialog } from '~/forms/form-dialog';
 import { useForm } from '~/forms/use-form';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
-import { Card, Item, NoItems } from '~/ui/card';
+import { Card, Item } from '~/ui/card';
 import { Input } from '~/ui/input';
 import { Screen } from '~/ui/screen';
-import { Online } from '~/ui/states';
+import { Empty, Online } from '~/ui/states';
 import { sayRoles } from './labels';
 import { Revoke } from './revoke';
 import { RightsFields } from './rights-fields';
@@ -64,7 +64,7 @@ export function TokensScreen(): ReactNode {
   }
   return (
     <Screen
-      kind="form"
+      kind="narrow"
       title={t('API tokens')}
       back="/settings"
       primary={{ label: t('Add token'), icon: Plus, onPress: () => setAdding(true) }}
@@ -92,7 +92,11 @@ export function TokensScreen(): ReactNode {
         {({ items }) => (
           <Card list>
             {items.length === 0 && (
-              <NoItems>{t('A token lets another program read and write your records.')}</NoItems>
+              <Empty
+                icon={KeyRound}
+                title={t('No tokens yet')}
+                text={t('A token lets another program read and write your records.')}
+              />
             )}
             {items.map(({ id, name, roles, created_at }) => (
               <Item

@@ -133,7 +133,7 @@ function UserEditor({
 
 export function UsersScreen(): ReactNode {
   const rows = useLocal(['users'], (db) =>
-    db.selectFrom('users').selectAll().where('deleted_at', 'is', null).orderBy('name').execute(),
+    db.selectFrom('users').selectAll().where('deleted_at', 'is', null).orderBy('search').execute(),
   );
   const [passFor, setPassFor] = useState<string>();
   if (!rows) return <Loading />;

@@ -7,6 +7,7 @@ import { useNewId } from '~/data/ids';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { exportRows, momentCell, moneyCells } from '~/features/files/exported';
+import { sayProducer } from '~/features/producers/labels';
 import { ChoiceField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -46,7 +47,7 @@ async function readBook(db: LocalDb, agentId: string): Promise<Book> {
     })),
     ...payouts.map((payout) => ({
       ...payout,
-      title: payout.name ?? '',
+      title: sayProducer(payout.name) ?? '',
       detail: t(PAYMENT_KIND_LABELS[payout.kind]),
       amount: `-${payout.amount}`.replace('--', ''),
     })),
@@ -107,7 +108,7 @@ export function CashBookScreen(): ReactNode {
   const book = useLocal(['cash book', agentId], (db) => readBook(db, agentId));
   return (
     <Screen
-      kind="page"
+      kind="narrow"
       title={t('Cash book')}
       back="/payments"
       actions={[

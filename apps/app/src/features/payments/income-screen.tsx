@@ -48,7 +48,9 @@ function Split({ title, rows }: { title: string; rows: IncomeRow[] }): ReactNode
       t('{{price}} per kg', { price: money(row.price_per_kg, row) }),
       row.kg_per_ha !== null && t('{{kg}} kg per hectare', { kg: Math.round(row.kg_per_ha) }),
       row.days_to_payment !== null &&
-        t('paid after {{days}} days', { days: formatNumber(row.days_to_payment, 1) }),
+        (row.days_to_payment < 0.05
+          ? t('paid the same day')
+          : t('paid after {{days}} days', { days: formatNumber(row.days_to_payment, 1) })),
     );
   return (
     <Card title={title} tool={exportRows(title, rows, incomeCells)}>

@@ -10,6 +10,7 @@ import { useDevice } from '~/data/device';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { moneyCells } from '~/features/files/exported';
+import { sayProducer } from '~/features/producers/labels';
 import { ProducerDetail } from '~/features/producers/producer-screen';
 import { dotted, formatMoney } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -76,7 +77,7 @@ export function OwedScreen(): ReactNode {
         }
         actions={[
           isManager && {
-            label: t('Import results'),
+            label: t('Import payment results'),
             icon: FileUp,
             onPress: () => tryAction(async () => setOutcome(await importResults(device, org.currency))),
           },
@@ -84,11 +85,16 @@ export function OwedScreen(): ReactNode {
         params={params}
         search={t('Search by name or code')}
         filters={[
-          { name: 'side', label: t('Show'), options: [{ value: 'advances', label: t('Open advances') }] },
+          {
+            name: 'side',
+            label: t('Show'),
+            none: t('Owed'),
+            options: [{ value: 'advances', label: t('Open advances') }],
+          },
         ]}
         listing={listing}
         columns={[
-          { title: t('Producer'), sort: 'name', width: 190, cell: (row) => row.name },
+          { title: t('Producer'), sort: 'name', width: 190, cell: (row) => sayProducer(row.name) },
           {
             title: t('Amount'),
             sort: 'owed',
@@ -102,7 +108,7 @@ export function OwedScreen(): ReactNode {
           { title: t('Village'), sort: 'village', width: 120, cell: (row) => row.village },
         ]}
         item={(row) => ({
-          title: row.name,
+          title: sayProducer(row.name),
           detail: dotted(row.code, row.mobile_money),
           trailing: <Text variant="strong">{amount(row)}</Text>,
         })}

@@ -126,7 +126,7 @@ export function PricesScreen(): ReactNode {
   function sayRule(rule: Rule | undefined): string {
     const yielded = rule?.yield_kg_per_ha
       ? t('{{kg}} kg per hectare', { kg: rule.yield_kg_per_ha })
-      : t('Only entered estimates');
+      : t('No yield per hectare');
     return dotted(yielded, t('{{percent}}% tolerance', { percent: rule?.tolerance_percent ?? 0 }));
   }
 
@@ -143,7 +143,11 @@ export function PricesScreen(): ReactNode {
             key={price.id}
             title={dotted(commodity(price.commodity_id)?.name, price.grade)}
             detail={t('From {{day}}', { day: formatDay(price.valid_from) })}
-            trailing={<Text variant="strong">{formatMoney(price.price_per_kg, price.currency)}</Text>}
+            trailing={
+              <Text variant="strong">
+                {t('{{price}} per kg', { price: formatMoney(price.price_per_kg, price.currency) })}
+              </Text>
+            }
             onPress={() => setOpen({ price })}
           />
         ))}
@@ -155,6 +159,7 @@ export function PricesScreen(): ReactNode {
             key={each.id}
             title={each.name}
             detail={sayRule(ruleOf(each.id))}
+            opens
             onPress={() => setOpen({ commodity: each })}
           />
         ))}

@@ -3,6 +3,7 @@ import { costOf, exactly } from '@trace/domain/payments/account';
 import type { Producer } from '@trace/domain/producers/records';
 import { Share } from 'react-native';
 import { html, printHtml } from '~/features/printing/html';
+import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
 import { translatorFor, type Translator } from '~/i18n/t';
 import { readStatement } from './statement';
@@ -34,7 +35,7 @@ async function frameOf(
   return {
     t,
     locale,
-    heading: [org.name, dotted(producer.name, producer.code)],
+    heading: [org.name, dotted(sayProducer(producer.name), producer.code)],
     totals: accounts.map(({ owed, currency }) => [
       owed.startsWith('-') ? t('You owe') : t('Owed to you'),
       formatMoney(owed.replace('-', ''), currency, locale),

@@ -4,8 +4,9 @@ import List from 'lucide-react-native/icons/list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { facilityMarkers } from '~/features/map/facility-markers';
 import { MapView } from '~/features/map/map-view';
-import type { MapMarker, MapPlot } from '~/features/map/scene';
+import type { MapPlot } from '~/features/map/scene';
 import { useProducer } from '~/features/producers/queries';
 import { dotted, formatHectares } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -51,13 +52,7 @@ export function PlotsMapScreen(): ReactNode {
   const centres = useLocal(['plot centres'], readCentres);
   const [outlines, onView] = usePlotsInView();
   const [chosenId, choose] = useState<string>();
-  const markers = useMemo(
-    () =>
-      liveFacilities.flatMap(({ id, name, lat, lng }): MapMarker[] =>
-        lat === null || lng === null ? [] : [{ id, label: name, position: [lng, lat] }],
-      ),
-    [liveFacilities],
-  );
+  const markers = useMemo(() => facilityMarkers(liveFacilities), [liveFacilities]);
   return (
     <Screen
       kind="list"

@@ -10,6 +10,7 @@ import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useCustomFilters } from '~/features/custom-fields/filters';
 import { useHasEudr } from '~/features/eudr/queries';
+import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatHectares } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { namedOptions } from '~/ui/choice';
@@ -95,7 +96,7 @@ export function PlotsScreen(): ReactNode {
             </Row>
           ),
         },
-        { title: t('Producer'), sort: 'producer', width: 180, cell: (row) => row.producer },
+        { title: t('Producer'), sort: 'producer', width: 180, cell: (row) => sayProducer(row.producer) },
         { title: t('Commodity'), width: 130, cell: (row) => commodity(row.commodity_id)?.name },
         {
           title: t('Area'),
@@ -108,7 +109,7 @@ export function PlotsScreen(): ReactNode {
       ]}
       item={(row) => ({
         title: row.ref ?? t('Plot'),
-        detail: row.producer,
+        detail: sayProducer(row.producer),
         leading: <PlotShape geometry={row.geometry} />,
         trailing: <Text>{formatHectares(row.area_ha)}</Text>,
       })}

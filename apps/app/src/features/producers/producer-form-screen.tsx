@@ -2,9 +2,8 @@ import { producerCommands } from '@trace/domain/producers/commands';
 import { producers, type Producer } from '@trace/domain/producers/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useDevice } from '~/data/device';
 import { LANGUAGE_OPTIONS } from '~/features/payments/labels';
-import { remember, useWorkplace } from '~/data/workplace';
+import { useWorkplace } from '~/data/workplace';
 import { CustomInputs } from '~/features/custom-fields/fields';
 import { countryOptions } from '~/features/organizations/labels';
 import { PhotoField } from '~/features/photos/photos-input';
@@ -30,7 +29,7 @@ import { GENDER_LABELS } from './labels';
 import { useProducer } from './queries';
 
 export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
-  const [device, { org, remembered }] = [useDevice(), useWorkplace()];
+  const { org, remembered } = useWorkplace();
   const back = stored ? `/producers/${stored.id}` : '/producers';
   const form = useRecordForm({
     record: producers,
@@ -46,9 +45,8 @@ export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
       name: `producer ${stored?.id ?? ''}`,
       withhold: ({ consent }) => (consent ? [] : (producerCommands.create.personal ?? [])),
     },
+    remembers: stored ? undefined : ({ village, region, group }) => ({ village, region, group }),
     onSaved(id) {
-      const { village, region, group } = form.state.getValues() as Producer;
-      if (!stored) void remember(device, { village, region, group });
       toast(t('Producer saved.'));
       // What follows for a new producer, a plot, a card or a purchase, starts on their page.
       if (stored) goBack(back);

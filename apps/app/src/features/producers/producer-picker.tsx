@@ -11,7 +11,7 @@ import type { Option } from '~/ui/choice';
 import type { LabelProps } from '~/ui/input';
 import { Picker } from '~/ui/picker';
 import { Badge } from '~/ui/status';
-import { STATUS_LOOKS } from './labels';
+import { sayProducer, STATUS_LOOKS } from './labels';
 import { useProducer } from './queries';
 
 /** More than a screenful; past that, typing is quicker than scrolling. */
@@ -40,9 +40,14 @@ export function useProducerOptions(search: string): Option[] | undefined {
   }));
 }
 
-export function ProducerPicker(
-  props: LabelProps & { value: string | null | undefined; onChange: (id: string | null) => void },
-): ReactNode {
+export function ProducerPicker({
+  isScannable = true,
+  ...props
+}: LabelProps & {
+  value: string | null | undefined;
+  onChange: (id: string | null) => void;
+  isScannable?: boolean;
+}): ReactNode {
   const [search, setSearch] = useState('');
   const [cardsRead, setCardsRead] = useState(0);
   const [{ db }, chosen] = [useDevice(), useProducer(props.value)];
@@ -74,8 +79,8 @@ export function ProducerPicker(
       onChange={(id) => (setSearch(''), props.onChange(id))}
       options={useProducerOptions(search)}
       onSearch={(text) => void searchOrScan(text)}
-      chosen={chosen ? dotted(chosen.name, chosen.code) : undefined}
-      beside={<ScanButton label={t('Scan a card')} onScan={takeCard} />}
+      chosen={chosen ? dotted(sayProducer(chosen.name), chosen.code) : undefined}
+      beside={isScannable && <ScanButton label={t('Scan a card')} onScan={takeCard} />}
     />
   );
 }

@@ -25,11 +25,11 @@ import { useArchive } from '~/forms/use-archive';
 import { countryName, dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card, Facts } from '~/ui/card';
-import { Row } from '~/ui/layout';
+import { Columns, Row } from '~/ui/layout';
 import { Found, Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
 import { Consent } from './consent';
-import { GENDER_LABELS, STATUS_LOOKS } from './labels';
+import { GENDER_LABELS, sayProducer, STATUS_LOOKS } from './labels';
 import { useProducer, type LocalProducer } from './queries';
 
 function Profile({ producer }: { producer: LocalProducer }): ReactNode {
@@ -41,7 +41,7 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
   const archive = useArchive(producerCommands.archive, producer, producer.name);
   return (
     <Screen
-      title={producer.name}
+      title={sayProducer(producer.name)}
       subtitle={dotted(producer.code, producer.village)}
       back="/producers"
       primary={
@@ -88,13 +88,15 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
           ]}
         />
       </Card>
-      {reads(plots) && <ProducerPlots producer={producer} />}
-      {reads(accounts) && <ProducerAccount producerId={id} />}
-      {reads(accounts) && <ProducerEstimates producerId={id} />}
-      {reads(purchases) && <ProducerPurchases producerId={id} />}
-      {reads(standings) && <ProducerStandings producer={producer} />}
-      <ProducerActivities producerId={id} />
-      <Consent producer={producer} />
+      <Columns>
+        {reads(plots) && <ProducerPlots producer={producer} />}
+        {reads(accounts) && <ProducerAccount producerId={id} />}
+        {reads(accounts) && <ProducerEstimates producerId={id} />}
+        {reads(purchases) && <ProducerPurchases producerId={id} />}
+        {reads(standings) && <ProducerStandings producer={producer} />}
+        <ProducerActivities producerId={id} />
+        <Consent producer={producer} />
+      </Columns>
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { useDevice } from '~/data/device';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dateCell } from '~/features/files/exported';
+import { sayProducer } from '~/features/producers/labels';
 import { useArchive } from '~/forms/use-archive';
 import { dotted, formatDay, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -51,7 +52,7 @@ function Attendees({ activity }: { activity: ActivityRow }): ReactNode {
       listing={listing}
       exported={({ code, name, date, received }) => ({
         [t('Code')]: code,
-        [t('Name')]: name,
+        [t('Name')]: sayProducer(name),
         [t('Date')]: dateCell(date),
         [t('Quantity')]: received,
         [t('Unit')]: activity.unit,
@@ -59,7 +60,7 @@ function Attendees({ activity }: { activity: ActivityRow }): ReactNode {
       item={({ producer_id, name, code, date, received }) => {
         const label = t('Remove {{name}}', { name });
         return {
-          title: name,
+          title: sayProducer(name),
           detail: dotted(
             code,
             formatDay(date),

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { sayProducer } from '~/features/producers/labels';
 import { ProducerPicker } from '~/features/producers/producer-picker';
 import { usePlaces } from '~/features/producers/queries';
 import { dotted } from '~/i18n/format';
@@ -64,11 +65,11 @@ export function Participants({ projectId: project_id }: { projectId: string }): 
         listing={listing}
         exported={({ code, name, village }) => ({
           [t('Code')]: code,
-          [t('Name')]: name,
+          [t('Name')]: sayProducer(name),
           [t('Village')]: village,
         })}
         item={({ id, name, code, village }) => ({
-          title: name,
+          title: sayProducer(name),
           detail: dotted(code, village),
           trailing: can(unenrolProducer) && (
             <IconButton

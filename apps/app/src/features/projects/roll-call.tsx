@@ -123,7 +123,12 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
               onPress={() => setScanning(!isScanning)}
             />
           </Column>
-          <ProducerPicker label={t('Without a card')} value={null} onChange={(id) => id && take(id)} />
+          <ProducerPicker
+            isScannable={false}
+            label={t('Without a card')}
+            value={null}
+            onChange={(id) => id && take(id)}
+          />
         </Grid>
       </Card>
       <Expected activity={activity} onPick={take} />

@@ -15,6 +15,7 @@ import User from 'lucide-react-native/icons/user';
 import type { Workplace } from '~/data/workplace';
 import { lotItem, selectLots } from '~/features/lots/lot-rows';
 import { selectPurchases } from '~/features/lots/purchase-rows';
+import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatDay, formatHectares } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import type { ItemProps } from '~/ui/card';
@@ -45,7 +46,7 @@ const FINDERS: readonly Finder[] = [
         .execute();
       return rows.map((row) => ({
         icon: User,
-        title: row.name,
+        title: sayProducer(row.name),
         detail: dotted(row.code, row.village, row.deleted_at && t('Archived')),
         href: `/producers/${row.id}`,
       }));
@@ -70,7 +71,7 @@ const FINDERS: readonly Finder[] = [
       return rows.map((row) => ({
         icon: ReceiptText,
         title: dotted(t('Receipt'), row.receipt_no),
-        detail: dotted(row.producer, formatDay(row.date)),
+        detail: dotted(sayProducer(row.producer), formatDay(row.date)),
         href: `/lots/${row.lot_id}`,
       }));
     },

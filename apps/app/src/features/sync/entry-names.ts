@@ -1,6 +1,7 @@
 import { listOf } from '@trace/device/storage/replica';
 import type { Entry, LocalDb } from '@trace/device/storage/tables';
 import { sql } from 'kysely';
+import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatMoney, formatNumber } from '~/i18n/format';
 
 export type Names = Record<string, string | undefined>;
@@ -20,7 +21,7 @@ export async function readNames(db: LocalDb, changes: unknown): Promise<Names> {
       sql`select id, ${sql.ref(column)} as name from ${sql.table(table)} where id in ${ids}`,
   );
   const { rows } = await sql<{ id: string; name: string }>`${sql.join(named, sql` union all `)}`.execute(db);
-  return Object.fromEntries(rows.map(({ id, name }) => [id, name]));
+  return Object.fromEntries(rows.map(({ id, name }) => [id, sayProducer(name)]));
 }
 
 /** Enough of a change to recognise it by. */

@@ -12,6 +12,7 @@ import { useNewId } from '~/data/ids';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { quantityCells } from '~/features/files/exported';
+import { sayProducer } from '~/features/producers/labels';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatMoment, formatQuantity, formatShare } from '~/i18n/format';
@@ -152,7 +153,7 @@ function ProcessPage({ process, type }: { process: Process; type: ProcessType })
         exported={(lot) => ({ ...lotCells(lot), ...quantityCells(drawn.get(lot.id) ?? 0, lot.unit) })}
         item={(lot) => ({
           title: lot.code,
-          detail: dotted(lot.producer, lot.commodity),
+          detail: dotted(sayProducer(lot.producer), lot.commodity),
           trailing: <Text variant="strong">{sayDrawn(lot)}</Text>,
           href: `/lots/${lot.id}`,
         })}

@@ -76,7 +76,7 @@ function ProcessTypeEditor(props: EditorProps<ProcessType>): ReactNode {
 export function ProcessTypesScreen(): ReactNode {
   return (
     <SettingsList
-      title={t('Processes')}
+      title={t('Kinds of process')}
       add={t('Add process')}
       rows={useProcessTypes() ?? []}
       item={(type) => ({ title: type.name, detail: sayExpectedYield(type), icon: Hourglass })}

@@ -6,6 +6,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { useState, type ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useListing, useLocal } from '~/data/queries';
+import { sayProducer } from '~/features/producers/labels';
 import { DraftNotice, FormFailure, saveAction, TextField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { msg, plural, t } from '~/i18n/t';
@@ -39,7 +40,7 @@ function findSources(db: LocalDb, source: Source, typed: string, chosenId: strin
   }[source];
   return sql<Option>`${rows} where ${found} order by value = ${chosenId} desc, label limit ${MOST_OPTIONS}`
     .execute(db)
-    .then((result) => result.rows);
+    .then((result) => result.rows.map((option) => ({ ...option, label: sayProducer(option.label) })));
 }
 
 /** What the recall will reach within the organization. */

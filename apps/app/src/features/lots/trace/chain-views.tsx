@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
 import { MapView } from '~/features/map/map-view';
 import { FACILITY_KIND_LOOKS } from '~/features/organizations/labels';
+import { sayProducer } from '~/features/producers/labels';
 import { countryName, dotted, formatQuantity, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Notice } from '~/ui/status';
@@ -39,7 +40,8 @@ export function ChainDiagram({
           : plural(members.length, '{{count}} supplier', '{{count}} suppliers');
       return { title: kind ?? t('Others'), detail, figure };
     }
-    const title = stop.name ?? (stop.facility_kind && t(FACILITY_KIND_LOOKS[stop.facility_kind].label));
+    const title =
+      sayProducer(stop.name) ?? (stop.facility_kind && t(FACILITY_KIND_LOOKS[stop.facility_kind].label));
     return title
       ? { title, detail: placeOf(stop), figure }
       : { title: placeOf(stop), detail: stop.country ? countryName(stop.country) : '', figure };

@@ -7,6 +7,7 @@ import { countryName } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Facts } from '~/ui/card';
+import { Row } from '~/ui/layout';
 import { Online } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
@@ -46,6 +47,8 @@ export function DestinationMap({ lotId }: { lotId: string }): ReactNode {
   return isShown ? (
     <Online query={query}>{(found) => <Places {...found} />}</Online>
   ) : (
-    <Button label={t('Show where it went on a map')} icon={MapIcon} onPress={() => setShown(true)} />
+    <Row>
+      <Button label={t('Show where it went on a map')} icon={MapIcon} onPress={() => setShown(true)} />
+    </Row>
   );
 }

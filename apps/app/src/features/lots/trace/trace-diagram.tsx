@@ -1,6 +1,7 @@
 import { isOrigin, type LocalTrace, type TracedLot } from '@trace/device/lots/trace';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { sayProducer } from '~/features/producers/labels';
 import { countryName, dotted, formatQuantity, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { OptionsDialog } from '~/ui/picker';
@@ -52,13 +53,13 @@ export function TraceDiagram({
       const words =
         isFarm(first) && first.id !== rootId
           ? {
-              title: first.producer_name ?? placeOf(first),
+              title: sayProducer(first.producer_name) ?? placeOf(first),
               detail: first.producer_name ? placeOf(first) : sayIntake(first),
             }
           : { title: shortCode(first.code), detail: first.facility };
       return { ...words, figure, onPress: () => open(first.id) };
     }
-    const title = (kind === first.producer_id ? first.producer_name : kind) ?? t('Others');
+    const title = (kind === first.producer_id ? sayProducer(first.producer_name) : kind) ?? t('Others');
     const detail = lots.every((lot) => lot.made_by === 'purchase')
       ? plural(lots.length, '{{count}} purchase', '{{count}} purchases')
       : plural(lots.length, '{{count}} lot', '{{count}} lots');
@@ -74,7 +75,10 @@ export function TraceDiagram({
           options={opened.lots.map((lot) => ({
             value: lot.id,
             label: lot.code,
-            detail: dotted(lot.producer_name ?? lot.facility, formatQuantity(lot.qty_g, lot.unit)),
+            detail: dotted(
+              sayProducer(lot.producer_name) ?? lot.facility,
+              formatQuantity(lot.qty_g, lot.unit),
+            ),
           }))}
           onPick={open}
           onClose={() => setOpened(undefined)}

@@ -9,10 +9,12 @@ import { View } from 'react-native';
 import { useListing, useLocal, useOnline } from '~/data/queries';
 import { inPercent, percentCell } from '~/features/files/exported';
 import { FACILITY_KIND_LOOKS } from '~/features/organizations/labels';
+import { sayProducer } from '~/features/producers/labels';
 import { countryName, dotted, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card, Item, type ItemProps } from '~/ui/card';
+import { Row } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Loading, Online } from '~/ui/states';
 import { Meter, Notice } from '~/ui/status';
@@ -72,7 +74,7 @@ function originRow(
     ? {
         id: producer_id,
         share,
-        title: producer_name ?? place,
+        title: sayProducer(producer_name) ?? place,
         detail: place,
         href: ownProducers.has(producer_id) ? `/producers/${producer_id}` : undefined,
       }
@@ -155,7 +157,9 @@ export function Upstream({ lot }: { lot: LotRow }): ReactNode {
       />
       {showsMap && <Online query={chain}>{(found) => <OriginMap chain={found} />}</Online>}
       {!showsMap && !isUnsent(lot) && (
-        <Button label={t('Show its origins on a map')} icon={MapIcon} onPress={() => setShowsMap(true)} />
+        <Row>
+          <Button label={t('Show its origins on a map')} icon={MapIcon} onPress={() => setShowsMap(true)} />
+        </Row>
       )}
     </>
   );

@@ -22,6 +22,9 @@ config.session = false;
 config.caching = false;
 startTileCache();
 
+/** A marker's name hangs below it, and must clear the scale. */
+const PADDING = { top: 32, right: 56, bottom: 64, left: 56 };
+
 export interface Setup {
   colors: Colors;
   styleUrl?: string;
@@ -44,6 +47,9 @@ export class Painter {
     here: [],
   };
   #sketch: Sketch | undefined;
+  /** What to keep in view when the map's box changes. It is unset once the user has moved the map. */
+  #shown: Bounds | undefined;
+  #isFitting = false;
 
   constructor(
     container: HTMLElement,
@@ -59,7 +65,7 @@ export class Painter {
       apiKey: (isMapTiler && new URL(styleUrl as string).searchParams.get('key')) || 'unused',
       maptilerLogo: isMapTiler,
       transformRequest: throughCache,
-      language: Language.STYLE_LOCK,
+      language: Language.STYLE,
       rtlTextPlugin: false,
       logSDKVersion: false,
       navigationControl: false,
@@ -100,6 +106,11 @@ export class Painter {
       emit({ type: 'view', bounds: { west, south, east, north }, zoom: map.getZoom() });
     };
     map.on('moveend', look);
+    map.on('dragstart', () => (this.#shown = undefined));
+    // Points are being placed by eye.
+    map.on('click', () => this.#sketch && (this.#shown = undefined));
+    map.on('zoomstart', () => this.#isFitting || (this.#shown = undefined));
+    map.on('resize', () => this.#shown && this.show(this.#shown));
     map.on('style.load', () => {
       // What was drawn while the style loaded. The countries came with it, and never change.
       for (const [name, features] of Object.entries(this.#data))
@@ -128,8 +139,12 @@ export class Painter {
     this.#map.setStyle(composeStyle(colors, this.#data, tiles), { diff: false });
   }
 
-  show({ west, south, east, north }: Bounds): void {
-    this.#map.fitBounds([west, south, east, north], { padding: 48, maxZoom: 17, animate: false });
+  show(bounds: Bounds): void {
+    const { west, south, east, north } = bounds;
+    this.#isFitting = true;
+    this.#map.fitBounds([west, south, east, north], { padding: PADDING, maxZoom: 17, animate: false });
+    this.#isFitting = false;
+    this.#shown = bounds;
   }
 
   remove(): void {

@@ -8,10 +8,11 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pause from 'lucide-react-native/icons/pause';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useDevice } from '~/data/device';
-import { remember } from '~/data/workplace';
+import { remember, useWorkplace } from '~/data/workplace';
+import { facilityMarkers } from '~/features/map/facility-markers';
 import { MapView } from '~/features/map/map-view';
 import { NumberField } from '~/forms/fields';
 import type { Form } from '~/forms/use-form';
@@ -55,6 +56,8 @@ const ACCURACY_LIMITS_M = [3, 5, 10, 15, 20, 30, 50];
 export function Mapper({ form, plotId }: { form: Form; plotId?: string }): ReactNode {
   useKeepAwake();
   const [device, { isWide }, { height }] = [useDevice(), useLayout(), useWindowDimensions()];
+  const { liveFacilities } = useWorkplace();
+  const landmarks = useMemo(() => facilityMarkers(liveFacilities), [liveFacilities]);
   const method = form.state.watch('method') as Method;
   // A reopened walk waits for a tap, since its mapper may be far from the plot by then.
   const [isWalking, setWalking] = useState(false);
@@ -66,7 +69,7 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
     if (isWalking && extendsWalk(sketch.latest(), next, limit)) addAndShow(next.position);
   });
   const [{ corners, geometry, problem }, { fix, limit_m }] = [sketch, gps];
-  const focus = useFocus(positionsOf(geometry), fix?.position);
+  const focus = useFocus(positionsOf(geometry), fix?.position, landmarks);
 
   function addAndShow(position: Position): void {
     sketch.add(position);
@@ -121,8 +124,9 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
             corners,
             fault: crossing && [Number(crossing.details.lng), Number(crossing.details.lat)],
           }}
+          markers={landmarks}
           here={fix?.position}
-          focus={focus.bounds}
+          focus={focus.bounds ?? null}
           onView={onView}
           onTap={(position) => (
             choose(undefined),
@@ -188,7 +192,7 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
         </Notice>
       )}
       {!problem && <Overlaps geometry={geometry} plotId={plotId} />}
-      {gps.isUnavailable ? (
+      {gps.isUnavailable && method !== 'tap' ? (
         <Notice tone="warn" title={t('Your location is not available')}>
           {t('Type the coordinates, or allow location in the settings of this device.')}
         </Notice>

@@ -2,8 +2,6 @@ import { plotCommands } from '@trace/domain/plots/commands';
 import { plots, type Plot } from '@trace/domain/plots/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useDevice } from '~/data/device';
-import { remember } from '~/data/workplace';
 import { CustomInputs } from '~/features/custom-fields/fields';
 import { CommodityField, useUsualCommodity } from '~/features/organizations/fields';
 import { PhotoField } from '~/features/photos/photos-input';
@@ -21,7 +19,6 @@ import { Mapper } from './mapper';
 import { NO_BOUNDARY } from './use-sketch';
 
 function PlotEditor({ stored, producerId }: { stored?: Plot; producerId?: string }): ReactNode {
-  const device = useDevice();
   const back = stored ? `/plots/${stored.id}` : '/plots';
   const form = useRecordForm({
     record: plots,
@@ -34,8 +31,8 @@ function PlotEditor({ stored, producerId }: { stored?: Plot; producerId?: string
     },
     unsent: { method: stored ? (stored.area_declared ? 'point' : 'tap') : 'walk' },
     draft: { name: `plot ${stored?.id ?? producerId ?? ''}` },
+    remembers: ({ commodity_id }) => ({ commodity_id }),
     onSaved(id) {
-      void remember(device, { commodity_id: form.state.getValues('commodity_id') as string });
       toast(t('Plot saved.'));
       if (stored) goBack(back);
       else router.replace(`/plots/${id}`);

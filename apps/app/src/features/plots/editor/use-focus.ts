@@ -1,7 +1,7 @@
 import { boundsOf, enclose, type Bounds, type Position } from '@trace/domain/plots/geometry';
 import { useState } from 'react';
 import { useLocal } from '~/data/queries';
-import type { Scene } from '~/features/map/scene';
+import type { MapMarker, Scene } from '~/features/map/scene';
 
 const around = (positions: readonly Position[]): Bounds | undefined =>
   enclose(positions.map((coordinates) => boundsOf({ type: 'Point', coordinates })));
@@ -13,8 +13,12 @@ export interface Focus {
   release: () => void;
 }
 
-/** Where the editor's map looks. Until it is told, that is at the plot, or else the user, or else the other plots. */
-export function useFocus(drawn: readonly Position[], here: Position | undefined): Focus {
+/** Where the editor's map looks. Until it is told, that is at the plot, or else the user, or else the other plots or the landmarks. */
+export function useFocus(
+  drawn: readonly Position[],
+  here: Position | undefined,
+  landmarks: readonly MapMarker[],
+): Focus {
   const [told, tell] = useState<{ bounds?: Scene['focus'] }>();
   const [firstFix, setFirstFix] = useState(here);
   if (here && !firstFix) setFirstFix(here);
@@ -32,7 +36,12 @@ export function useFocus(drawn: readonly Position[], here: Position | undefined)
       .executeTakeFirst(),
   );
   return {
-    bounds: told ? told.bounds : (around(drawn) ?? (firstFix && around([firstFix])) ?? others ?? undefined),
+    bounds: told
+      ? told.bounds
+      : (around(drawn) ??
+        (firstFix && around([firstFix])) ??
+        others ??
+        around(landmarks.map(({ position }) => position))),
     show(positions) {
       const bounds = around(positions);
       tell({ bounds: bounds && { ...bounds, turn: Date.now() } });

@@ -14,6 +14,7 @@ import { dotted, formatMonth, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Bars } from '~/ui/charts/bars';
+import { Columns } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Loading } from '~/ui/states';
@@ -55,46 +56,50 @@ export function ResourcesScreen(): ReactNode {
           ),
       ]}
     >
-      <RowsCard
-        title={t('Overspent budgets')}
-        listing={spent}
-        item={(line) => ({
-          title: line.name,
-          detail: dotted(names.get(line.project_id), sayUse(line)),
-          trailing: excess(varianceOf(line), line),
-          href: planOf(line),
-        })}
-        empty={t('No budget line is overspent.')}
-      />
-      <RowsCard
-        title={t('Overbooked staff')}
-        listing={booked}
-        item={(sum) => ({
-          title: dotted(sum.name, formatMonth(sum.month)),
-          detail: dotted(
-            ...sumsBy(sum.rows, 'project_id').map(
-              (part) => `${names.get(part.project_id)}: ${sayAmount(part.planned, part)}`,
+      <Columns>
+        <RowsCard
+          title={t('Overspent budgets')}
+          listing={spent}
+          item={(line) => ({
+            title: line.name,
+            detail: dotted(names.get(line.project_id), sayUse(line)),
+            trailing: excess(varianceOf(line), line),
+            href: planOf(line),
+          })}
+          empty={t('No budget line is overspent.')}
+        />
+        <RowsCard
+          title={t('Overbooked staff')}
+          listing={booked}
+          item={(sum) => ({
+            title: dotted(sum.name, formatMonth(sum.month)),
+            detail: dotted(
+              ...sumsBy(sum.rows, 'project_id').map(
+                (part) => `${names.get(part.project_id)}: ${sayAmount(part.planned, part)}`,
+              ),
+              t('The month has {{count}} weekdays', { count: workingDaysIn(sum.month) }),
             ),
-            t('The month has {{count}} weekdays', { count: workingDaysIn(sum.month) }),
-          ),
-          trailing: excess(sum.planned - workingDaysIn(sum.month), sum),
-          href: planOf(sum),
-        })}
-        empty={t('Nobody is planned for more days than a month has weekdays.')}
-      />
-      {sumsBy(rows).map((measure) => (
-        <Card key={measure.key} title={sayMeasure(measure)}>
-          <Bars
-            bars={sumsBy(measure.rows, 'project_id').map((sum) => ({
-              key: sum.key,
-              label: names.get(sum.project_id) ?? '',
-              share: sum.actual && Math.min(sum.actual / sum.planned, 1),
-              figure: sayUse(sum),
-              color: sum.actual > sum.planned ? 'bad' : 'primary',
-            }))}
-          />
-        </Card>
-      ))}
+            trailing: excess(sum.planned - workingDaysIn(sum.month), sum),
+            href: planOf(sum),
+          })}
+          empty={t('Nobody is planned for more days than a month has weekdays.')}
+        />
+      </Columns>
+      <Columns>
+        {sumsBy(rows).map((measure) => (
+          <Card key={measure.key} title={sayMeasure(measure)}>
+            <Bars
+              bars={sumsBy(measure.rows, 'project_id').map((sum) => ({
+                key: sum.key,
+                label: names.get(sum.project_id) ?? '',
+                share: sum.actual && Math.min(sum.actual / sum.planned, 1),
+                figure: sayUse(sum),
+                color: sum.actual > sum.planned ? 'bad' : 'primary',
+              }))}
+            />
+          </Card>
+        ))}
+      </Columns>
     </Screen>
   );
 }
