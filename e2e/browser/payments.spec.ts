@@ -38,6 +38,10 @@ test('one producer goes from an advance through offline purchases to a premium a
   await button(page, 'Save').click();
   await expect(page.getByRole('group', { name: 'Balance' })).toContainText(/producer owes\s*50,000/);
 
+  await page.goto('/payments/cash');
+  await expect(page.getByText('Should be in the cash box').locator('..')).toContainText(/[-−]50,000/);
+  await expect(page.getByText(/^Advance · /).locator('../..')).toContainText(/Aya.*[-−]50,000/s);
+  await page.goBack();
   await link(page, 'Record purchase').click();
   await field(page, 'Gross weight').fill('60');
   await expect(field(page, 'Price per kg')).toHaveValue('1800');
@@ -64,6 +68,7 @@ test('one producer goes from an advance through offline purchases to a premium a
   await link(office, /^Owed to producers/).click();
   await expect(button(office, /Aya/)).toContainText('155,000');
 
+  await expect(office.getByText(/^1 producer · 155,000/)).toBeVisible();
   const download = office.waitForEvent('download');
   await button(office, 'Export a payment run').click();
   const run = readFileSync(await (await download).path(), 'utf8');

@@ -1,13 +1,13 @@
 import { matches } from '@trace/device/search';
-import { total } from '@trace/domain/payments/account';
+import type { LocalDb, Tables } from '@trace/device/storage/tables';
 import { distributePremium } from '@trace/domain/payments/premiums';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useListing, useLocal } from '~/data/queries';
+import { allOf, useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { moneyCells } from '~/features/files/exported';
 import { sayProducer } from '~/features/producers/labels';
@@ -20,6 +20,7 @@ import { tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
 import { exportRun, importResults, RunOutcomeDialog, type RunOutcome } from './payment-run';
 import { useToday } from './quota';
+import { totalsOf } from './totals';
 
 const OWED = sql<number>`cast(owed as real)`;
 const SORTS = { name: 'search', village: 'village' } as const;
@@ -33,13 +34,15 @@ export function OwedScreen(): ReactNode {
   ];
   const [outcome, setOutcome] = useState<RunOutcome>();
   const owesUs = params.values.side === 'advances';
-  const listing = useListing(['owed', params.key], (db) =>
+  const owing = (db: LocalDb): SelectQueryBuilder<Tables, 'accounts' | 'producers', object> =>
     db
       .selectFrom('accounts')
       .innerJoin('producers', 'producers.id', 'producer_id')
-      .select(['producers.id', 'name', 'code', 'village', 'mobile_money', 'owed', 'currency'])
       .where(OWED, owesUs ? '<' : '>', 0)
-      .where(matches(params.values.q, 'producers.search'))
+      .where(matches(params.values.q, 'producers.search'));
+  const listing = useListing(['owed', params.key], (db) =>
+    owing(db)
+      .select(['producers.id', 'name', 'code', 'village', 'mobile_money', 'owed', 'currency'])
       .orderBy(
         params.sorting.by in SORTS
           ? sql.ref(`producers.${sortColumn(SORTS, params.sorting)}`)
@@ -47,15 +50,8 @@ export function OwedScreen(): ReactNode {
         params.sorting.direction,
       ),
   );
-  const all = useLocal(['owed in all', params.key], () => listing.read(-1)) ?? [];
-  const sums = [...new Set(all.map(({ currency }) => currency))].map((currency) =>
-    formatMoney(
-      total(all.filter((row) => row.currency === currency).map(({ owed }) => owed))
-        .abs()
-        .toFixed(),
-      currency,
-    ),
-  );
+  const totals = useLocal(['owed in all', params.key], (db) => totalsOf(owing(db), 'owed')) ?? [];
+  const sums = totals.map(({ amount, currency }) => formatMoney(amount.replace('-', ''), currency));
   const amount = (row: { owed: string; currency: string }): string =>
     formatMoney(row.owed.replace('-', ''), row.currency);
   const isManager = can(distributePremium);
@@ -69,10 +65,10 @@ export function OwedScreen(): ReactNode {
         primary={
           isManager &&
           !owesUs &&
-          all.length > 0 && {
+          Boolean(listing.total) && {
             label: t('Export a payment run'),
             icon: Download,
-            onPress: () => tryAction(() => exportRun(all, today)),
+            onPress: () => tryAction(async () => exportRun(await allOf(listing)(), today)),
           }
         }
         actions={[
