@@ -17,16 +17,23 @@ const MAX_LOADS = 100;
 export const claimKey = ({ certified_share, claims }: Claimed): string =>
   JSON.stringify([certified_share, Object.entries(claims).sort(([a], [b]) => a.localeCompare(b))]);
 
-/** One load for each commodity and claim, the most certified first. */
+/** One load for each commodity and claim, the most certified first, and another where one is full. */
 export function planLoads<Bought extends Claimed & Pick<Lot, 'commodity_id'>>(
   bought: readonly Bought[],
 ): [Bought, ...Bought[]][] {
-  const loads = new Map<string, [Bought, ...Bought[]]>();
+  const loads: [Bought, ...Bought[]][] = [];
+  const filling = new Map<string, Bought[]>();
   for (const lot of bought) {
     const key = lot.commodity_id + claimKey(lot);
-    if (!loads.get(key)?.push(lot)) loads.set(key, [lot]);
+    const load = filling.get(key);
+    if (load && load.length < MAX_INPUTS) load.push(lot);
+    else {
+      const next: [Bought] = [lot];
+      loads.push(next);
+      filling.set(key, next);
+    }
   }
-  return [...loads.values()].sort(([a], [b]) => b.certified_share - a.certified_share);
+  return loads.sort(([a], [b]) => b.certified_share - a.certified_share);
 }
 
 export const closeDay = defineCommand({

@@ -1,4 +1,6 @@
+import type { LocalDb } from '@trace/device/storage/tables';
 import { closeDay, planLoads } from '@trace/domain/lots/day-loads';
+import type { Lot } from '@trace/domain/lots/records';
 import { recordCash } from '@trace/domain/payments/cash-book';
 import { sum } from '@trace/domain/quantity';
 import Scale from 'lucide-react-native/icons/scale';
@@ -23,7 +25,7 @@ import { Text } from '~/ui/text';
 import { useClaimWords } from './claim-words';
 import { LotLabel } from './lot-label';
 import { selectLots } from './lot-rows';
-import { useStock } from './stock';
+import { selectStock } from './stock';
 
 function ClosedDay({ loadIds }: { loadIds: string[] }): ReactNode {
   const loads =
@@ -55,8 +57,18 @@ function ClosedDay({ loadIds }: { loadIds: string[] }): ReactNode {
   );
 }
 
+type Bought = Pick<Lot, 'id' | 'commodity_id' | 'certified_share' | 'claims' | 'remaining_g' | 'made_at'>;
+
+const readPurchasesAt = (db: LocalDb, facilityId: string | undefined): Promise<Bought[]> =>
+  selectStock(db, facilityId)
+    .clearSelect()
+    .select(['lots.id', 'lots.commodity_id', 'certified_share', 'claims', 'remaining_g', 'made_at'])
+    .where('made_by', '=', 'purchase')
+    .orderBy('made_at')
+    .execute();
+
 function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): ReactNode {
-  const [{ liveFacilities, remembered }, sayClaim] = [useWorkplace(), useClaimWords()];
+  const [{ liveFacilities, remembered, commodity }, sayClaim] = [useWorkplace(), useClaimWords()];
   const form = useCommandForm({
     command: closeDay,
     draft: { name: 'close day' },
@@ -79,8 +91,10 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
   });
   const facilityId = form.state.watch('facility_id') as string | undefined;
   const destinations = liveFacilities.filter(({ id }) => id !== facilityId);
-  const stock = useStock(facilityId);
-  const planned = planLoads(stock?.filter(({ made_by }) => made_by === 'purchase') ?? []);
+  const loads = useLocal(['day loads', facilityId], async (db) =>
+    planLoads(await readPurchasesAt(db, facilityId)),
+  );
+  const planned = loads ?? [];
 
   return (
     <Screen
@@ -109,14 +123,14 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
         <Card key={lots[0].id} title={sayClaim(lots[0])}>
           <Facts
             facts={[
-              [t('Commodity'), lots[0].commodity],
+              [t('Commodity'), commodity(lots[0].commodity_id)?.name],
               [t('Purchases'), formatNumber(lots.length)],
               [t('Oldest purchase'), formatDay(lots[0].made_at)],
               [
                 t('Quantity'),
                 formatQuantity(
                   sum(lots, (lot) => lot.remaining_g),
-                  lots[0].unit,
+                  commodity(lots[0].commodity_id)?.unit,
                 ),
               ],
             ]}
@@ -125,8 +139,8 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
         </Card>
       ))}
       {!facilityId && <Text color="muted">{t('Choose a facility to see its loads.')}</Text>}
-      {!stock && <Loading />}
-      {facilityId && stock && planned.length === 0 && (
+      {!loads && <Loading />}
+      {facilityId && loads && planned.length === 0 && (
         <Empty
           icon={Scale}
           title={t('No purchases to load')}

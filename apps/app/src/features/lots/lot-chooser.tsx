@@ -1,8 +1,10 @@
+import type { LocalDb } from '@trace/device/storage/tables';
 import { sum } from '@trace/domain/quantity';
 import { fold } from '@trace/domain/text';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { sayProducer } from '~/features/producers/labels';
+import { useLocal } from '~/data/queries';
 import { dotted, formatQuantity, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { NoItems } from '~/ui/card';
@@ -13,18 +15,19 @@ import { Column } from '~/ui/layout';
 import { Loading } from '~/ui/states';
 import { Text } from '~/ui/text';
 import { makeStyles } from '~/ui/theme';
-import { sayLotQuantity, type LotRow } from './lot-rows';
+import { sayLotQuantity, selectLotLines, type LotLine, type LotsQuery } from './lot-rows';
 
 interface Props {
-  /** `undefined` while they are being read. */
-  lots: readonly LotRow[] | undefined;
+  /** The lots on offer. They are read as the chooser opens, since a facility may hold a whole season's. */
+  among: (db: LocalDb) => LotsQuery;
   chosen: readonly string[];
-  onChoose: (lots: LotRow[]) => void;
+  onChoose: (lots: LotLine[]) => void;
   onClose: () => void;
 }
 
 /** Picks many lots at once: one by one, or all that a search finds. */
-export function LotChooser({ lots: stock, chosen, onChoose, onClose }: Props): ReactNode {
+export function LotChooser({ among, chosen, onChoose, onClose }: Props): ReactNode {
+  const stock = useLocal(['lots on offer'], (db) => selectLotLines(among(db)).execute());
   const [styles, lots] = [useStyles(), stock ?? []];
   const [ids, setIds] = useState(new Set(chosen));
   const [typed, setTyped] = useState('');
@@ -35,7 +38,7 @@ export function LotChooser({ lots: stock, chosen, onChoose, onClose }: Props): R
     : lots;
   const picked = lots.filter(({ id }) => ids.has(id));
 
-  function tick(some: readonly LotRow[], isTicked: boolean): void {
+  function tick(some: readonly LotLine[], isTicked: boolean): void {
     const next = new Set(ids);
     for (const { id } of some) next[isTicked ? 'add' : 'delete'](id);
     setIds(next);

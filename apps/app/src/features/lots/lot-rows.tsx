@@ -31,8 +31,10 @@ const COLUMNS = [
   .filter((name) => name !== 'sources')
   .map((name) => `lots.${name}` as 'lots.id');
 
+export type LotsQuery<Row = LotRow> = SelectQueryBuilder<Tables, 'lots' | 'producers' | 'commodities', Row>;
+
 /** Lots with the names that they are shown by. */
-export function selectLots(db: LocalDb): SelectQueryBuilder<Tables, 'lots' | 'producers', LotRow> {
+export function selectLots(db: LocalDb): LotsQuery {
   return db
     .selectFrom('lots')
     .leftJoin('commodities', 'commodities.id', 'lots.commodity_id')
@@ -54,6 +56,29 @@ export function selectLots(db: LocalDb): SelectQueryBuilder<Tables, 'lots' | 'pr
     ) as never;
 }
 
+const IN_A_LINE = [
+  'id',
+  'code',
+  'commodity_id',
+  'qty_g',
+  'remaining_g',
+  'unit',
+  'grade',
+  'certified_share',
+] as const;
+
+export type LotLine = Pick<LotRow, (typeof IN_A_LINE)[number] | 'commodity' | 'producer'>;
+
+/** Only what one line shows of each lot. Reading thousands takes as long as they have columns. */
+export const selectLotLines = (query: LotsQuery): LotsQuery<LotLine> =>
+  query
+    .clearSelect()
+    .select([
+      ...IN_A_LINE.map((name) => `lots.${name}` as const),
+      'commodities.name as commodity',
+      'producers.name as producer',
+    ]);
+
 export const useLot = (id: string | null | undefined): LotRow | null | undefined =>
   useLocal(['lot', id], (db) =>
     selectLots(db)
@@ -62,7 +87,7 @@ export const useLot = (id: string | null | undefined): LotRow | null | undefined
   );
 
 /** What is left of a lot or, once nothing is, what it was. */
-export const sayLotQuantity = ({ remaining_g, qty_g, unit }: LotRow): string =>
+export const sayLotQuantity = ({ remaining_g, qty_g, unit }: LotLine): string =>
   formatQuantity(remaining_g || qty_g, unit);
 
 /** For stock, being on hold matters more than how it came. */

@@ -1,4 +1,7 @@
+import { listOf } from '@trace/device/storage/replica';
+import type { LocalDb } from '@trace/device/storage/tables';
 import { toKg } from '@trace/domain/quantity';
+import { sql } from 'kysely';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { BlendWarning } from '~/features/certification/claim-badges';
@@ -6,21 +9,28 @@ import { BlendReadiness } from '~/features/eudr/blend-readiness';
 import { FacilityField } from '~/features/organizations/fields';
 import type { Form } from '~/forms/use-form';
 import { LotChooser } from './lot-chooser';
-import { selectLots, type LotRow } from './lot-rows';
+import { selectLotLines, selectLots, type LotLine, type LotRow, type LotsQuery } from './lot-rows';
 import { InputLines, type InputLine } from './transform-lines';
 
-/** The lots that can be worked with at a facility, oldest first, once they are read. */
-export const useStock = (facilityId: string | null | undefined): LotRow[] | undefined =>
-  useLocal(['stock', facilityId], async (db) => {
-    const lots = await selectLots(db)
-      .where('lots.facility_id', '=', facilityId ?? '')
-      .where('lots.state', 'in', ['created', 'received'])
-      .orderBy('lots.made_at')
-      .execute();
-    return lots.filter(({ hold_ids }) => hold_ids.length === 0);
-  }) ?? undefined;
+/** The lots that can be worked with at a facility. */
+export const selectStock = (db: LocalDb, facilityId: string | null | undefined): LotsQuery =>
+  selectLots(db)
+    .where('lots.facility_id', '=', facilityId ?? '')
+    .where('lots.state', 'in', ['created', 'received'])
+    .where(sql`json_array_length(lots.hold_ids)`, '=', 0);
 
-export const allOf = (lot: LotRow): InputLine => ({ lot_id: lot.id, qty: toKg(lot.remaining_g) });
+type InputLots = Map<string, LotLine & Pick<LotRow, 'claims'>>;
+
+/** The lots that a form's `inputs` name, once they are read. */
+export function useInputLots(form: Form): InputLots | undefined {
+  const ids = (form.state.watch('inputs') as InputLine[]).map(({ lot_id }) => lot_id);
+  const lots = useLocal(['input lots', ids], (db) =>
+    selectLotLines(selectLots(db)).select('lots.claims').where('lots.id', 'in', listOf(ids)).execute(),
+  );
+  return lots ? new Map(lots.map((lot) => [lot.id, lot])) : undefined;
+}
+
+export const allOf = (lot: LotLine): InputLine => ({ lot_id: lot.id, qty: toKg(lot.remaining_g) });
 
 /** A form's `facility_id`. Another choice empties its `inputs`. */
 export function StockFacility({ form }: { form: Form }): ReactNode {
@@ -30,22 +40,23 @@ export function StockFacility({ form }: { form: Form }): ReactNode {
 /** A form's `inputs`: lots chosen from the stock, each whole unless less is typed. */
 export function StockInputs({
   form,
-  stock,
+  facilityId = form.state.watch('facility_id') as string | undefined,
   title,
   mixedWith,
   onChosen,
 }: {
   form: Form;
-  stock: LotRow[] | undefined;
+  facilityId?: string;
   title?: string;
   /** For inputs that will be mixed: what else is in the mix. */
   mixedWith?: readonly Pick<LotRow, 'id' | 'claims'>[];
-  onChosen?: (lots: LotRow[]) => void;
+  onChosen?: (lots: LotLine[]) => void;
 }): ReactNode {
   const [isChoosing, setChoosing] = useState(false);
   const inputs = form.state.watch('inputs') as InputLine[];
   const typed = new Map(inputs.map((line) => [line.lot_id, line]));
-  function choose(lots: LotRow[]): void {
+  const inputLots: InputLots = useInputLots(form) ?? new Map();
+  function choose(lots: LotLine[]): void {
     form.state.clearErrors();
     form.state.setValue(
       'inputs',
@@ -55,21 +66,14 @@ export function StockInputs({
   }
   return (
     <>
-      <InputLines
-        form={form}
-        title={title}
-        stock={new Map(stock?.map((lot) => [lot.id, lot]))}
-        onChoose={() => setChoosing(true)}
-      />
-      {mixedWith && (
-        <BlendWarning parts={[...mixedWith, ...(stock ?? []).filter(({ id }) => typed.has(id))]} />
-      )}
+      <InputLines form={form} title={title} stock={inputLots} onChoose={() => setChoosing(true)} />
+      {mixedWith && <BlendWarning parts={[...mixedWith, ...inputLots.values()]} />}
       {mixedWith && (
         <BlendReadiness lotIds={[...new Set([...mixedWith.map(({ id }) => id), ...typed.keys()])]} />
       )}
       {isChoosing && (
         <LotChooser
-          lots={stock}
+          among={(db) => selectStock(db, facilityId).orderBy('lots.made_at')}
           chosen={inputs.map(({ lot_id }) => lot_id)}
           onChoose={choose}
           onClose={() => setChoosing(false)}

@@ -15,7 +15,7 @@ import { Button, IconButton } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { Column, Grid, Row } from '~/ui/layout';
 import { Text } from '~/ui/text';
-import { sayLotQuantity, type LotRow } from './lot-rows';
+import { sayLotQuantity, type LotLine } from './lot-rows';
 import { MeasureFields } from './measure-fields';
 
 export interface InputLine {
@@ -39,7 +39,7 @@ export function InputLines({
 }: {
   form: Form;
   title?: string;
-  stock: Map<string, LotRow>;
+  stock: Map<string, LotLine>;
   onChoose: () => void;
 }): ReactNode {
   const [{ value, error }] = useField<InputLine[]>(form, 'inputs');

@@ -13,9 +13,9 @@ import { Card, Facts } from '~/ui/card';
 import { toast } from '~/ui/overlays';
 import { Screen } from '~/ui/screen';
 import { Loading } from '~/ui/states';
-import { useLot, type LotRow } from './lot-rows';
+import { useLot, type LotLine, type LotRow } from './lot-rows';
 import { ProcessTypeField } from './processes/process-types';
-import { allOf, StockFacility, StockInputs, useStock } from './stock';
+import { allOf, StockFacility, StockInputs, useInputLots } from './stock';
 import { OutputLines, useMainOutput, useMass, type InputLine, type OutputLine } from './transform-lines';
 
 function TransformForm({ first }: { first: LotRow | null }): ReactNode {
@@ -35,11 +35,10 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
     },
   });
   const [inputs, outputs] = form.state.watch(['inputs', 'outputs']) as [InputLine[], OutputLine[]];
-  const inStock = useStock(form.state.watch('facility_id') as string | undefined);
-  const stock = new Map(inStock?.map((lot) => [lot.id, lot]));
+  const inputLots = useInputLots(form);
 
   const parts = inputs.flatMap(({ lot_id, qty }) => {
-    const lot = stock.get(lot_id);
+    const lot = inputLots?.get(lot_id);
     return lot
       ? [{ certified_share: lot.certified_share, claims: lot.claims, mass_g: massIn(lot.commodity_id, qty) }]
       : [];
@@ -51,7 +50,7 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
   const main_g = useMainOutput(form);
   const sayYield = input_g > 0 && main_g > 0 ? formatShare(main_g / input_g) : '—';
 
-  function suggestOutput([lot]: LotRow[]): void {
+  function suggestOutput([lot]: LotLine[]): void {
     if (!outputs[0]?.commodity_id) form.state.setValue('outputs.0.commodity_id', lot?.commodity_id);
   }
 
@@ -68,7 +67,7 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
         <StockFacility form={form} />
         <ProcessTypeField form={form} optional />
       </Card>
-      <StockInputs form={form} stock={inStock} mixedWith={[]} onChosen={suggestOutput} />
+      <StockInputs form={form} mixedWith={[]} onChosen={suggestOutput} />
       <OutputLines form={form} />
       <Card>
         <Facts

@@ -27,7 +27,7 @@ import { PROCESS_LOOKS } from '../labels';
 import { useLotCells } from '../lot-cells';
 import { lotItem, selectLots, useLot, type LotRow } from '../lot-rows';
 import { ReasonDialog } from '../reason-dialog';
-import { StockInputs, useStock } from '../stock';
+import { StockInputs } from '../stock';
 import { OutputLines, useMainOutput } from '../transform-lines';
 import { sayExpectedYield } from './process-types';
 
@@ -51,7 +51,7 @@ function FeedDialog({ process, onClose }: Props): ReactNode {
   });
   return (
     <FormDialog form={form} title={t('Add inputs')} save={t('Add')} onClose={onClose}>
-      <StockInputs form={form} stock={useStock(process.facility_id)} mixedWith={inside ?? []} />
+      <StockInputs form={form} facilityId={process.facility_id} mixedWith={inside ?? []} />
     </FormDialog>
   );
 }

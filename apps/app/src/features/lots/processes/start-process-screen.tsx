@@ -8,7 +8,7 @@ import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Screen } from '~/ui/screen';
-import { StockFacility, StockInputs, useStock } from '../stock';
+import { StockFacility, StockInputs } from '../stock';
 import { ProcessTypeField } from './process-types';
 
 export function StartProcessScreen(): ReactNode {
@@ -23,7 +23,7 @@ export function StartProcessScreen(): ReactNode {
     remembers: ({ facility_id }) => ({ transforming_at: facility_id }),
     onSaved: ({ data }) => router.replace(`/processes/${data.id}`),
   });
-  const stock = useStock(form.state.watch('facility_id') as string | undefined);
+
   return (
     <Screen
       kind="form"
@@ -37,7 +37,7 @@ export function StartProcessScreen(): ReactNode {
         <StockFacility form={form} />
         <ProcessTypeField form={form} />
       </Card>
-      <StockInputs form={form} stock={stock} mixedWith={[]} />
+      <StockInputs form={form} mixedWith={[]} />
       <FormFailure form={form} />
     </Screen>
   );

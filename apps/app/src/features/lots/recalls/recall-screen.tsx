@@ -35,7 +35,7 @@ function RecallPage({ recall }: { recall: Recall }): ReactNode {
   );
   const held =
     useLocal(['held lots', id], (db) =>
-      selectLots(db).where(names('lots.hold_ids', id)).orderBy('lots.remaining_g', 'desc').execute(),
+      db.selectFrom('lots').select('remaining_g').where(names('hold_ids', id)).execute(),
     ) ?? [];
   const shipped = useListing(
     ['recalled shipments', id],
@@ -94,7 +94,7 @@ function RecallPage({ recall }: { recall: Recall }): ReactNode {
       )}
       {isChoosing && (
         <LotChooser
-          lots={held}
+          among={(db) => selectLots(db).where(names('lots.hold_ids', id)).orderBy('lots.remaining_g', 'desc')}
           chosen={[]}
           onChoose={(lots) => setReleasing(lots.map((lot) => lot.id))}
           onClose={() => setChoosing(false)}

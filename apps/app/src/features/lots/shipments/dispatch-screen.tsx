@@ -13,7 +13,7 @@ import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { lotItem, selectLots } from '../lot-rows';
-import { StockFacility, StockInputs, useStock } from '../stock';
+import { StockFacility, StockInputs, useInputLots } from '../stock';
 import type { InputLine } from '../transform-lines';
 import { BuyerFields } from './buyer-fields';
 import { useDeliveryNote } from './delivery-note';
@@ -56,10 +56,9 @@ function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): Rea
       inputs: [],
     },
     toData({ facility_id: from_facility, inputs, ...terms }) {
-      const left = new Map(stock?.map((lot) => [lot.id, lot.remaining_g]));
       // An emptied quantity must be refused, and not taken for the whole lot.
       const lots = (inputs as InputLine[]).map(({ lot_id, qty }) =>
-        toGrams(qty ?? 0) === left.get(lot_id)
+        toGrams(qty ?? 0) === inputLots?.get(lot_id)?.remaining_g
           ? { lot_id, from_facility }
           : { lot_id, from_facility, qty: qty ?? 0, new_lot_id: newId() },
       );
@@ -67,20 +66,21 @@ function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): Rea
     },
     onSaved,
   });
-  const stock = useStock(form.state.watch('facility_id') as string | undefined);
-  const isEmpty = (form.state.watch('inputs') as InputLine[]).length === 0;
+  const inputLots = useInputLots(form);
+  // Until its lots are read, a whole lot would be taken for a part.
+  const isReady = inputLots && (form.state.watch('inputs') as InputLine[]).length > 0;
   return (
     <Screen
       kind="form"
       title={t('Dispatch lots')}
       back="/shipments"
-      primary={{ ...saveAction(form, t('Dispatch')), disabled: isEmpty }}
+      primary={{ ...saveAction(form, t('Dispatch')), disabled: !isReady }}
     >
       <DraftNotice form={form} />
       <Card>
         <StockFacility form={form} />
       </Card>
-      <StockInputs form={form} stock={stock} title={t('Goes out')} />
+      <StockInputs form={form} title={t('Goes out')} />
       <Card>
         <BuyerFields form={form} />
       </Card>
