@@ -1,3 +1,4 @@
+import { EVIDENCE_SORTS } from '@trace/domain/certification/evidence';
 import { v5 } from 'uuid';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import {
@@ -7,6 +8,7 @@ import {
 } from '../../apps/server/src/certification/jobs.ts';
 import { certifiedGroup, dayFromNow, grant, publishStandard } from '../support/certification.ts';
 import { newId } from '../support/client.ts';
+import { SQUARE } from '../support/cooperative.ts';
 import { openPhone } from '../support/phone.ts';
 import { startServer, type TestServer } from '../support/server.ts';
 
@@ -45,8 +47,22 @@ test("a standard body's standard is frozen, applied from the catalogue, versione
     );
   await author.apply('standard.reorder', { requirement_id: (await copies())[2].id, position: 1 });
   expect((await copies()).map(({ code }: any) => code)).toEqual(['R3', 'R1', 'R2']);
+  expect((await coop.api.request('GET', `/api/catalogue/${next}`)).status).toBe(404);
   await author.apply('standard.publish', { standard_id: next });
+  const listed = (id: string) => coop.api.get(`/api/catalogue/${id}`);
+  expect(await listed(next)).toMatchObject({
+    replaces_id: standard.id,
+    checklist: [
+      { code: 'R3' },
+      { code: 'R1', text: 'No child labour', critical: true, level: 1 },
+      { code: 'R2' },
+    ],
+  });
   await coop.api.apply('standard.apply', { standard_id: next });
+  expect([await listed(standard.id), await listed(next)]).toMatchObject([
+    { replaces_id: null },
+    { replaces_id: null },
+  ]);
   await coop.api.apply('producer.set_status', {
     producer_id: producer,
     status: 'compliant',
@@ -63,6 +79,116 @@ test("a standard body's standard is frozen, applied from the catalogue, versione
 
   const own = await publishStandard(coop.api);
   expect((await author.send('standard.apply', { standard_id: own.id })).code).toBe('not_found');
+  expect((await author.request('GET', `/api/catalogue/${own.id}`)).status).toBe(404);
+});
+
+test('a draft is discarded with its requirements, which frees its version', async () => {
+  const { api, standard } = await certifiedGroup(server);
+  const draft = () =>
+    api.create('standard', {
+      name: 'Fair Canopy',
+      version: '2.0',
+      previous_id: standard.id,
+      start_from: 'previous',
+    });
+  const named = { standard_id: await draft() };
+  await api.apply('standard.discard', named);
+  expect([(await api.list('standards')).length, (await api.list('requirements')).length]).toEqual([1, 3]);
+  expect((await api.send('standard.publish', named)).code).toBe('standard_discarded');
+  expect((await api.send('standard.discard', { standard_id: standard.id })).code).toBe('standard_published');
+  await draft();
+});
+
+test('after a certificate has ended purchases earn no claim, until a renewal covers their day', async () => {
+  const { coop, api, standard } = await certifiedGroup(server);
+  const other = await publishStandard(api, { name: 'Shade Code' });
+  const [aya, yao] = [await coop.addProducer('Aya'), await coop.addProducer('Yao')];
+  for (const producer of [aya, yao]) await standard.inspect(coop, producer, 'yes yes yes', 'certified');
+  await other.inspect(coop, yao, 'yes yes yes', 'certified');
+  const phone = await openPhone(server, api);
+  const { lot_id: offline } = await phone.run('purchase.record', coop.purchase(aya, 10));
+  const certificate = (number: string, from: number, until: number) =>
+    api.create('certificate', {
+      standard_id: standard.id,
+      number,
+      body: 'Verita',
+      valid_from: dayFromNow(from),
+      valid_until: dayFromNow(until),
+    });
+  await certificate('OLD', -400, -5);
+  await phone.sync();
+  const [doubly, withdrawn] = [await coop.buy(yao, 10), await coop.buy(aya, 10)];
+  const blend = await coop.blend([[offline, 10]], 10);
+  const claims = async () =>
+    (await Promise.all([blend, doubly, withdrawn].map((id) => coop.lot(id)))).map((lot) => [
+      lot.certified_share,
+      Object.keys(lot.claims).toSorted(),
+    ]);
+  const without = [
+    [0, []],
+    [1, [other.id]],
+    [0, []],
+  ];
+  expect(await claims()).toEqual(without);
+  const opened = await api.list('exceptions');
+  expect(opened.map(({ kind }) => kind)).toEqual(Array(3).fill('bought_without_certificate'));
+  const exception_id = opened.find(({ lot_id }) => lot_id === withdrawn).id;
+  await api.apply('exception.resolve', { exception_id, resolution: 'Not theirs', claim: 'withdraw' });
+
+  const id = await certificate('NEW', 2, 365);
+  expect(await claims()).toEqual(without);
+  await api.apply('certificate.update', { id, base_version: 1, valid_from: dayFromNow(-4) });
+  expect(await claims()).toEqual([
+    [1, [standard.id]],
+    [1, [standard.id, other.id].toSorted()],
+    [0, []],
+  ]);
+  expect((await api.list('exceptions')).map(({ state }) => state)).toEqual(Array(3).fill('resolved'));
+});
+
+test("an auditor's lists are searched and sorted as a whole, across their pages", async () => {
+  const { coop, api, standard } = await certifiedGroup(server);
+  const auditor = await server.createOrg({ type: 'auditor' });
+  await grant(api, auditor, 'audit');
+  for (const [index, name] of ['Zadi Séry', 'Élise Koné', 'awa KONE', 'Ɔsei 100%', 'Fatou Koné'].entries()) {
+    const producer = await coop.addProducer(name);
+    await coop.buy(producer, 10 + index);
+    await standard.inspect(
+      coop,
+      producer,
+      index ? 'yes no yes' : 'na na na',
+      'in_conversion',
+      dayFromNow(-index),
+    );
+    await api.create('plot', {
+      producer_id: producer,
+      commodity_id: coop.cocoa,
+      geometry: SQUARE,
+      ref: index ? `P${index}` : null,
+    });
+  }
+  const path = `/api/audits/${api.orgId}/evidence`;
+  async function names(records: string, query: string, after = ''): Promise<string[]> {
+    const { items, next } = await auditor.get(
+      `${path}/${records}?limit=2&after=${after}&${encodeURI(query)}`,
+    );
+    const page = items.map((item: any) => (item.producer_name ?? item.name).split(' ')[0]);
+    return next ? [...page, ...(await names(records, query, next))] : page;
+  }
+  expect(await names('producers', '')).toEqual(['awa', 'Élise', 'Fatou', 'Zadi', 'Ɔsei']);
+  expect(await names('producers', 'q=koné')).toEqual(['awa', 'Élise', 'Fatou']);
+  expect([await names('producers', 'q=KONE elise'), await names('lots', 'q=ɔsei %')]).toEqual([
+    ['Élise'],
+    ['Ɔsei'],
+  ]);
+  expect(await names('purchases', 'q=kone&sort=-quantity')).toEqual(['Fatou', 'awa', 'Élise']);
+  expect(await names('inspections', 'sort=date')).toEqual(['Fatou', 'Ɔsei', 'awa', 'Élise', 'Zadi']);
+  expect(await names('plots', 'q=p3')).toEqual(['Ɔsei']);
+  for (const [records, sorts] of Object.entries(EVIDENCE_SORTS))
+    for (const sort of sorts)
+      expect(await names(records, `sort=${sort}&q=e`)).toHaveLength((await api.list(records)).length);
+  expect(JSON.stringify(await auditor.get(`${path}/purchases`))).not.toContain('price');
+  expect((await auditor.request('GET', `${path}/purchases?sort=name`)).body.code).toBe('field_invalid');
 });
 
 test('the server scores inspections, and enforces the critical rule and the conditions for certified', async () => {
@@ -180,6 +306,7 @@ test('only a live audit Share opens evidence and photos, and each reading is log
     `/api/photos/url?key=org/${api.orgId}/${newId()}.jpg`,
     `${audit}/dashboard`,
     `${audit}/reconciliation`,
+    `${audit}/evidence/purchases?q=aya`,
     history,
   ];
   const statuses = async (reader = auditor) =>
@@ -198,6 +325,7 @@ test('only a live audit Share opens evidence and photos, and each reading is log
     'lots',
     'photos',
     'producers',
+    'purchases',
     'reconciliation',
   ]);
   expect(await statuses(await body.withRoles(['admin']))).toEqual(new Set([403, 404]));

@@ -29,6 +29,7 @@ export const STANDARD_ACTIONS: Actions = {
     1,
     async (user) => ({ standard_id: await draft(user), name: user.word(), version: user.word() }),
   ],
+  'standard.discard': [1, async (user) => ({ standard_id: await draft(user) })],
   'standard.publish': [2, async (user) => ({ standard_id: await draft(user) })],
   'standard.retire': [1, async (user) => ({ standard_id: await applied(user) })],
   'standard.apply': [
@@ -71,9 +72,9 @@ export const STANDARD_ACTIONS: Actions = {
       number: user.word(),
       body: 'Certifier',
       valid_from: user.day(-30),
-      valid_until: user.day(300),
+      valid_until: user.day(user.pick([-10, 300])),
     }),
-    ({ word }) => ({ number: word() }),
+    ({ word, day, pick }) => ({ number: word(), valid_until: day(pick([-10, 300])) }),
   ),
 };
 

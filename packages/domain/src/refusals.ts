@@ -170,7 +170,7 @@ export const CATALOGUE = {
   facility_has_stock: rule(msg('Lots are in stock at this facility or on their way to it. Move them first.')),
   commodity_has_stock: rule(msg('Lots of this commodity are still in stock. Use or dispatch them first.')),
   no_such_organization: answer(404)(
-    msg('No organization has this code. Ask your partner for the one in their settings.'),
+    msg('No organization on this server has this code. Ask your partner for the one in their settings.'),
   ),
   partner_is_self: rule(msg('An organization cannot be its own partner.')),
   not_a_partner: rule(msg('This organization is not your partner yet. Each must add the other.')),
@@ -269,6 +269,7 @@ export const CATALOGUE = {
   major_finding_open: rule(msg('A major audit finding is open. The auditor must close it first.')),
   critical_failure: rule(msg('A critical requirement failed. Choose suspended or in conversion.')),
   standard_published: rule(msg('A published standard cannot be edited. Create a new version.')),
+  standard_discarded: rule(msg('This draft was discarded. Start a new one.')),
   standard_not_yours: rule(msg('Only the organization that wrote this standard can change it.')),
   standard_not_published: rule(msg('This version of the standard is not published. Choose another.')),
   standard_not_applied: rule(msg('Your organization does not apply this standard. An admin can apply it.')),

@@ -34,7 +34,7 @@ export async function readAuditDashboard(
     .selectFrom('findings')
     .innerJoin('producers', 'producers.id', 'findings.producer_id')
     .selectAll('findings')
-    .select('producers.name as producer_name')
+    .select(['producers.name as producer_name', 'producers.code as producer_code'])
     .where('auditor_org_id', '=', auditorOrgId)
     .where(inSeason('date'))
     .where(inRegion('producer_id'))
@@ -51,6 +51,7 @@ export async function readAuditDashboard(
     findings: findings.map((row) => ({
       ...present(findingRecord, row),
       producer_name: row.producer_name,
+      producer_code: row.producer_code,
     })) as AuditDashboard['findings'],
   };
 }

@@ -2,12 +2,12 @@ import { SMALLEST_CELL, type ComplianceDashboard } from '@trace/domain/certifica
 import { sum } from '@trace/domain/quantity';
 import { refuse } from '@trace/domain/refusals';
 import { calendarYear, type Period } from '@trace/domain/seasons/periods';
-import { sql, type RawBuilder } from 'kysely';
-import { ownRows, readOrg, type Database, type OrgTransaction } from '../database/database.ts';
+import { sql } from 'kysely';
+import { readOrg, type Database, type OrgTransaction } from '../database/database.ts';
 import { onGrid } from '../lots/region-marks.ts';
 import type { Caller } from '../sign-in/credentials.ts';
 import { liveShares } from './evidence.ts';
-import type { Filters } from './scope.ts';
+import { tablesOf, type Filters } from './scope.ts';
 
 /** The producers of one region in one year and season. Outside an organization's seasons, the season is the year. */
 interface Cell {
@@ -36,7 +36,7 @@ async function readFigures(
   orgId: string,
   standardId: string,
 ): Promise<{ counts: Count[]; seasons: Period[]; spreads: Spread[] }> {
-  const own = (table: string): RawBuilder<unknown> => ownRows(orgId, table);
+  const own = tablesOf(orgId);
   const year = sql`date_part('year', date)::int::text`;
   // Inspections with the same outcome are counted before their lists are opened.
   const counts = await sql<Count>`

@@ -1,4 +1,5 @@
-import { endedCertificates, noteCertificateEnd } from '@trace/domain/certification/certificates';
+import { noteCertificateEnd } from '@trace/domain/certification/certificates';
+import { endedCertificates } from '@trace/domain/certification/claims';
 import { markOverdue } from '@trace/domain/certification/corrective-actions';
 import { CATALOGUE_ID, noteRetirement } from '@trace/domain/certification/standards';
 import { dayIn } from '@trace/domain/calendar';

@@ -27,10 +27,15 @@ export interface Scope {
   inRegion: (column: string) => RawBuilder<boolean>;
 }
 
+export const tablesOf =
+  (orgId: string): Scope['own'] =>
+  (table, alias) =>
+    ownRows(orgId, table, alias);
+
 export async function readScope(tx: OrgTransaction, { season, region }: Filters): Promise<Scope> {
   const org = await tx.selectFrom('organizations').selectAll().executeTakeFirstOrThrow();
   const seasons = await tx.selectFrom('seasons').selectAll().execute();
-  const own: Scope['own'] = (table, alias) => ownRows(org.id, table, alias);
+  const own = tablesOf(org.id);
   const { rows: regions } = await sql<{ region: string | null }>`
     select distinct region from ${own('producers')} order by region`.execute(tx);
   const today = dayIn(org.time_zone, new Date().toISOString());

@@ -1,17 +1,18 @@
 import { z } from 'zod';
-import { defineCommand } from '../commands/command.ts';
+import { defineCommand, type Command } from '../commands/command.ts';
 import { input } from '../commands/input.ts';
 import { plainCommands } from '../commands/plain.ts';
 import { producers } from '../producers/records.ts';
 import { refuse } from '../refusals.ts';
+import { coverPurchases, readUncovered } from './cover.ts';
 import { decideStanding, lastApproved, readProducerFile, supportsCertified } from './decisions.ts';
 import { openException } from './exceptions.ts';
-import { certificates, inspections, standards, STATUSES, type Certificate } from './records.ts';
+import { certificates, inspections, standards, STATUSES } from './records.ts';
 import { needFamily } from './standards.ts';
 
 export const MAX_BULK_STANDINGS = 10_000;
 
-export const certificateCommands = plainCommands({
+const plain = plainCommands({
   noun: 'certificate',
   record: certificates,
   roles: ['admin', 'ims_manager'],
@@ -30,18 +31,23 @@ export const certificateCommands = plainCommands({
   },
 });
 
-type Validity = Pick<Certificate, 'standard_id' | 'valid_from' | 'valid_until' | 'deleted_at'>;
+/** A renewal is often recorded after its first day, and then covers what was bought meanwhile. */
+const covering = <Schema extends z.ZodType<{ id: string }>>(command: Command<Schema>): Command<Schema> => ({
+  ...command,
+  reads: (data, view) => (command.reads(data, view), readUncovered(view)),
+  decide(data, context) {
+    command.decide(data, context);
+    coverPurchases(context, context.need(certificates, data.id).number);
+  },
+});
 
-/** For each standard that had a certificate and has none today, the last that ended. */
-export function endedCertificates<Held extends Validity>(all: readonly Held[], today: string): Held[] {
-  const latest = new Map<string, Held>();
-  for (const held of all.filter(({ deleted_at, valid_from }) => !deleted_at && valid_from <= today))
-    if (held.valid_until > (latest.get(held.standard_id)?.valid_until ?? ''))
-      latest.set(held.standard_id, held);
-  return [...latest.values()].filter(({ valid_until }) => valid_until < today);
-}
+export const certificateCommands = {
+  ...plain,
+  create: covering(plain.create),
+  update: covering(plain.update),
+};
 
-/** Sent by the server alone. Claims follow standings, so what an ended certificate means for them is a manager's call. */
+/** Sent by the server alone. */
 export const noteCertificateEnd = defineCommand({
   type: 'certificate.note_end',
   summary: 'Opens an exception for a certificate that has ended with no other in its place.',

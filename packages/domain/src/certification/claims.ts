@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Standing } from './records.ts';
+import type { Certificate, Standing } from './records.ts';
 import { currentStandings, earnsClaim, overallStatus } from './standings.ts';
 
 /** A share from 0 to 1 for each standard, by the id of its first version. A missing one is 0. */
@@ -21,6 +21,26 @@ export function claimsOf(history: readonly Standing[], today: string): Claimed {
     certified_share: earning.length > 0 ? 1 : 0,
     claims: Object.fromEntries(earning.flatMap(({ standard_id }) => (standard_id ? [[standard_id, 1]] : []))),
   };
+}
+
+type Validity = Pick<Certificate, 'standard_id' | 'valid_from' | 'valid_until' | 'deleted_at'>;
+
+/** For each standard that had a certificate and has none on the day, the last that ended. */
+export function endedCertificates<Held extends Validity>(all: readonly Held[], day: string): Held[] {
+  const latest = new Map<string, Held>();
+  for (const held of all.filter(({ deleted_at, valid_from }) => !deleted_at && valid_from <= day))
+    if (held.valid_until > (latest.get(held.standard_id)?.valid_until ?? ''))
+      latest.set(held.standard_id, held);
+  return [...latest.values()].filter(({ valid_until }) => valid_until < day);
+}
+
+/** Leaves out each standard whose certificate had ended on one of the days. One that never had a certificate needs none. */
+export function coveredClaims(earned: Claimed, held: readonly Validity[], days: readonly string[]): Claimed {
+  const ended = days.flatMap((day) => endedCertificates(held, day)).map(({ standard_id }) => standard_id);
+  const all = Object.entries(earned.claims);
+  const covered = all.filter(([standard]) => !ended.includes(standard));
+  if (covered.length === all.length) return earned;
+  return covered.length > 0 ? { ...earned, claims: Object.fromEntries(covered) } : NO_CLAIM;
 }
 
 export function lowerClaims(first: Claimed, second: Claimed): Claimed {

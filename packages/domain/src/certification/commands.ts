@@ -11,6 +11,7 @@ import { grantShare, revokeShare } from './shares.ts';
 import {
   applyStandard,
   createStandard,
+  discardStandard,
   publishStandard,
   retireStandard,
   updateStandard,
@@ -19,6 +20,7 @@ import {
 export const CERTIFICATION_COMMANDS: readonly Command[] = [
   createStandard,
   updateStandard,
+  discardStandard,
   publishStandard,
   retireStandard,
   applyStandard,

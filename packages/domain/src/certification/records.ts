@@ -238,6 +238,7 @@ const EXCEPTION_KINDS = [
   'price_below_floor',
   'cash_difference',
   'certificate_ended',
+  'bought_without_certificate',
 ] as const;
 export type ExceptionKind = (typeof EXCEPTION_KINDS)[number];
 

@@ -1,4 +1,5 @@
 import type { Period } from '../seasons/periods.ts';
+import type { Wording } from './example-standard.ts';
 import type { Finding, Requirement, Sample, Standard, Status } from './records.ts';
 
 /** Figures for a standard setter leave out any cell with fewer producers. */
@@ -45,7 +46,7 @@ export interface AuditDashboard extends Choices {
   /** The latest that was drawn in the season. */
   sample: Omit<Sample, 'producer_ids'> | null;
   sampled: SampledProducer[];
-  findings: (Finding & { producer_name: string })[];
+  findings: (Finding & { producer_name: string; producer_code: string })[];
 }
 
 /** opening + in - out - lost = closing, in kg. `closing` is worked back from today's stock, as a check. */
@@ -64,10 +65,19 @@ export interface ComplianceDashboard extends Choices {
   })[];
 }
 
-export type CatalogueEntry = Pick<Standard, 'id' | 'name' | 'edition' | 'custody'> & {
+export interface CatalogueEntry extends Pick<
+  Standard,
+  'id' | 'name' | 'edition' | 'custody' | 'compliant_months' | 'family_id'
+> {
   owner: string;
   requirements: number;
-};
+  /** The latest version that the reader's organization applies, if this one is later. */
+  replaces_id: string | null;
+}
+
+export interface CataloguePage extends CatalogueEntry {
+  checklist: Wording[];
+}
 
 /** `from` is there when the value took the place of another. */
 export interface FieldChange {

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { defineCommand, type Context } from '../commands/command.ts';
-import { withinQuota } from '../payments/quota.ts';
 import { input } from '../commands/input.ts';
-import { lots, purchases, type Purchase } from '../lots/records.ts';
-import { reworkClaimsDownstream } from '../lots/rework-claims.ts';
+import { purchases, type Purchase } from '../lots/records.ts';
+import { setPurchaseClaims } from '../lots/rework-claims.ts';
 import { refuse } from '../refusals.ts';
-import { claimsOf, lowerClaims, NO_CLAIM, type Claimed } from './claims.ts';
-import { exceptions, standings, type Exception } from './records.ts';
+import { claimsOf, coveredClaims, lowerClaims, NO_CLAIM, type Claimed } from './claims.ts';
+import { certificates, exceptions, standings, type Exception } from './records.ts';
 
 const CLAIM_REMEDIES = ['restore', 'withdraw'] as const;
 
@@ -18,7 +17,8 @@ export const loweredAClaim = ({ kind }: Pick<Exception, 'kind'>): boolean =>
 function restoredClaims(context: Context, { producer_id, at, date }: Purchase): Claimed {
   const history = context.where(standings, 'producer_id', producer_id);
   const then = history.filter((entry) => entry.created_at <= at && entry.decided_on <= date);
-  const restored = lowerClaims(claimsOf(then, date), claimsOf(history, context.today));
+  const held = lowerClaims(claimsOf(then, date), claimsOf(history, context.today));
+  const restored = coveredClaims(held, context.all(certificates), [date, context.today]);
   return restored.certified_share > 0 ? restored : refuse('no_claim_to_restore', { field: 'claim' });
 }
 
@@ -42,13 +42,7 @@ export const resolveException = defineCommand({
     const purchase = context.get(purchases, exception.purchase_id);
     if (!purchase || (claim === 'restore' && !loweredAClaim(exception)))
       refuse('field_invalid', { field: 'claim' });
-    const earned = claim === 'restore' ? restoredClaims(context, purchase) : NO_CLAIM;
-    const claimed = withinQuota(earned, purchase.net_g, purchase.over_g);
-    context.update(purchases, purchase.id, claimed);
-    context.update(lots, purchase.lot_id, {
-      certified_share: claimed.certified_share,
-      claims: claimed.claims,
-    });
-    reworkClaimsDownstream(context, purchase.lot_id);
+    setPurchaseClaims(context, purchase, claim === 'restore' ? restoredClaims(context, purchase) : NO_CLAIM);
+    context.update(exceptions, exception_id, { details: { ...exception.details, remedy: claim } });
   },
 });

@@ -19,6 +19,7 @@ export const checklistOf = (view: View, standardId: string | null | undefined): 
 
 function needOwn(context: Context, id: string, field: string): Standard {
   const standard = context.need(standards, id, field);
+  if (standard.deleted_at) refuse('standard_discarded', { field });
   return standard.owner_org_id === context.orgId ? standard : refuse('standard_not_yours', { field });
 }
 
@@ -49,7 +50,10 @@ function checkVersionIsFree(
 ): void {
   const isTaken = context
     .all(standards)
-    .some((other) => other.id !== id && other.family_id === family_id && other.edition === edition);
+    .some(
+      (other) =>
+        !other.deleted_at && other.id !== id && other.family_id === family_id && other.edition === edition,
+    );
   if (isTaken) refuse('version_taken', { field: 'version' });
 }
 
@@ -125,6 +129,22 @@ function readNamed({ standard_id }: z.output<typeof named>, view: View): void {
   view.get(standards, standard_id);
   checklistOf(view, standard_id);
 }
+
+export const discardStandard = defineCommand({
+  type: 'standard.discard',
+  summary: "Archives a draft with its requirements, which frees its version's label.",
+  schema: named,
+  roles: AUTHOR_ROLES,
+  module: 'certification',
+  reads: readNamed,
+  decide({ standard_id }, context) {
+    if (context.get(standards, standard_id)?.deleted_at) return;
+    needDraft(context, standard_id);
+    const archived = { deleted_at: context.now };
+    for (const { id } of checklistOf(context, standard_id)) context.update(requirements, id, archived);
+    context.update(standards, standard_id, archived);
+  },
+});
 
 const catalogueFor = (context: Context): Books | undefined =>
   context.org.type === 'standard_body' ? context.abroad(CATALOGUE_ID) : undefined;

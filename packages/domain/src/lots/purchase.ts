@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { dayIn, middayOf } from '../calendar.ts';
 import { bookPurchase, claimsUnderQuota, readTerms } from '../payments/terms.ts';
 import { claimsOf, lowerClaims, type Claimed } from '../certification/claims.ts';
+import { claimsUnderCertificates } from '../certification/cover.ts';
 import { openException, type ExceptionSubject } from '../certification/exceptions.ts';
-import { standings } from '../certification/records.ts';
+import { certificates, standings } from '../certification/records.ts';
 import { overallStatus } from '../certification/standings.ts';
 import { defineCommand, type Context } from '../commands/command.ts';
 import { input } from '../commands/input.ts';
@@ -115,6 +116,7 @@ export const recordPurchase = defineCommand({
     view.get(plots, data.plot_id);
     readCustomFields(view);
     view.all(recalls);
+    view.all(certificates);
     readTerms(view, data.producer_id);
     view.where(standings, 'producer_id', data.producer_id);
   },
@@ -147,7 +149,12 @@ export const recordPurchase = defineCommand({
       date < actedOn ? lowerClaims(earned, claimsOnPastDay(context, producer_id, date, subject)) : earned;
     const net_g = toGrams(data.net_kg);
     const deal = { ...data, date, net_g };
-    const claimed = claimsUnderQuota(context, deal, onItsDay, subject);
+    const claimed = claimsUnderQuota(
+      context,
+      deal,
+      claimsUnderCertificates(context, onItsDay, date, subject),
+      subject,
+    );
     const qty_g = quantityOf(commodity, net_g);
     if (qty_g === 0) refuse('field_not_positive', { field: 'net_kg' });
     const at = date < actedOn ? middayOf(context.org.time_zone, date) : context.actedAt;

@@ -1,16 +1,30 @@
 import { blendClaims, type Claimed } from '../certification/claims.ts';
 import { exceptions } from '../certification/records.ts';
 import type { Context } from '../commands/command.ts';
+import { withinQuota } from '../payments/quota.ts';
 import { claimKey } from './day-loads.ts';
 import { introduceStandards } from './dispatch.ts';
 import { booksOf, walkDownstream } from './downstream.ts';
-import { lots, shipments, type Lot } from './records.ts';
+import { lots, purchases, shipments, type Lot, type Purchase } from './records.ts';
+
+/** Gives a purchase other claims, for the part of it that is within its quota, and all that was made from it follows. */
+export function setPurchaseClaims(
+  context: Context,
+  purchase: Purchase,
+  earned: Claimed,
+  over_g = purchase.over_g,
+): void {
+  const claimed = withinQuota(earned, purchase.net_g, over_g);
+  context.update(purchases, purchase.id, claimed);
+  context.update(lots, purchase.lot_id, { certified_share: claimed.certified_share, claims: claimed.claims });
+  reworkClaimsDownstream(context, purchase.lot_id);
+}
 
 /**
  * Works out again the claims of everything made from a lot whose own claims have just been corrected. Each
  * other organization whose goods changed gets one exception, which says nothing of the cause.
  */
-export function reworkClaimsDownstream(context: Context, lotId: string): void {
+function reworkClaimsDownstream(context: Context, lotId: string): void {
   const downstream = walkDownstream(context, [lotId]);
   const current = new Map<string, Lot>(downstream.lots.map((lot) => [lot.id, lot]));
   const told = new Set([context.orgId]);

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { claimsOf, type Claimed } from '../certification/claims.ts';
+import { claimsUnderCertificates } from '../certification/cover.ts';
 import { openException } from '../certification/exceptions.ts';
 import { exceptions, standings } from '../certification/records.ts';
 import { defineCommand, type Context } from '../commands/command.ts';
 import { input } from '../commands/input.ts';
 import { booksOf, walkDownstream } from '../lots/downstream.ts';
 import { lots, purchases, type Purchase } from '../lots/records.ts';
-import { reworkClaimsDownstream } from '../lots/rework-claims.ts';
+import { setPurchaseClaims } from '../lots/rework-claims.ts';
 import { plots } from '../plots/records.ts';
 import { producers } from '../producers/records.ts';
 import { toGrams, toKg } from '../quantity.ts';
@@ -14,15 +15,19 @@ import { present } from '../records/present.ts';
 import { refuse } from '../refusals.ts';
 import { addToOwed, costOf, markPaid, oldestFirst, postEntry, signatureOf } from './account.ts';
 import { isReversed, reverseEntry } from './entries.ts';
-import { quotaOf, withinQuota } from './quota.ts';
+import { quotaOf } from './quota.ts';
 import { payments, purchaseCorrections } from './records.ts';
 import { reweigh } from './reweigh.ts';
 
-function setClaims(context: Context, purchase: Purchase, earned: Claimed, over_g: number): void {
-  const claimed = withinQuota(earned, purchase.net_g, over_g);
-  context.update(purchases, purchase.id, claimed);
-  context.update(lots, purchase.lot_id, { certified_share: claimed.certified_share, claims: claimed.claims });
-  reworkClaimsDownstream(context, purchase.lot_id);
+function claimsOfNewSeller(context: Context, { id, lot_id, producer_id, date }: Purchase): Claimed {
+  const history = context
+    .where(standings, 'producer_id', producer_id)
+    .filter(({ decided_on }) => decided_on <= date);
+  return claimsUnderCertificates(context, claimsOf(history, date), date, {
+    producer_id,
+    purchase_id: id,
+    lot_id,
+  });
 }
 
 /** Counts a producer's season again, oldest purchase first. Returns how much of each is over the estimate. */
@@ -37,15 +42,13 @@ function excessIn(context: Context, harvest: Purchase): [Purchase, number][] {
 }
 
 function reworkSeasons(context: Context, was: Purchase, now: Purchase): void {
-  const history = context
-    .where(standings, 'producer_id', now.producer_id)
-    .filter(({ decided_on }) => decided_on <= now.date);
-  const earned = now.producer_id === was.producer_id ? (was.full_claim ?? was) : claimsOf(history, now.date);
+  const earned =
+    now.producer_id === was.producer_id ? (was.full_claim ?? was) : claimsOfNewSeller(context, now);
   const counted = [[now, 0] as const, ...excessIn(context, now), ...excessIn(context, was)];
   for (const [purchase, over_g] of new Map(counted.map((entry) => [entry[0].id, entry])).values()) {
     const isCorrected = purchase.id === now.id;
     if (isCorrected || over_g !== purchase.over_g)
-      setClaims(context, purchase, isCorrected ? earned : (purchase.full_claim ?? purchase), over_g);
+      setPurchaseClaims(context, purchase, isCorrected ? earned : (purchase.full_claim ?? purchase), over_g);
     const subject = { producer_id: purchase.producer_id, purchase_id: purchase.id, lot_id: purchase.lot_id };
     if (over_g > purchase.over_g)
       openException(context, 'over_estimate', subject, {
@@ -174,7 +177,7 @@ export const acceptExcess = defineCommand({
   reads: ({ purchase_id }, view) => view.get(purchases, purchase_id),
   decide({ purchase_id, reason }, context) {
     const was = context.need(purchases, purchase_id, 'purchase_id');
-    setClaims(context, was, was.full_claim ?? refuse('nothing_corrected'), 0);
+    setPurchaseClaims(context, was, was.full_claim ?? refuse('nothing_corrected'), 0);
     noteCorrection(
       context,
       was,

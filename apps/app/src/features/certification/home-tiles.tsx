@@ -17,8 +17,10 @@ import { Card, Item, Tile } from '~/ui/card';
 import { Grid } from '~/ui/layout';
 import { AuditWork } from './audits/audit-work';
 import { useShares } from './audits/share-look';
+import { EndedCertificates } from './certificates/ended-certificates';
 import { useNow } from './queries';
 import { HeldStandards } from './standards/held-standards';
+import { NewVersions } from './standards/new-versions';
 
 const countWaiting = sql<Record<'reviews' | 'actions' | 'exceptions' | 'findings', number>>`select
   (select count(*) from inspections where state = 'submitted') as reviews,
@@ -92,5 +94,13 @@ function SetterWork(): ReactNode {
 export function CertificationTiles(): ReactNode {
   const { can, org } = useWorkplace();
   if (org.type === 'auditor' && can(recordFinding)) return <AuditWork />;
-  return org.type === 'standard_body' && can(createStandard) ? <SetterWork /> : <Waiting />;
+  return org.type === 'standard_body' && can(createStandard) ? (
+    <SetterWork />
+  ) : (
+    <>
+      <EndedCertificates linked />
+      <NewVersions />
+      <Waiting />
+    </>
+  );
 }

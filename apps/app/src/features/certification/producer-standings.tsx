@@ -12,8 +12,8 @@ import { Badge } from '~/ui/status';
 import { inspectionCells, standingCells } from './cells';
 import { selectInspections } from './inspections/inspection-rows';
 import { formatScore, INSPECTION_LOOKS } from './labels';
-import { standardName, useStandards, useStandings } from './queries';
-import { CurrentStandings } from './standing-item';
+import { standardName, useCertificates, useStandards, useStandings } from './queries';
+import { CurrentStandings } from './current-standings';
 import { StatusDialog } from './status-dialog';
 
 function ProducerInspections({ producer }: { producer: Producer }): ReactNode {
@@ -67,7 +67,11 @@ export function ProducerStandings({ producer }: { producer: Producer }): ReactNo
   );
   return (
     <>
-      <CurrentStandings history={useStandings(producer.id) ?? []} standards={standards} />
+      <CurrentStandings
+        history={useStandings(producer.id) ?? []}
+        standards={standards}
+        certificates={useCertificates()}
+      />
       {org.modules.includes('certification') && <ProducerInspections producer={producer} />}
       <RowsCard
         title={t('Status history')}

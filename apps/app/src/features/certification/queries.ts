@@ -1,5 +1,5 @@
 import { dayIn } from '@trace/domain/calendar';
-import type { Requirement, Standard, Standing } from '@trace/domain/certification/records';
+import type { Certificate, Requirement, Standard, Standing } from '@trace/domain/certification/records';
 import { useState } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
@@ -9,7 +9,22 @@ import type { Option } from '~/ui/choice';
 /** Every version that the organization holds, latest first. */
 export const useStandards = (): Standard[] | undefined =>
   useLocal(['standards'], (db) =>
-    db.selectFrom('standards').selectAll().orderBy('created_at', 'desc').execute(),
+    db
+      .selectFrom('standards')
+      .selectAll()
+      .where('deleted_at', 'is', null)
+      .orderBy('created_at', 'desc')
+      .execute(),
+  ) ?? undefined;
+
+export const useCertificates = (): Certificate[] | undefined =>
+  useLocal(['certificates'], (db) =>
+    db
+      .selectFrom('certificates')
+      .selectAll()
+      .where('deleted_at', 'is', null)
+      .orderBy('valid_until', 'desc')
+      .execute(),
   ) ?? undefined;
 
 export const useChecklist = (standardId: string | null | undefined): Requirement[] | undefined =>

@@ -6,8 +6,9 @@ import {
   setPartnerDisclosure,
 } from '@trace/domain/organizations/partners';
 import type { Organization, Partner } from '@trace/domain/organizations/records';
+import { Refusal } from '@trace/domain/refusals';
 import Handshake from 'lucide-react-native/icons/handshake';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useDevice } from '~/data/device';
 import { useWorkplace } from '~/data/workplace';
@@ -23,19 +24,23 @@ import type { Action } from '~/ui/button';
 import { confirm, tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
 import { ORG_TYPE_LABELS } from './labels';
+import { NotOnServer } from './not-on-server';
 import { SettingsList } from './settings-list';
 
 const codeSchema = z.object({ code: input.code });
 
 function InviteDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const [device, { org }] = [useDevice(), useWorkplace()];
+  const [device, { org }, [isUnknown, setUnknown]] = [useDevice(), useWorkplace(), useState(false)];
   const form = useForm({
     schema: codeSchema,
     defaults: {},
     async save({ code }) {
-      const { id, name, type, country } = await device.api.get<Organization>(
-        `/api/directory/${encodeURIComponent(code)}`,
-      );
+      const { id, name, type, country } = await device.api
+        .get<Organization>(`/api/directory/${encodeURIComponent(code)}`)
+        .catch((error: unknown) => {
+          setUnknown(error instanceof Refusal && error.code === 'no_such_organization');
+          throw error;
+        });
       const text = dotted(t(ORG_TYPE_LABELS[type]), countryName(country));
       if (!(await confirm({ title: t('Invite {{name}}?', { name }), text, yes: t('Invite') }))) return;
       await device.run(addPartner, { org_id: id });
@@ -44,9 +49,6 @@ function InviteDialog({ onClose }: { onClose: () => void }): ReactNode {
   });
   return (
     <FormDialog form={form} title={t('Invite a partner')} save={t('Find')} onClose={onClose}>
-      <Text color="muted">
-        {t('A partner has its own organization on this server. Whoever runs the server can add one.')}
-      </Text>
       <TextField
         form={form}
         name="code"
@@ -55,6 +57,12 @@ function InviteDialog({ onClose }: { onClose: () => void }): ReactNode {
         autoCapitalize="characters"
         autoCorrect={false}
         autoFocus
+      />
+      <NotOnServer
+        isNeeded={isUnknown}
+        meanwhile={t(
+          'Dispatch to them by typing their name as the buyer, or take their goods in as from an outside supplier. The trace then ends or starts with you.',
+        )}
       />
     </FormDialog>
   );

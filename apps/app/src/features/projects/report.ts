@@ -3,6 +3,7 @@ import { sumsBy, varianceOf } from '@trace/domain/projects/plan';
 import type { Project } from '@trace/domain/projects/records';
 import { sum } from '@trace/domain/quantity';
 import { html, printHtml, type Html } from '~/features/printing/html';
+import { table } from '~/features/printing/table';
 import { dotted, formatDay, formatNumber, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { ACTIVITY_LOOKS, sayDates, sayMeasure, sayProgress, sayVariance } from './labels';
@@ -43,22 +44,6 @@ const STYLE = html`<style>
     break-inside: avoid;
   }
 </style>`;
-
-const table = (heads: string[], rows: string[][]): Html | false =>
-  rows.length > 0 &&
-  html`<table>
-    <thead>
-      <tr>
-        ${heads.map((head) => html`<th>${head}</th>`)}
-      </tr>
-    </thead>
-    ${rows.map(
-      (row) =>
-        html`<tr>
-          ${row.map((cell) => html`<td>${cell}</td>`)}
-        </tr>`,
-    )}
-  </table>`;
 
 /** For the funder, so it counts producers and names none. */
 export async function printReport(

@@ -88,6 +88,7 @@ export const COMMAND_LABELS: Record<string, string> = {
   'standard.create': msg('New standard'),
   'standard.update': msg('Standard edited'),
   'standard.reorder': msg('Requirements reordered'),
+  'standard.discard': msg('Draft standard discarded'),
   'standard.publish': msg('Standard published'),
   'standard.retire': msg('Standard retired'),
   'standard.apply': msg('Standard applied'),

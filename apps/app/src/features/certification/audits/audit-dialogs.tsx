@@ -8,7 +8,7 @@ import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { optionsOf, type Option } from '~/ui/choice';
 import { SEVERITY_LOOKS } from '../labels';
-import { useRefresh } from './use-refresh';
+import { useRefresh } from '../use-refresh';
 
 interface Props {
   orgId: string;

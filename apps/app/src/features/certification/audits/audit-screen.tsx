@@ -1,31 +1,46 @@
 import type { AuditDashboard } from '@trace/domain/certification/reports';
 import Dices from 'lucide-react-native/icons/dices';
+import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
 import { useOnline } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Tabs } from '~/ui/choice';
 import { useListParams } from '~/ui/list-params';
+import { tryAction } from '~/ui/overlays';
 import { Screen } from '~/ui/screen';
 import { Online } from '~/ui/states';
 import { DashboardFilters, withFilters } from '../dashboards/filters';
 import { SampleDialog } from './audit-dialogs';
-import { Records } from './evidence-list';
+import { Records } from './records';
+import { printAuditReport } from './report';
 import { SampleAndFindings } from './sample';
 import { Volume } from './volume';
 
 export function AuditScreen(): ReactNode {
   const [params, [isDrawing, setDrawing]] = [useListParams(''), useState(false)];
+  const [{ api }, { org, user }, [isPrinting, setPrinting]] = [useDevice(), useWorkplace(), useState(false)];
   const { org: orgId = '', season, region, view = 'sample' } = params.values;
   const query = useOnline<AuditDashboard>(withFilters(`/api/audits/${orgId}/dashboard`, { season, region }));
   const draw = view === 'sample' && query.isSuccess && { icon: Dices, onPress: () => setDrawing(true) };
   const hasSample = Boolean(query.data?.sample);
+  async function print(): Promise<void> {
+    setPrinting(true);
+    await tryAction(() => printAuditReport(api, { orgId, by: dotted(user.name, org.name), season, region }));
+    setPrinting(false);
+  }
   return (
     <Screen
       title={query.data?.name ?? t('Audit')}
       subtitle={t('Read only. The organization sees what you open.')}
       back="/audits"
       primary={!hasSample && draw && { ...draw, label: t('Draw a sample') }}
-      actions={[hasSample && draw && { ...draw, label: t('Draw another sample') }]}
+      actions={[
+        query.isSuccess && { label: t('Print report'), icon: Printer, busy: isPrinting, onPress: print },
+        hasSample && draw && { ...draw, label: t('Draw another sample') },
+      ]}
     >
       <Tabs
         value={view}
@@ -38,7 +53,7 @@ export function AuditScreen(): ReactNode {
       />
       <Online query={query}>
         {(dashboard) => {
-          if (view === 'records') return <Records orgId={orgId} />;
+          if (view === 'records') return <Records orgId={orgId} params={params} />;
           return view === 'volume' ? (
             <>
               <DashboardFilters choices={{ seasons: dashboard.seasons }} params={params} />

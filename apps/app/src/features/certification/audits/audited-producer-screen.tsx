@@ -1,4 +1,5 @@
 import type {
+  Certificate,
   CorrectiveAction,
   Inspection,
   Requirement,
@@ -26,7 +27,7 @@ import { Heading } from '~/ui/text';
 import { ActionRow } from '../inspections/corrective-actions';
 import { InspectionAnswers, InspectionSummary } from '../inspections/inspection-report';
 import { familyOptions, titleOf } from '../queries';
-import { CurrentStandings } from '../standing-item';
+import { CurrentStandings } from '../current-standings';
 import { FindingDialog } from './audit-dialogs';
 import { useEvidence } from './evidence';
 import { EvidenceList } from './evidence-list';
@@ -83,6 +84,7 @@ export function AuditedProducerScreen(): ReactNode {
   const producer = query.isError ? undefined : query.data;
   const own = { producer_id: id };
   const standards = useEvidence<Standard>(orgId, 'standards').data;
+  const certificates = useEvidence<Certificate>(orgId, 'certificates').data;
   const standings = useEvidence<Standing>(orgId, 'standings', own).data;
   const plots = useEvidence<Plot>(orgId, 'plots', own).data;
   const found = useEvidence<Inspection>(orgId, 'inspections', own).data;
@@ -117,7 +119,7 @@ export function AuditedProducerScreen(): ReactNode {
               />
             </Card>
             <FindingsCard title={t('Findings')} findings={findings ?? []} />
-            <CurrentStandings history={standings ?? []} standards={standards} />
+            <CurrentStandings history={standings ?? []} {...{ standards, certificates }} />
             {found?.length === 0 && (
               <Notice tone="warn">{t('This producer has never been inspected.')}</Notice>
             )}
@@ -137,10 +139,10 @@ export function AuditedProducerScreen(): ReactNode {
                 onHistory={() => setHistoryOf({ records: 'inspections', id: chosen.id })}
               />
             )}
-            <EvidenceList orgId={orgId} records="standings" filters={own} />
-            <EvidenceList orgId={orgId} records="plots" filters={own} />
+            <EvidenceList orgId={orgId} records="standings" producerId={id} />
+            <EvidenceList orgId={orgId} records="plots" producerId={id} />
             {plots && plots.length > 0 && <MapView height={260} plots={plots} />}
-            <EvidenceList orgId={orgId} records="purchases" filters={own} />
+            <EvidenceList orgId={orgId} records="purchases" producerId={id} />
           </>
         )}
       </Online>

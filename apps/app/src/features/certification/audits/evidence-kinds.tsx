@@ -1,3 +1,4 @@
+import type { EvidenceName } from '@trace/domain/certification/evidence';
 import type {
   Certificate,
   CorrectiveAction,
@@ -13,7 +14,7 @@ import { dateCell, inPercent, percentCell, quantityCells, type Cells } from '~/f
 import { PlotShape } from '~/features/plots/plot-shape';
 import { STATUS_LOOKS } from '~/features/producers/labels';
 import { dotted, formatDay, formatHectares, formatQuantity, formatShare } from '~/i18n/format';
-import { t } from '~/i18n/t';
+import { msg, t } from '~/i18n/t';
 import type { ItemProps } from '~/ui/card';
 import { Badge } from '~/ui/status';
 import { certificateCells, inspectionCells, standingCells } from '../cells';
@@ -21,6 +22,8 @@ import { EXCEPTION_WORDS } from '../exceptions/kinds';
 import { ACTION_LOOKS, EXCEPTION_LOOKS, formatScore, INSPECTION_LOOKS } from '../labels';
 
 export interface EvidenceKind<Row> {
+  /** What its search finds by. */
+  search: string;
   /** A row with no page of its own opens its history. */
   item: (row: Row) => ItemProps;
   cells: (row: Row) => Cells;
@@ -31,8 +34,9 @@ const kind = <Row,>(described: EvidenceKind<Row>): EvidenceKind<never> => descri
 const certified = (share: number): string => t('{{share}} certified', { share: formatShare(share) });
 
 /** How an auditor reads each kind of record. Exports have ids, by which one list joins another. */
-export const EVIDENCE_KINDS = {
+export const EVIDENCE_KINDS: Record<EvidenceName, EvidenceKind<never>> = {
   producers: kind<Producer>({
+    search: msg('Name or code'),
     item: (row) => ({
       title: row.name,
       detail: dotted(row.code, row.village),
@@ -49,6 +53,7 @@ export const EVIDENCE_KINDS = {
     }),
   }),
   inspections: kind<Inspection>({
+    search: msg('Producer’s name or code'),
     item: (row) => ({
       title: formatDay(row.date),
       detail: dotted(formatScore(row.score), row.critical_failures > 0 && t('Critical failure')),
@@ -58,6 +63,7 @@ export const EVIDENCE_KINDS = {
     cells: inspectionCells,
   }),
   corrective_actions: kind<CorrectiveAction>({
+    search: msg('Producer or action'),
     item: (row) => ({
       title: row.text,
       detail: t('Due {{day}}', { day: formatDay(row.due) }),
@@ -72,6 +78,7 @@ export const EVIDENCE_KINDS = {
     }),
   }),
   standings: kind<Standing>({
+    search: msg('Producer’s name or code'),
     item: (row) => ({
       title: formatDay(row.decided_on),
       detail: dotted(row.reason, row.withheld && t('A major finding withholds the claim')),
@@ -80,6 +87,7 @@ export const EVIDENCE_KINDS = {
     cells: standingCells,
   }),
   plots: kind<Plot>({
+    search: msg('Producer or plot id'),
     item: (row) => ({
       title: row.ref ?? t('Plot'),
       detail: formatHectares(row.area_ha),
@@ -88,6 +96,7 @@ export const EVIDENCE_KINDS = {
     cells: (row) => ({ [t('Plot id')]: row.ref, [t('Area (ha)')]: row.area_ha }),
   }),
   purchases: kind<Purchase & { net_kg: number }>({
+    search: msg('Producer’s name or code'),
     item: (row) => ({
       title: formatQuantity(toGrams(row.net_kg)),
       detail: dotted(formatDay(row.date), certified(row.certified_share)),
@@ -100,6 +109,7 @@ export const EVIDENCE_KINDS = {
     }),
   }),
   lots: kind<Lot & { qty: number }>({
+    search: msg('Lot code or producer'),
     item: (row) => ({
       title: row.code,
       detail: dotted(
@@ -117,6 +127,7 @@ export const EVIDENCE_KINDS = {
     }),
   }),
   exceptions: kind<Exception>({
+    search: msg('Producer or resolution'),
     item: (row) => ({
       title: t(EXCEPTION_WORDS[row.kind].title),
       detail: dotted(formatDay(row.created_at), row.resolution),
@@ -131,6 +142,7 @@ export const EVIDENCE_KINDS = {
     }),
   }),
   certificates: kind<Certificate>({
+    search: msg('Number or certification body'),
     item: (row) => ({
       title: row.number,
       detail: dotted(row.body, t('Until {{day}}', { day: formatDay(row.valid_until) })),
@@ -138,5 +150,3 @@ export const EVIDENCE_KINDS = {
     cells: certificateCells,
   }),
 };
-
-export type Listable = keyof typeof EVIDENCE_KINDS;

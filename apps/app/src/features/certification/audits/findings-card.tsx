@@ -15,7 +15,7 @@ import { Text } from '~/ui/text';
 import { Entry } from '../entry';
 import { FINDING_LOOKS, SEVERITY_LOOKS } from '../labels';
 import { NoteDialog } from '../note-dialog';
-import { useRefresh } from './use-refresh';
+import { useRefresh } from '../use-refresh';
 
 export interface ListedFinding extends Finding {
   producer_name?: string;

@@ -4,6 +4,7 @@ import type { Organization } from '@trace/domain/organizations/records';
 import type { ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useOnline } from '~/data/queries';
+import { NotOnServer } from '~/features/organizations/not-on-server';
 import { DayField } from '~/forms/day-field';
 import { PickerField, useField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
@@ -40,17 +41,22 @@ export function GrantDialog({ onClose }: { onClose: () => void }): ReactNode {
         }
       />
       <Online query={bodies}>
-        {({ items }) => (
-          <PickerField
-            form={form}
-            name="to_org_id"
-            label={t('With')}
-            hint={t('A body that is missing here needs an organization on this server. Ask whoever runs it.')}
-            options={items
-              .filter(({ type }) => (type === 'auditor') === isAudit)
-              .map(({ id, name, code }) => ({ value: id, label: name, detail: code }))}
-          />
-        )}
+        {({ items }) => {
+          const options = items
+            .filter(({ type }) => (type === 'auditor') === isAudit)
+            .map(({ id, name, code }) => ({ value: id, label: name, detail: code }));
+          return (
+            <>
+              <PickerField form={form} name="to_org_id" label={t('With')} options={options} />
+              <NotOnServer
+                isNeeded={options.length === 0}
+                meanwhile={t(
+                  'Export the producers, inspections or other lists that they ask for, and send them the files.',
+                )}
+              />
+            </>
+          );
+        }}
       </Online>
       <DayField form={form} name="expires" label={t('Last day')} />
     </FormDialog>

@@ -1,18 +1,46 @@
 import type { AuditDashboard } from '@trace/domain/certification/reports';
 import { isGood } from '@trace/domain/certification/standings';
-import type { ReactNode } from 'react';
+import { fold } from '@trace/domain/text';
+import { useState, type ReactNode } from 'react';
 import { useListed } from '~/data/listed';
 import { STATUS_LOOKS } from '~/features/producers/labels';
-import { dotted, formatDay } from '~/i18n/format';
+import { dotted, formatDay, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Donut } from '~/ui/charts/donut';
+import { SearchInput } from '~/ui/input';
 import { Grid } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { ProducerMap } from '../dashboards/producer-map';
 import { FindingsCard } from './findings-card';
+
+export function sayDraw({
+  date,
+  population,
+  seed,
+  rule,
+  percent,
+  minimum,
+}: NonNullable<AuditDashboard['sample']>): string {
+  const drawn = t('Drawn on {{day}} from {{population}} producers, with the seed {{seed}}.', {
+    day: formatDay(date),
+    population,
+    seed,
+  });
+  const size =
+    rule === 'percent'
+      ? t('Its size is {{share}} of the group, and at least {{minimum}}.', {
+          share: formatShare((percent ?? 0) / 100),
+          minimum,
+        })
+      : t('Its size is the square root of the group’s.');
+  return `${drawn} ${size}`;
+}
+
+/** A sample of fewer is read at a glance. */
+const SEARCHED_FROM = 30;
 
 function Severities({ findings }: Pick<AuditDashboard, 'findings'>): ReactNode {
   const open = findings.filter(({ state }) => state === 'open');
@@ -38,7 +66,11 @@ export function SampleAndFindings({
   orgId: string;
   dashboard: AuditDashboard;
 }): ReactNode {
-  const listing = useListed(sampled);
+  const [typed, setTyped] = useState('');
+  const listing = useListed(
+    sampled.filter(({ name, code }) => fold(`${name} ${code}`).includes(fold(typed.trim()))),
+  );
+  const none = typed ? t('Nothing matches') : t('Nobody in the sample is from this region.');
   const places = sampled.flatMap(({ name, lng, lat, status }) =>
     lng === null || lat === null ? [] : [{ name, lng, lat, producers: 1, good: Number(isGood(status)) }],
   );
@@ -53,6 +85,9 @@ export function SampleAndFindings({
             <ProducerMap title={t('Where the sample farms')} clusters={places} height={200} />
           )}
         </Grid>
+      )}
+      {(sampled.length >= SEARCHED_FROM || typed !== '') && (
+        <SearchInput label={t('Name or code')} value={typed} onChangeText={setTyped} />
       )}
       <RowsCard
         title={t('Sampled producers')}
@@ -74,21 +109,9 @@ export function SampleAndFindings({
           trailing: <Badge {...STATUS_LOOKS[status]} />,
           href: `/audits/${orgId}/${id}`,
         })}
-        empty={
-          sample
-            ? t('Nobody in the sample is from this region.')
-            : t('No sample yet. Draw one to start the audit.')
-        }
+        empty={sample ? none : t('No sample yet. Draw one to start the audit.')}
       />
-      {sample && (
-        <Text variant="small">
-          {t('Drawn on {{day}} from {{population}} producers, with the seed {{seed}}.', {
-            day: formatDay(sample.date),
-            population: sample.population,
-            seed: sample.seed,
-          })}
-        </Text>
-      )}
+      {sample && <Text variant="small">{sayDraw(sample)}</Text>}
       <FindingsCard
         title={t('Findings')}
         findings={findings.map((finding) => ({

@@ -6,7 +6,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { exportRows } from '~/features/files/exported';
 import { DayField } from '~/forms/day-field';
@@ -22,7 +21,7 @@ import { Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
 import { Badge, type StatusLook } from '~/ui/status';
 import { certificateCells } from '../cells';
-import { familyOptions, standardName, useStandards, useToday } from '../queries';
+import { familyOptions, standardName, useCertificates, useStandards, useToday } from '../queries';
 import { EndedCertificates } from './ended-certificates';
 
 function lookOf({ valid_from, valid_until }: Certificate, today: string): StatusLook {
@@ -70,14 +69,7 @@ export function CertificatesScreen(): ReactNode {
   const [{ can }, standards, today] = [useWorkplace(), useStandards(), useToday()];
   const [open, setOpen] = useState<{ stored?: Certificate }>();
   const families = familyOptions(standards);
-  const held = useLocal(['certificates'], (db) =>
-    db
-      .selectFrom('certificates')
-      .selectAll()
-      .where('deleted_at', 'is', null)
-      .orderBy('valid_until', 'desc')
-      .execute(),
-  );
+  const held = useCertificates();
   const hasStandard = families.length > 0;
   return (
     <Screen

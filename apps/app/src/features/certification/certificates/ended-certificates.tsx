@@ -1,27 +1,43 @@
-import { endedCertificates } from '@trace/domain/certification/certificates';
+import { monthsAfter } from '@trace/domain/calendar';
+import { certificateCommands } from '@trace/domain/certification/certificates';
+import { endedCertificates } from '@trace/domain/certification/claims';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
 import { formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Notice } from '~/ui/status';
-import { standardName, useStandards, useToday } from '../queries';
+import { standardName, useCertificates, useStandards, useToday } from '../queries';
 
-/** Stays until the next certificate is recorded, or the ended one is archived. */
-export function EndedCertificates(): ReactNode {
-  const [standards, today] = [useStandards(), useToday()];
-  const held = useLocal(['all certificates'], (db) => db.selectFrom('certificates').selectAll().execute());
-  return endedCertificates(held ?? [], today).map(({ id, standard_id, valid_until }) => (
-    <Notice
-      key={id}
-      tone="bad"
-      title={t('The {{standard}} certificate ended on {{day}}', {
-        standard: standardName(standards, standard_id),
-        day: formatDay(valid_until),
-      })}
-    >
-      {t(
-        'Purchases still earn its claim from the members’ standings. Record the new certificate or, if there is none, set their statuses in bulk.',
-      )}
-    </Notice>
-  ));
+/** From a month before a certificate's end until the next is recorded. `linked` leads to the certificates. */
+export function EndedCertificates({ linked }: { linked?: boolean }): ReactNode {
+  const [{ can }, standards, held = [], today] = [
+    useWorkplace(),
+    useStandards(),
+    useCertificates(),
+    useToday(),
+  ];
+  if (!can(certificateCommands.create)) return null;
+  const ending = [monthsAfter(today, 1), today].flatMap((day) => endedCertificates(held, day));
+  return [...new Map(ending.map((last) => [last.standard_id, last])).values()].map(
+    ({ id, standard_id, valid_until }) => {
+      const details = { standard: standardName(standards, standard_id), day: formatDay(valid_until) };
+      const hasEnded = valid_until < today;
+      return (
+        <Notice
+          key={id}
+          tone={hasEnded ? 'bad' : 'warn'}
+          title={
+            hasEnded
+              ? t('The {{standard}} certificate ended on {{day}}', details)
+              : t('The {{standard}} certificate ends on {{day}}', details)
+          }
+          action={linked ? { label: t('Open certificates'), href: '/compliance/certificates' } : undefined}
+        >
+          {t(
+            'Purchases after that day earn no claim under it. Record the next certificate, and those that it covers get theirs.',
+          )}
+        </Notice>
+      );
+    },
+  );
 }

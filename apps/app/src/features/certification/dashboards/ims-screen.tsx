@@ -142,7 +142,7 @@ export function ImsScreen(): ReactNode {
       actions={[{ label: t('Certificates'), icon: Award, href: '/compliance/certificates' }]}
     >
       <NextStep />
-      <EndedCertificates />
+      <EndedCertificates linked />
       {query.isError && params.isFiltered && (
         <Row>
           <Button label={t('Clear the filters')} onPress={() => params.set({ season: null, region: null })} />

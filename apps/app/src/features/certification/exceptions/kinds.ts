@@ -74,7 +74,13 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
   certificate_ended: {
     title: msg('Certificate ended'),
     text: msg(
-      'Certificate {{number}} has ended, and purchases still earn its claim. Record the new one or, if there is none, set the members’ statuses in bulk.',
+      'Certificate {{number}} has ended, so purchases no longer earn its claim. Record the new one or, if there is none, set the members’ statuses in bulk.',
+    ),
+  },
+  bought_without_certificate: {
+    title: msg('Bought without a certificate'),
+    text: msg(
+      'Certificate {{number}} had ended, so this lot lacks its claim. Recording a certificate that covers the purchase’s day gives the claim back, and resolves this.',
     ),
   },
   claims_reworked: {

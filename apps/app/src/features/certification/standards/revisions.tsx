@@ -1,6 +1,6 @@
 import type { Wording } from '@trace/domain/certification/example-standard';
-import type { Requirement, Standard } from '@trace/domain/certification/records';
-import { revisionsBetween } from '@trace/domain/certification/requirements';
+import type { Standard } from '@trace/domain/certification/records';
+import { revisionsBetween, type Revision } from '@trace/domain/certification/requirements';
 import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -18,12 +18,24 @@ const REMOVED: StatusLook = { label: msg('Removed'), tone: 'bad', icon: Minus };
 const describe = ({ text, level, critical }: Wording): string =>
   dotted(text, t('Level {{level}}', { level }), critical && t('Critical'));
 
+export function sayRevisions(revisions: readonly Revision[]): string {
+  if (revisions.length === 0) return t('No requirement has changed.');
+  const added = revisions.filter(({ before }) => !before).length;
+  const removed = revisions.filter(({ after }) => !after).length;
+  const changed = revisions.length - added - removed;
+  return t('Requirements added: {{added}}, changed: {{changed}}, removed: {{removed}}.', {
+    added,
+    changed,
+    removed,
+  });
+}
+
 export function Revisions({
   previous,
   checklist,
 }: {
   previous: Standard;
-  checklist: readonly Requirement[];
+  checklist: readonly Wording[];
 }): ReactNode {
   const before = useChecklist(previous.id);
   if (!before) return null;

@@ -1,51 +1,36 @@
 import type { Requirement, Standard } from '@trace/domain/certification/records';
 import { reorderRequirements } from '@trace/domain/certification/requirements';
-import { createStandard, publishStandard, retireStandard } from '@trace/domain/certification/standards';
-import { useLocalSearchParams } from 'expo-router';
+import {
+  createStandard,
+  discardStandard,
+  publishStandard,
+  retireStandard,
+} from '@trace/domain/certification/standards';
+import { router, useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useWorkplace } from '~/data/workplace';
-import { exportRows } from '~/features/files/exported';
 import { t } from '~/i18n/t';
 import { IconButton } from '~/ui/button';
-import { Card, Facts, NoItems } from '~/ui/card';
-import { Column, Row } from '~/ui/layout';
 import { confirm, tryAction } from '~/ui/overlays';
-import { Found, Screen } from '~/ui/screen';
+import { Screen } from '~/ui/screen';
+import { Loading } from '~/ui/states';
 import { Badge, Notice } from '~/ui/status';
-import { Text } from '~/ui/text';
-import { CRITICAL, CUSTODY_LABELS, STANDARD_LOOKS } from '../labels';
-import { titleOf, useChecklist, useStandards } from '../queries';
+import { STANDARD_LOOKS } from '../labels';
+import { titleOf, useChecklist } from '../queries';
+import { CataloguePage } from './catalogue-page';
+import { Checklist, StandardFacts } from './checklist';
+import { useHeldStandards } from './held-standards';
+import { NewVersions } from './new-versions';
 import { Revisions } from './revisions';
 import { EditStandardDialog, NewStandardDialog, RequirementDialog } from './standard-dialogs';
-
-function RequirementRow({
-  requirement,
-  children,
-}: {
-  requirement: Requirement;
-  children: ReactNode;
-}): ReactNode {
-  return (
-    <Row wrap gap={0} justify="flex-end" style={{ paddingLeft: 16, paddingRight: 6, paddingVertical: 10 }}>
-      <Column gap={2} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 240 }}>
-        <Row wrap>
-          <Text variant="strong">{requirement.code}</Text>
-          <Text variant="small">{t('Level {{level}}', { level: requirement.level })}</Text>
-          {requirement.critical && <Badge {...CRITICAL} />}
-        </Row>
-        <Text>{requirement.text}</Text>
-      </Column>
-      <Row gap={0}>{children}</Row>
-    </Row>
-  );
-}
 
 function StandardPage({ standard, others }: { standard: Standard; others: readonly Standard[] }): ReactNode {
   const previous = others.find(({ id, applied }) => id === standard.previous_id && applied);
@@ -75,8 +60,49 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
     )
       await tryAction(() => device.run(retireStandard, named), t('The standard is retired.'));
   }
+  async function discard(): Promise<void> {
+    const question = {
+      title: t('Discard {{name}}?', { name: title }),
+      text: t('The draft and its requirements go for good. Published versions stay as they are.'),
+      yes: t('Discard draft'),
+      destructive: true,
+    };
+    if (
+      (await confirm(question)) &&
+      (await tryAction(() => device.run(discardStandard, named), t('The draft is discarded.')))
+    )
+      router.dismissTo('/standards');
+  }
   const move = ({ id }: Requirement, position: number): Promise<boolean> =>
     tryAction(() => device.run(reorderRequirements, { requirement_id: id, position }));
+  const toolsOf = (requirement: Requirement, index: number): ReactNode => {
+    const { code } = requirement;
+    return (
+      <>
+        {isEditable && (
+          <>
+            <IconButton
+              label={t('Move {{code}} up', { code })}
+              icon={ArrowUp}
+              disabled={index === 0}
+              onPress={() => move(requirement, index)}
+            />
+            <IconButton
+              label={t('Move {{code}} down', { code })}
+              icon={ArrowDown}
+              disabled={index === checklist.length - 1}
+              onPress={() => move(requirement, index + 2)}
+            />
+          </>
+        )}
+        <IconButton
+          label={t('Edit {{code}}', { code })}
+          icon={Pencil}
+          onPress={() => setOpen(isEditable ? requirement : 'version')}
+        />
+      </>
+    );
+  };
 
   return (
     <Screen
@@ -94,6 +120,7 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
           href: `/import/checklist?standard=${standard.id}`,
         },
         isEditable && { label: t('Edit details'), icon: Pencil, onPress: () => setOpen('details') },
+        isEditable && { label: t('Discard draft'), icon: Trash, destructive: true, onPress: discard },
         isAuthor &&
           standard.state === 'published' && {
             label: t('Retire'),
@@ -108,66 +135,18 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
           {t('Version {{version}} is being drafted.', { version: next.edition })}
         </Notice>
       )}
-      <Card>
-        <Facts
-          facts={[
-            [t('State'), <Badge key="state" {...STANDARD_LOOKS[standard.state]} />],
-            [t('Custody'), t(CUSTODY_LABELS[standard.custody])],
-            [t('Compliant status lasts'), t('{{count}} months', { count: standard.compliant_months })],
-            [t('Requirements'), checklist.length],
-            [t('Critical'), checklist.filter(({ critical }) => critical).length],
-          ]}
-        />
-      </Card>
+      <NewVersions family={standard.family_id} />
+      <StandardFacts
+        first={[t('State'), <Badge key="state" {...STANDARD_LOOKS[standard.state]} />]}
+        {...{ standard, checklist }}
+      />
       {previous && <Revisions previous={previous} checklist={checklist} />}
-      <Card
-        list
-        title={t('Requirements')}
-        tool={
-          checklist.length > 0 &&
-          exportRows(standard.name, checklist, ({ code, text, critical, level }) => ({
-            [t('Code')]: code,
-            [t('Requirement')]: text,
-            [t('Critical')]: critical,
-            [t('Level')]: level,
-          }))
-        }
+      <Checklist
+        name={standard.name}
+        checklist={checklist}
         action={isEditable && { label: t('Add requirement'), onPress: () => setOpen('requirement') }}
-      >
-        {checklist.map((requirement, index) => {
-          const { code } = requirement;
-          return (
-            <RequirementRow key={requirement.id} requirement={requirement}>
-              {isEditable && (
-                <IconButton
-                  label={t('Move {{code}} up', { code })}
-                  icon={ArrowUp}
-                  disabled={index === 0}
-                  onPress={() => move(requirement, index)}
-                />
-              )}
-              {isEditable && (
-                <IconButton
-                  label={t('Move {{code}} down', { code })}
-                  icon={ArrowDown}
-                  disabled={index === checklist.length - 1}
-                  onPress={() => move(requirement, index + 2)}
-                />
-              )}
-              {isAuthor && (
-                <IconButton
-                  label={t('Edit {{code}}', { code })}
-                  icon={Pencil}
-                  onPress={() => setOpen(isEditable ? requirement : 'version')}
-                />
-              )}
-            </RequirementRow>
-          );
-        })}
-        {checklist.length === 0 && (
-          <NoItems>{t('No requirements yet. Add what an inspector should check.')}</NoItems>
-        )}
-      </Card>
+        tools={isAuthor ? toolsOf : undefined}
+      />
       {open === 'version' && <NewStandardDialog previous={standard} onClose={close} />}
       {open === 'details' && <EditStandardDialog standard={standard} onClose={close} />}
       {open === 'requirement' && <RequirementDialog standardId={standard.id} onClose={close} />}
@@ -179,10 +158,12 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
 }
 
 export function StandardScreen(): ReactNode {
-  const [{ id }, standards] = [useLocalSearchParams<{ id: string }>(), useStandards()];
-  return (
-    <Found record={standards && (standards.find((standard) => standard.id === id) ?? null)} back="/standards">
-      {(standard) => <StandardPage key={id} standard={standard} others={standards ?? []} />}
-    </Found>
+  const [{ id }, held] = [useLocalSearchParams<{ id: string }>(), useHeldStandards()];
+  if (!held) return <Loading />;
+  const standard = held.find((each) => each.id === id);
+  return standard ? (
+    <StandardPage key={id} standard={standard} others={held} />
+  ) : (
+    <CataloguePage key={id} id={id} held={held} />
   );
 }

@@ -55,7 +55,9 @@ export function BuyerFields({ form }: { form: Form }): ReactNode {
           form={form}
           name="buyer"
           label={t('Buyer')}
-          hint={t('For a buyer outside the platform. The trace ends there.')}
+          hint={t(
+            'For a buyer outside the platform. The trace ends there, unless an admin first invites them under Partners.',
+          )}
           optional
         />
       )}

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useSyncNow } from '~/data/device';
 
-/** An auditor's screens show the server's figures, so a change is synced at once and they are read again. */
+/** For a change that only the server can carry out: syncs at once, and reads again what the server showed. */
 export function useRefresh(): () => Promise<void> {
   const [syncNow, queries] = [useSyncNow(), useQueryClient()];
   return async () => {

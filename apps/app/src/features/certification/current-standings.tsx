@@ -1,4 +1,5 @@
-import type { Standard, Standing } from '@trace/domain/certification/records';
+import { endedCertificates } from '@trace/domain/certification/claims';
+import type { Certificate, Standard, Standing } from '@trace/domain/certification/records';
 import { currentStandings, hasLapsed, isGood } from '@trace/domain/certification/standings';
 import type { ReactNode } from 'react';
 import { STATUS_LOOKS } from '~/features/producers/labels';
@@ -9,8 +10,10 @@ import { Badge } from '~/ui/status';
 import { LAPSED } from './labels';
 import { standardName, useToday } from './queries';
 
-function claimOf(standing: Standing, today: string): string | undefined {
+function claimOf(standing: Standing, ended: readonly Certificate[], today: string): string | undefined {
   if (!isGood(standing.status)) return undefined;
+  if (ended.some(({ standard_id }) => standard_id === standing.standard_id))
+    return t('No claim, as the group’s certificate has ended');
   if (standing.withheld) return t('No claim while a major finding is open');
   const day = formatDay(standing.valid_until);
   return hasLapsed(standing, today)
@@ -22,7 +25,9 @@ function claimOf(standing: Standing, today: string): string | undefined {
 export function CurrentStandings({
   history,
   standards,
+  certificates = [],
 }: {
+  certificates: readonly Certificate[] | undefined;
   history: readonly Standing[];
   standards: readonly Standard[] | undefined;
 }): ReactNode {
@@ -34,7 +39,7 @@ export function CurrentStandings({
         <Item
           key={standing.id}
           title={standardName(standards, standing.standard_id) ?? ''}
-          detail={claimOf(standing, today)}
+          detail={claimOf(standing, endedCertificates(certificates, today), today)}
           trailing={
             <>
               <Badge {...STATUS_LOOKS[standing.status]} />
