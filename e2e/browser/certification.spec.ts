@@ -89,6 +89,7 @@ test('12: editing a published standard offers a new version, which shows what ch
       .toSorted((a, b) => a.localeCompare(b)),
   ).toEqual(['Fair wages', 'Living wages']);
 
+  await page.goBack();
   await button(page, 'Discard draft').click();
   await button(page.getByRole('dialog'), 'Discard draft').click();
   await expect(link(page, /^Fair Canopy 1.0/)).toBeVisible();

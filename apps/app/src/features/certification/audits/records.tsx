@@ -36,7 +36,8 @@ export function Records({
   const records = NAMES.find((name) => name === values.records) ?? 'producers';
   const sorts: readonly EvidenceSort[] = EVIDENCE_SORTS[records];
   const sort = sorts.find((offered) => offered === values.sort) ?? sorts[0];
-  const [[typed, setTyped], [search, setSearch]] = [useState(values.q ?? ''), useState(values.q)];
+  const [typed, setTyped] = useState(values.q ?? '');
+  const [search, setSearch] = useState(values.q);
   useEffect(() => {
     const pause = setTimeout(() => setSearch(typed.trim()), PAUSE_MS);
     return () => clearTimeout(pause);
