@@ -7,7 +7,14 @@ import { outlinesOf } from './countries.ts';
 const CELL_DEGREES = 0.05;
 const STEPS = [0, -1, 1];
 
-export function checkShapes(plots: (CheckedPlot & { country: string })[]): ShapeFlaw[] {
+/** With its geometry as JSON, which crosses to a thread far faster than the lists that it holds. */
+export type SentPlot = Omit<CheckedPlot, 'geometry'> & { geometry: string; country: string };
+
+export function checkShapes(sent: SentPlot[]): ShapeFlaw[] {
+  const plots = sent.map((plot) => ({
+    ...plot,
+    geometry: JSON.parse(plot.geometry) as CheckedPlot['geometry'],
+  }));
   const cells = new Map<string, boolean>();
   function isAbroad(plot: (typeof plots)[number]): boolean {
     const [x = 0, y = 0] = centreOf(plot).map((degrees) => Math.round(degrees / CELL_DEGREES));

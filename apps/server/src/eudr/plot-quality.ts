@@ -1,14 +1,14 @@
-import type { CheckedPlot } from '@trace/domain/eudr/quality';
 import { screeningBlocker, type Flaw, type PlotQuality } from '@trace/domain/eudr/reports';
 import { sql } from 'kysely';
 import { readOrg } from '../database/database.ts';
 import type { Services } from '../services.ts';
+import type { SentPlot } from './check-shapes.ts';
 import { listDatasets } from './datasets.ts';
 import { inWorker } from './in-worker.ts';
 import { screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './screenings.ts';
 
 type Whose = Pick<Flaw, 'producer_id' | 'producer_name' | 'village'>;
-type OwnPlot = CheckedPlot & Whose & { ref: string | null; country: string; screening: PackedScreening };
+type OwnPlot = SentPlot & Whose & { ref: string | null; screening: PackedScreening };
 
 export async function readPlotQuality(services: Services, orgId: string): Promise<PlotQuality> {
   await screenDuePlots(services, [orgId]);
@@ -16,7 +16,7 @@ export async function readPlotQuality(services: Services, orgId: string): Promis
   const [{ rows: plots }, { rows: plotless }] = await readOrg(services.db, orgId, (tx) =>
     Promise.all([
       sql<OwnPlot>`
-        select plot.id, ref, geometry, area_ha, west, south, east, north, producer.country, ${whose}, ${SCREENING} as screening
+        select plot.id, ref, geometry::text, area_ha, west, south, east, north, producer.country, ${whose}, ${SCREENING} as screening
         from plots plot, lateral (select * from producers where org_id = ${orgId} and id = plot.producer_id offset 0) producer
         where plot.org_id = ${orgId} and plot.deleted_at is null`.execute(tx),
       sql<Whose & { kg: number }>`
@@ -33,14 +33,27 @@ export async function readPlotQuality(services: Services, orgId: string): Promis
   );
 
   const byId = new Map(plots.map((plot) => [plot.id, plot]));
+  const geometryOf = (plot?: OwnPlot): Flaw['geometry'] =>
+    plot && (JSON.parse(plot.geometry) as Flaw['geometry']);
   function about(plot_id: string): Omit<Flaw, 'kind'> {
-    const { ref, geometry, producer_id, producer_name, village } = byId.get(plot_id) as OwnPlot;
-    return { plot_id, plot_ref: ref, geometry, producer_id, producer_name, village };
+    const plot = byId.get(plot_id) as OwnPlot;
+    const { ref, producer_id, producer_name, village } = plot;
+    return { plot_id, plot_ref: ref, geometry: geometryOf(plot), producer_id, producer_name, village };
   }
-  const flaws = (await inWorker('checkShapes', plots)).map((flaw): Flaw => ({
+  const shapes = plots.map(({ id, geometry, area_ha, west, south, east, north, country }) => ({
+    id,
+    geometry,
+    area_ha,
+    west,
+    south,
+    east,
+    north,
+    country,
+  }));
+  const flaws = (await inWorker('checkShapes', shapes)).map((flaw): Flaw => ({
     ...about(flaw.plot_id),
     ...flaw,
-    other_geometry: byId.get(flaw.other_plot_id ?? '')?.geometry,
+    other_geometry: geometryOf(byId.get(flaw.other_plot_id ?? '')),
     other_producer_name: byId.get(flaw.other_plot_id ?? '')?.producer_name,
   }));
   for (const producer of plotless) flaws.push({ kind: 'no_plot', ...producer });

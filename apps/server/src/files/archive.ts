@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { present } from '@trace/domain/records/present';
 import type { AnyRow, RecordType } from '@trace/domain/records/record-type';
 import { RECORDS } from '@trace/domain/records/registry';
-import { PAGE_ROWS, type TableName } from '@trace/formats/files/stored';
+import { PAGE_ROWS, slicesOf, type TableName } from '@trace/formats/files/stored';
 import { sql } from 'kysely';
 import ZipStream from 'zip-stream';
 import { readOrg } from '../database/database.ts';
@@ -17,6 +17,8 @@ const READY_TO_IMPORT = [
   ['purchases', 'csv'],
 ] as const;
 const LOG_PAGE_ROWS = 1000;
+/** In between, the next page's query gets under way, and other requests are served. */
+const LINES_AT_ONCE = 250;
 
 type Content = AsyncIterable<Uint8Array> | Uint8Array[];
 
@@ -29,8 +31,10 @@ async function* linesOf<Row extends { id: string }>(
     const next = readPage(rows.at(-1)?.id);
     // Its failure is met below, unless the download has been given up by then.
     next.catch(() => undefined);
-    await new Promise(setImmediate);
-    yield Buffer.from(rows.map((row) => `${JSON.stringify(shown(row))}\n`).join(''));
+    for (const slice of slicesOf(rows, LINES_AT_ONCE)) {
+      await new Promise(setImmediate);
+      yield Buffer.from(slice.map((row) => `${JSON.stringify(shown(row))}\n`).join(''));
+    }
     rows = await next;
   }
 }
@@ -74,7 +78,7 @@ async function* entries(services: Services, caller: Caller): AsyncGenerator<[str
 }
 
 /** Made no faster than it is read, and with zip64 where its size calls for that. */
-export function zipOf(files: AsyncIterable<[string, Content]>): Readable {
+function zipOf(files: AsyncIterable<[string, Content]>): Readable {
   const zip = new ZipStream({ zlib: { level: 3, chunkSize: 256 * 1024 } });
   let giveUp: (() => void) | undefined;
   zip.once('close', () => giveUp?.());

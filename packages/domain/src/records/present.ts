@@ -1,11 +1,16 @@
 import { z } from 'zod';
 import { toKg } from '../quantity.ts';
+import type { Column } from './column.ts';
 import { allColumns, COMMON_COLUMNS, type RecordType } from './record-type.ts';
+
+/** Listed once for each record type, since an archive presents millions of rows. */
+const listed = new WeakMap<RecordType, [string, Column][]>();
 
 /** A row as the API and forms show it: kg for grams, and only the columns that the row came with. */
 export function present(record: RecordType, row: Record<string, unknown>): Record<string, unknown> {
   const shown: Record<string, unknown> = { id: row.id, org_id: row.org_id };
-  for (const [name, { kind, apiName }] of Object.entries(allColumns(record))) {
+  if (!listed.has(record)) listed.set(record, Object.entries(allColumns(record)));
+  for (const [name, { kind, apiName }] of listed.get(record) ?? []) {
     const value = row[name];
     if (value === undefined) continue;
     shown[apiName ?? name] = kind === 'grams' && typeof value === 'number' ? toKg(value) : value;
