@@ -19,7 +19,7 @@ function middleOf(country: string): [number, number] | undefined {
 /** Where a lot and those made from it have been. Past the organization's gate, nothing finer than a country. */
 export async function readDestinations(db: Database, orgId: string, lotId: string): Promise<Destinations> {
   const { places, facilities, buyerIds } = await readOrg(db, orgId, async (tx) => {
-    const ahead = await readDownstream(tx, orgId, lotId);
+    const ahead = await readDownstream(tx, lotId);
     const ids = sql`${[lotId, ...ahead.lots.map(({ id }) => id)]}::uuid[]`;
     const own = await sql<{ name: string; lng: number; lat: number }>`
       select name, lng, lat from facilities where lng is not null and lat is not null and id in (

@@ -61,8 +61,7 @@ export const lotRoutes: Routes = (app, services) => {
         response: { 200: contained },
       },
     },
-    ({ caller: { orgId }, params }) =>
-      readOrg(db, orgId, (tx) => readDownstream(tx, orgId, recordId(params))),
+    ({ caller: { orgId }, params }) => readOrg(db, orgId, (tx) => readDownstream(tx, recordId(params))),
   );
 
   app.get(

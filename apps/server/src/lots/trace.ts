@@ -83,7 +83,6 @@ export function chainOf({ root, graph }: Upstream): FacilityKind[] {
 /** The caller's other lots that contain this one, how much of each it makes up, and the places where others took it. */
 export async function readDownstream(
   tx: OrgTransaction,
-  orgId: string,
   lotId: string,
 ): Promise<{ lots: { id: string; code: string; share: number }[]; places: PlacesAhead }> {
   const { rows } = await sql<{ packed: string | null }>`select trace_downstream(${lotId}) as packed`.execute(
@@ -92,27 +91,22 @@ export async function readDownstream(
   const nodes = JSON.parse(rows[0]?.packed ?? refuse('no_such_record')) as [
     ...Links,
     ownLotId: string | null,
+    ownCode: string | null,
     places: PlacesAhead | null,
   ][];
   const graph = new Map(
-    nodes.map(([key, parents, weights, id]) => [key, { parents: parents ?? [], weights: weights ?? [], id }]),
+    nodes.map(([key, parents, weights, id, code]) => [
+      key,
+      { parents: parents ?? [], weights: weights ?? [], id, code },
+    ]),
   );
   const source = nodes.find(([, , , id]) => id === lotId)?.[0] as number;
-
-  const own = [...downstreamShares(graph, source)].flatMap(([key, share]) => {
-    const id = graph.get(key)?.id;
-    return id ? [{ id, share }] : [];
-  });
-  const coded = await tx
-    .selectFrom('lots')
-    .select(['id', 'code'])
-    .where('org_id', '=', orgId)
-    .where(sql<boolean>`id = any(${own.map(({ id }) => id)}::uuid[])`)
-    .execute();
-  const codes = new Map(coded.map(({ id, code }) => [id, code]));
-  const places = nodes.flatMap((node) => node[4] ?? []);
+  const places = nodes.flatMap((node) => node[5] ?? []);
   return {
-    lots: own.map(({ id, share }) => ({ id, code: codes.get(id) as string, share })),
+    lots: [...downstreamShares(graph, source)].flatMap(([key, share]) => {
+      const { id, code } = graph.get(key) ?? {};
+      return id && code ? [{ id, code, share }] : [];
+    }),
     places: [...new Map(places.map((place) => [place.country + place.facility_kind, place])).values()],
   };
 }
