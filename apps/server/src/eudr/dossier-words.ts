@@ -1,9 +1,9 @@
-import { CATALOGUES } from '@trace/domain/locales/catalogues';
-import { translate, type Language } from '@trace/domain/locales/languages';
+import { translatorOf, type Translator } from '@trace/domain/locales/catalogues';
+import type { Language } from '@trace/domain/locales/languages';
 import isoCountries from 'i18n-iso-countries';
 
 interface Words {
-  t: (sentence: string, values?: Record<string, string>) => string;
+  t: Translator;
   figure: (value: number, digits?: number) => string;
   kg: (value: number) => string;
   /** Rounded down, so that it never claims more than there is. */
@@ -16,7 +16,7 @@ export function wordsIn(language: Language): Words {
   const figure: Words['figure'] = (value, digits = 0) =>
     value.toLocaleString(language, { maximumFractionDigits: digits });
   return {
-    t: (sentence, values) => translate(CATALOGUES[language], sentence, values),
+    t: translatorOf(language),
     figure,
     kg: (value) => `${figure(value, 3)} kg`,
     percent: (share) =>

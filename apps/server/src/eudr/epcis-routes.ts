@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { scanAgainPage } from '../lots/public-page.ts';
-import { readerOf } from '../lots/public-words.ts';
+import { languageOf } from '../http/language.ts';
 import { readHistory } from './history.ts';
 
 export const epcisRoutes: Routes = (app, services) => {
@@ -41,7 +41,7 @@ export const epcisRoutes: Routes = (app, services) => {
       return reply
         .status(404)
         .type('text/html; charset=utf-8')
-        .send(scanAgainPage(readerOf(headers['accept-language'])));
+        .send(scanAgainPage(languageOf({ headers })));
     },
   );
 };

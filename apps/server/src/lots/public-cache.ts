@@ -1,3 +1,4 @@
+import type { Language } from '@trace/domain/locales/languages';
 import { LRUCache } from 'lru-cache';
 import type { Services } from '../services.ts';
 import { publicPage } from './public-page.ts';
@@ -15,13 +16,11 @@ interface Told {
   pages: Map<string, string>;
 }
 
-type Reader = Parameters<typeof publicPage>[0];
-
 /** A product's label is scanned by many people at once, and its trace is walked for one of them. */
 export function cachedPublicPages({
   db,
   lastWriteAt,
-}: Services): (lotId: string, reader: Reader) => Promise<string | undefined> {
+}: Services): (lotId: string, language: Language) => Promise<string | undefined> {
   const cache = new LRUCache<string, Told>({
     max: MOST_LOTS,
     ttl: PUBLIC_PAGE_SECONDS * 1000,
@@ -33,12 +32,11 @@ export function cachedPublicPages({
     },
   });
 
-  return async (lotId, reader) => {
+  return async (lotId, language) => {
     const known = cache.peek(lotId);
     if (known && known.readAt <= (lastWriteAt.get(known.holder) ?? 0)) cache.delete(lotId);
     const told = await cache.fetch(lotId);
-    if (told && !told.pages.has(reader.language))
-      told.pages.set(reader.language, publicPage(reader, told.story));
-    return told?.pages.get(reader.language);
+    if (told && !told.pages.has(language)) told.pages.set(language, publicPage(language, told.story));
+    return told?.pages.get(language);
   };
 }

@@ -1,12 +1,22 @@
 import { readFileSync } from 'node:fs';
+import { translatorOf, type Translator } from '@trace/domain/locales/catalogues';
+import { LANGUAGE_NAMES, type Language } from '@trace/domain/locales/languages';
 import type { Origin } from '@trace/domain/lots/origins';
+import type { FacilityKind } from '@trace/domain/organizations/records';
 import { sum } from '@trace/domain/quantity';
+import { msg } from '@trace/domain/text';
 import { html } from 'htm/preact';
 import type { VNode } from 'preact';
 import { renderToStaticMarkup } from 'preact-render-to-string';
 import { originMap } from './public-map.ts';
 import type { PublicStory } from './public-story.ts';
-import { LANGUAGE_NAMES, type Reader } from './public-words.ts';
+
+interface Reader {
+  language: Language;
+  t: Translator;
+}
+
+const readerOf = (language: Language): Reader => ({ language, t: translatorOf(language) });
 
 const STYLE = readFileSync(new URL('./public-page.css', import.meta.url), 'utf8').replace(/\s+/g, ' ');
 
@@ -14,7 +24,7 @@ const STYLE = readFileSync(new URL('./public-page.css', import.meta.url), 'utf8'
 const MOST_REGIONS = 24;
 
 /** 99.96% must never read as the whole. */
-const percent = ({ language }: Reader, share: number): string =>
+const percent = (language: Language, share: number): string =>
   (share < 1 - 1e-9 ? Math.min(share, 0.999) : 1).toLocaleString(language, {
     style: 'percent',
     maximumFractionDigits: 1,
@@ -28,46 +38,45 @@ const bar = (share: number, isGrey = false): VNode =>
 const isUnknown = ({ country, supplier_declared }: Origin): boolean => !country && !supplier_declared;
 
 /** A supplier's word is no trace, so only a lot that was followed from its farms is called traced. */
-function howTraced({ regions }: PublicStory): 'traced' | 'partlyTraced' | 'untraced' {
+function howTraced({ regions }: PublicStory): string {
   const traced = regions.filter(({ country, supplier_declared }) => country && !supplier_declared);
-  if (traced.length === 0) return 'untraced';
-  return traced.length === regions.length ? 'traced' : 'partlyTraced';
+  if (traced.length === 0) return msg('Origin not traced');
+  return traced.length === regions.length ? msg('Traced to its origin') : msg('Partly traced to its origin');
 }
 
 const recallNotice = ({ t, language }: Reader, at: string): VNode =>
   html`<section class="recall" role="alert">
-    <h2>${t('recalled')}</h2>
+    <h2>${t('This lot has been recalled')}</h2>
     <p>
-      ${t('recalledText', { date: new Date(at).toLocaleDateString(language, { dateStyle: 'long', timeZone: 'UTC' }) })}
+      ${t('It was recalled on {{date}}. Do not use it, and take it back to where you bought it.', { date: new Date(at).toLocaleDateString(language, { dateStyle: 'long', timeZone: 'UTC' }) })}
     </p>
   </section>`;
 
-function origins(reader: Reader, { regions, marks }: PublicStory): VNode {
-  const { t, language } = reader;
+function origins({ t, language }: Reader, { regions, marks }: PublicStory): VNode {
   const countryNames = new Intl.DisplayNames(language, { type: 'region' });
   function placeOf({ country, region, supplier_declared }: Origin): string {
     const place = country && [region, countryNames.of(country)].filter(Boolean).join(', ');
     return supplier_declared
-      ? `${place ?? t('severalCountries')} (${t('supplierDeclared')})`
-      : (place ?? t('unknownOrigin'));
+      ? `${place ?? t('Several countries')} (${t('supplier-declared')})`
+      : (place ?? t('Unknown origin'));
   }
   const rows = regions
     .slice(0, MOST_REGIONS)
     .map((origin) => [placeOf(origin), origin.share, isUnknown(origin)] as const);
   if (regions.length > MOST_REGIONS)
-    rows.push([t('otherRegions'), sum(regions.slice(MOST_REGIONS), (origin) => origin.share), false]);
+    rows.push([t('Other regions'), sum(regions.slice(MOST_REGIONS), (origin) => origin.share), false]);
   return html`<section>
-    <h2>${t('grown')}</h2>
+    <h2>${t('Where it was grown')}</h2>
     ${originMap(
       regions.flatMap(({ country }) => country ?? []),
       marks,
-      t('map'),
+      t('Map of where it was grown'),
     )}
     <ul class="regions">
       ${rows.map(
         ([place, share, isGrey]) =>
           html`<li>
-            <div class="row"><span>${place}</span><b>${percent(reader, share)}</b></div>
+            <div class="row"><span>${place}</span><b>${percent(language, share)}</b></div>
             ${bar(share, isGrey)}
           </li>`,
       )}
@@ -76,26 +85,30 @@ function origins(reader: Reader, { regions, marks }: PublicStory): VNode {
 }
 
 const certified = (
-  reader: Reader,
+  { t, language }: Reader,
   share: number,
   { standards, supplierCertifiedShare }: PublicStory,
 ): VNode =>
   html`<section>
-    <h2>${reader.t('certified')}</h2>
-    <p class="figure">${percent(reader, share)}</p>
+    <h2>${t('Certified input')}</h2>
+    <p class="figure">${percent(language, share)}</p>
     ${bar(share)}
-    <small style="margin-top:10px">${reader.t('certifiedText')}</small>
+    <small style="margin-top:10px"
+      >${t('of what went into this lot came from producers in good standing when it was bought.')}</small
+    >
     ${
       supplierCertifiedShare > 0 &&
       html`<small
-        >${reader.t('supplierCertified', { share: percent(reader, supplierCertifiedShare) })}</small
+        >${t('For {{share}} of the lot, this rests on a supplier-declared certificate.', { share: percent(language, supplierCertifiedShare) })}</small
       >`
     }
     ${standards.map(
       (standard) =>
         html`<div class="standard">
-          <div class="row"><b>${standard.name}</b><b>${percent(reader, standard.share)}</b></div>
-          <small>${reader.t(standard.custody === 'mass_balance' ? 'massBalance' : 'segregated')}</small>
+          <div class="row"><b>${standard.name}</b><b>${percent(language, standard.share)}</b></div>
+          <small
+            >${t(standard.custody === 'mass_balance' ? 'By mass balance: this share was bought as certified, and may have been mixed with other goods.' : 'All of it is certified, and was kept apart from other goods.')}</small
+          >
         </div>`,
     )}
   </section>`;
@@ -103,23 +116,30 @@ const certified = (
 /** A share of 0% in good standing would read as a charge against growers who never sought a certificate. */
 const uncertified = ({ t }: Reader): VNode =>
   html`<section>
-    <h2>${t('certified')}</h2>
-    <p>${t('uncertified')}</p>
+    <h2>${t('Certified input')}</h2>
+    <p>${t('This lot carries no certification claim.')}</p>
   </section>`;
 
 const languages = ({ t, language }: Reader): VNode =>
-  html`<nav aria-label=${t('language')}>
+  html`<nav aria-label=${t('Language')}>
     ${Object.entries(LANGUAGE_NAMES).map(
       ([code, name]) =>
         html`<a href=${`?lang=${code}`} lang=${code} aria-current=${code === language}>${name}</a>`,
     )}
   </nav>`;
 
+const STOPS: Record<FacilityKind, { name: string; text: string }> = {
+  collection_point: { name: msg('Collection point'), text: msg('Weighed and bought near the farm') },
+  warehouse: { name: msg('Warehouse'), text: msg('Stored and graded') },
+  processing: { name: msg('Processing'), text: msg('Dried, blended or made into a product') },
+  retail: { name: msg('Retail'), text: msg('On its way to you') },
+};
+
 const journey = ({ t }: Reader, chain: PublicStory['chain']): VNode =>
   html`<section>
-    <h2>${t('journey')}</h2>
+    <h2>${t('Its journey')}</h2>
     <ol class="chain">
-      ${chain.map((kind) => html`<li><b>${t(kind)}</b><small>${t(`${kind}Text`)}</small></li>`)}
+      ${chain.map((kind) => html`<li><b>${t(STOPS[kind].name)}</b><small>${t(STOPS[kind].text)}</small></li>`)}
     </ol>
   </section>`;
 
@@ -132,7 +152,7 @@ interface Page {
 }
 
 function page(
-  { language }: Reader,
+  language: Language,
   { lead = 'Commodity Trace', title, lines, sections, footer }: Page,
 ): string {
   return `<!doctype html>${renderToStaticMarkup(
@@ -158,11 +178,13 @@ function page(
   )}`;
 }
 
-export function publicPage(reader: Reader, story: PublicStory): string {
+export function publicPage(language: Language, story: PublicStory): string {
+  const reader = readerOf(language);
+  const { t } = reader;
   const { name, code, product, recalledAt, certifiedShare } = story;
-  const lines = [product?.brand, reader.t('lot', { code }), product?.gtin && `GTIN ${product.gtin}`];
-  return page(reader, {
-    lead: reader.t(howTraced(story)),
+  const lines = [product?.brand, t('Lot {{code}}', { code }), product?.gtin && `GTIN ${product.gtin}`];
+  return page(language, {
+    lead: t(howTraced(story)),
     title: name,
     lines: lines.flatMap((line) => line || []),
     sections: [
@@ -173,21 +195,36 @@ export function publicPage(reader: Reader, story: PublicStory): string {
         (certifiedShare > 0 ? certified(reader, certifiedShare, story) : uncertified(reader)),
       journey(reader, story.chain),
     ],
-    footer: [reader.t('footer'), languages(reader)],
+    footer: [
+      t('To protect the people who grew it, this page names regions and never a person or a farm.'),
+      languages(reader),
+    ],
   });
 }
 
-export const scanAgainPage = (reader: Reader): string =>
-  page(reader, {
-    title: reader.t('scan'),
-    lines: [reader.t('scanLead')],
-    sections: [html`<section>${reader.t('scanText')}</section>`],
+export function scanAgainPage(language: Language): string {
+  const t = translatorOf(language);
+  return page(language, {
+    title: t('Scan the label'),
+    lines: [t('This address is not complete')],
+    sections: [
+      html`<section>
+        ${t('A product number and a lot code alone open no page. Scan the QR code on the label.')}
+      </section>`,
+    ],
   });
+}
 
-export const unknownLotPage = (reader: Reader): string =>
-  page(reader, {
-    title: reader.t('missing'),
-    lines: [reader.t('missingLot')],
-    sections: [html`<section>${reader.t('missingText')}</section>`],
-    footer: [languages(reader)],
+export function unknownLotPage(language: Language): string {
+  const t = translatorOf(language);
+  return page(language, {
+    title: t('Not here yet'),
+    lines: [t('No lot has this label')],
+    sections: [
+      html`<section>
+        ${t('A label printed without a signal gets its page once that device is back online. Try again later.')}
+      </section>`,
+    ],
+    footer: [languages({ t, language })],
   });
+}

@@ -1,3 +1,4 @@
+import { languageAmong } from '@trace/domain/locales/languages';
 import { chainUpstreamSchema, destinationsSchema, placesAheadSchema } from '@trace/domain/lots/chain';
 import { originSchema } from '@trace/domain/lots/origins';
 import { LOT_ROLES } from '@trace/domain/organizations/roles';
@@ -6,12 +7,12 @@ import { refuse } from '@trace/domain/refusals';
 import { z } from 'zod';
 import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
+import { languageOf } from '../http/language.ts';
 import { readChain } from './chain.ts';
 import { readOrigins } from './origins.ts';
 import { cachedPublicPages, PUBLIC_PAGE_SECONDS } from './public-cache.ts';
 import { unknownLotPage } from './public-page.ts';
 import { isProductPicture } from './public-story.ts';
-import { readerOf } from './public-words.ts';
 import { readDownstream } from './trace.ts';
 
 export const lotRoutes: Routes = (app, services) => {
@@ -110,15 +111,16 @@ export const lotRoutes: Routes = (app, services) => {
     },
     async ({ params, query, headers }, reply) => {
       const lotId = z.guid().safeParse(params.id).data;
-      const reader = readerOf(headers['accept-language'], String(query.lang));
-      const page = lotId && (await pageOf(lotId, reader));
+      // A language that was picked on the page comes before the browser's.
+      const language = languageAmong(String(query.lang), languageOf({ headers }));
+      const page = lotId && (await pageOf(lotId, language));
       reply
         .type('text/html; charset=utf-8')
         .header('vary', 'accept-language')
-        .header('content-language', reader.language);
+        .header('content-language', language);
       return page
         ? reply.header('cache-control', `public, max-age=${PUBLIC_PAGE_SECONDS}`).send(page)
-        : reply.status(404).send(unknownLotPage(reader));
+        : reply.status(404).send(unknownLotPage(language));
     },
   );
 };

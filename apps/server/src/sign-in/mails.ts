@@ -1,24 +1,19 @@
-import { CATALOGUES } from '@trace/domain/locales/catalogues';
-import { languageAmong, translate } from '@trace/domain/locales/languages';
+import { translatorOf } from '@trace/domain/locales/catalogues';
+import { languageAmong } from '@trace/domain/locales/languages';
 
 interface Letter {
   subject: string;
   text: string;
 }
 
-const translatorOf =
-  (language: string | undefined) =>
-  (sentence: string, values?: Record<string, string>): string =>
-    translate(CATALOGUES[languageAmong(language)], sentence, values);
-
 export function signInMail(link: string, language: string | undefined): Letter {
-  const t = translatorOf(language);
+  const t = translatorOf(languageAmong(language));
   const text = t('Open this link to sign in to Commodity Trace. It works once, for an hour.');
   return { subject: t('Your sign-in link'), text: `${text}\n${link}\n` };
 }
 
 export function invitationMail(organization: string, link: string, language: string | undefined): Letter {
-  const t = translatorOf(language);
+  const t = translatorOf(languageAmong(language));
   const text = t('{{organization}} has added you to Commodity Trace. Sign in with this email address at', {
     organization,
   });

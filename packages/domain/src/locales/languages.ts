@@ -1,7 +1,8 @@
-/** Each under its own name, so that its readers find it from any other. */
-export const LANGUAGE_NAMES = { en: 'English', fr: 'Français', es: 'Español' } as const;
+export const LANGUAGES = ['en', 'fr', 'es'] as const;
+export type Language = (typeof LANGUAGES)[number];
 
-export type Language = keyof typeof LANGUAGE_NAMES;
+/** Each under its own name, so that its readers find it from any other. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'Français', es: 'Español' };
 
 /** Translations by English sentence. */
 export type Catalogue = Record<string, string>;

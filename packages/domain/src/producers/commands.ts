@@ -5,9 +5,10 @@ import { input } from '../commands/input.ts';
 import { plainCommands } from '../commands/plain.ts';
 import { customInput, readCustomFields, settleCustom } from '../custom-fields/values.ts';
 import { lots } from '../lots/records.ts';
+import { LANGUAGES } from '../locales/languages.ts';
 import { FIELD_ROLES } from '../organizations/roles.ts';
 import { refuse } from '../refusals.ts';
-import { GENDERS, LANGUAGES, producers } from './records.ts';
+import { GENDERS, producers } from './records.ts';
 
 export const producerCommands = plainCommands({
   noun: 'producer',

@@ -1,13 +1,12 @@
 import { STATUSES } from '../certification/records.ts';
 import { customColumn } from '../custom-fields/records.ts';
+import { LANGUAGES } from '../locales/languages.ts';
 import { FIELD_ROLES, ROLES } from '../organizations/roles.ts';
 import { column, optional, withDefault } from '../records/column.ts';
 import { defineRecord, type Row } from '../records/record-type.ts';
 
 export const GENDERS = ['female', 'male', 'other'] as const;
 export type Gender = (typeof GENDERS)[number];
-
-export const LANGUAGES = ['en', 'fr', 'es'] as const;
 
 export const producers = defineRecord({
   name: 'producers',
