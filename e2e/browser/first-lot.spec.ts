@@ -93,6 +93,18 @@ test('a receipt comes back as a draft, and its weight stays with its lot', async
   await expect(field(page, 'Lot code')).toHaveValue('');
 });
 
+test('lots are chosen only once their facility is', async ({ page, signIn }) => {
+  await signIn(['facility_operator']);
+  await link(page, 'Transform lots').click();
+  await button(page, 'Choose lots').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await pick(page, 'Facility', 'Warehouse X');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await button(page, 'Choose lots').click();
+  await expect(page.getByRole('dialog', { name: 'Choose lots' })).toBeVisible();
+});
+
 test('a day closes at the facility to which loads usually go', async ({ page, signIn, coop }) => {
   const aya = await coop.addProducer('Aya');
   const [, lot_id] = [await coop.buy(aya, 50), await coop.buy(aya, 60)];

@@ -140,6 +140,7 @@ test('a map fits its box again until it is moved, and changes theme without a wo
   await expect.poll(pixelsPerMetre).toBeCloseTo(fitted * 2);
   await page.emulateMedia({ colorScheme: 'dark' });
   await resize(250);
+  await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('color', 'rgb(237, 234, 224)');
   expect(await pixelsPerMetre()).toBeCloseTo(fitted * 2);
   expect(logged).toEqual([]);
 });

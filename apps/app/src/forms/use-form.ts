@@ -14,6 +14,8 @@ export interface Form {
   failure: string | undefined;
   isSaving: boolean;
   submit: () => void;
+  /** Shows each problem beside its field, and moves to the first. */
+  blame: (problems: Problem[]) => void;
   /** Unlike `isSaving`, this is true from the first moment. */
   isBusy: () => boolean;
   /** Set on a command's form. */
@@ -88,6 +90,7 @@ export function useForm<Schema extends z.ZodType>({
     shown,
     failure,
     isSaving,
+    blame,
     isBusy: () => isBusy.current,
     submit: () => void (isBusy.current || submit()),
   };

@@ -172,5 +172,7 @@ export function useDestinations(): Destination[] {
   return DESTINATIONS.filter(({ isFor }) => isFor?.(workplace) ?? true);
 }
 
-export const isWithin = (pathname: string, { href, covers = [] }: Destination): boolean =>
-  [href, ...covers].some((path) => pathname === path || pathname.startsWith(`${path}/`));
+export function destinationAt(pathname: string, offered: readonly Destination[]): Destination | undefined {
+  const isWithin = (path: string): boolean => pathname === path || pathname.startsWith(`${path}/`);
+  return offered.find(({ href }) => isWithin(href)) ?? offered.find(({ covers }) => covers?.some(isWithin));
+}

@@ -12,7 +12,7 @@ import { Logo } from '~/ui/logo';
 import { Text } from '~/ui/text';
 import { makeStyles, radius, useLayout } from '~/ui/theme';
 import { Touchable } from '~/ui/touchable';
-import { isWithin, useDestinations } from './destinations';
+import { destinationAt, useDestinations } from './destinations';
 
 export function Sidebar(): ReactNode {
   const [styles, pathname, offered, { org, user }, { hasPanes }] = [
@@ -24,6 +24,7 @@ export function Sidebar(): ReactNode {
   ];
   // The summary at the foot leads to Sync.
   const destinations = offered.filter(({ href }) => href !== '/sync');
+  const current = destinationAt(pathname, destinations);
   const groups = [...new Set(destinations.map(({ group }) => group))];
   return (
     <View role="navigation" style={styles.sidebar}>
@@ -52,7 +53,7 @@ export function Sidebar(): ReactNode {
             {destinations
               .filter((destination) => destination.group === group)
               .map((destination) => {
-                const isCurrent = isWithin(pathname, destination);
+                const isCurrent = destination === current;
                 return (
                   <Touchable
                     key={destination.href}

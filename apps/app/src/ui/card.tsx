@@ -77,8 +77,14 @@ export function Item({
     <>
       {leading ?? (icon && <Icon glyph={icon} color="primary" />)}
       <Column fill>
-        <Text variant="strong">{title}</Text>
-        {detail ? <Text variant="small">{detail}</Text> : null}
+        <Text variant="strong" align="left">
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="small" align="left">
+            {detail}
+          </Text>
+        ) : null}
       </Column>
       {trailing ? (
         <Column gap={2} align="flex-end">
@@ -121,7 +127,7 @@ export function Facts({
   const columnsIn = (least: number): number => Math.floor((room + FACT_GAP) / (least * fontScale + FACT_GAP));
   // Narrow columns only to have two on a phone, or all in one row. Otherwise each has room for a long label.
   const narrow = Math.min(columnsIn(FACT_WIDTH), shown.length <= columnsIn(FACT_WIDTH) ? shown.length : 2);
-  const columns = Math.max(Math.min(columnsIn(ROOMY_FACT_WIDTH), Math.max(shown.length, 2)), narrow, 1);
+  const columns = shown.length === 1 ? 1 : Math.max(columnsIn(ROOMY_FACT_WIDTH), narrow, 1);
   const width = room ? Math.floor((room + FACT_GAP) / columns) - FACT_GAP : FACT_WIDTH;
   return (
     <View onLayout={onLayout} style={useStyles().facts}>

@@ -118,7 +118,7 @@ export function Tabs<Value extends string>({
   onChange: (value: Value) => void;
 }): ReactNode {
   const [styles, { isPhone }] = [useStyles(), useLayout()];
-  const paddingHorizontal = isPhone && options.length > 4 ? 5 : 12;
+  const isCrowded = isPhone && options.length > 4;
   return (
     <View style={styles.tabs}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
@@ -129,9 +129,16 @@ export function Tabs<Value extends string>({
               role="tab"
               aria-selected={option.value === value}
               onPress={() => onChange(option.value)}
-              style={[styles.tab, { paddingHorizontal }, option.value === value && styles.currentTab]}
+              style={[
+                styles.tab,
+                { paddingHorizontal: isCrowded ? 9 : 12 },
+                option.value === value && styles.currentTab,
+              ]}
             >
-              <Text variant="strong" color={option.value === value ? 'primary' : 'muted'}>
+              <Text
+                variant={isCrowded ? 'label' : 'strong'}
+                color={option.value === value ? 'primary' : 'muted'}
+              >
                 {option.label}
               </Text>
             </Touchable>

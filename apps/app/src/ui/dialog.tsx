@@ -52,7 +52,15 @@ export function Dialog({ title, onClose, primary, actions, tall, children }: Pro
               {children}
             </ScrollView>
           )}
-          {buttons.length > 0 && <View style={[styles.footer, isWide && styles.footerRow]}>{buttons}</View>}
+          {buttons.length > 0 && (
+            <Row wrap justify="flex-end" style={styles.footer}>
+              {buttons.map((button) => (
+                <View key={button.key} style={[styles.button, !isWide && styles.wideButton]}>
+                  {button}
+                </View>
+              ))}
+            </Row>
+          )}
         </View>
         {/* After the panel and behind it, so that the keyboard's first stop is inside the dialog. */}
         <Pressable
@@ -80,9 +88,10 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.line,
   },
   tall: { height: 640 },
-  header: { paddingLeft: 20, paddingRight: 8, paddingVertical: 8 },
+  header: { paddingLeft: 16, paddingRight: 8, paddingVertical: 8 },
   title: { flex: 1 },
-  body: { gap: 16, paddingHorizontal: 20, paddingBottom: 20 },
-  footer: { gap: 8, paddingHorizontal: 20, paddingVertical: 12, borderTopWidth: 1, borderColor: colors.line },
-  footerRow: { flexDirection: 'row', justifyContent: 'flex-end' },
+  body: { gap: 16, paddingHorizontal: 16, paddingBottom: 20 },
+  footer: { paddingHorizontal: 16, paddingVertical: 12, borderTopWidth: 1, borderColor: colors.line },
+  button: { maxWidth: '100%' },
+  wideButton: { flexGrow: 1 },
 }));

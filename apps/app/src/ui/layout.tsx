@@ -53,7 +53,7 @@ export function Grid({
 /** Cards in two columns where there is room, the first half on the left, and in one where not. */
 export function Columns({ children }: { children: ReactNode }): ReactNode {
   const cards = Children.toArray(children);
-  const half = Math.ceil(cards.length / 2);
+  const half = Math.floor(cards.length / 2);
   return (
     <Grid min={400}>
       {half > 0 && <Column gap={16}>{cards.slice(0, half)}</Column>}

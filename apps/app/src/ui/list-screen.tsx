@@ -135,6 +135,7 @@ export function ListScreen<Row extends { id: string }>({
     <Row fill gap={0} align="stretch">
       <Screen
         kind="list"
+        isBesidePane={Boolean(openId)}
         title={title}
         subtitle={total === undefined ? ' ' : count(total)}
         actions={[...(actions ?? []), exportAll]}

@@ -1,4 +1,5 @@
 import { fold } from '@trace/domain/text';
+import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
@@ -45,7 +46,13 @@ export function OptionsDialog({
   const found = onSearch
     ? options
     : options?.filter(({ label, detail }) => fold(`${label} ${detail ?? ''}`).includes(fold(typed)));
-  const shown = found && (none && !typed ? [{ value: '', label: none }, ...found] : found);
+  const isChosen = (option: Option): boolean => option.value === (value ?? '');
+  // In a long list, the chosen one would be out of sight.
+  const ordered =
+    found && isSearchable && !typed
+      ? [...found].sort((a, b) => Number(isChosen(b)) - Number(isChosen(a)))
+      : found;
+  const shown = ordered && (none && !typed ? [{ value: '', label: none }, ...ordered] : ordered);
 
   function pick(option: Option | undefined): void {
     if (!option || option.disabled) return;
@@ -58,8 +65,8 @@ export function OptionsDialog({
       title={option.label}
       detail={option.detail}
       icon={option.icon}
-      trailing={option.trailing}
-      isSelected={option.value === (value ?? '')}
+      trailing={option.trailing ?? (isChosen(option) && <Icon glyph={Check} color="primary" />)}
+      isSelected={isChosen(option)}
       onPress={option.disabled ? undefined : () => pick(option)}
     />
   );
@@ -151,7 +158,7 @@ export function Picker({
 
 const useStyles = makeStyles(() => ({
   search: { paddingHorizontal: 16, paddingBottom: 8, paddingTop: 2 },
-  short: { marginHorizontal: -20, marginBottom: -12 },
+  short: { marginHorizontal: -16, marginBottom: -12 },
   control: { flex: 1 },
   value: { flex: 1, fontSize: 16 },
 }));

@@ -33,6 +33,8 @@ interface Props {
   actions?: Actions;
   /** A `list` fills the screen and scrolls by itself. A `form` has its main action at its end. */
   kind?: keyof typeof MAX_WIDTHS;
+  /** A pane has taken half of its room. */
+  isBesidePane?: boolean;
   /** What follows a form and its main action. */
   below?: ReactNode;
   children: ReactNode;
@@ -40,9 +42,14 @@ interface Props {
 
 function MoreActions({ actions }: { actions: Action[] }): ReactNode {
   const [isOpen, setOpen] = useState(false);
-  const [only] = actions;
-  if (only?.icon && actions.length === 1 && !only.destructive)
-    return <IconButton {...only} icon={only.icon} color="primary" />;
+  const [styles, { isPhone }, [only]] = [useStyles(), useLayout(), actions];
+  if (!only) return null;
+  if (actions.length === 1)
+    return (
+      <View style={isPhone && styles.onlyAction}>
+        <Button kind="quiet" {...only} icon={undefined} />
+      </View>
+    );
   function choose({ href, onPress }: Action): void {
     setOpen(false);
     if (href) router.push(href);
@@ -71,6 +78,7 @@ export function Screen({
   primary,
   actions,
   kind = 'page',
+  isBesidePane,
   below,
   children,
 }: Props): ReactNode {
@@ -108,11 +116,11 @@ export function Screen({
         </Column>
         {!layout.isPhone && !closePane && (
           <Row wrap style={styles.actions}>
-            {buttons}
+            {isBesidePane ? <MoreActions actions={others} /> : buttons}
             {isRoomy && kind !== 'form' && main}
           </Row>
         )}
-        {layout.isPhone && others.length > 0 && <MoreActions actions={others} />}
+        {layout.isPhone && <MoreActions actions={others} />}
         {closePane && <IconButton label={t('Close')} icon={X} onPress={closePane} />}
       </Row>
 
@@ -171,6 +179,7 @@ const useStyles = makeStyles((colors) => ({
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   // Without a limit the row never wraps, and its last button slides under an open pane.
   actions: { maxWidth: '100%' },
+  onlyAction: { maxWidth: '40%', marginRight: -10 },
   content: { flexGrow: 1, gap: 16, paddingTop: 2, paddingBottom: 32 },
   wideList: { paddingBottom: 24 },
   thumbBar: {

@@ -16,7 +16,7 @@ export const type = StyleSheet.create({
 interface Props extends TextProps {
   variant?: keyof typeof type;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'left' | 'center' | 'right';
 }
 
 export function Text({

@@ -1,5 +1,5 @@
-import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
-import { createStore } from '~/data/store';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useIsDark } from '~/platform/dark-mode';
 
 export type Tone = 'good' | 'info' | 'warn' | 'bad' | 'neutral';
 
@@ -69,11 +69,7 @@ export const PAPER = { ground: '#FFFFFF', ink: '#111111' };
 
 export const radius = { control: 8, card: 10, sheet: 16, round: 999 };
 
-// One copy for all. With `useColorScheme`, a part that mounts as the theme changes leaves the others in the old one.
-const scheme = createStore(Appearance.getColorScheme());
-Appearance.addChangeListener(({ colorScheme }) => scheme.set(colorScheme));
-
-export const useColors = (): Colors => (scheme.use() === 'dark' ? dark : light);
+export const useColors = (): Colors => (useIsDark() ? dark : light);
 
 /** A hook for styles that depend on the theme. Each sheet is built once. */
 export function makeStyles<Styles extends Parameters<typeof StyleSheet.create>[0]>(

@@ -54,7 +54,7 @@ function OverruleDialog({
       <Text color="muted">
         {t('Your decision holds until the boundary changes or newer data finds more.')}
       </Text>
-      <ChoiceField form={form} name="result" label={t('The plot is')} options={optionsOf({ clear, loss })} />
+      <ChoiceField form={form} name="result" label={t('Result')} options={optionsOf({ clear, loss })} />
       <TextField form={form} name="reason" label={t('Evidence')} multiline />
       <PhotosInput {...photos} label={t('Photos')} optional />
     </FormDialog>

@@ -68,7 +68,7 @@ export function LotChooser({ among, chosen, onChoose, onClose }: Props): ReactNo
         extraData={ids}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
+        contentContainerStyle={found.length > 0 && styles.list}
         ListEmptyComponent={
           stock ? <NoItems>{t('No such lot is in stock at this facility.')}</NoItems> : <Loading />
         }
@@ -91,6 +91,12 @@ export function LotChooser({ among, chosen, onChoose, onClose }: Props): ReactNo
 }
 
 const useStyles = makeStyles((colors) => ({
-  tools: { paddingHorizontal: 20, paddingTop: 2, borderBottomWidth: 1, borderColor: colors.line },
-  list: { paddingHorizontal: 20, gap: 2 },
+  tools: {
+    paddingHorizontal: 16,
+    paddingTop: 2,
+    paddingBottom: 8,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  list: { paddingHorizontal: 16, gap: 2 },
 }));

@@ -56,7 +56,7 @@ function PurchaseSaved({ lot, purchase, onNext }: Saved & { onNext: () => void }
       <PrintLabelButton lot={lot} />
       {showsReceipt && <SlipDialog id={lot.id} read={receiptOf} onClose={() => setShowsReceipt(false)} />}
       <Card list>
-        <Item icon={ReceiptText} title={t('Receipt')} onPress={() => setShowsReceipt(true)} />
+        <Item icon={ReceiptText} title={t('Receipt')} opens onPress={() => setShowsReceipt(true)} />
         <Item
           icon={Package}
           title={t('Open the lot')}

@@ -9,6 +9,8 @@ import { Text } from '~/ui/text';
 export interface Reasoned {
   /** Names the action, on the dialog and on its button. */
   label: string;
+  /** What it acts on, where the screen does not say so. */
+  subject?: string;
   /** What will happen. */
   text: string;
   command: Command;
@@ -18,6 +20,7 @@ export interface Reasoned {
 /** For a command that needs nothing from the user but why. */
 export function ReasonDialog({
   label,
+  subject,
   text,
   command,
   data,
@@ -26,6 +29,7 @@ export function ReasonDialog({
   const form = useCommandForm({ command, defaults: data, onSaved: onClose });
   return (
     <FormDialog form={form} title={label} save={label} onClose={onClose}>
+      {subject ? <Text variant="strong">{subject}</Text> : null}
       <Text color="muted">{text}</Text>
       <TextField form={form} name="reason" label={t('Reason')} multiline autoFocus />
     </FormDialog>

@@ -45,8 +45,13 @@ export function InputLines({
   const [{ value, error }] = useField<InputLine[]>(form, 'inputs');
   const [shown, setShown] = useState(FIRST_SHOWN);
   const lines = value ?? [];
+  function choose(): void {
+    if (form.shown.has('facility_id') && !form.state.getValues('facility_id'))
+      form.blame([{ code: 'field_required', details: { field: 'facility_id' } }]);
+    else onChoose();
+  }
   return (
-    <Card title={title} action={{ label: t('Choose lots'), icon: Plus, onPress: onChoose }}>
+    <Card title={title} action={{ label: t('Choose lots'), icon: Plus, onPress: choose }}>
       {lines.length === 0 && (
         <Text color={error ? 'bad' : 'muted'}>{t('Choose one or more lots that are in stock here.')}</Text>
       )}
@@ -116,8 +121,8 @@ export function OutputLines({ form }: { form: Form }): ReactNode {
       {lines.map((line, index) => (
         <Row key={`${line.lot_id} ${index}`} align="flex-end">
           <Column fill gap={12}>
+            <CommodityField form={form} name={`outputs.${index}.commodity_id`} />
             <Grid min={130} gap={12}>
-              <CommodityField form={form} name={`outputs.${index}.commodity_id`} />
               <NumberField
                 form={form}
                 name={`outputs.${index}.qty`}

@@ -14,7 +14,7 @@ import { Card } from '~/ui/card';
 import { Column, Row } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Text } from '~/ui/text';
-import { METHOD_LABELS } from './labels';
+import { METHOD_LABELS, PAYMENT_KIND_LABELS } from './labels';
 import { PaymentDialog, useBalances } from './payment-dialog';
 import { SlipDialog } from './slip-dialog';
 import { statementOf } from './slips';
@@ -94,6 +94,11 @@ export function ProducerAccount({ producerId }: { producerId: string }): ReactNo
       {typeof open === 'object' && (
         <ReasonDialog
           label={t('Reverse this entry')}
+          subject={dotted(
+            t(PAYMENT_KIND_LABELS[open.kind]),
+            formatDay(open.date),
+            formatMoney(open.amount, open.currency),
+          )}
           text={t('It stays on the account, and its opposite is added.')}
           command={reversePayment}
           data={{ payment_id: open.id }}

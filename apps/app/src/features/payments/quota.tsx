@@ -79,10 +79,19 @@ export function RemainingQuota({
   );
 }
 
-function EstimateDialog({ producer_id, onClose }: { producer_id: string; onClose: () => void }): ReactNode {
+function EstimateDialog({
+  producer_id,
+  grown,
+  onClose,
+}: {
+  producer_id: string;
+  grown?: string;
+  onClose: () => void;
+}): ReactNode {
+  const usual = useUsualCommodity();
   const form = useCommandForm({
     command: setEstimate,
-    defaults: { producer_id, commodity_id: useUsualCommodity() },
+    defaults: { producer_id, commodity_id: grown ?? usual },
     onSaved: onClose,
   });
   return (
@@ -127,7 +136,9 @@ export function ProducerEstimates({ producerId }: { producerId: string }): React
       ) : (
         <Text color="muted">{t('There is no estimate for this season, and so no limit.')}</Text>
       )}
-      {isEditing && <EstimateDialog producer_id={producerId} onClose={() => setEditing(false)} />}
+      {isEditing && (
+        <EstimateDialog producer_id={producerId} grown={bars[0]?.key} onClose={() => setEditing(false)} />
+      )}
     </Card>
   );
 }

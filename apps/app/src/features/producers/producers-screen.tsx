@@ -1,6 +1,7 @@
 import { matches } from '@trace/device/search';
 import type { Status } from '@trace/domain/certification/records';
 import { producerCommands } from '@trace/domain/producers/commands';
+import Archive from 'lucide-react-native/icons/archive';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
@@ -70,7 +71,7 @@ export function ProducersScreen(): ReactNode {
         {
           name: 'status',
           label: t('Status'),
-          options: [...optionsOf(STATUS_LOOKS), { value: 'archived', label: t('Archived') }],
+          options: [...optionsOf(STATUS_LOOKS), { value: 'archived', icon: Archive, label: t('Archived') }],
         },
         ...custom.filters,
       ]}

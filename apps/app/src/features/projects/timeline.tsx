@@ -27,12 +27,6 @@ export function Timeline({ project, rows }: { project: Project; rows: readonly A
     <Column gap={4}>
       <Row justify="space-between" wrap>
         <Text variant="small">{formatDay(first)}</Text>
-        {isRunning && (
-          <Row gap={6}>
-            <View style={styles.key} />
-            <Text variant="small">{t('Today')}</Text>
-          </Row>
-        )}
         <Text variant="small">{formatDay(last)}</Text>
       </Row>
       {rows.map((row) => (
@@ -60,6 +54,14 @@ export function Timeline({ project, rows }: { project: Project; rows: readonly A
           </View>
         </Touchable>
       ))}
+      {isRunning && (
+        <Row gap={0}>
+          <View style={{ width: percent(placeOf(today)), flexShrink: 1 }} />
+          <Text variant="label" color="muted">
+            {t('Today')}
+          </Text>
+        </Row>
+      )}
     </Column>
   );
 }
@@ -78,5 +80,4 @@ const useStyles = makeStyles((colors) => ({
   },
   fill: { height: 12, backgroundColor: colors.primary },
   today: { position: 'absolute', top: -4, bottom: -4, width: 2, backgroundColor: colors.gold },
-  key: { width: 2, height: 14, backgroundColor: colors.gold },
 }));

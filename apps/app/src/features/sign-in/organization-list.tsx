@@ -22,6 +22,7 @@ export function OrganizationList({
           icon={Building}
           title={name}
           detail={t(ORG_TYPE_LABELS[type])}
+          opens
           onPress={() => onPick(org_id)}
         />
       ))}

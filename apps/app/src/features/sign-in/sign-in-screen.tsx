@@ -68,10 +68,10 @@ function AskForLink(): ReactNode {
       <FormFailure form={form} />
       <Button kind="primary" {...saveAction(form, t('Send me a link'))} />
       {options?.has_sso && <Button label={t('Use single sign-on')} onPress={() => setSso(true)} />}
-      {options && options.demo.length > 0 && <DemoPersonas personas={options.demo} />}
       <ScanPass connect={connect} />
       <ChangeServer />
       <LanguageChoice />
+      {options && options.demo.length > 0 && <DemoPersonas personas={options.demo} />}
     </Porch>
   );
 }

@@ -1,5 +1,5 @@
 import { isActivePartner } from '@trace/domain/organizations/partners';
-import type { Disclosure, Partner } from '@trace/domain/organizations/records';
+import { DISCLOSURES, type Disclosure, type Partner } from '@trace/domain/organizations/records';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { ChoiceField, TextField, useField } from '~/forms/fields';
@@ -12,7 +12,15 @@ import { DISCLOSURE_HINTS, DISCLOSURE_LABELS } from '../labels';
 export const usePartners = (): Partner[] =>
   useLocal(['partners'], (db) => db.selectFrom('partners').selectAll().orderBy('name').execute()) ?? [];
 
-export function DisclosureField({ form, name = 'disclose' }: { form: Form; name?: string }): ReactNode {
+export function DisclosureField({
+  form,
+  name = 'disclose',
+  least = 'region',
+}: {
+  form: Form;
+  name?: string;
+  least?: Disclosure;
+}): ReactNode {
   const level = form.state.watch(name) as Disclosure | null | undefined;
   return (
     <ChoiceField
@@ -20,7 +28,7 @@ export function DisclosureField({ form, name = 'disclose' }: { form: Form; name?
       name={name}
       label={t('Origin disclosed')}
       hint={t(DISCLOSURE_HINTS[level ?? 'region'])}
-      options={optionsOf(DISCLOSURE_LABELS)}
+      options={optionsOf(DISCLOSURE_LABELS).slice(DISCLOSURES.indexOf(least))}
     />
   );
 }

@@ -84,7 +84,7 @@ function DiscloseDialog({ shipment: { id, disclose }, onClose }: Props): ReactNo
   const form = useCommandForm({ command: raiseDisclosure, defaults: { id, disclose }, onSaved: onClose });
   return (
     <FormDialog form={form} title={t('Disclose more')} save={t('Disclose')} onClose={onClose}>
-      <DisclosureField form={form} />
+      <DisclosureField form={form} least={disclose} />
     </FormDialog>
   );
 }

@@ -4,7 +4,7 @@ import { useWorkplace } from '~/data/workplace';
 import { MapView } from '~/features/map/map-view';
 import { FACILITY_KIND_LOOKS } from '~/features/organizations/labels';
 import { sayProducer } from '~/features/producers/labels';
-import { countryName, dotted, formatQuantity, formatShare } from '~/i18n/format';
+import { countryName, formatQuantity, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
@@ -71,13 +71,14 @@ export function OriginMap({ chain: { plots, regions } }: { chain: ChainUpstream 
   const markers = regions.map(({ region, share, position }, index) => ({
     id: String(index),
     position,
-    label: dotted(region, formatShare(share)),
+    label: `${region ?? ''}\n${formatShare(share)}`.trim(),
     weight: share,
   }));
   return (
     <>
       <MapView
         height={380}
+        margin={0.5}
         label={t('Map of its origins')}
         plots={plots.map((plot) => (plot.supplier_declared ? { ...plot, tone: 'warn' } : plot))}
         markers={plots.length > 0 ? [] : markers}

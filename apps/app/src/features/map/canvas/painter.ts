@@ -24,6 +24,7 @@ startTileCache();
 
 /** A marker's name hangs below it, and must clear the scale. */
 const PADDING = { top: 32, right: 56, bottom: 64, left: 56 };
+const PADDED_FROM = 128;
 
 export interface Setup {
   colors: Colors;
@@ -141,8 +142,10 @@ export class Painter {
 
   show(bounds: Bounds): void {
     const { west, south, east, north } = bounds;
+    const { clientWidth, clientHeight } = this.#map.getCanvas();
+    const padding = Math.min(clientWidth, clientHeight) > PADDED_FROM ? PADDING : 0;
     this.#isFitting = true;
-    this.#map.fitBounds([west, south, east, north], { padding: PADDING, maxZoom: 17, animate: false });
+    this.#map.fitBounds([west, south, east, north], { padding, maxZoom: 17, animate: false });
     this.#isFitting = false;
     this.#shown = bounds;
   }
