@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { t } from '~/i18n/t';
 import { DayPicker } from '~/platform/day-picker';
 import { Labelled, type LabelProps } from '~/ui/input';
-import { useField, type FieldProps } from './fields';
+import { FocusTarget, useField, type FieldProps } from './fields';
 
 export interface DayInputProps extends LabelProps {
   /** As yyyy-mm-dd. */
@@ -23,5 +23,10 @@ export function DayInput(props: DayInputProps): ReactNode {
 }
 
 export function DayField({ form, name, ...labels }: FieldProps): ReactNode {
-  return <DayInput {...useField<string>(form, name)[0]} {...labels} />;
+  const [field, ref] = useField<string>(form, name);
+  return (
+    <FocusTarget ref={ref}>
+      <DayInput {...field} {...labels} />
+    </FocusTarget>
+  );
 }

@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Children, type ReactNode } from 'react';
+import { Children, use, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton, type Action } from './button';
 import { Icon, type Glyph } from './icon';
-import { Column, Row, useWidth } from './layout';
+import { Column, InGrid, Row, useWidth } from './layout';
 import { Heading, Text } from './text';
 import { makeStyles, radius, type ColorName } from './theme';
 import { Touchable } from './touchable';
@@ -21,7 +21,7 @@ interface CardProps {
 export function Card({ title, action, tool, list, children }: CardProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, use(InGrid) && styles.tall]}>
       {title ? (
         <Row wrap gap={0} style={styles.header}>
           <Heading style={styles.title}>{title}</Heading>
@@ -195,4 +195,5 @@ const useStyles = makeStyles((colors) => ({
   facts: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: FACT_GAP },
   tile: { flexGrow: 1, gap: 4, padding: 16 },
   grow: { flex: 1 },
+  tall: { flexGrow: 1 },
 }));

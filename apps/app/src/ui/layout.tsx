@@ -1,4 +1,4 @@
-import { Children, useState, type ReactNode } from 'react';
+import { Children, createContext, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent, type ViewProps, type ViewStyle } from 'react-native';
 
 interface Props extends ViewProps {
@@ -29,6 +29,9 @@ export function Row({ gap = 8, align = 'center', style, ...props }: Props): Reac
   return <Column {...props} gap={gap} align={align} style={[{ flexDirection: 'row' }, style]} />;
 }
 
+/** True in a grid's cell, where a card grows to the height of those beside it. */
+export const InGrid = createContext(false);
+
 /** Children side by side while each gets `min` of width, and wrapping when not. */
 export function Grid({
   min,
@@ -41,17 +44,19 @@ export function Grid({
 }): ReactNode {
   return (
     <Row wrap gap={gap} align="stretch">
-      {Children.map(
-        children,
-        (child) =>
-          child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: min, minWidth: 0 }}>{child}</View>,
-      )}
+      <InGrid value>
+        {Children.map(
+          children,
+          (child) =>
+            child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: min, minWidth: 0 }}>{child}</View>,
+        )}
+      </InGrid>
     </Row>
   );
 }
 
 /** Cards in two columns where there is room, the first half on the left, and in one where not. */
-export function Columns({ children }: { children: ReactNode }): ReactNode {
+export function TwoColumns({ children }: { children: ReactNode }): ReactNode {
   const cards = Children.toArray(children);
   const half = Math.floor(cards.length / 2);
   return (

@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { t } from '~/i18n/t';
 import { usePageTitle } from '~/platform/pages';
 import { Button, IconButton, offered, type Action, type Actions } from './button';
-import { Dialog } from './dialog';
 import { Column, Row } from './layout';
+import { MoreActions } from './more-actions';
 import { Empty, Loading } from './states';
 import { Heading, Text } from './text';
 import { makeStyles, useLayout } from './theme';
@@ -38,37 +37,6 @@ interface Props {
   /** What follows a form and its main action. */
   below?: ReactNode;
   children: ReactNode;
-}
-
-function MoreActions({ actions }: { actions: Action[] }): ReactNode {
-  const [isOpen, setOpen] = useState(false);
-  const [styles, { isPhone }, [only]] = [useStyles(), useLayout(), actions];
-  if (!only) return null;
-  if (actions.length === 1)
-    return (
-      <View style={isPhone && styles.onlyAction}>
-        <Button kind="quiet" {...only} icon={undefined} />
-      </View>
-    );
-  function choose({ href, onPress }: Action): void {
-    setOpen(false);
-    if (href) router.push(href);
-    onPress?.();
-  }
-  return (
-    <>
-      <IconButton label={t('More actions')} icon={Ellipsis} onPress={() => setOpen(true)} />
-      {isOpen && (
-        <Dialog title={t('More actions')} onClose={() => setOpen(false)}>
-          <Column gap={8}>
-            {actions.map((action) => (
-              <Button key={action.label} {...action} href={undefined} onPress={() => choose(action)} />
-            ))}
-          </Column>
-        </Dialog>
-      )}
-    </>
-  );
 }
 
 export function Screen({
@@ -179,7 +147,6 @@ const useStyles = makeStyles((colors) => ({
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   // Without a limit the row never wraps, and its last button slides under an open pane.
   actions: { maxWidth: '100%' },
-  onlyAction: { maxWidth: '40%', marginRight: -10 },
   content: { flexGrow: 1, gap: 16, paddingTop: 2, paddingBottom: 32 },
   wideList: { paddingBottom: 24 },
   thumbBar: {

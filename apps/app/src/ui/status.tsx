@@ -9,7 +9,7 @@ import { Button, type Action } from './button';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { makeStyles, radius, useColors, type ColorName, type Tone } from './theme';
+import { makeStyles, markOf, radius, useColors, type ColorName, type Tone } from './theme';
 
 /** A status is a colour, an icon and a word. `label` is marked with `msg`, and translated when shown. */
 export interface StatusLook {
@@ -76,7 +76,7 @@ export function Meter({ share, color = 'primary' }: { share: number; color?: Col
         style={{
           height: '100%',
           width: `${Math.min(1, Math.max(0, share)) * 100}%`,
-          backgroundColor: useColors()[color],
+          backgroundColor: markOf(useColors(), color),
         }}
       />
     </View>

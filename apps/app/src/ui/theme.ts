@@ -26,6 +26,7 @@ const light = {
   infoSoft: '#E0ECF2',
   warn: '#7A4E05',
   warnSoft: '#F9ECCB',
+  warnMark: '#B9800F',
   bad: '#A02C1C',
   badSoft: '#F9E3DC',
   neutral: '#54574F',
@@ -58,6 +59,7 @@ const dark: Colors = {
   infoSoft: '#1B2E3A',
   warn: '#EBC470',
   warnSoft: '#3A2F14',
+  warnMark: '#EBC470',
   bad: '#F2A090',
   badSoft: '#41211B',
   neutral: '#BCBEB3',
@@ -70,6 +72,10 @@ export const PAPER = { ground: '#FFFFFF', ink: '#111111' };
 export const radius = { control: 8, card: 10, sheet: 16, round: 999 };
 
 export const useColors = (): Colors => (useIsDark() ? dark : light);
+
+/** A colour for a bar or a slice. The brown that `warn` needs as text is hard to tell from red. */
+export const markOf = (colors: Colors, name: ColorName): string =>
+  colors[name === 'warn' ? 'warnMark' : name];
 
 /** A hook for styles that depend on the theme. Each sheet is built once. */
 export function makeStyles<Styles extends Parameters<typeof StyleSheet.create>[0]>(

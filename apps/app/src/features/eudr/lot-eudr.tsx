@@ -3,6 +3,7 @@ import { toGrams } from '@trace/domain/quantity';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import type { LotRow } from '~/features/lots/lot-rows';
+import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatDay, formatHectares, formatNumber, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card, Facts, Item, NoItems, type ItemProps } from '~/ui/card';
@@ -32,7 +33,7 @@ function Blocker({ kind, kg, causes }: Readiness['blockers'][number]): ReactNode
         {causes.map((cause) => (
           <Item
             key={JSON.stringify(cause)}
-            title={cause.lot_id ? t('Open the intake') : cause.name}
+            title={cause.lot_id ? t('Open the intake') : sayProducer(cause.name)}
             {...wayTo(cause)}
           />
         ))}

@@ -13,7 +13,7 @@ import { exportRows, quantityCells } from '~/features/files/exported';
 import { dotted, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
-import { Columns } from '~/ui/layout';
+import { TwoColumns } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Empty, Loading } from '~/ui/states';
 import { Badge } from '~/ui/status';
@@ -74,7 +74,7 @@ export function StockScreen(): ReactNode {
           text={t('Buy, receive or take in goods, and they show here.')}
         />
       )}
-      <Columns>
+      <TwoColumns>
         {facilities.map(({ id, name }) => {
           const here = lines?.filter(({ place }) => place === id) ?? [];
           return (
@@ -101,7 +101,7 @@ export function StockScreen(): ReactNode {
             )
           );
         })}
-      </Columns>
+      </TwoColumns>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { countryName, dotted } from '~/i18n/format';
 import { LanguageChoice } from '~/i18n/language-choice';
 import { t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
-import { Columns } from '~/ui/layout';
+import { TwoColumns } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Account } from './account';
 import { ORG_TYPE_LABELS } from './labels';
@@ -45,7 +45,7 @@ export function SettingsScreen(): ReactNode {
   const { org, can } = useWorkplace();
   return (
     <Screen title={t('Settings')}>
-      <Columns>
+      <TwoColumns>
         <Pages title={t('Organization')} pages={SETTINGS_PAGES.organization}>
           <Item
             icon={Building}
@@ -62,7 +62,7 @@ export function SettingsScreen(): ReactNode {
           <LanguageChoice />
         </Card>
         <Account />
-      </Columns>
+      </TwoColumns>
     </Screen>
   );
 }

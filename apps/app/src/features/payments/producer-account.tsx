@@ -3,6 +3,7 @@ import type { Payment } from '@trace/domain/payments/records';
 import Banknote from 'lucide-react-native/icons/banknote';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
+import { useListed } from '~/data/listed';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dateCell, moneyCells } from '~/features/files/exported';
@@ -23,12 +24,11 @@ import { readStatement } from './statement';
 export function ProducerAccount({ producerId }: { producerId: string }): ReactNode {
   const { can, org } = useWorkplace();
   const [open, setOpen] = useState<'payment' | 'statement' | Payment>();
-  const [shown, setShown] = useState(4);
   const accounts = useBalances(producerId);
   const lines = useLocal(['statement', producerId], (db) => readStatement(db, producerId));
+  const moved = useListed(lines?.filter(({ entry }) => entry).reverse(), 4);
   if (!accounts || !lines) return null;
   const entries = lines.flatMap(({ entry }) => entry ?? []);
-  const moved = lines.filter(({ entry }) => entry).reverse();
   const close = (): void => setOpen(undefined);
 
   return (
@@ -55,15 +55,10 @@ export function ProducerAccount({ producerId }: { producerId: string }): ReactNo
           )}
         </Row>
       </Card>
-      {moved.length > 0 && (
+      {entries.length > 0 && (
         <RowsCard
           title={t('Payments')}
-          listing={{
-            rows: moved.slice(0, shown),
-            total: moved.length,
-            showMore: () => setShown(shown * 5),
-            read: async () => moved,
-          }}
+          listing={moved}
           exported={({ date, label, entry, detail, amount, currency }) => ({
             [t('Date')]: dateCell(date),
             [t('Kind')]: t(label),

@@ -25,7 +25,7 @@ import { useArchive } from '~/forms/use-archive';
 import { countryName, dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card, Facts } from '~/ui/card';
-import { Columns, Row } from '~/ui/layout';
+import { TwoColumns, Row } from '~/ui/layout';
 import { Found, Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
 import { Consent } from './consent';
@@ -88,7 +88,7 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
           ]}
         />
       </Card>
-      <Columns>
+      <TwoColumns>
         {reads(plots) && <ProducerPlots producer={producer} />}
         {reads(accounts) && <ProducerAccount producerId={id} />}
         {reads(accounts) && <ProducerEstimates producerId={id} />}
@@ -96,7 +96,7 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
         {reads(standings) && <ProducerStandings producer={producer} />}
         <ProducerActivities producerId={id} />
         <Consent producer={producer} />
-      </Columns>
+      </TwoColumns>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import Svg, { Circle, G } from 'react-native-svg';
 import { formatNumber } from '~/i18n/format';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
-import { radius, useColors, useLayout } from '../theme';
+import { markOf, radius, useColors, useLayout } from '../theme';
 import { Touchable } from '../touchable';
 import { Swatch, type Series } from './legend';
 
@@ -37,7 +37,7 @@ export function Donut({ slices, caption }: { slices: readonly Slice[]; caption: 
               <Circle
                 key={label}
                 {...ring}
-                stroke={colors[color]}
+                stroke={markOf(colors, color)}
                 strokeDasharray={[
                   Math.max(1, (value / total) * AROUND - (drawn.length > 1 ? GAP : 0)),
                   AROUND,
@@ -56,7 +56,11 @@ export function Donut({ slices, caption }: { slices: readonly Slice[]; caption: 
         {slices.map(({ label, color, value, href }) => {
           const Line = href ? Touchable : View;
           return (
-            <Line key={label} {...(href && { href })} style={[styles.line, { minHeight: controlHeight }]}>
+            <Line
+              key={label}
+              {...(href && { href })}
+              style={[styles.line, { minHeight: href ? controlHeight : 32 }]}
+            >
               <Swatch color={color} />
               <Text style={styles.label}>{label}</Text>
               <Text variant="strong">{formatNumber(value)}</Text>

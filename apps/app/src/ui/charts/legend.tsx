@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row } from '../layout';
 import { Text } from '../text';
-import { useColors, type ColorName } from '../theme';
+import { markOf, useColors, type ColorName } from '../theme';
 
 export interface Series {
   label: string;
@@ -13,7 +13,7 @@ export function Swatch({ color }: { color: ColorName }): ReactNode {
   return (
     <View
       aria-hidden
-      style={{ width: 12, height: 12, borderRadius: 3, backgroundColor: useColors()[color] }}
+      style={{ width: 12, height: 12, borderRadius: 3, backgroundColor: markOf(useColors(), color) }}
     />
   );
 }

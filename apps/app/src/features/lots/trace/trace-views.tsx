@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useListed } from '~/data/listed';
 import { useListing, useLocal, useOnline } from '~/data/queries';
 import { inPercent, percentCell } from '~/features/files/exported';
 import { FACILITY_KIND_LOOKS } from '~/features/organizations/labels';
@@ -30,7 +31,7 @@ import { TraceDiagram } from './trace-diagram';
 type ShareRow = Omit<ItemProps, 'trailing'> & { id: string; share: number };
 
 function ShareTable({ title, rows, empty }: { title: string; rows: ShareRow[]; empty: string }): ReactNode {
-  const [shown, setShown] = useState(10);
+  const listing = useListed(rows);
   const item = ({ share, ...row }: ShareRow): ItemProps => ({
     ...row,
     trailing: (
@@ -45,12 +46,7 @@ function ShareTable({ title, rows, empty }: { title: string; rows: ShareRow[]; e
   return (
     <RowsCard
       title={title}
-      listing={{
-        rows: rows.slice(0, shown),
-        total: rows.length,
-        showMore: () => setShown(shown * 5),
-        read: async () => rows,
-      }}
+      listing={listing}
       exported={(row) => ({
         [t('Name')]: row.title,
         [t('Details')]: row.detail,

@@ -23,7 +23,7 @@ config.caching = false;
 startTileCache();
 
 /** A marker's name hangs below it, and must clear the scale. */
-const PADDING = { top: 32, right: 56, bottom: 64, left: 56 };
+const PADDING = { top: 40, right: 56, bottom: 64, left: 56 };
 const PADDED_FROM = 128;
 
 export interface Setup {

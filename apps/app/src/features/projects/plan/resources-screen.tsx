@@ -14,7 +14,7 @@ import { dotted, formatMonth, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Bars } from '~/ui/charts/bars';
-import { Columns } from '~/ui/layout';
+import { TwoColumns } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Loading } from '~/ui/states';
@@ -56,7 +56,7 @@ export function ResourcesScreen(): ReactNode {
           ),
       ]}
     >
-      <Columns>
+      <TwoColumns>
         <RowsCard
           title={t('Overspent budgets')}
           listing={spent}
@@ -84,8 +84,8 @@ export function ResourcesScreen(): ReactNode {
           })}
           empty={t('Nobody is planned for more days than a month has weekdays.')}
         />
-      </Columns>
-      <Columns>
+      </TwoColumns>
+      <TwoColumns>
         {sumsBy(rows).map((measure) => (
           <Card key={measure.key} title={sayMeasure(measure)}>
             <Bars
@@ -99,7 +99,7 @@ export function ResourcesScreen(): ReactNode {
             />
           </Card>
         ))}
-      </Columns>
+      </TwoColumns>
     </Screen>
   );
 }
