@@ -78,7 +78,7 @@ export function CashBookScreen(): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const staff =
     useLocal(['agents'], (db) =>
-      db.selectFrom('users').select(['id', 'name', 'roles']).orderBy('name').execute(),
+      db.selectFrom('users').select(['id', 'name', 'roles']).orderBy('search').execute(),
     ) ?? [];
   const listing = useListing(['cash book', agentId], (db) => selectCashLines(db, agentId), 20);
   const inHand = useLocal(['cash in hand', agentId], (db) => readCashInHand(db, agentId));
