@@ -7,11 +7,13 @@ import { PAGE_ROWS } from '@trace/formats/files/stored';
 import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { afterAll, expect, test } from 'vitest';
+import { storedIn } from '../../apps/app/src/features/files/stored.ts';
 import { onSnapshot } from '../../apps/server/src/files/reading.ts';
 import { dayFromNow, publishStandard } from '../support/certification.ts';
 import { runCli } from '../support/cli.ts';
 import { newId, type Client } from '../support/client.ts';
 import { SQUARE } from '../support/cooperative.ts';
+import { openPhone } from '../support/phone.ts';
 import { startServer } from '../support/server.ts';
 
 const server = await startServer();
@@ -219,6 +221,18 @@ test('every export comes back unchanged, and fills another organization alike', 
   expect(crops.data[1].slice(-2)).toEqual([700, 12.125]);
   expect(crops.data[1][crops.data[0].indexOf('Harvest estimate (kg)')]).toBe(840);
   expect(units.data).toContainEqual(['007', '007-A', expect.any(Number), 6.1005, -1.5995]);
+
+  const onDevice = storedIn((await openPhone(server, coop.api, ['ims_manager'])).device.db);
+  for (const name of [...names, 'registry.xlsx']) {
+    const [kind, format] = name.split('.') as any;
+    const contents = (bytes) => (format === 'xlsx' ? readXlsxFile(bytes.buffer) : strFromU8(bytes));
+    expect(await contents(await writeExport({ kind, format }, onDevice)), name).toEqual(
+      await contents(await fetchFile(coop.api, name)),
+    );
+  }
+  expect(await onDevice({ table: 'plots', among: { west: [-1.6], south: [6.1] } })).toMatchObject([
+    { id: plot_id },
+  ]);
 });
 
 test('an import finds what its rows refer to among other records, however they are spelt', async () => {

@@ -108,16 +108,20 @@ export const fileRoutes: Routes = (app, services) => {
           config: { access: ['admin', ...FIELD_ROLES] },
           schema: { summary: `Export ${kind} as ${format}`, querystring },
         },
-        async ({ caller, query }, reply) => {
+        async ({ caller, query, method }, reply) => {
           const without = (query as { without?: string }).without?.split(',');
           const spool = await startExport(services, caller, { kind, format, without });
           finished(reply.raw, () => void spool.close());
           // Any row may be too much for a workbook, and a refusal must come before the first byte.
-          await (format === 'xlsx' ? spool.filled : spool.begun);
+          await (format === 'xlsx' ? spool.filled : spool.begun).catch((error: unknown) => {
+            // Whoever asked has left, which is no fault.
+            if (!spool.isClosed) throw error;
+          });
+          const file = spool.isClosed || method === 'HEAD' ? [] : spool.nextPart();
           return reply
             .type(MEDIA_TYPES[format])
             .header('content-disposition', `attachment; filename="${kind}.${format}"`)
-            .send(Readable.from(spool.nextPart(), { objectMode: false }));
+            .send(Readable.from(file, { objectMode: false }));
         },
       );
     }

@@ -1,5 +1,5 @@
 import { plotCommands } from '@trace/domain/plots/commands';
-import { boundsOf, partsOf, type PlotGeometry } from '@trace/domain/plots/geometry';
+import { boundsOf, partsOf, type Bounds, type PlotGeometry } from '@trace/domain/plots/geometry';
 import type { Plot } from '@trace/domain/plots/records';
 import { msg } from '@trace/domain/text';
 import { distinct, merged, readAll, readAmong, readRows, slicesOf, type Read } from '../files/stored.ts';
@@ -30,6 +30,8 @@ function meets(plot: Plot, geometry: PlotGeometry | null): boolean {
   return plot.west < east && west < plot.east && plot.south < north && south < plot.north;
 }
 
+const cornerOf = ({ west, south }: Bounds): string => `${west} ${south}`;
+
 /** The plots of these producers, and those that begin where one of the file's does. */
 async function readLikePlots(
   stored: Read,
@@ -40,14 +42,22 @@ async function readLikePlots(
   const beyond = { table: 'plots', columns: [], page: { limit: sheet.rows.length + 1 } } as const;
   if ((await stored(beyond)).length <= sheet.rows.length) return readAll(stored, { table: 'plots' });
   const readPlot = plotReader(sheet, new RowReader(sheet, columns, choices), choices);
-  const corners = sheet.rows.flatMap((row, index) => {
+  const corners = new Map<string, Bounds>();
+  for (const [index, row] of sheet.rows.entries()) {
     const { geometry } = readPlot(row, index);
-    return geometry ? boundsOf(geometry) : [];
-  });
+    const bounds = geometry && boundsOf(geometry);
+    if (bounds && Number.isFinite(bounds.west + bounds.south)) corners.set(cornerOf(bounds), bounds);
+  }
   const found = [await readAmong(stored, { table: 'plots' }, 'producer_id', producerIds)];
-  for (const slice of slicesOf(corners.filter(({ west, south }) => Number.isFinite(west + south)))) {
-    const among = { west: slice.map(({ west }) => west), south: slice.map(({ south }) => south) };
-    found.push(await readRows(stored, { table: 'plots', among }));
+  // A query finds any of its wests with any of its souths. Unsorted, each could find all plots of a grid.
+  for (const slice of slicesOf([...corners.values()].sort((a, b) => a.west - b.west))) {
+    const among = {
+      west: distinct(slice.map(({ west }) => west)),
+      south: distinct(slice.map(({ south }) => south)),
+    };
+    found.push(
+      (await readRows(stored, { table: 'plots', among })).filter((plot) => corners.has(cornerOf(plot))),
+    );
   }
   return merged(found);
 }
