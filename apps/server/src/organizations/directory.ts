@@ -22,6 +22,6 @@ export const directoryRoutes: Routes = (app, { db }) => {
         .selectFrom('organizations')
         .select(['id', 'name', 'type', 'country'])
         .where('code', '=', params.code.toUpperCase())
-        .executeTakeFirst()) ?? refuse('no_such_organization'),
+        .executeTakeFirst()) ?? refuse('no_such_organization', { field: 'code' }),
   );
 };

@@ -1,7 +1,7 @@
 import type { Context, View } from '../commands/command.ts';
 import { walkDownstream } from '../lots/downstream.ts';
-import { purchases } from '../lots/records.ts';
-import { setPurchaseClaims } from '../lots/rework-claims.ts';
+import { purchases, type Purchase } from '../lots/records.ts';
+import { setPurchaseClaims, type Reclaim } from '../lots/rework-claims.ts';
 import { claimsOf, coveredClaims, endedCertificates, type Claimed } from './claims.ts';
 import { openException, type ExceptionSubject } from './exceptions.ts';
 import { certificates, exceptions, standings, type Exception } from './records.ts';
@@ -24,34 +24,50 @@ export function claimsUnderCertificates(
   return coveredClaims(earned, held, [date, context.today]);
 }
 
-const uncovered = (view: View): Exception[] => view.where(exceptions, 'kind', 'bought_without_certificate');
+/** Its claims before any quota. */
+const earnedBy = (purchase: Purchase): Claimed => purchase.full_claim ?? purchase;
+
+/** The purchases that still lack a claim for want of a certificate. */
+const uncovered = (view: View): { exception: Exception; purchase: Purchase; family: string }[] =>
+  view.where(exceptions, 'kind', 'bought_without_certificate').flatMap((exception) => {
+    const [purchase, family] = [
+      view.get(purchases, exception.purchase_id),
+      String(exception.details.standard_id),
+    ];
+    const isLacking = purchase?.producer_id === exception.producer_id && !earnedBy(purchase).claims[family];
+    return isLacking ? [{ exception, purchase, family }] : [];
+  });
 
 export function readUncovered(view: View): void {
   view.all(certificates);
-  const lotIds = uncovered(view).flatMap(({ purchase_id, producer_id, lot_id }) => {
-    view.get(purchases, purchase_id);
-    view.where(exceptions, 'purchase_id', purchase_id);
-    view.where(standings, 'producer_id', producer_id);
-    return lot_id ?? [];
+  const lotIds = uncovered(view).map(({ purchase }) => {
+    view.where(exceptions, 'purchase_id', purchase.id);
+    view.where(standings, 'producer_id', purchase.producer_id);
+    return purchase.lot_id;
   });
   walkDownstream(view, lotIds);
 }
 
 /** After a certificate was recorded: the purchases that it covers get their claim, unless it was lost otherwise since. */
 export function coverPurchases(context: Context, number: string): void {
-  for (const { id, purchase_id, producer_id, details, resolution } of uncovered(context)) {
-    const [purchase, family] = [context.get(purchases, purchase_id), String(details.standard_id)];
-    if (!purchase || purchase.producer_id !== producer_id) continue;
-    const had = purchase.full_claim ?? purchase;
-    const held = claimsOf(context.where(standings, 'producer_id', producer_id), context.today);
+  const reclaims = new Map<string, Reclaim>();
+  for (const { exception, purchase, family } of uncovered(context)) {
+    const held = claimsOf(context.where(standings, 'producer_id', purchase.producer_id), context.today);
+    const isCovered =
+      family in coveredClaims(held, context.all(certificates), [purchase.date, context.today]).claims;
     const isWithdrawn = context
-      .where(exceptions, 'purchase_id', purchase_id)
-      .some((other) => other.details.remedy === 'withdraw');
-    const isCovered = coveredClaims(held, context.all(certificates), [purchase.date, context.today]).claims[
-      family
-    ];
-    if (had.claims[family] || isWithdrawn || !isCovered) continue;
-    setPurchaseClaims(context, purchase, { certified_share: 1, claims: { ...had.claims, [family]: 1 } });
-    context.update(exceptions, id, { state: 'resolved', resolution: resolution ?? number });
+      .where(exceptions, 'purchase_id', purchase.id)
+      .some(({ details }) => details.remedy === 'withdraw');
+    if (!isCovered || isWithdrawn) continue;
+    const { claims } = reclaims.get(purchase.id)?.earned ?? earnedBy(purchase);
+    reclaims.set(purchase.id, {
+      purchase,
+      earned: { certified_share: 1, claims: { ...claims, [family]: 1 } },
+    });
+    context.update(exceptions, exception.id, {
+      state: 'resolved',
+      resolution: exception.resolution ?? number,
+    });
   }
+  setPurchaseClaims(context, [...reclaims.values()]);
 }

@@ -42,7 +42,8 @@ export const resolveException = defineCommand({
     const purchase = context.get(purchases, exception.purchase_id);
     if (!purchase || (claim === 'restore' && !loweredAClaim(exception)))
       refuse('field_invalid', { field: 'claim' });
-    setPurchaseClaims(context, purchase, claim === 'restore' ? restoredClaims(context, purchase) : NO_CLAIM);
+    const earned = claim === 'restore' ? restoredClaims(context, purchase) : NO_CLAIM;
+    setPurchaseClaims(context, [{ purchase, earned }]);
     context.update(exceptions, exception_id, { details: { ...exception.details, remedy: claim } });
   },
 });

@@ -7,25 +7,12 @@ import { introduceStandards } from './dispatch.ts';
 import { booksOf, walkDownstream } from './downstream.ts';
 import { lots, purchases, shipments, type Lot, type Purchase } from './records.ts';
 
-/** Gives a purchase other claims, for the part of it that is within its quota, and all that was made from it follows. */
-export function setPurchaseClaims(
-  context: Context,
-  purchase: Purchase,
-  earned: Claimed,
-  over_g = purchase.over_g,
-): void {
-  const claimed = withinQuota(earned, purchase.net_g, over_g);
-  context.update(purchases, purchase.id, claimed);
-  context.update(lots, purchase.lot_id, { certified_share: claimed.certified_share, claims: claimed.claims });
-  reworkClaimsDownstream(context, purchase.lot_id);
-}
-
 /**
- * Works out again the claims of everything made from a lot whose own claims have just been corrected. Each
+ * Works out again the claims of everything made from purchases whose own claims have just been corrected. Each
  * other organization whose goods changed gets one exception, which says nothing of the cause.
  */
-function reworkClaimsDownstream(context: Context, lotId: string): void {
-  const downstream = walkDownstream(context, [lotId]);
+function reworkClaimsDownstream(context: Context, lotIds: readonly string[]): void {
+  const downstream = walkDownstream(context, lotIds);
   const current = new Map<string, Lot>(downstream.lots.map((lot) => [lot.id, lot]));
   const told = new Set([context.orgId]);
 
@@ -40,7 +27,7 @@ function reworkClaimsDownstream(context: Context, lotId: string): void {
     });
   }
 
-  for (const lot of downstream.lots.slice(1)) {
+  for (const lot of downstream.lots.filter(({ made_by }) => made_by !== 'purchase')) {
     const books = booksOf(context, lot);
     const parts = lot.sources.map(({ lot_id, mass_g }) => {
       const { certified_share, claims } = current.get(lot_id) ?? books.need(lots, lot_id);
@@ -62,4 +49,27 @@ function reworkClaimsDownstream(context: Context, lotId: string): void {
     introduceStandards(context, books, claims);
     tell(shipment, undefined, shipment.lot_code);
   }
+}
+
+export interface Reclaim {
+  purchase: Purchase;
+  earned: Claimed;
+  /** How much of it is over its quota, if that changes too. */
+  over_g?: number;
+}
+
+/** Gives purchases other claims, for the part of each that is within its quota, and all that was made from them follows. */
+export function setPurchaseClaims(context: Context, reclaims: readonly Reclaim[]): void {
+  for (const { purchase, earned, over_g = purchase.over_g } of reclaims) {
+    const claimed = withinQuota(earned, purchase.net_g, over_g);
+    context.update(purchases, purchase.id, claimed);
+    context.update(lots, purchase.lot_id, {
+      certified_share: claimed.certified_share,
+      claims: claimed.claims,
+    });
+  }
+  reworkClaimsDownstream(
+    context,
+    reclaims.map(({ purchase }) => purchase.lot_id),
+  );
 }

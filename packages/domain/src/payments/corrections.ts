@@ -48,7 +48,9 @@ function reworkSeasons(context: Context, was: Purchase, now: Purchase): void {
   for (const [purchase, over_g] of new Map(counted.map((entry) => [entry[0].id, entry])).values()) {
     const isCorrected = purchase.id === now.id;
     if (isCorrected || over_g !== purchase.over_g)
-      setPurchaseClaims(context, purchase, isCorrected ? earned : (purchase.full_claim ?? purchase), over_g);
+      setPurchaseClaims(context, [
+        { purchase, earned: isCorrected ? earned : (purchase.full_claim ?? purchase), over_g },
+      ]);
     const subject = { producer_id: purchase.producer_id, purchase_id: purchase.id, lot_id: purchase.lot_id };
     if (over_g > purchase.over_g)
       openException(context, 'over_estimate', subject, {
@@ -177,7 +179,9 @@ export const acceptExcess = defineCommand({
   reads: ({ purchase_id }, view) => view.get(purchases, purchase_id),
   decide({ purchase_id, reason }, context) {
     const was = context.need(purchases, purchase_id, 'purchase_id');
-    setPurchaseClaims(context, was, was.full_claim ?? refuse('nothing_corrected'), 0);
+    setPurchaseClaims(context, [
+      { purchase: was, earned: was.full_claim ?? refuse('nothing_corrected'), over_g: 0 },
+    ]);
     noteCorrection(
       context,
       was,

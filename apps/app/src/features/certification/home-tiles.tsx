@@ -16,9 +16,8 @@ import { plural, t } from '~/i18n/t';
 import { Card, Item, Tile } from '~/ui/card';
 import { Grid } from '~/ui/layout';
 import { AuditWork } from './audits/audit-work';
-import { useShares } from './audits/share-look';
 import { EndedCertificates } from './certificates/ended-certificates';
-import { useNow } from './queries';
+import { useNow, useShares } from './queries';
 import { HeldStandards } from './standards/held-standards';
 import { NewVersions } from './standards/new-versions';
 

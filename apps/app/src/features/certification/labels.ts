@@ -18,7 +18,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { formatShare } from '~/i18n/format';
-import { msg, t } from '~/i18n/t';
+import { msg, plural, t } from '~/i18n/t';
 import type { StatusLook } from '~/ui/status';
 
 const OPEN: StatusLook = { label: msg('Open'), tone: 'warn', icon: CircleDot };
@@ -99,3 +99,6 @@ export const SUBJECT_LABELS: Record<string, string> = {
 
 export const formatScore = (score: number | null): string =>
   score === null ? t('No score') : formatShare(score / 100);
+
+export const sayCriticalFailures = (count: number): string =>
+  plural(count, '{{count}} critical requirement failed', '{{count}} critical requirements failed');

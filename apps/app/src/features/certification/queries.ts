@@ -1,5 +1,12 @@
+import type { LocalColumns } from '@trace/device/storage/tables';
 import { dayIn } from '@trace/domain/calendar';
-import type { Certificate, Requirement, Standard, Standing } from '@trace/domain/certification/records';
+import type {
+  Certificate,
+  Requirement,
+  Share,
+  Standard,
+  Standing,
+} from '@trace/domain/certification/records';
 import { useState } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
@@ -43,6 +50,16 @@ export const useStandings = (producerId: string): Standing[] | undefined =>
   useLocal(['all standings', producerId], (db) =>
     db.selectFrom('standings').selectAll().where('producer_id', '=', producerId).execute(),
   ) ?? undefined;
+
+/** The Shares that the organization has granted, or been granted. */
+export function useShares(side: 'from_org_id' | 'to_org_id'): (Share & LocalColumns)[] | undefined {
+  const { org } = useWorkplace();
+  return (
+    useLocal(['shares', side], (db) =>
+      db.selectFrom('shares').selectAll().where(side, '=', org.id).orderBy('created_at', 'desc').execute(),
+    ) ?? undefined
+  );
+}
 
 /** The applied standards, each once across its versions. */
 export const familyOptions = (standards: readonly Standard[] = []): Option[] =>

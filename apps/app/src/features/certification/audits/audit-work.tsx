@@ -9,9 +9,9 @@ import { t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
 import { Empty } from '~/ui/states';
 import { Badge } from '~/ui/status';
-import { useNow } from '../queries';
+import { useNow, useShares } from '../queries';
 import { FindingsCard, type ListedFinding } from './findings-card';
-import { shareCells, shareLook, useShares } from './share-look';
+import { shareCells, shareLook } from './share-look';
 
 /** The organizations that have opened their evidence to this body, and its open findings. */
 export function AuditWork(): ReactNode {

@@ -7,13 +7,13 @@ import {
 } from '@trace/domain/certification/evidence';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import { withFilters } from '~/data/with-filters';
 import { exportRows } from '~/features/files/exported';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card, Item, NoItems } from '~/ui/card';
 import { Online } from '~/ui/states';
-import { withFilters } from '../dashboards/filters';
 import { SUBJECT_LABELS } from '../labels';
 import { readPages, type Page } from './evidence';
 import { EVIDENCE_KINDS, type EvidenceKind } from './evidence-kinds';

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ServerApi } from '@trace/device/server-api';
 import { useDevice } from '~/data/device';
-import { withFilters } from '../dashboards/filters';
+import { withFilters } from '~/data/with-filters';
 
 export interface Page<Item> {
   items: Item[];

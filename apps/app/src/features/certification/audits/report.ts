@@ -2,17 +2,16 @@ import type { ServerApi } from '@trace/device/server-api';
 import type { Certificate, Standard } from '@trace/domain/certification/records';
 import type { AuditDashboard, Reconciliation } from '@trace/domain/certification/reports';
 import { toGrams } from '@trace/domain/quantity';
+import { withFilters } from '~/data/with-filters';
 import { html, printHtml, type Html } from '~/features/printing/html';
 import { table } from '~/features/printing/table';
 import { STATUS_LOOKS } from '~/features/producers/labels';
-import { dotted, formatDay, formatMoment, formatNumber, formatQuantity } from '~/i18n/format';
+import { dotted, formatDay, formatNumber, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
-import { withFilters } from '../dashboards/filters';
 import { FINDING_LOOKS, SEVERITY_LOOKS } from '../labels';
 import { familyOptions, standardName } from '../queries';
 import { readPages } from './evidence';
-import { LINES, verdictOn } from './reconciliation';
-import { sayDraw } from './sample';
+import { findingsOn, LINES, sayDraw, tallyFindings, verdictOn } from './summaries';
 
 const STYLE = html`<style>
   h1 {
@@ -68,11 +67,10 @@ const STYLE = html`<style>
 const typed = (text: string): Html => html`<p class="typed">${text}</p>`;
 
 function findingsOf({ findings }: AuditDashboard): Html {
-  const open = findings.filter(({ state }) => state === 'open');
-  const major = open.filter(({ severity }) => severity === 'major').length;
-  const tally = { major, minor: open.length - major, closed: findings.length - open.length };
   return html`<h2>${t('Findings')}</h2>
-    <p>${t('Open and major: {{major}}. Open and minor: {{minor}}. Closed: {{closed}}.', tally)}</p>
+    <p>
+      ${t('Open and major: {{major}}. Open and minor: {{minor}}. Closed: {{closed}}.', tallyFindings(findings))}
+    </p>
     ${table(
       [t('Date'), t('State'), t('Severity'), t('Producer'), t('Finding')],
       findings.map(({ date, state, closed_on, severity, producer_name, producer_code, text, response }) => [
@@ -96,7 +94,7 @@ const sampleOf = ({ sample, sampled, findings }: AuditDashboard): Html =>
         name,
         region ?? '',
         t(STATUS_LOOKS[status].label),
-        formatNumber(findings.filter(({ producer_id }) => producer_id === id).length),
+        formatNumber(findingsOn(id, findings)),
       ]),
     )}`;
 
@@ -134,7 +132,7 @@ interface Audit {
   region?: string;
 }
 
-/** Everything is read afresh, so that the report is true at the time that it names. */
+/** Everything is read afresh, so that the report is true on the day that it names. */
 export async function printAuditReport(api: ServerApi, { orgId, by, season, region }: Audit): Promise<void> {
   const [dashboard, standards, certificates] = await Promise.all([
     api.get<AuditDashboard>(withFilters(`/api/audits/${orgId}/dashboard`, { season, region })),
@@ -158,7 +156,7 @@ export async function printAuditReport(api: ServerApi, { orgId, by, season, regi
       <h1>${t('Audit report')}</h1>
       <p><b>${dashboard.name}</b></p>
       <p>${dotted(period?.name ?? season ?? t('All seasons'), days, region ?? t('All regions'))}</p>
-      <p>${dotted(by, formatMoment(new Date().toISOString()))}</p>
+      <p>${dotted(by, formatDay(new Date().toISOString()))}</p>
       ${certificatesOf(certificates, standards)} ${findingsOf(dashboard)} ${volumesOf(volumes)}
       ${sampleOf(dashboard)}
       ${table([t('Auditor’s signature and date'), t('Organization’s signature and date')], [['', '']], 'signatures')}`,

@@ -4,7 +4,7 @@ import { fold } from '@trace/domain/text';
 import { useState, type ReactNode } from 'react';
 import { useListed } from '~/data/listed';
 import { STATUS_LOOKS } from '~/features/producers/labels';
-import { dotted, formatDay, formatShare } from '~/i18n/format';
+import { dotted } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Donut } from '~/ui/charts/donut';
@@ -15,44 +15,21 @@ import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { ProducerMap } from '../dashboards/producer-map';
 import { FindingsCard } from './findings-card';
-
-export function sayDraw({
-  date,
-  population,
-  seed,
-  rule,
-  percent,
-  minimum,
-}: NonNullable<AuditDashboard['sample']>): string {
-  const drawn = t('Drawn on {{day}} from {{population}} producers, with the seed {{seed}}.', {
-    day: formatDay(date),
-    population,
-    seed,
-  });
-  const size =
-    rule === 'percent'
-      ? t('Its size is {{share}} of the group, and at least {{minimum}}.', {
-          share: formatShare((percent ?? 0) / 100),
-          minimum,
-        })
-      : t('Its size is the square root of the group’s.');
-  return `${drawn} ${size}`;
-}
+import { findingsOn, sayDraw, tallyFindings } from './summaries';
 
 /** A sample of fewer is read at a glance. */
 const SEARCHED_FROM = 30;
 
 function Severities({ findings }: Pick<AuditDashboard, 'findings'>): ReactNode {
-  const open = findings.filter(({ state }) => state === 'open');
-  const major = open.filter(({ severity }) => severity === 'major').length;
+  const { major, minor, closed } = tallyFindings(findings);
   return (
     <Card title={t('Findings by severity')}>
       <Donut
         caption={t('in all')}
         slices={[
           { label: t('Open, major'), color: 'bad', value: major },
-          { label: t('Open, minor'), color: 'warn', value: open.length - major },
-          { label: t('Closed'), color: 'good', value: findings.length - open.length },
+          { label: t('Open, minor'), color: 'warn', value: minor },
+          { label: t('Closed'), color: 'good', value: closed },
         ]}
       />
     </Card>
@@ -74,8 +51,6 @@ export function SampleAndFindings({
   const places = sampled.flatMap(({ name, lng, lat, status }) =>
     lng === null || lat === null ? [] : [{ name, lng, lat, producers: 1, good: Number(isGood(status)) }],
   );
-  const countFindings = (id: string): number =>
-    findings.filter(({ producer_id }) => producer_id === id).length;
   return (
     <>
       {places.length + findings.length > 0 && (
@@ -97,14 +72,15 @@ export function SampleAndFindings({
           [t('Name')]: name,
           [t('Region')]: region,
           [t('Status')]: t(STATUS_LOOKS[status].label),
-          [t('Findings')]: countFindings(id),
+          [t('Findings')]: findingsOn(id, findings),
         })}
         item={({ id, name, code, region, status }) => ({
           title: name,
           detail: dotted(
             code,
             region,
-            countFindings(id) > 0 && plural(countFindings(id), '{{count}} finding', '{{count}} findings'),
+            findingsOn(id, findings) > 0 &&
+              plural(findingsOn(id, findings), '{{count}} finding', '{{count}} findings'),
           ),
           trailing: <Badge {...STATUS_LOOKS[status]} />,
           href: `/audits/${orgId}/${id}`,

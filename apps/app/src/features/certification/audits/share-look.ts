@@ -1,11 +1,8 @@
-import type { LocalColumns } from '@trace/device/storage/tables';
 import type { Share } from '@trace/domain/certification/records';
 import { isLive } from '@trace/domain/certification/shares';
 import Ban from 'lucide-react-native/icons/ban';
 import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
-import { useLocal } from '~/data/queries';
-import { useWorkplace } from '~/data/workplace';
 import { dateCell, type Cells } from '~/features/files/exported';
 import { msg, t } from '~/i18n/t';
 import type { StatusLook } from '~/ui/status';
@@ -24,13 +21,3 @@ export const shareCells = (share: Share, organization: string | null, now: strin
   [t('Last day')]: dateCell(share.expires),
   [t('State')]: t(shareLook(share, now).label),
 });
-
-/** The Shares that the organization has granted, or been granted. */
-export function useShares(side: 'from_org_id' | 'to_org_id'): (Share & LocalColumns)[] | undefined {
-  const { org } = useWorkplace();
-  return (
-    useLocal(['shares', side], (db) =>
-      db.selectFrom('shares').selectAll().where(side, '=', org.id).orderBy('created_at', 'desc').execute(),
-    ) ?? undefined
-  );
-}

@@ -17,11 +17,11 @@ import { Screen } from '~/ui/screen';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { SCOPE_LABELS } from '../labels';
-import { useNow } from '../queries';
+import { useNow, useShares } from '../queries';
 import { EvidenceReads } from './evidence-reads';
 import { FindingsCard } from './findings-card';
 import { GrantDialog } from './grant-dialog';
-import { shareCells, shareLook, useShares } from './share-look';
+import { shareCells, shareLook } from './share-look';
 
 function OurFindings(): ReactNode {
   const { org } = useWorkplace();

@@ -3,6 +3,7 @@ import type { Reconciliation } from '@trace/domain/certification/reports';
 import { toGrams } from '@trace/domain/quantity';
 import { useState, type ReactNode } from 'react';
 import { useOnline } from '~/data/queries';
+import { withFilters } from '~/data/with-filters';
 import { exportRows, quantityCells } from '~/features/files/exported';
 import { formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -11,10 +12,9 @@ import { Choice } from '~/ui/choice';
 import { Online } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
-import { withFilters } from '../dashboards/filters';
 import { familyOptions } from '../queries';
 import { useEvidence } from './evidence';
-import { LINES, verdictOn } from './reconciliation';
+import { LINES, verdictOn } from './summaries';
 
 export function Volume({ orgId, season }: { orgId: string; season?: string }): ReactNode {
   const [standard_id, setStandard] = useState<string | null>(null);

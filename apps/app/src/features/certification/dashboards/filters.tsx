@@ -5,13 +5,6 @@ import { Row } from '~/ui/layout';
 import type { ListParams } from '~/ui/list-params';
 import { FilterChip } from '~/ui/list-screen';
 
-export function withFilters(path: string, filters: Record<string, string | null | undefined>): string {
-  const search = new URLSearchParams(
-    Object.entries(filters).filter((entry): entry is [string, string] => Boolean(entry[1])),
-  ).toString();
-  return search ? `${path}?${search}` : path;
-}
-
 interface Props {
   /** Without `regions`, the figures cannot be split by region. */
   choices: Pick<Choices, 'seasons'> & Partial<Choices>;

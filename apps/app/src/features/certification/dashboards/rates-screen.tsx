@@ -3,6 +3,7 @@ import BookCheck from 'lucide-react-native/icons/book-check';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { useOnline } from '~/data/queries';
+import { withFilters } from '~/data/with-filters';
 import { useWorkplace } from '~/data/workplace';
 import { exportRows, inPercent, percentCell } from '~/features/files/exported';
 import { dotted, formatNumber, formatShare } from '~/i18n/format';
@@ -16,7 +17,7 @@ import { Empty, Online } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { titleOf, useStandards } from '../queries';
-import { DashboardFilters, withFilters } from './filters';
+import { DashboardFilters } from './filters';
 import { ProducerMap } from './producer-map';
 
 /** Below this, a requirement stands out. */

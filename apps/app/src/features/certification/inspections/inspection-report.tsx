@@ -9,7 +9,7 @@ import { Column, Row } from '~/ui/layout';
 import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { Entry } from '../entry';
-import { ANSWER_LOOKS, CRITICAL, formatScore, INSPECTION_LOOKS } from '../labels';
+import { ANSWER_LOOKS, CRITICAL, formatScore, INSPECTION_LOOKS, sayCriticalFailures } from '../labels';
 import { EvidencePhotos } from './evidence-photos';
 
 interface Props {
@@ -48,14 +48,7 @@ export function InspectionSummary({
         {inspection.review_note ? <Text>{inspection.review_note}</Text> : null}
       </Card>
       {critical_failures > 0 && (
-        <Notice
-          tone="bad"
-          title={plural(
-            critical_failures,
-            '{{count}} critical requirement failed',
-            '{{count}} critical requirements failed',
-          )}
-        >
+        <Notice tone="bad" title={sayCriticalFailures(critical_failures)}>
           {failed.map(({ code, text }) => `${code}  ${text}`).join('\n')}
         </Notice>
       )}

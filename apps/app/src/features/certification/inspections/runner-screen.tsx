@@ -14,7 +14,8 @@ import { Picker } from '~/ui/picker';
 import { Screen } from '~/ui/screen';
 import { Empty, Loading } from '~/ui/states';
 import { familyOptions, titleOf, useChecklist, useStandards } from '../queries';
-import { draftName, Runner } from './runner';
+import { Runner } from './runner';
+import { draftName } from './visit';
 
 function Unfinished({ standards }: { standards: readonly Standard[] }): ReactNode {
   const drafts = useLocal(['unfinished inspections'], async (db) => {

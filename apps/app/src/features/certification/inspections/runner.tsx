@@ -1,67 +1,28 @@
-import { submitInspection, tally } from '@trace/domain/certification/inspections';
-import type { Answer, AnswerValue, Requirement, Standard } from '@trace/domain/certification/records';
-import type { Position } from '@trace/domain/plots/geometry';
+import { submitInspection } from '@trace/domain/certification/inspections';
+import type { AnswerValue, Requirement, Standard } from '@trace/domain/certification/records';
 import type { Producer } from '@trace/domain/producers/records';
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import List from 'lucide-react-native/icons/list';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { FormFailure, saveAction, useField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted } from '~/i18n/format';
-import { plural, t } from '~/i18n/t';
-import { watchPosition } from '~/platform/gps';
+import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
-import { Card, Facts, Item } from '~/ui/card';
 import { Column, Row } from '~/ui/layout';
 import { confirm, toast } from '~/ui/overlays';
 import { OptionsDialog } from '~/ui/picker';
 import { goBack, Screen } from '~/ui/screen';
-import { Badge, Meter, Notice } from '~/ui/status';
+import { Badge, Meter } from '~/ui/status';
 import { Text } from '~/ui/text';
-import { ANSWER_LOOKS, CRITICAL, formatScore } from '../labels';
+import { ANSWER_LOOKS } from '../labels';
 import { titleOf, useToday } from '../queries';
 import { Question, type Reply } from './question';
-
-export const draftName = (producerId: string, standardId: string): string =>
-  `inspection ${producerId} ${standardId}`;
-
-/** The work so far. `date` and `position` are those of the first answer, so finishing at home moves neither. */
-interface Visit {
-  replies: Record<string, Reply | undefined>;
-  place: number;
-  date?: string;
-  position?: Position;
-}
-
-const NOT_BEGUN: Visit = { replies: {}, place: 0 };
-
-const answersOf = (checklist: readonly Requirement[], { replies }: Visit): Answer[] =>
-  checklist.flatMap(({ id }) => {
-    const reply = replies[id];
-    return reply?.value
-      ? [{ ...reply, value: reply.value, comment: reply.comment?.trim() || null, requirement_id: id }]
-      : [];
-  });
-
-/** Stops listening at the first good fix, to spare the battery. */
-function usePosition(isWanted: boolean): Position | undefined {
-  const [position, setPosition] = useState<Position>();
-  const isWatching = isWanted && !position;
-  useEffect(
-    () =>
-      isWatching
-        ? watchPosition(
-            (fix) => void (fix.accuracy_m <= 100 && setPosition(fix.position)),
-            () => undefined,
-          )
-        : undefined,
-    [isWatching],
-  );
-  return position;
-}
+import { answersOf, draftName, NOT_BEGUN, usePosition, type Visit } from './visit';
+import { VisitSummary } from './visit-summary';
 
 interface Props {
   producer: Producer;
@@ -96,8 +57,6 @@ export function Runner({ producer, standard, checklist }: Props): ReactNode {
   const answers = answersOf(checklist, visit);
   const requirement = checklist[visit.place];
   const firstOpen = checklist.findIndex((other) => !visit.replies[other.id]?.value);
-  const failed = checklist.filter((other) => visit.replies[other.id]?.value === 'no');
-  const { score, critical_failures } = tally(checklist, answers);
 
   // From the form, not from this render: a photo arrives well after its tap.
   const current = (): Visit => form.state.getValues('visit') as Visit;
@@ -185,37 +144,7 @@ export function Runner({ producer, standard, checklist }: Props): ReactNode {
           onNote={(change) => note(requirement.id, change)}
         />
       ) : (
-        <Card title={firstOpen < 0 ? t('Ready to submit') : t('Not finished yet')}>
-          <Facts
-            facts={[
-              [t('Score'), formatScore(score)],
-              [t('Unanswered'), checklist.length - answers.length],
-              [t('Position'), visit.position ? t('Recorded') : t('Not available')],
-            ]}
-          />
-          {critical_failures > 0 && (
-            <Notice tone="bad">
-              {plural(
-                critical_failures,
-                '{{count}} critical requirement failed',
-                '{{count}} critical requirements failed',
-              )}
-            </Notice>
-          )}
-        </Card>
-      )}
-      {!requirement && failed.length > 0 && (
-        <Card list title={t('Not met')}>
-          {failed.map((other) => (
-            <Item
-              key={other.id}
-              title={other.code}
-              detail={other.text}
-              trailing={other.critical && <Badge {...CRITICAL} />}
-              onPress={() => goTo(checklist.indexOf(other))}
-            />
-          ))}
-        </Card>
+        <VisitSummary checklist={checklist} visit={visit} onOpen={goTo} />
       )}
       <FormFailure form={form} />
       <Text variant="small">{t('Each answer is kept on this device. You can leave, and go on later.')}</Text>

@@ -7,8 +7,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { dotted } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
-import { Card, Item, NoItems } from '~/ui/card';
+import { Card, NoItems } from '~/ui/card';
+import { Row } from '~/ui/layout';
 import { Badge, type StatusLook } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { Entry } from '../entry';
 import { useChecklist } from '../queries';
 
 const ADDED: StatusLook = { label: msg('Added'), tone: 'good', icon: Plus };
@@ -43,12 +46,14 @@ export function Revisions({
   return (
     <Card list title={t('Changes since version {{version}}', { version: previous.edition })}>
       {revisions.map(({ code, before: was, after }) => (
-        <Item
-          key={code}
-          title={dotted(code, after && describe(after))}
-          detail={was && t('Was: {{wording}}', { wording: describe(was) })}
-          trailing={<Badge {...(was ? (after ? CHANGED : REMOVED) : ADDED)} />}
-        />
+        <Entry key={code}>
+          <Row wrap>
+            <Text variant="strong">{code}</Text>
+            <Badge {...(was ? (after ? CHANGED : REMOVED) : ADDED)} />
+          </Row>
+          {after && <Text>{describe(after)}</Text>}
+          {was && <Text color="muted">{t('Was: {{wording}}', { wording: describe(was) })}</Text>}
+        </Entry>
       ))}
       {revisions.length === 0 && <NoItems>{t('No requirement has changed.')}</NoItems>}
     </Card>

@@ -13,7 +13,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useWorkplace } from '~/data/workplace';
