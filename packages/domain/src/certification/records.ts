@@ -256,6 +256,7 @@ export const exceptions = defineRecord({
     resolution: optional(column.text),
   },
   readers: ['ims_manager'],
+  indexes: ['kind', 'purchase_id', 'producer_id'],
 });
 export type Exception = Row<typeof exceptions>;
 
