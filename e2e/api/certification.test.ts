@@ -107,15 +107,7 @@ test('after a certificate has ended purchases earn no claim, until a renewal cov
   await other.inspect(coop, yao, 'yes yes yes', 'certified');
   const phone = await openPhone(server, api);
   const { lot_id: offline } = await phone.run('purchase.record', coop.purchase(aya, 10));
-  const certificate = (number: string, from: number, until: number) =>
-    api.create('certificate', {
-      standard_id: standard.id,
-      number,
-      body: 'Verita',
-      valid_from: dayFromNow(from),
-      valid_until: dayFromNow(until),
-    });
-  await certificate('OLD', -400, -5);
+  await standard.certify(api, 'OLD', -400, -5);
   await phone.sync();
   const [doubly, withdrawn] = [await coop.buy(yao, 10), await coop.buy(aya, 10)];
   const blend = await coop.blend([[offline, 10]], 10);
@@ -135,7 +127,7 @@ test('after a certificate has ended purchases earn no claim, until a renewal cov
   const exception_id = opened.find(({ lot_id }) => lot_id === withdrawn).id;
   await api.apply('exception.resolve', { exception_id, resolution: 'Not theirs', claim: 'withdraw' });
 
-  const id = await certificate('NEW', 2, 365);
+  const id = await standard.certify(api, 'NEW', 2, 365);
   expect(await claims()).toEqual(without);
   await api.apply('certificate.update', { id, base_version: 1, valid_from: dayFromNow(-4) });
   expect(await claims()).toEqual([
@@ -245,13 +237,7 @@ test('a certified group sets standings in bulk, with its certificate and past da
     ).code;
   };
   expect(await bulk(-300)).toBe('certificate_needed');
-  await api.create('certificate', {
-    standard_id: standard.id,
-    number: 'C-1',
-    body: 'Verita',
-    valid_from: dayFromNow(-9),
-    valid_until: dayFromNow(99),
-  });
+  await standard.certify(api, 'C-1', -9, 99);
   expect([await bulk(-400), await bulk(-300)]).toEqual(['inspection_too_old', undefined]);
   expect((await api.list('producers')).map(({ status }) => status)).toEqual(['certified', 'certified']);
   expect(await api.list('inspections')).toHaveLength(2);
@@ -417,17 +403,9 @@ test("actions become overdue at the organization's midnight, once, also after do
 
 test('a certificate that ends with no other in its place opens one exception', async () => {
   const { api, standard } = await certifiedGroup(server);
-  const add = (number: string, from: number, until: number) =>
-    api.create('certificate', {
-      standard_id: standard.id,
-      number,
-      body: 'Verita',
-      valid_from: dayFromNow(from),
-      valid_until: dayFromNow(until),
-    });
-  await add('OLD', -400, -30);
-  await add('NEW', -29, 3);
-  await add('NEXT', 30, 400);
+  await standard.certify(api, 'OLD', -400, -30);
+  await standard.certify(api, 'NEW', -29, 3);
+  await standard.certify(api, 'NEXT', 30, 400);
   await flagEndedCertificates(server.services, `${dayFromNow(3)}T12:00:00Z`);
   expect(await api.list('exceptions')).toEqual([]);
   for (const days of [4, 5]) await flagEndedCertificates(server.services, `${dayFromNow(days)}T12:00:00Z`);

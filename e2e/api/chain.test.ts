@@ -246,7 +246,7 @@ test("a buyer's page names only what may be claimed, and follows a correction of
     reads: () => undefined,
     decide(_, context) {
       context.update(lotRecords, first, { certified_share: 0.5, claims: { [fair]: 0.5 } });
-      reworkClaimsDownstream(context, first);
+      reworkClaimsDownstream(context, [first]);
     },
   });
   await runAsServer(server.services, coop.api.orgId, correct, {}, newId());

@@ -45,7 +45,16 @@ export async function publishStandard(
     if (status) await api.apply('inspection.approve', { inspection_id, status });
     return inspection_id;
   }
-  return { id, requirements, inspection, inspect };
+  /** `from` and `until` count days from today. */
+  const certify = (group: Client, number: string, from: number, until: number) =>
+    group.create('certificate', {
+      standard_id: id,
+      number,
+      body: 'Verita',
+      valid_from: dayFromNow(from),
+      valid_until: dayFromNow(until),
+    });
+  return { id, requirements, inspection, inspect, certify };
 }
 
 export const grant = async (from: Client, to: Client, scope: string, expires = dayFromNow(30)) =>

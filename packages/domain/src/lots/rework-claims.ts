@@ -11,7 +11,7 @@ import { lots, purchases, shipments, type Lot, type Purchase } from './records.t
  * Works out again the claims of everything made from purchases whose own claims have just been corrected. Each
  * other organization whose goods changed gets one exception, which says nothing of the cause.
  */
-function reworkClaimsDownstream(context: Context, lotIds: readonly string[]): void {
+export function reworkClaimsDownstream(context: Context, lotIds: readonly string[]): void {
   const downstream = walkDownstream(context, lotIds);
   const current = new Map<string, Lot>(downstream.lots.map((lot) => [lot.id, lot]));
   const told = new Set([context.orgId]);
