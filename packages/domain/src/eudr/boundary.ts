@@ -1,9 +1,14 @@
-import GeometryFactory from 'jsts/org/locationtech/jts/geom/GeometryFactory.js';
-import GeoJSONReader from 'jsts/org/locationtech/jts/io/GeoJSONReader.js';
-import GeoJSONWriter from 'jsts/org/locationtech/jts/io/GeoJSONWriter.js';
 import BufferOp from 'jsts/org/locationtech/jts/operation/buffer/BufferOp.js';
 import OverlayOp from 'jsts/org/locationtech/jts/operation/overlay/OverlayOp.js';
-import { besideLongitude, partsOf, type PlotGeometry, type Position, type Ring } from '../plots/geometry.ts';
+import {
+  besideLongitude,
+  partsBeside,
+  partsOf,
+  type PlotGeometry,
+  type Position,
+  type Ring,
+} from '../plots/geometry.ts';
+import { partsIn, shapeOf } from '../plots/topology.ts';
 import { geometryProblem } from '../plots/validity.ts';
 import { sum } from '../quantity.ts';
 import { extentOf, footprintOf, hectaresOf, signedArea } from './footprint.ts';
@@ -13,7 +18,6 @@ const GRID = 1e6;
 const NARROWEST_HOLE = 3 / GRID;
 const MOST_REPAIRS = 12;
 
-const reader = new GeoJSONReader(new GeometryFactory());
 const onGrid = (degrees: number): number => Math.round(degrees * GRID) / GRID;
 
 function roundRing(ring: Ring): Ring {
@@ -42,17 +46,6 @@ function circlesItsMiddle(ring: Ring): boolean {
 const isAccepted = (ring: Ring): boolean =>
   circlesItsMiddle(ring) || !geometryProblem({ type: 'Polygon', coordinates: [ring] });
 
-const read = (part: Ring[]): ReturnType<typeof reader.read> =>
-  reader.read({ type: 'Polygon', coordinates: part });
-
-function partsIn(shape: ReturnType<typeof read>): Ring[][] {
-  if (shape.isEmpty()) return [];
-  const written: { type: string; geometries?: { type: string }[] } = new GeoJSONWriter().write(shape);
-  return (written.geometries ?? [written]).flatMap((each) =>
-    each.type.endsWith('Polygon') ? partsOf(each as PlotGeometry) : [],
-  );
-}
-
 function cutAt(part: Ring[], lng: number): Ring[][] {
   const { west, south, east, north } = extentOf(part);
   return [west - 1, east + 1].flatMap((far) => {
@@ -63,7 +56,7 @@ function cutAt(part: Ring[], lng: number): Ring[][] {
       [far, north + 1],
       [far, south - 1],
     ];
-    return partsIn(OverlayOp.intersection(read(part), read([side])));
+    return partsIn(OverlayOp.intersection(shapeOf([part]), shapeOf([[side]])));
   });
 }
 
@@ -81,7 +74,7 @@ function acceptedRings(part: Ring[], repairs = 0): Ring[] {
   if (ring.length < 4 || repairs === MOST_REPAIRS) return [];
   // Rounding has made the ring touch or cross itself. Mending that keeps the ground of a loop only if it runs
   // the usual way, so where ground goes missing the plot is halved and each half rounded by itself.
-  const mended = partsIn(BufferOp.bufferOp(read([ring]), 0));
+  const mended = partsIn(BufferOp.bufferOp(shapeOf([[ring]]), 0));
   const keptHa = sum(mended, ([edge = []]) => Math.abs(hectaresOf([edge])));
   const pieces =
     keptHa > 0.99 * Math.abs(hectaresOf([outer])) ? mended : cutAt([outer], onGrid((west + east) / 2));
@@ -105,9 +98,7 @@ export function euShapesOf(geometry: PlotGeometry): PlotGeometry[] {
     const whole: PlotGeometry = { type: 'MultiPolygon', coordinates: rings.map((ring) => [ring]) };
     if (rings.length > 1 && !geometryProblem(whole)) return [whole];
   }
-  const rings = parts.flatMap((part) =>
-    acceptedRings(part.map((ring) => ring.map(([lng, lat]) => [besideLongitude(lng, reference), lat]))),
-  );
+  const rings = partsBeside(geometry).flatMap((part) => acceptedRings(part));
   const keptHa = sum(rings, (ring) => Math.abs(hectaresOf([ring])));
   if (keptHa < 0.95 * hectaresOf(footprintOf(geometry, 0))) return [];
   return rings.map((ring) => ({ type: 'Polygon', coordinates: [ring] }));

@@ -1,12 +1,5 @@
 import { sum } from '../quantity.ts';
-import {
-  besideLongitude,
-  partsOf,
-  type Bounds,
-  type PlotGeometry,
-  type Position,
-  type Ring,
-} from '../plots/geometry.ts';
+import { partsBeside, type Bounds, type PlotGeometry, type Position, type Ring } from '../plots/geometry.ts';
 
 /** Ground as open rings, outer ones anticlockwise and holes clockwise, so that their signed areas add up. */
 export type Footprint = Position[][];
@@ -53,11 +46,9 @@ function circle([lng, lat]: Position, area_ha: number): Ring {
 /** A point stands for a circle of its declared area. */
 export function footprintOf(geometry: PlotGeometry, area_ha: number): Footprint {
   if (geometry.type === 'Point') return [circle(geometry.coordinates, area_ha)];
-  const parts = partsOf(geometry);
-  const reference = parts[0]?.[0]?.[0]?.[0] ?? 0;
-  return parts.flatMap((part) =>
+  return partsBeside(geometry).flatMap((part) =>
     part.map((closed, index) => {
-      const ring = closed.slice(1).map(([lng, lat]): Position => [besideLongitude(lng, reference), lat]);
+      const ring = closed.slice(1);
       return signedArea(ring) > 0 === (index === 0) ? ring : ring.reverse();
     }),
   );

@@ -27,6 +27,14 @@ export const positionsOf = (geometry: PlotGeometry): Position[] =>
 export const besideLongitude = (lng: number, reference: number): number =>
   lng - 360 * Math.round((lng - reference) / 360);
 
+/** A plot's parts in one piece, beside its own first longitude or another plot's. */
+export function partsBeside(geometry: PlotGeometry, neighbour = geometry): Ring[][] {
+  const reference = partsOf(neighbour)[0]?.[0]?.[0]?.[0] ?? 0;
+  return partsOf(geometry).map((part) =>
+    part.map((ring) => ring.map(([lng, lat]) => [besideLongitude(lng, reference), lat])),
+  );
+}
+
 export interface Bounds {
   west: number;
   south: number;

@@ -1,16 +1,15 @@
-import GeometryFactory from 'jsts/org/locationtech/jts/geom/GeometryFactory.js';
-import GeoJSONReader from 'jsts/org/locationtech/jts/io/GeoJSONReader.js';
 import IsValidOp from 'jsts/org/locationtech/jts/operation/valid/IsValidOp.js';
 import TopologyValidationError from 'jsts/org/locationtech/jts/operation/valid/TopologyValidationError.js';
 import type { Problem } from '../refusals.ts';
 import {
   besideLongitude,
-  partsOf,
+  partsBeside,
   positionsOf,
   type PlotGeometry,
   type Position,
   type Ring,
 } from './geometry.ts';
+import { shapeOf } from './topology.ts';
 
 /** A day's walk with a fix every few seconds stays well below this. */
 const MAX_POINTS = 20_000;
@@ -19,7 +18,6 @@ export const POINT_CUTOFF_HA = 4;
 /** About a centimetre: no GPS tells points this close to a line from points on it. */
 const LINE_TOLERANCE_DEGREES = 1e-7;
 
-const reader = new GeoJSONReader(new GeometryFactory());
 const CROSSINGS = [TopologyValidationError.SELF_INTERSECTION, TopologyValidationError.RING_SELF_INTERSECTION];
 
 /** Area cannot tell: a line has some on an ellipsoid, and a bow-tie has none on a plane. */
@@ -43,16 +41,13 @@ export function geometryProblem(geometry: PlotGeometry): Problem | undefined {
     return problem('coordinates_out_of_range');
   if (geometry.type === 'Point') return undefined;
 
-  const reference = positions[0]?.[0] ?? 0;
-  const parts = partsOf(geometry).map((part) =>
-    part.map((ring) => ring.map(([lng, lat]): Position => [besideLongitude(lng, reference), lat])),
-  );
+  const parts = partsBeside(geometry);
   const rings = parts.flat();
   const isEmpty = parts.length === 0 || parts.some((part) => part.length === 0);
   if (isEmpty || rings.some((ring) => new Set(ring.map(String)).size < 3)) return problem('too_few_points');
   if (rings.some(isStraight)) return problem('straight_line');
 
-  const error = new IsValidOp(reader.read({ type: 'MultiPolygon', coordinates: parts })).getValidationError();
+  const error = new IsValidOp(shapeOf(parts)).getValidationError();
   if (!error) return undefined;
   const { x, y } = error.getCoordinate();
   const place = { lng: Number(besideLongitude(x, 0).toFixed(6)), lat: Number(y.toFixed(6)) };
