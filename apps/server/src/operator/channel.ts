@@ -1,6 +1,9 @@
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
+import { request, type IncomingMessage } from 'node:http';
 import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fastify from 'fastify';
 import type { Config } from '../config.ts';
@@ -36,20 +39,23 @@ export async function openOperatorChannel(services: Services, dataDir: string): 
   };
 }
 
-async function askServer(dataDir: string, name: TaskName, input: unknown): Promise<Response | undefined> {
+/** Not through `fetch`, which gives up after five minutes. A large backup takes longer. */
+async function askServer(
+  dataDir: string,
+  name: TaskName,
+  input: unknown,
+): Promise<IncomingMessage | undefined> {
   try {
     const { address, secret } = JSON.parse(await readFile(addressFile(dataDir), 'utf8')) as {
       address: string;
       secret: string;
     };
-    return await fetch(`${address}/${name}`, {
-      method: 'POST',
-      headers: { authorization: secret, 'content-type': 'application/json' },
-      body: JSON.stringify({ input }),
-    });
+    const headers = { authorization: secret, 'content-type': 'application/json' };
+    const asking = request(`${address}/${name}`, { method: 'POST', headers, agent: false });
+    return (await once(asking.end(JSON.stringify({ input })), 'response'))[0] as IncomingMessage;
   } catch (error) {
-    const { code, cause } = error as { code?: string; cause?: { code?: string } };
-    if (code === 'ENOENT' || cause?.code === 'ECONNREFUSED') return undefined;
+    const { code } = error as NodeJS.ErrnoException;
+    if (code === 'ENOENT' || code === 'ECONNREFUSED') return undefined;
     throw error;
   }
 }
@@ -74,8 +80,8 @@ export async function runTask<Name extends TaskName>(
       if (!(error instanceof StoreBusy) || Date.now() > deadline) throw error;
     }
     const response = await askServer(dataDir, name, input);
-    if (response?.ok) return (await response.json()) as TaskResult<Name>;
-    if (response) throw new Error(((await response.json()) as { message: string }).message);
+    if (response?.statusCode === 200) return (await json(response)) as TaskResult<Name>;
+    if (response) throw new Error(((await json(response)) as { message: string }).message);
     await sleep(250);
   }
 }
