@@ -9,7 +9,7 @@ import { sum } from '@trace/domain/quantity';
 import { afterAll, expect, test } from 'vitest';
 import { businesses, certify } from '../support/businesses.ts';
 import { change, newId } from '../support/client.ts';
-import { sell, makePartners, SQUARE, type Cooperative } from '../support/cooperative.ts';
+import { farm, sell, makePartners, SQUARE, type Cooperative } from '../support/cooperative.ts';
 import { noSignal, openPhone } from '../support/phone.ts';
 import { startServer } from '../support/server.ts';
 
@@ -215,6 +215,18 @@ test('nothing that a buyer or the public can get holds what was not disclosed', 
     { region: 'Nawa' },
   ]);
   expect(chain.plots[0].id).not.toBe((await exporter.api.get(`/api/lots/${bought}/chain`)).plots[0].id);
+});
+
+test("an erased producer's plots do not move their region on the map", async () => {
+  const coop = await server.cooperative();
+  const [kept, erased] = [await farm(coop, 'Aya', SQUARE), await farm(coop, 'Yao', SQUARE)];
+  const blend = await coop.blend(
+    [kept, erased].map(({ lot_id }) => [lot_id, 100]),
+    200,
+  );
+  await coop.api.apply('producer.withdraw_consent', { producer_id: erased.producer_id });
+  const { regions, plots } = await coop.api.get(`/api/lots/${blend}/chain`);
+  expect([regions[0].position, plots.length]).toEqual([[-1.5, 6], 1]);
 });
 
 test("a buyer's page names only what may be claimed, and follows a correction of the origin", async () => {

@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'kysely';
 import { pack } from 'tar-stream';
-import type { OrgTransaction } from '../database/database.ts';
+import { inSnapshot, type OrgTransaction } from '../database/database.ts';
 import { appliedMigrations } from '../database/migrate.ts';
 import type { Services } from '../services.ts';
 import { END, MANIFEST, storedTables } from './archive.ts';
@@ -66,11 +66,7 @@ export async function backUp({ db, photos }: Pick<Services, 'db' | 'photos'>, fi
 
   try {
     const tally = {
-      rows: await db
-        .transaction()
-        .setIsolationLevel('repeatable read')
-        .setAccessMode('read only')
-        .execute((tx) => addTables(tx, add)),
+      rows: await inSnapshot(db, (tx) => addTables(tx, add)),
       photos: 0,
     };
     for await (const key of photos.list()) {

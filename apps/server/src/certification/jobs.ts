@@ -3,8 +3,8 @@ import { endedCertificates } from '@trace/domain/certification/claims';
 import { markOverdue } from '@trace/domain/certification/corrective-actions';
 import { CATALOGUE_ID, noteRetirement } from '@trace/domain/certification/standards';
 import { dayIn } from '@trace/domain/calendar';
+import { idFromName } from '@trace/domain/ids';
 import { sql } from 'kysely';
-import { v5 as uuidFromName } from 'uuid';
 import type { Services } from '../services.ts';
 import { runAsServer } from '../sync/push.ts';
 
@@ -18,13 +18,7 @@ export async function markOverdueActions(services: Services, now = new Date().to
     const today = dayIn(time_zone, now);
     const ids = actions.filter(({ due }) => due < today).map(({ id }) => id);
     if (ids.length > 0)
-      await runAsServer(
-        services,
-        org_id,
-        markOverdue,
-        { ids },
-        uuidFromName(`overdue ${ids.join()}`, uuidFromName.URL),
-      );
+      await runAsServer(services, org_id, markOverdue, { ids }, idFromName(`overdue ${ids.join()}`));
   }
 }
 
@@ -46,7 +40,7 @@ export async function flagEndedCertificates(
         orgId,
         noteCertificateEnd,
         { id },
-        uuidFromName(`ended ${id} ${valid_until}`, uuidFromName.URL),
+        idFromName(`ended ${id} ${valid_until}`),
       );
   }
 }
@@ -58,11 +52,5 @@ export async function passOnRetirements(services: Services): Promise<void> {
     services.db,
   );
   for (const { org_id, id } of rows)
-    await runAsServer(
-      services,
-      org_id,
-      noteRetirement,
-      { standard_id: id },
-      uuidFromName(`retired ${id}`, uuidFromName.URL),
-    );
+    await runAsServer(services, org_id, noteRetirement, { standard_id: id }, idFromName(`retired ${id}`));
 }

@@ -40,20 +40,23 @@ export function inOrg<Result>(
   });
 }
 
+/** A read-only transaction that sees one moment, of every organization. */
+export const inSnapshot = <Result>(
+  db: Database,
+  work: (tx: OrgTransaction) => Promise<Result>,
+): Promise<Result> =>
+  db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work);
+
 /** Like `inOrg`, but read-only and on one snapshot. */
 export function readOrg<Result>(
   db: Database,
   orgId: string,
   work: (tx: OrgTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute(async (tx) => {
-      await enterOrg(tx, orgId);
-      return work(tx);
-    });
+  return inSnapshot(db, async (tx) => {
+    await enterOrg(tx, orgId);
+    return work(tx);
+  });
 }
 
 /** For a query that reads many rows. Told the organization, Postgres checks row-level security once and not for each. */

@@ -7,8 +7,9 @@ import { sql } from 'kysely';
 import { enterOrg, readOrg, type OrgTransaction } from '../database/database.ts';
 import { firstLotsOf, plotsOfPurchases, type FirstLot } from '../lots/disclosure.ts';
 import { readUpstream, type Upstream } from '../lots/trace.ts';
+import { HAS_BOUNDARY } from '../plots/boundary.ts';
 import type { Services } from '../services.ts';
-import { HAS_BOUNDARY, screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './screenings.ts';
+import { screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './screenings.ts';
 
 /** As it is, before any disclosure. It must not leave the server. */
 export interface SourcePlot {

@@ -11,12 +11,10 @@ import {
 import { sum } from '@trace/domain/quantity';
 import { refuse } from '@trace/domain/refusals';
 import type { LocatedPlot } from '@trace/formats/eudr/geolocation';
-import type { FirstLot } from '../lots/disclosure.ts';
+import { NEGLIGIBLE, type FirstLot } from '../lots/disclosure.ts';
 import type { Provenance, SourcePlot } from './provenance.ts';
 
 const MOST_CAUSES = 50;
-/** Below this, what is left of a share after taking its disclosed part away is rounding. */
-const NEGLIGIBLE = 1e-9;
 
 /** Who reads the names. Pseudonyms differ from one reader to the next. */
 export interface Reader {

@@ -3,6 +3,7 @@ import type { ScreenedShape } from '@trace/formats/forest/screen';
 import { Mutex } from 'async-mutex';
 import { sql } from 'kysely';
 import { rowsOf } from '../database/database.ts';
+import { HAS_BOUNDARY } from '../plots/boundary.ts';
 import type { Services } from '../services.ts';
 import { listDatasets, unpackDatasets } from './datasets.ts';
 import { inWorker } from './in-worker.ts';
@@ -12,9 +13,6 @@ const ROWS_PER_QUERY = 1000;
 
 /** One at a time, which bounds the memory and keeps two requests from doing the same work. */
 const turn = new Mutex();
-
-/** An erased plot is archived, and has none. */
-export const HAS_BOUNDARY = sql`(plot.deleted_at is null or plot.geometry -> 'coordinates' <> '[]')`;
 
 const HOLDS = sql`found.org_id = plot.org_id and found.plot_id = plot.id
   and found.plot_version = plot.version and found.edition = (select forest_edition())`;

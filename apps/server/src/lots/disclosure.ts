@@ -1,12 +1,16 @@
+import { idFromName } from '@trace/domain/ids';
 import { DISCLOSURES, type Disclosure } from '@trace/domain/organizations/records';
 import type { Plot } from '@trace/domain/plots/records';
 import { originShares, type TraceNode } from '@trace/domain/lots/trace';
 import { sql, type RawBuilder } from 'kysely';
-import { v5 as uuidFromName } from 'uuid';
 import { enterOrg, type OrgTransaction } from '../database/database.ts';
+import { HAS_BOUNDARY } from '../plots/boundary.ts';
 import type { Upstream, UpstreamNode } from './trace.ts';
 
-export const rankOf = (level: Disclosure | null): number => DISCLOSURES.indexOf(level ?? 'producers');
+/** Below this, what is left of a share after taking its disclosed part away is rounding. */
+export const NEGLIGIBLE = 1e-9;
+
+const rankOf = (level: Disclosure): number => DISCLOSURES.indexOf(level);
 
 /** A lot with nothing behind it: a purchase or, without `origin`, an intake. */
 export interface FirstLot extends Pick<UpstreamNode, 'orgId' | 'lotId' | 'origin' | 'declared'> {
@@ -43,7 +47,7 @@ export function firstLotsOf({ root, graph }: Upstream): FirstLot[] {
 
 /** A plot's id is random and never leaves its organization, so two buyers cannot match their pseudonyms. */
 export const pseudonymFor = (buyerOrgId: string, plotId: string): string =>
-  uuidFromName(`${buyerOrgId} ${plotId}`, uuidFromName.URL);
+  idFromName(`${buyerOrgId} ${plotId}`);
 
 /**
  * Rows of `plot_id` and `lot_ids`. A purchase that names no plot stands for all its producer's plots of that
@@ -83,8 +87,10 @@ export async function readDisclosedPlots(
       where org_id = ${ownerId} and lot_id = any(${declaredIds}::uuid[]) and deleted_at is null
       union all
       select plot.*, used.lot_ids from (${plotsOfPurchases(ownerId, [...byId.keys()])}) used,
-        lateral (select id, geometry, area_ha from plots where org_id = ${ownerId} and id = used.plot_id offset 0) plot
-      where plot.geometry -> 'coordinates' <> '[]' -- An erased plot has no boundary.`.execute(tx);
+        lateral (
+          select id, geometry, area_ha from plots plot where org_id = ${ownerId} and id = used.plot_id and ${HAS_BOUNDARY} offset 0) plot`.execute(
+      tx,
+    );
     for (const { id, lot_ids, ...plot } of rows)
       found.push({
         ...plot,

@@ -4,16 +4,13 @@ import { refuse } from '@trace/domain/refusals';
 import { sql } from 'kysely';
 import type { OrgTransaction } from '../database/database.ts';
 import { readDeclarations } from './declarations.ts';
-import { sharesByDisclosure, type FirstLot } from './disclosure.ts';
+import { NEGLIGIBLE, sharesByDisclosure, type FirstLot } from './disclosure.ts';
 
 interface Packed {
   root: number | null;
   blends: [key: number, parents: number[], weights: number[], disclose: Disclosure | null][] | null;
   producers: [key: number, id: string, name: string, country: string, region: string | null][] | null;
 }
-
-/** Below this, what is left of a share after taking its named part away is rounding. */
-const NEGLIGIBLE = 1e-9;
 
 /** A producer is named only for the share that came along paths on which every seller disclosed names. */
 export function originsOf(firstLots: readonly Pick<FirstLot, 'origin' | 'declared' | 'shares'>[]): Origin[] {

@@ -2,6 +2,7 @@ import type { RegionMark } from '@trace/domain/lots/chain';
 import { sum } from '@trace/domain/quantity';
 import { sql } from 'kysely';
 import { enterOrg, type OrgTransaction } from '../database/database.ts';
+import { HAS_BOUNDARY } from '../plots/boundary.ts';
 import type { FirstLot } from './disclosure.ts';
 
 /** About 55 km: enough to find a region on a map, and far too coarse to find a village. */
@@ -27,8 +28,10 @@ export async function readRegionMarks(
     const producerIds = lots.slice(0, SAMPLED_PRODUCERS).map((lot) => lot.origin?.producer_id);
     await enterOrg(tx, ownerId);
     const { rows } = await sql<{ lng: number | null; lat: number }>`
-      select avg(west) as lng, avg(south) as lat from plots
-      where org_id = ${ownerId} and producer_id = any(${producerIds}::uuid[])`.execute(tx);
+      select avg(west) as lng, avg(south) as lat from plots plot
+      where org_id = ${ownerId} and producer_id = any(${producerIds}::uuid[]) and ${HAS_BOUNDARY}`.execute(
+      tx,
+    );
     for (const { lng, lat } of rows)
       if (lng !== null)
         marks.push({ region: origin?.region ?? '', share, position: [onGrid(lng), onGrid(lat)] });

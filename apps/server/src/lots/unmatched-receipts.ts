@@ -1,7 +1,7 @@
+import { idFromName } from '@trace/domain/ids';
 import { flagUnmatchedReceipt, RECEIPT_PATIENCE_DAYS } from '@trace/domain/lots/receive';
 import { WAITING } from '@trace/domain/sync/protocol';
 import { sql } from 'kysely';
-import { v5 as uuidFromName } from 'uuid';
 import type { Services } from '../services.ts';
 import { runAsServer } from '../sync/push.ts';
 
@@ -13,7 +13,7 @@ export async function flagUnmatchedReceipts(services: Services): Promise<void> {
     .where('received_at', '<', sql<string>`now() - make_interval(days => ${RECEIPT_PATIENCE_DAYS})`)
     .execute();
   for (const { org_id, id, awaits } of stale) {
-    const changeId = uuidFromName(`unmatched receipt ${id}`, uuidFromName.URL);
+    const changeId = idFromName(`unmatched receipt ${id}`);
     await runAsServer(
       services,
       org_id,

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Database } from '../database/database.ts';
+import { inSnapshot, type Database } from '../database/database.ts';
 
 /** Each query finds the lots or producers that break one rule, by their codes. They are written apart from `decide`. */
 const CHECKS: Record<string, string> = {
@@ -51,22 +51,18 @@ export interface Verdict {
 
 /** Rechecks every organization's ledgers on one snapshot. */
 export function verify(db: Database): Promise<Verdict> {
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute(async (tx) => {
-      const faults: Verdict['faults'] = [];
-      for (const [rule, query] of Object.entries(CHECKS)) {
-        const { rows } = await sql
-          .raw<{ code: string }>(`select code from (${query}) broken limit ${MOST_NAMED}`)
-          .execute(tx);
-        if (rows.length > 0) faults.push({ rule, records: rows.map(({ code }) => code) });
-      }
-      const { lots } = await tx
-        .selectFrom('lots')
-        .select(({ fn }) => fn.countAll<number>().as('lots'))
-        .executeTakeFirstOrThrow();
-      return { lots, faults };
-    });
+  return inSnapshot(db, async (tx) => {
+    const faults: Verdict['faults'] = [];
+    for (const [rule, query] of Object.entries(CHECKS)) {
+      const { rows } = await sql
+        .raw<{ code: string }>(`select code from (${query}) broken limit ${MOST_NAMED}`)
+        .execute(tx);
+      if (rows.length > 0) faults.push({ rule, records: rows.map(({ code }) => code) });
+    }
+    const { lots } = await tx
+      .selectFrom('lots')
+      .select(({ fn }) => fn.countAll<number>().as('lots'))
+      .executeTakeFirstOrThrow();
+    return { lots, faults };
+  });
 }

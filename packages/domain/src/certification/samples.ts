@@ -1,7 +1,7 @@
-import { v5 as uuidFromName, parse } from 'uuid';
 import { z } from 'zod';
 import { defineCommand } from '../commands/command.ts';
 import { input } from '../commands/input.ts';
+import { idFromName } from '../ids.ts';
 import { producers } from '../producers/records.ts';
 import { refuse } from '../refusals.ts';
 import { SAMPLE_RULES, samples, shares, type Sample } from './records.ts';
@@ -17,8 +17,6 @@ function sampleSize(
   const size = rule === 'square_root' ? Math.sqrt(population) : (population * (percent ?? 0)) / 100;
   return Math.min(population, Math.max(Math.ceil(size), minimum ?? 0));
 }
-
-const NAMESPACE = parse(uuidFromName.URL);
 
 export const drawSample = defineCommand({
   type: 'sample.draw',
@@ -47,7 +45,7 @@ export const drawSample = defineCommand({
     const tickets = audited
       .all(producers)
       .filter((producer) => !producer.deleted_at)
-      .map(({ id, code }) => ({ id, ticket: uuidFromName(`${data.seed} ${code}`, NAMESPACE) }))
+      .map(({ id, code }) => ({ id, ticket: idFromName(`${data.seed} ${code}`) }))
       .sort((a, b) => (a.ticket < b.ticket ? -1 : 1));
     context.insert(samples, {
       ...data,

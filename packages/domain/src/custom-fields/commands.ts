@@ -5,17 +5,14 @@ import { plainCommands } from '../commands/plain.ts';
 import { lots } from '../lots/records.ts';
 import { LOT_ROLES } from '../organizations/roles.ts';
 import { refuse } from '../refusals.ts';
+import { fold } from '../text.ts';
 import { CUSTOM_HOSTS, CUSTOM_KINDS, customFields } from './records.ts';
 import { customInput, readCustomFields, settleCustom } from './values.ts';
 
 const MAX_FIELDS = 200;
 
 function freeKey(label: string, taken: readonly string[]): string {
-  const words = label
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .match(/[a-z][a-z0-9]*/g);
+  const words = fold(label).match(/[a-z][a-z0-9]*/g);
   const stem = words?.join('_').slice(0, 36) ?? 'field';
   let key = stem;
   for (let count = 2; taken.includes(key) || key in Object.prototype; count++) key = `${stem}_${count}`;

@@ -17,7 +17,7 @@ const MAX_LOADS = 100;
 export const claimKey = ({ certified_share, claims }: Claimed): string =>
   JSON.stringify([certified_share, Object.entries(claims).sort(([a], [b]) => a.localeCompare(b))]);
 
-/** One load for each commodity and claim, the most certified first, and another where one is full. */
+/** One load for each commodity and claim, the most certified first, and another where one is full. Those past the limit wait for the next closing. */
 export function planLoads<Bought extends Claimed & Pick<Lot, 'commodity_id'>>(
   bought: readonly Bought[],
 ): [Bought, ...Bought[]][] {
@@ -33,7 +33,7 @@ export function planLoads<Bought extends Claimed & Pick<Lot, 'commodity_id'>>(
       filling.set(key, next);
     }
   }
-  return loads.sort(([a], [b]) => b.certified_share - a.certified_share);
+  return loads.sort(([a], [b]) => b.certified_share - a.certified_share).slice(0, MAX_LOADS);
 }
 
 export const closeDay = defineCommand({

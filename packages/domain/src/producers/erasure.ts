@@ -1,6 +1,6 @@
-import { v5 as uuidFromName } from 'uuid';
 import { z } from 'zod';
 import { correctiveActions, exceptions, findings, inspections, standings } from '../certification/records.ts';
+import { idFromName } from '../ids.ts';
 import { accounts, estimates, payments, purchaseCorrections } from '../payments/records.ts';
 import { defineCommand, type Books } from '../commands/command.ts';
 import { input } from '../commands/input.ts';
@@ -79,7 +79,7 @@ export const isAlias = (name: string): boolean => /^#[\da-f]{12}$/.test(name);
 
 /** The same for a code in any case, and without the zeros in front that a spreadsheet drops. */
 export const codeDigest = (orgId: string, code: string): string =>
-  uuidFromName(`${orgId} ${fold(code).replace(/^0+(?=\d+$)/, '')}`, uuidFromName.URL);
+  idFromName(`${orgId} ${fold(code).replace(/^0+(?=\d+$)/, '')}`);
 
 function blankRows(books: Books, { record, blank, archive }: Holding, producerId: string, now: string): void {
   for (const row of books.where(record, 'producer_id', producerId)) {

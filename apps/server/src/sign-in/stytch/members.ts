@@ -1,8 +1,8 @@
+import { idFromName } from '@trace/domain/ids';
 import { adoptMember } from '@trace/domain/organizations/hosted';
 import { rolesOpenTo, type Role } from '@trace/domain/organizations/roles';
 import { refuse } from '@trace/domain/refusals';
 import { sql, type Selectable } from 'kysely';
-import { v5 as uuidFromName } from 'uuid';
 import { json } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import { DEMO_DOMAIN } from '../../demo/stage.ts';
@@ -76,7 +76,7 @@ export async function userOf(
   // Single sign-on can bring in anyone at the company. Without a role they get no user.
   if (roles.length === 0) refuse('no_access');
 
-  const user_id = user?.id ?? uuidFromName(member_id, uuidFromName.URL);
+  const user_id = user?.id ?? idFromName(member_id);
   if (user?.auth_id !== member_id || !isSameSet(user.roles, roles)) {
     await runAsServer(services, org.id, adoptMember, { id: user_id, auth_id: member_id, roles, ...person });
     if (areClaimsCurrent) await agree(services, { org_id: org.id, user_id, member_id, email, roles });
