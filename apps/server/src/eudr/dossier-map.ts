@@ -3,9 +3,9 @@ import { screeningBlocker } from '@trace/domain/eudr/reports';
 import { boundsOf, centreOf } from '@trace/domain/plots/geometry';
 import { geoEquirectangular, geoPath } from 'd3-geo';
 import { COUNTRIES } from './countries.ts';
+import { INK } from './dossier-pages.ts';
 import type { SourcePlot } from './provenance.ts';
 
-export const INK = { text: '#111111', muted: '#5C6470', line: '#D5D9DE', good: '#1B6B45', bad: '#B3261E' };
 const GROUND = { sea: '#E6EEF4', land: '#F7F5EF', border: '#A9B0B8' };
 const MARGIN_DEGREES = 2;
 const GRID = { columns: 5, rows: 5, cell: 38, padding: 4 };

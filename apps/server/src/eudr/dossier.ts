@@ -1,21 +1,14 @@
-import { createRequire } from 'node:module';
-import { buffer } from 'node:stream/consumers';
 import { BLOCKER_LABELS, screeningBlocker, type StatementFields } from '@trace/domain/eudr/reports';
 import type { Language } from '@trace/domain/locales/languages';
 import { sum } from '@trace/domain/quantity';
-import PDFDocument from 'pdfkit';
-import { drawMap, INK } from './dossier-map.ts';
+import { drawMap } from './dossier-map.ts';
+import { INK, MARGIN, openPages, WIDTH } from './dossier-pages.ts';
 import { wordsIn } from './dossier-words.ts';
 import type { Papers } from './papers.ts';
 import type { Provenance } from './provenance.ts';
 import { disclosedPlots, holderOf, judge, locate } from './readiness.ts';
 
-const font = (weight: string): string =>
-  createRequire(import.meta.url).resolve(
-    `@expo-google-fonts/ibm-plex-sans/${weight}/IBMPlexSans_${weight}.ttf`,
-  );
-
-const [MARGIN, WIDTH, MAP_HEIGHT] = [48, 499, 190];
+const MAP_HEIGHT = 190;
 /** The geolocation file lists all of them. */
 const MOST_PLOTS_LISTED = 300;
 
@@ -28,54 +21,7 @@ export function writeDossier(
   const { t, figure, kg, percent, day, countryName } = wordsIn(language);
   const { lot, firstLots } = provenance;
   const [readiness, plots] = [judge(provenance), disclosedPlots(provenance)];
-  const pdf = new PDFDocument({
-    size: 'A4',
-    margin: MARGIN,
-    bufferPages: true,
-    font: font('400Regular'),
-    info: { Title: `${t('EUDR dossier')} ${lot.code}` },
-    lang: language,
-  });
-  pdf.registerFont('regular', font('400Regular')).registerFont('strong', font('600SemiBold'));
-
-  function makeRoom(height: number): void {
-    if (pdf.y + height > pdf.page.maxY()) pdf.addPage();
-  }
-  function say(text: string, size = 9.5, color = INK.text, face = 'regular'): void {
-    pdf.font(face).fontSize(size).fillColor(color).text(text, MARGIN, pdf.y, { width: WIDTH });
-  }
-  function heading(text: string, room = 60): void {
-    pdf.y += 16;
-    makeRoom(room);
-    say(text, 12, INK.text, 'strong');
-    pdf.y += 4;
-  }
-  function table(widths: number[], rows: string[][], header?: string[]): void {
-    for (const row of header ? [header, ...rows] : rows) {
-      pdf
-        .font('regular')
-        .fontSize(9)
-        .fillColor(row === header ? INK.muted : INK.text);
-      const room = (column: number): { width: number } => ({ width: (widths[column] as number) - 8 });
-      const height = Math.max(...row.map((cell, column) => pdf.heightOfString(cell, room(column)))) + 7;
-      makeRoom(height);
-      const top = pdf.y;
-      row.forEach((cell, column) =>
-        pdf.text(cell, MARGIN + sum(widths.slice(0, column), Number), top + 3, room(column)),
-      );
-      pdf
-        .moveTo(MARGIN, top + height)
-        .lineTo(MARGIN + WIDTH, top + height)
-        .lineWidth(0.5)
-        .stroke(INK.line);
-      pdf.y = top + height;
-    }
-  }
-  const facts = (rows: [string, string | null | undefined | false][]): void =>
-    table(
-      [150, 349],
-      rows.filter((row): row is [string, string] => Boolean(row[1])),
-    );
+  const { pdf, say, heading, table, facts, finish } = openPages(`${t('EUDR dossier')} ${lot.code}`, language);
 
   say(`${t('EUDR dossier')} · ${papers.holder}`, 10, INK.muted);
   say(`${t('Lot')} ${lot.code}`, 22, INK.text, 'strong');
@@ -226,16 +172,8 @@ export function writeDossier(
     );
   }
 
-  const { count } = pdf.bufferedPageRange();
-  for (let page = 0; page < count; page++) {
-    pdf.switchToPage(page);
-    const footer = `${lot.code} · ${day(new Date().toISOString())} · ${t('Page {{page}} of {{count}}', { page: figure(page + 1), count: figure(count) })}`;
-    pdf
-      .font('regular')
-      .fontSize(8)
-      .fillColor(INK.muted)
-      .text(footer, MARGIN, pdf.page.height - 34, { lineBreak: false });
-  }
-  pdf.end();
-  return buffer(pdf);
+  return finish(
+    (page, count) =>
+      `${lot.code} · ${day(new Date().toISOString())} · ${t('Page {{page}} of {{count}}', { page: figure(page), count: figure(count) })}`,
+  );
 }

@@ -1,7 +1,12 @@
 import { Readable } from 'node:stream';
 import { check, input } from '@trace/domain/commands/input';
 import { EXPORT_ROLES } from '@trace/domain/eudr/commands';
-import { keptExportSchema, lotReportSchema, statementFieldsSchema } from '@trace/domain/eudr/reports';
+import {
+  keptExportSchema,
+  lotReportSchema,
+  MAX_LOTS_JUDGED,
+  statementFieldsSchema,
+} from '@trace/domain/eudr/reports';
 import { Refusal, refuse } from '@trace/domain/refusals';
 import { writeGeolocation } from '@trace/formats/eudr/geolocation';
 import type { FastifyReply } from 'fastify';
@@ -53,7 +58,7 @@ export const eudrRoutes: Routes = (app, services) => {
       ...guarded,
       schema: {
         summary: 'Which of some lots are ready. Those that the server does not know are left out.',
-        body: z.object({ lot_ids: z.array(input.id).max(1000) }),
+        body: z.object({ lot_ids: z.array(input.id).max(MAX_LOTS_JUDGED) }),
         response: {
           200: z.object({ lots: z.array(z.object({ id: z.guid(), code: z.string(), ready: z.boolean() })) }),
         },

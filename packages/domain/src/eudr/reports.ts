@@ -17,6 +17,9 @@ export const screeningSchema = z.object({
 });
 export type Screening = z.output<typeof screeningSchema>;
 
+/** Each lot's readiness is a trace of its own, so one request asks about no more than these. */
+export const MAX_LOTS_JUDGED = 1000;
+
 export const BLOCKER_LABELS = {
   unknown_origin: msg('Unknown origin'),
   not_disclosed: msg('Boundaries not disclosed'),

@@ -1,5 +1,6 @@
 import type { Bounds } from '@trace/domain/plots/geometry';
 import { getDecoder, type GeoTIFF } from 'geotiff';
+import { LRUCache } from 'lru-cache';
 import { LzwDecoder } from './lzw.ts';
 
 /** A north-up grid of bytes in WGS84 degrees, read a block at a time. */
@@ -19,23 +20,14 @@ export interface Raster extends Bounds {
 export class DamagedBlock extends Error {}
 
 const [LZW, GEOGRAPHIC, WGS84, PIXEL_IS_POINT] = [5, 2, 4326, 2];
-/** Enough for a row of blocks across a whole tile. */
-const CACHED = { bytes: 64 * 2 ** 20, blocks: 512 };
 
-/** Shared by all rasters, the oldest first. Plots are read from north to south, so old blocks are not needed again. */
-const cache = new Map<string, Uint8Array>();
-let [cachedBytes, opened] = [0, 0];
-
-function keep(key: string, block: Uint8Array): Uint8Array {
-  for (const [oldKey, old] of cache) {
-    if (cachedBytes + block.length <= CACHED.bytes && cache.size < CACHED.blocks) break;
-    cache.delete(oldKey);
-    cachedBytes -= old.length;
-  }
-  cache.set(key, block);
-  cachedBytes += block.length;
-  return block;
-}
+/** Shared by all rasters. Plots are read from north to south, so a row of blocks across a whole tile is enough. */
+const cache = new LRUCache<string, Uint8Array>({
+  max: 512,
+  maxSize: 64 * 2 ** 20,
+  sizeCalculation: ({ length }) => length,
+});
+let opened = 0;
 
 export async function openRaster(tiff: GeoTIFF, name: string): Promise<Raster> {
   const image = await tiff.getImage();
@@ -77,7 +69,8 @@ export async function openRaster(tiff: GeoTIFF, name: string): Promise<Raster> {
     for (let column = from; column < to;) {
       const across = Math.floor(column / tileWidth);
       const key = `${id} ${across} ${down}`;
-      const block = cache.get(key) ?? keep(key, await decode(across, down));
+      let block = cache.get(key);
+      if (!block) cache.set(key, (block = await decode(across, down)));
       const count = Math.min(to, (across + 1) * tileWidth) - column;
       const start = (row % tileHeight) * tileWidth + (column % tileWidth);
       pixels.set(block.subarray(start, start + count), column - from);

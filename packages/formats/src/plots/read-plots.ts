@@ -8,7 +8,8 @@ import { RowReader, vocabulary, type CheckedRow, type Spelling } from '../sheets
 import { guessColumns, plain, type Columns, type Field, type Sheet, type SheetRow } from '../sheets/sheet.ts';
 import { COUNTRIES, looksSwapped } from './countries.ts';
 import { FEATURE_ID, readPlotSheet } from './map-files.ts';
-import { looseShape, moved, toWgs84 } from './shapes.ts';
+import { moved, toWgs84 } from './projections.ts';
+import { looseShape } from './shapes.ts';
 
 export const PRODUCER_CODE_NAMES =
   'producer id,farmer code,farmer id,member code,member id,member number,member no,code producteur,code planteur,id producteur,code membre,matricule,código productor,id productor,código socio,internal farm id,farm id';
