@@ -20,6 +20,9 @@ export interface ServerAddress {
   fetch?: typeof fetch;
 }
 
+type Reader<Result> = (response: Response) => Promise<Result>;
+type Failure = { code?: string; details?: Details };
+
 /** Calls the server. It throws the server's `Refusal`, or `Unreachable`. */
 export class ServerApi {
   readonly #address: ServerAddress;
@@ -44,51 +47,7 @@ export class ServerApi {
     return this.send('POST', path, body);
   }
 
-  /** A file. There is no time limit, since the server may take minutes to write a large one. */
-  async download(path: string): Promise<Uint8Array> {
-    const headers = await this.#headers();
-    let code: string | undefined;
-    try {
-      const response = await (this.#address.fetch ?? fetch)(this.#address.url + path, { headers });
-      if (response.ok) return new Uint8Array(await response.arrayBuffer());
-      ({ code } = (await response.json()) as { code?: string });
-    } catch (cause) {
-      throw new Unreachable('The server cannot be reached.', { cause });
-    }
-    throw new Refusal(code && isRefusalCode(code) ? code : 'server_error');
-  }
-
-  /** Sends bytes to a signed address, which may be another host's and so gets no token. Returns the status. */
-  async putSigned({ url, headers }: SignedUpload, bytes: Uint8Array): Promise<number> {
-    const abort = new AbortController();
-    const timer = setTimeout(() => abort.abort(), UPLOAD_TIMEOUT_MS);
-    try {
-      const body = bytes as Uint8Array<ArrayBuffer>;
-      return (
-        await (this.#address.fetch ?? fetch)(url, { method: 'PUT', headers, body, signal: abort.signal })
-      ).status;
-    } catch (cause) {
-      throw new Unreachable('The photo store cannot be reached.', { cause });
-    } finally {
-      clearTimeout(timer);
-    }
-  }
-
-  getFile(path: string): Promise<Uint8Array> {
-    return this.send(
-      'GET',
-      path,
-      undefined,
-      async (response) => new Uint8Array(await response.arrayBuffer()),
-    );
-  }
-
-  async send<Result>(
-    method: string,
-    path: string,
-    body?: object,
-    read = (response: Response): Promise<unknown> => response.json(),
-  ): Promise<Result> {
+  async send<Result>(method: string, path: string, body?: object): Promise<Result> {
     const json = body && JSON.stringify(body);
     const zipped = json && json.length > ZIP_FROM ? gzipSync(strToU8(json), { level: 3 }) : undefined;
     const headers = {
@@ -96,27 +55,57 @@ export class ServerApi {
       ...(body && { 'content-type': 'application/json' }),
       ...(zipped && { 'content-encoding': 'gzip' }),
     };
+    const request = { method, headers, body: (zipped as Uint8Array<ArrayBuffer> | undefined) ?? json };
+    return this.#ask(path, request, (response) => response.json() as Promise<Result>, TIMEOUT_MS);
+  }
+
+  /** A file. There is no time limit, since the server may take minutes to write a large one. */
+  async download(path: string): Promise<Uint8Array> {
+    const headers = await this.#headers();
+    return this.#ask(path, { headers }, async (response) => new Uint8Array(await response.arrayBuffer()));
+  }
+
+  /** Sends bytes to a signed address, which may be another host's and so gets no token. Returns the status. */
+  putSigned({ url, headers }: SignedUpload, bytes: Uint8Array): Promise<number> {
+    const request = { method: 'PUT', headers, body: bytes as Uint8Array<ArrayBuffer> };
+    return this.#reach(url, request, async ({ status }) => status, UPLOAD_TIMEOUT_MS);
+  }
+
+  async #ask<Result>(
+    path: string,
+    request: RequestInit,
+    read: Reader<Result>,
+    timeoutMs?: number,
+  ): Promise<Result> {
+    const answer = await this.#reach(
+      this.#address.url + path,
+      request,
+      async (response) =>
+        response.ok ? { result: await read(response) } : { failure: (await response.json()) as Failure },
+      timeoutMs,
+    );
+    if ('result' in answer) return answer.result as Result;
+    const { code, details } = answer.failure ?? {};
+    throw code && isRefusalCode(code)
+      ? new Refusal(code, details)
+      : new Unreachable('The answer did not come from the server.');
+  }
+
+  /** The time limit covers reading the answer too. */
+  async #reach<Result>(
+    url: string,
+    request: RequestInit,
+    read: Reader<Result>,
+    timeoutMs?: number,
+  ): Promise<Result> {
     const abort = new AbortController();
-    const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
-    let isOk: boolean;
-    let answer: { code?: string; details?: Details };
+    const timer = timeoutMs && setTimeout(() => abort.abort(), timeoutMs);
     try {
-      const response = await (this.#address.fetch ?? fetch)(this.#address.url + path, {
-        method,
-        headers,
-        body: (zipped as Uint8Array<ArrayBuffer> | undefined) ?? json,
-        signal: abort.signal,
-      });
-      isOk = response.ok;
-      answer = (await (isOk ? read(response) : response.json())) as typeof answer;
+      return await read(await (this.#address.fetch ?? fetch)(url, { ...request, signal: abort.signal }));
     } catch (cause) {
       throw new Unreachable('The server cannot be reached.', { cause });
     } finally {
       clearTimeout(timer);
     }
-    if (isOk) return answer as Result;
-    throw answer.code && isRefusalCode(answer.code)
-      ? new Refusal(answer.code, answer.details)
-      : new Unreachable('The answer did not come from the server.');
   }
 }

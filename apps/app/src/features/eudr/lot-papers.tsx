@@ -51,9 +51,9 @@ export function LotPapers({ lot, report, refresh }: Props): ReactNode {
   const isComplete = !report.blockers.some(({ kind }) => GAPS.includes(kind));
   const incomplete = t('It needs every plot behind the lot.');
   const download = async (route: string, ending: string, type: string): Promise<void> =>
-    saveFile(`${lot.code}-${ending}`, await api.getFile(`/api/lots/${lot.id}/${route}`), type);
+    saveFile(`${lot.code}-${ending}`, await api.download(`/api/lots/${lot.id}/${route}`), type);
   const downloadKept = async ({ id, file_name, media_type }: KeptExport): Promise<void> =>
-    saveFile(file_name, await api.getFile(`/api/eudr/exports/${id}`), media_type);
+    saveFile(file_name, await api.download(`/api/eudr/exports/${id}`), media_type);
   async function exportLot(body: object): Promise<void> {
     const kept = await api.post<KeptExport>(`/api/lots/${lot.id}/eudr/exports`, body);
     refresh();
