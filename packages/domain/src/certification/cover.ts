@@ -2,7 +2,7 @@ import type { Context, View } from '../commands/command.ts';
 import { walkDownstream } from '../lots/downstream.ts';
 import { purchases, type Purchase } from '../lots/records.ts';
 import { setPurchaseClaims, type Reclaim } from '../lots/rework-claims.ts';
-import { claimsOf, coveredClaims, endedCertificates, type Claimed } from './claims.ts';
+import { claimsOf, coveredClaims, endedCertificates, NO_CLAIM, type Claimed } from './claims.ts';
 import { openException, type ExceptionSubject } from './exceptions.ts';
 import { certificates, exceptions, standings, type Exception } from './records.ts';
 
@@ -21,7 +21,13 @@ export function claimsUnderCertificates(
   for (const [standard_id, { number }] of new Map(ended.map((last) => [last.standard_id, last])))
     if (earned.claims[standard_id])
       openException(context, 'bought_without_certificate', subject, { standard_id, number });
-  return coveredClaims(earned, held, [date, context.today]);
+  // A producer who changed standards meanwhile has a share under neither by name. It may rest on the ended one.
+  const mayRestOnEnded =
+    Object.keys(earned.claims).length === 0 &&
+    context
+      .where(standings, 'producer_id', subject.producer_id)
+      .some(({ standard_id }) => ended.some((last) => last.standard_id === standard_id));
+  return mayRestOnEnded ? NO_CLAIM : coveredClaims(earned, held, [date, context.today]);
 }
 
 /** Its claims before any quota. */

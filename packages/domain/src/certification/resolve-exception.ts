@@ -17,8 +17,9 @@ export const loweredAClaim = ({ kind }: Pick<Exception, 'kind'>): boolean =>
 function restoredClaims(context: Context, { producer_id, at, date }: Purchase): Claimed {
   const history = context.where(standings, 'producer_id', producer_id);
   const then = history.filter((entry) => entry.created_at <= at && entry.decided_on <= date);
-  const held = lowerClaims(claimsOf(then, date), claimsOf(history, context.today));
-  const restored = coveredClaims(held, context.all(certificates), [date, context.today]);
+  const covered = (held: Claimed): Claimed =>
+    coveredClaims(held, context.all(certificates), [date, context.today]);
+  const restored = lowerClaims(covered(claimsOf(then, date)), covered(claimsOf(history, context.today)));
   return restored.certified_share > 0 ? restored : refuse('no_claim_to_restore', { field: 'claim' });
 }
 
