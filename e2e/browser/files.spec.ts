@@ -71,7 +71,7 @@ test("purchases are imported once it is said whether they are paid, and export f
   await choose(
     page,
     'achats.csv',
-    Buffer.from(`Code;Date;Poids net;Prix;Magasin\n${producer.code};25/03/2025;62,5;1800;Warehouse X`),
+    Buffer.from(`Code;Date;Poids net;Prix;Magasin\n${producer.code};25/03/2025;62,5;1800;Warehouse\u00a0X`),
   );
   await expect(button(page, 'Import 1 row')).toBeDisabled();
   await page.getByRole('radio', { name: 'All paid' }).click();

@@ -1,4 +1,5 @@
-// The well-kept XLSX libraries hold a whole workbook in memory, gigabytes for a million rows. This writes as it goes.
+// The well-kept XLSX libraries hold a whole workbook in memory, gigabytes for a million rows, or stream one sheet
+// only and not on phones. This writes several as it goes.
 import { refuse } from '@trace/domain/refusals';
 import escape from 'escape-html';
 import { strToU8, Zip, ZipDeflate } from 'fflate';

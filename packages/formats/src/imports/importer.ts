@@ -121,14 +121,17 @@ export function grouped<Row>(rows: readonly Row[], keyOf: (row: Row) => string):
   return groups;
 }
 
-/** Finds a record by its exact name, or else the only one that differs in case and accents. */
+/** The same for names that differ in case, accents or the kind and number of spaces. */
+export const nameKey = (name = ''): string => fold(name).replace(/\s+/g, ' ');
+
+/** Finds a record by its exact name, or else the only one that is alike. */
 export function finder<Row>(
   rows: readonly Row[],
   nameOf: (row: Row) => string,
 ): (name: string | undefined) => Row | undefined {
-  const groups = grouped(rows, (row) => fold(nameOf(row)));
+  const groups = grouped(rows, (row) => nameKey(nameOf(row)));
   return (name) => {
-    const alike = (name && groups.get(fold(name))) || [];
+    const alike = (name && groups.get(nameKey(name))) || [];
     return alike.length === 1 ? alike[0] : alike.find((row) => nameOf(row) === name);
   };
 }

@@ -17,6 +17,7 @@ import {
   changeOf,
   finder,
   grouped,
+  nameKey,
   needColumn,
   repeatGuard,
   saveChanges,
@@ -256,12 +257,12 @@ export const producerImporter: Importer = {
       const stored = byCode(fields.code);
       if (stored?.deleted_at) read.blame('code', 'archived');
       // Someone who was added under the code since then is a member like any other.
-      const isMember = stored && fold(stored.name) === fold(fields.name ?? '');
+      const isMember = stored && nameKey(stored.name) === nameKey(fields.name);
       if (orgId && fields.code && !isMember && erased.has(codeDigest(orgId, fields.code)))
         read.blame('code', 'producer_erased');
       // A spreadsheet drops the zeros in front when it saves a file again, and the member must not double.
       const namesake = stored ? undefined : byNumber(unpadded(fields.code));
-      if (namesake && fold(namesake.name) === fold(fields.name ?? ''))
+      if (namesake && nameKey(namesake.name) === nameKey(fields.name))
         read.blame('code', 'cell_code_is_number');
       const isStated = !stored && fields.consent === undefined;
       if (isStated && !choices.consent_held)
