@@ -159,7 +159,7 @@ test("beans go from an offline purchase to a bar's public page, and are recalled
   await link(factory, 'Open the recall').click();
   await button(factory, 'Release lots').click();
   await factory.getByRole('checkbox', { name: /^Select all/ }).click();
-  await button(factory, /^Use \d/).click();
+  await button(factory, /^Release \d/).click();
   await field(factory, 'Reason').fill('Tested clean');
   await button(dialog(factory), /^Release \d/).click();
   await expect.poll(async () => (await maker.lot(bar)).hold_ids).toEqual([]);

@@ -98,6 +98,7 @@ test('a conflict is shown side by side, and a refusal can be corrected', async (
 
   await button(page, 'Keep mine').click();
   await button(page, 'Correct and send again').click();
+  await expect(page.getByRole('dialog')).toContainText(/has only 80.kg left/);
   await page
     .getByRole('textbox', { name: /^Quantity/ })
     .first()

@@ -105,6 +105,16 @@ test('lots are chosen only once their facility is', async ({ page, signIn }) => 
   await expect(page.getByRole('dialog', { name: 'Choose lots' })).toBeVisible();
 });
 
+test('a trader is offered buying from producers once it has one', async ({ page, server }) => {
+  const trader = await server.cooperative({ type: 'trader' });
+  await openLink(page, await server.linkFor(await server.addUser(trader.api, ['field_officer'])));
+  await expect(link(page, 'Receive a lot')).toBeVisible();
+  await expect(link(page, 'Record purchase')).toBeHidden();
+  await trader.addProducer('Aya');
+  await page.reload();
+  await expect(link(page, 'Record purchase')).toBeVisible();
+});
+
 test('a day closes at the facility to which loads usually go', async ({ page, signIn, coop }) => {
   const aya = await coop.addProducer('Aya');
   const [, lot_id] = [await coop.buy(aya, 50), await coop.buy(aya, 60)];

@@ -117,6 +117,7 @@ export const CATALOGUE = {
     msg('Add a consent column, or state that the consent of these producers is held.'),
   ),
   cell_gender_ambiguous: rule(msg('"M" may be masculino or mujer here. Write the word in full.')),
+  payee_unknown: rule(msg('No producer has this code. Correct it in the file, or sync and import it again.')),
   producer_missing: rule(msg('This plot names no producer. Choose one.')),
   purchase_differs: rule(msg('This purchase is already recorded with other figures. Correct it on its lot.')),
   row_partly_saved: rule(msg('The producer was saved, but not this standing.')),

@@ -1,21 +1,24 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { t } from '~/i18n/t';
 import { Button, IconButton, type Action } from './button';
 import { Dialog } from './dialog';
 import { Column } from './layout';
 import { useLayout } from './theme';
 
-/** A header's lesser actions where room is short: one by its name, and more behind a button. */
+/** In letters. A longer one would crowd the title. */
+const LONGEST_LABEL = 14;
+
+/** A header's lesser actions where room is short: a single short one by its name, and otherwise behind a button. */
 export function MoreActions({ actions }: { actions: Action[] }): ReactNode {
   const [isOpen, setOpen] = useState(false);
-  const [{ isPhone }, [only]] = [useLayout(), actions];
+  const [{ isPhone }, { fontScale }, [only]] = [useLayout(), useWindowDimensions(), actions];
   if (!only) return null;
-  if (actions.length === 1)
+  if (actions.length === 1 && only.label.length * fontScale <= LONGEST_LABEL)
     return (
-      <View style={isPhone && { maxWidth: '40%', marginRight: -10 }}>
+      <View style={isPhone && { marginRight: -10 }}>
         <Button kind="quiet" {...only} icon={undefined} />
       </View>
     );

@@ -1,6 +1,5 @@
 import { translatorOf, type Translator } from '@trace/domain/locales/catalogues';
 import type { Language } from '@trace/domain/locales/languages';
-import isoCountries from 'i18n-iso-countries';
 
 interface Words {
   t: Translator;
@@ -15,6 +14,7 @@ interface Words {
 export function wordsIn(language: Language): Words {
   const figure: Words['figure'] = (value, digits = 0) =>
     value.toLocaleString(language, { maximumFractionDigits: digits });
+  const countries = new Intl.DisplayNames(language, { type: 'region' });
   return {
     t: translatorOf(language),
     figure,
@@ -25,6 +25,6 @@ export function wordsIn(language: Language): Words {
         maximumFractionDigits: 1,
       }),
     day: (iso) => new Date(iso).toLocaleDateString(language, { dateStyle: 'medium', timeZone: 'UTC' }),
-    countryName: (code) => isoCountries.getName(code, language) ?? code,
+    countryName: (code) => (/^[A-Z]{2}$/.test(code) && countries.of(code)) || code,
   };
 }

@@ -22,6 +22,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
 import { useWorkplace, type Workplace } from '~/data/workplace';
 import { msg, t } from '~/i18n/t';
 import { Icon } from '~/ui/icon';
@@ -65,8 +66,10 @@ const JOBS = {
 };
 
 /** The daily jobs of each kind of user, most frequent first. Six fill a phone's first screen. */
-function dailyJobs({ can, hasFarms, user }: Workplace): (keyof typeof JOBS)[] {
-  if (!hasFarms || !can(producerCommands.create))
+function dailyJobs({ can, hasFarms, org, user }: Workplace, hasProducers: boolean): (keyof typeof JOBS)[] {
+  // A trader may buy from producers, but many buy only from cooperatives.
+  const buysAtFarms = org.type === 'trader' ? hasProducers : hasFarms;
+  if (!buysAtFarms || !can(producerCommands.create))
     return ['receive', 'takeIn', 'process', 'transform', 'dispatch'];
   return hasAnyRole(user.roles, ['facility_operator', 'ims_manager'])
     ? ['buy', 'closeDay', 'receive', 'transform', 'inspect', 'register']
@@ -75,7 +78,11 @@ function dailyJobs({ can, hasFarms, user }: Workplace): (keyof typeof JOBS)[] {
 
 export function Jobs(): ReactNode {
   const [styles, workplace] = [useStyles(), useWorkplace()];
-  const jobs = dailyJobs(workplace)
+  const producer = useLocal(['any producer'], (db) =>
+    db.selectFrom('producers').select('id').limit(1).executeTakeFirst(),
+  );
+  if (workplace.org.type === 'trader' && producer === undefined) return null;
+  const jobs = dailyJobs(workplace, Boolean(producer))
     .map((name) => JOBS[name])
     .filter(({ command }) => workplace.can(command));
   if (workplace.facilities.length === 0 || jobs.length === 0) return null;

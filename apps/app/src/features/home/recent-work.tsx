@@ -6,7 +6,7 @@ import { lotItem, selectLots } from '~/features/lots/lot-rows';
 import { purchaseItem, selectPurchases } from '~/features/lots/purchase-rows';
 import { t } from '~/i18n/t';
 import { Card, Item } from '~/ui/card';
-import { Column, Grid } from '~/ui/layout';
+import { Grid } from '~/ui/layout';
 
 const SHOWN = 5;
 
@@ -28,22 +28,18 @@ export function RecentWork(): ReactNode {
   return (
     <Grid min={340} gap={12}>
       {showsPurchases && (
-        <Column>
-          <Card list title={t('Latest purchases')} action={{ label: t('See all'), href: '/purchases' }}>
-            {bought?.map((purchase) => (
-              <Item key={purchase.id} {...purchaseItem(purchase)} href={`/lots/${purchase.lot_id}`} />
-            ))}
-          </Card>
-        </Column>
+        <Card list title={t('Latest purchases')} action={{ label: t('See all'), href: '/purchases' }}>
+          {bought?.map((purchase) => (
+            <Item key={purchase.id} {...purchaseItem(purchase)} href={`/lots/${purchase.lot_id}`} />
+          ))}
+        </Card>
       )}
       {showsLots && (
-        <Column>
-          <Card list title={t('Latest lots')} action={{ label: t('See all'), href: '/lots' }}>
-            {made?.map((lot) => (
-              <Item key={lot.id} {...lotItem(lot)} href={`/lots/${lot.id}`} />
-            ))}
-          </Card>
-        </Column>
+        <Card list title={t('Latest lots')} action={{ label: t('See all'), href: '/lots' }}>
+          {made?.map((lot) => (
+            <Item key={lot.id} {...lotItem(lot)} href={`/lots/${lot.id}`} />
+          ))}
+        </Card>
       )}
     </Grid>
   );

@@ -22,11 +22,15 @@ interface Props {
   among: (db: LocalDb) => LotsQuery;
   chosen: readonly string[];
   onChoose: (lots: LotLine[]) => void;
+  /** Words the button, for a number of lots. */
+  sayUse?: (count: number) => string;
   onClose: () => void;
 }
 
+const sayPlainUse = (count: number): string => plural(count, 'Use {{count}} lot', 'Use {{count}} lots');
+
 /** Picks many lots at once: one by one, or all that a search finds. */
-export function LotChooser({ among, chosen, onChoose, onClose }: Props): ReactNode {
+export function LotChooser({ among, chosen, onChoose, sayUse = sayPlainUse, onClose }: Props): ReactNode {
   const stock = useLocal(['lots on offer'], (db) => selectLotLines(among(db)).execute());
   const [styles, lots] = [useStyles(), stock ?? []];
   const [ids, setIds] = useState(new Set(chosen));
@@ -46,7 +50,7 @@ export function LotChooser({ among, chosen, onChoose, onClose }: Props): ReactNo
   const total =
     lots.every(({ unit }) => unit !== 'l') && formatQuantity(sum(picked, (lot) => lot.remaining_g));
   const use = {
-    label: dotted(plural(picked.length, 'Use {{count}} lot', 'Use {{count}} lots'), total),
+    label: dotted(sayUse(picked.length), total),
     disabled: !stock,
     onPress: () => (onChoose(picked), onClose()),
   };

@@ -34,7 +34,8 @@ export async function importResults(device: Device, homeCurrency: string): Promi
     ]),
   );
   for (const row of rows)
-    if (row.isPaid && row.code && !ids.has(row.code)) row.problems.push({ code: 'not_found', details: {} });
+    if (row.isPaid && row.code && !ids.has(row.code))
+      row.problems.push({ code: 'payee_unknown', details: {} });
 
   const paid = rows.filter(({ isPaid, problems }) => isPaid && problems.length === 0);
   const results = await device.runAll(

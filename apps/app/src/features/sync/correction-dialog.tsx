@@ -8,8 +8,9 @@ import { NumberField, PickerField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useForm } from '~/forms/use-form';
 import { dotted } from '~/i18n/format';
-import { t } from '~/i18n/t';
+import { sayProblem, t } from '~/i18n/t';
 import { namedOptions } from '~/ui/choice';
+import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import type { Names } from './entry-names';
 import { FIELD_LABELS } from './labels';
@@ -76,6 +77,9 @@ export function CorrectionDialog({
 
   return (
     <FormDialog form={form} title={t('Correct and send again')} save={t('Send again')} onClose={onClose}>
+      {entry.code && (
+        <Notice tone="warn">{sayProblem({ code: entry.code, details: entry.details ?? {} })}</Notice>
+      )}
       <Text color="muted">
         {t('Printed labels stay valid, and the changes held behind this one follow it.')}
       </Text>

@@ -45,6 +45,7 @@ export function SyncScreen(): ReactNode {
 
   return (
     <Screen
+      kind="narrow"
       title={t('Sync')}
       subtitle={dotted(sayPending(status), sayLastSync(status))}
       primary={{ label: t('Sync now'), icon: RefreshCw, onPress: syncNow, busy: status.isSyncing }}

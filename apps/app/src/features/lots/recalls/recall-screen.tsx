@@ -21,6 +21,9 @@ import { selectShipments, shipmentItem } from '../shipments/shipment-rows';
 export const sayIssuer = ({ direction }: Recall): string =>
   direction === 'out' ? t('Issued by you') : t('From up the chain');
 
+const sayRelease = (count: number): string =>
+  plural(count, 'Release {{count}} lot', 'Release {{count}} lots');
+
 const names = (column: string, recallId: string): RawBuilder<boolean> =>
   sql`instr(${sql.ref(column)}, ${recallId}) > 0`;
 
@@ -96,13 +99,14 @@ function RecallPage({ recall }: { recall: Recall }): ReactNode {
         <LotChooser
           among={(db) => selectLots(db).where(names('lots.hold_ids', id)).orderBy('lots.remaining_g', 'desc')}
           chosen={[]}
+          sayUse={sayRelease}
           onChoose={(lots) => setReleasing(lots.map((lot) => lot.id))}
           onClose={() => setChoosing(false)}
         />
       )}
       {releasing.length > 0 && (
         <ReasonDialog
-          label={plural(releasing.length, 'Release {{count}} lot', 'Release {{count}} lots')}
+          label={sayRelease(releasing.length)}
           text={t(
             'They can be used and sold again, and their public pages drop the notice. Your reason stays in their history.',
           )}
