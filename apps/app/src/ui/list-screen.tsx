@@ -42,15 +42,16 @@ export function FilterChip({
   const [isOpen, setOpen] = useState(false);
   const value = params.values[name];
   const chosen = options?.find((option) => option.value === value)?.label;
+  const shown = chosen ?? none;
   return (
     <>
       <Touchable
-        aria-label={t('Filter by {{filter}}', { filter: chosen ? `${label}: ${chosen}` : label })}
+        aria-label={t('Filter by {{filter}}', { filter: shown ? `${label}: ${shown}` : label })}
         onPress={() => setOpen(true)}
         style={[styles.chip, { minHeight: controlHeight }, Boolean(chosen) && styles.activeChip]}
       >
         <Text variant="label" color={chosen ? 'primary' : 'ink'}>
-          {chosen ?? none ?? label}
+          {shown ?? label}
         </Text>
         <Icon glyph={ChevronDown} size={16} />
       </Touchable>
