@@ -16,7 +16,7 @@ export const FAULTS: Record<string, [file: string, sound: string, faulty: string
   'a pull skips a step': [
     'server/src/sync/pull.ts',
     'and step > ${step}`',
-    'and step > ${step} and step < (select max(step) from feed_steps)`',
+    'and step > ${step} and step % 11 <> 0`',
   ],
   'a restore goes unnoticed': [
     'server/src/sync/pull.ts',
