@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { checkSize } from '@trace/formats/files/limits';
-import { readProducers } from '@trace/formats/imports/producers';
+import { readProducers } from '@trace/formats/imports/read-producers';
 import { explainInFile } from '@trace/formats/imports/run';
 import { readPlots, type PlotOptions } from '@trace/formats/plots/read-plots';
 import type { CheckedRow } from '@trace/formats/sheets/row-reader';

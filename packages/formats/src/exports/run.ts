@@ -1,6 +1,14 @@
 import { MAX_BYTES, MAX_ROWS } from '../files/limits.ts';
-import { PAGE_ROWS, pagesOf, readAll, readAmong, readRows, slicesOf, type Read } from '../files/stored.ts';
-import { isLive } from '../imports/importer.ts';
+import {
+  isLive,
+  PAGE_ROWS,
+  pagesOf,
+  readAll,
+  readAmong,
+  readRows,
+  slicesOf,
+  type Read,
+} from '../files/stored.ts';
 import { csvWriter, joined, writeCsv, type Grid, type Writer } from './grid.ts';
 import type { ExportKind, Format } from './kinds.ts';
 import { geoJsonWriter, kmlWriter } from './maps.ts';

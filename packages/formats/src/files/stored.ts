@@ -29,6 +29,17 @@ export const slicesOf = <Item>(items: readonly Item[], size = PAGE_ROWS): Item[]
 export const distinct = <Value>(values: readonly (Value | null | undefined)[]): Value[] =>
   [...new Set(values)].filter((value) => value !== null && value !== undefined);
 
+export const isLive = ({ deleted_at }: { deleted_at: string | null }): boolean => !deleted_at;
+
+export function grouped<Row>(rows: readonly Row[], keyOf: (row: Row) => string): Map<string, Row[]> {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const key = keyOf(row);
+    if (!groups.get(key)?.push(row)) groups.set(key, [row]);
+  }
+  return groups;
+}
+
 /** Each row once, in the order of the ids. */
 export const merged = <Row extends { id: string }>(lists: readonly (readonly Row[])[]): Row[] =>
   [...new Map(lists.flat().map((row) => [row.id, row])).values()].sort((a, b) => (a.id < b.id ? -1 : 1));

@@ -1,11 +1,12 @@
 import { requirementCommands } from '@trace/domain/certification/requirements';
 import { refuse } from '@trace/domain/refusals';
 import { msg } from '@trace/domain/text';
-import { readAmong } from '../files/stored.ts';
+import { isLive, readAmong } from '../files/stored.ts';
 import { RowReader } from '../sheets/row-reader.ts';
 import { guessColumns, type Field } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
-import { isLive, needColumn, repeatGuard, saveChanges, type Importer } from './importer.ts';
+import { repeatGuard, saveChanges } from './changes.ts';
+import { needColumn, type Importer } from './importer.ts';
 
 const FIELDS: Field[] = [
   { key: 'code', label: msg('Code'), names: 'ref,reference,number,no,n°,id,numéro,código,número' },

@@ -1,7 +1,8 @@
 import type { CustomField, CustomHost } from '@trace/domain/custom-fields/records';
 import type { RowReader } from '../sheets/row-reader.ts';
 import type { Field } from '../sheets/sheet.ts';
-import { finder, type Held } from './importer.ts';
+import type { Held } from './importer.ts';
+import { finder } from './names.ts';
 
 export const customFieldsOf = (held: Held, host: CustomHost): CustomField[] =>
   held.custom_fields.filter(({ applies_to }) => applies_to === host);

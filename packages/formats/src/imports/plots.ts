@@ -2,23 +2,25 @@ import { plotCommands } from '@trace/domain/plots/commands';
 import { boundsOf, partsOf, type Bounds, type PlotGeometry } from '@trace/domain/plots/geometry';
 import type { Plot } from '@trace/domain/plots/records';
 import { msg } from '@trace/domain/text';
-import { distinct, merged, readAll, readAmong, readRows, slicesOf, type Read } from '../files/stored.ts';
+import {
+  distinct,
+  grouped,
+  isLive,
+  merged,
+  readAll,
+  readAmong,
+  readRows,
+  slicesOf,
+  type Read,
+} from '../files/stored.ts';
 import { readPlotSheet } from '../plots/map-files.ts';
 import { guessPlotColumns, hasPlaces, PLOT_FIELDS, plotReader } from '../plots/read-plots.ts';
 import { RowReader } from '../sheets/row-reader.ts';
+import { repeatGuard, saveChanges } from './changes.ts';
 import { customColumns, customFieldsOf, readCustom } from './custom.ts';
-import {
-  finder,
-  grouped,
-  isLive,
-  namedIn,
-  needColumn,
-  repeatGuard,
-  saveChanges,
-  type Importer,
-  type Job,
-} from './importer.ts';
+import { needColumn, type Importer, type Job } from './importer.ts';
 import { readNamedProducers } from './named-producers.ts';
+import { finder, namedIn } from './names.ts';
 
 /** Alike for a polygon and a multi-polygon of one part, which some formats cannot tell apart. */
 const placeOf = (geometry: PlotGeometry | null): string =>

@@ -2,25 +2,27 @@ import { recordPurchase } from '@trace/domain/lots/purchase';
 import type { Purchase } from '@trace/domain/lots/records';
 import { toGrams } from '@trace/domain/quantity';
 import { msg } from '@trace/domain/text';
-import { distinct, merged, readAmong, readRows, slicesOf, type Query, type Read } from '../files/stored.ts';
+import {
+  distinct,
+  grouped,
+  isLive,
+  merged,
+  readAmong,
+  readRows,
+  slicesOf,
+  type Query,
+  type Read,
+} from '../files/stored.ts';
 import { COMMODITY_NAMES, PRODUCER_CODE_NAMES } from '../plots/read-plots.ts';
 import { readMoney } from '../sheets/money.ts';
 import { RowReader, vocabulary } from '../sheets/row-reader.ts';
 import { guessColumns, plain, type Field } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
+import { changeOf, repeatGuard } from './changes.ts';
 import { customColumns, customFieldsOf, readCustom } from './custom.ts';
-import {
-  changeOf,
-  finder,
-  grouped,
-  isLive,
-  namedIn,
-  needColumn,
-  repeatGuard,
-  type Held,
-  type Importer,
-} from './importer.ts';
+import { needColumn, type Held, type Importer } from './importer.ts';
 import { readNamedProducers } from './named-producers.ts';
+import { finder, namedIn } from './names.ts';
 
 const FIELDS: readonly Field[] = [
   {

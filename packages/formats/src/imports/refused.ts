@@ -1,5 +1,6 @@
 import type { Problem } from '@trace/domain/refusals';
 import { writeCsv } from '../exports/grid.ts';
+import { slicesOf } from '../files/stored.ts';
 import type { Sheet } from '../sheets/sheet.ts';
 import type { PlannedRow } from './importer.ts';
 
@@ -13,8 +14,7 @@ export async function writeRefused(
 ): Promise<Uint8Array> {
   const refused = rows.filter(({ problems }) => problems.length > 0);
   const reasons = new Map<number, string | undefined>();
-  for (let from = 0; from < refused.length; from += WORDED_AT_ONCE) {
-    const batch = refused.slice(from, from + WORDED_AT_ONCE);
+  for (const batch of slicesOf(refused, WORDED_AT_ONCE)) {
     const said = await sayEach(batch.map(({ problems }) => problems));
     for (const [index, { line }] of batch.entries()) reasons.set(line, said[index]);
   }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { writeXlsx } from '../exports/xlsx.ts';
-import { readProducers } from './producers.ts';
+import { readProducers } from './read-producers.ts';
 
 const read = (file, spelling?) =>
   readProducers(typeof file === 'string' ? Buffer.from(file) : file, 'members', spelling);

@@ -1,0 +1,46 @@
+import type { Command } from '@trace/domain/commands/command';
+import { check } from '@trace/domain/commands/input';
+import type { RowReader } from '../sheets/row-reader.ts';
+import type { RowChange } from './importer.ts';
+
+/** Refuses the second row with the same key. */
+export function repeatGuard(read: RowReader, field: string): (key: string) => void {
+  const lines = new Map<string, number>();
+  return (key) => {
+    const line = lines.get(key);
+    if (line) read.blame(field, 'row_repeated', { line });
+    else if (read.row.problems.length === 0) lines.set(key, read.row.line);
+  };
+}
+
+/** The change, with what its schema finds wrong put on the row. */
+export function changeOf(read: RowReader, command: Command, data: object): RowChange {
+  for (const { code, details } of check(command.schema, data).problems ?? []) {
+    const field = details.field ?? '';
+    // An id is missing only where the name that stands for it was refused.
+    if (!field.endsWith('_id') || read.row.problems.length === 0) read.blame(field, code, details);
+  }
+  return { type: command.type, data };
+}
+
+const differs = (given: unknown, stored: unknown): boolean =>
+  given !== undefined && given !== stored && JSON.stringify(given) !== JSON.stringify(stored);
+
+/** Creates a record, or updates the fields that differ. An empty cell leaves its field as it is. */
+export function saveChanges(
+  read: RowReader,
+  commands: { create: Command; update: Command },
+  id: string,
+  fields: Record<string, unknown> & { custom?: object },
+  stored: { version: number; custom?: object } | undefined,
+): RowChange[] {
+  if (!stored) return [changeOf(read, commands.create, { id, ...fields })];
+  const custom = fields.custom && { ...stored.custom, ...fields.custom };
+  const changed = Object.entries({ ...fields, custom }).filter(([name, value]) =>
+    differs(value, (stored as Record<string, unknown>)[name]),
+  );
+  if (changed.length === 0) return [];
+  return [
+    changeOf(read, commands.update, { id, base_version: stored.version, ...Object.fromEntries(changed) }),
+  ];
+}

@@ -1,0 +1,147 @@
+import type { Status } from '@trace/domain/certification/records';
+import { producerCommands } from '@trace/domain/producers/commands';
+import type { Gender } from '@trace/domain/producers/records';
+import { fold, msg } from '@trace/domain/text';
+import { COUNTRIES } from '../plots/countries.ts';
+import { PRODUCER_CODE_NAMES } from '../plots/read-plots.ts';
+import { RowReader, vocabulary, type CheckedRow, type Spelling } from '../sheets/row-reader.ts';
+import { guessColumns, type Columns, type Field } from '../sheets/sheet.ts';
+import { readSpreadsheet } from '../sheets/spreadsheet.ts';
+import { changeOf, repeatGuard } from './changes.ts';
+import { needColumn } from './importer.ts';
+import { STATUSES } from './standings.ts';
+
+export const PRODUCER_COLUMNS: readonly Field[] = [
+  {
+    key: 'code',
+    label: msg('Code'),
+    names: `producer code,${PRODUCER_CODE_NAMES},código,internal id,company-internal id,id,identifiant,numéro,número`,
+  },
+  {
+    key: 'name',
+    label: msg('Name'),
+    names:
+      'full name,producer name,farmer name,member name,operator name,nom complet,nom et prénoms,nom et prénom,nom prénoms,nom producteur,nom planteur,nombre completo,nombre y apellido,nombre y apellidos,nombres y apellidos,apellidos y nombres,nombre productor,nom,nombre,producer,farmer,producteur,planteur,productor',
+  },
+  {
+    key: 'first_name',
+    label: msg('First name'),
+    names: 'given name,first names,other names,prénom,prénoms,nombres,primer nombre',
+  },
+  {
+    key: 'last_name',
+    label: msg('Last name'),
+    names: 'surname,family name,nom de famille,apellido,apellidos',
+  },
+  { key: 'gender', label: msg('Gender'), names: 'sex,sexe,genre,sexo,género' },
+  {
+    key: 'birth_year',
+    label: msg('Birth year'),
+    names:
+      'year of birth,date of birth,birth date,born,dob,yob,année naissance,date naissance,año nacimiento,fecha nacimiento',
+  },
+  {
+    key: 'village',
+    label: msg('Village'),
+    names: 'community,town,localité,campement,aldea,comunidad,vereda,pueblo,caserío,localidad',
+  },
+  { key: 'region', label: msg('Region'), names: 'province,département,departamento,provincia,district' },
+  { key: 'country', label: msg('Country'), names: 'country code,pays,país' },
+  {
+    key: 'household_size',
+    label: msg('Household size'),
+    names: 'household,family size,taille ménage,ménage,tamaño hogar,miembros hogar',
+  },
+  { key: 'group', label: msg('Group'), names: 'farmer group,groupe,section,grupo' },
+  { key: 'consent', label: msg('Consent'), names: 'consent given,consentement,consentimiento' },
+  { key: 'status', label: msg('Status'), names: 'standing,certification status,statut,estado,estatus' },
+  { key: 'standard', label: msg('Standard'), names: 'norme,norma,estándar' },
+  {
+    key: 'inspected_on',
+    label: msg('Inspection date'),
+    names:
+      'last inspection,inspected on,status date,date inspection,dernière inspection,date statut,fecha inspección,última inspección,fecha estado',
+  },
+];
+
+const GENDERS = vocabulary<Gender>({
+  female: 'f,woman,w,femme,féminin,mujer,femenino,femenina',
+  male: 'm,man,h,homme,masculin,hombre,masculino,varón',
+  other: 'autre,otro,otra',
+});
+
+/** M is a man beside F, and a woman (mujer) beside H in Spanish. In French both M and H are men. */
+function genderOf(read: RowReader): Gender | undefined {
+  if (fold(read.text('gender') ?? '') !== 'm') return read.oneOf('gender', GENDERS);
+  if (/^(sexe|genre)\b/.test(fold(read.header('gender')))) return 'male';
+  const [hasF, hasH] = [read.columnHas('gender', /^f/i), read.columnHas('gender', /^h(ombre)?$/i)];
+  if (hasH) return hasF ? read.blame('gender', 'cell_gender_ambiguous') : 'female';
+  return hasF || !/sexo|genero/.test(fold(read.header('gender')))
+    ? 'male'
+    : read.blame('gender', 'cell_gender_ambiguous');
+}
+
+/** Beside a first name, "Nom" is the family name. Beside a family name, "Nombre" is the first. */
+function nameOf(read: RowReader): string | undefined {
+  const [whole, first, last] = [read.text('name'), read.text('first_name'), read.text('last_name')];
+  const part = first ?? last ?? '';
+  const isWhole =
+    whole &&
+    ((read.has('first_name') && read.has('last_name')) ||
+      (whole !== part && ` ${whole} `.includes(` ${part} `)));
+  return (isWhole ? whole : [first, whole, last].filter(Boolean).join(' ')).replace(/\s+/g, ' ') || undefined;
+}
+
+export function readFields(read: RowReader) {
+  const birth_year = read.year('birth_year');
+  if (birth_year && birth_year > new Date().getFullYear()) read.blame('birth_year', 'birth_year_in_future');
+  const consent = read.yesNo('consent');
+  if (consent === false) read.blame('consent', 'consent_required');
+  return {
+    code: read.code('code'),
+    name: nameOf(read),
+    gender: genderOf(read),
+    birth_year,
+    village: read.text('village'),
+    region: read.text('region'),
+    country: read.oneOf('country', COUNTRIES),
+    household_size: read.count('household_size'),
+    group: read.text('group'),
+    consent,
+  };
+}
+
+export function needColumns(columns: Columns): void {
+  needColumn(columns, PRODUCER_COLUMNS, 'code');
+  needColumn(columns, PRODUCER_COLUMNS, 'name', 'first_name', 'last_name');
+}
+
+export type ProducerRow = CheckedRow &
+  ReturnType<typeof readFields> & { status?: Status; standard?: string; inspected_on?: string };
+
+/** A file's producers by themselves, apart from any organization. */
+export async function readProducers(
+  bytes: Uint8Array,
+  fileName: string,
+  spelling: Spelling = {},
+): Promise<ProducerRow[]> {
+  const sheet = await readSpreadsheet(bytes, fileName, PRODUCER_COLUMNS);
+  const columns = guessColumns(sheet.headers, PRODUCER_COLUMNS);
+  needColumns(columns);
+  const read = new RowReader(sheet, columns, spelling);
+  const noRepeat = repeatGuard(read, 'code');
+  return sheet.rows.map((row) => {
+    const checked = read.start(row);
+    const fields = readFields(read);
+    if (!read.has('consent')) checked.notes.push(msg('To import this, state that consent is held.'));
+    else if (!fields.consent) read.blame('consent', 'consent_required');
+    const standing = {
+      status: read.oneOf('status', STATUSES),
+      standard: read.text('standard'),
+      inspected_on: read.day('inspected_on'),
+    };
+    changeOf(read, producerCommands.create, { id: '00000000-0000-0000-0000-000000000000', ...fields });
+    if (fields.code) noRepeat(fold(fields.code));
+    return { ...fields, ...standing, ...checked };
+  });
+}
