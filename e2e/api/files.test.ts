@@ -1,14 +1,17 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { producers } from '@trace/domain/producers/records';
 import { writeExport } from '@trace/formats/exports/run';
 import { SOURCES } from '@trace/formats/exports/sources';
 import { PAGE_ROWS } from '@trace/formats/files/stored';
 import { strFromU8, unzipSync } from 'fflate';
+import { sql } from 'kysely';
 import readXlsxFile from 'read-excel-file/universal';
 import { afterAll, expect, test } from 'vitest';
 import { storedIn } from '../../apps/app/src/features/files/stored.ts';
 import { onSnapshot } from '../../apps/server/src/files/reading.ts';
+import { FeedStorage } from '../../apps/server/src/sync/feed-storage.ts';
 import { dayFromNow, publishStandard } from '../support/certification.ts';
 import { runCli } from '../support/cli.ts';
 import { newId, type Client } from '../support/client.ts';
@@ -151,6 +154,12 @@ test('every export comes back unchanged, and fills another organization alike', 
       await api.apply('custom_field.create', { id: newId(), applies_to, label: 'Phone', kind: 'text' });
   const custom = { phone: '+225 07 01' };
   const producer_id = await coop.addProducer('=SUM(A1) & <Koné>', 'compliant', { code: '007', custom });
+  const untidy = await server.cooperative();
+  await untidy.addProducer('Aya  Kone\u0301', undefined, { village: 'Upper\r\nTouadji' });
+  for (const name of ['producers.csv', 'producers.xlsx'])
+    expect(await send(untidy.api, 'producers', await fetchFile(untidy.api, name))).toMatchObject({
+      unchanged: 1,
+    });
   const hole = [
     [-1.5996, 6.1002],
     [-1.5994, 6.1002],
@@ -214,8 +223,9 @@ test('every export comes back unchanged, and fills another organization alike', 
   expect(sales.slice(1).map(([date]) => date)).toContainEqual(new Date(dayFromNow(0)));
   await coop.api.apply('estimate.set', { producer_id, commodity_id: coop.cocoa, kg: 840 });
   const [farms, crops, units] = await readXlsxFile(
-    (await fetchFile(coop.api, 'registry.xlsx?without=Variety')).buffer,
+    (await fetchFile(coop.api, 'registry.xlsx?without=Workers, variety')).buffer,
   );
+  expect((await call(coop.api, 'exports/registry.xlsx?without=Phones')).status).toBe(400);
   expect(farms.data[1]).toEqual(expect.arrayContaining(['007', '+225 07 01', 2]));
   expect(crops.data[0]).not.toContain('Variety');
   expect(crops.data[1].slice(-2)).toEqual([700, 12.125]);
@@ -309,6 +319,23 @@ test('an export of several pages has each row once, as it was at one instant', a
     `M${numbers.at(-1)},Renamed`,
     'N1,Newcomer',
   ]);
+});
+
+test("a lookup reads one row, also in an organization that the database's statistics have not seen", async () => {
+  const { db } = server.services;
+  const members = (count) =>
+    ['code,name', ...Array.from({ length: count }, (_, n) => `M${n},Aya`)].join('\n');
+  await send(await server.createOrg(), 'producers?consent_held=true', members(500));
+  await sql`analyze producers`.execute(db);
+  const api = await server.createOrg();
+  await send(api, 'producers?consent_held=true', members(50));
+  const ids = (await api.list('producers')).map(({ id }) => id);
+  const count = sql<any>`select idx_tup_fetch + seq_tup_read as read from pg_stat_xact_user_tables where relname = 'producers'`;
+  await db.transaction().execute(async (tx) => {
+    const before = (await count.execute(tx)).rows[0].read;
+    await new FeedStorage(tx, api.orgId, [api.orgId]).load(api.orgId, producers, 'id', ids);
+    expect((await count.execute(tx)).rows[0].read - before).toBe(50);
+  });
 });
 
 test('a boundary too long for a cell refuses the workbook, and a download that is given up holds nothing', async () => {

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { Config } from './config.ts';
 import { prepareDemo } from './demo/prepare.ts';
 import { buildApp } from './http/app.ts';
+import { drain } from './http/drain.ts';
 import { startJobs } from './jobs.ts';
 import { openOperatorChannel } from './operator/channel.ts';
 import { hasOrganizations } from './organizations/create.ts';
@@ -33,7 +34,7 @@ export async function serve(config: Config, { host, port, dataDir, demo }: Serve
   if (!config.DATABASE_URL) running.defer(await openOperatorChannel(services, dataDir));
 
   const app = await buildApp(services);
-  running.defer(() => app.close());
+  running.defer(() => drain(app));
   await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'EADDRINUSE'
       ? new Error(`Port ${port} is in use. Choose another with --port.`)

@@ -63,6 +63,12 @@ export function readOrg<Result>(
 export const ownRows = (orgId: string, table: string, alias = table): RawBuilder<unknown> =>
   sql`(select * from ${sql.table(table)} where org_id = ${orgId}) ${sql.id(alias)}`;
 
+/**
+ * An organization's id for a lookup by key, hidden from the planner. It takes one that its statistics do not know yet
+ * to have no rows, so any index would do, and each lookup could read all of that organization's rows.
+ */
+export const unseenOrg = (orgId: string): RawBuilder<string> => sql`(select ${orgId}::uuid)`;
+
 /** A JSON parameter. Left to the drivers, an array would be sent as a Postgres array. */
 export const json = <Value>(value: Value): RawBuilder<Value> => sql`${JSON.stringify(value)}::text::jsonb`;
 

@@ -4,8 +4,10 @@ import { input } from '@trace/domain/commands/input';
 import { FIELD_ROLES } from '@trace/domain/organizations/roles';
 import { refuse } from '@trace/domain/refusals';
 import { EXPORTS, MEDIA_TYPES, type ExportKind } from '@trace/formats/exports/kinds';
+import { REGISTRY_COLUMNS } from '@trace/formats/exports/registry-columns';
 import { checkSize, MAX_BYTES } from '@trace/formats/files/limits';
 import { IMPORT_KINDS } from '@trace/formats/imports/kinds';
+import { plain } from '@trace/formats/sheets/sheet';
 import { z } from 'zod';
 import type { App, Routes } from '../http/routes.ts';
 import type { Services } from '../services.ts';
@@ -53,6 +55,19 @@ function columnsIn(json = '{}'): Record<string, string | null> {
   } catch {
     return refuse('field_invalid', { field: 'columns' });
   }
+}
+
+/** A header that was mistyped must not leave its column, such as the phone numbers, in the file. */
+function headersIn(list = ''): string[] {
+  const headers = Object.values(REGISTRY_COLUMNS).flat();
+  return list
+    .split(',')
+    .filter(plain)
+    .map(
+      (name) =>
+        headers.find((header) => plain(header) === plain(name)) ??
+        refuse('bad_request', { problem: `the registry has no column "${name.slice(0, 60)}"` }),
+    );
 }
 
 function addImports(app: App, services: Services): void {
@@ -109,7 +124,7 @@ export const fileRoutes: Routes = (app, services) => {
           schema: { summary: `Export ${kind} as ${format}`, querystring },
         },
         async ({ caller, query, method }, reply) => {
-          const without = (query as { without?: string }).without?.split(',');
+          const without = headersIn((query as { without?: string }).without);
           const spool = await startExport(services, caller, { kind, format, without });
           finished(reply.raw, () => void spool.close());
           // Any row may be too much for a workbook, and a refusal must come before the first byte.
@@ -130,10 +145,10 @@ export const fileRoutes: Routes = (app, services) => {
   app.get(
     '/api/exports/everything.zip',
     { config: { access: ['admin'] }, schema: { summary: 'All records, the audit log and the photos' } },
-    ({ caller }, reply) =>
+    ({ caller, method }, reply) =>
       reply
         .type('application/zip')
         .header('content-disposition', 'attachment; filename="everything.zip"')
-        .send(archiveOf(services, caller)),
+        .send(method === 'HEAD' ? Readable.from([]) : archiveOf(services, caller)),
   );
 };

@@ -1,7 +1,7 @@
 import type { Intent } from '@trace/domain/commands/run';
 import { APPLIED, isOpen, type Outcome } from '@trace/domain/sync/protocol';
 import { sql } from 'kysely';
-import { rowsOf, type OrgTransaction } from '../database/database.ts';
+import { unseenOrg, rowsOf, type OrgTransaction } from '../database/database.ts';
 import type { LoggedChange } from '../database/tables.ts';
 
 /** A change as it arrived: the parts of its log entry that never change. */
@@ -51,7 +51,7 @@ export async function findEntries(
     select found.* from unnest(${ids}::uuid[]) as wanted (id), lateral (
       select org_id, id, type, device_id, user_id, schema_version, acted_at, received_at, seen_step, digest,
         status, code, details, makes, null as touched, awaits, actor
-      from changes where org_id = ${orgId} and id = wanted.id offset 0
+      from changes where org_id = ${unseenOrg(orgId)} and id = wanted.id offset 0
     ) found`.execute(tx);
   return new Map(rows.map((entry) => [entry.id, entry]));
 }

@@ -5,7 +5,7 @@ import { lotSerial, SERVER_PREFIX } from '@trace/domain/lots/label';
 import { allColumns, type AnyRow, type RecordType } from '@trace/domain/records/record-type';
 import { RECORDS } from '@trace/domain/records/registry';
 import { sql } from 'kysely';
-import { enterOrg, json, rowsOf, type OrgTransaction } from '../database/database.ts';
+import { unseenOrg, enterOrg, json, rowsOf, type OrgTransaction } from '../database/database.ts';
 import { inJson } from './column-sql.ts';
 
 /** A batch reached an organization whose feed it had not locked. It starts again with that lock too. */
@@ -76,7 +76,7 @@ export class FeedStorage implements Storage {
     const { rows } = await sql<{ found: string | null }>`
       select json_agg(found)::text as found from unnest(${values}::${sql.raw(type)}[]) as wanted (value), lateral (
         select ${sql.join(columns)} from ${sql.table(record.name)} stored
-        where org_id = ${orgId} and stored.${sql.ref(column)} = wanted.value offset 0
+        where org_id = ${unseenOrg(orgId)} and stored.${sql.ref(column)} = wanted.value offset 0
       ) found`.execute(this.tx);
     return JSON.parse(rows[0]?.found ?? '[]') as AnyRow[];
   }
@@ -89,7 +89,7 @@ export class FeedStorage implements Storage {
         union
         select made::uuid from reached, lateral (
           select linked_lot_ids from lot_events
-          where org_id = ${orgId} and lot_id = reached.id and kind in ('transform_in', 'split') offset 0
+          where org_id = ${unseenOrg(orgId)} and lot_id = reached.id and kind in ('transform_in', 'split') offset 0
         ) event, jsonb_array_elements_text(linked_lot_ids) made)
       select id from reached`.execute(this.tx);
     return rows.map(({ id }) => id);

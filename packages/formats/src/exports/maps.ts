@@ -1,8 +1,8 @@
 import { partsOf, type PlotGeometry, type Ring } from '@trace/domain/plots/geometry';
-import escape from 'escape-html';
 import { strToU8 } from 'fflate';
 import type { Grid, Value, Writer } from './grid.ts';
 import { withoutDate } from './values.ts';
+import { textXml } from './xml.ts';
 
 /** The rows of `grid` describe the geometries, in the same order, and start with their names. */
 interface Features {
@@ -66,7 +66,7 @@ export const kmlWriter = (): Writer<Features> =>
   featureWriter(KML, (headers, row, geometry) => {
     const data = headers.map(
       (header, column) =>
-        `<Data name="${escape(String(header))}"><value>${escape(String(withoutDate(row[column]) ?? ''))}</value></Data>`,
+        `<Data name="${textXml(String(header))}"><value>${textXml(String(withoutDate(row[column]) ?? ''))}</value></Data>`,
     );
-    return `<Placemark><name>${escape(String(row[0] ?? ''))}</name><ExtendedData>${data.join('')}</ExtendedData>${geometryXml(geometry)}</Placemark>\n`;
+    return `<Placemark><name>${textXml(String(row[0] ?? ''))}</name><ExtendedData>${data.join('')}</ExtendedData>${geometryXml(geometry)}</Placemark>\n`;
   });

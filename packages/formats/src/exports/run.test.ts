@@ -2,7 +2,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { expect, test } from 'vitest';
 import { MAX_ROWS } from '../files/limits.ts';
-import { runExport } from './run.ts';
+import { runExport, writeExport } from './run.ts';
 import { writeXlsx } from './xlsx.ts';
 
 test('an export in parts makes whole files, each within the rows of an import', async () => {
@@ -23,6 +23,14 @@ test('an export in parts makes whole files, each within the rows of an import', 
   expect(refs.flat().join()).toBe(plots.map(({ ref }) => ref).join());
 });
 
+test('a control character in pasted text does not reach a KML file', async () => {
+  const plot = { id: '1', ref: 'A\u000b&B', geometry: { type: 'Point', coordinates: [-5, 6] } };
+  const kml = await writeExport({ kind: 'plots', format: 'kml' }, async ({ table }) =>
+    table === 'plots' ? [plot] : [],
+  );
+  expect(strFromU8(kml)).toMatch(/<name>A&amp;B<.*<value>A&amp;B</);
+});
+
 test('a full sheet goes on in another, under the same header', async () => {
   const rows = Array.from({ length: 1_048_575 }, () => []);
   const files = unzipSync(await writeXlsx({ Sales: [['Kg'], ...rows, [7]] }));
@@ -36,7 +44,7 @@ test('a full sheet goes on in another, under the same header', async () => {
 test('a workbook keeps text as text, and figures and dates as such, past column Z', async () => {
   const [day, moment] = [new Date('2026-03-25'), new Date('2026-03-25T18:00Z')];
   const gap = Array.from({ length: 26 }, () => null);
-  const row = ['007', '=1+1', '<Koné> & "Aya"', 0, -62.5, day, moment, ...gap];
+  const row = ['007', '=1+1', 'IMG_x2026_', '<Koné> & "Aya"', 0, -62.5, day, moment, ...gap];
   const headers = [...row, 0, 0].map((_, column) => `H${column}`);
   const [{ sheet, data }] = await readXlsxFile(
     (await writeXlsx({ 'Lots: A/B & C': [headers, [...row, true, 'a\u0001b']] })).buffer,

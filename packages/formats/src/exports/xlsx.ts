@@ -1,11 +1,11 @@
 // The well-kept XLSX libraries hold a whole workbook in memory, gigabytes for a million rows, or stream one sheet
 // only and not on phones. This writes several as it goes.
 import { refuse } from '@trace/domain/refusals';
-import escape from 'escape-html';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 import { slicesOf } from '../files/stored.ts';
 import { joined, type Grid, type Value, type Writer } from './grid.ts';
 import { cellOf } from './values.ts';
+import { textXml } from './xml.ts';
 
 const CELL_LIMIT = 32_767;
 const SHEET_ROWS = 1_048_576;
@@ -14,8 +14,8 @@ const NAME_LIMIT = 31;
 const MAX_XML_BYTES = 4e9;
 const DAY_MS = 86_400_000;
 const SERIAL_OF_1970 = 25_569;
-// oxlint-disable-next-line no-control-regex
-const NOT_IN_XML = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ufffe\uffff]/g;
+/** A workbook reads `_x0041_` as "A", unless the first underscore is itself spelt that way. */
+const LIKE_AN_ESCAPE = /_(?=x[\da-f]{4}_)/gi;
 
 const XML = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 const SCHEMAS = 'http://schemas.openxmlformats.org';
@@ -35,8 +35,6 @@ const STYLES = `<styleSheet ${MAIN}>
 <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
 </styleSheet>`;
 
-const textXml = (text: string): string => escape(text.replace(NOT_IN_XML, ''));
-
 const lettersOf = (column: number): string =>
   (column < 26 ? '' : lettersOf(Math.floor(column / 26) - 1)) + String.fromCharCode(65 + (column % 26));
 
@@ -51,7 +49,7 @@ function cellXml(given: Value, place: string, style: string): string {
   if (!value) return '';
   if (value.length > CELL_LIMIT) refuse('too_long_for_xlsx');
   const space = value.trim() === value ? '' : ' xml:space="preserve"';
-  return `<c r="${place}"${style} t="inlineStr"><is><t${space}>${textXml(value)}</t></is></c>`;
+  return `<c r="${place}"${style} t="inlineStr"><is><t${space}>${textXml(value.replace(LIKE_AN_ESCAPE, '_x005F_'))}</t></is></c>`;
 }
 
 const rowXml = (row: readonly Value[], line: number, style = ''): string =>

@@ -23,8 +23,12 @@ export function changeOf(read: RowReader, command: Command, data: object): RowCh
   return { type: command.type, data };
 }
 
+/** Reading a file tidies its spaces, line ends and accents, which must not pass for a change. */
+const asRead = (_key: string, value: unknown): unknown =>
+  typeof value === 'string' ? value.normalize().replace(/\s+/g, ' ') : value;
+
 const differs = (given: unknown, stored: unknown): boolean =>
-  given !== undefined && given !== stored && JSON.stringify(given) !== JSON.stringify(stored);
+  given !== undefined && given !== stored && JSON.stringify(given, asRead) !== JSON.stringify(stored, asRead);
 
 /** Creates a record, or updates the fields that differ. An empty cell leaves its field as it is. */
 export function saveChanges(

@@ -38,6 +38,14 @@ test.each([
   ]);
 });
 
+test('a day with a year of two digits may lie a few years ahead, and a birth may not', async () => {
+  const year = new Date().getFullYear() + 5;
+  const day = `25/03/${year % 100}`;
+  expect(await read(`code,name,date of birth,inspection date\n1,A,${day},${day}`)).toMatchObject([
+    { birth_year: year - 100, inspected_on: `${year}-03-25` },
+  ]);
+});
+
 test('M beside H is a man in French, and a woman in Spanish', async () => {
   const genders = async (header) =>
     (await read(`code,name,${header}\n1,A,M\n2,B,H`)).map(({ gender }) => gender);

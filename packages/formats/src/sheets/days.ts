@@ -22,13 +22,13 @@ const TIME = /[t\s,]+\d{1,2}[:h]\d\d.*$/;
 const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
 const DAY_MS = 86_400_000;
 
+/** A day may lie ahead, such as the end of an ID card. Hardly any lies more than ninety years back. */
+const YEARS_AHEAD = 10;
+
 function dayOf(year: string, month: number, day: number): string | undefined {
   if (year.length !== 2 && year.length !== 4) return undefined;
-  // No record lies in the future, so a year of two digits is the latest that has begun.
-  const full =
-    year.length === 4
-      ? Number(year)
-      : Number(year) + (2000 + Number(year) > new Date().getFullYear() ? 1900 : 2000);
+  const century = 2000 + Number(year) > new Date().getFullYear() + YEARS_AHEAD ? 1900 : 2000;
+  const full = Number(year) + (year.length === 2 ? century : 0);
   return isExists(full, month - 1, day)
     ? new Date(Date.UTC(full, month - 1, day)).toISOString().slice(0, 10)
     : undefined;

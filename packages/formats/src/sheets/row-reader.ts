@@ -155,7 +155,10 @@ export class RowReader {
     const text = this.figures(key) ?? '';
     const day = dayWith('dmy', text) ?? dayWith('mdy', text);
     const isBareNumber = /^\d{5}$/.test(text) && !/date|fecha/i.test(this.header(key));
-    return day && !isBareNumber ? Number(day.slice(0, 4)) : this.count(key);
+    if (!day || isBareNumber) return this.count(key);
+    const year = Number(day.slice(0, 4));
+    // Births and plantings lie behind, so that settles the century of a year of two digits.
+    return year > new Date().getFullYear() && !/\d{4}/.test(text) ? year - 100 : year;
   }
 
   oneOf<Value>(key: string, words: ReadonlyMap<string, Value>): Value | undefined {
