@@ -51,6 +51,11 @@ test('a member list is imported, exported under a filter, and comes back unchang
   await choose(page, 'Producers.xlsx', workbook);
   await expect(page.getByText('Producers.xlsx · 1 row')).toBeVisible();
   await expect(page.getByText('Your records already hold everything in this file.')).toBeVisible();
+  await page.evaluate(() => {
+    history.pushState(null, '', '/import/plots');
+    dispatchEvent(new PopStateEvent('popstate'));
+  });
+  await expect(button(page, 'Choose a file')).toBeVisible();
 
   await page.goto('/settings/files');
   expect(String(await download(page, /^Everything in one archive/))).toContain('records/producers.jsonl');

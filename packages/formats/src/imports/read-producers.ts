@@ -92,7 +92,12 @@ function nameOf(read: RowReader): string | undefined {
   return (isWhole ? whole : [first, whole, last].filter(Boolean).join(' ')).replace(/\s+/g, ' ') || undefined;
 }
 
-export function readFields(read: RowReader) {
+type ProducerFields = Partial<
+  Record<'code' | 'name' | 'village' | 'region' | 'country' | 'group', string> &
+    Record<'birth_year' | 'household_size', number> & { gender: Gender; consent: boolean }
+>;
+
+export function readFields(read: RowReader): ProducerFields {
   const birth_year = read.year('birth_year');
   if (birth_year && birth_year > new Date().getFullYear()) read.blame('birth_year', 'birth_year_in_future');
   const consent = read.yesNo('consent');
@@ -117,7 +122,7 @@ export function needColumns(columns: Columns): void {
 }
 
 export type ProducerRow = CheckedRow &
-  ReturnType<typeof readFields> & { status?: Status; standard?: string; inspected_on?: string };
+  ProducerFields & { status?: Status; standard?: string; inspected_on?: string };
 
 /** A file's producers by themselves, apart from any organization. */
 export async function readProducers(

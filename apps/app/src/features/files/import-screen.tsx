@@ -1,4 +1,5 @@
 import { MEDIA_TYPES } from '@trace/formats/exports/kinds';
+import type { Choices } from '@trace/formats/imports/importer';
 import type { ImportKind } from '@trace/formats/imports/kinds';
 import { useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
@@ -21,9 +22,15 @@ import { IMPORTS } from './kinds';
 import { writeExport } from './stored';
 
 export function ImportScreen(): ReactNode {
-  const device = useDevice();
   const params = useLocalSearchParams<{ kind: string; producer?: string; standard?: string }>();
   const kind = (Object.hasOwn(IMPORTS, params.kind) ? params.kind : 'producers') as ImportKind;
+  const given = { producer_id: params.producer, standard_id: params.standard };
+  // The screen stays when only its address changes, and a file was opened for one kind.
+  return <Import key={JSON.stringify([kind, given])} {...{ kind, given }} />;
+}
+
+function Import({ kind, given }: { kind: ImportKind; given: Choices }): ReactNode {
+  const device = useDevice();
   const [file, setFile] = useState<OpenFile>();
   const [failure, setFailure] = useState<string>();
   const [isBusy, setBusy] = useState(false);
@@ -39,7 +46,6 @@ export function ImportScreen(): ReactNode {
   }
 
   const chooseFile = { label: t('Choose a file'), icon: FileUp, onPress: choose, busy: isBusy };
-  const given = { producer_id: params.producer, standard_id: params.standard };
   if (file) return <ImportReview key={file.id} {...{ kind, file, given, chooseFile }} />;
   return (
     <Screen kind="form" title={t(IMPORTS[kind].title)} back={IMPORTS[kind].list}>
