@@ -153,7 +153,11 @@ test('every export comes back unchanged, and fills another organization alike', 
     for (const applies_to of ['producers', 'plots', 'purchases'])
       await api.apply('custom_field.create', { id: newId(), applies_to, label: 'Phone', kind: 'text' });
   const custom = { phone: '+225 07 01' };
-  const producer_id = await coop.addProducer('=SUM(A1) & <Koné>', 'compliant', { code: '007', custom });
+  const producer_id = await coop.addProducer('=SUM(A1) & <Koné>', 'compliant', {
+    code: '007',
+    mobile_money: '0701020304',
+    custom,
+  });
   const untidy = await server.cooperative();
   await untidy.addProducer('Aya  Kone\u0301', undefined, { village: 'Upper\r\nTouadji' });
   for (const name of ['producers.csv', 'producers.xlsx'])
@@ -201,6 +205,11 @@ test('every export comes back unchanged, and fills another organization alike', 
     unchanged: 1,
   });
 
+  expect(await send(coop.api, 'producers', 'code,name,momo\n007,=SUM(A1) & <Koné>,701020304')).toMatchObject({
+    columns: { mobile_money: 'momo' },
+    unchanged: 1,
+  });
+
   const archive = unzipSync(await fetchFile(coop.api, 'everything.zip'));
   expect(strFromU8(archive['producers.csv'])).toContain(`"'=SUM(A1) & <Koné>"`);
   expect(JSON.parse(strFromU8(archive['records/lots.jsonl']))).toMatchObject({
@@ -216,6 +225,8 @@ test('every export comes back unchanged, and fills another organization alike', 
         .sort();
     expect(lines(await fetchFile(other.api, name))).toEqual(lines(archive[name]));
   }
+
+  expect(await other.api.list('producers')).toMatchObject([{ mobile_money: '0701020304' }]);
 
   await coop.buy(producer_id, 700, { date: `${new Date().getUTCFullYear() - 1}-06-15` });
   await coop.buy(producer_id, 5, { date: `${new Date().getUTCFullYear() - 2}-06-15` });

@@ -52,6 +52,7 @@ export const PRODUCER_FIELDS = [
   'group',
   'consent',
   'status',
+  'mobile_money',
 ] as const;
 
 export const SOURCES: Record<ExportKind, Sources> = {

@@ -15,6 +15,10 @@ import { appliedStandards, standingChanges } from './standings.ts';
 
 const CONSENT_STATEMENT = 'The importer stated that the consent of this producer is held.';
 
+/** A spreadsheet that saves a phone number again drops its plus or zeros, and the money would go astray. */
+const hasLostItsStart = (given: string | undefined, stored: string | null | undefined): boolean =>
+  given === stored?.replace(/^[+0]+/, '');
+
 export const producerImporter: Importer = {
   tables: ['custom_fields', 'standards', 'erasures'],
   fields: (held) => [
@@ -63,6 +67,9 @@ export const producerImporter: Importer = {
       const saved = {
         ...fields,
         code: stored?.code ?? fields.code,
+        mobile_money: hasLostItsStart(fields.mobile_money, stored?.mobile_money)
+          ? undefined
+          : fields.mobile_money,
         custom: readCustom(read, customFields),
         ...(isStated && { consent: true, consent_basis: CONSENT_STATEMENT }),
       };

@@ -53,6 +53,12 @@ export const PRODUCER_COLUMNS: readonly Field[] = [
     names: 'household,family size,taille ménage,ménage,tamaño hogar,miembros hogar',
   },
   { key: 'group', label: msg('Group'), names: 'farmer group,groupe,section,grupo' },
+  {
+    key: 'mobile_money',
+    label: msg('Mobile money number'),
+    names:
+      'mobile money,momo,momo number,numéro mobile money,n° mobile money,dinero móvil,número dinero móvil',
+  },
   { key: 'consent', label: msg('Consent'), names: 'consent given,consentement,consentimiento' },
   { key: 'status', label: msg('Status'), names: 'standing,certification status,statut,estado,estatus' },
   { key: 'standard', label: msg('Standard'), names: 'norme,norma,estándar' },
@@ -93,7 +99,7 @@ function nameOf(read: RowReader): string | undefined {
 }
 
 type ProducerFields = Partial<
-  Record<'code' | 'name' | 'village' | 'region' | 'country' | 'group', string> &
+  Record<'code' | 'name' | 'village' | 'region' | 'country' | 'group' | 'mobile_money', string> &
     Record<'birth_year' | 'household_size', number> & { gender: Gender; consent: boolean }
 >;
 
@@ -112,6 +118,7 @@ export function readFields(read: RowReader): ProducerFields {
     country: read.oneOf('country', COUNTRIES),
     household_size: read.count('household_size'),
     group: read.text('group'),
+    mobile_money: read.code('mobile_money'),
     consent,
   };
 }
