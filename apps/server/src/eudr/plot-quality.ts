@@ -1,6 +1,6 @@
 import { screeningBlocker, type Flaw, type PlotQuality } from '@trace/domain/eudr/reports';
 import { sql } from 'kysely';
-import { readOrg } from '../database/database.ts';
+import { readOrg, unseenOrg } from '../database/database.ts';
 import type { Services } from '../services.ts';
 import type { SentPlot } from './check-shapes.ts';
 import { listDatasets } from './datasets.ts';
@@ -17,7 +17,7 @@ export async function readPlotQuality(services: Services, orgId: string): Promis
     Promise.all([
       sql<OwnPlot>`
         select plot.id, ref, geometry::text, area_ha, west, south, east, north, producer.country, ${whose}, ${SCREENING} as screening
-        from plots plot, lateral (select * from producers where org_id = ${orgId} and id = plot.producer_id offset 0) producer
+        from plots plot, lateral (select * from producers where org_id = ${unseenOrg(orgId)} and id = plot.producer_id offset 0) producer
         where plot.org_id = ${orgId} and plot.deleted_at is null`.execute(tx),
       sql<Whose & { kg: number }>`
         select ${whose}, bought.grams::float8 / 1000 as kg from (
@@ -26,7 +26,7 @@ export async function readPlotQuality(services: Services, orgId: string): Promis
             select from plots where org_id = ${orgId} and producer_id = purchases.producer_id
               and commodity_id = purchases.commodity_id and deleted_at is null)
           group by producer_id
-        ) bought, lateral (select * from producers where org_id = ${orgId} and id = bought.producer_id offset 0) producer`.execute(
+        ) bought, lateral (select * from producers where org_id = ${unseenOrg(orgId)} and id = bought.producer_id offset 0) producer`.execute(
         tx,
       ),
     ]),

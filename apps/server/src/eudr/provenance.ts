@@ -4,7 +4,7 @@ import type { PlotGeometry } from '@trace/domain/plots/geometry';
 import { massOf, toKg } from '@trace/domain/quantity';
 import { refuse } from '@trace/domain/refusals';
 import { sql } from 'kysely';
-import { enterOrg, readOrg, type OrgTransaction } from '../database/database.ts';
+import { enterOrg, readOrg, unseenOrg, type OrgTransaction } from '../database/database.ts';
 import { firstLotsOf, plotsOfPurchases, type FirstLot } from '../lots/disclosure.ts';
 import { readUpstream, type Upstream } from '../lots/trace.ts';
 import { HAS_BOUNDARY } from '../plots/boundary.ts';
@@ -69,7 +69,7 @@ async function readPlotsOf(
     select json_agg(packed order by id)::text as packed from (
       select plot.id, json_build_array(used.lot_ids, null, null, ${columns}) as packed
       from (${plotsOfPurchases(ownerId, ids(true))}) used,
-        lateral (select * from plots where org_id = ${ownerId} and id = used.plot_id offset 0) plot
+        lateral (select * from plots where org_id = ${unseenOrg(ownerId)} and id = used.plot_id offset 0) plot
       where ${HAS_BOUNDARY}
       union all
       select plot.id, json_build_array(array[plot.lot_id], plot.country, plot.producer_name, ${columns})

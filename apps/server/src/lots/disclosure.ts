@@ -3,7 +3,7 @@ import { DISCLOSURES, type Disclosure } from '@trace/domain/organizations/record
 import type { Plot } from '@trace/domain/plots/records';
 import { originShares, type TraceNode } from '@trace/domain/lots/trace';
 import { sql, type RawBuilder } from 'kysely';
-import { enterOrg, type OrgTransaction } from '../database/database.ts';
+import { enterOrg, unseenOrg, type OrgTransaction } from '../database/database.ts';
 import { HAS_BOUNDARY } from '../plots/boundary.ts';
 import type { Upstream, UpstreamNode } from './trace.ts';
 
@@ -57,10 +57,10 @@ export const plotsOfPurchases = (ownerId: string, lotIds: readonly string[]): Ra
   select plot_id, json_agg(lot_id) as lot_ids from (
     select bought.lot_id, coalesce(bought.plot_id, any_plot.id) as plot_id
     from unnest(${lotIds}::uuid[]) as wanted (id)
-    cross join lateral (select * from purchases where org_id = ${ownerId} and lot_id = wanted.id offset 0) bought
+    cross join lateral (select * from purchases where org_id = ${unseenOrg(ownerId)} and lot_id = wanted.id offset 0) bought
     left join lateral (
       select id from plots
-      where bought.plot_id is null and org_id = ${ownerId} and producer_id = bought.producer_id
+      where bought.plot_id is null and org_id = ${unseenOrg(ownerId)} and producer_id = bought.producer_id
         and commodity_id = bought.commodity_id and (deleted_at is null or deleted_at > bought.created_at) offset 0
     ) any_plot on true
   ) pairs group by plot_id`;
@@ -88,7 +88,7 @@ export async function readDisclosedPlots(
       union all
       select plot.*, used.lot_ids from (${plotsOfPurchases(ownerId, [...byId.keys()])}) used,
         lateral (
-          select id, geometry, area_ha from plots plot where org_id = ${ownerId} and id = used.plot_id and ${HAS_BOUNDARY} offset 0) plot`.execute(
+          select id, geometry, area_ha from plots plot where org_id = ${unseenOrg(ownerId)} and id = used.plot_id and ${HAS_BOUNDARY} offset 0) plot`.execute(
       tx,
     );
     for (const { id, lot_ids, ...plot } of rows)
