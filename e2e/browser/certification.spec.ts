@@ -217,7 +217,7 @@ test("a standard goes from its author through inspection, review and audit to th
   await button(auditor, 'Draw a sample').click();
   await radio(auditor, 'A percentage').click();
   await button(auditor, 'Draw').click();
-  await expect(auditor.getByRole('region', { name: 'Where the sample farms' })).toBeVisible();
+  await expect(auditor.getByRole('region', { name: 'Where the sampled producers farm' })).toBeVisible();
   await link(auditor, /^Aya Koné/).click();
   await expect(auditor.getByText('Comment: Full sun')).toBeVisible();
   await expect

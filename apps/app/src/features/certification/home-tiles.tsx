@@ -34,7 +34,7 @@ function Waiting(): ReactNode {
   const tiles = [
     can(approveInspection) && {
       icon: ClipboardCheck,
-      label: t('To review'),
+      label: t('Inspections to review'),
       count: counts.reviews,
       href: '/inspections?state=submitted',
     },

@@ -30,7 +30,7 @@ export function StatusDialog({ producer, onClose }: { producer: Producer; onClos
           label={t('Standard')}
           optional
           options={families}
-          hint={t("With none chosen, this applies to all of the producer's.")}
+          hint={t('With none chosen, this applies to all of their standards.')}
         />
       )}
       <ChoiceField

@@ -2,7 +2,7 @@ import type { CustomField, CustomHost } from '@trace/domain/custom-fields/record
 import { sql, type RawBuilder } from 'kysely';
 import { useLocal } from '~/data/queries';
 import type { ListParams } from '~/ui/list-params';
-import type { Filter } from '~/ui/list-screen';
+import type { Filter } from '~/ui/filter-chip';
 import { sayValue, useCustomFields } from './fields';
 
 const MAX_OPTIONS = 500;

@@ -17,7 +17,7 @@ import { Bars } from '~/ui/charts/bars';
 import { namedOptions } from '~/ui/choice';
 import { Column, Grid } from '~/ui/layout';
 import { useListParams } from '~/ui/list-params';
-import { FilterChip } from '~/ui/list-screen';
+import { FilterChip } from '~/ui/filter-chip';
 import { Screen } from '~/ui/screen';
 import { Empty, Online } from '~/ui/states';
 import { Notice } from '~/ui/status';

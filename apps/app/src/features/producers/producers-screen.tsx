@@ -16,7 +16,7 @@ import { optionsOf } from '~/ui/choice';
 import { sortColumn, useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
-import { STATUS_LOOKS } from './labels';
+import { sayProducer, STATUS_LOOKS } from './labels';
 import { ProducerDetail } from './producer-screen';
 import { usePlaces } from './queries';
 
@@ -77,14 +77,18 @@ export function ProducersScreen(): ReactNode {
       ]}
       listing={listing}
       columns={[
-        { title: t('Name'), sort: 'name', width: 190, cell: (row) => row.name },
+        { title: t('Name'), sort: 'name', width: 190, cell: (row) => sayProducer(row.name) },
         { title: t('Code'), sort: 'code', width: 90, cell: (row) => row.code },
         { title: t('Status'), sort: 'status', width: 130, cell: badge },
         { title: t('Village'), sort: 'village', width: 120, cell: (row) => row.village },
         { title: t('Region'), sort: 'region', width: 120, cell: (row) => row.region },
         { title: t('Group'), sort: 'group', width: 140, cell: (row) => row.group },
       ]}
-      item={(row) => ({ title: row.name, detail: dotted(row.code, row.village), trailing: badge(row) })}
+      item={(row) => ({
+        title: sayProducer(row.name),
+        detail: dotted(row.code, row.village),
+        trailing: badge(row),
+      })}
       empty={{
         icon: Users,
         title: t('No producers yet'),

@@ -13,13 +13,13 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { useLocal, useOnline } from '~/data/queries';
 import { MapView } from '~/features/map/map-view';
-import { STATUS_LOOKS } from '~/features/producers/labels';
+import { sayProducer, STATUS_LOOKS } from '~/features/producers/labels';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card, Facts } from '~/ui/card';
 import { Tabs } from '~/ui/choice';
-import { Row } from '~/ui/layout';
+import { Row, TwoColumns } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Online } from '~/ui/states';
 import { Badge, Notice } from '~/ui/status';
@@ -97,7 +97,7 @@ export function AuditedProducerScreen(): ReactNode {
   const against = standards?.find((standard) => standard.id === chosen?.standard_id);
   return (
     <Screen
-      title={producer?.name ?? t('Producer')}
+      title={sayProducer(producer?.name) ?? t('Producer')}
       subtitle={producer && dotted(producer.code, producer.village)}
       back={`/audits/${orgId}`}
       primary={producer && { label: t('Record finding'), icon: Flag, onPress: () => setRecording(true) }}
@@ -118,31 +118,37 @@ export function AuditedProducerScreen(): ReactNode {
                 ]}
               />
             </Card>
-            <FindingsCard title={t('Findings')} findings={findings ?? []} />
-            <CurrentStandings history={standings ?? []} {...{ standards, certificates }} />
-            {found?.length === 0 && (
-              <Notice tone="warn">{t('This producer has never been inspected.')}</Notice>
-            )}
-            {chosen && <Heading>{dotted(t('Inspections'), against && titleOf(against))}</Heading>}
-            {chosen && dates.length > 1 && (
-              <Tabs
-                options={dates}
-                value={chosen.id}
-                onChange={(inspection) => router.setParams({ inspection })}
-              />
-            )}
-            {chosen && (
-              <AuditedInspection
-                key={chosen.id}
-                orgId={orgId}
-                inspection={chosen}
-                onHistory={() => setHistoryOf({ records: 'inspections', id: chosen.id })}
-              />
-            )}
-            <EvidenceList orgId={orgId} records="standings" producerId={id} />
-            <EvidenceList orgId={orgId} records="plots" producerId={id} />
-            {plots && plots.length > 0 && <MapView height={260} plots={plots} />}
-            <EvidenceList orgId={orgId} records="purchases" producerId={id} />
+            <TwoColumns>
+              <>
+                <FindingsCard title={t('Findings')} findings={findings ?? []} />
+                <CurrentStandings history={standings ?? []} {...{ standards, certificates }} />
+                {found?.length === 0 && (
+                  <Notice tone="warn">{t('This producer has never been inspected.')}</Notice>
+                )}
+                {chosen && <Heading>{dotted(t('Inspections'), against && titleOf(against))}</Heading>}
+                {chosen && dates.length > 1 && (
+                  <Tabs
+                    options={dates}
+                    value={chosen.id}
+                    onChange={(inspection) => router.setParams({ inspection })}
+                  />
+                )}
+                {chosen && (
+                  <AuditedInspection
+                    key={chosen.id}
+                    orgId={orgId}
+                    inspection={chosen}
+                    onHistory={() => setHistoryOf({ records: 'inspections', id: chosen.id })}
+                  />
+                )}
+              </>
+              <>
+                <EvidenceList orgId={orgId} records="standings" producerId={id} />
+                <EvidenceList orgId={orgId} records="plots" producerId={id} />
+                {plots && plots.length > 0 && <MapView height={260} plots={plots} />}
+                <EvidenceList orgId={orgId} records="purchases" producerId={id} />
+              </>
+            </TwoColumns>
           </>
         )}
       </Online>

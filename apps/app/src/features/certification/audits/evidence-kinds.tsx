@@ -12,7 +12,7 @@ import type { Producer } from '@trace/domain/producers/records';
 import { toGrams } from '@trace/domain/quantity';
 import { dateCell, inPercent, percentCell, quantityCells, type Cells } from '~/features/files/exported';
 import { PlotShape } from '~/features/plots/plot-shape';
-import { STATUS_LOOKS } from '~/features/producers/labels';
+import { sayProducer, STATUS_LOOKS } from '~/features/producers/labels';
 import { dotted, formatDay, formatHectares, formatQuantity, formatShare } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import type { ItemProps } from '~/ui/card';
@@ -38,7 +38,7 @@ export const EVIDENCE_KINDS: Record<EvidenceName, EvidenceKind<never>> = {
   producers: kind<Producer>({
     search: msg('Name or code'),
     item: (row) => ({
-      title: row.name,
+      title: sayProducer(row.name),
       detail: dotted(row.code, row.village),
       trailing: <Badge {...STATUS_LOOKS[row.status]} />,
       href: `/audits/${row.org_id}/${row.id}`,

@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { withFilters } from '~/data/with-filters';
 import { exportRows } from '~/features/files/exported';
+import { sayProducer } from '~/features/producers/labels';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
@@ -53,7 +54,7 @@ export function EvidenceList({ orgId, records, producerId, search, sort }: Props
     (row) => ({
       ...kind.cells(row),
       ...('producer_id' in row && {
-        [t('Producer')]: row.producer_name,
+        [t('Producer')]: sayProducer(row.producer_name),
         [t('Producer code')]: row.producer_code,
         [t('Producer id')]: row.producer_id,
       }),
@@ -71,7 +72,9 @@ export function EvidenceList({ orgId, records, producerId, search, sort }: Props
                   key={row.id}
                   {...item}
                   detail={
-                    producerId ? item.detail : dotted(row.producer_name, row.producer_code, item.detail)
+                    producerId
+                      ? item.detail
+                      : dotted(sayProducer(row.producer_name), row.producer_code, item.detail)
                   }
                   onPress={item.href ? undefined : () => setOpenId(row.id)}
                 />

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useWorkplace } from '~/data/workplace';
 import { dateCell, exportRows } from '~/features/files/exported';
+import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
@@ -30,7 +31,7 @@ function FindingEntry({ finding }: { finding: ListedFinding }): ReactNode {
   const [isAnswering, setAnswering] = useState(false);
   const { id, text, response, href } = finding;
   const [isOpen, isAboutUs] = [finding.state === 'open', finding.audited_org_id === org.id];
-  const title = dotted(finding.producer_name, finding.organization);
+  const title = dotted(sayProducer(finding.producer_name), finding.organization);
   async function close(): Promise<void> {
     const question = {
       title: t('Close this finding?'),
@@ -42,8 +43,8 @@ function FindingEntry({ finding }: { finding: ListedFinding }): ReactNode {
   }
   return (
     <Entry>
+      {title ? <Text variant="strong">{title}</Text> : null}
       <Row wrap>
-        {title ? <Text variant="strong">{title}</Text> : null}
         <Badge {...SEVERITY_LOOKS[finding.severity]} />
         <Badge {...FINDING_LOOKS[finding.state]} />
         <Text variant="small">{formatDay(finding.date)}</Text>
@@ -88,7 +89,7 @@ export function FindingsCard({ title, findings, empty }: Props): ReactNode {
   if (findings.length === 0 && !empty) return null;
   const exportAll = exportRows(title, findings, (finding) => ({
     ...(finding.organization !== undefined && { [t('Organization')]: finding.organization }),
-    ...(finding.producer_name !== undefined && { [t('Producer')]: finding.producer_name }),
+    ...(finding.producer_name !== undefined && { [t('Producer')]: sayProducer(finding.producer_name) }),
     [t('Date')]: dateCell(finding.date),
     [t('Severity')]: t(SEVERITY_LOOKS[finding.severity].label),
     [t('State')]: t(FINDING_LOOKS[finding.state].label),

@@ -5,7 +5,7 @@ import { toGrams } from '@trace/domain/quantity';
 import { withFilters } from '~/data/with-filters';
 import { html, printHtml, type Html } from '~/features/printing/html';
 import { table } from '~/features/printing/table';
-import { STATUS_LOOKS } from '~/features/producers/labels';
+import { sayProducer, STATUS_LOOKS } from '~/features/producers/labels';
 import { dotted, formatDay, formatNumber, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { FINDING_LOOKS, SEVERITY_LOOKS } from '../labels';
@@ -77,7 +77,7 @@ function findingsOf({ findings }: AuditDashboard): Html {
         formatDay(date),
         html`${t(FINDING_LOOKS[state].label)}<br />${closed_on && formatDay(closed_on)}`,
         t(SEVERITY_LOOKS[severity].label),
-        html`${producer_name}<br />${producer_code}`,
+        html`${sayProducer(producer_name)}<br />${producer_code}`,
         html`${typed(text)}${response && typed(t('Answer: {{response}}', { response }))}`,
       ]),
       'findings',

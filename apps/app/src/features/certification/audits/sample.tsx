@@ -3,7 +3,7 @@ import { isGood } from '@trace/domain/certification/standings';
 import { fold } from '@trace/domain/text';
 import { useState, type ReactNode } from 'react';
 import { useListed } from '~/data/listed';
-import { STATUS_LOOKS } from '~/features/producers/labels';
+import { sayProducer, STATUS_LOOKS } from '~/features/producers/labels';
 import { dotted } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
@@ -57,7 +57,7 @@ export function SampleAndFindings({
         <Grid min={340}>
           {findings.length > 0 && <Severities findings={findings} />}
           {places.length > 0 && (
-            <ProducerMap title={t('Where the sample farms')} clusters={places} height={200} />
+            <ProducerMap title={t('Where the sampled producers farm')} clusters={places} height={260} />
           )}
         </Grid>
       )}
@@ -75,7 +75,7 @@ export function SampleAndFindings({
           [t('Findings')]: findingsOn(id, findings),
         })}
         item={({ id, name, code, region, status }) => ({
-          title: name,
+          title: sayProducer(name),
           detail: dotted(
             code,
             region,

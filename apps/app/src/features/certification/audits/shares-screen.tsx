@@ -10,7 +10,7 @@ import { SyncBadge } from '~/features/sync/sync-badge';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
-import { Row } from '~/ui/layout';
+import { Row, TwoColumns } from '~/ui/layout';
 import { confirm, tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
@@ -76,7 +76,7 @@ export function SharesScreen(): ReactNode {
             <Row>
               <SyncBadge state={share.sync_state} />
               {isLive(share, now) && can(revokeShare) ? (
-                <Button label={t('Revoke')} destructive onPress={() => revoke(share)} />
+                <Button kind="quiet" label={t('Revoke')} destructive onPress={() => revoke(share)} />
               ) : (
                 <Badge {...shareLook(share, now)} />
               )}
@@ -90,8 +90,10 @@ export function SharesScreen(): ReactNode {
       {!can(grantShare) && Boolean(granted.total) && (
         <Text variant="small">{t('Only an admin grants or revokes a Share.')}</Text>
       )}
-      <OurFindings />
-      <EvidenceReads />
+      <TwoColumns>
+        <OurFindings />
+        <EvidenceReads />
+      </TwoColumns>
       {isGranting && <GrantDialog onClose={() => setGranting(false)} />}
     </Screen>
   );

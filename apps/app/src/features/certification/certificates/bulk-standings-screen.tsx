@@ -5,6 +5,7 @@ import { DayField } from '~/forms/day-field';
 import { ChoiceField, DraftNotice, FormFailure, saveAction, TextField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { plural, t } from '~/i18n/t';
+import { Card } from '~/ui/card';
 import { optionsOf, type Option } from '~/ui/choice';
 import { toast } from '~/ui/overlays';
 import { goBack, Screen } from '~/ui/screen';
@@ -31,7 +32,7 @@ function BulkForm({ families }: { families: Option[] }): ReactNode {
   });
   return (
     <Screen
-      kind="form"
+      kind="narrow"
       title={t('Set statuses in bulk')}
       back="/compliance/certificates"
       primary={{ ...saveAction(form, t('Set statuses')), disabled: chosen.size === 0 }}
@@ -42,18 +43,20 @@ function BulkForm({ families }: { families: Option[] }): ReactNode {
           'For members who were inspected before you used the platform. Each claim lapses a year after its inspection. Purchases that are already recorded keep the claim that they have.',
         )}
       </Notice>
-      <ChoiceField form={form} name="standard_id" label={t('Standard')} options={families} />
-      <ChoiceField form={form} name="status" label={t('Status')} options={optionsOf(STATUS_LOOKS)} />
-      <DayField
-        form={form}
-        name="inspected_on"
-        label={t('Last inspected on')}
-        optional
-        hint={t('For everyone who has no date of their own below.')}
-      />
-      <TextField form={form} name="reason" label={t('Reason')} />
-      <Members chosen={chosen} onChange={setChosen} />
       <FormFailure form={form} />
+      <Card>
+        <ChoiceField form={form} name="standard_id" label={t('Standard')} options={families} />
+        <ChoiceField form={form} name="status" label={t('Status')} options={optionsOf(STATUS_LOOKS)} />
+        <DayField
+          form={form}
+          name="inspected_on"
+          label={t('Last inspected on')}
+          optional
+          hint={t('For everyone who has no date of their own below.')}
+        />
+        <TextField form={form} name="reason" label={t('Reason')} />
+      </Card>
+      <Members chosen={chosen} onChange={setChosen} />
     </Screen>
   );
 }

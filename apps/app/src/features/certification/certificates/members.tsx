@@ -14,7 +14,7 @@ import { Checkbox } from '~/ui/choice';
 import { SearchInput } from '~/ui/input';
 import { Column, Row } from '~/ui/layout';
 import { useListParams } from '~/ui/list-params';
-import { FilterChip } from '~/ui/list-screen';
+import { FilterChip } from '~/ui/filter-chip';
 import { Text } from '~/ui/text';
 
 const SHOWN = 30;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { t } from '~/i18n/t';
 import { Row } from '~/ui/layout';
 import type { ListParams } from '~/ui/list-params';
-import { FilterChip } from '~/ui/list-screen';
+import { FilterChip } from '~/ui/filter-chip';
 
 interface Props {
   /** Without `regions`, the figures cannot be split by region. */

@@ -91,7 +91,7 @@ function Figures({ data, region }: { data: ImsDashboard; region?: string }): Rea
           icon={CalendarClock}
           label={t('Inspections due')}
           figure={formatNumber(data.inspections_due)}
-          detail={t('None in 11 months')}
+          detail={t('Not inspected for 11 months')}
           href={rows('/inspections/due')}
         />
         <Tile

@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dateCell } from '~/features/files/exported';
+import { sayProducer } from '~/features/producers/labels';
 import { ChoiceField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -22,7 +23,7 @@ import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { router } from 'expo-router';
 import { EXCEPTION_LOOKS } from '../labels';
-import { EXCEPTION_WORDS } from './kinds';
+import { EXCEPTION_WORDS, sayException } from './kinds';
 
 type Listed = Exception & { producer: string | null; lot: string | null };
 
@@ -44,10 +45,14 @@ function ExceptionDialog({ exception, onClose }: { exception: Listed; onClose: (
   const leaveFor = (href: string) => () => (onClose(), router.push(href));
   const story = (
     <>
-      <Text>{t(EXCEPTION_WORDS[kind].text, details)}</Text>
+      <Text>{sayException(kind, details)}</Text>
       <Row wrap>
         {producer && (
-          <Button label={producer} icon={User} onPress={leaveFor(`/producers/${exception.producer_id}`)} />
+          <Button
+            label={sayProducer(producer)}
+            icon={User}
+            onPress={leaveFor(`/producers/${exception.producer_id}`)}
+          />
         )}
         {lot && <Button label={lot} icon={Package} onPress={leaveFor(`/lots/${exception.lot_id}`)} />}
       </Row>
@@ -120,21 +125,21 @@ export function ExceptionsScreen(): ReactNode {
             cell: (row) => formatDay(row.created_at),
             exported: (row) => dateCell(row.created_at),
           },
-          { title: t('Producer'), width: 150, cell: (row) => row.producer },
+          { title: t('Producer'), width: 150, cell: (row) => sayProducer(row.producer) },
           {
             title: t('Lot'),
             width: 170,
             cell: (row) => row.lot,
             exported: ({ lot, kind, details, resolution }) => ({
               [t('Lot')]: lot,
-              [t('Details')]: t(EXCEPTION_WORDS[kind].text, details),
+              [t('Details')]: sayException(kind, details),
               [t('Resolution')]: resolution,
             }),
           },
         ]}
         item={(row) => ({
           title: titleOf(row),
-          detail: dotted(formatDay(row.created_at), row.producer, row.lot),
+          detail: dotted(formatDay(row.created_at), sayProducer(row.producer), row.lot),
           trailing: badge(row),
         })}
         empty={{

@@ -1,5 +1,5 @@
 import type { ExceptionKind } from '@trace/domain/certification/records';
-import { msg } from '~/i18n/t';
+import { msg, t, type Values } from '~/i18n/t';
 
 /** What each kind is called, and what happened with the next step. `{{name}}` is filled from its details. */
 export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: string }> = {
@@ -96,3 +96,14 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
     ),
   },
 };
+
+/** Details that hold money, which is kept as text. */
+const AMOUNTS = new Set(['price', 'floor', 'difference']);
+
+export function sayException(kind: ExceptionKind, details: Values): string {
+  const values = Object.entries(details).map(([name, value]) => [
+    name,
+    AMOUNTS.has(name) ? Number(value) : value,
+  ]);
+  return t(EXCEPTION_WORDS[kind].text, Object.fromEntries(values) as Values);
+}

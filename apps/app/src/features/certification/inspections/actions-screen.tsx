@@ -4,6 +4,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { dateCell } from '~/features/files/exported';
+import { sayProducer } from '~/features/producers/labels';
 import { usePlaces } from '~/features/producers/queries';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -47,7 +48,7 @@ export function ActionsScreen(): ReactNode {
       ]}
       listing={listing}
       columns={[
-        { title: t('Producer'), width: 140, cell: (row) => row.name },
+        { title: t('Producer'), width: 140, cell: (row) => sayProducer(row.name) },
         {
           title: t('Due'),
           sort: 'due',
@@ -59,7 +60,7 @@ export function ActionsScreen(): ReactNode {
         { title: t('Action'), width: 320, cell: (row) => row.text },
       ]}
       item={(row) => ({
-        title: row.name,
+        title: sayProducer(row.name),
         detail: dotted(formatDay(row.due), row.text),
         trailing: badge(row),
       })}

@@ -5,6 +5,7 @@ import User from 'lucide-react-native/icons/user';
 import { use, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { sayProducer } from '~/features/producers/labels';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { useKeys } from '~/platform/keys';
@@ -38,11 +39,15 @@ function InspectionPage({ inspection }: { inspection: Named }): ReactNode {
   // With a keyboard, the choice and any refusal must be in sight. With a thumb, they come after the reading.
   const { isWide } = useLayout();
   const review = inspection.state === 'submitted' && can(approveInspection) && (
-    <Review inspection={inspection} producer={inspection.producer} onDone={() => show(after ?? before)} />
+    <Review
+      inspection={inspection}
+      producer={sayProducer(inspection.producer)}
+      onDone={() => show(after ?? before)}
+    />
   );
   return (
     <Screen
-      title={inspection.producer}
+      title={sayProducer(inspection.producer)}
       subtitle={dotted(inspection.code, titleOf(inspection))}
       back="/inspections"
       actions={[

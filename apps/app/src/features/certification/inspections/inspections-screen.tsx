@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dateCell, inPercent } from '~/features/files/exported';
+import { sayProducer } from '~/features/producers/labels';
 import { usePlaces } from '~/features/producers/queries';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -60,7 +61,7 @@ export function InspectionsScreen(): ReactNode {
       ]}
       listing={listing}
       columns={[
-        { title: t('Producer'), sort: 'producer', width: 160, cell: (row) => row.producer },
+        { title: t('Producer'), sort: 'producer', width: 160, cell: (row) => sayProducer(row.producer) },
         {
           title: t('Date'),
           sort: 'date',
@@ -81,7 +82,7 @@ export function InspectionsScreen(): ReactNode {
         { title: t('Standard'), width: 200, cell: (row) => row.standard },
       ]}
       item={(row) => ({
-        title: row.producer,
+        title: sayProducer(row.producer),
         detail: dotted(
           formatDay(row.date),
           formatScore(row.score),

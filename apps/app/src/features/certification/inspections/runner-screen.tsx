@@ -94,7 +94,7 @@ function Start({
           action={can(applyStandard) && { label: t('Choose a standard'), href: '/standards' }}
         />
       ) : (
-        <>
+        <Card>
           <ProducerPicker label={t('Producer')} value={producer} onChange={setProducer} />
           <Picker
             label={t('Standard')}
@@ -102,7 +102,7 @@ function Start({
             value={standard}
             onChange={setStandard}
           />
-        </>
+        </Card>
       )}
     </Screen>
   );

@@ -14,10 +14,13 @@ import { CUSTODY_LABELS, STANDARD_LOOKS } from '../labels';
 import { titleOf, useStandards } from '../queries';
 import { NewStandardDialog } from './standard-dialogs';
 
+export const isHeldBy = ({ applied, owner_org_id }: Standard, orgId: string): boolean =>
+  applied || owner_org_id === orgId;
+
 /** The versions that the organization wrote, or applies. */
 export function useHeldStandards(): Standard[] | undefined {
   const { org } = useWorkplace();
-  return useStandards()?.filter(({ applied, owner_org_id }) => applied || owner_org_id === org.id);
+  return useStandards()?.filter((standard) => isHeldBy(standard, org.id));
 }
 
 export function HeldStandards(): ReactNode {

@@ -16,6 +16,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { t } from '~/i18n/t';
 import { IconButton } from '~/ui/button';
@@ -27,7 +28,7 @@ import { STANDARD_LOOKS } from '../labels';
 import { titleOf, useChecklist } from '../queries';
 import { CataloguePage } from './catalogue-page';
 import { Checklist, StandardFacts } from './checklist';
-import { useHeldStandards } from './held-standards';
+import { isHeldBy, useHeldStandards } from './held-standards';
 import { NewVersions } from './new-versions';
 import { Revisions } from './revisions';
 import { EditStandardDialog, NewStandardDialog, RequirementDialog } from './standard-dialogs';
@@ -159,10 +160,19 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
 
 export function StandardScreen(): ReactNode {
   const [{ id }, held] = [useLocalSearchParams<{ id: string }>(), useHeldStandards()];
-  if (!held) return <Loading />;
-  const standard = held.find((each) => each.id === id);
-  return standard ? (
-    <StandardPage key={id} standard={standard} others={held} />
+  // Read by itself: `held` lags behind a draft that was just made, which the catalogue does not have either.
+  const stored = useLocal(['standard', id], (db) =>
+    db
+      .selectFrom('standards')
+      .selectAll()
+      .where('id', '=', id)
+      .where('deleted_at', 'is', null)
+      .executeTakeFirst(),
+  );
+  const { org } = useWorkplace();
+  if (!held || stored === undefined) return <Loading />;
+  return stored && isHeldBy(stored, org.id) ? (
+    <StandardPage key={id} standard={stored} others={held} />
   ) : (
     <CataloguePage key={id} id={id} held={held} />
   );
