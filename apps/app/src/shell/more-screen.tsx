@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { t } from '~/i18n/t';
-import { Card, Item } from '~/ui/card';
+import { Card } from '~/ui/card';
+import { Item } from '~/ui/item';
 import { Screen } from '~/ui/screen';
 import { TAB_COUNT, useDestinations } from './destinations';
 

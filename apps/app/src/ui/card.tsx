@@ -1,12 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, use, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Button, IconButton, type Action } from './button';
-import { Icon, type Glyph } from './icon';
-import { Column, InGrid, Row, useWidth } from './layout';
-import { Heading, Text } from './text';
-import { makeStyles, radius, type ColorName } from './theme';
-import { Touchable } from './touchable';
+import type { Glyph } from './icon';
+import { Column, InGrid, Row } from './layout';
+import { Heading } from './text';
+import { makeStyles, radius } from './theme';
 
 interface CardProps {
   title?: string;
@@ -47,127 +45,8 @@ export function Card({ title, action, tool, list, children }: CardProps): ReactN
   );
 }
 
-export interface ItemProps {
-  title: string;
-  detail?: string | null;
-  icon?: Glyph;
-  leading?: ReactNode;
-  trailing?: ReactNode;
-  href?: string;
-  onPress?: () => void;
-  /** Its `onPress` opens something, as a link does. */
-  opens?: boolean;
-  isSelected?: boolean;
-}
-
-/** One row of a list. */
-export function Item({
-  title,
-  detail,
-  icon,
-  leading,
-  trailing,
-  href,
-  onPress,
-  opens,
-  isSelected,
-}: ItemProps): ReactNode {
-  const styles = useStyles();
-  const content = (
-    <>
-      {leading ?? (icon && <Icon glyph={icon} color="primary" />)}
-      <Column fill>
-        <Text variant="strong" align="left">
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="small" align="left">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
-      {trailing ? (
-        <Column gap={2} align="flex-end">
-          {trailing}
-        </Column>
-      ) : (
-        (href || opens) && <Icon glyph={ChevronRight} size={18} />
-      )}
-    </>
-  );
-  const style = [styles.item, isSelected && styles.selected];
-  return href || onPress ? (
-    <Touchable href={href} onPress={onPress} style={style}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={style}>{content}</View>
-  );
-}
-
-/** The one line of a list that has no rows. */
-export function NoItems({ children }: { children: string }): ReactNode {
-  return (
-    <Text color="muted" style={useStyles().body}>
-      {children}
-    </Text>
-  );
-}
-
-const [FACT_WIDTH, ROOMY_FACT_WIDTH, FACT_GAP] = [132, 164, 16];
-
-/** Labelled values in columns, which share the width and grow with the text size. Those without a value are left out. */
-export function Facts({
-  facts,
-}: {
-  facts: readonly (readonly [label: string, value: ReactNode])[];
-}): ReactNode {
-  const [[room, onLayout], { fontScale }] = [useWidth(), useWindowDimensions()];
-  const shown = facts.filter(([, value]) => Boolean(value) || value === 0);
-  const columnsIn = (least: number): number => Math.floor((room + FACT_GAP) / (least * fontScale + FACT_GAP));
-  // Narrow columns only to have two on a phone, or all in one row. Otherwise each has room for a long label.
-  const narrow = Math.min(columnsIn(FACT_WIDTH), shown.length <= columnsIn(FACT_WIDTH) ? shown.length : 2);
-  const columns = shown.length === 1 ? 1 : Math.max(columnsIn(ROOMY_FACT_WIDTH), narrow, 1);
-  const width = room ? Math.floor((room + FACT_GAP) / columns) - FACT_GAP : FACT_WIDTH;
-  return (
-    <View onLayout={onLayout} style={useStyles().facts}>
-      {shown.map(([label, value], index) => (
-        <Column key={index} gap={2} style={{ width }}>
-          <Text variant="small">{label}</Text>
-          {typeof value === 'object' ? value : <Text variant="strong">{value}</Text>}
-        </Column>
-      ))}
-    </View>
-  );
-}
-
-export interface TileProps {
-  label: string;
-  figure: string;
-  detail?: string;
-  icon: Glyph;
-  color?: ColorName;
-  /** The rows behind the figure. */
-  href: string;
-}
-
-export function Tile({ label, figure, detail, icon, color = 'ink', href }: TileProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <Touchable href={href} style={[styles.card, styles.tile]}>
-      <Row align="flex-start">
-        <Text variant="label" color="muted" style={styles.grow}>
-          {label}
-        </Text>
-        <Icon glyph={icon} color="primary" size={18} />
-      </Row>
-      <Text variant="title" color={color}>
-        {figure}
-      </Text>
-      {detail ? <Text variant="small">{detail}</Text> : null}
-    </Touchable>
-  );
-}
+/** The card's surface, for a part that is pressed as a whole. */
+export const useCardStyle = (): ViewStyle => useStyles().card;
 
 const useStyles = makeStyles((colors) => ({
   card: {
@@ -183,17 +62,5 @@ const useStyles = makeStyles((colors) => ({
   body: { padding: 16 },
   underHeader: { paddingTop: 2 },
   divided: { borderTopWidth: 1, borderColor: colors.line },
-  item: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: 56,
-    paddingHorizontal: 16,
-    paddingVertical: 10,
-  },
-  selected: { backgroundColor: colors.primarySoft },
-  facts: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: FACT_GAP },
-  tile: { flexGrow: 1, gap: 4, padding: 16 },
-  grow: { flex: 1 },
   tall: { flexGrow: 1 },
 }));

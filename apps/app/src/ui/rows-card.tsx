@@ -4,7 +4,8 @@ import { allOf, type Listing } from '~/data/queries';
 import { exportRecords, exportRows, type Cells, type ExportedRecords } from '~/features/files/exported';
 import { t } from '~/i18n/t';
 import { Button, type Action } from './button';
-import { Card, Item, NoItems, type ItemProps } from './card';
+import { Card } from './card';
+import { Item, NoItems, type ItemProps } from './item';
 
 interface Props<Row> {
   title?: string;

@@ -5,7 +5,8 @@ import { useLocal } from '~/data/queries';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
-import { Card, Facts } from '~/ui/card';
+import { Card } from '~/ui/card';
+import { Facts } from '~/ui/facts';
 import { CustomInputs, useCustomFacts, useCustomFields } from './fields';
 
 function Editor({ lot, onClose }: { lot: Pick<Lot, 'id' | 'custom'>; onClose: () => void }): ReactNode {

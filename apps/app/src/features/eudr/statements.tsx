@@ -12,8 +12,9 @@ import { useRecordForm } from '~/forms/use-command-form';
 import { useForm } from '~/forms/use-form';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
-import { Card, Item, NoItems } from '~/ui/card';
+import { Card } from '~/ui/card';
 import { optionsOf } from '~/ui/choice';
+import { Item, NoItems } from '~/ui/item';
 import { Text } from '~/ui/text';
 import { ACTIVITY_LABELS } from './labels';
 

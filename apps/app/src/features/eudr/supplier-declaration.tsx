@@ -9,7 +9,8 @@ import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
-import { Card, Facts } from '~/ui/card';
+import { Card } from '~/ui/card';
+import { Facts } from '~/ui/facts';
 import { Text } from '~/ui/text';
 import { SupplierPlotsField } from './supplier-plots-field';
 

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { plots } from '@trace/domain/plots/records';
 import { useWorkplace } from '~/data/workplace';
 import { t } from '~/i18n/t';
-import { Card, Item } from '~/ui/card';
+import { Card } from '~/ui/card';
+import { Item } from '~/ui/item';
 
 export function FilesSettings(): ReactNode {
   return (

@@ -11,8 +11,8 @@ import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { formatNumber, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
-import { Tile } from '~/ui/card';
 import { Grid } from '~/ui/layout';
+import { Tile } from '~/ui/tile';
 
 const WEEK_MS = 7 * 86_400_000;
 

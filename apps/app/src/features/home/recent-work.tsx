@@ -5,7 +5,8 @@ import { useWorkplace } from '~/data/workplace';
 import { lotItem, selectLots } from '~/features/lots/lot-rows';
 import { purchaseItem, selectPurchases } from '~/features/lots/purchase-rows';
 import { t } from '~/i18n/t';
-import { Card, Item } from '~/ui/card';
+import { Card } from '~/ui/card';
+import { Item } from '~/ui/item';
 import { Grid } from '~/ui/layout';
 
 const SHOWN = 5;

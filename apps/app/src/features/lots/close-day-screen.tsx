@@ -15,8 +15,10 @@ import { DraftNotice, FormFailure, NumberField, PickerField, saveAction } from '
 import { useCommandForm } from '~/forms/use-command-form';
 import { formatDay, formatNumber, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
-import { Card, Facts, Item } from '~/ui/card';
+import { Card } from '~/ui/card';
 import { namedOptions } from '~/ui/choice';
+import { Facts } from '~/ui/facts';
+import { Item } from '~/ui/item';
 import { Grid } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Empty, Loading } from '~/ui/states';

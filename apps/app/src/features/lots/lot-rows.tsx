@@ -4,7 +4,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { useLocal } from '~/data/queries';
 import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatQuantity } from '~/i18n/format';
-import type { ItemProps } from '~/ui/card';
+import type { ItemProps } from '~/ui/item';
 import { Badge, type StatusLook } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { LOT_STATE_LOOKS, ON_HOLD } from './labels';

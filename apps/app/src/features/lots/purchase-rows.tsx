@@ -4,7 +4,7 @@ import { amountFor } from '@trace/domain/money';
 import type { SelectQueryBuilder } from 'kysely';
 import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
-import type { ItemProps } from '~/ui/card';
+import type { ItemProps } from '~/ui/item';
 import { Text } from '~/ui/text';
 
 export interface PurchaseRow extends Purchase, LocalColumns {

@@ -15,7 +15,8 @@ import { DraftNotice, FormFailure, NumberField, saveAction, TextField } from '~/
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, entryUnit, formatQuantity } from '~/i18n/format';
 import { sayProblem, t } from '~/i18n/t';
-import { Card, Item } from '~/ui/card';
+import { Card } from '~/ui/card';
+import { Item } from '~/ui/item';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Loading } from '~/ui/states';

@@ -9,7 +9,8 @@ import { useWorkplace } from '~/data/workplace';
 import { proceed } from '~/features/sign-in/enter';
 import { OrganizationList } from '~/features/sign-in/organization-list';
 import { plural, t } from '~/i18n/t';
-import { Card, Item } from '~/ui/card';
+import { Card } from '~/ui/card';
+import { Item } from '~/ui/item';
 import { confirm, tryAction } from '~/ui/overlays';
 import { sayRoles } from './labels';
 

@@ -4,7 +4,8 @@ import { Fragment, type ReactNode } from 'react';
 import { exportRows, type Cells } from '~/features/files/exported';
 import type { EditorProps } from '~/forms/record-editor';
 import { t } from '~/i18n/t';
-import { Card, Item, type ItemProps } from '~/ui/card';
+import { Card } from '~/ui/card';
+import { Item, type ItemProps } from '~/ui/item';
 import { Screen } from '~/ui/screen';
 import { Empty, type EmptyProps } from '~/ui/states';
 

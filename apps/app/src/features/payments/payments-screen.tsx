@@ -6,7 +6,8 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
 import { t } from '~/i18n/t';
-import { Card, Item } from '~/ui/card';
+import { Card } from '~/ui/card';
+import { Item } from '~/ui/item';
 import { Screen } from '~/ui/screen';
 import { PremiumsCard } from './premiums-card';
 

@@ -10,7 +10,8 @@ import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { saveFile } from '~/platform/save-file';
 import { Button } from '~/ui/button';
-import { Card, Facts } from '~/ui/card';
+import { Card } from '~/ui/card';
+import { Facts } from '~/ui/facts';
 import { Row } from '~/ui/layout';
 import { confirm, tryAction } from '~/ui/overlays';
 

@@ -5,7 +5,7 @@ import { useWorkplace } from '~/data/workplace';
 import { dateCell } from '~/features/files/exported';
 import { dotted, formatDay, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
-import type { ItemProps } from '~/ui/card';
+import type { ItemProps } from '~/ui/item';
 import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
 import { ACTIVITY_LOOKS, sayProgress } from './labels';

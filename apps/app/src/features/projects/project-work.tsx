@@ -8,10 +8,10 @@ import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dotted, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
-import { Tile } from '~/ui/card';
 import { Grid } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
+import { Tile } from '~/ui/tile';
 import { PROJECT_LOOKS, sayDates } from './labels';
 import { useOpenPlans } from './queries';
 

@@ -18,7 +18,7 @@ import { selectPurchases } from '~/features/lots/purchase-rows';
 import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatDay, formatHectares } from '~/i18n/format';
 import { t } from '~/i18n/t';
-import type { ItemProps } from '~/ui/card';
+import type { ItemProps } from '~/ui/item';
 
 export type Found = ItemProps & { href: string };
 

@@ -3,7 +3,8 @@ import Building from 'lucide-react-native/icons/building-2';
 import type { ReactNode } from 'react';
 import { ORG_TYPE_LABELS } from '~/features/organizations/labels';
 import { t } from '~/i18n/t';
-import { Card, Item } from '~/ui/card';
+import { Card } from '~/ui/card';
+import { Item } from '~/ui/item';
 
 export function OrganizationList({
   title,

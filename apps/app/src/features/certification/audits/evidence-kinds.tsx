@@ -15,7 +15,7 @@ import { PlotShape } from '~/features/plots/plot-shape';
 import { sayProducer, STATUS_LOOKS } from '~/features/producers/labels';
 import { dotted, formatDay, formatHectares, formatQuantity, formatShare } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
-import type { ItemProps } from '~/ui/card';
+import type { ItemProps } from '~/ui/item';
 import { Badge } from '~/ui/status';
 import { certificateCells, inspectionCells, standingCells } from '../cells';
 import { EXCEPTION_WORDS } from '../exceptions/kinds';

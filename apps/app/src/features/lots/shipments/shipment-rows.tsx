@@ -5,7 +5,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { SelectQueryBuilder } from 'kysely';
 import { dotted, formatQuantity } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
-import type { ItemProps } from '~/ui/card';
+import type { ItemProps } from '~/ui/item';
 import { Badge, type StatusLook } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { SHIPMENT_LOOKS } from '../labels';

@@ -6,7 +6,7 @@ import { MapView } from '~/features/map/map-view';
 import { countryName } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
-import { Facts } from '~/ui/card';
+import { Facts } from '~/ui/facts';
 import { Row } from '~/ui/layout';
 import { Online } from '~/ui/states';
 import { Notice } from '~/ui/status';
