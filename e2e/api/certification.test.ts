@@ -414,12 +414,12 @@ test('a certificate that ends with no other in its place opens one exception', a
   ]);
 });
 
-test("a record's history says what changed, but never a price", async () => {
+test("a record's history says what changed, and no evidence tells what was paid, or where to", async () => {
   const { coop, api } = await certifiedGroup(server);
   const body = await server.createOrg({ type: 'auditor' });
   await grant(api, body, 'audit');
   const history = (path: string) => body.get(`/api/audits/${api.orgId}/history/${path}`);
-  const id = await coop.addProducer('Aya');
+  const id = await coop.addProducer('Aya', undefined, { mobile_money: '0700112233' });
   await api.create('custom_field', { applies_to: 'producers', label: 'Pupils', kind: 'number' });
   await api.apply('producer.update', {
     id,
@@ -435,6 +435,8 @@ test("a record's history says what changed, but never a price", async () => {
   ]);
   expect(edited.names['custom.pupils']).toBe('Pupils');
 
+  const listed = { valid_from: '2020-01-01', currency: 'XOF', price_per_kg: '2000', floor_per_kg: '2000' };
+  await api.create('price', { commodity_id: coop.cocoa, ...listed });
   const bought = await api.apply('purchase.record', coop.purchase(id, 50, { price_per_kg: '1873.25' }));
   const correction = {
     purchase_id: bought.id,
@@ -447,5 +449,11 @@ test("a record's history says what changed, but never a price", async () => {
   expect(told.items[0].changes).toEqual([{ field: 'net_kg', from: 50, to: 45 }]);
   expect(told.names[coop.point]).toBe('Village scale');
   const all = [told, await history(`lots/${bought.lot_id}`), await history(`producers/${id}`)];
-  expect(JSON.stringify(all)).not.toMatch(/1873\.25|1999\.75|XOF/);
+  for (const records of ['exceptions', 'producers'])
+    all.push(
+      await body.get(`/api/${records}?org_id=${api.orgId}`),
+      await body.get(`/api/audits/${api.orgId}/evidence/${records}`),
+    );
+  expect(JSON.stringify(all)).toContain('price_below_floor');
+  expect(JSON.stringify(all)).not.toMatch(/1873\.25|1999\.75|XOF|0700112233/);
 });

@@ -23,11 +23,12 @@ const EVIDENCE = new Set([
   'lots',
   'lot_events',
 ]);
-const PRICES = new Set(['price_per_kg', 'currency']);
+/** What producers are paid, and where to, is no evidence of compliance. An exception's `details` can quote a price. */
+const WITHHELD = new Set(['price_per_kg', 'currency', 'mobile_money', 'details']);
 
 /** What an `audit` Share opens of a record type. */
 export const evidenceColumns = (record: RecordType): string[] =>
-  EVIDENCE.has(record.name) ? Object.keys(allColumns(record)).filter((name) => !PRICES.has(name)) : [];
+  EVIDENCE.has(record.name) ? Object.keys(allColumns(record)).filter((name) => !WITHHELD.has(name)) : [];
 
 const READERS: Record<ShareScope, Role> = { audit: 'auditor', standard_stats: 'standard_setter' };
 

@@ -73,7 +73,15 @@ function addRecordRoutes(app: App, db: Database, record: RecordType): void {
       (role) => readableColumns(record, [role]).length > 0 || (role === 'auditor' && isEvidence),
     ),
   };
-  const item = presentedSchema(record);
+  // An auditor's rows lack what a Share withholds.
+  const { shape } = presentedSchema(record);
+  const withheld = Object.keys(record.columns).filter(
+    (name) => isEvidence && !evidenceColumns(record).includes(name),
+  );
+  const item = z.object({
+    ...shape,
+    ...Object.fromEntries(withheld.map((name) => [name, z.optional(shape[name])])),
+  });
   const filters = (record.indexes ?? []).map(
     (name) => [name, (record.columns[name]?.kind === 'id' ? input.id : input.name).optional()] as const,
   );
