@@ -44,6 +44,19 @@ test('7: a critical failure disables "Compliant", and the queue is cleared by ke
   await expect(page.getByText('1 critical requirement failed')).toBeVisible();
   await expect(radio(page, 'Compliant')).toBeDisabled();
 
+  // Turning a tablet closes the pane, but not the dialog on the inspection's own page.
+  await button(page, 'Reject').click();
+  await field(page, 'Reason').fill('Wrong farm');
+  await page.setViewportSize({ width: 800, height: 1280 });
+  await page.getByText('Aya Koné').click();
+  await button(page, 'Reject').click();
+  await expect(field(page, 'Reason')).toHaveValue('Wrong farm');
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect(page.getByText(/^Keys: /)).toBeAttached();
+  await expect(field(page, 'Reason')).toHaveValue('Wrong farm');
+  await page.goto(`/inspections?state=submitted&open=${id}`);
+  await expect(button(page, 'Approve')).toBeVisible();
+
   await page.keyboard.press('c');
   await field(page, 'What must be done').fill('Send the child back to school');
   await button(page, 'Add action').click();
@@ -315,6 +328,8 @@ test('an ended certificate is flagged until its successor is recorded, with whol
   await button(page, 'Set statuses').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await expect(page.getByText('Give the day, the month and the year.')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('1 producer chosen')).toBeVisible();
   await field(page, 'Last inspected on').fill(dayFromNow(-10));
   await button(page, 'Set statuses').click();
   await expect.poll(() => coop.api.list('inspections')).toMatchObject([{ date: dayFromNow(-10) }]);

@@ -143,6 +143,8 @@ test("beans go from an offline purchase to a bar's public page, and are recalled
     await page.getByRole('tab', { name: 'Producer' }).click();
     await pick(page, 'Producer', 'Aya');
     await expect(page.getByText('2 affected lots of yours')).toBeVisible();
+    await page.reload();
+    await expect(page.getByText('2 affected lots of yours')).toBeVisible();
     await field(page, 'Reason').fill('Residue found');
     await field(page, 'Notice to holders').fill('Do not sell.');
     await button(page, 'Recall').click();

@@ -43,6 +43,9 @@ test("a supplier's plots are screened, overruled and exported", async ({ server,
     JSON.stringify({ type: 'FeatureCollection', features }),
   );
   await expect(page.getByText('plots.geojson · 2 plots')).toBeVisible();
+  await link(page, 'Home').click();
+  await page.goto('/stock/intake');
+  await expect(page.getByText('2 plots', { exact: true })).toBeVisible();
   await pick(page, 'Country of the plots', 'Ghana');
   await button(page, 'Take in').click();
 

@@ -2,6 +2,7 @@ import { endedCertificates } from '@trace/domain/certification/claims';
 import type { Certificate, Standard, Standing } from '@trace/domain/certification/records';
 import { currentStandings, hasLapsed, isGood } from '@trace/domain/certification/standings';
 import type { ReactNode } from 'react';
+import { useToday } from '~/data/today';
 import { STATUS_LOOKS } from '~/features/producers/labels';
 import { formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -9,7 +10,7 @@ import { Card } from '~/ui/card';
 import { Item } from '~/ui/item';
 import { Badge } from '~/ui/status';
 import { LAPSED } from './labels';
-import { standardName, useToday } from './queries';
+import { standardName } from './queries';
 
 function claimOf(standing: Standing, ended: readonly Certificate[], today: string): string | undefined {
   if (!isGood(standing.status)) return undefined;

@@ -10,6 +10,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
+import { useNow } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { formatNumber } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -19,7 +20,7 @@ import { Grid } from '~/ui/layout';
 import { Tile } from '~/ui/tile';
 import { AuditWork } from './audits/audit-work';
 import { EndedCertificates } from './certificates/ended-certificates';
-import { useNow, useShares } from './queries';
+import { useShares } from './queries';
 import { HeldStandards } from './standards/held-standards';
 import { NewVersions } from './standards/new-versions';
 

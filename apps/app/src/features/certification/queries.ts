@@ -1,5 +1,4 @@
 import type { LocalColumns } from '@trace/device/storage/tables';
-import { dayIn } from '@trace/domain/calendar';
 import type {
   Certificate,
   Requirement,
@@ -7,7 +6,6 @@ import type {
   Standard,
   Standing,
 } from '@trace/domain/certification/records';
-import { useState } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { t } from '~/i18n/t';
@@ -76,8 +74,3 @@ export const standardName = (
 
 export const titleOf = ({ name, edition }: Pick<Standard, 'name' | 'edition'>): string =>
   `${name} ${edition}`;
-
-/** The moment at which the screen opened. */
-export const useNow = (): string => useState(() => new Date().toISOString())[0];
-
-export const useToday = (): string => dayIn(useWorkplace().org.time_zone, useNow());

@@ -24,10 +24,12 @@ export function SupplierFields({ form }: { form: Form }): ReactNode {
     ) ?? [];
   const hasCertificate = Boolean(form.state.watch('certificate'));
 
-  function prefill(papers: SupplierPackage): void {
+  function prefill(papers?: SupplierPackage): void {
+    // No field shows the statements, so they must go with their file.
+    form.state.setValue('statements', papers?.statements);
+    if (!papers) return;
     if (!form.state.getValues('supplier')) form.state.setValue('supplier', papers.supplier);
     if (!form.state.getValues('qty')) form.state.setValue('qty', papers.kg);
-    form.state.setValue('statements', papers.statements);
     for (const { standard, ...certificate } of standards.length > 0 ? papers.certificates.slice(0, 1) : [])
       form.state.setValue('certificate', {
         ...certificate,

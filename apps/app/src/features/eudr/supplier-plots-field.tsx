@@ -49,7 +49,8 @@ async function readPlots(file: PickedFile, answers: Reading): Promise<Outcome> {
 }
 
 interface Chosen extends Outcome {
-  file: PickedFile;
+  /** A draft brings back the plots without their file. */
+  file?: PickedFile;
   answers: Reading;
   country?: string | null;
 }
@@ -67,12 +68,17 @@ export function SupplierPlotsField({
   onPapers,
 }: {
   form: Form;
-  onPapers?: (papers: SupplierPackage) => void;
+  /** Called with nothing when the file is removed, or has no papers. */
+  onPapers?: (papers?: SupplierPackage) => void;
 }): ReactNode {
-  const [chosen, setChosen] = useState<Chosen>();
+  const [last, setLast] = useState<Chosen>();
   const latest = useRef<Reading>(undefined);
+  // What shows is what will be saved, also once a draft is restored or discarded.
+  const held = form.state.watch('plots') as Outcome['plots'] | null;
+  const restored: Chosen | undefined = held ? { plots: held, raised: [], answers: {} } : undefined;
+  const chosen = last && (held || last.failure) ? last : restored;
   function choose(next: Chosen | undefined): void {
-    setChosen(next);
+    setLast(next);
     const plots = next?.plots?.map((plot) => ({ ...plot, country: plot.country ?? next.country }));
     form.state.setValue('plots', plots, { shouldDirty: true });
   }
@@ -82,34 +88,36 @@ export function SupplierPlotsField({
     // Each typed digit of a code starts a reading, and an earlier one may end later.
     if (latest.current !== answers) return;
     choose({ ...outcome, file, answers });
-    if (outcome.papers) onPapers?.(outcome.papers);
+    onPapers?.(outcome.papers);
+  }
+  function remove(): void {
+    latest.current = undefined;
+    choose(undefined);
+    onPapers?.();
   }
   async function pick(): Promise<void> {
     const file = await pickFile();
     if (!file) return;
-    choose(undefined);
+    remove();
     await read(file, {});
   }
-  const count = chosen?.plots?.length;
+  const [count, picked] = [chosen?.plots?.length, chosen?.file];
   return (
     <>
       {chosen && (
         <Text>
-          {dotted(
-            chosen.file.name,
-            count !== undefined && plural(count, '{{count}} plot', '{{count}} plots'),
-          )}
+          {dotted(picked?.name, count !== undefined && plural(count, '{{count}} plot', '{{count}} plots'))}
         </Text>
       )}
       {chosen?.failure && <Notice tone="bad">{chosen.failure}</Notice>}
-      {chosen && <Questions {...chosen} onAnswer={(answers) => void read(chosen.file, answers)} />}
+      {chosen && picked && <Questions {...chosen} onAnswer={(answers) => void read(picked, answers)} />}
       <Row wrap>
         <Button
           label={chosen ? t('Choose another file') : t('Choose the plot file')}
           icon={FileUp}
           onPress={pick}
         />
-        {chosen && <Button kind="quiet" label={t('Remove')} onPress={() => choose(undefined)} />}
+        {chosen && <Button kind="quiet" label={t('Remove')} onPress={remove} />}
       </Row>
       {chosen?.plots?.some((plot) => !plot.country) && (
         <Picker

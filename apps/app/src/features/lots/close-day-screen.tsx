@@ -111,7 +111,7 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
     >
       <DraftNotice form={form} />
       <Card>
-        <FacilityField form={form} />
+        <FacilityField form={form} onPick={() => form.state.setValue('loads', null)} />
         <PickerField
           form={form}
           name="to_facility"

@@ -1,7 +1,10 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { commodityCommands, facilityCommands } from '@trace/domain/organizations/commands';
+import { priceCommands } from '@trace/domain/payments/prices';
 import { producerCommands } from '@trace/domain/producers/commands';
+import { projectCommands } from '@trace/domain/projects/commands';
+import { setPlanLine } from '@trace/domain/projects/resources';
 import { printAsync } from 'expo-print';
 import { Platform, Share } from 'react-native';
 import { offlinePhone } from '~/testing/phone';
@@ -32,6 +35,44 @@ test('a purchase is recorded offline, and ends on its label and a receipt to sha
   expect(share).toHaveBeenCalledWith({ title: 'Reçu', message: french });
   await fireEvent.press(screen.getByText('Print on a roll'));
   expect(printAsync).toHaveBeenCalledWith({ html: french });
+});
+
+test("a purchase form that stays open overnight takes the new day's price", async () => {
+  const phone = await offlinePhone();
+  const commodity_id = await phone.add(commodityCommands.create, { name: 'Cocoa', unit: 'kg' });
+  const tomorrow = new Date(Date.now() + 86_400_000);
+  for (const [valid_from, price_per_kg] of [
+    ['2020-01-01', '800'],
+    [tomorrow.toISOString().slice(0, 10), '900'],
+  ])
+    await phone.add(priceCommands.create, { commodity_id, currency: 'XOF', valid_from, price_per_kg });
+  await phone.start('/purchases/new');
+  await screen.findByDisplayValue('800');
+  jest.setSystemTime(tomorrow);
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(screen.getByLabelText('Price per kg')).toHaveDisplayValue('900');
+});
+
+test('an amount that is being typed into a plan is saved when the month is turned', async () => {
+  const phone = await offlinePhone();
+  const project_id = await phone.add(projectCommands.create, {
+    name: 'Shade',
+    start: '2020-01-01',
+    end: '2020-12-31',
+  });
+  await phone.device.run(setPlanLine, {
+    project_id,
+    kind: 'budget',
+    name: 'Fuel',
+    unit: 'XOF',
+    cells: [{ month: '2020-01' }],
+  });
+  await phone.start(`/projects/${project_id}?view=plan`);
+  await fireEvent(await screen.findByLabelText('Fuel, Actual'), 'focus');
+  await fireEvent.changeText(screen.getByLabelText('Fuel, Actual'), '500');
+  await fireEvent.press(screen.getByLabelText('Later'));
+  const plan = phone.device.db.selectFrom('resources').select(['month', 'actual']);
+  await waitFor(async () => expect(await plan.execute()).toEqual([{ month: '2020-01', actual: 500 }]));
 });
 
 test("a day is chosen in the platform's date picker", async () => {

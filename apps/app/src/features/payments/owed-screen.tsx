@@ -8,6 +8,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { allOf, useListing, useLocal } from '~/data/queries';
+import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { moneyCells } from '~/features/files/exported';
 import { sayProducer } from '~/features/producers/labels';
@@ -19,10 +20,12 @@ import { ListScreen } from '~/ui/list-screen';
 import { tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
 import { exportRun, importResults, RunOutcomeDialog, type RunOutcome } from './payment-run';
-import { useToday } from './quota';
 import { totalsOf } from './totals';
 
 const OWED = sql<number>`cast(owed as real)`;
+/** A producer has a row for each currency. */
+const ROW_ID = sql<string>`producer_id || '.' || currency`;
+const producerOf = (rowId: string): string => rowId.split('.')[0] as string;
 const SORTS = { name: 'search', village: 'village' } as const;
 
 export function OwedScreen(): ReactNode {
@@ -42,7 +45,7 @@ export function OwedScreen(): ReactNode {
       .where(matches(params.values.q, 'producers.search'));
   const listing = useListing(['owed', params.key], (db) =>
     owing(db)
-      .select(['producers.id', 'name', 'code', 'village', 'mobile_money', 'owed', 'currency'])
+      .select([ROW_ID.as('id'), 'name', 'code', 'village', 'mobile_money', 'owed', 'currency'])
       .orderBy(
         params.sorting.by in SORTS
           ? sql.ref(`producers.${sortColumn(SORTS, params.sorting)}`)
@@ -113,8 +116,8 @@ export function OwedScreen(): ReactNode {
           title: t('Nothing is owed'),
           text: t('Purchases that were not paid on the spot appear here, and so do premiums.'),
         }}
-        href={({ id }) => `/producers/${id}`}
-        detail={(id) => <ProducerDetail id={id} />}
+        href={({ id }) => `/producers/${producerOf(id)}`}
+        detail={(id) => <ProducerDetail id={producerOf(id)} />}
       />
       {outcome && <RunOutcomeDialog outcome={outcome} onClose={() => setOutcome(undefined)} />}
     </>

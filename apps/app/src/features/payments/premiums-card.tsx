@@ -4,6 +4,7 @@ import type { Season } from '@trace/domain/seasons/records';
 import { useState, type ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useListing, useLocal } from '~/data/queries';
+import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { dateCell, moneyCells, quantityCells } from '~/features/files/exported';
 import { CommodityField, useUsualCommodity } from '~/features/organizations/fields';
@@ -15,7 +16,6 @@ import { plural, t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
 import { Text } from '~/ui/text';
 import { MoneyFields } from './money-fields';
-import { useToday } from './quota';
 
 function PremiumDialog({ seasons, onClose }: { seasons: Season[]; onClose: () => void }): ReactNode {
   const [{ org }, today] = [useWorkplace(), useToday()];

@@ -4,6 +4,7 @@ import { prices, type Price } from '@trace/domain/payments/records';
 import type { Commodity } from '@trace/domain/organizations/records';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
+import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { dateCell, exportRows, type Cells } from '~/features/files/exported';
 import { CommodityField, GradeField, useUsualCommodity } from '~/features/organizations/fields';
@@ -21,7 +22,6 @@ import { Screen } from '~/ui/screen';
 import { Text } from '~/ui/text';
 import { MoneyFields } from './money-fields';
 import { usePrices } from './purchase-terms';
-import { useToday } from './quota';
 
 function PriceEditor(props: EditorProps<Price>): ReactNode {
   const defaults = {

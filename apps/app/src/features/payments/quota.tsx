@@ -1,11 +1,11 @@
 import type { LocalDb } from '@trace/device/storage/tables';
-import { dayIn } from '@trace/domain/calendar';
 import { setEstimate } from '@trace/domain/payments/estimates';
 import { quotaFrom, type QuotaRecords } from '@trace/domain/payments/quota';
 import { estimates } from '@trace/domain/payments/records';
 import { sum, toGrams } from '@trace/domain/quantity';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
+import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { CommodityField, useUsualCommodity } from '~/features/organizations/fields';
 import { NumberField } from '~/forms/fields';
@@ -17,11 +17,6 @@ import { Card } from '~/ui/card';
 import { Bars } from '~/ui/charts/bars';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
-
-export function useToday(): string {
-  const [now] = useState(() => new Date().toISOString());
-  return dayIn(useWorkplace().org.time_zone, now);
-}
 
 async function readQuotaRecords(db: LocalDb, producerId: string): Promise<QuotaRecords> {
   const plots = await db

@@ -48,6 +48,7 @@ export function ProducerActivities({ producerId }: { producerId: string }): Reac
         .where('producer_id', '=', producerId)
         .where('attendances.deleted_at', 'is', null)
         .where('activities.deleted_at', 'is', null)
+        .where('projects.deleted_at', 'is', null)
         .orderBy('date', 'desc'),
     5,
   );

@@ -1,7 +1,7 @@
 import type { Project } from '@trace/domain/projects/records';
 import type { ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import { useToday } from '~/features/certification/queries';
+import { useToday } from '~/data/today';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Column, Row } from '~/ui/layout';

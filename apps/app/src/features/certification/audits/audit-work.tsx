@@ -4,12 +4,13 @@ import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactNode } from 'react';
 import { useListed } from '~/data/listed';
 import { useLocal } from '~/data/queries';
+import { useNow } from '~/data/today';
 import { formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
 import { Empty } from '~/ui/states';
 import { Badge } from '~/ui/status';
-import { useNow, useShares } from '../queries';
+import { useShares } from '../queries';
 import { FindingsCard, type ListedFinding } from './findings-card';
 import { shareCells, shareLook } from './share-look';
 

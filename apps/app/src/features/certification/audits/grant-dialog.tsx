@@ -4,6 +4,7 @@ import type { Organization } from '@trace/domain/organizations/records';
 import type { ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useOnline } from '~/data/queries';
+import { useToday } from '~/data/today';
 import { NotOnServer } from '~/features/organizations/not-on-server';
 import { DayField } from '~/forms/day-field';
 import { PickerField, useField } from '~/forms/fields';
@@ -13,7 +14,6 @@ import { t } from '~/i18n/t';
 import { Choice, optionsOf } from '~/ui/choice';
 import { Online } from '~/ui/states';
 import { SCOPE_LABELS } from '../labels';
-import { useToday } from '../queries';
 
 export function GrantDialog({ onClose }: { onClose: () => void }): ReactNode {
   const form = useCommandForm({

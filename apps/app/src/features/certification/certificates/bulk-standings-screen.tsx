@@ -1,5 +1,5 @@
 import { setManyStandings } from '@trace/domain/certification/certificates';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { STATUS_LOOKS } from '~/features/producers/labels';
 import { DayField } from '~/forms/day-field';
 import { ChoiceField, DraftNotice, FormFailure, saveAction, TextField } from '~/forms/fields';
@@ -13,14 +13,20 @@ import { Notice } from '~/ui/status';
 import { familyOptions, useStandards } from '../queries';
 import { Members, type Chosen } from './members';
 
+/** `Chosen` as the form holds it, so that its draft keeps it. */
+type Entries = [producerId: string, day: string | null][];
+
 function BulkForm({ families }: { families: Option[] }): ReactNode {
-  const [chosen, setChosen] = useState<Chosen>(new Map());
   const form = useCommandForm({
     command: setManyStandings,
-    defaults: { status: 'certified', standard_id: families.length === 1 ? families[0]?.value : undefined },
-    toData: ({ inspected_on, ...values }) => ({
+    defaults: {
+      status: 'certified',
+      standard_id: families.length === 1 ? families[0]?.value : undefined,
+      chosen: [],
+    },
+    toData: ({ inspected_on, chosen: entries, ...values }) => ({
       ...values,
-      producers: [...chosen].map(([producer_id, day]) => ({
+      producers: (entries as Entries).map(([producer_id, day]) => ({
         producer_id,
         inspected_on: day ?? (inspected_on as string | null),
       })),
@@ -30,6 +36,7 @@ function BulkForm({ families }: { families: Option[] }): ReactNode {
       goBack('/compliance/certificates');
     },
   });
+  const chosen: Chosen = new Map(form.state.watch('chosen') as Entries);
   return (
     <Screen
       kind="narrow"
@@ -56,7 +63,7 @@ function BulkForm({ families }: { families: Option[] }): ReactNode {
         />
         <TextField form={form} name="reason" label={t('Reason')} />
       </Card>
-      <Members chosen={chosen} onChange={setChosen} />
+      <Members chosen={chosen} onChange={(next) => form.state.setValue('chosen', [...next])} />
     </Screen>
   );
 }

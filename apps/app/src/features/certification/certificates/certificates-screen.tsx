@@ -6,6 +6,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
+import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { exportRows } from '~/features/files/exported';
 import { DayField } from '~/forms/day-field';
@@ -22,7 +23,7 @@ import { Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
 import { Badge, type StatusLook } from '~/ui/status';
 import { certificateCells } from '../cells';
-import { familyOptions, standardName, useCertificates, useStandards, useToday } from '../queries';
+import { familyOptions, standardName, useCertificates, useStandards } from '../queries';
 import { EndedCertificates } from './ended-certificates';
 
 function lookOf({ valid_from, valid_until }: Certificate, today: string): StatusLook {

@@ -2,11 +2,12 @@ import { monthsAfter } from '@trace/domain/calendar';
 import { certificateCommands } from '@trace/domain/certification/certificates';
 import { endedCertificates } from '@trace/domain/certification/claims';
 import type { ReactNode } from 'react';
+import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Notice } from '~/ui/status';
-import { standardName, useCertificates, useStandards, useToday } from '../queries';
+import { standardName, useCertificates, useStandards } from '../queries';
 
 /** From a month before a certificate's end until the next is recorded. `linked` leads to the certificates. */
 export function EndedCertificates({ linked }: { linked?: boolean }): ReactNode {

@@ -4,6 +4,7 @@ import type { CorrectiveAction, Inspection, Requirement } from '@trace/domain/ce
 import { useState, type ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
 import { useLocal } from '~/data/queries';
+import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { PhotosInput } from '~/features/photos/photos-input';
 import { DayField } from '~/forms/day-field';
@@ -21,7 +22,6 @@ import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { Entry } from '../entry';
 import { ACTION_LOOKS } from '../labels';
-import { useToday } from '../queries';
 import { EvidencePhotos } from './evidence-photos';
 
 interface Props {

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
+import { useToday } from '~/data/today';
 import { dateCell } from '~/features/files/exported';
 import { STATUS_LOOKS } from '~/features/producers/labels';
 import { usePlaces } from '~/features/producers/queries';
@@ -12,7 +13,6 @@ import { plural, t } from '~/i18n/t';
 import { useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
-import { useToday } from '../queries';
 
 const lastVisit = sql<
   string | null

@@ -40,6 +40,8 @@ function InspectionPage({ inspection }: { inspection: Named }): ReactNode {
   const { isWide } = useLayout();
   const review = inspection.state === 'submitted' && can(approveInspection) && (
     <Review
+      // The key lets it change places when a tablet is turned, with its dialog still open.
+      key="review"
       inspection={inspection}
       producer={sayProducer(inspection.producer)}
       onDone={() => show(after ?? before)}

@@ -59,22 +59,15 @@ function isAffected(source: Source, id: string | null): RawBuilder<boolean> {
 
 export function NewRecallScreen(): ReactNode {
   const { lot } = useLocalSearchParams<{ lot?: string }>();
-  const [[source, id], setSource] = useState<[Source, string | null]>(['lot', lot ?? null]);
   const [typed, setTyped] = useState('');
-  const options =
-    useLocal(['recall sources', source, typed, id], (db) => findSources(db, source, typed, id), {
-      keepPrevious: true,
-    }) ?? undefined;
-  const affected = useListing(
-    ['to recall', source, id],
-    (db) => selectLots(db).where(isAffected(source, id)).orderBy('lots.remaining_g', 'desc'),
-    10,
-  );
   const form = useCommandForm({
     command: issueRecall,
-    draft: { name: 'recall' },
-    defaults: { id: useNewId() },
-    toData: (values) => ({ ...values, [`${source}_id`]: id }),
+    draft: { name: lot ? `recall ${lot}` : 'recall' },
+    defaults: { id: useNewId(), source: 'lot', source_id: lot ?? null },
+    toData: ({ source: kind, source_id, ...values }) => ({
+      ...values,
+      [`${kind as Source}_id`]: source_id as string | null,
+    }),
     shouldSave: () =>
       confirm({
         title: t('Send this recall?'),
@@ -86,22 +79,33 @@ export function NewRecallScreen(): ReactNode {
       }),
     onSaved: ({ data }) => router.replace(`/recalls/${data.id}`),
   });
+  const [source, id] = form.state.watch(['source', 'source_id']) as [Source, string | null];
+  const options =
+    useLocal(['recall sources', source, typed, id], (db) => findSources(db, source, typed, id), {
+      keepPrevious: true,
+    }) ?? undefined;
+  const affected = useListing(
+    ['to recall', source, id],
+    (db) => selectLots(db).where(isAffected(source, id)).orderBy('lots.remaining_g', 'desc'),
+    10,
+  );
+  function turnTo(next: Source): void {
+    form.state.setValue('source_id', null);
+    form.state.setValue('source', next);
+    setTyped('');
+  }
 
   return (
     <Screen kind="form" title={t('Start a recall')} back="/recalls" primary={saveAction(form, t('Recall'))}>
       <DraftNotice form={form} />
       <Card>
-        <Tabs
-          value={source}
-          options={optionsOf(SOURCES)}
-          onChange={(next) => (setSource([next, null]), setTyped(''))}
-        />
+        <Tabs value={source} options={optionsOf(SOURCES)} onChange={turnTo} />
         <Picker
           label={t(SOURCES[source])}
           options={options}
           value={id}
           onSearch={setTyped}
-          onChange={(next) => setSource([source, next])}
+          onChange={(next) => form.state.setValue('source_id', next)}
         />
         <TextField
           form={form}

@@ -1,4 +1,4 @@
-import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { useEffect, useEffectEvent, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { formatEntry, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -40,6 +40,9 @@ export function Cell({ label, amount, onSave, onMove, onFocus, ref }: Props): Re
     if (wanted === amount || (await tryAction(() => onSave(wanted))))
       setTyped((now) => (now === typed ? undefined : now));
   }
+  // On a phone a button takes no focus, so the cell can go without ever being left.
+  const onGone = useEffectEvent(() => void (isFocused && save()));
+  useEffect(() => () => onGone(), []);
   const onKeyPress: TextInputProps['onKeyPress'] = (event) => {
     const { key } = event.nativeEvent;
     if (key === 'Escape') setTyped(undefined);

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
-import { useToday } from '~/features/certification/queries';
+import { useToday } from '~/data/today';
 import { exportRows } from '~/features/files/exported';
 import { formatMonth, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';

@@ -1,0 +1,23 @@
+import { dayIn } from '@trace/domain/calendar';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useWorkplace } from './workplace';
+
+const MINUTE_MS = 60_000;
+
+/** A screen can stay open for days, and a sleeping phone runs no timers. */
+function watchClock(onTick: () => void): () => void {
+  const [timer, waking] = [setInterval(onTick, MINUTE_MS), AppState.addEventListener('change', onTick)];
+  return () => (clearInterval(timer), waking.remove());
+}
+
+const thisMinute = (): string => new Date(Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS).toISOString();
+
+/** The present, to the minute. */
+export const useNow = (): string => useSyncExternalStore(watchClock, thisMinute);
+
+/** The day in the organization's time zone. */
+export function useToday(): string {
+  const { time_zone } = useWorkplace().org;
+  return useSyncExternalStore(watchClock, () => dayIn(time_zone, thisMinute()));
+}
