@@ -48,7 +48,8 @@ test('7: a critical failure disables "Compliant", and the queue is cleared by ke
   await button(page, 'Reject').click();
   await field(page, 'Reason').fill('Wrong farm');
   await page.setViewportSize({ width: 800, height: 1280 });
-  await page.getByText('Aya Koné').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, /^Aya Koné/).click();
   await button(page, 'Reject').click();
   await expect(field(page, 'Reason')).toHaveValue('Wrong farm');
   await page.setViewportSize({ width: 1280, height: 800 });
