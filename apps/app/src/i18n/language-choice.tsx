@@ -5,13 +5,16 @@ import { tryAction } from '~/ui/overlays';
 import { chooseLanguage, reader } from './language';
 import { t } from './t';
 
-const OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value: value as Language, label }));
+export const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({
+  value: value as Language,
+  label,
+}));
 
 export function LanguageChoice(): ReactNode {
   return (
     <Choice
       label={t('Language')}
-      options={OPTIONS}
+      options={LANGUAGE_OPTIONS}
       value={reader().language}
       onChange={(language) => language && void tryAction(() => chooseLanguage(language))}
     />

@@ -10,6 +10,7 @@ import { useState, type ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
 import { NumberField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
+import { ReasonDialog, type Reasoned } from '~/forms/reason-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { entryUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -17,7 +18,6 @@ import { Button } from '~/ui/button';
 import { OptionsDialog } from '~/ui/picker';
 import { sayLotQuantity, type LotRow } from './lot-rows';
 import { MeasureFields } from './measure-fields';
-import { ReasonDialog, type Reasoned } from './reason-dialog';
 
 interface Props {
   lot: LotRow;

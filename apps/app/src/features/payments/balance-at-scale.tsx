@@ -6,7 +6,9 @@ import { formatMoney } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Notice } from '~/ui/status';
-import { PaymentDialog, useBalances } from './payment-dialog';
+import { unsigned } from './labels';
+import { PaymentDialog } from './payment-dialog';
+import { useBalances } from './queries';
 
 interface Deal {
   producer_id: string;
@@ -17,7 +19,7 @@ interface Deal {
 export function OpenAdvance({ producer_id, currency, paid }: Deal & { paid: boolean }): ReactNode {
   const owed = useBalances(producer_id)?.find((balance) => balance.currency === currency)?.owed;
   if (!useWorkplace().can(recordPayment) || !owed || Number(owed) >= 0) return null;
-  const amount = formatMoney(owed.replace('-', ''), currency);
+  const amount = formatMoney(unsigned(owed), currency);
   return (
     <Notice tone={paid ? 'warn' : 'info'} title={t('The producer owes {{amount}}', { amount })}>
       {paid

@@ -1,4 +1,5 @@
 import type { CashKind, Method, PaymentKind } from '@trace/domain/payments/records';
+import { formatQuantity } from '~/i18n/format';
 import { msg } from '~/i18n/t';
 
 export const PAYMENT_KIND_LABELS: Record<PaymentKind, string> = {
@@ -21,9 +22,8 @@ export const CASH_KIND_LABELS: Record<CashKind, string> = {
   count: msg('Count'),
 };
 
-/** Each in its own language, so that anyone finds theirs. */
-export const LANGUAGE_OPTIONS = [
-  { value: 'en', label: 'English' },
-  { value: 'fr', label: 'Français' },
-  { value: 'es', label: 'Español' },
-];
+/** Rounded down, so that it never promises more than an estimate leaves. */
+export const wholeKg = (grams: number): string => formatQuantity(Math.floor(grams / 1000) * 1000);
+
+/** For an amount whose direction is told in words. */
+export const unsigned = (amount: string): string => amount.replace('-', '');

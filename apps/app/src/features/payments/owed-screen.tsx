@@ -19,6 +19,7 @@ import { sortColumn, useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
 import { tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
+import { unsigned } from './labels';
 import { exportRun, importResults, RunOutcomeDialog, type RunOutcome } from './payment-run';
 import { totalsOf } from './totals';
 
@@ -54,9 +55,9 @@ export function OwedScreen(): ReactNode {
       ),
   );
   const totals = useLocal(['owed in all', params.key], (db) => totalsOf(owing(db), 'owed')) ?? [];
-  const sums = totals.map(({ amount, currency }) => formatMoney(amount.replace('-', ''), currency));
+  const sums = totals.map(({ amount, currency }) => formatMoney(unsigned(amount), currency));
   const amount = (row: { owed: string; currency: string }): string =>
-    formatMoney(row.owed.replace('-', ''), row.currency);
+    formatMoney(unsigned(row.owed), row.currency);
   const isManager = can(distributePremium);
 
   return (
@@ -100,7 +101,7 @@ export function OwedScreen(): ReactNode {
             width: 130,
             isFigure: true,
             cell: amount,
-            exported: (row) => moneyCells(row.owed.replace('-', ''), row.currency),
+            exported: (row) => moneyCells(unsigned(row.owed), row.currency),
           },
           { title: t('Code'), width: 90, cell: (row) => row.code },
           { title: t('Mobile money number'), width: 160, cell: (row) => row.mobile_money },

@@ -1,7 +1,6 @@
 import { recordPayment } from '@trace/domain/payments/entries';
 import type { ReactNode } from 'react';
 import { useNewId } from '~/data/ids';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { ChoiceField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
@@ -10,21 +9,7 @@ import { t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
 import { METHOD_LABELS, PAYMENT_KIND_LABELS } from './labels';
 import { MoneyFields } from './money-fields';
-
-export interface Balance {
-  /** Negative while the producer owes. */
-  owed: string;
-  currency: string;
-}
-
-export const useBalances = (producerId: string | null | undefined): Balance[] | null | undefined =>
-  useLocal(['accounts', producerId], (db) =>
-    db
-      .selectFrom('accounts')
-      .select(['owed', 'currency'])
-      .where('producer_id', '=', producerId ?? '')
-      .execute(),
-  );
+import type { Balance } from './queries';
 
 /** Opens on paying what is `due`, and otherwise on an advance. */
 export function PaymentDialog({

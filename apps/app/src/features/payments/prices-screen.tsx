@@ -21,7 +21,7 @@ import { Grid } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Text } from '~/ui/text';
 import { MoneyFields } from './money-fields';
-import { usePrices } from './purchase-terms';
+import { usePrices } from './queries';
 
 function PriceEditor(props: EditorProps<Price>): ReactNode {
   const defaults = {

@@ -7,7 +7,7 @@ import { useListed } from '~/data/listed';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dateCell, moneyCells } from '~/features/files/exported';
-import { ReasonDialog } from '~/features/lots/reason-dialog';
+import { ReasonDialog } from '~/forms/reason-dialog';
 import { dotted, formatDay, formatMoney } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
@@ -15,8 +15,9 @@ import { Card } from '~/ui/card';
 import { Column, Row } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Text } from '~/ui/text';
-import { METHOD_LABELS, PAYMENT_KIND_LABELS } from './labels';
-import { PaymentDialog, useBalances } from './payment-dialog';
+import { METHOD_LABELS, PAYMENT_KIND_LABELS, unsigned } from './labels';
+import { PaymentDialog } from './payment-dialog';
+import { useBalances } from './queries';
 import { SlipDialog } from './slip-dialog';
 import { statementOf } from './slips';
 import { readStatement } from './statement';
@@ -41,7 +42,7 @@ export function ProducerAccount({ producerId }: { producerId: string }): ReactNo
                 {Number(owed) < 0 ? t('The producer owes') : t('Owed to the producer')}
               </Text>
               <Text variant="title" color="primary">
-                {formatMoney(owed.replace('-', ''), currency)}
+                {formatMoney(unsigned(owed), currency)}
               </Text>
             </Column>
           ),
@@ -70,7 +71,7 @@ export function ProducerAccount({ producerId }: { producerId: string }): ReactNo
           item={({ id, label, date, detail, entry, amount, currency }) => ({
             title: t(label),
             detail: dotted(formatDay(date), entry?.method && t(METHOD_LABELS[entry.method]), detail),
-            trailing: <Text variant="strong">{formatMoney(amount.replace('-', ''), currency)}</Text>,
+            trailing: <Text variant="strong">{formatMoney(unsigned(amount), currency)}</Text>,
             onPress:
               can(reversePayment) && !entry?.reverses_id && !isReversed(entries, id)
                 ? () => setOpen(entry)

@@ -1,24 +1,13 @@
 import { isBelowFloor, priceFor } from '@trace/domain/payments/prices';
-import type { Price } from '@trace/domain/payments/records';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import type { Form } from '~/forms/use-form';
 import { formatMoney } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Notice } from '~/ui/status';
 import { OpenAdvance } from './balance-at-scale';
-import { RemainingQuota } from './quota';
-
-export const usePrices = (): Price[] | null | undefined =>
-  useLocal(['prices'], (db) =>
-    db
-      .selectFrom('prices')
-      .selectAll()
-      .where('deleted_at', 'is', null)
-      .orderBy('valid_from', 'desc')
-      .execute(),
-  );
+import { usePrices } from './queries';
+import { RemainingQuota } from './remaining-quota';
 
 /** On the purchase form: fills in the listed price, and warns of the floor, the estimate and an advance. */
 export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {

@@ -6,6 +6,7 @@ import { html, printHtml } from '~/features/printing/html';
 import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
 import { translatorFor, type Translator } from '~/i18n/t';
+import { unsigned } from './labels';
 import { readStatement } from './statement';
 
 /** A receipt or a statement, with its words, figures and days in its producer's language. */
@@ -38,7 +39,7 @@ async function frameOf(
     heading: [org.name, dotted(sayProducer(producer.name), producer.code)],
     totals: accounts.map(({ owed, currency }) => [
       owed.startsWith('-') ? t('You owe') : t('Owed to you'),
-      formatMoney(owed.replace('-', ''), currency, locale),
+      formatMoney(unsigned(owed), currency, locale),
     ]),
   };
 }

@@ -2,7 +2,6 @@ import { producerCommands } from '@trace/domain/producers/commands';
 import { producers, type Producer } from '@trace/domain/producers/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { LANGUAGE_OPTIONS } from '~/features/payments/labels';
 import { useWorkplace } from '~/data/workplace';
 import { CustomInputs } from '~/features/custom-fields/fields';
 import { countryOptions } from '~/features/organizations/labels';
@@ -19,6 +18,7 @@ import {
 } from '~/forms/fields';
 import { ListedField } from '~/forms/list-fields';
 import { useRecordForm } from '~/forms/use-command-form';
+import { LANGUAGE_OPTIONS } from '~/i18n/language-choice';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { optionsOf } from '~/ui/choice';

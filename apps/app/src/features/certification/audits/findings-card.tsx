@@ -5,6 +5,7 @@ import { useDevice } from '~/data/device';
 import { useWorkplace } from '~/data/workplace';
 import { dateCell, exportRows } from '~/features/files/exported';
 import { sayProducer } from '~/features/producers/labels';
+import { NoteDialog } from '~/forms/note-dialog';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
@@ -16,7 +17,6 @@ import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { Entry } from '../entry';
 import { FINDING_LOOKS, SEVERITY_LOOKS } from '../labels';
-import { NoteDialog } from '../note-dialog';
 import { useRefresh } from '../use-refresh';
 
 export interface ListedFinding extends Finding {

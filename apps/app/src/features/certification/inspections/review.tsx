@@ -7,6 +7,7 @@ import type { Inspection, Status } from '@trace/domain/certification/records';
 import { useState, type ReactNode } from 'react';
 import { STATUS_LOOKS } from '~/features/producers/labels';
 import { ChoiceField, FormFailure, saveAction, TextField } from '~/forms/fields';
+import { NoteDialog } from '~/forms/note-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { HAS_KEYS, useKeys } from '~/platform/keys';
@@ -16,7 +17,6 @@ import { Row } from '~/ui/layout';
 import { toast } from '~/ui/overlays';
 import { Text } from '~/ui/text';
 import { useLayout } from '~/ui/theme';
-import { NoteDialog } from '../note-dialog';
 
 /** In the order of their number keys. */
 const VERDICTS: readonly Status[] = ['compliant', 'certified', 'in_conversion', 'suspended'];

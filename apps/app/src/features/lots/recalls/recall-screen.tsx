@@ -6,6 +6,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactNode } from 'react';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { ReasonDialog } from '~/forms/reason-dialog';
 import { formatMoment, formatNumber } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
@@ -16,7 +17,6 @@ import { Notice } from '~/ui/status';
 import { shipmentCells, useLotCells } from '../lot-cells';
 import { LotChooser } from '../lot-chooser';
 import { lotItem, selectLots } from '../lot-rows';
-import { ReasonDialog } from '../reason-dialog';
 import { selectShipments, shipmentItem } from '../shipments/shipment-rows';
 
 export const sayIssuer = ({ direction }: Recall): string =>

@@ -1,8 +1,8 @@
 import type { Command } from '@trace/domain/commands/command';
 import type { ReactNode } from 'react';
-import { TextField } from '~/forms/fields';
-import { FormDialog } from '~/forms/form-dialog';
-import { useCommandForm } from '~/forms/use-command-form';
+import { TextField } from './fields';
+import { FormDialog } from './form-dialog';
+import { useCommandForm } from './use-command-form';
 
 interface Props {
   command: Command;

@@ -1,10 +1,8 @@
 import type { Command } from '@trace/domain/commands/command';
 import type { ReactNode } from 'react';
-import { TextField } from '~/forms/fields';
-import { FormDialog } from '~/forms/form-dialog';
-import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { Text } from '~/ui/text';
+import { NoteDialog } from './note-dialog';
 
 export interface Reasoned {
   /** Names the action, on the dialog and on its button. */
@@ -22,16 +20,12 @@ export function ReasonDialog({
   label,
   subject,
   text,
-  command,
-  data,
-  onClose,
+  ...dialog
 }: Reasoned & { onClose: () => void }): ReactNode {
-  const form = useCommandForm({ command, defaults: data, onSaved: onClose });
   return (
-    <FormDialog form={form} title={label} save={label} onClose={onClose}>
+    <NoteDialog {...dialog} name="reason" title={label} label={t('Reason')} save={label}>
       {subject ? <Text variant="strong">{subject}</Text> : null}
       <Text color="muted">{text}</Text>
-      <TextField form={form} name="reason" label={t('Reason')} multiline autoFocus />
-    </FormDialog>
+    </NoteDialog>
   );
 }
