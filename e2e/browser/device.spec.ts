@@ -105,6 +105,9 @@ test('a conflict is shown side by side, and a refusal can be corrected', async (
     .fill('80');
   await page.keyboard.press('Escape');
   await button(page, 'Keep editing').click();
+  await page.reload();
+  await button(page, 'Correct and send again').click();
+  await expect(page.getByText('This is your unsaved draft.')).toBeVisible();
   await button(page, 'Send again').click();
   await expect.poll(async () => (await coop.lot(lot)).state).toBe('consumed');
   expect((await coop.api.get(`/api/producers/${id}`)).village).toBe('Oupoyo');

@@ -18,40 +18,59 @@ export interface Filter {
   none?: string;
 }
 
-export function FilterChip({
+type Props = Filter & { params: Pick<ListParams, 'values' | 'set'> };
+
+export function FilterButton({
   name,
   label,
   options,
   none,
   params,
-}: Filter & { params: Pick<ListParams, 'values' | 'set'> }): ReactNode {
+  onPress,
+}: Props & { onPress: () => void }): ReactNode {
   const [styles, { controlHeight }] = [useStyles(), useLayout()];
-  const [isOpen, setOpen] = useState(false);
-  const value = params.values[name];
-  const chosen = options?.find((option) => option.value === value)?.label;
+  const chosen = options?.find((option) => option.value === params.values[name])?.label;
   const shown = chosen ?? none;
   return (
+    <Touchable
+      aria-label={t('Filter by {{filter}}', { filter: shown ? `${label}: ${shown}` : label })}
+      onPress={onPress}
+      style={[styles.chip, { minHeight: controlHeight }, Boolean(chosen) && styles.activeChip]}
+    >
+      <Text variant="label" color={chosen ? 'primary' : 'ink'}>
+        {shown ?? label}
+      </Text>
+      <Icon glyph={ChevronDown} size={16} />
+    </Touchable>
+  );
+}
+
+export function FilterDialog({
+  name,
+  label,
+  options,
+  none,
+  params,
+  onClose,
+}: Props & { onClose: () => void }): ReactNode {
+  return (
+    <OptionsDialog
+      title={label}
+      options={options}
+      value={params.values[name]}
+      none={none ?? t('All')}
+      onPick={(picked) => params.set({ [name]: picked })}
+      onClose={onClose}
+    />
+  );
+}
+
+export function FilterChip(props: Props): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  return (
     <>
-      <Touchable
-        aria-label={t('Filter by {{filter}}', { filter: shown ? `${label}: ${shown}` : label })}
-        onPress={() => setOpen(true)}
-        style={[styles.chip, { minHeight: controlHeight }, Boolean(chosen) && styles.activeChip]}
-      >
-        <Text variant="label" color={chosen ? 'primary' : 'ink'}>
-          {shown ?? label}
-        </Text>
-        <Icon glyph={ChevronDown} size={16} />
-      </Touchable>
-      {isOpen && (
-        <OptionsDialog
-          title={label}
-          options={options}
-          value={value}
-          none={none ?? t('All')}
-          onPick={(picked) => params.set({ [name]: picked })}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      <FilterButton {...props} onPress={() => setOpen(true)} />
+      {isOpen && <FilterDialog {...props} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -7,7 +7,7 @@ import { allOf } from '~/data/queries';
 import { exportRecords, exportRows, type Cells, type ExportedRecords } from '~/features/files/exported';
 import { t } from '~/i18n/t';
 import type { Action, Actions } from './button';
-import { FilterChip, type Filter } from './filter-chip';
+import { FilterButton, FilterDialog, type Filter } from './filter-chip';
 import { SearchInput } from './input';
 import { Row } from './layout';
 import type { ListParams } from './list-params';
@@ -70,8 +70,19 @@ export function ListScreen<Row extends { id: string }>({
       ? exportRecords(title, db, records, readAll)
       : exportRows(title, readAll, exported ?? ((row) => cellsOf(table.columns, row))));
 
+  // The chips move when a phone is turned, so their dialog is kept apart from them.
+  const [filtering, setFiltering] = useState<string>();
+  const openFilter = filters.find((filter) => filter && filter.name === filtering);
   const chips = filters.map(
-    (filter) => filter && <FilterChip key={filter.name} {...filter} params={params} />,
+    (filter) =>
+      filter && (
+        <FilterButton
+          key={filter.name}
+          {...filter}
+          params={params}
+          onPress={() => setFiltering(filter.name)}
+        />
+      ),
   );
   const searchBox = search && (
     <SearchInput label={search} value={typed} onChangeText={(q) => (setTyped(q), params.set({ q }))} />
@@ -124,6 +135,7 @@ export function ListScreen<Row extends { id: string }>({
           }
         />
       </Screen>
+      {openFilter && <FilterDialog {...openFilter} params={params} onClose={() => setFiltering(undefined)} />}
       {openId && (
         <View key={openId} style={styles.pane}>
           <PaneContext value={() => params.set({ open: undefined })}>{detail?.(openId)}</PaneContext>

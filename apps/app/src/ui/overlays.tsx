@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore } from '~/data/store';
 import { sayError, t } from '~/i18n/t';
-import { Dialog } from './dialog';
+import { DialogFrame } from './dialog-frame';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -20,16 +20,28 @@ interface Question {
   destructive?: boolean;
 }
 
-const question = createStore<(Question & { answer: (isYes: boolean) => void }) | null>(null);
-const note = createStore<{ text: string; isFailure: boolean } | null>(null);
+interface Raised {
+  /** The layers that were open at the time. It shows in the topmost that still is. */
+  over: readonly string[];
+}
+
+interface Note extends Raised {
+  text: string;
+  isFailure: boolean;
+}
+
+/** Each `Overlays` that is rendered, from the page up to the newest dialog. */
+const layers = createStore<readonly string[]>([]);
+const question = createStore<(Question & Raised & { answer: (isYes: boolean) => void }) | null>(null);
+const note = createStore<Note | null>(null);
 
 export function confirm(asked: Question): Promise<boolean> {
   return new Promise((resolve) => {
-    question.set({ ...asked, answer: (isYes) => (question.set(null), resolve(isYes)) });
+    question.set({ ...asked, over: layers.get(), answer: (isYes) => (question.set(null), resolve(isYes)) });
   });
 }
 
-export const toast = (text: string): void => note.set({ text, isFailure: false });
+export const toast = (text: string): void => note.set({ text, isFailure: false, over: layers.get() });
 
 /** For an action that has no form to show its failure in. Returns whether it worked. */
 export async function tryAction(action: () => Promise<unknown>, done?: string): Promise<boolean> {
@@ -38,13 +50,13 @@ export async function tryAction(action: () => Promise<unknown>, done?: string): 
     if (done) toast(done);
     return true;
   } catch (error) {
-    note.set({ text: sayError(error), isFailure: true });
+    note.set({ text: sayError(error), isFailure: true, over: layers.get() });
     return false;
   }
 }
 
-function Toast(): ReactNode {
-  const [shown, styles, insets] = [note.use(), useStyles(), useSafeAreaInsets()];
+function Toast({ shown }: { shown: Note | null }): ReactNode {
+  const [styles, insets] = [useStyles(), useSafeAreaInsets()];
   useEffect(() => {
     const timer = shown && setTimeout(() => note.set(null), shown.isFailure ? 8000 : 3000);
     return () => void (timer && clearTimeout(timer));
@@ -63,21 +75,31 @@ function Toast(): ReactNode {
   );
 }
 
-/** Where `confirm` and `toast` appear. Rendered once, above every screen. */
+/**
+ * Where `confirm` and `toast` appear: above every screen, and again in each dialog. A dialog covers the page's
+ * toasts, and iOS presents a second modal only from within the first.
+ */
 export function Overlays(): ReactNode {
-  const asked = question.use();
+  const [layer, open] = [useId(), layers.use()];
+  useEffect(() => {
+    layers.set([...layers.get(), layer]);
+    return () => layers.set(layers.get().filter((other) => other !== layer));
+  }, [layer]);
+  const ifHere = <Shown extends Raised>(raised: Shown | null): Shown | null =>
+    raised?.over.findLast((other) => open.includes(other)) === layer ? raised : null;
+  const asked = ifHere(question.use());
   return (
     <>
-      <Toast />
+      <Toast shown={ifHere(note.use())} />
       {asked && (
-        <Dialog
+        <DialogFrame
           title={asked.title}
           onClose={() => asked.answer(false)}
           actions={[{ label: asked.no ?? t('Cancel'), onPress: () => asked.answer(false) }]}
           primary={{ label: asked.yes, destructive: asked.destructive, onPress: () => asked.answer(true) }}
         >
           <Text>{asked.text}</Text>
-        </Dialog>
+        </DialogFrame>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { fold } from '@trace/domain/text';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { t } from '~/i18n/t';
 import type { Option } from './choice';
@@ -25,6 +25,8 @@ export interface OptionsDialogProps {
   value?: string | null;
   /** Given when the caller does the searching, as for options from the database. */
   onSearch?: (text: string) => void;
+  /** The text that `options` were found for, where they come later than the typing. */
+  searched?: string;
   /** The label of an option that chooses nothing. */
   none?: string;
   onPick: (value: string | null) => void;
@@ -36,6 +38,7 @@ export function OptionsDialog({
   options,
   value,
   onSearch,
+  searched,
   none,
   onPick,
   onClose,
@@ -59,6 +62,14 @@ export function OptionsDialog({
     onClose();
     onPick(option.value || null);
   }
+  // A scanner or a quick hand presses Enter while the list still answers an earlier text.
+  const isEntered = useRef(false);
+  function takeFirst(): void {
+    if (!isEntered.current || !shown || (searched ?? typed) !== typed) return;
+    isEntered.current = false;
+    pick(shown[0]);
+  }
+  useEffect(takeFirst);
   const row = (option: Option): ReactNode => (
     <Item
       key={option.value}
@@ -87,8 +98,8 @@ export function OptionsDialog({
               autoFocus
               label={t('Search')}
               value={typed}
-              onChangeText={(text) => (setTyped(text), onSearch?.(text))}
-              onSubmitEditing={() => typed && pick(shown?.[0])}
+              onChangeText={(text) => ((isEntered.current = false), setTyped(text), onSearch?.(text))}
+              onSubmitEditing={() => ((isEntered.current = typed !== ''), takeFirst())}
             />
           </View>
           <FlatList
@@ -106,7 +117,8 @@ export function OptionsDialog({
   );
 }
 
-export interface PickerProps extends LabelProps, Pick<OptionsDialogProps, 'options' | 'value' | 'onSearch'> {
+export interface PickerProps
+  extends LabelProps, Pick<OptionsDialogProps, 'options' | 'value' | 'onSearch' | 'searched'> {
   onChange: (value: string | null) => void;
   /** What to show for `value` when it may not be among the options. */
   chosen?: string;
@@ -119,6 +131,7 @@ export function Picker({
   options,
   value,
   onSearch,
+  searched,
   onChange,
   chosen,
   beside,
@@ -146,7 +159,7 @@ export function Picker({
       {isOpen && (
         <OptionsDialog
           title={labels.label}
-          {...{ options, value, onSearch }}
+          {...{ options, value, onSearch, searched }}
           none={labels.optional ? t('None') : undefined}
           onPick={onChange}
           onClose={() => setOpen(false)}

@@ -37,7 +37,7 @@ function ProducerDialog({
   return (
     <OptionsDialog
       title={t('Producer')}
-      options={useProducerOptions(search)}
+      {...useProducerOptions(search)}
       onSearch={setSearch}
       {...{ onPick, onClose }}
     />

@@ -14,11 +14,16 @@ test('a purchase is recorded offline, and ends on its label and a receipt to sha
   await phone.add(facilityCommands.create, { name: 'Village scale', kind: 'collection_point' });
   await phone.add(commodityCommands.create, { name: 'Cocoa', unit: 'kg' });
   await phone.add(producerCommands.create, { name: 'Aya Koné', code: '007', language: 'fr', consent: true });
+  await phone.add(producerCommands.create, { name: 'Adama Traoré', code: '001', consent: true });
   await phone.start('/');
 
   await fireEvent.press(await screen.findByText('Record purchase'));
   await fireEvent.press(await screen.findByLabelText('Producer: Choose…'));
-  await fireEvent.press(await screen.findByText('Aya Koné'));
+  await screen.findByText('Adama Traoré');
+  // Enter comes before the search has answered, and must not take the first of the earlier list.
+  await fireEvent.changeText(screen.getByLabelText('Search'), '007');
+  await fireEvent(screen.getByLabelText('Search'), 'submitEditing');
+  await screen.findByLabelText('Producer: Aya Koné · 007');
   await fireEvent.changeText(screen.getByLabelText('Gross weight'), '12,5');
   await fireEvent.changeText(screen.getByLabelText('Price per kg'), '1800');
   await fireEvent.press(screen.getByText('Save purchase'));

@@ -21,17 +21,23 @@ export function Account(): ReactNode {
       ({ org_id }) => org_id !== org.id,
     ) ?? [];
 
-  async function leave(): Promise<void> {
+  /** Unsent work stays in this organization's database, where nothing sends it while the user is away. */
+  async function mayLeave(title: string, yes: string): Promise<boolean> {
     const { pending } = device.status;
     const text = plural(
       pending,
       '{{count}} change is not synced yet. It stays on this device, and is sent when you sign in again.',
       '{{count}} changes are not synced yet. They stay on this device, and are sent when you sign in again.',
     );
-    if (pending === 0 || (await confirm({ title: t('Sign out?'), text, yes: t('Sign out') }))) signOut();
+    return pending === 0 || confirm({ title, text, yes });
   }
-  const switchTo = (org_id: string): void =>
-    void tryAction(async () => proceed(await device.api.post<SignInStep>('/auth/switch', { org_id })));
+  async function leave(): Promise<void> {
+    if (await mayLeave(t('Sign out?'), t('Sign out'))) signOut();
+  }
+  async function switchTo(org_id: string): Promise<void> {
+    if (await mayLeave(t('Switch organization'), t('Continue')))
+      await tryAction(async () => proceed(await device.api.post<SignInStep>('/auth/switch', { org_id })));
+  }
 
   return (
     <>
@@ -46,7 +52,11 @@ export function Account(): ReactNode {
         <Item icon={LogOut} title={t('Sign out')} onPress={() => void leave()} />
       </Card>
       {others.length > 0 && (
-        <OrganizationList title={t('Switch organization')} organizations={others} onPick={switchTo} />
+        <OrganizationList
+          title={t('Switch organization')}
+          organizations={others}
+          onPick={(orgId) => void switchTo(orgId)}
+        />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { readDraft } from '@trace/device/drafts';
 import { commodityCommands, facilityCommands } from '@trace/domain/organizations/commands';
 import { producerCommands } from '@trace/domain/producers/commands';
@@ -9,7 +9,7 @@ import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import ImagePicker from 'react-native-image-crop-picker';
 import { serverUrl } from '~/platform/server-url';
-import { offlinePhone } from '~/testing/phone';
+import { offlinePhone, sqlite } from '~/testing/phone';
 
 const press = async (text: string) => fireEvent.press(await screen.findByText(text));
 const type = async (label: string, text: string) =>
@@ -96,6 +96,18 @@ test('with the camera denied, the code is typed', async () => {
   expect(
     await phone.device.db.selectFrom('outbox').select('data').where('type', '=', 'lot.receive').execute(),
   ).toMatchObject([{ data: { lot_code: 'KAV-2026-AB000001' } }]);
+});
+
+test("a dialog's question and its failure show within it, where iOS can present them", async () => {
+  const phone = await offlinePhone();
+  const id = await phone.add(facilityCommands.create, { name: 'Warehouse', kind: 'warehouse' });
+  await phone.start(`/settings/facilities?edit=${id}`);
+  await press('Archive');
+  const dialog = within(screen.getByLabelText('Edit facility'));
+  const question = within(await dialog.findByLabelText('Archive Warehouse?'));
+  await sqlite().execute('drop table outbox', []);
+  await fireEvent.press(question.getByText('Archive'));
+  expect(await dialog.findByText(/^That did not work/)).toBeOnTheScreen();
 });
 
 test('a draft keeps personal fields only while there is consent, and can be discarded', async () => {

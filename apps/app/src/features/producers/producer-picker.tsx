@@ -7,9 +7,8 @@ import { ScanButton } from '~/features/scanning/scanner';
 import { FocusTarget, useField, type FieldProps } from '~/forms/fields';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
-import type { Option } from '~/ui/choice';
 import type { LabelProps } from '~/ui/input';
-import { Picker } from '~/ui/picker';
+import { Picker, type PickerProps } from '~/ui/picker';
 import { Badge } from '~/ui/status';
 import { sayProducer, STATUS_LOOKS } from './labels';
 import { useProducer } from './queries';
@@ -17,11 +16,12 @@ import { useProducer } from './queries';
 /** More than a screenful; past that, typing is quicker than scrolling. */
 const SHOWN = 50;
 
-export function useProducerOptions(search: string): Option[] | undefined {
-  const rows = useLocal(
+export function useProducerOptions(search: string): Pick<PickerProps, 'options' | 'searched'> {
+  const answer = useLocal(
     ['producer options', search],
-    (db) =>
-      db
+    async (db) => ({
+      searched: search,
+      rows: await db
         .selectFrom('producers')
         .select(['id', 'name', 'code', 'village', 'status'])
         .where('deleted_at', 'is', null)
@@ -30,14 +30,16 @@ export function useProducerOptions(search: string): Option[] | undefined {
         .orderBy('search')
         .limit(SHOWN)
         .execute(),
+    }),
     { keepPrevious: true },
   );
-  return rows?.map(({ id, name, code, village, status }) => ({
+  const options = answer?.rows.map(({ id, name, code, village, status }) => ({
     value: id,
     label: name,
     detail: dotted(code, village),
     trailing: status && <Badge {...STATUS_LOOKS[status]} />,
   }));
+  return { options, searched: answer?.searched };
 }
 
 export function ProducerPicker({
@@ -77,7 +79,7 @@ export function ProducerPicker({
       key={cardsRead}
       {...props}
       onChange={(id) => (setSearch(''), props.onChange(id))}
-      options={useProducerOptions(search)}
+      {...useProducerOptions(search)}
       onSearch={(text) => void searchOrScan(text)}
       chosen={chosen ? dotted(sayProducer(chosen.name), chosen.code) : undefined}
       beside={isScannable && <ScanButton label={t('Scan a card')} onScan={takeCard} />}

@@ -59,7 +59,7 @@ export function ProducersScreen(): ReactNode {
         can(producerCommands.create) && { label: t('Add producer'), icon: Plus, href: '/producers/new' }
       }
       actions={[
-        Boolean(listing.total) && printCards,
+        Boolean(listing.total) && status !== 'archived' && printCards,
         can(producerCommands.create) && { label: t('Import'), icon: FileUp, href: '/import/producers' },
       ]}
       records="producers"

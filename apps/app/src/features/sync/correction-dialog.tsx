@@ -6,6 +6,7 @@ import { useWorkplace } from '~/data/workplace';
 import { ProducerField } from '~/features/producers/producer-picker';
 import { NumberField, PickerField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
+import { useDraft } from '~/forms/use-draft';
 import { useForm } from '~/forms/use-form';
 import { dotted } from '~/i18n/format';
 import { sayProblem, t } from '~/i18n/t';
@@ -42,6 +43,10 @@ function leavesOf(data: Entry['data'], names: Names, prefix = ''): Leaf[] {
   });
 }
 
+/** It names the change's subject too, which is how an erasure finds a producer's drafts. */
+export const correctionDraft = ({ id, data }: Entry): string =>
+  ['correction', id, data.id, data.producer_id].join(' ');
+
 /** Edits a refused change. It is sent again with the same record ids, so its labels stay true. */
 export function CorrectionDialog({
   entry,
@@ -56,8 +61,13 @@ export function CorrectionDialog({
   const form = useForm({
     schema: z.looseObject({}),
     defaults: entry.data,
-    save: (fixes) => device.correct(entry.id, fixes).then(onClose),
+    async save(fixes) {
+      await device.correct(entry.id, fixes);
+      await draft.forget();
+      onClose();
+    },
   });
+  const draft = useDraft(form.state, { name: correctionDraft(entry) });
   const leaves = leavesOf(entry.data, names).filter(
     ({ path }, index) =>
       index < MOST_FIELDS || path === entry.details?.field || path.startsWith('outputs.0.'),
@@ -70,13 +80,18 @@ export function CorrectionDialog({
       return <PickerField key={path} {...props} options={namedOptions(liveCommodities)} />;
     if (key.includes('facility'))
       return <PickerField key={path} {...props} options={namedOptions(liveFacilities)} />;
-    if (typeof value === 'number' || key === 'price_per_kg')
+    if (typeof value === 'number' || key === 'price_per_kg' || key === 'amount')
       return <NumberField key={path} {...props} exact={typeof value === 'string'} />;
     return <TextField key={path} {...props} />;
   }
 
   return (
-    <FormDialog form={form} title={t('Correct and send again')} save={t('Send again')} onClose={onClose}>
+    <FormDialog
+      form={{ ...form, draft }}
+      title={t('Correct and send again')}
+      save={t('Send again')}
+      onClose={onClose}
+    >
       {entry.code && (
         <Notice tone="warn">{sayProblem({ code: entry.code, details: entry.details ?? {} })}</Notice>
       )}

@@ -1,3 +1,4 @@
+import { deleteDraft } from '@trace/device/drafts';
 import type { Entry } from '@trace/device/storage/tables';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
@@ -10,7 +11,7 @@ import { confirm, tryAction } from '~/ui/overlays';
 import { Badge } from '~/ui/status';
 import { Heading, Text } from '~/ui/text';
 import { ConflictChooser } from './conflict-chooser';
-import { CorrectionDialog } from './correction-dialog';
+import { CorrectionDialog, correctionDraft } from './correction-dialog';
 import { subjectOf, type Names } from './entry-names';
 import { commandLabel, ENTRY_LOOKS } from './labels';
 
@@ -26,7 +27,11 @@ export function UnacceptedChange({ entry, names }: { entry: Entry; names: Names 
       yes: t('Discard'),
       destructive: true,
     };
-    if (await confirm(question)) await tryAction(() => device.discard(entry.id));
+    if (!(await confirm(question))) return;
+    await tryAction(async () => {
+      await device.discard(entry.id);
+      await deleteDraft(device.db, correctionDraft(entry));
+    });
   }
 
   return (

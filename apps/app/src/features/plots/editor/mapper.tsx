@@ -34,7 +34,7 @@ import { useFocus } from './use-focus';
 import { useGps } from './use-gps';
 import { useSketch } from './use-sketch';
 
-export type Method = 'walk' | 'tap' | 'point';
+type Method = 'walk' | 'tap' | 'point';
 
 const METHODS: Record<Method, { label: string; advice: string }> = {
   walk: {
@@ -66,7 +66,8 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
   const [neighbours, onView] = usePlotsInView(plotId);
   const sketch = useSketch(form, method === 'point');
   const gps = useGps((next, limit) => {
-    if (isWalking && extendsWalk(sketch.latest(), next, limit)) addAndShow(next.position);
+    // A corner placed during the save would bring the saved plot back as a draft.
+    if (isWalking && !form.isBusy() && extendsWalk(sketch.latest(), next, limit)) addAndShow(next.position);
   });
   const [{ corners, geometry, problem }, { fix, limit_m }] = [sketch, gps];
   const focus = useFocus(positionsOf(geometry), fix?.position, landmarks);
