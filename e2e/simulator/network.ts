@@ -13,7 +13,7 @@ export interface SentChange extends Member {
   data: any;
 }
 
-export interface Reply {
+interface Reply {
   id: string;
   status: number;
   code?: string;

@@ -28,7 +28,7 @@ const number = (value: number, options: Intl.NumberFormatOptions, locale?: strin
   numberFormat(options, locale).format(value);
 
 export const formatNumber = (value: number, maximumFractionDigits = 3, locale?: string): string =>
-  numberFormat({ maximumFractionDigits }, locale).format(value);
+  number(value, { maximumFractionDigits }, locale);
 
 /** For a field: no grouping, so that it reads back the same. */
 export const formatEntry = (value: number | string): string => String(value).replace('.', decimalSign());

@@ -5,6 +5,7 @@ import { tryAction } from '~/ui/overlays';
 import { chooseLanguage, reader } from './language';
 import { t } from './t';
 
+/** Each in its own language, so that anyone finds theirs. */
 export const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({
   value: value as Language,
   label,

@@ -1,6 +1,7 @@
 import { languageAmong, type Catalogue, type Language } from '@trace/domain/locales/languages';
 import { getLocales } from 'expo-localization';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
+import { createStore } from '~/data/store';
 import { vault } from '~/platform/vault';
 import { loadCatalogue } from './catalogue';
 
@@ -26,15 +27,13 @@ export const readerOf = async (language: Language): Promise<Reader> => ({
   catalogue: await loadCatalogue(language),
 });
 
-let current: Reader | undefined;
-const listeners = new Set<() => void>();
+const current = createStore<Reader | undefined>(undefined);
 
-export const reader = (): Reader => current ?? ENGLISH;
+export const reader = (): Reader => current.get() ?? ENGLISH;
 
 function show(next: Reader): void {
-  current = next;
   if (typeof document !== 'undefined') document.documentElement.lang = next.language;
-  for (const listener of listeners) listener();
+  current.set(next);
 }
 
 export async function chooseLanguage(language: Language): Promise<void> {
@@ -43,21 +42,16 @@ export async function chooseLanguage(language: Language): Promise<void> {
   show(next);
 }
 
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
-
 /**
  * Renders the caller again when the language changes. Undefined until one is loaded; if that fails the app
  * opens in English, rather than not at all.
  */
 export function useLanguage(): Language | undefined {
   useEffect(() => {
-    if (current) return;
+    if (current.get()) return;
     const language = languageAmong(vault.read(VAULT_KEY), ...deviceTags);
     if (language === 'en') show(ENGLISH);
     else void readerOf(language).then(show, () => show(ENGLISH));
   }, []);
-  return useSyncExternalStore(subscribe, () => current?.language);
+  return current.use()?.language;
 }

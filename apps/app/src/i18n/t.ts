@@ -18,10 +18,8 @@ function say({ catalogue, locale }: Reader, sentence: string, values: Values = {
 /** Translates a literal, or a sentence that was marked with `msg`. Numbers are written the reader's way. */
 export const t = (sentence: string, values?: Values): string => say(reader(), sentence, values);
 
-export type Translate = typeof t;
-
 export interface Translator {
-  t: Translate;
+  t: typeof t;
   /** For the functions in `format.ts`. */
   locale: string;
 }

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { t } from '~/i18n/t';
 import { Icon, type Glyph } from './icon';
 import { Labelled, type LabelProps } from './input';
@@ -52,8 +52,7 @@ export function Choice<Value extends string>({
       <Row wrap role="radiogroup" aria-label={labels.label}>
         {options.map((option) => {
           const isChosen = option.value === value;
-          // Several statuses have a tick for their icon, which would make them look chosen.
-          const glyph = isChosen && Check;
+
           return (
             <Touchable
               key={option.value}
@@ -64,7 +63,8 @@ export function Choice<Value extends string>({
               onPress={() => onChange(isChosen && labels.optional ? null : option.value)}
               style={[styles.option, { minHeight: controlHeight }, isChosen && styles.chosen]}
             >
-              {glyph && <Icon glyph={glyph} size={16} color="primary" />}
+              {/* Never the option's own icon: several statuses have a tick, and would look chosen. */}
+              {isChosen && <Icon glyph={Check} size={16} color="primary" />}
               <Text variant="strong" color={isChosen ? 'primary' : 'ink'}>
                 {option.label}
               </Text>
@@ -107,48 +107,6 @@ export function Checkbox({
   );
 }
 
-/** Switches between views of one thing. */
-export function Tabs<Value extends string>({
-  options,
-  value,
-  onChange,
-}: {
-  options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}): ReactNode {
-  const [styles, { isPhone }] = [useStyles(), useLayout()];
-  const isCrowded = isPhone && options.length > 4;
-  return (
-    <View style={styles.tabs}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Row role="tablist" gap={0}>
-          {options.map((option) => (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-selected={option.value === value}
-              onPress={() => onChange(option.value)}
-              style={[
-                styles.tab,
-                { paddingHorizontal: isCrowded ? 9 : 12 },
-                option.value === value && styles.currentTab,
-              ]}
-            >
-              <Text
-                variant={isCrowded ? 'label' : 'strong'}
-                color={option.value === value ? 'primary' : 'muted'}
-              >
-                {option.label}
-              </Text>
-            </Touchable>
-          ))}
-        </Row>
-      </ScrollView>
-    </View>
-  );
-}
-
 const useStyles = makeStyles((colors) => ({
   option: {
     flexDirection: 'row',
@@ -173,14 +131,4 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   ticked: { borderColor: colors.primary, backgroundColor: colors.primary },
-  tabs: { borderBottomWidth: 1, borderColor: colors.line },
-  tab: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: 48,
-    minHeight: 48,
-    borderBottomWidth: 2,
-    borderColor: 'transparent',
-  },
-  currentTab: { borderColor: colors.primary },
 }));

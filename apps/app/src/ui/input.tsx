@@ -60,7 +60,7 @@ export function useControlStyle(error?: string, isFocused = false): ViewProps['s
   ];
 }
 
-export interface InputProps extends LabelProps, TextInputProps {
+export interface InputProps extends LabelProps, Omit<TextInputProps, 'onFocus' | 'onBlur' | 'style'> {
   /** The unit, shown inside the field. */
   suffix?: string;
   icon?: Glyph;

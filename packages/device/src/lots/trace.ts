@@ -18,7 +18,7 @@ export interface TracedLot extends Pick<
 }
 
 /** A step of the goods from one lot to the next, by its part of the traced lot. */
-export interface TraceLink {
+interface TraceLink {
   from: string;
   to: string;
   share: number;

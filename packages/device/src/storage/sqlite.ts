@@ -11,7 +11,7 @@ import {
 } from 'kysely';
 import type { LocalDb, Tables } from './tables.ts';
 
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 /** op-sqlite on phones and the web, `node:sqlite` in Node. */
 export interface Sqlite {

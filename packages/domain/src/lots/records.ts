@@ -38,7 +38,6 @@ const sourceSchema = z.object({
   booked_g: z.number().optional(),
   disclose: z.enum(DISCLOSURES).optional(),
 });
-export type Source = z.output<typeof sourceSchema>;
 
 const claimed = { certified_share: column.real, claims: column.json(claimsSchema) };
 const ids = withDefault(column.json(z.array(z.guid())), []);

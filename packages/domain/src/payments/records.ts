@@ -119,7 +119,6 @@ export const cashEntries = defineRecord({
   module: 'payments',
   indexes: ['agent_id'],
 });
-export type CashEntry = Row<typeof cashEntries>;
 
 const changed = column.json(z.record(z.string(), z.union([z.string(), z.number(), z.null()])));
 

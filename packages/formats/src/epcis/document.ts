@@ -13,7 +13,7 @@ export interface HistoryLot extends Pick<
   is_declared: boolean;
 }
 
-export type HistoryEvent = Pick<
+type HistoryEvent = Pick<
   LotEvent,
   'id' | 'lot_id' | 'kind' | 'at' | 'qty_g' | 'from_facility' | 'to_facility' | 'to_org_id'
 >;

@@ -3,7 +3,7 @@ import type { TableName } from '../files/stored.ts';
 import type { ExportKind } from './kinds.ts';
 
 /** Rows of a table whose column `by` holds what a page's rows have in `from`. */
-export interface Related {
+interface Related {
   table: TableName;
   columns: readonly string[];
   by: string;

@@ -12,10 +12,10 @@ import { useProducerOptions } from '~/features/producers/producer-picker';
 import { dotted, formatHectares, formatNumber } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import { Button } from '~/ui/button';
-import { Tabs } from '~/ui/choice';
 import { OptionsDialog } from '~/ui/picker';
 import { RowsCard } from '~/ui/rows-card';
 import { Badge, type StatusLook } from '~/ui/status';
+import { Tabs } from '~/ui/tabs';
 import { Text } from '~/ui/text';
 import { sayInFile, type OpenFile } from './import-file';
 

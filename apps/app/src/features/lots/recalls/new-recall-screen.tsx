@@ -11,11 +11,12 @@ import { DraftNotice, FormFailure, saveAction, TextField } from '~/forms/fields'
 import { useCommandForm } from '~/forms/use-command-form';
 import { msg, plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
-import { optionsOf, Tabs, type Option } from '~/ui/choice';
+import { optionsOf, type Option } from '~/ui/choice';
 import { confirm } from '~/ui/overlays';
 import { Picker } from '~/ui/picker';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
+import { Tabs } from '~/ui/tabs';
 import { lotItem, selectLots } from '../lot-rows';
 
 const SOURCES = { lot: msg('Lot'), producer: msg('Producer'), plot: msg('Plot') };
