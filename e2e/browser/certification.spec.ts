@@ -296,7 +296,7 @@ test("a standard goes from its author through inspection, review and audit to th
   for (const other of [author, officer, auditor]) await other.close();
 });
 
-test('an ended certificate is flagged until its successor is recorded, with whole dates only', async ({
+test('an ended certificate is flagged, and its purchases kept apart, until its successor is recorded', async ({
   page,
   coop,
   signIn,
@@ -304,8 +304,18 @@ test('an ended certificate is flagged until its successor is recorded, with whol
   const { id: standard_id } = await publishStandard(coop.api);
   const ended = { number: 'C-1', body: 'Verita', valid_from: '2020-01-01', valid_until: '2020-12-31' };
   await coop.api.create('certificate', { standard_id, ...ended });
-  await coop.addProducer('Aya');
+  const [aya, koffi] = [await coop.addProducer('Aya'), await coop.addProducer('Koffi')];
+  const producers = [{ producer_id: aya }];
+  await coop.api.apply('standing.set_many', { standard_id, status: 'compliant', reason: 'Audit', producers });
+  for (const producer of [aya, koffi]) await coop.buy(producer, 50);
   await signIn(['ims_manager']);
+  const apart = page.getByText('Keep these bags apart');
+  await page.goto(`/purchases/new?producer=${aya}`);
+  await expect(apart).toBeVisible();
+  await page.goto('/lots/close-day');
+  await expect(button(page, 'Make 2 loads')).toBeVisible();
+  await expect(apart).toHaveCount(1);
+
   await page.goto('/compliance');
   const warning = page.getByText('The Fair Canopy certificate ended on 31 Dec 2020');
   await expect(warning).toBeVisible();
@@ -330,8 +340,10 @@ test('an ended certificate is flagged until its successor is recorded, with whol
   await expect(page.getByRole('alert')).toBeVisible();
   await expect(page.getByText('Give the day, the month and the year.')).toBeVisible();
   await page.reload();
-  await expect(page.getByText('1 producer chosen')).toBeVisible();
+  await expect(page.getByText('2 producers chosen')).toBeVisible();
   await field(page, 'Last inspected on').fill(dayFromNow(-10));
   await button(page, 'Set statuses').click();
-  await expect.poll(() => coop.api.list('inspections')).toMatchObject([{ date: dayFromNow(-10) }]);
+  await expect
+    .poll(() => coop.api.list('inspections'))
+    .toMatchObject(Array(2).fill({ date: dayFromNow(-10) }));
 });

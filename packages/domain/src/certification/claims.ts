@@ -34,6 +34,18 @@ export function endedCertificates<Held extends Validity>(all: readonly Held[], d
   return [...latest.values()].filter(({ valid_until }) => valid_until < day);
 }
 
+/** The standards under which a producer's harvest of that day lacks nothing but the group's certificate. */
+export function uncoveredStandards(
+  history: readonly Standing[],
+  held: readonly Validity[],
+  day: string,
+): string[] {
+  const { claims } = claimsOf(history, day);
+  return endedCertificates(held, day)
+    .map(({ standard_id }) => standard_id)
+    .filter((standard) => claims[standard]);
+}
+
 /** Leaves out each standard whose certificate had ended on one of the days. One that never had a certificate needs none. */
 export function coveredClaims(earned: Claimed, held: readonly Validity[], days: readonly string[]): Claimed {
   const ended = days.flatMap((day) => endedCertificates(held, day)).map(({ standard_id }) => standard_id);

@@ -17,14 +17,17 @@ const MAX_LOADS = 100;
 export const claimKey = ({ certified_share, claims }: Claimed): string =>
   JSON.stringify([certified_share, Object.entries(claims).sort(([a], [b]) => a.localeCompare(b))]);
 
-/** One load for each commodity and claim, the most certified first, and another where one is full. Those past the limit wait for the next closing. */
-export function planLoads<Bought extends Claimed & Pick<Lot, 'commodity_id'>>(
-  bought: readonly Bought[],
-): [Bought, ...Bought[]][] {
+export interface Loadable extends Claimed, Pick<Lot, 'commodity_id'> {
+  /** The standards whose claim a renewed certificate would give. Mixing now would lose a segregated one for good. */
+  awaited?: readonly string[];
+}
+
+/** One load for each commodity and claim, held or awaited, the most certified first, and another where one is full. Those past the limit wait for the next closing. */
+export function planLoads<Bought extends Loadable>(bought: readonly Bought[]): [Bought, ...Bought[]][] {
   const loads: [Bought, ...Bought[]][] = [];
   const filling = new Map<string, Bought[]>();
   for (const lot of bought) {
-    const key = lot.commodity_id + claimKey(lot);
+    const key = lot.commodity_id + claimKey(lot) + (lot.awaited?.join() ?? '');
     const load = filling.get(key);
     if (load && load.length < MAX_INPUTS) load.push(lot);
     else {

@@ -7,6 +7,7 @@ import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
+import { Text } from '~/ui/text';
 import { CustomInputs, useCustomFacts, useCustomFields } from './fields';
 
 function Editor({ lot, onClose }: { lot: Pick<Lot, 'id' | 'custom'>; onClose: () => void }): ReactNode {
@@ -42,7 +43,7 @@ export function LotFields({
       title={t('Details')}
       action={isEditable && { label: t('Edit details'), onPress: () => setEditing(true) }}
     >
-      <Facts facts={facts} />
+      {facts.length > 0 ? <Facts facts={facts} /> : <Text color="muted">{t('None yet')}</Text>}
       {isEditing && <Editor lot={lot} onClose={() => setEditing(false)} />}
     </Card>
   );

@@ -1,6 +1,4 @@
-import type { LocalDb } from '@trace/device/storage/tables';
 import { closeDay, planLoads } from '@trace/domain/lots/day-loads';
-import type { Lot } from '@trace/domain/lots/records';
 import { recordCash } from '@trace/domain/payments/cash-book';
 import { sum } from '@trace/domain/quantity';
 import Scale from 'lucide-react-native/icons/scale';
@@ -25,9 +23,9 @@ import { Empty, Loading } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { useClaimWords } from './claim-words';
+import { readPurchasesAt } from './day-purchases';
 import { LotLabel } from './lot-label';
 import { selectLots } from './lot-rows';
-import { selectStock } from './stock';
 
 function ClosedDay({ loadIds }: { loadIds: string[] }): ReactNode {
   const loads =
@@ -59,18 +57,8 @@ function ClosedDay({ loadIds }: { loadIds: string[] }): ReactNode {
   );
 }
 
-type Bought = Pick<Lot, 'id' | 'commodity_id' | 'certified_share' | 'claims' | 'remaining_g' | 'made_at'>;
-
-const readPurchasesAt = (db: LocalDb, facilityId: string | undefined): Promise<Bought[]> =>
-  selectStock(db, facilityId)
-    .clearSelect()
-    .select(['lots.id', 'lots.commodity_id', 'certified_share', 'claims', 'remaining_g', 'made_at'])
-    .where('made_by', '=', 'purchase')
-    .orderBy('made_at')
-    .execute();
-
 function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): ReactNode {
-  const [{ liveFacilities, remembered, commodity }, sayClaim] = [useWorkplace(), useClaimWords()];
+  const [{ org, liveFacilities, remembered, commodity }, sayClaim] = [useWorkplace(), useClaimWords()];
   const form = useCommandForm({
     command: closeDay,
     draft: { name: 'close day' },
@@ -94,7 +82,7 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
   const facilityId = form.state.watch('facility_id') as string | undefined;
   const destinations = liveFacilities.filter(({ id }) => id !== facilityId);
   const loads = useLocal(['day loads', facilityId], async (db) =>
-    planLoads(await readPurchasesAt(db, facilityId)),
+    planLoads(await readPurchasesAt(db, facilityId, org.time_zone)),
   );
   const planned = loads ?? [];
 
@@ -123,6 +111,11 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
       </Card>
       {planned.map((lots, index) => (
         <Card key={lots[0].id} title={sayClaim(lots[0])}>
+          {Boolean(lots[0].awaited?.length) && (
+            <Notice tone="warn" title={t('No claim, as the group’s certificate has ended')}>
+              {t('Keep these bags apart. A renewal can still give them their claim.')}
+            </Notice>
+          )}
           <Facts
             facts={[
               [t('Commodity'), commodity(lots[0].commodity_id)?.name],

@@ -18,6 +18,7 @@ import { usePlotOptions } from '~/features/plots/plot-options';
 import { DayField } from '~/forms/day-field';
 import { useNewId } from '~/data/ids';
 import { useWorkplace } from '~/data/workplace';
+import { UncoveredPurchase } from '~/features/certification/certificates/uncovered-purchase';
 import { CustomInputs } from '~/features/custom-fields/fields';
 import { STATUS_LOOKS } from '~/features/producers/labels';
 import { ProducerField } from '~/features/producers/producer-picker';
@@ -109,6 +110,7 @@ export function PurchaseForm({
           onPick={() => form.state.setValue('plot_id', null)}
         />
         {producer && !suspension && <Badge {...STATUS_LOOKS[producer.status]} />}
+        {producer && <UncoveredPurchase producerId={producer.id} />}
         <Grid min={130} gap={12}>
           <NumberField
             form={form}

@@ -116,7 +116,7 @@ function Figures({ data, region }: { data: ImsDashboard; region?: string }): Rea
       <Grid min={380}>
         <Card title={t('Producers by status, today')}>
           <Donut
-            caption={t('producers')}
+            caption={t('in all')}
             slices={(Object.keys(STATUS_COLORS) as Status[]).map((status) => ({
               label: t(STATUS_LOOKS[status].label),
               color: STATUS_COLORS[status],

@@ -45,7 +45,10 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
   const title = titleOf(standard);
 
   async function publish(): Promise<void> {
-    const text = t('It can then be inspected against, and can no longer be edited.');
+    const text =
+      org.type === 'standard_body'
+        ? t('It enters the catalogue for every organization, and can no longer be edited.')
+        : t('It can then be inspected against, and can no longer be edited.');
     if (await confirm({ title: t('Publish {{name}}?', { name: title }), text, yes: t('Publish') }))
       await tryAction(() => device.run(publishStandard, named), t('The standard is published.'));
   }
