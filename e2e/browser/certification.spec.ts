@@ -75,7 +75,7 @@ test('7: a critical failure disables "Compliant", and the queue is cleared by ke
   await expect(link(page, /^Suspended/)).toContainText('1');
   await goOffline(page);
   await page.reload();
-  await expect(page.getByText(/^Offline\. These figures are from/)).toBeVisible();
+  await expect(page.getByText(/^Offline\. These are the figures of/)).toBeVisible();
   await expect(link(page, /^Certified/)).toContainText('1');
 });
 

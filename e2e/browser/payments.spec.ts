@@ -155,3 +155,19 @@ test('what was typed in a dialog outlives the app, for that record only, until s
   await open('/lots/close-day');
   await expect(field(page, 'Bags')).toHaveValue('3');
 });
+
+test("one commodity's price is not offered for another", async ({ page, signIn, coop }) => {
+  await coop.api.create('commodity', { name: 'Coffee', unit: 'kg' });
+  const listed = { currency: 'XOF', valid_from: '2020-01-01', price_per_kg: '1800' };
+  await coop.api.create('price', { commodity_id: coop.cocoa, ...listed });
+  await signIn(['field_officer']);
+  await link(page, 'Record purchase').click();
+  for (const [commodity, price] of [
+    ['Cocoa', '1800'],
+    ['Coffee', ''],
+    ['Cocoa', '1800'],
+  ]) {
+    await pick(page, 'Commodity', commodity);
+    await expect(field(page, 'Price per kg')).toHaveValue(price);
+  }
+});

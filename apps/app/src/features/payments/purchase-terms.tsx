@@ -9,6 +9,11 @@ import { OpenAdvance } from './balance-at-scale';
 import { usePrices } from './queries';
 import { RemainingQuota } from './remaining-quota';
 
+function hasTypedPrice(state: Form['state']): boolean {
+  const price = state.getValues('price_per_kg') as string | null;
+  return Boolean(price) && price !== state.formState.defaultValues?.price_per_kg;
+}
+
 /** On the purchase form: fills in the listed price, and warns of the floor, the estimate and an advance. */
 export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
   const deal = state.watch() as {
@@ -25,12 +30,21 @@ export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
   const date = deal.date ?? today;
   const listed = priceFor(usePrices() ?? [], { ...deal, date });
   const filledFrom = useRef<string>(undefined);
+  const pricedGoods = useRef(deal.commodity_id);
+
+  // A price that was filled in for one commodity must not pass for another's.
+  useEffect(() => {
+    const before = pricedGoods.current;
+    pricedGoods.current = deal.commodity_id;
+    if (listed || !before || before === deal.commodity_id) return;
+    filledFrom.current = undefined;
+    if (!hasTypedPrice(state)) state.setValue('price_per_kg', null);
+  }, [deal.commodity_id, listed, state]);
 
   useEffect(() => {
     if (!listed || filledFrom.current === listed.id) return;
     // A price that was typed, also in a draft, is only replaced once the goods change.
-    const isTyped =
-      !filledFrom.current && state.getValues('price_per_kg') !== state.formState.defaultValues?.price_per_kg;
+    const isTyped = !filledFrom.current && hasTypedPrice(state);
     filledFrom.current = listed.id;
     if (isTyped) return;
     const { price_per_kg, currency } = listed;

@@ -157,7 +157,7 @@ export function ImsScreen(): ReactNode {
             <DashboardFilters choices={data} params={params} />
             {isStored && (
               <Notice tone="neutral">
-                {t('Offline. These figures are from {{moment}}.', { moment: formatMoment(at) })}
+                {t('Offline. These are the figures of {{time}}.', { time: formatMoment(at) })}
               </Notice>
             )}
             <Figures data={data} region={region} />
