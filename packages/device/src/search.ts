@@ -1,11 +1,9 @@
-import { fold } from '@trace/domain/text';
+import { fold, searchWords } from '@trace/domain/text';
 import { sql, type RawBuilder } from 'kysely';
 
 /** True where every typed word occurs in one of the `search` columns, whatever the case and accents. */
 export function matches(typed: string | undefined, ...columns: `${string}.search`[]): RawBuilder<boolean> {
-  const words = fold(typed ?? '')
-    .split(/\s+/)
-    .filter(Boolean);
+  const words = searchWords(typed ?? '');
   if (words.length === 0) return sql`1`;
   const inAnyColumn = (word: string): RawBuilder<unknown> =>
     sql`(${sql.join(

@@ -8,3 +8,11 @@ export function fold(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 }
+
+export const searchWords = (typed: string): string[] => fold(typed).split(/\s+/).filter(Boolean);
+
+/** In any order, since registers put the family name first or last. */
+export function hasWords(text: string, typed: string): boolean {
+  const folded = fold(text);
+  return searchWords(typed).every((word) => folded.includes(word));
+}

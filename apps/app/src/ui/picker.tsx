@@ -1,4 +1,4 @@
-import { fold } from '@trace/domain/text';
+import { hasWords } from '@trace/domain/text';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -48,7 +48,7 @@ export function OptionsDialog({
   const isSearchable = Boolean(onSearch) || (options?.length ?? 0) > SEARCH_FROM;
   const found = onSearch
     ? options
-    : options?.filter(({ label, detail }) => fold(`${label} ${detail ?? ''}`).includes(fold(typed)));
+    : options?.filter(({ label, detail }) => hasWords(`${label} ${detail ?? ''}`, typed));
   const isChosen = (option: Option): boolean => option.value === (value ?? '');
   // In a long list, the chosen one would be out of sight.
   const ordered =

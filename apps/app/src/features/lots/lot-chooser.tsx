@@ -1,6 +1,6 @@
 import type { LocalDb } from '@trace/device/storage/tables';
 import { sum } from '@trace/domain/quantity';
-import { fold } from '@trace/domain/text';
+import { hasWords } from '@trace/domain/text';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { sayProducer } from '~/features/producers/labels';
@@ -37,7 +37,7 @@ export function LotChooser({ among, chosen, onChoose, sayUse = sayPlainUse, onCl
   const [typed, setTyped] = useState('');
   const found = typed
     ? lots.filter((lot) =>
-        fold(dotted(lot.code, sayProducer(lot.producer), lot.commodity, lot.grade)).includes(fold(typed)),
+        hasWords(dotted(lot.code, sayProducer(lot.producer), lot.commodity, lot.grade), typed),
       )
     : lots;
   const picked = lots.filter(({ id }) => ids.has(id));

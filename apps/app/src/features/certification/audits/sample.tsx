@@ -1,6 +1,6 @@
 import type { AuditDashboard } from '@trace/domain/certification/reports';
 import { isGood } from '@trace/domain/certification/standings';
-import { fold } from '@trace/domain/text';
+import { hasWords } from '@trace/domain/text';
 import { useState, type ReactNode } from 'react';
 import { useListed } from '~/data/listed';
 import { sayProducer, STATUS_LOOKS } from '~/features/producers/labels';
@@ -44,9 +44,7 @@ export function SampleAndFindings({
   dashboard: AuditDashboard;
 }): ReactNode {
   const [typed, setTyped] = useState('');
-  const listing = useListed(
-    sampled.filter(({ name, code }) => fold(`${name} ${code}`).includes(fold(typed.trim()))),
-  );
+  const listing = useListed(sampled.filter(({ name, code }) => hasWords(`${name} ${code}`, typed)));
   const none = typed ? t('Nothing matches') : t('Nobody in the sample is from this region.');
   const places = sampled.flatMap(({ name, lng, lat, status }) =>
     lng === null || lat === null ? [] : [{ name, lng, lat, producers: 1, good: Number(isGood(status)) }],
