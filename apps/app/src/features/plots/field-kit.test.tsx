@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Device } from '@trace/device/device';
 import { readDraft } from '@trace/device/drafts';
 import { commodityCommands, facilityCommands } from '@trace/domain/organizations/commands';
 import { producerCommands } from '@trace/domain/producers/commands';
@@ -54,6 +55,13 @@ test('a boundary is walked, and saved with a photo', async () => {
   jest.mocked(ImagePicker).openCamera.mockResolvedValue({ data: '/9j/4AAQ' });
   await press('Take photo');
   await screen.findByLabelText('Remove photo');
+  // The mapper walks on, and a fix comes just as the save is committed.
+  const run = jest.spyOn(Device.prototype, 'run').mockImplementation(async function (...call) {
+    run.mockRestore();
+    const result = await this.run(...call);
+    report({ coords: { longitude: -1.6, latitude: 6.101, accuracy: 4 } });
+    return result;
+  });
   await press('Save plot');
 
   await screen.findByText('Measured area');
