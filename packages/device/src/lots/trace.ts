@@ -83,11 +83,12 @@ const STEP_AHEAD = sql`
   select made.value from reached cross join lot_events event on event.lot_id = reached.id, json_each(event.linked_lot_ids) made
   where event.kind in ('transform_in', 'split')`;
 
+/** The ids that `first` selects, and those of all lots made from them. */
+export const selectLotsAhead = (first: RawBuilder<unknown>): RawBuilder<{ id: string }> =>
+  sql`with recursive reached (id) as (${first} union ${STEP_AHEAD}) select id from reached`;
+
 export async function lotsAhead(db: LocalDb, lotIds: string[]): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    with recursive reached (id) as (select value from json_each(${lotIds}) union ${STEP_AHEAD}) select id from reached`.execute(
-    db,
-  );
+  const { rows } = await selectLotsAhead(sql`select value from json_each(${lotIds})`).execute(db);
   return rows.map(({ id }) => id);
 }
 

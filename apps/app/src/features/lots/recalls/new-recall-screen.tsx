@@ -1,3 +1,4 @@
+import { selectLotsAhead } from '@trace/device/lots/trace';
 import { matches } from '@trace/device/search';
 import type { LocalDb } from '@trace/device/storage/tables';
 import { issueRecall } from '@trace/domain/lots/recall';
@@ -51,11 +52,7 @@ function isAffected(source: Source, id: string | null): RawBuilder<boolean> {
     producer: sql`select id from lots where producer_id = ${id}`,
     plot: sql`select lot_id from purchases where plot_id = ${id} or (plot_id is null and producer_id = (select producer_id from plots where id = ${id}))`,
   }[source];
-  return sql`lots.state <> 'reversed' and lots.id in (
-    with recursive reached (id) as (${first} union
-      select made.value from reached cross join lot_events event on event.lot_id = reached.id, json_each(event.linked_lot_ids) made
-      where event.kind in ('transform_in', 'split'))
-    select id from reached)`;
+  return sql`lots.state <> 'reversed' and lots.id in (${selectLotsAhead(first)})`;
 }
 
 export function NewRecallScreen(): ReactNode {
@@ -81,10 +78,11 @@ export function NewRecallScreen(): ReactNode {
     onSaved: ({ data }) => router.replace(`/recalls/${data.id}`),
   });
   const [source, id] = form.state.watch(['source', 'source_id']) as [Source, string | null];
-  const options =
-    useLocal(['recall sources', source, typed, id], (db) => findSources(db, source, typed, id), {
-      keepPrevious: true,
-    }) ?? undefined;
+  const found = useLocal(
+    ['recall sources', source, typed, id],
+    async (db) => ({ searched: typed, options: await findSources(db, source, typed, id) }),
+    { keepPrevious: true },
+  );
   const affected = useListing(
     ['to recall', source, id],
     (db) => selectLots(db).where(isAffected(source, id)).orderBy('lots.remaining_g', 'desc'),
@@ -103,7 +101,8 @@ export function NewRecallScreen(): ReactNode {
         <Tabs value={source} options={optionsOf(SOURCES)} onChange={turnTo} />
         <Picker
           label={t(SOURCES[source])}
-          options={options}
+          options={found?.options}
+          searched={found?.searched}
           value={id}
           onSearch={setTyped}
           onChange={(next) => form.state.setValue('source_id', next)}
