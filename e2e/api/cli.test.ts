@@ -5,7 +5,7 @@ import { Client } from '../support/client.ts';
 
 test('a store from its first start, through a crash, to a refused demo', async () => {
   const data = ['--data', join(process.env.TEST_SCRATCH!, 'cli')];
-  const createOrg = (code: string) => runOrgCreate(code, ...data);
+  const createOrg = (code: string) => runOrgCreate(code, '--admin-name', 'Ama Mensah', ...data);
 
   const first = await startCli(data);
   const token = await first.printed(/(?<=setup\?token=)\S+/);
@@ -34,6 +34,7 @@ test('a store from its first start, through a crash, to a refused demo', async (
     /Another process is using the store/,
   );
   await new Client(first.url, created.token).create('commodity', { name: 'Cocoa', unit: 'kg' });
+  expect(await new Client(first.url, created.token).list('users')).toMatchObject([{ name: 'Ama Mensah' }]);
   await first.stop('SIGKILL');
 
   const second = await startCli(data);

@@ -50,6 +50,7 @@ program
   .addOption(new Option('--type <type>').choices(ORG_TYPES).makeOptionMandatory())
   .requiredOption('--country <iso2>')
   .requiredOption('--admin <email>')
+  .option('--admin-name <name>', 'as reports name them (default: the start of their address)')
   .option('--time-zone <name>', "such as Africa/Abidjan (default: the country's, or UTC if it has several)")
   .addOption(dataOption())
   .addOption(jsonOption())
@@ -58,17 +59,20 @@ program
       data,
       json,
       admin,
+      adminName,
       timeZone,
       ...fields
     }: {
       data: string;
       json?: true;
       admin: string;
+      adminName?: string;
       timeZone?: string;
     }) => {
       const created = await runTask(readConfig(process.env), data, 'createOrganization', {
         ...fields,
         admin_email: admin,
+        admin_name: adminName,
         time_zone: timeZone,
       });
       console.log(

@@ -3,6 +3,7 @@ import {
   BLOCKER_KINDS,
   BLOCKER_LABELS,
   GAPS,
+  MOST_CAUSES,
   screeningBlocker,
   type BlockerKind,
   type Cause,
@@ -13,8 +14,6 @@ import { refuse } from '@trace/domain/refusals';
 import type { LocatedPlot } from '@trace/formats/eudr/geolocation';
 import { NEGLIGIBLE, type FirstLot } from '../lots/disclosure.ts';
 import type { Provenance, SourcePlot } from './provenance.ts';
-
-const MOST_CAUSES = 50;
 
 /** Who reads the names. Pseudonyms differ from one reader to the next. */
 export interface Reader {

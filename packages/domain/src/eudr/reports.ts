@@ -39,6 +39,8 @@ export function screeningBlocker({ result, protected_ha, overruled }: Screening)
   return protected_ha > 0 && !overruled ? 'protected_area' : undefined;
 }
 
+export const MOST_CAUSES = 50;
+
 const causeSchema = z.object({
   name: z.string(),
   lot_id: z.guid().optional(),
@@ -56,7 +58,9 @@ const readinessSchema = z.object({
     z.object({
       kind: z.enum(BLOCKER_KINDS),
       kg: z.number(),
-      causes: z.array(causeSchema).describe("The first 50. Ids are given for the caller's own records only."),
+      causes: z
+        .array(causeSchema)
+        .describe(`The first ${MOST_CAUSES}. Ids are given for the caller's own records only.`),
     }),
   ),
   plots: z.int(),

@@ -1,4 +1,10 @@
-import { BLOCKER_LABELS, type Cause, type LotReport, type Readiness } from '@trace/domain/eudr/reports';
+import {
+  BLOCKER_LABELS,
+  MOST_CAUSES,
+  type Cause,
+  type LotReport,
+  type Readiness,
+} from '@trace/domain/eudr/reports';
 import { toGrams } from '@trace/domain/quantity';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
@@ -6,6 +12,7 @@ import type { LotRow } from '~/features/lots/lot-rows';
 import { sayProducer } from '~/features/producers/labels';
 import { dotted, formatDay, formatHectares, formatNumber, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
 import { Icon } from '~/ui/icon';
@@ -20,8 +27,12 @@ import { useVerdict } from './queries';
 
 const sayKg = (kg: number): string => formatQuantity(toGrams(kg));
 
+/** So that one blocker's causes do not push the others out of sight. */
+const FIRST_SHOWN = 5;
+
 function Blocker({ kind, kg, causes }: Readiness['blockers'][number]): ReactNode {
   const [opened, open] = useState<Cause>();
+  const [shown, setShown] = useState(FIRST_SHOWN);
   function wayTo(cause: Cause): Partial<ItemProps> {
     if (cause.plot_id)
       return { onPress: () => open(cause), trailing: <Icon glyph={ChevronRight} size={18} /> };
@@ -32,13 +43,21 @@ function Blocker({ kind, kg, causes }: Readiness['blockers'][number]): ReactNode
     <>
       <Card list title={dotted(t(BLOCKER_LABELS[kind]), sayKg(kg))}>
         <NoItems>{t(BLOCKER_REMEDIES[kind])}</NoItems>
-        {causes.map((cause) => (
+        {causes.slice(0, shown).map((cause) => (
           <Item
             key={JSON.stringify(cause)}
             title={cause.lot_id ? t('Open the intake') : sayProducer(cause.name)}
             {...wayTo(cause)}
           />
         ))}
+        {causes.length > shown && (
+          <Button kind="quiet" label={t('Show more')} onPress={() => setShown(MOST_CAUSES)} />
+        )}
+        {shown === MOST_CAUSES && causes.length === MOST_CAUSES && (
+          <NoItems>
+            {t('These are the first {{count}}. Plot quality lists all of your own.', { count: MOST_CAUSES })}
+          </NoItems>
+        )}
       </Card>
       {opened?.plot_id && (
         <PlotScreeningDialog id={opened.plot_id} name={opened.name} onClose={() => open(undefined)} />

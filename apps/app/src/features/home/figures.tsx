@@ -47,7 +47,7 @@ export function Figures(): ReactNode {
           icon={Users}
           label={t('Producers')}
           figure={formatNumber(counts.members)}
-          detail={t('{{count}} in good standing', { count: counts.good })}
+          detail={t('{{count}} compliant or certified', { count: counts.good })}
           href="/producers"
         />
       )}

@@ -3,18 +3,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useSyncStatus } from '~/data/device';
-import { useWorkplace } from '~/data/workplace';
-import { dotted, formatDay, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Text } from '~/ui/text';
 import { makeStyles, PAPER, radius } from '~/ui/theme';
+import { useLabelLines } from './label-lines';
 import type { LotRow } from './lot-rows';
 
 export const usePublicPage = (lotId: string): string => publicPageUrl(useSyncStatus().publicUrl ?? '', lotId);
 
-/** It travels with the goods, so it names no producer. */
 export function LotLabel({ lot }: { lot: LotRow }): ReactNode {
-  const [styles, { org }] = [useStyles(), useWorkplace()];
+  const [styles, { goods, claim, source }] = [useStyles(), useLabelLines()(lot)];
   return (
     <View style={styles.label}>
       <View role="img" aria-label={t('QR label of lot {{code}}', { code: lot.code })}>
@@ -30,10 +28,15 @@ export function LotLabel({ lot }: { lot: LotRow }): ReactNode {
         {lot.code}
       </Text>
       <Text align="center" style={styles.ink}>
-        {dotted(lot.commodity, lot.grade, formatQuantity(lot.qty_g, lot.unit))}
+        {goods}
       </Text>
+      {claim && (
+        <Text variant="strong" align="center" style={styles.ink}>
+          {claim}
+        </Text>
+      )}
       <Text variant="small" align="center" style={styles.ink}>
-        {dotted(org.name, formatDay(lot.made_at))}
+        {source}
       </Text>
     </View>
   );

@@ -3,7 +3,7 @@ import { recordPurchase } from '@trace/domain/lots/purchase';
 import { producerCommands } from '@trace/domain/producers/commands';
 import { toGrams } from '@trace/domain/quantity';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import {
   CommodityField,
@@ -50,6 +50,8 @@ export function PurchaseForm({
   onSaved: (lotId: string) => void;
 }): ReactNode {
   const [device, { org, can, remembered }] = [useDevice(), useWorkplace()];
+  // The price follows from the commodity, so one that has yet to be chosen is asked for before it.
+  const [usualCommodity] = useState(useUsualCommodity());
   const form = useCommandForm({
     command: recordPurchase,
     defaults: {
@@ -57,7 +59,7 @@ export function PurchaseForm({
       lot_id: useNewId(),
       producer_id: producerId,
       facility_id: useUsualFacility('buying'),
-      commodity_id: useUsualCommodity(),
+      commodity_id: usualCommodity,
       price_per_kg: remembered.price_per_kg,
       currency: remembered.currency ?? org.currency,
       grade: remembered.grade,
@@ -122,6 +124,7 @@ export function PurchaseForm({
           />
           <NumberField form={form} name="net_kg" label={t('Net weight')} suffix="kg" large />
         </Grid>
+        {!usualCommodity && <CommodityField form={form} />}
         <MoneyFields form={form} name="price_per_kg" label={t('Price per kg')} />
         <Row justify="space-between">
           <Text color="muted">{t('Amount')}</Text>
@@ -134,7 +137,7 @@ export function PurchaseForm({
       </Card>
       <Card>
         <Grid min={220} gap={12}>
-          <CommodityField form={form} />
+          {usualCommodity && <CommodityField form={form} />}
           <FacilityField form={form} label={t('Bought at')} />
         </Grid>
         <Grid min={220} gap={12}>

@@ -2,9 +2,8 @@ import { lotUrl } from '@trace/domain/lots/label';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useSyncStatus } from '~/data/device';
-import { useWorkplace } from '~/data/workplace';
+import { useLabelLines } from '~/features/lots/label-lines';
 import type { LotRow } from '~/features/lots/lot-rows';
-import { dotted, formatDay, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button, type Action } from '~/ui/button';
 import { confirm, tryAction } from '~/ui/overlays';
@@ -17,7 +16,7 @@ export function usePrintLabels(
   read: (limit: number) => Promise<readonly LotRow[]>,
   label = t('Print labels'),
 ): Action {
-  const [{ publicUrl = '' }, { org }] = [useSyncStatus(), useWorkplace()];
+  const [{ publicUrl = '' }, linesOf] = [useSyncStatus(), useLabelLines()];
   async function print(): Promise<void> {
     const warning = {
       title: t('These labels will not open on other phones'),
@@ -32,12 +31,7 @@ export function usePrintLabels(
       (await read(limit)).map((lot) => ({
         qr: lotUrl(publicUrl, lot),
         title: lot.code,
-        lines: [
-          dotted(lot.commodity, lot.grade),
-          formatQuantity(lot.qty_g, lot.unit),
-          org.name,
-          formatDay(lot.made_at),
-        ],
+        lines: Object.values(linesOf(lot)),
       })),
     );
   }

@@ -1,3 +1,4 @@
+import { matches } from '@trace/device/search';
 import { loweredAClaim, resolveException } from '@trace/domain/certification/resolve-exception';
 import type { Exception, ExceptionKind } from '@trace/domain/certification/records';
 import Package from 'lucide-react-native/icons/package';
@@ -17,7 +18,7 @@ import { Button } from '~/ui/button';
 import { optionsOf } from '~/ui/choice';
 import { Dialog } from '~/ui/dialog';
 import { Row } from '~/ui/layout';
-import { useListParams } from '~/ui/list-params';
+import { sortColumn, useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
@@ -26,6 +27,14 @@ import { EXCEPTION_LOOKS } from '../labels';
 import { EXCEPTION_WORDS, sayException } from './kinds';
 
 type Listed = Exception & { producer: string | null; lot: string | null };
+
+const SORTS = {
+  state: 'exceptions.state',
+  kind: 'kind',
+  opened: 'exceptions.created_at',
+  producer: 'producers.search',
+  lot: 'lots.code',
+} as const;
 
 const titleOf = ({ kind }: Listed): string => t(EXCEPTION_WORDS[kind].title);
 const badge = ({ state }: Listed): ReactNode => <Badge {...EXCEPTION_LOOKS[state]} />;
@@ -83,9 +92,9 @@ function ExceptionDialog({ exception, onClose }: { exception: Listed; onClose: (
 }
 
 export function ExceptionsScreen(): ReactNode {
-  const params = useListParams('opened');
+  const params = useListParams('state');
   const [open, setOpen] = useState<Listed>();
-  const { state, kind } = params.values;
+  const { q, state, kind } = params.values;
   const listing = useListing(['exceptions', params.key], (db) =>
     db
       .selectFrom('exceptions')
@@ -93,9 +102,10 @@ export function ExceptionsScreen(): ReactNode {
       .leftJoin('lots', 'lots.id', 'lot_id')
       .selectAll('exceptions')
       .select(['producers.name as producer', 'lots.code as lot'])
+      .where(matches(q, 'producers.search', 'lots.search'))
       .$if(Boolean(state), (select) => select.where('exceptions.state', '=', state as Exception['state']))
       .$if(Boolean(kind), (select) => select.where('kind', '=', kind as ExceptionKind))
-      .orderBy('exceptions.state')
+      .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction)
       .orderBy('exceptions.created_at', 'desc'),
   );
   return (
@@ -104,6 +114,7 @@ export function ExceptionsScreen(): ReactNode {
         title={t('Exceptions')}
         count={(total) => plural(total, '{{count}} exception', '{{count}} exceptions')}
         params={params}
+        search={t('Search by code or producer')}
         filters={[
           { name: 'state', label: t('State'), options: optionsOf(EXCEPTION_LOOKS) },
           {
@@ -117,17 +128,19 @@ export function ExceptionsScreen(): ReactNode {
         ]}
         listing={listing}
         columns={[
-          { title: t('What happened'), width: 240, cell: titleOf },
-          { title: t('State'), width: 100, cell: badge },
+          { title: t('What happened'), sort: 'kind', width: 240, cell: titleOf },
+          { title: t('State'), sort: 'state', width: 100, cell: badge },
           {
             title: t('Opened'),
+            sort: 'opened',
             width: 100,
             cell: (row) => formatDay(row.created_at),
             exported: (row) => dateCell(row.created_at),
           },
-          { title: t('Producer'), width: 150, cell: (row) => sayProducer(row.producer) },
+          { title: t('Producer'), sort: 'producer', width: 150, cell: (row) => sayProducer(row.producer) },
           {
             title: t('Lot'),
+            sort: 'lot',
             width: 170,
             cell: (row) => row.lot,
             exported: ({ lot, kind, details, resolution }) => ({
