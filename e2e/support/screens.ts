@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { firstIdOf, type Demo } from './demo.ts';
 
 /** The address of each screen behind sign-in, from the app's own route files. `[id]` and the like are left in. */
-export const ROUTES = globSync('**/[!_]*.tsx', {
+const ROUTES = globSync('**/[!_]*.tsx', {
   cwd: join(import.meta.dirname, '../../apps/app/src/app/(signed-in)'),
 })
   .map((file) => `/${file.replace(/\/?(index)?\.tsx$/, '')}`)

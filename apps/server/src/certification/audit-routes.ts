@@ -3,8 +3,9 @@ import { input } from '@trace/domain/commands/input';
 import { recordNamed } from '@trace/domain/records/registry';
 import { refuse } from '@trace/domain/refusals';
 import { z } from 'zod';
-import { readOrg } from '../database/database.ts';
+import { readOrg, type OrgTransaction } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
+import type { Caller } from '../sign-in/credentials.ts';
 import { readAuditDashboard } from './audit-dashboard.ts';
 import { listEvidence, listingSchema } from './evidence-list.ts';
 import { evidenceColumns, openEvidence } from './evidence.ts';
@@ -15,6 +16,19 @@ import { filtersSchema } from './scope.ts';
 const AUDITORS = { access: ['auditor'], module: 'certification' } as const;
 
 export const auditRoutes: Routes = (app, { db }) => {
+  /** The one way into the organization that an address names: past its Share, and noted in its log. */
+  async function readAudited<Result>(
+    caller: Caller,
+    params: { id: string },
+    subject: string,
+    read: (tx: OrgTransaction, orgId: string) => Promise<Result>,
+    aboutId?: string,
+  ): Promise<Result> {
+    const orgId = recordId(params);
+    await openEvidence(db, caller, orgId, subject, aboutId);
+    return readOrg(db, orgId, (tx) => read(tx, orgId));
+  }
+
   app.get(
     '/api/audits/:id/dashboard',
     {
@@ -25,11 +39,8 @@ export const auditRoutes: Routes = (app, { db }) => {
         querystring: filtersSchema,
       },
     },
-    async ({ caller, params, query }) => {
-      const orgId = recordId(params);
-      await openEvidence(db, caller, orgId, 'dashboard');
-      return readOrg(db, orgId, (tx) => readAuditDashboard(tx, caller.orgId, query));
-    },
+    ({ caller, params, query }) =>
+      readAudited(caller, params, 'dashboard', (tx) => readAuditDashboard(tx, caller.orgId, query)),
   );
 
   const claim = filtersSchema.pick({ season: true }).extend({
@@ -47,11 +58,8 @@ export const auditRoutes: Routes = (app, { db }) => {
         querystring: claim,
       },
     },
-    async ({ caller, params, query }) => {
-      const orgId = recordId(params);
-      await openEvidence(db, caller, orgId, 'reconciliation');
-      return readOrg(db, orgId, (tx) => reconcile(tx, query.season, query.standard_id));
-    },
+    ({ caller, params, query }) =>
+      readAudited(caller, params, 'reconciliation', (tx) => reconcile(tx, query.season, query.standard_id)),
   );
 
   app.get(
@@ -65,11 +73,10 @@ export const auditRoutes: Routes = (app, { db }) => {
         querystring: listingSchema,
       },
     },
-    async ({ caller, params, query }) => {
-      const orgId = recordId(params);
-      await openEvidence(db, caller, orgId, params.records);
-      return readOrg(db, orgId, (tx) => listEvidence(tx, orgId, params.records, query));
-    },
+    ({ caller, params, query }) =>
+      readAudited(caller, params, params.records, (tx, orgId) =>
+        listEvidence(tx, orgId, params.records, query),
+      ),
   );
 
   app.get(
@@ -82,14 +89,9 @@ export const auditRoutes: Routes = (app, { db }) => {
       },
     },
     async ({ caller, params }) => {
-      const [orgId, id, record] = [
-        recordId(params),
-        recordId({ id: params.record_id }),
-        recordNamed(params.records),
-      ];
+      const [id, record] = [recordId({ id: params.record_id }), recordNamed(params.records)];
       if (!record || evidenceColumns(record).length === 0) refuse('no_such_record');
-      await openEvidence(db, caller, orgId, 'history', id);
-      return readOrg(db, orgId, (tx) => readHistory(tx, record, id));
+      return readAudited(caller, params, 'history', (tx) => readHistory(tx, record, id), id);
     },
   );
 };

@@ -9,7 +9,7 @@ import { refuse } from '../refusals.ts';
 import { exactly, needPayable, signatureOf, total } from './account.ts';
 import { CASH_KINDS, cashEntries, payments } from './records.ts';
 
-type Money = { amount: string; currency: string };
+export type Money = { amount: string; currency: string };
 
 /** What should be in an agent's cash box. */
 export function cashInHand(entries: readonly Money[], payouts: readonly Money[], currency: string): string {

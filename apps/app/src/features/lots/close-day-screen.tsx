@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { newId } from '~/data/ids';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { KeepApart } from '~/features/certification/certificates/uncovered-purchase';
 import { FacilityField, useUsualFacility } from '~/features/organizations/fields';
 import { usePrintLabels } from '~/features/printing/lot-labels';
 import { DraftNotice, FormFailure, NumberField, PickerField, saveAction } from '~/forms/fields';
@@ -111,11 +112,7 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
       </Card>
       {planned.map((lots, index) => (
         <Card key={lots[0].id} title={sayClaim(lots[0])}>
-          {Boolean(lots[0].awaited?.length) && (
-            <Notice tone="warn" title={t('No claim, as the group’s certificate has ended')}>
-              {t('Keep these bags apart. A renewal can still give them their claim.')}
-            </Notice>
-          )}
+          {Boolean(lots[0].awaited?.length) && <KeepApart />}
           <Facts
             facts={[
               [t('Commodity'), commodity(lots[0].commodity_id)?.name],

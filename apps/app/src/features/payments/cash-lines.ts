@@ -1,7 +1,7 @@
 import type { LocalDb, Tables } from '@trace/device/storage/tables';
-import { cashInHand } from '@trace/domain/payments/cash-book';
+import { cashInHand, type Money } from '@trace/domain/payments/cash-book';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { totalsOf, type Money } from './totals';
+import { totalsOf } from './totals';
 
 /** An entry of the cash book or a payout. `amount` is its change to the cash box. */
 export interface CashLine extends Money {

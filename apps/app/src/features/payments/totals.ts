@@ -1,10 +1,6 @@
 import { exactly, total } from '@trace/domain/payments/account';
+import type { Money } from '@trace/domain/payments/cash-book';
 import { sql, type SelectQueryBuilder } from 'kysely';
-
-export interface Money {
-  amount: string;
-  currency: string;
-}
 
 /** A column's sum in each currency. SQLite would add the decimals as floats, so it only gathers them. */
 export async function totalsOf<Tables, From extends keyof Tables>(
