@@ -20,8 +20,8 @@ import { unpackStore } from './store-folder.ts';
 const FIXTURES = join(import.meta.dirname, 'fixtures');
 const newFolder = () => mkdtempSync(join(process.env.TEST_SCRATCH!, 'upgrade-'));
 
-describe.each(readdirSync(FIXTURES))('of version %s', (version) => {
-  const { session, records, unsentLot } = JSON.parse(
+describe.each(readdirSync(FIXTURES))('of format %s', (version) => {
+  const { session, token, records, unsentLot } = JSON.parse(
     readFileSync(join(FIXTURES, version, 'expected.json'), 'utf8'),
   );
 
@@ -29,7 +29,7 @@ describe.each(readdirSync(FIXTURES))('of version %s', (version) => {
     await services.db.updateTable('credentials').set({ expires_at: null }).execute();
     const app = await buildApp(services);
     onTestFinished(() => app.close().then(() => services.close()));
-    const api = new Client(await app.listen({ host: '127.0.0.1', port: 0 }), session.token);
+    const api = new Client(await app.listen({ host: '127.0.0.1', port: 0 }), token);
     for (const [name, rows] of Object.entries<any[]>(records))
       expect(await api.list(name)).toMatchObject(rows);
     expect((await verify(services.db)).faults).toEqual([]);
