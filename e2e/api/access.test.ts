@@ -1,6 +1,5 @@
-import { COMMANDS } from '@trace/domain/commands/registry';
-import { allColumns } from '@trace/domain/records/record-type';
-import { RECORDS } from '@trace/domain/records/registry';
+import { allColumns } from '@trace/domain/engine/record-type';
+import { COMMANDS, RECORDS } from '@trace/domain/modules';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { inOrg } from '../../apps/server/src/database/database.ts';

@@ -1,4 +1,4 @@
-import { EVIDENCE_SORTS } from '@trace/domain/certification/evidence';
+import { EVIDENCE_SORTS } from '@trace/domain/audits/evidence';
 import { v5 } from 'uuid';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { certifiedGroup, dayFromNow, grant } from '../support/certification.ts';

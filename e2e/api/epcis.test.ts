@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { lotUrl, readLabel } from '@trace/domain/lots/label';
+import { lotUrl, readLabel } from '@trace/domain/ledger/label';
 import { Ajv } from 'ajv';
 import addFormats from 'ajv-formats';
 import { afterAll, beforeAll, expect, test } from 'vitest';

@@ -1,7 +1,7 @@
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { check } from '@trace/domain/commands/input';
+import { check } from '@trace/domain/engine/input';
 import { statementFieldsSchema } from '@trace/domain/eudr/reports';
 import { readSupplierFile } from '@trace/formats/eudr/package';
 import { unzipSync } from 'fflate';

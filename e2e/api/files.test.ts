@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { producers } from '@trace/domain/producers/records';
+import { producers } from '@trace/domain/farms/producers/records';
 import { writeExport } from '@trace/formats/exports/run';
 import { SOURCES } from '@trace/formats/exports/sources';
 import { PAGE_ROWS } from '@trace/formats/files/stored';
@@ -9,7 +9,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import readXlsxFile from 'read-excel-file/universal';
 import { afterAll, expect, test } from 'vitest';
-import { storedIn } from '../../apps/app/src/features/files/stored.ts';
+import { storedIn } from '../../apps/app/src/data/stored.ts';
 import { onSnapshot } from '../../apps/server/src/files/reading.ts';
 import { FeedStorage } from '../../apps/server/src/sync/feed-storage.ts';
 import { dayFromNow, publishStandard } from '../support/certification.ts';

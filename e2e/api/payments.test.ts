@@ -1,5 +1,5 @@
-import { total } from '@trace/domain/payments/account';
-import { apportion } from '@trace/domain/payments/premiums';
+import { total } from '@trace/domain/money/account';
+import { apportion } from '@trace/domain/money/premiums';
 import * as fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { verify } from '../../apps/server/src/operator/verify.ts';

@@ -1,4 +1,4 @@
-import { sum } from '@trace/domain/quantity';
+import { sum } from '@trace/domain/values/quantity';
 import * as fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { businesses, certify } from '../support/businesses.ts';

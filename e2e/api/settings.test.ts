@@ -2,7 +2,7 @@ import { writeDraft } from '@trace/device/drafts';
 import { keepPhoto } from '@trace/device/photos/album';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
-import { finishErasures } from '../../apps/server/src/producers/erasure.ts';
+import { finishErasures } from '../../apps/server/src/privacy/erasure.ts';
 import { Client, newId } from '../support/client.ts';
 import { SQUARE } from '../support/cooperative.ts';
 import { openPhone } from '../support/phone.ts';

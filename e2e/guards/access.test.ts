@@ -1,7 +1,6 @@
 // Generated from the lists of routes, commands and tables, so that nothing new escapes it.
-import { commandOfType } from '@trace/domain/commands/registry';
-import { ROLES } from '@trace/domain/organizations/roles';
-import { RECORDS } from '@trace/domain/records/registry';
+import { ROLES } from '@trace/domain/engine/roles';
+import { commandOfType, RECORDS } from '@trace/domain/modules';
 import fastify from 'fastify';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
@@ -171,7 +170,8 @@ const EVIDENCE =
   `producers plots standings standards requirements certificates inspections corrective_actions exceptions
   facilities commodities seasons purchases lots lot_events`.split(/\s+/);
 /** Rows that evidence names by id, though they cannot be read. */
-const NAMED_BY_EVIDENCE = ['users', 'recalls'];
+// A claim's change has its lot's id.
+const NAMED_BY_EVIDENCE = ['claim_changes', 'users', 'recalls'];
 
 test.each([
   ['another organization', () => stage.createOrg(), []],

@@ -1,5 +1,5 @@
-import { commandOfType } from '@trace/domain/commands/registry';
-import { isRefusalCode } from '@trace/domain/refusals';
+import { isRefusalCode } from '@trace/domain/engine/refusals';
+import { commandOfType } from '@trace/domain/modules';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { verify } from '../../apps/server/src/operator/verify.ts';

@@ -1,7 +1,7 @@
 // DAMAGES=5000 runs longer.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { Refusal } from '@trace/domain/refusals';
+import { Refusal } from '@trace/domain/engine/refusals';
 import { readSupplierFile } from '@trace/formats/eudr/package';
 import { NOTHING_HELD, startPlanning } from '@trace/formats/imports/importer';
 import { IMPORTERS } from '@trace/formats/imports/run';
@@ -11,8 +11,8 @@ import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { checkedExtent } from '../../apps/server/src/eudr/forest-files.ts';
 import { newId } from '../support/client.ts';
-import { writeLossYears } from '../support/rasters.ts';
 import { MAPS, SHEETS } from '../support/files.ts';
+import { writeLossYears } from '../support/rasters.ts';
 
 const DAMAGES = Number(process.env.DAMAGES ?? 100);
 const SPLINTERS = [

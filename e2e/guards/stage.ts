@@ -1,6 +1,5 @@
-import { commandOfType } from '@trace/domain/commands/registry';
-import { ROLES } from '@trace/domain/organizations/roles';
-import { RECORDS } from '@trace/domain/records/registry';
+import { ROLES } from '@trace/domain/engine/roles';
+import { commandOfType, RECORDS } from '@trace/domain/modules';
 import { afterAll } from 'vitest';
 import { TASKS } from '../../apps/server/src/operator/tasks.ts';
 import { issueToken } from '../../apps/server/src/sign-in/credentials.ts';

@@ -1,6 +1,6 @@
-import { areaHa } from '@trace/domain/plots/area';
-import { tidyGeometry } from '@trace/domain/plots/tidy';
-import { geometryProblem } from '@trace/domain/plots/validity';
+import { areaHa } from '@trace/domain/farms/plots/area';
+import { tidyGeometry } from '@trace/domain/farms/plots/tidy';
+import { geometryProblem } from '@trace/domain/farms/plots/validity';
 import * as fc from 'fast-check';
 import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';

@@ -4,12 +4,12 @@ import { registerHooks } from 'node:module';
 export const FAULTS: Record<string, [file: string, sound: string, faulty: string]> = {
   'a resend is decided again': ['server/src/sync/batch.ts', 'if (isSettled(earlier)) {', 'if (false) {'],
   'a refused command leaves its rows': [
-    'domain/src/commands/run.ts',
+    'domain/src/engine/run.ts',
     'while (journal.undo.length',
     'while (isVoid && journal.undo.length',
   ],
   'a blend ignores mass': [
-    'domain/src/lots/transform.ts',
+    'domain/src/processing/transform.ts',
     'blendClaims(parts)',
     'blendClaims(parts.map((part) => ({ ...part, mass_g: 1 })))',
   ],
@@ -24,11 +24,26 @@ export const FAULTS: Record<string, [file: string, sound: string, faulty: string
     'const isRestored = false && ',
   ],
   'a purchase keeps a claim that was lost meanwhile': [
-    'domain/src/lots/purchase.ts',
-    'lowerClaims(seen, claimsOf(history, context.today))',
-    'seen',
+    'domain/src/claims/window.ts',
+    'else if (!isAfter) found',
+    'else if (false) found',
   ],
-  "a premium's last units go to nobody": ['domain/src/payments/premiums.ts', 'BigInt(rank < left)', '0n'],
+  'good news that a device had not heard earns a claim': [
+    'domain/src/claims/window.ts',
+    'position <= seen',
+    'position <= arrived',
+  ],
+  'a purchase loses more than its excess': [
+    'domain/src/claims/quota.ts',
+    'delivered_g - limit.limit_g) - purchase.accepted_g',
+    'delivered_g) - purchase.accepted_g',
+  ],
+  'a recall passes over a purchase that arrives after it': [
+    'domain/src/claims/holds.ts',
+    '!purchase.after_recall_ids.includes(recall.id)',
+    '!purchase.after_recall_ids.includes(recall.id) && (purchase as any).created_at < recall.created_at',
+  ],
+  "a premium's last units go to nobody": ['domain/src/money/premiums.ts', 'BigInt(rank < left)', '0n'],
 };
 
 /** Changes the file as this process loads it. The checkout stays as it is. */

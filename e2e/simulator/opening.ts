@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { createOrganization } from '../../apps/server/src/organizations/create.ts';
+import { createOrganization } from '../../apps/server/src/base/create.ts';
 import { STAFF_ROLES } from './actions/settings.ts';
 import type { Phone } from './phone.ts';
 import type { Server } from './server.ts';

@@ -1,5 +1,5 @@
 import { Device } from '@trace/device/device';
-import { ServerApi } from '@trace/device/server-api';
+import { ServerApi } from '@trace/device/link/server-api';
 import type { Dice } from './dice.ts';
 import type { Member, Network } from './network.ts';
 import { Crash } from './server.ts';

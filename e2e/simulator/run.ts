@@ -3,7 +3,7 @@ import { fork } from 'node:child_process';
 import { on } from 'node:events';
 import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { COMMANDS } from '@trace/domain/commands/registry';
+import { COMMANDS } from '@trace/domain/modules';
 import { startPostgres } from '../support/postgres.ts';
 import { FAULTS } from './faults.ts';
 

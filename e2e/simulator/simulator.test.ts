@@ -1,5 +1,5 @@
 // A few seeds. `.ci/simulate` runs hundreds.
-import { COMMANDS } from '@trace/domain/commands/registry';
+import { COMMANDS } from '@trace/domain/modules';
 import { afterAll, expect, test } from 'vitest';
 import { createStore } from '../support/server.ts';
 import { ACTIONS } from './actions/actions.ts';

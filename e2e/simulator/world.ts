@@ -1,5 +1,5 @@
-import { commandOfType } from '@trace/domain/commands/registry';
-import { Refusal } from '@trace/domain/refusals';
+import { Refusal } from '@trace/domain/engine/refusals';
+import { commandOfType } from '@trace/domain/modules';
 import { startSession } from '../../apps/server/src/sign-in/credentials.ts';
 import { ACTIONS, repertoire } from './actions/actions.ts';
 import { NOTHING_TO_DO, userOf, type Label } from './actions/user.ts';

@@ -1,4 +1,4 @@
-import { writeXlsx } from '@trace/formats/exports/xlsx';
+import { writeXlsx } from '@trace/formats/grids/xlsx';
 import { strToU8, zipSync } from 'fflate';
 import { SQUARE } from './cooperative.ts';
 

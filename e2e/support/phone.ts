@@ -1,7 +1,7 @@
 import { Device } from '@trace/device/device';
-import { ServerApi } from '@trace/device/server-api';
+import { ServerApi } from '@trace/device/link/server-api';
 import { openNodeSqlite } from '@trace/device/storage/node-sqlite';
-import { commandOfType } from '@trace/domain/commands/registry';
+import { commandOfType } from '@trace/domain/modules';
 import { newId, type Client } from './client.ts';
 import type { TestServer } from './server.ts';
 

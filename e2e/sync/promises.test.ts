@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { readSettings } from '@trace/device/storage/settings';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
-import { flagUnmatchedReceipts } from '../../apps/server/src/lots/unmatched-receipts.ts';
+import { flagUnmatchedReceipts } from '../../apps/server/src/exchange/unmatched-receipts.ts';
 import { change, newId } from '../support/client.ts';
 import { noSignal, openPhone } from '../support/phone.ts';
 import { startServer } from '../support/server.ts';

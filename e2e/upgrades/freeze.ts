@@ -3,7 +3,7 @@ import { mkdirSync, mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { RECORDS } from '@trace/domain/records/registry';
+import { RECORDS } from '@trace/domain/modules';
 import { backUp } from '../../apps/server/src/backup/backup.ts';
 import { newId } from '../support/client.ts';
 import { openPhone } from '../support/phone.ts';

@@ -2,15 +2,15 @@ import { mkdtempSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { Device } from '@trace/device/device';
-import { ServerApi } from '@trace/device/server-api';
+import { ServerApi } from '@trace/device/link/server-api';
 import { openNodeSqlite } from '@trace/device/storage/node-sqlite';
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { buildApp } from '../../apps/server/src/app.ts';
 import { restore } from '../../apps/server/src/backup/restore.ts';
 import { readConfig } from '../../apps/server/src/config.ts';
 import { openDatabase } from '../../apps/server/src/database/database.ts';
-import { buildApp } from '../../apps/server/src/http/app.ts';
 import { verify } from '../../apps/server/src/operator/verify.ts';
 import { openServices, type Services } from '../../apps/server/src/services.ts';
 import { Client, newId } from '../support/client.ts';
@@ -20,8 +20,62 @@ import { unpackStore } from './store-folder.ts';
 const FIXTURES = join(import.meta.dirname, 'fixtures');
 const newFolder = () => mkdtempSync(join(process.env.TEST_SCRATCH!, 'upgrade-'));
 
+const REWRITTEN = ['version', 'updated_at'];
+/** What an upgrade works out again. Every other field must stay as it was stored. */
+const VERDICTS: Record<string, string[]> = {
+  producers: ['status'],
+  standings: ['valid_until'],
+  purchases: ['certified_share', 'claims', 'over_kg', 'full_claim'],
+  lots: ['certified_share', 'claims', 'recall_ids', 'hold_ids'],
+  shipments: ['certified_share', 'claims'],
+};
+
+/** For each format, what must have become of the verdicts that it held. */
+const UPGRADED: Record<string, (api: Client, fixture: any) => Promise<void>> = {
+  async 1(api, { lots, buyer }) {
+    const found: Record<string, number[]> = {};
+    for (const [name, id] of Object.entries<string>(lots)) {
+      const { certified_share, hold_ids } = await api.get(`/api/lots/${id}`);
+      found[name] = [certified_share, hold_ids.length];
+    }
+    expect(found).toEqual({
+      sound: [1, 0],
+      estimatedLate: [0.6, 0],
+      accepted: [1, 0],
+      beforeFinding: [1, 0],
+      underFinding: [0, 0],
+      afterFinding: [1, 0],
+      beforeSuspension: [1, 0],
+      afterOlderVisit: [0, 0],
+      recalled: [1, 1],
+      afterRecall: [1, 0],
+      correctedToRecalled: [1, 1],
+      pricedLate: [1, 0],
+      withdrawn: [0, 0],
+    });
+    const opened = (await api.list('exceptions')).filter(({ state }) => state === 'open');
+    expect(opened.map(({ kind }) => kind).toSorted()).toEqual([
+      'bought_while_suspended',
+      'claims_recomputed',
+      'over_estimate',
+      'price_below_floor',
+    ]);
+    expect(opened.find(({ kind }) => kind === 'claims_recomputed').details).toEqual({
+      statuses: 1,
+      purchases: 2,
+      lost: 90,
+      gained: 0,
+      lots: 3,
+      holds: 1,
+    });
+    const downstream = new Client(api.url, buyer.token);
+    expect((await downstream.get(`/api/lots/${buyer.lot}`)).certified_share).toBe(0.6);
+    expect(await downstream.list('exceptions')).toMatchObject([{ kind: 'claims_reworked' }]);
+  },
+};
+
 describe.each(readdirSync(FIXTURES))('of format %s', (version) => {
-  const { session, token, records, unsentLot } = JSON.parse(
+  const { session, token, buyer, records, lots, unsentLot } = JSON.parse(
     readFileSync(join(FIXTURES, version, 'expected.json'), 'utf8'),
   );
 
@@ -30,8 +84,18 @@ describe.each(readdirSync(FIXTURES))('of format %s', (version) => {
     const app = await buildApp(services);
     onTestFinished(() => app.close().then(() => services.close()));
     const api = new Client(await app.listen({ host: '127.0.0.1', port: 0 }), token);
-    for (const [name, rows] of Object.entries<any[]>(records))
-      expect(await api.list(name)).toMatchObject(rows);
+    for (const [name, rows] of Object.entries<any[]>(records)) {
+      const facts = rows.map((row) =>
+        Object.fromEntries(
+          Object.entries(row).filter(([field]) => ![...REWRITTEN, ...(VERDICTS[name] ?? [])].includes(field)),
+        ),
+      );
+      const found = (await api.list(name)).filter(
+        ({ id }) => name !== 'exceptions' || rows.some((row) => row.id === id),
+      );
+      expect(found).toMatchObject(facts);
+    }
+    await UPGRADED[version](api, { lots, buyer });
     expect((await verify(services.db)).faults).toEqual([]);
     return api;
   }

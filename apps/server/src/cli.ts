@@ -1,10 +1,10 @@
 import { resolve } from 'node:path';
-import { ORG_TYPES } from '@trace/domain/organizations/records';
+import { ORG_TYPES } from '@trace/domain/engine/organization';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { readConfig } from './config.ts';
 import { checkCommand } from './files/check-command.ts';
-import { addForestCommands } from './eudr/cli.ts';
 import { runTask } from './operator/channel.ts';
+import { addForestCommands } from './operator/forest-commands.ts';
 import { serve } from './serve.ts';
 
 const DATA_DIR = 'data';
@@ -102,7 +102,7 @@ for (const [name, task, description, done] of STORE_FILES) {
 
 program
   .command('verify')
-  .description('recheck every ledger')
+  .description('recheck every ledger, and work out every claim, standing and hold again')
   .addOption(dataOption())
   .addOption(jsonOption())
   .action(async ({ data, json }: { data: string; json?: true }) => {
@@ -110,7 +110,8 @@ program
     if (json) console.log(JSON.stringify(verdict));
     if (verdict.faults.length > 0)
       throw new Error(verdict.faults.map(({ rule, records }) => `${rule}: ${records.join(', ')}`).join('; '));
-    if (!json) console.log(`The ledgers of ${verdict.lots} lots balance.`);
+    if (!json)
+      console.log(`The ledgers of ${verdict.lots} lots balance, and every verdict follows from its facts.`);
   });
 
 try {

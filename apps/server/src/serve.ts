@@ -1,11 +1,11 @@
 import type { AddressInfo } from 'node:net';
+import { buildApp } from './app.ts';
+import { hasOrganizations } from './base/create.ts';
 import type { Config } from './config.ts';
 import { prepareDemo } from './demo/prepare.ts';
-import { buildApp } from './http/app.ts';
 import { drain } from './http/drain.ts';
 import { startJobs } from './jobs.ts';
 import { openOperatorChannel } from './operator/channel.ts';
-import { hasOrganizations } from './organizations/create.ts';
 import { openServices } from './services.ts';
 import { issueOneTimeSecret } from './sign-in/secrets.ts';
 

@@ -1,31 +1,33 @@
 import { join } from 'node:path';
-import { pino, type Logger } from 'pino';
+import { withdrawConsent } from '@trace/domain/modules';
+import { pino } from 'pino';
+import { afterCommit } from './after-commit.ts';
 import { backUpBeforeMigrating } from './backup/automatic.ts';
+import { finishUpgrade, startReworker, type Reworker } from './claims/reworker.ts';
 import type { Config } from './config.ts';
-import { openDatabase, type Database } from './database/database.ts';
+import { openDatabase } from './database/database.ts';
 import { migrate } from './database/migrate.ts';
 import { openMonitor, type Monitor } from './monitoring/monitor.ts';
-import { builtInIdentity } from './sign-in/built-in.ts';
-import type { Identity } from './sign-in/identity.ts';
 import { openFolderStore } from './photos/folder-store.ts';
 import type { PhotoStore } from './photos/store.ts';
+import { finishErasures } from './privacy/erasure.ts';
+import { builtInIdentity } from './sign-in/built-in.ts';
+import type { Identity } from './sign-in/identity.ts';
 import { createMailer, type Mailer } from './sign-in/mailer.ts';
+import type { SyncNeeds } from './sync/routes.ts';
 
-/** Everything outside the process that the server's code may use. Configuration alone chooses each. */
-export interface Services {
-  config: Config;
+/** Everything outside the process, as the configuration chooses it. A feature names only the part that it needs. */
+export interface Services extends SyncNeeds {
   dataDir: string;
-  db: Database;
   mailer: Mailer;
   photos: PhotoStore;
   identity: Identity;
   monitor: Monitor;
-  log: Logger;
+  reworker: Reworker;
   /** Where people reach the server. Unless configured, it is known only once the port is bound. */
   publicUrl: string;
   isDemo: boolean;
-  /** When this process last committed to each organization, by `performance.now()`, for caches. */
-  lastWriteAt: Map<string, number>;
+
   close(): Promise<void>;
 }
 
@@ -48,7 +50,11 @@ export async function openServices(
   const photos = config.S3_BUCKET
     ? await (await import('./photos/s3-store.ts')).openS3Store(config)
     : openFolderStore(db, join(dataDir, 'photos'));
-  const close = (): Promise<void> => monitor.close().then(() => db.destroy());
+  async function close(): Promise<void> {
+    await services.reworker.stop();
+    await monitor.close();
+    await db.destroy();
+  }
   const services = {
     config,
     dataDir,
@@ -63,6 +69,11 @@ export async function openServices(
     publicUrl: config.PUBLIC_URL ?? '',
   } as Services;
 
+  services.onCommit = (commit) => afterCommit(services, commit);
+  services.beforeAnswering = async (types) => {
+    if (types.includes(withdrawConsent.type)) await finishErasures(services);
+  };
+  services.reworker = startReworker(services);
   services.identity = builtInIdentity(services);
   // A vendor's SDK is loaded only where it is used: each adds to every start.
   if (config.STYTCH_PROJECT_ID)
@@ -71,7 +82,11 @@ export async function openServices(
       services.identity,
     );
   try {
-    if (!opening.unmigrated) await backUpBeforeMigrating(services).then(() => migrate(db));
+    if (!opening.unmigrated) {
+      await backUpBeforeMigrating(services);
+      await migrate(db);
+      await finishUpgrade(services);
+    }
   } catch (error) {
     await close();
     throw error;

@@ -71,10 +71,10 @@ export const STANDARD_ACTIONS: Actions = {
       standard_id: await applied(user),
       number: user.word(),
       body: 'Certifier',
-      valid_from: user.day(-30),
-      valid_until: user.day(user.pick([-10, 300])),
+      valid_from: user.day(user.pick([-30, -30, -2])),
+      valid_until: user.day(user.pick([-1, 300, 300])),
     }),
-    ({ word, day, pick }) => ({ number: word(), valid_until: day(pick([-10, 300])) }),
+    ({ word, day, pick }) => ({ number: word(), valid_until: day(pick([-1, 300])) }),
   ),
 };
 
@@ -101,12 +101,10 @@ export const INSPECTION_ACTIONS: Actions = {
   'inspection.reject': [1, async (user) => ({ inspection_id: await submitted(user), reason: user.reason })],
   'corrective_action.add': [
     2,
-    async ({ id, idOf, day }) => ({
-      id: id(),
-      inspection_id: await idOf('inspections'),
-      text: 'Plant trees',
-      due: day(30),
-    }),
+    async ({ id, row, day, pick }) => {
+      const { id: inspection_id, failed_ids } = await row('inspections');
+      return { id: id(), inspection_id, requirement_id: pick(failed_ids), text: 'Plant trees', due: day(30) };
+    },
   ],
   'corrective_action.close': [
     2,
@@ -119,6 +117,7 @@ export const INSPECTION_ACTIONS: Actions = {
       status: status(user),
       reason: user.reason,
       standard_id: user.maybe(60, await applied(user)),
+      since: user.maybe(25, user.day(-user.below(6))),
     }),
   ],
   'standing.set_many': [
@@ -129,7 +128,7 @@ export const INSPECTION_ACTIONS: Actions = {
       reason: user.reason,
       producers: (await user.all('producers', () => user.chance(60))).map(({ id }) => ({
         producer_id: id,
-        inspected_on: user.maybe(50, user.day(-40)),
+        inspected_on: user.maybe(50, user.day(user.pick([-40, -2]))),
       })),
     }),
   ],

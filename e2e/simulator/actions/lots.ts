@@ -51,14 +51,17 @@ export const LOT_ACTIONS: Actions = {
     14,
     async (user) => {
       const [producer_id, kg] = [await user.idOf('producers'), user.kg()];
-      const plots = await user.all('plots', (plot) => plot.producer_id === producer_id);
+      const plot = user.maybe(
+        40,
+        user.pick(await user.all('plots', (each) => each.producer_id === producer_id)),
+      );
       return {
         id: user.id(),
         lot_id: user.id(),
         facility_id: await user.idOf('facilities'),
         commodity_id: await user.idOf('commodities'),
         producer_id,
-        plot_id: user.maybe(40, user.pick(plots)?.id),
+        ...(plot && { plot_id: plot.id, commodity_id: plot.commodity_id }),
         gross_kg: kg,
         net_kg: kg,
         ...user.pick([
@@ -66,7 +69,7 @@ export const LOT_ACTIONS: Actions = {
           { price_per_kg: `2.${100 + user.below(900)}`, currency: 'EUR' },
         ]),
         paid: user.chance(40),
-        date: user.maybe(10, user.day(-3)),
+        date: user.maybe(20, user.day(-user.below(5))),
         receipt_no: user.maybe(10, `R${user.below(4)}`),
       };
     },
@@ -216,8 +219,10 @@ export const LOT_ACTIONS: Actions = {
     },
   ],
   'process.cancel': [1, async (user) => ({ id: (await openProcess(user)).id, reason: user.reason })],
+  'lot.note_relabelled': [1, async ({ idOf }) => ({ lot_ids: [await idOf('claim_changes')] })],
+  'recall.note_buyers_told': [1, async ({ idOf }) => ({ recall_id: await idOf('recalls') })],
   'recall.issue': [
-    1,
+    3,
     async ({ id, idOf, pick, reason }) => {
       const source = pick(['lot', 'lot', 'producer', 'plot']);
       return { id: id(), [`${source}_id`]: await idOf(`${source}s`), reason, notice: 'Hold it' };

@@ -70,6 +70,14 @@ export const MONEY_ACTIONS: Actions = {
       ...maybe(60, { gross_kg: 200, net_kg: kg() }),
     }),
   ],
+  'purchase.rule': [
+    3,
+    async ({ idOf, pick, reason }) => ({
+      purchase_id: await idOf('purchases'),
+      claim: pick(['restore', 'withdraw']),
+      reason,
+    }),
+  ],
   'purchase.accept_excess': [
     4,
     async ({ idOf, reason }) => ({

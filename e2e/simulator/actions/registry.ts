@@ -28,6 +28,7 @@ export const REGISTRY_ACTIONS: Actions = {
       producer_id: maybe(30, await idOf('producers')),
     }),
   ),
+  'plot.archive': [2, async ({ idOf, chance }) => ({ id: await idOf('plots'), mistake: chance(50) })],
   'lot.declare_plots': [
     2,
     async (user) => ({

@@ -1,4 +1,4 @@
-import { MODULES } from '@trace/domain/organizations/records';
+import { MODULES } from '@trace/domain/engine/organization';
 import { plain, renamed, type Actions } from './user.ts';
 
 export const STAFF_ROLES = ['ims_manager', 'facility_operator', 'project_manager'];

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { readableColumns } from '@trace/domain/records/record-type';
-import { RECORDS } from '@trace/domain/records/registry';
+import { readableColumns } from '@trace/domain/engine/clearance';
+import { RECORDS } from '@trace/domain/modules';
 import type { Phone } from '../phone.ts';
 import type { Image } from '../storage.ts';
 import type { World } from '../world.ts';

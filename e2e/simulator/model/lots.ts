@@ -1,6 +1,8 @@
 // What each lot must hold and claim after the applied changes. The model shares no code with `decide`.
 import assert from 'node:assert/strict';
-import type { SentChange } from '../network.ts';
+import type { Deed } from './deeds.ts';
+import { modelOfHolds } from './holds.ts';
+import type { PurchaseModel } from './purchases.ts';
 import { ANY } from './standings.ts';
 
 export type Shares = Record<string, number>;
@@ -9,15 +11,11 @@ type Draw = [lotId: string, grams: number];
 export const grams = (kg: number) => Math.round(kg * 1000);
 const totalOf = (draws: Draw[]) => draws.reduce((total, [, amount]) => total + amount, 0);
 
-/** `bought` gives the claims of each purchase's lot. The model of standings sets the limit to those. */
-export function modelOfLots(
-  applied: SentChange[],
-  bought: Map<string, Shares>,
-  familyOf: (id: string) => string,
-) {
+export function modelOfLots(deeds: Deed[], bought: PurchaseModel) {
+  const [{ familyOf }, holds] = [bought, modelOfHolds(bought.recallsAt)];
   const stock = new Map<string, number>();
   const recipes = new Map<string, Draw[]>();
-  const origins = new Map(bought);
+  const origins = new Map<string, Shares>();
   /** Lots that have left one place and not reached the next, with what a dispatch took off the books. */
   const onTheRoad = new Map<string, number>();
   const transforms = new Map<string, { draws: Draw[]; outputs: Draw[] }>();
@@ -33,6 +31,7 @@ export function modelOfLots(
     assert(!stock.has(id), `Lot ${id} was made twice`);
     stock.set(id, amount);
     if (recipe) recipes.set(id, recipe);
+    holds.make(id, recipe?.map(([source]) => source) ?? []);
   }
   function draw(id: string, amount = held(id)): Draw {
     assert(!onTheRoad.has(id), `Lot ${id} was used on the road`);
@@ -54,6 +53,7 @@ export function modelOfLots(
     if (qty) make(id, grams(qty), [draw(lot_id, grams(qty))]);
     const [, amount] = draw(id, leavesTheBooks ? held(id) : 0);
     onTheRoad.set(id, amount);
+    if (leavesTheBooks) holds.sell(id);
   }
 
   function arrive(id: string) {
@@ -100,7 +100,11 @@ export function modelOfLots(
     'lot.transform': ({ inputs, outputs }) => transform(drawAll(inputs), outputs),
     'lot.reverse'({ lot_id }) {
       const { draws, outputs } = transforms.get(lot_id)!;
-      for (const [id, amount] of outputs) draw(id, amount);
+      for (const [id, amount] of outputs) {
+        draw(id, amount);
+        origins.set(id, {});
+        holds.undo(id);
+      }
       for (const [id, amount] of draws) add(id, amount);
     },
     'lot.close_day'({ loads, to_facility }) {
@@ -113,7 +117,12 @@ export function modelOfLots(
     'lot.transfer': (portion) => send(portion, false),
     'lot.dispatch': (portion) => send(portion, true),
     'delivery.dispatch': ({ lots }) => lots.forEach((portion: any) => send(portion, true)),
-    'lot.cancel': ({ lot_id }) => add(lot_id, arrive(lot_id)),
+    'lot.cancel'({ lot_id }) {
+      add(lot_id, arrive(lot_id));
+      holds.takeBack(lot_id);
+    },
+    'recall.release': ({ recall_id, lot_ids }) =>
+      lot_ids.forEach((id: string) => holds.release(id, recall_id)),
     'lot.receive'({ lot_id, qty, new_lot_id }) {
       const sent = arrive(lot_id) + draw(lot_id)[1];
       const kept = Math.min(sent, qty ? grams(qty) : sent);
@@ -125,10 +134,15 @@ export function modelOfLots(
     'process.close': ({ id, outputs }) => transform(finish(id), outputs),
     'process.cancel': ({ id }) => finish(id).forEach(([lotId, amount]) => add(lotId, amount)),
   };
-  for (const { type, data } of applied) RULES[type]?.(data);
+  for (const deed of deeds) {
+    bought.note(deed);
+    RULES[deed.type]?.(deed.data);
+    holds.flow();
+  }
 
   function sharesOf(id: string): Shares {
-    if (origins.has(id)) return origins.get(id)!;
+    const known = origins.get(id) ?? bought.claimsOfLot(id);
+    if (known) return known;
     const [recipe, shares] = [recipes.get(id)!, {} as Shares];
     for (const [source, weight] of recipe)
       for (const [claim, share] of Object.entries(sharesOf(source)))
@@ -136,5 +150,5 @@ export function modelOfLots(
     origins.set(id, shares);
     return shares;
   }
-  return { stock, sharesOf };
+  return { stock, sharesOf, heldBy: holds.heldBy };
 }

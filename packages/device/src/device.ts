@@ -1,20 +1,20 @@
-import type { Command } from '@trace/domain/commands/command';
-import { check } from '@trace/domain/commands/input';
-import type { Intent } from '@trace/domain/commands/run';
-import { refuse } from '@trace/domain/refusals';
+import type { Command } from '@trace/domain/engine/command';
+import { check } from '@trace/domain/engine/input';
+import { refuse } from '@trace/domain/engine/refusals';
+import type { Intent } from '@trace/domain/engine/run';
 import { Mutex } from 'async-mutex';
 import type { z } from 'zod';
+import type { Link, Written } from './link/link.ts';
+import type { ServerApi } from './link/server-api.ts';
 import { enqueue, type Clock, type LocalResult } from './outbox/enqueue.ts';
 import { isRefusal, type Owner } from './outbox/local-batch.ts';
 import { correct, discard } from './outbox/repair.ts';
 import { forgetOldPhotos, queuePhotosOf } from './photos/album.ts';
 import { uploadPhotos } from './photos/upload.ts';
-import type { ServerApi } from './server-api.ts';
 import { migrate } from './storage/migrate.ts';
 import { readSettings } from './storage/settings.ts';
 import { connect, type Sqlite } from './storage/sqlite.ts';
 import type { LocalDb } from './storage/tables.ts';
-import type { Link, Written } from './sync/link.ts';
 import { enrol, syncRound } from './sync/round.ts';
 import { failureOf, readStoredStatus, type SyncStatus } from './sync/status.ts';
 

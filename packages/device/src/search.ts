@@ -1,4 +1,4 @@
-import { fold, searchWords } from '@trace/domain/text';
+import { fold, searchWords } from '@trace/domain/values/text';
 import { sql, type RawBuilder } from 'kysely';
 
 /** True where every typed word occurs in one of the `search` columns, whatever the case and accents. */

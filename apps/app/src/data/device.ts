@@ -1,5 +1,5 @@
+import type { AutoSync } from '@trace/device/auto-sync';
 import type { Device } from '@trace/device/device';
-import type { AutoSync } from '@trace/device/sync/auto-sync';
 import type { SyncStatus } from '@trace/device/sync/status';
 import { createContext, use, useSyncExternalStore } from 'react';
 

@@ -1,13 +1,13 @@
+import { AutoSync } from '@trace/device/auto-sync';
 import { Device } from '@trace/device/device';
-import { AutoSync } from '@trace/device/sync/auto-sync';
-import { reportFailures } from '@trace/device/sync/report-failures';
-import type { Session } from '@trace/domain/organizations/session';
+import { reportFailures } from '@trace/device/report-failures';
+import type { Session } from '@trace/domain/base/organizations/session';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
+import { newId } from '~/platform/ids';
 import { openSqlite } from '~/platform/sqlite';
 import { claimStorage } from '~/platform/storage-claim';
 import type { OpenDevice } from './device';
-import { newId } from './ids';
 import { serverApi } from './session';
 
 type Closable = OpenDevice & { close: () => void };

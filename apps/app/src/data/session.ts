@@ -1,9 +1,9 @@
-import { ServerApi } from '@trace/device/server-api';
-import type { Session } from '@trace/domain/organizations/session';
+import { ServerApi } from '@trace/device/link/server-api';
+import type { Session } from '@trace/domain/base/organizations/session';
 import { reader } from '~/i18n/language';
 import { serverUrl } from '~/platform/server-url';
+import { createStore } from '~/platform/store';
 import { vault } from '~/platform/vault';
-import { createStore } from './store';
 
 const KEY = 'session';
 /** A short-lived token lasts five minutes. Its age is counted here, since the device's clock may be wrong. */

@@ -1,6 +1,8 @@
-import { dayIn } from '@trace/domain/calendar';
+import { boundedTime } from '@trace/domain/engine/clock';
+import { dayIn } from '@trace/domain/values/calendar';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useSyncStatus } from './device';
 import { useWorkplace } from './workplace';
 
 const MINUTE_MS = 60_000;
@@ -16,8 +18,9 @@ const thisMinute = (): string => new Date(Math.floor(Date.now() / MINUTE_MS) * M
 /** The present, to the minute. */
 export const useNow = (): string => useSyncExternalStore(watchClock, thisMinute);
 
-/** The day in the organization's time zone. */
+/** The day in the organization's time zone, as a change made now would be dated. */
 export function useToday(): string {
   const { time_zone } = useWorkplace().org;
-  return useSyncExternalStore(watchClock, () => dayIn(time_zone, thisMinute()));
+  const heardAt = Date.parse(useSyncStatus().heardAt ?? '') || undefined;
+  return useSyncExternalStore(watchClock, () => dayIn(time_zone, boundedTime(thisMinute(), heardAt)));
 }

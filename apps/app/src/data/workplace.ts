@@ -1,17 +1,13 @@
+import type { Device } from '@trace/device/device';
 import { readSettings, writeSettings } from '@trace/device/storage/settings';
 import type { LocalDb } from '@trace/device/storage/tables';
-import type { Device } from '@trace/device/device';
-import type { Command } from '@trace/domain/commands/command';
-import type { CustomField } from '@trace/domain/custom-fields/records';
-import {
-  isModuleOn,
-  type Commodity,
-  type Facility,
-  type Organization,
-  type User,
-} from '@trace/domain/organizations/records';
-import { hasAnyRole } from '@trace/domain/organizations/roles';
-import { readableColumns, type RecordType } from '@trace/domain/records/record-type';
+import type { CustomField } from '@trace/domain/base/custom-fields/records';
+import type { Commodity, Facility, User } from '@trace/domain/base/organizations/records';
+import { readableColumns } from '@trace/domain/engine/clearance';
+import type { Command } from '@trace/domain/engine/command';
+import { isModuleOn, type Organization } from '@trace/domain/engine/organization';
+import type { RecordType } from '@trace/domain/engine/record-type';
+import { hasAnyRole } from '@trace/domain/engine/roles';
 import { createContext, use } from 'react';
 
 /** The few small records that nearly every screen needs. Archived ones are included, since old rows name them. */

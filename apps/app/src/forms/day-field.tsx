@@ -1,8 +1,8 @@
-import { input } from '@trace/domain/commands/input';
+import { input } from '@trace/domain/engine/input';
 import type { ReactNode } from 'react';
 import { t } from '~/i18n/t';
-import { DayPicker } from '~/platform/day-picker';
 import { Labelled, type LabelProps } from '~/ui/input';
+import { DayPicker } from './day-picker';
 import { FocusTarget, useField, type FieldProps } from './fields';
 
 export interface DayInputProps extends LabelProps {

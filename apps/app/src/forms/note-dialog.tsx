@@ -1,4 +1,4 @@
-import type { Command } from '@trace/domain/commands/command';
+import type { Command } from '@trace/domain/engine/command';
 import type { ReactNode } from 'react';
 import { TextField } from './fields';
 import { FormDialog } from './form-dialog';

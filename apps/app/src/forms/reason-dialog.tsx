@@ -1,4 +1,4 @@
-import type { Command } from '@trace/domain/commands/command';
+import type { Command } from '@trace/domain/engine/command';
 import type { ReactNode } from 'react';
 import { t } from '~/i18n/t';
 import { Text } from '~/ui/text';

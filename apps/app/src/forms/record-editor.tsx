@@ -1,5 +1,5 @@
-import type { PlainCommands } from '@trace/domain/commands/plain';
-import type { CommonRow, RecordType } from '@trace/domain/records/record-type';
+import type { PlainCommands } from '@trace/domain/engine/plain';
+import type { CommonRow, RecordType } from '@trace/domain/engine/record-type';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';

@@ -1,4 +1,4 @@
-import type { Command } from '@trace/domain/commands/command';
+import type { Command } from '@trace/domain/engine/command';
 import Archive from 'lucide-react-native/icons/archive';
 import { useDevice } from '~/data/device';
 import { useWorkplace } from '~/data/workplace';

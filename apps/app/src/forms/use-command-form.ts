@@ -1,15 +1,15 @@
 import type { LocalResult } from '@trace/device/outbox/enqueue';
-import type { Command } from '@trace/domain/commands/command';
-import { input } from '@trace/domain/commands/input';
-import type { PlainCommands } from '@trace/domain/commands/plain';
-import { present } from '@trace/domain/records/present';
-import type { CommonRow, RecordType } from '@trace/domain/records/record-type';
+import type { Command } from '@trace/domain/engine/command';
+import { input } from '@trace/domain/engine/input';
+import type { PlainCommands } from '@trace/domain/engine/plain';
+import { present } from '@trace/domain/engine/present';
+import type { CommonRow, RecordType } from '@trace/domain/engine/record-type';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDevice } from '~/data/device';
-import { useNewId } from '~/data/ids';
 import { storeChoices, type Choices } from '~/data/workplace';
+import { useNewId } from '~/platform/ids';
 import { useDraft, type DraftOptions } from './use-draft';
 import { useForm, type Form, type FormOptions } from './use-form';
 

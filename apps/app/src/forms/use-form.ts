@@ -1,5 +1,5 @@
-import { check } from '@trace/domain/commands/input';
-import { Refusal, type Problem } from '@trace/domain/refusals';
+import { check } from '@trace/domain/engine/input';
+import { Refusal, type Problem } from '@trace/domain/engine/refusals';
 import { useRef, useState } from 'react';
 import { useForm as useHookForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';

@@ -1,6 +1,6 @@
-import { readDecimal } from '@trace/domain/decimal';
-import { decimalsOf } from '@trace/domain/money';
-import { toKg, type Unit } from '@trace/domain/quantity';
+import { readDecimal } from '@trace/domain/values/decimal';
+import { decimalsOf } from '@trace/domain/values/money';
+import { toKg, type Unit } from '@trace/domain/values/quantity';
 import { parseISO } from 'date-fns/parseISO';
 import { countryNameIn } from './country-names';
 import { reader } from './language';
@@ -81,3 +81,6 @@ export const countryName = (code: string): string =>
 /** Joins the parts that are there into one line of detail. */
 export const dotted = (...parts: (string | null | undefined | false)[]): string =>
   parts.filter(Boolean).join(' · ');
+
+/** Rounded down, so that it never promises more than an estimate leaves. */
+export const wholeKg = (grams: number): string => formatQuantity(Math.floor(grams / 1000) * 1000);

@@ -1,7 +1,7 @@
 import { languageAmong, type Catalogue, type Language } from '@trace/domain/locales/languages';
 import { getLocales } from 'expo-localization';
 import { useEffect } from 'react';
-import { createStore } from '~/data/store';
+import { createStore } from '~/platform/store';
 import { vault } from '~/platform/vault';
 import { loadCatalogue } from './catalogue';
 

@@ -1,10 +1,10 @@
+import { Unreachable } from '@trace/device/link/server-api';
+import { CATALOGUE, Refusal, type Problem } from '@trace/domain/engine/refusals';
 import { languageAmong, translate } from '@trace/domain/locales/languages';
-import { CATALOGUE, Refusal, type Problem } from '@trace/domain/refusals';
-import { Unreachable } from '@trace/device/server-api';
 import { formatNumber } from './format';
 import { reader, readerOf, type Reader } from './language';
 
-export { msg } from '@trace/domain/text';
+export { msg } from '@trace/domain/values/text';
 
 export type Values = Record<string, string | number | null | undefined>;
 

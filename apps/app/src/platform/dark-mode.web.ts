@@ -1,4 +1,4 @@
-import { createStore } from '~/data/store';
+import { createStore } from './store';
 
 // `useColorScheme` shares one query, and Chromium drops that query's change event if a render reads it first.
 const query = matchMedia('(prefers-color-scheme: dark)');

@@ -1,4 +1,4 @@
-import type { Fix } from '@trace/domain/plots/walk';
+import type { Fix } from '@trace/domain/farms/plots/walk';
 import { Accuracy, requestForegroundPermissionsAsync, watchPositionAsync } from 'expo-location';
 
 /** Follows the position until the returned function is called. `onUnavailable` is for a refusal, or location that is off. */

@@ -1,4 +1,4 @@
-import type { Fix } from '@trace/domain/plots/walk';
+import type { Fix } from '@trace/domain/farms/plots/walk';
 
 /** expo-location reports no errors on the web, so this asks the browser itself. */
 export function watchPosition(onFix: (fix: Fix) => void, onUnavailable: () => void): () => void {

@@ -1,6 +1,6 @@
 import type { Preview } from '@trace/formats/imports/preview';
-import { newId } from '~/data/ids';
-import { loadFormats } from '~/features/files/load-formats';
+import { newId } from './ids';
+import { loadFormats } from './load-formats';
 
 export interface StartedPreview {
   preview: Pick<Preview, keyof Preview>;

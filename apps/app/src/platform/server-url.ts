@@ -1,4 +1,4 @@
-import { createStore } from '~/data/store';
+import { createStore } from './store';
 import { vault } from './vault';
 
 const KEY = 'server_url';

@@ -1,5 +1,5 @@
-import { MAX_PHOTO_PIXELS } from '@trace/domain/photos/key';
-import { refuse } from '@trace/domain/refusals';
+import { refuse } from '@trace/domain/engine/refusals';
+import { MAX_PHOTO_PIXELS } from '@trace/domain/values/photo-key';
 import ImagePicker from 'react-native-image-crop-picker';
 
 export type PhotoSource = 'camera' | 'files';

@@ -1,5 +1,5 @@
-import { MAX_PHOTO_PIXELS, PHOTO_TYPE } from '@trace/domain/photos/key';
-import { refuse } from '@trace/domain/refusals';
+import { refuse } from '@trace/domain/engine/refusals';
+import { MAX_PHOTO_PIXELS, PHOTO_TYPE } from '@trace/domain/values/photo-key';
 import { getDocumentAsync } from 'expo-document-picker';
 import type { PhotoSource } from './take-photo';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
+import { TAB_COUNT, useDestinations } from '~/ui/destinations';
 import { Item } from '~/ui/item';
 import { Screen } from '~/ui/screen';
-import { TAB_COUNT, useDestinations } from './destinations';
 
 export function MoreScreen(): ReactNode {
   const rest = useDestinations().slice(TAB_COUNT);

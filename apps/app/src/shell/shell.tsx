@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ExportDialog } from '~/features/files/export-dialog';
+import { ExportDialog } from '~/ui/export-dialog';
 import { Column, Row } from '~/ui/layout';
 import { useColors, useLayout } from '~/ui/theme';
 import { Sidebar } from './sidebar';

@@ -6,13 +6,13 @@ import { SearchBox } from '~/features/search/search-box';
 import { SyncSummary } from '~/features/sync/sync-summary';
 import { t } from '~/i18n/t';
 import { switchSection } from '~/platform/pages';
+import { destinationAt, useDestinations } from '~/ui/destinations';
 import { Icon } from '~/ui/icon';
 import { Column, Row } from '~/ui/layout';
 import { Logo } from '~/ui/logo';
 import { Text } from '~/ui/text';
 import { makeStyles, radius, useLayout } from '~/ui/theme';
 import { Touchable } from '~/ui/touchable';
-import { destinationAt, useDestinations } from './destinations';
 
 export function Sidebar(): ReactNode {
   const [styles, pathname, offered, { org, user }, { hasPanes }] = [

@@ -1,5 +1,5 @@
-import { Refusal } from '@trace/domain/refusals';
-import type { Session } from '@trace/domain/organizations/session';
+import type { Session } from '@trace/domain/base/organizations/session';
+import { Refusal } from '@trace/domain/engine/refusals';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { useEffect, useState, type ReactNode } from 'react';

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { msg, t } from '~/i18n/t';
 import { switchSection } from '~/platform/pages';
+import { TAB_COUNT, useDestinations } from '~/ui/destinations';
 import { Icon } from '~/ui/icon';
 import { Text } from '~/ui/text';
 import { makeStyles, radius } from '~/ui/theme';
 import { Touchable } from '~/ui/touchable';
-import { TAB_COUNT, useDestinations } from './destinations';
 
 const MORE = { href: '/more', label: msg('More'), icon: Menu };
 

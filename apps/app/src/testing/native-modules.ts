@@ -3,7 +3,7 @@ jest.mock('~/platform/sqlite', () => ({ openSqlite: async () => require('./phone
 jest.mock('~/platform/startup', () => ({ useStartup: () => true }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
-jest.mock('~/platform/map-canvas', () => ({ MapCanvas: 'MapCanvas' }));
+jest.mock('~/features/map/canvas-host', () => ({ MapCanvas: 'MapCanvas' }));
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
   Camera: { requestCameraPermissionsAsync: jest.fn() },

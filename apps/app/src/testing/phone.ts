@@ -1,10 +1,11 @@
 import { Device } from '@trace/device/device';
-import { ServerApi } from '@trace/device/server-api';
+import { ServerApi } from '@trace/device/link/server-api';
 import { openNodeSqlite } from '@trace/device/storage/node-sqlite';
 import { putPulled } from '@trace/device/storage/replica';
 import { writeSettings } from '@trace/device/storage/settings';
-import { MODULES, organizations, users } from '@trace/domain/organizations/records';
-import { rolesOpenTo } from '@trace/domain/organizations/roles';
+import { users } from '@trace/domain/base/organizations/records';
+import { MODULES, organizations } from '@trace/domain/engine/organization';
+import { rolesOpenTo } from '@trace/domain/engine/roles';
 import { renderRouter } from 'expo-router/testing-library';
 import { startSession } from '~/data/session';
 

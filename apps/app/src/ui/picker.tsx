@@ -1,4 +1,4 @@
-import { hasWords } from '@trace/domain/text';
+import { hasWords } from '@trace/domain/values/text';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useRef, useState, type ReactNode } from 'react';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { allOf, type Listing } from '~/data/queries';
-import { exportRecords, exportRows, type Cells, type ExportedRecords } from '~/features/files/exported';
 import { t } from '~/i18n/t';
 import { Button, type Action } from './button';
 import { Card } from './card';
+import { exportRecords, exportRows, type Cells, type ExportedRecords } from './exported';
 import { Item, NoItems, type ItemProps } from './item';
 
 interface Props<Row> {

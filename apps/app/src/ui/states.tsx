@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { Unreachable } from '@trace/device/server-api';
+import { Unreachable } from '@trace/device/link/server-api';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { sayError, t } from '~/i18n/t';

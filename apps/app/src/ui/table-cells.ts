@@ -1,7 +1,7 @@
-import type { Value } from '@trace/formats/exports/grid';
+import type { Value } from '@trace/formats/grids/grid';
 import { isValidElement, type ReactNode } from 'react';
-import type { Cells } from '~/features/files/exported';
 import { t } from '~/i18n/t';
+import type { Cells } from './exported';
 import type { TableProps } from './table';
 
 /** What a table's cell says: its text, or a badge's word. */

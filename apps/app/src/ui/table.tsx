@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import type { Value } from '@trace/formats/exports/grid';
+import type { Value } from '@trace/formats/grids/grid';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import type { Listing } from '~/data/queries';
-import type { Cells } from '~/features/files/exported';
 import { t } from '~/i18n/t';
+import type { Cells } from './exported';
 import { Icon } from './icon';
 import { Item, type ItemProps } from './item';
 import { useWidth } from './layout';

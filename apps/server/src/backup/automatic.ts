@@ -1,7 +1,9 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { Config } from '../config.ts';
+import type { Database } from '../database/database.ts';
 import { appliedMigrations, MIGRATIONS, refuseNewer } from '../database/migrate.ts';
-import type { Services } from '../services.ts';
+import type { PhotoStore } from '../photos/store.ts';
 import { backUp } from './backup.ts';
 
 /** Short, so that an erased person is soon gone from the backups too. */
@@ -9,7 +11,12 @@ const KEPT_DAYS = 7;
 const DAY_MS = 86_400_000;
 const NAME = /^(\d{4}-\d\d-\d\d)(-before-upgrade)?\.backup$/;
 
-type Backed = Pick<Services, 'db' | 'photos' | 'config' | 'dataDir'>;
+export interface Backed {
+  db: Database;
+  photos: PhotoStore;
+  config: Config;
+  dataDir: string;
+}
 
 /** By the machine's own clock, since that is where it is night. */
 const dayOf = (time: number): string => new Date(time).toLocaleDateString('sv-SE');

@@ -4,9 +4,9 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'kysely';
 import { pack } from 'tar-stream';
-import { inSnapshot, type OrgTransaction } from '../database/database.ts';
+import { inSnapshot, type Database, type OrgTransaction } from '../database/database.ts';
 import { appliedMigrations } from '../database/migrate.ts';
-import type { Services } from '../services.ts';
+import type { PhotoStore } from '../photos/store.ts';
 import { END, MANIFEST, storedTables } from './archive.ts';
 
 const ROWS_PER_ENTRY = 2000;
@@ -46,7 +46,10 @@ async function addTables(tx: OrgTransaction, add: AddEntry): Promise<number> {
 }
 
 /** Writes all records as of one moment, and the photos. The file gets its name only when it is whole and on disk. */
-export async function backUp({ db, photos }: Pick<Services, 'db' | 'photos'>, file: string): Promise<Tally> {
+export async function backUp(
+  { db, photos }: { db: Database; photos: PhotoStore },
+  file: string,
+): Promise<Tally> {
   const draft = `${file}.partial`;
   const archive = pack();
   const written = pipeline(

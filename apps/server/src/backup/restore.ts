@@ -4,10 +4,12 @@ import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import { sql } from 'kysely';
 import { extract } from 'tar-stream';
+import { hasOrganizations } from '../base/create.ts';
+import { finishUpgrade } from '../claims/reworker.ts';
 import type { OrgTransaction } from '../database/database.ts';
 import { appliedMigrations, migrateWithin, refuseNewer } from '../database/migrate.ts';
-import { hasOrganizations } from '../organizations/create.ts';
-import type { Services } from '../services.ts';
+import type { PhotoStore } from '../photos/store.ts';
+import type { Committer } from '../sync/batch.ts';
 import { END, MANIFEST, manifestSchema, storedTables } from './archive.ts';
 import type { Tally } from './backup.ts';
 
@@ -47,9 +49,10 @@ async function prepareTarget(tx: OrgTransaction, migrations: string[]): Promise<
 }
 
 /** Fills an empty store, at the backup's own version, and then migrates it. All of it happens, or none. */
-export async function restore({ db, photos }: Services, file: string): Promise<Tally> {
+export async function restore(services: Committer & { photos: PhotoStore }, file: string): Promise<Tally> {
+  const { db, photos } = services;
   const migrations = await migrationsOf(file);
-  return db.transaction().execute(async (tx) => {
+  const restored = await db.transaction().execute(async (tx) => {
     await prepareTarget(tx, migrations);
     const tables = await storedTables(tx);
     // What the triggers would work out is in the backup already.
@@ -83,4 +86,6 @@ export async function restore({ db, photos }: Services, file: string): Promise<T
     await migrateWithin(tx);
     return tally;
   });
+  await finishUpgrade(services);
+  return restored;
 }

@@ -1,4 +1,4 @@
-import { isUniform } from '@trace/domain/sync/packing';
+import { isUniform } from '@trace/domain/engine/packing';
 import { Kysely, sql, type RawBuilder, type Transaction } from 'kysely';
 import type { Logger } from 'pino';
 import { embeddedDialect } from './embedded.ts';

@@ -1,11 +1,11 @@
-import type { EvidenceRead } from '@trace/domain/certification/reports';
-import type { Actor } from '@trace/domain/commands/command';
-import type { Role } from '@trace/domain/organizations/roles';
-import type { Provenance } from '@trace/domain/records/record-type';
-import type { Tables as RecordTables } from '@trace/domain/records/registry';
-import type { Details, RefusalCode } from '@trace/domain/refusals';
+import type { EvidenceRead } from '@trace/domain/audits/reports';
+import type { Actor } from '@trace/domain/engine/command';
+import type { Provenance } from '@trace/domain/engine/record-type';
+import type { Details, RefusalCode } from '@trace/domain/engine/refusals';
+import type { Role } from '@trace/domain/engine/roles';
+import type { Tables as RecordTables } from '@trace/domain/modules';
 import type { Generated } from 'kysely';
-import type { EudrTables } from '../eudr/tables.ts';
+import type { EudrTables } from './forest-tables.ts';
 
 /** One entry of the audit log. */
 export interface LoggedChange {

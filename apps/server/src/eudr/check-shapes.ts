@@ -1,7 +1,7 @@
 import { findShapeFlaws, type CheckedPlot, type ShapeFlaw } from '@trace/domain/eudr/quality';
-import { centreOf } from '@trace/domain/plots/geometry';
+import { centreOf } from '@trace/domain/farms/plots/geometry';
 import { geoContains } from 'd3-geo';
-import { outlinesOf } from './countries.ts';
+import { outlinesOf } from '../farms/countries.ts';
 
 /** About 5 km. The outlines are no finer, so a plot counts as inside if a cell beside its own is. */
 const CELL_DEGREES = 0.05;

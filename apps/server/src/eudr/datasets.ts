@@ -4,14 +4,13 @@ import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { meet } from '@trace/domain/eudr/footprint';
-import type { Bounds } from '@trace/domain/plots/geometry';
+import type { Bounds } from '@trace/domain/farms/plots/geometry';
 import type { Selectable } from 'kysely';
 import { json, type Database } from '../database/database.ts';
-import type { Services } from '../services.ts';
+import type { EudrTables } from '../database/forest-tables.ts';
 import type { ForestFile } from './forest-files.ts';
 import { inWorker } from './in-worker.ts';
 import { readStoredFile, storeFile } from './stored-files.ts';
-import type { EudrTables } from './tables.ts';
 
 export type Dataset = Selectable<EudrTables['forest_datasets']>;
 
@@ -39,7 +38,13 @@ async function forget(db: Database, id: string): Promise<void> {
   await db.deleteFrom('file_pieces').where('file_id', '=', id).execute();
 }
 
-export async function removeDataset({ db }: Services, id: string): Promise<Dataset[]> {
+/** Forest data lies in the store, and is unpacked into the data folder to be read. */
+export interface ForestNeeds {
+  db: Database;
+  dataDir: string;
+}
+
+export async function removeDataset({ db }: ForestNeeds, id: string): Promise<Dataset[]> {
   if (!(await listDatasets({ db })).some((dataset) => dataset.id === id))
     throw new Error(`There is no dataset ${id}. "forest list" shows their ids.`);
   await db.transaction().execute((tx) => forget(tx, id));
@@ -47,7 +52,10 @@ export async function removeDataset({ db }: Services, id: string): Promise<Datas
 }
 
 /** A raster replaces those of its kind that it covers, and protected areas those of the same name. */
-export async function addDataset({ db }: Services, file: ForestFile & { crs?: string }): Promise<Dataset[]> {
+export async function addDataset(
+  { db }: ForestNeeds,
+  file: ForestFile & { crs?: string },
+): Promise<Dataset[]> {
   const { readProtectedAreas } = await import('./forest-files.ts');
   const { kind, name, path } = file;
   const areas = kind === 'protected' && Buffer.from(JSON.stringify(await readProtectedAreas(path, file.crs)));
@@ -80,7 +88,10 @@ export async function addDataset({ db }: Services, file: ForestFile & { crs?: st
 }
 
 /** The datasets as files. These are only copies of what the database holds, made again whenever one is missing. */
-export async function unpackDatasets({ db, dataDir }: Services, datasets: Dataset[]): Promise<ForestFile[]> {
+export async function unpackDatasets(
+  { db, dataDir }: ForestNeeds,
+  datasets: Dataset[],
+): Promise<ForestFile[]> {
   const folder = join(dataDir, 'forest-cache');
   await mkdir(folder, { recursive: true });
   for (const name of await readdir(folder))

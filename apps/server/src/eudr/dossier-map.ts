@@ -1,8 +1,8 @@
 import { extentOf, footprintOf } from '@trace/domain/eudr/footprint';
 import { screeningBlocker } from '@trace/domain/eudr/reports';
-import { boundsOf, centreOf } from '@trace/domain/plots/geometry';
+import { boundsOf, centreOf } from '@trace/domain/farms/plots/geometry';
 import { geoEquirectangular, geoPath } from 'd3-geo';
-import { COUNTRIES } from './countries.ts';
+import { COUNTRIES } from '../farms/countries.ts';
 import { INK } from './dossier-pages.ts';
 import type { SourcePlot } from './provenance.ts';
 

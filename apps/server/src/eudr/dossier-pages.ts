@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import { sum } from '@trace/domain/quantity';
+import { sum } from '@trace/domain/values/quantity';
 import PDFDocument from 'pdfkit';
 
 export const INK = { text: '#111111', muted: '#5C6470', line: '#D5D9DE', good: '#1B6B45', bad: '#B3261E' };

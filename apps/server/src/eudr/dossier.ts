@@ -1,12 +1,12 @@
 import { BLOCKER_LABELS, screeningBlocker, type StatementFields } from '@trace/domain/eudr/reports';
 import type { Language } from '@trace/domain/locales/languages';
-import { sum } from '@trace/domain/quantity';
+import { sum } from '@trace/domain/values/quantity';
 import { drawMap } from './dossier-map.ts';
 import { INK, MARGIN, openPages, WIDTH } from './dossier-pages.ts';
 import { wordsIn } from './dossier-words.ts';
 import type { Papers } from './papers.ts';
 import type { Provenance } from './provenance.ts';
-import { disclosedPlots, holderOf, judge, locate } from './readiness.ts';
+import { disclosedPlots, holderOf, judge, locate, mistakesWithLoss } from './readiness.ts';
 
 const MAP_HEIGHT = 190;
 /** The geolocation file lists all of them. */
@@ -107,6 +107,21 @@ export function writeDossier(
       ),
     ],
   ]);
+
+  const mistakes = mistakesWithLoss(provenance);
+  if (mistakes.length > 0) {
+    heading(t('Plots left out as mapping mistakes'), 90);
+    table(
+      [120, 140, 60, 179],
+      mistakes.map((plot) => {
+        const { place, producer } = locate(plot, holderOf(provenance));
+        // A manager's own words may name people, so they stay within the organization.
+        const grounds = plot.ownerId === provenance.orgId ? plot.evidence : t('decided by a manager');
+        return [place, producer, figure(plot.screening.loss_ha, 4), grounds ?? ''];
+      }),
+      [t('Plot'), t('Producer'), t('Loss, ha'), t('Evidence')],
+    );
+  }
 
   heading(t('Certificates'));
   facts(

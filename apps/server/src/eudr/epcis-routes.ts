@@ -1,13 +1,13 @@
 import { EXPORT_ROLES } from '@trace/domain/eudr/commands';
 import { writeEpcis } from '@trace/formats/epcis/document';
 import { z } from 'zod';
-import { readOrg } from '../database/database.ts';
-import { idParams, recordId, type Routes } from '../http/routes.ts';
-import { scanAgainPage } from '../lots/public-page.ts';
+import { readOrg, type Database } from '../database/database.ts';
 import { languageOf } from '../http/language.ts';
+import { idParams, recordId, type Routes } from '../http/routes.ts';
+import { scanAgainPage } from '../public-page/public-page.ts';
 import { readHistory } from './history.ts';
 
-export const epcisRoutes: Routes = (app, services) => {
+export const epcisRoutes: Routes<{ db: Database; publicUrl: string }> = (app, services) => {
   const { db } = services;
 
   app.get(

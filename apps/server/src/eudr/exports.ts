@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
+import { refuse } from '@trace/domain/engine/refusals';
 import type { KeptExport, StatementFields } from '@trace/domain/eudr/reports';
 import type { Language } from '@trace/domain/locales/languages';
-import { refuse } from '@trace/domain/refusals';
 import { splitIntoStatements, writeGeolocation, type Line } from '@trace/formats/eudr/geolocation';
 import { zip, type AsyncZippable } from 'fflate';
 import { readOrg, type Database } from '../database/database.ts';
-import type { Services } from '../services.ts';
-import type { Caller } from '../sign-in/credentials.ts';
+import type { Caller } from '../http/caller.ts';
+import type { ForestNeeds } from './datasets.ts';
 import { readPapers } from './papers.ts';
 import { readProvenance, type Provenance } from './provenance.ts';
 import { holderOf, judge, locate, needComplete, needReady } from './readiness.ts';
@@ -36,7 +36,7 @@ export async function dossierOf(
 
 /** With `fields` it is all that a statement needs, and the lot must be ready. Either is kept byte for byte. */
 export async function exportLot(
-  services: Services,
+  services: ForestNeeds,
   { orgId, actor }: Caller,
   lotId: string,
   language: Language,

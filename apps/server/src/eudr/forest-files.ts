@@ -2,7 +2,8 @@ import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { extentOf, footprintOf } from '@trace/domain/eudr/footprint';
-import type { Bounds } from '@trace/domain/plots/geometry';
+import type { Bounds } from '@trace/domain/farms/plots/geometry';
+import { readNamedPlots } from '@trace/formats/eudr/named-plots';
 import { openRaster, type Raster } from '@trace/formats/forest/raster';
 import {
   checkRaster,
@@ -12,9 +13,8 @@ import {
   type ProtectedAreas,
   type ScreenedShape,
 } from '@trace/formats/forest/screen';
-import { readNamedPlots } from '@trace/formats/eudr/named-plots';
 import { GeoTIFF } from 'geotiff';
-import type { DatasetKind } from './tables.ts';
+import type { DatasetKind } from '../database/forest-tables.ts';
 
 export interface ForestFile {
   kind: DatasetKind;

@@ -1,10 +1,10 @@
-import { upstreamOrder } from '@trace/domain/lots/trace';
+import { upstreamOrder } from '@trace/domain/ledger/trace';
 import type { History, HistoryLot } from '@trace/formats/epcis/document';
 import { sql } from 'kysely';
 import type { OrgTransaction } from '../database/database.ts';
-import { firstLotsOf } from '../lots/disclosure.ts';
-import { originsOf } from '../lots/origins.ts';
-import { readUpstream } from '../lots/trace.ts';
+import { firstLotsOf } from '../ledger/disclosure.ts';
+import { originsOf } from '../ledger/origins.ts';
+import { readUpstream } from '../ledger/trace.ts';
 
 /** The caller's own lots behind one, as far back as the deliveries that brought them. */
 export async function readHistory(

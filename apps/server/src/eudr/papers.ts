@@ -1,5 +1,8 @@
+import { judgeClaims } from '@trace/domain/claims/custody';
+import { refuse } from '@trace/domain/engine/refusals';
 import type { FiledStatement } from '@trace/domain/eudr/reports';
 import { sql } from 'kysely';
+import { areClaimsSettled } from '../claims/settled.ts';
 import { enterOrg, readOrg, type Database } from '../database/database.ts';
 import type { Provenance } from './provenance.ts';
 
@@ -26,8 +29,13 @@ export interface Papers {
  * The statements filed for a lot and for all that went into it, and the certificates behind its claims. A
  * certificate's number names its holder, so another organization's is shown only where names were disclosed.
  */
-export function readPapers(db: Database, { orgId, lot, upstream, firstLots }: Provenance): Promise<Papers> {
+export function readPapers(
+  db: Database,
+  { orgId, lot, upstream, firstLots }: Provenance,
+  { statesClaims = true } = {},
+): Promise<Papers> {
   return readOrg(db, orgId, async (tx) => {
+    if (statesClaims && !(await areClaimsSettled(tx, orgId))) refuse('claims_unsettled');
     const org = await tx
       .selectFrom('organizations')
       .select('name')
@@ -35,14 +43,12 @@ export function readPapers(db: Database, { orgId, lot, upstream, firstLots }: Pr
       .executeTakeFirstOrThrow();
     const standards = await tx
       .selectFrom('standards')
-      .select(['family_id', 'name'])
+      .select(['family_id', 'name', 'custody'])
       .where('org_id', '=', orgId)
       .execute();
     const names = new Map(standards.map(({ family_id, name }) => [family_id, name]));
-    const claims = Object.entries(lot.claims).map(([id, share]) => ({
-      standard: names.get(id) ?? id,
-      share,
-    }));
+    const claimable = judgeClaims(lot.claims, standards).filter((claim) => claim.claimable > 0);
+    const claims = claimable.map(({ name, share }) => ({ standard: name, share }));
     const papers: Papers = { holder: org.name, claims, certificates: [], statements: [] };
 
     for (const [ownerId, nodes] of Map.groupBy(upstream.graph.values(), (node) => node.orgId)) {
@@ -70,7 +76,7 @@ export function readPapers(db: Database, { orgId, lot, upstream, firstLots }: Pr
         where org_id = ${ownerId} and lot_id = any(${intakes}::uuid[])
         order by valid_until desc`.execute(tx);
       for (const row of rows)
-        if (lot.claims[row.standard_id])
+        if (claimable.some(({ family_id }) => family_id === row.standard_id))
           papers.certificates.push({
             ...row,
             own: own && !row.supplier_declared,

@@ -1,16 +1,15 @@
 import { screeningBlocker, type Flaw, type PlotQuality } from '@trace/domain/eudr/reports';
 import { sql } from 'kysely';
 import { readOrg, unseenOrg } from '../database/database.ts';
-import type { Services } from '../services.ts';
 import type { SentPlot } from './check-shapes.ts';
-import { listDatasets } from './datasets.ts';
+import { listDatasets, type ForestNeeds } from './datasets.ts';
 import { inWorker } from './in-worker.ts';
 import { screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './screenings.ts';
 
 type Whose = Pick<Flaw, 'producer_id' | 'producer_name' | 'village'>;
 type OwnPlot = SentPlot & Whose & { ref: string | null; screening: PackedScreening };
 
-export async function readPlotQuality(services: Services, orgId: string): Promise<PlotQuality> {
+export async function readPlotQuality(services: ForestNeeds, orgId: string): Promise<PlotQuality> {
   await screenDuePlots(services, [orgId]);
   const whose = sql`producer.id as producer_id, producer.name as producer_name, producer.village`;
   const [{ rows: plots }, { rows: plotless }] = await readOrg(services.db, orgId, (tx) =>

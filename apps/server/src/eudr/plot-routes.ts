@@ -1,14 +1,15 @@
+import { refuse } from '@trace/domain/engine/refusals';
+import { FIELD_ROLES } from '@trace/domain/engine/roles';
 import { EXPORT_ROLES } from '@trace/domain/eudr/commands';
 import { plotQualitySchema, screeningSchema } from '@trace/domain/eudr/reports';
-import { FIELD_ROLES } from '@trace/domain/organizations/roles';
-import { refuse } from '@trace/domain/refusals';
 import { sql } from 'kysely';
 import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
+import type { ForestNeeds } from './datasets.ts';
 import { readPlotQuality } from './plot-quality.ts';
 import { screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './screenings.ts';
 
-export const plotRoutes: Routes = (app, services) => {
+export const plotRoutes: Routes<ForestNeeds> = (app, services) => {
   const { db } = services;
 
   app.get(

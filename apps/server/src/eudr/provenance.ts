@@ -1,14 +1,23 @@
+import { refuse } from '@trace/domain/engine/refusals';
+import { isLeftOut } from '@trace/domain/eudr/mistakes';
 import type { Screening } from '@trace/domain/eudr/reports';
-import type { Lot } from '@trace/domain/lots/records';
-import type { PlotGeometry } from '@trace/domain/plots/geometry';
-import { massOf, toKg } from '@trace/domain/quantity';
-import { refuse } from '@trace/domain/refusals';
-import { sql } from 'kysely';
+import type { PlotGeometry } from '@trace/domain/farms/plots/geometry';
+import type { Lot } from '@trace/domain/ledger/records';
+import { weightOf } from '@trace/domain/ledger/weight';
+import { massOf, toKg } from '@trace/domain/values/quantity';
+import { sql, type RawBuilder } from 'kysely';
 import { enterOrg, readOrg, unseenOrg, type OrgTransaction } from '../database/database.ts';
-import { firstLotsOf, plotsOfPurchases, type FirstLot } from '../lots/disclosure.ts';
-import { readUpstream, type Upstream } from '../lots/trace.ts';
-import { HAS_BOUNDARY } from '../plots/boundary.ts';
-import type { Services } from '../services.ts';
+import { HAS_BOUNDARY } from '../farms/boundary.ts';
+import {
+  ARCHIVED_AT,
+  firstLotsOf,
+  lotsGrownOn,
+  plotsOfPurchases,
+  type FirstLot,
+  type Harvests,
+} from '../ledger/disclosure.ts';
+import { readUpstream, type Upstream } from '../ledger/trace.ts';
+import type { ForestNeeds } from './datasets.ts';
 import { screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './screenings.ts';
 
 /** As it is, before any disclosure. It must not leave the server. */
@@ -23,6 +32,9 @@ export interface SourcePlot {
   /** On the word of a supplier outside the platform. */
   isDeclared: boolean;
   lots: FirstLot[];
+  /** It was archived as never having been farmed, with a manager's `evidence` or without. */
+  mistake: boolean;
+  evidence: string | null;
   /** Each is read only if it was asked for. */
   geometry: PlotGeometry;
   screening: Screening;
@@ -35,6 +47,8 @@ export interface Provenance {
   upstream: Upstream;
   firstLots: FirstLot[];
   plots: SourcePlot[];
+  /** The plots that are left out as mistakes. */
+  mistakes: SourcePlot[];
 }
 
 export interface Wanted {
@@ -43,7 +57,10 @@ export interface Wanted {
 }
 
 type PackedPlot = [
-  lotIds: string[],
+  harvests: Harvests,
+  deleted_at: string | null,
+  mistake: boolean,
+  evidence: string | null,
   country: string | null,
   producerName: string | null,
   id: string,
@@ -62,23 +79,41 @@ async function readPlotsOf(
   const byId = new Map(lots.map((lot) => [lot.lotId, lot]));
   const ids = (isBought: boolean): string[] =>
     lots.filter(({ origin }) => Boolean(origin) === isBought).map(({ lotId }) => lotId);
-  const columns = sql`plot.id, plot.ref, plot.area_ha,
-    ${wanted.geometry ? sql`plot.geometry` : sql`null`}, ${wanted.screening ? SCREENING : sql`null`}`;
+  const columns = (screening: RawBuilder<unknown>): RawBuilder<unknown> =>
+    sql`plot.id, plot.ref, plot.area_ha, ${wanted.geometry ? sql`plot.geometry` : sql`null`}, ${wanted.screening ? SCREENING : screening}`;
+  // Whether a mistake is left out depends on its screening.
+  const ifMistake = sql`case when plot.mistake then ${SCREENING} end`;
   await enterOrg(tx, ownerId);
   const { rows } = await sql<{ packed: string | null }>`
     select json_agg(packed order by id)::text as packed from (
-      select plot.id, json_build_array(used.lot_ids, null, null, ${columns}) as packed
+      select plot.id, json_build_array(used.harvests, ${ARCHIVED_AT}, mistake, evidence, null, null, ${columns(ifMistake)}) as packed
       from (${plotsOfPurchases(ownerId, ids(true))}) used,
         lateral (select * from plots where org_id = ${unseenOrg(ownerId)} and id = used.plot_id offset 0) plot
       where ${HAS_BOUNDARY}
       union all
-      select plot.id, json_build_array(array[plot.lot_id], plot.country, plot.producer_name, ${columns})
+      select plot.id, json_build_array(
+        json_build_object(plot.lot_id, null), null, false, null, plot.country, plot.producer_name, ${columns(sql`null`)})
       from supplier_plots plot where org_id = ${ownerId} and lot_id = any(${ids(false)}::uuid[]) and deleted_at is null
     ) found`.execute(tx);
 
-  return (JSON.parse(rows[0]?.packed ?? '[]') as PackedPlot[]).map(
-    ([lotIds, country, declaredName, id, ref, area_ha, geometry, screening]) => {
-      const own = lotIds.map((lotId) => byId.get(lotId) as FirstLot);
+  return (JSON.parse(rows[0]?.packed ?? '[]') as PackedPlot[]).flatMap(
+    ([
+      harvests,
+      deleted_at,
+      mistake,
+      evidence,
+      country,
+      declaredName,
+      id,
+      ref,
+      area_ha,
+      geometry,
+      screening,
+    ]) => {
+      const own = (mistake ? Object.keys(harvests) : lotsGrownOn({ deleted_at, mistake }, harvests)).map(
+        (lotId) => byId.get(lotId) as FirstLot,
+      );
+      if (own.length === 0) return [];
       const { origin, lotId } = own[0] as FirstLot;
       return {
         id,
@@ -88,6 +123,8 @@ async function readPlotsOf(
         geometry,
         screening: screeningOf(screening),
         lots: own,
+        mistake,
+        evidence,
         isDeclared: !origin,
         country: (origin?.country ?? country) as string,
         producerKey: origin?.producer_id ?? (declaredName ? `${lotId} ${declaredName}` : id),
@@ -103,11 +140,22 @@ async function readWithin(
   lotId: string,
   wanted: Wanted,
 ): Promise<Provenance> {
-  const { qty_g, unit, density, ...lot } =
+  const { qty_g, remaining_g, last_g, unit, density, ...lot } =
     (await tx
       .selectFrom('lots')
       .innerJoin('commodities', 'commodities.id', 'lots.commodity_id')
-      .select(['lots.id', 'code', 'state', 'claims', 'qty_g', 'lots.unit', 'density', 'name as commodity'])
+      .select([
+        'lots.id',
+        'code',
+        'state',
+        'claims',
+        'qty_g',
+        'remaining_g',
+        'last_g',
+        'lots.unit',
+        'density',
+        'name as commodity',
+      ])
       .where('lots.org_id', '=', orgId)
       .where('lots.id', '=', lotId)
       .executeTakeFirst()) ?? refuse('no_such_record');
@@ -116,18 +164,22 @@ async function readWithin(
   const plots: SourcePlot[][] = [];
   for (const [ownerId, lots] of Map.groupBy(firstLots, (first) => first.orgId))
     plots.push(await readPlotsOf(tx, ownerId, lots, wanted));
+  const { kept = [], mistakes = [] } = Object.groupBy(plots.flat(), (plot) =>
+    isLeftOut(plot, plot.screening) ? 'mistakes' : 'kept',
+  );
   return {
     orgId,
-    lot: { ...lot, kg: toKg(massOf({ unit, density }, qty_g)) },
+    lot: { ...lot, kg: toKg(massOf({ unit, density }, weightOf({ qty_g, remaining_g, last_g }))) },
     upstream,
     firstLots,
-    plots: plots.flat(),
+    plots: kept,
+    mistakes,
   };
 }
 
 /** Plots that are due for screening get it first, so that no answer rests on an old boundary or old data. */
 export async function readProvenance(
-  services: Services,
+  services: ForestNeeds,
   orgId: string,
   lotId: string,
   wanted: Wanted,
@@ -135,7 +187,9 @@ export async function readProvenance(
   const read = (): Promise<Provenance> =>
     readOrg(services.db, orgId, (tx) => readWithin(tx, orgId, lotId, wanted));
   const provenance = await read();
-  const due = wanted.screening ? provenance.plots.filter(({ screening }) => !screening.screened_on) : [];
+  const due = [...(wanted.screening ? provenance.plots : []), ...provenance.mistakes].filter(
+    ({ screening }) => !screening.screened_on,
+  );
   const owners = [...new Set(due.map(({ ownerId }) => ownerId))];
   return owners.length > 0 && (await screenDuePlots(services, owners)) ? read() : provenance;
 }

@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto';
+import { refuse } from '@trace/domain/engine/refusals';
+import { isFlagged } from '@trace/domain/eudr/mistakes';
 import {
   BLOCKER_KINDS,
   BLOCKER_LABELS,
@@ -9,10 +11,9 @@ import {
   type Cause,
   type Readiness,
 } from '@trace/domain/eudr/reports';
-import { sum } from '@trace/domain/quantity';
-import { refuse } from '@trace/domain/refusals';
+import { sum } from '@trace/domain/values/quantity';
 import type { LocatedPlot } from '@trace/formats/eudr/geolocation';
-import { NEGLIGIBLE, type FirstLot } from '../lots/disclosure.ts';
+import { NEGLIGIBLE, type FirstLot } from '../ledger/disclosure.ts';
 import type { Provenance, SourcePlot } from './provenance.ts';
 
 /** Who reads the names. Pseudonyms differ from one reader to the next. */
@@ -27,8 +28,13 @@ const pseudonym = (reader: Reader, key: string): string =>
 
 export const holderOf = ({ orgId }: Provenance): Reader => ({ id: orgId, seesNames: true });
 
-export const disclosedPlots = ({ plots }: Provenance): SourcePlot[] =>
-  plots.filter(({ lots }) => lots.some(({ shares }) => shares.plots > 0));
+const isDisclosed = ({ lots }: SourcePlot): boolean => lots.some(({ shares }) => shares.plots > 0);
+
+export const disclosedPlots = ({ plots }: Provenance): SourcePlot[] => plots.filter(isDisclosed);
+
+/** The plots that would block the lot, had a manager not called them a mistake. */
+export const mistakesWithLoss = ({ mistakes }: Provenance): SourcePlot[] =>
+  mistakes.filter((plot) => isDisclosed(plot) && isFlagged(plot.screening));
 
 export function locate(plot: SourcePlot, reader: Reader): LocatedPlot {
   const { id, ref, producerKey, producerName, lots, country, geometry, area_ha, isDeclared } = plot;
@@ -61,6 +67,7 @@ export function judge(provenance: Provenance): Readiness {
   for (const first of firstLots) {
     const { origin, shares, lotId } = first;
     const isOwn = first.orgId === orgId;
+    if (lot.state === 'reversed') block('reversed', first, shares.region);
     if (!origin && !located.has(first)) {
       block('unknown_origin', first, shares.region, isOwn ? { name: 'Intake', lot_id: lotId } : undefined);
       continue;
@@ -110,6 +117,7 @@ export function judge(provenance: Provenance): Readiness {
     plots: shown.length,
     area_ha: sum(shown, ({ area_ha }) => area_ha),
     overruled_plots: shown.filter(({ screening }) => screening.overruled).length,
+    mistaken_plots: mistakesWithLoss(provenance).length,
     datasets: [...new Set(shown.flatMap(({ screening }) => screening.datasets))],
     screened_on:
       [...new Set(shown.flatMap(({ screening }) => screening.screened_on ?? []))].sort()[0] ?? null,

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
-import { check, input } from '@trace/domain/commands/input';
+import { check, input } from '@trace/domain/engine/input';
+import { Refusal, refuse } from '@trace/domain/engine/refusals';
 import { EXPORT_ROLES } from '@trace/domain/eudr/commands';
 import {
   keptExportSchema,
@@ -7,7 +8,6 @@ import {
   MAX_LOTS_JUDGED,
   statementFieldsSchema,
 } from '@trace/domain/eudr/reports';
-import { Refusal, refuse } from '@trace/domain/refusals';
 import { writeGeolocation } from '@trace/formats/eudr/geolocation';
 import type { FastifyReply } from 'fastify';
 import { sql } from 'kysely';
@@ -15,9 +15,9 @@ import { z } from 'zod';
 import { readOrg } from '../database/database.ts';
 import { languageOf } from '../http/language.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
+import type { ForestNeeds } from './datasets.ts';
 import { dossierOf, exportLot, fileStem, GEOJSON, geolocationOf, packageOf, readExports } from './exports.ts';
 import { readPapers } from './papers.ts';
-import { plotRoutes } from './plot-routes.ts';
 import { readProvenance } from './provenance.ts';
 import { judge } from './readiness.ts';
 import { readStoredFile } from './stored-files.ts';
@@ -25,7 +25,7 @@ import { readStoredFile } from './stored-files.ts';
 const asFile = (reply: FastifyReply, type: string, name: string): FastifyReply =>
   reply.type(type).header('content-disposition', `attachment; filename="${name}"`);
 
-export const eudrRoutes: Routes = (app, services) => {
+export const eudrRoutes: Routes<ForestNeeds> = (app, services) => {
   const { db } = services;
 
   const guarded = { config: { access: EXPORT_ROLES, module: 'eudr' } } as const;
@@ -43,7 +43,7 @@ export const eudrRoutes: Routes = (app, services) => {
     },
     async ({ caller: { orgId }, params: path }) => {
       const provenance = await readProvenance(services, orgId, recordId(path), { screening: true });
-      const { statements } = await readPapers(db, provenance);
+      const { statements } = await readPapers(db, provenance, { statesClaims: false });
       return {
         ...judge(provenance),
         statements,
@@ -173,6 +173,4 @@ export const eudrRoutes: Routes = (app, services) => {
       return asFile(reply, kept.media_type, kept.file_name).send(Readable.from(readStoredFile(db, kept.id)));
     },
   );
-
-  plotRoutes(app, services);
 };

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { explain } from '@trace/domain/refusals';
+import { explain } from '@trace/domain/engine/refusals';
 import { readPlots } from '@trace/formats/plots/read-plots';
 import { screenAgainst } from './forest-files.ts';
 

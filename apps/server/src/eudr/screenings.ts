@@ -3,9 +3,8 @@ import type { ScreenedShape } from '@trace/formats/forest/screen';
 import { Mutex } from 'async-mutex';
 import { sql } from 'kysely';
 import { rowsOf } from '../database/database.ts';
-import { HAS_BOUNDARY } from '../plots/boundary.ts';
-import type { Services } from '../services.ts';
-import { listDatasets, unpackDatasets } from './datasets.ts';
+import { HAS_BOUNDARY } from '../farms/boundary.ts';
+import { listDatasets, unpackDatasets, type ForestNeeds } from './datasets.ts';
 import { inWorker } from './in-worker.ts';
 
 const PLOTS_PER_RUN = 20_000;
@@ -53,7 +52,7 @@ export function screeningOf(packed: PackedScreening): Screening {
 type DuePlot = ScreenedShape & { org_id: string; plot_id: string; plot_version: number };
 
 /** Screens each plot that is new, was edited or has not met the present data. Says whether there is any data. */
-export function screenDuePlots(services: Services, orgIds?: readonly string[]): Promise<boolean> {
+export function screenDuePlots(services: ForestNeeds, orgIds?: readonly string[]): Promise<boolean> {
   const { db } = services;
   const due = (table: string): ReturnType<typeof sql> => sql`
     select org_id, id as plot_id, version as plot_version, geometry, area_ha from ${sql.table(table)} plot

@@ -1,14 +1,13 @@
 import { Readable } from 'node:stream';
-import { present } from '@trace/domain/records/present';
-import type { AnyRow, RecordType } from '@trace/domain/records/record-type';
-import { RECORDS } from '@trace/domain/records/registry';
+import { present } from '@trace/domain/engine/present';
+import type { AnyRow, RecordType } from '@trace/domain/engine/record-type';
+import { RECORDS } from '@trace/domain/modules';
 import { PAGE_ROWS, slicesOf, type TableName } from '@trace/formats/files/stored';
 import { sql } from 'kysely';
 import ZipStream from 'zip-stream';
 import { readOrg } from '../database/database.ts';
-import type { Services } from '../services.ts';
-import type { Caller } from '../sign-in/credentials.ts';
-import { readLatest } from './reading.ts';
+import type { Caller } from '../http/caller.ts';
+import { readLatest, type FileNeeds } from './reading.ts';
 import { startExport } from './run-task.ts';
 
 const READY_TO_IMPORT = [
@@ -39,7 +38,7 @@ async function* linesOf<Row extends { id: string }>(
   }
 }
 
-const recordLines = (services: Services, caller: Caller, record: RecordType): Content =>
+const recordLines = (services: FileNeeds, caller: Caller, record: RecordType): Content =>
   linesOf(
     async (after) => {
       const query = { table: record.name as TableName, page: { after, limit: PAGE_ROWS } };
@@ -48,7 +47,7 @@ const recordLines = (services: Services, caller: Caller, record: RecordType): Co
     (row) => present(record, row),
   );
 
-const logLines = ({ db }: Services, orgId: string): Content =>
+const logLines = ({ db }: FileNeeds, orgId: string): Content =>
   linesOf(async (after) => {
     const query = sql<{ id: string }>`
       select changes.*, personal.data as personal
@@ -57,7 +56,7 @@ const logLines = ({ db }: Services, orgId: string): Content =>
     return (await readOrg(db, orgId, (tx) => query.execute(tx))).rows;
   });
 
-async function* entries(services: Services, caller: Caller): AsyncGenerator<[string, Content]> {
+async function* entries(services: FileNeeds, caller: Caller): AsyncGenerator<[string, Content]> {
   await using opened = new AsyncDisposableStack();
   // The worker makes these while the records are being written.
   const copies = [];
@@ -101,4 +100,4 @@ function zipOf(files: AsyncIterable<[string, Content]>): Readable {
 }
 
 /** Everything that an organization owns. */
-export const archiveOf = (services: Services, caller: Caller): Readable => zipOf(entries(services, caller));
+export const archiveOf = (services: FileNeeds, caller: Caller): Readable => zipOf(entries(services, caller));

@@ -1,4 +1,4 @@
-import type { Details, Problem, RefusalCode } from '@trace/domain/refusals';
+import type { Details, Problem, RefusalCode } from '@trace/domain/engine/refusals';
 import type { Export } from '@trace/formats/exports/run';
 import type { Query } from '@trace/formats/files/stored';
 import type { Choices, RowChange } from '@trace/formats/imports/importer';

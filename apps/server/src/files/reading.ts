@@ -1,12 +1,15 @@
-import { allColumns, readableColumns, type RecordType } from '@trace/domain/records/record-type';
-import { recordNamed } from '@trace/domain/records/registry';
+import { readableColumns } from '@trace/domain/engine/clearance';
+import { allColumns, type RecordType } from '@trace/domain/engine/record-type';
+import { recordNamed } from '@trace/domain/modules';
 import type { Sources } from '@trace/formats/exports/sources';
 import type { Query } from '@trace/formats/files/stored';
 import { sql } from 'kysely';
+import type { Config } from '../config.ts';
+import { inJson } from '../database/column-sql.ts';
 import { inOrg, readOrg, type OrgTransaction } from '../database/database.ts';
-import type { Services } from '../services.ts';
-import type { Caller } from '../sign-in/credentials.ts';
-import { inJson } from '../sync/column-sql.ts';
+import type { Caller } from '../http/caller.ts';
+import type { PhotoStore } from '../photos/store.ts';
+import type { Committer } from '../sync/batch.ts';
 
 /** Gives the rows as JSON, which the server passes on to its worker unread. */
 type ReadJson = (query: Query) => Promise<string>;
@@ -38,7 +41,13 @@ async function select(
   return rows[0]?.json ?? '[]';
 }
 
-export const readLatest = ({ db }: Services, caller: Caller, query: Query): Promise<string> =>
+export interface FileNeeds extends Committer {
+  config: Config;
+  dataDir: string;
+  photos: PhotoStore;
+}
+
+export const readLatest = ({ db }: FileNeeds, caller: Caller, query: Query): Promise<string> =>
   readOrg(db, caller.orgId, (tx) => select(tx, caller, query));
 
 let copies = 0;
@@ -48,7 +57,7 @@ let copies = 0;
  * The export's columns are copied in one short transaction, and read from the copies.
  */
 async function onCopies<Result>(
-  { db }: Services,
+  { db }: FileNeeds,
   caller: Caller,
   { whole, table: paged, columns: own, related }: Sources,
   work: (read: ReadJson) => Promise<Result>,
@@ -80,7 +89,7 @@ async function onCopies<Result>(
 
 /** All of the work's reads see these sources as they were at one instant, whatever is written meanwhile. */
 export function onSnapshot<Result>(
-  services: Services,
+  services: FileNeeds,
   caller: Caller,
   sources: Sources,
   work: (read: ReadJson) => Promise<Result>,

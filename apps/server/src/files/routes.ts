@@ -1,17 +1,17 @@
 import { finished, Readable } from 'node:stream';
-import { requirementCommands } from '@trace/domain/certification/requirements';
-import { input } from '@trace/domain/commands/input';
-import { FIELD_ROLES } from '@trace/domain/organizations/roles';
-import { refuse } from '@trace/domain/refusals';
-import { EXPORTS, MEDIA_TYPES, type ExportKind } from '@trace/formats/exports/kinds';
+import { input } from '@trace/domain/engine/input';
+import { refuse } from '@trace/domain/engine/refusals';
+import { FIELD_ROLES } from '@trace/domain/engine/roles';
+import { requirementCommands } from '@trace/domain/standards/requirements';
 import { REGISTRY_COLUMNS } from '@trace/formats/exports/registry-columns';
 import { checkSize, MAX_BYTES } from '@trace/formats/files/limits';
+import { EXPORTS, MEDIA_TYPES, type ExportKind } from '@trace/formats/grids/kinds';
 import { IMPORT_KINDS } from '@trace/formats/imports/kinds';
 import { plain } from '@trace/formats/sheets/sheet';
 import { z } from 'zod';
 import type { App, Routes } from '../http/routes.ts';
-import type { Services } from '../services.ts';
 import { archiveOf } from './archive.ts';
+import type { FileNeeds } from './reading.ts';
 import { importFile, startExport } from './run-task.ts';
 
 const importQuery = z.strictObject({
@@ -70,7 +70,7 @@ function headersIn(list = ''): string[] {
     );
 }
 
-function addImports(app: App, services: Services): void {
+function addImports(app: App, services: FileNeeds): void {
   // The body is the file, whatever type the sender calls it.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
@@ -105,7 +105,7 @@ function addImports(app: App, services: Services): void {
   }
 }
 
-export const fileRoutes: Routes = (app, services) => {
+export const fileRoutes: Routes<FileNeeds> = (app, services) => {
   void app.register(async (scope) => addImports(scope as unknown as App, services));
 
   for (const kind of Object.keys(EXPORTS) as ExportKind[]) {

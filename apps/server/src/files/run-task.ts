@@ -1,16 +1,15 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { on } from 'node:events';
-import { refuse } from '@trace/domain/refusals';
+import { refuse } from '@trace/domain/engine/refusals';
 import type { Export } from '@trace/formats/exports/run';
 import { SOURCES } from '@trace/formats/exports/sources';
 import type { RowChange } from '@trace/formats/imports/importer';
 import { Mutex, Semaphore } from 'async-mutex';
 import { v7 as newId } from 'uuid';
-import type { Services } from '../services.ts';
-import type { Caller } from '../sign-in/credentials.ts';
+import type { Caller } from '../http/caller.ts';
 import { push } from '../sync/push.ts';
 import type { Answer, Applied, Ending, ImportTask, Question, Task } from './protocol.ts';
-import { onSnapshot, readLatest } from './reading.ts';
+import { onSnapshot, readLatest, type FileNeeds } from './reading.ts';
 import { Spool } from './spool.ts';
 
 /** Enough for the largest file allowed. One that needs more ends its worker, and not the server. */
@@ -21,7 +20,7 @@ const workers = new Semaphore(3);
 /** One task of an organization at a time, so that a file sent twice meets its own rows. */
 const turns = new Map<string, Mutex>();
 
-async function apply(services: Services, caller: Caller, given: RowChange[]): Promise<Applied> {
+async function apply(services: FileNeeds, caller: Caller, given: RowChange[]): Promise<Applied> {
   const updated_at = new Date().toISOString();
   const changes = given.map((change) => ({ ...change, id: newId(), updated_at }));
   const outcomes = await push(services, caller, { device_id: 'import', changes });
@@ -89,7 +88,7 @@ function inTurn<Result>({ orgId }: Caller, work: () => Promise<Result>): Promise
 }
 
 /** Gives the report, in JSON. */
-export const importFile = (services: Services, caller: Caller, task: ImportTask): Promise<string> =>
+export const importFile = (services: FileNeeds, caller: Caller, task: ImportTask): Promise<string> =>
   inTurn(caller, () =>
     inWorker({ import: task }, async (question) => {
       if ('query' in question) return readLatest(services, caller, question.query);
@@ -98,7 +97,7 @@ export const importFile = (services: Services, caller: Caller, task: ImportTask)
   );
 
 /** The records of one instant, on their way into a spool. The caller closes it. */
-export function startExport(services: Services, caller: Caller, wanted: Export): Promise<Spool> {
+export function startExport(services: FileNeeds, caller: Caller, wanted: Export): Promise<Spool> {
   return Spool.open(services.dataDir, (spool) =>
     inTurn(caller, async () => {
       if (spool.isClosed) return;

@@ -1,5 +1,5 @@
 // Reading, checking and writing files takes seconds, so it has a process of its own.
-import { Refusal, refuse } from '@trace/domain/refusals';
+import { Refusal, refuse } from '@trace/domain/engine/refusals';
 import { runExport } from '@trace/formats/exports/run';
 import type { Read } from '@trace/formats/files/stored';
 import { loadHeld, startPlanning } from '@trace/formats/imports/importer';

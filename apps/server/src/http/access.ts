@@ -1,9 +1,9 @@
-import type { Module } from '@trace/domain/organizations/records';
-import { hasAnyRole, type Role } from '@trace/domain/organizations/roles';
-import { refuse } from '@trace/domain/refusals';
-import { requireModule } from '../organizations/modules.ts';
-import type { Services } from '../services.ts';
-import type { Caller } from '../sign-in/credentials.ts';
+import type { Module } from '@trace/domain/engine/organization';
+import { refuse } from '@trace/domain/engine/refusals';
+import { hasAnyRole, type Role } from '@trace/domain/engine/roles';
+import type { Database } from '../database/database.ts';
+import type { Caller } from './caller.ts';
+import { requireModule } from './module-switch.ts';
 import type { App } from './routes.ts';
 
 /** Who may call a route: anyone, any signed-in member, or the holders of some roles. */
@@ -22,7 +22,7 @@ declare module 'fastify' {
 }
 
 /** Guards every route added to `app` from here on. One that names no rule stops the server from starting. */
-export function enforceAccess(app: App, services: Services): void {
+export function enforceAccess(app: App, db: Database, callerWith: (bearer: string) => Promise<Caller>): void {
   app.decorateRequest('caller');
 
   app.addHook('onRoute', (route) => {
@@ -37,8 +37,8 @@ export function enforceAccess(app: App, services: Services): void {
     if (access === 'public') return;
     reply.header('cache-control', 'no-store');
     const secret = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? refuse('signed_out');
-    request.caller = await services.identity.callerWith(secret);
+    request.caller = await callerWith(secret);
     if (access !== 'member' && !hasAnyRole(request.caller.actor.roles, access)) refuse('role_not_allowed');
-    if (module) await requireModule(services.db, request.caller.orgId, module);
+    if (module) await requireModule(db, request.caller.orgId, module);
   });
 }

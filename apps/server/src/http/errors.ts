@@ -1,5 +1,5 @@
+import { explain, Refusal, statusOf } from '@trace/domain/engine/refusals';
 import { CATALOGUES } from '@trace/domain/locales/catalogues';
-import { explain, Refusal, statusOf } from '@trace/domain/refusals';
 import type { FastifyError } from 'fastify';
 import { languageOf } from './language.ts';
 import type { App } from './routes.ts';

@@ -1,5 +1,5 @@
-import { extentOfJson, MAX_NESTING } from '@trace/domain/json-extent';
-import { Refusal } from '@trace/domain/refusals';
+import { Refusal } from '@trace/domain/engine/refusals';
+import { extentOfJson, MAX_NESTING } from '@trace/domain/values/json-extent';
 import type { App } from './routes.ts';
 
 /** Three to a point, which is about what 32 MB of boundaries hold. */

@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
-import { COMMANDS } from '@trace/domain/commands/registry';
-import { CATALOGUE } from '@trace/domain/refusals';
-import { changeSchema } from '@trace/domain/sync/protocol';
+import { changeSchema } from '@trace/domain/engine/protocol';
+import { CATALOGUE } from '@trace/domain/engine/refusals';
+import { COMMANDS } from '@trace/domain/modules';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { App } from './routes.ts';

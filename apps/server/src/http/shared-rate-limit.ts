@@ -2,7 +2,7 @@ import { callbackify } from 'node:util';
 import type { FastifyRateLimitStore, FastifyRateLimitStoreCtor } from '@fastify/rate-limit';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
-import { hashOf } from '../sign-in/secrets.ts';
+import { hashOf } from './secrets.ts';
 
 interface Count {
   current: number;

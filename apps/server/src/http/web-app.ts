@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import serveStatic from '@fastify/static';
-import { refuse } from '@trace/domain/refusals';
+import { refuse } from '@trace/domain/engine/refusals';
 import type { App } from './routes.ts';
 
 const BUILD = fileURLToPath(new URL('../../../app/dist', import.meta.url));

@@ -1,10 +1,11 @@
-import { withholdModules } from '@trace/domain/organizations/hosted';
-import { MODULES } from '@trace/domain/organizations/records';
-import type { Services } from '../services.ts';
+import { withholdModules } from '@trace/domain/base/organizations/hosted';
+import { MODULES } from '@trace/domain/engine/organization';
+import type { Committer } from '../sync/batch.ts';
 import { runAsServer } from '../sync/push.ts';
+import type { Monitor } from './monitor.ts';
 
 /** Stores each organization's flags on its own record. A flag that gets no answer keeps its last value. */
-export async function refreshFlags(services: Services): Promise<void> {
+export async function refreshFlags(services: Committer & { monitor: Monitor }): Promise<void> {
   for (const { id, modules_withheld: cached } of await services.db
     .selectFrom('organizations')
     .select(['id', 'modules_withheld'])

@@ -1,4 +1,4 @@
-import { MODULES, type Module } from '@trace/domain/organizations/records';
+import { MODULES, type Module } from '@trace/domain/engine/organization';
 import { z } from 'zod';
 import type { Config } from '../config.ts';
 

@@ -1,4 +1,4 @@
-import { MODULES } from '@trace/domain/organizations/records';
+import { MODULES } from '@trace/domain/engine/organization';
 import { PostHog } from 'posthog-node';
 import { eventSchema, type Monitor } from './monitor.ts';
 

@@ -1,8 +1,9 @@
-import { refuse } from '@trace/domain/refusals';
+import { refuse } from '@trace/domain/engine/refusals';
 import { collectDefaultMetrics, Histogram, Registry } from 'prom-client';
+import type { Config } from '../config.ts';
 import type { App, Routes } from '../http/routes.ts';
-import { hashOf } from '../sign-in/secrets.ts';
-import { eventSchema } from './monitor.ts';
+import { hashOf } from '../http/secrets.ts';
+import { eventSchema, type Monitor } from './monitor.ts';
 
 /** Times and logs every request by its route's pattern. The address itself can hold a sign-in token. */
 function observeRequests(app: App, registry: Registry): void {
@@ -26,7 +27,10 @@ function observeRequests(app: App, registry: Registry): void {
   });
 }
 
-export const monitoringRoutes: Routes = (app, { config: { METRICS_TOKEN }, monitor }) => {
+export const monitoringRoutes: Routes<{ config: Config; monitor: Monitor }> = (
+  app,
+  { config: { METRICS_TOKEN }, monitor },
+) => {
   const registry = new Registry();
   observeRequests(app, registry);
 

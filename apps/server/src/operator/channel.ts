@@ -8,8 +8,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fastify from 'fastify';
 import type { Config } from '../config.ts';
 import { StoreBusy } from '../database/store-lock.ts';
+import { hashOf, newSecret } from '../http/secrets.ts';
 import { openServices, type Services } from '../services.ts';
-import { hashOf, newSecret } from '../sign-in/secrets.ts';
 import { perform, type TaskInput, type TaskName, type TaskResult } from './tasks.ts';
 
 const addressFile = (dataDir: string): string => join(dataDir, 'operator.json');

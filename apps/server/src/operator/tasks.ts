@@ -1,7 +1,7 @@
 import { backUp, type Tally } from '../backup/backup.ts';
 import { restore } from '../backup/restore.ts';
+import { createOrganization } from '../base/create.ts';
 import { addDataset, listDatasets, removeDataset } from '../eudr/datasets.ts';
-import { createOrganization } from '../organizations/create.ts';
 import type { Services } from '../services.ts';
 import { issueToken } from '../sign-in/credentials.ts';
 import { verify, type Verdict } from './verify.ts';

@@ -1,4 +1,6 @@
+import { addTo } from '@trace/domain/engine/table-cache';
 import { sql } from 'kysely';
+import { staleVerdicts } from '../claims/recompute.ts';
 import { inSnapshot, type Database } from '../database/database.ts';
 
 /** Each query finds the lots or producers that break one rule, by their codes. They are written apart from `decide`. */
@@ -17,16 +19,6 @@ const CHECKS: Record<string, string> = {
     select min(code) as code from lots join commodities on (commodities.org_id, commodities.id) = (lots.org_id, lots.commodity_id)
     where sources <> '[]' group by lots.org_id, lots.id, qty_g, density, sources
     having qty_g * coalesce(density, 1) > 1 + (select sum(coalesce(source ->> 'booked_g', source ->> 'mass_g')::bigint) from jsonb_array_elements(sources) source)`,
-  'a share is not the average of its sources': `
-    with parts as (
-      select lots.id, lots.code, lots.certified_share, lots.claims, mass_g, source.certified_share as source_share, source.claims as source_claims
-      from lots, jsonb_to_recordset(sources) as part (lot_id uuid, mass_g bigint)
-      join trace_nodes on trace_nodes.lot_id = part.lot_id
-      join lots source on (source.org_id, source.id) = (trace_nodes.org_id, part.lot_id))
-    select code from parts group by id, code, certified_share having abs(certified_share - sum(mass_g * source_share) / sum(mass_g)) > 1e-9
-    union
-    select code from parts, jsonb_each_text(claims) claim group by id, code, claim.key, claim.value
-    having claim.value::float8 - sum(mass_g * coalesce((source_claims ->> claim.key)::float8, 0)) / sum(mass_g) > 1e-9`,
   'an account is not its purchases and premiums less what was paid': `
     select code from producers join (
       select org_id, producer_id as id from (
@@ -49,7 +41,7 @@ export interface Verdict {
   faults: { rule: string; records: string[] }[];
 }
 
-/** Rechecks every organization's ledgers on one snapshot. */
+/** Rechecks every organization's ledgers, and works out every verdict again, on one snapshot. */
 export function verify(db: Database): Promise<Verdict> {
   return inSnapshot(db, async (tx) => {
     const faults: Verdict['faults'] = [];
@@ -63,6 +55,12 @@ export function verify(db: Database): Promise<Verdict> {
       .selectFrom('lots')
       .select(({ fn }) => fn.countAll<number>().as('lots'))
       .executeTakeFirstOrThrow();
+    const stale = new Map<string, Set<string>>();
+    for (const { id } of await tx.selectFrom('organizations').select('id').execute())
+      for await (const { table, name } of staleVerdicts(tx, id))
+        if ((stale.get(table)?.size ?? 0) < MOST_NAMED) addTo(stale, table, name);
+    for (const [table, names] of stale)
+      faults.push({ rule: `a verdict in ${table} is not what the facts give`, records: [...names] });
     return { lots, faults };
   });
 }

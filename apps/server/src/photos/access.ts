@@ -1,10 +1,10 @@
-import { FIELD_ROLES, hasAnyRole } from '@trace/domain/organizations/roles';
-import { orgOfPhoto } from '@trace/domain/photos/key';
-import { producers } from '@trace/domain/producers/records';
-import { readableColumns } from '@trace/domain/records/record-type';
-import { liveShares, noteRead } from '../certification/evidence.ts';
+import { readableColumns } from '@trace/domain/engine/clearance';
+import { FIELD_ROLES, hasAnyRole } from '@trace/domain/engine/roles';
+import { producers } from '@trace/domain/farms/producers/records';
+import { orgOfPhoto } from '@trace/domain/values/photo-key';
+import { liveShares, noteRead } from '../audits/evidence.ts';
 import { readOrg, type Database } from '../database/database.ts';
-import type { Caller } from '../sign-in/credentials.ts';
+import type { Caller } from '../http/caller.ts';
 
 /**
  * One ground for reading a photo. `ownerId` is the organization that took it. A record can name any key, so a

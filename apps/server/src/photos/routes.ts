@@ -1,25 +1,28 @@
-import { input } from '@trace/domain/commands/input';
-import { LOT_ROLES } from '@trace/domain/organizations/roles';
+import { input } from '@trace/domain/engine/input';
+import { refuse } from '@trace/domain/engine/refusals';
+import { LOT_ROLES } from '@trace/domain/engine/roles';
 import {
   MAX_PHOTO_BYTES,
   orgOfPhoto,
   PHOTO_TYPE,
   photoKeySchema,
   type UploadTicket,
-} from '@trace/domain/photos/key';
-import { refuse } from '@trace/domain/refusals';
+} from '@trace/domain/values/photo-key';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { sharesOpenTo } from '../certification/evidence.ts';
+import { sharesOpenTo } from '../audits/evidence.ts';
+import type { Config } from '../config.ts';
+import type { Database } from '../database/database.ts';
 import type { Routes } from '../http/routes.ts';
 import { mayReadPhoto } from './access.ts';
 import { openSigner, signedQuery } from './signer.ts';
+import type { PhotoStore } from './store.ts';
 
 const SHARED_PATH = '/api/photos/shared';
 /** The address names a body and not a person, so it must not outlast an auditor's own access by much. */
 const SHARED_URL_SECONDS = 30;
 
-export const photoRoutes: Routes = (app, services) => {
+export const photoRoutes: Routes<{ db: Database; config: Config; photos: PhotoStore }> = (app, services) => {
   const { db, config, photos } = services;
   const signer = openSigner(db);
   const absolute = (url: string, { protocol, host }: Pick<FastifyRequest, 'protocol' | 'host'>): string =>

@@ -8,7 +8,7 @@ import {
   S3ServiceException,
 } from '@aws-sdk/client-s3';
 import { getSignedUrl } from '@aws-sdk/s3-request-presigner';
-import { PHOTO_TYPE, photoKeySchema } from '@trace/domain/photos/key';
+import { PHOTO_TYPE, photoKeySchema } from '@trace/domain/values/photo-key';
 import type { Config } from '../config.ts';
 import { URL_LIFETIME_SECONDS, type PhotoStore } from './store.ts';
 

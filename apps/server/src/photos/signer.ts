@@ -1,6 +1,6 @@
 import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
-import { photoKeySchema } from '@trace/domain/photos/key';
-import { refuse } from '@trace/domain/refusals';
+import { refuse } from '@trace/domain/engine/refusals';
+import { photoKeySchema } from '@trace/domain/values/photo-key';
 import { z } from 'zod';
 import type { Database } from '../database/database.ts';
 

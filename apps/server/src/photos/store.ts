@@ -1,4 +1,4 @@
-import type { SignedUpload } from '@trace/domain/photos/key';
+import type { SignedUpload } from '@trace/domain/values/photo-key';
 import type { Routes } from '../http/routes.ts';
 
 export const URL_LIFETIME_SECONDS = 900;

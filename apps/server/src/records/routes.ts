@@ -1,16 +1,17 @@
-import { input } from '@trace/domain/commands/input';
-import { ROLES } from '@trace/domain/organizations/roles';
-import { present, presentedSchema } from '@trace/domain/records/present';
-import { readableColumns, type AnyRow, type RecordType } from '@trace/domain/records/record-type';
-import { RECORDS } from '@trace/domain/records/registry';
-import { refuse } from '@trace/domain/refusals';
+import { evidenceColumns, readableColumns } from '@trace/domain/engine/clearance';
+import { input } from '@trace/domain/engine/input';
+import { present, presentedSchema } from '@trace/domain/engine/present';
+import type { AnyRow, RecordType } from '@trace/domain/engine/record-type';
+import { refuse } from '@trace/domain/engine/refusals';
+import { ROLES } from '@trace/domain/engine/roles';
+import { RECORDS } from '@trace/domain/modules';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
-import { evidenceColumns, liveShares, noteRead, openEvidence } from '../certification/evidence.ts';
+import { liveShares, noteRead, openEvidence } from '../audits/evidence.ts';
 import { readOrg, type Database } from '../database/database.ts';
+import type { Caller } from '../http/caller.ts';
 import { pageLimit, pageOf } from '../http/paging.ts';
 import { idParams, recordId, type App, type Routes } from '../http/routes.ts';
-import type { Caller } from '../sign-in/credentials.ts';
 
 /** Whose rows are read, and which of their columns. */
 interface Sight {

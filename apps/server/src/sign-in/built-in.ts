@@ -1,18 +1,18 @@
-import type { Membership, SignInStep } from '@trace/domain/organizations/session';
-import { refuse } from '@trace/domain/refusals';
+import type { Membership, SignInStep } from '@trace/domain/base/organizations/session';
+import { refuse } from '@trace/domain/engine/refusals';
 import type { Database } from '../database/database.ts';
-import type { Services } from '../services.ts';
+import { minutesFromNow } from '../database/time.ts';
 import { callerWith, revokeCredential, startSession } from './credentials.ts';
-import type { Identity } from './identity.ts';
+import type { Identity, SignInNeeds } from './identity.ts';
 import { signInMail } from './mails.ts';
-import { issueOneTimeSecret, minutesFromNow, spendOneTimeSecret } from './secrets.ts';
+import { issueOneTimeSecret, spendOneTimeSecret } from './secrets.ts';
 
 /** So that the server cannot be used to flood someone's inbox. */
 const LINKS_PER_QUARTER_HOUR = 10;
 
 /** Any address gets a link, member or not, so the answer tells nobody who has an account. */
 async function sendLink(
-  { db, mailer, publicUrl, log }: Services,
+  { db, mailer, publicUrl, log }: SignInNeeds,
   email: string,
   language?: string,
 ): Promise<void> {
@@ -60,7 +60,7 @@ const redeemPass = (db: Database, pass: string): Promise<SignInStep> =>
     return { step: 'done', ...(await startSession(db, { org_id, user_id }, null)) };
   });
 
-export function builtInIdentity(services: Services): Identity {
+export function builtInIdentity(services: SignInNeeds): Identity {
   const { db } = services;
   return {
     delivery: services.mailer.delivery,

@@ -1,23 +1,14 @@
-import type { Actor } from '@trace/domain/commands/command';
-import type { Role } from '@trace/domain/organizations/roles';
-import type { Session } from '@trace/domain/organizations/session';
-import { refuse } from '@trace/domain/refusals';
+import type { Session } from '@trace/domain/base/organizations/session';
+import { refuse } from '@trace/domain/engine/refusals';
+import type { Role } from '@trace/domain/engine/roles';
 import { sql, type RawBuilder } from 'kysely';
 import { json, type Database } from '../database/database.ts';
-import { hashOf, minutesFromNow, newSecret } from './secrets.ts';
+import { minutesFromNow } from '../database/time.ts';
+import type { Caller } from '../http/caller.ts';
+import { hashOf, newSecret } from '../http/secrets.ts';
 
 /** Long enough for a season in the field. A session is checked on every request, so it can be ended at once. */
 const SESSION_DAYS = 180;
-
-export interface Caller {
-  credentialId: string;
-  orgId: string;
-  /** The address that a session's holder proved. A token has none. */
-  email: string | null;
-  /** The token that Stytch issued, if it was Stytch. */
-  jwt?: string;
-  actor: Actor & { user_id: string };
-}
 
 /** Whether an admin has ended a session or a token with `credential.revoke`. Takes values or columns. */
 export const isRevoked = (orgId: unknown, credentialId: unknown): RawBuilder<boolean> =>

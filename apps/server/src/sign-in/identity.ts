@@ -1,5 +1,8 @@
-import type { Membership, SignInStep } from '@trace/domain/organizations/session';
-import type { Caller } from './credentials.ts';
+import type { Membership, SignInStep } from '@trace/domain/base/organizations/session';
+import type { Config } from '../config.ts';
+import type { Caller } from '../http/caller.ts';
+import type { Committer } from '../sync/batch.ts';
+import type { Mailer } from './mailer.ts';
 
 /** Where a sign-in returns to. The phone app's own scheme needs a PKCE challenge. */
 export interface Return {
@@ -36,6 +39,14 @@ export interface HostedIdentity {
   refresh(refreshToken: string): Promise<SignInStep>;
   /** Brings the service's members into line with this server's users. */
   syncMembers(): Promise<void>;
+}
+
+export interface SignInNeeds extends Committer {
+  config: Config;
+  mailer: Mailer;
+  identity: Identity;
+  publicUrl: string;
+  isDemo: boolean;
 }
 
 export const APP_SCHEME = 'commoditytrace';

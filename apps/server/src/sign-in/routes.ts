@@ -1,11 +1,12 @@
-import { input } from '@trace/domain/commands/input';
-import type { SignInOptions } from '@trace/domain/organizations/session';
-import { refuse } from '@trace/domain/refusals';
+import type { SignInOptions } from '@trace/domain/base/organizations/session';
+import { input } from '@trace/domain/engine/input';
+import { refuse } from '@trace/domain/engine/refusals';
 import { z } from 'zod';
-import { demoPersonas } from '../demo/personas.ts';
+import { createOrganization, hasOrganizations } from '../base/create.ts';
 import type { Routes } from '../http/routes.ts';
-import { createOrganization, hasOrganizations } from '../organizations/create.ts';
 import { startSession } from './credentials.ts';
+import { demoPersonas } from './demo-personas.ts';
+import type { SignInNeeds } from './identity.ts';
 import { spendOneTimeSecret } from './secrets.ts';
 import { tokenRoutes } from './token-routes.ts';
 
@@ -18,7 +19,7 @@ const returning = z.object({
   challenge: z.string().max(200).optional().describe('PKCE, by SHA-256.'),
 });
 
-const linkRoutes: Routes = (app, services) => {
+const linkRoutes: Routes<SignInNeeds> = (app, services) => {
   const { db, identity } = services;
   const config = OPEN_DOOR;
 
@@ -93,7 +94,7 @@ const linkRoutes: Routes = (app, services) => {
   );
 };
 
-const hostedRoutes: Routes = (app, { identity: { hosted } }) => {
+const hostedRoutes: Routes<SignInNeeds> = (app, { identity: { hosted } }) => {
   if (!hosted) return;
   const config = OPEN_DOOR;
 
@@ -136,7 +137,7 @@ const hostedRoutes: Routes = (app, { identity: { hosted } }) => {
   );
 };
 
-const sessionRoutes: Routes = (app, { identity }) => {
+const sessionRoutes: Routes<SignInNeeds> = (app, { identity }) => {
   const config = { access: 'member' } as const;
 
   app.get(
@@ -159,6 +160,6 @@ const sessionRoutes: Routes = (app, { identity }) => {
   });
 };
 
-export const signInRoutes: Routes = (app, services) => {
+export const signInRoutes: Routes<SignInNeeds> = (app, services) => {
   for (const addRoutes of [linkRoutes, hostedRoutes, sessionRoutes, tokenRoutes]) addRoutes(app, services);
 };

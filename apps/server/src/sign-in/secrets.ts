@@ -1,14 +1,7 @@
-import { hash, randomBytes } from 'node:crypto';
-import { refuse } from '@trace/domain/refusals';
+import { refuse } from '@trace/domain/engine/refusals';
 import type { Database } from '../database/database.ts';
-
-export const newSecret = (prefix: string): string => `${prefix}_${randomBytes(32).toString('base64url')}`;
-
-/** Only hashes are stored. With 256 random bits behind it, a fast hash is enough. */
-export const hashOf = (secret: string): string => hash('sha256', secret, 'base64url');
-
-export const minutesFromNow = (minutes: number): string =>
-  new Date(Date.now() + minutes * 60_000).toISOString();
+import { minutesFromNow } from '../database/time.ts';
+import { hashOf, newSecret } from '../http/secrets.ts';
 
 const LIFETIME_MINUTES = { link: 60, ticket: 10, pass: 15, setup: 24 * 60 };
 type Purpose = keyof typeof LIFETIME_MINUTES;

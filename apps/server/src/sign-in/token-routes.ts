@@ -1,12 +1,13 @@
-import { checkRolesFit, tokenInput } from '@trace/domain/organizations/founding';
-import { revokeAccess } from '@trace/domain/organizations/revocation';
-import { refuse } from '@trace/domain/refusals';
+import { checkRolesFit, tokenInput } from '@trace/domain/base/organizations/founding';
+import { revokeAccess } from '@trace/domain/base/organizations/revocation';
+import { refuse } from '@trace/domain/engine/refusals';
 import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { runAsServer } from '../sync/push.ts';
 import { IS_REVOKED, issueToken, revokeCredential } from './credentials.ts';
+import type { SignInNeeds } from './identity.ts';
 
-export const tokenRoutes: Routes = (app, services) => {
+export const tokenRoutes: Routes<SignInNeeds> = (app, services) => {
   const { db } = services;
   const config = { access: ['admin'] } as const;
 

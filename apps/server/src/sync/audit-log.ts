@@ -1,7 +1,8 @@
-import type { Intent } from '@trace/domain/commands/run';
-import { APPLIED, isOpen, type Outcome } from '@trace/domain/sync/protocol';
+import { personalFields } from '@trace/domain/engine/personal-fields';
+import { APPLIED, isOpen, type Outcome } from '@trace/domain/engine/protocol';
+import type { Intent } from '@trace/domain/engine/run';
 import { sql } from 'kysely';
-import { unseenOrg, rowsOf, type OrgTransaction } from '../database/database.ts';
+import { rowsOf, unseenOrg, type OrgTransaction } from '../database/database.ts';
 import type { LoggedChange } from '../database/tables.ts';
 
 /** A change as it arrived: the parts of its log entry that never change. */
@@ -57,12 +58,25 @@ export async function findEntries(
 }
 
 function splitPersonal({ command, data }: Intent): { shared: object; personal?: object } {
-  if (!command.personal) return { shared: data as object };
+  const { declared } = personalFields(command);
+  if (declared.length === 0) return { shared: data as object };
   const { personal, shared = [] } = Object.groupBy(Object.entries(data as object), ([key]) =>
-    command.personal?.includes(key) ? 'personal' : 'shared',
+    declared.includes(key) ? 'personal' : 'shared',
   );
   return { shared: Object.fromEntries(shared), personal: personal && Object.fromEntries(personal) };
 }
+
+/** The first of these that a change has names whom its personal fields are about. */
+const SUBJECT_FIELDS = [
+  'producer_id',
+  'inspection_id',
+  'purchase_id',
+  'payment_id',
+  'exception_id',
+  'plot_id',
+  'lot_id',
+  'id',
+];
 
 const VERDICT_COLUMNS = ['status', 'code', 'details', 'makes', 'touched', 'awaits', 'actor'];
 const COLUMNS = sql.raw(
@@ -77,11 +91,11 @@ export async function writeEntries(tx: OrgTransaction, written: readonly Written
     if (!intent) return entry;
     const { shared, personal } = splitPersonal(intent);
     if (personal && (entry.status === APPLIED || isOpen(entry.status))) {
-      const { id, producer_id, inspection_id } = shared as Record<string, string | undefined>;
+      const named = shared as Record<string, string | undefined>;
       personalRows.push({
         org_id: entry.org_id,
         change_id: entry.id,
-        subject_id: producer_id ?? inspection_id ?? id,
+        subject_id: SUBJECT_FIELDS.map((field) => named[field]).find(Boolean),
         data: JSON.stringify(personal),
       });
     }

@@ -1,11 +1,12 @@
-import type { Actor } from '@trace/domain/commands/command';
-import { isIntent } from '@trace/domain/commands/registry';
-import { decide, prefetch, type Decision, type Intent } from '@trace/domain/commands/run';
-import { Workspace } from '@trace/domain/commands/workspace';
-import { statusOf, type Problem } from '@trace/domain/refusals';
-import { APPLIED, isOpen, type Outcome } from '@trace/domain/sync/protocol';
-import { sqlStateOf, UNIQUE_VIOLATION } from '../database/database.ts';
-import type { Services } from '../services.ts';
+import { boundedTime } from '@trace/domain/engine/clock';
+import type { Actor } from '@trace/domain/engine/command';
+import { APPLIED, isOpen, type Outcome } from '@trace/domain/engine/protocol';
+import { statusOf, type Problem } from '@trace/domain/engine/refusals';
+import { decide, prefetch, type Decision, type Intent } from '@trace/domain/engine/run';
+import { Workspace } from '@trace/domain/engine/workspace';
+import { FOLLOWERS, isIntent } from '@trace/domain/modules';
+import type { Logger } from 'pino';
+import { sqlStateOf, UNIQUE_VIOLATION, type Database } from '../database/database.ts';
 import {
   findEntries,
   outcomeOf,
@@ -15,7 +16,6 @@ import {
   type Verdict,
   type Written,
 } from './audit-log.ts';
-import { tellOutsideServices } from './after-commit.ts';
 import { Blockers } from './blockers.ts';
 import { FeedStorage, NeedsLocks } from './feed-storage.ts';
 
@@ -33,6 +33,25 @@ export interface BatchResult {
   announced: Decision['announced'];
   /** The type of each change that this batch applied, and so not of one that was only sent again. */
   applied: string[];
+}
+
+/** What a transaction has written. */
+export interface Commit {
+  orgId: string;
+  /** The type of each change that it applied. */
+  applied: readonly string[];
+  /** The tables that it wrote to, in any organization. */
+  tables: readonly string[];
+}
+
+/** All that it takes to apply changes. */
+export interface Committer {
+  db: Database;
+  log: Logger;
+  /** When this process last committed to each organization, by `performance.now()`, for caches. */
+  lastWriteAt: Map<string, number>;
+  /** Never awaited, and never a reason to fail: the changes are committed. */
+  onCommit(commit: Commit): void;
 }
 
 function verdictOf({ arrival, actor, makes }: Submission, { problem, touched }: Decision): Verdict {
@@ -54,7 +73,7 @@ function verdictOf({ arrival, actor, makes }: Submission, { problem, touched }: 
 }
 
 async function decideAll(
-  { log }: Services,
+  { log }: Committer,
   workspace: Workspace,
   storage: FeedStorage,
   submissions: readonly Submission[],
@@ -74,12 +93,12 @@ async function decideAll(
       .filter(isIntent),
   );
 
-  const now = new Date().toISOString();
+  const { now } = storage;
   const blockers = new Blockers(storage);
   const written = new Map<string, Written>();
   const result: BatchResult = { outcomes: [], announced: [], applied: [] };
 
-  for (const submission of submissions) {
+  for (const [turn, submission] of submissions.entries()) {
     const { arrival, actor, intent } = submission;
     const { id } = arrival;
     const earlier = logged.get(id);
@@ -99,7 +118,8 @@ async function decideAll(
       actor,
       deviceId: arrival.device_id,
       now,
-      actedAt: arrival.acted_at < arrival.received_at ? arrival.acted_at : arrival.received_at,
+      actedAt: boundedTime(arrival.acted_at, arrival.seen_step ?? undefined, arrival.received_at),
+      turn,
       seenStep: arrival.seen_step ?? undefined,
     };
     const decision: Decision = isIntent(intent)
@@ -126,21 +146,26 @@ async function decideAll(
 
 /** One transaction. Which other organizations it must lock shows only while reading, so it may start again. */
 async function commit(
-  services: Services,
+  services: Committer,
   orgId: string,
   submissions: readonly Submission[],
 ): Promise<BatchResult> {
   const locks = new Set([orgId]);
   for (;;) {
-    let workspace: Workspace | undefined;
+    let workspace = undefined as Workspace | undefined;
     try {
       const result = await services.db.transaction().execute(async (tx) => {
         const storage = new FeedStorage(tx, orgId, [...locks]);
-        workspace = new Workspace(storage);
+        workspace = new Workspace(storage, FOLLOWERS);
         await storage.lock();
         return decideAll(services, workspace, storage, submissions);
       });
       for (const locked of locks) services.lastWriteAt.set(locked, performance.now());
+      services.onCommit({
+        orgId,
+        applied: result.applied,
+        tables: workspace?.writes().map(({ record }) => record.name) ?? [],
+      });
       return result;
     } catch (error) {
       if (!(error instanceof NeedsLocks)) throw error;
@@ -161,14 +186,12 @@ function problemOf(error: unknown): Problem {
 
 /** Applies changes in order, exactly once each. One that the database rejects is found by halving, and refused alone. */
 export async function applyBatch(
-  services: Services,
+  services: Committer,
   orgId: string,
   submissions: readonly Submission[],
 ): Promise<BatchResult> {
   try {
-    const result = await commit(services, orgId, submissions);
-    tellOutsideServices(services, orgId, result.applied);
-    return result;
+    return await commit(services, orgId, submissions);
   } catch (error) {
     if (!isCausedByData(error)) throw error;
     if (submissions.length > 1) {

@@ -1,5 +1,5 @@
-import type { Problem } from '@trace/domain/refusals';
-import { APPLIED, WAITING } from '@trace/domain/sync/protocol';
+import { APPLIED, WAITING } from '@trace/domain/engine/protocol';
+import { statusOf, type Problem } from '@trace/domain/engine/refusals';
 import { sql } from 'kysely';
 import type { Entry } from './audit-log.ts';
 import type { FeedStorage } from './feed-storage.ts';
@@ -30,7 +30,7 @@ export class Blockers {
     { id: changeId, seen_step }: Pick<Entry, 'id' | 'seen_step'>,
     { code, details: { id } }: Problem,
   ): Promise<boolean> {
-    if (!id || code === 'awaits_transfer' || code === 'conflict') return false;
+    if (!id || statusOf(code) === WAITING || code === 'conflict') return false;
     await this.#load();
     if (code !== 'lot_closed' && (await this.#isLost(seen_step))) return true;
     return [...(this.#byKey.get(id) ?? [])].some((blockerId) => {

@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
-import { PREFIX_ALPHABET, SERVER_PREFIX } from '@trace/domain/lots/label';
+import { PREFIX_ALPHABET, SERVER_PREFIX } from '@trace/domain/ledger/label';
 import { inOrg, type Database } from '../database/database.ts';
-import type { Caller } from '../sign-in/credentials.ts';
-import { minutesFromNow } from '../sign-in/secrets.ts';
+import { minutesFromNow } from '../database/time.ts';
+import type { Caller } from '../http/caller.ts';
 
 /** Prefixes grow by a letter after this many clashes, so an organization never runs out. */
 const TRIES_PER_LENGTH = 4;

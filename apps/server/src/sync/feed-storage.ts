@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { CATALOGUE_ID } from '@trace/domain/certification/standards';
-import type { Storage, TableWrites } from '@trace/domain/commands/workspace';
-import { lotSerial, SERVER_PREFIX } from '@trace/domain/lots/label';
-import { allColumns, type AnyRow, type RecordType } from '@trace/domain/records/record-type';
-import { RECORDS } from '@trace/domain/records/registry';
+import { allColumns, type AnyRow, type RecordType } from '@trace/domain/engine/record-type';
+import type { Storage, TableWrites } from '@trace/domain/engine/workspace';
+import { lotSerial, SERVER_PREFIX } from '@trace/domain/ledger/label';
+import { RECORDS } from '@trace/domain/modules';
+import { CATALOGUE_ID } from '@trace/domain/standards/standards';
 import { sql } from 'kysely';
-import { unseenOrg, enterOrg, json, rowsOf, type OrgTransaction } from '../database/database.ts';
-import { inJson } from './column-sql.ts';
+import { inJson } from '../database/column-sql.ts';
+import { enterOrg, json, rowsOf, unseenOrg, type OrgTransaction } from '../database/database.ts';
 
 /** A batch reached an organization whose feed it had not locked. It starts again with that lock too. */
 export class NeedsLocks extends Error {}
@@ -24,12 +24,13 @@ export class FeedStorage implements Storage {
   readonly side = 'server';
   readonly orgId: string;
   readonly tx: OrgTransaction;
-  readonly #locked: readonly string[];
+  readonly #locked: readonly string[] | undefined;
   readonly #steps = new Map<string, number>();
   #lotSerial = 0;
   #entered: string | undefined;
 
-  constructor(tx: OrgTransaction, orgId: string, locked: readonly string[]) {
+  /** Without `locked` it reads any organization, and must save nothing. */
+  constructor(tx: OrgTransaction, orgId: string, locked?: readonly string[]) {
     this.tx = tx;
     this.orgId = orgId;
     this.#locked = locked;
@@ -37,7 +38,8 @@ export class FeedStorage implements Storage {
 
   /** In id order, so that two batches never wait for each other. */
   async lock(): Promise<void> {
-    for (const orgId of this.#locked.toSorted()) {
+    const heads = new Map<string, number>();
+    for (const orgId of this.#locked?.toSorted() ?? []) {
       await this.enter(orgId);
       const select = this.tx.selectFrom('feeds').selectAll().where('org_id', '=', orgId).forUpdate();
       // The catalogue has no founder whose first change would have made its row.
@@ -52,15 +54,22 @@ export class FeedStorage implements Storage {
           .executeTakeFirstOrThrow();
         this.#lotSerial = feed.lot_serial;
       }
-      // Steps follow the server's clock when they can, so a restored copy does not reuse those it lost.
-      this.#steps.set(orgId, Math.max((feed?.step ?? 0) + 1, Date.now()));
+      heads.set(orgId, feed?.step ?? 0);
     }
+    // Steps follow the server's clock when they can, so a restored copy does not reuse those it lost.
+    const now = Date.now();
+    for (const [orgId, head] of heads) this.#steps.set(orgId, Math.max(head + 1, now));
     await this.enter(this.orgId);
+  }
+
+  /** The instant of the batch. It is that of its step, so a device's cursor tells which rows had been made by then. */
+  get now(): string {
+    return new Date(Math.min(this.#steps.get(this.orgId) ?? Infinity, Date.now())).toISOString();
   }
 
   /** Points row-level security at one of the locked organizations. */
   async enter(orgId: string): Promise<void> {
-    if (!this.#locked.includes(orgId)) throw new NeedsLocks();
+    if (this.#locked && !this.#locked.includes(orgId)) throw new NeedsLocks();
     if (this.#entered !== orgId) await enterOrg(this.tx, orgId);
     this.#entered = orgId;
   }
@@ -79,6 +88,12 @@ export class FeedStorage implements Storage {
         where org_id = ${unseenOrg(orgId)} and stored.${sql.ref(column)} = wanted.value offset 0
       ) found`.execute(this.tx);
     return JSON.parse(rows[0]?.found ?? '[]') as AnyRow[];
+  }
+
+  async hasMoreThan(orgId: string, record: RecordType, count: number): Promise<boolean> {
+    await this.enter(orgId);
+    const beyond = sql`select from ${sql.table(record.name)} where org_id = ${orgId} limit 1 offset ${count}`;
+    return (await beyond.execute(this.tx)).rows.length > 0;
   }
 
   async loadLotsAhead(orgId: string, lotIds: string[]): Promise<string[]> {

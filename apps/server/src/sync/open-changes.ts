@@ -1,15 +1,14 @@
-import type { Actor } from '@trace/domain/commands/command';
-import { readIntent } from '@trace/domain/commands/registry';
-import { statusOf } from '@trace/domain/refusals';
-import { HELD, WAITING } from '@trace/domain/sync/protocol';
+import type { Actor } from '@trace/domain/engine/command';
+import { HELD, WAITING } from '@trace/domain/engine/protocol';
+import { statusOf } from '@trace/domain/engine/refusals';
+import { readIntent } from '@trace/domain/modules';
 import { sql } from 'kysely';
 import { inOrg, json, readOrg } from '../database/database.ts';
-import type { Services } from '../services.ts';
-import { applyBatch, type BatchResult, type Submission } from './batch.ts';
+import { applyBatch, type BatchResult, type Committer, type Submission } from './batch.ts';
 
 const IS_OPEN = sql<boolean>`status in (${sql.lit(WAITING)}, ${sql.lit(HELD)})`;
 
-async function awaiting({ db }: Services, orgId: string, keys: Set<string>): Promise<Submission[]> {
+async function awaiting({ db }: Committer, orgId: string, keys: Set<string>): Promise<Submission[]> {
   return readOrg(db, orgId, async (tx) => {
     const open = await tx
       .selectFrom('changes')
@@ -45,7 +44,7 @@ async function awaiting({ db }: Services, orgId: string, keys: Set<string>): Pro
 }
 
 /** Tries again whatever waited for the announced ids and codes, and then whatever waited for that. */
-export async function wakeOpenChanges(services: Services, first: BatchResult['announced']): Promise<void> {
+export async function wakeOpenChanges(services: Committer, first: BatchResult['announced']): Promise<void> {
   let announced = first;
   while (announced.length > 0) {
     const byOrg = Map.groupBy(announced, ({ orgId }) => orgId);
@@ -60,7 +59,7 @@ export async function wakeOpenChanges(services: Services, first: BatchResult['an
 
 /** Ends a device's own open changes for good. One that was applied meanwhile stays applied. */
 export async function withdraw(
-  { db }: Services,
+  { db }: Committer,
   orgId: string,
   deviceId: string,
   ids: string[],

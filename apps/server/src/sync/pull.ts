@@ -1,14 +1,20 @@
 import { hash } from 'node:crypto';
-import { sum } from '@trace/domain/quantity';
-import { readableColumns } from '@trace/domain/records/record-type';
-import { RECORDS } from '@trace/domain/records/registry';
-import { refuse } from '@trace/domain/refusals';
-import type { PackedTable } from '@trace/domain/sync/packing';
-import type { Pull } from '@trace/domain/sync/protocol';
+import { readableColumns } from '@trace/domain/engine/clearance';
+import type { PackedTable } from '@trace/domain/engine/packing';
+import type { Pull } from '@trace/domain/engine/protocol';
+import { refuse } from '@trace/domain/engine/refusals';
+import { RECORDS } from '@trace/domain/modules';
+import { sum } from '@trace/domain/values/quantity';
 import { sql } from 'kysely';
+import {
+  formatCursor,
+  parseCursor,
+  START,
+  type Cursor,
+  type Mark,
+} from '../../../../packages/domain/src/engine/cursor.ts';
 import { readOrg, type Database, type OrgTransaction } from '../database/database.ts';
-import type { Caller } from '../sign-in/credentials.ts';
-import { formatCursor, parseCursor, START, type Cursor, type Mark } from './cursor.ts';
+import type { Caller } from '../http/caller.ts';
 import { endOfStep, readSection, sectionsOf, type Readable } from './sections.ts';
 
 export const ROWS_PER_PAGE = 10_000;

@@ -1,17 +1,16 @@
 import { hash, randomUUID } from 'node:crypto';
-import { schemaVersionOf, type Actor, type Command } from '@trace/domain/commands/command';
-import { check } from '@trace/domain/commands/input';
-import { idsMadeBy, isIntent, readIntent } from '@trace/domain/commands/registry';
-import type { Intent } from '@trace/domain/commands/run';
-import { ROLES } from '@trace/domain/organizations/roles';
-import { refuse, type Problem } from '@trace/domain/refusals';
-import type { Change, Outcome, Push } from '@trace/domain/sync/protocol';
+import { schemaVersionOf, type Actor, type Command } from '@trace/domain/engine/command';
+import { check } from '@trace/domain/engine/input';
+import type { Change, Outcome, Push } from '@trace/domain/engine/protocol';
+import { refuse, type Problem } from '@trace/domain/engine/refusals';
+import { ROLES } from '@trace/domain/engine/roles';
+import type { Intent } from '@trace/domain/engine/run';
+import { idsMadeBy, isIntent, readIntent } from '@trace/domain/modules';
 import { stringify } from 'safe-stable-stringify';
 import type { z } from 'zod';
-import type { Services } from '../services.ts';
-import type { Caller } from '../sign-in/credentials.ts';
-import { applyBatch, type Submission } from './batch.ts';
-import { stepSeenAt } from './cursor.ts';
+import { stepSeenAt } from '../../../../packages/domain/src/engine/cursor.ts';
+import type { Caller } from '../http/caller.ts';
+import { applyBatch, type Committer, type Submission } from './batch.ts';
 import { wakeOpenChanges, withdraw } from './open-changes.ts';
 
 interface Sender {
@@ -42,7 +41,7 @@ function submissionOf(
   return { arrival, actor, intent, makes: idsMadeBy(change) };
 }
 
-async function apply(services: Services, orgId: string, submissions: Submission[]): Promise<Outcome[]> {
+async function apply(services: Committer, orgId: string, submissions: Submission[]): Promise<Outcome[]> {
   if (submissions.length === 0) return [];
   const { outcomes, announced } = await applyBatch(services, orgId, submissions);
   await wakeOpenChanges(services, announced);
@@ -50,7 +49,7 @@ async function apply(services: Services, orgId: string, submissions: Submission[
 }
 
 export async function push(
-  services: Services,
+  services: Committer,
   { orgId, actor }: Pick<Caller, 'orgId' | 'actor'>,
   { device_id, changes, withdrawn }: Push,
 ): Promise<Outcome[]> {
@@ -64,14 +63,14 @@ export async function push(
   );
 }
 
-const SERVER: Actor = { user_id: null, roles: ROLES, facility_ids: [] };
+export const SERVER: Actor = { user_id: null, roles: ROLES, facility_ids: [] };
 
 /**
  * Runs a command of the server's own, logged like any other, and throws its refusal. With a change id
  * derived from the occasion it runs once, however many servers try.
  */
 export async function runAsServer<Schema extends z.ZodType>(
-  services: Services,
+  services: Committer,
   orgId: string,
   command: Command<Schema>,
   given: z.input<Schema>,

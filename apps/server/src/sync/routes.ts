@@ -1,26 +1,26 @@
-import { PREFIX_ALPHABET } from '@trace/domain/lots/label';
-import { withdrawConsent } from '@trace/domain/producers/erasure';
-import { compact } from '@trace/domain/sync/compact';
+import { compact } from '@trace/domain/compact';
 import {
   APPLIED,
   deviceIdSchema,
   pushSchema,
   type Enrolment,
   type Outcome,
-} from '@trace/domain/sync/protocol';
+} from '@trace/domain/engine/protocol';
+import { explain } from '@trace/domain/engine/refusals';
+import { PREFIX_ALPHABET } from '@trace/domain/ledger/label';
+import { CATALOGUES } from '@trace/domain/locales/catalogues';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
-import { CATALOGUES } from '@trace/domain/locales/catalogues';
-import { explain } from '@trace/domain/refusals';
 import { z } from 'zod';
-import { languageOf } from '../http/language.ts';
+import type { Config } from '../config.ts';
 import { readOrg } from '../database/database.ts';
+import { languageOf } from '../http/language.ts';
 import { pageLimit, pageOf } from '../http/paging.ts';
 import type { Routes } from '../http/routes.ts';
-import { mapStyles } from '../plots/map-styles.ts';
-import { finishErasures } from '../producers/erasure.ts';
 import { outcomeOf } from './audit-log.ts';
+import type { Committer } from './batch.ts';
 import { enrolDevice, noteSync } from './devices.ts';
+import { mapStyles } from './map-styles.ts';
 import { pull, ROWS_PER_PAGE } from './pull.ts';
 import { push } from './push.ts';
 
@@ -52,7 +52,14 @@ function wordedFor(request: Pick<FastifyRequest, 'headers'>): (outcome: Outcome)
   };
 }
 
-export const syncRoutes: Routes = (app, services) => {
+export interface SyncNeeds extends Committer {
+  config: Config;
+  publicUrl: string;
+  /** What must be done before changes of these types are answered. */
+  beforeAnswering(types: readonly string[]): Promise<void>;
+}
+
+export const syncRoutes: Routes<SyncNeeds> = (app, services) => {
   app.post(
     '/sync',
     {
@@ -72,7 +79,7 @@ export const syncRoutes: Routes = (app, services) => {
     async ({ caller, body, headers }) => {
       const results = await push(services, caller, body);
 
-      if (body.changes.some(({ type }) => type === withdrawConsent.type)) await finishErasures(services);
+      await services.beforeAnswering(body.changes.map(({ type }) => type));
       return { results: results.map(wordedFor({ headers })), now: new Date().toISOString() };
     },
   );

@@ -1,10 +1,10 @@
-import { producers } from '@trace/domain/producers/records';
-import type { ColumnKind } from '@trace/domain/records/column';
-import { allColumns, type RecordType } from '@trace/domain/records/record-type';
-import { packColumn, type PackedTable } from '@trace/domain/sync/packing';
+import type { ColumnKind } from '@trace/domain/engine/column';
+import { packColumn, type PackedTable } from '@trace/domain/engine/packing';
+import { allColumns, type RecordType } from '@trace/domain/engine/record-type';
+import { producers } from '@trace/domain/farms/producers/records';
 import { sql, type RawBuilder } from 'kysely';
+import { inJson } from '../database/column-sql.ts';
 import type { OrgTransaction } from '../database/database.ts';
-import { inJson } from './column-sql.ts';
 
 export interface Readable {
   record: RecordType;

@@ -1,6 +1,8 @@
-import { schemaVersionOf } from '@trace/domain/commands/command';
-import type { Intent } from '@trace/domain/commands/run';
-import type { Problem } from '@trace/domain/refusals';
+import { boundedTime } from '@trace/domain/engine/clock';
+import { schemaVersionOf } from '@trace/domain/engine/command';
+import { stepSeenAt } from '@trace/domain/engine/cursor';
+import type { Problem } from '@trace/domain/engine/refusals';
+import type { Intent } from '@trace/domain/engine/run';
 import { putRows } from '../storage/replica.ts';
 import type { LocalDb } from '../storage/tables.ts';
 import { isRefusal, LocalBatch, type Owner } from './local-batch.ts';
@@ -25,7 +27,9 @@ export async function enqueue(
   given: readonly Intent[],
 ): Promise<LocalResult[]> {
   const batch = await LocalBatch.open(db, owner);
-  const actedAt = clock.now();
+  // The server bounds it in the same way, and the result shown here must be the one that it will give.
+  const byClock = clock.now();
+  const actedAt = boundedTime(byClock, stepSeenAt(batch.settings.seen ?? ''));
   const changes: { id: string; intent: Intent; uncoded: Intent }[] = [];
   for (const intent of given) {
     const id = clock.newId();
@@ -53,7 +57,7 @@ export async function enqueue(
       intent.command.type,
       schemaVersionOf(intent.command),
       intent.data,
-      actedAt,
+      byClock,
       batch.settings.seen ?? '',
       'queued',
     ]);

@@ -1,11 +1,13 @@
-import type { Actor } from '@trace/domain/commands/command';
-import { attempt, decide, prefetch, type Intent } from '@trace/domain/commands/run';
-import { Workspace, type Storage } from '@trace/domain/commands/workspace';
-import { lotSerial } from '@trace/domain/lots/label';
-import type { AnyRow, RecordType } from '@trace/domain/records/record-type';
-import { refuse, statusOf, type Problem } from '@trace/domain/refusals';
-import { WAITING } from '@trace/domain/sync/protocol';
-import { lotsAhead } from '../lots/trace.ts';
+import type { Actor } from '@trace/domain/engine/command';
+import { WAITING } from '@trace/domain/engine/protocol';
+import type { AnyRow, RecordType } from '@trace/domain/engine/record-type';
+import { refuse, statusOf, type Problem } from '@trace/domain/engine/refusals';
+import { attempt, decide, prefetch, type Intent } from '@trace/domain/engine/run';
+import { Workspace, type Storage } from '@trace/domain/engine/workspace';
+import { lotSerial } from '@trace/domain/ledger/label';
+import { FOLLOWERS } from '@trace/domain/modules';
+import { sql } from 'kysely';
+import { lotsAhead } from '../ledger/trace.ts';
 import { loadRows, putPending } from '../storage/replica.ts';
 import { readSettings, writeSettings, type Settings } from '../storage/settings.ts';
 import type { LocalDb } from '../storage/tables.ts';
@@ -23,8 +25,9 @@ export class LocalBatch implements Storage {
   readonly settings: Settings;
   readonly #db: LocalDb;
   readonly #actor: Actor;
-  readonly #workspace = new Workspace(this);
+  readonly #workspace = new Workspace(this, FOLLOWERS);
   #lotSerial: number;
+  #turn = 0;
 
   static async open(db: LocalDb, { orgId, userId }: Owner): Promise<LocalBatch> {
     const user = await db
@@ -52,6 +55,13 @@ export class LocalBatch implements Storage {
     return loadRows(this.#db, record, column, values);
   }
 
+  async hasMoreThan(_: string, record: RecordType, count: number): Promise<boolean> {
+    return (
+      (await sql`select 1 from ${sql.table(record.name)} limit 1 offset ${count}`.execute(this.#db)).rows
+        .length > 0
+    );
+  }
+
   loadLotsAhead(_: string, lotIds: string[]): Promise<string[]> {
     return lotsAhead(this.#db, lotIds);
   }
@@ -77,7 +87,7 @@ export class LocalBatch implements Storage {
 
   /** A change that must wait is no failure: it is shown as far as it can be, and its problem says why. */
   async decide(intent: Intent, changeId: string, actedAt: string): Promise<Problem | undefined> {
-    const occasion = this.#occasion(changeId, actedAt);
+    const occasion = { ...this.#occasion(changeId, actedAt), turn: this.#turn++ };
     const { problem } = await decide(this.#workspace, occasion, intent);
     if (problem && statusOf(problem.code) === WAITING) {
       await attempt(this.#workspace, occasion, (context) => intent.command.meanwhile?.(intent.data, context));

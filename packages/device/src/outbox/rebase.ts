@@ -1,12 +1,15 @@
-import { isIntent, readIntent } from '@trace/domain/commands/registry';
-import { recordNamed } from '@trace/domain/records/registry';
-import type { Problem } from '@trace/domain/refusals';
+import { boundedTime } from '@trace/domain/engine/clock';
+import { stepSeenAt } from '@trace/domain/engine/cursor';
+import type { Problem } from '@trace/domain/engine/refusals';
+import { isIntent, readIntent, recordNamed } from '@trace/domain/modules';
 import { loadRows, putPending, restoreConfirmed } from '../storage/replica.ts';
 import type { Entry, EntryState, LocalDb } from '../storage/tables.ts';
 import { LocalBatch, type Owner } from './local-batch.ts';
 
 /** Entries whose effects the user should see, although the replica's confirmed rows lack them. */
 const SHOWN: EntryState[] = ['queued', 'applied', 'waiting', 'held'];
+
+export const actedAtOf = ({ acted_at, seen }: Entry): string => boundedTime(acted_at, stepSeenAt(seen));
 
 async function markConflict(db: LocalDb, orgId: string, { details }: Entry): Promise<void> {
   const record = recordNamed(String(details?.record));
@@ -43,7 +46,7 @@ export async function rebase(
   const batch = await LocalBatch.open(db, owner);
   await batch.prefetch(replays.map(({ intent }) => intent));
   for (const { entry, intent } of replays) {
-    const problem = await batch.decide(intent, entry.id, entry.acted_at);
+    const problem = await batch.decide(intent, entry.id, actedAtOf(entry));
     if (problem) problems.set(entry.id, problem);
   }
   await batch.save();

@@ -1,11 +1,25 @@
-import { schemaVersionOf } from '@trace/domain/commands/command';
-import { isIntent, readIntent } from '@trace/domain/commands/registry';
-import { refuse } from '@trace/domain/refusals';
+import { schemaVersionOf } from '@trace/domain/engine/command';
+import { refuse } from '@trace/domain/engine/refusals';
+import type { Intent } from '@trace/domain/engine/run';
+import { isIntent, readIntent } from '@trace/domain/modules';
+import { dayIn } from '@trace/domain/values/calendar';
 import { readSettings } from '../storage/settings.ts';
-import type { LocalDb } from '../storage/tables.ts';
+import type { Entry, LocalDb } from '../storage/tables.ts';
 import type { Clock } from './enqueue.ts';
 import { isRefusal, type Owner } from './local-batch.ts';
-import { rebase } from './rebase.ts';
+import { actedAtOf, rebase } from './rebase.ts';
+
+/** A corrected change has seen today's records, so the server would not believe that it was made on an earlier day. */
+async function withFirstDay(
+  db: LocalDb,
+  { command, data }: Intent,
+  entry: Entry,
+  seen: string,
+): Promise<unknown> {
+  const { time_zone } = await db.selectFrom('organizations').select('time_zone').executeTakeFirstOrThrow();
+  const [first, now] = [entry, { ...entry, seen }].map((each) => dayIn(time_zone, actedAtOf(each)));
+  return first && first !== now ? (command.withDay?.(data, first) ?? data) : data;
+}
 
 /**
  * Sends a refused change again under a new id, with `fixes` laid over its data. It keeps its place in the
@@ -33,7 +47,7 @@ export async function correct(
   const corrected = {
     id,
     seen,
-    data: intent.data as Record<string, unknown>,
+    data: (await withFirstDay(db, intent, entry, seen)) as Record<string, unknown>,
     schema_version: schemaVersionOf(intent.command),
   };
   const problems = await rebase(db, owner, () =>

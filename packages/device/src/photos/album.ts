@@ -1,7 +1,7 @@
-import { photoKey } from '@trace/domain/photos/key';
+import { photoKey } from '@trace/domain/values/photo-key';
 import { sql } from 'kysely';
+import type { Link } from '../link/link.ts';
 import type { LocalDb } from '../storage/tables.ts';
-import type { Link } from '../sync/link.ts';
 
 /** After this a photo that the server has, or that no form kept, gives its room back. */
 const KEEP_DAYS = 30;

@@ -1,7 +1,7 @@
-import type { UploadTicket } from '@trace/domain/photos/key';
+import type { UploadTicket } from '@trace/domain/values/photo-key';
 import { toUint8Array } from 'js-base64';
-import { Unreachable } from '../server-api.ts';
-import type { Link } from '../sync/link.ts';
+import type { Link } from '../link/link.ts';
+import { Unreachable } from '../link/server-api.ts';
 import { readPhoto } from './album.ts';
 
 /** What S3 and the server's own store answer to an address that has expired. */

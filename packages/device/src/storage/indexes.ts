@@ -1,5 +1,5 @@
-import type { RecordType } from '@trace/domain/records/record-type';
-import { RECORDS } from '@trace/domain/records/registry';
+import type { RecordType } from '@trace/domain/engine/record-type';
+import { RECORDS } from '@trace/domain/modules';
 import { sql } from 'kysely';
 import { readSettings, writeSettings } from './settings.ts';
 import type { LocalDb } from './tables.ts';

@@ -1,7 +1,7 @@
-import type { ColumnKind } from '@trace/domain/records/column';
-import { allColumns, type RecordType } from '@trace/domain/records/record-type';
-import { RECORDS } from '@trace/domain/records/registry';
-import { Refusal } from '@trace/domain/refusals';
+import type { ColumnKind } from '@trace/domain/engine/column';
+import { allColumns, type RecordType } from '@trace/domain/engine/record-type';
+import { Refusal } from '@trace/domain/engine/refusals';
+import { RECORDS } from '@trace/domain/modules';
 import { sql } from 'kysely';
 import { createIndexes, indexesOf } from './indexes.ts';
 import { readSettings, writeSettings } from './settings.ts';

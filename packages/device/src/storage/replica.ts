@@ -1,8 +1,8 @@
-import type { TableWrites } from '@trace/domain/commands/workspace';
-import { allColumns, type AnyRow, type RecordType } from '@trace/domain/records/record-type';
-import { recordNamed, RECORDS } from '@trace/domain/records/registry';
-import { unpackColumn, type PackedTable } from '@trace/domain/sync/packing';
-import { fold } from '@trace/domain/text';
+import { unpackColumn, type PackedTable } from '@trace/domain/engine/packing';
+import { allColumns, type AnyRow, type RecordType } from '@trace/domain/engine/record-type';
+import type { TableWrites } from '@trace/domain/engine/workspace';
+import { recordNamed, RECORDS } from '@trace/domain/modules';
+import { fold } from '@trace/domain/values/text';
 import { sql, type RawBuilder } from 'kysely';
 import type { LocalDb, SyncState } from './tables.ts';
 
@@ -61,9 +61,12 @@ function putObjects(
   rows: readonly AnyRow[],
   state: SyncState,
 ): Promise<void> {
-  const columns = ['org_id', ...Object.keys(allColumns(record))].map((name) => [
+  // A row that was put aside before an upgrade lacks the columns that came with it.
+  const columns = Object.entries({ org_id: {}, ...allColumns(record) }).map(([name, declared]) => [
     name,
-    rows.map((row) => row[name] ?? null),
+    rows.map((row) =>
+      row[name] === undefined && 'fallback' in declared ? declared.fallback : (row[name] ?? null),
+    ),
   ]);
   return putRecords(db, record, rows.length, { ...Object.fromEntries(columns), sync_state: [state] });
 }

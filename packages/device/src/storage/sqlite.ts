@@ -1,5 +1,5 @@
-import { allColumns } from '@trace/domain/records/record-type';
-import { RECORDS } from '@trace/domain/records/registry';
+import { allColumns } from '@trace/domain/engine/record-type';
+import { RECORDS } from '@trace/domain/modules';
 import { Mutex } from 'async-mutex';
 import {
   Kysely,

@@ -1,5 +1,5 @@
-import type { Tables as RecordTables } from '@trace/domain/records/registry';
-import type { Details, RefusalCode } from '@trace/domain/refusals';
+import type { Details, RefusalCode } from '@trace/domain/engine/refusals';
+import type { Tables as RecordTables } from '@trace/domain/modules';
 import type { Generated, Kysely, Selectable } from 'kysely';
 
 export type SyncState = 'synced' | 'pending' | 'conflict';

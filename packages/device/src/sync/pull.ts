@@ -1,10 +1,10 @@
-import { expand } from '@trace/domain/sync/compact';
-import type { Pull } from '@trace/domain/sync/protocol';
+import { expand } from '@trace/domain/compact';
+import type { Pull } from '@trace/domain/engine/protocol';
+import type { Link } from '../link/link.ts';
 import { rebase } from '../outbox/rebase.ts';
 import { resumeIndexes, suspendIndexes } from '../storage/indexes.ts';
 import { clearReplica, putPulled } from '../storage/replica.ts';
 import { readSettings, writeSettings } from '../storage/settings.ts';
-import type { Link } from './link.ts';
 
 async function applyPages(link: Link, pages: Pull[], isFresh: boolean): Promise<void> {
   const { cursor, more } = pages.at(-1) as Pull;

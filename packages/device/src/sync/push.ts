@@ -1,4 +1,3 @@
-import { Refusal, statusOf } from '@trace/domain/refusals';
 import {
   APPLIED,
   CONFLICT,
@@ -6,12 +5,13 @@ import {
   MAX_CHANGES_PER_PUSH,
   WAITING,
   type Outcome,
-} from '@trace/domain/sync/protocol';
+} from '@trace/domain/engine/protocol';
+import { Refusal, statusOf } from '@trace/domain/engine/refusals';
 import { sql } from 'kysely';
+import type { Link } from '../link/link.ts';
 import { rebase } from '../outbox/rebase.ts';
 import { listOf } from '../storage/replica.ts';
 import type { Entry as StoredEntry, EntryState, LocalDb } from '../storage/tables.ts';
-import type { Link } from './link.ts';
 
 /** An accepted change whose rows never came is asked about again: the cursor cannot tell if a restore took it. */
 const TO_SEND: EntryState[] = ['queued', 'applied', 'resend', 'waiting', 'held'];

@@ -1,9 +1,9 @@
-import { revokeAccess } from '@trace/domain/organizations/revocation';
-import type { Enrolment } from '@trace/domain/sync/protocol';
+import { revokeAccess } from '@trace/domain/base/organizations/revocation';
+import type { Enrolment } from '@trace/domain/engine/protocol';
+import type { Link } from '../link/link.ts';
 import { enqueue } from '../outbox/enqueue.ts';
-import { forgetErased } from '../producers/erasure.ts';
+import { forgetErased } from '../privacy/erasure.ts';
 import { readSettings, writeSettings } from '../storage/settings.ts';
-import type { Link } from './link.ts';
 import { pull } from './pull.ts';
 import { push } from './push.ts';
 

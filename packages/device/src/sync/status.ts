@@ -1,5 +1,6 @@
-import { Refusal } from '@trace/domain/refusals';
-import { Unreachable } from '../server-api.ts';
+import { stepSeenAt } from '@trace/domain/engine/cursor';
+import { Refusal } from '@trace/domain/engine/refusals';
+import { Unreachable } from '../link/server-api.ts';
 import { readSettings } from '../storage/settings.ts';
 import type { EntryState, LocalDb } from '../storage/tables.ts';
 
@@ -18,6 +19,8 @@ export interface StoredStatus {
   /** Off, the device syncs only when asked. */
   isAutoSync: boolean;
   lastSyncAt?: string;
+  /** The server's time at the last change that this device has pulled. Its own clock cannot rightly be earlier. */
+  heardAt?: string;
   /** The address that labels point to. */
   publicUrl?: string;
 }
@@ -44,7 +47,7 @@ export async function readStoredStatus(db: LocalDb): Promise<StoredStatus> {
     .execute();
   const total = (...states: EntryState[]): number =>
     counted.reduce((sum, { state, count }) => sum + (states.includes(state) ? count : 0), 0);
-  const { last_sync_at, public_url, auto_sync } = await readSettings(db);
+  const { last_sync_at, public_url, auto_sync, seen } = await readSettings(db);
   const photos = await db
     .selectFrom('photos')
     .select(({ fn }) => fn.countAll<number>().as('count'))
@@ -53,6 +56,7 @@ export async function readStoredStatus(db: LocalDb): Promise<StoredStatus> {
   return {
     pendingPhotos: photos.count,
     isAutoSync: auto_sync !== 'off',
+    heardAt: seen && new Date(stepSeenAt(seen)).toISOString(),
     pending: total('queued', 'resend', 'withdrawn'),
     waiting: total('waiting', 'held'),
     problems: total('refused', 'conflict'),

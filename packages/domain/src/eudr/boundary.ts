@@ -7,10 +7,10 @@ import {
   type PlotGeometry,
   type Position,
   type Ring,
-} from '../plots/geometry.ts';
-import { partsIn, shapeOf } from '../plots/topology.ts';
-import { geometryProblem } from '../plots/validity.ts';
-import { sum } from '../quantity.ts';
+} from '../farms/plots/geometry.ts';
+import { partsIn, shapeOf } from '../farms/plots/topology.ts';
+import { geometryProblem } from '../farms/plots/validity.ts';
+import { sum } from '../values/quantity.ts';
 import { extentOf, footprintOf, hectaresOf, signedArea } from './footprint.ts';
 
 const GRID = 1e6;

@@ -1,24 +1,28 @@
 import { z } from 'zod';
-import { defineCommand } from '../commands/command.ts';
-import { input } from '../commands/input.ts';
-import { plainCommands } from '../commands/plain.ts';
-import { lots } from '../lots/records.ts';
-import { LOT_ROLES } from '../organizations/roles.ts';
-import { photoKeySchema } from '../photos/key.ts';
-import { plots } from '../plots/records.ts';
-import { refuse } from '../refusals.ts';
-import { declarePlots, statementNumbersInput, supplierPlotsInput } from './declaration.ts';
-import { overrules, statements, supplierPlots } from './records.ts';
+import { defineCommand } from '../engine/command.ts';
+import { input } from '../engine/input.ts';
+import { classed } from '../engine/personal-fields.ts';
+import { plainCommands } from '../engine/plain.ts';
+import { inputsOf } from '../engine/record-type.ts';
+import { refuse } from '../engine/refusals.ts';
+import { LOT_ROLES } from '../engine/roles.ts';
+import { declarePlots, supplierPlotsInput } from '../exchange/declaration.ts';
+import { statements, supplierPlots } from '../exchange/records.ts';
+import { plots } from '../farms/plots/records.ts';
+import { lots } from '../ledger/records.ts';
+import { photoKeySchema } from '../values/photo-key.ts';
+import { msg } from '../values/text.ts';
+import { overrules } from './records.ts';
 
 export const EXPORT_ROLES = ['admin', ...LOT_ROLES] as const;
 
 export const declareSupplierPlots = defineCommand({
   type: 'lot.declare_plots',
+  label: msg('Supplier’s plots'),
   summary: "Gives an intake its supplier's plots, in place of any that it had.",
-  schema: z.strictObject({ lot_id: input.id, plots: supplierPlotsInput }),
+  schema: z.strictObject({ lot_id: input.id, plots: classed(supplierPlotsInput, 'personal') }),
   roles: LOT_ROLES,
   module: 'eudr',
-  personal: ['plots'],
   reads({ lot_id }, view) {
     view.get(lots, lot_id);
     view.where(supplierPlots, 'lot_id', lot_id);
@@ -37,6 +41,8 @@ const seenHa = z.number().min(0).describe('As the screening that is overruled ga
 
 export const overruleScreening = defineCommand({
   type: 'screening.overrule',
+  writes: [overrules],
+  label: msg('Screening overruled'),
   summary: "Decides a plot's screening against the forest data, on other evidence.",
   schema: z.strictObject({
     id: input.id,
@@ -49,7 +55,6 @@ export const overruleScreening = defineCommand({
   }),
   roles: ['ims_manager'],
   module: 'eudr',
-  personal: ['reason', 'photo_keys'],
   makes: ({ id }) => [id],
   reads({ id, plot_id }, view) {
     view.get(overrules, id);
@@ -76,14 +81,17 @@ export const overruleScreening = defineCommand({
 
 export const statementCommands = plainCommands({
   noun: 'statement',
+  labels: {
+    create: msg('Statement filed'),
+    update: msg('Statement edited'),
+    archive: msg('Statement withdrawn'),
+  },
   record: statements,
   roles: EXPORT_ROLES,
   module: 'eudr',
-  fields: statementNumbersInput.extend({ lot_id: input.id }),
+  fields: inputsOf(statements),
   settle(fields, context) {
     context.need(lots, fields.lot_id, 'lot_id');
     return fields;
   },
 });
-
-export const EUDR_COMMANDS = [declareSupplierPlots, overruleScreening, ...Object.values(statementCommands)];

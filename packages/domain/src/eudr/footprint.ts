@@ -1,5 +1,11 @@
-import { sum } from '../quantity.ts';
-import { partsBeside, type Bounds, type PlotGeometry, type Position, type Ring } from '../plots/geometry.ts';
+import {
+  partsBeside,
+  type Bounds,
+  type PlotGeometry,
+  type Position,
+  type Ring,
+} from '../farms/plots/geometry.ts';
+import { sum } from '../values/quantity.ts';
 
 /** Ground as open rings, outer ones anticlockwise and holes clockwise, so that their signed areas add up. */
 export type Footprint = Position[][];

@@ -1,6 +1,6 @@
 import RBush, { type BBox } from 'rbush';
-import { centreOf, partsOf, type Bounds, type PlotGeometry, type Position } from '../plots/geometry.ts';
-import { overlapHa } from '../plots/overlap.ts';
+import { centreOf, partsOf, type Bounds, type PlotGeometry, type Position } from '../farms/plots/geometry.ts';
+import { overlapHa } from '../farms/plots/overlap.ts';
 import { meet, metresPerDegree } from './footprint.ts';
 
 export interface CheckedPlot extends Bounds {

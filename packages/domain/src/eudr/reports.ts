@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { coded, input } from '../commands/input.ts';
-import { geometrySchema } from '../plots/geometry.ts';
-import { msg } from '../text.ts';
+import { coded, input } from '../engine/input.ts';
+import { geometrySchema } from '../farms/plots/geometry.ts';
+import { msg } from '../values/text.ts';
 
 const SCREENING_RESULTS = ['clear', 'loss', 'not_screened'] as const;
 export type ScreeningResult = (typeof SCREENING_RESULTS)[number];
@@ -21,6 +21,7 @@ export type Screening = z.output<typeof screeningSchema>;
 export const MAX_LOTS_JUDGED = 1000;
 
 export const BLOCKER_LABELS = {
+  reversed: msg('The lot was undone'),
   unknown_origin: msg('Unknown origin'),
   not_disclosed: msg('Boundaries not disclosed'),
   no_plot: msg('No plot'),
@@ -32,7 +33,7 @@ export type BlockerKind = keyof typeof BLOCKER_LABELS;
 export const BLOCKER_KINDS = Object.keys(BLOCKER_LABELS) as BlockerKind[];
 
 /** These leave the geolocation file incomplete. The others block only the statement. */
-export const GAPS: readonly BlockerKind[] = ['unknown_origin', 'not_disclosed', 'no_plot'];
+export const GAPS: readonly BlockerKind[] = ['reversed', 'unknown_origin', 'not_disclosed', 'no_plot'];
 
 export function screeningBlocker({ result, protected_ha, overruled }: Screening): BlockerKind | undefined {
   if (result !== 'clear') return result;
@@ -66,6 +67,9 @@ const readinessSchema = z.object({
   plots: z.int(),
   area_ha: z.number(),
   overruled_plots: z.int(),
+  mistaken_plots: z
+    .int()
+    .describe('Plots with forest loss that a manager called a mistake. The dossier lists them.'),
   datasets: z.array(z.string()),
   screened_on: z.iso.date().nullable(),
 });

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import { input } from '../commands/input.ts';
+import { input } from '../engine/input.ts';
 
 /** Money may also come as a decimal string, as it does everywhere else. */
 export const amountInput = z

@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { dayIn } from '../calendar.ts';
-import { defineCommand, type Context, type View } from '../commands/command.ts';
-import { input } from '../commands/input.ts';
-import { needLive } from '../commands/references.ts';
-import { producers } from '../producers/records.ts';
-import { refuse } from '../refusals.ts';
+import { needLive } from '../base/references.ts';
+import { defineCommand, type Context, type View } from '../engine/command.ts';
+import { input } from '../engine/input.ts';
+import { refuse } from '../engine/refusals.ts';
+import { producers } from '../farms/producers/records.ts';
+import { dayIn } from '../values/calendar.ts';
+import { msg } from '../values/text.ts';
 import { total } from './amounts.ts';
 import {
   activities,
@@ -48,6 +49,7 @@ function readProducer(view: View, id: string): void {
 
 export const recordAttendance = defineCommand({
   type: 'attendance.record',
+  label: msg('Attendance'),
   summary: 'Notes that a producer attended an activity, which counts once, or received inputs, which add up.',
   schema: z.strictObject({
     activity_id: input.id,
@@ -86,6 +88,7 @@ export const recordAttendance = defineCommand({
 
 export const removeAttendance = defineCommand({
   type: 'attendance.remove',
+  label: msg('Attendance removed'),
   summary: 'Takes back all that was noted of a producer at an activity.',
   schema: z.strictObject({ activity_id: input.id, producer_id: input.id }),
   roles: PROJECT_ROLES,
@@ -102,6 +105,7 @@ export const removeAttendance = defineCommand({
 
 export const enrolProducers = defineCommand({
   type: 'project.enrol',
+  label: msg('Participants added'),
   summary: 'Makes producers participants of a project.',
   schema: z.strictObject({ project_id: input.id, producer_ids: z.array(input.id).min(1).max(20_000) }),
   roles: PROJECT_ROLES,
@@ -115,6 +119,7 @@ export const enrolProducers = defineCommand({
 
 export const unenrolProducer = defineCommand({
   type: 'project.unenrol',
+  label: msg('Participant removed'),
   summary: 'Takes a producer out of a project. What they attended still counts.',
   schema: z.strictObject({ project_id: input.id, producer_id: input.id }),
   roles: ['project_manager'],

@@ -1,20 +1,15 @@
 import { z } from 'zod';
-import { defineCommand, type Command } from '../commands/command.ts';
-import { input } from '../commands/input.ts';
-import { plainCommands } from '../commands/plain.ts';
-import { needLive } from '../commands/references.ts';
-import { users } from '../organizations/records.ts';
-import { refuse } from '../refusals.ts';
+import { users } from '../base/organizations/records.ts';
+import { needLive } from '../base/references.ts';
+import { defineCommand } from '../engine/command.ts';
+import { input } from '../engine/input.ts';
+import { plainCommands } from '../engine/plain.ts';
+import { inputsOf } from '../engine/record-type.ts';
+import { refuse } from '../engine/refusals.ts';
+import { msg } from '../values/text.ts';
 import { amountInput } from './amounts.ts';
-import {
-  enrolProducers,
-  recordAttendance,
-  removeAttendance,
-  tallyOf,
-  unenrolProducer,
-} from './attendance.ts';
-import { activities, ACTIVITY_STATES, PROJECT_ROLES, PROJECT_STATES, projects, TALLIES } from './records.ts';
-import { removePlanLine, resourceCommands, setPlanLine } from './resources.ts';
+import { tallyOf } from './attendance.ts';
+import { activities, ACTIVITY_STATES, PROJECT_ROLES, projects } from './records.ts';
 
 const MAX_YEARS = 50;
 
@@ -26,17 +21,11 @@ function checkDates({ start, end }: { start: string; end: string }): void {
 
 export const projectCommands = plainCommands({
   noun: 'project',
+  labels: { create: msg('New project'), update: msg('Project edited'), archive: msg('Project archived') },
   record: projects,
   roles: ['project_manager'],
   module: 'projects',
-  fields: z.object({
-    name: input.name,
-    goal: input.note.nullish(),
-    funder: input.name.nullish(),
-    start: input.day,
-    end: input.day,
-    state: z.enum(PROJECT_STATES).optional(),
-  }),
+  fields: inputsOf(projects),
   settle(fields) {
     checkDates(fields);
     return fields;
@@ -45,21 +34,11 @@ export const projectCommands = plainCommands({
 
 export const activityCommands = plainCommands({
   noun: 'activity',
+  labels: { create: msg('New activity'), update: msg('Activity edited'), archive: msg('Activity archived') },
   record: activities,
   roles: ['project_manager'],
   module: 'projects',
-  fields: z.object({
-    project_id: input.id,
-    title: input.name,
-    assignee_id: input.id.nullish(),
-    start: input.day,
-    end: input.day,
-    target: amountInput.nullish(),
-    actual: amountInput.nullish().describe('Ignored unless `tally` is manual.'),
-    unit: input.code.nullish(),
-    tally: z.enum(TALLIES).optional(),
-    state: z.enum(ACTIVITY_STATES).optional(),
-  }),
+  fields: inputsOf(activities),
   reads: ({ project_id, assignee_id }, view) => [
     view.get(projects, project_id),
     view.get(users, assignee_id),
@@ -75,6 +54,7 @@ export const activityCommands = plainCommands({
 
 export const reportActivity = defineCommand({
   type: 'activity.report',
+  label: msg('Progress reported'),
   summary: "The assignee's word on how far an activity is.",
   schema: z.strictObject({ id: input.id, state: z.enum(ACTIVITY_STATES), actual: amountInput.optional() }),
   roles: PROJECT_ROLES,
@@ -87,16 +67,3 @@ export const reportActivity = defineCommand({
     context.update(activities, id, { state, actual: tally === 'manual' ? actual : undefined });
   },
 });
-
-export const PROJECT_COMMANDS: readonly Command[] = [
-  ...Object.values(projectCommands),
-  ...Object.values(activityCommands),
-  ...Object.values(resourceCommands),
-  reportActivity,
-  enrolProducers,
-  unenrolProducer,
-  recordAttendance,
-  removeAttendance,
-  setPlanLine,
-  removePlanLine,
-];

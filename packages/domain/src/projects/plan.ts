@@ -2,7 +2,7 @@ import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
-import { monthsAfter } from '../calendar.ts';
+import { monthsAfter } from '../values/calendar.ts';
 import { total } from './amounts.ts';
 import { RESOURCE_KINDS, type Resource } from './records.ts';
 

@@ -1,6 +1,10 @@
-import { FIELD_ROLES, type Role } from '../organizations/roles.ts';
-import { column, optional, withDefault } from '../records/column.ts';
-import { defineRecord, type Row } from '../records/record-type.ts';
+import { z } from 'zod';
+import { column, commercial, open, optional, withDefault } from '../engine/column.ts';
+import { input } from '../engine/input.ts';
+import { defineRecord, type Row } from '../engine/record-type.ts';
+import { FIELD_ROLES, type Role } from '../engine/roles.ts';
+import { msg } from '../values/text.ts';
+import { amountInput } from './amounts.ts';
 
 export const PROJECT_ROLES: readonly Role[] = ['project_manager', ...FIELD_ROLES];
 
@@ -20,12 +24,16 @@ export type ResourceKind = (typeof RESOURCE_KINDS)[number];
 export const projects = defineRecord({
   name: 'projects',
   columns: {
-    name: column.text,
-    goal: optional(column.text),
-    funder: optional(column.text),
-    start: column.day,
-    end: column.day,
-    state: withDefault(column.oneOf(PROJECT_STATES), 'planned'),
+    name: open(column.text, msg('Name'), input.name),
+    goal: open(optional(column.text), msg('Goal'), input.note.nullish()),
+    funder: open(optional(column.text), msg('Funder'), input.name.nullish()),
+    start: open(column.day, msg('Start'), input.day),
+    end: open(column.day, msg('End'), input.day),
+    state: open(
+      withDefault(column.oneOf(PROJECT_STATES), 'planned'),
+      msg('State'),
+      z.enum(PROJECT_STATES).optional(),
+    ),
   },
   readers: PROJECT_ROLES,
   module: 'projects',
@@ -36,16 +44,24 @@ export type Project = Row<typeof projects>;
 export const activities = defineRecord({
   name: 'activities',
   columns: {
-    project_id: column.id,
-    title: column.text,
-    assignee_id: optional(column.id),
-    start: column.day,
-    end: column.day,
-    target: optional(column.real),
-    actual: withDefault(column.real, 0),
-    unit: optional(column.text),
-    tally: withDefault(column.oneOf(TALLIES), 'manual'),
-    state: withDefault(column.oneOf(ACTIVITY_STATES), 'todo'),
+    project_id: open(column.id, msg('Project'), input.id),
+    title: open(column.text, msg('Title'), input.name),
+    assignee_id: open(optional(column.id), msg('Assignee'), input.id.nullish()),
+    start: open(column.day, msg('Start'), input.day),
+    end: open(column.day, msg('End'), input.day),
+    target: open(optional(column.real), msg('Target'), amountInput.nullish()),
+    actual: open(
+      withDefault(column.real, 0),
+      msg('Actual'),
+      amountInput.nullish().describe('Ignored unless `tally` is manual.'),
+    ),
+    unit: open(optional(column.text), msg('Unit'), input.code.nullish()),
+    tally: open(withDefault(column.oneOf(TALLIES), 'manual'), msg('Measured by'), z.enum(TALLIES).optional()),
+    state: open(
+      withDefault(column.oneOf(ACTIVITY_STATES), 'todo'),
+      msg('State'),
+      z.enum(ACTIVITY_STATES).optional(),
+    ),
   },
   readers: PROJECT_ROLES,
   module: 'projects',
@@ -56,7 +72,10 @@ export type Activity = Row<typeof activities>;
 
 export const participants = defineRecord({
   name: 'participants',
-  columns: { project_id: column.id, producer_id: column.id },
+  columns: {
+    project_id: open(column.id),
+    producer_id: open(column.id),
+  },
   readers: PROJECT_ROLES,
   module: 'projects',
   indexes: ['project_id', 'producer_id'],
@@ -66,11 +85,11 @@ export const participants = defineRecord({
 export const attendances = defineRecord({
   name: 'attendances',
   columns: {
-    activity_id: column.id,
-    producer_id: column.id,
-    received: optional(column.real),
-    date: column.day,
-    actor_id: optional(column.id),
+    activity_id: open(column.id),
+    producer_id: open(column.id),
+    received: open(optional(column.real)),
+    date: open(column.day),
+    actor_id: open(optional(column.id)),
   },
   readers: PROJECT_ROLES,
   module: 'projects',
@@ -78,23 +97,30 @@ export const attendances = defineRecord({
 });
 export type Attendance = Row<typeof attendances>;
 
+const monthInput = z.string().regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/);
+
 /** One month of one line of a plan. Rows of the same kind, name and unit make the line. */
 export const resources = defineRecord({
   name: 'resources',
   columns: {
-    project_id: column.id,
-    kind: column.oneOf(RESOURCE_KINDS),
-    name: column.text,
+    project_id: open(column.id, msg('Project'), input.id),
+    kind: open(column.oneOf(RESOURCE_KINDS), msg('Kind'), z.enum(RESOURCE_KINDS)),
+    name: open(column.text, msg('Name'), input.name),
     /** A currency for a budget, and `days` for labor. */
-    unit: column.text,
-    month: column.text,
-    planned: withDefault(column.real, 0),
-    actual: withDefault(column.real, 0),
+    unit: open(
+      column.text,
+      msg('Unit'),
+      input.code
+        .or(z.literal(''))
+        .nullish()
+        .describe("For a budget its currency, by default the organization's."),
+    ),
+    month: open(column.text, msg('Month'), monthInput),
+    planned: commercial(withDefault(column.real, 0), msg('Planned'), amountInput.nullish()),
+    actual: commercial(withDefault(column.real, 0), msg('Actual'), amountInput.nullish()),
   },
   readers: ['project_manager'],
   module: 'planning',
   indexes: ['project_id'],
 });
 export type Resource = Row<typeof resources>;
-
-export const PROJECT_RECORDS = [projects, activities, participants, attendances, resources] as const;

@@ -1,23 +1,15 @@
 import { z } from 'zod';
-import { defineCommand, type Context } from '../commands/command.ts';
-import { input } from '../commands/input.ts';
-import { plainCommands } from '../commands/plain.ts';
-import { needLive } from '../commands/references.ts';
-import { refuse } from '../refusals.ts';
+import { needLive } from '../base/references.ts';
+import { defineCommand, type Context } from '../engine/command.ts';
+import { input } from '../engine/input.ts';
+import { plainCommands } from '../engine/plain.ts';
+import { inputsOf } from '../engine/record-type.ts';
+import { refuse } from '../engine/refusals.ts';
+import { msg } from '../values/text.ts';
 import { amountInput } from './amounts.ts';
-import { projects, RESOURCE_KINDS, resources, type Resource } from './records.ts';
+import { projects, resources, type Resource } from './records.ts';
 
-const monthInput = z.string().regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/);
-
-const lineInput = z.strictObject({
-  project_id: input.id,
-  kind: z.enum(RESOURCE_KINDS),
-  name: input.name,
-  unit: input.code
-    .or(z.literal(''))
-    .nullish()
-    .describe("For a budget its currency, by default the organization's."),
-});
+const lineInput = inputsOf(resources).pick({ project_id: true, kind: true, name: true, unit: true }).strict();
 type LineInput = z.output<typeof lineInput>;
 
 function unitOf({ kind, unit }: LineInput, context: Context): string {
@@ -39,15 +31,11 @@ function rowsOf(line: LineInput, context: Context): Resource[] {
 
 export const resourceCommands = plainCommands({
   noun: 'resource',
+  labels: { create: msg('New resource'), update: msg('Resource edited'), archive: msg('Resource archived') },
   record: resources,
   roles: ['project_manager'],
   module: 'planning',
-  fields: z.object({
-    ...lineInput.shape,
-    month: monthInput,
-    planned: amountInput.nullish(),
-    actual: amountInput.nullish(),
-  }),
+  fields: inputsOf(resources),
   reads: ({ project_id }, view) => view.get(projects, project_id),
   settle(fields, context, stored) {
     if (fields.project_id !== stored?.project_id)
@@ -63,13 +51,14 @@ export const resourceCommands = plainCommands({
 
 export const setPlanLine = defineCommand({
   type: 'plan_line.set',
+  label: msg('Resource plan edited'),
   summary: 'Sets amounts of one line of a resource plan by month, and leaves its other amounts as they are.',
   schema: lineInput.extend({
     new_name: input.name.nullish(),
     cells: z
       .array(
         z.strictObject({
-          month: monthInput,
+          month: resources.columns.month.input,
           planned: amountInput.optional(),
           actual: amountInput.optional(),
         }),
@@ -101,6 +90,7 @@ export const setPlanLine = defineCommand({
 
 export const removePlanLine = defineCommand({
   type: 'plan_line.remove',
+  label: msg('Plan line removed'),
   summary: 'Archives every month of one line of a resource plan.',
   schema: lineInput,
   roles: ['project_manager'],

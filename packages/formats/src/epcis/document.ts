@@ -1,7 +1,7 @@
-import type { Origin } from '@trace/domain/lots/origins';
-import { lotUri, publicPageUrl } from '@trace/domain/lots/label';
-import type { Lot, LotEvent } from '@trace/domain/lots/records';
-import { toKg } from '@trace/domain/quantity';
+import { lotUri, publicPageUrl } from '@trace/domain/ledger/label';
+import type { Origin } from '@trace/domain/ledger/origins';
+import type { Lot, LotEvent } from '@trace/domain/ledger/records';
+import { toKg } from '@trace/domain/values/quantity';
 
 export interface HistoryLot extends Pick<
   Lot,

@@ -1,6 +1,6 @@
-import { areaHa } from '@trace/domain/plots/area';
-import type { PlotGeometry, Ring } from '@trace/domain/plots/geometry';
-import { geometryProblem } from '@trace/domain/plots/validity';
+import { areaHa } from '@trace/domain/farms/plots/area';
+import type { PlotGeometry, Ring } from '@trace/domain/farms/plots/geometry';
+import { geometryProblem } from '@trace/domain/farms/plots/validity';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { EU_LIMITS, splitIntoStatements, writeGeolocation } from './geolocation.ts';

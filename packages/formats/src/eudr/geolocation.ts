@@ -1,7 +1,7 @@
+import { refuse } from '@trace/domain/engine/refusals';
 import { euShapesOf } from '@trace/domain/eudr/boundary';
-import type { PlotGeometry } from '@trace/domain/plots/geometry';
-import { sum } from '@trace/domain/quantity';
-import { refuse } from '@trace/domain/refusals';
+import type { PlotGeometry } from '@trace/domain/farms/plots/geometry';
+import { sum } from '@trace/domain/values/quantity';
 
 export interface LocatedPlot {
   /** The same for all plots of one producer, since two producers can share a name. */

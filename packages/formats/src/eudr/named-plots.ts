@@ -1,4 +1,4 @@
-import { refuse } from '@trace/domain/refusals';
+import { refuse } from '@trace/domain/engine/refusals';
 import { readPlotSheet } from '../plots/map-files.ts';
 import {
   guessPlotColumns,

@@ -1,8 +1,8 @@
-import { partsOf, type PlotGeometry, type Ring } from '@trace/domain/plots/geometry';
+import { partsOf, type PlotGeometry, type Ring } from '@trace/domain/farms/plots/geometry';
 import { strToU8 } from 'fflate';
-import type { Grid, Value, Writer } from './grid.ts';
-import { withoutDate } from './values.ts';
-import { textXml } from './xml.ts';
+import type { Grid, Value, Writer } from '../grids/grid.ts';
+import { withoutDate } from '../grids/values.ts';
+import { textXml } from '../grids/xml.ts';
 
 /** The rows of `grid` describe the geometries, in the same order, and start with their names. */
 interface Features {

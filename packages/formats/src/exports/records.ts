@@ -1,17 +1,17 @@
-import { currentStandings } from '@trace/domain/certification/standings';
-import type { CustomValues } from '@trace/domain/custom-fields/records';
-import type { Purchase } from '@trace/domain/lots/records';
-import type { Plot } from '@trace/domain/plots/records';
-import type { Producer } from '@trace/domain/producers/records';
-import { toKg } from '@trace/domain/quantity';
+import type { CustomValues } from '@trace/domain/base/custom-fields/records';
+import type { Plot } from '@trace/domain/farms/plots/records';
+import type { Producer } from '@trace/domain/farms/producers/records';
+import type { Purchase } from '@trace/domain/ledger/records';
+import { currentStandings } from '@trace/domain/standings/standings';
+import { toKg } from '@trace/domain/values/quantity';
 import { geoJSONToWkt } from 'betterknown';
 import { grouped } from '../files/stored.ts';
+import type { Grid, Value } from '../grids/grid.ts';
+import { customCell, dayCell } from '../grids/values.ts';
 import { customFieldsOf } from '../imports/custom.ts';
 import { IMPORTERS } from '../imports/run.ts';
 import { appliedStandards } from '../imports/standings.ts';
-import type { Grid, Value } from './grid.ts';
-import { PRODUCER_FIELDS, type Page, type Sources } from './sources.ts';
-import { customCell, dayCell } from './values.ts';
+import { FURTHER_PLOT_COLUMNS, PRODUCER_FIELDS, type Page, type Sources } from './sources.ts';
 
 /** What each column shows of a row, by the key of its field. */
 type Cells<Row> = Record<string, (row: Row) => Value>;
@@ -40,7 +40,7 @@ function gridOf<Row extends { custom: CustomValues | null }>(
 export function producerGrid(page: Page): Grid {
   const histories = grouped(page.standings, ({ producer_id }) => producer_id);
   const cells: Cells<Producer> = {};
-  for (const key of PRODUCER_FIELDS) cells[key] = (producer) => producer[key];
+  for (const key of PRODUCER_FIELDS) cells[key] = (producer) => producer[key] as Value;
   for (const { family_id } of appliedStandards(page))
     cells[`standing.${family_id}`] = ({ id }) =>
       currentStandings(histories.get(id) ?? []).find(({ standard_id }) => standard_id === family_id)?.status;
@@ -64,6 +64,12 @@ export function plotGrid(page: Page, hasShapes: boolean): Grid {
     area_ha: ({ area_ha }) => area_ha,
     planting_year: ({ planting_year }) => planting_year,
     trees: ({ trees }) => trees,
+    ...Object.fromEntries(
+      FURTHER_PLOT_COLUMNS.map(([name, { label }]) => [
+        label ?? name,
+        (plot: Plot) => plot[name as keyof Plot] as Value,
+      ]),
+    ),
     ...(hasShapes && { shape: ({ geometry }) => geoJSONToWkt(geometry) }),
   });
 }

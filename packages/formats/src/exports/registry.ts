@@ -1,16 +1,16 @@
-import { dayIn } from '@trace/domain/calendar';
-import { quotaFrom } from '@trace/domain/payments/quota';
-import { centreOf } from '@trace/domain/plots/geometry';
-import type { Plot } from '@trace/domain/plots/records';
-import { sum, toKg } from '@trace/domain/quantity';
-import { seasonBefore, seasonOn, type Period } from '@trace/domain/seasons/periods';
+import { seasonBefore, seasonOn, type Period } from '@trace/domain/base/seasons/periods';
+import { quotaFrom } from '@trace/domain/claims/quota';
+import { centreOf } from '@trace/domain/farms/plots/geometry';
+import type { Plot } from '@trace/domain/farms/plots/records';
+import { dayIn } from '@trace/domain/values/calendar';
+import { sum, toKg } from '@trace/domain/values/quantity';
 import { grouped, isLive } from '../files/stored.ts';
+import type { Grid, Value } from '../grids/grid.ts';
+import { dayCell } from '../grids/values.ts';
 import { customFieldsOf } from '../imports/custom.ts';
 import { plain } from '../sheets/sheet.ts';
-import type { Grid, Value } from './grid.ts';
 import { REGISTRY_COLUMNS, type RegistryColumn } from './registry-columns.ts';
 import type { Page } from './sources.ts';
-import { dayCell } from './values.ts';
 
 type Line = Partial<Record<RegistryColumn, Value>>;
 type Span = Pick<Period, 'starts' | 'ends'>;

@@ -2,8 +2,8 @@ import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { expect, test } from 'vitest';
 import { MAX_ROWS } from '../files/limits.ts';
+import { writeXlsx } from '../grids/xlsx.ts';
 import { runExport, writeExport } from './run.ts';
-import { writeXlsx } from './xlsx.ts';
 
 test('an export in parts makes whole files, each within the rows of an import', async () => {
   const geometry = { type: 'Point', coordinates: [-5, 6] };

@@ -9,13 +9,13 @@ import {
   slicesOf,
   type Read,
 } from '../files/stored.ts';
-import { csvWriter, joined, writeCsv, type Grid, type Writer } from './grid.ts';
-import type { ExportKind, Format } from './kinds.ts';
+import { csvWriter, joined, writeCsv, type Grid, type Writer } from '../grids/grid.ts';
+import type { ExportKind, Format } from '../grids/kinds.ts';
+import { writeXlsx, xlsxWriter } from '../grids/xlsx.ts';
 import { geoJsonWriter, kmlWriter } from './maps.ts';
 import { plotGrid, producerGrid, purchaseGrid } from './records.ts';
 import { registrySeasons, registryTabs } from './registry.ts';
 import { SOURCES, type Page, type Sources } from './sources.ts';
-import { writeXlsx, xlsxWriter } from './xlsx.ts';
 
 export interface Export {
   kind: ExportKind;

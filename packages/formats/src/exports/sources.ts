@@ -1,6 +1,9 @@
-import type { Tables } from '@trace/domain/records/registry';
+import { furtherColumns } from '@trace/domain/engine/record-type';
+import { plots } from '@trace/domain/farms/plots/records';
+import { producers } from '@trace/domain/farms/producers/records';
+import type { Tables } from '@trace/domain/modules';
 import type { TableName } from '../files/stored.ts';
-import type { ExportKind } from './kinds.ts';
+import type { ExportKind } from '../grids/kinds.ts';
 
 /** Rows of a table whose column `by` holds what a page's rows have in `from`. */
 interface Related {
@@ -45,7 +48,7 @@ const ofProducer = <Name extends TableName>(table: Name, ...columns: Columns<Nam
 });
 
 const PERSON = ['code', 'name', 'gender', 'birth_year', 'village', 'region'] as const;
-export const PRODUCER_FIELDS = [
+const FIRST_OF_PRODUCER = [
   ...PERSON,
   'country',
   'household_size',
@@ -53,17 +56,46 @@ export const PRODUCER_FIELDS = [
   'consent',
   'status',
   'mobile_money',
-] as const;
+];
+/** A field that is added to the record joins the export by itself. */
+export const PRODUCER_FIELDS = [
+  ...FIRST_OF_PRODUCER,
+  ...furtherColumns(producers, FIRST_OF_PRODUCER).map(([name]) => name),
+] as Columns<'producers'>;
+const FIRST_OF_PLOT = ['ref', 'area_ha', 'planting_year', 'trees'];
+export const FURTHER_PLOT_COLUMNS = furtherColumns(plots, FIRST_OF_PLOT);
 
 export const SOURCES: Record<ExportKind, Sources> = {
   producers: {
     whole: ['custom_fields', 'standards'],
     ...own('producers', ...PRODUCER_FIELDS),
-    related: [ofProducer('standings', 'standard_id', 'position', 'status')],
+    related: [
+      ofProducer(
+        'standings',
+        'standard_id',
+        'position',
+        'status',
+        'kind',
+        'decided_on',
+        'counts_from',
+        'backdated',
+        'set_aside',
+      ),
+    ],
   },
   plots: {
     whole: ['custom_fields', 'commodities'],
-    ...own('plots', 'ref', 'producer_id', 'commodity_id', 'area_ha', 'planting_year', 'trees', 'geometry'),
+    ...own(
+      'plots',
+      'ref',
+      'producer_id',
+      'commodity_id',
+      'area_ha',
+      'planting_year',
+      'trees',
+      'geometry',
+      ...(FURTHER_PLOT_COLUMNS.map(([name]) => name) as Columns<'plots'>),
+    ),
     related: [named('producers', 'producer_id', 'code', 'name')],
   },
   purchases: {
@@ -94,7 +126,7 @@ export const SOURCES: Record<ExportKind, Sources> = {
     whole: ['organizations', 'commodities', 'custom_fields', 'users', 'seasons', 'harvest_rules'],
     ...own('producers', ...PERSON),
     related: [
-      ofProducer('plots', 'commodity_id', 'ref', 'area_ha', 'west', 'south', 'east', 'north'),
+      ofProducer('plots', 'mistake', 'commodity_id', 'ref', 'area_ha', 'west', 'south', 'east', 'north'),
       ofProducer('purchases', 'commodity_id', 'date', 'net_g'),
       ofProducer('inspections', 'state', 'date', 'inspector_id'),
       ofProducer('estimates', 'commodity_id', 'season', 'harvest_g'),

@@ -1,5 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { Refusal, refuse } from '@trace/domain/refusals';
+import { Refusal, refuse } from '@trace/domain/engine/refusals';
 import { unzipSync } from 'fflate';
 import { checkSize } from './limits.ts';
 

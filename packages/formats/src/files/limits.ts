@@ -1,4 +1,4 @@
-import { refuse } from '@trace/domain/refusals';
+import { refuse } from '@trace/domain/engine/refusals';
 
 export const MAX_ROWS = 100_000;
 export const MAX_COLUMNS = 1000;

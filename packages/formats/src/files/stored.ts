@@ -1,4 +1,4 @@
-import type { Tables } from '@trace/domain/records/registry';
+import type { Tables } from '@trace/domain/modules';
 
 export type TableName = keyof Tables;
 

@@ -1,4 +1,4 @@
-import type { Bounds } from '@trace/domain/plots/geometry';
+import type { Bounds } from '@trace/domain/farms/plots/geometry';
 import { getDecoder, type GeoTIFF } from 'geotiff';
 import { LRUCache } from 'lru-cache';
 import { LzwDecoder } from './lzw.ts';

@@ -10,8 +10,13 @@ import {
   type Footprint,
 } from '@trace/domain/eudr/footprint';
 import type { Screening } from '@trace/domain/eudr/reports';
-import { besideLongitude, boundsOf, type Bounds, type PlotGeometry } from '@trace/domain/plots/geometry';
-import { sum } from '@trace/domain/quantity';
+import {
+  besideLongitude,
+  boundsOf,
+  type Bounds,
+  type PlotGeometry,
+} from '@trace/domain/farms/plots/geometry';
+import { sum } from '@trace/domain/values/quantity';
 import { DamagedBlock, type Raster } from './raster.ts';
 
 export interface ProtectedAreas {

@@ -1,5 +1,5 @@
-import type { Command } from '@trace/domain/commands/command';
-import { check } from '@trace/domain/commands/input';
+import type { Command } from '@trace/domain/engine/command';
+import { check } from '@trace/domain/engine/input';
 import type { RowReader } from '../sheets/row-reader.ts';
 import type { RowChange } from './importer.ts';
 

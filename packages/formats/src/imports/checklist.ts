@@ -1,6 +1,6 @@
-import { requirementCommands } from '@trace/domain/certification/requirements';
-import { refuse } from '@trace/domain/refusals';
-import { msg } from '@trace/domain/text';
+import { refuse } from '@trace/domain/engine/refusals';
+import { requirementCommands } from '@trace/domain/standards/requirements';
+import { msg } from '@trace/domain/values/text';
 import { isLive, readAmong } from '../files/stored.ts';
 import { RowReader } from '../sheets/row-reader.ts';
 import { guessColumns, type Field } from '../sheets/sheet.ts';

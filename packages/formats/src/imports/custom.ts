@@ -1,4 +1,4 @@
-import type { CustomField, CustomHost } from '@trace/domain/custom-fields/records';
+import type { CustomField, CustomHost } from '@trace/domain/base/custom-fields/records';
 import type { RowReader } from '../sheets/row-reader.ts';
 import type { Field } from '../sheets/sheet.ts';
 import type { Held } from './importer.ts';

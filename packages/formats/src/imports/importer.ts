@@ -1,6 +1,6 @@
-import type { PlotGeometry } from '@trace/domain/plots/geometry';
-import type { Tables } from '@trace/domain/records/registry';
-import { refuse } from '@trace/domain/refusals';
+import { refuse } from '@trace/domain/engine/refusals';
+import type { PlotGeometry } from '@trace/domain/farms/plots/geometry';
+import type { Tables } from '@trace/domain/modules';
 import { readAll, type Read } from '../files/stored.ts';
 import type { Reading } from '../plots/read-plots.ts';
 import type { CheckedRow } from '../sheets/row-reader.ts';

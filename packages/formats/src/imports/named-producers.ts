@@ -1,5 +1,5 @@
-import type { Producer } from '@trace/domain/producers/records';
-import { fold } from '@trace/domain/text';
+import type { Producer } from '@trace/domain/farms/producers/records';
+import { fold } from '@trace/domain/values/text';
 import { distinct, merged, readAll, readAmong, type Read } from '../files/stored.ts';
 
 export const unpadded = (code = ''): string => code.replace(/^0+(?=\d+$)/, '');

@@ -1,4 +1,4 @@
-import { fold } from '@trace/domain/text';
+import { fold } from '@trace/domain/values/text';
 import { grouped, isLive } from '../files/stored.ts';
 import type { RowReader } from '../sheets/row-reader.ts';
 

@@ -1,7 +1,7 @@
-import { plotCommands } from '@trace/domain/plots/commands';
-import { boundsOf, partsOf, type Bounds, type PlotGeometry } from '@trace/domain/plots/geometry';
-import type { Plot } from '@trace/domain/plots/records';
-import { msg } from '@trace/domain/text';
+import { plotCommands } from '@trace/domain/farms/plots/commands';
+import { boundsOf, partsOf, type Bounds, type PlotGeometry } from '@trace/domain/farms/plots/geometry';
+import type { Plot } from '@trace/domain/farms/plots/records';
+import { msg } from '@trace/domain/values/text';
 import {
   distinct,
   grouped,

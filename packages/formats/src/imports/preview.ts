@@ -1,6 +1,6 @@
-import type { PlotGeometry } from '@trace/domain/plots/geometry';
-import { sum } from '@trace/domain/quantity';
-import { Refusal, type Problem, type RefusalCode } from '@trace/domain/refusals';
+import { Refusal, type Problem, type RefusalCode } from '@trace/domain/engine/refusals';
+import type { PlotGeometry } from '@trace/domain/farms/plots/geometry';
+import { sum } from '@trace/domain/values/quantity';
 import type { Read } from '../files/stored.ts';
 import type { Columns, Field, Sheet } from '../sheets/sheet.ts';
 import {

@@ -1,6 +1,6 @@
-import { producerCommands } from '@trace/domain/producers/commands';
-import { codeDigest } from '@trace/domain/producers/erasure';
-import { fold } from '@trace/domain/text';
+import { producerCommands } from '@trace/domain/farms/producers/commands';
+import { codeDigest } from '@trace/domain/privacy/erasure';
+import { fold } from '@trace/domain/values/text';
 import { grouped, readAmong } from '../files/stored.ts';
 import { RowReader } from '../sheets/row-reader.ts';
 import { guessColumns } from '../sheets/sheet.ts';

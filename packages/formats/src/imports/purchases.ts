@@ -1,7 +1,7 @@
-import { recordPurchase } from '@trace/domain/lots/purchase';
-import type { Purchase } from '@trace/domain/lots/records';
-import { toGrams } from '@trace/domain/quantity';
-import { msg } from '@trace/domain/text';
+import { recordPurchase } from '@trace/domain/buying/purchase';
+import type { Purchase } from '@trace/domain/ledger/records';
+import { toGrams } from '@trace/domain/values/quantity';
+import { msg } from '@trace/domain/values/text';
 import {
   distinct,
   grouped,

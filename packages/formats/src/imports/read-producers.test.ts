@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { writeXlsx } from '../exports/xlsx.ts';
+import { writeXlsx } from '../grids/xlsx.ts';
 import { readProducers } from './read-producers.ts';
 
 const read = (file, spelling?) =>

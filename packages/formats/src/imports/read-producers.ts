@@ -1,7 +1,9 @@
-import type { Status } from '@trace/domain/certification/records';
-import { producerCommands } from '@trace/domain/producers/commands';
-import type { Gender } from '@trace/domain/producers/records';
-import { fold, msg } from '@trace/domain/text';
+import type { DeclaredColumn } from '@trace/domain/engine/column';
+import { furtherColumns } from '@trace/domain/engine/record-type';
+import { producerCommands } from '@trace/domain/farms/producers/commands';
+import { producers, type Gender } from '@trace/domain/farms/producers/records';
+import type { Status } from '@trace/domain/farms/producers/status';
+import { fold, msg } from '@trace/domain/values/text';
 import { COUNTRIES } from '../plots/countries.ts';
 import { PRODUCER_CODE_NAMES } from '../plots/read-plots.ts';
 import { RowReader, vocabulary, type CheckedRow, type Spelling } from '../sheets/row-reader.ts';
@@ -11,7 +13,7 @@ import { changeOf, repeatGuard } from './changes.ts';
 import { needColumn } from './importer.ts';
 import { STATUSES } from './standings.ts';
 
-export const PRODUCER_COLUMNS: readonly Field[] = [
+const KNOWN_BY_MANY_NAMES: readonly Field[] = [
   {
     key: 'code',
     label: msg('Code'),
@@ -70,6 +72,28 @@ export const PRODUCER_COLUMNS: readonly Field[] = [
   },
 ];
 
+/** A field that is added to the record is read by its label, as the export writes it. */
+const FURTHER = furtherColumns(
+  producers,
+  KNOWN_BY_MANY_NAMES.map(({ key }) => key),
+);
+
+export const PRODUCER_COLUMNS: readonly Field[] = [
+  ...KNOWN_BY_MANY_NAMES,
+  ...FURTHER.map(([key, { label = key }]) => ({ key, label })),
+];
+
+function readFurther(read: RowReader, key: string, { kind, input: settable }: DeclaredColumn): unknown {
+  if (kind === 'boolean') return read.yesNo(key);
+  if (kind === 'day') return read.day(key);
+  if (kind === 'integer' || kind === 'real') return read.number(key);
+  // A file from elsewhere may use such a header for something else, as "Language" for a mother tongue.
+  const text = read.text(key);
+  if (!text || settable?.safeParse(text).success) return text;
+  read.row.notes.push(msg('A value that its field does not take was left out.'));
+  return undefined;
+}
+
 const GENDERS = vocabulary<Gender>({
   female: 'f,woman,w,femme,féminin,mujer,femenino,femenina',
   male: 'm,man,h,homme,masculin,hombre,masculino,varón',
@@ -109,6 +133,7 @@ export function readFields(read: RowReader): ProducerFields {
   const consent = read.yesNo('consent');
   if (consent === false) read.blame('consent', 'consent_required');
   return {
+    ...Object.fromEntries(FURTHER.map(([key, declared]) => [key, readFurther(read, key, declared)])),
     code: read.code('code'),
     name: nameOf(read),
     gender: genderOf(read),

@@ -1,6 +1,6 @@
-import type { Problem } from '@trace/domain/refusals';
-import { writeCsv } from '../exports/grid.ts';
+import type { Problem } from '@trace/domain/engine/refusals';
 import { slicesOf } from '../files/stored.ts';
+import { writeCsv } from '../grids/grid.ts';
 import type { Sheet } from '../sheets/sheet.ts';
 import type { PlannedRow } from './importer.ts';
 

@@ -1,4 +1,4 @@
-import { explain, type Problem } from '@trace/domain/refusals';
+import { explain, type Problem } from '@trace/domain/engine/refusals';
 import { checklistImporter } from './checklist.ts';
 import type { Importer, PlannedRow, RowChange } from './importer.ts';
 import type { ImportKind } from './kinds.ts';

@@ -1,8 +1,9 @@
-import { setManyStandings } from '@trace/domain/certification/certificates';
-import type { Standard, Standing, Status } from '@trace/domain/certification/records';
-import { setStatus } from '@trace/domain/certification/set-status';
-import { countsFrom, currentStandings, isGood, overallStatus } from '@trace/domain/certification/standings';
-import { msg } from '@trace/domain/text';
+import { isGood, type Status } from '@trace/domain/farms/producers/status';
+import type { Standard } from '@trace/domain/standards/records';
+import type { Standing } from '@trace/domain/standings/records';
+import { setManyStandings, setStatus } from '@trace/domain/standings/set-status';
+import { currentStandings, dayOfEntry, overallStatus } from '@trace/domain/standings/standings';
+import { msg } from '@trace/domain/values/text';
 import { vocabulary, type RowReader } from '../sheets/row-reader.ts';
 import { changeOf } from './changes.ts';
 import type { Held, RowChange } from './importer.ts';
@@ -48,14 +49,19 @@ export function standingChanges(
   }
   return wanted.flatMap(({ standard_id, status }) => {
     if (!status) return [];
-    const family = standard_id ?? null;
-    const entry = currentStandings(history).find((standing) => standing.standard_id === family);
     const since = read.day('inspected_on');
-    if (status === (standard_id ? entry?.status : overallStatus(history))) {
-      // A file that came first without its dates can come again with them.
-      const isUndated = entry && isGood(status) && !entry.inspection_id;
-      if (!isUndated || !since || countsFrom(history, family, since) >= entry.decided_on) return [];
-    }
+    const isUnder = (entry: Standing): boolean => !standard_id || entry.standard_id === standard_id;
+    const current = standard_id ? currentStandings(history).find(isUnder)?.status : overallStatus(history);
+    const said = history.filter(
+      (entry) => isUnder(entry) && entry.kind !== 'finding' && entry.status === status,
+    );
+    // A file that came first without its dates can come again with them. "Certified" takes no date without a standard.
+    const isDated = since && (standard_id || status !== 'certified');
+    if (isDated ? said.some((entry) => dayOfEntry(entry) === since) : status === current) return [];
+    const isSuperseded =
+      since && currentStandings(history).some((entry) => isUnder(entry) && dayOfEntry(entry) > since);
+    if (isSuperseded && status !== current)
+      read.row.notes.push(msg('A later decision stands, so this one goes into the history only.'));
     if (isGood(status) && !since)
       read.row.notes.push(msg('Without an inspection date, the status counts from today.'));
     const decision = { status, reason: STANDING_REASON };

@@ -1,5 +1,5 @@
-import { msg } from '@trace/domain/text';
-import { writeCsv } from '../exports/grid.ts';
+import { msg } from '@trace/domain/values/text';
+import { writeCsv } from '../grids/grid.ts';
 import { readMoney } from '../sheets/money.ts';
 import { RowReader, vocabulary, type CheckedRow } from '../sheets/row-reader.ts';
 import { guessColumns, type Field } from '../sheets/sheet.ts';

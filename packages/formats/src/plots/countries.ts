@@ -1,11 +1,11 @@
-import { besideLongitude, type Position } from '@trace/domain/plots/geometry';
-import { geoBounds } from 'd3-geo';
-import iso from 'i18n-iso-countries/index.js';
 import english from 'i18n-iso-countries/langs/en.json' with { type: 'json' };
 import spanish from 'i18n-iso-countries/langs/es.json' with { type: 'json' };
 import french from 'i18n-iso-countries/langs/fr.json' with { type: 'json' };
-import { feature } from 'topojson-client';
 import atlas from 'world-atlas/countries-110m.json' with { type: 'json' };
+import { besideLongitude, type Position } from '@trace/domain/farms/plots/geometry';
+import { geoBounds } from 'd3-geo';
+import iso from 'i18n-iso-countries/index.js';
+import { feature } from 'topojson-client';
 import { plain } from '../sheets/sheet.ts';
 
 /** ISO codes of two letters, by code or name. */

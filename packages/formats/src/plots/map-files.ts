@@ -1,9 +1,9 @@
 // oxlint-disable-next-line typescript/triple-slash-reference
 /// <reference path="./shpjs.d.ts" />
-import { extentOfJson } from '@trace/domain/json-extent';
 import { gpx, kml } from '@tmcw/togeojson';
-import { refuse } from '@trace/domain/refusals';
-import { msg } from '@trace/domain/text';
+import { refuse } from '@trace/domain/engine/refusals';
+import { extentOfJson } from '@trace/domain/values/json-extent';
+import { msg } from '@trace/domain/values/text';
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseDbf, parseShp } from 'shpjs';

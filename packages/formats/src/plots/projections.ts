@@ -1,5 +1,5 @@
-import type { LooseGeometry } from '@trace/domain/plots/tidy';
-import { refuse } from '@trace/domain/refusals';
+import type { LooseGeometry } from '@trace/domain/farms/plots/tidy';
+import { refuse } from '@trace/domain/engine/refusals';
 import proj4 from 'proj4';
 // From the EPSG dataset (IOGP), by scripts/epsg-table.ts.
 import epsg from './epsg.json' with { type: 'json' };

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
-import { writeXlsx } from '../exports/xlsx.ts';
+import { writeXlsx } from '../grids/xlsx.ts';
 import { readPlots } from './read-plots.ts';
 
 const RING = [

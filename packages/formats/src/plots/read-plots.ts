@@ -1,9 +1,9 @@
-import { areaHa } from '@trace/domain/plots/area';
-import { positionsOf, type PlotGeometry } from '@trace/domain/plots/geometry';
-import { tidyGeometry } from '@trace/domain/plots/tidy';
-import { declaredAreaProblem, geometryProblem } from '@trace/domain/plots/validity';
-import { refuse } from '@trace/domain/refusals';
-import { msg } from '@trace/domain/text';
+import { refuse } from '@trace/domain/engine/refusals';
+import { areaHa } from '@trace/domain/farms/plots/area';
+import { positionsOf, type PlotGeometry } from '@trace/domain/farms/plots/geometry';
+import { tidyGeometry } from '@trace/domain/farms/plots/tidy';
+import { declaredAreaProblem, geometryProblem } from '@trace/domain/farms/plots/validity';
+import { msg } from '@trace/domain/values/text';
 import { RowReader, vocabulary, type CheckedRow, type Spelling } from '../sheets/row-reader.ts';
 import { guessColumns, plain, type Columns, type Field, type Sheet, type SheetRow } from '../sheets/sheet.ts';
 import { COUNTRIES, looksSwapped } from './countries.ts';

@@ -1,5 +1,5 @@
-import { looseGeometry, type LooseGeometry } from '@trace/domain/plots/tidy';
-import { msg } from '@trace/domain/text';
+import { looseGeometry, type LooseGeometry } from '@trace/domain/farms/plots/tidy';
+import { msg } from '@trace/domain/values/text';
 import { wktToGeoJSON } from 'betterknown';
 
 export const WKT_START =

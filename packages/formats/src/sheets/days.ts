@@ -1,4 +1,4 @@
-import { fold } from '@trace/domain/text';
+import { fold } from '@trace/domain/values/text';
 import { isExists } from 'date-fns/isExists';
 
 export type DateOrder = 'dmy' | 'mdy';

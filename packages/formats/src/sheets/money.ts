@@ -1,4 +1,4 @@
-import { decimalsOf } from '@trace/domain/money';
+import { decimalsOf } from '@trace/domain/values/money';
 import type { RowReader } from './row-reader.ts';
 
 const CODE = /^[A-Z]{3}$/;

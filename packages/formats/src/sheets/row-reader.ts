@@ -1,4 +1,4 @@
-import type { Details, Problem, RefusalCode } from '@trace/domain/refusals';
+import type { Details, Problem, RefusalCode } from '@trace/domain/engine/refusals';
 import { dateOrderOf, dayWith, type DateOrder } from './days.ts';
 import { coordinateOf, decimalMarkOf, numberWith, type DecimalMark } from './numbers.ts';
 import { plain, type Cell, type Columns, type Sheet, type SheetRow } from './sheet.ts';

@@ -1,4 +1,4 @@
-import { fold } from '@trace/domain/text';
+import { fold } from '@trace/domain/values/text';
 
 /** Text as typed, or a number that the file itself marks as one. An empty cell is ''. */
 export type Cell = string | number;

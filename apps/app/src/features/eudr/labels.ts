@@ -12,6 +12,7 @@ export const SCREENING_LOOKS: Record<ScreeningResult, StatusLook> = {
 };
 
 export const BLOCKER_REMEDIES: Record<BlockerKind, string> = {
+  reversed: msg('The step that made this lot was undone. Use the lots that were made in its place.'),
   unknown_origin: msg(
     'Goods were taken in without plots. Whoever took them in must add the supplier’s plot file.',
   ),

@@ -5,11 +5,12 @@ import {
   type LotReport,
   type Readiness,
 } from '@trace/domain/eudr/reports';
-import { toGrams } from '@trace/domain/quantity';
+import { toGrams } from '@trace/domain/values/quantity';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import type { LotRow } from '~/features/lots/lot-rows';
-import { sayProducer } from '~/features/producers/labels';
+import { useVerdict } from '~/data/eudr';
+import { sayProducer } from '~/features/farms/producers/labels';
+import type { LotRow } from '~/features/ledger/lot-rows';
 import { dotted, formatDay, formatHectares, formatNumber, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
@@ -23,7 +24,6 @@ import { ForestData } from './forest-data';
 import { BLOCKER_REMEDIES } from './labels';
 import { LotPapers } from './lot-papers';
 import { PlotScreeningDialog } from './plot-screening';
-import { useVerdict } from './queries';
 
 const sayKg = (kg: number): string => formatQuantity(toGrams(kg));
 
@@ -91,6 +91,10 @@ function Verdict({ report }: { report: LotReport }): ReactNode {
             [t('Area'), formatHectares(report.area_ha)],
             [t('Supplier-declared'), report.supplier_declared_kg > 0 && sayKg(report.supplier_declared_kg)],
             [t('Decided by a manager'), report.overruled_plots > 0 && formatNumber(report.overruled_plots)],
+            [
+              t('Left out as mapping mistakes'),
+              report.mistaken_plots > 0 && formatNumber(report.mistaken_plots),
+            ],
             [t('Screened'), report.screened_on && formatDay(report.screened_on)],
           ]}
         />

@@ -7,7 +7,7 @@ import Send from 'lucide-react-native/icons/send';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import type { LotRow } from '~/features/lots/lot-rows';
+import type { LotRow } from '~/features/ledger/lot-rows';
 import { dotted, formatMoment } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { saveFile } from '~/platform/save-file';

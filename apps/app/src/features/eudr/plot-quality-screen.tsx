@@ -1,16 +1,17 @@
-import { Unreachable } from '@trace/device/server-api';
+import { Unreachable } from '@trace/device/link/server-api';
 import { REMAPPED, type Flaw, type PlotQuality } from '@trace/domain/eudr/reports';
-import { toGrams } from '@trace/domain/quantity';
+import { toGrams } from '@trace/domain/values/quantity';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useVerdict } from '~/data/eudr';
 import { useListed } from '~/data/listed';
-import type { Cells } from '~/features/files/exported';
+import { PlotShape } from '~/features/farms/plots/plot-shape';
 import { MapView } from '~/features/map/map-view';
 import type { MapPlot } from '~/features/map/scene';
-import { PlotShape } from '~/features/plots/plot-shape';
 import { dotted, formatMoment, formatNumber, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
+import type { Cells } from '~/ui/exported';
 import { Facts } from '~/ui/facts';
 import type { ItemProps } from '~/ui/item';
 import { RowsCard } from '~/ui/rows-card';
@@ -22,7 +23,6 @@ import { ForestData } from './forest-data';
 import { useKeptWorklist } from './kept-worklist';
 import { FLAW_LABELS } from './labels';
 import { sayFoundHa } from './plot-screening';
-import { useVerdict } from './queries';
 
 function itemOf({ kind, plot_id, geometry, ha, kg, other_producer_name: name, ...flaw }: Flaw): ItemProps {
   return {

@@ -1,7 +1,7 @@
 import { overruleScreening } from '@trace/domain/eudr/commands';
 import type { Screening } from '@trace/domain/eudr/reports';
 import { useState, type ReactNode } from 'react';
-import { useNewId } from '~/data/ids';
+import { useHasEudr, useVerdict } from '~/data/eudr';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { Photo } from '~/features/photos/photo';
@@ -11,6 +11,7 @@ import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatDay, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
+import { useNewId } from '~/platform/ids';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { optionsOf } from '~/ui/choice';
@@ -22,7 +23,6 @@ import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { ForestData } from './forest-data';
 import { SCREENING_LOOKS } from './labels';
-import { useHasEudr, useVerdict } from './queries';
 
 /** A sliver of a pixel counts too, so it must not be rounded to nothing. */
 export const sayFoundHa = (ha: number): string =>

@@ -1,10 +1,10 @@
 import { statementCommands } from '@trace/domain/eudr/commands';
-import { statements, type Statement } from '@trace/domain/eudr/records';
 import { statementFieldsSchema, type FiledStatement, type StatementFields } from '@trace/domain/eudr/reports';
+import { statements, type Statement } from '@trace/domain/exchange/records';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
-import { SyncBadge } from '~/features/sync/sync-badge';
+import { SyncBadge } from '~/features/base/sync-badge';
 import { ChoiceField, NumberField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useArchive } from '~/forms/use-archive';

@@ -1,6 +1,6 @@
+import { writeXlsx } from '@trace/formats/grids/xlsx';
 import { shareAsync } from 'expo-sharing';
 import { strFromU8, unzipSync } from 'fflate';
-import { writeXlsx } from '@trace/formats/exports/xlsx';
 import { saveFile } from '~/platform/save-file';
 
 const mockWrite = jest.fn();

@@ -1,6 +1,6 @@
+import { plots } from '@trace/domain/farms/plots/records';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
-import { plots } from '@trace/domain/plots/records';
 import { useWorkplace } from '~/data/workplace';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';

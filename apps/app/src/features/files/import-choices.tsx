@@ -1,10 +1,11 @@
-import { commodityCommands, facilityCommands } from '@trace/domain/organizations/commands';
+import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
 import type { Choices } from '@trace/formats/imports/importer';
 import type { ImportKind } from '@trace/formats/imports/kinds';
 import type { Columns } from '@trace/formats/sheets/sheet';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
-import { familyOptions, useStandards } from '~/features/certification/queries';
+import { readingQuestions } from '~/features/base/reading-questions';
+import { familyOptions, useStandards } from '~/features/standards/queries';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Checkbox, Choice, namedOptions } from '~/ui/choice';
@@ -13,7 +14,6 @@ import { Grid } from '~/ui/layout';
 import { Picker } from '~/ui/picker';
 import { Notice } from '~/ui/status';
 import type { OpenFile } from './import-file';
-import { readingQuestions } from './reading-questions';
 import type { Plan } from './use-plan';
 
 /** Taking old purchases for unpaid would have their producers paid twice, so this has no default. */

@@ -1,17 +1,17 @@
 import type { Device } from '@trace/device/device';
-import type { Command } from '@trace/domain/commands/command';
-import { commandOfType } from '@trace/domain/commands/registry';
-import { refuse, type Problem } from '@trace/domain/refusals';
+import type { Command } from '@trace/domain/engine/command';
+import { refuse, type Problem } from '@trace/domain/engine/refusals';
+import { commandOfType } from '@trace/domain/modules';
 import { checkSize } from '@trace/formats/files/limits';
 import type { RowChange } from '@trace/formats/imports/importer';
 import type { ImportKind } from '@trace/formats/imports/kinds';
 import type { OrRefused, Outline, Summary } from '@trace/formats/imports/preview';
 import type { Field } from '@trace/formats/sheets/sheet';
-import { newId } from '~/data/ids';
+import { storedIn } from '~/data/stored';
 import { sayProblem } from '~/i18n/t';
+import { newId } from '~/platform/ids';
 import type { PickedFile } from '~/platform/pick-file';
 import { startPreview, type StartedPreview } from '~/platform/preview';
-import { storedIn } from './stored';
 
 /** A file that has been read. Whoever opened it stops it. */
 export interface OpenFile extends Outline, StartedPreview {

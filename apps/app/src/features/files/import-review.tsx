@@ -1,4 +1,4 @@
-import { MEDIA_TYPES } from '@trace/formats/exports/kinds';
+import { MEDIA_TYPES } from '@trace/formats/grids/kinds';
 import type { Choices } from '@trace/formats/imports/importer';
 import type { ImportKind } from '@trace/formats/imports/kinds';
 import type { Answers, Summary } from '@trace/formats/imports/preview';

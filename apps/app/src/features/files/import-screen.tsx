@@ -1,4 +1,4 @@
-import { MEDIA_TYPES } from '@trace/formats/exports/kinds';
+import { MEDIA_TYPES } from '@trace/formats/grids/kinds';
 import type { Choices } from '@trace/formats/imports/importer';
 import type { ImportKind } from '@trace/formats/imports/kinds';
 import { useLocalSearchParams } from 'expo-router';
@@ -6,6 +6,7 @@ import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import { writeExport } from '~/data/stored';
 import { sayError, t } from '~/i18n/t';
 import { pickFile } from '~/platform/pick-file';
 import { saveFile } from '~/platform/save-file';
@@ -19,7 +20,6 @@ import { MissingSettings } from './import-choices';
 import { openFile, type OpenFile } from './import-file';
 import { ImportReview } from './import-review';
 import { IMPORTS } from './kinds';
-import { writeExport } from './stored';
 
 export function ImportScreen(): ReactNode {
   const params = useLocalSearchParams<{ kind: string; producer?: string; standard?: string }>();

@@ -1,7 +1,7 @@
-import { requirementCommands } from '@trace/domain/certification/requirements';
-import { recordPurchase } from '@trace/domain/lots/purchase';
-import { plotCommands } from '@trace/domain/plots/commands';
-import { producerCommands } from '@trace/domain/producers/commands';
+import { recordPurchase } from '@trace/domain/buying/purchase';
+import { plotCommands } from '@trace/domain/farms/plots/commands';
+import { producerCommands } from '@trace/domain/farms/producers/commands';
+import { requirementCommands } from '@trace/domain/standards/requirements';
 import { msg } from '~/i18n/t';
 
 export const IMPORTS = {

@@ -1,7 +1,8 @@
-import { MEDIA_TYPES } from '@trace/formats/exports/kinds';
 import { REGISTRY_COLUMNS } from '@trace/formats/exports/registry-columns';
+import { MEDIA_TYPES } from '@trace/formats/grids/kinds';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import { writeExport } from '~/data/stored';
 import { t } from '~/i18n/t';
 import { saveFile } from '~/platform/save-file';
 import { Checkbox } from '~/ui/choice';
@@ -9,7 +10,6 @@ import { Dialog } from '~/ui/dialog';
 import { Column } from '~/ui/layout';
 import { tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
-import { writeExport } from './stored';
 
 export function RegistryDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { db } = useDevice();

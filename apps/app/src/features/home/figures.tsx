@@ -1,6 +1,6 @@
 import type { LocalDb } from '@trace/device/storage/tables';
-import { lots, purchases } from '@trace/domain/lots/records';
-import { producers } from '@trace/domain/producers/records';
+import { producers } from '@trace/domain/farms/producers/records';
+import { lots, purchases } from '@trace/domain/ledger/records';
 import { sql } from 'kysely';
 import Package from 'lucide-react-native/icons/package';
 import Scale from 'lucide-react-native/icons/scale';

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
-import { OpenProcesses } from '~/features/lots/processes/open-processes';
-import { ActiveHolds } from '~/features/lots/recalls/hold-notices';
-import { IncomingShipments, RefusedShipments } from '~/features/lots/shipments/open-shipments';
-import { CertificationTiles } from '~/features/certification/home-tiles';
-import { PartnerInvitations } from '~/features/organizations/partner-invitations';
+import { ChangedClaims } from '~/features/claims/claim-changes';
+import { ActiveHolds } from '~/features/exchange/recalls/active-holds';
+import { IncomingShipments, RefusedShipments } from '~/features/exchange/shipments/open-shipments';
+import { OpenProcesses } from '~/features/processing/open-processes';
 import { MyActivities } from '~/features/projects/activity-cards';
 import { ProjectWork } from '~/features/projects/project-work';
 import { SearchBox } from '~/features/search/search-box';
+import { PartnerInvitations } from '~/features/settings/partner-invitations';
 import { SyncSummary } from '~/features/sync/sync-summary';
 import { SyncWarnings } from '~/features/sync/sync-warnings';
 import { t } from '~/i18n/t';
@@ -18,6 +18,7 @@ import { Logo } from '~/ui/logo';
 import { Screen } from '~/ui/screen';
 import { Heading, Text } from '~/ui/text';
 import { makeStyles, useLayout } from '~/ui/theme';
+import { CertificationTiles } from './certification-tiles';
 import { Figures } from './figures';
 import { FirstSteps } from './first-steps';
 import { Jobs } from './jobs';
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactNode {
       <PartnerInvitations />
       <FirstSteps stage="before_first_lot" />
       <ActiveHolds />
+      <ChangedClaims />
       <Jobs />
       <MyActivities />
       <ProjectWork />

@@ -1,9 +1,9 @@
-import { lots, purchases } from '@trace/domain/lots/records';
+import { lots, purchases } from '@trace/domain/ledger/records';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { lotItem, selectLots } from '~/features/lots/lot-rows';
-import { purchaseItem, selectPurchases } from '~/features/lots/purchase-rows';
+import { lotItem, selectLots } from '~/features/ledger/lot-rows';
+import { purchaseItem, selectPurchases } from '~/features/ledger/purchase-rows';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Item } from '~/ui/item';

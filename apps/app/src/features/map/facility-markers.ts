@@ -1,4 +1,4 @@
-import type { Facility } from '@trace/domain/organizations/records';
+import type { Facility } from '@trace/domain/base/organizations/records';
 import type { MapMarker } from './scene';
 
 export type PlacedFacility = Pick<Facility, 'id' | 'name' | 'lat' | 'lng'>;

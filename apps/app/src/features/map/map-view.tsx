@@ -1,15 +1,15 @@
 import { readSettings } from '@trace/device/storage/settings';
-import { boundsOf, enclose, type Bounds, type Position } from '@trace/domain/plots/geometry';
-import type { MapStyles } from '@trace/domain/sync/protocol';
+import type { MapStyles } from '@trace/domain/engine/protocol';
+import { boundsOf, enclose, type Bounds, type Position } from '@trace/domain/farms/plots/geometry';
 import Layers from 'lucide-react-native/icons/layers';
 import { Suspense, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocal } from '~/data/queries';
 import { t } from '~/i18n/t';
-import { MapCanvas } from '~/platform/map-canvas';
 import { Button } from '~/ui/button';
 import { Loading } from '~/ui/states';
 import { makeStyles, radius, useColors } from '~/ui/theme';
+import { MapCanvas } from './canvas-host';
 import type { MapEvent, MapMarker, Scene } from './scene';
 
 interface Props extends Omit<Scene, 'markers' | 'focus'> {

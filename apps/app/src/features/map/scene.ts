@@ -1,4 +1,4 @@
-import type { Bounds, PlotGeometry, Position } from '@trace/domain/plots/geometry';
+import type { Bounds, PlotGeometry, Position } from '@trace/domain/farms/plots/geometry';
 import type { Tone } from '~/ui/theme';
 
 export interface MapPlot {

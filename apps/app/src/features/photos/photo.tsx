@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { readPhoto } from '@trace/device/photos/album';
-import { PHOTO_TYPE } from '@trace/domain/photos/key';
+import { PHOTO_TYPE } from '@trace/domain/values/photo-key';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';

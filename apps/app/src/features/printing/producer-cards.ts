@@ -1,5 +1,5 @@
-import { cardLink } from '@trace/domain/producers/card';
-import type { Producer } from '@trace/domain/producers/records';
+import { cardLink } from '@trace/domain/farms/producers/card';
+import type { Producer } from '@trace/domain/farms/producers/records';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { useWorkplace } from '~/data/workplace';
 import { t } from '~/i18n/t';

@@ -1,10 +1,10 @@
 import type { LocalDb, Tables } from '@trace/device/storage/tables';
-import { hasAnyRole } from '@trace/domain/organizations/roles';
-import type { Gender } from '@trace/domain/producers/records';
+import { hasAnyRole } from '@trace/domain/engine/roles';
+import type { Gender } from '@trace/domain/farms/producers/records';
 import { PROJECT_ROLES, type Activity, type Project, type Resource } from '@trace/domain/projects/records';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { useLocal } from '~/data/queries';
-import { GENDER_LABELS } from '~/features/producers/labels';
+import { GENDER_LABELS } from '~/features/farms/producers/labels';
 import { t } from '~/i18n/t';
 import { namedOptions, type Option } from '~/ui/choice';
 

@@ -1,4 +1,4 @@
-import { sum } from '@trace/domain/quantity';
+import { sum } from '@trace/domain/values/quantity';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { formatNumber, formatShare } from '~/i18n/format';

@@ -1,7 +1,7 @@
 import type { LocalDb } from '@trace/device/storage/tables';
 import { sumsBy, varianceOf } from '@trace/domain/projects/plan';
 import type { Project } from '@trace/domain/projects/records';
-import { sum } from '@trace/domain/quantity';
+import { sum } from '@trace/domain/values/quantity';
 import { html, printHtml, type Html } from '~/features/printing/html';
 import { table } from '~/features/printing/table';
 import { dotted, formatDay, formatNumber, formatShare } from '~/i18n/format';

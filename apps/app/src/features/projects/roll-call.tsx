@@ -1,13 +1,13 @@
-import { readCard } from '@trace/domain/producers/card';
+import { refuse } from '@trace/domain/engine/refusals';
+import { readCard } from '@trace/domain/farms/producers/card';
 import { recordAttendance } from '@trace/domain/projects/attendance';
 import type { Activity } from '@trace/domain/projects/records';
-import { refuse } from '@trace/domain/refusals';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useListing } from '~/data/queries';
-import { ProducerPicker } from '~/features/producers/producer-picker';
+import { ProducerPicker } from '~/features/farms/producers/producer-picker';
 import { Scanner } from '~/features/scanning/scanner';
 import { dotted, readEntry } from '~/i18n/format';
 import { sayError, t } from '~/i18n/t';

@@ -1,4 +1,4 @@
-import { fold } from '@trace/domain/text';
+import { fold } from '@trace/domain/values/text';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
@@ -9,7 +9,7 @@ import { useWorkplace } from '~/data/workplace';
 import { ScanButton } from '~/features/scanning/scanner';
 import { t } from '~/i18n/t';
 import { HAS_KEYS, useKeys } from '~/platform/keys';
-import { useDestinations } from '~/shell/destinations';
+import { useDestinations } from '~/ui/destinations';
 import { Dialog } from '~/ui/dialog';
 import { Icon } from '~/ui/icon';
 import { SearchInput } from '~/ui/input';

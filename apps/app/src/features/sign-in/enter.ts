@@ -1,10 +1,10 @@
-import { Unreachable } from '@trace/device/server-api';
-import type { Session, SignInStep } from '@trace/domain/organizations/session';
-import { refuse } from '@trace/domain/refusals';
+import { Unreachable } from '@trace/device/link/server-api';
+import type { Session, SignInStep } from '@trace/domain/base/organizations/session';
+import { refuse } from '@trace/domain/engine/refusals';
 import { router } from 'expo-router';
 import { serverApi, startSession } from '~/data/session';
-import { createStore } from '~/data/store';
 import { leaveFor } from '~/platform/pages';
+import { createStore } from '~/platform/store';
 import { forgetVerifier, returnHere } from './pkce';
 
 /** Before sign-in there is no offline work to fall back on, so an absent server has one plain answer. */

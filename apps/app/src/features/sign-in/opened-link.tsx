@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { Refusal } from '@trace/domain/refusals';
+import { Refusal } from '@trace/domain/engine/refusals';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { sayError, t } from '~/i18n/t';

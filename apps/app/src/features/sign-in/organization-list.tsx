@@ -1,7 +1,7 @@
-import type { Membership } from '@trace/domain/organizations/session';
+import type { Membership } from '@trace/domain/base/organizations/session';
 import Building from 'lucide-react-native/icons/building-2';
 import type { ReactNode } from 'react';
-import { ORG_TYPE_LABELS } from '~/features/organizations/labels';
+import { ORG_TYPE_LABELS } from '~/features/base/labels';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Item } from '~/ui/item';

@@ -1,7 +1,7 @@
-import { ServerApi } from '@trace/device/server-api';
-import { input } from '@trace/domain/commands/input';
-import type { SignInOptions } from '@trace/domain/organizations/session';
-import { refuse } from '@trace/domain/refusals';
+import { ServerApi } from '@trace/device/link/server-api';
+import type { SignInOptions } from '@trace/domain/base/organizations/session';
+import { input } from '@trace/domain/engine/input';
+import { refuse } from '@trace/domain/engine/refusals';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';

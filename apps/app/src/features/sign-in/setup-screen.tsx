@@ -1,14 +1,14 @@
-import { foundingInput } from '@trace/domain/organizations/founding';
-import type { Session } from '@trace/domain/organizations/session';
+import { foundingInput } from '@trace/domain/base/organizations/founding';
+import type { Session } from '@trace/domain/base/organizations/session';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { countryOptions, ORG_TYPE_LABELS } from '~/features/organizations/labels';
+import { countryOptions, ORG_TYPE_LABELS } from '~/features/base/labels';
 import { FormFailure, PickerField, saveAction, TextField } from '~/forms/fields';
 import { useForm } from '~/forms/use-form';
-import { LanguageChoice } from '~/i18n/language-choice';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { optionsOf } from '~/ui/choice';
+import { LanguageChoice } from '~/ui/language-choice';
 import { askToSignIn, enter } from './enter';
 import { Porch } from './porch';
 

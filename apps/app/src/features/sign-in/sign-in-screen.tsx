@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { input } from '@trace/domain/commands/input';
-import type { SignInOptions } from '@trace/domain/organizations/session';
+import type { SignInOptions } from '@trace/domain/base/organizations/session';
+import { input } from '@trace/domain/engine/input';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
@@ -8,18 +8,18 @@ import { serverApi, useSession } from '~/data/session';
 import { FormFailure, saveAction, TextField } from '~/forms/fields';
 import { useForm } from '~/forms/use-form';
 import { useLanguage } from '~/i18n/language';
-import { LanguageChoice } from '~/i18n/language-choice';
 import { t } from '~/i18n/t';
 import { useServerUrl } from '~/platform/server-url';
 import { Button } from '~/ui/button';
+import { LanguageChoice } from '~/ui/language-choice';
 import { DemoPersonas } from './demo-personas';
 import { askToSignIn, openStep } from './enter';
 import { OpenedLink } from './opened-link';
 import { returnHere } from './pkce';
 import { Porch } from './porch';
 import { ScanPass } from './scan-pass';
-import { ChooseOrganization, SecondFactor, SingleSignOn } from './steps';
 import { ChangeServer, connect, PasteLink, ServerAddress } from './server-address';
+import { ChooseOrganization, SecondFactor, SingleSignOn } from './steps';
 
 const request = z.object({ email: input.email });
 

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { input } from '@trace/domain/commands/input';
-import type { SignInStep } from '@trace/domain/organizations/session';
+import type { SignInStep } from '@trace/domain/base/organizations/session';
+import { input } from '@trace/domain/engine/input';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { FormFailure, saveAction, TextField } from '~/forms/fields';

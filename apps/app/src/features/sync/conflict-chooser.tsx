@@ -1,7 +1,7 @@
 import { loadRows } from '@trace/device/storage/replica';
 import type { Entry, LocalDb } from '@trace/device/storage/tables';
-import { present } from '@trace/domain/records/present';
-import { recordNamed } from '@trace/domain/records/registry';
+import { present } from '@trace/domain/engine/present';
+import { recordNamed } from '@trace/domain/modules';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
@@ -42,7 +42,7 @@ export function ConflictChooser({ entry }: { entry: Entry }): ReactNode {
       <Column fill gap={8}>
         {fields.map((field) => (
           <Column key={field}>
-            <Text variant="small">{fieldLabel(field)}</Text>
+            <Text variant="small">{fieldLabel(entry.type, field)}</Text>
             <FieldValue field={field} value={version[field]} names={names} />
           </Column>
         ))}

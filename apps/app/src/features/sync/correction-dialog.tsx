@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useDevice } from '~/data/device';
 import { useWorkplace } from '~/data/workplace';
-import { ProducerField } from '~/features/producers/producer-picker';
+import { ProducerField } from '~/features/farms/producers/producer-picker';
 import { NumberField, PickerField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useDraft } from '~/forms/use-draft';
@@ -14,11 +14,28 @@ import { namedOptions } from '~/ui/choice';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import type { Names } from './entry-names';
-import { FIELD_LABELS } from './labels';
+import { fieldLabel } from './field-value';
+import { labelOfField } from './labels';
 
 /** A blend can have thousands of inputs. The one to blame is always shown. */
 const MOST_FIELDS = 24;
-const NOT_TYPED = new Set(['kind', 'unit', 'gender', 'country']);
+/** These are chosen from lists that this form does not have. */
+const NOT_TYPED = new Set([
+  'kind',
+  'unit',
+  'gender',
+  'country',
+  'language',
+  'status',
+  'state',
+  'tally',
+  'applies_to',
+  'photo_key',
+]);
+const PICKED_IDS = new Set(['producer_id', 'commodity_id', 'facility_id']);
+
+const isCorrectable = (type: string, key: string): boolean =>
+  Boolean(labelOfField(type, key)) && !NOT_TYPED.has(key) && (!key.endsWith('_id') || PICKED_IDS.has(key));
 
 interface Leaf {
   path: string;
@@ -28,17 +45,16 @@ interface Leaf {
   lot?: string;
 }
 
-function leavesOf(data: Entry['data'], names: Names, prefix = ''): Leaf[] {
+function leavesOf(type: string, data: Entry['data'], names: Names, prefix = ''): Leaf[] {
   const lot = prefix ? ((data.lot_code as string | undefined) ?? names[String(data.lot_id)]) : undefined;
   return Object.entries(data).flatMap(([key, value]) => {
     if (Array.isArray(value))
       return value.flatMap((line, index) =>
         typeof line === 'object' && line
-          ? leavesOf(line as Entry['data'], names, `${prefix}${key}.${index}.`)
+          ? leavesOf(type, line as Entry['data'], names, `${prefix}${key}.${index}.`)
           : [],
       );
-    const isTyped =
-      (typeof value === 'string' || typeof value === 'number') && key in FIELD_LABELS && !NOT_TYPED.has(key);
+    const isTyped = (typeof value === 'string' || typeof value === 'number') && isCorrectable(type, key);
     return isTyped ? [{ path: prefix + key, key, value, lot }] : [];
   });
 }
@@ -68,19 +84,19 @@ export function CorrectionDialog({
     },
   });
   const draft = useDraft(form.state, { name: correctionDraft(entry) });
-  const leaves = leavesOf(entry.data, names).filter(
+  const leaves = leavesOf(entry.type, entry.data, names).filter(
     ({ path }, index) =>
       index < MOST_FIELDS || path === entry.details?.field || path.startsWith('outputs.0.'),
   );
 
   function fieldFor({ path, key, value, lot }: Leaf): ReactNode {
-    const props = { form, name: path, label: dotted(t(FIELD_LABELS[key] as string), lot) };
+    const props = { form, name: path, label: dotted(fieldLabel(entry.type, key), lot) };
     if (key === 'producer_id') return <ProducerField key={path} {...props} />;
     if (key === 'commodity_id')
       return <PickerField key={path} {...props} options={namedOptions(liveCommodities)} />;
     if (key.includes('facility'))
       return <PickerField key={path} {...props} options={namedOptions(liveFacilities)} />;
-    if (typeof value === 'number' || key === 'price_per_kg' || key === 'amount')
+    if (typeof value === 'number' || key.endsWith('_per_kg') || key === 'amount')
       return <NumberField key={path} {...props} exact={typeof value === 'string'} />;
     return <TextField key={path} {...props} />;
   }

@@ -1,7 +1,7 @@
 import { listOf } from '@trace/device/storage/replica';
 import type { Entry, LocalDb } from '@trace/device/storage/tables';
 import { sql } from 'kysely';
-import { sayProducer } from '~/features/producers/labels';
+import { sayProducer } from '~/features/farms/producers/labels';
 import { dotted, formatMoney, formatNumber } from '~/i18n/format';
 
 export type Names = Record<string, string | undefined>;

@@ -1,15 +1,15 @@
-import type { PlotGeometry } from '@trace/domain/plots/geometry';
-import type { ReactNode } from 'react';
-import { FACILITY_KIND_LOOKS, ROLE_LABELS, UNIT_LABELS } from '~/features/organizations/labels';
-import { PlotShape } from '~/features/plots/plot-shape';
-import { GENDER_LABELS, STATUS_LOOKS } from '~/features/producers/labels';
+import type { PlotGeometry } from '@trace/domain/farms/plots/geometry';
 import { LANGUAGE_NAMES } from '@trace/domain/locales/languages';
+import type { ReactNode } from 'react';
+import { FACILITY_KIND_LOOKS, ROLE_LABELS, UNIT_LABELS } from '~/features/base/labels';
+import { PlotShape } from '~/features/farms/plots/plot-shape';
+import { GENDER_LABELS, STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { countryName, formatDay, formatEntry } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
 import { Text } from '~/ui/text';
 import type { Names } from './entry-names';
-import { FIELD_LABELS } from './labels';
+import { labelOfField } from './labels';
 
 const WORDS: Record<string, Parameters<typeof optionsOf>[0]> = {
   gender: GENDER_LABELS,
@@ -20,26 +20,8 @@ const WORDS: Record<string, Parameters<typeof optionsOf>[0]> = {
   language: LANGUAGE_NAMES,
 };
 
-/** Fields that are only ever read here. Those of `FIELD_LABELS` can also be corrected. */
-const READ_LABELS: Record<string, string> = {
-  status: msg('Status'),
-  consent: msg('Consent'),
-  language: msg('Language'),
-  photo_key: msg('Photo'),
-  plot_id: msg('Plot'),
-  standard_id: msg('Standard'),
-  date: msg('Date'),
-  paid: msg('Paid'),
-  bags: msg('Bags'),
-  moisture: msg('Moisture'),
-  number: msg('Certificate number'),
-  body: msg('Certification body'),
-  valid_from: msg('Valid from'),
-  valid_until: msg('Valid until'),
-};
-
-export const fieldLabel = (field: string): string =>
-  t(FIELD_LABELS[field] ?? READ_LABELS[field] ?? msg('Other details'));
+export const fieldLabel = (type: string, field: string): string =>
+  t(labelOfField(type, field) ?? msg('Other details'));
 
 function sayValue(field: string, value: unknown, names: Names): string {
   if (value === null || value === undefined) return '—';

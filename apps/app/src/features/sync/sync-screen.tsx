@@ -1,4 +1,4 @@
-import { hasAnyRole } from '@trace/domain/organizations/roles';
+import { hasAnyRole } from '@trace/domain/engine/roles';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useSyncNow, useSyncStatus } from '~/data/device';

@@ -3,6 +3,7 @@ import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSyncStatus } from '~/data/device';
 import { signOut } from '~/data/session';
+import { ClockWarning } from '~/features/base/clock-warning';
 import { plural, t } from '~/i18n/t';
 import { isStorageDurable } from '~/platform/storage-claim';
 import { useUpdate } from '~/platform/update';
@@ -21,6 +22,7 @@ export function SyncWarnings(): ReactNode {
   const update = useUpdate();
   return (
     <>
+      <ClockWarning />
       {update && (
         <Notice tone="info" action={{ label: t('Update now'), onPress: update }}>
           {t('A new version is ready. Your unsent work is kept.')}

@@ -1,4 +1,4 @@
-import type { Details, RefusalCode } from '@trace/domain/refusals';
+import type { Details, RefusalCode } from '@trace/domain/engine/refusals';
 import type { ReactNode } from 'react';
 import { useLocal, useOnline } from '~/data/queries';
 import { dotted, formatMoment } from '~/i18n/format';

@@ -2,6 +2,7 @@ import { deleteDraft } from '@trace/device/drafts';
 import type { Entry } from '@trace/device/storage/tables';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import { ENTRY_LOOKS } from '~/features/base/sync-looks';
 import { dotted, formatMoment } from '~/i18n/format';
 import { sayProblem, t } from '~/i18n/t';
 import { Button } from '~/ui/button';
@@ -13,7 +14,7 @@ import { Heading, Text } from '~/ui/text';
 import { ConflictChooser } from './conflict-chooser';
 import { CorrectionDialog, correctionDraft } from './correction-dialog';
 import { subjectOf, type Names } from './entry-names';
-import { commandLabel, ENTRY_LOOKS } from './labels';
+import { commandLabel } from './labels';
 
 /** A change that the server has answered but not applied: its reason, and what can be done. */
 export function UnacceptedChange({ entry, names }: { entry: Entry; names: Names }): ReactNode {

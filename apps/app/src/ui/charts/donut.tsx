@@ -1,4 +1,4 @@
-import { sum } from '@trace/domain/quantity';
+import { sum } from '@trace/domain/values/quantity';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';

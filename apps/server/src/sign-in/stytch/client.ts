@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Refusal, refuse, type RefusalCode } from '@trace/domain/refusals';
+import { Refusal, refuse, type RefusalCode } from '@trace/domain/engine/refusals';
 import type { Logger } from 'pino';
 import { B2BClient, envs, StytchError } from 'stytch';
 import type { Config } from '../../config.ts';

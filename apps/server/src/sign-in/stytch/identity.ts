@@ -1,11 +1,18 @@
-import { ROLES } from '@trace/domain/organizations/roles';
-import type { Membership, SignInStep } from '@trace/domain/organizations/session';
-import { refuse } from '@trace/domain/refusals';
+import type { Membership, SignInStep } from '@trace/domain/base/organizations/session';
+import { refuse } from '@trace/domain/engine/refusals';
+import { ROLES } from '@trace/domain/engine/roles';
 import { Mutex } from 'async-mutex';
 import type { B2BDiscoveryIntermediateSessionsExchangeResponse, DiscoveredOrganization } from 'stytch';
-import type { Services } from '../../services.ts';
-import { isRevoked, namesOf, type Caller } from '../credentials.ts';
-import { APP_SCHEME, type HostedIdentity, type Identity, type OpenedLink, type Return } from '../identity.ts';
+import type { Caller } from '../../http/caller.ts';
+import { isRevoked, namesOf } from '../credentials.ts';
+import {
+  APP_SCHEME,
+  type HostedIdentity,
+  type Identity,
+  type OpenedLink,
+  type Return,
+  type SignInNeeds,
+} from '../identity.ts';
 import { connectStytch } from './client.ts';
 import { syncMembers, userOf, type Claims } from './members.ts';
 
@@ -43,7 +50,7 @@ type Answer = Pick<
   >;
 
 /** Sign-in through Stytch B2B. API tokens, and sessions that this server started itself, stay with `builtIn`. */
-export function stytchIdentity(services: Services, builtIn: Identity): Identity {
+export function stytchIdentity(services: SignInNeeds, builtIn: Identity): Identity {
   const { db, config } = services;
   const stytch = connectStytch(config, services.log);
   const { client, ask } = stytch;

@@ -1,13 +1,13 @@
-import { idFromName } from '@trace/domain/ids';
-import { adoptMember } from '@trace/domain/organizations/hosted';
-import { rolesOpenTo, type Role } from '@trace/domain/organizations/roles';
-import { refuse } from '@trace/domain/refusals';
+import { adoptMember } from '@trace/domain/base/organizations/hosted';
+import { refuse } from '@trace/domain/engine/refusals';
+import { rolesOpenTo, type Role } from '@trace/domain/engine/roles';
+import { idFromName } from '@trace/domain/values/ids';
 import { sql, type Selectable } from 'kysely';
 import { json } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
-import { DEMO_DOMAIN } from '../../demo/stage.ts';
-import type { Services } from '../../services.ts';
 import { runAsServer } from '../../sync/push.ts';
+import { DEMO_DOMAIN } from '../demo-personas.ts';
+import type { SignInNeeds } from '../identity.ts';
 import { orAbsent, type Stytch } from './client.ts';
 
 /** What a verified JWT says. The person's name and address come only with a sign-in. */
@@ -25,7 +25,7 @@ type Agreement = Omit<Selectable<Tables['stytch_members']>, 'agreed_at'>;
 const isSameSet = (a: readonly string[], b: readonly string[]): boolean =>
   a.toSorted().join() === b.toSorted().join();
 
-async function agree({ db }: Services, agreement: Agreement): Promise<void> {
+async function agree({ db }: SignInNeeds, agreement: Agreement): Promise<void> {
   const row = { ...agreement, roles: json(agreement.roles), agreed_at: new Date().toISOString() };
   await db
     .insertInto('stytch_members')
@@ -39,7 +39,7 @@ async function agree({ db }: Services, agreement: Agreement): Promise<void> {
  * them since: a JWT is up to five minutes old, and a role taken away must go at once.
  */
 export async function userOf(
-  services: Services,
+  services: SignInNeeds,
   claims: Claims,
 ): Promise<{ org_id: string; user_id: string; roles: Role[]; facility_ids: string[] }> {
   const { db } = services;
@@ -84,7 +84,11 @@ export async function userOf(
   return { org_id: org.id, user_id, roles, facility_ids: user?.facility_ids ?? [] };
 }
 
-async function stytchOrganization({ db }: Services, { client, ask }: Stytch, orgId: string): Promise<string> {
+async function stytchOrganization(
+  { db }: SignInNeeds,
+  { client, ask }: Stytch,
+  orgId: string,
+): Promise<string> {
   const known = await db
     .selectFrom('stytch_organizations')
     .select('stytch_id')
@@ -122,7 +126,7 @@ interface Unagreed {
 }
 
 async function syncMember(
-  services: Services,
+  services: SignInNeeds,
   stytch: Stytch,
   { org_id, user_id, name, roles, email, member_id: known, agreed_email }: Unagreed,
 ): Promise<void> {
@@ -155,7 +159,7 @@ async function syncMember(
 }
 
 /** Invites, updates and removes members until Stytch has what the admins here have set. What fails is tried again. */
-export async function syncMembers(services: Services, stytch: Stytch): Promise<void> {
+export async function syncMembers(services: SignInNeeds, stytch: Stytch): Promise<void> {
   const { rows } = await sql<Unagreed>`
     select * from (
       select users.org_id, id as user_id, name, users.roles, member_id, agreed.email as agreed_email, agreed.roles as agreed_roles,

@@ -5,7 +5,7 @@ import type {
   MapMouseEvent,
   MapTouchEvent,
 } from '@maptiler/sdk';
-import type { Position } from '@trace/domain/plots/geometry';
+import type { Position } from '@trace/domain/farms/plots/geometry';
 import type { MapEvent } from '../scene';
 
 type Pointer = MapMouseEvent | MapTouchEvent;

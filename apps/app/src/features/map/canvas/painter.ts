@@ -7,7 +7,7 @@ import {
   type GeoJSONSource,
   type StyleSpecification,
 } from '@maptiler/sdk';
-import type { Bounds } from '@trace/domain/plots/geometry';
+import type { Bounds } from '@trace/domain/farms/plots/geometry';
 import type { Feature } from 'geojson';
 import type { Colors } from '~/ui/theme';
 import type { MapEvent, Sketch } from '../scene';

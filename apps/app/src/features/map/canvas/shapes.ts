@@ -5,7 +5,7 @@ import {
   partsOf,
   type Bounds,
   type Position,
-} from '@trace/domain/plots/geometry';
+} from '@trace/domain/farms/plots/geometry';
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
 import { feature as readTopology } from 'topojson-client';
 import world from 'world-atlas/countries-50m.json';

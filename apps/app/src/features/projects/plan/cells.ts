@@ -1,6 +1,6 @@
 import type { Resource } from '@trace/domain/projects/records';
-import { dateCell, type Cells } from '~/features/files/exported';
 import { t } from '~/i18n/t';
+import { dateCell, type Cells } from '~/ui/exported';
 import { KIND_LABELS } from '../labels';
 
 export const byLineAndMonth = (a: Resource, b: Resource): number =>

@@ -9,11 +9,11 @@ import {
 import type { ReactNode } from 'react';
 import { useListed } from '~/data/listed';
 import type { Listing } from '~/data/queries';
-import { exportRows } from '~/features/files/exported';
 import { dotted, formatMonth, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Bars } from '~/ui/charts/bars';
+import { exportRows } from '~/ui/exported';
 import { TwoColumns } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';

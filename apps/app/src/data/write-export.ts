@@ -1,0 +1,7 @@
+import type { LocalDb } from '@trace/device/storage/tables';
+import type { Export } from '@trace/formats/exports/run';
+import { loadFormats } from '~/platform/load-formats';
+import { storedIn } from './stored';
+
+export const writeExport = async (db: LocalDb, wanted: Export): Promise<Uint8Array> =>
+  (await loadFormats()).writeExport(wanted, storedIn(db));

@@ -1,0 +1,34 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { ServerApi } from '@trace/device/link/server-api';
+import { useDevice } from '~/data/device';
+import { withFilters } from '~/data/with-filters';
+
+export interface Page<Item> {
+  items: Item[];
+  next: string | null;
+}
+
+/** Reads a list to its end. `path` has a query already. */
+export async function readPages<Item>(api: ServerApi, path: string): Promise<Item[]> {
+  const all: Item[] = [];
+  for (let after: string | null = ''; after !== null;) {
+    const page: Page<Item> = await api.get(`${path}&limit=1000&after=${after}`);
+    all.push(...page.items);
+    after = page.next;
+  }
+  return all;
+}
+
+/** All of an audited organization's records that match, read through its Share and never stored. */
+export function useEvidence<Item>(
+  orgId: string,
+  records: string,
+  filters: Record<string, string> = {},
+): UseQueryResult<Item[]> {
+  const [{ api }, path] = [useDevice(), withFilters(`/api/${records}`, { ...filters, org_id: orgId })];
+  return useQuery({
+    queryKey: ['online', 'all', path],
+    gcTime: 0,
+    queryFn: () => readPages<Item>(api, path),
+  });
+}

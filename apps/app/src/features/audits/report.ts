@@ -1,0 +1,164 @@
+import type { ServerApi } from '@trace/device/link/server-api';
+import type { AuditDashboard, Reconciliation } from '@trace/domain/audits/reports';
+import type { Certificate, Standard } from '@trace/domain/standards/records';
+import { toGrams } from '@trace/domain/values/quantity';
+import { withFilters } from '~/data/with-filters';
+import { sayProducer, STATUS_LOOKS } from '~/features/farms/producers/labels';
+import { html, printHtml, type Html } from '~/features/printing/html';
+import { table } from '~/features/printing/table';
+import { FINDING_LOOKS, SEVERITY_LOOKS } from '~/features/standards/labels';
+import { familyOptions, standardName } from '~/features/standards/queries';
+import { dotted, formatDay, formatNumber, formatQuantity } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { readPages } from './evidence';
+import { findingsOn, LINES, sayDraw, tallyFindings, verdictOn } from './summaries';
+
+const STYLE = html`<style>
+  h1 {
+    margin: 0 0 1mm;
+  }
+  h2 {
+    margin: 8mm 0 1mm;
+    break-after: avoid;
+  }
+  p {
+    margin: 1.5mm 0;
+  }
+  table {
+    width: 100%;
+    margin: 2mm 0;
+    border-collapse: collapse;
+  }
+  tr {
+    break-inside: avoid;
+  }
+  th,
+  td {
+    padding: 1.5mm 2mm 1.5mm 0;
+    border-bottom: 0.2mm solid #bbb;
+    text-align: left;
+    vertical-align: top;
+  }
+  th {
+    border-bottom: 0.5mm solid #14533c;
+  }
+  .typed {
+    margin: 0 0 1mm;
+    white-space: pre-wrap;
+    overflow-wrap: anywhere;
+  }
+  .findings td:nth-child(-n + 2) {
+    white-space: nowrap;
+  }
+  .figures :is(th, td) + * {
+    text-align: right;
+    white-space: nowrap;
+  }
+  .signatures {
+    margin-top: 10mm;
+    table-layout: fixed;
+    break-inside: avoid;
+  }
+  .signatures td {
+    height: 20mm;
+  }
+</style>`;
+
+const typed = (text: string): Html => html`<p class="typed">${text}</p>`;
+
+function findingsOf({ findings }: AuditDashboard): Html {
+  return html`<h2>${t('Findings')}</h2>
+    <p>
+      ${t('Open and major: {{major}}. Open and minor: {{minor}}. Closed: {{closed}}.', tallyFindings(findings))}
+    </p>
+    ${table(
+      [t('Date'), t('State'), t('Severity'), t('Producer'), t('Finding')],
+      findings.map(({ date, state, closed_on, severity, producer_name, producer_code, text, response }) => [
+        formatDay(date),
+        html`${t(FINDING_LOOKS[state].label)}<br />${closed_on && formatDay(closed_on)}`,
+        t(SEVERITY_LOOKS[severity].label),
+        html`${sayProducer(producer_name)}<br />${producer_code}`,
+        html`${typed(text)}${response && typed(t('Answer: {{response}}', { response }))}`,
+      ]),
+      'findings',
+    )}`;
+}
+
+const sampleOf = ({ sample, sampled, findings }: AuditDashboard): Html =>
+  html`<h2>${t('Sample')}</h2>
+    <p>${sample ? sayDraw(sample) : t('No sample was drawn.')}</p>
+    ${table(
+      [t('Code'), t('Name'), t('Region'), t('Status'), t('Findings')],
+      sampled.map(({ id, code, name, region, status }) => [
+        code,
+        name,
+        region ?? '',
+        t(STATUS_LOOKS[status].label),
+        formatNumber(findingsOn(id, findings)),
+      ]),
+    )}`;
+
+const volumesOf = (volumes: (Reconciliation & { claim: string })[]): Html =>
+  html`<h2>${t('Certified volume, in all regions')}</h2>
+    ${table(
+      [t('Claim'), ...LINES.map(({ sign, label }) => sign + t(label))],
+      volumes.map((volume) => [
+        volume.claim,
+        ...LINES.map(({ name }) => formatQuantity(toGrams(volume[name]))),
+      ]),
+      'figures',
+    )}
+    ${volumes.map((volume) => html`<p>${dotted(volume.claim, verdictOn(volume).text)}</p>`)}`;
+
+const certificatesOf = (held: Certificate[], standards: Standard[]): Html | false =>
+  table(
+    [t('Standard'), t('Certificate number'), t('Certification body'), t('Valid from'), t('Valid until')],
+    held
+      .sort((a, b) => b.valid_until.localeCompare(a.valid_until))
+      .map(({ standard_id, number, body, valid_from, valid_until }) => [
+        standardName(standards, standard_id) ?? '',
+        number,
+        body,
+        formatDay(valid_from),
+        formatDay(valid_until),
+      ]),
+  );
+
+interface Audit {
+  orgId: string;
+  /** The auditor and their body. */
+  by: string;
+  season?: string;
+  region?: string;
+}
+
+/** Everything is read afresh, so that the report is true on the day that it names. */
+export async function printAuditReport(api: ServerApi, { orgId, by, season, region }: Audit): Promise<void> {
+  const [dashboard, standards, certificates] = await Promise.all([
+    api.get<AuditDashboard>(withFilters(`/api/audits/${orgId}/dashboard`, { season, region })),
+    readPages<Standard>(api, `/api/standards?org_id=${orgId}`),
+    readPages<Certificate>(api, `/api/certificates?org_id=${orgId}`),
+  ]);
+  const volumes = await Promise.all(
+    [...familyOptions(standards), { value: '', label: t('Any standard') }].map(async ({ value, label }) => ({
+      claim: label,
+      ...(await api.get<Reconciliation>(
+        withFilters(`/api/audits/${orgId}/reconciliation`, { season, standard_id: value }),
+      )),
+    })),
+  );
+  const period = dashboard.seasons.find(({ key }) => key === season);
+  const days =
+    period && t('{{from}} to {{until}}', { from: formatDay(period.starts), until: formatDay(period.ends) });
+  await printHtml(
+    dotted(t('Audit report'), dashboard.name),
+    html`${STYLE}
+      <h1>${t('Audit report')}</h1>
+      <p><b>${dashboard.name}</b></p>
+      <p>${dotted(period?.name ?? season ?? t('All seasons'), days, region ?? t('All regions'))}</p>
+      <p>${dotted(by, formatDay(new Date().toISOString()))}</p>
+      ${certificatesOf(certificates, standards)} ${findingsOf(dashboard)} ${volumesOf(volumes)}
+      ${sampleOf(dashboard)}
+      ${table([t('Auditor’s signature and date'), t('Organization’s signature and date')], [['', '']], 'signatures')}`,
+  );
+}

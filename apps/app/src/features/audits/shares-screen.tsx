@@ -1,0 +1,101 @@
+import type { Share } from '@trace/domain/audits/records';
+import { grantShare, isLive, revokeShare } from '@trace/domain/audits/shares';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { useListed } from '~/data/listed';
+import { useLocal } from '~/data/queries';
+import { useNow } from '~/data/today';
+import { useWorkplace } from '~/data/workplace';
+import { SyncBadge } from '~/features/base/sync-badge';
+import { SCOPE_LABELS } from '~/features/standards/labels';
+import { useShares } from '~/features/standards/queries';
+import { dotted, formatDay } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { Row, TwoColumns } from '~/ui/layout';
+import { confirm, tryAction } from '~/ui/overlays';
+import { RowsCard } from '~/ui/rows-card';
+import { Screen } from '~/ui/screen';
+import { Badge } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { EvidenceReads } from './evidence-reads';
+import { FindingsCard } from './findings-card';
+import { GrantDialog } from './grant-dialog';
+import { shareCells, shareLook } from './share-look';
+
+function OurFindings(): ReactNode {
+  const { org } = useWorkplace();
+  const findings = useLocal(['our findings'], (db) =>
+    db
+      .selectFrom('findings')
+      .innerJoin('producers', 'producers.id', 'producer_id')
+      .selectAll('findings')
+      .select(['producers.name as producer_name', 'auditor_name as organization'])
+      .where('audited_org_id', '=', org.id)
+      .orderBy('state', 'desc')
+      .orderBy('date', 'desc')
+      .execute(),
+  );
+  return (
+    findings && (
+      <FindingsCard
+        title={t('Findings')}
+        findings={findings.map((finding) => ({ ...finding, href: `/producers/${finding.producer_id}` }))}
+        empty={t('No auditor has recorded a finding.')}
+      />
+    )
+  );
+}
+
+export function SharesScreen(): ReactNode {
+  const [device, { can }, now] = [useDevice(), useWorkplace(), useNow()];
+  const [granted, [isGranting, setGranting]] = [useListed(useShares('from_org_id')), useState(false)];
+  async function revoke({ id, to_name }: Share): Promise<void> {
+    const question = {
+      title: t('Revoke this Share?'),
+      text: t('{{name}} can read nothing more once this device has synced.', { name: to_name }),
+      yes: t('Revoke'),
+      destructive: true,
+    };
+    if (await confirm(question)) await tryAction(() => device.run(revokeShare, { id }));
+  }
+  return (
+    <Screen
+      title={t('Auditors')}
+      subtitle={t('Who may read your evidence, and what they found')}
+      primary={can(grantShare) && { label: t('Grant a Share'), icon: Plus, onPress: () => setGranting(true) }}
+    >
+      <RowsCard
+        title={t('Shares')}
+        listing={granted}
+        exported={(share) => shareCells(share, share.to_name, now)}
+        item={(share) => ({
+          title: share.to_name ?? t('New Share'),
+          detail: dotted(t(SCOPE_LABELS[share.scope]), t('Until {{day}}', { day: formatDay(share.expires) })),
+          trailing: (
+            <Row>
+              <SyncBadge state={share.sync_state} />
+              {isLive(share, now) && can(revokeShare) ? (
+                <Button kind="quiet" label={t('Revoke')} destructive onPress={() => revoke(share)} />
+              ) : (
+                <Badge {...shareLook(share, now)} />
+              )}
+            </Row>
+          ),
+        })}
+        empty={t(
+          'Nothing is shared. A Share lets an auditing body read your evidence, or a standard setter your compliance figures, until a day that an admin chooses.',
+        )}
+      />
+      {!can(grantShare) && Boolean(granted.total) && (
+        <Text variant="small">{t('Only an admin grants or revokes a Share.')}</Text>
+      )}
+      <TwoColumns>
+        <OurFindings />
+        <EvidenceReads />
+      </TwoColumns>
+      {isGranting && <GrantDialog onClose={() => setGranting(false)} />}
+    </Screen>
+  );
+}

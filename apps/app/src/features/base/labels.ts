@@ -1,0 +1,69 @@
+import type { FacilityKind } from '@trace/domain/base/organizations/records';
+import type { OrgType } from '@trace/domain/engine/organization';
+import type { Role } from '@trace/domain/engine/roles';
+import type { Unit } from '@trace/domain/values/quantity';
+import { fold } from '@trace/domain/values/text';
+import { countries } from 'countries-list';
+import Factory from 'lucide-react-native/icons/factory';
+import Scale from 'lucide-react-native/icons/scale';
+import Store from 'lucide-react-native/icons/store';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import { countryName } from '~/i18n/format';
+import { msg, t } from '~/i18n/t';
+import type { Option } from '~/ui/choice';
+import type { Glyph } from '~/ui/icon';
+
+export const ORG_TYPE_LABELS: Record<OrgType, string> = {
+  producer_org: msg('Producer organization'),
+  trader: msg('Trader'),
+  processor: msg('Processor'),
+  retailer: msg('Retailer'),
+  auditor: msg('Auditing body'),
+  standard_body: msg('Standard body'),
+};
+
+export const ROLE_LABELS: Record<Role, string> = {
+  admin: msg('Admin'),
+  field_officer: msg('Field officer'),
+  facility_operator: msg('Facility operator'),
+  project_manager: msg('Project manager'),
+  ims_manager: msg('IMS manager'),
+  auditor: msg('Auditor'),
+  standard_setter: msg('Standard setter'),
+};
+
+export const ROLE_HINTS: Record<Role, string> = {
+  admin: msg('Settings, users and partners'),
+  field_officer: msg('Registers producers, maps plots, buys and inspects'),
+  facility_operator: msg('Receives, processes and dispatches lots'),
+  project_manager: msg('Runs projects and their budgets'),
+  ims_manager: msg('Leads the internal management system: approves inspections, corrects and recalls'),
+  auditor: msg('Audits the organizations that share their records'),
+  standard_setter: msg('Writes standards, and follows how they are met'),
+};
+
+export const FACILITY_KIND_LOOKS: Record<FacilityKind, { label: string; icon: Glyph }> = {
+  collection_point: { label: msg('Collection point'), icon: Scale },
+  warehouse: { label: msg('Warehouse'), icon: Warehouse },
+  processing: { label: msg('Processing'), icon: Factory },
+  retail: { label: msg('Retail'), icon: Store },
+};
+
+export const UNIT_LABELS: Record<Unit, string> = { kg: msg('Kilograms'), t: msg('Tonnes'), l: msg('Litres') };
+
+/** With the country's name for itself, so that a search for "Côte" finds the Ivory Coast. */
+export const countryOptions = (): Option[] =>
+  Object.entries(countries)
+    .map(([code, { native }]) => {
+      const label = countryName(code);
+      return { value: code, label, detail: fold(native) === fold(label) ? undefined : native };
+    })
+    .sort((a, b) => a.label.localeCompare(b.label));
+
+export const currencyOptions = (): Option[] =>
+  [...new Set(Object.values(countries).flatMap(({ currency }) => currency))]
+    .sort()
+    .map((code) => ({ value: code, label: code }));
+
+export const sayRoles = (roles: readonly Role[]): string =>
+  roles.map((role) => t(ROLE_LABELS[role])).join(', ');

@@ -1,0 +1,60 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { Fragment, type ReactNode } from 'react';
+import type { EditorProps } from '~/forms/record-editor';
+import { t } from '~/i18n/t';
+import { Card } from '~/ui/card';
+import { exportRows, type Cells } from '~/ui/exported';
+import { Item, type ItemProps } from '~/ui/item';
+import { Screen } from '~/ui/screen';
+import { Empty, type EmptyProps } from '~/ui/states';
+
+interface Props<Row> {
+  title: string;
+  add: string;
+  rows: readonly Row[];
+  item: (row: Row) => ItemProps;
+  /** In place of each row's title and detail. */
+  exported?: (row: Row) => Cells;
+  empty: EmptyProps;
+  editor: (props: EditorProps<Row>) => ReactNode;
+  /** Shown above the list. */
+  children?: ReactNode;
+}
+
+/** A settings page for a handful of records, each edited in a dialog. `?edit=new` opens it ready to add. */
+export function SettingsList<Row extends { id: string }>({
+  title,
+  add,
+  rows,
+  item,
+  exported = (row) => ({ [t('Name')]: item(row).title, [t('Details')]: item(row).detail }),
+  empty,
+  editor,
+  children,
+}: Props<Row>): ReactNode {
+  const { edit } = useLocalSearchParams<{ edit?: string }>();
+  const open = (id: string | undefined): void => router.setParams({ edit: id });
+  const stored = rows.find(({ id }) => id === edit);
+  return (
+    <Screen
+      kind="narrow"
+      title={title}
+      back="/settings"
+      actions={[rows.length > 0 && exportRows(title, rows, exported)]}
+      primary={{ label: add, icon: Plus, onPress: () => open('new') }}
+    >
+      {children}
+      <Card list>
+        {rows.length === 0 ? (
+          <Empty {...empty} />
+        ) : (
+          rows.map((row) => <Item key={row.id} {...item(row)} opens onPress={() => open(row.id)} />)
+        )}
+      </Card>
+      {(stored || edit === 'new') && (
+        <Fragment key={edit}>{editor({ stored, onClose: () => open(undefined) })}</Fragment>
+      )}
+    </Screen>
+  );
+}

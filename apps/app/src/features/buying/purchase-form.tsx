@@ -1,0 +1,165 @@
+import { recordPurchase } from '@trace/domain/buying/purchase';
+import { ANY_STANDARD } from '@trace/domain/claims/assess';
+import { input } from '@trace/domain/engine/input';
+import { producerCommands } from '@trace/domain/farms/producers/commands';
+import { toGrams } from '@trace/domain/values/quantity';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { useWorkplace } from '~/data/workplace';
+import { ClockWarning } from '~/features/base/clock-warning';
+import { CustomInputs } from '~/features/base/custom-fields/fields';
+import {
+  CommodityField,
+  FacilityField,
+  GradeField,
+  useUsualCommodity,
+  useUsualFacility,
+} from '~/features/base/fields';
+import { HarvestClaim } from '~/features/claims/harvest-claim';
+import { useHarvestVerdict } from '~/features/claims/queries';
+import { usePlotOptions } from '~/features/farms/plots/plot-options';
+import { ProducerField } from '~/features/farms/producers/producer-picker';
+import { useProducer } from '~/features/farms/producers/queries';
+import { sayAmount } from '~/features/ledger/purchase-rows';
+import { MoneyFields } from '~/features/money/money-fields';
+import { DayField } from '~/forms/day-field';
+import {
+  CheckField,
+  DraftNotice,
+  FormFailure,
+  NumberField,
+  PickerField,
+  saveAction,
+  TextField,
+} from '~/forms/fields';
+import { useCommandForm } from '~/forms/use-command-form';
+import { sayProblem, t } from '~/i18n/t';
+import { useNewId } from '~/platform/ids';
+import { Card } from '~/ui/card';
+import { Grid, Row } from '~/ui/layout';
+import { Screen } from '~/ui/screen';
+import { Text } from '~/ui/text';
+import { PurchaseTerms } from './purchase-terms';
+import { confirmWeight } from './weight-doubt';
+
+export function PurchaseForm({
+  producerId,
+  onSaved,
+}: {
+  producerId?: string;
+  onSaved: (lotId: string) => void;
+}): ReactNode {
+  const [device, { org, can, remembered }] = [useDevice(), useWorkplace()];
+  // The price follows from the commodity, so one that has yet to be chosen is asked for before it.
+  const [usualCommodity] = useState(useUsualCommodity());
+  const form = useCommandForm({
+    command: recordPurchase,
+    defaults: {
+      id: useNewId(),
+      lot_id: useNewId(),
+      producer_id: producerId,
+      facility_id: useUsualFacility('buying'),
+      commodity_id: usualCommodity,
+      price_per_kg: remembered.price_per_kg,
+      currency: remembered.currency ?? org.currency,
+      grade: remembered.grade,
+      paid: remembered.paid === 'yes',
+    },
+    draft: { name: `purchase ${producerId ?? ''}` },
+    shouldSave: (purchase) => confirmWeight(device.db, purchase),
+    remembers: ({ facility_id, commodity_id, price_per_kg, currency, grade, paid }) => ({
+      facility_id,
+      commodity_id,
+      price_per_kg,
+      currency,
+      grade,
+      paid: paid ? 'yes' : 'no',
+    }),
+    onSaved: ({ data }) => onSaved(data.lot_id),
+  });
+
+  const [producer_id, net_kg, price_per_kg, currency] = form.state.watch([
+    'producer_id',
+    'net_kg',
+    'price_per_kg',
+    'currency',
+  ]) as [string | null, number, string, string];
+  const producer = useProducer(producer_id);
+  const [commodityId, date] = form.state.watch(['commodity_id', 'date']) as (string | null)[];
+  const [plots, verdict] = [usePlotOptions(producer_id, commodityId), useHarvestVerdict(producer_id, date)];
+  const forgetPlot = (): void => form.state.setValue('plot_id', null);
+  // The net weight follows the gross until the user gives it a value of its own.
+  const isNetOwn = Boolean(net_kg) && net_kg !== form.state.watch('gross_kg');
+  const isPriced = net_kg > 0 && input.money.safeParse(price_per_kg).success;
+  const suspension =
+    producer?.status === 'suspended' && verdict?.denials[ANY_STANDARD] === 'suspended'
+      ? sayProblem({ code: 'producer_suspended', details: {} })
+      : undefined;
+
+  return (
+    <Screen
+      kind="form"
+      title={t('New purchase')}
+      back="/purchases"
+      primary={saveAction(form, t('Save purchase'))}
+      actions={[
+        can(producerCommands.create) && { label: t('Add producer'), icon: UserPlus, href: '/producers/new' },
+      ]}
+    >
+      <ClockWarning />
+      <DraftNotice form={form} />
+      <Card>
+        <ProducerField
+          form={form}
+          name="producer_id"
+          label={t('Producer')}
+          error={suspension}
+          onPick={forgetPlot}
+        />
+        {producer && verdict && !suspension && <HarvestClaim status={producer.status} verdict={verdict} />}
+        <Grid min={130} gap={12}>
+          <NumberField
+            form={form}
+            name="gross_kg"
+            label={t('Gross weight')}
+            suffix="kg"
+            large
+            onValue={(gross) => isNetOwn || form.state.setValue('net_kg', Number.isNaN(gross) ? null : gross)}
+          />
+          <NumberField form={form} name="net_kg" label={t('Net weight')} suffix="kg" large />
+        </Grid>
+        {!usualCommodity && <CommodityField form={form} onPick={forgetPlot} />}
+        <MoneyFields form={form} name="price_per_kg" label={t('Price per kg')} />
+        <Row justify="space-between">
+          <Text color="muted">{t('Amount')}</Text>
+          <Text variant="title" color="primary">
+            {isPriced ? sayAmount({ net_g: toGrams(net_kg), price_per_kg, currency }) : '—'}
+          </Text>
+        </Row>
+        <PurchaseTerms form={form} />
+        <CheckField form={form} name="paid" label={t('Paid now')} hint={t('The whole amount, in cash.')} />
+      </Card>
+      <Card>
+        <Grid min={220} gap={12}>
+          {usualCommodity && <CommodityField form={form} onPick={forgetPlot} />}
+          <FacilityField form={form} label={t('Bought at')} />
+        </Grid>
+        <Grid min={220} gap={12}>
+          <GradeField form={form} />
+          {plots.length > 0 && (
+            <PickerField form={form} name="plot_id" label={t('Plot')} optional options={plots} />
+          )}
+        </Grid>
+        <CustomInputs form={form} host="purchases" />
+      </Card>
+      <Card title={t('From a paper receipt')}>
+        <Grid min={130} gap={12}>
+          <DayField form={form} name="date" label={t('Date')} optional />
+          <TextField form={form} name="receipt_no" label={t('Receipt number')} optional />
+        </Grid>
+      </Card>
+      <FormFailure form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { judgePrice, priceFor } from '@trace/domain/money/prices';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useToday } from '~/data/today';
+import { RemainingQuota } from '~/features/claims/remaining-quota';
+import { OpenAdvance } from '~/features/money/balance-at-scale';
+import { usePrices } from '~/features/money/queries';
+import type { Form } from '~/forms/use-form';
+import { formatMoney } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Notice } from '~/ui/status';
+
+function hasTypedPrice(state: Form['state']): boolean {
+  const price = state.getValues('price_per_kg') as string | null;
+  return Boolean(price) && price !== state.formState.defaultValues?.price_per_kg;
+}
+
+/** On the purchase form: fills in the listed price, and warns of the floor, the estimate and an advance. */
+export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
+  const deal = state.watch() as {
+    producer_id: string;
+    commodity_id: string;
+    grade: string;
+    date: string | null;
+    net_kg: number;
+    price_per_kg: string;
+    currency: string;
+    paid: boolean;
+  };
+  const today = useToday();
+  const date = deal.date ?? today;
+  const list = usePrices() ?? [];
+  const listed = priceFor(list, { ...deal, date });
+  const { missedFloor } = judgePrice(list, { ...deal, date });
+  const filledFrom = useRef<string>(undefined);
+  const pricedGoods = useRef(deal.commodity_id);
+
+  // A price that was filled in for one commodity must not pass for another's.
+  useEffect(() => {
+    const before = pricedGoods.current;
+    pricedGoods.current = deal.commodity_id;
+    if (listed || !before || before === deal.commodity_id) return;
+    filledFrom.current = undefined;
+    if (!hasTypedPrice(state)) state.setValue('price_per_kg', null);
+  }, [deal.commodity_id, listed, state]);
+
+  useEffect(() => {
+    if (!listed || filledFrom.current === listed.id) return;
+    // A price that was typed, also in a draft, is only replaced once the goods change.
+    const isTyped = !filledFrom.current && hasTypedPrice(state);
+    filledFrom.current = listed.id;
+    if (isTyped) return;
+    const { price_per_kg, currency } = listed;
+    state.reset(
+      { ...state.formState.defaultValues, price_per_kg, currency },
+      { keepValues: true, keepErrors: true },
+    );
+    state.setValue('price_per_kg', price_per_kg);
+    state.setValue('currency', currency);
+  }, [listed, state]);
+
+  return (
+    <>
+      {deal.producer_id && deal.commodity_id && <RemainingQuota {...deal} date={date} />}
+      {deal.producer_id && <OpenAdvance {...deal} />}
+      {deal.price_per_kg && missedFloor && (
+        <Notice tone="warn">
+          {t('This is below the floor of {{floor}}. A manager is told.', {
+            floor: formatMoney(missedFloor, deal.currency),
+          })}
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,195 @@
+import { matches } from '@trace/device/search';
+import type { Exception, ExceptionKind } from '@trace/domain/base/exceptions/records';
+import { resolveException } from '@trace/domain/buying/rulings';
+import { CLAIM_EXCEPTIONS } from '@trace/domain/claims/assess';
+import { router } from 'expo-router';
+import Package from 'lucide-react-native/icons/package';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import User from 'lucide-react-native/icons/user';
+import { useState, type ReactNode } from 'react';
+import { useListing, useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { sayProducer } from '~/features/farms/producers/labels';
+import { EXCEPTION_LOOKS } from '~/features/standards/labels';
+import { ChoiceField, TextField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useCommandForm } from '~/forms/use-command-form';
+import { dotted, formatDay, formatQuantity } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { optionsOf } from '~/ui/choice';
+import { Dialog } from '~/ui/dialog';
+import { dateCell } from '~/ui/exported';
+import { Facts } from '~/ui/facts';
+import { Row } from '~/ui/layout';
+import { sortColumn, useListParams } from '~/ui/list-params';
+import { ListScreen } from '~/ui/list-screen';
+import { Badge, Notice } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { EXCEPTION_WORDS, sayException } from './kinds';
+
+type Listed = Exception & { producer: string | null; lot: string | null; net_g: number | null };
+
+const SORTS = {
+  state: 'exceptions.state',
+  kind: 'kind',
+  opened: 'exceptions.created_at',
+  producer: 'producers.search',
+  lot: 'lots.code',
+} as const;
+
+const titleOf = ({ kind }: Listed): string => t(EXCEPTION_WORDS[kind].title);
+const badge = ({ state }: Listed): ReactNode => <Badge {...EXCEPTION_LOOKS[state]} />;
+
+function ExceptionDialog({ exception, onClose }: { exception: Listed; onClose: () => void }): ReactNode {
+  const { can } = useWorkplace();
+  const { id, kind, details, producer, lot, resolution, net_g, cause_gone } = exception;
+  const agent = useLocal(['agent', details.agent_id], (db) =>
+    db.selectFrom('users').select('name').where('id', '=', String(details.agent_id)).executeTakeFirst(),
+  );
+  const form = useCommandForm({
+    command: resolveException,
+    defaults: { exception_id: id },
+    onSaved: onClose,
+  });
+  const remedies = [
+    ...(CLAIM_EXCEPTIONS.includes(kind) && kind !== 'over_estimate'
+      ? [{ value: 'restore', label: t('Restore') }]
+      : []),
+    { value: 'withdraw', label: t('Withdraw') },
+  ];
+  const leaveFor = (href: string) => () => (onClose(), router.push(href));
+  const story = (
+    <>
+      <Text>{sayException(kind, details)}</Text>
+      {(net_g !== null || agent) && (
+        <Facts
+          facts={[
+            [t('Net weight'), net_g !== null && formatQuantity(net_g)],
+            [t('Agent'), agent?.name],
+          ]}
+        />
+      )}
+      <Row wrap>
+        {kind === 'claims_recomputed' && (
+          <Button label={t('Changed claims')} icon={Package} onPress={leaveFor('/lots/claim-changes')} />
+        )}
+        {producer && (
+          <Button
+            label={sayProducer(producer)}
+            icon={User}
+            onPress={leaveFor(`/producers/${exception.producer_id}`)}
+          />
+        )}
+        {lot && <Button label={lot} icon={Package} onPress={leaveFor(`/lots/${exception.lot_id}`)} />}
+      </Row>
+    </>
+  );
+  const dialog = { title: titleOf(exception), onClose };
+  return exception.state === 'open' && can(resolveException) ? (
+    <FormDialog {...dialog} form={form} save={t('Resolve')}>
+      {story}
+      <TextField form={form} name="resolution" label={t('What was done')} multiline />
+      {exception.purchase_id && (
+        <ChoiceField
+          form={form}
+          name="claim"
+          label={t("The purchase's claim")}
+          optional
+          options={remedies}
+          hint={t('Every lot made from it is worked out again, and its holder is told.')}
+        />
+      )}
+    </FormDialog>
+  ) : (
+    <Dialog {...dialog}>
+      {story}
+      {resolution ? <Text variant="strong">{resolution}</Text> : null}
+      {cause_gone && (
+        <Notice tone="good">{t('Its cause is gone. It opens again if that comes back.')}</Notice>
+      )}
+    </Dialog>
+  );
+}
+
+export function ExceptionsScreen(): ReactNode {
+  const params = useListParams('state');
+  const [open, setOpen] = useState<Listed>();
+  const { q, state, kind } = params.values;
+  const listing = useListing(['exceptions', params.key], (db) =>
+    db
+      .selectFrom('exceptions')
+      .leftJoin('producers', 'producers.id', 'exceptions.producer_id')
+      .leftJoin('lots', 'lots.id', 'exceptions.lot_id')
+      .leftJoin('purchases', 'purchases.id', 'purchase_id')
+      .selectAll('exceptions')
+      .select(['producers.name as producer', 'lots.code as lot', 'purchases.net_g'])
+      .where(matches(q, 'producers.search', 'lots.search'))
+      .$if(Boolean(state), (select) => select.where('exceptions.state', '=', state as Exception['state']))
+      .$if(Boolean(kind), (select) => select.where('kind', '=', kind as ExceptionKind))
+      .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction)
+      .orderBy('exceptions.created_at', 'desc'),
+  );
+  return (
+    <>
+      <ListScreen<Listed>
+        title={t('Exceptions')}
+        count={(total) => plural(total, '{{count}} exception', '{{count}} exceptions')}
+        params={params}
+        search={t('Search by code or producer')}
+        filters={[
+          { name: 'state', label: t('State'), options: optionsOf(EXCEPTION_LOOKS) },
+          {
+            name: 'kind',
+            label: t('Kind'),
+            options: Object.entries(EXCEPTION_WORDS).map(([value, { title }]) => ({
+              value,
+              label: t(title),
+            })),
+          },
+        ]}
+        listing={listing}
+        columns={[
+          { title: t('What happened'), sort: 'kind', width: 240, cell: titleOf },
+          { title: t('State'), sort: 'state', width: 100, cell: badge },
+          {
+            title: t('Opened'),
+            sort: 'opened',
+            width: 100,
+            cell: (row) => formatDay(row.created_at),
+            exported: (row) => dateCell(row.created_at),
+          },
+          { title: t('Producer'), sort: 'producer', width: 150, cell: (row) => sayProducer(row.producer) },
+          {
+            title: t('Lot'),
+            sort: 'lot',
+            width: 170,
+            cell: (row) => row.lot,
+            exported: ({ lot, kind, details, resolution }) => ({
+              [t('Lot')]: lot,
+              [t('Details')]: sayException(kind, details),
+              [t('Resolution')]: resolution,
+            }),
+          },
+        ]}
+        item={(row) => ({
+          title: titleOf(row),
+          detail: dotted(
+            formatDay(row.created_at),
+            sayProducer(row.producer),
+            row.net_g !== null && formatQuantity(row.net_g),
+            row.lot,
+          ),
+          trailing: badge(row),
+        })}
+        empty={{
+          icon: ShieldCheck,
+          title: t('No exceptions'),
+          text: t('Work that was kept, but that needs a second look, appears here.'),
+        }}
+        onOpen={setOpen}
+      />
+      {open && <ExceptionDialog exception={open} onClose={() => setOpen(undefined)} />}
+    </>
+  );
+}

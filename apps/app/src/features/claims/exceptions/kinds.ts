@@ -1,0 +1,115 @@
+import type { ExceptionKind } from '@trace/domain/base/exceptions/records';
+import { msg, t, type Values } from '~/i18n/t';
+
+/** What each kind is called, and what happened with the next step. `{{name}}` is filled from its details. */
+export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: string }> = {
+  bought_while_suspended: {
+    title: msg('Bought from a suspended producer'),
+    text: msg(
+      'The producer was suspended when this was bought, or before it was synced. The purchase stands, with no claim. Keep the goods apart from certified stock.',
+    ),
+  },
+  claim_lowered: {
+    title: msg('Claim lowered'),
+    text: msg(
+      'News about the producer came in that the officer did not have, so the lot claims less than they saw. Check where it is stored.',
+    ),
+  },
+  archived_meanwhile: {
+    title: msg('Used after it was archived'),
+    text: msg(
+      'A device used a record that had been archived meanwhile. The work is kept. Check that it was meant.',
+    ),
+  },
+  plot_reassigned: {
+    title: msg('Plot changed meanwhile'),
+    text: msg(
+      'The plot was given to another producer or commodity before the purchase was synced. Check whose harvest it was.',
+    ),
+  },
+  producer_code_clash: {
+    title: msg('Producer code used twice'),
+    text: msg(
+      'Two devices registered the code {{code}}. Both producers are kept, the later under a suffix. Check that they are two people.',
+    ),
+  },
+  lot_code_clash: {
+    title: msg('Lot code used twice'),
+    text: msg('The code {{code}} was already taken, so the lot got a suffix. Print its label again.'),
+  },
+  yield_out_of_range: {
+    title: msg('Unusual yield'),
+    text: msg(
+      '{{process}} yielded {{yield}}%, where {{min_yield}} to {{max_yield}}% is expected. Check the weights, and reverse it if they are wrong.',
+    ),
+  },
+  moved_while_recalled: {
+    title: msg('Recalled goods were moved'),
+    text: msg('The device had not heard of the recall. Find where the goods went, and hold them.'),
+  },
+  origin_corrected: {
+    title: msg('Origin corrected'),
+    text: msg(
+      'A supplier corrected a purchase behind this lot, so its origins have changed. Check any statement that you made on it.',
+    ),
+  },
+  over_estimate: {
+    title: msg('Over the harvest estimate'),
+    text: msg(
+      '{{over}} kg is beyond the estimate of {{estimate}} kg, and earns no claim. If the harvest is real, open the lot and accept the excess.',
+    ),
+  },
+  price_below_floor: {
+    title: msg('Price below the floor'),
+    text: msg(
+      '{{price}} {{currency}} was paid where the floor is {{floor}}. Open the lot to correct the price, and the producer is owed the rest.',
+    ),
+  },
+  cash_difference: {
+    title: msg('Cash box differs'),
+    text: msg(
+      'A count differed from the cash book by {{difference}} {{currency}}. Go through the payouts with the agent.',
+    ),
+  },
+  certificate_ended: {
+    title: msg('Certificate ended'),
+    text: msg(
+      'Certificate {{number}} has ended, so purchases no longer earn its claim. Record the new one or, if there is none, set the members’ statuses in bulk.',
+    ),
+  },
+  bought_without_certificate: {
+    title: msg('Bought without a certificate'),
+    text: msg(
+      'Certificate {{number}} does not cover this purchase, so it lacks its claim. Recording a certificate that covers the purchase’s day gives the claim back, and resolves this.',
+    ),
+  },
+  claims_recomputed: {
+    title: msg('The upgrade changed some claims'),
+    text: msg(
+      'Every claim, status and hold was worked out again from the records. Statuses changed: {{statuses}}. Purchases changed: {{purchases}}, which lost {{lost}} kg and gained {{gained}} kg of certified weight. Lots with another claim: {{lots}}. Lots with another hold: {{holds}}.',
+    ),
+  },
+  claims_reworked: {
+    title: msg('A supplier corrected its claims'),
+    text: msg(
+      'The claims of lot {{code}}, and of all made from it, have changed. Check what you told your buyers.',
+    ),
+  },
+  receipt_unmatched: {
+    title: msg('Receipt without a transfer'),
+    text: msg(
+      'Lot {{scanned}} was scanned over 30 days ago, and no transfer has arrived. Ask the sender to sync.',
+    ),
+  },
+};
+
+/** Details that hold money, which is kept as text. */
+const AMOUNTS = new Set(['price', 'floor', 'difference']);
+
+export function sayException(kind: ExceptionKind, details: Values): string {
+  const values = Object.entries(details).map(([name, value]) => [
+    name,
+    AMOUNTS.has(name) ? Number(value) : value,
+  ]);
+  return t(EXCEPTION_WORDS[kind].text, Object.fromEntries(values) as Values);
+}

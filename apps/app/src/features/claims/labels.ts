@@ -1,0 +1,17 @@
+import { msg } from '~/i18n/t';
+import type { Ground } from '@trace/domain/claims/breakdown';
+
+/** Why goods have a claim or lack it, in a few words. */
+export const GROUND_LABELS: Record<Ground, string> = {
+  claimed: msg('Has the claim'),
+  over_estimate: msg('Over the harvest estimate'),
+  no_standing: msg('The producer had no standing yet'),
+  not_compliant: msg('The producer was registered or in conversion'),
+  suspended: msg('The producer was suspended'),
+  lapsed: msg('The producer’s standing had lapsed'),
+  major_finding: msg('A major finding was open'),
+  no_certificate: msg('The group had no valid certificate'),
+  withdrawn: msg('A manager withdrew the claim'),
+  supplier: msg('Came from a supplier without it'),
+  undisclosed: msg('Bought without it'),
+};

@@ -1,0 +1,140 @@
+import { selectLotsAhead } from '@trace/device/ledger/trace';
+import { matches } from '@trace/device/search';
+import type { LocalDb } from '@trace/device/storage/tables';
+import { issueRecall } from '@trace/domain/exchange/recall';
+import { router, useLocalSearchParams } from 'expo-router';
+import { sql, type RawBuilder } from 'kysely';
+import { useState, type ReactNode } from 'react';
+import { useListing, useLocal } from '~/data/queries';
+import { sayProducer } from '~/features/farms/producers/labels';
+import { lotItem, selectLots } from '~/features/ledger/lot-rows';
+import { DraftNotice, FormFailure, saveAction, TextField } from '~/forms/fields';
+import { useCommandForm } from '~/forms/use-command-form';
+import { msg, plural, t } from '~/i18n/t';
+import { useNewId } from '~/platform/ids';
+import { Card } from '~/ui/card';
+import { optionsOf, type Option } from '~/ui/choice';
+import { confirm } from '~/ui/overlays';
+import { Picker } from '~/ui/picker';
+import { RowsCard } from '~/ui/rows-card';
+import { Screen } from '~/ui/screen';
+import { Tabs } from '~/ui/tabs';
+
+const SOURCES = { lot: msg('Lot'), producer: msg('Producer'), plot: msg('Plot') };
+type Source = keyof typeof SOURCES;
+
+const MOST_OPTIONS = 50;
+
+function findSources(db: LocalDb, source: Source, typed: string, chosenId: string | null): Promise<Option[]> {
+  const [rows, found] = {
+    lot: [
+      sql`select lots.id as value, code as label, commodities.name as detail from lots join commodities on commodities.id = commodity_id`,
+      matches(typed, 'lots.search'),
+    ],
+    producer: [
+      sql`select id as value, name as label, code as detail from producers`,
+      matches(typed, 'producers.search'),
+    ],
+    plot: [
+      sql`select plots.id as value, name || coalesce(' · ' || ref, '') as label, code || ' · ' || round(area_ha, 2) || ' ha' as detail from plots join producers on producers.id = producer_id`,
+      matches(typed, 'producers.search', 'plots.search'),
+    ],
+  }[source];
+  return sql<Option>`${rows} where ${found} order by value = ${chosenId} desc, label limit ${MOST_OPTIONS}`
+    .execute(db)
+    .then((result) => result.rows.map((option) => ({ ...option, label: sayProducer(option.label) })));
+}
+
+/** What the recall will reach within the organization. */
+function isAffected(source: Source, id: string | null): RawBuilder<boolean> {
+  const first = {
+    lot: sql`select ${id}`,
+    producer: sql`select id from lots where producer_id = ${id}`,
+    plot: sql`select lot_id from purchases where plot_id = ${id} or (plot_id is null and producer_id = (select producer_id from plots where id = ${id}))`,
+  }[source];
+  return sql`lots.state <> 'reversed' and lots.id in (${selectLotsAhead(first)})`;
+}
+
+export function NewRecallScreen(): ReactNode {
+  const { lot } = useLocalSearchParams<{ lot?: string }>();
+  const [typed, setTyped] = useState('');
+  const form = useCommandForm({
+    command: issueRecall,
+    draft: { name: lot ? `recall ${lot}` : 'recall' },
+    defaults: { id: useNewId(), source: 'lot', source_id: lot ?? null },
+    toData: ({ source: kind, source_id, ...values }) => ({
+      ...values,
+      [`${kind as Source}_id`]: source_id as string | null,
+    }),
+    shouldSave: () =>
+      confirm({
+        title: t('Send this recall?'),
+        text: t(
+          'Every organization that got any of the goods is told, and the public pages show a notice. It cannot be taken back.',
+        ),
+        yes: t('Send the recall'),
+        destructive: true,
+      }),
+    onSaved: ({ data }) => router.replace(`/recalls/${data.id}`),
+  });
+  const [source, id] = form.state.watch(['source', 'source_id']) as [Source, string | null];
+  const found = useLocal(
+    ['recall sources', source, typed, id],
+    async (db) => ({ searched: typed, options: await findSources(db, source, typed, id) }),
+    { keepPrevious: true },
+  );
+  const affected = useListing(
+    ['to recall', source, id],
+    (db) => selectLots(db).where(isAffected(source, id)).orderBy('lots.remaining_g', 'desc'),
+    10,
+  );
+  function turnTo(next: Source): void {
+    form.state.setValue('source_id', null);
+    form.state.setValue('source', next);
+    setTyped('');
+  }
+
+  return (
+    <Screen kind="form" title={t('Start a recall')} back="/recalls" primary={saveAction(form, t('Recall'))}>
+      <DraftNotice form={form} />
+      <Card>
+        <Tabs value={source} options={optionsOf(SOURCES)} onChange={turnTo} />
+        <Picker
+          label={t(SOURCES[source])}
+          options={found?.options}
+          searched={found?.searched}
+          value={id}
+          onSearch={setTyped}
+          onChange={(next) => form.state.setValue('source_id', next)}
+        />
+        <TextField
+          form={form}
+          name="reason"
+          label={t('Reason')}
+          hint={t('Stays within your organization.')}
+          multiline
+        />
+        <TextField
+          form={form}
+          name="notice"
+          label={t('Notice to holders')}
+          hint={t('Goes to all who got any of the goods. Name no producer or business.')}
+          multiline
+        />
+      </Card>
+      {id && (
+        <RowsCard
+          title={plural(
+            affected.total ?? 0,
+            '{{count}} affected lot of yours',
+            '{{count}} affected lots of yours',
+          )}
+          listing={affected}
+          item={lotItem}
+          empty={t('No lot has come from here.')}
+        />
+      )}
+      <FormFailure form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import type { LocalDb } from '@trace/device/storage/tables';
+import { noteBuyersTold } from '@trace/domain/exchange/recall';
+import type { Lot, LotEvent, Recall } from '@trace/domain/ledger/records';
+import type { Tables } from '@trace/domain/modules';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { useListing } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { dotted, formatDay, formatQuantity } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { dateCell, quantityCells } from '~/ui/exported';
+import { tryAction } from '~/ui/overlays';
+import { RowsCard } from '~/ui/rows-card';
+import { Notice } from '~/ui/status';
+import { Text } from '~/ui/text';
+
+/** Each dispatch of recalled goods that stands. One that was cancelled is followed by a later event. */
+const selectSales = (db: LocalDb, recallId: string): SelectQueryBuilder<Tables, 'lots', Sale> =>
+  db
+    .selectFrom('lots')
+    .innerJoin('lot_events as sale', 'sale.lot_id', 'lots.id')
+    .leftJoin('partners', 'partners.partner_org_id', 'sale.to_org_id')
+    .select([
+      'lots.id',
+      'lots.code',
+      'lots.unit',
+      'sale.qty_g',
+      'sale.at',
+      'sale.note',
+      'sale.reference',
+      'sale.to_org_id',
+      'partners.name as partner',
+    ])
+    .where('lots.state', '=', 'dispatched')
+    .where(sql<boolean>`instr(lots.recall_ids, ${recallId}) > 0`)
+    .where(
+      'sale.position',
+      '=',
+      sql<number>`(select max(position) from lot_events where lot_id = lots.id and kind = 'dispatch')`,
+    )
+    .orderBy(sql`sale.to_org_id is not null`)
+    .orderBy('sale.note')
+    .orderBy('sale.at') as never;
+
+type Sale = Pick<Lot, 'id' | 'code' | 'unit'> &
+  Pick<LotEvent, 'qty_g' | 'at' | 'note' | 'reference' | 'to_org_id'> & { partner: string | null };
+
+const sayBuyer = ({ partner, note }: Sale): string => partner ?? note ?? t('A buyer without a name');
+
+/** Who bought recalled goods. Partners get the notice by themselves, and the others must be told. */
+export function RecalledSales({ recall: { id, buyers_told_at } }: { recall: Recall }): ReactNode {
+  const [device, { can }] = [useDevice(), useWorkplace()];
+  const sales = useListing(['recalled sales', id], (db) => selectSales(db, id), 10);
+  if (!sales.total) return null;
+  const done = {
+    label: t('I have seen to it'),
+    onPress: () => tryAction(() => device.run(noteBuyersTold, { recall_id: id })),
+  };
+  const hasOutsiders = sales.rows?.some(({ to_org_id }) => !to_org_id);
+  return (
+    <>
+      {buyers_told_at ? (
+        <Notice tone="neutral">
+          {t('The buyers were told on {{day}}.', { day: formatDay(buyers_told_at) })}
+        </Notice>
+      ) : (
+        <Notice
+          tone="warn"
+          title={t('Recalled goods were sold on')}
+          action={can(noteBuyersTold) ? done : undefined}
+        >
+          {hasOutsiders
+            ? t('No notice reaches buyers outside the platform. Tell them yourself.')
+            : t('Your partners have got the notice. Check that they have read it.')}
+        </Notice>
+      )}
+      <RowsCard
+        title={t('Who bought it')}
+        listing={sales}
+        exported={(sale) => ({
+          [t('Buyer')]: sayBuyer(sale),
+          [t('Lot')]: sale.code,
+          ...quantityCells(sale.qty_g, sale.unit),
+          [t('Sent')]: dateCell(sale.at),
+          [t('Reference')]: sale.reference,
+        })}
+        item={(sale) => ({
+          title: sayBuyer(sale),
+          detail: dotted(
+            !sale.to_org_id && t('Outside the platform'),
+            sale.code,
+            formatDay(sale.at),
+            sale.reference,
+          ),
+          trailing: <Text variant="strong">{formatQuantity(sale.qty_g, sale.unit)}</Text>,
+          href: `/lots/${sale.id}`,
+        })}
+        empty=""
+      />
+    </>
+  );
+}

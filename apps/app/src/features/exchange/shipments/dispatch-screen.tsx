@@ -1,0 +1,95 @@
+import { dispatchDelivery } from '@trace/domain/exchange/dispatch';
+import { toGrams } from '@trace/domain/values/quantity';
+import { useState, type ReactNode } from 'react';
+import { useListing } from '~/data/queries';
+import { useUsualFacility } from '~/features/base/fields';
+import { useDeliveryNote } from '~/features/ledger/delivery-note';
+import { usePrintLabels } from '~/features/ledger/lot-labels';
+import { lotItem, selectLots } from '~/features/ledger/lot-rows';
+import { StockFacility, StockInputs, useInputLots } from '~/features/processing/stock-inputs';
+import type { InputLine } from '~/features/processing/transform-lines';
+import { DraftNotice, FormFailure, saveAction } from '~/forms/fields';
+import { useCommandForm } from '~/forms/use-command-form';
+import { t } from '~/i18n/t';
+import { newId, useNewId } from '~/platform/ids';
+import { Card } from '~/ui/card';
+import { RowsCard } from '~/ui/rows-card';
+import { Screen } from '~/ui/screen';
+import { Notice } from '~/ui/status';
+import { BuyerFields } from './buyer-fields';
+
+function Dispatched({ id }: { id: string }): ReactNode {
+  const listing = useListing(['delivery', id], (db) =>
+    selectLots(db).where(
+      'lots.id',
+      'in',
+      db.selectFrom('lot_events').select('lot_id').where('delivery_id', '=', id),
+    ),
+  );
+  return (
+    <Screen
+      kind="form"
+      title={t('Dispatched')}
+      back="/shipments"
+      primary={useDeliveryNote()(id)}
+      actions={[usePrintLabels(listing.read)]}
+    >
+      <Notice tone="good">
+        {t('Send the delivery note with the goods. A part that was split off has a new label.')}
+      </Notice>
+      <RowsCard
+        listing={listing}
+        item={(lot) => ({ ...lotItem(lot), href: `/lots/${lot.id}` })}
+        empty={t('No lots yet')}
+      />
+    </Screen>
+  );
+}
+
+function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): ReactNode {
+  const form = useCommandForm({
+    command: dispatchDelivery,
+    draft: { name: 'delivery' },
+    defaults: {
+      id,
+      facility_id: useUsualFacility('processing'),
+      inputs: [],
+    },
+    toData({ facility_id: from_facility, inputs, ...terms }) {
+      // An emptied quantity must be refused, and not taken for the whole lot.
+      const lots = (inputs as InputLine[]).map(({ lot_id, qty }) =>
+        toGrams(qty ?? 0) === inputLots?.get(lot_id)?.remaining_g
+          ? { lot_id, from_facility }
+          : { lot_id, from_facility, qty: qty ?? 0, new_lot_id: newId() },
+      );
+      return { ...terms, lots };
+    },
+    onSaved,
+  });
+  const inputLots = useInputLots(form);
+  // Until its lots are read, a whole lot would be taken for a part.
+  const isReady = inputLots && (form.state.watch('inputs') as InputLine[]).length > 0;
+  return (
+    <Screen
+      kind="form"
+      title={t('Dispatch lots')}
+      back="/shipments"
+      primary={{ ...saveAction(form, t('Dispatch')), disabled: !isReady }}
+    >
+      <DraftNotice form={form} />
+      <Card>
+        <StockFacility form={form} />
+      </Card>
+      <StockInputs form={form} title={t('Goes out')} />
+      <Card>
+        <BuyerFields form={form} />
+      </Card>
+      <FormFailure form={form} />
+    </Screen>
+  );
+}
+
+export function DispatchScreen(): ReactNode {
+  const [id, [isSaved, setSaved]] = [useNewId(), useState(false)];
+  return isSaved ? <Dispatched id={id} /> : <DispatchForm id={id} onSaved={() => setSaved(true)} />;
+}

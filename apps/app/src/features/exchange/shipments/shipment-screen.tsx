@@ -1,0 +1,208 @@
+import { receiveLot } from '@trace/domain/exchange/receive';
+import { raiseDisclosure, refuseShipment } from '@trace/domain/exchange/shipments';
+import { useLocalSearchParams } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import Package from 'lucide-react-native/icons/package';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import PackageX from 'lucide-react-native/icons/package-x';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { CommodityField, FacilityField, useUsualFacility } from '~/features/base/fields';
+import { useClaimWords } from '~/features/ledger/claim-words';
+import { useDeliveryNote } from '~/features/ledger/delivery-note';
+import { HoldNotices } from '~/features/ledger/hold-notices';
+import { DISCLOSURE_LABELS, SHIPMENT_LOOKS } from '~/features/ledger/labels';
+import { takingBack } from '~/features/ledger/lot-corrections';
+import { useLot } from '~/features/ledger/lot-rows';
+import { MeasureFields, sayMeasures } from '~/features/ledger/measure-fields';
+import {
+  sayDifference,
+  sayPartner,
+  selectShipments,
+  shipmentLook,
+  type ShipmentRow,
+} from '~/features/ledger/shipment-rows';
+import { NumberField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { ReasonDialog } from '~/forms/reason-dialog';
+import { useCommandForm } from '~/forms/use-command-form';
+import { dotted, entryUnit, formatMoment, formatQuantity } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { useNewId } from '~/platform/ids';
+import { Card } from '~/ui/card';
+import { Facts } from '~/ui/facts';
+import { Item } from '~/ui/item';
+import { Row } from '~/ui/layout';
+import { Found, Screen } from '~/ui/screen';
+import { Badge, Notice } from '~/ui/status';
+import { DisclosureField } from './buyer-fields';
+
+interface Props {
+  shipment: ShipmentRow;
+  onClose: () => void;
+}
+
+function AcceptDialog({ shipment, onClose }: Props): ReactNode {
+  const [{ commodity, liveCommodities }, usualFacility] = [useWorkplace(), useUsualFacility('receiving')];
+  const form = useCommandForm({
+    command: receiveLot,
+    defaults: {
+      lot_id: shipment.lot_id,
+      new_lot_id: useNewId(),
+      facility_id: shipment.to_facility ?? usualFacility,
+    },
+    remembers: ({ facility_id }) => ({ receiving_at: facility_id }),
+    onSaved: onClose,
+  });
+  const { unit } = commodity(form.state.watch('commodity_id') as string | undefined) ?? shipment;
+  return (
+    <FormDialog
+      form={form}
+      title={t('Accept {{code}}', { code: shipment.lot_code })}
+      save={t('Accept')}
+      onClose={onClose}
+    >
+      <FacilityField form={form} label={t('Receiving at')} />
+      <NumberField
+        form={form}
+        name="qty"
+        label={t('Weight on the scale')}
+        optional
+        suffix={entryUnit(unit)}
+        hint={t('{{quantity}} was sent. The seller sees any difference.', {
+          quantity: formatQuantity(shipment.qty_g, shipment.unit),
+        })}
+      />
+      <MeasureFields form={form} />
+      {liveCommodities.length > 0 && (
+        <CommodityField
+          form={form}
+          label={t('Keep it as')}
+          optional
+          hint={t('Otherwise it stays {{name}}.', { name: shipment.commodity_name })}
+        />
+      )}
+    </FormDialog>
+  );
+}
+
+function DiscloseDialog({ shipment: { id, disclose }, onClose }: Props): ReactNode {
+  const form = useCommandForm({ command: raiseDisclosure, defaults: { id, disclose }, onSaved: onClose });
+  return (
+    <FormDialog form={form} title={t('Disclose more')} save={t('Disclose')} onClose={onClose}>
+      <DisclosureField form={form} least={disclose} />
+    </FormDialog>
+  );
+}
+
+function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
+  const [{ can }, sayClaim, deliveryNote] = [useWorkplace(), useClaimWords(), useDeliveryNote()];
+  const [open, setOpen] = useState<'accept' | 'refuse' | 'disclose' | 'take_back'>();
+  const close = (): void => setOpen(undefined);
+  const { id, direction, state, unit, received_g, delivery_id, taken_back_at } = shipment;
+  const isOurs = direction === 'out';
+  const lot = useLot(isOurs ? shipment.lot_id : shipment.received_lot_id);
+  const awaitsUs = !isOurs && state === 'sent' && can(receiveLot);
+  const isLive = state === 'sent' || state === 'received';
+  const isOut =
+    isOurs && lot?.state === 'dispatched' && (state === 'sent' || state === 'refused') && !taken_back_at;
+  const takeBack = isOut &&
+    can(receiveLot) && { label: t('Take back into stock'), icon: Undo2, onPress: () => setOpen('take_back') };
+
+  return (
+    <Screen
+      title={shipment.lot_code}
+      subtitle={sayPartner(shipment)}
+      back="/shipments"
+      primary={
+        awaitsUs
+          ? { label: t('Weigh and accept'), icon: PackageCheck, onPress: () => setOpen('accept') }
+          : state === 'refused'
+            ? takeBack
+            : isOurs && delivery_id !== null && deliveryNote(delivery_id)
+      }
+      actions={[
+        awaitsUs && {
+          label: t('Refuse'),
+          icon: PackageX,
+          destructive: true,
+          onPress: () => setOpen('refuse'),
+        },
+        state !== 'refused' && takeBack,
+        isOurs &&
+          isLive &&
+          shipment.disclose !== 'producers' &&
+          can(raiseDisclosure) && {
+            label: t('Disclose more'),
+            icon: Eye,
+            onPress: () => setOpen('disclose'),
+          },
+      ]}
+    >
+      {state === 'sent' && <HoldNotices recallIds={shipment.hold_ids} />}
+      {shipment.reason && (
+        <Notice tone="warn" title={t(SHIPMENT_LOOKS[state].label)}>
+          {shipment.reason}
+        </Notice>
+      )}
+      <Card>
+        <Row>
+          <Badge {...shipmentLook(shipment)} />
+        </Row>
+        <Facts
+          facts={[
+            [t('Sent'), formatQuantity(shipment.qty_g, unit)],
+            [t('Weight on the scale'), received_g !== null && formatQuantity(received_g, unit)],
+            [t('Difference'), sayDifference(shipment)],
+            [t('Commodity'), dotted(shipment.commodity_name, shipment.grade)],
+            [t('Claim'), sayClaim(shipment)],
+            [t('Bags and moisture'), sayMeasures(shipment)],
+            [t('Origin disclosed'), t(DISCLOSURE_LABELS[shipment.disclose])],
+            [t('Waybill or vehicle'), shipment.reference],
+            [t('Dispatched'), formatMoment(shipment.at)],
+            [t('Back in the seller’s stock'), taken_back_at && formatMoment(taken_back_at)],
+          ]}
+        />
+      </Card>
+      {lot && (
+        <Card list>
+          <Item
+            icon={Package}
+            title={t('Your lot {{code}}', { code: lot.code })}
+            detail={lot.facility}
+            href={`/lots/${lot.id}`}
+          />
+        </Card>
+      )}
+      {open === 'accept' && <AcceptDialog shipment={shipment} onClose={close} />}
+      {open === 'disclose' && <DiscloseDialog shipment={shipment} onClose={close} />}
+      {open === 'take_back' && <ReasonDialog {...takingBack(shipment.lot_id)} onClose={close} />}
+      {open === 'refuse' && (
+        <ReasonDialog
+          label={t('Refuse the shipment')}
+          text={t('It adds nothing to your stock. The seller reads your reason.')}
+          command={refuseShipment}
+          data={{ id }}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ShipmentDetail({ id }: { id: string }): ReactNode {
+  const found = useLocal(['shipment', id], (db) =>
+    selectShipments(db).where('shipments.id', '=', id).executeTakeFirst(),
+  );
+  return (
+    <Found record={found} back="/shipments">
+      {(shipment) => <ShipmentPage key={id} shipment={shipment} />}
+    </Found>
+  );
+}
+
+export function ShipmentScreen(): ReactNode {
+  return <ShipmentDetail id={useLocalSearchParams<{ id: string }>().id} />;
+}

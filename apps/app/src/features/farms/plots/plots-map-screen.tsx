@@ -1,0 +1,76 @@
+import type { LocalDb } from '@trace/device/storage/tables';
+import { centreOf } from '@trace/domain/farms/plots/geometry';
+import List from 'lucide-react-native/icons/list';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { facilityMarkers } from '~/features/map/facility-markers';
+import { MapView } from '~/features/map/map-view';
+import type { MapPlot } from '~/features/map/scene';
+import { dotted, formatHectares } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { Card } from '~/ui/card';
+import { Item } from '~/ui/item';
+import { Column } from '~/ui/layout';
+import { Screen } from '~/ui/screen';
+import { Loading } from '~/ui/states';
+import { useLayout } from '~/ui/theme';
+import { useProducer } from '../producers/queries';
+import { PlotShape } from './plot-shape';
+import { usePlot, usePlotsInView } from './queries';
+
+/** Centres only: all boundaries together can run to millions of points. */
+async function readCentres(db: LocalDb): Promise<MapPlot[]> {
+  const rows = await db
+    .selectFrom('plots')
+    .select(['id', 'west', 'south', 'east', 'north'])
+    .where('deleted_at', 'is', null)
+    .execute();
+  return rows.map((row) => ({ id: row.id, geometry: { type: 'Point', coordinates: centreOf(row) } }));
+}
+
+function ChosenPlot({ id }: { id: string }): ReactNode {
+  const plot = usePlot(id);
+  const producer = useProducer(plot?.producer_id);
+  return (
+    plot && (
+      <Column style={{ position: 'absolute', left: 28, right: 28, bottom: 64, maxWidth: 380 }}>
+        <Card list>
+          <Item
+            title={plot.ref ?? t('Plot')}
+            detail={dotted(producer?.name, formatHectares(plot.area_ha))}
+            leading={<PlotShape geometry={plot.geometry} />}
+            href={`/plots/${id}`}
+          />
+        </Card>
+      </Column>
+    )
+  );
+}
+
+export function PlotsMapScreen(): ReactNode {
+  const [{ liveFacilities }, { isWide }] = [useWorkplace(), useLayout()];
+  const centres = useLocal(['plot centres'], readCentres);
+  const [outlines, onView] = usePlotsInView();
+  const [chosenId, choose] = useState<string>();
+  const markers = useMemo(() => facilityMarkers(liveFacilities), [liveFacilities]);
+  return (
+    <Screen
+      kind="list"
+      title={t('Map')}
+      subtitle={dotted(
+        plural(centres?.length ?? 0, '{{count}} plot', '{{count}} plots'),
+        plural(markers.length, '{{count}} facility', '{{count}} facilities'),
+      )}
+      back="/plots"
+      actions={[isWide && { label: t('List'), icon: List, href: '/plots' }]}
+    >
+      {centres ? (
+        <MapView plots={centres} outlines={outlines} markers={markers} onView={onView} onPlotPress={choose} />
+      ) : (
+        <Loading />
+      )}
+      {chosenId && <ChosenPlot id={chosenId} />}
+    </Screen>
+  );
+}

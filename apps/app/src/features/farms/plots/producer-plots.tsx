@@ -1,0 +1,42 @@
+import { plotCommands } from '@trace/domain/farms/plots/commands';
+import type { Producer } from '@trace/domain/farms/producers/records';
+import type { ReactNode } from 'react';
+import { useListing } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { dotted, formatHectares } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { RowsCard } from '~/ui/rows-card';
+import { PlotShape } from './plot-shape';
+
+export function ProducerPlots({ producer: { id, deleted_at } }: { producer: Producer }): ReactNode {
+  const { can, commodity } = useWorkplace();
+  const listing = useListing(
+    ['producer plots', id],
+    (db) =>
+      db
+        .selectFrom('plots')
+        .selectAll()
+        .where('producer_id', '=', id)
+        .where('deleted_at', 'is', null)
+        .orderBy('ref'),
+    5,
+  );
+  return (
+    <RowsCard
+      title={t('Plots')}
+      action={
+        can(plotCommands.create) &&
+        !deleted_at && { label: t('Map a plot'), href: `/plots/editor?producer=${id}` }
+      }
+      listing={listing}
+      records="plots"
+      item={(plot) => ({
+        title: plot.ref ?? t('Plot'),
+        detail: dotted(formatHectares(plot.area_ha), commodity(plot.commodity_id)?.name),
+        leading: <PlotShape geometry={plot.geometry} />,
+        href: `/plots/${plot.id}`,
+      })}
+      empty={t('No plots yet.')}
+    />
+  );
+}

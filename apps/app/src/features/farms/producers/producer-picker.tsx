@@ -1,0 +1,107 @@
+import { matches, startsWith } from '@trace/device/search';
+import { readCard } from '@trace/domain/farms/producers/card';
+import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { useLocal } from '~/data/queries';
+import { ScanButton } from '~/features/scanning/scanner';
+import { FocusTarget, useField, type FieldProps } from '~/forms/fields';
+import { dotted } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import type { LabelProps } from '~/ui/input';
+import { Picker, type PickerProps } from '~/ui/picker';
+import { Badge } from '~/ui/status';
+import { sayProducer, STATUS_LOOKS } from './labels';
+import { useProducer } from './queries';
+
+/** More than a screenful; past that, typing is quicker than scrolling. */
+const SHOWN = 50;
+
+export function useProducerOptions(search: string): Pick<PickerProps, 'options' | 'searched'> {
+  const answer = useLocal(
+    ['producer options', search],
+    async (db) => ({
+      searched: search,
+      rows: await db
+        .selectFrom('producers')
+        .select(['id', 'name', 'code', 'village', 'status'])
+        .where('deleted_at', 'is', null)
+        .where(matches(search, 'producers.search'))
+        .$if(search !== '', (found) => found.orderBy(startsWith(search, 'producers.search'), 'desc'))
+        .orderBy('search')
+        .limit(SHOWN)
+        .execute(),
+    }),
+    { keepPrevious: true },
+  );
+  const options = answer?.rows.map(({ id, name, code, village, status }) => ({
+    value: id,
+    label: name,
+    detail: dotted(code, village),
+    trailing: status && <Badge {...STATUS_LOOKS[status]} />,
+  }));
+  return { options, searched: answer?.searched };
+}
+
+export function ProducerPicker({
+  isScannable = true,
+  ...props
+}: LabelProps & {
+  value: string | null | undefined;
+  onChange: (id: string | null) => void;
+  isScannable?: boolean;
+}): ReactNode {
+  const [search, setSearch] = useState('');
+  const [cardsRead, setCardsRead] = useState(0);
+  const [{ db }, chosen] = [useDevice(), useProducer(props.value)];
+
+  /** Returns why the card will not do, if it will not. */
+  async function takeCard(text: string): Promise<string | undefined> {
+    const id = readCard(text);
+    if (!id) return t('This is not a producer card.');
+    const holder = await db
+      .selectFrom('producers')
+      .select('deleted_at')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (!holder) return t('This device does not know this producer. Sync, then scan again.');
+    if (holder.deleted_at) return t('This producer is archived.');
+    props.onChange(id);
+    return undefined;
+  }
+  // A USB scanner types the card into the search box. A new key closes the picker's dialog.
+  async function searchOrScan(text: string): Promise<void> {
+    setSearch(text);
+    if (readCard(text) && !(await takeCard(text))) setCardsRead(cardsRead + 1);
+  }
+
+  return (
+    <Picker
+      key={cardsRead}
+      {...props}
+      onChange={(id) => (setSearch(''), props.onChange(id))}
+      {...useProducerOptions(search)}
+      onSearch={(text) => void searchOrScan(text)}
+      chosen={chosen ? dotted(sayProducer(chosen.name), chosen.code) : undefined}
+      beside={isScannable && <ScanButton label={t('Scan a card')} onScan={takeCard} />}
+    />
+  );
+}
+
+export function ProducerField({
+  form,
+  name,
+  onPick,
+  ...labels
+}: FieldProps & { onPick?: () => void }): ReactNode {
+  const [{ value, onChange, error }, ref] = useField<string>(form, name);
+  return (
+    <FocusTarget ref={ref}>
+      <ProducerPicker
+        {...labels}
+        value={value}
+        error={error ?? labels.error}
+        onChange={(id) => (onChange(id), onPick?.())}
+      />
+    </FocusTarget>
+  );
+}

@@ -1,0 +1,30 @@
+import type { LocalColumns } from '@trace/device/storage/tables';
+import type { Producer } from '@trace/domain/farms/producers/records';
+import { useLocal } from '~/data/queries';
+import type { Option } from '~/ui/choice';
+
+export type LocalProducer = Producer & LocalColumns;
+
+export const useProducer = (id: string | null | undefined): LocalProducer | null | undefined =>
+  useLocal(['producer', id], (db) =>
+    db
+      .selectFrom('producers')
+      .selectAll()
+      .where('id', '=', id ?? '')
+      .executeTakeFirst(),
+  );
+
+/** The villages, regions or groups that producers have. */
+export function usePlaces(column: 'village' | 'region' | 'group'): Option[] | undefined {
+  const rows = useLocal(['producer places', column], (db) =>
+    db
+      .selectFrom('producers')
+      .select(`${column} as place`)
+      .distinct()
+      .where(column, 'is not', null)
+      .where('deleted_at', 'is', null)
+      .orderBy(column)
+      .execute(),
+  );
+  return rows?.map(({ place }) => ({ value: String(place), label: String(place) }));
+}

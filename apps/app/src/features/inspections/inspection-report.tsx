@@ -1,0 +1,119 @@
+import type { Answer, Inspection } from '@trace/domain/inspections/records';
+import type { Requirement } from '@trace/domain/standards/records';
+import { useState, type ReactNode } from 'react';
+import { STATUS_LOOKS } from '~/features/farms/producers/labels';
+import { Entry } from '~/features/standards/entry';
+import {
+  ANSWER_LOOKS,
+  CRITICAL,
+  formatScore,
+  INSPECTION_LOOKS,
+  sayCriticalFailures,
+} from '~/features/standards/labels';
+import { formatDay, formatMoment, formatNumber } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { Card } from '~/ui/card';
+import { Facts } from '~/ui/facts';
+import { NoItems } from '~/ui/item';
+import { Column, Row } from '~/ui/layout';
+import { Badge, Notice } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { EvidencePhotos } from './evidence-photos';
+
+interface Props {
+  inspection: Inspection;
+  checklist: readonly Requirement[];
+}
+
+export function InspectionSummary({
+  inspection,
+  checklist,
+  inspector,
+}: Props & { inspector?: string | null }): ReactNode {
+  const { lat, lng, status, critical_failures, failed_ids, answer_count } = inspection;
+  const notMet = checklist.filter(({ id }) => failed_ids.includes(id));
+  const failed = notMet.filter(({ critical }) => critical);
+  return (
+    <>
+      <Card>
+        <Row wrap>
+          <Badge {...INSPECTION_LOOKS[inspection.state]} />
+          {status && <Badge {...STATUS_LOOKS[status]} />}
+        </Row>
+        <Facts
+          facts={[
+            [t('Score'), formatScore(inspection.score)],
+            [t('Not met'), notMet.map(({ code }) => code).join(', ')],
+            [t('Date'), formatDay(inspection.date)],
+            [t('Inspector'), inspector],
+            [t('Submitted'), answer_count > 0 && formatMoment(inspection.at)],
+            [
+              t('Position'),
+              lat !== null && lng !== null && `${formatNumber(lat, 5)}; ${formatNumber(lng, 5)}`,
+            ],
+          ]}
+        />
+        {inspection.review_note ? <Text>{inspection.review_note}</Text> : null}
+      </Card>
+      {critical_failures > 0 && (
+        <Notice tone="bad" title={sayCriticalFailures(critical_failures)}>
+          {failed.map(({ code, text }) => `${code}  ${text}`).join('\n')}
+        </Notice>
+      )}
+    </>
+  );
+}
+
+function AnswerRow({ requirement, answer }: { requirement: Requirement; answer: Answer }): ReactNode {
+  return (
+    <Entry>
+      <Row>
+        <Text variant="strong">{requirement.code}</Text>
+        <Column fill>
+          {requirement.critical && <Badge {...CRITICAL} tone={answer.value === 'no' ? 'bad' : 'neutral'} />}
+        </Column>
+        <Badge {...ANSWER_LOOKS[answer.value]} />
+      </Row>
+      <Text>{requirement.text}</Text>
+      {answer.comment ? (
+        <Text color="muted">{t('Comment: {{comment}}', { comment: answer.comment })}</Text>
+      ) : null}
+      <EvidencePhotos keys={answer.photo_keys} />
+    </Entry>
+  );
+}
+
+/** What needs a reader comes first: each "no", comment and photo. The plain answers open on request. */
+export function InspectionAnswers({ inspection, checklist }: Props): ReactNode {
+  const [showsAll, setShowsAll] = useState(false);
+  const answers = new Map(inspection.answers.map((answer) => [answer.requirement_id, answer]));
+  const rows = checklist.flatMap((requirement) => {
+    const answer = answers.get(requirement.id);
+    return answer ? [{ requirement, answer }] : [];
+  });
+  const shown = showsAll
+    ? rows
+    : rows.filter(({ answer }) => answer.value !== 'yes' || answer.comment || answer.photo_keys?.length);
+  return (
+    <Card list title={t('Answers')}>
+      {shown.map((row) => (
+        <AnswerRow key={row.requirement.id} {...row} />
+      ))}
+      {shown.length < rows.length && (
+        <Button
+          kind="quiet"
+          label={plural(
+            rows.length - shown.length,
+            'Show {{count}} plain "yes"',
+            'Show {{count}} plain "yes" answers',
+          )}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {inspection.answer_count === 0 && (
+        <NoItems>{t('This inspection was made before the platform. Only its date is recorded.')}</NoItems>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
+import { t } from '~/i18n/t';
+import { Notice } from '~/ui/status';
+
+export function HoldNotices({ recallIds }: { recallIds: string[] }): ReactNode {
+  const recalls = useLocal(['holds', recallIds], (db) =>
+    db.selectFrom('recalls').select(['id', 'notice']).where('id', 'in', recallIds).execute(),
+  );
+  return recalls?.map(({ id, notice }) => (
+    <Notice
+      key={id}
+      tone="bad"
+      title={t('On hold under a recall')}
+      action={{ label: t('Open the recall'), href: `/recalls/${id}` }}
+    >
+      {notice}
+    </Notice>
+  ));
+}

@@ -1,0 +1,116 @@
+import { cancelSending } from '@trace/domain/exchange/cancel';
+import { issueRecall } from '@trace/domain/exchange/recall';
+import { measureLot, writeOffLot } from '@trace/domain/ledger/corrections';
+import { isInStock } from '@trace/domain/ledger/ledger';
+import { reverseTransform } from '@trace/domain/processing/reverse';
+import { router } from 'expo-router';
+import Droplets from 'lucide-react-native/icons/droplets';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import PackageMinus from 'lucide-react-native/icons/package-minus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+import { useWorkplace } from '~/data/workplace';
+import { NumberField, TextField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { ReasonDialog, type Reasoned } from '~/forms/reason-dialog';
+import { useCommandForm } from '~/forms/use-command-form';
+import { entryUnit } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { OptionsDialog } from '~/ui/picker';
+import { sayLotQuantity, type LotRow } from './lot-rows';
+import { MeasureFields } from './measure-fields';
+
+interface Props {
+  lot: LotRow;
+  onClose: () => void;
+}
+
+function MeasureDialog({ lot, onClose }: Props): ReactNode {
+  const form = useCommandForm({
+    command: measureLot,
+    defaults: { lot_id: lot.id, bags: lot.bags, moisture: lot.moisture },
+    onSaved: onClose,
+  });
+  return (
+    <FormDialog form={form} title={t('Bags and moisture')} save={t('Save')} onClose={onClose}>
+      <MeasureFields form={form} />
+    </FormDialog>
+  );
+}
+
+function WriteOffDialog({ lot, onClose }: Props): ReactNode {
+  const form = useCommandForm({ command: writeOffLot, defaults: { lot_id: lot.id }, onSaved: onClose });
+  return (
+    <FormDialog form={form} title={t('Write off a loss')} save={t('Write off')} onClose={onClose}>
+      <NumberField
+        form={form}
+        name="qty"
+        label={t('Quantity lost')}
+        suffix={entryUnit(lot.unit)}
+        hint={t('{{quantity}} left', { quantity: sayLotQuantity(lot) })}
+        autoFocus
+      />
+      <TextField form={form} name="reason" label={t('Reason')} multiline />
+    </FormDialog>
+  );
+}
+
+export const takingBack = (lot_id: string): Reasoned => ({
+  label: t('Take back into stock'),
+  text: t(
+    'This cancels the sending, unless it has been received. The lot is in stock again where it left from.',
+  ),
+  command: cancelSending,
+  data: { lot_id },
+});
+
+/** The rarer work on a lot, behind one button. */
+export function LotCorrections({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): ReactNode {
+  const { can } = useWorkplace();
+  const [open, setOpen] = useState<string | null>(null);
+  const close = (): void => setOpen(null);
+  const isSent = lot.state === 'in_transit' || lot.state === 'dispatched';
+  const isUntouched = lot.made_by === 'transform' && lot.state === 'created' && lot.remaining_g === lot.qty_g;
+  const options = [
+    worksHere && isInStock(lot) && { value: 'measure', label: t('Bags and moisture'), icon: Droplets },
+    worksHere && isInStock(lot) && { value: 'write_off', label: t('Write off a loss'), icon: PackageMinus },
+    worksHere && isSent && { value: 'cancel', label: t('Take back into stock'), icon: Undo2 },
+    worksHere && isUntouched && { value: 'reverse', label: t('Reverse the transform'), icon: Undo2 },
+    can(issueRecall) &&
+      lot.state !== 'reversed' && { value: 'recall', label: t('Recall'), icon: OctagonAlert },
+  ].flatMap((option) => option || []);
+  if (options.length === 0) return null;
+
+  return (
+    <>
+      <Button
+        kind="quiet"
+        label={can(issueRecall) ? t('Adjust or recall') : t('Adjust')}
+        onPress={() => setOpen('menu')}
+      />
+      {open === 'menu' && (
+        <OptionsDialog
+          title={lot.code}
+          options={options}
+          onPick={(value) =>
+            value === 'recall' ? router.push(`/recalls/new?lot=${lot.id}`) : setOpen(value)
+          }
+          onClose={() => setOpen((now) => (now === 'menu' ? null : now))}
+        />
+      )}
+      {open === 'measure' && <MeasureDialog lot={lot} onClose={close} />}
+      {open === 'write_off' && <WriteOffDialog lot={lot} onClose={close} />}
+      {open === 'cancel' && <ReasonDialog {...takingBack(lot.id)} onClose={close} />}
+      {open === 'reverse' && (
+        <ReasonDialog
+          label={t('Reverse the transform')}
+          text={t('Every lot that it made is closed, and its inputs are in stock again.')}
+          command={reverseTransform}
+          data={{ lot_id: lot.id }}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

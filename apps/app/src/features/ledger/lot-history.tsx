@@ -1,0 +1,67 @@
+import Package from 'lucide-react-native/icons/package';
+import type { ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { sayProducer } from '~/features/farms/producers/labels';
+import { dotted, formatMoment, formatQuantity } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Card } from '~/ui/card';
+import { Item } from '~/ui/item';
+import { Text } from '~/ui/text';
+import { useDeliveryNote } from './delivery-note';
+import { EVENT_LOOKS, MAKER_LABELS } from './labels';
+import type { LotRow } from './lot-rows';
+import { sayMeasures } from './measure-fields';
+
+export function LotHistory({ lot }: { lot: LotRow }): ReactNode {
+  const [{ facility }, deliveryNote] = [useWorkplace(), useDeliveryNote()];
+  const events = useLocal(['lot events', lot.id], (db) =>
+    db
+      .selectFrom('lot_events')
+      .leftJoin('users', 'users.id', 'actor_id')
+      .leftJoin('partners', 'partners.partner_org_id', 'to_org_id')
+      .selectAll('lot_events')
+      .select(['users.name as actor', 'partners.name as partner'])
+      .where('lot_id', '=', lot.id)
+      .orderBy('position')
+      .execute(),
+  );
+  const quantity = (grams: number): ReactNode => (
+    <Text variant="strong">{formatQuantity(grams, lot.unit)}</Text>
+  );
+  const hasOwnFirstEvent = lot.made_by === 'transform' || lot.made_by === 'receipt';
+  const deliveryId =
+    lot.state === 'dispatched' && events?.filter(({ kind }) => kind === 'dispatch').pop()?.delivery_id;
+  return (
+    <Card
+      list
+      action={deliveryId ? deliveryNote(deliveryId) : false}
+      title={deliveryId ? t('History') : undefined}
+    >
+      {!hasOwnFirstEvent && (
+        <Item
+          icon={Package}
+          title={t(MAKER_LABELS[lot.made_by])}
+          detail={dotted(sayProducer(lot.producer) ?? lot.supplier, formatMoment(lot.made_at))}
+          trailing={quantity(lot.qty_g)}
+        />
+      )}
+      {events?.map((event) => {
+        const route = [facility(event.from_facility)?.name, facility(event.to_facility)?.name]
+          .filter(Boolean)
+          .join(' → ');
+        const [linked, ...others] = event.linked_lot_ids;
+        return (
+          <Item
+            key={event.id}
+            icon={EVENT_LOOKS[event.kind].icon}
+            title={t(EVENT_LOOKS[event.kind].label)}
+            detail={`${dotted(route, event.partner, event.note, sayMeasures(event))}\n${dotted(formatMoment(event.at), event.actor)}`}
+            trailing={quantity(event.qty_g)}
+            href={linked && others.length === 0 ? `/lots/${linked}` : undefined}
+          />
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,113 @@
+import type { LocalColumns, LocalDb, Tables } from '@trace/device/storage/tables';
+import { lots, type Lot } from '@trace/domain/ledger/records';
+import { weightOf } from '@trace/domain/ledger/weight';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { useLocal } from '~/data/queries';
+import { sayProducer } from '~/features/farms/producers/labels';
+import { dotted, formatQuantity } from '~/i18n/format';
+import type { ItemProps } from '~/ui/item';
+import { Badge, type StatusLook } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { LOT_STATE_LOOKS, ON_HOLD } from './labels';
+
+export interface LotRow extends Omit<Lot & LocalColumns, 'sources'> {
+  commodity: string | null;
+  facility: string | null;
+  producer: string | null;
+  gtin: string | null;
+}
+
+const COLUMNS = [
+  'id',
+  'org_id',
+  'version',
+  'created_at',
+  'updated_at',
+  'deleted_at',
+  'sync_state',
+  'search',
+  ...Object.keys(lots.columns),
+]
+  // A blend's sources can run to megabytes, and only the trace needs them.
+  .filter((name) => name !== 'sources')
+  .map((name) => `lots.${name}` as 'lots.id');
+
+export type LotsQuery<Row = LotRow> = SelectQueryBuilder<Tables, 'lots' | 'producers' | 'commodities', Row>;
+
+/** Lots with the names that they are shown by. */
+export function selectLots(db: LocalDb): LotsQuery {
+  return db
+    .selectFrom('lots')
+    .leftJoin('commodities', 'commodities.id', 'lots.commodity_id')
+    .leftJoin('facilities', 'facilities.id', 'lots.facility_id')
+    .leftJoin('producers', 'producers.id', 'lots.producer_id')
+    .select([
+      ...COLUMNS,
+      'commodities.name as commodity',
+      'facilities.name as facility',
+      'producers.name as producer',
+    ])
+    .select((lot) =>
+      lot
+        .selectFrom('products')
+        .select('gtin')
+        .whereRef('products.commodity_id', '=', 'lots.commodity_id')
+        .where('products.deleted_at', 'is', null)
+        .as('gtin'),
+    ) as never;
+}
+
+const IN_A_LINE = [
+  'id',
+  'code',
+  'commodity_id',
+  'qty_g',
+  'remaining_g',
+  'last_g',
+  'unit',
+  'grade',
+  'certified_share',
+] as const;
+
+export type LotLine = Pick<LotRow, (typeof IN_A_LINE)[number] | 'commodity' | 'producer'>;
+
+/** Only what one line shows of each lot. Reading thousands takes as long as they have columns. */
+export const selectLotLines = (query: LotsQuery): LotsQuery<LotLine> =>
+  query
+    .clearSelect()
+    .select([
+      ...IN_A_LINE.map((name) => `lots.${name}` as const),
+      'commodities.name as commodity',
+      'producers.name as producer',
+    ]);
+
+export const useLot = (id: string | null | undefined): LotRow | null | undefined =>
+  useLocal(['lot', id], (db) =>
+    selectLots(db)
+      .where('lots.id', '=', id ?? '')
+      .executeTakeFirst(),
+  );
+
+export const sayLotQuantity = (lot: LotLine): string => formatQuantity(weightOf(lot), lot.unit);
+
+/** For stock, being on hold matters more than how it came. */
+export const lookOf = (lot: LotRow): StatusLook =>
+  lot.hold_ids.length > 0 && lot.remaining_g > 0 ? ON_HOLD : LOT_STATE_LOOKS[lot.state];
+
+export const lotItem = (lot: LotRow): ItemProps => ({
+  title: lot.code,
+  detail: dotted(sayProducer(lot.producer) ?? lot.commodity, lot.facility),
+  trailing: (
+    <>
+      <Text variant="strong">{sayLotQuantity(lot)}</Text>
+      <Badge {...lookOf(lot)} />
+    </>
+  ),
+});
+
+/** The lots that can be worked with at a facility. */
+export const selectStock = (db: LocalDb, facilityId: string | null | undefined): LotsQuery =>
+  selectLots(db)
+    .where('lots.facility_id', '=', facilityId ?? '')
+    .where('lots.state', 'in', ['created', 'received'])
+    .where(sql`json_array_length(lots.hold_ids)`, '=', 0);

@@ -1,0 +1,43 @@
+import type { LocalColumns, LocalDb, Tables } from '@trace/device/storage/tables';
+import type { Purchase } from '@trace/domain/ledger/records';
+import { amountFor } from '@trace/domain/values/money';
+import type { SelectQueryBuilder } from 'kysely';
+import { sayProducer } from '~/features/farms/producers/labels';
+import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
+import type { ItemProps } from '~/ui/item';
+import { Text } from '~/ui/text';
+
+export interface PurchaseRow extends Purchase, LocalColumns {
+  producer: string | null;
+  lot_code: string | null;
+}
+
+export function selectPurchases(
+  db: LocalDb,
+): SelectQueryBuilder<Tables, 'purchases' | 'producers' | 'lots', PurchaseRow> {
+  return db
+    .selectFrom('purchases')
+    .leftJoin('producers', 'producers.id', 'purchases.producer_id')
+    .leftJoin('lots', 'lots.id', 'purchases.lot_id')
+    .selectAll('purchases')
+    .select(['producers.name as producer', 'lots.code as lot_code']) as never;
+}
+
+/** Empty for a role that reads no prices. */
+export const sayAmount = ({
+  net_g,
+  price_per_kg,
+  currency,
+}: Pick<Purchase, 'net_g' | 'price_per_kg' | 'currency'>): string =>
+  price_per_kg ? formatMoney(amountFor(net_g, price_per_kg, currency), currency) : '';
+
+export const purchaseItem = (purchase: PurchaseRow): ItemProps => ({
+  title: sayProducer(purchase.producer) ?? '',
+  detail: dotted(formatDay(purchase.date), purchase.lot_code),
+  trailing: (
+    <>
+      <Text variant="strong">{formatQuantity(purchase.net_g)}</Text>
+      <Text variant="small">{sayAmount(purchase)}</Text>
+    </>
+  ),
+});

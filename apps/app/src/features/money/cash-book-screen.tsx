@@ -1,0 +1,137 @@
+import { FIELD_ROLES, hasAnyRole } from '@trace/domain/engine/roles';
+import { recordCash } from '@trace/domain/money/cash-book';
+import { distributePremium } from '@trace/domain/money/premiums';
+import type { CashKind, PaymentKind } from '@trace/domain/money/records';
+import { useState, type ReactNode } from 'react';
+import { allOf, useListing, useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { sayProducer } from '~/features/farms/producers/labels';
+import { ChoiceField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useCommandForm } from '~/forms/use-command-form';
+import { dotted, formatMoment, formatMoney } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { useNewId } from '~/platform/ids';
+import { Card } from '~/ui/card';
+import { namedOptions, optionsOf } from '~/ui/choice';
+import { exportRows, momentCell, moneyCells } from '~/ui/exported';
+import { Column } from '~/ui/layout';
+import { Picker } from '~/ui/picker';
+import { RowsCard } from '~/ui/rows-card';
+import { Screen } from '~/ui/screen';
+import { Notice } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { readCashInHand, selectCashLines, type CashLine } from './cash-lines';
+import { CASH_KIND_LABELS, PAYMENT_KIND_LABELS } from './labels';
+import { MoneyFields } from './money-fields';
+
+function describe({ is_payout, kind, name, counted, currency }: CashLine): {
+  title: string;
+  detail?: string;
+} {
+  return is_payout
+    ? { title: sayProducer(name) ?? '', detail: t(PAYMENT_KIND_LABELS[kind as PaymentKind]) }
+    : {
+        title: t(CASH_KIND_LABELS[kind as CashKind]),
+        detail: counted ? t('Counted {{amount}}', { amount: formatMoney(counted, currency) }) : undefined,
+      };
+}
+
+function CashDialog({
+  agent_id,
+  isManager,
+  onClose,
+}: {
+  agent_id: string;
+  isManager: boolean;
+  onClose: () => void;
+}): ReactNode {
+  const form = useCommandForm({
+    command: recordCash,
+    defaults: {
+      id: useNewId(),
+      agent_id,
+      kind: isManager ? 'top_up' : 'count',
+      currency: useWorkplace().org.currency,
+    },
+    onSaved: onClose,
+  });
+  return (
+    <FormDialog
+      form={form}
+      title={isManager ? t('Record cash') : t('Count the cash')}
+      save={t('Save')}
+      onClose={onClose}
+    >
+      {isManager && (
+        <ChoiceField form={form} name="kind" label={t('Kind')} options={optionsOf(CASH_KIND_LABELS)} />
+      )}
+      <MoneyFields form={form} />
+    </FormDialog>
+  );
+}
+
+export function CashBookScreen(): ReactNode {
+  const { org, user, can } = useWorkplace();
+  const isManager = can(distributePremium);
+  const [agentId, setAgentId] = useState(user.id);
+  const [isOpen, setOpen] = useState(false);
+  const staff =
+    useLocal(['agents'], (db) =>
+      db.selectFrom('users').select(['id', 'name', 'roles']).orderBy('search').execute(),
+    ) ?? [];
+  const listing = useListing(['cash book', agentId], (db) => selectCashLines(db, agentId), 20);
+  const inHand = useLocal(['cash in hand', agentId], (db) => readCashInHand(db, agentId));
+  return (
+    <Screen
+      kind="narrow"
+      title={t('Cash book')}
+      back="/payments"
+      actions={[
+        Boolean(listing.total) &&
+          exportRows(t('Cash book'), allOf(listing), (line) => ({
+            [t('Date')]: momentCell(line.at),
+            [t('Agent')]: staff.find(({ id }) => id === agentId)?.name,
+            [t('Description')]: describe(line).title,
+            [t('Details')]: describe(line).detail,
+            ...moneyCells(line.amount, line.currency),
+          })),
+      ]}
+      primary={{ label: isManager ? t('Record cash') : t('Count the cash'), onPress: () => setOpen(true) }}
+    >
+      <Card>
+        {isManager && (
+          <Picker
+            label={t('Agent')}
+            options={namedOptions(staff.filter(({ roles }) => hasAnyRole(roles, FIELD_ROLES)))}
+            value={agentId}
+            onChange={(id) => setAgentId(id ?? user.id)}
+          />
+        )}
+        {(inHand?.length ? inHand : [{ amount: '0', currency: org.currency }]).map(({ amount, currency }) => (
+          <Column key={currency}>
+            <Text variant="small">{t('Should be in the cash box')}</Text>
+            <Text variant="title" color="primary">
+              {formatMoney(amount, currency)}
+            </Text>
+          </Column>
+        ))}
+      </Card>
+      {inHand?.some(({ amount }) => Number(amount) < 0) && (
+        <Notice tone="warn">
+          {t('More was paid out than was handed over. An admin or a manager records the float here.')}
+        </Notice>
+      )}
+      <RowsCard
+        listing={listing}
+        empty={t('No float has been given, and no cash paid out.')}
+        item={(line) => ({
+          title: describe(line).title,
+          detail: dotted(describe(line).detail, formatMoment(line.at)),
+          trailing: <Text variant="strong">{formatMoney(line.amount, line.currency)}</Text>,
+        })}
+      />
+      {isOpen && <CashDialog agent_id={agentId} isManager={isManager} onClose={() => setOpen(false)} />}
+    </Screen>
+  );
+}

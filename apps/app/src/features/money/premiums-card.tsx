@@ -1,0 +1,89 @@
+import { periodsOffered, periodWithKey, seasonOn } from '@trace/domain/base/seasons/periods';
+import type { Season } from '@trace/domain/base/seasons/records';
+import { distributePremium } from '@trace/domain/money/premiums';
+import { useState, type ReactNode } from 'react';
+import { useListing, useLocal } from '~/data/queries';
+import { useToday } from '~/data/today';
+import { useWorkplace } from '~/data/workplace';
+import { CommodityField, useUsualCommodity } from '~/features/base/fields';
+import { PickerField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useCommandForm } from '~/forms/use-command-form';
+import { dotted, formatMoney, formatQuantity } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { useNewId } from '~/platform/ids';
+import { dateCell, moneyCells, quantityCells } from '~/ui/exported';
+import { RowsCard } from '~/ui/rows-card';
+import { Text } from '~/ui/text';
+import { MoneyFields } from './money-fields';
+
+function PremiumDialog({ seasons, onClose }: { seasons: Season[]; onClose: () => void }): ReactNode {
+  const [{ org }, today] = [useWorkplace(), useToday()];
+  const current = seasonOn(seasons, today);
+  const form = useCommandForm({
+    command: distributePremium,
+    defaults: {
+      id: useNewId(),
+      commodity_id: useUsualCommodity(),
+      currency: org.currency,
+      season_id: current.key,
+    },
+    onSaved: onClose,
+  });
+  const periods = [current, ...periodsOffered(seasons, today).filter(({ key }) => key !== current.key)];
+  return (
+    <FormDialog form={form} title={t('Distribute a premium')} save={t('Distribute')} onClose={onClose}>
+      <Text color="muted">
+        {t(
+          "It is shared by the certified kilograms that each producer delivered, and added to their accounts. Have the officers' devices sync first.",
+        )}
+      </Text>
+      <CommodityField form={form} />
+      <PickerField
+        form={form}
+        name="season_id"
+        label={t('Season')}
+        options={periods.map(({ key, name }) => ({ value: key, label: name }))}
+      />
+      <MoneyFields form={form} />
+    </FormDialog>
+  );
+}
+
+export function PremiumsCard(): ReactNode {
+  const { can, commodity } = useWorkplace();
+  const [isOpen, setOpen] = useState(false);
+  const seasons = useLocal(['all seasons'], (db) => db.selectFrom('seasons').selectAll().execute()) ?? [];
+  const listing = useListing(
+    ['premiums'],
+    (db) => db.selectFrom('premiums').selectAll().orderBy('at', 'desc'),
+    5,
+  );
+  return (
+    <>
+      <RowsCard
+        title={t('Premiums')}
+        action={can(distributePremium) && { label: t('Distribute a premium'), onPress: () => setOpen(true) }}
+        listing={listing}
+        exported={(premium) => ({
+          [t('Date')]: dateCell(premium.at),
+          [t('Commodity')]: commodity(premium.commodity_id)?.name,
+          [t('Season')]: periodWithKey(seasons, premium.season)?.name,
+          [t('Producers')]: premium.producer_count,
+          ...quantityCells(premium.certified_g, 'kg'),
+          ...moneyCells(premium.amount, premium.currency),
+        })}
+        empty={t('No premium has been distributed yet.')}
+        item={({ commodity_id, season, producer_count, certified_g, amount, currency }) => ({
+          title: dotted(commodity(commodity_id)?.name, periodWithKey(seasons, season)?.name),
+          detail: dotted(
+            plural(producer_count, '{{count}} producer', '{{count}} producers'),
+            formatQuantity(certified_g),
+          ),
+          trailing: <Text variant="strong">{formatMoney(amount, currency)}</Text>,
+        })}
+      />
+      {isOpen && <PremiumDialog seasons={seasons} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

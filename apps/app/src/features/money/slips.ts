@@ -1,0 +1,147 @@
+import type { LocalDb } from '@trace/device/storage/tables';
+import type { Producer } from '@trace/domain/farms/producers/records';
+import { costOf, exactly } from '@trace/domain/money/account';
+import { Share } from 'react-native';
+import { sayProducer } from '~/features/farms/producers/labels';
+import { html, printHtml } from '~/features/printing/html';
+import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
+import { translatorFor, type Translator } from '~/i18n/t';
+import { unsigned } from './labels';
+import { readStatement } from './statement';
+
+/** A receipt or a statement, with its words, figures and days in its producer's language. */
+export interface Slip {
+  title: string;
+  heading: string[];
+  rows: [label: string, value: string][];
+  totals: [label: string, value: string][];
+}
+
+async function frameOf(
+  db: LocalDb,
+  producerId: string,
+): Promise<Pick<Slip, 'heading' | 'totals'> & Translator> {
+  const producer: Producer = await db
+    .selectFrom('producers')
+    .selectAll()
+    .where('id', '=', producerId)
+    .executeTakeFirstOrThrow();
+  const org = await db.selectFrom('organizations').select('name').executeTakeFirstOrThrow();
+  const accounts = await db
+    .selectFrom('accounts')
+    .selectAll()
+    .where('producer_id', '=', producerId)
+    .execute();
+  const { t, locale } = await translatorFor(producer.language);
+  return {
+    t,
+    locale,
+    heading: [org.name, dotted(sayProducer(producer.name), producer.code)],
+    totals: accounts.map(({ owed, currency }) => [
+      owed.startsWith('-') ? t('You owe') : t('Owed to you'),
+      formatMoney(unsigned(owed), currency, locale),
+    ]),
+  };
+}
+
+export async function receiptOf(db: LocalDb, lotId: string): Promise<Slip> {
+  const purchase = await db
+    .selectFrom('purchases')
+    .innerJoin('lots', 'lots.id', 'purchases.lot_id')
+    .innerJoin('commodities', 'commodities.id', 'purchases.commodity_id')
+    .selectAll('purchases')
+    .select(['lots.code', 'commodities.name as commodity'])
+    .where('lot_id', '=', lotId)
+    .executeTakeFirstOrThrow();
+  const { t, locale, ...frame } = await frameOf(db, purchase.producer_id);
+  const { currency } = purchase;
+  return {
+    ...frame,
+    title: dotted(t('Receipt'), purchase.receipt_no),
+    rows: [
+      [t('Date'), formatDay(purchase.date, locale)],
+      [t('Lot'), purchase.code],
+      [t('Commodity'), dotted(purchase.commodity, purchase.grade)],
+      [t('Gross weight'), formatQuantity(purchase.gross_g, 'kg', locale)],
+      [t('Net weight'), formatQuantity(purchase.net_g, 'kg', locale)],
+      [t('Price per kg'), formatMoney(purchase.price_per_kg, currency, locale)],
+      [t('Amount'), formatMoney(exactly(costOf(purchase), currency), currency, locale)],
+      [t('Paid'), purchase.paid ? t('Yes') : t('No')],
+    ],
+  };
+}
+
+export async function statementOf(db: LocalDb, producerId: string): Promise<Slip> {
+  const { t, locale, ...frame } = await frameOf(db, producerId);
+  const lines = await readStatement(db, producerId, locale);
+  return {
+    ...frame,
+    title: t('Statement'),
+    rows: lines.map(({ date, label, detail, amount, currency }) => [
+      dotted(formatDay(date, locale), t(label), detail),
+      formatMoney(amount, currency, locale),
+    ]),
+  };
+}
+
+/** A 58 mm roll prints on 48 mm. */
+const PAPERS = {
+  roll: html`<style>
+    @page {
+      margin: 2mm 5mm;
+    }
+    body {
+      width: 48mm;
+      font-size: 8pt;
+    }
+  </style>`,
+  a4: html`<style>
+    @page {
+      size: A4;
+      margin: 20mm;
+    }
+  </style>`,
+};
+
+export function printSlip({ title, heading, rows, totals }: Slip, paper: keyof typeof PAPERS): Promise<void> {
+  const row = ([label, value]: [string, string], className = ''): ReturnType<typeof html> =>
+    html`<p class="${className}"><span>${label}</span><span>${value}</span></p>`;
+  return printHtml(
+    title,
+    html`${PAPERS[paper]}
+      <style>
+        h1 {
+          font-size: 1.5em;
+          margin: 0.6em 0;
+        }
+        p {
+          display: flex;
+          flex-wrap: wrap;
+          column-gap: 1em;
+          margin: 0;
+          padding: 0.3em 0;
+          border-top: 0.5pt solid #999;
+        }
+        p span + span {
+          margin-left: auto;
+        }
+        .total {
+          border-top: 1.5pt solid black;
+          font-weight: bold;
+        }
+      </style>
+      ${heading.map((line) => html`<div>${line}</div>`)}
+      <h1>${title}</h1>
+      ${rows.map((each) => row(each))} ${totals.map((each) => row(each, 'total'))}`,
+  );
+}
+
+export async function shareSlip({ title, heading, rows, totals }: Slip): Promise<void> {
+  await Share.share({
+    title,
+    message: [...heading, title, ...[...rows, ...totals].map((row) => row.join(': '))].join('\n'),
+  }).catch((error: Error) => {
+    // This is how a browser reports a share sheet that the user closed.
+    if (error.name !== 'AbortError') throw error;
+  });
+}

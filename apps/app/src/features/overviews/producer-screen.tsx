@@ -1,0 +1,140 @@
+import { recordPurchase } from '@trace/domain/buying/purchase';
+import { furtherColumns } from '@trace/domain/engine/record-type';
+import { plotCommands } from '@trace/domain/farms/plots/commands';
+import { plots } from '@trace/domain/farms/plots/records';
+import { producerCommands } from '@trace/domain/farms/producers/commands';
+import { producers, type Producer } from '@trace/domain/farms/producers/records';
+import { purchases } from '@trace/domain/ledger/records';
+import { accounts } from '@trace/domain/money/records';
+import { standings } from '@trace/domain/standings/records';
+import { useLocalSearchParams } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactNode } from 'react';
+import { useWorkplace } from '~/data/workplace';
+import { useCustomFacts } from '~/features/base/custom-fields/fields';
+import { SyncBadge } from '~/features/base/sync-badge';
+import { ProducerPurchases } from '~/features/buying/producer-purchases';
+import { ProducerEstimates } from '~/features/claims/producer-estimates';
+import { ProducerPlots } from '~/features/farms/plots/producer-plots';
+import { GENDER_LABELS, sayProducer, STATUS_LOOKS } from '~/features/farms/producers/labels';
+import { useProducer, type LocalProducer } from '~/features/farms/producers/queries';
+import { ProducerAccount } from '~/features/money/producer-account';
+import { Photo } from '~/features/photos/photo';
+import { usePrintCards } from '~/features/printing/producer-cards';
+import { Consent } from '~/features/privacy/consent';
+import { ProducerActivities } from '~/features/projects/activity-cards';
+import { ProducerStandings } from '~/features/standings/producer-standings';
+import { FieldValue } from '~/features/sync/field-value';
+import { useArchive } from '~/forms/use-archive';
+import { countryName, dotted, formatDay } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Card } from '~/ui/card';
+import { Facts } from '~/ui/facts';
+import { Row, TwoColumns } from '~/ui/layout';
+import { Found, Screen } from '~/ui/screen';
+import { Badge, Notice } from '~/ui/status';
+
+/** Any other field of the record follows these by itself. */
+const LAID_OUT = [
+  'code',
+  'name',
+  'consent',
+  'village',
+  'region',
+  'country',
+  'group',
+  'gender',
+  'birth_year',
+  'household_size',
+  'mobile_money',
+];
+
+function Profile({ producer }: { producer: LocalProducer }): ReactNode {
+  const { can, reads } = useWorkplace();
+  const { id, status, gender } = producer;
+  const custom = useCustomFacts('producers', producer.custom);
+  const isLive = !producer.deleted_at;
+  const printCard = usePrintCards(async () => [producer], t('Print card'));
+  const archive = useArchive(producerCommands.archive, producer, producer.name);
+  return (
+    <Screen
+      title={sayProducer(producer.name)}
+      subtitle={dotted(producer.code, producer.village)}
+      back="/producers"
+      primary={
+        isLive &&
+        can(recordPurchase) && {
+          label: t('Record purchase'),
+          icon: Scale,
+          href: `/purchases/new?producer=${id}`,
+        }
+      }
+      actions={[
+        isLive &&
+          can(producerCommands.update) && { label: t('Edit'), icon: Pencil, href: `/producers/${id}/edit` },
+        isLive && printCard,
+        isLive &&
+          can(plotCommands.create) && {
+            label: t('Import plots'),
+            icon: FileUp,
+            href: `/import/plots?producer=${id}`,
+          },
+        archive,
+      ]}
+    >
+      {producer.deleted_at && (
+        <Notice tone="neutral">{t('Archived on {{day}}.', { day: formatDay(producer.deleted_at) })}</Notice>
+      )}
+      <Card>
+        {producer.photo_key && <Photo photoKey={producer.photo_key} />}
+        <Row wrap>
+          {status && <Badge {...STATUS_LOOKS[status]} />}
+          <SyncBadge state={producer.sync_state} />
+        </Row>
+        <Facts
+          facts={[
+            [t('Village'), producer.village],
+            [t('Region'), producer.region],
+            [t('Country'), countryName(producer.country)],
+            [t('Group'), producer.group],
+            [t('Gender'), gender && t(GENDER_LABELS[gender])],
+            [t('Birth year'), producer.birth_year],
+            [t('Household size'), producer.household_size],
+            [t('Mobile money number'), producer.mobile_money],
+            ...furtherColumns(producers, LAID_OUT).map(([name, { label = name }]): [string, ReactNode] => {
+              const value = producer[name as keyof Producer];
+              return [
+                t(label),
+                value !== null && <FieldValue key={name} field={name} value={value} names={{}} />,
+              ];
+            }),
+            ...custom,
+          ]}
+        />
+      </Card>
+      <TwoColumns>
+        {reads(plots) && <ProducerPlots producer={producer} />}
+        {reads(accounts) && <ProducerAccount producerId={id} />}
+        {reads(accounts) && <ProducerEstimates producerId={id} />}
+        {reads(purchases) && <ProducerPurchases producerId={id} />}
+        {reads(standings) && <ProducerStandings producer={producer} />}
+        <ProducerActivities producerId={id} />
+        <Consent producer={producer} />
+      </TwoColumns>
+    </Screen>
+  );
+}
+
+export function ProducerDetail({ id }: { id: string }): ReactNode {
+  return (
+    <Found record={useProducer(id)} back="/producers">
+      {(producer) => <Profile producer={producer} />}
+    </Found>
+  );
+}
+
+export function ProducerScreen(): ReactNode {
+  return <ProducerDetail id={useLocalSearchParams<{ id: string }>().id} />;
+}

@@ -1,0 +1,70 @@
+import type { Producer } from '@trace/domain/farms/producers/records';
+import { withdrawConsent } from '@trace/domain/modules';
+import Download from 'lucide-react-native/icons/download';
+import Eraser from 'lucide-react-native/icons/eraser';
+import type { ReactNode } from 'react';
+import { useDevice, useSyncNow } from '~/data/device';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { dotted, formatDay } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { saveFile } from '~/platform/save-file';
+import { Button } from '~/ui/button';
+import { Card } from '~/ui/card';
+import { Facts } from '~/ui/facts';
+import { Row } from '~/ui/layout';
+import { confirm, tryAction } from '~/ui/overlays';
+
+export function Consent({
+  producer: { id, name, code, consent_at, consent_by },
+}: {
+  producer: Producer;
+}): ReactNode {
+  const [device, { can }, syncNow] = [useDevice(), useWorkplace(), useSyncNow()];
+  const known = useLocal(['consent', id], async (db) => ({
+    users: await db.selectFrom('users').select(['id', 'name']).execute(),
+    erasure: await db.selectFrom('erasures').selectAll().where('id', '=', id).executeTakeFirst(),
+  }));
+  if (!known || !consent_at) return null;
+  const { users, erasure } = known;
+  const say = (at: string, userId: string | null): string =>
+    dotted(formatDay(at), users.find((user) => user.id === userId)?.name);
+
+  async function exportAll(): Promise<void> {
+    await device.sync();
+    const held = await device.api.get<object>(`/api/producers/${id}/export`);
+    const file = `producer-${code.replace(/[^\w-]/g, '_')}.json`;
+    await saveFile(file, new TextEncoder().encode(JSON.stringify(held, null, 2)), 'application/json');
+  }
+  async function erase(): Promise<void> {
+    const question = {
+      title: t('Erase {{name}} for good?', { name }),
+      text: t(
+        'Their name, details, plot boundaries, inspection notes and photos leave the server and every device. Weights, amounts and their region stay, so that ledgers balance. This cannot be undone.',
+      ),
+      yes: t('Erase for good'),
+      destructive: true,
+    };
+    if (
+      (await confirm(question)) &&
+      (await tryAction(() => device.run(withdrawConsent, { producer_id: id })))
+    )
+      await syncNow();
+  }
+  return (
+    <Card title={t('Consent')}>
+      <Facts
+        facts={[
+          [t('Consent given'), say(consent_at, consent_by)],
+          [t('Withdrawn and erased'), erasure && say(erasure.created_at, erasure.actor_id)],
+        ]}
+      />
+      {can(withdrawConsent) && !erasure && (
+        <Row wrap>
+          <Button label={t('Export their data')} icon={Download} onPress={() => tryAction(exportAll)} />
+          <Button label={t('Withdraw consent')} icon={Eraser} destructive onPress={erase} />
+        </Row>
+      )}
+    </Card>
+  );
+}

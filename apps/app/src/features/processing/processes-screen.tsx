@@ -1,0 +1,94 @@
+import type { Process } from '@trace/domain/ledger/records';
+import { openProcess } from '@trace/domain/processing/processes';
+import { toKg } from '@trace/domain/values/quantity';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Merge from 'lucide-react-native/icons/merge';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useListing } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { PROCESS_LOOKS } from '~/features/ledger/labels';
+import { useBackToStock } from '~/features/ledger/stock-back';
+import { dotted, formatDay, formatQuantity, formatShare } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { optionsOf } from '~/ui/choice';
+import { dateCell, inPercent, percentCell } from '~/ui/exported';
+import { useListParams } from '~/ui/list-params';
+import { ListScreen } from '~/ui/list-screen';
+import { Badge } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { ProcessDetail } from './process-screen';
+
+export function ProcessesScreen(): ReactNode {
+  const [{ can, facility }, params] = [useWorkplace(), useListParams('-opened')];
+  const { state } = params.values;
+  const listing = useListing(['processes', params.key], (db) =>
+    db
+      .selectFrom('processes')
+      .innerJoin('process_types', 'process_types.id', 'process_type_id')
+      .select(['processes.id', 'name', 'state', 'facility_id', 'input_g', 'output_g', 'opened_at'])
+      .$if(Boolean(state), (select) => select.where('state', '=', state as Process['state']))
+      .orderBy('opened_at', params.sorting.direction),
+  );
+  return (
+    <ListScreen
+      title={t('Processes')}
+      back={useBackToStock('/processes')}
+      count={(total) => plural(total, '{{count}} process', '{{count}} processes')}
+      primary={can(openProcess) && { label: t('Start a process'), icon: Plus, href: '/processes/new' }}
+      actions={[can(openProcess) && { label: t('Transform lots'), icon: Merge, href: '/lots/transform' }]}
+      params={params}
+      filters={[{ name: 'state', label: t('State'), options: optionsOf(PROCESS_LOOKS) }]}
+      listing={listing}
+      columns={[
+        { title: t('Process'), width: 130, cell: (row) => row.name },
+        { title: t('State'), width: 115, cell: (row) => <Badge {...PROCESS_LOOKS[row.state]} /> },
+        {
+          title: t('In'),
+          width: 95,
+          isFigure: true,
+          cell: (row) => formatQuantity(row.input_g),
+          exported: (row) => ({ [`${t('In')} (kg)`]: toKg(row.input_g) }),
+        },
+        {
+          title: t('Yield'),
+          width: 70,
+          isFigure: true,
+          cell: (row) => row.output_g !== null && formatShare(row.output_g / row.input_g),
+          exported: ({ input_g, output_g }) => ({
+            [`${t('Out')} (kg)`]: output_g && toKg(output_g),
+            [inPercent(t('Yield'))]: output_g && percentCell(output_g / input_g),
+          }),
+        },
+        { title: t('Facility'), width: 180, cell: (row) => facility(row.facility_id)?.name },
+        {
+          title: t('Started'),
+          sort: 'opened',
+          width: 100,
+          isFigure: true,
+          cell: (row) => formatDay(row.opened_at),
+          exported: (row) => dateCell(row.opened_at),
+        },
+      ]}
+      item={(row) => ({
+        title: row.name,
+        detail: dotted(facility(row.facility_id)?.name, formatDay(row.opened_at)),
+        trailing: (
+          <>
+            <Text variant="strong">{formatQuantity(row.input_g)}</Text>
+            <Badge {...PROCESS_LOOKS[row.state]} />
+          </>
+        ),
+      })}
+      empty={{
+        icon: Hourglass,
+        title: t('No processes yet'),
+        text: t(
+          'Start one for work that takes days, such as drying. It takes inputs until you weigh what comes out.',
+        ),
+      }}
+      href={({ id }) => `/processes/${id}`}
+      detail={(id) => <ProcessDetail id={id} />}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { revokeAccess } from '@trace/domain/base/organizations/revocation';
+import Ban from 'lucide-react-native/icons/ban';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+import { useDevice, useSyncNow } from '~/data/device';
+import { useLocal } from '~/data/queries';
+import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { confirm, tryAction } from '~/ui/overlays';
+import { Badge } from '~/ui/status';
+
+/** The button that ends a session or a token, and afterwards whether the server has heard. */
+export function Revoke({
+  credentialId: credential_id,
+  name,
+  warning,
+}: {
+  credentialId: string;
+  name: string;
+  warning: string;
+}): ReactNode {
+  const [device, syncNow] = [useDevice(), useSyncNow()];
+  const revoked = useLocal(['revocation', credential_id], (db) =>
+    db
+      .selectFrom('revocations')
+      .select('sync_state')
+      .where('credential_id', '=', credential_id)
+      .executeTakeFirst(),
+  );
+  async function revoke(): Promise<void> {
+    const question = {
+      title: t('Revoke {{name}}?', { name }),
+      text: warning,
+      yes: t('Revoke'),
+      destructive: true,
+    };
+    if ((await confirm(question)) && (await tryAction(() => device.run(revokeAccess, { credential_id }))))
+      await syncNow();
+  }
+  if (!revoked) return <Button kind="quiet" destructive label={t('Revoke')} onPress={revoke} />;
+  return revoked.sync_state === 'synced' ? (
+    <Badge label={t('Revoked')} tone="bad" icon={Ban} />
+  ) : (
+    <Badge label={t('Not synced')} tone="warn" icon={Hourglass} />
+  );
+}

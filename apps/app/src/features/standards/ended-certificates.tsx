@@ -1,0 +1,44 @@
+import { certificateCommands } from '@trace/domain/standards/certificates';
+import { endedCertificates } from '@trace/domain/standards/validity';
+import { monthsAfter } from '@trace/domain/values/calendar';
+import type { ReactNode } from 'react';
+import { useToday } from '~/data/today';
+import { useWorkplace } from '~/data/workplace';
+import { formatDay } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Notice } from '~/ui/status';
+import { standardName, useEveryCertificate, useStandards } from './queries';
+
+/** From a month before a certificate's end until the next is recorded. `linked` leads to the certificates. */
+export function EndedCertificates({ linked }: { linked?: boolean }): ReactNode {
+  const [{ can }, standards, held = [], today] = [
+    useWorkplace(),
+    useStandards(),
+    useEveryCertificate(),
+    useToday(),
+  ];
+  if (!can(certificateCommands.create)) return null;
+  const ending = [monthsAfter(today, 1), today].flatMap((day) => endedCertificates(held, day));
+  return [...new Map(ending.map((last) => [last.standard_id, last])).values()].map(
+    ({ id, standard_id, valid_until }) => {
+      const details = { standard: standardName(standards, standard_id), day: formatDay(valid_until) };
+      const hasEnded = valid_until < today;
+      return (
+        <Notice
+          key={id}
+          tone={hasEnded ? 'bad' : 'warn'}
+          title={
+            hasEnded
+              ? t('The {{standard}} certificate ended on {{day}}', details)
+              : t('The {{standard}} certificate ends on {{day}}', details)
+          }
+          action={linked ? { label: t('Open certificates'), href: '/compliance/certificates' } : undefined}
+        >
+          {t(
+            'Purchases after that day earn no claim under it. Record the next certificate, and those that it covers get theirs.',
+          )}
+        </Notice>
+      );
+    },
+  );
+}

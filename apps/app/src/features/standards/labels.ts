@@ -1,0 +1,98 @@
+import type { Finding, ShareScope } from '@trace/domain/audits/records';
+import type { Exception } from '@trace/domain/base/exceptions/records';
+import type { AnswerValue, CorrectiveAction, Inspection } from '@trace/domain/inspections/records';
+import type { Custody, Standard } from '@trace/domain/standards/records';
+import Archive from 'lucide-react-native/icons/archive';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Clock from 'lucide-react-native/icons/clock';
+import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import { formatShare } from '~/i18n/format';
+import { msg, plural, t } from '~/i18n/t';
+import type { StatusLook } from '~/ui/status';
+
+const OPEN: StatusLook = { label: msg('Open'), tone: 'warn', icon: CircleDot };
+export const CRITICAL: StatusLook = { label: msg('Critical'), tone: 'bad', icon: TriangleAlert };
+export const LAPSED: StatusLook = { label: msg('Lapsed'), tone: 'warn', icon: Clock };
+
+export const STANDARD_LOOKS: Record<Standard['state'], StatusLook> = {
+  draft: { label: msg('Draft'), tone: 'warn', icon: Pencil },
+  published: { label: msg('Published'), tone: 'good', icon: Check },
+  retired: { label: msg('Retired'), tone: 'neutral', icon: Archive },
+};
+
+export const CUSTODY_LABELS: Record<Custody, string> = {
+  segregated: msg('Segregated'),
+  mass_balance: msg('Mass balance'),
+};
+
+export const INSPECTION_LOOKS: Record<Inspection['state'], StatusLook> = {
+  submitted: { label: msg('To review'), tone: 'info', icon: Clock },
+  approved: { label: msg('Approved'), tone: 'good', icon: Check },
+  rejected: { label: msg('Rejected'), tone: 'neutral', icon: X },
+};
+
+export const ANSWER_LOOKS: Record<AnswerValue, StatusLook> = {
+  yes: { label: msg('Yes'), tone: 'good', icon: Check },
+  no: { label: msg('No'), tone: 'bad', icon: X },
+  na: { label: msg('Not applicable'), tone: 'neutral', icon: Minus },
+};
+
+export const ACTION_LOOKS: Record<CorrectiveAction['state'], StatusLook> = {
+  open: OPEN,
+  overdue: { label: msg('Overdue'), tone: 'bad', icon: CircleAlert },
+  done: { label: msg('Done'), tone: 'good', icon: Check },
+};
+
+export const SEVERITY_LOOKS: Record<Finding['severity'], StatusLook> = {
+  minor: { label: msg('Minor'), tone: 'warn', icon: CircleAlert },
+  major: { label: msg('Major'), tone: 'bad', icon: TriangleAlert },
+};
+
+export const FINDING_LOOKS: Record<Finding['state'], StatusLook> = {
+  open: OPEN,
+  closed: { label: msg('Closed'), tone: 'good', icon: Check },
+};
+
+export const EXCEPTION_LOOKS: Record<Exception['state'], StatusLook> = {
+  open: OPEN,
+  resolved: { label: msg('Resolved'), tone: 'good', icon: Check },
+};
+
+export const SCOPE_LABELS: Record<ShareScope, string> = {
+  audit: msg('Audit evidence'),
+  standard_stats: msg('Compliance figures'),
+};
+
+/** What an auditor can read, by the name that the server logs it under. */
+export const SUBJECT_LABELS: Record<string, string> = {
+  producers: msg('Producers'),
+  plots: msg('Plots'),
+  standings: msg('Status history'),
+  standards: msg('Standards'),
+  requirements: msg('Requirements'),
+  certificates: msg('Certificates'),
+  inspections: msg('Inspections'),
+  corrective_actions: msg('Corrective actions'),
+  exceptions: msg('Exceptions'),
+  facilities: msg('Facilities'),
+  commodities: msg('Commodities'),
+  seasons: msg('Seasons'),
+  purchases: msg('Purchases'),
+  lots: msg('Lots'),
+  lot_events: msg('Lot movements'),
+  photos: msg('Photos'),
+  dashboard: msg('Sample and findings'),
+  history: msg("A record's history"),
+  reconciliation: msg('Certified volume'),
+};
+
+export const formatScore = (score: number | null): string =>
+  score === null ? t('No score') : formatShare(score / 100);
+
+export const sayCriticalFailures = (count: number): string =>
+  plural(count, '{{count}} critical requirement failed', '{{count}} critical requirements failed');

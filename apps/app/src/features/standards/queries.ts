@@ -1,0 +1,76 @@
+import type { LocalColumns } from '@trace/device/storage/tables';
+import type { Share } from '@trace/domain/audits/records';
+import type { Certificate, Requirement, Standard } from '@trace/domain/standards/records';
+import type { Standing } from '@trace/domain/standings/records';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { t } from '~/i18n/t';
+import type { Option } from '~/ui/choice';
+
+/** Every version that the organization holds, latest first. */
+export const useStandards = (): Standard[] | undefined =>
+  useLocal(['standards'], (db) =>
+    db
+      .selectFrom('standards')
+      .selectAll()
+      .where('deleted_at', 'is', null)
+      .orderBy('created_at', 'desc')
+      .execute(),
+  ) ?? undefined;
+
+export const useCertificates = (): Certificate[] | undefined =>
+  useLocal(['certificates'], (db) =>
+    db
+      .selectFrom('certificates')
+      .selectAll()
+      .where('deleted_at', 'is', null)
+      .orderBy('valid_until', 'desc')
+      .execute(),
+  ) ?? undefined;
+
+export const useChecklist = (standardId: string | null | undefined): Requirement[] | undefined =>
+  useLocal(['checklist', standardId], (db) =>
+    db
+      .selectFrom('requirements')
+      .selectAll()
+      .where('standard_id', '=', standardId ?? '')
+      .where('deleted_at', 'is', null)
+      .orderBy('position')
+      .orderBy('code')
+      .execute(),
+  ) ?? undefined;
+
+export const useStandings = (producerId: string): Standing[] | undefined =>
+  useLocal(['all standings', producerId], (db) =>
+    db.selectFrom('standings').selectAll().where('producer_id', '=', producerId).execute(),
+  ) ?? undefined;
+
+/** The Shares that the organization has granted, or been granted. */
+export function useShares(side: 'from_org_id' | 'to_org_id'): (Share & LocalColumns)[] | undefined {
+  const { org } = useWorkplace();
+  return (
+    useLocal(['shares', side], (db) =>
+      db.selectFrom('shares').selectAll().where(side, '=', org.id).orderBy('created_at', 'desc').execute(),
+    ) ?? undefined
+  );
+}
+
+/** The applied standards, each once across its versions. */
+export const familyOptions = (standards: readonly Standard[] = []): Option[] =>
+  standards
+    .filter((standard) => standard.applied)
+    .filter(({ family_id }, index, all) => all.findIndex((other) => other.family_id === family_id) === index)
+    .map(({ family_id, name }) => ({ value: family_id, label: name }));
+
+export const standardName = (
+  standards: readonly Standard[] | undefined,
+  family: string | null,
+): string | undefined =>
+  family ? standards?.find(({ family_id }) => family_id === family)?.name : t('Own rules');
+
+export const titleOf = ({ name, edition }: Pick<Standard, 'name' | 'edition'>): string =>
+  `${name} ${edition}`;
+
+/** With the archived ones, which still say that their standard needs a certificate. */
+export const useEveryCertificate = (): Certificate[] | undefined =>
+  useLocal(['every certificate'], (db) => db.selectFrom('certificates').selectAll().execute()) ?? undefined;

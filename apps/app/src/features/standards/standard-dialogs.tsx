@@ -1,0 +1,167 @@
+import { requirements, type Requirement, type Standard } from '@trace/domain/standards/records';
+import { requirementCommands } from '@trace/domain/standards/requirements';
+import { createStandard, updateStandard } from '@trace/domain/standards/standards';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { CheckField, ChoiceField, NumberField, TextField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useArchive } from '~/forms/use-archive';
+import { useCommandForm, useRecordForm } from '~/forms/use-command-form';
+import type { Form } from '~/forms/use-form';
+import { t } from '~/i18n/t';
+import { useNewId } from '~/platform/ids';
+import { optionsOf } from '~/ui/choice';
+import { Notice } from '~/ui/status';
+import { CUSTODY_LABELS } from './labels';
+
+function StandardFields({ form }: { form: Form }): ReactNode {
+  return (
+    <>
+      <TextField form={form} name="name" label={t('Name')} />
+      <TextField form={form} name="version" label={t('Version')} />
+      <NumberField
+        form={form}
+        name="compliant_months"
+        label={t('Compliant status lasts')}
+        suffix={t('months')}
+        whole
+        hint={t('From an approved inspection. More than 12 suits a standard that inspects by sample.')}
+      />
+    </>
+  );
+}
+
+/** 1.0 gives 2.0, and 2026 gives 2027. */
+const versionAfter = (edition: string): string =>
+  edition.replace(/\d+(\.\d+)?/, (number, minor) => `${parseInt(number, 10) + 1}${minor ? '.0' : ''}`);
+
+/** A new standard or, given `previous`, its next version, which starts with the same requirements. */
+export function NewStandardDialog({
+  previous,
+  onClose,
+}: {
+  previous?: Standard;
+  onClose: () => void;
+}): ReactNode {
+  const id = useNewId();
+  const form = useCommandForm({
+    command: createStandard,
+    defaults: previous
+      ? {
+          id,
+          name: previous.name,
+          version: versionAfter(previous.edition),
+          compliant_months: previous.compliant_months,
+          previous_id: previous.id,
+          start_from: 'previous',
+        }
+      : { id, version: '1.0', compliant_months: 12, custody: 'segregated', start_from: 'nothing' },
+    toData: (values) => (values.start_from === 'nothing' ? { ...values, start_from: null } : values),
+    onSaved: () => (onClose(), router.push(`/standards/${id}`)),
+  });
+  return (
+    <FormDialog
+      form={form}
+      title={previous ? t('New version') : t('New standard')}
+      save={previous ? t('Create new version') : t('Create draft')}
+      onClose={onClose}
+    >
+      {previous && (
+        <Notice>{t('A published standard cannot be edited. A new version starts as a copy of it.')}</Notice>
+      )}
+      <StandardFields form={form} />
+      {!previous && (
+        <>
+          <ChoiceField
+            form={form}
+            name="custody"
+            label={t('Custody')}
+            options={optionsOf(CUSTODY_LABELS)}
+            hint={t(
+              'A segregated lot loses its claim when mixed. Under mass balance, its certified share keeps it.',
+            )}
+          />
+          <ChoiceField
+            form={form}
+            name="start_from"
+            label={t('Start from')}
+            options={[
+              { value: 'nothing', label: t('An empty checklist') },
+              { value: 'example', label: t('The example: environment and fair work') },
+            ]}
+          />
+        </>
+      )}
+    </FormDialog>
+  );
+}
+
+export function EditStandardDialog({
+  standard,
+  onClose,
+}: {
+  standard: Standard;
+  onClose: () => void;
+}): ReactNode {
+  const { id: standard_id, name, edition: version, compliant_months } = standard;
+  const form = useCommandForm({
+    command: updateStandard,
+    defaults: { standard_id, name, version, compliant_months },
+    onSaved: onClose,
+  });
+  return (
+    <FormDialog form={form} title={t('Edit standard')} save={t('Save')} onClose={onClose}>
+      <StandardFields form={form} />
+    </FormDialog>
+  );
+}
+
+export function RequirementDialog({
+  standardId,
+  stored,
+  onClose,
+}: {
+  standardId: string;
+  stored?: Requirement;
+  onClose: () => void;
+}): ReactNode {
+  const form = useRecordForm({
+    record: requirements,
+    commands: requirementCommands,
+    stored,
+    defaults: { standard_id: standardId, level: 1 },
+    onSaved: onClose,
+  });
+  const remove = useArchive(requirementCommands.archive, stored, stored?.code ?? '', onClose);
+  return (
+    <FormDialog
+      form={form}
+      title={stored ? t('Edit requirement') : t('New requirement')}
+      save={t('Save requirement')}
+      actions={[remove]}
+      onClose={onClose}
+    >
+      <TextField form={form} name="code" label={t('Code')} autoCapitalize="characters" />
+      <TextField
+        form={form}
+        name="text"
+        label={t('Requirement')}
+        multiline
+        hint={t('Word it so that "yes" means that it is met.')}
+      />
+      <NumberField
+        form={form}
+        name="level"
+        label={t('Level')}
+        whole
+        hint={t('Your own tiers, such as 1 for basic and 2 for advanced. It does not change the score.')}
+      />
+      <CheckField
+        form={form}
+        name="critical"
+        label={t('Critical')}
+        hint={t('A producer who fails it cannot be approved as compliant.')}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,169 @@
+import type { Status } from '@trace/domain/farms/producers/status';
+import type { ImsDashboard } from '@trace/domain/standings/reports';
+import { sum } from '@trace/domain/values/quantity';
+import Award from 'lucide-react-native/icons/award';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { withFilters } from '~/data/with-filters';
+import { DashboardFilters } from '~/features/base/dashboards/filters';
+import { useOwnFigures } from '~/features/base/dashboards/last-figures';
+import { STATUS_LOOKS } from '~/features/farms/producers/labels';
+import { EndedCertificates } from '~/features/standards/ended-certificates';
+import { formatMoment, formatMonth, formatNumber, formatShare } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { Card } from '~/ui/card';
+import { Columns } from '~/ui/charts/columns';
+import { Donut } from '~/ui/charts/donut';
+import { Facts } from '~/ui/facts';
+import { Grid, Row } from '~/ui/layout';
+import { useListParams } from '~/ui/list-params';
+import { Screen } from '~/ui/screen';
+import { Online } from '~/ui/states';
+import { Notice } from '~/ui/status';
+import { Text } from '~/ui/text';
+import type { ColorName } from '~/ui/theme';
+import { Tile } from '~/ui/tile';
+import { NextStep } from './next-step';
+import { ProducerMap } from './producer-map';
+
+const STATUS_COLORS: Record<Status, ColorName> = {
+  certified: 'primary',
+  compliant: 'info',
+  in_conversion: 'warn',
+  registered: 'border',
+  suspended: 'bad',
+};
+
+const roundMass = (kg: number): string =>
+  kg >= 1000 ? `${formatNumber(kg / 1000, 1)}\u00a0t` : `${formatNumber(kg, 1)}\u00a0kg`;
+
+function Volumes({ months }: Pick<ImsDashboard, 'months'>): ReactNode {
+  const [purchased, certified] = [
+    sum(months, (month) => month.purchased_kg),
+    sum(months, (month) => month.certified_kg),
+  ];
+  return (
+    <Card title={t('Certified against purchased')} action={{ label: t('Purchases'), href: '/purchases' }}>
+      {purchased === 0 ? (
+        <Text color="muted">{t('Nothing was bought in this season and region.')}</Text>
+      ) : (
+        <>
+          <Facts
+            facts={[
+              [t('Purchased'), roundMass(purchased)],
+              [t('Certified'), roundMass(certified)],
+              [t('Certified share'), formatShare(certified / purchased)],
+            ]}
+          />
+          <Columns
+            series={[
+              { label: t('Purchased'), color: 'border' },
+              { label: t('Certified'), color: 'primary' },
+            ]}
+            groups={months.map(({ month, purchased_kg, certified_kg }) => ({
+              label: formatMonth(month),
+              values: [purchased_kg, certified_kg],
+            }))}
+            format={roundMass}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function Figures({ data, region }: { data: ImsDashboard; region?: string }): ReactNode {
+  const rows = (path: string, filters: Record<string, string> = {}): string =>
+    withFilters(path, { ...filters, region });
+  return (
+    <>
+      <Grid min={150} gap={12}>
+        <Tile
+          icon={ClipboardCheck}
+          label={t('To review')}
+          figure={formatNumber(data.awaiting_review)}
+          detail={t('Submitted inspections')}
+          href={rows('/inspections', { state: 'submitted' })}
+        />
+        <Tile
+          icon={CalendarClock}
+          label={t('Inspections due')}
+          figure={formatNumber(data.inspections_due)}
+          detail={t('Not inspected for 11 months')}
+          href={rows('/inspections/due')}
+        />
+        <Tile
+          icon={Wrench}
+          label={t('Open corrective actions')}
+          figure={formatNumber(data.open_actions)}
+          detail={t('{{count}} overdue', { count: data.overdue_actions })}
+          color={data.overdue_actions > 0 ? 'bad' : 'ink'}
+          href={rows('/inspections/actions')}
+        />
+        <Tile
+          icon={Clock}
+          label={t('Lapsed claims')}
+          figure={formatNumber(data.lapsed)}
+          detail={t('Too old, or under a finding')}
+          color={data.lapsed > 0 ? 'warn' : 'ink'}
+          href={rows('/inspections/due', { only: 'lapsed' })}
+        />
+      </Grid>
+      <Grid min={380}>
+        <Card title={t('Producers by status, today')}>
+          <Donut
+            caption={t('in all')}
+            slices={(Object.keys(STATUS_COLORS) as Status[]).map((status) => ({
+              label: t(STATUS_LOOKS[status].label),
+              color: STATUS_COLORS[status],
+              value: data.statuses[status],
+              href: rows('/producers', { status }),
+            }))}
+          />
+        </Card>
+        <Volumes months={data.months} />
+      </Grid>
+      {data.clusters.length > 0 && (
+        <ProducerMap title={t('Where producers farm')} clusters={data.clusters} height={340} />
+      )}
+    </>
+  );
+}
+
+export function ImsScreen(): ReactNode {
+  const params = useListParams('');
+  const { season, region } = params.values;
+  const query = useOwnFigures<ImsDashboard>(withFilters('/api/dashboards/ims', { season, region }));
+  return (
+    <Screen
+      title={t('Compliance')}
+      subtitle={t('Internal management system')}
+      actions={[{ label: t('Certificates'), icon: Award, href: '/compliance/certificates' }]}
+    >
+      <NextStep />
+      <EndedCertificates linked />
+      {query.isError && params.isFiltered && (
+        <Row>
+          <Button label={t('Clear the filters')} onPress={() => params.set({ season: null, region: null })} />
+        </Row>
+      )}
+      <Online query={query}>
+        {({ data, at, isStored }) => (
+          <>
+            <DashboardFilters choices={data} params={params} />
+            {isStored && (
+              <Notice tone="neutral">
+                {t('Offline. These are the figures of {{time}}.', { time: formatMoment(at) })}
+              </Notice>
+            )}
+            <Figures data={data} region={region} />
+          </>
+        )}
+      </Online>
+    </Screen>
+  );
+}

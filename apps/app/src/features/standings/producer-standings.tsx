@@ -1,0 +1,127 @@
+import type { Producer } from '@trace/domain/farms/producers/records';
+import { submitInspection } from '@trace/domain/inspections/inspections';
+import type { SetAside } from '@trace/domain/standings/records';
+import { setStatus } from '@trace/domain/standings/set-status';
+import { useState, type ReactNode } from 'react';
+import { useListing } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { STATUS_LOOKS } from '~/features/farms/producers/labels';
+import { selectInspections } from '~/features/inspections/inspection-rows';
+import { inspectionCells, standingCells } from '~/features/standards/cells';
+import { formatScore, INSPECTION_LOOKS } from '~/features/standards/labels';
+import { standardName, useEveryCertificate, useStandards, useStandings } from '~/features/standards/queries';
+import { dotted, formatDay } from '~/i18n/format';
+import { msg, t } from '~/i18n/t';
+import { RowsCard } from '~/ui/rows-card';
+import { Badge } from '~/ui/status';
+import { CurrentStandings } from './current-standings';
+import { StatusDialog } from './status-dialog';
+
+const SET_ASIDE_LABELS: Record<SetAside, string> = {
+  critical_failure: msg('Does not count: a critical failure was still open'),
+  later_news: msg('Does not count: it was decided before bad news of an earlier day came in'),
+  newer_visit: msg('Does not count: a newer visit decides'),
+};
+
+function ProducerInspections({ producer }: { producer: Producer }): ReactNode {
+  const { can } = useWorkplace();
+  const listing = useListing(
+    ['inspections of', producer.id],
+    (db) => selectInspections(db).where('producer_id', '=', producer.id).orderBy('date', 'desc'),
+    5,
+  );
+  return (
+    <RowsCard
+      title={t('Inspections')}
+      action={
+        can(submitInspection) &&
+        !producer.deleted_at && { label: t('Inspect'), href: `/inspections/new?producer=${producer.id}` }
+      }
+      listing={listing}
+      exported={(row) => ({ [t('Standard')]: row.standard, ...inspectionCells(row) })}
+      item={({ id, date, standard, score, state }) => ({
+        title: formatDay(date),
+        detail: dotted(standard, formatScore(score)),
+        trailing: <Badge {...INSPECTION_LOOKS[state]} />,
+        href: `/inspections/${id}`,
+      })}
+      empty={t('Not inspected yet.')}
+    />
+  );
+}
+
+export function ProducerStandings({ producer }: { producer: Producer }): ReactNode {
+  const [{ can, org }, standards] = [useWorkplace(), useStandards()];
+  const [isDeciding, setDeciding] = useState(false);
+  const history = useListing(
+    ['standings', producer.id],
+    (db) =>
+      db
+        .selectFrom('standings')
+        .leftJoin('users', 'users.id', 'standings.actor_id')
+        .select([
+          'standings.id',
+          'standard_id',
+          'status',
+          'reason',
+          'withheld',
+          'decided_on',
+          'kind',
+          'counts_from',
+          'set_aside',
+          'users.name as actor',
+        ])
+        .where('producer_id', '=', producer.id)
+        .orderBy('counts_from', 'desc')
+        .orderBy('position', 'desc'),
+    5,
+  );
+  return (
+    <>
+      <CurrentStandings
+        history={useStandings(producer.id) ?? []}
+        standards={standards}
+        certificates={useEveryCertificate()}
+      />
+      {org.modules.includes('certification') && <ProducerInspections producer={producer} />}
+      <RowsCard
+        title={t('Status history')}
+        action={
+          can(setStatus) &&
+          !producer.deleted_at && { label: t('Change status'), onPress: () => setDeciding(true) }
+        }
+        listing={history}
+        exported={(row) => ({
+          [t('Standard')]: standardName(standards, row.standard_id),
+          ...standingCells(row),
+        })}
+        item={({
+          standard_id,
+          status,
+          reason,
+          withheld,
+          decided_on,
+          counts_from,
+          kind,
+          set_aside,
+          actor,
+        }) => ({
+          title: dotted(formatDay(counts_from ?? decided_on), actor),
+          detail: dotted(
+            standard_id && standardName(standards, standard_id),
+            reason,
+            withheld && t('A major finding withholds the claim'),
+            kind === 'finding' && !withheld && t('The major finding was closed'),
+            kind === 'visit' &&
+              counts_from !== decided_on &&
+              t('Visit reviewed on {{day}}', { day: formatDay(decided_on) }),
+            set_aside && t(SET_ASIDE_LABELS[set_aside]),
+          ),
+          trailing: kind !== 'finding' && <Badge {...STATUS_LOOKS[status]} />,
+        })}
+        empty={t('No decision has been made yet.')}
+      />
+      {isDeciding && <StatusDialog producer={producer} onClose={() => setDeciding(false)} />}
+    </>
+  );
+}

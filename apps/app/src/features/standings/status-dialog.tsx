@@ -1,0 +1,48 @@
+import type { Producer } from '@trace/domain/farms/producers/records';
+import { setStatus } from '@trace/domain/standings/set-status';
+import type { ReactNode } from 'react';
+import { STATUS_LOOKS } from '~/features/farms/producers/labels';
+import { familyOptions, useStandards } from '~/features/standards/queries';
+import { ChoiceField, TextField } from '~/forms/fields';
+import { FormDialog } from '~/forms/form-dialog';
+import { useCommandForm } from '~/forms/use-command-form';
+import { t } from '~/i18n/t';
+import { optionsOf } from '~/ui/choice';
+
+export function StatusDialog({ producer, onClose }: { producer: Producer; onClose: () => void }): ReactNode {
+  const families = familyOptions(useStandards());
+  const form = useCommandForm({
+    command: setStatus,
+    defaults: { producer_id: producer.id, status: producer.status },
+    onSaved: onClose,
+  });
+  return (
+    <FormDialog
+      form={form}
+      title={t('Status of {{name}}', { name: producer.name })}
+      save={t('Save status')}
+      onClose={onClose}
+    >
+      {families.length > 0 && (
+        <ChoiceField
+          form={form}
+          name="standard_id"
+          label={t('Standard')}
+          optional
+          options={families}
+          hint={t(
+            'With none chosen, this applies to the standards that they have a standing under, or to your only one.',
+          )}
+        />
+      )}
+      <ChoiceField
+        form={form}
+        name="status"
+        label={t('Status')}
+        options={optionsOf(STATUS_LOOKS)}
+        hint={t('Compliant and certified harvests count as certified input. A suspension blocks purchases.')}
+      />
+      <TextField form={form} name="reason" label={t('Reason')} multiline />
+    </FormDialog>
+  );
+}

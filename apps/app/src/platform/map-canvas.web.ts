@@ -1,4 +1,0 @@
-import { lazy } from 'react';
-
-/** The map library is larger than the rest of the app, so only a screen with a map loads it. */
-export const MapCanvas = lazy(() => import('~/features/map/canvas/map-canvas'));

@@ -1,0 +1,171 @@
+import { calendarYear, type Period } from '@trace/domain/base/seasons/periods';
+import { refuse } from '@trace/domain/engine/refusals';
+import { SMALLEST_CELL, type ComplianceDashboard } from '@trace/domain/standings/reports';
+import { sum } from '@trace/domain/values/quantity';
+import { sql } from 'kysely';
+import { tablesOf, type Filters } from '../base/scope.ts';
+import { readOrg, type Database, type OrgTransaction } from '../database/database.ts';
+import { onGrid } from '../farms/grid.ts';
+import type { Caller } from '../http/caller.ts';
+import { liveShares } from './evidence.ts';
+
+/** One organization's producers of one region in one season. Outside its seasons, the season is the calendar year. */
+interface Cell {
+  orgId: string;
+  season: string;
+  region: string | null;
+  /** By answer and requirement, `flawless` for those without a "no", and `all` for the cell. */
+  counts: Map<string, number>;
+}
+
+type Count = Omit<Cell, 'counts'> & { key: string; count: number };
+
+/** The mapped producers of a region, with their coordinates summed so that organizations can be added up. */
+interface Spread {
+  orgId: string;
+  region: string;
+  mapped: number;
+  lng: number;
+  lat: number;
+}
+
+/** Enough producers to find a region's middle on a coarse grid. */
+const PLACED_BY = 200;
+
+async function readFigures(
+  tx: OrgTransaction,
+  orgId: string,
+  standardId: string,
+): Promise<{ counts: Count[]; seasons: Period[]; spreads: Spread[] }> {
+  const own = tablesOf(orgId);
+  const year = sql`date_part('year', date)::int::text`;
+  // Inspections with the same outcome are counted before their lists are opened.
+  const counts = await sql<Count>`
+    with latest as (
+      select distinct on (producer_id, season) producer_id, coalesce(seasons.name, ${year}) collate "C" as season, failed_ids, skipped_ids
+      from ${own('inspections')} left join ${own('seasons')} on seasons.deleted_at is null and date between starts and ends
+      where standard_id = ${standardId} and state = 'approved' and answer_count > 0
+      order by producer_id, season, date desc, inspections.updated_at desc),
+    alike as materialized (
+      select season, region, failed_ids, skipped_ids, count(*)
+      from latest join ${own('producers')} on producers.id = producer_id group by 1, 2, 3, 4)
+    select ${orgId}::text as "orgId", season, region, key, sum(count)::bigint as count from alike, lateral (
+      select 'all' union all select 'flawless' where failed_ids = '[]'
+      union all select 'no ' || jsonb_array_elements_text(failed_ids)
+      union all select 'na ' || jsonb_array_elements_text(skipped_ids)) keys (key)
+    group by 1, 2, 3, 4`.execute(tx);
+  const seasons = await sql<Period>`
+    select name as key, null as id, name, starts, ends from seasons where deleted_at is null`.execute(tx);
+  const spreads = await sql<Spread>`
+    select ${orgId}::text as "orgId", region, spread.* from (select distinct region from ${own('producers')}) regions, lateral (
+      select count(*) as mapped, coalesce(sum(west), 0) as lng, coalesce(sum(south), 0) as lat from (
+        select west, south from ${own('producers')}, lateral (
+          select west, south from ${own('plots')} where producer_id = producers.id and deleted_at is null limit 1) plot
+        where region = regions.region limit ${PLACED_BY}) placed) spread`.execute(tx);
+  return { counts: counts.rows, seasons: seasons.rows, spreads: spreads.rows };
+}
+
+const countIn = (cell: Cell, key: string): number => cell.counts.get(key) ?? 0;
+const total = (cells: Cell[], key: string): number => sum(cells, (cell) => countIn(cell, key));
+
+function cellsOf(counts: Count[]): Cell[] {
+  const cells = new Map<string, Cell>();
+  for (const { key, count, ...place } of counts) {
+    const name = JSON.stringify(place);
+    const cell = cells.get(name) ?? { ...place, counts: new Map() };
+    cells.set(name, cell);
+    cell.counts.set(key, countIn(cell, key) + count);
+  }
+  return [...cells.values()];
+}
+
+/** The seasons that have figures, latest first, and then the years. Seasons of one name are one. */
+function periodsOf(cells: Cell[], seasons: Period[]): Period[] {
+  const named = seasons
+    .filter(({ key }) => cells.some(({ season }) => season === key))
+    .toSorted((a, b) => b.starts.localeCompare(a.starts));
+  const years = cells
+    .map(({ season }) => season)
+    .filter((name) => !named.some(({ key }) => key === name))
+    .toSorted()
+    .toReversed();
+  return [...new Map([...named, ...years.map(calendarYear)].map((each) => [each.key, each])).values()];
+}
+
+/** A region's place comes from its mapped producers whatever the filters, and only if they are many. */
+function marksOf(cells: Cell[], spreads: Spread[]): ComplianceDashboard['clusters'] {
+  return [...Map.groupBy(cells, ({ region }) => region)].flatMap(([name, own]) => {
+    const parts = spreads.filter(
+      ({ orgId, region }) => region === name && own.some((cell) => cell.orgId === orgId),
+    );
+    const mapped = sum(parts, (part) => part.mapped);
+    if (mapped < SMALLEST_CELL) return [];
+    const middle = (axis: 'lng' | 'lat'): number => onGrid(sum(parts, (part) => part[axis]) / mapped);
+    const [producers, good] = [total(own, 'all'), total(own, 'flawless')];
+    return [{ name, lng: middle('lng'), lat: middle('lat'), producers, good }];
+  });
+}
+
+/**
+ * Every figure is a sum of whole cells, and a small cell is in no figure at all, totals included. So the
+ * difference of any two answers is again a sum of large cells, also when an organization starts or stops sharing.
+ * Seasons are those of the organizations that
+ * share: with date ranges of their own choosing, a reader could cut out a single visit.
+ */
+export async function readComplianceDashboard(
+  db: Database,
+  caller: Caller,
+  standardId: string,
+  { season, region }: Filters,
+): Promise<ComplianceDashboard> {
+  const checklist = await readOrg(db, caller.orgId, async (tx) => {
+    const standard = await tx
+      .selectFrom('standards')
+      .select('owner_org_id')
+      .where('id', '=', standardId)
+      .executeTakeFirst();
+    if (standard?.owner_org_id !== caller.orgId) refuse('no_such_record');
+    return tx
+      .selectFrom('requirements')
+      .select(['id', 'code', 'text', 'critical'])
+      .where('standard_id', '=', standardId)
+      .where('deleted_at', 'is', null)
+      .orderBy('position')
+      .execute();
+  });
+
+  const shared = [];
+  for (const { from_org_id } of await liveShares(db, caller, 'standard_stats'))
+    shared.push(await readOrg(db, from_org_id, (tx) => readFigures(tx, from_org_id, standardId)));
+  const [cells, periods] = [
+    cellsOf(shared.flatMap(({ counts }) => counts)),
+    shared.flatMap(({ seasons }) => seasons),
+  ];
+  const isLarge = (cell: Cell): boolean => countIn(cell, 'all') >= SMALLEST_CELL;
+  const names = periods.some(({ key }) => key === season)
+    ? [season]
+    : [season, ...periods.filter(({ starts }) => starts.startsWith(`${season}-`)).map(({ key }) => key)];
+  const wanted = cells.filter(
+    (cell) => (!season || names.includes(cell.season)) && (!region || cell.region === region),
+  );
+  const [large, chosen] = [cells.filter(isLarge), wanted.filter(isLarge)];
+  return {
+    seasons: periodsOf(large, periods),
+    left_out: total(wanted, 'all') - total(chosen, 'all'),
+    regions: [...new Set(large.flatMap((cell) => cell.region ?? []))].toSorted(),
+    organizations: shared.length,
+    inspected: total(chosen, 'all'),
+    clusters: marksOf(
+      chosen,
+      shared.flatMap(({ spreads }) => spreads),
+    ),
+    requirements: checklist.map((requirement) => {
+      const applicableIn = (cell: Cell): number =>
+        countIn(cell, 'all') - countIn(cell, `na ${requirement.id}`);
+      const counted = chosen.filter((cell) => applicableIn(cell) >= SMALLEST_CELL);
+      const applicable = sum(counted, applicableIn);
+      const met = applicable - total(counted, `no ${requirement.id}`);
+      return { ...requirement, applicable, rate: applicable > 0 ? met / applicable : null };
+    }),
+  };
+}

@@ -1,0 +1,152 @@
+import { EVIDENCE_SORTS, type EvidenceName } from '@trace/domain/audits/evidence';
+import { evidenceColumns } from '@trace/domain/engine/clearance';
+import { input } from '@trace/domain/engine/input';
+import { refuse } from '@trace/domain/engine/refusals';
+import { MANAGER_ROLES } from '@trace/domain/engine/roles';
+import { recordNamed } from '@trace/domain/modules';
+import { z } from 'zod';
+import { filtersSchema } from '../base/scope.ts';
+import { readOrg, type OrgTransaction } from '../database/database.ts';
+import type { Caller } from '../http/caller.ts';
+import { pageLimit } from '../http/paging.ts';
+import { idParams, recordId, type Routes } from '../http/routes.ts';
+import { readAuditDashboard } from './audit-dashboard.ts';
+import { readComplianceDashboard } from './compliance-dashboard.ts';
+import { listEvidence, listingSchema } from './evidence-list.ts';
+import { openEvidence } from './evidence.ts';
+import { readHistory } from './history.ts';
+import { reconcile } from './reconciliation.ts';
+
+const AUDITORS = { access: ['auditor'], module: 'certification' } as const;
+
+export const auditRoutes: Routes = (app, { db }) => {
+  /** The one way into the organization that an address names: past its Share, and noted in its log. */
+  async function readAudited<Result>(
+    caller: Caller,
+    params: { id: string },
+    subject: string,
+    read: (tx: OrgTransaction, orgId: string) => Promise<Result>,
+    aboutId?: string,
+  ): Promise<Result> {
+    const orgId = recordId(params);
+    await openEvidence(db, caller, orgId, subject, aboutId);
+    return readOrg(db, orgId, (tx) => read(tx, orgId));
+  }
+
+  app.get(
+    '/api/audits/:id/dashboard',
+    {
+      config: AUDITORS,
+      schema: {
+        summary: "An audited organization's sampled producers and findings",
+        params: idParams,
+        querystring: filtersSchema,
+      },
+    },
+    ({ caller, params, query }) =>
+      readAudited(caller, params, 'dashboard', (tx) => readAuditDashboard(tx, caller.orgId, query)),
+  );
+
+  const claim = filtersSchema.pick({ season: true }).extend({
+    standard_id: input.id
+      .optional()
+      .describe("The id of a standard's first version. Any standing by default."),
+  });
+  app.get(
+    '/api/audits/:id/reconciliation',
+    {
+      config: AUDITORS,
+      schema: {
+        summary: 'Certified volume in kg: opening + in - out - lost = closing',
+        params: idParams,
+        querystring: claim,
+      },
+    },
+    ({ caller, params, query }) =>
+      readAudited(caller, params, 'reconciliation', (tx) => reconcile(tx, query.season, query.standard_id)),
+  );
+
+  app.get(
+    '/api/audits/:id/evidence/:records',
+    {
+      config: AUDITORS,
+      schema: {
+        summary:
+          "An audited organization's records, searched and sorted, each with its producer's name and code",
+        params: idParams.extend({ records: z.enum(Object.keys(EVIDENCE_SORTS) as EvidenceName[]) }),
+        querystring: listingSchema,
+      },
+    },
+    ({ caller, params, query }) =>
+      readAudited(caller, params, params.records, (tx, orgId) =>
+        listEvidence(tx, orgId, params.records, query),
+      ),
+  );
+
+  app.get(
+    '/api/audits/:id/history/:records/:record_id',
+    {
+      config: AUDITORS,
+      schema: {
+        summary: 'Who wrote a record, when, and what they changed',
+        params: idParams.extend({ records: z.string(), record_id: z.string() }),
+      },
+    },
+    async ({ caller, params }) => {
+      const [id, record] = [recordId({ id: params.record_id }), recordNamed(params.records)];
+      if (!record || evidenceColumns(record).length === 0) refuse('no_such_record');
+      return readAudited(caller, params, 'history', (tx) => readHistory(tx, record, id), id);
+    },
+  );
+
+  app.get(
+    '/api/oversight-bodies',
+    {
+      config: { access: ['admin'], module: 'certification' },
+      schema: { summary: 'The auditing and standard bodies that a Share can go to' },
+    },
+    async () => ({
+      items: await db
+        .selectFrom('organizations')
+        .select(['id', 'name', 'code', 'type'])
+        .where('type', 'in', ['auditor', 'standard_body'])
+        .orderBy('name')
+        .execute(),
+    }),
+  );
+
+  app.get(
+    '/api/evidence-reads',
+    {
+      config: { access: MANAGER_ROLES, module: 'certification' },
+      schema: {
+        summary: 'What auditors have read, latest first',
+        querystring: z.object({ limit: pageLimit }),
+      },
+    },
+    async ({ caller, query }) => ({
+      items: await readOrg(db, caller.orgId, (tx) =>
+        tx.selectFrom('evidence_reads').selectAll().orderBy('at', 'desc').limit(query.limit).execute(),
+      ),
+    }),
+  );
+
+  app.get(
+    '/api/standards/:id/compliance',
+    {
+      config: { access: ['standard_setter'], module: 'certification' },
+      schema: {
+        summary: 'Compliance by requirement, across the organizations that share',
+        params: idParams,
+        querystring: filtersSchema.extend({
+          season: input.name
+            .optional()
+            .describe(
+              "A season's name, as the organizations that share call it, or a calendar year: the seasons that start in it, if none has that name.",
+            ),
+        }),
+      },
+    },
+    ({ caller, params, query }) => readComplianceDashboard(db, caller, recordId(params), query),
+  );
+};

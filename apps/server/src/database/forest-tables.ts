@@ -1,0 +1,22 @@
+import type { KeptExport } from '@trace/domain/eudr/reports';
+import type { Bounds } from '@trace/domain/farms/plots/geometry';
+import type { Generated } from 'kysely';
+
+export type DatasetKind = 'loss' | 'forest' | 'protected';
+
+export interface EudrTables {
+  forest_datasets: {
+    id: string;
+    kind: DatasetKind;
+    name: string;
+    extent: Bounds | null;
+    added_at: Generated<string>;
+  };
+  file_pieces: { file_id: string; position: number; bytes: Uint8Array };
+  eudr_exports: Omit<KeptExport, 'at'> & {
+    org_id: string;
+    lot_id: string;
+    user_id: string | null;
+    at: Generated<string>;
+  };
+}

@@ -1,0 +1,11 @@
+import type { ServerManifest } from '../http/manifest.ts';
+import type { ForestNeeds } from './datasets.ts';
+import { epcisRoutes } from './epcis-routes.ts';
+import { plotRoutes } from './plot-routes.ts';
+import { eudrRoutes } from './routes.ts';
+import { screenDuePlots } from './screenings.ts';
+
+export const eudrManifest: ServerManifest<ForestNeeds & { publicUrl: string }> = {
+  routes: [eudrRoutes, plotRoutes, epcisRoutes],
+  jobs: [{ name: 'screening', everyMinutes: 5, run: screenDuePlots }],
+};

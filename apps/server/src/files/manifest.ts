@@ -1,0 +1,5 @@
+import type { ServerManifest } from '../http/manifest.ts';
+import type { FileNeeds } from './reading.ts';
+import { fileRoutes } from './routes.ts';
+
+export const filesManifest: ServerManifest<FileNeeds> = { routes: [fileRoutes] };

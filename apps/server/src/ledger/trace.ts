@@ -1,0 +1,112 @@
+import type { Disclosure, FacilityKind } from '@trace/domain/base/organizations/records';
+import { refuse } from '@trace/domain/engine/refusals';
+import type { PlacesAhead } from '@trace/domain/ledger/chain';
+import type { Origin, Place } from '@trace/domain/ledger/origins';
+import { downstreamShares, upstreamOrder, type TraceNode } from '@trace/domain/ledger/trace';
+import { sql } from 'kysely';
+import type { OrgTransaction } from '../database/database.ts';
+import { readDeclarations } from './declarations.ts';
+
+type Links = [key: number, parents: number[] | null, weights: number[] | null];
+
+interface PackedUpstream {
+  root: number | null;
+  nodes: [
+    ...Links,
+    disclose: Disclosure | null,
+    producer: string | null,
+    orgId: string,
+    stops: string[],
+    lotId: string,
+  ][];
+  countries: Record<string, string>;
+  producers: Record<string, [id: string, name: string, country: string, region: string | null]> | null;
+  facilities: Record<string, FacilityKind>;
+}
+
+/** As it is, before any disclosure. It must not leave the server. */
+export interface UpstreamNode extends TraceNode<number> {
+  orgId: string;
+  lotId: string;
+  /** That of its organization. */
+  country: string;
+  disclose: Disclosure | null;
+  origin?: Omit<Origin, 'share'>;
+  /** For an intake, in place of `origin`. */
+  declared?: Place;
+  stops: FacilityKind[];
+}
+
+export interface Upstream {
+  root: number;
+  graph: Map<number, UpstreamNode>;
+}
+
+export async function readUpstream(tx: OrgTransaction, lotId: string): Promise<Upstream> {
+  const { rows } = await sql<{ packed: string }>`select trace_upstream(${lotId}) as packed`.execute(tx);
+  const { root, nodes, producers, facilities, countries } = JSON.parse(
+    rows[0]?.packed ?? '{}',
+  ) as PackedUpstream;
+  if (!root) refuse('no_such_record');
+  const graph = new Map<number, UpstreamNode>();
+  for (const [key, parents, weights, disclose, producer, orgId, stops, nodeLotId] of nodes) {
+    const [producer_id, producer_name, country = null, region = null] =
+      (producer && producers?.[producer]) || [];
+    graph.set(key, {
+      parents: parents ?? [],
+      weights: weights ?? [],
+      disclose,
+      orgId,
+      lotId: nodeLotId,
+      country: countries[orgId] as string,
+      origin: producer ? { country, region, producer_id, producer_name } : undefined,
+      stops: stops.map((stop) => facilities[`${orgId}/${stop}`] as FacilityKind),
+    });
+  }
+  const intakes = nodes.filter(([, parents, , , producer]) => !parents && !producer).map(([key]) => key);
+  for (const [key, declared] of await readDeclarations(tx, intakes))
+    (graph.get(key) as UpstreamNode).declared = declared;
+  return { root, graph };
+}
+
+/** The kinds of facility that the goods passed, from the farm on, each named where it first comes. */
+export function chainOf({ root, graph }: Upstream): FacilityKind[] {
+  return [
+    ...new Set(
+      upstreamOrder(graph, root)
+        .toReversed()
+        .flatMap((key) => graph.get(key)?.stops ?? []),
+    ),
+  ];
+}
+
+/** The caller's other lots that contain this one, how much of each it makes up, and the places where others took it. */
+export async function readDownstream(
+  tx: OrgTransaction,
+  lotId: string,
+): Promise<{ lots: { id: string; code: string; share: number }[]; places: PlacesAhead }> {
+  const { rows } = await sql<{ packed: string | null }>`select trace_downstream(${lotId}) as packed`.execute(
+    tx,
+  );
+  const nodes = JSON.parse(rows[0]?.packed ?? refuse('no_such_record')) as [
+    ...Links,
+    ownLotId: string | null,
+    ownCode: string | null,
+    places: PlacesAhead | null,
+  ][];
+  const graph = new Map(
+    nodes.map(([key, parents, weights, id, code]) => [
+      key,
+      { parents: parents ?? [], weights: weights ?? [], id, code },
+    ]),
+  );
+  const source = nodes.find(([, , , id]) => id === lotId)?.[0] as number;
+  const places = nodes.flatMap((node) => node[5] ?? []);
+  return {
+    lots: [...downstreamShares(graph, source)].flatMap(([key, share]) => {
+      const { id, code } = graph.get(key) ?? {};
+      return id && code ? [{ id, code, share }] : [];
+    }),
+    places: [...new Map(places.map((place) => [place.country + place.facility_kind, place])).values()],
+  };
+}

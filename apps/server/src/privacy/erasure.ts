@@ -1,0 +1,77 @@
+import { personalFields } from '@trace/domain/engine/personal-fields';
+import { COMMANDS, HOLDINGS, withdrawConsent } from '@trace/domain/modules';
+import { orgOfPhoto, photoKeysIn } from '@trace/domain/values/photo-key';
+import { sql, type RawBuilder } from 'kysely';
+import { json } from '../database/database.ts';
+import type { PhotoStore } from '../photos/store.ts';
+import type { Committer } from '../sync/batch.ts';
+import { runAsServer } from '../sync/push.ts';
+
+/** The id of a producer and of each row that is held on them. */
+export const subjectsOf = (orgId: unknown, producerId: unknown): RawBuilder<string> =>
+  sql`array(select ${producerId}::uuid ${sql.join(
+    HOLDINGS.map(
+      (record) =>
+        sql`union all select id from ${sql.table(record.name)} where org_id = ${orgId} and producer_id = ${producerId}`,
+    ),
+    sql` `,
+  )})`;
+
+/** For each command, the fields of its logged data that an erasure takes out. */
+const tellingFields = (): object[] =>
+  COMMANDS.map((command) => {
+    const fields = personalFields(command).telling;
+    return { type: command.type, fields, patterns: fields.map((field) => `%"${field}":%`) };
+  });
+
+interface Erasure {
+  org_id: string;
+  id: string;
+  owner_org_id: string;
+  subjects: string[];
+}
+
+async function finish(
+  services: Committer & { photos: PhotoStore },
+  { org_id, id, owner_org_id, subjects }: Erasure,
+): Promise<void> {
+  const { db, photos } = services;
+  const personal = await db
+    .selectFrom('change_personal')
+    .select(['change_id', 'data'])
+    .where('org_id', '=', org_id)
+    .where(sql<boolean>`subject_id = any(${subjects}::uuid[])`)
+    .execute();
+  // Work from a device that had not heard of the erasure may have written rows since.
+  await runAsServer(services, owner_org_id, withdrawConsent, { producer_id: id });
+  // The log names every photo that a row has ever had.
+  for (const key of personal.flatMap(({ data }) => photoKeysIn(data)))
+    if (orgOfPhoto(key) === org_id) await photos.delete(key);
+  const mentionsThem = sql`data ~ ${subjects.join('|')}`;
+  // Few entries have anything telling, and looking for that first spares the long search for ids in all the rest.
+  await sql`update changes set data = (data::jsonb - telling.fields)::text, details = details - 'code'
+    from jsonb_to_recordset(${json(tellingFields())}) as telling (type text, fields text[], patterns text[])
+    where org_id = ${org_id} and changes.type = telling.type
+      and case when details ? 'code' or data like any(patterns) then ${mentionsThem} end`.execute(db);
+  // A decision on many producers at once has one reason, and no single subject.
+  await sql`delete from change_personal
+    where org_id = ${org_id} and (change_id = any(${personal.map((row) => row.change_id)}::uuid[])
+      or case when subject_id is null then exists (
+        select from changes where (org_id, id) = (change_personal.org_id, change_id) and ${mentionsThem}) end)`.execute(
+    db,
+  );
+}
+
+/**
+ * Does what a command cannot: deletes photos and rewrites the audit log. The log's personal fields go last, and
+ * while any is left the erasure counts as unfinished, so a crash or late work is caught by the next run.
+ */
+export async function finishErasures(services: Committer & { photos: PhotoStore }): Promise<void> {
+  const { rows } = await sql<Erasure>`
+    select org_id, id, owner_org_id, to_jsonb(held.ids) as subjects
+    from erasures erased, lateral (select ${subjectsOf(sql`erased.org_id`, sql`erased.id`)} as ids offset 0) held
+    where exists (select from change_personal where org_id = erased.org_id and subject_id = any(held.ids))`.execute(
+    services.db,
+  );
+  for (const erasure of rows) await finish(services, erasure);
+}

@@ -1,0 +1,246 @@
+import { readFileSync } from 'node:fs';
+import type { FacilityKind } from '@trace/domain/base/organizations/records';
+import type { Origin } from '@trace/domain/ledger/origins';
+import { translatorOf, type Translator } from '@trace/domain/locales/catalogues';
+import { LANGUAGE_NAMES, type Language } from '@trace/domain/locales/languages';
+import { sum } from '@trace/domain/values/quantity';
+import { msg } from '@trace/domain/values/text';
+import { html } from 'htm/preact';
+import type { VNode } from 'preact';
+import { renderToStaticMarkup } from 'preact-render-to-string';
+import { originMap } from './public-map.ts';
+import type { PublicStory } from './public-story.ts';
+
+interface Reader {
+  language: Language;
+  t: Translator;
+}
+
+const readerOf = (language: Language): Reader => ({ language, t: translatorOf(language) });
+
+const STYLE = readFileSync(new URL('./public-page.css', import.meta.url), 'utf8').replace(/\s+/g, ' ');
+
+/** Keeps the page light for a blend from very many places. */
+const MOST_REGIONS = 24;
+
+/** 99.96% must never read as the whole. */
+const percent = (language: Language, share: number): string =>
+  (share < 1 - 1e-9 ? Math.min(share, 0.999) : 1).toLocaleString(language, {
+    style: 'percent',
+    maximumFractionDigits: 1,
+  });
+
+const bar = (share: number, isGrey = false): VNode =>
+  html`<div class=${isGrey ? 'bar unknown' : 'bar'}>
+    <i style=${`width:${(share * 100).toFixed(1)}%`}></i>
+  </div>`;
+
+const isUnknown = ({ country, supplier_declared }: Origin): boolean => !country && !supplier_declared;
+
+/** A supplier's word is no trace, so only a lot that was followed from its farms is called traced. */
+function howTraced({ regions }: PublicStory): string {
+  const traced = regions.filter(({ country, supplier_declared }) => country && !supplier_declared);
+  if (traced.length === 0) return msg('Origin not traced');
+  return traced.length === regions.length ? msg('Traced to its origin') : msg('Partly traced to its origin');
+}
+
+const recallNotice = ({ t, language }: Reader, at: string): VNode =>
+  html`<section class="recall" role="alert">
+    <h2>${t('This lot has been recalled')}</h2>
+    <p>
+      ${t('It was recalled on {{date}}. Do not use it, and take it back to where you bought it.', { date: new Date(at).toLocaleDateString(language, { dateStyle: 'long', timeZone: 'UTC' }) })}
+    </p>
+  </section>`;
+
+function origins({ t, language }: Reader, { regions, marks }: PublicStory): VNode {
+  const countryNames = new Intl.DisplayNames(language, { type: 'region' });
+  function placeOf({ country, region, supplier_declared }: Origin): string {
+    const place = country && [region, countryNames.of(country)].filter(Boolean).join(', ');
+    return supplier_declared
+      ? `${place ?? t('Several countries')} (${t('supplier-declared')})`
+      : (place ?? t('Unknown origin'));
+  }
+  const rows = regions
+    .slice(0, MOST_REGIONS)
+    .map((origin) => [placeOf(origin), origin.share, isUnknown(origin)] as const);
+  if (regions.length > MOST_REGIONS)
+    rows.push([t('Other regions'), sum(regions.slice(MOST_REGIONS), (origin) => origin.share), false]);
+  return html`<section>
+    <h2>${t('Where it was grown')}</h2>
+    ${originMap(
+      regions.flatMap(({ country }) => country ?? []),
+      marks,
+      t('Map of where it was grown'),
+    )}
+    <ul class="regions">
+      ${rows.map(
+        ([place, share, isGrey]) =>
+          html`<li>
+            <div class="row"><span>${place}</span><b>${percent(language, share)}</b></div>
+            ${bar(share, isGrey)}
+          </li>`,
+      )}
+    </ul>
+  </section>`;
+}
+
+const certified = (
+  { t, language }: Reader,
+  share: number,
+  { standards, supplierCertifiedShare }: PublicStory,
+): VNode =>
+  html`<section>
+    <h2>${t('Certified input')}</h2>
+    <p class="figure">${percent(language, share)}</p>
+    ${bar(share)}
+    <small style="margin-top:10px"
+      >${t('of what went into this lot came from producers in good standing when it was bought.')}</small
+    >
+    ${
+      supplierCertifiedShare > 0 &&
+      html`<small
+        >${t('For {{share}} of the lot, this rests on a supplier-declared certificate.', { share: percent(language, supplierCertifiedShare) })}</small
+      >`
+    }
+    ${standards.map(
+      (standard) =>
+        html`<div class="standard">
+          <div class="row"><b>${standard.name}</b><b>${percent(language, standard.share)}</b></div>
+          <small
+            >${t(standard.custody === 'mass_balance' ? 'By mass balance: this share was bought as certified, and may have been mixed with other goods.' : 'All of it is certified, and was kept apart from other goods.')}</small
+          >
+        </div>`,
+    )}
+  </section>`;
+
+/** A share of 0% in good standing would read as a charge against growers who never sought a certificate. */
+const uncertified = ({ t }: Reader): VNode =>
+  html`<section>
+    <h2>${t('Certified input')}</h2>
+    <p>${t('This lot carries no certification claim.')}</p>
+  </section>`;
+
+const beingChecked = ({ t }: Reader): VNode =>
+  html`<section>
+    <h2>${t('Certified input')}</h2>
+    <p>${t('This is being checked again. Come back in a few minutes.')}</p>
+  </section>`;
+
+const languages = ({ t, language }: Reader): VNode =>
+  html`<nav aria-label=${t('Language')}>
+    ${Object.entries(LANGUAGE_NAMES).map(
+      ([code, name]) =>
+        html`<a href=${`?lang=${code}`} lang=${code} aria-current=${code === language}>${name}</a>`,
+    )}
+  </nav>`;
+
+const STOPS: Record<FacilityKind, { name: string; text: string }> = {
+  collection_point: { name: msg('Collection point'), text: msg('Weighed and bought near the farm') },
+  warehouse: { name: msg('Warehouse'), text: msg('Stored and graded') },
+  processing: { name: msg('Processing'), text: msg('Dried, blended or made into a product') },
+  retail: { name: msg('Retail'), text: msg('On its way to you') },
+};
+
+const journey = ({ t }: Reader, chain: PublicStory['chain']): VNode =>
+  html`<section>
+    <h2>${t('Its journey')}</h2>
+    <ol class="chain">
+      ${chain.map((kind) => html`<li><b>${t(STOPS[kind].name)}</b><small>${t(STOPS[kind].text)}</small></li>`)}
+    </ol>
+  </section>`;
+
+interface Page {
+  lead?: string;
+  title: string;
+  lines: string[];
+  sections: unknown[];
+  footer?: unknown[];
+}
+
+function page(
+  language: Language,
+  { lead = 'Commodity Trace', title, lines, sections, footer }: Page,
+): string {
+  return `<!doctype html>${renderToStaticMarkup(
+    html`<html lang=${language}>
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="robots" content="noindex" />
+        <link rel="icon" href="/icon.svg" />
+        <title>${title} · ${lines[0]}</title>
+        <style dangerouslySetInnerHTML=${{ __html: STYLE }}></style>
+      </head>
+      <body>
+        <header>
+          <p class="lead">${lead}</p>
+          <h1>${title}</h1>
+          ${lines.map((line) => html`<p>${line}</p>`)}
+        </header>
+        <main>${sections}</main>
+        <footer>${footer}</footer>
+      </body>
+    </html>`,
+  )}`;
+}
+
+export function publicPage(language: Language, story: PublicStory): string {
+  const reader = readerOf(language);
+  const { t } = reader;
+  const { name, code, product, recalledAt, certifiedShare } = story;
+  if (story.isVoid)
+    return page(language, {
+      title: t('This label is void'),
+      lines: [t('Lot {{code}}', { code })],
+      sections: [
+        html`<section>${t('The lot was recorded by mistake and undone. It stands for no goods.')}</section>`,
+      ],
+      footer: [languages(reader)],
+    });
+  const lines = [product?.brand, t('Lot {{code}}', { code }), product?.gtin && `GTIN ${product.gtin}`];
+  return page(language, {
+    lead: t(howTraced(story)),
+    title: name,
+    lines: lines.flatMap((line) => line || []),
+    sections: [
+      recalledAt && recallNotice(reader, recalledAt),
+      product?.picture && html`<section><img class="picture" src=${product.picture} alt=${name} /></section>`,
+      origins(reader, story),
+      !story.isSettled && beingChecked(reader),
+      certifiedShare !== null &&
+        (certifiedShare > 0 ? certified(reader, certifiedShare, story) : uncertified(reader)),
+      journey(reader, story.chain),
+    ],
+    footer: [
+      t('To protect the people who grew it, this page names regions and never a person or a farm.'),
+      languages(reader),
+    ],
+  });
+}
+
+export function scanAgainPage(language: Language): string {
+  const t = translatorOf(language);
+  return page(language, {
+    title: t('Scan the label'),
+    lines: [t('This address is not complete')],
+    sections: [
+      html`<section>
+        ${t('A product number and a lot code alone open no page. Scan the QR code on the label.')}
+      </section>`,
+    ],
+  });
+}
+
+export function unknownLotPage(language: Language): string {
+  const t = translatorOf(language);
+  return page(language, {
+    title: t('Not here yet'),
+    lines: [t('No lot has this label')],
+    sections: [
+      html`<section>
+        ${t('A label printed without a signal gets its page once that device is back online. Try again later.')}
+      </section>`,
+    ],
+    footer: [languages({ t, language })],
+  });
+}

@@ -1,0 +1,51 @@
+import type { Deed } from './deeds.ts';
+
+/** What one organization has on file, as its applied changes leave it. The model shares no code with the product. */
+export class Group {
+  zone = 'Africa/Abidjan';
+  modules = ['payments', 'certification'];
+  /** By version: `published` or `retired`. */
+  applied = new Map<string, string>();
+  certificates = new Map<string, any>();
+  seasons = new Map<string, any>();
+  plots = new Map<string, any>();
+  /** By commodity. */
+  yields = new Map<string, any>();
+  /** In kg, by producer, commodity and season. */
+  estimates = new Map<string, number>();
+
+  dayOf = (time: number) => new Date(time).toLocaleDateString('sv-SE', { timeZone: this.zone });
+
+  seasonOf = (day: string) =>
+    [...this.seasons.values()].find(({ starts, ends, archived }) => !archived && starts <= day && day <= ends)
+      ?.id ?? day.slice(0, 4);
+
+  note({ type, data, now }: Deed) {
+    const [noun, verb] = type.split('.');
+    const table = { certificate: this.certificates, season: this.seasons, plot: this.plots }[noun];
+    const stored = table?.get(data.id);
+    if (verb === 'archive')
+      table?.set(data.id, {
+        ...stored,
+        archived: stored.archived ?? now,
+        mistake: data.mistake ?? stored.mistake,
+      });
+    else table?.set(data.id, { ...stored, ...data });
+
+    if (type === 'organization.update') [this.zone, this.modules] = [data.time_zone, data.modules];
+    if (type === 'standard.retire') this.applied.set(data.standard_id, 'retired');
+    if ((type === 'standard.publish' || type === 'standard.apply') && !this.applied.has(data.standard_id))
+      this.applied.set(data.standard_id, 'published');
+    if (type === 'harvest_rule.set') this.yields.set(data.commodity_id, data);
+    if (type === 'estimate.set')
+      this.estimates.set(
+        `${data.producer_id} ${data.commodity_id} ${this.seasonOf(this.dayOf(now))}`,
+        data.kg,
+      );
+    if (type === 'producer.withdraw_consent')
+      for (const plot of this.plotsOf(data.producer_id)) plot.archived ??= now;
+  }
+
+  plotsOf = (producerId: string) =>
+    [...this.plots.values()].filter(({ producer_id }) => producer_id === producerId);
+}

@@ -1,0 +1,242 @@
+// What each purchase must claim, and which recalls begin at it. The model shares no code with the product.
+import { hadHeardOf, type Deed } from './deeds.ts';
+import { Group } from './group.ts';
+import { grams, type Shares } from './lots.ts';
+import { ANY, decisionsAmong, earnedBy, type Event } from './standings.ts';
+
+/** `stored` rows only tell what an id refers to, which requirements are critical, and how large a boundary is. */
+export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 'plots', any[]>) {
+  const groups = new Map<string, Group>();
+  const families = new Map<string, string>();
+  const familyOf = (id: string) => families.get(id)!;
+  const histories = new Map<string, (Event & { deed: Deed })[]>();
+  const historyOf = (id: string) => histories.get(id) ?? histories.set(id, []).get(id)!;
+  const homes = new Map<string, Group>();
+  const [visits, actions, findings, purchases] = Array.from({ length: 4 }, () => new Map<string, any>());
+  const recalls: any[] = [];
+
+  function enter(producerId: string, deed: Deed, event: Partial<Event>) {
+    const [history, { dayOf }] = [historyOf(producerId), homes.get(producerId)!];
+    const day = event.day ?? dayOf(deed.acted);
+    history.push({
+      deed,
+      n: history.length + 1,
+      now: deed.now,
+      arrivedOn: dayOf(deed.now),
+      isLate: Boolean(event.status) && day < dayOf(deed.acted),
+      ...event,
+      day,
+    });
+  }
+
+  function noteFinding(deed: Deed, id: string, isOpen: boolean) {
+    const finding = findings.get(id);
+    if (!finding) return;
+    const anyOpen = () =>
+      [...findings.values()].some((each) => each.isOpen && each.producer_id === finding.producer_id);
+    const was = anyOpen();
+    finding.isOpen = isOpen;
+    if (anyOpen() !== was)
+      enter(finding.producer_id, deed, {
+        withholds: !was,
+        day: homes.get(finding.producer_id)!.dayOf(deed.now),
+      });
+  }
+
+  function impliedFamilies(group: Group, producerId: string) {
+    const held = [...decisionsAmong(historyOf(producerId), historyOf(producerId)).keys()].filter(
+      (family) => family !== ANY,
+    );
+    if (held.length > 0) return held;
+    const published = [...group.applied].filter(([, state]) => state === 'published');
+    const applied = new Set(
+      (published.length > 0 ? published : [...group.applied]).map(([id]) => familyOf(id)),
+    );
+    return applied.size === 1 && group.modules.includes('certification') ? [...applied] : [ANY];
+  }
+
+  const isOfFarm = (recall: any, { producer_id, plot_id }: any) =>
+    recall.producer_id === producer_id ||
+    (plot_id ? recall.plot_id === plot_id : recall.owner === producer_id);
+
+  const RULES: Record<string, (data: any, deed: Deed, group: Group) => unknown> = {
+    'standard.create': ({ id, previous_id }) => families.set(id, previous_id ? familyOf(previous_id) : id),
+    'producer.create': ({ id }, _, group) => homes.set(id, group),
+    'producer.set_status'({ producer_id, standard_id, status, since }, deed, group) {
+      for (const family of standard_id ? [familyOf(standard_id)] : impliedFamilies(group, producer_id))
+        enter(producer_id, deed, { family, status, day: (status !== 'certified' && since) || undefined });
+    },
+    'standing.set_many'({ standard_id, status, producers }, deed) {
+      for (const { producer_id, inspected_on: day } of producers)
+        enter(producer_id, deed, { family: familyOf(standard_id), status, day, isOnPaper: Boolean(day) });
+    },
+    'inspection.submit'({ id, answers, ...visit }, { acted }) {
+      const failed = answers
+        .filter(
+          ({ value, requirement_id }: any) =>
+            value === 'no' && stored.requirements.find((each) => each.id === requirement_id).critical,
+        )
+        .map(({ requirement_id }: any) => requirement_id);
+      visits.set(id, { ...visit, sent: acted, failed, actions: [] });
+    },
+    'inspection.approve'({ inspection_id, status }, deed) {
+      const visit = visits.get(inspection_id);
+      enter(visit.producer_id, deed, { family: familyOf(visit.standard_id), status, day: visit.date, visit });
+    },
+    'corrective_action.add'(action, { now }) {
+      actions.set(action.id, { ...action, now });
+      visits.get(action.inspection_id)?.actions.push(actions.get(action.id));
+    },
+    'corrective_action.close': ({ id }, { now }, { dayOf }) => (actions.get(id).closedOn ??= dayOf(now)),
+    'finding.record'({ id, producer_id, severity }, deed) {
+      if (severity === 'major') findings.set(id, { producer_id });
+      noteFinding(deed, id, true);
+    },
+    'finding.close': ({ id }, deed) => noteFinding(deed, id, false),
+    'recall.issue': (recall, deed, group) =>
+      recalls.push({ ...recall, deed, owner: group.plots.get(recall.plot_id)?.producer_id }),
+
+    'purchase.record'(data, deed, group) {
+      const [history, actedOn] = [historyOf(data.producer_id), group.dayOf(deed.acted)];
+      const date = data.date ?? actedOn;
+      const isOnPaper = date < actedOn;
+      const noon = Date.parse(`${date}T12:00:00Z`);
+      const isEarlier = (recall: any) =>
+        isOnPaper ? group.dayOf(recall.deed.now) < date : hadHeardOf(deed, recall.deed);
+      purchases.set(data.id, {
+        ...data,
+        group,
+        date,
+        isOnPaper,
+        at: !isOnPaper ? deed.acted : group.dayOf(noon) === date ? noon : Date.parse(date),
+        now: deed.now,
+        byManager: deed.roles.includes('ims_manager'),
+        arrivedOn: [date, group.dayOf(deed.now)].toSorted()[1],
+        heard: history.findLast((event) => hadHeardOf(deed, event.deed))?.n ?? 0,
+        arrived: history.length,
+        boughtAfter: recalls.filter((recall) => isOfFarm(recall, data) && isEarlier(recall)),
+        accepted: 0,
+        hectares: Infinity,
+      });
+    },
+    'purchase.correct'({ purchase_id, producer_id, net_kg }) {
+      const purchase = purchases.get(purchase_id);
+      purchase.net_kg = net_kg ?? purchase.net_kg;
+      if (!producer_id || producer_id === purchase.producer_id) return;
+      const history = historyOf(producer_id);
+      const countBy = (time: number) => history.filter(({ now }) => now <= time).length;
+      const heard = countBy(history.some(({ now }) => now === purchase.now) ? purchase.now : purchase.at);
+      Object.assign(purchase, {
+        producer_id,
+        plot_id: null,
+        heard,
+        arrived: countBy(purchase.now),
+        boughtAfter: [],
+        accepted: 0,
+        hectares: Infinity,
+      });
+    },
+    'purchase.accept_excess': ({ purchase_id }) =>
+      (purchases.get(purchase_id).accepted += purchases.get(purchase_id).over),
+    'purchase.rule': ({ purchase_id, claim }) => (purchases.get(purchase_id).ruling = claim),
+    'exception.resolve'({ exception_id, claim }) {
+      if (claim)
+        purchases.get(stored.exceptions.find(({ id }) => id === exception_id).purchase_id).ruling = claim;
+    },
+  };
+
+  /** The area that counted for a purchase that is over its estimate stays, until a manager maps. */
+  function countHarvests() {
+    const delivered = new Map<string, number>();
+    const byReceipt = (a: any, b: any) => (a.receipt_no ?? '').localeCompare(b.receipt_no ?? '');
+    for (const purchase of [...purchases.values()].toSorted((a, b) => a.at - b.at || byReceipt(a, b))) {
+      const { group, producer_id, commodity_id, at } = purchase;
+      const harvest = `${producer_id} ${commodity_id} ${group.seasonOf(purchase.date)}`;
+      delivered.set(harvest, (delivered.get(harvest) ?? 0) + grams(purchase.net_kg));
+      const { yield_kg_per_ha, tolerance_percent = 0 } = group.yields.get(commodity_id) ?? {};
+      const mapped = group
+        .plotsOf(producer_id)
+        .filter(
+          (plot: any) =>
+            plot.commodity_id === commodity_id && (!plot.archived || (!plot.mistake && at < plot.archived)),
+        )
+        .reduce(
+          (total: number, { id }: any) => total + stored.plots.find((plot) => plot.id === id).area_ha,
+          0,
+        );
+      const hectares = Math.min(mapped || Infinity, purchase.hectares);
+      const estimate =
+        group.estimates.get(harvest) ?? (yield_kg_per_ha ? hectares * yield_kg_per_ha : Infinity);
+      const limit = group.modules.includes('payments')
+        ? Math.round(grams(estimate) * (1 + tolerance_percent / 100))
+        : Infinity;
+      const beyond = Math.min(grams(purchase.net_kg), delivered.get(harvest)! - limit);
+      purchase.over = Math.max(0, beyond - purchase.accepted);
+      purchase.hectares = beyond > 0 && !group.estimates.has(harvest) ? hectares : Infinity;
+    }
+  }
+
+  const layoutOf = (group: Group) =>
+    new Map(
+      [...group.plots.values()].map((plot) => [
+        plot.id,
+        [plot.producer_id, plot.archived, Boolean(plot.mistake)].join(),
+      ]),
+    );
+
+  function note(deed: Deed) {
+    const group = groups.get(deed.org_id) ?? groups.set(deed.org_id, new Group()).get(deed.org_id)!;
+    const before = layoutOf(group);
+    group.note(deed);
+    RULES[deed.type]?.(deed.data, deed, group);
+    if (deed.roles.includes('admin') || deed.roles.includes('ims_manager')) {
+      const remapped = [...layoutOf(group)]
+        .flatMap(([id, now]) => (now === before.get(id) ? [] : [now, before.get(id)]))
+        .join();
+      for (const purchase of purchases.values())
+        if (remapped.includes(purchase.producer_id)) purchase.hectares = Infinity;
+    }
+    countHarvests();
+  }
+
+  function isCertified({ group, date, arrivedOn, ruling }: any, family: string) {
+    const held = [...group.certificates.values()].filter(
+      ({ standard_id }) => family === ANY || familyOf(standard_id) === family,
+    );
+    const covers = (day: string) =>
+      held.some(
+        ({ valid_from, valid_until, archived }) =>
+          valid_from <= day &&
+          day <= valid_until &&
+          (!archived || valid_until < new Date(archived).toISOString().slice(0, 10)),
+      );
+    return held.length === 0 || (covers(date) && (ruling === 'restore' || covers(arrivedOn)));
+  }
+
+  function claimsOf(purchase: any): Shares {
+    const earned = earnedBy(purchase, historyOf(purchase.producer_id)).filter((family) =>
+      isCertified(purchase, family),
+    );
+    const share = 1 - purchase.over / grams(purchase.net_kg);
+    return purchase.ruling === 'withdraw' || earned.length === 0
+      ? {}
+      : Object.fromEntries([ANY, ...earned].map((family) => [family, share]));
+  }
+
+  const boughtAs = (lotId: string) => [...purchases.values()].find(({ lot_id }) => lot_id === lotId);
+
+  return {
+    note,
+    familyOf,
+    /** Undefined for a lot that is no purchase's. */
+    claimsOfLot: (lotId: string) => boughtAs(lotId) && claimsOf(boughtAs(lotId)),
+    recallsAt(lotId: string): string[] {
+      const purchase = boughtAs(lotId);
+      const isOfHarvest = (recall: any) =>
+        purchase && isOfFarm(recall, purchase) && !purchase.boughtAfter.includes(recall);
+      return recalls.filter((recall) => recall.lot_id === lotId || isOfHarvest(recall)).map(({ id }) => id);
+    },
+  };
+}
+
+export type PurchaseModel = ReturnType<typeof modelOfPurchases>;

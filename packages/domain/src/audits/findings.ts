@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { defineCommand, type Context } from '../engine/command.ts';
+import { input } from '../engine/input.ts';
+import { refuse } from '../engine/refusals.ts';
+import { producers } from '../farms/producers/records.ts';
+import { inspections } from '../inspections/records.ts';
+import { needFamily } from '../standards/standards.ts';
+import { msg } from '../values/text.ts';
+import { findings, SEVERITIES, shares, type Finding } from './records.ts';
+import { auditedBooks } from './shares.ts';
+
+export const recordFinding = defineCommand({
+  type: 'finding.record',
+  writes: [findings],
+  label: msg('Audit finding'),
+  summary: "An auditor's finding. While a major one is open, the producer's harvests earn no claim.",
+  schema: z.strictObject({
+    id: input.id,
+    audited_org_id: input.id.nullish().describe('Found from the producer by default.'),
+    producer_id: input.id,
+    inspection_id: input.id.nullish(),
+    standard_id: input.id.nullish(),
+    severity: z.enum(SEVERITIES),
+    text: input.note,
+  }),
+  roles: ['auditor'],
+  module: 'certification',
+  makes: ({ id }) => [id],
+  reads: (_, view) => void view.all(shares),
+  decide(data, context) {
+    if (context.side === 'device') return;
+    const { producer_id, inspection_id, standard_id } = data;
+    const audited =
+      auditedBooks(context, data.audited_org_id).find((books) => books.get(producers, producer_id)) ??
+      refuse('no_live_share');
+    if (!audited.need(producers, producer_id).consent) refuse('consent_withdrawn', { field: 'producer_id' });
+    if (inspection_id && audited.get(inspections, inspection_id)?.producer_id !== producer_id)
+      refuse('not_found', { field: 'inspection_id' });
+    const finding = {
+      ...data,
+      standard_id: standard_id && needFamily(audited, standard_id).family_id,
+      auditor_org_id: context.orgId,
+      auditor_name: context.org.name,
+      audited_org_id: audited.orgId,
+      date: context.today,
+    };
+    for (const books of [context, audited]) books.insert(findings, finding);
+  },
+});
+
+function needFinding(context: Context, id: string, side: 'auditor_org_id' | 'audited_org_id'): Finding {
+  const finding = context.need(findings, id, 'id');
+  return finding[side] === context.orgId ? finding : refuse('role_not_allowed');
+}
+
+export const answerFinding = defineCommand({
+  type: 'finding.answer',
+  writes: [findings],
+  label: msg('Finding answered'),
+  summary: "The audited organization's answer to a finding.",
+  schema: z.strictObject({ id: input.id, response: input.note }),
+  roles: ['ims_manager'],
+  reads: ({ id }, view) => void view.get(findings, id),
+  decide({ id, response }, context) {
+    const { auditor_org_id } = needFinding(context, id, 'audited_org_id');
+    for (const books of [context, context.abroad(auditor_org_id)]) books?.update(findings, id, { response });
+  },
+});
+
+export const closeFinding = defineCommand({
+  type: 'finding.close',
+  label: msg('Finding closed'),
+  summary:
+    'Closes a finding. It needs no live Share, so that an ended audit leaves no producer withheld for good.',
+  schema: z.strictObject({ id: input.id }),
+  roles: ['auditor'],
+  reads: ({ id }, view) => void view.get(findings, id),
+  decide({ id }, context) {
+    const { audited_org_id, state } = needFinding(context, id, 'auditor_org_id');
+    if (state === 'closed') return;
+    const audited = context.abroad(audited_org_id);
+    for (const books of [context, audited])
+      books?.update(findings, id, { state: 'closed', closed_on: context.today });
+  },
+});

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { column, open, optional, personal, withDefault } from '../engine/column.ts';
+import { defineRecord, type Row } from '../engine/record-type.ts';
+import { msg } from '../values/text.ts';
+
+export const SHARE_SCOPES = ['audit', 'standard_stats'] as const;
+export type ShareScope = (typeof SHARE_SCOPES)[number];
+
+/** Lets another organization read. Both hold a row, under the same id. */
+export const shares = defineRecord({
+  name: 'shares',
+  columns: {
+    from_org_id: open(column.id),
+    from_name: open(column.text),
+    to_org_id: open(column.id),
+    to_name: open(optional(column.text)),
+    scope: open(column.oneOf(SHARE_SCOPES)),
+    /** Its last day, in the grantor's `time_zone`. */
+    expires: open(column.day),
+    time_zone: open(column.text),
+    revoked_at: open(optional(column.instant)),
+  },
+  readers: ['ims_manager', 'auditor', 'standard_setter'],
+  module: 'certification',
+});
+export type Share = Row<typeof shares>;
+
+export const SEVERITIES = ['minor', 'major'] as const;
+
+/** The auditing body and the audited organization each hold a row, under the same id. */
+export const findings = defineRecord({
+  name: 'findings',
+  columns: {
+    auditor_org_id: open(column.id),
+    auditor_name: open(column.text),
+    audited_org_id: open(column.id),
+    producer_id: open(column.id, msg('Producer')),
+    inspection_id: open(optional(column.id)),
+    /** A standard's `family_id`, or null for all of the producer's. */
+    standard_id: open(optional(column.id)),
+    severity: open(column.oneOf(SEVERITIES)),
+    text: personal(column.text),
+    date: open(column.day),
+    state: open(withDefault(column.oneOf(['open', 'closed']), 'open')),
+    response: personal(optional(column.text)),
+    closed_on: open(optional(column.day)),
+  },
+  readers: ['ims_manager', 'auditor'],
+  module: 'certification',
+  indexes: ['producer_id'],
+});
+export type Finding = Row<typeof findings>;
+
+export const SAMPLE_RULES = ['square_root', 'percent'] as const;
+
+/** The auditing body's own record of a draw. */
+export const samples = defineRecord({
+  name: 'samples',
+  columns: {
+    audited_org_id: open(column.id),
+    rule: open(column.oneOf(SAMPLE_RULES)),
+    percent: open(optional(column.real)),
+    minimum: open(optional(column.integer)),
+    seed: open(column.text),
+    /** The audited organization's season that it was drawn for: its id, or a calendar year. */
+    season: open(optional(column.text)),
+    population: open(column.integer),
+    producer_ids: open(column.json(z.array(z.guid()))),
+    date: open(column.day),
+  },
+  readers: ['auditor'],
+  module: 'certification',
+});
+export type Sample = Row<typeof samples>;

@@ -1,0 +1,41 @@
+import { defineManifest } from '../engine/manifest.ts';
+import { organizations } from '../engine/organization.ts';
+import { customFieldCommands } from './custom-fields/commands.ts';
+import { customFields } from './custom-fields/records.ts';
+import { exceptions } from './exceptions/records.ts';
+import { commodityCommands, facilityCommands } from './organizations/commands.ts';
+import { addPartner, removePartner, setPartnerDisclosure } from './organizations/partners.ts';
+import { commodities, facilities, partners, revocations, users } from './organizations/records.ts';
+import { revokeAccess } from './organizations/revocation.ts';
+import { updateOrganization } from './organizations/settings.ts';
+import { userCommands } from './organizations/users.ts';
+import { seasonCommands } from './seasons/commands.ts';
+import { seasons } from './seasons/records.ts';
+
+export const baseManifest = defineManifest({
+  records: [
+    organizations,
+    users,
+    facilities,
+    commodities,
+    partners,
+    revocations,
+    customFields,
+    seasons,
+    exceptions,
+  ],
+  commands: [
+    ...Object.values(userCommands),
+    ...Object.values(facilityCommands),
+    ...Object.values(commodityCommands),
+    updateOrganization,
+    revokeAccess,
+    addPartner,
+    removePartner,
+    setPartnerDisclosure,
+    // A field is retired and never archived, so that its values keep their label.
+    customFieldCommands.create,
+    customFieldCommands.update,
+    ...Object.values(seasonCommands),
+  ],
+});

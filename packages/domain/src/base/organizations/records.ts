@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { column, open, optional, personal, withDefault } from '../../engine/column.ts';
+import { input, rolesInput } from '../../engine/input.ts';
+import { defineRecord, type Row } from '../../engine/record-type.ts';
+import { LOT_ROLES, ROLES } from '../../engine/roles.ts';
+import { UNITS } from '../../values/quantity.ts';
+import { msg } from '../../values/text.ts';
+
+export const FACILITY_KINDS = ['collection_point', 'warehouse', 'processing', 'retail'] as const;
+export type FacilityKind = (typeof FACILITY_KINDS)[number];
+
+/** How much of a lot's origin its buyer may see, from least to most. */
+export const DISCLOSURES = ['region', 'plots', 'producers'] as const;
+export type Disclosure = (typeof DISCLOSURES)[number];
+
+/** A person's membership of one organization. */
+export const users = defineRecord({
+  name: 'users',
+  columns: {
+    name: personal(column.text, msg('Name'), input.name),
+    email: personal(optional(column.text), msg('Email'), input.email.nullish()),
+    auth_id: open(optional(column.text)),
+    roles: open(column.json(z.array(z.enum(ROLES))), msg('Roles'), rolesInput),
+    facility_ids: open(
+      withDefault(column.json(z.array(z.guid())), []),
+      msg('Facilities'),
+      z.array(input.id).max(1000).optional(),
+    ),
+  },
+  readers: [],
+  glimpses: Object.fromEntries(ROLES.map((role) => [role, ['name', 'roles', 'facility_ids'] as const])),
+});
+export type User = Row<typeof users>;
+
+export const facilities = defineRecord({
+  name: 'facilities',
+  columns: {
+    name: open(column.text, msg('Name'), input.name),
+    kind: open(column.oneOf(FACILITY_KINDS), msg('Kind'), z.enum(FACILITY_KINDS)),
+    lat: open(optional(column.real), msg('Latitude'), input.latitude.nullish()),
+    lng: open(optional(column.real), msg('Longitude'), input.longitude.nullish()),
+  },
+  isEvidence: true,
+  readers: ROLES,
+  searchable: ['name'],
+});
+export type Facility = Row<typeof facilities>;
+
+export const commodities = defineRecord({
+  name: 'commodities',
+  columns: {
+    name: open(column.text, msg('Name'), input.name),
+    unit: open(column.oneOf(UNITS), msg('Counted in'), z.enum(UNITS)),
+    /** Kilograms per litre. */
+    density: open(optional(column.real), msg('Density'), z.number().min(0.1).max(5).nullish()),
+    /** The grades that forms offer. With none, a grade is typed. */
+    grades: open(
+      withDefault(column.json(z.array(z.string())), []),
+      msg('Grades'),
+      z.array(input.code).max(100).optional(),
+    ),
+  },
+  isEvidence: true,
+  readers: ROLES,
+  searchable: ['name'],
+});
+export type Commodity = Row<typeof commodities>;
+
+/** Each side keeps a row about the other. They trade once both have added each other. */
+export const partners = defineRecord({
+  name: 'partners',
+  columns: {
+    partner_org_id: open(column.id),
+    name: open(optional(column.text)),
+    added_by_us: open(withDefault(column.boolean, false)),
+    added_by_them: open(withDefault(column.boolean, false)),
+    default_disclose: open(withDefault(column.oneOf(DISCLOSURES), 'region')),
+    /** Goods have been dispatched to them, so their claims rest on ours. */
+    is_buyer: open(withDefault(column.boolean, false)),
+  },
+  readers: LOT_ROLES,
+  indexes: ['partner_org_id'],
+});
+export type Partner = Row<typeof partners>;
+
+/** A session or an API token that an admin has ended. */
+export const revocations = defineRecord({
+  name: 'revocations',
+  columns: {
+    credential_id: open(column.text),
+  },
+  readers: [],
+  indexes: ['credential_id'],
+});

@@ -1,0 +1,17 @@
+import { organizations, type Organization } from '../../engine/organization.ts';
+import { plainCommands } from '../../engine/plain.ts';
+import { inputsOf } from '../../engine/record-type.ts';
+import { msg } from '../../values/text.ts';
+
+export const updateOrganization = plainCommands({
+  noun: 'organization',
+  labels: { update: msg('Organization edited') },
+  record: organizations,
+  roles: ['admin'],
+  fields: inputsOf(organizations),
+  settle: (fields, _, stored) => ({
+    ...(stored as Organization),
+    ...fields,
+    regions: [...new Set(fields.regions)],
+  }),
+}).update;

@@ -1,0 +1,11 @@
+import { defineManifest } from '../engine/manifest.ts';
+import { correctPurchase } from './corrections.ts';
+import { closeDay } from './day-loads.ts';
+import { recordPurchase } from './purchase.ts';
+import { purchaseCorrections } from './records.ts';
+import { acceptExcess, resolveException, ruleOnClaim } from './rulings.ts';
+
+export const buyingManifest = defineManifest({
+  records: [purchaseCorrections],
+  commands: [recordPurchase, correctPurchase, acceptExcess, ruleOnClaim, resolveException, closeDay],
+});

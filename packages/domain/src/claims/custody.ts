@@ -1,0 +1,60 @@
+import type { Claimed } from '../ledger/claimed.ts';
+import type { Custody } from '../standards/records.ts';
+import { sum } from '../values/quantity.ts';
+
+/** What is needed of a standard to judge a claim. Any version will do. */
+export interface ClaimedStandard {
+  family_id: string;
+  name: string;
+  custody: Custody;
+}
+
+export interface Claim extends ClaimedStandard {
+  /** How much of the goods came from producers in good standing. */
+  share: number;
+  /** How much may be sold as certified: the share under mass balance, all or nothing when segregated. */
+  claimable: number;
+}
+
+/** What may really be claimed, by name. A share under a standard that is not given is left out. */
+export function judgeClaims(claims: Claimed['claims'], standards: readonly ClaimedStandard[]): Claim[] {
+  const families = new Map(standards.map((standard) => [standard.family_id, standard]));
+  return [...families.values()]
+    .map(({ family_id, name, custody }) => {
+      const share = claims[family_id] ?? 0;
+      return {
+        family_id,
+        name,
+        custody,
+        share,
+        claimable: custody === 'segregated' && share < 1 ? 0 : share,
+      };
+    })
+    .filter(({ share }) => share > 0)
+    .sort((a, b) => a.name.localeCompare(b.name));
+}
+
+/** The segregated claims that some of the parts have, and that their blend would not. */
+export function claimsLostInBlend(
+  parts: readonly Pick<Claimed, 'claims'>[],
+  standards: readonly ClaimedStandard[],
+): ClaimedStandard[] {
+  const families = new Map(standards.map((standard) => [standard.family_id, standard]));
+  return [...families.values()].filter(({ family_id, custody }) => {
+    const whole = parts.filter(({ claims }) => claims[family_id] === 1).length;
+    return custody === 'segregated' && whole > 0 && whole < parts.length;
+  });
+}
+
+/**
+ * How much of some goods may be sold as certified: under one standard or, without `family`, under any. What a
+ * segregated standard has lost by mixing is certified under none.
+ */
+export function claimableShare(goods: Claimed, known: readonly ClaimedStandard[], family?: string): number {
+  const judged = judgeClaims(goods.claims, known);
+  if (family) return judged.find(({ family_id }) => family_id === family)?.claimable ?? 0;
+  const lost = sum(judged, ({ share, claimable }) => share - claimable);
+  // What is left of a share after taking its own parts away is rounding.
+  const rest = goods.certified_share - lost > 1e-9 || lost === 0 ? goods.certified_share - lost : 0;
+  return Math.max(rest, ...judged.map(({ claimable }) => claimable));
+}

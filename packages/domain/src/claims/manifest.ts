@@ -1,0 +1,12 @@
+import { defineManifest } from '../engine/manifest.ts';
+import { noteRelabelled } from './claim-changes.ts';
+import { setEstimate, setHarvestRule } from './estimates.ts';
+import { followClaims, followReleases } from './follow.ts';
+import { estimates, harvestRules } from './records.ts';
+import { reportUpgrade } from './upgrade-report.ts';
+
+export const claimsManifest = defineManifest({
+  records: [estimates, harvestRules],
+  commands: [setEstimate, setHarvestRule, noteRelabelled],
+  followers: [followClaims, followReleases, reportUpgrade],
+});

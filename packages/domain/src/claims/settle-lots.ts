@@ -1,0 +1,174 @@
+import { exceptions } from '../base/exceptions/records.ts';
+import type { Books, Context, View } from '../engine/command.ts';
+import { booksOf, storeVerdict } from '../engine/follower.ts';
+import { blendClaims, claimedBy, claimKey, NO_CLAIM, type Claimed } from '../ledger/claimed.ts';
+import { walkDownstream } from '../ledger/downstream.ts';
+import {
+  lots,
+  purchases,
+  recalls,
+  shipments,
+  type Lot,
+  type Purchase,
+  type Recall,
+  type Shipment,
+} from '../ledger/records.ts';
+import { introduceStandards } from '../standards/standards.ts';
+import { isSameValue } from '../values/equality.ts';
+import { noteClaimChange } from './claim-changes.ts';
+import { judgeHolds, recallsFrom, type Holds, type Reached } from './holds.ts';
+
+/** The notice alone: not who issued it, why, or who else got it. */
+export function passOnRecall(holder: Books, { id, notice, at }: Pick<Recall, 'id' | 'notice' | 'at'>): void {
+  if (!holder.get(recalls, id)) holder.insert(recalls, { id, notice, at, direction: 'in' });
+}
+
+type LotVerdict = Claimed & Required<Reached>;
+
+/** One pass over lots whose verdicts may have changed, in the order that goods flow. */
+class Settlement {
+  readonly #context: Context;
+  readonly #origin: Books;
+  readonly #bought: ReadonlyMap<string, Purchase>;
+  /** By lot, the recalls that have reached it in this pass. */
+  readonly #news = new Map<string, readonly string[]>();
+  readonly #told = new Set<string>();
+
+  /** `origin` is where the facts changed: the acting organization or, for an auditor's finding, the audited one. */
+  constructor(context: Context, origin: Books, bought: ReadonlyMap<string, Purchase>) {
+    this.#context = context;
+    this.#bought = bought;
+    this.#origin = origin;
+    this.#told.add(origin.orgId);
+  }
+
+  /** The one place where a lot's claims and holds are worked out. Undefined where its sources are out of reach. */
+  judge(lot: Lot): LotVerdict | undefined {
+    const books = booksOf(this.#context, lot);
+    const purchase =
+      lot.made_by === 'purchase'
+        ? (this.#bought.get(lot.id) ?? books.where(purchases, 'lot_id', lot.id)[0])
+        : undefined;
+    const own = recallsFrom(books.all(recalls), lot.id, purchase);
+    if (lot.state === 'reversed')
+      return { ...NO_CLAIM, recall_ids: lot.recall_ids, hold_ids: lot.hold_ids, news: [] };
+    if (lot.made_by === 'purchase')
+      return purchase && { ...claimedBy(purchase), ...judgeHolds(lot, own, []) };
+
+    const seller = lot.made_by === 'receipt' ? books.abroad(receivedAs(books, lot)?.partner_org_id) : books;
+    const parts = lot.sources.flatMap(({ lot_id, mass_g }) => {
+      const source = seller?.get(lots, lot_id);
+      return source
+        ? [{ ...claimedBy(source), ...holdsIn(source), mass_g, news: this.#news.get(lot_id) }]
+        : [];
+    });
+    // An intake rests on its supplier's word, and a device cannot look past the gate. They keep what they came with.
+    if (parts.length === 0) return { ...claimedBy(lot), ...judgeHolds(lot, own, [lot]) };
+    return parts.length < lot.sources.length
+      ? undefined
+      : { ...blendClaims(parts), ...judgeHolds(lot, own, parts) };
+  }
+
+  isSettled(lot: Lot): boolean {
+    const { news = [], ...verdict } = this.judge(lot) ?? {};
+    const isStored = Object.entries(verdict).every(([name, value]) =>
+      isSameValue(lot[name as keyof Lot], value),
+    );
+    return isStored && news.length === 0;
+  }
+
+  /** Stores a lot's verdict, and tells its holder what has changed. A lot made by this very change has no past. */
+  settle(lot: Lot, isNew = false): Lot {
+    const books = booksOf(this.#context, lot);
+    const { news = [], ...verdict } = this.judge(lot) ?? {};
+    const settled = storeVerdict(books, lots, lot, verdict);
+    this.#news.set(lot.id, news);
+    if (isNew) return settled;
+    this.#tellOfRecalls(books, news);
+    if (claimKey(settled) !== claimKey(lot) && lot.state !== 'reversed') {
+      noteClaimChange(books, settled, lot, this.#context.now);
+      this.#tellManager(books, lot.id, lot.code);
+    }
+    if (lot.state === 'dispatched') this.#settleShipments(books, settled);
+    return settled;
+  }
+
+  #settleShipments(seller: Books, lot: Lot): void {
+    for (const sent of seller.where(shipments, 'lot_id', lot.id)) {
+      if (sent.direction !== 'out' || (sent.state !== 'sent' && sent.state !== 'received')) continue;
+      // Once received, the buyer's own lot is held in its place.
+      const hold_ids =
+        sent.state === 'sent'
+          ? [...new Set([...sent.hold_ids.filter((id) => lot.recall_ids.includes(id)), ...lot.hold_ids])]
+          : sent.hold_ids;
+      const verdict = { ...claimedBy(lot), hold_ids };
+      storeVerdict(seller, shipments, sent, verdict);
+      const buyer = seller.abroad(sent.partner_org_id);
+      const theirs = buyer?.get(shipments, sent.id);
+      if (!buyer || !theirs) continue;
+      storeVerdict(buyer, shipments, theirs, verdict);
+      this.#tellOfRecalls(
+        buyer,
+        hold_ids.filter((id) => !theirs.hold_ids.includes(id)),
+      );
+      if (claimKey(theirs) === claimKey(lot)) continue;
+      introduceStandards(seller, buyer, lot.claims);
+      if (sent.state === 'sent') this.#tellManager(buyer, undefined, sent.lot_code);
+    }
+  }
+
+  #tellOfRecalls(holder: Books, ids: readonly string[]): void {
+    for (const id of ids) {
+      const [issued, known] = [this.#origin.get(recalls, id), holder.get(recalls, id)];
+      if (known) storeVerdict(holder, recalls, known, { buyers_told_at: null });
+      else if (issued) passOnRecall(holder, issued);
+    }
+  }
+
+  /** Each other organization whose goods changed gets one exception, which says nothing of the cause. */
+  #tellManager(holder: Books, lot_id: string | undefined, code: string): void {
+    if (this.#told.has(holder.orgId)) return;
+    this.#told.add(holder.orgId);
+    holder.insert(exceptions, {
+      kind: 'claims_reworked',
+      change_id: this.#context.changeId,
+      lot_id,
+      details: { code },
+    });
+  }
+}
+
+const holdsIn = ({ recall_ids, hold_ids }: Lot): Holds => ({ recall_ids, hold_ids });
+
+const receivedAs = (buyer: View, lot: Lot): Shipment | undefined =>
+  buyer
+    .where(shipments, 'lot_id', lot.sources[0]?.lot_id)
+    .find(({ received_lot_id }) => received_lot_id === lot.id);
+
+/** Gives a new purchase's lot its claims and holds. */
+export const settleBoughtLot = (context: Context, purchase: Purchase): Lot =>
+  new Settlement(context, context, new Map([[purchase.lot_id, purchase]])).settle(
+    context.need(lots, purchase.lot_id),
+    true,
+  );
+
+/**
+ * Works out these lots again and, from those that change, everything downstream, in every organization.
+ * `reweighed` are lots whose own verdict may stay while their part in later blends has changed.
+ */
+export function settleLots(
+  context: Context,
+  books: Books,
+  suspectIds: Iterable<string>,
+  reweighed: readonly string[] = [],
+): void {
+  const settlement = new Settlement(context, books, new Map());
+  const starts = new Set(reweighed);
+  for (const id of suspectIds) {
+    const lot = books.get(lots, id);
+    if (!lot) continue;
+    if (settlement.isSettled(lot)) settlement.settle(lot);
+    else starts.add(id);
+  }
+  if (starts.size > 0) for (const lot of walkDownstream(books, [...starts])) settlement.settle(lot);
+}

@@ -1,0 +1,116 @@
+import type { z } from 'zod';
+import type { Module, Organization } from './organization.ts';
+import type { CommonRow, Fields, NewRow, RecordType, Row } from './record-type.ts';
+import type { Role } from './roles.ts';
+
+export interface Actor {
+  user_id: string | null;
+  roles: readonly Role[];
+  /** Where the actor may write. Empty means everywhere. */
+  facility_ids: readonly string[];
+}
+
+/** One organization's records, archived ones included, as earlier changes have left them. */
+export interface View {
+  readonly orgId: string;
+  get<R extends RecordType>(record: R, id: string | null | undefined): Row<R> | undefined;
+  /** In no particular order. The column must be one of the record's `indexes`. */
+  where<R extends RecordType>(
+    record: R,
+    column: keyof Fields<R> & string,
+    value: string | null | undefined,
+  ): Row<R>[];
+  /** For small tables only. */
+  all<R extends RecordType>(record: R): Row<R>[];
+  /** Whether a table is too large to read whole within one change. */
+  isLarge(record: RecordType): boolean;
+  /** A hint for reading ahead: roughly, the stored lots that contain this one. Nothing may be decided by it. */
+  lotsAhead(lotId: string): readonly string[];
+  /** Another organization's records. A device holds none, so there the command does only its own half. */
+  abroad(orgId: string | null | undefined): View | undefined;
+}
+
+export interface Books extends View {
+  readonly org: Organization;
+  /** Like `get`, but refuses when the record is missing, blaming the input `field`. */
+  need<R extends RecordType>(record: R, id: string, field?: string): Row<R>;
+  /** Without an id, the row gets one derived from the change, the same on device and server. */
+  insert<R extends RecordType>(record: R, fields: NewRow<R>): Row<R>;
+  update<R extends RecordType>(
+    record: R,
+    id: string,
+    patch: Partial<Fields<R> & Pick<CommonRow, 'deleted_at'>>,
+  ): Row<R>;
+  /** Has the server try again the changes that wait for this id or code. Inserting announces the new id. */
+  announce(key: string): void;
+  abroad(orgId: string | null | undefined): Books | undefined;
+}
+
+/** Who sent a change, when, and how much they had heard by then. */
+export interface Occasion {
+  changeId: string;
+  actor: Actor;
+  deviceId: string;
+  /** The deciding side's clock. Only this one may earn or end a right. */
+  now: string;
+  /** When the user acted, by the device's clock as far as `boundedTime` believes it. */
+  actedAt: string;
+  /** The last step of the feed that the device had applied. Absent means up to date. */
+  seenStep?: number;
+  /** Its place among the changes that arrived together, and so share one `now`. */
+  turn?: number;
+}
+
+export interface Context extends Books, Occasion {
+  /** The server has the last word. A device decides too, to show the result at once. */
+  readonly side: 'server' | 'device';
+  /** `now` as a day in the organization's time zone. */
+  readonly today: string;
+  /** `actedAt` as a day in the organization's time zone. */
+  readonly actedOn: string;
+  /** Whether the device could have known the row's present state when the user acted. */
+  knew(row: CommonRow): boolean;
+  /** Whether the device had the row at all, however it has been rewritten since. */
+  heardOf(row: CommonRow): boolean;
+  /** Whether the row's present state had come to the device from the server. Its own unsent work had not. */
+  hadPulled(row: CommonRow): boolean;
+  /** Refuses unless the actor works at the facility. `lotId` names the lot that is the reason for asking. */
+  workAt(facilityId: string, lotId?: string): void;
+  newLotCode(): string;
+  /** Has the followers work out again all that rests on a row, as if it had changed. */
+  revisit(record: RecordType, id: string): void;
+}
+
+export interface Command<Schema extends z.ZodType = z.ZodType> {
+  /** A noun and a verb. */
+  type: string;
+  summary: string;
+  /** Its name on the sync screen and in a record's history. */
+  label?: string;
+  schema: Schema;
+  roles: readonly Role[];
+  module?: Module;
+  /** One step for each change of the schema that a queued command must survive: `upgrades[0]` takes 1 to 2. */
+  upgrades?: readonly ((data: unknown) => unknown)[];
+  /** The records whose columns its fields stand for. They give each field its privacy class and its label. */
+  writes?: readonly RecordType[];
+  /** Ids of the records that the command creates. Changes that name them are held if it is refused. */
+  makes?(data: z.output<Schema>): (string | null | undefined)[];
+  /** Fills in lot codes on the device, so that a label printed offline stays true. */
+  withCodes?(data: z.output<Schema>, newLotCode: () => string): z.output<Schema>;
+  /** Fills in the day on which the user first acted, for a refused change that is corrected and sent again later. */
+  withDay?(data: z.output<Schema>, day: string): z.output<Schema>;
+  /**
+   * Touches what `decide` will read, so that a batch loads it in sets. It runs again until it asks for
+   * nothing new; rows not loaded yet look absent. Anything it misses is loaded singly: slower, never wrong.
+   */
+  reads(data: z.output<Schema>, view: View): void;
+  /** Writes through the context or calls `refuse`. It does no I/O and may be run more than once. */
+  decide(data: z.output<Schema>, context: Context): void;
+  /** What a device shows while the change waits (202). The server never runs it. */
+  meanwhile?(data: z.output<Schema>, context: Context): void;
+}
+
+export const defineCommand = <Schema extends z.ZodType>(command: Command<Schema>): Command<Schema> => command;
+
+export const schemaVersionOf = (command: Command): number => (command.upgrades?.length ?? 0) + 1;

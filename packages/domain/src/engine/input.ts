@@ -1,0 +1,113 @@
+import { countries } from 'countries-list';
+import { z } from 'zod';
+import type { Problem, RefusalCode } from './refusals.ts';
+import { ROLES } from './roles.ts';
+
+/** A trillion grams: far above any ship's cargo, and sums of many stay exact in a double. */
+const MAX_KG = 1_000_000_000;
+
+/** Makes a zod check report one of the catalogue's codes. */
+export const coded = (code: RefusalCode): { params: { code: RefusalCode } } => ({ params: { code } });
+
+// Postgres stores neither NUL nor half a surrogate pair.
+// oxlint-disable-next-line no-control-regex
+const UNSTORABLE = /[\u0000\p{Surrogate}]/u;
+
+const text = (maxLength: number): z.ZodString =>
+  z
+    .string()
+    .trim()
+    .min(1)
+    .max(maxLength)
+    .refine((value) => !UNSTORABLE.test(value), coded('field_invalid'));
+
+const kg = z
+  .number()
+  .max(MAX_KG)
+  .refine(
+    (value) => Math.round(value * 1000) / 1000 === Number(value.toPrecision(15)),
+    coded('field_too_precise'),
+  );
+
+const decimal = z.string().regex(/^-?\d{1,15}(\.\d{1,6})?$/);
+
+/** The building blocks of command schemas, with the product's limits. */
+export const input = {
+  id: z.guid({ abort: true }).toLowerCase(),
+  text,
+  name: text(200),
+  code: text(60),
+  note: text(4000),
+  kg: kg.positive(),
+  kgOrZero: kg.min(0),
+  decimal,
+  money: decimal.refine((value) => Number(value) > 0, coded('field_not_positive')),
+  currency: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/),
+  country: z
+    .string()
+    .toUpperCase()
+    .refine((code) => Object.hasOwn(countries, code), coded('field_invalid')),
+  email: z.string().trim().toLowerCase().max(254).pipe(z.email()),
+  day: z.iso.date().refine((day) => day >= '1900', coded('field_invalid')),
+  year: z.int().min(1900).max(2200),
+  latitude: z.number().min(-90).max(90),
+  longitude: z.number().min(-180).max(180),
+};
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneInput = z.string().max(60).refine(isTimeZone, coded('field_invalid'));
+export const rolesInput = z.array(z.enum(ROLES)).min(1).max(ROLES.length);
+export const photoKeysInput = z.array(input.name).max(20);
+
+function problemOf(issue: z.core.$ZodIssue): Problem {
+  const field = issue.path.join('.');
+  const blame = (code: RefusalCode, details = {}): Problem => ({ code, details: { field, ...details } });
+  if (issue.code !== 'custom' && (issue.input === undefined || issue.input === null))
+    return blame('field_required');
+  switch (issue.code) {
+    case 'custom':
+      return blame((issue.params?.code as RefusalCode | undefined) ?? 'field_invalid');
+    case 'unrecognized_keys':
+      return blame('field_unknown', { field: [...issue.path, issue.keys[0]?.slice(0, 60)].join('.') });
+    case 'invalid_type':
+      if (issue.expected === 'int') return blame('field_not_whole');
+      return blame(issue.expected === 'number' ? 'field_not_a_number' : 'field_invalid');
+    case 'too_small':
+      if (issue.origin !== 'number') return blame('field_required');
+      return issue.inclusive
+        ? blame('field_too_small', { minimum: Number(issue.minimum) })
+        : blame('field_not_positive');
+    case 'too_big': {
+      const details = { maximum: Number(issue.maximum) };
+      if (issue.origin === 'string') return blame('field_too_long', details);
+      return blame(issue.origin === 'array' ? 'field_too_many' : 'field_too_large', details);
+    }
+    default:
+      return blame('field_invalid');
+  }
+}
+
+export type Checked<Data> =
+  { data: Data; problems?: undefined } | { data?: undefined; problems: [Problem, ...Problem[]] };
+
+/** The one check of input, for forms, imports and the server. `abortEarly` spares listing millions of problems. */
+export function check<Schema extends z.ZodType>(
+  schema: Schema,
+  value: unknown,
+  { abortEarly = false } = {},
+): Checked<z.output<Schema>> {
+  const context = { reportInput: true, abortEarly };
+  const result = schema.safeParse(value, context);
+  if (result.success) return { data: result.data };
+  return { problems: result.error.issues.map(problemOf) as [Problem, ...Problem[]] };
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { msg } from '../values/text.ts';
+import { column, open, withDefault } from './column.ts';
+import { input, timeZoneInput } from './input.ts';
+import { defineRecord, type Row } from './record-type.ts';
+import { ROLES } from './roles.ts';
+
+export const ORG_TYPES = [
+  'producer_org',
+  'trader',
+  'processor',
+  'retailer',
+  'auditor',
+  'standard_body',
+] as const;
+export type OrgType = (typeof ORG_TYPES)[number];
+
+export const MODULES = ['traceability', 'certification', 'projects', 'planning', 'payments', 'eudr'] as const;
+export type Module = (typeof MODULES)[number];
+
+/** An organization's own row. Its `id` is its `org_id`. */
+export const organizations = defineRecord({
+  name: 'organizations',
+  columns: {
+    name: open(column.text, msg('Name'), input.name),
+    code: open(column.text),
+    type: open(column.oneOf(ORG_TYPES)),
+    country: open(column.text, msg('Country'), input.country),
+    time_zone: open(column.text, msg('Time zone'), timeZoneInput),
+    currency: open(column.text, msg('Currency'), input.currency),
+    /** The regions that forms offer. With none, a region is typed. */
+    regions: open(
+      withDefault(column.json(z.array(z.string())), []),
+      msg('Regions'),
+      z.array(input.name).max(500),
+    ),
+    /** What the admin has switched on. */
+    modules: open(
+      column.json(z.array(z.enum(MODULES))),
+      msg('Modules'),
+      z.array(z.enum(MODULES)).max(MODULES.length),
+    ),
+    /** What the operator's feature flags have switched off. */
+    modules_withheld: open(withDefault(column.json(z.array(z.enum(MODULES))), [])),
+  },
+  readers: ROLES,
+});
+export type Organization = Row<typeof organizations>;
+
+export const isModuleOn = (
+  org: Pick<Organization, 'modules' | 'modules_withheld'>,
+  module: Module,
+): boolean => org.modules.includes(module) && !org.modules_withheld.includes(module);

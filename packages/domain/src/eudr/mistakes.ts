@@ -1,0 +1,33 @@
+import { changes, type Follower } from '../engine/follower.ts';
+import { defineRecord } from '../engine/record-type.ts';
+import { refuse } from '../engine/refusals.ts';
+import { plots, type Plot } from '../farms/plots/records.ts';
+import { screeningBlocker, type Screening } from './reports.ts';
+
+/** The plots on which the forest data shows loss or a protected area. The server derives it, and no device holds it. */
+const flaggedPlots = defineRecord({ name: 'flagged_plots', columns: {}, readers: [] });
+
+/**
+ * Keeps a plot with forest loss from being dropped from the EU's file on an officer's word. One that is screened
+ * only after it was called a mistake goes on blocking its lots, until a manager gives evidence.
+ */
+export const guardMistakes: Follower = {
+  follow(written, context) {
+    if (context.side === 'device') return;
+    for (const write of written.of(plots)) {
+      const { id, mistake, evidence } = write.after;
+      if (mistake && !evidence && changes(write, 'mistake') && context.get(flaggedPlots, id))
+        refuse('mistake_needs_manager', { field: 'evidence' });
+    }
+  },
+};
+
+/** Whether the plot was found to have forest loss or a protected area, and no manager has cleared it. */
+export const isFlagged = (screening: Screening): boolean => {
+  const blocker = screeningBlocker(screening);
+  return blocker === 'loss' || blocker === 'protected_area';
+};
+
+/** Whether a plot that was called a mistake is left out of what its producer's harvests came from. */
+export const isLeftOut = (plot: Pick<Plot, 'mistake' | 'evidence'>, screening: Screening): boolean =>
+  plot.mistake && (Boolean(plot.evidence) || !isFlagged(screening));

@@ -1,0 +1,40 @@
+import { defineCommand } from '../engine/command.ts';
+import { refuse } from '../engine/refusals.ts';
+import { LOT_ROLES } from '../engine/roles.ts';
+import { withReason } from '../ledger/corrections.ts';
+import { readLot, restock } from '../ledger/ledger.ts';
+import { lotEvents, lots, shipments, type LotEvent } from '../ledger/records.ts';
+import { msg } from '../values/text.ts';
+import { updateBothSides } from './shipments.ts';
+
+const lastOf = (events: LotEvent[], kind: LotEvent['kind']): LotEvent | undefined =>
+  events.filter((event) => event.kind === kind).sort((a, b) => b.position - a.position)[0];
+
+export const cancelSending = defineCommand({
+  type: 'lot.cancel',
+  label: msg('Sending cancelled'),
+  summary: 'Cancels a transfer or dispatch that has not been received, or takes back a refused one.',
+  schema: withReason,
+  roles: LOT_ROLES,
+  module: 'traceability',
+  reads({ lot_id }, view) {
+    readLot(view, lot_id);
+    view.where(shipments, 'lot_id', lot_id);
+  },
+  decide({ lot_id, reason }, context) {
+    const lot = context.need(lots, lot_id, 'lot_id');
+    const details = { code: lot.code };
+    if (lot.state !== 'in_transit' && lot.state !== 'dispatched') refuse('lot_not_sent', details);
+    context.workAt(lot.facility_id);
+    for (const shipment of context.where(shipments, 'lot_id', lot_id)) {
+      if (shipment.state === 'received') refuse('already_received', details);
+      if (shipment.state === 'sent') updateBothSides(context, shipment, { state: 'cancelled', reason });
+      if (shipment.state === 'refused' && !shipment.taken_back_at)
+        updateBothSides(context, shipment, { taken_back_at: context.actedAt });
+    }
+    const dispatch =
+      lot.state === 'dispatched' ? lastOf(context.where(lotEvents, 'lot_id', lot_id), 'dispatch') : undefined;
+    const back_g = dispatch?.drawn_g ?? 0;
+    restock(context, lot, back_g, { kind: 'cancel', qty_g: lot.remaining_g + back_g, note: reason });
+  },
+});

@@ -1,0 +1,143 @@
+import { z } from 'zod';
+import { needPartner } from '../base/organizations/partners.ts';
+import { commodities, DISCLOSURES, facilities, partners } from '../base/organizations/records.ts';
+import { passOnRecall } from '../claims/settle-lots.ts';
+import { defineCommand, type Context, type View } from '../engine/command.ts';
+import { storeVerdict } from '../engine/follower.ts';
+import { input } from '../engine/input.ts';
+import { organizations } from '../engine/organization.ts';
+import { classed } from '../engine/personal-fields.ts';
+import { LOT_ROLES } from '../engine/roles.ts';
+import { post, readLot, readNewLot } from '../ledger/ledger.ts';
+import { lotEvents, recalls, reworks, shipments } from '../ledger/records.ts';
+import { awaitSettledClaims } from '../ledger/reworks.ts';
+import { portion, takePortion, withPartCode, type Portion } from '../ledger/send.ts';
+import { standards } from '../standards/records.ts';
+import { introduceStandards } from '../standards/standards.ts';
+import { msg } from '../values/text.ts';
+
+const MAX_LOTS_PER_DELIVERY = 2000;
+
+const termsSchema = z.strictObject({
+  to_org_id: input.id.nullish(),
+  to_facility: input.id.nullish(),
+  disclose: z.enum(DISCLOSURES).nullish(),
+  buyer: classed(input.name.nullish().describe('The name of a buyer outside the platform.'), 'open'),
+  reference: input.code.nullish().describe('A waybill, vehicle or container number.'),
+});
+type Terms = z.output<typeof termsSchema>;
+
+function readDispatch(view: View, portions: readonly Portion[], { to_org_id, to_facility }: Terms): void {
+  for (const { lot_id, new_lot_id, new_lot_code } of portions) {
+    readLot(view, lot_id);
+    readNewLot(view, new_lot_id, new_lot_code);
+  }
+  view.where(reworks, 'state', 'open');
+  if (view.where(partners, 'partner_org_id', to_org_id).length === 0) return;
+  view.all(standards);
+  const buyer = view.abroad(to_org_id);
+  buyer?.get(organizations, to_org_id);
+  buyer?.get(facilities, to_facility);
+  buyer?.all(standards);
+}
+
+function dispatch(context: Context, part: Portion, terms: Terms, delivery_id: string): void {
+  const { to_org_id, to_facility, reference } = terms;
+  const lot = takePortion(context, part);
+  const {
+    remaining_g: qty_g,
+    facility_id: from_facility,
+    grade,
+    certified_share,
+    claims,
+    bags,
+    moisture,
+    hold_ids,
+  } = lot;
+  const sent = { qty_g, bags, moisture, delivery_id, reference };
+  post(
+    context,
+    lot.id,
+    { ...sent, kind: 'dispatch', from_facility, to_org_id, drawn_g: qty_g, note: terms.buyer },
+    { state: 'dispatched' },
+  );
+  if (!to_org_id) return;
+
+  const partner = needPartner(context, to_org_id, 'to_org_id');
+  storeVerdict(context, partners, partner, { is_buyer: true });
+  const { name: commodity_name, unit, density } = context.need(commodities, lot.commodity_id);
+  const shipment = {
+    ...sent,
+    lot_id: lot.id,
+    lot_code: lot.code,
+    commodity_name,
+    unit,
+    density,
+    grade,
+    certified_share,
+    claims,
+    hold_ids,
+    to_facility,
+    disclose: terms.disclose ?? partner.default_disclose,
+    at: context.actedAt,
+  };
+  const { id } = context.insert(shipments, { ...shipment, direction: 'out', partner_org_id: to_org_id });
+
+  const buyer = context.abroad(to_org_id);
+  if (!buyer) return;
+  if (to_facility) buyer.need(facilities, to_facility, 'to_facility');
+  buyer.insert(shipments, { ...shipment, id, direction: 'in', partner_org_id: context.orgId });
+  introduceStandards(context, buyer, claims);
+  for (const recallId of hold_ids) passOnRecall(buyer, context.need(recalls, recallId));
+  buyer.announce(lot.id);
+  buyer.announce(lot.code);
+}
+
+/** A dispatch states a claim to its buyer, so it waits for any rework. Its device shows the goods as gone meanwhile. */
+const onceClaimsAreSettled = <Data>(
+  act: (data: Data, context: Context) => void,
+): Record<'decide' | 'meanwhile', typeof act> => ({
+  decide(data, context) {
+    // First, so that a dispatch that can never apply is refused and does not wait.
+    act(data, context);
+    awaitSettledClaims(context);
+  },
+  meanwhile: act,
+});
+
+export const dispatchLot = defineCommand({
+  type: 'lot.dispatch',
+  writes: [lotEvents],
+  label: msg('Dispatch'),
+  summary:
+    'Sends a lot out of the organization: to a partner, who can then receive it, or to any other buyer.',
+  schema: portion.extend(termsSchema.shape),
+  roles: LOT_ROLES,
+  module: 'traceability',
+  makes: ({ new_lot_id }) => [new_lot_id],
+  withCodes: withPartCode,
+  reads: (data, view) => readDispatch(view, [data], data),
+  ...onceClaimsAreSettled((data: Portion & Terms, context) =>
+    dispatch(context, data, data, context.changeId),
+  ),
+});
+
+export const dispatchDelivery = defineCommand({
+  type: 'delivery.dispatch',
+  writes: [lotEvents],
+  label: msg('Dispatch'),
+  summary:
+    'Dispatches many lots, or parts of them, to one buyer under one delivery note: all of them or none.',
+  schema: termsSchema.extend({ id: input.id, lots: z.array(portion).min(1).max(MAX_LOTS_PER_DELIVERY) }),
+  roles: LOT_ROLES,
+  module: 'traceability',
+  makes: ({ lots }) => lots.map(({ new_lot_id }) => new_lot_id),
+  withCodes: (data, newLotCode) => ({
+    ...data,
+    lots: data.lots.map((part) => withPartCode(part, newLotCode)),
+  }),
+  reads: (data, view) => readDispatch(view, data.lots, data),
+  ...onceClaimsAreSettled((data: Terms & { id: string; lots: Portion[] }, context) => {
+    for (const part of data.lots) dispatch(context, part, data, data.id);
+  }),
+});

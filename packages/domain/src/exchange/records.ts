@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { column, open, optional, personal } from '../engine/column.ts';
+import { coded, input } from '../engine/input.ts';
+import { defineRecord, type Row } from '../engine/record-type.ts';
+import { LOT_ROLES } from '../engine/roles.ts';
+import { geometrySchema } from '../farms/plots/geometry.ts';
+import { photoKeySchema } from '../values/photo-key.ts';
+import { sum } from '../values/quantity.ts';
+import { msg } from '../values/text.ts';
+
+/** GS1's rule: weighted 1, 3, 1… from the right, the digits add up to a multiple of 10. */
+const isGtin = (digits: string): boolean =>
+  /^(\d{8}|\d{12,14})$/.test(digits) &&
+  sum(digits.split('').reverse().entries(), ([place, digit]) => Number(digit) * (place % 2 ? 3 : 1)) % 10 ===
+    0;
+
+const gtinInput = z
+  .string()
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .refine(isGtin, coded('gtin_invalid'));
+
+/** How a brand presents the lots of one of its commodities on their public pages. */
+export const products = defineRecord({
+  name: 'products',
+  columns: {
+    commodity_id: open(column.id, msg('Commodity'), input.id),
+    name: open(column.text, msg('Name'), input.name),
+    gtin: open(optional(column.text), msg('GTIN'), gtinInput.nullish()),
+    photo_key: open(optional(column.photo), msg('Photo'), photoKeySchema.nullish()),
+  },
+  readers: LOT_ROLES,
+  module: 'traceability',
+  indexes: ['commodity_id'],
+  searchable: ['name'],
+});
+export type Product = Row<typeof products>;
+
+/** A plot behind an intake, on the word of a supplier outside the platform. */
+export const supplierPlots = defineRecord({
+  name: 'supplier_plots',
+  columns: {
+    lot_id: open(column.id),
+    ref: personal(column.text),
+    country: open(column.text),
+    producer_name: personal(optional(column.text)),
+    geometry: personal(column.json(geometrySchema)),
+    area_ha: open(column.real),
+  },
+  readers: LOT_ROLES,
+  indexes: ['lot_id'],
+});
+
+/** The certificate on which an intake's claim rests, on the word of its supplier. */
+export const supplierCertificates = defineRecord({
+  name: 'supplier_certificates',
+  columns: {
+    lot_id: open(column.id),
+    /** A standard's `family_id`. */
+    standard_id: open(column.id),
+    number: open(column.text),
+    body: open(column.text),
+    valid_from: open(column.day),
+    valid_until: open(column.day),
+    photo_key: open(optional(column.photo)),
+  },
+  readers: LOT_ROLES,
+  indexes: ['lot_id'],
+});
+
+/** A due diligence statement that was filed with the EU for a lot. */
+export const statements = defineRecord({
+  name: 'statements',
+  columns: {
+    lot_id: open(column.id, msg('Lot'), input.id),
+    reference_number: open(column.text, msg('Reference number'), input.text(14).toUpperCase()),
+    verification_number: open(column.text, msg('Verification number'), input.code),
+  },
+  readers: LOT_ROLES,
+  indexes: ['lot_id'],
+});
+export type Statement = Row<typeof statements>;

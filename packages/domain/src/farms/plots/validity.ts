@@ -1,0 +1,63 @@
+import IsValidOp from 'jsts/org/locationtech/jts/operation/valid/IsValidOp.js';
+import TopologyValidationError from 'jsts/org/locationtech/jts/operation/valid/TopologyValidationError.js';
+import type { Problem } from '../../engine/refusals.ts';
+import {
+  besideLongitude,
+  partsBeside,
+  positionsOf,
+  type PlotGeometry,
+  type Position,
+  type Ring,
+} from './geometry.ts';
+import { shapeOf } from './topology.ts';
+
+/** A day's walk with a fix every few seconds stays well below this. */
+const MAX_POINTS = 20_000;
+/** The EU takes one point in place of a boundary only for small plots. */
+export const POINT_CUTOFF_HA = 4;
+/** About a centimetre: no GPS tells points this close to a line from points on it. */
+const LINE_TOLERANCE_DEGREES = 1e-7;
+
+const CROSSINGS = [TopologyValidationError.SELF_INTERSECTION, TopologyValidationError.RING_SELF_INTERSECTION];
+
+/** Area cannot tell: a line has some on an ellipsoid, and a bow-tie has none on a plane. */
+function isStraight(ring: Ring): boolean {
+  const [x0, y0] = ring[0] as Position;
+  const offsets = ring.map(([x, y]): Position => [x - x0, y - y0]);
+  const [dx, dy] = offsets.reduce((far, next) => (Math.hypot(...next) > Math.hypot(...far) ? next : far));
+  return offsets.every(([x, y]) => Math.abs(x * dy - y * dx) < LINE_TOLERANCE_DEGREES * Math.hypot(dx, dy));
+}
+
+const problem = (code: Problem['code'], details = {}): Problem => ({
+  code,
+  details: { field: 'geometry', ...details },
+});
+
+/** What is wrong with a tidied geometry, if anything. */
+export function geometryProblem(geometry: PlotGeometry): Problem | undefined {
+  const positions = positionsOf(geometry);
+  if (positions.length > MAX_POINTS) return problem('too_many_points', { maximum: MAX_POINTS });
+  if (positions.some(([lng, lat]) => Math.abs(lng) > 180 || Math.abs(lat) > 90))
+    return problem('coordinates_out_of_range');
+  if (geometry.type === 'Point') return undefined;
+
+  const parts = partsBeside(geometry);
+  const rings = parts.flat();
+  const isEmpty = parts.length === 0 || parts.some((part) => part.length === 0);
+  if (isEmpty || rings.some((ring) => new Set(ring.map(String)).size < 3)) return problem('too_few_points');
+  if (rings.some(isStraight)) return problem('straight_line');
+
+  const error = new IsValidOp(shapeOf(parts)).getValidationError();
+  if (!error) return undefined;
+  const { x, y } = error.getCoordinate();
+  const place = { lng: Number(besideLongitude(x, 0).toFixed(6)), lat: Number(y.toFixed(6)) };
+  return problem(CROSSINGS.includes(error.getErrorType()) ? 'boundary_crosses' : 'parts_misplaced', place);
+}
+
+/** A point stands for a plot only with a declared area under the cutoff. */
+export function declaredAreaProblem(area_ha: number | null | undefined): Problem | undefined {
+  if (!area_ha) return problem('area_required', { field: 'area_ha' });
+  if (area_ha >= POINT_CUTOFF_HA)
+    return problem('point_too_large', { field: 'area_ha', maximum: POINT_CUTOFF_HA });
+  return undefined;
+}

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { customColumn } from '../../base/custom-fields/records.ts';
+import { column, confidential, open, optional, personal, withDefault } from '../../engine/column.ts';
+import { input } from '../../engine/input.ts';
+import { defineRecord, type Row } from '../../engine/record-type.ts';
+import { FIELD_ROLES } from '../../engine/roles.ts';
+import { LANGUAGES } from '../../locales/languages.ts';
+import { msg } from '../../values/text.ts';
+import { STATUSES } from './status.ts';
+
+export const GENDERS = ['female', 'male', 'other'] as const;
+export type Gender = (typeof GENDERS)[number];
+
+export const producers = defineRecord({
+  name: 'producers',
+  columns: {
+    code: personal(column.text, msg('Code'), input.code),
+    name: personal(column.text, msg('Name'), input.name),
+    gender: personal(optional(column.oneOf(GENDERS)), msg('Gender'), z.enum(GENDERS).nullish()),
+    birth_year: personal(optional(column.integer), msg('Birth year'), input.year.nullish()),
+    village: personal(optional(column.text), msg('Village'), input.name.nullish()),
+    /** The finest place that buyers and the public see, so it never falls back to the village. */
+    region: open(optional(column.text), msg('Region'), input.name.nullish()),
+    country: open(column.text, msg('Country'), input.country.nullish()),
+    household_size: personal(
+      optional(column.integer),
+      msg('Household size'),
+      z.int().min(1).max(200).nullish(),
+    ),
+    group: personal(optional(column.text), msg('Group'), input.name.nullish()),
+    mobile_money: confidential(optional(column.text), msg('Mobile money number'), input.code.nullish()),
+    /** For their receipts and statements. */
+    language: personal(optional(column.oneOf(LANGUAGES)), msg('Language'), z.enum(LANGUAGES).nullish()),
+    consent: open(column.boolean, msg('Consent'), z.boolean().optional()),
+    consent_at: open(optional(column.instant)),
+    /** The user who took the consent. */
+    consent_by: open(optional(column.id)),
+    photo_key: personal(optional(column.photo), msg('Photo'), input.name.nullish()),
+    /** Follows from the producer's standings. */
+    status: open(withDefault(column.oneOf(STATUSES), 'registered'), msg('Status')),
+    /** The last day before one of their good standings earns no claim. It follows from the standings too. */
+    lapses_after: open(optional(column.day)),
+    custom: customColumn,
+  },
+  isEvidence: true,
+  readers: [...FIELD_ROLES, 'project_manager'],
+  glimpses: { facility_operator: ['code', 'name', 'region', 'country'] },
+  indexes: ['code'],
+  searchable: ['name', 'code'],
+});
+export type Producer = Row<typeof producers>;

@@ -1,0 +1,9 @@
+import { defineManifest } from '../engine/manifest.ts';
+import { addCorrectiveAction, closeCorrectiveAction } from './corrective-actions.ts';
+import { submitInspection } from './inspections.ts';
+import { correctiveActions, inspections } from './records.ts';
+
+export const inspectionsManifest = defineManifest({
+  records: [inspections, correctiveActions],
+  commands: [submitInspection, addCorrectiveAction, closeCorrectiveAction],
+});

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { sum } from '../values/quantity.ts';
+
+/** A share from 0 to 1 for each standard, by the id of its first version. A missing one is 0. */
+export const claimsSchema = z.record(z.string(), z.number());
+
+export interface Claimed {
+  /** The share under any standing, the organization's own rules included. */
+  certified_share: number;
+  claims: Record<string, number>;
+}
+
+export const NO_CLAIM: Claimed = { certified_share: 0, claims: {} };
+
+export const claimedBy = ({ certified_share, claims }: Claimed): Claimed => ({ certified_share, claims });
+
+/** The same for goods that can be mixed without any of them losing a claim. */
+export const claimKey = ({ certified_share, claims }: Claimed): string =>
+  JSON.stringify([certified_share, Object.entries(claims).sort(([a], [b]) => a.localeCompare(b))]);
+
+/** Each blend halves what is unclaimed in a silo, and after some fifty a double would round that away. This much always shows. */
+const NEARLY_ALL = 1 - 1e-8;
+
+/** The average of the parts' shares by mass. It is 1 when every part's is, and never otherwise, as segregation needs. */
+export function blendClaims(parts: readonly (Claimed & { mass_g: number })[]): Claimed {
+  if (parts.length <= 1) return claimedBy(parts[0] ?? NO_CLAIM);
+  const total_g = sum(parts, ({ mass_g }) => mass_g);
+  function average(shareOf: (part: Claimed) => number): number {
+    if (parts.every((part) => shareOf(part) === 1)) return 1;
+    return Math.min(NEARLY_ALL, sum(parts, (part) => part.mass_g * shareOf(part)) / total_g);
+  }
+  const families = new Set(parts.flatMap(({ claims }) => Object.keys(claims)));
+  return {
+    certified_share: average(({ certified_share }) => certified_share),
+    claims: Object.fromEntries(
+      [...families].map((family) => [family, average(({ claims }) => claims[family] ?? 0)]),
+    ),
+  };
+}
+
+/** The recalls that hold any of the parts, and so whatever is made of them. */
+export const holdsOf = (parts: readonly { hold_ids: readonly string[] }[]): string[] =>
+  [...new Set(parts.flatMap(({ hold_ids }) => hold_ids))].sort();

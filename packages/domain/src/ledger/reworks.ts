@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { partners } from '../base/organizations/records.ts';
+import { defineCommand, type Books, type View } from '../engine/command.ts';
+import { input } from '../engine/input.ts';
+import { refuse } from '../engine/refusals.ts';
+import { producers } from '../farms/producers/records.ts';
+import { lots, purchases, reworks, type Rework } from './records.ts';
+
+export type ReworkScope = Pick<Rework, 'cause'> & Partial<Pick<Rework, 'commodity_id' | 'from_day'>>;
+
+/** While one of these is open, no claim of the organization may be stated. A price changes none. */
+export const unsettlesClaims = ({ state, cause }: Pick<Rework, 'state' | 'cause'>): boolean =>
+  state === 'open' && cause !== 'price';
+
+/** Has a change wait until the claims that it would pass on are true. */
+export function awaitSettledClaims(view: View): void {
+  const unsettled = view.where(reworks, 'state', 'open').find(unsettlesClaims);
+  if (unsettled) refuse('claims_in_rework', { id: unsettled.id });
+}
+
+/** Every other organization that may hold goods from this one, however many sales later. */
+function buyersDownstream(seller: Books): Books[] {
+  const reached = new Map([[seller.orgId, seller]]);
+  for (const books of reached.values()) {
+    for (const { partner_org_id: id, is_buyer } of books.all(partners)) {
+      const buyer = is_buyer && !reached.has(id) && seller.abroad(id);
+      if (buyer) reached.set(id, buyer);
+    }
+  }
+  return [...reached.values()].slice(1);
+}
+
+export function openRework(books: Books, scope: ReworkScope): void {
+  const rework = books.insert(reworks, scope);
+  if (unsettlesClaims(rework))
+    for (const buyer of buyersDownstream(books)) buyer.insert(reworks, { id: rework.id, cause: 'supplier' });
+}
+
+/**
+ * For a fact that bears on the whole organization: the producers whose purchases must be judged again now.
+ * In a large organization there are none, as a rework is opened for them.
+ */
+export function producersToRework(books: Books, scope: ReworkScope): string[] {
+  if (!books.isLarge(purchases)) return books.all(purchases).map(({ producer_id }) => producer_id);
+  openRework(books, scope);
+  return [];
+}
+
+/** Sent by the server alone. */
+export const stepRework = defineCommand({
+  type: 'rework.step',
+  summary: 'Works out the verdicts of some producers or lots again. A step without any ends its stage.',
+  schema: z.strictObject({ id: input.id, base_version: z.int(), ids: z.array(input.id) }),
+  roles: ['admin'],
+  reads: ({ id }, view) => void view.get(reworks, id),
+  decide({ id, base_version, ids }, context) {
+    const { version, stage, cause } = context.need(reworks, id, 'id');
+    // Another server has taken this step.
+    if (version !== base_version) return;
+    for (const each of ids) context.revisit(stage === 'lots' ? lots : producers, each);
+    if (ids.length > 0) return void context.update(reworks, id, { last_id: ids.at(-1) });
+    // A changed purchase takes its lots along. Only new rules can change a lot whose purchases stay as they are.
+    if (cause === 'upgrade' && stage === 'producers')
+      return void context.update(reworks, id, { stage: 'lots', last_id: null });
+    for (const books of [context, ...(cause === 'upgrade' ? [] : buyersDownstream(context))]) {
+      if (books.get(reworks, id)) books.update(reworks, id, { state: 'done' });
+      books.announce(id);
+    }
+  },
+});

@@ -1,0 +1,122 @@
+import { auditsManifest } from './audits/manifest.ts';
+import { customFields } from './base/custom-fields/records.ts';
+import { baseManifest } from './base/manifest.ts';
+import { commodities, facilities, partners, revocations, users } from './base/organizations/records.ts';
+import { buyingManifest } from './buying/manifest.ts';
+import { claimsManifest } from './claims/manifest.ts';
+import { schemaVersionOf, type Command } from './engine/command.ts';
+import type { Follower } from './engine/follower.ts';
+import { check, input } from './engine/input.ts';
+import { organizations } from './engine/organization.ts';
+import type { RecordType, Row } from './engine/record-type.ts';
+import type { Problem } from './engine/refusals.ts';
+import type { Intent } from './engine/run.ts';
+import { eudrManifest } from './eudr/manifest.ts';
+import { exchangeManifest } from './exchange/manifest.ts';
+import { farmsManifest } from './farms/manifest.ts';
+import { plots } from './farms/plots/records.ts';
+import { producers } from './farms/producers/records.ts';
+import { inspectionsManifest } from './inspections/manifest.ts';
+import { ledgerManifest } from './ledger/manifest.ts';
+import { moneyManifest } from './money/manifest.ts';
+import { defineErasure, holdingsAmong } from './privacy/erasure.ts';
+import { erasures } from './privacy/records.ts';
+import { processingManifest } from './processing/manifest.ts';
+import { projectsManifest } from './projects/manifest.ts';
+import { standardsManifest } from './standards/manifest.ts';
+import { standingsManifest } from './standings/manifest.ts';
+import { standings } from './standings/records.ts';
+
+/** Lowest first, which is also the order in which their followers run. */
+const MANIFESTS = [
+  baseManifest,
+  farmsManifest,
+  standardsManifest,
+  inspectionsManifest,
+  auditsManifest,
+  standingsManifest,
+  ledgerManifest,
+  claimsManifest,
+  processingManifest,
+  moneyManifest,
+  buyingManifest,
+  exchangeManifest,
+  eudrManifest,
+  projectsManifest,
+] as const;
+
+type Declared = (typeof MANIFESTS)[number]['records'][number] | typeof erasures;
+
+/** Each table's row type by name, for the query builders of server and device. */
+export type Tables = { [R in Declared as R['name']]: Row<R> };
+
+/**
+ * What a user needs soonest. Standings come before producers, so that a device cut off in its first sync knows of
+ * any suspension of those it has.
+ */
+const SOONEST: readonly Declared[] = [
+  organizations,
+  users,
+  facilities,
+  commodities,
+  partners,
+  revocations,
+  customFields,
+  standings,
+  producers,
+  plots,
+];
+
+/** In the order of a first sync. */
+export const RECORDS: readonly Declared[] = [
+  ...new Set([...SOONEST, ...MANIFESTS.flatMap(({ records }): readonly Declared[] => records), erasures]),
+];
+
+const byName = new Map<string, RecordType>(RECORDS.map((record) => [record.name, record]));
+
+export const recordNamed = (name: string): RecordType | undefined => byName.get(name);
+
+export const HOLDINGS: readonly RecordType[] = holdingsAmong(RECORDS);
+
+export const withdrawConsent = defineErasure(HOLDINGS);
+
+export const COMMANDS: readonly Command[] = [
+  ...MANIFESTS.flatMap(({ commands }) => commands),
+  withdrawConsent,
+];
+
+export const FOLLOWERS: readonly Follower[] = MANIFESTS.flatMap(({ followers = [] }) => followers);
+
+const byType = new Map(COMMANDS.map((command) => [command.type, command]));
+
+export const commandOfType = (type: string): Command | undefined => byType.get(type);
+
+/** Turns a change as it was queued or sent, perhaps by an older app, into one that can be decided. */
+export function readIntent(change: {
+  type: string;
+  schema_version?: number;
+  data?: unknown;
+}): Intent | Problem {
+  const command = byType.get(change.type);
+  const version = change.schema_version ?? (command && schemaVersionOf(command));
+  if (!command || !version || version > schemaVersionOf(command))
+    return { code: 'unknown_command', details: {} };
+  const upgraded = (command.upgrades ?? [])
+    .slice(version - 1)
+    .reduce((data, upgrade) => upgrade(data), change.data);
+  const { data, problems } = check(command.schema, upgraded, { abortEarly: true });
+  return problems ? problems[0] : { command, data };
+}
+
+/** Reads the data as sent: a change refused for one bad field must still hold back those that build on it. */
+export function idsMadeBy({ type, data }: { type: string; data?: unknown }): string[] {
+  try {
+    return (byType.get(type)?.makes?.(data) ?? []).flatMap((id) =>
+      id ? (input.id.safeParse(id).data ?? []) : [],
+    );
+  } catch {
+    return [];
+  }
+}
+
+export const isIntent = (read: Intent | Problem): read is Intent => 'command' in read;

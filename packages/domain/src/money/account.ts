@@ -1,0 +1,95 @@
+import Big from 'big.js';
+import { oldestFirst } from '../claims/quota.ts';
+import type { Context } from '../engine/command.ts';
+import type { NewRow } from '../engine/record-type.ts';
+import { refuse } from '../engine/refusals.ts';
+import { purchases, type Purchase } from '../ledger/records.ts';
+import { amountFor, decimalsOf } from '../values/money.ts';
+import { accounts, payments, type Payment } from './records.ts';
+
+export const total = (amounts: Iterable<Big.BigSource>): Big =>
+  [...amounts].reduce<Big>((sum, amount) => sum.plus(amount), new Big(0));
+
+export const exactly = (amount: Big.BigSource, currency: string): string =>
+  new Big(amount).toFixed(decimalsOf(currency));
+
+/** Refuses an amount that the currency cannot pay, instead of rounding it. */
+export function needPayable(amount: string, currency: string): string {
+  const exact = exactly(amount, currency);
+  return new Big(exact).eq(amount)
+    ? exact
+    : refuse('amount_too_precise', { field: 'amount', currency, decimals: decimalsOf(currency) });
+}
+
+export const costOf = ({
+  net_g,
+  price_per_kg,
+  currency,
+}: Pick<Purchase, 'net_g' | 'price_per_kg' | 'currency'>): Big =>
+  new Big(amountFor(net_g, price_per_kg, currency));
+
+/** What an entry adds to the amount owed to its producer. */
+export const effectOf = ({ kind, amount }: Pick<Payment, 'kind' | 'amount'>): Big =>
+  kind === 'premium' ? new Big(amount) : new Big(amount).neg();
+
+export const signatureOf = ({
+  actedOn,
+  actedAt,
+  actor,
+}: Context): Pick<Payment, 'date' | 'at' | 'actor_id'> => ({
+  date: actedOn,
+  at: actedAt,
+  actor_id: actor.user_id,
+});
+
+/** Returns what is owed afterwards. */
+export function addToOwed(context: Context, producer_id: string, currency: string, change: Big): Big {
+  const account = context
+    .where(accounts, 'producer_id', producer_id)
+    .find((each) => each.currency === currency);
+  const owed = change.plus(account?.owed ?? 0);
+  if (account) context.update(accounts, account.id, { owed: exactly(owed, currency) });
+  else context.insert(accounts, { producer_id, currency, owed: exactly(owed, currency) });
+  return owed;
+}
+
+export type NewEntry = Omit<NewRow<typeof payments>, 'date' | 'at' | 'actor_id'> & { date?: string };
+
+export function insertEntry(context: Context, entry: NewEntry): Payment {
+  const signature = signatureOf(context);
+  const isPayout = entry.method === 'cash' && (entry.kind === 'payment' || entry.kind === 'advance');
+  return context.insert(payments, {
+    agent_id: isPayout ? signature.actor_id : null,
+    ...entry,
+    ...signature,
+    date: entry.date ?? signature.date,
+  });
+}
+
+export function postEntry(context: Context, entry: NewEntry): void {
+  addToOwed(context, entry.producer_id, entry.currency, effectOf(insertEntry(context, entry)));
+}
+
+/** Money paid with a purchase goes to that purchase. The rest goes to the oldest ones, and only then to premiums. */
+export function markPaid(context: Context, producerId: string, currency: string): void {
+  const settling = context
+    .where(payments, 'producer_id', producerId)
+    .filter((entry) => entry.currency === currency && entry.kind !== 'premium');
+  const onTheSpot = new Map<string | null, Big>();
+  for (const { purchase_id, amount } of settling)
+    onTheSpot.set(purchase_id, new Big(amount).plus(onTheSpot.get(purchase_id) ?? 0));
+  const bought = context
+    .where(purchases, 'producer_id', producerId)
+    .filter((purchase) => purchase.currency === currency)
+    .sort(oldestFirst);
+  const dueOn = (purchase: Purchase): Big => costOf(purchase).minus(onTheSpot.get(purchase.id) ?? 0);
+
+  let spare = (onTheSpot.get(null) ?? new Big(0)).minus(total(bought.map(dueOn).filter((due) => due.lt(0))));
+  for (const purchase of bought) {
+    const due = dueOn(purchase);
+    if (due.gt(0)) spare = spare.minus(due);
+    const paid = due.lte(0) || spare.gte(0);
+    if (paid !== purchase.paid)
+      context.update(purchases, purchase.id, { paid, paid_on: paid ? signatureOf(context).date : null });
+  }
+}

@@ -1,0 +1,104 @@
+import { column, commercial, confidential, open, optional } from '../engine/column.ts';
+import { input } from '../engine/input.ts';
+import { defineRecord, type Row } from '../engine/record-type.ts';
+import { FIELD_ROLES } from '../engine/roles.ts';
+import { msg } from '../values/text.ts';
+
+const money = { amount: commercial(column.decimal, msg('Amount')), currency: commercial(column.text) };
+export const signed = {
+  date: open(column.day),
+  at: open(column.instant),
+  actor_id: open(optional(column.id)),
+};
+
+/** Holds from its day until a later one. Without a grade, it holds for every grade that has none of its own. */
+export const prices = defineRecord({
+  name: 'prices',
+  columns: {
+    commodity_id: open(column.id, msg('Commodity'), input.id),
+    grade: open(optional(column.text), msg('Grade'), input.code.nullish()),
+    valid_from: open(column.day, msg('Valid from'), input.day),
+    currency: commercial(column.text, msg('Currency'), input.currency),
+    price_per_kg: commercial(column.decimal, msg('Price per kg'), input.money),
+    floor_per_kg: commercial(optional(column.decimal), msg('Floor price'), input.money.nullish()),
+    /** What the income dashboard compares with, such as a living-income price. */
+    reference_per_kg: commercial(optional(column.decimal), msg('Reference price'), input.money.nullish()),
+  },
+  readers: FIELD_ROLES,
+  module: 'payments',
+});
+export type Price = Row<typeof prices>;
+
+const PAYMENT_KINDS = ['payment', 'advance', 'deduction', 'premium'] as const;
+export type PaymentKind = (typeof PAYMENT_KINDS)[number];
+export const METHODS = ['cash', 'mobile_money', 'bank', 'in_kind'] as const;
+export type Method = (typeof METHODS)[number];
+
+/** Append-only. A premium adds to what is owed, and the other kinds settle it. A reversal has a negative amount. */
+export const payments = defineRecord({
+  name: 'payments',
+  columns: {
+    producer_id: open(column.id, msg('Producer')),
+    kind: open(column.oneOf(PAYMENT_KINDS)),
+    ...money,
+    method: open(optional(column.oneOf(METHODS))),
+    reference: confidential(optional(column.text), msg('Reference')),
+    note: confidential(optional(column.text), msg('Note')),
+    /** The purchase that it was paid with, on the spot. */
+    purchase_id: open(optional(column.id)),
+    premium_id: open(optional(column.id)),
+    reverses_id: open(optional(column.id)),
+    /** Whose cash box it came out of. */
+    agent_id: open(optional(column.id)),
+    ...signed,
+  },
+  readers: FIELD_ROLES,
+  module: 'payments',
+  indexes: ['producer_id', 'agent_id'],
+});
+export type Payment = Row<typeof payments>;
+
+/** What the organization owes a producer in one currency. It follows from purchases and payments. */
+export const accounts = defineRecord({
+  name: 'accounts',
+  columns: {
+    producer_id: open(column.id),
+    currency: commercial(column.text),
+    owed: commercial(column.decimal),
+  },
+  readers: FIELD_ROLES,
+  module: 'payments',
+  indexes: ['producer_id'],
+});
+
+export const premiums = defineRecord({
+  name: 'premiums',
+  columns: {
+    commodity_id: open(column.id),
+    season: open(column.text),
+    ...money,
+    certified_g: open(column.grams('certified_kg')),
+    producer_count: open(column.integer),
+    ...signed,
+  },
+  readers: FIELD_ROLES,
+  module: 'payments',
+});
+
+export const CASH_KINDS = ['top_up', 'hand_back', 'count'] as const;
+export type CashKind = (typeof CASH_KINDS)[number];
+
+/** An agent's cash box, besides payouts. `amount` is the change to the book: for a count, the difference found. */
+export const cashEntries = defineRecord({
+  name: 'cash_entries',
+  columns: {
+    agent_id: open(column.id),
+    kind: open(column.oneOf(CASH_KINDS)),
+    ...money,
+    counted: commercial(optional(column.decimal)),
+    ...signed,
+  },
+  readers: FIELD_ROLES,
+  module: 'payments',
+  indexes: ['agent_id'],
+});

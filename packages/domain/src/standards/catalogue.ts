@@ -1,0 +1,16 @@
+import type { Wording } from './example-standard.ts';
+import type { Standard } from './records.ts';
+
+export interface CatalogueEntry extends Pick<
+  Standard,
+  'id' | 'name' | 'edition' | 'custody' | 'compliant_months' | 'family_id'
+> {
+  owner: string;
+  requirements: number;
+  /** The latest version that the reader's organization applies, if this one is later. */
+  replaces_id: string | null;
+}
+
+export interface CataloguePage extends CatalogueEntry {
+  checklist: Wording[];
+}

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { closeException } from '../base/exceptions/causes.ts';
+import { openException } from '../base/exceptions/open.ts';
+import { exceptions, type Exception } from '../base/exceptions/records.ts';
+import { defineCommand } from '../engine/command.ts';
+import type { Follower } from '../engine/follower.ts';
+import { input } from '../engine/input.ts';
+import { plainCommands } from '../engine/plain.ts';
+import { inputsOf } from '../engine/record-type.ts';
+import { refuse } from '../engine/refusals.ts';
+import { msg } from '../values/text.ts';
+import { certificates, standards, type Certificate } from './records.ts';
+import { needFamily } from './standards.ts';
+import { endedCertificates } from './validity.ts';
+
+export const certificateCommands = plainCommands({
+  noun: 'certificate',
+  labels: {
+    create: msg('New certificate'),
+    update: msg('Certificate edited'),
+    archive: msg('Certificate archived'),
+  },
+  record: certificates,
+  roles: ['admin', 'ims_manager'],
+  module: 'certification',
+  fields: inputsOf(certificates),
+  reads: (_, view) => view.all(standards),
+  settle(fields, context) {
+    if (fields.valid_until < fields.valid_from) refuse('ends_before_start', { field: 'valid_until' });
+    return { ...fields, standard_id: needFamily(context, fields.standard_id).family_id };
+  },
+});
+
+/** Sent by the server alone. */
+export const noteCertificateEnd = defineCommand({
+  type: 'certificate.note_end',
+  summary: 'Opens an exception for a certificate that has ended with no other in its place.',
+  schema: z.strictObject({ id: input.id }),
+  roles: ['admin'],
+  reads: ({ id }, view) => void view.get(certificates, id),
+  decide({ id }, context) {
+    const { number, valid_until, standard_id } = context.need(certificates, id, 'id');
+    openException(context, 'certificate_ended', {}, { number, valid_until, standard_id });
+  },
+});
+
+/** Those of the open exceptions for an ended certificate whose standard has a certificate again on the day. */
+export const renewedSince = (
+  opened: readonly Exception[],
+  held: readonly Certificate[],
+  day: string,
+): Exception[] =>
+  opened.filter(
+    ({ state, details }) =>
+      state === 'open' &&
+      !endedCertificates(held, day).some(({ standard_id }) => standard_id === details.standard_id),
+  );
+
+export const followRenewals: Follower = {
+  follow(written, context) {
+    if (written.of(certificates).length === 0) return;
+    const opened = context.where(exceptions, 'kind', 'certificate_ended');
+    for (const exception of renewedSince(opened, context.all(certificates), context.today))
+      closeException(context, exception);
+  },
+};

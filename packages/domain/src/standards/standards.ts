@@ -1,0 +1,237 @@
+import { z } from 'zod';
+import { defineCommand, type Books, type Context, type View } from '../engine/command.ts';
+import { input } from '../engine/input.ts';
+import { refuse } from '../engine/refusals.ts';
+import type { Role } from '../engine/roles.ts';
+import { msg } from '../values/text.ts';
+import { EXAMPLE_REQUIREMENTS, type Wording } from './example-standard.ts';
+import { CUSTODY_MODELS, requirements, standards, type Requirement, type Standard } from './records.ts';
+
+/** The catalogue is kept as the books of an organization that has no members. */
+export const CATALOGUE_ID = '00000000-0000-4000-8000-00000000ca7a';
+
+export const AUTHOR_ROLES: readonly Role[] = ['admin', 'standard_setter'];
+
+export const checklistOf = (view: View, standardId: string | null | undefined): Requirement[] =>
+  view
+    .where(requirements, 'standard_id', standardId)
+    .filter((requirement) => !requirement.deleted_at)
+    .sort((a, b) => a.position - b.position || a.code.localeCompare(b.code));
+
+function needOwn(context: Context, id: string, field: string): Standard {
+  const standard = context.need(standards, id, field);
+  if (standard.deleted_at) refuse('standard_discarded', { field });
+  return standard.owner_org_id === context.orgId ? standard : refuse('standard_not_yours', { field });
+}
+
+export function needDraft(context: Context, id: string, field = 'standard_id'): Standard {
+  const standard = needOwn(context, id, field);
+  return standard.state === 'draft' ? standard : refuse('standard_published', { field });
+}
+
+export function needApplied(books: Books, id: string): Standard {
+  const field = 'standard_id';
+  const standard = books.need(standards, id, field);
+  if (standard.state === 'draft') refuse('standard_not_published', { field, id });
+  return standard.applied ? standard : refuse('standard_not_applied', { field, id });
+}
+
+/** The applied version that an id names, be it a version's own id or that of its standard's first version. */
+export function needFamily(books: Books, id: string): Standard {
+  const applied = books.all(standards).filter((standard) => standard.applied);
+  const latest = applied
+    .filter(({ family_id }) => family_id === id)
+    .sort((a, b) => b.created_at.localeCompare(a.created_at));
+  return latest[0] ?? needApplied(books, id);
+}
+
+/** The standards that the organization applies, each once across its versions. Retired ones count only if all are. */
+export function appliedFamilies(held: readonly Standard[]): string[] {
+  const applied = held.filter((standard) => standard.applied);
+  const current = applied.filter(({ state }) => state === 'published');
+  return [...new Set((current.length > 0 ? current : applied).map(({ family_id }) => family_id))];
+}
+
+function checkVersionIsFree(
+  context: Context,
+  { id, family_id, edition }: Pick<Standard, 'id' | 'family_id' | 'edition'>,
+): void {
+  const isTaken = context
+    .all(standards)
+    .some(
+      (other) =>
+        !other.deleted_at && other.id !== id && other.family_id === family_id && other.edition === edition,
+    );
+  if (isTaken) refuse('version_taken', { field: 'version' });
+}
+
+const settings = {
+  name: input.name,
+  version: input.code,
+  compliant_months: z.int().min(12).max(60).nullish(),
+};
+
+export const createStandard = defineCommand({
+  type: 'standard.create',
+  writes: [standards],
+  label: msg('New standard'),
+  summary: 'Starts a draft: a new standard, or the next version of one.',
+  schema: z.strictObject({
+    id: input.id,
+    ...settings,
+    previous_id: input.id.nullish(),
+    custody: z.enum(CUSTODY_MODELS).nullish(),
+    start_from: z
+      .enum(['previous', 'example'])
+      .nullish()
+      .describe("Copies the previous version's requirements, or those of the example. Empty by default."),
+  }),
+  roles: AUTHOR_ROLES,
+  module: 'certification',
+  makes: ({ id }) => [id],
+  reads({ id, previous_id }, view) {
+    view.get(standards, id);
+    view.all(standards);
+    checklistOf(view, previous_id);
+  },
+  decide({ id, name, version, previous_id, custody, compliant_months, start_from }, context) {
+    const previous = previous_id ? needOwn(context, previous_id, 'previous_id') : undefined;
+    if (previous && custody && custody !== previous.custody) refuse('custody_is_fixed', { field: 'custody' });
+    const identity = { id, family_id: previous?.family_id ?? id, edition: version };
+    checkVersionIsFree(context, identity);
+    context.insert(standards, {
+      ...identity,
+      name,
+      state: 'draft',
+      owner_org_id: context.orgId,
+      previous_id,
+      custody: custody ?? previous?.custody,
+      compliant_months: compliant_months ?? previous?.compliant_months,
+    });
+    if (!start_from) return;
+    const copied: readonly Wording[] =
+      start_from === 'example' ? EXAMPLE_REQUIREMENTS : checklistOf(context, previous_id);
+    for (const [index, { code, text, critical, level }] of copied.entries())
+      context.insert(requirements, { standard_id: id, code, text, critical, level, position: index + 1 });
+  },
+});
+
+export const updateStandard = defineCommand({
+  type: 'standard.update',
+  writes: [standards],
+  label: msg('Standard edited'),
+  summary: "Changes a draft's name, version or validity.",
+  schema: z.strictObject({ standard_id: input.id, ...settings }),
+  roles: AUTHOR_ROLES,
+  module: 'certification',
+  reads: (_, view) => void view.all(standards),
+  decide({ standard_id, name, version, compliant_months }, context) {
+    checkVersionIsFree(context, { ...needDraft(context, standard_id), edition: version });
+    context.update(standards, standard_id, {
+      name,
+      edition: version,
+      compliant_months: compliant_months ?? undefined,
+    });
+  },
+});
+
+const named = z.strictObject({ standard_id: input.id });
+
+function readNamed({ standard_id }: z.output<typeof named>, view: View): void {
+  view.get(standards, standard_id);
+  checklistOf(view, standard_id);
+}
+
+export const discardStandard = defineCommand({
+  type: 'standard.discard',
+  label: msg('Draft standard discarded'),
+  summary: "Archives a draft with its requirements, which frees its version's label.",
+  schema: named,
+  roles: AUTHOR_ROLES,
+  module: 'certification',
+  reads: readNamed,
+  decide({ standard_id }, context) {
+    if (context.get(standards, standard_id)?.deleted_at) return;
+    needDraft(context, standard_id);
+    const archived = { deleted_at: context.now };
+    for (const { id } of checklistOf(context, standard_id)) context.update(requirements, id, archived);
+    context.update(standards, standard_id, archived);
+  },
+});
+
+const catalogueFor = (context: Context): Books | undefined =>
+  context.org.type === 'standard_body' ? context.abroad(CATALOGUE_ID) : undefined;
+
+export const publishStandard = defineCommand({
+  type: 'standard.publish',
+  label: msg('Standard published'),
+  summary: "Freezes a draft and applies it to its owner. A standard body's goes into the catalogue.",
+  schema: named,
+  roles: AUTHOR_ROLES,
+  module: 'certification',
+  reads: readNamed,
+  decide({ standard_id }, context) {
+    needDraft(context, standard_id);
+    if (checklistOf(context, standard_id).length === 0) refuse('standard_empty');
+    const published = context.update(standards, standard_id, { state: 'published', applied: true });
+    catalogueFor(context)?.insert(standards, { ...published, applied: false });
+    context.announce(standard_id);
+  },
+});
+
+export const retireStandard = defineCommand({
+  type: 'standard.retire',
+  label: msg('Standard retired'),
+  summary: 'Ends new inspections against a version. Standings earned under it run their course.',
+  schema: named,
+  roles: AUTHOR_ROLES,
+  module: 'certification',
+  reads: readNamed,
+  decide({ standard_id }, context) {
+    if (needOwn(context, standard_id, 'standard_id').state === 'draft') refuse('standard_not_published');
+    context.update(standards, standard_id, { state: 'retired' });
+    catalogueFor(context)?.update(standards, standard_id, { state: 'retired' });
+  },
+});
+
+export const applyStandard = defineCommand({
+  type: 'standard.apply',
+  label: msg('Standard applied'),
+  summary: 'Takes a published standard from the catalogue, so that producers can be inspected against it.',
+  schema: named,
+  roles: ['admin'],
+  module: 'certification',
+  reads: readNamed,
+  decide({ standard_id }, context) {
+    const held = context.get(standards, standard_id);
+    if (held?.state === 'draft') refuse('standard_not_published', { field: 'standard_id' });
+    const catalogue = held?.applied ? undefined : context.abroad(CATALOGUE_ID);
+    if (!catalogue) return;
+    const listed = catalogue.need(standards, standard_id, 'standard_id');
+    if (listed.state !== 'published') refuse('standard_not_published', { field: 'standard_id' });
+    if (held) context.update(standards, standard_id, { applied: true });
+    else context.insert(standards, { ...listed, applied: true });
+    for (const requirement of checklistOf(context.abroad(listed.owner_org_id) as Books, standard_id))
+      context.insert(requirements, requirement);
+    context.announce(standard_id);
+  },
+});
+
+/** Sent by the server alone, to each organization that holds a copy. */
+export const noteRetirement = defineCommand({
+  type: 'standard.note_retirement',
+  summary: "Marks a copy as retired, after its owner's.",
+  schema: named,
+  roles: ['admin'],
+  reads: readNamed,
+  decide: ({ standard_id }, context) => void context.update(standards, standard_id, { state: 'retired' }),
+});
+
+/** Lets a buyer name the claims of its goods. It does not make the buyer apply those standards. */
+export function introduceStandards(seller: View, buyer: Books, claims: Record<string, number>): void {
+  const known = new Set(buyer.all(standards).map(({ id }) => id));
+  for (const standard of seller.all(standards)) {
+    if (claims[standard.family_id] && standard.state !== 'draft' && !known.has(standard.id))
+      buyer.insert(standards, { ...standard, applied: false });
+  }
+}

@@ -1,0 +1,37 @@
+import type { Certificate } from './records.ts';
+
+/** A decision earns a claim for this long, unless the standard says otherwise. */
+export const VALID_MONTHS = 12;
+
+type Validity = Pick<Certificate, 'standard_id' | 'valid_from' | 'valid_until' | 'deleted_at'>;
+
+/** Archiving one that has ended only tidies the list. One that is archived sooner was not to be relied on. */
+const covers = ({ valid_from, valid_until, deleted_at }: Validity, day: string): boolean =>
+  valid_from <= day && day <= valid_until && (!deleted_at || valid_until < deleted_at.slice(0, 10));
+
+/** The organization's own rules stand in for whichever standard it holds a certificate of. */
+const ofStandard = <Held extends Validity>(all: readonly Held[], family: string | null): Held[] =>
+  all.filter(({ standard_id }) => family === null || standard_id === family);
+
+export const hasCertificate = (all: readonly Validity[], family: string | null, day: string): boolean =>
+  ofStandard(all, family).some((held) => covers(held, day));
+
+/**
+ * A standard needs no certificate until the group has recorded one, and from then on needs one on every day.
+ * For a day that lacks it, this gives the last one before that day or, failing that, the first after.
+ */
+export function missedCertificate<Held extends Validity>(
+  all: readonly Held[],
+  family: string | null,
+  day: string,
+): Held | undefined {
+  if (hasCertificate(all, family, day)) return undefined;
+  const byEnd = ofStandard(all, family).sort((a, b) => a.valid_until.localeCompare(b.valid_until));
+  return byEnd.findLast(({ valid_from }) => valid_from <= day) ?? byEnd[0];
+}
+
+/** For each standard whose certificate has run out by the day with no other in its place, that certificate. */
+export const endedCertificates = <Held extends Validity>(all: readonly Held[], day: string): Held[] =>
+  [...new Set(all.map(({ standard_id }) => standard_id))]
+    .flatMap((family) => missedCertificate(all, family, day) ?? [])
+    .filter(({ valid_until }) => valid_until < day);

@@ -1,0 +1,11 @@
+import { defineManifest } from '../engine/manifest.ts';
+import { followStandings } from './follow.ts';
+import { standings } from './records.ts';
+import { approveInspection, rejectInspection } from './review.ts';
+import { setManyStandings, setStatus } from './set-status.ts';
+
+export const standingsManifest = defineManifest({
+  records: [standings],
+  commands: [approveInspection, rejectInspection, setStatus, setManyStandings],
+  followers: [followStandings],
+});
