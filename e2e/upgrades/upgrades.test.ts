@@ -54,7 +54,7 @@ const UPGRADED: Record<string, (api: Client, fixture: any) => Promise<void>> = {
       withdrawn: [0, 0],
     });
     const opened = (await api.list('exceptions')).filter(({ state }) => state === 'open');
-    expect(opened.map(({ kind }) => kind).toSorted()).toEqual([
+    expect(opened.map(({ kind }) => String(kind)).toSorted()).toEqual([
       'bought_while_suspended',
       'claims_recomputed',
       'over_estimate',

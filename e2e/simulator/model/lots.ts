@@ -12,7 +12,7 @@ export const grams = (kg: number) => Math.round(kg * 1000);
 const totalOf = (draws: Draw[]) => draws.reduce((total, [, amount]) => total + amount, 0);
 
 export function modelOfLots(deeds: Deed[], bought: PurchaseModel) {
-  const [{ familyOf }, holds] = [bought, modelOfHolds(bought.recallsAt)];
+  const [{ familyOf }, holds] = [bought, modelOfHolds((lotId) => bought.recallsAt(lotId))];
   const stock = new Map<string, number>();
   const recipes = new Map<string, Draw[]>();
   const origins = new Map<string, Shares>();

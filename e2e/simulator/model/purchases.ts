@@ -111,7 +111,7 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
         at: !isOnPaper ? deed.acted : group.dayOf(noon) === date ? noon : Date.parse(date),
         now: deed.now,
         byManager: deed.roles.includes('ims_manager'),
-        arrivedOn: [date, group.dayOf(deed.now)].toSorted()[1],
+        arrivedOn: date > group.dayOf(deed.now) ? date : group.dayOf(deed.now),
         heard: history.findLast((event) => hadHeardOf(deed, event.deed))?.n ?? 0,
         arrived: history.length,
         boughtAfter: recalls.filter((recall) => isOfFarm(recall, data) && isEarlier(recall)),

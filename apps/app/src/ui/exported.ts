@@ -6,7 +6,7 @@ import { EXPORTS } from '@trace/formats/grids/kinds';
 import { customCell, dayCell } from '@trace/formats/grids/values';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { writeExport } from '~/data/stored';
+import { writeExport } from '~/data/write-export';
 import { t } from '~/i18n/t';
 import { loadFormats } from '~/platform/load-formats';
 import { exportAction, type ExportAction } from './export-dialog';

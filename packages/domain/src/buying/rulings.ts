@@ -31,6 +31,7 @@ export const wouldRestoreMore = (purchase: Purchase, facts: ClaimFacts, today: s
     claimKey(assessPurchase(purchase, facts).verdict);
 
 function rule(context: Context, was: Purchase, ruling: z.output<typeof rulingInput>, reason: string): void {
+  context.workAt(was.facility_id);
   if (ruling === 'restore' && !mayBeRestored(was, claimFactsOf(context, was.producer_id), context.today))
     refuse('no_claim_to_restore', { field: 'claim' });
   if (ruling !== was.ruling)

@@ -73,14 +73,21 @@ function claimOn(grounds: Grounds, share = 1): Claimed {
   };
 }
 
+/** The history as a device had it. A decision that only later news has set aside still counted there. */
+function asSeen(history: readonly Standing[], count: number): Standing[] {
+  const seen = history.filter(({ position }) => position <= count);
+  const wasSetAside = (entry: Standing): boolean =>
+    entry.kind === 'visit' || seen.some((other) => other.position > entry.position && isBadNews(other));
+  return seen.map((entry) =>
+    entry.set_aside && !wasSetAside(entry) ? { ...entry, set_aside: null } : entry,
+  );
+}
+
 /** Whether the standings give the purchase less than its officer could count on. */
 function isLowered(purchase: Timing, history: readonly Standing[], grounds: Grounds): boolean {
   const expected =
     purchase.entry === 'live'
-      ? groundsOn(
-          history.filter(({ position }) => position <= purchase.standings_seen),
-          purchase.date,
-        )
+      ? groundsOn(asSeen(history, purchase.standings_seen), purchase.date)
       : groundsOf({ ...purchase, entry: 'office' }, history);
   const [was, is] = [claimOn(expected), claimOn(grounds)];
   return (
@@ -124,12 +131,11 @@ export function assessPurchase(
   // The certificate must still hold on arrival, or a purchase could be dated back into one that has ended.
   const days = ruling === 'restore' ? [date] : [date, purchase.arrived_on ?? date];
   for (const [family, denial] of grounds) {
-    const missed = denial ? undefined : days.map((day) => missedCertificate(held, family, day)).find(Boolean);
-    if (!missed) continue;
+    if (denial || !days.some((day) => missedCertificate(held, family, day))) continue;
     grounds.set(family, 'no_certificate');
     causes.push({
       kind: 'bought_without_certificate',
-      details: { standard_id: family ?? missed.standard_id, number: missed.number },
+      details: { standard_id: family ?? ANY_STANDARD },
     });
   }
 

@@ -50,7 +50,7 @@ const sidesOf = <R extends RecordType>({ before, after }: Write<R>): Row<R>[] =>
 function wideScopes(written: Written, context: Context): ReworkScope[] {
   const scopes: ReworkScope[] = [];
   for (const write of written.of(certificates)) {
-    if (!changes(write, 'standard_id', 'valid_from', 'valid_until', 'deleted_at', 'number')) continue;
+    if (!changes(write, 'standard_id', 'valid_from', 'valid_until', 'deleted_at')) continue;
     // A standard's first certificate takes the claim from all that was bought before it.
     const isAlone = ({ id, standard_id }: Certificate): boolean =>
       !context.all(certificates).some((other) => other.id !== id && other.standard_id === standard_id);

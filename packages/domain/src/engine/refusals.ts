@@ -225,7 +225,7 @@ export const CATALOGUE = {
   process_on_hold: rule(
     msg('Recalled goods are in this process, so nothing can be added. A manager can release them.'),
   ),
-  lot_reversed: rule(msg('Lot {{code}} was undone, so it holds no goods.')),
+
   claims_in_rework: waits(
     msg('Claims are being worked out again after a change. This goes ahead as soon as that is done.'),
   ),

@@ -68,6 +68,8 @@ export const noteBuyersTold = defineCommand({
   module: 'traceability',
   reads: ({ recall_id }, view) => void view.get(recalls, recall_id),
   decide({ recall_id }, context) {
+    // It speaks for the sales of every facility.
+    if (context.actor.facility_ids.length > 0) refuse('facility_not_allowed');
     context.need(recalls, recall_id, 'recall_id');
     context.update(recalls, recall_id, { buyers_told_at: context.actedAt });
   },

@@ -13,7 +13,10 @@ export function ClockWarning(): ReactNode {
   if (!heardAt || Date.parse(now) > Date.parse(heardAt) - TOLERATED_MS) return null;
   return (
     <Notice tone="warn" title={t('This device’s clock is wrong')}>
-      {t('It says {{clock}}, which is before the last sync. Until you set it right, your work is dated {{day}}.', { clock: formatMoment(now), day: formatDay(today) })}
+      {t(
+        'It says {{clock}}, which is before the last sync. Until you set it right, your work is dated {{day}}.',
+        { clock: formatMoment(now), day: formatDay(today) },
+      )}
     </Notice>
   );
 }

@@ -6,7 +6,7 @@ import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { writeExport } from '~/data/stored';
+import { writeExport } from '~/data/write-export';
 import { sayError, t } from '~/i18n/t';
 import { pickFile } from '~/platform/pick-file';
 import { saveFile } from '~/platform/save-file';

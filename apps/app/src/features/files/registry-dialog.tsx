@@ -2,7 +2,7 @@ import { REGISTRY_COLUMNS } from '@trace/formats/exports/registry-columns';
 import { MEDIA_TYPES } from '@trace/formats/grids/kinds';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { writeExport } from '~/data/stored';
+import { writeExport } from '~/data/write-export';
 import { t } from '~/i18n/t';
 import { saveFile } from '~/platform/save-file';
 import { Checkbox } from '~/ui/choice';

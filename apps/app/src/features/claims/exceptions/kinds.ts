@@ -80,7 +80,7 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
   bought_without_certificate: {
     title: msg('Bought without a certificate'),
     text: msg(
-      'Certificate {{number}} does not cover this purchase, so it lacks its claim. Recording a certificate that covers the purchase’s day gives the claim back, and resolves this.',
+      'No certificate covers the day of this purchase and the day it was synced, so it lacks its claim. Recording one that does gives the claim back, and resolves this.',
     ),
   },
   claims_recomputed: {

@@ -50,7 +50,7 @@ const sayBuyer = ({ partner, note }: Sale): string => partner ?? note ?? t('A bu
 
 /** Who bought recalled goods. Partners get the notice by themselves, and the others must be told. */
 export function RecalledSales({ recall: { id, buyers_told_at } }: { recall: Recall }): ReactNode {
-  const [device, { can }] = [useDevice(), useWorkplace()];
+  const [device, { can, user }] = [useDevice(), useWorkplace()];
   const sales = useListing(['recalled sales', id], (db) => selectSales(db, id), 10);
   if (!sales.total) return null;
   const done = {
@@ -68,7 +68,7 @@ export function RecalledSales({ recall: { id, buyers_told_at } }: { recall: Reca
         <Notice
           tone="warn"
           title={t('Recalled goods were sold on')}
-          action={can(noteBuyersTold) ? done : undefined}
+          action={can(noteBuyersTold) && user.facility_ids.length === 0 ? done : undefined}
         >
           {hasOutsiders
             ? t('No notice reaches buyers outside the platform. Tell them yourself.')
