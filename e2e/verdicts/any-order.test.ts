@@ -153,6 +153,7 @@ async function enter({ facts, estimate, yieldKg, floor, recalled }: Season, pick
         ...claimOf(lots.find((lot) => lot.id === lot_id)),
         over_kg,
         denials.any,
+        denials[standard.id],
         exceptions.filter(({ purchase_id }) => purchase_id === id).map(({ kind }) => kind),
       ],
     ]),
@@ -173,7 +174,7 @@ test('the same dated facts and corrections end in the same verdicts, in any orde
       for (const value of Object.values<any[]>(first).flat(2))
         met.add(typeof value === 'number' && value > 0 && value < 1 ? 'a part' : value);
     }),
-    { seed: 18, numRuns: 12, endOnFailure: true },
+    { seed: 18, numRuns: 16, endOnFailure: true },
   );
   expect([...met]).toEqual(
     expect.arrayContaining([

@@ -1,6 +1,7 @@
 import { readDecimal } from '@trace/domain/values/decimal';
 import { decimalsOf } from '@trace/domain/values/money';
 import { toKg, type Unit } from '@trace/domain/values/quantity';
+import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { countryNameIn } from './country-names';
 import { reader } from './language';
@@ -65,10 +66,14 @@ export const formatMoney = (amount: string, currency: string, locale?: string): 
 export const formatDay = (iso: string, locale?: string): string =>
   dateFormat({ day: 'numeric', month: 'short', year: 'numeric' }, locale).format(parseISO(iso));
 
-export const formatMoment = (instant: string): string =>
-  dateFormat({ day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' }).format(
-    parseISO(instant),
+/** With its year, unless that is the year of `now`. */
+export function formatMoment(instant: string, now: Date | string = new Date()): string {
+  const moment = parseISO(instant);
+  const year = isSameYear(moment, now) ? undefined : 'numeric';
+  return dateFormat({ year, day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' }).format(
+    moment,
   );
+}
 
 /** Takes yyyy-mm. */
 export const formatMonth = (month: string): string =>

@@ -15,7 +15,7 @@ export function ClockWarning(): ReactNode {
     <Notice tone="warn" title={t('This device’s clock is wrong')}>
       {t(
         'It says {{clock}}, which is before the last sync. Until you set it right, your work is dated {{day}}.',
-        { clock: formatMoment(now), day: formatDay(today) },
+        { clock: formatMoment(now, heardAt), day: formatDay(today) },
       )}
     </Notice>
   );
