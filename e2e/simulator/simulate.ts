@@ -16,7 +16,7 @@ async function repair({ dice }: World, phone: Phone) {
   const entry = dice.pick(await phone.entries('refused', 'conflict', 'waiting', 'held'));
   if (!entry) return;
   if (dice.chance(50)) return phone.device.discard(entry.id);
-  const isConflict = entry.state === 'conflict';
+  const isConflict = entry.state === 'conflict' && 'base_version' in entry.data;
   await phone.device.correct(entry.id, isConflict ? { base_version: entry.details?.version } : {});
 }
 

@@ -43,6 +43,12 @@ export async function addMissingRecords(demo: Demo) {
     facility_id,
     inputs: [{ lot_id, qty: 1 }],
   });
+  const {
+    producer_id,
+    owed: amount,
+    currency,
+  } = (await api.list('accounts')).find(({ owed }) => Number(owed) > 0);
+  await api.apply('payment_run.open', { id: newId(), lines: [{ producer_id, amount, currency }] });
   await api.apply('recall.issue', { id: newId(), lot_id, reason: 'Mould', notice: 'Do not use' });
 }
 

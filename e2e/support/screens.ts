@@ -26,7 +26,8 @@ export async function addressOf(demo: Pick<Demo, 'as'>, route: string, chosen: R
   if (!route.includes('[')) return route;
   const { api } = await demo.as('admin');
   const records = route.startsWith('/audits') ? 'producers' : /(\w+)\/\[id\]/.exec(route)?.[1];
-  const id = records && (chosen[records] ?? (await firstIdOf(api, records)));
+  const id =
+    records && (chosen[records] ?? (await firstIdOf(api, records === 'runs' ? 'payment_runs' : records)));
   return route.replace('[org]', api.orgId).replace('[kind]', 'producers').replace('[id]', `${id}`);
 }
 

@@ -51,6 +51,34 @@ export const MONEY_ACTIONS: Actions = {
     3,
     async (user) => ({ id: user.id(), commodity_id: await user.idOf('commodities'), ...money(user) }),
   ],
+  'premium.reverse': [2, async ({ idOf, reason }) => ({ premium_id: await idOf('premiums'), reason })],
+  'payment_run.open': [
+    4,
+    async (user) => {
+      const { producer_id, owed, currency } = await user.row(
+        'accounts',
+        (account) => Number(account.owed) > 0,
+      );
+      return { id: user.id(), lines: [{ producer_id, amount: owed, currency }] };
+    },
+  ],
+  'payment_run.pay': [
+    4,
+    async ({ id, idOf, below }) => ({
+      id: id(),
+      line_id: await idOf('payment_run_lines'),
+      reference: `T${below(3)}`,
+    }),
+  ],
+  'payment_run.release': [2, async ({ idOf }) => ({ run_id: await idOf('payment_runs') })],
+  'cash.correct': [
+    3,
+    async ({ idOf, below, reason }) => ({
+      entry_id: await idOf('cash_entries'),
+      amount: `${below(900)}`,
+      reason,
+    }),
+  ],
   'cash.record': [
     4,
     async (user) => ({

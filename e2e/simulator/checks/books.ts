@@ -52,7 +52,11 @@ export async function checkBooks({ server, network }: World, applied: SentChange
   for (const shipment of await server.query(`select * from shipments where state in ('sent', 'received')`))
     assertShares(sharesOf(shipment), model.sharesOf(shipment.lot_id), `The shipment of ${shipment.lot_id}`);
 
-  const money = modelOfMoney(applied, payments);
+  const money = modelOfMoney(applied, [
+    ...payments,
+    ...(await table('payment_run_lines')),
+    ...(await table('cash_entries')),
+  ]);
   const held = (rows: any[], holder: string, column: string, sign = 1n) =>
     rows.flatMap((row): [string, bigint][] =>
       row[holder] ? [[`${row[holder]} ${row.currency}`, sign * minorUnits(row[column], row.currency)]] : [],

@@ -29,6 +29,9 @@ export function modelOfMoney(applied: SentChange[], rows: any[]) {
   /** By their own id or, for cash paid at the scale, by the purchase's. */
   const entries = new Map<string, Entry>();
   const floats: [key: string, amount: bigint][] = [];
+  /** What each entry of a cash book says was handed over or counted. */
+  const stated = new Map<string, bigint>();
+  const rowOf = (id: string) => rows.find((row) => row.id === id);
 
   const cash = (): typeof floats => [
     ...floats,
@@ -52,7 +55,7 @@ export function modelOfMoney(applied: SentChange[], rows: any[]) {
       entries.set(data.id, { ...data, amount: minorUnits(data.amount, data.currency), agent_id });
     },
     'payment.reverse'({ payment_id }) {
-      const key = rows.find(({ id }) => id === payment_id).purchase_id ?? payment_id;
+      const key = rowOf(payment_id).purchase_id ?? payment_id;
       assert(entries.delete(key), `Payment ${payment_id} was taken back twice`);
     },
     'premium.distribute'({ id, amount, currency }) {
@@ -67,7 +70,30 @@ export function modelOfMoney(applied: SentChange[], rows: any[]) {
       }
       assert.equal(left, 0n, `The shares of premium ${id} do not add up`);
     },
-    'cash.record'({ agent_id, kind, amount, currency }) {
+    'premium.reverse'({ premium_id }) {
+      for (const share of rows) if (share.premium_id === premium_id) entries.delete(share.id);
+    },
+    'payment_run.pay'({ id, line_id }) {
+      const { producer_id, amount, currency } = rowOf(line_id);
+      entries.set(id, { producer_id, currency, amount: minorUnits(amount, currency) });
+    },
+    'cash.correct'({ entry_id, amount }) {
+      const { agent_id, kind, currency, at } = rowOf(entry_id);
+      const more = minorUnits(amount, currency) - stated.get(entry_id)!;
+      stated.set(entry_id, minorUnits(amount, currency));
+      const isCountedSince = [...stated.keys()]
+        .map(rowOf)
+        .some(
+          (other) =>
+            other.kind === 'count' &&
+            other.agent_id === agent_id &&
+            other.currency === currency &&
+            new Date(other.at) > new Date(at),
+        );
+      if (!isCountedSince) floats.push([`${agent_id} ${currency}`, kind === 'hand_back' ? -more : more]);
+    },
+    'cash.record'({ id, agent_id, kind, amount, currency }) {
+      stated.set(id, minorUnits(amount, currency));
       const [key, given] = [`${agent_id} ${currency}`, minorUnits(amount, currency)];
       const expected = cash().reduce((total, [box, part]) => (box === key ? total + part : total), 0n);
       floats.push([key, { top_up: given, hand_back: -given, count: given - expected }[kind as 'count']]);

@@ -6,6 +6,7 @@ import { t } from '~/i18n/t';
 import type { Action } from '~/ui/button';
 import { Checkbox, Choice, type Option } from '~/ui/choice';
 import { Input, type InputProps, type LabelProps } from '~/ui/input';
+import { confirm } from '~/ui/overlays';
 import { Picker, type PickerProps } from '~/ui/picker';
 import { Notice } from '~/ui/status';
 import type { Form } from './use-form';
@@ -69,12 +70,15 @@ export function NumberField({
   whole,
   exact,
   signed,
+  small,
   onValue,
   ...props
 }: TypedProps & {
   whole?: boolean;
   exact?: boolean;
   signed?: boolean;
+  /** It never reaches a thousand, so a point or comma in it is always the decimal sign. */
+  small?: boolean;
   onValue?: (value: unknown) => void;
 }): ReactNode {
   const [{ value, onChange, error }, ref] = useField<number | string>(form, name);
@@ -82,7 +86,7 @@ export function NumberField({
 
   function valueOf(text: string): number | string | null {
     if (text.trim() === '') return null;
-    return exact ? (readEntry(text) ?? text) : Number(readEntry(text));
+    return exact ? (readEntry(text, small) ?? text) : Number(readEntry(text, small));
   }
   function change(text: string): void {
     setTyped(text);
@@ -143,11 +147,23 @@ export function FormFailure({ form }: { form: Form }): ReactNode {
   return form.failure && <Notice tone="bad">{form.failure}</Notice>;
 }
 
+export const mayDiscard = (): Promise<boolean> =>
+  confirm({
+    title: t('Discard what you entered?'),
+    text: t('It has not been saved.'),
+    yes: t('Discard'),
+    no: t('Keep editing'),
+    destructive: true,
+  });
+
 /** Says that a form was filled from its draft. It belongs at the form's start. */
 export function DraftNotice({ form: { draft } }: { form: Form }): ReactNode {
+  async function discard(): Promise<void> {
+    if (await mayDiscard()) draft?.discard();
+  }
   return (
     draft?.isRestored && (
-      <Notice action={{ label: t('Discard draft'), onPress: draft.discard }}>
+      <Notice action={{ label: t('Discard draft'), onPress: discard }}>
         {t('This is your unsaved draft.')}
       </Notice>
     )

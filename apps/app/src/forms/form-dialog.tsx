@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { t } from '~/i18n/t';
 import type { Actions } from '~/ui/button';
 import { Dialog } from '~/ui/dialog';
-import { confirm, tryAction } from '~/ui/overlays';
-import { DraftNotice, FormFailure, saveAction } from './fields';
+import { tryAction } from '~/ui/overlays';
+import { DraftNotice, FormFailure, mayDiscard, saveAction } from './fields';
 import type { Form } from './use-form';
 
 interface Props {
@@ -21,14 +20,7 @@ interface Props {
 export function FormDialog({ form, title, save, actions, onClose, children }: Props): ReactNode {
   const { dirtyFields } = useFormState({ control: form.state.control });
   async function close(): Promise<void> {
-    const question = {
-      title: t('Discard what you entered?'),
-      text: t('It has not been saved.'),
-      yes: t('Discard'),
-      no: t('Keep editing'),
-      destructive: true,
-    };
-    if (Object.keys(dirtyFields).length > 0 && !(await confirm(question))) return;
+    if (Object.keys(dirtyFields).length > 0 && !(await mayDiscard())) return;
     onClose();
     if (form.draft) await tryAction(form.draft.forget);
   }

@@ -4,6 +4,7 @@ import { input } from '@trace/domain/engine/input';
 import type { PlainCommands } from '@trace/domain/engine/plain';
 import { present } from '@trace/domain/engine/present';
 import type { CommonRow, RecordType } from '@trace/domain/engine/record-type';
+import { isSameValue } from '@trace/domain/values/equality';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
@@ -80,6 +81,9 @@ interface RecordFormOptions<Shape extends z.ZodRawShape> {
   onSaved: (id: string) => unknown;
 }
 
+const differing = (values: FieldValues, from: FieldValues | undefined): FieldValues =>
+  Object.fromEntries(Object.entries(values).filter(([name, value]) => !isSameValue(value, from?.[name])));
+
 /** Adds or edits a plain record. An edit sends what changed, and the version that the form was opened on. */
 export function useRecordForm<Shape extends z.ZodRawShape>({
   record,
@@ -94,17 +98,18 @@ export function useRecordForm<Shape extends z.ZodRawShape>({
   const newId = useNewId();
   const [opened] = useState(() => stored && present(record, { ...stored }));
   const id = stored?.id ?? newId;
-  const changedIn = (values: FieldValues): FieldValues =>
-    Object.fromEntries(
-      Object.entries(values).filter(
-        ([name, value]) => !(name in unsent) && JSON.stringify(value) !== JSON.stringify(opened?.[name]),
-      ),
-    );
+  function changedIn(values: FieldValues): FieldValues {
+    const changed = differing(values, opened);
+    for (const name of Object.keys(unsent)) delete changed[name];
+    if (opened && changed.custom)
+      changed.custom = differing(changed.custom as FieldValues, opened.custom as FieldValues);
+    return changed;
+  }
   return useCommandForm({
     command: (opened ? commands.update : commands.create) as Command,
-    defaults: { ...(opened ?? defaults), ...unsent },
+    defaults: { ...(opened ? { ...opened, base_version: opened.version } : defaults), ...unsent },
     draft: draft ?? (stored && { name: `${record.name} ${id}` }),
-    toData: (values) => ({ ...changedIn(values), id, ...(opened && { base_version: opened.version }) }),
+    toData: (values) => ({ ...changedIn(values), id, ...(opened && { merge: true }) }),
     remembers: remembers && ((data) => remembers({ ...opened, ...(data as FieldValues) })),
     onSaved: () => onSaved(id),
   });

@@ -28,13 +28,16 @@ export function useDraft(state: UseFormReturn, options: DraftOptions | undefined
   const changes = useEffectEvent((): Draft => {
     const [values, defaults] = [state.getValues(), state.formState.defaultValues];
     const withheld = options?.withhold?.(values) ?? [];
-    return Object.fromEntries(
-      Object.entries(values).filter(
-        ([field, value]) =>
-          !withheld.includes(field) &&
-          JSON.stringify(value ?? null) !== JSON.stringify(defaults?.[field] ?? null),
-      ),
+    const changed = Object.entries(values).filter(
+      ([field, value]) =>
+        field !== 'base_version' &&
+        !withheld.includes(field) &&
+        JSON.stringify(value ?? null) !== JSON.stringify(defaults?.[field] ?? null),
     );
+    // An edit keeps the version that it was begun on, so that it conflicts with what others have saved since.
+    const base = changed.length > 0 &&
+      'base_version' in values && { base_version: values.base_version as number };
+    return { ...Object.fromEntries(changed), ...base };
   });
 
   useEffect(() => {
@@ -50,7 +53,10 @@ export function useDraft(state: UseFormReturn, options: DraftOptions | undefined
     void tryAction(async () => {
       const draft = await readDraft(db, name);
       if (!isOpen) return;
-      if (draft) state.reset({ ...state.getValues(), ...draft, ...changes() }, { keepDefaultValues: true });
+      const typed = Object.fromEntries(
+        Object.entries(changes()).filter(([field]) => field !== 'base_version'),
+      );
+      if (draft) state.reset({ ...state.getValues(), ...draft, ...typed }, { keepDefaultValues: true });
       setRestored(Boolean(draft));
       kept = JSON.stringify(draft ?? {});
       keep();

@@ -11,6 +11,8 @@ export interface Form {
   state: UseFormReturn;
   /** The fields on screen. A problem that blames any other is shown for the whole form. */
   shown: Set<string>;
+  /** Parts with input of their own hand it in here before a save. One that cannot answers false, and stops it. */
+  beforeSave: Set<() => boolean>;
   failure: string | undefined;
   isSaving: boolean;
   submit: () => void;
@@ -43,6 +45,7 @@ export function useForm<Schema extends z.ZodType>({
 }: FormOptions<Schema>): Form {
   const state = useHookForm({ defaultValues: defaults });
   const [shown] = useState(() => new Set<string>());
+  const [beforeSave] = useState(() => new Set<() => boolean>());
   const [failure, setFailure] = useState<string>();
   const [isSaving, setSaving] = useState(false);
   // State lags a render behind, and a double tap is faster than that.
@@ -72,6 +75,8 @@ export function useForm<Schema extends z.ZodType>({
     isBusy.current = true;
     const slow = setTimeout(() => setSaving(true), UNNOTICED_MS);
     try {
+      if (![...beforeSave].every((handIn) => handIn()))
+        return setFailure(t('Some fields need another look.'));
       const { data, problems } = check(schema, await toData(state.getValues()));
       if (problems) blame(problems);
       else await save(data);
@@ -88,6 +93,7 @@ export function useForm<Schema extends z.ZodType>({
   return {
     state,
     shown,
+    beforeSave,
     failure,
     isSaving,
     blame,

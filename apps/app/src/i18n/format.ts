@@ -36,7 +36,9 @@ export const formatEntry = (value: number | string): string => String(value).rep
 
 const decimalSign = (): string => formatNumber(1.5).charAt(1);
 
-export const readEntry = (text: string): string | undefined => readDecimal(text, decimalSign());
+/** Reads back whatever `formatNumber` prints. `isSmall` is for a figure that never reaches a thousand. */
+export const readEntry = (text: string, isSmall = false): string | undefined =>
+  readDecimal(text, { decimal: decimalSign(), group: isSmall ? null : formatNumber(10_000).charAt(2) });
 
 export function formatQuantity(grams: number, unit: Unit = 'kg', locale?: string): string {
   return unit === 't'

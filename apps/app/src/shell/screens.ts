@@ -30,6 +30,8 @@ export { InspectionsScreen } from '~/features/inspections/inspections-screen';
 export { RunnerScreen } from '~/features/inspections/runner-screen';
 export { StockScreen } from '~/features/ledger/stock-screen';
 export { CashBookScreen } from '~/features/money/cash-book-screen';
+export { PremiumScreen } from '~/features/money/premiums/premium-screen';
+export { PaymentRunScreen } from '~/features/money/runs/run-screen';
 export { IncomeScreen } from '~/features/money/income-screen';
 export { PaymentsScreen } from '~/features/money/payments-screen';
 export { PricesScreen } from '~/features/money/prices-screen';

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { isEditable } from '@trace/domain/engine/edits';
 import { allColumns, type AnyRow, type RecordType } from '@trace/domain/engine/record-type';
 import type { Storage, TableWrites } from '@trace/domain/engine/workspace';
 import { lotSerial, SERVER_PREFIX } from '@trace/domain/ledger/label';
@@ -16,6 +17,7 @@ const storedColumns = (record: RecordType): string[] => [
   'step',
   'editor',
   'editor_base',
+  ...(isEditable(record) ? ['edits'] : []),
   ...Object.keys(allColumns(record)),
 ];
 

@@ -1,6 +1,7 @@
 import { parse, v5 as uuidFromName } from 'uuid';
 import { dayIn } from '../values/calendar.ts';
 import type { Actor, Books, Context, Occasion, View } from './command.ts';
+import { editsAfter, editsOf, isEditable } from './edits.ts';
 import type { Write, Written } from './follower.ts';
 import { organizations, type Organization } from './organization.ts';
 import type { AnyRow, CommonRow, Fields, NewRow, Provenance, RecordType, Row } from './record-type.ts';
@@ -117,6 +118,7 @@ class WorkspaceBooks extends WorkspaceView implements Books {
     record: R,
     id: string,
     patch: Partial<Fields<R> & Pick<CommonRow, 'deleted_at'>>,
+    as?: 'verdict',
   ): Row<R> {
     const stored = this.need(record, id) as AnyRow;
     const { now, deviceId } = this.#occasion;
@@ -130,6 +132,8 @@ class WorkspaceBooks extends WorkspaceView implements Books {
       editor_base: stored.editor === deviceId ? stored.editor_base : stored.version,
     };
     for (const [name, value] of Object.entries(patch)) if (value !== undefined) row[name] = value;
+    if (this.workspace.storage.side === 'server' && isEditable(record))
+      row.edits = as === 'verdict' ? editsOf(stored) : editsAfter(record, stored, row, this.#occasion);
     return this.#write(record, row, stored);
   }
 

@@ -11,6 +11,8 @@ export interface Column<Value = unknown> {
   apiName?: string;
   /** It holds the key of a photo, which means nothing in a file of records. */
   isPhoto?: boolean;
+  /** It holds values by key, and an update sets only the keys that it gives. */
+  isKeyed?: boolean;
 }
 
 /** A column that a new row may leave out. */

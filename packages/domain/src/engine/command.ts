@@ -36,10 +36,12 @@ export interface Books extends View {
   need<R extends RecordType>(record: R, id: string, field?: string): Row<R>;
   /** Without an id, the row gets one derived from the change, the same on device and server. */
   insert<R extends RecordType>(record: R, fields: NewRow<R>): Row<R>;
+  /** A verdict is nobody's edit, so no edit conflicts with it. */
   update<R extends RecordType>(
     record: R,
     id: string,
     patch: Partial<Fields<R> & Pick<CommonRow, 'deleted_at'>>,
+    as?: 'verdict',
   ): Row<R>;
   /** Has the server try again the changes that wait for this id or code. Inserting announces the new id. */
   announce(key: string): void;

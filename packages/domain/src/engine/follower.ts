@@ -49,5 +49,5 @@ export function storeVerdict<R extends RecordType>(
   const isStored = Object.entries(verdict).every(([name, value]) =>
     isSameValue((row as AnyRow)[name], value),
   );
-  return isStored ? row : books.update(record, row.id, verdict as Partial<Row<R>>);
+  return isStored ? row : books.update(record, row.id, verdict as Partial<Row<R>>, 'verdict');
 }

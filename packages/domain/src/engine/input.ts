@@ -1,4 +1,5 @@
 import { countries } from 'countries-list';
+import { currencies } from 'countries-list/currencies';
 import { z } from 'zod';
 import type { Problem, RefusalCode } from './refusals.ts';
 import { ROLES } from './roles.ts';
@@ -45,7 +46,8 @@ export const input = {
   currency: z
     .string()
     .toUpperCase()
-    .regex(/^[A-Z]{3}$/),
+    .regex(/^[A-Z]{3}$/)
+    .refine((code) => Object.hasOwn(currencies, code), coded('currency_unknown')),
   country: z
     .string()
     .toUpperCase()

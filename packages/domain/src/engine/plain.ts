@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { defineCommand, type Command, type Context, type View } from './command.ts';
+import { checkForConflict } from './edits.ts';
 import { input } from './input.ts';
 import type { Module } from './organization.ts';
 import { present, presentedSchema } from './present.ts';
-import type { CommonRow, NewRow, Provenance, RecordType, Row } from './record-type.ts';
+import type { NewRow, RecordType, Row } from './record-type.ts';
 import { refuse } from './refusals.ts';
 import type { Role } from './roles.ts';
 
@@ -33,22 +34,8 @@ type Inputs<Shape extends z.ZodRawShape> = z.input<z.ZodObject<Shape>>;
 
 export interface PlainCommands<Shape extends z.ZodRawShape> {
   create: Takes<Inputs<Shape> & { id: string }>;
-  update: Takes<Partial<Inputs<Shape>> & { id: string; base_version: number }>;
+  update: Takes<Partial<Inputs<Shape>> & { id: string; base_version: number; merge?: boolean }>;
   archive: Takes<{ id: string }>;
-}
-
-/** Refuses an edit that started before someone else's. A device's own run of edits never conflicts. */
-function checkBaseVersion(
-  record: RecordType,
-  stored: CommonRow & Provenance,
-  baseVersion: number,
-  context: Context,
-): void {
-  // A device cannot tell who made a version, and must go on showing the edit until the server has answered.
-  if (context.side === 'device') return;
-  const oldestClean = stored.editor === context.deviceId ? (stored.editor_base ?? 0) : stored.version;
-  if (baseVersion < oldestClean)
-    refuse('conflict', { record: record.name, id: stored.id, version: stored.version });
 }
 
 /** `<noun>.create`, `<noun>.update` and `<noun>.archive` for a record that people simply edit. */
@@ -97,20 +84,25 @@ export function plainCommands<R extends RecordType, Shape extends z.ZodRawShape>
       ...base,
       ...plain.fields.partial().shape,
       base_version: z.int().min(0),
+      merge: z
+        .boolean()
+        .optional()
+        .describe('Applies despite later edits by others, unless they set one of these fields otherwise.'),
     }) as z.ZodType as z.ZodType<{
       id: string;
       base_version: number;
+      merge?: boolean;
     }>,
     roles,
     module,
     label: labels.update,
     writes: [record],
     reads,
-    decide({ base_version, ...changed }, context) {
+    decide({ base_version, merge, ...changed }, context) {
       const stored = context.need(record, changed.id, 'id');
-      checkBaseVersion(record, stored, base_version, context);
-      if (stored.deleted_at) refuse('archived');
       const current = present(record, stored);
+      checkForConflict(context, record, stored, { base_version, merge, given: changed, current });
+      if (stored.deleted_at) refuse('archived');
       const fields: Record<string, unknown> = { ...changed };
       for (const name of Object.keys(plain.fields.shape))
         if (fields[name] === undefined) fields[name] = current[name];

@@ -14,6 +14,20 @@ export const COMMON_COLUMNS = {
   deleted_at: open(optional(column.instant)),
 };
 
+/** One write of a field: the version that it made, when by the server's clock, and whose it was. */
+export interface Edit {
+  version: number;
+  at: string;
+  device: string;
+  user: string | null;
+}
+
+/** The last edit of each field that people set, from the version `since` on. */
+export interface Edits {
+  since: number;
+  fields: Record<string, Edit>;
+}
+
 /** What only the server keeps, to tell conflicts and what a device could have known. */
 export interface Provenance {
   /** The step of the organization's feed that last wrote the row. */
@@ -22,6 +36,7 @@ export interface Provenance {
   editor?: string | null;
   /** The version that this device's unbroken run of edits started from. */
   editor_base?: number;
+  edits?: Edits | null;
 }
 
 export interface RecordType<Name extends string = string, Own extends Columns = Columns> {

@@ -271,6 +271,19 @@ export const CATALOGUE = {
   amount_too_precise: rule(msg('{{currency}} has {{decimals}} decimals. Enter an amount that can be paid.')),
   reference_taken: rule(msg('This producer has already been paid under this reference.')),
   already_reversed: rule(msg('This entry is a reversal, or has been reversed already.')),
+  currency_unknown: rule(
+    msg('There is no such currency. Use its code of three letters, such as XOF or EUR.'),
+  ),
+  run_exceeds_owed: rule(
+    msg('Part of this run has been paid or put in another run meanwhile. Sync, and make a new one.'),
+  ),
+  payee_unreachable: rule(
+    msg('Producer {{code}} no longer has a mobile number. Correct it, or note that they were not paid.'),
+  ),
+  not_in_run: rule(msg('This payment is in no such run. Check that the file is the right one.')),
+  premium_repeated: rule(
+    msg('This very premium was distributed on {{date}}. If that was wrong, take it back first.'),
+  ),
   price_under_own_floor: rule(msg('The price cannot be below its own floor.')),
   nothing_certified: rule(
     msg('No certified kilograms were delivered in this season. Choose another season or commodity.'),

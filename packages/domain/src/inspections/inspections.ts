@@ -9,7 +9,7 @@ import { standards, type Requirement } from '../standards/records.ts';
 import { MAX_REQUIREMENTS } from '../standards/requirements.ts';
 import { checklistOf, needApplied } from '../standards/standards.ts';
 import { VALID_MONTHS } from '../standards/validity.ts';
-import { monthsAfter } from '../values/calendar.ts';
+import { dayIn, monthsAfter } from '../values/calendar.ts';
 import { msg } from '../values/text.ts';
 import { ANSWER_VALUES, inspections, type Answer, type Inspection } from './records.ts';
 
@@ -43,6 +43,10 @@ export const submitInspection = defineCommand({
     producer_id: input.id,
     standard_id: input.id,
     date: input.day,
+    begun_at: z.iso
+      .datetime()
+      .nullish()
+      .describe('A visit that was begun before its standard was retired still counts.'),
     lat: input.latitude.nullish(),
     lng: input.longitude.nullish(),
     answers: z
@@ -69,8 +73,12 @@ export const submitInspection = defineCommand({
     const { producer_id, standard_id, answers } = data;
     needLive(context, producers, producer_id, 'producer_id', { producer_id });
     const standard = needApplied(context, standard_id);
-    // A visit made before the news of a retirement arrived still counts.
-    if (standard.state === 'retired' && context.knew(standard))
+    // A visit counts if it was begun before its standard was retired.
+    const wasBegun = data.begun_at
+      ? Date.parse(data.begun_at) < Date.parse(standard.updated_at)
+      : data.date < dayIn(context.org.time_zone, standard.updated_at);
+    // So does a visit that was made before the news of the retirement arrived.
+    if (standard.state === 'retired' && !wasBegun && context.knew(standard))
       refuse('standard_not_published', { field: 'standard_id' });
     if (data.date > context.today) refuse('date_in_future', { field: 'date' });
 

@@ -1,14 +1,17 @@
 import Big from 'big.js';
 import { z } from 'zod';
+import { closeException } from '../base/exceptions/causes.ts';
 import { openException } from '../base/exceptions/open.ts';
+import { exceptions } from '../base/exceptions/records.ts';
 import { users } from '../base/organizations/records.ts';
-import { defineCommand } from '../engine/command.ts';
+import { defineCommand, type Context } from '../engine/command.ts';
+import { storeVerdict } from '../engine/follower.ts';
 import { coded, input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { FIELD_ROLES, hasAnyRole } from '../engine/roles.ts';
 import { msg } from '../values/text.ts';
 import { exactly, needPayable, signatureOf, total } from './account.ts';
-import { CASH_KINDS, cashEntries, payments } from './records.ts';
+import { CASH_KINDS, cashEntries, payments, type CashEntry } from './records.ts';
 
 export type Money = { amount: string; currency: string };
 
@@ -19,6 +22,20 @@ export function cashInHand(entries: readonly Money[], payouts: readonly Money[],
   return exactly(sumOf(entries).minus(sumOf(payouts)), currency);
 }
 
+/** Keeps a count's exception true to the difference that it found. */
+function reportDifference(context: Context, count: CashEntry, difference: string): void {
+  const { id: entry_id, agent_id, currency } = count;
+  const details = { difference, currency, agent_id, entry_id };
+  const open = context
+    .where(exceptions, 'kind', 'cash_difference')
+    .find((each) => each.state === 'open' && each.details.entry_id === entry_id);
+  if (open && Number(difference) === 0) closeException(context, open);
+  else if (open) storeVerdict(context, exceptions, open, { details });
+  else if (Number(difference) !== 0) openException(context, 'cash_difference', {}, details);
+}
+
+const cashInput = input.decimal.refine((amount) => Number(amount) >= 0, coded('field_not_positive'));
+
 export const recordCash = defineCommand({
   type: 'cash.record',
   writes: [cashEntries],
@@ -28,7 +45,7 @@ export const recordCash = defineCommand({
     id: input.id,
     agent_id: input.id,
     kind: z.enum(CASH_KINDS),
-    amount: input.decimal.refine((amount) => Number(amount) >= 0, coded('field_not_positive')),
+    amount: cashInput,
     currency: input.currency,
   }),
   roles: ['admin', ...FIELD_ROLES],
@@ -57,13 +74,67 @@ export const recordCash = defineCommand({
       { top_up: amount, hand_back: amount.neg(), count: amount.minus(expected) }[kind],
       currency,
     );
-    context.insert(cashEntries, {
+    const stored = context.insert(cashEntries, {
       ...entry,
       amount: change,
       counted: kind === 'count' ? exactly(amount, currency) : null,
       ...signatureOf(context),
     });
-    if (kind === 'count' && !amount.eq(expected))
-      openException(context, 'cash_difference', {}, { difference: change, currency, agent_id });
+    if (kind === 'count') reportDifference(context, stored, change);
+  },
+});
+
+/** An entry's change to the book, and the amount that was handed over or counted, with its corrections. */
+export function standingOf(entry: CashEntry, book: readonly CashEntry[]): { change: Big; stated: Big } {
+  const rows = [entry, ...book.filter(({ corrects_id }) => corrects_id === entry.id)];
+  const change = total(rows.map(({ amount }) => amount));
+  return {
+    change,
+    stated: entry.kind === 'count' ? total(rows.map(({ counted }) => counted ?? 0)) : change.abs(),
+  };
+}
+
+export const correctCash = defineCommand({
+  type: 'cash.correct',
+  writes: [cashEntries],
+  label: msg('Cash book corrected'),
+  summary:
+    'Puts the amount of a top-up, a hand-back or a count right. One of the first two that never happened gets 0.',
+  schema: z.strictObject({ entry_id: input.id, amount: cashInput, reason: input.note }),
+  roles: ['admin', 'ims_manager'],
+  module: 'payments',
+  reads: ({ entry_id }, view) =>
+    void view.where(cashEntries, 'agent_id', view.get(cashEntries, entry_id)?.agent_id),
+  decide({ entry_id, amount }, context) {
+    const entry = context.need(cashEntries, entry_id, 'entry_id');
+    if (entry.corrects_id) refuse('already_reversed');
+    const { agent_id, currency } = entry;
+    const book = context
+      .where(cashEntries, 'agent_id', agent_id)
+      .filter((each) => each.currency === currency);
+    const more = new Big(needPayable(amount, currency)).minus(standingOf(entry, book).stated);
+    if (more.eq(0)) refuse('nothing_corrected');
+
+    function amend(amended: CashEntry, change: Big, counted: Big | null): void {
+      context.insert(cashEntries, {
+        agent_id,
+        currency,
+        kind: amended.kind,
+        corrects_id: amended.id,
+        amount: exactly(change, currency),
+        counted: counted && exactly(counted, currency),
+        ...signatureOf(context),
+      });
+      if (amended.kind === 'count')
+        reportDifference(context, amended, exactly(standingOf(amended, book).change.plus(change), currency));
+    }
+    const change = entry.kind === 'hand_back' ? more.neg() : more;
+    amend(entry, change, entry.kind === 'count' ? more : null);
+
+    // What a later count found in the box stays true, so it is that count's difference which changes.
+    const [nextCount] = book
+      .filter(({ kind, corrects_id, at }) => kind === 'count' && !corrects_id && at > entry.at)
+      .sort((a, b) => a.at.localeCompare(b.at) || a.id.localeCompare(b.id));
+    if (nextCount) amend(nextCount, change.neg(), null);
   },
 });

@@ -7,16 +7,34 @@ import { FIELD_ROLES } from '../engine/roles.ts';
 import { producers } from '../farms/producers/records.ts';
 import { purchases } from '../ledger/records.ts';
 import { msg } from '../values/text.ts';
-import { exactly, markPaid, needPayable, postEntry } from './account.ts';
+import { exactly, markPaid, needPayable, postEntry, type NewEntry } from './account.ts';
 import { accounts, METHODS, payments, type Payment } from './records.ts';
 
-function readAccount(view: View, producerId: string | undefined): void {
+export function readAccount(view: View, producerId: string | undefined): void {
   view.get(producers, producerId);
   for (const record of [accounts, payments, purchases]) view.where(record, 'producer_id', producerId);
 }
 
 export const isReversed = (entries: readonly Payment[], id: string): boolean =>
   entries.some(({ reverses_id }) => reverses_id === id);
+
+export function enterPayment(context: Context, entry: NewEntry): void {
+  const { producer_id, currency, reference, kind } = entry;
+  // An archived producer can still be owed money.
+  context.need(producers, producer_id, 'producer_id');
+  if (kind !== 'deduction' && !entry.method) refuse('field_required', { field: 'method' });
+  const earlier = context.where(payments, 'producer_id', producer_id);
+  if (
+    reference &&
+    earlier.some(
+      (other) => other.reference === reference && other.kind === kind && !isReversed(earlier, other.id),
+    )
+  ) {
+    refuse('reference_taken', { field: 'reference' });
+  }
+  postEntry(context, { ...entry, amount: needPayable(entry.amount, currency) });
+  markPaid(context, producer_id, currency);
+}
 
 export const recordPayment = defineCommand({
   type: 'payment.record',
@@ -39,23 +57,7 @@ export const recordPayment = defineCommand({
   module: 'payments',
   makes: ({ id }) => [id],
   reads: ({ id, producer_id }, view) => [view.get(payments, id), readAccount(view, producer_id)],
-  decide(entry, context) {
-    const { producer_id, currency, reference, kind } = entry;
-    // An archived producer can still be owed money.
-    context.need(producers, producer_id, 'producer_id');
-    if (kind !== 'deduction' && !entry.method) refuse('field_required', { field: 'method' });
-    const earlier = context.where(payments, 'producer_id', producer_id);
-    if (
-      reference &&
-      earlier.some(
-        (other) => other.reference === reference && other.kind === kind && !isReversed(earlier, other.id),
-      )
-    ) {
-      refuse('reference_taken', { field: 'reference' });
-    }
-    postEntry(context, { ...entry, amount: needPayable(entry.amount, currency) });
-    markPaid(context, producer_id, currency);
-  },
+  decide: (entry, context) => enterPayment(context, entry),
 });
 
 export function reverseEntry(context: Context, entry: Payment, note: string): void {

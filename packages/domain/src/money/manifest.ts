@@ -1,13 +1,26 @@
 import { defineManifest } from '../engine/manifest.ts';
-import { recordCash } from './cash-book.ts';
+import { correctCash, recordCash } from './cash-book.ts';
 import { recordPayment, reversePayment } from './entries.ts';
 import { followPrices } from './follow.ts';
-import { distributePremium } from './premiums.ts';
+import { followOverpayments } from './overpayments.ts';
+import { distributePremium, reversePremium } from './premiums.ts';
 import { priceCommands } from './prices.ts';
-import { accounts, cashEntries, payments, premiums, prices } from './records.ts';
+import { accounts, cashEntries, paymentRuns, payments, premiums, prices, runLines } from './records.ts';
+import { followRuns, openRun, payFromRun, releaseRun } from './runs.ts';
 
 export const moneyManifest = defineManifest({
-  records: [prices, accounts, payments, premiums, cashEntries],
-  commands: [...Object.values(priceCommands), recordPayment, reversePayment, distributePremium, recordCash],
-  followers: [followPrices],
+  records: [prices, accounts, payments, paymentRuns, runLines, premiums, cashEntries],
+  commands: [
+    ...Object.values(priceCommands),
+    recordPayment,
+    reversePayment,
+    openRun,
+    payFromRun,
+    releaseRun,
+    distributePremium,
+    reversePremium,
+    recordCash,
+    correctCash,
+  ],
+  followers: [followPrices, followOverpayments, followRuns],
 });

@@ -1,4 +1,4 @@
-import { column, commercial, confidential, open, optional } from '../engine/column.ts';
+import { column, commercial, confidential, open, optional, withDefault } from '../engine/column.ts';
 import { input } from '../engine/input.ts';
 import { defineRecord, type Row } from '../engine/record-type.ts';
 import { FIELD_ROLES } from '../engine/roles.ts';
@@ -54,7 +54,7 @@ export const payments = defineRecord({
   },
   readers: FIELD_ROLES,
   module: 'payments',
-  indexes: ['producer_id', 'agent_id'],
+  indexes: ['producer_id', 'agent_id', 'premium_id'],
 });
 export type Payment = Row<typeof payments>;
 
@@ -65,17 +65,52 @@ export const accounts = defineRecord({
     producer_id: open(column.id),
     currency: commercial(column.text),
     owed: commercial(column.decimal),
+    /** The part of what the producer owes that came from being paid too much, and not from advances. */
+    overpaid: commercial(withDefault(column.decimal, '0')),
   },
   readers: FIELD_ROLES,
   module: 'payments',
   indexes: ['producer_id'],
 });
+export type Account = Row<typeof accounts>;
+
+/** Amounts handed to a provider to pay. It is open until the provider has reported on each, or they are given up. */
+export const paymentRuns = defineRecord({
+  name: 'payment_runs',
+  columns: {
+    state: open(withDefault(column.oneOf(['open', 'closed']), 'open')),
+    line_count: open(column.integer),
+    open_count: open(column.integer),
+    ...signed,
+  },
+  readers: FIELD_ROLES,
+  module: 'payments',
+});
+export type PaymentRun = Row<typeof paymentRuns>;
+
+export const runLines = defineRecord({
+  name: 'payment_run_lines',
+  columns: {
+    run_id: open(column.id),
+    producer_id: open(column.id),
+    ...money,
+    state: open(withDefault(column.oneOf(['open', 'paid', 'unpaid']), 'open')),
+    payment_id: open(optional(column.id)),
+  },
+  readers: FIELD_ROLES,
+  module: 'payments',
+  indexes: ['run_id', 'producer_id'],
+});
+export type RunLine = Row<typeof runLines>;
 
 export const premiums = defineRecord({
   name: 'premiums',
   columns: {
     commodity_id: open(column.id),
     season: open(column.text),
+    /** The first version of the standard whose claim counted. Without one, any claim did. */
+    standard_id: open(optional(column.id)),
+    reversed_on: open(optional(column.day)),
     ...money,
     certified_g: open(column.grams('certified_kg')),
     producer_count: open(column.integer),
@@ -84,6 +119,8 @@ export const premiums = defineRecord({
   readers: FIELD_ROLES,
   module: 'payments',
 });
+
+export type Premium = Row<typeof premiums>;
 
 export const CASH_KINDS = ['top_up', 'hand_back', 'count'] as const;
 export type CashKind = (typeof CASH_KINDS)[number];
@@ -96,9 +133,13 @@ export const cashEntries = defineRecord({
     kind: open(column.oneOf(CASH_KINDS)),
     ...money,
     counted: commercial(optional(column.decimal)),
+    /** The entry that this one puts right. Its `amount` and `counted` are then what is added to that entry's. */
+    corrects_id: open(optional(column.id)),
     ...signed,
   },
   readers: FIELD_ROLES,
   module: 'payments',
   indexes: ['agent_id'],
 });
+
+export type CashEntry = Row<typeof cashEntries>;

@@ -1,6 +1,10 @@
 import { z } from 'zod';
+import { closeException } from '../base/exceptions/causes.ts';
+import { openException } from '../base/exceptions/open.ts';
+import { exceptions } from '../base/exceptions/records.ts';
 import { needLive } from '../base/references.ts';
 import { defineCommand, type Context, type View } from '../engine/command.ts';
+import { storeVerdict } from '../engine/follower.ts';
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { producers } from '../farms/producers/records.ts';
@@ -67,7 +71,8 @@ export const recordAttendance = defineCommand({
     needLive(context, producers, producer_id, 'producer_id', { producer_id });
     const project = context.need(projects, activity.project_id);
     if (project.state === 'closed' && context.knew(project)) refuse('project_closed');
-    const isFirst = visitsOf(context, activity_id, producer_id).length === 0;
+    const earlier = visitsOf(context, activity_id, producer_id);
+    const isFirst = earlier.length === 0;
     if (!isFirst && !received) return;
 
     enrol(context, project.id, producer_id);
@@ -79,7 +84,12 @@ export const recordAttendance = defineCommand({
       actor_id: context.actor.user_id,
     });
     const gain = { manual: 0, producers: Number(isFirst), quantity: received ?? 0 }[activity.tally];
-    context.update(activities, activity_id, {
+    // Handouts add up, but not knowingly if the device had not heard of the other, or if it is the same again.
+    const isDoubled = (other: Attendance): boolean =>
+      !context.heardOf(other) || (other.received === received && other.date === context.actedOn);
+    if (received && earlier.some((other) => other.received && isDoubled(other)))
+      openException(context, 'handout_doubled', { producer_id }, { activity: activity.title, activity_id });
+    storeVerdict(context, activities, activity, {
       actual: total([activity.actual, gain]),
       state: activity.state === 'todo' ? 'doing' : activity.state,
     });
@@ -99,7 +109,10 @@ export const removeAttendance = defineCommand({
     context.need(producers, producer_id, 'producer_id');
     for (const { id } of visitsOf(context, activity_id, producer_id))
       context.update(attendances, id, { deleted_at: context.now });
-    context.update(activities, activity_id, { actual: tallyOf(context, activity) });
+    storeVerdict(context, activities, activity, { actual: tallyOf(context, activity) ?? activity.actual });
+    for (const exception of context.where(exceptions, 'producer_id', producer_id))
+      if (exception.kind === 'handout_doubled' && exception.details.activity_id === activity_id)
+        closeException(context, exception);
   },
 });
 

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { payableNumber } from './mobile-number.ts';
 import { readPaymentResults } from './payment-run.ts';
 
 const read = (...lines: string[]) =>
@@ -14,7 +15,7 @@ test.each([
   ['a row of units', ['Code;Montant;Statut;Référence', '-;XOF;-;', '007;112500;Payé;T1', '-;-;-;-']],
 ])('%s gives the same payment', async (_, lines) => {
   expect(await read(...lines)).toMatchObject([
-    { code: '007', amount: '112500', currency: 'XOF', reference: 'T1', isPaid: true, problems: [] },
+    { code: '007', amount: '112500', currency: 'XOF', reference: 'T1', outcome: 'paid', problems: [] },
   ]);
 });
 
@@ -26,4 +27,27 @@ test('a sign is taken only if it agrees with the currency', async () => {
     ...Array.from({ length: 4 }, () => 'cell_currency_unclear'),
     '12500',
   ]);
+});
+
+test('only a row that says so has failed, and one that is not reported on waits', async () => {
+  const rows = await read(HEADER, '1;5;XOF;Échoué;', '2;5;XOF;En attente;', '3;5;XOF;;', '4;5;XOF;;T1');
+  expect(rows.map(({ outcome, problems }) => problems[0]?.code ?? outcome)).toEqual([
+    'failed',
+    'pending',
+    'pending',
+    'field_required',
+  ]);
+});
+
+test.each([
+  ['+225 07 00 00 00 01', 'GH', '2250700000001'],
+  ['07.00.00.00.01', 'CI', '2250700000001'],
+  ['00225 0700000001', 'CI', '2250700000001'],
+  ['2250700000001', 'CI', '2250700000001'],
+  ['024 123 4567', 'GH', '233241234567'],
+  ['07000001', 'CI', undefined],
+  ['27 20 30 40 50', 'CI', undefined],
+  ['ask her son', 'CI', undefined],
+])('%j in %s is paid to %j', (written, country, number) => {
+  expect(payableNumber(written, country)).toBe(number);
 });

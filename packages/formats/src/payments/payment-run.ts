@@ -13,27 +13,29 @@ const FIELDS: readonly Field[] = [
   { key: 'currency', label: msg('Currency'), names: 'currency, devise, moneda' },
   { key: 'status', label: msg('Status'), names: 'status, result, statut, resultat, estado' },
   { key: 'reference', label: msg('Reference'), names: 'reference, transaction id, transaction, referencia' },
+  { key: 'run', label: msg('Payment run'), names: 'payment run, run' },
 ];
 
 const OUTCOMES = vocabulary({
   paid: 'paid, success, successful, succeeded, completed, ok, paye, reussi, succes, pagado, exitoso',
-  unpaid:
-    'failed, failure, error, rejected, pending, cancelled, echec, echoue, rejete, fallido, rechazado, pendiente',
+  failed: 'failed, failure, error, rejected, cancelled, echec, echoue, rejete, fallido, rechazado',
+  pending: 'pending, processing, en attente, en cours, pendiente',
 });
 
-export interface Owed {
+export interface Payout {
   code: string;
   name: string;
-  mobile_money: string | null;
-  owed: string;
+  /** As `payableNumber` gives it. */
+  number: string | undefined;
+  amount: string;
   currency: string;
 }
 
-/** The last two columns are for the provider's results. */
-export const writePaymentRun = (owed: readonly Owed[]): Uint8Array =>
+/** Status and Reference are for the provider's results. */
+export const writePaymentRun = (run: string, payouts: readonly Payout[]): Uint8Array =>
   writeCsv([
     FIELDS.map(({ label }) => label),
-    ...owed.map((row) => [row.code, row.name, row.mobile_money, Number(row.owed), row.currency, '', '']),
+    ...payouts.map((row) => [row.code, row.name, row.number, Number(row.amount), row.currency, '', '', run]),
   ]);
 
 export interface RunResult extends CheckedRow {
@@ -41,7 +43,9 @@ export interface RunResult extends CheckedRow {
   amount?: string;
   currency?: string;
   reference?: string;
-  isPaid: boolean;
+  run?: string;
+  /** A row without a status has not been reported on, and is pending too. */
+  outcome: 'paid' | 'failed' | 'pending';
 }
 
 /** Each paid row needs its transaction's reference, so that importing the file again pays nobody twice. */
@@ -55,7 +59,7 @@ export async function readPaymentResults(
   const reader = new RowReader(sheet, columns, {});
   return sheet.rows.map((row) => {
     const checked = reader.start(row);
-    const outcome = reader.oneOf('status', OUTCOMES);
+    const status = reader.oneOf('status', OUTCOMES);
     const { amount, currency } = readMoney(reader, 'amount', { home: homeCurrency });
     const result = {
       code: reader.code('code'),
@@ -63,10 +67,12 @@ export async function readPaymentResults(
       currency,
       reference: reader.code('reference'),
     };
-    const missing = Object.entries(outcome === 'unpaid' ? {} : { status: outcome, ...result }).find(
+    // A reference without a status may well have been paid, so it is not left to wait.
+    const outcome = status ?? (result.reference ? 'paid' : 'pending');
+    const missing = Object.entries(outcome === 'paid' ? { status, ...result } : {}).find(
       ([, value]) => !value,
     );
     if (missing && checked.problems.length === 0) reader.blame(missing[0], 'field_required');
-    return Object.assign(checked, result, { isPaid: outcome === 'paid' });
+    return Object.assign(checked, result, { outcome, run: reader.text('run')?.toUpperCase() });
   });
 }

@@ -17,11 +17,13 @@ export type Reply = Partial<Omit<Answer, 'requirement_id'>>;
 interface Props {
   requirement: Requirement;
   reply: Reply;
+  /** An answer that takes no tap just now. */
+  resting?: AnswerValue;
   onAnswer: (value: AnswerValue) => void;
   onNote: (change: Reply) => void;
 }
 
-export function Question({ requirement, reply, onAnswer, onNote }: Props): ReactNode {
+export function Question({ requirement, reply, resting, onAnswer, onNote }: Props): ReactNode {
   const [styles, colors] = [useStyles(), useColors()];
   return (
     <>
@@ -45,6 +47,7 @@ export function Question({ requirement, reply, onAnswer, onNote }: Props): React
               key={value}
               role="radio"
               aria-checked={isChosen}
+              disabled={value === resting}
               highlight="none"
               onPress={() => onAnswer(value)}
               style={[

@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import List from 'lucide-react-native/icons/list';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useToday } from '~/data/today';
 import { ANSWER_LOOKS } from '~/features/standards/labels';
 import { titleOf } from '~/features/standards/queries';
@@ -26,6 +26,8 @@ import { Question, type Reply } from './question';
 import { answersOf, draftName, NOT_BEGUN, usePosition, type Visit } from './visit';
 import { VisitSummary } from './visit-summary';
 
+const DOUBLE_TAP_MS = 500;
+
 interface Props {
   producer: Producer;
   standard: Standard;
@@ -39,13 +41,14 @@ export function Runner({ producer, standard, checklist }: Props): ReactNode {
     defaults: { visit: NOT_BEGUN },
     draft: { name: draftName(producer.id, standard.id) },
     toData(values) {
-      const { date, position } = values.visit as Visit;
+      const { date, begun_at, position } = values.visit as Visit;
       const answers = answersOf(checklist, values.visit as Visit);
       return {
         id,
         producer_id: producer.id,
         standard_id: standard.id,
         date,
+        begun_at,
         lng: position?.[0],
         lat: position?.[1],
         answers,
@@ -55,6 +58,12 @@ export function Runner({ producer, standard, checklist }: Props): ReactNode {
   });
   const [field] = useField<Visit>(form, 'visit');
   const visit = field.value ?? NOT_BEGUN;
+  // The next requirement comes to lie under the thumb, so the answer just tapped rests for a moment.
+  const [justTapped, setTapped] = useState<AnswerValue>();
+  useEffect(() => {
+    const timer = justTapped && setTimeout(() => setTapped(undefined), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [justTapped]);
   const position = usePosition(!visit.position);
   const answers = answersOf(checklist, visit);
   const requirement = checklist[visit.place];
@@ -64,11 +73,12 @@ export function Runner({ producer, standard, checklist }: Props): ReactNode {
   const current = (): Visit => form.state.getValues('visit') as Visit;
   const goTo = (place: number): void => field.onChange({ ...current(), place });
   function note(requirementId: string, change: Reply): void {
-    const { replies, date = today, ...rest } = current();
+    const { replies, date = today, begun_at = new Date().toISOString(), ...rest } = current();
     const isSameDay = date === today;
     field.onChange({
       ...rest,
       date,
+      begun_at,
       position: rest.position ?? (isSameDay ? position : undefined),
       replies: { ...replies, [requirementId]: { ...replies[requirementId], ...change } },
     });
@@ -76,7 +86,9 @@ export function Runner({ producer, standard, checklist }: Props): ReactNode {
   function answer(requirementId: string, value: AnswerValue): void {
     note(requirementId, { value });
     // A "no" stays in view, since it usually wants a comment.
-    if (value !== 'no') goTo(visit.place + 1);
+    if (value === 'no') return;
+    setTapped(value);
+    goTo(visit.place + 1);
   }
   async function discard(): Promise<void> {
     if (
@@ -141,6 +153,7 @@ export function Runner({ producer, standard, checklist }: Props): ReactNode {
         <Question
           key={requirement.id}
           requirement={requirement}
+          resting={justTapped}
           reply={visit.replies[requirement.id] ?? {}}
           onAnswer={(value) => answer(requirement.id, value)}
           onNote={(change) => note(requirement.id, change)}

@@ -13,6 +13,7 @@ export interface Visit {
   replies: Record<string, Reply | undefined>;
   place: number;
   date?: string;
+  begun_at?: string;
   position?: Position;
 }
 

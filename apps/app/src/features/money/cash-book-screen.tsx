@@ -1,12 +1,12 @@
 import { FIELD_ROLES, hasAnyRole } from '@trace/domain/engine/roles';
-import { recordCash } from '@trace/domain/money/cash-book';
-import { distributePremium } from '@trace/domain/money/premiums';
+import { correctCash, recordCash } from '@trace/domain/money/cash-book';
 import type { CashKind, PaymentKind } from '@trace/domain/money/records';
 import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
 import { allOf, useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
-import { ChoiceField } from '~/forms/fields';
+import { ChoiceField, NumberField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatMoment, formatMoney } from '~/i18n/format';
@@ -22,19 +22,48 @@ import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { readCashInHand, selectCashLines, type CashLine } from './cash-lines';
-import { CASH_KIND_LABELS, PAYMENT_KIND_LABELS } from './labels';
+import { isAmountMeant, isCountMeant } from './doubts';
+import { CASH_KIND_LABELS, PAYMENT_KIND_LABELS, unsigned } from './labels';
 import { MoneyFields } from './money-fields';
 
-function describe({ is_payout, kind, name, counted, currency }: CashLine): {
+function describe({ is_payout, kind, name, counted, currency, amends_id }: CashLine): {
   title: string;
   detail?: string;
 } {
-  return is_payout
-    ? { title: sayProducer(name) ?? '', detail: t(PAYMENT_KIND_LABELS[kind as PaymentKind]) }
-    : {
-        title: t(CASH_KIND_LABELS[kind as CashKind]),
-        detail: counted ? t('Counted {{amount}}', { amount: formatMoney(counted, currency) }) : undefined,
-      };
+  if (is_payout) {
+    const label = t(PAYMENT_KIND_LABELS[kind as PaymentKind]);
+    return { title: sayProducer(name) ?? '', detail: amends_id ? dotted(t('Reversal'), label) : label };
+  }
+  const label = t(CASH_KIND_LABELS[kind as CashKind]);
+  if (amends_id) return { title: t('Correction'), detail: label };
+  return {
+    title: label,
+    detail: counted ? t('Counted {{amount}}', { amount: formatMoney(counted, currency) }) : undefined,
+  };
+}
+
+function CorrectionDialog({ line, onClose }: { line: CashLine; onClose: () => void }): ReactNode {
+  const form = useCommandForm({ command: correctCash, defaults: { entry_id: line.id }, onSaved: onClose });
+  return (
+    <FormDialog form={form} title={t('Correct this entry')} save={t('Save')} onClose={onClose}>
+      <Text variant="strong">
+        {dotted(
+          describe(line).title,
+          describe(line).detail ?? formatMoney(unsigned(line.amount), line.currency),
+          formatMoment(line.at),
+        )}
+      </Text>
+      <NumberField
+        form={form}
+        name="amount"
+        label={t('The right amount')}
+        hint={line.kind === 'count' ? undefined : t('If it never happened, enter 0.')}
+        suffix={line.currency}
+        exact
+      />
+      <TextField form={form} name="reason" label={t('Reason')} multiline />
+    </FormDialog>
+  );
 }
 
 function CashDialog({
@@ -46,6 +75,7 @@ function CashDialog({
   isManager: boolean;
   onClose: () => void;
 }): ReactNode {
+  const { db } = useDevice();
   const form = useCommandForm({
     command: recordCash,
     defaults: {
@@ -53,6 +83,15 @@ function CashDialog({
       agent_id,
       kind: isManager ? 'top_up' : 'count',
       currency: useWorkplace().org.currency,
+    },
+    async shouldSave(entry) {
+      if (entry.kind === 'count') return isCountMeant(entry, await readCashInHand(db, agent_id));
+      const recent = db
+        .selectFrom('cash_entries')
+        .select('amount')
+        .where('currency', '=', entry.currency)
+        .where('kind', '=', 'top_up');
+      return isAmountMeant(entry, await recent.orderBy('at', 'desc').limit(50).execute());
     },
     onSaved: onClose,
   });
@@ -73,9 +112,10 @@ function CashDialog({
 
 export function CashBookScreen(): ReactNode {
   const { org, user, can } = useWorkplace();
-  const isManager = can(distributePremium);
+  const isManager = can(correctCash);
   const [agentId, setAgentId] = useState(user.id);
   const [isOpen, setOpen] = useState(false);
+  const [corrected, setCorrected] = useState<CashLine>();
   const staff =
     useLocal(['agents'], (db) =>
       db.selectFrom('users').select(['id', 'name', 'roles']).orderBy('search').execute(),
@@ -129,8 +169,10 @@ export function CashBookScreen(): ReactNode {
           title: describe(line).title,
           detail: dotted(describe(line).detail, formatMoment(line.at)),
           trailing: <Text variant="strong">{formatMoney(line.amount, line.currency)}</Text>,
+          onPress: isManager && !line.is_payout && !line.amends_id ? () => setCorrected(line) : undefined,
         })}
       />
+      {corrected && <CorrectionDialog line={corrected} onClose={() => setCorrected(undefined)} />}
       {isOpen && <CashDialog agent_id={agentId} isManager={isManager} onClose={() => setOpen(false)} />}
     </Screen>
   );

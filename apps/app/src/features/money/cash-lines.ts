@@ -10,6 +10,8 @@ export interface CashLine extends Money {
   is_payout: 0 | 1;
   kind: string;
   counted: string | null;
+  /** The entry that it reverses or corrects. */
+  amends_id: string | null;
   name: string | null;
 }
 
@@ -19,15 +21,15 @@ export function selectCashLines(
   agentId: string,
 ): SelectQueryBuilder<Tables & { line: CashLine }, 'line', CashLine> {
   const lines = sql<CashLine & { producer_id: string | null }>`(
-    select id, at, 0 as is_payout, kind, amount, currency, counted, null as producer_id
+    select id, at, 0 as is_payout, kind, amount, currency, counted, corrects_id as amends_id, null as producer_id
     from cash_entries where agent_id = ${agentId}
     union all
-    select id, at, 1, kind, replace('-' || amount, '--', ''), currency, null, producer_id
+    select id, at, 1, kind, replace('-' || amount, '--', ''), currency, null, reverses_id, producer_id
     from payments where agent_id = ${agentId})`;
   return db
     .selectFrom(lines.as('line'))
     .leftJoin('producers', 'producers.id', 'producer_id')
-    .select(['line.id', 'at', 'is_payout', 'kind', 'amount', 'currency', 'counted', 'name'])
+    .select(['line.id', 'at', 'is_payout', 'kind', 'amount', 'currency', 'counted', 'amends_id', 'name'])
     .orderBy('at', 'desc') as never;
 }
 

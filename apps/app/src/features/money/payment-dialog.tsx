@@ -1,5 +1,6 @@
 import { recordPayment } from '@trace/domain/money/entries';
 import type { ReactNode } from 'react';
+import { useDevice } from '~/data/device';
 import { useWorkplace } from '~/data/workplace';
 import { ChoiceField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
@@ -7,6 +8,7 @@ import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
 import { optionsOf } from '~/ui/choice';
+import { isPaymentMeant } from './doubts';
 import { METHOD_LABELS, PAYMENT_KIND_LABELS } from './labels';
 import { MoneyFields } from './money-fields';
 import type { Balance } from './queries';
@@ -21,7 +23,7 @@ export function PaymentDialog({
   due?: Balance;
   onClose: () => void;
 }): ReactNode {
-  const { org } = useWorkplace();
+  const [{ db }, { org }] = [useDevice(), useWorkplace()];
   const form = useCommandForm({
     command: recordPayment,
     defaults: {
@@ -33,6 +35,7 @@ export function PaymentDialog({
       method: 'cash',
     },
     toData: (values) => (values.kind === 'deduction' ? { ...values, method: null } : values),
+    shouldSave: (entry) => isPaymentMeant(db, entry),
     onSaved: onClose,
   });
   return (

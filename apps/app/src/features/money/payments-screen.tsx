@@ -9,7 +9,8 @@ import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Item } from '~/ui/item';
 import { Screen } from '~/ui/screen';
-import { PremiumsCard } from './premiums-card';
+import { PremiumsCard } from './premiums/premiums-card';
+import { RunsCard } from './runs/runs-card';
 
 export function PaymentsScreen(): ReactNode {
   const isManager = useWorkplace().can(distributePremium);
@@ -45,6 +46,7 @@ export function PaymentsScreen(): ReactNode {
           />
         )}
       </Card>
+      <RunsCard />
       <PremiumsCard />
     </Screen>
   );

@@ -7,7 +7,7 @@ import { html, printHtml } from '~/features/printing/html';
 import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
 import { translatorFor, type Translator } from '~/i18n/t';
 import { unsigned } from './labels';
-import { readStatement } from './statement';
+import { readStatement, settlementOf } from './statement';
 
 /** A receipt or a statement, with its words, figures and days in its producer's language. */
 export interface Slip {
@@ -55,6 +55,9 @@ export async function receiptOf(db: LocalDb, lotId: string): Promise<Slip> {
     .executeTakeFirstOrThrow();
   const { t, locale, ...frame } = await frameOf(db, purchase.producer_id);
   const { currency } = purchase;
+  const { deducted, cash } = settlementOf(await readStatement(db, purchase.producer_id), purchase);
+  const ifAny = (label: string, amount: string): Slip['rows'] =>
+    Number(amount) > 0 ? [[label, formatMoney(amount, currency, locale)]] : [];
   return {
     ...frame,
     title: dotted(t('Receipt'), purchase.receipt_no),
@@ -66,6 +69,8 @@ export async function receiptOf(db: LocalDb, lotId: string): Promise<Slip> {
       [t('Net weight'), formatQuantity(purchase.net_g, 'kg', locale)],
       [t('Price per kg'), formatMoney(purchase.price_per_kg, currency, locale)],
       [t('Amount'), formatMoney(exactly(costOf(purchase), currency), currency, locale)],
+      ...ifAny(t('Advance deducted'), deducted),
+      ...ifAny(t('Cash handed over'), cash),
       [t('Paid'), purchase.paid ? t('Yes') : t('No')],
     ],
   };

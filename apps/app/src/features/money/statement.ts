@@ -1,5 +1,6 @@
 import type { LocalDb } from '@trace/device/storage/tables';
-import { costOf, effectOf, exactly } from '@trace/domain/money/account';
+import type { Purchase } from '@trace/domain/ledger/records';
+import { costOf, effectOf, exactly, total } from '@trace/domain/money/account';
 import type { Payment } from '@trace/domain/money/records';
 import { dotted, formatQuantity } from '~/i18n/format';
 import { msg } from '~/i18n/t';
@@ -38,4 +39,24 @@ export async function readStatement(db: LocalDb, producerId: string, locale?: st
     })),
   ];
   return lines.sort((a, b) => a.date.localeCompare(b.date) || a.at.localeCompare(b.at));
+}
+
+/** How a purchase was settled at the scale: what it paid off of an advance, and the cash handed over with it. */
+export function settlementOf(lines: readonly Line[], purchase: Purchase): { deducted: string; cash: string } {
+  const { id, currency, date } = purchase;
+  const account = lines.filter((line) => line.currency === currency);
+  const place = account.findIndex((line) => line.id === id);
+  const next = account.findIndex((line, index) => index > place && !line.entry);
+  const isWithIt = ({ entry }: Line): boolean => entry?.purchase_id === id;
+  const isCash = ({ entry }: Line): boolean => entry?.kind === 'payment' && entry.method === 'cash';
+  const sumOf = (some: readonly Line[]): ReturnType<typeof total> => total(some.map(({ amount }) => amount));
+
+  const paidAfter = account
+    .slice(place, next < 0 ? undefined : next)
+    .filter((line) => isCash(line) && !line.entry?.purchase_id && line.date === date);
+  const cash = sumOf([...account.filter(isWithIt), ...paidAfter]).neg();
+  const debt = sumOf(account.slice(0, place).filter((line) => !isWithIt(line))).neg();
+  const unpaid = costOf(purchase).minus(cash);
+  const deducted = debt.lt(unpaid) ? debt : unpaid;
+  return { deducted: exactly(deducted.gt(0) ? deducted : 0, currency), cash: exactly(cash, currency) };
 }

@@ -1,18 +1,19 @@
 import { matches } from '@trace/device/search';
 import type { LocalDb, Tables } from '@trace/device/storage/tables';
-import { distributePremium } from '@trace/domain/money/premiums';
+import { recordPayment } from '@trace/domain/money/entries';
+import { openRun } from '@trace/domain/money/runs';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import Banknote from 'lucide-react-native/icons/banknote';
-import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { allOf, useListing, useLocal } from '~/data/queries';
-import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { unsigned } from '~/features/money/labels';
-import { exportRun, importResults, RunOutcomeDialog, type RunOutcome } from '~/features/money/payment-run';
+import { NewRunDialog, planRun, type RunPlan } from '~/features/money/runs/new-run-dialog';
+import { RunOutcomeDialog } from '~/features/money/runs/outcome-dialog';
+import { importResults, type RunOutcome } from '~/features/money/runs/results';
 import { totalsOf } from '~/features/money/totals';
 import { dotted, formatMoney } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -30,12 +31,8 @@ const producerOf = (rowId: string): string => rowId.split('.')[0] as string;
 const SORTS = { name: 'search', village: 'village' } as const;
 
 export function OwedScreen(): ReactNode {
-  const [device, { can, org }, params, today] = [
-    useDevice(),
-    useWorkplace(),
-    useListParams('-owed'),
-    useToday(),
-  ];
+  const [device, { can, org }, params] = [useDevice(), useWorkplace(), useListParams('-owed')];
+  const [plan, setPlan] = useState<RunPlan>();
   const [outcome, setOutcome] = useState<RunOutcome>();
   const owesUs = params.values.side === 'advances';
   const owing = (db: LocalDb): SelectQueryBuilder<Tables, 'accounts' | 'producers', object> =>
@@ -46,7 +43,17 @@ export function OwedScreen(): ReactNode {
       .where(matches(params.values.q, 'producers.search'));
   const listing = useListing(['owed', params.key], (db) =>
     owing(db)
-      .select([ROW_ID.as('id'), 'name', 'code', 'village', 'mobile_money', 'owed', 'currency'])
+      .select([
+        ROW_ID.as('id'),
+        'producer_id',
+        'name',
+        'code',
+        'country',
+        'village',
+        'mobile_money',
+        'owed',
+        'currency',
+      ])
       .orderBy(
         params.sorting.by in SORTS
           ? sql.ref(`producers.${sortColumn(SORTS, params.sorting)}`)
@@ -58,7 +65,7 @@ export function OwedScreen(): ReactNode {
   const sums = totals.map(({ amount, currency }) => formatMoney(unsigned(amount), currency));
   const amount = (row: { owed: string; currency: string }): string =>
     formatMoney(unsigned(row.owed), row.currency);
-  const isManager = can(distributePremium);
+  const isManager = can(openRun);
 
   return (
     <>
@@ -70,17 +77,18 @@ export function OwedScreen(): ReactNode {
           isManager &&
           !owesUs &&
           Boolean(listing.total) && {
-            label: t('Export a payment run'),
-            icon: Download,
-            onPress: () => tryAction(async () => exportRun(await allOf(listing)(), today)),
+            label: t('New payment run'),
+            icon: Banknote,
+            onPress: () => tryAction(async () => setPlan(await planRun(device.db, await allOf(listing)()))),
           }
         }
         actions={[
-          isManager && {
-            label: t('Import payment results'),
-            icon: FileUp,
-            onPress: () => tryAction(async () => setOutcome(await importResults(device, org.currency))),
-          },
+          isManager &&
+            can(recordPayment) && {
+              label: t('Import payment results'),
+              icon: FileUp,
+              onPress: () => tryAction(async () => setOutcome(await importResults(device, org.currency))),
+            },
         ]}
         params={params}
         search={t('Search by name or code')}
@@ -120,6 +128,7 @@ export function OwedScreen(): ReactNode {
         href={({ id }) => `/producers/${producerOf(id)}`}
         detail={(id) => <ProducerDetail id={producerOf(id)} />}
       />
+      {plan && <NewRunDialog plan={plan} onClose={() => setPlan(undefined)} />}
       {outcome && <RunOutcomeDialog outcome={outcome} onClose={() => setOutcome(undefined)} />}
     </>
   );

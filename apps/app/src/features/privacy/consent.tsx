@@ -6,7 +6,8 @@ import type { ReactNode } from 'react';
 import { useDevice, useSyncNow } from '~/data/device';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { dotted, formatDay } from '~/i18n/format';
+import { unsigned } from '~/features/money/labels';
+import { dotted, formatDay, formatMoney } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { saveFile } from '~/platform/save-file';
 import { Button } from '~/ui/button';
@@ -36,6 +37,29 @@ export function Consent({
     const file = `producer-${code.replace(/[^\w-]/g, '_')}.json`;
     await saveFile(file, new TextEncoder().encode(JSON.stringify(held, null, 2)), 'application/json');
   }
+  /** Afterwards nobody can tell whom to pay, or whom to ask. */
+  async function mayLeaveBalance(): Promise<boolean> {
+    const accounts = await device.db
+      .selectFrom('accounts')
+      .selectAll()
+      .where('producer_id', '=', id)
+      .execute();
+    const balances = accounts
+      .filter(({ owed }) => Number(owed) !== 0)
+      .map(
+        ({ owed, currency }) =>
+          `${Number(owed) < 0 ? t('The producer owes') : t('Owed to the producer')}: ${formatMoney(unsigned(owed), currency)}.`,
+      );
+    return (
+      balances.length === 0 ||
+      confirm({
+        title: t('Their account is not settled'),
+        text: [...balances, t('Settle it first, since their name and number go with the erasure.')].join(' '),
+        yes: t('Go on anyway'),
+        destructive: true,
+      })
+    );
+  }
   async function erase(): Promise<void> {
     const question = {
       title: t('Erase {{name}} for good?', { name }),
@@ -46,6 +70,7 @@ export function Consent({
       destructive: true,
     };
     if (
+      (await mayLeaveBalance()) &&
       (await confirm(question)) &&
       (await tryAction(() => device.run(withdrawConsent, { producer_id: id })))
     )

@@ -114,7 +114,10 @@ export function OutputLines({ form }: { form: Form }): ReactNode {
   const remove = (line: OutputLine): void =>
     form.state.setValue(
       'outputs',
-      lines.filter((other) => other !== line),
+      // The first output is the main one, and has no box to untick.
+      lines
+        .filter((other) => other !== line)
+        .map((kept, index) => (index === 0 ? { ...kept, by_product: null } : kept)),
     );
   return (
     <Card title={t('Comes out')} action={{ label: t('Add output'), icon: Plus, onPress: add }}>

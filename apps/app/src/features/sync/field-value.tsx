@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { FACILITY_KIND_LOOKS, ROLE_LABELS, UNIT_LABELS } from '~/features/base/labels';
 import { PlotShape } from '~/features/farms/plots/plot-shape';
 import { GENDER_LABELS, STATUS_LOOKS } from '~/features/farms/producers/labels';
+import { Photo } from '~/features/photos/photo';
 import { countryName, formatDay, formatEntry } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
@@ -33,7 +34,7 @@ function sayValue(field: string, value: unknown, names: Names): string {
   if (typeof value === 'number') return formatEntry(value) + (field.endsWith('_kg') ? '\u00a0kg' : '');
   const text = value as string;
   if (field === 'country') return countryName(text);
-  if (field === 'photo_key') return t('Photo');
+
   if (field === 'date' || field.startsWith('valid_')) return formatDay(text);
   return names[text] ?? optionsOf(WORDS[field] ?? {}).find((option) => option.value === text)?.label ?? text;
 }
@@ -48,6 +49,7 @@ export function FieldValue({
   value: unknown;
   names: Names;
 }): ReactNode {
+  if (field === 'photo_key' && typeof value === 'string') return <Photo photoKey={value} />;
   return field === 'geometry' && value ? (
     <PlotShape geometry={value as PlotGeometry} size={96} />
   ) : (

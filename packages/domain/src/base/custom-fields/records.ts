@@ -21,7 +21,7 @@ export const customInput = z
 
 /** A record's answers, by the key of each field. */
 export const customColumn = personal(
-  withDefault(column.json(valuesSchema), {}),
+  withDefault({ ...column.json(valuesSchema), isKeyed: true }, {}),
   msg('Other details'),
   customInput,
 );

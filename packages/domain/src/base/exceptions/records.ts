@@ -25,6 +25,8 @@ const EXCEPTION_KINDS = [
   'over_estimate',
   'price_below_floor',
   'cash_difference',
+  'overpaid',
+  'handout_doubled',
   'certificate_ended',
   'bought_without_certificate',
   'claims_recomputed',

@@ -71,6 +71,18 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
       'A count differed from the cash book by {{difference}} {{currency}}. Go through the payouts with the agent.',
     ),
   },
+  overpaid: {
+    title: msg('Paid more than was owed'),
+    text: msg(
+      '{{amount}} {{currency}} more was paid than was owed. If a payment was entered twice, reverse it. Otherwise it comes off their next sales.',
+    ),
+  },
+  handout_doubled: {
+    title: msg('Handout noted twice'),
+    text: msg(
+      'The producer was noted twice for inputs at {{activity}}. Check whether they got both. If not, remove them there and note the right quantity.',
+    ),
+  },
   certificate_ended: {
     title: msg('Certificate ended'),
     text: msg(
@@ -104,7 +116,7 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
 };
 
 /** Details that hold money, which is kept as text. */
-const AMOUNTS = new Set(['price', 'floor', 'difference']);
+const AMOUNTS = new Set(['price', 'floor', 'difference', 'amount']);
 
 export function sayException(kind: ExceptionKind, details: Values): string {
   const values = Object.entries(details).map(([name, value]) => [

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Device } from '@trace/device/device';
 import { readDraft } from '@trace/device/drafts';
 import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
@@ -127,7 +127,7 @@ test('a draft keeps personal fields only while there is consent, and can be disc
   await phone.start('/producers/new');
   await type('Name', 'Aya Koné');
   await type('Code', '007');
-  expect(await draft()).toEqual({ code: '007' });
+  await waitFor(async () => expect(await draft()).toEqual({ code: '007' }));
   await press('The producer consents');
   expect(await draft()).toMatchObject({ name: 'Aya Koné' });
   await press('The producer consents');
@@ -137,6 +137,7 @@ test('a draft keeps personal fields only while there is consent, and can be disc
   await act(async () => router.push('/producers/new'));
   await screen.findByDisplayValue('007');
   await press('Discard draft');
+  await press('Discard');
   expect(screen.queryByDisplayValue('007')).toBeNull();
   expect(await draft()).toBeUndefined();
 });

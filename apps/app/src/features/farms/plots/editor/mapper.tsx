@@ -205,13 +205,14 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
       )}
       {corner && chosen !== undefined ? (
         <CoordinateEntry
+          within={form}
           key={String(corner)}
           corner={corner}
           onEnter={(position) => (sketch.move(chosen, position), choose(undefined))}
           onRemove={() => (sketch.remove(chosen), choose(undefined))}
         />
       ) : (
-        (isTyping || gps.isUnavailable) && <CoordinateEntry onEnter={addAndShow} />
+        (isTyping || gps.isUnavailable) && <CoordinateEntry within={form} onEnter={addAndShow} />
       )}
       {(method === 'point' || geometry.type === 'Point') && (
         <NumberField form={form} name="area_ha" label={t('Declared area')} suffix="ha" />

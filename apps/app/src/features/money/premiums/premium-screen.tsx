@@ -1,0 +1,103 @@
+import { periodWithKey } from '@trace/domain/base/seasons/periods';
+import { reversePremium } from '@trace/domain/money/premiums';
+import type { Premium } from '@trace/domain/money/records';
+import { sum } from '@trace/domain/values/quantity';
+import { useLocalSearchParams } from 'expo-router';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { standardName, useStandards } from '~/features/standards/queries';
+import { ReasonDialog } from '~/forms/reason-dialog';
+import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { Card } from '~/ui/card';
+import { Facts } from '~/ui/facts';
+import { Row } from '~/ui/layout';
+import { Found, Screen } from '~/ui/screen';
+import { Notice } from '~/ui/status';
+import { SharesCard, useCertifiedGrams } from './shares';
+
+function PremiumPage({ premium }: { premium: Premium }): ReactNode {
+  const { id, commodity_id, season, standard_id, amount, currency, reversed_on } = premium;
+  const [{ can, commodity }, standards] = [useWorkplace(), useStandards()];
+  const [isReversing, setReversing] = useState(false);
+  const seasons = useLocal(['all seasons'], (db) => db.selectFrom('seasons').selectAll().execute()) ?? [];
+  const entries =
+    useLocal(['premium entries', id], (db) =>
+      db.selectFrom('payments').selectAll().where('premium_id', '=', id).execute(),
+    ) ?? [];
+  const reversals = new Map(entries.map((entry) => [entry.reverses_id, entry]));
+  const portions = entries
+    .filter(({ reverses_id }) => !reverses_id)
+    .map((share) => ({
+      id: share.producer_id,
+      amount: share.amount,
+      detail: reversals.has(share.id) ? dotted(t('Taken back'), reversals.get(share.id)?.note) : undefined,
+    }));
+  const certified = useCertifiedGrams({ commodity_id, season, standard_id });
+  const certified_g = certified ? sum(certified.values(), Number) : premium.certified_g;
+  return (
+    <Screen
+      kind="narrow"
+      title={t('Premium')}
+      subtitle={dotted(commodity(commodity_id)?.name, periodWithKey(seasons, season)?.name)}
+      back="/payments"
+    >
+      {!reversed_on && certified_g !== premium.certified_g && (
+        <Notice tone="warn">
+          {t(
+            'The season now has {{quantity}} certified. To share by that, take the premium back and distribute it again.',
+            {
+              quantity: formatQuantity(certified_g),
+            },
+          )}
+        </Notice>
+      )}
+      <Card>
+        <Facts
+          facts={[
+            [t('Amount'), formatMoney(amount, currency)],
+            [t('Certified'), formatQuantity(premium.certified_g)],
+            [t('Standard'), standard_id && standardName(standards, standard_id)],
+            [t('Date'), formatDay(premium.date)],
+            [t('Taken back'), reversed_on && formatDay(reversed_on)],
+          ]}
+        />
+        {can(reversePremium) && !reversed_on && (
+          <Row>
+            <Button
+              label={t('Take the premium back')}
+              icon={Undo}
+              destructive
+              onPress={() => setReversing(true)}
+            />
+          </Row>
+        )}
+      </Card>
+      <SharesCard portions={portions} currency={currency} isLinked />
+      {isReversing && (
+        <ReasonDialog
+          label={t('Take the premium back')}
+          text={t('Each share comes off its producer’s account. Whoever has been paid theirs then owes it.')}
+          command={reversePremium}
+          data={{ premium_id: id }}
+          onClose={() => setReversing(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function PremiumScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const found = useLocal(['premium', id], (db) =>
+    db.selectFrom('premiums').selectAll().where('id', '=', id).executeTakeFirst(),
+  );
+  return (
+    <Found record={found} back="/payments">
+      {(premium) => <PremiumPage key={id} premium={premium} />}
+    </Found>
+  );
+}

@@ -1,0 +1,92 @@
+import type { Device } from '@trace/device/device';
+import type { Problem } from '@trace/domain/engine/refusals';
+import type { Intent } from '@trace/domain/engine/run';
+import { recordPayment } from '@trace/domain/money/entries';
+import type { RunLine } from '@trace/domain/money/records';
+import { payFromRun, releaseRun, runCode } from '@trace/domain/money/runs';
+import type { RunResult } from '@trace/formats/payments/payment-run';
+import { newId } from '~/platform/ids';
+import { loadFormats } from '~/platform/load-formats';
+import { pickFile } from '~/platform/pick-file';
+
+export interface RunOutcome {
+  paid: number;
+  failed: number;
+  pending: number;
+  refused: { line: number; code?: string; problem: Problem }[];
+}
+
+/** A row that names no run is matched only to an open line of its very amount. */
+function lineFor(row: RunResult, theirs: readonly RunLine[], run: string | undefined): RunLine | undefined {
+  const inCurrency = theirs.filter(({ currency }) => currency === row.currency);
+  return run
+    ? inCurrency.find(({ run_id }) => runCode(run_id) === run)
+    : inCurrency.find(({ state, amount }) => state === 'open' && Number(amount) === Number(row.amount));
+}
+
+/** What to record of one row, if anything. A row that cannot be placed gets its problem instead. */
+function intentFor(
+  row: RunResult,
+  producer_id: string | undefined,
+  theirs: readonly RunLine[],
+  within?: string,
+): Intent[] {
+  const { outcome, amount, currency, reference, run = within } = row;
+  if (row.problems.length > 0 || outcome === 'pending') return [];
+  const line = lineFor(row, theirs, run);
+  if (!producer_id || (run && !line)) {
+    row.problems.push({ code: producer_id ? 'not_in_run' : 'payee_unknown', details: {} });
+    return [];
+  }
+  // The failure may be from an older file, and must not free what a later run is about to pay.
+  if (outcome === 'failed')
+    return run && line?.state === 'open'
+      ? [{ command: releaseRun, data: { run_id: line.run_id, line_ids: [line.id] } }]
+      : [];
+  const paid = { id: newId(), amount, reference };
+  return line
+    ? [{ command: payFromRun, data: { ...paid, line_id: line.id } }]
+    : [
+        {
+          command: recordPayment,
+          data: { ...paid, producer_id, currency, kind: 'payment', method: 'mobile_money' },
+        },
+      ];
+}
+
+/** Asks for a provider's report and records it. Rows that name no run are of `runId`, if that is given. */
+export async function importResults(
+  device: Device,
+  homeCurrency: string,
+  runId?: string,
+): Promise<RunOutcome | undefined> {
+  const file = await pickFile();
+  if (!file) return undefined;
+  const rows = await (await loadFormats()).readPaymentResults(await file.read(), file.name, homeCurrency);
+  const members = await device.db.selectFrom('producers').select(['code', 'id']).execute();
+  const ids = new Map(members.map(({ code, id }) => [code, id]));
+  const lines = new Map<string | undefined, RunLine[]>();
+  for (const line of await device.db.selectFrom('payment_run_lines').selectAll().execute())
+    lines.set(line.producer_id, [...(lines.get(line.producer_id) ?? []), line]);
+
+  const steps = rows.flatMap((row) => {
+    const id = ids.get(row.code ?? '');
+    return intentFor(row, id, lines.get(id) ?? [], runId && runCode(runId)).map((intent) => ({
+      row,
+      intent,
+    }));
+  });
+  const results = await device.runAll(steps.map(({ intent }) => intent));
+  results.forEach(({ problem }, index) => problem && steps[index]?.row.problems.push(problem));
+
+  const count = (outcome: RunResult['outcome']): number =>
+    rows.filter((row) => row.outcome === outcome && row.problems.length === 0).length;
+  return {
+    paid: count('paid'),
+    failed: count('failed'),
+    pending: count('pending'),
+    refused: rows.flatMap(({ line, code, problems: [problem] }) =>
+      problem ? [{ line, code, problem }] : [],
+    ),
+  };
+}

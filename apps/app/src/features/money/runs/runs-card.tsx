@@ -1,0 +1,30 @@
+import { runCode } from '@trace/domain/money/runs';
+import type { ReactNode } from 'react';
+import { useListing } from '~/data/queries';
+import { dotted, formatDay } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import { RowsCard } from '~/ui/rows-card';
+import { Badge } from '~/ui/status';
+import { RUN_LOOKS } from './looks';
+
+export function RunsCard(): ReactNode {
+  const listing = useListing(
+    ['payment runs'],
+    (db) => db.selectFrom('payment_runs').selectAll().orderBy('state', 'desc').orderBy('at', 'desc'),
+    5,
+  );
+  if (!listing.total) return null;
+  return (
+    <RowsCard
+      title={t('Payment runs')}
+      listing={listing}
+      item={({ id, date, line_count, state }) => ({
+        title: formatDay(date),
+        detail: dotted(runCode(id), plural(line_count, '{{count}} producer', '{{count}} producers')),
+        trailing: <Badge {...RUN_LOOKS[state]} />,
+        href: `/payments/runs/${id}`,
+      })}
+      empty=""
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import Big from 'big.js';
+import { closeException } from '../base/exceptions/causes.ts';
+import { openException } from '../base/exceptions/open.ts';
+import { exceptions } from '../base/exceptions/records.ts';
+import type { Context } from '../engine/command.ts';
+import { storeVerdict, type Follower } from '../engine/follower.ts';
+import { exactly } from './account.ts';
+import { accounts, payments, type Account } from './records.ts';
+
+const keyOf = ({ producer_id, currency }: Pick<Account, 'producer_id' | 'currency'>): string =>
+  `${producer_id} ${currency}`;
+
+function report(context: Context, { producer_id, currency, overpaid }: Account, hasGrown: boolean): void {
+  const details = { amount: overpaid, currency };
+  const open = context
+    .where(exceptions, 'producer_id', producer_id)
+    .find((each) => each.kind === 'overpaid' && each.state === 'open' && each.details.currency === currency);
+  if (open && Number(overpaid) === 0) closeException(context, open);
+  else if (open) storeVerdict(context, exceptions, open, { details });
+  else if (hasGrown) openException(context, 'overpaid', { producer_id }, details);
+}
+
+/**
+ * A producer comes to owe money in two ways: by an advance or a deduction, which is meant, or by being paid more than
+ * was due. This keeps the second part, whichever command caused it, until later sales or a reversal have made it good.
+ */
+export const followOverpayments: Follower = {
+  follow(written, context) {
+    const lent = new Map<string, Big>();
+    for (const { before, after: entry } of written.of(payments))
+      if (!before && (entry.kind === 'advance' || entry.kind === 'deduction'))
+        lent.set(keyOf(entry), new Big(entry.amount).plus(lent.get(keyOf(entry)) ?? 0));
+
+    for (const { before, after: account } of written.of(accounts)) {
+      const debt = new Big(account.owed).neg();
+      const carried = debt
+        .plus(before?.owed ?? 0)
+        .minus(lent.get(keyOf(account)) ?? 0)
+        .plus(account.overpaid);
+      const overpaid = debt.lte(0) || carried.lte(0) ? new Big(0) : carried.lt(debt) ? carried : debt;
+      if (overpaid.eq(account.overpaid)) continue;
+      const now = context.update(accounts, account.id, { overpaid: exactly(overpaid, account.currency) });
+      report(context, now, overpaid.gt(account.overpaid));
+    }
+  },
+};
