@@ -1,18 +1,10 @@
-// Bundling for the phones needs no platform SDK, and catches imports that only the web accepts.
+// Bundling for the phones needs no platform SDK. It catches imports that only the web accepts, and syntax that
+// the Hermes compiler does not. The tests in e2e/phone then run what this has made.
 import { APP, run } from './tools.ts';
 
-run(
-  'expo',
-  [
-    'export',
-    '--platform',
-    'android',
-    '--platform',
-    'ios',
-    '--no-bytecode',
-    '--no-minify',
-    '--output-dir',
-    '.expo/phones',
-  ],
-  APP,
-);
+// The compiler is published for macOS, and for x86-64 elsewhere.
+const hasCompiler = process.platform === 'darwin' || process.arch === 'x64';
+if (!hasCompiler) console.error('There is no Hermes compiler for this machine, so the bundles stay JavaScript.');
+
+const platforms = ['--platform', 'android', '--platform', 'ios'];
+run('expo', ['export', ...platforms, ...(hasCompiler ? [] : ['--no-bytecode']), '--output-dir', '.expo/phones'], APP);

@@ -28,13 +28,6 @@ interface Props extends Omit<Scene, 'markers' | 'focus'> {
   onView?: (bounds: Bounds, zoom: number) => void;
 }
 
-const WEB_VIEW = {
-  useExpoDOMWebView: false,
-  scrollEnabled: false,
-  nestedScrollEnabled: true,
-  style: { flex: 1 },
-};
-
 /** A map that works offline. Unless given a `focus`, it shows all of its plots and markers. */
 export function MapView({
   height,
@@ -72,7 +65,7 @@ export function MapView({
     [plots, markers, margin],
   );
 
-  async function handle(event: MapEvent): Promise<void> {
+  function handle(event: MapEvent): void {
     if (event.type === 'ready') setReady(true);
     if (event.type === 'plot') onPlotPress?.(event.id);
     if (event.type === 'marker') markers?.find(({ id }) => id === event.id)?.onPress?.();
@@ -102,7 +95,6 @@ export function MapView({
               unsupported: t('This device cannot draw a map. Everything else still works.'),
             }}
             onEvent={handle}
-            dom={WEB_VIEW}
           />
         )}
       </Suspense>

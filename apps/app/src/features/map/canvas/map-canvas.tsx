@@ -1,30 +1,26 @@
-'use dom';
-
-// This folder is web code on every platform. On a phone, Expo runs it in react-native-webview.
+// This folder is web code on every platform. On a phone, map-page.tsx runs it in react-native-webview.
 import '@maptiler/sdk/dist/maptiler-sdk.css';
 import './map-canvas.css';
 import type { StyleSpecification } from '@maptiler/sdk';
-import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import type { MapEvent, MapPlot, Scene } from '../scene';
 import { Painter, type Setup } from './painter';
 import { centreShapes, hereShapes, markerShapes, outlineShapes } from './shapes';
 import { fetchKept, parseJson } from './tile-cache';
 
-interface Props extends Omit<Scene, 'plots'>, Setup {
+export interface CanvasProps extends Omit<Scene, 'plots'>, Setup {
   /** As text, so that thousands are clustered again only when they have changed. */
   plotsJson: string;
-  onEvent: (event: MapEvent) => Promise<void>;
-  dom?: DOMProps;
+  onEvent: (event: MapEvent) => void;
 }
 
-export default function MapCanvas(props: Props): ReactNode {
+export default function MapCanvas(props: CanvasProps): ReactNode {
   const { plotsJson, outlines, markers, sketch, here, focus, colors, styleUrl, words } = props;
   const container = useRef<HTMLDivElement>(null);
   // Null on a device without WebGL 2.
   const [painter, setPainter] = useState<Painter | null>();
 
-  const emit = useEffectEvent((event: MapEvent) => void props.onEvent(event));
+  const emit = useEffectEvent((event: MapEvent) => props.onEvent(event));
   const open = useEffectEvent((): Painter | null => {
     try {
       return new Painter(container.current as HTMLElement, props, (event) => emit(event));
@@ -40,7 +36,7 @@ export default function MapCanvas(props: Props): ReactNode {
     return () => opened?.remove();
   }, []);
 
-  // A web view gets fresh copies of all props at each render, so these two go by value.
+  // A screen makes these two anew at each render, so they go by value.
   const [palette, view] = [JSON.stringify(colors), JSON.stringify(focus)];
   const painted = useRef(palette);
   useEffect(() => {

@@ -1,1 +1,0 @@
-export { default as MapCanvas } from './canvas/map-canvas';
