@@ -80,3 +80,14 @@ test.each([
   const withBareCodes = JSON.stringify(document).replace(/"epcClass":"[^"]+"/, '"epcClass":"B 1"');
   expect(validate(JSON.parse(withBareCodes))).toBe(false);
 });
+
+test('a write-off deletes its quantity, as readers expect of a decommissioning', async () => {
+  const coop = await server.cooperative();
+  const { lot_id } = await farm(coop, 'Awa', STANDING);
+  await coop.api.apply('lot.write_off', { lot_id, qty: 4, reason: 'Mould' });
+  expect((await coop.api.get(`/api/lots/${lot_id}/epcis.json`)).epcisBody.eventList.at(-1)).toMatchObject({
+    bizStep: 'decommissioning',
+    action: 'DELETE',
+    quantityList: [{ quantity: 4 }],
+  });
+});

@@ -176,3 +176,13 @@ test('with Stytch down a session keeps working, nobody is signed out, and invita
   await settle();
   expect(memberFor(late)).toMatchObject({ status: 'invited' });
 });
+
+test.each([
+  ['CI', 'fr'],
+  ['PE', 'es'],
+  ['ID', 'en'],
+])('an invitation to an organization in %s is in its language', async (country, locale) => {
+  const email = await server.addUser(await server.createOrg({ country }), ['field_officer']);
+  await settle();
+  expect(stytch.inbox.findLast(({ to }) => to === email)).toMatchObject({ locale });
+});

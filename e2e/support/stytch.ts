@@ -21,7 +21,7 @@ export async function startStytch() {
   const stytch = {
     members,
     organizations,
-    inbox: [] as { to: string; link: string }[],
+    inbox: [] as { to: string; link: string; locale?: string }[],
     isDown: false,
     /** Whom the company's own sign-in page recognises. */
     ssoUser: { email: '', roles: [] as string[] },
@@ -167,10 +167,12 @@ export async function startStytch() {
       roles,
       name,
       invite_redirect_url,
+      locale = 'en',
     }) => {
       if (memberIn(organization_id, to)?.status === 'active') return fail(400, 'duplicate_member_email');
       stytch.inbox.push({
         to,
+        locale,
         link: issueLink(to, 'multi_tenant_magic_links', invite_redirect_url, { organization_id }),
       });
       return join(organization_id, to, roles, name);

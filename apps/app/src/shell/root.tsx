@@ -6,6 +6,7 @@ import { Suspense, type ReactNode } from 'react';
 import { useLanguage } from '~/i18n/language';
 import { t } from '~/i18n/t';
 import { Pages } from '~/platform/pages';
+import { SafeArea } from '~/platform/safe-area';
 import { useStartup } from '~/platform/startup';
 import { Overlays } from '~/ui/overlays';
 import { Empty, Loading } from '~/ui/states';
@@ -22,10 +23,12 @@ export function Root(): ReactNode {
   return (
     <QueryClientProvider client={signedOutQueries}>
       <StatusBar style="light" />
-      <Suspense fallback={<Loading />}>
-        <Pages />
-      </Suspense>
-      <Overlays />
+      <SafeArea>
+        <Suspense fallback={<Loading />}>
+          <Pages />
+        </Suspense>
+        <Overlays />
+      </SafeArea>
     </QueryClientProvider>
   );
 }

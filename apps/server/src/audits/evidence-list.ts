@@ -47,16 +47,16 @@ interface Layout<Sort extends string = string> {
 const LAYOUTS: { [Name in EvidenceName]: Layout<Upwards<EvidenceSort<Name>>> } = {
   producers: { words: 'search', keys: { name: 'search', code: 'code' } },
   inspections: { keys: { date: 'date', score: 'coalesce(score, 101)' } },
-  corrective_actions: { words: 'fold(text)', keys: { date: 'due' } },
+  corrective_actions: { words: 'search_key(text)', keys: { date: 'due' } },
   standings: { keys: { date: 'decided_on, position' } },
   plots: {
-    words: 'fold(ref)',
+    words: 'search_key(ref)',
     keys: { code: `ref is null, coalesce(ref, '') collate "C"`, area: 'area_ha' },
   },
   purchases: { keys: { date: 'date', quantity: 'net_g' } },
   lots: { words: 'lower(code collate "C")', keys: { date: 'made_at', code: 'code' } },
-  exceptions: { words: 'fold(resolution)', keys: { date: 'created_at' } },
-  certificates: { words: `fold(number || ' ' || body)`, keys: { date: 'valid_until' } },
+  exceptions: { words: 'search_key(resolution)', keys: { date: 'created_at' } },
+  certificates: { words: `search_key(number || ' ' || body)`, keys: { date: 'valid_until' } },
 };
 
 /** Up to this many producers are looked up by their index. Of more, a page's worth of rows turns up soon anyway. */
@@ -64,7 +64,7 @@ const FEW_PRODUCERS = 2000;
 
 const hasAll = (text: string, words: string[]): RawBuilder<unknown> =>
   sql`(${sql.join(
-    words.map((word) => sql`strpos(${sql.raw(text)}, fold(${word})) > 0`),
+    words.map((word) => sql`strpos(${sql.raw(text)}, search_key(${word})) > 0`),
     sql` and `,
   )})`;
 

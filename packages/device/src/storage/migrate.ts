@@ -2,6 +2,7 @@ import type { ColumnKind } from '@trace/domain/engine/column';
 import { allColumns, type RecordType } from '@trace/domain/engine/record-type';
 import { Refusal } from '@trace/domain/engine/refusals';
 import { RECORDS } from '@trace/domain/modules';
+import { APOSTROPHES } from '@trace/domain/values/text';
 import { sql } from 'kysely';
 import { createIndexes, indexesOf } from './indexes.ts';
 import { readSettings, writeSettings } from './settings.ts';
@@ -53,6 +54,12 @@ async function shapeTable(db: LocalDb, record: RecordType): Promise<void> {
     if ('fallback' in column)
       await sql`update ${table} set ${sql.ref(name)} = ${column.fallback}`.execute(db);
   }
+  // Format 1 kept apostrophes in what is searched, and its rows must be found before the next sync too.
+  if (record.searchable)
+    for (const mark of APOSTROPHES)
+      await sql`update ${table} set search = replace(search, ${mark}, '') where instr(search, ${mark})`.execute(
+        db,
+      );
   await createIndexes(db, record);
 }
 
@@ -69,9 +76,17 @@ async function shapeReplica(db: LocalDb): Promise<void> {
   await writeSettings(db, { replica_shape, cursor: undefined });
 }
 
+/** Android 12 and older give SQLite no folder for temporary files, and a large sync would fail for good. */
+const TEMP_IN_MEMORY = 'temp_store = memory';
+
 export async function migrate(db: LocalDb, newId: () => string): Promise<void> {
   // There is one connection, so the file stays locked and its pages stay cached between statements.
-  for (const pragma of ['locking_mode = exclusive', 'journal_mode = truncate', 'cache_size = -32768'])
+  for (const pragma of [
+    'locking_mode = exclusive',
+    'journal_mode = truncate',
+    'cache_size = -32768',
+    TEMP_IN_MEMORY,
+  ])
     await sql.raw(`pragma ${pragma}`).execute(db);
   await db.transaction().execute(async (tx) => {
     const version =

@@ -2,7 +2,7 @@ import { unpackColumn, type PackedTable } from '@trace/domain/engine/packing';
 import { allColumns, type AnyRow, type RecordType } from '@trace/domain/engine/record-type';
 import type { TableWrites } from '@trace/domain/engine/workspace';
 import { recordNamed, RECORDS } from '@trace/domain/modules';
-import { fold } from '@trace/domain/values/text';
+import { searchKey } from '@trace/domain/values/text';
 import { sql, type RawBuilder } from 'kysely';
 import type { LocalDb, SyncState } from './tables.ts';
 
@@ -36,7 +36,7 @@ function putRecords(
 ): Promise<void> {
   const searched = (record.searchable ?? []).flatMap((name) => (columns[name] ? [columns[name]] : []));
   const searchOf = (_: unknown, index: number): string =>
-    fold(searched.map((list) => list[list.length > 1 ? index : 0]).join(' '));
+    searchKey(searched.map((list) => list[list.length > 1 ? index : 0]).join(' '));
   const lists = Object.entries({
     ...columns,
     search: record.searchable ? Array.from({ length: count }, searchOf) : [null],

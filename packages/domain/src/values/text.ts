@@ -9,10 +9,17 @@ export function fold(text: string): string {
     .toLowerCase();
 }
 
-export const searchWords = (typed: string): string[] => fold(typed).split(/\s+/).filter(Boolean);
+/** What keyboards and spreadsheets put in a name such as N'Guessan. */
+export const APOSTROPHES = "'`´‘’ʻʼ";
+const ANY_APOSTROPHE = new RegExp(`[${APOSTROPHES}]`, 'g');
+
+/** What a search compares. Stored ids rest on `fold`, so that cannot drop the apostrophes itself. */
+export const searchKey = (text: string): string => fold(text).replace(ANY_APOSTROPHE, '');
+
+export const searchWords = (typed: string): string[] => searchKey(typed).split(/\s+/).filter(Boolean);
 
 /** In any order, since registers put the family name first or last. */
 export function hasWords(text: string, typed: string): boolean {
-  const folded = fold(text);
+  const folded = searchKey(text);
   return searchWords(typed).every((word) => folded.includes(word));
 }

@@ -36,13 +36,13 @@ export interface History {
 
 const CONTEXT = 'https://ref.gs1.org/standards/epcis/2.0.0/epcis-context.jsonld';
 
-const STEPS: Partial<Record<LotEvent['kind'], { bizStep: string; disposition?: string }>> = {
+const STEPS: Partial<Record<LotEvent['kind'], { bizStep: string; disposition?: string; action?: string }>> = {
   transfer: { bizStep: 'shipping', disposition: 'in_transit' },
   dispatch: { bizStep: 'shipping', disposition: 'in_transit' },
   receive: { bizStep: 'receiving', disposition: 'in_progress' },
   cancel: { bizStep: 'void_shipping', disposition: 'in_progress' },
   measure: { bizStep: 'inspecting' },
-  write_off: { bizStep: 'decommissioning' },
+  write_off: { bizStep: 'decommissioning', action: 'DELETE' },
 };
 
 export function writeEpcis({ publicUrl, orgId, lots, events, deliveries, origins }: History): object {

@@ -1,6 +1,7 @@
 import type { FacilityKind } from '@trace/domain/base/organizations/records';
 import type { OrgType } from '@trace/domain/engine/organization';
 import type { Role } from '@trace/domain/engine/roles';
+import type { Language } from '@trace/domain/locales/languages';
 import type { Unit } from '@trace/domain/values/quantity';
 import { fold } from '@trace/domain/values/text';
 import { countries } from 'countries-list';
@@ -9,6 +10,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Store from 'lucide-react-native/icons/store';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { countryName } from '~/i18n/format';
+import { reader } from '~/i18n/language';
 import { msg, t } from '~/i18n/t';
 import type { Option } from '~/ui/choice';
 import type { Glyph } from '~/ui/icon';
@@ -51,14 +53,21 @@ export const FACILITY_KIND_LOOKS: Record<FacilityKind, { label: string; icon: Gl
 
 export const UNIT_LABELS: Record<Unit, string> = { kg: msg('Kilograms'), t: msg('Tonnes'), l: msg('Litres') };
 
+const sortedCountries: Partial<Record<Language, Option[]>> = {};
+
 /** With the country's name for itself, so that a search for "Côte" finds the Ivory Coast. */
-export const countryOptions = (): Option[] =>
-  Object.entries(countries)
+export function countryOptions(): Option[] {
+  const { language } = reader();
+  // Sorted once and with one collator: on Hermes, each `localeCompare` makes a new one.
+  if (sortedCountries[language]) return sortedCountries[language];
+  const collator = new Intl.Collator(language);
+  return (sortedCountries[language] = Object.entries(countries)
     .map(([code, { native }]) => {
       const label = countryName(code);
       return { value: code, label, detail: fold(native) === fold(label) ? undefined : native };
     })
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => collator.compare(a.label, b.label)));
+}
 
 export const currencyOptions = (): Option[] =>
   [...new Set(Object.values(countries).flatMap(({ currency }) => currency))]

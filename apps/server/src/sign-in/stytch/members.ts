@@ -1,6 +1,7 @@
 import { adoptMember } from '@trace/domain/base/organizations/hosted';
 import { refuse } from '@trace/domain/engine/refusals';
 import { rolesOpenTo, type Role } from '@trace/domain/engine/roles';
+import { languageOfCountry } from '@trace/domain/locales/country-language';
 import { idFromName } from '@trace/domain/values/ids';
 import { sql, type Selectable } from 'kysely';
 import { json } from '../../database/database.ts';
@@ -118,6 +119,7 @@ interface Unagreed {
   org_id: string;
   user_id: string;
   name: string;
+  country: string;
   roles: Role[];
   /** Null for someone who should have no member. */
   email: string | null;
@@ -128,7 +130,7 @@ interface Unagreed {
 async function syncMember(
   services: SignInNeeds,
   stytch: Stytch,
-  { org_id, user_id, name, roles, email, member_id: known, agreed_email }: Unagreed,
+  { org_id, user_id, name, country, roles, email, member_id: known, agreed_email }: Unagreed,
 ): Promise<void> {
   const { client, ask } = stytch;
   const organization_id = await stytchOrganization(services, stytch, org_id);
@@ -153,6 +155,8 @@ async function syncMember(
           name,
           roles,
           invite_redirect_url: `${services.publicUrl}/sign-in`,
+          // Nobody is asking when this is sent, so the language is that of the organization's country.
+          locale: languageOfCountry(country),
         }),
       );
   await agree(services, { org_id, user_id, member_id, email, roles });
@@ -162,9 +166,10 @@ async function syncMember(
 export async function syncMembers(services: SignInNeeds, stytch: Stytch): Promise<void> {
   const { rows } = await sql<Unagreed>`
     select * from (
-      select users.org_id, id as user_id, name, users.roles, member_id, agreed.email as agreed_email, agreed.roles as agreed_roles,
-        case when deleted_at is null and users.email not like ${`%@${DEMO_DOMAIN}`} then users.email end as email
-      from users left join stytch_members agreed on (agreed.org_id, agreed.user_id) = (users.org_id, users.id)
+      select users.org_id, users.id as user_id, users.name, organizations.country, users.roles, member_id, agreed.email as agreed_email, agreed.roles as agreed_roles,
+        case when users.deleted_at is null and users.email not like ${`%@${DEMO_DOMAIN}`} then users.email end as email
+      from users join organizations on organizations.id = users.org_id
+      left join stytch_members agreed on (agreed.org_id, agreed.user_id) = (users.org_id, users.id)
     ) member
     where email is distinct from agreed_email or (email is not null and not (roles @> agreed_roles and roles <@ agreed_roles))
     order by email nulls first`.execute(services.db);

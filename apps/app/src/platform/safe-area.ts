@@ -1,0 +1,2 @@
+/** On a phone, the router measures the insets. */
+export { Fragment as SafeArea } from 'react';
