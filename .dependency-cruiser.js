@@ -12,6 +12,7 @@ const LAYERS = {
     ...TRADE,
     'eudr',
     'projects',
+    'merging',
     'privacy',
   ],
   'packages/formats/src': [

@@ -26,3 +26,11 @@ export const openKinds = async (api: Client) => (await openExceptions(api)).map(
 
 export const statusOf = async (api: Client, producerId: string) =>
   (await api.get(`/api/producers/${producerId}`)).status;
+
+/** By currency. */
+export const owedTo = async (api: Client, producerId: string) =>
+  Object.fromEntries(
+    (await api.list('accounts'))
+      .filter(({ producer_id }) => producer_id === producerId)
+      .map(({ currency, owed }) => [currency, owed]),
+  );

@@ -1,6 +1,7 @@
 import type { Dice } from '../dice.ts';
 import { INSPECTION_ACTIONS, STANDARD_ACTIONS } from './certification.ts';
 import { LOT_ACTIONS } from './lots.ts';
+import { MISTAKE_ACTIONS } from './mistakes.ts';
 import { MONEY_ACTIONS } from './money.ts';
 import { PROJECT_ACTIONS } from './projects.ts';
 import { REGISTRY_ACTIONS } from './registry.ts';
@@ -14,6 +15,7 @@ const THEMES = [
   REGISTRY_ACTIONS,
   PROJECT_ACTIONS,
   SETTING_ACTIONS,
+  MISTAKE_ACTIONS,
 ];
 
 export const ACTIONS: Actions = Object.assign({}, LOT_ACTIONS, ...THEMES);

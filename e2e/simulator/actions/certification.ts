@@ -63,6 +63,7 @@ export const STANDARD_ACTIONS: Actions = {
       return { id, base_version: version, text: user.word() };
     },
   ],
+  'requirement.restore': [1, (user) => user.archived('requirements')],
   'requirement.archive': [1, async (user) => ({ id: (await draftRequirement(user)).id })],
   ...plain(
     'certificate',

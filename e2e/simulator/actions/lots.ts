@@ -50,7 +50,7 @@ export const LOT_ACTIONS: Actions = {
   'purchase.record': [
     14,
     async (user) => {
-      const [producer_id, kg] = [await user.idOf('producers'), user.kg()];
+      const [producer_id, kg] = [await (user.chance(15) ? user.anyIdOf : user.idOf)('producers'), user.kg()];
       const plot = user.maybe(
         40,
         user.pick(await user.all('plots', (each) => each.producer_id === producer_id)),

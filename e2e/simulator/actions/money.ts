@@ -90,11 +90,15 @@ export const MONEY_ACTIONS: Actions = {
   ],
   'purchase.correct': [
     8,
-    async ({ idOf, reason, kg, maybe, below }) => ({
+    async ({ idOf, reason, kg, maybe, below, day, pick }) => ({
       purchase_id: await idOf('purchases'),
       reason,
       producer_id: maybe(40, await idOf('producers')),
       price_per_kg: maybe(40, `${1 + below(3000)}`),
+      commodity_id: maybe(15, await idOf('commodities')),
+      currency: maybe(15, pick(['XOF', 'EUR'])),
+      date: maybe(20, day(-below(5))),
+      receipt_no: maybe(10, `R${below(9)}`),
       ...maybe(60, { gross_kg: 200, net_kg: kg() }),
     }),
   ],

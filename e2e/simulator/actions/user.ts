@@ -32,6 +32,9 @@ export function userOf({ dice, orgIds, phones, labels, credentialIds }: Surround
   }
   const all = async (table: string, fits?: (row: any) => unknown, from = phone) =>
     (await from.rows(table)).filter((row) => !row.deleted_at && (!fits || fits(row)));
+  const archived = async (table: string) => ({
+    id: one((await phone.rows(table)).filter((row) => row.deleted_at)).id,
+  });
   const row = async (...wanted: Parameters<typeof all>) => one(await all(...wanted));
 
   return {
@@ -44,6 +47,9 @@ export function userOf({ dice, orgIds, phones, labels, credentialIds }: Surround
     one,
     all,
     row,
+    archived,
+    /** Also the rows that are archived, as an old card or a printed list names them. */
+    anyIdOf: async (table: string): Promise<string> => one(await phone.rows(table)).id,
     idOf: async (...wanted: Parameters<typeof all>): Promise<string> => (await row(...wanted)).id,
     edit: async (...wanted: Parameters<typeof all>) => {
       const { id, version } = await row(...wanted);
@@ -64,7 +70,7 @@ export type User = ReturnType<typeof userOf>;
 /** For each command, how often it is chosen beside the others, and the data that a user would give it. */
 export type Actions = Record<string, [weight: number, dataFor: (user: User) => object | Promise<object>]>;
 
-/** Create, update and archive. `fits` keeps the last two off records that the run depends on. */
+/** Create, update, archive and restore. `fits` keeps archiving off records that the run depends on. */
 export const plain = (
   noun: string,
   table: string,
@@ -78,6 +84,7 @@ export const plain = (
     2,
     async (user) => ({ id: await user.idOf(table, fits && ((row) => fits(row, user))) }),
   ],
+  [`${noun}.restore`]: [2, (user) => user.archived(table)],
 });
 
 export const renamed = (user: User) => ({ name: user.word() });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { verify } from '../../../apps/server/src/operator/verify.ts';
+import { followAliases } from '../model/aliases.ts';
 import { readDeeds } from '../model/deeds.ts';
 import { modelOfLots, type Shares } from '../model/lots.ts';
 import { minorUnits, modelOfMoney } from '../model/money.ts';
@@ -38,7 +39,11 @@ export async function checkBooks({ server, network }: World, applied: SentChange
     requirements: await table('requirements'),
     plots: await table('plots'),
   });
-  const model = modelOfLots(await readDeeds(server, network.sent), bought);
+  const model = modelOfLots(
+    followAliases(await readDeeds(server, network.sent)),
+    bought,
+    await table('lot_events'),
+  );
   for (const purchase of purchases)
     assertShares(sharesOf(purchase), model.sharesOf(purchase.lot_id), `Purchase ${purchase.id}`);
   for (const { id, hold_ids } of lots)
@@ -52,7 +57,7 @@ export async function checkBooks({ server, network }: World, applied: SentChange
   for (const shipment of await server.query(`select * from shipments where state in ('sent', 'received')`))
     assertShares(sharesOf(shipment), model.sharesOf(shipment.lot_id), `The shipment of ${shipment.lot_id}`);
 
-  const money = modelOfMoney(applied, [
+  const money = modelOfMoney(followAliases(applied), [
     ...payments,
     ...(await table('payment_run_lines')),
     ...(await table('cash_entries')),

@@ -24,12 +24,15 @@ export class Group {
     const [noun, verb] = type.split('.');
     const table = { certificate: this.certificates, season: this.seasons, plot: this.plots }[noun];
     const stored = table?.get(data.id);
+    if (type === 'producer.merge') this.merge(data);
     if (verb === 'archive')
       table?.set(data.id, {
         ...stored,
         archived: stored.archived ?? now,
         mistake: data.mistake ?? stored.mistake,
       });
+    else if (verb === 'restore' && stored?.archived)
+      table?.set(data.id, { ...stored, archived: undefined, mistake: false });
     else table?.set(data.id, { ...stored, ...data });
 
     if (type === 'organization.update') [this.zone, this.modules] = [data.time_zone, data.modules];
@@ -44,6 +47,14 @@ export class Group {
       );
     if (type === 'producer.withdraw_consent')
       for (const plot of this.plotsOf(data.producer_id)) plot.archived ??= now;
+  }
+
+  merge({ from_id, into_id }: any) {
+    for (const plot of this.plotsOf(from_id)) plot.producer_id = into_id;
+    for (const [harvest, kg] of this.estimates) {
+      const kept = harvest.replace(from_id, into_id);
+      if (!this.estimates.has(kept)) this.estimates.set(kept, kg);
+    }
   }
 
   plotsOf = (producerId: string) =>

@@ -14,6 +14,8 @@ export function modelOfHolds(recallsAt: (lotId: string) => string[]) {
     sell: (id: string) => (lots.get(id)!.sent = new Set(lots.get(id)!.held)),
     takeBack: (id: string) => delete lots.get(id)!.sent,
     undo: (id: string) => (lots.get(id)!.isUndone = true),
+    leaveOut: (id: string, gone: (source: string) => boolean) =>
+      (lots.get(id)!.sources = lots.get(id)!.sources.filter((source) => !gone(source))),
     release: (id: string, recallId: string) => lots.get(id)!.held.delete(recallId),
     heldBy: (id: string) => [...lots.get(id)!.held].toSorted(),
 
@@ -21,12 +23,13 @@ export function modelOfHolds(recallsAt: (lotId: string) => string[]) {
     flow() {
       const fresh = new Map<string, string[]>();
       for (const [id, lot] of lots) {
+        fresh.set(id, []);
+        if (lot.isUndone) continue;
         const own = recallsAt(id);
         fresh.set(id, [
           ...own.filter((recall) => !lot.reached.has(recall)),
           ...lot.sources.flatMap((source) => fresh.get(source)!),
         ]);
-        if (lot.isUndone) continue;
         const isGone = (recall: string) =>
           !own.includes(recall) && !lot.sources.some((source) => lots.get(source)!.reached.has(recall));
         const gone = [...lot.reached].filter(isGone);

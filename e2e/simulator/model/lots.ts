@@ -11,7 +11,8 @@ type Draw = [lotId: string, grams: number];
 export const grams = (kg: number) => Math.round(kg * 1000);
 const totalOf = (draws: Draw[]) => draws.reduce((total, [, amount]) => total + amount, 0);
 
-export function modelOfLots(deeds: Deed[], bought: PurchaseModel) {
+/** `events` only tell which write-off an id refers to. */
+export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[]) {
   const [{ familyOf }, holds] = [bought, modelOfHolds((lotId) => bought.recallsAt(lotId))];
   const stock = new Map<string, number>();
   const recipes = new Map<string, Draw[]>();
@@ -21,6 +22,13 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel) {
   const transforms = new Map<string, { draws: Draw[]; outputs: Draw[] }>();
   const processes = new Map<string, Draw[]>();
   const purchases = new Map<string, Draw>();
+  const owners = new Map<string, string>();
+  const arrivals = new Map<string, { sent: number; kept: number }>();
+  /** By lot, its write-offs that have not been undone. */
+  const losses = new Map<string, number[]>();
+  const splitOff = new Map<string, number>();
+  const sold = new Set<string>();
+  let owner = '';
 
   const held = (id: string) => stock.get(id) ?? assert.fail(`Lot ${id} was used before it was made`);
   function add(id: string, amount: number) {
@@ -30,6 +38,7 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel) {
   function make(id: string, amount: number, recipe?: Draw[]) {
     assert(!stock.has(id), `Lot ${id} was made twice`);
     stock.set(id, amount);
+    owners.set(id, owner);
     if (recipe) recipes.set(id, recipe);
     holds.make(id, recipe?.map(([source]) => source) ?? []);
   }
@@ -50,10 +59,13 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel) {
   }
 
   function send({ lot_id, qty, new_lot_id: id = lot_id }: any, leavesTheBooks: boolean) {
+    if (qty) splitOff.set(lot_id, (splitOff.get(lot_id) ?? 0) + grams(qty));
     if (qty) make(id, grams(qty), [draw(lot_id, grams(qty))]);
     const [, amount] = draw(id, leavesTheBooks ? held(id) : 0);
     onTheRoad.set(id, amount);
-    if (leavesTheBooks) holds.sell(id);
+    if (!leavesTheBooks) return;
+    holds.sell(id);
+    sold.add(id);
   }
 
   function arrive(id: string) {
@@ -86,6 +98,29 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel) {
     }
   }
 
+  /** The goods count for nothing in any blend, and no own lot keeps more than truly went into it. */
+  function takeOut(purchaseId: string) {
+    const [id] = purchases.get(purchaseId)!;
+    const pure = new Set([...stock.keys()].filter((lot) => isOnlyOf(id, lot)));
+    function cut(lot: string, truly: number) {
+      const amount = Math.max(0, truly - (splitOff.get(lot) ?? 0));
+      if (owners.get(lot) !== owner || held(lot) <= amount) return;
+      stock.set(lot, amount);
+      if (amount === 0) onTheRoad.delete(lot);
+    }
+    for (const lot of pure) cut(lot, 0);
+    for (const [blend, recipe] of recipes) {
+      if (pure.has(blend) || !recipe.some(([source]) => pure.has(source))) continue;
+      recipes.set(
+        blend,
+        recipe.filter(([source]) => !pure.has(source)),
+      );
+      holds.leaveOut(blend, (source) => pure.has(source));
+      cut(blend, totalOf(recipes.get(blend)!));
+    }
+    if (!sold.has(id)) holds.undo(id);
+  }
+
   const RULES: Record<string, (data: any) => unknown> = {
     'purchase.record'({ id, lot_id, net_kg }) {
       make(lot_id, grams(net_kg));
@@ -96,7 +131,20 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel) {
       make(lot_id, grams(qty));
       origins.set(lot_id, certificate ? { [ANY]: 1, [familyOf(certificate.standard_id)]: 1 } : {});
     },
-    'lot.write_off': ({ lot_id, qty }) => draw(lot_id, grams(qty)),
+    'purchase.void': ({ purchase_id }) => takeOut(purchase_id),
+    'lot.write_off': ({ lot_id, qty }) =>
+      losses.set(lot_id, [...(losses.get(lot_id) ?? []), draw(lot_id, grams(qty))[1]]),
+    'lot.undo_write_off'({ lot_id, event_id }) {
+      const place = losses.get(lot_id)!.indexOf(events.find(({ id }) => id === event_id).qty_g);
+      assert(place >= 0, `A write-off of lot ${lot_id} was undone twice`);
+      add(lot_id, losses.get(lot_id)!.splice(place, 1)[0]);
+    },
+    'lot.correct_receipt'({ lot_id, qty }) {
+      const arrival = arrivals.get(lot_id)!;
+      const kept = Math.min(arrival.sent, grams(qty));
+      add(lot_id, kept - arrival.kept);
+      arrival.kept = kept;
+    },
     'lot.transform': ({ inputs, outputs }) => transform(drawAll(inputs), outputs),
     'lot.reverse'({ lot_id }) {
       const { draws, outputs } = transforms.get(lot_id)!;
@@ -105,11 +153,12 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel) {
         origins.set(id, {});
         holds.undo(id);
       }
-      for (const [id, amount] of draws) add(id, amount);
+      for (const [id, amount] of draws)
+        if (recipes.get(lot_id)!.some(([source]) => source === id)) add(id, amount);
     },
     'lot.close_day'({ loads, to_facility }) {
       for (const { lot_id, lot_ids } of loads) {
-        const draws = lot_ids.map((id: string) => draw(id));
+        const draws = lot_ids.filter((id: string) => held(id) > 0).map((id: string) => draw(id));
         transform(draws, [{ lot_id, qty: totalOf(draws) / 1000 }]);
         if (to_facility) send({ lot_id }, false);
       }
@@ -120,6 +169,7 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel) {
     'lot.cancel'({ lot_id }) {
       add(lot_id, arrive(lot_id));
       holds.takeBack(lot_id);
+      sold.delete(lot_id);
     },
     'recall.release': ({ recall_id, lot_ids }) =>
       lot_ids.forEach((id: string) => holds.release(id, recall_id)),
@@ -128,6 +178,7 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel) {
       const kept = Math.min(sent, qty ? grams(qty) : sent);
       if (new_lot_id) make(new_lot_id, kept, [[lot_id, kept]]);
       else add(lot_id, kept);
+      arrivals.set(new_lot_id ?? lot_id, { sent, kept });
     },
     'process.open': ({ id, inputs }) => processes.set(id, drawAll(inputs)),
     'process.feed': ({ id, inputs }) => processes.get(id)!.push(...drawAll(inputs)),
@@ -135,6 +186,7 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel) {
     'process.cancel': ({ id }) => finish(id).forEach(([lotId, amount]) => add(lotId, amount)),
   };
   for (const deed of deeds) {
+    owner = deed.org_id;
     bought.note(deed);
     RULES[deed.type]?.(deed.data);
     holds.flow();

@@ -46,9 +46,21 @@ export function modelOfMoney(applied: SentChange[], rows: any[]) {
       if (data.paid) entries.set(data.id, { ...data, amount: costOf(data), agent_id });
     },
     'purchase.correct'({ purchase_id, ...corrected }) {
-      purchases.set(purchase_id, { ...purchases.get(purchase_id), ...corrected });
+      const now = { ...purchases.get(purchase_id), ...corrected };
+      purchases.set(purchase_id, now);
       const paid = entries.get(purchase_id);
-      if (paid) paid.producer_id = purchases.get(purchase_id).producer_id;
+      if (!paid) return;
+      paid.producer_id = now.producer_id;
+      if (paid.currency !== now.currency)
+        Object.assign(paid, { currency: now.currency, amount: costOf(now) });
+    },
+    'purchase.void'({ purchase_id }) {
+      assert(purchases.delete(purchase_id), `Purchase ${purchase_id} was voided twice`);
+      entries.delete(purchase_id);
+    },
+    'producer.merge'({ from_id, into_id }) {
+      for (const held of [...purchases.values(), ...entries.values()])
+        if (held.producer_id === from_id) held.producer_id = into_id;
     },
     'payment.record'(data, userId) {
       const agent_id = data.method === 'cash' && data.kind !== 'deduction' ? userId : undefined;

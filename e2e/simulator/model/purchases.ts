@@ -4,6 +4,18 @@ import { Group } from './group.ts';
 import { grams, type Shares } from './lots.ts';
 import { ANY, decisionsAmong, earnedBy, type Event } from './standings.ts';
 
+function middayOf(group: Group, date: string) {
+  const noon = Date.parse(`${date}T12:00:00Z`);
+  return group.dayOf(noon) === date ? noon : Date.parse(date);
+}
+
+/** How much of another producer's history had been entered when a purchase was made, and when it arrived. */
+function knownAt(purchase: any, history: Event[]) {
+  const countBy = (time: number) => history.filter(({ now }) => now <= time).length;
+  const heard = countBy(history.some(({ now }) => now === purchase.now) ? purchase.now : purchase.at);
+  return { heard, arrived: countBy(purchase.now) };
+}
+
 /** `stored` rows only tell what an id refers to, which requirements are critical, and how large a boundary is. */
 export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 'plots', any[]>) {
   const groups = new Map<string, Group>();
@@ -55,6 +67,32 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
     return applied.size === 1 && group.modules.includes('certification') ? [...applied] : [ANY];
   }
 
+  /** One history in the order of arrival, in which a suspension of either record, and any open finding, still holds. */
+  function merge({ from_id, into_id }: any, deed: Deed, group: Group) {
+    const [kept, twins] = [historyOf(into_id), historyOf(from_id)];
+    const suspended = [kept, twins].flatMap((history) =>
+      [...decisionsAmong(history, history).values()].filter(({ status }) => status === 'suspended'),
+    );
+    const joined = [...kept, ...twins].toSorted((a, b) => a.now - b.now);
+    for (const [index, event] of joined.entries()) event.n = index + 1;
+    histories.set(into_id, joined).set(from_id, []);
+    for (const purchase of purchases.values()) {
+      const other = { [into_id]: twins, [from_id]: kept }[purchase.producer_id];
+      if (other?.length) Object.assign(purchase, knownAt(purchase, joined));
+    }
+    for (const held of [...purchases.values(), ...visits.values(), ...findings.values(), ...recalls]) {
+      if (held.producer_id === from_id) held.producer_id = into_id;
+      if (held.owner === from_id) held.owner = into_id;
+    }
+    const day = group.dayOf(deed.now);
+    if (kept.length > 0 && twins.length > 0)
+      for (const family of new Set(suspended.map((event) => event.family)))
+        enter(into_id, deed, { family, status: 'suspended', day, isLate: false });
+    const withholds = [...findings.values()].some((each) => each.isOpen && each.producer_id === into_id);
+    if (withholds && !joined.findLast((event) => 'withholds' in event)?.withholds)
+      enter(into_id, deed, { withholds, day });
+  }
+
   const isOfFarm = (recall: any, { producer_id, plot_id }: any) =>
     recall.producer_id === producer_id ||
     (plot_id ? recall.plot_id === plot_id : recall.owner === producer_id);
@@ -100,7 +138,6 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
       const [history, actedOn] = [historyOf(data.producer_id), group.dayOf(deed.acted)];
       const date = data.date ?? actedOn;
       const isOnPaper = date < actedOn;
-      const noon = Date.parse(`${date}T12:00:00Z`);
       const isEarlier = (recall: any) =>
         isOnPaper ? group.dayOf(recall.deed.now) < date : hadHeardOf(deed, recall.deed);
       purchases.set(data.id, {
@@ -108,7 +145,7 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
         group,
         date,
         isOnPaper,
-        at: !isOnPaper ? deed.acted : group.dayOf(noon) === date ? noon : Date.parse(date),
+        at: !isOnPaper ? deed.acted : middayOf(group, date),
         now: deed.now,
         byManager: deed.roles.includes('ims_manager'),
         arrivedOn: date > group.dayOf(deed.now) ? date : group.dayOf(deed.now),
@@ -119,23 +156,32 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
         hectares: Infinity,
       });
     },
-    'purchase.correct'({ purchase_id, producer_id, net_kg }) {
+    'purchase.correct'({ purchase_id, producer_id, commodity_id, date, net_kg, receipt_no }, _, group) {
       const purchase = purchases.get(purchase_id);
+      const anew = { plot_id: null, accepted: 0, hectares: Infinity };
       purchase.net_kg = net_kg ?? purchase.net_kg;
-      if (!producer_id || producer_id === purchase.producer_id) return;
-      const history = historyOf(producer_id);
-      const countBy = (time: number) => history.filter(({ now }) => now <= time).length;
-      const heard = countBy(history.some(({ now }) => now === purchase.now) ? purchase.now : purchase.at);
+      purchase.receipt_no = receipt_no ?? purchase.receipt_no;
+      if (commodity_id && commodity_id !== purchase.commodity_id)
+        Object.assign(purchase, anew, { commodity_id });
+      if (producer_id && producer_id !== purchase.producer_id)
+        Object.assign(purchase, anew, knownAt(purchase, historyOf(producer_id)), {
+          producer_id,
+          boughtAfter: [],
+        });
+      if (!date || date === purchase.date) return;
       Object.assign(purchase, {
-        producer_id,
-        plot_id: null,
-        heard,
-        arrived: countBy(purchase.now),
-        boughtAfter: [],
-        accepted: 0,
-        hectares: Infinity,
+        date,
+        at: middayOf(group, date),
+        isOnPaper: true,
+        byManager: true,
+        arrivedOn: date > purchase.arrivedOn ? date : purchase.arrivedOn,
+        boughtAfter: purchase.boughtAfter.filter((recall: any) => group.dayOf(recall.deed.now) < date),
       });
     },
+    'purchase.void': ({ purchase_id }) =>
+      Object.assign(purchases.get(purchase_id), { isVoid: true, ruling: 'withdraw' }),
+    'producer.merge': merge,
+    'corrective_action.cancel': ({ id }) => (actions.get(id).isCancelled = true),
     'purchase.accept_excess': ({ purchase_id }) =>
       (purchases.get(purchase_id).accepted += purchases.get(purchase_id).over),
     'purchase.rule': ({ purchase_id, claim }) => (purchases.get(purchase_id).ruling = claim),
@@ -149,7 +195,8 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
   function countHarvests() {
     const delivered = new Map<string, number>();
     const byReceipt = (a: any, b: any) => (a.receipt_no ?? '').localeCompare(b.receipt_no ?? '');
-    for (const purchase of [...purchases.values()].toSorted((a, b) => a.at - b.at || byReceipt(a, b))) {
+    const real = [...purchases.values()].filter(({ isVoid }) => !isVoid);
+    for (const purchase of real.toSorted((a, b) => a.at - b.at || byReceipt(a, b))) {
       const { group, producer_id, commodity_id, at } = purchase;
       const harvest = `${producer_id} ${commodity_id} ${group.seasonOf(purchase.date)}`;
       delivered.set(harvest, (delivered.get(harvest) ?? 0) + grams(purchase.net_kg));

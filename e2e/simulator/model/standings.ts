@@ -63,7 +63,7 @@ function counts(event: Event, all: Event[]) {
     .at(-1)?.visit;
   const isPutRight = (requirement: string) => {
     const asked = last!.actions.filter(
-      (action) => action.requirement_id === requirement && action.now <= event.now,
+      (action) => action.requirement_id === requirement && !action.isCancelled && action.now <= event.now,
     );
     return (
       asked.length > 0 &&

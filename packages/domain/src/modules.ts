@@ -18,6 +18,7 @@ import { plots } from './farms/plots/records.ts';
 import { producers } from './farms/producers/records.ts';
 import { inspectionsManifest } from './inspections/manifest.ts';
 import { ledgerManifest } from './ledger/manifest.ts';
+import { defineMerge } from './merging/merge.ts';
 import { moneyManifest } from './money/manifest.ts';
 import { defineErasure, holdingsAmong } from './privacy/erasure.ts';
 import { erasures } from './privacy/records.ts';
@@ -80,8 +81,11 @@ export const HOLDINGS: readonly RecordType[] = holdingsAmong(RECORDS);
 
 export const withdrawConsent = defineErasure(HOLDINGS);
 
+export const mergeProducers = defineMerge(HOLDINGS);
+
 export const COMMANDS: readonly Command[] = [
   ...MANIFESTS.flatMap(({ commands }) => commands),
+  mergeProducers,
   withdrawConsent,
 ];
 

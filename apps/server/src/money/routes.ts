@@ -34,7 +34,7 @@ async function readIncome(tx: OrgTransaction, query: z.output<typeof querystring
         sum(net_g * reference_per_kg::float8) as referenced, sum(net_g::float8) filter (where reference_per_kg is not null) as referenced_g,
         sum(greatest(paid_on - date, 0)) filter (where paid) as days, count(paid_on) as paid
       from ${own('purchases')}
-      where commodity_id = ${commodity_id} and ${inSeason('date')} and ${inRegion('producer_id')} group by 1, 2
+      where deleted_at is null and commodity_id = ${commodity_id} and ${inSeason('date')} and ${inRegion('producer_id')} group by 1, 2
     ), extra as (
       select producer_id, payments.currency, sum(payments.amount)::float8 as premium
       from ${own('payments')} join ${own('premiums')} on premiums.id = premium_id

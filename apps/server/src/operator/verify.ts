@@ -27,7 +27,7 @@ const CHECKS: Record<string, string> = {
         union all select org_id, producer_id, currency, round(price_per_kg * net_g * 0.001, coalesce(
           (select scale(owed) from accounts where (org_id, producer_id, currency) = (bought.org_id, bought.producer_id, bought.currency)),
           (select scale(amount) from payments where (org_id, producer_id, currency) = (bought.org_id, bought.producer_id, bought.currency) limit 1), 0))
-        from purchases bought) entries
+        from purchases bought where deleted_at is null) entries
       group by org_id, producer_id, currency having sum(amount) <> 0) uneven using (org_id, id)`,
   'the trace does not match the sources': `
     select code from lots left join trace_nodes on lot_id = id

@@ -32,7 +32,7 @@ export async function readImsDashboard(tx: OrgTransaction, filters: Filters): Pr
       (select count(*) as awaiting_review from ${own('inspections')}
         where state = 'submitted' and ${inSeason('date')} and ${inRegion('producer_id')}) queue,
       (select count(*) as open_actions, count(*) filter (where state = 'overdue') as overdue_actions from ${own('corrective_actions')}
-        where state <> 'done' and ${inRegion('producer_id')}
+        where state in ('open', 'overdue') and ${inRegion('producer_id')}
           and ${filters.season ? sql`inspection_id in (select id from ${own('inspections')} where ${inSeason('date')})` : sql`true`}) actions`.execute(
     tx,
   );

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineCommand, type Context } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
+import { survivorOf } from '../farms/producers/merged.ts';
 import { producers } from '../farms/producers/records.ts';
 import { inspections } from '../inspections/records.ts';
 import { needFamily } from '../standards/standards.ts';
@@ -29,15 +30,17 @@ export const recordFinding = defineCommand({
   reads: (_, view) => void view.all(shares),
   decide(data, context) {
     if (context.side === 'device') return;
-    const { producer_id, inspection_id, standard_id } = data;
+    const { inspection_id, standard_id } = data;
     const audited =
-      auditedBooks(context, data.audited_org_id).find((books) => books.get(producers, producer_id)) ??
+      auditedBooks(context, data.audited_org_id).find((books) => books.get(producers, data.producer_id)) ??
       refuse('no_live_share');
+    const producer_id = survivorOf(audited, data.producer_id);
     if (!audited.need(producers, producer_id).consent) refuse('consent_withdrawn', { field: 'producer_id' });
     if (inspection_id && audited.get(inspections, inspection_id)?.producer_id !== producer_id)
       refuse('not_found', { field: 'inspection_id' });
     const finding = {
       ...data,
+      producer_id,
       standard_id: standard_id && needFamily(audited, standard_id).family_id,
       auditor_org_id: context.orgId,
       auditor_name: context.org.name,

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { closeException } from '../base/exceptions/causes.ts';
 import { exceptions } from '../base/exceptions/records.ts';
-import { entriesBy } from '../claims/window.ts';
-import { defineCommand, type Context } from '../engine/command.ts';
+import { commodities } from '../base/organizations/records.ts';
+import { knownAt } from '../claims/window.ts';
+import { defineCommand, type Context, type View } from '../engine/command.ts';
 import { booksOf } from '../engine/follower.ts';
 import { input } from '../engine/input.ts';
 import { present } from '../engine/present.ts';
@@ -10,59 +11,77 @@ import { refuse } from '../engine/refusals.ts';
 import { plots } from '../farms/plots/records.ts';
 import { producers } from '../farms/producers/records.ts';
 import { walkDownstream } from '../ledger/downstream.ts';
-import { lots, purchases, type Purchase } from '../ledger/records.ts';
-import { addToOwed, costOf, markPaid, postEntry, signatureOf } from '../money/account.ts';
+import { lots, purchases, recalls, type Purchase } from '../ledger/records.ts';
+import { addToOwed, costOf, exactly, markPaid, postEntry, signatureOf } from '../money/account.ts';
 import { isReversed, reverseEntry } from '../money/entries.ts';
-import { payments } from '../money/records.ts';
+import { payments, type Payment } from '../money/records.ts';
 import { standings } from '../standings/records.ts';
+import { dayIn, middayOf } from '../values/calendar.ts';
 import { toGrams } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
-import { plotMisfit } from './purchase.ts';
+import { needFreeReceipt, plotMisfit } from './purchase.ts';
 import { purchaseCorrections } from './records.ts';
-import { reweigh } from './reweigh.ts';
+import { reweigh, spreadOf } from './reweigh.ts';
 
 /** What was known of one producer at the purchase, and what a manager accepted of their harvest, says nothing of another. */
-function factsOfNewSeller(context: Context, was: Purchase, producerId: string): Partial<Purchase> {
-  const history = context.where(standings, 'producer_id', producerId);
-  const standings_arrived = entriesBy(history, was.created_at);
-  const cameTogether = history.some(({ created_at }) => created_at === was.created_at);
+const factsOfNewSeller = (context: Context, was: Purchase, producerId: string): Partial<Purchase> => ({
+  ...knownAt(was, context.where(standings, 'producer_id', producerId)),
+  ...NOTHING_ACCEPTED,
+  after_recall_ids: [],
+});
+
+const NOTHING_ACCEPTED = { accepted_g: 0, excess_accepted: false, counted_ha: null };
+
+/** The manager vouches for the new day, as for a paper receipt that they enter. */
+function factsOfNewDay(context: Context, was: Purchase, date: string): Partial<Purchase> {
+  if (date > context.today) refuse('date_in_future', { field: 'date' });
+  const [{ time_zone }, arrived_on] = [context.org, was.arrived_on ?? was.date];
   return {
-    standings_arrived,
-    standings_seen: cameTogether ? standings_arrived : entriesBy(history, was.at),
-    after_recall_ids: [],
-    accepted_g: 0,
-    excess_accepted: false,
-    counted_ha: null,
+    entry: 'office',
+    at: middayOf(time_zone, date),
+    arrived_on: arrived_on > date ? arrived_on : null,
+    after_recall_ids: was.after_recall_ids.filter(
+      (id) => dayIn(time_zone, context.need(recalls, id).created_at) < date,
+    ),
   };
 }
 
-/** Cash paid on the spot went to whoever really stood at the scale, so it moves with the purchase. */
+/** The cash that was paid with a purchase, and not taken back. */
+export function paidOnTheSpot(context: Context, { id, producer_id }: Purchase): Payment[] {
+  const entries = context.where(payments, 'producer_id', producer_id);
+  return entries.filter(
+    (entry) => entry.purchase_id === id && !entry.reverses_id && !isReversed(entries, entry.id),
+  );
+}
+
+/** Cash paid on the spot went to whoever really stood at the scale, on the real day and in the real currency. */
 function rebook(context: Context, was: Purchase, now: Purchase, reason: string): void {
   addToOwed(context, was.producer_id, was.currency, costOf(was).neg());
   addToOwed(context, now.producer_id, now.currency, costOf(now));
-  const entries =
-    was.producer_id === now.producer_id ? [] : context.where(payments, 'producer_id', was.producer_id);
-  for (const entry of entries.filter(
-    ({ id, purchase_id, reverses_id }) => purchase_id === was.id && !reverses_id && !isReversed(entries, id),
-  )) {
-    const { kind, amount, currency, method, agent_id, date } = entry;
+  const { producer_id, currency, date } = now;
+  const isMoved = was.producer_id !== producer_id || was.currency !== currency || was.date !== date;
+  for (const entry of isMoved ? paidOnTheSpot(context, was) : []) {
+    const { kind, method, agent_id } = entry;
+    const amount = was.currency === currency ? entry.amount : exactly(costOf(now), currency);
     reverseEntry(context, entry, reason);
-    postEntry(context, {
-      producer_id: now.producer_id,
-      purchase_id: now.id,
-      kind,
-      amount,
-      currency,
-      method,
-      agent_id,
-      date,
-    });
+    postEntry(context, { producer_id, purchase_id: now.id, kind, amount, currency, method, agent_id, date });
   }
-  for (const producerId of new Set([was.producer_id, now.producer_id]))
-    markPaid(context, producerId, now.currency);
+  markPaid(context, was.producer_id, was.currency);
+  markPaid(context, producer_id, currency);
 }
 
-function tellBuyers(context: Context, lotId: string): void {
+/** The purchase's lot and the parts that were split off it are the same goods. What was made from them is not. */
+function renameGoods(context: Context, { lot_id, commodity_id, grade }: Purchase): void {
+  const { unit } = context.need(commodities, commodity_id);
+  const same = new Set<string | undefined>();
+  for (const lot of spreadOf(context, lot_id).unblended.values()) {
+    if (lot.id !== lot_id && !(lot.made_by === 'split' && same.has(lot.sources[0]?.lot_id))) continue;
+    same.add(lot.id);
+    context.update(lots, lot.id, { commodity_id, unit, grade });
+  }
+}
+
+export function tellBuyers(context: Context, lotId: string): void {
   for (const lot of walkDownstream(context, [lotId])) {
     if (lot.made_by === 'receipt' && lot.org_id !== context.orgId) {
       booksOf(context, lot).insert(exceptions, {
@@ -74,6 +93,15 @@ function tellBuyers(context: Context, lotId: string): void {
     }
   }
 }
+
+/** One that has not been voided. */
+export function needPurchase(context: Context, id: string): Purchase {
+  const purchase = context.need(purchases, id, 'purchase_id');
+  return purchase.deleted_at ? refuse('purchase_voided') : purchase;
+}
+
+export const readSpread = (view: View, purchaseId: string): void =>
+  void walkDownstream(view, [view.get(purchases, purchaseId)?.lot_id ?? []].flat());
 
 export function noteCorrection(
   context: Context,
@@ -94,35 +122,49 @@ export function noteCorrection(
   });
 }
 
+const correctable = {
+  producer_id: input.id.optional(),
+  plot_id: input.id.nullish(),
+  commodity_id: input.id.optional(),
+  grade: input.code.nullish(),
+  price_per_kg: input.money.optional(),
+  currency: input.currency.optional(),
+  gross_kg: input.kg.optional(),
+  net_kg: input.kg.optional(),
+  date: input.day.optional(),
+  receipt_no: input.code.toUpperCase().nullish(),
+};
+
+/** Those that change what a buyer was told of the goods' origin. */
+const OF_ORIGIN = new Set(['producer_id', 'plot_id', 'net_kg', 'commodity_id', 'date']);
+
 export const correctPurchase = defineCommand({
   type: 'purchase.correct',
   writes: [purchases, purchaseCorrections],
   label: msg('Purchase corrected'),
-  summary: "Puts right a purchase's producer, plot, price or weight, and all that followed from it.",
-  schema: z.strictObject({
-    purchase_id: input.id,
-    reason: input.note,
-    producer_id: input.id.optional(),
-    plot_id: input.id.nullish(),
-    price_per_kg: input.money.optional(),
-    gross_kg: input.kg.optional(),
-    net_kg: input.kg.optional(),
-  }),
+  summary: 'Puts right the given fields of a purchase, and all that followed from them.',
+  schema: z.strictObject({ purchase_id: input.id, reason: input.note, ...correctable }),
   roles: ['ims_manager'],
   module: 'traceability',
-  reads: ({ purchase_id }, view) =>
-    void walkDownstream(view, [view.get(purchases, purchase_id)?.lot_id ?? []].flat()),
+  reads: ({ purchase_id }, view) => readSpread(view, purchase_id),
   decide({ purchase_id, reason, gross_kg, net_kg, ...named }, context) {
-    const was = context.need(purchases, purchase_id, 'purchase_id');
+    const was = needPurchase(context, purchase_id);
     context.workAt(was.facility_id);
     const { id: producer_id } = context.need(producers, named.producer_id ?? was.producer_id, 'producer_id');
-    const plot_id =
-      named.plot_id === undefined && producer_id === was.producer_id ? was.plot_id : (named.plot_id ?? null);
-    const isNewSeller = producer_id !== was.producer_id;
-    if (plot_id && (plot_id !== was.plot_id || isNewSeller)) {
-      const misfit = plotMisfit(context.need(plots, plot_id, 'plot_id'), { ...was, producer_id });
+    const commodity = context.need(commodities, named.commodity_id ?? was.commodity_id, 'commodity_id');
+    if (commodity.density !== context.need(commodities, was.commodity_id).density)
+      refuse('measured_otherwise', { field: 'commodity_id' });
+    const [isNewSeller, isNewCrop] = [producer_id !== was.producer_id, commodity.id !== was.commodity_id];
+    const isNewHarvest = isNewSeller || isNewCrop;
+    const plot_id = named.plot_id === undefined && !isNewHarvest ? was.plot_id : (named.plot_id ?? null);
+    if (plot_id && (plot_id !== was.plot_id || isNewHarvest)) {
+      const misfit = plotMisfit(context.need(plots, plot_id, 'plot_id'), {
+        producer_id,
+        commodity_id: commodity.id,
+      });
       if (misfit) refuse(misfit, { field: 'plot_id' });
     }
+    if (named.receipt_no !== was.receipt_no) needFreeReceipt(context, named.receipt_no);
     const weights = {
       gross_g: gross_kg ? toGrams(gross_kg) : was.gross_g,
       net_g: net_kg ? toGrams(net_kg) : was.net_g,
@@ -132,22 +174,22 @@ export const correctPurchase = defineCommand({
     const now = context.update(purchases, purchase_id, {
       ...named,
       ...weights,
+      ...(named.date && named.date !== was.date && factsOfNewDay(context, was, named.date)),
+      ...(isNewCrop && NOTHING_ACCEPTED),
       ...(isNewSeller && factsOfNewSeller(context, was, producer_id)),
-      producer_id,
       plot_id,
     });
     const [before, after] = [present(purchases, { ...was }), present(purchases, { ...now })];
-    const fields = ['producer_id', 'plot_id', 'price_per_kg', 'gross_kg', 'net_kg'].filter(
-      (field) => before[field] !== after[field],
-    );
+    const fields = Object.keys(correctable).filter((field) => before[field] !== after[field]);
     if (fields.length === 0) refuse('nothing_corrected');
     noteCorrection(context, was, now, fields, reason);
     rebook(context, was, now, reason);
+    if (isNewCrop || now.grade !== was.grade) renameGoods(context, now);
 
-    if (!fields.some((field) => field !== 'price_per_kg' && field !== 'gross_kg')) return;
-    context.update(lots, now.lot_id, { producer_id });
+    if (!fields.some((field) => OF_ORIGIN.has(field))) return;
+    context.update(lots, now.lot_id, { producer_id, made_at: now.at });
     reweigh(context, now.lot_id, was.net_g, now.net_g, reason);
-    if (isNewSeller || plot_id !== was.plot_id) {
+    if (isNewHarvest || plot_id !== was.plot_id) {
       for (const exception of context.where(exceptions, 'purchase_id', purchase_id))
         if (exception.kind === 'plot_reassigned') closeException(context, exception);
     }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { facilities } from '../base/organizations/records.ts';
-import { defineCommand } from '../engine/command.ts';
+import { defineCommand, type Context } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
@@ -43,6 +43,11 @@ export function planLoads<Bought extends Loadable>(bought: readonly Bought[]): [
   return loads.sort(([a], [b]) => b.certified_share - a.certified_share).slice(0, MAX_LOADS);
 }
 
+function wasVoidedMeanwhile(context: Context, lotId: string): boolean {
+  const lot = context.get(lots, lotId);
+  return lot?.made_by === 'purchase' && lot.state === 'reversed' && !context.knew(lot);
+}
+
 export const closeDay = defineCommand({
   type: 'lot.close_day',
   writes: [lots],
@@ -79,7 +84,11 @@ export const closeDay = defineCommand({
   },
   decide({ facility_id, to_facility, loads }, context) {
     for (const { lot_ids, ...load } of loads) {
-      const gathered = lot_ids.map((id) => needInStock(context, id, 'loads', facility_id));
+      // A purchase that the office voided meanwhile was never in the load, and must not stop the rest.
+      const real = lot_ids.filter((id) => !wasVoidedMeanwhile(context, id));
+      const gathered = (real.length > 0 ? real : lot_ids).map((id) =>
+        needInStock(context, id, 'loads', facility_id),
+      );
       const { commodity_id, grade } = gathered[0] as Lot;
       const stray = gathered.find((lot) => lot.commodity_id !== commodity_id);
       if (stray) refuse('load_of_mixed_goods', { field: 'loads', code: stray.code });

@@ -3,9 +3,19 @@ import { correctPurchase } from './corrections.ts';
 import { closeDay } from './day-loads.ts';
 import { recordPurchase } from './purchase.ts';
 import { purchaseCorrections } from './records.ts';
-import { acceptExcess, resolveException, ruleOnClaim } from './rulings.ts';
+import { acceptExcess, resolveException, resolveExceptions, ruleOnClaim } from './rulings.ts';
+import { voidPurchase } from './void.ts';
 
 export const buyingManifest = defineManifest({
   records: [purchaseCorrections],
-  commands: [recordPurchase, correctPurchase, acceptExcess, ruleOnClaim, resolveException, closeDay],
+  commands: [
+    recordPurchase,
+    correctPurchase,
+    voidPurchase,
+    acceptExcess,
+    ruleOnClaim,
+    resolveException,
+    resolveExceptions,
+    closeDay,
+  ],
 });

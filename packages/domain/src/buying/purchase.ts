@@ -68,6 +68,12 @@ export function plotMisfit(
   return plot.commodity_id === harvest.commodity_id ? undefined : 'plot_of_other_commodity';
 }
 
+/** A voided purchase gives its number up. */
+export function needFreeReceipt(context: Context, code: string | null | undefined): void {
+  if (code && context.where(purchases, 'receipt_no', code).some((other) => !other.deleted_at))
+    refuse('receipt_taken', { field: 'receipt_no', code });
+}
+
 export const recordPurchase = defineCommand({
   type: 'purchase.record',
   writes: [purchases],
@@ -119,11 +125,7 @@ export const recordPurchase = defineCommand({
 
     const date = data.date ?? context.actedOn;
     if (date > context.today) refuse('date_in_future', { field: 'date' });
-    if (
-      data.receipt_no &&
-      context.where(purchases, 'receipt_no', data.receipt_no).some((other) => !other.deleted_at)
-    )
-      refuse('receipt_taken', { field: 'receipt_no', code: data.receipt_no });
+    needFreeReceipt(context, data.receipt_no);
 
     const subject = { producer_id, purchase_id: id, lot_id };
     needLive(context, facilities, facility_id, 'facility_id', subject);

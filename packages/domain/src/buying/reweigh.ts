@@ -3,8 +3,20 @@ import type { Context } from '../engine/command.ts';
 import { booksOf } from '../engine/follower.ts';
 import { walkDownstream } from '../ledger/downstream.ts';
 import { isInStock, post } from '../ledger/ledger.ts';
-import { lots } from '../ledger/records.ts';
+import { lots, type Lot } from '../ledger/records.ts';
 import { quantityOf } from '../values/quantity.ts';
+
+/** The lots that hold nothing but one lot's goods, itself included, and the first blends in which those met others. */
+export function spreadOf(context: Context, lotId: string): { unblended: Map<string, Lot>; blends: Lot[] } {
+  const [unblended, blends] = [new Map([[lotId, context.need(lots, lotId)]]), [] as Lot[]];
+  const isOfIt = ({ lot_id }: Lot['sources'][number]): boolean => unblended.has(lot_id);
+  for (const later of walkDownstream(context, [lotId])) {
+    if (!later.sources.some(isOfIt)) continue;
+    if (later.sources.every(isOfIt)) unblended.set(later.id, later);
+    else blends.push(later);
+  }
+  return { unblended, blends };
+}
 
 /**
  * Carries a corrected weight into the ledger. While the lot still has the stock for it, that stock changes.
@@ -26,13 +38,8 @@ export function reweigh(context: Context, lotId: string, was_g: number, now_g: n
     return;
   }
 
-  const unblended = new Set([lotId]);
-  for (const later of walkDownstream(context, [lotId])) {
-    if (!later.sources.some(({ lot_id }) => unblended.has(lot_id))) continue;
-    if (later.sources.every(({ lot_id }) => unblended.has(lot_id))) {
-      unblended.add(later.id);
-      continue;
-    }
+  const { unblended, blends } = spreadOf(context, lotId);
+  for (const later of blends) {
     const sources = later.sources.map((source) =>
       unblended.has(source.lot_id)
         ? {

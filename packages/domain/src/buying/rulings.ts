@@ -8,7 +8,7 @@ import { refuse } from '../engine/refusals.ts';
 import { claimKey } from '../ledger/claimed.ts';
 import { purchases, type Purchase } from '../ledger/records.ts';
 import { msg } from '../values/text.ts';
-import { noteCorrection } from './corrections.ts';
+import { needPurchase, noteCorrection } from './corrections.ts';
 import { purchaseCorrections } from './records.ts';
 
 const rulingInput = z.enum(['restore', 'withdraw']);
@@ -32,6 +32,7 @@ export const wouldRestoreMore = (purchase: Purchase, facts: ClaimFacts, today: s
 
 function rule(context: Context, was: Purchase, ruling: z.output<typeof rulingInput>, reason: string): void {
   context.workAt(was.facility_id);
+  if (was.deleted_at) refuse('purchase_voided');
   if (ruling === 'restore' && !mayBeRestored(was, claimFactsOf(context, was.producer_id), context.today))
     refuse('no_claim_to_restore', { field: 'claim' });
   if (ruling !== was.ruling)
@@ -81,6 +82,22 @@ export const resolveException = defineCommand({
   },
 });
 
+export const resolveExceptions = defineCommand({
+  type: 'exception.resolve_many',
+  label: msg('Exceptions resolved'),
+  summary: 'Records one answer to several exceptions. Those that are already resolved keep theirs.',
+  schema: z.strictObject({ exception_ids: z.array(input.id).min(1).max(20_000), resolution: input.note }),
+  writes: [exceptions],
+  roles: ['ims_manager'],
+  reads: ({ exception_ids }, view) => exception_ids.forEach((id) => view.get(exceptions, id)),
+  decide({ exception_ids, resolution }, context) {
+    for (const id of exception_ids) {
+      if (context.need(exceptions, id, 'exception_ids').state === 'open')
+        context.update(exceptions, id, { state: 'resolved', resolution });
+    }
+  },
+});
+
 export const acceptExcess = defineCommand({
   type: 'purchase.accept_excess',
   label: msg('Excess accepted'),
@@ -92,7 +109,7 @@ export const acceptExcess = defineCommand({
   module: 'payments',
   reads: ({ purchase_id }, view) => readHarvests(view, view.get(purchases, purchase_id)?.producer_id),
   decide({ purchase_id, reason }, context) {
-    const was = context.need(purchases, purchase_id, 'purchase_id');
+    const was = needPurchase(context, purchase_id);
     if (was.over_g === 0) refuse('nothing_corrected');
     const now = context.update(purchases, purchase_id, {
       accepted_g: was.accepted_g + was.over_g,

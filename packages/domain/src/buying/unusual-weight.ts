@@ -23,3 +23,10 @@ export function doubtWeight(
   }
   return gross_kg - net_kg > gross_kg * MOST_TARE ? { kind: 'tare' } : undefined;
 }
+
+/** A better grade or a premium adds a part of the price. A slipped digit is a factor of ten. */
+const UNUSUAL_PRICE_FACTOR = 1.5;
+
+/** Whether to ask before a price is saved, given the listed one or, without a list, the last one paid. */
+export const isUnusualPrice = (price: number, expected: number): boolean =>
+  price > expected * UNUSUAL_PRICE_FACTOR || price < expected / UNUSUAL_PRICE_FACTOR;

@@ -38,6 +38,7 @@ const PURCHASE_FACTS = [
   'counted_ha',
   'ruling',
   'receipt_no',
+  'deleted_at',
 ] as const;
 
 /** More producers than this, in a large organization, are left to a rework. */
@@ -135,7 +136,9 @@ function followOwnFacts(written: Written, context: Context): void {
       .map(({ after }) => after.id),
     ...written.revisited(lots),
   ];
-  const reweighed = corrected.filter((write) => changes(write, 'net_g')).map(({ after }) => after.lot_id);
+  const reweighed = corrected
+    .filter((write) => changes(write, 'net_g', 'deleted_at'))
+    .map(({ after }) => after.lot_id);
   if (suspects.length > 0) settleLots(context, context, new Set(suspects), reweighed);
   if (context.seenStep !== undefined) for (const lot of added(lots)) noteStaleLabel(context, lot);
 }

@@ -41,7 +41,7 @@ export function quotaRecordsOf(view: View, producerId: string): QuotaRecords {
     rules: view.all(harvestRules),
     estimates: view.where(estimates, 'producer_id', producerId),
     plots: () => view.where(plots, 'producer_id', producerId),
-    purchases: () => view.where(purchases, 'producer_id', producerId),
+    purchases: () => view.where(purchases, 'producer_id', producerId).filter(({ deleted_at }) => !deleted_at),
   };
 }
 

@@ -77,7 +77,10 @@ function claimsShown(context: Context, purchase: Purchase): Claimed {
   const known = {
     ...quota,
     estimates: heard(quota.estimates),
-    purchases: () => heard(context.where(purchases, 'producer_id', purchase.producer_id)),
+    purchases: () =>
+      heard(context.where(purchases, 'producer_id', purchase.producer_id)).filter(
+        ({ deleted_at }) => !deleted_at,
+      ),
   };
   return assessPurchase(
     { ...purchase, arrived_on: purchase.entry === 'live' ? null : context.actedOn },

@@ -20,8 +20,18 @@ export interface Surroundings {
 }
 
 /** How many entries of a history had been made by an instant. */
-export const entriesBy = (history: readonly Standing[], instant: string): number =>
+const entriesBy = (history: readonly Standing[], instant: string): number =>
   Math.max(0, ...history.filter(({ created_at }) => created_at <= instant).map(({ position }) => position));
+
+/** How much of a history was known when a purchase was made and when it arrived, for one that was recorded under another. */
+export function knownAt(
+  { at, created_at }: Pick<Purchase, 'at' | 'created_at'>,
+  history: readonly Standing[],
+): Pick<Purchase, 'standings_seen' | 'standings_arrived'> {
+  const standings_arrived = entriesBy(history, created_at);
+  const cameTogether = history.some((entry) => entry.created_at === created_at);
+  return { standings_arrived, standings_seen: cameTogether ? standings_arrived : entriesBy(history, at) };
+}
 
 /**
  * A device's clock proves nothing, so a purchase was made at some time between what its device had last heard and

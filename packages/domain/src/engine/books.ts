@@ -223,7 +223,8 @@ export class WorkspaceContext extends WorkspaceBooks implements Context {
 
   workAt(facilityId: string, lotId?: string): void {
     const { facility_ids } = this.actor;
-    if (facility_ids.length > 0 && !facility_ids.includes(facilityId))
+    if (facility_ids.length === 0 || facility_ids.includes(facilityId)) return;
+    if (!this.workspace.followers.some((follower) => follower.excuses?.(facilityId, this)))
       refuse('facility_not_allowed', { id: lotId });
   }
 

@@ -1,5 +1,5 @@
 import { isSameValue } from '../values/equality.ts';
-import type { Books, Context, View } from './command.ts';
+import type { Books, Command, Context, View } from './command.ts';
 import type { AnyRow, Fields, RecordType, Row } from './record-type.ts';
 
 /** A row as it was before a change, if it existed, and as the change has left it so far. */
@@ -23,7 +23,11 @@ export interface Written {
 export interface Follower {
   /** Like a command's `reads`, for what this follower will need after that command. */
   reads?(type: string, data: unknown, view: View): void;
-  follow(written: Written, context: Context): void;
+  /** Before the command is decided: its data, with any id that now stands for another record replaced. */
+  redirect?(data: unknown, view: View, command: Command): unknown;
+  /** Whether work at a facility that is not the actor's stands all the same. */
+  excuses?(facilityId: string, context: Context): boolean;
+  follow?(written: Written, context: Context): void;
 }
 
 /** Whether a write made the row, or changed one of these columns. */

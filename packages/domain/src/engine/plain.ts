@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { msg } from '../values/text.ts';
 import { defineCommand, type Command, type Context, type View } from './command.ts';
 import { checkForConflict } from './edits.ts';
 import { input } from './input.ts';
@@ -13,7 +14,7 @@ interface Plain<R extends RecordType, Shape extends z.ZodRawShape> {
   record: R;
   roles: readonly Role[];
   module?: Module;
-  /** The names of its three commands on the sync screen. */
+  /** The names of its commands on the sync screen. */
   labels: Partial<Record<'create' | 'update' | 'archive', string>>;
   /** What a caller may set: the record's `inputsOf`, with any field that stands for no column. */
   fields: z.ZodObject<Shape>;
@@ -27,6 +28,8 @@ interface Plain<R extends RecordType, Shape extends z.ZodRawShape> {
   ) => NewRow<R>;
   /** Refuses when the record must stay. */
   beforeArchive?: (stored: Row<R>, context: Context) => void;
+  /** Refuses when the record cannot come back. It may give the columns that only an archived one has, emptied. */
+  beforeRestore?: (stored: Row<R>, context: Context) => Partial<Row<R>> | void;
 }
 
 type Takes<Data> = Command<z.ZodType<Data, Data>>;
@@ -36,9 +39,10 @@ export interface PlainCommands<Shape extends z.ZodRawShape> {
   create: Takes<Inputs<Shape> & { id: string }>;
   update: Takes<Partial<Inputs<Shape>> & { id: string; base_version: number; merge?: boolean }>;
   archive: Takes<{ id: string }>;
+  restore: Takes<{ id: string }>;
 }
 
-/** `<noun>.create`, `<noun>.update` and `<noun>.archive` for a record that people simply edit. */
+/** `<noun>.create`, `.update`, `.archive` and `.restore` for a record that people simply edit. */
 export function plainCommands<R extends RecordType, Shape extends z.ZodRawShape>(
   plain: Plain<R, Shape>,
 ): PlainCommands<Shape> {
@@ -128,5 +132,23 @@ export function plainCommands<R extends RecordType, Shape extends z.ZodRawShape>
     },
   });
 
-  return { create, update, archive } as unknown as PlainCommands<Shape>;
+  const restore = defineCommand({
+    type: `${noun}.restore`,
+    summary: `Brings an archived ${noun} back, if it still fits among the others.`,
+    label: msg('Archived record restored'),
+    schema: z.strictObject({ id: input.id }),
+    roles,
+    module,
+    reads: ({ id }, view) => void view.get(record, id),
+    decide({ id }, context) {
+      const stored = context.need(record, id, 'id');
+      if (!stored.deleted_at) return;
+      const emptied = plain.beforeRestore?.(stored, context) ?? {};
+      // Another record may have taken its name or its place meanwhile.
+      plain.settle(present(record, stored) as Given, context, stored);
+      context.update<RecordType>(record, id, { ...emptied, deleted_at: null });
+    },
+  });
+
+  return { create, update, archive, restore } as unknown as PlainCommands<Shape>;
 }

@@ -183,6 +183,8 @@ export const CATALOGUE = {
   producer_has_open_lots: rule(
     msg('Lots bought from this producer are still in stock. Use or dispatch them first.'),
   ),
+  producer_merged: rule(msg('This record was merged into another producer. Use that one.')),
+  merge_with_self: rule(msg('Choose another producer to merge with.')),
   birth_year_in_future: rule(msg('The birth year cannot be in the future.')),
 
   // Plots
@@ -239,6 +241,14 @@ export const CATALOGUE = {
   lot_moved_on: rule(
     msg('Lot {{code}} has been used or moved since. Undo that first, or write off the difference.'),
   ),
+  purchase_voided: rule(msg('This purchase was voided. Record it again if it was real.')),
+  lot_in_process: rule(msg('Lot {{code}} is in an open process. Close or cancel that first.')),
+  measured_otherwise: rule(
+    msg('This commodity is measured in another way. Void the purchase, and record it again.'),
+  ),
+  lot_not_received: rule(msg('Lot {{code}} has not been received, so there is no receipt to correct.')),
+  lot_sent_on: rule(msg('Lot {{code}} has been sent on. Take it back into stock first.')),
+  not_a_write_off: rule(msg('Only a write-off can be undone. For a loss on arrival, correct the receipt.')),
   not_a_transform: rule(msg('Lot {{code}} was not made by a transform.')),
   load_of_mixed_goods: rule(msg('A load holds one commodity. Put lot {{code}} into another load.')),
   shipment_closed: rule(msg('The shipment of lot {{code}} was already refused or cancelled.')),
@@ -319,6 +329,7 @@ export const CATALOGUE = {
   answer_misplaced: rule(msg('An answer is given twice, or is for a requirement of another standard.')),
   date_in_future: rule(msg('This date cannot be in the future.')),
   ends_before_start: rule(msg('The end cannot be before the start.')),
+  action_ended: rule(msg('This corrective action is done or cancelled. Add a new one.')),
   already_reviewed: rule(msg('This inspection has already been reviewed.')),
   certificate_needed: rule(msg("Record the group's valid certificate for this standard first.")),
   inspection_too_old: rule(msg('Producer {{code}} has no passed inspection from the last 12 months.')),

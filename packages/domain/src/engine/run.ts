@@ -1,5 +1,5 @@
 import { newJournal, WorkspaceContext, WorkspaceView, writtenIn, type Journal } from './books.ts';
-import type { Command, Context, Occasion } from './command.ts';
+import type { Command, Context, Occasion, View } from './command.ts';
 import { isModuleOn, organizations } from './organization.ts';
 import { Refusal, refuse, type Problem } from './refusals.ts';
 import { hasAnyRole } from './roles.ts';
@@ -17,12 +17,16 @@ export interface Decision extends Pick<Journal, 'touched' | 'announced'> {
   crash?: unknown;
 }
 
+const redirected = ({ followers }: Workspace, { command, data }: Intent, view: View): unknown =>
+  followers.reduce((sent, follower) => follower.redirect?.(sent, view, command) ?? sent, data);
+
 /** Loads what a batch will read, in as few rounds as its reads are deep. */
 export async function prefetch(workspace: Workspace, intents: readonly Intent[]): Promise<void> {
   const view = new WorkspaceView(workspace, workspace.storage.orgId);
   view.get(organizations, view.orgId);
   for (;;) {
-    for (const { command, data } of intents) {
+    for (const intent of intents) {
+      const [{ command }, data] = [intent, redirected(workspace, intent, view)];
       command.reads(data, view);
       for (const follower of workspace.followers) follower.reads?.(command.type, data, view);
     }
@@ -43,7 +47,7 @@ export async function attempt(
     try {
       const [context, written] = [new WorkspaceContext(workspace, occasion, journal), writtenIn(journal)];
       act(context);
-      for (const follower of workspace.followers) follower.follow(written, context);
+      for (const follower of workspace.followers) follower.follow?.(written, context);
     } catch (error) {
       failure =
         error instanceof Refusal
@@ -68,6 +72,6 @@ export function decide(
   return attempt(workspace, occasion, (context) => {
     if (!hasAnyRole(occasion.actor.roles, command.roles)) refuse('role_not_allowed');
     if (command.module && !isModuleOn(context.org, command.module)) refuse('module_off');
-    command.decide(data, context);
+    command.decide(redirected(workspace, { command, data }, context), context);
   });
 }

@@ -2,13 +2,10 @@ import { defineCommand } from '../engine/command.ts';
 import { refuse } from '../engine/refusals.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
 import { withReason } from '../ledger/corrections.ts';
-import { readLot, restock } from '../ledger/ledger.ts';
-import { lotEvents, lots, shipments, type LotEvent } from '../ledger/records.ts';
+import { lastEventOf, readLot, restock } from '../ledger/ledger.ts';
+import { lotEvents, lots, shipments } from '../ledger/records.ts';
 import { msg } from '../values/text.ts';
 import { updateBothSides } from './shipments.ts';
-
-const lastOf = (events: LotEvent[], kind: LotEvent['kind']): LotEvent | undefined =>
-  events.filter((event) => event.kind === kind).sort((a, b) => b.position - a.position)[0];
 
 export const cancelSending = defineCommand({
   type: 'lot.cancel',
@@ -33,7 +30,9 @@ export const cancelSending = defineCommand({
         updateBothSides(context, shipment, { taken_back_at: context.actedAt });
     }
     const dispatch =
-      lot.state === 'dispatched' ? lastOf(context.where(lotEvents, 'lot_id', lot_id), 'dispatch') : undefined;
+      lot.state === 'dispatched'
+        ? lastEventOf(context.where(lotEvents, 'lot_id', lot_id), 'dispatch')
+        : undefined;
     const back_g = dispatch?.drawn_g ?? 0;
     restock(context, lot, back_g, { kind: 'cancel', qty_g: lot.remaining_g + back_g, note: reason });
   },

@@ -1,5 +1,6 @@
 import { defineManifest } from '../engine/manifest.ts';
 import { cancelSending } from './cancel.ts';
+import { correctReceipt } from './correct-receipt.ts';
 import { dispatchDelivery, dispatchLot } from './dispatch.ts';
 import { intakeLot } from './intake.ts';
 import { productCommands } from './products.ts';
@@ -13,6 +14,7 @@ export const exchangeManifest = defineManifest({
   commands: [
     intakeLot,
     receiveLot,
+    correctReceipt,
     dispatchLot,
     dispatchDelivery,
     cancelSending,

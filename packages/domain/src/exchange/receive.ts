@@ -15,9 +15,8 @@ import {
   post,
   readLot,
   readNewLot,
-  split,
 } from '../ledger/ledger.ts';
-import { lots, shipments, type Lot, type Shipment } from '../ledger/records.ts';
+import { lotAliases, lots, shipments, type Lot, type Shipment } from '../ledger/records.ts';
 import { massOf, quantityOf, toGrams } from '../values/quantity.ts';
 import { fold, msg } from '../values/text.ts';
 
@@ -30,7 +29,7 @@ const receiptSchema = z
     new_lot_id: input.id
       .nullish()
       .describe(
-        "For a partner's lot, or one that the device does not know: the id under which the goods go on.",
+        "The id of one's own lot for a partner's goods. An own lot keeps its id, and later commands may name it by this one too.",
       ),
     new_lot_code: lotCodeInput.nullish(),
     ...measuresInput,
@@ -83,11 +82,12 @@ function weighIn(
 }
 
 function receiveOwn(context: Context, lot: Lot, receipt: Receipt): void {
-  const received = weighIn(context, lot, receipt, lot.facility_id);
+  weighIn(context, lot, receipt, lot.facility_id);
   // The scanning device did not know the lot, and has been working with the goods under an id of its own.
-  if (receipt.new_lot_id && receipt.new_lot_id !== lot.id) {
-    split(context, received, received.remaining_g, { id: receipt.new_lot_id, code: receipt.new_lot_code });
-  }
+  const { new_lot_id: id, new_lot_code: code } = receipt;
+  if (!id || id === lot.id) return;
+  if (context.get(lots, id)) refuse('id_taken', { field: 'new_lot_id' });
+  context.insert(lotAliases, { id, code, lot_id: lot.id });
 }
 
 function ownCommodity(context: Context, shipment: Shipment, { commodity_id }: Receipt): Commodity {
@@ -96,6 +96,9 @@ function ownCommodity(context: Context, shipment: Shipment, { commodity_id }: Re
   const sameName = context.all(commodities).find((own) => !own.deleted_at && fold(own.name) === fold(name));
   return sameName ?? context.insert(commodities, { name, unit, density });
 }
+
+export const inSellersMeasure = (shipment: Shipment, commodity: Commodity, weighed_g: number): number =>
+  commodity.density === shipment.density ? weighed_g : quantityOf(shipment, massOf(commodity, weighed_g));
 
 function receiveShipment(context: Context, shipment: Shipment, receipt: Receipt): void {
   if (shipment.state !== 'sent') refuse('already_received', { field: 'lot_code', code: shipment.lot_code });
@@ -123,8 +126,7 @@ function receiveShipment(context: Context, shipment: Shipment, receipt: Receipt)
   });
   weighIn(context, lot, receipt, null);
 
-  const weighed_g = receipt.qty ? toGrams(receipt.qty) : lot.qty_g;
-  const received_g = isSameMeasure ? weighed_g : quantityOf(shipment, massOf(commodity, weighed_g));
+  const received_g = inSellersMeasure(shipment, commodity, receipt.qty ? toGrams(receipt.qty) : lot.qty_g);
   context.update(shipments, shipment.id, { state: 'received', received_g, received_lot_id: lot.id });
   context.abroad(shipment.partner_org_id)?.update(shipments, shipment.id, { state: 'received', received_g });
 }
@@ -144,6 +146,7 @@ export const receiveLot = defineCommand({
   reads(receipt, view) {
     view.get(facilities, receipt.facility_id);
     view.all(commodities);
+    view.get(lotAliases, receipt.new_lot_id);
     readLot(view, receipt.lot_id ?? ownLot(view, receipt)?.id);
     readNewLot(view, receipt.new_lot_id, receipt.new_lot_code);
     const shipment = incomingShipment(view, receipt);

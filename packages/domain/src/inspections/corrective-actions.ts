@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { defineCommand } from '../engine/command.ts';
 import { input, photoKeysInput } from '../engine/input.ts';
+import { classed } from '../engine/personal-fields.ts';
 import { refuse } from '../engine/refusals.ts';
 import { FIELD_ROLES } from '../engine/roles.ts';
+import { producers } from '../farms/producers/records.ts';
 import { requirements } from '../standards/records.ts';
 import { msg } from '../values/text.ts';
 import { correctiveActions, inspections } from './records.ts';
@@ -49,11 +51,46 @@ export const closeCorrectiveAction = defineCommand({
     const stored = context.need(correctiveActions, id, 'id');
     // Two officers may both have seen it done, and neither's evidence is dropped.
     context.update(correctiveActions, id, {
-      state: 'done',
+      state: stored.state === 'cancelled' ? stored.state : 'done',
       evidence: stored.evidence ? `${stored.evidence}\n${evidence}` : evidence,
       photo_keys: [...stored.photo_keys, ...(photo_keys ?? [])],
       closed_on: stored.closed_on ?? context.today,
     });
+  },
+});
+
+export const editCorrectiveAction = defineCommand({
+  type: 'corrective_action.edit',
+  writes: [correctiveActions],
+  label: msg('Corrective action edited'),
+  summary: 'Changes what an open corrective action asks for, or by when.',
+  schema: z.strictObject({ id: input.id, text: input.note.optional(), due: input.day.optional() }),
+  roles: ['ims_manager'],
+  module: 'certification',
+  reads: ({ id }, view) => void view.get(correctiveActions, id),
+  decide({ id, text, due }, context) {
+    const stored = context.need(correctiveActions, id, 'id');
+    if (stored.state === 'done' || stored.state === 'cancelled') refuse('action_ended');
+    const state = (due ?? stored.due) >= context.today ? 'open' : stored.state;
+    context.update(correctiveActions, id, { text, due, state });
+  },
+});
+
+export const cancelCorrectiveAction = defineCommand({
+  type: 'corrective_action.cancel',
+  writes: [correctiveActions],
+  label: msg('Corrective action cancelled'),
+  summary: 'Takes back a corrective action, also one closed by mistake. It then shows nothing put right.',
+  schema: z.strictObject({ id: input.id, reason: classed(input.note, 'personal') }),
+  roles: ['ims_manager'],
+  module: 'certification',
+  reads: ({ id }, view) => void view.get(correctiveActions, id),
+  decide({ id, reason }, context) {
+    const { producer_id, state } = context.need(correctiveActions, id, 'id');
+    if (state === 'cancelled') return;
+    context.update(correctiveActions, id, { state: 'cancelled', cancel_reason: reason });
+    // A decision may have rested on its having been done.
+    context.revisit(producers, producer_id);
   },
 });
 

@@ -1,9 +1,20 @@
 import { defineManifest } from '../engine/manifest.ts';
-import { addCorrectiveAction, closeCorrectiveAction } from './corrective-actions.ts';
+import {
+  addCorrectiveAction,
+  cancelCorrectiveAction,
+  closeCorrectiveAction,
+  editCorrectiveAction,
+} from './corrective-actions.ts';
 import { submitInspection } from './inspections.ts';
 import { correctiveActions, inspections } from './records.ts';
 
 export const inspectionsManifest = defineManifest({
   records: [inspections, correctiveActions],
-  commands: [submitInspection, addCorrectiveAction, closeCorrectiveAction],
+  commands: [
+    submitInspection,
+    addCorrectiveAction,
+    cancelCorrectiveAction,
+    closeCorrectiveAction,
+    editCorrectiveAction,
+  ],
 });

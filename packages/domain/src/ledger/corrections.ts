@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { defineCommand } from '../engine/command.ts';
+import { defineCommand, type Context } from '../engine/command.ts';
 import { coded, input } from '../engine/input.ts';
+import { refuse } from '../engine/refusals.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
 import { toGrams } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
-import { measuresInput, needInStock, post, readLot } from './ledger.ts';
-import { lots } from './records.ts';
+import { measuresInput, needInStock, post, readLot, restock } from './ledger.ts';
+import { lotEvents, lots, type Lot, type LotEvent } from './records.ts';
 
 export const withReason = z.strictObject({ lot_id: input.id, reason: input.note });
 
@@ -51,5 +52,42 @@ export const writeOffLot = defineCommand({
       drawn_g: qty_g,
       note: reason,
     });
+  },
+});
+
+/** A lot whose stock can be put right: it has not left, although it may have been used up. */
+export function needAtRest(context: Context, id: string): Lot {
+  const lot = context.need(lots, id, 'lot_id');
+  if (lot.state === 'in_transit' || lot.state === 'dispatched') refuse('lot_sent_on', { code: lot.code });
+  if (lot.state === 'reversed') refuse('lot_closed', { code: lot.code });
+  context.workAt(lot.facility_id, id);
+  return lot;
+}
+
+/** The write-offs that someone entered and that still stand. A loss on arrival has no note, and follows from its receipt. */
+export const standingWriteOffs = <Event extends LotEvent>(events: readonly Event[]): Event[] =>
+  events.filter(
+    ({ id, kind, note }) =>
+      kind === 'write_off' && note && !events.some(({ corrects_id }) => corrects_id === id),
+  );
+
+export const undoWriteOff = defineCommand({
+  type: 'lot.undo_write_off',
+  writes: [lots],
+  label: msg('Write-off undone'),
+  summary: 'Puts what was written off back into the stock of its lot.',
+  schema: withReason.extend({ event_id: input.id.describe("The write-off's id in `lot_events`.") }),
+  roles: LOT_ROLES,
+  module: 'traceability',
+  reads: ({ lot_id }, view) => void readLot(view, lot_id),
+  decide({ lot_id, event_id, reason }, context) {
+    const lot = needAtRest(context, lot_id);
+    const events = context.where(lotEvents, 'lot_id', lot_id);
+    if (events.some(({ corrects_id, kind }) => corrects_id === event_id && kind === 'reverse'))
+      refuse('already_reversed');
+    const { drawn_g } =
+      standingWriteOffs(events).find(({ id }) => id === event_id) ??
+      refuse('not_a_write_off', { id: event_id });
+    restock(context, lot, drawn_g, { kind: 'reverse', qty_g: drawn_g, corrects_id: event_id, note: reason });
   },
 });

@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { openException } from '../base/exceptions/open.ts';
 import { commodities } from '../base/organizations/records.ts';
 import type { Context, View } from '../engine/command.ts';
-import { freeCode } from '../engine/free-code.ts';
+import { withFreeSuffix } from '../engine/free-code.ts';
 import { input } from '../engine/input.ts';
 import { classed } from '../engine/personal-fields.ts';
 import type { Fields, NewRow } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
 import { massOf, toKg } from '../values/quantity.ts';
 import { isServerCode } from './label.ts';
-import { claimChanges, lotEvents, lots, recalls, type Lot, type Process } from './records.ts';
+import { claimChanges, lotEvents, lots, recalls, type Lot, type LotEvent, type Process } from './records.ts';
 
 /** The most lots that one change can name. */
 export const MAX_INPUTS = 50_000;
@@ -50,9 +50,11 @@ export function createLot(context: Context, lot: NewLot): Lot {
   const wanted = lot.code;
   const refuseCode = (): never => refuse('lot_code_taken', { field: 'lot_code', code: wanted ?? '' });
   if (wanted && isServerCode(context.org.code, wanted)) refuseCode();
+  const isTaken = (code: string): boolean => context.where(lots, 'code', code).length > 0;
   // A device never repeats a code, so a clash means that it was copied. Its label is printed, so the lot is kept.
-  const onClash = (): void => (context.seenStep === undefined ? refuseCode() : undefined);
-  const code = wanted ? freeCode(context, lots, lot.id ?? '', wanted, onClash) : context.newLotCode();
+  const suffixed = (code: string): string =>
+    context.seenStep === undefined ? refuseCode() : withFreeSuffix(code, isTaken);
+  const code = wanted && isTaken(wanted) ? suffixed(wanted) : (wanted ?? context.newLotCode());
   const created = context.insert(lots, {
     ...lot,
     code,
@@ -137,12 +139,15 @@ export function post(
 export const massIn = (context: Context, lot: Lot, qty_g: number): number =>
   Math.max(1, massOf(context.need(commodities, lot.commodity_id), qty_g));
 
+export const lastEventOf = (events: readonly LotEvent[], kind: LotEvent['kind']): LotEvent | undefined =>
+  events.filter((event) => event.kind === kind).sort((a, b) => b.position - a.position)[0];
+
 /** Puts a lot back into stock where it last was, with `qty_g` more than it has. */
 export function restock(
   context: Context,
   lot: Lot,
   qty_g: number,
-  event: Pick<NewEvent, 'kind' | 'note' | 'qty_g'>,
+  event: Pick<NewEvent, 'kind' | 'note' | 'qty_g' | 'corrects_id'>,
 ): void {
   const wasReceived = context.where(lotEvents, 'lot_id', lot.id).some(({ kind }) => kind === 'receive');
   post(

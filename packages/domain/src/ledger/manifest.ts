@@ -1,14 +1,17 @@
 import { defineManifest } from '../engine/manifest.ts';
-import { measureLot, writeOffLot } from './corrections.ts';
+import { measureLot, undoWriteOff, writeOffLot } from './corrections.ts';
 import { setLotCustom } from './custom.ts';
 import { followWeights, guardStock } from './follow.ts';
+import { followAliases, followReassignments } from './late-work.ts';
 import {
   claimChanges,
+  lotAliases,
   lotEvents,
   lots,
   processes,
   processTypes,
   purchases,
+  reassignments,
   recalls,
   reworks,
   shipments,
@@ -16,7 +19,19 @@ import {
 import { transferLot } from './send.ts';
 
 export const ledgerManifest = defineManifest({
-  records: [processTypes, recalls, reworks, lots, purchases, lotEvents, shipments, processes, claimChanges],
-  commands: [transferLot, measureLot, writeOffLot, setLotCustom],
-  followers: [guardStock, followWeights],
+  records: [
+    processTypes,
+    recalls,
+    reworks,
+    lots,
+    purchases,
+    lotEvents,
+    shipments,
+    processes,
+    claimChanges,
+    lotAliases,
+    reassignments,
+  ],
+  commands: [transferLot, measureLot, writeOffLot, undoWriteOff, setLotCustom],
+  followers: [followAliases, followReassignments, guardStock, followWeights],
 });

@@ -105,6 +105,7 @@ const DENIALS = [
 ] as const;
 export type Denial = (typeof DENIALS)[number];
 
+/** One that is archived was voided, and counts for nothing. */
 export const purchases = defineRecord({
   name: 'purchases',
   columns: {
@@ -191,6 +192,8 @@ export const lotEvents = defineRecord({
     /** What the event took out of the lot's stock. Below 0 when it put a mistake right. */
     drawn_g: open(withDefault(column.grams('drawn'), 0)),
     linked_lot_ids: open(ids),
+    /** The write-off that it undoes, or the receipt whose weight it corrects. */
+    corrects_id: open(optional(column.id)),
     ...measured,
     ...delivered,
     note: open(optional(column.text)),
@@ -203,6 +206,22 @@ export const lotEvents = defineRecord({
   indexes: ['lot_id'],
 });
 export type LotEvent = Row<typeof lotEvents>;
+
+/** The id and code under which a device worked with a lot that it had scanned before the sender synced. */
+export const lotAliases = defineRecord({
+  name: 'lot_aliases',
+  columns: { lot_id: open(column.id), code: open(optional(column.text)) },
+  readers: LOT_ROLES,
+  module: 'traceability',
+});
+
+/** That a user was given other facilities, and those at which they had worked until then. */
+export const reassignments = defineRecord({
+  name: 'reassignments',
+  columns: { user_id: open(column.id), facility_ids: open(ids) },
+  readers: [],
+  indexes: ['user_id'],
+});
 
 const SHIPMENT_STATES = ['sent', 'received', 'refused', 'cancelled'] as const;
 export type ShipmentState = (typeof SHIPMENT_STATES)[number];

@@ -16,6 +16,7 @@ export function lastWeight(
   const told = lot.state === 'dispatched' ? ['dispatch'] : ['receive', 'correction'];
   const [last] = events.filter(({ kind }) => told.includes(kind)).sort((a, b) => b.position - a.position);
   // A gain on arrival is noted, but adds nothing.
-  const weighed_g = last?.kind === 'receive' ? Math.min(last.qty_g, lot.qty_g) : last?.qty_g;
+  const isArrival = last && (last.kind === 'receive' || last.corrects_id);
+  const weighed_g = isArrival ? Math.min(last.qty_g, lot.qty_g) : last?.qty_g;
   return weighed_g === undefined || weighed_g === lot.qty_g ? null : weighed_g;
 }

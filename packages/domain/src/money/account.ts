@@ -80,7 +80,7 @@ export function markPaid(context: Context, producerId: string, currency: string)
     onTheSpot.set(purchase_id, new Big(amount).plus(onTheSpot.get(purchase_id) ?? 0));
   const bought = context
     .where(purchases, 'producer_id', producerId)
-    .filter((purchase) => purchase.currency === currency)
+    .filter((purchase) => purchase.currency === currency && !purchase.deleted_at)
     .sort(oldestFirst);
   const dueOn = (purchase: Purchase): Big => costOf(purchase).minus(onTheSpot.get(purchase.id) ?? 0);
 

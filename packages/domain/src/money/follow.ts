@@ -22,7 +22,9 @@ function settlePrice(context: Context, purchase: Purchase, isNew = false): void 
       : context
           .where(exceptions, 'purchase_id', purchase_id)
           .filter(({ kind }) => kind === 'price_below_floor'),
-    floor ? [{ kind: 'price_below_floor', details: { price, floor, currency }, isWorseThan }] : [],
+    floor && !purchase.deleted_at
+      ? [{ kind: 'price_below_floor', details: { price, floor, currency }, isWorseThan }]
+      : [],
   );
   storeVerdict(context, purchases, purchase, { reference_per_kg });
 }

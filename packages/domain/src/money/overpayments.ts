@@ -4,6 +4,7 @@ import { openException } from '../base/exceptions/open.ts';
 import { exceptions } from '../base/exceptions/records.ts';
 import type { Context } from '../engine/command.ts';
 import { storeVerdict, type Follower } from '../engine/follower.ts';
+import { producers } from '../farms/producers/records.ts';
 import { exactly } from './account.ts';
 import { accounts, payments, type Account } from './records.ts';
 
@@ -30,6 +31,13 @@ export const followOverpayments: Follower = {
     for (const { before, after: entry } of written.of(payments))
       if (!before && (entry.kind === 'advance' || entry.kind === 'deduction'))
         lent.set(keyOf(entry), new Big(entry.amount).plus(lent.get(keyOf(entry)) ?? 0));
+    // A merge hands over what was lent to the second record, which is no more an overpayment than it was there.
+    const keptFor = new Map(written.of(producers).map(({ after }) => [after.id, after.merged_into]));
+    for (const { before } of written.of(accounts)) {
+      const producer_id = before && keptFor.get(before.producer_id);
+      if (producer_id && Number(before.owed) < 0)
+        lent.set(keyOf({ ...before, producer_id }), new Big(before.owed).neg().minus(before.overpaid));
+    }
 
     for (const { before, after: account } of written.of(accounts)) {
       const debt = new Big(account.owed).neg();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { findings } from '../audits/records.ts';
 import { isAboutPerson, type DeclaredColumn } from '../engine/column.ts';
-import { defineCommand, type Books, type Command } from '../engine/command.ts';
+import { defineCommand, type Books, type Command, type Context } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import type { RecordType } from '../engine/record-type.ts';
 import { aliasOf } from '../farms/producers/alias.ts';
@@ -49,6 +49,27 @@ function blankRows(books: Books, record: RecordType, producerId: string, now: st
   }
 }
 
+function erase(context: Context, holdings: readonly RecordType[], id: string): void {
+  const { now } = context;
+  const producer = context.need(producers, id, 'producer_id');
+  const code_digest = codeDigest(context.orgId, producer.code);
+  context.update(producers, id, {
+    ...blanksOf(producers),
+    name: aliasOf(id),
+    code: aliasOf(id),
+    consent: false,
+    deleted_at: producer.deleted_at ?? now,
+  });
+  const auditorIds = new Set(context.where(findings, 'producer_id', id).map((row) => row.auditor_org_id));
+  const auditors = [...auditorIds].flatMap((orgId) => context.abroad(orgId) ?? []);
+  for (const record of holdings) blankRows(context, record, id, now);
+  for (const books of auditors) blankRows(books, findings, id, now);
+  for (const books of [context, ...auditors]) {
+    const own = books === context && { actor_id: context.actor.user_id, code_digest };
+    if (!books.get(erasures, id)) books.insert(erasures, { id, owner_org_id: context.orgId, ...own });
+  }
+}
+
 const schema = z.strictObject({ producer_id: input.id });
 
 /** It reaches into the records of every other module, so it is made from them. */
@@ -65,23 +86,7 @@ export const defineErasure = (holdings: readonly RecordType[]): Command<typeof s
       for (const record of holdings) view.where(record, 'producer_id', producer_id);
     },
     decide({ producer_id: id }, context) {
-      const { now } = context;
-      const producer = context.need(producers, id, 'producer_id');
-      const code_digest = codeDigest(context.orgId, producer.code);
-      context.update(producers, id, {
-        ...blanksOf(producers),
-        name: aliasOf(id),
-        code: aliasOf(id),
-        consent: false,
-        deleted_at: producer.deleted_at ?? now,
-      });
-      const auditorIds = new Set(context.where(findings, 'producer_id', id).map((row) => row.auditor_org_id));
-      const auditors = [...auditorIds].flatMap((orgId) => context.abroad(orgId) ?? []);
-      for (const record of holdings) blankRows(context, record, id, now);
-      for (const books of auditors) blankRows(books, findings, id, now);
-      for (const books of [context, ...auditors]) {
-        const own = books === context && { actor_id: context.actor.user_id, code_digest };
-        if (!books.get(erasures, id)) books.insert(erasures, { id, owner_org_id: context.orgId, ...own });
-      }
+      for (const twin of context.where(producers, 'merged_into', id)) erase(context, holdings, twin.id);
+      erase(context, holdings, id);
     },
   });

@@ -48,8 +48,18 @@ export const activityCommands = plainCommands({
     if (fields.project_id !== stored?.project_id)
       needLive(context, projects, fields.project_id, 'project_id');
     if (fields.assignee_id) context.need(users, fields.assignee_id, 'assignee_id');
-    return { ...fields, tally, actual: tallyOf(context, { id: fields.id, tally }) ?? fields.actual ?? 0 };
+    const counted = tallyOf(context, { id: fields.id, tally });
+    const lastTyped = stored?.tally === 'manual' ? stored.actual : stored?.typed_actual;
+    if (counted !== undefined) return { ...fields, tally, actual: counted, typed_actual: lastTyped };
+    const isGiven = fields.actual !== stored?.actual;
+    return {
+      ...fields,
+      tally,
+      actual: (isGiven ? fields.actual : lastTyped || fields.actual) ?? 0,
+      typed_actual: null,
+    };
   },
+  beforeRestore: ({ project_id }, context) => void needLive(context, projects, project_id, 'project_id'),
 });
 
 export const reportActivity = defineCommand({

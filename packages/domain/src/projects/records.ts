@@ -55,6 +55,8 @@ export const activities = defineRecord({
       msg('Actual'),
       amountInput.nullish().describe('Ignored unless `tally` is manual.'),
     ),
+    /** While the figure is counted: the one that had been typed, which comes back if `tally` does. */
+    typed_actual: open(optional(column.real)),
     unit: open(optional(column.text), msg('Unit'), input.code.nullish()),
     tally: open(withDefault(column.oneOf(TALLIES), 'manual'), msg('Measured by'), z.enum(TALLIES).optional()),
     state: open(
@@ -118,6 +120,13 @@ export const resources = defineRecord({
     month: open(column.text, msg('Month'), monthInput),
     planned: commercial(withDefault(column.real, 0), msg('Planned'), amountInput.nullish()),
     actual: commercial(withDefault(column.real, 0), msg('Actual'), amountInput.nullish()),
+    /** What its line was called before, and when and on which device that changed. */
+    former_names: open(
+      withDefault(
+        column.json(z.array(z.object({ name: z.string(), until: z.string(), device: z.string() }))),
+        [],
+      ),
+    ),
   },
   readers: ['project_manager'],
   module: 'planning',

@@ -29,11 +29,19 @@ function unitOf({ kind, unit }: LineInput, context: Context): string {
 
 function rowsOf(line: LineInput, context: Context): Resource[] {
   const unit = unitOf(line, context);
-  return context
+  const alike = context
     .where(resources, 'project_id', line.project_id)
-    .filter(
-      (row) => !row.deleted_at && row.kind === line.kind && row.name === line.name && row.unit === unit,
-    );
+    .filter((row) => !row.deleted_at && row.kind === line.kind && row.unit === unit);
+  // A device that had not heard of a renaming still calls the line by its former name.
+  const renamed = alike.find(({ former_names }) =>
+    former_names.some(
+      ({ name, until, device }) =>
+        name === line.name &&
+        device !== context.deviceId &&
+        Date.parse(until) > (context.seenStep ?? Infinity),
+    ),
+  );
+  return alike.filter(({ name }) => name === (renamed ?? line).name);
 }
 
 /** A budget is money, so it has no more decimals than its currency. */
@@ -111,19 +119,22 @@ export const setPlanLine = defineCommand({
     needLive(context, projects, line.project_id, 'project_id');
     const rows = rowsOf(line, context);
     checkCells(cells, rows, context);
+    const { name = line.name, former_names = [] } = rows[0] ?? {};
     for (const { month, planned, actual } of cells) {
       checkAmounts(line, { planned, actual }, context);
       const [first, ...twins] = rows.filter((row) => row.month === month);
       // A new row starts empty, so that its amounts are edits like any other, which a later one can clash with.
-      const row = first ?? context.insert(resources, { ...line, unit: unitOf(line, context), month });
+      const row = first ?? context.insert(resources, { ...line, name, former_names, unit: unitOf(line, context), month });
       if (!first) rows.push(row);
       context.update(resources, row.id, { planned, actual });
       // `resource.create` can give a month several rows. The plan shows their sum, which is what is being set.
       for (const { id } of twins)
         context.update(resources, id, { planned: planned && 0, actual: actual && 0 });
     }
-    if (new_name && new_name !== line.name)
-      for (const { id } of rows) context.update(resources, id, { name: new_name });
+    if (!new_name || new_name === line.name) return;
+    const former = { name, until: context.now, device: context.deviceId };
+    for (const { id } of rows)
+      context.update(resources, id, { name: new_name, former_names: [...former_names, former] });
   },
 });
 

@@ -11,7 +11,7 @@ import { currentStandings, isWithheld, lapsesAfter, overallStatus } from './stan
 import { judgeEntry } from './visits.ts';
 
 /** Enters the opening or closing of a major finding in the history, since field devices do not hold the findings. */
-function noteFindings(books: Books, producer_id: string, now: string): void {
+export function noteFindings(books: Books, producer_id: string, now: string): void {
   const history = books.where(standings, 'producer_id', producer_id);
   const held = currentStandings(history);
   const today = dayIn(books.org.time_zone, now);

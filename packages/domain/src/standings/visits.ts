@@ -45,7 +45,8 @@ export function failuresOpenAt(file: ProducerFile, decision: Standing): Requirem
   const asked = file
     .actions()
     .filter(
-      ({ inspection_id, created_at }) => inspection_id === visit.id && created_at <= decision.created_at,
+      ({ inspection_id, created_at, state }) =>
+        inspection_id === visit.id && state !== 'cancelled' && created_at <= decision.created_at,
     );
   return file.checklist(visit.standard_id).filter(({ id, critical }) => {
     const own = asked.filter(({ requirement_id }) => requirement_id === id);

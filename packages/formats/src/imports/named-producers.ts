@@ -6,6 +6,18 @@ export const unpadded = (code = ''): string => code.replace(/^0+(?=\d+$)/, '');
 
 const keyOf = (code: string): string => unpadded(fold(code));
 
+/** For a file that refers to producers: the old code of a merged one stands for the record that was kept. */
+export async function readProducersMeant(
+  read: Read,
+  codes: readonly (string | undefined)[],
+  columns: readonly string[],
+): Promise<Producer[]> {
+  const named = await readNamedProducers(read, codes, [...columns, 'merged_into']);
+  return named.map((producer) =>
+    producer.merged_into ? { ...producer, id: producer.merged_into } : producer,
+  );
+}
+
 /** The producers that these codes could mean: exactly, or but for case, accents and zeros in front. */
 export async function readNamedProducers(
   read: Read,

@@ -19,7 +19,7 @@ import { RowReader } from '../sheets/row-reader.ts';
 import { repeatGuard, saveChanges } from './changes.ts';
 import { customColumns, customFieldsOf, readCustom } from './custom.ts';
 import { needColumn, type Importer, type Job } from './importer.ts';
-import { readNamedProducers } from './named-producers.ts';
+import { readProducersMeant } from './named-producers.ts';
 import { finder, namedIn } from './names.ts';
 
 /** Alike for a polygon and a multi-polygon of one part, which some formats cannot tell apart. */
@@ -73,7 +73,7 @@ export const plotImporter: Importer = {
     const read = new RowReader(job.sheet, job.columns, job.choices);
     const codes = read.eachRow(() => read.code('producer_code'));
     const columns = ['code', 'name', 'country'];
-    const named = await readNamedProducers(stored, codes, columns);
+    const named = await readProducersMeant(stored, codes, columns);
     const namedIds = new Set(named.map(({ id }) => id));
     const chosen = distinct([job.choices.producer_id, ...Object.values(job.assigned ?? {})]);
     const plots = await readLikePlots(stored, job, [...namedIds, ...chosen]);

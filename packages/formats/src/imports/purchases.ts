@@ -21,7 +21,7 @@ import { readSpreadsheet } from '../sheets/spreadsheet.ts';
 import { changeOf, repeatGuard } from './changes.ts';
 import { customColumns, customFieldsOf, readCustom } from './custom.ts';
 import { needColumn, type Held, type Importer } from './importer.ts';
-import { readNamedProducers } from './named-producers.ts';
+import { readProducersMeant } from './named-producers.ts';
 import { finder, namedIn } from './names.ts';
 
 const FIELDS: readonly Field[] = [
@@ -158,7 +158,7 @@ export const purchaseImporter: Importer = {
       plot: read.code('plot'),
     }));
     const codes = rows.map(({ code }) => code);
-    const producers = await readNamedProducers(stored, codes, ['code', 'name']);
+    const producers = await readProducersMeant(stored, codes, ['code', 'name']);
     const byCode = finder(producers, ({ code }) => code);
     const sales = rows.map((row) => ({ ...row, producer_id: byCode(row.code)?.id }));
     const plots = await readAmong(

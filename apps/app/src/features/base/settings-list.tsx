@@ -1,7 +1,9 @@
+import type { RecordType } from '@trace/domain/engine/record-type';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactNode } from 'react';
 import type { EditorProps } from '~/forms/record-editor';
+import { useArchivedLink } from '~/forms/use-archive';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { exportRows, type Cells } from '~/ui/exported';
@@ -13,6 +15,8 @@ interface Props<Row> {
   title: string;
   add: string;
   rows: readonly Row[];
+  /** Set where the rows can be archived, to offer those that are. */
+  record?: RecordType;
   item: (row: Row) => ItemProps;
   /** In place of each row's title and detail. */
   exported?: (row: Row) => Cells;
@@ -27,6 +31,7 @@ export function SettingsList<Row extends { id: string }>({
   title,
   add,
   rows,
+  record,
   item,
   exported = (row) => ({ [t('Name')]: item(row).title, [t('Details')]: item(row).detail }),
   empty,
@@ -36,12 +41,13 @@ export function SettingsList<Row extends { id: string }>({
   const { edit } = useLocalSearchParams<{ edit?: string }>();
   const open = (id: string | undefined): void => router.setParams({ edit: id });
   const stored = rows.find(({ id }) => id === edit);
+  const archived = useArchivedLink(record);
   return (
     <Screen
       kind="narrow"
       title={title}
       back="/settings"
-      actions={[rows.length > 0 && exportRows(title, rows, exported)]}
+      actions={[archived, rows.length > 0 && exportRows(title, rows, exported)]}
       primary={{ label: add, icon: Plus, onPress: () => open('new') }}
     >
       {children}

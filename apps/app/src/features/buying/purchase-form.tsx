@@ -4,8 +4,9 @@ import { input } from '@trace/domain/engine/input';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { toGrams } from '@trace/domain/values/quantity';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { ClockWarning } from '~/features/base/clock-warning';
 import { CustomInputs } from '~/features/base/custom-fields/fields';
@@ -19,6 +20,7 @@ import {
 import { HarvestClaim } from '~/features/claims/harvest-claim';
 import { useHarvestVerdict } from '~/features/claims/queries';
 import { usePlotOptions } from '~/features/farms/plots/plot-options';
+import { ProducerForm } from '~/features/farms/producers/producer-form-screen';
 import { ProducerField } from '~/features/farms/producers/producer-picker';
 import { useProducer } from '~/features/farms/producers/queries';
 import { sayAmount } from '~/features/ledger/purchase-rows';
@@ -40,8 +42,8 @@ import { Card } from '~/ui/card';
 import { Grid, Row } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Text } from '~/ui/text';
+import { confirmPrice, confirmWeight } from './purchase-questions';
 import { PurchaseTerms } from './purchase-terms';
-import { confirmWeight } from './weight-doubt';
 
 export function PurchaseForm({
   producerId,
@@ -53,6 +55,8 @@ export function PurchaseForm({
   const [device, { org, can, remembered }] = [useDevice(), useWorkplace()];
   // The price follows from the commodity, so one that has yet to be chosen is asked for before it.
   const [usualCommodity] = useState(useUsualCommodity());
+  const last = remembered.commodity_id === usualCommodity ? remembered : {};
+  const [today, [isAddingProducer, setAddingProducer]] = [useToday(), useState(false)];
   const form = useCommandForm({
     command: recordPurchase,
     defaults: {
@@ -61,13 +65,15 @@ export function PurchaseForm({
       producer_id: producerId,
       facility_id: useUsualFacility('buying'),
       commodity_id: usualCommodity,
-      price_per_kg: remembered.price_per_kg,
+      price_per_kg: last.price_per_kg,
       currency: remembered.currency ?? org.currency,
-      grade: remembered.grade,
+      grade: last.grade,
       paid: remembered.paid === 'yes',
     },
     draft: { name: `purchase ${producerId ?? ''}` },
-    shouldSave: (purchase) => confirmWeight(device.db, purchase),
+    shouldSave: async (purchase) =>
+      (await confirmWeight(device.db, purchase)) &&
+      confirmPrice(device.db, { ...purchase, date: purchase.date ?? today }),
     remembers: ({ facility_id, commodity_id, price_per_kg, currency, grade, paid }) => ({
       facility_id,
       commodity_id,
@@ -90,12 +96,34 @@ export function PurchaseForm({
   const [plots, verdict] = [usePlotOptions(producer_id, commodityId), useHarvestVerdict(producer_id, date)];
   const forgetPlot = (): void => form.state.setValue('plot_id', null);
   // The net weight follows the gross until the user gives it a value of its own.
-  const isNetOwn = Boolean(net_kg) && net_kg !== form.state.watch('gross_kg');
+  const isNetTyped = useRef(false);
+  const wasNetApart = net_kg !== form.state.watch('gross_kg');
+  function followGross(gross: unknown): void {
+    if (!net_kg) isNetTyped.current = false;
+    else if (wasNetApart) isNetTyped.current = true;
+    if (!isNetTyped.current) form.state.setValue('net_kg', Number.isNaN(gross) ? null : gross);
+  }
+  // A grade and a plot belong to one commodity.
+  function forgetGoods(): void {
+    if (form.state.getValues('commodity_id') === commodityId) return;
+    forgetPlot();
+    form.state.setValue('grade', null);
+  }
   const isPriced = net_kg > 0 && input.money.safeParse(price_per_kg).success;
   const suspension =
     producer?.status === 'suspended' && verdict?.denials[ANY_STANDARD] === 'suspended'
       ? sayProblem({ code: 'producer_suspended', details: {} })
       : undefined;
+
+  // In the purchase's place and not on a page of its own, so that what was weighed waits for them.
+  function goOnWith(id?: string): void {
+    setAddingProducer(false);
+    if (!id) return;
+    form.state.setValue('producer_id', id);
+    form.state.clearErrors('producer_id');
+    forgetPlot();
+  }
+  if (isAddingProducer) return <ProducerForm onDone={goOnWith} />;
 
   return (
     <Screen
@@ -104,7 +132,11 @@ export function PurchaseForm({
       back="/purchases"
       primary={saveAction(form, t('Save purchase'))}
       actions={[
-        can(producerCommands.create) && { label: t('Add producer'), icon: UserPlus, href: '/producers/new' },
+        can(producerCommands.create) && {
+          label: t('Add producer'),
+          icon: UserPlus,
+          onPress: () => setAddingProducer(true),
+        },
       ]}
     >
       <ClockWarning />
@@ -125,11 +157,18 @@ export function PurchaseForm({
             label={t('Gross weight')}
             suffix="kg"
             large
-            onValue={(gross) => isNetOwn || form.state.setValue('net_kg', Number.isNaN(gross) ? null : gross)}
+            onValue={followGross}
           />
-          <NumberField form={form} name="net_kg" label={t('Net weight')} suffix="kg" large />
+          <NumberField
+            form={form}
+            name="net_kg"
+            label={t('Net weight')}
+            suffix="kg"
+            large
+            onValue={() => (isNetTyped.current = true)}
+          />
         </Grid>
-        {!usualCommodity && <CommodityField form={form} onPick={forgetPlot} />}
+        {!usualCommodity && <CommodityField form={form} onPick={forgetGoods} />}
         <MoneyFields form={form} name="price_per_kg" label={t('Price per kg')} />
         <Row justify="space-between">
           <Text color="muted">{t('Amount')}</Text>
@@ -142,7 +181,7 @@ export function PurchaseForm({
       </Card>
       <Card>
         <Grid min={220} gap={12}>
-          {usualCommodity && <CommodityField form={form} onPick={forgetPlot} />}
+          {usualCommodity && <CommodityField form={form} onPick={forgetGoods} />}
           <FacilityField form={form} label={t('Bought at')} />
         </Grid>
         <Grid min={220} gap={12}>

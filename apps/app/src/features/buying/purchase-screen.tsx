@@ -37,9 +37,17 @@ async function readSaved(db: LocalDb, lotId: string | undefined): Promise<Saved 
   };
 }
 
+/** The next purchase's button comes to lie where Save was, and the second tap of a double one must not skip the label. */
+const DOUBLE_TAP_MS = 700;
+
 function PurchaseSaved({ lot, purchase, onNext }: Saved & { onNext: () => void }): ReactNode {
   const [showsReceipt, setShowsReceipt] = useState(false);
-  const next = { label: t('Next purchase'), icon: Plus, onPress: onNext };
+  const [isFresh, setFresh] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setFresh(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const next = { label: t('Next purchase'), icon: Plus, onPress: onNext, disabled: isFresh };
   return (
     <Screen kind="form" title={t('Purchase saved')} back="/purchases" primary={next}>
       {purchase && (

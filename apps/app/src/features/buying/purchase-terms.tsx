@@ -32,16 +32,17 @@ export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
   const listed = priceFor(list, { ...deal, date });
   const { missedFloor } = judgePrice(list, { ...deal, date });
   const filledFrom = useRef<string>(undefined);
-  const pricedGoods = useRef(deal.commodity_id);
+  const goods = deal.commodity_id && `${deal.commodity_id} ${deal.grade ?? ''}`;
+  const pricedGoods = useRef(goods);
 
-  // A price that was filled in for one commodity must not pass for another's.
+  // A price that was filled in for one commodity or grade must not pass for another's.
   useEffect(() => {
     const before = pricedGoods.current;
-    pricedGoods.current = deal.commodity_id;
-    if (listed || !before || before === deal.commodity_id) return;
+    pricedGoods.current = goods;
+    if (listed || !before || before === goods) return;
     filledFrom.current = undefined;
     if (!hasTypedPrice(state)) state.setValue('price_per_kg', null);
-  }, [deal.commodity_id, listed, state]);
+  }, [goods, listed, state]);
 
   useEffect(() => {
     if (!listed || filledFrom.current === listed.id) return;

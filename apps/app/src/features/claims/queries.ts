@@ -17,6 +17,7 @@ async function readQuotaRecords(db: LocalDb, producerId: string): Promise<QuotaR
     .selectFrom('purchases')
     .selectAll()
     .where('producer_id', '=', producerId)
+    .where('deleted_at', 'is', null)
     .execute();
   return {
     seasons: await db.selectFrom('seasons').selectAll().execute(),

@@ -1,13 +1,14 @@
 import { statementCommands } from '@trace/domain/eudr/commands';
 import { statementFieldsSchema, type FiledStatement, type StatementFields } from '@trace/domain/eudr/reports';
 import { statements, type Statement } from '@trace/domain/exchange/records';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { SyncBadge } from '~/features/base/sync-badge';
 import { ChoiceField, NumberField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
-import { useArchive } from '~/forms/use-archive';
+import { useArchive, useArchivedLink } from '~/forms/use-archive';
 import { useRecordForm } from '~/forms/use-command-form';
 import { useForm } from '~/forms/use-form';
 import { dotted } from '~/i18n/format';
@@ -100,6 +101,7 @@ const sayVerification = ({ verification_number: number }: Pick<Statement, 'verif
 
 export function Statements({ lotId, upstream }: { lotId: string; upstream: FiledStatement[] }): ReactNode {
   const [editing, edit] = useState<{ stored?: Statement }>();
+  const archived = useArchivedLink(statements, ['lot_id', lotId]);
   const own = useLocal(['statements', lotId], (db) =>
     db
       .selectFrom('statements')
@@ -112,6 +114,7 @@ export function Statements({ lotId, upstream }: { lotId: string; upstream: Filed
     <Card
       list
       title={t('Statements')}
+      tool={archived && { ...archived, icon: ArchiveRestore }}
       action={{ label: t('Add numbers'), icon: Plus, onPress: () => edit({}) }}
     >
       {own?.map((stored) => (

@@ -56,6 +56,7 @@ export function ProductsScreen(): ReactNode {
   );
   return (
     <SettingsList<Product>
+      record={products}
       title={t('Product pages')}
       add={t('Add product page')}
       rows={rows ?? []}

@@ -13,6 +13,7 @@ import { HoldNotices } from '~/features/ledger/hold-notices';
 import { lotItem, sayLotQuantity, selectLots, useLot, type LotRow } from '~/features/ledger/lot-rows';
 import { MeasureFields } from '~/features/ledger/measure-fields';
 import { selectShipments, shipmentItem, type ShipmentRow } from '~/features/ledger/shipment-rows';
+import { confirmArrival } from '~/features/ledger/weight-questions';
 import { LotScanner } from '~/features/scanning/lot-scanner';
 import { DraftNotice, FormFailure, NumberField, saveAction, TextField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -91,6 +92,12 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
       return known
         ? { ...receipt, ...label, facility_id: receipt.facility_id ?? known.to_facility }
         : { ...receipt, ...label, commodity_id, new_lot_id: newId() };
+    },
+    async shouldSave({ lot_id, lot_code, qty }) {
+      const bought = await findShipment(device.db, lot_id ?? lot_code);
+      if (sent.current?.state === 'in_transit')
+        return confirmArrival(sent.current.remaining_g, qty, sent.current.unit);
+      return bought?.state !== 'sent' || confirmArrival(bought.qty_g, qty, bought.unit);
     },
     remembers: ({ facility_id }) => ({ receiving_at: facility_id }),
     async onSaved({ data: { facility_id, lot_id, lot_code, qty }, problem }) {

@@ -27,7 +27,7 @@ import { Tile } from '~/ui/tile';
 
 const countWaiting = sql<Record<'reviews' | 'actions' | 'exceptions' | 'findings', number>>`select
   (select count(*) from inspections where state = 'submitted') as reviews,
-  (select count(*) from corrective_actions where state <> 'done') as actions,
+  (select count(*) from corrective_actions where state in ('open', 'overdue')) as actions,
   (select count(*) from exceptions where state = 'open') as exceptions,
   (select count(*) from findings where state = 'open' and audited_org_id = org_id and response is null) as findings`;
 

@@ -26,7 +26,7 @@ async function readCounts(db: LocalDb): Promise<Counts | undefined> {
   const { rows } = await sql<Counts>`
     select * from
       (select count(*) as members, total(status in ('compliant', 'certified')) as good from producers where deleted_at is null),
-      (select count(*) as bought, total(net_g) as bought_g from purchases where at > ${new Date(Date.now() - WEEK_MS).toISOString()}),
+      (select count(*) as bought, total(net_g) as bought_g from purchases where deleted_at is null and at > ${new Date(Date.now() - WEEK_MS).toISOString()}),
       (select total(state <> 'in_transit') as stocked, total(${mass}) filter (where state <> 'in_transit') as stock_g,
           total(state = 'in_transit') as moving, total(${mass}) filter (where state = 'in_transit') as moving_g
         from lots join commodities on commodities.id = commodity_id where remaining_g > 0)`.execute(db);

@@ -4,6 +4,7 @@ import { useWorkplace } from '~/data/workplace';
 import { ChangedClaims } from '~/features/claims/claim-changes';
 import { ActiveHolds } from '~/features/exchange/recalls/active-holds';
 import { IncomingShipments, RefusedShipments } from '~/features/exchange/shipments/open-shipments';
+import { MySuffixedCodes } from '~/features/farms/producers/record-notices';
 import { OpenProcesses } from '~/features/processing/open-processes';
 import { MyActivities } from '~/features/projects/activity-cards';
 import { ProjectWork } from '~/features/projects/project-work';
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactNode {
       <FirstSteps stage="before_first_lot" />
       <ActiveHolds />
       <ChangedClaims />
+      <MySuffixedCodes />
       <Jobs />
       <MyActivities />
       <ProjectWork />

@@ -26,7 +26,7 @@ export function ActionsScreen(): ReactNode {
       .selectFrom('corrective_actions')
       .innerJoin('producers', 'producers.id', 'producer_id')
       .select(['corrective_actions.id', 'inspection_id', 'text', 'due', 'state', 'name'])
-      .where('state', state ? '=' : '<>', (state ?? 'done') as State)
+      .where('state', 'in', state ? [state as State] : ['open', 'overdue'])
       .where(matches(q, 'producers.search'))
       .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
       .orderBy('due', params.sorting.direction),

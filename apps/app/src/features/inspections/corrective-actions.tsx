@@ -1,4 +1,9 @@
-import { addCorrectiveAction, closeCorrectiveAction } from '@trace/domain/inspections/corrective-actions';
+import {
+  addCorrectiveAction,
+  cancelCorrectiveAction,
+  closeCorrectiveAction,
+  editCorrectiveAction,
+} from '@trace/domain/inspections/corrective-actions';
 import type { CorrectiveAction, Inspection } from '@trace/domain/inspections/records';
 import type { Requirement } from '@trace/domain/standards/records';
 import { monthsAfter } from '@trace/domain/values/calendar';
@@ -12,6 +17,7 @@ import { ACTION_LOOKS } from '~/features/standards/labels';
 import { DayField } from '~/forms/day-field';
 import { PickerField, TextField, useField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
+import { ReasonDialog } from '~/forms/reason-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -79,6 +85,59 @@ function CloseDialog({ action, onClose }: { action: CorrectiveAction; onClose: (
   );
 }
 
+function EditDialog({
+  action: { id, text, due },
+  onClose,
+}: {
+  action: CorrectiveAction;
+  onClose: () => void;
+}): ReactNode {
+  const form = useCommandForm({
+    command: editCorrectiveAction,
+    defaults: { id, text, due },
+    onSaved: onClose,
+  });
+  return (
+    <FormDialog form={form} title={t('Corrective action')} save={t('Save')} onClose={onClose}>
+      <TextField form={form} name="text" label={t('What must be done')} multiline />
+      <DayField form={form} name="due" label={t('Due')} />
+    </FormDialog>
+  );
+}
+
+function ActionButtons({ action }: { action: CorrectiveAction }): ReactNode {
+  const [{ can }, [open, setOpen]] = [useWorkplace(), useState<'close' | 'edit' | 'cancel'>()];
+  const close = (): void => setOpen(undefined);
+  const isDue = action.state === 'open' || action.state === 'overdue';
+  return (
+    <>
+      {isDue && can(closeCorrectiveAction) && (
+        <Button label={t('Close with evidence')} onPress={() => setOpen('close')} />
+      )}
+      {isDue && can(editCorrectiveAction) && (
+        <Button kind="quiet" label={t('Edit')} onPress={() => setOpen('edit')} />
+      )}
+      {action.state !== 'cancelled' && can(cancelCorrectiveAction) && (
+        <Button kind="quiet" label={t('Cancel the action')} destructive onPress={() => setOpen('cancel')} />
+      )}
+      {open === 'close' && <CloseDialog action={action} onClose={close} />}
+      {open === 'edit' && <EditDialog action={action} onClose={close} />}
+      {open === 'cancel' && (
+        <ReasonDialog
+          label={t('Cancel the action')}
+          subject={action.text}
+          text={t(
+            'It is no longer asked for, and shows nothing put right. This cannot be undone, but you can add a new one.',
+          )}
+          command={cancelCorrectiveAction}
+          data={{ id: action.id }}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
+
 export function ActionRow({
   action,
   children,
@@ -102,6 +161,7 @@ export function ActionRow({
         {children}
       </Row>
       {evidence ? <Text color="muted">{t('Evidence: {{evidence}}', { evidence })}</Text> : null}
+      {action.cancel_reason ? <Text color="muted">{action.cancel_reason}</Text> : null}
       <EvidencePhotos keys={action.photo_keys} />
     </Entry>
   );
@@ -109,7 +169,7 @@ export function ActionRow({
 
 export function InspectionActions({ inspection, checklist }: Props): ReactNode {
   const { can } = useWorkplace();
-  const [open, setOpen] = useState<'new' | CorrectiveAction>();
+  const [open, setOpen] = useState<'new'>();
   const close = (): void => setOpen(undefined);
   const actions = useLocal(['actions of', inspection.id], (db) =>
     db
@@ -130,15 +190,12 @@ export function InspectionActions({ inspection, checklist }: Props): ReactNode {
       >
         {actions?.map((action) => (
           <ActionRow key={action.id} action={action}>
-            {action.state !== 'done' && can(closeCorrectiveAction) && (
-              <Button label={t('Close with evidence')} onPress={() => setOpen(action)} />
-            )}
+            <ActionButtons action={action} />
           </ActionRow>
         ))}
         {actions?.length === 0 && <NoItems>{t('None has been asked for yet.')}</NoItems>}
       </Card>
       {open === 'new' && <AddDialog inspection={inspection} checklist={checklist} onClose={close} />}
-      {typeof open === 'object' && <CloseDialog action={open} onClose={close} />}
     </>
   );
 }

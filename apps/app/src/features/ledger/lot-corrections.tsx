@@ -1,25 +1,30 @@
 import { cancelSending } from '@trace/domain/exchange/cancel';
+import { correctReceipt, lastArrival, type Arrival } from '@trace/domain/exchange/correct-receipt';
 import { issueRecall } from '@trace/domain/exchange/recall';
-import { measureLot, writeOffLot } from '@trace/domain/ledger/corrections';
+import { measureLot, standingWriteOffs, undoWriteOff, writeOffLot } from '@trace/domain/ledger/corrections';
 import { isInStock } from '@trace/domain/ledger/ledger';
+import type { LotEvent } from '@trace/domain/ledger/records';
 import { reverseTransform } from '@trace/domain/processing/reverse';
 import { router } from 'expo-router';
 import Droplets from 'lucide-react-native/icons/droplets';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
+import Scale from 'lucide-react-native/icons/scale';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { NumberField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { ReasonDialog, type Reasoned } from '~/forms/reason-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
-import { entryUnit } from '~/i18n/format';
+import { dotted, entryUnit, formatDay, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { OptionsDialog } from '~/ui/picker';
 import { sayLotQuantity, type LotRow } from './lot-rows';
 import { MeasureFields } from './measure-fields';
+import { confirmArrival, confirmWriteOff } from './weight-questions';
 
 interface Props {
   lot: LotRow;
@@ -40,7 +45,12 @@ function MeasureDialog({ lot, onClose }: Props): ReactNode {
 }
 
 function WriteOffDialog({ lot, onClose }: Props): ReactNode {
-  const form = useCommandForm({ command: writeOffLot, defaults: { lot_id: lot.id }, onSaved: onClose });
+  const form = useCommandForm({
+    command: writeOffLot,
+    defaults: { lot_id: lot.id },
+    shouldSave: ({ qty }) => confirmWriteOff(lot.remaining_g, qty, lot.unit),
+    onSaved: onClose,
+  });
   return (
     <FormDialog form={form} title={t('Write off a loss')} save={t('Write off')} onClose={onClose}>
       <NumberField
@@ -49,6 +59,36 @@ function WriteOffDialog({ lot, onClose }: Props): ReactNode {
         label={t('Quantity lost')}
         suffix={entryUnit(lot.unit)}
         hint={t('{{quantity}} left', { quantity: sayLotQuantity(lot) })}
+        autoFocus
+      />
+      <TextField form={form} name="reason" label={t('Reason')} multiline />
+    </FormDialog>
+  );
+}
+
+function ReceiptDialog({ lot, arrival, onClose }: Props & { arrival: Arrival }): ReactNode {
+  const form = useCommandForm({
+    command: correctReceipt,
+    defaults: { lot_id: lot.id },
+    shouldSave: ({ qty }) => confirmArrival(arrival.sent_g, qty, lot.unit),
+    onSaved: onClose,
+  });
+  return (
+    <FormDialog
+      form={form}
+      title={t('Correct the received weight')}
+      save={t('Save correction')}
+      onClose={onClose}
+    >
+      <NumberField
+        form={form}
+        name="qty"
+        label={t('Weight on the scale')}
+        suffix={entryUnit(lot.unit)}
+        hint={t('{{sent}} was sent, and {{weighed}} was weighed.', {
+          sent: formatQuantity(arrival.sent_g, lot.unit),
+          weighed: formatQuantity(arrival.weighed_g, lot.unit),
+        })}
         autoFocus
       />
       <TextField form={form} name="reason" label={t('Reason')} multiline />
@@ -72,7 +112,23 @@ export function LotCorrections({ lot, worksHere }: { lot: LotRow; worksHere: boo
   const close = (): void => setOpen(null);
   const isSent = lot.state === 'in_transit' || lot.state === 'dispatched';
   const isUntouched = lot.made_by === 'transform' && lot.state === 'created' && lot.remaining_g === lot.qty_g;
+  const events =
+    useLocal(['events to correct', lot.id], (db) =>
+      db.selectFrom('lot_events').selectAll().where('lot_id', '=', lot.id).orderBy('position').execute(),
+    ) ?? [];
+  const mayPutRight = worksHere && !isSent && lot.state !== 'reversed';
+  const [arrival, writeOffs] = [lastArrival(lot, events), mayPutRight ? standingWriteOffs(events) : []];
+  const undone = writeOffs.find(({ id }) => id === open);
+  const sayWriteOff = ({ qty_g, at, note }: LotEvent): string =>
+    dotted(formatQuantity(qty_g, lot.unit), formatDay(at), note);
   const options = [
+    mayPutRight && arrival && { value: 'receipt', label: t('Correct the received weight'), icon: Scale },
+    ...writeOffs.map((event) => ({
+      value: event.id,
+      label: t('Undo the write-off'),
+      detail: sayWriteOff(event),
+      icon: Undo2,
+    })),
     worksHere && isInStock(lot) && { value: 'measure', label: t('Bags and moisture'), icon: Droplets },
     worksHere && isInStock(lot) && { value: 'write_off', label: t('Write off a loss'), icon: PackageMinus },
     worksHere && isSent && { value: 'cancel', label: t('Take back into stock'), icon: Undo2 },
@@ -101,6 +157,17 @@ export function LotCorrections({ lot, worksHere }: { lot: LotRow; worksHere: boo
       )}
       {open === 'measure' && <MeasureDialog lot={lot} onClose={close} />}
       {open === 'write_off' && <WriteOffDialog lot={lot} onClose={close} />}
+      {open === 'receipt' && arrival && <ReceiptDialog lot={lot} arrival={arrival} onClose={close} />}
+      {undone && (
+        <ReasonDialog
+          label={t('Undo the write-off')}
+          subject={sayWriteOff(undone)}
+          text={t('The quantity is in stock again.')}
+          command={undoWriteOff}
+          data={{ lot_id: lot.id, event_id: undone.id }}
+          onClose={close}
+        />
+      )}
       {open === 'cancel' && <ReasonDialog {...takingBack(lot.id)} onClose={close} />}
       {open === 'reverse' && (
         <ReasonDialog

@@ -55,7 +55,11 @@ export function LotHistory({ lot }: { lot: LotRow }): ReactNode {
           <Item
             key={event.id}
             icon={EVENT_LOOKS[event.kind].icon}
-            title={t(EVENT_LOOKS[event.kind].label)}
+            title={
+              event.kind === 'reverse' && event.corrects_id
+                ? t('Write-off undone')
+                : t(EVENT_LOOKS[event.kind].label)
+            }
             detail={`${dotted(route, event.partner, event.note, sayMeasures(event))}\n${dotted(formatMoment(event.at), event.actor)}`}
             trailing={quantity(event.qty_g)}
             href={linked && others.length === 0 ? `/lots/${linked}` : undefined}

@@ -84,7 +84,12 @@ export const selectLotLines = (query: LotsQuery): LotsQuery<LotLine> =>
 export const useLot = (id: string | null | undefined): LotRow | null | undefined =>
   useLocal(['lot', id], (db) =>
     selectLots(db)
-      .where('lots.id', '=', id ?? '')
+      // A device's stand-in for a scanned lot gives way to the lot itself, once the sender has synced.
+      .where(
+        'lots.id',
+        '=',
+        sql<string>`coalesce((select lot_id from lot_aliases where id = ${id ?? ''}), ${id ?? ''})`,
+      )
       .executeTakeFirst(),
   );
 

@@ -12,13 +12,16 @@ export interface PurchaseRow extends Purchase, LocalColumns {
   lot_code: string | null;
 }
 
+/** Those that count or, with `voided`, the others. */
 export function selectPurchases(
   db: LocalDb,
+  { voided = false } = {},
 ): SelectQueryBuilder<Tables, 'purchases' | 'producers' | 'lots', PurchaseRow> {
   return db
     .selectFrom('purchases')
     .leftJoin('producers', 'producers.id', 'purchases.producer_id')
     .leftJoin('lots', 'lots.id', 'purchases.lot_id')
+    .where('purchases.deleted_at', voided ? 'is not' : 'is', null)
     .selectAll('purchases')
     .select(['producers.name as producer', 'lots.code as lot_code']) as never;
 }

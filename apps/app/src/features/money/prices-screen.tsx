@@ -11,6 +11,7 @@ import { DayField } from '~/forms/day-field';
 import { NumberField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { RecordEditor, type EditorProps } from '~/forms/record-editor';
+import { useArchivedLink } from '~/forms/use-archive';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatDay, formatMoney } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -131,8 +132,9 @@ export function PricesScreen(): ReactNode {
     return dotted(yielded, t('{{percent}}% tolerance', { percent: rule?.tolerance_percent ?? 0 }));
   }
 
+  const archived = useArchivedLink(prices);
   return (
-    <Screen kind="form" title={t('Prices and yields')} back="/payments">
+    <Screen kind="form" title={t('Prices and yields')} back="/payments" actions={[archived]}>
       <Card
         list
         title={t('Prices')}

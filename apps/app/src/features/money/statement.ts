@@ -20,7 +20,12 @@ export interface Line {
 
 /** Oldest first. */
 export async function readStatement(db: LocalDb, producerId: string, locale?: string): Promise<Line[]> {
-  const bought = await db.selectFrom('purchases').selectAll().where('producer_id', '=', producerId).execute();
+  const bought = await db
+    .selectFrom('purchases')
+    .selectAll()
+    .where('producer_id', '=', producerId)
+    .where('deleted_at', 'is', null)
+    .execute();
   const entries = await db.selectFrom('payments').selectAll().where('producer_id', '=', producerId).execute();
   const lines: Line[] = [
     ...bought.map((purchase) => ({

@@ -88,6 +88,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
   const worksAt = (facilityId: string | null): boolean =>
     can(transferLot) && ownFacilities.some(({ id }) => id === facilityId);
   const isMovable = isInStock(lot) && lot.hold_ids.length === 0 && worksAt(lot.facility_id);
+  const isStandIn = lot.made_by === 'receipt' && lot.supplier === null && lot.sync_state !== 'synced';
   const receive = worksAt(lot.to_facility) && {
     label: t('Receive'),
     icon: ScanLine,
@@ -133,7 +134,12 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
       {view === 'label' && lot.state === 'reversed' && (
         <Notice tone="neutral">{t('This lot was undone. Take its labels off the goods.')}</Notice>
       )}
-      {view === 'label' && lot.state !== 'reversed' && (
+      {view === 'label' && isStandIn && (
+        <Notice>
+          {t('Keep the label that came with the goods. This code only stands in until the sender syncs.')}
+        </Notice>
+      )}
+      {view === 'label' && lot.state !== 'reversed' && !isStandIn && (
         <Column gap={12} style={{ maxWidth: 420 }}>
           <LotLabel lot={lot} />
           <PrintLabelButton lot={lot} />

@@ -15,6 +15,7 @@ import { usePlot, usePlotsInView } from '~/features/farms/plots/queries';
 import { useProducer } from '~/features/farms/producers/queries';
 import { MapView } from '~/features/map/map-view';
 import { Photo } from '~/features/photos/photo';
+import { useRestore } from '~/forms/use-archive';
 import { dotted, formatDay, formatHectares, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
@@ -36,10 +37,11 @@ function PlotPage({ plot }: { plot: Plot & LocalColumns }): ReactNode {
     destructive: !plot.deleted_at,
     onPress: () => setArchiving(true),
   };
+  const restore = useRestore(plotCommands.restore, plot, title);
   const edit = can(plotCommands.update) &&
     !plot.deleted_at && { label: t('Edit'), icon: Pencil, href: `/plots/editor?id=${plot.id}` };
   return (
-    <Screen title={title} subtitle={producer?.name} back="/plots" primary={edit} actions={[archive]}>
+    <Screen title={title} subtitle={producer?.name} back="/plots" primary={edit} actions={[restore, archive]}>
       {plot.deleted_at && (
         <Notice tone="neutral" title={t('Archived on {{day}}.', { day: formatDay(plot.deleted_at) })}>
           {dotted(plot.mistake ? t('It was mapped by mistake') : t('It is no longer farmed'), plot.evidence)}

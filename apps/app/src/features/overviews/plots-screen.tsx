@@ -1,5 +1,6 @@
 import { matches } from '@trace/device/search';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
+import { plots } from '@trace/domain/farms/plots/records';
 import FileUp from 'lucide-react-native/icons/file-up';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -12,6 +13,7 @@ import { useWorkplace } from '~/data/workplace';
 import { useCustomFilters } from '~/features/base/custom-fields/filters';
 import { PlotShape } from '~/features/farms/plots/plot-shape';
 import { sayProducer } from '~/features/farms/producers/labels';
+import { useArchivedLink } from '~/forms/use-archive';
 import { dotted, formatHectares } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { namedOptions } from '~/ui/choice';
@@ -31,6 +33,7 @@ const SORTS = {
 export function PlotsScreen(): ReactNode {
   const [{ can, commodity, liveCommodities }, params] = [useWorkplace(), useListParams('ref')];
   const { q, commodity: commodityId } = params.values;
+  const archived = useArchivedLink(plots);
   const custom = useCustomFilters('plots', params);
   const listing = useListing(['plots', params.key], (db) =>
     db
@@ -71,6 +74,7 @@ export function PlotsScreen(): ReactNode {
       primary={can(plotCommands.create) && { label: t('Map a plot'), icon: Plus, href: '/plots/editor' }}
       actions={[
         { label: t('Show on a map'), icon: MapIcon, href: '/plots/map' },
+        archived,
         can(plotCommands.create) && { label: t('Import'), icon: FileUp, href: '/import/plots' },
         useHasEudr() && { label: t('Plot quality'), icon: TreePine, href: '/plots/quality' },
       ]}

@@ -5,13 +5,16 @@ import { plots } from '@trace/domain/farms/plots/records';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { producers, type Producer } from '@trace/domain/farms/producers/records';
 import { purchases } from '@trace/domain/ledger/records';
+import { mergeProducers } from '@trace/domain/modules';
 import { accounts } from '@trace/domain/money/records';
 import { standings } from '@trace/domain/standings/records';
 import { useLocalSearchParams } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useCustomFacts } from '~/features/base/custom-fields/fields';
 import { SyncBadge } from '~/features/base/sync-badge';
@@ -19,7 +22,9 @@ import { ProducerPurchases } from '~/features/buying/producer-purchases';
 import { ProducerEstimates } from '~/features/claims/producer-estimates';
 import { ProducerPlots } from '~/features/farms/plots/producer-plots';
 import { GENDER_LABELS, sayProducer, STATUS_LOOKS } from '~/features/farms/producers/labels';
-import { useProducer, type LocalProducer } from '~/features/farms/producers/queries';
+import { MergeDialog } from '~/features/farms/producers/merge-dialog';
+import { readCardHolder, type LocalProducer } from '~/features/farms/producers/queries';
+import { MergedRecords, SuffixNotice } from '~/features/farms/producers/record-notices';
 import { ProducerAccount } from '~/features/money/producer-account';
 import { Photo } from '~/features/photos/photo';
 import { usePrintCards } from '~/features/printing/producer-cards';
@@ -27,7 +32,7 @@ import { Consent } from '~/features/privacy/consent';
 import { ProducerActivities } from '~/features/projects/activity-cards';
 import { ProducerStandings } from '~/features/standings/producer-standings';
 import { FieldValue } from '~/features/sync/field-value';
-import { useArchive } from '~/forms/use-archive';
+import { useArchive, useRestore } from '~/forms/use-archive';
 import { countryName, dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
@@ -58,6 +63,8 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
   const isLive = !producer.deleted_at;
   const printCard = usePrintCards(async () => [producer], t('Print card'));
   const archive = useArchive(producerCommands.archive, producer, producer.name);
+  const restore = useRestore(producerCommands.restore, producer.consent && producer, producer.name);
+  const [isMerging, setMerging] = useState(false);
   return (
     <Screen
       title={sayProducer(producer.name)}
@@ -81,12 +88,18 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
             icon: FileUp,
             href: `/import/plots?producer=${id}`,
           },
+        producer.consent &&
+          can(mergeProducers) && { label: t('Merge'), icon: Merge, onPress: () => setMerging(true) },
         archive,
+        restore,
       ]}
     >
       {producer.deleted_at && (
         <Notice tone="neutral">{t('Archived on {{day}}.', { day: formatDay(producer.deleted_at) })}</Notice>
       )}
+      {isMerging && <MergeDialog from_id={id} onClose={() => setMerging(false)} />}
+      <SuffixNotice producer={producer} />
+      <MergedRecords producerId={id} />
       <Card>
         {producer.photo_key && <Photo photoKey={producer.photo_key} />}
         <Row wrap>
@@ -129,8 +142,8 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
 
 export function ProducerDetail({ id }: { id: string }): ReactNode {
   return (
-    <Found record={useProducer(id)} back="/producers">
-      {(producer) => <Profile producer={producer} />}
+    <Found record={useLocal(['card holder', id], (db) => readCardHolder(db, id))} back="/producers">
+      {(producer) => <Profile key={producer.id} producer={producer} />}
     </Found>
   );
 }

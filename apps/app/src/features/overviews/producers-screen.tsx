@@ -3,6 +3,7 @@ import { producerCommands } from '@trace/domain/farms/producers/commands';
 import type { Status } from '@trace/domain/farms/producers/status';
 import Archive from 'lucide-react-native/icons/archive';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Merge from 'lucide-react-native/icons/merge';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -38,6 +39,7 @@ export function ProducersScreen(): ReactNode {
       .selectFrom('producers')
       .select(['id', 'name', 'code', 'village', 'region', 'group', 'status'])
       .where('deleted_at', status === 'archived' ? 'is not' : 'is', null)
+      .where('merged_into', 'is', null)
       .where(matches(q, 'producers.search'))
       .where(custom.condition)
       .$if(Boolean(village), (select) => select.where('village', '=', village ?? ''))
@@ -61,6 +63,8 @@ export function ProducersScreen(): ReactNode {
       actions={[
         Boolean(listing.total) && status !== 'archived' && printCards,
         can(producerCommands.create) && { label: t('Import'), icon: FileUp, href: '/import/producers' },
+        can(producerCommands.create) &&
+          (listing.total ?? 0) > 1 && { label: t('Duplicates'), icon: Merge, href: '/producers/duplicates' },
       ]}
       records="producers"
       params={params}

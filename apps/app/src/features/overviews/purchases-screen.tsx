@@ -28,10 +28,10 @@ export function PurchasesScreen(): ReactNode {
     useWorkplace(),
     useListParams('-date'),
   ];
-  const { q, facility: facilityId, commodity: commodityId } = params.values;
+  const { q, facility: facilityId, commodity: commodityId, state } = params.values;
   const custom = useCustomFilters('purchases', params);
   const listing = useListing(['purchases', params.key], (db) =>
-    selectPurchases(db)
+    selectPurchases(db, { voided: state === 'voided' })
       .where(matches(q, 'producers.search', 'lots.search'))
       .where(custom.condition)
       .$if(Boolean(facilityId), (select) => select.where('purchases.facility_id', '=', facilityId ?? ''))
@@ -47,12 +47,13 @@ export function PurchasesScreen(): ReactNode {
       count={(total) => plural(total, '{{count}} purchase', '{{count}} purchases')}
       primary={can(recordPurchase) && { label: t('Record purchase'), icon: Plus, href: '/purchases/new' }}
       actions={[can(recordPurchase) && { label: t('Import'), icon: FileUp, href: '/import/purchases' }]}
-      records="purchases"
+      records={state === 'voided' ? undefined : 'purchases'}
       params={params}
       search={t('Search by producer or lot')}
       filters={[
         { name: 'facility', label: t('Facility'), options: namedOptions(liveFacilities) },
         { name: 'commodity', label: t('Commodity'), options: namedOptions(liveCommodities) },
+        { name: 'state', label: t('State'), options: [{ value: 'voided', label: t('Voided') }] },
         ...custom.filters,
       ]}
       listing={{ ...listing, rows }}

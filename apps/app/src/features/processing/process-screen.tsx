@@ -15,6 +15,7 @@ import { HoldNotices } from '~/features/ledger/hold-notices';
 import { PROCESS_LOOKS } from '~/features/ledger/labels';
 import { useLotCells } from '~/features/ledger/lot-cells';
 import { lotItem, selectLots, useLot, type LotRow } from '~/features/ledger/lot-rows';
+import { confirmYield } from '~/features/ledger/weight-questions';
 import { FormDialog } from '~/forms/form-dialog';
 import { ReasonDialog } from '~/forms/reason-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -67,6 +68,8 @@ function CloseDialog({
   const form = useCommandForm({
     command: closeProcess,
     defaults: { id: process.id, outputs: [{ lot_id: useNewId(), commodity_id }] },
+    shouldSave: async (): Promise<boolean> =>
+      isExpectedYield(type, process.input_g, output_g) || confirmYield(process.input_g, output_g),
     onSaved: onClose,
   });
   const output_g = useMainOutput(form);

@@ -76,6 +76,7 @@ function ProcessTypeEditor(props: EditorProps<ProcessType>): ReactNode {
 export function ProcessTypesScreen(): ReactNode {
   return (
     <SettingsList
+      record={processTypes}
       title={t('Kinds of process')}
       add={t('Add process')}
       rows={useProcessTypes() ?? []}

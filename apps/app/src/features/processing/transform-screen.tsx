@@ -5,6 +5,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUsualFacility } from '~/features/base/fields';
 import { useLot, type LotLine, type LotRow } from '~/features/ledger/lot-rows';
+import { confirmYield } from '~/features/ledger/weight-questions';
 import { DraftNotice, FormFailure, saveAction } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { formatQuantity, formatShare } from '~/i18n/format';
@@ -29,6 +30,7 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
       inputs: first ? [allOf(first)] : [],
       outputs: [{ lot_id: useNewId(), commodity_id: first?.commodity_id }],
     },
+    shouldSave: (): Promise<boolean> => confirmYield(input_g, output_g),
     remembers: ({ facility_id }) => ({ transforming_at: facility_id }),
     onSaved({ data }) {
       toast(t('Transformed, with a yield of {{yield}}.', { yield: sayYield }));

@@ -1,8 +1,9 @@
 import { matches } from '@trace/device/search';
-import type { ActivityState } from '@trace/domain/projects/records';
+import { activities, type ActivityState } from '@trace/domain/projects/records';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
+import { useArchivedLink } from '~/forms/use-archive';
 import { plural, t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
 import { periodCells } from '~/ui/exported';
@@ -18,6 +19,7 @@ const SORTS = { end: 'activities.end', title: 'activities.search', project: 'pro
 export function ActivitiesScreen(): ReactNode {
   const [assignees, params] = [useAssignees(), useListParams('end')];
   const { q, state, assignee } = params.values;
+  const archived = useArchivedLink(activities);
   const listing = useListing(['activities', params.key], (db) =>
     selectActivities(db)
       .where(matches(q, 'activities.search', 'projects.search'))
@@ -30,6 +32,7 @@ export function ActivitiesScreen(): ReactNode {
       title={t('Activities')}
       back="/projects"
       count={(total) => plural(total, '{{count}} activity', '{{count}} activities')}
+      actions={[archived]}
       params={params}
       search={t('Search by activity or project')}
       filters={[

@@ -34,7 +34,7 @@ export function MyActivities(): ReactNode {
   return <RowsCard title={t('My activities')} listing={listing} item={activityItem} empty="" />;
 }
 
-/** What a producer has attended and received. */
+/** What a producer has attended and received, also in projects that have since been archived. */
 export function ProducerActivities({ producerId }: { producerId: string }): ReactNode {
   const { reads } = useWorkplace();
   const listing = useListing(
@@ -48,7 +48,6 @@ export function ProducerActivities({ producerId }: { producerId: string }): Reac
         .where('producer_id', '=', producerId)
         .where('attendances.deleted_at', 'is', null)
         .where('activities.deleted_at', 'is', null)
-        .where('projects.deleted_at', 'is', null)
         .orderBy('date', 'desc'),
     5,
   );

@@ -77,7 +77,20 @@ export function ActivityEditor({
       <TextField form={form} name="title" label={t('Title')} autoFocus={!stored} />
       <PickerField form={form} name="assignee_id" label={t('Assignee')} optional options={assignees} />
       <Dates form={form} />
-      <ChoiceField form={form} name="tally" label={t('Measured by')} options={optionsOf(TALLY_LABELS)} />
+      <ChoiceField
+        form={form}
+        name="tally"
+        label={t('Measured by')}
+        options={optionsOf(TALLY_LABELS)}
+        hint={
+          stored?.tally === 'manual' && stored.actual > 0 && form.state.watch('tally') !== 'manual'
+            ? t(
+                'The figure will be counted from the records. The {{actual}} that was typed comes back if you change this again.',
+                { actual: stored.actual },
+              )
+            : undefined
+        }
+      />
       <Grid min={130}>
         <NumberField
           form={form}

@@ -1,5 +1,5 @@
 import { activityCommands, projectCommands } from '@trace/domain/projects/commands';
-import { resources, type Project } from '@trace/domain/projects/records';
+import { activities, resources, type Project } from '@trace/domain/projects/records';
 import { useLocalSearchParams } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -9,8 +9,8 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { useArchive } from '~/forms/use-archive';
-import { dotted } from '~/i18n/format';
+import { useArchive, useArchivedLink, useRestore } from '~/forms/use-archive';
+import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Column, Row } from '~/ui/layout';
@@ -18,7 +18,7 @@ import { useListParams } from '~/ui/list-params';
 import { tryAction } from '~/ui/overlays';
 import { Found, goBack, Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
-import { Badge } from '~/ui/status';
+import { Badge, Notice } from '~/ui/status';
 import { Tabs } from '~/ui/tabs';
 import { Text } from '~/ui/text';
 import { ActivityEditor, ProjectEditor } from './editors';
@@ -39,6 +39,8 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
     selectActivities(db).where('project_id', '=', project.id).orderBy('activities.start').execute(),
   );
   const archive = useArchive(projectCommands.archive, project, project.name, () => goBack('/projects'));
+  const restore = useRestore(projectCommands.restore, project, project.name);
+  const archivedParts = useArchivedLink(view === 'plan' ? resources : activities, ['project_id', project.id]);
   const print = (): Promise<unknown> =>
     tryAction(() => printReport(db, org.name, project, rows ?? [], reads(resources)));
   return (
@@ -61,9 +63,17 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
           onPress: () => setEditing('project'),
         },
         { label: t('Print report'), icon: Printer, onPress: print },
+        archivedParts && {
+          ...archivedParts,
+          label: view === 'plan' ? t('Removed lines') : t('Archived activities'),
+        },
         archive,
+        restore,
       ]}
     >
+      {project.deleted_at && (
+        <Notice tone="neutral">{t('Archived on {{day}}.', { day: formatDay(project.deleted_at) })}</Notice>
+      )}
       <Row gap={12}>
         <Column>
           <Badge {...PROJECT_LOOKS[project.state]} />

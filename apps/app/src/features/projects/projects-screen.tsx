@@ -1,6 +1,6 @@
 import { matches } from '@trace/device/search';
 import { projectCommands } from '@trace/domain/projects/commands';
-import { resources, type ProjectState } from '@trace/domain/projects/records';
+import { projects, resources, type ProjectState } from '@trace/domain/projects/records';
 import { sql } from 'kysely';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,6 +9,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { useArchivedLink } from '~/forms/use-archive';
 import { formatNumber } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
@@ -26,6 +27,7 @@ export function ProjectsScreen(): ReactNode {
   const [isAdding, setAdding] = useState(false);
   const { q, state } = params.values;
   const own = sql`where project_id = projects.id and deleted_at is null`;
+  const archived = useArchivedLink(projects);
   const listing = useListing(['projects', params.key], (db) =>
     db
       .selectFrom('projects')
@@ -55,6 +57,7 @@ export function ProjectsScreen(): ReactNode {
         }
         actions={[
           { label: t('Activities'), icon: ListChecks, href: '/projects/activities' },
+          archived,
           reads(resources) && { label: t('Resources'), icon: Wallet, href: '/projects/resources' },
         ]}
         params={params}

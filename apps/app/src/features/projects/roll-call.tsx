@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useListing } from '~/data/queries';
 import { ProducerPicker } from '~/features/farms/producers/producer-picker';
+import { readCardHolder } from '~/features/farms/producers/queries';
 import { Scanner } from '~/features/scanning/scanner';
 import { dotted, readEntry } from '~/i18n/format';
 import { sayError, t } from '~/i18n/t';
@@ -72,15 +73,13 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
   const [last, setLast] = useState<{ tone: Tone; text: string }>();
   const handsOut = activity.tally === 'quantity';
 
-  async function record(producer_id: string | undefined): Promise<typeof last> {
-    if (!producer_id) return { tone: 'bad', text: t('This is not a producer card.') };
+  async function record(named: string | undefined): Promise<typeof last> {
+    if (!named) return { tone: 'bad', text: t('This is not a producer card.') };
     const received = handsOut ? Number(readEntry(each)) : undefined;
     if (handsOut && !received)
       return { tone: 'bad', text: t('Enter first how much each producer receives.') };
     const { db } = device;
-    const { name } =
-      (await db.selectFrom('producers').select('name').where('id', '=', producer_id).executeTakeFirst()) ??
-      refuse('not_found');
+    const { id: producer_id, name } = (await readCardHolder(db, named)) ?? refuse('not_found');
     const earlier = await db
       .selectFrom('attendances')
       .select('id')

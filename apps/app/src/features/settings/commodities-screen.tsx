@@ -1,3 +1,4 @@
+import { commodities } from '@trace/domain/base/organizations/records';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
@@ -9,6 +10,7 @@ import { t } from '~/i18n/t';
 export function CommoditiesScreen(): ReactNode {
   return (
     <SettingsList
+      record={commodities}
       title={t('Commodities')}
       add={t('Add commodity')}
       rows={useWorkplace().liveCommodities}

@@ -1,3 +1,4 @@
+import { facilities } from '@trace/domain/base/organizations/records';
 import { router } from 'expo-router';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactNode } from 'react';
@@ -12,6 +13,7 @@ export function FacilitiesScreen(): ReactNode {
   const { liveFacilities } = useWorkplace();
   return (
     <SettingsList
+      record={facilities}
       title={t('Facilities')}
       add={t('Add facility')}
       rows={liveFacilities}

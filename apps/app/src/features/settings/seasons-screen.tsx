@@ -43,6 +43,7 @@ export function SeasonsScreen(): ReactNode {
   if (!rows) return <Loading />;
   return (
     <SettingsList
+      record={seasons}
       title={t('Seasons')}
       add={t('Add season')}
       rows={rows}

@@ -140,6 +140,7 @@ export function UsersScreen(): ReactNode {
   const holder = rows.find(({ id }) => id === passFor);
   return (
     <SettingsList
+      record={users}
       title={t('Users')}
       add={t('Invite user')}
       rows={rows}

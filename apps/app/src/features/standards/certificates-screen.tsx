@@ -12,7 +12,7 @@ import { useWorkplace } from '~/data/workplace';
 import { DayField } from '~/forms/day-field';
 import { ChoiceField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
-import { useArchive } from '~/forms/use-archive';
+import { useArchive, useArchivedLink } from '~/forms/use-archive';
 import { useRecordForm } from '~/forms/use-command-form';
 import { dotted, formatDay } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
@@ -73,6 +73,7 @@ export function CertificatesScreen(): ReactNode {
   const [open, setOpen] = useState<{ stored?: Certificate }>();
   const families = familyOptions(standards);
   const held = useCertificates();
+  const archived = useArchivedLink(certificates);
   const hasStandard = families.length > 0;
   return (
     <Screen
@@ -80,6 +81,7 @@ export function CertificatesScreen(): ReactNode {
       back="/compliance"
       primary={hasStandard && { label: t('Add certificate'), icon: Plus, onPress: () => setOpen({}) }}
       actions={[
+        archived,
         hasStandard &&
           can(setManyStandings) && {
             label: t('Set statuses in bulk'),

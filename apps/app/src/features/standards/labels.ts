@@ -46,6 +46,7 @@ export const ACTION_LOOKS: Record<CorrectiveAction['state'], StatusLook> = {
   open: OPEN,
   overdue: { label: msg('Overdue'), tone: 'bad', icon: CircleAlert },
   done: { label: msg('Done'), tone: 'good', icon: Check },
+  cancelled: { label: msg('Cancelled'), tone: 'neutral', icon: X },
 };
 
 export const SEVERITY_LOOKS: Record<Finding['severity'], StatusLook> = {

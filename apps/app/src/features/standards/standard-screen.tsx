@@ -1,4 +1,4 @@
-import type { Requirement, Standard } from '@trace/domain/standards/records';
+import { requirements, type Requirement, type Standard } from '@trace/domain/standards/records';
 import { reorderRequirements } from '@trace/domain/standards/requirements';
 import {
   createStandard,
@@ -18,6 +18,7 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { useArchivedLink } from '~/forms/use-archive';
 import { t } from '~/i18n/t';
 import { IconButton } from '~/ui/button';
 import { confirm, tryAction } from '~/ui/overlays';
@@ -108,6 +109,7 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
     );
   };
 
+  const removed = useArchivedLink(requirements, ['standard_id', standard.id]);
   return (
     <Screen
       title={title}
@@ -118,6 +120,7 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
           : isAuthor && { label: t('New version'), icon: CopyPlus, onPress: () => setOpen('version') }
       }
       actions={[
+        isEditable && removed,
         isEditable && {
           label: t('Import checklist'),
           icon: FileUp,

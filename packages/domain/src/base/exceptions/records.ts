@@ -15,6 +15,7 @@ const EXCEPTION_KINDS = [
   'claim_lowered',
   'archived_meanwhile',
   'plot_reassigned',
+  'worked_after_move',
   'producer_code_clash',
   'lot_code_clash',
   'receipt_unmatched',

@@ -46,6 +46,10 @@ const plain = plainCommands({
     const custom = settleCustom(context, 'plots', fields.custom, stored?.custom);
     return { ...fields, ...boundsOf(geometry), geometry, area_ha, area_declared, custom };
   },
+  beforeRestore({ producer_id }, context) {
+    if (!context.need(producers, producer_id).consent) refuse('consent_withdrawn');
+    return { mistake: false, evidence: null, photo_keys: [] };
+  },
 });
 
 const archivePlot = defineCommand({

@@ -1,6 +1,7 @@
 import { readCustomFields, settleCustom } from '../../base/custom-fields/values.ts';
 import { openException } from '../../base/exceptions/open.ts';
-import { freeCode } from '../../engine/free-code.ts';
+import type { Context, View } from '../../engine/command.ts';
+import { withFreeSuffix } from '../../engine/free-code.ts';
 import { input } from '../../engine/input.ts';
 import { classed } from '../../engine/personal-fields.ts';
 import { plainCommands } from '../../engine/plain.ts';
@@ -8,7 +9,24 @@ import { inputsOf } from '../../engine/record-type.ts';
 import { refuse } from '../../engine/refusals.ts';
 import { FIELD_ROLES } from '../../engine/roles.ts';
 import { msg } from '../../values/text.ts';
-import { producers } from './records.ts';
+import { producers, type Producer } from './records.ts';
+
+/** A device that has just been upgraded has no `code_key` until its next sync. */
+const holdersOf = (view: View, code: string | undefined): Producer[] => [
+  ...view.where(producers, 'code', code),
+  ...view.where(producers, 'code_key', code?.toUpperCase()),
+];
+
+/** Two devices can pick the same code offline. Both producers are then kept, the later under a suffix. */
+function freeCode(context: Context, id: string, wanted: string): string {
+  const holderOf = (code: string): Producer | undefined =>
+    holdersOf(context, code).find((row) => row.id !== id);
+  const holder = holderOf(wanted);
+  if (!holder) return wanted;
+  if (context.knew(holder)) refuse('producer_code_taken', { field: 'code', code: holder.code });
+  openException(context, 'producer_code_clash', { producer_id: id }, { code: wanted });
+  return withFreeSuffix(wanted, holderOf);
+}
 
 export const producerCommands = plainCommands({
   noun: 'producer',
@@ -21,21 +39,21 @@ export const producerCommands = plainCommands({
       'open',
     ),
   }),
-  reads: ({ code }, view) => [view.where(producers, 'code', code), readCustomFields(view)],
+  reads: ({ code }, view) => [holdersOf(view, code), readCustomFields(view)],
   settle(fields, context, stored) {
     if (!fields.consent) refuse('consent_required', { field: 'consent' });
     if (fields.birth_year && fields.birth_year > Number(context.today.slice(0, 4))) {
       refuse('birth_year_in_future', { field: 'birth_year' });
     }
-    const code = freeCode(context, producers, fields.id, fields.code, (holder) => {
-      if (context.knew(holder)) refuse('producer_code_taken', { field: 'code', code: fields.code });
-    });
-    if (code !== fields.code) {
-      openException(context, 'producer_code_clash', { producer_id: fields.id }, { code: fields.code });
-    }
+    // Older stores may hold codes that differ only in case, and those producers must stay editable.
+    const code = fields.code === stored?.code ? fields.code : freeCode(context, fields.id, fields.code);
     return {
       ...fields,
       code,
+      code_key: code.toUpperCase(),
+      wanted_code: code === fields.code ? null : fields.code,
+      merged_into: null,
+      merge_reason: null,
       country: fields.country ?? context.org.country,
       consent: true,
       consent_at: stored?.consent_at ?? context.actedAt,
@@ -44,5 +62,9 @@ export const producerCommands = plainCommands({
       status: stored?.status,
       lapses_after: stored?.lapses_after,
     };
+  },
+  beforeRestore({ consent, merged_into }) {
+    if (!consent) refuse('consent_withdrawn');
+    if (merged_into) refuse('producer_merged');
   },
 });

@@ -29,6 +29,7 @@ export const producers = defineRecord({
     ),
     group: personal(optional(column.text), msg('Group'), input.name.nullish()),
     mobile_money: confidential(optional(column.text), msg('Mobile money number'), input.code.nullish()),
+    national_id: confidential(optional(column.text), msg('National id'), input.code.nullish()),
     /** For their receipts and statements. */
     language: personal(optional(column.oneOf(LANGUAGES)), msg('Language'), z.enum(LANGUAGES).nullish()),
     consent: open(column.boolean, msg('Consent'), z.boolean().optional()),
@@ -41,11 +42,18 @@ export const producers = defineRecord({
     /** The last day before one of their good standings earns no claim. It follows from the standings too. */
     lapses_after: open(optional(column.day)),
     custom: customColumn,
+    /** The code in capitals, by which two codes are compared. */
+    code_key: personal(optional(column.text)),
+    /** The code that was typed, where another device had taken it meanwhile. The next edit clears it. */
+    wanted_code: personal(optional(column.text)),
+    /** Set on a person's second record, which is archived. All that names it goes to this producer. */
+    merged_into: open(optional(column.id)),
+    merge_reason: personal(optional(column.text)),
   },
   isEvidence: true,
   readers: [...FIELD_ROLES, 'project_manager'],
   glimpses: { facility_operator: ['code', 'name', 'region', 'country'] },
-  indexes: ['code'],
+  indexes: ['code', 'code_key', 'wanted_code', 'merged_into'],
   searchable: ['name', 'code'],
 });
 export type Producer = Row<typeof producers>;

@@ -1,18 +1,20 @@
 import { matches } from '@trace/device/search';
 import type { Exception, ExceptionKind } from '@trace/domain/base/exceptions/records';
-import { resolveException } from '@trace/domain/buying/rulings';
+import { resolveException, resolveExceptions } from '@trace/domain/buying/rulings';
 import { CLAIM_EXCEPTIONS } from '@trace/domain/claims/assess';
 import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Package from 'lucide-react-native/icons/package';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactNode } from 'react';
-import { useListing, useLocal } from '~/data/queries';
+import { allOf, useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { EXCEPTION_LOOKS } from '~/features/standards/labels';
 import { ChoiceField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
+import { NoteDialog } from '~/forms/note-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatDay, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -42,7 +44,7 @@ const titleOf = ({ kind }: Listed): string => t(EXCEPTION_WORDS[kind].title);
 const badge = ({ state }: Listed): ReactNode => <Badge {...EXCEPTION_LOOKS[state]} />;
 
 function ExceptionDialog({ exception, onClose }: { exception: Listed; onClose: () => void }): ReactNode {
-  const { can } = useWorkplace();
+  const { can, facility } = useWorkplace();
   const { id, kind, details, producer, lot, resolution, net_g, cause_gone } = exception;
   const agent = useLocal(['agent', details.agent_id], (db) =>
     db.selectFrom('users').select('name').where('id', '=', String(details.agent_id)).executeTakeFirst(),
@@ -67,6 +69,7 @@ function ExceptionDialog({ exception, onClose }: { exception: Listed; onClose: (
           facts={[
             [t('Net weight'), net_g !== null && formatQuantity(net_g)],
             [t('Agent'), agent?.name],
+            [t('Facility'), facility(details.facility_id as string | undefined)?.name],
           ]}
         />
       )}
@@ -115,6 +118,7 @@ function ExceptionDialog({ exception, onClose }: { exception: Listed; onClose: (
 export function ExceptionsScreen(): ReactNode {
   const params = useListParams('state');
   const [open, setOpen] = useState<Listed>();
+  const [{ can }, [chosenIds, setChosenIds]] = [useWorkplace(), useState<string[]>()];
   const { q, state, kind } = params.values;
   const listing = useListing(['exceptions', params.key], (db) =>
     db
@@ -130,11 +134,19 @@ export function ExceptionsScreen(): ReactNode {
       .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction)
       .orderBy('exceptions.created_at', 'desc'),
   );
+  const isOpen = (row: Listed): boolean => row.state === 'open';
+  const resolveAll = can(resolveExceptions) &&
+    (listing.rows?.filter(isOpen).length ?? 0) > 1 && {
+      label: t('Resolve all listed'),
+      icon: ListChecks,
+      onPress: async () => setChosenIds((await allOf(listing)()).filter(isOpen).map(({ id }) => id)),
+    };
   return (
     <>
       <ListScreen<Listed>
         title={t('Exceptions')}
         count={(total) => plural(total, '{{count}} exception', '{{count}} exceptions')}
+        actions={[resolveAll]}
         params={params}
         search={t('Search by code or producer')}
         filters={[
@@ -189,6 +201,21 @@ export function ExceptionsScreen(): ReactNode {
         }}
         onOpen={setOpen}
       />
+      {chosenIds && (
+        <NoteDialog
+          command={resolveExceptions}
+          data={{ exception_ids: chosenIds }}
+          name="resolution"
+          title={t('Resolve {{count}} exceptions', { count: chosenIds.length })}
+          label={t('What was done')}
+          save={t('Resolve')}
+          onClose={() => setChosenIds(undefined)}
+        >
+          <Text color="muted">
+            {t('All open ones that match the filters get this answer. No claim changes.')}
+          </Text>
+        </NoteDialog>
+      )}
       {open && <ExceptionDialog exception={open} onClose={() => setOpen(undefined)} />}
     </>
   );

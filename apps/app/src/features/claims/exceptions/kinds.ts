@@ -27,6 +27,12 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
       'The plot was given to another producer or commodity before the purchase was synced. Check whose harvest it was.',
     ),
   },
+  worked_after_move: {
+    title: msg('Work at a former facility'),
+    text: msg(
+      'The user had been moved to another facility, and their device had not heard of it. The work is kept. Check that it was meant.',
+    ),
+  },
   producer_code_clash: {
     title: msg('Producer code used twice'),
     text: msg(

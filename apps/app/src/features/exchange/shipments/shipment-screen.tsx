@@ -24,6 +24,7 @@ import {
   shipmentLook,
   type ShipmentRow,
 } from '~/features/ledger/shipment-rows';
+import { confirmArrival } from '~/features/ledger/weight-questions';
 import { NumberField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { ReasonDialog } from '~/forms/reason-dialog';
@@ -53,6 +54,7 @@ function AcceptDialog({ shipment, onClose }: Props): ReactNode {
       new_lot_id: useNewId(),
       facility_id: shipment.to_facility ?? usualFacility,
     },
+    shouldSave: ({ qty }) => confirmArrival(shipment.qty_g, qty, shipment.unit),
     remembers: ({ facility_id }) => ({ receiving_at: facility_id }),
     onSaved: onClose,
   });

@@ -2,7 +2,8 @@ import { personalFields } from '@trace/domain/engine/personal-fields';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { producers, type Producer } from '@trace/domain/farms/producers/records';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
 import { useWorkplace } from '~/data/workplace';
 import { CustomInputs } from '~/features/base/custom-fields/fields';
 import { countryOptions } from '~/features/base/labels';
@@ -24,15 +25,22 @@ import { Card } from '~/ui/card';
 import { optionsOf } from '~/ui/choice';
 import { LANGUAGE_OPTIONS } from '~/ui/language-choice';
 import { Grid } from '~/ui/layout';
-import { toast } from '~/ui/overlays';
+import { confirm, toast, tryAction } from '~/ui/overlays';
 import { Found, goBack, Screen } from '~/ui/screen';
 import { GENDER_LABELS } from './labels';
 import { useProducer } from './queries';
+import { findTwinsOf, saySigns, type Compared } from './twins';
 
-export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
-  const { org, remembered } = useWorkplace();
+interface Props {
+  stored?: Producer;
+  /** Set where the form interrupts a purchase. It gets the producer to go on with, if there is one. */
+  onDone?: (id?: string) => void;
+}
+
+export function ProducerForm({ stored, onDone }: Props): ReactNode {
+  const [{ db }, { org, remembered }] = [useDevice(), useWorkplace()];
   const back = stored ? `/producers/${stored.id}` : '/producers';
-  const form = useRecordForm({
+  const recordForm = useRecordForm({
     record: producers,
     commands: producerCommands,
     stored,
@@ -51,9 +59,35 @@ export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
       toast(t('Producer saved.'));
       // What follows for a new producer, a plot, a card or a purchase, starts on their page.
       if (stored) goBack(back);
+      else if (onDone) onDone(id);
       else router.replace(`/producers/${id}`);
     },
   });
+
+  const typedPerson = (): Parameters<typeof findTwinsOf>[1] => {
+    const { name, village, mobile_money, national_id } = recordForm.state.getValues() as Partial<Producer>;
+    return { name: name ?? '', village, mobile_money, national_id };
+  };
+  async function saveIfNew(): Promise<void> {
+    const [twin] = stored ? [] : await findTwinsOf(db, typedPerson());
+    const isNew =
+      !twin ||
+      (await confirm({
+        title: t('Is this another person?'),
+        text: `${t('{{name}} ({{code}}) is already registered.', { name: twin.name, code: twin.code })} ${saySigns(twin.signs)}.`,
+        yes: t('Yes, register them'),
+        no: t('Check again'),
+      }));
+    if (isNew) recordForm.submit();
+    else setTwin(twin);
+  }
+  const [twin, setTwin] = useState<Compared>();
+  const form = { ...recordForm, submit: () => void tryAction(saveIfNew) };
+  async function goToTwin({ id }: Compared): Promise<void> {
+    await form.draft?.forget();
+    if (onDone) onDone(id);
+    else router.replace(`/producers/${id}`);
+  }
 
   // A photo is kept on the device as soon as it is taken, so it waits for consent.
   const [consent, photoKey] = form.state.watch(['consent', 'photo_key']) as [boolean?, string?];
@@ -64,6 +98,13 @@ export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
       title={stored ? t('Edit producer') : t('New producer')}
       back={back}
       primary={saveAction(form, t('Save producer'))}
+      actions={[
+        twin && {
+          label: t('Use {{code}}', { code: twin.code }),
+          onPress: () => tryAction(() => goToTwin(twin)),
+        },
+        onDone && { label: t('Back to the purchase'), onPress: () => onDone() },
+      ]}
     >
       <DraftNotice form={form} />
       {!stored && (
@@ -86,6 +127,13 @@ export function ProducerForm({ stored }: { stored?: Producer }): ReactNode {
           name="code"
           label={t('Code')}
           hint={t('Their member number. No two producers share one.')}
+          autoCapitalize="characters"
+        />
+        <TextField
+          form={form}
+          name="national_id"
+          label={t('National id')}
+          optional
           autoCapitalize="characters"
         />
         <ChoiceField

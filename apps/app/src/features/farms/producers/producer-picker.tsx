@@ -1,5 +1,6 @@
 import { matches, startsWith } from '@trace/device/search';
 import { readCard } from '@trace/domain/farms/producers/card';
+import { sql } from 'kysely';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
@@ -11,7 +12,7 @@ import type { LabelProps } from '~/ui/input';
 import { Picker, type PickerProps } from '~/ui/picker';
 import { Badge } from '~/ui/status';
 import { sayProducer, STATUS_LOOKS } from './labels';
-import { useProducer } from './queries';
+import { readCardHolder, useProducer } from './queries';
 
 /** More than a screenful; past that, typing is quicker than scrolling. */
 const SHOWN = 50;
@@ -25,7 +26,11 @@ export function useProducerOptions(search: string): Pick<PickerProps, 'options' 
         .selectFrom('producers')
         .select(['id', 'name', 'code', 'village', 'status'])
         .where('deleted_at', 'is', null)
-        .where(matches(search, 'producers.search'))
+        // The code on an old card finds the record that it was merged into.
+        .where(
+          sql<boolean>`(${matches(search, 'producers.search')} or id in (
+          select merged_into from producers twin where merged_into is not null and ${matches(search, 'twin.search')}))`,
+        )
         .$if(search !== '', (found) => found.orderBy(startsWith(search, 'producers.search'), 'desc'))
         .orderBy('search')
         .limit(SHOWN)
@@ -58,14 +63,10 @@ export function ProducerPicker({
   async function takeCard(text: string): Promise<string | undefined> {
     const id = readCard(text);
     if (!id) return t('This is not a producer card.');
-    const holder = await db
-      .selectFrom('producers')
-      .select('deleted_at')
-      .where('id', '=', id)
-      .executeTakeFirst();
+    const holder = await readCardHolder(db, id);
     if (!holder) return t('This device does not know this producer. Sync, then scan again.');
     if (holder.deleted_at) return t('This producer is archived.');
-    props.onChange(id);
+    props.onChange(holder.id);
     return undefined;
   }
   // A USB scanner types the card into the search box. A new key closes the picker's dialog.

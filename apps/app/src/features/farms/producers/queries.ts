@@ -1,5 +1,6 @@
-import type { LocalColumns } from '@trace/device/storage/tables';
+import type { LocalColumns, LocalDb } from '@trace/device/storage/tables';
 import type { Producer } from '@trace/domain/farms/producers/records';
+import { sql } from 'kysely';
 import { useLocal } from '~/data/queries';
 import type { Option } from '~/ui/choice';
 
@@ -13,6 +14,14 @@ export const useProducer = (id: string | null | undefined): LocalProducer | null
       .where('id', '=', id ?? '')
       .executeTakeFirst(),
   );
+
+/** The producer that an id stands for, who after a merge is the record that was kept. */
+export const readCardHolder = (db: LocalDb, id: string): Promise<LocalProducer | undefined> =>
+  db
+    .selectFrom('producers')
+    .selectAll()
+    .where('id', '=', sql<string>`coalesce((select merged_into from producers where id = ${id}), ${id})`)
+    .executeTakeFirst();
 
 /** The villages, regions or groups that producers have. */
 export function usePlaces(column: 'village' | 'region' | 'group'): Option[] | undefined {

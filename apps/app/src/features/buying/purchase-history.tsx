@@ -1,0 +1,74 @@
+import { columnOfField } from '@trace/domain/engine/record-type';
+import { purchases, type Purchase } from '@trace/domain/ledger/records';
+import type { ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { sayProducer } from '~/features/farms/producers/labels';
+import { dotted, formatDay, formatNumber } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Column } from '~/ui/layout';
+import { Text } from '~/ui/text';
+
+/** Each correction of a purchase: when, by whom and why, and what it changed. */
+export function PurchaseHistory({ purchase }: { purchase: Purchase }): ReactNode {
+  const { commodity } = useWorkplace();
+  const history = useLocal(['corrections', purchase.id], async (db) => {
+    const corrections = await db
+      .selectFrom('purchase_corrections')
+      .leftJoin('users', 'users.id', 'actor_id')
+      .selectAll('purchase_corrections')
+      .select('users.name as actor')
+      .where('purchase_id', '=', purchase.id)
+      .orderBy('at')
+      .execute();
+    const ids = corrections
+      .flatMap(({ was, became }) => [was, became])
+      .map((side) => String(side.producer_id));
+    return {
+      corrections,
+      sellers: await db.selectFrom('producers').select(['id', 'name']).where('id', 'in', ids).execute(),
+    };
+  });
+
+  function sayValue(field: string, value: string | number | null | undefined): string | undefined {
+    if (value === null || value === undefined) return '—';
+    if (field === 'producer_id')
+      return sayProducer(history?.sellers.find(({ id }) => id === value)?.name ?? '—');
+    if (field === 'commodity_id') return commodity(String(value))?.name;
+    if (field === 'date') return formatDay(String(value));
+    return field.endsWith('_kg') ? formatNumber(Number(value), 6) : String(value);
+  }
+  function sayChange(
+    field: string,
+    was: string | number | null,
+    became?: string | number | null,
+  ): string | undefined {
+    const label = field === 'currency' ? t('Currency') : columnOfField([purchases], field)?.label;
+    return field === 'plot_id' || !label
+      ? label && t(label)
+      : `${t(label)} ${sayValue(field, was)} → ${sayValue(field, became)}`;
+  }
+
+  return history?.corrections.map(({ id, date, actor, reason, was, became }) => {
+    const day = formatDay(date);
+    const changes = dotted(
+      ...Object.entries(was).map(([field, value]) => sayChange(field, value, became[field])),
+    );
+    return (
+      <Column key={id}>
+        <Text variant="small">
+          {dotted(
+            became.deleted_at ? t('Voided on {{day}}', { day }) : t('Corrected on {{day}}', { day }),
+            actor,
+            reason,
+          )}
+        </Text>
+        {changes ? (
+          <Text variant="small" color="ink">
+            {changes}
+          </Text>
+        ) : null}
+      </Column>
+    );
+  });
+}

@@ -1,0 +1,80 @@
+import type { LocalDb } from '@trace/device/storage/tables';
+import { doubtWeight, isUnusualPrice, type WeightDoubt } from '@trace/domain/buying/unusual-weight';
+import { priceFor } from '@trace/domain/money/prices';
+import { toGrams, toKg } from '@trace/domain/values/quantity';
+import { confirmFigure } from '~/features/ledger/weight-questions';
+import { formatMoney, formatQuantity } from '~/i18n/format';
+import { t } from '~/i18n/t';
+
+const COMPARED = 50;
+
+interface Weighing {
+  commodity_id: string;
+  gross_kg: number;
+  net_kg: number;
+}
+
+function sayDoubt(doubt: WeightDoubt, { gross_kg, net_kg }: Weighing): string {
+  if (doubt.kind === 'tare')
+    return t('The gross weight is {{gross}} kg, which leaves a lot for the bags.', { gross: gross_kg });
+  if (!doubt.usual_kg) return t('{{net}} kg is a lot for one delivery.', { net: net_kg });
+  return t('Recent purchases weigh about {{usual}} kg.', { usual: doubt.usual_kg });
+}
+
+/** Asks before an unusual weight is saved. A weight that the rules refuse gets their error instead. */
+export async function confirmWeight(db: LocalDb, weighing: Weighing): Promise<boolean> {
+  const { commodity_id, gross_kg, net_kg } = weighing;
+  if (net_kg > gross_kg) return true;
+  const recent = await db
+    .selectFrom('purchases')
+    .select('net_g')
+    .where('commodity_id', '=', commodity_id)
+    .where('deleted_at', 'is', null)
+    .orderBy('at', 'desc')
+    .limit(COMPARED)
+    .execute();
+  const doubt = doubtWeight(
+    gross_kg,
+    net_kg,
+    recent.map(({ net_g }) => toKg(net_g)),
+  );
+  return !doubt || confirmFigure(formatQuantity(toGrams(net_kg)), sayDoubt(doubt, weighing));
+}
+
+interface Deal {
+  id: string;
+  commodity_id: string;
+  grade?: string | null;
+  date: string;
+  price_per_kg: string;
+  currency: string;
+}
+
+/** Asks before a price is saved that is far from the listed one or, without a list, from the last one paid. */
+export async function confirmPrice(db: LocalDb, deal: Deal): Promise<boolean> {
+  const listed = priceFor(await db.selectFrom('prices').selectAll().execute(), deal);
+  const expected =
+    listed ??
+    (await db
+      .selectFrom('purchases')
+      .select(['price_per_kg', 'currency'])
+      .where('commodity_id', '=', deal.commodity_id)
+      .where('currency', '=', deal.currency)
+      .where('deleted_at', 'is', null)
+      .where('id', '<>', deal.id)
+      .orderBy('at', 'desc')
+      .limit(1)
+      .executeTakeFirst());
+  const isAsExpected =
+    !expected ||
+    (expected.currency === deal.currency &&
+      !isUnusualPrice(Number(deal.price_per_kg), Number(expected.price_per_kg)));
+  if (isAsExpected) return true;
+  const price = formatMoney(expected.price_per_kg, expected.currency);
+  return confirmFigure(
+    formatMoney(deal.price_per_kg, deal.currency),
+    listed
+      ? t('The listed price is {{price}} per kg.', { price })
+      : t('The last price paid was {{price}} per kg.', { price }),
+  );
+}

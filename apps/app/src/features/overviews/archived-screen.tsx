@@ -1,0 +1,216 @@
+import type { LocalDb, Tables } from '@trace/device/storage/tables';
+import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
+import { userCommands } from '@trace/domain/base/organizations/users';
+import { seasonCommands } from '@trace/domain/base/seasons/commands';
+import type { Command } from '@trace/domain/engine/command';
+import { Refusal } from '@trace/domain/engine/refusals';
+import { statementCommands } from '@trace/domain/eudr/commands';
+import { productCommands } from '@trace/domain/exchange/products';
+import { plotCommands } from '@trace/domain/farms/plots/commands';
+import { producerCommands } from '@trace/domain/farms/producers/commands';
+import { priceCommands } from '@trace/domain/money/prices';
+import { processTypeCommands } from '@trace/domain/processing/processes';
+import { activityCommands, projectCommands } from '@trace/domain/projects/commands';
+import { resourceCommands } from '@trace/domain/projects/resources';
+import { certificateCommands } from '@trace/domain/standards/certificates';
+import { requirementCommands } from '@trace/domain/standards/requirements';
+import { hasWords } from '@trace/domain/values/text';
+import { useLocalSearchParams } from 'expo-router';
+import { sql } from 'kysely';
+import Archive from 'lucide-react-native/icons/archive';
+import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { useListed } from '~/data/listed';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { dotted, formatDay } from '~/i18n/format';
+import { msg, t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { SearchInput } from '~/ui/input';
+import { tryAction } from '~/ui/overlays';
+import { RowsCard } from '~/ui/rows-card';
+import { Found, Screen } from '~/ui/screen';
+import { Empty } from '~/ui/states';
+
+interface Shelf {
+  title: string;
+  back: string;
+  restore: Command;
+  /** What a row is called, and what else tells it from others, in SQL. */
+  name?: string;
+  detail?: string;
+  /** The column that `?of=` keeps to. */
+  parent?: string;
+  /** Leaves out what cannot come back. */
+  only?: string;
+  /** Rows that are alike in this were archived as one, and come back as one. */
+  together?: string;
+}
+
+const nameOf = (table: string, column: string): string =>
+  `(select name from ${table} where id = shelved.${column})`;
+
+const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
+  producers: {
+    title: msg('Producers'),
+    back: '/producers',
+    restore: producerCommands.restore,
+    detail: 'code',
+    only: 'consent and merged_into is null',
+  },
+  plots: {
+    title: msg('Plots'),
+    back: '/plots',
+    restore: plotCommands.restore,
+    name: nameOf('producers', 'producer_id'),
+    detail: 'ref',
+    only: 'producer_id not in (select id from erasures)',
+  },
+  users: { title: msg('Users'), back: '/settings/users', restore: userCommands.restore, detail: 'email' },
+  facilities: { title: msg('Facilities'), back: '/settings/facilities', restore: facilityCommands.restore },
+  commodities: {
+    title: msg('Commodities'),
+    back: '/settings/commodities',
+    restore: commodityCommands.restore,
+  },
+  seasons: { title: msg('Seasons'), back: '/settings/seasons', restore: seasonCommands.restore },
+  products: { title: msg('Product pages'), back: '/settings/products', restore: productCommands.restore },
+  process_types: {
+    title: msg('Kinds of process'),
+    back: '/settings/processes',
+    restore: processTypeCommands.restore,
+  },
+  prices: {
+    title: msg('Prices'),
+    back: '/payments/prices',
+    restore: priceCommands.restore,
+    name: nameOf('commodities', 'commodity_id'),
+    detail: "price_per_kg || ' ' || currency || coalesce(' · ' || grade, '')",
+  },
+  certificates: {
+    title: msg('Certificates'),
+    back: '/compliance/certificates',
+    restore: certificateCommands.restore,
+    name: 'number',
+    detail: 'body',
+  },
+  requirements: {
+    title: msg('Requirements'),
+    back: '/standards',
+    restore: requirementCommands.restore,
+    name: 'code',
+    detail: 'text',
+    parent: 'standard_id',
+  },
+  statements: {
+    title: msg('Statements'),
+    back: '/lots',
+    restore: statementCommands.restore,
+    name: 'reference_number',
+    parent: 'lot_id',
+  },
+  projects: { title: msg('Projects'), back: '/projects', restore: projectCommands.restore, detail: 'funder' },
+  activities: {
+    title: msg('Activities'),
+    back: '/projects/activities',
+    restore: activityCommands.restore,
+    name: 'title',
+    detail: nameOf('projects', 'project_id'),
+    parent: 'project_id',
+  },
+  resources: {
+    title: msg('Resource plan'),
+    back: '/projects',
+    restore: resourceCommands.restore,
+    detail: nameOf('projects', 'project_id'),
+    parent: 'project_id',
+    together: 'project_id, kind, name, unit, deleted_at',
+  },
+};
+
+interface Shelved {
+  /** Of each of its rows, with commas between. */
+  id: string;
+  name: string;
+  detail: string | null;
+  deleted_at: string;
+}
+
+async function readShelf(
+  db: LocalDb,
+  table: string,
+  shelf: Shelf,
+  parentId: string | undefined,
+): Promise<Shelved[]> {
+  const { name = 'name', detail = 'null', only = '1', together = 'shelved.id', parent } = shelf;
+  const { rows } = await sql<Shelved>`
+    select group_concat(id) as id, ${sql.raw(name)} as name, ${sql.raw(detail)} as detail, deleted_at
+    from ${sql.table(table)} shelved
+    where deleted_at is not null and ${sql.raw(only)} ${parent && parentId ? sql`and ${sql.ref(parent)} = ${parentId}` : sql``}
+    group by ${sql.raw(together)} order by deleted_at desc`.execute(db);
+  return rows;
+}
+
+const FEW = 10;
+
+function ShelfPage({
+  table,
+  shelf,
+  parentId,
+}: {
+  table: string;
+  shelf: Shelf;
+  parentId?: string;
+}): ReactNode {
+  const [device, { can }, [search, setSearch]] = [useDevice(), useWorkplace(), useState('')];
+  const rows = useLocal(['archived', table, parentId], (db) => readShelf(db, table, shelf, parentId));
+  const listing = useListed(
+    rows?.filter(({ name, detail }) => hasWords(dotted(name, detail), search)),
+    50,
+  );
+  async function restore({ id }: Shelved): Promise<void> {
+    const results = await device.runAll(
+      id.split(',').map((each) => ({ command: shelf.restore, data: { id: each } })),
+    );
+    const problem = results.find((result) => result.problem)?.problem;
+    if (problem) throw new Refusal(problem.code, problem.details);
+  }
+  return (
+    <Screen kind="narrow" title={t('Archived')} subtitle={t(shelf.title)} back={shelf.back}>
+      {((rows?.length ?? 0) > FEW || search !== '') && (
+        <SearchInput label={t('Search')} value={search} onChangeText={setSearch} />
+      )}
+      {rows?.length === 0 ? (
+        <Empty
+          icon={Archive}
+          title={t('Nothing is archived')}
+          text={t('What you archive can be restored here.')}
+        />
+      ) : (
+        <RowsCard
+          listing={listing}
+          item={(row) => ({
+            title: row.name,
+            detail: dotted(row.detail, t('Archived on {{day}}.', { day: formatDay(row.deleted_at) })),
+            trailing: can(shelf.restore) && (
+              <Button
+                label={t('Restore')}
+                onPress={() => tryAction(() => restore(row), t('{{name}} is restored.', { name: row.name }))}
+              />
+            ),
+          })}
+          empty={t('Nothing matches')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ArchivedScreen(): ReactNode {
+  const { kind, of } = useLocalSearchParams<{ kind: keyof Tables; of?: string }>();
+  return (
+    <Found record={Object.hasOwn(SHELVES, kind) ? SHELVES[kind] : null} back="/">
+      {(shelf) => <ShelfPage table={kind} shelf={shelf} parentId={of} />}
+    </Found>
+  );
+}
