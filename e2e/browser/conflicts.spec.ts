@@ -1,6 +1,6 @@
 import { publishStandard } from '../support/certification.ts';
 import { newId } from '../support/client.ts';
-import { button, DESKTOP, expect, field, PHONE, test } from './fixtures.ts';
+import { button, DESKTOP, expect, field, goOffline, PHONE, test } from './fixtures.ts';
 
 for (const [size, device] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
   test.describe(`on a ${size}`, () => {
@@ -118,5 +118,73 @@ test.describe('forms save what was meant', () => {
     expect(items.find(({ type }: any) => type === 'lot.transform').data.outputs).toMatchObject([
       { qty: 70, by_product: null },
     ]);
+  });
+});
+
+test.describe('refused changes', () => {
+  test.use(PHONE);
+
+  test('a purchase with a receipt number that is taken is put right in its own form, and keeps its label and price', async ({
+    page,
+    signIn,
+    coop,
+  }) => {
+    const aya = await coop.addProducer('Aya');
+    await coop.api.create('price', {
+      commodity_id: coop.cocoa,
+      valid_from: '2020-01-01',
+      currency: 'XOF',
+      price_per_kg: '1800',
+    });
+    await signIn(['field_officer']);
+    await goOffline(page);
+    await page.goto(`/purchases/new?producer=${aya}`);
+    await expect(field(page, 'Price per kg')).toHaveValue('1800');
+    await field(page, 'Gross weight').fill('60');
+    await field(page, 'Price per kg').fill('1850');
+    await field(page, 'Receipt number').fill('R1');
+    await button(page, 'Save purchase').click();
+    await expect(page).toHaveURL(/saved=/);
+    const lot_id = new URL(page.url()).searchParams.get('saved');
+    await coop.buy(aya, 10, { receipt_no: 'R1' });
+
+    await page.context().setOffline(false);
+    await page.goto('/sync');
+    await button(page, 'Correct and send again').click();
+    await expect(field(page, 'Receipt number')).toHaveAttribute('aria-invalid', 'true');
+    await field(page, 'Receipt number').fill('R2');
+    await button(page, 'Save purchase').click();
+    await expect
+      .poll(() => coop.api.list('purchases'))
+      .toContainEqual(expect.objectContaining({ lot_id, receipt_no: 'R2', price_per_kg: '1850' }));
+  });
+
+  test('changes that were refused for one reason are sent again together', async ({ page, signIn, coop }) => {
+    const aya = await coop.addProducer('Aya');
+    const modules = async (without?: string) => {
+      const [{ id, version }] = await coop.api.list('organizations');
+      const on = ['traceability', 'payments'].filter((name) => name !== without);
+      await coop.api.apply('organization.update', { id, base_version: version, modules: on });
+    };
+    await signIn(['field_officer']);
+    await goOffline(page);
+    await page.goto(`/producers/${aya}`);
+    for (const amount of ['500', '700']) {
+      await button(page, 'Pay or advance').click();
+      await field(page, 'Amount').fill(amount);
+      await button(page, 'Save').click();
+      await expect(page.getByRole('dialog')).toBeHidden();
+    }
+    await modules('payments');
+    await page.context().setOffline(false);
+    await page.goto('/sync');
+    await expect(page.getByText('2 changes were refused alike')).toBeVisible();
+    await modules();
+    await button(page, 'Sync now').click();
+    await expect(async () => {
+      await button(page, 'Send all again').click();
+      await expect(button(page, 'Send all again')).toBeHidden({ timeout: 2000 });
+    }).toPass();
+    await expect.poll(() => coop.api.list('accounts')).toMatchObject([{ owed: '-1200' }]);
   });
 });

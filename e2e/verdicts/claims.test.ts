@@ -283,3 +283,41 @@ test('a purchase of cocoa cannot name a plot of coffee', async () => {
     (await api.send('purchase.correct', { purchase_id, plot_id, reason: 'Forgot it' })).code,
   ]).toEqual(Array(2).fill('plot_of_other_commodity'));
 });
+
+test('a certificate that is archived early covers the days until then, and one that was a mistake never counted', async () => {
+  const { coop, api, standard, aya } = await certifiedMember();
+  const earlier = await coop.buy(aya, 10, { date: dayFromNow(-30) });
+  const [old, renewal] = [
+    await standard.certify(api, 'OLD', -300, 20),
+    await standard.certify(api, 'NEW', -2, 300),
+  ];
+  await api.apply('certificate.archive', { id: old });
+  expect(await sharesOf(coop, earlier)).toEqual([1]);
+  await api.apply('certificate.archive', { id: old, mistake: true });
+  expect(await sharesOf(coop, earlier)).toEqual([0]);
+  await api.apply('certificate.archive', { id: renewal, mistake: true });
+  expect(await sharesOf(coop, earlier)).toEqual([1]);
+});
+
+test('a suspension of the wrong producer is taken back, and so is a review, which returns its visit to the queue', async () => {
+  const { coop, api, aya } = await certifiedMember();
+  const lot = await coop.buy(aya, 10, { date: dayFromNow(-10) });
+  await api.apply('producer.set_status', {
+    producer_id: aya,
+    status: 'suspended',
+    reason: 'Spraying',
+    since: dayFromNow(-10),
+  });
+  expect(await sharesOf(coop, lot)).toEqual([0]);
+  const [review, suspension] = (await api.list('standings')).toSorted((a, b) => a.position - b.position);
+  await api.apply('standing.retract', { standing_id: suspension.id, reason: 'Wrong card' });
+  expect([await sharesOf(coop, lot), await openKinds(api)]).toEqual([[1], []]);
+
+  await api.apply('standing.retract', { standing_id: review.id, reason: 'Wrong key' });
+  expect([await sharesOf(coop, lot), await api.list('inspections')]).toMatchObject([
+    [0],
+    [{ state: 'submitted' }],
+  ]);
+  await api.apply('inspection.approve', { inspection_id: review.inspection_id, status: 'compliant' });
+  expect(await sharesOf(coop, lot)).toEqual([1]);
+});

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { businesses } from '../support/businesses.ts';
 import { newId } from '../support/client.ts';
-import { sell } from '../support/cooperative.ts';
+import { farm, sell, SQUARE } from '../support/cooperative.ts';
 import { openPhone } from '../support/phone.ts';
 import { openKinds, verifiedServer } from '../support/verdicts.ts';
 
@@ -80,4 +80,26 @@ test("a recall holds a buyer's open process, which takes nothing more until its 
   await maker.api.apply('recall.release', { recall_id, lot_ids: [lot_id], reason: 'Tested clean' });
   await maker.api.apply('process.feed', feed(500));
   expect(await openKinds(maker.api)).toEqual([]);
+});
+
+test('a recall of a plot holds what was bought under its first, mistaken boundary', async () => {
+  const coop = await server.cooperative();
+  const { producer_id, plot_id } = await farm(coop, 'Aya', SQUARE);
+  const lot = await coop.buy(producer_id, 10, { plot_id });
+  const again = await coop.api.create('plot', { producer_id, commodity_id: coop.cocoa, geometry: SQUARE });
+  const { id } = await coop.api.apply('recall.issue', recall({ plot_id: again }));
+  expect((await coop.lot(lot)).hold_ids).toEqual([]);
+  await coop.api.apply('plot.archive', { id: plot_id, mistake: true });
+  expect((await coop.lot(lot)).hold_ids).toEqual([id]);
+});
+
+test('a purchase made after a recall has no hold once it is corrected away and back', async () => {
+  const coop = await server.cooperative();
+  const [aya, yao] = [await coop.addProducer('Aya'), await coop.addProducer('Yao')];
+  await coop.buy(aya, 10);
+  await coop.api.apply('recall.issue', recall({ producer_id: aya }));
+  const { id: purchase_id, lot_id } = await coop.api.apply('purchase.record', coop.purchase(aya, 10));
+  for (const producer_id of [yao, aya])
+    await coop.api.apply('purchase.correct', { purchase_id, producer_id, reason: 'Wrong card' });
+  expect((await coop.lot(lot_id)).hold_ids).toEqual([]);
 });

@@ -198,3 +198,22 @@ test("a setter's season runs over New Year, and one named like a year takes in n
     left_out: 2,
   });
 });
+
+test('an officer cannot edit forest loss away, and a plot that no longer fits its purchases is an exception', async () => {
+  const coop = await server.cooperative();
+  const { api } = coop;
+  const { producer_id, plot_id: id, lot_id } = await farm(coop, 'Aya', CLEARED);
+  await coop.buy(producer_id, 10, { plot_id: id });
+  await report(api, lot_id);
+  const [officer, yao] = [await api.withRoles(['field_officer']), await coop.addProducer('Yao')];
+  for (const edit of [{ geometry: STANDING }, { producer_id: yao }])
+    expect((await officer.send('plot.update', { id, base_version: 1, ...edit })).code).toBe(
+      'mistake_needs_manager',
+    );
+  await officer.apply('plot.update', { id, base_version: 1, trees: 900 });
+
+  await api.apply('plot.update', { id, base_version: 2, producer_id: yao });
+  expect(await openKinds(api)).toContain('plot_reassigned');
+  await api.apply('plot.update', { id, base_version: 3, producer_id });
+  expect(await openKinds(api)).toEqual([]);
+});

@@ -77,6 +77,10 @@ export const STANDARD_ACTIONS: Actions = {
     }),
     ({ word, day, pick }) => ({ number: word(), valid_until: day(pick([-1, 300])) }),
   ),
+  'certificate.archive': [
+    2,
+    async ({ idOf, chance }) => ({ id: await idOf('certificates'), mistake: chance(40) }),
+  ],
 };
 
 export const INSPECTION_ACTIONS: Actions = {
@@ -121,6 +125,7 @@ export const INSPECTION_ACTIONS: Actions = {
       since: user.maybe(25, user.day(-user.below(6))),
     }),
   ],
+  'standing.retract': [3, async ({ idOf, reason }) => ({ standing_id: await idOf('standings'), reason })],
   'standing.set_many': [
     2,
     async (user) => ({

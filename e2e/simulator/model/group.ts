@@ -33,7 +33,7 @@ export class Group {
       });
     else if (verb === 'restore' && stored?.archived)
       table?.set(data.id, { ...stored, archived: undefined, mistake: false });
-    else table?.set(data.id, { ...stored, ...data });
+    else table?.set(data.id, { made: now, ...stored, ...data });
 
     if (type === 'organization.update') [this.zone, this.modules] = [data.time_zone, data.modules];
     if (type === 'standard.retire') this.applied.set(data.standard_id, 'retired');
@@ -47,6 +47,18 @@ export class Group {
       );
     if (type === 'producer.withdraw_consent')
       for (const plot of this.plotsOf(data.producer_id)) plot.archived ??= now;
+  }
+
+  /** Whose and which harvest a day's delivery is. An estimate keeps its own days when the seasons are laid anew. */
+  harvestOf(producerId: string, commodityId: string, day: string) {
+    const covering = [...this.seasons.values()].filter(({ starts, ends }) => starts <= day && day <= ends);
+    const [own, ...others] = [this.seasonOf(day), day.slice(0, 4), ...covering.map(({ id }) => id)].map(
+      (season) => `${producerId} ${commodityId} ${season}`,
+    );
+    const [smallest] = others
+      .filter((harvest) => this.estimates.has(harvest))
+      .toSorted((a, b) => this.estimates.get(a)! - this.estimates.get(b)! || (a < b ? -1 : 1));
+    return this.estimates.has(own) ? own : (smallest ?? own);
   }
 
   merge({ from_id, into_id }: any) {

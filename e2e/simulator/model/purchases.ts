@@ -1,8 +1,11 @@
 // What each purchase must claim, and which recalls begin at it. The model shares no code with the product.
+import { v5 } from 'uuid';
 import { hadHeardOf, type Deed } from './deeds.ts';
 import { Group } from './group.ts';
 import { grams, type Shares } from './lots.ts';
 import { ANY, decisionsAmong, earnedBy, type Event } from './standings.ts';
+
+const ROW_IDS = '6f0c1d52-8a3e-4b7f-9c21-5d4e7a90b3c8';
 
 function middayOf(group: Group, date: string) {
   const noon = Date.parse(`${date}T12:00:00Z`);
@@ -16,6 +19,17 @@ function knownAt(purchase: any, history: Event[]) {
   return { heard, arrived: countBy(purchase.now) };
 }
 
+const harvestOf = ({ group, producer_id, commodity_id, date }: any, day = date) =>
+  group.harvestOf(producer_id, commodity_id, day);
+
+function limitOf({ group, commodity_id }: any, harvest: string, hectares: number) {
+  const { yield_kg_per_ha, tolerance_percent = 0 } = group.yields.get(commodity_id) ?? {};
+  const estimate = group.estimates.get(harvest) ?? (yield_kg_per_ha ? hectares * yield_kg_per_ha : Infinity);
+  return group.modules.includes('payments')
+    ? Math.round(grams(estimate) * (1 + tolerance_percent / 100))
+    : Infinity;
+}
+
 /** `stored` rows only tell what an id refers to, which requirements are critical, and how large a boundary is. */
 export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 'plots', any[]>) {
   const groups = new Map<string, Group>();
@@ -26,6 +40,8 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
   const homes = new Map<string, Group>();
   const [visits, actions, findings, purchases] = Array.from({ length: 4 }, () => new Map<string, any>());
   const recalls: any[] = [];
+  /** By the id of their rows, which follows from the change that made them. */
+  const decisions = new Map<string, any>();
 
   function enter(producerId: string, deed: Deed, event: Partial<Event>) {
     const [history, { dayOf }] = [historyOf(producerId), homes.get(producerId)!];
@@ -39,6 +55,9 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
       ...event,
       day,
     });
+    if (!event.status) return;
+    const place = [...decisions.values()].filter((other) => other.deed === deed).length + 1;
+    decisions.set(v5(`${deed.org_id} ${deed.id} ${deed.org_id} standings ${place}`, ROW_IDS), history.at(-1));
   }
 
   function noteFinding(deed: Deed, id: string, isOpen: boolean) {
@@ -93,9 +112,15 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
       enter(into_id, deed, { withholds, day });
   }
 
-  const isOfFarm = (recall: any, { producer_id, plot_id }: any) =>
-    recall.producer_id === producer_id ||
-    (plot_id ? recall.plot_id === plot_id : recall.owner === producer_id);
+  function isOfFarm(recall: any, { producer_id, plot_id, group }: any) {
+    const plot = group.plots.get(plot_id);
+    const isOfAnyPlot = !plot || plot.mistake || plot.producer_id !== producer_id;
+    return (
+      recall.producer_id === producer_id ||
+      (plot && recall.plot_id === plot_id) ||
+      (isOfAnyPlot && recall.owner === producer_id)
+    );
+  }
 
   const RULES: Record<string, (data: any, deed: Deed, group: Group) => unknown> = {
     'standard.create': ({ id, previous_id }) => families.set(id, previous_id ? familyOf(previous_id) : id),
@@ -121,6 +146,13 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
       const visit = visits.get(inspection_id);
       enter(visit.producer_id, deed, { family: familyOf(visit.standard_id), status, day: visit.date, visit });
     },
+    'standing.retract': ({ standing_id }) =>
+      Object.assign(decisions.get(standing_id), {
+        family: undefined,
+        status: undefined,
+        visit: undefined,
+        isOnPaper: false,
+      }),
     'corrective_action.add'(action, { now }) {
       actions.set(action.id, { ...action, now });
       visits.get(action.inspection_id)?.actions.push(actions.get(action.id));
@@ -151,7 +183,10 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
         arrivedOn: date > group.dayOf(deed.now) ? date : group.dayOf(deed.now),
         heard: history.findLast((event) => hadHeardOf(deed, event.deed))?.n ?? 0,
         arrived: history.length,
-        boughtAfter: recalls.filter((recall) => isOfFarm(recall, data) && isEarlier(recall)),
+        boughtAfter: recalls.filter(
+          (recall) =>
+            (recall.owner === data.producer_id || isOfFarm(recall, { ...data, group })) && isEarlier(recall),
+        ),
         accepted: 0,
         hectares: Infinity,
       });
@@ -164,10 +199,7 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
       if (commodity_id && commodity_id !== purchase.commodity_id)
         Object.assign(purchase, anew, { commodity_id });
       if (producer_id && producer_id !== purchase.producer_id)
-        Object.assign(purchase, anew, knownAt(purchase, historyOf(producer_id)), {
-          producer_id,
-          boughtAfter: [],
-        });
+        Object.assign(purchase, anew, knownAt(purchase, historyOf(producer_id)), { producer_id });
       if (!date || date === purchase.date) return;
       Object.assign(purchase, {
         date,
@@ -191,35 +223,39 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
     },
   };
 
+  function areaAt({ group, producer_id, commodity_id }: any, at: number) {
+    const all = group.plotsOf(producer_id).filter((plot: any) => plot.commodity_id === commodity_id);
+    const areas = (some: any[]) => some.map(({ id }) => stored.plots.find((plot) => plot.id === id).area_ha);
+    const farmed = all.filter((plot: any) => !plot.archived || (!plot.mistake && at < plot.archived));
+    const firstEnd = Math.min(...farmed.map(({ archived }: any) => archived ?? Infinity));
+    const together = farmed.filter(({ made, archived }: any) => made < firstEnd || archived === firstEnd);
+    return areas(together).reduce((total, area) => total + area, 0) || Math.max(0, ...areas(all)) || Infinity;
+  }
+
   /** The area that counted for a purchase that is over its estimate stays, until a manager maps. */
   function countHarvests() {
     const delivered = new Map<string, number>();
+    const add = (key: string, { net_kg }: any) =>
+      delivered.set(key, (delivered.get(key) ?? 0) + grams(net_kg)).get(key)!;
     const byReceipt = (a: any, b: any) => (a.receipt_no ?? '').localeCompare(b.receipt_no ?? '');
-    const real = [...purchases.values()].filter(({ isVoid }) => !isVoid);
-    for (const purchase of real.toSorted((a, b) => a.at - b.at || byReceipt(a, b))) {
-      const { group, producer_id, commodity_id, at } = purchase;
-      const harvest = `${producer_id} ${commodity_id} ${group.seasonOf(purchase.date)}`;
-      delivered.set(harvest, (delivered.get(harvest) ?? 0) + grams(purchase.net_kg));
-      const { yield_kg_per_ha, tolerance_percent = 0 } = group.yields.get(commodity_id) ?? {};
-      const mapped = group
-        .plotsOf(producer_id)
-        .filter(
-          (plot: any) =>
-            plot.commodity_id === commodity_id && (!plot.archived || (!plot.mistake && at < plot.archived)),
-        )
-        .reduce(
-          (total: number, { id }: any) => total + stored.plots.find((plot) => plot.id === id).area_ha,
-          0,
-        );
-      const hectares = Math.min(mapped || Infinity, purchase.hectares);
-      const estimate =
-        group.estimates.get(harvest) ?? (yield_kg_per_ha ? hectares * yield_kg_per_ha : Infinity);
-      const limit = group.modules.includes('payments')
-        ? Math.round(grams(estimate) * (1 + tolerance_percent / 100))
-        : Infinity;
-      const beyond = Math.min(grams(purchase.net_kg), delivered.get(harvest)! - limit);
-      purchase.over = Math.max(0, beyond - purchase.accepted);
-      purchase.hectares = beyond > 0 && !group.estimates.has(harvest) ? hectares : Infinity;
+    const real = [...purchases.values()]
+      .filter(({ isVoid }) => !isVoid)
+      .toSorted((a, b) => a.at - b.at || byReceipt(a, b));
+    for (const purchase of real) {
+      const [harvest, arrival] = [harvestOf(purchase), harvestOf(purchase, purchase.arrivedOn)];
+      const hectares = Math.min(areaAt(purchase, purchase.at), purchase.hectares);
+      const beyond = add(harvest, purchase) - limitOf(purchase, harvest, hectares);
+      let late = 0;
+      if (purchase.isOnPaper && !purchase.byManager && arrival !== harvest) {
+        const before = real.filter((other) => other.at <= purchase.now && harvestOf(other) === arrival);
+        const total = before.reduce((kg, { net_kg }) => kg + grams(net_kg), add(`late ${arrival}`, purchase));
+        late = total - limitOf(purchase, arrival, areaAt(purchase, purchase.now));
+      }
+      purchase.over = Math.max(
+        0,
+        Math.min(grams(purchase.net_kg), Math.max(beyond, late)) - purchase.accepted,
+      );
+      purchase.hectares = beyond > 0 && !purchase.group.estimates.has(harvest) ? hectares : Infinity;
     }
   }
 
@@ -248,14 +284,14 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
 
   function isCertified({ group, date, arrivedOn, ruling }: any, family: string) {
     const held = [...group.certificates.values()].filter(
-      ({ standard_id }) => family === ANY || familyOf(standard_id) === family,
+      ({ standard_id, mistake }) => !mistake && (family === ANY || familyOf(standard_id) === family),
     );
     const covers = (day: string) =>
       held.some(
         ({ valid_from, valid_until, archived }) =>
           valid_from <= day &&
           day <= valid_until &&
-          (!archived || valid_until < new Date(archived).toISOString().slice(0, 10)),
+          (!archived || day < new Date(archived).toISOString().slice(0, 10)),
       );
     return held.length === 0 || (covers(date) && (ruling === 'restore' || covers(arrivedOn)));
   }

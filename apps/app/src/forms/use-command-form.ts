@@ -5,12 +5,13 @@ import type { PlainCommands } from '@trace/domain/engine/plain';
 import { present } from '@trace/domain/engine/present';
 import type { CommonRow, RecordType } from '@trace/domain/engine/record-type';
 import { isSameValue } from '@trace/domain/values/equality';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDevice } from '~/data/device';
 import { storeChoices, type Choices } from '~/data/workplace';
 import { useNewId } from '~/platform/ids';
+import { correctionDraft, useCorrection } from './correction';
 import { useDraft, type DraftOptions } from './use-draft';
 import { useForm, type Form, type FormOptions } from './use-form';
 
@@ -45,12 +46,20 @@ export function useCommandForm<Schema extends z.ZodType>({
   onSaved,
   ...options
 }: CommandFormOptions<Schema>): Form {
-  const device = useDevice();
+  const [device, correction] = [useDevice(), useCorrection(command)];
   const form = useForm({
     ...options,
+    defaults: { ...options.defaults, ...correction?.entry.data },
     schema: command.schema,
     async save(data) {
       if (shouldSave && !(await shouldSave(data))) return;
+      if (correction) {
+        const { id, data: refused } = correction.entry;
+        // The record keeps its id, so that printed labels stay true and the changes held behind it follow.
+        await device.correct(id, { ...(data as object), id: refused.id });
+        await draft.forget();
+        return correction.onDone();
+      }
       // In one commit, or a crash in between would offer a saved purchase again as a draft.
       const result = await device.run(command, data as z.input<Schema>, async (db) => {
         await draft.forget(db);
@@ -63,7 +72,15 @@ export function useCommandForm<Schema extends z.ZodType>({
   const [usual] = useState(() =>
     options.draft === undefined ? draftAbout(command as Command, options.defaults) : undefined,
   );
-  const draft = useDraft(form.state, options.draft || usual);
+  const draft = useDraft(
+    form.state,
+    correction ? { ...options.draft, name: correctionDraft(correction.entry) } : options.draft || usual,
+  );
+  const showRefusal = useEffectEvent(() => {
+    const { code, details } = correction?.entry ?? {};
+    if (code) form.blame([{ code, details: details ?? {} }]);
+  });
+  useEffect(() => showRefusal(), []);
   return { ...form, draft };
 }
 

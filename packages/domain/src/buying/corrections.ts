@@ -27,7 +27,6 @@ import { reweigh, spreadOf } from './reweigh.ts';
 const factsOfNewSeller = (context: Context, was: Purchase, producerId: string): Partial<Purchase> => ({
   ...knownAt(was, context.where(standings, 'producer_id', producerId)),
   ...NOTHING_ACCEPTED,
-  after_recall_ids: [],
 });
 
 const NOTHING_ACCEPTED = { accepted_g: 0, excess_accepted: false, counted_ha: null };

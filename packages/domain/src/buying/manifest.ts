@@ -1,6 +1,7 @@
 import { defineManifest } from '../engine/manifest.ts';
 import { correctPurchase } from './corrections.ts';
 import { closeDay } from './day-loads.ts';
+import { followNamedPlots } from './follow-plots.ts';
 import { recordPurchase } from './purchase.ts';
 import { purchaseCorrections } from './records.ts';
 import { acceptExcess, resolveException, resolveExceptions, ruleOnClaim } from './rulings.ts';
@@ -18,4 +19,5 @@ export const buyingManifest = defineManifest({
     resolveExceptions,
     closeDay,
   ],
+  followers: [followNamedPlots],
 });

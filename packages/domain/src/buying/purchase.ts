@@ -53,9 +53,9 @@ function witness(
 
   const isEarlier = (recall: Recall): boolean =>
     entry === 'live' ? context.heardOf(recall) : dayIn(org.time_zone, recall.created_at) < date;
-  const earlier = context
-    .all(recalls)
-    .filter((recall) => isOfRecalledFarm(recall, deal) && isEarlier(recall));
+  const isOfSeller = (recall: Recall): boolean =>
+    recall.plot_producer_id === producer_id || isOfRecalledFarm(context, recall, deal);
+  const earlier = context.all(recalls).filter((recall) => isOfSeller(recall) && isEarlier(recall));
   return { ...timing, after_recall_ids: earlier.map(({ id }) => id), turn: context.turn ?? 0 };
 }
 

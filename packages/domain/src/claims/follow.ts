@@ -38,6 +38,7 @@ const PURCHASE_FACTS = [
   'counted_ha',
   'ruling',
   'receipt_no',
+  'entry',
   'deleted_at',
 ] as const;
 
@@ -51,10 +52,12 @@ const sidesOf = <R extends RecordType>({ before, after }: Write<R>): Row<R>[] =>
 function wideScopes(written: Written, context: Context): ReworkScope[] {
   const scopes: ReworkScope[] = [];
   for (const write of written.of(certificates)) {
-    if (!changes(write, 'standard_id', 'valid_from', 'valid_until', 'deleted_at')) continue;
+    if (!changes(write, 'standard_id', 'valid_from', 'valid_until', 'deleted_at', 'mistake')) continue;
     // A standard's first certificate takes the claim from all that was bought before it.
     const isAlone = ({ id, standard_id }: Certificate): boolean =>
-      !context.all(certificates).some((other) => other.id !== id && other.standard_id === standard_id);
+      !context
+        .all(certificates)
+        .some((other) => other.id !== id && !other.mistake && other.standard_id === standard_id);
     const [from_day] = sidesOf(write).some(isAlone)
       ? []
       : sidesOf(write)
@@ -94,7 +97,7 @@ export function lotsRecalledBy(view: View, recall: Recall): string[] {
     ...view.where(purchases, 'producer_id', recall.producer_id ?? recall.plot_producer_id),
     ...view.where(purchases, 'plot_id', recall.plot_id),
   ]
-    .filter((purchase) => isOfRecalledFarm(recall, purchase))
+    .filter((purchase) => isOfRecalledFarm(view, recall, purchase))
     .map(({ lot_id }) => lot_id);
 }
 
@@ -130,6 +133,11 @@ function followOwnFacts(written: Written, context: Context): void {
     ...[...producerIds].flatMap((id) => settleHarvests(context, context.changeId, id)),
     ...corrected.map(({ after }) => after.lot_id),
     ...added(recalls).flatMap((recall) => lotsRecalledBy(context, recall)),
+    ...written
+      .of(plots)
+      .filter((write) => write.before && changes(write, 'mistake', 'producer_id'))
+      .flatMap(({ after }) => context.where(purchases, 'plot_id', after.id))
+      .map(({ lot_id }) => lot_id),
     ...written
       .of(lots)
       .filter(({ after }) => after.state === 'reversed')

@@ -1,24 +1,35 @@
+import type { View } from '../engine/command.ts';
+import { plots } from '../farms/plots/records.ts';
 import { holdsOf } from '../ledger/claimed.ts';
-import type { Lot, Purchase, Recall } from '../ledger/records.ts';
+import { recalls, type Lot, type Purchase, type Recall } from '../ledger/records.ts';
 
 type Source = Pick<Purchase, 'lot_id' | 'producer_id' | 'plot_id'>;
 
-/** A purchase that names no plot may have come from any of its producer's, so a recall of one of them includes it. */
-export const isOfRecalledFarm = (recall: Recall, { producer_id, plot_id }: Source): boolean =>
-  recall.producer_id === producer_id ||
-  (plot_id ? recall.plot_id === plot_id : recall.plot_producer_id === producer_id);
+/** Whether a harvest may have come from any of its producer's plots, as it names none or one that was not theirs. */
+function isOfAnyPlot(view: View, { producer_id, plot_id }: Source): boolean {
+  const plot = view.get(plots, plot_id);
+  return !plot || plot.mistake || plot.producer_id !== producer_id;
+}
+
+export const isOfRecalledFarm = (view: View, recall: Recall, purchase: Source): boolean =>
+  recall.producer_id === purchase.producer_id ||
+  (recall.plot_id !== null && recall.plot_id === purchase.plot_id) ||
+  (recall.plot_producer_id === purchase.producer_id && isOfAnyPlot(view, purchase));
 
 /** The recalls that begin at a lot: those of the lot itself and, for a purchase's, those of its producer or plot. */
 export const recallsFrom = (
-  all: readonly Recall[],
+  view: View,
   lotId: string,
   purchase?: Source & Pick<Purchase, 'after_recall_ids'>,
 ): string[] =>
-  all
+  view
+    .all(recalls)
     .filter(
       (recall) =>
         recall.lot_id === lotId ||
-        (purchase && isOfRecalledFarm(recall, purchase) && !purchase.after_recall_ids.includes(recall.id)),
+        (purchase &&
+          isOfRecalledFarm(view, recall, purchase) &&
+          !purchase.after_recall_ids.includes(recall.id)),
     )
     .map(({ id }) => id);
 

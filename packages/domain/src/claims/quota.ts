@@ -1,4 +1,4 @@
-import { seasonOn } from '../base/seasons/periods.ts';
+import { periodWithKey, seasonOn } from '../base/seasons/periods.ts';
 import { seasons, type Season } from '../base/seasons/records.ts';
 import type { View } from '../engine/command.ts';
 import type { Organization } from '../engine/organization.ts';
@@ -20,14 +20,17 @@ type Delivery = Pick<
   | 'net_g'
   | 'accepted_g'
   | 'counted_ha'
+  | 'entry'
+  | 'arrived_on'
 >;
+type Field = Pick<Plot, 'commodity_id' | 'area_ha' | 'created_at' | 'deleted_at' | 'mistake'>;
 
 /** One producer's records, and the organization's rules. Plots and purchases are read only where there may be a limit. */
 export interface QuotaRecords {
   seasons: readonly Season[];
   rules: readonly Row<typeof harvestRules>[];
   estimates: readonly Row<typeof estimates>[];
-  plots: () => readonly Pick<Plot, 'commodity_id' | 'area_ha' | 'deleted_at' | 'mistake'>[];
+  plots: () => readonly Field[];
   purchases: () => readonly Delivery[];
 }
 
@@ -59,6 +62,40 @@ interface Limit {
 /** After any instant at which a plot can have been archived. */
 const FROM_NOW_ON = '9999';
 
+/**
+ * The estimate that was entered for the season of a day. One for a calendar year or an archived season still holds
+ * for its own days, so that setting up or tidying the seasons lifts no limit.
+ */
+function enteredFor(
+  { estimates: entered, seasons: calendar }: QuotaRecords,
+  { commodity_id, date }: Pick<Delivery, 'commodity_id' | 'date'>,
+): Row<typeof estimates> | undefined {
+  const candidates = entered.filter((each) => each.commodity_id === commodity_id && !each.deleted_at);
+  const { key } = seasonOn(calendar, date);
+  const coversDay = ({ season }: Row<typeof estimates>): boolean => {
+    const period = periodWithKey(calendar, season);
+    return Boolean(period && period.starts <= date && date <= period.ends);
+  };
+  return (
+    candidates.find(({ season }) => season === key) ??
+    candidates.filter(coversDay).sort((a, b) => a.harvest_g - b.harvest_g || compare(a.season, b.season))[0]
+  );
+}
+
+/** The hectares that a harvest may have come from. Undefined for a producer who has never had a plot of it. */
+function farmedArea(fields: readonly Field[], at: string): number | undefined {
+  const farmed = fields.filter((plot) => wasFarmedAt(plot, at));
+  // A plot that was mapped after another had been given up took its place, and adds nothing to it.
+  const [replacedAt] = farmed.flatMap(({ deleted_at }) => deleted_at ?? []).sort();
+  const together = farmed.filter(
+    ({ created_at, deleted_at }) => !replacedAt || created_at < replacedAt || deleted_at === replacedAt,
+  );
+  const areasOf = (some: readonly Field[]): number[] =>
+    some.map(({ area_ha }) => area_ha).sort((a, b) => a - b);
+  // Added in one order, since the last digit of a sum depends on it. Archiving the last plot must not lift the limit.
+  return sum(areasOf(together), Number) || areasOf(fields).at(-1);
+}
+
 /** Undefined where there is no estimate, and so no limit. */
 function limitOf(
   records: QuotaRecords,
@@ -70,31 +107,27 @@ function limitOf(
   }: Pick<Delivery, 'commodity_id' | 'date'> & Partial<Delivery>,
 ): Limit | undefined {
   const isOfCommodity = (row: { commodity_id: string }): boolean => row.commodity_id === commodity_id;
-  const [rule, season] = [records.rules.find(isOfCommodity), seasonOn(records.seasons, date).key];
+  const rule = records.rules.find(isOfCommodity);
   const tolerating = (estimate_g: number, hectares: number | null): Limit => ({
     estimate_g,
     hectares,
     limit_g: Math.round(estimate_g * (1 + (rule?.tolerance_percent ?? 0) / 100)),
   });
-  const entered = records.estimates.find(
-    (each) => isOfCommodity(each) && !each.deleted_at && each.season === season,
-  );
+  const entered = enteredFor(records, { commodity_id, date });
   if (entered) return tolerating(entered.harvest_g, null);
   if (!rule?.yield_kg_per_ha) return undefined;
-  // Added in one order, since the last digit of a sum depends on it.
-  const areas = records
-    .plots()
-    .filter((plot) => isOfCommodity(plot) && wasFarmedAt(plot, at))
-    .map(({ area_ha }) => area_ha)
-    .sort((a, b) => a - b);
-  const hectares = Math.min(sum(areas, Number) || Infinity, counted_ha ?? Infinity);
+  const hectares = Math.min(
+    farmedArea(records.plots().filter(isOfCommodity), at) || Infinity,
+    counted_ha ?? Infinity,
+  );
   return hectares === Infinity ? undefined : tolerating(toGrams(hectares * rule.yield_kg_per_ha), hectares);
 }
 
 const harvestOf = (
   records: QuotaRecords,
   { commodity_id, date }: Pick<Delivery, 'commodity_id' | 'date'>,
-): string => `${commodity_id} ${seasonOn(records.seasons, date).key}`;
+): string =>
+  `${commodity_id} ${enteredFor(records, { commodity_id, date })?.season ?? seasonOn(records.seasons, date).key}`;
 
 export interface Quota extends Limit {
   delivered_g: number;
@@ -131,11 +164,34 @@ export interface Excess extends Pick<Purchase, 'over_g' | 'counted_ha'> {
 
 export const NO_EXCESS: Excess = { over_g: 0, estimate_g: 0, counted_ha: null };
 
+/**
+ * An officer's paper receipt of an earlier season may be of the one in which it came, and dated back to get round a
+ * used-up estimate. So it must also fit into what was left of that season's, though it uses none of it up.
+ */
+function excessOnArrival(records: QuotaRecords, all: readonly Delivery[]): Map<string, Excess> {
+  const [found, datedBack] = [new Map<string, Excess>(), new Map<string, number>()];
+  for (const purchase of all) {
+    const { id, commodity_id, entry, arrived_on, created_at, net_g, accepted_g } = purchase;
+    if (entry !== 'paper' || !arrived_on) continue;
+    const arrival = { commodity_id, date: arrived_on, at: created_at };
+    const [harvest, limit] = [harvestOf(records, arrival), limitOf(records, arrival)];
+    if (!limit || harvest === harvestOf(records, purchase)) continue;
+    datedBack.set(harvest, (datedBack.get(harvest) ?? 0) + net_g);
+    const delivered_g = sum(all, (each) =>
+      each.at <= created_at && harvestOf(records, each) === harvest ? each.net_g : 0,
+    );
+    const over_g = Math.min(net_g, delivered_g + (datedBack.get(harvest) ?? 0) - limit.limit_g) - accepted_g;
+    if (over_g > 0) found.set(id, { ...NO_EXCESS, over_g, estimate_g: limit.estimate_g });
+  }
+  return found;
+}
+
 /** The one place where a harvest is held against its estimate. Gives the purchases that go beyond it, by id. */
 export function excessOf(records: QuotaRecords): Map<string, Excess> {
   const [found, delivered] = [new Map<string, Excess>(), new Map<string, number>()];
   if (!mayHaveLimit(records)) return found;
-  for (const purchase of [...records.purchases()].sort(oldestFirst)) {
+  const all = [...records.purchases()].sort(oldestFirst);
+  for (const purchase of all) {
     const harvest = harvestOf(records, purchase);
     const delivered_g = (delivered.get(harvest) ?? 0) + purchase.net_g;
     delivered.set(harvest, delivered_g);
@@ -143,6 +199,10 @@ export function excessOf(records: QuotaRecords): Map<string, Excess> {
     if (!limit || delivered_g <= limit.limit_g) continue;
     const over_g = Math.max(0, Math.min(purchase.net_g, delivered_g - limit.limit_g) - purchase.accepted_g);
     found.set(purchase.id, { over_g, estimate_g: limit.estimate_g, counted_ha: limit.hectares });
+  }
+  for (const [id, late] of excessOnArrival(records, all)) {
+    const { over_g, counted_ha } = found.get(id) ?? NO_EXCESS;
+    if (late.over_g > over_g) found.set(id, { ...late, counted_ha });
   }
   return found;
 }

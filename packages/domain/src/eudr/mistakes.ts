@@ -1,6 +1,7 @@
 import { changes, type Follower } from '../engine/follower.ts';
 import { defineRecord } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
+import { hasAnyRole, MANAGER_ROLES } from '../engine/roles.ts';
 import { plots, type Plot } from '../farms/plots/records.ts';
 import { screeningBlocker, type Screening } from './reports.ts';
 
@@ -18,6 +19,10 @@ export const guardMistakes: Follower = {
       const { id, mistake, evidence } = write.after;
       if (mistake && !evidence && changes(write, 'mistake') && context.get(flaggedPlots, id))
         refuse('mistake_needs_manager', { field: 'evidence' });
+      // Moving the boundary, or giving the plot another owner or crop, would drop the loss from the file as well.
+      const isRedrawn = write.before && changes(write, 'geometry', 'area_ha', 'producer_id', 'commodity_id');
+      if (isRedrawn && !hasAnyRole(context.actor.roles, MANAGER_ROLES) && context.get(flaggedPlots, id))
+        refuse('mistake_needs_manager');
     }
   },
 };

@@ -13,12 +13,11 @@ import { certificates, standards, type Certificate } from './records.ts';
 import { needFamily } from './standards.ts';
 import { endedCertificates } from './validity.ts';
 
-export const certificateCommands = plainCommands({
+const plain = plainCommands({
   noun: 'certificate',
   labels: {
     create: msg('New certificate'),
     update: msg('Certificate edited'),
-    archive: msg('Certificate archived'),
   },
   record: certificates,
   roles: ['admin', 'ims_manager'],
@@ -29,7 +28,31 @@ export const certificateCommands = plainCommands({
     if (fields.valid_until < fields.valid_from) refuse('ends_before_start', { field: 'valid_until' });
     return { ...fields, standard_id: needFamily(context, fields.standard_id).family_id };
   },
+  beforeRestore: () => ({ mistake: false }),
 });
+
+const archiveCertificate = defineCommand({
+  type: 'certificate.archive',
+  label: msg('Certificate archived'),
+  summary:
+    'Archives a certificate, which covers no day from now on. Sent again for an archived one, it corrects why.',
+  schema: z.strictObject({
+    id: input.id,
+    mistake: z.boolean().nullish().describe('The group never held it, so it counts as not recorded.'),
+  }),
+  roles: plain.archive.roles,
+  module: 'certification',
+  reads: ({ id }, view) => void view.get(certificates, id),
+  decide({ id, mistake }, context) {
+    const { deleted_at } = context.need(certificates, id, 'id');
+    context.update(certificates, id, {
+      deleted_at: deleted_at ?? context.now,
+      mistake: mistake ?? undefined,
+    });
+  },
+});
+
+export const certificateCommands = { ...plain, archive: archiveCertificate };
 
 /** Sent by the server alone. */
 export const noteCertificateEnd = defineCommand({

@@ -61,6 +61,8 @@ export const certificates = defineRecord({
     body: open(column.text, msg('Certification body'), input.name),
     valid_from: open(column.day, msg('Valid from'), input.day),
     valid_until: open(column.day, msg('Valid until'), input.day),
+    /** Archived as never having been the group's, so it counts as not recorded. */
+    mistake: open(withDefault(column.boolean, false)),
   },
   isEvidence: true,
   readers: FIELD_ROLES,

@@ -58,8 +58,8 @@ export const followStandings: Follower = {
       if (org_id === audited_org_id && changes(write, 'state'))
         noteFindings(booksOf(context, write.after), producer_id, context.now);
     }
-    const added = written.of(standings).filter(({ before }) => !before);
-    for (const { after } of added) settleStanding(booksOf(context, after), after.producer_id);
+    const decided = written.of(standings).filter((write) => changes(write, 'retraction'));
+    for (const { after } of decided) settleStanding(booksOf(context, after), after.producer_id);
     for (const id of written.revisited(producers)) settleStanding(context, id);
   },
 };

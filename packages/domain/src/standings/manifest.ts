@@ -1,11 +1,12 @@
 import { defineManifest } from '../engine/manifest.ts';
 import { followStandings } from './follow.ts';
 import { standings } from './records.ts';
+import { retractStanding } from './retract.ts';
 import { approveInspection, rejectInspection } from './review.ts';
 import { setManyStandings, setStatus } from './set-status.ts';
 
 export const standingsManifest = defineManifest({
   records: [standings],
-  commands: [approveInspection, rejectInspection, setStatus, setManyStandings],
+  commands: [approveInspection, rejectInspection, setStatus, setManyStandings, retractStanding],
   followers: [followStandings],
 });

@@ -5,7 +5,7 @@ import { STATUSES } from '../farms/producers/status.ts';
 import { VALID_MONTHS } from '../standards/validity.ts';
 import { msg } from '../values/text.ts';
 
-const SET_ASIDE = ['critical_failure', 'later_news', 'newer_visit'] as const;
+const SET_ASIDE = ['critical_failure', 'later_news', 'newer_visit', 'retracted'] as const;
 export type SetAside = (typeof SET_ASIDE)[number];
 
 /** The history of a producer's status under each standard. Entries are only added, and it alone decides their claims. */
@@ -33,6 +33,8 @@ export const standings = defineRecord({
     valid_until: open(column.day),
     /** Why the entry does not count, if it does not. It follows from the visits too. */
     set_aside: open(optional(column.oneOf(SET_ASIDE))),
+    /** Why a manager took it back. */
+    retraction: personal(optional(column.text)),
     /** A major finding is open from this entry on, until a `finding` entry says otherwise. */
     withheld: open(withDefault(column.boolean, false)),
     actor_id: open(optional(column.id)),

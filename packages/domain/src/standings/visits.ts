@@ -16,6 +16,9 @@ export interface ProducerFile {
   timeZone: string;
 }
 
+const standingIn = ({ history }: ProducerFile): Standing[] =>
+  history.filter(({ set_aside }) => set_aside !== 'retracted');
+
 /** The approved visits under a standard up to a day, newest first. Of two on one day, the one sent in later is newer. */
 export const approvedUntil = (all: readonly Inspection[], family: string | null, day: string): Inspection[] =>
   all
@@ -37,7 +40,7 @@ export const supportsCertified = (
 export function failuresOpenAt(file: ProducerFile, decision: Standing): Requirement[] {
   const day = decision.backdated ? dayOfEntry(decision) : dayIn(file.timeZone, decision.created_at);
   const isEarlier = ({ id }: Inspection): boolean =>
-    file.history.some(
+    standingIn(file).some(
       (entry) => entry.inspection_id === id && entry.kind === 'visit' && inOrderOfEvents(entry, decision) < 0,
     );
   const visit = approvedUntil(file.inspections, decision.standard_id, day).find(isEarlier);
@@ -56,8 +59,8 @@ export function failuresOpenAt(file: ProducerFile, decision: Standing): Requirem
 }
 
 /** Whether the last that had happened before a decision was bad news, which was entered only after it. */
-function overlookedBadNews({ history }: ProducerFile, decision: Standing): boolean {
-  const last = history
+function overlookedBadNews(file: ProducerFile, decision: Standing): boolean {
+  const last = standingIn(file)
     .filter(
       (entry) => entry.standard_id === decision.standard_id && (entry.kind === 'visit' || entry.backdated),
     )
@@ -68,10 +71,10 @@ function overlookedBadNews({ history }: ProducerFile, decision: Standing): boole
 }
 
 /** Two visits of today take effect in the order of their reviews, so the older one is set aside if it is reviewed last. */
-function isReviewedAfterNewer({ history, inspections }: ProducerFile, review: Standing): boolean {
+function isReviewedAfterNewer(file: ProducerFile, review: Standing): boolean {
   const sentAt = (entry: Standing): string =>
-    inspections.find(({ id }) => id === entry.inspection_id)?.at ?? '';
-  return history.some(
+    file.inspections.find(({ id }) => id === entry.inspection_id)?.at ?? '';
+  return standingIn(file).some(
     (other) =>
       other.kind === 'visit' &&
       !other.backdated &&
@@ -83,6 +86,7 @@ function isReviewedAfterNewer({ history, inspections }: ProducerFile, review: St
 }
 
 function whySetAside(file: ProducerFile, entry: Standing): SetAside | null {
+  if (entry.set_aside === 'retracted') return 'retracted';
   if (entry.kind === 'visit')
     return !entry.backdated && isReviewedAfterNewer(file, entry) ? 'newer_visit' : null;
   if (!isGood(entry.status)) return null;

@@ -1,9 +1,11 @@
+import { recordPurchase } from '@trace/domain/buying/purchase';
 import { judgePrice, priceFor } from '@trace/domain/money/prices';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useToday } from '~/data/today';
 import { RemainingQuota } from '~/features/claims/remaining-quota';
 import { OpenAdvance } from '~/features/money/balance-at-scale';
 import { usePrices } from '~/features/money/queries';
+import { useCorrection } from '~/forms/correction';
 import type { Form } from '~/forms/use-form';
 import { formatMoney } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -31,6 +33,7 @@ export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
   const list = usePrices() ?? [];
   const listed = priceFor(list, { ...deal, date });
   const { missedFloor } = judgePrice(list, { ...deal, date });
+  const isCorrection = Boolean(useCorrection(recordPurchase));
   const filledFrom = useRef<string>(undefined);
   const goods = deal.commodity_id && `${deal.commodity_id} ${deal.grade ?? ''}`;
   const pricedGoods = useRef(goods);
@@ -47,7 +50,7 @@ export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
   useEffect(() => {
     if (!listed || filledFrom.current === listed.id) return;
     // A price that was typed, also in a draft, is only replaced once the goods change.
-    const isTyped = !filledFrom.current && hasTypedPrice(state);
+    const isTyped = !filledFrom.current && (isCorrection || hasTypedPrice(state));
     filledFrom.current = listed.id;
     if (isTyped) return;
     const { price_per_kg, currency } = listed;
@@ -57,7 +60,7 @@ export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
     );
     state.setValue('price_per_kg', price_per_kg);
     state.setValue('currency', currency);
-  }, [listed, state]);
+  }, [listed, state, isCorrection]);
 
   return (
     <>

@@ -10,7 +10,7 @@ import { useWorkplace } from '~/data/workplace';
 async function readQuotaRecords(db: LocalDb, producerId: string): Promise<QuotaRecords> {
   const plots = await db
     .selectFrom('plots')
-    .select(['commodity_id', 'area_ha', 'deleted_at', 'mistake'])
+    .select(['commodity_id', 'area_ha', 'created_at', 'deleted_at', 'mistake'])
     .where('producer_id', '=', producerId)
     .execute();
   const purchases = await db

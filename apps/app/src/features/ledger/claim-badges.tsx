@@ -14,7 +14,7 @@ import { useAreClaimsSettled } from './settled';
 function lookOf({ name, share, claimable }: Claim): StatusLook {
   const values = { name, share: formatShare(share) };
   if (claimable === 0)
-    return { label: t('No claim: {{name}} is mixed, {{share}}', values), tone: 'warn', icon: BadgeX };
+    return { label: t('No claim: only {{share}} is {{name}}', values), tone: 'warn', icon: BadgeX };
   return {
     label: share === 1 ? name : t('{{name}}, {{share}} by mass balance', values),
     tone: 'good',

@@ -7,6 +7,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { DayField } from '~/forms/day-field';
@@ -20,6 +21,7 @@ import { Card } from '~/ui/card';
 import type { Option } from '~/ui/choice';
 import { exportRows } from '~/ui/exported';
 import { Item } from '~/ui/item';
+import { confirm, tryAction } from '~/ui/overlays';
 import { Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
 import { Badge, type StatusLook } from '~/ui/status';
@@ -51,12 +53,30 @@ function CertificateDialog({
     onSaved: onClose,
   });
   const archive = useArchive(certificateCommands.archive, stored, stored?.number ?? '', onClose);
+  const device = useDevice();
+  async function disown({ id, number }: Certificate): Promise<void> {
+    const question = {
+      title: t('Did the group never hold {{number}}?', { number }),
+      text: t('Claims are then worked out as if it had not been recorded. You can restore it.'),
+      yes: t('It was a mistake'),
+      destructive: true,
+    };
+    if (
+      (await confirm(question)) &&
+      (await tryAction(() => device.run(certificateCommands.archive, { id, mistake: true })))
+    )
+      onClose();
+  }
   return (
     <FormDialog
       form={form}
       title={t('Certificate')}
       save={t('Save certificate')}
-      actions={[archive]}
+      actions={[
+        archive,
+        archive &&
+          stored && { label: t('It was a mistake'), destructive: true, onPress: () => disown(stored) },
+      ]}
       onClose={onClose}
     >
       <ChoiceField form={form} name="standard_id" label={t('Standard')} options={families} />

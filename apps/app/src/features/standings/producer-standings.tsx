@@ -1,6 +1,7 @@
 import type { Producer } from '@trace/domain/farms/producers/records';
 import { submitInspection } from '@trace/domain/inspections/inspections';
 import type { SetAside } from '@trace/domain/standings/records';
+import { retractStanding } from '@trace/domain/standings/retract';
 import { setStatus } from '@trace/domain/standings/set-status';
 import { useState, type ReactNode } from 'react';
 import { useListing } from '~/data/queries';
@@ -10,6 +11,7 @@ import { selectInspections } from '~/features/inspections/inspection-rows';
 import { inspectionCells, standingCells } from '~/features/standards/cells';
 import { formatScore, INSPECTION_LOOKS } from '~/features/standards/labels';
 import { standardName, useEveryCertificate, useStandards, useStandings } from '~/features/standards/queries';
+import { ReasonDialog } from '~/forms/reason-dialog';
 import { dotted, formatDay } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
@@ -21,6 +23,7 @@ const SET_ASIDE_LABELS: Record<SetAside, string> = {
   critical_failure: msg('Does not count: a critical failure was still open'),
   later_news: msg('Does not count: it was decided before bad news of an earlier day came in'),
   newer_visit: msg('Does not count: a newer visit decides'),
+  retracted: msg('Does not count: it was a mistake'),
 };
 
 function ProducerInspections({ producer }: { producer: Producer }): ReactNode {
@@ -53,6 +56,7 @@ function ProducerInspections({ producer }: { producer: Producer }): ReactNode {
 export function ProducerStandings({ producer }: { producer: Producer }): ReactNode {
   const [{ can, org }, standards] = [useWorkplace(), useStandards()];
   const [isDeciding, setDeciding] = useState(false);
+  const [retracted, retract] = useState<string>();
   const history = useListing(
     ['standings', producer.id],
     (db) =>
@@ -69,6 +73,7 @@ export function ProducerStandings({ producer }: { producer: Producer }): ReactNo
           'kind',
           'counts_from',
           'set_aside',
+          'retraction',
           'users.name as actor',
         ])
         .where('producer_id', '=', producer.id)
@@ -96,6 +101,8 @@ export function ProducerStandings({ producer }: { producer: Producer }): ReactNo
           ...standingCells(row),
         })}
         item={({
+          id,
+          retraction,
           standard_id,
           status,
           reason,
@@ -116,11 +123,25 @@ export function ProducerStandings({ producer }: { producer: Producer }): ReactNo
               counts_from !== decided_on &&
               t('Visit reviewed on {{day}}', { day: formatDay(decided_on) }),
             set_aside && t(SET_ASIDE_LABELS[set_aside]),
+            retraction,
           ),
+          onPress:
+            can(retractStanding) && kind !== 'finding' && set_aside !== 'retracted'
+              ? () => retract(id)
+              : undefined,
           trailing: kind !== 'finding' && <Badge {...STATUS_LOOKS[status]} />,
         })}
         empty={t('No decision has been made yet.')}
       />
+      {retracted && (
+        <ReasonDialog
+          label={t('Take this decision back')}
+          text={t('It then counts for no day, and claims follow. A visit goes back to the review queue.')}
+          command={retractStanding}
+          data={{ standing_id: retracted }}
+          onClose={() => retract(undefined)}
+        />
+      )}
       {isDeciding && <StatusDialog producer={producer} onClose={() => setDeciding(false)} />}
     </>
   );

@@ -4,6 +4,8 @@ import { z } from 'zod';
 import { useDevice } from '~/data/device';
 import { useWorkplace } from '~/data/workplace';
 import { ProducerField } from '~/features/farms/producers/producer-picker';
+import { correctionDraft } from '~/forms/correction';
+import { DayField } from '~/forms/day-field';
 import { NumberField, PickerField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useDraft } from '~/forms/use-draft';
@@ -59,10 +61,6 @@ function leavesOf(type: string, data: Entry['data'], names: Names, prefix = ''):
   });
 }
 
-/** It names the change's subject too, which is how an erasure finds a producer's drafts. */
-export const correctionDraft = ({ id, data }: Entry): string =>
-  ['correction', id, data.id, data.producer_id].join(' ');
-
 /** Edits a refused change. It is sent again with the same record ids, so its labels stay true. */
 export function CorrectionDialog({
   entry,
@@ -88,6 +86,16 @@ export function CorrectionDialog({
     ({ path }, index) =>
       index < MOST_FIELDS || path === entry.details?.field || path.startsWith('outputs.0.'),
   );
+  // What is blamed can always be typed, also if it was left empty or has no label of its own.
+  const blamed = entry.details?.field;
+  const isTypable = blamed && /^\w+$/.test(blamed) && !/(^|_)ids?$/.test(blamed) && !NOT_TYPED.has(blamed);
+  const stated = (blamed ? entry.data[blamed] : null) ?? '';
+  if (
+    isTypable &&
+    !leaves.some(({ path }) => path === blamed) &&
+    (typeof stated === 'string' || typeof stated === 'number')
+  )
+    leaves.unshift({ path: blamed, key: blamed, value: stated });
 
   function fieldFor({ path, key, value, lot }: Leaf): ReactNode {
     const props = { form, name: path, label: dotted(fieldLabel(entry.type, key), lot) };
@@ -96,6 +104,7 @@ export function CorrectionDialog({
       return <PickerField key={path} {...props} options={namedOptions(liveCommodities)} />;
     if (key.includes('facility'))
       return <PickerField key={path} {...props} options={namedOptions(liveFacilities)} />;
+    if (key === 'date' || key.startsWith('valid_')) return <DayField key={path} {...props} />;
     if (typeof value === 'number' || key.endsWith('_per_kg') || key === 'amount')
       return <NumberField key={path} {...props} exact={typeof value === 'string'} />;
     return <TextField key={path} {...props} />;

@@ -1,8 +1,13 @@
+import type { Device } from '@trace/device/device';
 import { deleteDraft } from '@trace/device/drafts';
 import type { Entry } from '@trace/device/storage/tables';
+import { recordPayment } from '@trace/domain/money/entries';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { ENTRY_LOOKS } from '~/features/base/sync-looks';
+import { PaymentDialog } from '~/features/money/payment-dialog';
+import { Correcting, correctionDraft } from '~/forms/correction';
 import { dotted, formatMoment } from '~/i18n/format';
 import { sayProblem, t } from '~/i18n/t';
 import { Button } from '~/ui/button';
@@ -12,9 +17,33 @@ import { confirm, tryAction } from '~/ui/overlays';
 import { Badge } from '~/ui/status';
 import { Heading, Text } from '~/ui/text';
 import { ConflictChooser } from './conflict-chooser';
-import { CorrectionDialog, correctionDraft } from './correction-dialog';
+import { CorrectionDialog } from './correction-dialog';
+import { OWN_SCREENS } from './correction-screen';
 import { subjectOf, type Names } from './entry-names';
 import { commandLabel } from './labels';
+
+export async function discardRefused(device: Device, entry: Entry): Promise<void> {
+  await device.discard(entry.id);
+  await deleteDraft(device.db, correctionDraft(entry));
+}
+
+/** A command's own dialog where it has one that takes its data as it is, and otherwise a dialog of its plain fields. */
+function Corrector({
+  entry,
+  names,
+  onClose,
+}: {
+  entry: Entry;
+  names: Names;
+  onClose: () => void;
+}): ReactNode {
+  if (entry.type !== recordPayment.type) return <CorrectionDialog {...{ entry, names, onClose }} />;
+  return (
+    <Correcting value={{ entry, onDone: onClose }}>
+      <PaymentDialog producer_id={String(entry.data.producer_id)} onClose={onClose} />
+    </Correcting>
+  );
+}
 
 /** A change that the server has answered but not applied: its reason, and what can be done. */
 export function UnacceptedChange({ entry, names }: { entry: Entry; names: Names }): ReactNode {
@@ -29,10 +58,7 @@ export function UnacceptedChange({ entry, names }: { entry: Entry; names: Names 
       destructive: true,
     };
     if (!(await confirm(question))) return;
-    await tryAction(async () => {
-      await device.discard(entry.id);
-      await deleteDraft(device.db, correctionDraft(entry));
-    });
+    await tryAction(() => discardRefused(device, entry));
   }
 
   return (
@@ -50,12 +76,17 @@ export function UnacceptedChange({ entry, names }: { entry: Entry; names: Names 
       ) : (
         <Row wrap>
           {entry.state === 'refused' && (
-            <Button label={t('Correct and send again')} onPress={() => setCorrecting(true)} />
+            <Button
+              label={t('Correct and send again')}
+              onPress={() =>
+                OWN_SCREENS[entry.type] ? router.push(`/correction?entry=${entry.id}`) : setCorrecting(true)
+              }
+            />
           )}
           <Button label={t('Discard')} destructive onPress={discard} />
         </Row>
       )}
-      {isCorrecting && <CorrectionDialog entry={entry} names={names} onClose={() => setCorrecting(false)} />}
+      {isCorrecting && <Corrector entry={entry} names={names} onClose={() => setCorrecting(false)} />}
     </Card>
   );
 }

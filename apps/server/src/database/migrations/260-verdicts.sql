@@ -147,7 +147,10 @@ with sent as (
 )
 update purchases set
   ruling = facts.ruling, turn = facts.turn, accepted_g = facts.accepted_g, arrived_on = facts.arrived_on,
-  entry = case when is_paper then 'paper' else 'live' end, standings_seen = seen, standings_arrived = arrived,
+  entry = case when is_paper is not true then 'live'
+    when (select roles ? 'ims_manager' from users where (org_id, id) = (purchases.org_id, purchases.actor_id)) then 'office'
+    else 'paper' end,
+  standings_seen = seen, standings_arrived = arrived,
   after_recall_ids = facts.after_recall_ids
 from facts where (facts.org_id, facts.id) = (purchases.org_id, purchases.id);
 alter table purchases enable trigger user;

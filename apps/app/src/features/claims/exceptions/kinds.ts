@@ -24,7 +24,7 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
   plot_reassigned: {
     title: msg('Plot changed meanwhile'),
     text: msg(
-      'The plot was given to another producer or commodity before the purchase was synced. Check whose harvest it was.',
+      'The plot that this purchase names now has another producer or commodity. Check whose harvest it was.',
     ),
   },
   worked_after_move: {

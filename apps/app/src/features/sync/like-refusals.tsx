@@ -1,0 +1,51 @@
+import type { Entry } from '@trace/device/storage/tables';
+import type { ReactNode } from 'react';
+import { useDevice } from '~/data/device';
+import { useLocal } from '~/data/queries';
+import { plural, sayProblem, t } from '~/i18n/t';
+import { Button } from '~/ui/button';
+import { Card } from '~/ui/card';
+import { Row } from '~/ui/layout';
+import { confirm, tryAction } from '~/ui/overlays';
+import { Text } from '~/ui/text';
+import { discardRefused } from './unaccepted-change';
+
+function Group({ entries }: { entries: readonly Entry[] }): ReactNode {
+  const [device, [first], count] = [useDevice(), entries, entries.length];
+  async function sendAll(): Promise<void> {
+    const outcomes = await Promise.allSettled(entries.map(({ id }) => device.correct(id)));
+    const failure = outcomes.find((outcome) => outcome.status === 'rejected');
+    if (failure) throw failure.reason;
+  }
+  async function discardAll(): Promise<void> {
+    const question = {
+      title: plural(count, 'Discard {{count}} change?', 'Discard {{count}} changes?'),
+      text: t('They are never applied, and neither is anything that depends on them.'),
+      yes: t('Discard'),
+      destructive: true,
+    };
+    if (!(await confirm(question))) return;
+    for (const entry of entries) await discardRefused(device, entry);
+  }
+  return (
+    <Card title={plural(count, '{{count}} change was refused alike', '{{count}} changes were refused alike')}>
+      {first?.code && <Text>{sayProblem({ code: first.code, details: first.details ?? {} })}</Text>}
+      <Row wrap>
+        <Button label={t('Send all again')} onPress={() => tryAction(sendAll)} />
+        <Button label={t('Discard all')} destructive onPress={() => tryAction(discardAll)} />
+      </Row>
+    </Card>
+  );
+}
+
+/** Changes that were refused for one reason, such as a role that has been given back since, are settled together. */
+export function LikeRefusals(): ReactNode {
+  const refused =
+    useLocal(['refused'], (db) =>
+      db.selectFrom('outbox').selectAll().where('state', '=', 'refused').orderBy('position').execute(),
+    ) ?? [];
+  return [...new Set(refused.map(({ code }) => code))].map((code) => {
+    const entries = refused.filter((entry) => entry.code === code);
+    return entries.length > 1 && <Group key={code} entries={entries} />;
+  });
+}

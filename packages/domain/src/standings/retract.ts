@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { defineCommand } from '../engine/command.ts';
+import { input } from '../engine/input.ts';
+import { classed } from '../engine/personal-fields.ts';
+import { refuse } from '../engine/refusals.ts';
+import { inspections } from '../inspections/records.ts';
+import { msg } from '../values/text.ts';
+import { readProducerFile } from './decisions.ts';
+import { standings } from './records.ts';
+
+export const retractStanding = defineCommand({
+  type: 'standing.retract',
+  label: msg('Decision taken back'),
+  summary:
+    'Takes back a decision or a review that was a mistake, as if it had never been made. Its visit is reviewed again.',
+  schema: z.strictObject({ standing_id: input.id, reason: classed(input.note, 'personal') }),
+  roles: ['ims_manager'],
+  reads: ({ standing_id }, view) => readProducerFile(view, view.get(standings, standing_id)?.producer_id),
+  decide({ standing_id, reason }, context) {
+    const { kind, inspection_id, set_aside } = context.need(standings, standing_id, 'standing_id');
+    // Only its auditor closes a finding.
+    if (kind === 'finding') refuse('field_invalid', { field: 'standing_id' });
+    if (set_aside === 'retracted') refuse('already_reversed');
+    context.update(standings, standing_id, { set_aside: 'retracted', retraction: reason });
+    // A visit on paper has no answers to review.
+    if (inspection_id)
+      context.update(inspections, inspection_id, {
+        state: kind === 'visit' ? 'submitted' : 'rejected',
+        status: null,
+      });
+  },
+});
