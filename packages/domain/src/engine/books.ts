@@ -4,7 +4,16 @@ import type { Actor, Books, Context, Occasion, View } from './command.ts';
 import { editsAfter, editsOf, isEditable } from './edits.ts';
 import type { Write, Written } from './follower.ts';
 import { organizations, type Organization } from './organization.ts';
-import type { AnyRow, CommonRow, Fields, NewRow, Provenance, RecordType, Row } from './record-type.ts';
+import {
+  allColumns,
+  type AnyRow,
+  type CommonRow,
+  type Fields,
+  type NewRow,
+  type Provenance,
+  type RecordType,
+  type Row,
+} from './record-type.ts';
 import { refuse } from './refusals.ts';
 import { addTo } from './table-cache.ts';
 import type { Workspace } from './workspace.ts';
@@ -36,6 +45,23 @@ export const writtenIn = ({ writes, revisited }: Journal): Written => ({
   of: <R extends RecordType>(record: R) => [...(writes.get(record)?.values() ?? [])] as Write<R>[],
   revisited: (record) => [...(revisited.get(record) ?? [])],
 });
+
+const shapes = new WeakMap<RecordType, object>();
+
+/**
+ * A row with every column empty. JavaScript engines copy an object that was parsed whole several times faster than one
+ * that got its keys one by one, and each update copies its row.
+ */
+function shapeOf(record: RecordType): object {
+  if (!shapes.has(record)) {
+    const names = [...Object.keys(allColumns(record)), 'org_id', 'editor', 'editor_base'];
+    shapes.set(
+      record,
+      JSON.parse(JSON.stringify(Object.fromEntries(names.map((name) => [name, null])))) as object,
+    );
+  }
+  return shapes.get(record) as object;
+}
 
 export class WorkspaceView implements View {
   readonly orgId: string;
@@ -97,6 +123,7 @@ class WorkspaceBooks extends WorkspaceView implements Books {
     if (this.get(record, fields.id)) refuse('id_taken');
     const { now, deviceId } = this.#occasion;
     const row: AnyRow = {
+      ...shapeOf(record),
       id: fields.id ?? this.#deriveId(record),
       org_id: this.orgId,
       version: 1,
