@@ -126,6 +126,8 @@ test("roles come from the claims, but an admin's change counts at once", async (
   expect(
     (await anyone.request('POST', '/auth/refresh', { refresh_token: session.refresh_token })).body.code,
   ).toBe('signed_out');
+  expect((await person.request('GET', '/sync')).body.details).toEqual({ cause: 'revoked' });
+  await person.ok('POST', '/sync/hand-in', { device_id: person.deviceId, changes: [] });
 });
 
 test('an organization that requires single sign-on gets it, and a stranger without a role gets no user', async () => {

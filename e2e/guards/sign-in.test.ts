@@ -80,6 +80,7 @@ test('no table holds a secret, and what is stored in its place opens nothing', a
 });
 
 test('a member and a stranger get the same answers, up to and past the limit of 10 links', async () => {
+  await sql`delete from rate_limits`.execute(server.services.db);
   async function answersTo(email: string) {
     const answers = [];
     for (let count = 0; count < 11; count++)
@@ -93,9 +94,20 @@ test('a member and a stranger get the same answers, up to and past the limit of 
   expect(await answersTo('stranger@example.org')).toEqual(member);
   expect(member.answers.map(({ status }) => status)).toEqual([...Array(10).fill(202), 429]);
 
+  await sql`delete from rate_limits`.execute(server.services.db);
   const { ticket } = (await admit(await linkToken('outsider@example.org'))).body;
   const enter = (id: string) => anyone.request('POST', '/auth/session', { ticket, org_id: id });
   expect(await enter(org_id)).toEqual(await enter(newId()));
+});
+
+test('one caller can have only 10 strangers mailed in an hour, and members still get their links', async () => {
+  await sql`delete from rate_limits`.execute(server.services.db);
+  for (let count = 0; count < 30; count++)
+    expect((await anyone.request('POST', '/auth/link', { email: `${count}@strangers.example` })).status).toBe(
+      202,
+    );
+  expect(server.inbox.filter(({ to }) => to.endsWith('@strangers.example'))).toHaveLength(10);
+  expect(await linkToken(await server.addUser(coop.api, ['admin']))).toMatch(/^link_/);
 });
 
 test.each(['link', 'admit', 'session', 'setup'])(

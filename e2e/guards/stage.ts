@@ -33,9 +33,10 @@ const NEEDS: Record<string, string[]> = {
   'purchase.accept_excess': ['estimate.set', 'harvest_rule.set', 'purchase.record', 'purchase.record'],
   'inspection.approve': ['inspection.submit'],
   'inspection.reject': ['inspection.submit'],
-  'standard.publish': ['standard.create'],
+  'corrective_action.edit': ['corrective_action.add'],
+  'standard.publish': ['standard.create', 'requirement.create'],
 };
-const AS_BUYER = /lot\.receive|shipment\.refuse/;
+const AS_BUYER = /lot\.(receive|correct_receipt)|shipment\.refuse/;
 /** These take away what others need, so they come last. */
 const ENDING = /remove|revoke|retire|publish|withdraw|(organization|project|custom_field)\.update/;
 const ROUNDS = 30;
@@ -46,7 +47,7 @@ export async function openStage() {
   afterAll(() => server.close());
   const opening = await prepareOpening(server);
   const url = (server.services.publicUrl = await server.app.listen({ host: '127.0.0.1', port: 0 }));
-  const world = createWorld(server, [], 1, opening);
+  const world = createWorld(server, [], Number(process.env.TOUR_SEED ?? 1), opening);
   for (const { login, image } of opening.phones) world.phones.push(await world.openPhone(login, image));
   const [home, neighbour, auditor] = opening.orgIds.map((id) =>
     world.phones.find(({ login }) => login.org_id === id)!,
@@ -89,6 +90,8 @@ export async function openStage() {
   async function tour(before?: (sample: Sample, sender: Phone) => Promise<void>) {
     const samples = new Map<string, Sample>();
     async function attempt(type: string) {
+      // A phone whose session the tour has revoked has signed in again, and is locked until it syncs.
+      for (const each of [home, neighbour, auditor]) if (each.device.status.lock) await world.sync(each);
       const { roles } = commandOfType(type)!;
       const phone = roles.join() === 'auditor' ? auditor : AS_BUYER.test(type) ? neighbour : home;
       for (const needed of NEEDS[type] ?? []) await world.perform(home, needed);
@@ -105,7 +108,10 @@ export async function openStage() {
     }
 
     const all = Object.keys(ACTIONS);
-    for (const types of [all.filter((type) => !ENDING.test(type)), all.filter((type) => ENDING.test(type))]) {
+    const ending = all.filter((type) => ENDING.test(type) && type !== 'organization.update');
+    // The very last may switch off a module that another needs.
+    const phases = [all.filter((type) => !ENDING.test(type)), ending, ['organization.update']];
+    for (const types of phases) {
       for (let round = 0; round < ROUNDS; round++) {
         for (const type of types.filter((each) => !samples.has(each))) {
           if (
@@ -136,5 +142,17 @@ export async function openStage() {
       access: route['x-access'],
     })),
   );
-  return { server, url, home, neighbour, auditor, routes, clientOf, createOrg, idsOn, tour };
+  return {
+    server,
+    url,
+    home,
+    neighbour,
+    auditor,
+    routes,
+    clientOf,
+    createOrg,
+    idsOn,
+    tour,
+    sync: (phone: Phone) => world.sync(phone),
+  };
 }

@@ -5,7 +5,7 @@ import pg from 'pg';
 import { buildApp } from '../../apps/server/src/app.ts';
 import { readConfig } from '../../apps/server/src/config.ts';
 import { TASKS } from '../../apps/server/src/operator/tasks.ts';
-import { openServices } from '../../apps/server/src/services.ts';
+import { openServices, type Services } from '../../apps/server/src/services.ts';
 import type { Mail } from '../../apps/server/src/sign-in/mailer.ts';
 import { Client, newId } from './client.ts';
 import { furnish } from './cooperative.ts';
@@ -112,6 +112,14 @@ export async function startServer(env: NodeJS.ProcessEnv = {}, { embedded = fals
       await whileHalted(async () => void (copy = await createStore(store)));
       return () => whileHalted(async () => void (store = copy));
     },
+
+    /** Loses the store, and has `fill` restore a backup into an empty one, which the server then runs on. */
+    replaceStore: (fill: (services: Services) => Promise<unknown>) =>
+      whileHalted(async () => {
+        store = await createStore(undefined, embedded);
+        const services = await openServices(readConfig({ DATABASE_URL: store.url, ...env }), store.dataDir);
+        await fill(services).finally(() => services.close());
+      }),
 
     async stop() {
       await halt();

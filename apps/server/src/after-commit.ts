@@ -5,7 +5,13 @@ import { EVENT_OF_COMMAND, type Monitor } from './monitoring/monitor.ts';
 import type { Identity } from './sign-in/identity.ts';
 import type { Commit } from './sync/batch.ts';
 
-const CHANGES_MEMBERS = new Set(['organization.found', 'user.create', 'user.update', 'user.archive']);
+const CHANGES_MEMBERS = new Set([
+  'organization.found',
+  'user.create',
+  'user.update',
+  'user.archive',
+  'user.restore',
+]);
 
 /** Nothing here is awaited. If any of it fails, a job catches up. */
 export function afterCommit(

@@ -4,8 +4,8 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastify, { LogController } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 import { enforceAccess } from './http/access.ts';
+import { limitRequests } from './http/allowance.ts';
 import { answerErrors } from './http/errors.ts';
 import { limitJsonBodies } from './http/json-body.ts';
 import { describeApi } from './http/openapi.ts';
@@ -16,16 +16,7 @@ import { MANIFESTS } from './modules.ts';
 import type { Services } from './services.ts';
 import { mapOrigins } from './sync/map-styles.ts';
 
-const serviceRoutes: Routes<Pick<Services, 'db' | 'config'>> = (app, { db, config }) => {
-  app.get(
-    '/health',
-    { config: { access: 'public' }, schema: { summary: 'Answers 200 when the server is ready' } },
-    async () => {
-      // The embedded store lives in this process, and asking it would only queue behind its work.
-      if (config.DATABASE_URL) await sql`select 1`.execute(db);
-      return { status: 'ok' };
-    },
-  );
+const serviceRoutes: Routes = (app) => {
   app.get('/openapi.json', { config: { access: 'public' }, schema: { summary: 'This document' } }, () =>
     app.swagger(),
   );
@@ -67,6 +58,7 @@ export async function buildApp(services: Services): Promise<App> {
   await app.register(async (scope) => {
     const api = scope as unknown as App;
     enforceAccess(api, services.db, (bearer) => services.identity.callerWith(bearer));
+    limitRequests(api, services.config.REQUESTS_PER_MINUTE);
     for (const addRoutes of [...MANIFESTS.flatMap(({ routes = [] }) => routes), serviceRoutes])
       addRoutes(api, services);
   });

@@ -1,8 +1,8 @@
-import { resolve } from 'node:path';
 import { ORG_TYPES } from '@trace/domain/engine/organization';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { readConfig } from './config.ts';
 import { checkCommand } from './files/check-command.ts';
+import { addBackupCommands } from './operator/backup-commands.ts';
 import { runTask } from './operator/channel.ts';
 import { addForestCommands } from './operator/forest-commands.ts';
 import { serve } from './serve.ts';
@@ -84,21 +84,7 @@ program
 program.addCommand(checkCommand());
 addForestCommands(program, dataOption, jsonOption);
 
-const STORE_FILES = [
-  ['backup', 'backUp', 'write all records and photos to one file, also while serving', 'Backed up'],
-  ['restore', 'restore', 'fill an empty store from a backup', 'Restored'],
-] as const;
-for (const [name, task, description, done] of STORE_FILES) {
-  program
-    .command(`${name} <file>`)
-    .description(description)
-    .addOption(dataOption())
-    .addOption(jsonOption())
-    .action(async (file: string, { data, json }: { data: string; json?: true }) => {
-      const tally = await runTask(readConfig(process.env), data, task, resolve(file));
-      console.log(json ? JSON.stringify(tally) : `${done} ${tally.rows} rows and ${tally.photos} photos.`);
-    });
-}
+addBackupCommands(program, dataOption, jsonOption);
 
 program
   .command('verify')
@@ -114,10 +100,20 @@ program
       console.log(`The ledgers of ${verdict.lots} lots balance, and every verdict follows from its facts.`);
   });
 
+program
+  .command('confirm-clock')
+  .description("tell a server that doubts the machine's clock that it is right")
+  .addOption(dataOption())
+  .action(async ({ data }: { data: string }) => {
+    await runTask(readConfig(process.env), data, 'confirmClock', undefined);
+    console.log(`The server now takes it to be ${new Date().toISOString()}.`);
+  });
+
 try {
   await program.parseAsync();
 } catch (error) {
   const { message, code } = error as NodeJS.ErrnoException;
-  console.error(`error: ${message || code}`);
-  process.exitCode = 1;
+  // Whatever the failed command left open, it must not keep a script waiting.
+  await new Promise((flushed) => process.stdout.write('', flushed));
+  process.stderr.write(`error: ${message || code}\n`, () => process.exit(1));
 }

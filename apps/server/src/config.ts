@@ -12,6 +12,7 @@ const environment = z.object({
     .optional(),
   TRUST_PROXY: z.string().optional(),
   BACKUP_DIR: z.string().optional(),
+  REQUESTS_PER_MINUTE: z.coerce.number('must be a number').min(1, 'must be at least 1').default(12_000),
   METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug')

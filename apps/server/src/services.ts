@@ -1,8 +1,9 @@
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { withdrawConsent } from '@trace/domain/modules';
 import { pino } from 'pino';
 import { afterCommit } from './after-commit.ts';
 import { backUpBeforeMigrating } from './backup/automatic.ts';
+import { backupFolder } from './backup/folder.ts';
 import { finishUpgrade, startReworker, type Reworker } from './claims/reworker.ts';
 import type { Config } from './config.ts';
 import { openDatabase } from './database/database.ts';
@@ -14,6 +15,8 @@ import { finishErasures } from './privacy/erasure.ts';
 import { builtInIdentity } from './sign-in/built-in.ts';
 import type { Identity } from './sign-in/identity.ts';
 import { createMailer, type Mailer } from './sign-in/mailer.ts';
+import { ServerClock } from './sync/clock.ts';
+import { JOURNAL_NAME, openJournal } from './sync/journal.ts';
 import type { SyncNeeds } from './sync/routes.ts';
 
 /** Everything outside the process, as the configuration chooses it. A feature names only the part that it needs. */
@@ -57,6 +60,8 @@ export async function openServices(
   }
   const services = {
     config,
+    clock: new ServerClock(db, log),
+    journal: openJournal(resolve(backupFolder(config, dataDir), JOURNAL_NAME), log),
     dataDir,
     db,
     log,
@@ -70,8 +75,8 @@ export async function openServices(
   } as Services;
 
   services.onCommit = (commit) => afterCommit(services, commit);
-  services.beforeAnswering = async (types) => {
-    if (types.includes(withdrawConsent.type)) await finishErasures(services);
+  services.beforeAnswering = async (orgId, types) => {
+    if (types.includes(withdrawConsent.type)) await finishErasures(services, orgId);
   };
   services.reworker = startReworker(services);
   services.identity = builtInIdentity(services);
@@ -85,6 +90,7 @@ export async function openServices(
     if (!opening.unmigrated) {
       await backUpBeforeMigrating(services);
       await migrate(db);
+      await services.clock.recall();
       await finishUpgrade(services);
     }
   } catch (error) {

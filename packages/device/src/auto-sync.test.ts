@@ -7,6 +7,7 @@ test('retries come at 30 s, 2 min, then every 10 min, and at once when asked', a
   const sync = async () => triedAt.push(Date.now() / 1000) < 0;
   const auto = new AutoSync({
     sync,
+    lockIfSilent: vi.fn(),
     status: { pending: 1, isAutoSync: true },
     onQueued: () => () => undefined,
   } as any);
@@ -20,7 +21,13 @@ test('retries come at 30 s, 2 min, then every 10 min, and at once when asked', a
 test('with auto-sync off, a device syncs only when asked', async () => {
   vi.useFakeTimers();
   const [sync, sendPhotos, onQueued] = [vi.fn(async () => true), vi.fn(), vi.fn(() => vi.fn())] as any[];
-  const auto = new AutoSync({ sync, sendPhotos, onQueued, status: { pending: 1, isAutoSync: false } } as any);
+  const auto = new AutoSync({
+    sync,
+    sendPhotos,
+    onQueued,
+    lockIfSilent: vi.fn(),
+    status: { pending: 1, isAutoSync: false },
+  } as any);
   await auto.wake();
   await auto.now();
   onQueued.mock.lastCall[0]();

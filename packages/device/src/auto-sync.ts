@@ -7,7 +7,7 @@ const POLL_MS = 60_000;
 /** Lets a burst of scans leave in one request. */
 const GATHER_MS = 300;
 
-type Syncable = Pick<Device, 'sync' | 'sendPhotos' | 'status' | 'onQueued'>;
+type Syncable = Pick<Device, 'sync' | 'sendPhotos' | 'handIn' | 'lockIfSilent' | 'status' | 'onQueued'>;
 
 /** Decides when a device syncs. */
 export class AutoSync {
@@ -23,15 +23,18 @@ export class AutoSync {
     this.#unsubscribe = device.onQueued(() => this.#failures === 0 && this.#schedule(GATHER_MS));
   }
 
-  /** For the start, a regained connection and the timer. It does nothing while auto-sync is off. */
+  /** For the start, a regained connection and the timer. While auto-sync is off, only a locked device syncs. */
   async wake(): Promise<void> {
-    if (this.#device.status.isAutoSync) await this.now();
+    await this.#device.lockIfSilent();
+    if (this.#device.status.isAutoSync || this.#device.status.lock) await this.now();
+    else this.#schedule(POLL_MS);
   }
 
   /** For "Sync now". */
   async now(): Promise<void> {
     clearTimeout(this.#timer);
     this.#failures = (await this.#device.sync()) ? 0 : this.#failures + 1;
+    if (this.#device.status.lock === 'revoked' && (await this.#device.handIn())) return;
     if (this.#failures === 0) void this.#device.sendPhotos();
     if (this.#failures > 0)
       this.#schedule(RETRY_DELAYS_MS[Math.min(this.#failures, RETRY_DELAYS_MS.length) - 1] as number);

@@ -2,21 +2,24 @@ import type { Command } from '@trace/domain/engine/command';
 import { check } from '@trace/domain/engine/input';
 import { refuse } from '@trace/domain/engine/refusals';
 import type { Intent } from '@trace/domain/engine/run';
+import { photoKeysIn } from '@trace/domain/values/photo-key';
 import { Mutex } from 'async-mutex';
 import type { z } from 'zod';
 import type { Link, Written } from './link/link.ts';
+import { DAY_MS } from './link/retention.ts';
 import type { ServerApi } from './link/server-api.ts';
 import { enqueue, type Clock, type LocalResult } from './outbox/enqueue.ts';
 import { isRefusal, type Owner } from './outbox/local-batch.ts';
 import { correct, discard } from './outbox/repair.ts';
-import { forgetOldPhotos, queuePhotosOf } from './photos/album.ts';
+import { forgetOldPhotos, queuePhotosOf, resendPhotos } from './photos/album.ts';
 import { uploadPhotos } from './photos/upload.ts';
 import { migrate } from './storage/migrate.ts';
-import { readSettings } from './storage/settings.ts';
+import { readSettings, writeSettings, type Lock } from './storage/settings.ts';
 import { connect, type Sqlite } from './storage/sqlite.ts';
 import type { LocalDb } from './storage/tables.ts';
+import { handIn } from './sync/hand-in.ts';
 import { enrol, syncRound } from './sync/round.ts';
-import { failureOf, readStoredStatus, type SyncStatus } from './sync/status.ts';
+import { failureOf, isRevocation, readStoredStatus, type SyncStatus } from './sync/status.ts';
 
 export interface DeviceParts {
   sqlite: Sqlite;
@@ -43,6 +46,7 @@ export class Device implements Link {
   readonly deviceId: string;
   #status: SyncStatus;
   #isEnrolled = false;
+  #isRevoked = false;
   #isClosed = false;
   readonly #syncing = new Mutex();
   readonly #uploading = new Mutex();
@@ -112,7 +116,13 @@ export class Device implements Link {
 
   /** Sends a refused or conflicting change again, with `fixes` laid over its data. Throws its `Refusal`. */
   correct(entryId: string, fixes: object = {}): Promise<void> {
-    return this.#queue((db) => correct(db, this.owner, this.clock, entryId, fixes));
+    return this.#queue(async (db) => {
+      // The server sweeps away the photos of a change that stays refused.
+      const refused = await db.selectFrom('outbox').select('data').where('id', '=', entryId).execute();
+      await resendPhotos(db, photoKeysIn(JSON.stringify(refused)));
+      await queuePhotosOf(db, [fixes]);
+      await correct(db, this.owner, this.clock, entryId, fixes);
+    });
   }
 
   discard(entryId: string): Promise<void> {
@@ -125,7 +135,7 @@ export class Device implements Link {
       this.#report({ isSyncing: true, pulledRows: 0 });
       try {
         if (!this.#isEnrolled) await enrol(this);
-        this.#isEnrolled = true;
+        [this.#isEnrolled, this.#isRevoked] = [true, false];
         await syncRound(this, (count) => this.#report({ pulledRows: this.#status.pulledRows + count }));
         // In one turn: a change saved between its reads would be reported as sent.
         const stored = await this.db.connection().execute(readStoredStatus);
@@ -134,10 +144,35 @@ export class Device implements Link {
       } catch (error) {
         const failure = failureOf(error);
         if (failure === 'storage') console.error(error);
+        this.#isRevoked = isRevocation(error);
+        if (this.#isRevoked) await this.#lock('revoked');
         this.#report({ isSyncing: false, failure });
         return false;
       }
     });
+  }
+
+  /** For a device whose last sync was told that its access has ended: see `handIn`. Says whether nothing is left on it. */
+  handIn(): Promise<boolean> {
+    return this.#syncing.runExclusive(async () => {
+      // The stored lock may be of an earlier session, whose user has signed in again since.
+      if (!this.#isRevoked) return false;
+      return this.#uploading
+        .runExclusive(() => handIn(this))
+        .catch((error: unknown) => {
+          if (failureOf(error) === 'storage') console.error(error);
+          return false;
+        });
+    });
+  }
+
+  /** Locks a device that has not synced for as long as its organization allows. Setting the clock back does not undo it. */
+  async lockIfSilent(): Promise<void> {
+    const { lock, lastSyncAt, heardAt = '' } = this.#status;
+    if (lock || !lastSyncAt) return;
+    const org = await this.db.selectFrom('organizations').select('offline_days').executeTakeFirst();
+    const silent_ms = Date.parse(this.clock.now()) - Date.parse(lastSyncAt > heardAt ? lastSyncAt : heardAt);
+    if (org && silent_ms > org.offline_days * DAY_MS) await this.#lock('silent');
   }
 
   /** Sends pending photos, apart from `sync`, so that a slow picture never holds up a purchase. */
@@ -165,7 +200,14 @@ export class Device implements Link {
     return this.#syncing.runExclusive(() => this.db.destroy());
   }
 
+  /** It holds for this run of the app even if a full disk keeps it from being stored. */
+  async #lock(lock: Lock): Promise<void> {
+    await writeSettings(this.db, { lock }).catch(() => undefined);
+    this.#report({ lock });
+  }
+
   async #queue<Result>(work: (db: LocalDb) => Promise<Result>): Promise<Result> {
+    if (this.#status.lock) refuse('device_locked');
     const result = await this.write(work);
     for (const listener of this.#listeners.queued) listener();
     return result;

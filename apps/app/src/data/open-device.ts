@@ -41,6 +41,7 @@ async function open(
     clock: { newId, now: () => new Date().toISOString() },
   });
 
+  await device.lockIfSilent();
   reportFailures(device);
   const autoSync = new AutoSync(device);
   const subscriptions = [

@@ -6,6 +6,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { OpenDevice } from '~/data/device';
 import { openDevice } from '~/data/open-device';
 import { useSession } from '~/data/session';
+import { SettingsGuard } from '~/features/settings/settings-guard';
 import { sayProblem, t } from '~/i18n/t';
 import { Pages } from '~/platform/pages';
 import { Empty, Loading } from '~/ui/states';
@@ -68,7 +69,9 @@ function ForSession({ session }: { session: Session }): ReactNode {
   return (
     <WithDevice open={opening.open}>
       <Shell>
-        <Pages />
+        <SettingsGuard>
+          <Pages />
+        </SettingsGuard>
       </Shell>
     </WithDevice>
   );

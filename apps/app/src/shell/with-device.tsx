@@ -1,11 +1,12 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { DeviceContext, useDevice, useSyncNow, useSyncStatus, type OpenDevice } from '~/data/device';
 import { keepCurrent } from '~/data/keep-current';
 import { LOCAL } from '~/data/queries';
 import { signOut } from '~/data/session';
 import { readWorkplace, WorkplaceContext, workplaceOf } from '~/data/workplace';
+import { LockedScreen } from '~/features/sign-in/locked-screen';
 import { FAILURES } from '~/features/sync/labels';
 import { t } from '~/i18n/t';
 import { Empty, Loading } from '~/ui/states';
@@ -31,13 +32,21 @@ function FirstSync(): ReactNode {
 }
 
 function WithWorkplace({ children }: { children: ReactNode }): ReactNode {
-  const { db, owner } = useDevice();
+  const device = useDevice();
+  const { db, owner } = device;
+  const lock = useSyncExternalStore(device.onStatus, () => device.status.lock);
   const { data } = useQuery({
     queryKey: [LOCAL, 'workplace'],
     queryFn: () => readWorkplace(db, owner.userId),
     throwOnError: true,
   });
   const workplace = useMemo(() => data && workplaceOf(data), [data]);
+  if (lock)
+    return (
+      <Ground>
+        <LockedScreen />
+      </Ground>
+    );
   if (workplace) return <WorkplaceContext value={workplace}>{children}</WorkplaceContext>;
   return <Ground>{workplace === null ? <FirstSync /> : <Loading />}</Ground>;
 }

@@ -10,7 +10,13 @@ export const manifestSchema = z.object({
   format: z.literal(1),
   created_at: z.string(),
   migrations: z.array(z.string()),
+  /** Where the journal was kept, which a restore on the same machine then finds by itself. */
+  journal: z.string().optional(),
+  /** Set for an automatic backup, which holds no photos: how many lie in the folder beside it. */
+  photos_beside: z.int().optional(),
 });
+
+export type Manifest = z.output<typeof manifestSchema>;
 
 export const MANIFEST = 'manifest.json';
 export const END = 'end';

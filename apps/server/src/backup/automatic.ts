@@ -1,19 +1,17 @@
-import { mkdir, readdir, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { existsSync } from 'node:fs';
+import { glob, link, mkdir, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import type { Config } from '../config.ts';
-import type { Database } from '../database/database.ts';
 import { appliedMigrations, MIGRATIONS, refuseNewer } from '../database/migrate.ts';
-import type { PhotoStore } from '../photos/store.ts';
-import { backUp } from './backup.ts';
+import { backUp, type Stored } from './backup.ts';
+import { backupFolder, backupsIn, deletedPhotos, PHOTOS, photosIn } from './folder.ts';
 
-/** Short, so that an erased person is soon gone from the backups too. */
-const KEPT_DAYS = 7;
-const DAY_MS = 86_400_000;
-const NAME = /^(\d{4}-\d\d-\d\d)(-before-upgrade)?\.backup$/;
+/** Few, so that an erased person is soon gone from the backups too. Counted, so that no clock can empty the folder. */
+const KEPT = 7;
+/** The store may share the volume, and must be left room to work. */
+const SPARE_BYTES = 200e6;
 
-export interface Backed {
-  db: Database;
-  photos: PhotoStore;
+export interface Backed extends Stored {
   config: Config;
   dataDir: string;
 }
@@ -21,10 +19,47 @@ export interface Backed {
 /** By the machine's own clock, since that is where it is night. */
 const dayOf = (time: number): string => new Date(time).toLocaleDateString('sv-SE');
 
-async function folderOf({ config, dataDir }: Backed): Promise<string> {
-  const folder = config.BACKUP_DIR ?? join(dataDir, 'backups');
+/** A photo never changes, so on the store's own volume a second name for it takes no room. */
+async function keepPhotos({ photos }: Backed, folder: string): Promise<void> {
+  const kept = new Set(await photosIn(folder));
+  for await (const key of photos.list()) {
+    if (kept.has(key)) continue;
+    const copy = join(folder, PHOTOS, key);
+    await mkdir(dirname(copy), { recursive: true, mode: 0o700 });
+    if (photos.fileOf) await link(photos.fileOf(key), copy).catch(() => undefined);
+    const jpeg = !existsSync(copy) && (await photos.read(key));
+    if (!jpeg) continue;
+    await writeFile(join(folder, 'photo.partial'), jpeg, { mode: 0o600, flush: true });
+    await rename(join(folder, 'photo.partial'), copy);
+  }
+}
+
+/** Only those that were deleted on purpose. One that the store has merely lost is what a backup is for. */
+async function dropDeletedPhotos({ photos, journal }: Backed, folder: string): Promise<void> {
+  for (const key of await deletedPhotos(journal.file)) {
+    const copy = join(folder, PHOTOS, key);
+    if (existsSync(copy) && !(await photos.has(key))) await rm(copy);
+  }
+}
+
+/** Removes the oldest backups until there is room for one more. The newest always stays. */
+async function makeRoom(folder: string): Promise<void> {
+  for await (const name of glob('*.partial', { cwd: folder })) await rm(join(folder, name));
+  const names = await backupsIn(folder);
+  for (const [index, name] of names.slice(0, -1).entries()) {
+    const [{ bavail, bsize }, { size }] = [await statfs(folder), await stat(join(folder, name))];
+    if (names.length - index < KEPT && bavail * bsize > 2 * size + SPARE_BYTES) return;
+    await rm(join(folder, name));
+  }
+}
+
+async function backUpAs(services: Backed, name: string): Promise<void> {
+  const folder = backupFolder(services.config, services.dataDir);
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  return folder;
+  await makeRoom(folder);
+  // The records go first: if the photos do not fit, those are still saved.
+  await backUp(services, join(folder, name), { photosBeside: true });
+  await keepPhotos(services, folder);
 }
 
 /** The embedded store's first backup of each day. A Postgres server has backups of its own. */
@@ -38,19 +73,15 @@ export async function backUpNightly(services: Backed, now = Date.now()): Promise
     .executeTakeFirst();
   if (!oldest || dayOf(Date.parse(oldest.created_at)) === dayOf(now)) return;
 
-  const folder = await folderOf(services);
-  const kept = await readdir(folder);
-  if (kept.includes(`${dayOf(now)}.backup`)) return;
-  await backUp(services, join(folder, `${dayOf(now)}.backup`));
-  for (const name of kept) {
-    const day = NAME.exec(name)?.[1];
-    if (day && day <= dayOf(now - KEPT_DAYS * DAY_MS)) await rm(join(folder, name));
-  }
+  const [folder, name] = [backupFolder(services.config, services.dataDir), `${dayOf(now)}.backup`];
+  await dropDeletedPhotos(services, folder);
+  // A photo comes after the change that names it, so the day's backup may name some that came since.
+  await (existsSync(join(folder, name)) ? keepPhotos(services, folder) : backUpAs(services, name));
 }
 
 export async function backUpBeforeMigrating(services: Backed): Promise<void> {
   const applied = await appliedMigrations(services.db);
   refuseNewer(applied, 'store');
   if (services.config.DATABASE_URL || applied.length === 0 || applied.length === MIGRATIONS.length) return;
-  await backUp(services, join(await folderOf(services), `${dayOf(Date.now())}-before-upgrade.backup`));
+  await backUpAs(services, `${dayOf(Date.now())}-before-upgrade.backup`);
 }

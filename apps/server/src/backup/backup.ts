@@ -1,5 +1,6 @@
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, existsSync, statSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'kysely';
@@ -7,7 +8,8 @@ import { pack } from 'tar-stream';
 import { inSnapshot, type Database, type OrgTransaction } from '../database/database.ts';
 import { appliedMigrations } from '../database/migrate.ts';
 import type { PhotoStore } from '../photos/store.ts';
-import { END, MANIFEST, storedTables } from './archive.ts';
+import type { Journal } from '../sync/journal.ts';
+import { END, MANIFEST, storedTables, type Manifest } from './archive.ts';
 
 const ROWS_PER_ENTRY = 2000;
 
@@ -16,15 +18,22 @@ export interface Tally {
   photos: number;
 }
 
+export interface Stored {
+  db: Database;
+  photos: PhotoStore;
+  journal: Journal;
+}
+
 type AddEntry = (name: string, content: string | Uint8Array) => Promise<void>;
 
-async function addTables(tx: OrgTransaction, add: AddEntry): Promise<number> {
+async function addTables(tx: OrgTransaction, add: AddEntry, more: Partial<Manifest>): Promise<number> {
   await add(
     MANIFEST,
     JSON.stringify({
       format: 1,
       created_at: new Date().toISOString(),
       migrations: await appliedMigrations(tx),
+      ...more,
     }),
   );
   let count = 0;
@@ -47,9 +56,17 @@ async function addTables(tx: OrgTransaction, add: AddEntry): Promise<number> {
 
 /** Writes all records as of one moment, and the photos. The file gets its name only when it is whole and on disk. */
 export async function backUp(
-  { db, photos }: { db: Database; photos: PhotoStore },
+  { db, photos, journal }: Stored,
   file: string,
+  { photosBeside = false } = {},
 ): Promise<Tally> {
+  if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
+  if (statSync(file, { throwIfNoEntry: false })?.isDirectory())
+    throw new Error(`${file} is a folder. Name a file.`);
+  const more = {
+    journal: journal.file,
+    photos_beside: photosBeside ? (await Array.fromAsync(photos.list())).length : undefined,
+  };
   const draft = `${file}.partial`;
   const archive = pack();
   const written = pipeline(
@@ -57,6 +74,8 @@ export async function backUp(
     createGzip({ level: 3 }),
     createWriteStream(draft, { mode: 0o600, flush: true }),
   );
+  // It can fail while the store is still busy with other work, before anything waits for it.
+  written.catch(() => undefined);
   const add: AddEntry = (name, content) =>
     Promise.race([
       written,
@@ -69,10 +88,10 @@ export async function backUp(
 
   try {
     const tally = {
-      rows: await inSnapshot(db, (tx) => addTables(tx, add)),
+      rows: await inSnapshot(db, (tx) => addTables(tx, add, more)),
       photos: 0,
     };
-    for await (const key of photos.list()) {
+    for await (const key of photosBeside ? [] : photos.list()) {
       const bytes = await photos.read(key);
       if (!bytes) continue;
       await add(`photos/${key}`, bytes);
@@ -82,6 +101,7 @@ export async function backUp(
     archive.finalize();
     await written;
     await rename(draft, file);
+    await journal.add([{ kind: 'backed_up', at: new Date().toISOString() }]);
     return tally;
   } catch (error) {
     archive.destroy();

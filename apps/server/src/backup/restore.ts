@@ -1,6 +1,7 @@
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
+import { existsSync, statSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { pipeline, type Readable } from 'node:stream';
+import { buffer, text } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import { sql } from 'kysely';
 import { extract } from 'tar-stream';
@@ -8,24 +9,48 @@ import { hasOrganizations } from '../base/create.ts';
 import { finishUpgrade } from '../claims/reworker.ts';
 import type { OrgTransaction } from '../database/database.ts';
 import { appliedMigrations, migrateWithin, refuseNewer } from '../database/migrate.ts';
-import type { PhotoStore } from '../photos/store.ts';
-import type { Committer } from '../sync/batch.ts';
-import { END, MANIFEST, manifestSchema, storedTables } from './archive.ts';
+import { writeSetting } from '../database/settings.ts';
+import type { PhotoKeeper } from '../photos/sweep.ts';
+import { JOURNAL_NAME, type JournalLine } from '../sync/journal.ts';
+import { END, MANIFEST, manifestSchema, storedTables, type Manifest } from './archive.ts';
 import type { Tally } from './backup.ts';
+import { parseJournal, PHOTOS, photosIn } from './folder.ts';
+import { replayJournal } from './replay.ts';
+import { contentOf, SEALED } from './sealing.ts';
 
-async function* entriesOf(file: string): AsyncGenerator<{ name: string; bytes: Buffer }> {
+export interface Source {
+  file: string;
+  /** The file of the secret key, for an off-site copy. */
+  key?: string;
+  /** A journal that is neither beside the backup nor where the backup's store kept it. */
+  journal?: string;
+}
+
+export interface Restored extends Tally {
+  /** What the operator must know, although the restore went through. */
+  warnings?: string[];
+}
+
+async function* entriesOf(content: Readable): AsyncGenerator<{ name: string; bytes: Buffer }> {
   const archive = extract();
-  pipeline(createReadStream(file), createGunzip(), archive, () => undefined);
-  for await (const entry of archive) yield { name: entry.header.name, bytes: await buffer(entry) };
+  const broken = new Promise<never>((_, reject) =>
+    pipeline(content, createGunzip(), archive, (error) => error && reject(error)),
+  );
+  broken.catch(() => undefined);
+  // An entry that the file ends in the middle of neither ends nor fails.
+  for await (const entry of archive)
+    yield { name: entry.header.name, bytes: await Promise.race([buffer(entry), broken]) };
 }
 
 /** Reads the file to its end before anything is written. Gzip's checksum covers every byte. */
-async function migrationsOf(file: string): Promise<string[]> {
-  let manifest: unknown;
+async function manifestOf({ file, key }: Source): Promise<Manifest> {
+  if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new Error(`There is no file ${file}.`);
+  const content = await contentOf(file, key);
+  let stated: unknown;
   let last = '';
   try {
-    for await (const { name, bytes } of entriesOf(file)) {
-      if (name === MANIFEST) manifest = JSON.parse(bytes.toString());
+    for await (const { name, bytes } of entriesOf(content)) {
+      if (name === MANIFEST) stated = JSON.parse(bytes.toString());
       last = name;
     }
   } catch (error) {
@@ -33,9 +58,36 @@ async function migrationsOf(file: string): Promise<string[]> {
     last = '';
   }
   if (last !== END) throw new Error(`${file} is cut off, damaged or not a backup. Nothing was restored.`);
-  const migrations = manifestSchema.safeParse(manifest).data?.migrations ?? ['a later format'];
-  refuseNewer(migrations, 'backup');
-  return migrations;
+  const manifest = manifestSchema.safeParse(stated).data;
+  refuseNewer(manifest?.migrations ?? ['a later format'], 'backup');
+  return manifest as Manifest;
+}
+
+/** The lines of every journal that can be found, each once. Undefined if there is none. */
+async function journalOf(
+  { file, key, journal: named }: Source,
+  usual: (string | undefined)[],
+): Promise<JournalLine[] | undefined> {
+  if (named && !existsSync(named)) throw new Error(`There is no file ${named}.`);
+  const beside = join(dirname(file), JOURNAL_NAME + (file.endsWith(SEALED) ? SEALED : ''));
+  const found = [named, ...usual, beside].filter((path): path is string => Boolean(path && existsSync(path)));
+  if (found.length === 0) return undefined;
+  const texts = await Promise.all(found.map(async (path) => text(await contentOf(path, key))));
+  return parseJournal([...new Set(texts.join('\n').split('\n'))].join('\n'));
+}
+
+/** Gives how many it found. One that is damaged must not keep the records from coming back. */
+async function restorePhotosBeside({ photos }: PhotoKeeper, { file, key }: Source): Promise<number> {
+  const [folder, suffix] = [dirname(file), file.endsWith(SEALED) ? SEALED : ''];
+  let count = 0;
+  for (const name of await photosIn(folder, suffix)) {
+    const jpeg = await contentOf(join(folder, PHOTOS, name + suffix), key)
+      .then(buffer)
+      .catch(() => undefined);
+    if (jpeg) await photos.write(name, jpeg);
+    count += Number(Boolean(jpeg));
+  }
+  return count;
 }
 
 async function prepareTarget(tx: OrgTransaction, migrations: string[]): Promise<void> {
@@ -49,9 +101,11 @@ async function prepareTarget(tx: OrgTransaction, migrations: string[]): Promise<
 }
 
 /** Fills an empty store, at the backup's own version, and then migrates it. All of it happens, or none. */
-export async function restore(services: Committer & { photos: PhotoStore }, file: string): Promise<Tally> {
+export async function restore(services: PhotoKeeper, given: Source | string): Promise<Restored> {
   const { db, photos } = services;
-  const migrations = await migrationsOf(file);
+  const source = typeof given === 'string' ? { file: given } : given;
+  const { migrations, journal, photos_beside } = await manifestOf(source);
+  const lines = await journalOf(source, [journal, services.journal.file]);
   const restored = await db.transaction().execute(async (tx) => {
     await prepareTarget(tx, migrations);
     const tables = await storedTables(tx);
@@ -60,7 +114,7 @@ export async function restore(services: Committer & { photos: PhotoStore }, file
       await sql`alter table ${sql.id(name)} disable trigger user; delete from ${sql.id(name)}`.execute(tx);
 
     const tally = { rows: 0, photos: 0 };
-    for await (const { name, bytes } of entriesOf(file)) {
+    for await (const { name, bytes } of entriesOf(await contentOf(source.file, source.key))) {
       const table = tables.find((each) => name.startsWith(`tables/${each.name}/`));
       if (table) {
         const columns = sql.join(table.columns.map((column) => sql.id(column)));
@@ -83,9 +137,26 @@ export async function restore(services: Committer & { photos: PhotoStore }, file
         );
       }
     }
+    if (photos_beside !== undefined) tally.photos = await restorePhotosBeside(services, source);
     await migrateWithin(tx);
+    await writeSetting(tx, 'restored_at', new Date().toISOString());
     return tally;
   });
+  // However old the backup is, the operator is at the machine now.
+  await services.clock.confirm();
   await finishUpgrade(services);
-  return restored;
+  await replayJournal(services, lines ?? []);
+  // The next restore may be from the same backup.
+  if (journal !== services.journal.file) await services.journal.add(lines ?? []);
+
+  const warnings = [];
+  if (!lines && journal)
+    warnings.push(
+      `No ${JOURNAL_NAME} was found. If anything was revoked or erased after the backup, do it again.`,
+    );
+  if (restored.photos < (photos_beside ?? 0))
+    warnings.push(
+      `The folder "${PHOTOS}" beside the backup had ${restored.photos} of its ${photos_beside} photos.`,
+    );
+  return warnings.length > 0 ? { ...restored, warnings } : restored;
 }

@@ -3,6 +3,7 @@ import { stepRework } from '@trace/domain/ledger/reworks';
 import { Mutex } from 'async-mutex';
 import { sql, type RawBuilder } from 'kysely';
 import { readOrg, type OrgTransaction } from '../database/database.ts';
+import { eachAlone } from '../http/each-alone.ts';
 import type { Committer } from '../sync/batch.ts';
 import { runAsServer } from '../sync/push.ts';
 
@@ -34,15 +35,20 @@ export async function stepReworks(committer: Committer, cause?: Rework['cause'])
     .where('state', '=', 'open')
     .where('cause', cause ? '=' : '<>', cause ?? 'supplier')
     .execute();
-  for (const rework of due) {
+  let stepped = 0;
+  async function step(rework: Rework): Promise<void> {
     const ids = await readOrg(committer.db, rework.org_id, (tx) => nextIds(tx, rework));
     await runAsServer(committer, rework.org_id, stepRework, {
       id: rework.id,
       base_version: rework.version,
       ids,
     });
+    stepped += 1;
   }
-  return due.length > 0;
+  // An upgrade that fails must stop the start. Any other rework must not hold up another organization's.
+  if (cause === 'upgrade') for (const rework of due) await step(rework);
+  else await eachAlone(committer.log, due, step);
+  return stepped > 0;
 }
 
 /** No request is answered under the old rules, so this ends before the server listens. */

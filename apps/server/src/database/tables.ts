@@ -30,7 +30,7 @@ export interface LoggedChange {
   touched: string[] | null;
   /** While it is open: the id or code that it waits for, and the rights that it was sent with. */
   awaits: string | null;
-  actor: Actor | null;
+  actor: (Actor & { token_id?: string }) | null;
 }
 
 export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & Required<Provenance> } & {
@@ -62,8 +62,13 @@ export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & Requir
     facility_ids: string[] | null;
     created_at: Generated<string>;
     expires_at: string | null;
+    /** When its holder gave it up. An admin's revocation is a record, in `revocations`. */
     revoked_at: string | null;
+    deactivated_at: string | null;
+    last_used_at: string | null;
   };
+  session_families: { credential_id: string; org_id: string; family_id: string };
+  unused_photos: { key: string; since: string };
   one_time_secrets: {
     secret_hash: string;
     purpose: string;

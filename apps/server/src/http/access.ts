@@ -14,6 +14,8 @@ declare module 'fastify' {
     access?: Access;
     /** The route is refused while the caller's organization has this module off. */
     module?: Module;
+    /** A session that an admin has ended may call it too. */
+    admitsEnded?: boolean;
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */
@@ -33,11 +35,12 @@ export function enforceAccess(app: App, db: Database, callerWith: (bearer: strin
   });
 
   app.addHook('onRequest', async (request, reply) => {
-    const { access = 'member', module } = request.routeOptions.config;
+    const { access = 'member', module, admitsEnded } = request.routeOptions.config;
     if (access === 'public') return;
     reply.header('cache-control', 'no-store');
     const secret = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? refuse('signed_out');
     request.caller = await callerWith(secret);
+    if (request.caller.isEnded && !admitsEnded) refuse('signed_out', { cause: 'revoked' });
     if (access !== 'member' && !hasAnyRole(request.caller.actor.roles, access)) refuse('role_not_allowed');
     if (module) await requireModule(db, request.caller.orgId, module);
   });

@@ -7,5 +7,9 @@ export interface Caller {
   email: string | null;
   /** The token that Stytch issued, if it was Stytch. */
   jwt?: string;
+  /** Set for an API token, whose owner may have other tokens and sessions. */
+  isToken?: boolean;
+  /** A session that an admin has ended. It is good for nothing but handing in what its device still holds. */
+  isEnded?: boolean;
   actor: Actor & { user_id: string };
 }

@@ -22,6 +22,8 @@ export function answerErrors(app: App): void {
     const message = explain({ code, details }, CATALOGUES[languageOf(request)]);
     // Only the stack: a driver's error also carries the row that it failed on.
     if (code === 'server_error') request.log.error({ stack: error.stack }, 'A request failed');
+    if (code === 'too_many_requests' && !reply.hasHeader('retry-after'))
+      reply.header('retry-after', details.retry_after ?? 60);
     return reply.status(statusOf(code)).type('application/json').send({ code, message, details });
   });
 }

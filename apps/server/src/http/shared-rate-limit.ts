@@ -10,14 +10,23 @@ interface Count {
 }
 
 async function count(db: Database, key: string, windowMs: number): Promise<Count | undefined> {
+  // A window that ends later than a new one would was opened by a clock that ran ahead.
+  const isOver = sql`counted.resets_at not between now() and excluded.resets_at + interval '1 minute'`;
   const { rows } = await sql<Count>`
     insert into rate_limits as counted values (${hashOf(key)}, 1, now() + ${windowMs}::int * interval '1 ms')
     on conflict (key) do update set
-      count = case when counted.resets_at < now() then 1 else counted.count + 1 end,
-      resets_at = case when counted.resets_at < now() then excluded.resets_at else counted.resets_at end
+      count = case when ${isOver} then 1 else counted.count + 1 end,
+      resets_at = case when ${isOver} then excluded.resets_at else counted.resets_at end
     returning count as current, (extract(epoch from resets_at - now()) * 1000)::int as ttl`.execute(db);
   return rows[0];
 }
+
+/** Counts one more, and says whether that is still allowed. */
+export const isWithinShared = async (
+  db: Database,
+  key: string,
+  { max, windowMs }: { max: number; windowMs: number },
+): Promise<boolean> => ((await count(db, key, windowMs))?.current ?? 0) <= max;
 
 /** Counts in the database, so that any number of server processes enforce one limit. Addresses are kept hashed. */
 export function sharedRateLimit(db: Database): FastifyRateLimitStoreCtor {

@@ -25,6 +25,7 @@ export const TASKS = {
   },
   backUp: (services: Services, file: string): Promise<Tally> => backUp(services, file),
   restore,
+  confirmClock: ({ clock }: Services): Promise<object> => clock.confirm().then(() => ({})),
   addDataset,
   listDatasets,
   removeDataset,

@@ -20,6 +20,7 @@ export function openFolderStore(db: Database, folder: string): PhotoStore {
 
   const store: PhotoStore = {
     origins: [],
+    fileOf,
     signUpload: async (key, bytes) => ({
       url: await address(`PUT ${bytes}`, key),
       headers: { 'content-type': PHOTO_TYPE },

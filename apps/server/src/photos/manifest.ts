@@ -1,9 +1,9 @@
 import type { Config } from '../config.ts';
-import type { Database } from '../database/database.ts';
 import type { ServerManifest } from '../http/manifest.ts';
 import { photoRoutes } from './routes.ts';
-import type { PhotoStore } from './store.ts';
+import { sweepUnusedPhotos, type PhotoKeeper } from './sweep.ts';
 
-export const photosManifest: ServerManifest<{ db: Database; config: Config; photos: PhotoStore }> = {
+export const photosManifest: ServerManifest<PhotoKeeper & { config: Config }> = {
   routes: [photoRoutes],
+  jobs: [{ name: 'unused photos', everyMinutes: 24 * 60, run: sweepUnusedPhotos }],
 };

@@ -13,6 +13,7 @@ import { z } from 'zod';
 import { sharesOpenTo } from '../audits/evidence.ts';
 import type { Config } from '../config.ts';
 import type { Database } from '../database/database.ts';
+import { allowance } from '../http/allowance.ts';
 import type { Routes } from '../http/routes.ts';
 import { mayReadPhoto } from './access.ts';
 import { openSigner, signedQuery } from './signer.ts';
@@ -22,16 +23,20 @@ const SHARED_PATH = '/api/photos/shared';
 /** The address names a body and not a person, so it must not outlast an auditor's own access by much. */
 const SHARED_URL_SECONDS = 30;
 
+/** Bytes for each user. A photo from the app is about 300 kB, so a day's allowance holds a season's backlog. */
+const UPLOADS = { minute: 50e6, day: 2e9 };
+
 export const photoRoutes: Routes<{ db: Database; config: Config; photos: PhotoStore }> = (app, services) => {
   const { db, config, photos } = services;
   const signer = openSigner(db);
+  const allowances = [allowance(UPLOADS.minute, 60), allowance(UPLOADS.day, 86_400)];
   const absolute = (url: string, { protocol, host }: Pick<FastifyRequest, 'protocol' | 'host'>): string =>
     new URL(url, config.PUBLIC_URL ?? `${protocol}://${host}`).href;
 
   app.post(
     '/api/photos/upload',
     {
-      config: { access: ['admin', 'project_manager', ...LOT_ROLES] },
+      config: { access: ['admin', 'project_manager', ...LOT_ROLES], admitsEnded: true },
       schema: {
         summary: 'A signed address to PUT a JPEG to, unless it is stored already',
         body: z.object({ key: photoKeySchema, bytes: z.int().min(1).max(MAX_PHOTO_BYTES) }),
@@ -41,6 +46,7 @@ export const photoRoutes: Routes<{ db: Database; config: Config; photos: PhotoSt
       const { key, bytes } = request.body;
       if (orgOfPhoto(key) !== request.caller.orgId) refuse('no_access');
       if (await photos.has(key)) return { stored: true };
+      for (const spend of allowances) await spend(request.caller.actor.user_id, bytes);
       const { url, headers } = await photos.signUpload(key, bytes);
       return { stored: false, url: absolute(url, request), headers };
     },

@@ -14,6 +14,8 @@ export interface PhotoStore {
   /** The keys of one organization, or of all. */
   list(orgId?: string): AsyncIterable<string>;
   delete(key: string): Promise<void>;
+  /** For a store on this machine: where a photo lies. */
+  fileOf?(key: string): string;
   /** Other hosts that its addresses lead to, which the web app must be allowed to reach. */
   origins: readonly string[];
   /** For a store whose addresses this server answers itself. */

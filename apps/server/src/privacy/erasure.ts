@@ -3,8 +3,8 @@ import { COMMANDS, HOLDINGS, withdrawConsent } from '@trace/domain/modules';
 import { orgOfPhoto, photoKeysIn } from '@trace/domain/values/photo-key';
 import { sql, type RawBuilder } from 'kysely';
 import { json } from '../database/database.ts';
-import type { PhotoStore } from '../photos/store.ts';
-import type { Committer } from '../sync/batch.ts';
+import { eachAlone } from '../http/each-alone.ts';
+import { deletePhotos, type PhotoKeeper } from '../photos/sweep.ts';
 import { runAsServer } from '../sync/push.ts';
 
 /** The id of a producer and of each row that is held on them. */
@@ -31,11 +31,8 @@ interface Erasure {
   subjects: string[];
 }
 
-async function finish(
-  services: Committer & { photos: PhotoStore },
-  { org_id, id, owner_org_id, subjects }: Erasure,
-): Promise<void> {
-  const { db, photos } = services;
+async function finish(services: PhotoKeeper, { org_id, id, owner_org_id, subjects }: Erasure): Promise<void> {
+  const { db } = services;
   const personal = await db
     .selectFrom('change_personal')
     .select(['change_id', 'data'])
@@ -45,8 +42,8 @@ async function finish(
   // Work from a device that had not heard of the erasure may have written rows since.
   await runAsServer(services, owner_org_id, withdrawConsent, { producer_id: id });
   // The log names every photo that a row has ever had.
-  for (const key of personal.flatMap(({ data }) => photoKeysIn(data)))
-    if (orgOfPhoto(key) === org_id) await photos.delete(key);
+  const keys = personal.flatMap(({ data }) => photoKeysIn(data)).filter((key) => orgOfPhoto(key) === org_id);
+  await deletePhotos(services, keys);
   const mentionsThem = sql`data ~ ${subjects.join('|')}`;
   // Few entries have anything telling, and looking for that first spares the long search for ids in all the rest.
   await sql`update changes set data = (data::jsonb - telling.fields)::text, details = details - 'code'
@@ -66,12 +63,15 @@ async function finish(
  * Does what a command cannot: deletes photos and rewrites the audit log. The log's personal fields go last, and
  * while any is left the erasure counts as unfinished, so a crash or late work is caught by the next run.
  */
-export async function finishErasures(services: Committer & { photos: PhotoStore }): Promise<void> {
+export async function finishErasures(services: PhotoKeeper, ownerId?: string): Promise<void> {
   const { rows } = await sql<Erasure>`
     select org_id, id, owner_org_id, to_jsonb(held.ids) as subjects
     from erasures erased, lateral (select ${subjectsOf(sql`erased.org_id`, sql`erased.id`)} as ids offset 0) held
-    where exists (select from change_personal where org_id = erased.org_id and subject_id = any(held.ids))`.execute(
+    where ${ownerId ? sql`owner_org_id = ${ownerId}` : sql`true`}
+      and exists (select from change_personal where org_id = erased.org_id and subject_id = any(held.ids))`.execute(
     services.db,
   );
-  for (const erasure of rows) await finish(services, erasure);
+  // Whoever asked for an erasure must hear that it failed. The job goes on to the next.
+  if (ownerId) for (const erasure of rows) await finish(services, erasure);
+  else await eachAlone(services.log, rows, (erasure) => finish(services, erasure));
 }

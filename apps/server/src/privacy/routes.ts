@@ -31,7 +31,7 @@ async function readHeld(tx: OrgTransaction, { orgId, actor }: Caller, id: string
   const history = await sql`
     select type, acted_at, user_id, personal.data::jsonb as data from change_personal personal
     join changes on changes.org_id = personal.org_id and changes.id = change_id
-    where personal.org_id = ${orgId} and subject_id = any(${subjectsOf(orgId, id)}) order by position`.execute(
+    where personal.org_id = ${orgId} and subject_id = any(${subjectsOf(orgId, id)}) and personal.data <> '{}' order by position`.execute(
     tx,
   );
   return { ...held, history: history.rows };

@@ -2,8 +2,8 @@ import type { Membership, SignInStep } from '@trace/domain/base/organizations/se
 import { refuse } from '@trace/domain/engine/refusals';
 import type { Database } from '../database/database.ts';
 import { minutesFromNow } from '../database/time.ts';
-import { callerWith, revokeCredential, startSession } from './credentials.ts';
-import type { Identity, SignInNeeds } from './identity.ts';
+import { callerWith, endSession, startSession } from './credentials.ts';
+import type { Identity, LinkRequest, SignInNeeds } from './identity.ts';
 import { signInMail } from './mails.ts';
 import { issueOneTimeSecret, spendOneTimeSecret } from './secrets.ts';
 
@@ -13,8 +13,7 @@ const LINKS_PER_QUARTER_HOUR = 10;
 /** Any address gets a link, member or not, so the answer tells nobody who has an account. */
 async function sendLink(
   { db, mailer, publicUrl, log }: SignInNeeds,
-  email: string,
-  language?: string,
+  { email, language, isMuted }: LinkRequest,
 ): Promise<void> {
   const recent = await db
     .selectFrom('one_time_secrets')
@@ -23,8 +22,9 @@ async function sendLink(
     .where('purpose', '=', 'link')
     .where('created_at', '>', minutesFromNow(-15))
     .execute();
-  if (recent.length >= LINKS_PER_QUARTER_HOUR) refuse('too_many_requests');
+  if (recent.length >= LINKS_PER_QUARTER_HOUR) refuse('too_many_requests', { retry_after: 15 * 60 });
   const link = `${publicUrl}/sign-in?token=${await issueOneTimeSecret(db, 'link', email)}`;
+  if (isMuted) return;
   await mailer.send({ to: email, ...signInMail(link, language) }).catch((error: unknown) => {
     log.error({ reason: (error as { code?: string }).code }, 'A sign-in link could not be sent');
     refuse('sign_in_unavailable');
@@ -64,7 +64,7 @@ export function builtInIdentity(services: SignInNeeds): Identity {
   const { db } = services;
   return {
     delivery: services.mailer.delivery,
-    sendLink: ({ email, language }) => sendLink(services, email, language),
+    sendLink: (request) => sendLink(services, request),
     admit: ({ token }) =>
       token.startsWith('pass_')
         ? redeemPass(db, token)
@@ -76,7 +76,11 @@ export function builtInIdentity(services: SignInNeeds): Identity {
     enter: (ticket, orgId) => spendOneTimeSecret(db, 'ticket', ticket, (email) => enter(db, email, orgId)),
     membershipsOf: ({ email }) => membershipsOf(db, email),
     switchTo: ({ email }, orgId) => enter(db, email, orgId),
-    signOut: ({ orgId, credentialId }) => revokeCredential(db, orgId, credentialId),
-    callerWith: (bearer) => callerWith(db, bearer),
+    async signOut({ credentialId: credential_id }) {
+      await endSession(db, credential_id);
+      await services.journal.add([{ kind: 'signed_out', credential_id }]);
+    },
+    // A clock that has jumped ahead must not sign everyone out.
+    callerWith: (bearer) => callerWith(db, bearer, Math.min(Date.now(), services.clock.now())),
   };
 }

@@ -1,6 +1,7 @@
 import type { Session } from '@trace/domain/base/organizations/session';
+import type { Actor } from '@trace/domain/engine/command';
 import { refuse } from '@trace/domain/engine/refusals';
-import type { Role } from '@trace/domain/engine/roles';
+import { hasAnyRole, type Role } from '@trace/domain/engine/roles';
 import { sql, type RawBuilder } from 'kysely';
 import { json, type Database } from '../database/database.ts';
 import { minutesFromNow } from '../database/time.ts';
@@ -10,13 +11,34 @@ import { hashOf, newSecret } from '../http/secrets.ts';
 /** Long enough for a season in the field. A session is checked on every request, so it can be ended at once. */
 const SESSION_DAYS = 180;
 
-/** Whether an admin has ended a session or a token with `credential.revoke`. Takes values or columns. */
+/**
+ * Whether an admin has ended a session or a token with `credential.revoke`, or another session on the same device.
+ * Takes values or columns.
+ */
 export const isRevoked = (orgId: unknown, credentialId: unknown): RawBuilder<boolean> =>
-  sql`exists (select from revocations where org_id = ${orgId} and credential_id = ${credentialId})`;
+  sql`(exists (select from revocations where org_id = ${orgId} and credential_id = ${credentialId})
+    or exists (select from session_families own join session_families kin using (family_id)
+      join revocations on (revocations.org_id, revocations.credential_id) = (kin.org_id, kin.credential_id)
+      where own.credential_id = ${credentialId}))`;
 
 export const IS_REVOKED = isRevoked(sql`credentials.org_id`, sql`credentials.id::text`);
 
-export async function callerWith(db: Database, secret: string): Promise<Caller> {
+type Rights = Pick<Actor, 'roles' | 'facility_ids'>;
+
+/** A facility that does not exist. An empty list would mean everywhere. */
+const NOWHERE = '00000000-0000-0000-0000-000000000000';
+
+/** What a token may do today. An admin could give themselves any role, so their tokens keep theirs. */
+export function cappedBy(owner: Rights, token: Rights): Rights {
+  const roles = token.roles.filter((role) => hasAnyRole(owner.roles, ['admin', role]));
+  if (owner.facility_ids.length === 0) return { roles, facility_ids: token.facility_ids };
+  const shared = owner.facility_ids.filter(
+    (id) => token.facility_ids.length === 0 || token.facility_ids.includes(id),
+  );
+  return { roles, facility_ids: shared.length > 0 ? shared : [NOWHERE] };
+}
+
+export async function callerWith(db: Database, secret: string, now: number): Promise<Caller> {
   const found = await db
     .selectFrom('credentials')
     .innerJoin('users', (join) =>
@@ -24,21 +46,54 @@ export async function callerWith(db: Database, secret: string): Promise<Caller> 
     )
     .selectAll('credentials')
     .select(['users.roles as user_roles', 'users.facility_ids as user_facility_ids', 'users.deleted_at'])
+    .select(IS_REVOKED.as('is_revoked'))
     .where('secret_hash', '=', hashOf(secret))
-    .where((eb) => eb.not(IS_REVOKED))
     .executeTakeFirst();
-  const hasEnded =
-    found?.revoked_at ||
-    found?.deleted_at ||
-    (found?.expires_at && found.expires_at < new Date().toISOString());
-  if (!found || hasEnded) refuse('signed_out');
-  const { user_id, roles, facility_ids } = found;
-  const actor = {
-    user_id,
-    roles: roles ?? found.user_roles,
-    facility_ids: facility_ids ?? found.user_facility_ids,
-  };
-  return { credentialId: found.id, orgId: found.org_id, email: found.email, actor };
+  if (!found || found.revoked_at) refuse('signed_out');
+  const { id, user_id, expires_at, last_used_at } = found;
+  const isEnded = Boolean(found.is_revoked || found.deactivated_at || found.deleted_at);
+  const owner = { roles: found.user_roles, facility_ids: found.user_facility_ids };
+  const known = { credentialId: id, orgId: found.org_id, email: found.email };
+  if (found.kind === 'session') {
+    if (!isEnded && expires_at && Date.parse(expires_at) < now) refuse('signed_out');
+    return { ...known, isEnded, actor: { user_id, ...owner } };
+  }
+
+  const rights = cappedBy(owner, { roles: found.roles ?? [], facility_ids: found.facility_ids ?? [] });
+  if (isEnded || rights.roles.length === 0) refuse('signed_out');
+  // To the minute, so that most requests write nothing. A full disk must not stop a read.
+  if (!last_used_at || Date.parse(last_used_at) < now - 60_000)
+    await db
+      .updateTable('credentials')
+      .set({ last_used_at: new Date(now).toISOString() })
+      .where('id', '=', id)
+      .execute()
+      .catch(() => undefined);
+  return { ...known, isToken: true, actor: { user_id, ...rights } };
+}
+
+/** Ties a session to the one that it was switched from. */
+export async function joinFamily(db: Database, from: Caller, to: Caller): Promise<void> {
+  const known = await db
+    .selectFrom('session_families')
+    .select('family_id')
+    .where('credential_id', '=', from.credentialId)
+    .executeTakeFirst();
+  const family_id = known?.family_id ?? from.credentialId;
+  await db
+    .insertInto('session_families')
+    .values([from, to].map((each) => ({ credential_id: each.credentialId, org_id: each.orgId, family_id })))
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+}
+
+/** Ends a session for good, with those that its device holds for other organizations. */
+export async function endSession(db: Database, id: string): Promise<void> {
+  await sql`update credentials set revoked_at = now() where revoked_at is null and id = any(array(
+    select ${id}::uuid union select kin.credential_id::uuid
+    from session_families own join session_families kin using (family_id) where own.credential_id = ${id}::text))`.execute(
+    db,
+  );
 }
 
 export function namesOf(
@@ -73,7 +128,7 @@ export async function startSession(
 
 export interface TokenRequest {
   org_id: string;
-  /** Changes sent with the token are logged under this user, and it ends when they are deactivated. */
+  /** Changes sent with the token are logged under this user. It never exceeds their rights, and ends with them. */
   user_id: string;
   name: string;
   roles: Role[];

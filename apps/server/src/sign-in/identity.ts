@@ -2,12 +2,20 @@ import type { Membership, SignInStep } from '@trace/domain/base/organizations/se
 import type { Config } from '../config.ts';
 import type { Caller } from '../http/caller.ts';
 import type { Committer } from '../sync/batch.ts';
+import type { Journal } from '../sync/journal.ts';
 import type { Mailer } from './mailer.ts';
 
 /** Where a sign-in returns to. The phone app's own scheme needs a PKCE challenge. */
 export interface Return {
   app?: boolean;
   challenge?: string;
+}
+
+export interface LinkRequest extends Return {
+  email: string;
+  language?: string;
+  /** No mail is to go out, though the answer must look as if it had. */
+  isMuted?: boolean;
 }
 
 export interface OpenedLink {
@@ -20,7 +28,7 @@ export interface OpenedLink {
 /** Proves who someone is: by the built-in links, or through Stytch. */
 export interface Identity {
   delivery: 'email' | 'terminal';
-  sendLink(request: Return & { email: string; language?: string }): Promise<void>;
+  sendLink(request: LinkRequest): Promise<void>;
   admit(link: OpenedLink): Promise<SignInStep>;
   enter(ticket: string, orgId: string): Promise<SignInStep>;
   membershipsOf(caller: Caller): Promise<Membership[]>;
@@ -44,6 +52,7 @@ export interface HostedIdentity {
 export interface SignInNeeds extends Committer {
   config: Config;
   mailer: Mailer;
+  journal: Journal;
   identity: Identity;
   publicUrl: string;
   isDemo: boolean;

@@ -1,9 +1,10 @@
 import type { EnrolledDevice } from '@trace/domain/base/organizations/revocation';
 import { refuse } from '@trace/domain/engine/refusals';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
-import { namesOf } from './credentials.ts';
+import { IS_REVOKED, isRevoked, namesOf } from './credentials.ts';
 import type { SignInNeeds } from './identity.ts';
 import { invitationMail } from './mails.ts';
 import { issueOneTimeSecret } from './secrets.ts';
@@ -19,6 +20,22 @@ async function emailOf(db: Database, orgId: string, userId: string): Promise<str
   return (user ?? refuse('no_such_record')).email;
 }
 
+/** Every live session is listed, also one that has never synced, so that an admin can end any of them. */
+async function devicesOf(db: Database, orgId: string): Promise<EnrolledDevice[]> {
+  const isOver = sql`(revoked_at is not null or deactivated_at is not null)`;
+  const { rows } = await sql<EnrolledDevice>`
+    select devices.id, devices.user_id, prefix, credential_id, enrolled_at, last_sync_at,
+      ${isOver} or ${isRevoked(orgId, sql`devices.credential_id`)} as is_ended
+    from devices left join credentials on credentials.org_id = ${orgId} and credentials.id::text = credential_id
+    where devices.org_id = ${orgId}
+    union all
+    select id::text, user_id, null, id::text, created_at, null, false from credentials
+    where org_id = ${orgId} and kind = 'session' and expires_at > now() and not ${isOver} and not ${IS_REVOKED}
+      and not exists (select from devices where org_id = ${orgId} and credential_id = credentials.id::text)
+    order by last_sync_at desc nulls last, enrolled_at`.execute(db);
+  return rows;
+}
+
 export const memberRoutes: Routes<SignInNeeds> = (app, services) => {
   const { db, identity, mailer } = services;
   const config = { access: ['admin'] } as const;
@@ -26,15 +43,7 @@ export const memberRoutes: Routes<SignInNeeds> = (app, services) => {
   app.get(
     '/api/devices',
     { config, schema: { summary: 'The devices that have signed in, with their last sync' } },
-    async ({ caller }): Promise<{ items: EnrolledDevice[]; next: null }> => ({
-      items: await db
-        .selectFrom('devices')
-        .select(['id', 'user_id', 'prefix', 'credential_id', 'enrolled_at', 'last_sync_at'])
-        .where('org_id', '=', caller.orgId)
-        .orderBy('last_sync_at', (order) => order.desc().nullsLast())
-        .execute(),
-      next: null,
-    }),
+    async ({ caller }) => ({ items: await devicesOf(db, caller.orgId), next: null }),
   );
 
   // A sign-in service sends its own invitations, and its rules for signing in must not be got around.

@@ -4,7 +4,8 @@ import { refuse } from '@trace/domain/engine/refusals';
 import { z } from 'zod';
 import { createOrganization, hasOrganizations } from '../base/create.ts';
 import type { Routes } from '../http/routes.ts';
-import { startSession } from './credentials.ts';
+import { isWithinShared } from '../http/shared-rate-limit.ts';
+import { joinFamily, startSession } from './credentials.ts';
 import { demoPersonas } from './demo-personas.ts';
 import type { SignInNeeds } from './identity.ts';
 import { spendOneTimeSecret } from './secrets.ts';
@@ -12,6 +13,9 @@ import { tokenRoutes } from './token-routes.ts';
 
 /** Per route and address of the caller. A whole office may sign in from one. */
 export const OPEN_DOOR = { access: 'public', rateLimit: { max: 120, timeWindow: '1 minute' } } as const;
+
+/** So that one caller cannot have this server mail the world. Mistyped addresses stay far below it. */
+const LINKS_FOR_STRANGERS = { max: 10, windowMs: 3_600_000 };
 
 const secret = z.string().max(4000);
 const returning = z.object({
@@ -37,8 +41,15 @@ const linkRoutes: Routes<SignInNeeds> = (app, services) => {
   app.post(
     '/auth/link',
     { config, schema: { summary: 'Send a sign-in link', body: linkRequest } },
-    async ({ body }, reply) => {
-      await identity.sendLink(body);
+    async ({ body, ip }, reply) => {
+      const user = await db
+        .selectFrom('users')
+        .select('id')
+        .where('email', '=', body.email)
+        .executeTakeFirst();
+      // A refusal would tell the caller who is a stranger, so the mail is only left unsent.
+      const isMuted = !user && !(await isWithinShared(db, `strangers ${ip}`, LINKS_FOR_STRANGERS));
+      await identity.sendLink({ ...body, isMuted });
       return reply.status(202).send({});
     },
   );
@@ -137,7 +148,7 @@ const hostedRoutes: Routes<SignInNeeds> = (app, { identity: { hosted } }) => {
   );
 };
 
-const sessionRoutes: Routes<SignInNeeds> = (app, { identity }) => {
+const sessionRoutes: Routes<SignInNeeds> = (app, { db, identity }) => {
   const config = { access: 'member' } as const;
 
   app.get(
@@ -151,13 +162,21 @@ const sessionRoutes: Routes<SignInNeeds> = (app, { identity }) => {
   app.post(
     '/auth/switch',
     { config, schema: { summary: 'Sign in to another of them', body: z.object({ org_id: input.id }) } },
-    ({ caller, body }) => identity.switchTo(caller, body.org_id),
+    async ({ caller, body }) => {
+      const next = await identity.switchTo(caller, body.org_id);
+      if (next.step === 'done') await joinFamily(db, caller, await identity.callerWith(next.token));
+      return next;
+    },
   );
 
-  app.post('/auth/sign-out', { config, schema: { summary: 'End the session' } }, async ({ caller }) => {
-    await identity.signOut(caller);
-    return {};
-  });
+  app.post(
+    '/auth/sign-out',
+    { config: { ...config, admitsEnded: true }, schema: { summary: 'End the session' } },
+    async ({ caller }) => {
+      await identity.signOut(caller);
+      return {};
+    },
+  );
 };
 
 export const signInRoutes: Routes<SignInNeeds> = (app, services) => {

@@ -4,7 +4,7 @@ import { refuse } from '@trace/domain/engine/refusals';
 import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { runAsServer } from '../sync/push.ts';
-import { IS_REVOKED, issueToken, revokeCredential } from './credentials.ts';
+import { cappedBy, IS_REVOKED, issueToken, revokeCredential } from './credentials.ts';
 import type { SignInNeeds } from './identity.ts';
 
 export const tokenRoutes: Routes<SignInNeeds> = (app, services) => {
@@ -36,19 +36,34 @@ export const tokenRoutes: Routes<SignInNeeds> = (app, services) => {
 
   app.get(
     '/api/tokens',
-    { config, schema: { summary: 'List the API tokens in force' } },
-    async ({ caller }) => ({
-      items: await db
+    { config, schema: { summary: 'List the API tokens in force, with the rights that they have today' } },
+    async ({ caller }) => {
+      const tokens = await db
         .selectFrom('credentials')
-        .select(['id', 'name', 'roles', 'facility_ids', 'user_id', 'created_at'])
-        .where('org_id', '=', caller.orgId)
+        .innerJoin('users', (join) =>
+          join.onRef('users.org_id', '=', 'credentials.org_id').onRef('users.id', '=', 'credentials.user_id'),
+        )
+        .select(['credentials.id', 'credentials.name', 'credentials.roles', 'credentials.facility_ids'])
+        .select(['user_id', 'users.name as user_name', 'credentials.created_at', 'last_used_at'])
+        .select(['users.roles as user_roles', 'users.facility_ids as user_facility_ids'])
+        .where('credentials.org_id', '=', caller.orgId)
         .where('kind', '=', 'token')
         .where('revoked_at', 'is', null)
+        .where('deactivated_at', 'is', null)
         .where((eb) => eb.not(IS_REVOKED))
-        .orderBy('created_at')
-        .execute(),
-      next: null,
-    }),
+        .orderBy('credentials.created_at')
+        .execute();
+      const items = tokens.map(({ user_roles, user_facility_ids, ...token }) =>
+        Object.assign(
+          token,
+          cappedBy(
+            { roles: user_roles, facility_ids: user_facility_ids },
+            { roles: token.roles ?? [], facility_ids: token.facility_ids ?? [] },
+          ),
+        ),
+      );
+      return { items, next: null };
+    },
   );
 
   app.delete(
@@ -59,6 +74,7 @@ export const tokenRoutes: Routes<SignInNeeds> = (app, services) => {
       await revokeCredential(db, caller.orgId, credential_id);
       // As a record it reaches the admins' devices, which send it again after a restore.
       await runAsServer(services, caller.orgId, revokeAccess, { credential_id });
+      await services.journal.add([{ kind: 'signed_out', credential_id }]);
       return {};
     },
   );

@@ -5,6 +5,7 @@ import { endedCertificates } from '@trace/domain/standards/validity';
 import { dayIn } from '@trace/domain/values/calendar';
 import { idFromName } from '@trace/domain/values/ids';
 import { sql } from 'kysely';
+import { eachAlone } from '../http/each-alone.ts';
 import type { Committer } from '../sync/batch.ts';
 import { runAsServer } from '../sync/push.ts';
 
@@ -19,7 +20,8 @@ export async function flagEndedCertificates(
     .selectAll('certificates')
     .select('time_zone')
     .execute();
-  for (const [orgId, own] of Map.groupBy(held, ({ org_id }) => org_id)) {
+  const byOrg = Map.groupBy(held, ({ org_id }) => org_id);
+  await eachAlone(services.log, byOrg, async ([orgId, own]) => {
     const today = dayIn(own[0]?.time_zone ?? 'UTC', now);
     // A renewal that was recorded ahead of its first day comes into force with no change to follow.
     const opened = await services.db
@@ -38,7 +40,7 @@ export async function flagEndedCertificates(
         { id },
         idFromName(`ended ${id} ${valid_until}`),
       );
-  }
+  });
 }
 
 export async function passOnRetirements(services: Committer): Promise<void> {
@@ -47,6 +49,7 @@ export async function passOnRetirements(services: Committer): Promise<void> {
     where listed.org_id = ${CATALOGUE_ID} and listed.state = 'retired' and held.state = 'published'`.execute(
     services.db,
   );
-  for (const { org_id, id } of rows)
-    await runAsServer(services, org_id, noteRetirement, { standard_id: id }, idFromName(`retired ${id}`));
+  await eachAlone(services.log, rows, ({ org_id, id }) =>
+    runAsServer(services, org_id, noteRetirement, { standard_id: id }, idFromName(`retired ${id}`)),
+  );
 }

@@ -1,6 +1,7 @@
 import { personalFields } from '@trace/domain/engine/personal-fields';
 import { APPLIED, isOpen, type Outcome } from '@trace/domain/engine/protocol';
 import type { Intent } from '@trace/domain/engine/run';
+import { photoKeysIn } from '@trace/domain/values/photo-key';
 import { sql } from 'kysely';
 import { rowsOf, unseenOrg, type OrgTransaction } from '../database/database.ts';
 import type { LoggedChange } from '../database/tables.ts';
@@ -66,6 +67,12 @@ function splitPersonal({ command, data }: Intent): { shared: object; personal?: 
   return { shared: Object.fromEntries(shared), personal: personal && Object.fromEntries(personal) };
 }
 
+/** A refused change's photos are uploaded all the same, and an erasure must be able to find them. */
+function photosAmong(personal: object | undefined): object | undefined {
+  const photo_keys = photoKeysIn(JSON.stringify(personal ?? {}));
+  return photo_keys.length > 0 ? { photo_keys } : undefined;
+}
+
 /** The first of these that a change has names whom its personal fields are about. */
 const SUBJECT_FIELDS = [
   'producer_id',
@@ -75,6 +82,7 @@ const SUBJECT_FIELDS = [
   'exception_id',
   'plot_id',
   'lot_id',
+  'recall_id',
   'id',
 ];
 
@@ -83,20 +91,23 @@ const COLUMNS = sql.raw(
   `org_id, id, type, device_id, user_id, schema_version, acted_at, received_at, seen_step, digest, data, ${VERDICT_COLUMNS.join()}`,
 );
 
-/** Logs new changes and brings the verdicts of open ones up to date. A refused change keeps no personal field. */
+/** Logs new changes and brings the verdicts of open ones up to date. A refused change keeps no personal text. */
 export async function writeEntries(tx: OrgTransaction, written: readonly Written[]): Promise<void> {
   if (written.length === 0) return;
   const personalRows: object[] = [];
   const rows = written.map(({ entry, intent }) => {
     if (!intent) return entry;
     const { shared, personal } = splitPersonal(intent);
-    if (personal && (entry.status === APPLIED || isOpen(entry.status))) {
+    const counts = entry.status === APPLIED || isOpen(entry.status);
+    // An empty row has an erasure look at a reason that arrives after it.
+    const kept = (counts ? personal : photosAmong(personal)) ?? ('reason' in shared ? {} : undefined);
+    if (kept) {
       const named = shared as Record<string, string | undefined>;
       personalRows.push({
         org_id: entry.org_id,
         change_id: entry.id,
         subject_id: SUBJECT_FIELDS.map((field) => named[field]).find(Boolean),
-        data: JSON.stringify(personal),
+        data: JSON.stringify(kept),
       });
     }
     return { ...entry, data: JSON.stringify(shared) };

@@ -17,7 +17,14 @@ import {
   type Written,
 } from './audit-log.ts';
 import { Blockers } from './blockers.ts';
+import type { ServerClock } from './clock.ts';
 import { FeedStorage, NeedsLocks } from './feed-storage.ts';
+
+export interface Sender {
+  orgId: string;
+  deviceId: string;
+  actor: Actor & { token_id?: string };
+}
 
 export interface Submission {
   arrival: Arrival;
@@ -48,6 +55,7 @@ export interface Commit {
 export interface Committer {
   db: Database;
   log: Logger;
+  clock: ServerClock;
   /** When this process last committed to each organization, by `performance.now()`, for caches. */
   lastWriteAt: Map<string, number>;
   /** Never awaited, and never a reason to fail: the changes are committed. */
@@ -108,6 +116,11 @@ async function decideAll(
       );
       continue;
     }
+    // Decided with another member's rights, it could be refused for good, or slip past a manager.
+    if (earlier && earlier.user_id !== arrival.user_id) {
+      result.outcomes.push(outcomeOf(earlier));
+      continue;
+    }
     if (isSettled(earlier)) {
       result.outcomes.push(outcomeOf(earlier));
       continue;
@@ -157,7 +170,7 @@ async function commit(
       const result = await services.db.transaction().execute(async (tx) => {
         const storage = new FeedStorage(tx, orgId, [...locks]);
         workspace = new Workspace(storage, FOLLOWERS);
-        await storage.lock();
+        await storage.lock(services.clock);
         return decideAll(services, workspace, storage, submissions);
       });
       for (const locked of locks) services.lastWriteAt.set(locked, performance.now());

@@ -1,5 +1,7 @@
 import { randomInt } from 'node:crypto';
+import { refuse } from '@trace/domain/engine/refusals';
 import { PREFIX_ALPHABET, SERVER_PREFIX } from '@trace/domain/ledger/label';
+import { sql } from 'kysely';
 import { inOrg, type Database } from '../database/database.ts';
 import { minutesFromNow } from '../database/time.ts';
 import type { Caller } from '../http/caller.ts';
@@ -10,23 +12,34 @@ const TRIES_PER_LENGTH = 4;
 const randomPrefix = (length: number): string =>
   Array.from({ length }, () => PREFIX_ALPHABET[randomInt(PREFIX_ALPHABET.length)]).join('');
 
+/** An enrolled device is its user's alone, and the app's own cannot be borrowed by their API tokens. */
+export async function checkOwnDevice(
+  db: Database,
+  { orgId, actor, isToken }: Caller,
+  id: string,
+): Promise<void> {
+  const { rows } = await sql<{ user_id: string | null; is_tokens: boolean }>`
+    select user_id, exists (select from credentials where org_id = ${orgId} and user_id = devices.user_id
+      and kind = 'token' and credentials.id::text = devices.credential_id) as is_tokens
+    from devices where org_id = ${orgId} and id = ${id}`.execute(db);
+  const [device] = rows;
+  if (device && (device.user_id !== actor.user_id || (isToken && !device.is_tokens)))
+    refuse('device_not_yours');
+}
+
 /**
  * The device's prefix for lot codes. A device that has one offers it, so that a server restored
  * from a backup learns it again and does not give it to another.
  */
-export function enrolDevice(
-  db: Database,
-  { orgId, actor, credentialId }: Caller,
-  id: string,
-  held?: string,
-): Promise<string> {
+export async function enrolDevice(db: Database, caller: Caller, id: string, held?: string): Promise<string> {
+  const { orgId, actor, credentialId } = caller;
+  await checkOwnDevice(db, caller, id);
   return inOrg(db, orgId, async (tx) => {
     await tx
       .updateTable('devices')
       .set({ credential_id: credentialId })
       .where('org_id', '=', orgId)
       .where('id', '=', id)
-      .where('user_id', '=', actor.user_id)
       .where('credential_id', 'is distinct from', credentialId)
       .execute();
     for (let attempt = 0; ; attempt++) {

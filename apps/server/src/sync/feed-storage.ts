@@ -28,6 +28,7 @@ export class FeedStorage implements Storage {
   readonly tx: OrgTransaction;
   readonly #locked: readonly string[] | undefined;
   readonly #steps = new Map<string, number>();
+  #clock: { now(): number } = Date;
   #lotSerial = 0;
   #entered: string | undefined;
 
@@ -39,7 +40,7 @@ export class FeedStorage implements Storage {
   }
 
   /** In id order, so that two batches never wait for each other. */
-  async lock(): Promise<void> {
+  async lock(clock: { now(): number }): Promise<void> {
     const heads = new Map<string, number>();
     for (const orgId of this.#locked?.toSorted() ?? []) {
       await this.enter(orgId);
@@ -59,14 +60,15 @@ export class FeedStorage implements Storage {
       heads.set(orgId, feed?.step ?? 0);
     }
     // Steps follow the server's clock when they can, so a restored copy does not reuse those it lost.
-    const now = Date.now();
+    const now = clock.now();
+    this.#clock = clock;
     for (const [orgId, head] of heads) this.#steps.set(orgId, Math.max(head + 1, now));
     await this.enter(this.orgId);
   }
 
   /** The instant of the batch. It is that of its step, so a device's cursor tells which rows had been made by then. */
   get now(): string {
-    return new Date(Math.min(this.#steps.get(this.orgId) ?? Infinity, Date.now())).toISOString();
+    return new Date(Math.min(this.#steps.get(this.orgId) ?? Infinity, this.#clock.now())).toISOString();
   }
 
   /** Points row-level security at one of the locked organizations. */

@@ -10,16 +10,12 @@ import { stringify } from 'safe-stable-stringify';
 import type { z } from 'zod';
 import { stepSeenAt } from '../../../../packages/domain/src/engine/cursor.ts';
 import type { Caller } from '../http/caller.ts';
-import { applyBatch, type Committer, type Submission } from './batch.ts';
-import { wakeOpenChanges, withdraw } from './open-changes.ts';
+import { applyBatch, type Committer, type Sender, type Submission } from './batch.ts';
+import { wakeOpenChanges } from './open-changes.ts';
 
-interface Sender {
-  orgId: string;
-  deviceId: string;
-  actor: Actor;
-}
+export const MAX_PUSH_BYTES = 32 * 1024 * 1024;
 
-function submissionOf(
+export function submissionOf(
   { orgId, deviceId, actor }: Sender,
   change: Change,
   intent: Intent | Problem,
@@ -41,24 +37,36 @@ function submissionOf(
   return { arrival, actor, intent, makes: idsMadeBy(change) };
 }
 
-async function apply(services: Committer, orgId: string, submissions: Submission[]): Promise<Outcome[]> {
+export async function apply(
+  services: Committer,
+  orgId: string,
+  submissions: Submission[],
+): Promise<Outcome[]> {
   if (submissions.length === 0) return [];
   const { outcomes, announced } = await applyBatch(services, orgId, submissions);
   await wakeOpenChanges(services, announced);
   return outcomes;
 }
 
+type Pusher = Pick<Caller, 'orgId' | 'actor'> & Partial<Caller>;
+
+/** An open change remembers its token, since one user's tokens must not withdraw each other's. */
+export const senderOf = ({ orgId, actor, isToken, credentialId }: Pusher, deviceId: string): Sender => ({
+  orgId,
+  deviceId,
+  actor: isToken ? { ...actor, token_id: credentialId } : actor,
+});
+
 export async function push(
   services: Committer,
-  { orgId, actor }: Pick<Caller, 'orgId' | 'actor'>,
-  { device_id, changes, withdrawn }: Push,
+  caller: Pusher,
+  { device_id, changes }: Push,
 ): Promise<Outcome[]> {
-  if (withdrawn?.length) await withdraw(services, orgId, device_id, withdrawn);
-  const sender = { orgId, deviceId: device_id, actor };
-  const now = new Date().toISOString();
+  if (services.clock.isDoubted()) refuse('server_clock_wrong');
+  const [sender, now] = [senderOf(caller, device_id), new Date().toISOString()];
   return apply(
     services,
-    orgId,
+    caller.orgId,
     changes.map((change) => submissionOf(sender, change, readIntent(change), now)),
   );
 }
@@ -78,7 +86,7 @@ export async function runAsServer<Schema extends z.ZodType>(
 ): Promise<void> {
   const { data, problems } = check(command.schema, given);
   if (problems) refuse(problems[0].code, problems[0].details);
-  const now = new Date().toISOString();
+  const now = new Date(services.clock.now()).toISOString();
   const change = { id: changeId, type: command.type, updated_at: now, data };
   const submission = submissionOf(
     { orgId, deviceId: 'server', actor: SERVER },

@@ -5,6 +5,7 @@ import {
   pushSchema,
   type Enrolment,
   type Outcome,
+  type Push,
 } from '@trace/domain/engine/protocol';
 import { explain } from '@trace/domain/engine/refusals';
 import { PREFIX_ALPHABET } from '@trace/domain/ledger/label';
@@ -14,17 +15,19 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Config } from '../config.ts';
 import { readOrg } from '../database/database.ts';
+import { readSetting } from '../database/settings.ts';
+import type { Caller } from '../http/caller.ts';
 import { languageOf } from '../http/language.ts';
 import { pageLimit, pageOf } from '../http/paging.ts';
 import type { Routes } from '../http/routes.ts';
 import { outcomeOf } from './audit-log.ts';
 import type { Committer } from './batch.ts';
-import { enrolDevice, noteSync } from './devices.ts';
+import { checkOwnDevice, enrolDevice, noteSync } from './devices.ts';
+import { JOURNALLED, type Journal } from './journal.ts';
 import { mapStyles } from './map-styles.ts';
+import { giveUp, sentBy } from './open-changes.ts';
 import { pull, ROWS_PER_PAGE } from './pull.ts';
-import { push } from './push.ts';
-
-const MAX_PUSH_BYTES = 32 * 1024 * 1024;
+import { MAX_PUSH_BYTES, push, senderOf } from './push.ts';
 
 const outcomeSchema = z.object({
   id: z.guid(),
@@ -55,8 +58,35 @@ function wordedFor(request: Pick<FastifyRequest, 'headers'>): (outcome: Outcome)
 export interface SyncNeeds extends Committer {
   config: Config;
   publicUrl: string;
-  /** What must be done before changes of these types are answered. */
-  beforeAnswering(types: readonly string[]): Promise<void>;
+  journal: Journal;
+  /** What must be done before an organization is told that changes of these types were applied. */
+  beforeAnswering(orgId: string, types: readonly string[]): Promise<void>;
+}
+
+/** A program that does not say when it sent its changes has at least said when it made the last one. */
+const clockOf = ({ sent_at, changes }: Push): string | undefined => sent_at ?? changes.at(-1)?.updated_at;
+
+async function receive(services: SyncNeeds, caller: Caller, body: Push): Promise<Outcome[]> {
+  const { db, journal, clock } = services;
+  const [{ orgId }, sender] = [caller, senderOf(caller, body.device_id)];
+  await checkOwnDevice(db, caller, body.device_id);
+  await clock.hear(clockOf(body));
+  if (body.withdrawn?.length) {
+    const ids = await giveUp(db, orgId, body.withdrawn, 'withdrawn', sentBy(sender));
+    if (ids.length > 0) await journal.add([{ kind: 'given_up', org_id: orgId, ids, code: 'withdrawn' }]);
+  }
+  const results = await push(services, caller, body);
+  const applied = body.changes.filter((_, index) => results[index]?.status === APPLIED);
+  await journal.add(
+    applied
+      .filter(({ type }) => JOURNALLED.has(type))
+      .map((change) => ({ kind: 'change', sender, change, at: clock.now() })),
+  );
+  await services.beforeAnswering(
+    orgId,
+    applied.map(({ type }) => type),
+  );
+  return results;
 }
 
 export const syncRoutes: Routes<SyncNeeds> = (app, services) => {
@@ -77,9 +107,7 @@ export const syncRoutes: Routes<SyncNeeds> = (app, services) => {
       },
     },
     async ({ caller, body, headers }) => {
-      const results = await push(services, caller, body);
-
-      await services.beforeAnswering(body.changes.map(({ type }) => type));
+      const results = await receive(services, caller, body);
       return { results: results.map(wordedFor({ headers })), now: new Date().toISOString() };
     },
   );
@@ -95,12 +123,14 @@ export const syncRoutes: Routes<SyncNeeds> = (app, services) => {
         querystring: z.object({
           since: z.string().max(400).optional(),
           limit: z.coerce.number().int().min(1).max(ROWS_PER_PAGE).optional(),
+          sent_at: pushSchema.shape.sent_at,
           compact: z.stringbool().optional().describe("The app's own layout, which may change."),
         }),
         response: { 200: pullSchema },
       },
     },
     async ({ caller, query }) => {
+      await services.clock.hear(query.sent_at);
       const page = await pull(services.db, caller, query.since, query.limit);
       return query.compact ? compact(page) : page;
     },
@@ -125,6 +155,7 @@ export const syncRoutes: Routes<SyncNeeds> = (app, services) => {
       prefix: await enrolDevice(services.db, caller, body.device_id, body.prefix),
       public_url: services.publicUrl,
       map_styles: mapStyles(services.config),
+      restored_at: await readSetting(services.db, 'restored_at'),
     }),
   );
 

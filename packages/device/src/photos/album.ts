@@ -1,11 +1,13 @@
 import { photoKey } from '@trace/domain/values/photo-key';
 import { sql } from 'kysely';
 import type { Link } from '../link/link.ts';
+import { keptSince } from '../link/retention.ts';
+import { listOf } from '../storage/replica.ts';
+import { lastHeardAt } from '../storage/settings.ts';
 import type { LocalDb } from '../storage/tables.ts';
 
-/** After this a photo that the server has, or that no form kept, gives its room back. */
-const KEEP_DAYS = 30;
-const DAY_MS = 86_400_000;
+/** After this a photo that no form kept gives its room back. */
+const UNSAVED_DAYS = 30;
 
 /** Keeps a JPEG, given in base64, and returns its key. It stays on the device until a saved change names it. */
 export async function keepPhoto({ db, owner, clock }: Link, jpeg: string): Promise<string> {
@@ -32,11 +34,26 @@ export async function queuePhotosOf(db: LocalDb, changes: readonly unknown[]): P
     await db.updateTable('photos').set({ state: 'pending' }).where('key', 'in', keys).execute();
 }
 
-export async function forgetOldPhotos({ db, clock }: Link): Promise<void> {
+/** For a server that may have lost them. It takes again only those that it lacks. */
+export async function resendPhotos(db: LocalDb, keys?: string[]): Promise<void> {
   await db
-    .deleteFrom('photos')
-    .where('state', 'in', ['taken', 'uploaded'])
-    .where('taken_at', '<', new Date(Date.parse(clock.now()) - KEEP_DAYS * DAY_MS).toISOString())
-    .where(sql<boolean>`not exists (select 1 from drafts where instr(drafts.data, photos.key))`)
+    .updateTable('photos')
+    .set({ state: 'pending' })
+    .where('state', '=', 'uploaded')
+    .$if(keys !== undefined, (update) => update.where('key', 'in', listOf(keys ?? [])))
     .execute();
+}
+
+/** A sent photo is kept as long as a sent change, or while a change that names it is still to be corrected. */
+export async function forgetOldPhotos({ db, clock }: Link): Promise<void> {
+  const heardAt = await lastHeardAt(db);
+  if (!heardAt) return;
+  await sql`delete from photos where key in (select key from photos
+      where state = 'taken' and taken_at < ${keptSince(clock, heardAt, UNSAVED_DAYS)}
+        or state = 'uploaded' and taken_at < ${keptSince(clock, heardAt)})
+    and (state = 'taken' or coalesce(sent_at, taken_at) < ${keptSince(clock, heardAt)})
+    and not exists (select 1 from drafts where instr(drafts.data, photos.key))
+    and not exists (select 1 from outbox where state in ('refused', 'conflict') and instr(outbox.data, photos.key))`.execute(
+    db,
+  );
 }

@@ -1,7 +1,10 @@
+import { Refusal } from '@trace/domain/engine/refusals';
 import type { UploadTicket } from '@trace/domain/values/photo-key';
 import { toUint8Array } from 'js-base64';
 import type { Link } from '../link/link.ts';
+import { sentAt } from '../link/retention.ts';
 import { Unreachable } from '../link/server-api.ts';
+import { lastHeardAt } from '../storage/settings.ts';
 import { readPhoto } from './album.ts';
 
 /** What S3 and the server's own store answer to an address that has expired. */
@@ -27,12 +30,14 @@ export async function uploadPhotos(link: Link, shouldStop: () => boolean): Promi
   for (const { key } of pending) {
     if (shouldStop()) return;
     try {
-      if (await upload(link, key))
-        await link.write((db) =>
-          db.updateTable('photos').set({ state: 'uploaded' }).where('key', '=', key).execute(),
-        );
+      if (!(await upload(link, key))) continue;
+      const sent_at = sentAt(link.clock, await lastHeardAt(link.db));
+      await link.write((db) =>
+        db.updateTable('photos').set({ state: 'uploaded', sent_at }).where('key', '=', key).execute(),
+      );
     } catch (error) {
-      if (error instanceof Unreachable) return;
+      if (error instanceof Unreachable || (error instanceof Refusal && error.code === 'too_many_requests'))
+        return;
     }
   }
 }

@@ -1,4 +1,5 @@
 import type { ColumnKind } from '@trace/domain/engine/column';
+import { formatCursor, parseCursor } from '@trace/domain/engine/cursor';
 import { allColumns, type RecordType } from '@trace/domain/engine/record-type';
 import { Refusal } from '@trace/domain/engine/refusals';
 import { RECORDS } from '@trace/domain/modules';
@@ -24,6 +25,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     'create table photos (key text primary key, state text not null, taken_at text not null, jpeg text not null)',
     'create index photos_state on photos (state, taken_at)',
   ],
+  ['alter table photos add column sent_at text'],
 ];
 
 const AFFINITY: Partial<Record<ColumnKind, string>> = {
@@ -71,9 +73,17 @@ async function shapeReplica(db: LocalDb): Promise<void> {
   const replica_shape = JSON.stringify(
     RECORDS.map((record) => [record.name, Object.keys(record.columns), indexesOf(record)]),
   );
-  if ((await readSettings(db)).replica_shape === replica_shape) return;
+  const stored = await readSettings(db);
+  if (stored.replica_shape === replica_shape) return;
   for (const record of RECORDS) await shapeTable(db, record);
-  await writeSettings(db, { replica_shape, cursor: undefined });
+  // A cursor of another scope gets everything afresh, and still shows whether the server was restored meanwhile.
+  const cursor = parseCursor(stored.cursor ?? '');
+  await writeSettings(db, {
+    replica_shape,
+    cursor: cursor && formatCursor({ ...cursor, scope: '' }),
+    // Earlier versions left the bytes of erased people in the file.
+    needs_scrub: stored.forgotten,
+  });
 }
 
 /** Android 12 and older give SQLite no folder for temporary files, and a large sync would fail for good. */

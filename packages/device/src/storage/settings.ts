@@ -1,4 +1,8 @@
+import { stepSeenAt } from '@trace/domain/engine/cursor';
 import type { LocalDb } from './tables.ts';
+
+/** An admin has ended the session, or the server has not been reached for longer than the organization allows. */
+export type Lock = 'revoked' | 'silent';
 
 export interface Settings {
   device_id: string;
@@ -22,6 +26,12 @@ export interface Settings {
   last_figures?: string;
   /** The tables and columns that the replica was last shaped for. */
   replica_shape?: string;
+  /** The server's last restore that this device has sent its photos again for. */
+  restored_at?: string;
+  /** Why the device may not be used until it has synced. */
+  lock?: Lock;
+  /** Set while the file may still hold the bytes of what was erased. */
+  needs_scrub?: string;
   indexes_suspended?: string;
 }
 
@@ -33,4 +43,10 @@ export async function readSettings(db: LocalDb): Promise<Settings> {
 export async function writeSettings(db: LocalDb, settings: Partial<Settings>): Promise<void> {
   const rows = Object.entries(settings).map(([name, value]) => ({ name, value: value ?? '' }));
   await db.insertInto('settings').orReplace().values(rows).execute();
+}
+
+/** The server's time at the last change that this device has pulled. */
+export async function lastHeardAt(db: LocalDb): Promise<string | undefined> {
+  const seen = await db.selectFrom('settings').select('value').where('name', '=', 'seen').executeTakeFirst();
+  return seen?.value ? new Date(stepSeenAt(seen.value)).toISOString() : undefined;
 }

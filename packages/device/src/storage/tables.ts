@@ -48,7 +48,13 @@ export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & LocalC
   settings: { name: string; value: string };
   drafts: { name: string; data: Record<string, unknown> };
   /** A photo is `taken` until a saved change names it. `jpeg` is in base64. */
-  photos: { key: string; state: 'taken' | 'pending' | 'uploaded'; taken_at: string; jpeg: string };
+  photos: {
+    key: string;
+    state: 'taken' | 'pending' | 'uploaded';
+    taken_at: string;
+    sent_at: string | null;
+    jpeg: string;
+  };
 };
 
 /** A user's own copy of their organization's records, with their unsent work laid over it. */

@@ -28,7 +28,9 @@ async function applyPages(link: Link, pages: Pull[], isFresh: boolean): Promise<
 export async function pull(link: Link, onRows: (count: number) => void): Promise<'done' | 'restored'> {
   let { cursor } = await readSettings(link.db);
   const fetchPage = (): Promise<Pull> =>
-    link.api.get<Pull>(`/sync?compact=true${cursor ? `&since=${cursor}` : ''}`).then(expand);
+    link.api
+      .get<Pull>(`/sync?compact=true&sent_at=${link.clock.now()}${cursor ? `&since=${cursor}` : ''}`)
+      .then(expand);
   // An accepted change is replayed until its rows have come. Over half of them it would count twice, so
   // then the pages are applied together. Otherwise each is kept as it comes, and a cut pull resumes.
   const mustBeWhole = Boolean(

@@ -9,17 +9,15 @@ import {
 import { Refusal, statusOf } from '@trace/domain/engine/refusals';
 import { sql } from 'kysely';
 import type { Link } from '../link/link.ts';
+import { keptSince, sentAt } from '../link/retention.ts';
 import { rebase } from '../outbox/rebase.ts';
 import { listOf } from '../storage/replica.ts';
-import type { Entry as StoredEntry, EntryState, LocalDb } from '../storage/tables.ts';
+import type { Entry as StoredEntry, EntryState } from '../storage/tables.ts';
 
 /** An accepted change whose rows never came is asked about again: the cursor cannot tell if a restore took it. */
 const TO_SEND: EntryState[] = ['queued', 'applied', 'resend', 'waiting', 'held'];
 /** Small enough to get through a weak link before the timeout. A larger change travels alone. */
 const PUSH_BYTES = 1_000_000;
-/** How far back a server can be restored without losing what this device sent. */
-const KEEP_SETTLED_DAYS = 90;
-const DAY_MS = 86_400_000;
 
 /** With the server's time, if it was the server that answered. */
 type Answer = Outcome & { now?: string };
@@ -41,21 +39,27 @@ function stateAfter(entry: Entry, { status, code }: Outcome): EntryState {
   return STATE_AFTER[status] ?? 'refused';
 }
 
-/** If the server rejects a whole request as malformed or too large, the change at fault is found by halving. */
-async function send(link: Link, entries: Entry[]): Promise<Answer[]> {
-  const changes = entries.map(({ id, type, schema_version, data, seen, acted_at }) => ({
+/** The body of a push. */
+export const bodyOf = ({ deviceId, clock }: Link, entries: Entry[]): object => ({
+  device_id: deviceId,
+  sent_at: clock.now(),
+  changes: entries.map(({ id, type, schema_version, data, seen, acted_at }) => ({
     id,
     type,
     schema_version,
     data,
     seen,
     updated_at: acted_at,
-  }));
+  })),
+});
+
+/** If the server rejects a whole request as malformed or too large, the change at fault is found by halving. */
+async function send(link: Link, entries: Entry[]): Promise<Answer[]> {
   try {
-    const { results, now } = await link.api.post<{ results: Outcome[]; now?: string }>('/sync', {
-      device_id: link.deviceId,
-      changes,
-    });
+    const { results, now } = await link.api.post<{ results: Outcome[]; now?: string }>(
+      '/sync',
+      bodyOf(link, entries),
+    );
     return results.map((outcome) => ({ ...outcome, now }));
   } catch (error) {
     if (!(error instanceof Refusal) || (error.code !== 'bad_request' && error.code !== 'too_large'))
@@ -70,12 +74,6 @@ async function send(link: Link, entries: Entry[]): Promise<Answer[]> {
     const half = Math.floor(entries.length / 2);
     return [...(await send(link, entries.slice(0, half))), ...(await send(link, entries.slice(half)))];
   }
-}
-
-/** By the server's clock: a device's may jump by years, and would then drop what a restore needs. */
-async function forgetOld(db: LocalDb, now: string): Promise<void> {
-  const expired = new Date(Date.parse(now) - KEEP_SETTLED_DAYS * DAY_MS).toISOString();
-  await db.deleteFrom('outbox').where('state', '=', 'settled').where('answered_at', '<', expired).execute();
 }
 
 async function record(link: Link, entries: Entry[], outcomes: Answer[]): Promise<void> {
@@ -97,17 +95,22 @@ async function record(link: Link, entries: Entry[], outcomes: Answer[]): Promise
   await link.write(async (db) => {
     // An entry that the user discarded while it was under way keeps its new state.
     const store = (): Promise<unknown> =>
-      sql`update outbox set state = value ->> 'state', code = value ->> 'code', details = value ->> 'details', answered_at = ${now ?? link.clock.now()}
+      sql`update outbox set state = value ->> 'state', code = value ->> 'code', details = value ->> 'details', answered_at = ${sentAt(link.clock, now)}
         from json_each(${answers}) where outbox.id = value ->> 'id' and outbox.state = value ->> 'was'`.execute(
         db,
       );
     const hasLostEffects = answers.some(({ state }) => state === 'refused' || state === 'conflict');
     await (hasLostEffects ? rebase(db, link.owner, store) : store());
-    if (now) await forgetOld(db, now);
+    if (now)
+      await db
+        .deleteFrom('outbox')
+        .where('state', '=', 'settled')
+        .where('answered_at', '<', keptSince(link.clock, now))
+        .execute();
   });
 }
 
-async function pushWithdrawals(link: Link): Promise<void> {
+export async function pushWithdrawals(link: Link, path = '/sync'): Promise<void> {
   const entries = await link.db
     .selectFrom('outbox')
     .select('id')
@@ -116,11 +119,11 @@ async function pushWithdrawals(link: Link): Promise<void> {
     .execute();
   if (entries.length === 0) return;
   const withdrawn = entries.map(({ id }) => id);
-  await link.api.post('/sync', { device_id: link.deviceId, changes: [], withdrawn });
+  await link.api.post(path, { ...bodyOf(link, []), withdrawn });
   await link.write((db) => db.deleteFrom('outbox').where('id', 'in', listOf(withdrawn)).execute());
 }
 
-async function nextBatch({ db }: Link, after: number): Promise<Entry[]> {
+export async function nextBatch({ db }: Link, after: number): Promise<Entry[]> {
   const due = await db
     .selectFrom('outbox')
     .select(['position', 'id', 'type', 'schema_version', 'data', 'acted_at', 'seen', 'state'])

@@ -1,7 +1,7 @@
 import { stepSeenAt } from '@trace/domain/engine/cursor';
 import { Refusal } from '@trace/domain/engine/refusals';
 import { Unreachable } from '../link/server-api.ts';
-import { readSettings } from '../storage/settings.ts';
+import { readSettings, type Lock } from '../storage/settings.ts';
 import type { EntryState, LocalDb } from '../storage/tables.ts';
 
 /** Why the last sync did not finish. None of these costs the user any work. */
@@ -23,6 +23,8 @@ export interface StoredStatus {
   heardAt?: string;
   /** The address that labels point to. */
   publicUrl?: string;
+  /** While it is set, the device takes no work and the app shows no record. */
+  lock?: Lock;
 }
 
 export interface SyncStatus extends StoredStatus {
@@ -31,6 +33,9 @@ export interface SyncStatus extends StoredStatus {
   pulledRows: number;
   failure?: SyncFailure;
 }
+
+export const isRevocation = (error: unknown): boolean =>
+  error instanceof Refusal && error.code === 'signed_out' && error.details.cause === 'revoked';
 
 export function failureOf(error: unknown): SyncFailure {
   if (error instanceof Unreachable) return 'offline';
@@ -47,7 +52,7 @@ export async function readStoredStatus(db: LocalDb): Promise<StoredStatus> {
     .execute();
   const total = (...states: EntryState[]): number =>
     counted.reduce((sum, { state, count }) => sum + (states.includes(state) ? count : 0), 0);
-  const { last_sync_at, public_url, auto_sync, seen } = await readSettings(db);
+  const { last_sync_at, public_url, auto_sync, seen, lock } = await readSettings(db);
   const photos = await db
     .selectFrom('photos')
     .select(({ fn }) => fn.countAll<number>().as('count'))
@@ -62,5 +67,6 @@ export async function readStoredStatus(db: LocalDb): Promise<StoredStatus> {
     problems: total('refused', 'conflict'),
     lastSyncAt: last_sync_at,
     publicUrl: public_url,
+    lock: lock || undefined,
   };
 }

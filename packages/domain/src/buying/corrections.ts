@@ -187,7 +187,7 @@ export const correctPurchase = defineCommand({
 
     if (!fields.some((field) => OF_ORIGIN.has(field))) return;
     context.update(lots, now.lot_id, { producer_id, made_at: now.at });
-    reweigh(context, now.lot_id, was.net_g, now.net_g, reason);
+    reweigh(context, now.lot_id, was.net_g, now.net_g);
     if (isNewHarvest || plot_id !== was.plot_id) {
       for (const exception of context.where(exceptions, 'purchase_id', purchase_id))
         if (exception.kind === 'plot_reassigned') closeException(context, exception);

@@ -21,8 +21,9 @@ export function spreadOf(context: Context, lotId: string): { unblended: Map<stri
 /**
  * Carries a corrected weight into the ledger. While the lot still has the stock for it, that stock changes.
  * Once it has gone into other lots their weights stand, but it counts for its true part of the first blends.
+ * The reason stays with the purchase: it may speak of pay, and more people read the ledger.
  */
-export function reweigh(context: Context, lotId: string, was_g: number, now_g: number, note: string): void {
+export function reweigh(context: Context, lotId: string, was_g: number, now_g: number): void {
   const lot = context.need(lots, lotId);
   const commodity = context.need(commodities, lot.commodity_id);
   const drawn_g = quantityOf(commodity, was_g) - quantityOf(commodity, now_g);
@@ -33,7 +34,6 @@ export function reweigh(context: Context, lotId: string, was_g: number, now_g: n
       from_facility: lot.facility_id,
       qty_g: quantityOf(commodity, now_g),
       drawn_g,
-      note,
     });
     return;
   }

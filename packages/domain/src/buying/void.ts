@@ -17,7 +17,7 @@ import { purchaseCorrections } from './records.ts';
 import { spreadOf } from './reweigh.ts';
 
 /** Takes out of one's own lot whatever it holds, with the parts split off it, beyond the mass that truly went into it. */
-function cutTo(context: Context, lot: Lot, mass_g: number, note: string): void {
+function cutTo(context: Context, lot: Lot, mass_g: number): void {
   if (lot.org_id !== context.orgId) return;
   const passed_g = sum(context.where(lotEvents, 'lot_id', lot.id), ({ kind, drawn_g }) =>
     kind === 'split' ? drawn_g : 0,
@@ -29,7 +29,6 @@ function cutTo(context: Context, lot: Lot, mass_g: number, note: string): void {
     from_facility: lot.facility_id,
     qty_g,
     drawn_g: lot.remaining_g - qty_g,
-    note,
   } as const;
   post(context, lot.id, event, qty_g === 0 ? { to_facility: null } : {});
 }
@@ -45,14 +44,14 @@ function sourcesWithout({ sources }: Lot, voided: ReadonlyMap<string, Lot>): Lot
 }
 
 /** The goods never existed: they leave the stock, and count for nothing in the blends that they were booked into. */
-function takeOutGoods(context: Context, lotId: string, note: string): void {
+function takeOutGoods(context: Context, lotId: string): void {
   const { unblended, blends } = spreadOf(context, lotId);
   const inProcess = context
     .where(processes, 'state', 'open')
     .flatMap(({ draws }) => draws.flatMap(({ lot_id }) => unblended.get(lot_id) ?? []));
   if (inProcess[0]) refuse('lot_in_process', { code: inProcess[0].code });
 
-  for (const lot of unblended.values()) if (lot.id !== lotId) cutTo(context, lot, 0, note);
+  for (const lot of unblended.values()) if (lot.id !== lotId) cutTo(context, lot, 0);
   for (const blend of blends) {
     const sources = sourcesWithout(blend, unblended);
     booksOf(context, blend).update(lots, blend.id, { sources });
@@ -60,13 +59,12 @@ function takeOutGoods(context: Context, lotId: string, note: string): void {
       context,
       blend,
       sum(sources, ({ mass_g }) => mass_g),
-      note,
     );
   }
   // What a buyer already has cannot be taken back. It stays theirs, with no claim and no known origin.
   const { state, facility_id, qty_g, remaining_g } = context.update(lots, lotId, { producer_id: null });
   if (state === 'dispatched') return;
-  const event = { kind: 'reverse', from_facility: facility_id, qty_g, drawn_g: remaining_g, note } as const;
+  const event = { kind: 'reverse', from_facility: facility_id, qty_g, drawn_g: remaining_g } as const;
   post(context, lotId, event, { state: 'reversed', to_facility: null });
 }
 
@@ -90,7 +88,7 @@ export const voidPurchase = defineCommand({
     for (const entry of paidOnTheSpot(context, was)) reverseEntry(context, entry, reason);
     markPaid(context, was.producer_id, was.currency);
 
-    takeOutGoods(context, was.lot_id, reason);
+    takeOutGoods(context, was.lot_id);
     for (const exception of context.where(exceptions, 'purchase_id', purchase_id))
       closeException(context, exception);
     tellBuyers(context, was.lot_id);

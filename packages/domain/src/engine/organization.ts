@@ -34,6 +34,8 @@ export const organizations = defineRecord({
       msg('Regions'),
       z.array(input.name).max(500),
     ),
+    /** A device that has not reached the server for this long locks until it has. A session lasts 180 days. */
+    offline_days: open(withDefault(column.integer, 90), msg('Days without a sync'), z.int().min(1).max(180)),
     /** What the admin has switched on. */
     modules: open(
       column.json(z.array(z.enum(MODULES))),

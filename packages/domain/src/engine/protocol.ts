@@ -32,6 +32,10 @@ export const pushSchema = z.object({
     .max(MAX_CHANGES_PER_PUSH)
     .optional()
     .describe('Waiting or held changes that must no longer apply.'),
+  sent_at: z.iso
+    .datetime({ offset: true })
+    .optional()
+    .describe("The sender's clock, by which a server checks its own after a jump."),
 });
 export type Push = z.output<typeof pushSchema>;
 
@@ -73,4 +77,6 @@ export interface Enrolment {
   prefix: string;
   public_url: string;
   map_styles: MapStyles;
+  /** When the server last went back to a backup, if it ever has. */
+  restored_at?: string;
 }

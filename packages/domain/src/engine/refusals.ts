@@ -24,6 +24,15 @@ export const CATALOGUE = {
 
   // Sign-in and access
   signed_out: unauthenticated(msg('Your session has ended. Sign in again; your unsent work is kept.')),
+  device_not_yours: forbidden(msg('This device id belongs to someone else. Use one of your own.')),
+  device_locked: forbidden(msg('This device is locked. Sign in and sync to use it again.')),
+  handed_in: waits(msg('This change came from a device whose access had ended. A manager decides on it.')),
+  hand_in_rejected: rule(
+    msg('A manager rejected this change, which came after its device’s access had ended.'),
+  ),
+  server_clock_wrong: answer(503)(
+    msg('The server’s clock has jumped, so it takes no changes for now. Nothing is lost; tell its operator.'),
+  ),
   link_expired: unauthenticated(msg('Link expired')),
   no_access: forbidden(msg('No access to this organization')),
   sign_in_unavailable: answer(503)(msg('Sign-in unavailable, try again')),

@@ -9,6 +9,7 @@ import { producers } from '../farms/producers/records.ts';
 import { isSameValue } from '../values/equality.ts';
 import { idFromName } from '../values/ids.ts';
 import { fold, msg } from '../values/text.ts';
+import { eraseLotReasons, lotReasons } from './lot-reasons.ts';
 import { erasures } from './records.ts';
 
 /** Stands where a text cannot be null. It reads the same in every language. */
@@ -60,9 +61,12 @@ function erase(context: Context, holdings: readonly RecordType[], id: string): v
     consent: false,
     deleted_at: producer.deleted_at ?? now,
   });
-  const auditorIds = new Set(context.where(findings, 'producer_id', id).map((row) => row.auditor_org_id));
+  // A merge moves the findings, but the auditor's log still has them under this id.
+  const found = context.where(findings, 'producer_id', producer.merged_into ?? id);
+  const auditorIds = new Set(found.map((row) => row.auditor_org_id));
   const auditors = [...auditorIds].flatMap((orgId) => context.abroad(orgId) ?? []);
   for (const record of holdings) blankRows(context, record, id, now);
+  eraseLotReasons(context, id, GONE);
   for (const books of auditors) blankRows(books, findings, id, now);
   for (const books of [context, ...auditors]) {
     const own = books === context && { actor_id: context.actor.user_id, code_digest };
@@ -84,6 +88,7 @@ export const defineErasure = (holdings: readonly RecordType[]): Command<typeof s
       view.get(producers, producer_id);
       view.get(erasures, producer_id);
       for (const record of holdings) view.where(record, 'producer_id', producer_id);
+      lotReasons(view, producer_id);
     },
     decide({ producer_id: id }, context) {
       for (const twin of context.where(producers, 'merged_into', id)) erase(context, holdings, twin.id);

@@ -50,11 +50,19 @@ function OurFindings(): ReactNode {
 
 export function SharesScreen(): ReactNode {
   const [device, { can }, now] = [useDevice(), useWorkplace(), useNow()];
-  const [granted, [isGranting, setGranting]] = [useListed(useShares('from_org_id')), useState(false)];
-  async function revoke({ id, to_name }: Share): Promise<void> {
+  const shares = useShares('from_org_id');
+  const [granted, [isGranting, setGranting]] = [useListed(shares), useState(false)];
+  async function revoke({ id, to_name, to_org_id }: Share): Promise<void> {
+    const hasAnother = shares?.some(
+      (share) => share.id !== id && share.to_org_id === to_org_id && isLive(share, now),
+    );
     const question = {
       title: t('Revoke this Share?'),
-      text: t('{{name}} can read nothing more once this device has synced.', { name: to_name }),
+      text: hasAnother
+        ? t('{{name}} has another Share, and can go on reading until you revoke that one too.', {
+            name: to_name,
+          })
+        : t('{{name}} can read nothing more once this device has synced.', { name: to_name }),
       yes: t('Revoke'),
       destructive: true,
     };

@@ -1,4 +1,5 @@
 import type { Membership, SignInStep } from '@trace/domain/base/organizations/session';
+import { getNetworkStateAsync } from 'expo-network';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
@@ -14,6 +15,13 @@ import { Card } from '~/ui/card';
 import { Item } from '~/ui/item';
 import { confirm, tryAction } from '~/ui/overlays';
 
+const sayUnsent = (count: number): string =>
+  plural(
+    count,
+    '{{count}} change is not synced yet. It stays on this device, and is sent when you sign in again.',
+    '{{count}} changes are not synced yet. They stay on this device, and are sent when you sign in again.',
+  );
+
 export function Account(): ReactNode {
   const [device, { org, user }] = [useDevice(), useWorkplace()];
   const others =
@@ -24,15 +32,21 @@ export function Account(): ReactNode {
   /** Unsent work stays in this organization's database, where nothing sends it while the user is away. */
   async function mayLeave(title: string, yes: string): Promise<boolean> {
     const { pending } = device.status;
-    const text = plural(
-      pending,
-      '{{count}} change is not synced yet. It stays on this device, and is sent when you sign in again.',
-      '{{count}} changes are not synced yet. They stay on this device, and are sent when you sign in again.',
-    );
-    return pending === 0 || confirm({ title, text, yes });
+    return pending === 0 || confirm({ title, text: sayUnsent(pending), yes });
   }
   async function leave(): Promise<void> {
-    if (await mayLeave(t('Sign out?'), t('Sign out'))) signOut();
+    const { failure, pending } = device.status;
+    const isOffline = failure === 'offline' || (await getNetworkStateAsync()).isConnected === false;
+    const warning = t(
+      'You are offline. Signing in again needs a connection, so you cannot work here until you have one.',
+    );
+    const question = {
+      title: t('Sign out?'),
+      text: pending > 0 ? `${warning} ${sayUnsent(pending)}` : warning,
+      yes: t('Sign out'),
+      destructive: true,
+    };
+    if (await (isOffline ? confirm(question) : mayLeave(question.title, question.yes))) signOut();
   }
   async function switchTo(org_id: string): Promise<void> {
     if (await mayLeave(t('Switch organization'), t('Continue')))

@@ -17,7 +17,7 @@ export function DevicesScreen(): ReactNode {
   const [{ deviceId }, query] = [useDevice(), useOnline<{ items: EnrolledDevice[] }>('/api/devices')];
   const users = useLocal(['user names'], (db) => db.selectFrom('users').select(['id', 'name']).execute());
   const warning = t(
-    'It can no longer sync until its user signs in again. What it already holds stays on it.',
+    'When it is next online, it hands in its unsent work for a manager to decide on, deletes its records and locks.',
   );
   return (
     <Screen
@@ -36,7 +36,7 @@ export function DevicesScreen(): ReactNode {
       <Online query={query}>
         {({ items }) => (
           <Card list>
-            {items.map(({ id, user_id, prefix, credential_id, last_sync_at }) => {
+            {items.map(({ id, user_id, prefix, credential_id, last_sync_at, is_ended }) => {
               const name = dotted(users?.find((user) => user.id === user_id)?.name, prefix);
               return (
                 <Item
@@ -52,7 +52,14 @@ export function DevicesScreen(): ReactNode {
                     id === deviceId ? (
                       <Text variant="small">{t('This device')}</Text>
                     ) : (
-                      credential_id && <Revoke credentialId={credential_id} name={name} warning={warning} />
+                      credential_id && (
+                        <Revoke
+                          credentialId={credential_id}
+                          name={name}
+                          warning={warning}
+                          isEnded={is_ended}
+                        />
+                      )
                     )
                   }
                 />

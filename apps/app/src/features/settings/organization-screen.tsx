@@ -2,7 +2,7 @@ import { updateOrganization } from '@trace/domain/base/organizations/settings';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
 import { countryOptions, currencyOptions } from '~/features/base/labels';
-import { FormFailure, PickerField, saveAction, TextField } from '~/forms/fields';
+import { FormFailure, NumberField, PickerField, saveAction, TextField } from '~/forms/fields';
 import { LinesField, ListedField } from '~/forms/list-fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
@@ -14,11 +14,11 @@ import { goBack, Screen } from '~/ui/screen';
 const TIME_ZONES = 'supportedValuesOf' in Intl ? Intl.supportedValuesOf('timeZone') : [];
 
 export function OrganizationScreen(): ReactNode {
-  const { id, version, name, country, time_zone, currency, regions } = useWorkplace().org;
+  const { id, version, name, country, time_zone, currency, regions, offline_days } = useWorkplace().org;
   const form = useCommandForm({
     command: updateOrganization,
     draft: false,
-    defaults: { id, base_version: version, name, country, time_zone, currency, regions },
+    defaults: { id, base_version: version, name, country, time_zone, currency, regions, offline_days },
     onSaved() {
       toast(t('Organization saved.'));
       goBack('/settings');
@@ -54,6 +54,13 @@ export function OrganizationScreen(): ReactNode {
           label={t('Regions')}
           optional
           hint={t('One on each line. Forms then offer these, so that each is spelt one way.')}
+        />
+        <NumberField
+          form={form}
+          name="offline_days"
+          label={t('Days without a sync')}
+          whole
+          hint={t('After this many, up to 180, a device locks until it has synced. Its unsent work is kept.')}
         />
       </Card>
       <FormFailure form={form} />

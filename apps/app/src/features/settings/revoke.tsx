@@ -1,6 +1,7 @@
 import { revokeAccess } from '@trace/domain/base/organizations/revocation';
 import Ban from 'lucide-react-native/icons/ban';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useDevice, useSyncNow } from '~/data/device';
 import { useLocal } from '~/data/queries';
@@ -14,10 +15,13 @@ export function Revoke({
   credentialId: credential_id,
   name,
   warning,
+  isEnded = false,
 }: {
   credentialId: string;
   name: string;
   warning: string;
+  /** The server knows that it has ended in some other way. */
+  isEnded?: boolean;
 }): ReactNode {
   const [device, syncNow] = [useDevice(), useSyncNow()];
   const revoked = useLocal(['revocation', credential_id], (db) =>
@@ -37,6 +41,7 @@ export function Revoke({
     if ((await confirm(question)) && (await tryAction(() => device.run(revokeAccess, { credential_id }))))
       await syncNow();
   }
+  if (!revoked && isEnded) return <Badge label={t('Signed out')} tone="neutral" icon={LogOut} />;
   if (!revoked) return <Button kind="quiet" destructive label={t('Revoke')} onPress={revoke} />;
   return revoked.sync_state === 'synced' ? (
     <Badge label={t('Revoked')} tone="bad" icon={Ban} />

@@ -1,16 +1,20 @@
 import { updateOrganization } from '@trace/domain/base/organizations/settings';
 import Building from 'lucide-react-native/icons/building';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
 import { ORG_TYPE_LABELS } from '~/features/base/labels';
 import { FilesSettings } from '~/features/files/files-settings';
-import { countryName, dotted } from '~/i18n/format';
+import { useServerStatus } from '~/features/sync/server-problems';
+import { countryName, dotted, formatMoment } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Item } from '~/ui/item';
 import { LanguageChoice } from '~/ui/language-choice';
 import { TwoColumns } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
+import { Badge } from '~/ui/status';
 import { Account } from './account';
 import { SETTINGS_PAGES, type SettingsPage } from './settings-pages';
 
@@ -43,7 +47,7 @@ function Pages({
 }
 
 export function SettingsScreen(): ReactNode {
-  const { org, can } = useWorkplace();
+  const [{ org, can }, server] = [useWorkplace(), useServerStatus()];
   return (
     <Screen title={t('Settings')}>
       <TwoColumns>
@@ -54,6 +58,22 @@ export function SettingsScreen(): ReactNode {
             detail={dotted(org.code, t(ORG_TYPE_LABELS[org.type]), countryName(org.country))}
             href={can(updateOrganization) ? '/settings/organization' : undefined}
           />
+          {server?.makes_backups && (
+            <Item
+              icon={DatabaseBackup}
+              title={t('Last backup')}
+              detail={
+                server.last_backup_at
+                  ? formatMoment(server.last_backup_at)
+                  : t('None yet. The server makes one each night.')
+              }
+              trailing={
+                server.problems.includes('backup_late') && (
+                  <Badge label={t('Overdue')} tone="bad" icon={TriangleAlert} />
+                )
+              }
+            />
+          )}
         </Pages>
         <Pages title={t('Access')} pages={SETTINGS_PAGES.access} />
         <Pages title={t('Your way of working')} pages={SETTINGS_PAGES.working} />

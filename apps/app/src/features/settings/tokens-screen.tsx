@@ -9,10 +9,10 @@ import { sayRoles } from '~/features/base/labels';
 import { TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useForm } from '~/forms/use-form';
-import { dotted, formatDay } from '~/i18n/format';
+import { formatDay, formatMoment } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
-import { dateCell, exportRows } from '~/ui/exported';
+import { dateCell, exportRows, momentCell } from '~/ui/exported';
 import { Input } from '~/ui/input';
 import { Item } from '~/ui/item';
 import { Screen } from '~/ui/screen';
@@ -24,7 +24,9 @@ interface Token {
   id: string;
   name: string;
   roles: Role[];
+  user_name: string;
   created_at: string;
+  last_used_at: string | null;
 }
 
 function TokenDialog({
@@ -72,11 +74,17 @@ export function TokensScreen(): ReactNode {
       actions={[
         query.data &&
           query.data.items.length > 0 &&
-          exportRows(t('API tokens'), query.data.items, ({ name, roles, created_at }) => ({
-            [t('Name')]: name,
-            [t('Roles')]: sayRoles(roles),
-            [t('Date')]: dateCell(created_at),
-          })),
+          exportRows(
+            t('API tokens'),
+            query.data.items,
+            ({ name, roles, user_name, created_at, last_used_at }) => ({
+              [t('Name')]: name,
+              [t('Owner')]: user_name,
+              [t('Roles')]: sayRoles(roles),
+              [t('Date')]: dateCell(created_at),
+              [t('Last use')]: last_used_at && momentCell(last_used_at),
+            }),
+          ),
       ]}
     >
       {secret && (
@@ -99,12 +107,18 @@ export function TokensScreen(): ReactNode {
                 text={t('A token lets another program read and write your records.')}
               />
             )}
-            {items.map(({ id, name, roles, created_at }) => (
+            {items.map(({ id, name, roles, user_name, created_at, last_used_at }) => (
               <Item
                 key={id}
                 icon={KeyRound}
                 title={name}
-                detail={dotted(formatDay(created_at), sayRoles(roles))}
+                detail={[
+                  roles.length > 0 ? sayRoles(roles) : t('No roles left: its owner has lost them'),
+                  t('Made by {{name}} on {{day}}', { name: user_name, day: formatDay(created_at) }),
+                  last_used_at
+                    ? t('Last used {{moment}}', { moment: formatMoment(last_used_at) })
+                    : t('Never used'),
+                ].join('\n')}
                 trailing={
                   <Revoke credentialId={id} name={name} warning={t('Programs that use it stop working.')} />
                 }

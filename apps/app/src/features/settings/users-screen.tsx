@@ -94,7 +94,9 @@ function UserEditor({
   async function deactivate({ id, name }: User): Promise<void> {
     const question = {
       title: t('Deactivate {{name}}?', { name }),
-      text: t('Their sessions and API tokens end, so let them sync first. What they recorded stays.'),
+      text: t(
+        'Their sessions and API tokens end for good, and their devices hand in any unsent work for you to decide on. What they recorded stays, and you can restore them.',
+      ),
       yes: t('Deactivate'),
       destructive: true,
     };

@@ -1,6 +1,6 @@
 import { hasAnyRole } from '@trace/domain/engine/roles';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useSyncNow, useSyncStatus } from '~/data/device';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
@@ -11,6 +11,7 @@ import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { readNames, subjectOf } from './entry-names';
+import { HandIns } from './hand-ins';
 import { commandLabel, FAILURES } from './labels';
 import { SyncChoices } from './sync-choices';
 import { sayLastSync, sayPending } from './sync-summary';
@@ -42,6 +43,7 @@ export function SyncScreen(): ReactNode {
       keepPrevious: true,
     }) ?? {};
   const { failure } = status;
+  const [decisions, setDecisions] = useState(0);
 
   return (
     <Screen
@@ -56,6 +58,7 @@ export function SyncScreen(): ReactNode {
         </Notice>
       )}
       <SyncWarnings />
+      <HandIns onDecided={() => setDecisions(decisions + 1)} />
       {unaccepted.rows?.map((entry) => (
         <UnacceptedChange key={entry.id} entry={entry} names={names} />
       ))}
@@ -72,7 +75,9 @@ export function SyncScreen(): ReactNode {
         empty={t('This device has nothing left to send.')}
       />
       <SyncChoices />
-      {hasAnyRole(user.roles, ['admin', 'ims_manager']) && !failure && <TeamRefusals key={status.problems} />}
+      {hasAnyRole(user.roles, ['admin', 'ims_manager']) && !failure && (
+        <TeamRefusals key={`${status.problems} ${decisions}`} />
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,9 @@ import { plural, t } from '~/i18n/t';
 import { isStorageDurable } from '~/platform/storage-claim';
 import { useUpdate } from '~/platform/update';
 import { Notice } from '~/ui/status';
+import { HandInNotice } from './hand-ins';
 import { FAILURES } from './labels';
+import { ServerProblems } from './server-problems';
 
 /** What the user must know to keep their unsent work safe. */
 export function SyncWarnings(): ReactNode {
@@ -23,6 +25,8 @@ export function SyncWarnings(): ReactNode {
   return (
     <>
       <ClockWarning />
+      <ServerProblems />
+      {!isOnSyncScreen && <HandInNotice />}
       {update && (
         <Notice tone="info" action={{ label: t('Update now'), onPress: update }}>
           {t('A new version is ready. Your unsent work is kept.')}

@@ -27,13 +27,15 @@ export function TeamRefusals(): ReactNode {
     <Online query={log}>
       {({ items }) => (
         <Card list title={t('Recently refused, from all devices')}>
-          {items.map((change) => (
-            <Item
-              key={change.id}
-              title={dotted(commandLabel(change.type), subjectOf(change.data ?? {}, names))}
-              detail={`${dotted(names[change.user_id], formatMoment(change.acted_at))}\n${sayProblem(change)}`}
-            />
-          ))}
+          {items
+            .filter(({ code }) => code !== 'handed_in')
+            .map((change) => (
+              <Item
+                key={change.id}
+                title={dotted(commandLabel(change.type), subjectOf(change.data ?? {}, names))}
+                detail={`${dotted(names[change.user_id], formatMoment(change.acted_at))}\n${sayProblem(change)}`}
+              />
+            ))}
           {items.length === 0 && <NoItems>{t('The server has accepted every change.')}</NoItems>}
         </Card>
       )}

@@ -1,7 +1,8 @@
 import type { Membership, SignInStep } from '@trace/domain/base/organizations/session';
-import { refuse } from '@trace/domain/engine/refusals';
+import { Refusal, refuse } from '@trace/domain/engine/refusals';
 import { ROLES } from '@trace/domain/engine/roles';
 import { Mutex } from 'async-mutex';
+import { sql } from 'kysely';
 import type { B2BDiscoveryIntermediateSessionsExchangeResponse, DiscoveredOrganization } from 'stytch';
 import type { Caller } from '../../http/caller.ts';
 import { isRevoked, namesOf } from '../credentials.ts';
@@ -65,8 +66,9 @@ export function stytchIdentity(services: SignInNeeds, builtIn: Identity): Identi
 
   function claimsOf(
     session_jwt: string,
+    clock_tolerance_seconds = 30,
   ): Promise<Claims & { member_session_id: string; expires_at: string }> {
-    const verified = client.sessions.authenticateJwtLocal({ session_jwt, clock_tolerance_seconds: 30 });
+    const verified = client.sessions.authenticateJwtLocal({ session_jwt, clock_tolerance_seconds });
     return ask(
       verified.catch((error: { cause?: { code?: string } }) =>
         BAD_JWT.test(error.cause?.code ?? '') ? refuse('signed_out') : Promise.reject(error),
@@ -156,13 +158,31 @@ export function stytchIdentity(services: SignInNeeds, builtIn: Identity): Identi
     };
   }
 
-  async function callerWith(jwt: string): Promise<Caller> {
+  async function liveCaller(jwt: string): Promise<Caller> {
     const claims = await claimsOf(jwt);
     const { org_id, ...actor } = await userOf(services, claims);
     const revoked = services.db.selectNoFrom(isRevoked(org_id, claims.member_session_id).as('yes'));
     if ((await revoked.executeTakeFirstOrThrow()).yes) refuse('signed_out');
     return { credentialId: claims.member_session_id, orgId: org_id, email: null, jwt, actor };
   }
+
+  /** A removed member cannot renew their JWT, so an old one is enough to hand in a queue. */
+  async function endedCaller(jwt: string): Promise<Caller> {
+    const { member_id, member_session_id } = await claimsOf(jwt, lasting.session_duration_minutes * 60);
+    const { org_id, ...actor } =
+      (await db
+        .selectFrom('users')
+        .select(['org_id', 'id as user_id', 'roles', 'facility_ids'])
+        .where('auth_id', '=', member_id)
+        .where(sql<boolean>`(deleted_at is not null or ${isRevoked(sql`users.org_id`, member_session_id)})`)
+        .executeTakeFirst()) ?? refuse('signed_out');
+    return { credentialId: member_session_id, orgId: org_id, email: null, jwt, isEnded: true, actor };
+  }
+
+  const callerWith = (jwt: string): Promise<Caller> =>
+    liveCaller(jwt).catch((error: unknown) =>
+      error instanceof Refusal && error.code === 'signed_out' ? endedCaller(jwt) : Promise.reject(error),
+    );
 
   const oneAtATime = new Mutex();
   const hosted: HostedIdentity = {
@@ -203,7 +223,8 @@ export function stytchIdentity(services: SignInNeeds, builtIn: Identity): Identi
     delivery: 'email',
     hosted,
     admit,
-    async sendLink({ email, language, ...request }) {
+    async sendLink({ email, language, isMuted, ...request }) {
+      if (isMuted) return;
       const locale = language === 'fr' || language === 'es' ? language : 'en';
       await ask(
         client.magicLinks.email.discovery.send({

@@ -20,12 +20,33 @@ export const revokeAccess = defineCommand({
   },
 });
 
-/** A row of `GET /api/devices`. */
+/** A row of `GET /api/devices`. A session that has never synced has no prefix, and its own id. */
 export interface EnrolledDevice {
   id: string;
   user_id: string | null;
-  prefix: string;
+  prefix: string | null;
   credential_id: string | null;
   enrolled_at: string;
   last_sync_at: string | null;
+  /** Its session was revoked, given up, or ended with its user. */
+  is_ended: boolean;
 }
+
+/** A row of `GET /api/hand-ins`: a change that a device still held when its access ended. */
+export interface HandedIn {
+  id: string;
+  type: string;
+  user_id: string;
+  acted_at: string;
+  data: Record<string, unknown>;
+}
+
+/** Only the server sends it. It writes nothing: it is there for the audit log. */
+export const noteHandInDecision = defineCommand({
+  type: 'hand_in.decide',
+  summary: 'Records who accepted or rejected changes that were handed in.',
+  schema: z.strictObject({ user_id: input.id, accept: z.boolean(), ids: z.array(input.id) }),
+  roles: ['admin'],
+  reads: () => undefined,
+  decide: () => undefined,
+});

@@ -1,0 +1,24 @@
+import { readIntent } from '@trace/domain/modules';
+import type { PhotoKeeper } from '../photos/sweep.ts';
+import { finishErasures } from '../privacy/erasure.ts';
+import { endSession } from '../sign-in/credentials.ts';
+import type { JournalLine } from '../sync/journal.ts';
+import { giveUp } from '../sync/open-changes.ts';
+import { apply, submissionOf } from '../sync/push.ts';
+
+/** Ends again what was ended after the backup was made. Whatever the backup holds already stays as it is. */
+export async function replayJournal(services: PhotoKeeper, lines: readonly JournalLine[]): Promise<void> {
+  const { db } = services;
+  const orgIds = new Set((await db.selectFrom('organizations').select('id').execute()).map(({ id }) => id));
+  for (const line of lines) {
+    if (line.kind === 'signed_out') await endSession(db, line.credential_id);
+    if (line.kind === 'given_up') await giveUp(db, line.org_id, line.ids, line.code);
+    if (line.kind !== 'change' || !orgIds.has(line.sender.orgId)) continue;
+    const { sender, change, at } = line;
+    const submission = submissionOf(sender, change, readIntent(change), new Date(at).toISOString());
+    // Made on a step that the restore took, so it is held until a device has sent again whatever it names.
+    submission.arrival.seen_step = at;
+    await apply(services, sender.orgId, [submission]);
+  }
+  await finishErasures(services);
+}

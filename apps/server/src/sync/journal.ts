@@ -1,0 +1,51 @@
+import { appendFile, mkdir } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { revokeShare } from '@trace/domain/audits/shares';
+import { revokeAccess } from '@trace/domain/base/organizations/revocation';
+import type { Change } from '@trace/domain/engine/protocol';
+import { withdrawConsent } from '@trace/domain/modules';
+import type { Logger } from 'pino';
+import type { Sender } from './batch.ts';
+
+export const JOURNAL_NAME = 'journal.jsonl';
+
+/** The commands that take a right or a person away, and those that would undo them out of order if left out. */
+export const JOURNALLED: ReadonlySet<string> = new Set([
+  revokeAccess.type,
+  revokeShare.type,
+  withdrawConsent.type,
+  'user.update',
+  'user.archive',
+  'user.restore',
+]);
+
+/** Something that a restore must not bring back. It names producers by id only. */
+export type JournalLine =
+  | { kind: 'change'; sender: Sender; change: Change; at: number }
+  | { kind: 'signed_out'; credential_id: string }
+  | { kind: 'given_up'; org_id: string; ids: string[]; code: 'withdrawn' | 'hand_in_rejected' }
+  | { kind: 'photos_deleted'; keys: string[] }
+  /** So that a store with a backup always has a journal, and a restore can tell when it is missing. */
+  | { kind: 'backed_up'; at: string };
+
+/** A file beside the backups, which goes on where the last of them stops. */
+export interface Journal {
+  file: string;
+  add(lines: readonly JournalLine[]): Promise<void>;
+}
+
+export const openJournal = (file: string, log: Logger): Journal => ({
+  file,
+  async add(lines) {
+    if (lines.length === 0) return;
+    try {
+      await mkdir(dirname(file), { recursive: true, mode: 0o700 });
+      // Each line starts afresh, so one that a crash cut short spoils no other.
+      const text = lines.map((line) => `\n${JSON.stringify(line)}`).join('');
+      await appendFile(file, text, { mode: 0o600, flush: true });
+    } catch (error) {
+      // What it records is committed, and the caller must be told so.
+      log.error({ stack: (error as Error).stack }, 'The journal could not be written');
+    }
+  },
+});

@@ -1,0 +1,108 @@
+import { Client } from '../support/client.ts';
+import { button, DESKTOP, expect, field, goOffline, link, openLink, PHONE, test } from './fixtures.ts';
+import type { Page } from '@playwright/test';
+
+async function addProducer(page: Page, name: string) {
+  await page.goto('/producers/new');
+  await page.getByRole('checkbox', { name: /consents/ }).click();
+  await field(page, 'Name').fill(name);
+  await field(page, 'Code').fill(name.slice(0, 3));
+  await button(page, 'Save producer').click();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+/** Whether any of the browser's files, SQLite's among them, holds this text. */
+const filesHold = (page: Page, text: string) =>
+  page.evaluate(async (wanted) => {
+    async function holds(folder: any): Promise<boolean> {
+      for await (const entry of folder.values())
+        if (
+          entry.kind === 'file' ? (await (await entry.getFile()).text()).includes(wanted) : await holds(entry)
+        )
+          return true;
+      return false;
+    }
+    return holds(await navigator.storage.getDirectory());
+  }, text);
+
+for (const [size, options] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
+  test.describe(`on a ${size}`, () => {
+    test.use(options);
+
+    test("a deactivated officer's device hands in its work and locks, and a manager accepts part of it", async ({
+      page,
+      coop,
+      signIn,
+    }) => {
+      await coop.addProducer('Zephirine Kone');
+      await signIn(['field_officer']);
+      for (const path of ['users', 'tokens', 'devices', 'organization']) {
+        await page.goto(`/settings/${path}`);
+        await expect(page.getByText('This page is not open to you')).toBeVisible();
+      }
+      await goOffline(page);
+      for (const name of ['Yao Brou', 'Nobody Real']) await addProducer(page, name);
+      expect(await filesHold(page, 'Zephirine')).toBe(true);
+      const { id } = (await coop.api.list('users')).find(({ name }) => name === 'field_officer');
+      await coop.api.apply('user.archive', { id });
+      await page.context().setOffline(false);
+      await expect(page.getByText(/^Its records are deleted/)).toBeVisible();
+      await expect.poll(() => filesHold(page, 'Yao Brou')).toBe(false);
+      expect(await filesHold(page, 'Zephirine')).toBe(false);
+      await page.goto('/producers');
+      await expect(page.getByText('An admin has ended this device’s access')).toBeVisible();
+      await button(page, 'Sign in again').click();
+      await expect(page).toHaveURL(/sign-in/);
+
+      await signIn(['admin']);
+      await link(page, 'Review').click();
+      await page.getByRole('checkbox', { name: /Nobody Real/ }).click();
+      await button(page, 'Accept 1').click();
+      await expect(page.getByRole('checkbox', { name: /Yao Brou/ })).toBeHidden();
+      await button(page, 'Reject 1').click();
+      await button(page.getByRole('dialog'), 'Reject').click();
+      await expect(page.getByText(/A manager rejected this change/)).toBeVisible();
+      expect((await coop.api.list('producers')).map(({ name }): string => name).toSorted()).toEqual([
+        'Yao Brou',
+        'Zephirine Kone',
+      ]);
+
+      await page.goto('/settings/devices');
+      await expect(page.getByText('Signed out')).toBeVisible();
+      await page.goto('/settings/tokens');
+      await expect(page.getByText(/Last used/)).toBeVisible();
+      await page.goto('/settings');
+      await expect(page.getByText('Last backup')).toBeVisible();
+    });
+
+    test('a device locks after the days that its admin set, and a sign-out made offline ends the session later', async ({
+      page,
+      coop,
+      server,
+    }) => {
+      await openLink(page, await server.linkFor(await server.addUser(coop.api, ['admin'])));
+      await page.goto('/settings/organization');
+      await field(page, 'Days without a sync').fill('10');
+      await button(page, 'Save organization').click();
+      await expect(page.getByText('Organization saved.')).toBeVisible();
+      await goOffline(page);
+      await page.clock.setSystemTime(Date.now() + 11 * 86_400_000);
+      await page.reload();
+      await expect(page.getByText('This device is locked until it syncs')).toBeVisible();
+      await page.context().setOffline(false);
+      await expect(button(page, 'Sign out')).toBeVisible();
+
+      const { token } = JSON.parse((await page.evaluate(() => localStorage.getItem('session')))!);
+      const status = async () =>
+        (await new Client(server.url, token).request('GET', '/api/facilities')).status;
+      await page.context().setOffline(true);
+      await button(page, 'Sign out').click();
+      await expect(page.getByText(/Signing in again needs a connection/)).toBeVisible();
+      await button(page.getByRole('dialog'), 'Sign out').click();
+      await expect(page).toHaveURL(/sign-in/);
+      expect(await status()).toBe(200);
+      await page.context().setOffline(false);
+      await expect.poll(status).toBe(401);
+    });
+  });
+}
