@@ -1,6 +1,7 @@
 import {
   cpSync,
   existsSync,
+  globSync,
   mkdtempSync,
   readdirSync,
   readFileSync,
@@ -13,6 +14,7 @@ import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { keepPhoto } from '@trace/device/photos/album';
 import { writeSettings } from '@trace/device/storage/settings';
+import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { backUpNightly } from '../../apps/server/src/backup/automatic.ts';
 import { TASKS } from '../../apps/server/src/operator/tasks.ts';
@@ -208,6 +210,39 @@ test('nightly backups hold each photo once, keep seven, and say when they are la
       expect.stringMatching(/0 of its 1 photos/),
     ]),
   );
+});
+
+test('the night after an erasure, no file of the embedded store holds the name, and a hand-in is backed up that day', async () => {
+  const own = await startServer({}, { embedded: true });
+  onTestFinished(() => own.stop());
+  const { api, addProducer } = await own.cooperative();
+  const producer_id = await addProducer('Zephirine Kone');
+  await sql`analyze`.execute(own.services.db);
+  const holding = () =>
+    globSync(join(own.services.dataDir, 'postgres/**'), { withFileTypes: true })
+      .filter(
+        (entry) => entry.isFile() && readFileSync(join(entry.parentPath, entry.name)).includes('Zephirine'),
+      )
+      .map(({ name }) => name);
+  await api.apply('producer.withdraw_consent', { producer_id });
+  expect(holding()).not.toEqual([]);
+  const night = () => backUpNightly(own.services, Date.now() + DAY_MS);
+  await night();
+  expect(holding()).toEqual([]);
+
+  const phone = await openPhone(own, api);
+  await phone.run('producer.create', { id: newId(), code: 'Y', name: 'Yao', consent: true });
+  await api.apply('user.archive', { id: phone.session.user_id });
+  await phone.device.sync();
+  await phone.device.handIn();
+  await night();
+  const [file] = globSync(join(own.services.dataDir, 'backups/*.backup'));
+  await own.replaceStore((services) => TASKS.restore(services, file));
+  expect((await api.get('/api/hand-ins')).total).toBe(1);
+
+  await api.apply('user.restore', { id: phone.session.user_id });
+  expect((await new Client(own.url, phone.session.token).request('GET', '/sync')).status).toBe(401);
+  expect(await own.signIn(phone.email, api.orgId)).toMatchObject({ user_id: phone.session.user_id });
 });
 
 test('each failing command says why in one line, and exits', async () => {

@@ -1,8 +1,10 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { glob, link, mkdir, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Config } from '../config.ts';
 import { appliedMigrations, MIGRATIONS, refuseNewer } from '../database/migrate.ts';
+import { readSetting } from '../database/settings.ts';
+import { scrubErased } from '../privacy/scrub.ts';
 import { backUp, type Stored } from './backup.ts';
 import { backupFolder, backupsIn, deletedPhotos, PHOTOS, photosIn } from './folder.ts';
 
@@ -75,8 +77,16 @@ export async function backUpNightly(services: Backed, now = Date.now()): Promise
 
   const [folder, name] = [backupFolder(services.config, services.dataDir), `${dayOf(now)}.backup`];
   await dropDeletedPhotos(services, folder);
+  const made = statSync(join(folder, name), { throwIfNoEntry: false })?.mtime.toISOString();
+  if (!made) {
+    await backUpAs(services, name);
+    return scrubErased(services.db);
+  }
+  // A device that has handed in its work is wiped, and could not send it again after a restore.
+  if (((await readSetting(services.db, 'handed_in_at')) ?? '') > made)
+    await backUp(services, join(folder, name), { photosBeside: true });
   // A photo comes after the change that names it, so the day's backup may name some that came since.
-  await (existsSync(join(folder, name)) ? keepPhotos(services, folder) : backUpAs(services, name));
+  await keepPhotos(services, folder);
 }
 
 export async function backUpBeforeMigrating(services: Backed): Promise<void> {

@@ -1,6 +1,7 @@
 import { noteHandInDecision, type HandedIn } from '@trace/domain/base/organizations/revocation';
 import { input } from '@trace/domain/engine/input';
 import {
+  APPLIED,
   MAX_CHANGES_PER_PUSH,
   pushSchema,
   WAITING,
@@ -13,10 +14,13 @@ import { isIntent, readIntent } from '@trace/domain/modules';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { inOrg, readOrg, type OrgTransaction } from '../database/database.ts';
+import { writeSetting } from '../database/settings.ts';
 import type { Caller } from '../http/caller.ts';
 import type { Routes } from '../http/routes.ts';
 import { findEntries, writeEntries } from './audit-log.ts';
+import type { Submission } from './batch.ts';
 import { checkOwnDevice } from './devices.ts';
+import { JOURNALLED, type JournalLine } from './journal.ts';
 import { giveUp, openSubmissions, sentBy } from './open-changes.ts';
 import { apply, MAX_PUSH_BYTES, runAsServer, senderOf, submissionOf } from './push.ts';
 import type { SyncNeeds } from './routes.ts';
@@ -59,6 +63,7 @@ async function handIn({ db, clock }: SyncNeeds, caller: Caller, body: Push): Pro
     });
     await writeEntries(tx, written);
   });
+  await writeSetting(db, 'handed_in_at', now);
 }
 
 async function undecided(tx: OrgTransaction, caller: Caller): Promise<{ items: HandedIn[]; total: number }> {
@@ -74,6 +79,19 @@ async function undecided(tx: OrgTransaction, caller: Caller): Promise<{ items: H
     data: (isIntent(intent) ? intent.data : {}) as HandedIn['data'],
   }));
   return { items, total: rows[0]?.total ?? 0 };
+}
+
+function journalLinesOf({ arrival, actor, intent }: Submission, at: number): JournalLine[] {
+  const { org_id: orgId, device_id: deviceId, id, type, acted_at: updated_at } = arrival;
+  if (!JOURNALLED.has(type) || !isIntent(intent)) return [];
+  return [
+    {
+      kind: 'change',
+      sender: { orgId, deviceId, actor },
+      change: { id, type, updated_at, data: intent.data },
+      at,
+    },
+  ];
 }
 
 const decision = z.strictObject({
@@ -100,7 +118,9 @@ async function decideOn(
   await runAsServer(services, orgId, noteHandInDecision, { user_id: actor.user_id, accept, ids });
   if (accept) {
     const outcomes = await apply(services, orgId, submissions);
-    const types = submissions.map(({ arrival }) => arrival.type);
+    const applied = submissions.filter((_, index) => outcomes[index]?.status === APPLIED);
+    await journal.add(applied.flatMap((submission) => journalLinesOf(submission, clock.now())));
+    const types = applied.map(({ arrival }) => arrival.type);
     await services.beforeAnswering(orgId, types);
     return outcomes;
   }
