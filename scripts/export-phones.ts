@@ -4,7 +4,12 @@ import { APP, run } from './tools.ts';
 
 // The compiler is published for macOS, and for x86-64 elsewhere.
 const hasCompiler = process.platform === 'darwin' || process.arch === 'x64';
-if (!hasCompiler) console.error('There is no Hermes compiler for this machine, so the bundles stay JavaScript.');
+if (!hasCompiler)
+  console.error('There is no Hermes compiler for this machine, so the bundles stay JavaScript.');
 
 const platforms = ['--platform', 'android', '--platform', 'ios'];
-run('expo', ['export', ...platforms, ...(hasCompiler ? [] : ['--no-bytecode']), '--output-dir', '.expo/phones'], APP);
+run(
+  'expo',
+  ['export', ...platforms, ...(hasCompiler ? [] : ['--no-bytecode']), '--output-dir', '.expo/phones'],
+  APP,
+);

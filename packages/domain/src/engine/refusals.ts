@@ -129,6 +129,24 @@ export const CATALOGUE = {
   payee_unknown: rule(msg('No producer has this code. Correct it in the file, or sync and import it again.')),
   producer_missing: rule(msg('This plot names no producer. Choose one.')),
   purchase_differs: rule(msg('This purchase is already recorded with other figures. Correct it on its lot.')),
+  purchase_likely_same: rule(
+    msg(
+      'Another purchase of {{kg}} kg from them is recorded on this day. If this row corrects it, do that on its lot.',
+    ),
+  ),
+  plot_likely_same: rule(
+    msg('This producer has a plot in nearly the same place. Say whether this row redraws it.'),
+  ),
+  sheet_format_unread: rule(
+    msg('{{format}} files are not read. In your spreadsheet program, save it as XLSX.'),
+  ),
+  map_format_unread: rule(
+    msg('{{format}} files are not read. In your map program, export the layer as GeoJSON.'),
+  ),
+  no_such_sheet: rule(msg('The workbook has no sheet named {{name}}.')),
+  area_unit_unsized: rule(
+    msg('The size of a {{value}} differs from place to place. Say how many hectares it is.'),
+  ),
   row_partly_saved: rule(msg('The producer was saved, but not this standing.')),
   receipt_taken: rule(msg('Another purchase already has the receipt number {{code}}. Check it.')),
   too_large_for_xlsx: rule(msg('This is too much for one Excel file. Export it as CSV.')),
@@ -211,7 +229,9 @@ export const CATALOGUE = {
   plot_of_other_producer: rule(msg('This plot belongs to another producer.')),
   plot_of_other_commodity: rule(msg('This plot grows another commodity. Choose another plot, or none.')),
   mistake_needs_manager: rule(
-    msg('Forest loss was found on this plot. Only an IMS manager can call it a mistake, with evidence.'),
+    msg(
+      'Forest loss was found on this plot. Only an IMS manager can redraw it, or call it a mistake with evidence.',
+    ),
   ),
 
   // Photos

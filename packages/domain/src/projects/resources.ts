@@ -124,7 +124,9 @@ export const setPlanLine = defineCommand({
       checkAmounts(line, { planned, actual }, context);
       const [first, ...twins] = rows.filter((row) => row.month === month);
       // A new row starts empty, so that its amounts are edits like any other, which a later one can clash with.
-      const row = first ?? context.insert(resources, { ...line, name, former_names, unit: unitOf(line, context), month });
+      const row =
+        first ??
+        context.insert(resources, { ...line, name, former_names, unit: unitOf(line, context), month });
       if (!first) rows.push(row);
       context.update(resources, row.id, { planned, actual });
       // `resource.create` can give a month several rows. The plan shows their sum, which is what is being set.

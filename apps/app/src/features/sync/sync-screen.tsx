@@ -13,6 +13,7 @@ import { Notice } from '~/ui/status';
 import { readNames, subjectOf } from './entry-names';
 import { HandIns } from './hand-ins';
 import { commandLabel, FAILURES } from './labels';
+import { LikeRefusals } from './like-refusals';
 import { SyncChoices } from './sync-choices';
 import { sayLastSync, sayPending } from './sync-summary';
 import { SyncWarnings } from './sync-warnings';
@@ -59,6 +60,7 @@ export function SyncScreen(): ReactNode {
       )}
       <SyncWarnings />
       <HandIns onDecided={() => setDecisions(decisions + 1)} />
+      <LikeRefusals />
       {unaccepted.rows?.map((entry) => (
         <UnacceptedChange key={entry.id} entry={entry} names={names} />
       ))}
