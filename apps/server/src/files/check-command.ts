@@ -11,6 +11,7 @@ export function checkCommand(): Command {
       .addOption(
         new Option('--decimal <mark>', 'the decimal mark, where the file leaves it open').choices(['.', ',']),
       )
+      .option('--sheet <name>', 'the one sheet of a workbook to read')
       .addOption(new Option('--dates <order>', 'the order of day and month').choices(['dmy', 'mdy']))
       .action(async (file: string, options: object) =>
         (await import('./check.ts')).checkFile(kind, file, options),
@@ -20,6 +21,7 @@ export function checkCommand(): Command {
     .option('--country <iso2>', 'where the plots should lie, to find swapped coordinates', (code) =>
       code.toUpperCase(),
     )
+    .option('--unit-ha <hectares>', 'the size of a local unit of area, such as the manzana', Number)
     .option('--swap', 'the file has latitude and longitude the wrong way round');
   subcommand('producers');
   return check;

@@ -8,6 +8,7 @@ export interface ImportTask {
   kind: ImportKind;
   bytes: Uint8Array;
   name: string;
+  sheet?: string;
   choices: Choices;
   /** The header of a field, where the guess is wrong. Null leaves the field out. */
   columns?: Record<string, string | null>;

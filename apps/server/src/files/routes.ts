@@ -28,6 +28,17 @@ const importQuery = z.strictObject({
   swap: z.stringbool().optional().describe('Whether latitude and longitude are the wrong way round.'),
   decimal: z.enum(['.', ',']).optional(),
   dates: z.enum(['dmy', 'mdy']).optional(),
+  unit_ha: z.coerce
+    .number()
+    .positive()
+    .max(100)
+    .optional()
+    .describe('The hectares in a local unit, such as the manzana.'),
+  similar: z
+    .enum(['add', 'replace'])
+    .optional()
+    .describe('Whether a row that resembles a stored record is a further one, or redraws that plot.'),
+  sheet: z.string().max(200).optional().describe('The one sheet of a workbook to read.'),
   columns: z.string().max(4000).optional().describe('JSON: the header of each field that is guessed wrong.'),
 });
 
@@ -37,10 +48,12 @@ const reportSchema = z.object({
   unchanged: z.int(),
   refused: z.int(),
   columns: z.record(z.string(), z.string()),
+  unread: z.object({ sheets: z.array(z.string()), columns: z.array(z.string()) }),
   rows: z
     .array(
       z.object({
         line: z.int(),
+        place: z.string().optional().describe('Its sheet and row, where `line` only counts the rows.'),
         title: z.string(),
         notes: z.array(z.string()),
         problems: z.array(z.object({ code: z.string(), message: z.string() })),
@@ -87,7 +100,7 @@ function addImports(app: App, services: FileNeeds): void {
           response: { 200: reportSchema },
         },
       },
-      async ({ caller, body, headers, query: { name, dry_run, columns, ...choices } }, reply) => {
+      async ({ caller, body, headers, query: { name, sheet, dry_run, columns, ...choices } }, reply) => {
         if (headers['content-type']?.startsWith('multipart/'))
           refuse('bad_request', { problem: 'send the file itself as the body, not a form' });
         const bytes = body instanceof Uint8Array ? body : refuse('file_empty');
@@ -95,6 +108,7 @@ function addImports(app: App, services: FileNeeds): void {
           kind,
           bytes,
           name,
+          sheet,
           dry_run,
           choices,
           columns: columnsIn(columns),

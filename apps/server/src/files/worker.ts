@@ -4,6 +4,7 @@ import { runExport } from '@trace/formats/exports/run';
 import type { Read } from '@trace/formats/files/stored';
 import { loadHeld, startPlanning } from '@trace/formats/imports/importer';
 import { explainInFile, IMPORTERS, runImport, tally } from '@trace/formats/imports/run';
+import { unreadIn } from '@trace/formats/sheets/sheet';
 import { v7 as newId } from 'uuid';
 import type { Answer, Applied, Ending, ImportTask, Question, Task } from './protocol.ts';
 
@@ -24,7 +25,7 @@ const storedThrough =
     JSON.parse(await ask<string>({ query })) as { id: string }[];
 
 async function importFile(
-  { kind, bytes, name, choices, columns: chosen = {}, dry_run }: ImportTask,
+  { kind, bytes, name, sheet: tab, choices, columns: chosen = {}, dry_run }: ImportTask,
   ask: Ask,
 ): Promise<object> {
   const stored = storedThrough(ask);
@@ -33,7 +34,7 @@ async function importFile(
   const fields = importer
     .fields(held)
     .map((field) => ({ ...field, label: chosen[field.key] ?? field.label }));
-  const sheet = await importer.open(bytes, name, fields);
+  const sheet = await importer.open(bytes, name, fields, tab);
   const columns = importer.guess(sheet, fields);
   for (const [key, header] of Object.entries(chosen)) {
     if (!fields.some((field) => field.key === key)) refuse('field_unknown', { field: `columns.${key}` });
@@ -48,10 +49,12 @@ async function importFile(
     columns: Object.fromEntries(
       Object.entries(columns).map(([key, index]) => [key, sheet.headers[index ?? -1]]),
     ),
+    unread: unreadIn(sheet, columns),
     rows: rows
       .filter(({ problems, notes }) => problems.length + notes.length > 0)
-      .map(({ line, title, notes, problems }) => ({
+      .map(({ line, place, title, notes, problems }) => ({
         line,
+        place,
         title,
         notes,
         problems: problems.map((problem) => ({ code: problem.code, message: explainInFile(problem) })),

@@ -93,6 +93,10 @@ export const recordPurchase = defineCommand({
     currency: input.currency,
     grade: input.code.nullish(),
     paid: z.boolean().optional(),
+    paid_earlier: z
+      .boolean()
+      .optional()
+      .describe("With `paid`: the money did not come out of the sender's cash box."),
     date: input.day.nullish().describe('The day of a purchase that is entered later.'),
     receipt_no: input.code
       .toUpperCase()

@@ -5,6 +5,7 @@ import { accounts, prices } from './records.ts';
 
 type Deal = Pick<Purchase, 'id' | 'producer_id' | 'date' | 'net_g' | 'price_per_kg' | 'currency'> & {
   paid?: boolean;
+  paid_earlier?: boolean;
 };
 
 export function readTerms(view: View, producerId: string): void {
@@ -25,6 +26,7 @@ export function bookPurchase(context: Context, deal: Deal): Pick<Purchase, 'paid
       amount: exactly(costOf(deal), currency),
       currency,
       date,
+      ...(deal.paid_earlier && { agent_id: null }),
     });
   const paid = deal.paid || addToOwed(context, producer_id, currency, costOf(deal)).lte(0);
   return { paid, paid_on: paid ? date : null };

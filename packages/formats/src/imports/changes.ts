@@ -44,6 +44,9 @@ export function saveChanges(
     differs(value, (stored as Record<string, unknown>)[name]),
   );
   if (changed.length === 0) return [];
+  read.row.differences = changed
+    .filter(([, value]) => typeof value !== 'object')
+    .map(([field, becomes]) => ({ field, was: (stored as Record<string, unknown>)[field], becomes }));
   return [
     changeOf(read, commands.update, { id, base_version: stored.version, ...Object.fromEntries(changed) }),
   ];

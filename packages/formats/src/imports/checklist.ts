@@ -3,7 +3,7 @@ import { requirementCommands } from '@trace/domain/standards/requirements';
 import { msg } from '@trace/domain/values/text';
 import { isLive, readAmong } from '../files/stored.ts';
 import { RowReader } from '../sheets/row-reader.ts';
-import { guessColumns, type Field } from '../sheets/sheet.ts';
+import { columnsOf, type Field } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
 import { repeatGuard, saveChanges } from './changes.ts';
 import { needColumn, type Importer } from './importer.ts';
@@ -24,7 +24,7 @@ export const checklistImporter: Importer = {
   tables: ['standards'],
   fields: () => FIELDS,
   open: readSpreadsheet,
-  guess: ({ headers }, fields) => guessColumns(headers, fields),
+  guess: columnsOf,
   referredTo: async ({ choices }, stored) => ({
     requirements: await readAmong(stored, { table: 'requirements' }, 'standard_id', [choices.standard_id]),
   }),

@@ -47,6 +47,8 @@ export async function loadHeld(tables: readonly HeldTable[], stored: Read): Prom
 /** What the user says about a file. The ids stand in where a row names nothing. */
 export interface Choices extends Reading {
   paid?: boolean;
+  /** What a row is that resembles a stored record: a further one or, for a plot, that one drawn anew. */
+  similar?: 'add' | 'replace';
   consent_held?: boolean;
   commodity_id?: string;
   facility_id?: string;
@@ -86,7 +88,7 @@ export interface Importer {
   /** Small tables, which are held whole. */
   tables: readonly HeldTable[];
   fields(held: Held): Field[];
-  open(bytes: Uint8Array, fileName: string, fields: readonly Field[]): Promise<Sheet>;
+  open(bytes: Uint8Array, fileName: string, fields: readonly Field[], tab?: string): Promise<Sheet>;
   guess(sheet: Sheet, fields: readonly Field[]): Columns;
   /** Of the large tables, at least the rows that the planner will look for. */
   referredTo(job: Job, stored: Read): Promise<Partial<Held>>;

@@ -32,6 +32,19 @@ function meets(plot: Plot, geometry: PlotGeometry | null): boolean {
   return plot.west < east && west < plot.east && plot.south < north && south < plot.north;
 }
 
+/** About 30 m, by which two fixes of one place can differ. */
+const NEAR_DEGREES = 0.0003;
+
+/** Whether a shape is likely that plot, measured again. Neighbouring plots touch, but share little of their boxes. */
+function resembles(plot: Plot, geometry: PlotGeometry): boolean {
+  const other = boundsOf(geometry);
+  const across = Math.min(plot.east, other.east) - Math.max(plot.west, other.west);
+  const along = Math.min(plot.north, other.north) - Math.max(plot.south, other.south);
+  if (plot.area_declared || geometry.type === 'Point') return across > -NEAR_DEGREES && along > -NEAR_DEGREES;
+  const sizeOf = ({ west, south, east, north }: Bounds): number => (east - west) * (north - south);
+  return across > 0 && along > 0 && across * along > Math.min(sizeOf(plot), sizeOf(other)) / 2;
+}
+
 const cornerOf = ({ west, south }: Bounds): string => `${west} ${south}`;
 
 /** The plots of these producers, and those that begin where one of the file's does. */
@@ -91,11 +104,8 @@ export const plotImporter: Importer = {
     const producers = new Map(held.producers.map((producer) => [producer.id, producer]));
     const byCode = finder(held.producers, ({ code }) => code);
     const country = producers.get(choices.producer_id ?? '')?.country ?? held.organizations[0]?.country;
-    const readPlot = plotReader(sheet, read, {
-      ...choices,
-      country,
-      countryOf: (code) => byCode(code)?.country,
-    });
+    const reading = { ...choices, country, countryOf: (code: string) => byCode(code)?.country };
+    const readPlot = plotReader(sheet, read, reading);
     const commodityOf = namedIn(read, 'commodity', held.commodities, choices.commodity_id);
     const customFields = customFieldsOf(held, 'plots');
     const live = held.plots.filter(isLive);
@@ -125,12 +135,34 @@ export const plotImporter: Importer = {
       return exact ?? redrawn ?? own.find((plot) => !ref || !plot.ref) ?? handedOver;
     }
 
+    const byProducer = grouped(live, ({ producer_id }) => producer_id);
+    let placesInFile: Set<string> | undefined;
+    /** A plot of the producer that lies nearly there, and that neither an id nor another row tells apart from this one. */
+    function findSimilar(
+      producerId: string | undefined,
+      ref: string | undefined,
+      geometry: PlotGeometry | null,
+    ): Plot | undefined {
+      const near = byProducer
+        .get(producerId ?? '')
+        ?.filter((plot) => geometry && (!ref || !plot.ref || isSerial) && resembles(plot, geometry));
+      if (!near?.length || choices.similar === 'add') return undefined;
+      placesInFile ??= new Set(
+        sheet.rows
+          .map(plotReader(sheet, new RowReader(sheet, columns, choices), reading))
+          .map((each) => placeOf(each.geometry)),
+      );
+      return near.find((plot) => !placesInFile?.has(placeOf(plot.geometry)));
+    }
+
     return (row, index) => {
       const { line, problems, notes, geometry, area_ha, ...plot } = readPlot(row, index);
       const [ref, place] = [plot.hasOwnRef ? plot.ref : undefined, placeOf(geometry)];
       const namedId =
         assigned?.[line] ?? (plot.producer_code ? byCode(plot.producer_code)?.id : choices.producer_id);
-      const stored = find(namedId, ref, geometry);
+      const same = find(namedId, ref, geometry);
+      const stored = same ?? findSimilar(namedId, ref, geometry);
+      if (stored && !same && choices.similar !== 'replace') read.blame('shape', 'plot_likely_same');
       const producer_id = namedId ?? (plot.producer_code ? undefined : stored?.producer_id);
       const isPoint = geometry?.type === 'Point';
       if (!stored && !isPoint && byPlace.get(place)?.some((other) => other.producer_id === producer_id))
@@ -153,6 +185,7 @@ export const plotImporter: Importer = {
         problems.length > 0 ? [] : saveChanges(read, plotCommands, stored?.id ?? newId(), fields, stored);
       if (producer_id) noRepeat(stored?.id ?? `${producer_id} ${ref ?? place}`);
       return {
+        ...read.row,
         line,
         problems,
         notes,

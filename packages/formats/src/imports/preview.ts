@@ -20,7 +20,7 @@ const MOST_MAPPED = 5000;
 const SAMPLE_LENGTH = 24;
 
 /** What a screen needs of a file, whatever its size. */
-export interface Outline extends Pick<Sheet, 'headers' | 'hasShapes' | 'crs'> {
+export interface Outline extends Pick<Sheet, 'headers' | 'hasShapes' | 'crs' | 'tabs'> {
   fields: Field[];
   guess: Columns;
   rowCount: number;
@@ -87,14 +87,20 @@ export class Preview {
     this.#newId = newId;
   }
 
-  open(kind: ImportKind, bytes: Uint8Array, name: string, stored: Read): Promise<OrRefused<Outline>> {
+  open(
+    kind: ImportKind,
+    bytes: Uint8Array,
+    name: string,
+    stored: Read,
+    tab?: string,
+  ): Promise<OrRefused<Outline>> {
     return orRefused(async () => {
       const importer = IMPORTERS[kind];
       const held = await loadHeld(importer.tables, stored);
       const fields = importer.fields(held);
-      const sheet = await importer.open(bytes, name, fields);
+      const sheet = await importer.open(bytes, name, fields, tab);
       this.#file = { importer, held, sheet, stored };
-      const { rows, headers, hasShapes, crs } = sheet;
+      const { rows, headers, hasShapes, crs, tabs } = sheet;
       const samples = rows
         .slice(0, 2)
         .map(({ cells }) => cells.map((cell) => String(cell).slice(0, SAMPLE_LENGTH)));
@@ -102,6 +108,7 @@ export class Preview {
         headers,
         hasShapes,
         crs,
+        tabs,
         fields,
         samples,
         guess: importer.guess(sheet, fields),

@@ -3,7 +3,7 @@ import { codeDigest } from '@trace/domain/privacy/erasure';
 import { fold } from '@trace/domain/values/text';
 import { grouped, readAmong } from '../files/stored.ts';
 import { RowReader } from '../sheets/row-reader.ts';
-import { guessColumns } from '../sheets/sheet.ts';
+import { columnsOf } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
 import { repeatGuard, saveChanges } from './changes.ts';
 import { customColumns, customFieldsOf, readCustom } from './custom.ts';
@@ -27,7 +27,7 @@ export const producerImporter: Importer = {
     ...customColumns(held, 'producers', PRODUCER_COLUMNS),
   ],
   open: readSpreadsheet,
-  guess: ({ headers }, fields) => guessColumns(headers, fields),
+  guess: columnsOf,
   async referredTo({ sheet, columns, choices }, stored) {
     const read = new RowReader(sheet, columns, choices);
     const codes = read.eachRow(() => read.code('code'));

@@ -7,7 +7,7 @@ import { fold, msg } from '@trace/domain/values/text';
 import { COUNTRIES } from '../plots/countries.ts';
 import { PRODUCER_CODE_NAMES } from '../plots/read-plots.ts';
 import { RowReader, vocabulary, type CheckedRow, type Spelling } from '../sheets/row-reader.ts';
-import { guessColumns, type Columns, type Field } from '../sheets/sheet.ts';
+import { columnsOf, unreadIn, type Columns, type Field, type Opening } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
 import { changeOf, repeatGuard } from './changes.ts';
 import { needColumn } from './importer.ts';
@@ -127,6 +127,15 @@ type ProducerFields = Partial<
     Record<'birth_year' | 'household_size', number> & { gender: Gender; consent: boolean }
 >;
 
+/** A program that took the number for a quantity has given it a fraction, and dropped any zero in front. */
+function phoneNumberOf(read: RowReader): string | undefined {
+  const given = read.code('mobile_money');
+  const whole = /^(\d{6,})[.,]0$/.exec(given ?? '')?.[1];
+  if (whole)
+    read.row.notes.push(msg('The phone number was saved as a figure, so a zero in front may be lost.'));
+  return whole ?? given;
+}
+
 export function readFields(read: RowReader): ProducerFields {
   const birth_year = read.year('birth_year');
   if (birth_year && birth_year > new Date().getFullYear()) read.blame('birth_year', 'birth_year_in_future');
@@ -143,7 +152,7 @@ export function readFields(read: RowReader): ProducerFields {
     country: read.oneOf('country', COUNTRIES),
     household_size: read.count('household_size'),
     group: read.text('group'),
-    mobile_money: read.code('mobile_money'),
+    mobile_money: phoneNumberOf(read),
     consent,
   };
 }
@@ -160,11 +169,12 @@ export type ProducerRow = CheckedRow &
 export async function readProducers(
   bytes: Uint8Array,
   fileName: string,
-  spelling: Spelling = {},
+  spelling: Spelling & Opening = {},
 ): Promise<ProducerRow[]> {
-  const sheet = await readSpreadsheet(bytes, fileName, PRODUCER_COLUMNS);
-  const columns = guessColumns(sheet.headers, PRODUCER_COLUMNS);
+  const sheet = await readSpreadsheet(bytes, fileName, PRODUCER_COLUMNS, spelling.sheet);
+  const columns = columnsOf(sheet, PRODUCER_COLUMNS);
   needColumns(columns);
+  spelling.onUnread?.(unreadIn(sheet, columns));
   const read = new RowReader(sheet, columns, spelling);
   const noRepeat = repeatGuard(read, 'code');
   return sheet.rows.map((row) => {

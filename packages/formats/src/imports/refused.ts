@@ -18,10 +18,10 @@ export async function writeRefused(
     const said = await sayEach(batch.map(({ problems }) => problems));
     for (const [index, { line }] of batch.entries()) reasons.set(line, said[index]);
   }
-  const lines = sheet.rows.flatMap(({ line, cells, shape }) => {
+  const lines = sheet.rows.flatMap(({ line, place, cells, shape }) => {
     if (!reasons.has(line)) return [];
     const drawn = sheet.hasShapes ? [typeof shape === 'string' ? shape : JSON.stringify(shape)] : [];
-    return [[line, reasons.get(line), ...drawn, ...cells]];
+    return [[place ?? line, reasons.get(line), ...drawn, ...cells]];
   });
   return writeCsv([['Row', 'Reason', ...(sheet.hasShapes ? ['Shape'] : []), ...sheet.headers], ...lines]);
 }

@@ -2,7 +2,7 @@ import { msg } from '@trace/domain/values/text';
 import { writeCsv } from '../grids/grid.ts';
 import { readMoney } from '../sheets/money.ts';
 import { RowReader, vocabulary, type CheckedRow } from '../sheets/row-reader.ts';
-import { guessColumns, type Field } from '../sheets/sheet.ts';
+import { columnsOf, type Field } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
 
 const FIELDS: readonly Field[] = [
@@ -55,7 +55,7 @@ export async function readPaymentResults(
   homeCurrency: string,
 ): Promise<RunResult[]> {
   const sheet = await readSpreadsheet(bytes, fileName, FIELDS);
-  const columns = guessColumns(sheet.headers, FIELDS);
+  const columns = columnsOf(sheet, FIELDS);
   const reader = new RowReader(sheet, columns, {});
   return sheet.rows.map((row) => {
     const checked = reader.start(row);

@@ -10,8 +10,10 @@ import { parseDbf, parseShp } from 'shpjs';
 import { z } from 'zod';
 import { decodeText, isZip, unlessDamaged, unzip, type Archive } from '../files/bytes.ts';
 import { checkRowCount, checkSize, MAX_COLUMNS } from '../files/limits.ts';
-import type { Field, Sheet } from '../sheets/sheet.ts';
-import { cellOf, isWorkbook, readCsv, readWorkbook } from '../sheets/spreadsheet.ts';
+import { cellOf, columnsOf, type Field, type Sheet } from '../sheets/sheet.ts';
+import { readCsv, readWorkbook, refuseOtherFormats } from '../sheets/spreadsheet.ts';
+import { isWorkbook } from '../sheets/workbook.ts';
+import { joinCorners, splitPoints } from './layouts.ts';
 import { WKT_START } from './shapes.ts';
 
 const feature = z.object({
@@ -77,11 +79,43 @@ function checkXmlExtent(text: string): void {
   }
 }
 
+/** Desktop GIS programs use these without declaring them. */
+const USUAL_PREFIXES = {
+  xsi: 'http://www.w3.org/2001/XMLSchema-instance',
+  gx: 'http://www.google.com/kml/ext/2.2',
+  kml: 'http://www.opengis.net/kml/2.2',
+  atom: 'http://www.w3.org/2005/Atom',
+};
+
+/** They also put a feature's attributes into its description, as a table of names and values. */
+function withTable({ properties, ...rest }: Feature): Feature {
+  const html = (properties?.description as { value?: unknown } | undefined)?.value ?? properties?.description;
+  if (typeof html !== 'string' || !/<tr/i.test(html)) return { ...rest, properties };
+  const pairs = [
+    ...html.matchAll(/<tr[^<>]*>\s*<t[dh][^<>]*>([^<]+)<\/t[dh]>\s*<td[^<>]*>([^<]*)<\/td>\s*<\/tr>/gi),
+  ];
+  const textOf = (escaped = ''): string =>
+    (
+      new DOMParser({ onError: () => undefined }).parseFromString(`<p>${escaped}</p>`, 'text/html')
+        .documentElement?.textContent ?? ''
+    ).replace('<Null>', '');
+  const table = Object.fromEntries(pairs.map(([, name, value]) => [textOf(name).trim(), textOf(value)]));
+  return { ...rest, properties: { ...table, ...properties, description: undefined } };
+}
+
 function xmlFeatures(text: string): Feature[] {
   checkXmlExtent(text);
-  const document = new DOMParser({ onError: onErrorStopParsing }).parseFromString(text, 'text/xml');
+  const document = new DOMParser({ onError: onErrorStopParsing, xmlns: USUAL_PREFIXES }).parseFromString(
+    text,
+    'text/xml',
+  );
   const root = document.documentElement?.localName;
-  if (root === 'kml') return kml(document).features;
+  if (root === 'kml') {
+    // KML allows no space after a position's commas, and those programs write one.
+    for (const list of [...document.getElementsByTagName('coordinates')])
+      list.textContent = (list.textContent ?? '').replace(/,\s+/g, ',');
+    return kml(document).features.map(withTable);
+  }
   if (root !== 'gpx') refuse('not_a_plot_file');
   // A track is a walk around a plot, with a new segment after each pause.
   return gpx(document).features.map(({ geometry, properties }) => ({
@@ -138,13 +172,19 @@ function readText(given: string, fields: readonly Field[]): Sheet {
 }
 
 /** Any file of plots, told apart by content. */
-export function readPlotSheet(bytes: Uint8Array, fileName: string, fields: readonly Field[]): Promise<Sheet> {
+function readAnyFile(
+  bytes: Uint8Array,
+  fileName: string,
+  fields: readonly Field[],
+  tab?: string,
+): Promise<Sheet> {
   return unlessDamaged(fileName, async () => {
     checkSize(bytes.length);
+    refuseOtherFormats(bytes);
     if (/\.(shp|dbf|shx)$/i.test(fileName)) refuse('shapefile_not_zipped');
     if (!isZip(bytes)) return readText(decodeText(bytes), fields);
     const archive = unzip(bytes);
-    if (isWorkbook(archive)) return readWorkbook(archive, fields);
+    if (isWorkbook(archive)) return readWorkbook(archive, fields, tab);
     const layers = Object.keys(archive).filter((name) => /\.(shp|kml|geojson|gpx)$/i.test(name));
     const [path = refuse('not_a_plot_file')] = layers;
     if (layers.length > 1) refuse('zip_has_several_layers', { names: layers.slice(0, 5).join(', ') });
@@ -152,4 +192,10 @@ export function readPlotSheet(bytes: Uint8Array, fileName: string, fields: reado
       ? readShapefile(archive, path)
       : readText(decodeText(archive[path] as Uint8Array), fields);
   });
+}
+
+/** One row for each plot, however the file lays them out. */
+export async function readPlotSheet(...file: Parameters<typeof readAnyFile>): Promise<Sheet> {
+  const sheet = await readAnyFile(...file);
+  return (sheet.hasShapes ? splitPoints : joinCorners)(sheet, columnsOf(sheet, file[2]));
 }

@@ -5,7 +5,16 @@ import { tidyGeometry } from '@trace/domain/farms/plots/tidy';
 import { declaredAreaProblem, geometryProblem } from '@trace/domain/farms/plots/validity';
 import { msg } from '@trace/domain/values/text';
 import { RowReader, vocabulary, type CheckedRow, type Spelling } from '../sheets/row-reader.ts';
-import { guessColumns, plain, type Columns, type Field, type Sheet, type SheetRow } from '../sheets/sheet.ts';
+import {
+  columnsOf,
+  plain,
+  unreadIn,
+  type Columns,
+  type Field,
+  type Opening,
+  type Sheet,
+  type SheetRow,
+} from '../sheets/sheet.ts';
 import { COUNTRIES, looksSwapped } from './countries.ts';
 import { FEATURE_ID, readPlotSheet } from './map-files.ts';
 import { moved, toWgs84 } from './projections.ts';
@@ -101,15 +110,19 @@ export interface PlotOptions extends Spelling {
   crs?: string;
   /** Whether the file has latitude and longitude the wrong way round. Left open, likely swaps are refused. */
   swap?: boolean;
+  /** The size of a local unit of area, such as the manzana. */
+  unit_ha?: number;
   /** Where the plots should lie, if their rows do not say. */
   country?: string;
   countryOf?: (producerCode: string) => string | undefined;
 }
 
 /** The answers to what has two meanings in a file. */
-export type Reading = Pick<PlotOptions, 'crs' | 'swap' | 'decimal' | 'dates'>;
+export type Reading = Pick<PlotOptions, 'crs' | 'swap' | 'unit_ha' | 'decimal' | 'dates'>;
 
-function declaredHa(read: RowReader): number | undefined {
+const LOCAL_UNITS = /^(mz|mzs|manzanas?|cuerdas?|tareas?|fanegadas?|cuadras?|alqueires?|poles?)$/;
+
+function declaredHa(read: RowReader, unit_ha: number | undefined): number | undefined {
   const area = read.number('area_ha', true);
   if (area === undefined) return undefined;
   const header = read.header('area_ha');
@@ -120,10 +133,13 @@ function declaredHa(read: RowReader): number | undefined {
     /(acres?|m2|sqm|mz|manzanas|(?<=[ _])ac)$/i.exec(header)?.[1] ??
     'ha';
   const unit = AREA_UNITS.get(plain(named));
-  if (!unit) return read.blame('area_ha', 'cell_unit_unknown', { value: named });
+  const isLocal = LOCAL_UNITS.test(plain(named));
+  const size = unit ? HA_PER[unit] : isLocal && unit_ha;
+  if (!size)
+    return read.blame('area_ha', isLocal ? 'area_unit_unsized' : 'cell_unit_unknown', { value: named });
   if (area <= 0) return read.blame('area_ha', 'field_not_positive');
   if (unit !== 'ha') read.row.notes.push(msg('The area was converted to hectares.'));
-  return area * HA_PER[unit];
+  return area * size;
 }
 
 /** A boundary says more than a point, so it wins where a row has both. */
@@ -187,7 +203,7 @@ export function plotReader(
     const geometry = geometryOf(shape, country) ?? null;
     let area_ha = null;
     if (geometry && checked.problems.length === 0) {
-      area_ha = geometry.type === 'Point' ? (declaredHa(read) ?? null) : areaHa(geometry);
+      area_ha = geometry.type === 'Point' ? (declaredHa(read, options.unit_ha) ?? null) : areaHa(geometry);
       const problem = geometry.type === 'Point' && declaredAreaProblem(area_ha);
       if (problem) read.blame('area_ha', problem.code, problem.details);
     }
@@ -209,7 +225,7 @@ export function plotReader(
 
 /** Forms name their questions freely, so a column of shapes is also known by what it holds. */
 export function guessPlotColumns(sheet: Sheet, fields: readonly Field[] = PLOT_FIELDS): Columns {
-  const columns = guessColumns(sheet.headers, fields);
+  const columns = columnsOf(sheet, fields);
   if (sheet.hasShapes || columns.shape !== undefined) return columns;
   const holdsShapes = (column: number): boolean =>
     sheet.rows
@@ -231,10 +247,11 @@ export const hasPlaces = (sheet: Sheet, { shape, point, lat, lng }: Columns): bo
 export async function readPlots(
   bytes: Uint8Array,
   fileName: string,
-  options: PlotOptions = {},
+  options: PlotOptions & Opening = {},
 ): Promise<PlotRow[]> {
-  const sheet = await readPlotSheet(bytes, fileName, PLOT_FIELDS);
+  const sheet = await readPlotSheet(bytes, fileName, PLOT_FIELDS, options.sheet);
   const columns = guessPlotColumns(sheet);
   if (!hasPlaces(sheet, columns)) refuse('not_a_plot_file');
+  options.onUnread?.(unreadIn(sheet, columns));
   return sheet.rows.map(plotReader(sheet, new RowReader(sheet, columns, options), options));
 }

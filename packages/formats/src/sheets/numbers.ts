@@ -31,12 +31,14 @@ export function decimalMarkOf(texts: readonly string[]): DecimalMark | undefined
 }
 
 const DEGREES =
-  /^([NSEWO])?\s*(-?[\d.,]+)\s*[°º]?\s*(?:([\d.,]+)\s*['′’]\s*(?:([\d.,]+)\s*(?:["″”]|'')?)?)?\s*([NSEWO])?$/i;
+  /^([NSEWO])?\s*(-?[\d.,]+)(?:[°º˚d:\s]+([\d.,]+)(?:['′’m:\s]+([\d.,]+))?)?[°º˚'′’"″”\s]*([NSEWO])?$/i;
 
 /** A coordinate as a decimal, or in degrees, minutes and seconds. O is west in French and Spanish. */
 export function coordinateOf(text: string): number | undefined {
   const simple = numberWith('.', text.includes('.') ? text : text.replace(',', '.')) ?? numberWith(',', text);
   if (simple !== undefined) return simple;
+  // The pattern would take long to give up on a long run of digits or spaces.
+  if (text.length > 40) return undefined;
   const [, before, degrees, minutes = '0', seconds = '0', after] = DEGREES.exec(text) ?? [];
   if (!degrees) return undefined;
   const [d = 0, m = 0, s = 0] = [degrees, minutes, seconds].map((part) =>

@@ -11,6 +11,9 @@ export interface Spelling {
 
 export interface CheckedRow {
   line: number;
+  place?: string;
+  /** What the row changes of a stored record. */
+  differences?: { field: string; was: unknown; becomes: unknown }[];
   /** With any, the row is not imported. */
   problems: Problem[];
   notes: string[];
@@ -50,9 +53,14 @@ export class RowReader {
     this.#spelling = spelling;
   }
 
-  start({ line, cells }: SheetRow): CheckedRow {
+  start({ line, place, cells, notes = [] }: SheetRow): CheckedRow {
     this.#cells = cells;
-    this.row = { line, problems: [], notes: [...(this.#sheet.notes ?? [])] };
+    this.row = {
+      line,
+      ...(place && { place }),
+      problems: [],
+      notes: [...(this.#sheet.notes ?? []), ...notes],
+    };
     if (cells.slice(this.#sheet.headers.length).some((cell) => cell !== '')) this.blame('', 'row_too_long');
     return this.row;
   }
@@ -80,9 +88,7 @@ export class RowReader {
   /** Text that names a record, and so must be exactly what its owner sees. */
   code(key: string): string | undefined {
     const text = this.text(key)?.replace(/^="(.*)"$/, '$1');
-    const lostZeros =
-      typeof this.#cell(key) === 'number' && (text?.length ?? 0) < (this.#sheet.paddedTo ?? 0);
-    return lostZeros || SHORTENED.test(text ?? '') ? this.blame(key, 'cell_code_is_number') : text;
+    return SHORTENED.test(text ?? '') ? this.blame(key, 'cell_code_is_number') : text;
   }
 
   /** Text that is read for its meaning and not kept as typed. */
@@ -166,8 +172,9 @@ export class RowReader {
     return text ? (words.get(plain(text)) ?? this.blame(key, 'cell_not_understood')) : undefined;
   }
 
-  yesNo(key: string): boolean | undefined {
-    const answer = this.oneOf(key, YES_NO);
+  /** `words` are further ways to say either, which only this field has. */
+  yesNo(key: string, words?: ReadonlyMap<string, 'yes' | 'no'>): boolean | undefined {
+    const answer = words?.get(plain(this.figures(key) ?? '')) ?? this.oneOf(key, YES_NO);
     return answer && answer === 'yes';
   }
 

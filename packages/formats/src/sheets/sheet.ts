@@ -6,7 +6,10 @@ export type Cell = string | number;
 export interface SheetRow {
   /** The row's number as a spreadsheet shows it, or a feature's place in its file. */
   line: number;
+  /** Where it is to be found, if `line` only counts the rows, as across the sheets of a workbook. */
+  place?: string;
   cells: Cell[];
+  notes?: string[];
   /** A map file's geometry, as it came. */
   shape?: unknown;
 }
@@ -20,8 +23,8 @@ export interface Sheet {
   crs?: string;
   /** What a number such as 1.234 means where nothing else in the file tells. */
   decimal?: '.';
-  /** The workbook shows some numbers padded with zeros to this width, which the stored number lacks. */
-  paddedTo?: number;
+  /** A workbook's sheets that were read, and those with anything in them that were not. */
+  tabs?: { read: string[]; unread: string[] };
   /** What holds for every row. */
   notes?: string[];
 }
@@ -49,9 +52,23 @@ export const plain = (text: string): string =>
     .replace(FILLERS, '')
     .replaceAll(' ', '');
 
-export function guessColumns(headers: readonly string[], fields: readonly Field[]): Columns {
-  const columns: Columns = {};
-  const taken = new Set<number>();
+/** ODK and Kobo add columns of their own, and put each question's groups in front of its name. */
+function withoutGroups(headers: readonly string[]): readonly string[] {
+  const isForm = headers.some((header) => /^(meta[-/]instanceID|_uuid)$/.test(header));
+  return isForm ? headers.map((header) => header.replace(/^.*[-/]/, '')) : headers;
+}
+
+/** What parts two languages or two wordings in one header. In "Prix/kg" the slash means "per". */
+const ALTERNATIVES = /\/(?!\s*(?:kgs?|kilos?|ha|hectares?|acres?)\b)|[|\n]|\s(?:-|–|or|ou)\s/i;
+
+/** `given` may have fields placed already, which then stay. */
+export function guessColumns(
+  named: readonly string[],
+  fields: readonly Field[],
+  given: Columns = {},
+): Columns {
+  const [headers, columns] = [withoutGroups(named), { ...given }];
+  const taken = new Set(Object.values(given));
   function assign(spellings: string[], find: (field: Field, free: string[]) => number | undefined): void {
     for (const field of fields) {
       if (columns[field.key] !== undefined) continue;
@@ -68,13 +85,51 @@ export function guessColumns(headers: readonly string[], fields: readonly Field[
   assign(whole, byName);
   const withoutRemarks = headers.map((header) => header.replace(/\(.*\)|\[.*\]/g, ''));
   assign(withoutRemarks.map(plain), byName);
-  // Without the groups that ODK and Kobo put in front. In "Prix/kg" the slash means "per".
-  assign(
-    withoutRemarks.map((header) =>
-      plain(header.replace(/^.*\/(?!\s*(kgs?|kilos?|ha|hectares?|acres?)\b)/i, '')),
-    ),
-    byName,
-  );
+  const parts = withoutRemarks.map((header) => header.split(ALTERNATIVES));
+  for (const place of [-1, 0])
+    assign(
+      parts.map((each) => plain(each.at(place) ?? '')),
+      byName,
+    );
   assign(whole, ({ pattern }, free) => pattern && free.findIndex((header) => pattern.test(header)));
   return columns;
+}
+
+const isFilledIn = ({ rows }: Pick<Sheet, 'rows'>, column: number): boolean =>
+  rows.some(({ cells }) => (cells[column] ?? '') !== '');
+
+/** Of two columns for one field, the one with anything in it counts. */
+export function columnsOf(sheet: Sheet, fields: readonly Field[]): Columns {
+  const filled = sheet.headers.map((header, column) => (isFilledIn(sheet, column) ? header : ''));
+  return guessColumns(sheet.headers, fields, guessColumns(filled, fields));
+}
+
+export interface Unread {
+  sheets: string[];
+  columns: string[];
+}
+
+/** What a file holds that goes into no field. */
+export function unreadIn(sheet: Sheet, columns: Columns): Unread {
+  const used = new Set(Object.values(columns));
+  return {
+    sheets: sheet.tabs?.unread ?? [],
+    columns: sheet.headers.flatMap((header, column) =>
+      !used.has(column) && isFilledIn(sheet, column) ? header || `#${column + 1}` : [],
+    ),
+  };
+}
+
+export function cellOf(value: unknown): Cell {
+  if (typeof value === 'number') return Number.isNaN(value) ? '' : value;
+  if (typeof value === 'string') return value.trim().normalize('NFC');
+  if (value instanceof Date) return Number.isNaN(value.getTime()) ? '' : value.toISOString().slice(0, 10);
+  return value === null || value === undefined ? '' : JSON.stringify(value);
+}
+
+/** For a reader that takes a whole file by itself. */
+export interface Opening {
+  /** The one sheet of a workbook to read. */
+  sheet?: string;
+  onUnread?: (unread: Unread) => void;
 }

@@ -1,13 +1,12 @@
 import { refuse } from '@trace/domain/engine/refusals';
-import { strFromU8, zipSync } from 'fflate';
+import { strFromU8 } from 'fflate';
 import Papa from 'papaparse';
-import readXlsxFile from 'read-excel-file/universal';
 import { decodeText, isZip, unlessDamaged, unzip, type Archive } from '../files/bytes.ts';
 import { checkRowCount, checkSize, MAX_COLUMNS, MAX_ROWS } from '../files/limits.ts';
-import { guessColumns, type Cell, type Field, type Sheet } from './sheet.ts';
+import { columnsOf, guessColumns, type Cell, type Field, type Sheet, type SheetRow } from './sheet.ts';
+import { isWorkbook, readTabs, type Tab } from './workbook.ts';
 
 const HEADER_WITHIN = 30;
-const BYTES_PER_CELL = 8;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The apostrophe that keeps a spreadsheet from running text as a formula. */
 const FORMULA_GUARD = /^'(?='*[=+\-@])/;
@@ -20,14 +19,23 @@ const tidy = (text: string): string => text.trim().normalize('NFC');
 const isFilled = (cell: Cell): boolean => cell !== '';
 const says = (cell: Cell = ''): boolean => typeof cell === 'number' || !DASHES.test(cell);
 
-/** The row that names most fields is the header. What stands above it is a title. */
-function findHeader(grid: Cell[][], fields: readonly Field[]): { index: number; score: number } {
-  let best = { index: 0, score: -1 };
+/**
+ * The row that names most fields is the header, and what stands above it is a title. In a header of two rows, a
+ * column without a name in the lower one has that of the upper.
+ */
+function findHeader(
+  grid: Cell[][],
+  fields: readonly Field[],
+): { index: number; score: number; names: string[] } {
+  let best = { index: 0, score: -1, names: [] as string[] };
   for (const [index, cells] of grid.slice(0, HEADER_WITHIN).entries()) {
     if (cells.length > MAX_COLUMNS) refuse('file_too_many_columns', { maximum: MAX_COLUMNS });
-    const named = Object.keys(guessColumns(cells.map(String), fields)).length;
-    const score = named || cells.filter(isFilled).length / (MAX_COLUMNS + 1);
-    if (score > best.score) best = { index, score };
+    const own = cells.map(String);
+    for (const names of [own, own.map((name, column) => name || String(grid[index - 1]?.[column] ?? ''))]) {
+      const named = Object.keys(guessColumns(names, fields)).length;
+      const score = named || cells.filter(isFilled).length / (MAX_COLUMNS + 1);
+      if (score > best.score) best = { index, score, names };
+    }
   }
   return best;
 }
@@ -40,21 +48,28 @@ const bestOf = <Candidate extends { grid: Cell[][] }>(
     .map((candidate) => ({ candidate, ...findHeader(candidate.grid, fields) }))
     .sort((a, b) => b.score - a.score)[0]?.candidate;
 
+/** A row of sums has no words beside its "Total" but units, so a member who is coded so is kept. */
+function isTotal(cells: readonly Cell[]): boolean {
+  const first = cells.findIndex(isFilled);
+  const isWord = (cell: Cell): boolean =>
+    !/\d/.test(String(cell)) &&
+    says(cell) &&
+    ![UNIT, CURRENCY, TOTAL].some((kind) => kind.test(String(cell)));
+  return TOTAL.test(String(cells[first])) && !cells.slice(first + 1).some(isWord);
+}
+
 function sheetOf(grid: Cell[][], fields: readonly Field[]): Sheet {
-  const { index } = findHeader(grid, fields);
-  const [names = [], below = []] = grid.slice(index, index + 2);
+  const { index, names } = findHeader(grid, fields);
+  const [own = [], below = []] = grid.slice(index, index + 2);
   // A name can look like a currency, but a record does not leave its first column empty.
   const isUnit = (cell: Cell): boolean =>
     UNIT.test(String(cell)) || (!says(below[0]) && CURRENCY.test(String(cell)));
   const hasUnits = below.some(says) && below.filter(says).every(isUnit);
   const headers = names.map((name, column) =>
-    hasUnits && says(below[column])
-      ? `${name} (${String(below[column]).replace(/[()[\]]/g, '')})`
-      : String(name),
+    hasUnits && says(below[column]) ? `${name} (${String(below[column]).replace(/[()[\]]/g, '')})` : name,
   );
-  const isHeader = (cells: Cell[]): boolean => names.every((name, column) => name === cells[column]);
-  const isRecord = (cells: Cell[]): boolean =>
-    cells.some(says) && !isHeader(cells) && !TOTAL.test(String(cells.find(isFilled)));
+  const isHeader = (cells: Cell[]): boolean => own.every((name, column) => name === cells[column]);
+  const isRecord = (cells: Cell[]): boolean => cells.some(says) && !isHeader(cells) && !isTotal(cells);
   const rows = grid
     .map((cells, at) => ({ line: at + 1, cells }))
     .filter(({ line, cells }) => line > index + (hasUnits ? 2 : 1) && isRecord(cells));
@@ -106,41 +121,61 @@ export function readCsv(given: string, fields: readonly Field[]): Sheet {
   return { ...sheetOf(grid, fields), decimal: delimiter === ',' ? '.' : undefined };
 }
 
-export function cellOf(value: unknown): Cell {
-  if (typeof value === 'number') return Number.isNaN(value) ? '' : value;
-  if (typeof value === 'string') return tidy(value);
-  if (value instanceof Date) return Number.isNaN(value.getTime()) ? '' : value.toISOString().slice(0, 10);
-  return value === null || value === undefined ? '' : JSON.stringify(value);
-}
-
-export const isWorkbook = (archive: Archive): boolean => 'xl/workbook.xml' in archive;
-
-/** The library fills the whole grid up to the farthest cell, so one stray value can cost gigabytes. */
-function checkGrid(sheet: Uint8Array): void {
-  let [columns, rows] = [0, 0];
-  for (const [, letters = '', row] of strFromU8(sheet).matchAll(/c r="([A-Z]+)(\d+)"[^<>/]*>/g)) {
-    columns = Math.max(
-      columns,
-      letters.split('').reduce((count, letter) => count * 26 + parseInt(letter, 36) - 9, 0),
-    );
-    rows = Math.max(rows, Number(row));
+/** Lays the rows of several sheets under one header. A column is the same one if its field is, or else its header. */
+function joinSheets(parts: readonly (Sheet & { name: string })[], fields: readonly Field[]): Sheet {
+  const [keys, headers, rows] = [[] as string[], [] as string[], [] as SheetRow[]];
+  const places = parts.map((part) => {
+    const guessed = Object.entries(columnsOf(part, fields));
+    return part.headers.map((header, column) => {
+      const key =
+        guessed.find(([, at]) => at === column)?.[0] ??
+        `${header} ${part.headers.indexOf(header) === column || column}`;
+      if (!keys.includes(key)) headers[keys.push(key) - 1] = header;
+      return keys.indexOf(key);
+    });
+  });
+  for (const [index, part] of parts.entries()) {
+    for (const { line, cells } of part.rows) {
+      const laid: Cell[] = headers.map(() => '');
+      places[index]?.forEach((place, column) => (laid[place] = cells[column] ?? ''));
+      rows.push({ line: rows.length + 1, place: `${part.name}!${line}`, cells: laid });
+    }
   }
-  if (columns > MAX_COLUMNS) refuse('file_too_many_columns', { maximum: MAX_COLUMNS });
-  checkSize(columns * rows * BYTES_PER_CELL);
+  checkRowCount(rows.length);
+  return { headers, rows };
 }
 
-/** The sheet whose header names most fields. */
-export async function readWorkbook(archive: Archive, fields: readonly Field[]): Promise<Sheet> {
-  for (const [name, part] of Object.entries(archive)) if (name.startsWith('xl/worksheets/')) checkGrid(part);
-  // Stored again without compression: the library would inflate in workers, which phones lack, and without a limit.
-  const tabs = await readXlsxFile(zipSync(archive, { level: 0 }).buffer as ArrayBuffer);
-  const grids = tabs.map(({ data }) => ({ grid: data.map((row) => row.map(cellOf)) }));
-  const styles = strFromU8(archive['xl/styles.xml'] ?? new Uint8Array());
-  const paddedTo = Math.max(
-    0,
-    ...[...styles.matchAll(/formatCode="(00+)"/g)].map(([, zeros = '']) => zeros.length),
-  );
-  return { ...sheetOf(bestOf(grids, fields)?.grid ?? [], fields), paddedTo };
+/** The sheet of that name or, without one, that whose header names most fields and all that name the same ones. */
+export async function readWorkbook(
+  archive: Archive,
+  fields: readonly Field[],
+  name?: string,
+): Promise<Sheet> {
+  const tabs = (await readTabs(archive)).filter(({ grid }) => grid.some((cells) => cells.some(isFilled)));
+  const offered = tabs.filter((tab) => (name === undefined ? !tab.isHidden : tab.name === name));
+  if (name !== undefined && offered.length === 0) refuse('no_such_sheet', { name });
+  const best = bestOf(offered, fields) ?? refuse('file_empty');
+  const fieldsIn = ({ grid }: Tab): string =>
+    Object.keys(guessColumns(findHeader(grid, fields).names, fields))
+      .sort()
+      .join();
+  const wanted = fieldsIn(best);
+  const read = offered.filter((tab) => tab === best || (wanted && fieldsIn(tab) === wanted));
+  const parts = read.map((tab) => ({ ...sheetOf(tab.grid, fields), name: tab.name }));
+  const namesOf = (some: Tab[]): string[] => some.map((tab) => tab.name);
+  return {
+    ...(parts.length === 1 ? (parts[0] as Sheet) : joinSheets(parts, fields)),
+    tabs: { read: namesOf(read), unread: namesOf(tabs.filter((tab) => !read.includes(tab))) },
+  };
+}
+
+/** Names a format that is known and not read, with the way out. */
+export function refuseOtherFormats(bytes: Uint8Array): void {
+  const start = strFromU8(bytes.subarray(0, 90), true);
+  if (start.startsWith('\u00d0\u00cf\u0011\u00e0')) refuse('sheet_format_unread', { format: 'XLS' });
+  if (isZip(bytes) && start.includes('opendocument.spreadsheet'))
+    refuse('sheet_format_unread', { format: 'ODS' });
+  if (start.startsWith('SQLite format 3')) refuse('map_format_unread', { format: 'GeoPackage' });
 }
 
 /** CSV or XLSX, told apart by content. */
@@ -148,11 +183,13 @@ export function readSpreadsheet(
   bytes: Uint8Array,
   fileName: string,
   fields: readonly Field[],
+  tab?: string,
 ): Promise<Sheet> {
   return unlessDamaged(fileName, async () => {
     checkSize(bytes.length);
+    refuseOtherFormats(bytes);
     if (!isZip(bytes)) return readCsv(decodeText(bytes), fields);
     const archive = unzip(bytes);
-    return isWorkbook(archive) ? readWorkbook(archive, fields) : refuse('file_not_text');
+    return isWorkbook(archive) ? readWorkbook(archive, fields, tab) : refuse('file_not_text');
   });
 }

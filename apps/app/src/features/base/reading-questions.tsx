@@ -1,6 +1,7 @@
 import type { RefusalCode } from '@trace/domain/engine/refusals';
 import type { Reading } from '@trace/formats/plots/read-plots';
 import type { ReactElement } from 'react';
+import { readEntry } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Choice } from '~/ui/choice';
 import { Input } from '~/ui/input';
@@ -33,6 +34,15 @@ export function readingQuestions(
         ]}
         value={answers.swap?.toString()}
         onChange={(answer) => set({ swap: answer === 'true' })}
+      />
+    ),
+    asks('area_unit_unsized', 'unit_ha') && (
+      <Input
+        key="unit_ha"
+        label={t('Hectares in one unit of area')}
+        hint={t('A manzana is about 0.7 ha in Central America.')}
+        inputMode="decimal"
+        onChangeText={(text) => set({ unit_ha: Number(readEntry(text, true)) || undefined })}
       />
     ),
     asks('cell_number_ambiguous', 'decimal') && (

@@ -124,6 +124,21 @@ export function ImportChoices({ kind, file, columns, plan, choices, onChange }: 
         onChangeText={(text) => set({ currency: text.length === 3 ? text : undefined })}
       />
     ),
+    (choices.similar ?? plan.summary?.raised.some((code) => code.endsWith('_likely_same'))) && (
+      <Choice
+        key="similar"
+        optional
+        label={t('Some rows resemble stored records. What are they?')}
+        options={[
+          { value: 'add', label: t('Further ones') },
+          ...(kind === 'plots'
+            ? [{ value: 'replace' as const, label: t('The same plots, drawn anew') }]
+            : []),
+        ]}
+        value={choices.similar}
+        onChange={(similar) => set({ similar: similar ?? undefined })}
+      />
+    ),
     ...readingQuestions(hasUnfitCrs ? ['crs_needed'] : (plan.summary?.raised ?? []), choices, set),
   ].filter(Boolean);
   return (

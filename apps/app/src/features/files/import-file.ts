@@ -17,12 +17,18 @@ import { startPreview, type StartedPreview } from '~/platform/preview';
 export interface OpenFile extends Outline, StartedPreview {
   id: string;
   name: string;
+  picked: PickedFile;
 }
 
 export const resultOf = <Result>(answer: OrRefused<Result>): Result =>
   answer.refusal ? refuse(answer.refusal.code, answer.refusal.details) : answer.result;
 
-export async function openFile({ db }: Device, kind: ImportKind, file: PickedFile): Promise<OpenFile> {
+export async function openFile(
+  { db }: Device,
+  kind: ImportKind,
+  file: PickedFile,
+  tab?: string,
+): Promise<OpenFile> {
   checkSize(file.size);
   const started = await startPreview();
   try {
@@ -31,8 +37,9 @@ export async function openFile({ db }: Device, kind: ImportKind, file: PickedFil
       await file.read(),
       file.name,
       started.callback(storedIn(db)),
+      tab,
     );
-    return { ...started, ...resultOf(outline), id: newId(), name: file.name };
+    return { ...started, ...resultOf(outline), id: newId(), name: file.name, picked: file };
   } catch (error) {
     started.stop();
     throw error;

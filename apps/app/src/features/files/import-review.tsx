@@ -12,7 +12,9 @@ import { plural, t } from '~/i18n/t';
 import { saveFile } from '~/platform/save-file';
 import type { Action } from '~/ui/button';
 import { Card } from '~/ui/card';
+import { Facts } from '~/ui/facts';
 import { tryAction } from '~/ui/overlays';
+import { Picker } from '~/ui/picker';
 import { Screen } from '~/ui/screen';
 import { Loading } from '~/ui/states';
 import { Meter, Notice } from '~/ui/status';
@@ -30,10 +32,33 @@ interface Props {
   /** What the address already says. */
   given: Choices;
   chooseFile: Action;
+  onTab: (name: string) => Promise<void>;
+}
+
+/** Which sheets of a workbook were read, where it has several, with a way to read one of the others. */
+function SheetsRead({ tabs, onTab }: Pick<OpenFile, 'tabs'> & Pick<Props, 'onTab'>): ReactNode {
+  if (!tabs || tabs.read.length + tabs.unread.length < 2) return null;
+  return (
+    <Card title={t('Sheets')}>
+      <Facts
+        facts={[
+          [t('Read'), tabs.read.join(', ')],
+          [t('Left out'), tabs.unread.join(', ')],
+        ]}
+      />
+      <Picker
+        label={t('Read only one sheet')}
+        optional
+        options={[...tabs.read, ...tabs.unread].map((name) => ({ value: name, label: name }))}
+        value={null}
+        onChange={(name) => name && void onTab(name)}
+      />
+    </Card>
+  );
 }
 
 /** From the guessed columns to the outcome. Every answer is tried on the rows at once. */
-export function ImportReview({ kind, file, given, chooseFile }: Props): ReactNode {
+export function ImportReview({ kind, file, given, chooseFile, onTab }: Props): ReactNode {
   const [device, { org, liveCommodities, ownFacilities, remembered }] = [useDevice(), useWorkplace()];
   const [answers, setAnswers] = useState<Answers>({
     columns: file.guess,
@@ -130,6 +155,7 @@ export function ImportReview({ kind, file, given, chooseFile }: Props): ReactNod
             <Notice tone="good">{t('Your records already hold everything in this file.')}</Notice>
           )}
           <MissingSettings kind={kind} />
+          <SheetsRead tabs={file.tabs} onTab={onTab} />
           <ImportChoices
             {...{ kind, file, columns, choices, plan }}
             onChange={(chosen) => answer({ choices: chosen })}

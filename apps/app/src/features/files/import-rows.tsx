@@ -110,13 +110,19 @@ export function ImportRows({
         }}
         empty={t('There are no rows here.')}
         item={({ row }) => ({
-          title: row.title || t('Row {{line}}', { line: row.line }),
+          title: row.title || t('Row {{line}}', { line: row.place ?? row.line }),
           detail: [
             dotted(
-              Boolean(row.title) && t('Row {{line}}', { line: row.line }),
+              Boolean(row.title) && t('Row {{line}}', { line: row.place ?? row.line }),
               ...row.summary.map((value) => value?.toString()),
               row.area_ha ? formatHectares(row.area_ha) : undefined,
             ),
+            ...(row.differences ?? [])
+              .filter(({ field }) => !field.endsWith('_id'))
+              .map(
+                ({ field, was, becomes }) =>
+                  `${t(fields.find(({ key }) => key === field)?.label ?? field)}: ${String((was as string | null) ?? '—')} → ${becomes as string}`,
+              ),
             ...row.problems.map((problem) => sayInFile(problem, fields)),
             ...row.notes.map((note) => t(note)),
           ].join('\n'),

@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { writeExport } from '~/data/write-export';
 import { sayError, t } from '~/i18n/t';
-import { pickFile } from '~/platform/pick-file';
+import { pickFile, type PickedFile } from '~/platform/pick-file';
 import { saveFile } from '~/platform/save-file';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
@@ -37,16 +37,25 @@ function Import({ kind, given }: { kind: ImportKind; given: Choices }): ReactNod
 
   async function choose(): Promise<void> {
     const picked = await pickFile();
-    if (!picked) return;
+    if (picked) await open(picked);
+  }
+  async function open(picked: PickedFile, tab?: string): Promise<void> {
     setFile(undefined);
     setFailure(undefined);
     setBusy(true);
-    await openFile(device, kind, picked).then(setFile, (error: unknown) => setFailure(sayError(error)));
+    await openFile(device, kind, picked, tab).then(setFile, (error: unknown) => setFailure(sayError(error)));
     setBusy(false);
   }
 
   const chooseFile = { label: t('Choose a file'), icon: FileUp, onPress: choose, busy: isBusy };
-  if (file) return <ImportReview key={file.id} {...{ kind, file, given, chooseFile }} />;
+  if (file)
+    return (
+      <ImportReview
+        key={file.id}
+        {...{ kind, file, given, chooseFile }}
+        onTab={(tab) => open(file.picked, tab)}
+      />
+    );
   return (
     <Screen kind="form" title={t(IMPORTS[kind].title)} back={IMPORTS[kind].list}>
       <MissingSettings kind={kind} />
