@@ -57,7 +57,7 @@ test('a tablet has the actions in sight, and so has a phone when there is only o
 }) => {
   await signIn(['field_officer']);
   await page.goto('/purchases/new');
-  await expect(link(page, 'Add producer')).toBeVisible();
+  await expect(button(page, 'Add producer')).toBeVisible();
   await page.goto('/stock');
   await expect(button(page, 'More actions')).toBeVisible();
   for (const width of [820, 1180]) {

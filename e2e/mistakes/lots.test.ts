@@ -52,6 +52,17 @@ test('a write-off of all that was left is undone, once', async () => {
   );
 });
 
+test('an intake is undone while its lot is untouched', async () => {
+  const { api, point, cocoa, lot, blend } = await server.cooperative();
+  const intake = { facility_id: point, commodity_id: cocoa, qty: 50, supplier: 'Market' };
+  const [wrong, used] = [newId(), newId()];
+  for (const lot_id of [wrong, used]) await api.apply('lot.intake', { ...intake, lot_id });
+  await blend([[used, 5]], 5);
+  await api.apply('lot.reverse', { lot_id: wrong, reason });
+  expect(await lot(wrong)).toMatchObject({ remaining: 0, state: 'reversed' });
+  expect((await api.send('lot.reverse', { lot_id: used, reason })).code).toBe('lot_moved_on');
+});
+
 test('a load received before its sender synced keeps its printed label, and the work done with it', async () => {
   const coop = await server.cooperative();
   const aya = await coop.addProducer('Aya');
@@ -77,5 +88,5 @@ test('a load received before its sender synced keeps its printed label, and the 
   expect(await operator.rows('lots')).toHaveLength(2);
   await coop.api.apply('lot.write_off', { lot_id: new_lot_id, qty: 1, reason: 'Spilt' });
   await coop.api.apply('lot.transfer', { lot_id, to_facility: coop.warehouseY });
-  expect(await coop.lot(lot_id)).toMatchObject({ remaining: 89, state: 'in_transit' });
+  expect(await coop.lot(new_lot_id)).toMatchObject({ id: lot_id, remaining: 89, state: 'in_transit' });
 });

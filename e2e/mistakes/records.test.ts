@@ -64,7 +64,7 @@ test('a corrective action is edited, and cancelling one that was closed by mista
   expect((await api.send('corrective_action.edit', { id, text: 'Again' })).code).toBe('action_ended');
 });
 
-test('exceptions are resolved in bulk, and one that had an answer keeps it', async () => {
+test('exceptions are resolved in bulk, and one that had an answer keeps it until it is opened again', async () => {
   const coop = await server.cooperative();
   const aya = await coop.addProducer('Aya');
   await coop.api.apply('estimate.set', { producer_id: aya, commodity_id: coop.cocoa, kg: 1 });
@@ -78,6 +78,8 @@ test('exceptions are resolved in bulk, and one that had an answer keeps it', asy
     'Seen',
     'Seen',
   ]);
+  await coop.api.apply('exception.reopen', { exception_id: exception_ids[1] });
+  expect(await openKinds(coop.api)).toEqual(['over_estimate']);
 });
 
 test("an activity's typed figure comes back when it is measured by hand again", async () => {

@@ -54,6 +54,19 @@ async function furnish({ perform }: World, admin: Phone) {
     'commodity.create',
   ])
     await perform(admin, type);
+  for (const noun of [
+    'user',
+    'facility',
+    'commodity',
+    'requirement',
+    'process_type',
+    'statement',
+    'price',
+    'project',
+  ]) {
+    const { id } = await perform(admin, `${noun}.create`, noun === 'requirement' ? { code: 'Gone' } : {});
+    await perform(admin, `${noun}.archive`, { id });
+  }
 }
 
 /** Sets up the three organizations once, through their own devices, so that a seed spends its time on trouble. */

@@ -178,7 +178,10 @@ export const LOT_ACTIONS: Actions = {
   'lot.reverse': [
     2,
     async ({ idOf, reason }) => ({
-      lot_id: await idOf('lots', ({ made_by, state }) => made_by === 'transform' && state === 'created'),
+      lot_id: await idOf(
+        'lots',
+        ({ made_by, state }) => ['transform', 'intake'].includes(made_by) && state === 'created',
+      ),
       reason,
     }),
   ],

@@ -33,6 +33,10 @@ export const MISTAKE_ACTIONS: Actions = {
     2,
     async ({ idOf, reason }) => ({ id: await idOf('corrective_actions'), reason }),
   ],
+  'exception.reopen': [
+    2,
+    async ({ idOf }) => ({ exception_id: await idOf('exceptions', ({ state }) => state === 'resolved') }),
+  ],
   'exception.resolve_many': [
     1,
     async ({ idOf, reason }) => ({

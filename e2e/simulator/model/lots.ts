@@ -129,6 +129,7 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[])
     'purchase.correct': ({ purchase_id, net_kg }) => net_kg && reweigh(purchase_id, grams(net_kg)),
     'lot.intake'({ lot_id, qty, certificate }) {
       make(lot_id, grams(qty));
+      transforms.set(lot_id, { draws: [], outputs: [[lot_id, grams(qty)]] });
       origins.set(lot_id, certificate ? { [ANY]: 1, [familyOf(certificate.standard_id)]: 1 } : {});
     },
     'purchase.void': ({ purchase_id }) => takeOut(purchase_id),

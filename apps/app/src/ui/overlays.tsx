@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sayError, t } from '~/i18n/t';
 import { createStore } from '~/platform/store';
 import { DialogFrame } from './dialog-frame';
+import { useIsJustShown } from './double-tap';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -18,11 +19,17 @@ interface Question {
   yes: string;
   no?: string;
   destructive?: boolean;
+  /** It comes up on a tap on Save, so a double tap must not answer it. */
+  interruptsSave?: boolean;
 }
 
 interface Raised {
   /** The layers that were open at the time. It shows in the topmost that still is. */
   over: readonly string[];
+}
+
+interface Asked extends Question, Raised {
+  answer: (isYes: boolean) => void;
 }
 
 interface Note extends Raised {
@@ -32,7 +39,7 @@ interface Note extends Raised {
 
 /** Each `Overlays` that is rendered, from the page up to the newest dialog. */
 const layers = createStore<readonly string[]>([]);
-const question = createStore<(Question & Raised & { answer: (isYes: boolean) => void }) | null>(null);
+const question = createStore<Asked | null>(null);
 const note = createStore<Note | null>(null);
 
 export function confirm(asked: Question): Promise<boolean> {
@@ -75,6 +82,25 @@ function Toast({ shown }: { shown: Note | null }): ReactNode {
   );
 }
 
+function QuestionDialog({ asked }: { asked: Asked }): ReactNode {
+  const isTooSoon = useIsJustShown() && asked.interruptsSave;
+  return (
+    <DialogFrame
+      title={asked.title}
+      onClose={() => asked.answer(false)}
+      actions={[{ label: asked.no ?? t('Cancel'), onPress: () => asked.answer(false) }]}
+      primary={{
+        label: asked.yes,
+        destructive: asked.destructive,
+        disabled: isTooSoon,
+        onPress: () => asked.answer(true),
+      }}
+    >
+      <Text>{asked.text}</Text>
+    </DialogFrame>
+  );
+}
+
 /**
  * Where `confirm` and `toast` appear: above every screen, and again in each dialog. A dialog covers the page's
  * toasts, and iOS presents a second modal only from within the first.
@@ -91,16 +117,7 @@ export function Overlays(): ReactNode {
   return (
     <>
       <Toast shown={ifHere(note.use())} />
-      {asked && (
-        <DialogFrame
-          title={asked.title}
-          onClose={() => asked.answer(false)}
-          actions={[{ label: asked.no ?? t('Cancel'), onPress: () => asked.answer(false) }]}
-          primary={{ label: asked.yes, destructive: asked.destructive, onPress: () => asked.answer(true) }}
-        >
-          <Text>{asked.text}</Text>
-        </DialogFrame>
-      )}
+      {asked && <QuestionDialog key={asked.title} asked={asked} />}
     </>
   );
 }

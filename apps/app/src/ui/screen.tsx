@@ -24,8 +24,8 @@ const MAX_WIDTHS = { form: 680, narrow: 680, page: 1200, list: undefined };
 interface Props {
   title: string;
   subtitle?: string;
-  /** The screen above this one. Top-level screens have none. */
-  back?: string;
+  /** The screen above this one, or how to leave one that has no address. Top-level screens have none. */
+  back?: string | (() => void);
   /** The one main action. On a phone it sits under the thumb. */
   primary?: Action | false;
   /** Other actions. On a phone, several are behind one button. */
@@ -69,7 +69,11 @@ export function Screen({
       >
         {back && !closePane && (
           <View style={styles.back}>
-            <IconButton label={t('Back')} icon={ArrowLeft} onPress={() => goBack(back)} />
+            <IconButton
+              label={t('Back')}
+              icon={ArrowLeft}
+              onPress={typeof back === 'string' ? () => goBack(back) : back}
+            />
           </View>
         )}
         <Column style={styles.titles}>

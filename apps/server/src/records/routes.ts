@@ -4,6 +4,7 @@ import { present, presentedSchema } from '@trace/domain/engine/present';
 import type { AnyRow, RecordType } from '@trace/domain/engine/record-type';
 import { refuse } from '@trace/domain/engine/refusals';
 import { ROLES } from '@trace/domain/engine/roles';
+import { lotAliases, lots } from '@trace/domain/ledger/records';
 import { RECORDS } from '@trace/domain/modules';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
@@ -57,6 +58,18 @@ async function findRow(db: Database, caller: Caller, record: RecordType, id: str
     sight.columns.length > 0 ? (await selectRows(db, sight, record, [sql`id = ${id}`], 1))[0] : undefined;
   const own = await find(ownSight(caller, record));
   if (own) return own;
+  // An own lot also answers to the id that its receipt gave it.
+  const [alias] =
+    record === lots
+      ? await selectRows(
+          db,
+          { orgId: caller.orgId, columns: ['id', 'lot_id'] },
+          lotAliases,
+          [sql`id = ${id}`],
+          1,
+        )
+      : [];
+  if (alias) return findRow(db, caller, record, alias.lot_id as string);
   for (const share of await liveShares(db, caller, 'audit')) {
     const row = await find({ orgId: share.from_org_id, columns: evidenceColumns(record) });
     if (!row) continue;

@@ -4,7 +4,13 @@ import { closeDay } from './day-loads.ts';
 import { followNamedPlots } from './follow-plots.ts';
 import { recordPurchase } from './purchase.ts';
 import { purchaseCorrections } from './records.ts';
-import { acceptExcess, resolveException, resolveExceptions, ruleOnClaim } from './rulings.ts';
+import {
+  acceptExcess,
+  reopenException,
+  resolveException,
+  resolveExceptions,
+  ruleOnClaim,
+} from './rulings.ts';
 import { voidPurchase } from './void.ts';
 
 export const buyingManifest = defineManifest({
@@ -17,6 +23,7 @@ export const buyingManifest = defineManifest({
     ruleOnClaim,
     resolveException,
     resolveExceptions,
+    reopenException,
     closeDay,
   ],
   followers: [followNamedPlots],

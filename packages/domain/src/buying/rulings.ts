@@ -5,6 +5,7 @@ import { claimFactsOf, readHarvests } from '../claims/settle-purchases.ts';
 import { defineCommand, type Context } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
+import { producers } from '../farms/producers/records.ts';
 import { claimKey } from '../ledger/claimed.ts';
 import { purchases, type Purchase } from '../ledger/records.ts';
 import { msg } from '../values/text.ts';
@@ -95,6 +96,23 @@ export const resolveExceptions = defineCommand({
       if (context.need(exceptions, id, 'exception_ids').state === 'open')
         context.update(exceptions, id, { state: 'resolved', resolution });
     }
+  },
+});
+
+export const reopenException = defineCommand({
+  type: 'exception.reopen',
+  label: msg('Exception opened again'),
+  summary: 'Takes back the answer to an exception whose cause is not gone. A ruling on its purchase stays.',
+  schema: z.strictObject({ exception_id: input.id }),
+  roles: ['ims_manager'],
+  reads: ({ exception_id }, view) => void view.get(exceptions, exception_id),
+  decide({ exception_id }, context) {
+    const { state, cause_gone, purchase_id } = context.need(exceptions, exception_id, 'exception_id');
+    if (state === 'open' || cause_gone) refuse('nothing_corrected');
+    context.update(exceptions, exception_id, { state: 'open', resolution: null });
+    // Its amounts were not kept up while it was resolved.
+    const purchase = context.get(purchases, purchase_id);
+    if (purchase) context.revisit(producers, purchase.producer_id);
   },
 });
 

@@ -11,7 +11,7 @@ import type { RecordType } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
 import { MANAGER_ROLES } from '../engine/roles.ts';
 import { producers, type Producer } from '../farms/producers/records.ts';
-import { lots, recalls } from '../ledger/records.ts';
+import { lots, purchases, recalls } from '../ledger/records.ts';
 import { addToOwed, markPaid } from '../money/account.ts';
 import { accounts } from '../money/records.ts';
 import { tallyOf } from '../projects/attendance.ts';
@@ -142,6 +142,6 @@ export const defineMerge = (holdings: readonly RecordType[]): Command<typeof sch
       for (const { currency } of context.where(accounts, 'producer_id', into))
         markPaid(context, into, currency);
       for (const id of [from, into]) context.revisit(producers, id);
-      for (const { id } of context.where(lots, 'producer_id', into)) context.revisit(lots, id);
+      for (const { lot_id } of context.where(purchases, 'producer_id', into)) context.revisit(lots, lot_id);
     },
   });

@@ -18,10 +18,17 @@ export function giveBack(context: Context, facilityId: string, draws: readonly D
   }
 }
 
+function unmake(context: Context, lotId: string, note: string): void {
+  const { state, remaining_g, qty_g, code, facility_id } = context.need(lots, lotId);
+  if (state !== 'created' || remaining_g !== qty_g) refuse('lot_moved_on', { code });
+  const event = { kind: 'reverse', from_facility: facility_id, qty_g, drawn_g: qty_g, note } as const;
+  post(context, lotId, event, { state: 'reversed' });
+}
+
 export const reverseTransform = defineCommand({
   type: 'lot.reverse',
-  label: msg('Transform reversed'),
-  summary: 'Undoes the transform that made a lot, while all of its outputs are untouched.',
+  label: msg('Lot reversed'),
+  summary: 'Undoes the transform or the intake that made a lot, while all that it made is untouched.',
   schema: withReason,
   roles: LOT_ROLES,
   module: 'traceability',
@@ -30,10 +37,12 @@ export const reverseTransform = defineCommand({
   },
   decide({ lot_id, reason }, context) {
     const lot = context.need(lots, lot_id, 'lot_id');
-    if (lot.made_by !== 'transform') refuse('not_a_transform', { code: lot.code });
+    if (lot.made_by !== 'transform' && lot.made_by !== 'intake')
+      refuse('not_a_transform', { code: lot.code });
     context.workAt(lot.facility_id);
     // The inputs have been mixed with recalled goods, and undoing that on paper does not clear them.
     if (lot.hold_ids.length > 0) refuse('lot_on_hold', { code: lot.code });
+    if (lot.made_by === 'intake') return unmake(context, lot_id, reason);
     const uses = lot.sources
       .flatMap((source) => context.where(lotEvents, 'lot_id', source.lot_id))
       .filter(({ kind, linked_lot_ids }) => kind === 'transform_in' && linked_lot_ids.includes(lot_id));
@@ -41,16 +50,7 @@ export const reverseTransform = defineCommand({
     const [first] = uses;
     if (!first || uses.length < lot.sources.length) refuse('not_synced_yet');
 
-    for (const id of first.linked_lot_ids) {
-      const { state, remaining_g, qty_g, code } = context.need(lots, id);
-      if (state !== 'created' || remaining_g !== qty_g) refuse('lot_moved_on', { code });
-      post(
-        context,
-        id,
-        { kind: 'reverse', from_facility: lot.facility_id, qty_g, drawn_g: qty_g, note: reason },
-        { state: 'reversed' },
-      );
-    }
+    for (const id of first.linked_lot_ids) unmake(context, id, reason);
     giveBack(context, lot.facility_id, uses, reason);
     for (const id of first.linked_lot_ids)
       for (const exception of context.where(exceptions, 'lot_id', id))

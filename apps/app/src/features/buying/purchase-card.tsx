@@ -7,6 +7,8 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { sayProducer } from '~/features/farms/producers/labels';
+import { useProducer } from '~/features/farms/producers/queries';
 import { sayAmount } from '~/features/ledger/purchase-rows';
 import { SlipDialog } from '~/features/money/slip-dialog';
 import { receiptOf } from '~/features/money/slips';
@@ -29,6 +31,8 @@ export function PurchaseCard({ lotId }: { lotId: string }): ReactNode {
   const purchase = useLocal(['purchase of lot', lotId], (db) =>
     db.selectFrom('purchases').selectAll().where('lot_id', '=', lotId).executeTakeFirst(),
   );
+  // The lot of a voided purchase no longer names anyone.
+  const formerSeller = useProducer(purchase?.deleted_at && purchase.producer_id);
   if (!purchase?.price_per_kg) return null;
   const close = (): void => setOpen(undefined);
   return (
@@ -38,6 +42,7 @@ export function PurchaseCard({ lotId }: { lotId: string }): ReactNode {
       )}
       <Facts
         facts={[
+          [t('Producer'), formerSeller && sayProducer(formerSeller.name)],
           [t('Net weight'), formatQuantity(purchase.net_g)],
           [t('Price per kg'), formatMoney(purchase.price_per_kg, purchase.currency)],
           [t('Amount'), sayAmount(purchase)],

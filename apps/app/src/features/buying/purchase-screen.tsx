@@ -18,6 +18,7 @@ import { receiptOf } from '~/features/money/slips';
 import { dotted, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
+import { useIsJustShown } from '~/ui/double-tap';
 import { Item } from '~/ui/item';
 import { Found, Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
@@ -37,17 +38,9 @@ async function readSaved(db: LocalDb, lotId: string | undefined): Promise<Saved 
   };
 }
 
-/** The next purchase's button comes to lie where Save was, and the second tap of a double one must not skip the label. */
-const DOUBLE_TAP_MS = 700;
-
 function PurchaseSaved({ lot, purchase, onNext }: Saved & { onNext: () => void }): ReactNode {
   const [showsReceipt, setShowsReceipt] = useState(false);
-  const [isFresh, setFresh] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setFresh(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  const next = { label: t('Next purchase'), icon: Plus, onPress: onNext, disabled: isFresh };
+  const next = { label: t('Next purchase'), icon: Plus, onPress: onNext, disabled: useIsJustShown() };
   return (
     <Screen kind="form" title={t('Purchase saved')} back="/purchases" primary={next}>
       {purchase && (

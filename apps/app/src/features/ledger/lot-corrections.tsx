@@ -111,7 +111,18 @@ export function LotCorrections({ lot, worksHere }: { lot: LotRow; worksHere: boo
   const [open, setOpen] = useState<string | null>(null);
   const close = (): void => setOpen(null);
   const isSent = lot.state === 'in_transit' || lot.state === 'dispatched';
-  const isUntouched = lot.made_by === 'transform' && lot.state === 'created' && lot.remaining_g === lot.qty_g;
+  const isIntake = lot.made_by === 'intake';
+  const reversal = isIntake
+    ? {
+        label: t('Undo the intake'),
+        text: t('The lot is closed for good. Take the goods in again with the right details.'),
+      }
+    : {
+        label: t('Reverse the transform'),
+        text: t('Every lot that it made is closed, and its inputs are in stock again.'),
+      };
+  const isUntouched =
+    (isIntake || lot.made_by === 'transform') && lot.state === 'created' && lot.remaining_g === lot.qty_g;
   const events =
     useLocal(['events to correct', lot.id], (db) =>
       db.selectFrom('lot_events').selectAll().where('lot_id', '=', lot.id).orderBy('position').execute(),
@@ -132,7 +143,7 @@ export function LotCorrections({ lot, worksHere }: { lot: LotRow; worksHere: boo
     worksHere && isInStock(lot) && { value: 'measure', label: t('Bags and moisture'), icon: Droplets },
     worksHere && isInStock(lot) && { value: 'write_off', label: t('Write off a loss'), icon: PackageMinus },
     worksHere && isSent && { value: 'cancel', label: t('Take back into stock'), icon: Undo2 },
-    worksHere && isUntouched && { value: 'reverse', label: t('Reverse the transform'), icon: Undo2 },
+    worksHere && isUntouched && { value: 'reverse', label: reversal.label, icon: Undo2 },
     can(issueRecall) &&
       lot.state !== 'reversed' && { value: 'recall', label: t('Recall'), icon: OctagonAlert },
   ].flatMap((option) => option || []);
@@ -170,13 +181,7 @@ export function LotCorrections({ lot, worksHere }: { lot: LotRow; worksHere: boo
       )}
       {open === 'cancel' && <ReasonDialog {...takingBack(lot.id)} onClose={close} />}
       {open === 'reverse' && (
-        <ReasonDialog
-          label={t('Reverse the transform')}
-          text={t('Every lot that it made is closed, and its inputs are in stock again.')}
-          command={reverseTransform}
-          data={{ lot_id: lot.id }}
-          onClose={close}
-        />
+        <ReasonDialog {...reversal} command={reverseTransform} data={{ lot_id: lot.id }} onClose={close} />
       )}
     </>
   );

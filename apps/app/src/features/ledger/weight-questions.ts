@@ -11,6 +11,7 @@ export const confirmFigure = (figure: string, text: string): Promise<boolean> =>
     text,
     yes: t('Yes, save it'),
     no: t('Check again'),
+    interruptsSave: true,
   });
 
 export async function confirmArrival(

@@ -1,6 +1,6 @@
 import { matches } from '@trace/device/search';
 import type { Exception, ExceptionKind } from '@trace/domain/base/exceptions/records';
-import { resolveException, resolveExceptions } from '@trace/domain/buying/rulings';
+import { reopenException, resolveException, resolveExceptions } from '@trace/domain/buying/rulings';
 import { CLAIM_EXCEPTIONS } from '@trace/domain/claims/assess';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -8,6 +8,7 @@ import Package from 'lucide-react-native/icons/package';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
 import { allOf, useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
@@ -26,6 +27,7 @@ import { Facts } from '~/ui/facts';
 import { Row } from '~/ui/layout';
 import { sortColumn, useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
+import { tryAction } from '~/ui/overlays';
 import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { EXCEPTION_WORDS, sayException } from './kinds';
@@ -88,6 +90,14 @@ function ExceptionDialog({ exception, onClose }: { exception: Listed; onClose: (
       </Row>
     </>
   );
+  const device = useDevice();
+  const reopen = can(reopenException) &&
+    exception.state === 'resolved' &&
+    !cause_gone && {
+      label: t('Open it again'),
+      onPress: async () =>
+        (await tryAction(() => device.run(reopenException, { exception_id: id }))) && onClose(),
+    };
   const dialog = { title: titleOf(exception), onClose };
   return exception.state === 'open' && can(resolveException) ? (
     <FormDialog {...dialog} form={form} save={t('Resolve')}>
@@ -105,7 +115,7 @@ function ExceptionDialog({ exception, onClose }: { exception: Listed; onClose: (
       )}
     </FormDialog>
   ) : (
-    <Dialog {...dialog}>
+    <Dialog {...dialog} actions={[reopen]}>
       {story}
       {resolution ? <Text variant="strong">{resolution}</Text> : null}
       {cause_gone && (

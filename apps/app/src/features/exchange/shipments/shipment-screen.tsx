@@ -95,6 +95,7 @@ function DiscloseDialog({ shipment: { id, disclose }, onClose }: Props): ReactNo
   return (
     <FormDialog form={form} title={t('Disclose more')} save={t('Disclose')} onClose={onClose}>
       <DisclosureField form={form} least={disclose} />
+      <Notice tone="warn">{t('This cannot be undone.')}</Notice>
     </FormDialog>
   );
 }
