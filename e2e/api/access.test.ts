@@ -128,7 +128,10 @@ test("another organization's records are not found, also with the application's 
     /row-level security/,
   );
   await expect(asOther(sql`select * from credentials`)).rejects.toThrow(/permission denied/);
-  await expect(asOther(sql`update lot_events set qty_g = 1`)).rejects.toThrow(/permission denied/);
+  for (const change of [sql`qty_g = 1`, sql`note = 'Rewritten'`, sql`qty_g = 1, note = '—'`])
+    await expect(
+      inOrg(server.services.db, one.api.orgId, (tx) => sql`update lot_events set ${change}`.execute(tx)),
+    ).rejects.toThrow(/permission denied/);
 });
 
 test('the last admin stays', async () => {
