@@ -147,3 +147,26 @@ test('lists export figures as numbers and days as dates, with custom fields', as
     );
   }
 });
+
+test('a row that resembles a stored purchase is asked about, and a changed member shows what changes', async ({
+  page,
+  signIn,
+  coop,
+}) => {
+  const { id, code } = await coop.api.get(`/api/producers/${await coop.addProducer('Aya')}`);
+  await coop.buy(id, 400, { date: '2026-03-25', price_per_kg: '1800' });
+  await signIn(['ims_manager']);
+  await page.goto('/import/purchases');
+  await choose(
+    page,
+    'achats.csv',
+    Buffer.from(`Code;Date;Poids net;Prix;Payé;Magasin\n${code};25/03/2026;40;1800;Non;Village scale`),
+  );
+  await expect(page.getByText(/Another purchase of 400.kg from them/)).toBeVisible();
+  await page.getByRole('radio', { name: 'Further ones' }).click();
+  await expect(button(page, 'Import 1 row')).toBeEnabled();
+
+  await page.goto('/import/producers');
+  await choose(page, 'membres.csv', Buffer.from(`Code;Nom\n${code};Aya Koné`));
+  await expect(page.getByText('Name: Aya → Aya Koné')).toBeVisible();
+});

@@ -112,8 +112,9 @@ function xmlFeatures(text: string): Feature[] {
   const root = document.documentElement?.localName;
   if (root === 'kml') {
     // KML allows no space after a position's commas, and those programs write one.
-    for (const list of [...document.getElementsByTagName('coordinates')])
-      list.textContent = (list.textContent ?? '').replace(/,\s+/g, ',');
+    // The lists are copied first, as a live one would search the document again after each change.
+    const lists = [...document.getElementsByTagName('coordinates')];
+    for (const list of lists) list.textContent = (list.textContent ?? '').replace(/,\s+/g, ',');
     return kml(document).features.map(withTable);
   }
   if (root !== 'gpx') refuse('not_a_plot_file');
