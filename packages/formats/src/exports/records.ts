@@ -2,8 +2,10 @@ import type { CustomValues } from '@trace/domain/base/custom-fields/records';
 import type { Plot } from '@trace/domain/farms/plots/records';
 import type { Producer } from '@trace/domain/farms/producers/records';
 import type { Purchase } from '@trace/domain/ledger/records';
+import { costOf } from '@trace/domain/money/account';
 import { currentStandings } from '@trace/domain/standings/standings';
 import { toKg } from '@trace/domain/values/quantity';
+import { msg } from '@trace/domain/values/text';
 import { geoJSONToWkt } from 'betterknown';
 import { grouped } from '../files/stored.ts';
 import type { Grid, Value } from '../grids/grid.ts';
@@ -51,7 +53,7 @@ function producerCells(page: Page): Cells<{ producer_id: string }> {
   const producers = byId(page.producers);
   return {
     producer_code: ({ producer_id }) => producers.get(producer_id)?.code,
-    'Producer name': ({ producer_id }) => producers.get(producer_id)?.name,
+    [msg('Producer name')]: ({ producer_id }) => producers.get(producer_id)?.name,
   };
 }
 
@@ -74,7 +76,7 @@ export function plotGrid(page: Page, hasShapes: boolean): Grid {
   });
 }
 
-export function purchaseGrid(page: Page): Grid {
+export function purchaseGrid(page: Page, hasAmounts: boolean): Grid {
   const [plots, lots] = [byId(page.plots), byId(page.lots)];
   const [commodities, facilities] = [byId(page.commodities), byId(page.facilities)];
   return gridOf<Purchase>('purchases', page, page.purchases, {
@@ -88,6 +90,9 @@ export function purchaseGrid(page: Page): Grid {
     gross_kg: ({ gross_g }) => toKg(gross_g) || null,
     net_kg: ({ net_g }) => toKg(net_g),
     price_per_kg: ({ price_per_kg }) => Number(price_per_kg) || null,
+    ...(hasAmounts && {
+      [msg('Amount')]: (purchase: Purchase) => (purchase.price_per_kg ? costOf(purchase).toNumber() : null),
+    }),
     currency: ({ currency }) => currency,
     grade: ({ grade }) => grade,
     paid: ({ paid }) => paid,

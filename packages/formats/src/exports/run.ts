@@ -12,6 +12,8 @@ import {
 import { csvWriter, joined, writeCsv, type Grid, type Writer } from '../grids/grid.ts';
 import type { ExportKind, Format } from '../grids/kinds.ts';
 import { writeXlsx, xlsxWriter } from '../grids/xlsx.ts';
+import { IMPORTERS } from '../imports/run.ts';
+import { guessColumns } from '../sheets/sheet.ts';
 import { geoJsonWriter, kmlWriter } from './maps.ts';
 import { plotGrid, producerGrid, purchaseGrid } from './records.ts';
 import { registrySeasons, registryTabs } from './registry.ts';
@@ -26,6 +28,8 @@ export interface Export {
   without?: readonly string[];
   /** As several files, each small enough to import. For formats of plain text. */
   inParts?: boolean;
+  /** Words the headers for a person, who also gets each purchase's amount. Programs get the English ones. */
+  translate?: (header: string) => string;
 }
 
 /** Takes a file's next bytes. With `isPartOver`, those that follow are another file's. */
@@ -49,13 +53,34 @@ const fedWith = <Input>(writer: Writer<Input>, inputOf: (page: Page) => Input): 
   end: () => writer.end(),
 });
 
-function writerFor({ kind, format, without = [] }: Export, small: Page): Writer<Page> {
+/** A header stays as it is if the organization named it, or if an import would not know its translation. */
+function worded(
+  kind: keyof typeof GRIDS,
+  page: Page,
+  headers: string[],
+  translate: (header: string) => string,
+): string[] {
+  const fields = IMPORTERS[kind].fields(page);
+  return headers.map((header) => {
+    const field = fields.find(({ label }) => label === header);
+    return !field || field.key in guessColumns([translate(header)], [field]) ? translate(header) : header;
+  });
+}
+
+function writerFor({ kind, format, without = [], translate }: Export, small: Page): Writer<Page> {
   if (kind === 'registry') {
     const seasons = registrySeasons(small);
     return fedWith(xlsxWriter(), (page) => registryTabs(page, seasons, without));
   }
-  if (format === 'csv') return fedWith(csvWriter(), GRIDS[kind]);
-  if (format === 'xlsx') return fedWith(xlsxWriter(), (page) => ({ [kind]: GRIDS[kind](page) }));
+  function gridOf(page: Page): Grid {
+    const [headers = [], ...rows] = GRIDS[kind as keyof typeof GRIDS](page, Boolean(translate));
+    return [
+      translate ? worded(kind as keyof typeof GRIDS, page, headers.map(String), translate) : headers,
+      ...rows,
+    ];
+  }
+  if (format === 'csv') return fedWith(csvWriter(), gridOf);
+  if (format === 'xlsx') return fedWith(xlsxWriter(), (page) => ({ [kind]: gridOf(page) }));
   return fedWith(format === 'kml' ? kmlWriter() : geoJsonWriter(), (page) => ({
     grid: plotGrid(page, false),
     geometries: page.plots.map(({ geometry }) => geometry),

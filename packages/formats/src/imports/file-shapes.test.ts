@@ -56,8 +56,8 @@ test('sheets with the same fields are all read, the others are named, and one ca
   });
   let unread;
   expect(await members(file, { onUnread: (found: object) => (unread = found) })).toMatchObject([
-    { code: 'N1', name: 'Aya', place: 'North!2' },
-    { code: 'S1', name: 'Yao', place: 'South!3' },
+    { code: 'N1', name: 'Aya', place: '2 (North)' },
+    { code: 'S1', name: 'Yao', place: '3 (South)' },
   ]);
   expect(unread).toEqual({ sheets: ['Left', 'Notes'], columns: ['Shoe size'] });
   expect(await members(file, { sheet: 'Left' })).toMatchObject([{ code: 'L1' }]);

@@ -78,9 +78,14 @@ const FURTHER = furtherColumns(
   KNOWN_BY_MANY_NAMES.map(({ key }) => key),
 );
 
+const FURTHER_NAMES: Record<string, string> = {
+  language: 'langue,idioma',
+  national_id: 'numéro identité,cni,documento identidad,cédula',
+};
+
 export const PRODUCER_COLUMNS: readonly Field[] = [
   ...KNOWN_BY_MANY_NAMES,
-  ...FURTHER.map(([key, { label = key }]) => ({ key, label })),
+  ...FURTHER.map(([key, { label = key }]) => ({ key, label, names: FURTHER_NAMES[key] })),
 ];
 
 function readFurther(read: RowReader, key: string, { kind, input: settable }: DeclaredColumn): unknown {

@@ -40,7 +40,7 @@ export const PLOT_FIELDS: readonly Field[] = [
     key: 'shape',
     label: msg('Shape'),
     names:
-      'wkt,geometry,geom,the_geom,geoshape,polygon,boundary,géométrie,polygone,contour,geometría,polígono',
+      'wkt,geometry,geom,the_geom,geoshape,polygon,boundary,géométrie,polygone,contour,geometría,polígono,forme,forma',
     pattern: /(geoshape|wkt|polygone?|boundary)$/,
   },
   {

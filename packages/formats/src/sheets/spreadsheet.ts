@@ -138,7 +138,7 @@ function joinSheets(parts: readonly (Sheet & { name: string })[], fields: readon
     for (const { line, cells } of part.rows) {
       const laid: Cell[] = headers.map(() => '');
       places[index]?.forEach((place, column) => (laid[place] = cells[column] ?? ''));
-      rows.push({ line: rows.length + 1, place: `${part.name}!${line}`, cells: laid });
+      rows.push({ line: rows.length + 1, place: `${line} (${part.name})`, cells: laid });
     }
   }
   checkRowCount(rows.length);
