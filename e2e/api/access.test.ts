@@ -128,6 +128,7 @@ test("another organization's records are not found, also with the application's 
     /row-level security/,
   );
   await expect(asOther(sql`select * from credentials`)).rejects.toThrow(/permission denied/);
+  await one.api.apply('lot.write_off', { lot_id: lot, qty: 1, reason: 'Spilt' });
   for (const change of [sql`qty_g = 1`, sql`note = 'Rewritten'`, sql`qty_g = 1, note = '—'`])
     await expect(
       inOrg(server.services.db, one.api.orgId, (tx) => sql`update lot_events set ${change}`.execute(tx)),
