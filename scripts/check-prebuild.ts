@@ -6,10 +6,12 @@ import { APP, run } from './tools.ts';
 const WANTED = {
   'android/app/src/main/AndroidManifest.xml': [
     /CAMERA/,
+    /allowBackup="false"/,
     /ACCESS_FINE_LOCATION/,
     /RECORD_AUDIO" tools:node="remove"/,
     /scheme="commoditytrace"/,
   ],
+  'ios/*/AppDelegate.swift': [/-> Bool \{\n +var notBackedUp/],
   'ios/*/Info.plist': [
     /scans lot labels/,
     /while you walk it/,

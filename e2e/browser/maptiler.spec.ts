@@ -17,7 +17,7 @@ const test = base.extend({
   server: [
     // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const server = await startServer({ MAPTILER_KEY: KEY });
+      const server = await startServer({ MAPTILER_KEY: KEY, MAP_DOWNLOADS: 'true' });
       await use(server);
       await server.stop();
     },
@@ -97,4 +97,46 @@ test('with a key that MapTiler refuses, a plot is still mapped on the grid', asy
   await page.getByRole('tab', { name: 'Tap points' }).click();
   await page.getByTestId('map').click({ position: { x: 200, y: 120 } });
   await expect(button(page, 'Clear all points')).toBeEnabled();
+});
+
+test('a downloaded area shows from near without a signal, where it was never viewed', async ({
+  page,
+  context,
+  coop,
+  signIn,
+}) => {
+  const maptiler = await standInForMapTiler(context);
+  const producer_id = await coop.addProducer('Aya');
+  const plot = (geometry: object) =>
+    coop.api.create('plot', {
+      producer_id,
+      commodity_id: coop.cocoa,
+      geometry,
+      area_ha: geometry === SQUARE ? undefined : 1,
+    });
+  const id = await plot(SQUARE);
+  await plot({ type: 'Point', coordinates: [-2.6, 7.1] });
+  await signIn(['field_officer']);
+  await page.goto('/plots/map');
+  await expect.poll(() => background(page)).toBe(FOREST);
+  await expect(page.getByTestId('map')).toHaveAttribute('aria-busy', 'false');
+  const nearTiles = () => maptiler.asked.filter(({ pathname }) => pathname.includes('/satellite-v2/15/'));
+  expect(nearTiles()).toEqual([]);
+
+  maptiler.isReachable = false;
+  await button(page, 'Download this area').click();
+  await expect(page.getByText(/^The download stopped/)).toBeVisible();
+  await button(page, 'Close').click();
+  maptiler.isReachable = true;
+  await button(page, 'Download this area').click();
+  await expect(page.getByText(/^This background now shows/)).toBeVisible();
+  expect(nearTiles().length).toBeGreaterThan(1);
+
+  maptiler.isReachable = false;
+  await goOffline(page);
+  maptiler.asked.length = 0;
+  await page.goto(`/plots/editor?id=${id}`);
+  await expect.poll(() => background(page)).toBe(FOREST);
+  await expect(page.getByTestId('map')).toHaveAttribute('aria-busy', 'false');
+  expect(nearTiles()).toEqual([]);
 });

@@ -35,6 +35,7 @@ const environment = z.object({
 
   MAPTILER_KEY: z.string().optional(),
   MAP_STYLE_URL: url(/^https?$/, 'https://tiles.example.org/style.json').optional(),
+  MAP_DOWNLOADS: z.enum(['true', 'false'], 'must be true or false').optional(),
 });
 
 export type Config = z.output<typeof environment>;

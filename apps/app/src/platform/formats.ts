@@ -3,5 +3,5 @@ export { readSupplierFile } from '@trace/formats/eudr/package';
 export { writeExport, writeGrid } from '@trace/formats/exports/run';
 export { Preview } from '@trace/formats/imports/preview';
 export { readPaymentResults, writePaymentRun } from '@trace/formats/payments/payment-run';
-
 export { payableNumber } from '@trace/formats/payments/mobile-number';
+export { liesOutside } from '@trace/formats/plots/countries';

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { afterDialogs } from './modal-turn';
 import { readPicked } from './read-picked';
 
 export interface PickedFile {
@@ -8,6 +9,7 @@ export interface PickedFile {
 }
 
 export async function pickFile(): Promise<PickedFile | undefined> {
+  await afterDialogs();
   const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
   return (
     asset && {

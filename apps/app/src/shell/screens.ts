@@ -62,6 +62,7 @@ export { FacilitiesScreen } from '~/features/settings/facilities-screen';
 export { ModulesScreen } from '~/features/settings/modules-screen';
 export { OrganizationScreen } from '~/features/settings/organization-screen';
 export { PartnersScreen } from '~/features/settings/partners-screen';
+export { PhoneCheckScreen } from '~/features/settings/phone-check/phone-check-screen';
 export { SeasonsScreen } from '~/features/settings/seasons-screen';
 export { SettingsScreen } from '~/features/settings/settings-screen';
 export { TokensScreen } from '~/features/settings/tokens-screen';

@@ -1,17 +1,23 @@
-// Stand-ins for the modules that have native code. SQLite is real, through Node's own binding.
+// Stand-ins for the modules that have native code. Each follows its module's Kotlin, Java, Swift or Objective-C
+// source, errors included. SQLite is real, through Node's own binding.
+import { Platform as mockPlatform } from 'react-native';
+import { coded as mockError, handset as mockHandset, resetHandset } from './handset';
+
+beforeEach(resetHandset);
+
 jest.mock('~/platform/sqlite', () => ({ openSqlite: async () => require('./phone').sqlite() }));
 jest.mock('~/platform/startup', () => ({ useStartup: () => true }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-US', regionCode: mockHandset.region }],
+  getCalendars: () => [{ timeZone: 'UTC' }],
+}));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('~/features/map/canvas-host', () => ({ MapCanvas: 'MapCanvas' }));
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
   Camera: { requestCameraPermissionsAsync: jest.fn() },
-}));
-jest.mock('expo-location', () => ({
-  Accuracy: {},
-  requestForegroundPermissionsAsync: jest.fn(),
-  watchPositionAsync: jest.fn(),
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -20,16 +26,94 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
-jest.mock('react-native-image-crop-picker', () => ({
-  openCamera: jest.fn(),
-  openPicker: jest.fn(),
-  clean: async () => undefined,
-}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+
+jest.mock('expo-location', () => {
+  async function permission() {
+    const { location } = mockHandset;
+    const granted = location !== 'refused';
+    // An approximate location is granted too. Only the platform's own detail tells it apart.
+    return mockPlatform.OS === 'ios'
+      ? { granted, ios: { accuracy: location === 'approximate' ? 'reduced' : 'full' } }
+      : {
+          granted,
+          android: { accuracy: { precise: 'fine', approximate: 'coarse', refused: 'none' }[location] },
+        };
+  }
+  return {
+    Accuracy: { BestForNavigation: 6 },
+    requestForegroundPermissionsAsync: permission,
+    getForegroundPermissionsAsync: permission,
+    hasServicesEnabledAsync: async () => mockHandset.isLocationOn,
+    async watchPositionAsync({ mayShowUserSettingsDialog = true }, watcher) {
+      if (mockHandset.location === 'refused') throw mockError('ERR_LOCATION_UNAUTHORIZED');
+      if (mockPlatform.OS === 'android' && mayShowUserSettingsDialog && !mockHandset.hasNetworkLocation)
+        throw mockError('ERR_LOCATION_SETTINGS_UNSATISFIED');
+      mockHandset.watchers.add(watcher);
+      return { remove: () => mockHandset.watchers.delete(watcher) };
+    },
+  };
+});
+
+jest.mock('react-native-image-crop-picker', () => {
+  const isAndroid = mockPlatform.OS === 'android';
+  const temporary = `${isAndroid ? 'file:///data/user/0/app/cache' : '/private/tmp'}/react-native-image-crop-picker/`;
+  const folder = isAndroid ? 'file:///storage/emulated/0/Android/data/app/files/Pictures/' : temporary;
+  const open = (isCamera) => async () => {
+    // Android makes the camera's file before it opens the camera.
+    if (isAndroid && isCamera) mockHandset.files.add(`${folder}image-${crypto.randomUUID()}.jpg`);
+    const { data, code } = mockHandset.picker;
+    if (code) throw mockError(code);
+    const path = `${folder}${crypto.randomUUID()}.jpg`;
+    mockHandset.files.add(path);
+    return { data, path };
+  };
+  return {
+    openCamera: open(true),
+    openPicker: open(false),
+    clean: async () => new (require('expo-file-system').Directory)(temporary).delete(),
+  };
+});
+
+jest.mock('expo-file-system', () => {
+  const within = (uri) => [...mockHandset.files].filter((file) => file.startsWith(uri));
+  class Entry {
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+    }
+    get exists() {
+      return within(this.uri).length > 0;
+    }
+    create({ overwrite = false } = {}) {
+      if (this.exists && !overwrite) throw mockError('ERR_UNABLE_TO_CREATE');
+      mockHandset.files.add(this.uri);
+    }
+    delete() {
+      if (!this.exists) throw mockError('ERR_UNABLE_TO_DELETE');
+      for (const file of within(this.uri)) mockHandset.files.delete(file);
+    }
+  }
+  class File extends Entry {
+    write(bytes) {
+      File.lastWritten = bytes;
+    }
+  }
+  return { Directory: Entry, File, Paths: { cache: 'file:///cache' } };
+});
+
 jest.mock('expo-secure-store', () => {
   const items = new Map();
+  function checked(key) {
+    if (!/^[\w.-]+$/.test(key)) throw new Error('Invalid key provided to SecureStore.');
+    return key;
+  }
   return {
-    getItem: (key) => items.get(key) ?? null,
-    setItem: (key, value) => items.set(key, value),
-    deleteItemAsync: (key) => items.delete(key),
+    getItem(key) {
+      if (mockHandset.isKeystoreBroken) throw mockError('ERR_DECRYPT');
+      return items.get(checked(key)) ?? null;
+    },
+    setItem: (key, value) => void items.set(checked(key), value),
+    // It runs on another queue than the two above.
+    deleteItemAsync: (key) => Promise.resolve().then(() => void items.delete(checked(key))),
   };
 });

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '~/i18n/t';
 import { useFocusReturn } from '~/platform/focus';
+import { useModalTurn } from '~/platform/modal-turn';
 import { Button, IconButton, offered, type Action, type Actions } from './button';
 import { Column, Row } from './layout';
 import { Heading } from './text';
@@ -31,12 +32,20 @@ export function DialogFrame({
 }: DialogProps & { above?: ReactNode }): ReactNode {
   const [styles, { isWide }, insets] = [useStyles(), useLayout(), useSafeAreaInsets()];
   useFocusReturn();
+  const isShown = useModalTurn();
   const buttons = [
     ...offered(actions).map((action) => <Button key={action.label} {...action} />),
     ...(primary ? [<Button key="primary" kind="primary" {...primary} />] : []),
   ];
   return (
-    <Modal transparent statusBarTranslucent animationType="none" aria-label={title} onRequestClose={onClose}>
+    <Modal
+      visible={isShown}
+      transparent
+      statusBarTranslucent
+      animationType="none"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + 24 }]}

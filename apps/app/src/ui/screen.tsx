@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '~/i18n/t';
 import { usePageTitle } from '~/platform/pages';
 import { Button, IconButton, offered, type Action, type Actions } from './button';
@@ -52,6 +53,8 @@ export function Screen({
 }: Props): ReactNode {
   const [styles, layout, closePane] = [useStyles(), useLayout(), use(PaneContext)];
   usePageTitle(closePane ? undefined : title);
+  // The view measures itself from its parent, which starts under the status bar, and the keyboard from the screen.
+  const { top } = useSafeAreaInsets();
   const isRoomy = layout.isWide && !closePane;
   const others = offered(actions);
   const main = primary && <Button kind="primary" {...primary} />;
@@ -62,7 +65,7 @@ export function Screen({
   ];
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.screen}>
       <Row
         wrap={!layout.isPhone && !closePane}
         style={[frame, layout.isWide ? styles.wideHeader : styles.header]}

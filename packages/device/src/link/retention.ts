@@ -7,7 +7,7 @@ export const DAY_MS = 86_400_000;
 // Either clock may be wrong by years. So what is sent gets the later of the two times, and it ages by the earlier.
 
 export const sentAt = (clock: Clock, serverTime: string | undefined): string =>
-  [clock.now(), serverTime ?? ''].toSorted()[1] as string;
+  [clock.now(), serverTime ?? ''].sort()[1] as string;
 
 /** What was sent before this need not be kept. */
 export const keptSince = (clock: Clock, serverTime: string, days = KEPT_DAYS): string =>

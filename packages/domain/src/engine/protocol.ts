@@ -69,7 +69,12 @@ export interface Pull {
 }
 
 /** The addresses of a map's backgrounds. */
-export type MapStyles = { satellite?: string; streets?: string };
+export type MapStyles = {
+  satellite?: string;
+  streets?: string;
+  /** Their terms let a device store an area before a trip. */
+  downloads?: true;
+};
 
 /** What a device needs to know about itself, from `POST /api/devices`. */
 export interface Enrolment {

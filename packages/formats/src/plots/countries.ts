@@ -3,7 +3,7 @@ import spanish from 'i18n-iso-countries/langs/es.json' with { type: 'json' };
 import french from 'i18n-iso-countries/langs/fr.json' with { type: 'json' };
 import atlas from 'world-atlas/countries-110m.json' with { type: 'json' };
 import { besideLongitude, type Position } from '@trace/domain/farms/plots/geometry';
-import { geoBounds } from 'd3-geo';
+import { geoBounds, geoContains, type ExtendedFeature, type ExtendedFeatureCollection } from 'd3-geo';
 import iso from 'i18n-iso-countries/index.js';
 import { feature } from 'topojson-client';
 import { plain } from '../sheets/sheet.ts';
@@ -28,16 +28,49 @@ function boxOf(country: string): [Position, Position] | undefined {
   return boxes.get(country);
 }
 
+function isInBox(
+  [lng, lat]: Position,
+  [[west, south], [east, north]]: [Position, Position],
+  margin: number,
+): boolean {
+  const halfWidth = ((east - west + 360) % 360) / 2;
+  const middle = west + halfWidth;
+  return (
+    Math.abs(besideLongitude(lng, middle) - middle) < halfWidth + margin &&
+    lat > south - margin &&
+    lat < north + margin
+  );
+}
+
 /** Outside the country as given, and inside it the other way round. */
 export function looksSwapped([lng, lat]: Position, country: string): boolean {
   const box = boxOf(country);
+  return (
+    box !== undefined && !isInBox([lng, lat], box, MARGIN_DEGREES) && isInBox([lat, lng], box, MARGIN_DEGREES)
+  );
+}
+
+/** The outlines lack small islands, so the sea this near a country may be land of its own. */
+const OFFSHORE_DEGREES = 1.5;
+const STEPS = [0, -MARGIN_DEGREES, MARGIN_DEGREES];
+let outlines: ExtendedFeature[] | undefined;
+
+/** Whether any of these is clearly not in the country. The outlines are coarse, so some 50 km past a border pass. */
+export function liesOutside(positions: readonly Position[], country: string): boolean {
+  const box = boxOf(country);
   if (!box) return false;
-  const [[west, south], [east, north]] = box;
-  const halfWidth = ((east - west + 360) % 360) / 2;
-  const middle = west + halfWidth;
-  const holds = (x: number, y: number): boolean =>
-    Math.abs(besideLongitude(x, middle) - middle) < halfWidth + MARGIN_DEGREES &&
-    y > south - MARGIN_DEGREES &&
-    y < north + MARGIN_DEGREES;
-  return !holds(lng, lat) && holds(lat, lng);
+  outlines ??= (
+    feature(atlas as never, atlas.objects.countries as never) as unknown as ExtendedFeatureCollection
+  ).features;
+  const all = outlines;
+  const own = all.find(({ id }) => id === iso.alpha2ToNumeric(country)) as ExtendedFeature;
+  // A boundary's corners are metres apart, so one in each tenth of a degree is enough.
+  const places = new Map(
+    positions.map((position) => [position.map((degrees) => degrees.toFixed(1)).join(), position]),
+  );
+  return [...places.values()].some(
+    ([lng, lat]) =>
+      !STEPS.some((east) => STEPS.some((north) => geoContains(own, [lng + east, lat + north]))) &&
+      (!isInBox([lng, lat], box, OFFSHORE_DEGREES) || all.some((other) => geoContains(other, [lng, lat]))),
+  );
 }

@@ -39,7 +39,7 @@ test('a purchase is recorded offline, and ends on its label and a receipt to sha
   await fireEvent.press(await screen.findByText('Share'));
   expect(share).toHaveBeenCalledWith({ title: 'Reçu', message: french });
   await fireEvent.press(screen.getByText('Print on a roll'));
-  expect(printAsync).toHaveBeenCalledWith({ html: french });
+  await waitFor(() => expect(printAsync).toHaveBeenCalledWith({ html: french, width: 164, height: 595 }));
 });
 
 test("a purchase form that stays open overnight takes the new day's price", async () => {

@@ -5,6 +5,7 @@ import { ChangedClaims } from '~/features/claims/claim-changes';
 import { ActiveHolds } from '~/features/exchange/recalls/active-holds';
 import { IncomingShipments, RefusedShipments } from '~/features/exchange/shipments/open-shipments';
 import { MySuffixedCodes } from '~/features/farms/producers/record-notices';
+import { UnfinishedWalks } from '~/features/farms/plots/unfinished-walks';
 import { OpenProcesses } from '~/features/processing/open-processes';
 import { MyActivities } from '~/features/projects/activity-cards';
 import { ProjectWork } from '~/features/projects/project-work';
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactNode {
       <ActiveHolds />
       <ChangedClaims />
       <MySuffixedCodes />
+      <UnfinishedWalks />
       <Jobs />
       <MyActivities />
       <ProjectWork />

@@ -7,10 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { useLocal } from '~/data/queries';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
+import { Row } from '~/ui/layout';
 import { Loading } from '~/ui/states';
 import { makeStyles, radius, useColors } from '~/ui/theme';
+import { AreaDownloadButton } from './area-download-button';
 import { MapCanvas } from './canvas-host';
-import type { MapEvent, MapMarker, Scene } from './scene';
+import type { AreaDownload, MapEvent, MapMarker, Scene } from './scene';
 
 interface Props extends Omit<Scene, 'markers' | 'focus'> {
   /** `null` leaves the map where it is. */
@@ -21,6 +23,10 @@ interface Props extends Omit<Scene, 'markers' | 'focus'> {
   label?: string;
   /** Degrees to show around each marker, so that a single one has its surroundings. */
   margin?: number;
+  /** Offers to store the background around the plots in view, if the server allows that. */
+  isDownloadable?: boolean;
+  /** Says whether this device could draw a map at all. */
+  onReady?: (isDrawn: boolean) => void;
   onPlotPress?: (id: string) => void;
   onTap?: (position: Position) => void;
   onCornerPress?: (index: number) => void;
@@ -33,6 +39,8 @@ export function MapView({
   height,
   label = t('Map'),
   margin = 0,
+  isDownloadable,
+  onReady,
   onPlotPress,
   onTap,
   onCornerPress,
@@ -49,7 +57,8 @@ export function MapView({
   );
   const [wantsStreets, setWantsStreets] = useState(false);
   const [isReady, setReady] = useState(false);
-  const { satellite, streets } = backgrounds ?? {};
+  const [download, setDownload] = useState<AreaDownload & { turn: number }>();
+  const { satellite, streets, downloads } = backgrounds ?? {};
   const plotsJson = useMemo(() => JSON.stringify(plots ?? []), [plots]);
   const everything = useMemo(
     () =>
@@ -66,7 +75,11 @@ export function MapView({
   );
 
   function handle(event: MapEvent): void {
-    if (event.type === 'ready') setReady(true);
+    if (event.type === 'ready') {
+      setReady(true);
+      onReady?.(event.isDrawn);
+    }
+    if (event.type === 'download') setDownload((asked) => asked && { ...asked, ...event });
     if (event.type === 'plot') onPlotPress?.(event.id);
     if (event.type === 'marker') markers?.find(({ id }) => id === event.id)?.onPress?.();
     if (event.type === 'tap') onTap?.(event.position);
@@ -84,6 +97,7 @@ export function MapView({
             plotsJson={plotsJson}
             focus={focus === null ? undefined : (focus ?? everything)}
             styleUrl={wantsStreets ? streets : (satellite ?? streets)}
+            download={download?.turn}
             colors={colors}
             inPage={Boolean(height)}
             words={{
@@ -103,15 +117,22 @@ export function MapView({
           <Loading text={t('Drawing the map…')} />
         </View>
       )}
-      {satellite && streets ? (
-        <View style={styles.switch}>
+      <Row wrap align="flex-start" style={styles.tools}>
+        {satellite && streets && !download ? (
           <Button
             label={wantsStreets ? t('Satellite') : t('Streets')}
             icon={Layers}
             onPress={() => setWantsStreets(!wantsStreets)}
           />
-        </View>
-      ) : null}
+        ) : null}
+        {isDownloadable && downloads && isReady && (
+          <AreaDownloadButton
+            download={download}
+            onStart={() => setDownload({ turn: Date.now(), state: 'running', share: 0 })}
+            onClose={() => setDownload(undefined)}
+          />
+        )}
+      </Row>
     </View>
   );
 }
@@ -127,5 +148,6 @@ const useStyles = makeStyles((colors) => ({
   },
   fill: { flex: 1 },
   waiting: { pointerEvents: 'none' },
-  switch: { position: 'absolute', top: 10, left: 10 },
+  // Clear of the zoom buttons.
+  tools: { position: 'absolute', top: 10, left: 10, right: 64, pointerEvents: 'box-none' },
 }));

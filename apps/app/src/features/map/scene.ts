@@ -29,6 +29,8 @@ export interface Scene {
   /** Drawn from near only, and never counted in a cluster. */
   outlines?: readonly MapPlot[];
   markers?: readonly MapMarker[];
+  /** Names only, which give a map without tiles its bearings. */
+  villages?: readonly Omit<MapMarker, 'id' | 'weight'>[];
   sketch?: Sketch;
   /** Where the user stands. */
   here?: Position;
@@ -36,9 +38,17 @@ export interface Scene {
   focus?: Bounds & { turn?: number };
 }
 
+/** How far the storing of an area's tiles has come. */
+export interface AreaDownload {
+  state: 'running' | 'stored' | 'failed' | 'no_plots' | 'too_large';
+  /** From 0 to 1. */
+  share: number;
+}
+
 export type MapEvent =
   /** The first picture is there, or the words that say why there can be none. */
-  | { type: 'ready' }
+  | { type: 'ready'; isDrawn: boolean }
+  | ({ type: 'download' } & AreaDownload)
   | { type: 'plot' | 'marker'; id: string }
   | { type: 'corner'; index: number }
   | { type: 'tap'; position: Position }

@@ -138,6 +138,7 @@ export function printSlip({ title, heading, rows, totals }: Slip, paper: keyof t
       ${heading.map((line) => html`<div>${line}</div>`)}
       <h1>${title}</h1>
       ${rows.map((each) => row(each))} ${totals.map((each) => row(each, 'total'))}`,
+    paper === 'roll',
   );
 }
 

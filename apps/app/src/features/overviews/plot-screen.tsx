@@ -11,6 +11,7 @@ import { useCustomFacts } from '~/features/base/custom-fields/fields';
 import { SyncBadge } from '~/features/base/sync-badge';
 import { PlotScreening } from '~/features/eudr/plot-screening';
 import { ArchivePlotDialog } from '~/features/farms/plots/archive-dialog';
+import { OutsideCountry } from '~/features/farms/plots/outside-country';
 import { usePlot, usePlotsInView } from '~/features/farms/plots/queries';
 import { useProducer } from '~/features/farms/producers/queries';
 import { MapView } from '~/features/map/map-view';
@@ -59,6 +60,7 @@ function PlotPage({ plot }: { plot: Plot & LocalColumns }): ReactNode {
           outlines={neighbours?.map(({ id, geometry }) => ({ id, geometry, tone: 'neutral' }))}
           onView={onView}
         />
+        <OutsideCountry geometry={plot.geometry} producerId={plot.producer_id} />
         <Facts
           facts={[
             [plot.area_declared ? t('Declared area') : t('Measured area'), formatHectares(plot.area_ha)],

@@ -54,6 +54,7 @@ const LAID_OUT = [
   'birth_year',
   'household_size',
   'mobile_money',
+  'card',
 ];
 
 function Profile({ producer }: { producer: LocalProducer }): ReactNode {
@@ -116,6 +117,7 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
             [t('Birth year'), producer.birth_year],
             [t('Household size'), producer.household_size],
             [t('Mobile money number'), producer.mobile_money],
+            [t('Card'), producer.card?.replace(/^(.{24}).+/, '$1…')],
             ...furtherColumns(producers, LAID_OUT).map(([name, { label = name }]): [string, ReactNode] => {
               const value = producer[name as keyof Producer];
               return [

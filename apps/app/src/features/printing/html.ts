@@ -20,7 +20,7 @@ export const html = (strings: TemplateStringsArray, ...parts: Part[]): Html => (
 });
 
 /** `body` may bring a `<style>` of its own. */
-export function printHtml(title: string, body: Html): Promise<void> {
+export function printHtml(title: string, body: Html, isRoll = false): Promise<void> {
   return printPage(
     html`<!doctype html>
       <html>
@@ -45,5 +45,6 @@ export function printHtml(title: string, body: Html): Promise<void> {
           ${body}
         </body>
       </html>`.markup,
+    isRoll,
   );
 }

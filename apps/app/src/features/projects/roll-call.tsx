@@ -1,5 +1,4 @@
 import { refuse } from '@trace/domain/engine/refusals';
-import { readCard } from '@trace/domain/farms/producers/card';
 import { recordAttendance } from '@trace/domain/projects/attendance';
 import type { Activity } from '@trace/domain/projects/records';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,6 +6,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useListing } from '~/data/queries';
+import { holderOf } from '~/features/farms/producers/card-holders';
 import { ProducerPicker } from '~/features/farms/producers/producer-picker';
 import { readCardHolder } from '~/features/farms/producers/queries';
 import { Scanner } from '~/features/scanning/scanner';
@@ -73,8 +73,7 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
   const [last, setLast] = useState<{ tone: Tone; text: string }>();
   const handsOut = activity.tally === 'quantity';
 
-  async function record(named: string | undefined): Promise<typeof last> {
-    if (!named) return { tone: 'bad', text: t('This is not a producer card.') };
+  async function record(named: string): Promise<typeof last> {
     const received = handsOut ? Number(readEntry(each)) : undefined;
     if (handsOut && !received)
       return { tone: 'bad', text: t('Enter first how much each producer receives.') };
@@ -96,8 +95,12 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
     await device.run(recordAttendance, { activity_id: activity.id, producer_id, received });
     return { tone: 'good', text: t('{{name}} is recorded.', { name }) };
   }
-  const take = (id: string | undefined): void =>
-    void record(id).then(setLast, (error: unknown) => setLast({ tone: 'bad', text: sayError(error) }));
+  async function recordCard(text: string): Promise<typeof last> {
+    const holder = await holderOf(device.db, text);
+    return holder.problem === undefined ? record(holder.id) : { tone: 'bad', text: holder.problem };
+  }
+  const show = (recording: Promise<typeof last>): void =>
+    void recording.then(setLast, (error: unknown) => setLast({ tone: 'bad', text: sayError(error) }));
 
   return (
     <>
@@ -111,7 +114,7 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
             suffix={activity.unit ?? undefined}
           />
         )}
-        {isScanning && <Scanner onScan={(text) => take(readCard(text))} />}
+        {isScanning && <Scanner readsBarcodes onScan={(text) => show(recordCard(text))} />}
         {last && <Notice tone={last.tone}>{last.text}</Notice>}
         <Grid min={280}>
           <Column fill justify="flex-end" style={{ flexBasis: 'auto' }}>
@@ -126,11 +129,11 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
             isScannable={false}
             label={t('Without a card')}
             value={null}
-            onChange={(id) => id && take(id)}
+            onChange={(id) => id && show(record(id))}
           />
         </Grid>
       </Card>
-      <Expected activity={activity} onPick={take} />
+      <Expected activity={activity} onPick={(id) => show(record(id))} />
     </>
   );
 }

@@ -15,9 +15,10 @@ interface Props {
   onScan: (text: string) => unknown;
   /** While the last scan is being dealt with. A code in view meanwhile counts afterwards. */
   isPaused?: () => boolean;
+  readsBarcodes?: boolean;
 }
 
-/** The camera, reading one QR code after another. */
+/** The camera, reading one code after another. */
 export function Scanner(props: Props): ReactNode {
   const styles = useStyles();
   const [isUnavailable, setUnavailable] = useState(false);
@@ -46,7 +47,11 @@ export function Scanner(props: Props): ReactNode {
   return (
     <View role="img" aria-label={t('Camera')} style={styles.finder}>
       <Suspense>
-        <QrCamera onCode={read} onUnavailable={() => setUnavailable(true)} />
+        <QrCamera
+          onCode={read}
+          readsBarcodes={props.readsBarcodes}
+          onUnavailable={() => setUnavailable(true)}
+        />
       </Suspense>
       <View style={styles.sights} />
     </View>
@@ -71,7 +76,7 @@ export function ScanButton({
       <IconButton label={label} icon={ScanLine} color="primary" onPress={() => setScanning({})} />
       {scanning && (
         <Dialog title={label} onClose={() => setScanning(undefined)}>
-          <Scanner onScan={take} />
+          <Scanner onScan={take} readsBarcodes />
           {scanning.problem ? <Notice tone="bad">{scanning.problem}</Notice> : null}
         </Dialog>
       )}

@@ -1,7 +1,6 @@
 import { matches, startsWith } from '@trace/device/search';
 import type { LocalDb } from '@trace/device/storage/tables';
 import { plots } from '@trace/domain/farms/plots/records';
-import { readCard } from '@trace/domain/farms/producers/card';
 import { producers } from '@trace/domain/farms/producers/records';
 import { readLabel } from '@trace/domain/ledger/label';
 import { lots, purchases, shipments } from '@trace/domain/ledger/records';
@@ -13,6 +12,7 @@ import Ship from 'lucide-react-native/icons/ship';
 import Target from 'lucide-react-native/icons/target';
 import User from 'lucide-react-native/icons/user';
 import type { Workplace } from '~/data/workplace';
+import { holdsCard } from '~/features/farms/producers/card-holders';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { lotItem, selectLots } from '~/features/ledger/lot-rows';
 import { selectPurchases } from '~/features/ledger/purchase-rows';
@@ -34,12 +34,12 @@ const FINDERS: readonly Finder[] = [
   {
     isFor: (reads) => reads(producers, 'status'),
     async find(db, text) {
-      const id = readCard(text);
       const rows = await db
         .selectFrom('producers')
         .select(['id', 'name', 'code', 'village', 'deleted_at'])
-        .where((eb) => (id ? eb('id', '=', id) : matches(text, 'producers.search')))
+        .where((eb) => eb.or([holdsCard(text), matches(text, 'producers.search')]))
         .orderBy((eb) => eb('deleted_at', 'is', null), 'desc')
+        .orderBy(holdsCard(text), 'desc')
         .orderBy(startsWith(text, 'producers.search'), 'desc')
         .orderBy('search')
         .limit(SHOWN)

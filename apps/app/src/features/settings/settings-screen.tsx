@@ -2,6 +2,7 @@ import { updateOrganization } from '@trace/domain/base/organizations/settings';
 import Building from 'lucide-react-native/icons/building';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
 import { ORG_TYPE_LABELS } from '~/features/base/labels';
@@ -79,6 +80,14 @@ export function SettingsScreen(): ReactNode {
         <Pages title={t('Your way of working')} pages={SETTINGS_PAGES.working} />
         <Pages title={t('Supply chain')} pages={SETTINGS_PAGES.chain} />
         <FilesSettings />
+        <Card list>
+          <Item
+            icon={Stethoscope}
+            title={t('Check this phone')}
+            detail={t('Storage, GPS, camera, map and printing')}
+            href="/settings/phone"
+          />
+        </Card>
         <Card>
           <LanguageChoice />
         </Card>

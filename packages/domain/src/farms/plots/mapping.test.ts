@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { ringAreaM2 } from './area.ts';
 import { overlapHa } from './overlap.ts';
-import { extendsWalk } from './walk.ts';
+import { geometryProblem } from './validity.ts';
+import { closedWalk, extendsWalk } from './walk.ts';
 
 const square = (west: number, south = 6.1): any => ({
   type: 'Polygon',
@@ -67,4 +68,100 @@ test.each([
 ])('%s has its published area', (_, text, m2, tolerance) => {
   const ring: any = text.split(', ').map((position) => position.split(' ').map(Number));
   expect(Math.abs(ringAreaM2(ring) - m2)).toBeLessThanOrEqual(tolerance);
+});
+
+/** Walks these places, in metres east and north of the start, until the boundary closes. */
+function walk(places: number[][]) {
+  let corners: any[] = [];
+  for (const [east, north] of places) {
+    const fix = { position: [east! / 111_320, north! / 110_574] as any, accuracy_m: 4 };
+    const closed = closedWalk(corners, fix, 10);
+    if (closed) return { corners: closed, isClosed: true };
+    if (extendsWalk(corners, fix, 10)) corners = [...corners, fix.position];
+  }
+  return { corners, isClosed: false };
+}
+
+const AROUND = [
+  [0, 0],
+  [6, 0],
+  [12, 1],
+  [60, 0],
+  [60, 60],
+  [-30, 60],
+  [-30, 0],
+  [-12, 0],
+];
+
+test.each([
+  [
+    'over it',
+    [
+      [-6, 1],
+      [0, 1],
+      [6, -1],
+      [13, 2],
+    ],
+  ],
+  [
+    '6 m beside it, and then across the first stretch',
+    [
+      [-6, 6],
+      [0, 6],
+      [7, 5],
+      [13, -2],
+    ],
+  ],
+  [
+    'between two fixes',
+    [
+      [-6, -1],
+      [7, -1],
+      [13, 3],
+    ],
+  ],
+])('a walk that passes its start by 13 m, %s, is closed there', (_, rest) => {
+  const { corners, isClosed } = walk([...AROUND, ...rest]);
+  expect(isClosed).toBe(true);
+  expect(geometryProblem({ type: 'Polygon', coordinates: [[...corners, corners[0]]] })).toBeUndefined();
+  expect(Math.abs(ringAreaM2([...corners, corners[0]])) / 5400).toBeCloseTo(1, 1);
+});
+
+test.each([
+  [
+    'the far side of a narrow strip',
+    [
+      [0, 0],
+      [20, 0],
+      [40, 0],
+      [40, 8],
+      [20, 8],
+      [6, 8],
+      [0, 8],
+      [-6, 8],
+      [-13, 8],
+    ],
+  ],
+  [
+    'a GPS that wanders at the start',
+    [
+      [0, 0],
+      [6, 0],
+      [6, 6],
+      [0, 6],
+      [0, 1],
+    ],
+  ],
+  [
+    'a crossing far from the start',
+    [
+      [0, 0],
+      [100, 0],
+      [100, 100],
+      [120, 50],
+      [50, 50],
+    ],
+  ],
+])('a walk is not closed by %s', (_, places) => {
+  expect(walk(places).isClosed).toBe(false);
 });

@@ -6,6 +6,7 @@ import { defineRecord, type Row } from '../../engine/record-type.ts';
 import { FIELD_ROLES } from '../../engine/roles.ts';
 import { LANGUAGES } from '../../locales/languages.ts';
 import { msg } from '../../values/text.ts';
+import { MAX_CARD_LENGTH } from './card.ts';
 import { STATUSES } from './status.ts';
 
 export const GENDERS = ['female', 'male', 'other'] as const;
@@ -30,6 +31,8 @@ export const producers = defineRecord({
     group: personal(optional(column.text), msg('Group'), input.name.nullish()),
     mobile_money: confidential(optional(column.text), msg('Mobile money number'), input.code.nullish()),
     national_id: confidential(optional(column.text), msg('National id'), input.code.nullish()),
+    /** What the barcode or QR says on a card that someone else gave them, such as the national one. */
+    card: confidential(optional(column.text), msg('Card'), input.text(MAX_CARD_LENGTH).nullish()),
     /** For their receipts and statements. */
     language: personal(optional(column.oneOf(LANGUAGES)), msg('Language'), z.enum(LANGUAGES).nullish()),
     consent: open(column.boolean, msg('Consent'), z.boolean().optional()),
@@ -53,7 +56,7 @@ export const producers = defineRecord({
   isEvidence: true,
   readers: [...FIELD_ROLES, 'project_manager'],
   glimpses: { facility_operator: ['code', 'name', 'region', 'country'] },
-  indexes: ['code', 'code_key', 'wanted_code', 'merged_into'],
+  indexes: ['code', 'code_key', 'wanted_code', 'merged_into', 'card', 'national_id'],
   searchable: ['name', 'code'],
 });
 export type Producer = Row<typeof producers>;

@@ -1,24 +1,23 @@
 import { setImmediate } from 'node:timers';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Device } from '@trace/device/device';
 import { readDraft } from '@trace/device/drafts';
 import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { Camera } from 'expo-camera';
-import { requestForegroundPermissionsAsync, watchPositionAsync } from 'expo-location';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import ImagePicker from 'react-native-image-crop-picker';
+import { AppState } from 'react-native';
 import { serverUrl } from '~/platform/server-url';
+import { handset, reportFix } from '~/testing/handset';
 import { offlinePhone, sqlite } from '~/testing/phone';
 
 const press = async (text: string) => fireEvent.press(await screen.findByText(text));
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
-async function atThePlotEditor(granted: boolean) {
-  jest.mocked(requestForegroundPermissionsAsync).mockResolvedValue({ granted });
-  jest.mocked(watchPositionAsync).mockResolvedValue({ remove: () => undefined });
+async function atThePlotEditor(location: typeof handset.location = 'precise') {
+  handset.location = location;
   const phone = await offlinePhone();
   await phone.add(commodityCommands.create, { name: 'Cocoa', unit: 'kg' });
   const aya = await phone.add(producerCommands.create, { name: 'Aya Koné', code: '007', consent: true });
@@ -42,24 +41,22 @@ test("the first start asks for the server's address, and checks it", async () =>
 });
 
 test('a boundary is walked, and saved with a photo', async () => {
-  const db = await atThePlotEditor(true);
+  const db = await atThePlotEditor();
   await press('Start walking');
-  const report = jest.mocked(watchPositionAsync).mock.lastCall[1];
   for (const [longitude, latitude, accuracy] of [
     [-1.6, 6.1, 4],
     [-1.599, 6.1, 4],
     [-1.5, 6.2, 40],
     [-1.599, 6.101, 4],
   ])
-    await act(async () => report({ coords: { longitude, latitude, accuracy } }));
-  jest.mocked(ImagePicker).openCamera.mockResolvedValue({ data: '/9j/4AAQ' });
+    await act(async () => reportFix(longitude, latitude, accuracy));
   await press('Take photo');
   await screen.findByLabelText('Remove photo');
   // The mapper walks on, and a fix comes just as the save is committed.
   const run = jest.spyOn(Device.prototype, 'run').mockImplementation(async function (...call) {
     run.mockRestore();
     const result = await this.run(...call);
-    report({ coords: { longitude: -1.6, latitude: 6.101, accuracy: 4 } });
+    reportFix(-1.6, 6.101);
     return result;
   });
   await press('Save plot');
@@ -74,7 +71,7 @@ test('a boundary is walked, and saved with a photo', async () => {
 });
 
 test('with location denied, a point is typed, and must be under 4 ha', async () => {
-  const db = await atThePlotEditor(false);
+  const db = await atThePlotEditor('refused');
   await screen.findByText('Your location is not available');
   await press('One point');
   await type('Latitude', '6,1');
@@ -89,6 +86,26 @@ test('with location denied, a point is typed, and must be under 4 ha', async () 
   expect(await db.selectFrom('plots').select(['geometry', 'area_ha']).execute()).toEqual([
     { geometry: { type: 'Point', coordinates: [-1.6, 6.1] }, area_ha: 2.5 },
   ]);
+});
+
+test('an approximate location is named, and the walk can start once it is made precise', async () => {
+  const listen = jest.spyOn(AppState, 'addEventListener');
+  await atThePlotEditor('approximate');
+  await screen.findByText('Your location is only approximate');
+  expect(screen.queryByText('Start walking')).toBeNull();
+  handset.location = 'precise';
+  await act(async () => {
+    for (const [event, listener] of listen.mock.calls.slice(-1)) if (event === 'change') listener('active');
+  });
+  await press('Start walking');
+  await act(async () => reportFix(-5.5, 6.1));
+  expect(await screen.findByLabelText('Points: 1')).toBeOnTheScreen();
+});
+
+test('location that is switched off is named', async () => {
+  handset.isLocationOn = false;
+  await atThePlotEditor();
+  expect(await screen.findByText('Location is turned off')).toBeOnTheScreen();
 });
 
 test('with the camera denied, the code is typed', async () => {
@@ -127,7 +144,8 @@ test('a draft keeps personal fields only while there is consent, and can be disc
   await phone.start('/producers/new');
   await type('Name', 'Aya Koné');
   await type('Code', '007');
-  await waitFor(async () => expect(await draft()).toEqual({ code: '007' }));
+  await type('Region', 'Nawa');
+  expect(await draft()).toEqual({ region: 'Nawa' });
   await press('The producer consents');
   expect(await draft()).toMatchObject({ name: 'Aya Koné' });
   await press('The producer consents');
@@ -135,9 +153,9 @@ test('a draft keeps personal fields only while there is consent, and can be disc
 
   await act(async () => router.replace('/producers'));
   await act(async () => router.push('/producers/new'));
-  await screen.findByDisplayValue('007');
+  await screen.findByDisplayValue('Nawa');
   await press('Discard draft');
   await press('Discard');
-  expect(screen.queryByDisplayValue('007')).toBeNull();
+  expect(screen.queryByDisplayValue('Nawa')).toBeNull();
   expect(await draft()).toBeUndefined();
 });

@@ -17,7 +17,7 @@ import { Loading } from '~/ui/states';
 import { useLayout } from '~/ui/theme';
 import { useProducer } from '../producers/queries';
 import { PlotShape } from './plot-shape';
-import { usePlot, usePlotsInView } from './queries';
+import { usePlot, usePlotsInView, useVillages } from './queries';
 
 /** Centres only: all boundaries together can run to millions of points. */
 async function readCentres(db: LocalDb): Promise<MapPlot[]> {
@@ -52,6 +52,7 @@ export function PlotsMapScreen(): ReactNode {
   const [{ liveFacilities }, { isWide }] = [useWorkplace(), useLayout()];
   const centres = useLocal(['plot centres'], readCentres);
   const [outlines, onView] = usePlotsInView();
+  const villages = useVillages();
   const [chosenId, choose] = useState<string>();
   const markers = useMemo(() => facilityMarkers(liveFacilities), [liveFacilities]);
   return (
@@ -66,7 +67,15 @@ export function PlotsMapScreen(): ReactNode {
       actions={[isWide && { label: t('List'), icon: List, href: '/plots' }]}
     >
       {centres ? (
-        <MapView plots={centres} outlines={outlines} markers={markers} onView={onView} onPlotPress={choose} />
+        <MapView
+          plots={centres}
+          outlines={outlines}
+          markers={markers}
+          villages={villages}
+          isDownloadable
+          onView={onView}
+          onPlotPress={choose}
+        />
       ) : (
         <Loading />
       )}

@@ -1,9 +1,10 @@
 import type { LocalColumns } from '@trace/device/storage/tables';
-import type { Bounds } from '@trace/domain/farms/plots/geometry';
+import type { Bounds, Position } from '@trace/domain/farms/plots/geometry';
 import type { Plot } from '@trace/domain/farms/plots/records';
+import { sql } from 'kysely';
 import { useState } from 'react';
 import { useLocal } from '~/data/queries';
-import { NEAR_ZOOM } from '~/features/map/scene';
+import { NEAR_ZOOM, type Scene } from '~/features/map/scene';
 
 /** More than fit side by side in one view from near. */
 const MAX_OUTLINES = 4000;
@@ -42,6 +43,25 @@ export function usePlotsWithin(bounds: Bounds | undefined, exceptId = ''): Neigh
       { keepPrevious: true },
     ) ?? undefined
   );
+}
+
+/** No village has a position of its own, so each is named in the middle of its producers' plots. */
+export function useVillages(): Scene['villages'] {
+  const villages = useLocal(['villages'], async (db) => {
+    const rows = await db
+      .selectFrom('plots')
+      .innerJoin('producers', 'producers.id', 'plots.producer_id')
+      .select(['village', sql<number>`avg(west)`.as('lng'), sql<number>`avg(south)`.as('lat')])
+      .where('plots.deleted_at', 'is', null)
+      .where('village', '<>', '')
+      .groupBy(['village', 'region'])
+      .execute();
+    return rows.map(({ village, lng, lat }) => ({
+      label: String(village),
+      position: [lng, lat] as Position,
+    }));
+  });
+  return villages ?? undefined;
 }
 
 /** The outlines for a map, and its `onView`. Only those in view are read, and only from near. */

@@ -27,6 +27,7 @@ import { LANGUAGE_OPTIONS } from '~/ui/language-choice';
 import { Grid } from '~/ui/layout';
 import { confirm, toast, tryAction } from '~/ui/overlays';
 import { Found, goBack, Screen } from '~/ui/screen';
+import { CardField } from './card-field';
 import { GENDER_LABELS } from './labels';
 import { useProducer } from './queries';
 import { findTwinsOf, saySigns, type Compared } from './twins';
@@ -136,6 +137,7 @@ export function ProducerForm({ stored, onDone }: Props): ReactNode {
           optional
           autoCapitalize="characters"
         />
+        <CardField form={form} producerId={stored?.id} />
         <ChoiceField
           form={form}
           name="gender"

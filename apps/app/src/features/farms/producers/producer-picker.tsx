@@ -11,8 +11,9 @@ import { t } from '~/i18n/t';
 import type { LabelProps } from '~/ui/input';
 import { Picker, type PickerProps } from '~/ui/picker';
 import { Badge } from '~/ui/status';
+import { holderOf, holdsCard } from './card-holders';
 import { sayProducer, STATUS_LOOKS } from './labels';
-import { readCardHolder, useProducer } from './queries';
+import { useProducer } from './queries';
 
 /** More than a screenful; past that, typing is quicker than scrolling. */
 const SHOWN = 50;
@@ -28,7 +29,7 @@ export function useProducerOptions(search: string): Pick<PickerProps, 'options' 
         .where('deleted_at', 'is', null)
         // The code on an old card finds the record that it was merged into.
         .where(
-          sql<boolean>`(${matches(search, 'producers.search')} or id in (
+          sql<boolean>`(${matches(search, 'producers.search')} or ${holdsCard(search)} or id in (
           select merged_into from producers twin where merged_into is not null and ${matches(search, 'twin.search')}))`,
         )
         .$if(search !== '', (found) => found.orderBy(startsWith(search, 'producers.search'), 'desc'))
@@ -61,13 +62,9 @@ export function ProducerPicker({
 
   /** Returns why the card will not do, if it will not. */
   async function takeCard(text: string): Promise<string | undefined> {
-    const id = readCard(text);
-    if (!id) return t('This is not a producer card.');
-    const holder = await readCardHolder(db, id);
-    if (!holder) return t('This device does not know this producer. Sync, then scan again.');
-    if (holder.deleted_at) return t('This producer is archived.');
-    props.onChange(holder.id);
-    return undefined;
+    const { id, problem } = await holderOf(db, text);
+    if (id) props.onChange(id);
+    return problem;
   }
   // A USB scanner types the card into the search box. A new key closes the picker's dialog.
   async function searchOrScan(text: string): Promise<void> {

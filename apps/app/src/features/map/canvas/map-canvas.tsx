@@ -4,18 +4,22 @@ import './map-canvas.css';
 import type { StyleSpecification } from '@maptiler/sdk';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import type { MapEvent, MapPlot, Scene } from '../scene';
+import { downloadArea } from './area-download';
 import { Painter, type Setup } from './painter';
-import { centreShapes, hereShapes, markerShapes, outlineShapes } from './shapes';
+import { centreShapes, hereShapes, markerShapes, outlineShapes, villageShapes } from './shapes';
 import { fetchKept, parseJson } from './tile-cache';
 
 export interface CanvasProps extends Omit<Scene, 'plots'>, Setup {
   /** As text, so that thousands are clustered again only when they have changed. */
   plotsJson: string;
+  /** Each new number stores the background around the plots in view. Without one, a download stops. */
+  download?: number;
   onEvent: (event: MapEvent) => void;
 }
 
 export default function MapCanvas(props: CanvasProps): ReactNode {
-  const { plotsJson, outlines, markers, sketch, here, focus, colors, styleUrl, words } = props;
+  const { plotsJson, outlines, markers, villages, sketch, here, focus, colors, styleUrl, words, download } =
+    props;
   const container = useRef<HTMLDivElement>(null);
   // Null on a device without WebGL 2.
   const [painter, setPainter] = useState<Painter | null>();
@@ -25,7 +29,7 @@ export default function MapCanvas(props: CanvasProps): ReactNode {
     try {
       return new Painter(container.current as HTMLElement, props, (event) => emit(event));
     } catch {
-      emit({ type: 'ready' });
+      emit({ type: 'ready', isDrawn: false });
       return null;
     }
   });
@@ -65,8 +69,17 @@ export default function MapCanvas(props: CanvasProps): ReactNode {
   }, [painter, plotsJson]);
   useEffect(() => painter?.draw('outlines', outlineShapes(outlines)), [painter, outlines]);
   useEffect(() => painter?.draw('markers', markerShapes(markers)), [painter, markers]);
+  useEffect(() => painter?.draw('villages', villageShapes(villages)), [painter, villages]);
   useEffect(() => painter?.drawSketch(sketch), [painter, sketch]);
   useEffect(() => painter?.draw('here', hereShapes(here)), [painter, here]);
+  useEffect(() => {
+    if (!painter || !download) return undefined;
+    const stop = new AbortController();
+    void downloadArea(painter.tileSources(), painter.plotsInView(), stop.signal, (progress) =>
+      emit({ type: 'download', ...progress }),
+    );
+    return () => stop.abort();
+  }, [painter, download]);
 
   return (
     <div ref={container} data-testid="map" style={{ position: 'absolute', inset: 0 }}>

@@ -7,10 +7,11 @@ import {
   type GeoJSONSource,
   type StyleSpecification,
 } from '@maptiler/sdk';
-import type { Bounds } from '@trace/domain/farms/plots/geometry';
-import type { Feature } from 'geojson';
+import type { Bounds, Position } from '@trace/domain/farms/plots/geometry';
+import type { Feature, Point } from 'geojson';
 import type { Colors } from '~/ui/theme';
 import type { MapEvent, Sketch } from '../scene';
+import type { TileSource } from './area-tiles';
 import { followGestures } from './gestures';
 import { collect, countryShapes, gridShapes, sketchShapes } from './shapes';
 import { BLANK_LAYERS, composeStyle, type SourceName } from './style';
@@ -44,6 +45,7 @@ export class Painter {
     shapes: [],
     outlines: [],
     markers: [],
+    villages: [],
     sketch: [],
     here: [],
   };
@@ -121,7 +123,7 @@ export class Painter {
     map.on('error', () => {
       for (const id of BLANK_LAYERS) if (map.getLayer(id)) map.setLayoutProperty(id, 'visibility', 'visible');
     });
-    map.on('load', () => emit({ type: 'ready' }));
+    map.on('load', () => emit({ type: 'ready', isDrawn: true }));
     map.on('dataloading', () => container.setAttribute('aria-busy', 'true'));
     map.on('idle', () => container.setAttribute('aria-busy', 'false'));
   }
@@ -148,6 +150,22 @@ export class Painter {
     this.#map.fitBounds([west, south, east, north], { padding, maxZoom: 17, animate: false });
     this.#isFitting = false;
     this.#shown = bounds;
+  }
+
+  /** The centres of the plots that are in view. */
+  plotsInView(): Position[] {
+    const view = this.#map.getBounds();
+    return this.#data.centres
+      .map(({ geometry }) => (geometry as Point).coordinates as Position)
+      .filter((centre) => view.contains(centre));
+  }
+
+  /** The background's sources of tiles. One whose TileJSON has not come has no `tiles`. */
+  tileSources(): TileSource[] {
+    const used = new Set(this.#map.getLayersOrder().map((id) => this.#map.getLayer(id)?.source));
+    return [...used]
+      .map((id) => (id ? this.#map.getSource(id) : undefined))
+      .filter((source) => source && ['raster', 'raster-dem', 'vector'].includes(source.type)) as TileSource[];
   }
 
   remove(): void {

@@ -9,7 +9,7 @@ import {
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
 import { feature as readTopology } from 'topojson-client';
 import world from 'world-atlas/countries-50m.json';
-import type { MapMarker, MapPlot, Sketch } from '../scene';
+import type { MapMarker, MapPlot, Scene, Sketch } from '../scene';
 
 const METRES_PER_DEGREE = 111_320;
 
@@ -56,6 +56,9 @@ export function markerShapes(markers: readonly MapMarker[] = []): Feature[] {
     point(position, { id, label, radius: weight ? Math.max(5, 26 * Math.sqrt(weight / heaviest)) : 7 }),
   );
 }
+
+export const villageShapes = (villages: Scene['villages'] = []): Feature[] =>
+  villages.map(({ position, label }) => point(position, { label }));
 
 export function sketchShapes({ corners, fault }: Sketch = { corners: [] }): Feature[] {
   const line = unbroken(corners);

@@ -5,7 +5,7 @@ import { NEAR_ZOOM } from '../scene';
 import { collect } from './shapes';
 
 export type SourceName =
-  'countries' | 'grid' | 'centres' | 'shapes' | 'outlines' | 'markers' | 'sketch' | 'here';
+  'countries' | 'grid' | 'centres' | 'shapes' | 'outlines' | 'markers' | 'villages' | 'sketch' | 'here';
 
 /** The coarse outlines would put a coastal farm in the sea, so from here on all is land. */
 const COAST_ZOOM = 10;
@@ -116,6 +116,23 @@ function sceneLayers(colors: Colors): LayerSpecification[] {
         'circle-radius': ['step', ['get', 'point_count'], 15, 100, 19, 1000, 24],
         ...rim,
       },
+    },
+    // Before the labels, which win where the two meet.
+    {
+      id: 'own-villages',
+      type: 'symbol',
+      source: 'own-villages',
+      minzoom: 9,
+      layout: {
+        'text-field': ['get', 'label'],
+        'text-font': FONT,
+        'text-size': 12,
+        'text-transform': 'uppercase',
+        'text-letter-spacing': 0.08,
+        'text-variable-anchor': ['bottom', 'top', 'left', 'right'],
+        'text-radial-offset': 2,
+      },
+      paint: { 'text-color': colors.muted, 'text-halo-color': surface, 'text-halo-width': 1.5 },
     },
     {
       id: 'own-labels',

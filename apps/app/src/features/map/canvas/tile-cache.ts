@@ -1,25 +1,34 @@
 import { addProtocol, type RequestParameters } from '@maptiler/sdk';
-import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, delMany, entries, get, set } from 'idb-keyval';
 
 // The SDK's own cache keeps neither a style nor its TileJSON, so it cannot start a map offline.
 const bodies = createStore('map-tiles', 'bodies');
 const fetchTimes = createStore('map-tile-times', 'times');
+const tripTimes = createStore('map-trip-times', 'times');
 
 const PREFIX = 'kept';
-const MAX_ENTRIES = 3000;
+const MAX_VIEWED = 3000;
+const MAX_FOR_TRIPS = 12_000;
 const FRESH_MS = 30 * 86_400_000;
 
-async function download(url: string, signal?: AbortSignal): Promise<ArrayBuffer> {
+async function fetchBody(url: string, signal?: AbortSignal): Promise<ArrayBuffer> {
   const response = await fetch(url, { signal, referrerPolicy: 'origin' });
   if (!response.ok)
     throw Object.assign(new Error(`The map's host answered ${response.status}.`), {
       status: response.status,
     });
-  const body = await response.arrayBuffer();
+  return response.arrayBuffer();
+}
+
+async function store(url: string, body: ArrayBuffer): Promise<void> {
+  await set(url, body, bodies);
+  await set(url, Date.now(), fetchTimes);
+}
+
+async function download(url: string, signal?: AbortSignal): Promise<ArrayBuffer> {
+  const body = await fetchBody(url, signal);
   // A full disk costs the copy, and not the map.
-  void Promise.all([set(url, body.slice(0), bodies), set(url, Date.now(), fetchTimes)]).catch(
-    () => undefined,
-  );
+  void store(url, body.slice(0)).catch(() => undefined);
   return body;
 }
 
@@ -41,20 +50,29 @@ export const throughCache = (url: string): RequestParameters => ({
   url: url.replace(/^(?=https?:)/, `${PREFIX}-`),
 });
 
+/** Stores a tile of a downloaded area. Viewing other places never pushes it out. */
+export async function keepForTrip(url: string, signal: AbortSignal): Promise<void> {
+  const fetchedAt = (await get<number>(url, fetchTimes)) ?? 0;
+  if (Date.now() - fetchedAt > FRESH_MS) await store(url, await fetchBody(url, signal));
+  await set(url, Date.now(), tripTimes);
+}
+
+/** The addresses that go, so that the newest `most` stay. */
+const oldest = (times: [string, number][], most: number): string[] =>
+  times
+    .sort(([, a], [, b]) => b - a)
+    .slice(most)
+    .map(([url]) => url);
+
 async function dropOldest(): Promise<void> {
-  const urls = await keys<string>(fetchTimes);
-  if (urls.length <= MAX_ENTRIES) return;
+  const forTrips = await entries<string, number>(tripTimes);
+  const isForTrip = new Set(forTrips.map(([url]) => url));
   // Styles, glyphs and sprites are few, and every tile needs them.
-  const tiles = await Promise.all(
-    urls
-      .filter((url) => /\/\d+\/\d+\/\d+/.test(url))
-      .map(async (url) => ({ url, at: (await get<number>(url, fetchTimes)) ?? 0 })),
+  const viewed = (await entries<string, number>(fetchTimes)).filter(
+    ([url]) => /\/\d+\/\d+\/\d+/.test(url) && !isForTrip.has(url),
   );
-  const oldest = tiles
-    .sort((a, b) => a.at - b.at)
-    .slice(0, urls.length - MAX_ENTRIES)
-    .map(({ url }) => url);
-  await Promise.all([delMany(oldest, bodies), delMany(oldest, fetchTimes)]);
+  const dropped = [...oldest(viewed, MAX_VIEWED), ...oldest(forTrips, MAX_FOR_TRIPS)];
+  await Promise.all([bodies, fetchTimes, tripTimes].map((kept) => delMany(dropped, kept)));
 }
 
 export function startTileCache(): void {

@@ -1,6 +1,6 @@
 import { positionsOf, type Position } from '@trace/domain/farms/plots/geometry';
 import { POINT_CUTOFF_HA } from '@trace/domain/farms/plots/validity';
-import { extendsWalk, isAccurate } from '@trace/domain/farms/plots/walk';
+import { closedWalk, extendsWalk, isAccurate } from '@trace/domain/farms/plots/walk';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Keyboard from 'lucide-react-native/icons/keyboard';
@@ -9,7 +9,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pause from 'lucide-react-native/icons/pause';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, Vibration, View } from 'react-native';
 import { useDevice } from '~/data/device';
 import { remember, useWorkplace } from '~/data/workplace';
 import { facilityMarkers } from '~/features/map/facility-markers';
@@ -20,14 +20,16 @@ import { msg, sayProblem, t } from '~/i18n/t';
 import { useKeepAwake } from '~/platform/keep-awake';
 import { Button, IconButton } from '~/ui/button';
 import { Column, Grid, Row } from '~/ui/layout';
-import { confirm } from '~/ui/overlays';
+import { confirm, toast } from '~/ui/overlays';
 import { Picker } from '~/ui/picker';
 import { Notice } from '~/ui/status';
 import { Tabs } from '~/ui/tabs';
 import { Text } from '~/ui/text';
 import { useLayout } from '~/ui/theme';
-import { usePlotsInView } from '../queries';
+import { OutsideCountry } from '../outside-country';
+import { usePlotsInView, useVillages } from '../queries';
 import { CoordinateEntry } from './coordinate-entry';
+import { GPS_TROUBLES } from './gps-trouble';
 import { Overlaps } from './overlaps';
 import { Readings } from './readings';
 import { useFocus } from './use-focus';
@@ -64,10 +66,14 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
   const [isTyping, setTyping] = useState(false);
   const [chosen, choose] = useState<number>();
   const [neighbours, onView] = usePlotsInView(plotId);
+  const villages = useVillages();
   const sketch = useSketch(form, method === 'point');
   const gps = useGps((next, limit) => {
     // A corner placed during the save would bring the saved plot back as a draft.
-    if (isWalking && !form.isBusy() && extendsWalk(sketch.latest(), next, limit)) addAndShow(next.position);
+    if (!isWalking || form.isBusy()) return;
+    const closed = closedWalk(sketch.latest(), next, limit);
+    if (closed) finishWalk(closed);
+    else if (extendsWalk(sketch.latest(), next, limit)) addAndShow(next.position);
   });
   const [{ corners, geometry, problem }, { fix, limit_m }] = [sketch, gps];
   const focus = useFocus(positionsOf(geometry), fix?.position, landmarks);
@@ -75,6 +81,13 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
   function addAndShow(position: Position): void {
     sketch.add(position);
     focus.show(sketch.latest());
+  }
+  function finishWalk(boundary: Position[]): void {
+    setWalking(false);
+    sketch.replace(boundary);
+    // The mapper is watching the ground, and not the screen.
+    Vibration.vibrate(400);
+    toast(t('You are back at the start, and the boundary is closed.'));
   }
   function startWalk(): void {
     setWalking(true);
@@ -126,6 +139,7 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
             fault: crossing && [Number(crossing.details.lng), Number(crossing.details.lat)],
           }}
           markers={landmarks}
+          villages={villages}
           here={fix?.position}
           focus={focus.bounds ?? null}
           onView={onView}
@@ -140,7 +154,7 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
       </View>
       <Readings sketch={sketch} gps={gps} />
       {trouble ? <Notice tone="bad">{trouble}</Notice> : null}
-      {method !== 'tap' && !gps.isUnavailable && (
+      {method !== 'tap' && !gps.trouble && (
         <Grid min={160} gap={8}>
           {method === 'walk' && (
             <Button
@@ -181,7 +195,7 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
             onPress={() => focus.show([fix.position])}
           />
         )}
-        {!gps.isUnavailable && (
+        {!gps.trouble && (
           <IconButton label={t('Type coordinates')} icon={Keyboard} onPress={() => setTyping(!isTyping)} />
         )}
       </Row>
@@ -192,10 +206,14 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
           })}
         </Notice>
       )}
+      <OutsideCountry
+        geometry={geometry}
+        producerId={form.state.watch('producer_id') as string | undefined}
+      />
       {!problem && <Overlaps geometry={geometry} plotId={plotId} />}
-      {gps.isUnavailable && method !== 'tap' ? (
-        <Notice tone="warn" title={t('Your location is not available')}>
-          {t('Type the coordinates, or allow location in the settings of this device.')}
+      {gps.trouble && method !== 'tap' ? (
+        <Notice tone="warn" title={t(GPS_TROUBLES[gps.trouble].title)}>
+          {t(GPS_TROUBLES[gps.trouble].advice)}
         </Notice>
       ) : (
         <Text variant="small">{t(METHODS[method].advice, { maximum: POINT_CUTOFF_HA })}</Text>
@@ -212,12 +230,12 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
           onRemove={() => (sketch.remove(chosen), choose(undefined))}
         />
       ) : (
-        (isTyping || gps.isUnavailable) && <CoordinateEntry within={form} onEnter={addAndShow} />
+        (isTyping || gps.trouble) && <CoordinateEntry within={form} onEnter={addAndShow} />
       )}
       {(method === 'point' || geometry.type === 'Point') && (
         <NumberField form={form} name="area_ha" label={t('Declared area')} suffix="ha" />
       )}
-      {method !== 'tap' && !gps.isUnavailable && (
+      {method !== 'tap' && !gps.trouble && (
         <Picker
           label={t('Record positions that are accurate to')}
           options={ACCURACY_LIMITS_M.map((metres) => ({

@@ -15,6 +15,7 @@ import { Found, goBack, Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { ProducerField } from '../../producers/producer-picker';
 import { usePlot } from '../queries';
+import { plotDraftName } from '../unfinished-walks';
 import { Mapper } from './mapper';
 import { NO_BOUNDARY } from './use-sketch';
 
@@ -30,7 +31,7 @@ function PlotEditor({ stored, producerId }: { stored?: Plot; producerId?: string
       geometry: NO_BOUNDARY,
     },
     unsent: { method: stored ? (stored.area_declared ? 'point' : 'tap') : 'walk' },
-    draft: { name: `plot ${stored?.id ?? producerId ?? ''}` },
+    draft: { name: plotDraftName(stored?.id ?? producerId) },
     remembers: ({ commodity_id }) => ({ commodity_id }),
     onSaved(id) {
       toast(t('Plot saved.'));

@@ -30,7 +30,7 @@ function Reading({
 /** The three figures that a mapper watches, large enough for arm's length. */
 export function Readings({
   sketch: { hectares, corners },
-  gps: { fix, limit_m, isUnavailable },
+  gps: { fix, limit_m, trouble },
 }: {
   sketch: SketchEditor;
   gps: Gps;
@@ -44,7 +44,7 @@ export function Readings({
       />
       <Reading label={t('Points')} value={formatNumber(corners.length)} />
       <Reading
-        label={fix || isUnavailable ? t('GPS accuracy') : t('Waiting for GPS…')}
+        label={fix || trouble ? t('GPS accuracy') : t('Waiting for GPS…')}
         value={fix && t('±{{metres}} m', { metres: Math.ceil(fix.accuracy_m) })}
         color={fix && !isAccurate(fix, limit_m) ? 'bad' : 'ink'}
       />

@@ -32,6 +32,7 @@ export interface SketchEditor {
   add: (position: Position) => void;
   move: (index: number, position: Position) => void;
   remove: (index: number) => void;
+  replace: (corners: Position[]) => void;
   clear: () => void;
   undo: () => void;
 }
@@ -75,6 +76,7 @@ export function useSketch(form: Form, isPoint: boolean): SketchEditor {
     add: (position) => current().type === 'MultiPolygon' || place([...latest(), position]),
     move: (moved, position) => place(latest().map((corner, index) => (index === moved ? position : corner))),
     remove: (removed) => place(latest().filter((_, index) => index !== removed)),
+    replace: place,
     clear: () => place([]),
     undo() {
       // A restored draft has no history, so there it takes back the last corner.

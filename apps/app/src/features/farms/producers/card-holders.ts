@@ -1,0 +1,37 @@
+import type { LocalDb } from '@trace/device/storage/tables';
+import { cardNumber, readCard } from '@trace/domain/farms/producers/card';
+import { sql, type RawBuilder } from 'kysely';
+import { t } from '~/i18n/t';
+
+/**
+ * True of the producers whom a scanned text stands for: by this product's own card, by another card that was
+ * scanned for them, or by a barcode of their national id or member code. A merged record's card leads to the one kept.
+ */
+export function holdsCard(text: string): RawBuilder<boolean> {
+  const [id, number] = [readCard(text), cardNumber(text)];
+  const isNamed = id
+    ? sql`id = ${id}`
+    : sql`card = ${number} or national_id = ${number} or code_key = ${number.toUpperCase()}`;
+  return sql`producers.id in (select coalesce(merged_into, id) from producers where ${isNamed})`;
+}
+
+/** The one producer who can be served on this card, or why there is none. */
+export async function holderOf(
+  db: LocalDb,
+  text: string,
+): Promise<{ id: string; problem?: undefined } | { id?: undefined; problem: string }> {
+  const holders = await db
+    .selectFrom('producers')
+    .select(['id', 'deleted_at'])
+    .where(holdsCard(text))
+    .execute();
+  const [holder, another] = holders.filter(({ deleted_at }) => !deleted_at);
+  if (another) return { problem: t('Several producers have this card. Search by name.') };
+  if (holder) return { id: holder.id };
+  if (holders.length > 0) return { problem: t('This producer is archived.') };
+  return {
+    problem: readCard(text)
+      ? t('This device does not know this producer. Sync, then scan again.')
+      : t("No producer has this card. Add it on the producer's form."),
+  };
+}

@@ -1,0 +1,1 @@
+alter table producers add column card text;

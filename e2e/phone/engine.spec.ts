@@ -1,0 +1,61 @@
+import { expect, test } from '@playwright/test';
+import { openNodeSqlite } from '@trace/device/storage/node-sqlite';
+import { newId } from '../support/client.ts';
+import { SQUARE } from '../support/cooperative.ts';
+import { startServer } from '../support/server.ts';
+import { startEngine } from './hermes.ts';
+
+test('a field day runs without the built-ins that Hermes lacks', async () => {
+  const { Device, ServerApi, commandOfType, formats, storedIn, own, ownBytes } = startEngine();
+  const server = await startServer();
+  try {
+    const coop = await server.cooperative();
+    const aya = await coop.addProducer('Aya N’Guessan', 'compliant');
+    const session = await server.signIn(
+      await server.addUser(coop.api, ['admin', 'field_officer', 'facility_operator']),
+      coop.api.orgId,
+    );
+    const sqlite = openNodeSqlite(':memory:');
+    const device = await Device.open({
+      sqlite: {
+        ...sqlite,
+        execute: async (text: string, values: any[]) => own(await sqlite.execute(text, values)),
+      },
+      api: new ServerApi({ url: server.url, token: () => session.token }),
+      owner: { orgId: coop.api.orgId, userId: session.user_id },
+      clock: { newId, now: () => new Date().toISOString() },
+    });
+    const run = async (type: string, data: object) => (await device.run(commandOfType(type), own(data))).data;
+    expect([await device.sync(), device.status.failure]).toEqual([true, undefined]);
+
+    await run('plot.create', { id: newId(), producer_id: aya, commodity_id: coop.cocoa, geometry: SQUARE });
+    const { lot_id } = await run('purchase.record', coop.purchase(aya, 50));
+    await run('lot.transform', coop.transform([[lot_id, 20]], [20]));
+    expect([await device.sync(), device.status.pending]).toEqual([true, 0]);
+    expect(await coop.lot(lot_id)).toMatchObject({ qty: 50, certified_share: 1 });
+
+    const stored = storedIn(device.db);
+    async function rowsRead(kind: string, bytes: Uint8Array, name: string) {
+      const preview = new formats.Preview(newId);
+      const { result, refusal } = await preview.open(kind, bytes, name, stored);
+      expect(refusal, name).toBeUndefined();
+      await preview.plan({ columns: result.guess, choices: {}, assigned: {} });
+      return (await preview.list('all', 10)).length;
+    }
+    for (const [kind, format] of [
+      ['producers', 'xlsx'],
+      ['producers', 'csv'],
+      ['plots', 'geojson'],
+      ['plots', 'kml'],
+    ] as const)
+      expect(
+        await rowsRead(kind, await formats.writeExport({ kind, format }, stored), `${kind}.${format}`),
+      ).toBe(1);
+    const fromExcel = Buffer.from('Code;Nom\r\n007;Félix Koné\r\n', 'latin1');
+    expect(await rowsRead('producers', ownBytes(fromExcel), 'membres.csv')).toBe(1);
+    expect(formats.liesOutside([[6.6, 5.78]], 'CI')).toBe(true);
+    await device.close();
+  } finally {
+    await server.stop();
+  }
+});
