@@ -63,6 +63,8 @@ for (const [size, device] of Object.entries({ phone: PHONE, desktop: DESKTOP }))
       }
 
       await act(page, 'Add producer');
+      await button(page, 'Back').click();
+      await act(page, 'Add producer');
       await page.getByRole('checkbox', { name: /consents/ }).click();
       await field(page, 'Name').fill('Aya Koné');
       await field(page, 'Code').fill('P-9');

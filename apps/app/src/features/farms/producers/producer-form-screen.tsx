@@ -78,6 +78,7 @@ export function ProducerForm({ stored, onDone }: Props): ReactNode {
         text: `${t('{{name}} ({{code}}) is already registered.', { name: twin.name, code: twin.code })} ${saySigns(twin.signs)}.`,
         yes: t('Yes, register them'),
         no: t('Check again'),
+        interruptsSave: true,
       }));
     if (isNew) recordForm.submit();
     else setTwin(twin);
@@ -97,14 +98,13 @@ export function ProducerForm({ stored, onDone }: Props): ReactNode {
     <Screen
       kind="form"
       title={stored ? t('Edit producer') : t('New producer')}
-      back={back}
+      back={onDone ? () => onDone() : back}
       primary={saveAction(form, t('Save producer'))}
       actions={[
         twin && {
           label: t('Use {{code}}', { code: twin.code }),
           onPress: () => tryAction(() => goToTwin(twin)),
         },
-        onDone && { label: t('Back to the purchase'), onPress: () => onDone() },
       ]}
     >
       <DraftNotice form={form} />
