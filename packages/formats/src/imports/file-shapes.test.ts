@@ -160,3 +160,18 @@ test('the size of a local unit is asked for', async () => {
   expect(await plots(file)).toMatchObject([{ problems: [{ code: 'area_unit_unsized' }] }]);
   expect(await plots(file, { unit_ha: 0.7 })).toMatchObject([{ area_ha: 1.4 }]);
 });
+
+test('a track that goes past its start is closed there, and a figure of eight is refused', async () => {
+  const track = (...metres: number[][]) =>
+    `<gpx><trk><trkseg>${metres.map(([x, y]) => `<trkpt lon="${-6.5 + x / 111_000}" lat="${5.4 + y / 111_000}"/>`).join('')}</trkseg></trk></gpx>`;
+  expect(await plots(track([0, 0], [100, 0], [100, 100], [0, 100], [2, 20], [3, -6]))).toMatchObject([
+    {
+      area_ha: expect.closeTo(1, 1),
+      problems: [],
+      notes: expect.arrayContaining([expect.stringContaining('past its start')]),
+    },
+  ]);
+  expect(await plots(track([0, 0], [100, 100], [100, 0], [0, 100], [0, 8]))).toMatchObject([
+    { problems: [{ code: 'boundary_crosses' }] },
+  ]);
+});

@@ -15,62 +15,16 @@ import {
   type Query,
   type Read,
 } from '../files/stored.ts';
-import { COMMODITY_NAMES, PRODUCER_CODE_NAMES } from '../plots/read-plots.ts';
 import { readMoney } from '../sheets/money.ts';
 import { RowReader, vocabulary, type CheckedRow } from '../sheets/row-reader.ts';
-import { columnsOf, plain, type Field, type SheetRow } from '../sheets/sheet.ts';
+import { columnsOf, plain, type SheetRow } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
 import { changeOf, repeatGuard } from './changes.ts';
 import { customColumns, customFieldsOf, readCustom } from './custom.ts';
 import { needColumn, type Held, type Importer, type Job } from './importer.ts';
 import { readProducersMeant } from './named-producers.ts';
 import { finder, namedIn, nameKey } from './names.ts';
-
-const FIELDS: readonly Field[] = [
-  {
-    key: 'receipt_no',
-    label: msg('Receipt no'),
-    names:
-      'receipt,receipt number,reçu,n° reçu,no reçu,numéro reçu,recibo,n° recibo,no recibo,número recibo,n.º recibo,ticket',
-  },
-  { key: 'date', label: msg('Date'), names: 'purchase date,date achat,fecha,fecha compra' },
-  {
-    key: 'producer_code',
-    label: msg('Producer code'),
-    names: `${PRODUCER_CODE_NAMES},code,código,producer,farmer,producteur,planteur,productor`,
-  },
-  { key: 'plot', label: msg('Plot id'), names: 'plot,parcelle,code parcelle,id parcelle,parcela,id parcela' },
-  { key: 'commodity', label: msg('Commodity'), names: COMMODITY_NAMES },
-  {
-    key: 'facility',
-    label: msg('Facility'),
-    names:
-      'collection point,buying station,site,magasin,point de collecte,centro de acopio,bodega,instalación',
-  },
-  {
-    key: 'gross_kg',
-    label: msg('Gross kg'),
-    names: 'gross,gross weight,gross weight kg,poids brut,brut,peso bruto,bruto,kg brut,kg brutos',
-  },
-  {
-    key: 'net_kg',
-    label: msg('Net kg'),
-    names:
-      'net,net weight,net weight kg,poids net,poids net kg,peso neto,peso neto kg,neto,kg net,kg netos,weight,weight kg,kg,kilos,quantity,qty,poids,quantité,peso,cantidad',
-  },
-  { key: 'unit', label: msg('Weight unit'), names: 'unit,unité,unidad' },
-  {
-    key: 'price_per_kg',
-    label: msg('Price per kg'),
-    names:
-      'price kg,unit price,price,prix par kg,prix kg,prix au kg,prix unitaire,prix,precio por kg,precio kg,precio unitario,precio',
-    pattern: /^(price|prix|precio)(achat|compra)?(per|par|por|au)?(kg|kilo)/,
-  },
-  { key: 'currency', label: msg('Currency'), names: 'devise,monnaie,moneda' },
-  { key: 'grade', label: msg('Grade'), names: 'quality,qualité,calidad' },
-  { key: 'paid', label: msg('Paid'), names: 'payé,pagado' },
-  { key: 'lot_code', label: msg('Lot code'), names: 'code lot,código lote' },
-];
+import { PURCHASE_FIELDS } from './read-purchases.ts';
 
 const KILOGRAMS = vocabulary({ kg: 'kgs,kilo,kilos,kilogram,kilograms,kilogramme,kilogrammes,kilogramos' });
 const OTHER_MEASURE =
@@ -216,7 +170,7 @@ function saleReader({ sheet, columns, held, choices }: Job): {
 
 export const purchaseImporter: Importer = {
   tables: ['organizations', 'custom_fields', 'commodities', 'facilities'],
-  fields: (held) => [...FIELDS, ...customColumns(held, 'purchases', FIELDS)],
+  fields: (held) => [...PURCHASE_FIELDS, ...customColumns(held, 'purchases', PURCHASE_FIELDS)],
   open: readSpreadsheet,
   guess: columnsOf,
   async referredTo({ sheet, columns, choices }, stored) {
@@ -241,7 +195,8 @@ export const purchaseImporter: Importer = {
   },
   planner(job) {
     const { sheet, columns, held, choices, newId } = job;
-    for (const key of ['producer_code', 'date', 'net_kg', 'price_per_kg']) needColumn(columns, FIELDS, key);
+    for (const key of ['producer_code', 'date', 'net_kg', 'price_per_kg'])
+      needColumn(columns, PURCHASE_FIELDS, key);
     const { read, readSale } = saleReader(job);
     const lotCodes = new Map(held.lots.map(({ id, code }) => [id, code]));
     const byLot = grouped(held.purchases, ({ lot_id }) => lotCodes.get(lot_id) ?? lot_id);

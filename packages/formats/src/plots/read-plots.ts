@@ -18,7 +18,7 @@ import {
 import { COUNTRIES, looksSwapped } from './countries.ts';
 import { FEATURE_ID, readPlotSheet } from './map-files.ts';
 import { moved, toWgs84 } from './projections.ts';
-import { looseShape } from './shapes.ts';
+import { LINE_NOTE, looseShape, withoutOvershoot } from './shapes.ts';
 
 export const PRODUCER_CODE_NAMES =
   'producer id,farmer code,farmer id,member code,member id,member number,member no,code producteur,code planteur,id producteur,code membre,matricule,código productor,id productor,código socio,internal farm id,farm id';
@@ -176,7 +176,7 @@ export function plotReader(
       loose = moved(loose, project);
       notes.push(msg('The coordinates were converted to WGS84.'));
     }
-    const tidied = tidyGeometry(loose);
+    const tidied = tidyGeometry(notes.includes(LINE_NOTE) ? withoutOvershoot(loose, notes) : loose);
     notes.push(...tidied.notes);
     const positions = positionsOf(tidied.geometry);
     const [first] = positions;

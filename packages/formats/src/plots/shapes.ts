@@ -1,10 +1,14 @@
-import { looseGeometry, type LooseGeometry } from '@trace/domain/farms/plots/tidy';
+import { looseGeometry, tidyGeometry, type LooseGeometry } from '@trace/domain/farms/plots/tidy';
+import { geometryProblem } from '@trace/domain/farms/plots/validity';
+import { isNearStart } from '@trace/domain/farms/plots/walk';
 import { msg } from '@trace/domain/values/text';
 import { wktToGeoJSON } from 'betterknown';
 
 export const WKT_START =
   /^(SRID=\d+;\s*)?((MULTI)?(POINT|POLYGON|LINESTRING)|GEOMETRYCOLLECTION)\s*(Z|M|ZM)?\s*\(/i;
 const ODK_POINT = /^-?\d+(\.\d+)?([\s,]+-?\d+(\.\d+)?(e-?\d+)?){1,3}$/i;
+
+export const LINE_NOTE = msg('A line was taken as the boundary.');
 
 interface AnyShape {
   type?: string;
@@ -80,7 +84,7 @@ function asPlot(shape: AnyShape | undefined, notes: string[]): AnyShape | undefi
     const lines = (depth === 2 ? [coordinates] : coordinates) as number[][][];
     const areClosed = lines.every((line) => Array.isArray(line) && isClosed(line));
     if (!areClosed && !isWalk) return undefined;
-    notes.push(msg('A line was taken as the boundary.'));
+    notes.push(LINE_NOTE);
     return areClosed && lines.length > 1
       ? { type: 'MultiPolygon', coordinates: lines.map((line) => [line]) }
       : { type: 'Polygon', coordinates: [lines.flat()] };
@@ -94,4 +98,26 @@ function asPlot(shape: AnyShape | undefined, notes: string[]): AnyShape | undefi
 export function looseShape(given: unknown, notes: string[]): LooseGeometry | undefined {
   const shape = typeof given === 'string' ? parseShape(given) : (given as AnyShape | undefined);
   return typeof shape?.type === 'string' ? looseGeometry.safeParse(asPlot(shape, notes)).data : undefined;
+}
+
+/** No walk goes on for more fixes than this while it stays near its start. */
+const LAST_FIXES = 50;
+
+/** A track that was walked past its start crosses itself. It is closed there. */
+export function withoutOvershoot(track: LooseGeometry, notes: string[]): LooseGeometry {
+  const { geometry } = tidyGeometry(track);
+  if (geometry.type !== 'Polygon' || geometryProblem(geometry)?.code !== 'boundary_crosses') return track;
+  const fixes = geometry.coordinates[0]?.slice(0, -1) ?? [];
+  for (let count = fixes.length - 1; count > Math.max(2, fixes.length - LAST_FIXES); count--) {
+    // What is cut off must all lie near the start, or a figure of eight would lose a loop.
+    if (!isNearStart(fixes, fixes[count] as Position)) break;
+    const closed = {
+      type: 'Polygon' as const,
+      coordinates: [[...fixes.slice(0, count), fixes[0] as Position]],
+    };
+    if (geometryProblem(closed)) continue;
+    notes.push(msg('The track went past its start, and was closed there.'));
+    return closed;
+  }
+  return track;
 }

@@ -28,6 +28,9 @@ const SET_OUT_M = 20;
 /** How far past its start, or beside it, a walk can stray and still be closed there. */
 const OVERSHOOT_M = 30;
 
+export const isNearStart = ([start]: readonly Position[], position: Position): boolean =>
+  Boolean(start && metresBetween(start, position) <= OVERSHOOT_M);
+
 const problemOf = (corners: readonly Position[]): string | undefined =>
   geometryProblem({ type: 'Polygon', coordinates: [[...corners, corners[0] as Position]] })?.code;
 
