@@ -82,7 +82,7 @@ test.each(exportPaths)('in %s', async (path) => {
 
 test('in a payment run', () => {
   expectNoFormula(
-    writePaymentRun([{ code: TRAP, name: TRAP, mobile_money: TRAP, owed: '5', currency: 'XOF' }]),
+    writePaymentRun('RUN-1', [{ code: TRAP, name: TRAP, number: TRAP, amount: '5', currency: 'XOF' }]),
   );
 });
 

@@ -1,5 +1,6 @@
 import { looseGeometry, tidyGeometry, type LooseGeometry } from '@trace/domain/farms/plots/tidy';
 import { geometryProblem } from '@trace/domain/farms/plots/validity';
+import type { Position } from '@trace/domain/farms/plots/geometry';
 import { isNearStart } from '@trace/domain/farms/plots/walk';
 import { msg } from '@trace/domain/values/text';
 import { wktToGeoJSON } from 'betterknown';
