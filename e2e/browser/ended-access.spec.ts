@@ -1,3 +1,4 @@
+import { grant } from '../support/certification.ts';
 import { Client } from '../support/client.ts';
 import { button, DESKTOP, expect, field, goOffline, link, openLink, PHONE, test } from './fixtures.ts';
 import type { Page } from '@playwright/test';
@@ -106,3 +107,21 @@ for (const [size, options] of Object.entries({ phone: PHONE, desktop: DESKTOP })
     });
   });
 }
+
+test('revoking one of two Shares says that the other still opens the evidence', async ({
+  page,
+  coop,
+  server,
+  signIn,
+}) => {
+  const auditor = await server.createOrg({ type: 'auditor' });
+  for (let count = 0; count < 2; count++) await grant(coop.api, auditor, 'audit');
+  await signIn(['admin']);
+  await page.goto('/shares');
+  for (const warning of [/has another Share/, /can read nothing more/]) {
+    await button(page, 'Revoke').first().click();
+    await expect(page.getByText(warning)).toBeVisible();
+    await button(page.getByRole('dialog'), 'Revoke').click();
+    await expect(page.getByText('Revoked').first()).toBeVisible();
+  }
+});

@@ -125,6 +125,7 @@ for (const [size, options] of Object.entries({ phone: PHONE, desktop: DESKTOP })
         region: 'Gôh',
       });
       await button(page, 'Withdraw consent').click();
+      await button(page, 'Go on anyway').click();
       await button(page, 'Erase for good').click();
       await expect(page.getByText('Withdrawn and erased')).toBeVisible();
       await expect.poll(() => tablesHolding(server, name)).toEqual([]);
