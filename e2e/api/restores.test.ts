@@ -118,6 +118,19 @@ test('a restore brings back no token, session, role, erased person or change tha
   expect(await api.list('lots')).toEqual([]);
 });
 
+test('a second record that was merged and erased after the backup stays erased', async () => {
+  const { api, addProducer } = await server.cooperative();
+  const [into_id, from_id] = [await addProducer('Aya'), await addProducer('Zéphirine')];
+  const restore = await backUp();
+  await api.apply('producer.merge', { from_id, into_id, reason: 'One person' });
+  await api.apply('producer.withdraw_consent', { producer_id: into_id });
+  await restore();
+  expect(await api.get(`/api/producers/${from_id}`)).toMatchObject({
+    consent: false,
+    name: expect.not.stringContaining('Zéph'),
+  });
+});
+
 test("an erased producer's plots, visits and purchases come back as figures, without the person", async () => {
   const { api, cocoa, purchase } = await server.cooperative();
   const standard = await publishStandard(api);

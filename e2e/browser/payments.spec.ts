@@ -80,8 +80,7 @@ test('one producer goes from an advance through offline purchases to a premium a
   await expect(link(office, /^Aya/)).toContainText('7,000');
   await office.goBack();
   await coop.buy(await coop.addProducer('Yao'), 1, { price_per_kg: '1800', paid: false });
-  await link(office, /^Owed to producers/).click();
-  await office.reload();
+  await office.goto('/payments/owed');
   await expect(button(office, /Aya/)).toContainText('147,000');
 
   await expect(office.getByText(/^2 producers · 148,800/)).toBeVisible();

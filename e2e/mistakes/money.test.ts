@@ -179,3 +179,17 @@ test('inputs that two offline phones hand to one producer are an exception, unti
   await api.apply('attendance.remove', { activity_id, producer_id: aya });
   expect(await openKinds(api)).toEqual([]);
 });
+
+test('a payout that was entered twice and taken back after the count explains its difference', async () => {
+  const { api, aya } = await owing();
+  const [{ id: agent_id }] = await api.list('users');
+  const record = (kind: string, amount: string) =>
+    api.apply('cash.record', { id: newId(), agent_id, kind, amount, currency: 'XOF' });
+  await record('top_up', '500000');
+  await api.apply('payment.record', payment(aya, '50000'));
+  const { id: payment_id } = await api.apply('payment.record', payment(aya, '50000'));
+  await record('count', '450000');
+  await api.apply('payment.reverse', { payment_id, reason });
+  await record('count', '450000');
+  expect(await openKinds(api)).toEqual([]);
+});

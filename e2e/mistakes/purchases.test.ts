@@ -156,3 +156,52 @@ test('a purchase stands when its officer was moved meanwhile, until the phone ha
   expect(await refused(coop.point, { seen: await officer.cursor() })).toBe('facility_not_allowed');
   expect(await refused(coop.point)).toBe('facility_not_allowed');
 });
+
+test('a weight that is corrected after part of it was used leaves no stock that never existed', async () => {
+  const coop = await server.cooperative();
+  const aya = await coop.addProducer('Aya', 'compliant');
+  const [blended, writtenOff] = [await bought(coop, aya, 620), await bought(coop, aya, 620)];
+  await coop.blend([[blended.lot_id, 62]], 62);
+  await coop.api.apply('lot.write_off', { lot_id: writtenOff.lot_id, qty: 558, reason });
+  for (const { id } of [blended, writtenOff])
+    await coop.api.apply('purchase.correct', { purchase_id: id, net_kg: 62, reason });
+  expect([await coop.lot(blended.lot_id), await coop.lot(writtenOff.lot_id)]).toMatchObject([
+    { remaining: 0 },
+    { remaining: 62 },
+  ]);
+  const { id: event_id } = (await coop.api.list('lot_events')).find(({ kind }) => kind === 'write_off');
+  expect(
+    (await coop.api.send('lot.undo_write_off', { lot_id: writtenOff.lot_id, event_id, reason })).code,
+  ).toBe('more_than_bought');
+});
+
+test('a void never makes more certified kilograms of goods that were sold, nor stock of a cancelled dispatch', async () => {
+  const [coop, buyer] = await businesses(server, 'Coop', 'Exporter');
+  const [aya, yao] = [await coop.addProducer('Aya', 'compliant'), await coop.addProducer('Yao')];
+  const [plain, sent] = [await bought(coop, yao, 900), await bought(coop, yao, 10)];
+  const theirs = await sell(
+    coop,
+    buyer,
+    await coop.blend(
+      [
+        [await coop.buy(aya, 100), 100],
+        [plain.lot_id, 900],
+      ],
+      1000,
+    ),
+  );
+  await coop.api.apply('lot.dispatch', { lot_id: sent.lot_id });
+  for (const { id } of [plain, sent]) await coop.api.apply('purchase.void', { purchase_id: id, reason });
+  await coop.api.apply('lot.cancel', { lot_id: sent.lot_id, reason });
+  expect([await buyer.lot(theirs), await coop.lot(sent.lot_id)]).toMatchObject([
+    { certified_share: 0.1 },
+    { remaining: 0 },
+  ]);
+  expect(
+    (
+      await coop.api.get(
+        `/api/lots/${(await coop.api.list('lots')).find(({ qty }) => qty === 1000).id}/origins`,
+      )
+    ).origins,
+  ).toContainEqual(expect.objectContaining({ producer_id: aya, share: expect.closeTo(0.1) }));
+});

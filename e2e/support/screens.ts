@@ -8,6 +8,8 @@ const ROUTES = globSync('**/[!_]*.tsx', {
   cwd: join(import.meta.dirname, '../../apps/app/src/app/(signed-in)'),
 })
   .map((file) => `/${file.replace(/\/?(index)?\.tsx$/, '')}`)
+  // It shows the form of a refused change, and each such form has a route of its own.
+  .filter((route) => route !== '/correction')
   .toSorted();
 
 /** Those that the cooperative's admin has no use for. */

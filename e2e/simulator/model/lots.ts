@@ -27,7 +27,8 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[])
   /** By lot, its write-offs that have not been undone. */
   const losses = new Map<string, number[]>();
   const splitOff = new Map<string, number>();
-  const sold = new Set<string>();
+  const [sold, voided] = [new Set<string>(), new Set<string>()];
+  const weights = new Map<string, number>();
   let owner = '';
 
   const held = (id: string) => stock.get(id) ?? assert.fail(`Lot ${id} was used before it was made`);
@@ -39,6 +40,7 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[])
     assert(!stock.has(id), `Lot ${id} was made twice`);
     stock.set(id, amount);
     owners.set(id, owner);
+    weights.set(id, amount);
     if (recipe) recipes.set(id, recipe);
     holds.make(id, recipe?.map(([source]) => source) ?? []);
   }
@@ -88,9 +90,16 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[])
     const [id, was] = purchases.get(purchaseId)!;
     purchases.set(purchaseId, [id, now]);
     if (held(id) > Math.max(0, was - now)) return add(id, now - was);
+    const lost = Math.min(
+      Math.max(0, was - now),
+      (losses.get(id) ?? []).reduce((total, loss) => total + loss, 0),
+    );
+    const cut = Math.min(held(id), Math.max(0, was - now) - lost);
+    add(id, -cut);
+    if (cut > 0 && held(id) === 0) onTheRoad.delete(id);
     for (const [blend, recipe] of recipes) {
       if (isOnlyOf(id, blend)) continue;
-      const scaled = (weight: number) => Math.max(1, Math.round((weight * now) / was));
+      const scaled = (weight: number) => Math.max(1, Math.round((weight * now) / (was - cut - lost)));
       recipes.set(
         blend,
         recipe.map(([source, weight]) => [source, isOnlyOf(id, source) ? scaled(weight) : weight]),
@@ -111,14 +120,15 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[])
     for (const lot of pure) cut(lot, 0);
     for (const [blend, recipe] of recipes) {
       if (pure.has(blend) || !recipe.some(([source]) => pure.has(source))) continue;
-      recipes.set(
-        blend,
-        recipe.filter(([source]) => !pure.has(source)),
-      );
-      holds.leaveOut(blend, (source) => pure.has(source));
-      cut(blend, totalOf(recipes.get(blend)!));
+      const real = recipe.filter(([source]) => !pure.has(source));
+      if (weights.get(blend)! - (owners.get(blend) === owner ? held(blend) : 0) <= totalOf(real)) {
+        recipes.set(blend, real);
+        holds.leaveOut(blend, (source) => pure.has(source));
+      }
+      cut(blend, totalOf(real));
     }
     if (!sold.has(id)) holds.undo(id);
+    voided.add(id);
   }
 
   const RULES: Record<string, (data: any) => unknown> = {
@@ -171,6 +181,9 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[])
       add(lot_id, arrive(lot_id));
       holds.takeBack(lot_id);
       sold.delete(lot_id);
+      if (!voided.has(lot_id)) return;
+      stock.set(lot_id, 0);
+      holds.undo(lot_id);
     },
     'recall.release': ({ recall_id, lot_ids }) =>
       lot_ids.forEach((id: string) => holds.release(id, recall_id)),

@@ -40,6 +40,25 @@ export function modelOfMoney(applied: SentChange[], rows: any[]) {
     ),
   ];
 
+  const isCountedSince = ({ agent_id, currency, at }: any) =>
+    [...stated.keys()]
+      .map(rowOf)
+      .some(
+        (other) =>
+          other.kind === 'count' &&
+          other.agent_id === agent_id &&
+          other.currency === currency &&
+          new Date(other.at) > new Date(at),
+      );
+
+  /** What a count has found since stays in the book. */
+  function takeBack(key: string, row: any) {
+    const entry = entries.get(key);
+    if (entry?.agent_id && isCountedSince(row))
+      floats.push([`${entry.agent_id} ${entry.currency}`, -entry.amount]);
+    return entries.delete(key);
+  }
+
   const RULES: Record<string, (data: any, userId: string) => unknown> = {
     'purchase.record'(data, agent_id) {
       purchases.set(data.id, data);
@@ -56,7 +75,14 @@ export function modelOfMoney(applied: SentChange[], rows: any[]) {
     },
     'purchase.void'({ purchase_id }) {
       assert(purchases.delete(purchase_id), `Purchase ${purchase_id} was voided twice`);
-      entries.delete(purchase_id);
+      const [last] = rows
+        .filter((row) => row.purchase_id === purchase_id && !row.reverses_id)
+        .toSorted(
+          (a, b) =>
+            Number(new Date(b.created_at)) - Number(new Date(a.created_at)) ||
+            Number(new Date(b.at)) - Number(new Date(a.at)),
+        );
+      takeBack(purchase_id, last);
     },
     'producer.merge'({ from_id, into_id }) {
       for (const held of [...purchases.values(), ...entries.values()])
@@ -68,7 +94,7 @@ export function modelOfMoney(applied: SentChange[], rows: any[]) {
     },
     'payment.reverse'({ payment_id }) {
       const key = rowOf(payment_id).purchase_id ?? payment_id;
-      assert(entries.delete(key), `Payment ${payment_id} was taken back twice`);
+      assert(takeBack(key, rowOf(payment_id)), `Payment ${payment_id} was taken back twice`);
     },
     'premium.distribute'({ id, amount, currency }) {
       let left = minorUnits(amount, currency);
@@ -93,16 +119,8 @@ export function modelOfMoney(applied: SentChange[], rows: any[]) {
       const { agent_id, kind, currency, at } = rowOf(entry_id);
       const more = minorUnits(amount, currency) - stated.get(entry_id)!;
       stated.set(entry_id, minorUnits(amount, currency));
-      const isCountedSince = [...stated.keys()]
-        .map(rowOf)
-        .some(
-          (other) =>
-            other.kind === 'count' &&
-            other.agent_id === agent_id &&
-            other.currency === currency &&
-            new Date(other.at) > new Date(at),
-        );
-      if (!isCountedSince) floats.push([`${agent_id} ${currency}`, kind === 'hand_back' ? -more : more]);
+      if (!isCountedSince({ agent_id, currency, at }))
+        floats.push([`${agent_id} ${currency}`, kind === 'hand_back' ? -more : more]);
     },
     'cash.record'({ id, agent_id, kind, amount, currency }) {
       stated.set(id, minorUnits(amount, currency));

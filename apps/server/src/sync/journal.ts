@@ -4,7 +4,9 @@ import { revokeShare } from '@trace/domain/audits/shares';
 import { revokeAccess } from '@trace/domain/base/organizations/revocation';
 import type { Change } from '@trace/domain/engine/protocol';
 import { withdrawConsent } from '@trace/domain/modules';
+import { idFromName } from '@trace/domain/values/ids';
 import type { Logger } from 'pino';
+import type { Database } from '../database/database.ts';
 import type { Sender } from './batch.ts';
 
 export const JOURNAL_NAME = 'journal.jsonl';
@@ -27,6 +29,27 @@ export type JournalLine =
   | { kind: 'photos_deleted'; keys: string[] }
   /** So that a store with a backup always has a journal, and a restore can tell when it is missing. */
   | { kind: 'backed_up'; at: string };
+
+/** An erasure takes a person's merged records too. A backup may be older than the merge, so each gets its own. */
+export async function withMergedTwins(
+  db: Database,
+  orgId: string,
+  changes: readonly Change[],
+): Promise<Change[]> {
+  const twins: Change[] = [];
+  for (const change of changes.filter(({ type }) => type === withdrawConsent.type)) {
+    const { producer_id } = change.data as { producer_id: string };
+    const merged = await db
+      .selectFrom('producers')
+      .select('id')
+      .where('org_id', '=', orgId)
+      .where('merged_into', '=', producer_id)
+      .execute();
+    for (const { id } of merged)
+      twins.push({ ...change, id: idFromName(`${change.id} ${id}`), data: { producer_id: id } });
+  }
+  return [...changes, ...twins];
+}
 
 /** A file beside the backups, which goes on where the last of them stops. */
 export interface Journal {

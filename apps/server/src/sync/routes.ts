@@ -23,7 +23,7 @@ import type { Routes } from '../http/routes.ts';
 import { outcomeOf } from './audit-log.ts';
 import type { Committer } from './batch.ts';
 import { checkOwnDevice, enrolDevice, noteSync } from './devices.ts';
-import { JOURNALLED, type Journal } from './journal.ts';
+import { JOURNALLED, withMergedTwins, type Journal } from './journal.ts';
 import { mapStyles } from './map-styles.ts';
 import { giveUp, sentBy } from './open-changes.ts';
 import { pull, ROWS_PER_PAGE } from './pull.ts';
@@ -78,9 +78,13 @@ async function receive(services: SyncNeeds, caller: Caller, body: Push): Promise
   const results = await push(services, caller, body);
   const applied = body.changes.filter((_, index) => results[index]?.status === APPLIED);
   await journal.add(
-    applied
-      .filter(({ type }) => JOURNALLED.has(type))
-      .map((change) => ({ kind: 'change', sender, change, at: clock.now() })),
+    (
+      await withMergedTwins(
+        db,
+        orgId,
+        applied.filter(({ type }) => JOURNALLED.has(type)),
+      )
+    ).map((change) => ({ kind: 'change', sender, change, at: clock.now() })),
   );
   await services.beforeAnswering(
     orgId,

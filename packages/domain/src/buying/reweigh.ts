@@ -1,10 +1,11 @@
 import { commodities } from '../base/organizations/records.ts';
 import type { Context } from '../engine/command.ts';
 import { booksOf } from '../engine/follower.ts';
+import { standingWriteOffs } from '../ledger/corrections.ts';
 import { walkDownstream } from '../ledger/downstream.ts';
 import { isInStock, post } from '../ledger/ledger.ts';
-import { lots, type Lot } from '../ledger/records.ts';
-import { quantityOf } from '../values/quantity.ts';
+import { lotEvents, lots, type Lot } from '../ledger/records.ts';
+import { massOf, quantityOf, sum } from '../values/quantity.ts';
 
 /** The lots that hold nothing but one lot's goods, itself included, and the first blends in which those met others. */
 export function spreadOf(context: Context, lotId: string): { unblended: Map<string, Lot>; blends: Lot[] } {
@@ -38,13 +39,29 @@ export function reweigh(context: Context, lotId: string, was_g: number, now_g: n
     return;
   }
 
+  // What was entered too much is first what was written off, then what seems to be left, and only then what went on.
+  const lost_g = Math.min(
+    Math.max(0, drawn_g),
+    sum(standingWriteOffs(context.where(lotEvents, 'lot_id', lotId)), (loss) => loss.drawn_g),
+  );
+  const cut_g = Math.min(lot.remaining_g, Math.max(0, drawn_g) - lost_g);
+  if (cut_g > 0) {
+    const event = {
+      kind: 'correction',
+      from_facility: lot.facility_id,
+      qty_g: quantityOf(commodity, now_g),
+      drawn_g: cut_g,
+    } as const;
+    post(context, lotId, event, cut_g === lot.remaining_g ? { to_facility: null } : {});
+  }
+  const passedOn_g = was_g - massOf(commodity, cut_g + lost_g);
   const { unblended, blends } = spreadOf(context, lotId);
   for (const later of blends) {
     const sources = later.sources.map((source) =>
       unblended.has(source.lot_id)
         ? {
             ...source,
-            mass_g: Math.max(1, Math.round((source.mass_g * now_g) / was_g)),
+            mass_g: Math.max(1, Math.round((source.mass_g * now_g) / passedOn_g)),
             booked_g: source.booked_g ?? source.mass_g,
           }
         : source,

@@ -54,12 +54,12 @@ function takeOutGoods(context: Context, lotId: string): void {
   for (const lot of unblended.values()) if (lot.id !== lotId) cutTo(context, lot, 0);
   for (const blend of blends) {
     const sources = sourcesWithout(blend, unblended);
-    booksOf(context, blend).update(lots, blend.id, { sources });
-    cutTo(
-      context,
-      blend,
-      sum(sources, ({ mass_g }) => mass_g),
-    );
+    const [books, true_g] = [booksOf(context, blend), sum(sources, ({ mass_g }) => mass_g)];
+    const beyondReach_g = blend.qty_g - (blend.org_id === context.orgId ? blend.remaining_g : 0);
+    // If more has gone on than truly went in, the rest was something. It stays in the blend, with no claim or origin.
+    if (beyondReach_g <= quantityOf(books.need(commodities, blend.commodity_id), true_g))
+      books.update(lots, blend.id, { sources });
+    cutTo(context, blend, true_g);
   }
   // What a buyer already has cannot be taken back. It stays theirs, with no claim and no known origin.
   const { state, facility_id, qty_g, remaining_g } = context.update(lots, lotId, { producer_id: null });

@@ -1,9 +1,5 @@
 import type { Catalogue } from '../locales/languages.ts';
 import { msg } from '../values/text.ts';
-
-const answer =
-  <const Status extends number>(status: Status) =>
-  (message: string) => ({ status, message });
 const waits = answer(202);
 const malformed = answer(400);
 const unauthenticated = answer(401);
@@ -309,6 +305,7 @@ export const CATALOGUE = {
   // Payments
   amount_too_precise: rule(msg('{{currency}} has {{decimals}} decimals. Enter an amount that can be paid.')),
   reference_taken: rule(msg('This producer has already been paid under this reference.')),
+  more_than_bought: rule(msg('The lot would then hold more than was bought. Correct the purchase first.')),
   already_reversed: rule(msg('This entry is a reversal, or has been reversed already.')),
   currency_unknown: rule(
     msg('There is no such currency. Use its code of three letters, such as XOF or EUR.'),
@@ -318,6 +315,9 @@ export const CATALOGUE = {
   ),
   payee_unreachable: rule(
     msg('Producer {{code}} no longer has a mobile number. Correct it, or note that they were not paid.'),
+  ),
+  payee_not_owed: rule(
+    msg('Producer {{code}} is now owed less than this run would pay. Note that they were not paid.'),
   ),
   not_in_run: rule(msg('This payment is in no such run. Check that the file is the right one.')),
   premium_repeated: rule(

@@ -2,8 +2,8 @@ import { defineCommand } from '../engine/command.ts';
 import { refuse } from '../engine/refusals.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
 import { withReason } from '../ledger/corrections.ts';
-import { lastEventOf, readLot, restock } from '../ledger/ledger.ts';
-import { lotEvents, lots, shipments } from '../ledger/records.ts';
+import { lastEventOf, post, readLot, restock } from '../ledger/ledger.ts';
+import { lotEvents, lots, purchases, shipments } from '../ledger/records.ts';
 import { msg } from '../values/text.ts';
 import { updateBothSides } from './shipments.ts';
 
@@ -35,5 +35,15 @@ export const cancelSending = defineCommand({
         : undefined;
     const back_g = dispatch?.drawn_g ?? 0;
     restock(context, lot, back_g, { kind: 'cancel', qty_g: lot.remaining_g + back_g, note: reason });
+    // The goods of a purchase that was voided while they were away do not come back into stock.
+    if (back_g > 0 && context.where(purchases, 'lot_id', lot_id)[0]?.deleted_at) {
+      const event = {
+        kind: 'reverse',
+        from_facility: lot.facility_id,
+        qty_g: lot.qty_g,
+        drawn_g: back_g,
+      } as const;
+      post(context, lot_id, event, { state: 'reversed' });
+    }
   },
 });

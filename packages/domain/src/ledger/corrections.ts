@@ -1,12 +1,13 @@
 import { z } from 'zod';
+import { commodities } from '../base/organizations/records.ts';
 import { defineCommand, type Context } from '../engine/command.ts';
 import { coded, input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
-import { toGrams } from '../values/quantity.ts';
+import { quantityOf, toGrams } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
 import { measuresInput, needInStock, post, readLot, restock } from './ledger.ts';
-import { lotEvents, lots, type Lot, type LotEvent } from './records.ts';
+import { lotEvents, lots, purchases, type Lot, type LotEvent } from './records.ts';
 
 export const withReason = z.strictObject({ lot_id: input.id, reason: input.note });
 
@@ -88,6 +89,10 @@ export const undoWriteOff = defineCommand({
     const { drawn_g } =
       standingWriteOffs(events).find(({ id }) => id === event_id) ??
       refuse('not_a_write_off', { id: event_id });
+    // The purchase may have been corrected since, for the very weight that was written off.
+    const [bought] = context.where(purchases, 'lot_id', lot_id);
+    const most_g = bought ? quantityOf(context.need(commodities, lot.commodity_id), bought.net_g) : Infinity;
+    if (lot.remaining_g + drawn_g > most_g) refuse('more_than_bought');
     restock(context, lot, drawn_g, { kind: 'reverse', qty_g: drawn_g, corrects_id: event_id, note: reason });
   },
 });

@@ -5,13 +5,13 @@ import { openException } from '../base/exceptions/open.ts';
 import { exceptions } from '../base/exceptions/records.ts';
 import { users } from '../base/organizations/records.ts';
 import { defineCommand, type Context } from '../engine/command.ts';
-import { storeVerdict } from '../engine/follower.ts';
+import { storeVerdict, type Follower } from '../engine/follower.ts';
 import { coded, input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { FIELD_ROLES, hasAnyRole } from '../engine/roles.ts';
 import { msg } from '../values/text.ts';
 import { exactly, needPayable, signatureOf, total } from './account.ts';
-import { CASH_KINDS, cashEntries, payments, type CashEntry } from './records.ts';
+import { CASH_KINDS, cashEntries, payments, type CashEntry, type Payment } from './records.ts';
 
 export type Money = { amount: string; currency: string };
 
@@ -94,6 +94,43 @@ export function standingOf(entry: CashEntry, book: readonly CashEntry[]): { chan
   };
 }
 
+function amend(context: Context, amended: CashEntry, change: Big, counted: Big | null): void {
+  const { id: corrects_id, agent_id, currency, kind } = amended;
+  const amounts = { amount: exactly(change, currency), counted: counted && exactly(counted, currency) };
+  context.insert(cashEntries, { agent_id, currency, kind, corrects_id, ...amounts, ...signatureOf(context) });
+  const book = context.where(cashEntries, 'agent_id', agent_id);
+  if (kind === 'count')
+    reportDifference(context, amended, exactly(standingOf(amended, book).change, currency));
+}
+
+/** What a later count found in the box stays true when the book changes before it, so its difference changes instead. */
+function keepNextCount(
+  context: Context,
+  moved: Pick<Payment, 'agent_id' | 'currency' | 'at'>,
+  change: Big,
+): void {
+  const [next] = context
+    .where(cashEntries, 'agent_id', moved.agent_id)
+    .filter(
+      ({ kind, corrects_id, currency, at }) =>
+        kind === 'count' && !corrects_id && currency === moved.currency && at > moved.at,
+    )
+    .sort((a, b) => a.at.localeCompare(b.at) || a.id.localeCompare(b.id));
+  if (next) amend(context, next, change.neg(), null);
+}
+
+/** For a payout that is taken back, unless it is only being booked anew with its corrected purchase. */
+export const followPayouts: Follower = {
+  follow(written, context) {
+    const added = written
+      .of(payments)
+      .flatMap(({ before, after }) => (before || !after.agent_id ? [] : [after]));
+    if (added.some(({ reverses_id }) => !reverses_id)) return;
+    for (const { reverses_id, amount } of added)
+      keepNextCount(context, context.need(payments, reverses_id as string), new Big(amount).neg());
+  },
+};
+
 export const correctCash = defineCommand({
   type: 'cash.correct',
   writes: [cashEntries],
@@ -115,26 +152,9 @@ export const correctCash = defineCommand({
     const more = new Big(needPayable(amount, currency)).minus(standingOf(entry, book).stated);
     if (more.eq(0)) refuse('nothing_corrected');
 
-    function amend(amended: CashEntry, change: Big, counted: Big | null): void {
-      context.insert(cashEntries, {
-        agent_id,
-        currency,
-        kind: amended.kind,
-        corrects_id: amended.id,
-        amount: exactly(change, currency),
-        counted: counted && exactly(counted, currency),
-        ...signatureOf(context),
-      });
-      if (amended.kind === 'count')
-        reportDifference(context, amended, exactly(standingOf(amended, book).change.plus(change), currency));
-    }
     const change = entry.kind === 'hand_back' ? more.neg() : more;
-    amend(entry, change, entry.kind === 'count' ? more : null);
+    amend(context, entry, change, entry.kind === 'count' ? more : null);
 
-    // What a later count found in the box stays true, so it is that count's difference which changes.
-    const [nextCount] = book
-      .filter(({ kind, corrects_id, at }) => kind === 'count' && !corrects_id && at > entry.at)
-      .sort((a, b) => a.at.localeCompare(b.at) || a.id.localeCompare(b.id));
-    if (nextCount) amend(nextCount, change.neg(), null);
+    keepNextCount(context, entry, change);
   },
 });

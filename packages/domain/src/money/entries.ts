@@ -27,7 +27,10 @@ export function enterPayment(context: Context, entry: NewEntry): void {
   if (
     reference &&
     earlier.some(
-      (other) => other.reference === reference && other.kind === kind && !isReversed(earlier, other.id),
+      (other) =>
+        other.reference?.toUpperCase() === reference.toUpperCase() &&
+        other.kind === kind &&
+        !isReversed(earlier, other.id),
     )
   ) {
     refuse('reference_taken', { field: 'reference' });

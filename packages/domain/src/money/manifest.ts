@@ -1,5 +1,5 @@
 import { defineManifest } from '../engine/manifest.ts';
-import { correctCash, recordCash } from './cash-book.ts';
+import { correctCash, followPayouts, recordCash } from './cash-book.ts';
 import { recordPayment, reversePayment } from './entries.ts';
 import { followPrices } from './follow.ts';
 import { followOverpayments } from './overpayments.ts';
@@ -22,5 +22,5 @@ export const moneyManifest = defineManifest({
     recordCash,
     correctCash,
   ],
-  followers: [followPrices, followOverpayments, followRuns],
+  followers: [followPrices, followOverpayments, followRuns, followPayouts],
 });

@@ -35,12 +35,17 @@ import { sayTotals } from './new-run-dialog';
 import { RunOutcomeDialog } from './outcome-dialog';
 import { importResults, type RunOutcome } from './results';
 
-type Line = RunLine & Pick<Producer, 'name' | 'code' | 'country' | 'mobile_money'>;
+type Line = RunLine & Pick<Producer, 'name' | 'code' | 'country' | 'mobile_money'> & { owed: string | null };
+
+const isNoLongerOwed = ({ state, amount, owed }: Line): boolean =>
+  state === 'open' && Number(amount) > Number(owed);
 
 /** Only what is still open, so that a second download pays nobody again. */
 async function download(run: PaymentRun, lines: readonly Line[]): Promise<void> {
   const { payableNumber, writePaymentRun } = await loadFormats();
   const rows = lines.map((line) => ({ ...line, number: payableNumber(line.mobile_money, line.country) }));
+  const settled = lines.find(isNoLongerOwed);
+  if (settled) refuse('payee_not_owed', { code: settled.code });
   const unreachable = rows.find(({ number }) => !number);
   if (unreachable) refuse('payee_unreachable', { code: unreachable.code });
   await saveFile(
@@ -86,9 +91,14 @@ function RunPage({ run }: { run: PaymentRun & LocalColumns }): ReactNode {
   const lines = useLocal(['run lines', run.id], (db) =>
     db
       .selectFrom('payment_run_lines as line')
-      .innerJoin('producers', 'producers.id', 'producer_id')
+      .innerJoin('producers', 'producers.id', 'line.producer_id')
+      .leftJoin('accounts', (join) =>
+        join
+          .onRef('accounts.producer_id', '=', 'line.producer_id')
+          .onRef('accounts.currency', '=', 'line.currency'),
+      )
       .selectAll('line')
-      .select(['name', 'code', 'country', 'mobile_money'])
+      .select(['name', 'code', 'country', 'mobile_money', 'owed'])
       .where('run_id', '=', run.id)
       .orderBy('producers.search')
       .execute(),
@@ -150,7 +160,12 @@ function RunPage({ run }: { run: PaymentRun & LocalColumns }): ReactNode {
         listing={listing}
         item={(line) => ({
           title: sayProducer(line.name),
-          detail: dotted(formatMoney(line.amount, line.currency), line.code, line.mobile_money),
+          detail: dotted(
+            formatMoney(line.amount, line.currency),
+            line.code,
+            line.mobile_money,
+            isNoLongerOwed(line) && t('Less than this is owed now'),
+          ),
           trailing: <Badge {...LINE_LOOKS[line.state]} />,
           ...(isPayer && line.state !== 'paid'
             ? { onPress: () => show(line) }

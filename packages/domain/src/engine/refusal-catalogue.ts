@@ -1,0 +1,3 @@
+const answer =
+  <const Status extends number>(status: Status) =>
+  (message: string) => ({ status, message });
