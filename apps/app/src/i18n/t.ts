@@ -1,5 +1,6 @@
 import { Unreachable } from '@trace/device/link/server-api';
-import { CATALOGUE, Refusal, type Problem } from '@trace/domain/engine/refusals';
+import { CATALOGUE } from '@trace/domain/engine/refusal-catalogue';
+import { Refusal, type Problem } from '@trace/domain/engine/refusals';
 import { languageAmong, translate } from '@trace/domain/locales/languages';
 import { formatNumber } from './format';
 import { reader, readerOf, type Reader } from './language';

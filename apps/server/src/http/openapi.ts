@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import { changeSchema } from '@trace/domain/engine/protocol';
-import { CATALOGUE } from '@trace/domain/engine/refusals';
+import { CATALOGUE } from '@trace/domain/engine/refusal-catalogue';
 import { COMMANDS } from '@trace/domain/modules';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';

@@ -1,3 +1,374 @@
+import { msg } from '../values/text.ts';
+
 const answer =
   <const Status extends number>(status: Status) =>
   (message: string) => ({ status, message });
+const waits = answer(202);
+const malformed = answer(400);
+const unauthenticated = answer(401);
+const forbidden = answer(403);
+const rule = answer(422);
+
+/**
+ * Every way the product says no. Codes are stable and never reused. Each sentence names the next
+ * step, and `{{name}}` is filled from the refusal's details, which hold no personal data.
+ */
+export const CATALOGUE = {
+  // Requests
+  bad_request: malformed(msg('The request is not valid: {{problem}}')),
+  too_large: answer(413)(msg('This is too large to send at once. Send it in smaller parts.')),
+  too_many_requests: answer(429)(msg('Too many requests. Wait a minute, then try again.')),
+  no_such_record: answer(404)(msg('There is no such record.')),
+  server_error: answer(500)(msg('The server could not answer. Nothing was lost; try again.')),
+
+  // Sign-in and access
+  signed_out: unauthenticated(msg('Your session has ended. Sign in again; your unsent work is kept.')),
+  device_not_yours: forbidden(msg('This device id belongs to someone else. Use one of your own.')),
+  device_locked: forbidden(msg('This device is locked. Sign in and sync to use it again.')),
+  handed_in: waits(msg('This change came from a device whose access had ended. A manager decides on it.')),
+  hand_in_rejected: rule(
+    msg('A manager rejected this change, which came after its device’s access had ended.'),
+  ),
+  server_clock_wrong: answer(503)(
+    msg('The server’s clock has jumped, so it takes no changes for now. Nothing is lost; tell its operator.'),
+  ),
+  link_expired: unauthenticated(msg('Link expired')),
+  no_access: forbidden(msg('No access to this organization')),
+  sign_in_unavailable: answer(503)(msg('Sign-in unavailable, try again')),
+  link_for_other_device: unauthenticated(msg('Open this link on the device that asked for it.')),
+  wrong_code: unauthenticated(msg('That code is wrong or too old. Try again.')),
+  sign_in_method_unsupported: forbidden(
+    msg('Your organization requires a way of signing in that you have not set up. Ask its admin.'),
+  ),
+  role_not_allowed: forbidden(msg('Your role does not allow this. Ask an admin of your organization.')),
+  facility_not_allowed: forbidden(msg('You do not work at this facility. Ask an admin to add you to it.')),
+  module_off: forbidden(msg('This part of the product is switched off. An admin can switch it on.')),
+
+  // Devices
+  server_not_found: rule(
+    msg('No Commodity Trace server answers there. Check the address and your connection.'),
+  ),
+  server_not_secure: rule(msg('Use an https address, so that others cannot read your records on the way.')),
+  not_synced_yet: rule(msg('This device has not synced yet. Connect it once, then try again.')),
+  newer_data: rule(msg('The records on this device were saved by a newer app. Update the app to open them.')),
+
+  // Files
+  file_too_large: rule(msg('This file is larger than {{maximum}} MB. Split it into smaller ones.')),
+  file_too_many_rows: rule(msg('This file has more than {{maximum}} rows. Split it into smaller ones.')),
+  file_too_many_columns: rule(msg('This file has more than {{maximum}} columns. Remove those not needed.')),
+  file_empty: rule(msg('This file is empty. Choose another.')),
+  file_not_text: rule(
+    msg('This kind of file, or its encoding, cannot be read. Save it as XLSX, or as CSV in UTF-8.'),
+  ),
+  file_damaged: rule(msg('{{name}} is damaged or cut short ({{cause}}). Save it again.')),
+  file_quote_open: rule(msg('A quotation mark in row {{line}} is misplaced or never closed. Correct it.')),
+  not_a_plot_file: rule(
+    msg(
+      'No plots were found. Use GeoJSON, KML, KMZ, GPX, WKT, a zipped Shapefile, or a spreadsheet with latitude and longitude or a shape column.',
+    ),
+  ),
+  shapefile_not_zipped: rule(msg('A Shapefile is several files. Zip the .shp with its .dbf and .prj.')),
+  zip_has_several_layers: rule(msg('This archive holds several layers ({{names}}). Import one at a time.')),
+  column_missing: rule(msg('No column was found for "{{name}}". Name one so in the header, or choose it.')),
+  crs_unknown: rule(
+    msg('The coordinate system {{crs}} is not known. Give its PROJ definition, or export the file in WGS84.'),
+  ),
+  crs_not_tied: rule(
+    msg(
+      'The file does not say how {{crs}} relates to WGS84. Give its EPSG code, or export the file in WGS84.',
+    ),
+  ),
+  crs_needed: rule(
+    msg('These coordinates are not degrees. Which coordinate system (CRS) are they in? Give its EPSG code.'),
+  ),
+  coordinates_swapped: rule(
+    msg(
+      'This lies outside {{country}}, but inside it with latitude and longitude swapped. Say which is meant.',
+    ),
+  ),
+  shape_missing: rule(msg('This row has no position or boundary. Add one.')),
+  row_too_long: rule(
+    msg('This row has more cells than the header. Put text with a comma in quotation marks.'),
+  ),
+  row_repeated: rule(msg('Row {{line}} already has {{value}}. Keep one of the two.')),
+  cell_not_number: rule(msg('"{{value}}" is not a number.')),
+  cell_not_date: rule(msg('"{{value}}" is not a date. Write it like 2026-12-31.')),
+  cell_not_understood: rule(msg('"{{value}}" is not one of the values that this column takes.')),
+  cell_unit_unknown: rule(
+    msg('The unit "{{value}}" is not known. Convert the column to hectares or kilograms.'),
+  ),
+  cell_currency_unclear: rule(
+    msg(
+      '"{{value}}" is not clearly the currency of this row. Give the figure alone, and a code such as XOF.',
+    ),
+  ),
+  cell_number_ambiguous: rule(
+    msg('"{{value}}" may have decimals or thousands. Say which decimal mark the file uses.'),
+  ),
+  cell_date_ambiguous: rule(
+    msg('"{{value}}" can be read two ways. Say whether the day or the month comes first.'),
+  ),
+  producer_erased: rule(
+    msg(
+      'The producer with this code withdrew consent and was erased. Remove the row. If they have consented again, or the code is now someone else’s, add them in the app.',
+    ),
+  ),
+  cell_code_is_number: rule(
+    msg(
+      'The spreadsheet holds this code as the number {{value}}, which loses digits. Store the column as text.',
+    ),
+  ),
+  cell_names_nothing: rule(
+    msg('There is no "{{value}}" in your records. Add it first, or correct the spelling.'),
+  ),
+  consent_not_stated: rule(
+    msg('Add a consent column, or state that the consent of these producers is held.'),
+  ),
+  cell_gender_ambiguous: rule(msg('"M" may be masculino or mujer here. Write the word in full.')),
+  payee_unknown: rule(msg('No producer has this code. Correct it in the file, or sync and import it again.')),
+  producer_missing: rule(msg('This plot names no producer. Choose one.')),
+  purchase_differs: rule(msg('This purchase is already recorded with other figures. Correct it on its lot.')),
+  purchase_likely_same: rule(
+    msg(
+      'Another purchase of {{kg}} kg from them is recorded on this day. If this row corrects it, do that on its lot.',
+    ),
+  ),
+  plot_likely_same: rule(
+    msg('This producer has a plot in nearly the same place. Say whether this row redraws it.'),
+  ),
+  sheet_format_unread: rule(
+    msg('{{format}} files are not read. In your spreadsheet program, save it as XLSX.'),
+  ),
+  map_format_unread: rule(
+    msg('{{format}} files are not read. In your map program, export the layer as GeoJSON.'),
+  ),
+  no_such_sheet: rule(msg('The workbook has no sheet named {{name}}.')),
+  area_unit_unsized: rule(
+    msg('The size of a {{value}} differs from place to place. Say how many hectares it is.'),
+  ),
+  row_partly_saved: rule(msg('The producer was saved, but not this standing.')),
+  receipt_taken: rule(msg('Another purchase already has the receipt number {{code}}. Check it.')),
+  too_large_for_xlsx: rule(msg('This is too much for one Excel file. Export it as CSV.')),
+  too_long_for_xlsx: rule(msg('A boundary has too many points for an Excel cell. Export in another format.')),
+  plot_exists: rule(msg('The producer already has this plot.')),
+
+  // Changes
+  conflict: answer(409)(msg('Someone else changed this record meanwhile. Choose which version to keep.')),
+  held: answer(424)(msg('This waits for an earlier change that has not been accepted yet.')),
+  withdrawn: rule(msg('This change was withdrawn.')),
+  unknown_command: rule(msg('The server does not know this kind of change. It may need an update.')),
+  change_id_reused: rule(msg('This change id was already used for other content. Send it under a new id.')),
+  could_not_apply: rule(msg('The server could not apply this change. It is kept; try sending it again.')),
+  id_taken: rule(msg('A record with this id already exists.')),
+  not_found: rule(msg('This names a record that does not exist. Choose another one.')),
+  archived: rule(msg('This names a record that is archived. Choose another one.')),
+
+  // Fields
+  field_required: rule(msg('Fill this in.')),
+  field_invalid: rule(msg('This is not a valid value.')),
+  field_unknown: rule(msg('There is no such field.')),
+  field_not_a_number: rule(msg('Enter a number, without thousands separators.')),
+  field_not_whole: rule(msg('Enter a whole number.')),
+  field_too_long: rule(msg('Use at most {{maximum}} characters.')),
+  field_too_many: rule(msg('Use at most {{maximum}} entries.')),
+  field_not_positive: rule(msg('Enter more than 0.')),
+  field_too_small: rule(msg('Enter {{minimum}} or more.')),
+  field_too_large: rule(msg('Enter {{maximum}} or less.')),
+  field_too_precise: rule(msg('Use at most 3 decimals.')),
+
+  // Projects
+  plan_line_exists: rule(msg('The plan already has this line.')),
+  project_closed: rule(msg('This project is closed. Its manager can open it again.')),
+
+  // Organizations
+  user_has_email: rule(msg('This user has an email, and signs in with the link that is sent to it.')),
+  custom_field_fixed: rule(msg('This cannot change once the field exists. Retire it and add another.')),
+  custom_field_exists: rule(msg('There is already such a field, perhaps a retired one.')),
+  org_code_taken: rule(msg('Another organization already uses this code. Choose another.')),
+  org_code_invalid: rule(msg('Use 2 to 6 letters or digits, starting with a letter.')),
+  role_needs_auditing_body: rule(msg('Only an auditing body can have auditors.')),
+  email_taken: rule(msg('Another user of this organization already has this email.')),
+  last_admin: rule(msg('The organization needs an admin. Make someone else an admin first.')),
+  density_required: rule(msg('A commodity in litres needs its density, in kg per litre.')),
+  measure_in_use: rule(
+    msg('Lots of this commodity exist, so its measure cannot change. Add a new commodity.'),
+  ),
+  position_incomplete: rule(msg('Give both latitude and longitude, or neither.')),
+  facility_has_stock: rule(msg('Lots are in stock at this facility or on their way to it. Move them first.')),
+  commodity_has_stock: rule(msg('Lots of this commodity are still in stock. Use or dispatch them first.')),
+  no_such_organization: answer(404)(
+    msg('No organization on this server has this code. Ask your partner for the one in their settings.'),
+  ),
+  partner_is_self: rule(msg('An organization cannot be its own partner.')),
+  not_a_partner: rule(msg('This organization is not your partner yet. Each must add the other.')),
+
+  // Producers
+  consent_withdrawn: rule(msg('This producer has withdrawn consent, so nothing more is kept about them.')),
+  consent_required: rule(msg("Personal data cannot be saved without the producer's consent.")),
+  producer_code_taken: rule(msg('Another producer already has the code {{code}}. Choose another.')),
+  producer_has_open_lots: rule(
+    msg('Lots bought from this producer are still in stock. Use or dispatch them first.'),
+  ),
+  producer_merged: rule(msg('This record was merged into another producer. Use that one.')),
+  merge_with_self: rule(msg('Choose another producer to merge with.')),
+  birth_year_in_future: rule(msg('The birth year cannot be in the future.')),
+
+  // Plots
+  geometry_invalid: rule(msg('A plot is a point, a polygon or several polygons.')),
+  coordinates_out_of_range: rule(msg('Latitude must be from -90 to 90, and longitude from -180 to 180.')),
+  too_few_points: rule(msg('At least 3 points')),
+  too_many_points: rule(msg('A plot can have at most {{maximum}} points. Simplify its boundary.')),
+  straight_line: rule(msg('The points lie on a straight line. Add the other corners of the plot.')),
+  boundary_crosses: rule(
+    msg('The boundary crosses itself near {{lat}}, {{lng}}. Move or remove a point there.'),
+  ),
+  parts_misplaced: rule(msg('The parts or holes of this plot do not fit together near {{lat}}, {{lng}}.')),
+  area_required: rule(msg('A plot given as one point needs its area in hectares.')),
+  point_too_large: rule(msg('One point is enough only for a plot under {{maximum}} ha. Map its boundary.')),
+  plot_of_other_producer: rule(msg('This plot belongs to another producer.')),
+  plot_of_other_commodity: rule(msg('This plot grows another commodity. Choose another plot, or none.')),
+  mistake_needs_manager: rule(
+    msg(
+      'Forest loss was found on this plot. Only an IMS manager can redraw it, or call it a mistake with evidence.',
+    ),
+  ),
+
+  // Photos
+  not_a_photo: rule(msg('This file cannot be read as a photo. Choose a JPEG, or take a new one.')),
+  photo_not_allowed: rule(msg('Allow the camera and photos in the settings of this device, then try again.')),
+  photo_url_expired: forbidden(msg('This address is not valid, or no longer. Ask for a new one.')),
+
+  // Purchases and lots
+  net_exceeds_gross: rule(msg('Net weight cannot be more than gross weight.')),
+  producer_suspended: rule(msg('This producer is suspended, so nothing can be bought from them.')),
+  lot_code_taken: rule(msg('Another lot already has the code {{code}}.')),
+  lot_not_here: rule(msg('Lot {{code}} is not in stock at this facility. Receive it here first.')),
+  lot_in_transit: rule(msg('Lot {{code}} is in transit. Receive it first.')),
+  lot_closed: rule(msg('Lot {{code}} has no stock left.')),
+  lot_listed_twice: rule(msg('Lot {{code}} is listed twice. List it once.')),
+  over_draw: rule(msg('Lot {{code}} has only {{remaining}} {{unit}} left.')),
+  yield_too_high: rule(msg('The outputs weigh more than the inputs. Check the quantities.')),
+  same_facility: rule(msg('The lot is already at this facility. Choose another.')),
+  wrong_facility: rule(msg('This lot is not addressed to this facility')),
+  already_received: rule(msg('Lot {{code}} is already received.')),
+  lot_on_hold: rule(msg('Lot {{code}} is on hold under a recall. A manager can release it.')),
+  process_on_hold: rule(
+    msg('Recalled goods are in this process, so nothing can be added. A manager can release them.'),
+  ),
+
+  claims_in_rework: waits(
+    msg('Claims are being worked out again after a change. This goes ahead as soon as that is done.'),
+  ),
+  claims_unsettled: answer(409)(
+    msg('Claims are being worked out again after a change. Try again in a minute.'),
+  ),
+  lot_not_on_hold: rule(msg('Lot {{code}} is not on hold.')),
+  lot_not_sent: rule(
+    msg('Lot {{code}} is neither in transit nor dispatched, so there is nothing to cancel.'),
+  ),
+  lot_moved_on: rule(
+    msg('Lot {{code}} has been used or moved since. Undo that first, or write off the difference.'),
+  ),
+  purchase_voided: rule(msg('This purchase was voided. Record it again if it was real.')),
+  lot_in_process: rule(msg('Lot {{code}} is in an open process. Close or cancel that first.')),
+  measured_otherwise: rule(
+    msg('This commodity is measured in another way. Void the purchase, and record it again.'),
+  ),
+  lot_not_received: rule(msg('Lot {{code}} has not been received, so there is no receipt to correct.')),
+  lot_sent_on: rule(msg('Lot {{code}} has been sent on. Take it back into stock first.')),
+  not_a_write_off: rule(msg('Only a write-off can be undone. For a loss on arrival, correct the receipt.')),
+  not_a_transform: rule(msg('Lot {{code}} was not made by a transform.')),
+  load_of_mixed_goods: rule(msg('A load holds one commodity. Put lot {{code}} into another load.')),
+  shipment_closed: rule(msg('The shipment of lot {{code}} was already refused or cancelled.')),
+  disclosure_not_raised: rule(msg('What a buyer has seen cannot be taken back. Choose a higher level.')),
+  process_closed: rule(msg('This process has ended. Start a new one.')),
+  yield_range_reversed: rule(msg('The highest yield cannot be below the lowest.')),
+  recall_needs_one_source: rule(msg('Choose one lot, producer or plot to recall from.')),
+  nothing_to_recall: rule(msg('No lot has come from here, so there is nothing to recall.')),
+  gtin_invalid: rule(
+    msg('A GTIN has 8, 12, 13 or 14 digits, and its last one checks the rest. Compare it with the barcode.'),
+  ),
+  product_exists: rule(msg('This commodity already has a product page. Edit that one.')),
+  awaits_transfer: waits(
+    msg('No transfer of this lot has arrived yet. It is received as soon as the sender syncs.'),
+  ),
+
+  // EUDR
+  geolocation_incomplete: rule(msg('The geolocation file would be incomplete. {{missing}}.')),
+  not_ready: rule(msg('The lot is not ready for a statement. {{missing}}.')),
+  geolocation_in_parts: rule(
+    msg('The geolocation file is over the limits of one statement. Ask for part 1 to {{parts}}.'),
+  ),
+  boundary_too_fine: rule(msg('Plot {{plot}} is too narrow to be written at 6 decimals. Map it again.')),
+  not_an_intake: rule(msg('Lot {{code}} was not taken in from a supplier, so its plots are already traced.')),
+  not_dispatched: rule(msg('Dispatch lot {{code}} first.')),
+  certificate_not_valid: rule(msg('The certificate is not valid today. Ask the supplier for a current one.')),
+  plot_changed_meanwhile: rule(msg('The plot was edited meanwhile. Look at its screening again.')),
+  supplier_plot_unfit: rule(msg('Plot {{plot}}: {{problem}} Ask the supplier for a corrected file.')),
+  // Payments
+  amount_too_precise: rule(msg('{{currency}} has {{decimals}} decimals. Enter an amount that can be paid.')),
+  reference_taken: rule(msg('This producer has already been paid under this reference.')),
+  more_than_bought: rule(msg('The lot would then hold more than was bought. Correct the purchase first.')),
+  already_reversed: rule(msg('This entry is a reversal, or has been reversed already.')),
+  currency_unknown: rule(
+    msg('There is no such currency. Use its code of three letters, such as XOF or EUR.'),
+  ),
+  run_exceeds_owed: rule(
+    msg('Part of this run has been paid or put in another run meanwhile. Sync, and make a new one.'),
+  ),
+  payee_unreachable: rule(
+    msg('Producer {{code}} no longer has a mobile number. Correct it, or note that they were not paid.'),
+  ),
+  payee_not_owed: rule(
+    msg('Producer {{code}} is now owed less than this run would pay. Note that they were not paid.'),
+  ),
+  not_in_run: rule(msg('This payment is in no such run. Check that the file is the right one.')),
+  premium_repeated: rule(
+    msg('This very premium was distributed on {{date}}. If that was wrong, take it back first.'),
+  ),
+  price_under_own_floor: rule(msg('The price cannot be below its own floor.')),
+  nothing_certified: rule(
+    msg('No certified kilograms were delivered in this season. Choose another season or commodity.'),
+  ),
+  nothing_corrected: rule(msg('This would change nothing.')),
+
+  // Certification
+  certified_needs_inspection: rule(
+    msg('Certified needs an approved inspection from the last 12 months, with no critical failure.'),
+  ),
+  major_finding_open: rule(msg('A major audit finding is open. The auditor must close it first.')),
+  critical_failure: rule(msg('A critical requirement failed. Choose suspended or in conversion.')),
+  critical_failure_open: rule(
+    msg(
+      'Producer {{code}} failed the critical requirement {{requirement}} at the last visit. Approve a newer visit, or close its corrective action with evidence.',
+    ),
+  ),
+  standard_needed: rule(
+    msg('Your organization applies several standards. Choose the one that this is under.'),
+  ),
+  standard_published: rule(msg('A published standard cannot be edited. Create a new version.')),
+  standard_discarded: rule(msg('This draft was discarded. Start a new one.')),
+  standard_not_yours: rule(msg('Only the organization that wrote this standard can change it.')),
+  standard_not_published: rule(msg('This version of the standard is not published. Choose another.')),
+  standard_not_applied: rule(msg('Your organization does not apply this standard. An admin can apply it.')),
+  standard_empty: rule(msg('Add at least one requirement before publishing.')),
+  version_taken: rule(msg('The standard already has this version. Choose another.')),
+  custody_is_fixed: rule(
+    msg('Every version of a standard has the same custody model. Start a new standard.'),
+  ),
+  requirement_code_taken: rule(msg('Another requirement already has the code {{code}}. Choose another.')),
+  answers_incomplete: rule(msg('Requirement {{code}} has no answer. Answer every requirement.')),
+  answer_misplaced: rule(msg('An answer is given twice, or is for a requirement of another standard.')),
+  date_in_future: rule(msg('This date cannot be in the future.')),
+  ends_before_start: rule(msg('The end cannot be before the start.')),
+  action_ended: rule(msg('This corrective action is done or cancelled. Add a new one.')),
+  already_reviewed: rule(msg('This inspection has already been reviewed.')),
+  certificate_needed: rule(msg("Record the group's valid certificate for this standard first.")),
+  inspection_too_old: rule(msg('Producer {{code}} has no passed inspection from the last 12 months.')),
+  no_claim_to_restore: rule(
+    msg('The producer must have been in good standing at the purchase, and be so again now.'),
+  ),
+  share_with_self: rule(msg('An organization cannot share with itself.')),
+  no_live_share: forbidden(msg('This organization does not share its evidence with you. Ask it for access.')),
+  season_overlaps: rule(msg('These dates overlap the season {{name}}.')),
+} satisfies Record<string, { status: number; message: string }>;
