@@ -105,3 +105,18 @@ test('p-001 and P-001 are one code, and the officer whose code got a suffix can 
   await phone.sync();
   expect(await phone.row('producers', id)).toMatchObject({ code: 'p-001-2', wanted_code: 'p-001' });
 });
+
+test('an edit of a record that was merged meanwhile fills a gap in the kept one, or clashes with what it has', async () => {
+  const coop = await server.cooperative();
+  const [into_id, id] = [await coop.addProducer('Aya'), await coop.addProducer('Aya K.')];
+  const [filling, clashing] = [await openPhone(server, coop.api), await openPhone(server, coop.api)];
+  await filling.run('producer.update', { id, base_version: 1, merge: true, mobile_money: '0700000001' });
+  await clashing.run('producer.update', { id, base_version: 1, merge: true, village: 'Elsewhere' });
+  await coop.api.apply('producer.merge', { from_id: id, into_id, reason });
+  await filling.sync();
+  await clashing.sync();
+  expect(await coop.api.get(`/api/producers/${into_id}`)).toMatchObject({ mobile_money: '0700000001' });
+  expect(await clashing.queue()).toMatchObject([
+    { state: 'conflict', details: { id: into_id, clashes: 'village' } },
+  ]);
+});

@@ -79,6 +79,10 @@ export function settleConflict(device: Device, entry: Entry, yielded: readonly s
   for (const path of yielded) set(data, path, undefined);
   if (data.custom) data.custom = JSON.parse(JSON.stringify(data.custom));
   // From the version that was refused, so that an edit made since then is not overwritten unseen.
-  const base = 'base_version' in data && { base_version: entry.details?.version, merge: true };
+  const base = 'base_version' in data && {
+    id: entry.details?.id,
+    base_version: entry.details?.version,
+    merge: true,
+  };
   return device.correct(entry.id, { ...data, ...base });
 }

@@ -1,6 +1,7 @@
 import { readCustomFields, settleCustom } from '../../base/custom-fields/values.ts';
 import { openException } from '../../base/exceptions/open.ts';
 import type { Context, View } from '../../engine/command.ts';
+import { settableIn } from '../../engine/edits.ts';
 import { withFreeSuffix } from '../../engine/free-code.ts';
 import { input } from '../../engine/input.ts';
 import { classed } from '../../engine/personal-fields.ts';
@@ -8,6 +9,7 @@ import { plainCommands } from '../../engine/plain.ts';
 import { inputsOf } from '../../engine/record-type.ts';
 import { refuse } from '../../engine/refusals.ts';
 import { FIELD_ROLES } from '../../engine/roles.ts';
+import { isSameValue } from '../../values/equality.ts';
 import { msg } from '../../values/text.ts';
 import { producers, type Producer } from './records.ts';
 
@@ -28,7 +30,7 @@ function freeCode(context: Context, id: string, wanted: string): string {
   return withFreeSuffix(wanted, holderOf);
 }
 
-export const producerCommands = plainCommands({
+const plain = plainCommands({
   noun: 'producer',
   labels: { create: msg('New producer'), update: msg('Producer edited'), archive: msg('Producer archived') },
   record: producers,
@@ -68,3 +70,23 @@ export const producerCommands = plainCommands({
     if (merged_into) refuse('producer_merged');
   },
 });
+
+/** An edit from a device that had not heard of a merge goes to the kept record. It fills gaps, and clashes with the rest. */
+const update: typeof plain.update = {
+  ...plain.update,
+  decide(edit, context) {
+    const twin = context.get(producers, edit.id);
+    if (!twin?.merged_into || context.knew(twin)) return plain.update.decide(edit, context);
+    const kept = context.need(producers, twin.merged_into);
+    const held = settableIn(producers, kept);
+    const isClash = [...settableIn(producers, edit)].some(
+      ([path, value]) => !isSameValue(held.get(path) ?? value, value),
+    );
+    plain.update.decide(
+      { ...edit, id: kept.id, base_version: isClash ? 0 : kept.version, merge: true },
+      context,
+    );
+  },
+};
+
+export const producerCommands = { ...plain, update };
