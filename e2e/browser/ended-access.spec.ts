@@ -1,6 +1,6 @@
 import { grant } from '../support/certification.ts';
 import { Client } from '../support/client.ts';
-import { button, DESKTOP, expect, field, goOffline, link, openLink, PHONE, test } from './fixtures.ts';
+import { button, expect, field, goOffline, link, openLink, SIZES, test } from './fixtures.ts';
 import type { Page } from '@playwright/test';
 
 async function addProducer(page: Page, name: string) {
@@ -26,7 +26,7 @@ const filesHold = (page: Page, text: string) =>
     return holds(await navigator.storage.getDirectory());
   }, text);
 
-for (const [size, options] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
+for (const [size, options] of Object.entries(SIZES)) {
   test.describe(`on a ${size}`, () => {
     test.use(options);
 

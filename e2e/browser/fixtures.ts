@@ -78,3 +78,6 @@ export async function expectSynced(page: Page) {
   await expect(page.getByText('This device has nothing left to send.')).toBeVisible();
   await expect(button(page, 'Sync now')).toBeEnabled();
 }
+
+/** For flows that differ little between sizes. `every-screen.spec.ts` opens each screen on both, and `ALL_SIZES=1` runs these on both too. */
+export const SIZES = { phone: PHONE, ...(process.env.ALL_SIZES && { desktop: DESKTOP }) };

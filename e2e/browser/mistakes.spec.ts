@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { dayFromNow, publishStandard } from '../support/certification.ts';
 import { newId } from '../support/client.ts';
 import { farm, SQUARE } from '../support/cooperative.ts';
-import { button, DESKTOP, expect, expectSynced, field, goOffline, PHONE, pick, test } from './fixtures.ts';
+import { button, expect, expectSynced, field, goOffline, pick, SIZES, test } from './fixtures.ts';
 
 const dialog = (page: Page, name: string | RegExp) => page.getByRole('dialog', { name });
 
@@ -27,7 +27,7 @@ async function explain(page: Page, title: string, save = title) {
   await expect(dialog(page, title)).toBeHidden();
 }
 
-for (const [size, device] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
+for (const [size, device] of Object.entries(SIZES)) {
   test.describe(`on a ${size}`, () => {
     test.use(device);
 

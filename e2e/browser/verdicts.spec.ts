@@ -1,20 +1,9 @@
 import { dayFromNow, grant, publishStandard } from '../support/certification.ts';
 import { newId } from '../support/client.ts';
 import { farm, makePartners, sell, SQUARE } from '../support/cooperative.ts';
-import {
-  button,
-  DESKTOP,
-  expect,
-  expectSynced,
-  field,
-  goOffline,
-  link,
-  PHONE,
-  pick,
-  test,
-} from './fixtures.ts';
+import { button, expect, expectSynced, field, goOffline, link, pick, SIZES, test } from './fixtures.ts';
 
-for (const [size, device] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
+for (const [size, device] of Object.entries(SIZES)) {
   test.describe(`on a ${size}`, () => {
     test.use(device);
 
