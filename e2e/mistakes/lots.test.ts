@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { businesses } from '../support/businesses.ts';
 import { newId } from '../support/client.ts';
-import { sell } from '../support/cooperative.ts';
+import { farm, sell, SQUARE } from '../support/cooperative.ts';
 import { openPhone } from '../support/phone.ts';
-import { verifiedServer } from '../support/verdicts.ts';
+import { openKinds, verifiedServer } from '../support/verdicts.ts';
 
 const server = await verifiedServer();
 const reason = 'A slipped decimal point';
@@ -89,4 +89,31 @@ test('a load received before its sender synced keeps its printed label, and the 
   await coop.api.apply('lot.write_off', { lot_id: new_lot_id, qty: 1, reason: 'Spilt' });
   await coop.api.apply('lot.transfer', { lot_id, to_facility: coop.warehouseY });
   expect(await coop.lot(new_lot_id)).toMatchObject({ id: lot_id, remaining: 89, state: 'in_transit' });
+});
+
+test("an unusual yield's exception follows the range when that is put right", async () => {
+  const coop = await server.cooperative();
+  const { api } = coop;
+  const id = await api.create('process_type', { name: 'Drying', min_yield: 4, max_yield: 5 });
+  const wet = await coop.buy(await coop.addProducer('Aya'), 100);
+  await api.apply('lot.transform', { ...coop.transform([[wet, 100]], [45]), process_type_id: id });
+  async function kindsWith(min_yield: number, max_yield: number) {
+    const { version } = await api.get(`/api/process_types/${id}`);
+    await api.apply('process_type.update', { id, base_version: version, min_yield, max_yield });
+    return openKinds(api);
+  }
+  expect([await kindsWith(40, 50), await kindsWith(46, 50)]).toEqual([[], ['yield_out_of_range']]);
+  expect(await api.list('exceptions')).toMatchObject([{ details: { min_yield: 46, yield: 45 } }]);
+});
+
+test("the recall of a plot leaves its producer's other crops alone", async () => {
+  const coop = await server.cooperative();
+  const { producer_id, plot_id, lot_id } = await farm(coop, 'Aya', SQUARE);
+  const commodity_id = await coop.api.create('commodity', { name: 'Coffee', unit: 'kg' });
+  const coffee = await coop.buy(producer_id, 10, { commodity_id });
+  const { id } = await coop.api.apply('recall.issue', { id: newId(), plot_id, reason, notice: 'Residues' });
+  expect([await coop.lot(lot_id), await coop.lot(coffee)]).toMatchObject([
+    { hold_ids: [id] },
+    { hold_ids: [] },
+  ]);
 });

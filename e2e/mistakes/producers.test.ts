@@ -120,3 +120,34 @@ test('an edit of a record that was merged meanwhile fills a gap in the kept one,
     { state: 'conflict', details: { id: into_id, clashes: 'village' } },
   ]);
 });
+
+test('a field mapped under both records counts once after the merge, and another field stays', async () => {
+  const coop = await server.cooperative();
+  const { api, cocoa: commodity_id } = coop;
+  const [kept, twin] = [await farm(coop, 'Aya', SQUARE, 100), await farm(coop, 'Aya K.', SQUARE, 100)];
+  const geometry = { type: 'Point', coordinates: [-1.5, 6] };
+  const other = await api.create('plot', {
+    producer_id: twin.producer_id,
+    commodity_id,
+    geometry,
+    area_ha: 0.1,
+  });
+  await api.apply('harvest_rule.set', { commodity_id, yield_kg_per_ha: 100 });
+  expect(await openKinds(api)).toEqual([]);
+  await api.apply('producer.merge', { from_id: twin.producer_id, into_id: kept.producer_id, reason });
+  expect(new Set((await api.list('plots')).map(({ id }) => id))).toEqual(new Set([kept.plot_id, other]));
+  expect(await api.get(`/api/plots/${twin.plot_id}`)).toMatchObject({ mistake: true });
+  expect(await openKinds(api)).toEqual(['over_estimate']);
+});
+
+test('that two records are two people outlasts an edit and a merge, until it is taken back', async () => {
+  const { api, addProducer } = await server.cooperative();
+  const [aunt, niece, again] = [await addProducer('Aya'), await addProducer('Aya'), await addProducer('Aya')];
+  const distinctFrom = async (id: string) => (await api.get(`/api/producers/${id}`)).distinct_from;
+  await api.apply('producer.tell_apart', { producer_id: aunt, other_id: again });
+  await api.apply('producer.update', { id: again, base_version: 1, village: 'Elsewhere' });
+  await api.apply('producer.merge', { from_id: again, into_id: niece, reason });
+  expect(await distinctFrom(niece)).toEqual([aunt]);
+  await api.apply('producer.tell_apart', { producer_id: aunt, other_id: niece, apart: false });
+  expect([await distinctFrom(aunt), await distinctFrom(niece)]).toEqual([[], []]);
+});

@@ -205,3 +205,53 @@ test('a void never makes more certified kilograms of goods that were sold, nor s
     ).origins,
   ).toContainEqual(expect.objectContaining({ producer_id: aya, share: expect.closeTo(0.1) }));
 });
+
+test("a purchase's facility is corrected, and its goods move with it unless they have gone on", async () => {
+  const coop = await server.cooperative();
+  const aya = await coop.addProducer('Aya');
+  const [here, gone] = [await bought(coop, aya, 40), await bought(coop, aya, 40)];
+  await coop.api.apply('lot.transfer', { lot_id: gone.lot_id, to_facility: coop.warehouseY });
+  await coop.api.apply('lot.receive', { lot_id: gone.lot_id, facility_id: coop.warehouseY });
+  const right = { facility_id: coop.warehouseX };
+  for (const { id } of [here, gone])
+    await coop.api.apply('purchase.correct', { purchase_id: id, ...right, reason });
+  expect(await coop.api.list('purchases')).toMatchObject([right, right]);
+  expect([await coop.lot(here.lot_id), await coop.lot(gone.lot_id)]).toMatchObject([
+    { ...right, remaining: 40 },
+    { facility_id: coop.warehouseY },
+  ]);
+});
+
+test.each(['before', 'after'])(
+  'a blend that arrives %s the void of an input holds the rest, and can be reversed',
+  async (when) => {
+    const coop = await server.cooperative();
+    const [aya, yao] = [await coop.addProducer('Aya', 'compliant'), await coop.addProducer('Yao')];
+    const [real, twice] = [await coop.buy(aya, 100), await bought(coop, yao, 50)];
+    const phone = await openPhone(server, coop.api);
+    const {
+      outputs: [{ lot_id }],
+    } = await phone.run(
+      'lot.transform',
+      coop.transform(
+        [
+          [real, 100],
+          [twice.lot_id, 50],
+        ],
+        [150],
+      ),
+    );
+    if (when === 'before') await phone.sync();
+    await coop.api.apply('purchase.void', { purchase_id: twice.id, reason });
+    await phone.sync();
+    expect(await coop.lot(lot_id)).toMatchObject({ remaining: 100, certified_share: 1 });
+    expect(await openKinds(coop.api)).toEqual(when === 'after' ? ['voided_meanwhile'] : []);
+
+    await coop.api.apply('lot.reverse', { lot_id, reason });
+    expect(await Promise.all([lot_id, real, twice.lot_id].map(coop.lot))).toMatchObject([
+      { remaining: 0, state: 'reversed' },
+      { remaining: 100 },
+      { remaining: 0 },
+    ]);
+  },
+);

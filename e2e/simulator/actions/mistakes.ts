@@ -25,6 +25,14 @@ export const MISTAKE_ACTIONS: Actions = {
       reason,
     }),
   ],
+  'producer.tell_apart': [
+    1,
+    async ({ idOf, chance }) => ({
+      producer_id: await idOf('producers'),
+      other_id: await idOf('producers'),
+      apart: chance(70),
+    }),
+  ],
   'corrective_action.edit': [
     1,
     async ({ idOf, day, below }) => ({ id: await idOf('corrective_actions'), due: day(below(60) - 9) }),

@@ -96,6 +96,7 @@ export const MONEY_ACTIONS: Actions = {
       producer_id: maybe(40, await idOf('producers')),
       price_per_kg: maybe(40, `${1 + below(3000)}`),
       commodity_id: maybe(15, await idOf('commodities')),
+      facility_id: maybe(15, await idOf('facilities')),
       currency: maybe(15, pick(['XOF', 'EUR'])),
       date: maybe(20, day(-below(5))),
       receipt_no: maybe(10, `R${below(9)}`),

@@ -24,7 +24,7 @@ export class Group {
     const [noun, verb] = type.split('.');
     const table = { certificate: this.certificates, season: this.seasons, plot: this.plots }[noun];
     const stored = table?.get(data.id);
-    if (type === 'producer.merge') this.merge(data);
+    if (type === 'producer.merge') this.merge(data, now);
     if (verb === 'archive')
       table?.set(data.id, {
         ...stored,
@@ -61,7 +61,12 @@ export class Group {
     return this.estimates.has(own) ? own : (smallest ?? own);
   }
 
-  merge({ from_id, into_id }: any) {
+  merge({ from_id, into_id }: any, now: number) {
+    const fieldOf = ({ commodity_id, geometry, archived }: any) =>
+      !archived && JSON.stringify([commodity_id, geometry]);
+    const fields = new Set(this.plotsOf(into_id).map(fieldOf));
+    for (const plot of this.plotsOf(from_id))
+      if (!plot.archived && fields.has(fieldOf(plot))) Object.assign(plot, { archived: now, mistake: true });
     for (const plot of this.plotsOf(from_id)) plot.producer_id = into_id;
     for (const [harvest, kg] of this.estimates) {
       const kept = harvest.replace(from_id, into_id);

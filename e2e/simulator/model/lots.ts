@@ -26,7 +26,7 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[])
   const arrivals = new Map<string, { sent: number; kept: number }>();
   /** By lot, its write-offs that have not been undone. */
   const losses = new Map<string, number[]>();
-  const splitOff = new Map<string, number>();
+  const [splitOff, cutOff] = [new Map<string, number>(), new Map<string, number>()];
   const [sold, voided] = [new Set<string>(), new Set<string>()];
   const weights = new Map<string, number>();
   let owner = '';
@@ -49,7 +49,8 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[])
     add(id, -amount);
     return [id, amount];
   }
-  const drawAll = (inputs: any[]) => inputs.map(({ lot_id, qty }) => draw(lot_id, grams(qty)));
+  const drawAll = (inputs: any[]) =>
+    inputs.filter(({ lot_id }) => !voided.has(lot_id)).map(({ lot_id, qty }) => draw(lot_id, grams(qty)));
 
   function transform(draws: Draw[], made: any[]) {
     const outputs = made.map(({ lot_id, qty }): Draw => [lot_id, grams(qty)]);
@@ -114,6 +115,7 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[])
     function cut(lot: string, truly: number) {
       const amount = Math.max(0, truly - (splitOff.get(lot) ?? 0));
       if (owners.get(lot) !== owner || held(lot) <= amount) return;
+      cutOff.set(lot, (cutOff.get(lot) ?? 0) + held(lot) - amount);
       stock.set(lot, amount);
       if (amount === 0) onTheRoad.delete(lot);
     }
@@ -156,11 +158,22 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[])
       add(lot_id, kept - arrival.kept);
       arrival.kept = kept;
     },
-    'lot.transform': ({ inputs, outputs }) => transform(drawAll(inputs), outputs),
+    'lot.transform'({ inputs, outputs }) {
+      const draws = drawAll(inputs);
+      const stated = totalOf(outputs.map(({ lot_id, qty }: any) => [lot_id, grams(qty)]));
+      const fitted = ({ lot_id, qty }: any) => ({
+        lot_id,
+        qty: Math.max(1, Math.floor((grams(qty) * totalOf(draws)) / stated)) / 1000,
+      });
+      transform(
+        draws,
+        draws.length < inputs.length && stated > totalOf(draws) ? outputs.map(fitted) : outputs,
+      );
+    },
     'lot.reverse'({ lot_id }) {
       const { draws, outputs } = transforms.get(lot_id)!;
       for (const [id, amount] of outputs) {
-        draw(id, amount);
+        draw(id, amount - (cutOff.get(id) ?? 0));
         origins.set(id, {});
         holds.undo(id);
       }

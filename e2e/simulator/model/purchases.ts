@@ -112,13 +112,13 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
       enter(into_id, deed, { withholds, day });
   }
 
-  function isOfFarm(recall: any, { producer_id, plot_id, group }: any) {
+  function isOfFarm(recall: any, { producer_id, plot_id, commodity_id, group }: any) {
     const plot = group.plots.get(plot_id);
     const isOfAnyPlot = !plot || plot.mistake || plot.producer_id !== producer_id;
     return (
       recall.producer_id === producer_id ||
       (plot && recall.plot_id === plot_id) ||
-      (isOfAnyPlot && recall.owner === producer_id)
+      (isOfAnyPlot && recall.owner === producer_id && recall.crop === commodity_id)
     );
   }
 
@@ -164,7 +164,12 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
     },
     'finding.close': ({ id }, deed) => noteFinding(deed, id, false),
     'recall.issue': (recall, deed, group) =>
-      recalls.push({ ...recall, deed, owner: group.plots.get(recall.plot_id)?.producer_id }),
+      recalls.push({
+        ...recall,
+        deed,
+        owner: group.plots.get(recall.plot_id)?.producer_id,
+        crop: group.plots.get(recall.plot_id)?.commodity_id,
+      }),
 
     'purchase.record'(data, deed, group) {
       const [history, actedOn] = [historyOf(data.producer_id), group.dayOf(deed.acted)];

@@ -2,12 +2,16 @@ import { useEffect, useState } from 'react';
 
 const DOUBLE_TAP_MS = 600;
 
-/** True just after mounting. A button that comes to lie where Save was must not take the second tap of a double one. */
-export function useIsJustShown(): boolean {
-  const [isJustShown, setJustShown] = useState(true);
+/** A value that lasts as long as the second tap of a double one may still come. */
+export function useJustNow<Value>(first?: Value): [Value | undefined, (value: Value) => void] {
+  const [value, setValue] = useState(first);
   useEffect(() => {
-    const timer = setTimeout(() => setJustShown(false), DOUBLE_TAP_MS);
+    if (value === undefined) return undefined;
+    const timer = setTimeout(() => setValue(undefined), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, []);
-  return isJustShown;
+  }, [value]);
+  return [value, setValue];
 }
+
+/** True just after mounting. A button that comes to lie where Save was must not take the second tap of a double one. */
+export const useIsJustShown = (): boolean => useJustNow(true)[0] ?? false;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { closeException } from '../base/exceptions/causes.ts';
 import { exceptions } from '../base/exceptions/records.ts';
-import { commodities } from '../base/organizations/records.ts';
+import { commodities, facilities } from '../base/organizations/records.ts';
+import { needLive } from '../base/references.ts';
 import { knownAt } from '../claims/window.ts';
 import { defineCommand, type Context, type View } from '../engine/command.ts';
 import { booksOf } from '../engine/follower.ts';
@@ -11,6 +12,7 @@ import { refuse } from '../engine/refusals.ts';
 import { plots } from '../farms/plots/records.ts';
 import { producers } from '../farms/producers/records.ts';
 import { walkDownstream } from '../ledger/downstream.ts';
+import { post } from '../ledger/ledger.ts';
 import { lots, purchases, recalls, type Purchase } from '../ledger/records.ts';
 import { addToOwed, costOf, exactly, markPaid, postEntry, signatureOf } from '../money/account.ts';
 import { isReversed, reverseEntry } from '../money/entries.ts';
@@ -80,6 +82,14 @@ function renameGoods(context: Context, { lot_id, commodity_id, grade }: Purchase
   }
 }
 
+/** Goods that have not left the scale were never at the wrong facility. Those that have gone on stay where they are. */
+function moveGoods(context: Context, { lot_id, facility_id }: Purchase): void {
+  const { state, facility_id: from_facility, remaining_g } = context.need(lots, lot_id);
+  if (state !== 'created') return;
+  const event = { kind: 'correction', from_facility, to_facility: facility_id, qty_g: remaining_g } as const;
+  post(context, lot_id, event, { facility_id });
+}
+
 export function tellBuyers(context: Context, lotId: string): void {
   for (const lot of walkDownstream(context, [lotId])) {
     if (lot.made_by === 'receipt' && lot.org_id !== context.orgId) {
@@ -122,6 +132,7 @@ export function noteCorrection(
 }
 
 const correctable = {
+  facility_id: input.id.optional(),
   producer_id: input.id.optional(),
   plot_id: input.id.nullish(),
   commodity_id: input.id.optional(),
@@ -149,6 +160,8 @@ export const correctPurchase = defineCommand({
   decide({ purchase_id, reason, gross_kg, net_kg, ...named }, context) {
     const was = needPurchase(context, purchase_id);
     context.workAt(was.facility_id);
+    if (named.facility_id && named.facility_id !== was.facility_id)
+      context.workAt(needLive(context, facilities, named.facility_id, 'facility_id').id);
     const { id: producer_id } = context.need(producers, named.producer_id ?? was.producer_id, 'producer_id');
     const commodity = context.need(commodities, named.commodity_id ?? was.commodity_id, 'commodity_id');
     if (commodity.density !== context.need(commodities, was.commodity_id).density)
@@ -183,6 +196,7 @@ export const correctPurchase = defineCommand({
     if (fields.length === 0) refuse('nothing_corrected');
     noteCorrection(context, was, now, fields, reason);
     rebook(context, was, now, reason);
+    if (now.facility_id !== was.facility_id) moveGoods(context, now);
     if (isNewCrop || now.grade !== was.grade) renameGoods(context, now);
 
     if (!fields.some((field) => OF_ORIGIN.has(field))) return;

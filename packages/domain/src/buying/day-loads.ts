@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { facilities } from '../base/organizations/records.ts';
-import { defineCommand, type Context } from '../engine/command.ts';
+import { defineCommand } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
@@ -16,6 +16,7 @@ import {
 import { lots, type Lot } from '../ledger/records.ts';
 import { sendTo } from '../ledger/send.ts';
 import { drawInputs, makeOutputs } from '../processing/transform.ts';
+import { withoutVoided } from '../processing/voided-inputs.ts';
 import { sum, toKg } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
 
@@ -41,11 +42,6 @@ export function planLoads<Bought extends Loadable>(bought: readonly Bought[]): [
     }
   }
   return loads.sort(([a], [b]) => b.certified_share - a.certified_share).slice(0, MAX_LOADS);
-}
-
-function wasVoidedMeanwhile(context: Context, lotId: string): boolean {
-  const lot = context.get(lots, lotId);
-  return lot?.made_by === 'purchase' && lot.state === 'reversed' && !context.knew(lot);
 }
 
 export const closeDay = defineCommand({
@@ -84,11 +80,12 @@ export const closeDay = defineCommand({
   },
   decide({ facility_id, to_facility, loads }, context) {
     for (const { lot_ids, ...load } of loads) {
-      // A purchase that the office voided meanwhile was never in the load, and must not stop the rest.
-      const real = lot_ids.filter((id) => !wasVoidedMeanwhile(context, id));
-      const gathered = (real.length > 0 ? real : lot_ids).map((id) =>
-        needInStock(context, id, 'loads', facility_id),
+      const real = withoutVoided(
+        context,
+        lot_ids.map((lot_id) => ({ lot_id })),
+        load.lot_id,
       );
+      const gathered = real.map(({ lot_id }) => needInStock(context, lot_id, 'loads', facility_id));
       const { commodity_id, grade } = gathered[0] as Lot;
       const stray = gathered.find((lot) => lot.commodity_id !== commodity_id);
       if (stray) refuse('load_of_mixed_goods', { field: 'loads', code: stray.code });

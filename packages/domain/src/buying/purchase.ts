@@ -27,7 +27,7 @@ import { msg } from '../values/text.ts';
 /** When a purchase was made and what was known by then, which its claims and holds are judged by from now on. */
 function witness(
   context: Context,
-  deal: Pick<Purchase, 'lot_id' | 'producer_id' | 'plot_id' | 'date'>,
+  deal: Pick<Purchase, 'lot_id' | 'producer_id' | 'plot_id' | 'commodity_id' | 'date'>,
 ): Timing & Pick<Purchase, 'after_recall_ids' | 'turn'> {
   const { date, producer_id } = deal;
   const { today, actedOn, org } = context;
@@ -142,7 +142,7 @@ export const recordPurchase = defineCommand({
       openException(context, 'plot_reassigned', subject);
     }
 
-    const timing = witness(context, { lot_id, producer_id, plot_id: plot_id ?? null, date });
+    const timing = witness(context, { lot_id, producer_id, plot_id: plot_id ?? null, commodity_id, date });
     const net_g = toGrams(data.net_kg);
     const qty_g = quantityOf(commodity, net_g);
     if (qty_g === 0) refuse('field_not_positive', { field: 'net_kg' });

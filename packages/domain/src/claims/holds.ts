@@ -3,7 +3,7 @@ import { plots } from '../farms/plots/records.ts';
 import { holdsOf } from '../ledger/claimed.ts';
 import { recalls, type Lot, type Purchase, type Recall } from '../ledger/records.ts';
 
-type Source = Pick<Purchase, 'lot_id' | 'producer_id' | 'plot_id'>;
+type Source = Pick<Purchase, 'lot_id' | 'producer_id' | 'plot_id' | 'commodity_id'>;
 
 /** Whether a harvest may have come from any of its producer's plots, as it names none or one that was not theirs. */
 function isOfAnyPlot(view: View, { producer_id, plot_id }: Source): boolean {
@@ -14,7 +14,9 @@ function isOfAnyPlot(view: View, { producer_id, plot_id }: Source): boolean {
 export const isOfRecalledFarm = (view: View, recall: Recall, purchase: Source): boolean =>
   recall.producer_id === purchase.producer_id ||
   (recall.plot_id !== null && recall.plot_id === purchase.plot_id) ||
-  (recall.plot_producer_id === purchase.producer_id && isOfAnyPlot(view, purchase));
+  (recall.plot_producer_id === purchase.producer_id &&
+    recall.plot_commodity_id === purchase.commodity_id &&
+    isOfAnyPlot(view, purchase));
 
 /** The recalls that begin at a lot: those of the lot itself and, for a purchase's, those of its producer or plot. */
 export const recallsFrom = (

@@ -22,8 +22,17 @@ export function settableIn(record: RecordType, values: Values): Map<string, unkn
   );
 }
 
-export const isEditable = (record: RecordType): boolean =>
-  Object.values(record.columns).some(({ input }) => input);
+const editable = new WeakMap<RecordType, boolean>();
+
+/** Whether people set any of its columns. Every update asks, so the answer is kept. */
+export function isEditable(record: RecordType): boolean {
+  if (!editable.has(record))
+    editable.set(
+      record,
+      Object.values(record.columns).some(({ input }) => input),
+    );
+  return editable.get(record) === true;
+}
 
 /** A row's edits, with those of one more write. */
 export function editsAfter(record: RecordType, stored: AnyRow, row: AnyRow, occasion: Occasion): Edits {

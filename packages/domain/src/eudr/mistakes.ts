@@ -6,7 +6,7 @@ import { plots, type Plot } from '../farms/plots/records.ts';
 import { screeningBlocker, type Screening } from './reports.ts';
 
 /** The plots on which the forest data shows loss or a protected area. The server derives it, and no device holds it. */
-const flaggedPlots = defineRecord({ name: 'flagged_plots', columns: {}, readers: [] });
+export const flaggedPlots = defineRecord({ name: 'flagged_plots', columns: {}, readers: [] });
 
 /**
  * Keeps a plot with forest loss from being dropped from the EU's file on an officer's word. One that is screened

@@ -38,7 +38,7 @@ export const correctReceipt = defineCommand({
   writes: [lots],
   label: msg('Receipt corrected'),
   summary:
-    "Puts right the weight of a lot's last receipt. Its stock follows, and a seller sees the new weight.",
+    "Puts right the weight of a lot's last receipt. Its stock follows, up to what was sent, and a seller sees the new weight.",
   schema: withReason.extend({ qty: input.kg.describe('What the scale really showed.') }),
   roles: LOT_ROLES,
   module: 'traceability',

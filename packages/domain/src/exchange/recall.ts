@@ -38,10 +38,11 @@ export const issueRecall = defineCommand({
   decide(data, context) {
     if (data.lot_id && context.need(lots, data.lot_id, 'lot_id').state === 'reversed')
       refuse('nothing_to_recall');
-    const plot_producer_id = context.get(plots, data.plot_id)?.producer_id;
+    const plot = context.get(plots, data.plot_id);
     const recall = context.insert(recalls, {
       ...data,
-      plot_producer_id,
+      plot_producer_id: plot?.producer_id,
+      plot_commodity_id: plot?.commodity_id,
       direction: 'out',
       at: context.actedAt,
     });

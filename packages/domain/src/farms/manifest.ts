@@ -4,9 +4,10 @@ import { plots } from './plots/records.ts';
 import { producerCommands } from './producers/commands.ts';
 import { followMerges } from './producers/merged.ts';
 import { producers } from './producers/records.ts';
+import { tellApart } from './producers/tell-apart.ts';
 
 export const farmsManifest = defineManifest({
   records: [producers, plots],
-  commands: [...Object.values(producerCommands), ...Object.values(plotCommands)],
+  commands: [...Object.values(producerCommands), tellApart, ...Object.values(plotCommands)],
   followers: [followMerges],
 });

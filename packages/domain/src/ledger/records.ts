@@ -321,8 +321,9 @@ export const recalls = defineRecord({
     lot_id: open(optional(column.id)),
     producer_id: open(optional(column.id)),
     plot_id: open(optional(column.id)),
-    /** Whose the recalled plot was. Their purchases that name no plot may have come from it. */
+    /** Whose the recalled plot was, and its crop. Their purchases of that crop that name no plot may have come from it. */
     plot_producer_id: open(optional(column.id)),
+    plot_commodity_id: open(optional(column.id)),
     /** When the holder had told its buyers outside the platform, whom no notice reaches. */
     buyers_told_at: open(optional(column.instant)),
     /** How many other organizations were told when it was issued. */

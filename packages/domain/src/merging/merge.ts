@@ -20,6 +20,7 @@ import { noteFindings } from '../standings/follow.ts';
 import { standings } from '../standings/records.ts';
 import { msg } from '../values/text.ts';
 import { joinHistories } from './histories.ts';
+import { dropDoubledPlots } from './plots.ts';
 
 /** The rows of these cannot simply be handed over. */
 const JOINED: readonly RecordType[] = [accounts, estimates, standings, exceptions];
@@ -79,7 +80,15 @@ function gapsFilled(kept: Producer, twin: Producer): Partial<Producer> {
       ([name, declared]) => 'input' in declared && declared.input && kept[name as keyof Producer] === null,
     )
     .map(([name]) => [name, twin[name as keyof Producer]]);
-  return { ...Object.fromEntries(gaps), custom: { ...twin.custom, ...kept.custom }, wanted_code: null };
+  const distinct_from = [...new Set([...kept.distinct_from, ...twin.distinct_from])].filter(
+    (id) => id !== kept.id && id !== twin.id,
+  );
+  return {
+    ...Object.fromEntries(gaps),
+    custom: { ...twin.custom, ...kept.custom },
+    wanted_code: null,
+    distinct_from,
+  };
 }
 
 const schema = z.strictObject({
@@ -124,6 +133,7 @@ export const defineMerge = (holdings: readonly RecordType[]): Command<typeof sch
         context.update(producers, id, { merged_into: into });
 
       joinHistories(context, from, into, reason);
+      dropDoubledPlots(context, from, into, reason);
       joinAccounts(context, from, into);
       joinEstimates(context, from, into);
       joinExceptions(context, from, into);

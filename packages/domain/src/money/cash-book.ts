@@ -1,11 +1,10 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import { closeException } from '../base/exceptions/causes.ts';
-import { openException } from '../base/exceptions/open.ts';
+import { reportAmount } from '../base/exceptions/causes.ts';
 import { exceptions } from '../base/exceptions/records.ts';
 import { users } from '../base/organizations/records.ts';
 import { defineCommand, type Context } from '../engine/command.ts';
-import { storeVerdict, type Follower } from '../engine/follower.ts';
+import type { Follower } from '../engine/follower.ts';
 import { coded, input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { FIELD_ROLES, hasAnyRole } from '../engine/roles.ts';
@@ -29,9 +28,7 @@ function reportDifference(context: Context, count: CashEntry, difference: string
   const open = context
     .where(exceptions, 'kind', 'cash_difference')
     .find((each) => each.state === 'open' && each.details.entry_id === entry_id);
-  if (open && Number(difference) === 0) closeException(context, open);
-  else if (open) storeVerdict(context, exceptions, open, { details });
-  else if (Number(difference) !== 0) openException(context, 'cash_difference', {}, details);
+  reportAmount(context, open, { kind: 'cash_difference', details }, { amount: difference, isNews: true });
 }
 
 const cashInput = input.decimal.refine((amount) => Number(amount) >= 0, coded('field_not_positive'));

@@ -18,7 +18,12 @@ export function readAccount(view: View, producerId: string | undefined): void {
 export const isReversed = (entries: readonly Payment[], id: string): boolean =>
   entries.some(({ reverses_id }) => reverses_id === id);
 
-export function enterPayment(context: Context, entry: NewEntry): void {
+/** `sharing` are the ids of other payments that may have its reference. */
+export function enterPayment(
+  context: Context,
+  entry: NewEntry,
+  sharing: readonly (string | null)[] = [],
+): void {
   const { producer_id, currency, reference, kind } = entry;
   // An archived producer can still be owed money.
   context.need(producers, producer_id, 'producer_id');
@@ -30,6 +35,7 @@ export function enterPayment(context: Context, entry: NewEntry): void {
       (other) =>
         other.reference?.toUpperCase() === reference.toUpperCase() &&
         other.kind === kind &&
+        !sharing.includes(other.id) &&
         !isReversed(earlier, other.id),
     )
   ) {

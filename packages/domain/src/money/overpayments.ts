@@ -1,9 +1,8 @@
 import Big from 'big.js';
-import { closeException } from '../base/exceptions/causes.ts';
-import { openException } from '../base/exceptions/open.ts';
+import { reportAmount } from '../base/exceptions/causes.ts';
 import { exceptions } from '../base/exceptions/records.ts';
 import type { Context } from '../engine/command.ts';
-import { storeVerdict, type Follower } from '../engine/follower.ts';
+import type { Follower } from '../engine/follower.ts';
 import { producers } from '../farms/producers/records.ts';
 import { exactly } from './account.ts';
 import { accounts, payments, type Account } from './records.ts';
@@ -16,9 +15,12 @@ function report(context: Context, { producer_id, currency, overpaid }: Account, 
   const open = context
     .where(exceptions, 'producer_id', producer_id)
     .find((each) => each.kind === 'overpaid' && each.state === 'open' && each.details.currency === currency);
-  if (open && Number(overpaid) === 0) closeException(context, open);
-  else if (open) storeVerdict(context, exceptions, open, { details });
-  else if (hasGrown) openException(context, 'overpaid', { producer_id }, details);
+  reportAmount(
+    context,
+    open,
+    { kind: 'overpaid', producer_id, details },
+    { amount: overpaid, isNews: hasGrown },
+  );
 }
 
 /**

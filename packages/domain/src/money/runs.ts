@@ -81,12 +81,18 @@ export const payFromRun = defineCommand({
     const line = view.get(runLines, line_id);
     view.get(payments, id);
     view.get(paymentRuns, line?.run_id);
+    view.where(runLines, 'producer_id', line?.producer_id);
     readAccount(view, line?.producer_id);
   },
   decide({ id, line_id, amount, reference }, context) {
     const { producer_id, currency, ...line } = context.need(runLines, line_id, 'line_id');
     const paid = { amount: amount ?? line.amount, currency, reference };
-    enterPayment(context, { id, producer_id, kind: 'payment', method: 'mobile_money', ...paid });
+    // A merge leaves one person with two lines in a run, and some providers give a whole run one reference.
+    const sharing = context
+      .where(runLines, 'producer_id', producer_id)
+      .filter((other) => other.run_id === line.run_id && other.id !== line_id)
+      .map(({ payment_id }) => payment_id);
+    enterPayment(context, { id, producer_id, kind: 'payment', method: 'mobile_money', ...paid }, sharing);
     context.update(runLines, line_id, { state: 'paid', payment_id: id });
   },
 });
@@ -116,7 +122,10 @@ export const releaseRun = defineCommand({
   },
 });
 
-/** A line whose payment is reversed is unpaid again, and a run is open while any of its lines is. */
+/**
+ * A line whose payment is reversed is unpaid again. So is an open one of an erased producer, whom no file of results
+ * can name any more. A run is open while any of its lines is.
+ */
 export const followRuns: Follower = {
   follow(written, context) {
     for (const { before, after: entry } of written.of(payments)) {
@@ -125,9 +134,14 @@ export const followRuns: Follower = {
         if (line.payment_id === entry.reverses_id)
           context.update(runLines, line.id, { state: 'unpaid', payment_id: null });
     }
+    for (const { after: producer } of written.of(producers))
+      if (!producer.consent)
+        for (const line of context.where(runLines, 'producer_id', producer.id)) giveUp(context, line);
+    for (const { before, after: line } of written.of(runLines))
+      if (!before && !context.need(producers, line.producer_id).consent) giveUp(context, line);
     const ended = new Map<string, number>();
     for (const { before, after } of written.of(runLines))
-      if (before?.state === 'open' && after.state !== 'open')
+      if ((before?.state ?? 'open') === 'open' && after.state !== 'open')
         ended.set(after.run_id, (ended.get(after.run_id) ?? 0) + 1);
     for (const [id, count] of ended) {
       const run = context.need(paymentRuns, id);

@@ -1,7 +1,9 @@
+import { exceptions } from '../base/exceptions/records.ts';
 import type { Books } from '../engine/command.ts';
 import { booksOf, changes, storeVerdict, type Follower } from '../engine/follower.ts';
 import { holdsOf } from '../ledger/claimed.ts';
-import { lots, processes, type Process } from '../ledger/records.ts';
+import { lots, processes, processTypes, type Process } from '../ledger/records.ts';
+import { isExpectedYield, rangeOf } from './transform.ts';
 
 function settleHolds(books: Books, process: Process): void {
   const inside =
@@ -23,6 +25,31 @@ export const followProcessHolds: Follower = {
     for (const org_id of holders) {
       const books = booksOf(context, { org_id });
       for (const process of books.where(processes, 'state', 'open')) settleHolds(books, process);
+    }
+  },
+};
+
+/** An unusual yield is judged anew when the range of its kind of process is put right. */
+export const followYieldRanges: Follower = {
+  follow(written, context) {
+    for (const write of written.of(processTypes)) {
+      const { before, after: type } = write;
+      if (!before || !changes(write, 'name', 'min_yield', 'max_yield')) continue;
+      for (const exception of context.where(exceptions, 'kind', 'yield_out_of_range')) {
+        // Those of the first release have only the kind's name, and the yield in percent.
+        const { process_type_id, process, input_g = 100_000, ...stated } = exception.details;
+        const output_g = stated.output_g ?? Math.round(Number(stated.yield) * 1000);
+        if (process_type_id ? process_type_id !== type.id : process !== before.name) continue;
+        const isAnswered = exception.state === 'resolved' && (!exception.cause_gone || exception.resolution);
+        if (isAnswered || context.get(lots, exception.lot_id)?.state === 'reversed') continue;
+        const cause_gone = isExpectedYield(type, Number(input_g), Number(output_g));
+        const details = { ...exception.details, ...rangeOf(type) };
+        storeVerdict(context, exceptions, exception, {
+          details,
+          cause_gone,
+          state: cause_gone ? 'resolved' : 'open',
+        });
+      }
     }
   },
 };

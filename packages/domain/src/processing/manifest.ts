@@ -1,5 +1,5 @@
 import { defineManifest } from '../engine/manifest.ts';
-import { followProcessHolds } from './follow.ts';
+import { followProcessHolds, followYieldRanges } from './follow.ts';
 import { cancelProcess, closeProcess, feedProcess, openProcess, processTypeCommands } from './processes.ts';
 import { reverseTransform } from './reverse.ts';
 import { transformLots } from './transform.ts';
@@ -15,5 +15,5 @@ export const processingManifest = defineManifest({
     closeProcess,
     cancelProcess,
   ],
-  followers: [followProcessHolds],
+  followers: [followProcessHolds, followYieldRanges],
 });

@@ -23,6 +23,7 @@ import {
   readOutputs,
   withOutputCodes,
 } from './transform.ts';
+import { withoutVoided } from './voided-inputs.ts';
 
 export const processTypeCommands = plainCommands({
   noun: 'process_type',
@@ -59,7 +60,7 @@ function feed(context: Context, process: Process, inputs: z.output<typeof inputs
     const held = process.draws.find(({ lot_id }) => context.get(lots, lot_id)?.hold_ids.length);
     openException(context, 'moved_while_recalled', { lot_id: held?.lot_id });
   }
-  const added = drawInputs(context, process.facility_id, inputs, {
+  const added = drawInputs(context, process.facility_id, withoutVoided(context, inputs), {
     kind: 'process_in',
     linked_lot_ids: [],
     note,

@@ -5,7 +5,8 @@ import { refuse } from '../engine/refusals.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
 import { withReason } from '../ledger/corrections.ts';
 import { isInStock, post, readLot, restock } from '../ledger/ledger.ts';
-import { lotEvents, lots, processes, type Draw } from '../ledger/records.ts';
+import { lotEvents, lots, processes, type Draw, type Lot, type LotEvent } from '../ledger/records.ts';
+import { sum } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
 
 /** Returns what was drawn to its lots. They must not have left the facility, or the goods would move unrecorded. */
@@ -18,10 +19,19 @@ export function giveBack(context: Context, facilityId: string, draws: readonly D
   }
 }
 
+/** Nothing has been done with it since it was made. What a void cut from it was never there. */
+export const isUntouched = (
+  { state, remaining_g, qty_g }: Pick<Lot, 'state' | 'remaining_g' | 'qty_g'>,
+  events: readonly LotEvent[],
+): boolean =>
+  state === 'created' &&
+  remaining_g + sum(events, ({ kind, drawn_g }) => (kind === 'correction' ? drawn_g : 0)) === qty_g;
+
 function unmake(context: Context, lotId: string, note: string): void {
-  const { state, remaining_g, qty_g, code, facility_id } = context.need(lots, lotId);
-  if (state !== 'created' || remaining_g !== qty_g) refuse('lot_moved_on', { code });
-  const event = { kind: 'reverse', from_facility: facility_id, qty_g, drawn_g: qty_g, note } as const;
+  const lot = context.need(lots, lotId);
+  const { remaining_g, qty_g, code, facility_id } = lot;
+  if (!isUntouched(lot, context.where(lotEvents, 'lot_id', lotId))) refuse('lot_moved_on', { code });
+  const event = { kind: 'reverse', from_facility: facility_id, qty_g, drawn_g: remaining_g, note } as const;
   post(context, lotId, event, { state: 'reversed' });
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { openException } from '../base/exceptions/open.ts';
+import type { Exception } from '../base/exceptions/records.ts';
 import { commodities, facilities } from '../base/organizations/records.ts';
 import { needLive } from '../base/references.ts';
 import { defineCommand, type Context, type View } from '../engine/command.ts';
@@ -19,8 +20,9 @@ import {
   readNewLot,
 } from '../ledger/ledger.ts';
 import { lots, processTypes, type Draw, type LotEvent, type ProcessType } from '../ledger/records.ts';
-import { massOf, sum, toGrams } from '../values/quantity.ts';
+import { massOf, sum, toGrams, toKg } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
+import { withoutVoided } from './voided-inputs.ts';
 
 const MAX_OUTPUTS = 500;
 /** Each output lists every input, so the product of the two is what costs. */
@@ -99,6 +101,14 @@ export const isExpectedYield = (
 ): boolean =>
   output_g >= Math.floor((input_g * min_yield) / 100) && output_g <= Math.ceil((input_g * max_yield) / 100);
 
+/** What an exception about a yield says of its kind of process. */
+export const rangeOf = ({ id, name, min_yield, max_yield }: ProcessType): Exception['details'] => ({
+  process_type_id: id,
+  process: name,
+  min_yield,
+  max_yield,
+});
+
 /** Makes lots of what was drawn, and gives the mass of those that are not by-products. */
 export function makeOutputs(
   context: Context,
@@ -155,11 +165,28 @@ export function makeOutputs(
     Number,
   );
   if (type && !isExpectedYield(type, input_g, output_g)) {
-    const { name: process, min_yield, max_yield } = type;
-    const details = { process, min_yield, max_yield, yield: Math.round((output_g / input_g) * 1000) / 10 };
+    const details = {
+      ...rangeOf(type),
+      input_g,
+      output_g,
+      yield: Math.round((output_g / input_g) * 1000) / 10,
+    };
     openException(context, 'yield_out_of_range', { lot_id: outputs[0]?.lot_id }, details);
   }
   return output_g;
+}
+
+/** The outputs, each cut by the same part if together they weigh more than truly went in. */
+function cutToFit(context: Context, draws: readonly Draw[], outputs: Outputs): Outputs {
+  const input_g = sum(draws, ({ lot_id, qty_g }) => massIn(context, context.need(lots, lot_id), qty_g));
+  const output_g = sum(outputs, ({ commodity_id, qty }) =>
+    massOf(context.need(commodities, commodity_id), toGrams(qty)),
+  );
+  if (output_g <= input_g) return outputs;
+  return outputs.map((output) => ({
+    ...output,
+    qty: toKg(Math.max(1, Math.floor((toGrams(output.qty) * input_g) / output_g))),
+  }));
 }
 
 export const transformLots = defineCommand({
@@ -193,6 +220,13 @@ export const transformLots = defineCommand({
       ? needLive(context, processTypes, process_type_id, 'process_type_id')
       : undefined;
     const event = { kind: 'transform_in', linked_lot_ids: outputIds({ outputs }), note: type?.name } as const;
-    makeOutputs(context, facility_id, drawInputs(context, facility_id, inputs, event), outputs, type);
+    const draws = drawInputs(context, facility_id, withoutVoided(context, inputs, outputs[0]?.lot_id), event);
+    makeOutputs(
+      context,
+      facility_id,
+      draws,
+      draws.length < inputs.length ? cutToFit(context, draws, outputs) : outputs,
+      type,
+    );
   },
 });

@@ -3,7 +3,7 @@ import type { Purchase } from '@trace/domain/ledger/records';
 import { toKg } from '@trace/domain/values/quantity';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { CommodityField, GradeField } from '~/features/base/fields';
+import { CommodityField, FacilityField, GradeField } from '~/features/base/fields';
 import { usePlotOptions } from '~/features/farms/plots/plot-options';
 import { ProducerField } from '~/features/farms/producers/producer-picker';
 import { MoneyFields } from '~/features/money/money-fields';
@@ -18,9 +18,20 @@ import { confirmPrice, confirmWeight } from './purchase-questions';
 
 export function CorrectDialog({ purchase, onClose }: { purchase: Purchase; onClose: () => void }): ReactNode {
   const { db } = useDevice();
-  const { id, producer_id, plot_id, commodity_id, grade, price_per_kg, currency, date, receipt_no } =
-    purchase;
+  const {
+    id,
+    facility_id,
+    producer_id,
+    plot_id,
+    commodity_id,
+    grade,
+    price_per_kg,
+    currency,
+    date,
+    receipt_no,
+  } = purchase;
   const stored = {
+    facility_id,
     producer_id,
     plot_id,
     commodity_id,
@@ -80,6 +91,7 @@ export function CorrectDialog({ purchase, onClose }: { purchase: Purchase; onClo
         <DayField form={form} name="date" label={t('Date')} />
         <TextField form={form} name="receipt_no" label={t('Receipt number')} optional />
       </Grid>
+      <FacilityField form={form} />
       <TextField form={form} name="reason" label={t('Reason')} multiline />
     </FormDialog>
   );

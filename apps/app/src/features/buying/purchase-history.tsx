@@ -11,7 +11,7 @@ import { Text } from '~/ui/text';
 
 /** Each correction of a purchase: when, by whom and why, and what it changed. */
 export function PurchaseHistory({ purchase }: { purchase: Purchase }): ReactNode {
-  const { commodity } = useWorkplace();
+  const { commodity, facility } = useWorkplace();
   const history = useLocal(['corrections', purchase.id], async (db) => {
     const corrections = await db
       .selectFrom('purchase_corrections')
@@ -35,6 +35,7 @@ export function PurchaseHistory({ purchase }: { purchase: Purchase }): ReactNode
     if (field === 'producer_id')
       return sayProducer(history?.sellers.find(({ id }) => id === value)?.name ?? '—');
     if (field === 'commodity_id') return commodity(String(value))?.name;
+    if (field === 'facility_id') return facility(String(value))?.name;
     if (field === 'date') return formatDay(String(value));
     return field.endsWith('_kg') ? formatNumber(Number(value), 6) : String(value);
   }

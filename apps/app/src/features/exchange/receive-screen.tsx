@@ -13,7 +13,7 @@ import { HoldNotices } from '~/features/ledger/hold-notices';
 import { lotItem, sayLotQuantity, selectLots, useLot, type LotRow } from '~/features/ledger/lot-rows';
 import { MeasureFields } from '~/features/ledger/measure-fields';
 import { selectShipments, shipmentItem, type ShipmentRow } from '~/features/ledger/shipment-rows';
-import { confirmArrival } from '~/features/ledger/weight-questions';
+import { confirmArrival, sayGain } from '~/features/ledger/weight-questions';
 import { LotScanner } from '~/features/scanning/lot-scanner';
 import { DraftNotice, FormFailure, NumberField, saveAction, TextField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -55,6 +55,7 @@ const isWorthKeeping = ({ lot_code, qty, bags, moisture }: FieldValues): boolean
 
 function sayWeighed(lot: LotRow | undefined, qty: number | null | undefined): string | undefined {
   if (!lot || !qty) return undefined;
+  if (toGrams(qty) > lot.remaining_g) return sayGain(lot.remaining_g, lot.unit);
   return t('{{sent}} was sent, and {{weighed}} was weighed.', {
     sent: formatQuantity(lot.remaining_g, lot.unit),
     weighed: formatQuantity(toGrams(qty), lot.unit),

@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import List from 'lucide-react-native/icons/list';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useToday } from '~/data/today';
 import { ANSWER_LOOKS } from '~/features/standards/labels';
 import { titleOf } from '~/features/standards/queries';
@@ -16,6 +16,7 @@ import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
 import { Button } from '~/ui/button';
+import { useJustNow } from '~/ui/double-tap';
 import { Column, Row } from '~/ui/layout';
 import { confirm, toast } from '~/ui/overlays';
 import { OptionsDialog } from '~/ui/picker';
@@ -25,8 +26,6 @@ import { Text } from '~/ui/text';
 import { Question, type Reply } from './question';
 import { answersOf, draftName, NOT_BEGUN, usePosition, type Visit } from './visit';
 import { VisitSummary } from './visit-summary';
-
-const DOUBLE_TAP_MS = 500;
 
 interface Props {
   producer: Producer;
@@ -59,11 +58,7 @@ export function Runner({ producer, standard, checklist }: Props): ReactNode {
   const [field] = useField<Visit>(form, 'visit');
   const visit = field.value ?? NOT_BEGUN;
   // The next requirement comes to lie under the thumb, so the answer just tapped rests for a moment.
-  const [justTapped, setTapped] = useState<AnswerValue>();
-  useEffect(() => {
-    const timer = justTapped && setTimeout(() => setTapped(undefined), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [justTapped]);
+  const [justTapped, setTapped] = useJustNow<AnswerValue>();
   const position = usePosition(!visit.position);
   const answers = answersOf(checklist, visit);
   const requirement = checklist[visit.place];

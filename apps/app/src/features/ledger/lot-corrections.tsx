@@ -4,7 +4,8 @@ import { issueRecall } from '@trace/domain/exchange/recall';
 import { measureLot, standingWriteOffs, undoWriteOff, writeOffLot } from '@trace/domain/ledger/corrections';
 import { isInStock } from '@trace/domain/ledger/ledger';
 import type { LotEvent } from '@trace/domain/ledger/records';
-import { reverseTransform } from '@trace/domain/processing/reverse';
+import { isUntouched, reverseTransform } from '@trace/domain/processing/reverse';
+import { toGrams } from '@trace/domain/values/quantity';
 import { router } from 'expo-router';
 import Droplets from 'lucide-react-native/icons/droplets';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
@@ -22,9 +23,10 @@ import { dotted, entryUnit, formatDay, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { OptionsDialog } from '~/ui/picker';
+import { Notice } from '~/ui/status';
 import { sayLotQuantity, type LotRow } from './lot-rows';
 import { MeasureFields } from './measure-fields';
-import { confirmArrival, confirmWriteOff } from './weight-questions';
+import { confirmArrival, confirmWriteOff, sayGain } from './weight-questions';
 
 interface Props {
   lot: LotRow;
@@ -91,6 +93,9 @@ function ReceiptDialog({ lot, arrival, onClose }: Props & { arrival: Arrival }):
         })}
         autoFocus
       />
+      {toGrams(Number(form.state.watch('qty')) || 0) > arrival.sent_g && (
+        <Notice tone="warn">{sayGain(arrival.sent_g, lot.unit)}</Notice>
+      )}
       <TextField form={form} name="reason" label={t('Reason')} multiline />
     </FormDialog>
   );
@@ -121,12 +126,11 @@ export function LotCorrections({ lot, worksHere }: { lot: LotRow; worksHere: boo
         label: t('Reverse the transform'),
         text: t('Every lot that it made is closed, and its inputs are in stock again.'),
       };
-  const isUntouched =
-    (isIntake || lot.made_by === 'transform') && lot.state === 'created' && lot.remaining_g === lot.qty_g;
   const events =
     useLocal(['events to correct', lot.id], (db) =>
       db.selectFrom('lot_events').selectAll().where('lot_id', '=', lot.id).orderBy('position').execute(),
     ) ?? [];
+  const isReversible = (isIntake || lot.made_by === 'transform') && isUntouched(lot, events);
   const mayPutRight = worksHere && !isSent && lot.state !== 'reversed';
   const [arrival, writeOffs] = [lastArrival(lot, events), mayPutRight ? standingWriteOffs(events) : []];
   const undone = writeOffs.find(({ id }) => id === open);
@@ -143,7 +147,7 @@ export function LotCorrections({ lot, worksHere }: { lot: LotRow; worksHere: boo
     worksHere && isInStock(lot) && { value: 'measure', label: t('Bags and moisture'), icon: Droplets },
     worksHere && isInStock(lot) && { value: 'write_off', label: t('Write off a loss'), icon: PackageMinus },
     worksHere && isSent && { value: 'cancel', label: t('Take back into stock'), icon: Undo2 },
-    worksHere && isUntouched && { value: 'reverse', label: reversal.label, icon: Undo2 },
+    worksHere && isReversible && { value: 'reverse', label: reversal.label, icon: Undo2 },
     can(issueRecall) &&
       lot.state !== 'reversed' && { value: 'recall', label: t('Recall'), icon: OctagonAlert },
   ].flatMap((option) => option || []);

@@ -14,6 +14,12 @@ export const confirmFigure = (figure: string, text: string): Promise<boolean> =>
     interruptsSave: true,
   });
 
+/** Goods cannot grow on the road, or a claim would cover kilograms that nobody sold. */
+export const sayGain = (sent_g: number, unit: Unit): string =>
+  t('Only {{sent}} was sent. A higher weight is noted, but adds nothing to the stock.', {
+    sent: formatQuantity(sent_g, unit),
+  });
+
 export async function confirmArrival(
   sent_g: number,
   qty: number | null | undefined,
@@ -28,7 +34,7 @@ export async function confirmArrival(
           sent,
           lost: formatQuantity(lost_g, unit),
         })
-      : t('Only {{sent}} was sent.', { sent }),
+      : sayGain(sent_g, unit),
   );
 }
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { defineCommand, type Books } from '../../engine/command.ts';
+import { defineCommand, type Books, type Context } from '../../engine/command.ts';
 import { storeVerdict } from '../../engine/follower.ts';
 import { input } from '../../engine/input.ts';
 import { idFromName } from '../../values/ids.ts';
-import type { ExceptionSubject } from './open.ts';
+import { openException, type ExceptionSubject } from './open.ts';
 import { exceptions, type Exception, type ExceptionKind } from './records.ts';
 
 /** Something that holds now, and that a manager must look at. */
@@ -17,6 +17,19 @@ export interface Cause {
 /** For an exception whose cause is gone. One that a manager resolved keeps their words. */
 export function closeException(books: Books, exception: Exception): void {
   storeVerdict(books, exceptions, exception, { state: 'resolved', cause_gone: true });
+}
+
+/** Keeps the open exception about an amount true to it. One is opened only for news, and it closes at zero. */
+export function reportAmount(
+  context: Context,
+  open: Exception | undefined,
+  { kind, details, ...subject }: Pick<Cause, 'kind' | 'details'> & ExceptionSubject,
+  { amount, isNews }: { amount: string; isNews: boolean },
+): void {
+  const isZero = Number(amount) === 0;
+  if (open && isZero) closeException(context, open);
+  else if (open) storeVerdict(context, exceptions, open, { details });
+  else if (isNews && !isZero) openException(context, kind, subject, details);
 }
 
 /** A purchase can lack the certificates of several standards, and has an exception for each. */

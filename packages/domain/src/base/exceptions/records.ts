@@ -14,6 +14,7 @@ const EXCEPTION_KINDS = [
   'bought_while_suspended',
   'claim_lowered',
   'archived_meanwhile',
+  'voided_meanwhile',
   'plot_reassigned',
   'worked_after_move',
   'producer_code_clash',

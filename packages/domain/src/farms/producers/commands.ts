@@ -61,6 +61,7 @@ const plain = plainCommands({
       consent_at: stored?.consent_at ?? context.actedAt,
       consent_by: stored ? stored.consent_by : context.actor.user_id,
       custom: settleCustom(context, 'producers', fields.custom, stored?.custom),
+      distinct_from: stored?.distinct_from,
       status: stored?.status,
       lapses_after: stored?.lapses_after,
     };

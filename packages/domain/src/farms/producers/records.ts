@@ -52,6 +52,8 @@ export const producers = defineRecord({
     /** Set on a person's second record, which is archived. All that names it goes to this producer. */
     merged_into: open(optional(column.id)),
     merge_reason: personal(optional(column.text)),
+    /** The records that look like this one, and were found to be other people. Each of a pair names the other. */
+    distinct_from: open(withDefault(column.json(z.array(z.guid())), [])),
   },
   isEvidence: true,
   readers: [...FIELD_ROLES, 'project_manager'],

@@ -21,6 +21,12 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
       'A device used a record that had been archived meanwhile. The work is kept. Check that it was meant.',
     ),
   },
+  voided_meanwhile: {
+    title: msg('Used after it was voided'),
+    text: msg(
+      'A device used lot {{code}} after its purchase was voided. It was left out, and the rest of the work is kept. Weigh the goods.',
+    ),
+  },
   plot_reassigned: {
     title: msg('Plot changed meanwhile'),
     text: msg(

@@ -50,7 +50,7 @@ function isAffected(source: Source, id: string | null): RawBuilder<boolean> {
   const first = {
     lot: sql`select ${id}`,
     producer: sql`select id from lots where producer_id = ${id}`,
-    plot: sql`select lot_id from purchases where plot_id = ${id} or (plot_id is null and producer_id = (select producer_id from plots where id = ${id}))`,
+    plot: sql`select lot_id from purchases where plot_id = ${id} or (plot_id is null and (producer_id, commodity_id) = (select producer_id, commodity_id from plots where id = ${id}))`,
   }[source];
   return sql`lots.state <> 'reversed' and lots.id in (${selectLotsAhead(first)})`;
 }

@@ -6,7 +6,7 @@ import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
-import { Button } from '~/ui/button';
+import { Button, type Actions } from '~/ui/button';
 import { Facts } from '~/ui/facts';
 import { toast } from '~/ui/overlays';
 import { Notice } from '~/ui/status';
@@ -30,11 +30,13 @@ function Particulars({ id }: { id: string | undefined }): ReactNode {
 }
 
 export function MergeDialog({
+  actions,
   onClose,
   ...named
 }: {
   from_id: string;
   into_id?: string;
+  actions?: Actions;
   onClose: () => void;
 }): ReactNode {
   const form = useCommandForm({
@@ -48,10 +50,16 @@ export function MergeDialog({
     form.state.setValue('into_id', from);
   }
   return (
-    <FormDialog form={form} title={t('Merge two records')} save={t('Merge')} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={t('Merge two records')}
+      save={t('Merge')}
+      actions={actions}
+      onClose={onClose}
+    >
       <Notice tone="warn" title={t('This cannot be undone.')}>
         {t(
-          'Plots, purchases, account and history go to the record that is kept, and so does the old card. Its gaps are filled from the other. Afterwards, archive any plot that was mapped twice.',
+          'Plots, purchases, account and history go to the record that is kept, and so does the old card. Its gaps are filled from the other. A plot that both have mapped is kept once.',
         )}
       </Notice>
       <ProducerField form={form} name="into_id" label={t('Record to keep')} />

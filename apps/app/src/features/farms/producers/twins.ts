@@ -1,11 +1,10 @@
 import { matches } from '@trace/device/search';
 import type { LocalDb } from '@trace/device/storage/tables';
-import { overlapHa } from '@trace/domain/farms/plots/overlap';
+import { isSameField } from '@trace/domain/farms/plots/same-field';
 import {
   keysOf,
   likelyTwins,
   plotsAlike,
-  SAME_FIELD,
   type Person,
   type Sign,
 } from '@trace/domain/farms/producers/duplicates';
@@ -69,8 +68,7 @@ async function readSharingPlots(db: LocalDb): Promise<[string, string][]> {
   const shapes = new Map(rows.map((row) => [row.id, row]));
   return alike.flatMap(([one, other]): [string, string][] => {
     const [a, b] = [shapes.get(one.id), shapes.get(other.id)];
-    const isSame = a && b && overlapHa(a.geometry, b.geometry) > SAME_FIELD * Math.max(a.area_ha, b.area_ha);
-    return isSame ? [[one.producer_id, other.producer_id]] : [];
+    return a && b && isSameField(a, b) ? [[one.producer_id, other.producer_id]] : [];
   });
 }
 
@@ -79,15 +77,23 @@ export interface Pair {
   older: Compared;
   newer: Compared;
   signs: Sign[];
+  /** Someone has found them to be two people. */
+  isApart: boolean;
 }
 
 export async function readLikelyPairs(db: LocalDb): Promise<Pair[]> {
-  const people = await db.selectFrom('producers').select(COMPARED).where('deleted_at', 'is', null).execute();
+  const people = await db
+    .selectFrom('producers')
+    .select([...COMPARED, 'distinct_from'])
+    .where('deleted_at', 'is', null)
+    .execute();
   const byId = new Map(people.map((person) => [person.id, person]));
   return likelyTwins(people, await readSharingPlots(db)).flatMap(({ ids, signs }) => {
     const [older, newer] = ids
       .flatMap((id) => byId.get(id) ?? [])
       .sort((a, b) => a.created_at.localeCompare(b.created_at));
-    return older && newer ? [{ id: ids.join(), older, newer, signs }] : [];
+    if (!older || !newer) return [];
+    const isApart = older.distinct_from.includes(newer.id) || newer.distinct_from.includes(older.id);
+    return [{ id: ids.join(), older, newer, signs, isApart }];
   });
 }
