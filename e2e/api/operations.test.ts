@@ -40,7 +40,7 @@ test('a backup made while serving restores whole, photos and trace included', as
   const cut = join(scratch, 'cut.backup');
   writeFileSync(cut, readFileSync(file).subarray(0, -12));
   await expect(TASKS.restore(target.services, cut)).rejects.toThrow(/cut off/);
-  expect(await TASKS.restore(target.services, file)).toEqual(made);
+  expect(await TASKS.restore(target.services, file)).toEqual({ ...made, changes: 0 });
   await expect(TASKS.restore(target.services, file)).rejects.toThrow(/already holds records/);
 
   const api = new Client(target.url, coop.api.token);

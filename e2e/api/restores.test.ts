@@ -38,7 +38,13 @@ const JPEG = Buffer.from([0xff, 0xd8, 0xff, 0xe0]).toString('base64');
 async function backUp() {
   const file = join(scratch, `${newId()}.backup`);
   await TASKS.backUp(server.services, file);
-  return () => server.replaceStore((services) => TASKS.restore(services, file));
+  const { dataDir } = server.services;
+  return () => {
+    // With these, devices would have nothing to send again.
+    for (const name of ['changes', 'photos'])
+      rmSync(join(dataDir, 'backups', name), { recursive: true, force: true });
+    return server.replaceStore((services) => TASKS.restore(services, file));
+  };
 }
 
 test('a restore is noticed by an app that was upgraded since, and photos come back too', async () => {
@@ -211,7 +217,11 @@ test('nightly backups hold each photo once, keep seven, and say when they are la
   const file = join(moved, backups().toSorted().at(-1)!);
   rmSync(folder, { recursive: true });
   await own.replaceStore(async (services) =>
-    expect(await TASKS.restore(services, file)).toEqual({ rows: expect.any(Number), photos: 1 }),
+    expect(await TASKS.restore(services, file)).toEqual({
+      rows: expect.any(Number),
+      photos: 1,
+      changes: expect.any(Number),
+    }),
   );
   expect(Buffer.compare((await own.services.photos.read(kept))!, bytes!)).toBe(0);
 
@@ -225,7 +235,7 @@ test('nightly backups hold each photo once, keep seven, and say when they are la
   );
 });
 
-test('the night after an erasure, no file of the embedded store holds the name, and a hand-in is backed up that day', async () => {
+test('the night after an erasure, no file of the embedded store holds the name, and a later hand-in survives a restore', async () => {
   const own = await startServer({}, { embedded: true });
   onTestFinished(() => own.stop());
   const { api, addProducer } = await own.cooperative();
@@ -248,7 +258,6 @@ test('the night after an erasure, no file of the embedded store holds the name, 
   await api.apply('user.archive', { id: phone.session.user_id });
   await phone.device.sync();
   await phone.device.handIn();
-  await night();
   const [file] = globSync(join(own.services.dataDir, 'backups/*.backup'));
   await own.replaceStore((services) => TASKS.restore(services, file));
   expect((await api.get('/api/hand-ins')).total).toBe(1);

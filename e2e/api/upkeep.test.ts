@@ -135,3 +135,15 @@ test('requests and uploads past their limits get 429 and Retry-After, and others
   const photo = () => ({ key: `org/${uploader.orgId}/${newId()}.jpg`, bytes: 5_000_000 });
   expect(await firstRefusal('/api/photos/upload', uploader.token, photo)).toEqual([10, true]);
 });
+
+test('an address that keeps sending bad tokens gets 429, and a good token from there still works', async () => {
+  const own = await startServer();
+  onTestFinished(() => own.stop());
+  const statuses = [];
+  for (let count = 0; count <= 300; count++)
+    statuses.push(
+      (await fetch(`${own.url}/sync`, { headers: { authorization: `Bearer ${newId()}` } })).status,
+    );
+  expect(statuses).toEqual([...Array(300).fill(401), 429]);
+  expect(await (await own.createOrg()).list('producers')).toEqual([]);
+});

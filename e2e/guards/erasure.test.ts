@@ -1,5 +1,5 @@
 // Plants a marker in every personal and free-text input of every command, erases everyone, and looks everywhere.
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { personalFields } from '@trace/domain/engine/personal-fields';
@@ -77,12 +77,19 @@ async function serverTables() {
   return found;
 }
 
-const before = await serverTables();
+const { folder } = server.services.changeJournal;
+const journalOfChanges = () =>
+  readdirSync(folder)
+    .map((name) => readFileSync(join(folder, name), 'utf8'))
+    .join();
+
+const [before, journalBefore] = [await serverTables(), journalOfChanges()];
 for (const { id } of await server.query(`select id from producers where org_id = '${api.orgId}'`))
   await api.apply('producer.withdraw_consent', { producer_id: id });
 
 test('the markers had reached the records', () => {
   expect(new Set(Object.values(before).flat()).size).toBeGreaterThan(20);
+  expect(leftIn(journalBefore).length).toBeGreaterThan(20);
   expect(before.producers).toContain('producer.create name');
 });
 
@@ -100,6 +107,7 @@ test("nor does the organization's archive, a backup or the journal", async () =>
   await TASKS.backUp(server.services, backup);
   expect(leftIn(gunzipSync(readFileSync(backup)).toString())).toEqual([]);
   expect(leftIn(readFileSync(server.services.journal.file, 'utf8'))).toEqual([]);
+  expect(leftIn(journalOfChanges())).toEqual([]);
 });
 
 test('nor does any table of a device that has synced', async () => {

@@ -24,6 +24,7 @@ const NEEDS: Record<string, string[]> = {
   'lot.receive': ['lot.dispatch'],
   'shipment.refuse': ['lot.dispatch'],
   'lot.cancel': ['lot.dispatch'],
+  'exception.reopen': ['exception.resolve'],
   'lot.reverse': ['lot.transform'],
   'lot.declare_plots': ['lot.intake'],
   'process.feed': ['process.open'],

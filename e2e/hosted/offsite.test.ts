@@ -25,13 +25,16 @@ test('the off-site copy is encrypted, follows erasures, and restores with the ke
   const publicKey = (await runCli('offsite', 'key', key)).stdout.trim();
   const copy = async () =>
     (await runCli('offsite', 'copy', remote, '--to', publicKey, '--data', dataDir)).stdout;
-  expect(await copy()).toBe('Files sent: 4\n');
+  const hours = () => globSync(join(dataDir, 'backups/changes/*')).length;
+  expect(await copy()).toBe(`Files sent: ${4 + hours()}\n`);
 
   await api.apply('producer.withdraw_consent', { producer_id: ids[1] });
   await backUpNightly(server.services, Date.now() + 86_400_000);
+  await addProducer('Adjoua');
+  expect(await copy()).toBe(`Files sent: ${1 + hours()}\n`);
   expect(await copy()).toBe('Files sent: 1\n');
   const files = globSync(join(remote, '**/*.*'));
-  expect(files).toHaveLength(3);
+  expect(files).toHaveLength(3 + hours());
   for (const file of files)
     expect(readFileSync(file, 'latin1')).toMatch(/^age-encryption.org\/v1\n(?![^]*picture)/);
 
@@ -42,9 +45,11 @@ test('the off-site copy is encrypted, follows erasures, and restores with the ke
   ];
   await runCli('offsite', 'key', otherKey);
   expect((await runCli('restore', backup, '--key', otherKey, ...data)).stderr).toMatch(/another key/);
-  expect((await runCli('restore', backup, '--key', key, ...data)).stdout).toMatch(/and 1 photos/);
+  expect((await runCli('restore', backup, '--key', key, ...data)).stdout).toMatch(
+    /and 1 photos, and replayed \d+ later/,
+  );
   const restored = await startCli(data);
   const names = await new Client(restored.url, api.token).list('producers').finally(restored.stop);
-  expect(names.map(({ name }) => name)).toContain('Aya');
+  expect(names.map(({ name }) => name)).toEqual(expect.arrayContaining(['Aya', 'Adjoua']));
   expect(names.map(({ name }) => name)).not.toContain('Yao');
 }, 120_000);

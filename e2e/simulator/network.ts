@@ -33,6 +33,7 @@ export function createNetwork(server: Server, dice: Dice, earlier?: Traffic) {
   const underWay = new Set<Promise<unknown>>();
   const network = {
     sent: new Map(earlier?.sent),
+    handedIn: new Set<string>(),
     replies: [...(earlier?.replies ?? [])],
     era: 0,
     isStormy: false,
@@ -62,6 +63,7 @@ export function createNetwork(server: Server, dice: Dice, earlier?: Traffic) {
       ? JSON.parse(String(headers['content-encoding'] ? gunzipSync(payload) : payload))
       : ({} as any);
     for (const change of changes ?? []) network.sent.set(change.id, { ...change, ...member });
+    if (url.endsWith('/hand-in')) for (const { id } of changes) network.handedIn.add(id);
 
     const fate = network.isStormy ? dice.below(100) : 100;
     const query =

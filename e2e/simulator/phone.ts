@@ -2,6 +2,7 @@ import { Device } from '@trace/device/device';
 import { ServerApi } from '@trace/device/link/server-api';
 import type { Dice } from './dice.ts';
 import type { Member, Network } from './network.ts';
+import { realNow } from './server-clock.ts';
 import { Crash } from './server.ts';
 import type { Storage } from './storage.ts';
 
@@ -35,7 +36,7 @@ export class Phone {
     this.#fetch = network.fetchFor({ org_id: login.org_id, user_id: login.user_id }, () => act(this));
   }
 
-  now = () => new Date(Date.now() + this.skewMs).toISOString();
+  now = () => new Date(realNow() + this.skewMs).toISOString();
 
   async start() {
     await this.device?.close();

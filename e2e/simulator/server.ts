@@ -20,7 +20,7 @@ const WITNESS = `
 
 /** The real server, called without a socket. It can die before any statement, and go back to a backup. */
 export async function openServer({ url, dataDir }: { url?: string; dataDir: string }) {
-  const services = await openServices(readConfig({ DATABASE_URL: url }), dataDir);
+  const services = await openServices(readConfig({ DATABASE_URL: url, LOG_LEVEL: 'error' }), dataDir);
   const { db } = services;
   const query = async (text: string) => (await sql.raw<any>(text).execute(db)).rows;
   await query(WITNESS);

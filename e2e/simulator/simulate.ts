@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { rmSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { checkBooks } from './checks/books.ts';
 import { checkDevices } from './checks/devices.ts';
 import { checkOutcomes } from './checks/outcomes.ts';
+import { decideHandIns, restoreWithJournal, withWrongClock } from './mishaps.ts';
 import { prepareOpening } from './opening.ts';
 import { DAY_MS, type Phone } from './phone.ts';
 import { Crash, openServer } from './server.ts';
@@ -47,6 +50,7 @@ async function drain(world: World) {
     ]);
   for (let round = 0, before = ''; before !== (before = await state()); round++) {
     assert(round < MOST_ROUNDS_TO_DRAIN, 'The queues never come to rest');
+    await decideHandIns(world);
     for (const phone of world.phones)
       assert(
         (await world.sync(phone)) || phone.device.status.failure === 'signed_out',
@@ -59,18 +63,28 @@ async function play(world: World) {
   const { dice, network, server } = world;
   const backupAt = dice.chance(33) ? dice.below(STEPS - 20) : Infinity;
   const restoreAt = backupAt + 5 + dice.below(STEPS - 5 - backupAt);
+  const losesJournal = backupAt < Infinity && dice.chance(60);
+  const jumpAt = dice.chance(20) ? dice.below(STEPS) : Infinity;
   network.isStormy = true;
   for (let step = 0; step < STEPS; step++) {
     if (step === backupAt) await server.backUp('nightly');
-    if (step === restoreAt) {
+    // A wiped device's work is on the server alone, so it would go with the journal.
+    world.handsIn = !losesJournal || step >= restoreAt;
+    if (step === restoreAt && !losesJournal) await restoreWithJournal(world);
+    if (step === restoreAt && losesJournal) {
       for (const { id } of await server.query(`select id from changes where touched = '[]'`))
         world.idle.add(id);
       await server.restore('nightly');
       network.era += 1;
     }
+    if (step === jumpAt)
+      await withWrongClock(world, async () => {
+        for (const phone of world.phones) await world.sync(phone);
+      });
+    if (step % 25 === 0) await decideHandIns(world);
     await takeStep(world);
   }
-  network.isStormy = false;
+  network.isStormy = world.handsIn = false;
   await drain(world);
 }
 
@@ -83,6 +97,7 @@ export async function openSimulator(store: { url?: string; dataDir: string }) {
     /** Throws at a broken promise. Gives the type of each change that the server applied. */
     async run(seed: number): Promise<string[]> {
       await server.restore('opening');
+      rmSync(dirname(server.services.journal.file), { recursive: true, force: true });
       server.complaints = [];
       const world = createWorld(server, storages, seed, opening);
       const { error: logError } = console;

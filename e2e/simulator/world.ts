@@ -39,6 +39,9 @@ export function createWorld(server: Server, storages: Storage[], seed: number, o
     /** Changes that wrote nothing. A restore takes nothing of theirs, and may give their device no cause to resend. */
     idle: new Set<string>(),
 
+    /** Whether a device whose session was revoked hands in its work and wipes itself. */
+    handsIn: false,
+
     signIn: async (member: Member): Promise<Login> => startSession(server.db, member, null),
 
     openPhone(login: Login, image?: Image) {
@@ -70,7 +73,9 @@ export function createWorld(server: Server, storages: Storage[], seed: number, o
     async sync(phone: Phone) {
       const isDone = await phone.device.sync();
       await world.network.quiet();
-      if (phone.device.status.failure === 'signed_out') phone.login = await world.signIn(phone.login);
+      if (phone.device.status.failure !== 'signed_out') return isDone;
+      if (world.handsIn && dice.chance(70)) await phone.device.handIn();
+      phone.login = await world.signIn(phone.login);
       return isDone;
     },
   };

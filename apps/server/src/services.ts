@@ -2,7 +2,7 @@ import { join, resolve } from 'node:path';
 import { withdrawConsent } from '@trace/domain/modules';
 import { pino } from 'pino';
 import { afterCommit } from './after-commit.ts';
-import { backUpBeforeMigrating } from './backup/automatic.ts';
+import { backUpBeforeMigrating, keepingBeside } from './backup/automatic.ts';
 import { backupFolder } from './backup/folder.ts';
 import { finishUpgrade, startReworker, type Reworker } from './claims/reworker.ts';
 import type { Config } from './config.ts';
@@ -15,6 +15,7 @@ import { finishErasures } from './privacy/erasure.ts';
 import { builtInIdentity } from './sign-in/built-in.ts';
 import type { Identity } from './sign-in/identity.ts';
 import { createMailer, type Mailer } from './sign-in/mailer.ts';
+import { ChangeJournal, CHANGES } from './sync/change-journal.ts';
 import { ServerClock } from './sync/clock.ts';
 import { JOURNAL_NAME, openJournal } from './sync/journal.ts';
 import type { SyncNeeds } from './sync/routes.ts';
@@ -62,6 +63,7 @@ export async function openServices(
     config,
     clock: new ServerClock(db, log),
     journal: openJournal(resolve(backupFolder(config, dataDir), JOURNAL_NAME), log),
+    changeJournal: new ChangeJournal(resolve(backupFolder(config, dataDir), CHANGES), log),
     dataDir,
     db,
     log,
@@ -74,6 +76,7 @@ export async function openServices(
     publicUrl: config.PUBLIC_URL ?? '',
   } as Services;
 
+  if (!config.DATABASE_URL) photos.write = keepingBeside(services);
   services.onCommit = (commit) => afterCommit(services, commit);
   services.beforeAnswering = async (orgId, types) => {
     if (types.includes(withdrawConsent.type)) await finishErasures(services, orgId);

@@ -35,7 +35,11 @@ export async function checkOutcomes({ server, network, phones, queued, idle }: W
       assert.equal(outcomes.get(id), status, `${named(id)} was answered with another outcome`);
   }
   const answered = new Set(replies.map(({ id }) => id));
-  for (const id of queued) assert(answered.has(id), `${named(id)} left its queue unanswered`);
+  for (const id of queued)
+    assert(
+      answered.has(id) || (network.handedIn.has(id) && outcomes.has(id)),
+      `${named(id)} left its queue unanswered`,
+    );
 
   const shownAsProblem = new Set<string>();
   for (const phone of phones) {

@@ -4,6 +4,7 @@ import { refuse } from '@trace/domain/engine/refusals';
 import type { Role } from '@trace/domain/engine/roles';
 import { inOrg, readOrg, type Database } from '../database/database.ts';
 import type { Caller } from '../http/caller.ts';
+import { journalRows, type RowKeeper } from '../sync/journal-lines.ts';
 
 const READERS: Record<ShareScope, Role> = { audit: 'auditor', standard_stats: 'standard_setter' };
 
@@ -25,12 +26,13 @@ export async function sharesOpenTo(db: Database, orgId: string, scope: ShareScop
 }
 
 export async function noteRead(
-  db: Database,
+  services: RowKeeper,
   caller: Caller,
   share: Share,
   subject: string,
   record_id?: string,
 ): Promise<void> {
+  const { db } = services;
   const user = await readOrg(db, caller.orgId, (tx) =>
     tx.selectFrom('users').select('name').where('id', '=', caller.actor.user_id).executeTakeFirst(),
   );
@@ -41,17 +43,22 @@ export async function noteRead(
     subject,
     record_id,
   };
-  await inOrg(db, share.from_org_id, (tx) => tx.insertInto('evidence_reads').values(read).execute());
+  const key = await inOrg(db, share.from_org_id, (tx) =>
+    tx.insertInto('evidence_reads').values(read).returning(['org_id', 'id']).executeTakeFirstOrThrow(),
+  );
+  await journalRows(services, 'evidence_reads', key);
 }
 
 /** The gate before another organization's evidence: it needs a live Share, and the reading is logged. */
 export async function openEvidence(
-  db: Database,
+  services: RowKeeper,
   caller: Caller,
   orgId: string,
   subject: string,
   recordId?: string,
 ): Promise<void> {
-  const share = (await liveShares(db, caller, 'audit')).find(({ from_org_id }) => from_org_id === orgId);
-  await noteRead(db, caller, share ?? refuse('no_such_record'), subject, recordId);
+  const share = (await liveShares(services.db, caller, 'audit')).find(
+    ({ from_org_id }) => from_org_id === orgId,
+  );
+  await noteRead(services, caller, share ?? refuse('no_such_record'), subject, recordId);
 }

@@ -1,4 +1,5 @@
 import type { ServerManifest } from '../http/manifest.ts';
+import type { RowKeeper } from '../sync/journal-lines.ts';
 import { auditRoutes } from './routes.ts';
 
-export const auditsManifest: ServerManifest = { routes: [auditRoutes] };
+export const auditsManifest: ServerManifest<RowKeeper> = { routes: [auditRoutes] };

@@ -10,6 +10,7 @@ import { readOrg, type OrgTransaction } from '../database/database.ts';
 import type { Caller } from '../http/caller.ts';
 import { pageLimit } from '../http/paging.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
+import type { RowKeeper } from '../sync/journal-lines.ts';
 import { readAuditDashboard } from './audit-dashboard.ts';
 import { readComplianceDashboard } from './compliance-dashboard.ts';
 import { listEvidence, listingSchema } from './evidence-list.ts';
@@ -19,7 +20,8 @@ import { reconcile } from './reconciliation.ts';
 
 const AUDITORS = { access: ['auditor'], module: 'certification' } as const;
 
-export const auditRoutes: Routes = (app, { db }) => {
+export const auditRoutes: Routes<RowKeeper> = (app, services) => {
+  const { db } = services;
   /** The one way into the organization that an address names: past its Share, and noted in its log. */
   async function readAudited<Result>(
     caller: Caller,
@@ -29,7 +31,7 @@ export const auditRoutes: Routes = (app, { db }) => {
     aboutId?: string,
   ): Promise<Result> {
     const orgId = recordId(params);
-    await openEvidence(db, caller, orgId, subject, aboutId);
+    await openEvidence(services, caller, orgId, subject, aboutId);
     return readOrg(db, orgId, (tx) => read(tx, orgId));
   }
 

@@ -1,10 +1,12 @@
-import { existsSync, statSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { glob, link, mkdir, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Config } from '../config.ts';
 import { appliedMigrations, MIGRATIONS, refuseNewer } from '../database/migrate.ts';
-import { readSetting } from '../database/settings.ts';
+import type { PhotoStore } from '../photos/store.ts';
 import { scrubErased } from '../privacy/scrub.ts';
+import type { ChangeJournal } from '../sync/change-journal.ts';
 import { backUp, type Stored } from './backup.ts';
 import { backupFolder, backupsIn, deletedPhotos, PHOTOS, photosIn } from './folder.ts';
 
@@ -13,27 +15,43 @@ const KEPT = 7;
 /** The store may share the volume, and must be left room to work. */
 const SPARE_BYTES = 200e6;
 
+/** With a Postgres server, whose provider makes the backups and rarely keeps them longer. */
+const JOURNAL_DAYS = 30;
+const DAY_MS = 86_400_000;
+
 export interface Backed extends Stored {
   config: Config;
   dataDir: string;
+  changeJournal: ChangeJournal;
 }
 
 /** By the machine's own clock, since that is where it is night. */
 const dayOf = (time: number): string => new Date(time).toLocaleDateString('sv-SE');
 
 /** A photo never changes, so on the store's own volume a second name for it takes no room. */
+async function keepPhoto(photos: PhotoStore, folder: string, key: string): Promise<void> {
+  const copy = join(folder, PHOTOS, key);
+  await mkdir(dirname(copy), { recursive: true, mode: 0o700 });
+  if (photos.fileOf) await link(photos.fileOf(key), copy).catch(() => undefined);
+  const jpeg = !existsSync(copy) && (await photos.read(key));
+  if (!jpeg) return;
+  const draft = join(folder, `${randomUUID()}.partial`);
+  await writeFile(draft, jpeg, { mode: 0o600, flush: true });
+  await rename(draft, copy);
+}
+
 async function keepPhotos({ photos }: Backed, folder: string): Promise<void> {
   const kept = new Set(await photosIn(folder));
-  for await (const key of photos.list()) {
-    if (kept.has(key)) continue;
-    const copy = join(folder, PHOTOS, key);
-    await mkdir(dirname(copy), { recursive: true, mode: 0o700 });
-    if (photos.fileOf) await link(photos.fileOf(key), copy).catch(() => undefined);
-    const jpeg = !existsSync(copy) && (await photos.read(key));
-    if (!jpeg) continue;
-    await writeFile(join(folder, 'photo.partial'), jpeg, { mode: 0o600, flush: true });
-    await rename(join(folder, 'photo.partial'), copy);
-  }
+  for await (const key of photos.list()) if (!kept.has(key)) await keepPhoto(photos, folder, key);
+}
+
+/** The store's `write`, with the photo put beside the backups at once. If that fails, the backup job catches up. */
+export function keepingBeside({ photos, config, dataDir }: Backed): PhotoStore['write'] {
+  const write = photos.write.bind(photos);
+  return async (key, jpeg) => {
+    await write(key, jpeg);
+    await keepPhoto(photos, backupFolder(config, dataDir), key).catch(() => undefined);
+  };
 }
 
 /** Only those that were deleted on purpose. One that the store has merely lost is what a backup is for. */
@@ -67,6 +85,8 @@ async function backUpAs(services: Backed, name: string): Promise<void> {
 /** The embedded store's first backup of each day. A Postgres server has backups of its own. */
 export async function backUpNightly(services: Backed, now = Date.now()): Promise<void> {
   if (services.config.DATABASE_URL) return;
+  const folder = backupFolder(services.config, services.dataDir);
+  await dropDeletedPhotos(services, folder);
   const oldest = await services.db
     .selectFrom('organizations')
     .select('created_at')
@@ -75,18 +95,20 @@ export async function backUpNightly(services: Backed, now = Date.now()): Promise
     .executeTakeFirst();
   if (!oldest || dayOf(Date.parse(oldest.created_at)) === dayOf(now)) return;
 
-  const [folder, name] = [backupFolder(services.config, services.dataDir), `${dayOf(now)}.backup`];
-  await dropDeletedPhotos(services, folder);
-  const made = statSync(join(folder, name), { throwIfNoEntry: false })?.mtime.toISOString();
-  if (!made) {
-    await backUpAs(services, name);
-    return scrubErased(services.db);
-  }
-  // A device that has handed in its work is wiped, and could not send it again after a restore.
-  if (((await readSetting(services.db, 'handed_in_at')) ?? '') > made)
-    await backUp(services, join(folder, name), { photosBeside: true });
-  // A photo comes after the change that names it, so the day's backup may name some that came since.
-  await keepPhotos(services, folder);
+  const name = `${dayOf(now)}.backup`;
+  if (existsSync(join(folder, name))) return keepPhotos(services, folder);
+  await backUpAs(services, name);
+  await scrubErased(services);
+}
+
+/** The journal reaches back to the oldest backup, whose name is a day in the machine's own time zone. */
+export async function pruneJournal(
+  { config, dataDir, changeJournal }: Backed,
+  now = Date.now(),
+): Promise<void> {
+  if (config.DATABASE_URL) return changeJournal.prune(now - JOURNAL_DAYS * DAY_MS);
+  const [oldest] = await backupsIn(backupFolder(config, dataDir));
+  if (oldest) await changeJournal.prune(Date.parse(oldest.slice(0, 10)) - DAY_MS);
 }
 
 export async function backUpBeforeMigrating(services: Backed): Promise<void> {

@@ -1,15 +1,18 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdtempDisposable, writeFile } from 'node:fs/promises';
+import { mkdtempDisposable, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { CHANGES, hoursIn } from '../sync/change-journal.ts';
 import { JOURNAL_NAME } from '../sync/journal.ts';
 import { backupsIn, deletedPhotos, PHOTOS, photosIn } from './folder.ts';
 import { seal, SEALED } from './sealing.ts';
 
 /** Counted, so that neither a wrong clock nor a disk that has lost its backups can empty the remote folder. */
 const KEPT = 30;
+/** The journal of changes is kept for this many of them. */
+const WITH_CHANGES = 7;
 /** Bounds the room that encrypted copies take while they wait. */
 const PHOTOS_AT_ONCE = 500;
 
@@ -22,6 +25,16 @@ async function rclone(...args: string[]): Promise<string> {
       cause: error,
     });
   }
+}
+
+/** An hour's file grows, and an erasure rewrites it. Its copy is named by when that last happened, which shows whether it is current. */
+async function copiesOfChanges(folder: string): Promise<Map<string, string>> {
+  const copies = new Map<string, string>();
+  for (const name of await hoursIn(join(folder, CHANGES))) {
+    const { mtimeMs } = await stat(join(folder, CHANGES, name));
+    copies.set(`${CHANGES}/${name}.${Math.round(mtimeMs)}`, `${CHANGES}/${name}`);
+  }
+  return copies;
 }
 
 /** Sends what `remote` lacks of the backups' folder, encrypted to `recipient`. Gives how many files went. */
@@ -37,14 +50,17 @@ export async function copyOffsite(folder: string, remote: string, recipient: str
 
   const keys = new Set(await photosIn(folder));
   const photos = [...keys].map((key) => `${PHOTOS}/${key}`).filter(isMissing);
+  const hours = await copiesOfChanges(folder);
   const batches = [
     ...(existsSync(join(folder, JOURNAL_NAME)) ? [[JOURNAL_NAME]] : []),
+    ...[...hours.keys()].filter(isMissing).map((name) => [name]),
     ...backups.filter(isMissing).map((name) => [name]),
   ];
   while (photos.length > 0) batches.push(photos.splice(0, PHOTOS_AT_ONCE));
   const staged = join(scratch.path, 'staged');
   for (const names of batches) {
-    for (const name of names) await seal(join(folder, name), join(staged, name + SEALED), recipient);
+    for (const name of names)
+      await seal(join(folder, hours.get(name) ?? name), join(staged, name + SEALED), recipient);
     await rclone('move', '--no-traverse', '--', staged, remote);
   }
 
@@ -53,7 +69,15 @@ export async function copyOffsite(folder: string, remote: string, recipient: str
     ...backups.map((name) => name + SEALED),
   ]);
   const erased = [...(await deletedPhotos(join(folder, JOURNAL_NAME)))].filter((key) => !keys.has(key));
+  const firstDay = Date.parse([...sealed].toSorted().slice(-WITH_CHANGES)[0]?.slice(0, 10) ?? '');
+  const tooOld = `${CHANGES}/${new Date(firstDay - 86_400_000).toISOString().slice(0, 10)}`;
+  const own = new Set(hours.values());
+  const isOutdated = (name: string): boolean =>
+    name.startsWith(`${CHANGES}/`) &&
+    !hours.has(name.slice(0, -SEALED.length)) &&
+    (name < tooOld || own.has(name.replace(/\.\d+\.age$/, '')));
   const gone = [
+    ...[...there].filter(isOutdated),
     ...[...sealed].toSorted().slice(0, -KEPT),
     ...erased.map((key) => `${PHOTOS}/${key}${SEALED}`),
   ].filter((name) => there.has(name));

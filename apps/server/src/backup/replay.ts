@@ -20,5 +20,14 @@ export async function replayJournal(services: PhotoKeeper, lines: readonly Journ
     submission.arrival.seen_step = at;
     await apply(services, sender.orgId, [submission]);
   }
+  // The first line for a person has their real code, and any later one may have only the alias.
+  for (const line of lines.toReversed())
+    if (line.kind === 'code_erased')
+      await db
+        .updateTable('erasures')
+        .set({ code_digest: line.code_digest })
+        .where('org_id', '=', line.org_id)
+        .where('id', '=', line.id)
+        .execute();
   await finishErasures(services);
 }

@@ -6,15 +6,16 @@ import { createGunzip } from 'node:zlib';
 import { sql } from 'kysely';
 import { extract } from 'tar-stream';
 import { hasOrganizations } from '../base/create.ts';
-import { finishUpgrade } from '../claims/reworker.ts';
 import type { OrgTransaction } from '../database/database.ts';
 import { appliedMigrations, migrateWithin, refuseNewer } from '../database/migrate.ts';
 import { writeSetting } from '../database/settings.ts';
 import type { PhotoKeeper } from '../photos/sweep.ts';
+import { CHANGES } from '../sync/change-journal.ts';
 import { JOURNAL_NAME, type JournalLine } from '../sync/journal.ts';
 import { END, MANIFEST, manifestSchema, storedTables, type Manifest } from './archive.ts';
 import type { Tally } from './backup.ts';
 import { parseJournal, PHOTOS, photosIn } from './folder.ts';
+import { headsOf, replayChanges, startingPoint, type Replayed } from './replay-changes.ts';
 import { replayJournal } from './replay.ts';
 import { contentOf, SEALED } from './sealing.ts';
 
@@ -27,6 +28,8 @@ export interface Source {
 }
 
 export interface Restored extends Tally {
+  /** How many changes the journal added. */
+  changes: number;
   /** What the operator must know, although the restore went through. */
   warnings?: string[];
 }
@@ -63,6 +66,11 @@ async function manifestOf({ file, key }: Source): Promise<Manifest> {
   return manifest as Manifest;
 }
 
+/** The folders that may hold what came after the backup, each once. */
+function foldersOf({ file, journal: named }: Source, usual: (string | undefined)[]): string[] {
+  return [...new Set([named, file, ...usual].flatMap((path) => (path ? dirname(path) : [])))];
+}
+
 /** The lines of every journal that can be found, each once. Undefined if there is none. */
 async function journalOf(
   { file, key, journal: named }: Source,
@@ -76,16 +84,31 @@ async function journalOf(
   return parseJournal([...new Set(texts.join('\n').split('\n'))].join('\n'));
 }
 
-/** Gives how many it found. One that is damaged must not keep the records from coming back. */
-async function restorePhotosBeside({ photos }: PhotoKeeper, { file, key }: Source): Promise<number> {
-  const [folder, suffix] = [dirname(file), file.endsWith(SEALED) ? SEALED : ''];
+/** Gives how many it found, those in `passed` aside. One that is damaged must not keep the records from coming back. */
+async function restorePhotosBeside(
+  { photos }: PhotoKeeper,
+  folders: string[],
+  { key }: Source,
+  passed: Set<string>,
+): Promise<number> {
   let count = 0;
-  for (const name of await photosIn(folder, suffix)) {
-    const jpeg = await contentOf(join(folder, PHOTOS, name + suffix), key)
-      .then(buffer)
-      .catch(() => undefined);
-    if (jpeg) await photos.write(name, jpeg);
-    count += Number(Boolean(jpeg));
+  for (const [folder, suffix] of folders.flatMap(
+    (each) =>
+      [
+        [each, ''],
+        [each, SEALED],
+      ] as const,
+  )) {
+    for (const name of await photosIn(folder, suffix)) {
+      if (passed.has(name)) continue;
+      const jpeg = await contentOf(join(folder, PHOTOS, name + suffix), key)
+        .then(buffer)
+        .catch(() => undefined);
+      if (!jpeg) continue;
+      await photos.write(name, jpeg);
+      passed.add(name);
+      count += 1;
+    }
   }
   return count;
 }
@@ -104,8 +127,10 @@ async function prepareTarget(tx: OrgTransaction, migrations: string[]): Promise<
 export async function restore(services: PhotoKeeper, given: Source | string): Promise<Restored> {
   const { db, photos } = services;
   const source = typeof given === 'string' ? { file: given } : given;
-  const { migrations, journal, photos_beside } = await manifestOf(source);
+  const { migrations, journal, photos_beside, created_at } = await manifestOf(source);
   const lines = await journalOf(source, [journal, services.journal.file]);
+  const folders = foldersOf(source, [journal, services.journal.file]);
+  const passed = new Set(lines?.flatMap((line) => (line.kind === 'photos_deleted' ? line.keys : [])));
   const restored = await db.transaction().execute(async (tx) => {
     await prepareTarget(tx, migrations);
     const tables = await storedTables(tx);
@@ -125,6 +150,7 @@ export async function restore(services: PhotoKeeper, given: Source | string): Pr
         tally.rows += Number(inserted.numAffectedRows);
       } else if (name.startsWith('photos/')) {
         await photos.write(name.slice('photos/'.length), bytes);
+        passed.add(name.slice('photos/'.length));
         tally.photos += 1;
       }
     }
@@ -137,26 +163,44 @@ export async function restore(services: PhotoKeeper, given: Source | string): Pr
         );
       }
     }
-    if (photos_beside !== undefined) tally.photos = await restorePhotosBeside(services, source);
+    tally.photos += await restorePhotosBeside(services, folders, source, passed);
     await migrateWithin(tx);
     await writeSetting(tx, 'restored_at', new Date().toISOString());
     return tally;
   });
   // However old the backup is, the operator is at the machine now.
   await services.clock.confirm();
-  await finishUpgrade(services);
+  const { changes, warnings } = await replayChanges(services, {
+    folders: folders.map((folder) => join(folder, CHANGES)),
+    key: source.key,
+    heads: await startingPoint(services, Date.parse(created_at)),
+  });
   await replayJournal(services, lines ?? []);
   // The next restore may be from the same backup.
   if (journal !== services.journal.file) await services.journal.add(lines ?? []);
 
-  const warnings = [];
   if (!lines && journal)
     warnings.push(
-      `No ${JOURNAL_NAME} was found. If anything was revoked or erased after the backup, do it again.`,
+      `No ${JOURNAL_NAME} was found. Devices will send their work again. Whatever else was done after the backup, such as imports, API calls, revocations and erasures, must be done again.`,
     );
   if (restored.photos < (photos_beside ?? 0))
     warnings.push(
       `The folder "${PHOTOS}" beside the backup had ${restored.photos} of its ${photos_beside} photos.`,
     );
-  return warnings.length > 0 ? { ...restored, warnings } : restored;
+  return warnings.length > 0 ? { ...restored, changes, warnings } : { ...restored, changes };
+}
+
+/** For a store that was put back by other means, such as a Postgres provider's own restore, or whose restore was cut short. */
+export async function catchUp(services: PhotoKeeper, given: Omit<Source, 'file'>): Promise<Replayed> {
+  const [{ db, clock }, source] = [services, { ...given, file: services.journal.file }];
+  const lines = await journalOf(source, []);
+  await clock.confirm();
+  const replayed = await replayChanges(services, {
+    folders: foldersOf(source, []).map((folder) => join(folder, CHANGES)),
+    key: given.key,
+    heads: await headsOf(db),
+  });
+  await replayJournal(services, lines ?? []);
+  await writeSetting(db, 'restored_at', new Date().toISOString());
+  return replayed;
 }

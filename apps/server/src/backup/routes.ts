@@ -28,7 +28,7 @@ export const healthRoutes: Routes<Watched> = (app, services) => {
     const last = makes_backups ? await lastBackupAt(services).catch(() => undefined) : undefined;
     const age = last ? clock.now() - last.getTime() : performance.now() - startedAt;
     const problems: ServerProblem[] = [];
-    if (makes_backups && age > LATE_MS) problems.push('backup_late');
+    if ((makes_backups && age > LATE_MS) || services.changeJournal.isFailing) problems.push('backup_late');
     if (clock.isDoubted()) problems.push('clock_jumped');
     return { makes_backups, last_backup_at: last?.toISOString() ?? null, problems };
   }

@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 import { sql, type RawBuilder } from 'kysely';
 import { readOrg, type OrgTransaction } from '../database/database.ts';
 import { eachAlone } from '../http/each-alone.ts';
-import type { Committer } from '../sync/batch.ts';
+import type { BatchNeeds, Committer } from '../sync/batch.ts';
 import { runAsServer } from '../sync/push.ts';
 
 /** Small enough that a purchase never waits long behind a step for the organization's feed. */
@@ -28,7 +28,7 @@ async function nextIds(
 }
 
 /** Takes one step of each open rework, so that a small one is not kept waiting. Says whether there was any. */
-export async function stepReworks(committer: Committer, cause?: Rework['cause']): Promise<boolean> {
+export async function stepReworks(committer: BatchNeeds, cause?: Rework['cause']): Promise<boolean> {
   const due = await committer.db
     .selectFrom('reworks')
     .selectAll()
@@ -52,7 +52,7 @@ export async function stepReworks(committer: Committer, cause?: Rework['cause'])
 }
 
 /** No request is answered under the old rules, so this ends before the server listens. */
-export async function finishUpgrade(committer: Committer): Promise<void> {
+export async function finishUpgrade(committer: BatchNeeds): Promise<void> {
   while (await stepReworks(committer, 'upgrade'));
 }
 

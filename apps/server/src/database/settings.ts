@@ -1,6 +1,6 @@
 import type { Database } from './database.ts';
 
-type Setting = 'last_alive' | 'restored_at' | 'handed_in_at' | 'scrubbed_erasures';
+type Setting = 'last_alive' | 'restored_at' | 'receipt_key' | 'scrubbed_erasures';
 
 export const readSetting = async (db: Database, name: Setting): Promise<string | undefined> =>
   (await db.selectFrom('server_settings').select('value').where('name', '=', name).executeTakeFirst())?.value;

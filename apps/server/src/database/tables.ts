@@ -7,6 +7,13 @@ import type { Tables as RecordTables } from '@trace/domain/modules';
 import type { Generated } from 'kysely';
 import type { EudrTables } from './forest-tables.ts';
 
+/** Who sent a change, with the rights that it is decided by. */
+export type Rights = Actor & {
+  token_id?: string;
+  /** It was accepted once, and a restore has lost it since. */
+  is_resent?: true;
+};
+
 /** One entry of the audit log. */
 export interface LoggedChange {
   org_id: string;
@@ -30,7 +37,7 @@ export interface LoggedChange {
   touched: string[] | null;
   /** While it is open: the id or code that it waits for, and the rights that it was sent with. */
   awaits: string | null;
-  actor: (Actor & { token_id?: string }) | null;
+  actor: Rights | null;
 }
 
 export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & Required<Provenance> } & {

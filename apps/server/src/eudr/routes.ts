@@ -15,6 +15,7 @@ import { z } from 'zod';
 import { readOrg } from '../database/database.ts';
 import { languageOf } from '../http/language.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
+import { journalRows, type RowKeeper } from '../sync/journal-lines.ts';
 import type { ForestNeeds } from './datasets.ts';
 import { dossierOf, exportLot, fileStem, GEOJSON, geolocationOf, packageOf, readExports } from './exports.ts';
 import { readPapers } from './papers.ts';
@@ -25,7 +26,7 @@ import { readStoredFile } from './stored-files.ts';
 const asFile = (reply: FastifyReply, type: string, name: string): FastifyReply =>
   reply.type(type).header('content-disposition', `attachment; filename="${name}"`);
 
-export const eudrRoutes: Routes<ForestNeeds> = (app, services) => {
+export const eudrRoutes: Routes<ForestNeeds & RowKeeper> = (app, services) => {
   const { db } = services;
 
   const guarded = { config: { access: EXPORT_ROLES, module: 'eudr' } } as const;
@@ -153,12 +154,15 @@ export const eudrRoutes: Routes<ForestNeeds> = (app, services) => {
         response: { 200: keptExportSchema },
       },
     },
-    ({ caller, params: path, body, headers }) => {
+    async ({ caller, params: path, body, headers }) => {
       // Checked as a command is, so that a refusal names its field.
       const checked =
         body?.statement === undefined ? undefined : check(statementFieldsSchema, body.statement);
       if (checked?.problems) throw new Refusal(checked.problems[0].code, checked.problems[0].details);
-      return exportLot(services, caller, recordId(path), languageOf({ headers }), checked?.data);
+      const kept = await exportLot(services, caller, recordId(path), languageOf({ headers }), checked?.data);
+      await journalRows(services, 'file_pieces', { file_id: kept.id });
+      await journalRows(services, 'eudr_exports', { org_id: caller.orgId, id: kept.id });
+      return kept;
     },
   );
 

@@ -1,7 +1,8 @@
 import type { Module } from '@trace/domain/engine/organization';
-import { refuse } from '@trace/domain/engine/refusals';
+import { Refusal, refuse } from '@trace/domain/engine/refusals';
 import { hasAnyRole, type Role } from '@trace/domain/engine/roles';
 import type { Database } from '../database/database.ts';
+import { allowance } from './allowance.ts';
 import type { Caller } from './caller.ts';
 import { requireModule } from './module-switch.ts';
 import type { App } from './routes.ts';
@@ -23,9 +24,13 @@ declare module 'fastify' {
   }
 }
 
+/** For each network address. A whole cooperative may be behind one, with phones whose sessions have run out. */
+const BAD_TOKENS_PER_MINUTE = 300;
+
 /** Guards every route added to `app` from here on. One that names no rule stops the server from starting. */
 export function enforceAccess(app: App, db: Database, callerWith: (bearer: string) => Promise<Caller>): void {
   app.decorateRequest('caller');
+  const spendGuess = allowance(BAD_TOKENS_PER_MINUTE, 60);
 
   app.addHook('onRoute', (route) => {
     const access = route.config?.access;
@@ -38,8 +43,14 @@ export function enforceAccess(app: App, db: Database, callerWith: (bearer: strin
     const { access = 'member', module, admitsEnded } = request.routeOptions.config;
     if (access === 'public') return;
     reply.header('cache-control', 'no-store');
-    const secret = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? refuse('signed_out');
-    request.caller = await callerWith(secret);
+    const secret = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    try {
+      request.caller = await callerWith(secret ?? refuse('signed_out'));
+    } catch (error) {
+      // Only failures count and are turned away, or one caller could lock out all who share an address.
+      if (error instanceof Refusal && error.code === 'signed_out') await spendGuess(request.ip);
+      throw error;
+    }
     if (request.caller.isEnded && !admitsEnded) refuse('signed_out', { cause: 'revoked' });
     if (access !== 'member' && !hasAnyRole(request.caller.actor.roles, access)) refuse('role_not_allowed');
     if (module) await requireModule(db, request.caller.orgId, module);

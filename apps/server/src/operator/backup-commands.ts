@@ -13,6 +13,10 @@ interface Options {
   journal?: string;
 }
 
+function warn({ warnings = [] }: { warnings?: string[] }): void {
+  for (const warning of warnings) console.error(`warning: ${warning}`);
+}
+
 export function addBackupCommands(
   program: Command,
   dataOption: () => Option,
@@ -30,7 +34,7 @@ export function addBackupCommands(
 
   program
     .command('restore <file>')
-    .description('fill an empty store from a backup')
+    .description('fill an empty store from a backup and the journal')
     .option('--key <file>', 'the secret key, for an off-site copy')
     .option('--journal <file>', 'the journal, if it is neither beside the backup nor where it was written')
     .addOption(dataOption())
@@ -39,8 +43,25 @@ export function addBackupCommands(
       const source = { file: resolve(file), key: key && resolve(key), journal: journal && resolve(journal) };
       const tally = await runTask(readConfig(process.env), data, 'restore', source);
       if (json) return console.log(JSON.stringify(tally));
-      console.log(`Restored ${tally.rows} rows and ${tally.photos} photos.`);
-      for (const warning of tally.warnings ?? []) console.error(`warning: ${warning}`);
+      console.log(
+        `Restored ${tally.rows} rows and ${tally.photos} photos, and replayed ${tally.changes} later changes.`,
+      );
+      warn(tally);
+    });
+
+  program
+    .command('replay')
+    .description('apply the journal to a database that its provider has put back to an earlier time')
+    .option('--key <file>', 'the secret key, for an off-site copy')
+    .option('--journal <file>', "the journal, if it is not in the backups' folder")
+    .addOption(dataOption())
+    .addOption(jsonOption())
+    .action(async ({ data, json, key, journal }: Options) => {
+      const source = { key: key && resolve(key), journal: journal && resolve(journal) };
+      const tally = await runTask(readConfig(process.env), data, 'catchUp', source);
+      if (json) return console.log(JSON.stringify(tally));
+      console.log(`Replayed ${tally.changes} changes.`);
+      warn(tally);
     });
 
   const offsite = program.command('offsite').description('keep an encrypted copy of the backups elsewhere');

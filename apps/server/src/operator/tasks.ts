@@ -1,9 +1,10 @@
 import { backUp, type Tally } from '../backup/backup.ts';
-import { restore } from '../backup/restore.ts';
+import { catchUp, restore } from '../backup/restore.ts';
 import { createOrganization } from '../base/create.ts';
 import { addDataset, listDatasets, removeDataset } from '../eudr/datasets.ts';
 import type { Services } from '../services.ts';
 import { issueToken } from '../sign-in/credentials.ts';
+import { journalRows } from '../sync/journal-lines.ts';
 import { verify, type Verdict } from './verify.ts';
 
 /** What the command line can ask of a store. Input and result are JSON, since a running server may do the work. */
@@ -13,18 +14,20 @@ export const TASKS = {
     organization: unknown,
   ): Promise<{ org_id: string; token: string }> {
     const { org_id, user_id, roles } = await createOrganization(services, organization);
-    const { token } = await issueToken(services.db, {
+    const { id, token } = await issueToken(services.db, {
       org_id,
       user_id,
       roles,
       name: 'Created with the organization',
       facility_ids: [],
     });
+    await journalRows(services, 'credentials', { id });
     await services.identity.hosted?.syncMembers();
     return { org_id, token };
   },
   backUp: (services: Services, file: string): Promise<Tally> => backUp(services, file),
   restore,
+  catchUp,
   confirmClock: ({ clock }: Services): Promise<object> => clock.confirm().then(() => ({})),
   addDataset,
   listDatasets,

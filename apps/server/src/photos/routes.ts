@@ -12,9 +12,9 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { sharesOpenTo } from '../audits/evidence.ts';
 import type { Config } from '../config.ts';
-import type { Database } from '../database/database.ts';
 import { allowance } from '../http/allowance.ts';
 import type { Routes } from '../http/routes.ts';
+import type { RowKeeper } from '../sync/journal-lines.ts';
 import { mayReadPhoto } from './access.ts';
 import { openSigner, signedQuery } from './signer.ts';
 import type { PhotoStore } from './store.ts';
@@ -26,7 +26,7 @@ const SHARED_URL_SECONDS = 30;
 /** Bytes for each user. A photo from the app is about 300 kB, so a day's allowance holds a season's backlog. */
 const UPLOADS = { minute: 50e6, day: 2e9 };
 
-export const photoRoutes: Routes<{ db: Database; config: Config; photos: PhotoStore }> = (app, services) => {
+export const photoRoutes: Routes<RowKeeper & { config: Config; photos: PhotoStore }> = (app, services) => {
   const { db, config, photos } = services;
   const signer = openSigner(db);
   const allowances = [allowance(UPLOADS.minute, 60), allowance(UPLOADS.day, 86_400)];
@@ -63,7 +63,7 @@ export const photoRoutes: Routes<{ db: Database; config: Config; photos: PhotoSt
     },
     async (request) => {
       const [{ orgId }, { key }] = [request.caller, request.query];
-      if (!(await mayReadPhoto(db, request.caller, key))) refuse('no_such_record');
+      if (!(await mayReadPhoto(services, request.caller, key))) refuse('no_such_record');
       const url =
         orgOfPhoto(key) === orgId
           ? await photos.signDownload(key)

@@ -1,11 +1,13 @@
 import { personalFields } from '@trace/domain/engine/personal-fields';
-import { COMMANDS, HOLDINGS, withdrawConsent } from '@trace/domain/modules';
+import { commandOfType, COMMANDS, HOLDINGS, withdrawConsent } from '@trace/domain/modules';
+import { anonymous } from '@trace/domain/privacy/anonymous';
 import { orgOfPhoto, photoKeysIn } from '@trace/domain/values/photo-key';
 import { sql, type RawBuilder } from 'kysely';
 import { json } from '../database/database.ts';
 import { eachAlone } from '../http/each-alone.ts';
 import { deletePhotos, type PhotoKeeper } from '../photos/sweep.ts';
 import { runAsServer } from '../sync/push.ts';
+import { eraseMentions } from './mentions.ts';
 
 /** The id of a producer and of each row that is held on them. */
 export const subjectsOf = (orgId: unknown, producerId: unknown): RawBuilder<string> =>
@@ -24,14 +26,20 @@ const tellingFields = (): object[] =>
     return { type: command.type, fields, patterns: fields.map((field) => `%"${field}":%`) };
   });
 
+const UUIDS = /[0-9a-f]{8}-[0-9a-f-]{27}/g;
+
 interface Erasure {
   org_id: string;
   id: string;
   owner_org_id: string;
+  code_digest: string | null;
   subjects: string[];
 }
 
-async function finish(services: PhotoKeeper, { org_id, id, owner_org_id, subjects }: Erasure): Promise<void> {
+async function finish(
+  services: PhotoKeeper,
+  { org_id, id, owner_org_id, code_digest, subjects }: Erasure,
+): Promise<void> {
   const { db } = services;
   const personal = await db
     .selectFrom('change_personal')
@@ -44,6 +52,18 @@ async function finish(services: PhotoKeeper, { org_id, id, owner_org_id, subject
   // The log names every photo that a row has ever had.
   const keys = personal.flatMap(({ data }) => photoKeysIn(data)).filter((key) => orgOfPhoto(key) === org_id);
   await deletePhotos(services, keys);
+  const withoutMentions = await eraseMentions(services, org_id, id);
+  if (code_digest) await services.journal.add([{ kind: 'code_erased', org_id, id, code_digest }]);
+  const theirs = new Set(subjects);
+  await services.changeJournal.revise(org_id, ({ type, data }) => {
+    const command = commandOfType(type);
+    const isAboutThem = JSON.stringify(data)
+      .match(UUIDS)
+      ?.some((named) => theirs.has(named));
+    return command && isAboutThem
+      ? anonymous(command, data as Record<string, unknown>)
+      : withoutMentions(data as object);
+  });
   const mentionsThem = sql`data ~ ${subjects.join('|')}`;
   // Few entries have anything telling, and looking for that first spares the long search for ids in all the rest.
   await sql`update changes set data = (data::jsonb - telling.fields)::text, details = details - 'code'
@@ -60,12 +80,12 @@ async function finish(services: PhotoKeeper, { org_id, id, owner_org_id, subject
 }
 
 /**
- * Does what a command cannot: deletes photos and rewrites the audit log. The log's personal fields go last, and
+ * Does what a command cannot: deletes photos, and rewrites the journal and the audit log. The log's personal fields go last, and
  * while any is left the erasure counts as unfinished, so a crash or late work is caught by the next run.
  */
 export async function finishErasures(services: PhotoKeeper, ownerId?: string): Promise<void> {
   const { rows } = await sql<Erasure>`
-    select org_id, id, owner_org_id, to_jsonb(held.ids) as subjects
+    select org_id, id, owner_org_id, code_digest, to_jsonb(held.ids) as subjects
     from erasures erased, lateral (select ${subjectsOf(sql`erased.org_id`, sql`erased.id`)} as ids offset 0) held
     where ${ownerId ? sql`owner_org_id = ${ownerId}` : sql`true`}
       and exists (select from change_personal where org_id = erased.org_id and subject_id = any(held.ids))`.execute(

@@ -1,4 +1,5 @@
 import type { ServerManifest } from '../http/manifest.ts';
+import type { RowKeeper } from '../sync/journal-lines.ts';
 import { recordRoutes } from './routes.ts';
 
-export const recordsManifest: ServerManifest = { routes: [recordRoutes] };
+export const recordsManifest: ServerManifest<RowKeeper> = { routes: [recordRoutes] };

@@ -13,6 +13,7 @@ import { readOrg, type Database } from '../database/database.ts';
 import type { Caller } from '../http/caller.ts';
 import { pageLimit, pageOf } from '../http/paging.ts';
 import { idParams, recordId, type App, type Routes } from '../http/routes.ts';
+import type { RowKeeper } from '../sync/journal-lines.ts';
 
 /** Whose rows are read, and which of their columns. */
 interface Sight {
@@ -40,7 +41,7 @@ const ownSight = ({ orgId, actor }: Caller, record: RecordType): Sight => ({
 });
 
 async function listSight(
-  db: Database,
+  services: RowKeeper,
   caller: Caller,
   record: RecordType,
   orgId = caller.orgId,
@@ -48,12 +49,13 @@ async function listSight(
   const isOwn = orgId === caller.orgId;
   const sight = isOwn ? ownSight(caller, record) : { orgId, columns: evidenceColumns(record) };
   if (sight.columns.length === 0) refuse(isOwn ? 'role_not_allowed' : 'no_such_record');
-  if (!isOwn) await openEvidence(db, caller, orgId, record.name);
+  if (!isOwn) await openEvidence(services, caller, orgId, record.name);
   return sight;
 }
 
 /** The caller's own record or, for an auditor, that of an organization whose Share is live. */
-async function findRow(db: Database, caller: Caller, record: RecordType, id: string): Promise<AnyRow> {
+async function findRow(services: RowKeeper, caller: Caller, record: RecordType, id: string): Promise<AnyRow> {
+  const { db } = services;
   const find = async (sight: Sight): Promise<AnyRow | undefined> =>
     sight.columns.length > 0 ? (await selectRows(db, sight, record, [sql`id = ${id}`], 1))[0] : undefined;
   const own = await find(ownSight(caller, record));
@@ -69,17 +71,18 @@ async function findRow(db: Database, caller: Caller, record: RecordType, id: str
           1,
         )
       : [];
-  if (alias) return findRow(db, caller, record, alias.lot_id as string);
+  if (alias) return findRow(services, caller, record, alias.lot_id as string);
   for (const share of await liveShares(db, caller, 'audit')) {
     const row = await find({ orgId: share.from_org_id, columns: evidenceColumns(record) });
     if (!row) continue;
-    await noteRead(db, caller, share, record.name, id);
+    await noteRead(services, caller, share, record.name, id);
     return row;
   }
   return refuse('no_such_record');
 }
 
-function addRecordRoutes(app: App, db: Database, record: RecordType): void {
+function addRecordRoutes(app: App, services: RowKeeper, record: RecordType): void {
+  const { db } = services;
   const isEvidence = evidenceColumns(record).length > 0;
   const config = {
     module: record.module,
@@ -127,7 +130,7 @@ function addRecordRoutes(app: App, db: Database, record: RecordType): void {
       },
     },
     async ({ caller, query: { limit, after, archived, org_id, ids, ...wanted } }) => {
-      const sight = await listSight(db, caller, record, org_id);
+      const sight = await listSight(services, caller, record, org_id);
       const conditions = [sql`(deleted_at is not null) = ${archived}`];
       if (ids) conditions.push(sql`id = any(${ids}::uuid[])`);
       if (after) conditions.push(sql`id > ${after}`);
@@ -154,10 +157,10 @@ function addRecordRoutes(app: App, db: Database, record: RecordType): void {
         response: { 200: item },
       },
     },
-    async ({ caller, params }) => present(record, await findRow(db, caller, record, recordId(params))),
+    async ({ caller, params }) => present(record, await findRow(services, caller, record, recordId(params))),
   );
 }
 
-export const recordRoutes: Routes = (app, { db }) => {
-  for (const record of RECORDS) addRecordRoutes(app, db, record);
+export const recordRoutes: Routes<RowKeeper> = (app, services) => {
+  for (const record of RECORDS) addRecordRoutes(app, services, record);
 };

@@ -3,6 +3,7 @@ import { revokeAccess } from '@trace/domain/base/organizations/revocation';
 import { refuse } from '@trace/domain/engine/refusals';
 import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
+import { journalRows } from '../sync/journal-lines.ts';
 import { runAsServer } from '../sync/push.ts';
 import { cappedBy, IS_REVOKED, issueToken, revokeCredential } from './credentials.ts';
 import type { SignInNeeds } from './identity.ts';
@@ -30,7 +31,9 @@ export const tokenRoutes: Routes<SignInNeeds> = (app, services) => {
         if (!wanted.facility_ids.every((id) => own.some((facility) => facility.id === id)))
           refuse('not_found', { field: 'facility_ids' });
       });
-      return issueToken(db, { ...wanted, org_id: orgId, user_id: actor.user_id });
+      const issued = await issueToken(db, { ...wanted, org_id: orgId, user_id: actor.user_id });
+      await journalRows(services, 'credentials', { id: issued.id });
+      return issued;
     },
   );
 

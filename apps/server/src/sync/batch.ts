@@ -1,5 +1,4 @@
 import { boundedTime } from '@trace/domain/engine/clock';
-import type { Actor } from '@trace/domain/engine/command';
 import { APPLIED, isOpen, type Outcome } from '@trace/domain/engine/protocol';
 import { statusOf, type Problem } from '@trace/domain/engine/refusals';
 import { decide, prefetch, type Decision, type Intent } from '@trace/domain/engine/run';
@@ -7,6 +6,7 @@ import { Workspace } from '@trace/domain/engine/workspace';
 import { FOLLOWERS, isIntent } from '@trace/domain/modules';
 import type { Logger } from 'pino';
 import { sqlStateOf, UNIQUE_VIOLATION, type Database } from '../database/database.ts';
+import type { Rights } from '../database/tables.ts';
 import {
   findEntries,
   outcomeOf,
@@ -17,26 +17,33 @@ import {
   type Written,
 } from './audit-log.ts';
 import { Blockers } from './blockers.ts';
+import type { ChangeJournal } from './change-journal.ts';
 import type { ServerClock } from './clock.ts';
 import { FeedStorage, NeedsLocks } from './feed-storage.ts';
+import { lineOf, type Journalled } from './journal-lines.ts';
+import { Overtakers } from './overtakers.ts';
 
 export interface Sender {
   orgId: string;
   deviceId: string;
-  actor: Actor & { token_id?: string };
+  actor: Rights;
 }
 
 export interface Submission {
   arrival: Arrival;
-  actor: Actor;
+  actor: Rights;
   /** A problem here refuses the change without deciding it. */
   intent: Intent | Problem;
   /** The ids that it would create, as far as they can be read. */
   makes: string[];
+  /** For a replay: its place in the batch that it first came in. */
+  turn?: number;
 }
 
 export interface BatchResult {
   outcomes: Outcome[];
+  /** When each change first arrived. */
+  arrivals: string[];
   announced: Decision['announced'];
   /** The type of each change that this batch applied, and so not of one that was only sent again. */
   applied: string[];
@@ -51,11 +58,18 @@ export interface Commit {
   tables: readonly string[];
 }
 
+/** What one batch needs. A restore gives it the time of the original, and may keep it out of the journal. */
+export type BatchNeeds = Omit<Committer, 'clock' | 'changeJournal'> & {
+  clock: Pick<ServerClock, 'now'>;
+  changeJournal?: ChangeJournal;
+};
+
 /** All that it takes to apply changes. */
 export interface Committer {
   db: Database;
   log: Logger;
   clock: ServerClock;
+  changeJournal: ChangeJournal;
   /** When this process last committed to each organization, by `performance.now()`, for caches. */
   lastWriteAt: Map<string, number>;
   /** Never awaited, and never a reason to fail: the changes are committed. */
@@ -81,7 +95,7 @@ function verdictOf({ arrival, actor, makes }: Submission, { problem, touched }: 
 }
 
 async function decideAll(
-  { log }: Committer,
+  { log, changeJournal }: BatchNeeds,
   workspace: Workspace,
   storage: FeedStorage,
   submissions: readonly Submission[],
@@ -93,23 +107,23 @@ async function decideAll(
   );
   const isSettled = (entry: Entry | undefined): entry is Entry =>
     entry !== undefined && !isOpen(entry.status);
-  await prefetch(
-    workspace,
-    submissions
-      .filter(({ arrival }) => !isSettled(logged.get(arrival.id)))
-      .map(({ intent }) => intent)
-      .filter(isIntent),
-  );
+  const undecided = submissions.filter(({ arrival }) => !isSettled(logged.get(arrival.id)));
+  await prefetch(workspace, undecided.map(({ intent }) => intent).filter(isIntent));
+  await storage.enter(storage.orgId);
+  const overtakers = await Overtakers.of(storage, undecided);
 
   const { now } = storage;
   const blockers = new Blockers(storage);
   const written = new Map<string, Written>();
-  const result: BatchResult = { outcomes: [], announced: [], applied: [] };
+  const journalled: Journalled[] = [];
+  const result: BatchResult = { outcomes: [], arrivals: [], announced: [], applied: [] };
 
-  for (const [turn, submission] of submissions.entries()) {
-    const { arrival, actor, intent } = submission;
+  for (const [index, submission] of submissions.entries()) {
+    const { arrival, actor, intent, turn = index } = submission;
     const { id } = arrival;
     const earlier = logged.get(id);
+    const statusBefore = earlier?.status;
+    result.arrivals.push((earlier ?? arrival).received_at);
     if (earlier && earlier.digest !== arrival.digest) {
       result.outcomes.push(
         outcomeOf({ id, status: statusOf('change_id_reused'), code: 'change_id_reused', details: {} }),
@@ -136,7 +150,9 @@ async function decideAll(
       seenStep: arrival.seen_step ?? undefined,
     };
     const decision: Decision = isIntent(intent)
-      ? await decide(workspace, occasion, intent)
+      ? await (actor.is_resent
+          ? overtakers.decide(workspace, occasion, intent, arrival)
+          : decide(workspace, occasion, intent))
       : { problem: intent, touched: [], announced: [] };
     if (decision.crash) log.error({ err: decision.crash, type: arrival.type }, 'A command crashed');
     if (decision.problem && (await blockers.holds(arrival, decision.problem))) {
@@ -148,18 +164,28 @@ async function decideAll(
     blockers.note(entry);
     logged.set(id, entry);
     written.set(id, { entry, intent: isIntent(intent) ? intent : undefined, wasOpen: earlier !== undefined });
+    // A device asks about a waiting change at every sync.
+    if (statusBefore !== entry.status) journalled.push({ entry, actor, intent, turn });
     result.outcomes.push(outcomeOf(entry));
     for (const announcement of decision.announced) result.announced.push(announcement);
   }
 
-  await storage.save(workspace.writes());
-  await writeEntries(storage.tx, [...written.values()]);
+  // Written while the feeds are locked and before the commit, so the journal has each commit, in their order.
+  const [writes, time] = [workspace.writes(), Date.parse(now)];
+  const batch = { kind: 'batch', org_id: storage.orgId, now: time, feeds: storage.movesOf(writes) } as const;
+  const noted = journalled.length > 0 ? changeJournal?.add(time, lineOf(batch, journalled)) : undefined;
+  try {
+    await storage.save(writes);
+    await writeEntries(storage.tx, [...written.values()]);
+  } finally {
+    await noted;
+  }
   return result;
 }
 
 /** One transaction. Which other organizations it must lock shows only while reading, so it may start again. */
 async function commit(
-  services: Committer,
+  services: BatchNeeds,
   orgId: string,
   submissions: readonly Submission[],
 ): Promise<BatchResult> {
@@ -199,7 +225,7 @@ function problemOf(error: unknown): Problem {
 
 /** Applies changes in order, exactly once each. One that the database rejects is found by halving, and refused alone. */
 export async function applyBatch(
-  services: Committer,
+  services: BatchNeeds,
   orgId: string,
   submissions: readonly Submission[],
 ): Promise<BatchResult> {
@@ -213,6 +239,7 @@ export async function applyBatch(
       const second = await applyBatch(services, orgId, submissions.slice(half));
       return {
         outcomes: [...first.outcomes, ...second.outcomes],
+        arrivals: [...first.arrivals, ...second.arrivals],
         announced: [...first.announced, ...second.announced],
         applied: [],
       };

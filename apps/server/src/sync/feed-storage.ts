@@ -28,6 +28,7 @@ export class FeedStorage implements Storage {
   readonly tx: OrgTransaction;
   readonly #locked: readonly string[] | undefined;
   readonly #steps = new Map<string, number>();
+  readonly #heads = new Map<string, number>();
   #clock: { now(): number } = Date;
   #lotSerial = 0;
   #entered: string | undefined;
@@ -41,7 +42,6 @@ export class FeedStorage implements Storage {
 
   /** In id order, so that two batches never wait for each other. */
   async lock(clock: { now(): number }): Promise<void> {
-    const heads = new Map<string, number>();
     for (const orgId of this.#locked?.toSorted() ?? []) {
       await this.enter(orgId);
       const select = this.tx.selectFrom('feeds').selectAll().where('org_id', '=', orgId).forUpdate();
@@ -57,18 +57,29 @@ export class FeedStorage implements Storage {
           .executeTakeFirstOrThrow();
         this.#lotSerial = feed.lot_serial;
       }
-      heads.set(orgId, feed?.step ?? 0);
+      this.#heads.set(orgId, feed?.step ?? 0);
     }
     // Steps follow the server's clock when they can, so a restored copy does not reuse those it lost.
     const now = clock.now();
     this.#clock = clock;
-    for (const [orgId, head] of heads) this.#steps.set(orgId, Math.max(head + 1, now));
+    for (const [orgId, head] of this.#heads) this.#steps.set(orgId, Math.max(head + 1, now));
     await this.enter(this.orgId);
   }
 
   /** The instant of the batch. It is that of its step, so a device's cursor tells which rows had been made by then. */
   get now(): string {
     return new Date(Math.min(this.#steps.get(this.orgId) ?? Infinity, this.#clock.now())).toISOString();
+  }
+
+  /** The head of each locked feed, before these writes and after them. */
+  movesOf(writes: readonly TableWrites[]): Record<string, [number, number]> {
+    const moved = new Set(writes.map(({ orgId }) => orgId));
+    return Object.fromEntries(
+      [...this.#heads].map(([id, head]) => [
+        id,
+        [head, moved.has(id) ? (this.#steps.get(id) as number) : head],
+      ]),
+    );
   }
 
   /** Points row-level security at one of the locked organizations. */

@@ -10,19 +10,20 @@ import {
 } from '@trace/domain/engine/protocol';
 import { refuse, statusOf } from '@trace/domain/engine/refusals';
 import { MANAGER_ROLES } from '@trace/domain/engine/roles';
-import { isIntent, readIntent } from '@trace/domain/modules';
+import { isIntent } from '@trace/domain/modules';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { inOrg, readOrg, type OrgTransaction } from '../database/database.ts';
-import { writeSetting } from '../database/settings.ts';
 import type { Caller } from '../http/caller.ts';
 import type { Routes } from '../http/routes.ts';
 import { findEntries, writeEntries } from './audit-log.ts';
-import type { Submission } from './batch.ts';
+import type { BatchNeeds, Submission } from './batch.ts';
 import { checkOwnDevice } from './devices.ts';
+import { lineOf } from './journal-lines.ts';
 import { JOURNALLED, type JournalLine } from './journal.ts';
 import { giveUp, openSubmissions, sentBy } from './open-changes.ts';
-import { apply, MAX_PUSH_BYTES, runAsServer, senderOf, submissionOf } from './push.ts';
+import { apply, MAX_PUSH_BYTES, runAsServer, senderOf, submissionsOf } from './push.ts';
+import { receiptsOf } from './receipts.ts';
 import type { SyncNeeds } from './routes.ts';
 
 /** More than a season's work. It bounds what a stolen phone can leave behind. */
@@ -35,35 +36,49 @@ const decidableBy = ({ actor }: Caller): RawBuilder<boolean> =>
   actor.roles.includes('admin') ? IS_HANDED_IN : sql`${IS_HANDED_IN} and not actor -> 'roles' ? 'admin'`;
 
 /** Logs the changes as waiting, and decides none. Those that the server knows already stay as they are. */
-async function handIn({ db, clock }: SyncNeeds, caller: Caller, body: Push): Promise<void> {
-  const [{ orgId, actor }, sender] = [caller, senderOf(caller, body.device_id)];
-  await checkOwnDevice(db, caller, body.device_id);
-  await clock.hear(body.sent_at);
-  if (clock.isDoubted()) refuse('server_clock_wrong');
-  if (body.withdrawn?.length) await giveUp(db, orgId, body.withdrawn, 'withdrawn', sentBy(sender));
-
-  const now = new Date().toISOString();
-  const changes = new Map(body.changes.map((change) => [change.id, change]));
+export async function logHandedIn(
+  { db, clock, changeJournal }: BatchNeeds,
+  orgId: string,
+  submissions: readonly Submission[],
+): Promise<void> {
+  const fresh = new Map(submissions.map((submission) => [submission.arrival.id, submission]));
   await inOrg(db, orgId, async (tx) => {
     await tx.selectFrom('feeds').select('step').where('org_id', '=', orgId).forUpdate().execute();
-    const { rows } = await sql`select from changes
-      where org_id = ${orgId} and user_id = ${actor.user_id} and ${IS_HANDED_IN} offset ${MAX_UNDECIDED_PER_USER} limit 1`.execute(
-      tx,
-    );
-    if (rows.length > 0) refuse('too_many_requests');
-    for (const id of (await findEntries(tx, orgId, [...changes.keys()])).keys()) changes.delete(id);
-    const written = [...changes.values()].map((change) => {
-      const intent = readIntent(change);
-      const { arrival, makes } = submissionOf(sender, change, intent, now);
+    for (const id of (await findEntries(tx, orgId, [...fresh.keys()])).keys()) fresh.delete(id);
+    if (fresh.size === 0) return;
+    const logged = [...fresh.values()].map(({ arrival, actor, intent, makes }, turn) => {
       const verdict = isIntent(intent)
         ? { status: WAITING, code: 'handed_in' as const, details: {}, actor }
         : { status: statusOf(intent.code), ...intent, actor: null };
-      const entry = { ...arrival, ...verdict, makes, touched: null, awaits: null };
-      return { entry, intent: isIntent(intent) ? intent : undefined, wasOpen: false };
+      return { entry: { ...arrival, ...verdict, makes, touched: null, awaits: null }, actor, intent, turn };
     });
-    await writeEntries(tx, written);
+    await writeEntries(
+      tx,
+      logged.map(({ entry, intent }) => ({
+        entry,
+        intent: isIntent(intent) ? intent : undefined,
+        wasOpen: false,
+      })),
+    );
+    const now = clock.now();
+    await changeJournal?.add(now, lineOf({ kind: 'hand_in', org_id: orgId, now, feeds: {} }, logged));
   });
-  await writeSetting(db, 'handed_in_at', now);
+}
+
+async function handIn(services: SyncNeeds, caller: Caller, body: Push): Promise<void> {
+  const [{ db, clock, journal }, { orgId, actor }] = [services, caller];
+  const sender = senderOf(caller, body.device_id);
+  await checkOwnDevice(db, caller, body.device_id);
+  await clock.hear(body.sent_at);
+  if (clock.isDoubted()) refuse('server_clock_wrong');
+  if (body.withdrawn?.length) {
+    const ids = await giveUp(db, orgId, body.withdrawn, 'withdrawn', sentBy(sender));
+    if (ids.length > 0) await journal.add([{ kind: 'given_up', org_id: orgId, ids, code: 'withdrawn' }]);
+  }
+  const beyond = sql`select from changes
+    where org_id = ${orgId} and user_id = ${actor.user_id} and ${IS_HANDED_IN} offset ${MAX_UNDECIDED_PER_USER} limit 1`;
+  if ((await readOrg(db, orgId, (tx) => beyond.execute(tx))).rows.length > 0) refuse('too_many_requests');
+  await logHandedIn(services, orgId, submissionsOf(sender, body.changes, await receiptsOf(db)));
 }
 
 async function undecided(tx: OrgTransaction, caller: Caller): Promise<{ items: HandedIn[]; total: number }> {

@@ -26,6 +26,8 @@ export type JournalLine =
   | { kind: 'change'; sender: Sender; change: Change; at: number }
   | { kind: 'signed_out'; credential_id: string }
   | { kind: 'given_up'; org_id: string; ids: string[]; code: 'withdrawn' | 'hand_in_rejected' }
+  /** The journal of changes loses an erased member's code, whose digest keeps an old file from bringing them back. */
+  | { kind: 'code_erased'; org_id: string; id: string; code_digest: string }
   | { kind: 'photos_deleted'; keys: string[] }
   /** So that a store with a backup always has a journal, and a restore can tell when it is missing. */
   | { kind: 'backed_up'; at: string };
@@ -51,7 +53,7 @@ export async function withMergedTwins(
   return [...changes, ...twins];
 }
 
-/** A file beside the backups, which goes on where the last of them stops. */
+/** A file beside the backups, which is never pruned, so it holds for a backup of any age. */
 export interface Journal {
   file: string;
   add(lines: readonly JournalLine[]): Promise<void>;

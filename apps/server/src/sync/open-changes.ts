@@ -1,10 +1,10 @@
-import type { Actor } from '@trace/domain/engine/command';
 import { HELD, WAITING } from '@trace/domain/engine/protocol';
 import { statusOf } from '@trace/domain/engine/refusals';
 import { readIntent } from '@trace/domain/modules';
 import { sql, type RawBuilder } from 'kysely';
 import { inOrg, json, readOrg, type Database, type OrgTransaction } from '../database/database.ts';
-import { applyBatch, type BatchResult, type Committer, type Sender, type Submission } from './batch.ts';
+import type { Rights } from '../database/tables.ts';
+import { applyBatch, type BatchResult, type BatchNeeds, type Sender, type Submission } from './batch.ts';
 
 const IS_OPEN = sql<boolean>`status in (${sql.lit(WAITING)}, ${sql.lit(HELD)})`;
 
@@ -25,11 +25,13 @@ export async function openSubmissions(
     .where('changes.org_id', '=', orgId)
     .where(IS_OPEN)
     .where(sql<boolean>`changes.id = any(${ids}::uuid[])`)
+    // A change that was sent again after a restore has the time of its first arrival.
+    .orderBy('received_at')
     .orderBy('position')
     .execute();
   return rows.map(({ data, personal, ...arrival }) => ({
     arrival,
-    actor: arrival.actor as Actor,
+    actor: arrival.actor as Rights,
     makes: arrival.makes ?? [],
     intent: readIntent({
       type: arrival.type,
@@ -39,7 +41,7 @@ export async function openSubmissions(
   }));
 }
 
-async function awaiting({ db }: Committer, orgId: string, keys: Set<string>): Promise<Submission[]> {
+async function awaiting({ db }: BatchNeeds, orgId: string, keys: Set<string>): Promise<Submission[]> {
   return readOrg(db, orgId, async (tx) => {
     const open = await tx
       .selectFrom('changes')
@@ -54,7 +56,7 @@ async function awaiting({ db }: Committer, orgId: string, keys: Set<string>): Pr
 }
 
 /** Tries again whatever waited for the announced ids and codes, and then whatever waited for that. */
-export async function wakeOpenChanges(services: Committer, first: BatchResult['announced']): Promise<void> {
+export async function wakeOpenChanges(services: BatchNeeds, first: BatchResult['announced']): Promise<void> {
   let announced = first;
   while (announced.length > 0) {
     const byOrg = Map.groupBy(announced, ({ orgId }) => orgId);

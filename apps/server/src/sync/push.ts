@@ -1,17 +1,19 @@
 import { hash, randomUUID } from 'node:crypto';
 import { schemaVersionOf, type Actor, type Command } from '@trace/domain/engine/command';
 import { check } from '@trace/domain/engine/input';
-import type { Change, Outcome, Push } from '@trace/domain/engine/protocol';
+import { APPLIED, type Change, type Outcome, type Push } from '@trace/domain/engine/protocol';
 import { refuse, type Problem } from '@trace/domain/engine/refusals';
 import { ROLES } from '@trace/domain/engine/roles';
 import type { Intent } from '@trace/domain/engine/run';
-import { idsMadeBy, isIntent, readIntent } from '@trace/domain/modules';
+import { commandOfType, idsMadeBy, isIntent, readIntent } from '@trace/domain/modules';
 import { stringify } from 'safe-stable-stringify';
 import type { z } from 'zod';
 import { stepSeenAt } from '../../../../packages/domain/src/engine/cursor.ts';
 import type { Caller } from '../http/caller.ts';
-import { applyBatch, type Committer, type Sender, type Submission } from './batch.ts';
+import { applyBatch, type BatchNeeds, type Committer, type Sender, type Submission } from './batch.ts';
 import { wakeOpenChanges } from './open-changes.ts';
+import { receiptsOf, type Receipts } from './receipts.ts';
+import { SERVER_COMMANDS } from './server-commands.ts';
 
 export const MAX_PUSH_BYTES = 32 * 1024 * 1024;
 
@@ -38,7 +40,7 @@ export function submissionOf(
 }
 
 export async function apply(
-  services: Committer,
+  services: BatchNeeds,
   orgId: string,
   submissions: Submission[],
 ): Promise<Outcome[]> {
@@ -57,18 +59,31 @@ export const senderOf = ({ orgId, actor, isToken, credentialId }: Pusher, device
   actor: isToken ? { ...actor, token_id: credentialId } : actor,
 });
 
+/** Changes as they arrive now or, those with a receipt, as they first did. */
+export function submissionsOf(sender: Sender, changes: readonly Change[], receipts: Receipts): Submission[] {
+  const now = new Date().toISOString();
+  return changes.map((change) => {
+    const submission = submissionOf(sender, change, readIntent(change), now);
+    return change.receipt ? receipts.honour(submission, change.receipt) : submission;
+  });
+}
+
 export async function push(
   services: Committer,
   caller: Pusher,
-  { device_id, changes }: Push,
+  { device_id, changes, receipts: wantsReceipts }: Push,
 ): Promise<Outcome[]> {
   if (services.clock.isDoubted()) refuse('server_clock_wrong');
-  const [sender, now] = [senderOf(caller, device_id), new Date().toISOString()];
-  return apply(
-    services,
-    caller.orgId,
-    changes.map((change) => submissionOf(sender, change, readIntent(change), now)),
-  );
+  if (changes.length === 0) return [];
+  const receipts = await receiptsOf(services.db);
+  const submissions = submissionsOf(senderOf(caller, device_id), changes, receipts);
+  const { outcomes, arrivals, announced } = await applyBatch(services, caller.orgId, submissions);
+  await wakeOpenChanges(services, announced);
+  if (wantsReceipts)
+    for (const [index, outcome] of outcomes.entries())
+      if (outcome.status === APPLIED && !changes[index]?.receipt)
+        outcome.receipt = receipts.issue(submissions[index] as Submission, arrivals[index] as string);
+  return outcomes;
 }
 
 export const SERVER: Actor = { user_id: null, roles: ROLES, facility_ids: [] };
@@ -78,12 +93,14 @@ export const SERVER: Actor = { user_id: null, roles: ROLES, facility_ids: [] };
  * derived from the occasion it runs once, however many servers try.
  */
 export async function runAsServer<Schema extends z.ZodType>(
-  services: Committer,
+  services: BatchNeeds,
   orgId: string,
   command: Command<Schema>,
   given: z.input<Schema>,
   changeId: string = randomUUID(),
 ): Promise<void> {
+  if (!SERVER_COMMANDS.has(command.type) && !commandOfType(command.type))
+    throw new Error(`List ${command.type} in SERVER_COMMANDS, or a restore could not replay it.`);
   const { data, problems } = check(command.schema, given);
   if (problems) refuse(problems[0].code, problems[0].details);
   const now = new Date(services.clock.now()).toISOString();

@@ -53,7 +53,7 @@ export async function correct(
   const problems = await rebase(db, owner, () =>
     db
       .updateTable('outbox')
-      .set({ ...corrected, state: 'queued', code: null, details: null })
+      .set({ ...corrected, state: 'queued', code: null, details: null, receipt: null })
       .where('id', '=', entryId)
       .execute(),
   );

@@ -1,56 +1,13 @@
-import { personalFields } from '@trace/domain/engine/personal-fields';
-import { areaHa } from '@trace/domain/farms/plots/area';
-import type { PlotGeometry } from '@trace/domain/farms/plots/geometry';
-import { tidyGeometry } from '@trace/domain/farms/plots/tidy';
-import { aliasOf } from '@trace/domain/farms/producers/alias';
-import { producerCommands } from '@trace/domain/farms/producers/commands';
-import type { Answer } from '@trace/domain/inspections/records';
 import { commandOfType, HOLDINGS, isIntent, readIntent } from '@trace/domain/modules';
-import { GONE } from '@trace/domain/privacy/erasure';
+import { anonymous } from '@trace/domain/privacy/anonymous';
 import { photoKeysIn } from '@trace/domain/values/photo-key';
 import { sql, type RawBuilder } from 'kysely';
 import type { Link } from '../link/link.ts';
 import { listOf } from '../storage/replica.ts';
 import { readSettings, writeSettings } from '../storage/settings.ts';
-import type { Entry, EntryState, LocalDb } from '../storage/tables.ts';
+import type { EntryState, LocalDb } from '../storage/tables.ts';
 
 const ANSWERED = new Set<EntryState>(['settled', 'refused', 'conflict']);
-
-/** Metres in a degree of longitude and of latitude, on the equator. */
-const DEGREE_M = [111_319.49, 110_574.28] as const;
-
-/** A boundary of the same area, at sea off the Gulf of Guinea. A purchase's quota rests on the area alone. */
-function nowhere(geometry: PlotGeometry): PlotGeometry {
-  if (geometry.type === 'Point') return { type: 'Point', coordinates: [0.5, 0.5] };
-  const side_m = Math.sqrt(areaHa(geometry) * 10_000);
-  const [east, north] = [0.5 + side_m / DEGREE_M[0], 0.5 + side_m / DEGREE_M[1]];
-  return {
-    type: 'Polygon',
-    coordinates: [
-      [
-        [0.5, 0.5],
-        [east, 0.5],
-        [east, north],
-        [0.5, north],
-        [0.5, 0.5],
-      ],
-    ],
-  };
-}
-
-/** What is left of a change without the person. It can still be resent after a restore, so that no figure is lost. */
-function anonymous({ type, data }: Entry): Entry['data'] {
-  const command = commandOfType(type);
-  const telling = command ? personalFields(command).telling : [];
-  const rest = Object.fromEntries(Object.entries(data).filter(([key]) => !telling.includes(key)));
-  if (type === producerCommands.create.type) [rest.name, rest.code] = Array(2).fill(aliasOf(String(data.id)));
-  // A status or a ruling still decides claims, and cannot be sent without its reason.
-  for (const key of ['reason', 'resolution', 'evidence']) if (data[key]) rest[key] = GONE;
-  if (data.geometry) rest.geometry = nowhere(tidyGeometry(data.geometry as PlotGeometry).geometry);
-  if (Array.isArray(data.answers))
-    rest.answers = (data.answers as Answer[]).map(({ requirement_id, value }) => ({ requirement_id, value }));
-  return rest;
-}
 
 /** Returns false while some change about the producer has yet to be answered. */
 async function forget(db: LocalDb, producerId: string): Promise<boolean> {
@@ -76,7 +33,8 @@ async function forget(db: LocalDb, producerId: string): Promise<boolean> {
     .where('key', 'in', listOf(photoKeysIn(JSON.stringify([drafts, entries]))))
     .execute();
   for (const entry of entries.filter(({ state }) => ANSWERED.has(state))) {
-    const data = anonymous(entry);
+    const command = commandOfType(entry.type);
+    const data = command ? anonymous(command, entry.data) : {};
     if (isIntent(readIntent({ ...entry, data })))
       await db.updateTable('outbox').set({ data }).where('id', '=', entry.id).execute();
     else await db.deleteFrom('outbox').where('id', '=', entry.id).execute();

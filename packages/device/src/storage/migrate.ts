@@ -26,6 +26,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     'create index photos_state on photos (state, taken_at)',
   ],
   ['alter table photos add column sent_at text'],
+  ['alter table outbox add column receipt text'],
 ];
 
 const AFFINITY: Partial<Record<ColumnKind, string>> = {

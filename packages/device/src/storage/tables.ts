@@ -38,6 +38,8 @@ interface OutboxTable {
   code: RefusalCode | null;
   details: Details | null;
   answered_at: string | null;
+  /** The server's word on when it accepted the change, and with which rights. */
+  receipt: string | null;
 }
 export type Entry = Selectable<OutboxTable>;
 

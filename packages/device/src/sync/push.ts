@@ -43,13 +43,15 @@ function stateAfter(entry: Entry, { status, code }: Outcome): EntryState {
 export const bodyOf = ({ deviceId, clock }: Link, entries: Entry[]): object => ({
   device_id: deviceId,
   sent_at: clock.now(),
-  changes: entries.map(({ id, type, schema_version, data, seen, acted_at }) => ({
+  receipts: true,
+  changes: entries.map(({ id, type, schema_version, data, seen, acted_at, receipt }) => ({
     id,
     type,
     schema_version,
     data,
     seen,
     updated_at: acted_at,
+    receipt: receipt ?? undefined,
   })),
 });
 
@@ -87,6 +89,7 @@ async function record(link: Link, entries: Entry[], outcomes: Answer[]): Promise
         state: stateAfter(entry, outcome),
         code: outcome.code,
         details: outcome.details,
+        receipt: outcome.receipt,
       };
     })
     .filter(({ was, state }) => state !== was);
@@ -95,7 +98,8 @@ async function record(link: Link, entries: Entry[], outcomes: Answer[]): Promise
   await link.write(async (db) => {
     // An entry that the user discarded while it was under way keeps its new state.
     const store = (): Promise<unknown> =>
-      sql`update outbox set state = value ->> 'state', code = value ->> 'code', details = value ->> 'details', answered_at = ${sentAt(link.clock, now)}
+      sql`update outbox set state = value ->> 'state', code = value ->> 'code', details = value ->> 'details', answered_at = ${sentAt(link.clock, now)},
+          receipt = coalesce(receipt, value ->> 'receipt')
         from json_each(${answers}) where outbox.id = value ->> 'id' and outbox.state = value ->> 'was'`.execute(
         db,
       );
@@ -126,7 +130,7 @@ export async function pushWithdrawals(link: Link, path = '/sync'): Promise<void>
 export async function nextBatch({ db }: Link, after: number): Promise<Entry[]> {
   const due = await db
     .selectFrom('outbox')
-    .select(['position', 'id', 'type', 'schema_version', 'data', 'acted_at', 'seen', 'state'])
+    .select(['position', 'id', 'type', 'schema_version', 'data', 'acted_at', 'seen', 'state', 'receipt'])
     .select(sql<number>`length(data)`.as('bytes'))
     .where('state', 'in', TO_SEND)
     .where('position', '>', after)

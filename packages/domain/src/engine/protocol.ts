@@ -21,12 +21,18 @@ export const changeSchema = z.object({
     .optional()
     .describe("The version of the command's schema. The newest by default."),
   data: z.unknown(),
+  receipt: z
+    .string()
+    .max(100_000)
+    .nullish()
+    .describe('When it is sent again after a restore: the receipt that it got when it was applied.'),
 });
 export type Change = z.output<typeof changeSchema>;
 
 export const pushSchema = z.object({
   device_id: deviceIdSchema,
   changes: z.array(changeSchema).max(MAX_CHANGES_PER_PUSH),
+  receipts: z.boolean().optional().describe('Asks for a receipt with each change that is applied.'),
   withdrawn: z
     .array(input.id)
     .max(MAX_CHANGES_PER_PUSH)
@@ -53,6 +59,7 @@ export interface Outcome {
   code?: RefusalCode;
   message?: string;
   details?: Details;
+  receipt?: string;
 }
 
 export interface Pull {

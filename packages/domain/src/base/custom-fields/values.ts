@@ -44,7 +44,8 @@ export function settleCustom(
     const isKnown = wasKnown(context, field);
     if (value === undefined || value === null) {
       const isAsked = field.required && !field.retired && (!stored || before !== undefined);
-      if (isAsked && isKnown) refuse('field_required', blame);
+      // A change that was accepted once may have lost its custom fields to an erasure since.
+      if (isAsked && isKnown && !('is_resent' in context.actor)) refuse('field_required', blame);
       continue;
     }
     if (value !== before && !fits(field, value, isKnown))

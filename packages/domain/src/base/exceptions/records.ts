@@ -32,6 +32,8 @@ const EXCEPTION_KINDS = [
   'certificate_ended',
   'bought_without_certificate',
   'claims_recomputed',
+  'resent_out_of_order',
+  'premium_after_restore',
 ] as const;
 export type ExceptionKind = (typeof EXCEPTION_KINDS)[number];
 

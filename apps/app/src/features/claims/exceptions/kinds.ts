@@ -119,6 +119,18 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
       'The claims of lot {{code}}, and of all made from it, have changed. Check what you told your buyers.',
     ),
   },
+  resent_out_of_order: {
+    title: msg('Came back in another order'),
+    text: msg(
+      'The server was restored from a backup, and devices sent their changes to this record again in another order. Check that it is as it should be.',
+    ),
+  },
+  premium_after_restore: {
+    title: msg('Premium to check'),
+    text: msg(
+      'The server was restored from a backup, and the premium of {{amount}} {{currency}} was shared while purchases may still have been missing. Once all devices have synced, take it back and share it again.',
+    ),
+  },
   receipt_unmatched: {
     title: msg('Receipt without a transfer'),
     text: msg(

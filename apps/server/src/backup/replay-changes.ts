@@ -1,0 +1,168 @@
+import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { APPLIED, isOpen } from '@trace/domain/engine/protocol';
+import { idsMadeBy, readIntent } from '@trace/domain/modules';
+import { sql } from 'kysely';
+import { finishUpgrade } from '../claims/reworker.ts';
+import { json, type Database } from '../database/database.ts';
+import type { Rights } from '../database/tables.ts';
+import { applyBatch, type BatchNeeds, type Committer, type Submission } from '../sync/batch.ts';
+import { hoursIn, linesOf, parseLine, type BatchLine, type ChangeLine } from '../sync/change-journal.ts';
+import { logHandedIn } from '../sync/hand-ins.ts';
+import { SERVER_COMMANDS } from '../sync/server-commands.ts';
+import { contentOf } from './sealing.ts';
+
+interface Journals {
+  folders: readonly string[];
+  /** The file of the secret key, for an off-site copy. */
+  key?: string;
+  /** Where each organization's feed stood in the backup. */
+  heads: ReadonlyMap<string, number>;
+}
+
+export interface Replayed {
+  changes: number;
+  warnings: string[];
+}
+
+const GIVEN_UP = new Set<string | undefined>(['withdrawn', 'hand_in_rejected']);
+
+export const headsOf = async (db: Database): Promise<Map<string, number>> =>
+  new Map((await db.selectFrom('feeds').selectAll().execute()).map(({ org_id, step }) => [org_id, step]));
+
+/** Gives the heads of a backup, and upgrades it as of its own time, which leaves the later steps free for the journal. */
+export async function startingPoint(services: Committer, madeAt: number): Promise<Map<string, number>> {
+  const heads = await headsOf(services.db);
+  await finishUpgrade({ ...services, clock: { now: () => madeAt }, changeJournal: undefined });
+  return heads;
+}
+
+/** The lines that the backup may lack, each with a number that is the same on every reading. */
+async function* linesIn({ folders, key, heads }: Journals): AsyncGenerator<[number, ChangeLine]> {
+  const files = [];
+  for (const folder of folders) for (const name of await hoursIn(folder)) files.push({ folder, name });
+  let number = 0;
+  for (const { folder, name } of files.toSorted((a, b) =>
+    a.name.slice(0, 13).localeCompare(b.name.slice(0, 13)),
+  )) {
+    for (const { bytes } of linesOf(await buffer(await contentOf(join(folder, name), key)))) {
+      const line = parseLine(bytes);
+      const moves = line?.kind === 'batch' ? Object.entries(line.feeds) : [];
+      if (line && !moves.some(([orgId, [from]]) => from < (heads.get(orgId) ?? 0))) yield [number++, line];
+    }
+  }
+}
+
+/** What later lines say of earlier ones. */
+interface Hindsight {
+  /** The lines whose transaction failed: the next line for one of their feeds starts where they did. */
+  failed: Set<number>;
+  /** For each refused change, the last line that has it. A refusal that was decided again was never committed. */
+  lastLines: Map<string, number>;
+  standIns: Map<string, unknown>;
+}
+
+async function readAhead(journals: Journals): Promise<Hindsight> {
+  const found: Hindsight = { failed: new Set(), lastLines: new Map(), standIns: new Map() };
+  const lastMoves = new Map<string, { from: number; number: number }>();
+  for await (const [number, line] of linesIn(journals)) {
+    if (line.kind === 'stand_ins')
+      for (const { id, data } of line.changes) if (data) found.standIns.set(line.org_id + id, data);
+    if (line.kind !== 'batch') continue;
+    for (const [orgId, [from, to]] of Object.entries(line.feeds)) {
+      const last = lastMoves.get(orgId);
+      if (last?.from === from) found.failed.add(last.number);
+      if (to > from) lastMoves.set(orgId, { from, number });
+    }
+    for (const { id, refusal } of line.changes)
+      if (refusal || found.lastLines.has(line.org_id + id)) found.lastLines.set(line.org_id + id, number);
+  }
+  return found;
+}
+
+function submissionsIn(
+  { org_id, actors, changes }: BatchLine,
+  number: number,
+  hindsight: Hindsight,
+): Submission[] {
+  return changes.flatMap(({ data: written, actor: place, turn, refusal, ...rest }): Submission | [] => {
+    const [arrival, actor] = [{ ...rest, org_id }, actors[place] as Rights];
+    if (refusal) {
+      const { makes, ...intent } = refusal;
+      const isFinal = (hindsight.lastLines.get(org_id + arrival.id) ?? number) === number;
+      return isFinal ? { arrival, actor, intent, makes, turn } : [];
+    }
+    const standIn = hindsight.standIns.get(org_id + arrival.id);
+    const change = {
+      type: arrival.type,
+      schema_version: arrival.schema_version ?? undefined,
+      data: standIn ?? written,
+    };
+    const command = arrival.user_id === null && SERVER_COMMANDS.get(arrival.type);
+    const intent = command ? { command, data: change.data } : readIntent(change);
+    return {
+      arrival,
+      actor: standIn ? { ...actor, is_resent: true } : actor,
+      intent,
+      makes: idsMadeBy(change),
+      turn,
+    };
+  });
+}
+
+/**
+ * Decides again each change that came after the backup: in the same order, at the same time, with the same rights.
+ * The steps get new tokens all the same, so devices notice the restore and check that nothing of theirs is missing.
+ */
+export async function replayChanges(services: Committer, journals: Journals): Promise<Replayed> {
+  const hindsight = await readAhead(journals);
+  const heads = new Map(journals.heads);
+  // A store with a journal of its own has these lines already. Any other needs them for its next restore.
+  const changeJournal =
+    (await hoursIn(services.changeJournal.folder)).length > 0 ? undefined : services.changeJournal;
+  const [gaps, refused] = [new Set<string>(), new Set<string>()];
+  let changes = 0;
+
+  for await (const [number, line] of linesIn(journals)) {
+    if (line.kind === 'stand_ins' || hindsight.failed.has(number)) continue;
+    if (line.kind === 'rows') {
+      const table = sql.table(line.table);
+      await sql`insert into ${table} select * from jsonb_populate_recordset(null::${table}, ${json(line.rows)})
+        on conflict do nothing`.execute(services.db);
+      await changeJournal?.add(Date.now(), line);
+      continue;
+    }
+    const needs: BatchNeeds = {
+      ...services,
+      changeJournal,
+      clock: { now: () => line.now },
+      onCommit: ({ applied }) => void (changes += applied.length),
+    };
+    const submissions = submissionsIn(line, number, hindsight);
+    if (line.kind === 'hand_in') {
+      await logHandedIn(needs, line.org_id, submissions);
+      continue;
+    }
+    for (const [orgId, [from, to]] of Object.entries(line.feeds)) {
+      const head = heads.get(orgId) ?? 0;
+      if (from > head) gaps.add(new Date(line.now).toISOString().slice(0, 16));
+      heads.set(orgId, Math.max(head, to));
+    }
+    const { outcomes } = await applyBatch(needs, line.org_id, submissions);
+    // The server's own jobs do again whatever is still due.
+    const owed = new Set(
+      line.changes.filter(({ user_id, refusal }) => user_id && !refusal).map(({ id }) => id),
+    );
+    for (const { id, status, code } of outcomes)
+      if (owed.has(id) && status !== APPLIED && !isOpen(status) && !GIVEN_UP.has(code)) refused.add(id);
+  }
+
+  const warnings = [];
+  if (gaps.size > 0)
+    warnings.push(
+      `The journal lacks changes from before ${[...gaps].at(-1)} UTC. Devices will send their work again, but imports and API calls of that time must be repeated.`,
+    );
+  if (refused.size > 0)
+    warnings.push(`${refused.size} changes in the journal were refused this time. The audit log says why.`);
+  return { changes, warnings };
+}

@@ -1,0 +1,56 @@
+// What befalls the server as a whole, and what its operator and the managers then do.
+import assert from 'node:assert/strict';
+import { RECORDS } from '@trace/domain/modules';
+import { catchUp } from '../../apps/server/src/backup/restore.ts';
+import { finishErasures } from '../../apps/server/src/privacy/erasure.ts';
+import { DAY_MS } from './phone.ts';
+import { jumpClock } from './server-clock.ts';
+import type { World } from './world.ts';
+
+/** Every row of every record, and each change's outcome. A trace key is a counter that only the database sees. */
+const EVERYTHING = [
+  ...RECORDS.map(
+    ({ name }) => `select '${name}' as name, (to_jsonb(held) - 'trace_key')::text as line from ${name} held`,
+  ),
+  `select 'changes', concat_ws(' ', id, type, status, code, received_at) from changes`,
+].join(' union all ');
+
+/** With the journal, the store must be again exactly what it was. */
+export async function restoreWithJournal({ server }: World) {
+  const lines = async () =>
+    new Set((await server.query(EVERYTHING)).map(({ name, line }) => `${name} ${line}`));
+  await finishErasures(server.services);
+  const before = await lines();
+  await server.restore('nightly');
+  const { warnings } = await catchUp(server.services, {});
+  const after = await lines();
+  assert.deepEqual(
+    { warnings, lost: [...before.difference(after)], added: [...after.difference(before)] },
+    { warnings: [], lost: [], added: [] },
+  );
+}
+
+/** No device's clock is wrong by as much, so none vouches for it. */
+export async function withWrongClock({ server, dice }: World, meanwhile: () => Promise<void>) {
+  const written = () =>
+    server.query('select (select count(*) from changes)::int, sum(step)::text from feeds');
+  const before = await written();
+  const setRight = jumpClock(dice.pick([200, -200]) * DAY_MS);
+  await meanwhile().finally(setRight);
+  assert.deepEqual(await written(), before, 'The server took changes under a wrong clock');
+}
+
+/** An admin of each organization accepts or rejects all that was handed in. */
+export async function decideHandIns(world: World) {
+  const admins = await world.server.query(`
+    select distinct on (org_id) org_id, id as user_id from users
+    where roles ? 'admin' and deleted_at is null and org_id in (select org_id from changes where code = 'handed_in')
+    order by org_id, id`);
+  for (const admin of admins) {
+    const headers = { authorization: `Bearer ${(await world.signIn(admin)).token}` };
+    const { items } = (await world.server.app.inject({ url: '/api/hand-ins', headers })).json();
+    const payload = { ids: items.map(({ id }: any) => id), accept: world.dice.chance(80) };
+    const answer = await world.server.app.inject({ method: 'POST', url: '/api/hand-ins', headers, payload });
+    assert.equal(answer.statusCode, 200, answer.body);
+  }
+}

@@ -1,0 +1,50 @@
+import type { Command } from '../engine/command.ts';
+import { personalFields } from '../engine/personal-fields.ts';
+import { areaHa } from '../farms/plots/area.ts';
+import type { PlotGeometry } from '../farms/plots/geometry.ts';
+import { tidyGeometry } from '../farms/plots/tidy.ts';
+import { aliasOf } from '../farms/producers/alias.ts';
+import type { Answer } from '../inspections/records.ts';
+import { GONE } from './erasure.ts';
+
+type Data = Record<string, unknown>;
+
+/** Metres in a degree of longitude and of latitude, on the equator. */
+const DEGREE_M = [111_319.49, 110_574.28] as const;
+
+/** A boundary of the same area, at sea off the Gulf of Guinea. A purchase's quota rests on the area alone. */
+function nowhere(geometry: PlotGeometry): PlotGeometry {
+  if (geometry.type === 'Point') return { type: 'Point', coordinates: [0.5, 0.5] };
+  const side_m = Math.sqrt(areaHa(geometry) * 10_000);
+  const [east, north] = [0.5 + side_m / DEGREE_M[0], 0.5 + side_m / DEGREE_M[1]];
+  return {
+    type: 'Polygon',
+    coordinates: [
+      [
+        [0.5, 0.5],
+        [east, 0.5],
+        [east, north],
+        [0.5, north],
+        [0.5, 0.5],
+      ],
+    ],
+  };
+}
+
+/** What is left of a change without the person. It can still be applied after a restore, so that no figure is lost. */
+export function anonymous(command: Command, data: Data): Data {
+  const { telling } = personalFields(command);
+  const rest = Object.fromEntries(Object.entries(data).filter(([key]) => !telling.includes(key)));
+  // A status or a ruling still decides claims, and cannot be sent without its reason.
+  for (const key of ['reason', 'resolution', 'evidence']) if (data[key]) rest[key] = GONE;
+  if (data.geometry) rest.geometry = nowhere(tidyGeometry(data.geometry as PlotGeometry).geometry);
+  if (Array.isArray(data.answers))
+    rest.answers = (data.answers as Answer[]).map(({ requirement_id, value }) => ({ requirement_id, value }));
+  // Some of the other texts that cannot be left out must be unique, such as a code or a payment's reference.
+  const missing = command.schema.safeParse(rest).error?.issues.map(({ path }) => String(path[0])) ?? [];
+  if (command.type === 'producer.create') missing.push('name', 'code');
+  for (const key of missing)
+    if (!(key in rest) && typeof data[key] === 'string')
+      rest[key] = data.id ? aliasOf(data.id as string) : GONE;
+  return rest;
+}
