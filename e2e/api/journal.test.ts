@@ -205,12 +205,13 @@ test('a line that was never committed or was cut short is passed over, and a mis
 test('a store that its provider put back catches up from the journal, which is pruned with the backups', async () => {
   const { api, addProducer } = await server.cooperative();
   const putBack = await server.snapshot();
-  await addProducer('Aya');
+  for (const name of ['Aya', 'Ama']) await addProducer(name);
   const journal = server.services.journal.file;
   await TASKS.backUp(server.services, join(scratch, 'any.backup'));
   await putBack();
-  expect(await TASKS.catchUp(server.services, { journal })).toMatchObject({ changes: 1 });
-  expect(await api.list('producers')).toHaveLength(1);
+  await addProducer('Meanwhile');
+  expect(await TASKS.catchUp(server.services, { journal })).toMatchObject({ changes: 2, warnings: [] });
+  expect(await api.list('producers')).toHaveLength(3);
 
   await addProducer('Yao');
   await pruneJournal(server.services);

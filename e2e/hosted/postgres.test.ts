@@ -4,6 +4,8 @@ import { geometryProblem } from '@trace/domain/farms/plots/validity';
 import * as fc from 'fast-check';
 import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { readSetting } from '../../apps/server/src/database/settings.ts';
+import { scrubErased } from '../../apps/server/src/privacy/scrub.ts';
 import { runOrgCreate, startCli } from '../support/cli.ts';
 import { change, Client } from '../support/client.ts';
 import { furnish, SQUARE } from '../support/cooperative.ts';
@@ -25,6 +27,23 @@ test('plots have an indexed PostGIS geometry', async () => {
     await sql`set local enable_seqscan = off`.execute(tx);
     expect(JSON.stringify((await sql`explain ${covering}`.execute(tx)).rows)).toContain('plots_geom_idx');
   });
+});
+
+test('after an erasure, the tables that held the person get new files, once', async () => {
+  const { api, addProducer } = await server.cooperative();
+  await api.apply('producer.withdraw_consent', { producer_id: await addProducer('Aya') });
+  const query = sql<{ file: number }>`select pg_relation_filenode(name)::int as file
+    from unnest('{producers, changes, change_personal}'::regclass[]) name`;
+  const files = async () => (await query.execute(server.services.db)).rows.map(({ file }) => file);
+  const before = await files();
+  // A table that autovacuum is at is left for the next run.
+  await expect
+    .poll(() => scrubErased(server.services).then(() => readSetting(server.services.db, 'scrubbed_erasures')))
+    .toBeDefined();
+  const after = await files();
+  expect(after.filter((file) => before.includes(file))).toEqual([]);
+  await scrubErased(server.services);
+  expect(await files()).toEqual(after);
 });
 
 test('areas and validity agree with PostGIS on random polygons', async () => {

@@ -57,8 +57,14 @@ export async function buildApp(services: Services): Promise<App> {
 
   await app.register(async (scope) => {
     const api = scope as unknown as App;
-    enforceAccess(api, services.db, (bearer) => services.identity.callerWith(bearer));
-    limitRequests(api, services.config.REQUESTS_PER_MINUTE);
+    const perMinute = services.config.REQUESTS_PER_MINUTE;
+    enforceAccess(
+      api,
+      services.db,
+      (bearer) => services.identity.callerWith(bearer),
+      Math.ceil(perMinute / 10),
+    );
+    limitRequests(api, perMinute);
     for (const addRoutes of [...MANIFESTS.flatMap(({ routes = [] }) => routes), serviceRoutes])
       addRoutes(api, services);
   });

@@ -17,6 +17,8 @@ const SPARE_BYTES = 200e6;
 
 /** With a Postgres server, whose provider makes the backups and rarely keeps them longer. */
 const JOURNAL_DAYS = 30;
+/** A store that is only being tried out needs none. Any other needs one on its first day, when the register is imported. */
+const TRIAL_MS = 3_600_000;
 const DAY_MS = 86_400_000;
 
 export interface Backed extends Stored {
@@ -77,6 +79,7 @@ async function backUpAs(services: Backed, name: string): Promise<void> {
   const folder = backupFolder(services.config, services.dataDir);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   await makeRoom(folder);
+  await pruneJournal(services);
   // The records go first: if the photos do not fit, those are still saved.
   await backUp(services, join(folder, name), { photosBeside: true });
   await keepPhotos(services, folder);
@@ -93,7 +96,7 @@ export async function backUpNightly(services: Backed, now = Date.now()): Promise
     .orderBy('created_at')
     .limit(1)
     .executeTakeFirst();
-  if (!oldest || dayOf(Date.parse(oldest.created_at)) === dayOf(now)) return;
+  if (!oldest || now - Date.parse(oldest.created_at) < TRIAL_MS) return;
 
   const name = `${dayOf(now)}.backup`;
   if (existsSync(join(folder, name))) return keepPhotos(services, folder);

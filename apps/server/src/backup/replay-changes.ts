@@ -27,7 +27,7 @@ export interface Replayed {
 
 const GIVEN_UP = new Set<string | undefined>(['withdrawn', 'hand_in_rejected']);
 
-export const headsOf = async (db: Database): Promise<Map<string, number>> =>
+const headsOf = async (db: Database): Promise<Map<string, number>> =>
   new Map((await db.selectFrom('feeds').selectAll().execute()).map(({ org_id, step }) => [org_id, step]));
 
 /** Gives the heads of a backup, and upgrades it as of its own time, which leaves the later steps free for the journal. */
@@ -51,6 +51,31 @@ async function* linesIn({ folders, key, heads }: Journals): AsyncGenerator<[numb
       if (line && !moves.some(([orgId, [from]]) => from < (heads.get(orgId) ?? 0))) yield [number++, line];
     }
   }
+}
+
+/** Where each feed of a store was put back to, although it may have been written to since: before the first step that it lacks. */
+export async function partingPoint(
+  db: Database,
+  journals: Omit<Journals, 'heads'>,
+): Promise<Map<string, number>> {
+  const moves = new Map<string, [number, number][]>();
+  for await (const [, line] of linesIn({ ...journals, heads: new Map() }))
+    for (const [orgId, move] of line.kind === 'batch' ? Object.entries(line.feeds) : [])
+      if (move[1] > move[0])
+        moves
+          .set(orgId, moves.get(orgId) ?? [])
+          .get(orgId)
+          ?.push(move);
+  const heads = await headsOf(db);
+  for (const [orgId, own] of moves) {
+    const { rows } = await sql<{ head: number }>`
+      select least(min((move ->> 0)::bigint), ${heads.get(orgId) ?? 0}) as head from jsonb_array_elements(${json(own)}) move
+      where not exists (select from feed_steps where org_id = ${orgId} and step = (move ->> 1)::bigint)`.execute(
+      db,
+    );
+    heads.set(orgId, rows[0]?.head ?? 0);
+  }
+  return heads;
 }
 
 /** What later lines say of earlier ones. */
@@ -116,7 +141,7 @@ function submissionsIn(
  */
 export async function replayChanges(services: Committer, journals: Journals): Promise<Replayed> {
   const hindsight = await readAhead(journals);
-  const heads = new Map(journals.heads);
+  const [heads, reached] = [new Map(journals.heads), await headsOf(services.db)];
   // A store with a journal of its own has these lines already. Any other needs them for its next restore.
   const changeJournal =
     (await hoursIn(services.changeJournal.folder)).length > 0 ? undefined : services.changeJournal;
@@ -148,6 +173,10 @@ export async function replayChanges(services: Committer, journals: Journals): Pr
       if (from > head) gaps.add(new Date(line.now).toISOString().slice(0, 16));
       heads.set(orgId, Math.max(head, to));
     }
+    // The store has gone on without this batch, so it comes out of order, like a device's resend.
+    const [from = 0, to = 0] = line.feeds[line.org_id] ?? [];
+    if (from < to && to < (reached.get(line.org_id) ?? 0))
+      for (const submission of submissions) submission.actor = { ...submission.actor, is_resent: true };
     const { outcomes } = await applyBatch(needs, line.org_id, submissions);
     // The server's own jobs do again whatever is still due.
     const owed = new Set(

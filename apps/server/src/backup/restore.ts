@@ -15,7 +15,7 @@ import { JOURNAL_NAME, type JournalLine } from '../sync/journal.ts';
 import { END, MANIFEST, manifestSchema, storedTables, type Manifest } from './archive.ts';
 import type { Tally } from './backup.ts';
 import { parseJournal, PHOTOS, photosIn } from './folder.ts';
-import { headsOf, replayChanges, startingPoint, type Replayed } from './replay-changes.ts';
+import { partingPoint, replayChanges, startingPoint, type Replayed } from './replay-changes.ts';
 import { replayJournal } from './replay.ts';
 import { contentOf, SEALED } from './sealing.ts';
 
@@ -195,11 +195,8 @@ export async function catchUp(services: PhotoKeeper, given: Omit<Source, 'file'>
   const [{ db, clock }, source] = [services, { ...given, file: services.journal.file }];
   const lines = await journalOf(source, []);
   await clock.confirm();
-  const replayed = await replayChanges(services, {
-    folders: foldersOf(source, []).map((folder) => join(folder, CHANGES)),
-    key: given.key,
-    heads: await headsOf(db),
-  });
+  const journals = { folders: foldersOf(source, []).map((folder) => join(folder, CHANGES)), key: given.key };
+  const replayed = await replayChanges(services, { ...journals, heads: await partingPoint(db, journals) });
   await replayJournal(services, lines ?? []);
   await writeSetting(db, 'restored_at', new Date().toISOString());
   return replayed;

@@ -24,13 +24,15 @@ declare module 'fastify' {
   }
 }
 
-/** For each network address. A whole cooperative may be behind one, with phones whose sessions have run out. */
-const BAD_TOKENS_PER_MINUTE = 300;
-
 /** Guards every route added to `app` from here on. One that names no rule stops the server from starting. */
-export function enforceAccess(app: App, db: Database, callerWith: (bearer: string) => Promise<Caller>): void {
+export function enforceAccess(
+  app: App,
+  db: Database,
+  callerWith: (bearer: string) => Promise<Caller>,
+  badTokensPerMinute: number,
+): void {
   app.decorateRequest('caller');
-  const spendGuess = allowance(BAD_TOKENS_PER_MINUTE, 60);
+  const spendGuess = allowance(badTokensPerMinute, 60);
 
   app.addHook('onRoute', (route) => {
     const access = route.config?.access;

@@ -67,7 +67,7 @@ export async function runTask<Name extends TaskName>(
   name: Name,
   input: TaskInput<Name>,
 ): Promise<TaskResult<Name>> {
-  const readsStore = name === 'backUp' || name === 'verify' || name === 'confirmClock';
+  const readsStore = ['backUp', 'verify', 'confirmClock', 'catchUp'].includes(name);
   // A mistyped folder would otherwise be created, and give a fine backup of nothing.
   if (readsStore && !config.DATABASE_URL && !existsSync(join(dataDir, 'postgres')))
     throw new Error(`There is no store in ${dataDir}. Name its folder with --data.`);
