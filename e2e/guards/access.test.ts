@@ -74,7 +74,7 @@ const idFor = ({ path }: any) =>
 
 test('a route that names no rule stops the server from starting', () => {
   const app: any = fastify();
-  enforceAccess(app, server.services, 1);
+  enforceAccess(app, server.db, () => Promise.reject(new Error()), 1);
   expect(() => app.get('/new', () => 'open')).toThrow(/does not say who may call it/);
 });
 
