@@ -81,3 +81,19 @@ export async function expectSynced(page: Page) {
 
 /** For flows that differ little between sizes. `every-screen.spec.ts` opens each screen on both, and `ALL_SIZES=1` runs these on both too. */
 export const SIZES = { phone: PHONE, ...(process.env.ALL_SIZES && { desktop: DESKTOP }) };
+
+export const dialog = (page: Page, name: string | RegExp) => page.getByRole('dialog', { name });
+
+/** On a phone, a screen's lesser actions are behind one button. */
+export async function act(page: Page, name: string) {
+  const action = page.getByText(name, { exact: true }).last();
+  await expect(action.or(button(page, 'More actions')).first()).toBeVisible();
+  if (!(await action.isVisible())) await button(page, 'More actions').click();
+  await action.click();
+}
+
+export async function explain(page: Page, title: string, save = title) {
+  await field(dialog(page, title), 'Reason').fill('A slip');
+  await button(dialog(page, title), save).click();
+  await expect(dialog(page, title)).toBeHidden();
+}

@@ -2,29 +2,25 @@ import type { Page } from '@playwright/test';
 import { dayFromNow, publishStandard } from '../support/certification.ts';
 import { newId } from '../support/client.ts';
 import { farm, SQUARE } from '../support/cooperative.ts';
-import { button, expect, expectSynced, field, goOffline, pick, SIZES, test } from './fixtures.ts';
-
-const dialog = (page: Page, name: string | RegExp) => page.getByRole('dialog', { name });
-
-/** On a phone, a screen's lesser actions are behind one button. */
-async function act(page: Page, name: string) {
-  const action = page.getByText(name, { exact: true }).last();
-  await expect(action.or(button(page, 'More actions')).first()).toBeVisible();
-  if (!(await action.isVisible())) await button(page, 'More actions').click();
-  await action.click();
-}
+import {
+  act,
+  button,
+  dialog,
+  expect,
+  expectSynced,
+  explain,
+  field,
+  goOffline,
+  pick,
+  SIZES,
+  test,
+} from './fixtures.ts';
 
 /** A field selects its text a moment after it gets the focus, which no person outruns. */
 async function typeKeys(page: Page, label: string, keys: string) {
   await field(page, label).focus();
   await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   await page.keyboard.type(keys);
-}
-
-async function explain(page: Page, title: string, save = title) {
-  await field(dialog(page, title), 'Reason').fill('A slip');
-  await button(dialog(page, title), save).click();
-  await expect(dialog(page, title)).toBeHidden();
 }
 
 for (const [size, device] of Object.entries(SIZES)) {
@@ -173,6 +169,10 @@ for (const [size, device] of Object.entries(SIZES)) {
       await page.goto('/producers');
       await act(page, 'Duplicates');
       await button(page, /Same plot/).click();
+      await button(page, 'Not the same person').click();
+      await expect(page.getByText('No likely duplicates')).toBeVisible();
+      await page.getByRole('checkbox', { name: /not the same person/ }).click();
+      await button(page, /Not the same person.*Same plot/).click();
       await explain(page, 'Merge two records', 'Merge');
       await expect(page.getByText('No likely duplicates')).toBeVisible();
       await page.goto(`/producers/${twin}`);

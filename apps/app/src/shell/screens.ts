@@ -73,7 +73,7 @@ export { StandardsScreen } from '~/features/standards/standards-screen';
 export { BulkStandingsScreen } from '~/features/standings/bulk-standings-screen';
 export { ImsScreen } from '~/features/standings/dashboards/ims-screen';
 export { RatesScreen } from '~/features/standings/dashboards/rates-screen';
-export { CorrectionScreen } from '~/features/sync/correction-screen';
+export { CorrectionScreen } from '~/features/sync/correction/correction-screen';
 export { SyncScreen } from '~/features/sync/sync-screen';
 export { MoreScreen } from '~/shell/more-screen';
 export { SignedIn } from '~/shell/signed-in';

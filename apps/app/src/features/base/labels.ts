@@ -1,5 +1,5 @@
 import type { FacilityKind } from '@trace/domain/base/organizations/records';
-import type { OrgType } from '@trace/domain/engine/organization';
+import type { Module, OrgType } from '@trace/domain/engine/organization';
 import type { Role } from '@trace/domain/engine/roles';
 import type { Language } from '@trace/domain/locales/languages';
 import type { Unit } from '@trace/domain/values/quantity';
@@ -76,3 +76,15 @@ export const currencyOptions = (): Option[] =>
 
 export const sayRoles = (roles: readonly Role[]): string =>
   roles.map((role) => t(ROLE_LABELS[role])).join(', ');
+
+export const MODULE_WORDS: Record<Module, [label: string, detail: string]> = {
+  traceability: [msg('Traceability'), msg('Purchases, lots, shipments and recalls')],
+  certification: [msg('Certification'), msg('Standards, inspections and audits')],
+  projects: [msg('Projects'), msg('Activities, trainings and inputs')],
+  planning: [msg('Resource planning'), msg('Budgets, inputs and staff days of projects')],
+  payments: [
+    msg('Payments'),
+    msg('What producers are owed and paid, and the harvest estimates that limit their claims'),
+  ],
+  eudr: [msg('EUDR'), msg('Deforestation screening and geolocation files')],
+};

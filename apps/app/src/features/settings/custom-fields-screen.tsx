@@ -1,13 +1,9 @@
 import { customFieldCommands } from '@trace/domain/base/custom-fields/commands';
-import {
-  customFields,
-  type CustomField,
-  type CustomHost,
-  type CustomKind,
-} from '@trace/domain/base/custom-fields/records';
+import { customFields, type CustomField } from '@trace/domain/base/custom-fields/records';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
+import { HOST_LABELS, KIND_LABELS } from '~/features/base/custom-fields/labels';
 import { SettingsList } from '~/features/base/settings-list';
 import { CheckField, ChoiceField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
@@ -15,23 +11,8 @@ import { LinesField } from '~/forms/list-fields';
 import type { EditorProps } from '~/forms/record-editor';
 import { useRecordForm } from '~/forms/use-command-form';
 import { dotted } from '~/i18n/format';
-import { msg, t } from '~/i18n/t';
+import { t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
-
-const HOST_LABELS: Record<CustomHost, string> = {
-  producers: msg('Producers'),
-  plots: msg('Plots'),
-  purchases: msg('Purchases'),
-  lots: msg('Lots'),
-};
-
-const KIND_LABELS: Record<CustomKind, string> = {
-  text: msg('Text'),
-  number: msg('Number'),
-  date: msg('Date'),
-  choice: msg('Choice'),
-  yes_no: msg('Yes or no'),
-};
 
 function FieldEditor({ stored, onClose }: EditorProps<CustomField>): ReactNode {
   const form = useRecordForm({

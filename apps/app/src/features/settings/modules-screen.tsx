@@ -1,26 +1,15 @@
 import { updateOrganization } from '@trace/domain/base/organizations/settings';
-import { MODULES, type Module } from '@trace/domain/engine/organization';
+import { MODULES } from '@trace/domain/engine/organization';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
+import { MODULE_WORDS } from '~/features/base/labels';
 import { FormFailure, saveAction } from '~/forms/fields';
 import { ChecksField } from '~/forms/list-fields';
 import { useCommandForm } from '~/forms/use-command-form';
-import { msg, t } from '~/i18n/t';
+import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { toast } from '~/ui/overlays';
 import { goBack, Screen } from '~/ui/screen';
-
-const MODULE_WORDS: Record<Module, [label: string, detail: string]> = {
-  traceability: [msg('Traceability'), msg('Purchases, lots, shipments and recalls')],
-  certification: [msg('Certification'), msg('Standards, inspections and audits')],
-  projects: [msg('Projects'), msg('Activities, trainings and inputs')],
-  planning: [msg('Resource planning'), msg('Budgets, inputs and staff days of projects')],
-  payments: [
-    msg('Payments'),
-    msg('What producers are owed and paid, and the harvest estimates that limit their claims'),
-  ],
-  eudr: [msg('EUDR'), msg('Deforestation screening and geolocation files')],
-};
 
 export function ModulesScreen(): ReactNode {
   const { id, version, modules, modules_withheld } = useWorkplace().org;

@@ -1,25 +1,14 @@
 import type { PlotGeometry } from '@trace/domain/farms/plots/geometry';
-import { LANGUAGE_NAMES } from '@trace/domain/locales/languages';
 import type { ReactNode } from 'react';
-import { FACILITY_KIND_LOOKS, ROLE_LABELS, UNIT_LABELS } from '~/features/base/labels';
 import { PlotShape } from '~/features/farms/plots/plot-shape';
-import { GENDER_LABELS, STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { Photo } from '~/features/photos/photo';
 import { countryName, formatDay, formatEntry } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
 import { Text } from '~/ui/text';
 import type { Names } from './entry-names';
+import { CHOICE_WORDS } from './field-words';
 import { labelOfField } from './labels';
-
-const WORDS: Record<string, Parameters<typeof optionsOf>[0]> = {
-  gender: GENDER_LABELS,
-  kind: FACILITY_KIND_LOOKS,
-  unit: UNIT_LABELS,
-  roles: ROLE_LABELS,
-  status: STATUS_LOOKS,
-  language: LANGUAGE_NAMES,
-};
 
 export const fieldLabel = (type: string, field: string): string =>
   t(labelOfField(type, field) ?? msg('Other details'));
@@ -36,7 +25,9 @@ function sayValue(field: string, value: unknown, names: Names): string {
   if (field === 'country') return countryName(text);
 
   if (field === 'date' || field.startsWith('valid_')) return formatDay(text);
-  return names[text] ?? optionsOf(WORDS[field] ?? {}).find((option) => option.value === text)?.label ?? text;
+  return (
+    names[text] ?? optionsOf(CHOICE_WORDS[field] ?? {}).find((option) => option.value === text)?.label ?? text
+  );
 }
 
 /** One field of a change's data, as a person reads it. */

@@ -2,6 +2,7 @@ import type { SyncFailure } from '@trace/device/sync/status';
 import { columnOfField } from '@trace/domain/engine/record-type';
 import { commandOfType, RECORDS } from '@trace/domain/modules';
 import { msg, t } from '~/i18n/t';
+import { entryFor, FIELD_LABELS } from './field-words';
 
 export const FAILURES: Record<SyncFailure, { title: string; text: string }> = {
   offline: {
@@ -24,8 +25,11 @@ export const FAILURES: Record<SyncFailure, { title: string; text: string }> = {
 
 export const commandLabel = (type: string): string => t(commandOfType(type)?.label ?? msg('Change'));
 
-/** A field's label, from the column that it stands for in this command or, failing that, from one of its name. */
+/** A field's label, from `FIELD_LABELS`, from the column that it stands for in this command or, failing that, from one of its name. */
 export function labelOfField(type: string, field: string): string | undefined {
   const records = [...(commandOfType(type)?.writes ?? []), ...RECORDS];
-  return records.map((record) => columnOfField([record], field)?.label).find(Boolean);
+  return (
+    entryFor(FIELD_LABELS, type, field) ??
+    records.map((record) => columnOfField([record], field)?.label).find(Boolean)
+  );
 }

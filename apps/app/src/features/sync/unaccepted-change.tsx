@@ -1,6 +1,7 @@
 import type { Device } from '@trace/device/device';
 import { deleteDraft } from '@trace/device/drafts';
 import type { Entry } from '@trace/device/storage/tables';
+import { commandOfType } from '@trace/domain/modules';
 import { recordPayment } from '@trace/domain/money/entries';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -17,8 +18,8 @@ import { confirm, tryAction } from '~/ui/overlays';
 import { Badge } from '~/ui/status';
 import { Heading, Text } from '~/ui/text';
 import { ConflictChooser } from './conflict-chooser';
-import { CorrectionDialog } from './correction-dialog';
-import { OWN_SCREENS } from './correction-screen';
+import { CorrectionDialog } from './correction/correction-dialog';
+import { OWN_SCREENS } from './correction/correction-screen';
 import { subjectOf, type Names } from './entry-names';
 import { commandLabel } from './labels';
 
@@ -27,17 +28,10 @@ export async function discardRefused(device: Device, entry: Entry): Promise<void
   await deleteDraft(device.db, correctionDraft(entry));
 }
 
-/** A command's own dialog where it has one that takes its data as it is, and otherwise a dialog of its plain fields. */
-function Corrector({
-  entry,
-  names,
-  onClose,
-}: {
-  entry: Entry;
-  names: Names;
-  onClose: () => void;
-}): ReactNode {
-  if (entry.type !== recordPayment.type) return <CorrectionDialog {...{ entry, names, onClose }} />;
+/** A payment's own dialog asks about its amount. Any other change gets a dialog that is made from its command. */
+function Corrector({ entry, onClose }: { entry: Entry; onClose: () => void }): ReactNode {
+  const command = commandOfType(entry.type);
+  if (command !== recordPayment) return command && <CorrectionDialog {...{ entry, command, onClose }} />;
   return (
     <Correcting value={{ entry, onDone: onClose }}>
       <PaymentDialog producer_id={String(entry.data.producer_id)} onClose={onClose} />
@@ -86,7 +80,7 @@ export function UnacceptedChange({ entry, names }: { entry: Entry; names: Names 
           <Button label={t('Discard')} destructive onPress={discard} />
         </Row>
       )}
-      {isCorrecting && <Corrector entry={entry} names={names} onClose={() => setCorrecting(false)} />}
+      {isCorrecting && <Corrector entry={entry} onClose={() => setCorrecting(false)} />}
     </Card>
   );
 }

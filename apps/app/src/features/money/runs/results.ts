@@ -16,19 +16,20 @@ export interface RunOutcome {
   refused: { line: number; code?: string; problem: Problem }[];
 }
 
-/** A row that names no run is matched only to an open line of its very amount. */
+/** A row that names no run is matched only to an open line of its very amount. A merge can leave a person two in one run. */
 function lineFor(row: RunResult, theirs: readonly RunLine[], run: string | undefined): RunLine | undefined {
   const inCurrency = theirs.filter(({ currency }) => currency === row.currency);
-  return run
-    ? inCurrency.find(({ run_id }) => runCode(run_id) === run)
-    : inCurrency.find(({ state, amount }) => state === 'open' && Number(amount) === Number(row.amount));
+  const isOfAmount = ({ amount }: RunLine): boolean => Number(amount) === Number(row.amount);
+  const lines = run ? inCurrency.filter(({ run_id }) => runCode(run_id) === run) : inCurrency;
+  const open = lines.find((line) => line.state === 'open' && isOfAmount(line));
+  return run ? (open ?? lines.find(isOfAmount) ?? lines[0]) : open;
 }
 
 /** What to record of one row, if anything. A row that cannot be placed gets its problem instead. */
 function intentFor(
   row: RunResult,
   producer_id: string | undefined,
-  theirs: readonly RunLine[],
+  theirs: RunLine[],
   within?: string,
 ): Intent[] {
   const { outcome, amount, currency, reference, run = within } = row;
@@ -38,6 +39,8 @@ function intentFor(
     row.problems.push({ code: producer_id ? 'not_in_run' : 'payee_unknown', details: {} });
     return [];
   }
+  // The next row of this person must find their other line.
+  if (line) theirs.push(...theirs.splice(theirs.indexOf(line), 1));
   // The failure may be from an older file, and must not free what a later run is about to pay.
   if (outcome === 'failed')
     return run && line?.state === 'open'
@@ -63,8 +66,8 @@ export async function importResults(
   const file = await pickFile();
   if (!file) return undefined;
   const rows = await (await loadFormats()).readPaymentResults(await file.read(), file.name, homeCurrency);
-  const members = await device.db.selectFrom('producers').select(['code', 'id']).execute();
-  const ids = new Map(members.map(({ code, id }) => [code, id]));
+  const members = await device.db.selectFrom('producers').select(['code', 'id', 'merged_into']).execute();
+  const ids = new Map(members.map(({ code, id, merged_into }) => [code, merged_into ?? id]));
   const lines = new Map<string | undefined, RunLine[]>();
   for (const line of await device.db.selectFrom('payment_run_lines').selectAll().execute())
     lines.set(line.producer_id, [...(lines.get(line.producer_id) ?? []), line]);

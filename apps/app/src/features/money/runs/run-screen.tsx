@@ -4,6 +4,7 @@ import type { Producer } from '@trace/domain/farms/producers/records';
 import type { PaymentRun, RunLine } from '@trace/domain/money/records';
 import { payFromRun, releaseRun, runCode } from '@trace/domain/money/runs';
 import { useLocalSearchParams } from 'expo-router';
+import { sql } from 'kysely';
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
@@ -35,10 +36,14 @@ import { sayTotals } from './new-run-dialog';
 import { RunOutcomeDialog } from './outcome-dialog';
 import { importResults, type RunOutcome } from './results';
 
-type Line = RunLine & Pick<Producer, 'name' | 'code' | 'country' | 'mobile_money'> & { owed: string | null };
+type Line = RunLine &
+  Pick<Producer, 'name' | 'code' | 'country' | 'mobile_money'> & {
+    owed: string | null;
+    /** What all open lines ask for this producer. A merge can leave them several. */
+    asked: number;
+  };
 
-const isNoLongerOwed = ({ state, amount, owed }: Line): boolean =>
-  state === 'open' && Number(amount) > Number(owed);
+const isNoLongerOwed = ({ state, asked, owed }: Line): boolean => state === 'open' && asked > Number(owed);
 
 /** Only what is still open, so that a second download pays nobody again. */
 async function download(run: PaymentRun, lines: readonly Line[]): Promise<void> {
@@ -99,6 +104,10 @@ function RunPage({ run }: { run: PaymentRun & LocalColumns }): ReactNode {
       )
       .selectAll('line')
       .select(['name', 'code', 'country', 'mobile_money', 'owed'])
+      .select(
+        sql<number>`(select round(total(amount), 6) from payment_run_lines
+        where producer_id = line.producer_id and currency = line.currency and state = 'open')`.as('asked'),
+      )
       .where('run_id', '=', run.id)
       .orderBy('producers.search')
       .execute(),

@@ -1,0 +1,61 @@
+import type { LocalDb } from '@trace/device/storage/tables';
+import { searchWords } from '@trace/domain/values/text';
+import { sql } from 'kysely';
+import type { Option } from '~/ui/choice';
+
+const MOST_OPTIONS = 50;
+
+/** Each gives `value`, `label`, `detail`, the `search` to match, and whether it `is_offered` for a new choice. */
+const named = (table: string, label = 'name', detail = 'null'): string =>
+  `select id as value, ${label} as label, ${detail} as detail, coalesce(search, lower(${label})) as search, deleted_at is null as is_offered from ${table}`;
+
+const FACILITIES = named('facilities');
+const USERS = named('users');
+const PRODUCERS = named('producers', 'name', 'code');
+const LOTS = `select lots.id as value, code as label, commodities.name as detail, lots.search, state <> 'reversed' as is_offered
+  from lots join commodities on commodities.id = commodity_id
+  union all select lot_id, lot_code, commodity_name, search, 1 from shipments where direction = 'in' and state = 'sent'`;
+const PARTNERS = `select partner_org_id as value, name as label, null as detail, lower(name) as search, deleted_at is null as is_offered from partners`;
+
+/** Where the records that a field can name are listed. */
+export const SOURCES: Record<string, string> = {
+  activity_id: named('activities', 'title'),
+  agent_id: USERS,
+  assignee_id: USERS,
+  commodity_id: named('commodities'),
+  facility_id: FACILITIES,
+  facility_ids: FACILITIES,
+  from_facility: FACILITIES,
+  from_id: PRODUCERS,
+  into_id: PRODUCERS,
+  lot_id: LOTS,
+  lot_ids: LOTS,
+  org_id: PARTNERS,
+  other_id: PRODUCERS,
+  plot_id: `select plots.id as value, name || coalesce(' · ' || ref, '') as label, round(area_ha, 2) || ' ha' as detail,
+    producers.search || ' ' || coalesce(plots.search, '') as search, plots.deleted_at is null as is_offered
+    from plots join producers on producers.id = producer_id`,
+  process_type_id: named('process_types'),
+  producer_ids: PRODUCERS,
+  project_id: named('projects'),
+  requirement_id: named(
+    'requirements',
+    `code || ' ' || text`,
+    `(select name || ' ' || edition from standards where id = standard_id)`,
+  ),
+  standard_id: named('standards', `name || ' ' || edition`),
+  to_facility: FACILITIES,
+  to_org_id: PARTNERS,
+};
+
+export async function findOptions(db: LocalDb, source: string, typed: string): Promise<Option[]> {
+  const conditions = [sql`is_offered`, ...searchWords(typed).map((word) => sql`instr(search, ${word})`)];
+  const { rows } = await sql<Option>`select value, label, detail from (${sql.raw(source)})
+    where ${sql.join(conditions, sql` and `)} order by search limit ${MOST_OPTIONS}`.execute(db);
+  return rows;
+}
+
+export async function readChosen(db: LocalDb, source: string, id: string): Promise<string | null> {
+  const { rows } = await sql<Option>`select label from (${sql.raw(source)}) where value = ${id}`.execute(db);
+  return rows[0]?.label ?? null;
+}
