@@ -2,9 +2,9 @@ import { AutoSync } from '@trace/device/auto-sync';
 import { Device } from '@trace/device/device';
 import { reportFailures } from '@trace/device/report-failures';
 import type { Session } from '@trace/domain/base/organizations/session';
-import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { newId } from '~/platform/ids';
+import { onConnectionChange } from '~/platform/network';
 import { openSqlite } from '~/platform/sqlite';
 import { claimStorage } from '~/platform/storage-claim';
 import type { OpenDevice } from './device';
@@ -45,7 +45,7 @@ async function open(
   reportFailures(device);
   const autoSync = new AutoSync(device);
   const subscriptions = [
-    addNetworkStateListener(() => void autoSync.wake()),
+    onConnectionChange(() => void autoSync.wake()),
     AppState.addEventListener('change', (state) => state === 'active' && void autoSync.wake()),
   ];
   void autoSync.wake();

@@ -1,8 +1,8 @@
 import { ServerApi } from '@trace/device/link/server-api';
 import type { Session } from '@trace/domain/base/organizations/session';
 import { Refusal } from '@trace/domain/engine/refusals';
-import { addNetworkStateListener } from 'expo-network';
 import { reader } from '~/i18n/language';
+import { onConnectionChange } from '~/platform/network';
 import { serverUrl } from '~/platform/server-url';
 import { createStore } from '~/platform/store';
 import { vault } from '~/platform/vault';
@@ -74,7 +74,7 @@ async function endLeftSessions(): Promise<void> {
 }
 
 void endLeftSessions();
-addNetworkStateListener(() => void endLeftSessions());
+onConnectionChange(() => void endLeftSessions());
 
 /** The user's database stays, with any unsent work, until they sign in again. */
 export function signOut(): void {

@@ -1,5 +1,8 @@
 import { printAsync } from 'expo-print';
-import { handset } from '~/testing/handset';
+import { getItem } from 'expo-secure-store';
+import { handset, reportNetwork } from '~/testing/handset';
+import { onConnectionChange } from './network';
+import { pickFile } from './pick-file';
 import { printPage } from './print';
 import { saveFile } from './save-file';
 import { takePhoto } from './take-photo';
@@ -50,4 +53,33 @@ test('a Keystore that has lost its key does not stop the app from starting', () 
   vault.write('session', 'kept');
   handset.isKeystoreBroken = true;
   expect(vault.read('session')).toBeNull();
+});
+
+test('with a Keystore that stores nothing, a user still signs in, and stays signed out afterwards', async () => {
+  vault.write('session', 'old');
+  handset.isKeystoreBroken = true;
+  vault.write('session', 'new');
+  expect(vault.read('session')).toBe('new');
+  vault.forget('session');
+  await Promise.resolve();
+  handset.isKeystoreBroken = false;
+  expect([vault.read('session'), getItem('session')]).toEqual([null, null]);
+});
+
+test('a picked file has its size and can be read twice, and no copy of it stays', async () => {
+  expect(await pickFile()).toBeUndefined();
+  handset.document = { name: 'members.csv', bytes: new Uint8Array([1, 2, 3]) };
+  await pickFile();
+  const [file, secondTap] = await Promise.all([pickFile(), pickFile()]);
+  expect([file.size, secondTap]).toEqual([3, undefined]);
+  expect([await file.read(), await file.read()]).toEqual([handset.document.bytes, handset.document.bytes]);
+  expect([...handset.files]).toEqual([]);
+});
+
+test('a signal that only grows weaker or stronger starts no sync', () => {
+  const sync = jest.fn();
+  const { remove } = onConnectionChange(sync);
+  for (const isReachable of [false, false, true, true, true]) reportNetwork('CELLULAR', isReachable);
+  remove();
+  expect(sync).toHaveBeenCalledTimes(2);
 });

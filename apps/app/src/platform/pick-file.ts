@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { afterDialogs } from './modal-turn';
-import { readPicked } from './read-picked';
+import { forgetPicked, openPicked } from './read-picked';
 
 export interface PickedFile {
   name: string;
@@ -10,12 +10,11 @@ export interface PickedFile {
 
 export async function pickFile(): Promise<PickedFile | undefined> {
   await afterDialogs();
-  const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
-  return (
-    asset && {
-      name: asset.name,
-      size: asset.size ?? 0,
-      read: async () => new Uint8Array(await readPicked(asset)),
-    }
-  );
+  forgetPicked();
+  const picked = await getDocumentAsync({ base64: false }).catch((error: { code?: string }) => {
+    // The second tap of a double one, while the first one's picker is opening.
+    if (error.code !== 'ERR_PICKING_IN_PROGRESS') throw error;
+  });
+  const asset = picked?.assets?.[0];
+  return asset && { name: asset.name, ...openPicked(asset) };
 }

@@ -1,4 +1,4 @@
-import { Camera, CameraView, type BarcodeSettings } from 'expo-camera';
+import { Camera, CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -23,10 +23,20 @@ const ANY_CODE: BarcodeSettings = {
     'code93',
     'codabar',
     'ean13',
+    'upc_a',
     'ean8',
     'itf14',
   ],
 };
+
+/** What a code holds, the same on every phone, so that a card scanned on one is found on another. */
+function textOf({ type, data, raw }: BarcodeScanningResult): string | undefined {
+  // Android's `data` is only a summary, such as the name on a contact card. Where there is none, it is the word "null".
+  const text = raw ?? data;
+  if (text === 'null') return undefined;
+  // iOS drops the zero that an EAN-13 starts with, and Android then calls it a UPC-A.
+  return type === 'ean13' || type === 'upc_a' ? text.padStart(13, '0') : text;
+}
 
 export default function QrCameraView({ onCode, readsBarcodes, onUnavailable }: Props): ReactNode {
   const [isAllowed, setAllowed] = useState(false);
@@ -42,7 +52,10 @@ export default function QrCameraView({ onCode, readsBarcodes, onUnavailable }: P
       <CameraView
         facing="back"
         barcodeScannerSettings={readsBarcodes ? ANY_CODE : QR_ONLY}
-        onBarcodeScanned={({ data }) => onCode(data)}
+        onBarcodeScanned={(result) => {
+          const text = textOf(result);
+          if (text) onCode(text);
+        }}
         onMountError={onUnavailable}
         style={StyleSheet.absoluteFill}
       />

@@ -1,14 +1,26 @@
 // Stand-ins for the modules that have native code. Each follows its module's Kotlin, Java, Swift or Objective-C
 // source, errors included. SQLite is real, through Node's own binding.
 import { Platform as mockPlatform } from 'react-native';
-import { coded as mockError, handset as mockHandset, resetHandset } from './handset';
+import {
+  coded as mockError,
+  handset as mockHandset,
+  networkListeners as mockListeners,
+  resetHandset,
+} from './handset';
 
 beforeEach(resetHandset);
 
 jest.mock('~/platform/sqlite', () => ({ openSqlite: async () => require('./phone').sqlite() }));
 jest.mock('~/platform/startup', () => ({ useStartup: () => true }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: (listener) => (
+    mockListeners.add(listener),
+    { remove: () => mockListeners.delete(listener) }
+  ),
+  // It never rejects: what it cannot find out counts as no connection.
+  getNetworkStateAsync: async () => ({ type: 'NONE', isConnected: false, isInternetReachable: false }),
+}));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US', regionCode: mockHandset.region }],
   getCalendars: () => [{ timeZone: 'UTC' }],
@@ -17,16 +29,47 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('~/features/map/canvas-host', () => ({ MapCanvas: 'MapCanvas' }));
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
-  Camera: { requestCameraPermissionsAsync: jest.fn() },
+  Camera: { requestCameraPermissionsAsync: async () => ({ granted: mockHandset.camera === 'allowed' }) },
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: {
+    open({ value, onValueChange, onDismiss }) {
+      if (!(value instanceof Date)) throw new Error('A date or time must be specified as `value` prop.');
+      // The day comes back with the time of day that the dialog was opened on.
+      const picked = mockHandset.day && new Date(mockHandset.day);
+      picked?.setHours(value.getHours(), value.getMinutes(), 0, 0);
+      void Promise.resolve().then(() =>
+        picked ? onValueChange({ nativeEvent: { timestamp: picked.getTime() } }, picked) : onDismiss?.(),
+      );
+    },
+  },
 }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+
+jest.mock('expo-document-picker', () => {
+  let isPicking = false;
+  return {
+    async getDocumentAsync() {
+      if (isPicking) throw mockError('ERR_PICKING_IN_PROGRESS');
+      isPicking = true;
+      await new Promise((resolve) => setTimeout(resolve, 10));
+      isPicking = false;
+      if (!mockHandset.document) return { canceled: true, assets: null };
+      const { name, bytes } = mockHandset.document;
+      const uri = `file:///cache/DocumentPicker/${crypto.randomUUID()}`;
+      mockHandset.files.add(uri);
+      // Android passes on the size that the file's provider states, and a cloud drive states none.
+      return {
+        canceled: false,
+        assets: [{ name, uri, size: mockPlatform.OS === 'ios' ? bytes.length : null }],
+      };
+    },
+  };
+});
 
 jest.mock('expo-location', () => {
   async function permission() {
@@ -94,6 +137,13 @@ jest.mock('expo-file-system', () => {
     }
   }
   class File extends Entry {
+    get size() {
+      return this.exists ? mockHandset.document?.bytes.length : 0;
+    }
+    async bytes() {
+      if (!this.exists) throw mockError('ERR_UNABLE_TO_READ');
+      return mockHandset.document?.bytes;
+    }
     write(bytes) {
       File.lastWritten = bytes;
     }
@@ -112,7 +162,10 @@ jest.mock('expo-secure-store', () => {
       if (mockHandset.isKeystoreBroken) throw mockError('ERR_DECRYPT');
       return items.get(checked(key)) ?? null;
     },
-    setItem: (key, value) => void items.set(checked(key), value),
+    setItem(key, value) {
+      if (mockHandset.isKeystoreBroken) throw mockError('ERR_ENCRYPT');
+      items.set(checked(key), value);
+    },
     // It runs on another queue than the two above.
     deleteItemAsync: (key) => Promise.resolve().then(() => void items.delete(checked(key))),
   };

@@ -1,5 +1,6 @@
 import type { Claimed } from '../ledger/claimed.ts';
 import type { Custody } from '../standards/records.ts';
+import { compareNames } from '../values/order.ts';
 import { sum } from '../values/quantity.ts';
 
 /** What is needed of a standard to judge a claim. Any version will do. */
@@ -31,7 +32,7 @@ export function judgeClaims(claims: Claimed['claims'], standards: readonly Claim
       };
     })
     .filter(({ share }) => share > 0)
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => compareNames(a.name, b.name));
 }
 
 /** The segregated claims that some of the parts have, and that their blend would not. */

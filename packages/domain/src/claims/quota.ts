@@ -5,6 +5,7 @@ import type { Organization } from '../engine/organization.ts';
 import type { Row } from '../engine/record-type.ts';
 import { plots, wasFarmedAt, type Plot } from '../farms/plots/records.ts';
 import { purchases, type Purchase } from '../ledger/records.ts';
+import { compareKeys } from '../values/order.ts';
 import { sum, toGrams } from '../values/quantity.ts';
 import { estimates, harvestRules } from './records.ts';
 
@@ -78,7 +79,9 @@ function enteredFor(
   };
   return (
     candidates.find(({ season }) => season === key) ??
-    candidates.filter(coversDay).sort((a, b) => a.harvest_g - b.harvest_g || compare(a.season, b.season))[0]
+    candidates
+      .filter(coversDay)
+      .sort((a, b) => a.harvest_g - b.harvest_g || compareKeys(a.season, b.season))[0]
   );
 }
 
@@ -149,14 +152,13 @@ export function quotaFrom(
 
 /** Paper receipts of one day share an instant, and their numbers tell their order. */
 export const oldestFirst = (a: Delivery, b: Delivery): number =>
-  compare(a.at, b.at) ||
+  compareKeys(a.at, b.at) ||
   compareReceipts(a.receipt_no ?? '', b.receipt_no ?? '') ||
-  compare(a.created_at, b.created_at) ||
+  compareKeys(a.created_at, b.created_at) ||
   a.turn - b.turn ||
-  compare(a.id, b.id);
+  compareKeys(a.id, b.id);
 
-const compare = (a: string, b: string): number => Number(a > b) - Number(a < b);
-const compareReceipts = (a: string, b: string): number => a.length - b.length || compare(a, b);
+const compareReceipts = (a: string, b: string): number => a.length - b.length || compareKeys(a, b);
 
 export interface Excess extends Pick<Purchase, 'over_g' | 'counted_ha'> {
   estimate_g: number;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { compareKeys } from '../values/order.ts';
 import { sum } from '../values/quantity.ts';
 
 /** A share from 0 to 1 for each standard, by the id of its first version. A missing one is 0. */
@@ -16,7 +17,7 @@ export const claimedBy = ({ certified_share, claims }: Claimed): Claimed => ({ c
 
 /** The same for goods that can be mixed without any of them losing a claim. */
 export const claimKey = ({ certified_share, claims }: Claimed): string =>
-  JSON.stringify([certified_share, Object.entries(claims).sort(([a], [b]) => a.localeCompare(b))]);
+  JSON.stringify([certified_share, Object.entries(claims).sort(([a], [b]) => compareKeys(a, b))]);
 
 /** Each blend halves what is unclaimed in a silo, and after some fifty a double would round that away. This much always shows. */
 const NEARLY_ALL = 1 - 1e-8;

@@ -4,6 +4,7 @@ import { purchases } from '../ledger/records.ts';
 import { appendEntry } from '../standings/decisions.ts';
 import { standings, type Standing } from '../standings/records.ts';
 import { currentStandings } from '../standings/standings.ts';
+import { compareKeys } from '../values/order.ts';
 
 const suspensionsIn = (history: readonly Standing[]): Standing[] =>
   currentStandings(history).filter(({ status }) => status === 'suspended');
@@ -14,7 +15,7 @@ export function joinHistories(context: Context, from: string, into: string, reas
     context.where(standings, 'producer_id', id).sort((a, b) => a.position - b.position);
   const [kept, twins] = [historyOf(into), historyOf(from)];
   const joined = [...kept, ...twins]
-    .sort((a, b) => a.created_at.localeCompare(b.created_at))
+    .sort((a, b) => compareKeys(a.created_at, b.created_at))
     .map(({ id }, index) => context.update(standings, id, { producer_id: into, position: index + 1 }));
   for (const id of [twins.length > 0 ? into : undefined, kept.length > 0 ? from : undefined]) {
     for (const purchase of context.where(purchases, 'producer_id', id))

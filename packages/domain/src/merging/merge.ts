@@ -18,6 +18,7 @@ import { tallyOf } from '../projects/attendance.ts';
 import { activities, attendances, participants } from '../projects/records.ts';
 import { noteFindings } from '../standings/follow.ts';
 import { standings } from '../standings/records.ts';
+import { compareKeys } from '../values/order.ts';
 import { msg } from '../values/text.ts';
 import { joinHistories } from './histories.ts';
 import { dropDoubledPlots } from './plots.ts';
@@ -71,7 +72,7 @@ function countOnce(context: Context, producerId: string): void {
   }
 }
 
-const byId = (a: { id: string }, b: { id: string }): number => a.id.localeCompare(b.id);
+const byId = (a: { id: string }, b: { id: string }): number => compareKeys(a.id, b.id);
 
 /** What only the second record says of the person. */
 function gapsFilled(kept: Producer, twin: Producer): Partial<Producer> {

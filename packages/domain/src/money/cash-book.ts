@@ -8,6 +8,7 @@ import type { Follower } from '../engine/follower.ts';
 import { coded, input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { FIELD_ROLES, hasAnyRole } from '../engine/roles.ts';
+import { compareKeys } from '../values/order.ts';
 import { msg } from '../values/text.ts';
 import { exactly, needPayable, signatureOf, total } from './account.ts';
 import { CASH_KINDS, cashEntries, payments, type CashEntry, type Payment } from './records.ts';
@@ -112,7 +113,7 @@ function keepNextCount(
       ({ kind, corrects_id, currency, at }) =>
         kind === 'count' && !corrects_id && currency === moved.currency && at > moved.at,
     )
-    .sort((a, b) => a.at.localeCompare(b.at) || a.id.localeCompare(b.id));
+    .sort((a, b) => compareKeys(a.at, b.at) || compareKeys(a.id, b.id));
   if (next) amend(context, next, change.neg(), null);
 }
 

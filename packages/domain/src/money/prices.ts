@@ -2,6 +2,7 @@ import { commodities } from '../base/organizations/records.ts';
 import { plainCommands } from '../engine/plain.ts';
 import { inputsOf } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
+import { compareKeys } from '../values/order.ts';
 import { fold, msg } from '../values/text.ts';
 import { prices, type Price } from './records.ts';
 
@@ -15,7 +16,7 @@ export function priceFor(
       ({ deleted_at, commodity_id, valid_from }) =>
         !deleted_at && commodity_id === goods.commodity_id && valid_from <= goods.date,
     )
-    .sort((a, b) => b.valid_from.localeCompare(a.valid_from) || b.created_at.localeCompare(a.created_at));
+    .sort((a, b) => compareKeys(b.valid_from, a.valid_from) || compareKeys(b.created_at, a.created_at));
   return (
     holding.find(({ grade }) => grade && fold(grade) === fold(goods.grade ?? '')) ??
     holding.find(({ grade }) => !grade)

@@ -3,6 +3,7 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 import { monthsAfter } from '../values/calendar.ts';
+import { compareKeys } from '../values/order.ts';
 import { total } from './amounts.ts';
 import { RESOURCE_KINDS, type Resource } from './records.ts';
 
@@ -29,7 +30,7 @@ export function sumsBy(rows: readonly Resource[], ...by: ('project_id' | 'name' 
     if (!groups.get(key)?.push(row)) groups.set(key, [row]);
   }
   return [...groups]
-    .sort(([one], [other]) => one.localeCompare(other))
+    .sort(([one], [other]) => compareKeys(one, other))
     .map(([key, group]) => {
       const { project_id, kind, name, unit, month } = group[0] as Resource;
       const [planned, actual] = [

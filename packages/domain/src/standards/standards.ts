@@ -3,6 +3,7 @@ import { defineCommand, type Books, type Context, type View } from '../engine/co
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import type { Role } from '../engine/roles.ts';
+import { compareKeys, compareNames } from '../values/order.ts';
 import { msg } from '../values/text.ts';
 import { EXAMPLE_REQUIREMENTS, type Wording } from './example-standard.ts';
 import { CUSTODY_MODELS, requirements, standards, type Requirement, type Standard } from './records.ts';
@@ -16,7 +17,7 @@ export const checklistOf = (view: View, standardId: string | null | undefined): 
   view
     .where(requirements, 'standard_id', standardId)
     .filter((requirement) => !requirement.deleted_at)
-    .sort((a, b) => a.position - b.position || a.code.localeCompare(b.code));
+    .sort((a, b) => a.position - b.position || compareNames(a.code, b.code));
 
 function needOwn(context: Context, id: string, field: string): Standard {
   const standard = context.need(standards, id, field);
@@ -41,7 +42,7 @@ export function needFamily(books: Books, id: string): Standard {
   const applied = books.all(standards).filter((standard) => standard.applied);
   const latest = applied
     .filter(({ family_id }) => family_id === id)
-    .sort((a, b) => b.created_at.localeCompare(a.created_at));
+    .sort((a, b) => compareKeys(b.created_at, a.created_at));
   return latest[0] ?? needApplied(books, id);
 }
 

@@ -1,3 +1,4 @@
+import { compareKeys } from '../values/order.ts';
 import type { Certificate } from './records.ts';
 
 /** A decision earns a claim for this long, unless the standard says otherwise. */
@@ -26,7 +27,7 @@ export function missedCertificate<Held extends Validity>(
   day: string,
 ): Held | undefined {
   if (hasCertificate(all, family, day)) return undefined;
-  const byEnd = ofStandard(all, family).sort((a, b) => a.valid_until.localeCompare(b.valid_until));
+  const byEnd = ofStandard(all, family).sort((a, b) => compareKeys(a.valid_until, b.valid_until));
   return byEnd.findLast(({ valid_from }) => valid_from <= day) ?? byEnd[0];
 }
 

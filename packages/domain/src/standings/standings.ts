@@ -1,4 +1,5 @@
 import { isGood, type Status } from '../farms/producers/status.ts';
+import { compareKeys } from '../values/order.ts';
 import type { Standing } from './records.ts';
 
 const WORST_TO_BEST: readonly Status[] = [
@@ -17,7 +18,7 @@ const placeInDay = ({ backdated, status }: Standing): number =>
 
 /** As things happened, whatever the order in which they were entered. */
 export const inOrderOfEvents = (a: Standing, b: Standing): number =>
-  dayOfEntry(a).localeCompare(dayOfEntry(b)) || placeInDay(a) - placeInDay(b) || a.position - b.position;
+  compareKeys(dayOfEntry(a), dayOfEntry(b)) || placeInDay(a) - placeInDay(b) || a.position - b.position;
 
 export function isWithheld(history: readonly Standing[], family: string | null): boolean {
   let last: Standing | undefined;

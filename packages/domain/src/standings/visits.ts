@@ -3,6 +3,7 @@ import type { CorrectiveAction, Inspection } from '../inspections/records.ts';
 import type { Requirement } from '../standards/records.ts';
 import { VALID_MONTHS } from '../standards/validity.ts';
 import { dayIn, monthsAfter } from '../values/calendar.ts';
+import { compareKeys } from '../values/order.ts';
 import type { SetAside, Standing } from './records.ts';
 import { dayOfEntry, inOrderOfEvents } from './standings.ts';
 
@@ -25,7 +26,7 @@ export const approvedUntil = (all: readonly Inspection[], family: string | null,
     .filter(({ family_id, state, date }) => family_id === family && state === 'approved' && date <= day)
     .sort(
       (a, b) =>
-        b.date.localeCompare(a.date) || b.at.localeCompare(a.at) || b.critical_failures - a.critical_failures,
+        compareKeys(b.date, a.date) || compareKeys(b.at, a.at) || b.critical_failures - a.critical_failures,
     );
 
 export const supportsCertified = (

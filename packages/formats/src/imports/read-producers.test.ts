@@ -77,3 +77,12 @@ test("a column's other rows settle what one leaves open", async () => {
     ['female', '2026-08-01'],
   ]);
 });
+
+test.each(['Card', 'Card number', 'N° de carte', 'Código de barras'])(
+  "a member's card is read from %s",
+  async (header) => {
+    expect(await read(`code;name;${header}\n007;Aya;CCC  0042`)).toMatchObject([
+      { code: '007', card: 'CCC 0042' },
+    ]);
+  },
+);

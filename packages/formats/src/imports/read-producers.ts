@@ -1,5 +1,6 @@
 import type { DeclaredColumn } from '@trace/domain/engine/column';
 import { furtherColumns } from '@trace/domain/engine/record-type';
+import { cardNumber } from '@trace/domain/farms/producers/card';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { producers, type Gender } from '@trace/domain/farms/producers/records';
 import type { Status } from '@trace/domain/farms/producers/status';
@@ -79,6 +80,7 @@ const FURTHER = furtherColumns(
 );
 
 const FURTHER_NAMES: Record<string, string> = {
+  card: 'card number,card no,member card,barcode,carte,numéro carte,n° carte,carte producteur,code-barres,tarjeta,número tarjeta,carné,carnet,código barras',
   language: 'langue,idioma',
   national_id: 'numéro identité,cni,documento identidad,cédula',
 };
@@ -93,7 +95,9 @@ function readFurther(read: RowReader, key: string, { kind, input: settable }: De
   if (kind === 'day') return read.day(key);
   if (kind === 'integer' || kind === 'real') return read.number(key);
   // A file from elsewhere may use such a header for something else, as "Language" for a mother tongue.
-  const text = read.text(key);
+  const written = read.text(key);
+  // A card is kept as a scan of it would be, or the scan would not find it.
+  const text = written && key === 'card' ? cardNumber(written) : written;
   if (!text || settable?.safeParse(text).success) return text;
   read.row.notes.push(msg('A value that its field does not take was left out.'));
   return undefined;

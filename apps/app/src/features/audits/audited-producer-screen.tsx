@@ -3,6 +3,7 @@ import type { Producer } from '@trace/domain/farms/producers/records';
 import type { CorrectiveAction, Inspection } from '@trace/domain/inspections/records';
 import type { Certificate, Requirement, Standard } from '@trace/domain/standards/records';
 import type { Standing } from '@trace/domain/standings/records';
+import { compareKeys } from '@trace/domain/values/order';
 import { router, useLocalSearchParams } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
@@ -84,7 +85,7 @@ export function AuditedProducerScreen(): ReactNode {
   const standings = useEvidence<Standing>(orgId, 'standings', own).data;
   const plots = useEvidence<Plot>(orgId, 'plots', own).data;
   const found = useEvidence<Inspection>(orgId, 'inspections', own).data;
-  const inspections = [...(found ?? [])].sort((a, b) => b.date.localeCompare(a.date));
+  const inspections = [...(found ?? [])].sort((a, b) => compareKeys(b.date, a.date));
   const dates = inspections.map((inspection) => ({
     value: inspection.id,
     label: formatDay(inspection.date),

@@ -1,6 +1,7 @@
 import type { ServerApi } from '@trace/device/link/server-api';
 import type { AuditDashboard, Reconciliation } from '@trace/domain/audits/reports';
 import type { Certificate, Standard } from '@trace/domain/standards/records';
+import { compareKeys } from '@trace/domain/values/order';
 import { toGrams } from '@trace/domain/values/quantity';
 import { withFilters } from '~/data/with-filters';
 import { sayProducer, STATUS_LOOKS } from '~/features/farms/producers/labels';
@@ -114,7 +115,7 @@ const certificatesOf = (held: Certificate[], standards: Standard[]): Html | fals
   table(
     [t('Standard'), t('Certificate number'), t('Certification body'), t('Valid from'), t('Valid until')],
     held
-      .sort((a, b) => b.valid_until.localeCompare(a.valid_until))
+      .sort((a, b) => compareKeys(b.valid_until, a.valid_until))
       .map(({ standard_id, number, body, valid_from, valid_until }) => [
         standardName(standards, standard_id) ?? '',
         number,

@@ -2,6 +2,7 @@ import type { FacilityKind } from '@trace/domain/base/organizations/records';
 import type { Module, OrgType } from '@trace/domain/engine/organization';
 import type { Role } from '@trace/domain/engine/roles';
 import type { Language } from '@trace/domain/locales/languages';
+import { compareNames } from '@trace/domain/values/order';
 import type { Unit } from '@trace/domain/values/quantity';
 import { fold } from '@trace/domain/values/text';
 import { countries } from 'countries-list';
@@ -58,15 +59,13 @@ const sortedCountries: Partial<Record<Language, Option[]>> = {};
 /** With the country's name for itself, so that a search for "Côte" finds the Ivory Coast. */
 export function countryOptions(): Option[] {
   const { language } = reader();
-  // Sorted once and with one collator: on Hermes, each `localeCompare` makes a new one.
   if (sortedCountries[language]) return sortedCountries[language];
-  const collator = new Intl.Collator(language);
   return (sortedCountries[language] = Object.entries(countries)
     .map(([code, { native }]) => {
       const label = countryName(code);
       return { value: code, label, detail: fold(native) === fold(label) ? undefined : native };
     })
-    .sort((a, b) => collator.compare(a.label, b.label)));
+    .sort((a, b) => compareNames(a.label, b.label, language)));
 }
 
 export const currencyOptions = (): Option[] =>

@@ -1,4 +1,3 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
@@ -7,6 +6,7 @@ import { projectCommands } from '@trace/domain/projects/commands';
 import { setPlanLine } from '@trace/domain/projects/resources';
 import { printAsync } from 'expo-print';
 import { Platform, Share } from 'react-native';
+import { handset } from '~/testing/handset';
 import { offlinePhone } from '~/testing/phone';
 
 test('a purchase is recorded offline, and ends on its label and a receipt to share or print', async () => {
@@ -83,12 +83,11 @@ test('an amount that is being typed into a plan is saved when the month is turne
 test("a day is chosen in the platform's date picker", async () => {
   const phone = await offlinePhone();
   const chosen = new Date(2026, 9, 1, 23, 30);
+  handset.day = chosen;
   await phone.start('/settings/seasons');
   await fireEvent.press((await screen.findAllByText('Add season'))[0]);
   await fireEvent.press(await screen.findByLabelText('First day'));
-  if (Platform.OS === 'android')
-    await act(() => jest.mocked(DateTimePickerAndroid.open).mock.calls[0][0].onValueChange({}, chosen));
-  else {
+  if (Platform.OS === 'ios') {
     await fireEvent(
       screen.container.queryAll(({ type }) => type === 'DateTimePicker')[0],
       'valueChange',
@@ -97,5 +96,5 @@ test("a day is chosen in the platform's date picker", async () => {
     );
     await fireEvent.press(screen.getByText('Use this date'));
   }
-  expect(screen.getByLabelText('First day: Oct 1, 2026')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('First day: Oct 1, 2026')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import type { LocalDb } from '@trace/device/storage/tables';
 import type { Purchase } from '@trace/domain/ledger/records';
 import { costOf, effectOf, exactly, total } from '@trace/domain/money/account';
 import type { Payment } from '@trace/domain/money/records';
+import { compareKeys } from '@trace/domain/values/order';
 import { dotted, formatQuantity } from '~/i18n/format';
 import { msg } from '~/i18n/t';
 import { PAYMENT_KIND_LABELS } from './labels';
@@ -43,7 +44,7 @@ export async function readStatement(db: LocalDb, producerId: string, locale?: st
       amount: exactly(effectOf(entry), entry.currency),
     })),
   ];
-  return lines.sort((a, b) => a.date.localeCompare(b.date) || a.at.localeCompare(b.at));
+  return lines.sort((a, b) => compareKeys(a.date, b.date) || compareKeys(a.at, b.at));
 }
 
 /** How a purchase was settled at the scale: what it paid off of an advance, and the cash handed over with it. */

@@ -2,6 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import { monthsAfter } from '../../values/calendar.ts';
+import { compareKeys } from '../../values/order.ts';
 import type { Season } from './records.ts';
 
 /** A season that was set, or a calendar year. */
@@ -36,7 +37,7 @@ export function seasonBefore(all: readonly Season[], { starts }: Period): Pick<P
   const yearBefore = monthsAfter(starts, -12);
   const [last] = all
     .filter(({ deleted_at, ends }) => !deleted_at && yearBefore <= ends && ends < starts)
-    .sort((a, b) => b.ends.localeCompare(a.ends));
+    .sort((a, b) => compareKeys(b.ends, a.ends));
   return last ?? { starts: yearBefore, ends: lightFormat(subDays(parseISO(starts), 1), 'yyyy-MM-dd') };
 }
 
@@ -51,7 +52,7 @@ const YEARS_OFFERED = 5;
 /** What a filter offers, latest first: the organization's seasons or, with none, the last calendar years. */
 export function periodsOffered(all: readonly Season[], today: string): Period[] {
   const live = all.filter((season) => !season.deleted_at).map(periodOf);
-  if (live.length > 0) return live.sort((a, b) => b.starts.localeCompare(a.starts));
+  if (live.length > 0) return live.sort((a, b) => compareKeys(b.starts, a.starts));
   return Array.from({ length: YEARS_OFFERED }, (_, back) =>
     calendarYear(String(Number(today.slice(0, 4)) - back)),
   );

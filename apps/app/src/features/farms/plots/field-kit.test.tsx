@@ -4,7 +4,6 @@ import { Device } from '@trace/device/device';
 import { readDraft } from '@trace/device/drafts';
 import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
-import { Camera } from 'expo-camera';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
@@ -109,7 +108,7 @@ test('location that is switched off is named', async () => {
 });
 
 test('with the camera denied, the code is typed', async () => {
-  jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue({ granted: false });
+  handset.camera = 'refused';
   const phone = await offlinePhone();
   await phone.add(facilityCommands.create, { name: 'Warehouse', kind: 'warehouse' });
   await phone.start('/lots/receive');

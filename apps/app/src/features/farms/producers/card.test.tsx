@@ -1,14 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { cardLink } from '@trace/domain/farms/producers/card';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
-import { Camera } from 'expo-camera';
+import { sighting } from '~/testing/handset';
 import { offlinePhone } from '~/testing/phone';
 import { holderOf } from './card-holders';
 
 const NATIONAL = `03\u0000\u0000CI0012345678\nKONE\u001dAYA${'9'.repeat(3000)}`;
 
 test('a national card is scanned once, and finds its producer from then on', async () => {
-  jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue({ granted: true });
   const phone = await offlinePhone();
   const add = (fields) => phone.add(producerCommands.create, { consent: true, ...fields });
   const id = await add({ name: 'Aya Koné', code: 'g-007', national_id: 'C0099' });
@@ -19,7 +18,7 @@ test('a national card is scanned once, and finds its producer from then on', asy
   await fireEvent.press(await screen.findByLabelText('Scan their card'));
   const [camera] = (await screen.findByLabelText('Camera')).queryAll(({ type }) => type === 'CameraView');
   expect(camera.props.barcodeScannerSettings.barcodeTypes).toContain('pdf417');
-  await fireEvent(camera, 'barcodeScanned', { data: NATIONAL });
+  await fireEvent(camera, 'barcodeScanned', sighting('pdf417', NATIONAL, 'KONE AYA'));
   await screen.findByDisplayValue(/^03 CI0012345678 KONE AYA/);
   await fireEvent.press(screen.getByText('Save producer'));
   await screen.findByText('Producer saved.');

@@ -9,6 +9,7 @@ import {
   type Sign,
 } from '@trace/domain/farms/producers/duplicates';
 import type { Producer } from '@trace/domain/farms/producers/records';
+import { compareKeys } from '@trace/domain/values/order';
 import { sql, type RawBuilder } from 'kysely';
 import { dotted } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
@@ -91,7 +92,7 @@ export async function readLikelyPairs(db: LocalDb): Promise<Pair[]> {
   return likelyTwins(people, await readSharingPlots(db)).flatMap(({ ids, signs }) => {
     const [older, newer] = ids
       .flatMap((id) => byId.get(id) ?? [])
-      .sort((a, b) => a.created_at.localeCompare(b.created_at));
+      .sort((a, b) => compareKeys(a.created_at, b.created_at));
     if (!older || !newer) return [];
     const isApart = older.distinct_from.includes(newer.id) || newer.distinct_from.includes(older.id);
     return [{ id: ids.join(), older, newer, signs, isApart }];

@@ -1,10 +1,11 @@
 import type { Resource } from '@trace/domain/projects/records';
+import { compareKeys, compareNames } from '@trace/domain/values/order';
 import { t } from '~/i18n/t';
 import { dateCell, type Cells } from '~/ui/exported';
 import { KIND_LABELS } from '../labels';
 
 export const byLineAndMonth = (a: Resource, b: Resource): number =>
-  a.kind.localeCompare(b.kind) || a.name.localeCompare(b.name) || a.month.localeCompare(b.month);
+  compareKeys(a.kind, b.kind) || compareNames(a.name, b.name) || compareKeys(a.month, b.month);
 
 export const planCells = (row: Resource): Cells => ({
   [t('Kind')]: t(KIND_LABELS[row.kind]),

@@ -6,6 +6,7 @@ import {
   workingDaysIn,
   type Sum,
 } from '@trace/domain/projects/plan';
+import { compareNames } from '@trace/domain/values/order';
 import type { ReactNode } from 'react';
 import { useListed } from '~/data/listed';
 import type { Listing } from '~/data/queries';
@@ -51,7 +52,7 @@ export function ResourcesScreen(): ReactNode {
         rows.length > 0 &&
           exportRows(
             t('Resources'),
-            [...rows].sort((a, b) => a.project.localeCompare(b.project) || byLineAndMonth(a, b)),
+            [...rows].sort((a, b) => compareNames(a.project, b.project) || byLineAndMonth(a, b)),
             (row) => ({ [t('Project')]: row.project, ...planCells(row) }),
           ),
       ]}
