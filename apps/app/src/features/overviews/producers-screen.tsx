@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useCustomFilters } from '~/features/base/custom-fields/filters';
+import { holdsCard } from '~/features/farms/producers/card-holders';
 import { sayProducer, STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { usePlaces } from '~/features/farms/producers/queries';
 import { usePrintCards } from '~/features/printing/producer-cards';
@@ -40,7 +41,7 @@ export function ProducersScreen(): ReactNode {
       .select(['id', 'name', 'code', 'village', 'region', 'group', 'status'])
       .where('deleted_at', status === 'archived' ? 'is not' : 'is', null)
       .where('merged_into', 'is', null)
-      .where(matches(q, 'producers.search'))
+      .where((eb) => eb.or([matches(q, 'producers.search'), ...(q ? [holdsCard(q)] : [])]))
       .where(custom.condition)
       .$if(Boolean(village), (select) => select.where('village', '=', village ?? ''))
       .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))

@@ -27,3 +27,12 @@ test('a national card is scanned once, and finds its producer from then on', asy
   await add({ name: 'Yao', code: '008', card: 'C0099' });
   expect((await holder('C0099')).problem).toMatch(/^Several producers/);
 });
+
+test("the list of producers finds a card's number, as a USB scanner types it", async () => {
+  const phone = await offlinePhone();
+  await phone.add(producerCommands.create, { consent: true, name: 'Aya Koné', code: '1', card: '0042001' });
+  await phone.add(producerCommands.create, { consent: true, name: 'Yao', code: '2' });
+  await phone.start('/producers?q=0042001');
+  await screen.findByText('Aya Koné');
+  expect(screen.queryByText('Yao')).toBeNull();
+});
