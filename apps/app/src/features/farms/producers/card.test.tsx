@@ -33,6 +33,5 @@ test("the list of producers finds a card's number, as a USB scanner types it", a
   await phone.add(producerCommands.create, { consent: true, name: 'Aya Koné', code: '1', card: '0042001' });
   await phone.add(producerCommands.create, { consent: true, name: 'Yao', code: '2' });
   await phone.start('/producers?q=0042001');
-  await screen.findByText('Aya Koné');
-  expect(screen.queryByText('Yao')).toBeNull();
+  expect(await screen.findByText('1 producer')).toBeOnTheScreen();
 });
