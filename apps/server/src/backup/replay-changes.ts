@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { APPLIED, isOpen } from '@trace/domain/engine/protocol';
+import { stepRework } from '@trace/domain/ledger/reworks';
 import { idsMadeBy, readIntent } from '@trace/domain/modules';
 import { sql } from 'kysely';
 import { finishUpgrade } from '../claims/reworker.ts';
@@ -27,15 +28,8 @@ export interface Replayed {
 
 const GIVEN_UP = new Set<string | undefined>(['withdrawn', 'hand_in_rejected']);
 
-const headsOf = async (db: Database): Promise<Map<string, number>> =>
+export const headsOf = async (db: Database): Promise<Map<string, number>> =>
   new Map((await db.selectFrom('feeds').selectAll().execute()).map(({ org_id, step }) => [org_id, step]));
-
-/** Gives the heads of a backup, and upgrades it as of its own time, which leaves the later steps free for the journal. */
-export async function startingPoint(services: Committer, madeAt: number): Promise<Map<string, number>> {
-  const heads = await headsOf(services.db);
-  await finishUpgrade({ ...services, clock: { now: () => madeAt }, changeJournal: undefined });
-  return heads;
-}
 
 /** The lines that the backup may lack, each with a number that is the same on every reading. */
 async function* linesIn({ folders, key, heads }: Journals): AsyncGenerator<[number, ChangeLine]> {
@@ -146,7 +140,7 @@ export async function replayChanges(services: Committer, journals: Journals): Pr
   const changeJournal =
     (await hoursIn(services.changeJournal.folder)).length > 0 ? undefined : services.changeJournal;
   const [gaps, refused] = [new Set<string>(), new Set<string>()];
-  let changes = 0;
+  let [changes, isUpgraded] = [0, false];
 
   for await (const [number, line] of linesIn(journals)) {
     if (line.kind === 'stand_ins' || hindsight.failed.has(number)) continue;
@@ -170,11 +164,17 @@ export async function replayChanges(services: Committer, journals: Journals): Pr
     }
     for (const [orgId, [from, to]] of Object.entries(line.feeds)) {
       const head = heads.get(orgId) ?? 0;
-      if (from > head) gaps.add(new Date(line.now).toISOString().slice(0, 16));
+      if (from > Math.max(head, reached.get(orgId) ?? 0))
+        gaps.add(new Date(line.now).toISOString().slice(0, 16));
       heads.set(orgId, Math.max(head, to));
     }
-    // The store has gone on without this batch, so it comes out of order, like a device's resend.
     const [from = 0, to = 0] = line.feeds[line.org_id] ?? [];
+    // A backup from before an upgrade gets the upgrade's own steps from the journal, and any that it lacks now.
+    if (!isUpgraded && from < to && line.changes[0]?.type !== stepRework.type) {
+      await finishUpgrade({ ...needs, clock: { now: () => from } });
+      isUpgraded = true;
+    }
+    // The store has gone on without this batch, so it comes out of order, like a device's resend.
     if (from < to && to < (reached.get(line.org_id) ?? 0))
       for (const submission of submissions) submission.actor = { ...submission.actor, is_resent: true };
     const { outcomes } = await applyBatch(needs, line.org_id, submissions);
@@ -185,6 +185,8 @@ export async function replayChanges(services: Committer, journals: Journals): Pr
     for (const { id, status, code } of outcomes)
       if (owed.has(id) && status !== APPLIED && !isOpen(status) && !GIVEN_UP.has(code)) refused.add(id);
   }
+
+  await finishUpgrade(services);
 
   const warnings = [];
   if (gaps.size > 0)

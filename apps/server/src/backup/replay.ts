@@ -1,10 +1,23 @@
-import { readIntent } from '@trace/domain/modules';
+import type { Change } from '@trace/domain/engine/protocol';
+import { readIntent, withdrawConsent } from '@trace/domain/modules';
+import type { Database } from '../database/database.ts';
 import type { PhotoKeeper } from '../photos/sweep.ts';
 import { finishErasures } from '../privacy/erasure.ts';
 import { endSession } from '../sign-in/credentials.ts';
 import type { JournalLine } from '../sync/journal.ts';
 import { giveUp } from '../sync/open-changes.ts';
 import { apply, submissionOf } from '../sync/push.ts';
+
+async function isErased(db: Database, orgId: string, { type, data }: Change): Promise<boolean> {
+  if (type !== withdrawConsent.type) return false;
+  const { producer_id } = data as { producer_id: string };
+  const erasure = db
+    .selectFrom('erasures')
+    .select('id')
+    .where('org_id', '=', orgId)
+    .where('id', '=', producer_id);
+  return Boolean(await erasure.executeTakeFirst());
+}
 
 /** Ends again what was ended after the backup was made. Whatever the backup holds already stays as it is. */
 export async function replayJournal(services: PhotoKeeper, lines: readonly JournalLine[]): Promise<void> {
@@ -15,6 +28,7 @@ export async function replayJournal(services: PhotoKeeper, lines: readonly Journ
     if (line.kind === 'given_up') await giveUp(db, line.org_id, line.ids, line.code);
     if (line.kind !== 'change' || !orgIds.has(line.sender.orgId)) continue;
     const { sender, change, at } = line;
+    if (await isErased(db, sender.orgId, change)) continue;
     const submission = submissionOf(sender, change, readIntent(change), new Date(at).toISOString());
     // Made on a step that the restore took, so it is held until a device has sent again whatever it names.
     submission.arrival.seen_step = at;

@@ -15,7 +15,7 @@ import { JOURNAL_NAME, type JournalLine } from '../sync/journal.ts';
 import { END, MANIFEST, manifestSchema, storedTables, type Manifest } from './archive.ts';
 import type { Tally } from './backup.ts';
 import { parseJournal, PHOTOS, photosIn } from './folder.ts';
-import { partingPoint, replayChanges, startingPoint, type Replayed } from './replay-changes.ts';
+import { headsOf, partingPoint, replayChanges, type Replayed } from './replay-changes.ts';
 import { replayJournal } from './replay.ts';
 import { contentOf, SEALED } from './sealing.ts';
 
@@ -127,7 +127,7 @@ async function prepareTarget(tx: OrgTransaction, migrations: string[]): Promise<
 export async function restore(services: PhotoKeeper, given: Source | string): Promise<Restored> {
   const { db, photos } = services;
   const source = typeof given === 'string' ? { file: given } : given;
-  const { migrations, journal, photos_beside, created_at } = await manifestOf(source);
+  const { migrations, journal, photos_beside } = await manifestOf(source);
   const lines = await journalOf(source, [journal, services.journal.file]);
   const folders = foldersOf(source, [journal, services.journal.file]);
   const passed = new Set(lines?.flatMap((line) => (line.kind === 'photos_deleted' ? line.keys : [])));
@@ -173,7 +173,7 @@ export async function restore(services: PhotoKeeper, given: Source | string): Pr
   const { changes, warnings } = await replayChanges(services, {
     folders: folders.map((folder) => join(folder, CHANGES)),
     key: source.key,
-    heads: await startingPoint(services, Date.parse(created_at)),
+    heads: await headsOf(db),
   });
   await replayJournal(services, lines ?? []);
   // The next restore may be from the same backup.

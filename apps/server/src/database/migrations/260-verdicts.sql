@@ -155,8 +155,9 @@ update purchases set
 from facts where (facts.org_id, facts.id) = (purchases.org_id, purchases.id);
 alter table purchases enable trigger user;
 
+-- The id is not random, so that the journal's steps still name it when a backup from before is upgraded again.
 insert into reworks (org_id, id, step, created_at, updated_at, version, editor_base, cause, state, stage)
-select org_id, gen_random_uuid(), step, now(), now(), 1, 0, 'upgrade', 'open', 'producers'
+select org_id, org_id, step, now(), now(), 1, 0, 'upgrade', 'open', 'producers'
 from feeds where org_id in (select org_id from lots union select org_id from standings);
 
 -- A lot that was undone is no longer a place that goods went to.
