@@ -35,8 +35,8 @@ const fromElsewhere = new Map<string, number>();
 const neighbourId = stage.neighbour.login.org_id;
 /** A recall reaches wherever the goods are, and the others are not about a place. */
 const NOT_AT_A_FACILITY = /^(recall\.issue|product\.|process_type\.|shipment\.refuse)/;
-/** Other organizations' ids are what these are for. */
-const ABOUT_OTHERS = /^(finding\.record|standard\.apply)/;
+/** Other organizations' ids are what these are for. An import notes a row as refused if it names none of its own records. */
+const ABOUT_OTHERS = /^(finding\.record|import\.note_rows|standard\.apply)/;
 
 /** Each variation is sent just before the command itself, which then applies. So only the variation is at fault. */
 const samples = await stage.tour(async ({ type, data, orgId }: Sample, phone) => {
@@ -143,7 +143,7 @@ test('nor can that user change goods through any route, an import included', asy
     ['producers', 'commodities', 'facilities'].map(home.list),
   );
   const response = await fetch(
-    `${stage.url}/api/imports/purchases?facility_id=${facility.id}&commodity_id=${commodity.id}`,
+    `${stage.url}/api/imports/purchases?paid=false&facility_id=${facility.id}&commodity_id=${commodity.id}`,
     {
       method: 'POST',
       headers: { authorization: `Bearer ${limited.token}` },

@@ -83,7 +83,14 @@ const held: any = {
   facilities: [{ ...live, name: 'Store' }],
   standards: [{ ...live, name: 'Draft', state: 'draft' }],
 };
-const choices = { consent_held: true, commodity_id: id, facility_id: id, producer_id: id, standard_id: id };
+const choices = {
+  consent_held: true,
+  paid: false,
+  commodity_id: id,
+  facility_id: id,
+  producer_id: id,
+  standard_id: id,
+};
 
 /** With more plots than any file, so that the file's shapes are looked up. */
 const stored = async ({ table, page }: any) =>

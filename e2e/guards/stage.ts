@@ -27,6 +27,8 @@ const NEEDS: Record<string, string[]> = {
   'exception.reopen': ['exception.resolve'],
   'lot.reverse': ['lot.transform'],
   'lot.declare_plots': ['lot.intake'],
+  'lot.undo_write_off': ['lot.write_off'],
+  'import.note_rows': ['import.start'],
   'process.feed': ['process.open'],
   'process.close': ['process.open'],
   'process.cancel': ['process.open'],

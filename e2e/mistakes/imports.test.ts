@@ -1,28 +1,12 @@
 import { expect, test } from 'vitest';
 import { dayFromNow } from '../support/certification.ts';
-import { verifiedServer } from '../support/verdicts.ts';
+import { newId } from '../support/client.ts';
+import { importOffice, sendFile } from '../support/imports.ts';
+import { owedTo, verifiedServer } from '../support/verdicts.ts';
 
 const server = await verifiedServer();
 
-async function office() {
-  const coop = await server.cooperative();
-  const { api } = coop;
-  const { code } = await api.get(`/api/producers/${await coop.addProducer('Aya')}`);
-  async function send(path: string, ...lines: string[]) {
-    const query = `commodity_id=${coop.cocoa}&facility_id=${coop.point}&currency=XOF`;
-    const response = await fetch(`${api.url}/api/imports/${path}${path.includes('?') ? '&' : '?'}${query}`, {
-      method: 'POST',
-      body: lines.join('\n'),
-      headers: { authorization: `Bearer ${api.token}` },
-    });
-    const report: any = await response.json();
-    return {
-      ...report,
-      codes: report.rows.flatMap(({ problems }: any) => problems.map((problem: any) => problem.code)),
-    };
-  }
-  return { coop, api, code, send };
-}
+const office = () => importOffice(server);
 
 const HEADER = 'Producer code,Date,Net kg,Price per kg,Paid,Facility';
 
@@ -58,7 +42,112 @@ test('whether a purchase was paid is never guessed in silence, and what was paid
   });
   expect(await send('purchases', HEADER, sale(-2, 'Payé'), sale(-3, 'Non'))).toMatchObject({ added: 2 });
   expect(await api.list('payments')).toMatchObject([{ amount: '18000', agent_id: null }]);
-  expect(await send('purchases', HEADER, sale(-3, 'Oui'))).toMatchObject({ codes: ['purchase_differs'] });
+  const unsaid = ['Producer code,Date,Net kg,Price per kg', `${code},${dayFromNow(-4)},10,1800`];
+  expect(await send('purchases', ...unsaid)).toMatchObject({ added: 0, codes: ['paid_not_stated'] });
+  expect(await send('purchases?paid=false', ...unsaid)).toMatchObject({ added: 1 });
+  expect(await send('purchases', ...unsaid)).toMatchObject({ unchanged: 1 });
+});
+
+test('a second file that says Paid, or another gross weight, changes the purchase and pays only what was outstanding', async () => {
+  const { api, code, producerId, send } = await office();
+  const file = (paid: string, gross: number) => [
+    `${HEADER},Gross kg`,
+    `${code},${dayFromNow(-3)},10,1800,${paid},,${gross}`,
+  ];
+  await send('purchases', ...file('Non', 11));
+  const advance = { kind: 'advance', amount: '5000', currency: 'XOF', method: 'bank' };
+  await api.apply('payment.record', { id: newId(), producer_id: producerId, ...advance });
+  expect(await send('purchases', ...file('Oui', 12))).toMatchObject({
+    updated: 1,
+    changed: [
+      {
+        differences: [
+          { field: 'gross_kg', was: 11, becomes: 12 },
+          { field: 'paid', was: false, becomes: true },
+        ],
+      },
+    ],
+  });
+  expect(await api.list('purchases')).toMatchObject([{ paid: true, gross_kg: 12 }]);
+  expect(await api.list('payments')).toContainEqual(
+    expect.objectContaining({ amount: '13000', agent_id: null }),
+  );
+  expect(await owedTo(api, producerId)).toEqual({ XOF: '0' });
+  expect(await send('purchases', ...file('Non', 12))).toMatchObject({
+    unchanged: 1,
+    rows: [{ notes: [expect.stringContaining('recorded as paid')] }],
+  });
+});
+
+test('each doubtful row can get its own answer', async () => {
+  const { api, code, producerId, send } = await office();
+  const sale = (days: number, kg: number) => `${code},${dayFromNow(days)},${kg},1800,Non,`;
+  await send('purchases', HEADER, sale(-1, 400), sale(-2, 5), sale(-3, 5));
+  expect(
+    await send('purchases?decided={"2":"replace","3":"add"}', HEADER, sale(-1, 40), sale(-2, 6), sale(-3, 7)),
+  ).toMatchObject({
+    updated: 1,
+    added: 1,
+    codes: ['purchase_likely_same'],
+  });
+  expect(await owedTo(api, producerId)).toEqual({ XOF: String((40 + 5 + 5 + 6) * 1800) });
+});
+
+test('a dry run refuses just what the import will, and saves nothing', async () => {
+  const { api, coop, code } = await office();
+  await coop.addProducer('Kofi', 'suspended');
+  await api.apply('producer.archive', { id: await coop.addProducer('Yao') });
+  const officer = await api.withRoles(['field_officer'], [coop.point]);
+  const sale = (seller: string, facility = 'Village scale', gross = 10) =>
+    `${seller},${dayFromNow(0)},10,1800,Non,${facility},${gross}`;
+  const file = [
+    `${HEADER},Gross kg`,
+    sale(code),
+    sale('P-2'),
+    sale('P-3'),
+    sale(code, 'Warehouse X'),
+    sale(code, undefined, 9),
+  ];
+  const send = (isDry: boolean) =>
+    sendFile(officer, `purchases?currency=XOF&dry_run=${isDry}`, file.join('\n'));
+  const outcome = {
+    added: 1,
+    codes: ['producer_suspended', 'archived', 'facility_not_allowed', 'net_exceeds_gross'],
+  };
+  expect(await send(true)).toMatchObject(outcome);
+  expect([await api.list('purchases'), await api.list('imports')]).toEqual([[], []]);
+  expect(await send(false)).toMatchObject(outcome);
+});
+
+test('column choices and the size of a local unit hold for the next file, until their import is undone', async () => {
+  const { api, code, send, undo } = await office();
+  const columns = JSON.stringify({ code: 'Réf. membre', village: 'Lieu-dit', region: null });
+  const file = (no: number) => [
+    'Members',
+    'Réf. membre,Name,Village,Lieu-dit,Region',
+    `N-${no},Nana,Town,Hamlet,Unsure`,
+  ];
+  const { id } = await send(`producers?consent_held=true&columns=${columns}`, ...file(1));
+  expect(await send('producers?consent_held=true', ...file(2))).toMatchObject({
+    remembered: ['Réf. membre', 'Lieu-dit', 'Region'],
+  });
+  await send('producers?consent_held=true', 'Code,Name,Village', 'N-3,Nana,Town');
+  expect((await api.list('producers')).filter(({ name }) => name === 'Nana')).toMatchObject([
+    { village: 'Hamlet' },
+    { code: 'N-2', village: 'Hamlet', region: null },
+    { village: 'Town' },
+  ]);
+  await undo(id);
+  await expect(send('producers', ...file(4))).rejects.toThrow('column_missing');
+
+  const plot = (unit: string, lat: number) => [
+    `Producer code,Lat,Lng,Area (${unit})`,
+    `${code},${lat},-6.5,2`,
+  ];
+  await send('plots?unit_ha=0.7', ...plot('mz', 5.4));
+  await send('plots', ...plot('manzanas', 5.5));
+  expect(await api.list('plots')).toMatchObject([{ area_ha: 1.4 }, { area_ha: 1.4 }]);
+  expect(await send('plots', ...plot('tareas', 5.6))).toMatchObject({ codes: ['area_unit_unsized'] });
 });
 
 test('a plot without an id that has moved a little does not double the land', async () => {

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startCli } from './cli.ts';
 import { Client, newId } from './client.ts';
+import { sendFile } from './imports.ts';
 
 /** The demo in a folder of its own. */
 export async function startDemo(env?: NodeJS.ProcessEnv) {
@@ -49,6 +50,7 @@ export async function addMissingRecords(demo: Demo) {
     currency,
   } = (await api.list('accounts')).find(({ owed }) => Number(owed) > 0);
   await api.apply('payment_run.open', { id: newId(), lines: [{ producer_id, amount, currency }] });
+  await sendFile(api, 'producers?name=members.csv', 'Code,Name,Consent\nNEW-1,Aya Koné,yes\nNEW-2,Yao,no');
   await api.apply('recall.issue', { id: newId(), lot_id, reason: 'Mould', notice: 'Do not use' });
 }
 

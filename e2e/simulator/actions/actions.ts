@@ -1,5 +1,6 @@
 import type { Dice } from '../dice.ts';
 import { INSPECTION_ACTIONS, STANDARD_ACTIONS } from './certification.ts';
+import { IMPORT_ACTIONS } from './imports.ts';
 import { LOT_ACTIONS } from './lots.ts';
 import { MISTAKE_ACTIONS } from './mistakes.ts';
 import { MONEY_ACTIONS } from './money.ts';
@@ -16,6 +17,7 @@ const THEMES = [
   PROJECT_ACTIONS,
   SETTING_ACTIONS,
   MISTAKE_ACTIONS,
+  IMPORT_ACTIONS,
 ];
 
 export const ACTIONS: Actions = Object.assign({}, LOT_ACTIONS, ...THEMES);

@@ -64,6 +64,13 @@ export function modelOfMoney(applied: SentChange[], rows: any[]) {
       purchases.set(data.id, data);
       if (data.paid) entries.set(data.id, { ...data, amount: costOf(data), agent_id });
     },
+    'purchase.set_paid'({ id, purchase_id }) {
+      if (entries.get(purchase_id)?.agent_id) return;
+      const [{ producer_id, currency }, payment] = [purchases.get(purchase_id), rowOf(id)];
+      entries.delete(purchase_id);
+      if (payment)
+        entries.set(purchase_id, { producer_id, currency, amount: minorUnits(payment.amount, currency) });
+    },
     'purchase.correct'({ purchase_id, ...corrected }) {
       const now = { ...purchases.get(purchase_id), ...corrected };
       purchases.set(purchase_id, now);

@@ -16,6 +16,7 @@ import { exchangeManifest } from './exchange/manifest.ts';
 import { farmsManifest } from './farms/manifest.ts';
 import { plots } from './farms/plots/records.ts';
 import { producers } from './farms/producers/records.ts';
+import { importsManifest } from './merging/imports/manifest.ts';
 import { inspectionsManifest } from './inspections/manifest.ts';
 import { ledgerManifest } from './ledger/manifest.ts';
 import { defineMerge } from './merging/merge.ts';
@@ -44,6 +45,7 @@ const MANIFESTS = [
   exchangeManifest,
   eudrManifest,
   projectsManifest,
+  importsManifest,
 ] as const;
 
 type Declared = (typeof MANIFESTS)[number]['records'][number] | typeof erasures;

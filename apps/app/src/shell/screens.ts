@@ -22,6 +22,7 @@ export { PlotsMapScreen } from '~/features/farms/plots/plots-map-screen';
 export { DuplicatesScreen } from '~/features/farms/producers/duplicates-screen';
 export { EditProducerScreen, ProducerForm } from '~/features/farms/producers/producer-form-screen';
 export { FilesScreen } from '~/features/files/files-screen';
+export { ImportRecordScreen } from '~/features/files/import-record-screen';
 export { ImportScreen } from '~/features/files/import-screen';
 export { HomeScreen } from '~/features/home/home-screen';
 export { ActionsScreen } from '~/features/inspections/actions-screen';

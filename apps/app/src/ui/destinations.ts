@@ -163,7 +163,7 @@ const DESTINATIONS: readonly Destination[] = [
     isFor: ({ org, reads }) => org.type !== 'auditor' && reads(projects),
   },
   { href: '/sync', label: msg('Sync'), icon: RefreshCw, group: ORGANIZATION },
-  { href: '/settings', label: msg('Settings'), icon: Settings, group: ORGANIZATION },
+  { href: '/settings', label: msg('Settings'), icon: Settings, group: ORGANIZATION, covers: ['/imports'] },
 ];
 
 export const TAB_COUNT = 4;

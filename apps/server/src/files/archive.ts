@@ -61,7 +61,7 @@ async function* entries(services: FileNeeds, caller: Caller): AsyncGenerator<[st
   // The worker makes these while the records are being written.
   const copies = [];
   for (const [kind, format] of READY_TO_IMPORT) {
-    const spool = await startExport(services, caller, { kind, format, inParts: true });
+    const spool = await startExport(services, caller, { kind, format, isArchive: true });
     opened.defer(() => spool.close());
     copies.push({ kind, format, spool });
   }

@@ -1,12 +1,13 @@
 import { Command, Option } from 'commander';
+import { z } from 'zod';
 
 /** The readers are heavy, so they load only when a check runs. */
 export function checkCommand(): Command {
   const check = new Command('check').description('read a file as an import would, without a server');
-  const subcommand = (kind: 'plots' | 'producers'): Command =>
+  const subcommand = (kind: 'plots' | 'producers' | 'purchases' | 'checklist' | 'payments'): Command =>
     check
       .command(`${kind} <file>`)
-      .description(`list the ${kind} of a file, with their problems`)
+      .description(`list the rows of a file of ${kind}, with their problems`)
       .option('--json', 'print only JSON')
       .addOption(
         new Option('--decimal <mark>', 'the decimal mark, where the file leaves it open').choices(['.', ',']),
@@ -24,5 +25,17 @@ export function checkCommand(): Command {
     .option('--unit-ha <hectares>', 'the size of a local unit of area, such as the manzana', Number)
     .option('--swap', 'the file has latitude and longitude the wrong way round');
   subcommand('producers');
+  const currency = new Option('--currency <code>', 'for amounts that name none, or only a sign').argParser(
+    (code) => code.toUpperCase(),
+  );
+  subcommand('purchases')
+    .addOption(currency)
+    .addOption(
+      new Option('--paid <answer>', 'for a file without a Paid column').argParser((answer) =>
+        z.stringbool().parse(answer),
+      ),
+    );
+  subcommand('checklist');
+  subcommand('payments').addOption(currency);
   return check;
 }

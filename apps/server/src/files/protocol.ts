@@ -1,18 +1,14 @@
 import type { Details, Problem, RefusalCode } from '@trace/domain/engine/refusals';
 import type { Export } from '@trace/formats/exports/run';
 import type { Query } from '@trace/formats/files/stored';
-import type { Choices, RowChange } from '@trace/formats/imports/importer';
-import type { ImportKind } from '@trace/formats/imports/kinds';
+import type { RowChange } from '@trace/formats/imports/importer';
+import type { Answers, GivenFile, NamedColumns } from '@trace/formats/imports/open';
+import type { Sender } from '@trace/formats/imports/rehearse';
 
-export interface ImportTask {
-  kind: ImportKind;
-  bytes: Uint8Array;
-  name: string;
-  sheet?: string;
-  choices: Choices;
-  /** The header of a field, where the guess is wrong. Null leaves the field out. */
-  columns?: Record<string, string | null>;
+export interface ImportTask extends GivenFile, Pick<Answers, 'choices' | 'decided'> {
+  columns?: NamedColumns;
   dry_run: boolean;
+  sender: Sender;
 }
 
 export type Task = { import: ImportTask } | { export: Export };

@@ -2,11 +2,12 @@ import { finished, Readable } from 'node:stream';
 import { input } from '@trace/domain/engine/input';
 import { refuse } from '@trace/domain/engine/refusals';
 import { FIELD_ROLES } from '@trace/domain/engine/roles';
+import { differenceSchema } from '@trace/domain/merging/imports/records';
 import { requirementCommands } from '@trace/domain/standards/requirements';
 import { REGISTRY_COLUMNS } from '@trace/formats/exports/registry-columns';
 import { checkSize, MAX_BYTES } from '@trace/formats/files/limits';
 import { EXPORTS, MEDIA_TYPES, type ExportKind } from '@trace/formats/grids/kinds';
-import { IMPORT_KINDS } from '@trace/formats/imports/kinds';
+import { IMPORT_KINDS } from '@trace/domain/merging/imports/kinds';
 import { plain } from '@trace/formats/sheets/sheet';
 import { z } from 'zod';
 import type { App, Routes } from '../http/routes.ts';
@@ -14,9 +15,11 @@ import { archiveOf } from './archive.ts';
 import type { FileNeeds } from './reading.ts';
 import { importFile, startExport } from './run-task.ts';
 
+const likeness = z.enum(['add', 'replace']);
+
 const importQuery = z.strictObject({
   name: z.string().max(200).default('The file'),
-  dry_run: z.stringbool().default(false).describe('Reads and checks the rows, and saves nothing.'),
+  dry_run: z.stringbool().default(false).describe('Runs every rule on the rows, and saves nothing.'),
   consent_held: z.stringbool().optional().describe('States that the consent of these producers is held.'),
   paid: z.stringbool().optional().describe('Whether the purchases of a file with no such column are paid.'),
   commodity_id: input.id.optional(),
@@ -34,39 +37,50 @@ const importQuery = z.strictObject({
     .max(100)
     .optional()
     .describe('The hectares in a local unit, such as the manzana.'),
-  similar: z
-    .enum(['add', 'replace'])
+  similar: likeness
     .optional()
-    .describe('Whether a row that resembles a stored record is a further one, or redraws that plot.'),
+    .describe('Whether a row that resembles a stored record is a further one, or corrects it.'),
+  decided: z.string().max(8000).optional().describe('JSON: the same for single rows, by line.'),
   sheet: z.string().max(200).optional().describe('The one sheet of a workbook to read.'),
   columns: z.string().max(4000).optional().describe('JSON: the header of each field that is guessed wrong.'),
 });
 
+const rowSchema = z.object({
+  line: z.int(),
+  place: z.string().optional().describe('Its sheet and row, where `line` only counts the rows.'),
+  title: z.string(),
+});
+
 const reportSchema = z.object({
+  id: z
+    .guid()
+    .nullable()
+    .describe("Of the import's record. A dry run, or a file that changes nothing, leaves none."),
   added: z.int(),
   updated: z.int(),
   unchanged: z.int(),
   refused: z.int(),
   columns: z.record(z.string(), z.string()),
+  remembered: z.array(z.string()).describe('The headers that were read as in an earlier import.'),
   unread: z.object({ sheets: z.array(z.string()), columns: z.array(z.string()) }),
   rows: z
     .array(
-      z.object({
-        line: z.int(),
-        place: z.string().optional().describe('Its sheet and row, where `line` only counts the rows.'),
-        title: z.string(),
+      rowSchema.extend({
         notes: z.array(z.string()),
         problems: z.array(z.object({ code: z.string(), message: z.string() })),
       }),
     )
     .describe('Those with problems or notes.'),
+  changed: z
+    .array(rowSchema.extend({ differences: z.array(differenceSchema) }))
+    .describe('Those that say otherwise than their records, refused ones too.'),
 });
 
-function columnsIn(json = '{}'): Record<string, string | null> {
+function objectIn<Value>(field: string, value: z.ZodType<Value>, json = '{}'): Record<string, Value> {
   try {
-    return z.record(z.string(), z.string().nullable()).parse(JSON.parse(json));
+    return z.record(z.string(), value).parse(JSON.parse(json));
   } catch {
-    return refuse('field_invalid', { field: 'columns' });
+    return refuse('field_invalid', { field });
   }
 }
 
@@ -100,7 +114,10 @@ function addImports(app: App, services: FileNeeds): void {
           response: { 200: reportSchema },
         },
       },
-      async ({ caller, body, headers, query: { name, sheet, dry_run, columns, ...choices } }, reply) => {
+      async (
+        { caller, body, headers, query: { name, sheet, dry_run, columns, decided, ...choices } },
+        reply,
+      ) => {
         if (headers['content-type']?.startsWith('multipart/'))
           refuse('bad_request', { problem: 'send the file itself as the body, not a form' });
         const bytes = body instanceof Uint8Array ? body : refuse('file_empty');
@@ -111,7 +128,9 @@ function addImports(app: App, services: FileNeeds): void {
           sheet,
           dry_run,
           choices,
-          columns: columnsIn(columns),
+          columns: objectIn('columns', z.string().nullable(), columns),
+          decided: objectIn('decided', likeness, decided),
+          sender: { orgId: caller.orgId, actor: caller.actor },
         });
         return reply.type('application/json').send(Buffer.from(report) as never);
       },

@@ -20,7 +20,7 @@ const workers = new Semaphore(3);
 /** One task of an organization at a time, so that a file sent twice meets its own rows. */
 const turns = new Map<string, Mutex>();
 
-async function apply(services: FileNeeds, caller: Caller, given: RowChange[]): Promise<Applied> {
+export async function apply(services: FileNeeds, caller: Caller, given: RowChange[]): Promise<Applied> {
   const updated_at = new Date().toISOString();
   const changes = given.map((change) => ({ ...change, id: newId(), updated_at }));
   const outcomes = await push(services, caller, { device_id: 'import', changes });
@@ -81,7 +81,7 @@ async function inWorker(task: Task, answer: (question: Question) => Promise<unkn
   }
 }
 
-function inTurn<Result>({ orgId }: Caller, work: () => Promise<Result>): Promise<Result> {
+export function inTurn<Result>({ orgId }: Caller, work: () => Promise<Result>): Promise<Result> {
   const turn = turns.get(orgId) ?? new Mutex();
   turns.set(orgId, turn);
   return turn.runExclusive(() => workers.runExclusive(work));

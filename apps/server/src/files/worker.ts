@@ -1,9 +1,11 @@
 // Reading, checking and writing files takes seconds, so it has a process of its own.
-import { Refusal, refuse } from '@trace/domain/engine/refusals';
+import { Refusal } from '@trace/domain/engine/refusals';
 import { runExport } from '@trace/formats/exports/run';
 import type { Read } from '@trace/formats/files/stored';
-import { loadHeld, startPlanning } from '@trace/formats/imports/importer';
-import { explainInFile, IMPORTERS, runImport, tally } from '@trace/formats/imports/run';
+import { columnsNamed, openImport, plannerOf } from '@trace/formats/imports/open';
+import { RecordKeeper } from '@trace/formats/imports/record-keeper';
+import { rehearse } from '@trace/formats/imports/rehearse';
+import { explainInFile, runImport, tally, type Apply } from '@trace/formats/imports/run';
 import { unreadIn } from '@trace/formats/sheets/sheet';
 import { v7 as newId } from 'uuid';
 import type { Answer, Applied, Ending, ImportTask, Question, Task } from './protocol.ts';
@@ -24,31 +26,23 @@ const storedThrough =
   async (query) =>
     JSON.parse(await ask<string>({ query })) as { id: string }[];
 
-async function importFile(
-  { kind, bytes, name, sheet: tab, choices, columns: chosen = {}, dry_run }: ImportTask,
-  ask: Ask,
-): Promise<object> {
-  const stored = storedThrough(ask);
-  const importer = IMPORTERS[kind];
-  const held = await loadHeld(importer.tables, stored);
-  const fields = importer
-    .fields(held)
-    .map((field) => ({ ...field, label: chosen[field.key] ?? field.label }));
-  const sheet = await importer.open(bytes, name, fields, tab);
-  const columns = importer.guess(sheet, fields);
-  for (const [key, header] of Object.entries(chosen)) {
-    if (!fields.some((field) => field.key === key)) refuse('field_unknown', { field: `columns.${key}` });
-    if (header !== null && !sheet.headers.includes(header)) refuse('column_missing', { name: header });
-    columns[key] = header === null ? undefined : sheet.headers.indexOf(header);
-  }
-  const planner = await startPlanning(importer, { sheet, columns, held, choices, newId }, stored);
-  const planned = sheet.rows.values().map(planner);
-  const rows = dry_run ? [...planned] : await runImport(planned, (apply) => ask<Applied>({ apply }));
+async function importFile(task: ImportTask, ask: Ask): Promise<object> {
+  const file = await openImport(task, storedThrough(ask), task.columns);
+  const [{ sheet, stored, remembered }, columns] = [file, columnsNamed(file, task.columns)];
+  const answers = { columns, choices: task.choices, decided: task.decided };
+  const planned = sheet.rows.values().map(await plannerOf(file, answers, newId));
+  const apply: Apply = (changes) => ask<Applied>({ apply: changes });
+  const keeper = new RecordKeeper(file, answers, apply, newId);
+  const rows = await (task.dry_run
+    ? rehearse([...planned], stored, task.sender, newId)
+    : runImport(planned, apply, keeper));
   return {
+    id: keeper.importId ?? null,
     ...tally(rows),
     columns: Object.fromEntries(
       Object.entries(columns).map(([key, index]) => [key, sheet.headers[index ?? -1]]),
     ),
+    remembered,
     unread: unreadIn(sheet, columns),
     rows: rows
       .filter(({ problems, notes }) => problems.length + notes.length > 0)
@@ -59,6 +53,10 @@ async function importFile(
         notes,
         problems: problems.map((problem) => ({ code: problem.code, message: explainInFile(problem) })),
       })),
+    changed: rows.flatMap(({ line, place, title, differences = [] }) => {
+      const shown = differences.filter(({ was, becomes }) => was !== becomes);
+      return shown.length > 0 ? { line, place, title, differences: shown } : [];
+    }),
   };
 }
 

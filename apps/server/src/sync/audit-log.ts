@@ -60,8 +60,9 @@ export async function findEntries(
 
 function splitPersonal({ command, data }: Intent): { shared: object; personal?: object } {
   const { declared } = personalFields(command);
-  if (declared.length === 0) return { shared: data as object };
-  const { personal, shared = [] } = Object.groupBy(Object.entries(data as object), ([key]) =>
+  if (declared.length === 0 && !command.unlogged) return { shared: data as object };
+  const logged = Object.entries(data as object).filter(([key]) => !command.unlogged?.includes(key));
+  const { personal, shared = [] } = Object.groupBy(logged, ([key]) =>
     declared.includes(key) ? 'personal' : 'shared',
   );
   return { shared: Object.fromEntries(shared), personal: personal && Object.fromEntries(personal) };

@@ -81,10 +81,12 @@ export function pull(
   since: string | undefined,
   limit = ROWS_PER_PAGE,
 ): Promise<Pull> {
-  const readable = RECORDS.map((record) => ({
-    record,
-    columns: readableColumns(record, actor.roles),
-  })).filter(({ columns }) => columns.length > 0);
+  const readable = RECORDS.filter(({ staysOnServer }) => !staysOnServer)
+    .map((record) => ({
+      record,
+      columns: readableColumns(record, actor.roles),
+    }))
+    .filter(({ columns }) => columns.length > 0);
   const scope = hash(
     'sha256',
     JSON.stringify(readable.map(({ record, columns }) => [record.name, columns])),

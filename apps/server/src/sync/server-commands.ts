@@ -6,6 +6,7 @@ import type { Command } from '@trace/domain/engine/command';
 import { flagUnmatchedReceipt } from '@trace/domain/exchange/receive';
 import { markOverdue } from '@trace/domain/inspections/corrective-actions';
 import { stepRework } from '@trace/domain/ledger/reworks';
+import { noteUndo } from '@trace/domain/merging/imports/commands';
 import { RECORDS } from '@trace/domain/modules';
 import { defineStriking } from '@trace/domain/privacy/mentions';
 import { noteCertificateEnd } from '@trace/domain/standards/certificates';
@@ -24,6 +25,7 @@ export const SERVER_COMMANDS: ReadonlyMap<string, Command> = new Map(
     noteCertificateEnd,
     noteHandInDecision,
     noteRetirement,
+    noteUndo,
     stepRework,
     strikeMentions,
     withholdModules,

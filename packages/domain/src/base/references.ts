@@ -1,6 +1,8 @@
+import { z } from 'zod';
 import type { Context } from '../engine/command.ts';
 import type { RecordType, Row } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
+import { dayIn } from '../values/calendar.ts';
 import { openException, type ExceptionSubject } from './exceptions/open.ts';
 
 /**
@@ -21,3 +23,19 @@ export function needLive<R extends RecordType>(
   }
   return row;
 }
+
+export const ofArchivedInput = z
+  .boolean()
+  .optional()
+  .describe('For a manager who enters the past: the producer or plot may have been archived since.');
+
+/** `needLive` that, for a manager who says that this is of the past, takes a record that was archived on that day or later. */
+export const needLiveOrPast =
+  (isPast: boolean | undefined, day = ''): typeof needLive =>
+  (context, record, id, field, subject) => {
+    const row = context.need(record, id, field);
+    const wasLive = (archivedAt: string): boolean => day <= dayIn(context.org.time_zone, archivedAt);
+    return isPast && context.actor.roles.includes('ims_manager') && row.deleted_at && wasLive(row.deleted_at)
+      ? row
+      : needLive(context, record, id, field, subject);
+  };

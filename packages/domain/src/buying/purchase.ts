@@ -3,7 +3,7 @@ import { customInput } from '../base/custom-fields/records.ts';
 import { readCustomFields, settleCustom } from '../base/custom-fields/values.ts';
 import { openException } from '../base/exceptions/open.ts';
 import { commodities, facilities } from '../base/organizations/records.ts';
-import { needLive } from '../base/references.ts';
+import { needLive, needLiveOrPast, ofArchivedInput } from '../base/references.ts';
 import { ANY_STANDARD, assessHarvest } from '../claims/assess.ts';
 import { isOfRecalledFarm } from '../claims/holds.ts';
 import { readHarvestFacts } from '../claims/settle-purchases.ts';
@@ -103,6 +103,7 @@ export const recordPurchase = defineCommand({
       .nullish()
       .describe('From a paper receipt. No two purchases share one.'),
     custom: customInput,
+    of_archived: ofArchivedInput,
   }),
   roles: FIELD_ROLES,
   module: 'traceability',
@@ -133,9 +134,10 @@ export const recordPurchase = defineCommand({
 
     const subject = { producer_id, purchase_id: id, lot_id };
     needLive(context, facilities, facility_id, 'facility_id', subject);
-    needLive(context, producers, producer_id, 'producer_id', subject);
+    const need = needLiveOrPast(data.of_archived, date);
+    need(context, producers, producer_id, 'producer_id', subject);
     const commodity = needLive(context, commodities, commodity_id, 'commodity_id', subject);
-    const plot = plot_id ? needLive(context, plots, plot_id, 'plot_id', subject) : undefined;
+    const plot = plot_id ? need(context, plots, plot_id, 'plot_id', subject) : undefined;
     const misfit = plot && plotMisfit(plot, data);
     if (misfit) {
       if (context.knew(plot)) refuse(misfit, { field: 'plot_id' });

@@ -96,6 +96,8 @@ export interface Command<Schema extends z.ZodType = z.ZodType> {
   upgrades?: readonly ((data: unknown) => unknown)[];
   /** The records whose columns its fields stand for. They give each field its privacy class and its label. */
   writes?: readonly RecordType[];
+  /** Bulky fields that the audit log leaves out, since the rows that they make are the log. Such a command never waits. */
+  unlogged?: readonly string[];
   /** Ids of the records that the command creates. Changes that name them are held if it is refused. */
   makes?(data: z.output<Schema>): (string | null | undefined)[];
   /** Fills in lot codes on the device, so that a label printed offline stays true. */

@@ -47,6 +47,8 @@ export interface RecordType<Name extends string = string, Own extends Columns = 
   readers: readonly Role[];
   /** While this module is off, the API and the screens do not show the record. */
   module?: Module;
+  /** No device pulls its rows. They are read through the API. */
+  staysOnServer?: boolean;
   /** An auditor with a Share reads it. */
   isEvidence?: boolean;
   /** Roles that read only the columns listed. */

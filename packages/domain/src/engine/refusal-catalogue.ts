@@ -127,17 +127,14 @@ export const CATALOGUE = {
   cell_gender_ambiguous: rule(msg('"M" may be masculino or mujer here. Write the word in full.')),
   payee_unknown: rule(msg('No producer has this code. Correct it in the file, or sync and import it again.')),
   producer_missing: rule(msg('This plot names no producer. Choose one.')),
-  purchase_differs: rule(msg('This purchase is already recorded with other figures. Correct it on its lot.')),
+  purchase_differs: rule(
+    msg('This purchase is already recorded with other figures. Say whether this row corrects it.'),
+  ),
   purchase_likely_same: rule(
-    msg(
-      'Another purchase of {{kg}} kg from them is recorded on this day. If this row corrects it, do that on its lot.',
-    ),
+    msg('Another purchase of {{kg}} kg from them is recorded on this day. Say whether this row corrects it.'),
   ),
   plot_likely_same: rule(
     msg('This producer has a plot in nearly the same place. Say whether this row redraws it.'),
-  ),
-  sheet_format_unread: rule(
-    msg('{{format}} files are not read. In your spreadsheet program, save it as XLSX.'),
   ),
   map_format_unread: rule(
     msg('{{format}} files are not read. In your map program, export the layer as GeoJSON.'),
@@ -146,7 +143,16 @@ export const CATALOGUE = {
   area_unit_unsized: rule(
     msg('The size of a {{value}} differs from place to place. Say how many hectares it is.'),
   ),
-  row_partly_saved: rule(msg('The producer was saved, but not this standing.')),
+  row_partly_saved: rule(msg('Only a part of this row can be saved.')),
+  paid_not_stated: rule(msg('The file does not say whether this was paid. Say so for all its rows.')),
+  paid_at_scale: rule(msg('Cash was paid with this purchase. Put any difference on the account.')),
+  import_not_own: rule(msg('Only whoever began an import adds to its record.')),
+  undo_changed_since: rule(msg('Someone has changed this since. Put it right by hand.')),
+  undo_goods_moved: rule(msg('Its lot {{code}} has been moved or used since.')),
+  undo_paid_since: rule(msg('The producer has been paid since, or is in a payment run.')),
+  undo_bought_since: rule(msg('Purchases that rest on it have been recorded since.')),
+  undo_has_records: rule(msg('The producer has plots, purchases or other records that came later.')),
+  undo_erased: rule(msg('The producer has been erased, and the earlier values with them.')),
   receipt_taken: rule(msg('Another purchase already has the receipt number {{code}}. Check it.')),
   too_large_for_xlsx: rule(msg('This is too much for one Excel file. Export it as CSV.')),
   too_long_for_xlsx: rule(msg('A boundary has too many points for an Excel cell. Export in another format.')),

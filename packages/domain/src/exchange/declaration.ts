@@ -5,7 +5,7 @@ import { inputsOf } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
 import { areaHa } from '../farms/plots/area.ts';
 import { looseGeometry, tidyGeometry } from '../farms/plots/tidy.ts';
-import { declaredAreaProblem, geometryProblem } from '../farms/plots/validity.ts';
+import { geometryProblem, suppliedAreaProblem } from '../farms/plots/validity.ts';
 import { NO_CLAIM, type Claimed } from '../ledger/claimed.ts';
 import { standards } from '../standards/records.ts';
 import { photoKeySchema } from '../values/photo-key.ts';
@@ -42,7 +42,7 @@ export function declarePlots(context: Context, lot_id: string, plots: SupplierPl
   plots.forEach((plot, index) => {
     const { geometry } = tidyGeometry(plot.geometry);
     const isPoint = geometry.type === 'Point';
-    const problem = geometryProblem(geometry) ?? (isPoint ? declaredAreaProblem(plot.area_ha) : undefined);
+    const problem = geometryProblem(geometry) ?? (isPoint ? suppliedAreaProblem(plot.area_ha) : undefined);
     if (problem) refuse(problem.code, { ...problem.details, field: `plots.${index}.geometry` });
     const area_ha = isPoint ? Number(plot.area_ha) : areaHa(geometry);
     context.insert(supplierPlots, { ...plot, lot_id, geometry, area_ha });

@@ -5,6 +5,7 @@ import type { PlotGeometry } from '../farms/plots/geometry.ts';
 import { tidyGeometry } from '../farms/plots/tidy.ts';
 import { aliasOf } from '../farms/producers/alias.ts';
 import type { Answer } from '../inspections/records.ts';
+import { noteImportRows, type NotedRow } from '../merging/imports/commands.ts';
 import { GONE } from './erasure.ts';
 
 type Data = Record<string, unknown>;
@@ -40,6 +41,14 @@ export function anonymous(command: Command, data: Data): Data {
   if (data.geometry) rest.geometry = nowhere(tidyGeometry(data.geometry as PlotGeometry).geometry);
   if (Array.isArray(data.answers))
     rest.answers = (data.answers as Answer[]).map(({ requirement_id, value }) => ({ requirement_id, value }));
+  // Without their rows, a whole batch of an import could no longer be undone.
+  if (command === noteImportRows)
+    rest.rows = (data.rows as NotedRow[]).map((row) => ({
+      ...row,
+      title: undefined,
+      cells: undefined,
+      differences: undefined,
+    }));
   // Some of the other texts that cannot be left out must be unique, such as a code or a payment's reference.
   const missing = command.schema.safeParse(rest).error?.issues.map(({ path }) => String(path[0])) ?? [];
   if (command.type === 'producer.create') missing.push('name', 'code');

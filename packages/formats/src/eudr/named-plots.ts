@@ -6,7 +6,7 @@ import {
   PLOT_FIELDS,
   plotReader,
   type PlotRow,
-  type Reading,
+  type PlotOptions,
 } from '../plots/read-plots.ts';
 import { RowReader } from '../sheets/row-reader.ts';
 import { guessColumns } from '../sheets/sheet.ts';
@@ -18,7 +18,7 @@ export async function readNamedPlots(
   bytes: Uint8Array,
   fileName: string,
   names: string,
-  reading: Reading = {},
+  reading: PlotOptions = {},
 ): Promise<NamedPlot[]> {
   const sheet = await readPlotSheet(bytes, fileName, PLOT_FIELDS);
   const columns = guessPlotColumns(sheet);

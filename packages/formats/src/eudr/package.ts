@@ -21,7 +21,7 @@ export type SupplierPackage = z.output<typeof packageSchema>;
 
 export interface SupplierRow extends Pick<
   NamedPlot,
-  'ref' | 'geometry' | 'area_ha' | 'problems' | 'country'
+  'ref' | 'geometry' | 'area_ha' | 'problems' | 'notes' | 'country'
 > {
   producer_name?: string;
 }
@@ -46,13 +46,14 @@ export async function readSupplierFile(
     bytes,
     fileName,
     'producer name,farmer name,nom producteur,nombre productor',
-    reading,
+    { ...reading, isSupplied: true },
   );
-  const rows = named.map(({ ref, geometry, area_ha, problems, country, name }) => ({
+  const rows = named.map(({ ref, geometry, area_ha, problems, notes, country, name }) => ({
     ref,
     geometry,
     area_ha,
     problems,
+    notes,
     country,
     producer_name: name,
   }));

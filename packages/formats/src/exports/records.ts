@@ -1,4 +1,5 @@
 import type { CustomValues } from '@trace/domain/base/custom-fields/records';
+import { plotMisfit } from '@trace/domain/buying/purchase';
 import type { Plot } from '@trace/domain/farms/plots/records';
 import type { Producer } from '@trace/domain/farms/producers/records';
 import type { Purchase } from '@trace/domain/ledger/records';
@@ -7,12 +8,13 @@ import { currentStandings } from '@trace/domain/standings/standings';
 import { toKg } from '@trace/domain/values/quantity';
 import { msg } from '@trace/domain/values/text';
 import { geoJSONToWkt } from 'betterknown';
-import { grouped } from '../files/stored.ts';
+import { grouped, isLive } from '../files/stored.ts';
 import type { Grid, Value } from '../grids/grid.ts';
 import { customCell, dayCell } from '../grids/values.ts';
+import { positionOf } from '../imports/archived.ts';
 import { customFieldsOf } from '../imports/custom.ts';
 import { IMPORTERS } from '../imports/run.ts';
-import { appliedStandards } from '../imports/standings.ts';
+import { appliedStandards, historyCell, historyKey } from '../imports/standings.ts';
 import { FURTHER_PLOT_COLUMNS, PRODUCER_FIELDS, type Page, type Sources } from './sources.ts';
 
 /** What each column shows of a row, by the key of its field. */
@@ -39,13 +41,26 @@ function gridOf<Row extends { custom: CustomValues | null }>(
   ];
 }
 
-export function producerGrid(page: Page): Grid {
+/** Which further columns a file has. */
+export interface Extras {
+  /** The archive's, with which archived records and earlier standings can be imported. */
+  isArchive?: boolean;
+  hasAmounts?: boolean;
+  hasShapes?: boolean;
+}
+
+export function producerGrid(page: Page, { isArchive }: Extras): Grid {
   const histories = grouped(page.standings, ({ producer_id }) => producer_id);
   const cells: Cells<Producer> = {};
   for (const key of PRODUCER_FIELDS) cells[key] = (producer) => producer[key] as Value;
   for (const { family_id } of appliedStandards(page))
     cells[`standing.${family_id}`] = ({ id }) =>
       currentStandings(histories.get(id) ?? []).find(({ standard_id }) => standard_id === family_id)?.status;
+  if (isArchive) {
+    for (const family of [null, ...appliedStandards(page).map(({ family_id }) => family_id)])
+      cells[historyKey(family)] = ({ id }) => historyCell(histories.get(id) ?? [], family);
+    cells.archived = (producer) => !isLive(producer);
+  }
   return gridOf('producers', page, page.producers, cells);
 }
 
@@ -57,8 +72,8 @@ function producerCells(page: Page): Cells<{ producer_id: string }> {
   };
 }
 
-export function plotGrid(page: Page, hasShapes: boolean): Grid {
-  const commodities = byId(page.commodities);
+export function plotGrid(page: Page, { hasShapes, isArchive }: Extras): Grid {
+  const [commodities, producers] = [byId(page.commodities), byId(page.producers)];
   return gridOf<Plot>('plots', page, page.plots, {
     ref: ({ ref }) => ref,
     ...producerCells(page),
@@ -72,18 +87,28 @@ export function plotGrid(page: Page, hasShapes: boolean): Grid {
         (plot: Plot) => plot[name as keyof Plot] as Value,
       ]),
     ),
+    ...(isArchive && {
+      archived: (plot: Plot) => !isLive(plot),
+      producer_archived: ({ producer_id }: Plot) => Boolean(producers.get(producer_id)?.deleted_at),
+    }),
     ...(hasShapes && { shape: ({ geometry }) => geoJSONToWkt(geometry) }),
   });
 }
 
-export function purchaseGrid(page: Page, hasAmounts: boolean): Grid {
+export function purchaseGrid(page: Page, { hasAmounts, isArchive }: Extras): Grid {
   const [plots, lots] = [byId(page.plots), byId(page.lots)];
   const [commodities, facilities] = [byId(page.commodities), byId(page.facilities)];
+  /** The archive names only a plot that an import could give the purchase: not an erased, mistaken or reassigned one. */
+  function plotOf(purchase: Purchase): Plot | undefined {
+    const plot = plots.get(purchase.plot_id);
+    const isGone = plot && (plot.mistake || plotMisfit(plot, purchase) || !(plot.west || plot.south));
+    return isArchive && isGone ? undefined : plot;
+  }
   return gridOf<Purchase>('purchases', page, page.purchases, {
     date: ({ date }) => dayCell(date),
     receipt_no: ({ receipt_no }) => receipt_no,
     ...producerCells(page),
-    plot: ({ plot_id }) => plots.get(plot_id)?.ref,
+    plot: (purchase) => plotOf(purchase)?.ref,
     commodity: ({ commodity_id }) => commodities.get(commodity_id)?.name,
     facility: ({ facility_id }) => facilities.get(facility_id)?.name,
     // A role that reads no prices has no gross weights either.
@@ -97,5 +122,11 @@ export function purchaseGrid(page: Page, hasAmounts: boolean): Grid {
     grade: ({ grade }) => grade,
     paid: ({ paid }) => paid,
     lot_code: ({ lot_id }) => lots.get(lot_id)?.code,
+    ...(isArchive && {
+      plot_position(purchase: Purchase) {
+        const plot = plotOf(purchase);
+        return plot && positionOf(plot);
+      },
+    }),
   });
 }

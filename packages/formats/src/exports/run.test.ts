@@ -10,7 +10,7 @@ test('an export in parts makes whole files, each within the rows of an import', 
   const plots = Array.from({ length: MAX_ROWS + 2 }, (_, id) => ({ id: `${id}`, ref: `${id}`, geometry }));
   const parts = [''];
   await runExport(
-    { kind: 'plots', format: 'geojson', inParts: true },
+    { kind: 'plots', format: 'geojson', isArchive: true },
     async ({ table, page }) =>
       table === 'plots' ? plots.slice(Number(page.after ?? -1) + 1).slice(0, page.limit) : [],
     async (bytes, isPartOver) => {

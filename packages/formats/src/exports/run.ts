@@ -26,8 +26,8 @@ export interface Export {
   ids?: readonly string[];
   /** The registry's headers to leave out. */
   without?: readonly string[];
-  /** As several files, each small enough to import. For formats of plain text. */
-  inParts?: boolean;
+  /** With archived records and earlier standings, in several files that are each small enough to import. For plain text. */
+  isArchive?: boolean;
   /** Words the headers for a person, who also gets each purchase's amount. Programs get the English ones. */
   translate?: (header: string) => string;
 }
@@ -44,7 +44,7 @@ const ROOM_TO_END = 100;
 
 const GRIDS = {
   producers: producerGrid,
-  plots: (page: Page) => plotGrid(page, true),
+  plots: plotGrid,
   purchases: purchaseGrid,
 };
 
@@ -67,13 +67,17 @@ function worded(
   });
 }
 
-function writerFor({ kind, format, without = [], translate }: Export, small: Page): Writer<Page> {
+function writerFor({ kind, format, without = [], translate, isArchive }: Export, small: Page): Writer<Page> {
   if (kind === 'registry') {
     const seasons = registrySeasons(small);
     return fedWith(xlsxWriter(), (page) => registryTabs(page, seasons, without));
   }
   function gridOf(page: Page): Grid {
-    const [headers = [], ...rows] = GRIDS[kind as keyof typeof GRIDS](page, Boolean(translate));
+    const [headers = [], ...rows] = GRIDS[kind as keyof typeof GRIDS](page, {
+      isArchive,
+      hasShapes: true,
+      hasAmounts: Boolean(translate),
+    });
     return [
       translate ? worded(kind as keyof typeof GRIDS, page, headers.map(String), translate) : headers,
       ...rows,
@@ -82,7 +86,7 @@ function writerFor({ kind, format, without = [], translate }: Export, small: Pag
   if (format === 'csv') return fedWith(csvWriter(), gridOf);
   if (format === 'xlsx') return fedWith(xlsxWriter(), (page) => ({ [kind]: gridOf(page) }));
   return fedWith(format === 'kml' ? kmlWriter() : geoJsonWriter(), (page) => ({
-    grid: plotGrid(page, false),
+    grid: plotGrid(page, { isArchive }),
     geometries: page.plots.map(({ geometry }) => geometry),
   }));
 }
@@ -92,13 +96,22 @@ async function idsByCode(read: Read): Promise<string[]> {
   return members.sort((a, b) => (a.code < b.code ? -1 : 1)).map(({ id }) => id);
 }
 
+/** Whether an archived record still stands for something. A second record of one person, a mistake and a voided purchase do not. */
+function hasPast(row: Rows[number]): boolean {
+  if ('merged_into' in row) return !row.merged_into;
+  return 'geometry' in row && !row.mistake && row.geometry.coordinates.length > 0;
+}
+
 /** Each call gives the next rows, and nothing after the last. The first always gives a list, for the headers' sake. */
-async function rowsInPages({ kind, ids }: Export, read: Read): Promise<() => Promise<Rows | undefined>> {
+async function rowsInPages(
+  { kind, ids, isArchive }: Export,
+  read: Read,
+): Promise<() => Promise<Rows | undefined>> {
   const { table, columns } = SOURCES[kind];
   const listed = kind === 'registry' ? await idsByCode(read) : ids;
   if (!listed) {
     const next = pagesOf(read, { table, columns });
-    return async () => (await next())?.filter(isLive);
+    return async () => (await next())?.filter((row) => isLive(row) || (isArchive && hasPast(row)));
   }
   const slices =
     listed.length > 0 ? slicesOf(listed, kind === 'registry' ? REGISTRY_PAGE_ROWS : PAGE_ROWS) : [[]];
@@ -131,7 +144,7 @@ export async function runExport(wanted: Export, read: Read, save: Save): Promise
   async function write(page: Page): Promise<void> {
     const [bytes, rows] = [part.writer.add(page), page[sources.table].length];
     const isFull = part.rows + rows > MAX_ROWS || part.bytes + bytes.length > MAX_BYTES;
-    if (wanted.inParts && isFull && part.rows > 0) {
+    if (wanted.isArchive && isFull && part.rows > 0) {
       await save(await part.writer.end(), true);
       part = { writer: writerFor(wanted, small), rows: 0, bytes: ROOM_TO_END };
       return write(page);

@@ -68,7 +68,7 @@ export const FURTHER_PLOT_COLUMNS = furtherColumns(plots, FIRST_OF_PLOT);
 export const SOURCES: Record<ExportKind, Sources> = {
   producers: {
     whole: ['custom_fields', 'standards'],
-    ...own('producers', ...PRODUCER_FIELDS),
+    ...own('producers', 'merged_into', ...PRODUCER_FIELDS),
     related: [
       ofProducer(
         'standings',
@@ -80,6 +80,7 @@ export const SOURCES: Record<ExportKind, Sources> = {
         'counts_from',
         'backdated',
         'set_aside',
+        'inspection_id',
       ),
     ],
   },
@@ -94,9 +95,10 @@ export const SOURCES: Record<ExportKind, Sources> = {
       'planting_year',
       'trees',
       'geometry',
+      'mistake',
       ...(FURTHER_PLOT_COLUMNS.map(([name]) => name) as Columns<'plots'>),
     ),
-    related: [named('producers', 'producer_id', 'code', 'name')],
+    related: [named('producers', 'producer_id', 'code', 'name', 'deleted_at')],
   },
   purchases: {
     whole: ['custom_fields', 'commodities', 'facilities'],
@@ -118,7 +120,18 @@ export const SOURCES: Record<ExportKind, Sources> = {
     ),
     related: [
       named('producers', 'producer_id', 'code', 'name'),
-      named('plots', 'plot_id', 'ref'),
+      named(
+        'plots',
+        'plot_id',
+        'ref',
+        'producer_id',
+        'commodity_id',
+        'mistake',
+        'west',
+        'south',
+        'east',
+        'north',
+      ),
       named('lots', 'lot_id', 'code'),
     ],
   },

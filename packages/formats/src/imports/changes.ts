@@ -1,5 +1,6 @@
 import type { Command } from '@trace/domain/engine/command';
 import { check } from '@trace/domain/engine/input';
+import type { Difference } from '@trace/domain/merging/imports/records';
 import type { RowReader } from '../sheets/row-reader.ts';
 import type { RowChange } from './importer.ts';
 
@@ -30,6 +31,14 @@ const asRead = (_key: string, value: unknown): unknown =>
 const differs = (given: unknown, stored: unknown): boolean =>
   given !== undefined && given !== stored && JSON.stringify(given, asRead) !== JSON.stringify(stored, asRead);
 
+const changedAmong = (given: [string, unknown][], stored: object = {}): Difference[] =>
+  given
+    .map(([field, becomes]) => ({ field, was: (stored as Record<string, unknown>)[field] ?? null, becomes }))
+    .filter(({ was, becomes }) => differs(becomes, was));
+
+const valuesOf = (differences: readonly Difference[]): object =>
+  Object.fromEntries(differences.map(({ field, becomes }) => [field, becomes]));
+
 /** Creates a record, or updates the fields that differ. An empty cell leaves its field as it is. */
 export function saveChanges(
   read: RowReader,
@@ -39,15 +48,13 @@ export function saveChanges(
   stored: { version: number; custom?: object } | undefined,
 ): RowChange[] {
   if (!stored) return [changeOf(read, commands.create, { id, ...fields })];
-  const custom = fields.custom && { ...stored.custom, ...fields.custom };
-  const changed = Object.entries({ ...fields, custom }).filter(([name, value]) =>
-    differs(value, (stored as Record<string, unknown>)[name]),
-  );
-  if (changed.length === 0) return [];
-  read.row.differences = changed
-    .filter(([, value]) => typeof value !== 'object')
-    .map(([field, becomes]) => ({ field, was: (stored as Record<string, unknown>)[field], becomes }));
-  return [
-    changeOf(read, commands.update, { id, base_version: stored.version, ...Object.fromEntries(changed) }),
+  const own = Object.entries(fields).filter(([name]) => name !== 'custom');
+  const [changed, custom] = [
+    changedAmong(own, stored),
+    changedAmong(Object.entries(fields.custom ?? {}), stored.custom),
   ];
+  if (changed.length + custom.length === 0) return [];
+  read.row.differences = [...changed, ...custom.map((each) => ({ ...each, field: `custom.${each.field}` }))];
+  const edit = { ...valuesOf(changed), ...(custom.length > 0 && { custom: valuesOf(custom) }) };
+  return [changeOf(read, commands.update, { id, base_version: stored.version, ...edit })];
 }

@@ -49,9 +49,17 @@ export const checklistImporter: Importer = {
         level: read.count('level'),
       };
       const stored = byCode.get(fields.code ?? '');
-      const changes = saveChanges(read, requirementCommands, stored?.id ?? newId(), fields, stored);
+      const record_id = stored?.id ?? newId();
+      const changes = saveChanges(read, requirementCommands, record_id, fields, stored);
       if (fields.code) noRepeat(fields.code);
-      return { ...checked, title: fields.code ?? '', summary: [fields.text], isNew: !stored, changes };
+      return {
+        ...checked,
+        title: fields.code ?? '',
+        summary: [fields.text],
+        isNew: !stored,
+        record_id,
+        changes,
+      };
     };
   },
 };

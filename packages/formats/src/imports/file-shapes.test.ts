@@ -1,7 +1,11 @@
+import { readFile } from 'node:fs/promises';
 import { strToU8, zipSync } from 'fflate';
+import { writeOds } from 'hucre';
 import { expect, test } from 'vitest';
+import { readSupplierFile } from '../eudr/package.ts';
 import { readPlots } from '../plots/read-plots.ts';
 import { readProducers } from './read-producers.ts';
+import { tryAlone } from './stand-in.ts';
 
 /** A workbook of sheets of rows. A number is a cell of the style `00000`, and `after` follows a sheet's cells. */
 function workbook(sheets: Record<string, { rows: (string | number)[][]; after?: string; state?: string }>) {
@@ -99,11 +103,63 @@ test.each([
   expect(await members(file)).toMatchObject([row]);
 });
 
-test.each([
-  ['\u00d0\u00cf\u0011\u00e0', 'XLS'],
-  ['SQLite format 3', 'GeoPackage'],
-])('a format that is not read is named', async (start, format) => {
-  await expect(members(Buffer.from(start, 'latin1'))).rejects.toMatchObject({ details: { format } });
+test('an ODS file is read like any workbook, with its merged cells', async () => {
+  const rows = [
+    ['Code', 'Name', 'Village'],
+    ['M-1', 'Ama', 'Adukrom'],
+    ['M-2', 'Kofi', null],
+  ];
+  const merges = [{ startRow: 1, endRow: 2, startCol: 2, endCol: 2 }];
+  expect(await members(await writeOds({ sheets: [{ name: 'Members', rows, merges }] }))).toMatchObject([
+    { code: 'M-1', village: 'Adukrom' },
+    { code: 'M-2', village: 'Adukrom' },
+  ]);
+});
+
+test('an XLS file is read, and one that is cut short is refused', async () => {
+  const file = await readFile(new URL('../../../../e2e/support/members.xls', import.meta.url));
+  expect(await members(file)).toMatchObject([
+    { code: 'M-1', name: 'Aya Koné', birth_year: 1984, inspected_on: '2026-03-04' },
+  ]);
+  await expect(members(file.subarray(0, 600))).rejects.toMatchObject({ code: 'file_damaged' });
+});
+
+test('a GeoPackage is named, with the way out', async () => {
+  await expect(members('SQLite format 3')).rejects.toMatchObject({ details: { format: 'GeoPackage' } });
+});
+
+test.each(['Card number', 'N° carte', 'Carné'])('%s is the card of a member', async (header) => {
+  expect(await members(`Code,Name,${header}\nM-1,Ama,0042`)).toMatchObject([{ card: '0042' }]);
+});
+
+test("a point without an area is 4 ha in a supplier's EU file, and nowhere else", async () => {
+  const file = (properties: object) =>
+    strToU8(
+      JSON.stringify({ type: 'Feature', properties, geometry: { type: 'Point', coordinates: [-1.6, 6.1] } }),
+    );
+  const supplied = async (properties: object) => (await readSupplierFile(file(properties), 'a')).rows[0];
+  const eu = { ProducerCountry: 'GH' };
+  expect(await supplied(eu)).toMatchObject({
+    area_ha: 4,
+    problems: [],
+    notes: [expect.stringContaining('4 ha')],
+  });
+  expect(await supplied({ ...eu, Area: 4 })).toMatchObject({ area_ha: 4, problems: [], notes: [] });
+  expect(await supplied({ ...eu, Area: 4.1 })).toMatchObject({ problems: [{ code: 'point_too_large' }] });
+  expect(await supplied({ name: 'A' })).toMatchObject({ problems: [{ code: 'area_required' }] });
+  expect(await readPlots(file(eu), 'a')).toMatchObject([{ problems: [{ code: 'area_required' }] }]);
+});
+
+test('apart from any organization, purchases still meet the rules of their command', async () => {
+  const sale = (gross: number, date: string) => `M-1,A,Cocoa,${date},${gross},40,1800,XOF,no`;
+  const header = 'Producer code,Plot,Commodity,Date,Gross kg,Net kg,Price per kg,Currency,Paid';
+  const file = [header, sale(41, '2026-01-20'), sale(39, '2026-01-20'), sale(41, '2199-01-20')].join('\n');
+  const rows = await tryAlone('purchases', strToU8(file), 'a', {});
+  expect(rows.map(({ problems }) => problems[0]?.code)).toEqual([
+    undefined,
+    'net_exceeds_gross',
+    'date_in_future',
+  ]);
 });
 
 test.each([`6°06'18.0"N`, '6º 06’ 18’’ N', 'N 6 06.300', '6:06:18N', '6.105 N', "6°6,3'"])(

@@ -18,7 +18,9 @@ export type HeldTable =
   | 'erasures'
   | 'plots'
   | 'purchases'
-  | 'lots';
+  | 'lots'
+  | 'purchase_corrections'
+  | 'imports';
 
 /** What the organization has already, archived records included. It has only the tables and rows asked for. */
 export type Held = { [Name in HeldTable]: Tables[Name][] };
@@ -36,6 +38,8 @@ export const NOTHING_HELD: Held = {
   plots: [],
   purchases: [],
   lots: [],
+  purchase_corrections: [],
+  imports: [],
 };
 
 export async function loadHeld(tables: readonly HeldTable[], stored: Read): Promise<Held> {
@@ -44,11 +48,13 @@ export async function loadHeld(tables: readonly HeldTable[], stored: Read): Prom
   return held;
 }
 
+/** What a row is that resembles a stored record: a further one, or that one put right. */
+export type Likeness = 'add' | 'replace';
+
 /** What the user says about a file. The ids stand in where a row names nothing. */
 export interface Choices extends Reading {
   paid?: boolean;
-  /** What a row is that resembles a stored record: a further one or, for a plot, that one drawn anew. */
-  similar?: 'add' | 'replace';
+  similar?: Likeness;
   consent_held?: boolean;
   commodity_id?: string;
   facility_id?: string;
@@ -67,6 +73,9 @@ export interface PlannedRow extends CheckedRow {
   /** The row's values in brief, as they were understood. */
   summary: (string | number | null | undefined)[];
   isNew: boolean;
+  /** The record that it adds or changes, and whose that is. */
+  record_id: string;
+  producer_id?: string;
   /** In order. None means that the records already say what the row says. */
   changes: RowChange[];
   geometry?: PlotGeometry | null;
@@ -81,6 +90,8 @@ export interface Job {
   newId: () => string;
   /** Producers that were chosen by hand, by line. */
   assigned?: Record<number, string | undefined>;
+  /** By line, where it differs from `choices.similar`. */
+  decided?: Record<number, Likeness | undefined>;
 }
 
 /** One kind of import. */

@@ -14,7 +14,7 @@ export async function readProducersMeant(
 ): Promise<Producer[]> {
   const named = await readNamedProducers(read, codes, [...columns, 'merged_into']);
   return named.map((producer) =>
-    producer.merged_into ? { ...producer, id: producer.merged_into } : producer,
+    producer.merged_into ? { ...producer, id: producer.merged_into, deleted_at: null } : producer,
   );
 }
 

@@ -16,6 +16,7 @@ import {
 import { readPlotSheet } from '../plots/map-files.ts';
 import { guessPlotColumns, hasPlaces, PLOT_FIELDS, plotReader } from '../plots/read-plots.ts';
 import { RowReader } from '../sheets/row-reader.ts';
+import { ARCHIVED, PRODUCER_ARCHIVED } from './archived.ts';
 import { repeatGuard, saveChanges } from './changes.ts';
 import { customColumns, customFieldsOf, readCustom } from './custom.ts';
 import { needColumn, type Importer, type Job } from './importer.ts';
@@ -44,6 +45,12 @@ function resembles(plot: Plot, geometry: PlotGeometry): boolean {
   const sizeOf = ({ west, south, east, north }: Bounds): number => (east - west) * (north - south);
   return across > 0 && along > 0 && across * along > Math.min(sizeOf(plot), sizeOf(other)) / 2;
 }
+
+/** The registry rounds a point to a tenth of a metre, and its area to a square metre. */
+const isSamePoint = (plot: Plot, [lng = 0, lat = 0]: readonly number[]): boolean =>
+  plot.area_declared && Math.abs(plot.west - lng) < 1e-6 && Math.abs(plot.south - lat) < 1e-6;
+const isSameArea = (plot: Plot, area_ha: number | null): boolean =>
+  area_ha === Number(plot.area_ha.toFixed(4));
 
 const cornerOf = ({ west, south }: Bounds): string => `${west} ${south}`;
 
@@ -79,7 +86,12 @@ async function readLikePlots(
 
 export const plotImporter: Importer = {
   tables: ['organizations', 'custom_fields', 'commodities'],
-  fields: (held) => [...PLOT_FIELDS, ...customColumns(held, 'plots', PLOT_FIELDS)],
+  fields: (held) => [
+    ...PLOT_FIELDS,
+    ARCHIVED,
+    PRODUCER_ARCHIVED,
+    ...customColumns(held, 'plots', PLOT_FIELDS),
+  ],
   open: readPlotSheet,
   guess: guessPlotColumns,
   async referredTo(job, stored) {
@@ -98,7 +110,7 @@ export const plotImporter: Importer = {
       producers: [...named, ...(await readAmong(stored, { table: 'producers', columns }, 'id', others))],
     };
   },
-  planner({ sheet, columns, held, choices, newId, assigned }) {
+  planner({ sheet, columns, held, choices, newId, assigned, decided }) {
     if (!hasPlaces(sheet, columns)) needColumn({}, PLOT_FIELDS, columns.lat === undefined ? 'lat' : 'lng');
     const read = new RowReader(sheet, columns, choices);
     const producers = new Map(held.producers.map((producer) => [producer.id, producer]));
@@ -135,6 +147,13 @@ export const plotImporter: Importer = {
       return exact ?? redrawn ?? own.find((plot) => !ref || !plot.ref) ?? handedOver;
     }
 
+    const byId = new Map(live.map((plot) => [plot.id, plot]));
+    // A plot that is no longer farmed may share its name with its successor, so only its place tells.
+    const everFarmed = grouped(
+      held.plots.filter(({ mistake }) => !mistake),
+      (plot) => `${plot.producer_id} ${plot.ref} ${placeOf(plot.geometry)}`,
+    );
+
     const byProducer = grouped(live, ({ producer_id }) => producer_id);
     let placesInFile: Set<string> | undefined;
     /** A plot of the producer that lies nearly there, and that neither an id nor another row tells apart from this one. */
@@ -146,7 +165,7 @@ export const plotImporter: Importer = {
       const near = byProducer
         .get(producerId ?? '')
         ?.filter((plot) => geometry && (!ref || !plot.ref || isSerial) && resembles(plot, geometry));
-      if (!near?.length || choices.similar === 'add') return undefined;
+      if (!near?.length) return undefined;
       placesInFile ??= new Set(
         sheet.rows
           .map(plotReader(sheet, new RowReader(sheet, columns, choices), reading))
@@ -157,33 +176,54 @@ export const plotImporter: Importer = {
 
     return (row, index) => {
       const { line, problems, notes, geometry, area_ha, ...plot } = readPlot(row, index);
-      const [ref, place] = [plot.hasOwnRef ? plot.ref : undefined, placeOf(geometry)];
+      // The registry calls a plot that has no name by its id.
+      const identified = byId.get(plot.ref);
+      const [ref, place] = [plot.hasOwnRef && !identified ? plot.ref : undefined, placeOf(geometry)];
+      const [isArchived, likeness] = [read.yesNo('archived'), decided?.[line] ?? choices.similar];
       const namedId =
         assigned?.[line] ?? (plot.producer_code ? byCode(plot.producer_code)?.id : choices.producer_id);
-      const same = find(namedId, ref, geometry);
-      const stored = same ?? findSimilar(namedId, ref, geometry);
-      if (stored && !same && choices.similar !== 'replace') read.blame('shape', 'plot_likely_same');
+      const same = isArchived
+        ? everFarmed.get(`${namedId} ${ref ?? null} ${place}`)?.[0]
+        : (identified ?? find(namedId, ref, geometry));
+      const stored =
+        same ?? (isArchived || likeness === 'add' ? undefined : findSimilar(namedId, ref, geometry));
+      if (stored && !same && likeness !== 'replace') read.blame('shape', 'plot_likely_same');
       const producer_id = namedId ?? (plot.producer_code ? undefined : stored?.producer_id);
       const isPoint = geometry?.type === 'Point';
-      if (!stored && !isPoint && byPlace.get(place)?.some((other) => other.producer_id === producer_id))
+      if (
+        !stored &&
+        !isPoint &&
+        !isArchived &&
+        byPlace.get(place)?.some((other) => other.producer_id === producer_id)
+      )
         read.blame('shape', 'plot_exists');
       const keepsBoundary = isPoint && stored?.area_declared === false;
       if (keepsBoundary) notes.push(msg('The plot keeps its mapped boundary in place of this point.'));
+      // The point's area is then of no account, however large.
+      if (keepsBoundary && problems[0]?.details.field === 'area_ha') problems.shift();
+      const isInPlace =
+        stored &&
+        (placeOf(stored.geometry) === place || (isPoint && isSamePoint(stored, geometry.coordinates)));
       const fields = {
         producer_id,
         ref,
-        geometry: keepsBoundary || (stored && placeOf(stored.geometry) === place) ? undefined : geometry,
+        geometry: keepsBoundary || isInPlace ? undefined : geometry,
         commodity_id: stored && !plot.commodity ? undefined : commodityOf(),
-        area_ha: isPoint && !keepsBoundary ? area_ha : undefined,
+        area_ha: isPoint && !keepsBoundary && !(stored && isSameArea(stored, area_ha)) ? area_ha : undefined,
         planting_year: plot.planting_year,
         trees: plot.trees,
         custom: readCustom(read, customFields),
+        of_archived: (!stored && read.yesNo('producer_archived')) || undefined,
       };
       if (!producer_id && problems.length === 0)
         read.blame('producer_code', plot.producer_code ? 'cell_names_nothing' : 'producer_missing');
-      const changes =
-        problems.length > 0 ? [] : saveChanges(read, plotCommands, stored?.id ?? newId(), fields, stored);
-      if (producer_id) noRepeat(stored?.id ?? `${producer_id} ${ref ?? place}`);
+      const id = stored?.id ?? newId();
+      const isLeftAlone = problems.length > 0 || (stored && isArchived);
+      const changes = isLeftAlone ? [] : saveChanges(read, plotCommands, id, fields, stored);
+      if (isArchived && !stored) changes.push({ type: plotCommands.archive.type, data: { id } });
+      if (stored && fields.geometry && !isPoint)
+        read.row.differences?.push({ field: 'area_ha', was: stored.area_ha, becomes: area_ha });
+      if (producer_id && !isArchived) noRepeat(stored?.id ?? `${producer_id} ${ref ?? place}`);
       return {
         ...read.row,
         line,
@@ -191,9 +231,11 @@ export const plotImporter: Importer = {
         notes,
         geometry,
         area_ha,
-        title: plot.ref,
+        title: identified ? (identified.ref ?? '') : plot.ref,
         summary: [producers.get(producer_id ?? '')?.name],
         isNew: !stored,
+        record_id: id,
+        producer_id,
         changes,
       };
     };

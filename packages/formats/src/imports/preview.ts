@@ -3,18 +3,12 @@ import type { PlotGeometry } from '@trace/domain/farms/plots/geometry';
 import { sum } from '@trace/domain/values/quantity';
 import type { Read } from '../files/stored.ts';
 import type { Columns, Field, Sheet } from '../sheets/sheet.ts';
-import {
-  loadHeld,
-  startPlanning,
-  type Held,
-  type Importer,
-  type Job,
-  type PlannedRow,
-  type RowChange,
-} from './importer.ts';
-import type { ImportKind } from './kinds.ts';
+import type { PlannedRow } from './importer.ts';
+import { openImport, plannerOf, type Answers, type GivenFile, type OpenImport } from './open.ts';
+import { RecordKeeper } from './record-keeper.ts';
 import { writeRefused } from './refused.ts';
-import { effectOf, IMPORTERS, runImport, tally, type Tally } from './run.ts';
+import { rehearse, type Sender } from './rehearse.ts';
+import { effectOf, isPartlySaved, runImport, tally, type Apply, type Tally } from './run.ts';
 
 const MOST_MAPPED = 5000;
 const SAMPLE_LENGTH = 24;
@@ -23,15 +17,19 @@ const SAMPLE_LENGTH = 24;
 export interface Outline extends Pick<Sheet, 'headers' | 'hasShapes' | 'crs' | 'tabs'> {
   fields: Field[];
   guess: Columns;
+  remembered: string[];
   rowCount: number;
   /** The start of each cell of the first rows. */
   samples: string[][];
 }
 
-export type Answers = Pick<Job, 'columns' | 'choices' | 'assigned'>;
-
 export interface Summary {
   tally: Tally;
+  /** Of the refused rows, those of which a part is saved. */
+  partly: number;
+  hasLocalUnit: boolean;
+  /** Once it has been run, if it changed anything. */
+  importId?: string;
   area_ha: number;
   raised: RefusalCode[];
   linesWithoutProducer: number[];
@@ -60,6 +58,8 @@ function summaryOf(rows: readonly PlannedRow[]): Summary {
   );
   return {
     tally: tally(rows),
+    partly: rows.filter(isPartlySaved).length,
+    hasLocalUnit: rows.some(({ localUnit }) => localUnit),
     area_ha: sum(rows, ({ area_ha }) => area_ha ?? 0),
     raised: [...new Set(rows.flatMap(({ problems }) => problems.map(({ code }) => code)))],
     linesWithoutProducer: rows
@@ -70,59 +70,37 @@ function summaryOf(rows: readonly PlannedRow[]): Summary {
   };
 }
 
-interface Opened {
-  importer: Importer;
-  held: Held;
-  sheet: Sheet;
-  stored: Read;
-}
-
 /** One file on its way in. It keeps the rows and tells only a little at a time, so that it can live in a worker. */
 export class Preview {
   readonly #newId: () => string;
-  #file?: Opened;
+  #file?: OpenImport;
+  #plan?: { answers: Answers; rows: PlannedRow[] };
+  /** With what their commands refuse: in a rehearsal at first, and in earnest after `run`. */
   #rows: PlannedRow[] = [];
 
   constructor(newId: () => string) {
     this.#newId = newId;
   }
 
-  open(
-    kind: ImportKind,
-    bytes: Uint8Array,
-    name: string,
-    stored: Read,
-    tab?: string,
-  ): Promise<OrRefused<Outline>> {
+  open(file: GivenFile, stored: Read): Promise<OrRefused<Outline>> {
     return orRefused(async () => {
-      const importer = IMPORTERS[kind];
-      const held = await loadHeld(importer.tables, stored);
-      const fields = importer.fields(held);
-      const sheet = await importer.open(bytes, name, fields, tab);
-      this.#file = { importer, held, sheet, stored };
+      this.#file = await openImport(file, stored);
+      const { fields, guess, remembered, sheet } = this.#file;
       const { rows, headers, hasShapes, crs, tabs } = sheet;
       const samples = rows
         .slice(0, 2)
         .map(({ cells }) => cells.map((cell) => String(cell).slice(0, SAMPLE_LENGTH)));
-      return {
-        headers,
-        hasShapes,
-        crs,
-        tabs,
-        fields,
-        samples,
-        guess: importer.guess(sheet, fields),
-        rowCount: rows.length,
-      };
+      return { headers, hasShapes, crs, tabs, fields, samples, guess, remembered, rowCount: rows.length };
     });
   }
 
-  plan(answers: Answers): Promise<OrRefused<Summary>> {
+  plan(answers: Answers, sender: Sender): Promise<OrRefused<Summary>> {
     return orRefused(async () => {
-      const { importer, held, sheet, stored } = this.#opened();
-      // Until then, the screen may still list the rows of the last plan.
-      const planning = startPlanning(importer, { ...answers, sheet, held, newId: this.#newId }, stored);
-      this.#rows = sheet.rows.map(await planning.finally(() => (this.#rows = [])));
+      const file = this.#opened();
+      this.#plan = undefined;
+      const rows = file.sheet.rows.map(await plannerOf(file, answers, this.#newId));
+      this.#rows = await rehearse(rows, file.stored, sender, this.#newId);
+      this.#plan = { answers, rows };
       return summaryOf(this.#rows);
     });
   }
@@ -135,19 +113,18 @@ export class Preview {
   }
 
   /** Saves the rows as they were last planned. */
-  async run(
-    apply: (changes: RowChange[]) => Promise<(Problem | undefined)[]>,
-    onProgress: (done: number) => void,
-  ): Promise<Summary> {
-    this.#rows = await runImport(this.#rows, apply, onProgress);
-    return summaryOf(this.#rows);
+  async run(apply: Apply, onProgress: (done: number) => void): Promise<Summary> {
+    if (!this.#plan) throw new Error('No import is planned.');
+    const keeper = new RecordKeeper(this.#opened(), this.#plan.answers, apply, this.#newId);
+    this.#rows = await runImport(this.#plan.rows, apply, keeper, onProgress);
+    return { ...summaryOf(this.#rows), importId: keeper.importId };
   }
 
   writeRefused(say: Parameters<typeof writeRefused>[2]): Promise<Uint8Array> {
     return writeRefused(this.#opened().sheet, this.#rows, say);
   }
 
-  #opened(): Opened {
+  #opened(): OpenImport {
     if (!this.#file) throw new Error('No file is open.');
     return this.#file;
   }

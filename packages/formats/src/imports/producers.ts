@@ -1,17 +1,18 @@
 import { producerCommands } from '@trace/domain/farms/producers/commands';
+import { withdrawConsent } from '@trace/domain/modules';
 import { codeDigest } from '@trace/domain/privacy/erasure';
-import { fold } from '@trace/domain/values/text';
+import { fold, msg } from '@trace/domain/values/text';
 import { grouped, readAmong } from '../files/stored.ts';
 import { RowReader } from '../sheets/row-reader.ts';
 import { columnsOf } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
 import { repeatGuard, saveChanges } from './changes.ts';
 import { customColumns, customFieldsOf, readCustom } from './custom.ts';
-import type { Importer } from './importer.ts';
+import type { Importer, RowChange } from './importer.ts';
 import { readNamedProducers, unpadded } from './named-producers.ts';
 import { finder, nameKey } from './names.ts';
-import { needColumns, PRODUCER_COLUMNS, readFields } from './read-producers.ts';
-import { appliedStandards, standingChanges } from './standings.ts';
+import { isErasedIn, needColumns, PRODUCER_COLUMNS, readFields } from './read-producers.ts';
+import { appliedStandards, historyFields, standingChanges } from './standings.ts';
 
 const CONSENT_STATEMENT = 'The importer stated that the consent of this producer is held.';
 
@@ -19,11 +20,23 @@ const CONSENT_STATEMENT = 'The importer stated that the consent of this producer
 const hasLostItsStart = (given: string | undefined, stored: string | null | undefined): boolean =>
   given === stored?.replace(/^[+0]+/, '');
 
+const ERASED_STATEMENT = 'Erased where the file came from, and added only for their purchases.';
+
+/** An id whose alias is this one, so that the code still names the producer once they are erased here too. */
+const idWithAlias = (alias: string, id: string): string =>
+  alias.slice(1, 9) + id.slice(8, -4) + alias.slice(9);
+
+const leavingOf = (id: string, isErased: boolean): RowChange =>
+  isErased
+    ? { type: withdrawConsent.type, data: { producer_id: id } }
+    : { type: producerCommands.archive.type, data: { id } };
+
 export const producerImporter: Importer = {
   tables: ['custom_fields', 'standards', 'erasures'],
   fields: (held) => [
     ...PRODUCER_COLUMNS,
     ...appliedStandards(held).map(({ family_id, name }) => ({ key: `standing.${family_id}`, label: name })),
+    ...historyFields(held),
     ...customColumns(held, 'producers', PRODUCER_COLUMNS),
   ],
   open: readSpreadsheet,
@@ -38,7 +51,7 @@ export const producerImporter: Importer = {
   planner({ sheet, columns, held, choices, newId }) {
     needColumns(columns);
     const read = new RowReader(sheet, columns, choices);
-    const noRepeat = repeatGuard(read, 'code');
+    const [noRepeat, noSharedCard] = [repeatGuard(read, 'code'), repeatGuard(read, 'card')];
     const byCode = finder(held.producers, ({ code }) => code);
     const byNumber = finder(held.producers, ({ code }) => unpadded(code));
     const histories = grouped(held.standings, ({ producer_id }) => producer_id);
@@ -51,7 +64,10 @@ export const producerImporter: Importer = {
       const checked = read.start(row);
       const fields = readFields(read);
       const stored = byCode(fields.code);
-      if (stored?.deleted_at) read.blame('code', 'archived');
+      const [isArchived, isErased] = [read.yesNo('archived'), isErasedIn(read)];
+      if (stored?.deleted_at && !isArchived) read.blame('code', 'archived');
+      if (stored && !stored.deleted_at && isArchived)
+        checked.notes.push(msg('The file has this as archived. Here it stays in use.'));
       // Someone who was added under the code since then is a member like any other.
       const isMember = stored && nameKey(stored.name) === nameKey(fields.name);
       if (orgId && fields.code && !isMember && erased.has(codeDigest(orgId, fields.code)))
@@ -61,9 +77,9 @@ export const producerImporter: Importer = {
       if (namesake && nameKey(namesake.name) === nameKey(fields.name))
         read.blame('code', 'cell_code_is_number');
       const isStated = !stored && fields.consent === undefined;
-      if (isStated && !choices.consent_held)
+      if (isStated && !isErased && !choices.consent_held)
         read.blame('consent', read.has('consent') ? 'consent_required' : 'consent_not_stated');
-      const id = stored?.id ?? newId();
+      const id = stored?.id ?? (isErased ? idWithAlias(fields.code ?? '', newId()) : newId());
       const saved = {
         ...fields,
         code: stored?.code ?? fields.code,
@@ -71,18 +87,24 @@ export const producerImporter: Importer = {
           ? undefined
           : fields.mobile_money,
         custom: readCustom(read, customFields),
-        ...(isStated && { consent: true, consent_basis: CONSENT_STATEMENT }),
+        ...(isStated && { consent: true, consent_basis: isErased ? ERASED_STATEMENT : CONSENT_STATEMENT }),
       };
-      const changes = [
-        ...saveChanges(read, producerCommands, id, saved, stored),
-        ...standingChanges(read, standards, choices.standard_id, id, histories.get(id) ?? []),
-      ];
+      const changes = stored?.deleted_at
+        ? []
+        : [
+            ...saveChanges(read, producerCommands, id, saved, stored),
+            ...standingChanges(read, standards, choices.standard_id, id, histories.get(id) ?? []),
+            ...(isArchived && !stored ? [leavingOf(id, isErased)] : []),
+          ];
       if (fields.code) noRepeat(fold(fields.code));
+      if (fields.card && !isArchived) noSharedCard(fields.card);
       return {
         ...checked,
         title: fields.name ?? '',
         summary: [fields.code, fields.village, fields.region, fields.birth_year?.toString()],
         isNew: !stored,
+        record_id: id,
+        producer_id: id,
         changes,
       };
     };

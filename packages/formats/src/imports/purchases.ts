@@ -1,9 +1,9 @@
 import { recordPurchase } from '@trace/domain/buying/purchase';
+import type { Plot } from '@trace/domain/farms/plots/records';
+import { UNDO_REASON } from '@trace/domain/merging/imports/kinds';
 import type { Purchase } from '@trace/domain/ledger/records';
-import { dayIn } from '@trace/domain/values/calendar';
 import { toGrams, toKg } from '@trace/domain/values/quantity';
 import { msg } from '@trace/domain/values/text';
-import type { z } from 'zod';
 import {
   distinct,
   grouped,
@@ -19,11 +19,13 @@ import { readMoney } from '../sheets/money.ts';
 import { RowReader, vocabulary, type CheckedRow } from '../sheets/row-reader.ts';
 import { columnsOf, plain, type SheetRow } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
+import { PLOT_POSITION, positionOf } from './archived.ts';
 import { changeOf, repeatGuard } from './changes.ts';
 import { customColumns, customFieldsOf, readCustom } from './custom.ts';
-import { needColumn, type Held, type Importer, type Job } from './importer.ts';
+import { needColumn, type Held, type Importer, type Job, type RowChange } from './importer.ts';
 import { readProducersMeant } from './named-producers.ts';
-import { finder, namedIn, nameKey } from './names.ts';
+import { finder, namedIn } from './names.ts';
+import { changesTerms, correctionsOf, differencesFrom, type SaleData } from './purchase-changes.ts';
 import { PURCHASE_FIELDS } from './read-purchases.ts';
 
 const KILOGRAMS = vocabulary({ kg: 'kgs,kilo,kilos,kilogram,kilograms,kilogramme,kilogrammes,kilogramos' });
@@ -86,7 +88,10 @@ const COMPARED: Query<'purchases'> = {
 };
 
 /** The purchases that these sales could be: by their receipt, by their lot, or by their producer and day. */
-async function readEarlier(stored: Read, sales: Sale[]): Promise<Pick<Held, 'purchases' | 'lots'>> {
+async function readEarlier(
+  stored: Read,
+  sales: Sale[],
+): Promise<Pick<Held, 'purchases' | 'lots' | 'purchase_corrections'>> {
   const [receipts, lotCodes] = [sales.map((sale) => sale.receipt_no), sales.map((sale) => sale.lot_code)];
   const lots = await readAmong(stored, { table: 'lots', columns: ['code'] }, 'code', lotCodes);
   const lotIds = lots.map(({ id }) => id);
@@ -94,8 +99,12 @@ async function readEarlier(stored: Read, sales: Sale[]): Promise<Pick<Held, 'pur
     await readAmong(stored, COMPARED, 'receipt_no', receipts),
     await readAmong(stored, COMPARED, 'lot_id', lotIds),
   ];
+  const liveLotIds = new Set(found.flat().flatMap(({ lot_id, deleted_at }) => (deleted_at ? [] : lot_id)));
+  const liveCodes = new Set<string | undefined>(
+    lots.flatMap(({ id, code }) => (liveLotIds.has(id) ? code : [])),
+  );
   const byDay = grouped(
-    sales.filter(({ lot_code, producer_id, date }) => !lot_code && producer_id && date),
+    sales.filter(({ lot_code, producer_id, date }) => !liveCodes.has(lot_code) && producer_id && date),
     ({ producer_id }) => producer_id ?? '',
   );
   // A producer's sales are looked up together, so that each history is searched once.
@@ -108,24 +117,65 @@ async function readEarlier(stored: Read, sales: Sale[]): Promise<Pick<Held, 'pur
     };
     found.push((await readRows(stored, { ...COMPARED, among })).filter((sale) => wanted.has(dayKeyOf(sale))));
   }
-  return { lots, purchases: merged(found) };
+  const purchases = merged(found);
+  const voidedIds = purchases.flatMap(({ id, deleted_at }) => (deleted_at ? id : []));
+  const corrections = { table: 'purchase_corrections', columns: ['purchase_id', 'reason'] } as const;
+  return {
+    lots,
+    purchases,
+    purchase_corrections: await readAmong(stored, corrections, 'purchase_id', voidedIds),
+  };
+}
+
+/** A purchase that went with an undone import may come again, unlike one that a manager voided. Its lot's code stays taken. */
+function withoutUndone(held: Held): Held & { spentCodes: Set<string | undefined> } {
+  const undone = new Set(
+    held.purchase_corrections.flatMap(({ purchase_id, reason }) =>
+      reason === UNDO_REASON ? purchase_id : [],
+    ),
+  );
+  const lotIds = new Set(held.purchases.flatMap(({ id, lot_id }) => (undone.has(id) ? lot_id : [])));
+  return {
+    ...held,
+    purchases: held.purchases.filter(({ id }) => !undone.has(id)),
+    spentCodes: new Set(held.lots.flatMap(({ id, code }) => (lotIds.has(id) ? code : []))),
+  };
+}
+
+/** By its position, if the row gives one, or else by its name. One that is still farmed comes first. */
+function plotNamedIn(read: RowReader, own: readonly Plot[]): Plot | undefined {
+  const [name, position] = [read.code('plot'), read.text('plot_position')];
+  if (!name && !position) return undefined;
+  const counted = own.filter(({ mistake }) => !mistake);
+  const placed = counted.filter((plot) => positionOf(plot) === position);
+  const named = (plots: readonly Plot[]): Plot | undefined => finder(plots, ({ ref }) => ref ?? '')(name);
+  return (
+    named(placed) ??
+    placed[0] ??
+    named(counted.filter(isLive)) ??
+    named(counted) ??
+    read.blame('plot', 'cell_names_nothing')
+  );
 }
 
 interface ReadSale {
   checked: CheckedRow;
-  data: Partial<z.input<typeof recordPurchase.schema>>;
+  data: SaleData;
   title: string;
   terms: string;
 }
 
 /** Gives the reader of a sheet's rows as purchases. */
-function saleReader({ sheet, columns, held, choices }: Job): {
+function saleReader(
+  { sheet, columns, choices }: Job,
+  held: ReturnType<typeof withoutUndone>,
+): {
   read: RowReader;
   readSale: (row: SheetRow) => ReadSale;
 } {
   const read = new RowReader(sheet, columns, choices);
   const byCode = finder(held.producers, ({ code }) => code);
-  const plotOf = finder(held.plots.filter(isLive), ({ producer_id, ref }) => `${producer_id} ${ref}`);
+  const plotsOf = grouped(held.plots, ({ producer_id }) => producer_id);
   const commodityOf = namedIn(read, 'commodity', held.commodities, choices.commodity_id);
   const facilityOf = namedIn(read, 'facility', held.facilities, choices.facility_id);
   const customFields = customFieldsOf(held, 'purchases');
@@ -135,19 +185,19 @@ function saleReader({ sheet, columns, held, choices }: Job): {
     const code = read.code('producer_code');
     const producer =
       byCode(code) ?? read.blame('producer_code', code ? 'cell_names_nothing' : 'field_required');
-    const plot = read.code('plot');
+    const plot = producer && plotNamedIn(read, plotsOf.get(producer.id) ?? []);
+    const { lot_code, receipt_no } = numbersOf(read);
     const net_kg = kilogramsIn(read, 'net_kg');
     const priceUnit = OTHER_MEASURE.exec(read.header('price_per_kg'))?.[0];
     if (priceUnit) read.blame('price_per_kg', 'cell_unit_unknown', { value: priceUnit });
     const { amount: price, currency } = readMoney(read, 'price_per_kg', currencies);
     const data = {
-      ...numbersOf(read),
+      receipt_no,
+      lot_code: held.spentCodes.has(lot_code) ? undefined : lot_code,
       date: read.day('date') ?? read.blame('date', 'field_required'),
       producer_id: producer?.id,
-      plot_id:
-        plot && producer
-          ? (plotOf(`${producer.id} ${plot}`)?.id ?? read.blame('plot', 'cell_names_nothing'))
-          : undefined,
+      plot_id: plot?.id,
+      of_archived: Boolean(producer?.deleted_at ?? plot?.deleted_at) || undefined,
       commodity_id: commodityOf(),
       facility_id: facilityOf(),
       net_kg,
@@ -170,7 +220,7 @@ function saleReader({ sheet, columns, held, choices }: Job): {
 
 export const purchaseImporter: Importer = {
   tables: ['organizations', 'custom_fields', 'commodities', 'facilities'],
-  fields: (held) => [...PURCHASE_FIELDS, ...customColumns(held, 'purchases', PURCHASE_FIELDS)],
+  fields: (held) => [...PURCHASE_FIELDS, PLOT_POSITION, ...customColumns(held, 'purchases', PURCHASE_FIELDS)],
   open: readSpreadsheet,
   guess: columnsOf,
   async referredTo({ sheet, columns, choices }, stored) {
@@ -179,25 +229,28 @@ export const purchaseImporter: Importer = {
       ...numbersOf(read),
       code: read.code('producer_code'),
       date: read.day('date'),
-      plot: read.code('plot'),
+      plot: read.code('plot') ?? read.text('plot_position'),
     }));
     const codes = rows.map(({ code }) => code);
-    const producers = await readProducersMeant(stored, codes, ['code', 'name']);
+    const producers = await readProducersMeant(stored, codes, ['code', 'name', 'deleted_at']);
     const byCode = finder(producers, ({ code }) => code);
     const sales = rows.map((row) => ({ ...row, producer_id: byCode(row.code)?.id }));
     const plots = await readAmong(
       stored,
-      { table: 'plots', columns: ['producer_id', 'ref', 'deleted_at'] },
+      {
+        table: 'plots',
+        columns: ['producer_id', 'ref', 'deleted_at', 'mistake', 'west', 'south', 'east', 'north'],
+      },
       'producer_id',
       sales.map(({ plot, producer_id }) => (plot ? producer_id : undefined)),
     );
     return { producers, plots, ...(await readEarlier(stored, sales)) };
   },
   planner(job) {
-    const { sheet, columns, held, choices, newId } = job;
+    const [{ sheet, columns, choices, newId, decided }, held] = [job, withoutUndone(job.held)];
     for (const key of ['producer_code', 'date', 'net_kg', 'price_per_kg'])
       needColumn(columns, PURCHASE_FIELDS, key);
-    const { read, readSale } = saleReader(job);
+    const { read, readSale } = saleReader(job, held);
     const lotCodes = new Map(held.lots.map(({ id, code }) => [id, code]));
     const byLot = grouped(held.purchases, ({ lot_id }) => lotCodes.get(lot_id) ?? lot_id);
     const byReceipt = grouped(held.purchases, ({ id, receipt_no }) => receipt_no ?? id);
@@ -205,12 +258,15 @@ export const purchaseImporter: Importer = {
       grouped(held.purchases, termsOf),
       grouped(held.purchases.filter(isLive), dayKeyOf),
     ];
-    const noRepeat = repeatGuard(read, 'receipt_no');
+    const [noRepeat, noRepeatedLot] = [repeatGuard(read, 'receipt_no'), repeatGuard(read, 'lot_code')];
 
-    const namedBy = ({ receipt_no, lot_code }: ReadSale['data']): Purchase | undefined =>
-      (byReceipt.get(receipt_no ?? '') ?? byLot.get(lot_code ?? ''))?.[0];
+    const namedBy = ({ receipt_no, lot_code }: SaleData): Purchase | undefined => {
+      // A voided purchase has given its number up, and another may have it now.
+      const named = byReceipt.get(receipt_no ?? '') ?? byLot.get(lot_code ?? '');
+      return named?.find(isLive) ?? named?.[0];
+    };
     // Every purchase has a lot code, so a row with an unknown one is another purchase, however like.
-    const mayBe = (purchase: Purchase, { receipt_no, lot_code }: ReadSale['data']): boolean =>
+    const mayBe = (purchase: Purchase, { receipt_no, lot_code }: SaleData): boolean =>
       !lot_code && (!receipt_no || !purchase.receipt_no);
 
     // Each stored purchase answers for one row, so two like sales on one day stay two. Numbered rows choose first.
@@ -224,57 +280,67 @@ export const purchaseImporter: Importer = {
       taken.add(matches[index]);
     }
 
-    /** A purchase of that producer and day which no row answers for. The row may be it, with a figure put right. */
-    const similarTo = (data: ReadSale['data']): Purchase | undefined =>
+    /** Of that producer's purchases on that day which no row answers for, the most like. The row may be it, put right. */
+    const similarTo = (data: SaleData): Purchase | undefined =>
       byDay
         .get(dayKeyOf({ producer_id: data.producer_id, date: data.date ?? undefined }))
-        ?.find(
+        ?.filter(
           (each) =>
             !taken.has(each) &&
             mayBe(each, data) &&
             each.commodity_id === data.commodity_id &&
             (each.facility_id === data.facility_id || !read.text('facility')),
-        );
+        )
+        .sort((a, b) => differencesFrom(read, a, data).length - differencesFrom(read, b, data).length)[0];
 
-    function differs(stored: Purchase, { data, terms }: ReadSale): boolean {
-      const isReweighed = read.text('gross_kg') && toGrams(data.gross_kg ?? 0) !== stored.gross_g;
-      const isRegraded = data.grade && nameKey(data.grade) !== nameKey(stored.grade ?? '');
-      return termsOf(stored) !== terms || Boolean(isReweighed || isRegraded || (data.paid && !stored.paid));
-    }
-
-    const today = dayIn(held.organizations[0]?.time_zone ?? 'UTC', new Date().toISOString());
-    return (row, index) => {
-      const sale = readSale(row);
-      const [{ checked, data, title }, stored] = [sale, matches[index]];
-      // The CFA is two currencies, XOF and XAF.
-      if (data.currency === 'CFA') read.blame('currency', 'cell_currency_unclear', { value: data.currency });
-      if (data.date && data.date > today) read.blame('date', 'date_in_future');
-      if (data.paid === undefined && !stored) {
-        if (read.has('paid')) read.blame('paid', 'field_required');
-        else checked.notes.push(msg('The file does not say whether this was paid, so it is taken as owed.'));
-      }
-      const ids = { id: newId(), lot_id: newId() };
-      const change = changeOf(read, recordPurchase, {
-        ...ids,
+    function additionOf(id: string, data: SaleData): RowChange {
+      if (data.paid === undefined)
+        read.blame('paid', read.has('paid') ? 'field_required' : 'paid_not_stated');
+      const paid_earlier = data.paid || undefined;
+      return changeOf(read, recordPurchase, {
+        id,
+        lot_id: newId(),
         ...data,
         gross_kg: data.gross_kg ?? 1,
-        paid_earlier: data.paid || undefined,
+        paid_earlier,
       });
-      if (data.receipt_no) noRepeat(data.receipt_no);
+    }
 
-      const similar = !stored && choices.similar !== 'add' && similarTo(data);
-      if (checked.problems.length === 0) {
-        if (stored && isLive(stored) && differs(stored, sale)) read.blame('receipt_no', 'purchase_differs');
-        if (similar) read.blame('net_kg', 'purchase_likely_same', { kg: toKg(similar.net_g) });
+    function changesTo(stored: Purchase, data: SaleData, isCorrection: boolean): RowChange[] {
+      if (!isLive(stored)) {
+        read.row.notes.push(msg('This purchase was voided, and is not added again.'));
+        return [];
       }
-      const { date, net_kg, price_per_kg, currency = '', receipt_no } = data;
+      if (read.row.problems.length > 0) return [];
+      read.row.differences = differencesFrom(read, stored, data);
+      if (changesTerms(read.row.differences) && !isCorrection) {
+        if (stored === namedBy(data)) read.blame('receipt_no', 'purchase_differs');
+        else read.blame('net_kg', 'purchase_likely_same', { kg: toKg(stored.net_g) });
+      }
+      return correctionsOf(read, stored, data, newId);
+    }
+
+    return (row, index) => {
+      const { checked, data, title } = readSale(row);
+      const likeness = decided?.[row.line] ?? choices.similar;
+      const stored = matches[index] ?? (likeness === 'add' ? undefined : similarTo(data));
+      if (likeness === 'replace') taken.add(stored);
+      // The CFA is two currencies, XOF and XAF.
+      if (data.currency === 'CFA') read.blame('currency', 'cell_currency_unclear', { value: data.currency });
+      const record_id = stored?.id ?? newId();
+      const changes = stored
+        ? changesTo(stored, data, likeness === 'replace')
+        : [additionOf(record_id, data)];
+      const { date, net_kg, price_per_kg, currency = '', receipt_no, lot_code, producer_id } = data;
+      if (receipt_no) noRepeat(receipt_no);
+      if (lot_code) noRepeatedLot(lot_code);
       const summary = [
         date,
         net_kg && `${net_kg} kg`,
         price_per_kg && `${price_per_kg} ${currency}`,
         receipt_no,
       ];
-      return { ...checked, title, summary, isNew: !stored, changes: stored ? [] : [change] };
+      return { ...checked, title, summary, isNew: !stored, record_id, producer_id, changes };
     };
   },
 };

@@ -1,15 +1,18 @@
 import type { DeclaredColumn } from '@trace/domain/engine/column';
 import { furtherColumns } from '@trace/domain/engine/record-type';
+import { isAlias } from '@trace/domain/farms/producers/alias';
 import { cardNumber } from '@trace/domain/farms/producers/card';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { producers, type Gender } from '@trace/domain/farms/producers/records';
 import type { Status } from '@trace/domain/farms/producers/status';
+import { dayIn } from '@trace/domain/values/calendar';
 import { fold, msg } from '@trace/domain/values/text';
 import { COUNTRIES } from '../plots/countries.ts';
 import { PRODUCER_CODE_NAMES } from '../plots/read-plots.ts';
 import { RowReader, vocabulary, type CheckedRow, type Spelling } from '../sheets/row-reader.ts';
 import { columnsOf, unreadIn, type Columns, type Field, type Opening } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
+import { ARCHIVED } from './archived.ts';
 import { changeOf, repeatGuard } from './changes.ts';
 import { needColumn } from './importer.ts';
 import { STATUSES } from './standings.ts';
@@ -62,6 +65,12 @@ const KNOWN_BY_MANY_NAMES: readonly Field[] = [
     names:
       'mobile money,momo,momo number,numéro mobile money,n° mobile money,dinero móvil,número dinero móvil',
   },
+  {
+    key: 'card',
+    label: msg('Card'),
+    names:
+      'card number,card no,card id,member card,member card number,farmer card,barcode,carte,n° carte,no carte,numéro carte,carte producteur,numéro carte producteur,carte membre,tarjeta,número tarjeta,carné,carnet,número carné,code-barres,código barras',
+  },
   { key: 'consent', label: msg('Consent'), names: 'consent given,consentement,consentimiento' },
   { key: 'status', label: msg('Status'), names: 'standing,certification status,statut,estado,estatus' },
   { key: 'standard', label: msg('Standard'), names: 'norme,norma,estándar' },
@@ -80,7 +89,6 @@ const FURTHER = furtherColumns(
 );
 
 const FURTHER_NAMES: Record<string, string> = {
-  card: 'card number,card no,member card,barcode,carte,numéro carte,n° carte,carte producteur,code-barres,tarjeta,número tarjeta,carné,carnet,código barras',
   language: 'langue,idioma',
   national_id: 'numéro identité,cni,documento identidad,cédula',
 };
@@ -88,6 +96,7 @@ const FURTHER_NAMES: Record<string, string> = {
 export const PRODUCER_COLUMNS: readonly Field[] = [
   ...KNOWN_BY_MANY_NAMES,
   ...FURTHER.map(([key, { label = key }]) => ({ key, label, names: FURTHER_NAMES[key] })),
+  ARCHIVED,
 ];
 
 function readFurther(read: RowReader, key: string, { kind, input: settable }: DeclaredColumn): unknown {
@@ -95,9 +104,7 @@ function readFurther(read: RowReader, key: string, { kind, input: settable }: De
   if (kind === 'day') return read.day(key);
   if (kind === 'integer' || kind === 'real') return read.number(key);
   // A file from elsewhere may use such a header for something else, as "Language" for a mother tongue.
-  const written = read.text(key);
-  // A card is kept as a scan of it would be, or the scan would not find it.
-  const text = written && key === 'card' ? cardNumber(written) : written;
+  const text = read.text(key);
   if (!text || settable?.safeParse(text).success) return text;
   read.row.notes.push(msg('A value that its field does not take was left out.'));
   return undefined;
@@ -132,7 +139,7 @@ function nameOf(read: RowReader): string | undefined {
 }
 
 type ProducerFields = Partial<
-  Record<'code' | 'name' | 'village' | 'region' | 'country' | 'group' | 'mobile_money', string> &
+  Record<'code' | 'name' | 'village' | 'region' | 'country' | 'group' | 'mobile_money' | 'card', string> &
     Record<'birth_year' | 'household_size', number> & { gender: Gender; consent: boolean }
 >;
 
@@ -140,15 +147,21 @@ type ProducerFields = Partial<
 function phoneNumberOf(read: RowReader): string | undefined {
   const given = read.code('mobile_money');
   const whole = /^(\d{6,})[.,]0$/.exec(given ?? '')?.[1];
-  if (whole)
+  if (whole || read.isNumber('mobile_money'))
     read.row.notes.push(msg('The phone number was saved as a figure, so a zero in front may be lost.'));
   return whole ?? given;
 }
 
+/** The archive lists those who were erased under their aliases, for the sake of their purchases. */
+export const isErasedIn = (read: RowReader): boolean =>
+  isAlias(read.text('code') ?? '') &&
+  read.text('name') === read.text('code') &&
+  read.yesNo('archived') === true;
+
 export function readFields(read: RowReader): ProducerFields {
   const birth_year = read.year('birth_year');
   if (birth_year && birth_year > new Date().getFullYear()) read.blame('birth_year', 'birth_year_in_future');
-  const consent = read.yesNo('consent');
+  const consent = isErasedIn(read) ? undefined : read.yesNo('consent');
   if (consent === false) read.blame('consent', 'consent_required');
   return {
     ...Object.fromEntries(FURTHER.map(([key, declared]) => [key, readFurther(read, key, declared)])),
@@ -162,6 +175,8 @@ export function readFields(read: RowReader): ProducerFields {
     household_size: read.count('household_size'),
     group: read.text('group'),
     mobile_money: phoneNumberOf(read),
+    // A card is kept as a scan of it would be, or the scan would not find it.
+    card: cardNumber(read.code('card') ?? '') || undefined,
     consent,
   };
 }
@@ -190,12 +205,15 @@ export async function readProducers(
     const checked = read.start(row);
     const fields = readFields(read);
     if (!read.has('consent')) checked.notes.push(msg('To import this, state that consent is held.'));
-    else if (!fields.consent) read.blame('consent', 'consent_required');
+    else if (!fields.consent && !isErasedIn(read)) read.blame('consent', 'consent_required');
     const standing = {
       status: read.oneOf('status', STATUSES),
       standard: read.text('standard'),
       inspected_on: read.day('inspected_on'),
     };
+    // No organization's time zone is known here, so the day that is furthest ahead counts.
+    if ((standing.inspected_on ?? '') > dayIn('Pacific/Kiritimati', new Date().toISOString()))
+      read.blame('inspected_on', 'date_in_future');
     changeOf(read, producerCommands.create, { id: '00000000-0000-0000-0000-000000000000', ...fields });
     if (fields.code) noRepeat(fold(fields.code));
     return { ...fields, ...standing, ...checked };

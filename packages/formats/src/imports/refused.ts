@@ -6,6 +6,9 @@ import type { PlannedRow } from './importer.ts';
 
 const WORDED_AT_ONCE = 1000;
 
+export const shapeCell = (shape: unknown): string =>
+  typeof shape === 'string' ? shape : JSON.stringify(shape ?? null);
+
 /** The refused rows as they came, each with its reasons, in a file that can be corrected and imported. */
 export async function writeRefused(
   sheet: Sheet,
@@ -20,7 +23,7 @@ export async function writeRefused(
   }
   const lines = sheet.rows.flatMap(({ line, place, cells, shape }) => {
     if (!reasons.has(line)) return [];
-    const drawn = sheet.hasShapes ? [typeof shape === 'string' ? shape : JSON.stringify(shape)] : [];
+    const drawn = sheet.hasShapes ? [shapeCell(shape)] : [];
     return [[place ?? line, reasons.get(line), ...drawn, ...cells]];
   });
   return writeCsv([['Row', 'Reason', ...(sheet.hasShapes ? ['Shape'] : []), ...sheet.headers], ...lines]);

@@ -1,7 +1,7 @@
 import { explain, type Problem } from '@trace/domain/engine/refusals';
 import { checklistImporter } from './checklist.ts';
 import type { Importer, PlannedRow, RowChange } from './importer.ts';
-import type { ImportKind } from './kinds.ts';
+import type { ImportKind } from '@trace/domain/merging/imports/kinds';
 import { plotImporter } from './plots.ts';
 import { producerImporter } from './producers.ts';
 import { purchaseImporter } from './purchases.ts';
@@ -35,24 +35,47 @@ export function tally(rows: readonly PlannedRow[]): Tally {
   return counts;
 }
 
+/** It counts as refused, for its reasons to be seen, although its first change stands. */
+export const isPartlySaved = ({ problems }: PlannedRow): boolean => problems[0]?.code === 'row_partly_saved';
+
+/** Saves changes in order, and gives each one's refusal. */
+export type Apply = (changes: RowChange[]) => Promise<(Problem | undefined)[]>;
+
+/** Hears of each batch of rows before it is sent, and again with what was refused. */
+export interface Witness {
+  before(batch: readonly PlannedRow[]): Promise<void>;
+  after(batch: readonly PlannedRow[]): Promise<void>;
+}
+
+/** A row's further changes go only once its first has been accepted. */
+async function sendBatch(batch: readonly PlannedRow[], apply: Apply): Promise<void> {
+  const firsts = batch.flatMap((row) => (row.problems.length === 0 && row.changes[0] ? row : []));
+  if (firsts.length === 0) return;
+  const refused = await apply(firsts.map(({ changes }) => changes[0] as RowChange));
+  const further = firsts.flatMap((row, index) => {
+    const problem = refused[index];
+    if (problem) row.problems = [problem];
+    return problem ? [] : row.changes.slice(1).map((change) => ({ row, change }));
+  });
+  if (further.length === 0) return;
+  for (const [index, problem] of (await apply(further.map(({ change }) => change))).entries()) {
+    const row = further[index]?.row;
+    if (problem && row?.problems.length === 0)
+      row.problems = [{ code: 'row_partly_saved', details: {} }, problem];
+  }
+}
+
 /** Sends the rows' changes, and gives the rows again with what the commands refused. */
 export async function runImport(
   planned: Iterable<PlannedRow>,
-  apply: (changes: RowChange[]) => Promise<(Problem | undefined)[]>,
+  apply: Apply,
+  witness?: Witness,
   onProgress?: (done: number) => void,
 ): Promise<PlannedRow[]> {
   async function send(batch: PlannedRow[]): Promise<void> {
-    // A row's later changes go only once its earlier ones have been accepted.
-    for (let step = 0; ; step++) {
-      const due = batch.filter(({ problems, changes }) => problems.length === 0 && changes[step]);
-      if (due.length === 0) return;
-      const problems = await apply(due.map(({ changes }) => changes[step] as RowChange));
-      for (const [index, row] of due.entries()) {
-        const problem = problems[index];
-        if (problem)
-          row.problems = step > 0 ? [{ code: 'row_partly_saved', details: {} }, problem] : [problem];
-      }
-    }
+    await witness?.before(batch);
+    await sendBatch(batch, apply);
+    await witness?.after(batch);
   }
 
   const rows: PlannedRow[] = [];

@@ -1,17 +1,23 @@
 import { msg } from '@trace/domain/values/text';
 import { writeCsv } from '../grids/grid.ts';
+import { needColumn } from '../imports/importer.ts';
+import { PRODUCER_CODE_NAMES } from '../plots/read-plots.ts';
 import { readMoney } from '../sheets/money.ts';
-import { RowReader, vocabulary, type CheckedRow } from '../sheets/row-reader.ts';
-import { columnsOf, type Field } from '../sheets/sheet.ts';
+import { RowReader, vocabulary, type CheckedRow, type Spelling } from '../sheets/row-reader.ts';
+import { columnsOf, unreadIn, type Field, type Opening } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
 
 const FIELDS: readonly Field[] = [
-  { key: 'code', label: msg('Code'), names: 'code, producer code, code producteur, codigo' },
+  { key: 'code', label: msg('Code'), names: `producer code,${PRODUCER_CODE_NAMES},codigo` },
   { key: 'name', label: msg('Name'), names: 'name, nom, nombre' },
   { key: 'number', label: msg('Mobile money number'), names: 'mobile money number, msisdn, phone, numero' },
   { key: 'amount', label: msg('Amount'), names: 'amount, montant, importe, monto' },
   { key: 'currency', label: msg('Currency'), names: 'currency, devise, moneda' },
-  { key: 'status', label: msg('Status'), names: 'status, result, statut, resultat, estado' },
+  {
+    key: 'status',
+    label: msg('Status'),
+    names: 'result, transaction status, payment status, statut, resultat, etat, estado, resultado',
+  },
   { key: 'reference', label: msg('Reference'), names: 'reference, transaction id, transaction, referencia' },
   { key: 'run', label: msg('Payment run'), names: 'payment run, run' },
 ];
@@ -52,11 +58,15 @@ export interface RunResult extends CheckedRow {
 export async function readPaymentResults(
   bytes: Uint8Array,
   fileName: string,
-  homeCurrency: string,
+  homeCurrency: string | undefined,
+  options: Spelling & Opening = {},
 ): Promise<RunResult[]> {
-  const sheet = await readSpreadsheet(bytes, fileName, FIELDS);
+  const sheet = await readSpreadsheet(bytes, fileName, FIELDS, options.sheet);
   const columns = columnsOf(sheet, FIELDS);
-  const reader = new RowReader(sheet, columns, {});
+  // Without these, every row would pass for one that is still pending.
+  for (const key of ['code', 'status']) needColumn(columns, FIELDS, key);
+  options.onUnread?.(unreadIn(sheet, columns));
+  const reader = new RowReader(sheet, columns, options);
   return sheet.rows.map((row) => {
     const checked = reader.start(row);
     const status = reader.oneOf('status', OUTCOMES);

@@ -10,9 +10,10 @@ import { parseDbf, parseShp } from 'shpjs';
 import { z } from 'zod';
 import { decodeText, isZip, unlessDamaged, unzip, type Archive } from '../files/bytes.ts';
 import { checkRowCount, checkSize, MAX_COLUMNS } from '../files/limits.ts';
+import { readOtherTabs } from '../sheets/other-workbooks.ts';
 import { cellOf, columnsOf, type Field, type Sheet } from '../sheets/sheet.ts';
-import { readCsv, readWorkbook, refuseOtherFormats } from '../sheets/spreadsheet.ts';
-import { isWorkbook } from '../sheets/workbook.ts';
+import { readCsv, readWorkbook } from '../sheets/spreadsheet.ts';
+import { isWorkbook, readTabs } from '../sheets/workbook.ts';
 import { joinCorners, splitPoints } from './layouts.ts';
 import { WKT_START } from './shapes.ts';
 
@@ -181,11 +182,12 @@ function readAnyFile(
 ): Promise<Sheet> {
   return unlessDamaged(fileName, async () => {
     checkSize(bytes.length);
-    refuseOtherFormats(bytes);
+    const other = await readOtherTabs(bytes);
+    if (other) return readWorkbook(other, fields, tab);
     if (/\.(shp|dbf|shx)$/i.test(fileName)) refuse('shapefile_not_zipped');
     if (!isZip(bytes)) return readText(decodeText(bytes), fields);
     const archive = unzip(bytes);
-    if (isWorkbook(archive)) return readWorkbook(archive, fields, tab);
+    if (isWorkbook(archive)) return readWorkbook(await readTabs(archive), fields, tab);
     const layers = Object.keys(archive).filter((name) => /\.(shp|kml|geojson|gpx)$/i.test(name));
     const [path = refuse('not_a_plot_file')] = layers;
     if (layers.length > 1) refuse('zip_has_several_layers', { names: layers.slice(0, 5).join(', ') });

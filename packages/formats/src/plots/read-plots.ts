@@ -1,8 +1,16 @@
+import { check } from '@trace/domain/engine/input';
+import { inputsOf } from '@trace/domain/engine/record-type';
 import { refuse } from '@trace/domain/engine/refusals';
 import { areaHa } from '@trace/domain/farms/plots/area';
 import { positionsOf, type PlotGeometry } from '@trace/domain/farms/plots/geometry';
+import { plots } from '@trace/domain/farms/plots/records';
 import { tidyGeometry } from '@trace/domain/farms/plots/tidy';
-import { declaredAreaProblem, geometryProblem } from '@trace/domain/farms/plots/validity';
+import {
+  declaredAreaProblem,
+  geometryProblem,
+  POINT_CUTOFF_HA,
+  suppliedAreaProblem,
+} from '@trace/domain/farms/plots/validity';
 import { msg } from '@trace/domain/values/text';
 import { RowReader, vocabulary, type CheckedRow, type Spelling } from '../sheets/row-reader.ts';
 import {
@@ -112,17 +120,24 @@ export interface PlotOptions extends Spelling {
   swap?: boolean;
   /** The size of a local unit of area, such as the manzana. */
   unit_ha?: number;
+  /** Sizes that were given for earlier files, by unit. */
+  unit_sizes?: Record<string, number>;
+  /** The plots are a supplier's, whose points follow the EU's format. */
+  isSupplied?: boolean;
   /** Where the plots should lie, if their rows do not say. */
   country?: string;
   countryOf?: (producerCode: string) => string | undefined;
 }
 
 /** The answers to what has two meanings in a file. */
-export type Reading = Pick<PlotOptions, 'crs' | 'swap' | 'unit_ha' | 'decimal' | 'dates'>;
+export type Reading = Pick<PlotOptions, 'crs' | 'swap' | 'unit_ha' | 'unit_sizes' | 'decimal' | 'dates'>;
+
+const EU_PROPERTIES = /^(ProducerName|ProducerCountry|ProductionPlace)$/;
+const COUNTS = inputsOf(plots).pick({ planting_year: true, trees: true });
 
 const LOCAL_UNITS = /^(mz|mzs|manzanas?|cuerdas?|tareas?|fanegadas?|cuadras?|alqueires?|poles?)$/;
 
-function declaredHa(read: RowReader, unit_ha: number | undefined): number | undefined {
+function declaredHa(read: RowReader, { unit_ha, unit_sizes }: PlotOptions): number | undefined {
   const area = read.number('area_ha', true);
   if (area === undefined) return undefined;
   const header = read.header('area_ha');
@@ -134,11 +149,14 @@ function declaredHa(read: RowReader, unit_ha: number | undefined): number | unde
     'ha';
   const unit = AREA_UNITS.get(plain(named));
   const isLocal = LOCAL_UNITS.test(plain(named));
-  const size = unit ? HA_PER[unit] : isLocal && unit_ha;
+  if (isLocal) read.row.localUnit = plain(named).replace(/s$/, '').replace(/^mz$/, 'manzana');
+  const size = unit ? HA_PER[unit] : isLocal && (unit_ha ?? unit_sizes?.[read.row.localUnit ?? '']);
   if (!size)
     return read.blame('area_ha', isLocal ? 'area_unit_unsized' : 'cell_unit_unknown', { value: named });
   if (area <= 0) return read.blame('area_ha', 'field_not_positive');
-  if (unit !== 'ha') read.row.notes.push(msg('The area was converted to hectares.'));
+  if (isLocal && !unit_ha)
+    read.row.notes.push(msg('The area was converted with the size given for an earlier file.'));
+  else if (unit !== 'ha') read.row.notes.push(msg('The area was converted to hectares.'));
   return area * size;
 }
 
@@ -159,6 +177,19 @@ export function plotReader(
   options: PlotOptions,
 ): (row: SheetRow, index: number) => PlotRow {
   const projections = new Map<string, ReturnType<typeof toWgs84>>();
+
+  const isEuForm = options.isSupplied && sheet.headers.some((header) => EU_PROPERTIES.test(header));
+
+  function areaOfPoint(): number | null {
+    if (isEuForm && !read.text('area_ha')) {
+      read.row.notes.push(msg('A point without an area counts as 4 ha, as the EU assumes.'));
+      return POINT_CUTOFF_HA;
+    }
+    const area_ha = declaredHa(read, options) ?? null;
+    const problem = (options.isSupplied ? suppliedAreaProblem : declaredAreaProblem)(area_ha);
+    if (problem) read.blame('area_ha', problem.code, problem.details);
+    return area_ha;
+  }
 
   function geometryOf(shape: unknown, country: string | undefined): PlotGeometry | undefined {
     const { notes, problems } = read.row;
@@ -202,11 +233,11 @@ export function plotReader(
       options.country;
     const geometry = geometryOf(shape, country) ?? null;
     let area_ha = null;
-    if (geometry && checked.problems.length === 0) {
-      area_ha = geometry.type === 'Point' ? (declaredHa(read, options.unit_ha) ?? null) : areaHa(geometry);
-      const problem = geometry.type === 'Point' && declaredAreaProblem(area_ha);
-      if (problem) read.blame('area_ha', problem.code, problem.details);
-    }
+    if (geometry && checked.problems.length === 0)
+      area_ha = geometry.type === 'Point' ? areaOfPoint() : areaHa(geometry);
+    const counts = { planting_year: read.year('planting_year'), trees: read.count('trees') };
+    for (const { code, details } of check(COUNTS, counts).problems ?? [])
+      read.blame(details.field ?? '', code, details);
     const ref = read.code('ref');
     return {
       ...checked,
@@ -217,8 +248,7 @@ export function plotReader(
       producer_code,
       country,
       commodity: read.text('commodity'),
-      planting_year: read.year('planting_year'),
-      trees: read.count('trees'),
+      ...counts,
     };
   };
 }

@@ -1,4 +1,5 @@
 import type { Details, Problem, RefusalCode } from '@trace/domain/engine/refusals';
+import type { Difference } from '@trace/domain/merging/imports/records';
 import { dateOrderOf, dayWith, type DateOrder } from './days.ts';
 import { coordinateOf, decimalMarkOf, numberWith, type DecimalMark } from './numbers.ts';
 import { plain, type Cell, type Columns, type Sheet, type SheetRow } from './sheet.ts';
@@ -13,7 +14,9 @@ export interface CheckedRow {
   line: number;
   place?: string;
   /** What the row changes of a stored record. */
-  differences?: { field: string; was: unknown; becomes: unknown }[];
+  differences?: Difference[];
+  /** The local unit of area that it uses, such as the manzana. */
+  localUnit?: string;
   /** With any, the row is not imported. */
   problems: Problem[];
   notes: string[];
@@ -89,6 +92,11 @@ export class RowReader {
   code(key: string): string | undefined {
     const text = this.text(key)?.replace(/^="(.*)"$/, '$1');
     return SHORTENED.test(text ?? '') ? this.blame(key, 'cell_code_is_number') : text;
+  }
+
+  /** Whether the file itself marks the cell as a number. */
+  isNumber(key: string): boolean {
+    return typeof this.#cell(key) === 'number';
   }
 
   /** Text that is read for its meaning and not kept as typed. */

@@ -95,7 +95,7 @@ export function guessColumns(
   return columns;
 }
 
-const isFilledIn = ({ rows }: Pick<Sheet, 'rows'>, column: number): boolean =>
+export const isFilledIn = ({ rows }: Pick<Sheet, 'rows'>, column: number): boolean =>
   rows.some(({ cells }) => (cells[column] ?? '') !== '');
 
 /** Of two columns for one field, the one with anything in it counts. */

@@ -1,8 +1,8 @@
 import { refuse } from '@trace/domain/engine/refusals';
-import { strFromU8 } from 'fflate';
 import Papa from 'papaparse';
-import { decodeText, isZip, unlessDamaged, unzip, type Archive } from '../files/bytes.ts';
+import { decodeText, isZip, unlessDamaged, unzip } from '../files/bytes.ts';
 import { checkRowCount, checkSize, MAX_COLUMNS, MAX_ROWS } from '../files/limits.ts';
+import { readOtherTabs } from './other-workbooks.ts';
 import { columnsOf, guessColumns, type Cell, type Field, type Sheet, type SheetRow } from './sheet.ts';
 import { isWorkbook, readTabs, type Tab } from './workbook.ts';
 
@@ -146,12 +146,8 @@ function joinSheets(parts: readonly (Sheet & { name: string })[], fields: readon
 }
 
 /** The sheet of that name or, without one, that whose header names most fields and all that name the same ones. */
-export async function readWorkbook(
-  archive: Archive,
-  fields: readonly Field[],
-  name?: string,
-): Promise<Sheet> {
-  const tabs = (await readTabs(archive)).filter(({ grid }) => grid.some((cells) => cells.some(isFilled)));
+export function readWorkbook(all: readonly Tab[], fields: readonly Field[], name?: string): Sheet {
+  const tabs = all.filter(({ grid }) => grid.some((cells) => cells.some(isFilled)));
   const offered = tabs.filter((tab) => (name === undefined ? !tab.isHidden : tab.name === name));
   if (name !== undefined && offered.length === 0) refuse('no_such_sheet', { name });
   const best = bestOf(offered, fields) ?? refuse('file_empty');
@@ -169,16 +165,7 @@ export async function readWorkbook(
   };
 }
 
-/** Names a format that is known and not read, with the way out. */
-export function refuseOtherFormats(bytes: Uint8Array): void {
-  const start = strFromU8(bytes.subarray(0, 90), true);
-  if (start.startsWith('\u00d0\u00cf\u0011\u00e0')) refuse('sheet_format_unread', { format: 'XLS' });
-  if (isZip(bytes) && start.includes('opendocument.spreadsheet'))
-    refuse('sheet_format_unread', { format: 'ODS' });
-  if (start.startsWith('SQLite format 3')) refuse('map_format_unread', { format: 'GeoPackage' });
-}
-
-/** CSV or XLSX, told apart by content. */
+/** CSV, XLSX, XLS or ODS, told apart by content. */
 export function readSpreadsheet(
   bytes: Uint8Array,
   fileName: string,
@@ -187,9 +174,10 @@ export function readSpreadsheet(
 ): Promise<Sheet> {
   return unlessDamaged(fileName, async () => {
     checkSize(bytes.length);
-    refuseOtherFormats(bytes);
+    const other = await readOtherTabs(bytes);
+    if (other) return readWorkbook(other, fields, tab);
     if (!isZip(bytes)) return readCsv(decodeText(bytes), fields);
     const archive = unzip(bytes);
-    return isWorkbook(archive) ? readWorkbook(archive, fields, tab) : refuse('file_not_text');
+    return isWorkbook(archive) ? readWorkbook(await readTabs(archive), fields, tab) : refuse('file_not_text');
   });
 }

@@ -67,20 +67,29 @@ function padNumbers(grid: Cell[][], xml: string, paddings: Map<string, number>):
   }
 }
 
+/** Its first column, and its first and last rows, all counted from 0. */
+type Merge = Record<'column' | 'first' | 'last', number>;
+
 /** Text that is merged down a column holds for each of its rows. A figure may be their sum, so it is not repeated. */
-function fillMerged(grid: Cell[][], xml: string): void {
+export function fillDown(grid: Cell[][], merges: readonly Merge[]): void {
   let filled = 0;
-  for (const [, letters = '', from, to] of xml.matchAll(/mergeCell ref="([A-Z]+)(\d+):[A-Z]+(\d+)"/g)) {
-    const column = columnNumber(letters) - 1;
-    const value = grid[Number(from) - 1]?.[column];
+  for (const { column, first, last } of merges) {
+    const value = grid[first]?.[column];
     if (typeof value !== 'string') continue;
     // A merge may reach past the last record, and must not make one of an empty row.
-    for (const cells of grid.slice(Number(from), Number(to))) {
+    for (const cells of grid.slice(first + 1, last + 1)) {
       checkSize(++filled * BYTES_PER_CELL);
       if (cells.some((cell) => cell !== '' && cell !== value)) cells[column] = value;
     }
   }
 }
+
+const mergesIn = (xml: string): Merge[] =>
+  [...xml.matchAll(/mergeCell ref="([A-Z]+)(\d+):[A-Z]+(\d+)"/g)].map(([, letters = '', from, to]) => ({
+    column: columnNumber(letters) - 1,
+    first: Number(from) - 1,
+    last: Number(to) - 1,
+  }));
 
 export async function readTabs(archive: Archive): Promise<Tab[]> {
   for (const [name, part] of Object.entries(archive)) if (name.startsWith('xl/worksheets/')) checkGrid(part);
@@ -97,7 +106,7 @@ export async function readTabs(archive: Archive): Promise<Tab[]> {
     const xml = strFromU8(archive[`xl/${target?.replace(/^\/xl\//, '')}`] ?? new Uint8Array());
     const grid = data.map((row) => row.map(cellOf));
     if (paddings.size > 0) padNumbers(grid, xml, paddings);
-    fillMerged(grid, xml);
+    fillDown(grid, mergesIn(xml));
     return { name, grid, isHidden: /hidden/i.test(entry?.getAttribute('state') ?? '') };
   });
 }

@@ -21,6 +21,8 @@ interface Outcome {
   /** A plot whose row names no country has none yet. */
   plots?: (Omit<SupplierPlotsInput[number], 'country'> & { country?: string })[];
   papers?: SupplierPackage;
+  /** What was tidied or assumed. */
+  notes?: string[];
   failure?: string;
   raised: RefusalCode[];
 }
@@ -36,12 +38,12 @@ async function readPlots(file: PickedFile, answers: Reading): Promise<Outcome> {
     raised = rows.flatMap(({ problems }) => problems.map(({ code }) => code));
     // The user can answer this, so the supplier is not blamed for it.
     if (raised.includes('crs_needed')) refuse('crs_needed');
-    const plots = rows.map(({ problems: [problem], geometry, ...plot }) =>
+    const plots = rows.map(({ problems: [problem], geometry, ref, area_ha, country, producer_name }) =>
       geometry && !problem
-        ? { ...plot, geometry }
-        : refuse('supplier_plot_unfit', { plot: plot.ref, problem: problem && sayProblem(problem) }),
+        ? { ref, geometry, area_ha, country, producer_name }
+        : refuse('supplier_plot_unfit', { plot: ref, problem: problem && sayProblem(problem) }),
     );
-    return { plots, papers, raised };
+    return { plots, papers, raised, notes: [...new Set(rows.flatMap(({ notes }) => notes))] };
   } catch (error) {
     const hasUnfitCrs = error instanceof Refusal && error.code.startsWith('crs_');
     return { failure: sayError(error), raised: hasUnfitCrs ? ['crs_needed'] : raised };
@@ -109,6 +111,11 @@ export function SupplierPlotsField({
           {dotted(picked?.name, count !== undefined && plural(count, '{{count}} plot', '{{count}} plots'))}
         </Text>
       )}
+      {chosen?.notes?.map((note) => (
+        <Text key={note} variant="small">
+          {t(note)}
+        </Text>
+      ))}
       {chosen?.failure && <Notice tone="bad">{chosen.failure}</Notice>}
       {chosen && picked && <Questions {...chosen} onAnswer={(answers) => void read(picked, answers)} />}
       <Row wrap>

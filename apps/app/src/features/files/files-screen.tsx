@@ -12,6 +12,7 @@ import { Item, NoItems } from '~/ui/item';
 import { tryAction } from '~/ui/overlays';
 import { Screen } from '~/ui/screen';
 import { IMPORTS } from './kinds';
+import { PastImports } from './past-imports';
 import { RegistryDialog } from './registry-dialog';
 
 export function FilesScreen(): ReactNode {
@@ -47,6 +48,7 @@ export function FilesScreen(): ReactNode {
           ))}
         </Card>
       )}
+      <PastImports />
       <Card list title={t('Export')}>
         <Item
           icon={FileSpreadsheet}

@@ -1,6 +1,6 @@
 import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
 import type { Choices } from '@trace/formats/imports/importer';
-import type { ImportKind } from '@trace/formats/imports/kinds';
+import type { ImportKind } from '@trace/domain/merging/imports/kinds';
 import type { Columns } from '@trace/formats/sheets/sheet';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
@@ -16,9 +16,8 @@ import { Notice } from '~/ui/status';
 import type { OpenFile } from './import-file';
 import type { Plan } from './use-plan';
 
-/** Taking old purchases for unpaid would have their producers paid twice, so this has no default. */
-export const mustSayIfPaid = (kind: ImportKind, columns: Columns): boolean =>
-  kind === 'purchases' && columns.paid === undefined;
+export const asksWhatItIs = (code: string): boolean =>
+  code.endsWith('_likely_same') || code === 'purchase_differs';
 
 /** What rows must name, and a new organization does not have yet. */
 export function MissingSettings({ kind }: { kind: ImportKind }): ReactNode {
@@ -60,6 +59,11 @@ export function ImportChoices({ kind, file, columns, plan, choices, onChange }: 
   const set = (change: Choices): void => onChange({ ...choices, ...change });
   const lacks = (key: string): boolean => columns[key] === undefined;
   const standards = familyOptions(useStandards());
+  // A remembered size of a local unit raises nothing, and can still be changed.
+  const raised = [
+    ...(plan.summary?.raised ?? []),
+    ...(plan.summary?.hasLocalUnit ? (['area_unit_unsized'] as const) : []),
+  ];
   const hasUnfitCrs = file.crs !== undefined && plan.failure !== undefined;
 
   const questions = [
@@ -82,7 +86,8 @@ export function ImportChoices({ kind, file, columns, plan, choices, onChange }: 
         onChange={(id) => set({ standard_id: id ?? undefined })}
       />
     ),
-    mustSayIfPaid(kind, columns) && (
+    // Taking old purchases for unpaid would have their producers paid twice, so this has no default.
+    kind === 'purchases' && lacks('paid') && (
       <Choice
         key="paid"
         label={t('Have these purchases been paid?')}
@@ -90,7 +95,7 @@ export function ImportChoices({ kind, file, columns, plan, choices, onChange }: 
           { value: 'true', label: t('All paid') },
           { value: 'false', label: t('Still owed') },
         ]}
-        error={choices.paid === undefined ? t('Answer this to import.') : undefined}
+        error={raised.includes('paid_not_stated') ? t('Answer this to import.') : undefined}
         value={choices.paid?.toString()}
         onChange={(answer) => set({ paid: answer === 'true' })}
       />
@@ -124,22 +129,24 @@ export function ImportChoices({ kind, file, columns, plan, choices, onChange }: 
         onChangeText={(text) => set({ currency: text.length === 3 ? text : undefined })}
       />
     ),
-    (choices.similar ?? plan.summary?.raised.some((code) => code.endsWith('_likely_same'))) && (
+    (choices.similar ?? raised.some(asksWhatItIs)) && (
       <Choice
         key="similar"
         optional
         label={t('Some rows resemble stored records. What are they?')}
+        hint={t('Or tap a row to answer for it alone.')}
         options={[
           { value: 'add', label: t('Further ones') },
-          ...(kind === 'plots'
-            ? [{ value: 'replace' as const, label: t('The same plots, drawn anew') }]
-            : []),
+          {
+            value: 'replace',
+            label: kind === 'plots' ? t('The same plots, drawn anew') : t('Corrections of them'),
+          },
         ]}
         value={choices.similar}
         onChange={(similar) => set({ similar: similar ?? undefined })}
       />
     ),
-    ...readingQuestions(hasUnfitCrs ? ['crs_needed'] : (plan.summary?.raised ?? []), choices, set),
+    ...readingQuestions(hasUnfitCrs ? ['crs_needed'] : raised, choices, set),
   ].filter(Boolean);
   return (
     questions.length > 0 && (

@@ -13,7 +13,7 @@ const PLACE_FIELDS = ['shape', 'lat', 'lng', 'point'];
 
 /** Which field each of the file's columns fills. */
 export function ImportColumns({
-  file: { headers, hasShapes, samples: firstRows, fields },
+  file: { headers, hasShapes, samples: firstRows, fields, remembered },
   columns,
   onChange,
 }: {
@@ -60,6 +60,11 @@ export function ImportColumns({
       ) : (
         <>
           <Facts facts={all.map(({ header, field }) => [header, field?.label])} />
+          {remembered.length > 0 && (
+            <Text variant="small">
+              {t('As in an earlier import: {{columns}}.', { columns: remembered.join(', ') })}
+            </Text>
+          )}
           {unused.length > 0 && (
             <Text variant="small">
               {t(

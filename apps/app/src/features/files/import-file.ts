@@ -4,7 +4,7 @@ import { refuse, type Problem } from '@trace/domain/engine/refusals';
 import { commandOfType } from '@trace/domain/modules';
 import { checkSize } from '@trace/formats/files/limits';
 import type { RowChange } from '@trace/formats/imports/importer';
-import type { ImportKind } from '@trace/formats/imports/kinds';
+import type { ImportKind } from '@trace/domain/merging/imports/kinds';
 import type { OrRefused, Outline, Summary } from '@trace/formats/imports/preview';
 import type { Field } from '@trace/formats/sheets/sheet';
 import { storedIn } from '~/data/stored';
@@ -33,11 +33,8 @@ export async function openFile(
   const started = await startPreview();
   try {
     const outline = await started.preview.open(
-      kind,
-      await file.read(),
-      file.name,
+      { kind, bytes: await file.read(), name: file.name, sheet: tab },
       started.callback(storedIn(db)),
-      tab,
     );
     return { ...started, ...resultOf(outline), id: newId(), name: file.name, picked: file };
   } catch (error) {

@@ -1,7 +1,8 @@
 import { MEDIA_TYPES } from '@trace/formats/grids/kinds';
 import type { Choices } from '@trace/formats/imports/importer';
-import type { ImportKind } from '@trace/formats/imports/kinds';
-import type { Answers, Summary } from '@trace/formats/imports/preview';
+import type { ImportKind } from '@trace/domain/merging/imports/kinds';
+import type { Answers } from '@trace/formats/imports/open';
+import type { Summary } from '@trace/formats/imports/preview';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -19,7 +20,7 @@ import { Screen } from '~/ui/screen';
 import { Loading } from '~/ui/states';
 import { Meter, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
-import { ImportChoices, MissingSettings, mustSayIfPaid } from './import-choices';
+import { ImportChoices, MissingSettings } from './import-choices';
 import { ImportColumns } from './import-columns';
 import { importRows, refusedRows, type OpenFile } from './import-file';
 import { ImportRows } from './import-rows';
@@ -80,7 +81,7 @@ export function ImportReview({ kind, file, given, chooseFile, onTab }: Props): R
   const plan = usePlan(file, answers);
   const summary = outcome ?? plan.summary;
   const { added = 0, updated = 0, unchanged = 0, refused = 0 } = summary?.tally ?? {};
-  const due = added + updated;
+  const due = added + updated + (outcome ? 0 : (summary?.partly ?? 0));
 
   function start(): void {
     setProgress(0);
@@ -98,7 +99,7 @@ export function ImportReview({ kind, file, given, chooseFile, onTab }: Props): R
   };
   const list = kind === 'checklist' ? `/standards/${given.standard_id}` : IMPORTS[kind].list;
   const isOpen = !outcome && !isCutShort && progress === undefined;
-  const { columns, choices, assigned } = answers;
+  const { columns, choices, assigned, decided } = answers;
 
   return (
     <Screen
@@ -112,13 +113,17 @@ export function ImportReview({ kind, file, given, chooseFile, onTab }: Props): R
       actions={[
         progress === undefined && { ...chooseFile, label: t('Choose another file') },
         isOpen && refused > 0 && saveRefused,
+        outcome?.importId !== undefined && {
+          label: t('Review or undo'),
+          href: `/imports/${outcome.importId}`,
+        },
       ]}
       primary={
         outcome
           ? { label: t('Done'), onPress: () => router.replace(list) }
           : {
               label: plural(due, 'Import {{count}} row', 'Import {{count}} rows'),
-              disabled: due === 0 || !isOpen || (mustSayIfPaid(kind, columns) && choices.paid === undefined),
+              disabled: due === 0 || !isOpen,
               busy: progress !== undefined || plan.isPlanning,
               onPress: start,
             }
@@ -167,7 +172,10 @@ export function ImportReview({ kind, file, given, chooseFile, onTab }: Props): R
       {summary && (
         <ImportRows
           key={String(Boolean(outcome))}
-          {...{ file, summary }}
+          {...{ kind, file, summary, decided }}
+          onDecide={
+            isOpen ? (line, likeness) => answer({ decided: { ...decided, [line]: likeness } }) : undefined
+          }
           startsOnRefused={Boolean(outcome) && refused > 0}
           onAssign={
             kind === 'plots' && isOpen

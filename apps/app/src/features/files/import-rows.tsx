@@ -1,10 +1,10 @@
+import type { ImportKind } from '@trace/domain/merging/imports/kinds';
+import type { Job, Likeness } from '@trace/formats/imports/importer';
 import type { ShownRow, Summary } from '@trace/formats/imports/preview';
 import type { Tally } from '@trace/formats/imports/run';
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useWorkplace } from '~/data/workplace';
 import { PlotShape } from '~/features/farms/plots/plot-shape';
 import { useProducerOptions } from '~/features/farms/producers/producer-picker';
 import { MapView } from '~/features/map/map-view';
@@ -17,14 +17,13 @@ import { RowsCard } from '~/ui/rows-card';
 import { Badge, type StatusLook } from '~/ui/status';
 import { Tabs } from '~/ui/tabs';
 import { Text } from '~/ui/text';
+import { asksWhatItIs } from './import-choices';
 import { sayInFile, type OpenFile } from './import-file';
+import { EFFECT_LOOKS, placeOf, sayDifferences } from './row-words';
 
-const LOOKS: Record<keyof Tally, StatusLook> = {
-  refused: { label: msg('Refused'), tone: 'bad', icon: CircleAlert },
-  added: { label: msg('New'), tone: 'good', icon: Plus },
-  updated: { label: msg('Changed'), tone: 'info', icon: Pencil },
-  unchanged: { label: msg('Unchanged'), tone: 'neutral', icon: Check },
-};
+const TO_DECIDE: StatusLook = { label: msg('To decide'), tone: 'warn', icon: CircleHelp };
+
+const isDoubtful = ({ problems }: ShownRow): boolean => problems.some(({ code }) => asksWhatItIs(code));
 
 function ProducerDialog({
   onPick,
@@ -44,7 +43,10 @@ function ProducerDialog({
   );
 }
 
-interface Props {
+interface Props extends Pick<Job, 'decided'> {
+  kind: ImportKind;
+  /** Given while it can be said what a row is that resembles a record. */
+  onDecide?: (line: number, likeness: Likeness | undefined) => void;
   file: OpenFile;
   summary: Summary;
   startsOnRefused: boolean;
@@ -54,13 +56,17 @@ interface Props {
 
 export function ImportRows({
   file: { preview, fields, rowCount },
+  kind,
   summary,
+  decided = {},
+  onDecide,
   startsOnRefused,
   onAssign,
 }: Props): ReactNode {
   const [tab, setTab] = useState<keyof Tally | 'all'>(startsOnRefused ? 'refused' : 'all');
   const [most, setMost] = useState(50);
   const [assigning, setAssigning] = useState<number[]>();
+  const [[deciding, setDeciding], workplace] = [useState<ShownRow>(), useWorkplace()];
   const [listed, setListed] = useState<ShownRow[]>();
   useEffect(() => void preview.list(tab, most).then(setListed), [preview, summary, tab, most]);
   const plots = useMemo(
@@ -73,9 +79,14 @@ export function ImportRows({
     [summary],
   );
   const { tally: counts, linesWithoutProducer: unassigned, plotCount } = summary;
-  const effects = (Object.keys(LOOKS) as (keyof Tally)[]).filter(
+  const effects = (Object.keys(EFFECT_LOOKS) as (keyof Tally)[]).filter(
     (effect) => counts[effect] > 0 || effect === tab,
   );
+
+  function pressOf(row: ShownRow): (() => void) | undefined {
+    if (onDecide && (row.line in decided || isDoubtful(row))) return () => setDeciding(row);
+    return onAssign && row.area_ha ? () => setAssigning([row.line]) : undefined;
+  }
 
   return (
     <>
@@ -98,7 +109,7 @@ export function ImportRows({
           { value: 'all', label: t('All') },
           ...effects.map((value) => ({
             value,
-            label: dotted(t(LOOKS[value].label), formatNumber(counts[value])),
+            label: dotted(t(EFFECT_LOOKS[value].label), formatNumber(counts[value])),
           })),
         ]}
       />
@@ -110,27 +121,38 @@ export function ImportRows({
         }}
         empty={t('There are no rows here.')}
         item={({ row }) => ({
-          title: row.title || t('Row {{line}}', { line: row.place ?? row.line }),
+          title: row.title || placeOf(row),
           detail: [
             dotted(
-              Boolean(row.title) && t('Row {{line}}', { line: row.place ?? row.line }),
+              Boolean(row.title) && placeOf(row),
               ...row.summary.map((value) => value?.toString()),
               row.area_ha ? formatHectares(row.area_ha) : undefined,
             ),
-            ...(row.differences ?? [])
-              .filter(({ field }) => !field.endsWith('_id'))
-              .map(
-                ({ field, was, becomes }) =>
-                  `${t(fields.find(({ key }) => key === field)?.label ?? field)}: ${String((was as string | null) ?? '—')} → ${becomes as string}`,
-              ),
+            ...sayDifferences(kind, row.differences ?? [], workplace),
             ...row.problems.map((problem) => sayInFile(problem, fields)),
             ...row.notes.map((note) => t(note)),
           ].join('\n'),
           leading: row.geometry && row.area_ha ? <PlotShape geometry={row.geometry} /> : undefined,
-          trailing: <Badge {...LOOKS[row.effect]} />,
-          onPress: onAssign && row.area_ha ? () => setAssigning([row.line]) : undefined,
+          trailing: <Badge {...(onDecide && isDoubtful(row) ? TO_DECIDE : EFFECT_LOOKS[row.effect])} />,
+          onPress: pressOf(row),
         })}
       />
+      {deciding && (
+        <OptionsDialog
+          title={dotted(placeOf(deciding), deciding.title)}
+          options={[
+            { value: 'replace', label: t('It corrects the stored record') },
+            // A second purchase cannot have the same receipt number.
+            ...(deciding.problems.some(({ code }) => code === 'purchase_differs')
+              ? []
+              : [{ value: 'add', label: t('It is a further one') }]),
+          ]}
+          none={t('Leave it open')}
+          value={decided[deciding.line]}
+          onPick={(likeness) => onDecide?.(deciding.line, (likeness as Likeness | null) ?? undefined)}
+          onClose={() => setDeciding(undefined)}
+        />
+      )}
       {assigning && (
         <ProducerDialog
           onClose={() => setAssigning(undefined)}

@@ -1,6 +1,6 @@
 import { MEDIA_TYPES } from '@trace/formats/grids/kinds';
 import type { Choices } from '@trace/formats/imports/importer';
-import type { ImportKind } from '@trace/formats/imports/kinds';
+import type { ImportKind } from '@trace/domain/merging/imports/kinds';
 import { useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -20,6 +20,7 @@ import { MissingSettings } from './import-choices';
 import { openFile, type OpenFile } from './import-file';
 import { ImportReview } from './import-review';
 import { IMPORTS } from './kinds';
+import { PastImports } from './past-imports';
 
 export function ImportScreen(): ReactNode {
   const params = useLocalSearchParams<{ kind: string; producer?: string; standard?: string }>();
@@ -88,6 +89,7 @@ function Import({ kind, given }: { kind: ImportKind; given: Choices }): ReactNod
           }
         />
       )}
+      <PastImports kind={kind} />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ export const IMPORTS = {
     about: msg(
       'An Excel or CSV file with a code and a name for each member. Headers may be in English, French or Spanish.',
     ),
+    noun: msg('Producers'),
     list: '/producers',
     command: producerCommands.create,
   },
@@ -18,6 +19,7 @@ export const IMPORTS = {
     about: msg(
       'GeoJSON, KML, KMZ, GPX, WKT, a zipped Shapefile, or a spreadsheet with positions or ODK shapes.',
     ),
+    noun: msg('Plots'),
     list: '/plots',
     command: plotCommands.create,
   },
@@ -26,12 +28,14 @@ export const IMPORTS = {
     about: msg(
       "An Excel or CSV file with the producer's code, the date, the weight and the price of each purchase.",
     ),
+    noun: msg('Purchases'),
     list: '/purchases',
     command: recordPurchase,
   },
   checklist: {
     title: msg('Import a checklist'),
     about: msg('An Excel or CSV file with a code and a text for each requirement.'),
+    noun: msg('Checklist'),
     list: '/standards',
     command: requirementCommands.create,
   },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { readCustomFields, settleCustom } from '../../base/custom-fields/values.ts';
 import { commodities } from '../../base/organizations/records.ts';
-import { needLive } from '../../base/references.ts';
+import { needLive, needLiveOrPast, ofArchivedInput } from '../../base/references.ts';
 import { defineCommand } from '../../engine/command.ts';
 import { storeVerdict } from '../../engine/follower.ts';
 import { input } from '../../engine/input.ts';
@@ -23,7 +23,7 @@ const plain = plainCommands({
   labels: { create: msg('New plot'), update: msg('Plot edited') },
   record: plots,
   roles: FIELD_ROLES,
-  fields: inputsOf(plots),
+  fields: inputsOf(plots).extend({ of_archived: ofArchivedInput }),
   reads: ({ producer_id, commodity_id }, view) => [
     view.get(producers, producer_id),
     view.get(commodities, commodity_id),
@@ -37,8 +37,11 @@ const plain = plainCommands({
     if (problem) refuse(problem.code, problem.details);
 
     const subject = { producer_id: fields.producer_id };
-    if (fields.producer_id !== stored?.producer_id)
-      needLive(context, producers, fields.producer_id, 'producer_id', subject);
+    if (fields.producer_id !== stored?.producer_id) {
+      // No boundary is kept of someone who was erased.
+      const isPast = fields.of_archived && context.get(producers, fields.producer_id)?.consent;
+      needLiveOrPast(isPast)(context, producers, fields.producer_id, 'producer_id', subject);
+    }
     if (fields.commodity_id !== stored?.commodity_id)
       needLive(context, commodities, fields.commodity_id, 'commodity_id', subject);
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { dotted } from '~/i18n/format';
 import { sayProblem, t } from '~/i18n/t';
 import { Dialog } from '~/ui/dialog';
+import { Facts } from '~/ui/facts';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import type { RunOutcome } from './results';
@@ -9,7 +10,7 @@ import type { RunOutcome } from './results';
 const MOST_SHOWN = 100;
 
 export function RunOutcomeDialog({
-  outcome: { paid, failed, pending, refused },
+  outcome: { paid, failed, pending, refused, unread },
   onClose,
 }: {
   outcome: RunOutcome;
@@ -25,6 +26,7 @@ export function RunOutcomeDialog({
           refused: refused.length,
         })}
       </Notice>
+      <Facts facts={[[t('Left out'), unread.join(', ')]]} />
       {refused.slice(0, MOST_SHOWN).map(({ line, code, problem }) => (
         <Text key={line}>
           {dotted(t('Row {{line}}', { line }), code, problem.details.column?.toString(), sayProblem(problem))}

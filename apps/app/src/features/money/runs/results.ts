@@ -13,7 +13,9 @@ export interface RunOutcome {
   paid: number;
   failed: number;
   pending: number;
-  refused: { line: number; code?: string; problem: Problem }[];
+  /** The sheets and filled columns that were not read. */
+  unread: string[];
+  refused: { line: number | string; code?: string; problem: Problem }[];
 }
 
 /** A row that names no run is matched only to an open line of its very amount. A merge can leave a person two in one run. */
@@ -65,7 +67,12 @@ export async function importResults(
 ): Promise<RunOutcome | undefined> {
   const file = await pickFile();
   if (!file) return undefined;
-  const rows = await (await loadFormats()).readPaymentResults(await file.read(), file.name, homeCurrency);
+  const unread: string[] = [];
+  const rows = await (
+    await loadFormats()
+  ).readPaymentResults(await file.read(), file.name, homeCurrency, {
+    onUnread: ({ sheets, columns }) => unread.push(...sheets, ...columns),
+  });
   const members = await device.db.selectFrom('producers').select(['code', 'id', 'merged_into']).execute();
   const ids = new Map(members.map(({ code, id, merged_into }) => [code, merged_into ?? id]));
   const lines = new Map<string | undefined, RunLine[]>();
@@ -88,8 +95,9 @@ export async function importResults(
     paid: count('paid'),
     failed: count('failed'),
     pending: count('pending'),
-    refused: rows.flatMap(({ line, code, problems: [problem] }) =>
-      problem ? [{ line, code, problem }] : [],
+    unread,
+    refused: rows.flatMap(({ line, place, code, problems: [problem] }) =>
+      problem ? [{ line: place ?? line, code, problem }] : [],
     ),
   };
 }
