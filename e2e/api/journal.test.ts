@@ -114,7 +114,7 @@ test('without the journal, the later correction stands, a premium asks to be che
     receipt_no: 'R1',
   });
   expect(await api.list('purchases')).toHaveLength(2);
-  expect((await first.queue()).map(({ code }) => code)).toEqual(['nothing_corrected']);
+  expect((await first.queue()).map(({ code }) => code)).toEqual(['overtaken']);
   expect(new Set(await kinds())).toEqual(new Set(['premium_after_restore', 'resent_out_of_order']));
 });
 

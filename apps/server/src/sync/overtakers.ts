@@ -46,7 +46,7 @@ export class Overtakers {
     const resent = { type: arrival.type, data: intent.data as Deed['data'], isApplied: true };
     const later = this.#logged.filter(({ received_at }) => received_at > arrival.received_at);
     if (isOvertaken(resent, later))
-      return { problem: { code: 'nothing_corrected', details: {} }, touched: [], announced: [] };
+      return { problem: { code: 'overtaken', details: {} }, touched: [], announced: [] };
     const decision = await decide(workspace, occasion, intent);
     if (decision.problem) return decision;
     const flagged = await attempt(workspace, occasion, (context) => flagResent(context, resent, later));

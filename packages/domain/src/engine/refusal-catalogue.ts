@@ -163,6 +163,11 @@ export const CATALOGUE = {
   held: answer(424)(msg('This waits for an earlier change that has not been accepted yet.')),
   withdrawn: rule(msg('This change was withdrawn.')),
   unknown_command: rule(msg('The server does not know this kind of change. It may need an update.')),
+  overtaken: rule(
+    msg(
+      'After a restore of the server, a later correction came back before this one. The later one stands. Check the record.',
+    ),
+  ),
   change_id_reused: rule(msg('This change id was already used for other content. Send it under a new id.')),
   could_not_apply: rule(msg('The server could not apply this change. It is kept; try sending it again.')),
   id_taken: rule(msg('A record with this id already exists.')),
