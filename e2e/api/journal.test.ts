@@ -180,6 +180,24 @@ test('an erasure reaches the journal and the notes on other records, and a resto
   }
 });
 
+test('an import comes back with its record, also when one of its people was erased', async () => {
+  const { api } = await server.cooperative();
+  const restore = await backUp();
+  await fetch(`${server.url}/api/imports/producers?consent_held=true`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${api.token}`, 'content-type': 'application/octet-stream' },
+    body: 'code,name\nA1,Philomene Tano\nA2,Barnabe Yapo',
+  });
+  const { id: producer_id } = (await api.list('producers')).find(({ code }) => code === 'A1');
+  await api.apply('producer.withdraw_consent', { producer_id });
+  expect(journalText()).not.toContain('Philomene');
+  expect((await restore()).warnings).toBeUndefined();
+  expect(await tablesHolding(server, 'Philomene')).toEqual([]);
+  expect(await tablesHolding(server, 'Barnabe')).toEqual(
+    expect.arrayContaining(['import_rows', 'producers']),
+  );
+});
+
 test('a line that was never committed or was cut short is passed over, and a missing one is reported', async () => {
   const { api, addProducer } = await server.cooperative();
   const restore = await backUp();

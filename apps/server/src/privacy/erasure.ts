@@ -61,7 +61,7 @@ async function finish(
       .match(UUIDS)
       ?.some((named) => theirs.has(named));
     return command && isAboutThem
-      ? anonymous(command, data as Record<string, unknown>)
+      ? anonymous(command, data as Record<string, unknown>, theirs)
       : withoutMentions(data as object);
   });
   const mentionsThem = sql`data ~ ${subjects.join('|')}`;

@@ -33,7 +33,7 @@ function nowhere(geometry: PlotGeometry): PlotGeometry {
 }
 
 /** What is left of a change without the person. It can still be applied after a restore, so that no figure is lost. */
-export function anonymous(command: Command, data: Data): Data {
+export function anonymous(command: Command, data: Data, theirs?: ReadonlySet<string>): Data {
   const { telling } = personalFields(command);
   const rest = Object.fromEntries(Object.entries(data).filter(([key]) => !telling.includes(key)));
   // A status or a ruling still decides claims, and cannot be sent without its reason.
@@ -41,14 +41,13 @@ export function anonymous(command: Command, data: Data): Data {
   if (data.geometry) rest.geometry = nowhere(tidyGeometry(data.geometry as PlotGeometry).geometry);
   if (Array.isArray(data.answers))
     rest.answers = (data.answers as Answer[]).map(({ requirement_id, value }) => ({ requirement_id, value }));
-  // Without their rows, a whole batch of an import could no longer be undone.
+  // An import's record has many people. Where it is known whose rows to blank, the others' can still be undone.
   if (command === noteImportRows)
-    rest.rows = (data.rows as NotedRow[]).map((row) => ({
-      ...row,
-      title: undefined,
-      cells: undefined,
-      differences: undefined,
-    }));
+    rest.rows = (data.rows as NotedRow[]).map((row) =>
+      theirs?.has(row.producer_id ?? '') === false
+        ? row
+        : { ...row, title: undefined, cells: undefined, differences: undefined },
+    );
   // Some of the other texts that cannot be left out must be unique, such as a code or a payment's reference.
   const missing = command.schema.safeParse(rest).error?.issues.map(({ path }) => String(path[0])) ?? [];
   if (command.type === 'producer.create') missing.push('name', 'code');
