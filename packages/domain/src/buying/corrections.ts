@@ -3,6 +3,7 @@ import { closeException } from '../base/exceptions/causes.ts';
 import { exceptions } from '../base/exceptions/records.ts';
 import { commodities, facilities } from '../base/organizations/records.ts';
 import { needLive } from '../base/references.ts';
+import { readHarvests } from '../claims/settle-purchases.ts';
 import { knownAt } from '../claims/window.ts';
 import { defineCommand, type Context, type View } from '../engine/command.ts';
 import { booksOf } from '../engine/follower.ts';
@@ -15,7 +16,7 @@ import { walkDownstream } from '../ledger/downstream.ts';
 import { post } from '../ledger/ledger.ts';
 import { lots, purchases, recalls, type Purchase } from '../ledger/records.ts';
 import { addToOwed, costOf, exactly, markPaid, postEntry, signatureOf } from '../money/account.ts';
-import { isReversed, reverseEntry } from '../money/entries.ts';
+import { isReversed, readAccount, reverseEntry } from '../money/entries.ts';
 import { payments, type Payment } from '../money/records.ts';
 import { standings } from '../standings/records.ts';
 import { dayIn, middayOf } from '../values/calendar.ts';
@@ -109,8 +110,15 @@ export function needPurchase(context: Context, id: string): Purchase {
   return purchase.deleted_at ? refuse('purchase_voided') : purchase;
 }
 
-export const readSpread = (view: View, purchaseId: string): void =>
-  void walkDownstream(view, [view.get(purchases, purchaseId)?.lot_id ?? []].flat());
+/** All that correcting or voiding a purchase reads. An import does so to hundreds at once. */
+export function readSpread(view: View, purchaseId: string): void {
+  const { lot_id, producer_id } = view.get(purchases, purchaseId) ?? {};
+  walkDownstream(view, lot_id ? [lot_id] : []);
+  view.where(purchases, 'lot_id', lot_id);
+  view.where(exceptions, 'producer_id', producer_id);
+  readAccount(view, producer_id);
+  readHarvests(view, producer_id);
+}
 
 export function noteCorrection(
   context: Context,

@@ -158,6 +158,9 @@ const PRODUCERS_NAMED: Record<string, (data: never, view: View) => string | unde
     listed.length === 1 ? listed[0]?.producer_id : undefined,
   'inspection.approve': ({ inspection_id }: Standing, view) =>
     view.get(inspections, inspection_id)?.producer_id,
+  'standing.retract': ({ standing_id }: { standing_id: string }, view) =>
+    view.get(standings, standing_id)?.producer_id,
+  'plot.archive': ({ id }: Plot, view) => view.get(plots, id)?.producer_id,
   'estimate.set': ({ producer_id }: Standing) => producer_id,
   'plot.create': ({ producer_id }: Plot, view) =>
     view.all(harvestRules).some((rule) => rule.yield_kg_per_ha) ? producer_id : undefined,
@@ -168,6 +171,7 @@ export const followClaims: Follower = {
   reads(type, data, view) {
     const producerId = PRODUCERS_NAMED[type]?.(data as never, view);
     if (producerId) readHarvests(view, producerId);
+    if (type === 'plot.archive') view.where(purchases, 'plot_id', (data as Plot).id);
   },
   follow(written, context) {
     // An auditor's finding is written into the history that the audited organization keeps.

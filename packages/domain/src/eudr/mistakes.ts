@@ -13,6 +13,10 @@ export const flaggedPlots = defineRecord({ name: 'flagged_plots', columns: {}, r
  * only after it was called a mistake goes on blocking its lots, until a manager gives evidence.
  */
 export const guardMistakes: Follower = {
+  reads(type, data, view) {
+    // Only the server reaches abroad, and only it has the table.
+    if (type === 'plot.archive') view.abroad(view.orgId)?.get(flaggedPlots, (data as Plot).id);
+  },
   follow(written, context) {
     if (context.side === 'device') return;
     for (const write of written.of(plots)) {

@@ -11,6 +11,9 @@ const hasStock = (view: View, column: 'facility_id' | 'commodity_id' | 'producer
 
 /** Refuses changes to other records that would strand stock, or change what its quantities mean. */
 export const guardStock: Follower = {
+  reads(type, data, view) {
+    if (type === 'producer.archive') view.where(lots, 'producer_id', (data as { id: string }).id);
+  },
   follow(written, context) {
     for (const { after } of written.of(facilities).filter(archives)) {
       const isBusy = context
