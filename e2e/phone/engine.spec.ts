@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
+import { writeOds } from 'hucre';
 import { openNodeSqlite } from '@trace/device/storage/node-sqlite';
 import { newId } from '../support/client.ts';
 import { SQUARE } from '../support/cooperative.ts';
@@ -37,9 +39,13 @@ test('a field day runs without the built-ins that Hermes lacks', async () => {
     const stored = storedIn(device.db);
     async function rowsRead(kind: string, bytes: Uint8Array, name: string) {
       const preview = new formats.Preview(newId);
-      const { result, refusal } = await preview.open(kind, bytes, name, stored);
+      const { result, refusal } = await preview.open({ kind, bytes, name }, stored);
       expect(refusal, name).toBeUndefined();
-      await preview.plan({ columns: result.guess, choices: {}, assigned: {} });
+      const sender = {
+        orgId: coop.api.orgId,
+        actor: { user_id: null, roles: ['ims_manager'], facility_ids: [] },
+      };
+      await preview.plan({ columns: result.guess, choices: { consent_held: true } }, sender);
       return (await preview.list('all', 10)).length;
     }
     for (const [kind, format] of [
@@ -53,6 +59,22 @@ test('a field day runs without the built-ins that Hermes lacks', async () => {
       ).toBe(1);
     const fromExcel = Buffer.from('Code;Nom\r\n007;Félix Koné\r\n', 'latin1');
     expect(await rowsRead('producers', ownBytes(fromExcel), 'membres.csv')).toBe(1);
+    const older = {
+      'a.xls': readFileSync(new URL('../support/members.xls', import.meta.url)),
+      'a.ods': await writeOds({
+        sheets: [
+          {
+            name: 'A',
+            rows: [
+              ['Code', 'Name'],
+              ['007', 'Félix'],
+            ],
+          },
+        ],
+      }),
+    };
+    for (const [name, bytes] of Object.entries(older))
+      expect(await rowsRead('producers', ownBytes(bytes), name)).toBe(1);
     expect(formats.liesOutside([[6.6, 5.78]], 'CI')).toBe(true);
     await device.close();
   } finally {
