@@ -13,6 +13,7 @@ const LAYERS = {
     'eudr',
     'projects',
     'merging',
+    'replica',
     'privacy',
   ],
   'packages/formats/src': [

@@ -10,7 +10,8 @@ import {
   statSync,
   writeFileSync,
 } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { stripTypeScriptTypes } from 'node:module';
+import { dirname, extname, join, sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { APP, ROOT, run } from './tools.ts';
@@ -22,7 +23,7 @@ const SOURCES = [
   'package-lock.json',
   'scripts/build-web.ts',
   'apps/app/*.{js,json,ts}',
-  'apps/app/{src,public,assets}/**',
+  'apps/app/{src,web,public,assets}/**',
   'packages/*/src/**',
 ];
 
@@ -59,20 +60,42 @@ function deferSharedScript(): void {
   writeFileSync(page, readFileSync(page, 'utf8').replace(tag, '<meta name="shared-script" content="$1">'));
 }
 
-async function addServiceWorker(): Promise<void> {
-  const { generateSW } = await import('workbox-build');
-  await generateSW({
-    globDirectory: DRAFT,
-    globPatterns: ['**/*.{html,js,css,wasm,woff2,png,svg,webmanifest}'],
-    globIgnores: ['assets/**/*.wasm'],
-    swDest: join(DRAFT, 'service-worker.js'),
-    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
-    navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(t|01|api|auth)\//, /^\/(health|openapi\.json)$/],
-    inlineWorkboxRuntime: true,
-    clientsClaim: true,
-    sourcemap: false,
-  });
+const scriptOf = (name: string): string =>
+  stripTypeScriptTypes(readFileSync(join(APP, 'web', `${name}.ts`), 'utf8'));
+
+/** On a weak link, what comes before the sign-in page and the first sync is stored first. */
+const SOONEST = [/index\.html|start\.js|entry-/, /fonts|__common|screens-|sqlite/];
+const urgencyOf = (path: string): number => [...SOONEST, /./].findIndex((pattern) => pattern.test(path));
+
+const MEDIA_TYPES: Record<string, string> = {
+  '.html': 'text/html; charset=utf-8',
+  '.js': 'text/javascript; charset=utf-8',
+  '.css': 'text/css',
+  '.wasm': 'application/wasm',
+  '.woff2': 'font/woff2',
+  '.png': 'image/png',
+  '.svg': 'image/svg+xml',
+  '.webmanifest': 'application/manifest+json',
+};
+
+/** Gives each file of the app a gzipped twin, which the service worker fetches in parts where it must. */
+function addServiceWorker(): void {
+  const files = globSync('**/*', { cwd: DRAFT, exclude: ['assets/**/*.wasm'] })
+    .filter((path) => MEDIA_TYPES[extname(path)])
+    .toSorted((a, b) => urgencyOf(a) - urgencyOf(b))
+    .map((path) => {
+      const bytes = readFileSync(join(DRAFT, path));
+      const zipped = gzipSync(bytes, { level: 9 });
+      writeFileSync(join(DRAFT, `${path}.gz`), zipped);
+      const file = {
+        sha256: createHash('sha256').update(bytes).digest('base64'),
+        type: MEDIA_TYPES[extname(path)],
+        zipped: zipped.length,
+      };
+      return [`/${path.replaceAll(sep, '/')}`, file];
+    });
+  const listed = `const FILES = ${JSON.stringify(Object.fromEntries(files))};\n`;
+  writeFileSync(join(DRAFT, 'service-worker.js'), listed + scriptOf('service-worker'));
 }
 
 /** The best compression is slow, so it is spent on what a visitor waits for. */
@@ -87,7 +110,6 @@ function compress(): void {
         params: { [constants.BROTLI_PARAM_QUALITY]: FIRST_VISIT.test(path) ? 11 : 7 },
       }),
     );
-    writeFileSync(`${path}.gz`, gzipSync(bytes));
   }
 }
 
@@ -97,7 +119,8 @@ if (!existsSync(join(DIST, STAMP)) || readFileSync(join(DIST, STAMP), 'utf8') !=
   run('expo', ['export', '--platform', 'web', '--output-dir', DRAFT], APP);
   copyServedFiles();
   deferSharedScript();
-  await addServiceWorker();
+  writeFileSync(join(DRAFT, 'start.js'), scriptOf('start'));
+  addServiceWorker();
   compress();
   writeFileSync(join(DRAFT, STAMP), sources);
   rmSync(DIST, { recursive: true, force: true });

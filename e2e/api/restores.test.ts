@@ -62,7 +62,7 @@ test('a restore is noticed by an app that was upgraded since, and photos come ba
   phone.clockSkewMs = 0;
 
   await restore();
-  await writeSettings(phone.device.db, { replica_shape: 'of the version before' });
+  await writeSettings(phone.device.db, { replica_shape: '[]' });
   await phone.device.close();
   await phone.open();
   await phone.sync();

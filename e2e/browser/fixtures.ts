@@ -68,7 +68,7 @@ export async function pick(page: Page, label: string, option: string) {
 
 /** Cuts the network, once the app has stored itself for that. */
 export async function goOffline(page: Page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null, null, { timeout: 60_000 });
+  await page.waitForFunction(() => document.documentElement.dataset.stored, null, { timeout: 60_000 });
   await page.context().setOffline(true);
 }
 

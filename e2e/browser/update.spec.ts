@@ -23,7 +23,7 @@ test('a new version is offered on Home, and starts without closing the tab', asy
   const link = await server.linkFor(await server.addUser(coop.api, ['field_officer']));
   await page.goto(link.replace(server.url, `http://127.0.0.1:${(front.address() as any).port}`));
   await expect(page.getByText(/^Last sync/)).toBeVisible();
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null, null, { timeout: 60_000 });
+  await page.waitForFunction(() => document.documentElement.dataset.stored, null, { timeout: 60_000 });
   await expect(button(page, 'Update now')).toBeHidden();
 
   version = 2;

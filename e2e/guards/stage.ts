@@ -57,11 +57,17 @@ export async function openStage() {
   );
   let organizations = 0;
 
-  async function clientOf(org_id: string, roles: any[] = [...ROLES], facility_ids: string[] = []) {
+  async function clientOf(
+    org_id: string,
+    roles: any[] = [...ROLES],
+    facility_ids: string[] = [],
+    section_ids: string[] = [],
+  ) {
     const { user_id } = world.phones.find(({ login }) => login.org_id === org_id)!.login;
     return new Client(
       url,
-      (await issueToken(server.db, { org_id, user_id, name: 'Test', roles, facility_ids })).token,
+      (await issueToken(server.db, { org_id, user_id, name: 'Test', roles, facility_ids, section_ids }))
+        .token,
       org_id,
     );
   }

@@ -18,11 +18,13 @@ export const FAULTS: Record<string, [file: string, sound: string, faulty: string
     'and step > ${step}`',
     'and step > ${step} and step % 11 <> 0`',
   ],
-  'a restore goes unnoticed': [
-    'server/src/sync/pull.ts',
-    'const isRestored = ',
-    'const isRestored = false && ',
+  'a device keeps a member who has left its section': [
+    'server/src/sync/placing.ts',
+    'if (left.length > 0)',
+    'if (false)',
   ],
+  "a moved member's rows stay behind": ['server/src/sync/placing.ts', 'movedMembers.add(row.id)', 'void 0'],
+  'a restore goes unnoticed': ['server/src/sync/pull.ts', 'return found?.token === token;', 'return true;'],
   'a purchase keeps a claim that was lost meanwhile': [
     'domain/src/claims/window.ts',
     'else if (!isAfter) found',

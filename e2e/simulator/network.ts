@@ -82,7 +82,7 @@ export function createNetwork(server: Server, dice: Dice, earlier?: Traffic) {
 
     const content = answer.json();
     for (const result of content.results ?? []) network.replies.push({ ...result, era: network.era });
-    return { ok: answer.statusCode < 300, json: async () => content } as Response;
+    return new Response(answer.body, { status: answer.statusCode });
   }
 
   return network;

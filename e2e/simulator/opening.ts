@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { createOrganization } from '../../apps/server/src/base/create.ts';
 import { STAFF_ROLES } from './actions/settings.ts';
-import type { Phone } from './phone.ts';
+import { DAY_MS, type Phone } from './phone.ts';
 import type { Server } from './server.ts';
 import { createWorld, type Opening, type World } from './world.ts';
 
@@ -16,6 +16,9 @@ const FURNITURE = `facility facility commodity commodity process_type custom_fie
   plot plot project activity resource certificate season`.split(/\s+/);
 
 async function furnish({ perform }: World, admin: Phone) {
+  const sections = [];
+  for (const index of [0, 1, 2])
+    sections.push((await perform(admin, 'section.create', { name: `Section ${index}` })).id);
   const draft = async () => {
     const { id } = await perform(admin, 'standard.create', { previous_id: null, start_from: null });
     for (const code of ['R1', 'R2']) await perform(admin, 'requirement.create', { standard_id: id, code });
@@ -26,7 +29,10 @@ async function furnish({ perform }: World, admin: Phone) {
   await draft();
 
   for (const [index, held] of [standards, [standards[0]], [standards[1]], []].entries()) {
-    const { id: producer_id } = await perform(admin, 'producer.create', { code: `P${index}` });
+    const { id: producer_id } = await perform(admin, 'producer.create', {
+      code: `P${index}`,
+      section_id: sections[index % 2],
+    });
     for (const standard_id of held)
       await perform(admin, 'producer.set_status', { producer_id, standard_id, status: 'compliant' });
   }
@@ -69,6 +75,46 @@ async function furnish({ perform }: World, admin: Phone) {
   }
 }
 
+/** A program sends what happened years ago, so that devices' windows have something to leave out. */
+async function enterHistory({ dice, network }: World, admin: Phone) {
+  const { token, ...member } = admin.login;
+  const [[facility], [commodity], producers] = await Promise.all(
+    ['facilities', 'commodities', 'producers'].map(async (table) =>
+      (await admin.rows(table)).filter((row) => !row.deleted_at),
+    ),
+  );
+  const place = { facility_id: facility.id, commodity_id: commodity.id };
+  const changes = [2, 4].flatMap((yearsAgo) => {
+    const updated_at = new Date(Date.now() - yearsAgo * 366 * DAY_MS).toISOString();
+    const bought = producers.slice(0, 3).map(({ id: producer_id }, index) => ({
+      ...place,
+      id: dice.id(),
+      lot_id: dice.id(),
+      producer_id,
+      gross_kg: 9,
+      net_kg: 9,
+      price_per_kg: '1000',
+      currency: 'XOF',
+      paid: index === 0,
+    }));
+    // One lot of each year stays in stock.
+    const blend = {
+      facility_id: facility.id,
+      inputs: bought.slice(0, 2).map(({ lot_id }) => ({ lot_id, qty: 9 })),
+      outputs: [{ lot_id: dice.id(), commodity_id: commodity.id, qty: 18 }],
+    };
+    return [
+      ...bought.map((data) => ({ type: 'purchase.record', data })),
+      { type: 'lot.transform', data: blend },
+    ].map((change) => ({ ...change, id: dice.id(), updated_at }));
+  });
+  await network.fetchFor(member, async () => undefined)('/sync', {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+    body: JSON.stringify({ device_id: 'office', sent_at: new Date().toISOString(), changes }),
+  });
+}
+
 /** Sets up the three organizations once, through their own devices, so that a seed spends its time on trouble. */
 export async function prepareOpening(server: Server): Promise<Opening> {
   const world = createWorld(server, [], 0);
@@ -92,8 +138,14 @@ export async function prepareOpening(server: Server): Promise<Opening> {
     orgIds.push(org_id);
     admins.push(admin);
     await furnish(world, admin);
+    await sync(admin);
+    await enterHistory(world, admin);
     for (let count = 0; count < staff; count++) {
-      const { id } = await world.perform(admin, 'user.create', { roles: STAFF_ROLES });
+      const section_ids = (await admin.rows('sections'))
+        .filter(({ name }) => name === 'Section 1')
+        .slice(0, count)
+        .map(({ id }) => id);
+      const { id } = await world.perform(admin, 'user.create', { roles: STAFF_ROLES, section_ids });
       await sync(admin);
       await enrol(org_id, id);
     }

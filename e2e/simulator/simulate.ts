@@ -23,15 +23,36 @@ async function repair({ dice }: World, phone: Phone) {
   await phone.device.correct(entry.id, isConflict ? { base_version: entry.details?.version } : {});
 }
 
+/** The user opens one producer's earlier seasons, or a list's. */
+async function lookBack({ dice, network }: World, phone: Phone) {
+  const producer = dice.pick(await phone.rows('producers'));
+  if (producer && dice.chance(50)) await phone.device.borrow(producer.id).catch(() => undefined);
+  else
+    await phone.device.reachBack(
+      new Date(Date.now() - dice.pick([3, 5]) * 366 * DAY_MS).toISOString().slice(0, 10),
+    );
+  await network.quiet();
+}
+
+/** Any member may come to the scale with their card, whether or not the device holds them. */
+async function buyFromGuest({ dice, phones, perform }: World, phone: Phone) {
+  const office = phones.find(({ login }) => login.org_id === phone.login.org_id)!;
+  const guest = dice.pick(await office.rows('producers'));
+  if (guest)
+    await perform(phone, 'purchase.record', { producer_id: guest.id, seller_name: 'Guest', plot_id: null });
+}
+
 async function takeStep(world: World) {
   const { dice, phones } = world;
   const [phone, draw] = [dice.pick(phones), dice.below(100)];
   if (dice.chance(8)) phone.fuse = dice.below(draw < 70 ? 25 : 60);
   try {
-    if (draw < 70) await world.act(phone);
+    if (draw < 67) await world.act(phone);
+    else if (draw < 68) await lookBack(world, phone);
+    else if (draw < 70) await buyFromGuest(world, phone);
     else if (draw < 90) await world.sync(phone);
     else if (draw < 95) await repair(world, phone);
-    else if (draw < 97) await world.network.deliverLate();
+    else if (draw < 96) await world.network.deliverLate();
     else if (draw < 98) await world.perform(phone, 'user.update');
     else if (draw < 99) phone.skewMs = dice.pick(SKEWS_MS);
     else phones.push(await world.openPhone(phone.login, phone.storage.save()));

@@ -65,10 +65,10 @@ export class Client {
   }
 
   /** Another program in the same organization, with these roles only. */
-  async withRoles(roles: string[], facility_ids?: string[]) {
+  async withRoles(roles: string[], facility_ids?: string[], section_ids?: string[]) {
     return new Client(
       this.url,
-      (await this.ok('POST', '/api/tokens', { name: 'test', roles, facility_ids })).token,
+      (await this.ok('POST', '/api/tokens', { name: 'test', roles, facility_ids, section_ids })).token,
       this.orgId,
     );
   }

@@ -11,8 +11,9 @@ export async function openPhone(
   admin: Client,
   roles = ['field_officer'],
   path = ':memory:',
+  { section_ids = [] as string[], syncs = true } = {},
 ) {
-  const email = await server.addUser(admin, roles);
+  const email = await server.addUser(admin, roles, [], section_ids);
   const phone = {
     email,
     session: await server.signIn(email, admin.orgId),
@@ -51,7 +52,7 @@ export async function openPhone(
     },
   };
   await phone.open();
-  await phone.sync();
+  if (syncs) await phone.sync();
   return phone;
 }
 

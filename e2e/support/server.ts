@@ -93,9 +93,9 @@ export async function startServer(env: NodeJS.ProcessEnv = {}, { embedded = fals
     },
 
     /** Adds a user with these roles, and gives their email. */
-    async addUser(admin: Client, roles: string[], facility_ids: string[] = []) {
+    async addUser(admin: Client, roles: string[], facility_ids: string[] = [], section_ids: string[] = []) {
       const email = `${newId().slice(0, 8)}@example.org`;
-      await admin.create('user', { name: roles.join(' and '), email, roles, facility_ids });
+      await admin.create('user', { name: roles.join(' and '), email, roles, facility_ids, section_ids });
       return email;
     },
 

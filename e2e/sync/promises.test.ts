@@ -350,7 +350,7 @@ test('a change saved at any moment of a sync still counts as waiting', async () 
     phone.network = async (...call) => {
       const body = await (await fetch(...call)).json();
       if (!isPush(...call)) saving ??= saveLater();
-      return { ok: true, json: async () => body } as Response;
+      return Response.json(body);
     };
     await phone.sync();
     await saving;

@@ -68,7 +68,7 @@ test('a name is found with any apostrophe or none, also in a database from befor
   for (const typed of ["N'Guessan", 'N’Guessan', 'nguessan']) expect(await found(typed)).toHaveLength(1);
 
   await sql`update producers set search = 'aya n’guessan'`.execute(phone.device.db);
-  await writeSettings(phone.device.db, { replica_shape: 'an earlier one' });
+  await writeSettings(phone.device.db, { replica_shape: '[]' });
   await phone.device.close();
   await phone.open();
   expect(await found("N'Guessan")).toHaveLength(1);

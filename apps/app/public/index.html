@@ -49,6 +49,10 @@
         display: flex;
         flex: 1;
       }
+      #starting {
+        margin: auto;
+        accent-color: light-dark(#10362a, #8fd0b0);
+      }
       * {
         scrollbar-width: thin;
       }
@@ -64,6 +68,7 @@
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><progress id="starting" aria-label="Commodity Trace"></progress></div>
+    <script src="/start.js" defer></script>
   </body>
 </html>

@@ -6,6 +6,7 @@ import { MISTAKE_ACTIONS } from './mistakes.ts';
 import { MONEY_ACTIONS } from './money.ts';
 import { PROJECT_ACTIONS } from './projects.ts';
 import { REGISTRY_ACTIONS } from './registry.ts';
+import { SECTION_ACTIONS } from './sections.ts';
 import { SETTING_ACTIONS } from './settings.ts';
 import type { Actions } from './user.ts';
 
@@ -16,6 +17,7 @@ const THEMES = [
   REGISTRY_ACTIONS,
   PROJECT_ACTIONS,
   SETTING_ACTIONS,
+  SECTION_ACTIONS,
   MISTAKE_ACTIONS,
   IMPORT_ACTIONS,
 ];

@@ -11,8 +11,13 @@ export const REGISTRY_ACTIONS: Actions = {
   ...plain(
     'producer',
     'producers',
-    ({ below, word }) => ({ code: `P${below(12)}`, name: word(), consent: true }),
-    ({ word }) => ({ village: word() }),
+    async ({ below, word, maybe, idOf }) => ({
+      code: `P${below(12)}`,
+      name: word(),
+      consent: true,
+      section_id: maybe(80, await idOf('sections')),
+    }),
+    ({ word, maybe, below }) => ({ village: word(), group: maybe(30, `Section ${below(4)}`) }),
   ),
   'producer.withdraw_consent': [1, async ({ idOf }) => ({ producer_id: await idOf('producers') })],
   ...plain(

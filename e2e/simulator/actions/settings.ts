@@ -17,9 +17,15 @@ export const SETTING_ACTIONS: Actions = {
       ...(await edit('users', ({ roles }) => !roles.includes('admin'))),
       roles: pick([['facility_operator'], ['field_officer'], STAFF_ROLES, STAFF_ROLES]),
       facility_ids: maybe(20, [await idOf('facilities')]) ?? [],
+      section_ids: maybe(60, [await idOf('sections'), await idOf('sections')].slice(pick([0, 1]))) ?? [],
     }),
   ],
-  ...plain('facility', 'facilities', (user) => ({ ...renamed(user), kind: 'warehouse' }), renamed),
+  ...plain(
+    'facility',
+    'facilities',
+    (user) => ({ ...renamed(user), kind: 'warehouse' }),
+    async (user) => ({ ...renamed(user), section_id: user.maybe(70, await user.idOf('sections')) ?? null }),
+  ),
   ...plain(
     'commodity',
     'commodities',

@@ -4,10 +4,17 @@ import type { Device } from './device.ts';
 const RETRY_DELAYS_MS = [30_000, 120_000, 600_000] as const;
 /** How often other people's work is fetched while all is well. */
 const POLL_MS = 60_000;
+/** A link that was cut while it was carrying something is usually back within moments. */
+const RESUME_MS = 1000;
+/** So many tries in a row may get nothing through before the link counts as gone. Each carries half as much. */
+const QUICK_TRIES = 4;
 /** Lets a burst of scans leave in one request. */
 const GATHER_MS = 300;
 
-type Syncable = Pick<Device, 'sync' | 'sendPhotos' | 'handIn' | 'lockIfSilent' | 'status' | 'onQueued'>;
+type Syncable = Pick<
+  Device,
+  'sync' | 'sendPhotos' | 'handIn' | 'lockIfSilent' | 'status' | 'onQueued' | 'network'
+>;
 
 /** Decides when a device syncs. */
 export class AutoSync {
@@ -16,6 +23,8 @@ export class AutoSync {
   #timer: ReturnType<typeof setTimeout> | undefined;
   #failures = 0;
   #isStopped = false;
+  #quickTries = 0;
+  #progress = 0;
 
   constructor(device: Syncable) {
     this.#device = device;
@@ -33,12 +42,31 @@ export class AutoSync {
   /** For "Sync now". */
   async now(): Promise<void> {
     clearTimeout(this.#timer);
-    this.#failures = (await this.#device.sync()) ? 0 : this.#failures + 1;
-    if (this.#device.status.lock === 'revoked' && (await this.#device.handIn())) return;
-    if (this.#failures === 0) void this.#device.sendPhotos();
-    if (this.#failures > 0)
+    const isDone = await this.#device.sync();
+    const { lock, failure, pending } = this.#device.status;
+    if (lock === 'revoked' && (await this.#device.handIn())) return;
+    if (isDone) {
+      this.#failures = 0;
+      this.#schedule(pending > 0 ? GATHER_MS : POLL_MS);
+      void this.#sendPhotos();
+    } else if (failure === 'offline' && this.#isWorthResuming()) {
+      this.#schedule(RESUME_MS);
+    } else {
+      this.#failures += 1;
       this.#schedule(RETRY_DELAYS_MS[Math.min(this.#failures, RETRY_DELAYS_MS.length) - 1] as number);
-    else this.#schedule(this.#device.status.pending > 0 ? GATHER_MS : POLL_MS);
+    }
+  }
+
+  async #sendPhotos(): Promise<void> {
+    await this.#device.sendPhotos();
+    if (this.#device.status.pendingPhotos > 0 && this.#isWorthResuming()) this.#schedule(RESUME_MS);
+  }
+
+  #isWorthResuming(): boolean {
+    const { progress } = this.#device.network;
+    if (progress > this.#progress) [this.#quickTries, this.#failures] = [0, 0];
+    this.#progress = progress;
+    return this.#quickTries++ < QUICK_TRIES;
   }
 
   stop(): void {

@@ -5,7 +5,8 @@ import type { Intent } from '@trace/domain/engine/run';
 import { photoKeysIn } from '@trace/domain/values/photo-key';
 import { Mutex } from 'async-mutex';
 import type { z } from 'zod';
-import type { Link, Written } from './link/link.ts';
+import type { Link, Network, Written } from './link/link.ts';
+import { Pace } from './link/pace.ts';
 import { DAY_MS } from './link/retention.ts';
 import type { ServerApi } from './link/server-api.ts';
 import { enqueue, type Clock, type LocalResult } from './outbox/enqueue.ts';
@@ -18,6 +19,7 @@ import { readSettings, writeSettings, type Lock } from './storage/settings.ts';
 import { connect, type Sqlite } from './storage/sqlite.ts';
 import type { LocalDb } from './storage/tables.ts';
 import { handIn } from './sync/hand-in.ts';
+import { borrow, reachBack } from './sync/older.ts';
 import { enrol, syncRound } from './sync/round.ts';
 import { failureOf, isRevocation, readStoredStatus, type SyncStatus } from './sync/status.ts';
 
@@ -44,6 +46,7 @@ export class Device implements Link {
   readonly owner: Owner;
   readonly clock: Clock;
   readonly deviceId: string;
+  readonly network: Network = { up: new Pace(), down: new Pace(), progress: 0, askedUpTo: 0 };
   #status: SyncStatus;
   #isEnrolled = false;
   #isRevoked = false;
@@ -152,6 +155,19 @@ export class Device implements Link {
     });
   }
 
+  /** Reads the older rows about a producer, a lot, a visit or a payment run from the server. Throws if it cannot. */
+  borrow(subject: string): Promise<void> {
+    return borrow(this, subject);
+  }
+
+  /** Widens the device's window to a day, until tomorrow. Returns whether the rows have come. */
+  async reachBack(day: string): Promise<boolean> {
+    const { since } = this.#status.held ?? {};
+    if (!since || since <= day) return true;
+    await reachBack(this, day);
+    return this.sync();
+  }
+
   /** For a device whose last sync was told that its access has ended: see `handIn`. Says whether nothing is left on it. */
   handIn(): Promise<boolean> {
     return this.#syncing.runExclusive(async () => {
@@ -175,12 +191,12 @@ export class Device implements Link {
     if (org && silent_ms > org.offline_days * DAY_MS) await this.#lock('silent');
   }
 
-  /** Sends pending photos, apart from `sync`, so that a slow picture never holds up a purchase. */
+  /** Sends pending photos, apart from `sync`. They give way to any change, so a slow picture never holds up a purchase. */
   async sendPhotos(): Promise<void> {
     if (this.#uploading.isLocked()) return;
     await this.#uploading
       .runExclusive(async () => {
-        await uploadPhotos(this, () => this.#isClosed);
+        await uploadPhotos(this, () => this.#isClosed || this.#status.pending > 0);
         await forgetOldPhotos(this);
       })
       .catch((error: unknown) => this.#isClosed || console.error(error));

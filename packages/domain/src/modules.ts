@@ -1,9 +1,18 @@
 import { auditsManifest } from './audits/manifest.ts';
 import { customFields } from './base/custom-fields/records.ts';
 import { baseManifest } from './base/manifest.ts';
-import { commodities, facilities, partners, revocations, users } from './base/organizations/records.ts';
+import {
+  commodities,
+  facilities,
+  partners,
+  revocations,
+  sections,
+  users,
+} from './base/organizations/records.ts';
+import { seasons } from './base/seasons/records.ts';
 import { buyingManifest } from './buying/manifest.ts';
 import { claimsManifest } from './claims/manifest.ts';
+import { estimates, harvestRules } from './claims/records.ts';
 import { schemaVersionOf, type Command } from './engine/command.ts';
 import type { Follower } from './engine/follower.ts';
 import { check, input } from './engine/input.ts';
@@ -19,13 +28,17 @@ import { producers } from './farms/producers/records.ts';
 import { importsManifest } from './merging/imports/manifest.ts';
 import { inspectionsManifest } from './inspections/manifest.ts';
 import { ledgerManifest } from './ledger/manifest.ts';
+import { recalls } from './ledger/records.ts';
 import { defineMerge } from './merging/merge.ts';
 import { moneyManifest } from './money/manifest.ts';
+import { accounts, cashBoxes, prices } from './money/records.ts';
 import { defineErasure, holdingsAmong } from './privacy/erasure.ts';
 import { erasures } from './privacy/records.ts';
 import { processingManifest } from './processing/manifest.ts';
 import { projectsManifest } from './projects/manifest.ts';
+import { replicaManifest } from './replica/manifest.ts';
 import { standardsManifest } from './standards/manifest.ts';
+import { certificates, standards } from './standards/records.ts';
 import { standingsManifest } from './standings/manifest.ts';
 import { standings } from './standings/records.ts';
 
@@ -46,6 +59,7 @@ const MANIFESTS = [
   eudrManifest,
   projectsManifest,
   importsManifest,
+  replicaManifest,
 ] as const;
 
 type Declared = (typeof MANIFESTS)[number]['records'][number] | typeof erasures;
@@ -54,19 +68,29 @@ type Declared = (typeof MANIFESTS)[number]['records'][number] | typeof erasures;
 export type Tables = { [R in Declared as R['name']]: Row<R> };
 
 /**
- * What a user needs soonest. Standings come before producers, so that a device cut off in its first sync knows of
+ * What a user needs soonest, which is all that buying takes. Standings come before producers, so that a device cut off in its first sync knows of
  * any suspension of those it has.
  */
 const SOONEST: readonly Declared[] = [
   organizations,
   users,
+  sections,
   facilities,
   commodities,
   partners,
   revocations,
   customFields,
+  seasons,
+  prices,
+  standards,
+  certificates,
+  harvestRules,
+  recalls,
   standings,
   producers,
+  estimates,
+  accounts,
+  cashBoxes,
   plots,
 ];
 

@@ -2,9 +2,9 @@ import type { Device } from '@trace/device/device';
 import { readSettings, writeSettings } from '@trace/device/storage/settings';
 import type { LocalDb } from '@trace/device/storage/tables';
 import type { CustomField } from '@trace/domain/base/custom-fields/records';
-import type { Commodity, Facility, User } from '@trace/domain/base/organizations/records';
+import type { Commodity, Facility, Section, User } from '@trace/domain/base/organizations/records';
 import { readableColumns } from '@trace/domain/engine/clearance';
-import type { Command } from '@trace/domain/engine/command';
+import { isSectioned, type Command } from '@trace/domain/engine/command';
 import { isModuleOn, type Organization } from '@trace/domain/engine/organization';
 import type { RecordType } from '@trace/domain/engine/record-type';
 import { hasAnyRole } from '@trace/domain/engine/roles';
@@ -14,6 +14,7 @@ import { createContext, use } from 'react';
 export interface WorkplaceRecords {
   org: Organization;
   user: User;
+  sections: Section[];
   facilities: Facility[];
   commodities: Commodity[];
   customFields: CustomField[];
@@ -30,6 +31,10 @@ export interface Workplace extends WorkplaceRecords {
   reads: (record: RecordType, column?: string) => boolean;
   facility: (id: string | null | undefined) => Facility | undefined;
   commodity: (id: string | null | undefined) => Commodity | undefined;
+  /** The live sections that the user works in. */
+  ownSections: Section[];
+  /** False for a user who was given only some. */
+  hasAllSections: boolean;
   liveFacilities: Facility[];
   /** The live facilities that the user may write at. */
   ownFacilities: Facility[];
@@ -43,6 +48,7 @@ export async function readWorkplace(db: LocalDb, userId: string): Promise<Workpl
   return {
     org,
     user,
+    sections: await db.selectFrom('sections').selectAll().orderBy('search').execute(),
     facilities: await db.selectFrom('facilities').selectAll().orderBy('search').execute(),
     commodities: await db.selectFrom('commodities').selectAll().orderBy('search').execute(),
     customFields: await db.selectFrom('custom_fields').selectAll().orderBy('created_at').execute(),
@@ -57,8 +63,12 @@ export async function readWorkplace(db: LocalDb, userId: string): Promise<Workpl
 export function workplaceOf(records: WorkplaceRecords): Workplace {
   const { org, user, facilities, commodities } = records;
   const liveFacilities = facilities.filter((facility) => !facility.deleted_at);
+  const isOwn = (sectionId: string | null): boolean =>
+    !sectionId || !isSectioned(user) || user.section_ids.includes(sectionId);
   return {
     ...records,
+    ownSections: records.sections.filter(({ id, deleted_at }) => !deleted_at && isOwn(id)),
+    hasAllSections: !isSectioned(user),
     can: ({ roles, module }) => hasAnyRole(user.roles, roles) && (!module || isModuleOn(org, module)),
     reads: (record, column = 'id') =>
       (!record.module || isModuleOn(org, record.module)) &&
@@ -66,8 +76,8 @@ export function workplaceOf(records: WorkplaceRecords): Workplace {
     facility: (id) => facilities.find((facility) => facility.id === id),
     commodity: (id) => commodities.find((commodity) => commodity.id === id),
     liveFacilities,
-    ownFacilities: liveFacilities.filter(
-      ({ id }) => user.facility_ids.length === 0 || user.facility_ids.includes(id),
+    ownFacilities: liveFacilities.filter(({ id, section_id }) =>
+      user.facility_ids.length === 0 ? isOwn(section_id) : user.facility_ids.includes(id),
     ),
     liveCommodities: commodities.filter((commodity) => !commodity.deleted_at),
   };

@@ -65,6 +65,7 @@ export { OrganizationScreen } from '~/features/settings/organization-screen';
 export { PartnersScreen } from '~/features/settings/partners-screen';
 export { PhoneCheckScreen } from '~/features/settings/phone-check/phone-check-screen';
 export { SeasonsScreen } from '~/features/settings/seasons-screen';
+export { SectionsScreen } from '~/features/settings/sections-screen';
 export { SettingsScreen } from '~/features/settings/settings-screen';
 export { TokensScreen } from '~/features/settings/tokens-screen';
 export { UsersScreen } from '~/features/settings/users-screen';

@@ -3,9 +3,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useDevice } from '~/data/device';
+import { useHeldSince } from '~/data/older';
 import { allOf } from '~/data/queries';
 import { t } from '~/i18n/t';
 import type { Action, Actions } from './button';
+import { EarlierSeasons } from './earlier';
 import { exportRecords, exportRows, type Cells, type ExportedRecords } from './exported';
 import { FilterButton, FilterDialog, type Filter } from './filter-chip';
 import { SearchInput } from './input';
@@ -29,6 +31,8 @@ interface Props<Row> extends Pick<TableProps<Row>, 'listing' | 'columns' | 'item
   search?: string;
   filters?: readonly (Filter | false)[];
   empty: EmptyProps;
+  /** Its rows age, so that a device holds only the last seasons'. */
+  ages?: boolean;
   /** A row's own screen. Where there is room and `detail` is given, that shows beside the list instead. */
   href?: (row: Row) => string;
   detail?: (id: string) => ReactNode;
@@ -50,6 +54,7 @@ export function ListScreen<Row extends { id: string }>({
   search,
   filters = [],
   empty,
+  ages,
   href,
   detail,
   onOpen,
@@ -58,6 +63,7 @@ export function ListScreen<Row extends { id: string }>({
   ...table
 }: Props<Row>): ReactNode {
   const [styles, { isPhone, isWide, hasPanes }] = [useStyles(), useLayout()];
+  const since = useHeldSince();
   // The address follows a moment later, which would make the caret jump.
   const [typed, setTyped] = useState(params.values.q ?? '');
   const openId = hasPanes && detail ? params.values.open : undefined;
@@ -116,6 +122,11 @@ export function ListScreen<Row extends { id: string }>({
           >
             {chips}
           </ScrollView>
+        )}
+        {ages && since && (
+          <View style={!isWide && styles.inset}>
+            <EarlierSeasons />
+          </View>
         )}
         <Table
           {...table}

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
@@ -10,7 +9,6 @@ import { usePageTitle } from '~/platform/pages';
 import { Button, IconButton, offered, type Action, type Actions } from './button';
 import { Column, Row } from './layout';
 import { MoreActions } from './more-actions';
-import { Empty, Loading } from './states';
 import { Heading, Text } from './text';
 import { makeStyles, useLayout } from './theme';
 
@@ -119,29 +117,6 @@ export function Screen({
 
       {!layout.isWide && main && <View style={styles.thumbBar}>{main}</View>}
     </KeyboardAvoidingView>
-  );
-}
-
-/** For a screen about one record: shows it once it is read, or that this device does not have it. */
-export function Found<Record>({
-  record,
-  back,
-  children,
-}: {
-  record: Record | null | undefined;
-  back: string;
-  children: (record: Record) => ReactNode;
-}): ReactNode {
-  if (record === undefined) return <Loading />;
-  if (record !== null) return children(record);
-  return (
-    <Screen title={t('Not found')} back={back}>
-      <Empty
-        icon={SearchX}
-        title={t('This device has no such record')}
-        text={t('If it was added elsewhere, it appears after the next sync.')}
-      />
-    </Screen>
   );
 }
 

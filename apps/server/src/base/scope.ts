@@ -6,10 +6,12 @@ import { dayIn } from '@trace/domain/values/calendar';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { ownRows, type OrgTransaction } from '../database/database.ts';
+import { sectionFilter } from '../sync/parts.ts';
 
 export const filtersSchema = z.object({
   season: input.code.optional().describe("A season's id, or a calendar year. All time by default."),
   region: input.name.optional(),
+  section: sectionFilter,
 });
 export type Filters = z.output<typeof filtersSchema>;
 
@@ -31,7 +33,11 @@ export const tablesOf =
   (table, alias) =>
     ownRows(orgId, table, alias);
 
-export async function readScope(tx: OrgTransaction, { season, region }: Filters): Promise<Scope> {
+export async function readScope(
+  tx: OrgTransaction,
+  { season, region }: Filters,
+  isSectioned = false,
+): Promise<Scope> {
   const org = await tx.selectFrom('organizations').selectAll().executeTakeFirstOrThrow();
   const seasons = await tx.selectFrom('seasons').selectAll().execute();
   const own = tablesOf(org.id);
@@ -50,9 +56,10 @@ export async function readScope(tx: OrgTransaction, { season, region }: Filters)
     own,
     inSeason: (column) =>
       season ? sql`${sql.ref(column)} between ${starts}::date and ${ends}::date` : sql`true`,
+    // A section's figures are of its members, and not of the guests who sold at its collection points.
     inRegion: (column) =>
-      region
-        ? sql`${sql.ref(column)} in (select id from ${own('producers')} where region = ${region})`
+      region || isSectioned
+        ? sql`${sql.ref(column)} in (select id from ${own('producers')} where ${region ? sql`region = ${region}` : sql`true`})`
         : sql`true`,
   };
 }

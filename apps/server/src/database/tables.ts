@@ -40,7 +40,10 @@ export interface LoggedChange {
   actor: Rights | null;
 }
 
-export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & Required<Provenance> } & {
+export type Tables = {
+  [Name in keyof RecordTables]: RecordTables[Name] &
+    Required<Pick<Provenance, 'step' | 'editor' | 'editor_base' | 'edits'>>;
+} & {
   feeds: { org_id: string; step: Generated<number>; lot_serial: Generated<number> };
   feed_steps: { org_id: string; step: number; token: string; tables: string[] };
   changes: LoggedChange & { position: Generated<number> };
@@ -67,6 +70,7 @@ export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & Requir
     /** For a token. A session has its user's present roles. */
     roles: Role[] | null;
     facility_ids: string[] | null;
+    section_ids: string[] | null;
     created_at: Generated<string>;
     expires_at: string | null;
     /** When its holder gave it up. An admin's revocation is a record, in `revocations`. */

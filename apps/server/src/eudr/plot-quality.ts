@@ -1,6 +1,8 @@
+import type { Reader } from '../sync/parts.ts';
 import { screeningBlocker, type Flaw, type PlotQuality } from '@trace/domain/eudr/reports';
 import { sql } from 'kysely';
-import { readOrg, unseenOrg } from '../database/database.ts';
+import { unseenOrg } from '../database/database.ts';
+import { readAs } from '../sync/parts.ts';
 import type { SentPlot } from './check-shapes.ts';
 import { listDatasets, type ForestNeeds } from './datasets.ts';
 import { inWorker } from './in-worker.ts';
@@ -9,10 +11,11 @@ import { screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './
 type Whose = Pick<Flaw, 'producer_id' | 'producer_name' | 'village'>;
 type OwnPlot = SentPlot & Whose & { ref: string | null; screening: PackedScreening };
 
-export async function readPlotQuality(services: ForestNeeds, orgId: string): Promise<PlotQuality> {
+export async function readPlotQuality(services: ForestNeeds, reader: Reader): Promise<PlotQuality> {
+  const { orgId } = reader;
   await screenDuePlots(services, [orgId]);
   const whose = sql`producer.id as producer_id, producer.name as producer_name, producer.village`;
-  const [{ rows: plots }, { rows: plotless }] = await readOrg(services.db, orgId, (tx) =>
+  const [{ rows: plots }, { rows: plotless }] = await readAs(services.db, reader, (tx) =>
     Promise.all([
       sql<OwnPlot>`
         select plot.id, ref, geometry::text, area_ha, west, south, east, north, producer.country, ${whose}, ${SCREENING} as screening

@@ -3,8 +3,8 @@ import { FIELD_ROLES } from '@trace/domain/engine/roles';
 import { EXPORT_ROLES } from '@trace/domain/eudr/commands';
 import { plotQualitySchema, screeningSchema } from '@trace/domain/eudr/reports';
 import { sql } from 'kysely';
-import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
+import { readAs } from '../sync/parts.ts';
 import type { ForestNeeds } from './datasets.ts';
 import { readPlotQuality } from './plot-quality.ts';
 import { screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './screenings.ts';
@@ -15,31 +15,32 @@ export const plotRoutes: Routes<ForestNeeds> = (app, services) => {
   app.get(
     '/api/eudr/plots',
     {
-      config: { access: ['admin', ...FIELD_ROLES], module: 'eudr' },
+      config: { access: ['admin', ...FIELD_ROLES], module: 'eudr', admitsSections: true },
       schema: {
         summary: "What is wrong with the organization's plots",
         response: { 200: plotQualitySchema },
       },
     },
-    ({ caller }) => readPlotQuality(services, caller.orgId),
+    ({ caller }) => readPlotQuality(services, caller),
   );
 
   app.get(
     '/api/eudr/plots/:id',
     {
-      config: { access: EXPORT_ROLES, module: 'eudr' },
+      config: { access: EXPORT_ROLES, module: 'eudr', admitsSections: true },
       schema: {
         summary: "The screening of a plot, or of a supplier's plot",
         params: idParams,
         response: { 200: screeningSchema },
       },
     },
-    async ({ caller: { orgId }, params }) => {
+    async ({ caller, params }) => {
+      const { orgId } = caller;
       const id = recordId(params);
       await screenDuePlots(services, [orgId]);
       const from = (table: string): ReturnType<typeof sql> =>
         sql`select ${SCREENING} as packed from ${sql.table(table)} plot where org_id = ${orgId} and id = ${id}`;
-      const { rows } = await readOrg(db, orgId, (tx) =>
+      const { rows } = await readAs(db, caller, (tx) =>
         sql<{ packed: PackedScreening }>`${from('plots')} union all ${from('supplier_plots')}`.execute(tx),
       );
       return screeningOf((rows[0] ?? refuse('no_such_record')).packed);

@@ -12,10 +12,10 @@ import { writeGeolocation } from '@trace/formats/eudr/geolocation';
 import type { FastifyReply } from 'fastify';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { readOrg } from '../database/database.ts';
 import { languageOf } from '../http/language.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { journalRows, type RowKeeper } from '../sync/journal-lines.ts';
+import { readAs } from '../sync/parts.ts';
 import type { ForestNeeds } from './datasets.ts';
 import { dossierOf, exportLot, fileStem, GEOJSON, geolocationOf, packageOf, readExports } from './exports.ts';
 import { readPapers } from './papers.ts';
@@ -56,7 +56,7 @@ export const eudrRoutes: Routes<ForestNeeds & RowKeeper> = (app, services) => {
   app.post(
     '/api/eudr/readiness',
     {
-      ...guarded,
+      config: { ...guarded.config, admitsSections: true },
       schema: {
         summary: 'Which of some lots are ready. Those that the server does not know are left out.',
         body: z.object({ lot_ids: z.array(input.id).max(MAX_LOTS_JUDGED) }),
@@ -65,8 +65,9 @@ export const eudrRoutes: Routes<ForestNeeds & RowKeeper> = (app, services) => {
         },
       },
     },
-    async ({ caller: { orgId }, body }) => {
-      const known = await readOrg(db, orgId, (tx) =>
+    async ({ caller, body }) => {
+      const { orgId } = caller;
+      const known = await readAs(db, caller, (tx) =>
         tx
           .selectFrom('lots')
           .select(['id', 'code'])

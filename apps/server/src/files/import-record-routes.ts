@@ -40,7 +40,7 @@ export const importRecordRoutes: Routes<FileNeeds> = (app, services) => {
   app.post(
     '/api/imports/:id/undo',
     {
-      config: { access: distinct(IMPORT_KINDS.flatMap(undoerRoles)) },
+      config: { access: distinct(IMPORT_KINDS.flatMap(undoerRoles)), admitsSections: true },
       schema: {
         summary: 'Undo an import, but for the rows that later work rests on',
         params: idParams,
@@ -59,7 +59,7 @@ export const importRecordRoutes: Routes<FileNeeds> = (app, services) => {
   app.get(
     '/api/imports/:id/file.csv',
     {
-      config: { access: ['admin', ...importRows.readers] },
+      config: { access: ['admin', ...importRows.readers], admitsSections: true },
       schema: { summary: 'The rows that an import saved, as its file had them', params: idParams },
     },
     async ({ caller, params }, reply) => {

@@ -6,10 +6,11 @@ import type { Query } from '@trace/formats/files/stored';
 import { sql } from 'kysely';
 import type { Config } from '../config.ts';
 import { inJson } from '../database/column-sql.ts';
-import { inOrg, readOrg, type OrgTransaction } from '../database/database.ts';
+import { inOrg, type OrgTransaction } from '../database/database.ts';
 import type { Caller } from '../http/caller.ts';
 import type { PhotoStore } from '../photos/store.ts';
 import type { Committer } from '../sync/batch.ts';
+import { enterSections, readAs } from '../sync/parts.ts';
 
 /** Gives the rows as JSON, which the server passes on to its worker unread. */
 type ReadJson = (query: Query) => Promise<string>;
@@ -48,7 +49,7 @@ export interface FileNeeds extends Committer {
 }
 
 export const readLatest = ({ db }: FileNeeds, caller: Caller, query: Query): Promise<string> =>
-  readOrg(db, caller.orgId, (tx) => select(tx, caller, query));
+  readAs(db, caller, (tx) => select(tx, caller, query));
 
 let copies = 0;
 
@@ -66,6 +67,7 @@ async function onCopies<Result>(
   const large = [{ table: paged, columns: own, by: 'id' }, ...related];
   const tables = [...whole, ...large.map(({ table }) => table)];
   await inOrg(db, caller.orgId, async (tx) => {
+    await enterSections(tx, caller);
     for (const table of tables) {
       const columns = large.find((each) => each.table === table)?.columns;
       const kept = columns ? sql.join(['org_id', 'id', ...columns].map((name) => sql.ref(name))) : sql`*`;
@@ -79,9 +81,7 @@ async function onCopies<Result>(
       await sql`create index on ${copy} (${sql.ref(by)})`.execute(db);
       await sql`analyze ${copy} (org_id, ${sql.ref(by)})`.execute(db);
     }
-    return await work((query) =>
-      readOrg(db, caller.orgId, (tx) => select(tx, caller, query, prefix + query.table)),
-    );
+    return await work((query) => readAs(db, caller, (tx) => select(tx, caller, query, prefix + query.table)));
   } finally {
     await sql`drop table ${sql.join(tables.map((table) => sql.table(prefix + table)))}`.execute(db);
   }
@@ -95,5 +95,5 @@ export function onSnapshot<Result>(
   work: (read: ReadJson) => Promise<Result>,
 ): Promise<Result> {
   if (!services.config.DATABASE_URL) return onCopies(services, caller, sources, work);
-  return readOrg(services.db, caller.orgId, (tx) => work((query) => select(tx, caller, query)));
+  return readAs(services.db, caller, (tx) => work((query) => select(tx, caller, query)));
 }

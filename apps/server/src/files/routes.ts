@@ -11,6 +11,7 @@ import { IMPORT_KINDS } from '@trace/domain/merging/imports/kinds';
 import { plain } from '@trace/formats/sheets/sheet';
 import { z } from 'zod';
 import type { App, Routes } from '../http/routes.ts';
+import { narrowedTo, sectionFilter } from '../sync/parts.ts';
 import { archiveOf } from './archive.ts';
 import type { FileNeeds } from './reading.ts';
 import { importFile, startExport } from './run-task.ts';
@@ -105,7 +106,10 @@ function addImports(app: App, services: FileNeeds): void {
     app.post(
       `/api/imports/${kind}`,
       {
-        config: { access: kind === 'checklist' ? requirementCommands.create.roles : FIELD_ROLES },
+        config: {
+          access: kind === 'checklist' ? requirementCommands.create.roles : FIELD_ROLES,
+          admitsSections: true,
+        },
         bodyLimit: MAX_BYTES,
         preParsing: async ({ headers }) => checkSize(Number(headers['content-length'])),
         schema: {
@@ -143,22 +147,32 @@ export const fileRoutes: Routes<FileNeeds> = (app, services) => {
 
   for (const kind of Object.keys(EXPORTS) as ExportKind[]) {
     for (const format of EXPORTS[kind]) {
-      const querystring = z.object(
-        kind === 'registry'
-          ? {
-              without: z.string().max(2000).optional().describe('Headers to leave out, separated by commas.'),
-            }
-          : {},
-      );
+      const querystring = z
+        .object(
+          kind === 'registry'
+            ? {
+                without: z
+                  .string()
+                  .max(2000)
+                  .optional()
+                  .describe('Headers to leave out, separated by commas.'),
+              }
+            : {},
+        )
+        .extend({ section: sectionFilter });
       app.get(
         `/api/exports/${kind}.${format}`,
         {
-          config: { access: ['admin', ...FIELD_ROLES] },
+          config: { access: ['admin', ...FIELD_ROLES], admitsSections: true },
           schema: { summary: `Export ${kind} as ${format}`, querystring },
         },
         async ({ caller, query, method }, reply) => {
           const without = headersIn((query as { without?: string }).without);
-          const spool = await startExport(services, caller, { kind, format, without });
+          const spool = await startExport(services, narrowedTo(caller, query.section), {
+            kind,
+            format,
+            without,
+          });
           finished(reply.raw, () => void spool.close());
           // Any row may be too much for a workbook, and a refusal must come before the first byte.
           await (format === 'xlsx' ? spool.filled : spool.begun).catch((error: unknown) => {

@@ -1,3 +1,4 @@
+import { isSectioned } from '@trace/domain/engine/command';
 import type { Module } from '@trace/domain/engine/organization';
 import { Refusal, refuse } from '@trace/domain/engine/refusals';
 import { hasAnyRole, type Role } from '@trace/domain/engine/roles';
@@ -17,6 +18,8 @@ declare module 'fastify' {
     module?: Module;
     /** A session that an admin has ended may call it too. */
     admitsEnded?: boolean;
+    /** Someone who was given sections may call it too, since it reads through `readAs` or shows nothing of any section. */
+    admitsSections?: boolean;
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */
@@ -42,7 +45,7 @@ export function enforceAccess(
   });
 
   app.addHook('onRequest', async (request, reply) => {
-    const { access = 'member', module, admitsEnded } = request.routeOptions.config;
+    const { access = 'member', module, admitsEnded, admitsSections } = request.routeOptions.config;
     if (access === 'public') return;
     reply.header('cache-control', 'no-store');
     const secret = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -55,6 +58,7 @@ export function enforceAccess(
     }
     if (request.caller.isEnded && !admitsEnded) refuse('signed_out', { cause: 'revoked' });
     if (access !== 'member' && !hasAnyRole(request.caller.actor.roles, access)) refuse('role_not_allowed');
+    if (isSectioned(request.caller.actor) && !admitsSections) refuse('needs_all_sections');
     if (module) await requireModule(db, request.caller.orgId, module);
   });
 }

@@ -21,7 +21,9 @@ export function answerErrors(app: App): void {
     const { code, details } = refusalFor(error);
     const message = explain({ code, details }, CATALOGUES[languageOf(request)]);
     // Only the stack: a driver's error also carries the row that it failed on.
-    if (code === 'server_error') request.log.error({ stack: error.stack }, 'A request failed');
+    // A caller on a weak link who is cut off in the middle of an answer is no fault of the server's.
+    if (code === 'server_error' && !request.raw.socket.destroyed)
+      request.log.error({ stack: error.stack }, 'A request failed');
     if (code === 'too_many_requests' && !reply.hasHeader('retry-after'))
       reply.header('retry-after', details.retry_after ?? 60);
     return reply.status(statusOf(code)).type('application/json').send({ code, message, details });

@@ -3,8 +3,9 @@ import type { IncomeDashboard, IncomeRow } from '@trace/domain/money/income';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import { filtersSchema, readScope } from '../base/scope.ts';
-import { readOrg, type OrgTransaction } from '../database/database.ts';
+import type { OrgTransaction } from '../database/database.ts';
 import type { Routes } from '../http/routes.ts';
+import { narrowedTo, readAs } from '../sync/parts.ts';
 
 const querystring = filtersSchema.extend({
   commodity: input.id.optional().describe('The one last bought, by default.'),
@@ -60,9 +61,9 @@ export const paymentRoutes: Routes = (app, { db }) => {
   app.get(
     '/api/dashboards/income',
     {
-      config: { access: ['admin', 'ims_manager'], module: 'payments' },
+      config: { access: ['admin', 'ims_manager'], module: 'payments', admitsSections: true },
       schema: { summary: 'What producers earn, by region, gender and project', querystring },
     },
-    ({ caller, query }) => readOrg(db, caller.orgId, (tx) => readIncome(tx, query)),
+    ({ caller, query }) => readAs(db, narrowedTo(caller, query.section), (tx) => readIncome(tx, query)),
   );
 };

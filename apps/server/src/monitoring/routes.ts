@@ -37,7 +37,7 @@ export const monitoringRoutes: Routes<{ config: Config; monitor: Monitor }> = (
   app.post(
     '/api/events',
     {
-      config: { access: 'member' },
+      config: { access: 'member', admitsSections: true },
       schema: { summary: 'Report an event that only a device can see', body: eventSchema.options[1] },
     },
     ({ caller, body }) => {

@@ -1,11 +1,16 @@
 import { readableColumns } from '@trace/domain/engine/clearance';
+import { isAboutPerson, type DeclaredColumn } from '@trace/domain/engine/column';
+import { isSectioned } from '@trace/domain/engine/command';
 import { FIELD_ROLES, hasAnyRole } from '@trace/domain/engine/roles';
 import { producers } from '@trace/domain/farms/producers/records';
+import { RECORDS } from '@trace/domain/modules';
 import { orgOfPhoto } from '@trace/domain/values/photo-key';
+import { sql } from 'kysely';
 import { liveShares, noteRead } from '../audits/evidence.ts';
-import { readOrg } from '../database/database.ts';
+import { ownRows, type Database } from '../database/database.ts';
 import type { Caller } from '../http/caller.ts';
 import type { RowKeeper } from '../sync/journal-lines.ts';
+import { readAs } from '../sync/parts.ts';
 
 /**
  * One ground for reading a photo. `ownerId` is the organization that took it. A record can name any key, so a
@@ -13,14 +18,36 @@ import type { RowKeeper } from '../sync/journal-lines.ts';
  */
 type ReadRule = (asked: RowKeeper & { caller: Caller; key: string; ownerId: string }) => Promise<boolean>;
 
-const fieldStaff: ReadRule = async ({ caller, ownerId }) =>
-  caller.orgId === ownerId && hasAnyRole(caller.actor.roles, ['admin', ...FIELD_ROLES]);
+const PICTURED = RECORDS.flatMap((record) =>
+  Object.entries<DeclaredColumn>(record.columns)
+    .filter(
+      ([name, declared]) =>
+        declared.isPhoto || (declared.kind === 'json' && isAboutPerson(declared) && name !== 'geometry'),
+    )
+    .map(([name]) => ({ table: record.name, name })),
+);
+
+async function isInOwnSections(db: Database, caller: Caller, key: string): Promise<boolean> {
+  const naming = PICTURED.map(
+    ({ table, name }) =>
+      sql`exists (select from ${ownRows(caller.orgId, table)} where strpos(${sql.ref(name)}::text, ${key}) > 0)`,
+  );
+  return (
+    (await readAs(db, caller, (tx) => sql`select where ${sql.join(naming, sql` or `)}`.execute(tx))).rows
+      .length > 0
+  );
+}
+
+const fieldStaff: ReadRule = async ({ db, caller, key, ownerId }) =>
+  caller.orgId === ownerId &&
+  hasAnyRole(caller.actor.roles, ['admin', ...FIELD_ROLES]) &&
+  (!isSectioned(caller.actor) || isInOwnSections(db, caller, key));
 
 const readerOfProducers: ReadRule = async ({ db, caller, key, ownerId }) =>
   caller.orgId === ownerId &&
   readableColumns(producers, caller.actor.roles).includes('photo_key') &&
   Boolean(
-    await readOrg(db, ownerId, (tx) =>
+    await readAs(db, caller, (tx) =>
       tx
         .selectFrom('producers')
         .select('id')

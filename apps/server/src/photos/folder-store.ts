@@ -3,14 +3,12 @@ import { existsSync } from 'node:fs';
 import { glob, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, sep } from 'node:path';
 import { refuse } from '@trace/domain/engine/refusals';
-import { MAX_PHOTO_BYTES, PHOTO_TYPE, photoKeySchema } from '@trace/domain/values/photo-key';
+import { isJpeg, MAX_PHOTO_BYTES, PHOTO_TYPE, photoKeySchema } from '@trace/domain/values/photo-key';
 import type { Database } from '../database/database.ts';
 import { openSigner, signedQuery } from './signer.ts';
 import { URL_LIFETIME_SECONDS, type PhotoStore } from './store.ts';
 
 const PATH = '/api/photos/file';
-const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
-
 /** Photos in a local folder, behind addresses that this server signs and answers. */
 export function openFolderStore(db: Database, folder: string): PhotoStore {
   const fileOf = (key: string): string => join(folder, photoKeySchema.parse(key));
@@ -43,7 +41,6 @@ export function openFolderStore(db: Database, folder: string): PhotoStore {
     },
 
     routes(app) {
-      app.addContentTypeParser(PHOTO_TYPE, { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
       app.put(
         PATH,
         {
@@ -54,7 +51,7 @@ export function openFolderStore(db: Database, folder: string): PhotoStore {
         async ({ query, body }) => {
           if (!Buffer.isBuffer(body)) refuse('not_a_photo');
           await signer.verify(`PUT ${body.length}`, query);
-          if (!body.subarray(0, JPEG_START.length).equals(JPEG_START)) refuse('not_a_photo');
+          if (!isJpeg(body)) refuse('not_a_photo');
           if (!(await store.has(query.key))) await store.write(query.key, body);
           return { stored: true };
         },

@@ -6,6 +6,7 @@ import {
   orgOfPhoto,
   PHOTO_TYPE,
   photoKeySchema,
+  type UploadProgress,
   type UploadTicket,
 } from '@trace/domain/values/photo-key';
 import type { FastifyRequest } from 'fastify';
@@ -16,6 +17,7 @@ import { allowance } from '../http/allowance.ts';
 import type { Routes } from '../http/routes.ts';
 import type { RowKeeper } from '../sync/journal-lines.ts';
 import { mayReadPhoto } from './access.ts';
+import { receivedBytes, receivePart } from './parts.ts';
 import { openSigner, signedQuery } from './signer.ts';
 import type { PhotoStore } from './store.ts';
 
@@ -26,17 +28,53 @@ const SHARED_URL_SECONDS = 30;
 /** Bytes for each user. A photo from the app is about 300 kB, so a day's allowance holds a season's backlog. */
 const UPLOADS = { minute: 50e6, day: 2e9 };
 
-export const photoRoutes: Routes<RowKeeper & { config: Config; photos: PhotoStore }> = (app, services) => {
+export const photoRoutes: Routes<RowKeeper & { config: Config; photos: PhotoStore; dataDir: string }> = (
+  app,
+  services,
+) => {
   const { db, config, photos } = services;
   const signer = openSigner(db);
   const allowances = [allowance(UPLOADS.minute, 60), allowance(UPLOADS.day, 86_400)];
   const absolute = (url: string, { protocol, host }: Pick<FastifyRequest, 'protocol' | 'host'>): string =>
     new URL(url, config.PUBLIC_URL ?? `${protocol}://${host}`).href;
 
+  const uploading = {
+    access: ['admin', 'project_manager', ...LOT_ROLES],
+    admitsEnded: true,
+    admitsSections: true,
+  } as const;
+  app.addContentTypeParser(
+    [PHOTO_TYPE, 'application/octet-stream'],
+    { parseAs: 'buffer' },
+    (_request, body, done) => done(null, body),
+  );
+
+  app.put(
+    '/api/photos/part',
+    {
+      config: uploading,
+      bodyLimit: MAX_PHOTO_BYTES,
+      schema: {
+        summary: 'Takes the next part of a JPEG, for a link too weak to send it whole',
+        querystring: z.object({
+          key: photoKeySchema,
+          bytes: z.coerce.number().int().min(1).max(MAX_PHOTO_BYTES).describe('The length of the whole.'),
+          offset: z.coerce.number().int().min(0),
+        }),
+      },
+    },
+    async ({ caller, query, body }): Promise<UploadProgress> => {
+      if (orgOfPhoto(query.key) !== caller.orgId) refuse('no_access');
+      if (!Buffer.isBuffer(body) || body.length === 0) refuse('not_a_photo');
+      for (const spend of allowances) await spend(caller.actor.user_id, body.length);
+      return receivePart(services, query, body);
+    },
+  );
+
   app.post(
     '/api/photos/upload',
     {
-      config: { access: ['admin', 'project_manager', ...LOT_ROLES], admitsEnded: true },
+      config: uploading,
       schema: {
         summary: 'A signed address to PUT a JPEG to, unless it is stored already',
         body: z.object({ key: photoKeySchema, bytes: z.int().min(1).max(MAX_PHOTO_BYTES) }),
@@ -46,16 +84,18 @@ export const photoRoutes: Routes<RowKeeper & { config: Config; photos: PhotoStor
       const { key, bytes } = request.body;
       if (orgOfPhoto(key) !== request.caller.orgId) refuse('no_access');
       if (await photos.has(key)) return { stored: true };
-      for (const spend of allowances) await spend(request.caller.actor.user_id, bytes);
+      const received = await receivedBytes(services.dataDir, key);
+      // A photo that goes on in parts pays for each of them.
+      if (received === 0) for (const spend of allowances) await spend(request.caller.actor.user_id, bytes);
       const { url, headers } = await photos.signUpload(key, bytes);
-      return { stored: false, url: absolute(url, request), headers };
+      return { stored: false, received, url: absolute(url, request), headers };
     },
   );
 
   app.get(
     '/api/photos/url',
     {
-      config: { access: 'member' },
+      config: { access: 'member', admitsSections: true },
       schema: {
         summary: 'A signed address to GET a photo from',
         querystring: z.object({ key: photoKeySchema }),

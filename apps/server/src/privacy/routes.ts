@@ -6,10 +6,11 @@ import { producers } from '@trace/domain/farms/producers/records';
 import { HOLDINGS } from '@trace/domain/modules';
 import { orgOfPhoto, photoKeysIn } from '@trace/domain/values/photo-key';
 import { sql } from 'kysely';
-import { readOrg, type Database, type OrgTransaction } from '../database/database.ts';
+import type { Database, OrgTransaction } from '../database/database.ts';
 import type { Caller } from '../http/caller.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import type { PhotoStore } from '../photos/store.ts';
+import { readAs } from '../sync/parts.ts';
 import { subjectsOf } from './erasure.ts';
 
 async function readHeld(tx: OrgTransaction, { orgId, actor }: Caller, id: string): Promise<object> {
@@ -41,11 +42,11 @@ export const producerRoutes: Routes<{ db: Database; photos: PhotoStore }> = (app
   app.get(
     '/api/producers/:id/export',
     {
-      config: { access: ['admin', 'ims_manager'] },
+      config: { access: ['admin', 'ims_manager'], admitsSections: true },
       schema: { summary: 'All that is held on a producer, with earlier values and photos', params: idParams },
     },
     async ({ caller, params }) => {
-      const held = await readOrg(db, caller.orgId, (tx) => readHeld(tx, caller, recordId(params)));
+      const held = await readAs(db, caller, (tx) => readHeld(tx, caller, recordId(params)));
       const pictures: Record<string, string> = {};
       for (const key of new Set(photoKeysIn(JSON.stringify(held)))) {
         const jpeg = orgOfPhoto(key) === caller.orgId && (await photos.read(key));

@@ -1,3 +1,4 @@
+import type { Reader } from '../sync/parts.ts';
 import { evidenceColumns, readableColumns } from '@trace/domain/engine/clearance';
 import { input } from '@trace/domain/engine/input';
 import { present, presentedSchema } from '@trace/domain/engine/present';
@@ -9,21 +10,24 @@ import { RECORDS } from '@trace/domain/modules';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { liveShares, noteRead, openEvidence } from '../audits/evidence.ts';
-import { readOrg, type Database } from '../database/database.ts';
+import { readOrg, type Database, type OrgTransaction } from '../database/database.ts';
 import type { Caller } from '../http/caller.ts';
 import { pageLimit, pageOf } from '../http/paging.ts';
 import { idParams, recordId, type App, type Routes } from '../http/routes.ts';
 import type { RowKeeper } from '../sync/journal-lines.ts';
+import { narrowedTo, readAs, sectionFilter } from '../sync/parts.ts';
 
 /** Whose rows are read, and which of their columns. */
 interface Sight {
+  /** Set for the caller's own organization, where their sections count. */
+  reader?: Reader;
   orgId: string;
   columns: string[];
 }
 
 async function selectRows(
   db: Database,
-  { orgId, columns: names }: Sight,
+  { reader, orgId, columns: names }: Sight,
   record: RecordType,
   conditions: RawBuilder<unknown>[],
   limit: number,
@@ -32,12 +36,14 @@ async function selectRows(
   const query = sql<AnyRow>`
     select ${sql.join(columns)} from ${sql.table(record.name)}
     where ${sql.join([sql`org_id = ${orgId}`, ...conditions], sql` and `)} order by id limit ${limit}`;
-  return (await readOrg(db, orgId, (tx) => query.execute(tx))).rows;
+  const read = async (tx: OrgTransaction): Promise<AnyRow[]> => (await query.execute(tx)).rows;
+  return reader ? readAs(db, reader, read) : readOrg(db, orgId, read);
 }
 
-const ownSight = ({ orgId, actor }: Caller, record: RecordType): Sight => ({
-  orgId,
-  columns: readableColumns(record, actor.roles),
+const ownSight = (reader: Caller, record: RecordType): Sight => ({
+  reader,
+  orgId: reader.orgId,
+  columns: readableColumns(record, reader.actor.roles),
 });
 
 async function listSight(
@@ -86,6 +92,7 @@ function addRecordRoutes(app: App, services: RowKeeper, record: RecordType): voi
   const isEvidence = evidenceColumns(record).length > 0;
   const config = {
     module: record.module,
+    admitsSections: true,
     access: ROLES.filter(
       (role) => readableColumns(record, [role]).length > 0 || (role === 'auditor' && isEvidence),
     ),
@@ -111,6 +118,7 @@ function addRecordRoutes(app: App, services: RowKeeper, record: RecordType): voi
       .pipe(z.array(input.id).max(100))
       .optional()
       .describe('Only these, separated by commas.'),
+    section: sectionFilter,
     limit: pageLimit,
     after: z
       .union([input.id, z.literal('')])
@@ -129,8 +137,8 @@ function addRecordRoutes(app: App, services: RowKeeper, record: RecordType): voi
         response: { 200: z.object({ items: z.array(item), next: z.string().nullable() }) },
       },
     },
-    async ({ caller, query: { limit, after, archived, org_id, ids, ...wanted } }) => {
-      const sight = await listSight(services, caller, record, org_id);
+    async ({ caller, query: { limit, after, archived, org_id, ids, section, ...wanted } }) => {
+      const sight = await listSight(services, narrowedTo(caller, section), record, org_id);
       const conditions = [sql`(deleted_at is not null) = ${archived}`];
       if (ids) conditions.push(sql`id = any(${ids}::uuid[])`);
       if (after) conditions.push(sql`id > ${after}`);

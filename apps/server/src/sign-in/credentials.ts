@@ -23,20 +23,27 @@ export const isRevoked = (orgId: unknown, credentialId: unknown): RawBuilder<boo
 
 export const IS_REVOKED = isRevoked(sql`credentials.org_id`, sql`credentials.id::text`);
 
-type Rights = Pick<Actor, 'roles' | 'facility_ids'>;
+type Rights = Required<Pick<Actor, 'roles' | 'facility_ids' | 'section_ids'>>;
 
-/** A facility that does not exist. An empty list would mean everywhere. */
+/** A facility or a section that does not exist. An empty list would mean everywhere. */
 const NOWHERE = '00000000-0000-0000-0000-000000000000';
 
-/** What a token may do today. An admin could give themselves any role, so their tokens keep theirs. */
-export function cappedBy(owner: Rights, token: Rights): Rights {
-  const roles = token.roles.filter((role) => hasAnyRole(owner.roles, ['admin', role]));
-  if (owner.facility_ids.length === 0) return { roles, facility_ids: token.facility_ids };
-  const shared = owner.facility_ids.filter(
-    (id) => token.facility_ids.length === 0 || token.facility_ids.includes(id),
-  );
-  return { roles, facility_ids: shared.length > 0 ? shared : [NOWHERE] };
+function within(owners: readonly string[], tokens: readonly string[]): readonly string[] {
+  if (owners.length === 0) return tokens;
+  const shared = owners.filter((id) => tokens.length === 0 || tokens.includes(id));
+  return shared.length > 0 ? shared : [NOWHERE];
 }
+
+/** What a token may do today. An admin could give themselves any role, so their tokens keep theirs. */
+export const cappedBy = (owner: Rights, token: { [Key in keyof Rights]: Rights[Key] | null }): Rights => ({
+  roles: (token.roles ?? []).filter((role) => hasAnyRole(owner.roles, ['admin', role])),
+  facility_ids: within(owner.facility_ids, token.facility_ids ?? []),
+  section_ids: within(owner.section_ids, token.section_ids ?? []),
+});
+
+/** For a query that joins `users`. */
+export const OWNERS_RIGHTS = sql<Rights>`jsonb_build_object(
+  'roles', users.roles, 'facility_ids', users.facility_ids, 'section_ids', users.section_ids)`.as('owner');
 
 export async function callerWith(db: Database, secret: string, now: number): Promise<Caller> {
   const found = await db
@@ -45,21 +52,21 @@ export async function callerWith(db: Database, secret: string, now: number): Pro
       join.onRef('users.org_id', '=', 'credentials.org_id').onRef('users.id', '=', 'credentials.user_id'),
     )
     .selectAll('credentials')
-    .select(['users.roles as user_roles', 'users.facility_ids as user_facility_ids', 'users.deleted_at'])
+    .select([OWNERS_RIGHTS, 'users.deleted_at'])
     .select(IS_REVOKED.as('is_revoked'))
     .where('secret_hash', '=', hashOf(secret))
     .executeTakeFirst();
   if (!found || found.revoked_at) refuse('signed_out');
-  const { id, user_id, expires_at, last_used_at } = found;
+  const { id, user_id, expires_at, last_used_at, owner } = found;
   const isEnded = Boolean(found.is_revoked || found.deactivated_at || found.deleted_at);
-  const owner = { roles: found.user_roles, facility_ids: found.user_facility_ids };
+
   const known = { credentialId: id, orgId: found.org_id, email: found.email };
   if (found.kind === 'session') {
     if (!isEnded && expires_at && Date.parse(expires_at) < now) refuse('signed_out');
     return { ...known, isEnded, actor: { user_id, ...owner } };
   }
 
-  const rights = cappedBy(owner, { roles: found.roles ?? [], facility_ids: found.facility_ids ?? [] });
+  const rights = cappedBy(owner, found);
   if (isEnded || rights.roles.length === 0) refuse('signed_out');
   // To the minute, so that most requests write nothing. A full disk must not stop a read.
   if (!last_used_at || Date.parse(last_used_at) < now - 60_000)
@@ -133,11 +140,12 @@ export interface TokenRequest {
   name: string;
   roles: Role[];
   facility_ids: string[];
+  section_ids?: string[];
 }
 
 export async function issueToken(
   db: Database,
-  { roles, facility_ids, ...owner }: TokenRequest,
+  { roles, facility_ids, section_ids = [], ...owner }: TokenRequest,
 ): Promise<{ id: string; token: string }> {
   const token = newSecret('token');
   const { id } = await db
@@ -148,6 +156,7 @@ export async function issueToken(
       secret_hash: hashOf(token),
       roles: json(roles),
       facility_ids: json(facility_ids),
+      section_ids: json(section_ids),
     })
     .returning('id')
     .executeTakeFirstOrThrow();

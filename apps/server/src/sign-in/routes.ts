@@ -149,7 +149,7 @@ const hostedRoutes: Routes<SignInNeeds> = (app, { identity: { hosted } }) => {
 };
 
 const sessionRoutes: Routes<SignInNeeds> = (app, { db, identity }) => {
-  const config = { access: 'member' } as const;
+  const config = { access: 'member', admitsSections: true } as const;
 
   app.get(
     '/auth/organizations',

@@ -1,11 +1,12 @@
 import { checkRolesFit, tokenInput } from '@trace/domain/base/organizations/founding';
 import { revokeAccess } from '@trace/domain/base/organizations/revocation';
+import { checkSectionsFit } from '@trace/domain/base/organizations/sections';
 import { refuse } from '@trace/domain/engine/refusals';
 import { readOrg } from '../database/database.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { journalRows } from '../sync/journal-lines.ts';
 import { runAsServer } from '../sync/push.ts';
-import { cappedBy, IS_REVOKED, issueToken, revokeCredential } from './credentials.ts';
+import { cappedBy, IS_REVOKED, issueToken, OWNERS_RIGHTS, revokeCredential } from './credentials.ts';
 import type { SignInNeeds } from './identity.ts';
 
 export const tokenRoutes: Routes<SignInNeeds> = (app, services) => {
@@ -27,9 +28,15 @@ export const tokenRoutes: Routes<SignInNeeds> = (app, services) => {
           ).type,
           wanted.roles,
         );
-        const own = await tx.selectFrom('facilities').select('id').where('org_id', '=', orgId).execute();
-        if (!wanted.facility_ids.every((id) => own.some((facility) => facility.id === id)))
-          refuse('not_found', { field: 'facility_ids' });
+        checkSectionsFit(wanted.roles, wanted.section_ids);
+        for (const [table, field] of [
+          ['facilities', 'facility_ids'],
+          ['sections', 'section_ids'],
+        ] as const) {
+          const own = await tx.selectFrom(table).select('id').where('org_id', '=', orgId).execute();
+          if (!wanted[field].every((id) => own.some((each) => each.id === id)))
+            refuse('not_found', { field });
+        }
       });
       const issued = await issueToken(db, { ...wanted, org_id: orgId, user_id: actor.user_id });
       await journalRows(services, 'credentials', { id: issued.id });
@@ -48,7 +55,7 @@ export const tokenRoutes: Routes<SignInNeeds> = (app, services) => {
         )
         .select(['credentials.id', 'credentials.name', 'credentials.roles', 'credentials.facility_ids'])
         .select(['user_id', 'users.name as user_name', 'credentials.created_at', 'last_used_at'])
-        .select(['users.roles as user_roles', 'users.facility_ids as user_facility_ids'])
+        .select(['credentials.section_ids', OWNERS_RIGHTS])
         .where('credentials.org_id', '=', caller.orgId)
         .where('kind', '=', 'token')
         .where('revoked_at', 'is', null)
@@ -56,15 +63,7 @@ export const tokenRoutes: Routes<SignInNeeds> = (app, services) => {
         .where((eb) => eb.not(IS_REVOKED))
         .orderBy('credentials.created_at')
         .execute();
-      const items = tokens.map(({ user_roles, user_facility_ids, ...token }) =>
-        Object.assign(
-          token,
-          cappedBy(
-            { roles: user_roles, facility_ids: user_facility_ids },
-            { roles: token.roles ?? [], facility_ids: token.facility_ids ?? [] },
-          ),
-        ),
-      );
+      const items = tokens.map(({ owner, ...token }) => Object.assign(token, cappedBy(owner, token)));
       return { items, next: null };
     },
   );

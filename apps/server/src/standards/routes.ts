@@ -1,7 +1,7 @@
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { readCatalogue, readCataloguePage } from './catalogue.ts';
 
-const MEMBERS = { access: 'member', module: 'certification' } as const;
+const MEMBERS = { access: 'member', admitsSections: true, module: 'certification' } as const;
 
 export const catalogueRoutes: Routes = (app, { db }) => {
   app.get(

@@ -14,8 +14,12 @@ type Counts = Pick<
 const MAX_CLUSTERS = 2000;
 
 /** Statuses and what is due are today's. The season picks purchases, and inspections with their actions. */
-export async function readImsDashboard(tx: OrgTransaction, filters: Filters): Promise<ImsDashboard> {
-  const { today, choices, own, inSeason, inRegion } = await readScope(tx, filters);
+export async function readImsDashboard(
+  tx: OrgTransaction,
+  filters: Filters,
+  isSectioned: boolean,
+): Promise<ImsDashboard> {
+  const { today, choices, own, inSeason, inRegion } = await readScope(tx, filters, isSectioned);
   const isOfRegion = filters.region ? sql`region = ${filters.region}` : sql`true`;
   const members = sql`(select * from ${own('producers')} where deleted_at is null and ${isOfRegion}) members`;
   const place = sql.ref(filters.region ? 'village' : 'region');
@@ -37,11 +41,14 @@ export async function readImsDashboard(tx: OrgTransaction, filters: Filters): Pr
     tx,
   );
 
+  // The days are added up by region alone. A section's purchases are few enough to read.
+  const days = isSectioned
+    ? sql`(select date, net_g, net_g * certified_share as certified_g from ${own('purchases')}
+        where deleted_at is null and ${inRegion('producer_id')}) days`
+    : sql`(select * from ${own('purchase_days')} where purchases > 0 and ${isOfRegion}) days`;
   const months = await sql<ImsDashboard['months'][number]>`
     select to_char(date, 'YYYY-MM') as month, sum(net_g)::float8 / 1000 as purchased_kg, round(sum(certified_g))::float8 / 1000 as certified_kg
-    from ${own('purchase_days')} where purchases > 0 and ${inSeason('date')} and ${isOfRegion} group by 1 order by 1`.execute(
-    tx,
-  );
+    from ${days} where ${inSeason('date')} group by 1 order by 1`.execute(tx);
 
   const places = await sql<Pick<Cluster, 'name' | 'lng' | 'lat'>>`
     select ${place} as name, avg(west + east) / 2 as lng, avg(south + north) / 2 as lat

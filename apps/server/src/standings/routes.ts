@@ -1,16 +1,20 @@
+import { isSectioned } from '@trace/domain/engine/command';
 import { MANAGER_ROLES } from '@trace/domain/engine/roles';
 import { filtersSchema } from '../base/scope.ts';
-import { readOrg } from '../database/database.ts';
 import type { Routes } from '../http/routes.ts';
+import { narrowedTo, readAs } from '../sync/parts.ts';
 import { readImsDashboard } from './ims-dashboard.ts';
 
 export const dashboardRoutes: Routes = (app, { db }) => {
   app.get(
     '/api/dashboards/ims',
     {
-      config: { access: MANAGER_ROLES, module: 'certification' },
+      config: { access: MANAGER_ROLES, module: 'certification', admitsSections: true },
       schema: { summary: "The internal management system's figures", querystring: filtersSchema },
     },
-    ({ caller, query }) => readOrg(db, caller.orgId, (tx) => readImsDashboard(tx, query)),
+    ({ caller, query }) => {
+      const reader = narrowedTo(caller, query.section);
+      return readAs(db, reader, (tx) => readImsDashboard(tx, query, isSectioned(reader.actor)));
+    },
   );
 };

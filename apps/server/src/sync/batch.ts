@@ -175,7 +175,7 @@ async function decideAll(
   const batch = { kind: 'batch', org_id: storage.orgId, now: time, feeds: storage.movesOf(writes) } as const;
   const noted = journalled.length > 0 ? changeJournal?.add(time, lineOf(batch, journalled)) : undefined;
   try {
-    await storage.save(writes);
+    await storage.save(workspace);
     await writeEntries(storage.tx, [...written.values()]);
   } finally {
     await noted;

@@ -1,13 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { isEditable } from '@trace/domain/engine/edits';
 import { allColumns, type AnyRow, type RecordType } from '@trace/domain/engine/record-type';
-import type { Storage, TableWrites } from '@trace/domain/engine/workspace';
+import type { Storage, TableWrites, Workspace } from '@trace/domain/engine/workspace';
 import { lotSerial, SERVER_PREFIX } from '@trace/domain/ledger/label';
 import { RECORDS } from '@trace/domain/modules';
+import { placementOf } from '@trace/domain/replica/placements';
 import { CATALOGUE_ID } from '@trace/domain/standards/standards';
 import { sql } from 'kysely';
 import { inJson } from '../database/column-sql.ts';
 import { enterOrg, json, rowsOf, unseenOrg, type OrgTransaction } from '../database/database.ts';
+import { placeRows, type Restamp } from './placing.ts';
 
 /** A batch reached an organization whose feed it had not locked. It starts again with that lock too. */
 export class NeedsLocks extends Error {}
@@ -18,6 +20,7 @@ const storedColumns = (record: RecordType): string[] => [
   'editor',
   'editor_base',
   ...(isEditable(record) ? ['edits'] : []),
+  ...(placementOf(record) ? ['homes', 'former_homes', 'moved_step', 'over_on'] : []),
   ...Object.keys(allColumns(record)),
 ];
 
@@ -105,6 +108,8 @@ export class FeedStorage implements Storage {
     return JSON.parse(rows[0]?.found ?? '[]') as AnyRow[];
   }
 
+  readonly mayLack = (): boolean => false;
+
   async hasMoreThan(orgId: string, record: RecordType, count: number): Promise<boolean> {
     await this.enter(orgId);
     const beyond = sql`select from ${sql.table(record.name)} where org_id = ${orgId} limit 1 offset ${count}`;
@@ -130,12 +135,16 @@ export class FeedStorage implements Storage {
   }
 
   /** Writes the rows, and moves each feed that got any one step on. */
-  async save(writes: readonly TableWrites[]): Promise<void> {
-    for (const [orgId, tables] of Map.groupBy(writes, (table) => table.orgId)) {
-      await this.enter(orgId);
+  async save(workspace: Workspace): Promise<void> {
+    for (const [orgId, tables] of Map.groupBy(workspace.writes(), (table) => table.orgId)) {
       const step = this.#steps.get(orgId) as number;
+      const restamps = Map.groupBy(await placeRows(workspace, orgId, tables, step), ({ record }) => record);
+      await this.enter(orgId);
+      for (const [record, rows] of restamps) await this.#restamp(record, rows, step);
       for (const table of inWritingOrder(tables)) await this.#saveTable(table, step);
-      const names = tables.map((table) => table.record.name);
+      const names = [...new Set([...tables.map(({ record }) => record), ...restamps.keys()])].map(
+        ({ name }) => name,
+      );
       await this.tx
         .insertInto('feed_steps')
         .values({ org_id: orgId, step, token: randomBytes(6).toString('base64url'), tables: json(names) })
@@ -148,6 +157,23 @@ export class FeedStorage implements Storage {
         .execute();
     }
     await this.enter(this.orgId);
+  }
+
+  /** Nothing that anyone edits has changed, so their versions stay. */
+  async #restamp({ name }: RecordType, restamps: readonly Restamp[], step: number): Promise<void> {
+    const places = restamps.map(({ row: { org_id, id, homes, former_homes, moved_step } }) => ({
+      org_id,
+      id,
+      homes,
+      former_homes,
+      moved_step,
+    }));
+    await sql`update ${sql.table(name)} stored
+      set step = ${step}, homes = placed.homes, former_homes = placed.former_homes, moved_step = placed.moved_step
+      from ${rowsOf(name, places)} placed
+      where stored.org_id = ${places[0]?.org_id} and stored.id = any(${places.map(({ id }) => id)}::uuid[]) and stored.id = placed.id`.execute(
+      this.tx,
+    );
   }
 
   async #saveTable({ record, inserted, updated }: TableWrites, step: number): Promise<void> {

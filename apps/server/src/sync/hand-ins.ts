@@ -149,7 +149,7 @@ export const handInRoutes: Routes<SyncNeeds> = (app, services) => {
   app.post(
     '/sync/hand-in',
     {
-      config: { access: 'member', admitsEnded: true },
+      config: { access: 'member', admitsEnded: true, admitsSections: true },
       bodyLimit: MAX_PUSH_BYTES,
       schema: {
         summary: 'Leave changes for a manager to decide on. A session that was revoked may still do this.',

@@ -1,11 +1,12 @@
 import { hash } from 'node:crypto';
-import { readableColumns } from '@trace/domain/engine/clearance';
-import type { PackedTable } from '@trace/domain/engine/packing';
+import { formatPart } from '@trace/domain/engine/part';
 import type { Pull } from '@trace/domain/engine/protocol';
+import { allColumns, type RecordType } from '@trace/domain/engine/record-type';
 import { refuse } from '@trace/domain/engine/refusals';
 import { RECORDS } from '@trace/domain/modules';
+import { mayLack } from '@trace/domain/replica/placements';
 import { sum } from '@trace/domain/values/quantity';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import {
   formatCursor,
   parseCursor,
@@ -13,13 +14,34 @@ import {
   type Cursor,
   type Mark,
 } from '../../../../packages/domain/src/engine/cursor.ts';
-import { readOrg, type Database, type OrgTransaction } from '../database/database.ts';
-import type { Caller } from '../http/caller.ts';
-import { endOfStep, readSection, sectionsOf, type Readable } from './sections.ts';
+import { json, readOrg, type OrgTransaction } from '../database/database.ts';
+import type { Committer } from './batch.ts';
+import { changesPart, readDepartures, type Passage } from './departures.ts';
+import { isInPart, windowOf, type Reader } from './parts.ts';
+import { endOfStep, readableBy, readStage, stagesOf, type Readable } from './stages.ts';
 
 export const ROWS_PER_PAGE = 10_000;
 
-async function isInHistory(tx: OrgTransaction, orgId: string, { step, token }: Mark): Promise<boolean> {
+/** Raise it when a release changes who reads an existing column, or rewrites rows in a migration. All then pull afresh. */
+const EDITION = 2;
+
+/** Stands in a cursor for the stage that comes before the rows: the ids of those that have left. */
+const GONE = 'gone-';
+
+export interface Wanted {
+  since?: string;
+  /** Leaves out what was over before the last season, or before `from` if that is earlier. */
+  recent?: boolean;
+  from?: string;
+  /** The columns, as `table.column`, that the caller's rows were pulled without. */
+  lacks?: string[];
+}
+
+export async function isInHistory(
+  tx: OrgTransaction,
+  orgId: string,
+  { step, token }: Mark,
+): Promise<boolean> {
   if (step === START.step) return true;
   const found = await tx
     .selectFrom('feed_steps')
@@ -30,6 +52,15 @@ async function isInHistory(tx: OrgTransaction, orgId: string, { step, token }: M
   return found?.token === token;
 }
 
+export const headOf = (tx: OrgTransaction, orgId: string): Promise<Mark> =>
+  tx
+    .selectFrom('feed_steps')
+    .select(['step', 'token'])
+    .where('org_id', '=', orgId)
+    .orderBy('step', 'desc')
+    .limit(1)
+    .executeTakeFirstOrThrow();
+
 async function tablesWrittenAfter(tx: OrgTransaction, orgId: string, step: number): Promise<Set<string>> {
   const { rows } = await sql<{ name: string }>`
     select distinct jsonb_array_elements_text(tables) as name from feed_steps where org_id = ${orgId} and step > ${step}`.execute(
@@ -38,80 +69,140 @@ async function tablesWrittenAfter(tx: OrgTransaction, orgId: string, step: numbe
   return new Set(rows.map((row) => row.name));
 }
 
-/**
- * One page of the rows written after the cursor, section by section. The feed's head when a pull begins is its
- * upper bound; a row written again meanwhile moves above it, and comes in the pull that follows at once.
- */
-async function readPage(
-  tx: OrgTransaction,
-  orgId: string,
-  readable: Readable[],
-  from: Cursor,
-  head: Mark,
-  limit: number,
-): Promise<Pull> {
-  const upTo = from.page?.upTo ?? head;
-  const tables: PackedTable[] = [];
-  const written = from.step === START.step ? undefined : await tablesWrittenAfter(tx, orgId, from.step);
-  const sections = sectionsOf(readable);
-  const resumeAt = sections.findIndex(({ name }) => name === from.page?.table);
-  let room = limit;
+const COLUMN_PATHS = new Set(
+  RECORDS.flatMap((record) => Object.keys(allColumns(record)).map((name) => `${record.name}.${name}`)),
+);
 
-  for (const { name, sources, isAwaited } of sections.slice(Math.max(resumeAt, 0))) {
-    const changed = sources.filter(({ record }) => !written || written.has(record.name));
-    const after = from.page?.table === name ? from.page : endOfStep(from.step);
-    const found = await readSection(tx, orgId, changed, { after, until: endOfStep(upTo.step), limit: room });
-    tables.push(...found.tables);
-    room -= sum(found.tables, ({ count }) => count);
-    const endsEarly = isAwaited && from.page?.table === name && found.tables.length > 0;
-    const stoppedAt = found.stoppedAt ?? (endsEarly ? endOfStep(upTo.step) : undefined);
-    if (stoppedAt)
-      return {
-        cursor: formatCursor({ ...from, page: { upTo, table: name, ...stoppedAt } }),
-        more: true,
-        tables,
-      };
+const digestOf = (value: unknown): string => hash('sha256', JSON.stringify(value), 'base64url').slice(0, 8);
+
+/** One pull, of as many pages as it takes. */
+interface Journey extends Passage {
+  readable: Readable[];
+  /** Those of the caller's missing columns that this server has. */
+  filling: string[];
+  aim: string;
+}
+
+/** True of the rows whose missing columns hold anything but the default that the device has given them. */
+const needsFilling = ({ record, columns }: Readable, filling: readonly string[]): RawBuilder<boolean>[] =>
+  Object.entries(allColumns(record))
+    .filter(([name]) => columns.includes(name) && filling.includes(`${record.name}.${name}`))
+    .map(([name, declared]) =>
+      'fallback' in declared
+        ? sql`coalesce(to_jsonb(${sql.ref(name)}), 'null') <> ${json(declared.fallback)}`
+        : sql`true`,
+    );
+
+/** Why a row that has not been written since the cursor may be wanted all the same. */
+function reasonsToGoBack(journey: Journey, source: Readable): RawBuilder<boolean>[] {
+  const { record } = source;
+  const { reader, from, filling } = journey;
+  const hasEntered = changesPart(journey) && mayLack(from.part, record);
+  return [
+    ...needsFilling(source, filling),
+    ...(hasEntered ? [sql<boolean>`not ${isInPart(reader, record, from.part)}`] : []),
+  ];
+}
+
+/**
+ * One page of a pull: first the ids of the rows that have left the caller's part, then the rows that are new to it,
+ * stage by stage. The feed's head when a pull begins is its upper bound; a row written again meanwhile moves above
+ * it, and comes in the pull that follows at once.
+ */
+async function readPage(tx: OrgTransaction, journey: Journey, head: Mark, limit: number): Promise<Pull> {
+  const { reader, from, to, readable, aim } = journey;
+  const [upTo, isFirst] = [from.page?.upTo ?? head, from.step === START.step];
+  const written = isFirst ? undefined : await tablesWrittenAfter(tx, reader.orgId, from.step);
+  const isWritten = ({ name }: RecordType): boolean => !written || written.has(name);
+  const page: Pick<Pull, 'tables' | 'gone'> = { tables: [] };
+  const stopAt = (table: string, place: { step: number; id: string }): Pull => ({
+    ...page,
+    cursor: formatCursor({ ...from, page: { upTo, aim, table, step: place.step, id: place.id } }),
+    more: true,
+  });
+
+  if (!isFirst && (!from.page || from.page.table.startsWith(GONE))) {
+    const records = readable
+      .map(({ record }) => record)
+      .filter((record) => changesPart(journey) || isWritten(record));
+    const after = from.page && { table: from.page.table.slice(GONE.length), id: from.page.id };
+    const { gone, stoppedAt } = await readDepartures(tx, journey, records, after, limit);
+    if (Object.keys(gone).length > 0) page.gone = gone;
+    if (stoppedAt) return stopAt(GONE + stoppedAt.table, { step: 0, id: stoppedAt.id });
   }
-  return { cursor: formatCursor({ ...upTo, scope: from.scope }), more: head.step > upTo.step, tables };
+
+  const stages = stagesOf(readable);
+  const resumeAt = stages.findIndex(({ name }) => name === from.page?.table);
+  let room = limit;
+  for (const { name, sources, isAwaited, weight = 1 } of stages.slice(Math.max(resumeAt, 0))) {
+    let goesBack = false;
+    const due = sources.flatMap((source): Readable[] => {
+      const reasons = isFirst ? [] : reasonsToGoBack(journey, source);
+      if (reasons.length === 0 && !isWritten(source.record)) return [];
+      goesBack ||= reasons.length > 0;
+      const isNew = sql.join([sql`step > ${from.step}`, ...reasons], sql` or `);
+      return [{ ...source, only: sql`(${isNew}) and ${isInPart(reader, source.record, to)}` }];
+    });
+    const after = from.page?.table === name ? from.page : endOfStep(goesBack ? 0 : from.step);
+    const stretch = { after, until: endOfStep(upTo.step), limit: Math.max(1, Math.floor(room / weight)) };
+    const found = await readStage(tx, reader.orgId, due, stretch);
+    page.tables.push(...found.tables);
+    room -= weight * sum(found.tables, ({ count }) => count);
+    const endsEarly = isAwaited && from.page?.table === name && found.tables.length > 0;
+    const stoppedAt = found.stoppedAt ?? (endsEarly || room <= 0 ? endOfStep(upTo.step) : undefined);
+    if (stoppedAt) return stopAt(name, stoppedAt);
+  }
+  const filled = journey.filling.length > 0 ? journey.filling : undefined;
+  return {
+    ...page,
+    filled,
+    cursor: formatCursor({ ...upTo, scope: from.scope, part: to }),
+    more: head.step > upTo.step,
+  };
 }
 
 export function pull(
-  db: Database,
-  { orgId, actor }: Caller,
-  since: string | undefined,
+  { db, clock }: Pick<Committer, 'db' | 'clock'>,
+  reader: Reader,
+  { since, recent, from, lacks = [], follows }: Wanted & { follows?: Mark },
   limit = ROWS_PER_PAGE,
 ): Promise<Pull> {
-  const readable = RECORDS.filter(({ staysOnServer }) => !staysOnServer)
-    .map((record) => ({
-      record,
-      columns: readableColumns(record, actor.roles),
-    }))
-    .filter(({ columns }) => columns.length > 0);
-  const scope = hash(
-    'sha256',
-    JSON.stringify(readable.map(({ record, columns }) => [record.name, columns])),
-    'base64url',
-  ).slice(0, 8);
-  const start: Cursor = { ...START, scope };
-  const cursor = since
+  const { orgId, actor } = reader;
+  const readable = readableBy(actor.roles);
+  const scope = digestOf([EDITION, actor.roles.toSorted()]);
+  const filling = lacks.filter((path) => COLUMN_PATHS.has(path));
+  const given = since
     ? (parseCursor(since) ?? refuse('bad_request', { problem: 'since is not a cursor of this server' }))
-    : start;
+    : undefined;
 
   return readOrg(db, orgId, async (tx) => {
-    const head = await tx
-      .selectFrom('feed_steps')
-      .select(['step', 'token'])
-      .where('org_id', '=', orgId)
-      .orderBy('step', 'desc')
-      .limit(1)
-      .executeTakeFirstOrThrow();
-    if (since === formatCursor({ ...head, scope })) return { cursor: since, more: false, tables: [] };
-
-    const isRestored = !(await isInHistory(tx, orgId, cursor.page?.upTo ?? cursor));
-    if (!isRestored && cursor.scope === scope) return readPage(tx, orgId, readable, cursor, head, limit);
-    return {
-      ...(await readPage(tx, orgId, readable, start, head, limit)),
-      reset: isRestored ? 'restored' : 'roles',
+    const head = await headOf(tx, orgId);
+    const to = {
+      section_ids: actor.section_ids ?? [],
+      since: recent ? await windowOf(tx, orgId, clock.now(), from) : undefined,
     };
+    const start: Cursor = { ...START, scope, part: to };
+    const journey = {
+      reader,
+      from: given ?? start,
+      to,
+      readable,
+      filling,
+      aim: digestOf([formatPart(to), filling]),
+    };
+    const afresh = async (reset: Pull['reset']): Promise<Pull> => ({
+      ...(await readPage(tx, { ...journey, from: start }, head, limit)),
+      reset,
+    });
+
+    if (follows && !(await isInHistory(tx, orgId, follows))) return afresh('restored');
+    if (filling.length === 0 && since === formatCursor({ ...start, ...head }))
+      return { cursor: since, more: false, tables: [] };
+    const { page } = journey.from;
+    if (!(await isInHistory(tx, orgId, page?.upTo ?? journey.from))) return afresh('restored');
+    // A program that asks for no window may know nothing of `gone`, and must still lose a section that it has lost.
+    const isLost =
+      journey.from.scope !== scope || (page ? page.aim !== journey.aim : !recent && changesPart(journey));
+    return isLost ? afresh('roles') : readPage(tx, journey, head, limit);
   });
 }

@@ -1,11 +1,14 @@
 import { hash, randomUUID } from 'node:crypto';
 import { schemaVersionOf, type Actor, type Command } from '@trace/domain/engine/command';
+import { heldAt } from '@trace/domain/engine/cursor';
 import { check } from '@trace/domain/engine/input';
+import type { Held } from '@trace/domain/engine/part';
 import { APPLIED, type Change, type Outcome, type Push } from '@trace/domain/engine/protocol';
 import { refuse, type Problem } from '@trace/domain/engine/refusals';
 import { ROLES } from '@trace/domain/engine/roles';
 import type { Intent } from '@trace/domain/engine/run';
 import { commandOfType, idsMadeBy, isIntent, readIntent } from '@trace/domain/modules';
+import { isSameValue } from '@trace/domain/values/equality';
 import { stringify } from 'safe-stable-stringify';
 import type { z } from 'zod';
 import { stepSeenAt } from '../../../../packages/domain/src/engine/cursor.ts';
@@ -16,6 +19,15 @@ import { receiptsOf, type Receipts } from './receipts.ts';
 import { SERVER_COMMANDS } from './server-commands.ts';
 
 export const MAX_PUSH_BYTES = 32 * 1024 * 1024;
+
+const lastHolding = new WeakMap<Actor, Actor>();
+
+/** The changes of a push share one actor where they can, so that it is encoded once for their receipts and the journal. */
+function holding(actor: Actor, held: Held | undefined): Actor {
+  if (!held) return actor;
+  if (!isSameValue(lastHolding.get(actor)?.held, held)) lastHolding.set(actor, { ...actor, held });
+  return lastHolding.get(actor) as Actor;
+}
 
 export function submissionOf(
   { orgId, deviceId, actor }: Sender,
@@ -36,7 +48,7 @@ export function submissionOf(
     seen_step: typeof change.seen === 'string' ? stepSeenAt(change.seen) : null,
     digest: hash('sha256', stringify([change.type, change.data]), 'base64url').slice(0, 22),
   };
-  return { arrival, actor, intent, makes: idsMadeBy(change) };
+  return { arrival, actor: holding(actor, heldAt(change.seen ?? '')), intent, makes: idsMadeBy(change) };
 }
 
 export async function apply(

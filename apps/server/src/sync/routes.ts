@@ -1,13 +1,16 @@
 import { compact } from '@trace/domain/compact';
+import { cursorInput, formatMark, parseMark } from '@trace/domain/engine/cursor';
+import { input } from '@trace/domain/engine/input';
 import {
   APPLIED,
   deviceIdSchema,
   pushSchema,
   type Enrolment,
   type Outcome,
+  type Pull,
   type Push,
 } from '@trace/domain/engine/protocol';
-import { explain } from '@trace/domain/engine/refusals';
+import { explain, refuse } from '@trace/domain/engine/refusals';
 import { PREFIX_ALPHABET } from '@trace/domain/ledger/label';
 import { CATALOGUES } from '@trace/domain/locales/catalogues';
 import type { FastifyRequest } from 'fastify';
@@ -25,8 +28,10 @@ import type { Committer } from './batch.ts';
 import { checkOwnDevice, enrolDevice, noteSync } from './devices.ts';
 import { JOURNALLED, withMergedTwins, type Journal } from './journal.ts';
 import { mapStyles } from './map-styles.ts';
+import { readOlder } from './older.ts';
 import { giveUp, sentBy } from './open-changes.ts';
-import { pull, ROWS_PER_PAGE } from './pull.ts';
+import { fitPage } from './page-size.ts';
+import { headOf, isInHistory, pull, ROWS_PER_PAGE } from './pull.ts';
 import { MAX_PUSH_BYTES, push, senderOf } from './push.ts';
 
 const outcomeSchema = z.object({
@@ -44,7 +49,36 @@ const pullSchema = z.object({
   tables: z.array(
     z.object({ name: z.string(), count: z.int(), columns: z.record(z.string(), z.array(z.unknown())) }),
   ),
+  gone: z
+    .record(z.string(), z.array(z.guid()))
+    .optional()
+    .describe("By table, the rows that are no longer the caller's."),
 });
+
+const markInput = cursorInput.transform(
+  (text) => parseMark(text) ?? refuse('bad_request', { problem: 'follows is not a mark of this server' }),
+);
+
+const pullQuery = z.object({
+  since: cursorInput.optional(),
+  limit: z.coerce.number().int().min(1).max(ROWS_PER_PAGE).default(ROWS_PER_PAGE),
+  bytes: z.coerce.number().int().min(1000).optional().describe('The most that a page may take, compressed.'),
+  recent: z.stringbool().optional().describe('Leaves out what was over before the last season began.'),
+  from: input.day.optional().describe('With `recent`: an earlier day to go back to.'),
+  lacks: z
+    .string()
+    .max(8000)
+    .transform((text) => text.split(','))
+    .optional()
+    .describe(
+      "Columns that the caller's rows lack, as `table.column`. The rows that have values in them come again.",
+    ),
+  follows: markInput.optional().describe('The `mark` of the last push.'),
+  sent_at: pushSchema.shape.sent_at,
+  compact: z.stringbool().optional().describe("The app's own layout, which may change."),
+});
+
+const OWN_PART = { access: 'member', admitsSections: true } as const;
 
 /** Adds the sentence for a refusal, in the request's language. */
 function wordedFor(request: Pick<FastifyRequest, 'headers'>): (outcome: Outcome) => Outcome {
@@ -97,7 +131,7 @@ export const syncRoutes: Routes<SyncNeeds> = (app, services) => {
   app.post(
     '/sync',
     {
-      config: { access: 'member' },
+      config: OWN_PART,
       bodyLimit: MAX_PUSH_BYTES,
       schema: {
         summary: 'Apply changes, in order',
@@ -106,44 +140,74 @@ export const syncRoutes: Routes<SyncNeeds> = (app, services) => {
           200: z.object({
             results: z.array(outcomeSchema),
             now: z.iso.datetime().describe("The server's time."),
+            mark: z.string().describe('Where the feed now stands. A later call may give it as `follows`.'),
+            restored: z
+              .literal(true)
+              .optional()
+              .describe('A restore has taken the push that `follows` names. Send that again first.'),
           }),
         },
       },
     },
     async ({ caller, body, headers }) => {
-      const results = await receive(services, caller, body);
-      return { results: results.map(wordedFor({ headers })), now: new Date().toISOString() };
+      const { db } = services;
+      const follows = body.follows && markInput.parse(body.follows);
+      const isLost =
+        follows && !(await readOrg(db, caller.orgId, (tx) => isInHistory(tx, caller.orgId, follows)));
+      const results = isLost ? [] : await receive(services, caller, body);
+      return {
+        results: results.map(wordedFor({ headers })),
+        now: new Date().toISOString(),
+        mark: formatMark(await readOrg(db, caller.orgId, (tx) => headOf(tx, caller.orgId))),
+        restored: isLost || undefined,
+      };
     },
   );
 
   app.get(
     '/sync',
     {
-      config: { access: 'member' },
+      config: OWN_PART,
       onResponse: async ({ caller }, reply) =>
         reply.statusCode === 200 ? noteSync(services.db, caller) : undefined,
       schema: {
         summary: 'The rows that changed after a cursor',
-        querystring: z.object({
-          since: z.string().max(400).optional(),
-          limit: z.coerce.number().int().min(1).max(ROWS_PER_PAGE).optional(),
-          sent_at: pushSchema.shape.sent_at,
-          compact: z.stringbool().optional().describe("The app's own layout, which may change."),
-        }),
+        querystring: pullQuery,
         response: { 200: pullSchema },
       },
     },
-    async ({ caller, query }) => {
+    async ({ caller, query }, reply) => {
       await services.clock.hear(query.sent_at);
-      const page = await pull(services.db, caller, query.since, query.limit);
-      return query.compact ? compact(page) : page;
+      async function read(limit: number): Promise<Pull> {
+        const page = await pull(services, caller, query, limit);
+        return query.compact ? compact(page) : page;
+      }
+      return reply.type('application/json').send((await fitPage(read, query.limit, query.bytes)) as never);
     },
+  );
+
+  app.get(
+    '/sync/older',
+    {
+      config: OWN_PART,
+      schema: {
+        summary: 'The rows about one producer, lot, visit or payment run that were over before a day',
+        querystring: z.object({
+          subject: input.code.describe("The record's id, or a lot's code."),
+          since: input.day,
+        }),
+        response: { 200: pullSchema.pick({ tables: true }) },
+      },
+    },
+    async ({ caller, query }) => ({
+      tables: await readOlder(services.db, caller, query.subject, query.since),
+    }),
   );
 
   app.post(
     '/api/devices',
     {
-      config: { access: 'member' },
+      config: OWN_PART,
       schema: {
         summary: "A device's prefix for lot codes, and the address for its labels",
         body: z.object({

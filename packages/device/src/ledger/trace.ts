@@ -1,6 +1,7 @@
 import { intakeOrigin, mergeOrigins, type Origin, type Place } from '@trace/domain/ledger/origins';
 import type { Lot } from '@trace/domain/ledger/records';
 import { downstreamShares, walkUpstream, type TraceNode } from '@trace/domain/ledger/trace';
+import { sum } from '@trace/domain/values/quantity';
 import { sql, type RawBuilder } from 'kysely';
 import type { LocalDb } from '../storage/tables.ts';
 
@@ -87,7 +88,7 @@ export async function traceUpstream(db: LocalDb, lotId: string): Promise<LocalTr
   );
   const links: TraceLink[] = [];
   const shares = walkUpstream(graphOf(lots), lotId, (from, to, share) => links.push({ from, to, share }));
-  return { lots, links, shares };
+  return { lots, links: links.filter(({ from }) => lots.has(from)), shares };
 }
 
 const STEP_AHEAD = sql`
@@ -125,6 +126,10 @@ function placeOfLot(lot: TracedLot): Place {
   const only = countries?.includes(',') ? null : countries;
   return intakeOrigin(countries !== null, only, lot.supplier_certificate_id !== null);
 }
+
+/** The share of the traced lot that came from lots which this device does not hold. */
+export const shareElsewhere = ({ lots, shares }: LocalTrace): number =>
+  sum(shares, ([id, share]) => (lots.has(id) ? 0 : share));
 
 /** Goods that came from another business count as of unknown origin here; the server can see past a partner's gate. */
 export function localOrigins({ lots, shares }: LocalTrace): Origin[] {

@@ -1,13 +1,15 @@
 import { isRefusalCode, Refusal, type Details } from '@trace/domain/engine/refusals';
 import type { SignedUpload } from '@trace/domain/values/photo-key';
-import { gzipSync, strToU8 } from 'fflate';
+import { sum } from '@trace/domain/values/quantity';
+import { gzipSync, strFromU8, strToU8 } from 'fflate';
 
 /** The server did not answer, or something other than the server did. It is never a refusal. */
 export class Unreachable extends Error {}
 
-/** Long enough for a full page over a weak mobile link. */
-const TIMEOUT_MS = 120_000;
-const UPLOAD_TIMEOUT_MS = 300_000;
+/** How long nothing may come before a request is given up. The slowest of the server's answers takes a third of it. */
+const SILENCE_MS = 40_000;
+/** No progress shows while a body goes up, so that gets as long as it takes at 16 kbit/s. */
+const SLOWEST_BYTES_PER_MS = 2;
 
 /** A day's purchases shrink to a sixth, and an uplink is the slowest part of a weak signal. */
 const ZIP_FROM = 4096;
@@ -20,7 +22,39 @@ export interface ServerAddress {
   fetch?: typeof fetch;
 }
 
-type Reader<Result> = (response: Response) => Promise<Result>;
+interface Reply {
+  status: number;
+  bytes: Uint8Array;
+}
+
+/** JSON as it travels. */
+export interface Packed {
+  bytes: Uint8Array;
+  headers: Record<string, string>;
+}
+
+function pack(body: object): Packed {
+  const json = strToU8(JSON.stringify(body));
+  const headers = { 'content-type': 'application/json' };
+  return json.length > ZIP_FROM
+    ? { bytes: gzipSync(json, { level: 3 }), headers: { ...headers, 'content-encoding': 'gzip' } }
+    : { bytes: json, headers };
+}
+
+function parse({ bytes }: Reply): unknown {
+  try {
+    return JSON.parse(strFromU8(bytes));
+  } catch (cause) {
+    throw new Unreachable('The answer did not come from the server.', { cause });
+  }
+}
+
+function joined(chunks: readonly Uint8Array[]): Uint8Array {
+  const whole = new Uint8Array(sum(chunks, ({ length }) => length));
+  chunks.reduce((offset, chunk) => (whole.set(chunk, offset), offset + chunk.length), 0);
+  return whole;
+}
+
 type Failure = { code?: string; details?: Details };
 
 /** Calls the server. It throws the server's `Refusal`, or `Unreachable`. */
@@ -47,61 +81,63 @@ export class ServerApi {
     return this.send('POST', path, body);
   }
 
-  async send<Result>(method: string, path: string, body?: object): Promise<Result> {
-    const json = body && JSON.stringify(body);
-    const zipped = json && json.length > ZIP_FROM ? gzipSync(strToU8(json), { level: 3 }) : undefined;
-    const headers = {
-      ...(await this.#headers()),
-      ...(body && { 'content-type': 'application/json' }),
-      ...(zipped && { 'content-encoding': 'gzip' }),
-    };
-    const request = { method, headers, body: (zipped as Uint8Array<ArrayBuffer> | undefined) ?? json };
-    return this.#ask(path, request, (response) => response.json() as Promise<Result>, TIMEOUT_MS);
+  send<Result>(method: string, path: string, body?: object): Promise<Result> {
+    return this.sendPacked(method, path, body && pack(body));
   }
 
-  /** A file. There is no time limit, since the server may take minutes to write a large one. */
+  async sendPacked<Result>(method: string, path: string, body?: Packed): Promise<Result> {
+    return parse(await this.#ask(method, path, body, SILENCE_MS)) as Result;
+  }
+
+  /** A file. There is no time limit, since the server may take minutes to begin a large one. */
   async download(path: string): Promise<Uint8Array> {
-    const headers = await this.#headers();
-    return this.#ask(path, { headers }, async (response) => new Uint8Array(await response.arrayBuffer()));
+    return (await this.#ask('GET', path)).bytes;
   }
 
   /** Sends bytes to a signed address, which may be another host's and so gets no token. Returns the status. */
-  putSigned({ url, headers }: SignedUpload, bytes: Uint8Array): Promise<number> {
-    const request = { method: 'PUT', headers, body: bytes as Uint8Array<ArrayBuffer> };
-    return this.#reach(url, request, async ({ status }) => status, UPLOAD_TIMEOUT_MS);
+  async putSigned({ url, headers }: SignedUpload, bytes: Uint8Array): Promise<number> {
+    return (await this.#reach('PUT', url, { bytes, headers }, SILENCE_MS)).status;
   }
 
-  async #ask<Result>(
-    path: string,
-    request: RequestInit,
-    read: Reader<Result>,
-    timeoutMs?: number,
-  ): Promise<Result> {
-    const answer = await this.#reach(
-      this.#address.url + path,
-      request,
-      async (response) =>
-        response.ok ? { result: await read(response) } : { failure: (await response.json()) as Failure },
-      timeoutMs,
-    );
-    if ('result' in answer) return answer.result as Result;
-    const { code, details } = answer.failure ?? {};
+  async #ask(method: string, path: string, body?: Packed, silenceMs?: number): Promise<Reply> {
+    const headers = { ...(await this.#headers()), ...body?.headers };
+    const reply = await this.#reach(method, this.#address.url + path, { ...body, headers }, silenceMs);
+    if (reply.status < 300) return reply;
+    const { code, details } = (parse(reply) ?? {}) as Failure;
     throw code && isRefusalCode(code)
       ? new Refusal(code, details)
       : new Unreachable('The answer did not come from the server.');
   }
 
-  /** The time limit covers reading the answer too. */
-  async #reach<Result>(
+  /** Only silence ends a request, so one that is slow but steady always gets through. */
+  async #reach(
+    method: string,
     url: string,
-    request: RequestInit,
-    read: Reader<Result>,
-    timeoutMs?: number,
-  ): Promise<Result> {
+    { bytes, headers }: Partial<Packed>,
+    silenceMs?: number,
+  ): Promise<Reply> {
     const abort = new AbortController();
-    const timer = timeoutMs && setTimeout(() => abort.abort(), timeoutMs);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function waitFor(sendingMs: number): void {
+      clearTimeout(timer);
+      if (silenceMs) timer = setTimeout(() => abort.abort(), silenceMs + sendingMs);
+    }
     try {
-      return await read(await (this.#address.fetch ?? fetch)(url, { ...request, signal: abort.signal }));
+      waitFor((bytes?.length ?? 0) / SLOWEST_BYTES_PER_MS);
+      const body = bytes as Uint8Array<ArrayBuffer> | undefined;
+      const response = await (this.#address.fetch ?? fetch)(url, {
+        method,
+        headers,
+        body,
+        signal: abort.signal,
+      });
+      const chunks: Uint8Array[] = [];
+      const reader = response.body?.getReader();
+      for (let read = await reader?.read(); read && !read.done; read = await reader?.read()) {
+        chunks.push(read.value);
+        waitFor(0);
+      }
+      return { status: response.status, bytes: joined(chunks) };
     } catch (cause) {
       throw new Unreachable('The server cannot be reached.', { cause });
     } finally {

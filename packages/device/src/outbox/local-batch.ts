@@ -1,4 +1,5 @@
 import type { Actor } from '@trace/domain/engine/command';
+import { heldAt } from '@trace/domain/engine/cursor';
 import { WAITING } from '@trace/domain/engine/protocol';
 import type { AnyRow, RecordType } from '@trace/domain/engine/record-type';
 import { refuse, statusOf, type Problem } from '@trace/domain/engine/refusals';
@@ -6,6 +7,7 @@ import { attempt, decide, prefetch, type Intent } from '@trace/domain/engine/run
 import { Workspace, type Storage } from '@trace/domain/engine/workspace';
 import { lotSerial } from '@trace/domain/ledger/label';
 import { FOLLOWERS } from '@trace/domain/modules';
+import { mayLack } from '@trace/domain/replica/placements';
 import { sql } from 'kysely';
 import { lotsAhead } from '../ledger/trace.ts';
 import { loadRows, putPending } from '../storage/replica.ts';
@@ -32,7 +34,7 @@ export class LocalBatch implements Storage {
   static async open(db: LocalDb, { orgId, userId }: Owner): Promise<LocalBatch> {
     const user = await db
       .selectFrom('users')
-      .select(['roles', 'facility_ids'])
+      .select(['roles', 'facility_ids', 'section_ids'])
       .where('id', '=', userId)
       .executeTakeFirst();
     return new LocalBatch(
@@ -53,6 +55,10 @@ export class LocalBatch implements Storage {
 
   load(_: string, record: RecordType, column: string, values: string[]): Promise<AnyRow[]> {
     return loadRows(this.#db, record, column, values);
+  }
+
+  mayLack(record: RecordType): boolean {
+    return mayLack(heldAt(this.settings.seen ?? ''), record);
   }
 
   async hasMoreThan(_: string, record: RecordType, count: number): Promise<boolean> {

@@ -1,5 +1,5 @@
 import { Refusal } from '@trace/domain/engine/refusals';
-import type { UploadTicket } from '@trace/domain/values/photo-key';
+import type { UploadProgress, UploadTicket } from '@trace/domain/values/photo-key';
 import { toUint8Array } from 'js-base64';
 import type { Link } from '../link/link.ts';
 import { sentAt } from '../link/retention.ts';
@@ -7,16 +7,41 @@ import { Unreachable } from '../link/server-api.ts';
 import { lastHeardAt } from '../storage/settings.ts';
 import { readPhoto } from './album.ts';
 
-/** What S3 and the server's own store answer to an address that has expired. */
-const EXPIRED = 403;
+/** Each part is as large as the link has lately carried. Returns whether the server has the whole. */
+async function sendInParts(
+  { api, network }: Link,
+  key: string,
+  bytes: Uint8Array,
+  from: number,
+  shouldStop: () => boolean,
+): Promise<boolean> {
+  for (let offset = from; !shouldStop();) {
+    const part = bytes.slice(offset, offset + network.up.bytes);
+    const path = `/api/photos/part?key=${key}&bytes=${bytes.length}&offset=${offset}`;
+    const body = { bytes: part, headers: { 'content-type': 'application/octet-stream' } };
+    const progress = await network.up.time(part.length, () =>
+      api.sendPacked<UploadProgress>('PUT', path, body),
+    );
+    network.progress += 1;
+    if (progress.stored) return true;
+    offset = progress.received;
+  }
+  return false;
+}
 
-async function upload(link: Link, key: string, mayAskAgain = true): Promise<boolean> {
-  const { db, api } = link;
+/** Returns whether the server says that it has the photo. */
+async function upload(link: Link, key: string, shouldStop: () => boolean): Promise<boolean> {
+  const { db, api, network } = link;
   const bytes = toUint8Array((await readPhoto(db, key)) ?? '');
-  const ticket = await api.post<UploadTicket>('/api/photos/upload', { key, bytes: bytes.length });
+  const ask = (): Promise<UploadTicket> => api.post('/api/photos/upload', { key, bytes: bytes.length });
+  const ticket = await ask();
   if (ticket.stored) return true;
-  const status = await api.putSigned(ticket, bytes);
-  return status === EXPIRED && mayAskAgain ? upload(link, key, false) : status < 300;
+  if (ticket.received === 0 && bytes.length <= network.up.bytes) {
+    await network.up.time(bytes.length, () => api.putSigned(ticket, bytes));
+    // The answer to the PUT proves nothing: a captive portal says 200 to anything.
+    if ((await ask()).stored) return true;
+  }
+  return sendInParts(link, key, bytes, ticket.received, shouldStop);
 }
 
 /** Sends pending photos, oldest first. One that fails stays pending, and does not hold up the others. */
@@ -30,7 +55,8 @@ export async function uploadPhotos(link: Link, shouldStop: () => boolean): Promi
   for (const { key } of pending) {
     if (shouldStop()) return;
     try {
-      if (!(await upload(link, key))) continue;
+      if (!(await upload(link, key, shouldStop))) continue;
+      link.network.progress += 1;
       const sent_at = sentAt(link.clock, await lastHeardAt(link.db));
       await link.write((db) =>
         db.updateTable('photos').set({ state: 'uploaded', sent_at }).where('key', '=', key).execute(),

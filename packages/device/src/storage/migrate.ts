@@ -1,5 +1,4 @@
 import type { ColumnKind } from '@trace/domain/engine/column';
-import { formatCursor, parseCursor } from '@trace/domain/engine/cursor';
 import { allColumns, type RecordType } from '@trace/domain/engine/record-type';
 import { Refusal } from '@trace/domain/engine/refusals';
 import { RECORDS } from '@trace/domain/modules';
@@ -27,6 +26,11 @@ const MIGRATIONS: readonly (readonly string[])[] = [
   ],
   ['alter table photos add column sent_at text'],
   ['alter table outbox add column receipt text'],
+  [
+    'create table pages (position integer primary key, page text not null)',
+    'create table borrowed (record text not null, id text not null, borrowed_at text not null, primary key (record, id)) without rowid',
+    'create table former_rows (id text primary key, producer_id text not null) without rowid',
+  ],
 ];
 
 const AFFINITY: Partial<Record<ColumnKind, string>> = {
@@ -66,22 +70,34 @@ async function shapeTable(db: LocalDb, record: RecordType): Promise<void> {
   await createIndexes(db, record);
 }
 
+type Shape = [table: string, columns: string[], indexes: string[]][];
+
+/** Past this many new columns, a table comes again whole, which keeps the request short. */
+const MOST_NAMED = 8;
+
+/** The columns that one shape has and an earlier one had not, as `table.column`. The id stands for a whole table. */
+function columnsAdded(before: Shape, after: Shape): string[] {
+  return after.flatMap(([table, columns]) => {
+    const had = before.find(([name]) => name === table)?.[1];
+    const added = columns.filter((name) => !had?.includes(name));
+    return (had && added.length <= MOST_NAMED ? added : ['id']).map((name) => `${table}.${name}`);
+  });
+}
+
 /**
  * The replica's tables follow from the record declarations. When those have grown, the old rows stay
- * usable offline, and the next sync pulls everything afresh to fill the new columns.
+ * usable offline, and the next sync brings only those that have a value in a new column.
  */
 async function shapeReplica(db: LocalDb): Promise<void> {
-  const replica_shape = JSON.stringify(
-    RECORDS.map((record) => [record.name, Object.keys(record.columns), indexesOf(record)]),
-  );
+  const shape: Shape = RECORDS.map((record) => [record.name, Object.keys(record.columns), indexesOf(record)]);
+  const replica_shape = JSON.stringify(shape);
   const stored = await readSettings(db);
   if (stored.replica_shape === replica_shape) return;
   for (const record of RECORDS) await shapeTable(db, record);
-  // A cursor of another scope gets everything afresh, and still shows whether the server was restored meanwhile.
-  const cursor = parseCursor(stored.cursor ?? '');
+  const added = stored.cursor ? columnsAdded(JSON.parse(stored.replica_shape ?? '[]') as Shape, shape) : [];
   await writeSettings(db, {
     replica_shape,
-    cursor: cursor && formatCursor({ ...cursor, scope: '' }),
+    lacks: [...(stored.lacks ? stored.lacks.split(',') : []), ...added].join(),
     // Earlier versions left the bytes of erased people in the file.
     needs_scrub: stored.forgotten,
   });

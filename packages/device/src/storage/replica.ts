@@ -10,6 +10,8 @@ import type { LocalDb, SyncState } from './tables.ts';
 export const listOf = (values: readonly string[]): RawBuilder<string> =>
   sql`(select value from json_each(${values}))`;
 
+type OnClash = 'replace' | 'ignore';
+
 /**
  * Any number of rows in one statement: one by one is 25 times slower in a browser. `shared` holds the
  * columns that are the same in all of them.
@@ -20,10 +22,11 @@ export async function putRows(
   names: readonly string[],
   rows: readonly unknown[][],
   shared: Record<string, unknown> = {},
+  onClash: OnClash = 'replace',
 ): Promise<void> {
   if (rows.length === 0) return;
   const values = [...names.map((_, index) => sql.raw(`value ->> ${index}`)), ...Object.values(shared)];
-  await sql`insert or replace into ${sql.table(table)} (${sql.join([...names, ...Object.keys(shared)].map((name) => sql.ref(name)))})
+  await sql`insert or ${sql.raw(onClash)} into ${sql.table(table)} (${sql.join([...names, ...Object.keys(shared)].map((name) => sql.ref(name)))})
     select ${sql.join(values)} from jsonb_each(${rows})`.execute(db);
 }
 
@@ -33,6 +36,7 @@ function putRecords(
   record: RecordType,
   count: number,
   columns: Record<string, unknown[]>,
+  onClash?: OnClash,
 ): Promise<void> {
   const searched = (record.searchable ?? []).flatMap((name) => (columns[name] ? [columns[name]] : []));
   const searchOf = (_: unknown, index: number): string =>
@@ -52,6 +56,7 @@ function putRecords(
     varying.map(([name]) => name),
     rows,
     shared,
+    onClash,
   );
 }
 
@@ -89,6 +94,7 @@ export async function putPulled(
   db: LocalDb,
   orgId: string,
   { name, count, columns }: PackedTable,
+  onClash?: OnClash,
 ): Promise<void> {
   const record = recordNamed(name);
   if (!record) return;
@@ -97,11 +103,17 @@ export async function putPulled(
     column,
     unpackColumn(kind, columns[column] as unknown[]),
   ]);
-  await putRecords(db, record, count, {
-    ...Object.fromEntries(unpacked),
-    org_id: [orgId],
-    sync_state: ['synced'],
-  });
+  await putRecords(
+    db,
+    record,
+    count,
+    {
+      ...Object.fromEntries(unpacked),
+      org_id: [orgId],
+      sync_state: ['synced'],
+    },
+    onClash,
+  );
 }
 
 /** Shows the effects of unsent work, after putting the server's version of each row aside. */
@@ -139,5 +151,6 @@ export async function restoreConfirmed(db: LocalDb): Promise<void> {
 }
 
 export async function clearReplica(db: LocalDb): Promise<void> {
-  for (const { name } of RECORDS) await db.deleteFrom(name).execute();
+  for (const name of [...RECORDS.map((record) => record.name), 'borrowed'] as const)
+    await db.deleteFrom(name).execute();
 }

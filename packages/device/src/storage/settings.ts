@@ -10,6 +10,13 @@ export interface Settings {
   cursor?: string;
   /** The last cursor whose rows are in the replica. */
   seen?: string;
+  /** Where the feed stood after the last push, until the rows of that push have been pulled. */
+  pushed?: string;
+  /** The columns, as `table.column` and separated by commas, that an upgrade added and no pull has filled. */
+  lacks?: string;
+  /** The day that the window was widened to, and when. */
+  reach_back_to?: string;
+  reach_back_at?: string;
   prefix?: string;
   lot_serial?: string;
   public_url?: string;

@@ -47,6 +47,12 @@ export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & LocalC
   outbox: OutboxTable;
   /** The server's version of each row that unsent work has changed, as JSON; null where that work made the row. */
   confirmed: { record: string; id: string; row: string | null };
+  /** The pages of a pull that is not complete yet, as JSON. */
+  pages: { position: Generated<number>; page: string };
+  /** Rows from before the device's window, which a screen has fetched. */
+  borrowed: { record: string; id: string; borrowed_at: string };
+  /** Whose the rows were that have left the device, while a change in the outbox names them. */
+  former_rows: { id: string; producer_id: string };
   settings: { name: string; value: string };
   drafts: { name: string; data: Record<string, unknown> };
   /** A photo is `taken` until a saved change names it. `jpeg` is in base64. */

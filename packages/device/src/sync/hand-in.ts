@@ -27,7 +27,7 @@ export async function handIn(link: Link): Promise<boolean> {
   if ((await readSettings(db)).seen)
     await link.write(async (tx) => {
       await clearReplica(tx);
-      for (const table of ['confirmed', 'drafts'] as const) await tx.deleteFrom(table).execute();
+      for (const table of ['confirmed', 'drafts', 'pages'] as const) await tx.deleteFrom(table).execute();
       await tx.deleteFrom('settings').where('name', 'not in', KEPT_SETTINGS).execute();
       await writeSettings(tx, { needs_scrub: 'yes' });
     });
@@ -36,8 +36,9 @@ export async function handIn(link: Link): Promise<boolean> {
   await pushWithdrawals(link, PATH);
   // Also what the server has had: it keeps only what it lacks, which after a restore is more than the queue.
   await db.updateTable('outbox').set({ state: 'resend' }).where('state', '=', 'settled').execute();
-  for (let entries = await nextBatch(link, 0); entries.length > 0; entries = await nextBatch(link, 0)) {
-    await api.post(PATH, bodyOf(link, entries));
+  link.network.askedUpTo = 0;
+  for (let entries = await nextBatch(link); entries.length > 0; entries = await nextBatch(link)) {
+    await link.network.up.time(link.network.up.bytes, () => api.post(PATH, bodyOf(link, entries)));
     const ids = listOf(entries.map(({ id }) => id));
     await link.write((tx) => tx.deleteFrom('outbox').where('id', 'in', ids).execute());
   }

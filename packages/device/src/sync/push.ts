@@ -5,24 +5,38 @@ import {
   MAX_CHANGES_PER_PUSH,
   WAITING,
   type Outcome,
+  type Pushed,
 } from '@trace/domain/engine/protocol';
 import { Refusal, statusOf } from '@trace/domain/engine/refusals';
+import { sum } from '@trace/domain/values/quantity';
 import { sql } from 'kysely';
 import type { Link } from '../link/link.ts';
 import { keptSince, sentAt } from '../link/retention.ts';
 import { rebase } from '../outbox/rebase.ts';
 import { listOf } from '../storage/replica.ts';
+import { readSettings, writeSettings } from '../storage/settings.ts';
 import type { Entry as StoredEntry, EntryState } from '../storage/tables.ts';
 
-/** An accepted change whose rows never came is asked about again: the cursor cannot tell if a restore took it. */
 const TO_SEND: EntryState[] = ['queued', 'applied', 'resend', 'waiting', 'held'];
-/** Small enough to get through a weak link before the timeout. A larger change travels alone. */
-const PUSH_BYTES = 1_000_000;
+/** What the server takes in one transaction without keeping others waiting. A larger change travels alone. */
+const MOST_TEXT = 1_000_000;
+/** A change's id, type and time, beside its data. */
+const ENVELOPE = 160;
+/** A day's purchases shrink to a fifth on the wire. */
+const SHRINKAGE = 5;
+
+/** A restore has taken changes that were accepted, and whose rows had not been pulled. */
+class Restored extends Error {}
 
 /** With the server's time, if it was the server that answered. */
-type Answer = Outcome & { now?: string };
+type Answer = Outcome & { now?: string; mark?: string };
 
-type Entry = Omit<StoredEntry, 'code' | 'details' | 'answered_at'>;
+type Entry = Omit<StoredEntry, 'code' | 'details' | 'answered_at'> & { bytes: number };
+
+const textOf = ({ bytes, seen }: Entry): number => bytes + seen.length + ENVELOPE;
+
+const markOf = (answers: readonly Answer[]): string | undefined =>
+  answers.filter(({ status }) => status === APPLIED).at(-1)?.mark;
 
 const STATE_AFTER: Record<number, EntryState> = {
   [APPLIED]: 'applied',
@@ -56,13 +70,15 @@ export const bodyOf = ({ deviceId, clock }: Link, entries: Entry[]): object => (
 });
 
 /** If the server rejects a whole request as malformed or too large, the change at fault is found by halving. */
-async function send(link: Link, entries: Entry[]): Promise<Answer[]> {
+async function send(link: Link, entries: Entry[], follows: string | undefined): Promise<Answer[]> {
   try {
-    const { results, now } = await link.api.post<{ results: Outcome[]; now?: string }>(
-      '/sync',
-      bodyOf(link, entries),
+    const { results, now, mark, restored } = await link.network.up.time(
+      sum(entries, textOf) / SHRINKAGE,
+      () => link.api.post<Pushed>('/sync', { ...bodyOf(link, entries), follows }),
     );
-    return results.map((outcome) => ({ ...outcome, now }));
+    if (restored) throw new Restored();
+    link.network.progress += 1;
+    return results.map((outcome) => ({ ...outcome, now, mark }));
   } catch (error) {
     if (!(error instanceof Refusal) || (error.code !== 'bad_request' && error.code !== 'too_large'))
       throw error;
@@ -74,7 +90,8 @@ async function send(link: Link, entries: Entry[]): Promise<Answer[]> {
         details: error.details,
       }));
     const half = Math.floor(entries.length / 2);
-    return [...(await send(link, entries.slice(0, half))), ...(await send(link, entries.slice(half)))];
+    const first = await send(link, entries.slice(0, half), follows);
+    return [...first, ...(await send(link, entries.slice(half), markOf(first) ?? follows))];
   }
 }
 
@@ -93,7 +110,8 @@ async function record(link: Link, entries: Entry[], outcomes: Answer[]): Promise
       };
     })
     .filter(({ was, state }) => state !== was);
-  if (answers.length === 0) return;
+  const pushed = markOf(outcomes);
+  if (answers.length === 0 && !pushed) return;
 
   await link.write(async (db) => {
     // An entry that the user discarded while it was under way keeps its new state.
@@ -105,6 +123,7 @@ async function record(link: Link, entries: Entry[], outcomes: Answer[]): Promise
       );
     const hasLostEffects = answers.some(({ state }) => state === 'refused' || state === 'conflict');
     await (hasLostEffects ? rebase(db, link.owner, store) : store());
+    if (pushed) await writeSettings(db, { pushed });
     if (now)
       await db
         .deleteFrom('outbox')
@@ -127,35 +146,64 @@ export async function pushWithdrawals(link: Link, path = '/sync'): Promise<void>
   await link.write((db) => db.deleteFrom('outbox').where('id', 'in', listOf(withdrawn)).execute());
 }
 
-export async function nextBatch({ db }: Link, after: number): Promise<Entry[]> {
-  const due = await db
-    .selectFrom('outbox')
-    .select(['position', 'id', 'type', 'schema_version', 'data', 'acted_at', 'seen', 'state', 'receipt'])
-    .select(sql<number>`length(data)`.as('bytes'))
-    .where('state', 'in', TO_SEND)
-    .where('position', '>', after)
-    .orderBy('position')
-    .limit(MAX_CHANGES_PER_PUSH)
-    .execute();
-  let bytes = 0;
-  return due.filter((entry, index) => (bytes += entry.bytes) <= PUSH_BYTES || index === 0);
+function readDue({ db, network }: Link, after: number, states = TO_SEND): Promise<Entry[]> {
+  return (
+    db
+      .selectFrom('outbox')
+      .select(['position', 'id', 'type', 'schema_version', 'data', 'acted_at', 'seen', 'state', 'receipt'])
+      .select(sql<number>`length(data)`.as('bytes'))
+      .where('state', 'in', states)
+      .where('position', '>', after)
+      // The server keeps these by itself. Asking after them again at each cut could keep the rest from ever being sent.
+      .where(sql<boolean>`not (state in ('waiting', 'held') and position <= ${network.askedUpTo})`)
+      .orderBy('position')
+      .limit(MAX_CHANGES_PER_PUSH)
+      .execute()
+  );
 }
 
-/** Sends the queue, oldest first. While a batch travels, the last one's answers are stored and the next is read. */
-export async function push(link: Link): Promise<void> {
-  await pushWithdrawals(link);
-  let entries = await nextBatch(link, 0);
+/** As many of the first entries as the link has lately carried. */
+function fitting({ network }: Link, due: Entry[]): Entry[] {
+  const most = Math.min(MOST_TEXT, network.up.bytes * SHRINKAGE);
+  let text = 0;
+  return due.filter((entry, index) => (text += textOf(entry)) <= most || index === 0);
+}
+
+export const nextBatch = async (link: Link): Promise<Entry[]> => fitting(link, await readDue(link, 0));
+
+/** While a batch travels, the last one's answers are stored and the next is read. */
+async function sendQueue(link: Link): Promise<void> {
+  let follows = (await readSettings(link.db)).pushed || undefined;
+  // Without a mark, only asking again shows whether the server still has what it accepted.
+  const states = follows ? TO_SEND.filter((state) => state !== 'applied') : TO_SEND;
+  let due = await readDue(link, 0, states);
   let answered: [Entry[], Answer[]] = [[], []];
-  while (entries.length > 0) {
+  while (due.length > 0) {
+    const entries = fitting(link, due);
     const { position } = entries.at(-1) as Entry;
-    const sending = send(link, entries);
-    const reading = record(link, ...answered).then(() => nextBatch(link, position));
+    const sending = send(link, entries, follows);
+    const reading = record(link, ...answered).then(() => readDue(link, position, states));
     // Neither may outlive the round when the other fails.
     await Promise.allSettled([sending, reading]);
+    due = await reading;
+    link.network.askedUpTo = Math.max(link.network.askedUpTo, answered[0].at(-1)?.position ?? 0);
     answered = [entries, await sending];
-    entries = await reading;
+    follows = markOf(answered[1]) ?? follows;
     // What was queued while the last batch travelled goes in this round too.
-    if (entries.length === 0) entries = await nextBatch(link, position);
+    if (due.length === 0) due = await readDue(link, position, states);
   }
   await record(link, ...answered);
+  link.network.askedUpTo = Math.max(link.network.askedUpTo, answered[0].at(-1)?.position ?? 0);
+}
+
+/** Sends the queue, oldest first, or reports that the server has gone back to a backup. */
+export async function push(link: Link): Promise<'done' | 'restored'> {
+  await pushWithdrawals(link);
+  try {
+    await sendQueue(link);
+    return 'done';
+  } catch (error) {
+    if (error instanceof Restored) return 'restored';
+    throw error;
+  }
 }

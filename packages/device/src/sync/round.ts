@@ -7,6 +7,7 @@ import { forgetErased } from '../privacy/erasure.ts';
 import { scrub } from '../privacy/scrub.ts';
 import { readSettings, writeSettings } from '../storage/settings.ts';
 import type { LocalDb } from '../storage/tables.ts';
+import { returnBorrowed } from './older.ts';
 import { pull } from './pull.ts';
 import { push } from './push.ts';
 
@@ -25,9 +26,9 @@ const resendSettled = (db: LocalDb): Promise<unknown> =>
 export async function syncRound(link: Link, onRows: (count: number) => void): Promise<void> {
   // Without a cursor, nothing would show that a restore has taken what was sent.
   if (!(await readSettings(link.db)).cursor) await resendSettled(link.db);
-  await push(link);
-  while ((await pull(link, onRows)) === 'restored') {
+  while ((await push(link)) === 'restored' || (await pull(link, onRows)) === 'restored') {
     await enrol(link);
+    link.network.askedUpTo = 0;
     await link.write(async (db) => {
       await resendSettled(db);
       await resendPhotos(db);
@@ -36,11 +37,12 @@ export async function syncRound(link: Link, onRows: (count: number) => void): Pr
       const revoked = await db.selectFrom('revocations').select('credential_id').execute();
       const again = revoked.map((data) => ({ command: revokeAccess, data }));
       await enqueue(db, link.owner, link.clock, again);
-      await writeSettings(db, { cursor: undefined });
+      await writeSettings(db, { cursor: undefined, pushed: undefined });
     });
-    await push(link);
   }
 
+  link.network.askedUpTo = 0;
+  await returnBorrowed(link);
   await forgetErased(link);
   await scrub(link.db);
   await writeSettings(link.db, { last_sync_at: link.clock.now(), lock: undefined });

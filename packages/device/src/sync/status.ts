@@ -1,4 +1,5 @@
-import { stepSeenAt } from '@trace/domain/engine/cursor';
+import { heldAt, stepSeenAt } from '@trace/domain/engine/cursor';
+import type { Held } from '@trace/domain/engine/part';
 import { Refusal } from '@trace/domain/engine/refusals';
 import { Unreachable } from '../link/server-api.ts';
 import { readSettings, type Lock } from '../storage/settings.ts';
@@ -23,6 +24,8 @@ export interface StoredStatus {
   heardAt?: string;
   /** The address that labels point to. */
   publicUrl?: string;
+  /** What the device holds, unless that is everything. */
+  held?: Held;
   /** While it is set, the device takes no work and the app shows no record. */
   lock?: Lock;
 }
@@ -33,6 +36,9 @@ export interface SyncStatus extends StoredStatus {
   pulledRows: number;
   failure?: SyncFailure;
 }
+
+/** What only this device has: changes and photos. */
+export const unsentIn = ({ pending, pendingPhotos }: StoredStatus): number => pending + pendingPhotos;
 
 export const isRevocation = (error: unknown): boolean =>
   error instanceof Refusal && error.code === 'signed_out' && error.details.cause === 'revoked';
@@ -60,6 +66,7 @@ export async function readStoredStatus(db: LocalDb): Promise<StoredStatus> {
     .executeTakeFirstOrThrow();
   return {
     pendingPhotos: photos.count,
+    held: heldAt(seen ?? ''),
     isAutoSync: auto_sync !== 'off',
     heardAt: seen && new Date(stepSeenAt(seen)).toISOString(),
     pending: total('queued', 'resend', 'withdrawn'),

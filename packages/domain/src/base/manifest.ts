@@ -5,8 +5,9 @@ import { customFields } from './custom-fields/records.ts';
 import { exceptions } from './exceptions/records.ts';
 import { commodityCommands, facilityCommands } from './organizations/commands.ts';
 import { addPartner, removePartner, setPartnerDisclosure } from './organizations/partners.ts';
-import { commodities, facilities, partners, revocations, users } from './organizations/records.ts';
+import { commodities, facilities, partners, revocations, sections, users } from './organizations/records.ts';
 import { revokeAccess } from './organizations/revocation.ts';
+import { sectionCommands } from './organizations/sections.ts';
 import { updateOrganization } from './organizations/settings.ts';
 import { userCommands } from './organizations/users.ts';
 import { seasonCommands } from './seasons/commands.ts';
@@ -16,6 +17,7 @@ export const baseManifest = defineManifest({
   records: [
     organizations,
     users,
+    sections,
     facilities,
     commodities,
     partners,
@@ -26,6 +28,7 @@ export const baseManifest = defineManifest({
   ],
   commands: [
     ...Object.values(userCommands),
+    ...Object.values(sectionCommands),
     ...Object.values(facilityCommands),
     ...Object.values(commodityCommands),
     updateOrganization,

@@ -23,11 +23,13 @@ import { overallStatus } from '../standings/standings.ts';
 import { dayIn, middayOf } from '../values/calendar.ts';
 import { quantityOf, toGrams } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
+import { guestInput, readSeller, sellerOf } from './guests.ts';
 
 /** When a purchase was made and what was known by then, which its claims and holds are judged by from now on. */
 function witness(
   context: Context,
   deal: Pick<Purchase, 'lot_id' | 'producer_id' | 'plot_id' | 'commodity_id' | 'date'>,
+  isSellerHeld: boolean,
 ): Timing & Pick<Purchase, 'after_recall_ids' | 'turn'> {
   const { date, producer_id } = deal;
   const { today, actedOn, org } = context;
@@ -48,7 +50,7 @@ function witness(
   const wasBeforeIt = (): boolean =>
     entry === 'office' &&
     assessHarvest({ history: heard, certificates: [] }, timing).denials[ANY_STANDARD] !== 'suspended';
-  if (overallStatus(heard) === 'suspended' && !wasBeforeIt())
+  if (isSellerHeld && overallStatus(heard) === 'suspended' && !wasBeforeIt())
     refuse('producer_suspended', { field: 'producer_id' });
 
   const isEarlier = (recall: Recall): boolean =>
@@ -85,6 +87,7 @@ export const recordPurchase = defineCommand({
     lot_code: lotCodeInput.nullish(),
     facility_id: input.id,
     producer_id: input.id,
+    ...guestInput,
     plot_id: input.id.nullish(),
     commodity_id: input.id,
     gross_kg: input.kg,
@@ -107,6 +110,7 @@ export const recordPurchase = defineCommand({
   }),
   roles: FIELD_ROLES,
   module: 'traceability',
+  reachesGuests: true,
   makes: ({ id, lot_id }) => [id, lot_id],
   withCodes: (data, newLotCode) => ({ ...data, lot_code: data.lot_code ?? newLotCode() }),
   withDay: (data, day) => ({ ...data, date: data.date ?? day }),
@@ -117,13 +121,20 @@ export const recordPurchase = defineCommand({
     view.where(lots, 'code', data.lot_code);
     view.get(facilities, data.facility_id);
     view.get(commodities, data.commodity_id);
-    view.get(producers, data.producer_id);
+    const sellerId = readSeller(view, data)?.id;
     view.get(plots, data.plot_id);
     readCustomFields(view);
-    readHarvestFacts(view, data.producer_id);
-    readTerms(view, data.producer_id);
+    readHarvestFacts(view, sellerId);
+    readTerms(view, sellerId ?? data.producer_id);
   },
-  decide(data, context) {
+  decide(given, context) {
+    const seller = sellerOf(context, given);
+    const isSellerHeld = seller !== undefined && context.holds(seller);
+    const data = {
+      ...given,
+      producer_id: seller?.id ?? given.producer_id,
+      seller_name: isSellerHeld ? null : given.seller_name,
+    };
     const { id, lot_id, facility_id, producer_id, plot_id, commodity_id, grade } = data;
     context.workAt(facility_id);
     if (data.net_kg > data.gross_kg) refuse('net_exceeds_gross', { field: 'net_kg' });
@@ -135,7 +146,7 @@ export const recordPurchase = defineCommand({
     const subject = { producer_id, purchase_id: id, lot_id };
     needLive(context, facilities, facility_id, 'facility_id', subject);
     const need = needLiveOrPast(data.of_archived, date);
-    need(context, producers, producer_id, 'producer_id', subject);
+    if (seller) need(context, producers, producer_id, 'producer_id', subject);
     const commodity = needLive(context, commodities, commodity_id, 'commodity_id', subject);
     const plot = plot_id ? need(context, plots, plot_id, 'plot_id', subject) : undefined;
     const misfit = plot && plotMisfit(plot, data);
@@ -144,7 +155,11 @@ export const recordPurchase = defineCommand({
       openException(context, 'plot_reassigned', subject);
     }
 
-    const timing = witness(context, { lot_id, producer_id, plot_id: plot_id ?? null, commodity_id, date });
+    const timing = witness(
+      context,
+      { lot_id, producer_id, plot_id: plot_id ?? null, commodity_id, date },
+      isSellerHeld,
+    );
     const net_g = toGrams(data.net_kg);
     const qty_g = quantityOf(commodity, net_g);
     if (qty_g === 0) refuse('field_not_positive', { field: 'net_kg' });

@@ -3,7 +3,7 @@ import { exceptions } from '../base/exceptions/records.ts';
 import type { Books, Context, View } from '../engine/command.ts';
 import { storeVerdict } from '../engine/follower.ts';
 import type { CommonRow } from '../engine/record-type.ts';
-import type { Claimed } from '../ledger/claimed.ts';
+import { NO_CLAIM, type Claimed } from '../ledger/claimed.ts';
 import { purchases, recalls, type Purchase } from '../ledger/records.ts';
 import { certificates } from '../standards/records.ts';
 import { standings } from '../standings/records.ts';
@@ -68,6 +68,7 @@ export function settleHarvests(books: Books, changeId: string, producerId: strin
 
 /** The claims that a new purchase's device worked out, from what it had heard of. */
 function claimsShown(context: Context, purchase: Purchase): Claimed {
+  if (purchase.seller_name) return NO_CLAIM;
   const heard = <Each extends CommonRow>(rows: readonly Each[]): Each[] =>
     rows.filter((row) => context.heardOf(row));
   const [facts, quota] = [

@@ -1,9 +1,10 @@
 import { parse, v5 as uuidFromName } from 'uuid';
 import { dayIn } from '../values/calendar.ts';
-import type { Actor, Books, Context, Occasion, View } from './command.ts';
+import { isSectioned, type Actor, type Books, type Context, type Occasion, type View } from './command.ts';
 import { editsAfter, editsOf, isEditable } from './edits.ts';
 import type { Write, Written } from './follower.ts';
 import { organizations, type Organization } from './organization.ts';
+import { overlaps } from './part.ts';
 import {
   allColumns,
   type AnyRow,
@@ -30,6 +31,8 @@ export interface Journal {
   /** By record type, then by organization and id. */
   writes: Map<RecordType, Map<string, Write<RecordType>>>;
   revisited: Map<RecordType, Set<string>>;
+  /** Set while a command runs for an actor with sections. What its followers write is not the actor's doing. */
+  admit?: (record: RecordType, row: AnyRow) => void;
 }
 
 export const newJournal = (): Journal => ({
@@ -88,6 +91,10 @@ export class WorkspaceView implements View {
     return this.workspace.table(this.orgId, record).isLarge();
   }
 
+  mayLack(record: RecordType): boolean {
+    return this.workspace.storage.mayLack(record);
+  }
+
   lotsAhead(lotId: string): readonly string[] {
     return this.workspace.lotsAhead(this.orgId, lotId);
   }
@@ -116,7 +123,15 @@ class WorkspaceBooks extends WorkspaceView implements Books {
   }
 
   need<R extends RecordType>(record: R, id: string, field?: string): Row<R> {
-    return this.get(record, id) ?? refuse('not_found', { id, field });
+    const row =
+      this.get(record, id) ?? refuse(this.mayLack(record) ? 'not_on_device' : 'not_found', { id, field });
+    const { admit, writes } = this.#journal;
+    if (admit && this.orgId === this.workspace.storage.orgId) {
+      const write = writes.get(record)?.get(this.orgId + id);
+      // A row that the command has just made is its own.
+      if (!write || write.before) admit(record, row as AnyRow);
+    }
+    return row;
   }
 
   insert<R extends RecordType>(record: R, fields: NewRow<R>): Row<R> {
@@ -241,7 +256,26 @@ export class WorkspaceContext extends WorkspaceBooks implements Context {
   }
 
   hadPulled(row: CommonRow & Provenance): boolean {
-    return this.seenStep === undefined || (row.step !== undefined && row.step <= this.seenStep);
+    return (
+      this.seenStep === undefined || (row.step !== undefined && row.step <= this.seenStep && this.holds(row))
+    );
+  }
+
+  holds({ homes, moved_step }: CommonRow & Provenance): boolean {
+    const { held, user_id } = this.actor;
+    // Every device holds all rows of a record that has no homes.
+    if (!held || homes === undefined) return true;
+    if (held.isFilling) return false;
+    if (held.section_ids.length === 0) return true;
+    return (
+      overlaps(homes, [...held.section_ids, this.orgId, user_id ?? '']) &&
+      (moved_step ?? 0) <= (this.seenStep ?? 0)
+    );
+  }
+
+  workIn(sectionId: string): void {
+    if (isSectioned(this.actor))
+      for (const follower of this.workspace.followers) follower.admitSection?.(sectionId, this);
   }
 
   revisit(record: RecordType, id: string): void {

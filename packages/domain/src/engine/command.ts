@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { Module, Organization } from './organization.ts';
+import type { Held } from './part.ts';
 import type { CommonRow, Fields, NewRow, RecordType, Row } from './record-type.ts';
 import type { Role } from './roles.ts';
 
@@ -8,7 +9,14 @@ export interface Actor {
   roles: readonly Role[];
   /** Where the actor may write. Empty means everywhere. */
   facility_ids: readonly string[];
+  /** Whose records the actor reads and writes. None means everyone's. */
+  section_ids?: readonly string[];
+  /** What the actor's device had when they acted, unless that was everything. */
+  held?: Held;
 }
+
+export const isSectioned = ({ section_ids }: Pick<Actor, 'section_ids'>): boolean =>
+  Boolean(section_ids?.length);
 
 /** One organization's records, archived ones included, as earlier changes have left them. */
 export interface View {
@@ -26,6 +34,8 @@ export interface View {
   isLarge(record: RecordType): boolean;
   /** A hint for reading ahead: roughly, the stored lots that contain this one. Nothing may be decided by it. */
   lotsAhead(lotId: string): readonly string[];
+  /** Whether rows of the record may exist that cannot be read here, as on a device that holds only its part. */
+  mayLack(record: RecordType): boolean;
   /** Another organization's records. A device holds none, so there the command does only its own half. */
   abroad(orgId: string | null | undefined): View | undefined;
 }
@@ -72,10 +82,14 @@ export interface Context extends Books, Occasion {
   readonly actedOn: string;
   /** Whether the device could have known the row's present state when the user acted. */
   knew(row: CommonRow): boolean;
-  /** Whether the device had the row at all, however it has been rewritten since. */
+  /** Whether the row had been made when the device last pulled, or by the device itself. See also `holds`. */
   heardOf(row: CommonRow): boolean;
   /** Whether the row's present state had come to the device from the server. Its own unsent work had not. */
   hadPulled(row: CommonRow): boolean;
+  /** Whether the row was in the device's part of the records when the user acted. */
+  holds(row: CommonRow): boolean;
+  /** Refuses unless the section is one of the actor's. */
+  workIn(sectionId: string): void;
   /** Refuses unless the actor works at the facility. `lotId` names the lot that is the reason for asking. */
   workAt(facilityId: string, lotId?: string): void;
   newLotCode(): string;
@@ -98,6 +112,8 @@ export interface Command<Schema extends z.ZodType = z.ZodType> {
   writes?: readonly RecordType[];
   /** Bulky fields that the audit log leaves out, since the rows that they make are the log. Such a command never waits. */
   unlogged?: readonly string[];
+  /** It may name a producer of any section. Every other command is kept to the actor's own. */
+  reachesGuests?: boolean;
   /** Ids of the records that the command creates. Changes that name them are held if it is refused. */
   makes?(data: z.output<Schema>): (string | null | undefined)[];
   /** Fills in lot codes on the device, so that a label printed offline stays true. */

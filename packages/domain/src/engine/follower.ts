@@ -27,6 +27,9 @@ export interface Follower {
   redirect?(data: unknown, view: View, command: Command): unknown;
   /** Whether work at a facility that is not the actor's stands all the same. */
   excuses?(facilityId: string, context: Context): boolean;
+  /** For an actor who was given sections: refuses a row that their command needs, or a section, that is not theirs. */
+  admitRow?(record: RecordType, row: AnyRow, context: Context): void;
+  admitSection?(sectionId: string, context: Context): void;
   follow?(written: Written, context: Context): void;
 }
 

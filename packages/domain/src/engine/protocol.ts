@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { cursorInput } from './cursor.ts';
 import { input } from './input.ts';
 import type { PackedTable } from './packing.ts';
 import type { Details, RefusalCode } from './refusals.ts';
@@ -14,7 +15,7 @@ export const changeSchema = z.object({
     .datetime({ offset: true })
     .refine((time) => time > '1000' && time < '9999')
     .describe('When the user acted.'),
-  seen: z.string().max(400).nullish().describe('The last cursor that the device had applied by then.'),
+  seen: cursorInput.nullish().describe('The last cursor that the device had applied by then.'),
   schema_version: z
     .int()
     .min(1)
@@ -38,6 +39,11 @@ export const pushSchema = z.object({
     .max(MAX_CHANGES_PER_PUSH)
     .optional()
     .describe('Waiting or held changes that must no longer apply.'),
+  follows: cursorInput
+    .optional()
+    .describe(
+      'The `mark` of an earlier push whose rows have not been pulled. If a restore took it, nothing is applied.',
+    ),
   sent_at: z.iso
     .datetime({ offset: true })
     .optional()
@@ -62,6 +68,15 @@ export interface Outcome {
   receipt?: string;
 }
 
+export interface Pushed {
+  results: Outcome[];
+  now: string;
+  /** Where the feed stands after the push. */
+  mark: string;
+  /** Nothing was applied, because a restore has taken the push that this one follows. */
+  restored?: boolean;
+}
+
 export interface Pull {
   cursor: string;
   more: boolean;
@@ -71,6 +86,10 @@ export interface Pull {
    */
   reset?: 'roles' | 'restored';
   tables: PackedTable[];
+  /** By table, the ids of rows that are no longer in the caller's part. */
+  gone?: Record<string, string[]>;
+  /** The columns asked for as `lacks` that this pull has now filled. */
+  filled?: string[];
   /** Only in a compact page. */
   ids?: string;
 }

@@ -37,6 +37,13 @@ export interface Provenance {
   /** The version that this device's unbroken run of edits started from. */
   editor_base?: number;
   edits?: Edits | null;
+  /** For a record that belongs to sections: whose devices hold the row, and whose once did. */
+  homes?: string[] | null;
+  former_homes?: string[] | null;
+  /** The step at which its homes last changed. */
+  moved_step?: number | null;
+  /** The day by which it was over and done with, if it is. */
+  over_on?: string | null;
 }
 
 export interface RecordType<Name extends string = string, Own extends Columns = Columns> {

@@ -42,6 +42,17 @@ export const CATALOGUE = {
   ),
   role_not_allowed: forbidden(msg('Your role does not allow this. Ask an admin of your organization.')),
   facility_not_allowed: forbidden(msg('You do not work at this facility. Ask an admin to add you to it.')),
+  section_not_allowed: forbidden(
+    msg('This belongs to a section that is not yours. Ask an admin to give it to you.'),
+  ),
+  needs_all_sections: forbidden(
+    msg('This covers the whole organization, and you work in some of its sections.'),
+  ),
+  admin_has_all_sections: rule(msg('An admin works in all sections.')),
+  section_name_taken: rule(msg('Another section has this name.')),
+  section_has_members: rule(msg('This section still has members. Move them to another first.')),
+  seller_unknown: rule(msg('No member has this code and name. Check both with the seller.')),
+  not_on_device: waits(msg('This device does not hold all that this rests on. The server will decide it.')),
   module_off: forbidden(msg('This part of the product is switched off. An admin can switch it on.')),
 
   // Devices

@@ -1,5 +1,5 @@
 import { newJournal, WorkspaceContext, WorkspaceView, writtenIn, type Journal } from './books.ts';
-import type { Command, Context, Occasion, View } from './command.ts';
+import { isSectioned, type Command, type Context, type Occasion, type View } from './command.ts';
 import { isModuleOn, organizations } from './organization.ts';
 import { Refusal, refuse, type Problem } from './refusals.ts';
 import { hasAnyRole } from './roles.ts';
@@ -39,14 +39,15 @@ export async function prefetch(workspace: Workspace, intents: readonly Intent[])
 export async function attempt(
   workspace: Workspace,
   occasion: Occasion,
-  act: (context: Context) => void,
+  act: (context: Context, journal: Journal) => void,
 ): Promise<Decision> {
   for (;;) {
     const journal = newJournal();
     let failure: Pick<Decision, 'problem' | 'crash'> | undefined;
     try {
       const [context, written] = [new WorkspaceContext(workspace, occasion, journal), writtenIn(journal)];
-      act(context);
+      act(context, journal);
+      journal.admit = undefined;
       for (const follower of workspace.followers) follower.follow?.(written, context);
     } catch (error) {
       failure =
@@ -69,9 +70,13 @@ export function decide(
   occasion: Occasion,
   { command, data }: Intent,
 ): Promise<Decision> {
-  return attempt(workspace, occasion, (context) => {
+  return attempt(workspace, occasion, (context, journal) => {
     if (!hasAnyRole(occasion.actor.roles, command.roles)) refuse('role_not_allowed');
     if (command.module && !isModuleOn(context.org, command.module)) refuse('module_off');
+    // A device holds nothing but its user's part, so it has nothing to keep from them.
+    if (isSectioned(occasion.actor) && context.side === 'server' && !command.reachesGuests)
+      journal.admit = (record, row) =>
+        workspace.followers.forEach((each) => each.admitRow?.(record, row, context));
     command.decide(redirected(workspace, { command, data }, context), context);
   });
 }

@@ -9,6 +9,8 @@ export interface Storage {
   readonly side: 'server' | 'device';
   /** The rows whose column holds one of the values. The column `org_id` asks for the whole table. */
   load(orgId: string, record: RecordType, column: string, values: string[]): Promise<AnyRow[]>;
+  /** Whether a row that `load` does not find may exist all the same. */
+  mayLack(record: RecordType): boolean;
   /** Whether the organization has more than `count` rows of the record. */
   hasMoreThan(orgId: string, record: RecordType, count: number): Promise<boolean>;
   /** The organization's lots that were made from any of these, however many steps later. */

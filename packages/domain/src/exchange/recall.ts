@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { lotsRecalledBy } from '../claims/follow.ts';
-import { defineCommand } from '../engine/command.ts';
+import { defineCommand, isSectioned } from '../engine/command.ts';
 import type { Follower } from '../engine/follower.ts';
 import { coded, input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
@@ -71,6 +71,7 @@ export const noteBuyersTold = defineCommand({
   decide({ recall_id }, context) {
     // It speaks for the sales of every facility.
     if (context.actor.facility_ids.length > 0) refuse('facility_not_allowed');
+    if (isSectioned(context.actor)) refuse('needs_all_sections');
     context.need(recalls, recall_id, 'recall_id');
     context.update(recalls, recall_id, { buyers_told_at: context.actedAt });
   },

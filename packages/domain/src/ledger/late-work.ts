@@ -1,6 +1,8 @@
 import { exceptions } from '../base/exceptions/records.ts';
 import { users } from '../base/organizations/records.ts';
+import type { Context } from '../engine/command.ts';
 import { changes, type Follower } from '../engine/follower.ts';
+import type { Row } from '../engine/record-type.ts';
 import { replaceIds } from '../engine/redirect.ts';
 import { isSameValue } from '../values/equality.ts';
 import { idFromName } from '../values/ids.ts';
@@ -18,27 +20,43 @@ export const followAliases: Follower = {
 
 const exceptionIdOf = (changeId: string): string => idFromName(`${changeId} worked_after_move`);
 
+/** The actor's moves that their device had not heard of. A token has rights of its own, which its owner's moves say nothing about. */
+export function unheardMoves(
+  context: Context,
+  rights: 'facility_ids' | 'section_ids',
+): Row<typeof reassignments>[] {
+  const user = context.get(users, context.actor.user_id);
+  if (!user || !isSameValue(user[rights], context.actor[rights])) return [];
+  return context.where(reassignments, 'user_id', user.id).filter((move) => !context.heardOf(move));
+}
+
+/** Tells a manager, once for each change, of work that was done where its user no longer works. */
+export function noteLateWork(context: Context, details: { facility_id?: string }): void {
+  const id = exceptionIdOf(context.changeId);
+  if (context.get(exceptions, id)) return;
+  const agent_id = context.actor.user_id ?? '';
+  context.insert(exceptions, {
+    id,
+    kind: 'worked_after_move',
+    change_id: context.changeId,
+    details: { agent_id, ...details },
+  });
+}
+
 /** A device that had not heard of its user's move has already bought or moved the goods. That stands, with an exception. */
 export const followReassignments: Follower = {
   excuses(facilityId, context) {
-    const user = context.get(users, context.actor.user_id);
-    // A token has facilities of its own, which its maker's moves say nothing about.
-    if (!user || !isSameValue(user.facility_ids, context.actor.facility_ids)) return false;
-    const workedThere = context
-      .where(reassignments, 'user_id', user.id)
-      .filter((move) => !context.heardOf(move))
-      .some(({ facility_ids }) => facility_ids.length === 0 || facility_ids.includes(facilityId));
-    const id = exceptionIdOf(context.changeId);
-    if (workedThere && !context.get(exceptions, id)) {
-      const details = { agent_id: user.id, facility_id: facilityId };
-      context.insert(exceptions, { id, kind: 'worked_after_move', change_id: context.changeId, details });
-    }
+    const workedThere = unheardMoves(context, 'facility_ids').some(
+      ({ facility_ids }) => facility_ids.length === 0 || facility_ids.includes(facilityId),
+    );
+    if (workedThere) noteLateWork(context, { facility_id: facilityId });
     return workedThere;
   },
   follow(written, context) {
     for (const write of written.of(users)) {
-      if (write.before && changes(write, 'facility_ids'))
-        context.insert(reassignments, { user_id: write.after.id, facility_ids: write.before.facility_ids });
+      if (!write.before || !changes(write, 'facility_ids', 'section_ids')) continue;
+      const { id: user_id, facility_ids, section_ids } = write.before;
+      context.insert(reassignments, { user_id, facility_ids, section_ids });
     }
     for (const { before, after } of written.of(exceptions)) {
       if (before || after.kind !== 'worked_after_move') continue;

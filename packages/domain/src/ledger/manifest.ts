@@ -2,6 +2,7 @@ import { defineManifest } from '../engine/manifest.ts';
 import { measureLot, undoWriteOff, writeOffLot } from './corrections.ts';
 import { setLotCustom } from './custom.ts';
 import { followWeights, guardStock } from './follow.ts';
+import { followHosts } from './hosts.ts';
 import { followAliases, followReassignments } from './late-work.ts';
 import {
   claimChanges,
@@ -33,5 +34,5 @@ export const ledgerManifest = defineManifest({
     reassignments,
   ],
   commands: [transferLot, measureLot, writeOffLot, undoWriteOff, setLotCustom],
-  followers: [followAliases, followReassignments, guardStock, followWeights],
+  followers: [followAliases, followReassignments, guardStock, followHosts, followWeights],
 });

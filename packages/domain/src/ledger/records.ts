@@ -83,6 +83,8 @@ export const lots = defineRecord({
     /** Every recall that has reached it, and those from which it has not been released. */
     recall_ids: open(ids),
     hold_ids: open(ids),
+    /** The sections that have handled it, beside its producer's own. */
+    section_ids: open(ids),
     custom: customColumn,
   },
   isEvidence: true,
@@ -112,6 +114,8 @@ export const purchases = defineRecord({
     lot_id: open(column.id),
     facility_id: open(column.id, msg('Facility')),
     producer_id: open(column.id, msg('Producer')),
+    /** The name that a member of another section gave, for the receipts of a device that does not hold them. */
+    seller_name: personal(optional(column.text), msg('Name')),
     plot_id: open(optional(column.id), msg('Plot')),
     commodity_id: open(column.id, msg('Commodity')),
     gross_g: open(column.grams('gross_kg'), msg('Gross weight')),
@@ -213,12 +217,13 @@ export const lotAliases = defineRecord({
   columns: { lot_id: open(column.id), code: open(optional(column.text)) },
   readers: LOT_ROLES,
   module: 'traceability',
+  indexes: ['lot_id'],
 });
 
-/** That a user was given other facilities, and those at which they had worked until then. */
+/** That a user was given other facilities or sections, and those in which they had worked until then. */
 export const reassignments = defineRecord({
   name: 'reassignments',
-  columns: { user_id: open(column.id), facility_ids: open(ids) },
+  columns: { user_id: open(column.id), facility_ids: open(ids), section_ids: open(ids) },
   readers: [],
   indexes: ['user_id'],
 });
@@ -300,6 +305,7 @@ export const processes = defineRecord({
     output_lot_ids: open(ids),
     /** While it is open: the recalls that hold any of what is in it. */
     hold_ids: open(ids),
+    section_ids: open(ids),
     opened_at: open(column.instant),
     closed_at: open(optional(column.instant)),
   },

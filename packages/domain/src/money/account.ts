@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { oldestFirst } from '../claims/quota.ts';
-import type { Context } from '../engine/command.ts';
+import type { Context, View } from '../engine/command.ts';
 import type { NewRow } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
 import { purchases, type Purchase } from '../ledger/records.ts';
@@ -70,6 +70,16 @@ export function postEntry(context: Context, entry: NewEntry): void {
   addToOwed(context, entry.producer_id, entry.currency, effectOf(insertEntry(context, entry)));
 }
 
+/** What a producer was owed before the entries that can be read here. Only a device that lacks past seasons has any. */
+function broughtForward(view: View, producerId: string, currency: string): Big {
+  const of = <Each extends { currency: string; deleted_at: string | null }>(rows: Each[]): Each[] =>
+    rows.filter((row) => row.currency === currency && !row.deleted_at);
+  if (!view.mayLack(payments)) return new Big(0);
+  return total(of(view.where(accounts, 'producer_id', producerId)).map(({ owed }) => owed))
+    .minus(total(of(view.where(purchases, 'producer_id', producerId)).map(costOf)))
+    .minus(total(of(view.where(payments, 'producer_id', producerId)).map(effectOf)));
+}
+
 /** Money paid with a purchase goes to that purchase. The rest goes to the oldest ones, and only then to premiums. */
 export function markPaid(context: Context, producerId: string, currency: string): void {
   const settling = context
@@ -84,7 +94,9 @@ export function markPaid(context: Context, producerId: string, currency: string)
     .sort(oldestFirst);
   const dueOn = (purchase: Purchase): Big => costOf(purchase).minus(onTheSpot.get(purchase.id) ?? 0);
 
-  let spare = (onTheSpot.get(null) ?? new Big(0)).minus(total(bought.map(dueOn).filter((due) => due.lt(0))));
+  let spare = (onTheSpot.get(null) ?? new Big(0))
+    .minus(broughtForward(context, producerId, currency))
+    .minus(total(bought.map(dueOn).filter((due) => due.lt(0))));
   for (const purchase of bought) {
     const due = dueOn(purchase);
     if (due.gt(0)) spare = spare.minus(due);

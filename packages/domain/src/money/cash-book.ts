@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { reportAmount } from '../base/exceptions/causes.ts';
 import { exceptions } from '../base/exceptions/records.ts';
 import { users } from '../base/organizations/records.ts';
-import { defineCommand, type Context } from '../engine/command.ts';
+import { defineCommand, isSectioned, type Context } from '../engine/command.ts';
 import type { Follower } from '../engine/follower.ts';
 import { coded, input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
@@ -11,16 +11,8 @@ import { FIELD_ROLES, hasAnyRole } from '../engine/roles.ts';
 import { compareKeys } from '../values/order.ts';
 import { msg } from '../values/text.ts';
 import { exactly, needPayable, signatureOf, total } from './account.ts';
+import { expectedCash } from './cash-boxes.ts';
 import { CASH_KINDS, cashEntries, payments, type CashEntry, type Payment } from './records.ts';
-
-export type Money = { amount: string; currency: string };
-
-/** What should be in an agent's cash box. */
-export function cashInHand(entries: readonly Money[], payouts: readonly Money[], currency: string): string {
-  const sumOf = (rows: readonly Money[]): Big =>
-    total(rows.filter((row) => row.currency === currency).map(({ amount }) => amount));
-  return exactly(sumOf(entries).minus(sumOf(payouts)), currency);
-}
 
 /** Keeps a count's exception true to the difference that it found. */
 function reportDifference(context: Context, count: CashEntry, difference: string): void {
@@ -49,25 +41,17 @@ export const recordCash = defineCommand({
   roles: ['admin', ...FIELD_ROLES],
   module: 'payments',
   makes: ({ id }) => [id],
-  reads: ({ id, agent_id }, view) => [
-    view.get(cashEntries, id),
-    view.get(users, agent_id),
-    view.where(cashEntries, 'agent_id', agent_id),
-    view.where(payments, 'agent_id', agent_id),
-  ],
+  reads: ({ id, agent_id }, view) => [view.get(cashEntries, id), view.get(users, agent_id)],
   decide({ amount: given, ...entry }, context) {
     const { agent_id, kind, currency } = entry;
     // An agent counts their own box. Only a manager puts cash in or takes it out.
     const isOwnCount = kind === 'count' && agent_id === context.actor.user_id;
     if (!isOwnCount && !hasAnyRole(context.actor.roles, ['admin', 'ims_manager'])) refuse('role_not_allowed');
+    if (isSectioned(context.actor) && agent_id !== context.actor.user_id) refuse('needs_all_sections');
     context.need(users, agent_id, 'agent_id');
 
     const amount = new Big(needPayable(given, currency));
-    const expected = cashInHand(
-      context.where(cashEntries, 'agent_id', agent_id),
-      context.where(payments, 'agent_id', agent_id),
-      currency,
-    );
+    const expected = expectedCash(context, agent_id, currency);
     const change = exactly(
       { top_up: amount, hand_back: amount.neg(), count: amount.minus(expected) }[kind],
       currency,

@@ -1,15 +1,25 @@
 import { defineManifest } from '../engine/manifest.ts';
 import { correctCash, followPayouts, recordCash } from './cash-book.ts';
+import { followCashBoxes } from './cash-boxes.ts';
 import { recordPayment, reversePayment } from './entries.ts';
 import { followPrices } from './follow.ts';
 import { followOverpayments } from './overpayments.ts';
 import { distributePremium, reversePremium } from './premiums.ts';
 import { priceCommands } from './prices.ts';
-import { accounts, cashEntries, paymentRuns, payments, premiums, prices, runLines } from './records.ts';
+import {
+  accounts,
+  cashBoxes,
+  cashEntries,
+  paymentRuns,
+  payments,
+  premiums,
+  prices,
+  runLines,
+} from './records.ts';
 import { followRuns, openRun, payFromRun, releaseRun } from './runs.ts';
 
 export const moneyManifest = defineManifest({
-  records: [prices, accounts, payments, paymentRuns, runLines, premiums, cashEntries],
+  records: [prices, accounts, payments, paymentRuns, runLines, premiums, cashEntries, cashBoxes],
   commands: [
     ...Object.values(priceCommands),
     recordPayment,
@@ -22,5 +32,5 @@ export const moneyManifest = defineManifest({
     recordCash,
     correctCash,
   ],
-  followers: [followPrices, followOverpayments, followRuns, followPayouts],
+  followers: [followPrices, followOverpayments, followRuns, followPayouts, followCashBoxes],
 });

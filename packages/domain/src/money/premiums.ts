@@ -4,7 +4,7 @@ import { commodities } from '../base/organizations/records.ts';
 import { needSeason, seasonInput } from '../base/seasons/commands.ts';
 import { seasonOn } from '../base/seasons/periods.ts';
 import { seasons, type Season } from '../base/seasons/records.ts';
-import { defineCommand } from '../engine/command.ts';
+import { defineCommand, isSectioned } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import type { Claimed } from '../ledger/claimed.ts';
@@ -92,6 +92,7 @@ export const distributePremium = defineCommand({
   },
   decide({ id, commodity_id, currency, season_id, ...given }, context) {
     context.need(commodities, commodity_id, 'commodity_id');
+    if (isSectioned(context.actor)) refuse('needs_all_sections');
     awaitSettledClaims(context);
     const terms = {
       commodity_id,
@@ -113,7 +114,8 @@ export const distributePremium = defineCommand({
       context.all(seasons),
       terms,
     );
-    if (certified.size === 0) refuse('nothing_certified', { field: 'commodity_id' });
+    if (certified.size === 0)
+      refuse(context.mayLack(purchases) ? 'not_on_device' : 'nothing_certified', { field: 'commodity_id' });
 
     const totals = { certified_g: sum(certified.values(), Number), producer_count: certified.size };
     context.insert(premiums, {

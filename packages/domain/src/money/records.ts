@@ -143,3 +143,17 @@ export const cashEntries = defineRecord({
 });
 
 export type CashEntry = Row<typeof cashEntries>;
+
+/** What should be in an agent's cash box in one currency. It follows from their entries and payouts. */
+export const cashBoxes = defineRecord({
+  name: 'cash_boxes',
+  columns: {
+    agent_id: open(column.id),
+    currency: commercial(column.text),
+    in_hand: commercial(column.decimal),
+  },
+  readers: FIELD_ROLES,
+  module: 'payments',
+  indexes: ['agent_id'],
+});
+export type CashBox = Row<typeof cashBoxes>;

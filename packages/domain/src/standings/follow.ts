@@ -2,13 +2,14 @@ import { findings } from '../audits/records.ts';
 import type { Books } from '../engine/command.ts';
 import { booksOf, changes, storeVerdict, type Follower } from '../engine/follower.ts';
 import { producers } from '../farms/producers/records.ts';
+import { inspections } from '../inspections/records.ts';
 import { standards } from '../standards/records.ts';
 import { appliedFamilies } from '../standards/standards.ts';
 import { dayIn } from '../values/calendar.ts';
 import { appendEntry, fileOf, hasMajorFinding } from './decisions.ts';
 import { standings } from './records.ts';
-import { currentStandings, isWithheld, lapsesAfter, overallStatus } from './standings.ts';
-import { judgeEntry } from './visits.ts';
+import { currentStandings, dayOfEntry, isWithheld, lapsesAfter, overallStatus } from './standings.ts';
+import { approvedUntil, judgeEntry } from './visits.ts';
 
 /** Enters the opening or closing of a major finding in the history, since field devices do not hold the findings. */
 export function noteFindings(books: Books, producer_id: string, now: string): void {
@@ -40,9 +41,20 @@ export function noteFindings(books: Books, producer_id: string, now: string): vo
 
 function settleStanding(books: Books, producerId: string): void {
   const [producer, file] = [books.get(producers, producerId), fileOf(books, producerId)];
-  const history = file.history.map((entry) =>
-    entry.kind === 'finding' ? entry : storeVerdict(books, standings, entry, judgeEntry(file, entry)),
-  );
+  const history = file.history.map((entry) => {
+    if (entry.kind === 'finding') return entry;
+    const verdict = judgeEntry(file, entry);
+    // The visit for which an entry was set aside may be of a season that this device does not hold.
+    const isBeyondReach =
+      books.mayLack(inspections) &&
+      approvedUntil(file.inspections, entry.standard_id, dayOfEntry(entry)).length === 0;
+    return storeVerdict(
+      books,
+      standings,
+      entry,
+      isBeyondReach && entry.set_aside ? { ...verdict, set_aside: entry.set_aside } : verdict,
+    );
+  });
   if (producer)
     storeVerdict(books, producers, producer, {
       status: overallStatus(history),

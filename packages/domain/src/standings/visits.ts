@@ -95,9 +95,19 @@ function whySetAside(file: ProducerFile, entry: Standing): SetAside | null {
   return !entry.backdated && overlookedBadNews(file, entry) ? 'later_news' : null;
 }
 
+/** The entries whose visits are not at hand, newest first. A device holds only the last two seasons' visits. */
+const visitsMissingFrom = ({ history, inspections }: ProducerFile): Standing[] =>
+  history
+    .filter(({ inspection_id }) => inspection_id && !inspections.some(({ id }) => id === inspection_id))
+    .sort((a, b) => inOrderOfEvents(b, a));
+
 /** Whether an entry counts, and until when. Its time runs from the last approved visit before it, if there is one. */
 export function judgeEntry(file: ProducerFile, entry: Standing): Pick<Standing, 'set_aside' | 'valid_until'> {
   const day = dayOfEntry(entry);
   const [visit] = approvedUntil(file.inspections, entry.standard_id, day);
-  return { set_aside: whySetAside(file, entry), valid_until: monthsAfter(visit?.date ?? day, entry.months) };
+  const review = visitsMissingFrom(file).find(
+    (each) => each.standard_id === entry.standard_id && dayOfEntry(each) <= day,
+  );
+  const visitedOn = visit?.date ?? (review ? dayOfEntry(review) : day);
+  return { set_aside: whySetAside(file, entry), valid_until: monthsAfter(visitedOn, entry.months) };
 }

@@ -20,7 +20,13 @@ export interface SignedUpload {
 }
 
 /** A photo is evidence, so one that is stored is never replaced. */
-export type UploadTicket = { stored: true } | ({ stored: false } & SignedUpload);
+export type UploadTicket = { stored: true } | ({ stored: false; received: number } & SignedUpload);
+
+/** How far a photo that is sent in parts has got. */
+export type UploadProgress = { stored: true } | { stored: false; received: number };
+
+export const isJpeg = (bytes: Uint8Array): boolean =>
+  [0xff, 0xd8, 0xff].every((byte, index) => bytes[index] === byte);
 
 /** The keys that a text, such as a record in JSON, names. */
 export const photoKeysIn = (text: string): string[] =>

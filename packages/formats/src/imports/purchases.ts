@@ -93,6 +93,8 @@ async function readEarlier(
   sales: Sale[],
 ): Promise<Pick<Held, 'purchases' | 'lots' | 'purchase_corrections'>> {
   const [receipts, lotCodes] = [sales.map((sale) => sale.receipt_no), sales.map((sale) => sale.lot_code)];
+  const [covering] = distinct(sales.map(({ date }) => date)).sort();
+  await stored({ table: 'purchases', columns: [], page: { limit: 0 }, covering });
   const lots = await readAmong(stored, { table: 'lots', columns: ['code'] }, 'code', lotCodes);
   const lotIds = lots.map(({ id }) => id);
   const found = [

@@ -33,6 +33,7 @@ function storageOver(stored: Read, orgId: string): Storage {
     },
     hasMoreThan: async (_, { name }, count) =>
       (await stored({ table: name as TableName, columns: [], page: { limit: count + 1 } })).length > count,
+    mayLack: () => false,
     loadLotsAhead: async () => [],
     nextLotSerial: () => lotSerial('DRY', ++lotCount),
   };

@@ -3,13 +3,13 @@ import { facilities, type Facility } from '@trace/domain/base/organizations/reco
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
-import { ChoiceField, NumberField, TextField } from '~/forms/fields';
+import { ChoiceField, NumberField, PickerField, TextField } from '~/forms/fields';
 import { RecordEditor, type EditorProps } from '~/forms/record-editor';
 import type { Form } from '~/forms/use-form';
 import { t } from '~/i18n/t';
 import { watchPosition } from '~/platform/gps';
 import { Button } from '~/ui/button';
-import { optionsOf } from '~/ui/choice';
+import { namedOptions, optionsOf } from '~/ui/choice';
 import { Grid, Row } from '~/ui/layout';
 import { Notice } from '~/ui/status';
 import { FACILITY_KIND_LOOKS } from './labels';
@@ -56,7 +56,7 @@ function PositionFields({ form }: { form: Form }): ReactNode {
 }
 
 export function FacilityEditor(props: EditorProps<Facility>): ReactNode {
-  const { hasFarms } = useWorkplace();
+  const { hasFarms, ownSections } = useWorkplace();
   return (
     <RecordEditor
       {...props}
@@ -68,6 +68,16 @@ export function FacilityEditor(props: EditorProps<Facility>): ReactNode {
         <>
           <TextField form={form} name="name" label={t('Name')} autoFocus={!props.stored} />
           <ChoiceField form={form} name="kind" label={t('Kind')} options={optionsOf(FACILITY_KIND_LOOKS)} />
+          {ownSections.length > 0 && (
+            <PickerField
+              form={form}
+              name="section_id"
+              label={t('Section')}
+              hint={t('Its officers have the stock here on their devices.')}
+              optional
+              options={namedOptions(ownSections)}
+            />
+          )}
           <PositionFields form={form} />
         </>
       )}

@@ -21,7 +21,6 @@ import { HarvestClaim } from '~/features/claims/harvest-claim';
 import { useHarvestVerdict } from '~/features/claims/queries';
 import { usePlotOptions } from '~/features/farms/plots/plot-options';
 import { ProducerForm } from '~/features/farms/producers/producer-form-screen';
-import { ProducerField } from '~/features/farms/producers/producer-picker';
 import { useProducer } from '~/features/farms/producers/queries';
 import { sayAmount } from '~/features/ledger/purchase-rows';
 import { MoneyFields } from '~/features/money/money-fields';
@@ -44,6 +43,7 @@ import { Screen } from '~/ui/screen';
 import { Text } from '~/ui/text';
 import { confirmPrice, confirmWeight } from './purchase-questions';
 import { PurchaseTerms } from './purchase-terms';
+import { SellerFields } from './seller-fields';
 
 export function PurchaseForm({
   producerId,
@@ -142,13 +142,7 @@ export function PurchaseForm({
       <ClockWarning />
       <DraftNotice form={form} />
       <Card>
-        <ProducerField
-          form={form}
-          name="producer_id"
-          label={t('Producer')}
-          error={suspension}
-          onPick={forgetPlot}
-        />
+        <SellerFields form={form} error={suspension} onPick={forgetPlot} />
         {producer && verdict && !suspension && <HarvestClaim status={producer.status} verdict={verdict} />}
         <Grid min={130} gap={12}>
           <NumberField

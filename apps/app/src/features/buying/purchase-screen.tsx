@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import type { LocalDb } from '@trace/device/storage/tables';
 import { router, useLocalSearchParams } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
@@ -20,7 +21,7 @@ import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { useIsJustShown } from '~/ui/double-tap';
 import { Item } from '~/ui/item';
-import { Found, Screen } from '~/ui/screen';
+import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { PurchaseForm } from './purchase-form';
 
@@ -52,7 +53,12 @@ function PurchaseSaved({ lot, purchase, onNext }: Saved & { onNext: () => void }
           )}
         </Notice>
       )}
-      {purchase && <PayBalance {...purchase} />}
+      {purchase && !purchase.seller_name && <PayBalance {...purchase} />}
+      {purchase?.seller_name && lot.sync_state !== 'synced' && (
+        <Notice>
+          {t('The server decides their claim when this syncs. Keep these goods apart until then.')}
+        </Notice>
+      )}
       <ClaimBadges claims={lot.claims} />
       <LotLabel lot={lot} />
       <PrintLabelButton lot={lot} />

@@ -3,6 +3,7 @@ import { judgePrice, priceFor } from '@trace/domain/money/prices';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useToday } from '~/data/today';
 import { RemainingQuota } from '~/features/claims/remaining-quota';
+import { useProducer } from '~/features/farms/producers/queries';
 import { OpenAdvance } from '~/features/money/balance-at-scale';
 import { usePrices } from '~/features/money/queries';
 import { useCorrection } from '~/forms/correction';
@@ -29,6 +30,7 @@ export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
     paid: boolean;
   };
   const today = useToday();
+  const isHeld = Boolean(useProducer(deal.producer_id));
   const date = deal.date ?? today;
   const list = usePrices() ?? [];
   const listed = priceFor(list, { ...deal, date });
@@ -64,8 +66,8 @@ export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
 
   return (
     <>
-      {deal.producer_id && deal.commodity_id && <RemainingQuota {...deal} date={date} />}
-      {deal.producer_id && <OpenAdvance {...deal} />}
+      {isHeld && deal.commodity_id && <RemainingQuota {...deal} date={date} />}
+      {isHeld && <OpenAdvance {...deal} />}
       {deal.price_per_kg && missedFloor && (
         <Notice tone="warn">
           {t('This is below the floor of {{floor}}. A manager is told.', {

@@ -7,6 +7,7 @@ import { claimableShare } from '@trace/domain/claims/custody';
 import { weightOf } from '@trace/domain/ledger/weight';
 import type { Standard } from '@trace/domain/standards/records';
 import { appliedFamilies } from '@trace/domain/standards/standards';
+import { sum } from '@trace/domain/values/quantity';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BadgeX from 'lucide-react-native/icons/badge-x';
@@ -16,6 +17,7 @@ import { useLocal } from '~/data/queries';
 import { sayProducer } from '~/features/farms/producers/labels';
 import type { LotRow } from '~/features/ledger/lot-rows';
 import { useAreClaimsSettled } from '~/features/ledger/settled';
+import { PartElsewhere } from '~/features/ledger/trace/part-elsewhere';
 import { useStandards } from '~/features/standards/queries';
 import { dotted, formatQuantity, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -53,6 +55,9 @@ async function readIngredients(db: LocalDb, lotId: string): Promise<Named[]> {
     };
   });
 }
+
+/** Shares that add up to 1 may miss it by this much. */
+const ROUNDING = 1e-9;
 
 type SayMass = (share: number) => string;
 
@@ -168,12 +173,18 @@ export function ClaimBreakdown({ lot }: { lot: LotRow }): ReactNode {
     ingredients.some(
       ({ certified_share, claims }) => certified_share > 0 && Object.keys(claims).length === 0,
     );
-  return [...named, ...(restsOnOwnRules ? [undefined] : [])].map((standard) => (
-    <UnderStandard
-      key={standard?.id ?? ANY_STANDARD}
-      lot={lot}
-      standard={standard}
-      ingredients={ingredients}
-    />
-  ));
+  const missing = 1 - sum(ingredients, ({ share }) => share);
+  return (
+    <>
+      <PartElsewhere share={missing > ROUNDING ? missing : 0} />
+      {[...named, ...(restsOnOwnRules ? [undefined] : [])].map((standard) => (
+        <UnderStandard
+          key={standard?.id ?? ANY_STANDARD}
+          lot={lot}
+          standard={standard}
+          ingredients={ingredients}
+        />
+      ))}
+    </>
+  );
 }

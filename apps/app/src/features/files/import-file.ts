@@ -1,17 +1,20 @@
 import type { Device } from '@trace/device/device';
+import { Unreachable } from '@trace/device/link/server-api';
 import type { Command } from '@trace/domain/engine/command';
 import { refuse, type Problem } from '@trace/domain/engine/refusals';
+import type { ImportKind } from '@trace/domain/merging/imports/kinds';
 import { commandOfType } from '@trace/domain/modules';
 import { checkSize } from '@trace/formats/files/limits';
+import type { Read } from '@trace/formats/files/stored';
 import type { RowChange } from '@trace/formats/imports/importer';
-import type { ImportKind } from '@trace/domain/merging/imports/kinds';
 import type { OrRefused, Outline, Summary } from '@trace/formats/imports/preview';
 import type { Field } from '@trace/formats/sheets/sheet';
 import { storedIn } from '~/data/stored';
-import { sayProblem } from '~/i18n/t';
+import { sayProblem, t } from '~/i18n/t';
 import { newId } from '~/platform/ids';
 import type { PickedFile } from '~/platform/pick-file';
 import { startPreview, type StartedPreview } from '~/platform/preview';
+import { toast } from '~/ui/overlays';
 
 /** A file that has been read. Whoever opened it stops it. */
 export interface OpenFile extends Outline, StartedPreview {
@@ -23,8 +26,19 @@ export interface OpenFile extends Outline, StartedPreview {
 export const resultOf = <Result>(answer: OrRefused<Result>): Result =>
   answer.refusal ? refuse(answer.refusal.code, answer.refusal.details) : answer.result;
 
+/** A row must not pass for new because the purchase that it repeats is of a season that this device lacks. */
+const completeIn =
+  (device: Device): Read =>
+  async (query) => {
+    if (query.covering && !(await device.reachBack(query.covering))) {
+      toast(t('This file reaches into earlier seasons, which need a connection.'));
+      throw new Unreachable();
+    }
+    return storedIn(device.db)(query);
+  };
+
 export async function openFile(
-  { db }: Device,
+  device: Device,
   kind: ImportKind,
   file: PickedFile,
   tab?: string,
@@ -34,7 +48,7 @@ export async function openFile(
   try {
     const outline = await started.preview.open(
       { kind, bytes: await file.read(), name: file.name, sheet: tab },
-      started.callback(storedIn(db)),
+      started.callback(completeIn(device)),
     );
     return { ...started, ...resultOf(outline), id: newId(), name: file.name, picked: file };
   } catch (error) {

@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import { isRefusalCode, type Problem } from '@trace/domain/engine/refusals';
 import { undoerRoles } from '@trace/domain/merging/imports/commands';
 import { importRows, type Import, type ImportRow } from '@trace/domain/merging/imports/records';
@@ -18,7 +19,7 @@ import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
 import { tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
-import { Found, Screen } from '~/ui/screen';
+import { Screen } from '~/ui/screen';
 import { Online } from '~/ui/states';
 import { Badge, Notice, type StatusLook } from '~/ui/status';
 import { Tabs } from '~/ui/tabs';

@@ -3,6 +3,7 @@ import type { CorrectiveAction } from '@trace/domain/inspections/records';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
+import { useSectionFilter } from '~/features/base/section-filter';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { usePlaces } from '~/features/farms/producers/queries';
 import { ACTION_LOOKS } from '~/features/standards/labels';
@@ -21,6 +22,7 @@ const badge = ({ state }: { state: State }): ReactNode => <Badge {...ACTION_LOOK
 export function ActionsScreen(): ReactNode {
   const params = useListParams('due');
   const { q, state, region } = params.values;
+  const section = useSectionFilter(params);
   const listing = useListing(['corrective actions', params.key], (db) =>
     db
       .selectFrom('corrective_actions')
@@ -28,6 +30,7 @@ export function ActionsScreen(): ReactNode {
       .select(['corrective_actions.id', 'inspection_id', 'text', 'due', 'state', 'name'])
       .where('state', 'in', state ? [state as State] : ['open', 'overdue'])
       .where(matches(q, 'producers.search'))
+      .where(section.ofMembers('producer_id'))
       .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
       .orderBy('due', params.sorting.direction),
   );
@@ -42,7 +45,9 @@ export function ActionsScreen(): ReactNode {
       }
       params={params}
       search={t('Search by name or code')}
+      ages
       filters={[
+        section.filter,
         { name: 'state', label: t('State'), options: optionsOf(ACTION_LOOKS) },
         { name: 'region', label: t('Region'), options: usePlaces('region') },
       ]}

@@ -3,8 +3,10 @@ import { dueIfBefore } from '@trace/domain/inspections/inspections';
 import { sql } from 'kysely';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
+import { useHeldSince } from '~/data/older';
 import { useListing } from '~/data/queries';
 import { useToday } from '~/data/today';
+import { useSectionFilter } from '~/features/base/section-filter';
 import { STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { usePlaces } from '~/features/farms/producers/queries';
 import { dotted, formatDay } from '~/i18n/format';
@@ -28,18 +30,22 @@ const lapsedOn = (today: string): ReturnType<typeof sql<boolean>> => sql<boolean
 export function DueScreen(): ReactNode {
   const [params, today] = [useListParams('name'), useToday()];
   const { q, village, region, only } = params.values;
+  const section = useSectionFilter(params);
   const listing = useListing(['due', today, params.key], (db) =>
     db
       .selectFrom('producers')
       .select(['id', 'name', 'code', 'village', 'status', lastVisit.as('last')])
       .where('deleted_at', 'is', null)
+      .where(section.ofMembers('producers.id'))
       .where(only ? lapsedOn(today) : sql<boolean>`coalesce(${lastVisit}, '') < ${dueIfBefore(today)}`)
       .where(matches(q, 'producers.search'))
       .$if(Boolean(village), (select) => select.where('village', '=', village ?? ''))
       .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
       .orderBy('search'),
   );
-  const sayLast = (last: string | null): string => (last ? formatDay(last) : t('Never inspected'));
+  const since = useHeldSince();
+  const sayLast = (last: string | null): string =>
+    last ? formatDay(last) : since ? t('Not since {{day}}', { day: formatDay(since) }) : t('Never inspected');
   return (
     <ListScreen
       title={only ? t('Lapsed claims') : t('Inspections due')}
@@ -48,6 +54,7 @@ export function DueScreen(): ReactNode {
       params={params}
       search={t('Search by name or code')}
       filters={[
+        section.filter,
         { name: 'region', label: t('Region'), options: usePlaces('region') },
         { name: 'village', label: t('Village'), options: usePlaces('village') },
       ]}

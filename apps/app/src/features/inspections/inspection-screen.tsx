@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import type { Inspection } from '@trace/domain/inspections/records';
 import { approveInspection } from '@trace/domain/standings/review';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -10,7 +11,7 @@ import { titleOf, useChecklist } from '~/features/standards/queries';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { useKeys } from '~/platform/keys';
-import { Found, PaneContext, Screen } from '~/ui/screen';
+import { PaneContext, Screen } from '~/ui/screen';
 import { useLayout } from '~/ui/theme';
 import { InspectionActions } from './corrective-actions';
 import { InspectionAnswers, InspectionSummary } from './inspection-report';
@@ -82,7 +83,7 @@ export function InspectionDetail({ id }: { id: string }): ReactNode {
       .executeTakeFirst(),
   );
   return (
-    <Found record={inspection} back="/inspections">
+    <Found record={inspection} subject={id} back="/inspections">
       {(found) => <InspectionPage key={found.id} inspection={found} />}
     </Found>
   );

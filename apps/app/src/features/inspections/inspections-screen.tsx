@@ -6,6 +6,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { useSectionFilter } from '~/features/base/section-filter';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { usePlaces } from '~/features/farms/producers/queries';
 import { CRITICAL, formatScore, INSPECTION_LOOKS } from '~/features/standards/labels';
@@ -27,12 +28,13 @@ const criticalBadge = ({ critical_failures }: InspectionRow): ReactNode =>
 export function InspectionsScreen(): ReactNode {
   const [{ can }, params] = [useWorkplace(), useInspectionParams()];
   const { q, state, region, open } = params.values;
+  const section = useSectionFilter(params);
   const listing = useListing(['inspections', params.key], (db) =>
     selectListed(db, params).$if(Boolean(state), (select) =>
       select.where('inspections.state', '=', state as Inspection['state']),
     ),
   );
-  const isWholeQueue = state === 'submitted' && !q && !region;
+  const isWholeQueue = state === 'submitted' && !q && !region && !params.values.section;
   useKeys({
     j: open
       ? undefined
@@ -55,7 +57,9 @@ export function InspectionsScreen(): ReactNode {
       ]}
       params={{ ...params, isFiltered: params.isFiltered && !isWholeQueue }}
       search={t('Search by name or code')}
+      ages
       filters={[
+        section.filter,
         { name: 'state', label: t('State'), options: optionsOf(INSPECTION_LOOKS) },
         { name: 'region', label: t('Region'), options: usePlaces('region') },
       ]}

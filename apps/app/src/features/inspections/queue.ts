@@ -1,6 +1,7 @@
 import { matches } from '@trace/device/search';
 import type { LocalDb } from '@trace/device/storage/tables';
 import { useLocal } from '~/data/queries';
+import { ofSectionsMembers } from '~/features/base/section-filter';
 import { sortColumn, useListParams, type ListParams } from '~/ui/list-params';
 import { selectInspections } from './inspection-rows';
 
@@ -16,10 +17,11 @@ export const useInspectionParams = (): ListParams => useListParams('-date');
 /** Those under the list's search and region, in its order. */
 export const selectListed = (
   db: LocalDb,
-  { values: { q, region }, sorting }: ListParams,
+  { values: { q, region, section }, sorting }: ListParams,
 ): ReturnType<typeof selectInspections> =>
   selectInspections(db)
     .where(matches(q, 'producers.search'))
+    .where(ofSectionsMembers(section, 'inspections.producer_id'))
     .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
     .orderBy(sortColumn(SORTS, sorting), sorting.direction)
     .orderBy('inspections.id');

@@ -7,6 +7,12 @@ export function HoldNotices({ recallIds }: { recallIds: string[] }): ReactNode {
   const recalls = useLocal(['holds', recallIds], (db) =>
     db.selectFrom('recalls').select(['id', 'notice']).where('id', 'in', recallIds).execute(),
   );
+  if (recalls?.length === 0)
+    return (
+      <Notice tone="bad" title={t('On hold under a recall')}>
+        {t('It began in another section. Ask a manager what to do with these goods.')}
+      </Notice>
+    );
   return recalls?.map(({ id, notice }) => (
     <Notice
       key={id}

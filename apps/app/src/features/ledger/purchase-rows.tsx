@@ -1,9 +1,10 @@
 import type { LocalColumns, LocalDb, Tables } from '@trace/device/storage/tables';
 import type { Purchase } from '@trace/domain/ledger/records';
 import { amountFor } from '@trace/domain/values/money';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
+import { t } from '~/i18n/t';
 import type { ItemProps } from '~/ui/item';
 import { Text } from '~/ui/text';
 
@@ -23,7 +24,10 @@ export function selectPurchases(
     .leftJoin('lots', 'lots.id', 'purchases.lot_id')
     .where('purchases.deleted_at', voided ? 'is not' : 'is', null)
     .selectAll('purchases')
-    .select(['producers.name as producer', 'lots.code as lot_code']) as never;
+    .select([
+      sql`coalesce(producers.name, seller_name, ${t('Member of another section')})`.as('producer'),
+      'lots.code as lot_code',
+    ]) as never;
 }
 
 /** Empty for a role that reads no prices. */

@@ -14,6 +14,7 @@ import { t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
 import { Card } from '~/ui/card';
 import { namedOptions, optionsOf } from '~/ui/choice';
+import { EarlierSeasons } from '~/ui/earlier';
 import { exportRows, momentCell, moneyCells } from '~/ui/exported';
 import { Column } from '~/ui/layout';
 import { Picker } from '~/ui/picker';
@@ -111,8 +112,8 @@ function CashDialog({
 }
 
 export function CashBookScreen(): ReactNode {
-  const { org, user, can } = useWorkplace();
-  const isManager = can(correctCash);
+  const { org, user, can, hasAllSections } = useWorkplace();
+  const isManager = can(correctCash) && hasAllSections;
   const [agentId, setAgentId] = useState(user.id);
   const [isOpen, setOpen] = useState(false);
   const [corrected, setCorrected] = useState<CashLine>();
@@ -172,6 +173,7 @@ export function CashBookScreen(): ReactNode {
           onPress: isManager && !line.is_payout && !line.amends_id ? () => setCorrected(line) : undefined,
         })}
       />
+      <EarlierSeasons />
       {corrected && <CorrectionDialog line={corrected} onClose={() => setCorrected(undefined)} />}
       {isOpen && <CashDialog agent_id={agentId} isManager={isManager} onClose={() => setOpen(false)} />}
     </Screen>

@@ -1,5 +1,5 @@
 import type { LocalDb, Tables } from '@trace/device/storage/tables';
-import { cashInHand, type Money } from '@trace/domain/money/cash-book';
+import { cashInHand, type Money } from '@trace/domain/money/cash-boxes';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { totalsOf } from './totals';
 
@@ -34,6 +34,13 @@ export function selectCashLines(
 }
 
 export async function readCashInHand(db: LocalDb, agentId: string): Promise<Money[]> {
+  const boxes = await db
+    .selectFrom('cash_boxes')
+    .select(['currency', 'in_hand as amount'])
+    .where('agent_id', '=', agentId)
+    .execute();
+  if (boxes.length > 0) return boxes;
+  // A device that has just been upgraded has the whole book, and no boxes until its next sync.
   const entries = await totalsOf(db.selectFrom('cash_entries').where('agent_id', '=', agentId), 'amount');
   const payouts = await totalsOf(db.selectFrom('payments').where('agent_id', '=', agentId), 'amount');
   const currencies = new Set([...entries, ...payouts].map(({ currency }) => currency));

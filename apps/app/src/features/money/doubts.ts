@@ -1,6 +1,6 @@
 import type { LocalDb } from '@trace/device/storage/tables';
 import { exactly } from '@trace/domain/money/account';
-import type { Money } from '@trace/domain/money/cash-book';
+import type { Money } from '@trace/domain/money/cash-boxes';
 import type { Payment } from '@trace/domain/money/records';
 import { inOpenRuns } from '@trace/domain/money/runs';
 import { formatMoney } from '~/i18n/format';

@@ -8,6 +8,7 @@ import { withFilters } from '~/data/with-filters';
 import { useWorkplace } from '~/data/workplace';
 import { DashboardFilters } from '~/features/base/dashboards/filters';
 import { useOwnFigures } from '~/features/base/dashboards/last-figures';
+import { useSectionFilter } from '~/features/base/section-filter';
 import { GENDER_LABELS } from '~/features/farms/producers/labels';
 import { dotted, formatMoment, formatMoney, formatNumber, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -129,9 +130,10 @@ function InCurrency({ all, rows }: { all: IncomeRow; rows: IncomeRow[] }): React
 
 export function IncomeScreen(): ReactNode {
   const [{ commodity: commodityOf, liveCommodities }, params] = [useWorkplace(), useListParams('')];
-  const { season, region, commodity, project } = params.values;
+  const { filter } = useSectionFilter(params);
+  const { season, region, section, commodity, project } = params.values;
   const figures = useOwnFigures<IncomeDashboard>(
-    withFilters('/api/dashboards/income', { season, region, commodity, project }),
+    withFilters('/api/dashboards/income', { season, region, section, commodity, project }),
   );
   const projects =
     useLocal(['project names'], (db) =>
@@ -147,6 +149,7 @@ export function IncomeScreen(): ReactNode {
         {({ data, at, isStored }) => (
           <>
             <DashboardFilters choices={data} params={params}>
+              {filter && <FilterChip {...filter} params={params} />}
               <FilterChip
                 name="commodity"
                 label={t('Commodity')}

@@ -1,5 +1,4 @@
 import type { LocalDb } from '@trace/device/storage/tables';
-import type { Producer } from '@trace/domain/farms/producers/records';
 import { costOf, exactly } from '@trace/domain/money/account';
 import { Share } from 'react-native';
 import { sayProducer } from '~/features/farms/producers/labels';
@@ -20,19 +19,23 @@ export interface Slip {
 async function frameOf(
   db: LocalDb,
   producerId: string,
+  guestName?: string | null,
 ): Promise<Pick<Slip, 'heading' | 'totals'> & Translator> {
-  const producer: Producer = await db
+  const producer = await db
     .selectFrom('producers')
     .selectAll()
     .where('id', '=', producerId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
   const org = await db.selectFrom('organizations').select('name').executeTakeFirstOrThrow();
   const accounts = await db
     .selectFrom('accounts')
     .selectAll()
     .where('producer_id', '=', producerId)
     .execute();
-  const { t, locale } = await translatorFor(producer.language);
+  const { t, locale } = await translatorFor(producer?.language ?? null);
+  // The account of another section's member is not on this device.
+  if (!producer)
+    return { t, locale, heading: [org.name, guestName ?? t('Member of another section')], totals: [] };
   return {
     t,
     locale,
@@ -53,7 +56,7 @@ export async function receiptOf(db: LocalDb, lotId: string): Promise<Slip> {
     .select(['lots.code', 'commodities.name as commodity'])
     .where('lot_id', '=', lotId)
     .executeTakeFirstOrThrow();
-  const { t, locale, ...frame } = await frameOf(db, purchase.producer_id);
+  const { t, locale, ...frame } = await frameOf(db, purchase.producer_id, purchase.seller_name);
   const { currency } = purchase;
   const { deducted, cash } = settlementOf(await readStatement(db, purchase.producer_id), purchase);
   const ifAny = (label: string, amount: string): Slip['rows'] =>

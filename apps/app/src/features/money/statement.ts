@@ -1,4 +1,6 @@
+import { readSettings } from '@trace/device/storage/settings';
 import type { LocalDb } from '@trace/device/storage/tables';
+import { heldAt } from '@trace/domain/engine/cursor';
 import type { Purchase } from '@trace/domain/ledger/records';
 import { costOf, effectOf, exactly, total } from '@trace/domain/money/account';
 import type { Payment } from '@trace/domain/money/records';
@@ -17,6 +19,25 @@ export interface Line {
   amount: string;
   currency: string;
   entry?: Payment;
+}
+
+/** What the seasons that this device does not hold have left on the account, as a first line in each currency. */
+async function broughtForward(db: LocalDb, producerId: string, lines: readonly Line[]): Promise<Line[]> {
+  const { since } = heldAt((await readSettings(db)).seen ?? '') ?? {};
+  if (!since) return [];
+  const balances = await db
+    .selectFrom('accounts')
+    .selectAll()
+    .where('producer_id', '=', producerId)
+    .execute();
+  const [date = since] = [since, ...lines.map((line) => line.date)].sort();
+  return balances.flatMap(({ id, owed, currency }) => {
+    const earlier = total([owed]).minus(
+      total(lines.filter((line) => line.currency === currency).map(({ amount }) => amount)),
+    );
+    const line = { id, at: date, date, label: msg('Brought forward'), detail: '', currency };
+    return earlier.eq(0) ? [] : [{ ...line, amount: exactly(earlier, currency) }];
+  });
 }
 
 /** Oldest first. */
@@ -44,7 +65,8 @@ export async function readStatement(db: LocalDb, producerId: string, locale?: st
       amount: exactly(effectOf(entry), entry.currency),
     })),
   ];
-  return lines.sort((a, b) => compareKeys(a.date, b.date) || compareKeys(a.at, b.at));
+  lines.sort((a, b) => compareKeys(a.date, b.date) || compareKeys(a.at, b.at));
+  return [...(await broughtForward(db, producerId, lines)), ...lines];
 }
 
 /** How a purchase was settled at the scale: what it paid off of an advance, and the cash handed over with it. */

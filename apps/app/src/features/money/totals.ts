@@ -1,5 +1,5 @@
 import { exactly, total } from '@trace/domain/money/account';
-import type { Money } from '@trace/domain/money/cash-book';
+import type { Money } from '@trace/domain/money/cash-boxes';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 /** A column's sum in each currency. SQLite would add the decimals as floats, so it only gathers them. */

@@ -1,5 +1,7 @@
+import { Found } from '~/ui/found';
 import type { LocalDb, Tables } from '@trace/device/storage/tables';
 import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
+import { sectionCommands } from '@trace/domain/base/organizations/sections';
 import { userCommands } from '@trace/domain/base/organizations/users';
 import { seasonCommands } from '@trace/domain/base/seasons/commands';
 import type { Command } from '@trace/domain/engine/command';
@@ -29,7 +31,7 @@ import { Button } from '~/ui/button';
 import { SearchInput } from '~/ui/input';
 import { tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
-import { Found, Screen } from '~/ui/screen';
+import { Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
 
 interface Shelf {
@@ -68,6 +70,7 @@ const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
   },
   users: { title: msg('Users'), back: '/settings/users', restore: userCommands.restore, detail: 'email' },
   facilities: { title: msg('Facilities'), back: '/settings/facilities', restore: facilityCommands.restore },
+  sections: { title: msg('Sections'), back: '/settings/sections', restore: sectionCommands.restore },
   commodities: {
     title: msg('Commodities'),
     back: '/settings/commodities',

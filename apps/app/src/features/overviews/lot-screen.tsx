@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import { isInStock } from '@trace/domain/ledger/ledger';
 import { transferLot } from '@trace/domain/ledger/send';
 import { useLocalSearchParams } from 'expo-router';
@@ -36,7 +37,7 @@ import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
 import { Column, Row } from '~/ui/layout';
-import { Found, Screen } from '~/ui/screen';
+import { Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
 import { Tabs } from '~/ui/tabs';
 import { useLayout } from '~/ui/theme';
@@ -82,7 +83,8 @@ function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): React
 
 function LotPage({ lot }: { lot: LotRow }): ReactNode {
   const [{ can, ownFacilities }, publicPage] = [useWorkplace(), usePublicPage(lot.id)];
-  const eudr = useHasEudr() ? [{ value: 'eudr' as const, label: t('EUDR') }] : [];
+  const { hasAllSections } = useWorkplace();
+  const eudr = useHasEudr() && hasAllSections ? [{ value: 'eudr' as const, label: t('EUDR') }] : [];
   const [view, setView] = useState<View>(useLocalSearchParams().view === 'claim' ? 'claim' : 'upstream');
   const [sending, setSending] = useState<'transfer' | 'dispatch'>();
   const worksAt = (facilityId: string | null): boolean =>
@@ -158,7 +160,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
 
 export function LotDetail({ id }: { id: string }): ReactNode {
   return (
-    <Found record={useLot(id)} back="/lots">
+    <Found record={useLot(id)} subject={id} back="/lots">
       {(lot) => <LotPage key={lot.id} lot={lot} />}
     </Found>
   );

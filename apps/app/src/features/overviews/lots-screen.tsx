@@ -2,6 +2,7 @@ import { matches } from '@trace/device/search';
 import { receiveLot } from '@trace/domain/exchange/receive';
 import type { LotState } from '@trace/domain/ledger/records';
 import { transformLots } from '@trace/domain/processing/transform';
+import { sql } from 'kysely';
 import Merge from 'lucide-react-native/icons/merge';
 import Package from 'lucide-react-native/icons/package';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -9,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useCustomFilters } from '~/features/base/custom-fields/filters';
+import { useSectionFilter } from '~/features/base/section-filter';
 import { LOT_STATE_LOOKS } from '~/features/ledger/labels';
 import { useLotCells } from '~/features/ledger/lot-cells';
 import { usePrintLabels } from '~/features/ledger/lot-labels';
@@ -32,11 +34,15 @@ const SORTS = {
 export function LotsScreen(): ReactNode {
   const [{ can, liveFacilities, liveCommodities }, params] = [useWorkplace(), useListParams('-made')];
   const { q, state, facility, commodity } = params.values;
+  const section = useSectionFilter(params);
   const custom = useCustomFilters('lots', params);
   const listing = useListing(['lots', params.key], (db) =>
     selectLots(db)
       .where(matches(q, 'lots.search', 'producers.search'))
       .where(custom.condition)
+      .where(
+        sql<boolean>`(${section.ofMembers('lots.producer_id')} or instr(lots.section_ids, ${params.values.section}))`,
+      )
       .$if(Boolean(state), (select) =>
         select.where(
           'lots.state',
@@ -62,7 +68,9 @@ export function LotsScreen(): ReactNode {
       ]}
       params={params}
       search={t('Search by code or producer')}
+      ages
       filters={[
+        section.filter,
         {
           name: 'state',
           label: t('State'),

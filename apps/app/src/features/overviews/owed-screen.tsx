@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { allOf, useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { useSectionFilter } from '~/features/base/section-filter';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { unsigned } from '~/features/money/labels';
 import { NewRunDialog, planRun, type RunPlan } from '~/features/money/runs/new-run-dialog';
@@ -34,12 +35,14 @@ export function OwedScreen(): ReactNode {
   const [device, { can, org }, params] = [useDevice(), useWorkplace(), useListParams('-owed')];
   const [plan, setPlan] = useState<RunPlan>();
   const [outcome, setOutcome] = useState<RunOutcome>();
+  const section = useSectionFilter(params);
   const owesUs = params.values.side === 'advances';
   const owing = (db: LocalDb): SelectQueryBuilder<Tables, 'accounts' | 'producers', object> =>
     db
       .selectFrom('accounts')
       .innerJoin('producers', 'producers.id', 'producer_id')
       .where(OWED, owesUs ? '<' : '>', 0)
+      .where(section.ofMembers('producer_id'))
       .where(matches(params.values.q, 'producers.search'));
   const listing = useListing(['owed', params.key], (db) =>
     owing(db)
@@ -93,6 +96,7 @@ export function OwedScreen(): ReactNode {
         params={params}
         search={t('Search by name or code')}
         filters={[
+          section.filter,
           {
             name: 'side',
             label: t('Show'),

@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import type { LocalColumns } from '@trace/device/storage/tables';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
 import type { Plot } from '@trace/domain/farms/plots/records';
@@ -22,7 +23,7 @@ import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
 import { Item } from '~/ui/item';
-import { Found, Screen } from '~/ui/screen';
+import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 
 function PlotPage({ plot }: { plot: Plot & LocalColumns }): ReactNode {

@@ -11,6 +11,7 @@ import { useHasEudr } from '~/data/eudr';
 import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useCustomFilters } from '~/features/base/custom-fields/filters';
+import { useSectionFilter } from '~/features/base/section-filter';
 import { PlotShape } from '~/features/farms/plots/plot-shape';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { useArchivedLink } from '~/forms/use-archive';
@@ -34,6 +35,7 @@ export function PlotsScreen(): ReactNode {
   const [{ can, commodity, liveCommodities }, params] = [useWorkplace(), useListParams('ref')];
   const { q, commodity: commodityId } = params.values;
   const archived = useArchivedLink(plots);
+  const section = useSectionFilter(params);
   const custom = useCustomFilters('plots', params);
   const listing = useListing(['plots', params.key], (db) =>
     db
@@ -51,6 +53,7 @@ export function PlotsScreen(): ReactNode {
       .where('plots.deleted_at', 'is', null)
       .where(matches(q, 'plots.search', 'producers.search'))
       .where(custom.condition)
+      .where(section.ofMembers('plots.producer_id'))
       .$if(Boolean(commodityId), (select) => select.where('commodity_id', '=', commodityId ?? ''))
       .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
   );
@@ -82,6 +85,7 @@ export function PlotsScreen(): ReactNode {
       params={params}
       search={t('Search by plot or producer')}
       filters={[
+        section.filter,
         { name: 'commodity', label: t('Commodity'), options: namedOptions(liveCommodities) },
         ...custom.filters,
       ]}

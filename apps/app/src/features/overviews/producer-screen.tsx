@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import { recordPurchase } from '@trace/domain/buying/purchase';
 import { furtherColumns } from '@trace/domain/engine/record-type';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
@@ -36,9 +37,10 @@ import { useArchive, useRestore } from '~/forms/use-archive';
 import { countryName, dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
+import { EarlierOf } from '~/ui/earlier';
 import { Facts } from '~/ui/facts';
 import { Row, TwoColumns } from '~/ui/layout';
-import { Found, Screen } from '~/ui/screen';
+import { Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
 
 /** Any other field of the record follows these by itself. */
@@ -112,7 +114,7 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
             [t('Village'), producer.village],
             [t('Region'), producer.region],
             [t('Country'), countryName(producer.country)],
-            [t('Group'), producer.group],
+            [t('Section'), producer.group],
             [t('Gender'), gender && t(GENDER_LABELS[gender])],
             [t('Birth year'), producer.birth_year],
             [t('Household size'), producer.household_size],
@@ -129,6 +131,7 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
           ]}
         />
       </Card>
+      {reads(purchases) && <EarlierOf subject={id} />}
       <TwoColumns>
         {reads(plots) && <ProducerPlots producer={producer} />}
         {reads(accounts) && <ProducerAccount producerId={id} />}

@@ -11,6 +11,7 @@ import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useCustomFilters } from '~/features/base/custom-fields/filters';
 import { holdsCard } from '~/features/farms/producers/card-holders';
+import { useSectionFilter } from '~/features/base/section-filter';
 import { sayProducer, STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { usePlaces } from '~/features/farms/producers/queries';
 import { usePrintCards } from '~/features/printing/producer-cards';
@@ -34,6 +35,7 @@ const SORTS = {
 export function ProducersScreen(): ReactNode {
   const [{ can }, params] = [useWorkplace(), useListParams('name')];
   const { q, village, region, status } = params.values;
+  const section = useSectionFilter(params);
   const custom = useCustomFilters('producers', params);
   const listing = useListing(['producers', params.key], (db) =>
     db
@@ -43,6 +45,7 @@ export function ProducersScreen(): ReactNode {
       .where('merged_into', 'is', null)
       .where((eb) => eb.or([matches(q, 'producers.search'), ...(q ? [holdsCard(q)] : [])]))
       .where(custom.condition)
+      .where(section.ofMembers('producers.id'))
       .$if(Boolean(village), (select) => select.where('village', '=', village ?? ''))
       .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
       .$if(Boolean(status) && status !== 'archived', (select) =>
@@ -71,6 +74,7 @@ export function ProducersScreen(): ReactNode {
       params={params}
       search={t('Search by name or code')}
       filters={[
+        section.filter,
         { name: 'village', label: t('Village'), options: usePlaces('village') },
         { name: 'region', label: t('Region'), options: usePlaces('region') },
         {
@@ -87,7 +91,7 @@ export function ProducersScreen(): ReactNode {
         { title: t('Status'), sort: 'status', width: 130, cell: badge },
         { title: t('Village'), sort: 'village', width: 120, cell: (row) => row.village },
         { title: t('Region'), sort: 'region', width: 120, cell: (row) => row.region },
-        { title: t('Group'), sort: 'group', width: 140, cell: (row) => row.group },
+        { title: t('Section'), sort: 'group', width: 140, cell: (row) => row.group },
       ]}
       item={(row) => ({
         title: sayProducer(row.name),

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useCustomFilters } from '~/features/base/custom-fields/filters';
+import { useSectionFilter } from '~/features/base/section-filter';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { purchaseItem, sayAmount, selectPurchases } from '~/features/ledger/purchase-rows';
 import { formatDay, formatQuantity } from '~/i18n/format';
@@ -29,11 +30,13 @@ export function PurchasesScreen(): ReactNode {
     useListParams('-date'),
   ];
   const { q, facility: facilityId, commodity: commodityId, state } = params.values;
+  const section = useSectionFilter(params);
   const custom = useCustomFilters('purchases', params);
   const listing = useListing(['purchases', params.key], (db) =>
     selectPurchases(db, { voided: state === 'voided' })
       .where(matches(q, 'producers.search', 'lots.search'))
       .where(custom.condition)
+      .where(section.ofMembers('purchases.producer_id'))
       .$if(Boolean(facilityId), (select) => select.where('purchases.facility_id', '=', facilityId ?? ''))
       .$if(Boolean(commodityId), (select) => select.where('purchases.commodity_id', '=', commodityId ?? ''))
       .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
@@ -50,7 +53,9 @@ export function PurchasesScreen(): ReactNode {
       records={state === 'voided' ? undefined : 'purchases'}
       params={params}
       search={t('Search by producer or lot')}
+      ages
       filters={[
+        section.filter,
         { name: 'facility', label: t('Facility'), options: namedOptions(liveFacilities) },
         { name: 'commodity', label: t('Commodity'), options: namedOptions(liveCommodities) },
         { name: 'state', label: t('State'), options: [{ value: 'voided', label: t('Voided') }] },

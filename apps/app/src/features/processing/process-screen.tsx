@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import { listOf } from '@trace/device/storage/replica';
 import type { Process, ProcessType } from '@trace/domain/ledger/records';
 import { cancelProcess, closeProcess, feedProcess } from '@trace/domain/processing/processes';
@@ -27,7 +28,7 @@ import { quantityCells } from '~/ui/exported';
 import { Facts } from '~/ui/facts';
 import { Row } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
-import { Found, Screen } from '~/ui/screen';
+import { Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { sayExpectedYield } from './process-types';

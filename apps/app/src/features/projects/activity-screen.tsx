@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import { recordAttendance, removeAttendance } from '@trace/domain/projects/attendance';
 import { activityCommands, reportActivity } from '@trace/domain/projects/commands';
 import { useLocalSearchParams } from 'expo-router';
@@ -18,7 +19,7 @@ import { dateCell } from '~/ui/exported';
 import { Row } from '~/ui/layout';
 import { confirm, tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
-import { Found, goBack, Screen } from '~/ui/screen';
+import { goBack, Screen } from '~/ui/screen';
 import { Badge, Meter } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { ActivityEditor, ProgressDialog } from './editors';

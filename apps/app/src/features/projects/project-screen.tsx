@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import { activityCommands, projectCommands } from '@trace/domain/projects/commands';
 import { activities, resources, type Project } from '@trace/domain/projects/records';
 import { useLocalSearchParams } from 'expo-router';
@@ -16,7 +17,7 @@ import { Card } from '~/ui/card';
 import { Column, Row } from '~/ui/layout';
 import { useListParams } from '~/ui/list-params';
 import { tryAction } from '~/ui/overlays';
-import { Found, goBack, Screen } from '~/ui/screen';
+import { goBack, Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
 import { Badge, Notice } from '~/ui/status';
 import { Tabs } from '~/ui/tabs';

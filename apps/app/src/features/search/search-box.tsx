@@ -1,9 +1,11 @@
+import { readLabel } from '@trace/domain/ledger/label';
 import { fold } from '@trace/domain/values/text';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useDevice } from '~/data/device';
+import { useHeldSince } from '~/data/older';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { ScanButton } from '~/features/scanning/scanner';
@@ -22,26 +24,34 @@ import { Touchable } from '~/ui/touchable';
 import { findAnything, hasAnythingToFind, type Found } from './find-anything';
 
 function SearchDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const [styles, { db }, workplace, destinations] = [
+  const [styles, device, workplace, destinations] = [
     useStyles(),
     useDevice(),
     useWorkplace(),
     useDestinations(),
   ];
   const [typed, setTyped] = useState('');
+  const since = useHeldSince();
   async function find(text: string): Promise<Found[]> {
     const wanted = fold(text.trim());
     const screens = destinations
       .map(({ href, icon, label }) => ({ href, icon, title: t(label) }))
       .filter(({ title }) => wanted && fold(title).startsWith(wanted));
-    return [...(await findAnything(db, workplace, text)), ...screens];
+    return [...(await findAnything(device.db, workplace, text)), ...screens];
   }
   const found = useLocal(['anything', typed], () => find(typed), { keepPrevious: true });
-  const nothing = t('Nothing matches. Check the spelling.');
+  const nothing = since
+    ? t('Nothing on this device matches. Enter looks for a lot or a receipt of an earlier season.')
+    : t('Nothing matches. Check the spelling.');
 
   // It looks afresh, since a USB scanner presses Enter before the list has caught up with its typing.
   async function openFirst(text: string): Promise<string | undefined> {
-    const [first] = await find(text);
+    let [first] = await find(text);
+    if (!first && since) {
+      const { lot_id, lot_code } = readLabel(text);
+      await device.borrow(lot_id ?? lot_code ?? text).catch(() => undefined);
+      [first] = await find(text);
+    }
     if (!first) return t('This device has no such record');
     onClose();
     router.push(first.href);

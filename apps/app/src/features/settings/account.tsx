@@ -1,3 +1,4 @@
+import { unsentIn, type SyncStatus } from '@trace/device/sync/status';
 import type { Membership, SignInStep } from '@trace/domain/base/organizations/session';
 import { getNetworkStateAsync } from 'expo-network';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -15,12 +16,23 @@ import { Card } from '~/ui/card';
 import { Item } from '~/ui/item';
 import { confirm, tryAction } from '~/ui/overlays';
 
-const sayUnsent = (count: number): string =>
-  plural(
-    count,
-    '{{count}} change is not synced yet. It stays on this device, and is sent when you sign in again.',
-    '{{count}} changes are not synced yet. They stay on this device, and are sent when you sign in again.',
-  );
+const sayUnsent = ({ pending, pendingPhotos }: SyncStatus): string =>
+  [
+    pending > 0 &&
+      plural(
+        pending,
+        '{{count}} change is not synced yet. It stays on this device, and is sent when you sign in again.',
+        '{{count}} changes are not synced yet. They stay on this device, and are sent when you sign in again.',
+      ),
+    pendingPhotos > 0 &&
+      plural(
+        pendingPhotos,
+        '{{count}} photo is not sent yet. It stays on this device, and is sent when you sign in again.',
+        '{{count}} photos are not sent yet. They stay on this device, and are sent when you sign in again.',
+      ),
+  ]
+    .filter(Boolean)
+    .join(' ');
 
 export function Account(): ReactNode {
   const [device, { org, user }] = [useDevice(), useWorkplace()];
@@ -31,18 +43,17 @@ export function Account(): ReactNode {
 
   /** Unsent work stays in this organization's database, where nothing sends it while the user is away. */
   async function mayLeave(title: string, yes: string): Promise<boolean> {
-    const { pending } = device.status;
-    return pending === 0 || confirm({ title, text: sayUnsent(pending), yes });
+    return unsentIn(device.status) === 0 || confirm({ title, text: sayUnsent(device.status), yes });
   }
   async function leave(): Promise<void> {
-    const { failure, pending } = device.status;
+    const { failure } = device.status;
     const isOffline = failure === 'offline' || (await getNetworkStateAsync()).isConnected === false;
     const warning = t(
       'You are offline. Signing in again needs a connection, so you cannot work here until you have one.',
     );
     const question = {
       title: t('Sign out?'),
-      text: pending > 0 ? `${warning} ${sayUnsent(pending)}` : warning,
+      text: `${warning} ${sayUnsent(device.status)}`.trim(),
       yes: t('Sign out'),
       destructive: true,
     };

@@ -1,4 +1,6 @@
+import Network from 'lucide-react-native/icons/network';
 import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
+import { sectionCommands } from '@trace/domain/base/organizations/sections';
 import { updateOrganization } from '@trace/domain/base/organizations/settings';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { priceCommands } from '@trace/domain/money/prices';
@@ -37,6 +39,13 @@ export const SETTINGS_PAGES = {
       title: msg('Facilities'),
       detail: msg('Where goods are bought, stored and processed'),
       isFor: ({ can }) => can(facilityCommands.create),
+    },
+    {
+      href: '/settings/sections',
+      icon: Network,
+      title: msg('Sections'),
+      detail: msg('Members, with the officers and collection points that serve them'),
+      isFor: ({ can, hasFarms }) => hasFarms && can(sectionCommands.create),
     },
     {
       href: '/settings/commodities',

@@ -9,7 +9,7 @@ import { sayRoles } from '~/features/base/labels';
 import { TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useForm } from '~/forms/use-form';
-import { formatDay, formatMoment } from '~/i18n/format';
+import { dotted, formatDay, formatMoment } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { dateCell, exportRows, momentCell } from '~/ui/exported';
@@ -18,12 +18,13 @@ import { Item } from '~/ui/item';
 import { Screen } from '~/ui/screen';
 import { Empty, Online } from '~/ui/states';
 import { Revoke } from './revoke';
-import { RightsFields } from './rights-fields';
+import { RightsFields, useSaySections } from './rights-fields';
 
 interface Token {
   id: string;
   name: string;
   roles: Role[];
+  section_ids: string[];
   user_name: string;
   created_at: string;
   last_used_at: string | null;
@@ -60,6 +61,8 @@ export function TokensScreen(): ReactNode {
   const query = useOnline<{ items: Token[] }>('/api/tokens');
   const [isAdding, setAdding] = useState(false);
   const [secret, setSecret] = useState<string>();
+  const saySections = useSaySections();
+
   function show(token: string): void {
     setSecret(token);
     setAdding(false);
@@ -107,13 +110,15 @@ export function TokensScreen(): ReactNode {
                 text={t('A token lets another program read and write your records.')}
               />
             )}
-            {items.map(({ id, name, roles, user_name, created_at, last_used_at }) => (
+            {items.map(({ id, name, roles, section_ids, user_name, created_at, last_used_at }) => (
               <Item
                 key={id}
                 icon={KeyRound}
                 title={name}
                 detail={[
-                  roles.length > 0 ? sayRoles(roles) : t('No roles left: its owner has lost them'),
+                  roles.length > 0
+                    ? dotted(sayRoles(roles), saySections(section_ids))
+                    : t('No roles left: its owner has lost them'),
                   t('Made by {{name}} on {{day}}', { name: user_name, day: formatDay(created_at) }),
                   last_used_at
                     ? t('Last used {{moment}}', { moment: formatMoment(last_used_at) })

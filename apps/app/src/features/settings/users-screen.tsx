@@ -24,7 +24,7 @@ import { confirm, toast, tryAction } from '~/ui/overlays';
 import { Loading, Online } from '~/ui/states';
 import { Text } from '~/ui/text';
 import { PAPER } from '~/ui/theme';
-import { RightsFields } from './rights-fields';
+import { RightsFields, useSaySections } from './rights-fields';
 
 /** The server must have heard of the user first. */
 async function askAbout<Answer>(device: Device, userId: string, what: string): Promise<Answer> {
@@ -138,6 +138,7 @@ export function UsersScreen(): ReactNode {
     db.selectFrom('users').selectAll().where('deleted_at', 'is', null).orderBy('search').execute(),
   );
   const [passFor, setPassFor] = useState<string>();
+  const saySections = useSaySections();
   if (!rows) return <Loading />;
   const holder = rows.find(({ id }) => id === passFor);
   return (
@@ -146,14 +147,15 @@ export function UsersScreen(): ReactNode {
       title={t('Users')}
       add={t('Invite user')}
       rows={rows}
-      exported={({ name, email, roles }) => ({
+      exported={({ name, email, roles, section_ids }) => ({
         [t('Name')]: name,
         [t('Email')]: email,
         [t('Roles')]: sayRoles(roles),
+        [t('Sections')]: saySections(section_ids) || t('All sections'),
       })}
-      item={({ name, email, roles }) => ({
+      item={({ name, email, roles, section_ids }) => ({
         title: name,
-        detail: dotted(email, sayRoles(roles)),
+        detail: dotted(email, sayRoles(roles), saySections(section_ids)),
         icon: UserIcon,
       })}
       empty={{ icon: UserIcon, title: t('No users yet') }}

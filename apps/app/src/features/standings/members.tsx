@@ -3,6 +3,7 @@ import { MAX_BULK_STANDINGS } from '@trace/domain/standings/set-status';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocal } from '~/data/queries';
+import { useSectionFilter } from '~/features/base/section-filter';
 import { STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { usePlaces } from '~/features/farms/producers/queries';
 import { DayInput } from '~/forms/day-field';
@@ -30,17 +31,18 @@ export function Members({
   onChange: (chosen: Chosen) => void;
 }): ReactNode {
   const [params, [search, setSearch]] = [useListParams('name'), useState('')];
-  const { group, village } = params.values;
+  const { village } = params.values;
+  const section = useSectionFilter(params);
   const members =
     useLocal(
-      ['bulk members', search, group, village],
+      ['bulk members', search, params.key],
       (db) =>
         db
           .selectFrom('producers')
           .select(['id', 'name', 'code', 'status'])
           .where('deleted_at', 'is', null)
           .where(matches(search, 'producers.search'))
-          .$if(Boolean(group), (select) => select.where('group', '=', group ?? ''))
+          .where(section.ofMembers('producers.id'))
           .$if(Boolean(village), (select) => select.where('village', '=', village ?? ''))
           .orderBy('search')
           .limit(MAX_BULK_STANDINGS)
@@ -64,7 +66,7 @@ export function Members({
     >
       <SearchInput label={t('Search by name or code')} value={search} onChangeText={setSearch} />
       <Row wrap>
-        <FilterChip name="group" label={t('Group')} options={usePlaces('group')} params={params} />
+        {section.filter && <FilterChip {...section.filter} params={params} />}
         <FilterChip name="village" label={t('Village')} options={usePlaces('village')} params={params} />
         <Button
           label={t('Choose all {{count}} not suspended', { count: sweep.length })}

@@ -28,6 +28,8 @@ export const FIELD_LABELS: Record<string, string> = {
   agent_id: msg('Agent'),
   answers: msg('Answers'),
   buyer: msg('Buyer'),
+  section_id: msg('Section'),
+  seller_code: msg('Member code'),
   by_product: msg('By-product'),
   cells: msg('Months'),
   certificate: msg('Certificate'),

@@ -22,7 +22,8 @@ import { commandLabel } from './labels';
 const SHOWN_AT_ONCE = 50;
 
 function useHandIns(): UseQueryResult<{ items: HandedIn[]; total: number }> {
-  return useOnline('/api/hand-ins', { enabled: hasAnyRole(useWorkplace().user.roles, MANAGER_ROLES) });
+  const { user, hasAllSections } = useWorkplace();
+  return useOnline('/api/hand-ins', { enabled: hasAnyRole(user.roles, MANAGER_ROLES) && hasAllSections });
 }
 
 export function HandInNotice(): ReactNode {

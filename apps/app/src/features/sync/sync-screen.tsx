@@ -12,16 +12,17 @@ import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { readNames, subjectOf } from './entry-names';
 import { HandIns } from './hand-ins';
+import { Holdings } from './holdings';
 import { commandLabel, FAILURES } from './labels';
 import { LikeRefusals } from './like-refusals';
 import { SyncChoices } from './sync-choices';
-import { sayLastSync, sayPending } from './sync-summary';
+import { sayLastSync, sayPending, sayPhotos } from './sync-summary';
 import { SyncWarnings } from './sync-warnings';
 import { TeamRefusals } from './team-refusals';
 import { UnacceptedChange } from './unaccepted-change';
 
 export function SyncScreen(): ReactNode {
-  const [status, syncNow, { user }] = [useSyncStatus(), useSyncNow(), useWorkplace()];
+  const [status, syncNow, { user, hasAllSections }] = [useSyncStatus(), useSyncNow(), useWorkplace()];
   const queue = useListing(
     ['queue'],
     (db) =>
@@ -74,10 +75,11 @@ export function SyncScreen(): ReactNode {
           title: commandLabel(type),
           detail: dotted(subjectOf(data, names), formatMoment(acted_at)),
         })}
-        empty={t('This device has nothing left to send.')}
+        empty={status.pendingPhotos > 0 ? sayPhotos(status) : t('This device has nothing left to send.')}
       />
+      <Holdings />
       <SyncChoices />
-      {hasAnyRole(user.roles, ['admin', 'ims_manager']) && !failure && (
+      {hasAnyRole(user.roles, ['admin', 'ims_manager']) && hasAllSections && !failure && (
         <TeamRefusals key={`${status.problems} ${decisions}`} />
       )}
     </Screen>

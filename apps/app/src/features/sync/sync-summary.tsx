@@ -1,4 +1,4 @@
-import type { SyncStatus } from '@trace/device/sync/status';
+import { unsentIn, type SyncStatus } from '@trace/device/sync/status';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -14,8 +14,11 @@ import { makeStyles, radius } from '~/ui/theme';
 import { Touchable } from '~/ui/touchable';
 import { FAILURES } from './labels';
 
-export const sayPending = ({ pending }: SyncStatus): string =>
-  t('{{count}} waiting to sync', { count: pending });
+export const sayPending = (status: SyncStatus): string =>
+  t('{{count}} waiting to sync', { count: unsentIn(status) });
+
+export const sayPhotos = ({ pendingPhotos }: SyncStatus): string =>
+  plural(pendingPhotos, '{{count}} photo is still to be sent.', '{{count}} photos are still to be sent.');
 
 export function sayLastSync({ isSyncing, pulledRows, lastSyncAt }: SyncStatus): string {
   if (isSyncing && (pulledRows > 500 || !lastSyncAt))
@@ -23,16 +26,17 @@ export function sayLastSync({ isSyncing, pulledRows, lastSyncAt }: SyncStatus): 
   return lastSyncAt ? t('Last sync {{time}}', { time: formatMoment(lastSyncAt) }) : t('Not synced yet');
 }
 
-function iconOf({ failure, pending, problems }: SyncStatus): Glyph {
+function iconOf(status: SyncStatus): Glyph {
+  const { failure, problems } = status;
   if (problems > 0) return CloudAlert;
   if (failure) return CloudOff;
-  return pending > 0 ? CloudUpload : CloudCheck;
+  return unsentIn(status) > 0 ? CloudUpload : CloudCheck;
 }
 
 /** The pending count and the last sync, on the `forest` ground. */
 export function SyncSummary(): ReactNode {
   const [styles, status] = [useStyles(), useSyncStatus()];
-  const { failure, pending, problems } = status;
+  const { failure, problems } = status;
   const trouble = dotted(
     failure && t(FAILURES[failure].title),
     !status.isAutoSync && t('Auto-sync is off'),
@@ -40,7 +44,11 @@ export function SyncSummary(): ReactNode {
   );
   return (
     <Touchable href="/sync" highlight="none" style={styles.summary}>
-      <Icon glyph={iconOf(status)} color={trouble || pending > 0 ? 'gold' : 'onForestMuted'} size={22} />
+      <Icon
+        glyph={iconOf(status)}
+        color={trouble || unsentIn(status) > 0 ? 'gold' : 'onForestMuted'}
+        size={22}
+      />
       <Column fill>
         {trouble ? (
           <Text variant="label" color="gold">

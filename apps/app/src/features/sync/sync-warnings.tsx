@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { unsentIn } from '@trace/device/sync/status';
 import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSyncStatus } from '~/data/device';
@@ -14,7 +15,8 @@ import { ServerProblems } from './server-problems';
 
 /** What the user must know to keep their unsent work safe. */
 export function SyncWarnings(): ReactNode {
-  const { failure, pending, problems } = useSyncStatus();
+  const status = useSyncStatus();
+  const { failure, problems } = status;
   const isDurable = useQuery({
     queryKey: ['durable storage'],
     queryFn: isStorageDurable,
@@ -46,7 +48,7 @@ export function SyncWarnings(): ReactNode {
           )}
         </Notice>
       )}
-      {isDurable === false && pending > 0 && failure && (
+      {isDurable === false && unsentIn(status) > 0 && failure && (
         <Notice tone="warn">
           {t(
             'This browser may clear unsent work if the device runs out of space. Sync soon, or add the app to your home screen.',

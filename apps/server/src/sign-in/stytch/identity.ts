@@ -172,7 +172,7 @@ export function stytchIdentity(services: SignInNeeds, builtIn: Identity): Identi
     const { org_id, ...actor } =
       (await db
         .selectFrom('users')
-        .select(['org_id', 'id as user_id', 'roles', 'facility_ids'])
+        .select(['org_id', 'id as user_id', 'roles', 'facility_ids', 'section_ids'])
         .where('auth_id', '=', member_id)
         .where(sql<boolean>`(deleted_at is not null or ${isRevoked(sql`users.org_id`, member_session_id)})`)
         .executeTakeFirst()) ?? refuse('signed_out');

@@ -42,7 +42,13 @@ async function agree({ db }: SignInNeeds, agreement: Agreement): Promise<void> {
 export async function userOf(
   services: SignInNeeds,
   claims: Claims,
-): Promise<{ org_id: string; user_id: string; roles: Role[]; facility_ids: string[] }> {
+): Promise<{
+  org_id: string;
+  user_id: string;
+  roles: Role[];
+  facility_ids: string[];
+  section_ids: string[];
+}> {
   const { db } = services;
   const { member_id, person } = claims;
   const org = await db
@@ -82,7 +88,13 @@ export async function userOf(
     await runAsServer(services, org.id, adoptMember, { id: user_id, auth_id: member_id, roles, ...person });
     if (areClaimsCurrent) await agree(services, { org_id: org.id, user_id, member_id, email, roles });
   }
-  return { org_id: org.id, user_id, roles, facility_ids: user?.facility_ids ?? [] };
+  return {
+    org_id: org.id,
+    user_id,
+    roles,
+    facility_ids: user?.facility_ids ?? [],
+    section_ids: roles.includes('admin') ? [] : (user?.section_ids ?? []),
+  };
 }
 
 async function stytchOrganization(

@@ -2,7 +2,7 @@ import { plainCommands } from '../../engine/plain.ts';
 import { inputsOf } from '../../engine/record-type.ts';
 import { refuse } from '../../engine/refusals.ts';
 import { msg } from '../../values/text.ts';
-import { commodities, facilities } from './records.ts';
+import { commodities, facilities, sections } from './records.ts';
 
 export const facilityCommands = plainCommands({
   noun: 'facility',
@@ -10,7 +10,9 @@ export const facilityCommands = plainCommands({
   record: facilities,
   roles: ['admin'],
   fields: inputsOf(facilities),
-  settle(fields) {
+  reads: (_, view) => view.all(sections),
+  settle(fields, context) {
+    if (fields.section_id) context.need(sections, fields.section_id, 'section_id');
     const [hasLat, hasLng] = [typeof fields.lat === 'number', typeof fields.lng === 'number'];
     if (hasLat !== hasLng) refuse('position_incomplete', { field: hasLat ? 'lng' : 'lat' });
     return fields;

@@ -6,7 +6,7 @@ import { MODULES, ORG_TYPES, organizations } from '../../engine/organization.ts'
 import { classed } from '../../engine/personal-fields.ts';
 import { refuse } from '../../engine/refusals.ts';
 import { rolesOpenTo } from '../../engine/roles.ts';
-import { users } from './records.ts';
+import { sectionIdsInput, users } from './records.ts';
 
 export const foundingInput = z.strictObject({
   name: input.name,
@@ -46,6 +46,7 @@ export const tokenInput = z.object({
   name: input.name,
   roles: rolesInput,
   facility_ids: z.array(input.id).max(1000).default([]),
+  section_ids: sectionIdsInput.default([]),
 });
 
 export function checkRolesFit(orgType: string, roles: z.output<typeof rolesInput>): void {

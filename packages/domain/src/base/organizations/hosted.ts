@@ -20,7 +20,8 @@ export const adoptMember = defineCommand({
   roles: ['admin'],
   reads: ({ id }, view) => view.get(users, id),
   decide({ id, auth_id, roles, name, email }, context) {
-    if (context.get(users, id)) context.update(users, id, { auth_id, roles });
+    if (context.get(users, id))
+      context.update(users, id, { auth_id, roles, section_ids: roles.includes('admin') ? [] : undefined });
     else context.insert(users, { id, auth_id, roles, email, name: name ?? auth_id });
   },
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { column, open, optional, personal, withDefault } from '../../engine/column.ts';
 import { input, rolesInput } from '../../engine/input.ts';
+import { MAX_SECTIONS_GIVEN } from '../../engine/part.ts';
 import { defineRecord, type Row } from '../../engine/record-type.ts';
 import { LOT_ROLES, ROLES } from '../../engine/roles.ts';
 import { UNITS } from '../../values/quantity.ts';
@@ -12,6 +13,21 @@ export type FacilityKind = (typeof FACILITY_KINDS)[number];
 /** How much of a lot's origin its buyer may see, from least to most. */
 export const DISCLOSURES = ['region', 'plots', 'producers'] as const;
 export type Disclosure = (typeof DISCLOSURES)[number];
+
+/** A part of an organization's members, with the officers and collection points that serve them. */
+export const sections = defineRecord({
+  name: 'sections',
+  columns: { name: open(column.text, msg('Name'), input.name) },
+  isEvidence: true,
+  readers: ROLES,
+  searchable: ['name'],
+});
+export type Section = Row<typeof sections>;
+
+export const sectionIdsInput = z
+  .array(input.id)
+  .max(MAX_SECTIONS_GIVEN)
+  .describe('Without any, all of them.');
 
 /** A person's membership of one organization. */
 export const users = defineRecord({
@@ -26,9 +42,16 @@ export const users = defineRecord({
       msg('Facilities'),
       z.array(input.id).max(1000).optional(),
     ),
+    section_ids: open(
+      withDefault(column.json(z.array(z.guid())), []),
+      msg('Sections'),
+      sectionIdsInput.optional(),
+    ),
   },
   readers: [],
-  glimpses: Object.fromEntries(ROLES.map((role) => [role, ['name', 'roles', 'facility_ids'] as const])),
+  glimpses: Object.fromEntries(
+    ROLES.map((role) => [role, ['name', 'roles', 'facility_ids', 'section_ids'] as const]),
+  ),
 });
 export type User = Row<typeof users>;
 
@@ -39,6 +62,7 @@ export const facilities = defineRecord({
     kind: open(column.oneOf(FACILITY_KINDS), msg('Kind'), z.enum(FACILITY_KINDS)),
     lat: open(optional(column.real), msg('Latitude'), input.latitude.nullish()),
     lng: open(optional(column.real), msg('Longitude'), input.longitude.nullish()),
+    section_id: open(optional(column.id), msg('Section'), input.id.nullish()),
   },
   isEvidence: true,
   readers: ROLES,

@@ -4,7 +4,8 @@ import { inputsOf } from '../../engine/record-type.ts';
 import { refuse } from '../../engine/refusals.ts';
 import { msg } from '../../values/text.ts';
 import { checkRolesFit } from './founding.ts';
-import { facilities, users, type User } from './records.ts';
+import { facilities, sections, users, type User } from './records.ts';
+import { checkSectionsFit } from './sections.ts';
 
 const activeOthers = (context: Context, id: string): User[] =>
   context.all(users).filter((user) => user.id !== id && !user.deleted_at);
@@ -20,10 +21,12 @@ export const userCommands = plainCommands({
   record: users,
   roles: ['admin'],
   fields: inputsOf(users),
-  reads: (_, view) => [view.all(users), view.all(facilities)],
+  reads: (_, view) => [view.all(users), view.all(facilities), view.all(sections)],
   settle(fields, context, stored) {
     checkRolesFit(context.org.type, fields.roles);
     for (const id of fields.facility_ids ?? []) context.need(facilities, id, 'facility_ids');
+    checkSectionsFit(fields.roles, fields.section_ids);
+    for (const id of fields.section_ids ?? []) context.need(sections, id, 'section_ids');
     if (fields.email && activeOthers(context, fields.id).some((user) => user.email === fields.email)) {
       refuse('email_taken', { field: 'email' });
     }

@@ -1,5 +1,6 @@
 import { readCustomFields, settleCustom } from '../../base/custom-fields/values.ts';
 import { openException } from '../../base/exceptions/open.ts';
+import { sections } from '../../base/organizations/records.ts';
 import type { Context, View } from '../../engine/command.ts';
 import { settableIn } from '../../engine/edits.ts';
 import { withFreeSuffix } from '../../engine/free-code.ts';
@@ -12,9 +13,10 @@ import { FIELD_ROLES } from '../../engine/roles.ts';
 import { isSameValue } from '../../values/equality.ts';
 import { msg } from '../../values/text.ts';
 import { producers, type Producer } from './records.ts';
+import { settleMembership } from './sections.ts';
 
 /** A device that has just been upgraded has no `code_key` until its next sync. */
-const holdersOf = (view: View, code: string | undefined): Producer[] => [
+export const holdersOf = (view: View, code: string | undefined): Producer[] => [
   ...view.where(producers, 'code', code),
   ...view.where(producers, 'code_key', code?.toUpperCase()),
 ];
@@ -41,7 +43,7 @@ const plain = plainCommands({
       'open',
     ),
   }),
-  reads: ({ code }, view) => [holdersOf(view, code), readCustomFields(view)],
+  reads: ({ code }, view) => [holdersOf(view, code), readCustomFields(view), view.all(sections)],
   settle(fields, context, stored) {
     if (!fields.consent) refuse('consent_required', { field: 'consent' });
     if (fields.birth_year && fields.birth_year > Number(context.today.slice(0, 4))) {
@@ -51,6 +53,7 @@ const plain = plainCommands({
     const code = fields.code === stored?.code ? fields.code : freeCode(context, fields.id, fields.code);
     return {
       ...fields,
+      ...settleMembership(context, fields, stored),
       code,
       code_key: code.toUpperCase(),
       wanted_code: code === fields.code ? null : fields.code,

@@ -28,6 +28,8 @@ export const producers = defineRecord({
       msg('Household size'),
       z.int().min(1).max(200).nullish(),
     ),
+    section_id: open(optional(column.id), msg('Section'), input.id.nullish()),
+    /** The name of their section. Setting it to another name moves them there, and makes that section if it is new. */
     group: personal(optional(column.text), msg('Group'), input.name.nullish()),
     mobile_money: confidential(optional(column.text), msg('Mobile money number'), input.code.nullish()),
     national_id: confidential(optional(column.text), msg('National id'), input.code.nullish()),
@@ -57,8 +59,8 @@ export const producers = defineRecord({
   },
   isEvidence: true,
   readers: [...FIELD_ROLES, 'project_manager'],
-  glimpses: { facility_operator: ['code', 'name', 'region', 'country'] },
-  indexes: ['code', 'code_key', 'wanted_code', 'merged_into', 'card', 'national_id'],
+  glimpses: { facility_operator: ['code', 'name', 'region', 'country', 'section_id'] },
+  indexes: ['code', 'code_key', 'wanted_code', 'merged_into', 'card', 'national_id', 'section_id'],
   searchable: ['name', 'code'],
 });
 export type Producer = Row<typeof producers>;

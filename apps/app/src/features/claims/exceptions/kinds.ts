@@ -34,9 +34,9 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
     ),
   },
   worked_after_move: {
-    title: msg('Work at a former facility'),
+    title: msg('Work after a move'),
     text: msg(
-      'The user had been moved to another facility, and their device had not heard of it. The work is kept. Check that it was meant.',
+      'The user or the member had been moved to another facility or section, and the device had not heard of it. The work is kept. Check that it was meant.',
     ),
   },
   producer_code_clash: {

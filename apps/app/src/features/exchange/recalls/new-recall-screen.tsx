@@ -5,6 +5,7 @@ import { issueRecall } from '@trace/domain/exchange/recall';
 import { router, useLocalSearchParams } from 'expo-router';
 import { sql, type RawBuilder } from 'kysely';
 import { useState, type ReactNode } from 'react';
+import { useHeldSince } from '~/data/older';
 import { useListing, useLocal } from '~/data/queries';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { lotItem, selectLots } from '~/features/ledger/lot-rows';
@@ -14,11 +15,13 @@ import { msg, plural, t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
 import { Card } from '~/ui/card';
 import { optionsOf, type Option } from '~/ui/choice';
+import { EarlierSeasons } from '~/ui/earlier';
 import { confirm } from '~/ui/overlays';
 import { Picker } from '~/ui/picker';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Tabs } from '~/ui/tabs';
+import { Text } from '~/ui/text';
 
 const SOURCES = { lot: msg('Lot'), producer: msg('Producer'), plot: msg('Plot') };
 type Source = keyof typeof SOURCES;
@@ -58,6 +61,7 @@ function isAffected(source: Source, id: string | null): RawBuilder<boolean> {
 export function NewRecallScreen(): ReactNode {
   const { lot } = useLocalSearchParams<{ lot?: string }>();
   const [typed, setTyped] = useState('');
+  const since = useHeldSince();
   const form = useCommandForm({
     command: issueRecall,
     draft: { name: lot ? `recall ${lot}` : 'recall' },
@@ -134,6 +138,12 @@ export function NewRecallScreen(): ReactNode {
           empty={t('No lot has come from here.')}
         />
       )}
+      {since && (
+        <Text variant="small">
+          {t('The recall also reaches the lots of earlier seasons, which this device does not list.')}
+        </Text>
+      )}
+      <EarlierSeasons />
       <FormFailure form={form} />
     </Screen>
   );

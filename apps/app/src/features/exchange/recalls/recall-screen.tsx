@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import { releaseLots } from '@trace/domain/exchange/recall';
 import type { Recall } from '@trace/domain/ledger/records';
 import { useLocalSearchParams } from 'expo-router';
@@ -17,7 +18,7 @@ import { plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
 import { RowsCard } from '~/ui/rows-card';
-import { Found, Screen } from '~/ui/screen';
+import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { RecalledSales } from './recalled-sales';

@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import { receiveLot } from '@trace/domain/exchange/receive';
 import { raiseDisclosure, refuseShipment } from '@trace/domain/exchange/shipments';
 import { useLocalSearchParams } from 'expo-router';
@@ -36,7 +37,7 @@ import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
 import { Item } from '~/ui/item';
 import { Row } from '~/ui/layout';
-import { Found, Screen } from '~/ui/screen';
+import { Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
 import { DisclosureField } from './buyer-fields';
 

@@ -25,10 +25,10 @@ async function atThePlotEditor(location: typeof handset.location = 'precise') {
 }
 
 test("the first start asks for the server's address, and checks it", async () => {
-  globalThis.fetch = async (url) => ({
-    ok: true,
-    json: async () => (url === 'https://trace.example/auth/options' ? { delivery: 'email', demo: [] } : {}),
-  });
+  globalThis.fetch = async (url) =>
+    new Response(
+      JSON.stringify(url === 'https://trace.example/auth/options' ? { delivery: 'email', demo: [] } : {}),
+    );
   await renderRouter('src/app', { initialUrl: '/' });
   await type('Server address', 'other.example');
   await press('Connect');

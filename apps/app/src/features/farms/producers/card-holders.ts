@@ -19,6 +19,7 @@ export function holdsCard(text: string): RawBuilder<boolean> {
 export async function holderOf(
   db: LocalDb,
   text: string,
+  takesAnyCard = false,
 ): Promise<{ id: string; problem?: undefined } | { id?: undefined; problem: string }> {
   const holders = await db
     .selectFrom('producers')
@@ -29,9 +30,13 @@ export async function holderOf(
   if (another) return { problem: t('Several producers have this card. Search by name.') };
   if (holder) return { id: holder.id };
   if (holders.length > 0) return { problem: t('This producer is archived.') };
+  const carded = readCard(text);
+  if (carded && takesAnyCard) return { id: carded };
   return {
-    problem: readCard(text)
-      ? t('This device does not know this producer. Sync, then scan again.')
-      : t("No producer has this card. Add it on the producer's form."),
+    problem: carded
+      ? t('This device does not hold this producer. They are new, or of another section.')
+      : takesAnyCard
+        ? t('None of your members has this card. For a member of another section, type their code.')
+        : t("No producer has this card. Add it on the producer's form."),
   };
 }

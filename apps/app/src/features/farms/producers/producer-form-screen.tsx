@@ -1,10 +1,11 @@
+import { Found } from '~/ui/found';
 import { personalFields } from '@trace/domain/engine/personal-fields';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { producers, type Producer } from '@trace/domain/farms/producers/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useWorkplace } from '~/data/workplace';
+import { useWorkplace, usualChoice } from '~/data/workplace';
 import { CustomInputs } from '~/features/base/custom-fields/fields';
 import { countryOptions } from '~/features/base/labels';
 import { PhotoField } from '~/features/photos/photos-input';
@@ -26,10 +27,11 @@ import { optionsOf } from '~/ui/choice';
 import { LANGUAGE_OPTIONS } from '~/ui/language-choice';
 import { Grid } from '~/ui/layout';
 import { confirm, toast, tryAction } from '~/ui/overlays';
-import { Found, goBack, Screen } from '~/ui/screen';
+import { goBack, Screen } from '~/ui/screen';
 import { CardField } from './card-field';
 import { GENDER_LABELS } from './labels';
 import { useProducer } from './queries';
+import { SectionField } from './section-field';
 import { findTwinsOf, saySigns, type Compared } from './twins';
 
 interface Props {
@@ -39,7 +41,7 @@ interface Props {
 }
 
 export function ProducerForm({ stored, onDone }: Props): ReactNode {
-  const [{ db }, { org, remembered }] = [useDevice(), useWorkplace()];
+  const [{ db }, { org, remembered, ownSections, hasAllSections }] = [useDevice(), useWorkplace()];
   const back = stored ? `/producers/${stored.id}` : '/producers';
   const recordForm = useRecordForm({
     record: producers,
@@ -49,13 +51,17 @@ export function ProducerForm({ stored, onDone }: Props): ReactNode {
       country: org.country,
       village: remembered.village,
       region: remembered.region,
-      group: remembered.group,
+      // That an organization has one section so far does not put everyone into it.
+      section_id:
+        hasAllSections && !remembered.section_id
+          ? undefined
+          : usualChoice(ownSections, remembered.section_id),
     },
     draft: {
       name: `producer ${stored?.id ?? ''}`,
       withhold: ({ consent }) => (consent ? [] : personalFields(producerCommands.create).declared),
     },
-    remembers: stored ? undefined : ({ village, region, group }) => ({ village, region, group }),
+    remembers: stored ? undefined : ({ village, region, section_id }) => ({ village, region, section_id }),
     onSaved(id) {
       toast(t('Producer saved.'));
       // What follows for a new producer, a plot, a card or a purchase, starts on their page.
@@ -171,7 +177,7 @@ export function ProducerForm({ stored, onDone }: Props): ReactNode {
       <Card title={t('Place')}>
         <Grid min={220}>
           <TextField form={form} name="village" label={t('Village')} optional autoCapitalize="words" />
-          <TextField form={form} name="group" label={t('Group')} optional />
+          <SectionField form={form} />
         </Grid>
         <Grid min={220}>
           <ListedField

@@ -50,11 +50,14 @@ export function useProducerOptions(search: string): Pick<PickerProps, 'options' 
 
 export function ProducerPicker({
   isScannable = true,
+  takesAnyCard,
   ...props
 }: LabelProps & {
   value: string | null | undefined;
   onChange: (id: string | null) => void;
   isScannable?: boolean;
+  /** A card of ours is taken even if this device does not hold its producer. */
+  takesAnyCard?: boolean;
 }): ReactNode {
   const [search, setSearch] = useState('');
   const [cardsRead, setCardsRead] = useState(0);
@@ -62,7 +65,7 @@ export function ProducerPicker({
 
   /** Returns why the card will not do, if it will not. */
   async function takeCard(text: string): Promise<string | undefined> {
-    const { id, problem } = await holderOf(db, text);
+    const { id, problem } = await holderOf(db, text, takesAnyCard);
     if (id) props.onChange(id);
     return problem;
   }
@@ -90,7 +93,7 @@ export function ProducerField({
   name,
   onPick,
   ...labels
-}: FieldProps & { onPick?: () => void }): ReactNode {
+}: FieldProps & { onPick?: () => void; takesAnyCard?: boolean }): ReactNode {
   const [{ value, onChange, error }, ref] = useField<string>(form, name);
   return (
     <FocusTarget ref={ref}>

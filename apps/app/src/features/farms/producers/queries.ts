@@ -23,8 +23,8 @@ export const readCardHolder = (db: LocalDb, id: string): Promise<LocalProducer |
     .where('id', '=', sql<string>`coalesce((select merged_into from producers where id = ${id}), ${id})`)
     .executeTakeFirst();
 
-/** The villages, regions or groups that producers have. */
-export function usePlaces(column: 'village' | 'region' | 'group'): Option[] | undefined {
+/** The villages or regions that producers have. */
+export function usePlaces(column: 'village' | 'region'): Option[] | undefined {
   const rows = useLocal(['producer places', column], (db) =>
     db
       .selectFrom('producers')

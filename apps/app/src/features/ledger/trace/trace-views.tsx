@@ -1,4 +1,4 @@
-import { localOrigins, traceDownstream, traceUpstream } from '@trace/device/ledger/trace';
+import { localOrigins, shareElsewhere, traceDownstream, traceUpstream } from '@trace/device/ledger/trace';
 import { listOf } from '@trace/device/storage/replica';
 import type { ChainUpstream, PlacesAhead } from '@trace/domain/ledger/chain';
 import type { Origin } from '@trace/domain/ledger/origins';
@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useListed } from '~/data/listed';
 import { useListing, useLocal, useOnline } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
 import { FACILITY_KIND_LOOKS } from '~/features/base/labels';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { countryName, dotted, formatShare } from '~/i18n/format';
@@ -27,6 +28,7 @@ import type { LotRow } from '../lot-rows';
 import { selectShipments, shipmentItem } from '../shipment-rows';
 import { ChainDiagram, OriginMap } from './chain-views';
 import { DestinationMap } from './destination-map';
+import { PartElsewhere } from './part-elsewhere';
 import { TraceDiagram } from './trace-diagram';
 
 type ShareRow = Omit<ItemProps, 'trailing'> & { id: string; share: number };
@@ -129,14 +131,20 @@ export function Upstream({ lot }: { lot: LotRow }): ReactNode {
   const lots = [...(trace?.lots.values() ?? [])];
   // What lies past the organization's own gate is never stored on a device.
   const crossesGate = lots.some(({ made_by }) => made_by === 'receipt');
+  const { hasAllSections } = useWorkplace();
   const chain = useOnline<ChainUpstream>(`/api/lots/${lot.id}/chain`, {
     enabled: (crossesGate || showsMap) && !isUnsent(lot),
   });
+  const elsewhere = trace ? shareElsewhere(trace) : 0;
+  const whole = useOnline<{ origins: Origin[] }>(`/api/lots/${lot.id}/origins`, {
+    enabled: elsewhere > 0 && !isUnsent(lot),
+  });
   if (!trace) return <Loading />;
   const ownProducers = new Set(lots.map(({ producer_id }) => producer_id));
-  const origins = ((crossesGate && chain.data?.origins) || localOrigins(trace)).map((origin) =>
-    originRow(origin, ownProducers),
-  );
+  const fromServer = (crossesGate && chain.data?.origins) || (elsewhere > 0 && whole.data?.origins);
+  const origins = (fromServer || localOrigins(trace)).map((origin) => originRow(origin, ownProducers));
+  if (elsewhere > 0 && !fromServer)
+    origins.push({ id: 'elsewhere', share: elsewhere, title: t('Not on this device') });
   return (
     <>
       {crossesGate && isUnsent(lot) && (
@@ -146,6 +154,7 @@ export function Upstream({ lot }: { lot: LotRow }): ReactNode {
         <Online query={chain}>{(found) => <ChainDiagram lot={lot} chain={found} />}</Online>
       )}
       {crossesGate && trace.links.length > 0 && <Heading>{t('Within your organization')}</Heading>}
+      <PartElsewhere share={elsewhere} />
       {trace.links.length > 0 && <TraceDiagram rootId={lot.id} trace={trace} direction="upstream" />}
       <ShareTable
         title={plural(origins.length, '{{count}} origin', '{{count}} origins')}
@@ -153,7 +162,7 @@ export function Upstream({ lot }: { lot: LotRow }): ReactNode {
         empty={t('Its origins have not been synced yet.')}
       />
       {showsMap && <Online query={chain}>{(found) => <OriginMap chain={found} />}</Online>}
-      {!showsMap && !isUnsent(lot) && (
+      {!showsMap && hasAllSections && !isUnsent(lot) && (
         <Row>
           <Button label={t('Show its origins on a map')} icon={MapIcon} onPress={() => setShowsMap(true)} />
         </Row>

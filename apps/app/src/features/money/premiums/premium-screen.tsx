@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import { periodWithKey } from '@trace/domain/base/seasons/periods';
 import { reversePremium } from '@trace/domain/money/premiums';
 import type { Premium } from '@trace/domain/money/records';
@@ -5,6 +6,7 @@ import { sum } from '@trace/domain/values/quantity';
 import { useLocalSearchParams } from 'expo-router';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
+import { useOlderIfMadeBefore } from '~/data/older';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { standardName, useStandards } from '~/features/standards/queries';
@@ -15,7 +17,7 @@ import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
 import { Row } from '~/ui/layout';
-import { Found, Screen } from '~/ui/screen';
+import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { SharesCard, useCertifiedGrams } from './shares';
 
@@ -95,6 +97,7 @@ export function PremiumScreen(): ReactNode {
   const found = useLocal(['premium', id], (db) =>
     db.selectFrom('premiums').selectAll().where('id', '=', id).executeTakeFirst(),
   );
+  useOlderIfMadeBefore(id, found?.date);
   return (
     <Found record={found} back="/payments">
       {(premium) => <PremiumPage key={id} premium={premium} />}

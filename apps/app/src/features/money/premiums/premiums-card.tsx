@@ -15,6 +15,7 @@ import type { Form } from '~/forms/use-form';
 import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
+import { EarlierSeasons } from '~/ui/earlier';
 import { dateCell, moneyCells, quantityCells } from '~/ui/exported';
 import { RowsCard } from '~/ui/rows-card';
 import { Notice } from '~/ui/status';
@@ -99,13 +100,16 @@ function PremiumDialog({ seasons, onClose }: { seasons: Season[]; onClose: () =>
         />
       )}
       <MoneyFields form={form} />
+      <EarlierSeasons
+        needed={periodWithKey(seasons, form.state.watch('season_id') as string)?.starts ?? today}
+      />
       <Preview form={form} />
     </FormDialog>
   );
 }
 
 export function PremiumsCard(): ReactNode {
-  const { can, commodity } = useWorkplace();
+  const { can, commodity, hasAllSections } = useWorkplace();
   const [isOpen, setOpen] = useState(false);
   const seasons = useLocal(['all seasons'], (db) => db.selectFrom('seasons').selectAll().execute()) ?? [];
   const listing = useListing(
@@ -117,7 +121,10 @@ export function PremiumsCard(): ReactNode {
     <>
       <RowsCard
         title={t('Premiums')}
-        action={can(distributePremium) && { label: t('Distribute a premium'), onPress: () => setOpen(true) }}
+        action={
+          can(distributePremium) &&
+          hasAllSections && { label: t('Distribute a premium'), onPress: () => setOpen(true) }
+        }
         listing={listing}
         exported={(premium) => ({
           [t('Date')]: dateCell(premium.at),

@@ -1,6 +1,6 @@
 import type { LocalDb } from '@trace/device/storage/tables';
 import { exactly, total } from '@trace/domain/money/account';
-import type { Money } from '@trace/domain/money/cash-book';
+import type { Money } from '@trace/domain/money/cash-boxes';
 import { openRun } from '@trace/domain/money/runs';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';

@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import type { LocalColumns } from '@trace/device/storage/tables';
 import { refuse } from '@trace/domain/engine/refusals';
 import type { Producer } from '@trace/domain/farms/producers/records';
@@ -10,6 +11,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useListed } from '~/data/listed';
+import { useOlderIfMadeBefore } from '~/data/older';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
@@ -29,7 +31,7 @@ import { Facts } from '~/ui/facts';
 import { Row } from '~/ui/layout';
 import { tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
-import { Found, Screen } from '~/ui/screen';
+import { Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
 import { LINE_LOOKS, RUN_LOOKS } from './looks';
 import { sayTotals } from './new-run-dialog';
@@ -204,6 +206,7 @@ export function PaymentRunScreen(): ReactNode {
   const found = useLocal(['run', id], (db) =>
     db.selectFrom('payment_runs').selectAll().where('id', '=', id).executeTakeFirst(),
   );
+  useOlderIfMadeBefore(id, found?.date);
   return (
     <Found record={found} back="/payments">
       {(run) => <RunPage key={id} run={run} />}

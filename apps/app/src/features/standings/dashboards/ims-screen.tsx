@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { withFilters } from '~/data/with-filters';
 import { DashboardFilters } from '~/features/base/dashboards/filters';
 import { useOwnFigures } from '~/features/base/dashboards/last-figures';
+import { useSectionFilter } from '~/features/base/section-filter';
 import { STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { EndedCertificates } from '~/features/standards/ended-certificates';
 import { formatMoment, formatMonth, formatNumber, formatShare } from '~/i18n/format';
@@ -19,6 +20,7 @@ import { Card } from '~/ui/card';
 import { Columns } from '~/ui/charts/columns';
 import { Donut } from '~/ui/charts/donut';
 import { Facts } from '~/ui/facts';
+import { FilterChip } from '~/ui/filter-chip';
 import { Grid, Row } from '~/ui/layout';
 import { useListParams } from '~/ui/list-params';
 import { Screen } from '~/ui/screen';
@@ -76,9 +78,17 @@ function Volumes({ months }: Pick<ImsDashboard, 'months'>): ReactNode {
   );
 }
 
-function Figures({ data, region }: { data: ImsDashboard; region?: string }): ReactNode {
+function Figures({
+  data,
+  region,
+  section,
+}: {
+  data: ImsDashboard;
+  region?: string;
+  section?: string;
+}): ReactNode {
   const rows = (path: string, filters: Record<string, string> = {}): string =>
-    withFilters(path, { ...filters, region });
+    withFilters(path, { ...filters, region, section });
   return (
     <>
       <Grid min={150} gap={12}>
@@ -136,8 +146,9 @@ function Figures({ data, region }: { data: ImsDashboard; region?: string }): Rea
 
 export function ImsScreen(): ReactNode {
   const params = useListParams('');
-  const { season, region } = params.values;
-  const query = useOwnFigures<ImsDashboard>(withFilters('/api/dashboards/ims', { season, region }));
+  const { filter } = useSectionFilter(params);
+  const { season, region, section } = params.values;
+  const query = useOwnFigures<ImsDashboard>(withFilters('/api/dashboards/ims', { season, region, section }));
   return (
     <Screen
       title={t('Compliance')}
@@ -154,13 +165,15 @@ export function ImsScreen(): ReactNode {
       <Online query={query}>
         {({ data, at, isStored }) => (
           <>
-            <DashboardFilters choices={data} params={params} />
+            <DashboardFilters choices={data} params={params}>
+              {filter && <FilterChip {...filter} params={params} />}
+            </DashboardFilters>
             {isStored && (
               <Notice tone="neutral">
                 {t('Offline. These are the figures of {{time}}.', { time: formatMoment(at) })}
               </Notice>
             )}
-            <Figures data={data} region={region} />
+            <Figures data={data} region={region} section={section} />
           </>
         )}
       </Online>

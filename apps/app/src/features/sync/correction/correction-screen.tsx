@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import type { Entry } from '@trace/device/storage/tables';
 import { recordPurchase } from '@trace/domain/buying/purchase';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
@@ -9,7 +10,7 @@ import { PurchaseForm } from '~/features/buying/purchase-form';
 import { PlotEditorScreen } from '~/features/farms/plots/editor/plot-editor-screen';
 import { ProducerForm } from '~/features/farms/producers/producer-form-screen';
 import { Correcting } from '~/forms/correction';
-import { Found, goBack } from '~/ui/screen';
+import { goBack } from '~/ui/screen';
 
 const done = (): void => goBack('/sync');
 

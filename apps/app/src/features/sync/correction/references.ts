@@ -43,6 +43,8 @@ export const SOURCES: Record<string, string> = {
     `code || ' ' || text`,
     `(select name || ' ' || edition from standards where id = standard_id)`,
   ),
+  section_id: named('sections'),
+  section_ids: named('sections'),
   standard_id: named('standards', `name || ' ' || edition`),
   to_facility: FACILITIES,
   to_org_id: PARTNERS,

@@ -1,3 +1,4 @@
+import { Found } from '~/ui/found';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
 import { plots, type Plot } from '@trace/domain/farms/plots/records';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -11,7 +12,7 @@ import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Column, Grid, Row } from '~/ui/layout';
 import { toast } from '~/ui/overlays';
-import { Found, goBack, Screen } from '~/ui/screen';
+import { goBack, Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { ProducerField } from '../../producers/producer-picker';
 import { usePlot } from '../queries';

@@ -1,7 +1,11 @@
+import { readableColumns } from '@trace/domain/engine/clearance';
 import type { ColumnKind } from '@trace/domain/engine/column';
 import { packColumn, type PackedTable } from '@trace/domain/engine/packing';
 import { allColumns, type RecordType } from '@trace/domain/engine/record-type';
+import type { Role } from '@trace/domain/engine/roles';
 import { producers } from '@trace/domain/farms/producers/records';
+import { inspections } from '@trace/domain/inspections/records';
+import { RECORDS } from '@trace/domain/modules';
 import { sql, type RawBuilder } from 'kysely';
 import { inJson } from '../database/column-sql.ts';
 import type { OrgTransaction } from '../database/database.ts';
@@ -9,7 +13,14 @@ import type { OrgTransaction } from '../database/database.ts';
 export interface Readable {
   record: RecordType;
   columns: string[];
+  /** Which of its rows are wanted, under the name `stored`. */
+  only?: RawBuilder<boolean>;
 }
+
+export const readableBy = (roles: readonly Role[]): Readable[] =>
+  RECORDS.filter(({ staysOnServer }) => !staysOnServer)
+    .map((record) => ({ record, columns: readableColumns(record, roles) }))
+    .filter(({ columns }) => columns.length > 0);
 
 /** Where a row stands in its organization's feed. */
 interface Place {
@@ -28,41 +39,55 @@ export const endOfStep = (step: number): Place => ({ step, id: 'ffffffff-ffff-ff
 /** One purchase writes to several of these. Sent side by side, their rows share most of their ids. */
 const LEDGER = new Set(['lots', 'purchases', 'lot_events', 'accounts', 'payments']);
 
-interface Section {
+interface Stage {
   name: string;
   sources: Readable[];
-  /** A user waits for this list, so once it has run over a page, its end does not wait for the next section. */
+  /** A user waits for this list, so once it has run over a page, its end does not wait for the next stage. */
   isAwaited?: boolean;
+  /** How many ordinary rows one of its rows counts as. */
+  weight?: number;
 }
 
+/** A visit has some 90 answers. Counting it so spares reading a page that is far too large. */
+const VISIT_WEIGHT = 20;
+
 /** A pull sends one table after another, but the ledger's together, where the last of them stands. */
-export function sectionsOf(readable: readonly Readable[]): Section[] {
+export function stagesOf(readable: readonly Readable[]): Stage[] {
   const ledger = readable.filter(({ record }) => LEDGER.has(record.name));
   return readable.flatMap((source) => {
     if (source === ledger.at(-1)) return [{ name: 'ledger', sources: ledger }];
     if (ledger.includes(source)) return [];
-    return [{ name: source.record.name, sources: [source], isAwaited: source.record === producers }];
+    return [
+      {
+        name: source.record.name,
+        sources: [source],
+        isAwaited: source.record === producers,
+        weight: source.record === inspections ? VISIT_WEIGHT : 1,
+      },
+    ];
   });
 }
 
-const rowsIn = (orgId: string, { record }: Readable, { after, until, limit }: Stretch): RawBuilder<unknown> =>
-  sql`${sql.table(record.name)} where org_id = ${orgId}
+const rowsIn = (
+  orgId: string,
+  { record, only = sql.lit(true) }: Readable,
+  { after, until, limit }: Stretch,
+): RawBuilder<unknown> =>
+  sql`${sql.table(record.name)} stored where org_id = ${orgId} and ${only}
     and (step, id) > (${after.step}::bigint, ${after.id}::uuid) and (step, id) <= (${until.step}::bigint, ${until.id}::uuid)
     order by step, id limit ${limit}`;
 
 /** Postgres builds the columns, so that no row is ever parsed singly. */
-async function readTable(
+export async function packRows(
   tx: OrgTransaction,
-  orgId: string,
-  source: Readable,
-  stretch: Stretch,
+  { record, columns }: Readable,
+  from: RawBuilder<unknown>,
 ): Promise<{ table: PackedTable; last: Place } | undefined> {
-  const { record, columns } = source;
   const kinds = columns.map((name) => allColumns(record)[name]?.kind as ColumnKind);
   const values = columns.map((name, index) => sql`json_agg(${inJson(name, kinds[index], 'epoch')})`);
   const { rows } = await sql<{ last_step: number | null; packed: string }>`
     select max(step) as last_step, json_build_array(${sql.join(values)})::text as packed
-    from (select * from ${rowsIn(orgId, source, stretch)}) page`.execute(tx);
+    from (select * from ${from}) page`.execute(tx);
   if (!rows[0]?.last_step) return undefined;
   const lists = JSON.parse(rows[0].packed) as unknown[][];
   const packed = columns.map((name, index) => [
@@ -90,7 +115,7 @@ async function whereFull(
 }
 
 /** `stoppedAt` is set when the page is full, and rows may follow. */
-export async function readSection(
+export async function readStage(
   tx: OrgTransaction,
   orgId: string,
   sources: readonly Readable[],
@@ -100,7 +125,7 @@ export async function readSection(
   const within = { ...stretch, until: stoppedAt ?? stretch.until };
   const tables: PackedTable[] = [];
   for (const source of sources) {
-    const found = await readTable(tx, orgId, source, within);
+    const found = await packRows(tx, source, rowsIn(orgId, source, within));
     if (found) tables.push(found.table);
     if (found?.table.count === stretch.limit) stoppedAt ??= found.last;
   }

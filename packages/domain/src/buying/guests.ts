@@ -1,0 +1,56 @@
+import { NIL } from 'uuid';
+import type { Context, View } from '../engine/command.ts';
+import { input } from '../engine/input.ts';
+import { classed } from '../engine/personal-fields.ts';
+import { refuse } from '../engine/refusals.ts';
+import { holdersOf } from '../farms/producers/commands.ts';
+import { survivorOf } from '../farms/producers/merged.ts';
+import { producers, type Producer } from '../farms/producers/records.ts';
+import { searchKey, searchWords } from '../values/text.ts';
+
+/** Stands as `producer_id` where only the seller's code is known. */
+export const BY_CODE = NIL;
+
+/** How a seller is named by an officer whose device does not hold them, since they are of another section. */
+export const guestInput = {
+  seller_code: classed(input.code, 'personal')
+    .nullish()
+    .describe('A member code, which finds the producer if `producer_id` is the nil UUID.'),
+  seller_name: input.name
+    .nullish()
+    .describe('As the seller gave it. With a code, it must agree with the register.'),
+};
+
+interface Named {
+  producer_id: string;
+  seller_code?: string | null;
+  seller_name?: string | null;
+}
+
+export const readSeller = (view: View, { producer_id, seller_code }: Named): Producer | undefined =>
+  producer_id === BY_CODE
+    ? holdersOf(view, seller_code ?? undefined).map(({ id }) => view.get(producers, survivorOf(view, id)))[0]
+    : view.get(producers, producer_id);
+
+/** Shorter words, such as "de" or an initial, are shared by too many people to tell anything. */
+const TELLING_LENGTH = 3;
+
+/** One slipped digit is another member's code, and would pay them. A name that has a word in common shows it was not. */
+function agreesWith({ name }: Producer, given: string): boolean {
+  const words = searchWords(name.replaceAll('-', ' '));
+  const telling = searchWords(given.replaceAll('-', ' ')).filter((word) => word.length >= TELLING_LENGTH);
+  return telling.some((word) => words.includes(word)) || searchKey(name) === searchKey(given);
+}
+
+/** Undefined for a guest on a device that does not hold them. The server then finds them, and decides their claim. */
+export function sellerOf(context: Context, named: Named): Producer | undefined {
+  const { producer_id, seller_code, seller_name } = named;
+  const seller = readSeller(context, named);
+  if (producer_id === BY_CODE && !seller_code) refuse('field_required', { field: 'seller_code' });
+  if (!seller && context.mayLack(producers))
+    return seller_name ? undefined : refuse('field_required', { field: 'seller_name' });
+  if (producer_id !== BY_CODE) return context.need(producers, producer_id, 'producer_id');
+  // One answer for both, so that it does not tell which codes exist.
+  if (!seller || !agreesWith(seller, seller_name ?? '')) refuse('seller_unknown', { field: 'seller_code' });
+  return seller;
+}

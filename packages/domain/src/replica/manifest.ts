@@ -1,0 +1,4 @@
+import { defineManifest } from '../engine/manifest.ts';
+import { guardSections } from './guard.ts';
+
+export const replicaManifest = defineManifest({ records: [], commands: [], followers: [guardSections] });
