@@ -39,9 +39,12 @@ export function modelOfPart(tables: Tables, user: any, since = '') {
   const isLotCurrent = (lot: any) =>
     lot.remaining_g > 0 ||
     lot.hold_ids.length > 0 ||
-    [lot.made_at, ...tables.lot_events.filter(({ lot_id }) => lot_id === lot.id).map(({ at }) => at)].some(
-      (at) => dayOf(at) >= since,
-    );
+    [
+      lot.made_at,
+      ...tables.lot_events
+        .filter(({ lot_id }) => lot_id === lot.id && lot.made_by !== 'purchase')
+        .map(({ at }) => at),
+    ].some((at) => dayOf(at) >= since);
 
   function isCurrent(table: string, row: any): boolean {
     if (table === 'lots') return isLotCurrent(row);

@@ -91,7 +91,8 @@ begin
   for placed in select * from (values
     ('producers', format(of_member, 'stored.id'), null),
     ('lots', member, 'case when remaining_g = 0 and hold_ids = ''[]'' then ' || format(local_day,
-      'greatest(made_at, (select max(at) from lot_events where (org_id, lot_id) = (stored.org_id, stored.id)))') || ' end'),
+      'greatest(made_at, (select max(at) from lot_events
+        where (org_id, lot_id) = (stored.org_id, stored.id) and stored.made_by <> ''purchase''))') || ' end'),
     ('plots', member, null), ('standings', member, null), ('findings', member, null), ('estimates', member, null),
     ('accounts', member, null), ('overrules', member, null), ('participants', member, null), ('attendances', member, null),
     ('inspections', member, 'case when state <> ''submitted'' then date end'),
