@@ -13,6 +13,7 @@ const LAYERS = {
     'eudr',
     'projects',
     'merging',
+    'imports',
     'replica',
     'privacy',
   ],

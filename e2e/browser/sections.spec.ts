@@ -14,9 +14,6 @@ import {
   test,
 } from './fixtures.ts';
 
-const shot = (page: any, name: string) =>
-  page.waitForTimeout(500).then(() => page.screenshot({ path: `/tmp/shots/s-${name}.png` }));
-
 test.describe('on a desktop', () => {
   test.use(DESKTOP);
 
@@ -32,13 +29,10 @@ test.describe('on a desktop', () => {
     await field(page, 'Name').fill('North');
     await button(page, 'Save section').click();
     await expect(page.getByText('2 members are in no section')).toBeVisible();
-    await shot(page, 'd1');
     await button(page, /^North/).click();
-    await shot(page, 'd2');
     await button(page, 'Move members here').click();
     await page.getByRole('searchbox').fill('oupoyo');
     await button(page, 'Choose all 2').click();
-    await shot(page, 'd3');
     await button(page, 'Move 2 members').click();
     await expect(page.getByText('2 members moved.')).toBeVisible();
 
@@ -49,7 +43,6 @@ test.describe('on a desktop', () => {
     await expect(page.getByText('Choose their sections, or all of them.')).toBeVisible();
     await page.getByRole('radio', { name: 'Some sections' }).click();
     await page.getByRole('checkbox', { name: 'North' }).click();
-    await shot(page, 'd4');
     await button(page, 'Save user').click();
     await expect(dialog(page, 'Officer')).toBeVisible();
     const north = (await coop.api.list('sections')).find(({ name }) => name === 'North');
@@ -61,7 +54,6 @@ test.describe('on a desktop', () => {
     await button(page, 'Filter by Section').click();
     await button(dialog(page, 'Section'), 'North').click();
     await expect(page.getByText('2 producers')).toBeVisible();
-    await shot(page, 'd5');
   });
 });
 
@@ -88,9 +80,6 @@ test.describe('on a phone', () => {
 
     await page.goto('/purchases');
     await expect(page.getByText('0 purchases')).toBeVisible();
-    await shot(page, 'p1');
-    await page.goto(`/producers/${aya}`);
-    await shot(page, 'p2');
     await page.goto(`/lots/${old.lot_id}`);
     await expect(page.getByText('Aya Koné').first()).toBeVisible();
     await page.goto(`/producers/${yao}`);
@@ -98,7 +87,6 @@ test.describe('on a phone', () => {
 
     await page.goto('/purchases/new');
     await goOffline(page);
-    await shot(page, 'p3');
     await button(page, 'From another section').click();
     await field(page, 'Member code').fill('p-2');
     await field(page, 'Gross weight').fill('40');
@@ -106,16 +94,13 @@ test.describe('on a phone', () => {
     await button(page, 'Save purchase').click();
     await expect(field(page, 'Name')).toBeFocused();
     await field(page, 'Name').fill('Brou Yao');
-    await shot(page, 'p4');
     await button(page, 'Save purchase').click();
     await expect(page.getByText('Purchase saved')).toBeVisible();
-    await shot(page, 'p5');
     await button(page, /^Receipt/).click();
     await expect(page.getByRole('dialog')).toContainText('Brou Yao');
 
     await page.context().setOffline(false);
     await expectSynced(page);
-    await shot(page, 'p6');
     expect((await coop.api.get(`/api/purchases?producer_id=${yao}`)).items).toMatchObject([
       { net_kg: 40, certified_share: 1 },
     ]);

@@ -9,6 +9,7 @@ import { dayFromNow, publishStandard } from '../support/certification.ts';
 import { change, newId } from '../support/client.ts';
 import { SQUARE } from '../support/cooperative.ts';
 import { noSignal, openPhone } from '../support/phone.ts';
+import { tablesHolding } from '../support/search.ts';
 import { startServer } from '../support/server.ts';
 
 const server = await startServer();
@@ -320,4 +321,22 @@ test('an erasure reaches the outbox of a phone that the member has since left', 
   await api.apply('producer.withdraw_consent', { producer_id: aya });
   await phone.sync();
   expect(JSON.stringify(await phone.rows('outbox'))).not.toContain('Koné');
+});
+
+test("an erasure finds what was logged under a guest's code, or under a plot's former owner", async () => {
+  const { coop, api, phone, aya, yao } = await twoSections();
+  await phone.run(
+    'purchase.record',
+    coop.purchase(BY_CODE, 20, { seller_code: 'P-2', seller_name: 'Brou Junior' }),
+  );
+  await phone.sync();
+  const id = await api.create('plot', {
+    producer_id: aya,
+    commodity_id: coop.cocoa,
+    geometry: SQUARE,
+    ref: 'Brou Junior',
+  });
+  await api.apply('plot.update', { id, base_version: 1, producer_id: yao });
+  await api.apply('producer.withdraw_consent', { producer_id: yao });
+  expect(await tablesHolding(server.services.db, 'Brou Junior')).toEqual([]);
 });

@@ -25,7 +25,7 @@ import { exchangeManifest } from './exchange/manifest.ts';
 import { farmsManifest } from './farms/manifest.ts';
 import { plots } from './farms/plots/records.ts';
 import { producers } from './farms/producers/records.ts';
-import { importsManifest } from './merging/imports/manifest.ts';
+import { importsManifest } from './imports/manifest.ts';
 import { inspectionsManifest } from './inspections/manifest.ts';
 import { ledgerManifest } from './ledger/manifest.ts';
 import { recalls } from './ledger/records.ts';

@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
 import { explain } from '@trace/domain/engine/refusals';
-import { undoerRoles } from '@trace/domain/merging/imports/commands';
-import { IMPORT_KINDS } from '@trace/domain/merging/imports/kinds';
-import { importRows, type Import } from '@trace/domain/merging/imports/records';
+import { undoerRoles } from '@trace/domain/imports/commands';
+import { IMPORT_KINDS } from '@trace/domain/imports/kinds';
+import { importRows, type Import } from '@trace/domain/imports/records';
 import { distinct, pagesOf, type Read } from '@trace/formats/files/stored';
 import { csvWriter } from '@trace/formats/grids/grid';
 import { MEDIA_TYPES } from '@trace/formats/grids/kinds';

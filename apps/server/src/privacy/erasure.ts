@@ -45,7 +45,11 @@ async function finish(
     .selectFrom('change_personal')
     .select(['change_id', 'data'])
     .where('org_id', '=', org_id)
-    .where(sql<boolean>`subject_id = any(${subjects}::uuid[])`)
+    // A plot or a purchase may have been recorded under someone else, or under a code alone.
+    .where(
+      sql<boolean>`(subject_id = any(${subjects}::uuid[]) or change_id in (select id from changes
+      where org_id = ${org_id} and type in ('plot.create', 'plot.update', 'purchase.record') and data::jsonb ->> 'id' = any(${subjects}::text[])))`,
+    )
     .execute();
   // Work from a device that had not heard of the erasure may have written rows since.
   await runAsServer(services, owner_org_id, withdrawConsent, { producer_id: id });

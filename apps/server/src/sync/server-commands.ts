@@ -4,9 +4,9 @@ import { adoptMember, withholdModules } from '@trace/domain/base/organizations/h
 import { noteHandInDecision } from '@trace/domain/base/organizations/revocation';
 import type { Command } from '@trace/domain/engine/command';
 import { flagUnmatchedReceipt } from '@trace/domain/exchange/receive';
+import { noteUndo } from '@trace/domain/imports/commands';
 import { markOverdue } from '@trace/domain/inspections/corrective-actions';
 import { stepRework } from '@trace/domain/ledger/reworks';
-import { noteUndo } from '@trace/domain/merging/imports/commands';
 import { RECORDS } from '@trace/domain/modules';
 import { defineStriking } from '@trace/domain/privacy/mentions';
 import { noteCertificateEnd } from '@trace/domain/standards/certificates';

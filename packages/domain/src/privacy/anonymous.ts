@@ -4,8 +4,8 @@ import { areaHa } from '../farms/plots/area.ts';
 import type { PlotGeometry } from '../farms/plots/geometry.ts';
 import { tidyGeometry } from '../farms/plots/tidy.ts';
 import { aliasOf } from '../farms/producers/alias.ts';
+import { noteImportRows, type NotedRow } from '../imports/commands.ts';
 import type { Answer } from '../inspections/records.ts';
-import { noteImportRows, type NotedRow } from '../merging/imports/commands.ts';
 import { GONE } from './erasure.ts';
 
 type Data = Record<string, unknown>;

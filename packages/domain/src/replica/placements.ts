@@ -8,6 +8,7 @@ import type { AnyRow, RecordType, Row } from '../engine/record-type.ts';
 import { statements, supplierCertificates, supplierPlots } from '../exchange/records.ts';
 import { survivorOf } from '../farms/producers/merged.ts';
 import { producers } from '../farms/producers/records.ts';
+import { imports } from '../imports/records.ts';
 import { correctiveActions, inspections } from '../inspections/records.ts';
 import {
   claimChanges,
@@ -20,7 +21,6 @@ import {
   shipments,
   type Lot,
 } from '../ledger/records.ts';
-import { imports } from '../merging/imports/records.ts';
 import { cashBoxes, cashEntries, payments, runLines } from '../money/records.ts';
 import { dayIn } from '../values/calendar.ts';
 

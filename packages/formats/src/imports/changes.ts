@@ -1,6 +1,6 @@
 import type { Command } from '@trace/domain/engine/command';
 import { check } from '@trace/domain/engine/input';
-import type { Difference } from '@trace/domain/merging/imports/records';
+import type { Difference } from '@trace/domain/imports/records';
 import type { RowReader } from '../sheets/row-reader.ts';
 import type { RowChange } from './importer.ts';
 

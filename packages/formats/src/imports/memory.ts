@@ -1,5 +1,5 @@
-import type { ImportKind } from '@trace/domain/merging/imports/kinds';
-import type { Import } from '@trace/domain/merging/imports/records';
+import type { ImportKind } from '@trace/domain/imports/kinds';
+import type { Import } from '@trace/domain/imports/records';
 import { isFilledIn, plain, type Columns, type Field, type Sheet } from '../sheets/sheet.ts';
 
 /** What an organization's earlier imports of one kind have settled. */

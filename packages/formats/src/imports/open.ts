@@ -1,5 +1,5 @@
 import { refuse } from '@trace/domain/engine/refusals';
-import type { ImportKind } from '@trace/domain/merging/imports/kinds';
+import type { ImportKind } from '@trace/domain/imports/kinds';
 import type { Read } from '../files/stored.ts';
 import type { Columns, Field, Sheet } from '../sheets/sheet.ts';
 import { loadHeld, startPlanning, type Held, type Importer, type Job } from './importer.ts';

@@ -1,9 +1,9 @@
 import { correctPurchase } from '@trace/domain/buying/corrections';
 import type { recordPurchase } from '@trace/domain/buying/purchase';
 import { present } from '@trace/domain/engine/present';
-import { IMPORT_REASON } from '@trace/domain/merging/imports/kinds';
-import type { Difference } from '@trace/domain/merging/imports/records';
-import { setPurchasePaid } from '@trace/domain/merging/imports/set-paid';
+import { IMPORT_REASON } from '@trace/domain/imports/kinds';
+import type { Difference } from '@trace/domain/imports/records';
+import { setPurchasePaid } from '@trace/domain/imports/set-paid';
 import { purchases, type Purchase } from '@trace/domain/ledger/records';
 import { msg } from '@trace/domain/values/text';
 import type { z } from 'zod';

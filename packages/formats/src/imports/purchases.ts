@@ -1,6 +1,6 @@
 import { recordPurchase } from '@trace/domain/buying/purchase';
 import type { Plot } from '@trace/domain/farms/plots/records';
-import { UNDO_REASON } from '@trace/domain/merging/imports/kinds';
+import { UNDO_REASON } from '@trace/domain/imports/kinds';
 import type { Purchase } from '@trace/domain/ledger/records';
 import { toGrams, toKg } from '@trace/domain/values/quantity';
 import { msg } from '@trace/domain/values/text';

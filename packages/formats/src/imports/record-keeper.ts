@@ -1,10 +1,5 @@
 import { refuse } from '@trace/domain/engine/refusals';
-import {
-  MAX_NOTED_ROWS,
-  noteImportRows,
-  startImport,
-  type NotedRow,
-} from '@trace/domain/merging/imports/commands';
+import { MAX_NOTED_ROWS, noteImportRows, startImport, type NotedRow } from '@trace/domain/imports/commands';
 import { setManyStandings, setStatus } from '@trace/domain/standings/set-status';
 import { distinct } from '../files/stored.ts';
 import type { Cell } from '../sheets/sheet.ts';

@@ -1,7 +1,7 @@
 import { explain, type Problem } from '@trace/domain/engine/refusals';
+import type { ImportKind } from '@trace/domain/imports/kinds';
 import { checklistImporter } from './checklist.ts';
 import type { Importer, PlannedRow, RowChange } from './importer.ts';
-import type { ImportKind } from '@trace/domain/merging/imports/kinds';
 import { plotImporter } from './plots.ts';
 import { producerImporter } from './producers.ts';
 import { purchaseImporter } from './purchases.ts';

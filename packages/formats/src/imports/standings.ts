@@ -1,5 +1,5 @@
 import { isGood, type Status } from '@trace/domain/farms/producers/status';
-import { IMPORT_REASON, UNDO_REASON } from '@trace/domain/merging/imports/kinds';
+import { IMPORT_REASON, UNDO_REASON } from '@trace/domain/imports/kinds';
 import type { Standard } from '@trace/domain/standards/records';
 import type { Standing } from '@trace/domain/standings/records';
 import { setManyStandings, setStatus } from '@trace/domain/standings/set-status';

@@ -1,5 +1,5 @@
 import type { Details, Problem, RefusalCode } from '@trace/domain/engine/refusals';
-import type { Difference } from '@trace/domain/merging/imports/records';
+import type { Difference } from '@trace/domain/imports/records';
 import { dateOrderOf, dayWith, type DateOrder } from './days.ts';
 import { coordinateOf, decimalMarkOf, numberWith, type DecimalMark } from './numbers.ts';
 import { plain, type Cell, type Columns, type Sheet, type SheetRow } from './sheet.ts';

@@ -1,6 +1,6 @@
 import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
+import type { ImportKind } from '@trace/domain/imports/kinds';
 import type { Choices } from '@trace/formats/imports/importer';
-import type { ImportKind } from '@trace/domain/merging/imports/kinds';
 import type { Columns } from '@trace/formats/sheets/sheet';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';

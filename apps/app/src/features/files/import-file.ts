@@ -2,7 +2,7 @@ import type { Device } from '@trace/device/device';
 import { Unreachable } from '@trace/device/link/server-api';
 import type { Command } from '@trace/domain/engine/command';
 import { refuse, type Problem } from '@trace/domain/engine/refusals';
-import type { ImportKind } from '@trace/domain/merging/imports/kinds';
+import type { ImportKind } from '@trace/domain/imports/kinds';
 import { commandOfType } from '@trace/domain/modules';
 import { checkSize } from '@trace/formats/files/limits';
 import type { Read } from '@trace/formats/files/stored';

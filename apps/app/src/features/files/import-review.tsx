@@ -1,6 +1,6 @@
+import type { ImportKind } from '@trace/domain/imports/kinds';
 import { MEDIA_TYPES } from '@trace/formats/grids/kinds';
 import type { Choices } from '@trace/formats/imports/importer';
-import type { ImportKind } from '@trace/domain/merging/imports/kinds';
 import type { Answers } from '@trace/formats/imports/open';
 import type { Summary } from '@trace/formats/imports/preview';
 import { router } from 'expo-router';

@@ -1,4 +1,4 @@
-import type { ImportKind } from '@trace/domain/merging/imports/kinds';
+import type { ImportKind } from '@trace/domain/imports/kinds';
 import type { Job, Likeness } from '@trace/formats/imports/importer';
 import type { ShownRow, Summary } from '@trace/formats/imports/preview';
 import type { Tally } from '@trace/formats/imports/run';

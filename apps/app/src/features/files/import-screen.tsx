@@ -1,6 +1,6 @@
+import type { ImportKind } from '@trace/domain/imports/kinds';
 import { MEDIA_TYPES } from '@trace/formats/grids/kinds';
 import type { Choices } from '@trace/formats/imports/importer';
-import type { ImportKind } from '@trace/domain/merging/imports/kinds';
 import { useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';

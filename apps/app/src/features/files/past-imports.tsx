@@ -1,6 +1,6 @@
 import type { LocalDb } from '@trace/device/storage/tables';
-import type { ImportKind } from '@trace/domain/merging/imports/kinds';
-import type { Import } from '@trace/domain/merging/imports/records';
+import type { ImportKind } from '@trace/domain/imports/kinds';
+import type { Import } from '@trace/domain/imports/records';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useListed } from '~/data/listed';

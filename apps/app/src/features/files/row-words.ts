@@ -1,6 +1,6 @@
-import type { ImportKind } from '@trace/domain/merging/imports/kinds';
-import { RECORD_OF, type Difference } from '@trace/domain/merging/imports/records';
 import { columnOfField } from '@trace/domain/engine/record-type';
+import type { ImportKind } from '@trace/domain/imports/kinds';
+import { RECORD_OF, type Difference } from '@trace/domain/imports/records';
 import type { Tally } from '@trace/formats/imports/run';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';

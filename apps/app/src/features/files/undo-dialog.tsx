@@ -1,6 +1,6 @@
-import type { Problem } from '@trace/domain/engine/refusals';
-import type { Import, ImportRow } from '@trace/domain/merging/imports/records';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import type { Problem } from '@trace/domain/engine/refusals';
+import type { Import, ImportRow } from '@trace/domain/imports/records';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useListed } from '~/data/listed';

@@ -64,6 +64,7 @@ const FIXED = Object.fromEntries(
     'merge',
     'begun_at',
     'consent_basis',
+    'of_archived',
     'loss_ha',
     'protected_ha',
     'custom_field key',
@@ -152,4 +153,7 @@ function fieldsIn(type: string, { properties = {}, required = [] }: Shape, withi
 
 /** What a user may set in a command, read from its schema, so that no command needs a second form for its refusals. */
 export const fieldsOf = ({ type, schema }: Command): CommandField[] =>
-  fieldsIn(type, z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }) as Shape);
+  // An import's record is the app's own bookkeeping.
+  type.startsWith('import.')
+    ? []
+    : fieldsIn(type, z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }) as Shape);

@@ -1,4 +1,4 @@
-import { defineManifest } from '../../engine/manifest.ts';
+import { defineManifest } from '../engine/manifest.ts';
 import { noteImportRows, startImport } from './commands.ts';
 import { followErasedPlots } from './follow.ts';
 import { importRows, imports } from './records.ts';

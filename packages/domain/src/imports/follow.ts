@@ -1,5 +1,5 @@
-import { storeVerdict, type Follower } from '../../engine/follower.ts';
-import { plots } from '../../farms/plots/records.ts';
+import { storeVerdict, type Follower } from '../engine/follower.ts';
+import { plots } from '../farms/plots/records.ts';
 import { importRows } from './records.ts';
 
 /** A plot may have gone to another producer since its import, and that one's erasure must reach its boundary too. */

@@ -1,14 +1,14 @@
 import { z } from 'zod';
-import { defineCommand, type Context, type View } from '../../engine/command.ts';
-import { input } from '../../engine/input.ts';
-import { classed } from '../../engine/personal-fields.ts';
-import { refuse } from '../../engine/refusals.ts';
-import { FIELD_ROLES, type Role } from '../../engine/roles.ts';
-import { producers } from '../../farms/producers/records.ts';
-import { AUTHOR_ROLES } from '../../standards/standards.ts';
-import { standings } from '../../standings/records.ts';
-import { idFromName } from '../../values/ids.ts';
-import { msg } from '../../values/text.ts';
+import { defineCommand, type Context, type View } from '../engine/command.ts';
+import { input } from '../engine/input.ts';
+import { classed } from '../engine/personal-fields.ts';
+import { refuse } from '../engine/refusals.ts';
+import { FIELD_ROLES, type Role } from '../engine/roles.ts';
+import { producers } from '../farms/producers/records.ts';
+import { AUTHOR_ROLES } from '../standards/standards.ts';
+import { standings } from '../standings/records.ts';
+import { idFromName } from '../values/ids.ts';
+import { msg } from '../values/text.ts';
 import { IMPORT_KINDS, IMPORT_REASON, type ImportKind } from './kinds.ts';
 import {
   differenceSchema,

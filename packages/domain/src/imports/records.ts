@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { column, confidential, open, optional, personal, withDefault } from '../../engine/column.ts';
-import { defineRecord, type RecordType, type Row } from '../../engine/record-type.ts';
-import { FIELD_ROLES } from '../../engine/roles.ts';
-import { plots } from '../../farms/plots/records.ts';
-import { producers } from '../../farms/producers/records.ts';
-import { purchases } from '../../ledger/records.ts';
-import { requirements } from '../../standards/records.ts';
+import { column, confidential, open, optional, personal, withDefault } from '../engine/column.ts';
+import { defineRecord, type RecordType, type Row } from '../engine/record-type.ts';
+import { FIELD_ROLES } from '../engine/roles.ts';
+import { plots } from '../farms/plots/records.ts';
+import { producers } from '../farms/producers/records.ts';
+import { purchases } from '../ledger/records.ts';
+import { requirements } from '../standards/records.ts';
 import { IMPORT_KINDS, type ImportKind } from './kinds.ts';
 
 /** What each kind of import makes. */

@@ -1,16 +1,16 @@
 import type Big from 'big.js';
 import { z } from 'zod';
-import { needPurchase, paidOnTheSpot } from '../../buying/corrections.ts';
-import { oldestFirst } from '../../claims/quota.ts';
-import { defineCommand, type Context } from '../../engine/command.ts';
-import { input } from '../../engine/input.ts';
-import { refuse } from '../../engine/refusals.ts';
-import { FIELD_ROLES } from '../../engine/roles.ts';
-import { purchases, type Purchase } from '../../ledger/records.ts';
-import { costOf, exactly, markPaid, postEntry, total } from '../../money/account.ts';
-import { readAccount, reverseEntry } from '../../money/entries.ts';
-import { payments, type Payment } from '../../money/records.ts';
-import { msg } from '../../values/text.ts';
+import { needPurchase, paidOnTheSpot } from '../buying/corrections.ts';
+import { oldestFirst } from '../claims/quota.ts';
+import { defineCommand, type Context } from '../engine/command.ts';
+import { input } from '../engine/input.ts';
+import { refuse } from '../engine/refusals.ts';
+import { FIELD_ROLES } from '../engine/roles.ts';
+import { purchases, type Purchase } from '../ledger/records.ts';
+import { costOf, exactly, markPaid, postEntry, total } from '../money/account.ts';
+import { readAccount, reverseEntry } from '../money/entries.ts';
+import { payments, type Payment } from '../money/records.ts';
+import { msg } from '../values/text.ts';
 import { IMPORT_REASON } from './kinds.ts';
 
 /**
