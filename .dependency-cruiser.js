@@ -1,6 +1,6 @@
 // Imports point one way: down these lists, which name the lowest folder first. See docs/architecture.md.
 const TRADE = ['standings', 'ledger', 'claims', 'processing', 'money', 'buying', 'exchange'];
-const REGISTER = ['base', 'farms', 'standards', 'inspections'];
+const REGISTER = ['base', 'farms', 'forms', 'surveys', 'standards', 'inspections'];
 
 const LAYERS = {
   'packages/domain/src': [
@@ -27,6 +27,7 @@ const LAYERS = {
     'epcis',
     'imports',
     'exports',
+    'forms',
     'payments',
   ],
   'packages/device/src': ['storage', 'ledger', 'outbox', 'link', 'photos', 'privacy', 'sync'],

@@ -124,6 +124,8 @@ export interface PickerProps
   chosen?: string;
   /** Another way to choose, such as a scan button. */
   beside?: ReactNode;
+  /** What to show while nothing is chosen. */
+  placeholder?: string;
 }
 
 /** One of many options, chosen in a searchable dialog. */
@@ -135,12 +137,13 @@ export function Picker({
   onChange,
   chosen,
   beside,
+  placeholder,
   ...labels
 }: PickerProps): ReactNode {
   const [styles, control] = [useStyles(), useControlStyle(labels.error)];
   const [isOpen, setOpen] = useState(false);
   const text = chosen ?? options?.find((option) => option.value === value)?.label;
-  const shown = text ?? (labels.bare ? labels.label : t('Choose…'));
+  const shown = text ?? placeholder ?? (labels.bare ? labels.label : t('Choose…'));
   return (
     <Labelled {...labels}>
       <Row gap={4}>

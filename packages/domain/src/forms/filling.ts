@@ -1,0 +1,170 @@
+import { msg } from '../values/text.ts';
+import type { Form, Slot } from './compile.ts';
+import { holdsItems, holdsValue, type Answers } from './definition.ts';
+import { Field } from './field.ts';
+import { fail, FormError, type Flaw } from './flaws.ts';
+import { compilePattern, type Pattern } from './xpath/pattern.ts';
+
+/** About a second of a server's time. The largest real forms take a thousandth of it. */
+const MAX_STEPS = 10_000_000;
+/** Of calculations that wait for each other, which keeps within a phone's stack. */
+const MAX_WAITING = 120;
+
+/** All that a form's results depend on besides its answers. With the same setting, the server gets the same results. */
+export interface Setting {
+  /** The wall clock with its offset, as `wallClock` writes it. */
+  now: string;
+  /** Decides what `random()` draws. */
+  seed: string;
+  language?: string;
+  /** What is known of the form's subject, by the `prefill` of the questions. */
+  known?: Record<string, string>;
+  deviceId?: string;
+  userName?: string;
+  /** The answers were given earlier, so a question without one was left blank and takes no default. */
+  isFinished?: boolean;
+}
+
+const copyOf = (answers: Answers): Answers => JSON.parse(JSON.stringify(answers)) as Answers;
+
+/** A form with its answers so far, and all that follows from them. An answer makes a new one. */
+export class Filling {
+  readonly form: Form;
+  readonly setting: Setting;
+  readonly language: string;
+  readonly root: Field;
+  /** For a draft: hidden answers too, and what was drawn, timed or defaulted. */
+  readonly answers: Answers;
+  /** To be saved: the calculations, and no answer that is blank or not relevant. */
+  readonly values: Answers = {};
+  /** Every relevant field that holds a value, in the order of the form. */
+  readonly fields: Field[] = [];
+  /** Those whose answers cannot be saved. Each says why in its `fault`. */
+  readonly faulty: Field[] = [];
+  /** Why the form could not be worked out, if so. Nothing may then be saved. */
+  readonly failure: Flaw | undefined;
+  readonly #inputsBefore: ReadonlyMap<string, string | undefined> | undefined;
+  readonly #patterns = new Map<string, Pattern>();
+  #steps = 0;
+  #waiting = 0;
+
+  constructor(form: Form, answers: Answers, setting: Setting, before?: Filling) {
+    [this.form, this.setting, this.answers] = [form, setting, copyOf(answers)];
+    this.language = setting.language ?? form.definition.languages?.[0] ?? '';
+    this.#inputsBefore = before && new Map(before.fields.map(({ key, inputs }) => [key, inputs]));
+    this.root = new Field(this, form.root, this.answers);
+    try {
+      this.#gather(this.root, this.values);
+      this.faulty = this.fields.filter(({ fault }) => fault);
+    } catch (error) {
+      if (!(error instanceof FormError)) throw error;
+      this.failure = error.flaw;
+    }
+    // Screens go on asking for labels and choices, and what they ask for has just been found affordable.
+    this.#steps = -Infinity;
+  }
+
+  #gather(group: Field, values: Answers): void {
+    for (const slot of group.slot.children) {
+      const { name, type } = slot.item;
+      const turns: Answers[] = [];
+      for (const field of group.fieldsOf(slot)) {
+        if (!field.isRelevant) continue;
+        if (type === 'repeat') turns[field.position - 1] = {};
+        if (holdsItems(slot.item)) this.#gather(field, turns[field.position - 1] ?? values);
+        if (!holdsValue(slot.item)) continue;
+        this.fields.push(field);
+        if (field.text() || type === 'calculate') values[name] = field.text();
+      }
+      // A turn that is not relevant stays as an empty one, so that those after it keep their positions.
+      if (turns.length > 0) values[name] = Array.from(turns, (turn: Answers | undefined) => turn ?? {});
+    }
+  }
+
+  get isComplete(): boolean {
+    return !this.failure && this.faulty.length === 0;
+  }
+
+  /** The names of the questions that need an answer, and of those whose answers are wrong. */
+  get faults(): { missing: string[]; invalid: string[] } {
+    const namesOf = (isMissing: boolean): string[] => [
+      ...new Set(
+        this.faulty.filter(({ fault }) => (fault === 'missing') === isMissing).map(({ item }) => item.name),
+      ),
+    ];
+    return { missing: namesOf(true), invalid: namesOf(false) };
+  }
+
+  /** A copy of the answers, changed in the turn that a key lies in. */
+  #changed(key: string, change: (turn: Answers, name: string, index: number) => unknown): Answers {
+    const answers = copyOf(this.answers);
+    let turn: Answers | undefined = answers;
+    for (const [depth, step] of key.split('/').entries()) {
+      const [name = '', position] = step.split(/[[\]]/);
+      if (turn && depth === key.split('/').length - 1) change(turn, name, Number(position) - 1);
+      else turn = (turn?.[name] as Answers[] | undefined)?.[Number(position) - 1];
+    }
+    return answers;
+  }
+
+  /** Takes a field's `key`. */
+  answer(key: string, text: string, now = this.setting.now): Filling {
+    const answers = this.#changed(key, (turn, name) => (turn[name] = text));
+    return new Filling(this.form, answers, { ...this.setting, now }, this);
+  }
+
+  /** Takes the `key` of a group's `nextTurn`. */
+  addTurn(key: string, now = this.setting.now): Filling {
+    const answers = this.#changed(key, (turn, name, index) => ((turn[name] as Answers[])[index] ??= {}));
+    return new Filling(this.form, answers, { ...this.setting, now }, this);
+  }
+
+  /** The later turns move up, so nothing is compared with what stood in their place before. */
+  removeTurn(key: string): Filling {
+    const answers = this.#changed(key, (turn, name, index) => (turn[name] as Answers[]).splice(index, 1));
+    return new Filling(this.form, answers, this.setting);
+  }
+
+  /** The relevant fields of a slot, through every turn of the repeats around it. */
+  fieldsOf({ lineage }: Slot): Field[] {
+    return lineage.reduce(
+      (found, slot) => found.flatMap((field) => field.fieldsOf(slot)).filter(({ isRelevant }) => isRelevant),
+      [this.root],
+    );
+  }
+
+  inputsBefore(key: string): string | undefined {
+    return this.#inputsBefore?.get(key);
+  }
+
+  spend(steps: number): void {
+    if ((this.#steps += steps) > MAX_STEPS) tooHeavy();
+  }
+
+  deeper(workOut: () => string): string {
+    try {
+      if (++this.#waiting > MAX_WAITING) tooHeavy();
+      return workOut();
+    } finally {
+      this.#waiting--;
+    }
+  }
+
+  matches(text: string, source: string): boolean {
+    const pattern = this.#patterns.get(source) ?? compilePattern(source);
+    this.#patterns.set(source, pattern);
+    return pattern(text, (steps) => this.spend(steps));
+  }
+
+  /** From 0 up to 1, and the same for the same seed and purpose. FNV-1a, then Murmur's finishing mix. */
+  draw(purpose: string): number {
+    let hash = 0x811c9dc5;
+    for (const letter of `${this.setting.seed} ${purpose}`)
+      hash = Math.imul(hash ^ letter.charCodeAt(0), 0x01000193);
+    hash = Math.imul(hash ^ (hash >>> 16), 0x85ebca6b);
+    hash = Math.imul(hash ^ (hash >>> 13), 0xc2b2ae35);
+    return ((hash ^ (hash >>> 16)) >>> 0) / 2 ** 32;
+  }
+}
+
+const tooHeavy = (): never => fail(msg('With these answers the form takes too much work to calculate.'));
