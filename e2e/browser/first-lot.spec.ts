@@ -88,6 +88,7 @@ test('a receipt comes back as a draft, and its weight stays with its lot', async
   await expect(field(page, 'Weight on the scale')).toHaveValue('');
   await button(page, 'Receive').click();
   await expect(page.getByText(`Lot ${codes[1]} is received.`)).toBeVisible();
+  await expect(page.getByText('On hold under a recall')).toBeHidden();
   await page.reload();
   await expect(button(page, new RegExp(`^${codes[0]}`))).toBeVisible();
   await expect(field(page, 'Lot code')).toHaveValue('');

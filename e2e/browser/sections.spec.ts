@@ -104,6 +104,9 @@ test.describe('on a phone', () => {
     expect((await coop.api.get(`/api/purchases?producer_id=${yao}`)).items).toMatchObject([
       { net_kg: 40, certified_share: 1 },
     ]);
+    await page.goto('/lots');
+    await page.getByText(/^Brou Yao/).click();
+    await expect(page.getByText('Member of another section')).toBeVisible();
   });
 
   test('a first visit gets through a link that is cut before the app has come', async ({ page, server }) => {

@@ -158,11 +158,23 @@ test('what a phone does not hold, it could not have known', async () => {
   );
 });
 
-test.each(['member', 'officer'])(
-  'work from before the %s was moved stands, and later work is refused',
-  async (moved) => {
-    const { api, phone, south, aya, move, give } = await twoSections();
-    await (moved === 'member' ? move(aya, south) : give([south]));
+test("a merged member's old code and name still sell, in any section", async () => {
+  const { coop, api, phone, south, yao } = await twoSections();
+  const from_id = await coop.addProducer('Kouadio', 'compliant', { section_id: south });
+  await api.apply('producer.merge', { from_id, into_id: yao, reason: 'His day name' });
+  const deal = coop.purchase(BY_CODE, 20, { seller_code: 'P-3', seller_name: 'Kouadio' });
+  await phone.run('purchase.record', deal);
+  await phone.sync();
+  expect(await api.get(`/api/purchases/${deal.id}`)).toMatchObject({ producer_id: yao });
+});
+
+test.each(['member was moved', 'member was merged into another section', 'officer was moved'])(
+  'work from before the %s stands, and later work is refused',
+  async (news) => {
+    const { api, phone, south, aya, yao, move, give } = await twoSections();
+    if (news.includes('merged'))
+      await api.apply('producer.merge', { from_id: aya, into_id: yao, reason: 'Twice' });
+    else await (news.startsWith('member') ? move(aya, south) : give([south]));
     const advance = () => ({
       id: newId(),
       producer_id: aya,

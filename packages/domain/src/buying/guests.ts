@@ -51,6 +51,9 @@ export function sellerOf(context: Context, named: Named): Producer | undefined {
     return seller_name ? undefined : refuse('field_required', { field: 'seller_name' });
   if (producer_id !== BY_CODE) return context.need(producers, producer_id, 'producer_id');
   // One answer for both, so that it does not tell which codes exist.
-  if (!seller || !agreesWith(seller, seller_name ?? '')) refuse('seller_unknown', { field: 'seller_code' });
+  // An old card has the code and the name of a record that was merged away.
+  const records = seller ? [seller, ...holdersOf(context, seller_code ?? undefined)] : [];
+  if (!records.some((record) => agreesWith(record, seller_name ?? '')))
+    refuse('seller_unknown', { field: 'seller_code' });
   return seller;
 }

@@ -3,6 +3,7 @@ import type { Follower } from '../engine/follower.ts';
 import { overlaps } from '../engine/part.ts';
 import type { AnyRow } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
+import { producers } from '../farms/producers/records.ts';
 import { noteLateWork, unheardMoves } from '../ledger/late-work.ts';
 import { homesOf } from './placements.ts';
 
@@ -19,11 +20,19 @@ function wasInReach(context: Context, homes: readonly string[], row?: AnyRow): b
   );
 }
 
+/** A merge into another section's record moves the member, though the record that was kept stays where it is. */
+function wasMergedAway(context: Context, row: AnyRow | undefined): boolean {
+  const producerId = (row?.producer_id ?? row?.id) as string | undefined;
+  return context
+    .where(producers, 'merged_into', producerId)
+    .some((merged) => wasInReach(context, [], merged));
+}
+
 /** Work from before a move, be it the officer's or the member's, has been done. It stands, and a manager is told. */
 function admit(context: Context, homes: readonly string[], row?: AnyRow): void {
   const { section_ids = [], user_id } = context.actor;
   if (overlaps(homes, [...section_ids, context.orgId, user_id ?? ''])) return;
-  if (!wasInReach(context, homes, row)) refuse('section_not_allowed');
+  if (!wasInReach(context, homes, row) && !wasMergedAway(context, row)) refuse('section_not_allowed');
   noteLateWork(context, {});
 }
 

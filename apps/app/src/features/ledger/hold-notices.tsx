@@ -7,6 +7,7 @@ export function HoldNotices({ recallIds }: { recallIds: string[] }): ReactNode {
   const recalls = useLocal(['holds', recallIds], (db) =>
     db.selectFrom('recalls').select(['id', 'notice']).where('id', 'in', recallIds).execute(),
   );
+  if (recallIds.length === 0) return null;
   if (recalls?.length === 0)
     return (
       <Notice tone="bad" title={t('On hold under a recall')}>

@@ -32,6 +32,10 @@ const COLUMNS = [
   .filter((name) => name !== 'sources')
   .map((name) => `lots.${name}` as 'lots.id');
 
+/** A member of another section is not on this device, and goes by the name that they gave at the scale. */
+const PRODUCER = sql<string | null>`coalesce(producers.name, case when lots.producer_id is not null
+  then (select seller_name from purchases where purchases.lot_id = lots.id) end)`.as('producer');
+
 export type LotsQuery<Row = LotRow> = SelectQueryBuilder<Tables, 'lots' | 'producers' | 'commodities', Row>;
 
 /** Lots with the names that they are shown by. */
@@ -41,12 +45,7 @@ export function selectLots(db: LocalDb): LotsQuery {
     .leftJoin('commodities', 'commodities.id', 'lots.commodity_id')
     .leftJoin('facilities', 'facilities.id', 'lots.facility_id')
     .leftJoin('producers', 'producers.id', 'lots.producer_id')
-    .select([
-      ...COLUMNS,
-      'commodities.name as commodity',
-      'facilities.name as facility',
-      'producers.name as producer',
-    ])
+    .select([...COLUMNS, 'commodities.name as commodity', 'facilities.name as facility', PRODUCER])
     .select((lot) =>
       lot
         .selectFrom('products')
@@ -75,11 +74,7 @@ export type LotLine = Pick<LotRow, (typeof IN_A_LINE)[number] | 'commodity' | 'p
 export const selectLotLines = (query: LotsQuery): LotsQuery<LotLine> =>
   query
     .clearSelect()
-    .select([
-      ...IN_A_LINE.map((name) => `lots.${name}` as const),
-      'commodities.name as commodity',
-      'producers.name as producer',
-    ]);
+    .select([...IN_A_LINE.map((name) => `lots.${name}` as const), 'commodities.name as commodity', PRODUCER]);
 
 export const useLot = (id: string | null | undefined): LotRow | null | undefined =>
   useLocal(['lot', id], (db) =>

@@ -33,7 +33,10 @@ function describe({ is_payout, kind, name, counted, currency, amends_id }: CashL
 } {
   if (is_payout) {
     const label = t(PAYMENT_KIND_LABELS[kind as PaymentKind]);
-    return { title: sayProducer(name) ?? '', detail: amends_id ? dotted(t('Reversal'), label) : label };
+    return {
+      title: sayProducer(name) ?? t('Member of another section'),
+      detail: amends_id ? dotted(t('Reversal'), label) : label,
+    };
   }
   const label = t(CASH_KIND_LABELS[kind as CashKind]);
   if (amends_id) return { title: t('Correction'), detail: label };

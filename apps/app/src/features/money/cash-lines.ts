@@ -20,16 +20,20 @@ export function selectCashLines(
   db: LocalDb,
   agentId: string,
 ): SelectQueryBuilder<Tables & { line: CashLine }, 'line', CashLine> {
-  const lines = sql<CashLine & { producer_id: string | null }>`(
-    select id, at, 0 as is_payout, kind, amount, currency, counted, corrects_id as amends_id, null as producer_id
+  const lines = sql<CashLine & { producer_id: string | null; purchase_id: string | null }>`(
+    select id, at, 0 as is_payout, kind, amount, currency, counted, corrects_id as amends_id, null as producer_id,
+      null as purchase_id
     from cash_entries where agent_id = ${agentId}
     union all
-    select id, at, 1, kind, replace('-' || amount, '--', ''), currency, null, reverses_id, producer_id
+    select id, at, 1, kind, replace('-' || amount, '--', ''), currency, null, reverses_id, producer_id, purchase_id
     from payments where agent_id = ${agentId})`;
   return db
     .selectFrom(lines.as('line'))
     .leftJoin('producers', 'producers.id', 'producer_id')
-    .select(['line.id', 'at', 'is_payout', 'kind', 'amount', 'currency', 'counted', 'amends_id', 'name'])
+    .select(['line.id', 'at', 'is_payout', 'kind', 'amount', 'currency', 'counted', 'amends_id'])
+    .select(
+      sql`coalesce(name, (select seller_name from purchases where purchases.id = purchase_id))`.as('name'),
+    )
     .orderBy('at', 'desc') as never;
 }
 

@@ -32,7 +32,11 @@ import { printReport } from './report';
 import { Timeline } from './timeline';
 
 function ProjectPage({ project }: { project: Project }): ReactNode {
-  const [{ db }, { org, can, reads }, params] = [useDevice(), useWorkplace(), useListParams('')];
+  const [{ db }, { org, can, reads, hasAllSections }, params] = [
+    useDevice(),
+    useWorkplace(),
+    useListParams(''),
+  ];
   const [editing, setEditing] = useState<'project' | 'activity'>();
   const close = (): void => setEditing(undefined);
   const view = params.values.view ?? 'activities';
@@ -43,7 +47,9 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
   const restore = useRestore(projectCommands.restore, project, project.name);
   const archivedParts = useArchivedLink(view === 'plan' ? resources : activities, ['project_id', project.id]);
   const print = (): Promise<unknown> =>
-    tryAction(() => printReport(db, org.name, project, rows ?? [], reads(resources)));
+    tryAction(() =>
+      printReport(db, org.name, project, rows ?? [], { withPlan: reads(resources), hasAllSections }),
+    );
   return (
     <Screen
       title={project.name}

@@ -51,7 +51,7 @@ export async function printReport(
   orgName: string,
   project: Project,
   rows: readonly ActivityRow[],
-  withPlan: boolean,
+  { withPlan, hasAllSections }: { withPlan: boolean; hasAllSections: boolean },
 ): Promise<void> {
   const reach = await readReach(
     db,
@@ -91,6 +91,7 @@ export async function printReport(
       <p>
         ${t('Producers reached by {{day}}: {{count}}', { day: formatDay(new Date().toISOString()), count: reached })}
       </p>
+      ${!hasAllSections && html`<p>${t('Only the members of your sections are counted.')}</p>`}
       ${rows.length > 0 && html`<h2>${t('Activities')}</h2>`}${progress}
       ${reached > 0 && html`<h2>${t('Producers')}</h2>`}${split(t('Gender'), reach.gender)}${split(t('Region'), reach.region)}
       ${plan.length > 0 && html`<h2>${t('Resources')}</h2>`}${plan}`,

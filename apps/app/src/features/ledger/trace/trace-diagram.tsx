@@ -9,8 +9,10 @@ import { OptionsDialog } from '~/ui/picker';
 import { FlowDiagram, type GroupLook } from './flow-diagram';
 import { foldFlow, type Flow, type FlowGroup } from './fold';
 
-const placeOf = (lot: TracedLot): string =>
-  lot.region ?? (lot.country ? countryName(lot.country) : (lot.supplier ?? t('Unknown origin')));
+function placeOf({ producer_id, producer_name, region, country, supplier }: TracedLot): string {
+  if (producer_id && !producer_name) return t('Member of another section');
+  return region ?? (country ? countryName(country) : (supplier ?? t('Unknown origin')));
+}
 
 /** The organization's code and the year are the same on most lots, and a small box has no room for them. */
 const shortCode = (code: string): string => code.replace(/^[A-Z0-9]+-\d{4}-/, '');

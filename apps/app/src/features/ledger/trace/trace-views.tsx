@@ -69,6 +69,8 @@ function originRow(
     dotted(region, country && countryName(country), supplier_declared && t('Supplier-declared')) ||
     t('Unknown origin');
   const detail = supplier_certified && t("Its claim rests on the supplier's certificate");
+  if (producer_id && !producer_name && !country)
+    return { id: producer_id, share, title: t('Member of another section') };
   return producer_id
     ? {
         id: producer_id,
