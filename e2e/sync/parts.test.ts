@@ -350,5 +350,5 @@ test("an erasure finds what was logged under a guest's code, or under a plot's f
   });
   await api.apply('plot.update', { id, base_version: 1, producer_id: yao });
   await api.apply('producer.withdraw_consent', { producer_id: yao });
-  expect(await tablesHolding(server.services.db, 'Brou Junior')).toEqual([]);
+  expect(await tablesHolding(server, 'Brou Junior')).toEqual([]);
 });
