@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { dayFromNow } from '../support/certification.ts';
 import { newId } from '../support/client.ts';
+import { SQUARE } from '../support/cooperative.ts';
 import { importOffice, sendFile } from '../support/imports.ts';
 import { owedTo, verifiedServer } from '../support/verdicts.ts';
 
@@ -32,6 +33,47 @@ test('a purchase that was corrected in the file, or in the app, is not added aga
     codes: ['purchase_likely_same'],
   });
   expect(await send('purchases?similar=add', HEADER, sale(25))).toMatchObject({ added: 1 });
+});
+
+test('a purchase whose day or producer was put right, in the file or in the app, does not double', async () => {
+  const { coop, api, code, send } = await office();
+  const yao = await coop.addProducer('Yao');
+  const sale = (who: string, days: number, kg: number) => `${who},${dayFromNow(days)},${kg},1800,Non,`;
+  const doubted = { added: 0, codes: ['misfiled_likely_same'] };
+  const [kept, first] = [sale(code, -9, 25), sale(code, -30, 400)];
+  await send('purchases', HEADER, kept, first);
+  expect(await send('purchases', HEADER, kept, sale(code, -3, 400))).toMatchObject(doubted);
+  expect(await send('purchases', HEADER, kept, sale('P-2', -30, 400))).toMatchObject(doubted);
+  // Another week's file may well have a bag of the same weight.
+  expect(await send('purchases?dry_run=true', HEADER, sale(code, -3, 400))).toMatchObject({ added: 1 });
+  expect(await send('purchases?similar=replace', HEADER, kept, sale(code, -3, 400))).toMatchObject({
+    updated: 1,
+  });
+
+  const { id: purchase_id } = (await api.list('purchases')).find(({ net_kg }) => net_kg === 400);
+  await api.apply('purchase.correct', { purchase_id, producer_id: yao, net_kg: 40, reason: 'From the book' });
+  expect(await send('purchases', HEADER, first)).toMatchObject(doubted);
+  await api.apply('purchase.void', { purchase_id, reason: 'Never happened' });
+  expect(await send('purchases', HEADER, first)).toMatchObject({ added: 0, unchanged: 1 });
+});
+
+test('a later file adds receipt numbers and plots, and another spelling changes nothing', async () => {
+  const { coop, api, code, producerId, send, undo } = await office();
+  const fields = { producer_id: producerId, commodity_id: coop.cocoa, geometry: SQUARE, ref: 'A' };
+  const plot_id = await api.create('plot', fields);
+  const file = (more: string) => [
+    `${HEADER},Receipt no,Plot`,
+    `${code},${dayFromNow(-9)},25,1800,Non,,${more}`,
+  ];
+  await send('purchases', ...file(','));
+  const { id } = await send('purchases', ...file('0012,A'));
+  expect(await api.list('purchases')).toMatchObject([{ receipt_no: '0012', plot_id }]);
+  expect(await send('purchases', ...file('12,A'))).toMatchObject({ added: 0, unchanged: 1 });
+  await undo(id);
+  expect(await api.list('purchases')).toMatchObject([{ receipt_no: null, plot_id: null }]);
+
+  await send('producers', 'Code,Name,Section', `${code},Aya,Nord`);
+  expect(await send('producers', 'Code,Name,Section', `${code},Aya,NORD`)).toMatchObject({ unchanged: 1 });
 });
 
 test('whether a purchase was paid is never guessed in silence, and what was paid long ago leaves no cash box', async () => {

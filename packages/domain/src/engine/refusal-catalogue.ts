@@ -144,6 +144,11 @@ export const CATALOGUE = {
   purchase_likely_same: rule(
     msg('Another purchase of {{kg}} kg from them is recorded on this day. Say whether this row corrects it.'),
   ),
+  misfiled_likely_same: rule(
+    msg(
+      'This purchase seems to be recorded under another day or producer. Say whether this row corrects it.',
+    ),
+  ),
   plot_likely_same: rule(
     msg('This producer has a plot in nearly the same place. Say whether this row redraws it.'),
   ),

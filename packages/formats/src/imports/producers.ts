@@ -1,7 +1,7 @@
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { withdrawConsent } from '@trace/domain/modules';
 import { codeDigest } from '@trace/domain/privacy/erasure';
-import { fold, msg } from '@trace/domain/values/text';
+import { fold, msg, searchKey } from '@trace/domain/values/text';
 import { grouped, readAmong } from '../files/stored.ts';
 import { RowReader } from '../sheets/row-reader.ts';
 import { columnsOf } from '../sheets/sheet.ts';
@@ -83,6 +83,11 @@ export const producerImporter: Importer = {
       const saved = {
         ...fields,
         code: stored?.code ?? fields.code,
+        // A section answers to any spelling of its name.
+        group:
+          stored?.group && searchKey(stored.group) === searchKey(fields.group ?? '')
+            ? undefined
+            : fields.group,
         mobile_money: hasLostItsStart(fields.mobile_money, stored?.mobile_money)
           ? undefined
           : fields.mobile_money,

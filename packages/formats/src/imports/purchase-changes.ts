@@ -10,6 +10,7 @@ import type { z } from 'zod';
 import type { RowReader } from '../sheets/row-reader.ts';
 import { changeOf } from './changes.ts';
 import type { RowChange } from './importer.ts';
+import { unpadded } from './named-producers.ts';
 import { nameKey } from './names.ts';
 
 export type SaleData = Partial<z.input<typeof recordPurchase.schema>>;
@@ -39,6 +40,9 @@ export function differencesFrom(read: RowReader, stored: Purchase, data: SaleDat
     facility_id: read.text('facility') && data.facility_id,
     gross_kg: read.text('gross_kg') || stored.gross_g === stored.net_g ? data.gross_kg : undefined,
     grade: nameKey(data.grade ?? '') === nameKey(stored.grade ?? '') ? undefined : data.grade,
+    plot_id: data.plot_id ?? undefined,
+    receipt_no:
+      unpadded(data.receipt_no ?? '') === unpadded(stored.receipt_no ?? '') ? undefined : data.receipt_no,
     paid: data.paid || undefined,
   };
   return Object.entries(said)

@@ -4,17 +4,7 @@ import { UNDO_REASON } from '@trace/domain/imports/kinds';
 import type { Purchase } from '@trace/domain/ledger/records';
 import { toGrams, toKg } from '@trace/domain/values/quantity';
 import { msg } from '@trace/domain/values/text';
-import {
-  distinct,
-  grouped,
-  isLive,
-  merged,
-  readAmong,
-  readRows,
-  slicesOf,
-  type Query,
-  type Read,
-} from '../files/stored.ts';
+import { distinct, grouped, isLive, readAmong } from '../files/stored.ts';
 import { readMoney } from '../sheets/money.ts';
 import { RowReader, vocabulary, type CheckedRow } from '../sheets/row-reader.ts';
 import { columnsOf, plain, type SheetRow } from '../sheets/sheet.ts';
@@ -22,8 +12,16 @@ import { readSpreadsheet } from '../sheets/spreadsheet.ts';
 import { PLOT_POSITION, positionOf } from './archived.ts';
 import { changeOf, repeatGuard } from './changes.ts';
 import { customColumns, customFieldsOf, readCustom } from './custom.ts';
+import {
+  byFormerTerms,
+  dayKeyOf,
+  enteredWith,
+  figuresOf,
+  readEarlier,
+  termsOf,
+} from './earlier-purchases.ts';
 import { needColumn, type Held, type Importer, type Job, type RowChange } from './importer.ts';
-import { readProducersMeant } from './named-producers.ts';
+import { readProducersMeant, unpadded } from './named-producers.ts';
 import { finder, namedIn } from './names.ts';
 import { changesTerms, correctionsOf, differencesFrom, type SaleData } from './purchase-changes.ts';
 import { PURCHASE_FIELDS } from './read-purchases.ts';
@@ -44,90 +42,10 @@ const PAID = vocabulary({
   no: 'unpaid,not paid,owed,impayé,non payé,dû,no pagado,pendiente',
 });
 
-type Deal = Partial<
-  Pick<Purchase, 'producer_id' | 'commodity_id' | 'date' | 'net_g' | 'price_per_kg' | 'currency'>
->;
-const termsOf = (deal: Deal): string =>
-  [
-    deal.producer_id,
-    deal.commodity_id,
-    deal.date,
-    deal.net_g,
-    Number(deal.price_per_kg),
-    deal.currency,
-  ].join();
-
-const HISTORIES_AT_ONCE = 200;
-
-const dayKeyOf = ({ producer_id, date }: Deal): string => `${producer_id} ${date}`;
-
 const numbersOf = (read: RowReader): { lot_code?: string; receipt_no?: string } => ({
   lot_code: read.code('lot_code')?.toUpperCase(),
   receipt_no: read.code('receipt_no')?.toUpperCase(),
 });
-
-type Sale = ReturnType<typeof numbersOf> & Pick<Deal, 'producer_id' | 'date'>;
-
-const COMPARED: Query<'purchases'> = {
-  table: 'purchases',
-  columns: [
-    'lot_id',
-    'receipt_no',
-    'producer_id',
-    'commodity_id',
-    'date',
-    'net_g',
-    'price_per_kg',
-    'currency',
-    'facility_id',
-    'gross_g',
-    'grade',
-    'paid',
-    'deleted_at',
-  ],
-};
-
-/** The purchases that these sales could be: by their receipt, by their lot, or by their producer and day. */
-async function readEarlier(
-  stored: Read,
-  sales: Sale[],
-): Promise<Pick<Held, 'purchases' | 'lots' | 'purchase_corrections'>> {
-  const [receipts, lotCodes] = [sales.map((sale) => sale.receipt_no), sales.map((sale) => sale.lot_code)];
-  const [covering] = distinct(sales.map(({ date }) => date)).sort();
-  await stored({ table: 'purchases', columns: [], page: { limit: 0 }, covering });
-  const lots = await readAmong(stored, { table: 'lots', columns: ['code'] }, 'code', lotCodes);
-  const lotIds = lots.map(({ id }) => id);
-  const found = [
-    await readAmong(stored, COMPARED, 'receipt_no', receipts),
-    await readAmong(stored, COMPARED, 'lot_id', lotIds),
-  ];
-  const liveLotIds = new Set(found.flat().flatMap(({ lot_id, deleted_at }) => (deleted_at ? [] : lot_id)));
-  const liveCodes = new Set<string | undefined>(
-    lots.flatMap(({ id, code }) => (liveLotIds.has(id) ? code : [])),
-  );
-  const byDay = grouped(
-    sales.filter(({ lot_code, producer_id, date }) => !liveCodes.has(lot_code) && producer_id && date),
-    ({ producer_id }) => producer_id ?? '',
-  );
-  // A producer's sales are looked up together, so that each history is searched once.
-  for (const slice of slicesOf([...byDay.values()], HISTORIES_AT_ONCE)) {
-    const days = slice.flat();
-    const wanted = new Set(days.map(dayKeyOf));
-    const among = {
-      producer_id: distinct(days.map(({ producer_id }) => producer_id)),
-      date: distinct(days.map(({ date }) => date)),
-    };
-    found.push((await readRows(stored, { ...COMPARED, among })).filter((sale) => wanted.has(dayKeyOf(sale))));
-  }
-  const purchases = merged(found);
-  const voidedIds = purchases.flatMap(({ id, deleted_at }) => (deleted_at ? id : []));
-  const corrections = { table: 'purchase_corrections', columns: ['purchase_id', 'reason'] } as const;
-  return {
-    lots,
-    purchases,
-    purchase_corrections: await readAmong(stored, corrections, 'purchase_id', voidedIds),
-  };
-}
 
 /** A purchase that went with an undone import may come again, unlike one that a manager voided. Its lot's code stays taken. */
 function withoutUndone(held: Held): Held & { spentCodes: Set<string | undefined> } {
@@ -231,6 +149,7 @@ export const purchaseImporter: Importer = {
       ...numbersOf(read),
       code: read.code('producer_code'),
       date: read.day('date'),
+      net_g: toGrams(read.number('net_kg', true) ?? 0),
       plot: read.code('plot') ?? read.text('plot_position'),
     }));
     const codes = rows.map(({ code }) => code);
@@ -268,8 +187,10 @@ export const purchaseImporter: Importer = {
       return named?.find(isLive) ?? named?.[0];
     };
     // Every purchase has a lot code, so a row with an unknown one is another purchase, however like.
+    // A spreadsheet drops a receipt number's zeros in front when it saves a file again.
     const mayBe = (purchase: Purchase, { receipt_no, lot_code }: SaleData): boolean =>
-      !lot_code && (!receipt_no || !purchase.receipt_no);
+      !lot_code &&
+      (!receipt_no || !purchase.receipt_no || unpadded(receipt_no) === unpadded(purchase.receipt_no));
 
     // Each stored purchase answers for one row, so two like sales on one day stay two. Numbered rows choose first.
     const sales = held.purchases.length > 0 ? sheet.rows.map(readSale) : [];
@@ -280,6 +201,23 @@ export const purchaseImporter: Importer = {
         .get(terms)
         ?.find((each) => !taken.has(each) && mayBe(each, data) && each.facility_id === data.facility_id);
       taken.add(matches[index]);
+    }
+
+    const [cameAlong, formerly] = [enteredWith(distinct(matches)), byFormerTerms(held)];
+    const unanswered = held.purchases.filter((each) => !taken.has(each) && isLive(each) && cameAlong(each));
+    const [ofProducer, ofDay] = [
+      grouped(unanswered, (each) => `${each.producer_id} ${figuresOf(each)}`),
+      grouped(unanswered, (each) => `${each.date} ${figuresOf(each)}`),
+    ];
+    const isOpenTo = (data: SaleData) => (each: Purchase) => !taken.has(each) && mayBe(each, data);
+
+    /** One with the row's figures, whose day or producer has since been put right in the file. */
+    function misfiledAs(data: SaleData): Purchase | undefined {
+      const figures = figuresOf({ ...data, date: undefined, net_g: toGrams(data.net_kg ?? 0) });
+      return (
+        ofProducer.get(`${data.producer_id} ${figures}`)?.find(isOpenTo(data)) ??
+        ofDay.get(`${data.date} ${figures}`)?.find(isOpenTo(data))
+      );
     }
 
     /** Of that producer's purchases on that day which no row answers for, the most like. The row may be it, put right. */
@@ -317,16 +255,22 @@ export const purchaseImporter: Importer = {
       read.row.differences = differencesFrom(read, stored, data);
       if (changesTerms(read.row.differences) && !isCorrection) {
         if (stored === namedBy(data)) read.blame('receipt_no', 'purchase_differs');
+        else if (stored.producer_id !== data.producer_id || stored.date !== data.date)
+          read.blame('date', 'misfiled_likely_same');
         else read.blame('net_kg', 'purchase_likely_same', { kg: toKg(stored.net_g) });
       }
       return correctionsOf(read, stored, data, newId);
     }
 
     return (row, index) => {
-      const { checked, data, title } = readSale(row);
+      const { checked, data, title, terms } = readSale(row);
       const likeness = decided?.[row.line] ?? choices.similar;
-      const stored = matches[index] ?? (likeness === 'add' ? undefined : similarTo(data));
-      if (likeness === 'replace') taken.add(stored);
+      const stored =
+        matches[index] ??
+        (likeness === 'add'
+          ? undefined
+          : (formerly.get(terms)?.find(isOpenTo(data)) ?? similarTo(data) ?? misfiledAs(data)));
+      if (likeness === 'replace' || stored?.deleted_at) taken.add(stored);
       // The CFA is two currencies, XOF and XAF.
       if (data.currency === 'CFA') read.blame('currency', 'cell_currency_unclear', { value: data.currency });
       const record_id = stored?.id ?? newId();

@@ -154,3 +154,21 @@ describe.runIf(process.env.SAMPLES_DIR)('public samples', () => {
     expect(new Set(codes(await read(bare)))).toEqual(new Set(['crs_needed']));
   });
 });
+
+test.each([
+  `6°24'00"N 5°36'00"O`,
+  `6° 24' N, 5° 36' W`,
+  'N6.4 W5.6',
+  'W 5.6, N 6.4',
+  '5.6W 6.4N',
+  '6,4 -5,6',
+  '6,4 / -5,6',
+  '6.4°, -5.6°',
+])('a position in one cell may be written %s', async (position) => {
+  const [plot] = await read(`Plot\tGPS\tArea\nA\t"${position.replaceAll('"', '""')}"\t1`);
+  expect(plot.geometry).toEqual({ type: 'Point', coordinates: [-5.6, 6.4] });
+});
+
+test.each(['6.4 N', `6° 24'`, '6.4N 5.6N'])('half a position, such as %s, is refused', async (position) => {
+  expect(codes(await read(`Plot\tGPS\tArea\nA\t${position}\t1`))).toEqual(['geometry_invalid']);
+});

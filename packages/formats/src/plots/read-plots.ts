@@ -12,6 +12,7 @@ import {
   suppliedAreaProblem,
 } from '@trace/domain/farms/plots/validity';
 import { msg } from '@trace/domain/values/text';
+import { positionIn } from '../sheets/numbers.ts';
 import { RowReader, vocabulary, type CheckedRow, type Spelling } from '../sheets/row-reader.ts';
 import {
   columnsOf,
@@ -165,9 +166,10 @@ function shapeIn(read: RowReader): unknown {
   const drawn = read.text('shape');
   if (drawn) return drawn;
   const [lng, lat] = [read.coordinate('lng'), read.coordinate('lat')];
-  return lng === undefined || lat === undefined
-    ? read.text('point')
-    : { type: 'Point', coordinates: [lng, lat] };
+  if (lng !== undefined && lat !== undefined) return { type: 'Point', coordinates: [lng, lat] };
+  const point = read.text('point');
+  const coordinates = point && !looseShape(point, []) && positionIn(point);
+  return coordinates ? { type: 'Point', coordinates } : point;
 }
 
 /** Gives the reader of a sheet's rows, which holds each to the rules that `plot.create` applies. */

@@ -47,3 +47,21 @@ export function coordinateOf(text: string): number | undefined {
   const sign = degrees.startsWith('-') || /[SWO]/i.test(before ?? after ?? '') ? -1 : 1;
   return m < 60 && s < 60 && Number.isFinite(d) ? sign * (d + m / 60 + s / 3600) : undefined;
 }
+
+/** A latitude and a longitude in one text: told apart by their hemispheres, or else in that order. */
+const PAIRS = [
+  /^(?<lat>[NS].+?)[\s,;/]*(?<lng>[EWO].+)$/i,
+  /^(?<lng>[EWO].+?)[\s,;/]*(?<lat>[NS].+)$/i,
+  /^(?<lat>\d.*?[NS])[\s,;/]*(?<lng>\d.*[EWO])$/i,
+  /^(?<lng>\d.*?[EWO])[\s,;/]*(?<lat>\d.*[NS])$/i,
+  /^(?<lat>-?\d+,\d+)[\s,;/]+(?<lng>-?\d+,\d+)$/,
+  /^(?<lat>-?[\d.,]+[°º][\d.'′’"″”]*)[\s,;/]+(?<lng>-?[\d.,]+[°º][\d.'′’"″”]*)$/,
+];
+
+/** A position as people write it in one cell, as longitude and latitude. */
+export function positionIn(text: string): [number, number] | undefined {
+  if (text.length > 80) return undefined;
+  const halves = PAIRS.map((pattern) => pattern.exec(text)?.groups).find(Boolean);
+  const [lng, lat] = [coordinateOf(halves?.lng ?? ''), coordinateOf(halves?.lat ?? '')];
+  return lng === undefined || lat === undefined ? undefined : [lng, lat];
+}

@@ -38,6 +38,7 @@ export function sayDifferences(
     .map(({ field, was, becomes }) => {
       if (field === 'geometry') return t('The plot gets another position or boundary.');
       if (field === 'producer_id') return t('It goes to another producer.');
+      if (field === 'plot_id') return t('It goes to the plot that this row names.');
       const custom = workplace.customFields.find(
         ({ key, applies_to }) => applies_to === kind && `custom.${key}` === field,
       );
