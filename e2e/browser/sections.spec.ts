@@ -2,6 +2,7 @@ import { dayFromNow } from '../support/certification.ts';
 import { change } from '../support/client.ts';
 import { startWeakLink } from '../support/weak-link.ts';
 import {
+  act,
   button,
   DESKTOP,
   dialog,
@@ -107,6 +108,18 @@ test.describe('on a phone', () => {
     await page.goto('/lots');
     await page.getByText(/^Brou Yao/).click();
     await expect(page.getByText('Member of another section')).toBeVisible();
+    await page.goto('/purchases');
+    await act(page, 'Export');
+    await expect(dialog(page, 'Export')).toContainText('leaves out what was closed before');
+
+    await page.goto('/purchases/new');
+    await button(page, 'From another section').click();
+    await field(page, 'Member code').fill('p-22');
+    await field(page, 'Name').fill('Brou Yao');
+    await field(page, 'Gross weight').fill('30');
+    await field(page, 'Price per kg').fill('1800');
+    await button(page, 'Save purchase').click();
+    await expect(page.getByText('No member has this code and name.')).toBeVisible();
   });
 
   test('a first visit gets through a link that is cut before the app has come', async ({ page, server }) => {

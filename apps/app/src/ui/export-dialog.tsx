@@ -1,6 +1,7 @@
 import { MEDIA_TYPES, type Format } from '@trace/formats/grids/kinds';
 import Download from 'lucide-react-native/icons/download';
 import { useEffect, useState, type ReactNode } from 'react';
+import { formatDay } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import { saveFile } from '~/platform/save-file';
 import { createStore } from '~/platform/store';
@@ -9,6 +10,7 @@ import { Dialog } from './dialog';
 import type { Glyph } from './icon';
 import { Column } from './layout';
 import { tryAction } from './overlays';
+import { Notice } from './status';
 import { Text } from './text';
 
 const FORMAT_LABELS: Record<Format, string> = {
@@ -22,6 +24,8 @@ interface Export {
   /** Names the file. */
   title: string;
   formats: readonly Format[];
+  /** The day before which this device lacks such rows. */
+  since?: string;
   write: (format: Format) => Promise<Uint8Array>;
 }
 
@@ -36,7 +40,7 @@ export const exportAction = (wanted: Export): ExportAction => ({
   onPress: () => asked.set(wanted),
 });
 
-function FormatDialog({ title, formats, write }: Export): ReactNode {
+function FormatDialog({ title, formats, since, write }: Export): ReactNode {
   const [writing, setWriting] = useState<Format>();
   async function save(format: Format): Promise<void> {
     setWriting(format);
@@ -48,7 +52,16 @@ function FormatDialog({ title, formats, write }: Export): ReactNode {
   }
   return (
     <Dialog title={t('Export')} onClose={close}>
-      <Text color="muted">{t('The file holds every row that matches the search and the filters.')}</Text>
+      {since ? (
+        <Notice tone="warn">
+          {t(
+            'The file leaves out what was closed before {{day}}. To have it, press Fetch earlier on the list.',
+            { day: formatDay(since) },
+          )}
+        </Notice>
+      ) : (
+        <Text color="muted">{t('The file holds every row that matches the search and the filters.')}</Text>
+      )}
       <Column gap={8}>
         {formats.map((format) => (
           <Button

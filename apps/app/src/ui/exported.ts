@@ -19,9 +19,15 @@ export type ExportedRecords = 'producers' | 'plots' | 'purchases';
 /** All rows of a list, or what reads them. */
 export type AllRows<Row> = readonly Row[] | (() => Promise<readonly Row[]>);
 
-export function exportRows<Row>(title: string, rows: AllRows<Row>, cells: (row: Row) => Cells): ExportAction {
+export function exportRows<Row>(
+  title: string,
+  rows: AllRows<Row>,
+  cells: (row: Row) => Cells,
+  since?: string,
+): ExportAction {
   return exportAction({
     title,
+    since,
     formats: ['xlsx', 'csv'],
     async write(format) {
       const lines = (typeof rows === 'function' ? await rows() : rows).map(cells);
@@ -37,9 +43,11 @@ export function exportRecords(
   db: LocalDb,
   kind: ExportedRecords,
   read: () => Promise<readonly { id: string }[]>,
+  since?: string,
 ): ExportAction {
   return exportAction({
     title,
+    since,
     formats: EXPORTS[kind],
     write: async (format) => writeExport(db, { kind, format, ids: (await read()).map(({ id }) => id) }),
   });

@@ -1,8 +1,14 @@
+import type { Entry, LocalDb } from '@trace/device/storage/tables';
+import { commandOfType } from '@trace/domain/modules';
+import { useLocalSearchParams } from 'expo-router';
+import { sql } from 'kysely';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useSyncStatus } from '~/data/device';
 import { useOlder } from '~/data/older';
-import { t } from '~/i18n/t';
+import { useLocal } from '~/data/queries';
+import { sayProblem, t } from '~/i18n/t';
 import { Screen } from './screen';
 import { Empty, Loading } from './states';
 
@@ -10,14 +16,41 @@ interface Props<Record> {
   record: Record | null | undefined;
   /** The id of a record that ages, which is asked of the server if this device no longer holds it. */
   subject?: string;
+  /** The record's id, where the address does not have it as `id`. */
+  id?: string;
   back: string;
   children: (record: Record) => ReactNode;
 }
 
-function Missing({ subject, back }: Pick<Props<never>, 'subject' | 'back'>): ReactNode {
+/** The change that would have made this record. A refusal takes its rows off the device, also from under an open screen. */
+async function readUnaccepted(db: LocalDb, id = ''): Promise<Entry | undefined> {
+  const naming = await db
+    .selectFrom('outbox')
+    .selectAll()
+    .where('state', 'in', ['refused', 'held'])
+    .where(sql<boolean>`instr(data, ${id}) > 0`)
+    .execute();
+  return naming.find(({ type, data }) => commandOfType(type)?.makes?.(data).includes(id));
+}
+
+function Missing({ subject, id, back }: Omit<Props<never>, 'record' | 'children'>): ReactNode {
+  const params = useLocalSearchParams<{ id?: string }>();
+  const wanted = id ?? subject ?? params.id;
+  const unaccepted = useLocal(['unaccepted', wanted], (db) => readUnaccepted(db, wanted));
   const older = useOlder(subject);
   const isSectioned = Boolean(useSyncStatus().held?.section_ids.length);
-  if (older.isFetching) return <Loading />;
+  if (unaccepted?.code)
+    return (
+      <Screen title={t('Not accepted')} back={back}>
+        <Empty
+          icon={CircleAlert}
+          title={t('The server did not accept this')}
+          text={sayProblem({ code: unaccepted.code, details: unaccepted.details ?? {} })}
+          action={{ label: t('Put it right'), href: '/sync' }}
+        />
+      </Screen>
+    );
+  if (older.isFetching || unaccepted === undefined) return <Loading />;
   const elsewhere = isSectioned
     ? t('It may belong to another section. If it is new, it appears after the next sync.')
     : t('If it was added elsewhere, it appears after the next sync.');

@@ -63,7 +63,8 @@ export function ListScreen<Row extends { id: string }>({
   ...table
 }: Props<Row>): ReactNode {
   const [styles, { isPhone, isWide, hasPanes }] = [useStyles(), useLayout()];
-  const since = useHeldSince();
+  const heldSince = useHeldSince();
+  const since = ages ? heldSince : undefined;
   // The address follows a moment later, which would make the caret jump.
   const [typed, setTyped] = useState(params.values.q ?? '');
   const openId = hasPanes && detail ? params.values.open : undefined;
@@ -73,8 +74,8 @@ export function ListScreen<Row extends { id: string }>({
   const exportAll =
     Boolean(total) &&
     (records
-      ? exportRecords(title, db, records, readAll)
-      : exportRows(title, readAll, exported ?? ((row) => cellsOf(table.columns, row))));
+      ? exportRecords(title, db, records, readAll, since)
+      : exportRows(title, readAll, exported ?? ((row) => cellsOf(table.columns, row)), since));
 
   // The chips move when a phone is turned, so their dialog is kept apart from them.
   const [filtering, setFiltering] = useState<string>();
@@ -123,7 +124,7 @@ export function ListScreen<Row extends { id: string }>({
             {chips}
           </ScrollView>
         )}
-        {ages && since && (
+        {since && (
           <View style={!isWide && styles.inset}>
             <EarlierSeasons />
           </View>

@@ -100,7 +100,7 @@ export function PurchaseScreen(): ReactNode {
 
   if (!lotId) return <PurchaseForm producerId={producer} onSaved={setJustSaved} />;
   return (
-    <Found record={found} back="/purchases">
+    <Found record={found} id={lotId} back="/purchases">
       {(read) => <PurchaseSaved {...read} onNext={next} />}
     </Found>
   );

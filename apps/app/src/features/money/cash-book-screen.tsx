@@ -3,6 +3,7 @@ import { correctCash, recordCash } from '@trace/domain/money/cash-book';
 import type { CashKind, PaymentKind } from '@trace/domain/money/records';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import { useHeldSince } from '~/data/older';
 import { allOf, useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
@@ -118,6 +119,7 @@ export function CashBookScreen(): ReactNode {
   const { org, user, can, hasAllSections } = useWorkplace();
   const isManager = can(correctCash) && hasAllSections;
   const [agentId, setAgentId] = useState(user.id);
+  const since = useHeldSince();
   const [isOpen, setOpen] = useState(false);
   const [corrected, setCorrected] = useState<CashLine>();
   const staff =
@@ -133,13 +135,18 @@ export function CashBookScreen(): ReactNode {
       back="/payments"
       actions={[
         Boolean(listing.total) &&
-          exportRows(t('Cash book'), allOf(listing), (line) => ({
-            [t('Date')]: momentCell(line.at),
-            [t('Agent')]: staff.find(({ id }) => id === agentId)?.name,
-            [t('Description')]: describe(line).title,
-            [t('Details')]: describe(line).detail,
-            ...moneyCells(line.amount, line.currency),
-          })),
+          exportRows(
+            t('Cash book'),
+            allOf(listing),
+            (line) => ({
+              [t('Date')]: momentCell(line.at),
+              [t('Agent')]: staff.find(({ id }) => id === agentId)?.name,
+              [t('Description')]: describe(line).title,
+              [t('Details')]: describe(line).detail,
+              ...moneyCells(line.amount, line.currency),
+            }),
+            since,
+          ),
       ]}
       primary={{ label: isManager ? t('Record cash') : t('Count the cash'), onPress: () => setOpen(true) }}
     >

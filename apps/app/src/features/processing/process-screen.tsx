@@ -199,7 +199,7 @@ export function ProcessDetail({ id }: { id: string }): ReactNode {
     return process && type && { process, type };
   });
   return (
-    <Found record={found} back="/processes">
+    <Found record={found} subject={id} back="/processes">
       {(both) => <ProcessPage key={id} {...both} />}
     </Found>
   );

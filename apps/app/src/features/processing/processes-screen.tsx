@@ -38,6 +38,7 @@ export function ProcessesScreen(): ReactNode {
       primary={can(openProcess) && { label: t('Start a process'), icon: Plus, href: '/processes/new' }}
       actions={[can(openProcess) && { label: t('Transform lots'), icon: Merge, href: '/lots/transform' }]}
       params={params}
+      ages
       filters={[{ name: 'state', label: t('State'), options: optionsOf(PROCESS_LOOKS) }]}
       listing={listing}
       columns={[

@@ -158,6 +158,7 @@ export function ExceptionsScreen(): ReactNode {
         count={(total) => plural(total, '{{count}} exception', '{{count}} exceptions')}
         actions={[resolveAll]}
         params={params}
+        ages
         search={t('Search by code or producer')}
         filters={[
           { name: 'state', label: t('State'), options: optionsOf(EXCEPTION_LOOKS) },
