@@ -69,9 +69,11 @@ test.describe('on a phone', () => {
     const aya = await coop.addProducer('Aya Koné', 'compliant', { group: 'North' });
     const yao = await coop.addProducer('Yao Brou', 'compliant', { group: 'South' });
     const [old, updated_at] = [coop.purchase(aya, 50), `${dayFromNow(-1200)}T10:00:00Z`];
+    const dried = coop.transform([[old.lot_id, 50]], [45]);
     await coop.api.push(
       change('purchase.record', old, { updated_at }),
-      change('lot.dispatch', { lot_id: old.lot_id, buyer: 'Exporter' }, { updated_at }),
+      change('lot.transform', dried, { updated_at }),
+      change('lot.dispatch', { lot_id: dried.outputs[0].lot_id, buyer: 'Exporter' }, { updated_at }),
     );
     const { section_id } = await coop.api.get(`/api/producers/${aya}`);
     await openLink(
@@ -83,6 +85,8 @@ test.describe('on a phone', () => {
     await expect(page.getByText('0 purchases')).toBeVisible();
     await page.goto(`/lots/${old.lot_id}`);
     await expect(page.getByText('Aya Koné').first()).toBeVisible();
+    await page.getByText('Downstream').click();
+    await expect(page.getByText('Lots of earlier seasons or other sections are missing')).toBeVisible();
     await page.goto(`/producers/${yao}`);
     await expect(page.getByText('It may belong to another section.')).toBeVisible();
 

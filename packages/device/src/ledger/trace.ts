@@ -104,6 +104,14 @@ export async function lotsAhead(db: LocalDb, lotIds: string[]): Promise<string[]
   return rows.map(({ id }) => id);
 }
 
+/** Whether some of a lot went into lots that this device does not hold. */
+export async function goesOnElsewhere(db: LocalDb, lotId: string): Promise<boolean> {
+  const { rows } = await sql`
+    select 1 from (${selectLotsAhead(sql`select ${lotId}`)}) ahead
+    where not exists (select 1 from lots where lots.id = ahead.id) limit 1`.execute(db);
+  return rows.length > 0;
+}
+
 export async function traceDownstream(db: LocalDb, lotId: string): Promise<LocalTrace> {
   const lots = await readLots(db, lotId, STEP_AHEAD);
   for (const { id, state } of lots.values()) if (state === 'reversed' && id !== lotId) lots.delete(id);

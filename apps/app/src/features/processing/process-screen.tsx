@@ -16,6 +16,7 @@ import { HoldNotices } from '~/features/ledger/hold-notices';
 import { PROCESS_LOOKS } from '~/features/ledger/labels';
 import { useLotCells } from '~/features/ledger/lot-cells';
 import { lotItem, selectLots, useLot, type LotRow } from '~/features/ledger/lot-rows';
+import { LotsElsewhere } from '~/features/ledger/trace/part-elsewhere';
 import { confirmYield } from '~/features/ledger/weight-questions';
 import { FormDialog } from '~/forms/form-dialog';
 import { ReasonDialog } from '~/forms/reason-dialog';
@@ -109,6 +110,7 @@ function ProcessPage({ process, type }: { process: Process; type: ProcessType })
   const isOpen = state === 'open' && can(closeProcess);
   const sayDrawn = (lot: LotRow): string => formatQuantity(drawn.get(lot.id) ?? 0, lot.unit);
 
+  const isPartial = (inputs.total ?? Infinity) < drawn.size || (state === 'closed' && outputs.total === 0);
   return (
     <Screen
       title={type.name}
@@ -150,13 +152,14 @@ function ProcessPage({ process, type }: { process: Process; type: ProcessType })
           ]}
         />
       </Card>
+      {isPartial && <LotsElsewhere from={process.opened_at} />}
       {state === 'closed' && (
         <RowsCard
           title={t('Comes out')}
           listing={outputs}
           exported={lotCells}
           item={(lot) => ({ ...lotItem(lot), href: `/lots/${lot.id}` })}
-          empty={t('No lots yet')}
+          empty={isPartial ? t('Not on this device') : t('No lots yet')}
         />
       )}
       <RowsCard
@@ -169,7 +172,7 @@ function ProcessPage({ process, type }: { process: Process; type: ProcessType })
           trailing: <Text variant="strong">{sayDrawn(lot)}</Text>,
           href: `/lots/${lot.id}`,
         })}
-        empty={t('No lots yet')}
+        empty={isPartial ? t('Not on this device') : t('No lots yet')}
       />
       {open === 'feed' && <FeedDialog process={process} onClose={close} />}
       {open === 'close' && (

@@ -19,3 +19,17 @@ export function PartElsewhere({ share }: { share: number }): ReactNode {
     </>
   );
 }
+
+/** The same for a list of lots, none of which is older than the instant `from`. */
+export function LotsElsewhere({ from }: { from: string }): ReactNode {
+  return (
+    <>
+      <Notice tone="neutral">
+        {t(
+          'Lots of earlier seasons or other sections are missing here, since this device does not hold them.',
+        )}
+      </Notice>
+      <EarlierSeasons needed={from.slice(0, 10)} />
+    </>
+  );
+}

@@ -1,4 +1,10 @@
-import { localOrigins, shareElsewhere, traceDownstream, traceUpstream } from '@trace/device/ledger/trace';
+import {
+  goesOnElsewhere,
+  localOrigins,
+  shareElsewhere,
+  traceDownstream,
+  traceUpstream,
+} from '@trace/device/ledger/trace';
 import { listOf } from '@trace/device/storage/replica';
 import type { ChainUpstream, PlacesAhead } from '@trace/domain/ledger/chain';
 import type { Origin } from '@trace/domain/ledger/origins';
@@ -28,7 +34,7 @@ import type { LotRow } from '../lot-rows';
 import { selectShipments, shipmentItem } from '../shipment-rows';
 import { ChainDiagram, OriginMap } from './chain-views';
 import { DestinationMap } from './destination-map';
-import { PartElsewhere } from './part-elsewhere';
+import { LotsElsewhere, PartElsewhere } from './part-elsewhere';
 import { TraceDiagram } from './trace-diagram';
 
 type ShareRow = Omit<ItemProps, 'trailing'> & { id: string; share: number };
@@ -175,7 +181,8 @@ export function Upstream({ lot }: { lot: LotRow }): ReactNode {
 
 export function Downstream({ lot }: { lot: LotRow }): ReactNode {
   const trace = useLocal(['downstream', lot.id], (db) => traceDownstream(db, lot.id));
-  if (!trace) return <Loading />;
+  const isPartial = useLocal(['downstream elsewhere', lot.id], (db) => goesOnElsewhere(db, lot.id));
+  if (!trace || isPartial === undefined) return <Loading />;
   const rows = [...trace.shares].flatMap(([id, share]) => {
     const made = trace.lots.get(id);
     return made
@@ -192,11 +199,12 @@ export function Downstream({ lot }: { lot: LotRow }): ReactNode {
   });
   return (
     <>
+      {isPartial && <LotsElsewhere from={lot.made_at} />}
       {trace.links.length > 0 && <TraceDiagram rootId={lot.id} trace={trace} direction="downstream" />}
       <ShareTable
         title={t('Its share of later lots')}
         rows={rows}
-        empty={t('Nothing has been made from this lot.')}
+        empty={isPartial ? t('Not on this device') : t('Nothing has been made from this lot.')}
       />
       <Buyers lotId={lot.id} lotIds={[...trace.lots.keys()]} />
       {!isUnsent(lot) && <DestinationMap lotId={lot.id} />}
