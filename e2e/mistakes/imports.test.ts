@@ -1,3 +1,4 @@
+import { writeXlsx } from '@trace/formats/grids/xlsx';
 import { expect, test } from 'vitest';
 import { dayFromNow } from '../support/certification.ts';
 import { newId } from '../support/client.ts';
@@ -74,6 +75,23 @@ test('a later file adds receipt numbers and plots, and another spelling changes 
 
   await send('producers', 'Code,Name,Section', `${code},Aya,Nord`);
   expect(await send('producers', 'Code,Name,Section', `${code},Aya,NORD`)).toMatchObject({ unchanged: 1 });
+});
+
+test('a copied sheet does not double its purchases, and a list pasted below is read by its own header', async () => {
+  const { api, code } = await office();
+  const header = ['Producer code', 'Date', 'Net kg', 'Price per kg'];
+  const sale = [code, dayFromNow(-9), 25, 1800];
+  const below = [header.toReversed(), [1700, 30, dayFromNow(-8), code]];
+  const file = await writeXlsx({ October: [header, sale, sale, ...below], 'October (2)': [header, sale] });
+  const [{ id }] = await api.list('facilities');
+  for (const added of [3, 0])
+    expect(await sendFile(api, `purchases?facility_id=${id}&currency=XOF&paid=false`, file)).toMatchObject({
+      added,
+      codes: ['row_repeated'],
+    });
+  expect(await api.list('purchases')).toContainEqual(
+    expect.objectContaining({ net_kg: 30, price_per_kg: '1700' }),
+  );
 });
 
 test('whether a purchase was paid is never guessed in silence, and what was paid long ago leaves no cash box', async () => {

@@ -42,6 +42,8 @@ const PAID = vocabulary({
   no: 'unpaid,not paid,owed,impayé,non payé,dû,no pagado,pendiente',
 });
 
+const tabOf = ({ place = '' }: SheetRow): string => place.replace(/^\d+/, '');
+
 const numbersOf = (read: RowReader): { lot_code?: string; receipt_no?: string } => ({
   lot_code: read.code('lot_code')?.toUpperCase(),
   receipt_no: read.code('receipt_no')?.toUpperCase(),
@@ -262,6 +264,15 @@ export const purchaseImporter: Importer = {
       return correctionsOf(read, stored, data, newId);
     }
 
+    const firstRows = new Map<string, SheetRow>();
+    /** Two like sales on one sheet are two. On two sheets they are more likely one, in a sheet that was copied. */
+    function originalOf(row: SheetRow, key: string): SheetRow | undefined {
+      if (!row.place) return undefined;
+      const first = firstRows.get(key) ?? row;
+      firstRows.set(key, first);
+      return tabOf(first) === tabOf(row) ? undefined : first;
+    }
+
     return (row, index) => {
       const { checked, data, title, terms } = readSale(row);
       const likeness = decided?.[row.line] ?? choices.similar;
@@ -273,6 +284,9 @@ export const purchaseImporter: Importer = {
       if (likeness === 'replace' || stored?.deleted_at) taken.add(stored);
       // The CFA is two currencies, XOF and XAF.
       if (data.currency === 'CFA') read.blame('currency', 'cell_currency_unclear', { value: data.currency });
+      const original = originalOf(row, [terms, data.facility_id, data.receipt_no, data.lot_code].join());
+      if (original && !stored && likeness !== 'add')
+        read.blame('net_kg', 'row_repeated', { line: original.place });
       const record_id = stored?.id ?? newId();
       const changes = stored
         ? changesTo(stored, data, likeness === 'replace')

@@ -58,6 +58,20 @@ function isTotal(cells: readonly Cell[]): boolean {
   return TOTAL.test(String(cells[first])) && !cells.slice(first + 1).some(isWord);
 }
 
+/** Lists that were pasted under one another repeat the header, and may have its columns in another order. */
+function rowsUnder(header: Cell[], grid: Cell[][], first: number): SheetRow[] {
+  const rows: SheetRow[] = [];
+  let order: number[] | undefined;
+  for (const [at, cells] of grid.entries()) {
+    if (at < first || !cells.some(says) || isTotal(cells)) continue;
+    if (header.every((name, column) => name === cells[column])) order = undefined;
+    else if (header.every((name) => !isFilled(name) || cells.includes(name)))
+      order = header.map((name, column) => (isFilled(name) ? cells.indexOf(name) : column));
+    else rows.push({ line: at + 1, cells: order?.map((column) => cells[column] ?? '') ?? cells });
+  }
+  return rows;
+}
+
 function sheetOf(grid: Cell[][], fields: readonly Field[]): Sheet {
   const { index, names } = findHeader(grid, fields);
   const [own = [], below = []] = grid.slice(index, index + 2);
@@ -68,11 +82,7 @@ function sheetOf(grid: Cell[][], fields: readonly Field[]): Sheet {
   const headers = names.map((name, column) =>
     hasUnits && says(below[column]) ? `${name} (${String(below[column]).replace(/[()[\]]/g, '')})` : name,
   );
-  const isHeader = (cells: Cell[]): boolean => own.every((name, column) => name === cells[column]);
-  const isRecord = (cells: Cell[]): boolean => cells.some(says) && !isHeader(cells) && !isTotal(cells);
-  const rows = grid
-    .map((cells, at) => ({ line: at + 1, cells }))
-    .filter(({ line, cells }) => line > index + (hasUnits ? 2 : 1) && isRecord(cells));
+  const rows = rowsUnder(own, grid, index + (hasUnits ? 2 : 1));
   checkRowCount(rows.length);
   if (!headers.some(isFilled)) refuse('file_empty');
   return { headers, rows };
