@@ -29,7 +29,7 @@ import { ReachCards } from './reach';
 import { RollCall } from './roll-call';
 
 function Attendees({ activity }: { activity: ActivityRow }): ReactNode {
-  const [device, { can }] = [useDevice(), useWorkplace()];
+  const [device, { can, hasAllSections }] = [useDevice(), useWorkplace()];
   const listing = useListing(
     ['attendees', activity.id],
     (db) =>
@@ -72,7 +72,11 @@ function Attendees({ activity }: { activity: ActivityRow }): ReactNode {
           ),
         };
       }}
-      empty={t('Nobody is recorded yet. It works without a signal.')}
+      empty={
+        hasAllSections
+          ? t('Nobody is recorded yet. It works without a signal.')
+          : t('None of your members is recorded yet. It works without a signal.')
+      }
     />
   );
 }
