@@ -206,7 +206,7 @@ describe('with forest data', () => {
       qty: papers!.kg,
       supplier: papers!.supplier,
       statements: papers!.statements,
-      plots: rows.map((row) => ({ ...row, problems: undefined })),
+      plots: rows.map((row) => ({ ...row, problems: undefined, notes: undefined })),
     };
     const expired = {
       ...intake,

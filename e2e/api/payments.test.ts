@@ -1,5 +1,5 @@
 import { total } from '@trace/domain/money/account';
-import { apportion } from '@trace/domain/money/premiums';
+import { apportion } from '@trace/domain/money/premium-shares';
 import * as fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { verify } from '../../apps/server/src/operator/verify.ts';

@@ -20,7 +20,8 @@ const planted = new Map<string, { place: string; data: unknown }>();
 function withMarkers(type: string, given: any) {
   const command = commandOfType(type)!;
   let data = given;
-  for (const field of personalFields(command).telling) {
+  // A group is the name of a section, which is everyone's in it.
+  for (const field of personalFields(command).telling.filter((name) => name !== 'group')) {
     for (const [path, value] of leavesOf(data[field] ?? '', [field])) {
       const marker = `MARK${planted.size}Z`;
       const marked = replaced(data, path, marker);

@@ -24,12 +24,12 @@ const NEEDS: Record<string, string[]> = {
   'lot.receive': ['lot.dispatch'],
   'shipment.refuse': ['lot.dispatch'],
   'lot.cancel': ['lot.dispatch'],
-  'exception.reopen': ['exception.resolve'],
+  'exception.reopen': ['cash.record', 'exception.resolve_many'],
   'lot.reverse': ['lot.transform'],
   'lot.declare_plots': ['lot.intake'],
   'lot.undo_write_off': ['lot.write_off'],
   'import.note_rows': ['import.start'],
-  'process.feed': ['process.open'],
+  'process.feed': ['purchase.record', 'purchase.record', 'purchase.record', 'process.open'],
   'process.close': ['process.open'],
   'process.cancel': ['process.open'],
   'recall.release': ['recall.issue'],
@@ -37,6 +37,7 @@ const NEEDS: Record<string, string[]> = {
   'inspection.approve': ['inspection.submit'],
   'inspection.reject': ['inspection.submit'],
   'corrective_action.edit': ['corrective_action.add'],
+  'case.remove_step': ['case.add_step'],
   'standard.publish': ['standard.create', 'requirement.create'],
 };
 const AS_BUYER = /lot\.(receive|correct_receipt)|shipment\.refuse/;

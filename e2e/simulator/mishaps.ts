@@ -11,7 +11,7 @@ import type { World } from './world.ts';
 
 /** The server finishes each erasure once more, since the replay has filled the log again. */
 const OUTCOMES = `select 'changes' as name, concat_ws(' ', id, type, status, code, received_at) as line from changes
-  where not (type = 'producer.withdraw_consent' and device_id = 'server')`;
+  where not (type like '%.withdraw_consent' and device_id = 'server')`;
 /** A trace key is a counter that only the database sees. */
 const ROWS = RECORDS.map(
   ({ name }) => `select '${name}', (to_jsonb(held) - 'trace_key')::text from ${name} held`,

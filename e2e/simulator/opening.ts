@@ -1,3 +1,4 @@
+import { userCommands } from '@trace/domain/base/organizations/users';
 import assert from 'node:assert/strict';
 import { createOrganization } from '../../apps/server/src/base/create.ts';
 import { STAFF_ROLES } from './actions/settings.ts';
@@ -13,7 +14,7 @@ const ORGANIZATIONS = [
 ];
 
 const FURNITURE = `facility facility commodity commodity process_type custom_field price product
-  plot plot project activity resource certificate season`.split(/\s+/);
+  plot plot project supply activity resource certificate season person`.split(/\s+/);
 
 async function furnish({ perform }: World, admin: Phone) {
   const sections = [];
@@ -40,6 +41,8 @@ async function furnish({ perform }: World, admin: Phone) {
   for (let count = 0; count < 3; count++) await perform(admin, 'purchase.record', { receipt_no: null });
 
   // Something for each of the rarer commands to work on.
+ await perform(admin, 'resource.create', { kind: 'budget' });
+ await perform(admin, 'case.open');
   const [{ id: producer_id }] = (await admin.rows('producers')).filter(({ code }) => code === 'P1');
   const { commodity_id } = await perform(admin, 'estimate.set', { producer_id, kg: 20 });
   await perform(admin, 'purchase.record', {
@@ -69,6 +72,7 @@ async function furnish({ perform }: World, admin: Phone) {
     'statement',
     'price',
     'project',
+ 'supply',
   ]) {
     const { id } = await perform(admin, `${noun}.create`, noun === 'requirement' ? { code: 'Gone' } : {});
     await perform(admin, `${noun}.archive`, { id });
@@ -135,6 +139,9 @@ export async function prepareOpening(server: Server): Promise<Opening> {
       user_id: dice.id(),
     });
     const admin = await enrol(org_id, user_id);
+    const [{ id, version, roles }] = await admin.rows('users');
+    await admin.device.run(userCommands.update, { id, base_version: version, roles: [...roles, 'case_worker'] });
+    await sync(admin);
     orgIds.push(org_id);
     admins.push(admin);
     await furnish(world, admin);

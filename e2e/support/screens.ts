@@ -14,7 +14,8 @@ const ROUTES = globSync('**/[!_]*.tsx', {
 
 /** Those that the cooperative's admin has no use for. */
 const VISITORS: [RegExp, string][] = [
-  [/^\/audits/, 'auditor'],
+  [/^\/(audits|shared)/, 'auditor'],
+ [/^\/cases/, 'case_worker'],
   [/^\/rates/, 'standard_setter'],
 ];
 
@@ -26,7 +27,7 @@ export const ROUTES_BY_ROLE = Map.groupBy(
 /** A route's address in the demo's cooperative, for the record of its kind in `chosen`, or else the first. */
 export async function addressOf(demo: Pick<Demo, 'as'>, route: string, chosen: Record<string, string> = {}) {
   if (!route.includes('[')) return route;
-  const { api } = await demo.as('admin');
+  const { api } = await demo.as(route.startsWith('/cases') ? 'case_worker' : 'admin');
   const records = route.startsWith('/audits') ? 'producers' : /(\w+)\/\[id\]/.exec(route)?.[1];
   const id =
     records && (chosen[records] ?? (await firstIdOf(api, records === 'runs' ? 'payment_runs' : records)));

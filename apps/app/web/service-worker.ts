@@ -11,7 +11,7 @@ interface AppFile {
 /** The build puts every file here, by its path, the most needed first. */
 declare const FILES: Record<string, AppFile>;
 
-const SERVER_PATHS = /^\/(t|01|api|auth)\/|^\/(health|openapi\.json)$/;
+const SERVER_PATHS = /^\/(t|g|01|api|auth)\/|^\/(health|openapi\.json)$/;
 const SILENCE_MS = 30_000;
 const TRIES_WITHOUT_PROGRESS = 4;
 const PAUSE_MS = 1000;

@@ -4,6 +4,7 @@ import { baseManifest } from './base/manifest.ts';
 import { claimsManifest } from './claims/manifest.ts';
 import { eudrManifest } from './eudr/manifest.ts';
 import { exchangeManifest } from './exchange/manifest.ts';
+import { fairWorkManifest } from './fair-work/manifest.ts';
 import { filesManifest } from './files/manifest.ts';
 import type { ServerManifest } from './http/manifest.ts';
 import { inspectionsManifest } from './inspections/manifest.ts';
@@ -37,6 +38,7 @@ export const MANIFESTS: readonly ServerManifest<Services>[] = [
   exchangeManifest,
   auditsManifest,
   publicPageManifest,
+  fairWorkManifest,
   eudrManifest,
   privacyManifest,
   filesManifest,

@@ -1,5 +1,5 @@
 import { join, resolve } from 'node:path';
-import { withdrawConsent } from '@trace/domain/modules';
+import { ERASING } from '@trace/domain/modules';
 import { pino } from 'pino';
 import { afterCommit } from './after-commit.ts';
 import { backUpBeforeMigrating, keepingBeside } from './backup/automatic.ts';
@@ -79,7 +79,7 @@ export async function openServices(
   if (!config.DATABASE_URL) photos.write = keepingBeside(services);
   services.onCommit = (commit) => afterCommit(services, commit);
   services.beforeAnswering = async (orgId, types) => {
-    if (types.includes(withdrawConsent.type)) await finishErasures(services, orgId);
+    if (types.some((type) => ERASING.includes(type))) await finishErasures(services, orgId);
   };
   services.reworker = startReworker(services);
   services.identity = builtInIdentity(services);

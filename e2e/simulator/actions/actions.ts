@@ -1,5 +1,6 @@
 import type { Dice } from '../dice.ts';
 import { INSPECTION_ACTIONS, STANDARD_ACTIONS } from './certification.ts';
+import { FAIR_WORK_ACTIONS } from './fair-work.ts';
 import { IMPORT_ACTIONS } from './imports.ts';
 import { LOT_ACTIONS } from './lots.ts';
 import { MISTAKE_ACTIONS } from './mistakes.ts';
@@ -20,6 +21,7 @@ const THEMES = [
   SECTION_ACTIONS,
   MISTAKE_ACTIONS,
   IMPORT_ACTIONS,
+ FAIR_WORK_ACTIONS,
 ];
 
 export const ACTIONS: Actions = Object.assign({}, LOT_ACTIONS, ...THEMES);

@@ -43,12 +43,14 @@ export const MISTAKE_ACTIONS: Actions = {
   ],
   'exception.reopen': [
     2,
-    async ({ idOf }) => ({ exception_id: await idOf('exceptions', ({ state }) => state === 'resolved') }),
+    async ({ idOf }) => ({
+      exception_id: await idOf('exceptions', ({ state, cause_gone }) => state === 'resolved' && !cause_gone),
+    }),
   ],
   'exception.resolve_many': [
     1,
     async ({ idOf, reason }) => ({
-      exception_ids: [await idOf('exceptions'), await idOf('exceptions')],
+      exception_ids: [await idOf('exceptions', ({ state }) => state === 'open'), await idOf('exceptions')],
       resolution: reason,
     }),
   ],

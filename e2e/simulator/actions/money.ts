@@ -43,13 +43,20 @@ export const MONEY_ACTIONS: Actions = {
       kind: user.pick(['payment', 'advance', 'deduction']),
       method: user.pick(['cash', 'mobile_money']),
       reference: user.maybe(30, `T${user.below(3)}`),
+ project_id: user.maybe(20, await user.idOf('projects')),
       ...money(user),
     }),
   ],
   'payment.reverse': [5, async ({ idOf, reason }) => ({ payment_id: await idOf('payments'), reason })],
   'premium.distribute': [
     3,
-    async (user) => ({ id: user.id(), commodity_id: await user.idOf('commodities'), ...money(user) }),
+    async (user) => ({
+      id: user.id(),
+      commodity_id: await user.idOf('commodities'),
+      ...money(user),
+      ...user.maybe(30, { amount: undefined, rate_per_kg: `${1 + user.below(90)}`, all_deliveries: user.chance(50) }),
+      ...user.maybe(30, { project_id: await user.idOf('projects'), project_percent: 25 }),
+    }),
   ],
   'premium.reverse': [2, async ({ idOf, reason }) => ({ premium_id: await idOf('premiums'), reason })],
   'payment_run.open': [

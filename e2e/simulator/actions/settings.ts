@@ -1,7 +1,7 @@
 import { MODULES } from '@trace/domain/engine/organization';
 import { plain, renamed, type Actions } from './user.ts';
 
-export const STAFF_ROLES = ['ims_manager', 'facility_operator', 'project_manager'];
+export const STAFF_ROLES = ['ims_manager', 'facility_operator', 'project_manager', 'case_worker'];
 
 export const SETTING_ACTIONS: Actions = {
   ...plain(

@@ -24,7 +24,9 @@ interface Entry {
 }
 
 /** What each producer is owed and each agent holds. `rows` tell what an id refers to, and how a premium was split. */
-export function modelOfMoney(applied: SentChange[], rows: any[]) {
+export function modelOfMoney(applied: SentChange[], stored: any[]) {
+  // What a loan's rule withholds depends on what the server had by then. `checkBooks` holds it against the loans.
+  const [repayments, rows] = [stored.filter((row) => row.repays_loan), stored.filter((row) => !row.repays_loan)];
   const purchases = new Map<string, any>();
   /** By their own id or, for cash paid at the scale, by the purchase's. */
   const entries = new Map<string, Entry>();
@@ -62,7 +64,8 @@ export function modelOfMoney(applied: SentChange[], rows: any[]) {
   const RULES: Record<string, (data: any, userId: string) => unknown> = {
     'purchase.record'(data, agent_id) {
       purchases.set(data.id, data);
-      if (data.paid) entries.set(data.id, { ...data, amount: costOf(data), agent_id });
+      const withheld = minorUnits(data.repayment ?? '0', data.currency);
+ if (data.paid) entries.set(data.id, { ...data, amount: costOf(data) - withheld, agent_id });
     },
     'purchase.set_paid'({ id, purchase_id }) {
       if (entries.get(purchase_id)?.agent_id) return;
@@ -100,11 +103,13 @@ export function modelOfMoney(applied: SentChange[], rows: any[]) {
       entries.set(data.id, { ...data, amount: minorUnits(data.amount, data.currency), agent_id });
     },
     'payment.reverse'({ payment_id }) {
+ if (!rowOf(payment_id)) return;
       const key = rowOf(payment_id).purchase_id ?? payment_id;
       assert(takeBack(key, rowOf(payment_id)), `Payment ${payment_id} was taken back twice`);
     },
-    'premium.distribute'({ id, amount, currency }) {
-      let left = minorUnits(amount, currency);
+    'premium.distribute'({ id, amount, currency, project_percent = 0 }) {
+      const whole = minorUnits(amount ?? rowOf(id).amount, currency);
+      let left = whole - (whole * BigInt(project_percent)) / 100n;
       for (const share of rows.filter(({ premium_id, reverses_id }) => premium_id === id && !reverses_id)) {
         entries.set(share.id, {
           producer_id: share.producer_id,
@@ -145,6 +150,7 @@ export function modelOfMoney(applied: SentChange[], rows: any[]) {
   const owed = [
     ...[...purchases.values()].map((purchase) => account(purchase, costOf(purchase))),
     ...[...entries.values()].map((entry) => account(entry, -entry.amount)),
+ ...repayments.map((row) => account(row, -minorUnits(row.amount, row.currency))),
   ];
   return { owed, cash: cash() };
 }

@@ -31,7 +31,8 @@ export function modelOfPart(tables: Tables, user: any, since = '') {
     if (table === 'exceptions' && !row.producer_id) return isOwnLot(find('lots', row.lot_id));
     if (table === 'recalls')
       return !(row.producer_id ?? row.plot_producer_id) || isMember(row.producer_id ?? row.plot_producer_id);
-    if (table === 'imports') return row.actor_id === user.id;
+    if (table === 'cases') return row.owner_id === user.id || isMember(row.producer_id);
+if (table === 'imports') return row.actor_id === user.id;
     if ('agent_id' in row) return row.agent_id === user.id || isMember(row.producer_id);
     return !('producer_id' in row) || isMember(row.producer_id);
   }

@@ -22,6 +22,7 @@ import type { Problem } from './engine/refusals.ts';
 import type { Intent } from './engine/run.ts';
 import { eudrManifest } from './eudr/manifest.ts';
 import { exchangeManifest } from './exchange/manifest.ts';
+import { fairWorkManifest } from './fair-work/manifest.ts';
 import { farmsManifest } from './farms/manifest.ts';
 import { plots } from './farms/plots/records.ts';
 import { producers } from './farms/producers/records.ts';
@@ -31,8 +32,8 @@ import { ledgerManifest } from './ledger/manifest.ts';
 import { recalls } from './ledger/records.ts';
 import { defineMerge } from './merging/merge.ts';
 import { moneyManifest } from './money/manifest.ts';
-import { accounts, cashBoxes, prices } from './money/records.ts';
-import { defineErasure, holdingsAmong } from './privacy/erasure.ts';
+import { accounts, cashBoxes, loans, prices } from './money/records.ts';
+import { defineErasure, erasePerson, holdingsAmong } from './privacy/erasure.ts';
 import { erasures } from './privacy/records.ts';
 import { processingManifest } from './processing/manifest.ts';
 import { projectsManifest } from './projects/manifest.ts';
@@ -58,6 +59,7 @@ const MANIFESTS = [
   exchangeManifest,
   eudrManifest,
   projectsManifest,
+  fairWorkManifest,
   importsManifest,
   replicaManifest,
 ] as const;
@@ -90,6 +92,7 @@ const SOONEST: readonly Declared[] = [
   producers,
   estimates,
   accounts,
+  loans,
   cashBoxes,
   plots,
 ];
@@ -113,7 +116,11 @@ export const COMMANDS: readonly Command[] = [
   ...MANIFESTS.flatMap(({ commands }) => commands),
   mergeProducers,
   withdrawConsent,
+  erasePerson,
 ];
+
+/** The types of the commands that erase someone. */
+export const ERASING: readonly string[] = [withdrawConsent.type, erasePerson.type];
 
 export const FOLLOWERS: readonly Follower[] = MANIFESTS.flatMap(({ followers = [] }) => followers);
 

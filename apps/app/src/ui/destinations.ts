@@ -1,5 +1,7 @@
 import { recordFinding } from '@trace/domain/audits/findings';
 import { exceptions } from '@trace/domain/base/exceptions/records';
+import { reportCase } from '@trace/domain/fair-work/cases';
+import { cases } from '@trace/domain/fair-work/records';
 import { plots } from '@trace/domain/farms/plots/records';
 import { producers } from '@trace/domain/farms/producers/records';
 import { inspections } from '@trace/domain/inspections/records';
@@ -14,6 +16,7 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Eye from 'lucide-react-native/icons/eye';
 import FileSearch from 'lucide-react-native/icons/file-search';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
 import LandPlot from 'lucide-react-native/icons/land-plot';
@@ -22,6 +25,7 @@ import Package from 'lucide-react-native/icons/package';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Scale from 'lucide-react-native/icons/scale';
 import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Ship from 'lucide-react-native/icons/ship';
 import Target from 'lucide-react-native/icons/target';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -54,6 +58,7 @@ const oversees = (workplace: Workplace): boolean => certifies(workplace) && work
 /** The top-level screens. A phone has tabs for the first few that a user has, and the rest under More. */
 const DESTINATIONS: readonly Destination[] = [
   { href: '/', label: msg('Home'), icon: House },
+  { href: '/cases', label: msg('Cases'), icon: ShieldCheck, isFor: ({ reads }) => reads(cases) },
   {
     href: '/producers',
     covers: ['/import/producers'],
@@ -161,6 +166,14 @@ const DESTINATIONS: readonly Destination[] = [
     icon: Target,
     group: ORGANIZATION,
     isFor: ({ org, reads }) => org.type !== 'auditor' && reads(projects),
+  },
+  {
+    href: '/fair-work',
+    label: msg('Fair work'),
+    icon: HandHeart,
+    group: ORGANIZATION,
+    isFor: ({ org, can, reads }) =>
+      reads(cases) || (org.type !== 'auditor' && org.type !== 'standard_body' && can(reportCase)),
   },
   { href: '/sync', label: msg('Sync'), icon: RefreshCw, group: ORGANIZATION },
   { href: '/settings', label: msg('Settings'), icon: Settings, group: ORGANIZATION, covers: ['/imports'] },

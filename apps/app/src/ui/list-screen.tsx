@@ -39,8 +39,8 @@ interface Props<Row> extends Pick<TableProps<Row>, 'listing' | 'columns' | 'item
   onOpen?: (row: Row) => void;
   /** Exports whole records, which can be imported again, in place of the columns shown. */
   records?: ExportedRecords;
-  /** Exports these cells in place of the columns shown. */
-  exported?: (row: Row) => Cells;
+  /** Exports these cells in place of the columns shown. With `false`, its rows cannot be exported. */
+  exported?: ((row: Row) => Cells) | false;
 }
 
 /** A searchable, filterable list of records, with the open one beside it on a wide screen. */
@@ -72,8 +72,7 @@ export function ListScreen<Row extends { id: string }>({
     hasPanes && detail ? params.set({ open: row.id }) : router.push(href?.(row) ?? '');
   const [{ db }, { total }, readAll] = [useDevice(), table.listing, allOf(table.listing)];
   const exportAll =
-    Boolean(total) &&
-    (records
+    Boolean(total) && exported !== false && (records
       ? exportRecords(title, db, records, readAll, since)
       : exportRows(title, readAll, exported ?? ((row) => cellsOf(table.columns, row)), since));
 

@@ -1,18 +1,17 @@
 import type { Share, ShareScope } from '@trace/domain/audits/records';
 import { opens } from '@trace/domain/audits/shares';
 import { refuse } from '@trace/domain/engine/refusals';
-import type { Role } from '@trace/domain/engine/roles';
 import { inOrg, readOrg, type Database } from '../database/database.ts';
 import type { Caller } from '../http/caller.ts';
 import { journalRows, type RowKeeper } from '../sync/journal-lines.ts';
 
-const READERS: Record<ShareScope, Role> = { audit: 'auditor', standard_stats: 'standard_setter' };
+const READERS = { audit: 'auditor', standard_stats: 'standard_setter' } as const;
 
 /** One for each organization that is open to the caller at this moment. */
 export const liveShares = async (
   db: Database,
   { orgId, actor }: Caller,
-  scope: ShareScope,
+  scope: keyof typeof READERS,
 ): Promise<Share[]> => (actor.roles.includes(READERS[scope]) ? sharesOpenTo(db, orgId, scope) : []);
 
 export async function sharesOpenTo(db: Database, orgId: string, scope: ShareScope): Promise<Share[]> {

@@ -1,5 +1,5 @@
 import type { Change } from '@trace/domain/engine/protocol';
-import { readIntent, withdrawConsent } from '@trace/domain/modules';
+import { ERASING, readIntent } from '@trace/domain/modules';
 import type { Database } from '../database/database.ts';
 import type { PhotoKeeper } from '../photos/sweep.ts';
 import { finishErasures } from '../privacy/erasure.ts';
@@ -9,13 +9,13 @@ import { giveUp } from '../sync/open-changes.ts';
 import { apply, submissionOf } from '../sync/push.ts';
 
 async function isErased(db: Database, orgId: string, { type, data }: Change): Promise<boolean> {
-  if (type !== withdrawConsent.type) return false;
-  const { producer_id } = data as { producer_id: string };
+  if (!ERASING.includes(type)) return false;
+  const { producer_id, person_id = '' } = data as { producer_id?: string; person_id?: string };
   const erasure = db
     .selectFrom('erasures')
     .select('id')
     .where('org_id', '=', orgId)
-    .where('id', '=', producer_id);
+    .where('id', '=', producer_id ?? person_id);
   return Boolean(await erasure.executeTakeFirst());
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { foundingInput, foundOrganization } from '@trace/domain/base/organizations/founding';
 import { check } from '@trace/domain/engine/input';
 import { refuse } from '@trace/domain/engine/refusals';
-import { rolesOpenTo, type Role } from '@trace/domain/engine/roles';
+import { founderRoles, type Role } from '@trace/domain/engine/roles';
 import type { Database } from '../database/database.ts';
 import type { Committer } from '../sync/batch.ts';
 import { runAsServer } from '../sync/push.ts';
@@ -39,5 +39,5 @@ export async function createOrganization(
 
   const founding = { ...data, admin_id: ids.user_id, time_zone: data.time_zone ?? timeZoneOf(data.country) };
   await runAsServer(services, ids.org_id, foundOrganization, founding, ids.org_id);
-  return { ...ids, email: data.admin_email, roles: rolesOpenTo(data.type) };
+  return { ...ids, email: data.admin_email, roles: founderRoles(data.type) };
 }

@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import ZipStream from 'zip-stream';
 import { readOrg } from '../database/database.ts';
 import type { Caller } from '../http/caller.ts';
+import { IS_UNSEALED } from '../sync/server-commands.ts';
 import { readLatest, type FileNeeds } from './reading.ts';
 import { startExport } from './run-task.ts';
 
@@ -52,7 +53,7 @@ const logLines = ({ db }: FileNeeds, orgId: string): Content =>
     const query = sql<{ id: string }>`
       select changes.*, personal.data as personal
       from changes left join change_personal personal on personal.org_id = changes.org_id and change_id = id
-      where changes.org_id = ${orgId} ${after ? sql`and id > ${after}` : sql``} order by id limit ${LOG_PAGE_ROWS}`;
+      where changes.org_id = ${orgId} and ${IS_UNSEALED} ${after ? sql`and id > ${after}` : sql``} order by id limit ${LOG_PAGE_ROWS}`;
     return (await readOrg(db, orgId, (tx) => query.execute(tx))).rows;
   });
 
@@ -65,7 +66,8 @@ async function* entries(services: FileNeeds, caller: Caller): AsyncGenerator<[st
     opened.defer(() => spool.close());
     copies.push({ kind, format, spool });
   }
-  for (const record of RECORDS) yield [`records/${record.name}.jsonl`, recordLines(services, caller, record)];
+  for (const record of RECORDS.filter((each) => !each.isSealed))
+    yield [`records/${record.name}.jsonl`, recordLines(services, caller, record)];
   yield ['audit-log.jsonl', logLines(services, caller.orgId)];
   for (const { kind, format, spool } of copies)
     for (let part = 1; spool.hasNextPart; part++)
@@ -99,5 +101,5 @@ function zipOf(files: AsyncIterable<[string, Content]>): Readable {
   return zip;
 }
 
-/** Everything that an organization owns. */
+/** Everything that an organization owns, but for its cases. */
 export const archiveOf = (services: FileNeeds, caller: Caller): Readable => zipOf(entries(services, caller));

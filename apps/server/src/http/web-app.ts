@@ -5,7 +5,7 @@ import type { App } from './routes.ts';
 
 const BUILD = fileURLToPath(new URL('../../../app/dist', import.meta.url));
 const HASHED_NAME = /[.-][0-9a-f]{32}\./;
-const SERVER_PATHS = /^\/(api|auth|t)(\/|$)/;
+const SERVER_PATHS = /^\/(api|auth|g|t)(\/|$)/;
 
 export async function serveWebApp(app: App): Promise<void> {
   await app.register(serveStatic, {

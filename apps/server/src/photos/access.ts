@@ -4,6 +4,7 @@ import { isSectioned } from '@trace/domain/engine/command';
 import { FIELD_ROLES, hasAnyRole } from '@trace/domain/engine/roles';
 import { producers } from '@trace/domain/farms/producers/records';
 import { RECORDS } from '@trace/domain/modules';
+import { expenses } from '@trace/domain/projects/records';
 import { orgOfPhoto } from '@trace/domain/values/photo-key';
 import { sql } from 'kysely';
 import { liveShares, noteRead } from '../audits/evidence.ts';
@@ -57,13 +58,22 @@ const readerOfProducers: ReadRule = async ({ db, caller, key, ownerId }) =>
     ),
   );
 
+const readerOfExpenses: ReadRule = async ({ db, caller, key, ownerId }) =>
+  caller.orgId === ownerId &&
+  readableColumns(expenses, caller.actor.roles).includes('photo_key') &&
+  Boolean(
+    await readAs(db, caller, (tx) =>
+      tx.selectFrom('expenses').select('id').where('photo_key', '=', key).executeTakeFirst(),
+    ),
+  );
+
 const auditorUnderShare: ReadRule = async ({ db, changeJournal, caller, ownerId }) => {
   const share = (await liveShares(db, caller, 'audit')).find(({ from_org_id }) => from_org_id === ownerId);
   if (share) await noteRead({ db, changeJournal }, caller, share, 'photos');
   return Boolean(share);
 };
 
-const READ_RULES: readonly ReadRule[] = [fieldStaff, readerOfProducers, auditorUnderShare];
+const READ_RULES: readonly ReadRule[] = [fieldStaff, readerOfProducers, readerOfExpenses, auditorUnderShare];
 
 export async function mayReadPhoto(
   { db, changeJournal }: RowKeeper,

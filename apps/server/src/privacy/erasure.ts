@@ -1,6 +1,7 @@
 import { personalFields } from '@trace/domain/engine/personal-fields';
 import { commandOfType, COMMANDS, HOLDINGS, withdrawConsent } from '@trace/domain/modules';
 import { anonymous } from '@trace/domain/privacy/anonymous';
+import { erasePerson } from '@trace/domain/privacy/erasure';
 import { orgOfPhoto, photoKeysIn } from '@trace/domain/values/photo-key';
 import { sql, type RawBuilder } from 'kysely';
 import { json } from '../database/database.ts';
@@ -9,9 +10,9 @@ import { deletePhotos, type PhotoKeeper } from '../photos/sweep.ts';
 import { runAsServer } from '../sync/push.ts';
 import { eraseMentions } from './mentions.ts';
 
-/** The id of a producer and of each row that is held on them. */
+/** The id of a producer or a person, and of each row that is held on them. */
 export const subjectsOf = (orgId: unknown, producerId: unknown): RawBuilder<string> =>
-  sql`array(select ${producerId}::uuid ${sql.join(
+  sql`array(select ${producerId}::uuid union all select id from cases where org_id = ${orgId} and person_id = ${producerId} ${sql.join(
     HOLDINGS.map(
       (record) =>
         sql`union all select id from ${sql.table(record.name)} where org_id = ${orgId} and producer_id = ${producerId}`,
@@ -52,7 +53,14 @@ async function finish(
     )
     .execute();
   // Work from a device that had not heard of the erasure may have written rows since.
-  await runAsServer(services, owner_org_id, withdrawConsent, { producer_id: id });
+  const isPerson = await db
+    .selectFrom('people')
+    .select('id')
+    .where('org_id', '=', org_id)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (isPerson) await runAsServer(services, org_id, erasePerson, { person_id: id });
+  else await runAsServer(services, owner_org_id, withdrawConsent, { producer_id: id });
   // The log names every photo that a row has ever had.
   const keys = personal.flatMap(({ data }) => photoKeysIn(data)).filter((key) => orgOfPhoto(key) === org_id);
   await deletePhotos(services, keys);

@@ -11,6 +11,7 @@ import type { Caller } from '../http/caller.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import type { PhotoStore } from '../photos/store.ts';
 import { readAs } from '../sync/parts.ts';
+import { IS_UNSEALED } from '../sync/server-commands.ts';
 import { subjectsOf } from './erasure.ts';
 
 async function readHeld(tx: OrgTransaction, { orgId, actor }: Caller, id: string): Promise<object> {
@@ -23,7 +24,7 @@ async function readHeld(tx: OrgTransaction, { orgId, actor }: Caller, id: string
   const held: Record<string, unknown> = {
     producer: present(producers, producer ?? refuse('no_such_record')),
   };
-  for (const record of HOLDINGS) {
+  for (const record of HOLDINGS.filter((each) => !each.isSealed)) {
     const columns = ['org_id', ...readableColumns(record, actor.roles)].map((name) => sql.ref(name));
     const { rows } = await sql<AnyRow>`select ${sql.join(columns)} from ${sql.table(record.name)}
       where org_id = ${orgId} and producer_id = ${id} order by created_at, id`.execute(tx);
@@ -32,9 +33,8 @@ async function readHeld(tx: OrgTransaction, { orgId, actor }: Caller, id: string
   const history = await sql`
     select type, acted_at, user_id, personal.data::jsonb as data from change_personal personal
     join changes on changes.org_id = personal.org_id and changes.id = change_id
-    where personal.org_id = ${orgId} and subject_id = any(${subjectsOf(orgId, id)}) and personal.data <> '{}' order by position`.execute(
-    tx,
-  );
+    where personal.org_id = ${orgId} and subject_id = any(${subjectsOf(orgId, id)}) and personal.data <> '{}'
+      and ${IS_UNSEALED} order by position`.execute(tx);
   return { ...held, history: history.rows };
 }
 

@@ -1,3 +1,4 @@
+import { ERASING } from '@trace/domain/modules';
 import { sql } from 'kysely';
 import type { Config } from '../config.ts';
 import type { Database } from '../database/database.ts';
@@ -23,7 +24,7 @@ async function tablesOf(db: Database): Promise<{ name: string; file: string; byt
 export async function scrubErased({ db, config }: { db: Database; config: Config }): Promise<void> {
   // Late work is erased by a further change, so it is those that are counted.
   const { rows } = await sql<{ count: string }>`
-    select count(*)::text from changes where type = 'producer.withdraw_consent'`.execute(db);
+    select count(*)::text from changes where type = any(${ERASING}::text[])`.execute(db);
   const count = rows[0]?.count ?? '0';
   if (count === ((await readSetting(db, 'scrubbed_erasures')) ?? '0')) return;
 

@@ -206,3 +206,31 @@ circle {
   max-width: 100%;
   border-radius: 6px;
 }
+
+label {
+  display: block;
+  font-weight: 600;
+  margin-block: 14px 6px;
+}
+input,
+textarea,
+button {
+  border: 1px solid var(--muted);
+  border-radius: 8px;
+  box-sizing: border-box;
+  font: inherit;
+  min-height: 48px;
+  padding: 10px 12px;
+  width: 100%;
+}
+button {
+  background: var(--green);
+  border: 0;
+  color: var(--surface);
+  font-weight: 600;
+  margin-top: 16px;
+}
+.written {
+  overflow-wrap: anywhere;
+  white-space: pre-wrap;
+}

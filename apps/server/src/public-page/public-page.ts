@@ -1,24 +1,14 @@
-import { readFileSync } from 'node:fs';
 import type { FacilityKind } from '@trace/domain/base/organizations/records';
 import type { Origin } from '@trace/domain/ledger/origins';
-import { translatorOf, type Translator } from '@trace/domain/locales/catalogues';
-import { LANGUAGE_NAMES, type Language } from '@trace/domain/locales/languages';
+import { translatorOf } from '@trace/domain/locales/catalogues';
+import type { Language } from '@trace/domain/locales/languages';
 import { sum } from '@trace/domain/values/quantity';
 import { msg } from '@trace/domain/values/text';
 import { html } from 'htm/preact';
 import type { VNode } from 'preact';
-import { renderToStaticMarkup } from 'preact-render-to-string';
+import { languages, page, readerOf, type Reader } from './frame.ts';
 import { originMap } from './public-map.ts';
 import type { PublicStory } from './public-story.ts';
-
-interface Reader {
-  language: Language;
-  t: Translator;
-}
-
-const readerOf = (language: Language): Reader => ({ language, t: translatorOf(language) });
-
-const STYLE = readFileSync(new URL('./public-page.css', import.meta.url), 'utf8').replace(/\s+/g, ' ');
 
 /** Keeps the page light for a blend from very many places. */
 const MOST_REGIONS = 24;
@@ -126,14 +116,6 @@ const beingChecked = ({ t }: Reader): VNode =>
     <p>${t('This is being checked again. Come back in a few minutes.')}</p>
   </section>`;
 
-const languages = ({ t, language }: Reader): VNode =>
-  html`<nav aria-label=${t('Language')}>
-    ${Object.entries(LANGUAGE_NAMES).map(
-      ([code, name]) =>
-        html`<a href=${`?lang=${code}`} lang=${code} aria-current=${code === language}>${name}</a>`,
-    )}
-  </nav>`;
-
 const STOPS: Record<FacilityKind, { name: string; text: string }> = {
   collection_point: { name: msg('Collection point'), text: msg('Weighed and bought near the farm') },
   warehouse: { name: msg('Warehouse'), text: msg('Stored and graded') },
@@ -148,41 +130,6 @@ const journey = ({ t }: Reader, chain: PublicStory['chain']): VNode =>
       ${chain.map((kind) => html`<li><b>${t(STOPS[kind].name)}</b><small>${t(STOPS[kind].text)}</small></li>`)}
     </ol>
   </section>`;
-
-interface Page {
-  lead?: string;
-  title: string;
-  lines: string[];
-  sections: unknown[];
-  footer?: unknown[];
-}
-
-function page(
-  language: Language,
-  { lead = 'Commodity Trace', title, lines, sections, footer }: Page,
-): string {
-  return `<!doctype html>${renderToStaticMarkup(
-    html`<html lang=${language}>
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta name="robots" content="noindex" />
-        <link rel="icon" href="/icon.svg" />
-        <title>${title} · ${lines[0]}</title>
-        <style dangerouslySetInnerHTML=${{ __html: STYLE }}></style>
-      </head>
-      <body>
-        <header>
-          <p class="lead">${lead}</p>
-          <h1>${title}</h1>
-          ${lines.map((line) => html`<p>${line}</p>`)}
-        </header>
-        <main>${sections}</main>
-        <footer>${footer}</footer>
-      </body>
-    </html>`,
-  )}`;
-}
 
 export function publicPage(language: Language, story: PublicStory): string {
   const reader = readerOf(language);

@@ -1,6 +1,8 @@
+import { isSealed } from '@trace/domain/engine/command';
 import { personalFields } from '@trace/domain/engine/personal-fields';
 import { APPLIED, isOpen, type Outcome } from '@trace/domain/engine/protocol';
 import type { Intent } from '@trace/domain/engine/run';
+import { people } from '@trace/domain/fair-work/records';
 import { photoKeysIn } from '@trace/domain/values/photo-key';
 import { sql } from 'kysely';
 import { rowsOf, unseenOrg, type OrgTransaction } from '../database/database.ts';
@@ -59,6 +61,7 @@ export async function findEntries(
 }
 
 function splitPersonal({ command, data }: Intent): { shared: object; personal?: object } {
+  if (isSealed(command)) return { shared: {}, personal: data as object };
   const { declared } = personalFields(command);
   if (declared.length === 0 && !command.unlogged) return { shared: data as object };
   const logged = Object.entries(data as object).filter(([key]) => !command.unlogged?.includes(key));
@@ -77,6 +80,7 @@ function photosAmong(personal: object | undefined): object | undefined {
 /** The first of these that a change has names whom its personal fields are about. */
 const SUBJECT_FIELDS = [
   'producer_id',
+  'case_id',
   'inspection_id',
   'purchase_id',
   'payment_id',
@@ -86,6 +90,12 @@ const SUBJECT_FIELDS = [
   'recall_id',
   'id',
 ];
+
+function subjectOf({ command, data }: Intent): string | undefined {
+  // A household member can be erased without their producer.
+  const fields = command.writes?.includes(people) ? ['id'] : SUBJECT_FIELDS;
+  return fields.map((field) => (data as Record<string, string | undefined>)[field]).find(Boolean);
+}
 
 const VERDICT_COLUMNS = ['status', 'code', 'details', 'makes', 'touched', 'awaits', 'actor'];
 const COLUMNS = sql.raw(
@@ -99,15 +109,15 @@ export async function writeEntries(tx: OrgTransaction, written: readonly Written
   const rows = written.map(({ entry, intent }) => {
     if (!intent) return entry;
     const { shared, personal } = splitPersonal(intent);
-    const counts = entry.status === APPLIED || isOpen(entry.status);
+    // What a sealed command says is needed only until it has been decided.
+    const counts = isOpen(entry.status) || (entry.status === APPLIED && !isSealed(intent.command));
     // An empty row has an erasure look at a reason that arrives after it.
     const kept = (counts ? personal : photosAmong(personal)) ?? ('reason' in shared ? {} : undefined);
     if (kept) {
-      const named = shared as Record<string, string | undefined>;
       personalRows.push({
         org_id: entry.org_id,
         change_id: entry.id,
-        subject_id: SUBJECT_FIELDS.map((field) => named[field]).find(Boolean),
+        subject_id: subjectOf(intent),
         data: JSON.stringify(kept),
       });
     }
@@ -120,6 +130,13 @@ export async function writeEntries(tx: OrgTransaction, written: readonly Written
   await sql`insert into changes (${COLUMNS}) select ${COLUMNS} from ${rowsOf('changes', rows)} ${sql.raw(onConflict)}`.execute(
     tx,
   );
+  const unsealed = written.filter(
+    ({ entry, intent, wasOpen }) => wasOpen && !isOpen(entry.status) && isSealed(intent?.command),
+  );
+  for (const { entry } of unsealed)
+    await sql`delete from change_personal where org_id = ${entry.org_id} and change_id = ${entry.id}`.execute(
+      tx,
+    );
   if (personalRows.length > 0) {
     await sql`insert into change_personal select * from ${rowsOf('change_personal', personalRows)} on conflict do nothing`.execute(
       tx,

@@ -1,4 +1,5 @@
 import { noteHandInDecision, type HandedIn } from '@trace/domain/base/organizations/revocation';
+import { isSealed } from '@trace/domain/engine/command';
 import { input } from '@trace/domain/engine/input';
 import {
   APPLIED,
@@ -91,7 +92,7 @@ async function undecided(tx: OrgTransaction, caller: Caller): Promise<{ items: H
     type: arrival.type,
     user_id: arrival.user_id as string,
     acted_at: arrival.acted_at,
-    data: (isIntent(intent) ? intent.data : {}) as HandedIn['data'],
+    data: (isIntent(intent) && !isSealed(intent.command) ? intent.data : {}) as HandedIn['data'],
   }));
   return { items, total: rows[0]?.total ?? 0 };
 }

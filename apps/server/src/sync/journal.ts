@@ -3,7 +3,7 @@ import { dirname } from 'node:path';
 import { revokeShare } from '@trace/domain/audits/shares';
 import { revokeAccess } from '@trace/domain/base/organizations/revocation';
 import type { Change } from '@trace/domain/engine/protocol';
-import { withdrawConsent } from '@trace/domain/modules';
+import { ERASING, withdrawConsent } from '@trace/domain/modules';
 import { idFromName } from '@trace/domain/values/ids';
 import type { Logger } from 'pino';
 import type { Database } from '../database/database.ts';
@@ -15,7 +15,7 @@ export const JOURNAL_NAME = 'journal.jsonl';
 export const JOURNALLED: ReadonlySet<string> = new Set([
   revokeAccess.type,
   revokeShare.type,
-  withdrawConsent.type,
+  ...ERASING,
   'user.update',
   'user.archive',
   'user.restore',

@@ -33,6 +33,7 @@ import { giveUp, sentBy } from './open-changes.ts';
 import { fitPage } from './page-size.ts';
 import { headOf, isInHistory, pull, ROWS_PER_PAGE } from './pull.ts';
 import { MAX_PUSH_BYTES, push, senderOf } from './push.ts';
+import { IS_UNSEALED } from './server-commands.ts';
 
 const outcomeSchema = z.object({
   id: z.guid(),
@@ -258,6 +259,7 @@ export const syncRoutes: Routes<SyncNeeds> = (app, services) => {
             'details',
           ])
           .where('org_id', '=', orgId)
+          .where(IS_UNSEALED)
           .$if(after !== undefined, (select) => select.where('position', '<', after as number))
           .$if(applied !== undefined, (select) =>
             select.where('status', applied ? '=' : '<>', sql.lit(APPLIED)),

@@ -2,15 +2,17 @@ import { closeExceptions } from '@trace/domain/base/exceptions/causes';
 import { foundOrganization } from '@trace/domain/base/organizations/founding';
 import { adoptMember, withholdModules } from '@trace/domain/base/organizations/hosted';
 import { noteHandInDecision } from '@trace/domain/base/organizations/revocation';
-import type { Command } from '@trace/domain/engine/command';
+import { isSealed, type Command } from '@trace/domain/engine/command';
 import { flagUnmatchedReceipt } from '@trace/domain/exchange/receive';
+import { raiseGrievance } from '@trace/domain/fair-work/cases';
 import { noteUndo } from '@trace/domain/imports/commands';
 import { markOverdue } from '@trace/domain/inspections/corrective-actions';
 import { stepRework } from '@trace/domain/ledger/reworks';
-import { RECORDS } from '@trace/domain/modules';
+import { COMMANDS, RECORDS } from '@trace/domain/modules';
 import { defineStriking } from '@trace/domain/privacy/mentions';
 import { noteCertificateEnd } from '@trace/domain/standards/certificates';
 import { noteRetirement } from '@trace/domain/standards/standards';
+import { sql } from 'kysely';
 
 export const strikeMentions = defineStriking(RECORDS);
 
@@ -26,8 +28,14 @@ export const SERVER_COMMANDS: ReadonlyMap<string, Command> = new Map(
     noteHandInDecision,
     noteRetirement,
     noteUndo,
+    raiseGrievance,
     stepRework,
     strikeMentions,
     withholdModules,
   ].map((command: Command) => [command.type, command]),
 );
+
+/** True of the entries of the audit log that anyone but the server may see. Even who reported a case is kept from them. */
+export const IS_UNSEALED = sql<boolean>`changes.type <> all(${[...COMMANDS, ...SERVER_COMMANDS.values()]
+  .filter(isSealed)
+  .map(({ type }) => type)}::text[])`;

@@ -3,8 +3,9 @@ import { heldAt } from '@trace/domain/engine/cursor';
 import { WAITING } from '@trace/domain/engine/protocol';
 import type { AnyRow, RecordType } from '@trace/domain/engine/record-type';
 import { refuse, statusOf, type Problem } from '@trace/domain/engine/refusals';
+import { hasAnyRole } from '@trace/domain/engine/roles';
 import { attempt, decide, prefetch, type Intent } from '@trace/domain/engine/run';
-import { Workspace, type Storage } from '@trace/domain/engine/workspace';
+import { Workspace, type Storage, type TableWrites } from '@trace/domain/engine/workspace';
 import { lotSerial } from '@trace/domain/ledger/label';
 import { FOLLOWERS } from '@trace/domain/modules';
 import { mayLack } from '@trace/domain/replica/placements';
@@ -84,7 +85,10 @@ export class LocalBatch implements Storage {
   async withCodes({ command, data }: Intent, changeId: string, actedAt: string): Promise<Intent> {
     let coded = data;
     if (command.withCodes) {
+      const serial = this.#lotSerial;
       await attempt(this.#workspace, this.#occasion(changeId, actedAt), (context) => {
+        // An attempt may be made again, and must then not skip a number.
+        this.#lotSerial = serial;
         coded = command.withCodes?.(data, () => context.newLotCode());
       });
     }
@@ -102,7 +106,9 @@ export class LocalBatch implements Storage {
   }
 
   async save(): Promise<void> {
-    await putPending(this.#db, this.#workspace.writes());
+    const isKept = ({ record }: TableWrites): boolean =>
+      !record.isSealed || hasAnyRole(this.#actor.roles, record.readers);
+    await putPending(this.#db, this.#workspace.writes().filter(isKept));
     if (this.#lotSerial !== Number(this.settings.lot_serial ?? 0))
       await writeSettings(this.#db, { lot_serial: String(this.#lotSerial) });
   }

@@ -13,6 +13,7 @@ const ANSWERED = new Set<EntryState>(['settled', 'refused', 'conflict']);
 async function forget(db: LocalDb, producerId: string): Promise<boolean> {
   const subjects = [
     sql`select ${producerId} as id`,
+    sql`select id from cases where person_id = ${producerId}`,
     sql`select id from former_rows where producer_id = ${producerId}`,
     ...HOLDINGS.map(
       (record) => sql`select id from ${sql.table(record.name)} where producer_id = ${producerId}`,

@@ -4,6 +4,7 @@ import type { TableWrites } from '@trace/domain/engine/workspace';
 import { recordNamed, RECORDS } from '@trace/domain/modules';
 import { searchKey } from '@trace/domain/values/text';
 import { sql, type RawBuilder } from 'kysely';
+import { writeSettings } from './settings.ts';
 import type { LocalDb, SyncState } from './tables.ts';
 
 /** A list as one parameter, for `in`. SQLite limits how many parameters a statement may have. */
@@ -151,6 +152,9 @@ export async function restoreConfirmed(db: LocalDb): Promise<void> {
 }
 
 export async function clearReplica(db: LocalDb): Promise<void> {
+  // Someone who is no longer a case worker must keep nothing of the cases, not even in the file's free space.
+  if (await db.selectFrom('cases').select('id').limit(1).executeTakeFirst())
+    await writeSettings(db, { needs_scrub: 'yes' });
   for (const name of [...RECORDS.map((record) => record.name), 'borrowed'] as const)
     await db.deleteFrom(name).execute();
 }

@@ -5,6 +5,7 @@ import { enqueue } from '../outbox/enqueue.ts';
 import { resendPhotos } from '../photos/album.ts';
 import { forgetErased } from '../privacy/erasure.ts';
 import { scrub } from '../privacy/scrub.ts';
+import { forgetSealed } from '../privacy/sealed.ts';
 import { readSettings, writeSettings } from '../storage/settings.ts';
 import type { LocalDb } from '../storage/tables.ts';
 import { returnBorrowed } from './older.ts';
@@ -44,6 +45,7 @@ export async function syncRound(link: Link, onRows: (count: number) => void): Pr
   link.network.askedUpTo = 0;
   await returnBorrowed(link);
   await forgetErased(link);
+  await forgetSealed(link);
   await scrub(link.db);
   await writeSettings(link.db, { last_sync_at: link.clock.now(), lock: undefined });
 }

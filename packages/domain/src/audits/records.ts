@@ -3,7 +3,7 @@ import { column, open, optional, personal, withDefault } from '../engine/column.
 import { defineRecord, type Row } from '../engine/record-type.ts';
 import { msg } from '../values/text.ts';
 
-export const SHARE_SCOPES = ['audit', 'standard_stats'] as const;
+export const SHARE_SCOPES = ['audit', 'standard_stats', 'fair_work', 'project'] as const;
 export type ShareScope = (typeof SHARE_SCOPES)[number];
 
 /** Lets another organization read. Both hold a row, under the same id. */
@@ -15,12 +15,15 @@ export const shares = defineRecord({
     to_org_id: open(column.id),
     to_name: open(optional(column.text)),
     scope: open(column.oneOf(SHARE_SCOPES)),
+    /** For the scope `project`. */
+    project_id: open(optional(column.id), msg('Project')),
+    project_name: open(optional(column.text)),
     /** Its last day, in the grantor's `time_zone`. */
     expires: open(column.day),
     time_zone: open(column.text),
     revoked_at: open(optional(column.instant)),
   },
-  readers: ['ims_manager', 'auditor', 'standard_setter'],
+  readers: ['ims_manager', 'project_manager', 'auditor', 'standard_setter'],
   module: 'certification',
 });
 export type Share = Row<typeof shares>;

@@ -25,11 +25,12 @@ export const auditedBooks = (context: Context, orgId?: string | null): Books[] =
 export const grantShare = defineCommand({
   type: 'share.grant',
   label: msg('Share granted'),
-  summary: 'Lets an auditing body read evidence, or a standard setter read aggregates, through a last day.',
+  summary: 'Lets another organization read evidence, compliance figures or totals, through a last day.',
   schema: z.strictObject({
     id: input.id,
     to_org_id: input.id,
     scope: z.enum(SHARE_SCOPES),
+    project_id: input.id.nullish(),
     expires: input.day,
   }),
   roles: ['admin'],
@@ -38,6 +39,8 @@ export const grantShare = defineCommand({
   reads: ({ id }, view) => void view.get(shares, id),
   decide(data, context) {
     if (data.to_org_id === context.orgId) refuse('share_with_self', { field: 'to_org_id' });
+    if ((data.scope === 'project') !== Boolean(data.project_id))
+      refuse(data.project_id ? 'field_invalid' : 'field_required', { field: 'project_id' });
     const reader = context.abroad(data.to_org_id);
     const { id: from_org_id, name: from_name, time_zone } = context.org;
     const to_name = reader?.need(organizations, data.to_org_id, 'to_org_id').name;

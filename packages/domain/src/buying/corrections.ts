@@ -20,6 +20,7 @@ import { isReversed, readAccount, reverseEntry } from '../money/entries.ts';
 import { payments, type Payment } from '../money/records.ts';
 import { standings } from '../standings/records.ts';
 import { dayIn, middayOf } from '../values/calendar.ts';
+import { compareKeys } from '../values/order.ts';
 import { toGrams } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
 import { needFreeReceipt, plotMisfit } from './purchase.ts';
@@ -48,12 +49,12 @@ function factsOfNewDay(context: Context, was: Purchase, date: string): Partial<P
   };
 }
 
-/** The cash that was paid with a purchase, and not taken back. */
-export function paidOnTheSpot(context: Context, { id, producer_id }: Purchase): Payment[] {
+/** The cash that was paid with a purchase and the repayment that was withheld from it, unless taken back. */
+export function bookedWith(context: Context, { id, producer_id }: Purchase): Payment[] {
   const entries = context.where(payments, 'producer_id', producer_id);
-  return entries.filter(
-    (entry) => entry.purchase_id === id && !entry.reverses_id && !isReversed(entries, entry.id),
-  );
+  return entries
+    .filter((entry) => entry.purchase_id === id && !entry.reverses_id && !isReversed(entries, entry.id))
+    .sort((a, b) => compareKeys(a.id, b.id));
 }
 
 /** Cash paid on the spot went to whoever really stood at the scale, on the real day and in the real currency. */
@@ -62,11 +63,23 @@ function rebook(context: Context, was: Purchase, now: Purchase, reason: string):
   addToOwed(context, now.producer_id, now.currency, costOf(now));
   const { producer_id, currency, date } = now;
   const isMoved = was.producer_id !== producer_id || was.currency !== currency || was.date !== date;
-  for (const entry of isMoved ? paidOnTheSpot(context, was) : []) {
-    const { kind, method, agent_id } = entry;
+  for (const entry of isMoved ? bookedWith(context, was) : []) {
+    const { kind, method, agent_id, repays_loan } = entry;
     const amount = was.currency === currency ? entry.amount : exactly(costOf(now), currency);
     reverseEntry(context, entry, reason);
-    postEntry(context, { producer_id, purchase_id: now.id, kind, amount, currency, method, agent_id, date });
+    // A loan is repaid in its own currency only.
+    if (repays_loan && was.currency !== currency) continue;
+    postEntry(context, {
+      producer_id,
+      purchase_id: now.id,
+      kind,
+      amount,
+      currency,
+      method,
+      agent_id,
+      repays_loan,
+      date,
+    });
   }
   markPaid(context, was.producer_id, was.currency);
   markPaid(context, producer_id, currency);

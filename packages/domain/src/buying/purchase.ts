@@ -100,6 +100,11 @@ export const recordPurchase = defineCommand({
       .boolean()
       .optional()
       .describe("With `paid`: the money did not come out of the sender's cash box."),
+    repayment: input.moneyOrZero
+      .nullish()
+      .describe(
+        "What was withheld for the producer's loans. By default their rule, and nothing with `paid`.",
+      ),
     date: input.day.nullish().describe('The day of a purchase that is entered later.'),
     receipt_no: input.code
       .toUpperCase()

@@ -12,7 +12,7 @@ import { addToOwed, costOf, markPaid } from '../money/account.ts';
 import { reverseEntry } from '../money/entries.ts';
 import { quantityOf, sum } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
-import { needPurchase, noteCorrection, paidOnTheSpot, readSpread, tellBuyers } from './corrections.ts';
+import { bookedWith, needPurchase, noteCorrection, readSpread, tellBuyers } from './corrections.ts';
 import { purchaseCorrections } from './records.ts';
 import { spreadOf } from './reweigh.ts';
 
@@ -85,7 +85,7 @@ export const voidPurchase = defineCommand({
     noteCorrection(context, was, context.update(purchases, purchase_id, voided), ['deleted_at'], reason);
 
     addToOwed(context, was.producer_id, was.currency, costOf(was).neg());
-    for (const entry of paidOnTheSpot(context, was)) reverseEntry(context, entry, reason);
+    for (const entry of bookedWith(context, was)) reverseEntry(context, entry, reason);
     markPaid(context, was.producer_id, was.currency);
 
     takeOutGoods(context, was.lot_id);

@@ -13,6 +13,7 @@ const CLEARANCE: Record<Role, readonly Privacy[]> = {
   project_manager: ['open', 'commercial', 'personal'],
   auditor: ['open', 'personal'],
   standard_setter: ['open'],
+  case_worker: ['open', 'personal'],
 };
 
 const clearedFor = (record: RecordType, role: Role): string[] =>
@@ -24,7 +25,7 @@ const clearedFor = (record: RecordType, role: Role): string[] =>
 export function readableColumns(record: RecordType, roles: readonly Role[]): string[] {
   const readable = new Set(
     roles.flatMap((role) =>
-      role === 'admin' || record.readers.includes(role)
+      (role === 'admin' && !record.isSealed) || record.readers.includes(role)
         ? clearedFor(record, role)
         : (record.glimpses?.[role] ?? []),
     ),

@@ -134,3 +134,7 @@ export interface Command<Schema extends z.ZodType = z.ZodType> {
 export const defineCommand = <Schema extends z.ZodType>(command: Command<Schema>): Command<Schema> => command;
 
 export const schemaVersionOf = (command: Command): number => (command.upgrades?.length ?? 0) + 1;
+
+/** Whether what it says must be kept by nobody but the readers of the sealed record that it writes. */
+export const isSealed = (command: Pick<Command, 'writes'> | undefined): boolean =>
+  command?.writes?.some((record) => record.isSealed) ?? false;

@@ -43,6 +43,7 @@ export const input = {
   kgOrZero: kg.min(0),
   decimal,
   money: decimal.refine((value) => Number(value) > 0, coded('field_not_positive')),
+  moneyOrZero: decimal.refine((value) => Number(value) >= 0, coded('field_not_positive')),
   currency: z
     .string()
     .toUpperCase()

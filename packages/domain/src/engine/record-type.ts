@@ -56,6 +56,8 @@ export interface RecordType<Name extends string = string, Own extends Columns = 
   module?: Module;
   /** No device pulls its rows. They are read through the API. */
   staysOnServer?: boolean;
+  /** Only its `readers` learn of it: not an admin, and no log, export or archive. */
+  isSealed?: boolean;
   /** An auditor with a Share reads it. */
   isEvidence?: boolean;
   /** Roles that read only the columns listed. */

@@ -398,4 +398,27 @@ export const CATALOGUE = {
   share_with_self: rule(msg('An organization cannot share with itself.')),
   no_live_share: forbidden(msg('This organization does not share its evidence with you. Ask it for access.')),
   season_overlaps: rule(msg('These dates overlap the season {{name}}.')),
+
+  // Fair work and projects
+  country_has_rules: rule(msg('This country has its rules already. Edit those.')),
+  needs_farm_or_site: rule(msg('Name either a producer or a site. Household members belong to a producer.')),
+  person_consent_required: rule(
+    msg('Personal data needs the consent of the person, or of a child’s guardian.'),
+  ),
+  not_a_case_worker: rule(msg('Only a case worker can own a case.')),
+  case_closed: rule(msg('This case is closed. Reopen it first.')),
+  before_case_opened: rule(msg('This is before the case was identified.')),
+  child_still_working: rule(
+    msg(
+      'The child has not had {{count}} clear follow-ups in a row. Follow up again, or give another outcome.',
+    ),
+  ),
+  child_not_adult: rule(msg('By the birth year, the child is not 18 yet.')),
+  amount_or_rate: rule(msg('Give either an amount to share, or a rate per kg.')),
+  nothing_delivered: rule(msg('No delivery of this season earns this premium.')),
+  source_misfit: rule(msg('A line of this kind cannot take its actual amounts from there.')),
+  actual_is_counted: rule(
+    msg('This line takes its actual amounts from the records. Put those right instead.'),
+  ),
+  not_a_budget_line: rule(msg('An expense belongs to a budget line.')),
 } satisfies Record<string, { status: number; message: string }>;

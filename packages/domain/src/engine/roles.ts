@@ -6,6 +6,7 @@ export const ROLES = [
   'ims_manager',
   'auditor',
   'standard_setter',
+  'case_worker',
 ] as const;
 
 export type Role = (typeof ROLES)[number];
@@ -23,3 +24,7 @@ export const rolesOpenTo = (orgType: string): Role[] =>
 
 /** Only their acts may raise a claim. */
 export const MANAGER_ROLES: readonly Role[] = ['admin', 'ims_manager'];
+
+/** A founder starts with every role but the one that reads cases, which someone must be given on purpose. */
+export const founderRoles = (orgType: string): Role[] =>
+  rolesOpenTo(orgType).filter((role) => role !== 'case_worker');

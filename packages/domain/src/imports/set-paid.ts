@@ -1,6 +1,6 @@
 import type Big from 'big.js';
 import { z } from 'zod';
-import { needPurchase, paidOnTheSpot } from '../buying/corrections.ts';
+import { bookedWith, needPurchase } from '../buying/corrections.ts';
 import { oldestFirst } from '../claims/quota.ts';
 import { defineCommand, type Context } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
@@ -34,7 +34,9 @@ function outstandingOn(context: Context, purchase: Purchase): Big {
       return counts ? due : 0;
     });
   const spare = amountOf(paidWith(null)).minus(total(taken));
-  return costOf(purchase).minus(spare.gt(0) ? spare : 0);
+  return costOf(purchase)
+    .minus(amountOf(paidWith(purchase.id)))
+    .minus(spare.gt(0) ? spare : 0);
 }
 
 export const setPurchasePaid = defineCommand({
@@ -58,7 +60,7 @@ export const setPurchasePaid = defineCommand({
     const purchase = needPurchase(context, purchase_id);
     const { producer_id, currency, date } = purchase;
     context.workAt(purchase.facility_id);
-    const stated = paidOnTheSpot(context, purchase);
+    const stated = bookedWith(context, purchase).filter(({ repays_loan }) => !repays_loan);
     if (stated.some(({ agent_id }) => agent_id))
       return paid === purchase.paid ? undefined : refuse('paid_at_scale');
     if (stated.length > 0 && !context.actor.roles.includes('ims_manager')) refuse('role_not_allowed');

@@ -14,11 +14,11 @@ export const exactly = (amount: Big.BigSource, currency: string): string =>
   new Big(amount).toFixed(decimalsOf(currency));
 
 /** Refuses an amount that the currency cannot pay, instead of rounding it. */
-export function needPayable(amount: string, currency: string): string {
+export function needPayable(amount: string, currency: string, field = 'amount'): string {
   const exact = exactly(amount, currency);
   return new Big(exact).eq(amount)
     ? exact
-    : refuse('amount_too_precise', { field: 'amount', currency, decimals: decimalsOf(currency) });
+    : refuse('amount_too_precise', { field, currency, decimals: decimalsOf(currency) });
 }
 
 export const costOf = ({

@@ -61,16 +61,22 @@ export const recordPayment = defineCommand({
       .nullish()
       .describe('Such as the transaction id. A producer is not paid twice under one.'),
     note: input.note.nullish(),
+    repays_loan: z.boolean().optional().describe("For a deduction: it goes to the producer's loans."),
+    project_id: input.id.nullish(),
   }),
   roles: FIELD_ROLES,
   module: 'payments',
   makes: ({ id }) => [id],
   reads: ({ id, producer_id }, view) => [view.get(payments, id), readAccount(view, producer_id)],
-  decide: (entry, context) => enterPayment(context, entry),
+  decide(entry, context) {
+    if (entry.repays_loan && entry.kind !== 'deduction') refuse('field_invalid', { field: 'repays_loan' });
+    enterPayment(context, entry);
+  },
 });
 
 export function reverseEntry(context: Context, entry: Payment, note: string): void {
-  const { producer_id, kind, currency, method, purchase_id, premium_id, agent_id } = entry;
+  const { producer_id, kind, currency, method, purchase_id, premium_id, agent_id, repays_loan, project_id } =
+    entry;
   const amount = exactly(new Big(entry.amount).neg(), currency);
   postEntry(context, {
     producer_id,
@@ -81,6 +87,8 @@ export function reverseEntry(context: Context, entry: Payment, note: string): vo
     purchase_id,
     premium_id,
     agent_id,
+    repays_loan,
+    project_id,
     note,
     reverses_id: entry.id,
   });

@@ -3,6 +3,7 @@ import { correctCash, followPayouts, recordCash } from './cash-book.ts';
 import { followCashBoxes } from './cash-boxes.ts';
 import { recordPayment, reversePayment } from './entries.ts';
 import { followPrices } from './follow.ts';
+import { followLoans } from './loans.ts';
 import { followOverpayments } from './overpayments.ts';
 import { distributePremium, reversePremium } from './premiums.ts';
 import { priceCommands } from './prices.ts';
@@ -10,6 +11,7 @@ import {
   accounts,
   cashBoxes,
   cashEntries,
+  loans,
   paymentRuns,
   payments,
   premiums,
@@ -19,7 +21,7 @@ import {
 import { followRuns, openRun, payFromRun, releaseRun } from './runs.ts';
 
 export const moneyManifest = defineManifest({
-  records: [prices, accounts, payments, paymentRuns, runLines, premiums, cashEntries, cashBoxes],
+  records: [prices, accounts, loans, payments, paymentRuns, runLines, premiums, cashEntries, cashBoxes],
   commands: [
     ...Object.values(priceCommands),
     recordPayment,
@@ -32,5 +34,5 @@ export const moneyManifest = defineManifest({
     recordCash,
     correctCash,
   ],
-  followers: [followPrices, followOverpayments, followRuns, followPayouts, followCashBoxes],
+  followers: [followPrices, followLoans, followOverpayments, followRuns, followPayouts, followCashBoxes],
 });

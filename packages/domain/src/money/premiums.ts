@@ -2,62 +2,20 @@ import Big from 'big.js';
 import { z } from 'zod';
 import { commodities } from '../base/organizations/records.ts';
 import { needSeason, seasonInput } from '../base/seasons/commands.ts';
-import { seasonOn } from '../base/seasons/periods.ts';
-import { seasons, type Season } from '../base/seasons/records.ts';
+import { seasons } from '../base/seasons/records.ts';
 import { defineCommand, isSectioned } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
-import type { Claimed } from '../ledger/claimed.ts';
-import { purchases, type Purchase } from '../ledger/records.ts';
+import { purchases } from '../ledger/records.ts';
 import { awaitSettledClaims } from '../ledger/reworks.ts';
 import { standards } from '../standards/records.ts';
-import { decimalsOf } from '../values/money.ts';
+import { isSameValue } from '../values/equality.ts';
 import { sum } from '../values/quantity.ts';
-import { msg } from '../values/text.ts';
-import { exactly, needPayable, postEntry, signatureOf } from './account.ts';
+import { fold, msg } from '../values/text.ts';
+import { needPayable, postEntry, signatureOf } from './account.ts';
 import { reverseEntry } from './entries.ts';
+import { isByRate, sharePremium } from './premium-shares.ts';
 import { accounts, payments, premiums, type Premium } from './records.ts';
-
-/** Splits an amount by whole-number weights. The minor units left over go to the largest remainders, so it adds up. */
-export function apportion(
-  amount: string,
-  currency: string,
-  weights: ReadonlyMap<string, number>,
-): Map<string, string> {
-  const scale = new Big(10).pow(decimalsOf(currency));
-  const units = BigInt(scale.times(amount).toFixed(0));
-  const whole = BigInt(sum(weights.values(), Number));
-  const parts = [...weights].map(([key, weight]) => ({
-    key,
-    units: (units * BigInt(weight)) / whole,
-    rest: (units * BigInt(weight)) % whole,
-  }));
-  const left = Number(parts.reduce((rest, part) => rest - part.units, units));
-  parts.sort((a, b) => Number(b.rest - a.rest) || (a.key < b.key ? -1 : 1));
-  return new Map(
-    parts.map((part, rank) => [
-      part.key,
-      exactly(new Big(String(part.units + BigInt(rank < left))).div(scale), currency),
-    ]),
-  );
-}
-
-type Delivery = Claimed & Pick<Purchase, 'producer_id' | 'date' | 'net_g'>;
-
-/** The grams that each producer delivered in a season with a standard's claim, or with any. */
-export function certifiedGrams(
-  delivered: readonly Delivery[],
-  calendar: readonly Season[],
-  { season, standard_id }: Pick<Premium, 'season' | 'standard_id'>,
-): Map<string, number> {
-  const certified = new Map<string, number>();
-  for (const { producer_id, date, net_g, certified_share, claims } of delivered) {
-    const grams = Math.round(net_g * (standard_id ? (claims[standard_id] ?? 0) : certified_share));
-    if (grams > 0 && seasonOn(calendar, date).key === season)
-      certified.set(producer_id, (certified.get(producer_id) ?? 0) + grams);
-  }
-  return certified;
-}
 
 /** The premiums that stand for the same deliveries. A further one may be meant, as a second instalment is. */
 export const premiumsLike = (
@@ -70,14 +28,22 @@ export const distributePremium = defineCommand({
   type: 'premium.distribute',
   writes: [premiums],
   label: msg('Premium'),
-  summary: 'Shares an amount among producers by the certified kilograms that they delivered in a season.',
+  summary: 'Pays producers on what they delivered in a season: a share of an amount, or a rate per kg.',
   schema: z.strictObject({
     id: input.id,
     commodity_id: input.id,
-    amount: input.money,
+    amount: input.money.nullish(),
+    rate_per_kg: input.money.nullish(),
+    grade_rates: z
+      .array(z.strictObject({ grade: input.code, rate_per_kg: input.money }))
+      .max(100)
+      .optional(),
     currency: input.currency,
     season_id: seasonInput,
     standard_id: input.id.nullish().describe('Counts only the kilograms with this claim.'),
+    all_deliveries: z.boolean().optional().describe('Counts every kilogram, as a second payment does.'),
+    project_id: input.id.nullish(),
+    project_percent: z.number().positive().max(100).nullish(),
   }),
   roles: ['admin', 'ims_manager'],
   module: 'payments',
@@ -96,37 +62,46 @@ export const distributePremium = defineCommand({
     awaitSettledClaims(context);
     const terms = {
       commodity_id,
+      currency,
       season: needSeason(context, season_id).key,
       standard_id: given.standard_id
         ? context.need(standards, given.standard_id, 'standard_id').family_id
         : null,
+      all_deliveries: given.all_deliveries ?? false,
+      rate_per_kg: given.rate_per_kg ?? null,
+      grade_rates: given.grade_rates ?? [],
+      project_id: given.project_id ?? null,
+      project_percent: given.project_percent ?? null,
     };
-    const amount = needPayable(given.amount, currency);
-    const twin = premiumsLike(context.all(premiums), terms).find(
-      (each) =>
-        each.standard_id === terms.standard_id &&
-        each.currency === currency &&
-        new Big(amount).eq(each.amount),
-    );
-    if (twin) refuse('premium_repeated', { field: 'amount', date: twin.date });
-    const certified = certifiedGrams(
+    if (Boolean(given.amount) === isByRate(terms)) refuse('amount_or_rate', { field: 'amount' });
+    if (terms.all_deliveries && terms.standard_id) refuse('field_invalid', { field: 'standard_id' });
+    if (Boolean(terms.project_id) !== Boolean(terms.project_percent))
+      refuse('field_required', { field: terms.project_id ? 'project_percent' : 'project_id' });
+    if (new Set(terms.grade_rates.map(({ grade }) => fold(grade))).size < terms.grade_rates.length)
+      refuse('field_invalid', { field: 'grade_rates' });
+
+    const { amount, project_amount, grams, shares } = sharePremium(
       context.where(purchases, 'commodity_id', commodity_id),
       context.all(seasons),
-      terms,
+      { ...terms, amount: given.amount && needPayable(given.amount, currency) },
     );
-    if (certified.size === 0)
-      refuse(context.mayLack(purchases) ? 'not_on_device' : 'nothing_certified', { field: 'commodity_id' });
+    const isTwin = (other: Premium): boolean =>
+      other.standard_id === terms.standard_id &&
+      other.all_deliveries === terms.all_deliveries &&
+      other.currency === currency &&
+      (isByRate(terms)
+        ? isSameValue([other.rate_per_kg, other.grade_rates], [terms.rate_per_kg, terms.grade_rates])
+        : new Big(amount).eq(other.amount));
+    const twin = premiumsLike(context.all(premiums), terms).find(isTwin);
+    if (twin) refuse('premium_repeated', { field: 'amount', date: twin.date });
+    if (grams.size === 0 || Number(amount) === 0) {
+      const nothing = terms.all_deliveries || isByRate(terms) ? 'nothing_delivered' : 'nothing_certified';
+      refuse(context.mayLack(purchases) ? 'not_on_device' : nothing, { field: 'commodity_id' });
+    }
 
-    const totals = { certified_g: sum(certified.values(), Number), producer_count: certified.size };
-    context.insert(premiums, {
-      id,
-      ...terms,
-      amount,
-      currency,
-      ...totals,
-      ...signatureOf(context),
-    });
-    for (const [producer_id, share] of apportion(amount, currency, certified))
+    const totals = { certified_g: sum(grams.values(), Number), producer_count: grams.size };
+    context.insert(premiums, { id, ...terms, amount, project_amount, ...totals, ...signatureOf(context) });
+    for (const [producer_id, share] of shares)
       postEntry(context, { producer_id, kind: 'premium', amount: share, currency, premium_id: id });
   },
 });

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { column, commercial, confidential, open, optional, withDefault } from '../engine/column.ts';
 import { input } from '../engine/input.ts';
 import { defineRecord, type Row } from '../engine/record-type.ts';
@@ -48,13 +49,17 @@ export const payments = defineRecord({
     purchase_id: open(optional(column.id)),
     premium_id: open(optional(column.id)),
     reverses_id: open(optional(column.id)),
+    /** A deduction that goes to the producer's loans. */
+    repays_loan: open(withDefault(column.boolean, false), msg('It repays a loan')),
+    /** The project whose budget it counts against. */
+    project_id: open(optional(column.id), msg('Project')),
     /** Whose cash box it came out of. */
     agent_id: open(optional(column.id)),
     ...signed,
   },
   readers: FIELD_ROLES,
   module: 'payments',
-  indexes: ['producer_id', 'agent_id', 'premium_id'],
+  indexes: ['producer_id', 'agent_id', 'premium_id', 'project_id'],
 });
 export type Payment = Row<typeof payments>;
 
@@ -67,12 +72,33 @@ export const accounts = defineRecord({
     owed: commercial(column.decimal),
     /** The part of what the producer owes that came from being paid too much, and not from advances. */
     overpaid: commercial(withDefault(column.decimal, '0')),
+    /** What is left of their loans. It stands beside `owed`, and only each repayment comes off that. */
+    loan: commercial(withDefault(column.decimal, '0')),
   },
   readers: FIELD_ROLES,
   module: 'payments',
   indexes: ['producer_id'],
 });
 export type Account = Row<typeof accounts>;
+
+/** The price of inputs that a producer took on credit. */
+export const loans = defineRecord({
+  name: 'loans',
+  columns: {
+    producer_id: open(column.id),
+    /** The attendance at which they were handed out. */
+    handout_id: open(column.id),
+    name: open(column.text),
+    ...money,
+    /** The part of each later delivery's worth that goes to the producer's loans. */
+    repay_percent: commercial(column.real),
+    date: open(column.day),
+  },
+  readers: FIELD_ROLES,
+  module: 'payments',
+  indexes: ['producer_id'],
+});
+export type Loan = Row<typeof loans>;
 
 /** Amounts handed to a provider to pay. It is open until the provider has reported on each, or they are given up. */
 export const paymentRuns = defineRecord({
@@ -111,12 +137,25 @@ export const premiums = defineRecord({
     /** The first version of the standard whose claim counted. Without one, any claim did. */
     standard_id: open(optional(column.id)),
     reversed_on: open(optional(column.day)),
+    /** It is a second payment, for which every kilogram counts, with a claim or without. */
+    all_deliveries: open(withDefault(column.boolean, false), msg('On all deliveries')),
+    /** With these, `amount` is what they came to. A grade that has no rate of its own gets `rate_per_kg`. */
+    rate_per_kg: commercial(optional(column.decimal), msg('Rate per kg')),
+    grade_rates: commercial(
+      withDefault(column.json(z.array(z.object({ grade: z.string(), rate_per_kg: z.string() }))), []),
+      msg('Rates by grade'),
+    ),
+    /** The part of `amount` that funds a project, and so is not shared out. */
+    project_id: open(optional(column.id), msg('Project')),
+    project_percent: commercial(optional(column.real), msg('Part for the project')),
+    project_amount: commercial(withDefault(column.decimal, '0')),
     ...money,
     certified_g: open(column.grams('certified_kg')),
     producer_count: open(column.integer),
     ...signed,
   },
   readers: FIELD_ROLES,
+  glimpses: { project_manager: ['project_id', 'project_amount', 'currency', 'date', 'reversed_on'] },
   module: 'payments',
 });
 

@@ -2,8 +2,10 @@ import { z } from 'zod';
 import { findings } from '../audits/records.ts';
 import { isAboutPerson, type DeclaredColumn } from '../engine/column.ts';
 import { defineCommand, type Books, type Command, type Context } from '../engine/command.ts';
+import { storeVerdict } from '../engine/follower.ts';
 import { input } from '../engine/input.ts';
 import type { RecordType } from '../engine/record-type.ts';
+import { cases, people } from '../fair-work/records.ts';
 import { aliasOf } from '../farms/producers/alias.ts';
 import { producers } from '../farms/producers/records.ts';
 import { isSameValue } from '../values/equality.ts';
@@ -95,3 +97,29 @@ export const defineErasure = (holdings: readonly RecordType[]): Command<typeof s
       erase(context, holdings, id);
     },
   });
+
+/** For a household member or a worker. A producer's erasure reaches all of theirs by itself. */
+export const erasePerson = defineCommand({
+  type: 'person.withdraw_consent',
+  label: msg('Consent withdrawn'),
+  summary: "Erases a household member's or a worker's personal data for good, also in the cases about them.",
+  schema: z.strictObject({ person_id: input.id }),
+  roles: ['admin', 'ims_manager', 'case_worker'],
+  reads: ({ person_id }, view) => [
+    view.get(people, person_id),
+    view.get(erasures, person_id),
+    view.where(cases, 'person_id', person_id),
+  ],
+  decide({ person_id: id }, context) {
+    const { deleted_at } = context.need(people, id, 'person_id');
+    context.update(people, id, {
+      ...blanksOf(people),
+      consent: false,
+      deleted_at: deleted_at ?? context.now,
+    });
+    for (const each of context.where(cases, 'person_id', id))
+      storeVerdict(context, cases, each, blanksOf(cases));
+    if (!context.get(erasures, id))
+      context.insert(erasures, { id, owner_org_id: context.orgId, actor_id: context.actor.user_id });
+  },
+});

@@ -11,7 +11,7 @@ import { GONE } from './erasure.ts';
 
 /** The columns and the fields of commands that people write freely in. */
 export const isNote = (name: string): boolean =>
-  /^(\w+_)?(note|reason|resolution|retraction|text|evidence|response|answers|custom)$/.test(name);
+  /^(\w+_)?(notes?|reason|resolution|retraction|text|evidence|response|answers|custom)$/.test(name);
 
 export const notesOf = (record: RecordType): string[] =>
   Object.entries(record.columns)

@@ -2,7 +2,7 @@ import { column, open, optional } from '../engine/column.ts';
 import { defineRecord } from '../engine/record-type.ts';
 import { ROLES } from '../engine/roles.ts';
 
-/** A withdrawal of consent, under the producer's id. An auditing body with findings on them gets a row too. */
+/** A withdrawal of consent, under the id of the producer or the person. An auditing body with findings on them gets a row too. */
 export const erasures = defineRecord({
   name: 'erasures',
   columns: {

@@ -8,7 +8,7 @@ import { storeVerdict } from '../engine/follower.ts';
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { producers } from '../farms/producers/records.ts';
-import { dayIn } from '../values/calendar.ts';
+import { accounts, loans } from '../money/records.ts';
 import { msg } from '../values/text.ts';
 import { total } from './amounts.ts';
 import {
@@ -17,9 +17,12 @@ import {
   participants,
   PROJECT_ROLES,
   projects,
+  resources,
+  supplies,
   type Activity,
   type Attendance,
 } from './records.ts';
+import { lend } from './supplies.ts';
 
 /** The actual value that the field records give, or `undefined` where it is typed in. */
 export function tallyOf(view: View, { id, tally }: Pick<Activity, 'id' | 'tally'>): number | undefined {
@@ -59,14 +62,22 @@ export const recordAttendance = defineCommand({
     activity_id: input.id,
     producer_id: input.id,
     received: input.kg.nullish().describe("In the activity's unit."),
+    unit_price: input.money
+      .nullish()
+      .describe(
+        'The price that the producer was told. It holds if the input has had another since the last sync.',
+      ),
   }),
   roles: PROJECT_ROLES,
   module: 'projects',
   reads({ activity_id, producer_id }, view) {
-    view.get(projects, view.get(activities, activity_id)?.project_id);
+    const activity = view.get(activities, activity_id);
+    view.get(projects, activity?.project_id);
+    view.where(resources, 'project_id', activity?.project_id);
+    if (view.get(supplies, activity?.supply_id)) view.where(accounts, 'producer_id', producer_id);
     readProducer(view, producer_id);
   },
-  decide({ activity_id, producer_id, received }, context) {
+  decide({ activity_id, producer_id, received, unit_price }, context) {
     const activity = needLive(context, activities, activity_id, 'activity_id', { producer_id });
     needLive(context, producers, producer_id, 'producer_id', { producer_id });
     const project = context.need(projects, activity.project_id);
@@ -76,13 +87,15 @@ export const recordAttendance = defineCommand({
     if (!isFirst && !received) return;
 
     enrol(context, project.id, producer_id);
-    context.insert(attendances, {
+    const attendance = context.insert(attendances, {
       activity_id,
       producer_id,
       received,
-      date: dayIn(context.org.time_zone, context.actedAt),
+      supply_id: received ? activity.supply_id : null,
+      date: context.actedOn,
       actor_id: context.actor.user_id,
     });
+    lend(context, attendance, unit_price);
     const gain = { manual: 0, producers: Number(isFirst), quantity: received ?? 0 }[activity.tally];
     // Handouts add up, but not knowingly if the device had not heard of the other, or if it is the same again.
     const isDoubled = (other: Attendance): boolean =>
@@ -99,7 +112,7 @@ export const recordAttendance = defineCommand({
 export const removeAttendance = defineCommand({
   type: 'attendance.remove',
   label: msg('Attendance removed'),
-  summary: 'Takes back all that was noted of a producer at an activity.',
+  summary: 'Takes back all that was noted of a producer at an activity, with any loan.',
   schema: z.strictObject({ activity_id: input.id, producer_id: input.id }),
   roles: PROJECT_ROLES,
   module: 'projects',
@@ -107,8 +120,12 @@ export const removeAttendance = defineCommand({
   decide({ activity_id, producer_id }, context) {
     const activity = context.need(activities, activity_id, 'activity_id');
     context.need(producers, producer_id, 'producer_id');
-    for (const { id } of visitsOf(context, activity_id, producer_id))
+    for (const { id, supply_id } of visitsOf(context, activity_id, producer_id)) {
       context.update(attendances, id, { deleted_at: context.now });
+      const lent = supply_id ? context.where(loans, 'producer_id', producer_id) : [];
+      for (const loan of lent)
+        if (loan.handout_id === id) context.update(loans, loan.id, { deleted_at: context.now });
+    }
     storeVerdict(context, activities, activity, { actual: tallyOf(context, activity) ?? activity.actual });
     for (const exception of context.where(exceptions, 'producer_id', producer_id))
       if (exception.kind === 'handout_doubled' && exception.details.activity_id === activity_id)

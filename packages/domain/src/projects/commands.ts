@@ -9,7 +9,7 @@ import { refuse } from '../engine/refusals.ts';
 import { msg } from '../values/text.ts';
 import { amountInput } from './amounts.ts';
 import { tallyOf } from './attendance.ts';
-import { activities, ACTIVITY_STATES, PROJECT_ROLES, projects } from './records.ts';
+import { activities, ACTIVITY_STATES, PROJECT_ROLES, projects, supplies } from './records.ts';
 
 const MAX_YEARS = 50;
 
@@ -39,7 +39,8 @@ export const activityCommands = plainCommands({
   roles: ['project_manager'],
   module: 'projects',
   fields: inputsOf(activities),
-  reads: ({ project_id, assignee_id }, view) => [
+  reads: ({ project_id, assignee_id, supply_id }, view) => [
+    view.get(supplies, supply_id),
     view.get(projects, project_id),
     view.get(users, assignee_id),
   ],
@@ -48,6 +49,9 @@ export const activityCommands = plainCommands({
     if (fields.project_id !== stored?.project_id)
       needLive(context, projects, fields.project_id, 'project_id');
     if (fields.assignee_id) context.need(users, fields.assignee_id, 'assignee_id');
+    if (fields.supply_id && tally !== 'quantity') fields.supply_id = null;
+    if (fields.supply_id) fields.unit = context.need(supplies, fields.supply_id, 'supply_id').unit;
+
     const counted = tallyOf(context, { id: fields.id, tally });
     const lastTyped = stored?.tally === 'manual' ? stored.actual : stored?.typed_actual;
     if (counted !== undefined) return { ...fields, tally, actual: counted, typed_actual: lastTyped };

@@ -1,15 +1,44 @@
 import { defineManifest } from '../engine/manifest.ts';
+import { followActuals } from './actuals.ts';
 import { enrolProducers, recordAttendance, removeAttendance, unenrolProducer } from './attendance.ts';
 import { activityCommands, projectCommands, reportActivity } from './commands.ts';
-import { activities, attendances, participants, projects, resources } from './records.ts';
+import { expenseCommands } from './expenses.ts';
+import { farmActionCommands } from './farm-plan.ts';
+import {
+  activities,
+  attendances,
+  expenses,
+  farmActions,
+  participants,
+  projects,
+  resources,
+  supplies,
+  supplyEntries,
+} from './records.ts';
 import { removePlanLine, resourceCommands, setPlanLine } from './resources.ts';
+import { followProjectShares } from './shared.ts';
+import { followSupplies, supplyCommands, supplyEntryCommands } from './supplies.ts';
 
 export const projectsManifest = defineManifest({
-  records: [projects, activities, participants, attendances, resources],
+  records: [
+    projects,
+    activities,
+    participants,
+    attendances,
+    resources,
+    expenses,
+    supplies,
+    supplyEntries,
+    farmActions,
+  ],
   commands: [
     ...Object.values(projectCommands),
     ...Object.values(activityCommands),
     ...Object.values(resourceCommands),
+    ...Object.values(expenseCommands),
+    ...Object.values(supplyCommands),
+    ...Object.values(supplyEntryCommands),
+    ...Object.values(farmActionCommands),
     reportActivity,
     enrolProducers,
     unenrolProducer,
@@ -18,4 +47,5 @@ export const projectsManifest = defineManifest({
     setPlanLine,
     removePlanLine,
   ],
+  followers: [followSupplies, followActuals, followProjectShares],
 });

@@ -4,6 +4,7 @@ import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 import { monthsAfter } from '../values/calendar.ts';
 import { compareKeys } from '../values/order.ts';
+import { fold } from '../values/text.ts';
 import { total } from './amounts.ts';
 import { RESOURCE_KINDS, type Resource } from './records.ts';
 
@@ -64,8 +65,18 @@ export function workingDaysIn(month: string): number {
 export const overspent = (rows: readonly Resource[]): Sum[] =>
   sumsBy(rows, 'project_id', 'name').filter((line) => line.kind === 'budget' && line.actual > line.planned);
 
-/** People, by the name of their lines, who are planned for more days than a month has weekdays. */
-export const overbooked = (rows: readonly Resource[]): Sum[] =>
-  sumsBy(rows, 'month', 'name').filter(
-    (sum) => sum.kind === 'labor' && sum.planned > workingDaysIn(sum.month),
-  );
+export const staffOf = ({ user_id, name }: Resource): string => user_id ?? fold(name);
+
+/** People who are planned for more days than a month has weekdays. Those who are no users go by their names. */
+export function overbooked(rows: readonly Resource[]): Sum[] {
+  const days = rows.filter(({ kind }) => kind === 'labor');
+  return [...new Set(days.map(staffOf))]
+    .flatMap((staff) =>
+      sumsBy(
+        days.filter((row) => staffOf(row) === staff),
+        'month',
+      ).map((sum) => Object.assign(sum, { key: staff + sum.key })),
+    )
+    .filter((sum) => sum.planned > workingDaysIn(sum.month))
+    .sort((a, b) => compareKeys(a.month, b.month) || compareKeys(a.name, b.name));
+}

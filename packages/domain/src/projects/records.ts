@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { column, commercial, open, optional, withDefault } from '../engine/column.ts';
+import { column, commercial, open, optional, personal, withDefault } from '../engine/column.ts';
 import { input } from '../engine/input.ts';
 import { defineRecord, type Row } from '../engine/record-type.ts';
 import { FIELD_ROLES, type Role } from '../engine/roles.ts';
@@ -20,6 +20,10 @@ export type Tally = (typeof TALLIES)[number];
 
 export const RESOURCE_KINDS = ['budget', 'input', 'labor'] as const;
 export type ResourceKind = (typeof RESOURCE_KINDS)[number];
+
+/** Where a plan line's actual amounts come from. */
+export const LINE_SOURCES = ['typed', 'handouts', 'visits', 'payments', 'expenses'] as const;
+export type LineSource = (typeof LINE_SOURCES)[number];
 
 export const projects = defineRecord({
   name: 'projects',
@@ -58,6 +62,8 @@ export const activities = defineRecord({
     /** While the figure is counted: the one that had been typed, which comes back if `tally` does. */
     typed_actual: open(optional(column.real)),
     unit: open(optional(column.text), msg('Unit'), input.code.nullish()),
+    /** The stock that its handouts come out of. */
+    supply_id: open(optional(column.id), msg('Input'), input.id.nullish()),
     tally: open(withDefault(column.oneOf(TALLIES), 'manual'), msg('Measured by'), z.enum(TALLIES).optional()),
     state: open(
       withDefault(column.oneOf(ACTIVITY_STATES), 'todo'),
@@ -90,6 +96,7 @@ export const attendances = defineRecord({
     activity_id: open(column.id),
     producer_id: open(column.id),
     received: open(optional(column.real)),
+    supply_id: open(optional(column.id)),
     date: open(column.day),
     actor_id: open(optional(column.id)),
   },
@@ -120,6 +127,13 @@ export const resources = defineRecord({
     month: open(column.text, msg('Month'), monthInput),
     planned: commercial(withDefault(column.real, 0), msg('Planned'), amountInput.nullish()),
     actual: commercial(withDefault(column.real, 0), msg('Actual'), amountInput.nullish()),
+    source: open(withDefault(column.oneOf(LINE_SOURCES), 'typed'), msg('Actual amounts from')),
+    /** Whose handouts or visits count. Without one, the visits of the whole project do. */
+    activity_id: open(optional(column.id)),
+    /** For staff days: whose they are. */
+    user_id: open(optional(column.id), msg('Member of staff')),
+    /** While the amount is counted: the one that had been typed, which comes back with the source `typed`. */
+    typed_actual: commercial(optional(column.real)),
     /** What its line was called before, and when and on which device that changed. */
     former_names: open(
       withDefault(
@@ -133,3 +147,86 @@ export const resources = defineRecord({
   indexes: ['project_id'],
 });
 export type Resource = Row<typeof resources>;
+
+/** Money spent on a budget line, in that line's currency. */
+export const expenses = defineRecord({
+  name: 'expenses',
+  columns: {
+    project_id: open(column.id),
+    /** Any month of the line. */
+    resource_id: open(column.id, msg('Budget line'), input.id),
+    date: open(column.day, msg('Date'), input.day),
+    amount: commercial(column.decimal, msg('Amount'), input.money),
+    currency: commercial(column.text),
+    title: open(column.text, msg('Spent on'), input.name),
+    photo_key: open(optional(column.photo), msg('Receipt'), input.name.nullish()),
+  },
+  readers: ['project_manager'],
+  module: 'planning',
+  indexes: ['project_id'],
+});
+export type Expense = Row<typeof expenses>;
+
+/** An input that is kept in stock, such as seedlings or fertilizer. With a price, a handout of it is a loan. */
+export const supplies = defineRecord({
+  name: 'supplies',
+  columns: {
+    name: open(column.text, msg('Name'), input.name),
+    unit: open(column.text, msg('Unit'), input.code),
+    unit_price: commercial(optional(column.decimal), msg('Price for each unit'), input.money.nullish()),
+    currency: commercial(column.text, msg('Currency'), input.currency.nullish()),
+    repay_percent: commercial(
+      withDefault(column.real, 25),
+      msg('Repaid from each delivery'),
+      z.number().positive().max(100).optional(),
+    ),
+    /** Its entries less its handouts. Offline phones can take it below nothing. */
+    in_stock: open(withDefault(column.real, 0)),
+  },
+  readers: PROJECT_ROLES,
+  module: 'projects',
+  searchable: ['name'],
+});
+export type Supply = Row<typeof supplies>;
+
+export const SUPPLY_ENTRY_KINDS = ['received', 'lost'] as const;
+
+export const supplyEntries = defineRecord({
+  name: 'supply_entries',
+  columns: {
+    supply_id: open(column.id, msg('Input'), input.id),
+    kind: open(column.oneOf(SUPPLY_ENTRY_KINDS), msg('Kind'), z.enum(SUPPLY_ENTRY_KINDS)),
+    quantity: open(column.real, msg('Quantity'), input.kg),
+    date: open(column.day, msg('Date'), input.day),
+    reference: open(optional(column.text), msg('Reference'), input.name.nullish()),
+  },
+  readers: PROJECT_ROLES,
+  module: 'projects',
+  indexes: ['supply_id'],
+});
+export type SupplyEntry = Row<typeof supplyEntries>;
+
+export const FARM_ACTION_STATES = ['agreed', 'done', 'dropped'] as const;
+
+/** One item of a farm plan: what a producer has agreed to do on a plot, and what the last visit found. */
+export const farmActions = defineRecord({
+  name: 'farm_actions',
+  columns: {
+    producer_id: open(column.id),
+    plot_id: open(column.id, msg('Plot'), input.id),
+    text: personal(column.text, msg('What is to be done'), input.name),
+    due: open(column.day, msg('Due'), input.day),
+    state: open(
+      withDefault(column.oneOf(FARM_ACTION_STATES), 'agreed'),
+      msg('State'),
+      z.enum(FARM_ACTION_STATES).optional(),
+    ),
+    agreed_on: open(column.day),
+    note: personal(optional(column.text), msg('Found at the last visit'), input.note.nullish()),
+    visited_on: open(optional(column.day)),
+  },
+  readers: FIELD_ROLES,
+  module: 'projects',
+  indexes: ['producer_id', 'plot_id'],
+});
+export type FarmAction = Row<typeof farmActions>;

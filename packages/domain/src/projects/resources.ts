@@ -1,16 +1,19 @@
 import Big from 'big.js';
 import { z } from 'zod';
+import { users } from '../base/organizations/records.ts';
 import { needLive } from '../base/references.ts';
 import { defineCommand, type Context } from '../engine/command.ts';
 import { clashDetails, unheardEdit } from '../engine/edits.ts';
+import { storeVerdict } from '../engine/follower.ts';
 import { input } from '../engine/input.ts';
 import { plainCommands } from '../engine/plain.ts';
 import { inputsOf } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
 import { decimalsOf } from '../values/money.ts';
-import { msg } from '../values/text.ts';
+import { fold, msg } from '../values/text.ts';
+import { SOURCES_BY_KIND } from './actuals.ts';
 import { amountInput, total } from './amounts.ts';
-import { projects, resources, type Resource } from './records.ts';
+import { activities, LINE_SOURCES, projects, resources, type Resource } from './records.ts';
 
 const lineInput = inputsOf(resources).pick({ project_id: true, kind: true, name: true, unit: true }).strict();
 type LineInput = z.output<typeof lineInput>;
@@ -73,6 +76,53 @@ function checkCells(cells: readonly Cell[], rows: readonly Resource[], context: 
   refuse('conflict', { record: resources.name, id: clashes[0]?.id, theirs, ...clashDetails(clashes) });
 }
 
+/** A line that bears a user's name, however it is written, is that user's. */
+const staffNamed = (context: Context, { kind, name }: LineInput): string | undefined =>
+  kind === 'labor'
+    ? context
+        .all(users)
+        .filter((user) => !user.deleted_at && fold(user.name) === fold(name))
+        .map(({ id }) => id)
+        .sort()[0]
+    : undefined;
+
+const linkInput = z.object({
+  source: z.enum(LINE_SOURCES).optional(),
+  activity_id: input.id.nullish(),
+  user_id: input.id.nullish(),
+});
+type Link = Pick<Resource, 'source' | 'activity_id' | 'user_id'>;
+
+function settleLink(
+  line: LineInput,
+  given: z.output<typeof linkInput>,
+  context: Context,
+  stored?: Link,
+): Link {
+  const { source = stored?.source ?? 'typed', activity_id = stored?.activity_id ?? null } = given;
+  const { user_id = stored?.user_id ?? staffNamed(context, line) ?? null } = given;
+  if (!SOURCES_BY_KIND[line.kind].includes(source)) refuse('source_misfit', { field: 'source' });
+  if (source === 'handouts' && !activity_id) refuse('field_required', { field: 'activity_id' });
+  if (source === 'visits' && line.kind === 'labor' && !user_id)
+    refuse('field_required', { field: 'user_id' });
+  if (
+    given.activity_id &&
+    context.need(activities, given.activity_id, 'activity_id').project_id !== line.project_id
+  )
+    refuse('field_invalid', { field: 'activity_id' });
+  if (given.user_id) context.need(users, given.user_id, 'user_id');
+  return { source, activity_id, user_id: line.kind === 'labor' ? user_id : null };
+}
+
+/** The typed amount is put aside while the line is counted from the records. */
+function relink(context: Context, row: Resource, link: Link): void {
+  const [wasTyped, isTyped] = [row.source === 'typed', link.source === 'typed'];
+  const swapped = isTyped
+    ? { actual: row.typed_actual ?? 0, typed_actual: null }
+    : { typed_actual: row.actual };
+  storeVerdict(context, resources, row, { ...link, ...(wasTyped !== isTyped && swapped) });
+}
+
 export const resourceCommands = plainCommands({
   noun: 'resource',
   labels: { create: msg('New resource'), update: msg('Resource edited'), archive: msg('Resource archived') },
@@ -86,9 +136,19 @@ export const resourceCommands = plainCommands({
       needLive(context, projects, fields.project_id, 'project_id');
     const changed = SIDES.filter((side) => fields[side] !== stored?.[side]);
     checkAmounts(fields, Object.fromEntries(changed.map((side) => [side, fields[side]])), context);
+    const [sibling] = rowsOf(fields, context);
+    const link = settleLink(
+      fields,
+      {},
+      context,
+      sibling ?? (stored?.kind === fields.kind ? stored : undefined),
+    );
+    if (link.source !== 'typed' && changed.includes('actual') && fields.actual)
+      refuse('actual_is_counted', { field: 'actual' });
     return {
       ...fields,
       unit: unitOf(fields, context),
+      ...link,
       planned: fields.planned ?? 0,
       actual: fields.actual ?? 0,
     };
@@ -101,6 +161,7 @@ export const setPlanLine = defineCommand({
   summary: 'Sets amounts of one line of a resource plan by month, and leaves its other amounts as they are.',
   schema: lineInput.extend({
     new_name: input.name.nullish(),
+    ...linkInput.shape,
     cells: z
       .array(
         z.strictObject({
@@ -115,10 +176,15 @@ export const setPlanLine = defineCommand({
   module: 'planning',
   reads: ({ project_id }, view) =>
     void [view.get(projects, project_id), view.where(resources, 'project_id', project_id)],
-  decide({ cells, new_name, ...line }, context) {
+  decide({ cells, new_name, source, activity_id, user_id, ...line }, context) {
     needLive(context, projects, line.project_id, 'project_id');
+    const link = settleLink(line, { source, activity_id, user_id }, context, rowsOf(line, context)[0]);
+    if (link.source !== 'typed' && cells.some(({ actual }) => actual !== undefined))
+      refuse('actual_is_counted');
+    checkCells(cells, rowsOf(line, context), context);
+    for (const row of rowsOf(line, context)) relink(context, row, link);
+
     const rows = rowsOf(line, context);
-    checkCells(cells, rows, context);
     const { name = line.name, former_names = [] } = rows[0] ?? {};
     for (const { month, planned, actual } of cells) {
       checkAmounts(line, { planned, actual }, context);
@@ -126,7 +192,14 @@ export const setPlanLine = defineCommand({
       // A new row starts empty, so that its amounts are edits like any other, which a later one can clash with.
       const row =
         first ??
-        context.insert(resources, { ...line, name, former_names, unit: unitOf(line, context), month });
+        context.insert(resources, {
+          ...line,
+          ...link,
+          name,
+          former_names,
+          unit: unitOf(line, context),
+          month,
+        });
       if (!first) rows.push(row);
       context.update(resources, row.id, { planned, actual });
       // `resource.create` can give a month several rows. The plan shows their sum, which is what is being set.

@@ -6,6 +6,7 @@ import { organizations } from '../engine/organization.ts';
 import type { Held } from '../engine/part.ts';
 import type { AnyRow, RecordType, Row } from '../engine/record-type.ts';
 import { statements, supplierCertificates, supplierPlots } from '../exchange/records.ts';
+import { cases } from '../fair-work/records.ts';
 import { survivorOf } from '../farms/producers/merged.ts';
 import { producers } from '../farms/producers/records.ts';
 import { imports } from '../imports/records.ts';
@@ -125,6 +126,7 @@ const PLACEMENTS = new Map([
     ...member,
     closedOn: ({ state, updated_at }, view) => (state === 'open' ? null : dayOf(view, updated_at)),
   }),
+  place(cases, { homes: ({ producer_id, owner_id }, view) => [sectionOf(view, producer_id), owner_id] }),
   place(imports, { homes: ({ actor_id }) => [actor_id] }),
   place(purchaseCorrections, { ...member, ...dated }),
 ]);

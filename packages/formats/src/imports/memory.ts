@@ -1,5 +1,6 @@
 import type { ImportKind } from '@trace/domain/imports/kinds';
 import type { Import } from '@trace/domain/imports/records';
+import { compareKeys } from '@trace/domain/values/order';
 import { isFilledIn, plain, type Columns, type Field, type Sheet } from '../sheets/sheet.ts';
 
 /** What an organization's earlier imports of one kind have settled. */
@@ -14,7 +15,7 @@ export function recall(imports: readonly Import[], kind: ImportKind): Memory {
   const memory: Memory = { columns: new Map(), unit_sizes: {} };
   const standing = imports.filter((each) => each.kind === kind && !each.undone_at);
   for (const { column_choices, unit_sizes } of standing.sort((a, b) =>
-    a.created_at.localeCompare(b.created_at),
+    compareKeys(a.created_at, b.created_at),
   )) {
     Object.assign(memory.unit_sizes, unit_sizes);
     for (const [header, key] of Object.entries(column_choices)) {

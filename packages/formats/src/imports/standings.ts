@@ -9,6 +9,7 @@ import {
   inOrderOfEvents,
   overallStatus,
 } from '@trace/domain/standings/standings';
+import { compareKeys } from '@trace/domain/values/order';
 import { msg } from '@trace/domain/values/text';
 import { vocabulary, type RowReader } from '../sheets/row-reader.ts';
 import { plain, type Field } from '../sheets/sheet.ts';
@@ -71,7 +72,7 @@ function historyChanges(
   // The latest comes first, since an earlier year's certification is taken only beside a recent inspection.
   return entries
     .filter((entry) => !isHeld(entry))
-    .sort((a, b) => b.day.localeCompare(a.day))
+    .sort((a, b) => compareKeys(b.day, a.day))
     .map(({ day, status, inspected }) => {
       const decision = { standard_id: family, status, reason: IMPORT_REASON };
       return family && (inspected || status === 'certified')

@@ -1,8 +1,9 @@
+import type { ShareScope } from '@trace/domain/audits/records';
 import { grantShare } from '@trace/domain/audits/shares';
 import type { Organization } from '@trace/domain/engine/organization';
 import { monthsAfter } from '@trace/domain/values/calendar';
 import type { ReactNode } from 'react';
-import { useOnline } from '~/data/queries';
+import { useLocal, useOnline } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { NotOnServer } from '~/features/base/not-on-server';
 import { SCOPE_LABELS } from '~/features/standards/labels';
@@ -10,53 +11,86 @@ import { DayField } from '~/forms/day-field';
 import { PickerField, useField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
-import { t } from '~/i18n/t';
+import { msg, t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
-import { Choice, optionsOf } from '~/ui/choice';
+import { Choice, namedOptions, optionsOf, type Option } from '~/ui/choice';
 import { Online } from '~/ui/states';
+
+type Body = Pick<Organization, 'id' | 'name' | 'code' | 'type'>;
+
+const SCOPE_HINTS: Record<ShareScope, string> = {
+  audit: msg('Producers, plots, inspections, photos and lots, without prices. Nothing can be changed.'),
+  standard_stats: msg('Rates by requirement and region. No producer can be made out.'),
+  fair_work: msg('Counts of households, children, cases and wages. Nothing of any single case.'),
+  project: msg('Its results, progress and spending. No producer is named.'),
+};
 
 export function GrantDialog({ onClose }: { onClose: () => void }): ReactNode {
   const form = useCommandForm({
     command: grantShare,
     defaults: { id: useNewId(), scope: 'audit', expires: monthsAfter(useToday(), 3) },
+    toData: (values) => (values.scope === 'project' ? values : { ...values, project_id: undefined }),
     onSaved: onClose,
   });
-  const [scope] = useField<string>(form, 'scope');
-  const isAudit = scope.value === 'audit';
-  const bodies = useOnline<{ items: Pick<Organization, 'id' | 'name' | 'code' | 'type'>[] }>(
-    '/api/oversight-bodies',
-  );
+  const [field] = useField<ShareScope>(form, 'scope');
+  const scope = field.value ?? 'audit';
+  const bodies = useOnline<{ items: Body[] }>('/api/oversight-bodies');
+  const own = useLocal(['partners and projects'], async (db) => ({
+    partners: await db
+      .selectFrom('partners')
+      .select(['partner_org_id', 'name'])
+      .where('deleted_at', 'is', null)
+      .execute(),
+    projects: await db
+      .selectFrom('projects')
+      .select(['id', 'name'])
+      .where('deleted_at', 'is', null)
+      .execute(),
+  }));
+
+  function recipients(all: Body[]): Option[] {
+    const optionOf = ({ id, name, code }: Body): Option => ({ value: id, label: name, detail: code });
+    if (scope === 'audit' || scope === 'standard_stats')
+      return all.filter(({ type }) => (type === 'auditor') === (scope === 'audit')).map(optionOf);
+    const partners = (own?.partners ?? []).filter(
+      (partner) => !all.some(({ id }) => id === partner.partner_org_id),
+    );
+    return [
+      ...partners.flatMap(({ partner_org_id, name }) => (name ? { value: partner_org_id, label: name } : [])),
+      ...all.map(optionOf),
+    ];
+  }
+
   return (
     <FormDialog form={form} title={t('Grant a Share')} save={t('Grant')} onClose={onClose}>
       <Choice
-        {...scope}
-        // Each scope goes to its own kind of body.
-        onChange={(chosen) => (scope.onChange(chosen), form.state.setValue('to_org_id', null))}
+        {...field}
+        // Each scope goes to its own kind of organization.
+        onChange={(chosen) => (field.onChange(chosen), form.state.setValue('to_org_id', null))}
         label={t('What to share')}
         options={optionsOf(SCOPE_LABELS)}
-        hint={
-          isAudit
-            ? t('Producers, plots, inspections, photos and lots, without prices. Nothing can be changed.')
-            : t('Rates by requirement and region. No producer can be made out.')
-        }
+        hint={t(SCOPE_HINTS[scope])}
       />
+      {scope === 'project' && (
+        <PickerField
+          form={form}
+          name="project_id"
+          label={t('Project')}
+          options={namedOptions(own?.projects ?? [])}
+        />
+      )}
       <Online query={bodies}>
-        {({ items }) => {
-          const options = items
-            .filter(({ type }) => (type === 'auditor') === isAudit)
-            .map(({ id, name, code }) => ({ value: id, label: name, detail: code }));
-          return (
-            <>
-              <PickerField form={form} name="to_org_id" label={t('With')} options={options} />
-              <NotOnServer
-                isNeeded={options.length === 0}
-                meanwhile={t(
-                  'Export the producers, inspections or other lists that they ask for, and send them the files.',
-                )}
-              />
-            </>
-          );
-        }}
+        {({ items }) => (
+          <>
+            <PickerField form={form} name="to_org_id" label={t('With')} options={recipients(items)} />
+            <NotOnServer
+              isNeeded={recipients(items).length === 0}
+              meanwhile={t(
+                'Export the producers, inspections or other lists that they ask for, and send them the files.',
+              )}
+            />
+          </>
+        )}
       </Online>
       <DayField form={form} name="expires" label={t('Last day')} />
     </FormDialog>

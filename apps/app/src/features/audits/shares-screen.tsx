@@ -49,7 +49,7 @@ function OurFindings(): ReactNode {
 }
 
 export function SharesScreen(): ReactNode {
-  const [device, { can }, now] = [useDevice(), useWorkplace(), useNow()];
+  const [device, { can, hasAllSections }, now] = [useDevice(), useWorkplace(), useNow()];
   const shares = useShares('from_org_id');
   const [granted, [isGranting, setGranting]] = [useListed(shares), useState(false)];
   async function revoke({ id, to_name, to_org_id }: Share): Promise<void> {
@@ -80,7 +80,11 @@ export function SharesScreen(): ReactNode {
         exported={(share) => shareCells(share, share.to_name, now)}
         item={(share) => ({
           title: share.to_name ?? t('New Share'),
-          detail: dotted(t(SCOPE_LABELS[share.scope]), t('Until {{day}}', { day: formatDay(share.expires) })),
+          detail: dotted(
+            t(SCOPE_LABELS[share.scope]),
+            share.project_name,
+            t('Until {{day}}', { day: formatDay(share.expires) }),
+          ),
           trailing: (
             <Row>
               <SyncBadge state={share.sync_state} />
@@ -101,7 +105,7 @@ export function SharesScreen(): ReactNode {
       )}
       <TwoColumns>
         <OurFindings />
-        <EvidenceReads />
+        {hasAllSections && <EvidenceReads />}
       </TwoColumns>
       {isGranting && <GrantDialog onClose={() => setGranting(false)} />}
     </Screen>

@@ -33,6 +33,7 @@ export const ROLE_LABELS: Record<Role, string> = {
   ims_manager: msg('IMS manager'),
   auditor: msg('Auditor'),
   standard_setter: msg('Standard setter'),
+  case_worker: msg('Case worker'),
 };
 
 export const ROLE_HINTS: Record<Role, string> = {
@@ -43,6 +44,7 @@ export const ROLE_HINTS: Record<Role, string> = {
   ims_manager: msg('Leads the internal management system: approves inspections, corrects and recalls'),
   auditor: msg('Audits the organizations that share their records'),
   standard_setter: msg('Writes standards, and follows how they are met'),
+  case_worker: msg('Alone reads and follows up cases of child labour, abuse and grievances'),
 };
 
 export const FACILITY_KIND_LOOKS: Record<FacilityKind, { label: string; icon: Glyph }> = {

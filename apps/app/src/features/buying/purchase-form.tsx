@@ -1,6 +1,6 @@
 import { recordPurchase } from '@trace/domain/buying/purchase';
 import { ANY_STANDARD } from '@trace/domain/claims/assess';
-import { input } from '@trace/domain/engine/input';
+import { check, input } from '@trace/domain/engine/input';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { toGrams } from '@trace/domain/values/quantity';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -23,7 +23,9 @@ import { usePlotOptions } from '~/features/farms/plots/plot-options';
 import { ProducerForm } from '~/features/farms/producers/producer-form-screen';
 import { useProducer } from '~/features/farms/producers/queries';
 import { sayAmount } from '~/features/ledger/purchase-rows';
+import { LoanRepayment } from '~/features/money/balance-at-scale';
 import { MoneyFields } from '~/features/money/money-fields';
+import { readRepayment } from '~/features/money/queries';
 import { DayField } from '~/forms/day-field';
 import {
   CheckField,
@@ -69,6 +71,17 @@ export function PurchaseForm({
       currency: remembered.currency ?? org.currency,
       grade: last.grade,
       paid: remembered.paid === 'yes',
+    },
+    // The server books what was withheld here, whatever it knows of the loan by then.
+    async toData(values) {
+      const { data } = check(recordPurchase.schema, values);
+      if (!data || data.repayment) return values;
+      const due = await readRepayment(device.db, {
+        ...data,
+        net_g: toGrams(data.net_kg),
+        date: data.date ?? today,
+      });
+      return { ...values, repayment: due?.amount };
     },
     draft: { name: `purchase ${producerId ?? ''}` },
     shouldSave: async (purchase) =>
@@ -171,6 +184,11 @@ export function PurchaseForm({
           </Text>
         </Row>
         <PurchaseTerms form={form} />
+        {isPriced && producer_id && (
+          <LoanRepayment
+            sale={{ producer_id, net_g: toGrams(net_kg), price_per_kg, currency, date: date ?? today }}
+          />
+        )}
         <CheckField form={form} name="paid" label={t('Paid now')} hint={t('The whole amount, in cash.')} />
       </Card>
       <Card>

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
+import { SharedTotals } from '~/features/audits/shared-totals';
 import { ChangedClaims } from '~/features/claims/claim-changes';
 import { ActiveHolds } from '~/features/exchange/recalls/active-holds';
 import { IncomingShipments, RefusedShipments } from '~/features/exchange/shipments/open-shipments';
-import { MySuffixedCodes } from '~/features/farms/producers/record-notices';
+import { MyCases } from '~/features/fair-work/case-rows';
 import { UnfinishedWalks } from '~/features/farms/plots/unfinished-walks';
+import { MySuffixedCodes } from '~/features/farms/producers/record-notices';
 import { OpenProcesses } from '~/features/processing/open-processes';
 import { MyActivities } from '~/features/projects/activity-cards';
 import { ProjectWork } from '~/features/projects/project-work';
@@ -40,6 +42,7 @@ export function HomeScreen(): ReactNode {
       <MySuffixedCodes />
       <UnfinishedWalks />
       <Jobs />
+      <MyCases />
       <MyActivities />
       <ProjectWork />
       <IncomingShipments />
@@ -47,6 +50,7 @@ export function HomeScreen(): ReactNode {
       <OpenProcesses />
       <CertificationTiles />
       <Figures />
+      <SharedTotals />
       <FirstSteps stage="after_first_lot" />
       <RecentWork />
     </>

@@ -1,6 +1,8 @@
+import { costOf, exactly } from '@trace/domain/money/account';
 import { recordPayment } from '@trace/domain/money/entries';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useState, type ReactNode } from 'react';
+import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { formatMoney } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -8,7 +10,7 @@ import { Button } from '~/ui/button';
 import { Notice } from '~/ui/status';
 import { unsigned } from './labels';
 import { PaymentDialog } from './payment-dialog';
-import { useBalances } from './queries';
+import { readRepayment, useBalances, type Sale } from './queries';
 
 interface Deal {
   producer_id: string;
@@ -43,5 +45,22 @@ export function PayBalance({ producer_id, currency }: Deal): ReactNode {
       />
       {isOpen && <PaymentDialog producer_id={producer_id} due={due} onClose={() => setOpen(false)} />}
     </>
+  );
+}
+
+/** Before a purchase is saved: what is withheld for the producer's loans, and what that leaves them. */
+export function LoanRepayment({ sale }: { sale: Sale }): ReactNode {
+  const due = useLocal(['repayment', sale], (db) => readRepayment(db, sale), { keepPrevious: true });
+  if (!due) return null;
+  const money = (amount: Parameters<typeof exactly>[0]): string =>
+    formatMoney(exactly(amount, sale.currency), sale.currency);
+  return (
+    <Notice title={t('The producer gets {{amount}}', { amount: money(costOf(sale).minus(due.amount)) })}>
+      {t('{{amount}} repays their loan of {{left}}, which takes {{percent}}% of each delivery.', {
+        amount: money(due.amount),
+        left: money(due.left),
+        percent: due.percent,
+      })}
+    </Notice>
   );
 }

@@ -1,17 +1,18 @@
 import { recordPayment } from '@trace/domain/money/entries';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { ChoiceField, TextField } from '~/forms/fields';
+import { CheckField, ChoiceField, PickerField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
-import { optionsOf } from '~/ui/choice';
+import { namedOptions, optionsOf } from '~/ui/choice';
 import { isPaymentMeant } from './doubts';
 import { METHOD_LABELS, PAYMENT_KIND_LABELS } from './labels';
 import { MoneyFields } from './money-fields';
-import type { Balance } from './queries';
+import { useBalances, type Balance } from './queries';
 
 /** Opens on paying what is `due`, and otherwise on an advance. */
 export function PaymentDialog({
@@ -34,10 +35,20 @@ export function PaymentDialog({
       currency: due?.currency ?? org.currency,
       method: 'cash',
     },
-    toData: (values) => (values.kind === 'deduction' ? { ...values, method: null } : values),
+    toData: (values) =>
+      values.kind === 'deduction' ? { ...values, method: null } : { ...values, repays_loan: undefined },
     shouldSave: (entry) => isPaymentMeant(db, entry),
     onSaved: onClose,
   });
+  const hasLoan = useBalances(producer_id)?.some(({ loan }) => Number(loan) > 0);
+  const funds = useLocal(['open project names'], () =>
+    db
+      .selectFrom('projects')
+      .select(['id', 'name'])
+      .where('deleted_at', 'is', null)
+      .where('state', '=', 'active')
+      .execute(),
+  );
   return (
     <FormDialog form={form} title={t('Pay, advance or deduct')} save={t('Save')} onClose={onClose}>
       <ChoiceField
@@ -49,6 +60,18 @@ export function PaymentDialog({
       <MoneyFields form={form} />
       {form.state.watch('kind') !== 'deduction' && (
         <ChoiceField form={form} name="method" label={t('Method')} options={optionsOf(METHOD_LABELS)} />
+      )}
+      {hasLoan && form.state.watch('kind') === 'deduction' && (
+        <CheckField form={form} name="repays_loan" label={t('It repays a loan')} />
+      )}
+      {funds?.[0] && (
+        <PickerField
+          form={form}
+          name="project_id"
+          label={t('For a project')}
+          optional
+          options={namedOptions(funds)}
+        />
       )}
       <TextField form={form} name="reference" label={t('Reference')} optional />
       <TextField form={form} name="note" label={t('Note')} optional />

@@ -1,3 +1,5 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { distributePremium } from '@trace/domain/money/premiums';
 import Banknote from 'lucide-react-native/icons/banknote';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -44,6 +46,22 @@ export function PaymentsScreen(): ReactNode {
             detail={t('What households earn, against a reference price')}
             href="/payments/income"
           />
+        )}
+        {isManager && (
+          <>
+            <Item
+              icon={HandCoins}
+              title={t('Living income')}
+              detail={t('Net household income, against what a household needs')}
+              href="/payments/living-income"
+            />
+            <Item
+              icon={CalendarRange}
+              title={t('Season plan')}
+              detail={t('Volume, cash, bags and storage by month')}
+              href="/payments/season-plan"
+            />
+          </>
         )}
       </Card>
       <RunsCard />

@@ -35,8 +35,8 @@ export function ProducerAccount({ producerId }: { producerId: string }): ReactNo
   return (
     <>
       <Card title={t('Account')}>
-        {(accounts.length > 0 ? accounts : [{ owed: '0', currency: org.currency }]).map(
-          ({ owed, currency }) => (
+        {(accounts.length > 0 ? accounts : [{ owed: '0', loan: '0', currency: org.currency }]).map(
+          ({ owed, loan, currency }) => (
             <Column key={currency} role="group" aria-label={t('Balance')}>
               <Text variant="small">
                 {Number(owed) < 0 ? t('The producer owes') : t('Owed to the producer')}
@@ -44,6 +44,13 @@ export function ProducerAccount({ producerId }: { producerId: string }): ReactNo
               <Text variant="title" color="primary">
                 {formatMoney(unsigned(owed), currency)}
               </Text>
+              {Number(loan) > 0 && (
+                <Text color="muted">
+                  {t('Beside it, {{amount}} is left of their loan for inputs.', {
+                    amount: formatMoney(loan, currency),
+                  })}
+                </Text>
+              )}
             </Column>
           ),
         )}

@@ -1,3 +1,7 @@
+import type { LocalDb } from '@trace/device/storage/tables';
+import type { Purchase } from '@trace/domain/ledger/records';
+import { costOf } from '@trace/domain/money/account';
+import { repaymentDue, repayPercentOn } from '@trace/domain/money/loans';
 import type { Price } from '@trace/domain/money/records';
 import { useLocal } from '~/data/queries';
 
@@ -5,13 +9,15 @@ export interface Balance {
   /** Negative while the producer owes. */
   owed: string;
   currency: string;
+  /** What is left of their loans, beside that. */
+  loan: string;
 }
 
 export const useBalances = (producerId: string | null | undefined): Balance[] | null | undefined =>
   useLocal(['accounts', producerId], (db) =>
     db
       .selectFrom('accounts')
-      .select(['owed', 'currency'])
+      .select(['owed', 'currency', 'loan'])
       .where('producer_id', '=', producerId ?? '')
       .execute(),
   );
@@ -25,3 +31,31 @@ export const usePrices = (): Price[] | null | undefined =>
       .orderBy('valid_from', 'desc')
       .execute(),
   );
+
+export interface Repayment {
+  amount: string;
+  percent: number;
+  /** Of the loans, before this. */
+  left: string;
+}
+
+export type Sale = Pick<Purchase, 'producer_id' | 'date' | 'net_g' | 'price_per_kg' | 'currency'>;
+
+/** What the rule of the producer's loans withholds from a purchase that is being made, if anything. */
+export async function readRepayment(db: LocalDb, sale: Sale): Promise<Repayment | undefined> {
+  const { producer_id, currency } = sale;
+  const account = await db
+    .selectFrom('accounts')
+    .select('loan')
+    .where('producer_id', '=', producer_id)
+    .where('currency', '=', currency)
+    .executeTakeFirst();
+  if (!account || Number(account.loan) === 0) return undefined;
+  const percent = repayPercentOn(
+    await db.selectFrom('loans').selectAll().where('producer_id', '=', producer_id).execute(),
+    sale,
+  );
+  return percent > 0
+    ? { amount: repaymentDue(costOf(sale), percent, account.loan, currency), percent, left: account.loan }
+    : undefined;
+}

@@ -1,5 +1,9 @@
+import { readSettings } from '@trace/device/storage/settings';
 import type { LocalDb } from '@trace/device/storage/tables';
+import { grievanceUrl } from '@trace/domain/fair-work/grievance-url';
 import { costOf, exactly } from '@trace/domain/money/account';
+import { repayPercentOn } from '@trace/domain/money/loans';
+import { toString as drawQr } from 'qrcode';
 import { Share } from 'react-native';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { html, printHtml } from '~/features/printing/html';
@@ -14,6 +18,8 @@ export interface Slip {
   heading: string[];
   rows: [label: string, value: string][];
   totals: [label: string, value: string][];
+  /** Where a concern can be raised, if the organization has someone to read it. */
+  grievances?: { url: string; caption: string };
 }
 
 async function frameOf(
@@ -40,9 +46,11 @@ async function frameOf(
     t,
     locale,
     heading: [org.name, dotted(sayProducer(producer.name), producer.code)],
-    totals: accounts.map(({ owed, currency }) => [
-      owed.startsWith('-') ? t('You owe') : t('Owed to you'),
-      formatMoney(unsigned(owed), currency, locale),
+    totals: accounts.flatMap(({ owed, loan, currency }): Slip['totals'] => [
+      [owed.startsWith('-') ? t('You owe') : t('Owed to you'), formatMoney(unsigned(owed), currency, locale)],
+      ...(Number(loan) > 0
+        ? [[t('Left of your loan'), formatMoney(loan, currency, locale)] as [string, string]]
+        : []),
     ]),
   };
 }
@@ -58,12 +66,25 @@ export async function receiptOf(db: LocalDb, lotId: string): Promise<Slip> {
     .executeTakeFirstOrThrow();
   const { t, locale, ...frame } = await frameOf(db, purchase.producer_id, purchase.seller_name);
   const { currency } = purchase;
-  const { deducted, cash } = settlementOf(await readStatement(db, purchase.producer_id), purchase);
+  const lent = await db
+    .selectFrom('loans')
+    .selectAll()
+    .where('producer_id', '=', purchase.producer_id)
+    .execute();
+  const [{ public_url }, staff] = [
+    await readSettings(db),
+    await db.selectFrom('users').select('roles').where('deleted_at', 'is', null).execute(),
+  ];
+  const isHeard = public_url && staff.some(({ roles }) => roles.includes('case_worker'));
+  const { repaid, deducted, cash } = settlementOf(await readStatement(db, purchase.producer_id), purchase);
   const ifAny = (label: string, amount: string): Slip['rows'] =>
     Number(amount) > 0 ? [[label, formatMoney(amount, currency, locale)]] : [];
   return {
     ...frame,
     title: dotted(t('Receipt'), purchase.receipt_no),
+    grievances: isHeard
+      ? { url: grievanceUrl(public_url, purchase.org_id), caption: t('Raise a concern') }
+      : undefined,
     rows: [
       [t('Date'), formatDay(purchase.date, locale)],
       [t('Lot'), purchase.code],
@@ -72,6 +93,10 @@ export async function receiptOf(db: LocalDb, lotId: string): Promise<Slip> {
       [t('Net weight'), formatQuantity(purchase.net_g, 'kg', locale)],
       [t('Price per kg'), formatMoney(purchase.price_per_kg, currency, locale)],
       [t('Amount'), formatMoney(exactly(costOf(purchase), currency), currency, locale)],
+      ...ifAny(
+        t('Loan repayment, at {{percent}}% of each delivery', { percent: repayPercentOn(lent, purchase) }),
+        repaid,
+      ),
       ...ifAny(t('Advance deducted'), deducted),
       ...ifAny(t('Cash handed over'), cash),
       [t('Paid'), purchase.paid ? t('Yes') : t('No')],
@@ -111,7 +136,11 @@ const PAPERS = {
   </style>`,
 };
 
-export function printSlip({ title, heading, rows, totals }: Slip, paper: keyof typeof PAPERS): Promise<void> {
+export async function printSlip(
+  { title, heading, rows, totals, grievances }: Slip,
+  paper: keyof typeof PAPERS,
+): Promise<void> {
+  const code = grievances && { markup: await drawQr(grievances.url, { type: 'svg' }) };
   const row = ([label, value]: [string, string], className = ''): ReturnType<typeof html> =>
     html`<p class="${className}"><span>${label}</span><span>${value}</span></p>`;
   return printHtml(
@@ -133,6 +162,11 @@ export function printSlip({ title, heading, rows, totals }: Slip, paper: keyof t
         p span + span {
           margin-left: auto;
         }
+        figure {
+          width: 32mm;
+          margin: 3mm auto;
+          text-align: center;
+        }
         .total {
           border-top: 1.5pt solid black;
           font-weight: bold;
@@ -140,15 +174,17 @@ export function printSlip({ title, heading, rows, totals }: Slip, paper: keyof t
       </style>
       ${heading.map((line) => html`<div>${line}</div>`)}
       <h1>${title}</h1>
-      ${rows.map((each) => row(each))} ${totals.map((each) => row(each, 'total'))}`,
+      ${rows.map((each) => row(each))} ${totals.map((each) => row(each, 'total'))}
+      ${code && html`<figure>${code}${grievances.caption}</figure>`}`,
     paper === 'roll',
   );
 }
 
-export async function shareSlip({ title, heading, rows, totals }: Slip): Promise<void> {
+export async function shareSlip({ title, heading, rows, totals, grievances }: Slip): Promise<void> {
+  const last = grievances ? [[grievances.caption, grievances.url]] : [];
   await Share.share({
     title,
-    message: [...heading, title, ...[...rows, ...totals].map((row) => row.join(': '))].join('\n'),
+    message: [...heading, title, ...[...rows, ...totals, ...last].map((row) => row.join(': '))].join('\n'),
   }).catch((error: Error) => {
     // This is how a browser reports a share sheet that the user closed.
     if (error.name !== 'AbortError') throw error;

@@ -40,6 +40,12 @@ async function broughtForward(db: LocalDb, producerId: string, lines: readonly L
   });
 }
 
+function labelOf({ reverses_id, repays_loan, kind, amount }: Payment): string {
+  if (reverses_id) return msg('Reversal');
+  if (!repays_loan) return PAYMENT_KIND_LABELS[kind];
+  return amount.startsWith('-') ? msg('Repaid too much, and given back') : msg('Loan repayment');
+}
+
 /** Oldest first. */
 export async function readStatement(db: LocalDb, producerId: string, locale?: string): Promise<Line[]> {
   const bought = await db
@@ -60,7 +66,7 @@ export async function readStatement(db: LocalDb, producerId: string, locale?: st
     ...entries.map((entry) => ({
       ...entry,
       entry,
-      label: entry.reverses_id ? msg('Reversal') : PAYMENT_KIND_LABELS[entry.kind],
+      label: labelOf(entry),
       detail: dotted(entry.reference, entry.note),
       amount: exactly(effectOf(entry), entry.currency),
     })),
@@ -69,8 +75,11 @@ export async function readStatement(db: LocalDb, producerId: string, locale?: st
   return [...(await broughtForward(db, producerId, lines)), ...lines];
 }
 
-/** How a purchase was settled at the scale: what it paid off of an advance, and the cash handed over with it. */
-export function settlementOf(lines: readonly Line[], purchase: Purchase): { deducted: string; cash: string } {
+/** How a purchase was settled at the scale: what it paid off of loans and of an advance, and the cash handed over with it. */
+export function settlementOf(
+  lines: readonly Line[],
+  purchase: Purchase,
+): Record<'repaid' | 'deducted' | 'cash', string> {
   const { id, currency, date } = purchase;
   const account = lines.filter((line) => line.currency === currency);
   const place = account.findIndex((line) => line.id === id);
@@ -82,9 +91,16 @@ export function settlementOf(lines: readonly Line[], purchase: Purchase): { dedu
   const paidAfter = account
     .slice(place, next < 0 ? undefined : next)
     .filter((line) => isCash(line) && !line.entry?.purchase_id && line.date === date);
-  const cash = sumOf([...account.filter(isWithIt), ...paidAfter]).neg();
+  const repaid = sumOf(account.filter((line) => isWithIt(line) && line.entry?.repays_loan)).neg();
+  const cash = sumOf([...account.filter(isWithIt), ...paidAfter])
+    .neg()
+    .minus(repaid);
   const debt = sumOf(account.slice(0, place).filter((line) => !isWithIt(line))).neg();
-  const unpaid = costOf(purchase).minus(cash);
+  const unpaid = costOf(purchase).minus(cash).minus(repaid);
   const deducted = debt.lt(unpaid) ? debt : unpaid;
-  return { deducted: exactly(deducted.gt(0) ? deducted : 0, currency), cash: exactly(cash, currency) };
+  return {
+    repaid: exactly(repaid, currency),
+    deducted: exactly(deducted.gt(0) ? deducted : 0, currency),
+    cash: exactly(cash, currency),
+  };
 }

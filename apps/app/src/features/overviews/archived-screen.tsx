@@ -1,4 +1,3 @@
-import { Found } from '~/ui/found';
 import type { LocalDb, Tables } from '@trace/device/storage/tables';
 import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
 import { sectionCommands } from '@trace/domain/base/organizations/sections';
@@ -8,12 +7,14 @@ import type { Command } from '@trace/domain/engine/command';
 import { Refusal } from '@trace/domain/engine/refusals';
 import { statementCommands } from '@trace/domain/eudr/commands';
 import { productCommands } from '@trace/domain/exchange/products';
+import { personCommands } from '@trace/domain/fair-work/people';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { priceCommands } from '@trace/domain/money/prices';
 import { processTypeCommands } from '@trace/domain/processing/processes';
 import { activityCommands, projectCommands } from '@trace/domain/projects/commands';
 import { resourceCommands } from '@trace/domain/projects/resources';
+import { supplyCommands } from '@trace/domain/projects/supplies';
 import { certificateCommands } from '@trace/domain/standards/certificates';
 import { requirementCommands } from '@trace/domain/standards/requirements';
 import { hasWords } from '@trace/domain/values/text';
@@ -28,6 +29,7 @@ import { useWorkplace } from '~/data/workplace';
 import { dotted, formatDay } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import { Button } from '~/ui/button';
+import { Found } from '~/ui/found';
 import { SearchInput } from '~/ui/input';
 import { tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
@@ -121,6 +123,14 @@ const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
     detail: nameOf('projects', 'project_id'),
     parent: 'project_id',
   },
+  people: {
+    title: msg('People'),
+    back: '/fair-work/people',
+    restore: personCommands.restore,
+    detail: nameOf('producers', 'producer_id'),
+    only: 'consent',
+  },
+  supplies: { title: msg('Stock of inputs'), back: '/projects/inputs', restore: supplyCommands.restore },
   resources: {
     title: msg('Resource plan'),
     back: '/projects',

@@ -1,4 +1,3 @@
-import { Found } from '~/ui/found';
 import type { LocalColumns } from '@trace/device/storage/tables';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
 import type { Plot } from '@trace/domain/farms/plots/records';
@@ -17,11 +16,13 @@ import { usePlot, usePlotsInView } from '~/features/farms/plots/queries';
 import { useProducer } from '~/features/farms/producers/queries';
 import { MapView } from '~/features/map/map-view';
 import { Photo } from '~/features/photos/photo';
+import { FarmPlan, PlotYields } from '~/features/projects/farm-plan';
 import { useRestore } from '~/forms/use-archive';
 import { dotted, formatDay, formatHectares, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
+import { Found } from '~/ui/found';
 import { Item } from '~/ui/item';
 import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
@@ -76,6 +77,8 @@ function PlotPage({ plot }: { plot: Plot & LocalColumns }): ReactNode {
         {plot.photo_key && <Photo photoKey={plot.photo_key} />}
       </Card>
       <PlotScreening id={plot.id} isSynced={plot.sync_state === 'synced'} />
+      <FarmPlan producerId={plot.producer_id} plotId={plot.id} />
+      <PlotYields plot={plot} />
       {producer && (
         <Card list>
           <Item

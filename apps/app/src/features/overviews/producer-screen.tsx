@@ -1,6 +1,7 @@
-import { Found } from '~/ui/found';
 import { recordPurchase } from '@trace/domain/buying/purchase';
 import { furtherColumns } from '@trace/domain/engine/record-type';
+import { reportCase } from '@trace/domain/fair-work/cases';
+import { cases, householdVisits, people } from '@trace/domain/fair-work/records';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
 import { plots } from '@trace/domain/farms/plots/records';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
@@ -11,6 +12,7 @@ import { accounts } from '@trace/domain/money/records';
 import { standings } from '@trace/domain/standings/records';
 import { useLocalSearchParams } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Flag from 'lucide-react-native/icons/flag';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
@@ -21,6 +23,10 @@ import { useCustomFacts } from '~/features/base/custom-fields/fields';
 import { SyncBadge } from '~/features/base/sync-badge';
 import { ProducerPurchases } from '~/features/buying/producer-purchases';
 import { ProducerEstimates } from '~/features/claims/producer-estimates';
+import { NewCaseDialog } from '~/features/fair-work/case-dialogs';
+import { ProducerCases } from '~/features/fair-work/case-rows';
+import { HouseholdVisits } from '~/features/fair-work/household-visits';
+import { ProducerPeople } from '~/features/fair-work/people';
 import { ProducerPlots } from '~/features/farms/plots/producer-plots';
 import { GENDER_LABELS, sayProducer, STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { MergeDialog } from '~/features/farms/producers/merge-dialog';
@@ -31,6 +37,7 @@ import { Photo } from '~/features/photos/photo';
 import { usePrintCards } from '~/features/printing/producer-cards';
 import { Consent } from '~/features/privacy/consent';
 import { ProducerActivities } from '~/features/projects/activity-cards';
+import { FarmPlan } from '~/features/projects/farm-plan';
 import { ProducerStandings } from '~/features/standings/producer-standings';
 import { FieldValue } from '~/features/sync/field-value';
 import { useArchive, useRestore } from '~/forms/use-archive';
@@ -39,6 +46,7 @@ import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { EarlierOf } from '~/ui/earlier';
 import { Facts } from '~/ui/facts';
+import { Found } from '~/ui/found';
 import { Row, TwoColumns } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
@@ -67,7 +75,7 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
   const printCard = usePrintCards(async () => [producer], t('Print card'));
   const archive = useArchive(producerCommands.archive, producer, producer.name);
   const restore = useRestore(producerCommands.restore, producer.consent && producer, producer.name);
-  const [isMerging, setMerging] = useState(false);
+  const [[isMerging, setMerging], [isReporting, setReporting]] = [useState(false), useState(false)];
   return (
     <Screen
       title={sayProducer(producer.name)}
@@ -93,6 +101,9 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
           },
         producer.consent &&
           can(mergeProducers) && { label: t('Merge'), icon: Merge, onPress: () => setMerging(true) },
+        producer.consent &&
+          can(reportCase) &&
+          !reads(cases) && { label: t('Report a concern'), icon: Flag, onPress: () => setReporting(true) },
         archive,
         restore,
       ]}
@@ -101,6 +112,7 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
         <Notice tone="neutral">{t('Archived on {{day}}.', { day: formatDay(producer.deleted_at) })}</Notice>
       )}
       {isMerging && <MergeDialog from_id={id} onClose={() => setMerging(false)} />}
+      {isReporting && <NewCaseDialog producerId={id} onClose={() => setReporting(false)} />}
       <SuffixNotice producer={producer} />
       <MergedRecords producerId={id} />
       <Card>
@@ -138,7 +150,11 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
         {reads(accounts) && <ProducerEstimates producerId={id} />}
         {reads(purchases) && <ProducerPurchases producerId={id} />}
         {reads(standings) && <ProducerStandings producer={producer} />}
+        <FarmPlan producerId={id} />
         <ProducerActivities producerId={id} />
+        {reads(people) && <ProducerPeople producer={producer} />}
+        {reads(householdVisits) && <HouseholdVisits producer={producer} />}
+        {reads(cases) && <ProducerCases producerId={id} />}
         <Consent producer={producer} />
       </TwoColumns>
     </Screen>

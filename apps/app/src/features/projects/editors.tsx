@@ -8,10 +8,10 @@ import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm, useRecordForm } from '~/forms/use-command-form';
 import type { Form } from '~/forms/use-form';
 import { t } from '~/i18n/t';
-import { optionsOf } from '~/ui/choice';
+import { namedOptions, optionsOf } from '~/ui/choice';
 import { Grid } from '~/ui/layout';
-import { ACTIVITY_LOOKS, PROJECT_LOOKS, TALLY_LABELS } from './labels';
-import { useAssignees } from './queries';
+import { ACTIVITY_LOOKS, PROJECT_LOOKS, sayLoanTerms, TALLY_LABELS } from './labels';
+import { useAssignees, useSupplies } from './queries';
 
 function Dates({ form }: { form: Form }): ReactNode {
   return (
@@ -66,7 +66,10 @@ export function ActivityEditor({
     onSaved: onClose,
   });
   const assignees = useAssignees();
-  const needsUnit = form.state.watch('tally') !== 'producers' || Boolean(stored?.unit);
+  const stock = useSupplies() ?? [];
+  const handsOut = form.state.watch('tally') === 'quantity';
+  const supply = stock.find(({ id }) => handsOut && id === form.state.watch('supply_id'));
+  const needsUnit = !supply && (form.state.watch('tally') !== 'producers' || Boolean(stored?.unit));
   return (
     <FormDialog
       form={form}
@@ -91,13 +94,23 @@ export function ActivityEditor({
             : undefined
         }
       />
+      {handsOut && stock.length > 0 && (
+        <PickerField
+          form={form}
+          name="supply_id"
+          label={t('Out of the stock of')}
+          hint={supply && sayLoanTerms(supply)}
+          optional
+          options={namedOptions(stock)}
+        />
+      )}
       <Grid min={130}>
         <NumberField
           form={form}
           name="target"
           label={t('Target')}
           optional
-          suffix={needsUnit ? undefined : t('producers')}
+          suffix={needsUnit ? undefined : (supply?.unit ?? t('producers'))}
         />
         {needsUnit && <TextField form={form} name="unit" label={t('Unit')} optional />}
       </Grid>

@@ -1,4 +1,3 @@
-import { Found } from '~/ui/found';
 import { activityCommands, projectCommands } from '@trace/domain/projects/commands';
 import { activities, resources, type Project } from '@trace/domain/projects/records';
 import { useLocalSearchParams } from 'expo-router';
@@ -14,6 +13,8 @@ import { useArchive, useArchivedLink, useRestore } from '~/forms/use-archive';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
+import { Facts } from '~/ui/facts';
+import { Found } from '~/ui/found';
 import { Column, Row } from '~/ui/layout';
 import { useListParams } from '~/ui/list-params';
 import { tryAction } from '~/ui/overlays';
@@ -23,7 +24,7 @@ import { Badge, Notice } from '~/ui/status';
 import { Tabs } from '~/ui/tabs';
 import { Text } from '~/ui/text';
 import { ActivityEditor, ProjectEditor } from './editors';
-import { PROJECT_LOOKS, sayDates } from './labels';
+import { PROJECT_LOOKS, sayDates, sayFunding } from './labels';
 import { Participants } from './participants';
 import { Plan } from './plan/plan';
 import { selectActivities, useProject } from './queries';
@@ -42,6 +43,14 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
   const view = params.values.view ?? 'activities';
   const rows = useLocal(['project activities', project.id], () =>
     selectActivities(db).where('project_id', '=', project.id).orderBy('activities.start').execute(),
+  );
+  const funding = useLocal(['project funding', project.id], () =>
+    db
+      .selectFrom('premiums')
+      .select(['project_amount as amount', 'currency'])
+      .where('project_id', '=', project.id)
+      .where('reversed_on', 'is', null)
+      .execute(),
   );
   const archive = useArchive(projectCommands.archive, project, project.name, () => goBack('/projects'));
   const restore = useRestore(projectCommands.restore, project, project.name);
@@ -89,6 +98,7 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
           <Text color="muted">{project.goal}</Text>
         </Column>
       </Row>
+      {funding && funding.length > 0 && <Facts facts={[[t('From premiums'), sayFunding(funding)]]} />}
       <Tabs
         value={view}
         onChange={(chosen) => params.set({ view: chosen })}

@@ -1,5 +1,5 @@
 import { projectCommands } from '@trace/domain/projects/commands';
-import { overbooked, overspent } from '@trace/domain/projects/plan';
+import { overbooked, overspent, staffOf } from '@trace/domain/projects/plan';
 import Target from 'lucide-react-native/icons/target';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -33,7 +33,7 @@ function OpenProjects(): ReactNode {
     {
       icon: Users,
       label: t('Overbooked staff'),
-      count: new Set(overbooked(plans).map(({ name }) => name)).size,
+      count: new Set(overbooked(plans).flatMap(({ rows }) => rows.map(staffOf))).size,
     },
   ];
   return (

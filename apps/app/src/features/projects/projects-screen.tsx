@@ -1,3 +1,4 @@
+import Sprout from 'lucide-react-native/icons/sprout';
 import { matches } from '@trace/device/search';
 import { projectCommands } from '@trace/domain/projects/commands';
 import { projects, resources, type ProjectState } from '@trace/domain/projects/records';
@@ -57,6 +58,7 @@ export function ProjectsScreen(): ReactNode {
         }
         actions={[
           { label: t('Activities'), icon: ListChecks, href: '/projects/activities' },
+          { label: t('Stock of inputs'), icon: Sprout, href: '/projects/inputs' },
           archived,
           reads(resources) && { label: t('Resources'), icon: Wallet, href: '/projects/resources' },
         ]}

@@ -1,7 +1,13 @@
 import type { LocalDb, Tables } from '@trace/device/storage/tables';
 import { hasAnyRole } from '@trace/domain/engine/roles';
 import type { Gender } from '@trace/domain/farms/producers/records';
-import { PROJECT_ROLES, type Activity, type Project, type Resource } from '@trace/domain/projects/records';
+import {
+  PROJECT_ROLES,
+  type Activity,
+  type Project,
+  type Resource,
+  type Supply,
+} from '@trace/domain/projects/records';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { useLocal } from '~/data/queries';
 import { GENDER_LABELS } from '~/features/farms/producers/labels';
@@ -91,3 +97,8 @@ export async function readReach(db: LocalDb, activityIds: readonly string[]): Pr
   }
   return { gender: await by('gender'), region: await by('region') };
 }
+
+export const useSupplies = (): Supply[] | undefined =>
+  useLocal(['supplies'], (db) =>
+    db.selectFrom('supplies').selectAll().where('deleted_at', 'is', null).orderBy('search').execute(),
+  ) ?? undefined;

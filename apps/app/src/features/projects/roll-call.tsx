@@ -1,6 +1,7 @@
 import { refuse } from '@trace/domain/engine/refusals';
 import { recordAttendance } from '@trace/domain/projects/attendance';
 import type { Activity } from '@trace/domain/projects/records';
+import { worthOf } from '@trace/domain/projects/supplies';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
@@ -10,7 +11,7 @@ import { holderOf } from '~/features/farms/producers/card-holders';
 import { ProducerPicker } from '~/features/farms/producers/producer-picker';
 import { readCardHolder } from '~/features/farms/producers/queries';
 import { Scanner } from '~/features/scanning/scanner';
-import { dotted, readEntry } from '~/i18n/format';
+import { dotted, formatMoney, readEntry } from '~/i18n/format';
 import { sayError, t } from '~/i18n/t';
 import { Button, IconButton } from '~/ui/button';
 import { Card } from '~/ui/card';
@@ -20,6 +21,8 @@ import { confirm } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
 import { Notice } from '~/ui/status';
 import type { Tone } from '~/ui/theme';
+import { sayLoanTerms, sayStock } from './labels';
+import { useSupplies } from './queries';
 
 /** The project's participants who are not recorded yet, to tick off from a paper list. */
 function Expected({ activity, onPick }: { activity: Activity; onPick: (id: string) => void }): ReactNode {
@@ -72,6 +75,7 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
   const [each, setEach] = useState('');
   const [last, setLast] = useState<{ tone: Tone; text: string }>();
   const handsOut = activity.tally === 'quantity';
+  const supply = useSupplies()?.find(({ id }) => id === activity.supply_id);
 
   async function record(named: string): Promise<typeof last> {
     const received = handsOut ? Number(readEntry(each)) : undefined;
@@ -92,7 +96,21 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
       yes: t('Record again'),
     };
     if (earlier && !(handsOut && (await confirm(again)))) return { tone: 'warn', text: again.text };
-    await device.run(recordAttendance, { activity_id: activity.id, producer_id, received });
+    const short = supply &&
+      received &&
+      received > supply.in_stock && {
+        title: t('More than is in stock?'),
+        text: t('The stock shows {{quantity}}.', { quantity: sayStock(supply) }),
+        yes: t('Hand out'),
+      };
+    if (short && !(await confirm(short))) return { tone: 'warn', text: short.text };
+
+    const { unit_price, currency = '' } = supply ?? {};
+    await device.run(recordAttendance, { activity_id: activity.id, producer_id, received, unit_price });
+    if (unit_price && received) {
+      const amount = formatMoney(worthOf(received, unit_price, currency), currency);
+      return { tone: 'good', text: t('{{name}} is recorded, with a loan of {{amount}}.', { name, amount }) };
+    }
     return { tone: 'good', text: t('{{name}} is recorded.', { name }) };
   }
   async function recordCard(text: string): Promise<typeof last> {
@@ -112,6 +130,10 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
             onChangeText={setEach}
             inputMode="decimal"
             suffix={activity.unit ?? undefined}
+            hint={
+              supply &&
+              dotted(t('{{quantity}} in stock', { quantity: sayStock(supply) }), sayLoanTerms(supply))
+            }
           />
         )}
         {isScanning && <Scanner readsBarcodes onScan={(text) => show(recordCard(text))} />}

@@ -2,13 +2,25 @@ import { LANGUAGE_NAMES } from '@trace/domain/locales/languages';
 import { HOST_LABELS, KIND_LABELS as CUSTOM_KIND_LABELS } from '~/features/base/custom-fields/labels';
 import { FACILITY_KIND_LOOKS, MODULE_WORDS, ROLE_LABELS, UNIT_LABELS } from '~/features/base/labels';
 import { SCREENING_LOOKS } from '~/features/eudr/labels';
+import {
+  CASE_KIND_LABELS,
+  CASE_SEVERITY_LABELS,
+  CONTRACT_LABELS,
+  OUTCOME_LABELS,
+  PERSON_KIND_LABELS,
+  STEP_LABELS,
+  WAGE_PERIOD_LABELS,
+} from '~/features/fair-work/labels';
 import { GENDER_LABELS, STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { DISCLOSURE_LABELS } from '~/features/ledger/labels';
 import { CASH_KIND_LABELS, METHOD_LABELS, PAYMENT_KIND_LABELS } from '~/features/money/labels';
 import {
   ACTIVITY_LOOKS,
+  FARM_ACTION_LOOKS,
   KIND_LABELS as RESOURCE_KIND_LABELS,
+  LINE_SOURCE_LABELS,
   PROJECT_LOOKS,
+  SUPPLY_ENTRY_LABELS,
   TALLY_LABELS,
 } from '~/features/projects/labels';
 import { ANSWER_LOOKS, CUSTODY_LABELS, SCOPE_LABELS, SEVERITY_LOOKS } from '~/features/standards/labels';
@@ -25,6 +37,10 @@ export const entryFor = <Value>(
 /** For the fields that stand for no column, or for one whose label would mislead. */
 export const FIELD_LABELS: Record<string, string> = {
   activity_id: msg('Activity'),
+  'case kind': msg('Kind'),
+  is_clear: msg('The harm was not found again'),
+  'case.add_step text': msg('What was done or found'),
+  repayment: msg('Loan repayment'),
   agent_id: msg('Agent'),
   answers: msg('Answers'),
   buyer: msg('Buyer'),
@@ -104,6 +120,16 @@ export const CHOICE_WORDS: Record<string, Parameters<typeof optionsOf>[0]> = {
   'activity state': ACTIVITY_LOOKS,
   applies_to: HOST_LABELS,
   'cash kind': CASH_KIND_LABELS,
+  'case kind': CASE_KIND_LABELS,
+  'case.add_step kind': STEP_LABELS,
+  'case severity': CASE_SEVERITY_LABELS,
+  contract: CONTRACT_LABELS,
+  'farm_action state': FARM_ACTION_LOOKS,
+  outcome: OUTCOME_LABELS,
+  'person kind': PERSON_KIND_LABELS,
+  source: LINE_SOURCE_LABELS,
+  'supply_entry kind': SUPPLY_ENTRY_LABELS,
+  wage_per: WAGE_PERIOD_LABELS,
   claim: { restore: msg('Restore'), withdraw: msg('Withdraw') },
   custody: CUSTODY_LABELS,
   'custom_field kind': CUSTOM_KIND_LABELS,

@@ -5,7 +5,7 @@ import { coded, input, rolesInput, timeZoneInput } from '../../engine/input.ts';
 import { MODULES, ORG_TYPES, organizations } from '../../engine/organization.ts';
 import { classed } from '../../engine/personal-fields.ts';
 import { refuse } from '../../engine/refusals.ts';
-import { rolesOpenTo } from '../../engine/roles.ts';
+import { founderRoles, rolesOpenTo } from '../../engine/roles.ts';
 import { sectionIdsInput, users } from './records.ts';
 
 export const foundingInput = z.strictObject({
@@ -26,7 +26,7 @@ export const foundingInput = z.strictObject({
 /** Sent by the server's operator alone, so it is not among the commands that `POST /sync` takes. */
 export const foundOrganization = defineCommand({
   type: 'organization.found',
-  summary: 'Creates an organization with its first admin, who holds every role.',
+  summary: 'Creates an organization with its first admin, who holds every role but `case_worker`.',
   schema: foundingInput.extend({ admin_id: input.id, time_zone: timeZoneInput }),
   roles: ['admin'],
   reads: ({ admin_id }, view) => void view.get(users, admin_id),
@@ -37,7 +37,7 @@ export const foundOrganization = defineCommand({
       id: admin_id,
       name: admin_name ?? admin_email.replace(/@.*/, ''),
       email: admin_email,
-      roles: rolesOpenTo(org.type),
+      roles: founderRoles(org.type),
     });
   },
 });

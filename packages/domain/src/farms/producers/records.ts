@@ -58,7 +58,7 @@ export const producers = defineRecord({
     distinct_from: open(withDefault(column.json(z.array(z.guid())), [])),
   },
   isEvidence: true,
-  readers: [...FIELD_ROLES, 'project_manager'],
+  readers: [...FIELD_ROLES, 'project_manager', 'case_worker'],
   glimpses: { facility_operator: ['code', 'name', 'region', 'country', 'section_id'] },
   indexes: ['code', 'code_key', 'wanted_code', 'merged_into', 'card', 'national_id', 'section_id'],
   searchable: ['name', 'code'],

@@ -1,4 +1,3 @@
-import { Found } from '~/ui/found';
 import { periodWithKey } from '@trace/domain/base/seasons/periods';
 import { reversePremium } from '@trace/domain/money/premiums';
 import type { Premium } from '@trace/domain/money/records';
@@ -16,10 +15,11 @@ import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
+import { Found } from '~/ui/found';
 import { Row } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
-import { SharesCard, useCertifiedGrams } from './shares';
+import { SharesCard, useSharing } from './shares';
 
 function PremiumPage({ premium }: { premium: Premium }): ReactNode {
   const { id, commodity_id, season, standard_id, amount, currency, reversed_on } = premium;
@@ -38,7 +38,14 @@ function PremiumPage({ premium }: { premium: Premium }): ReactNode {
       amount: share.amount,
       detail: reversals.has(share.id) ? dotted(t('Taken back'), reversals.get(share.id)?.note) : undefined,
     }));
-  const certified = useCertifiedGrams({ commodity_id, season, standard_id });
+  const certified = useSharing(commodity_id, premium)?.grams;
+  const project = useLocal(['funded project', premium.project_id], (db) =>
+    db
+      .selectFrom('projects')
+      .select('name')
+      .where('id', '=', premium.project_id ?? '')
+      .executeTakeFirst(),
+  );
   const certified_g = certified ? sum(certified.values(), Number) : premium.certified_g;
   return (
     <Screen
@@ -50,7 +57,7 @@ function PremiumPage({ premium }: { premium: Premium }): ReactNode {
       {!reversed_on && certified_g !== premium.certified_g && (
         <Notice tone="warn">
           {t(
-            'The season now has {{quantity}} certified. To share by that, take the premium back and distribute it again.',
+            'The season now has {{quantity}} that earn it. To share by that, take the premium back and distribute it again.',
             {
               quantity: formatQuantity(certified_g),
             },
@@ -61,7 +68,16 @@ function PremiumPage({ premium }: { premium: Premium }): ReactNode {
         <Facts
           facts={[
             [t('Amount'), formatMoney(amount, currency)],
-            [t('Certified'), formatQuantity(premium.certified_g)],
+            [
+              premium.all_deliveries ? t('All deliveries') : t('Certified'),
+              formatQuantity(premium.certified_g),
+            ],
+            [t('Rate per kg'), premium.rate_per_kg && formatMoney(premium.rate_per_kg, currency)],
+            ...premium.grade_rates.map(
+              ({ grade, rate_per_kg }) =>
+                [grade, t('{{price}} per kg', { price: formatMoney(rate_per_kg, currency) })] as const,
+            ),
+            [project?.name ?? '', project && formatMoney(premium.project_amount, currency)],
             [t('Standard'), standard_id && standardName(standards, standard_id)],
             [t('Date'), formatDay(premium.date)],
             [t('Taken back'), reversed_on && formatDay(reversed_on)],

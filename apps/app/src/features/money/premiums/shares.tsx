@@ -1,5 +1,4 @@
-import { certifiedGrams } from '@trace/domain/money/premiums';
-import type { Premium } from '@trace/domain/money/records';
+import { sharePremium, type Offer, type Sharing } from '@trace/domain/money/premium-shares';
 import type { ReactNode } from 'react';
 import { useListed } from '~/data/listed';
 import { useLocal } from '~/data/queries';
@@ -10,20 +9,17 @@ import { moneyCells } from '~/ui/exported';
 import { RowsCard } from '~/ui/rows-card';
 import { Text } from '~/ui/text';
 
-export type Terms = Pick<Premium, 'commodity_id' | 'season' | 'standard_id'>;
-
-/** The grams by which a premium on these terms would be shared today. */
-export function useCertifiedGrams(terms: Terms): Map<string, number> | undefined {
-  const entries = useLocal(['certified grams', terms], async (db) => {
-    const delivered = await db
+/** Who would get what of a premium on these terms today. */
+export function useSharing(commodityId: string, offer: Offer | undefined): Sharing | undefined {
+  const found = useLocal(['deliveries of', commodityId], async (db) => ({
+    calendar: await db.selectFrom('seasons').selectAll().execute(),
+    delivered: await db
       .selectFrom('purchases')
-      .select(['producer_id', 'date', 'net_g', 'certified_share', 'claims'])
-      .where('commodity_id', '=', terms.commodity_id)
-      .where('certified_share', '>', 0)
-      .execute();
-    return [...certifiedGrams(delivered, await db.selectFrom('seasons').selectAll().execute(), terms)];
-  });
-  return entries ? new Map(entries) : undefined;
+      .select(['producer_id', 'date', 'net_g', 'certified_share', 'claims', 'grade', 'deleted_at'])
+      .where('commodity_id', '=', commodityId)
+      .execute(),
+  }));
+  return found && offer ? sharePremium(found.delivered, found.calendar, offer) : undefined;
 }
 
 export interface Portion {
@@ -65,7 +61,7 @@ export function SharesCard({
         trailing: <Text variant="strong">{formatMoney(amount, currency)}</Text>,
         href: isLinked ? `/producers/${id}` : undefined,
       })}
-      empty={t('Nobody delivered certified kilograms in this season.')}
+      empty={t('Nobody gets a share on these terms.')}
     />
   );
 }

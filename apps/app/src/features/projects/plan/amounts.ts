@@ -31,3 +31,7 @@ export const setAmounts = (
     ...lineOf(line),
     cells: amounts.map((amount, index) => ({ month: months[index] as string, [side]: amount })),
   });
+
+/** Such an amount comes from the records, and cannot be typed over. */
+export const isCounted = ({ rows }: Sum, side: Side): boolean =>
+  side === 'actual' && rows.some(({ source }) => source !== 'typed');

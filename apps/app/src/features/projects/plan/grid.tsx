@@ -11,7 +11,7 @@ import { Text } from '~/ui/text';
 import { makeStyles, type ColorName } from '~/ui/theme';
 import { Touchable } from '~/ui/touchable';
 import { sayMeasure, sayVariance } from '../labels';
-import { readAmount, setAmounts, type Side } from './amounts';
+import { isCounted, readAmount, setAmounts, type Side } from './amounts';
 import { Cell, type CellInput } from './cell';
 
 interface Props {
@@ -99,18 +99,23 @@ export function PlanGrid({ rows, months, shown, side, onOpen }: Props): ReactNod
                       <Text color="primary">{line.name}</Text>
                     </Touchable>
                   </View>
-                  {shown.map((month, column) => (
-                    <View key={month} role="cell" style={styles.cell}>
-                      <Cell
-                        ref={(input) => void inputs.set(`${row} ${column}`, input)}
-                        label={`${line.name}, ${formatMonth(month)}`}
-                        amount={amountIn(line, month, side)}
-                        onSave={(amount) => setAmounts(device, line, side, [month], [amount])}
-                        onFocus={() => (focused.current = { row, column })}
-                        onMove={(down, right) => inputs.get(`${row + down} ${column + right}`)?.focus()}
-                      />
-                    </View>
-                  ))}
+                  {shown.map((month, column) =>
+                    isCounted(line, side) ? (
+                      figure(month, formatNumber(amountIn(line, month, side)), 'muted')
+                    ) : (
+                      <View key={month} role="cell" style={styles.cell}>
+                        {' '}
+                        <Cell
+                          ref={(input) => void inputs.set(`${row} ${column}`, input)}
+                          label={`${line.name}, ${formatMonth(month)}`}
+                          amount={amountIn(line, month, side)}
+                          onSave={(amount) => setAmounts(device, line, side, [month], [amount])}
+                          onFocus={() => (focused.current = { row, column })}
+                          onMove={(down, right) => inputs.get(`${row + down} ${column + right}`)?.focus()}
+                        />
+                      </View>
+                    ),
+                  )}
                   {totals(line)}
                 </View>
               ),

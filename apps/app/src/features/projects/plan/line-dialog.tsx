@@ -1,13 +1,20 @@
 import { input } from '@trace/domain/engine/input';
 import { refuse } from '@trace/domain/engine/refusals';
+import { SOURCES_BY_KIND } from '@trace/domain/projects/actuals';
 import { amountInput, spread } from '@trace/domain/projects/amounts';
 import type { Sum } from '@trace/domain/projects/plan';
-import { RESOURCE_KINDS, type ResourceKind } from '@trace/domain/projects/records';
+import {
+  LINE_SOURCES,
+  RESOURCE_KINDS,
+  type LineSource,
+  type ResourceKind,
+} from '@trace/domain/projects/records';
 import { removePlanLine, setPlanLine } from '@trace/domain/projects/resources';
 import { decimalsOf } from '@trace/domain/values/money';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useDevice } from '~/data/device';
+import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { currencyOptions } from '~/features/base/labels';
 import { ChoiceField, NumberField, PickerField, TextField } from '~/forms/fields';
@@ -16,15 +23,19 @@ import { useDraft } from '~/forms/use-draft';
 import { useForm } from '~/forms/use-form';
 import { formatMonth } from '~/i18n/format';
 import { t } from '~/i18n/t';
-import { optionsOf } from '~/ui/choice';
+import { namedOptions, optionsOf } from '~/ui/choice';
 import { Grid } from '~/ui/layout';
 import { confirm, tryAction } from '~/ui/overlays';
-import { KIND_LABELS } from '../labels';
+import { KIND_LABELS, LINE_SOURCE_LABELS } from '../labels';
+import { selectActivities } from '../queries';
 import { lineOf } from './amounts';
 
 const entry = z.object({
   kind: z.enum(RESOURCE_KINDS),
-  name: input.name,
+  name: input.name.nullish(),
+  user_id: input.id.nullish(),
+  source: z.enum(LINE_SOURCES),
+  activity_id: input.id.nullish(),
   currency: input.currency,
   unit: input.code.nullish(),
   whole: amountInput.nullish(),
@@ -43,16 +54,31 @@ interface Props {
 
 export function LineDialog({ projectId, months, lines, line, onClose }: Props): ReactNode {
   const [device, { org }] = [useDevice(), useWorkplace()];
+  const { source = 'typed', user_id, activity_id } = line?.rows[0] ?? {};
+  const choices = useLocal(['staff and activities', projectId], async (db) => ({
+    staff: await db
+      .selectFrom('users')
+      .select(['id', 'name'])
+      .where('deleted_at', 'is', null)
+      .orderBy('name')
+      .execute(),
+    activities: await selectActivities(db).where('project_id', '=', projectId).execute(),
+  }));
   const form = useForm({
     schema: entry,
     defaults: {
       kind: line?.kind ?? 'budget',
       name: line?.name,
+      source,
+      user_id,
+      activity_id,
       currency: org.currency,
       from: months[0],
       to: months.at(-1),
     },
-    async save({ kind, name, currency, whole, from, to, ...typed }) {
+    async save({ kind, currency, whole, from, to, ...typed }) {
+      const member = choices?.staff.find(({ id }) => kind === 'labor' && id === typed.user_id);
+      const name = member?.name ?? typed.name ?? refuse('field_required', { field: 'name' });
       const unit = line?.unit ?? { budget: currency, input: typed.unit ?? '', labor: 'days' }[kind];
       if (
         lines.some(
@@ -73,6 +99,9 @@ export function LineDialog({ projectId, months, lines, line, onClose }: Props): 
         unit,
         name: line?.name ?? name,
         new_name: name,
+        source: typed.source,
+        user_id: member?.id ?? null,
+        activity_id: typed.activity_id ?? null,
         cells: line || cells.length > 0 ? cells : [{ month: from }],
       });
       await draft.forget();
@@ -90,7 +119,7 @@ export function LineDialog({ projectId, months, lines, line, onClose }: Props): 
     if ((await confirm(question)) && (await tryAction(() => device.run(removePlanLine, lineOf(removed)))))
       onClose();
   }
-  const kind = form.state.watch('kind') as ResourceKind;
+  const [kind, counted] = form.state.watch(['kind', 'source']) as [ResourceKind, LineSource];
   const options = months.map((month) => ({ value: month, label: formatMonth(month) }));
   return (
     <FormDialog
@@ -101,16 +130,19 @@ export function LineDialog({ projectId, months, lines, line, onClose }: Props): 
       onClose={onClose}
     >
       {!line && <ChoiceField form={form} name="kind" label={t('Kind')} options={optionsOf(KIND_LABELS)} />}
-      <TextField
-        form={form}
-        name="name"
-        label={t('Name')}
-        hint={
-          kind === 'labor'
-            ? t("One person's name. Write it the same in every project, so that overbooking shows.")
-            : undefined
-        }
-      />
+      {kind === 'labor' && (
+        <PickerField
+          form={form}
+          name="user_id"
+          label={t('Member of staff')}
+          hint={t('For someone without an account, leave it and type their name.')}
+          optional
+          options={namedOptions(choices?.staff ?? [])}
+        />
+      )}
+      {!(kind === 'labor' && form.state.watch('user_id')) && (
+        <TextField form={form} name="name" label={t('Name')} />
+      )}
       {!line && kind === 'budget' && (
         <PickerField form={form} name="currency" label={t('Currency')} options={currencyOptions()} />
       )}
@@ -126,6 +158,21 @@ export function LineDialog({ projectId, months, lines, line, onClose }: Props): 
         <PickerField form={form} name="from" label={t('From')} options={options} />
         <PickerField form={form} name="to" label={t('To')} options={options} />
       </Grid>
+      <ChoiceField
+        form={form}
+        name="source"
+        label={t('Actual amounts from')}
+        options={SOURCES_BY_KIND[kind].map((value) => ({ value, label: t(LINE_SOURCE_LABELS[value]) }))}
+      />
+      {(counted === 'handouts' || counted === 'visits') && (
+        <PickerField
+          form={form}
+          name="activity_id"
+          label={t('Activity')}
+          optional={counted === 'visits'}
+          options={choices?.activities.map(({ id, title }) => ({ value: id, label: title }))}
+        />
+      )}
     </FormDialog>
   );
 }

@@ -9,7 +9,7 @@ import { Column, Row } from '~/ui/layout';
 import { Text } from '~/ui/text';
 import { Touchable } from '~/ui/touchable';
 import { sayMeasure } from '../labels';
-import { setAmounts } from './amounts';
+import { isCounted, setAmounts } from './amounts';
 import { Cell } from './cell';
 
 const SIDES = ['planned', 'actual'] as const;
@@ -46,14 +46,22 @@ export function PlanMonth({
             <Text color="primary">{line.name}</Text>
           </Touchable>
           <Row>
-            {SIDES.map((side) => (
-              <Cell
-                key={side}
-                label={`${line.name}, ${labels[side]}`}
-                amount={amountIn(line, month, side)}
-                onSave={(amount) => setAmounts(device, line, side, [month], [amount])}
-              />
-            ))}
+            {SIDES.map((side) =>
+              isCounted(line, side) ? (
+                <Column key={side} fill>
+                  <Text color="muted" align="right">
+                    {formatNumber(amountIn(line, month, side))}
+                  </Text>
+                </Column>
+              ) : (
+                <Cell
+                  key={side}
+                  label={`${line.name}, ${labels[side]}`}
+                  amount={amountIn(line, month, side)}
+                  onSave={(amount) => setAmounts(device, line, side, [month], [amount])}
+                />
+              ),
+            )}
           </Row>
         </Column>
       ))}

@@ -23,6 +23,7 @@ import { sayAmount, sayMeasure, sayVariance } from '../labels';
 import { readPlan } from '../queries';
 import type { Side } from './amounts';
 import { byLineAndMonth, planCells } from './cells';
+import { Expenses } from './expenses';
 import { PlanGrid } from './grid';
 import { LineDialog } from './line-dialog';
 import { PlanMonth } from './month';
@@ -148,6 +149,7 @@ export function Plan({ project }: { project: Project }): ReactNode {
           ) : (
             <PlanMonth rows={rows} month={shown[0] as string} onOpen={open} />
           )}
+          <Expenses projectId={project.id} rows={rows} />
           <Chart
             rows={rows}
             months={

@@ -80,6 +80,8 @@ const FIXED = Object.fromEntries(
     'purchase lot_code',
     'lot.undo_write_off lot_id',
     'audited_org_id',
+    'case_id',
+    'step_id',
     'credential_id',
     'entry_id',
     'event_id',

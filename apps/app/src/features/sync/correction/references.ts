@@ -32,6 +32,8 @@ export const SOURCES: Record<string, string> = {
   lot_ids: LOTS,
   org_id: PARTNERS,
   other_id: PRODUCERS,
+  owner_id: USERS,
+  person_id: named('people'),
   plot_id: `select plots.id as value, name || coalesce(' · ' || ref, '') as label, round(area_ha, 2) || ' ha' as detail,
     producers.search || ' ' || coalesce(plots.search, '') as search, plots.deleted_at is null as is_offered
     from plots join producers on producers.id = producer_id`,
@@ -43,11 +45,14 @@ export const SOURCES: Record<string, string> = {
     `code || ' ' || text`,
     `(select name || ' ' || edition from standards where id = standard_id)`,
   ),
+  resource_id: named('resources', 'name', 'month'),
   section_id: named('sections'),
   section_ids: named('sections'),
   standard_id: named('standards', `name || ' ' || edition`),
   to_facility: FACILITIES,
   to_org_id: PARTNERS,
+  supply_id: named('supplies'),
+  user_id: USERS,
 };
 
 export async function findOptions(db: LocalDb, source: string, typed: string): Promise<Option[]> {

@@ -1,0 +1,133 @@
+import { isLive } from '@trace/domain/audits/shares';
+import type { SharedFairWork } from '@trace/domain/fair-work/totals';
+import type { ProjectTotals } from '@trace/domain/projects/shared';
+import { useLocalSearchParams } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import type { ReactNode } from 'react';
+import type { Share } from '@trace/domain/audits/records';
+import { useListed } from '~/data/listed';
+import { useOnline } from '~/data/queries';
+import { useNow } from '~/data/today';
+import { FairWorkFigures, sayCount } from '~/features/fair-work/totals';
+import {
+  ACTIVITY_LOOKS,
+  progressOf,
+  sayAmount,
+  sayDates,
+  sayFunding,
+  sayMeasure,
+  sayProgress,
+} from '~/features/projects/labels';
+import { useShares } from '~/features/standards/queries';
+import { dotted, formatDay, formatNumber } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Card } from '~/ui/card';
+import { Bars } from '~/ui/charts/bars';
+import { Facts } from '~/ui/facts';
+import { Found } from '~/ui/found';
+import { TwoColumns } from '~/ui/layout';
+import { RowsCard } from '~/ui/rows-card';
+import { Screen } from '~/ui/screen';
+import { Online } from '~/ui/states';
+import { Text } from '~/ui/text';
+
+function useTotalsShared(): Share[] | undefined {
+  const now = useNow();
+  return useShares('to_org_id')?.filter((share) => share.scope !== 'standard_stats' && isLive(share, now));
+}
+
+/** On the Home of a buyer, a funder or an auditor. */
+export function SharedTotals(): ReactNode {
+  const listing = useListed(useTotalsShared(), 5);
+  if (!listing.total) return null;
+  return (
+    <RowsCard
+      title={t('Totals shared with you')}
+      listing={listing}
+      item={({ id, from_name, project_name, expires }) => ({
+        icon: ChartColumn,
+        title: project_name ?? t('Fair work'),
+        detail: dotted(from_name, t('Until {{day}}', { day: formatDay(expires) })),
+        href: `/shared?share=${id}`,
+      })}
+      empty=""
+    />
+  );
+}
+
+function ProjectFigures({ totals }: { totals: ProjectTotals }): ReactNode {
+  const { project, participants, activities, plan, premiums } = totals;
+  return (
+    <>
+      <Card>
+        {project.goal && <Text>{project.goal}</Text>}
+        <Facts
+          facts={[
+            [t('Dates'), sayDates(project)],
+            [t('Funder'), project.funder],
+            [t('Participants'), sayCount(participants)],
+            [t('From premiums'), sayFunding(premiums)],
+          ]}
+        />
+      </Card>
+      <TwoColumns>
+        <Card title={t('Activities')}>
+          <Bars
+            bars={activities.map((each) => ({
+              key: each.id,
+              label: each.title,
+              detail: t(ACTIVITY_LOOKS[each.state].label),
+              share: progressOf(each),
+              figure: sayProgress(each),
+            }))}
+          />
+        </Card>
+        {plan.length > 0 && (
+          <Card title={t('Planned and actual')}>
+            <Bars
+              bars={plan.map((sum) => ({
+                key: sum.kind + sum.unit,
+                label: sayMeasure(sum),
+                share: sum.actual && sum.actual / sum.planned,
+                figure: t('{{actual}} of {{target}}', {
+                  actual: formatNumber(sum.actual),
+                  target: sayAmount(sum.planned, sum),
+                }),
+              }))}
+            />
+          </Card>
+        )}
+      </TwoColumns>
+    </>
+  );
+}
+
+function TotalsPage({ share }: { share: Share }): ReactNode {
+  const totals = useOnline<{ fair_work?: SharedFairWork; project?: ProjectTotals }>(
+    `/api/shares/${share.id}/totals`,
+  );
+  return (
+    <Screen title={share.project_name ?? t('Fair work')} subtitle={share.from_name} back="/">
+      <Online query={totals}>
+        {({ fair_work, project }) => (
+          <>
+            {fair_work && <FairWorkFigures totals={fair_work} />}
+            {project && <ProjectFigures totals={project} />}
+            <Text variant="small">
+              {t('Counts of people are rounded to fives, so that nobody can be made out.')}
+            </Text>
+          </>
+        )}
+      </Online>
+    </Screen>
+  );
+}
+
+export function SharedTotalsScreen(): ReactNode {
+  const [{ share: id }, live] = [useLocalSearchParams<{ share?: string }>(), useTotalsShared()];
+  return (
+    <Found record={live && (live.find((share) => !id || share.id === id) ?? null)} back="/">
+      {(share) => <TotalsPage share={share} />}
+    </Found>
+  );
+}

@@ -1,0 +1,150 @@
+import { seasonOn } from '@trace/domain/base/seasons/periods';
+import type { Plot } from '@trace/domain/farms/plots/records';
+import { farmActionCommands } from '@trace/domain/projects/farm-plan';
+import { farmActions, type FarmAction } from '@trace/domain/projects/records';
+import { sum, toKg } from '@trace/domain/values/quantity';
+import { sql } from 'kysely';
+import { useState, type ReactNode } from 'react';
+import { useListing, useLocal } from '~/data/queries';
+import { useToday } from '~/data/today';
+import { useWorkplace } from '~/data/workplace';
+import { DayField } from '~/forms/day-field';
+import { ChoiceField, TextField } from '~/forms/fields';
+import { RecordEditor, type EditorProps } from '~/forms/record-editor';
+import { dotted, formatDay } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { Card } from '~/ui/card';
+import { Bars } from '~/ui/charts/bars';
+import { optionsOf } from '~/ui/choice';
+import { RowsCard } from '~/ui/rows-card';
+import { Badge } from '~/ui/status';
+import { Text } from '~/ui/text';
+import { FARM_ACTION_LOOKS } from './labels';
+
+function ActionEditor({ plotId, ...props }: EditorProps<FarmAction> & { plotId?: string }): ReactNode {
+  return (
+    <RecordEditor
+      {...props}
+      record={farmActions}
+      commands={farmActionCommands}
+      defaults={{ plot_id: plotId }}
+      words={{
+        add: t('Agree an action'),
+        edit: t('Follow up'),
+        save: t('Save action'),
+        name: props.stored?.text,
+      }}
+      fields={(form) => (
+        <>
+          <TextField form={form} name="text" label={t('What is to be done')} />
+
+          <DayField form={form} name="due" label={t('Due')} />
+          {props.stored && (
+            <>
+              <ChoiceField
+                form={form}
+                name="state"
+                label={t('State')}
+                options={optionsOf(FARM_ACTION_LOOKS)}
+              />
+              <TextField form={form} name="note" label={t('Found at the last visit')} optional multiline />
+            </>
+          )}
+        </>
+      )}
+    />
+  );
+}
+
+/** What a producer has agreed to do, on one plot or on all of theirs. */
+export function FarmPlan({ producerId, plotId }: { producerId: string; plotId?: string }): ReactNode {
+  const [{ can, reads }, today, [open, setOpen]] = [
+    useWorkplace(),
+    useToday(),
+    useState<{ stored?: FarmAction }>(),
+  ];
+  const listing = useListing(
+    ['farm plan', producerId, plotId],
+    (db) =>
+      db
+        .selectFrom('farm_actions')
+        .leftJoin('plots', 'plots.id', 'plot_id')
+        .selectAll('farm_actions')
+        .select('ref')
+        .where(plotId ? 'plot_id' : 'farm_actions.producer_id', '=', plotId ?? producerId)
+        .where('farm_actions.deleted_at', 'is', null)
+        .orderBy('state')
+        .orderBy('due'),
+    5,
+  );
+  const edits = can(farmActionCommands.create);
+  // An action is agreed on a plot's page. The producer's lists those that there are.
+  if (!reads(farmActions) || (!plotId && !listing.total)) return null;
+  return (
+    <>
+      <RowsCard
+        title={t('Farm plan')}
+        action={edits && Boolean(plotId) && { label: t('Agree an action'), onPress: () => setOpen({}) }}
+        listing={listing}
+        item={(action) => ({
+          title: action.text,
+          detail: dotted(
+            !plotId && action.ref,
+            action.state === 'agreed' && action.due < today
+              ? t('Overdue since {{day}}', { day: formatDay(action.due) })
+              : t('Due {{day}}', { day: formatDay(action.due) }),
+            action.visited_on && t('Visited on {{day}}', { day: formatDay(action.visited_on) }),
+            action.note,
+          ),
+          trailing: <Badge {...FARM_ACTION_LOOKS[action.state]} />,
+          onPress: edits ? () => setOpen({ stored: action }) : undefined,
+        })}
+        empty={t('Agree with the producer what to do on this plot, and by when.')}
+      />
+      {open && <ActionEditor {...open} plotId={plotId} onClose={() => setOpen(undefined)} />}
+    </>
+  );
+}
+
+/** A purchase that names no plot is spread over the producer's plots of that crop, by their areas. */
+export function PlotYields({ plot }: { plot: Plot }): ReactNode {
+  const { id, producer_id, commodity_id, area_ha } = plot;
+  const yields = useLocal(['plot yields', id, area_ha], async (db) => {
+    const ofHarvest = sql<boolean>`producer_id = ${producer_id} and commodity_id = ${commodity_id} and deleted_at is null`;
+    const calendar = await db.selectFrom('seasons').selectAll().execute();
+    const farm_ha = sum(
+      await db.selectFrom('plots').select('area_ha').where(ofHarvest).execute(),
+      (each) => each.area_ha,
+    );
+    const bySeason = new Map<string, number>();
+    for (const bought of await db
+      .selectFrom('purchases')
+      .select(['date', 'net_g', 'plot_id'])
+      .where(ofHarvest)
+      .orderBy('date')
+      .execute()) {
+      if (bought.plot_id && bought.plot_id !== id) continue;
+      const { name } = seasonOn(calendar, bought.date);
+      bySeason.set(
+        name,
+        (bySeason.get(name) ?? 0) + toKg(bought.net_g) / (bought.plot_id ? area_ha : farm_ha),
+      );
+    }
+    return [...bySeason].filter(([, kg]) => Number.isFinite(kg));
+  });
+  if (!yields?.length) return null;
+  const most = Math.max(...yields.map(([, kg]) => kg));
+  return (
+    <Card title={t('Yield by season')}>
+      <Bars
+        bars={yields.map(([season, kg]) => ({
+          key: season,
+          label: season,
+          share: kg / most,
+          figure: t('{{kg}} kg per hectare', { kg: Math.round(kg) }),
+        }))}
+      />
+      <Text variant="small">{t('From what was sold to us.')}</Text>
+    </Card>
+  );
+}

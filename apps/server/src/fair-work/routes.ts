@@ -1,0 +1,74 @@
+import { opens } from '@trace/domain/audits/shares';
+import { input } from '@trace/domain/engine/input';
+import { refuse } from '@trace/domain/engine/refusals';
+import { MANAGER_ROLES } from '@trace/domain/engine/roles';
+import { forOutsiders } from '@trace/domain/fair-work/totals';
+import { z } from 'zod';
+import { noteRead } from '../audits/evidence.ts';
+import { filtersSchema } from '../base/scope.ts';
+import { readOrg } from '../database/database.ts';
+import { idParams, recordId, type Routes } from '../http/routes.ts';
+import type { RowKeeper } from '../sync/journal-lines.ts';
+import { narrowedTo, readAs, sectionFilter } from '../sync/parts.ts';
+import { readLivingIncome } from './living-income.ts';
+import { readProjectTotals } from './project-totals.ts';
+import { readFairWork } from './totals.ts';
+
+export const fairWorkRoutes: Routes<RowKeeper> = (app, services) => {
+  const { db } = services;
+
+  app.get(
+    '/api/dashboards/fair-work',
+    {
+      config: { access: ['admin', 'ims_manager', 'case_worker'], admitsSections: true },
+      schema: {
+        summary: 'Totals of households covered, children, cases and wages',
+        querystring: z.object({ section: sectionFilter }),
+      },
+    },
+    ({ caller, query }) => readAs(db, narrowedTo(caller, query.section), readFairWork),
+  );
+
+  app.get(
+    '/api/dashboards/living-income',
+    {
+      config: { access: MANAGER_ROLES, module: 'payments', admitsSections: true },
+      schema: {
+        summary:
+          "Households' net income against the living-income benchmark, in the current season by default",
+        querystring: filtersSchema.extend({ country: input.country.optional() }),
+      },
+    },
+    ({ caller, query }) => readAs(db, narrowedTo(caller, query.section), (tx) => readLivingIncome(tx, query)),
+  );
+
+  app.get(
+    '/api/shares/:id/totals',
+    {
+      config: { access: ['admin', 'ims_manager', 'project_manager', 'auditor'] },
+      schema: {
+        summary: "What a live Share opens of another organization's fair work, or of its project",
+        params: idParams,
+      },
+    },
+    async ({ caller, params }) => {
+      const share = await readOrg(db, caller.orgId, (tx) =>
+        tx.selectFrom('shares').selectAll().where('id', '=', recordId(params)).executeTakeFirst(),
+      );
+      if (
+        !share ||
+        share.scope === 'standard_stats' ||
+        !opens(share, caller.orgId, share.scope, new Date().toISOString())
+      )
+        return refuse('no_such_record');
+
+      const { from_org_id, project_id } = share;
+      await noteRead(services, caller, share, project_id ? 'project_totals' : 'fair_work');
+      return readOrg(db, from_org_id, async (tx) =>
+        project_id
+          ? { project: await readProjectTotals(tx, project_id) }
+          : { fair_work: forOutsiders(await readFairWork(tx)) },
+      );
+    },
+  );
+};
