@@ -26,7 +26,7 @@ export const PROJECT_ACTIONS: Actions = {
       title: user.word(),
       assignee_id: await user.idOf('users'),
       tally: user.pick(['manual', 'producers', 'quantity', 'quantity']),
- supply_id: await user.idOf('supplies'),
+      supply_id: await user.idOf('supplies'),
       ...period(user),
     }),
     ({ below }) => ({ target: below(99) }),
@@ -40,13 +40,23 @@ export const PROJECT_ACTIONS: Actions = {
   ...plain(
     'supply',
     'supplies',
-    (user) => ({ ...renamed(user), unit: 'bags', unit_price: `${1 + user.below(900)}`, repay_percent: user.pick([25, 100]) }),
+    (user) => ({
+      ...renamed(user),
+      unit: 'bags',
+      unit_price: `${1 + user.below(900)}`,
+      repay_percent: user.pick([25, 100]),
+    }),
     ({ below }) => ({ unit_price: `${1 + below(900)}` }),
   ),
   ...plain(
     'supply_entry',
     'supply_entries',
-    async ({ idOf, pick, kg, day }) => ({ supply_id: await idOf('supplies'), kind: pick(['received', 'lost']), quantity: kg(), date: day(-2) }),
+    async ({ idOf, pick, kg, day }) => ({
+      supply_id: await idOf('supplies'),
+      kind: pick(['received', 'lost']),
+      quantity: kg(),
+      date: day(-2),
+    }),
     ({ kg }) => ({ quantity: kg() }),
   ),
   ...plain(
@@ -66,7 +76,13 @@ export const PROJECT_ACTIONS: Actions = {
     async ({ idOf, word, day }) => ({ plot_id: await idOf('plots'), text: word(), due: day(30) }),
     ({ word }) => ({ state: 'done', note: word() }),
   ),
-'activity.report': [
+  ...plain(
+    'indicator',
+    'indicators',
+    async (user) => ({ ...renamed(user), project_id: await user.idOf('projects'), baseline: 3, target: 18 }),
+    ({ below }) => ({ result: below(30) }),
+  ),
+  'activity.report': [
     2,
     async ({ idOf, pick, below }) => ({
       id: await idOf('activities'),
@@ -88,9 +104,18 @@ export const PROJECT_ACTIONS: Actions = {
     2,
     async (user) => {
       const { kind, ...rest } = await line(user);
-      const source = user.maybe(40, kind === 'budget' ? user.pick(['typed', 'expenses', 'payments']) : 'visits');
+      const source = user.maybe(
+        40,
+        kind === 'budget' ? user.pick(['typed', 'expenses', 'payments']) : 'visits',
+      );
       const user_id = kind === 'labor' ? user.user_id : undefined;
-      return { ...rest, kind, source, user_id, cells: [{ month: user.pick(['2027-03', '2027-04']), planned: user.below(999) }] };
+      return {
+        ...rest,
+        kind,
+        source,
+        user_id,
+        cells: [{ month: user.pick(['2027-03', '2027-04']), planned: user.below(999) }],
+      };
     },
   ],
   'plan_line.remove': [1, line],

@@ -11,7 +11,7 @@ export async function readProjectTotals(tx: OrgTransaction, id: string): Promise
     .select(['name', 'goal', 'funder', 'start', 'end', 'state'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  const own = <Table extends 'participants' | 'activities' | 'resources' | 'premiums'>(
+  const own = <Table extends 'participants' | 'activities' | 'resources' | 'premiums' | 'indicators'>(
     table: Table,
   ): Promise<Tables[Table][]> =>
     sql<
@@ -34,6 +34,10 @@ export async function readProjectTotals(tx: OrgTransaction, id: string): Promise
         tally,
         actual: tally === 'producers' ? (countForOutsiders(actual) ?? 0) : actual,
       };
+    }),
+    indicators: (await own('indicators')).map((each) => {
+      const { name, unit, baseline, target, result } = each;
+      return { id: each.id, name, unit, baseline, target, result };
     }),
     plan: sumsBy(await own('resources')).map(({ kind, unit, planned, actual }) => ({
       kind,

@@ -4,11 +4,13 @@ import { enrolProducers, recordAttendance, removeAttendance, unenrolProducer } f
 import { activityCommands, projectCommands, reportActivity } from './commands.ts';
 import { expenseCommands } from './expenses.ts';
 import { farmActionCommands } from './farm-plan.ts';
+import { indicatorCommands } from './indicators.ts';
 import {
   activities,
   attendances,
   expenses,
   farmActions,
+  indicators,
   participants,
   projects,
   resources,
@@ -30,6 +32,7 @@ export const projectsManifest = defineManifest({
     supplies,
     supplyEntries,
     farmActions,
+    indicators,
   ],
   commands: [
     ...Object.values(projectCommands),
@@ -39,6 +42,7 @@ export const projectsManifest = defineManifest({
     ...Object.values(supplyCommands),
     ...Object.values(supplyEntryCommands),
     ...Object.values(farmActionCommands),
+    ...Object.values(indicatorCommands),
     reportActivity,
     enrolProducers,
     unenrolProducer,

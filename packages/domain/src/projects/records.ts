@@ -230,3 +230,22 @@ export const farmActions = defineRecord({
   indexes: ['producer_id', 'plot_id'],
 });
 export type FarmAction = Row<typeof farmActions>;
+
+const figureInput = z.number().min(-1e12).max(1e12).nullish();
+
+/** What a project means to change, from where it started to where it stands. */
+export const indicators = defineRecord({
+  name: 'indicators',
+  columns: {
+    project_id: open(column.id, msg('Project'), input.id),
+    name: open(column.text, msg('Name'), input.name),
+    unit: open(optional(column.text), msg('Unit'), input.code.nullish()),
+    baseline: open(optional(column.real), msg('Baseline'), figureInput),
+    target: open(optional(column.real), msg('Target'), figureInput),
+    result: open(optional(column.real), msg('Result'), figureInput),
+  },
+  readers: PROJECT_ROLES,
+  module: 'projects',
+  indexes: ['project_id'],
+});
+export type Indicator = Row<typeof indicators>;

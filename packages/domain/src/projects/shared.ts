@@ -1,3 +1,4 @@
+import type { Reading } from './indicators.ts';
 import { shares } from '../audits/records.ts';
 import { booksOf, storeVerdict, type Follower } from '../engine/follower.ts';
 import type { Amounts } from './plan.ts';
@@ -8,6 +9,7 @@ export interface ProjectTotals {
   project: Pick<Project, 'name' | 'goal' | 'funder' | 'start' | 'end' | 'state'>;
   /** Null stands for a count that is too small to be told. */
   participants: number | null;
+  indicators: Reading[];
   activities: Pick<Activity, 'id' | 'title' | 'state' | 'target' | 'actual' | 'unit' | 'tally'>[];
   /** By kind and unit. Lines are left out, since those of staff days bear names. */
   plan: (Amounts & Pick<Resource, 'kind' | 'unit'>)[];

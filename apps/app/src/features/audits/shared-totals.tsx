@@ -1,14 +1,15 @@
+import type { Share } from '@trace/domain/audits/records';
 import { isLive } from '@trace/domain/audits/shares';
 import type { SharedFairWork } from '@trace/domain/fair-work/totals';
 import type { ProjectTotals } from '@trace/domain/projects/shared';
 import { useLocalSearchParams } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
-import type { Share } from '@trace/domain/audits/records';
 import { useListed } from '~/data/listed';
 import { useOnline } from '~/data/queries';
 import { useNow } from '~/data/today';
 import { FairWorkFigures, sayCount } from '~/features/fair-work/totals';
+import { IndicatorCard } from '~/features/projects/indicators';
 import {
   ACTIVITY_LOOKS,
   progressOf,
@@ -71,6 +72,9 @@ function ProjectFigures({ totals }: { totals: ProjectTotals }): ReactNode {
         />
       </Card>
       <TwoColumns>
+        {totals.indicators.map((reading) => (
+          <IndicatorCard key={reading.id} reading={reading} />
+        ))}
         <Card title={t('Activities')}>
           <Bars
             bars={activities.map((each) => ({

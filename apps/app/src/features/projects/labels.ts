@@ -3,6 +3,7 @@ import type {
   Activity,
   ActivityState,
   FarmAction,
+  Indicator,
   LineSource,
   ProjectState,
   Resource,
@@ -105,3 +106,6 @@ export const sayLoanTerms = ({ unit_price, currency, repay_percent }: Supply): s
         percent: repay_percent,
       })
     : t('Free of charge');
+
+export const sayReading = (figure: number | null, { unit }: Pick<Indicator, 'unit'>): string =>
+  figure === null ? '—' : `${formatNumber(figure, 1)}\u00a0${unit ?? ''}`.trim();

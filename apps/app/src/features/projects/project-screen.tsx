@@ -24,6 +24,7 @@ import { Badge, Notice } from '~/ui/status';
 import { Tabs } from '~/ui/tabs';
 import { Text } from '~/ui/text';
 import { ActivityEditor, ProjectEditor } from './editors';
+import { Indicators } from './indicators';
 import { PROJECT_LOOKS, sayDates, sayFunding } from './labels';
 import { Participants } from './participants';
 import { Plan } from './plan/plan';
@@ -104,6 +105,7 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
         onChange={(chosen) => params.set({ view: chosen })}
         options={[
           { value: 'activities', label: t('Activities') },
+          { value: 'results', label: t('Results') },
           { value: 'participants', label: t('Participants') },
           ...(reads(resources) ? [{ value: 'plan', label: t('Resource plan') }] : []),
         ]}
@@ -124,6 +126,7 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
           <ReachCards activityIds={rows.map(({ id }) => id)} />
         </>
       )}
+      {view === 'results' && <Indicators projectId={project.id} />}
       {view === 'participants' && <Participants projectId={project.id} />}
       {view === 'plan' && reads(resources) && <Plan project={project} />}
       {editing === 'project' && <ProjectEditor stored={project} onClose={close} />}

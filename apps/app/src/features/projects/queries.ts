@@ -4,6 +4,7 @@ import type { Gender } from '@trace/domain/farms/producers/records';
 import {
   PROJECT_ROLES,
   type Activity,
+  type Indicator,
   type Project,
   type Resource,
   type Supply,
@@ -102,3 +103,13 @@ export const useSupplies = (): Supply[] | undefined =>
   useLocal(['supplies'], (db) =>
     db.selectFrom('supplies').selectAll().where('deleted_at', 'is', null).orderBy('search').execute(),
   ) ?? undefined;
+
+export const readIndicators = (db: LocalDb, projectId: string): Promise<Indicator[]> =>
+  db
+    .selectFrom('indicators')
+    .selectAll()
+    .where('project_id', '=', projectId)
+    .where('deleted_at', 'is', null)
+    .orderBy('created_at')
+    .orderBy('name')
+    .execute();

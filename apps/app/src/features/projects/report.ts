@@ -6,8 +6,8 @@ import { html, printHtml, type Html } from '~/features/printing/html';
 import { table } from '~/features/printing/table';
 import { dotted, formatDay, formatNumber, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
-import { ACTIVITY_LOOKS, sayDates, sayMeasure, sayProgress, sayVariance } from './labels';
-import { readPlan, readReach, type ActivityRow, type Reached } from './queries';
+import { ACTIVITY_LOOKS, sayDates, sayMeasure, sayProgress, sayReading, sayVariance } from './labels';
+import { readIndicators, readPlan, readReach, type ActivityRow, type Reached } from './queries';
 
 const STYLE = html`<style>
   table {
@@ -78,6 +78,13 @@ export async function printReport(
       ]),
     ),
   );
+  const results = table(
+    [t('Results'), t('Baseline'), t('Result'), t('Target')],
+    (await readIndicators(db, project.id)).map((each) => [
+      each.name,
+      ...[each.baseline, each.result, each.target].map((figure) => sayReading(figure, each)),
+    ]),
+  );
   const progress = table(
     [t('Activity'), t('Dates'), t('State'), t('Progress')],
     rows.map((row) => [row.title, sayDates(row), t(ACTIVITY_LOOKS[row.state].label), sayProgress(row)]),
@@ -92,7 +99,7 @@ export async function printReport(
         ${t('Producers reached by {{day}}: {{count}}', { day: formatDay(new Date().toISOString()), count: reached })}
       </p>
       ${!hasAllSections && html`<p>${t('Only the members of your sections are counted.')}</p>`}
-      ${rows.length > 0 && html`<h2>${t('Activities')}</h2>`}${progress}
+      ${rows.length > 0 && html`<h2>${t('Activities')}</h2>`}${progress}${results}
       ${reached > 0 && html`<h2>${t('Producers')}</h2>`}${split(t('Gender'), reach.gender)}${split(t('Region'), reach.region)}
       ${plan.length > 0 && html`<h2>${t('Resources')}</h2>`}${plan}`,
   );

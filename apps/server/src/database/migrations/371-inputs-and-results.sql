@@ -78,3 +78,13 @@ $$);
 create index on farm_actions (org_id, producer_id);
 create index on farm_actions (org_id, plot_id);
 call confine_to_sections('farm_actions');
+
+call create_record_table('indicators', $$
+  project_id uuid not null,
+  name text not null,
+  unit text,
+  baseline float8,
+  target float8,
+  result float8
+$$);
+create index on indicators (org_id, project_id);
