@@ -7,7 +7,7 @@ export function useListed<Row>(all: readonly Row[] | undefined, pageSize = 10): 
   return {
     rows: all?.slice(0, limit),
     total: all?.length,
-    showMore: () => setLimit(limit * 5),
+    showMore: () => (all?.length ?? 0) > limit && setLimit(limit * 5),
     read: async (most) => all?.slice(0, most) ?? [],
   };
 }

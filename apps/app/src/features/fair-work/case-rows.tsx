@@ -8,6 +8,7 @@ import { sayProducer } from '~/features/farms/producers/labels';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import type { ItemProps } from '~/ui/item';
+import { Column } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
@@ -40,7 +41,10 @@ export const caseItem = (row: CaseRow): ItemProps => ({
   href: `/cases/${row.id}`,
   trailing: (
     <>
-      <Badge {...CASE_LOOKS[row.state]} />
+      {' '}
+      <Column>
+        <Badge {...CASE_LOOKS[row.state]} />
+      </Column>
       <NextDeadline row={row} />
     </>
   ),
