@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useListed } from '~/data/listed';
 import { useOnline } from '~/data/queries';
 import { useNow } from '~/data/today';
-import { FairWorkFigures, sayCount } from '~/features/fair-work/totals';
+import { FairWorkFigures, sayRounded } from '~/features/fair-work/totals';
 import { IndicatorCard } from '~/features/projects/indicators';
 import {
   ACTIVITY_LOOKS,
@@ -66,7 +66,7 @@ function ProjectFigures({ totals }: { totals: ProjectTotals }): ReactNode {
           facts={[
             [t('Dates'), sayDates(project)],
             [t('Funder'), project.funder],
-            [t('Participants'), sayCount(participants)],
+            [t('Participants'), sayRounded(participants)],
             [t('From premiums'), sayFunding(premiums)],
           ]}
         />
@@ -115,7 +115,7 @@ function TotalsPage({ share }: { share: Share }): ReactNode {
       <Online query={totals}>
         {({ fair_work, project }) => (
           <>
-            {fair_work && <FairWorkFigures totals={fair_work} />}
+            {fair_work && <FairWorkFigures totals={fair_work} isRounded />}
             {project && <ProjectFigures totals={project} />}
             <Text variant="small">
               {t('Counts of people are rounded to fives, so that nobody can be made out.')}

@@ -52,10 +52,10 @@ export function CasesScreen(): ReactNode {
         columns={[
           { title: t('Case'), width: 260, cell: caseTitle },
           { title: t('State'), width: 130, cell: (row) => <Badge {...CASE_LOOKS[row.state]} /> },
+          { title: t('Next deadline'), width: 180, cell: (row) => <NextDeadline row={row} /> },
           { title: t('Severity'), width: 90, cell: (row) => t(CASE_SEVERITY_LABELS[row.severity]) },
           { title: t('Owner'), width: 150, cell: (row) => row.owner },
           { title: t('Identified on'), width: 110, cell: (row) => formatDay(row.opened_on) },
-          { title: t('Next deadline'), width: 180, cell: (row) => <NextDeadline row={row} /> },
         ]}
         item={caseItem}
         empty={{

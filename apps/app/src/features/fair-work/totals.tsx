@@ -11,21 +11,35 @@ import type { ColorName } from '~/ui/theme';
 
 type Name = keyof SharedFairWork;
 
-/** Null stands for a count that is too small to be told to an outsider. */
-export const sayCount = (count: number | null): string =>
-  count === null ? t('Fewer than {{count}}', { count: SMALLEST_COUNT }) : formatNumber(count);
+/** An outsider's counts are rounded, and null stands for one that is too small to be told. */
+export const sayRounded = (count: number | null): string => {
+  if (count === null) return t('Fewer than {{count}}', { count: SMALLEST_COUNT });
+  return count === 0 ? t('None') : t('About {{count}}', { count });
+};
 
-export function FairWorkFigures({ totals }: { totals: SharedFairWork }): ReactNode {
-  const bar = (name: Name, label: string, whole: Name, color?: ColorName): Bar => ({
-    key: name,
-    label,
-    color,
-    share: (totals[name] ?? 0) / (totals[whole] || 1),
-    figure:
-      name === whole
-        ? sayCount(totals[name])
-        : t('{{actual}} of {{target}}', { actual: sayCount(totals[name]), target: sayCount(totals[whole]) }),
-  });
+/** Among fewer than these, rounding would make a share misleading. */
+const LEAST_FOR_A_SHARE = 50;
+
+export function FairWorkFigures({
+  totals,
+  isRounded,
+}: {
+  totals: SharedFairWork;
+  isRounded?: boolean;
+}): ReactNode {
+  const sayCount = (count: number | null): string =>
+    isRounded ? sayRounded(count) : formatNumber(count ?? 0);
+
+  function bar(name: Name, label: string, of: Name, color?: ColorName): Bar {
+    const [count, whole] = [totals[name], totals[of] ?? 0];
+    const isComparable = !isRounded || (count !== null && whole >= LEAST_FOR_A_SHARE);
+    const figure =
+      isComparable && name !== of
+        ? t('{{actual}} of {{target}}', { actual: sayCount(count), target: whole })
+        : sayCount(count);
+    return { key: name, label, color, figure, share: isComparable ? (count ?? 0) / (whole || 1) : undefined };
+  }
+
   return (
     <>
       <Card>
@@ -61,6 +75,7 @@ export function FairWorkFigures({ totals }: { totals: SharedFairWork }): ReactNo
         <Card title={t('Workers')}>
           <Bars
             bars={[
+              bar('workers', t('Registered'), 'workers', 'muted'),
               bar('workers_with_contract', t('With a written contract'), 'workers'),
               bar('below_living_wage', t('Below the living wage'), 'wages_compared', 'warn'),
               bar('below_minimum_wage', t('Below the minimum wage'), 'wages_compared', 'bad'),

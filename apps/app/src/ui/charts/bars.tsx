@@ -8,8 +8,8 @@ export interface Bar {
   key: string;
   label: string;
   detail?: string;
-  /** From 0 to 1. */
-  share: number;
+  /** From 0 to 1. Without it, only the figure shows. */
+  share: number | undefined;
   figure: string;
   color?: ColorName;
 }
@@ -25,7 +25,7 @@ export function Bars({ bars }: { bars: readonly Bar[] }): ReactNode {
         </Column>
         <Text variant="strong">{figure}</Text>
       </Row>
-      <Meter share={share} color={color} />
+      {share !== undefined && <Meter share={share} color={color} />}
     </Column>
   ));
 }
