@@ -188,8 +188,8 @@ test("a standard goes from its author through inspection, review and audit to th
   await officer.goto('/inspections/new');
   await pick(officer, 'Producer', 'Aya');
   await button(officer, 'Start inspection').click();
-  await radio(officer, 'Yes').click();
-  await radio(officer, 'No').click();
+  await radio(officer, 'Yes').first().click();
+  await radio(officer, 'No').last().click();
   await field(officer, 'Comment').fill('Full sun');
   const choosing = officer.waitForEvent('filechooser');
   await button(officer, /^(Add|Take) photo/)

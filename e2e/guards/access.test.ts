@@ -49,7 +49,13 @@ const samples = await stage.tour(async ({ type, data, orgId }: Sample, phone) =>
   const variations = leavesOf(ABOUT_OTHERS.test(type) ? {} : data).flatMap(([path, value]) => {
     const table =
       typeof value === 'string' &&
-      TABLES.find((name) => phone.storedRows(name).some(({ id }) => id === value));
+      TABLES.find((name) =>
+        phone
+          .storedRows(name)
+          .some(
+            ({ id, owner_id }) => id === value && !(name === 'cases' && owner_id === phone.login.user_id),
+          ),
+      );
     const isNew =
       commandOfType(type)!
         .makes?.(data)
@@ -66,6 +72,7 @@ const samples = await stage.tour(async ({ type, data, orgId }: Sample, phone) =>
   for (const [index, { status }] of results.entries())
     withForeignIds.push({ type, place: variations[index].place, status });
 
+  // A case stays with the worker who owns it, whatever their sections.
   const namesPlacedRow = leavesOf(data).some(
     ([, value]) =>
       PLACED.some((name) => phone.storedRows(name).some(({ id }) => id === value)) &&
@@ -74,7 +81,11 @@ const samples = await stage.tour(async ({ type, data, orgId }: Sample, phone) =>
         .includes(value as string),
   );
   // An import is its author's own, and every token here has the same owner.
-  if (namesPlacedRow && !commandOfType(type)!.reachesGuests && type !== 'import.note_rows') {
+  // So is a site's inspection, whose inspector may close its actions.
+  const isOwnVisit =
+    type === 'corrective_action.close' &&
+    phone.storedRows('corrective_actions').find(({ id }) => id === data.id).facility_id;
+  if (namesPlacedRow && !isOwnVisit && !commandOfType(type)!.reachesGuests && type !== 'import.note_rows') {
     const limited = await stage.clientOf(
       orgId,
       ROLES.filter((role) => role !== 'admin'),
@@ -117,7 +128,7 @@ test('only these routes are open to anyone', () => {
     '/auth/setup',
     '/g/{org}',
     '/g/{org}/answer',
-'/health',
+    '/health',
     '/openapi.json',
     '/t/pictures/org/{org}/{file}',
     '/t/{id}',

@@ -38,9 +38,10 @@ const NEEDS: Record<string, string[]> = {
   'inspection.reject': ['inspection.submit'],
   'corrective_action.edit': ['corrective_action.add'],
   'case.remove_step': ['case.add_step'],
+  'round.drop': ['round.create', 'round.assign'],
   'standard.publish': ['standard.create', 'requirement.create'],
 };
-const AS_BUYER = /lot\.(receive|correct_receipt)|shipment\.refuse/;
+const AS_BUYER = /lot\.(receive|correct_receipt)|shipment\.refuse|assessment\.answer/;
 /** These take away what others need, so they come last. */
 const ENDING = /remove|revoke|retire|publish|withdraw|(organization|project|custom_field)\.update/;
 const ROUNDS = 30;

@@ -20,12 +20,13 @@ async function furnish({ perform }: World, admin: Phone) {
   const sections = [];
   for (const index of [0, 1, 2])
     sections.push((await perform(admin, 'section.create', { name: `Section ${index}` })).id);
-  const draft = async () => {
-    const { id } = await perform(admin, 'standard.create', { previous_id: null, start_from: null });
+  const draft = async (terms = {}) => {
+    const plain = { previous_id: null, start_from: null, scheme: null, suspension: null };
+    const { id } = await perform(admin, 'standard.create', { ...plain, ...terms });
     for (const code of ['R1', 'R2']) await perform(admin, 'requirement.create', { standard_id: id, code });
     return id;
   };
-  const standards = [await draft(), await draft()];
+  const standards = [await draft(), await draft({ scheme: 'fairtrade', suspension: 'ends_claim' })];
   for (const standard_id of standards) await perform(admin, 'standard.publish', { standard_id });
   await draft();
 
@@ -41,8 +42,8 @@ async function furnish({ perform }: World, admin: Phone) {
   for (let count = 0; count < 3; count++) await perform(admin, 'purchase.record', { receipt_no: null });
 
   // Something for each of the rarer commands to work on.
- await perform(admin, 'resource.create', { kind: 'budget' });
- await perform(admin, 'case.open');
+  await perform(admin, 'resource.create', { kind: 'budget' });
+  await perform(admin, 'case.open');
   const [{ id: producer_id }] = (await admin.rows('producers')).filter(({ code }) => code === 'P1');
   const { commodity_id } = await perform(admin, 'estimate.set', { producer_id, kg: 20 });
   await perform(admin, 'purchase.record', {
@@ -57,6 +58,8 @@ async function furnish({ perform }: World, admin: Phone) {
   for (const type of [
     'inspection.submit',
     'corrective_action.add',
+    'round.create',
+    'round.assign',
     'statement.create',
     'user.create',
     'facility.create',
@@ -72,7 +75,7 @@ async function furnish({ perform }: World, admin: Phone) {
     'statement',
     'price',
     'project',
- 'supply',
+    'supply',
   ]) {
     const { id } = await perform(admin, `${noun}.create`, noun === 'requirement' ? { code: 'Gone' } : {});
     await perform(admin, `${noun}.archive`, { id });
@@ -140,7 +143,11 @@ export async function prepareOpening(server: Server): Promise<Opening> {
     });
     const admin = await enrol(org_id, user_id);
     const [{ id, version, roles }] = await admin.rows('users');
-    await admin.device.run(userCommands.update, { id, base_version: version, roles: [...roles, 'case_worker'] });
+    await admin.device.run(userCommands.update, {
+      id,
+      base_version: version,
+      roles: [...roles, 'case_worker'],
+    });
     await sync(admin);
     orgIds.push(org_id);
     admins.push(admin);
@@ -161,6 +168,10 @@ export async function prepareOpening(server: Server): Promise<Opening> {
     for (const org_id of orgIds.filter((id) => id !== admin.login.org_id))
       await world.perform(admin, 'partner.add', { org_id });
   }
+  await sync(admins[0]);
+  for (const admin of admins.slice(1)) await sync(admin);
+  await sync(admins[0]);
+  await world.perform(admins[0], 'assessment.request', { supplier_org_id: orgIds[1] });
   await world.perform(admins[0], 'share.grant', {
     to_org_id: orgIds[2],
     scope: 'audit',

@@ -15,7 +15,7 @@ const ROUTES = globSync('**/[!_]*.tsx', {
 /** Those that the cooperative's admin has no use for. */
 const VISITORS: [RegExp, string][] = [
   [/^\/(audits|shared)/, 'auditor'],
- [/^\/cases/, 'case_worker'],
+  [/^\/cases/, 'case_worker'],
   [/^\/rates/, 'standard_setter'],
 ];
 
@@ -28,7 +28,9 @@ export const ROUTES_BY_ROLE = Map.groupBy(
 export async function addressOf(demo: Pick<Demo, 'as'>, route: string, chosen: Record<string, string> = {}) {
   if (!route.includes('[')) return route;
   const { api } = await demo.as(route.startsWith('/cases') ? 'case_worker' : 'admin');
-  const records = route.startsWith('/audits') ? 'producers' : /(\w+)\/\[id\]/.exec(route)?.[1];
+  const records = /(\w+)\/\[id\]/.exec(
+    route.replace('[org]/[id]', 'producers/[id]').replace('sites', 'facilities'),
+  )?.[1];
   const id =
     records && (chosen[records] ?? (await firstIdOf(api, records === 'runs' ? 'payment_runs' : records)));
   return route.replace('[org]', api.orgId).replace('[kind]', 'producers').replace('[id]', `${id}`);

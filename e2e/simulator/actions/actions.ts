@@ -7,13 +7,14 @@ import { MISTAKE_ACTIONS } from './mistakes.ts';
 import { MONEY_ACTIONS } from './money.ts';
 import { PROJECT_ACTIONS } from './projects.ts';
 import { REGISTRY_ACTIONS } from './registry.ts';
+import { ROUND_ACTIONS } from './rounds.ts';
 import { SECTION_ACTIONS } from './sections.ts';
 import { SETTING_ACTIONS } from './settings.ts';
 import type { Actions } from './user.ts';
 
 const THEMES = [
   MONEY_ACTIONS,
-  INSPECTION_ACTIONS,
+  { ...INSPECTION_ACTIONS, ...ROUND_ACTIONS },
   STANDARD_ACTIONS,
   REGISTRY_ACTIONS,
   PROJECT_ACTIONS,
@@ -21,7 +22,7 @@ const THEMES = [
   SECTION_ACTIONS,
   MISTAKE_ACTIONS,
   IMPORT_ACTIONS,
- FAIR_WORK_ACTIONS,
+  FAIR_WORK_ACTIONS,
 ];
 
 export const ACTIONS: Actions = Object.assign({}, LOT_ACTIONS, ...THEMES);

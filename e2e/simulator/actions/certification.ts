@@ -1,3 +1,4 @@
+import type { Phone } from '../phone.ts';
 import { plain, type Actions, type User } from './user.ts';
 
 const isDraft = ({ state }: any) => state === 'draft';
@@ -8,6 +9,18 @@ const status = ({ pick }: User) =>
 const submitted = (user: User) => user.idOf('inspections', ({ state }) => state === 'submitted');
 const audited = async (user: User): Promise<string> =>
   (await user.row('shares', ({ to_org_id }) => to_org_id === user.org_id)).from_org_id;
+
+/** Mostly a producer, and now and then a site. */
+export const subject = async (user: User, from?: Phone) =>
+  user.chance(20)
+    ? { facility_id: await user.idOf('facilities', undefined, from) }
+    : { producer_id: await user.idOf('producers', undefined, from) };
+
+export const answersTo = async (user: User, standardIds: string[]) =>
+  (await user.all('requirements', ({ standard_id }) => standardIds.includes(standard_id))).map(({ id }) => ({
+    requirement_id: id,
+    value: user.pick(['yes', 'yes', 'yes', 'no', 'na']),
+  }));
 
 async function draftRequirement(user: User) {
   const id = await draft(user);
@@ -22,7 +35,8 @@ export const STANDARD_ACTIONS: Actions = {
         await user.all('standards', (own) => own.owner_org_id === user.org_id),
       )?.id;
       const next = previous_id && user.maybe(60, { previous_id, start_from: 'previous' });
-      return { id: user.id(), name: user.word(), version: user.word(), ...next };
+      const terms = next || { suspension: user.maybe(50, 'ends_claim'), scheme: user.maybe(40, 'fairtrade') };
+      return { id: user.id(), name: user.word(), version: user.word(), ...terms };
     },
   ],
   'standard.update': [
@@ -70,6 +84,7 @@ export const STANDARD_ACTIONS: Actions = {
     'certificates',
     async (user) => ({
       standard_id: await applied(user),
+      facility_id: user.maybe(15, (await user.all('facilities'))[0]?.id),
       number: user.word(),
       body: 'Certifier',
       valid_from: user.day(user.pick([-30, -30, -2])),
@@ -87,18 +102,22 @@ export const INSPECTION_ACTIONS: Actions = {
   'inspection.submit': [
     5,
     async (user) => {
-      const standard_id = await applied(user);
-      const checklist = await user.all('requirements', (each) => each.standard_id === standard_id);
-      const answers = checklist.map(({ id }) => ({
-        requirement_id: id,
-        value: user.pick(['yes', 'yes', 'yes', 'no', 'na']),
-      }));
+      const [first, second] = [
+        await user.row('standards', (each) => each.applied),
+        await user.row('standards', (each) => each.applied),
+      ];
+      const also =
+        first.family_id !== second.family_id && user.chance(40)
+          ? [{ id: user.id(), standard_id: second.id }]
+          : [];
       return {
         id: user.id(),
-        producer_id: await user.idOf('producers'),
-        standard_id,
+        ...(await subject(user)),
+        standard_id: first.id,
+        also,
         date: user.day(-user.below(3)),
-        answers,
+        ...user.maybe(30, { lat: 5.4, lng: user.pick([-6.5, -4]), minutes: user.below(90) }),
+        answers: await answersTo(user, [first.id, ...also.map(({ standard_id }) => standard_id)]),
       };
     },
   ],
@@ -123,6 +142,15 @@ export const INSPECTION_ACTIONS: Actions = {
       reason: user.reason,
       standard_id: user.maybe(60, await applied(user)),
       since: user.maybe(25, user.day(-user.below(6))),
+    }),
+  ],
+  'facility.set_status': [
+    2,
+    async (user) => ({
+      facility_id: await user.idOf('facilities'),
+      standard_id: await applied(user),
+      status: status(user),
+      reason: user.reason,
     }),
   ],
   'standing.retract': [3, async ({ idOf, reason }) => ({ standing_id: await idOf('standings'), reason })],
@@ -171,7 +199,7 @@ export const INSPECTION_ACTIONS: Actions = {
     10,
     async (user) => ({
       id: user.id(),
-      producer_id: await user.idOf('producers', undefined, user.phoneIn(await audited(user))),
+      ...(await subject(user, user.phoneIn(await audited(user)))),
       severity: user.pick(['minor', 'major']),
       text: 'No records',
     }),

@@ -61,7 +61,8 @@ export async function checkBooks({ server, network }: World, applied: SentChange
     ...payments,
     ...(await table('payment_run_lines')),
     ...(await table('cash_entries')),
- ...(await table('premiums')), ]);
+    ...(await table('premiums')),
+  ]);
   const held = (rows: any[], holder: string, column: string, sign = 1n) =>
     rows.flatMap((row): [string, bigint][] =>
       row[holder] ? [[`${row[holder]} ${row.currency}`, sign * minorUnits(row[column], row.currency)]] : [],
@@ -77,14 +78,38 @@ export async function checkBooks({ server, network }: World, applied: SentChange
 
   const lent = totals([
     ...held(await server.query('select * from loans where deleted_at is null'), 'producer_id', 'amount'),
-    ...held(payments.filter(({ repays_loan }) => repays_loan), 'producer_id', 'amount', -1n),
+    ...held(
+      payments.filter(({ repays_loan }) => repays_loan),
+      'producer_id',
+      'amount',
+      -1n,
+    ),
   ]);
   assert.deepEqual(totals(held(await table('accounts'), 'producer_id', 'loan')), lent);
-  assert([...lent.values()].every((left) => left > 0n), 'More was withheld than was lent');
+  assert(
+    [...lent.values()].every((left) => left > 0n),
+    'More was withheld than was lent',
+  );
   const miscounted = await server.query(`select name from supplies where 1e-6 < abs(in_stock
     - (select coalesce(sum(case kind when 'lost' then -quantity else quantity end), 0) from supply_entries where supply_id = supplies.id and deleted_at is null)
     + (select coalesce(sum(received), 0) from attendances where supply_id = supplies.id and deleted_at is null))`);
   assert.deepEqual(miscounted, []);
 
-assert.deepEqual((await verify(server.db)).faults, []);
+  // A planned visit is done once each of its round's standards has an inspection that was not rejected.
+  const [rounds, inspections] = [await table('rounds'), await table('inspections')];
+  for (const visit of await table('planned_visits')) {
+    const { standard_ids, starts } = rounds.find(({ id }) => id === visit.round_id);
+    const made = inspections.filter(
+      (each) =>
+        each.producer_id === visit.producer_id &&
+        each.facility_id === visit.facility_id &&
+        each.answer_count > 0 &&
+        each.state !== 'rejected' &&
+        each.date >= starts,
+    );
+    const isDone = standard_ids.every((id: string) => made.some(({ family_id }) => family_id === id));
+    assert.equal(Boolean(visit.done_on), isDone, `Planned visit ${visit.id}`);
+  }
+
+  assert.deepEqual((await verify(server.db)).faults, []);
 }

@@ -9,6 +9,8 @@ const WITH_LOT = [
   'statements',
 ];
 
+const ABOUT_SITES = ['inspections', 'corrective_actions', 'standings', 'findings', 'planned_visits'];
+
 /** Says which rows a user's device holds, from the whole organization's records and without the product's code. */
 export function modelOfPart(tables: Tables, user: any, since = '') {
   const find = (table: string, id: string) => tables[table].find((row) => row.id === id);
@@ -20,11 +22,18 @@ export function modelOfPart(tables: Tables, user: any, since = '') {
     isOwn(find('producers', find('producers', id)?.merged_into ?? id)?.section_id);
   const isOwnLot = (lot: any) => Boolean(lot) && (isOwn(...lot.section_ids) || isMember(lot.producer_id));
 
+  function isOwnSite(table: string, row: any) {
+    const { section_id } = find('facilities', row.facility_id);
+    if (table === 'standings' || table === 'findings') return !section_id || isOwn(section_id);
+    return isOwn(section_id) || (find('inspections', row.inspection_id) ?? row).inspector_id === user.id;
+  }
+
   function isInSections(table: string, row: any): boolean {
     if (table === 'producers') return isMember(row.id);
     if (table === 'lots') return isOwnLot(row);
     if (WITH_LOT.includes(table)) return isOwnLot(find('lots', row.lot_id));
     if (table === 'claim_changes') return isOwnLot(find('lots', row.id));
+    if (row.facility_id && ABOUT_SITES.includes(table)) return isOwnSite(table, row);
     if (table === 'processes') return isOwn(...row.section_ids);
     if (table === 'shipments')
       return isOwnLot(find('lots', row.lot_id)) || isOwn(find('facilities', row.to_facility)?.section_id);
@@ -32,7 +41,7 @@ export function modelOfPart(tables: Tables, user: any, since = '') {
     if (table === 'recalls')
       return !(row.producer_id ?? row.plot_producer_id) || isMember(row.producer_id ?? row.plot_producer_id);
     if (table === 'cases') return row.owner_id === user.id || isMember(row.producer_id);
-if (table === 'imports') return row.actor_id === user.id;
+    if (table === 'imports') return row.actor_id === user.id;
     if ('agent_id' in row) return row.agent_id === user.id || isMember(row.producer_id);
     return !('producer_id' in row) || isMember(row.producer_id);
   }

@@ -35,6 +35,13 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
   const groups = new Map<string, Group>();
   const families = new Map<string, string>();
   const familyOf = (id: string) => families.get(id)!;
+  /** The versions under which a suspension ends only their own claim. */
+  const confining = new Set<string>();
+  const under = (id: string, status: string) => ({
+    family: familyOf(id),
+    status,
+    isConfined: status === 'suspended' && confining.has(id),
+  });
   const histories = new Map<string, (Event & { deed: Deed })[]>();
   const historyOf = (id: string) => histories.get(id) ?? histories.set(id, []).get(id)!;
   const homes = new Map<string, Group>();
@@ -106,7 +113,13 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
     const day = group.dayOf(deed.now);
     if (kept.length > 0 && twins.length > 0)
       for (const family of new Set(suspended.map((event) => event.family)))
-        enter(into_id, deed, { family, status: 'suspended', day, isLate: false });
+        enter(into_id, deed, {
+          family,
+          status: 'suspended',
+          day,
+          isLate: false,
+          isConfined: suspended.every((event) => event.family !== family || event.isConfined),
+        });
     const withholds = [...findings.values()].some((each) => each.isOpen && each.producer_id === into_id);
     if (withholds && !joined.findLast((event) => 'withholds' in event)?.withholds)
       enter(into_id, deed, { withholds, day });
@@ -123,31 +136,44 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
   }
 
   const RULES: Record<string, (data: any, deed: Deed, group: Group) => unknown> = {
-    'standard.create': ({ id, previous_id }) => families.set(id, previous_id ? familyOf(previous_id) : id),
+    'standard.create'({ id, previous_id, scheme, suspension }) {
+      families.set(
+        id,
+        previous_id ? familyOf(previous_id) : scheme ? v5(`scheme ${scheme} segregated`, v5.URL) : id,
+      );
+      if (suspension === 'ends_claim' || confining.has(previous_id)) confining.add(id);
+    },
     'producer.create': ({ id }, _, group) => homes.set(id, group),
     'producer.set_status'({ producer_id, standard_id, status, since }, deed, group) {
-      for (const family of standard_id ? [familyOf(standard_id)] : impliedFamilies(group, producer_id))
-        enter(producer_id, deed, { family, status, day: (status !== 'certified' && since) || undefined });
+      const day = (status !== 'certified' && since) || undefined;
+      if (standard_id) enter(producer_id, deed, { ...under(standard_id, status), day });
+      else
+        for (const family of impliedFamilies(group, producer_id))
+          enter(producer_id, deed, { family, status, day });
     },
     'standing.set_many'({ standard_id, status, producers }, deed) {
       for (const { producer_id, inspected_on: day } of producers)
-        enter(producer_id, deed, { family: familyOf(standard_id), status, day, isOnPaper: Boolean(day) });
+        enter(producer_id, deed, { ...under(standard_id, status), day, isOnPaper: Boolean(day) });
     },
-    'inspection.submit'({ id, answers, ...visit }, { acted }) {
-      const failed = answers
-        .filter(
-          ({ value, requirement_id }: any) =>
-            value === 'no' && stored.requirements.find((each) => each.id === requirement_id).critical,
-        )
-        .map(({ requirement_id }: any) => requirement_id);
-      visits.set(id, { ...visit, sent: acted, failed, actions: [] });
+    'inspection.submit'({ answers, also, ...visit }, { acted }) {
+      const failures = answers
+        .filter(({ value }: any) => value === 'no')
+        .map(({ requirement_id }: any) => stored.requirements.find(({ id }) => id === requirement_id));
+      for (const { id, standard_id } of [visit, ...(also ?? [])]) {
+        const failed = failures
+          .filter((each: any) => each.critical && each.standard_id === standard_id)
+          .map((each: any) => each.id);
+        visits.set(id, { ...visit, standard_id, sent: acted, failed, actions: [] });
+      }
     },
     'inspection.approve'({ inspection_id, status }, deed) {
       const visit = visits.get(inspection_id);
-      enter(visit.producer_id, deed, { family: familyOf(visit.standard_id), status, day: visit.date, visit });
+      if (visit.producer_id)
+        enter(visit.producer_id, deed, { ...under(visit.standard_id, status), day: visit.date, visit });
     },
+    // A site's decisions bear on no purchase, so they are not among these.
     'standing.retract': ({ standing_id }) =>
-      Object.assign(decisions.get(standing_id), {
+      Object.assign(decisions.get(standing_id) ?? {}, {
         family: undefined,
         status: undefined,
         visit: undefined,
@@ -159,7 +185,7 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
     },
     'corrective_action.close': ({ id }, { now }, { dayOf }) => (actions.get(id).closedOn ??= dayOf(now)),
     'finding.record'({ id, producer_id, severity }, deed) {
-      if (severity === 'major') findings.set(id, { producer_id });
+      if (severity === 'major' && producer_id) findings.set(id, { producer_id });
       noteFinding(deed, id, true);
     },
     'finding.close': ({ id }, deed) => noteFinding(deed, id, false),
@@ -289,7 +315,8 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
 
   function isCertified({ group, date, arrivedOn, ruling }: any, family: string) {
     const held = [...group.certificates.values()].filter(
-      ({ standard_id, mistake }) => !mistake && (family === ANY || familyOf(standard_id) === family),
+      ({ standard_id, facility_id, mistake }) =>
+        !mistake && !facility_id && (family === ANY || familyOf(standard_id) === family),
     );
     const covers = (day: string) =>
       held.some(

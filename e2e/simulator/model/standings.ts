@@ -15,6 +15,8 @@ export interface Event {
   status?: string;
   /** For the review of a visit, with the critical requirements that it failed. */
   visit?: { sent: number; failed: string[]; actions: any[] };
+  /** For a suspension that ends only its own standard's claim. */
+  isConfined?: boolean;
   /** For a decision that rests on a visit on paper. */
   isOnPaper?: boolean;
   /** The day on which it reached the server. */
@@ -80,8 +82,8 @@ function counts(event: Event, all: Event[]) {
 export function decisionsAmong(some: Event[], all: Event[]) {
   const decisions = inOrder(some.filter((event) => event.status && counts(event, all)));
   const held = new Map(decisions.map((event) => [event.family!, event]));
-  const last = decisions.at(-1);
-  if (held.size > 1 && !(last!.family === ANY && last!.status === 'suspended')) held.delete(ANY);
+  const last = decisions.findLast(({ isConfined }) => !isConfined);
+  if (held.size > 1 && !(last?.family === ANY && last.status === 'suspended')) held.delete(ANY);
   return held;
 }
 
@@ -104,7 +106,7 @@ function earning(some: Event[], all: Event[], day: string) {
     .filter((event) => 'withholds' in event)
     .toSorted((a, b) => a.n - b.n)
     .at(-1)?.withholds;
-  if (isWithheld || held.some(({ status }) => status === 'suspended')) return [];
+  if (isWithheld || held.some(({ status, isConfined }) => status === 'suspended' && !isConfined)) return [];
   return held
     .filter((decision) => isGood(decision) && day <= lastsUntil(decision, all))
     .map(({ family }) => family!);

@@ -15,6 +15,7 @@ import BookCheck from 'lucide-react-native/icons/book-check';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Eye from 'lucide-react-native/icons/eye';
+import Factory from 'lucide-react-native/icons/factory';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -124,10 +125,20 @@ const DESTINATIONS: readonly Destination[] = [
   { href: '/compliance', label: msg('Compliance'), icon: ChartPie, group: CERTIFICATION, isFor: oversees },
   {
     href: '/inspections',
+    covers: ['/rounds', '/sites', '/assessments'],
     label: msg('Inspections'),
     icon: ClipboardCheck,
     group: CERTIFICATION,
     isFor: certifies,
+  },
+  // An organization with farms reaches these from Inspections.
+  {
+    href: '/sites',
+    covers: ['/inspections', '/rounds', '/assessments'],
+    label: msg('Sites'),
+    icon: Factory,
+    group: CERTIFICATION,
+    isFor: (workplace) => !workplace.hasFarms && handlesGoods(workplace) && workplace.reads(inspections),
   },
   {
     href: '/audits',

@@ -38,9 +38,14 @@ export async function readAuditDashboard(
 
   const findings = await tx
     .selectFrom('findings')
-    .innerJoin('producers', 'producers.id', 'findings.producer_id')
+    .leftJoin('producers', 'producers.id', 'findings.producer_id')
+    .leftJoin('facilities', 'facilities.id', 'findings.facility_id')
     .selectAll('findings')
-    .select(['producers.name as producer_name', 'producers.code as producer_code'])
+    .select([
+      'producers.name as producer_name',
+      'producers.code as producer_code',
+      'facilities.name as site_name',
+    ])
     .where('auditor_org_id', '=', auditorOrgId)
     // An open finding bears on every season. A closed one is shown with the season, visit or audit that it came from.
     .where(
@@ -48,7 +53,7 @@ export async function readAuditDashboard(
       or inspection_id in (select id from inspections where ${inSeason('inspections.date')})
       or date >= ${drawn?.date ?? null}::date)`,
     )
-    .where(inRegion('producer_id'))
+    .where(sql<boolean>`(findings.facility_id is not null or ${inRegion('producer_id')})`)
     .orderBy('findings.created_at', 'desc')
     .execute();
 
@@ -63,6 +68,7 @@ export async function readAuditDashboard(
       ...present(findingRecord, row),
       producer_name: row.producer_name,
       producer_code: row.producer_code,
+      site_name: row.site_name,
     })) as AuditDashboard['findings'],
   };
 }

@@ -1,9 +1,10 @@
 import { calendarYear, type Period } from '@trace/domain/base/seasons/periods';
-import { refuse } from '@trace/domain/engine/refusals';
+import type { Inspection } from '@trace/domain/inspections/records';
+import type { Requirement } from '@trace/domain/standards/records';
 import { SMALLEST_CELL, type ComplianceDashboard } from '@trace/domain/standings/reports';
 import { sum } from '@trace/domain/values/quantity';
 import { sql } from 'kysely';
-import { tablesOf, type Filters } from '../base/scope.ts';
+import { readScope, tablesOf, type Filters } from '../base/scope.ts';
 import { readOrg, type Database, type OrgTransaction } from '../database/database.ts';
 import { onGrid } from '../farms/grid.ts';
 import type { Caller } from '../http/caller.ts';
@@ -118,21 +119,7 @@ export async function readComplianceDashboard(
   standardId: string,
   { season, region }: Filters,
 ): Promise<ComplianceDashboard> {
-  const checklist = await readOrg(db, caller.orgId, async (tx) => {
-    const standard = await tx
-      .selectFrom('standards')
-      .select('owner_org_id')
-      .where('id', '=', standardId)
-      .executeTakeFirst();
-    if (standard?.owner_org_id !== caller.orgId) refuse('no_such_record');
-    return tx
-      .selectFrom('requirements')
-      .select(['id', 'code', 'text', 'critical'])
-      .where('standard_id', '=', standardId)
-      .where('deleted_at', 'is', null)
-      .orderBy('position')
-      .execute();
-  });
+  const checklist = await readOrg(db, caller.orgId, (tx) => readChecklist(tx, standardId));
 
   const shared = [];
   for (const { from_org_id } of await liveShares(db, caller, 'standard_stats'))
@@ -166,6 +153,52 @@ export async function readComplianceDashboard(
       const applicable = sum(counted, applicableIn);
       const met = applicable - total(counted, `no ${requirement.id}`);
       return { ...requirement, applicable, rate: applicable > 0 ? met / applicable : null };
+    }),
+  };
+}
+
+const readChecklist = (
+  tx: OrgTransaction,
+  standardId: string,
+): Promise<Pick<Requirement, 'id' | 'code' | 'text' | 'critical'>[]> =>
+  tx
+    .selectFrom('requirements')
+    .select(['id', 'code', 'text', 'critical'])
+    .where('standard_id', '=', standardId)
+    .where('deleted_at', 'is', null)
+    .orderBy('position')
+    .execute();
+
+/** A holder's own figures leave nobody out. Each producer and site counts with its last approved inspection. */
+export async function readOwnCompliance(
+  tx: OrgTransaction,
+  standardId: string,
+  filters: Filters,
+): Promise<ComplianceDashboard> {
+  const { choices, own, inSeason, inRegion } = await readScope(tx, filters);
+  const { rows } = await sql<Pick<Inspection, 'failed_ids' | 'skipped_ids'> & { count: number }>`
+    select failed_ids, skipped_ids, count(*) from (
+      select distinct on (producer_id, facility_id) failed_ids, skipped_ids from ${own('inspections')}
+      where standard_id = ${standardId} and state = 'approved' and answer_count > 0
+        and ${inSeason('date')} and ${inRegion('producer_id')}
+      order by producer_id, facility_id, date desc, at desc) latest
+    group by 1, 2`.execute(tx);
+  const inspected = sum(rows, ({ count }) => count);
+  return {
+    ...choices,
+    organizations: 1,
+    inspected,
+    left_out: 0,
+    clusters: [],
+    requirements: (await readChecklist(tx, standardId)).map((requirement) => {
+      const among = (list: 'failed_ids' | 'skipped_ids'): number =>
+        sum(rows, (row) => (row[list].includes(requirement.id) ? row.count : 0));
+      const applicable = inspected - among('skipped_ids');
+      return {
+        ...requirement,
+        applicable,
+        rate: applicable > 0 ? (applicable - among('failed_ids')) / applicable : null,
+      };
     }),
   };
 }

@@ -9,6 +9,7 @@ import { input } from '@trace/domain/engine/input';
 import { present } from '@trace/domain/engine/present';
 import type { AnyRow, RecordType } from '@trace/domain/engine/record-type';
 import { refuse } from '@trace/domain/engine/refusals';
+import { idOfSubject, subjectColumns, type Subject } from '@trace/domain/inspections/subjects';
 import { recordNamed } from '@trace/domain/modules';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
@@ -28,6 +29,7 @@ export const listingSchema = z.object({
     .optional()
     .describe('Each list has some of these. A leading `-` sorts downwards.'),
   producer_id: input.id.optional(),
+  facility_id: input.id.optional(),
   limit: pageLimit,
   after: z
     .union([input.id, z.literal('')])
@@ -46,6 +48,7 @@ interface Layout<Sort extends string = string> {
 
 const LAYOUTS: { [Name in EvidenceName]: Layout<Upwards<EvidenceSort<Name>>> } = {
   producers: { words: 'search', keys: { name: 'search', code: 'code' } },
+  facilities: { words: 'search_key(name)', keys: { name: 'name' } },
   inspections: { keys: { date: 'date', score: 'coalesce(score, 101)' } },
   corrective_actions: { words: 'search_key(text)', keys: { date: 'due' } },
   standings: { keys: { date: 'decided_on, position' } },
@@ -81,12 +84,21 @@ async function isOfProducer(
     : sql`producer_id in (${matching})`;
 }
 
-async function producersOf(tx: OrgTransaction, rows: AnyRow[]): Promise<Map<unknown, Whose>> {
-  const named = await tx
-    .selectFrom('producers')
-    .select(['id', 'name as producer_name', 'code as producer_code'])
-    .where(sql<boolean>`id = any(${rows.flatMap((row) => row.producer_id ?? [])}::uuid[])`)
-    .execute();
+async function subjectsOf(tx: OrgTransaction, rows: AnyRow[]): Promise<Map<unknown, Whose>> {
+  const among = (column: string): RawBuilder<boolean> =>
+    sql`id = any(${rows.flatMap((row) => row[column] ?? [])}::uuid[])`;
+  const named = [
+    ...(await tx
+      .selectFrom('producers')
+      .select(['id', 'name as producer_name', 'code as producer_code'])
+      .where(among('producer_id'))
+      .execute()),
+    ...(await tx
+      .selectFrom('facilities')
+      .select(['id', 'name as site_name'])
+      .where(among('facility_id'))
+      .execute()),
+  ];
   return new Map(named.map(({ id, ...whose }) => [id, whose]));
 }
 
@@ -95,7 +107,14 @@ export async function listEvidence(
   tx: OrgTransaction,
   orgId: string,
   name: EvidenceName,
-  { q, sort = EVIDENCE_SORTS[name][0], producer_id, limit, after }: z.output<typeof listingSchema>,
+  {
+    q,
+    sort = EVIDENCE_SORTS[name][0],
+    producer_id,
+    facility_id,
+    limit,
+    after,
+  }: z.output<typeof listingSchema>,
 ): Promise<{ items: object[]; next: string | null }> {
   const [record, layout, table] = [
     recordNamed(name) as RecordType,
@@ -104,11 +123,14 @@ export async function listEvidence(
   ];
   const hasProducer = 'producer_id' in record.columns;
   if (producer_id && !hasProducer) refuse('field_invalid', { field: 'producer_id' });
+  const hasSite = record.columns.facility_id === subjectColumns.facility_id;
+  if (facility_id && !hasSite) refuse('field_invalid', { field: 'facility_id' });
   const keys = `${layout.keys[sort.replace('-', '')] ?? refuse('field_invalid', { field: 'sort' })}, id`;
   const isDownwards = sort.startsWith('-');
 
   const conditions = [sql`deleted_at is null`];
   if (producer_id) conditions.push(sql`producer_id = ${producer_id}`);
+  if (facility_id) conditions.push(sql`facility_id = ${facility_id}`);
   if (after)
     conditions.push(sql`(${sql.raw(keys)}) ${sql.raw(isDownwards ? '<' : '>')}
       (select ${sql.raw(keys)} from ${table} where id = ${after})`);
@@ -116,6 +138,10 @@ export async function listEvidence(
   if (words.length > 0) {
     const ways = layout.words ? [hasAll(layout.words, words)] : [];
     if (hasProducer) ways.push(await isOfProducer(tx, orgId, words));
+    if (hasSite)
+      ways.push(
+        sql`facility_id = any(array(select id from ${ownRows(orgId, 'facilities')} where ${hasAll('search_key(name)', words)}))`,
+      );
     conditions.push(sql`(${sql.join(ways, sql` or `)})`);
   }
 
@@ -125,9 +151,12 @@ export async function listEvidence(
     select org_id, ${sql.join(evidenceColumns(record).map((column) => sql.ref(column)))} from ${table}
     where ${sql.join(conditions, sql` and `)} order by ${order} limit ${limit + 1}`.execute(tx);
   const { items, next } = pageOf(rows, limit, (row) => row.id);
-  const producers = await producersOf(tx, items);
+  const subjects = await subjectsOf(tx, items);
   return {
-    items: items.map((row) => ({ ...present(record, row), ...producers.get(row.producer_id) })),
+    items: items.map((row) => ({
+      ...present(record, row),
+      ...subjects.get(hasSite ? idOfSubject(row as Subject) : row.producer_id),
+    })),
     next,
   };
 }

@@ -1,24 +1,33 @@
 import { EVIDENCE_SORTS, type EvidenceName } from '@trace/domain/audits/evidence';
+import type { Reconciliation } from '@trace/domain/audits/reports';
 import { evidenceColumns } from '@trace/domain/engine/clearance';
 import { input } from '@trace/domain/engine/input';
 import { refuse } from '@trace/domain/engine/refusals';
-import { MANAGER_ROLES } from '@trace/domain/engine/roles';
+import { hasAnyRole, LOT_ROLES, MANAGER_ROLES } from '@trace/domain/engine/roles';
 import { recordNamed } from '@trace/domain/modules';
+import { verifiedStepSchema } from '@trace/domain/standings/verification';
 import { z } from 'zod';
 import { filtersSchema } from '../base/scope.ts';
+import { areClaimsSettled } from '../claims/settled.ts';
 import { readOrg, type OrgTransaction } from '../database/database.ts';
 import type { Caller } from '../http/caller.ts';
 import { pageLimit } from '../http/paging.ts';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
+import { firstLotsOf } from '../ledger/disclosure.ts';
+import { readUpstream } from '../ledger/trace.ts';
 import type { RowKeeper } from '../sync/journal-lines.ts';
 import { readAuditDashboard } from './audit-dashboard.ts';
-import { readComplianceDashboard } from './compliance-dashboard.ts';
+import { readComplianceDashboard, readOwnCompliance } from './compliance-dashboard.ts';
 import { listEvidence, listingSchema } from './evidence-list.ts';
 import { openEvidence } from './evidence.ts';
 import { readHistory } from './history.ts';
 import { reconcile } from './reconciliation.ts';
+import { readVerification } from './verification.ts';
 
 const AUDITORS = { access: ['auditor'], module: 'certification' } as const;
+
+/** Those who hold a standard read their own figures where its auditor and its author read them. */
+const managesOwn = ({ actor }: Caller): boolean => hasAnyRole(actor.roles, MANAGER_ROLES);
 
 export const auditRoutes: Routes<RowKeeper> = (app, services) => {
   const { db } = services;
@@ -50,22 +59,44 @@ export const auditRoutes: Routes<RowKeeper> = (app, services) => {
   );
 
   const claim = filtersSchema.pick({ season: true }).extend({
-    standard_id: input.id
-      .optional()
-      .describe("The id of a standard's first version. Any standing by default."),
+    standard_id: input.id.optional().describe("A standard's `family_id`. Any standing by default."),
   });
   app.get(
     '/api/audits/:id/reconciliation',
     {
-      config: AUDITORS,
+      config: { ...AUDITORS, access: ['auditor', ...MANAGER_ROLES] },
       schema: {
-        summary: 'Certified volume in kg: opening + in - out - lost = closing',
+        summary:
+          "Certified volume in kg, of an audited organization or one's own: opening + in - out - lost = closing",
         params: idParams,
         querystring: claim,
       },
     },
-    ({ caller, params, query }) =>
-      readAudited(caller, params, 'reconciliation', (tx) => reconcile(tx, query.season, query.standard_id)),
+    ({ caller, params, query }) => {
+      const read = (tx: OrgTransaction): Promise<Reconciliation> =>
+        reconcile(tx, query.season, query.standard_id);
+      return recordId(params) === caller.orgId && managesOwn(caller)
+        ? readOrg(db, caller.orgId, read)
+        : readAudited(caller, params, 'reconciliation', read);
+    },
+  );
+
+  app.get(
+    '/api/lots/:id/verification',
+    {
+      config: { access: ['admin', ...LOT_ROLES], module: 'traceability' },
+      schema: {
+        summary: 'Which steps behind a lot were verified, and by whom',
+        params: idParams,
+        response: { 200: z.object({ steps: z.array(verifiedStepSchema) }) },
+      },
+    },
+    ({ caller: { orgId }, params }) =>
+      readOrg(db, orgId, async (tx) => {
+        const upstream = await readUpstream(tx, recordId(params));
+        const firstLots = (await areClaimsSettled(tx, orgId)) ? firstLotsOf(upstream) : undefined;
+        return { steps: await readVerification(tx, orgId, upstream, firstLots) };
+      }),
   );
 
   app.get(
@@ -136,11 +167,16 @@ export const auditRoutes: Routes<RowKeeper> = (app, services) => {
   app.get(
     '/api/standards/:id/compliance',
     {
-      config: { access: ['standard_setter'], module: 'certification' },
+      config: { access: ['standard_setter', ...MANAGER_ROLES], module: 'certification' },
       schema: {
-        summary: 'Compliance by requirement, across the organizations that share',
+        summary:
+          'Compliance by requirement: for its author across the organizations that share, and for a holder its own',
         params: idParams,
         querystring: filtersSchema.extend({
+          own: z
+            .stringbool()
+            .optional()
+            .describe("For an author who also manages: their own organization's figures."),
           season: input.name
             .optional()
             .describe(
@@ -149,6 +185,20 @@ export const auditRoutes: Routes<RowKeeper> = (app, services) => {
         }),
       },
     },
-    ({ caller, params, query }) => readComplianceDashboard(db, caller, recordId(params), query),
+    async ({ caller, params, query }) => {
+      const id = recordId(params);
+      const standard = await readOrg(db, caller.orgId, (tx) =>
+        tx
+          .selectFrom('standards')
+          .select(['owner_org_id', 'applied'])
+          .where('id', '=', id)
+          .executeTakeFirst(),
+      );
+      const isAuthor =
+        standard?.owner_org_id === caller.orgId && caller.actor.roles.includes('standard_setter');
+      if (isAuthor && !query.own) return readComplianceDashboard(db, caller, id, query);
+      if (!standard?.applied || !managesOwn(caller)) refuse('no_such_record');
+      return readOrg(db, caller.orgId, (tx) => readOwnCompliance(tx, id, query));
+    },
   );
 };

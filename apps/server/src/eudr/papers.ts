@@ -1,6 +1,7 @@
 import { judgeClaims } from '@trace/domain/claims/custody';
 import { refuse } from '@trace/domain/engine/refusals';
 import type { FiledStatement } from '@trace/domain/eudr/reports';
+import { claimName } from '@trace/domain/standards/schemes';
 import { sql } from 'kysely';
 import { areClaimsSettled } from '../claims/settled.ts';
 import { enterOrg, readOrg, type Database } from '../database/database.ts';
@@ -43,10 +44,10 @@ export function readPapers(
       .executeTakeFirstOrThrow();
     const standards = await tx
       .selectFrom('standards')
-      .select(['family_id', 'name', 'custody'])
+      .select(['family_id', 'name', 'custody', 'scheme'])
       .where('org_id', '=', orgId)
       .execute();
-    const names = new Map(standards.map(({ family_id, name }) => [family_id, name]));
+    const names = new Map(standards.map((standard) => [standard.family_id, claimName(standard)]));
     const claimable = judgeClaims(lot.claims, standards).filter((claim) => claim.claimable > 0);
     const claims = claimable.map(({ name, share }) => ({ standard: name, share }));
     const papers: Papers = { holder: org.name, claims, certificates: [], statements: [] };
@@ -70,7 +71,7 @@ export function readPapers(
       const columns = sql`standard_id, number, body, valid_from, valid_until`;
       const { rows } = await sql<Omit<CertificateShown, 'standard' | 'own'>>`
         select ${columns}, false as supplier_declared from certificates
-        where org_id = ${ownerId} and deleted_at is null and ${sql.lit(own || named.length > intakes.length)}
+        where org_id = ${ownerId} and deleted_at is null and facility_id is null and ${sql.lit(own || named.length > intakes.length)}
         union
         select ${columns}, true from supplier_certificates
         where org_id = ${ownerId} and lot_id = any(${intakes}::uuid[])

@@ -35,6 +35,8 @@ export interface UpstreamNode extends TraceNode<number> {
   /** For an intake, in place of `origin`. */
   declared?: Place;
   stops: FacilityKind[];
+  /** The facility of each stop. */
+  siteIds: string[];
 }
 
 export interface Upstream {
@@ -60,6 +62,7 @@ export async function readUpstream(tx: OrgTransaction, lotId: string): Promise<U
       lotId: nodeLotId,
       country: countries[orgId] as string,
       origin: producer ? { country, region, producer_id, producer_name } : undefined,
+      siteIds: stops,
       stops: stops.map((stop) => facilities[`${orgId}/${stop}`] as FacilityKind),
     });
   }

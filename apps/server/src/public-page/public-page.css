@@ -151,6 +151,27 @@ nav a[aria-current='true'] {
   top: 0;
   width: 14px;
 }
+.chain + small {
+  margin-top: 16px;
+}
+.check {
+  border: 1px solid var(--line);
+  border-radius: 6px;
+  color: var(--muted);
+  display: inline-block;
+  font-size: 13px;
+  margin: 6px 6px 0 0;
+  padding: 3px 8px;
+}
+.check.internal {
+  border-color: var(--green);
+  color: var(--green);
+}
+.check.independent {
+  background: var(--green);
+  border-color: var(--green);
+  color: var(--surface);
+}
 small,
 footer {
   color: var(--muted);

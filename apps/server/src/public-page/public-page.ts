@@ -1,7 +1,7 @@
-import type { FacilityKind } from '@trace/domain/base/organizations/records';
 import type { Origin } from '@trace/domain/ledger/origins';
 import { translatorOf } from '@trace/domain/locales/catalogues';
 import type { Language } from '@trace/domain/locales/languages';
+import { isWhole, VERIFIER_WORDS, type VerifiedStep } from '@trace/domain/standings/verification';
 import { sum } from '@trace/domain/values/quantity';
 import { msg } from '@trace/domain/values/text';
 import { html } from 'htm/preact';
@@ -116,19 +116,32 @@ const beingChecked = ({ t }: Reader): VNode =>
     <p>${t('This is being checked again. Come back in a few minutes.')}</p>
   </section>`;
 
-const STOPS: Record<FacilityKind, { name: string; text: string }> = {
+const STOPS: Record<VerifiedStep['step'], { name: string; text: string }> = {
+  farm: { name: msg('Farm'), text: msg('Grown and harvested') },
   collection_point: { name: msg('Collection point'), text: msg('Weighed and bought near the farm') },
   warehouse: { name: msg('Warehouse'), text: msg('Stored and graded') },
   processing: { name: msg('Processing'), text: msg('Dried, blended or made into a product') },
   retail: { name: msg('Retail'), text: msg('On its way to you') },
 };
 
-const journey = ({ t }: Reader, chain: PublicStory['chain']): VNode =>
+function checks({ t, language }: Reader, { step, verified }: VerifiedStep): VNode[] {
+  if (verified.length === 0) return [html`<span class="check">${t('Not verified')}</span>`];
+  return verified.map(({ level, share, by }) => {
+    const extent = step === 'farm' ? percent(language, share) : t('at some sites');
+    const words = [t(VERIFIER_WORDS[level]), by.join(', '), !isWhole(share) && extent];
+    return html`<span class=${`check ${level}`}>${words.filter(Boolean).join(' · ')}</span>`;
+  });
+}
+
+const journey = (reader: Reader, steps: PublicStory['steps'], { t } = reader): VNode =>
   html`<section>
     <h2>${t('Its journey')}</h2>
     <ol class="chain">
-      ${chain.map((kind) => html`<li><b>${t(STOPS[kind].name)}</b><small>${t(STOPS[kind].text)}</small></li>`)}
+      ${steps.map((each) => html`<li><b>${t(STOPS[each.step].name)}</b><small>${t(STOPS[each.step].text)}</small>${checks(reader, each)}</li>`)}
     </ol>
+    <small
+      >${t('Independent means an outside body’s certificate, as the business recorded it. Internal means the business’s own checks.')}</small
+    >
   </section>`;
 
 export function publicPage(language: Language, story: PublicStory): string {
@@ -156,7 +169,7 @@ export function publicPage(language: Language, story: PublicStory): string {
       !story.isSettled && beingChecked(reader),
       certifiedShare !== null &&
         (certifiedShare > 0 ? certified(reader, certifiedShare, story) : uncertified(reader)),
-      journey(reader, story.chain),
+      journey(reader, story.steps),
     ],
     footer: [
       t('To protect the people who grew it, this page names regions and never a person or a farm.'),

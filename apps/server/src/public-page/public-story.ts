@@ -1,15 +1,16 @@
-import type { FacilityKind } from '@trace/domain/base/organizations/records';
 import { judgeClaims, type Claim } from '@trace/domain/claims/custody';
 import { byRegion, type Origin } from '@trace/domain/ledger/origins';
+import type { VerifiedStep } from '@trace/domain/standings/verification';
 import { orgOfPhoto } from '@trace/domain/values/photo-key';
 import { sum } from '@trace/domain/values/quantity';
 import { sql } from 'kysely';
+import { readVerification } from '../audits/verification.ts';
 import { areClaimsSettled } from '../claims/settled.ts';
 import { enterOrg, readOrg, type Database } from '../database/database.ts';
 import { firstLotsOf } from '../ledger/disclosure.ts';
 import { originsOf } from '../ledger/origins.ts';
 import { readRegionMarks } from '../ledger/region-marks.ts';
-import { chainOf, readUpstream } from '../ledger/trace.ts';
+import { readUpstream } from '../ledger/trace.ts';
 
 /** All that the public may know of a lot. The page is given nothing else, so it can show nothing else. */
 export interface PublicStory {
@@ -23,7 +24,8 @@ export interface PublicStory {
   regions: Origin[];
   /** Roughly where the regions lie, as longitude and latitude. */
   marks: [number, number][];
-  chain: FacilityKind[];
+  /** From the farm on. The farm is left out whenever the certified share is. */
+  steps: VerifiedStep[];
   /** Null while it would tell one producer's standing to whoever finds the label. */
   certifiedShare: number | null;
   /** The share whose claim rests on a certificate that an outside supplier showed. */
@@ -121,7 +123,7 @@ export function readPublicStory(
       },
       regions: byRegion(originsOf(firstLots)),
       marks: (await readRegionMarks(tx, orgId, firstLots)).map(({ position }) => position),
-      chain: chainOf(upstream),
+      steps: await readVerification(tx, orgId, upstream, showsShares ? firstLots : undefined),
       certifiedShare: showsShares ? lot.certified_share : null,
       supplierCertifiedShare: sum(firstLots, ({ declared, shares }) =>
         declared?.supplier_certified ? shares.region : 0,

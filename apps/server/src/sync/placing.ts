@@ -4,6 +4,7 @@ import type { View } from '@trace/domain/engine/command';
 import type { AnyRow, Provenance, RecordType } from '@trace/domain/engine/record-type';
 import type { TableWrites, Workspace } from '@trace/domain/engine/workspace';
 import { producers } from '@trace/domain/farms/producers/records';
+import { subjectColumns } from '@trace/domain/inspections/subjects';
 import { claimChanges, lots, recalls, shipments } from '@trace/domain/ledger/records';
 import { RECORDS } from '@trace/domain/modules';
 import { homesOf, placementOf } from '@trace/domain/replica/placements';
@@ -19,6 +20,7 @@ const PLACED: readonly RecordType[] = RECORDS.filter(placementOf);
 const OF_MEMBERS = PLACED.filter(
   ({ columns, indexes }) => 'producer_id' in columns && indexes?.includes('producer_id'),
 );
+const OF_SITES = PLACED.filter(({ columns }) => columns.facility_id === subjectColumns.facility_id);
 const OF_LOTS = PLACED.filter(({ indexes }) => indexes?.includes('lot_id'));
 
 /** Reads until nothing is missing. What was concluded from rows that only looked absent is thrown away. */
@@ -95,10 +97,12 @@ export async function placeRows(
     rehome(row, homes, step, isNew);
     row.over_on = over_on;
   }
-  const isPointMoved = writes.some(
-    ({ record, updated, replaced }) =>
-      record === facilities && updated.some((row, index) => row.section_id !== replaced[index]?.section_id),
+  const movedSites = writes.flatMap(({ record, updated, replaced }) =>
+    record === facilities
+      ? updated.filter((row, index) => row.section_id !== replaced[index]?.section_id)
+      : [],
   );
+  const isPointMoved = movedSites.length > 0;
   if (movedMembers.size + movedLots.size + agedLots.size === 0 && !isPointMoved) return [];
 
   const followers = await reading(workspace, () => {
@@ -108,9 +112,12 @@ export async function placeRows(
     const deliveries: Restamp[] = isPointMoved
       ? view.all(shipments).map((row) => ({ record: shipments, row }))
       : [];
+    const ofSites: Restamp[] = movedSites.flatMap(({ id }) =>
+      OF_SITES.flatMap((record) => view.where(record, 'facility_id', id).map((row) => ({ record, row }))),
+    );
     return [
       ...[...agedLots].flatMap((id) => rowsOfLot(view, id)).map((each) => ({ each, isAged: true })),
-      ...[...ofMembers, ...ofLots, ...deliveries].map((each) => ({ each, isAged: false })),
+      ...[...ofMembers, ...ofLots, ...ofSites, ...deliveries].map((each) => ({ each, isAged: false })),
     ].map(({ each, isAged }) => ({ ...each, isAged, homes: homesOf(each.record, each.row, view) }));
   });
 

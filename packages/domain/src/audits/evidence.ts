@@ -1,6 +1,7 @@
 /** The lists that an auditor can search, each with the orders that it offers. A leading `-` sorts downwards. */
 export const EVIDENCE_SORTS = {
   producers: ['name', 'code'],
+  facilities: ['name'],
   inspections: ['-date', 'date', 'score'],
   corrective_actions: ['-date', 'date'],
   standings: ['-date', 'date'],
@@ -14,8 +15,9 @@ export const EVIDENCE_SORTS = {
 export type EvidenceName = keyof typeof EVIDENCE_SORTS;
 export type EvidenceSort<Name extends EvidenceName = EvidenceName> = (typeof EVIDENCE_SORTS)[Name][number];
 
-/** What a list adds to a record that is about a producer. */
+/** What a list adds to a record that is about a producer or a site. */
 export interface Whose {
   producer_name?: string;
   producer_code?: string;
+  site_name?: string;
 }

@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { facilities } from '../base/organizations/records.ts';
 import { defineCommand, type Context } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { survivorOf } from '../farms/producers/merged.ts';
 import { producers } from '../farms/producers/records.ts';
 import { inspections } from '../inspections/records.ts';
+import { checkOneSubject, idOfSubject, subjectInputs, subjectOf } from '../inspections/subjects.ts';
 import { needFamily } from '../standards/standards.ts';
 import { msg } from '../values/text.ts';
 import { findings, SEVERITIES, shares, type Finding } from './records.ts';
@@ -17,8 +19,8 @@ export const recordFinding = defineCommand({
   summary: "An auditor's finding. While a major one is open, the producer's harvests earn no claim.",
   schema: z.strictObject({
     id: input.id,
-    audited_org_id: input.id.nullish().describe('Found from the producer by default.'),
-    producer_id: input.id,
+    audited_org_id: input.id.nullish().describe('Found from the producer or site by default.'),
+    ...subjectInputs,
     inspection_id: input.id.nullish(),
     standard_id: input.id.nullish(),
     severity: z.enum(SEVERITIES),
@@ -31,16 +33,22 @@ export const recordFinding = defineCommand({
   decide(data, context) {
     if (context.side === 'device') return;
     const { inspection_id, standard_id } = data;
+    checkOneSubject(data);
     const audited =
-      auditedBooks(context, data.audited_org_id).find((books) => books.get(producers, data.producer_id)) ??
-      refuse('no_live_share');
-    const producer_id = survivorOf(audited, data.producer_id);
-    if (!audited.need(producers, producer_id).consent) refuse('consent_withdrawn', { field: 'producer_id' });
-    if (inspection_id && audited.get(inspections, inspection_id)?.producer_id !== producer_id)
+      auditedBooks(context, data.audited_org_id).find(
+        (books) => books.get(producers, data.producer_id) ?? books.get(facilities, data.facility_id),
+      ) ?? refuse('no_live_share');
+    const subject = subjectOf({
+      ...data,
+      producer_id: data.producer_id && survivorOf(audited, data.producer_id),
+    });
+    if (audited.get(producers, subject.producer_id)?.consent === false)
+      refuse('consent_withdrawn', { field: 'producer_id' });
+    if (inspection_id && idOfSubject(audited.get(inspections, inspection_id) ?? {}) !== idOfSubject(subject))
       refuse('not_found', { field: 'inspection_id' });
     const finding = {
       ...data,
-      producer_id,
+      ...subject,
       standard_id: standard_id && needFamily(audited, standard_id).family_id,
       auditor_org_id: context.orgId,
       auditor_name: context.org.name,

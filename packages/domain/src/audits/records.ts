@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { column, open, optional, personal, withDefault } from '../engine/column.ts';
 import { defineRecord, type Row } from '../engine/record-type.ts';
+import { answerSchema } from '../inspections/records.ts';
+import { subjectColumns } from '../inspections/subjects.ts';
 import { msg } from '../values/text.ts';
 
 export const SHARE_SCOPES = ['audit', 'standard_stats', 'fair_work', 'project'] as const;
@@ -37,7 +39,7 @@ export const findings = defineRecord({
     auditor_org_id: open(column.id),
     auditor_name: open(column.text),
     audited_org_id: open(column.id),
-    producer_id: open(column.id, msg('Producer')),
+    ...subjectColumns,
     inspection_id: open(optional(column.id)),
     /** A standard's `family_id`, or null for all of the producer's. */
     standard_id: open(optional(column.id)),
@@ -50,7 +52,7 @@ export const findings = defineRecord({
   },
   readers: ['ims_manager', 'auditor'],
   module: 'certification',
-  indexes: ['producer_id'],
+  indexes: ['producer_id', 'facility_id'],
 });
 export type Finding = Row<typeof findings>;
 
@@ -75,3 +77,31 @@ export const samples = defineRecord({
   module: 'certification',
 });
 export type Sample = Row<typeof samples>;
+
+/** A buyer asks a supplier to assess itself against the buyer's code. Both hold a row, under the same id. */
+export const assessments = defineRecord({
+  name: 'assessments',
+  columns: {
+    buyer_org_id: open(column.id),
+    buyer_name: open(column.text),
+    supplier_org_id: open(column.id, msg('Supplier')),
+    supplier_name: open(column.text),
+    standard_id: open(column.id, msg('Standard')),
+    due: open(column.day, msg('Due')),
+    state: open(
+      withDefault(column.oneOf(['asked', 'answered', 'returned', 'accepted', 'withdrawn']), 'asked'),
+    ),
+    /** The buyer's last words on it. */
+    note: personal(optional(column.text), msg('Note')),
+    /** The supplier's facility that the answers are about. Without one, they are about all. */
+    site_id: open(optional(column.id), msg('Site')),
+    site_name: open(optional(column.text)),
+    answered_on: open(optional(column.day)),
+    answers: personal(withDefault(column.json(z.array(answerSchema)), [])),
+    score: open(optional(column.real)),
+    critical_failures: open(withDefault(column.integer, 0)),
+  },
+  readers: ['ims_manager'],
+  module: 'certification',
+});
+export type Assessment = Row<typeof assessments>;

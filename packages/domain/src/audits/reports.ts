@@ -1,5 +1,6 @@
 import type { Choices } from '../base/seasons/periods.ts';
 import type { Status } from '../farms/producers/status.ts';
+import type { Whose } from './evidence.ts';
 import type { Finding, Sample } from './records.ts';
 
 export interface SampledProducer {
@@ -17,7 +18,7 @@ export interface AuditDashboard extends Choices {
   /** The latest that was drawn for the season or, failing that, in or after it. */
   sample: Omit<Sample, 'producer_ids'> | null;
   sampled: SampledProducer[];
-  findings: (Finding & { producer_name: string; producer_code: string })[];
+  findings: (Finding & Whose)[];
 }
 
 /** opening + in - out - lost = closing, in kg. `closing` is worked back from today's stock, as a check. */

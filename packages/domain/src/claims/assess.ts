@@ -6,7 +6,7 @@ import type { Denial, Purchase } from '../ledger/records.ts';
 import type { Certificate } from '../standards/records.ts';
 import { missedCertificate } from '../standards/validity.ts';
 import type { Standing } from '../standings/records.ts';
-import { currentStandings, hasLapsed } from '../standings/standings.ts';
+import { blocksPurchases, currentStandings, hasLapsed } from '../standings/standings.ts';
 import { toKg } from '../values/quantity.ts';
 import { NO_EXCESS, type Excess } from './quota.ts';
 import { surroundingsOf, type Timing } from './window.ts';
@@ -19,9 +19,10 @@ type Grounds = Map<string | null, Denial | null>;
 
 function groundsOn(history: readonly Standing[], day: string): Grounds {
   const current = currentStandings(history);
-  const isSuspended = current.some(({ status }) => status === 'suspended');
+  const isSuspended = current.some(blocksPurchases);
   function denialOf(standing: Standing): Denial | null {
     if (isSuspended) return 'suspended';
+    if (standing.status === 'suspended') return 'claim_suspended';
     if (!isGood(standing.status)) return 'not_compliant';
     if (!hasLapsed(standing, day)) return null;
     return standing.withheld ? 'major_finding' : 'lapsed';
@@ -40,6 +41,7 @@ const GRAVEST_FIRST: readonly Denial[] = [
   'withdrawn',
   'suspended',
   'no_certificate',
+  'claim_suspended',
   'major_finding',
   'lapsed',
   'not_compliant',

@@ -1,5 +1,6 @@
 import type { Claimed } from '../ledger/claimed.ts';
 import type { Custody } from '../standards/records.ts';
+import { claimName, type Scheme } from '../standards/schemes.ts';
 import { compareNames } from '../values/order.ts';
 import { sum } from '../values/quantity.ts';
 
@@ -8,6 +9,7 @@ export interface ClaimedStandard {
   family_id: string;
   name: string;
   custody: Custody;
+  scheme?: Scheme | null;
 }
 
 export interface Claim extends ClaimedStandard {
@@ -21,11 +23,12 @@ export interface Claim extends ClaimedStandard {
 export function judgeClaims(claims: Claimed['claims'], standards: readonly ClaimedStandard[]): Claim[] {
   const families = new Map(standards.map((standard) => [standard.family_id, standard]));
   return [...families.values()]
-    .map(({ family_id, name, custody }) => {
+    .map((standard) => {
+      const { family_id, custody } = standard;
       const share = claims[family_id] ?? 0;
       return {
         family_id,
-        name,
+        name: claimName(standard),
         custody,
         share,
         claimable: custody === 'segregated' && share < 1 ? 0 : share,
@@ -41,10 +44,12 @@ export function claimsLostInBlend(
   standards: readonly ClaimedStandard[],
 ): ClaimedStandard[] {
   const families = new Map(standards.map((standard) => [standard.family_id, standard]));
-  return [...families.values()].filter(({ family_id, custody }) => {
-    const whole = parts.filter(({ claims }) => claims[family_id] === 1).length;
-    return custody === 'segregated' && whole > 0 && whole < parts.length;
-  });
+  return [...families.values()]
+    .filter(({ family_id, custody }) => {
+      const whole = parts.filter(({ claims }) => claims[family_id] === 1).length;
+      return custody === 'segregated' && whole > 0 && whole < parts.length;
+    })
+    .map((standard) => ({ ...standard, name: claimName(standard) }));
 }
 
 /**

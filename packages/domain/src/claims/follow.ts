@@ -19,6 +19,7 @@ import { inspections } from '../inspections/records.ts';
 import { lots, purchases, recalls, type Recall } from '../ledger/records.ts';
 import { openRework, producersToRework, type ReworkScope } from '../ledger/reworks.ts';
 import { certificates, type Certificate } from '../standards/records.ts';
+import { isOfGroup } from '../standards/validity.ts';
 import { standings, type Standing } from '../standings/records.ts';
 import { noteStaleLabel } from './claim-changes.ts';
 import { isOfRecalledFarm } from './holds.ts';
@@ -52,12 +53,14 @@ const sidesOf = <R extends RecordType>({ before, after }: Write<R>): Row<R>[] =>
 function wideScopes(written: Written, context: Context): ReworkScope[] {
   const scopes: ReworkScope[] = [];
   for (const write of written.of(certificates)) {
-    if (!changes(write, 'standard_id', 'valid_from', 'valid_until', 'deleted_at', 'mistake')) continue;
+    if (sidesOf(write).every(({ facility_id }) => facility_id)) continue;
+    if (!changes(write, 'standard_id', 'facility_id', 'valid_from', 'valid_until', 'deleted_at', 'mistake'))
+      continue;
     // A standard's first certificate takes the claim from all that was bought before it.
     const isAlone = ({ id, standard_id }: Certificate): boolean =>
       !context
         .all(certificates)
-        .some((other) => other.id !== id && !other.mistake && other.standard_id === standard_id);
+        .some((other) => other.id !== id && isOfGroup(other) && other.standard_id === standard_id);
     const [from_day] = sidesOf(write).some(isAlone)
       ? []
       : sidesOf(write)
@@ -110,7 +113,7 @@ function followOwnFacts(written: Written, context: Context): void {
       .of(standings)
       .filter(({ after }) => after.org_id === context.orgId)
       .filter((write) => changes(write, 'valid_until', 'set_aside'))
-      .map(({ after }) => after.producer_id),
+      .flatMap(({ after }) => after.producer_id ?? []),
     ...written.of(estimates).map(({ after }) => after.producer_id),
     ...corrected.flatMap(sidesOf).map(({ producer_id }) => producer_id),
     ...remappedProducers(written, context),
@@ -152,7 +155,7 @@ function followOwnFacts(written: Written, context: Context): void {
 }
 
 /** The producers that a command's data names, for reading ahead. */
-const PRODUCERS_NAMED: Record<string, (data: never, view: View) => string | undefined> = {
+const PRODUCERS_NAMED: Record<string, (data: never, view: View) => string | null | undefined> = {
   'producer.set_status': ({ producer_id }: Standing) => producer_id,
   'standing.set_many': ({ producers: listed }: { producers: Standing[] }) =>
     listed.length === 1 ? listed[0]?.producer_id : undefined,
@@ -176,7 +179,7 @@ export const followClaims: Follower = {
   follow(written, context) {
     // An auditor's finding is written into the history that the audited organization keeps.
     for (const { before, after } of written.of(standings)) {
-      if (before || after.org_id === context.orgId) continue;
+      if (before || after.org_id === context.orgId || !after.producer_id) continue;
       const audited = booksOf(context, after);
       settleLots(context, audited, settleHarvests(audited, context.changeId, after.producer_id));
     }

@@ -383,6 +383,29 @@ export const CATALOGUE = {
   custody_is_fixed: rule(
     msg('Every version of a standard has the same custody model. Start a new standard.'),
   ),
+  same_in_every_version: rule(msg('This is the same in every version of a standard. Start a new standard.')),
+  standard_for_sites: rule(msg('This standard is written for sites. Choose a site, or another standard.')),
+  producer_or_site: rule(msg('Choose a producer or a site, and not both.')),
+  site_failure_open: rule(
+    msg(
+      'This site failed the critical requirement {{requirement}} at the last visit. Approve a newer visit, or close its corrective action with evidence.',
+    ),
+  ),
+  inspector_cannot_visit: rule(msg('{{name}} does not inspect in this section. Choose another inspector.')),
+  assessment_ended: rule(
+    msg('This self-assessment has been accepted or withdrawn. The buyer can send it back, or ask anew.'),
+  ),
+  assessment_changed: rule(msg('The supplier has sent new answers meanwhile. Read them, then decide again.')),
+  assessment_unanswered: rule(msg('The supplier has not answered yet.')),
+  evidence_comment_needed: rule(msg('Requirement {{code}} needs a comment as evidence.')),
+  evidence_photo_needed: rule(msg('Requirement {{code}} needs a photo as evidence.')),
+  answer_contradicted: rule(msg('The answer to {{code}} does not follow from its questions. Check them.')),
+  supporting_answer_wrong: rule(
+    msg('The question “{{question}}” has no answer, or one that it does not allow.'),
+  ),
+  checklist_broken: rule(
+    msg('Requirement {{code}} cannot be run. Check its condition, questions and calculation: {{fault}}'),
+  ),
   requirement_code_taken: rule(msg('Another requirement already has the code {{code}}. Choose another.')),
   answers_incomplete: rule(msg('Requirement {{code}} has no answer. Answer every requirement.')),
   answer_misplaced: rule(msg('An answer is given twice, or is for a requirement of another standard.')),

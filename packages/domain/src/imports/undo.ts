@@ -93,7 +93,7 @@ function retractions(view: View, { standing_ids }: ImportRow): RowUndo {
   const entries = standing_ids
     .flatMap((id) => view.get(standings, id) ?? [])
     .filter(({ set_aside }) => set_aside !== 'retracted');
-  if (entries.some((entry) => boughtSince(view, entry.producer_id, entry).length > 0))
+  if (entries.some((entry) => entry.producer_id && boughtSince(view, entry.producer_id, entry).length > 0))
     return keeping('undo_bought_since');
   return sending(
     ...entries.map(({ id }): [Command, object] => [retractStanding, { standing_id: id, reason }]),

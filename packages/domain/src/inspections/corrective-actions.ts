@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { facilities } from '../base/organizations/records.ts';
 import { defineCommand } from '../engine/command.ts';
 import { input, photoKeysInput } from '../engine/input.ts';
 import { classed } from '../engine/personal-fields.ts';
@@ -8,12 +9,13 @@ import { producers } from '../farms/producers/records.ts';
 import { requirements } from '../standards/records.ts';
 import { msg } from '../values/text.ts';
 import { correctiveActions, inspections } from './records.ts';
+import { checkManagesSite, idOfSubject, subjectOf } from './subjects.ts';
 
 export const addCorrectiveAction = defineCommand({
   type: 'corrective_action.add',
   writes: [correctiveActions],
   label: msg('Corrective action'),
-  summary: 'Asks a producer to put something right by a date.',
+  summary: 'Asks a producer or a site to put something right by a date.',
   schema: z.strictObject({
     id: input.id,
     inspection_id: input.id,
@@ -30,11 +32,15 @@ export const addCorrectiveAction = defineCommand({
     view.get(requirements, requirement_id);
   },
   decide(data, context) {
-    const { producer_id, standard_id } = context.need(inspections, data.inspection_id, 'inspection_id');
+    const inspection = context.need(inspections, data.inspection_id, 'inspection_id');
+    checkManagesSite(context, inspection);
     const field = 'requirement_id';
-    if (data.requirement_id && context.get(requirements, data.requirement_id)?.standard_id !== standard_id)
+    if (
+      data.requirement_id &&
+      context.get(requirements, data.requirement_id)?.standard_id !== inspection.standard_id
+    )
       refuse('not_found', { field });
-    context.insert(correctiveActions, { ...data, producer_id });
+    context.insert(correctiveActions, { ...data, ...subjectOf(inspection) });
   },
 });
 
@@ -70,6 +76,7 @@ export const editCorrectiveAction = defineCommand({
   reads: ({ id }, view) => void view.get(correctiveActions, id),
   decide({ id, text, due }, context) {
     const stored = context.need(correctiveActions, id, 'id');
+    checkManagesSite(context, stored);
     if (stored.state === 'done' || stored.state === 'cancelled') refuse('action_ended');
     const state = (due ?? stored.due) >= context.today ? 'open' : stored.state;
     context.update(correctiveActions, id, { text, due, state });
@@ -86,11 +93,12 @@ export const cancelCorrectiveAction = defineCommand({
   module: 'certification',
   reads: ({ id }, view) => void view.get(correctiveActions, id),
   decide({ id, reason }, context) {
-    const { producer_id, state } = context.need(correctiveActions, id, 'id');
-    if (state === 'cancelled') return;
+    const action = context.need(correctiveActions, id, 'id');
+    checkManagesSite(context, action);
+    if (action.state === 'cancelled') return;
     context.update(correctiveActions, id, { state: 'cancelled', cancel_reason: reason });
     // A decision may have rested on its having been done.
-    context.revisit(producers, producer_id);
+    context.revisit(action.producer_id ? producers : facilities, idOfSubject(action));
   },
 });
 

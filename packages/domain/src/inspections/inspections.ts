@@ -1,36 +1,37 @@
 import { z } from 'zod';
-import { needLive } from '../base/references.ts';
-import { defineCommand } from '../engine/command.ts';
-import { input, photoKeysInput } from '../engine/input.ts';
+import { defineCommand, type Context } from '../engine/command.ts';
+import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { FIELD_ROLES } from '../engine/roles.ts';
-import { producers } from '../farms/producers/records.ts';
-import { standards, type Requirement } from '../standards/records.ts';
+import { standards, type Standard } from '../standards/records.ts';
 import { MAX_REQUIREMENTS } from '../standards/requirements.ts';
 import { checklistOf, needApplied } from '../standards/standards.ts';
 import { VALID_MONTHS } from '../standards/validity.ts';
 import { dayIn, monthsAfter } from '../values/calendar.ts';
+import { photoKeySchema } from '../values/photo-key.ts';
 import { msg } from '../values/text.ts';
-import { ANSWER_VALUES, inspections, type Answer, type Inspection } from './records.ts';
+import { answerInput, settleAnswers, tally } from './answers.ts';
+import { inspections, MAX_STANDARDS_PER_VISIT } from './records.ts';
+import { checkStandardFits, needSubject, readSubject, subjectInputs } from './subjects.ts';
 
-/** A producer whose last inspection was before this day, a month short of a year ago, is due for one. */
+/** A producer or site whose last inspection was before this day, a month short of a year ago, is due for one. */
 export const dueIfBefore = (today: string): string => monthsAfter(today, 1 - VALID_MONTHS);
 
-type Tally = Pick<Inspection, 'score' | 'failed_ids' | 'skipped_ids' | 'answer_count' | 'critical_failures'>;
+/** Two weeks, which no visit outlasts. */
+export const MAX_VISIT_MINUTES = 20_160;
 
-export function tally(checklist: readonly Requirement[], answers: readonly Answer[]): Tally {
-  const idsWith = (value: Answer['value']): string[] =>
-    answers.filter((answer) => answer.value === value).map((answer) => answer.requirement_id);
-  const [failed_ids, skipped_ids] = [idsWith('no'), idsWith('na')];
-  const applicable = answers.length - skipped_ids.length;
-  const failed = new Set(failed_ids);
-  return {
-    score: applicable > 0 ? ((applicable - failed.size) * 100) / applicable : null,
-    failed_ids,
-    skipped_ids,
-    answer_count: answers.length,
-    critical_failures: checklist.filter(({ id, critical }) => critical && failed.has(id)).length,
-  };
+function checkStandardIsInUse(
+  context: Context,
+  standard: Standard,
+  { begun_at, date }: { begun_at?: string | null; date: string },
+): void {
+  // A visit counts if it was begun before its standard was retired.
+  const wasBegun = begun_at
+    ? Date.parse(begun_at) < Date.parse(standard.updated_at)
+    : date < dayIn(context.org.time_zone, standard.updated_at);
+  // So does a visit that was made before the news of the retirement arrived.
+  if (standard.state === 'retired' && !wasBegun && context.knew(standard))
+    refuse('standard_not_published', { field: 'standard_id' });
 }
 
 export const submitInspection = defineCommand({
@@ -40,8 +41,15 @@ export const submitInspection = defineCommand({
   summary: 'Sends a finished inspection to the review queue. Every requirement needs an answer.',
   schema: z.strictObject({
     id: input.id,
-    producer_id: input.id,
+    ...subjectInputs,
     standard_id: input.id,
+    also: z
+      .array(z.strictObject({ id: input.id, standard_id: input.id }))
+      .max(MAX_STANDARDS_PER_VISIT - 1)
+      .nullish()
+      .describe(
+        'Further standards that the visit served. Each gets an inspection of its own, and `answers` covers them all.',
+      ),
     date: input.day,
     begun_at: z.iso
       .datetime()
@@ -49,51 +57,59 @@ export const submitInspection = defineCommand({
       .describe('A visit that was begun before its standard was retired still counts.'),
     lat: input.latitude.nullish(),
     lng: input.longitude.nullish(),
-    answers: z
-      .array(
-        z.strictObject({
-          requirement_id: input.id,
-          value: z.enum(ANSWER_VALUES),
-          comment: z.union([input.note, z.literal('')]).nullish(),
-          photo_keys: photoKeysInput.nullish(),
-        }),
-      )
-      .max(MAX_REQUIREMENTS),
+    minutes: z.int().min(0).max(MAX_VISIT_MINUTES).nullish(),
+    inspector_signature: photoKeySchema.nullish(),
+    subject_signature: photoKeySchema.nullish(),
+    answers: z.array(answerInput).max(MAX_REQUIREMENTS * MAX_STANDARDS_PER_VISIT),
   }),
   roles: FIELD_ROLES,
   module: 'certification',
-  makes: ({ id }) => [id],
-  reads({ id, producer_id, standard_id }, view) {
-    view.get(inspections, id);
-    view.get(producers, producer_id);
-    view.get(standards, standard_id);
-    checklistOf(view, standard_id);
+  makes: ({ id, also }) => [id, ...(also ?? []).map((other) => other.id)],
+  reads(data, view) {
+    readSubject(view, data);
+    for (const { id, standard_id } of [data, ...(data.also ?? [])]) {
+      view.get(inspections, id);
+      view.get(standards, standard_id);
+      checklistOf(view, standard_id);
+    }
   },
-  decide(data, context) {
-    const { producer_id, standard_id, answers } = data;
-    needLive(context, producers, producer_id, 'producer_id', { producer_id });
-    const standard = needApplied(context, standard_id);
-    // A visit counts if it was begun before its standard was retired.
-    const wasBegun = data.begun_at
-      ? Date.parse(data.begun_at) < Date.parse(standard.updated_at)
-      : data.date < dayIn(context.org.time_zone, standard.updated_at);
-    // So does a visit that was made before the news of the retirement arrived.
-    if (standard.state === 'retired' && !wasBegun && context.knew(standard))
-      refuse('standard_not_published', { field: 'standard_id' });
-    if (data.date > context.today) refuse('date_in_future', { field: 'date' });
+  decide({ also, ...visit }, context) {
+    needSubject(context, visit);
+    const served = [visit, ...(also ?? [])].map(({ id, standard_id }) => ({
+      id,
+      standard: needApplied(context, standard_id),
+    }));
+    for (const { standard } of served) {
+      checkStandardFits(visit, standard);
+      checkStandardIsInUse(context, standard, visit);
+    }
+    if (new Set(served.map(({ standard }) => standard.family_id)).size < served.length)
+      refuse('field_invalid', { field: 'also' });
+    if (visit.date > context.today) refuse('date_in_future', { field: 'date' });
 
-    const checklist = checklistOf(context, standard_id);
-    const answered = new Set(answers.map((answer) => answer.requirement_id));
-    const missed = checklist.find(({ id }) => !answered.has(id));
-    if (missed) refuse('answers_incomplete', { field: 'answers', code: missed.code });
-    if (answers.length !== checklist.length) refuse('answer_misplaced', { field: 'answers' });
-    context.insert(inspections, {
-      ...data,
-      ...tally(checklist, answers),
-      family_id: standard.family_id,
-      inspector_id: context.actor.user_id,
-      at: context.actedAt,
-      state: 'submitted',
-    });
+    let placed = 0;
+    for (const { id, standard } of served) {
+      const checklist = checklistOf(context, standard.id);
+      const own = new Set(checklist.map((requirement) => requirement.id));
+      const answers = settleAnswers(
+        checklist,
+        visit.answers.filter(({ requirement_id }) => own.has(requirement_id)),
+        visit.date,
+      );
+      placed += answers.length;
+      context.insert(inspections, {
+        ...visit,
+        ...tally(checklist, answers),
+        id,
+        answers,
+        standard_id: standard.id,
+        family_id: standard.family_id,
+        visit_id: served.length > 1 ? visit.id : null,
+        inspector_id: context.actor.user_id,
+        at: context.actedAt,
+        state: 'submitted',
+      });
+    }
+    if (placed !== visit.answers.length) refuse('answer_misplaced', { field: 'answers' });
   },
 });

@@ -100,6 +100,7 @@ const DENIALS = [
   'no_standing',
   'not_compliant',
   'suspended',
+  'claim_suspended',
   'lapsed',
   'major_finding',
   'no_certificate',

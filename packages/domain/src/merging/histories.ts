@@ -3,7 +3,7 @@ import type { Context } from '../engine/command.ts';
 import { purchases } from '../ledger/records.ts';
 import { appendEntry } from '../standings/decisions.ts';
 import { standings, type Standing } from '../standings/records.ts';
-import { currentStandings } from '../standings/standings.ts';
+import { blocksPurchases, currentStandings } from '../standings/standings.ts';
 import { compareKeys } from '../values/order.ts';
 
 const suspensionsIn = (history: readonly Standing[]): Standing[] =>
@@ -25,12 +25,16 @@ export function joinHistories(context: Context, from: string, into: string, reas
   // Whoever gave the one record a good status did not know of the other's suspension, and has not lifted it.
   if (kept.length === 0 || twins.length === 0) return;
   const { today, actor } = context;
-  for (const standard_id of new Set([kept, twins].flatMap(suspensionsIn).map((entry) => entry.standard_id))) {
+  const suspensions = [kept, twins].flatMap(suspensionsIn);
+  for (const standard_id of new Set(suspensions.map((entry) => entry.standard_id))) {
     const days = { decided_on: today, counts_from: today, valid_until: today };
     appendEntry(context, {
       producer_id: into,
       standard_id,
       status: 'suspended',
+      own_claim_only: !suspensions.some(
+        (entry) => entry.standard_id === standard_id && blocksPurchases(entry),
+      ),
       reason,
       actor_id: actor.user_id,
       ...days,

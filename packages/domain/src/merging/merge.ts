@@ -148,7 +148,7 @@ export const defineMerge = (holdings: readonly RecordType[]): Command<typeof sch
       for (const { id, plot_producer_id } of context.all(recalls))
         if (plot_producer_id === from) context.update(recalls, id, { plot_producer_id: into });
 
-      if (context.side === 'server') noteFindings(context, into, context.now);
+      if (context.side === 'server') noteFindings(context, { producer_id: into }, context.now);
       countOnce(context, into);
       for (const { currency } of context.where(accounts, 'producer_id', into))
         markPaid(context, into, currency);

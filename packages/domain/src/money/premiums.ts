@@ -9,6 +9,7 @@ import { refuse } from '../engine/refusals.ts';
 import { purchases } from '../ledger/records.ts';
 import { awaitSettledClaims } from '../ledger/reworks.ts';
 import { standards } from '../standards/records.ts';
+import { familyNamed } from '../standards/standards.ts';
 import { isSameValue } from '../values/equality.ts';
 import { sum } from '../values/quantity.ts';
 import { fold, msg } from '../values/text.ts';
@@ -48,9 +49,9 @@ export const distributePremium = defineCommand({
   roles: ['admin', 'ims_manager'],
   module: 'payments',
   makes: ({ id }) => [id],
-  reads({ commodity_id, standard_id }, view) {
+  reads({ commodity_id }, view) {
     view.all(premiums);
-    view.get(standards, standard_id);
+    view.all(standards);
     view.get(commodities, commodity_id);
     view.all(seasons);
     for (const { producer_id } of view.where(purchases, 'commodity_id', commodity_id))
@@ -64,9 +65,7 @@ export const distributePremium = defineCommand({
       commodity_id,
       currency,
       season: needSeason(context, season_id).key,
-      standard_id: given.standard_id
-        ? context.need(standards, given.standard_id, 'standard_id').family_id
-        : null,
+      standard_id: given.standard_id ? familyNamed(context, given.standard_id) : null,
       all_deliveries: given.all_deliveries ?? false,
       rate_per_kg: given.rate_per_kg ?? null,
       grade_rates: given.grade_rates ?? [],

@@ -32,6 +32,18 @@ function nowhere(geometry: PlotGeometry): PlotGeometry {
   };
 }
 
+/** They say that their evidence was erased, or a checklist that demands it would refuse them. */
+function bareAnswers(answers: readonly Answer[]): Answer[] {
+  const hadEvidence = answers.some(({ comment, photo_keys, values, erased }) =>
+    [comment, photo_keys?.length, values, erased].some(Boolean),
+  );
+  return answers.map(({ requirement_id, value }) => ({
+    requirement_id,
+    value,
+    ...(hadEvidence && { erased: true }),
+  }));
+}
+
 /** What is left of a change without the person. It can still be applied after a restore, so that no figure is lost. */
 export function anonymous(command: Command, data: Data, theirs?: ReadonlySet<string>): Data {
   const { telling } = personalFields(command);
@@ -39,8 +51,7 @@ export function anonymous(command: Command, data: Data, theirs?: ReadonlySet<str
   // A status or a ruling still decides claims, and cannot be sent without its reason.
   for (const key of ['reason', 'resolution', 'evidence']) if (data[key]) rest[key] = GONE;
   if (data.geometry) rest.geometry = nowhere(tidyGeometry(data.geometry as PlotGeometry).geometry);
-  if (Array.isArray(data.answers))
-    rest.answers = (data.answers as Answer[]).map(({ requirement_id, value }) => ({ requirement_id, value }));
+  if (Array.isArray(data.answers)) rest.answers = bareAnswers(data.answers as Answer[]);
   // An import's record has many people. Where it is known whose rows to blank, the others' can still be undone.
   if (command === noteImportRows)
     rest.rows = (data.rows as NotedRow[]).map((row) =>

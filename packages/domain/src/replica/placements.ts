@@ -1,3 +1,4 @@
+import { findings } from '../audits/records.ts';
 import { exceptions } from '../base/exceptions/records.ts';
 import { facilities, sections } from '../base/organizations/records.ts';
 import { purchaseCorrections } from '../buying/records.ts';
@@ -11,6 +12,8 @@ import { survivorOf } from '../farms/producers/merged.ts';
 import { producers } from '../farms/producers/records.ts';
 import { imports } from '../imports/records.ts';
 import { correctiveActions, inspections } from '../inspections/records.ts';
+import { plannedVisits } from '../inspections/rounds/records.ts';
+import type { Subject } from '../inspections/subjects.ts';
 import {
   claimChanges,
   lotAliases,
@@ -23,6 +26,7 @@ import {
   type Lot,
 } from '../ledger/records.ts';
 import { cashBoxes, cashEntries, payments, runLines } from '../money/records.ts';
+import { standings } from '../standings/records.ts';
 import { dayIn } from '../values/calendar.ts';
 
 /**
@@ -60,6 +64,17 @@ const ofLot = (view: View, lotId: string | null): Home[] =>
 const member = {
   homes: ({ producer_id }: { producer_id: string }, view: View): Home[] => [sectionOf(view, producer_id)],
 };
+/** A site that is in no section is everyone's. What was seen there stays with its section and with whoever saw it. */
+const homesOfSubject = ({ producer_id, facility_id }: Required<Subject>, view: View): Home[] =>
+  facility_id
+    ? [view.get(facilities, facility_id)?.section_id ?? view.orgId]
+    : [sectionOf(view, producer_id)];
+
+const homesOfVisit = (visit: (Required<Subject> & { inspector_id: Home }) | undefined, view: View): Home[] =>
+  visit?.facility_id
+    ? [view.get(facilities, visit.facility_id)?.section_id, visit.inspector_id]
+    : [sectionOf(view, visit?.producer_id ?? null)];
+
 const dated = { closedOn: ({ date }: { date: string }): string => date };
 const withItsLot = {
   homes: ({ lot_id }: { lot_id: string }, view: View): Home[] => ofLot(view, lot_id),
@@ -83,9 +98,17 @@ function lotClosedOn(lot: Lot, view: View): string | null {
 
 const PLACEMENTS = new Map([
   place(producers, { homes: ({ id }, view) => [sectionOf(view, id)] }),
-  place(inspections, { ...member, closedOn: ({ state, date }) => (state === 'submitted' ? null : date) }),
+  ...[standings, findings].map((record) => place(record, { homes: homesOfSubject })),
+  place(plannedVisits, { homes: homesOfVisit }),
+  place(inspections, {
+    homes: homesOfVisit,
+    closedOn: ({ state, date }) => (state === 'submitted' ? null : date),
+  }),
   place(correctiveActions, {
-    ...member,
+    homes: (action, view) =>
+      action.facility_id
+        ? homesOfVisit(view.get(inspections, action.inspection_id), view)
+        : homesOfSubject(action, view),
     closedOn: ({ state, closed_on, due }) =>
       state === 'open' || state === 'overdue' ? null : (closed_on ?? due),
   }),

@@ -3,7 +3,15 @@ import type { Standard } from './records.ts';
 
 export interface CatalogueEntry extends Pick<
   Standard,
-  'id' | 'name' | 'edition' | 'custody' | 'compliant_months' | 'family_id'
+  | 'id'
+  | 'name'
+  | 'edition'
+  | 'custody'
+  | 'compliant_months'
+  | 'scheme'
+  | 'inspects'
+  | 'suspension'
+  | 'family_id'
 > {
   owner: string;
   requirements: number;

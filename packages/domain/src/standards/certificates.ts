@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { closeException } from '../base/exceptions/causes.ts';
 import { openException } from '../base/exceptions/open.ts';
 import { exceptions, type Exception } from '../base/exceptions/records.ts';
+import { facilities } from '../base/organizations/records.ts';
 import { defineCommand } from '../engine/command.ts';
 import type { Follower } from '../engine/follower.ts';
 import { input } from '../engine/input.ts';
@@ -26,7 +27,10 @@ const plain = plainCommands({
   reads: (_, view) => view.all(standards),
   settle(fields, context) {
     if (fields.valid_until < fields.valid_from) refuse('ends_before_start', { field: 'valid_until' });
-    return { ...fields, standard_id: needFamily(context, fields.standard_id).family_id };
+    const { family_id, inspects } = needFamily(context, fields.standard_id);
+    if (fields.facility_id) context.need(facilities, fields.facility_id, 'facility_id');
+    else if (inspects === 'sites') refuse('standard_for_sites', { field: 'standard_id' });
+    return { ...fields, standard_id: family_id };
   },
   beforeRestore: () => ({ mistake: false }),
 });

@@ -1,6 +1,12 @@
 import type { Requirement } from './records.ts';
 
-export type Wording = Pick<Requirement, 'code' | 'text' | 'critical' | 'level'>;
+export const DETAILS = ['chapter', 'guidance', 'condition', 'evidence', 'questions', 'calculation'] as const;
+
+/** All that a requirement says, apart from its place in a standard. */
+export type Wording = Pick<Requirement, 'code' | 'text' | 'critical' | 'level'> &
+  Partial<Pick<Requirement, (typeof DETAILS)[number]>>;
+
+const CHAPTERS: Record<string, string> = { E: 'Environment', W: 'Fair work', S: 'Safety' };
 
 const critical = (code: string, text: string): Wording => ({ code, text, critical: true, level: 1 });
 const expected = (code: string, level: number, text: string): Wording => ({
@@ -27,4 +33,4 @@ export const EXAMPLE_REQUIREMENTS: readonly Wording[] = [
   expected('S1', 1, 'Whoever sprays is trained, and wears gloves, boots and a mask.'),
   expected('S2', 1, 'Chemicals are locked away from children, food and sleeping rooms.'),
   expected('S3', 2, 'Workers have safe drinking water and a first-aid kit within reach.'),
-];
+].map((wording) => ({ ...wording, chapter: CHAPTERS[wording.code.charAt(0)] }));

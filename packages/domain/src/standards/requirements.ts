@@ -4,8 +4,9 @@ import { input } from '../engine/input.ts';
 import { plainCommands } from '../engine/plain.ts';
 import { inputsOf } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
+import { isSameValue } from '../values/equality.ts';
 import { msg } from '../values/text.ts';
-import type { Wording } from './example-standard.ts';
+import { DETAILS, type Wording } from './example-standard.ts';
 import { requirements, standards } from './records.ts';
 import { AUTHOR_ROLES, checklistOf, needDraft } from './standards.ts';
 
@@ -64,6 +65,8 @@ export interface Revision {
   after?: Wording;
 }
 
+const detailsOf = (wording: Wording | undefined): unknown[] => DETAILS.map((name) => wording?.[name] ?? []);
+
 /** What was added, changed or removed between two versions. Requirements are matched by their code. */
 export function revisionsBetween(previous: readonly Wording[], next: readonly Wording[]): Revision[] {
   const byCode = (list: readonly Wording[]): Map<string, Wording> =>
@@ -75,6 +78,7 @@ export function revisionsBetween(previous: readonly Wording[], next: readonly Wo
       ({ before, after }) =>
         before?.text !== after?.text ||
         before?.critical !== after?.critical ||
-        before?.level !== after?.level,
+        before?.level !== after?.level ||
+        !isSameValue(detailsOf(before), detailsOf(after)),
     );
 }

@@ -3,10 +3,21 @@ import { defineCommand, type Books, type Context, type View } from '../engine/co
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import type { Role } from '../engine/roles.ts';
+import { sayFlaw } from '../forms/flaws.ts';
 import { compareKeys, compareNames } from '../values/order.ts';
 import { msg } from '../values/text.ts';
 import { EXAMPLE_REQUIREMENTS, type Wording } from './example-standard.ts';
-import { CUSTODY_MODELS, requirements, standards, type Requirement, type Standard } from './records.ts';
+import { flawsOfChecklist } from './logic.ts';
+import {
+  CUSTODY_MODELS,
+  INSPECTED_KINDS,
+  requirements,
+  standards,
+  SUSPENSIONS,
+  type Requirement,
+  type Standard,
+} from './records.ts';
+import { familyOfScheme, SCHEMES } from './schemes.ts';
 
 /** The catalogue is kept as the books of an organization that has no members. */
 export const CATALOGUE_ID = '00000000-0000-4000-8000-00000000ca7a';
@@ -46,9 +57,15 @@ export function needFamily(books: Books, id: string): Standard {
   return latest[0] ?? needApplied(books, id);
 }
 
-/** The standards that the organization applies, each once across its versions. Retired ones count only if all are. */
+/** What a held standard's claims are kept under, given that id or a version's. */
+export const familyNamed = (books: Books, id: string): string =>
+  books.all(standards).some(({ family_id }) => family_id === id)
+    ? id
+    : books.need(standards, id, 'standard_id').family_id;
+
+/** The standards that the organization applies to producers, each once across its versions. Retired ones count only if all are. */
 export function appliedFamilies(held: readonly Standard[]): string[] {
-  const applied = held.filter((standard) => standard.applied);
+  const applied = held.filter((standard) => standard.applied && standard.inspects === 'producers');
   const current = applied.filter(({ state }) => state === 'published');
   return [...new Set((current.length > 0 ? current : applied).map(({ family_id }) => family_id))];
 }
@@ -59,10 +76,8 @@ function checkVersionIsFree(
 ): void {
   const isTaken = context
     .all(standards)
-    .some(
-      (other) =>
-        !other.deleted_at && other.id !== id && other.family_id === family_id && other.edition === edition,
-    );
+    .filter((other) => !other.deleted_at && other.owner_org_id === context.orgId)
+    .some((other) => other.id !== id && other.family_id === family_id && other.edition === edition);
   if (isTaken) refuse('version_taken', { field: 'version' });
 }
 
@@ -70,6 +85,10 @@ const settings = {
   name: input.name,
   version: input.code,
   compliant_months: z.int().min(12).max(60).nullish(),
+  suspension: z
+    .enum(SUSPENSIONS)
+    .nullish()
+    .describe('With `ends_claim`, a producer who is suspended under it can still sell.'),
 };
 
 export const createStandard = defineCommand({
@@ -82,6 +101,11 @@ export const createStandard = defineCommand({
     ...settings,
     previous_id: input.id.nullish(),
     custody: z.enum(CUSTODY_MODELS).nullish(),
+    scheme: z
+      .enum(SCHEMES)
+      .nullish()
+      .describe('All who name the same scheme, with the same custody, make one claim.'),
+    inspects: z.enum(INSPECTED_KINDS).nullish(),
     start_from: z
       .enum(['previous', 'example'])
       .nullish()
@@ -95,10 +119,14 @@ export const createStandard = defineCommand({
     view.all(standards);
     checklistOf(view, previous_id);
   },
-  decide({ id, name, version, previous_id, custody, compliant_months, start_from }, context) {
+  decide({ id, name, version, previous_id, compliant_months, suspension, start_from, ...given }, context) {
     const previous = previous_id ? needOwn(context, previous_id, 'previous_id') : undefined;
-    if (previous && custody && custody !== previous.custody) refuse('custody_is_fixed', { field: 'custody' });
-    const identity = { id, family_id: previous?.family_id ?? id, edition: version };
+    for (const field of ['custody', 'scheme', 'inspects'] as const)
+      if (previous && given[field] && given[field] !== previous[field])
+        refuse(field === 'custody' ? 'custody_is_fixed' : 'same_in_every_version', { field });
+    const { custody, scheme, inspects } = previous ?? given;
+    const family_id = previous?.family_id ?? (scheme ? familyOfScheme(scheme, custody ?? 'segregated') : id);
+    const identity = { id, family_id, edition: version };
     checkVersionIsFree(context, identity);
     context.insert(standards, {
       ...identity,
@@ -106,14 +134,17 @@ export const createStandard = defineCommand({
       state: 'draft',
       owner_org_id: context.orgId,
       previous_id,
-      custody: custody ?? previous?.custody,
+      scheme,
+      custody: custody ?? undefined,
+      inspects: inspects ?? undefined,
       compliant_months: compliant_months ?? previous?.compliant_months,
+      suspension: suspension ?? previous?.suspension,
     });
     if (!start_from) return;
     const copied: readonly Wording[] =
       start_from === 'example' ? EXAMPLE_REQUIREMENTS : checklistOf(context, previous_id);
-    for (const [index, { code, text, critical, level }] of copied.entries())
-      context.insert(requirements, { standard_id: id, code, text, critical, level, position: index + 1 });
+    for (const [index, wording] of copied.entries())
+      context.insert(requirements, { ...wording, id: undefined, standard_id: id, position: index + 1 });
   },
 });
 
@@ -126,12 +157,13 @@ export const updateStandard = defineCommand({
   roles: AUTHOR_ROLES,
   module: 'certification',
   reads: (_, view) => void view.all(standards),
-  decide({ standard_id, name, version, compliant_months }, context) {
+  decide({ standard_id, name, version, compliant_months, suspension }, context) {
     checkVersionIsFree(context, { ...needDraft(context, standard_id), edition: version });
     context.update(standards, standard_id, {
       name,
       edition: version,
       compliant_months: compliant_months ?? undefined,
+      suspension: suspension ?? undefined,
     });
   },
 });
@@ -173,7 +205,10 @@ export const publishStandard = defineCommand({
   reads: readNamed,
   decide({ standard_id }, context) {
     needDraft(context, standard_id);
-    if (checklistOf(context, standard_id).length === 0) refuse('standard_empty');
+    const checklist = checklistOf(context, standard_id);
+    if (checklist.length === 0) refuse('standard_empty');
+    const [broken] = flawsOfChecklist(checklist);
+    if (broken) refuse('checklist_broken', { code: broken.code, fault: sayFlaw(broken.flaw) });
     const published = context.update(standards, standard_id, { state: 'published', applied: true });
     catalogueFor(context)?.insert(standards, { ...published, applied: false });
     context.announce(standard_id);
@@ -195,6 +230,12 @@ export const retireStandard = defineCommand({
   },
 });
 
+/** A published checklist never changes, so a copy that is held already is whole. */
+export function copyChecklist(from: View, to: Books, standardId: string): void {
+  if (checklistOf(to, standardId).length > 0) return;
+  for (const requirement of checklistOf(from, standardId)) to.insert(requirements, requirement);
+}
+
 export const applyStandard = defineCommand({
   type: 'standard.apply',
   label: msg('Standard applied'),
@@ -212,8 +253,7 @@ export const applyStandard = defineCommand({
     if (listed.state !== 'published') refuse('standard_not_published', { field: 'standard_id' });
     if (held) context.update(standards, standard_id, { applied: true });
     else context.insert(standards, { ...listed, applied: true });
-    for (const requirement of checklistOf(context.abroad(listed.owner_org_id) as Books, standard_id))
-      context.insert(requirements, requirement);
+    copyChecklist(context.abroad(listed.owner_org_id) as Books, context, standard_id);
     context.announce(standard_id);
   },
 });

@@ -4,15 +4,21 @@ import type { Certificate } from './records.ts';
 /** A decision earns a claim for this long, unless the standard says otherwise. */
 export const VALID_MONTHS = 12;
 
-type Validity = Pick<Certificate, 'standard_id' | 'valid_from' | 'valid_until' | 'deleted_at' | 'mistake'>;
+type Validity = Pick<
+  Certificate,
+  'standard_id' | 'facility_id' | 'valid_from' | 'valid_until' | 'deleted_at' | 'mistake'
+>;
 
 /** One that is archived before its end covers the days until then. */
-const covers = ({ valid_from, valid_until, deleted_at }: Validity, day: string): boolean =>
+export const covers = ({ valid_from, valid_until, deleted_at }: Validity, day: string): boolean =>
   valid_from <= day && day <= valid_until && (!deleted_at || day < deleted_at.slice(0, 10));
+
+/** Only these bear on what the producers' harvests may claim. */
+export const isOfGroup = ({ facility_id, mistake }: Validity): boolean => !facility_id && !mistake;
 
 /** The organization's own rules stand in for whichever standard it holds a certificate of. */
 const ofStandard = <Held extends Validity>(all: readonly Held[], family: string | null): Held[] =>
-  all.filter(({ standard_id, mistake }) => !mistake && (family === null || standard_id === family));
+  all.filter((held) => isOfGroup(held) && (family === null || held.standard_id === family));
 
 export const hasCertificate = (all: readonly Validity[], family: string | null, day: string): boolean =>
   ofStandard(all, family).some((held) => covers(held, day));

@@ -1,33 +1,48 @@
 import { findings } from '../audits/records.ts';
+import { facilities } from '../base/organizations/records.ts';
 import type { Books } from '../engine/command.ts';
 import { booksOf, changes, storeVerdict, type Follower } from '../engine/follower.ts';
 import { producers } from '../farms/producers/records.ts';
 import { inspections } from '../inspections/records.ts';
+import { rowsAbout, subjectOf, type Subject } from '../inspections/subjects.ts';
 import { standards } from '../standards/records.ts';
 import { appliedFamilies } from '../standards/standards.ts';
 import { dayIn } from '../values/calendar.ts';
 import { appendEntry, fileOf, hasMajorFinding } from './decisions.ts';
 import { standings } from './records.ts';
-import { currentStandings, dayOfEntry, isWithheld, lapsesAfter, overallStatus } from './standings.ts';
+import {
+  currentStandings,
+  dayOfEntry,
+  isWithheld,
+  lapsesAfter,
+  overallStatus,
+  statusByStandard,
+} from './standings.ts';
 import { approvedUntil, judgeEntry } from './visits.ts';
 
 /** Enters the opening or closing of a major finding in the history, since field devices do not hold the findings. */
-export function noteFindings(books: Books, producer_id: string, now: string): void {
-  const history = books.where(standings, 'producer_id', producer_id);
+export function noteFindings(books: Books, subject: Subject, now: string): void {
+  const history = rowsAbout(books, standings, subject);
   const held = currentStandings(history);
   const today = dayIn(books.org.time_zone, now);
   // Also where the producer has no standing yet, as one may be entered later with an earlier date.
   const families = new Set([
     ...history.map(({ standard_id }) => standard_id),
     ...appliedFamilies(books.all(standards)),
+    ...(subject.facility_id
+      ? books
+          .all(standards)
+          .filter(({ applied }) => applied)
+          .map(({ family_id }) => family_id)
+      : []),
   ]);
   for (const standard_id of families.size > 0 ? families : [null]) {
-    const withheld = hasMajorFinding(books, producer_id, standard_id);
+    const withheld = hasMajorFinding(books, subject, standard_id);
     if (withheld === isWithheld(history, standard_id)) continue;
     const { status = 'registered', valid_until = today } =
       held.find((each) => each.standard_id === standard_id) ?? {};
     appendEntry(books, {
-      producer_id,
+      ...subjectOf(subject),
       standard_id,
       kind: 'finding',
       withheld,
@@ -39,8 +54,8 @@ export function noteFindings(books: Books, producer_id: string, now: string): vo
   }
 }
 
-function settleStanding(books: Books, producerId: string): void {
-  const [producer, file] = [books.get(producers, producerId), fileOf(books, producerId)];
+function settleStanding(books: Books, subject: Subject): void {
+  const [producer, file] = [books.get(producers, subject.producer_id), fileOf(books, subject)];
   const history = file.history.map((entry) => {
     if (entry.kind === 'finding') return entry;
     const verdict = judgeEntry(file, entry);
@@ -59,19 +74,21 @@ function settleStanding(books: Books, producerId: string): void {
     storeVerdict(books, producers, producer, {
       status: overallStatus(history),
       lapses_after: lapsesAfter(history),
+      by_standard: statusByStandard(history),
     });
 }
 
-/** Keeps each producer's status true to the decisions, visits and findings. */
+/** Keeps each producer's and site's status true to the decisions, visits and findings. */
 export const followStandings: Follower = {
   follow(written, context) {
     for (const write of written.of(findings)) {
-      const { org_id, audited_org_id, producer_id } = write.after;
+      const { org_id, audited_org_id } = write.after;
       if (org_id === audited_org_id && changes(write, 'state'))
-        noteFindings(booksOf(context, write.after), producer_id, context.now);
+        noteFindings(booksOf(context, write.after), write.after, context.now);
     }
     const decided = written.of(standings).filter((write) => changes(write, 'retraction'));
-    for (const { after } of decided) settleStanding(booksOf(context, after), after.producer_id);
-    for (const id of written.revisited(producers)) settleStanding(context, id);
+    for (const { after } of decided) settleStanding(booksOf(context, after), after);
+    for (const producer_id of written.revisited(producers)) settleStanding(context, { producer_id });
+    for (const facility_id of written.revisited(facilities)) settleStanding(context, { facility_id });
   },
 };

@@ -3,10 +3,17 @@ import { followStandings } from './follow.ts';
 import { standings } from './records.ts';
 import { retractStanding } from './retract.ts';
 import { approveInspection, rejectInspection } from './review.ts';
-import { setManyStandings, setStatus } from './set-status.ts';
+import { setManyStandings, setSiteStatus, setStatus } from './set-status.ts';
 
 export const standingsManifest = defineManifest({
   records: [standings],
-  commands: [approveInspection, rejectInspection, setStatus, setManyStandings, retractStanding],
+  commands: [
+    approveInspection,
+    rejectInspection,
+    setStatus,
+    setSiteStatus,
+    setManyStandings,
+    retractStanding,
+  ],
   followers: [followStandings],
 });

@@ -2,17 +2,18 @@ import { column, open, optional, personal, withDefault } from '../engine/column.
 import { defineRecord, type Row } from '../engine/record-type.ts';
 import { FIELD_ROLES } from '../engine/roles.ts';
 import { STATUSES } from '../farms/producers/status.ts';
+import { subjectColumns } from '../inspections/subjects.ts';
 import { VALID_MONTHS } from '../standards/validity.ts';
 import { msg } from '../values/text.ts';
 
 const SET_ASIDE = ['critical_failure', 'later_news', 'newer_visit', 'retracted'] as const;
 export type SetAside = (typeof SET_ASIDE)[number];
 
-/** The history of a producer's status under each standard. Entries are only added, and it alone decides their claims. */
+/** The history of a producer's or a site's status under each standard. Entries are only added, and it alone decides their claims. */
 export const standings = defineRecord({
   name: 'standings',
   columns: {
-    producer_id: open(column.id, msg('Producer')),
+    ...subjectColumns,
     /** A standard's `family_id`, or null for the organization's own rules. */
     standard_id: open(optional(column.id), msg('Standard')),
     /** Counts the producer's entries as they arrived, which orders those of one day. */
@@ -29,6 +30,8 @@ export const standings = defineRecord({
     backdated: open(withDefault(column.boolean, false)),
     /** How long the standard lets it last. */
     months: open(withDefault(column.integer, VALID_MONTHS)),
+    /** A suspension that ends this standard's claim, and blocks no purchase. */
+    own_claim_only: open(withDefault(column.boolean, false)),
     /** The last day on which the entry earns a claim. It follows from the visits. */
     valid_until: open(column.day),
     /** Why the entry does not count, if it does not. It follows from the visits too. */
@@ -42,6 +45,6 @@ export const standings = defineRecord({
   isEvidence: true,
   readers: FIELD_ROLES,
   module: 'certification',
-  indexes: ['producer_id'],
+  indexes: ['producer_id', 'facility_id'],
 });
 export type Standing = Row<typeof standings>;

@@ -14,7 +14,18 @@ export interface Cluster {
   good: number;
 }
 
+/** Where the members stand today under one standard. Whoever has no standing under it is registered. */
+export interface StandardFigures {
+  standard_id: string;
+  name: string;
+  statuses: Record<Status, number>;
+  lapsed: number;
+  inspections_due: number;
+}
+
 export interface ImsDashboard extends Choices {
+  /** Each standard that is applied to producers, whichever the other figures are of. */
+  standards: StandardFigures[];
   statuses: Record<Status, number>;
   lapsed: number;
   inspections_due: number;

@@ -4,8 +4,9 @@ import { input } from '../engine/input.ts';
 import { classed } from '../engine/personal-fields.ts';
 import { refuse } from '../engine/refusals.ts';
 import { inspections } from '../inspections/records.ts';
+import { checkManagesSite } from '../inspections/subjects.ts';
 import { msg } from '../values/text.ts';
-import { readProducerFile } from './decisions.ts';
+import { readFile } from './decisions.ts';
 import { standings } from './records.ts';
 
 export const retractStanding = defineCommand({
@@ -15,9 +16,14 @@ export const retractStanding = defineCommand({
     'Takes back a decision or a review that was a mistake, as if it had never been made. Its visit is reviewed again.',
   schema: z.strictObject({ standing_id: input.id, reason: classed(input.note, 'personal') }),
   roles: ['ims_manager'],
-  reads: ({ standing_id }, view) => readProducerFile(view, view.get(standings, standing_id)?.producer_id),
+  reads: ({ standing_id }, view) => readFile(view, view.get(standings, standing_id)),
   decide({ standing_id, reason }, context) {
-    const { kind, inspection_id, set_aside } = context.need(standings, standing_id, 'standing_id');
+    const { kind, inspection_id, set_aside, ...subject } = context.need(
+      standings,
+      standing_id,
+      'standing_id',
+    );
+    checkManagesSite(context, subject);
     // Only its auditor closes a finding.
     if (kind === 'finding') refuse('field_invalid', { field: 'standing_id' });
     if (set_aside === 'retracted') refuse('already_reversed');

@@ -5,9 +5,10 @@ import { classed } from '../engine/personal-fields.ts';
 import { refuse } from '../engine/refusals.ts';
 import { STATUSES, type Status } from '../farms/producers/status.ts';
 import { inspections, type Inspection } from '../inspections/records.ts';
+import { checkManagesSite, subjectOf } from '../inspections/subjects.ts';
 import { standards } from '../standards/records.ts';
 import { msg } from '../values/text.ts';
-import { decideStanding, readProducerFile } from './decisions.ts';
+import { decideStanding, readFile } from './decisions.ts';
 
 export const mayBeApprovedAs = (
   { critical_failures }: Pick<Inspection, 'critical_failures'>,
@@ -19,7 +20,9 @@ function review(
   id: string,
   verdict: Partial<Pick<Inspection, 'state' | 'status' | 'review_note'>>,
 ): Inspection {
-  if (context.need(inspections, id, 'inspection_id').state !== 'submitted') refuse('already_reviewed');
+  const stored = context.need(inspections, id, 'inspection_id');
+  checkManagesSite(context, stored);
+  if (stored.state !== 'submitted') refuse('already_reviewed');
   return context.update(inspections, id, { ...verdict, reviewer_id: context.actor.user_id });
 }
 
@@ -28,7 +31,7 @@ export const approveInspection = defineCommand({
   writes: [inspections],
   label: msg('Inspection approved'),
   summary:
-    "Accepts an inspection, which sets the producer's standing under its standard from the day of the visit.",
+    "Accepts an inspection, which sets the producer's or site's standing under its standard from the day of the visit.",
   schema: z.strictObject({
     inspection_id: input.id,
     status: z.enum(STATUSES),
@@ -36,14 +39,12 @@ export const approveInspection = defineCommand({
   }),
   roles: ['ims_manager'],
   module: 'certification',
-  reads: ({ inspection_id }, view) =>
-    readProducerFile(view, view.get(inspections, inspection_id)?.producer_id),
+  reads: ({ inspection_id }, view) => readFile(view, view.get(inspections, inspection_id)),
   decide({ inspection_id, status, note }, context) {
     const inspection = review(context, inspection_id, { state: 'approved', status, review_note: note });
-    const { producer_id, standard_id } = inspection;
     if (!mayBeApprovedAs(inspection, status)) refuse('critical_failure', { field: 'status' });
-    decideStanding(context, context.need(standards, standard_id), {
-      producer_id,
+    decideStanding(context, context.need(standards, inspection.standard_id), {
+      ...subjectOf(inspection),
       status,
       inspection,
       reason: note,

@@ -6,11 +6,12 @@ import { refuse } from '../engine/refusals.ts';
 import { producers } from '../farms/producers/records.ts';
 import { isGood, STATUSES } from '../farms/producers/status.ts';
 import { inspections } from '../inspections/records.ts';
+import { checkManagesSite, needSubject } from '../inspections/subjects.ts';
 import { certificates, standards } from '../standards/records.ts';
 import { appliedFamilies, needFamily } from '../standards/standards.ts';
 import { hasCertificate } from '../standards/validity.ts';
 import { msg } from '../values/text.ts';
-import { decideStanding, readProducerFile } from './decisions.ts';
+import { decideStanding, readFile } from './decisions.ts';
 import { standings, type Standing } from './records.ts';
 import { currentStandings } from './standings.ts';
 import { approvedUntil, supportsCertified } from './visits.ts';
@@ -35,7 +36,7 @@ export const setManyStandings = defineCommand({
   module: 'certification',
   reads(data, view) {
     view.all(certificates);
-    for (const { producer_id } of data.producers) readProducerFile(view, producer_id);
+    for (const subject of data.producers) readFile(view, subject);
   },
   decide({ standard_id, status, reason, producers: listed }, context) {
     const standard = needFamily(context, standard_id);
@@ -105,7 +106,7 @@ export const setStatus = defineCommand({
       .describe('The day of a decision that was made on paper. For "certified", use standing.set_many.'),
   }),
   roles: ['ims_manager'],
-  reads: ({ producer_id }, view) => readProducerFile(view, producer_id),
+  reads: (subject, view) => readFile(view, subject),
   decide({ standard_id, ...decision }, context) {
     if (context.need(producers, decision.producer_id, 'producer_id').deleted_at)
       refuse('archived', { field: 'producer_id' });
@@ -114,6 +115,31 @@ export const setStatus = defineCommand({
     // Only a certificate's own dates let "certified" reach back.
     const since = decision.status === 'certified' ? undefined : decision.since;
     for (const id of standard_id ? [standard_id] : impliedStandards(context, decision))
-      decideStanding(context, id ? needFamily(context, id) : undefined, { ...decision, since });
+      decideStanding(context, id ? needFamily(context, id) : undefined, {
+        ...decision,
+        since,
+        isGeneral: !standard_id,
+      });
+  },
+});
+
+export const setSiteStatus = defineCommand({
+  type: 'facility.set_status',
+  writes: [standings],
+  label: msg('Status change'),
+  summary: "A manager's decision on a site, under one standard.",
+  schema: z.strictObject({
+    facility_id: input.id,
+    standard_id: input.id,
+    status: z.enum(STATUSES),
+    reason: input.note,
+  }),
+  roles: ['ims_manager'],
+  module: 'certification',
+  reads: (subject, view) => readFile(view, subject),
+  decide({ standard_id, ...decision }, context) {
+    needSubject(context, decision);
+    checkManagesSite(context, decision);
+    decideStanding(context, needFamily(context, standard_id), decision);
   },
 });

@@ -1,3 +1,4 @@
+import type { Producer } from '../farms/producers/records.ts';
 import { isGood, type Status } from '../farms/producers/status.ts';
 import { compareKeys } from '../values/order.ts';
 import type { Standing } from './records.ts';
@@ -29,6 +30,9 @@ export function isWithheld(history: readonly Standing[], family: string | null):
   return last?.withheld ?? false;
 }
 
+export const blocksPurchases = ({ status, own_claim_only }: Standing): boolean =>
+  status === 'suspended' && !own_claim_only;
+
 /**
  * The entry that decides under each standard, with `withheld` as the findings leave it. The organization's own
  * rules count only until there is another standard, but a suspension under them is lifted only by a later entry.
@@ -39,17 +43,18 @@ export function currentStandings(history: readonly Standing[]): Standing[] {
     .sort(inOrderOfEvents);
   const latest = new Map(events.map((entry) => [entry.standard_id, entry]));
   const ownRules = latest.get(null);
-  if (latest.size > 1 && !(ownRules === events.at(-1) && ownRules?.status === 'suspended'))
-    latest.delete(null);
+  const last = events.findLast(({ own_claim_only }) => !own_claim_only);
+  if (latest.size > 1 && !(ownRules === last && ownRules?.status === 'suspended')) latest.delete(null);
   return [...latest.values()].map((entry) => ({
     ...entry,
     withheld: isWithheld(history, entry.standard_id),
   }));
 }
 
-/** Any suspension suspends the producer; otherwise the best standing counts. */
+/** A suspension that blocks purchases suspends the producer; otherwise the best standing counts. */
 export function overallStatus(history: readonly Standing[]): Status {
-  const held = new Set(currentStandings(history).map((standing) => standing.status));
+  const counted = currentStandings(history).filter(({ own_claim_only }) => !own_claim_only);
+  const held = new Set(counted.map((standing) => standing.status));
   if (held.has('suspended')) return 'suspended';
   return WORST_TO_BEST.findLast((status) => held.has(status)) ?? 'registered';
 }
@@ -70,3 +75,13 @@ export const lapsesAfter = (history: readonly Standing[]): string | null =>
     .filter(({ status }) => isGood(status))
     .map(earnsUntil)
     .sort()[0] ?? null;
+
+export const statusByStandard = (history: readonly Standing[]): Producer['by_standard'] =>
+  Object.fromEntries(
+    currentStandings(history).flatMap((standing) => {
+      const { standard_id, status } = standing;
+      return standard_id
+        ? [[standard_id, { status, lapses_after: isGood(status) ? earnsUntil(standing) : null }]]
+        : [];
+    }),
+  );

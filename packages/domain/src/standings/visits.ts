@@ -7,8 +7,8 @@ import { compareKeys } from '../values/order.ts';
 import type { SetAside, Standing } from './records.ts';
 import { dayOfEntry, inOrderOfEvents } from './standings.ts';
 
-/** All that is known of one producer, on which the weight of each entry in their history depends. */
-export interface ProducerFile {
+/** All that is known of one producer or site, on which the weight of each entry in their history depends. */
+export interface SubjectFile {
   history: readonly Standing[];
   inspections: readonly Inspection[];
   /** Read only for a visit with a critical failure. */
@@ -17,7 +17,7 @@ export interface ProducerFile {
   timeZone: string;
 }
 
-const standingIn = ({ history }: ProducerFile): Standing[] =>
+const standingIn = ({ history }: SubjectFile): Standing[] =>
   history.filter(({ set_aside }) => set_aside !== 'retracted');
 
 /** The approved visits under a standard up to a day, newest first. Of two on one day, the one sent in later is newer. */
@@ -38,7 +38,7 @@ export const supportsCertified = (
  * The critical requirements that the last visit before a decision found failed, and that had not been put right
  * by then. A visit of which only the date is known shows nothing put right, so it does not count here.
  */
-export function failuresOpenAt(file: ProducerFile, decision: Standing): Requirement[] {
+export function failuresOpenAt(file: SubjectFile, decision: Standing): Requirement[] {
   const day = decision.backdated ? dayOfEntry(decision) : dayIn(file.timeZone, decision.created_at);
   const isEarlier = ({ id }: Inspection): boolean =>
     standingIn(file).some(
@@ -60,7 +60,7 @@ export function failuresOpenAt(file: ProducerFile, decision: Standing): Requirem
 }
 
 /** Whether the last that had happened before a decision was bad news, which was entered only after it. */
-function overlookedBadNews(file: ProducerFile, decision: Standing): boolean {
+function overlookedBadNews(file: SubjectFile, decision: Standing): boolean {
   const last = standingIn(file)
     .filter(
       (entry) => entry.standard_id === decision.standard_id && (entry.kind === 'visit' || entry.backdated),
@@ -72,7 +72,7 @@ function overlookedBadNews(file: ProducerFile, decision: Standing): boolean {
 }
 
 /** Two visits of today take effect in the order of their reviews, so the older one is set aside if it is reviewed last. */
-function isReviewedAfterNewer(file: ProducerFile, review: Standing): boolean {
+function isReviewedAfterNewer(file: SubjectFile, review: Standing): boolean {
   const sentAt = (entry: Standing): string =>
     file.inspections.find(({ id }) => id === entry.inspection_id)?.at ?? '';
   return standingIn(file).some(
@@ -86,7 +86,7 @@ function isReviewedAfterNewer(file: ProducerFile, review: Standing): boolean {
   );
 }
 
-function whySetAside(file: ProducerFile, entry: Standing): SetAside | null {
+function whySetAside(file: SubjectFile, entry: Standing): SetAside | null {
   if (entry.set_aside === 'retracted') return 'retracted';
   if (entry.kind === 'visit')
     return !entry.backdated && isReviewedAfterNewer(file, entry) ? 'newer_visit' : null;
@@ -96,13 +96,13 @@ function whySetAside(file: ProducerFile, entry: Standing): SetAside | null {
 }
 
 /** The entries whose visits are not at hand, newest first. A device holds only the last two seasons' visits. */
-const visitsMissingFrom = ({ history, inspections }: ProducerFile): Standing[] =>
+const visitsMissingFrom = ({ history, inspections }: SubjectFile): Standing[] =>
   history
     .filter(({ inspection_id }) => inspection_id && !inspections.some(({ id }) => id === inspection_id))
     .sort((a, b) => inOrderOfEvents(b, a));
 
 /** Whether an entry counts, and until when. Its time runs from the last approved visit before it, if there is one. */
-export function judgeEntry(file: ProducerFile, entry: Standing): Pick<Standing, 'set_aside' | 'valid_until'> {
+export function judgeEntry(file: SubjectFile, entry: Standing): Pick<Standing, 'set_aside' | 'valid_until'> {
   const day = dayOfEntry(entry);
   const [visit] = approvedUntil(file.inspections, entry.standard_id, day);
   const review = visitsMissingFrom(file).find(

@@ -2,6 +2,7 @@ import type { CustomValues } from '@trace/domain/base/custom-fields/records';
 import { plotMisfit } from '@trace/domain/buying/purchase';
 import type { Plot } from '@trace/domain/farms/plots/records';
 import type { Producer } from '@trace/domain/farms/producers/records';
+import { idOfSubject } from '@trace/domain/inspections/subjects';
 import type { Purchase } from '@trace/domain/ledger/records';
 import { costOf } from '@trace/domain/money/account';
 import { currentStandings } from '@trace/domain/standings/standings';
@@ -50,7 +51,7 @@ export interface Extras {
 }
 
 export function producerGrid(page: Page, { isArchive }: Extras): Grid {
-  const histories = grouped(page.standings, ({ producer_id }) => producer_id);
+  const histories = grouped(page.standings, idOfSubject);
   const cells: Cells<Producer> = {};
   for (const key of PRODUCER_FIELDS) cells[key] = (producer) => producer[key] as Value;
   for (const { family_id } of appliedStandards(page))

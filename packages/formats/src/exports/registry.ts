@@ -2,6 +2,7 @@ import { seasonBefore, seasonOn, type Period } from '@trace/domain/base/seasons/
 import { quotaFrom } from '@trace/domain/claims/quota';
 import { centreOf } from '@trace/domain/farms/plots/geometry';
 import type { Plot } from '@trace/domain/farms/plots/records';
+import { idOfSubject } from '@trace/domain/inspections/subjects';
 import { dayIn } from '@trace/domain/values/calendar';
 import { sum, toKg } from '@trace/domain/values/quantity';
 import { grouped, isLive } from '../files/stored.ts';
@@ -43,7 +44,7 @@ export function registryTabs(
   const [salesOf, earlierSalesOf] = [salesIn(season), salesIn(before)];
   const inspectionsOf = grouped(
     all.inspections.filter(({ state }) => state === 'approved'),
-    ({ producer_id }) => producer_id,
+    idOfSubject,
   );
   const names = new Map<string | null | undefined, string>(
     [...all.users, ...all.commodities].map(({ id, name }) => [id, name]),

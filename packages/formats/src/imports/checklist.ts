@@ -18,6 +18,8 @@ const FIELDS: Field[] = [
   },
   { key: 'critical', label: msg('Critical'), names: 'mandatory,critique,obligatoire,crítico,obligatorio' },
   { key: 'level', label: msg('Level'), names: 'niveau,nivel' },
+  { key: 'chapter', label: msg('Chapter'), names: 'topic,theme,chapitre,thème,capítulo,tema' },
+  { key: 'guidance', label: msg('Guidance'), names: 'hint,help,conseils,aide,orientación,ayuda' },
 ];
 
 export const checklistImporter: Importer = {
@@ -47,6 +49,8 @@ export const checklistImporter: Importer = {
         text: read.text('text'),
         critical: read.yesNo('critical'),
         level: read.count('level'),
+        chapter: read.text('chapter'),
+        guidance: read.text('guidance'),
       };
       const stored = byCode.get(fields.code ?? '');
       const record_id = stored?.id ?? newId();

@@ -1,4 +1,5 @@
 import { producerCommands } from '@trace/domain/farms/producers/commands';
+import { idOfSubject } from '@trace/domain/inspections/subjects';
 import { withdrawConsent } from '@trace/domain/modules';
 import { codeDigest } from '@trace/domain/privacy/erasure';
 import { fold, msg, searchKey } from '@trace/domain/values/text';
@@ -54,7 +55,7 @@ export const producerImporter: Importer = {
     const [noRepeat, noSharedCard] = [repeatGuard(read, 'code'), repeatGuard(read, 'card')];
     const byCode = finder(held.producers, ({ code }) => code);
     const byNumber = finder(held.producers, ({ code }) => unpadded(code));
-    const histories = grouped(held.standings, ({ producer_id }) => producer_id);
+    const histories = grouped(held.standings, idOfSubject);
     const [standards, customFields] = [appliedStandards(held), customFieldsOf(held, 'producers')];
 
     const erased = new Set(held.erasures.map(({ code_digest }) => code_digest));

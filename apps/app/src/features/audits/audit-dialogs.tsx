@@ -1,5 +1,6 @@
 import { recordFinding } from '@trace/domain/audits/findings';
 import { drawSample, USUAL_PERCENT_RULE } from '@trace/domain/audits/samples';
+import type { Subject } from '@trace/domain/inspections/subjects';
 import type { ReactNode } from 'react';
 import { SEVERITY_LOOKS } from '~/features/standards/labels';
 import { useRefresh } from '~/features/standards/use-refresh';
@@ -60,15 +61,15 @@ export function SampleDialog({ orgId, season, onClose }: Props & { season: strin
 
 export function FindingDialog({
   orgId,
-  producerId,
+  subject,
   standards,
   inspections,
   onClose,
-}: Props & { producerId: string; standards: Option[]; inspections: Option[] }): ReactNode {
+}: Props & { subject: Subject; standards: Option[]; inspections: Option[] }): ReactNode {
   const refresh = useRefresh();
   const form = useCommandForm({
     command: recordFinding,
-    defaults: { id: useNewId(), audited_org_id: orgId, producer_id: producerId },
+    defaults: { id: useNewId(), audited_org_id: orgId, ...subject },
     onSaved: () => refresh().then(onClose),
   });
   return (
@@ -78,7 +79,11 @@ export function FindingDialog({
         name="severity"
         label={t('Severity')}
         options={optionsOf(SEVERITY_LOOKS)}
-        hint={t("While a major finding is open, the producer's harvests earn no claim.")}
+        hint={
+          subject.facility_id
+            ? t('While a major finding is open, traces do not show the site as verified.')
+            : t("While a major finding is open, the producer's harvests earn no claim.")
+        }
       />
       <TextField form={form} name="text" label={t('What you found')} multiline />
       {standards.length > 1 && (

@@ -11,6 +11,7 @@ import { t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
 import { Empty } from '~/ui/states';
 import { Badge } from '~/ui/status';
+import { auditedHref } from './evidence';
 import { FindingsCard, type ListedFinding } from './findings-card';
 import { shareCells, shareLook } from './share-look';
 
@@ -31,7 +32,7 @@ export function AuditWork(): ReactNode {
     );
   const findings = (open ?? []).map((finding): ListedFinding => {
     const theirs = shares?.filter(({ from_org_id }) => from_org_id === finding.audited_org_id) ?? [];
-    const href = `/audits/${finding.audited_org_id}/${finding.producer_id}`;
+    const href = auditedHref(finding.audited_org_id, finding);
     return {
       ...finding,
       organization: theirs[0]?.from_name ?? null,

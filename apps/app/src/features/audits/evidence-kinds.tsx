@@ -1,5 +1,6 @@
 import type { EvidenceName } from '@trace/domain/audits/evidence';
 import type { Exception } from '@trace/domain/base/exceptions/records';
+import type { Facility } from '@trace/domain/base/organizations/records';
 import type { Plot } from '@trace/domain/farms/plots/records';
 import type { Producer } from '@trace/domain/farms/producers/records';
 import type { CorrectiveAction, Inspection } from '@trace/domain/inspections/records';
@@ -8,6 +9,7 @@ import { weightOf } from '@trace/domain/ledger/weight';
 import type { Certificate } from '@trace/domain/standards/records';
 import type { Standing } from '@trace/domain/standings/records';
 import { toGrams } from '@trace/domain/values/quantity';
+import { FACILITY_KIND_LOOKS } from '~/features/base/labels';
 import { EXCEPTION_WORDS } from '~/features/claims/exceptions/kinds';
 import { PlotShape } from '~/features/farms/plots/plot-shape';
 import { sayProducer, STATUS_LOOKS } from '~/features/farms/producers/labels';
@@ -18,6 +20,7 @@ import { msg, t } from '~/i18n/t';
 import { dateCell, inPercent, percentCell, quantityCells, type Cells } from '~/ui/exported';
 import type { ItemProps } from '~/ui/item';
 import { Badge } from '~/ui/status';
+import { auditedHref } from './evidence';
 
 /** A lot as the API gives it, in kilograms. */
 type ListedLot = Lot & { qty: number; remaining: number; last_qty: number | null };
@@ -56,13 +59,22 @@ export const EVIDENCE_KINDS: Record<EvidenceName, EvidenceKind<never>> = {
       [t('Status')]: t(STATUS_LOOKS[row.status].label),
     }),
   }),
+  facilities: kind<Facility>({
+    search: msg('Name'),
+    item: (row) => ({
+      title: row.name,
+      detail: t(FACILITY_KIND_LOOKS[row.kind].label),
+      href: auditedHref(row.org_id, { facility_id: row.id }),
+    }),
+    cells: (row) => ({ [t('Name')]: row.name, [t('Kind')]: t(FACILITY_KIND_LOOKS[row.kind].label) }),
+  }),
   inspections: kind<Inspection>({
     search: msg('Producer’s name or code'),
     item: (row) => ({
       title: formatDay(row.date),
       detail: dotted(formatScore(row.score), row.critical_failures > 0 && t('Critical failure')),
       trailing: <Badge {...INSPECTION_LOOKS[row.state]} />,
-      href: `/audits/${row.org_id}/${row.producer_id}?inspection=${row.id}`,
+      href: `${auditedHref(row.org_id, row)}?inspection=${row.id}`,
     }),
     cells: inspectionCells,
   }),
@@ -72,7 +84,7 @@ export const EVIDENCE_KINDS: Record<EvidenceName, EvidenceKind<never>> = {
       title: row.text,
       detail: t('Due {{day}}', { day: formatDay(row.due) }),
       trailing: <Badge {...ACTION_LOOKS[row.state]} />,
-      href: `/audits/${row.org_id}/${row.producer_id}?inspection=${row.inspection_id}`,
+      href: `${auditedHref(row.org_id, row)}?inspection=${row.inspection_id}`,
     }),
     cells: (row) => ({
       [t('Action')]: row.text,

@@ -27,17 +27,19 @@ interface Props {
   orgId: string;
   records: EvidenceName;
   producerId?: string;
+  siteId?: string;
   search?: string;
   sort?: EvidenceSort;
 }
 
 /** The server searches and sorts, and gives a page at a time, since a large group has a million purchases. */
-export function EvidenceList({ orgId, records, producerId, search, sort }: Props): ReactNode {
+export function EvidenceList({ orgId, records, producerId, siteId, search, sort }: Props): ReactNode {
   const [{ api }, [openId, setOpenId]] = [useDevice(), useState<string>()];
   const [kind, title] = [EVIDENCE_KINDS[records] as EvidenceKind<AnyRow>, t(SUBJECT_LABELS[records] ?? '')];
   const path = withFilters(`/api/audits/${orgId}/evidence/${records}`, {
     sort: sort ?? EVIDENCE_SORTS[records][0],
     producer_id: producerId,
+    facility_id: siteId,
     q: search,
   });
   const query = useInfiniteQuery({
@@ -55,7 +57,7 @@ export function EvidenceList({ orgId, records, producerId, search, sort }: Props
     (row) => ({
       ...kind.cells(row),
       ...('producer_id' in row && {
-        [t('Producer')]: sayProducer(row.producer_name),
+        [t('Producer')]: row.site_name ?? sayProducer(row.producer_name),
         [t('Producer code')]: row.producer_code,
         [t('Producer id')]: row.producer_id,
       }),
@@ -73,9 +75,9 @@ export function EvidenceList({ orgId, records, producerId, search, sort }: Props
                   key={row.id}
                   {...item}
                   detail={
-                    producerId
+                    (producerId ?? siteId)
                       ? item.detail
-                      : dotted(sayProducer(row.producer_name), row.producer_code, item.detail)
+                      : dotted(row.site_name, sayProducer(row.producer_name), row.producer_code, item.detail)
                   }
                   onPress={item.href ? undefined : () => setOpenId(row.id)}
                 />

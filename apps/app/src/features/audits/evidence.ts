@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ServerApi } from '@trace/device/link/server-api';
+import type { Subject } from '@trace/domain/inspections/subjects';
 import { useDevice } from '~/data/device';
 import { withFilters } from '~/data/with-filters';
 
@@ -7,6 +8,9 @@ export interface Page<Item> {
   items: Item[];
   next: string | null;
 }
+
+export const auditedHref = (orgId: string, { producer_id, facility_id }: Subject): string =>
+  facility_id ? `/audits/${orgId}/sites/${facility_id}` : `/audits/${orgId}/${producer_id}`;
 
 /** Reads a list to its end. `path` has a query already. */
 export async function readPages<Item>(api: ServerApi, path: string): Promise<Item[]> {

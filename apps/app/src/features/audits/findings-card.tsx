@@ -20,19 +20,23 @@ import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
 
 export interface ListedFinding extends Finding {
-  producer_name?: string;
+  producer_name?: string | null;
+  site_name?: string | null;
   /** The other party, where the list has several. */
   organization?: string | null;
   /** The producer's page, where this user can open it. */
   href?: string;
 }
 
+const nameOf = ({ site_name, producer_name }: ListedFinding): string | undefined =>
+  site_name ?? sayProducer(producer_name ?? undefined);
+
 function FindingEntry({ finding }: { finding: ListedFinding }): ReactNode {
   const [device, { can, org }, refresh] = [useDevice(), useWorkplace(), useRefresh()];
   const [isAnswering, setAnswering] = useState(false);
   const { id, text, response, href } = finding;
   const [isOpen, isAboutUs] = [finding.state === 'open', finding.audited_org_id === org.id];
-  const title = dotted(sayProducer(finding.producer_name), finding.organization);
+  const title = dotted(nameOf(finding), finding.organization);
   async function close(): Promise<void> {
     const question = {
       title: t('Close this finding?'),
@@ -58,7 +62,13 @@ function FindingEntry({ finding }: { finding: ListedFinding }): ReactNode {
             <Button label={t('Answer')} onPress={() => setAnswering(true)} />
           )}
           {!isAboutUs && <Button label={t('Close finding')} onPress={close} />}
-          {href && <Button kind="quiet" label={t('Open producer')} href={href} />}
+          {href && (
+            <Button
+              kind="quiet"
+              label={finding.facility_id ? t('Open site') : t('Open producer')}
+              href={href}
+            />
+          )}
         </Row>
       )}
       {isAnswering && (
@@ -90,7 +100,7 @@ export function FindingsCard({ title, findings, empty }: Props): ReactNode {
   if (findings.length === 0 && !empty) return null;
   const exportAll = exportRows(title, findings, (finding) => ({
     ...(finding.organization !== undefined && { [t('Organization')]: finding.organization }),
-    ...(finding.producer_name !== undefined && { [t('Producer')]: sayProducer(finding.producer_name) }),
+    ...(finding.producer_name !== undefined && { [t('Producer or site')]: nameOf(finding) }),
     [t('Date')]: dateCell(finding.date),
     [t('Severity')]: t(SEVERITY_LOOKS[finding.severity].label),
     [t('State')]: t(FINDING_LOOKS[finding.state].label),

@@ -6,6 +6,7 @@ import { toGrams } from '@trace/domain/values/quantity';
 import { withFilters } from '~/data/with-filters';
 import { sayProducer, STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { html, printHtml, type Html } from '~/features/printing/html';
+import { REPORT_STYLE, typed } from '~/features/printing/report-style';
 import { table } from '~/features/printing/table';
 import { FINDING_LOOKS, SEVERITY_LOOKS } from '~/features/standards/labels';
 import { familyOptions, standardName } from '~/features/standards/queries';
@@ -14,73 +15,22 @@ import { t } from '~/i18n/t';
 import { readPages } from './evidence';
 import { findingsOn, LINES, sayDraw, tallyFindings, verdictOn } from './summaries';
 
-const STYLE = html`<style>
-  h1 {
-    margin: 0 0 1mm;
-  }
-  h2 {
-    margin: 8mm 0 1mm;
-    break-after: avoid;
-  }
-  p {
-    margin: 1.5mm 0;
-  }
-  table {
-    width: 100%;
-    margin: 2mm 0;
-    border-collapse: collapse;
-  }
-  tr {
-    break-inside: avoid;
-  }
-  th,
-  td {
-    padding: 1.5mm 2mm 1.5mm 0;
-    border-bottom: 0.2mm solid #bbb;
-    text-align: left;
-    vertical-align: top;
-  }
-  th {
-    border-bottom: 0.5mm solid #14533c;
-  }
-  .typed {
-    margin: 0 0 1mm;
-    white-space: pre-wrap;
-    overflow-wrap: anywhere;
-  }
-  .findings td:nth-child(-n + 2) {
-    white-space: nowrap;
-  }
-  .figures :is(th, td) + * {
-    text-align: right;
-    white-space: nowrap;
-  }
-  .signatures {
-    margin-top: 10mm;
-    table-layout: fixed;
-    break-inside: avoid;
-  }
-  .signatures td {
-    height: 20mm;
-  }
-</style>`;
-
-const typed = (text: string): Html => html`<p class="typed">${text}</p>`;
-
 function findingsOf({ findings }: AuditDashboard): Html {
   return html`<h2>${t('Findings')}</h2>
     <p>
       ${t('Open and major: {{major}}. Open and minor: {{minor}}. Closed: {{closed}}.', tallyFindings(findings))}
     </p>
     ${table(
-      [t('Date'), t('State'), t('Severity'), t('Producer'), t('Finding')],
-      findings.map(({ date, state, closed_on, severity, producer_name, producer_code, text, response }) => [
-        formatDay(date),
-        html`${t(FINDING_LOOKS[state].label)}<br />${closed_on && formatDay(closed_on)}`,
-        t(SEVERITY_LOOKS[severity].label),
-        html`${sayProducer(producer_name)}<br />${producer_code}`,
-        html`${typed(text)}${response && typed(t('Answer: {{response}}', { response }))}`,
-      ]),
+      [t('Date'), t('State'), t('Severity'), t('Producer or site'), t('Finding')],
+      findings.map(
+        ({ date, state, closed_on, severity, producer_name, producer_code, site_name, text, response }) => [
+          formatDay(date),
+          html`${t(FINDING_LOOKS[state].label)}<br />${closed_on && formatDay(closed_on)}`,
+          t(SEVERITY_LOOKS[severity].label),
+          html`${site_name ?? sayProducer(producer_name)}<br />${producer_code}`,
+          html`${typed(text)}${response && typed(t('Answer: {{response}}', { response }))}`,
+        ],
+      ),
       'findings',
     )}`;
 }
@@ -153,7 +103,7 @@ export async function printAuditReport(api: ServerApi, { orgId, by, season, regi
     period && t('{{from}} to {{until}}', { from: formatDay(period.starts), until: formatDay(period.ends) });
   await printHtml(
     dotted(t('Audit report'), dashboard.name),
-    html`${STYLE}
+    html`${REPORT_STYLE}
       <h1>${t('Audit report')}</h1>
       <p><b>${dashboard.name}</b></p>
       <p>${dotted(period?.name ?? season ?? t('All seasons'), days, region ?? t('All regions'))}</p>

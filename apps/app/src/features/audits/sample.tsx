@@ -14,6 +14,7 @@ import { Grid } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
+import { auditedHref } from './evidence';
 import { FindingsCard } from './findings-card';
 import { findingsOn, sayDraw, tallyFindings } from './summaries';
 
@@ -90,7 +91,7 @@ export function SampleAndFindings({
         title={t('Findings')}
         findings={findings.map((finding) => ({
           ...finding,
-          href: `/audits/${orgId}/${finding.producer_id}`,
+          href: auditedHref(orgId, finding),
         }))}
         empty={t('None yet. Open a producer to record one.')}
       />

@@ -8,6 +8,7 @@ import { useLocal } from '~/data/queries';
 import { useNow } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { SyncBadge } from '~/features/base/sync-badge';
+import { subjectHref } from '~/features/inspections/inspection-rows';
 import { SCOPE_LABELS } from '~/features/standards/labels';
 import { useShares } from '~/features/standards/queries';
 import { dotted, formatDay } from '~/i18n/format';
@@ -29,9 +30,14 @@ function OurFindings(): ReactNode {
   const findings = useLocal(['our findings'], (db) =>
     db
       .selectFrom('findings')
-      .innerJoin('producers', 'producers.id', 'producer_id')
+      .leftJoin('producers', 'producers.id', 'producer_id')
+      .leftJoin('facilities', 'facilities.id', 'facility_id')
       .selectAll('findings')
-      .select(['producers.name as producer_name', 'auditor_name as organization'])
+      .select([
+        'producers.name as producer_name',
+        'facilities.name as site_name',
+        'auditor_name as organization',
+      ])
       .where('audited_org_id', '=', org.id)
       .orderBy('state', 'desc')
       .orderBy('date', 'desc')
@@ -41,7 +47,7 @@ function OurFindings(): ReactNode {
     findings && (
       <FindingsCard
         title={t('Findings')}
-        findings={findings.map((finding) => ({ ...finding, href: `/producers/${finding.producer_id}` }))}
+        findings={findings.map((finding) => ({ ...finding, href: subjectHref(finding) }))}
         empty={t('No auditor has recorded a finding.')}
       />
     )

@@ -4,7 +4,7 @@ import { toGrams } from '@trace/domain/values/quantity';
 import { useState, type ReactNode } from 'react';
 import { useOnline } from '~/data/queries';
 import { withFilters } from '~/data/with-filters';
-import { familyOptions } from '~/features/standards/queries';
+import { producerFamilyOptions } from '~/features/standards/queries';
 import { formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
@@ -19,10 +19,7 @@ import { LINES, verdictOn } from './summaries';
 
 export function Volume({ orgId, season }: { orgId: string; season?: string }): ReactNode {
   const [standard_id, setStandard] = useState<string | null>(null);
-  const families = familyOptions(useEvidence<Standard>(orgId, 'standards').data);
-  const query = useOnline<Reconciliation>(
-    withFilters(`/api/audits/${orgId}/reconciliation`, { season, standard_id }),
-  );
+  const families = producerFamilyOptions(useEvidence<Standard>(orgId, 'standards').data);
   return (
     <>
       <Choice
@@ -31,33 +28,50 @@ export function Volume({ orgId, season }: { orgId: string; season?: string }): R
         value={standard_id ?? ''}
         onChange={setStandard}
       />
-      <Online query={query}>
-        {(volume) => {
-          const { agrees, text } = verdictOn(volume);
-          return (
-            <>
-              <Card
-                list
-                title={t('Certified volume, in all regions')}
-                tool={exportRows(t('Certified volume'), LINES, ({ name, label }) => ({
-                  [t('Certified volume')]: t(label),
-                  ...quantityCells(toGrams(volume[name]), 'kg'),
-                }))}
-              >
-                {LINES.map(({ name, sign, label, detail }) => (
-                  <Item
-                    key={name}
-                    title={t(label)}
-                    detail={detail && t(detail)}
-                    trailing={<Text variant="strong">{sign + formatQuantity(toGrams(volume[name]))}</Text>}
-                  />
-                ))}
-              </Card>
-              <Notice tone={agrees ? 'good' : 'bad'}>{text}</Notice>
-            </>
-          );
-        }}
-      </Online>
+      <Reconciled {...{ orgId, season, standard_id }} />
     </>
+  );
+}
+
+export function Reconciled({
+  orgId,
+  season,
+  standard_id,
+}: {
+  orgId: string;
+  season?: string;
+  standard_id: string | null;
+}): ReactNode {
+  const query = useOnline<Reconciliation>(
+    withFilters(`/api/audits/${orgId}/reconciliation`, { season, standard_id }),
+  );
+  return (
+    <Online query={query}>
+      {(volume) => {
+        const { agrees, text } = verdictOn(volume);
+        return (
+          <>
+            <Card
+              list
+              title={t('Certified volume, in all regions')}
+              tool={exportRows(t('Certified volume'), LINES, ({ name, label }) => ({
+                [t('Certified volume')]: t(label),
+                ...quantityCells(toGrams(volume[name]), 'kg'),
+              }))}
+            >
+              {LINES.map(({ name, sign, label, detail }) => (
+                <Item
+                  key={name}
+                  title={t(label)}
+                  detail={detail && t(detail)}
+                  trailing={<Text variant="strong">{sign + formatQuantity(toGrams(volume[name]))}</Text>}
+                />
+              ))}
+            </Card>
+            <Notice tone={agrees ? 'good' : 'bad'}>{text}</Notice>
+          </>
+        );
+      }}
+    </Online>
   );
 }

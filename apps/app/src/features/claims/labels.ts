@@ -8,6 +8,7 @@ export const GROUND_LABELS: Record<Ground, string> = {
   no_standing: msg('The producer had no standing yet'),
   not_compliant: msg('The producer was registered or in conversion'),
   suspended: msg('The producer was suspended'),
+  claim_suspended: msg('The producer was suspended under this standard'),
   lapsed: msg('The producer’s standing had lapsed'),
   major_finding: msg('A major finding was open'),
   no_certificate: msg('The group had no valid certificate'),

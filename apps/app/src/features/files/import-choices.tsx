@@ -5,7 +5,7 @@ import type { Columns } from '@trace/formats/sheets/sheet';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
 import { readingQuestions } from '~/features/base/reading-questions';
-import { familyOptions, useStandards } from '~/features/standards/queries';
+import { producerFamilyOptions, useStandards } from '~/features/standards/queries';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Checkbox, Choice, namedOptions } from '~/ui/choice';
@@ -58,7 +58,7 @@ export function ImportChoices({ kind, file, columns, plan, choices, onChange }: 
   const { liveCommodities, ownFacilities } = useWorkplace();
   const set = (change: Choices): void => onChange({ ...choices, ...change });
   const lacks = (key: string): boolean => columns[key] === undefined;
-  const standards = familyOptions(useStandards());
+  const standards = producerFamilyOptions(useStandards());
   // A remembered size of a local unit raises nothing, and can still be changed.
   const raised = [
     ...(plan.summary?.raised ?? []),

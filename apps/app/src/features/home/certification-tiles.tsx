@@ -6,7 +6,9 @@ import { approveInspection } from '@trace/domain/standings/review';
 import { sql } from 'kysely';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Flag from 'lucide-react-native/icons/flag';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
@@ -14,6 +16,7 @@ import { useLocal } from '~/data/queries';
 import { useNow } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { AuditWork } from '~/features/audits/audit-work';
+import { useMyVisits } from '~/features/inspections/rounds/queries';
 import { EndedCertificates } from '~/features/standards/ended-certificates';
 import { HeldStandards } from '~/features/standards/held-standards';
 import { NewVersions } from '~/features/standards/new-versions';
@@ -25,7 +28,11 @@ import { Item } from '~/ui/item';
 import { Grid } from '~/ui/layout';
 import { Tile } from '~/ui/tile';
 
-const countWaiting = sql<Record<'reviews' | 'actions' | 'exceptions' | 'findings', number>>`select
+const countWaiting = sql<
+  Record<'reviews' | 'actions' | 'exceptions' | 'findings' | 'assessments', number>
+>`select
+  (select count(*) from assessments
+    where iif(buyer_org_id = org_id, state = 'answered', state in ('asked', 'returned'))) as assessments,
   (select count(*) from inspections where state = 'submitted') as reviews,
   (select count(*) from corrective_actions where state in ('open', 'overdue')) as actions,
   (select count(*) from exceptions where state = 'open') as exceptions,
@@ -34,8 +41,16 @@ const countWaiting = sql<Record<'reviews' | 'actions' | 'exceptions' | 'findings
 function Waiting(): ReactNode {
   const { can } = useWorkplace();
   const counts = useLocal(['certification counts'], async (db) => (await countWaiting.execute(db)).rows[0]);
+  const visits = useMyVisits()?.length ?? 0;
   if (!counts) return null;
   const tiles = [
+    visits > 0 && { icon: MapPinned, label: t('My visits'), count: visits, href: '/inspections/visits' },
+    counts.assessments > 0 && {
+      icon: ClipboardPen,
+      label: t('Self-assessments'),
+      count: counts.assessments,
+      href: '/assessments',
+    },
     can(approveInspection) && {
       icon: ClipboardCheck,
       label: t('Inspections to review'),

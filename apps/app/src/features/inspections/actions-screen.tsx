@@ -1,5 +1,5 @@
-import { matches } from '@trace/device/search';
 import type { CorrectiveAction } from '@trace/domain/inspections/records';
+import { sql } from 'kysely';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
@@ -7,6 +7,7 @@ import { useSectionFilter } from '~/features/base/section-filter';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { usePlaces } from '~/features/farms/producers/queries';
 import { ACTION_LOOKS } from '~/features/standards/labels';
+import { useStandardFilter } from '~/features/standards/standard-filter';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
@@ -14,6 +15,7 @@ import { dateCell } from '~/ui/exported';
 import { useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
+import { isInSection, matchesSubject, subjectName } from './inspection-rows';
 
 type State = CorrectiveAction['state'];
 
@@ -21,16 +23,23 @@ const badge = ({ state }: { state: State }): ReactNode => <Badge {...ACTION_LOOK
 
 export function ActionsScreen(): ReactNode {
   const params = useListParams('due');
-  const { q, state, region } = params.values;
+  const { q, state, region, standard } = params.values;
+  const standardFilter = useStandardFilter();
   const section = useSectionFilter(params);
   const listing = useListing(['corrective actions', params.key], (db) =>
     db
       .selectFrom('corrective_actions')
-      .innerJoin('producers', 'producers.id', 'producer_id')
-      .select(['corrective_actions.id', 'inspection_id', 'text', 'due', 'state', 'name'])
+      .leftJoin('producers', 'producers.id', 'producer_id')
+      .leftJoin('facilities', 'facilities.id', 'facility_id')
+      .select(['corrective_actions.id', 'inspection_id', 'text', 'due', 'state', subjectName.as('name')])
       .where('state', 'in', state ? [state as State] : ['open', 'overdue'])
-      .where(matches(q, 'producers.search'))
-      .where(section.ofMembers('producer_id'))
+      .where(matchesSubject(q))
+      .where(isInSection(params.values.section))
+      .$if(Boolean(standard), (select) =>
+        select.where(
+          sql<boolean>`inspection_id in (select id from inspections where family_id = ${standard})`,
+        ),
+      )
       .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
       .orderBy('due', params.sorting.direction),
   );
@@ -48,12 +57,13 @@ export function ActionsScreen(): ReactNode {
       ages
       filters={[
         section.filter,
+        standardFilter,
         { name: 'state', label: t('State'), options: optionsOf(ACTION_LOOKS) },
         { name: 'region', label: t('Region'), options: usePlaces('region') },
       ]}
       listing={listing}
       columns={[
-        { title: t('Producer'), width: 140, cell: (row) => sayProducer(row.name) },
+        { title: t('Producer or site'), width: 140, cell: (row) => sayProducer(row.name) },
         {
           title: t('Due'),
           sort: 'due',

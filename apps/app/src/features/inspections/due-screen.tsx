@@ -9,35 +9,38 @@ import { useToday } from '~/data/today';
 import { useSectionFilter } from '~/features/base/section-filter';
 import { STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { usePlaces } from '~/features/farms/producers/queries';
+import { producerFamilyOptions, useStandards } from '~/features/standards/queries';
+import { lapsesUnder, statusUnder, useStandardFilter } from '~/features/standards/standard-filter';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { dateCell } from '~/ui/exported';
 import { useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
-
-const lastVisit = sql<
-  string | null
->`(select max(date) from inspections where producer_id = producers.id and state <> 'rejected')`;
-
-const lapsedOn = (today: string): ReturnType<typeof sql<boolean>> => sql<boolean>`exists (
-  select 1 from standings s where s.producer_id = producers.id
-    and s.status in ('compliant', 'certified') and (s.withheld or s.valid_until < ${today})
-    and s.position = (select max(position) from standings o
-      where o.producer_id = s.producer_id and (s.standard_id is null or o.standard_id = s.standard_id)))`;
+import { inspectHref } from './inspection-rows';
 
 /** The producers to visit: those who are due or, with `?only=lapsed`, those whose claim has lapsed. */
 export function DueScreen(): ReactNode {
   const [params, today] = [useListParams('name'), useToday()];
+  const [standards, filter] = [useStandards(), useStandardFilter(producerFamilyOptions)];
   const { q, village, region, only } = params.values;
+  // With several standards, a visit under one leaves a producer due under the others.
+  const first = filter ? filter.options?.[0] : undefined;
+  const standard = params.values.standard ?? first?.value;
+  const lastVisit = sql<string | null>`(select max(date) from inspections
+      where producer_id = producers.id and state <> 'rejected' and ${standard ? sql`family_id = ${standard}` : sql`true`})`;
   const section = useSectionFilter(params);
-  const listing = useListing(['due', today, params.key], (db) =>
+  const listing = useListing(['due', today, standard, params.key], (db) =>
     db
       .selectFrom('producers')
-      .select(['id', 'name', 'code', 'village', 'status', lastVisit.as('last')])
+      .select(['id', 'name', 'code', 'village', statusUnder(standard).as('status'), lastVisit.as('last')])
       .where('deleted_at', 'is', null)
       .where(section.ofMembers('producers.id'))
-      .where(only ? lapsedOn(today) : sql<boolean>`coalesce(${lastVisit}, '') < ${dueIfBefore(today)}`)
+      .where(
+        only
+          ? sql<boolean>`${lapsesUnder(standard)} < ${today}`
+          : sql<boolean>`coalesce(${lastVisit}, '') < ${dueIfBefore(today)}`,
+      )
       .where(matches(q, 'producers.search'))
       .$if(Boolean(village), (select) => select.where('village', '=', village ?? ''))
       .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
@@ -54,6 +57,7 @@ export function DueScreen(): ReactNode {
       params={params}
       search={t('Search by name or code')}
       filters={[
+        filter && { ...filter, none: first?.label },
         section.filter,
         { name: 'region', label: t('Region'), options: usePlaces('region') },
         { name: 'village', label: t('Village'), options: usePlaces('village') },
@@ -77,7 +81,9 @@ export function DueScreen(): ReactNode {
         title: t('Nobody is due'),
         text: t('A producer appears here 11 months after their last inspection.'),
       }}
-      href={({ id }) => (only ? `/producers/${id}` : `/inspections/new?producer=${id}`)}
+      href={({ id }) =>
+        only ? `/producers/${id}` : inspectHref({ producer_id: id }, standard ? [standard] : [], standards)
+      }
     />
   );
 }

@@ -1,3 +1,8 @@
+import Factory from 'lucide-react-native/icons/factory';
+import Printer from 'lucide-react-native/icons/printer';
+import { useDevice } from '~/data/device';
+import { formatScore, INSPECTION_LOOKS } from '~/features/standards/labels';
+import { Card } from '~/ui/card';
 import { Found } from '~/ui/found';
 import type { Inspection } from '@trace/domain/inspections/records';
 import { approveInspection } from '@trace/domain/standings/review';
@@ -7,27 +12,48 @@ import { use, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
-import { titleOf, useChecklist } from '~/features/standards/queries';
+import { isAbout, titleOf, useChecklist } from '~/features/standards/queries';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { useKeys } from '~/platform/keys';
+import { Item } from '~/ui/item';
+import { tryAction } from '~/ui/overlays';
 import { PaneContext, Screen } from '~/ui/screen';
+import { Badge } from '~/ui/status';
 import { useLayout } from '~/ui/theme';
 import { InspectionActions } from './corrective-actions';
 import { InspectionAnswers, InspectionSummary } from './inspection-report';
+import { selectInspections, subjectHref, subjectName } from './inspection-rows';
 import { useNeighbours } from './queue';
 import { Review } from './review';
+import { printVisitReport, type NamedInspection } from './visit-report';
 
-type Named = Inspection & {
-  producer: string;
-  code: string;
-  name: string;
-  edition: string;
-  inspector: string | null;
-};
+function SameVisit({ inspection }: { inspection: Inspection }): ReactNode {
+  const others = useLocal(['same visit', inspection.id], (db) =>
+    selectInspections(db)
+      .where(isAbout(inspection, 'inspections'))
+      .where('visit_id', '=', inspection.visit_id)
+      .where('inspections.id', '<>', inspection.id)
+      .execute(),
+  );
+  return (
+    <Card list title={t('The same visit also served')}>
+      {others?.map(({ id, standard, score, state }) => (
+        <Item
+          key={id}
+          title={standard}
+          detail={formatScore(score)}
+          trailing={<Badge {...INSPECTION_LOOKS[state]} />}
+          href={`/inspections/${id}`}
+        />
+      ))}
+    </Card>
+  );
+}
 
-function InspectionPage({ inspection }: { inspection: Named }): ReactNode {
-  const [{ can }, isPane, checklist = []] = [
+function InspectionPage({ inspection }: { inspection: NamedInspection }): ReactNode {
+  const device = useDevice();
+  const [{ can, org }, isPane, checklist = []] = [
     useWorkplace(),
     Boolean(use(PaneContext)),
     useChecklist(inspection.standard_id),
@@ -54,16 +80,23 @@ function InspectionPage({ inspection }: { inspection: Named }): ReactNode {
       subtitle={dotted(inspection.code, titleOf(inspection))}
       back="/inspections"
       actions={[
+        !(isPane && review) &&
+          inspection.answer_count > 0 && {
+            label: t('Print report'),
+            icon: Printer,
+            onPress: () => tryAction(() => printVisitReport(device, org, inspection, checklist)),
+          },
         !(isPane && review) && {
-          label: t('Open producer'),
-          icon: User,
-          href: `/producers/${inspection.producer_id}`,
+          label: inspection.facility_id ? t('Open site') : t('Open producer'),
+          icon: inspection.facility_id ? Factory : User,
+          href: subjectHref(inspection),
         },
       ]}
     >
       <InspectionSummary inspection={inspection} checklist={checklist} inspector={inspection.inspector} />
       {isWide && review}
       <InspectionAnswers inspection={inspection} checklist={checklist} />
+      {inspection.visit_id && <SameVisit inspection={inspection} />}
       <InspectionActions inspection={inspection} checklist={checklist} />
       {!isWide && review}
     </Screen>
@@ -74,11 +107,12 @@ export function InspectionDetail({ id }: { id: string }): ReactNode {
   const inspection = useLocal(['inspection', id], (db) =>
     db
       .selectFrom('inspections')
-      .innerJoin('producers', 'producers.id', 'producer_id')
+      .leftJoin('producers', 'producers.id', 'producer_id')
+      .leftJoin('facilities', 'facilities.id', 'facility_id')
       .innerJoin('standards', 'standards.id', 'standard_id')
       .leftJoin('users', 'users.id', 'inspector_id')
       .selectAll('inspections')
-      .select(['producers.name as producer', 'code', 'standards.name', 'edition', 'users.name as inspector'])
+      .select([subjectName.as('producer'), 'code', 'standards.name', 'edition', 'users.name as inspector'])
       .where('inspections.id', '=', id)
       .executeTakeFirst(),
   );

@@ -1,7 +1,12 @@
+import { isFarAway } from '@trace/domain/inspections/distance';
 import { submitInspection } from '@trace/domain/inspections/inspections';
 import type { Inspection } from '@trace/domain/inspections/records';
+import { assignVisits } from '@trace/domain/inspections/rounds/commands';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Factory from 'lucide-react-native/icons/factory';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Route from 'lucide-react-native/icons/route';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
@@ -10,6 +15,7 @@ import { useSectionFilter } from '~/features/base/section-filter';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { usePlaces } from '~/features/farms/producers/queries';
 import { CRITICAL, formatScore, INSPECTION_LOOKS } from '~/features/standards/labels';
+import { useStandardFilter } from '~/features/standards/standard-filter';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { useKeys } from '~/platform/keys';
@@ -26,7 +32,8 @@ const criticalBadge = ({ critical_failures }: InspectionRow): ReactNode =>
   critical_failures > 0 && <Badge {...CRITICAL} />;
 
 export function InspectionsScreen(): ReactNode {
-  const [{ can }, params] = [useWorkplace(), useInspectionParams()];
+  const standard = useStandardFilter();
+  const [{ can, hasFarms }, params] = [useWorkplace(), useInspectionParams()];
   const { q, state, region, open } = params.values;
   const section = useSectionFilter(params);
   const listing = useListing(['inspections', params.key], (db) =>
@@ -34,7 +41,8 @@ export function InspectionsScreen(): ReactNode {
       select.where('inspections.state', '=', state as Inspection['state']),
     ),
   );
-  const isWholeQueue = state === 'submitted' && !q && !region && !params.values.section;
+  const isWholeQueue =
+    state === 'submitted' && !q && !region && !params.values.section && !params.values.standard;
   useKeys({
     j: open
       ? undefined
@@ -52,7 +60,11 @@ export function InspectionsScreen(): ReactNode {
         }
       }
       actions={[
-        { label: t('Due'), icon: CalendarClock, href: '/inspections/due' },
+        can(assignVisits)
+          ? { label: t('Rounds'), icon: Route, href: '/rounds' }
+          : { label: t('My visits'), icon: MapPinned, href: '/inspections/visits' },
+        hasFarms && { label: t('Due'), icon: CalendarClock, href: '/inspections/due' },
+        { label: t('Sites'), icon: Factory, href: '/sites' },
         { label: t('Corrective actions'), icon: Wrench, href: '/inspections/actions' },
       ]}
       params={{ ...params, isFiltered: params.isFiltered && !isWholeQueue }}
@@ -60,12 +72,18 @@ export function InspectionsScreen(): ReactNode {
       ages
       filters={[
         section.filter,
+        standard,
         { name: 'state', label: t('State'), options: optionsOf(INSPECTION_LOOKS) },
         { name: 'region', label: t('Region'), options: usePlaces('region') },
       ]}
       listing={listing}
       columns={[
-        { title: t('Producer'), sort: 'producer', width: 160, cell: (row) => sayProducer(row.producer) },
+        {
+          title: t('Producer or site'),
+          sort: 'producer',
+          width: 160,
+          cell: (row) => sayProducer(row.subject),
+        },
         {
           title: t('Date'),
           sort: 'date',
@@ -86,11 +104,13 @@ export function InspectionsScreen(): ReactNode {
         { title: t('Standard'), width: 200, cell: (row) => row.standard },
       ]}
       item={(row) => ({
-        title: sayProducer(row.producer),
+        title: sayProducer(row.subject),
         detail: dotted(
           formatDay(row.date),
           formatScore(row.score),
           row.critical_failures > 0 && t('Critical failure'),
+          standard && row.standard,
+          isFarAway(row) && t('Far away'),
         ),
         trailing: stateBadge(row),
       })}
@@ -104,7 +124,7 @@ export function InspectionsScreen(): ReactNode {
           : {
               icon: ClipboardCheck,
               title: t('No inspections yet'),
-              text: t("Visit a producer with a standard's checklist. It works without a signal."),
+              text: t("Visit a producer or a site with a standard's checklist. It works without a signal."),
             }
       }
       href={({ id }) => `/inspections/${id}`}

@@ -1,13 +1,12 @@
-import { matches } from '@trace/device/search';
 import type { LocalDb } from '@trace/device/storage/tables';
+import { sql } from 'kysely';
 import { useLocal } from '~/data/queries';
-import { ofSectionsMembers } from '~/features/base/section-filter';
 import { sortColumn, useListParams, type ListParams } from '~/ui/list-params';
-import { selectInspections } from './inspection-rows';
+import { isInSection, matchesSubject, selectInspections } from './inspection-rows';
 
 const SORTS = {
   date: 'date',
-  producer: 'producers.search',
+  producer: 'coalesce(producers.search, facilities.search)',
   score: 'score',
   state: 'inspections.state',
 } as const;
@@ -17,13 +16,14 @@ export const useInspectionParams = (): ListParams => useListParams('-date');
 /** Those under the list's search and region, in its order. */
 export const selectListed = (
   db: LocalDb,
-  { values: { q, region, section }, sorting }: ListParams,
+  { values: { q, region, section, standard }, sorting }: ListParams,
 ): ReturnType<typeof selectInspections> =>
   selectInspections(db)
-    .where(matches(q, 'producers.search'))
-    .where(ofSectionsMembers(section, 'inspections.producer_id'))
+    .where(matchesSubject(q))
+    .where(isInSection(section))
+    .$if(Boolean(standard), (select) => select.where('inspections.family_id', '=', standard ?? ''))
     .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
-    .orderBy(sortColumn(SORTS, sorting), sorting.direction)
+    .orderBy(sql.raw(sortColumn(SORTS, sorting)), sorting.direction)
     .orderBy('inspections.id');
 
 /** The neighbours of an inspection among those that wait, so that a reviewer never leaves the list on screen. */

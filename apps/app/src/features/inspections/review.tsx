@@ -1,12 +1,13 @@
 import type { Status } from '@trace/domain/farms/producers/status';
 import type { Inspection } from '@trace/domain/inspections/records';
+import { idOfSubject } from '@trace/domain/inspections/subjects';
 import { approveInspection, mayBeApprovedAs, rejectInspection } from '@trace/domain/standings/review';
 import { currentStandings, dayOfEntry } from '@trace/domain/standings/standings';
 import { sql } from 'kysely';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { STATUS_LOOKS } from '~/features/farms/producers/labels';
-import { useStandings } from '~/features/standards/queries';
+import { isAbout, useStandings } from '~/features/standards/queries';
 import { ChoiceField, FormFailure, saveAction, TextField } from '~/forms/fields';
 import { NoteDialog } from '~/forms/note-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -25,23 +26,20 @@ import { useLayout } from '~/ui/theme';
 const VERDICTS: readonly Status[] = ['compliant', 'certified', 'in_conversion', 'suspended'];
 
 /** The newest visit or decision gives the status, so the reviewer must know when this one is not it. */
-function LaterNews({
-  inspection: { id, producer_id, family_id, date, at },
-}: {
-  inspection: Inspection;
-}): ReactNode {
+function LaterNews({ inspection }: { inspection: Inspection }): ReactNode {
+  const { id, family_id, date, at } = inspection;
   const newer = useLocal(['newer visit', id], (db) =>
     db
       .selectFrom('inspections')
       .select(['id', 'date'])
-      .where('producer_id', '=', producer_id)
+      .where(isAbout(inspection, 'inspections'))
       .where('family_id', '=', family_id)
       .where('state', '<>', 'rejected')
       .where(sql<boolean>`(date, at) > (${date}, ${at})`)
       .orderBy('date', 'desc')
       .executeTakeFirst(),
   );
-  const decided = currentStandings(useStandings(producer_id) ?? []).find(
+  const decided = currentStandings(useStandings(inspection) ?? []).find(
     (entry) => entry.standard_id === family_id && dayOfEntry(entry) > date,
   );
   if (newer)
@@ -81,7 +79,7 @@ export function Review({
   const form = useCommandForm({
     command: approveInspection,
     // One key approves, so a status must never be chosen already.
-    draft: { name: `review ${inspection.producer_id} ${inspection.id}`, withhold: () => ['status'] },
+    draft: { name: `review ${idOfSubject(inspection)} ${inspection.id}`, withhold: () => ['status'] },
     defaults: named,
     onSaved: () => (toast(t("{{name}}'s inspection is approved.", { name: producer })), onDone()),
   });
@@ -107,7 +105,7 @@ export function Review({
       <ChoiceField
         form={form}
         name="status"
-        label={t("Producer's status")}
+        label={inspection.facility_id ? t('Site’s status') : t("Producer's status")}
         options={options}
         hint={
           inspection.critical_failures > 0

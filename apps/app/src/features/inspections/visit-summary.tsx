@@ -1,54 +1,85 @@
-import { tally } from '@trace/domain/inspections/inspections';
-import type { Requirement } from '@trace/domain/standards/records';
+import { tally } from '@trace/domain/inspections/answers';
+import { boundsOfSite, distanceTo } from '@trace/domain/inspections/distance';
+import type { Answer } from '@trace/domain/inspections/records';
+import type { Subject } from '@trace/domain/inspections/subjects';
+import type { Requirement, Standard } from '@trace/domain/standards/records';
+import { sum } from '@trace/domain/values/quantity';
 import type { ReactNode } from 'react';
-import { CRITICAL, formatScore, sayCriticalFailures } from '~/features/standards/labels';
+import { useLocal } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { formatDistance, formatMinutes, formatScore, sayCriticalFailures } from '~/features/standards/labels';
+import { SignatureInput } from '~/features/surveys/questions/signature-input';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
-import { Item } from '~/ui/item';
-import { Badge, Notice } from '~/ui/status';
-import { answersOf, type Visit } from './visit';
+import { Notice } from '~/ui/status';
+import { FarAway } from './inspection-report';
+import { minutesOf, type Visit } from './visit';
 
 interface Props {
-  checklist: readonly Requirement[];
+  subject: Subject;
+  standards: readonly Standard[];
+  checklists: readonly Requirement[][];
   visit: Visit;
-  /** Goes back to the requirement at this place. */
-  onOpen: (place: number) => void;
+  answers: Answer[];
+  onChange: (patch: Partial<Visit>) => void;
 }
 
-/** What the inspector sees after the last question. */
-export function VisitSummary({ checklist, visit, onOpen }: Props): ReactNode {
-  const answers = answersOf(checklist, visit);
-  const { score, critical_failures, failed_ids } = tally(checklist, answers);
-  const unanswered = checklist.length - answers.length;
+/** What the inspector sees after the last chapter, and where the visit is signed. */
+export function VisitSummary({ subject, standards, checklists, visit, answers, onChange }: Props): ReactNode {
+  const { facility } = useWorkplace();
+  const plots = useLocal(['plot bounds', subject.producer_id], (db) =>
+    db
+      .selectFrom('plots')
+      .select(['west', 'south', 'east', 'north'])
+      .where('producer_id', '=', subject.producer_id ?? '')
+      .where('deleted_at', 'is', null)
+      .execute(),
+  );
+  const distance_m = visit.position
+    ? distanceTo(visit.position, [...(plots ?? []), ...boundsOfSite(facility(subject.facility_id))])
+    : null;
+  const tallies = checklists.map((checklist) =>
+    tally(
+      checklist,
+      answers.filter(({ requirement_id }) => checklist.some(({ id }) => id === requirement_id)),
+    ),
+  );
+  const failures = sum(tallies, ({ critical_failures }) => critical_failures);
   return (
     <>
-      <Card title={unanswered === 0 ? t('Ready to submit') : t('Not finished yet')}>
+      <Card>
         <Facts
           facts={[
-            [t('Score'), formatScore(score)],
-            [t('Unanswered'), unanswered],
+            ...tallies.map(
+              ({ score }, index) =>
+                [
+                  standards.length > 1 ? (standards[index]?.name ?? '') : t('Score'),
+                  formatScore(score),
+                ] as const,
+            ),
+            [t('Duration'), formatMinutes(minutesOf(visit))],
             [t('Position'), visit.position ? t('Recorded') : t('Not available')],
+            [t('Distance'), formatDistance(distance_m)],
           ]}
         />
-        {critical_failures > 0 && <Notice tone="bad">{sayCriticalFailures(critical_failures)}</Notice>}
+        {failures > 0 && <Notice tone="bad">{sayCriticalFailures(failures)}</Notice>}
+        <FarAway distance_m={distance_m} />
       </Card>
-      {failed_ids.length > 0 && (
-        <Card list title={t('Not met')}>
-          {checklist.map(
-            ({ id, code, text, critical }, place) =>
-              failed_ids.includes(id) && (
-                <Item
-                  key={id}
-                  title={code}
-                  detail={text}
-                  trailing={critical && <Badge {...CRITICAL} />}
-                  onPress={() => onOpen(place)}
-                />
-              ),
-          )}
-        </Card>
-      )}
+      <Card title={t('Signatures')}>
+        <SignatureInput
+          optional
+          label={t('Signature of the person visited')}
+          value={visit.subject_signature}
+          onChange={(subject_signature) => onChange({ subject_signature })}
+        />
+        <SignatureInput
+          optional
+          label={t('Inspector’s signature')}
+          value={visit.inspector_signature}
+          onChange={(inspector_signature) => onChange({ inspector_signature })}
+        />
+      </Card>
     </>
   );
 }

@@ -10,6 +10,7 @@ import { productCommands } from '@trace/domain/exchange/products';
 import { personCommands } from '@trace/domain/fair-work/people';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
+import { roundCommands } from '@trace/domain/inspections/rounds/commands';
 import { priceCommands } from '@trace/domain/money/prices';
 import { processTypeCommands } from '@trace/domain/processing/processes';
 import { activityCommands, projectCommands } from '@trace/domain/projects/commands';
@@ -92,6 +93,7 @@ const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
     name: nameOf('commodities', 'commodity_id'),
     detail: "price_per_kg || ' ' || currency || coalesce(' · ' || grade, '')",
   },
+  rounds: { title: msg('Rounds'), back: '/rounds', restore: roundCommands.restore, name: 'name' },
   certificates: {
     title: msg('Certificates'),
     back: '/compliance/certificates',

@@ -38,7 +38,7 @@ import { usePrintCards } from '~/features/printing/producer-cards';
 import { Consent } from '~/features/privacy/consent';
 import { ProducerActivities } from '~/features/projects/activity-cards';
 import { FarmPlan } from '~/features/projects/farm-plan';
-import { ProducerStandings } from '~/features/standings/producer-standings';
+import { ProducerStandings } from '~/features/standings/standings-of';
 import { FieldValue } from '~/features/sync/field-value';
 import { useArchive, useRestore } from '~/forms/use-archive';
 import { countryName, dotted, formatDay } from '~/i18n/format';

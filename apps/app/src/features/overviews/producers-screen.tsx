@@ -15,6 +15,8 @@ import { useSectionFilter } from '~/features/base/section-filter';
 import { sayProducer, STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { usePlaces } from '~/features/farms/producers/queries';
 import { usePrintCards } from '~/features/printing/producer-cards';
+import { producerFamilyOptions } from '~/features/standards/queries';
+import { statusUnder, useStandardFilter } from '~/features/standards/standard-filter';
 import { dotted } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
@@ -34,13 +36,14 @@ const SORTS = {
 
 export function ProducersScreen(): ReactNode {
   const [{ can }, params] = [useWorkplace(), useListParams('name')];
-  const { q, village, region, status } = params.values;
+  const { q, village, region, status, standard } = params.values;
+  const standardFilter = useStandardFilter(producerFamilyOptions);
   const section = useSectionFilter(params);
   const custom = useCustomFilters('producers', params);
   const listing = useListing(['producers', params.key], (db) =>
     db
       .selectFrom('producers')
-      .select(['id', 'name', 'code', 'village', 'region', 'group', 'status'])
+      .select(['id', 'name', 'code', 'village', 'region', 'group', statusUnder(standard).as('status')])
       .where('deleted_at', status === 'archived' ? 'is not' : 'is', null)
       .where('merged_into', 'is', null)
       .where((eb) => eb.or([matches(q, 'producers.search'), ...(q ? [holdsCard(q)] : [])]))
@@ -49,7 +52,7 @@ export function ProducersScreen(): ReactNode {
       .$if(Boolean(village), (select) => select.where('village', '=', village ?? ''))
       .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
       .$if(Boolean(status) && status !== 'archived', (select) =>
-        select.where('status', '=', status as Status),
+        select.where(statusUnder(standard), '=', status as Status),
       )
       .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
   );
@@ -77,6 +80,7 @@ export function ProducersScreen(): ReactNode {
         section.filter,
         { name: 'village', label: t('Village'), options: usePlaces('village') },
         { name: 'region', label: t('Region'), options: usePlaces('region') },
+        standardFilter,
         {
           name: 'status',
           label: t('Status'),

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { Device } from '@trace/device/device';
 import { readPhoto } from '@trace/device/photos/album';
 import { PHOTO_TYPE } from '@trace/domain/values/photo-key';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -15,7 +16,17 @@ import { Touchable } from '~/ui/touchable';
 /** Well inside the life of a signed address. */
 const FRESH_MS = 5 * 60_000;
 
-/** The device's own copy if it has one, or else the server's. A tap shows it large. */
+/** The device's own copy if it has one, or else the server's. */
+export async function photoAddress(
+  { db, api }: Pick<Device, 'db' | 'api'>,
+  photoKey: string,
+): Promise<string> {
+  const jpeg = await readPhoto(db, photoKey);
+  if (jpeg) return `data:${PHOTO_TYPE};base64,${jpeg}`;
+  return (await api.get<{ url: string }>(`/api/photos/url?key=${encodeURIComponent(photoKey)}`)).url;
+}
+
+/** A tap shows it large. */
 export function Photo({
   photoKey,
   size = 96,
@@ -35,11 +46,7 @@ export function Photo({
     dataUpdatedAt,
   } = useQuery({
     queryKey: ['photo', photoKey],
-    async queryFn() {
-      const jpeg = await readPhoto(db, photoKey);
-      if (jpeg) return `data:${PHOTO_TYPE};base64,${jpeg}`;
-      return (await api.get<{ url: string }>(`/api/photos/url?key=${encodeURIComponent(photoKey)}`)).url;
-    },
+    queryFn: () => photoAddress({ db, api }, photoKey),
     staleTime: FRESH_MS,
     gcTime: 0,
   });

@@ -11,14 +11,14 @@ import { useDevice } from '~/data/device';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { DayField } from '~/forms/day-field';
-import { ChoiceField, TextField } from '~/forms/fields';
+import { ChoiceField, PickerField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useArchive, useArchivedLink } from '~/forms/use-archive';
 import { useRecordForm } from '~/forms/use-command-form';
 import { dotted, formatDay } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
-import type { Option } from '~/ui/choice';
+import { namedOptions, type Option } from '~/ui/choice';
 import { exportRows } from '~/ui/exported';
 import { Item } from '~/ui/item';
 import { confirm, tryAction } from '~/ui/overlays';
@@ -36,12 +36,14 @@ function lookOf({ valid_from, valid_until }: Certificate, today: string): Status
     : { label: msg('Valid'), tone: 'good', icon: Check };
 }
 
-function CertificateDialog({
+export function CertificateDialog({
   stored,
+  siteId,
   families,
   onClose,
 }: {
   stored?: Certificate;
+  siteId?: string;
   families: Option[];
   onClose: () => void;
 }): ReactNode {
@@ -49,11 +51,11 @@ function CertificateDialog({
     record: certificates,
     commands: certificateCommands,
     stored,
-    defaults: { standard_id: families[0]?.value },
+    defaults: { standard_id: families[0]?.value, facility_id: siteId },
     onSaved: onClose,
   });
   const archive = useArchive(certificateCommands.archive, stored, stored?.number ?? '', onClose);
-  const device = useDevice();
+  const [device, { liveFacilities }] = [useDevice(), useWorkplace()];
   async function disown({ id, number }: Certificate): Promise<void> {
     const question = {
       title: t('Did the group never hold {{number}}?', { number }),
@@ -80,6 +82,16 @@ function CertificateDialog({
       onClose={onClose}
     >
       <ChoiceField form={form} name="standard_id" label={t('Standard')} options={families} />
+      {liveFacilities.length > 0 && (
+        <PickerField
+          form={form}
+          name="facility_id"
+          label={t('Site')}
+          optional
+          options={namedOptions(liveFacilities)}
+          hint={t('Leave it empty for the certificate of the group’s producers.')}
+        />
+      )}
       <TextField form={form} name="number" label={t('Certificate number')} />
       <TextField form={form} name="body" label={t('Certification body')} />
       <DayField form={form} name="valid_from" label={t('Valid from')} />
@@ -88,8 +100,34 @@ function CertificateDialog({
   );
 }
 
+export function CertificateItem({
+  stored,
+  onPress,
+}: {
+  stored: Certificate;
+  onPress?: () => void;
+}): ReactNode {
+  const [{ facility }, standards, today] = [useWorkplace(), useStandards(), useToday()];
+  return (
+    <Item
+      icon={Award}
+      title={dotted(standardName(standards, stored.standard_id), stored.number)}
+      detail={dotted(
+        facility(stored.facility_id)?.name,
+        stored.body,
+        t('{{from}} to {{until}}', {
+          from: formatDay(stored.valid_from),
+          until: formatDay(stored.valid_until),
+        }),
+      )}
+      trailing={<Badge {...lookOf(stored, today)} />}
+      onPress={onPress}
+    />
+  );
+}
+
 export function CertificatesScreen(): ReactNode {
-  const [{ can }, standards, today] = [useWorkplace(), useStandards(), useToday()];
+  const [{ can, facility }, standards] = [useWorkplace(), useStandards()];
   const [open, setOpen] = useState<{ stored?: Certificate }>();
   const families = familyOptions(standards);
   const held = useCertificates();
@@ -111,6 +149,7 @@ export function CertificatesScreen(): ReactNode {
         Boolean(held?.length) &&
           exportRows(t('Certificates'), held ?? [], (each) => ({
             [t('Standard')]: standardName(standards, each.standard_id),
+            [t('Site')]: facility(each.facility_id)?.name,
             ...certificateCells(each),
           })),
       ]}
@@ -128,20 +167,7 @@ export function CertificatesScreen(): ReactNode {
       ) : (
         <Card list>
           {held?.map((stored) => (
-            <Item
-              key={stored.id}
-              icon={Award}
-              title={dotted(standardName(standards, stored.standard_id), stored.number)}
-              detail={dotted(
-                stored.body,
-                t('{{from}} to {{until}}', {
-                  from: formatDay(stored.valid_from),
-                  until: formatDay(stored.valid_until),
-                }),
-              )}
-              trailing={<Badge {...lookOf(stored, today)} />}
-              onPress={() => setOpen({ stored })}
-            />
+            <CertificateItem key={stored.id} stored={stored} onPress={() => setOpen({ stored })} />
           ))}
         </Card>
       )}

@@ -1,6 +1,8 @@
 import type { Wording } from '@trace/domain/standards/example-standard';
 import type { Standard } from '@trace/domain/standards/records';
+import { SCHEME_NAMES } from '@trace/domain/standards/schemes';
 import type { ReactNode } from 'react';
+import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import type { Action } from '~/ui/button';
 import { Card } from '~/ui/card';
@@ -10,15 +12,15 @@ import { NoItems } from '~/ui/item';
 import { Column, Row } from '~/ui/layout';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
-import { CRITICAL, CUSTODY_LABELS } from './labels';
+import { CRITICAL, CUSTODY_LABELS, EVIDENCE_LABELS, INSPECTED_LABELS, SUSPENSION_LABELS } from './labels';
 
 export function StandardFacts({
   first,
-  standard: { custody, compliant_months },
+  standard: { custody, compliant_months, scheme, inspects, suspension },
   checklist,
 }: {
   first: readonly [label: string, value: ReactNode];
-  standard: Pick<Standard, 'custody' | 'compliant_months'>;
+  standard: Pick<Standard, 'custody' | 'compliant_months' | 'scheme' | 'inspects' | 'suspension'>;
   checklist: readonly Wording[];
 }): ReactNode {
   return (
@@ -26,7 +28,10 @@ export function StandardFacts({
       <Facts
         facts={[
           first,
-          [t('Custody'), t(CUSTODY_LABELS[custody])],
+          [t('Written for'), t(INSPECTED_LABELS[inspects])],
+          [t('Well-known scheme'), scheme && SCHEME_NAMES[scheme]],
+          [t('Custody'), inspects === 'producers' && t(CUSTODY_LABELS[custody])],
+          [t('A suspension'), inspects === 'producers' && t(SUSPENSION_LABELS[suspension])],
           [t('Compliant status lasts'), t('{{count}} months', { count: compliant_months })],
           [t('Requirements'), checklist.length],
           [t('Critical'), checklist.filter(({ critical }) => critical).length],
@@ -35,6 +40,22 @@ export function StandardFacts({
     </Card>
   );
 }
+
+/** What a requirement says besides its wording, a line for each. */
+export const detailsOf = ({
+  guidance,
+  questions = [],
+  condition,
+  calculation,
+  evidence,
+}: Wording): string[] =>
+  [
+    guidance,
+    ...questions.map(({ name, label }) => `${label} (\${${name}})`),
+    condition && dotted(t('Applies when'), condition),
+    calculation && dotted(t('Met when'), calculation),
+    evidence && dotted(t('Required evidence'), t(EVIDENCE_LABELS[evidence])),
+  ].flatMap((line) => line ?? []);
 
 interface Props<Entry> {
   name: string;
@@ -50,11 +71,13 @@ export function Checklist<Entry extends Wording>({
   action,
   tools,
 }: Props<Entry>): ReactNode {
-  const exportAll = exportRows(name, checklist, ({ code, text, critical, level }) => ({
+  const exportAll = exportRows(name, checklist, ({ code, text, critical, level, chapter, guidance }) => ({
     [t('Code')]: code,
     [t('Requirement')]: text,
     [t('Critical')]: critical,
     [t('Level')]: level,
+    [t('Chapter')]: chapter,
+    [t('Guidance')]: guidance,
   }));
   return (
     <Card list title={t('Requirements')} tool={checklist.length > 0 && exportAll} action={action}>
@@ -69,10 +92,17 @@ export function Checklist<Entry extends Wording>({
           <Column gap={2} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 240, paddingRight: 10 }}>
             <Row wrap>
               <Text variant="strong">{requirement.code}</Text>
-              <Text variant="small">{t('Level {{level}}', { level: requirement.level })}</Text>
+              <Text variant="small">
+                {dotted(requirement.chapter, t('Level {{level}}', { level: requirement.level }))}
+              </Text>
               {requirement.critical && <Badge {...CRITICAL} />}
             </Row>
             <Text>{requirement.text}</Text>
+            {detailsOf(requirement).map((line) => (
+              <Text key={line} variant="small">
+                {line}
+              </Text>
+            ))}
           </Column>
           {tools && <Row gap={0}>{tools(requirement, index)}</Row>}
         </Row>

@@ -1,4 +1,5 @@
 import type { Standard } from '@trace/domain/standards/records';
+import { SCHEME_NAMES } from '@trace/domain/standards/schemes';
 import { applyStandard, createStandard } from '@trace/domain/standards/standards';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import { useState, type ReactNode } from 'react';
@@ -55,7 +56,8 @@ export function HeldStandards(): ReactNode {
             title: titleOf(standard),
             detail: dotted(
               standard.owner_org_id === org.id ? t('Written by you') : t('From the catalogue'),
-              t(CUSTODY_LABELS[standard.custody]),
+              standard.scheme && SCHEME_NAMES[standard.scheme],
+              standard.inspects === 'sites' ? t('Sites') : t(CUSTODY_LABELS[standard.custody]),
             ),
             trailing: <Badge {...STANDARD_LOOKS[standard.state]} />,
             href: `/standards/${standard.id}`,

@@ -1,7 +1,8 @@
-import type { Finding, ShareScope } from '@trace/domain/audits/records';
+import type { Assessment, Finding, ShareScope } from '@trace/domain/audits/records';
 import type { Exception } from '@trace/domain/base/exceptions/records';
 import type { AnswerValue, CorrectiveAction, Inspection } from '@trace/domain/inspections/records';
-import type { Custody, Standard } from '@trace/domain/standards/records';
+import type { Risk } from '@trace/domain/inspections/rounds/records';
+import type { Custody, Requirement, Standard, SupportingQuestion } from '@trace/domain/standards/records';
 import Archive from 'lucide-react-native/icons/archive';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -11,7 +12,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { formatShare } from '~/i18n/format';
+import { formatNumber, formatShare } from '~/i18n/format';
 import { msg, plural, t } from '~/i18n/t';
 import type { StatusLook } from '~/ui/status';
 
@@ -101,3 +102,54 @@ export const formatScore = (score: number | null): string =>
 
 export const sayCriticalFailures = (count: number): string =>
   plural(count, '{{count}} critical requirement failed', '{{count}} critical requirements failed');
+
+export const formatMinutes = (minutes: number | null): string | null =>
+  minutes === null ? null : t('{{count}} min', { count: Math.max(1, minutes) });
+
+export const formatDistance = (metres: number | null): string | null =>
+  metres === null
+    ? null
+    : metres < 1000
+      ? `${formatNumber(metres)}\u00a0m`
+      : `${formatNumber(metres / 1000, 1)}\u00a0km`;
+
+export const INSPECTED_LABELS: Record<Standard['inspects'], string> = {
+  producers: msg('Producers'),
+  sites: msg('Sites'),
+};
+
+export const SUSPENSION_LABELS: Record<Standard['suspension'], string> = {
+  blocks_purchases: msg('Blocks all purchases'),
+  ends_claim: msg('Ends only this claim'),
+};
+
+export const EVIDENCE_LABELS: Record<NonNullable<Requirement['evidence']>, string> = {
+  comment: msg('Comment'),
+  photo: msg('Photo'),
+};
+
+export const SUPPORTING_LABELS: Record<SupportingQuestion['type'], string> = {
+  integer: msg('Whole number'),
+  decimal: msg('Number'),
+  select_one: msg('One choice'),
+  select_multiple: msg('Several choices'),
+  text: msg('Text'),
+  date: msg('Date'),
+};
+
+export const RISK_LABELS: Record<Risk, string> = {
+  critical_failure: msg('Critical failure'),
+  overdue_action: msg('Overdue corrective action'),
+  over_estimate: msg('Over the harvest estimate'),
+  lapsed: msg('Lapsed'),
+  low_score: msg('Low score'),
+  never_inspected: msg('Never inspected'),
+};
+
+export const ASSESSMENT_LOOKS: Record<Assessment['state'], StatusLook> = {
+  asked: { label: msg('To answer'), tone: 'warn', icon: CircleDot },
+  answered: { label: msg('To review'), tone: 'info', icon: Clock },
+  returned: { label: msg('Sent back'), tone: 'warn', icon: CircleAlert },
+  accepted: { label: msg('Accepted'), tone: 'good', icon: Check },
+  withdrawn: { label: msg('Withdrawn'), tone: 'neutral', icon: X },
+};

@@ -1,7 +1,9 @@
-import type { LocalColumns } from '@trace/device/storage/tables';
+import type { LocalColumns, LocalDb } from '@trace/device/storage/tables';
 import type { Share } from '@trace/domain/audits/records';
+import { idOfSubject, type Subject } from '@trace/domain/inspections/subjects';
 import type { Certificate, Requirement, Standard } from '@trace/domain/standards/records';
 import type { Standing } from '@trace/domain/standings/records';
+import { sql, type RawBuilder } from 'kysely';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { t } from '~/i18n/t';
@@ -28,21 +30,26 @@ export const useCertificates = (): Certificate[] | undefined =>
       .execute(),
   ) ?? undefined;
 
-export const useChecklist = (standardId: string | null | undefined): Requirement[] | undefined =>
-  useLocal(['checklist', standardId], (db) =>
-    db
-      .selectFrom('requirements')
-      .selectAll()
-      .where('standard_id', '=', standardId ?? '')
-      .where('deleted_at', 'is', null)
-      .orderBy('position')
-      .orderBy('code')
-      .execute(),
-  ) ?? undefined;
+export const readChecklist = (db: LocalDb, standardId: string): Promise<Requirement[]> =>
+  db
+    .selectFrom('requirements')
+    .selectAll()
+    .where('standard_id', '=', standardId)
+    .where('deleted_at', 'is', null)
+    .orderBy('position')
+    .orderBy('code')
+    .execute();
 
-export const useStandings = (producerId: string): Standing[] | undefined =>
-  useLocal(['all standings', producerId], (db) =>
-    db.selectFrom('standings').selectAll().where('producer_id', '=', producerId).execute(),
+export const useChecklist = (standardId: string | null | undefined): Requirement[] | undefined =>
+  useLocal(['checklist', standardId], (db) => readChecklist(db, standardId ?? '')) ?? undefined;
+
+/** True of the rows of a table that are about a producer or a site. */
+export const isAbout = (subject: Subject, table: string): RawBuilder<boolean> =>
+  sql`${sql.ref(`${table}.${subject.facility_id ? 'facility_id' : 'producer_id'}`)} = ${idOfSubject(subject)}`;
+
+export const useStandings = (subject: Subject): Standing[] | undefined =>
+  useLocal(['all standings', idOfSubject(subject)], (db) =>
+    db.selectFrom('standings').selectAll().where(isAbout(subject, 'standings')).execute(),
   ) ?? undefined;
 
 /** The Shares that the organization has granted, or been granted. */
@@ -61,6 +68,9 @@ export const familyOptions = (standards: readonly Standard[] = []): Option[] =>
     .filter((standard) => standard.applied)
     .filter(({ family_id }, index, all) => all.findIndex((other) => other.family_id === family_id) === index)
     .map(({ family_id, name }) => ({ value: family_id, label: name }));
+
+export const producerFamilyOptions = (standards: readonly Standard[] = []): Option[] =>
+  familyOptions(standards.filter(({ inspects }) => inspects === 'producers'));
 
 export const standardName = (
   standards: readonly Standard[] | undefined,

@@ -12,6 +12,7 @@ import { NoItems } from '~/ui/item';
 import { Row } from '~/ui/layout';
 import { Badge, type StatusLook } from '~/ui/status';
 import { Text } from '~/ui/text';
+import { detailsOf } from './checklist';
 import { Entry } from './entry';
 import { useChecklist } from './queries';
 
@@ -19,8 +20,14 @@ const ADDED: StatusLook = { label: msg('Added'), tone: 'good', icon: Plus };
 const CHANGED: StatusLook = { label: msg('Changed'), tone: 'info', icon: Pencil };
 const REMOVED: StatusLook = { label: msg('Removed'), tone: 'bad', icon: Minus };
 
-const describe = ({ text, level, critical }: Wording): string =>
-  dotted(text, t('Level {{level}}', { level }), critical && t('Critical'));
+const describe = (wording: Wording): string =>
+  dotted(
+    wording.text,
+    wording.chapter,
+    t('Level {{level}}', { level: wording.level }),
+    wording.critical && t('Critical'),
+    ...detailsOf(wording),
+  );
 
 export function sayRevisions(revisions: readonly Revision[]): string {
   if (revisions.length === 0) return t('No requirement has changed.');

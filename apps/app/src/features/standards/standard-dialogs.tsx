@@ -1,9 +1,10 @@
 import { requirements, type Requirement, type Standard } from '@trace/domain/standards/records';
 import { requirementCommands } from '@trace/domain/standards/requirements';
+import { SCHEME_NAMES, SCHEMES } from '@trace/domain/standards/schemes';
 import { createStandard, updateStandard } from '@trace/domain/standards/standards';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { CheckField, ChoiceField, NumberField, TextField } from '~/forms/fields';
+import { CheckField, ChoiceField, NumberField, PickerField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useArchive } from '~/forms/use-archive';
 import { useCommandForm, useRecordForm } from '~/forms/use-command-form';
@@ -12,7 +13,8 @@ import { t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
 import { optionsOf } from '~/ui/choice';
 import { Notice } from '~/ui/status';
-import { CUSTODY_LABELS } from './labels';
+import { CUSTODY_LABELS, EVIDENCE_LABELS, INSPECTED_LABELS, SUSPENSION_LABELS } from './labels';
+import { LogicFields } from './logic-fields';
 
 function StandardFields({ form }: { form: Form }): ReactNode {
   return (
@@ -27,6 +29,15 @@ function StandardFields({ form }: { form: Form }): ReactNode {
         whole
         hint={t('From an approved inspection. More than 12 suits a standard that inspects by sample.')}
       />
+      {form.state.watch('inspects') !== 'sites' && (
+        <ChoiceField
+          form={form}
+          name="suspension"
+          label={t('A suspension')}
+          options={optionsOf(SUSPENSION_LABELS)}
+          hint={t('If it ends only this claim, the producer can still sell, also under other standards.')}
+        />
+      )}
     </>
   );
 }
@@ -53,9 +64,19 @@ export function NewStandardDialog({
           version: versionAfter(previous.edition),
           compliant_months: previous.compliant_months,
           previous_id: previous.id,
+          suspension: previous.suspension,
+          inspects: previous.inspects,
           start_from: 'previous',
         }
-      : { id, version: '1.0', compliant_months: 12, custody: 'segregated', start_from: 'nothing' },
+      : {
+          id,
+          version: '1.0',
+          compliant_months: 12,
+          custody: 'segregated',
+          inspects: 'producers',
+          suspension: 'blocks_purchases',
+          start_from: 'nothing',
+        },
     toData: (values) => (values.start_from === 'nothing' ? { ...values, start_from: null } : values),
     onSaved: () => (onClose(), router.push(`/standards/${id}`)),
   });
@@ -72,6 +93,22 @@ export function NewStandardDialog({
       <StandardFields form={form} />
       {!previous && (
         <>
+          <ChoiceField
+            form={form}
+            name="inspects"
+            label={t('Written for')}
+            options={optionsOf(INSPECTED_LABELS)}
+          />
+          <PickerField
+            form={form}
+            name="scheme"
+            label={t('Well-known scheme')}
+            optional
+            options={SCHEMES.map((value) => ({ value, label: SCHEME_NAMES[value] }))}
+            hint={t(
+              'If this is your checklist for such a scheme, name it. Your goods then blend into one claim with those of others who hold it.',
+            )}
+          />
           <ChoiceField
             form={form}
             name="custody"
@@ -103,10 +140,10 @@ export function EditStandardDialog({
   standard: Standard;
   onClose: () => void;
 }): ReactNode {
-  const { id: standard_id, name, edition: version, compliant_months } = standard;
+  const { id: standard_id, name, edition: version, compliant_months, suspension } = standard;
   const form = useCommandForm({
     command: updateStandard,
-    defaults: { standard_id, name, version, compliant_months },
+    defaults: { standard_id, name, version, compliant_months, suspension },
     onSaved: onClose,
   });
   return (
@@ -118,10 +155,12 @@ export function EditStandardDialog({
 
 export function RequirementDialog({
   standardId,
+  checklist,
   stored,
   onClose,
 }: {
   standardId: string;
+  checklist: readonly Requirement[];
   stored?: Requirement;
   onClose: () => void;
 }): ReactNode {
@@ -129,7 +168,7 @@ export function RequirementDialog({
     record: requirements,
     commands: requirementCommands,
     stored,
-    defaults: { standard_id: standardId, level: 1 },
+    defaults: { standard_id: standardId, level: 1, chapter: checklist.at(-1)?.chapter },
     onSaved: onClose,
   });
   const remove = useArchive(requirementCommands.archive, stored, stored?.code ?? '', onClose);
@@ -160,8 +199,25 @@ export function RequirementDialog({
         form={form}
         name="critical"
         label={t('Critical')}
-        hint={t('A producer who fails it cannot be approved as compliant.')}
+        hint={t('Whoever fails it cannot be approved as compliant.')}
       />
+      <TextField form={form} name="chapter" label={t('Chapter')} optional />
+      <TextField
+        form={form}
+        name="guidance"
+        label={t('Guidance')}
+        optional
+        multiline
+        hint={t('What the inspector should look at, and how to judge it.')}
+      />
+      <ChoiceField
+        form={form}
+        name="evidence"
+        label={t('Required evidence')}
+        optional
+        options={optionsOf(EVIDENCE_LABELS)}
+      />
+      <LogicFields form={form} others={checklist.filter(({ id }) => id !== stored?.id)} />
     </FormDialog>
   );
 }

@@ -1,3 +1,5 @@
+import { sayFlaw } from '@trace/domain/forms/flaws';
+import { flawsOfChecklist } from '@trace/domain/standards/logic';
 import { requirements, type Requirement, type Standard } from '@trace/domain/standards/records';
 import { reorderRequirements } from '@trace/domain/standards/requirements';
 import {
@@ -14,7 +16,7 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
@@ -109,6 +111,7 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
     );
   };
 
+  const flaws = useMemo(() => (isEditable ? flawsOfChecklist(checklist) : []), [isEditable, checklist]);
   const removed = useArchivedLink(requirements, ['standard_id', standard.id]);
   return (
     <Screen
@@ -147,6 +150,11 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
         first={[t('State'), <Badge key="state" {...STANDARD_LOOKS[standard.state]} />]}
         {...{ standard, checklist }}
       />
+      {flaws.length > 0 && (
+        <Notice tone="warn" title={t('Put these right before publishing')}>
+          {flaws.map(({ code, flaw }) => `${code}: ${sayFlaw(flaw, t)}`).join('\n')}
+        </Notice>
+      )}
       {previous && <Revisions previous={previous} checklist={checklist} />}
       <Checklist
         name={standard.name}
@@ -156,9 +164,11 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
       />
       {open === 'version' && <NewStandardDialog previous={standard} onClose={close} />}
       {open === 'details' && <EditStandardDialog standard={standard} onClose={close} />}
-      {open === 'requirement' && <RequirementDialog standardId={standard.id} onClose={close} />}
+      {open === 'requirement' && (
+        <RequirementDialog standardId={standard.id} checklist={checklist} onClose={close} />
+      )}
       {typeof open === 'object' && (
-        <RequirementDialog standardId={standard.id} stored={open} onClose={close} />
+        <RequirementDialog standardId={standard.id} checklist={checklist} stored={open} onClose={close} />
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { setManyStandings } from '@trace/domain/standings/set-status';
 import type { ReactNode } from 'react';
 import { STATUS_LOOKS } from '~/features/farms/producers/labels';
-import { familyOptions, useStandards } from '~/features/standards/queries';
+import { producerFamilyOptions, useStandards } from '~/features/standards/queries';
 import { DayField } from '~/forms/day-field';
 import { ChoiceField, DraftNotice, FormFailure, saveAction, TextField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -70,5 +70,5 @@ function BulkForm({ families }: { families: Option[] }): ReactNode {
 
 export function BulkStandingsScreen(): ReactNode {
   const standards = useStandards();
-  return standards && <BulkForm families={familyOptions(standards)} />;
+  return standards && <BulkForm families={producerFamilyOptions(standards)} />;
 }

@@ -15,7 +15,13 @@ import { Item } from '~/ui/item';
 import { Badge } from '~/ui/status';
 
 function claimOf(standing: Standing, held: readonly Certificate[], today: string): string | undefined {
+  if (standing.own_claim_only && standing.producer_id)
+    return t('No claim under this standard. Purchases go on.');
   if (!isGood(standing.status)) return undefined;
+  if (standing.facility_id)
+    return standing.withheld
+      ? t('A major finding is open')
+      : t('Until {{day}}', { day: formatDay(standing.valid_until) });
   if (missedCertificate(held, standing.standard_id, today))
     return t('No claim, as the group has no valid certificate');
   if (standing.withheld) return t('No claim while a major finding is open');

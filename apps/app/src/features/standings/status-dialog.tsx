@@ -1,8 +1,9 @@
+import type { Facility } from '@trace/domain/base/organizations/records';
 import type { Producer } from '@trace/domain/farms/producers/records';
-import { setStatus } from '@trace/domain/standings/set-status';
+import { setSiteStatus, setStatus } from '@trace/domain/standings/set-status';
 import type { ReactNode } from 'react';
 import { STATUS_LOOKS } from '~/features/farms/producers/labels';
-import { familyOptions, useStandards } from '~/features/standards/queries';
+import { familyOptions, producerFamilyOptions, useStandards } from '~/features/standards/queries';
 import { ChoiceField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -10,7 +11,7 @@ import { t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
 
 export function StatusDialog({ producer, onClose }: { producer: Producer; onClose: () => void }): ReactNode {
-  const families = familyOptions(useStandards());
+  const families = producerFamilyOptions(useStandards());
   const form = useCommandForm({
     command: setStatus,
     defaults: { producer_id: producer.id, status: producer.status },
@@ -40,8 +41,35 @@ export function StatusDialog({ producer, onClose }: { producer: Producer; onClos
         name="status"
         label={t('Status')}
         options={optionsOf(STATUS_LOOKS)}
-        hint={t('Compliant and certified harvests count as certified input. A suspension blocks purchases.')}
+        hint={t(
+          'Compliant and certified harvests count as certified input. A suspension blocks purchases, unless you choose a standard that ends only its own claim.',
+        )}
       />
+      <TextField form={form} name="reason" label={t('Reason')} multiline />
+    </FormDialog>
+  );
+}
+
+export function SiteStatusDialog({ site, onClose }: { site: Facility; onClose: () => void }): ReactNode {
+  const form = useCommandForm({
+    command: setSiteStatus,
+    defaults: { facility_id: site.id },
+    onSaved: onClose,
+  });
+  return (
+    <FormDialog
+      form={form}
+      title={t('Status of {{name}}', { name: site.name })}
+      save={t('Save status')}
+      onClose={onClose}
+    >
+      <ChoiceField
+        form={form}
+        name="standard_id"
+        label={t('Standard')}
+        options={familyOptions(useStandards())}
+      />
+      <ChoiceField form={form} name="status" label={t('Status')} options={optionsOf(STATUS_LOOKS)} />
       <TextField form={form} name="reason" label={t('Reason')} multiline />
     </FormDialog>
   );

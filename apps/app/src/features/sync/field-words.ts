@@ -1,4 +1,5 @@
 import { LANGUAGE_NAMES } from '@trace/domain/locales/languages';
+import { SCHEME_NAMES } from '@trace/domain/standards/schemes';
 import { HOST_LABELS, KIND_LABELS as CUSTOM_KIND_LABELS } from '~/features/base/custom-fields/labels';
 import { FACILITY_KIND_LOOKS, MODULE_WORDS, ROLE_LABELS, UNIT_LABELS } from '~/features/base/labels';
 import { SCREENING_LOOKS } from '~/features/eudr/labels';
@@ -23,7 +24,18 @@ import {
   SUPPLY_ENTRY_LABELS,
   TALLY_LABELS,
 } from '~/features/projects/labels';
-import { ANSWER_LOOKS, CUSTODY_LABELS, SCOPE_LABELS, SEVERITY_LOOKS } from '~/features/standards/labels';
+import {
+  ANSWER_LOOKS,
+  ASSESSMENT_LOOKS,
+  CUSTODY_LABELS,
+  EVIDENCE_LABELS,
+  INSPECTED_LABELS,
+  RISK_LABELS,
+  SCOPE_LABELS,
+  SEVERITY_LOOKS,
+  SUPPORTING_LABELS,
+  SUSPENSION_LABELS,
+} from '~/features/standards/labels';
 import { msg } from '~/i18n/t';
 import type { optionsOf } from '~/ui/choice';
 
@@ -43,6 +55,17 @@ export const FIELD_LABELS: Record<string, string> = {
   repayment: msg('Loan repayment'),
   agent_id: msg('Agent'),
   answers: msg('Answers'),
+  also: msg('Standards'),
+  choices: msg('Choices'),
+  constraint: msg('Valid when'),
+  is_optional: msg('May be left blank'),
+  questions: msg('Supporting questions'),
+  relevant: msg('Asked when'),
+  'requirement label': msg('Question'),
+  'requirement name': msg('Short name'),
+  'requirement type': msg('Kind of answer'),
+  'assessment state': msg('State'),
+  visits: msg('Planned visits'),
   buyer: msg('Buyer'),
   section_id: msg('Section'),
   seller_code: msg('Member code'),
@@ -119,6 +142,13 @@ export const FIELD_LABELS: Record<string, string> = {
 export const CHOICE_WORDS: Record<string, Parameters<typeof optionsOf>[0]> = {
   'activity state': ACTIVITY_LOOKS,
   applies_to: HOST_LABELS,
+  'assessment state': ASSESSMENT_LOOKS,
+  evidence: EVIDENCE_LABELS,
+  inspects: INSPECTED_LABELS,
+  'requirement type': SUPPORTING_LABELS,
+  risk: RISK_LABELS,
+  scheme: SCHEME_NAMES,
+  suspension: SUSPENSION_LABELS,
   'cash kind': CASH_KIND_LABELS,
   'case kind': CASE_KIND_LABELS,
   'case.add_step kind': STEP_LABELS,

@@ -34,6 +34,7 @@ const EXCEPTION_KINDS = [
   'claims_recomputed',
   'resent_out_of_order',
   'premium_after_restore',
+  'visit_far_away',
 ] as const;
 export type ExceptionKind = (typeof EXCEPTION_KINDS)[number];
 

@@ -12,7 +12,7 @@ export const DEFAULT_ACCURACY_M = 10;
 /** A GPS wanders while its holder stands still, and points closer than this would knot the boundary. */
 const STEP_M = 5;
 
-const metresBetween = ([lng1, lat1]: Position, [lng2, lat2]: Position): number =>
+export const metresBetween = ([lng1, lat1]: Position, [lng2, lat2]: Position): number =>
   geographiclib.Geodesic.WGS84.Inverse(lat1, lng1, lat2, lng2).s12 ?? 0;
 
 export const isAccurate = (fix: Fix, limit_m: number): boolean => fix.accuracy_m <= limit_m;

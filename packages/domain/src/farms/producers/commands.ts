@@ -67,6 +67,7 @@ const plain = plainCommands({
       distinct_from: stored?.distinct_from,
       status: stored?.status,
       lapses_after: stored?.lapses_after,
+      by_standard: stored?.by_standard,
     };
   },
   beforeRestore({ consent, merged_into }) {

@@ -46,6 +46,15 @@ export const producers = defineRecord({
     status: open(withDefault(column.oneOf(STATUSES), 'registered'), msg('Status')),
     /** The last day before one of their good standings earns no claim. It follows from the standings too. */
     lapses_after: open(optional(column.day)),
+    /** The same two under each standard that they have a standing under, by its `family_id`. */
+    by_standard: open(
+      withDefault(
+        column.json(
+          z.record(z.string(), z.object({ status: z.enum(STATUSES), lapses_after: z.iso.date().nullable() })),
+        ),
+        {},
+      ),
+    ),
     custom: customColumn,
     /** The code in capitals, by which two codes are compared. */
     code_key: personal(optional(column.text)),

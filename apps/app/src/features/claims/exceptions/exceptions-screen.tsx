@@ -3,6 +3,7 @@ import type { Exception, ExceptionKind } from '@trace/domain/base/exceptions/rec
 import { reopenException, resolveException, resolveExceptions } from '@trace/domain/buying/rulings';
 import { CLAIM_EXCEPTIONS } from '@trace/domain/claims/assess';
 import { router } from 'expo-router';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Package from 'lucide-react-native/icons/package';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -84,6 +85,13 @@ function ExceptionDialog({ exception, onClose }: { exception: Listed; onClose: (
             label={sayProducer(producer)}
             icon={User}
             onPress={leaveFor(`/producers/${exception.producer_id}`)}
+          />
+        )}
+        {exception.kind === 'visit_far_away' && exception.details.inspection_id !== undefined && (
+          <Button
+            label={t('Inspection')}
+            icon={ClipboardCheck}
+            onPress={leaveFor(`/inspections/${exception.details.inspection_id}`)}
           />
         )}
         {lot && <Button label={lot} icon={Package} onPress={leaveFor(`/lots/${exception.lot_id}`)} />}

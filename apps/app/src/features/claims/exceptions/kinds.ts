@@ -9,6 +9,12 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
       'The producer was suspended when this was bought, or before it was synced. The purchase stands, with no claim. Keep the goods apart from certified stock.',
     ),
   },
+  visit_far_away: {
+    title: msg('Inspected from far away'),
+    text: msg(
+      'An inspection was recorded {{km}} km from the place that it is about. Ask the inspector, then reject it or put the plot or site right.',
+    ),
+  },
   claim_lowered: {
     title: msg('Claim lowered'),
     text: msg(

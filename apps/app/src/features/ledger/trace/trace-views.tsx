@@ -17,6 +17,7 @@ import { useListing, useLocal, useOnline } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { FACILITY_KIND_LOOKS } from '~/features/base/labels';
 import { sayProducer } from '~/features/farms/producers/labels';
+import { VerifiedSteps } from '~/features/standings/verified-steps';
 import { countryName, dotted, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Button } from '~/ui/button';
@@ -169,6 +170,7 @@ export function Upstream({ lot }: { lot: LotRow }): ReactNode {
         rows={origins}
         empty={t('Its origins have not been synced yet.')}
       />
+      {hasAllSections && !isUnsent(lot) && <VerifiedSteps lotId={lot.id} />}
       {showsMap && <Online query={chain}>{(found) => <OriginMap chain={found} />}</Online>}
       {!showsMap && hasAllSections && !isUnsent(lot) && (
         <Row>

@@ -10,7 +10,7 @@ import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { CommodityField, useUsualCommodity } from '~/features/base/fields';
-import { familyOptions, useStandards } from '~/features/standards/queries';
+import { producerFamilyOptions, useStandards } from '~/features/standards/queries';
 import { ChoiceField, NumberField, PickerField, useField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -98,7 +98,7 @@ function Preview({ values }: { values: FieldValues }): ReactNode {
 
 export function PremiumDialog({ seasons, onClose }: { seasons: Season[]; onClose: () => void }): ReactNode {
   const [{ org, commodity }, today] = [useWorkplace(), useToday()];
-  const [current, families] = [seasonOn(seasons, today), familyOptions(useStandards())];
+  const [current, families] = [seasonOn(seasons, today), producerFamilyOptions(useStandards())];
   const funded = useLocal(['project names'], (db) =>
     db.selectFrom('projects').select(['id', 'name']).where('deleted_at', 'is', null).execute(),
   );

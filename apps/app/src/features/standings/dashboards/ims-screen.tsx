@@ -3,16 +3,19 @@ import type { ImsDashboard } from '@trace/domain/standings/reports';
 import { sum } from '@trace/domain/values/quantity';
 import Award from 'lucide-react-native/icons/award';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { withFilters } from '~/data/with-filters';
+import { useWorkplace } from '~/data/workplace';
 import { DashboardFilters } from '~/features/base/dashboards/filters';
 import { useOwnFigures } from '~/features/base/dashboards/last-figures';
 import { useSectionFilter } from '~/features/base/section-filter';
 import { STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { EndedCertificates } from '~/features/standards/ended-certificates';
+import { producerFamilyOptions, useStandards } from '~/features/standards/queries';
 import { formatMoment, formatMonth, formatNumber, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
@@ -26,6 +29,7 @@ import { useListParams } from '~/ui/list-params';
 import { Screen } from '~/ui/screen';
 import { Online } from '~/ui/states';
 import { Notice } from '~/ui/status';
+import { Tabs } from '~/ui/tabs';
 import { Text } from '~/ui/text';
 import type { ColorName } from '~/ui/theme';
 import { Tile } from '~/ui/tile';
@@ -80,15 +84,17 @@ function Volumes({ months }: Pick<ImsDashboard, 'months'>): ReactNode {
 
 function Figures({
   data,
+  standard,
   region,
   section,
 }: {
   data: ImsDashboard;
+  standard?: string;
   region?: string;
   section?: string;
 }): ReactNode {
   const rows = (path: string, filters: Record<string, string> = {}): string =>
-    withFilters(path, { ...filters, region, section });
+    withFilters(path, { ...filters, standard, region, section });
   return (
     <>
       <Grid min={150} gap={12}>
@@ -148,15 +154,35 @@ export function ImsScreen(): ReactNode {
   const params = useListParams('');
   const { filter } = useSectionFilter(params);
   const { season, region, section } = params.values;
-  const query = useOwnFigures<ImsDashboard>(withFilters('/api/dashboards/ims', { season, region, section }));
+  // No figure is shown across standards, since it would hide the one that nobody holds.
+  const families = producerFamilyOptions(useStandards()).reverse();
+  const standard =
+    families.length > 1
+      ? (families.find(({ value }) => value === params.values.standard) ?? families[0])?.value
+      : undefined;
+  const query = useOwnFigures<ImsDashboard>(
+    withFilters('/api/dashboards/ims', { season, region, section, standard_id: standard }),
+  );
+  const { hasAllSections } = useWorkplace();
   return (
     <Screen
       title={t('Compliance')}
       subtitle={t('Internal management system')}
-      actions={[{ label: t('Certificates'), icon: Award, href: '/compliance/certificates' }]}
+      actions={[
+        hasAllSections &&
+          families.length > 0 && {
+            label: t('Failures and volume'),
+            icon: ChartBar,
+            href: '/compliance/figures',
+          },
+        { label: t('Certificates'), icon: Award, href: '/compliance/certificates' },
+      ]}
     >
       <NextStep />
       <EndedCertificates linked />
+      {standard && (
+        <Tabs options={families} value={standard} onChange={(chosen) => params.set({ standard: chosen })} />
+      )}
       {query.isError && params.isFiltered && (
         <Row>
           <Button label={t('Clear the filters')} onPress={() => params.set({ season: null, region: null })} />
@@ -173,7 +199,7 @@ export function ImsScreen(): ReactNode {
                 {t('Offline. These are the figures of {{time}}.', { time: formatMoment(at) })}
               </Notice>
             )}
-            <Figures data={data} region={region} section={section} />
+            <Figures data={data} standard={standard} region={region} section={section} />
           </>
         )}
       </Online>

@@ -26,7 +26,7 @@ const WEAK = 0.8;
 
 const isWeak = ({ rate }: { rate: number | null }): boolean => rate !== null && rate < WEAK;
 
-function ByRequirement({ requirements }: Pick<ComplianceDashboard, 'requirements'>): ReactNode {
+export function ByRequirement({ requirements }: Pick<ComplianceDashboard, 'requirements'>): ReactNode {
   return (
     <Card
       title={t('Compliance rate by requirement')}

@@ -97,6 +97,9 @@ const FIXED = Object.fromEntries(
     'recall_id',
     'run_id',
     'standing_id',
+    'visit_ids',
+    'answers.values',
+    'answers.erased',
   ].map((key) => [key, true]),
 );
 
@@ -105,6 +108,8 @@ const BY_NAME: Record<string, Control> = {
   currency: 'currency',
   custom: 'custom',
   geometry: 'boundary',
+  inspector_signature: 'photo',
+  subject_signature: 'photo',
   photo_key: 'photo',
   photo_keys: 'photo',
   producer_id: 'producer',

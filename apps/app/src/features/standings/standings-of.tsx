@@ -1,5 +1,6 @@
 import type { Producer } from '@trace/domain/farms/producers/records';
 import { submitInspection } from '@trace/domain/inspections/inspections';
+import { idOfSubject, type Subject } from '@trace/domain/inspections/subjects';
 import type { SetAside } from '@trace/domain/standings/records';
 import { retractStanding } from '@trace/domain/standings/retract';
 import { setStatus } from '@trace/domain/standings/set-status';
@@ -7,10 +8,16 @@ import { useState, type ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { STATUS_LOOKS } from '~/features/farms/producers/labels';
-import { selectInspections } from '~/features/inspections/inspection-rows';
+import { inspectHref, selectInspections } from '~/features/inspections/inspection-rows';
 import { inspectionCells, standingCells } from '~/features/standards/cells';
 import { formatScore, INSPECTION_LOOKS } from '~/features/standards/labels';
-import { standardName, useEveryCertificate, useStandards, useStandings } from '~/features/standards/queries';
+import {
+  isAbout,
+  standardName,
+  useEveryCertificate,
+  useStandards,
+  useStandings,
+} from '~/features/standards/queries';
 import { ReasonDialog } from '~/forms/reason-dialog';
 import { dotted, formatDay } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
@@ -26,20 +33,22 @@ const SET_ASIDE_LABELS: Record<SetAside, string> = {
   retracted: msg('Does not count: it was a mistake'),
 };
 
-function ProducerInspections({ producer }: { producer: Producer }): ReactNode {
+interface Props {
+  subject: Subject;
+  isArchived: boolean;
+}
+
+function InspectionsOf({ subject, isArchived }: Props): ReactNode {
   const { can } = useWorkplace();
   const listing = useListing(
-    ['inspections of', producer.id],
-    (db) => selectInspections(db).where('producer_id', '=', producer.id).orderBy('date', 'desc'),
+    ['inspections of', idOfSubject(subject)],
+    (db) => selectInspections(db).where(isAbout(subject, 'inspections')).orderBy('date', 'desc'),
     5,
   );
   return (
     <RowsCard
       title={t('Inspections')}
-      action={
-        can(submitInspection) &&
-        !producer.deleted_at && { label: t('Inspect'), href: `/inspections/new?producer=${producer.id}` }
-      }
+      action={can(submitInspection) && !isArchived && { label: t('Inspect'), href: inspectHref(subject, []) }}
       listing={listing}
       exported={(row) => ({ [t('Standard')]: row.standard, ...inspectionCells(row) })}
       item={({ id, date, standard, score, state }) => ({
@@ -53,12 +62,17 @@ function ProducerInspections({ producer }: { producer: Producer }): ReactNode {
   );
 }
 
-export function ProducerStandings({ producer }: { producer: Producer }): ReactNode {
+/** A producer's or a site's standings, inspections and status history. */
+export function StandingsOf({
+  subject,
+  isArchived,
+  dialog,
+}: Props & { dialog: (onClose: () => void) => ReactNode }): ReactNode {
   const [{ can, org }, standards] = [useWorkplace(), useStandards()];
   const [isDeciding, setDeciding] = useState(false);
   const [retracted, retract] = useState<string>();
   const history = useListing(
-    ['standings', producer.id],
+    ['standings', idOfSubject(subject)],
     (db) =>
       db
         .selectFrom('standings')
@@ -76,7 +90,7 @@ export function ProducerStandings({ producer }: { producer: Producer }): ReactNo
           'retraction',
           'users.name as actor',
         ])
-        .where('producer_id', '=', producer.id)
+        .where(isAbout(subject, 'standings'))
         .orderBy('counts_from', 'desc')
         .orderBy('position', 'desc'),
     5,
@@ -84,16 +98,15 @@ export function ProducerStandings({ producer }: { producer: Producer }): ReactNo
   return (
     <>
       <CurrentStandings
-        history={useStandings(producer.id) ?? []}
+        history={useStandings(subject) ?? []}
         standards={standards}
         certificates={useEveryCertificate()}
       />
-      {org.modules.includes('certification') && <ProducerInspections producer={producer} />}
+      {org.modules.includes('certification') && <InspectionsOf {...{ subject, isArchived }} />}
       <RowsCard
         title={t('Status history')}
         action={
-          can(setStatus) &&
-          !producer.deleted_at && { label: t('Change status'), onPress: () => setDeciding(true) }
+          can(setStatus) && !isArchived && { label: t('Change status'), onPress: () => setDeciding(true) }
         }
         listing={history}
         exported={(row) => ({
@@ -142,7 +155,17 @@ export function ProducerStandings({ producer }: { producer: Producer }): ReactNo
           onClose={() => retract(undefined)}
         />
       )}
-      {isDeciding && <StatusDialog producer={producer} onClose={() => setDeciding(false)} />}
+      {isDeciding && dialog(() => setDeciding(false))}
     </>
+  );
+}
+
+export function ProducerStandings({ producer }: { producer: Producer }): ReactNode {
+  return (
+    <StandingsOf
+      subject={{ producer_id: producer.id }}
+      isArchived={Boolean(producer.deleted_at)}
+      dialog={(onClose) => <StatusDialog {...{ producer, onClose }} />}
+    />
   );
 }
