@@ -6,6 +6,7 @@ import { eudrManifest } from './eudr/manifest.ts';
 import { exchangeManifest } from './exchange/manifest.ts';
 import { fairWorkManifest } from './fair-work/manifest.ts';
 import { filesManifest } from './files/manifest.ts';
+import { formsManifest } from './forms/manifest.ts';
 import type { ServerManifest } from './http/manifest.ts';
 import { inspectionsManifest } from './inspections/manifest.ts';
 import { ledgerManifest } from './ledger/manifest.ts';
@@ -29,6 +30,7 @@ export const MANIFESTS: readonly ServerManifest<Services>[] = [
   signInManifest,
   photosManifest,
   recordsManifest,
+  formsManifest,
   standardsManifest,
   inspectionsManifest,
   standingsManifest,

@@ -26,6 +26,7 @@ import { fairWorkManifest } from './fair-work/manifest.ts';
 import { farmsManifest } from './farms/manifest.ts';
 import { plots } from './farms/plots/records.ts';
 import { producers } from './farms/producers/records.ts';
+import { formsManifest } from './forms/manifest.ts';
 import { importsManifest } from './imports/manifest.ts';
 import { inspectionsManifest } from './inspections/manifest.ts';
 import { ledgerManifest } from './ledger/manifest.ts';
@@ -47,6 +48,7 @@ import { standings } from './standings/records.ts';
 const MANIFESTS = [
   baseManifest,
   farmsManifest,
+  formsManifest,
   standardsManifest,
   inspectionsManifest,
   auditsManifest,

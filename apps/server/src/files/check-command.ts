@@ -37,5 +37,13 @@ export function checkCommand(): Command {
     );
   subcommand('checklist');
   subcommand('payments').addOption(currency);
+  check
+    .command('form <file>')
+    .description('read an XLSForm, and work out some answers to it')
+    .option('--json', 'print only JSON')
+    .option('--answers <file>', 'a JSON file of answers, keyed by question name')
+    .option('--list <files...>', 'attached lists, unless they lie beside the form')
+    .option('--language <name>', "one of the form's languages, for the labels that calculations use")
+    .action(async (file: string, options: object) => (await import('../forms/check.ts')).checkForm(file, options));
   return check;
 }

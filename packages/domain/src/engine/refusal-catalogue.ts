@@ -21,6 +21,20 @@ export const CATALOGUE = {
   no_such_record: answer(404)(msg('There is no such record.')),
   server_error: answer(500)(msg('The server could not answer. Nothing was lost; try again.')),
 
+  // Forms
+  form_frozen: rule(msg('A published form cannot be changed. Make a new version of it.')),
+  form_subject_fixed: rule(msg('All versions of a form are about the same kind of subject.')),
+  form_has_problems: rule(msg('Put the form right before you publish it. {{problem}}')),
+  form_empty: rule(msg('The form has no questions.')),
+  form_not_published: rule(msg('This form is a draft. Publish it first.')),
+  form_too_large: rule(msg('This is too large for a phone to hold. Shorten its lists or its texts.')),
+  form_not_calculable: rule(msg('The form cannot be calculated with these answers. Tell whoever made it.')),
+  answer_unknown: rule(msg('The form has no question {{question}} that takes such an answer.')),
+  answer_missing: rule(msg('The question {{question}} needs an answer.')),
+  answer_invalid: rule(msg('The answer to {{question}} is not allowed. Check it.')),
+  submission_not_yours: forbidden(msg('Only a manager, or whoever filled this in, can change it.')),
+  submission_corrected_meanwhile: rule(msg('Someone else has corrected these answers meanwhile. Look at theirs first.')),
+
   // Sign-in and access
   signed_out: unauthenticated(msg('Your session has ended. Sign in again; your unsent work is kept.')),
   device_not_yours: forbidden(msg('This device id belongs to someone else. Use one of your own.')),

@@ -1,4 +1,3 @@
-import { photoKeySchema } from '../values/photo-key.ts';
 import type { ItemType } from './definition.ts';
 import { positionsIn } from './places.ts';
 import { dayText, daysOf, momentText, shareOfDay } from './xpath/dates.ts';
@@ -11,7 +10,6 @@ const hasPoints =
     const count = positionsIn(text)?.length ?? 0;
     return count >= least && count <= most;
   };
-const isPhoto = (text: string): boolean => photoKeySchema.safeParse(text).success;
 const isMoment = (text: string): boolean => !Number.isNaN(daysOf(text));
 
 const FITS: Partial<Record<ItemType, (text: string) => boolean>> = {
@@ -20,8 +18,6 @@ const FITS: Partial<Record<ItemType, (text: string) => boolean>> = {
   date: (text) => text.length === 10 && isMoment(text),
   datetime: isMoment,
   time: (text) => !Number.isNaN(shareOfDay(text)),
-  image: isPhoto,
-  signature: isPhoto,
   geopoint: hasPoints(1, 1),
   geotrace: hasPoints(2),
   // The last point closes the shape, by repeating the first.
@@ -37,5 +33,7 @@ export function asAnswer(type: ItemType, result: Value): string {
   if (type === 'datetime' && typeof result === 'number') return momentText(result);
   const value =
     type === 'integer' ? Math.trunc(numberOf(result)) : type === 'decimal' ? numberOf(result) : result;
-  return typeof value === 'number' && !Number.isFinite(value) ? '' : textOf(value);
+  if (typeof value === 'number' && !Number.isFinite(value)) return '';
+  // `substr` can cut an emoji in half, and Postgres stores no half.
+  return textOf(value).replace(/\p{Surrogate}/gu, '');
 }

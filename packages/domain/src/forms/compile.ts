@@ -33,6 +33,8 @@ export interface Slot {
   lineage: Slot[];
   privacy: Privacy;
   formulas: Partial<Record<ExpressionColumn, Formula>>;
+  /** A repeat whose count rests on its own answers, as with a last question that asks whether there is another. */
+  countsItself?: boolean;
 }
 
 export interface Form {
@@ -132,7 +134,7 @@ function checkChoices(form: Form, item: Item): void {
         file: source.file,
         wanted: source.value,
       });
-  } else if (choices.length === 0) fail(msg('There are no choices in the list {{list}}.'), { list });
+  } else if (choices.length === 0 && !form.problems.some(({ values }) => values?.list === list)) fail(msg('There are no choices in the list {{list}}.'), { list });
   const spaced = item.type === 'select_multiple' && choices.find(({ name }) => /\s/.test(name));
   if (spaced)
     fail(msg('Where several can be chosen, a choice’s name has no spaces: {{choice}}.'), {
@@ -143,7 +145,7 @@ function checkChoices(form: Form, item: Item): void {
 /** What must be known before a slot's value is: what its conditions and calculation name, and its group. */
 function prerequisites({ named }: Form, slot: Slot): Slot[] {
   const { relevant, calculation, repeat_count } = slot.formulas;
-  const names = [relevant, calculation, repeat_count].flatMap((formula) =>
+  const names = [relevant, calculation, slot.countsItself ? undefined : repeat_count].flatMap((formula) =>
     // Another turn of a repeat may well lead back to the same question, as in a running total.
     formula && !formula.calls.has('indexed-repeat') ? formula.references : [],
   );
@@ -156,6 +158,16 @@ function prerequisites({ named }: Form, slot: Slot): Slot[] {
     ...names.flatMap((name) => named.get(name) ?? []).filter((other) => !isLoopAllowed(other)),
     ...(slot.parent ? [slot.parent] : []),
   ];
+}
+
+function countsItself({ named }: Form, repeat: Slot): boolean {
+  const names = new Set(repeat.formulas.repeat_count?.references);
+  for (const name of names) {
+    const slot = named.get(name);
+    if (slot?.lineage.includes(repeat)) return true;
+    for (const other of slot?.formulas.calculation?.references ?? []) names.add(other);
+  }
+  return false;
 }
 
 const MAX_CHAIN = 100;
@@ -191,6 +203,9 @@ function checkOrder(form: Form): void {
   form.slots.forEach(visit);
 }
 
+/** An erasure would miss a copy of these in an open answer. */
+const PERSONAL_PREFILL = /^(producer\.(?!region)|plot\.(ref|boundary))/;
+
 const compiled = new WeakMap<Definition, Form>();
 
 /** Parses and checks a definition, once for each object. */
@@ -215,7 +230,7 @@ export function compileForm(definition: Definition): Form {
     missingFiles: [],
   };
   arrange(form, named);
-  for (const { item, formulas } of form.slots) {
+  for (const { item, formulas, privacy } of form.slots) {
     const attempt = (column: string | undefined, check: () => unknown): void => {
       try {
         check();
@@ -228,8 +243,11 @@ export function compileForm(definition: Definition): Form {
       const text = item[column]?.trim();
       if (text) attempt(column, () => (formulas[column] = formulaOf(form, item, text)));
     }
+    if (PERSONAL_PREFILL.test(item.prefill ?? '') && (privacy === 'open' || privacy === 'commercial'))
+ form.problems.push(flawAt(item, { sentence: msg('It starts from personal data, so it must be personal or confidential.') }));
     if (isSelect(item)) attempt(undefined, () => checkChoices(form, item));
   }
+  for (const slot of form.slots) if (countsItself(form, slot)) slot.countsItself = true;
   checkOrder(form);
   compiled.set(definition, form);
   return form;

@@ -53,7 +53,7 @@ const short = z.string().max(200);
 const long = z.string().max(MAX_WORDS_LENGTH);
 const expression = long.optional();
 
-/** A text by the name of its language. The name is empty where the form gives none. */
+/** A text by the name of its language. That of the form's default language is left empty. */
 const words = z.record(short, long);
 export type Words = z.output<typeof words>;
 
@@ -130,9 +130,9 @@ export const holdsValue = (it: Item): boolean => isQuestion(it) || isUnseen(it);
 export const countQuestions = ({ items }: Definition): number =>
   items.filter((it) => isQuestion(it) && it.read_only !== ALWAYS).length;
 
-/** In the language asked for, or else in the first that has it. */
+/** In the language asked for, or else in the default one, or else in any. */
 export const wordsIn = (texts: Words | undefined, language = ''): string =>
-  own(texts, language) || own(texts, '') || Object.values(texts ?? {}).find(Boolean) || '';
+  own(texts, language) || own(texts, '') || Object.values(texts ?? {}).sort().find(Boolean) || '';
 
 /** As an expression. XPath has no escape for a quote. */
 export const quoted = (text: string): string =>

@@ -89,10 +89,14 @@ export class Field implements Host {
   #turnsOf(slot: Slot): Field[] {
     const given = own(this.answers, slot.item.name);
     const turns = Array.isArray(given) ? given : (this.answers[slot.item.name] = []);
-    const wanted = slot.formulas.repeat_count
-      ? numberOf(this.nextTurn(slot, 1).run('repeat_count'))
-      : turns.length;
-    const length = this.isRelevant ? Math.min(Math.max(Math.trunc(wanted) || 0, 0), MAX_REPEATS) : 0;
+    const counted = (): number => {
+      const count = Math.trunc(numberOf(this.nextTurn(slot, 1).run('repeat_count'))) || 0;
+      return Math.min(Math.max(count, 0), MAX_REPEATS);
+    };
+    let length = turns.length;
+    if (!this.isRelevant) length = 0;
+    else if (slot.countsItself) length = this.filling.guessTurns(this.#turnKey + slot.item.name, length, counted);
+    else if (slot.formulas.repeat_count) length = counted();
     return Array.from(
       { length },
       (_, index) => new Field(this.filling, slot, (turns[index] ??= {}), this, index + 1),
@@ -196,7 +200,12 @@ export class Field implements Host {
 
   /** Those that its filter lets through. */
   get choices(): readonly Choice[] {
-    return (this.#choices ??= offeredChoices(this));
+    if (!this.#choices) {
+      // Set first, for a filter that asks for the label of one of its own choices.
+      this.#choices = [];
+      this.#choices = offeredChoices(this);
+    }
+    return this.#choices;
   }
 
   get fault(): Fault | undefined {
@@ -266,8 +275,11 @@ export class Field implements Host {
     return this.filling.matches(text, pattern);
   }
   choiceLabel(question: string, choice: string): string {
-    const item = this.filling.form.named.get(question)?.item;
-    return item ? this.say(this.lists.choiceNamed(item, choice.trim())?.label) : '';
+    const [item, name] = [this.filling.form.named.get(question)?.item, choice.trim()];
+    if (!item || !name) return '';
+    // A list may have one name twice, with a filter that picks between them.
+    const offered = this.lookUp(question, this)[0]?.choices.find((each) => each.name === name);
+    return this.say((offered ?? this.lists.choiceNamed(item, name))?.label);
   }
   itext(id: string): string {
     const cut = id.lastIndexOf('-');

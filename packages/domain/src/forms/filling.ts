@@ -32,19 +32,21 @@ export class Filling {
   readonly form: Form;
   readonly setting: Setting;
   readonly language: string;
-  readonly root: Field;
+  root!: Field;
   /** For a draft: hidden answers too, and what was drawn, timed or defaulted. */
   readonly answers: Answers;
   /** To be saved: the calculations, and no answer that is blank or not relevant. */
-  readonly values: Answers = {};
+  values: Answers = {};
   /** Every relevant field that holds a value, in the order of the form. */
-  readonly fields: Field[] = [];
+  fields: Field[] = [];
   /** Those whose answers cannot be saved. Each says why in its `fault`. */
   readonly faulty: Field[] = [];
   /** Why the form could not be worked out, if so. Nothing may then be saved. */
   readonly failure: Flaw | undefined;
   readonly #inputsBefore: ReadonlyMap<string, string | undefined> | undefined;
   readonly #patterns = new Map<string, Pattern>();
+  readonly #turnCounts: Map<string, number>;
+  #recounts = new Map<string, () => number>();
   #steps = 0;
   #waiting = 0;
 
@@ -52,9 +54,13 @@ export class Filling {
     [this.form, this.setting, this.answers] = [form, setting, copyOf(answers)];
     this.language = setting.language ?? form.definition.languages?.[0] ?? '';
     this.#inputsBefore = before && new Map(before.fields.map(({ key, inputs }) => [key, inputs]));
-    this.root = new Field(this, form.root, this.answers);
+    this.#turnCounts = new Map(before && before.#turnCounts);
     try {
-      this.#gather(this.root, this.values);
+      do {
+        [this.values, this.fields, this.#recounts] = [{}, [], new Map()];
+        this.root = new Field(this, form.root, this.answers);
+        this.#gather(this.root, this.values);
+      } while (this.#hasNewCounts());
       this.faulty = this.fields.filter(({ fault }) => fault);
     } catch (error) {
       if (!(error instanceof FormError)) throw error;
@@ -62,6 +68,21 @@ export class Filling {
     }
     // Screens go on asking for labels and choices, and what they ask for has just been found affordable.
     this.#steps = -Infinity;
+  }
+
+  /** For a repeat that counts itself: the form is worked out again until the guess and the count agree. */
+  guessTurns(key: string, stored: number, count: () => number): number {
+    this.#recounts.set(key, count);
+    if (!this.#turnCounts.has(key)) this.#turnCounts.set(key, stored);
+    return this.#turnCounts.get(key) as number;
+  }
+
+  #hasNewCounts(): boolean {
+    const changed = [...this.#recounts]
+      .map(([key, count]) => [key, count()] as const)
+      .filter(([key, count]) => this.#turnCounts.get(key) !== count);
+    for (const [key, count] of changed) this.#turnCounts.set(key, count);
+    return changed.length > 0;
   }
 
   #gather(group: Field, values: Answers): void {
@@ -74,7 +95,7 @@ export class Filling {
         if (holdsItems(slot.item)) this.#gather(field, turns[field.position - 1] ?? values);
         if (!holdsValue(slot.item)) continue;
         this.fields.push(field);
-        if (field.text() || type === 'calculate') values[name] = field.text();
+        if (field.text() || type === 'calculate' || slot.formulas.calculation) values[name] = field.text();
       }
       // A turn that is not relevant stays as an empty one, so that those after it keep their positions.
       if (turns.length > 0) values[name] = Array.from(turns, (turn: Answers | undefined) => turn ?? {});
@@ -107,16 +128,21 @@ export class Filling {
     return answers;
   }
 
+  /** A correction keeps the clock of the day on which the form was filled in. */
+  #next(answers: Answers, now: string): Filling {
+    return new Filling(this.form, answers, this.setting.isFinished ? this.setting : { ...this.setting, now }, this);
+  }
+
   /** Takes a field's `key`. */
   answer(key: string, text: string, now = this.setting.now): Filling {
     const answers = this.#changed(key, (turn, name) => (turn[name] = text));
-    return new Filling(this.form, answers, { ...this.setting, now }, this);
+    return this.#next(answers, now);
   }
 
   /** Takes the `key` of a group's `nextTurn`. */
   addTurn(key: string, now = this.setting.now): Filling {
     const answers = this.#changed(key, (turn, name, index) => ((turn[name] as Answers[])[index] ??= {}));
-    return new Filling(this.form, answers, { ...this.setting, now }, this);
+    return this.#next(answers, now);
   }
 
   /** The later turns move up, so nothing is compared with what stood in their place before. */

@@ -10,6 +10,7 @@ import { statements, supplierCertificates, supplierPlots } from '../exchange/rec
 import { cases } from '../fair-work/records.ts';
 import { survivorOf } from '../farms/producers/merged.ts';
 import { producers } from '../farms/producers/records.ts';
+import { submissions } from '../forms/records.ts';
 import { imports } from '../imports/records.ts';
 import { correctiveActions, inspections } from '../inspections/records.ts';
 import { plannedVisits } from '../inspections/rounds/records.ts';
@@ -111,6 +112,12 @@ const PLACEMENTS = new Map([
         : homesOfSubject(action, view),
     closedOn: ({ state, closed_on, due }) =>
       state === 'open' || state === 'overdue' ? null : (closed_on ?? due),
+  }),
+  place(submissions, {
+    homes: ({ producer_id, facility_id }, view) => [
+      producer_id ? sectionOf(view, producer_id) : (view.get(facilities, facility_id)?.section_id ?? view.orgId),
+    ],
+    ...dated,
   }),
   place(exceptions, {
     homes: ({ producer_id, lot_id }, view) =>

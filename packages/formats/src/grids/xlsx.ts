@@ -7,7 +7,7 @@ import { joined, type Grid, type Value, type Writer } from './grid.ts';
 import { cellOf } from './values.ts';
 import { textXml } from './xml.ts';
 
-const CELL_LIMIT = 32_767;
+export const CELL_LIMIT = 32_767;
 const SHEET_ROWS = 1_048_576;
 const NAME_LIMIT = 31;
 /** More would need zip64, which not every spreadsheet program reads. */
@@ -108,8 +108,11 @@ interface OpenSheet {
   lines: number;
 }
 
-/** A page has rows for each tab. A tab that is full goes on in another sheet, under the same headers. */
-export function xlsxWriter(): Writer<Record<string, Grid>> {
+/**
+ * A page has rows for each tab. A tab that is full goes on in another sheet, under the same headers. Later sheets wait
+ * in memory until the first ends, unless `isInTurn` promises that a new tab ends those before it.
+ */
+export function xlsxWriter({ isInTurn = false } = {}): Writer<Record<string, Grid>> {
   const [ready, names, open] = [[] as Uint8Array[], [] as string[], new Map<string, OpenSheet>()];
   let size = 0;
   const zip = new Zip();
@@ -141,6 +144,10 @@ export function xlsxWriter(): Writer<Record<string, Grid>> {
     return sheet;
   }
   function addRows(tab: string, grid: Grid): void {
+    if (isInTurn && !open.has(tab)) {
+ open.forEach(close);
+ open.clear();
+}
     let sheet = open.get(tab) ?? start(tab, grid, 1);
     for (const rows of slicesOf(grid.slice(1))) {
       while (rows.length > 0) {

@@ -1,4 +1,4 @@
-import type { Form } from '@trace/domain/forms/compile';
+import { REFERENCE, type Form } from '@trace/domain/forms/compile';
 import { isSelect, wordsIn, type Item } from '@trace/domain/forms/definition';
 import { chosenIn, isNumeral } from '@trace/domain/forms/xpath/values';
 import { fitsType } from '@trace/domain/forms/answers';
@@ -43,3 +43,6 @@ export function answerText({ lists }: Form, item: Item, value: string, language:
       return value;
   }
 }
+
+/** A question's wording away from any one filling, where the answers that it names are not known. */
+export const plainLabel = ({ label, name }: Item): string => wordsIn(label).replace(REFERENCE, '…') || name;

@@ -1,7 +1,8 @@
 import type { Choice, ItemType, QuestionType } from '@trace/domain/forms/definition';
 import { isSelect } from '@trace/domain/forms/definition';
 import type { Field } from '@trace/domain/forms/field';
-import { memo, useState, type ReactNode } from 'react';
+import { createContext, memo, use, useState, type ComponentRef, type ReactNode, type RefCallback } from 'react';
+import { View } from 'react-native';
 import { PhotosInput } from '~/features/photos/photos-input';
 import { msg, t } from '~/i18n/t';
 import type { Option } from '~/ui/choice';
@@ -73,6 +74,9 @@ function optionsOf(field: Field): Option[] {
   return options;
 }
 
+/** Is given the view of each question that is marked as faulty, so that a screen can scroll to it. */
+export const FaultMarks = createContext<RefCallback<ComponentRef<typeof View>> | undefined>(undefined);
+
 interface Drawn extends Omit<ControlProps, 'onChange'> {
   fieldKey: string;
   hint: string;
@@ -95,6 +99,7 @@ const DrawnQuestion = memo(function DrawnQuestion({
 }: Drawn): ReactNode {
   const [styles, { item, label, value, isRequired }] = [useStyles(), props];
   const [isTyping, setTyping] = useState(false);
+  const mark = use(FaultMarks);
   const Control = CONTROLS[item.type as QuestionType];
   const isNote = item.type === 'note';
   const isTyped = [TextAnswer, NumberAnswer, MomentAnswer, DayAnswer].includes(Control);
@@ -106,6 +111,7 @@ const DrawnQuestion = memo(function DrawnQuestion({
       onBlur={() => setTyping(false)}
     >
       <Column gap={2}>
+ {insists && <View ref={mark} collapsable={false} style={styles.mark} />}
         {label ? (
           <Text variant={isNote ? 'body' : 'strong'} style={!isNote && styles.label}>
             {label}
@@ -163,6 +169,7 @@ export function Question({ field, showsMissing, onAnswer }: Props): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
+  mark: { position: 'absolute' },
   label: { fontSize: 16, lineHeight: 23 },
   note: { padding: 12, borderRadius: radius.control, backgroundColor: colors.sunken },
 }));

@@ -1,0 +1,41 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactNode } from 'react';
+import { useListing } from '~/data/queries';
+import { dotted, formatDay } from '~/i18n/format';
+import { t } from '~/i18n/t';
+import { RowsCard } from '~/ui/rows-card';
+import { FILLED_BY, useFormHeads } from './queries';
+
+/** The forms that were filled in about a producer or one of their plots. It shows once there is a form for them. */
+export function SubjectSubmissions({ producerId, plotId }: { producerId: string; plotId?: string }): ReactNode {
+  const heads = useFormHeads();
+  const offered = heads?.filter(({ about, state }) => state === 'published' && about === (plotId ? 'plot' : 'producer')) ?? [];
+  const listing = useListing(
+    ['submissions about', producerId, plotId],
+    (db) =>
+      db
+        .selectFrom('submissions')
+        .select(['id', 'form_id', 'date', FILLED_BY])
+        .where('producer_id', '=', producerId)
+        .$if(Boolean(plotId), (all) => all.where('plot_id', '=', plotId ?? ''))
+        .where('deleted_at', 'is', null)
+        .orderBy('date', 'desc'),
+    5,
+  );
+  if (offered.length === 0 && !listing.total) return null;
+  const query = [`producer=${producerId}`, plotId && `plot=${plotId}`, offered.length === 1 && `form=${offered[0]?.id}`];
+  return (
+    <RowsCard
+      title={t('Forms')}
+      action={offered.length > 0 && { label: t('Fill in'), href: `/forms/fill?${query.filter(Boolean).join('&')}` }}
+      listing={listing}
+      empty={t('No answers yet')}
+      item={({ id, form_id, date, filled_by }) => ({
+        icon: ClipboardList,
+        title: heads?.find((head) => head.id === form_id)?.name ?? '',
+        detail: dotted(formatDay(date), filled_by),
+        href: `/submissions/${id}`,
+      })}
+    />
+  );
+}
