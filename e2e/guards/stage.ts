@@ -39,6 +39,11 @@ const NEEDS: Record<string, string[]> = {
   'corrective_action.edit': ['corrective_action.add'],
   'case.remove_step': ['case.add_step'],
   'round.drop': ['round.create', 'round.assign'],
+  'form.publish': ['form.create'],
+  'form.retire': ['form.create', 'form.publish'],
+  'form.update': ['form.create'],
+  'submission.record': ['form.create', 'form.publish'],
+  'submission.restore': ['submission.record', 'submission.void'],
   'standard.publish': ['standard.create', 'requirement.create'],
 };
 const AS_BUYER = /lot\.(receive|correct_receipt)|shipment\.refuse|assessment\.answer/;

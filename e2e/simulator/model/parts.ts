@@ -41,6 +41,10 @@ export function modelOfPart(tables: Tables, user: any, since = '') {
     if (table === 'recalls')
       return !(row.producer_id ?? row.plot_producer_id) || isMember(row.producer_id ?? row.plot_producer_id);
     if (table === 'cases') return row.owner_id === user.id || isMember(row.producer_id);
+    if (table === 'submissions' && !row.producer_id) {
+      const section = find('facilities', row.facility_id)?.section_id;
+      return !section || isOwn(section);
+    }
     if (table === 'imports') return row.actor_id === user.id;
     if ('agent_id' in row) return row.agent_id === user.id || isMember(row.producer_id);
     return !('producer_id' in row) || isMember(row.producer_id);
@@ -63,7 +67,10 @@ export function modelOfPart(tables: Tables, user: any, since = '') {
     if (table === 'inspections') return row.state === 'submitted' || row.date >= since;
     if (table === 'corrective_actions')
       return ['open', 'overdue'].includes(row.state) || (row.closed_on ?? row.due) >= since;
-    return !['payments', 'cash_entries', 'purchase_corrections'].includes(table) || row.date >= since;
+    return (
+      !['payments', 'cash_entries', 'purchase_corrections', 'submissions'].includes(table) ||
+      row.date >= since
+    );
   }
 
   return (table: string, row: any) =>

@@ -93,6 +93,11 @@ export { BulkStandingsScreen } from '~/features/standings/bulk-standings-screen'
 export { ImsScreen } from '~/features/standings/dashboards/ims-screen';
 export { RatesScreen } from '~/features/standings/dashboards/rates-screen';
 export { SitesScreen } from '~/features/standings/sites-screen';
+export { FillScreen } from '~/features/surveys/filling/fill-screen';
+export { FormScreen } from '~/features/surveys/form-screen';
+export { FormsScreen } from '~/features/surveys/forms-screen';
+export { ImportFormScreen } from '~/features/surveys/import-screen';
+export { SubmissionScreen } from '~/features/surveys/submission-screen';
 export { CorrectionScreen } from '~/features/sync/correction/correction-screen';
 export { SyncScreen } from '~/features/sync/sync-screen';
 export { MoreScreen } from '~/shell/more-screen';

@@ -4,6 +4,7 @@ import { reportCase } from '@trace/domain/fair-work/cases';
 import { cases } from '@trace/domain/fair-work/records';
 import { plots } from '@trace/domain/farms/plots/records';
 import { producers } from '@trace/domain/farms/producers/records';
+import { forms } from '@trace/domain/forms/records';
 import { inspections } from '@trace/domain/inspections/records';
 import { lots, purchases } from '@trace/domain/ledger/records';
 import { accounts } from '@trace/domain/money/records';
@@ -14,6 +15,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Eye from 'lucide-react-native/icons/eye';
 import Factory from 'lucide-react-native/icons/factory';
 import FileSearch from 'lucide-react-native/icons/file-search';
@@ -185,6 +187,14 @@ const DESTINATIONS: readonly Destination[] = [
     group: ORGANIZATION,
     isFor: ({ org, can, reads }) =>
       reads(cases) || (org.type !== 'auditor' && org.type !== 'standard_body' && can(reportCase)),
+  },
+  {
+    href: '/forms',
+    covers: ['/submissions'],
+    label: msg('Forms'),
+    icon: ClipboardList,
+    group: ORGANIZATION,
+    isFor: ({ reads }) => reads(forms),
   },
   { href: '/sync', label: msg('Sync'), icon: RefreshCw, group: ORGANIZATION },
   { href: '/settings', label: msg('Settings'), icon: Settings, group: ORGANIZATION, covers: ['/imports'] },

@@ -44,6 +44,8 @@ export function checkCommand(): Command {
     .option('--answers <file>', 'a JSON file of answers, keyed by question name')
     .option('--list <files...>', 'attached lists, unless they lie beside the form')
     .option('--language <name>', "one of the form's languages, for the labels that calculations use")
-    .action(async (file: string, options: object) => (await import('../forms/check.ts')).checkForm(file, options));
+    .action(async (file: string, options: object) =>
+      (await import('../forms/check.ts')).checkForm(file, options),
+    );
   return check;
 }

@@ -31,32 +31,58 @@ async function answersAt(path: string): Promise<object> {
   const given = await unlessDamaged(basename(path), async () => JSON.parse(text) as unknown);
   return typeof given === 'object' && given && !Array.isArray(given)
     ? given
-    : refuse('file_damaged', { name: basename(path), cause: 'The answers are an object, keyed by question name.' });
+    : refuse('file_damaged', {
+        name: basename(path),
+        cause: 'The answers are an object, keyed by question name.',
+      });
 }
 
-const said = (flaws: readonly Flaw[]): string[] => flaws.toSorted((a, b) => (a.row ?? 0) - (b.row ?? 0)).map((flaw) => sayFlaw(flaw));
+const said = (flaws: readonly Flaw[]): string[] =>
+  flaws.toSorted((a, b) => (a.row ?? 0) - (b.row ?? 0)).map((flaw) => sayFlaw(flaw));
 
 /** What the app would make of an XLSForm, and of some answers to it. Its lists are looked for beside it. */
 export async function checkForm(path: string, options: Options): Promise<void> {
   const { definition, problems, notes } = await readXlsForm(await bytesAt(path), basename(path));
-  const beside = compileForm(definition).missingFiles.map((name) => join(dirname(path), `${basename(name)}.csv`));
+  const beside = compileForm(definition).missingFiles.map((name) =>
+    join(dirname(path), `${basename(name)}.csv`),
+  );
   const paths = [...beside.filter((list) => existsSync(list)), ...(options.list ?? [])];
-  const files = await Promise.all(paths.map(async (list) => [fileKey(basename(list)), await readFormList(await bytesAt(list), basename(list))] as const));
+  const files = await Promise.all(
+    paths.map(
+      async (list) =>
+        [fileKey(basename(list)), await readFormList(await bytesAt(list), basename(list))] as const,
+    ),
+  );
   const form = compileForm({ ...definition, files: Object.fromEntries(files) });
   problems.push(...form.problems);
 
   let outcome;
   if (options.answers) {
     const { answers, strays } = readAnswers(form, await answersAt(options.answers));
-    const filling = new Filling(form, answers, { now: wallClock(new Date()), seed: crypto.randomUUID(), language: options.language });
+    const filling = new Filling(form, answers, {
+      now: wallClock(new Date()),
+      seed: crypto.randomUUID(),
+      language: options.language,
+    });
     if (filling.failure) problems.push(filling.failure);
-    for (const name of new Set(strays)) notes.push({ name, sentence: 'This answer fits no question at its place, so it is left out.' });
+    for (const name of new Set(strays))
+      notes.push({ name, sentence: 'This answer fits no question at its place, so it is left out.' });
     outcome = { values: filling.values, ...filling.faults };
   }
 
-  const report = { questions: countQuestions(definition), problems: said(problems), notes: said(notes), ...outcome };
+  const report = {
+    questions: countQuestions(definition),
+    problems: said(problems),
+    notes: said(notes),
+    ...outcome,
+  };
   if (options.json) return console.log(JSON.stringify(report));
-  const faults = outcome ? [`Missing: ${outcome.missing.join(', ') || 'none'}.`, `Invalid: ${outcome.invalid.join(', ') || 'none'}.`] : [];
+  const faults = outcome
+    ? [
+        `Missing: ${outcome.missing.join(', ') || 'none'}.`,
+        `Invalid: ${outcome.invalid.join(', ') || 'none'}.`,
+      ]
+    : [];
   console.log(
     [
       ...report.problems.map((text) => `Problem. ${text}`),

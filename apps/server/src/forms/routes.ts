@@ -17,7 +17,12 @@ import { narrowedTo, readAs, sectionFilter } from '../sync/parts.ts';
 const PAGE = 250;
 
 /** Each page is its own transaction, so a slow download holds no connection. */
-async function* pagesOf(db: Database, caller: Caller, familyId: string, columns: readonly string[]): AsyncGenerator<ExportedSubmission[]> {
+async function* pagesOf(
+  db: Database,
+  caller: Caller,
+  familyId: string,
+  columns: readonly string[],
+): AsyncGenerator<ExportedSubmission[]> {
   const org = unseenOrg(caller.orgId);
   const lookUp = (table: string, column: string, by: string): unknown =>
     sql`(select ${sql.ref(column)} from ${sql.table(table)} named where named.org_id = page.org_id and named.id = page.${sql.ref(by)})`;
@@ -47,11 +52,18 @@ export const formRoutes: Routes = (app, { db }) => {
     {
       config: { access: ['admin', ...submissions.readers], admitsSections: true },
       schema: {
-        summary: 'The submissions to all versions of a form, with a column for each question and a sheet for each repeat',
+        summary:
+          'The submissions to all versions of a form, with a column for each question and a sheet for each repeat',
         params: idParams,
         querystring: z.object({
           section: sectionFilter,
-          labels: z.string().max(200).optional().describe("One of the form's languages, or empty for its first: labels then stand in place of names."),
+          labels: z
+            .string()
+            .max(200)
+            .optional()
+            .describe(
+              "One of the form's languages, or empty for its first: labels then stand in place of names.",
+            ),
         }),
       },
     },
@@ -61,14 +73,22 @@ export const formRoutes: Routes = (app, { db }) => {
         tx
           .selectFrom('forms')
           .select(['family_id', 'definition', 'state'])
-          .where('family_id', '=', tx.selectFrom('forms').select('family_id').where('id', '=', recordId(params)))
+          .where(
+            'family_id',
+            '=',
+            tx.selectFrom('forms').select('family_id').where('id', '=', recordId(params)),
+          )
           .orderBy('edition', 'desc')
           .execute(),
       );
       const { family_id } = versions[0] ?? refuse('no_such_record');
-      const columns: string[] = ANSWER_COLUMNS.filter((name) => readableColumns(submissions, caller.actor.roles).includes(name));
+      const columns: string[] = ANSWER_COLUMNS.filter((name) =>
+        readableColumns(submissions, caller.actor.roles).includes(name),
+      );
       const file = writeSubmissions({
-        versions: versions.filter(({ state }) => state !== 'draft').map(({ definition }) => compileForm(definition)),
+        versions: versions
+          .filter(({ state }) => state !== 'draft')
+          .map(({ definition }) => compileForm(definition)),
         shows: ({ slot }) => columns.includes(`answers_${slot.privacy}`),
         language: query.labels,
         pages: () => pagesOf(db, reader, family_id, columns),

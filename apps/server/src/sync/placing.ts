@@ -5,6 +5,7 @@ import type { AnyRow, Provenance, RecordType } from '@trace/domain/engine/record
 import type { TableWrites, Workspace } from '@trace/domain/engine/workspace';
 import { producers } from '@trace/domain/farms/producers/records';
 import { subjectColumns } from '@trace/domain/inspections/subjects';
+import { submissions } from '@trace/domain/forms/records';
 import { claimChanges, lots, recalls, shipments } from '@trace/domain/ledger/records';
 import { RECORDS } from '@trace/domain/modules';
 import { homesOf, placementOf } from '@trace/domain/replica/placements';
@@ -110,7 +111,13 @@ export async function placeRows(
     const theirLots = ofMembers.flatMap(({ record, row }) => (record === lots ? [row.id] : []));
     const ofLots = [...new Set([...movedLots, ...theirLots])].flatMap((id) => rowsOfLot(view, id));
     const deliveries: Restamp[] = isPointMoved
-      ? view.all(shipments).map((row) => ({ record: shipments, row }))
+      ? [
+          ...view.all(shipments).map((row) => ({ record: shipments, row })),
+          ...view
+            .all(facilities)
+            .flatMap(({ id }) => view.where(submissions, 'facility_id', id))
+            .map((row) => ({ record: submissions, row })),
+        ]
       : [];
     const ofSites: Restamp[] = movedSites.flatMap(({ id }) =>
       OF_SITES.flatMap((record) => view.where(record, 'facility_id', id).map((row) => ({ record, row }))),

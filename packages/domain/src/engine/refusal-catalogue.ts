@@ -33,7 +33,9 @@ export const CATALOGUE = {
   answer_missing: rule(msg('The question {{question}} needs an answer.')),
   answer_invalid: rule(msg('The answer to {{question}} is not allowed. Check it.')),
   submission_not_yours: forbidden(msg('Only a manager, or whoever filled this in, can change it.')),
-  submission_corrected_meanwhile: rule(msg('Someone else has corrected these answers meanwhile. Look at theirs first.')),
+  submission_corrected_meanwhile: rule(
+    msg('Someone else has corrected these answers meanwhile. Look at theirs first.'),
+  ),
 
   // Sign-in and access
   signed_out: unauthenticated(msg('Your session has ended. Sign in again; your unsent work is kept.')),

@@ -20,7 +20,9 @@ export function answersClassed(form: Form, answers: Answers, classes: readonly P
 }
 
 export const byClass = (form: Form, answers: Answers): ClassedAnswers =>
-  Object.fromEntries(PRIVACY_CLASSES.map((privacy) => [`answers_${privacy}`, answersClassed(form, answers, [privacy])])) as ClassedAnswers;
+  Object.fromEntries(
+    PRIVACY_CLASSES.map((privacy) => [`answers_${privacy}`, answersClassed(form, answers, [privacy])]),
+  ) as ClassedAnswers;
 
 export function joinAnswers(parts: readonly (Answers | null | undefined)[]): Answers {
   const whole: Answers = {};
@@ -28,7 +30,10 @@ export function joinAnswers(parts: readonly (Answers | null | undefined)[]): Ans
     for (const [name, value] of Object.entries(part ?? {})) {
       const before = own(whole, name);
       if (typeof value === 'string' || !Array.isArray(before)) whole[name] = value;
-      else whole[name] = Array.from({ length: Math.max(before.length, value.length) }, (_, turn) => joinAnswers([before[turn], value[turn]]));
+      else
+        whole[name] = Array.from({ length: Math.max(before.length, value.length) }, (_, turn) =>
+          joinAnswers([before[turn], value[turn]]),
+        );
     }
   }
   return whole;

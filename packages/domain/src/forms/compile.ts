@@ -134,7 +134,8 @@ function checkChoices(form: Form, item: Item): void {
         file: source.file,
         wanted: source.value,
       });
-  } else if (choices.length === 0 && !form.problems.some(({ values }) => values?.list === list)) fail(msg('There are no choices in the list {{list}}.'), { list });
+  } else if (choices.length === 0 && !form.problems.some(({ values }) => values?.list === list))
+    fail(msg('There are no choices in the list {{list}}.'), { list });
   const spaced = item.type === 'select_multiple' && choices.find(({ name }) => /\s/.test(name));
   if (spaced)
     fail(msg('Where several can be chosen, a choice’s name has no spaces: {{choice}}.'), {
@@ -244,7 +245,11 @@ export function compileForm(definition: Definition): Form {
       if (text) attempt(column, () => (formulas[column] = formulaOf(form, item, text)));
     }
     if (PERSONAL_PREFILL.test(item.prefill ?? '') && (privacy === 'open' || privacy === 'commercial'))
- form.problems.push(flawAt(item, { sentence: msg('It starts from personal data, so it must be personal or confidential.') }));
+      form.problems.push(
+        flawAt(item, {
+          sentence: msg('It starts from personal data, so it must be personal or confidential.'),
+        }),
+      );
     if (isSelect(item)) attempt(undefined, () => checkChoices(form, item));
   }
   for (const slot of form.slots) if (countsItself(form, slot)) slot.countsItself = true;

@@ -132,7 +132,12 @@ export const countQuestions = ({ items }: Definition): number =>
 
 /** In the language asked for, or else in the default one, or else in any. */
 export const wordsIn = (texts: Words | undefined, language = ''): string =>
-  own(texts, language) || own(texts, '') || Object.values(texts ?? {}).sort().find(Boolean) || '';
+  own(texts, language) ||
+  own(texts, '') ||
+  Object.values(texts ?? {})
+    .sort()
+    .find(Boolean) ||
+  '';
 
 /** As an expression. XPath has no escape for a quote. */
 export const quoted = (text: string): string =>

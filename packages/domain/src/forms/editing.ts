@@ -10,10 +10,17 @@ export function endOf(items: readonly Item[], index: number): number {
   return end;
 }
 
-export const withoutItem = (items: readonly Item[], index: number): Item[] => [...items.slice(0, index), ...items.slice(endOf(items, index))];
+export const withoutItem = (items: readonly Item[], index: number): Item[] => [
+  ...items.slice(0, index),
+  ...items.slice(endOf(items, index)),
+];
 
 /** One step up or down with all that it holds. A question steps into and out of groups, and a group steps over them. */
-export function movedItem(items: readonly Item[], index: number, isUp: boolean): { items: Item[]; index: number } {
+export function movedItem(
+  items: readonly Item[],
+  index: number,
+  isUp: boolean,
+): { items: Item[]; index: number } {
   const [block, rest] = [items.slice(index, endOf(items, index)), withoutItem(items, index)];
   const [depth, stepsIn] = [depthOf(block[0]), !holdsItems(block[0] as Item)];
   let [to, level] = [index, depth];
@@ -38,7 +45,9 @@ export function renamedItem(items: readonly Item[], index: number, name: string)
     words && Object.fromEntries(Object.entries(words).map(([language, text]) => [language, follow(text)]));
   return items.map((item, at) => ({
     ...item,
-    ...Object.fromEntries(EXPRESSIONS.flatMap((column) => (item[column] ? [[column, follow(item[column])]] : []))),
+    ...Object.fromEntries(
+      EXPRESSIONS.flatMap((column) => (item[column] ? [[column, follow(item[column])]] : [])),
+    ),
     label: inWords(item.label),
     hint: inWords(item.hint),
     name: at === index ? name : item.name,
@@ -47,7 +56,13 @@ export function renamedItem(items: readonly Item[], index: number, name: string)
 
 /** A name made of a label's first words, which none of `taken` is. */
 export function nameFrom(label: string, taken: readonly string[], fallback: string): string {
-  const words = fold(label).toLowerCase().match(/[a-z0-9]+/g)?.slice(0, 4).join('_').slice(0, 32) ?? '';
+  const words =
+    fold(label)
+      .toLowerCase()
+      .match(/[a-z0-9]+/g)
+      ?.slice(0, 4)
+      .join('_')
+      .slice(0, 32) ?? '';
   const stem = /^[a-z]/.test(words) ? words : [fallback, words].filter(Boolean).join('_');
   let name = stem;
   for (let number = 2; taken.includes(name); number++) name = `${stem}_${number}`;
@@ -71,6 +86,7 @@ export function conditionText({ name, test, value }: Condition): string {
 export function conditionIn(text = ''): Condition | undefined {
   const [, picked, choice = ''] = /^selected\(\$\{([^}]+)\}, ?'([^']*)'\)$/.exec(text) ?? [];
   if (picked) return { name: picked, test: 'selected', value: choice };
-  const [, name, test, word, figure] = /^\$\{([^}]+)\} ?(!?=|[<>]) ?(?:'([^']*)'|(-?[\d.]+))$/.exec(text) ?? [];
+  const [, name, test, word, figure] =
+    /^\$\{([^}]+)\} ?(!?=|[<>]) ?(?:'([^']*)'|(-?[\d.]+))$/.exec(text) ?? [];
   return name ? { name, test: test as Condition['test'], value: word ?? figure ?? '' } : undefined;
 }

@@ -68,7 +68,8 @@ export class Field implements Host {
     const [around, isTurn] = [parent ? parent.#turnKey : '', slot.item.type === 'repeat'];
     this.key = `${around}${slot.item.name}${isTurn ? `[${position}]` : ''}`;
     this.#turnKey = isTurn ? `${this.key}/` : around;
-    filling.spend(20);
+    // Far more than its time, since each also takes memory.
+    filling.spend(100);
   }
 
   /** One field or, for a repeat, one for each turn. Relevant or not. */
@@ -95,7 +96,8 @@ export class Field implements Host {
     };
     let length = turns.length;
     if (!this.isRelevant) length = 0;
-    else if (slot.countsItself) length = this.filling.guessTurns(this.#turnKey + slot.item.name, length, counted);
+    else if (slot.countsItself)
+      length = this.filling.guessTurns(this.#turnKey + slot.item.name, length, counted);
     else if (slot.formulas.repeat_count) length = counted();
     return Array.from(
       { length },

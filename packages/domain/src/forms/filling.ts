@@ -130,7 +130,12 @@ export class Filling {
 
   /** A correction keeps the clock of the day on which the form was filled in. */
   #next(answers: Answers, now: string): Filling {
-    return new Filling(this.form, answers, this.setting.isFinished ? this.setting : { ...this.setting, now }, this);
+    return new Filling(
+      this.form,
+      answers,
+      this.setting.isFinished ? this.setting : { ...this.setting, now },
+      this,
+    );
   }
 
   /** Takes a field's `key`. */

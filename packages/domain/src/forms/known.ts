@@ -26,28 +26,47 @@ export const PREFILLS: Record<string, Prefill> = {
   'producer.birth_year': { label: msg('Birth year'), read: ({ producer }) => producer?.birth_year },
   'producer.village': { label: msg('Village'), read: ({ producer }) => producer?.village },
   'producer.region': { label: msg('Region'), read: ({ producer }) => producer?.region },
-  'producer.household_size': { label: msg('Household size'), read: ({ producer }) => producer?.household_size },
+  'producer.household_size': {
+    label: msg('Household size'),
+    read: ({ producer }) => producer?.household_size,
+  },
   'plot.ref': { label: msg('Plot name or number'), read: ({ plot }) => plot?.ref },
   'plot.area_ha': { label: msg('Area'), read: ({ plot }) => plot && Number(plot.area_ha.toFixed(2)) },
   'plot.planting_year': { label: msg('Planting year'), read: ({ plot }) => plot?.planting_year },
   'plot.trees': { label: msg('Trees'), read: ({ plot }) => plot?.trees },
   'plot.boundary': {
     label: msg('Boundary'),
-    read: ({ plot }) => plot?.geometry && partsOf(plot.geometry)[0]?.[0]?.map((corner) => pointText(corner)).join(';'),
+    read: ({ plot }) =>
+      plot?.geometry &&
+      partsOf(plot.geometry)[0]?.[0]
+        ?.map((corner) => pointText(corner))
+        .join(';'),
   },
   'site.name': { label: msg('Name'), read: ({ site }) => site?.name },
   'site.kind': { label: msg('Kind'), read: ({ site }) => site?.kind },
-  'site.position': { label: msg('Position'), read: ({ site }) => (site?.lat && site.lng ? pointText([site.lng, site.lat]) : undefined) },
+  'site.position': {
+    label: msg('Position'),
+    read: ({ site }) => (site?.lat && site.lng ? pointText([site.lng, site.lat]) : undefined),
+  },
   'supplier.name': { label: msg('Name'), read: ({ supplierName }) => supplierName },
 };
 
 export const prefillsFor = (about: SubjectKind): string[] =>
-  Object.keys(PREFILLS).filter((key) => key.startsWith(about) || (about === 'plot' && key.startsWith('producer')));
+  Object.keys(PREFILLS).filter(
+    (key) => key.startsWith(about) || (about === 'plot' && key.startsWith('producer')),
+  );
 
 export function knownOf(records: SubjectRecords): Record<string, string> {
   const facts = [
     ...Object.entries(PREFILLS).map(([key, { read }]) => [key, read(records)] as const),
-    ...Object.entries(records.producer?.custom ?? {}).map(([key, value]) => [`producer.custom.${key}`, value] as const),
+    ...Object.entries(records.producer?.custom ?? {}).map(
+      ([key, value]) => [`producer.custom.${key}`, value] as const,
+    ),
   ];
-  return Object.fromEntries(facts.map(([key, value]) => [key, typeof value === 'boolean' ? (value ? 'yes' : 'no') : String(value ?? '')]));
+  return Object.fromEntries(
+    facts.map(([key, value]) => [
+      key,
+      typeof value === 'boolean' ? (value ? 'yes' : 'no') : String(value ?? ''),
+    ]),
+  );
 }

@@ -7,5 +7,16 @@ const { create, update, archive, restore } = formCommands;
 
 export const formsManifest = defineManifest({
   records: [forms, submissions],
-  commands: [create, update, archive, restore, publishForm, retireForm, recordSubmission, correctSubmission, voidSubmission, restoreSubmission],
+  commands: [
+    create,
+    update,
+    archive,
+    restore,
+    publishForm,
+    retireForm,
+    recordSubmission,
+    correctSubmission,
+    voidSubmission,
+    restoreSubmission,
+  ],
 });

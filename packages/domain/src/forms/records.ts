@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { column, commercial, confidential, open, optional, personal, withDefault, type Column } from '../engine/column.ts';
+import {
+  column,
+  commercial,
+  confidential,
+  open,
+  optional,
+  personal,
+  withDefault,
+  type Column,
+} from '../engine/column.ts';
 import { defineRecord, type Row } from '../engine/record-type.ts';
 import { FIELD_ROLES, type Role } from '../engine/roles.ts';
 import { msg } from '../values/text.ts';
@@ -8,7 +17,12 @@ import { definitionSchema, type Answers } from './definition.ts';
 export const SUBJECT_KINDS = ['producer', 'plot', 'site', 'supplier'] as const;
 export type SubjectKind = (typeof SUBJECT_KINDS)[number];
 
-export const FILLING_ROLES: readonly Role[] = ['admin', ...FIELD_ROLES, 'project_manager', 'facility_operator'];
+export const FILLING_ROLES: readonly Role[] = [
+  'admin',
+  ...FIELD_ROLES,
+  'project_manager',
+  'facility_operator',
+];
 
 /** One version of a form. */
 export const forms = defineRecord({
@@ -62,7 +76,18 @@ export const submissions = defineRecord({
   isEvidence: true,
   readers: [...FIELD_ROLES, 'project_manager'],
   glimpses: {
-    facility_operator: ['form_id', 'family_id', 'facility_id', 'partner_org_id', 'supplier_name', 'date', 'user_id', 'filled_at', 'form_language', 'answers_open'],
+    facility_operator: [
+      'form_id',
+      'family_id',
+      'facility_id',
+      'partner_org_id',
+      'supplier_name',
+      'date',
+      'user_id',
+      'filled_at',
+      'form_language',
+      'answers_open',
+    ],
   },
   indexes: ['family_id', 'producer_id', 'facility_id'],
   listedBy: 'date',

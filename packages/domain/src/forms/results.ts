@@ -54,7 +54,16 @@ export class Tally {
       const text = own(turn, item.name);
       if (typeof text !== 'string' || !text) continue;
       this.answered++;
-      const keys = item.type === 'select_multiple' ? chosenIn(text) : [item.type.startsWith('date') ? text.slice(0, 7) : item.type === 'time' ? `${text.slice(0, 2)}:00` : text];
+      const keys =
+        item.type === 'select_multiple'
+          ? chosenIn(text)
+          : [
+              item.type.startsWith('date')
+                ? text.slice(0, 7)
+                : item.type === 'time'
+                  ? `${text.slice(0, 2)}:00`
+                  : text,
+            ];
       for (const key of keys)
         if (this.counts.size < MAX_TEXTS || this.counts.has(key) || isNumeral(key) || isSelect(item))
           this.counts.set(key, (this.counts.get(key) ?? 0) + 1);
@@ -65,14 +74,20 @@ export class Tally {
   get spread(): Spread | undefined {
     const isNumeric = ['integer', 'decimal', 'calculate'].includes(this.asked.slot.item.type);
     if (!isNumeric || this.answered === 0 || ![...this.counts.keys()].every(isNumeral)) return undefined;
-    const sorted = [...this.counts].flatMap(([text, count]) => Array<number>(count).fill(Number(text))).sort((a, b) => a - b);
+    const sorted = [...this.counts]
+      .flatMap(([text, count]) => Array<number>(count).fill(Number(text)))
+      .sort((a, b) => a - b);
     const at = (index: number): number => sorted[index] as number;
     const [least, most, middle] = [at(0), at(sorted.length - 1), (sorted.length - 1) / 2];
     const rough = Math.max((most - least) / BINS, sorted.every(Number.isInteger) ? 1 : 0.01);
     const power = 10 ** Math.floor(Math.log10(rough));
     const step = power * ([1, 2, 5].find((factor) => factor * power >= rough) ?? 10);
     const binOf = (value: number): number => Math.floor(value / step + 1e-9);
-    const bins = Array.from({ length: binOf(most) - binOf(least) + 1 }, (_, index) => ({ from: (binOf(least) + index) * step, step, count: 0 }));
+    const bins = Array.from({ length: binOf(most) - binOf(least) + 1 }, (_, index) => ({
+      from: (binOf(least) + index) * step,
+      step,
+      count: 0,
+    }));
     for (const value of sorted) (bins[binOf(value) - binOf(least)] as Spread['bins'][number]).count++;
     const mean = sorted.reduce((total, value) => total + value, 0) / sorted.length;
     return { least, most, mean, median: (at(Math.floor(middle)) + at(Math.ceil(middle))) / 2, bins };

@@ -19,10 +19,14 @@ export const subjectInput = z.object({
 /** Whom or what a submission is about. Its form's `about` says which fields count. */
 export type Subject = z.output<typeof subjectInput>;
 
-const required = (value: string | null | undefined, field: string): string => value ?? refuse('field_required', { field });
+const required = (value: string | null | undefined, field: string): string =>
+  value ?? refuse('field_required', { field });
 
 /** For each kind, the columns that name the subject, once it is found to exist. */
-const SUBJECTS: Record<SubjectKind, (given: Subject, context: Context) => Partial<Pick<Submission, keyof Subject>>> = {
+const SUBJECTS: Record<
+  SubjectKind,
+  (given: Subject, context: Context) => Partial<Pick<Submission, keyof Subject>>
+> = {
   producer(given, context) {
     const producer_id = required(given.producer_id, 'producer_id');
     needLive(context, producers, producer_id, 'producer_id', { producer_id });
@@ -47,8 +51,11 @@ const SUBJECTS: Record<SubjectKind, (given: Subject, context: Context) => Partia
   },
 };
 
-export const needSubject = (about: SubjectKind, given: Subject, context: Context): ReturnType<(typeof SUBJECTS)[SubjectKind]> =>
-  SUBJECTS[about](given, context);
+export const needSubject = (
+  about: SubjectKind,
+  given: Subject,
+  context: Context,
+): ReturnType<(typeof SUBJECTS)[SubjectKind]> => SUBJECTS[about](given, context);
 
 export function readSubject(given: Subject, view: View): void {
   view.get(producers, given.producer_id);

@@ -23,10 +23,20 @@ const MAX_ANSWERS_LENGTH = 1_000_000;
 const answersInput = storable(z.record(z.string(), z.unknown()), MAX_ANSWERS_LENGTH);
 
 const answered = z.object({
-  answers: classed(answersInput.optional().describe('By question name. Several choices are joined by spaces, and a repeat is a list.'), 'personal'),
-  answers_open: answersInput.optional().describe('Answers to open questions may be given here, to stay in the log after an erasure.'),
+  answers: classed(
+    answersInput
+      .optional()
+      .describe('By question name. Several choices are joined by spaces, and a repeat is a list.'),
+    'personal',
+  ),
+  answers_open: answersInput
+    .optional()
+    .describe('Answers to open questions may be given here, to stay in the log after an erasure.'),
   answers_commercial: answersInput.optional().describe('Likewise, for commercial questions.'),
-  erased: z.literal(true).optional().describe('An erasure writes this into the journal, in place of `answers`.'),
+  erased: z
+    .literal(true)
+    .optional()
+    .describe('An erasure writes this into the journal, in place of `answers`.'),
   form_language: input.name.nullish(),
 });
 
@@ -39,14 +49,24 @@ export const answersToSend = ({ form, values, language }: Filling): z.input<type
 });
 
 /** Works the form out again: its calculations are the server's own, and what is not relevant is dropped. */
-function checkAnswers(form: Form, data: z.output<typeof answered> & { id: string }, now: string): ClassedAnswers {
-  const [rest, open = {}, commercial = {}] = [data.answers, data.answers_open, data.answers_commercial].map((given = {}) => {
-    const { answers, strays } = readAnswers(form, given);
-    return strays[0] === undefined ? answers : refuse('answer_unknown', { field: 'answers', question: strays[0].slice(0, 60) });
-  });
+function checkAnswers(
+  form: Form,
+  data: z.output<typeof answered> & { id: string },
+  now: string,
+): ClassedAnswers {
+  const [rest, open = {}, commercial = {}] = [data.answers, data.answers_open, data.answers_commercial].map(
+    (given = {}) => {
+      const { answers, strays } = readAnswers(form, given);
+      return strays[0] === undefined
+        ? answers
+        : refuse('answer_unknown', { field: 'answers', question: strays[0].slice(0, 60) });
+    },
+  );
   // These two stay in the log for good, so nothing personal may hide in them.
-  if (!isSameValue(open, answersClassed(form, open, ['open']))) refuse('field_invalid', { field: 'answers_open' });
-  if (!isSameValue(commercial, answersClassed(form, commercial, ['commercial']))) refuse('field_invalid', { field: 'answers_commercial' });
+  if (!isSameValue(open, answersClassed(form, open, ['open'])))
+    refuse('field_invalid', { field: 'answers_open' });
+  if (!isSameValue(commercial, answersClassed(form, commercial, ['commercial'])))
+    refuse('field_invalid', { field: 'answers_commercial' });
   // Without the answers that were erased, those that are left cannot be checked again.
   if (data.erased) return byClass(form, joinAnswers([open, commercial]));
 
@@ -54,9 +74,15 @@ function checkAnswers(form: Form, data: z.output<typeof answered> & { id: string
   const filling = new Filling(form, joinAnswers([rest, open, commercial]), setting);
   if (filling.failure) refuse('form_not_calculable');
   const isStrayPhoto = ({ item }: Filling['root'], text: string): boolean =>
-    (item.type === 'image' || item.type === 'signature') && text !== '' && !photoKeySchema.safeParse(text).success;
+    (item.type === 'image' || item.type === 'signature') &&
+    text !== '' &&
+    !photoKeySchema.safeParse(text).success;
   const faulty = filling.faulty[0] ?? filling.fields.find((field) => isStrayPhoto(field, field.text()));
-  if (faulty) refuse(faulty.fault === 'missing' ? 'answer_missing' : 'answer_invalid', { field: 'answers', question: faulty.key });
+  if (faulty)
+    refuse(faulty.fault === 'missing' ? 'answer_missing' : 'answer_invalid', {
+      field: 'answers',
+      question: faulty.key,
+    });
   return byClass(form, filling.values);
 }
 
@@ -69,7 +95,10 @@ export const recordSubmission = defineCommand({
     form_id: input.id,
     ...subjectInput.shape,
     date: input.day.nullish(),
-    filled_at: z.iso.datetime({ offset: true }).nullish().describe('The local time that `today()` and `now()` stand for.'),
+    filled_at: z.iso
+      .datetime({ offset: true })
+      .nullish()
+      .describe('The local time that `today()` and `now()` stand for.'),
     ...answered.shape,
   }),
   roles: FILLING_ROLES,
@@ -86,7 +115,8 @@ export const recordSubmission = defineCommand({
     // A retired version is taken: an interview may have been begun days before the next one came out.
     if (state === 'draft') refuse('form_not_published', { field: 'form_id' });
     const subject = needSubject(about, data, context);
-    if (subject.producer_id && !readableColumns(submissions, context.actor.roles).includes('producer_id')) refuse('role_not_allowed');
+    if (subject.producer_id && !readableColumns(submissions, context.actor.roles).includes('producer_id'))
+      refuse('role_not_allowed');
     if (data.erased && !subject.producer_id) refuse('field_invalid', { field: 'erased' });
     const date = data.date ?? (context.actedOn < context.today ? context.actedOn : context.today);
     if (date > context.today) refuse('date_in_future', { field: 'date' });
@@ -105,8 +135,11 @@ export const recordSubmission = defineCommand({
   },
 });
 
-export const mayChange = (roles: readonly Role[], userId: string | null, { user_id }: Pick<Submission, 'user_id'>): boolean =>
-  hasAnyRole(roles, MANAGER_ROLES) || user_id === userId;
+export const mayChange = (
+  roles: readonly Role[],
+  userId: string | null,
+  { user_id }: Pick<Submission, 'user_id'>,
+): boolean => hasAnyRole(roles, MANAGER_ROLES) || user_id === userId;
 
 /** A correction gives all answers again, which only someone who reads them all can do. */
 export function readsAllOf({ slots }: Form, roles: readonly Role[]): boolean {
@@ -116,7 +149,9 @@ export function readsAllOf({ slots }: Form, roles: readonly Role[]): boolean {
 
 function needOwn(context: Context, id: string): Submission {
   const stored = context.need(submissions, id, 'id');
-  return mayChange(context.actor.roles, context.actor.user_id, stored) ? stored : refuse('submission_not_yours');
+  return mayChange(context.actor.roles, context.actor.user_id, stored)
+    ? stored
+    : refuse('submission_not_yours');
 }
 
 function needConsent(context: Context, { producer_id }: Submission): void {
@@ -167,7 +202,8 @@ export const voidSubmission = defineCommand({
   summary: 'Takes a submission out of the results. It stays readable.',
   schema: z.strictObject({ id: input.id, reason: input.note }),
   decide({ id, reason }, context) {
-    if (!needOwn(context, id).deleted_at) context.update(submissions, id, { deleted_at: context.now, reason });
+    if (!needOwn(context, id).deleted_at)
+      context.update(submissions, id, { deleted_at: context.now, reason });
   },
 });
 

@@ -16,7 +16,8 @@ export const MAX_FORM_LENGTH = 4_000_000;
 
 const roles: readonly Role[] = ['admin', 'ims_manager', 'project_manager'];
 
-const needDraft = (stored: FormRecord | undefined): unknown => stored && stored.state !== 'draft' && refuse('form_frozen');
+const needDraft = (stored: FormRecord | undefined): unknown =>
+  stored && stored.state !== 'draft' && refuse('form_frozen');
 
 export const formCommands = plainCommands({
   noun: 'form',
@@ -36,19 +37,34 @@ export const formCommands = plainCommands({
     const previous = previous_id ? context.need(forms, previous_id, 'previous_id') : undefined;
     if (previous && previous.about !== about) refuse('form_subject_fixed', { field: 'about' });
     const question_count = countQuestions(definition);
-    return { name, about, definition, previous_id, question_count, family_id: previous?.family_id ?? id, edition: null, state: 'draft' as const };
+    return {
+      name,
+      about,
+      definition,
+      previous_id,
+      question_count,
+      family_id: previous?.family_id ?? id,
+      edition: null,
+      state: 'draft' as const,
+    };
   },
   beforeArchive: needDraft,
 });
 
-const versionsOf = (view: View, id: string): FormRecord[] => view.where(forms, 'family_id', view.get(forms, id)?.family_id);
-const byId = { schema: z.strictObject({ id: input.id }), roles, reads: ({ id }: { id: string }, view: View): void => void versionsOf(view, id) };
+const versionsOf = (view: View, id: string): FormRecord[] =>
+  view.where(forms, 'family_id', view.get(forms, id)?.family_id);
+const byId = {
+  schema: z.strictObject({ id: input.id }),
+  roles,
+  reads: ({ id }: { id: string }, view: View): void => void versionsOf(view, id),
+};
 
 export const publishForm = defineCommand({
   ...byId,
   type: 'form.publish',
   label: msg('Form published'),
-  summary: 'Freezes a draft and offers it for filling, in place of the version before. It also brings a retired one back.',
+  summary:
+    'Freezes a draft and offers it for filling, in place of the version before. It also brings a retired one back.',
   decide({ id }, context) {
     const form = context.need(forms, id, 'id');
     if (form.deleted_at) refuse('archived');
@@ -57,8 +73,10 @@ export const publishForm = defineCommand({
     if (problem) refuse('form_has_problems', { problem: sayFlaw(problem).slice(0, 200) });
     if (form.question_count === 0) refuse('form_empty');
     const versions = versionsOf(context, id);
-    if (versions.some(({ state, about }) => state !== 'draft' && about !== form.about)) refuse('form_subject_fixed');
-    for (const other of versions) if (other.state === 'published') context.update(forms, other.id, { state: 'retired' });
+    if (versions.some(({ state, about }) => state !== 'draft' && about !== form.about))
+      refuse('form_subject_fixed');
+    for (const other of versions)
+      if (other.state === 'published') context.update(forms, other.id, { state: 'retired' });
     const edition = form.edition ?? 1 + Math.max(...versions.map((version) => version.edition ?? 0));
     context.update(forms, id, { state: 'published', edition });
   },

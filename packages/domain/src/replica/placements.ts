@@ -115,7 +115,9 @@ const PLACEMENTS = new Map([
   }),
   place(submissions, {
     homes: ({ producer_id, facility_id }, view) => [
-      producer_id ? sectionOf(view, producer_id) : (view.get(facilities, facility_id)?.section_id ?? view.orgId),
+      producer_id
+        ? sectionOf(view, producer_id)
+        : (view.get(facilities, facility_id)?.section_id ?? view.orgId),
     ],
     ...dated,
   }),

@@ -32,29 +32,50 @@ export interface FormExport {
 const ABOUT = ['#submission', '#date', '#subject', '#subject code', '#filled in by', '#version'];
 const MAX_SHEET_NAME = 28;
 
-function cellFor({ form, slot: { item } }: Asked, text: Answers[string] | undefined, language?: string): Value {
+function cellFor(
+  { form, slot: { item } }: Asked,
+  text: Answers[string] | undefined,
+  language?: string,
+): Value {
   if (typeof text !== 'string' || !text) return undefined;
   if (isSelect(item) && language !== undefined) {
     const names = item.type === 'select_one' ? [text] : chosenIn(text);
-    return names.map((name) => wordsIn(form.lists.choiceNamed(item, name)?.label, language) || name).join('; ').slice(0, CELL_LIMIT);
+    return names
+      .map((name) => wordsIn(form.lists.choiceNamed(item, name)?.label, language) || name)
+      .join('; ')
+      .slice(0, CELL_LIMIT);
   }
   // A code with zeros in front, or with more digits than a spreadsheet keeps, stays text.
-  const isFigure = item.type === 'integer' || item.type === 'decimal' || (item.type === 'calculate' && !/^0\d|^\d{16}/.test(text));
+  const isFigure =
+    item.type === 'integer' ||
+    item.type === 'decimal' ||
+    (item.type === 'calculate' && !/^0\d|^\d{16}/.test(text));
   if (isFigure && isNumeral(text)) return Number(text);
-  if (['date', 'datetime', 'today', 'start', 'end'].includes(item.type) && daysOf(text) > -25_000) return new Date(Math.round(daysOf(text) * 86_400_000));
+  if (['date', 'datetime', 'today', 'start', 'end'].includes(item.type) && daysOf(text) > -25_000)
+    return new Date(Math.round(daysOf(text) * 86_400_000));
   return text.length > CELL_LIMIT ? `${text.slice(0, CELL_LIMIT - 1)}…` : text;
 }
 
 /** Each turn of the innermost repeat, with its position in each repeat on the way. */
-function numbered(answers: Answers, [name, ...inner]: readonly string[], positions: number[] = []): [number[], Answers][] {
+function numbered(
+  answers: Answers,
+  [name, ...inner]: readonly string[],
+  positions: number[] = [],
+): [number[], Answers][] {
   if (!name) return [[positions, answers]];
   return turnsIn(answers, [name]).flatMap((turn, index) => numbered(turn, inner, [...positions, index + 1]));
 }
 
 /** A workbook with a column for each question and a sheet for each repeat. It holds one page of rows at a time. */
-export async function* writeSubmissions({ versions, shows, language, pages }: FormExport): AsyncGenerator<Uint8Array> {
+export async function* writeSubmissions({
+  versions,
+  shows,
+  language,
+  pages,
+}: FormExport): AsyncGenerator<Uint8Array> {
   const sheets = new Map<string, Asked[]>([['', []]]);
-  for (const asked of askedIn(versions).filter(shows)) sheets.set(asked.path.join('/'), [...(sheets.get(asked.path.join('/')) ?? []), asked]);
+  for (const asked of askedIn(versions).filter(shows))
+    sheets.set(asked.path.join('/'), [...(sheets.get(asked.path.join('/')) ?? []), asked]);
   const [writer, names] = [xlsxWriter({ isInTurn: true }), new Set<string>()];
   for (const columns of sheets.values()) {
     const path = columns[0]?.path ?? [];
@@ -64,15 +85,26 @@ export async function* writeSubmissions({ versions, shows, language, pages }: Fo
     const headers = [
       ...(path.length > 0 ? ABOUT.slice(0, 3) : ABOUT),
       ...path.map((name) => `#${name}`),
-      ...columns.map(({ slot: { item } }) => (language !== undefined && wordsIn(item.label, language)) || item.name),
+      ...columns.map(
+        ({ slot: { item } }) => (language !== undefined && wordsIn(item.label, language)) || item.name,
+      ),
     ];
     let isBegun = false;
     for await (const page of pages()) {
       const grid: Grid = [headers];
       for (const row of page) {
-        const about = [row.id, dayCell(row.date), row.subject, ...(path.length > 0 ? [] : [row.subject_code, row.filled_by, row.edition])];
+        const about = [
+          row.id,
+          dayCell(row.date),
+          row.subject,
+          ...(path.length > 0 ? [] : [row.subject_code, row.filled_by, row.edition]),
+        ];
         for (const [positions, turn] of numbered(answersOf(row), path))
-          grid.push([...about, ...positions, ...columns.map((asked) => cellFor(asked, own(turn, asked.slot.item.name), language))]);
+          grid.push([
+            ...about,
+            ...positions,
+            ...columns.map((asked) => cellFor(asked, own(turn, asked.slot.item.name), language)),
+          ]);
       }
       isBegun = true;
       yield writer.add({ [tab]: grid });

@@ -31,7 +31,9 @@ interface Header {
 }
 
 function headerOf(written: string): Header {
-  const [first = '', ...rest] = written.replace(/^(media|bind|body|control)\s*::?\s*(jr:)?/i, '').split(/\s*::?\s*/);
+  const [first = '', ...rest] = written
+    .replace(/^(media|bind|body|control)\s*::?\s*(jr:)?/i, '')
+    .split(/\s*::?\s*/);
   const key = first.toLowerCase().replace(/\s+/g, '_');
   return { written, key: ALIASES.get(key) ?? key, language: rest.join(':') };
 }
@@ -40,7 +42,10 @@ function headerOf(written: string): Header {
 export const withoutMarkup = (text: string): string =>
   text
     .replace(/<(br|\/p|\/li|\/h\d)\s*\/?>/gi, '\n')
-    .replace(/<\/?(span|font|b|i|u|p|a|div|em|strong|h\d|sup|sub|ul|ol|li|big|small|center)(\s[^<>]*)?>/gi, '')
+    .replace(
+      /<\/?(span|font|b|i|u|p|a|div|em|strong|h\d|sup|sub|ul|ol|li|big|small|center)(\s[^<>]*)?>/gi,
+      '',
+    )
     .replace(/^#{1,6}(?=\s|\p{Lu})[ \t]*/gmu, '')
     .replace(/\*\*|(?<!\w)__(?=[^_\s])|(?<=[^_\s])__(?!\w)/g, '')
     .replace(/(^|\s)([*_])([^\s*_][^*_\n]{0,500})\2(?=$|[\s.,:;?!])/g, '$1$3')
@@ -76,16 +81,24 @@ export interface FormSheet {
 }
 
 /** The sheet of that name, from the row that has the header `needed`. */
-export function sheetIn(tabs: readonly Tab[], name: string, needed: readonly string[]): FormSheet | undefined {
+export function sheetIn(
+  tabs: readonly Tab[],
+  name: string,
+  needed: readonly string[],
+): FormSheet | undefined {
   const grid = tabs.find((tab) => tab.name.trim().toLowerCase() === name)?.grid ?? [];
-  const start = grid.slice(0, HEADER_WITHIN).findIndex((cells) => cells.some((cell) => needed.includes(headerOf(String(cell)).key)));
+  const start = grid
+    .slice(0, HEADER_WITHIN)
+    .findIndex((cells) => cells.some((cell) => needed.includes(headerOf(String(cell)).key)));
   const headers = grid[start]?.map((cell) => headerOf(String(cell)));
   if (!headers) return undefined;
   const rows = grid.slice(start + 1).map(
     (cells, index) =>
       new FormRow(
         start + index + 2,
-        headers.flatMap((header, column) => (header.key && (cells[column] ?? '') !== '' ? { ...header, text: String(cells[column]) } : [])),
+        headers.flatMap((header, column) =>
+          header.key && (cells[column] ?? '') !== '' ? { ...header, text: String(cells[column]) } : [],
+        ),
       ),
   );
   return { headers, rows: rows.filter(({ cells }) => cells.length > 0) };
@@ -104,12 +117,21 @@ export const readFormTabs = (bytes: Uint8Array, fileName: string): Promise<Tab[]
     const { headers, rows } = readCsv(decodeText(bytes), []);
     const grid: Tab['grid'] = [headers];
     for (const { line, cells } of rows) grid[line - 1] = cells;
-    return [{ name: 'survey', grid: Array.from(grid, (cells: Tab['grid'][number] | undefined) => cells ?? []), isHidden: false }];
+    return [
+      {
+        name: 'survey',
+        grid: Array.from(grid, (cells: Tab['grid'][number] | undefined) => cells ?? []),
+        isHidden: false,
+      },
+    ];
   });
 
 /** A list to attach to a form. */
 export async function readFormList(bytes: Uint8Array, fileName: string): Promise<Table> {
   const { headers, rows } = await readSpreadsheet(bytes, fileName, []);
   if (rows.length > MAX_CHOICES) refuse('file_too_many_rows', { maximum: MAX_CHOICES });
-  return { columns: headers, rows: rows.map(({ cells }) => headers.map((_, column) => String(cells[column] ?? ''))) };
+  return {
+    columns: headers,
+    rows: rows.map(({ cells }) => headers.map((_, column) => String(cells[column] ?? ''))),
+  };
 }

@@ -145,9 +145,9 @@ export function xlsxWriter({ isInTurn = false } = {}): Writer<Record<string, Gri
   }
   function addRows(tab: string, grid: Grid): void {
     if (isInTurn && !open.has(tab)) {
- open.forEach(close);
- open.clear();
-}
+      open.forEach(close);
+      open.clear();
+    }
     let sheet = open.get(tab) ?? start(tab, grid, 1);
     for (const rows of slicesOf(grid.slice(1))) {
       while (rows.length > 0) {

@@ -11,6 +11,7 @@ import { personCommands } from '@trace/domain/fair-work/people';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { roundCommands } from '@trace/domain/inspections/rounds/commands';
+import { formCommands } from '@trace/domain/forms/versions';
 import { priceCommands } from '@trace/domain/money/prices';
 import { processTypeCommands } from '@trace/domain/processing/processes';
 import { activityCommands, projectCommands } from '@trace/domain/projects/commands';
@@ -71,6 +72,7 @@ const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
     detail: 'ref',
     only: 'producer_id not in (select id from erasures)',
   },
+  forms: { title: msg('Forms'), back: '/forms', restore: formCommands.restore },
   users: { title: msg('Users'), back: '/settings/users', restore: userCommands.restore, detail: 'email' },
   facilities: { title: msg('Facilities'), back: '/settings/facilities', restore: facilityCommands.restore },
   sections: { title: msg('Sections'), back: '/settings/sections', restore: sectionCommands.restore },

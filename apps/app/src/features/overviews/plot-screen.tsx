@@ -17,6 +17,7 @@ import { useProducer } from '~/features/farms/producers/queries';
 import { MapView } from '~/features/map/map-view';
 import { Photo } from '~/features/photos/photo';
 import { FarmPlan, PlotYields } from '~/features/projects/farm-plan';
+import { SubjectSubmissions } from '~/features/surveys/subject-submissions';
 import { useRestore } from '~/forms/use-archive';
 import { dotted, formatDay, formatHectares, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -79,6 +80,7 @@ function PlotPage({ plot }: { plot: Plot & LocalColumns }): ReactNode {
       <PlotScreening id={plot.id} isSynced={plot.sync_state === 'synced'} />
       <FarmPlan producerId={plot.producer_id} plotId={plot.id} />
       <PlotYields plot={plot} />
+      <SubjectSubmissions producerId={plot.producer_id} plotId={plot.id} />
       {producer && (
         <Card list>
           <Item

@@ -40,6 +40,7 @@ import { ProducerActivities } from '~/features/projects/activity-cards';
 import { FarmPlan } from '~/features/projects/farm-plan';
 import { ProducerStandings } from '~/features/standings/standings-of';
 import { FieldValue } from '~/features/sync/field-value';
+import { SubjectSubmissions } from '~/features/surveys/subject-submissions';
 import { useArchive, useRestore } from '~/forms/use-archive';
 import { countryName, dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -155,6 +156,7 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
         {reads(people) && <ProducerPeople producer={producer} />}
         {reads(householdVisits) && <HouseholdVisits producer={producer} />}
         {reads(cases) && <ProducerCases producerId={id} />}
+        <SubjectSubmissions producerId={id} />
         <Consent producer={producer} />
       </TwoColumns>
     </Screen>

@@ -46,34 +46,69 @@ function ExportDialog({ record, onClose }: { record: FormRecord; onClose: () => 
     setBusy(query);
     const isSaved = await tryAction(async () => {
       await syncNow();
-      await saveFile(`${record.name}.xlsx`, await api.download(`/api/forms/${record.id}/submissions.xlsx${query}`), MEDIA_TYPES.xlsx);
+      await saveFile(
+        `${record.name}.xlsx`,
+        await api.download(`/api/forms/${record.id}/submissions.xlsx${query}`),
+        MEDIA_TYPES.xlsx,
+      );
     });
     setBusy(undefined);
     if (isSaved) onClose();
   }
   return (
     <Dialog title={t('Export')} onClose={onClose}>
-      <Text color="muted">{t('An Excel workbook with a column for each question and a sheet for each repeat. It needs a connection.')}</Text>
-      <Button label={t('With wordings, for reading')} busy={busy === '?labels='} onPress={() => download('?labels=')} />
+      <Text color="muted">
+        {t(
+          'An Excel workbook with a column for each question and a sheet for each repeat. It needs a connection.',
+        )}
+      </Text>
+      <Button
+        label={t('With wordings, for reading')}
+        busy={busy === '?labels='}
+        onPress={() => download('?labels=')}
+      />
       <Button label={t('With names, for analysis')} busy={busy === ''} onPress={() => download('')} />
     </Dialog>
   );
 }
 
 function Results({ record }: { record: FormRecord }): ReactNode {
-  const [device, { can, reads }, params, { isWide }] = [useDevice(), useWorkplace(), useListParams('-date'), useLayout()];
+  const [device, { can, reads }, params, { isWide }] = [
+    useDevice(),
+    useWorkplace(),
+    useListParams('-date'),
+    useLayout(),
+  ];
   const { id, family_id, name, about, definition, state } = record;
   const [isExporting, setExporting] = useState(false);
   const heads = useFormHeads()?.filter((head) => head.family_id === family_id) ?? [];
   const versions = useLocal(['form versions', family_id], (db) =>
-    db.selectFrom('forms').select('definition').where('family_id', '=', family_id).where('state', '!=', 'draft').orderBy('edition', 'desc').execute(),
+    db
+      .selectFrom('forms')
+      .select('definition')
+      .where('family_id', '=', family_id)
+      .where('state', '!=', 'draft')
+      .orderBy('edition', 'desc')
+      .execute(),
   );
   const counted = useLocal(['submission count', family_id], (db) =>
-    db.selectFrom('submissions').select(({ fn }) => fn.countAll<number>().as('total')).where('family_id', '=', family_id).where('deleted_at', 'is', null).executeTakeFirst(),
+    db
+      .selectFrom('submissions')
+      .select(({ fn }) => fn.countAll<number>().as('total'))
+      .where('family_id', '=', family_id)
+      .where('deleted_at', 'is', null)
+      .executeTakeFirst(),
   );
-  const everything = useMemo(() => askedIn((versions ?? []).map((version) => compileForm(version.definition))), [versions]);
+  const everything = useMemo(
+    () => askedIn((versions ?? []).map((version) => compileForm(version.definition))),
+    [versions],
+  );
   const asked = everything.filter(({ slot }) => reads(submissions, `answers_${slot.privacy}`));
-  const [builds, draft, live] = [can(formCommands.create), heads.find((head) => head.state === 'draft'), heads.find((head) => head.state === 'published')];
+  const [builds, draft, live] = [
+    can(formCommands.create),
+    heads.find((head) => head.state === 'draft'),
+    heads.find((head) => head.state === 'published'),
+  ];
 
   async function editNext(): Promise<void> {
     const next = draft?.id ?? newId();
@@ -82,7 +117,8 @@ function Results({ record }: { record: FormRecord }): ReactNode {
   }
   async function retire(): Promise<void> {
     const text = t('It is no longer offered. Its answers stay, and you can publish it again.');
-    if (await confirm({ title: t('Retire {{name}}?', { name }), text, yes: t('Retire') })) await device.run(retireForm, { id });
+    if (await confirm({ title: t('Retire {{name}}?', { name }), text, yes: t('Retire') }))
+      await device.run(retireForm, { id });
   }
   const tabs = [
     { value: 'charts', label: t('Charts') },
@@ -97,12 +133,31 @@ function Results({ record }: { record: FormRecord }): ReactNode {
     <Screen
       kind={isFull ? 'list' : 'page'}
       title={name}
-      subtitle={dotted(describeForm(record), state === 'retired' && t('Retired'), counted && plural(counted.total, '{{count}} submission', '{{count}} submissions'))}
+      subtitle={dotted(
+        describeForm(record),
+        state === 'retired' && t('Retired'),
+        counted && plural(counted.total, '{{count}} submission', '{{count}} submissions'),
+      )}
       back="/forms"
-      primary={Boolean(live) && (isWide || tab !== 'preview') && { label: t('Fill in'), icon: ClipboardPen, href: `/forms/fill?form=${live?.id}` }}
+      primary={
+        Boolean(live) &&
+        (isWide || tab !== 'preview') && {
+          label: t('Fill in'),
+          icon: ClipboardPen,
+          href: `/forms/fill?form=${live?.id}`,
+        }
+      }
       actions={[
-        reads(submissions, 'producer_id') && { label: t('Export'), icon: Download, onPress: () => setExporting(true) },
-        builds && { label: draft ? t('Open the draft') : t('New version'), icon: Pencil, onPress: () => tryAction(editNext) },
+        reads(submissions, 'producer_id') && {
+          label: t('Export'),
+          icon: Download,
+          onPress: () => setExporting(true),
+        },
+        builds && {
+          label: draft ? t('Open the draft') : t('New version'),
+          icon: Pencil,
+          onPress: () => tryAction(editNext),
+        },
       ]}
     >
       <Column style={isFull && !isWide && { paddingHorizontal: 16 }}>
@@ -115,16 +170,41 @@ function Results({ record }: { record: FormRecord }): ReactNode {
           {versions && counted && <Charts familyId={family_id} asked={asked} total={counted.total} />}
         </>
       )}
-      {tab === 'table' && <SubmissionsTable familyId={family_id} subject={t(SUBJECT_LOOKS[about].label)} {...{ asked, params }} />}
+      {tab === 'table' && (
+        <SubmissionsTable
+          familyId={family_id}
+          subject={t(SUBJECT_LOOKS[about].label)}
+          {...{ asked, params }}
+        />
+      )}
       {tab === 'preview' && <Preview form={compileForm(definition)} />}
       {tab === 'versions' && (
         <Card list>
-          {heads.filter((head) => builds || head.state !== 'draft').map((head) => (
-            <Item key={head.id} title={head.name} detail={dotted(describeForm(head), formatDay(head.updated_at))} trailing={<Badge {...FORM_LOOKS[head.state]} />} isSelected={head.id === id} href={`/forms/${head.id}?tab=preview`} />
-          ))}
-          {builds && <Item icon={Upload} title={t('Import the next version')} href={`/forms/import?after=${id}`} />}
-          {builds && state === 'published' && <Item icon={Archive} title={t('Retire')} onPress={() => void tryAction(retire)} />}
-          {builds && state === 'retired' && <Item icon={ClipboardPen} title={t('Publish this version again')} onPress={() => void tryAction(() => device.run(publishForm, { id }))} />}
+          {heads
+            .filter((head) => builds || head.state !== 'draft')
+            .map((head) => (
+              <Item
+                key={head.id}
+                title={head.name}
+                detail={dotted(describeForm(head), formatDay(head.updated_at))}
+                trailing={<Badge {...FORM_LOOKS[head.state]} />}
+                isSelected={head.id === id}
+                href={`/forms/${head.id}?tab=preview`}
+              />
+            ))}
+          {builds && (
+            <Item icon={Upload} title={t('Import the next version')} href={`/forms/import?after=${id}`} />
+          )}
+          {builds && state === 'published' && (
+            <Item icon={Archive} title={t('Retire')} onPress={() => void tryAction(retire)} />
+          )}
+          {builds && state === 'retired' && (
+            <Item
+              icon={ClipboardPen}
+              title={t('Publish this version again')}
+              onPress={() => void tryAction(() => device.run(publishForm, { id }))}
+            />
+          )}
         </Card>
       )}
       {isExporting && <ExportDialog record={record} onClose={() => setExporting(false)} />}
@@ -138,7 +218,13 @@ export function FormScreen(): ReactNode {
   const record = useLocal(['form', id], (db) => readForm(db, id));
   return (
     <Found record={record} back="/forms">
-      {(found) => (found.state === 'draft' && can(formCommands.update) ? <Builder key={id} record={found} /> : <Results record={found} />)}
+      {(found) =>
+        found.state === 'draft' && can(formCommands.update) ? (
+          <Builder key={id} record={found} />
+        ) : (
+          <Results record={found} />
+        )
+      }
     </Found>
   );
 }

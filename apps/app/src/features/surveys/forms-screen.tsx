@@ -2,6 +2,7 @@ import type { Definition } from '@trace/domain/forms/definition';
 import { forms, submissions, type SubjectKind } from '@trace/domain/forms/records';
 import { STARTERS, starterDefinition, type Starter } from '@trace/domain/forms/starters';
 import { formCommands } from '@trace/domain/forms/versions';
+import { compareNames } from '@trace/domain/values/order';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
@@ -34,12 +35,27 @@ function NewFormDialog({ onClose }: { onClose: () => void }): ReactNode {
     const [id, starter] = [newId(), starters.find(([name]) => name === key)?.[1]];
     const about: SubjectKind = starter?.about ?? (hasFarms ? 'producer' : 'site');
     const definition: Definition = starter ? starterDefinition(starter, t) : { items: [] };
-    await device.run(formCommands.create, { id, name: starter ? t(starter.name) : t('New form'), about, definition });
+    await device.run(formCommands.create, {
+      id,
+      name: starter ? t(starter.name) : t('New form'),
+      about,
+      definition,
+    });
     router.push(`/forms/${id}`);
   }
-  const options = starters.map(([value, { name, about }]) => ({ value, label: t(name), detail: t(SUBJECT_LOOKS[about].label), icon: SUBJECT_LOOKS[about].icon }));
+  const options = starters.map(([value, { name, about }]) => ({
+    value,
+    label: t(name),
+    detail: t(SUBJECT_LOOKS[about].label),
+    icon: SUBJECT_LOOKS[about].icon,
+  }));
   return (
-    <OptionsDialog title={t('New form')} options={[{ value: 'empty', label: t('An empty form'), icon: FilePlus }, ...options]} onPick={(key) => void tryAction(() => create(key))} onClose={onClose} />
+    <OptionsDialog
+      title={t('New form')}
+      options={[{ value: 'empty', label: t('An empty form'), icon: FilePlus }, ...options]}
+      onPick={(key) => void tryAction(() => create(key))}
+      onClose={onClose}
+    />
   );
 }
 
@@ -47,7 +63,12 @@ export function FormsScreen(): ReactNode {
   const [{ can, reads }, heads, archived] = [useWorkplace(), useFormHeads(), useArchivedLink(forms)];
   const [isAdding, setAdding] = useState(false);
   const counts = useLocal(['submission counts'], (db) =>
-    db.selectFrom('submissions').select(({ fn }) => ['family_id', fn.countAll<number>().as('count')]).where('deleted_at', 'is', null).groupBy('family_id').execute(),
+    db
+      .selectFrom('submissions')
+      .select(({ fn }) => ['family_id', fn.countAll<number>().as('count')])
+      .where('deleted_at', 'is', null)
+      .groupBy('family_id')
+      .execute(),
   );
   if (!heads) return <Loading />;
   const builds = can(formCommands.create);
@@ -57,18 +78,36 @@ export function FormsScreen(): ReactNode {
       const versions = heads.filter(({ family_id }) => family_id === family);
       return versions.find(({ state }) => state === 'published') ?? (builds ? versions.slice(0, 1) : []);
     })
-    .sort((a, b) => Number(a.state === 'retired') - Number(b.state === 'retired') || a.name.localeCompare(b.name));
+    .sort(
+      (a, b) => Number(a.state === 'retired') - Number(b.state === 'retired') || compareNames(a.name, b.name),
+    );
   const add = builds && { label: t('New form'), icon: Plus, onPress: () => setAdding(true) };
-  const fill = listed.some(({ state }) => state === 'published') && { label: t('Fill in a form'), icon: ClipboardPen, href: '/forms/fill' };
+  const fill = listed.some(({ state }) => state === 'published') && {
+    label: t('Fill in a form'),
+    icon: ClipboardPen,
+    href: '/forms/fill',
+  };
 
   return (
-    <Screen title={t('Forms')} primary={fill || add} actions={[fill && add, builds && { label: t('Import XLSForm'), icon: Upload, href: '/forms/import' }, builds && archived]}>
+    <Screen
+      title={t('Forms')}
+      primary={fill || add}
+      actions={[
+        fill && add,
+        builds && { label: t('Import XLSForm'), icon: Upload, href: '/forms/import' },
+        builds && archived,
+      ]}
+    >
       <Unfinished />
       {listed.length === 0 ? (
         <Empty
           icon={ClipboardList}
           title={t('No forms yet')}
-          text={builds ? t('Build a survey, start from an example, or import the XLSForm that you use in Kobo or ODK.') : t('The forms that a manager publishes will show here.')}
+          text={
+            builds
+              ? t('Build a survey, start from an example, or import the XLSForm that you use in Kobo or ODK.')
+              : t('The forms that a manager publishes will show here.')
+          }
         />
       ) : (
         <Card list>
@@ -79,7 +118,12 @@ export function FormsScreen(): ReactNode {
                 key={form.id}
                 icon={SUBJECT_LOOKS[form.about].icon}
                 title={form.name}
-                detail={dotted(describeForm(form), count > 0 && reads(submissions) && plural(count, '{{count}} submission', '{{count}} submissions'))}
+                detail={dotted(
+                  describeForm(form),
+                  count > 0 &&
+                    reads(submissions) &&
+                    plural(count, '{{count}} submission', '{{count}} submissions'),
+                )}
                 trailing={form.state !== 'published' && <Badge {...FORM_LOOKS[form.state]} />}
                 href={`/forms/${form.id}`}
               />

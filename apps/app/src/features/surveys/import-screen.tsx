@@ -44,7 +44,11 @@ export function ImportFormScreen(): ReactNode {
       // A workbook from Kobo or ODK knows nothing of these, so the next version keeps what was set here.
       const items = found.definition.items.map((item) => {
         const namesake = earlier?.items.find(({ name, type }) => name === item.name && type === item.type);
-        return { ...item, privacy: item.privacy ?? namesake?.privacy, prefill: item.prefill ?? namesake?.prefill };
+        return {
+          ...item,
+          privacy: item.privacy ?? namesake?.privacy,
+          prefill: item.prefill ?? namesake?.prefill,
+        };
       });
       setRead({ ...found, definition: { ...found.definition, items, files: earlier?.files } });
     } catch (error) {
@@ -53,7 +57,13 @@ export function ImportFormScreen(): ReactNode {
     setReading(false);
   }
   async function save({ name, definition }: ReadForm): Promise<void> {
-    await device.run(formCommands.create, { id, name, definition, about: previous?.about ?? about, previous_id: previous?.id });
+    await device.run(formCommands.create, {
+      id,
+      name,
+      definition,
+      about: previous?.about ?? about,
+      previous_id: previous?.id,
+    });
     router.replace(`/forms/${id}`);
   }
   const form = read && compileForm(read.definition);
@@ -65,13 +75,21 @@ export function ImportFormScreen(): ReactNode {
       title={t('Import XLSForm')}
       subtitle={previous && t('As the next version of {{name}}', { name: previous.name })}
       back="/forms"
-      primary={read?.problems.length === 0 ? { label: t('Import as a draft'), onPress: () => tryAction(() => save(read)) } : { ...pick, busy: isReading }}
+      primary={
+        read?.problems.length === 0
+          ? { label: t('Import as a draft'), onPress: () => tryAction(() => save(read)) }
+          : { ...pick, busy: isReading }
+      }
       actions={[read?.problems.length === 0 && pick]}
     >
       {failure ? <Notice tone="bad">{failure}</Notice> : null}
       {isReading && <Loading />}
       {!read && !isReading && (
-        <Empty icon={FileSpreadsheet} title={t('Bring a form from Kobo, ODK or SurveyCTO')} text={t('Choose its workbook as it is. You will see what it holds before anything is saved.')} />
+        <Empty
+          icon={FileSpreadsheet}
+          title={t('Bring a form from Kobo, ODK or SurveyCTO')}
+          text={t('Choose its workbook as it is. You will see what it holds before anything is saved.')}
+        />
       )}
       {read && form && !isReading && (
         <>
@@ -80,14 +98,29 @@ export function ImportFormScreen(): ReactNode {
             <Input
               label={t('Name')}
               maxLength={200}
-              hint={dotted(plural(countQuestions(read.definition), '{{count}} question', '{{count}} questions'), languageOptions(read.definition.languages?.filter(Boolean)).map(({ label }) => label).join(', '))}
+              hint={dotted(
+                plural(countQuestions(read.definition), '{{count}} question', '{{count}} questions'),
+                languageOptions(read.definition.languages?.filter(Boolean))
+                  .map(({ label }) => label)
+                  .join(', '),
+              )}
               value={read.name}
               onChangeText={(name) => setRead({ ...read, name })}
             />
-            {!previous && <Choice label={t('About')} options={optionsOf(SUBJECT_LOOKS)} value={about} onChange={(kind) => setAbout(kind ?? about)} />}
+            {!previous && (
+              <Choice
+                label={t('About')}
+                options={optionsOf(SUBJECT_LOOKS)}
+                value={about}
+                onChange={(kind) => setAbout(kind ?? about)}
+              />
+            )}
           </Card>
           <Flaws stops title={t('To put right before publishing')} flaws={form.problems} />
-          <AttachedLists form={form} onChange={(files) => setRead({ ...read, definition: { ...read.definition, files } })} />
+          <AttachedLists
+            form={form}
+            onChange={(files) => setRead({ ...read, definition: { ...read.definition, files } })}
+          />
           <Flaws title={t('Left out, or done differently')} flaws={read.notes} />
         </>
       )}

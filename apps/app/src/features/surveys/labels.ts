@@ -76,12 +76,19 @@ export const TYPE_LOOKS: Record<ItemType, Look> = {
 
 export const PRIVACY_WORDS: Record<Privacy, { label: string; detail: string }> = {
   personal: { label: msg('Personal'), detail: msg('Erased with the producer. Auditors can read it.') },
-  confidential: { label: msg('Confidential'), detail: msg('Erased with the producer. Only field staff and admins read it.') },
+  confidential: {
+    label: msg('Confidential'),
+    detail: msg('Erased with the producer. Only field staff and admins read it.'),
+  },
   commercial: { label: msg('Commercial'), detail: msg('Kept after an erasure. Auditors cannot read it.') },
   open: { label: msg('Not personal'), detail: msg('Kept after an erasure. Auditors can read it.') },
 };
 
-export const describeForm = ({ about, edition, question_count }: Pick<FormRecord, 'about' | 'edition' | 'question_count'>): string =>
+export const describeForm = ({
+  about,
+  edition,
+  question_count,
+}: Pick<FormRecord, 'about' | 'edition' | 'question_count'>): string =>
   dotted(
     t(SUBJECT_LOOKS[about].label),
     plural(question_count, '{{count}} question', '{{count}} questions'),
@@ -89,4 +96,7 @@ export const describeForm = ({ about, edition, question_count }: Pick<FormRecord
   );
 
 export const languageOptions = (languages: readonly string[] = []): { value: string; label: string }[] =>
-  languages.map((name, index) => ({ value: String(index), label: name.replace(/\s*\([\w-]+\)$/, '') || t('Default language') }));
+  languages.map((name, index) => ({
+    value: String(index),
+    label: name.replace(/\s*\([\w-]+\)$/, '') || t('Default language'),
+  }));

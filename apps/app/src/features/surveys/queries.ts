@@ -13,21 +13,38 @@ export const useFormHeads = (): FormHead[] | undefined =>
   useLocal(['form heads'], (db) =>
     db
       .selectFrom('forms')
-      .select(['id', 'name', 'about', 'family_id', 'previous_id', 'edition', 'state', 'question_count', 'version', 'updated_at'])
+      .select([
+        'id',
+        'name',
+        'about',
+        'family_id',
+        'previous_id',
+        'edition',
+        'state',
+        'question_count',
+        'version',
+        'updated_at',
+      ])
       .where('deleted_at', 'is', null)
       .orderBy(sql`coalesce(edition, 1e9)`, 'desc')
       .execute(),
   ) ?? undefined;
 
 export const readForm = (db: LocalDb, id: string | undefined): Promise<FormRecord | undefined> =>
-  db.selectFrom('forms').selectAll().where('id', '=', id ?? '').executeTakeFirst();
+  db
+    .selectFrom('forms')
+    .selectAll()
+    .where('id', '=', id ?? '')
+    .executeTakeFirst();
 
 export const SUBJECT_NAME = sql<string | null>`coalesce(
   (select name from producers where id = submissions.producer_id)
     || coalesce(' · ' || (select ref from plots where id = submissions.plot_id), ''),
   (select name from facilities where id = submissions.facility_id), supplier_name)`.as('subject');
 
-export const FILLED_BY = sql<string | null>`(select name from users where id = submissions.user_id)`.as('filled_by');
+export const FILLED_BY = sql<string | null>`(select name from users where id = submissions.user_id)`.as(
+  'filled_by',
+);
 
 export interface Known {
   /** With the plot's producer, by whose id an erasure finds the draft. */
@@ -37,10 +54,22 @@ export interface Known {
 }
 
 export async function readKnown(db: LocalDb, given: Subject): Promise<Known> {
-  const plot = await db.selectFrom('plots').selectAll().where('id', '=', given.plot_id ?? '').executeTakeFirst();
+  const plot = await db
+    .selectFrom('plots')
+    .selectAll()
+    .where('id', '=', given.plot_id ?? '')
+    .executeTakeFirst();
   const subject = { ...given, producer_id: plot?.producer_id ?? given.producer_id };
-  const producer = await db.selectFrom('producers').selectAll().where('id', '=', subject.producer_id ?? '').executeTakeFirst();
-  const site = await db.selectFrom('facilities').selectAll().where('id', '=', given.facility_id ?? '').executeTakeFirst();
+  const producer = await db
+    .selectFrom('producers')
+    .selectAll()
+    .where('id', '=', subject.producer_id ?? '')
+    .executeTakeFirst();
+  const site = await db
+    .selectFrom('facilities')
+    .selectAll()
+    .where('id', '=', given.facility_id ?? '')
+    .executeTakeFirst();
   const name = dotted(producer?.name, plot?.ref, site?.name, given.supplier_name);
   return { subject, name, known: knownOf({ producer, plot, site, supplierName: given.supplier_name }) };
 }

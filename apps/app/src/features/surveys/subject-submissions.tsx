@@ -7,9 +7,17 @@ import { RowsCard } from '~/ui/rows-card';
 import { FILLED_BY, useFormHeads } from './queries';
 
 /** The forms that were filled in about a producer or one of their plots. It shows once there is a form for them. */
-export function SubjectSubmissions({ producerId, plotId }: { producerId: string; plotId?: string }): ReactNode {
+export function SubjectSubmissions({
+  producerId,
+  plotId,
+}: {
+  producerId: string;
+  plotId?: string;
+}): ReactNode {
   const heads = useFormHeads();
-  const offered = heads?.filter(({ about, state }) => state === 'published' && about === (plotId ? 'plot' : 'producer')) ?? [];
+  const offered =
+    heads?.filter(({ about, state }) => state === 'published' && about === (plotId ? 'plot' : 'producer')) ??
+    [];
   const listing = useListing(
     ['submissions about', producerId, plotId],
     (db) =>
@@ -23,11 +31,17 @@ export function SubjectSubmissions({ producerId, plotId }: { producerId: string;
     5,
   );
   if (offered.length === 0 && !listing.total) return null;
-  const query = [`producer=${producerId}`, plotId && `plot=${plotId}`, offered.length === 1 && `form=${offered[0]?.id}`];
+  const query = [
+    `producer=${producerId}`,
+    plotId && `plot=${plotId}`,
+    offered.length === 1 && `form=${offered[0]?.id}`,
+  ];
   return (
     <RowsCard
       title={t('Forms')}
-      action={offered.length > 0 && { label: t('Fill in'), href: `/forms/fill?${query.filter(Boolean).join('&')}` }}
+      action={
+        offered.length > 0 && { label: t('Fill in'), href: `/forms/fill?${query.filter(Boolean).join('&')}` }
+      }
       listing={listing}
       empty={t('No answers yet')}
       item={({ id, form_id, date, filled_by }) => ({

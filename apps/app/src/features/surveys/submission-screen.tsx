@@ -34,13 +34,22 @@ import { describeForm, SUBJECT_LOOKS } from './labels';
 import { FILLED_BY, readForm, SUBJECT_NAME } from './queries';
 
 /** The answers as they were stored, and not worked out again: a reader may lack some that others rest on. */
-function GivenAnswers({ form, answers, language }: { form: Form; answers: Answers; language: string }): ReactNode {
+function GivenAnswers({
+  form,
+  answers,
+  language,
+}: {
+  form: Form;
+  answers: Answers;
+  language: string;
+}): ReactNode {
   const styles = useStyles();
   const textIn = (known: Answers, name: string): string => {
     const text = own(known, name);
     return typeof text === 'string' ? text : '';
   };
-  const say = (words: Words | undefined, known: Answers): string => wordsIn(words, language).replace(REFERENCE, (_, name: string) => textIn(known, name) || '…');
+  const say = (words: Words | undefined, known: Answers): string =>
+    wordsIn(words, language).replace(REFERENCE, (_, name: string) => textIn(known, name) || '…');
 
   function lines({ item, children }: Slot, known: Answers): ReactNode[] {
     const within = (turn: Answers): ReactNode[] => children.flatMap((child) => lines(child, turn));
@@ -48,10 +57,14 @@ function GivenAnswers({ form, answers, language }: { form: Form; answers: Answer
     if (item.type === 'repeat')
       return turnsIn(known, [item.name]).flatMap((turn, index) => {
         const inner = within({ ...known, ...turn });
-        return inner.length === 0 ? [] : (
+        return inner.length === 0 ? (
+          []
+        ) : (
           <Column key={`${item.name} ${index}`} gap={10} style={styles.turn}>
             <Text variant="label" color="primary">
-              {item.label ? `${say(item.label, { ...known, ...turn })} ${index + 1}` : t('Entry {{number}}', { number: index + 1 })}
+              {item.label
+                ? `${say(item.label, { ...known, ...turn })} ${index + 1}`
+                : t('Entry {{number}}', { number: index + 1 })}
             </Text>
             {inner}
           </Column>
@@ -62,13 +75,23 @@ function GivenAnswers({ form, answers, language }: { form: Form; answers: Answer
     return [
       <Column key={item.name} gap={2}>
         <Text variant="small">{label}</Text>
-        {item.type === 'image' || item.type === 'signature' ? <Photo photoKey={text} label={label} /> : <Text variant="strong">{answerText(form, item, text, language)}</Text>}
+        {item.type === 'image' || item.type === 'signature' ? (
+          <Photo photoKey={text} label={label} />
+        ) : (
+          <Text variant="strong">{answerText(form, item, text, language)}</Text>
+        )}
       </Column>,
     ];
   }
   return chaptersOf(form).map(({ title, slots }, index) => {
     const shown = slots.flatMap((slot) => lines(slot, answers));
-    return shown.length > 0 && <Card key={index} title={say(title, answers) || undefined}>{shown}</Card>;
+    return (
+      shown.length > 0 && (
+        <Card key={index} title={say(title, answers) || undefined}>
+          {shown}
+        </Card>
+      )
+    );
   });
 }
 
@@ -79,36 +102,81 @@ function SubmissionDetail({ row, record }: { row: Shown; record: FormRecord }): 
   const [isVoiding, setVoiding] = useState(false);
   const [isOwn, readsAll] = [mayChange(user.roles, user.id, row), readsAllOf(form, user.roles)];
   const restore = useRestore(restoreSubmission, isOwn && row, record.name);
-  const correct = (): Promise<void> => beginCorrection(db, row.id).then(() => router.push(interviewHref(row.id)));
-  const subjectHref = row.plot_id ? `/plots/${row.plot_id}` : row.producer_id ? `/producers/${row.producer_id}` : undefined;
+  const correct = (): Promise<void> =>
+    beginCorrection(db, row.id).then(() => router.push(interviewHref(row.id)));
+  const subjectHref = row.plot_id
+    ? `/plots/${row.plot_id}`
+    : row.producer_id
+      ? `/producers/${row.producer_id}`
+      : undefined;
   return (
     <Screen
       kind="narrow"
       title={row.subject ?? record.name}
       subtitle={dotted(formatDay(row.date), row.filled_by)}
       back={`/forms/${record.id}`}
-      primary={record.state === 'published' && !row.deleted_at && { label: t('Fill in another'), icon: ClipboardPen, href: `/forms/fill?form=${record.id}` }}
+      primary={
+        record.state === 'published' &&
+        !row.deleted_at && {
+          label: t('Fill in another'),
+          icon: ClipboardPen,
+          href: `/forms/fill?form=${record.id}`,
+        }
+      }
       actions={[
-        isOwn && readsAll && !row.deleted_at && { label: t('Correct answers'), icon: Pencil, onPress: () => tryAction(correct) },
-        isOwn && !row.deleted_at && { label: t('Void it'), icon: Ban, destructive: true, onPress: () => setVoiding(true) },
+        isOwn &&
+          readsAll &&
+          !row.deleted_at && { label: t('Correct answers'), icon: Pencil, onPress: () => tryAction(correct) },
+        isOwn &&
+          !row.deleted_at && {
+            label: t('Void it'),
+            icon: Ban,
+            destructive: true,
+            onPress: () => setVoiding(true),
+          },
         restore,
       ]}
     >
       {row.deleted_at ? (
-        <Notice tone="warn" title={t('Void')} action={readsAll ? { label: t('Copy to another subject'), href: `/forms/fill?form=${record.id}&copy=${row.id}` } : undefined}>
+        <Notice
+          tone="warn"
+          title={t('Void')}
+          action={
+            readsAll
+              ? { label: t('Copy to another subject'), href: `/forms/fill?form=${record.id}&copy=${row.id}` }
+              : undefined
+          }
+        >
           {row.reason ?? undefined}
         </Notice>
       ) : (
-        row.corrected_at && <Notice tone="neutral" title={t('Corrected on {{day}}', { day: formatDay(row.corrected_at) })}>{row.reason ?? undefined}</Notice>
+        row.corrected_at && (
+          <Notice tone="neutral" title={t('Corrected on {{day}}', { day: formatDay(row.corrected_at) })}>
+            {row.reason ?? undefined}
+          </Notice>
+        )
       )}
       <Card list>
-        <Item icon={ClipboardList} title={record.name} detail={describeForm(record)} href={`/forms/${record.id}`} />
-        {subjectHref && <Item icon={SUBJECT_LOOKS[record.about].icon} title={row.subject ?? ''} href={subjectHref} />}
+        <Item
+          icon={ClipboardList}
+          title={record.name}
+          detail={describeForm(record)}
+          href={`/forms/${record.id}`}
+        />
+        {subjectHref && (
+          <Item icon={SUBJECT_LOOKS[record.about].icon} title={row.subject ?? ''} href={subjectHref} />
+        )}
       </Card>
       {!readsAll && <Text variant="small">{t('Your role does not show every answer.')}</Text>}
       <GivenAnswers form={form} answers={answersOf(row)} language={row.form_language ?? ''} />
       {isVoiding && (
-        <ReasonDialog label={t('Void it')} text={t('It leaves the charts and the exports. You can restore it.')} command={voidSubmission} data={{ id: row.id }} onClose={() => setVoiding(false)} />
+        <ReasonDialog
+          label={t('Void it')}
+          text={t('It leaves the charts and the exports. You can restore it.')}
+          command={voidSubmission}
+          data={{ id: row.id }}
+          onClose={() => setVoiding(false)}
+        />
       )}
     </Screen>
   );
@@ -117,7 +185,12 @@ function SubmissionDetail({ row, record }: { row: Shown; record: FormRecord }): 
 export function SubmissionScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const found = useLocal(['submission', id], async (db) => {
-    const row = await db.selectFrom('submissions').selectAll().select([SUBJECT_NAME, FILLED_BY]).where('id', '=', id).executeTakeFirst();
+    const row = await db
+      .selectFrom('submissions')
+      .selectAll()
+      .select([SUBJECT_NAME, FILLED_BY])
+      .where('id', '=', id)
+      .executeTakeFirst();
     const record = await readForm(db, row?.form_id);
     return row && record && { row, record };
   });

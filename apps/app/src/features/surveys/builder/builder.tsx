@@ -33,20 +33,50 @@ type Work = Pick<FormRecord, 'name' | 'about' | 'definition'> & { base_version: 
 
 const draftName = (id: string): string => `form ${id}`;
 
-function LanguageDialog({ onAdd, onClose }: { onAdd: (name: string) => void; onClose: () => void }): ReactNode {
+function LanguageDialog({
+  onAdd,
+  onClose,
+}: {
+  onAdd: (name: string) => void;
+  onClose: () => void;
+}): ReactNode {
   const [name, setName] = useState('');
   return (
-    <Dialog title={t('Add a language')} onClose={onClose} primary={{ label: t('Add a language'), disabled: !name.trim(), onPress: () => (onAdd(name.trim()), onClose()) }}>
-      <Input autoFocus label={t('Language')} placeholder="Français (fr)" maxLength={60} value={name} onChangeText={setName} />
+    <Dialog
+      title={t('Add a language')}
+      onClose={onClose}
+      primary={{
+        label: t('Add a language'),
+        disabled: !name.trim(),
+        onPress: () => (onAdd(name.trim()), onClose()),
+      }}
+    >
+      <Input
+        autoFocus
+        label={t('Language')}
+        placeholder="Français (fr)"
+        maxLength={60}
+        value={name}
+        onChangeText={setName}
+      />
     </Dialog>
   );
 }
 
-function Workbench({ record, kept, published }: { record: FormRecord; kept: Work | undefined; published: ReadonlySet<string> }): ReactNode {
+function Workbench({
+  record,
+  kept,
+  published,
+}: {
+  record: FormRecord;
+  kept: Work | undefined;
+  published: ReadonlySet<string>;
+}): ReactNode {
   const [device, styles, { hasPanes, isWide }, { id }] = [useDevice(), useStyles(), useLayout(), record];
   const [work, setWork] = useState(kept);
   const { name, about, definition } = work ?? record;
-  const edit = (patch: Partial<Work>): void => setWork({ name, about, definition, base_version: work?.base_version ?? record.version, ...patch });
+  const edit = (patch: Partial<Work>): void =>
+    setWork({ name, about, definition, base_version: work?.base_version ?? record.version, ...patch });
   useEffect(() => {
     if (work) void tryAction(() => writeDraft(device.db, draftName(id), work));
   }, [device, id, work]);
@@ -56,29 +86,59 @@ function Workbench({ record, kept, published }: { record: FormRecord; kept: Work
   const [tab, setTab] = useState<'build' | 'preview'>('build');
   const [isAddingLanguage, setAddingLanguage] = useState(false);
   const [form, { languages = [''] }] = [compileForm(definition), definition];
-  const previewed = { form: useDeferredValue(form), selected: useDeferredValue(selected), language: languages[spoken] };
+  const previewed = {
+    form: useDeferredValue(form),
+    selected: useDeferredValue(selected),
+    language: languages[spoken],
+  };
   const archive = useArchive(formCommands.archive, record, name, () => goBack('/forms'));
 
   async function save(): Promise<void> {
-    if (work) await device.run(formCommands.update, { id, ...work, merge: true }, (db) => deleteDraft(db, draftName(id)));
+    if (work)
+      await device.run(formCommands.update, { id, ...work, merge: true }, (db) =>
+        deleteDraft(db, draftName(id)),
+      );
     setWork(undefined);
   }
   async function publish(): Promise<void> {
     const text = t('It can then be filled in, and no longer changed. Later changes make a new version.');
     if (!(await confirm({ title: t('Publish {{name}}?', { name }), text, yes: t('Publish') }))) return;
-    await tryAction(() => save().then(() => device.run(publishForm, { id })), t('{{name}} is published.', { name }));
+    await tryAction(
+      () => save().then(() => device.run(publishForm, { id })),
+      t('{{name}} is published.', { name }),
+    );
   }
   const drop = (): Promise<void> => (setWork(undefined), writeDraft(device.db, draftName(id), {}));
 
   const build = (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.build, !isWide && styles.inset]}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.build, !isWide && styles.inset]}
+    >
       <Card>
-        <Input label={t('Name')} maxLength={200} value={name} onChangeText={(typed) => edit({ name: typed })} />
-        {!record.previous_id && <Choice label={t('About')} options={optionsOf(SUBJECT_LOOKS)} value={about} onChange={(kind) => edit({ about: kind ?? about })} />}
+        <Input
+          label={t('Name')}
+          maxLength={200}
+          value={name}
+          onChangeText={(typed) => edit({ name: typed })}
+        />
+        {!record.previous_id && (
+          <Choice
+            label={t('About')}
+            options={optionsOf(SUBJECT_LOOKS)}
+            value={about}
+            onChange={(kind) => edit({ about: kind ?? about })}
+          />
+        )}
         <Row wrap align="flex-end">
           {languages.length > 1 && (
             <Column fill style={styles.language}>
-              <Picker label={t('Language')} options={languageOptions(languages)} value={String(spoken)} onChange={(index) => setSpoken(Number(index))} />
+              <Picker
+                label={t('Language')}
+                options={languageOptions(languages)}
+                value={String(spoken)}
+                onChange={(index) => setSpoken(Number(index))}
+              />
             </Column>
           )}
           <Button kind="quiet" label={t('Add a language')} onPress={() => setAddingLanguage(true)} />
@@ -87,9 +147,19 @@ function Workbench({ record, kept, published }: { record: FormRecord; kept: Work
       <AttachedLists form={form} onChange={(files) => edit({ definition: { ...definition, files } })} />
       {/* While an item is open its own problems show under it, and nothing above it moves. */}
       {selected === undefined && (
-        <Flaws stops title={t('To put right before publishing')} flaws={form.problems} onOpen={(flaw) => setSelected(definition.items.findLastIndex((item) => item.name === flaw.name))} />
+        <Flaws
+          stops
+          title={t('To put right before publishing')}
+          flaws={form.problems}
+          onOpen={(flaw) => setSelected(definition.items.findLastIndex((item) => item.name === flaw.name))}
+        />
       )}
-      <Outline {...{ form, about, selected, published }} language={spoken > 0 ? (languages[spoken] ?? '') : ''} onSelect={setSelected} onChange={(changed) => edit({ definition: changed })} />
+      <Outline
+        {...{ form, about, selected, published }}
+        language={spoken > 0 ? (languages[spoken] ?? '') : ''}
+        onSelect={setSelected}
+        onChange={(changed) => edit({ definition: changed })}
+      />
     </ScrollView>
   );
 
@@ -99,8 +169,23 @@ function Workbench({ record, kept, published }: { record: FormRecord; kept: Work
       title={name || t('New form')}
       subtitle={dotted(t('Draft'), work && t('Changes are on this device only'))}
       back="/forms"
-      primary={tab === 'build' && { label: t('Publish'), onPress: form.problems.length > 0 ? () => (setSelected(undefined), tryAction(() => save().then(() => device.run(publishForm, { id })))) : publish }}
-      actions={[work && { label: t('Save draft'), onPress: () => tryAction(save, t('The draft is saved.')) }, work && { label: t('Drop changes'), onPress: () => tryAction(drop) }, archive]}
+      primary={
+        tab === 'build' && {
+          label: t('Publish'),
+          onPress:
+            form.problems.length > 0
+              ? () => (
+                  setSelected(undefined),
+                  tryAction(() => save().then(() => device.run(publishForm, { id })))
+                )
+              : publish,
+        }
+      }
+      actions={[
+        work && { label: t('Save draft'), onPress: () => tryAction(save, t('The draft is saved.')) },
+        work && { label: t('Drop changes'), onPress: () => tryAction(drop) },
+        archive,
+      ]}
     >
       {hasPanes ? (
         <Row fill gap={24} align="stretch">
@@ -117,7 +202,14 @@ function Workbench({ record, kept, published }: { record: FormRecord; kept: Work
       ) : (
         <>
           <Column style={!isWide && styles.inset}>
-            <Tabs options={[{ value: 'build', label: t('Questions') }, { value: 'preview', label: t('Preview') }]} value={tab} onChange={setTab} />
+            <Tabs
+              options={[
+                { value: 'build', label: t('Questions') },
+                { value: 'preview', label: t('Preview') },
+              ]}
+              value={tab}
+              onChange={setTab}
+            />
           </Column>
           {tab === 'build' ? build : <Preview {...previewed} />}
         </>
@@ -125,7 +217,10 @@ function Workbench({ record, kept, published }: { record: FormRecord; kept: Work
       {isAddingLanguage && (
         <LanguageDialog
           onClose={() => setAddingLanguage(false)}
-          onAdd={(added) => (edit({ definition: { ...definition, languages: [...new Set([...languages, added])] } }), setSpoken([...languages, added].indexOf(added)))}
+          onAdd={(added) => (
+            edit({ definition: { ...definition, languages: [...new Set([...languages, added])] } }),
+            setSpoken([...languages, added].indexOf(added))
+          )}
         />
       )}
     </Screen>
@@ -134,9 +229,15 @@ function Workbench({ record, kept, published }: { record: FormRecord; kept: Work
 
 export function Builder({ record }: { record: FormRecord }): ReactNode {
   const found = useLocal(['form work', record.id], async (db) => {
-    const { items = [], lists = {} } = (await readForm(db, record.previous_id ?? undefined))?.definition ?? {};
-    const choices = Object.entries(lists).flatMap(([list, each]) => each.map(({ name }) => `${list} ${name}`));
-    return { kept: (await readDraft(db, draftName(record.id))) as Work | undefined, published: new Set([...items.map(({ name }) => name), ...choices]) };
+    const { items = [], lists = {} } =
+      (await readForm(db, record.previous_id ?? undefined))?.definition ?? {};
+    const choices = Object.entries(lists).flatMap(([list, each]) =>
+      each.map(({ name }) => `${list} ${name}`),
+    );
+    return {
+      kept: (await readDraft(db, draftName(record.id))) as Work | undefined,
+      published: new Set([...items.map(({ name }) => name), ...choices]),
+    };
   });
   return found ? <Workbench record={record} {...found} /> : <Loading />;
 }
@@ -146,5 +247,11 @@ const useStyles = makeStyles((colors) => ({
   inset: { paddingHorizontal: 16 },
   language: { minWidth: 180 },
   phone: { width: 390 },
-  frame: { overflow: 'hidden', borderWidth: 6, borderColor: colors.forest, borderRadius: 22, backgroundColor: colors.surface },
+  frame: {
+    overflow: 'hidden',
+    borderWidth: 6,
+    borderColor: colors.forest,
+    borderRadius: 22,
+    backgroundColor: colors.surface,
+  },
 }));

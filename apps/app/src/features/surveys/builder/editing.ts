@@ -15,4 +15,7 @@ export interface Editing {
   onChange: (definition: Definition) => void;
 }
 
-export const withWords = (words: Words | undefined, language: string, text: string): Words => ({ ...words, [language]: text });
+export const withWords = (words: Words | undefined, language: string, text: string): Words => ({
+  ...words,
+  [language]: text,
+});

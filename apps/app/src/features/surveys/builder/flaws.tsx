@@ -38,18 +38,34 @@ export function Flaws({ title, flaws, stops, onOpen }: Props): ReactNode {
           onPress={onOpen && (() => onOpen(flaw))}
         />
       ))}
-      {flaws.length > limit && <Button kind="quiet" label={t('Show more ({{count}} left)', { count: flaws.length - limit })} onPress={() => setLimit(limit + 100)} />}
+      {flaws.length > limit && (
+        <Button
+          kind="quiet"
+          label={t('Show more ({{count}} left)', { count: flaws.length - limit })}
+          onPress={() => setLimit(limit + 100)}
+        />
+      )}
     </Card>
   );
 }
 
 /** The lists that a form needs or has. A file is attached under the name that the form asks for, whatever its own. */
-export function AttachedLists({ form: { definition, missingFiles }, onChange }: { form: Form; onChange: (files: Definition['files']) => void }): ReactNode {
+export function AttachedLists({
+  form: { definition, missingFiles },
+  onChange,
+}: {
+  form: Form;
+  onChange: (files: Definition['files']) => void;
+}): ReactNode {
   const names = [...missingFiles, ...Object.keys(definition.files ?? {})].sort();
   if (names.length === 0) return null;
   async function attach(name: string): Promise<void> {
     const file = await pickFile();
-    if (file) onChange({ ...definition.files, [fileKey(name)]: await (await loadFormats()).readFormList(await file.read(), file.name) });
+    if (file)
+      onChange({
+        ...definition.files,
+        [fileKey(name)]: await (await loadFormats()).readFormList(await file.read(), file.name),
+      });
   }
   return (
     <Card list title={t('Attached lists')}>
@@ -61,7 +77,12 @@ export function AttachedLists({ form: { definition, missingFiles }, onChange }: 
             icon={Paperclip}
             title={`${name}.csv`}
             detail={rows === undefined ? t('Missing') : plural(rows, '{{count}} row', '{{count}} rows')}
-            trailing={<Button label={rows === undefined ? t('Attach') : t('Replace')} onPress={() => tryAction(() => attach(name))} />}
+            trailing={
+              <Button
+                label={rows === undefined ? t('Attach') : t('Replace')}
+                onPress={() => tryAction(() => attach(name))}
+              />
+            }
           />
         );
       })}

@@ -26,7 +26,17 @@ type Shown = Progress & { chapter: Chapter; index: number; title: string };
 /** From this width on, the list of chapters stands beside the questions. */
 const LIST_BESIDE_FROM = 860;
 
-function ChapterList({ shown, current, marksFaults, onPick }: { shown: Shown[]; current: Shown; marksFaults: boolean; onPick: (index: number) => void }): ReactNode {
+function ChapterList({
+  shown,
+  current,
+  marksFaults,
+  onPick,
+}: {
+  shown: Shown[];
+  current: Shown;
+  marksFaults: boolean;
+  onPick: (index: number) => void;
+}): ReactNode {
   return shown.map(({ index, title, asked, answered, faulty }) => {
     const isDone = faulty.length === 0 && (answered > 0 || index < current.index);
     const isFaulty = faulty.length > 0 && (marksFaults || index < current.index);
@@ -35,7 +45,12 @@ function ChapterList({ shown, current, marksFaults, onPick }: { shown: Shown[]; 
         key={index}
         title={title}
         detail={asked > 0 ? t('{{answered}} of {{asked}} answered', { answered, asked }) : undefined}
-        leading={<Icon glyph={isFaulty ? CircleAlert : isDone ? CircleCheck : Circle} color={isFaulty ? 'bad' : isDone ? 'good' : 'border'} />}
+        leading={
+          <Icon
+            glyph={isFaulty ? CircleAlert : isDone ? CircleCheck : Circle}
+            color={isFaulty ? 'bad' : isDone ? 'good' : 'border'}
+          />
+        }
         isSelected={index === current.index}
         onPress={() => onPick(index)}
       />
@@ -68,12 +83,22 @@ export function Chapters({ filling, chapter, onChapter, onChange, finish }: Prop
   // A new object for each try to go on, so that each scrolls to the first fault again.
   const [check, setCheck] = useState<{ chapter: number; isOfAll: boolean }>();
 
-  const [scroller, page, marks] = [useRef<ComponentRef<typeof ScrollView>>(null), useRef<Mark>(null), useRef(new Set<Mark>())];
-  const mark = useCallback((view: Mark) => (marks.current.add(view), () => void marks.current.delete(view)), [marks]);
+  const [scroller, page, marks] = [
+    useRef<ComponentRef<typeof ScrollView>>(null),
+    useRef<Mark>(null),
+    useRef(new Set<Mark>()),
+  ];
+  const mark = useCallback(
+    (view: Mark) => (marks.current.add(view), () => void marks.current.delete(view)),
+    [marks],
+  );
   useEffect(() => {
     if (!check || !page.current) return;
-    const topOf = (view: Mark): Promise<number> => new Promise((resolve) => view.measureLayout(page.current as Mark, (_, top) => resolve(top)));
-    void Promise.all([...marks.current].map(topOf)).then((tops) => tops.length > 0 && scroller.current?.scrollTo({ y: Math.min(...tops) - 16 }));
+    const topOf = (view: Mark): Promise<number> =>
+      new Promise((resolve) => view.measureLayout(page.current as Mark, (_, top) => resolve(top)));
+    void Promise.all([...marks.current].map(topOf)).then(
+      (tops) => tops.length > 0 && scroller.current?.scrollTo({ y: Math.min(...tops) - 16 }),
+    );
   }, [check, marks, page, scroller]);
 
   if (!current) return <Notice tone="neutral">{t('The form has no questions.')}</Notice>;
@@ -86,24 +111,32 @@ export function Chapters({ filling, chapter, onChapter, onChange, finish }: Prop
     if (stop ?? after) onChapter((stop ?? after)?.index ?? index);
     else if (!filling.failure) void finish.onPress?.();
   }
-  const list = <ChapterList {...{ shown, current }} marksFaults={Boolean(check?.isOfAll)} onPick={(index) => (setListOpen(false), onChapter(index))} />;
+  const list = (
+    <ChapterList
+      {...{ shown, current }}
+      marksFaults={Boolean(check?.isOfAll)}
+      onPick={(index) => (setListOpen(false), onChapter(index))}
+    />
+  );
   const isBeside = width >= LIST_BESIDE_FROM && shown.length > 1;
 
   return (
     <Row fill gap={16} align="stretch" onLayout={onLayout}>
-      {isBeside && (
-        <ScrollView style={[styles.sheet, styles.list]}>{list}</ScrollView>
-      )}
+      {isBeside && <ScrollView style={[styles.sheet, styles.list]}>{list}</ScrollView>}
       <Column fill style={[styles.sheet, styles.main, width < 500 && styles.flush]}>
         <Column gap={8} style={styles.head}>
           <Row>
             <Column fill>
-              <Text variant="small">{t('Chapter {{number}} of {{total}}', { number: place + 1, total: shown.length })}</Text>
+              <Text variant="small">
+                {t('Chapter {{number}} of {{total}}', { number: place + 1, total: shown.length })}
+              </Text>
               <Heading aria-live="polite" numberOfLines={2}>
                 {current.title}
               </Heading>
             </Column>
-            {!isBeside && shown.length > 1 && <IconButton label={t('Chapters')} icon={List} onPress={() => setListOpen(true)} />}
+            {!isBeside && shown.length > 1 && (
+              <IconButton label={t('Chapters')} icon={List} onPress={() => setListOpen(true)} />
+            )}
           </Row>
           <Meter share={(place + current.answered / Math.max(current.asked, 1)) / shown.length} />
         </Column>
@@ -111,20 +144,37 @@ export function Chapters({ filling, chapter, onChapter, onChange, finish }: Prop
           <View ref={page} collapsable={false} style={styles.page}>
             {filling.failure && <Notice tone="bad">{sayFlaw(filling.failure, t)}</Notice>}
             <FaultMarks value={mark}>
-              {group && <Questions group={group} slots={current.chapter.slots} showsMissing={isChecked} onChange={onChange} />}
+              {group && (
+                <Questions
+                  group={group}
+                  slots={current.chapter.slots}
+                  showsMissing={isChecked}
+                  onChange={onChange}
+                />
+              )}
             </FaultMarks>
           </View>
         </ScrollView>
         <Column gap={8} style={styles.foot}>
           {isChecked && current.faulty.length > 0 && (
             <Text role="status" variant="label" color="bad">
-              {plural(current.faulty.length, '{{count}} answer here is missing or not allowed.', '{{count}} answers here are missing or not allowed.')}
+              {plural(
+                current.faulty.length,
+                '{{count}} answer here is missing or not allowed.',
+                '{{count}} answers here are missing or not allowed.',
+              )}
             </Text>
           )}
           <Row>
-            {before && <Button label={t('Previous')} icon={ArrowLeft} onPress={() => onChapter(before.index)} />}
+            {before && (
+              <Button label={t('Previous')} icon={ArrowLeft} onPress={() => onChapter(before.index)} />
+            )}
             <Column fill>
-              <Button kind="primary" {...(after ? { label: t('Next') } : finish)} onPress={() => goOn(current)} />
+              <Button
+                kind="primary"
+                {...(after ? { label: t('Next') } : finish)}
+                onPress={() => goOn(current)}
+              />
             </Column>
           </Row>
         </Column>
@@ -139,7 +189,12 @@ export function Chapters({ filling, chapter, onChapter, onChange, finish }: Prop
 }
 
 const useStyles = makeStyles((colors) => ({
-  sheet: { borderWidth: 1, borderColor: colors.line, borderRadius: radius.card, backgroundColor: colors.surface },
+  sheet: {
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
   list: { flexGrow: 0, width: 300 },
   main: { maxWidth: 720, overflow: 'hidden' },
   flush: { borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0, borderBottomWidth: 0 },

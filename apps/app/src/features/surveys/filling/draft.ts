@@ -23,7 +23,8 @@ export interface Interview {
 
 export const draftName = (id: string): string => `submission ${id}`;
 
-export const keepInterview = (db: LocalDb, interview: Interview): Promise<void> => writeDraft(db, draftName(interview.id), { ...interview });
+export const keepInterview = (db: LocalDb, interview: Interview): Promise<void> =>
+  writeDraft(db, draftName(interview.id), { ...interview });
 
 export async function readInterviews(db: LocalDb, id = '%'): Promise<Interview[]> {
   const rows = await db.selectFrom('drafts').select('data').where('name', 'like', draftName(id)).execute();

@@ -1,3 +1,4 @@
+import { readSettings } from '@trace/device/storage/settings';
 import type { Entry, LocalDb } from '@trace/device/storage/tables';
 import { answersOf, joinAnswers } from '@trace/domain/forms/classes';
 import type { Answers } from '@trace/domain/forms/definition';
@@ -33,8 +34,10 @@ import { Unfinished } from './unfinished';
 type Params = Partial<Record<'draft' | 'form' | 'producer' | 'plot' | 'copy', string>>;
 
 function Start({ params }: { params: Params }): ReactNode {
-  const [{ db, owner }, { org, user }, spoken] = [useDevice(), useWorkplace(), useLanguage()];
-  const offered = useFormHeads()?.filter(({ id, state }) => state === 'published' || (params.copy && id === params.form));
+  const [{ db }, { org, user }, spoken] = [useDevice(), useWorkplace(), useLanguage()];
+  const offered = useFormHeads()?.filter(
+    ({ id, state }) => state === 'published' || (params.copy && id === params.form),
+  );
   const [formId, setFormId] = useState(params.form ?? null);
   const [subject, setSubject] = useState<Subject>({ producer_id: params.producer, plot_id: params.plot });
   const form = offered?.find(({ id }) => id === formId);
@@ -43,7 +46,11 @@ function Start({ params }: { params: Params }): ReactNode {
   async function begin(): Promise<void> {
     const [id, { definition, id: form_id }] = [newId(), (await readForm(db, form?.id)) as FormRecord];
     const { name, known, ...found } = await readKnown(db, subject);
-    const copied = await db.selectFrom('submissions').selectAll().where('id', '=', params.copy ?? '').executeTakeFirst();
+    const copied = await db
+      .selectFrom('submissions')
+      .selectAll()
+      .where('id', '=', params.copy ?? '')
+      .executeTakeFirst();
     const language = definition.languages?.find((each) => each.includes(`(${spoken})`));
     await keepInterview(db, {
       id,
@@ -51,7 +58,14 @@ function Start({ params }: { params: Params }): ReactNode {
       subject: found.subject,
       subjectName: name,
       date: copied?.date ?? dayIn(org.time_zone, new Date().toISOString()),
-      setting: { now: wallClock(new Date()), seed: id, language, known, deviceId: owner.deviceId, userName: user.name },
+      setting: {
+        now: wallClock(new Date()),
+        seed: id,
+        language,
+        known,
+        deviceId: (await readSettings(db)).device_id,
+        userName: user.name,
+      },
       answers: copied ? answersOf(copied) : {},
       chapter: 0,
     });
@@ -62,7 +76,11 @@ function Start({ params }: { params: Params }): ReactNode {
       kind="form"
       title={t('Fill in a form')}
       back="/forms"
-      primary={{ label: t('Begin'), disabled: !kind || !subject[kind.needed]?.trim(), onPress: () => tryAction(begin) }}
+      primary={{
+        label: t('Begin'),
+        disabled: !kind || !subject[kind.needed]?.trim(),
+        onPress: () => tryAction(begin),
+      }}
     >
       <Card>
         <Picker
@@ -72,7 +90,9 @@ function Start({ params }: { params: Params }): ReactNode {
           onChange={setFormId}
         />
         {kind && <kind.Fields value={subject} onChange={setSubject} />}
-        <Text variant="small">{t('Each answer is kept on this device at once. You can stop, and go on later without a signal.')}</Text>
+        <Text variant="small">
+          {t('Each answer is kept on this device at once. You can stop, and go on later without a signal.')}
+        </Text>
       </Card>
       <Unfinished familyId={form?.family_id} />
     </Screen>
@@ -115,8 +135,15 @@ export async function beginCorrection(db: LocalDb, id: string, entry?: Entry): P
     subject,
     subjectName: name,
     date: whole.date ?? '',
-    setting: { now: whole.filled_at ?? wallClock(new Date()), seed: id, language: whole.form_language ?? undefined, isFinished: true },
-    answers: sent ? joinAnswers([sent.answers, sent.answers_open, sent.answers_commercial] as Answers[]) : answersOf(stored ?? {}),
+    setting: {
+      now: whole.filled_at ?? wallClock(new Date()),
+      seed: id,
+      language: whole.form_language ?? undefined,
+      isFinished: true,
+    },
+    answers: sent
+      ? joinAnswers([sent.answers, sent.answers_open, sent.answers_commercial] as Answers[])
+      : answersOf(stored ?? {}),
     chapter: 0,
     isCorrection: !entry || entry.type === correctSubmission.type,
     entryId: entry?.id,

@@ -23,14 +23,17 @@ import { draftName, keepInterview, type Interview } from './draft';
 
 export function Runner({ record, opened }: { record: FormRecord; opened: Interview }): ReactNode {
   const [device, { id, isCorrection, entryId }] = [useDevice(), opened];
-  const [filling, setFilling] = useState(() => new Filling(compileForm(record.definition), opened.answers, opened.setting));
+  const [filling, setFilling] = useState(
+    () => new Filling(compileForm(record.definition), opened.answers, opened.setting),
+  );
   const [chapter, setChapter] = useState(opened.chapter);
   const [asking, setAsking] = useState<'language' | 'reason'>();
   const [reason, setReason] = useState('');
   const isOver = useRef(false);
   useEffect(() => {
     const { answers, setting } = filling;
-    if (!isOver.current) void tryAction(() => keepInterview(device.db, { ...opened, answers, setting, chapter }));
+    if (!isOver.current)
+      void tryAction(() => keepInterview(device.db, { ...opened, answers, setting, chapter }));
   }, [device, opened, filling, chapter]);
 
   async function send(): Promise<void> {
@@ -38,12 +41,19 @@ export function Runner({ record, opened }: { record: FormRecord; opened: Intervi
     // In one commit, or a crash in between would offer a saved form again as a draft.
     const forget = (db: LocalDb): Promise<void> => deleteDraft(db, draftName(id));
     if (entryId) {
-      await device.correct(entryId, { ...answers, ...(isCorrection ? { reason } : { filled_at: filling.setting.now }) });
+      await device.correct(entryId, {
+        ...answers,
+        ...(isCorrection ? { reason } : { filled_at: filling.setting.now }),
+      });
       await forget(device.db);
     } else if (isCorrection) await device.run(correctSubmission, { id, ...answers, reason }, forget);
     else {
       const { form_id, subject, date } = opened;
-      await device.run(recordSubmission, { id, form_id, ...subject, date, filled_at: filling.setting.now, ...answers }, forget);
+      await device.run(
+        recordSubmission,
+        { id, form_id, ...subject, date, filled_at: filling.setting.now, ...answers },
+        forget,
+      );
     }
   }
   async function save(): Promise<void> {
@@ -54,7 +64,11 @@ export function Runner({ record, opened }: { record: FormRecord; opened: Intervi
     else router.replace(`/submissions/${id}`);
   }
   async function discard(): Promise<void> {
-    const question = { title: t('Discard these answers?'), text: t('What has not been saved is lost.'), yes: t('Discard') };
+    const question = {
+      title: t('Discard these answers?'),
+      text: t('What has not been saved is lost.'),
+      yes: t('Discard'),
+    };
     if (!(await confirm({ ...question, destructive: true }))) return;
     isOver.current = true;
     if (await tryAction(() => writeDraft(device.db, draftName(id), {}))) goBack('/forms');
@@ -62,7 +76,13 @@ export function Runner({ record, opened }: { record: FormRecord; opened: Intervi
   const { languages = [] } = record.definition;
   function speak(index: string | null): void {
     const now = filling.setting.isFinished ? filling.setting.now : wallClock(new Date());
-    setFilling(new Filling(filling.form, filling.answers, { ...filling.setting, now, language: languages[Number(index)] }));
+    setFilling(
+      new Filling(filling.form, filling.answers, {
+        ...filling.setting,
+        now,
+        language: languages[Number(index)],
+      }),
+    );
   }
 
   return (
@@ -72,7 +92,11 @@ export function Runner({ record, opened }: { record: FormRecord; opened: Intervi
       subtitle={opened.subjectName}
       back="/forms"
       actions={[
-        languages.length > 1 && { label: t('Language'), icon: Languages, onPress: () => setAsking('language') },
+        languages.length > 1 && {
+          label: t('Language'),
+          icon: Languages,
+          onPress: () => setAsking('language'),
+        },
         { label: t('Discard these answers'), icon: Trash, destructive: true, onPress: discard },
       ]}
     >
@@ -80,13 +104,31 @@ export function Runner({ record, opened }: { record: FormRecord; opened: Intervi
         {...{ filling, chapter }}
         onChange={setFilling}
         onChapter={setChapter}
-        finish={{ label: t('Save answers'), icon: Check, onPress: isCorrection ? () => setAsking('reason') : save }}
+        finish={{
+          label: t('Save answers'),
+          icon: Check,
+          onPress: isCorrection ? () => setAsking('reason') : save,
+        }}
       />
       {asking === 'language' && (
-        <OptionsDialog title={t('Language')} options={languageOptions(languages)} value={String(languages.indexOf(filling.language))} onPick={speak} onClose={() => setAsking(undefined)} />
+        <OptionsDialog
+          title={t('Language')}
+          options={languageOptions(languages)}
+          value={String(languages.indexOf(filling.language))}
+          onPick={speak}
+          onClose={() => setAsking(undefined)}
+        />
       )}
       {asking === 'reason' && (
-        <Dialog title={t('Correct answers')} onClose={() => setAsking(undefined)} primary={{ label: t('Correct answers'), disabled: !reason.trim(), onPress: () => (setAsking(undefined), save()) }}>
+        <Dialog
+          title={t('Correct answers')}
+          onClose={() => setAsking(undefined)}
+          primary={{
+            label: t('Correct answers'),
+            disabled: !reason.trim(),
+            onPress: () => (setAsking(undefined), save()),
+          }}
+        >
           <Input label={t('Reason')} multiline maxLength={4000} value={reason} onChangeText={setReason} />
         </Dialog>
       )}

@@ -16,30 +16,60 @@ interface Props {
 }
 
 const OfProducer = ({ value, onChange }: Props): ReactNode => (
-  <ProducerPicker label={t('Producer')} value={value.producer_id} onChange={(producer_id) => onChange({ producer_id })} />
+  <ProducerPicker
+    label={t('Producer')}
+    value={value.producer_id}
+    onChange={(producer_id) => onChange({ producer_id })}
+  />
 );
 
 function OfPlot({ value, onChange }: Props): ReactNode {
   const plots = useLocal(['plots to ask about', value.producer_id], (db) =>
-    db.selectFrom('plots').select(['id', 'ref', 'area_ha']).where('producer_id', '=', value.producer_id ?? '').where('deleted_at', 'is', null).execute(),
+    db
+      .selectFrom('plots')
+      .select(['id', 'ref', 'area_ha'])
+      .where('producer_id', '=', value.producer_id ?? '')
+      .where('deleted_at', 'is', null)
+      .execute(),
   );
-  const options = plots?.map(({ id, ref, area_ha }) => ({ value: id, label: dotted(ref, formatHectares(area_ha)) }));
+  const options = plots?.map(({ id, ref, area_ha }) => ({
+    value: id,
+    label: dotted(ref, formatHectares(area_ha)),
+  }));
   return (
     <>
       <OfProducer {...{ value, onChange }} />
-      {value.producer_id && <Picker label={t('Plot')} options={options} value={value.plot_id} onChange={(plot_id) => onChange({ ...value, plot_id })} />}
+      {value.producer_id && (
+        <Picker
+          label={t('Plot')}
+          options={options}
+          value={value.plot_id}
+          onChange={(plot_id) => onChange({ ...value, plot_id })}
+        />
+      )}
     </>
   );
 }
 
 function OfSite({ value, onChange }: Props): ReactNode {
   const options = namedOptions(useWorkplace().ownFacilities);
-  return <Picker label={t('Site')} options={options} value={value.facility_id} onChange={(facility_id) => onChange({ facility_id })} />;
+  return (
+    <Picker
+      label={t('Site')}
+      options={options}
+      value={value.facility_id}
+      onChange={(facility_id) => onChange({ facility_id })}
+    />
+  );
 }
 
 function OfSupplier({ value, onChange }: Props): ReactNode {
-  const partners = useLocal(['partners to ask about'], (db) => db.selectFrom('partners').select(['partner_org_id', 'name']).where('deleted_at', 'is', null).execute());
-  const options = (partners ?? []).flatMap(({ partner_org_id, name }) => (name ? { value: partner_org_id, label: name } : []));
+  const partners = useLocal(['partners to ask about'], (db) =>
+    db.selectFrom('partners').select(['partner_org_id', 'name']).where('deleted_at', 'is', null).execute(),
+  );
+  const options = (partners ?? []).flatMap(({ partner_org_id, name }) =>
+    name ? { value: partner_org_id, label: name } : [],
+  );
   return (
     <>
       {options.length > 0 && (
@@ -48,16 +78,31 @@ function OfSupplier({ value, onChange }: Props): ReactNode {
           label={t('Partner')}
           options={options}
           value={value.partner_org_id}
-          onChange={(id) => onChange({ partner_org_id: id, supplier_name: options.find((option) => option.value === id)?.label })}
+          onChange={(id) =>
+            onChange({
+              partner_org_id: id,
+              supplier_name: options.find((option) => option.value === id)?.label,
+            })
+          }
         />
       )}
-      {!value.partner_org_id && <Input label={t('Supplier')} maxLength={200} value={value.supplier_name ?? ''} onChangeText={(supplier_name) => onChange({ supplier_name })} />}
+      {!value.partner_org_id && (
+        <Input
+          label={t('Supplier')}
+          maxLength={200}
+          value={value.supplier_name ?? ''}
+          onChangeText={(supplier_name) => onChange({ supplier_name })}
+        />
+      )}
     </>
   );
 }
 
 /** For each kind of subject, how one is chosen, and the field that must then be set. */
-export const SUBJECT_FIELDS: Record<SubjectKind, { Fields: (props: Props) => ReactNode; needed: keyof Subject }> = {
+export const SUBJECT_FIELDS: Record<
+  SubjectKind,
+  { Fields: (props: Props) => ReactNode; needed: keyof Subject }
+> = {
   producer: { Fields: OfProducer, needed: 'producer_id' },
   plot: { Fields: OfPlot, needed: 'plot_id' },
   site: { Fields: OfSite, needed: 'facility_id' },

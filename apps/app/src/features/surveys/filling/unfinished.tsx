@@ -18,7 +18,13 @@ export function Unfinished({ familyId }: { familyId?: string }): ReactNode {
   return (
     <Card list title={t('Unfinished on this device')}>
       {drafts.map(({ id, subjectName, form, date }) => (
-        <Item key={id} icon={ClipboardPen} title={subjectName} detail={dotted(form?.name, date && formatDay(date))} href={interviewHref(id)} />
+        <Item
+          key={id}
+          icon={ClipboardPen}
+          title={subjectName}
+          detail={dotted(form?.name, date && formatDay(date))}
+          href={interviewHref(id)}
+        />
       ))}
     </Card>
   );

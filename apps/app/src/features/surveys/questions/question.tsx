@@ -1,7 +1,15 @@
 import type { Choice, ItemType, QuestionType } from '@trace/domain/forms/definition';
 import { isSelect } from '@trace/domain/forms/definition';
 import type { Field } from '@trace/domain/forms/field';
-import { createContext, memo, use, useState, type ComponentRef, type ReactNode, type RefCallback } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+  type RefCallback,
+} from 'react';
 import { View } from 'react-native';
 import { PhotosInput } from '~/features/photos/photos-input';
 import { msg, t } from '~/i18n/t';
@@ -111,7 +119,7 @@ const DrawnQuestion = memo(function DrawnQuestion({
       onBlur={() => setTyping(false)}
     >
       <Column gap={2}>
- {insists && <View ref={mark} collapsable={false} style={styles.mark} />}
+        {insists && <View ref={mark} collapsable={false} style={styles.mark} />}
         {label ? (
           <Text variant={isNote ? 'body' : 'strong'} style={!isNote && styles.label}>
             {label}

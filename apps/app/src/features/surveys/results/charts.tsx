@@ -3,6 +3,7 @@ import { ANSWER_COLUMNS, answersOf } from '@trace/domain/forms/classes';
 import { isQuestion, isSelect, wordsIn } from '@trace/domain/forms/definition';
 import { positionsIn } from '@trace/domain/forms/places';
 import { Tally, type Asked, type Spread } from '@trace/domain/forms/results';
+import { compareKeys } from '@trace/domain/values/order';
 import { hasWords } from '@trace/domain/values/text';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { sql } from 'kysely';
@@ -26,7 +27,7 @@ const [PAGE, CARDS, BARS] = [1000, 18, 8];
 
 async function readTallies(db: LocalDb, familyId: string, asked: readonly Asked[]): Promise<Tally[]> {
   const tallies = asked.map((each) => new Tally(each));
-  for (let after: number | undefined = 0; after !== undefined; ) {
+  for (let after: number | undefined = 0; after !== undefined;) {
     const rows = await db
       .selectFrom('submissions')
       .select([...ANSWER_COLUMNS, sql<number>`rowid`.as('place')])
@@ -43,8 +44,16 @@ async function readTallies(db: LocalDb, familyId: string, asked: readonly Asked[
 }
 
 function Histogram({ spread: { bins, least, median, mean, most } }: { spread: Spread }): ReactNode {
-  const figures = [[t('Lowest'), least], [t('Median'), median], [t('Mean'), mean], [t('Highest'), most]] as const;
-  const groups = bins.map(({ from, step, count }) => ({ label: `${formatNumber(from)}${step === 1 ? '' : '+'}`, values: [count] }));
+  const figures = [
+    [t('Lowest'), least],
+    [t('Median'), median],
+    [t('Mean'), mean],
+    [t('Highest'), most],
+  ] as const;
+  const groups = bins.map(({ from, step, count }) => ({
+    label: `${formatNumber(from)}${step === 1 ? '' : '+'}`,
+    values: [count],
+  }));
   return (
     <>
       <Row wrap justify="space-between">
@@ -55,7 +64,11 @@ function Histogram({ spread: { bins, least, median, mean, most } }: { spread: Sp
           </Column>
         ))}
       </Row>
-      <Columns series={[{ label: t('Answers'), color: 'primary' }]} groups={groups} format={(count) => (Number.isInteger(count) ? formatNumber(count) : '')} />
+      <Columns
+        series={[{ label: t('Answers'), color: 'primary' }]}
+        groups={groups}
+        format={(count) => (Number.isInteger(count) ? formatNumber(count) : '')}
+      />
     </>
   );
 }
@@ -63,14 +76,33 @@ function Histogram({ spread: { bins, least, median, mean, most } }: { spread: Sp
 function Shares({ tally: { asked, counts, answered } }: { tally: Tally }): ReactNode {
   const [{ item }, [limit, setLimit]] = [asked.slot, useState(BARS)];
   const isInTime = item.type.startsWith('date') || item.type === 'time';
-  const unchosen = isSelect(item) ? asked.form.lists.choices(item.list).filter(({ name }) => !counts.has(name)).map(({ name }) => [name, 0] as const) : [];
-  const ranked = [...counts, ...unchosen].sort(([a, many], [b, more]) => (isInTime ? a.localeCompare(b) : more - many));
-  const labelOf = (key: string): string => (item.type.startsWith('date') ? formatMonth(key) : answerText(asked.form, item, key, '').slice(0, 200));
-  const bars = ranked.slice(0, limit).map(([key, count]) => ({ key, label: labelOf(key), share: count / answered, figure: dotted(formatNumber(count), formatShare(count / answered)) }));
+  const unchosen = isSelect(item)
+    ? asked.form.lists
+        .choices(item.list)
+        .filter(({ name }) => !counts.has(name))
+        .map(({ name }) => [name, 0] as const)
+    : [];
+  const ranked = [...counts, ...unchosen].sort(([a, many], [b, more]) =>
+    isInTime ? compareKeys(a, b) : more - many,
+  );
+  const labelOf = (key: string): string =>
+    item.type.startsWith('date') ? formatMonth(key) : answerText(asked.form, item, key, '').slice(0, 200);
+  const bars = ranked.slice(0, limit).map(([key, count]) => ({
+    key,
+    label: labelOf(key),
+    share: count / answered,
+    figure: dotted(formatNumber(count), formatShare(count / answered)),
+  }));
   return (
     <>
       <Bars bars={bars} />
-      {ranked.length > limit && <Button kind="quiet" label={t('Show more ({{count}} left)', { count: ranked.length - limit })} onPress={() => setLimit(limit + 50)} />}
+      {ranked.length > limit && (
+        <Button
+          kind="quiet"
+          label={t('Show more ({{count}} left)', { count: ranked.length - limit })}
+          onPress={() => setLimit(limit + 50)}
+        />
+      )}
     </>
   );
 }
@@ -79,36 +111,79 @@ function Chart({ tally }: { tally: Tally }): ReactNode {
   const [{ type }, { spread }, keys] = [tally.asked.slot.item, tally, [...tally.counts.keys()]];
   if (spread) return <Histogram spread={spread} />;
   if (type === 'image' || type === 'signature')
-    return <Row wrap>{keys.slice(-6).map((key) => <Photo key={key} photoKey={key} size={80} />)}</Row>;
+    return (
+      <Row wrap>
+        {keys.slice(-6).map((key) => (
+          <Photo key={key} photoKey={key} size={80} />
+        ))}
+      </Row>
+    );
   if (!type.startsWith('geo')) return <Shares tally={tally} />;
-  const markers = keys.flatMap((key) => positionsIn(key)?.slice(0, 1).map((position) => ({ id: key, position, label: '' })) ?? []);
+  const markers = keys.flatMap(
+    (key) =>
+      positionsIn(key)
+        ?.slice(0, 1)
+        .map((position) => ({ id: key, position, label: '' })) ?? [],
+  );
   return <MapView height={220} margin={0.01} markers={markers} />;
 }
 
 /** A chart for each question. Only those in sight are added up. */
-export function Charts({ familyId, asked, total }: { familyId: string; asked: readonly Asked[]; total: number }): ReactNode {
+export function Charts({
+  familyId,
+  asked,
+  total,
+}: {
+  familyId: string;
+  asked: readonly Asked[];
+  total: number;
+}): ReactNode {
   const [search, setSearch] = useState('');
   const [limit, setLimit] = useState(CARDS);
-  const charted = asked.filter(({ slot: { item } }) => isQuestion(item) || (item.type === 'calculate' && item.label));
-  const found = charted.filter(({ slot: { item } }) => hasWords(`${wordsIn(item.label)} ${item.name}`, search));
-  const tallies = useLocal(['form tallies', familyId, search, limit, asked.length], (db) => readTallies(db, familyId, found.slice(0, limit)), { keepPrevious: true });
-  if (total === 0) return <Empty icon={ChartColumn} title={t('No answers yet')} text={t('Each question gets its chart here once the form has been filled in.')} />;
+  const charted = asked.filter(
+    ({ slot: { item } }) => isQuestion(item) || (item.type === 'calculate' && item.label),
+  );
+  const found = charted.filter(({ slot: { item } }) =>
+    hasWords(`${wordsIn(item.label)} ${item.name}`, search),
+  );
+  const tallies = useLocal(
+    ['form tallies', familyId, search, limit, asked.length],
+    (db) => readTallies(db, familyId, found.slice(0, limit)),
+    { keepPrevious: true },
+  );
+  if (total === 0)
+    return (
+      <Empty
+        icon={ChartColumn}
+        title={t('No answers yet')}
+        text={t('Each question gets its chart here once the form has been filled in.')}
+      />
+    );
   return (
     <>
-      {charted.length > CARDS && <SearchInput label={t('Find a question')} value={search} onChangeText={setSearch} />}
+      {charted.length > CARDS && (
+        <SearchInput label={t('Find a question')} value={search} onChangeText={setSearch} />
+      )}
       {!tallies && <Loading />}
       <Grid min={340}>
         {tallies?.map((tally) => (
           <Card key={[...tally.asked.path, tally.asked.slot.item.name].join('/')}>
             <Column>
-              <Heading level={3} variant="strong">{plainLabel(tally.asked.slot.item)}</Heading>
+              <Heading level={3} variant="strong">
+                {plainLabel(tally.asked.slot.item)}
+              </Heading>
               <Text variant="small">{plural(tally.answered, '{{count}} answer', '{{count}} answers')}</Text>
             </Column>
             {tally.answered > 0 && <Chart tally={tally} />}
           </Card>
         ))}
       </Grid>
-      {found.length > limit && <Button label={t('Show more ({{count}} left)', { count: found.length - limit })} onPress={() => setLimit(limit + CARDS)} />}
+      {found.length > limit && (
+        <Button
+          label={t('Show more ({{count}} left)', { count: found.length - limit })}
+          onPress={() => setLimit(limit + CARDS)}
+        />
+      )}
     </>
   );
 }

@@ -25,7 +25,17 @@ export const VOID: StatusLook = { label: msg('Void'), tone: 'neutral', icon: Ban
 const ORDERS = { date: 'date', subject: 'subject', by: 'filled_by' } as const;
 
 /** With as many of the first questions as there is room for. The export has them all. */
-export function SubmissionsTable({ familyId, asked, subject, params: { sorting } }: { familyId: string; asked: readonly Asked[]; subject: string; params: ListParams }): ReactNode {
+export function SubmissionsTable({
+  familyId,
+  asked,
+  subject,
+  params: { sorting },
+}: {
+  familyId: string;
+  asked: readonly Asked[];
+  subject: string;
+  params: ListParams;
+}): ReactNode {
   const [{ isWide }, [search, setSearch]] = [useLayout(), useState('')];
   const listing = useListing(['submissions', familyId, search, sorting.by, sorting.direction], (db) =>
     db
@@ -42,7 +52,10 @@ export function SubmissionsTable({ familyId, asked, subject, params: { sorting }
   );
   type Row = NonNullable<typeof listing.rows>[number];
   const questions = asked.filter(({ path, slot }) => path.length === 0 && isQuestion(slot.item)).slice(0, 10);
-  const answerColumn = ({ form, slot: { item } }: Asked): { title: string; width: number; cell: (row: Row) => string } => ({
+  const answerColumn = ({
+    form,
+    slot: { item },
+  }: Asked): { title: string; width: number; cell: (row: Row) => string } => ({
     title: plainLabel(item).replace(/^(.{44}).{3,}/s, '$1…'),
     width: 140,
     cell(row) {
@@ -59,11 +72,21 @@ export function SubmissionsTable({ familyId, asked, subject, params: { sorting }
         {...{ listing, sorting }}
         columns={[
           { title: subject, sort: 'subject', width: 170, cell: (row) => row.subject },
-          { title: t('Date'), sort: 'date', width: 100, cell: (row) => (row.deleted_at ? <Badge {...VOID} /> : formatDay(row.date)) },
+          {
+            title: t('Date'),
+            sort: 'date',
+            width: 100,
+            cell: (row) => (row.deleted_at ? <Badge {...VOID} /> : formatDay(row.date)),
+          },
           { title: t('Filled in by'), sort: 'by', width: 120, cell: (row) => row.filled_by },
           ...questions.map(answerColumn),
         ]}
-        item={(row) => ({ title: row.subject ?? '', detail: dotted(formatDay(row.date), row.filled_by), trailing: row.deleted_at && <Badge {...VOID} />, opens: true })}
+        item={(row) => ({
+          title: row.subject ?? '',
+          detail: dotted(formatDay(row.date), row.filled_by),
+          trailing: row.deleted_at && <Badge {...VOID} />,
+          opens: true,
+        })}
         onOpen={({ id }) => router.push(`/submissions/${id}`)}
         empty={<Empty icon={ClipboardList} title={search ? t('Nothing matches') : t('No answers yet')} />}
       />

@@ -160,7 +160,7 @@ function fieldsIn(type: string, { properties = {}, required = [] }: Shape, withi
 
 /** What a user may set in a command, read from its schema, so that no command needs a second form for its refusals. */
 export const fieldsOf = ({ type, schema }: Command): CommandField[] =>
-  // An import's record is the app's own bookkeeping.
-  type.startsWith('import.')
+  // An import's record is the app's own bookkeeping, and questions and answers have their own screens.
+  /^(import\.|form\.|submission\.(record|correct))/.test(type)
     ? []
     : fieldsIn(type, z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }) as Shape);

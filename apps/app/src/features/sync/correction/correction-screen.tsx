@@ -3,12 +3,14 @@ import type { Entry } from '@trace/device/storage/tables';
 import { recordPurchase } from '@trace/domain/buying/purchase';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
+import { correctSubmission, recordSubmission } from '@trace/domain/forms/submissions';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { PurchaseForm } from '~/features/buying/purchase-form';
 import { PlotEditorScreen } from '~/features/farms/plots/editor/plot-editor-screen';
 import { ProducerForm } from '~/features/farms/producers/producer-form-screen';
+import { RefusedAnswers } from '~/features/surveys/filling/fill-screen';
 import { Correcting } from '~/forms/correction';
 import { goBack } from '~/ui/screen';
 
@@ -19,6 +21,8 @@ export const OWN_SCREENS: Record<string, (() => ReactNode) | undefined> = {
   [recordPurchase.type]: () => <PurchaseForm onSaved={done} />,
   [producerCommands.create.type]: () => <ProducerForm />,
   [plotCommands.create.type]: PlotEditorScreen,
+  [recordSubmission.type]: RefusedAnswers,
+  [correctSubmission.type]: RefusedAnswers,
 };
 
 function OwnScreen({ entry }: { entry: Entry }): ReactNode {

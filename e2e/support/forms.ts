@@ -1,0 +1,71 @@
+import { writeXlsx } from '@trace/formats/grids/xlsx';
+
+/** A small XLSForm with the habits of real ones: older column names, curly quotes, markup and an attached list. */
+export const harvestForm = (moreRows: string[][] = []) =>
+  writeXlsx({
+    survey: [
+      [
+        'type',
+        'name',
+        'label::English (en)',
+        'label::Français (fr)',
+        'required',
+        'relevance',
+        'constraint',
+        'constraint message',
+        'calculation',
+        'appearance',
+        'choice_filter',
+        'privacy',
+      ],
+      ['begin group', 'farm', 'The farm', 'La ferme'],
+      ['select_one_from_file villages.csv', 'village', 'Village', 'Village'],
+      [
+        'select_one yes_no or_other',
+        'hires',
+        '**Any workers?**',
+        'Des ouvriers ?',
+        'yes',
+        '',
+        '',
+        '',
+        '',
+        '',
+        '',
+        'open',
+      ],
+      [
+        'integer',
+        'workers',
+        'How many?',
+        'Combien ?',
+        'true',
+        '${hires}\u00a0= ‘yes’',
+        '. < 50',
+        'Fewer than 50',
+        '',
+        '',
+        '',
+        'open',
+      ],
+      ['end group'],
+      ['begin_repeat', 'harvests', 'Harvest', 'Récolte'],
+      ['decimal', 'kg', 'Kilograms', 'Kilos', 'yes', '', '', '', '', '', '', 'commercial'],
+      ['end_repeat'],
+      ['calculate', 'total', '', '', '', '', '', '', 'sum(${kg})', '', '', 'commercial'],
+      ['note', 'sum', 'In all <b>${total}</b> kg', 'En tout ${total} kg'],
+      ['geoshape', 'nursery', 'Nursery', 'Pépinière'],
+      ['image', 'signed', 'Signed', 'Signé', '', '', '', '', '', 'signature'],
+      ['text', 'illness', 'Any illness?', 'Une maladie ?', '', '', '', '', '', '', '', 'confidential'],
+      ['audio', 'song', 'A song', 'Une chanson'],
+      ...moreRows,
+    ],
+    choices: [
+      ['list name', 'name', 'label::English (en)', 'label::Français (fr)'],
+      ['yes_no', 'yes', 'Yes', 'Oui'],
+      ['yes_no', 'no', 'No', 'Non'],
+    ],
+    settings: [['form_title'], ['Harvest survey']],
+  });
+
+export const VILLAGES = 'name,label\nv1,Oupoyo\nv2,Touadji\n';
