@@ -64,7 +64,7 @@ test('check form names what is unsupported with its row, and works out answers',
   const folder = await mkdtemp(join(tmpdir(), 'forms-'));
   const [form, answers] = [join(folder, 'harvest.xlsx'), join(folder, 'answers.json')];
   const check = async (...more: string[]) =>
-    JSON.parse((await runCli(['check', 'form', form, '--json', ...more])).stdout);
+    JSON.parse((await runCli('check', 'form', form, '--json', ...more)).stdout);
   await writeFile(
     form,
     await harvestForm([
