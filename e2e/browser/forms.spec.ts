@@ -65,6 +65,7 @@ test.describe('on a phone', () => {
     await link(page, /^Aya Koné/).click();
     await expect(page.getByText('3 points · 0.61 ha')).toBeVisible();
     await button(page, 'Save answers').click();
+    await expect(link(page, 'Fill in another')).toBeVisible();
     await act(page, 'Correct answers');
     await field(page, 'How many?').fill('8');
     for (const step of ['Next', 'Next', 'Save answers']) await button(page, step).click();
