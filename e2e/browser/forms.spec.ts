@@ -1,11 +1,26 @@
 import type { Page } from '@playwright/test';
 import { harvestForm, VILLAGES } from '../support/forms.ts';
-import { act, button, DESKTOP, dialog, expect, expectSynced, field, goOffline, link, PHONE, pick, test } from './fixtures.ts';
+import {
+  act,
+  button,
+  DESKTOP,
+  dialog,
+  expect,
+  expectSynced,
+  field,
+  goOffline,
+  link,
+  PHONE,
+  pick,
+  test,
+} from './fixtures.ts';
 
 async function give(page: Page, label: string, name: string, content: Uint8Array | string) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, label).click();
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
 
 async function publish(page: Page) {
@@ -17,7 +32,11 @@ async function publish(page: Page) {
 test.describe('on a phone', () => {
   test.use(PHONE);
 
-  test('an XLSForm is imported, filled in offline across a restart, corrected and exported', async ({ page, coop, signIn }) => {
+  test('an XLSForm is imported, filled in offline across a restart, corrected and exported', async ({
+    page,
+    coop,
+    signIn,
+  }) => {
     await coop.addProducer('Aya Koné');
     await signIn(['admin']);
     await page.goto('/forms/import');
@@ -76,8 +95,18 @@ test.describe('on a phone', () => {
     await page.context().setOffline(false);
     await expectSynced(page);
     const [saved] = await coop.api.list('submissions');
-    expect(saved).toMatchObject({ answers_open: { workers: '8' }, answers_commercial: { total: '100.5' }, answers_personal: { village: 'v2' } });
-    await expect.poll(async () => (await fetch((await coop.api.get(`/api/photos/url?key=${saved.answers_personal.signed}`)).url)).status).toBe(200);
+    expect(saved).toMatchObject({
+      answers_open: { workers: '8' },
+      answers_commercial: { total: '100.5' },
+      answers_personal: { village: 'v2' },
+    });
+    await expect
+      .poll(
+        async () =>
+          (await fetch((await coop.api.get(`/api/photos/url?key=${saved.answers_personal.signed}`)).url))
+            .status,
+      )
+      .toBe(200);
 
     await page.goto(`/forms/${saved.form_id}`);
     await expect(page.getByRole('group', { name: 'Touadji' })).toContainText('100%');
@@ -91,7 +120,11 @@ test.describe('on a phone', () => {
 test.describe('on a desktop', () => {
   test.use(DESKTOP);
 
-  test('a form is built beside its preview, and unsaved work outlives a reload', async ({ page, coop, signIn }) => {
+  test('a form is built beside its preview, and unsaved work outlives a reload', async ({
+    page,
+    coop,
+    signIn,
+  }) => {
     await signIn(['admin']);
     await link(page, 'Forms').click();
     await button(page, 'New form').click();

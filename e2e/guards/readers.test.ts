@@ -3,6 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Refusal } from '@trace/domain/engine/refusals';
 import { readSupplierFile } from '@trace/formats/eudr/package';
+import { readXlsForm } from '@trace/formats/forms/read-form';
 import { NOTHING_HELD, startPlanning } from '@trace/formats/imports/importer';
 import { IMPORTERS } from '@trace/formats/imports/run';
 import { readPaymentResults } from '@trace/formats/payments/payment-run';
@@ -12,6 +13,7 @@ import { expect, test } from 'vitest';
 import { checkedExtent } from '../../apps/server/src/eudr/forest-files.ts';
 import { newId } from '../support/client.ts';
 import { MAPS, SHEETS } from '../support/files.ts';
+import { harvestForm } from '../support/forms.ts';
 import { writeLossYears } from '../support/rasters.ts';
 
 const DAMAGES = Number(process.env.DAMAGES ?? 100);
@@ -117,6 +119,9 @@ const cases = Object.keys(READERS).flatMap((kind) =>
     bytes,
   })),
 );
+
+READERS.form = async (bytes, name) => [await readXlsForm(bytes, name)];
+cases.push({ kind: 'form', name: 'a.xlsx', bytes: await harvestForm() });
 
 test.each(cases)(
   'damage to $name, read as $kind, gives rows or a coded refusal',

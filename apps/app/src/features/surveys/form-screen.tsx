@@ -134,7 +134,7 @@ function Results({ record }: { record: FormRecord }): ReactNode {
       kind={isFull ? 'list' : 'page'}
       title={name}
       subtitle={dotted(
-        describeForm(record),
+        record.edition !== null && t('Version {{version}}', { version: record.edition }),
         state === 'retired' && t('Retired'),
         counted && plural(counted.total, '{{count}} submission', '{{count}} submissions'),
       )}

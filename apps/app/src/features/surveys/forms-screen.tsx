@@ -119,7 +119,7 @@ export function FormsScreen(): ReactNode {
                 icon={SUBJECT_LOOKS[form.about].icon}
                 title={form.name}
                 detail={dotted(
-                  describeForm(form),
+                  describeForm({ ...form, edition: null }),
                   count > 0 &&
                     reads(submissions) &&
                     plural(count, '{{count}} submission', '{{count}} submissions'),

@@ -6,7 +6,17 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import List from 'lucide-react-native/icons/list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ContextType,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { plural, t } from '~/i18n/t';
 import { Button, IconButton, type Action } from '~/ui/button';
@@ -17,10 +27,9 @@ import { Column, Row, useWidth } from '~/ui/layout';
 import { Meter, Notice } from '~/ui/status';
 import { Heading, Text } from '~/ui/text';
 import { makeStyles, radius } from '~/ui/theme';
-import { FaultMarks } from '../questions/question';
 import { Questions, type QuestionsProps } from '../questions/questions';
+import { Scrolling, type Mark } from '../questions/scrolling';
 
-type Mark = ComponentRef<typeof View>;
 type Shown = Progress & { chapter: Chapter; index: number; title: string };
 
 /** From this width on, the list of chapters stands beside the questions. */
@@ -58,6 +67,34 @@ function ChapterList({
   });
 }
 
+interface Scrolled {
+  scroller: RefObject<ComponentRef<typeof ScrollView> | null>;
+  page: RefObject<Mark | null>;
+  scrolling: ContextType<typeof Scrolling>;
+}
+
+/** Scrolls to the first fault after each `check`, and to whatever a question asks to have in sight. */
+function useScrolling(check: object | undefined): Scrolled {
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const page = useRef<Mark>(null);
+  const marks = useRef(new Set<Mark>());
+  const scrollToFirst = useCallback(async (views: Mark[]): Promise<void> => {
+    const within = page.current;
+    if (!within || views.length === 0) return;
+    const topOf = (view: Mark): Promise<number> =>
+      new Promise((resolve) => view.measureLayout(within, (_, top) => resolve(top)));
+    const tops = await Promise.all(views.map(topOf));
+    scroller.current?.scrollTo({ y: Math.min(...tops) - 16 });
+  }, []);
+  const mark = useCallback(
+    (view: Mark) => (marks.current.add(view), () => void marks.current.delete(view)),
+    [],
+  );
+  const reveal = useCallback((view: Mark | null) => void scrollToFirst(view ? [view] : []), [scrollToFirst]);
+  useEffect(() => void (check && scrollToFirst([...marks.current])), [check, scrollToFirst]);
+  return { scroller, page, scrolling: useMemo(() => ({ mark, reveal, check }), [mark, reveal, check]) };
+}
+
 interface Props extends Pick<QuestionsProps, 'onChange'> {
   filling: Filling;
   /** Its place among all of the form's chapters, whether they are relevant or not. */
@@ -80,26 +117,8 @@ export function Chapters({ filling, chapter, onChapter, onChange, finish }: Prop
     });
   const current = shown.find(({ index }) => index >= chapter) ?? shown.at(-1);
   const [isListOpen, setListOpen] = useState(false);
-  // A new object for each try to go on, so that each scrolls to the first fault again.
   const [check, setCheck] = useState<{ chapter: number; isOfAll: boolean }>();
-
-  const [scroller, page, marks] = [
-    useRef<ComponentRef<typeof ScrollView>>(null),
-    useRef<Mark>(null),
-    useRef(new Set<Mark>()),
-  ];
-  const mark = useCallback(
-    (view: Mark) => (marks.current.add(view), () => void marks.current.delete(view)),
-    [marks],
-  );
-  useEffect(() => {
-    if (!check || !page.current) return;
-    const topOf = (view: Mark): Promise<number> =>
-      new Promise((resolve) => view.measureLayout(page.current as Mark, (_, top) => resolve(top)));
-    void Promise.all([...marks.current].map(topOf)).then(
-      (tops) => tops.length > 0 && scroller.current?.scrollTo({ y: Math.min(...tops) - 16 }),
-    );
-  }, [check, marks, page, scroller]);
+  const { scroller, page, scrolling } = useScrolling(check);
 
   if (!current) return <Notice tone="neutral">{t('The form has no questions.')}</Notice>;
   const place = shown.indexOf(current);
@@ -143,7 +162,7 @@ export function Chapters({ filling, chapter, onChapter, onChange, finish }: Prop
         <ScrollView key={current.index} ref={scroller} keyboardShouldPersistTaps="handled">
           <View ref={page} collapsable={false} style={styles.page}>
             {filling.failure && <Notice tone="bad">{sayFlaw(filling.failure, t)}</Notice>}
-            <FaultMarks value={mark}>
+            <Scrolling value={scrolling}>
               {group && (
                 <Questions
                   group={group}
@@ -152,7 +171,7 @@ export function Chapters({ filling, chapter, onChapter, onChange, finish }: Prop
                   onChange={onChange}
                 />
               )}
-            </FaultMarks>
+            </Scrolling>
           </View>
         </ScrollView>
         <Column gap={8} style={styles.foot}>

@@ -1,15 +1,7 @@
 import type { Choice, ItemType, QuestionType } from '@trace/domain/forms/definition';
 import { isSelect } from '@trace/domain/forms/definition';
 import type { Field } from '@trace/domain/forms/field';
-import {
-  createContext,
-  memo,
-  use,
-  useState,
-  type ComponentRef,
-  type ReactNode,
-  type RefCallback,
-} from 'react';
+import { memo, use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { PhotosInput } from '~/features/photos/photos-input';
 import { msg, t } from '~/i18n/t';
@@ -21,6 +13,7 @@ import { answerText } from '../answer-text';
 import { Acknowledgement, OneChoice, SeveralChoices } from './choices';
 import { PlaceAnswer } from './place';
 import type { ControlProps } from './props';
+import { Scrolling } from './scrolling';
 import { SignatureInput } from './signature-input';
 import { DayAnswer, MomentAnswer, NumberAnswer, TextAnswer } from './typed';
 
@@ -82,9 +75,6 @@ function optionsOf(field: Field): Option[] {
   return options;
 }
 
-/** Is given the view of each question that is marked as faulty, so that a screen can scroll to it. */
-export const FaultMarks = createContext<RefCallback<ComponentRef<typeof View>> | undefined>(undefined);
-
 interface Drawn extends Omit<ControlProps, 'onChange'> {
   fieldKey: string;
   hint: string;
@@ -107,7 +97,7 @@ const DrawnQuestion = memo(function DrawnQuestion({
 }: Drawn): ReactNode {
   const [styles, { item, label, value, isRequired }] = [useStyles(), props];
   const [isTyping, setTyping] = useState(false);
-  const mark = use(FaultMarks);
+  const mark = use(Scrolling).mark;
   const Control = CONTROLS[item.type as QuestionType];
   const isNote = item.type === 'note';
   const isTyped = [TextAnswer, NumberAnswer, MomentAnswer, DayAnswer].includes(Control);

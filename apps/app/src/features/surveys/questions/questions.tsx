@@ -9,7 +9,8 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useState, type ReactNode } from 'react';
+import { use, useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
@@ -21,6 +22,7 @@ import { makeStyles, radius } from '~/ui/theme';
 import { Touchable } from '~/ui/touchable';
 import { answerText } from '../answer-text';
 import { Question } from './question';
+import { Scrolling } from './scrolling';
 
 export interface QuestionsProps {
   /** The group or turn that the slots lie in, such as a filling's `root`. */
@@ -54,11 +56,15 @@ function Repeat({ group, slot, ...props }: Omit<QuestionsProps, 'slots'> & { slo
   const turns = group.fieldsOf(slot).filter(({ isRelevant }) => isRelevant);
   const isFaulty = (turn: Field): boolean => showsMissing && group.filling.faulty.some(isIn(turn));
   const [opened, setOpened] = useState<number>();
-  const [wasMarking, setMarking] = useState(false);
-  if (wasMarking !== showsMissing) {
-    setMarking(showsMissing);
+  const { check = showsMissing, reveal } = use(Scrolling);
+  const [checked, setChecked] = useState<unknown>();
+  if (checked !== check) {
+    setChecked(check);
     setOpened(turns.find(isFaulty)?.position ?? opened);
   }
+  // The turn that closes above it would leave the one that opens out of sight.
+  const [tapped, setTapped] = useState<number>();
+  const turnTo = (position: number | undefined): void => (setOpened(position), setTapped(position));
   const open = opened ?? turns[0]?.position;
 
   async function remove({ key }: Field): Promise<void> {
@@ -72,16 +78,17 @@ function Repeat({ group, slot, ...props }: Omit<QuestionsProps, 'slots'> & { slo
   function add(): void {
     const { key, position } = group.nextTurn(slot);
     onChange((filling) => filling.addTurn(key, wallClock(new Date())));
-    setOpened(position);
+    turnTo(position);
   }
   const name = group.say(slot.item.label);
   return (
     <Column gap={8}>
       {turns.map((turn) => (
         <Column key={turn.key} style={styles.turn}>
+          {turn.position === tapped && <View ref={reveal} collapsable={false} />}
           <Touchable
             aria-expanded={turn.position === open}
-            onPress={() => setOpened(turn.position === open ? 0 : turn.position)}
+            onPress={() => turnTo(turn.position === open ? 0 : turn.position)}
             style={styles.head}
           >
             <Text variant="label" color="primary" align="center" style={styles.number}>
@@ -114,7 +121,7 @@ function Repeat({ group, slot, ...props }: Omit<QuestionsProps, 'slots'> & { slo
                 {turn !== turns.at(-1) && (
                   <Button
                     label={t('Next entry')}
-                    onPress={() => setOpened(turns[turns.indexOf(turn) + 1]?.position)}
+                    onPress={() => turnTo(turns[turns.indexOf(turn) + 1]?.position)}
                   />
                 )}
               </Row>

@@ -18,7 +18,7 @@ import { Card } from '~/ui/card';
 import { Bars } from '~/ui/charts/bars';
 import { Columns } from '~/ui/charts/columns';
 import { SearchInput } from '~/ui/input';
-import { Column, Grid, Row } from '~/ui/layout';
+import { Column, Row, useWidth } from '~/ui/layout';
 import { Empty, Loading } from '~/ui/states';
 import { Heading, Text } from '~/ui/text';
 import { answerText, plainLabel } from '../answer-text';
@@ -140,6 +140,9 @@ export function Charts({
 }): ReactNode {
   const [search, setSearch] = useState('');
   const [limit, setLimit] = useState(CARDS);
+  // Cards differ much in height, so each lane stacks its own.
+  const [width, onLayout] = useWidth();
+  const lanes = Math.max(1, Math.floor(width / 360));
   const charted = asked.filter(
     ({ slot: { item } }) => isQuestion(item) || (item.type === 'calculate' && item.label),
   );
@@ -165,19 +168,27 @@ export function Charts({
         <SearchInput label={t('Find a question')} value={search} onChangeText={setSearch} />
       )}
       {!tallies && <Loading />}
-      <Grid min={340}>
-        {tallies?.map((tally) => (
-          <Card key={[...tally.asked.path, tally.asked.slot.item.name].join('/')}>
-            <Column>
-              <Heading level={3} variant="strong">
-                {plainLabel(tally.asked.slot.item)}
-              </Heading>
-              <Text variant="small">{plural(tally.answered, '{{count}} answer', '{{count}} answers')}</Text>
-            </Column>
-            {tally.answered > 0 && <Chart tally={tally} />}
-          </Card>
+      <Row gap={16} align="flex-start" onLayout={onLayout}>
+        {Array.from({ length: lanes }, (_, lane) => (
+          <Column key={lane} fill gap={16}>
+            {tallies
+              ?.filter((_each, index) => index % lanes === lane)
+              .map((tally) => (
+                <Card key={[...tally.asked.path, tally.asked.slot.item.name].join('/')}>
+                  <Column>
+                    <Heading level={3} variant="strong">
+                      {plainLabel(tally.asked.slot.item)}
+                    </Heading>
+                    <Text variant="small">
+                      {plural(tally.answered, '{{count}} answer', '{{count}} answers')}
+                    </Text>
+                  </Column>
+                  {tally.answered > 0 && <Chart tally={tally} />}
+                </Card>
+              ))}
+          </Column>
         ))}
-      </Grid>
+      </Row>
       {found.length > limit && (
         <Button
           label={t('Show more ({{count}} left)', { count: found.length - limit })}
