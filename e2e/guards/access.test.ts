@@ -209,7 +209,7 @@ async function auditorWith(spoil?: string) {
 
 const EVIDENCE =
   `producers plots standings standards requirements certificates inspections corrective_actions exceptions
-  sections facilities commodities seasons purchases lots lot_events`.split(/\s+/);
+  sections facilities commodities seasons purchases lots lot_events forms submissions`.split(/\s+/);
 /** Rows that evidence names by id, though they cannot be read. */
 // A claim's change has its lot's id.
 const NAMED_BY_EVIDENCE = ['claim_changes', 'users', 'recalls'];

@@ -4,6 +4,7 @@ import { writeOds } from 'hucre';
 import { openNodeSqlite } from '@trace/device/storage/node-sqlite';
 import { newId } from '../support/client.ts';
 import { SQUARE } from '../support/cooperative.ts';
+import { harvestForm, VILLAGES } from '../support/forms.ts';
 import { startServer } from '../support/server.ts';
 import { startEngine } from './hermes.ts';
 
@@ -35,6 +36,21 @@ test('a field day runs without the built-ins that Hermes lacks', async () => {
     await run('lot.transform', coop.transform([[lot_id, 20]], [20]));
     expect([await device.sync(), device.status.pending]).toEqual([true, 0]);
     expect(await coop.lot(lot_id)).toMatchObject({ qty: 50, certified_share: 1 });
+
+    const { definition } = await formats.readXlsForm(ownBytes(await harvestForm()), 'harvest.xlsx');
+    const files = { villages: await formats.readFormList(ownBytes(Buffer.from(VILLAGES)), 'villages.csv') };
+    const form = await run('form.create', {
+      id: newId(),
+      name: 'Harvest',
+      about: 'producer',
+      definition: { ...definition, files },
+    });
+    await run('form.publish', { id: form.id });
+    const answers = { village: 'v1', hires: 'yes', workers: 2, harvests: [{ kg: 4 }, { kg: 5 }] };
+    await run('submission.record', { id: newId(), form_id: form.id, producer_id: aya, answers });
+    expect(
+      (await device.db.selectFrom('submissions').selectAll().execute())[0].answers_commercial.total,
+    ).toBe('9');
 
     const stored = storedIn(device.db);
     async function rowsRead(kind: string, bytes: Uint8Array, name: string) {

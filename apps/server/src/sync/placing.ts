@@ -111,16 +111,12 @@ export async function placeRows(
     const theirLots = ofMembers.flatMap(({ record, row }) => (record === lots ? [row.id] : []));
     const ofLots = [...new Set([...movedLots, ...theirLots])].flatMap((id) => rowsOfLot(view, id));
     const deliveries: Restamp[] = isPointMoved
-      ? [
-          ...view.all(shipments).map((row) => ({ record: shipments, row })),
-          ...view
-            .all(facilities)
-            .flatMap(({ id }) => view.where(submissions, 'facility_id', id))
-            .map((row) => ({ record: submissions, row })),
-        ]
+      ? view.all(shipments).map((row) => ({ record: shipments, row }))
       : [];
     const ofSites: Restamp[] = movedSites.flatMap(({ id }) =>
-      OF_SITES.flatMap((record) => view.where(record, 'facility_id', id).map((row) => ({ record, row }))),
+      [...OF_SITES, submissions as RecordType].flatMap((record) =>
+        view.where(record, 'facility_id', id).map((row) => ({ record, row })),
+      ),
     );
     return [
       ...[...agedLots].flatMap((id) => rowsOfLot(view, id)).map((each) => ({ each, isAged: true })),

@@ -52,8 +52,6 @@ export function anonymous(command: Command, data: Data, theirs?: ReadonlySet<str
   for (const key of ['reason', 'resolution', 'evidence']) if (data[key]) rest[key] = GONE;
   if (data.geometry) rest.geometry = nowhere(tidyGeometry(data.geometry as PlotGeometry).geometry);
   if (Array.isArray(data.answers)) rest.answers = bareAnswers(data.answers as Answer[]);
-  if (Array.isArray(data.answers))
-    rest.answers = (data.answers as Answer[]).map(({ requirement_id, value }) => ({ requirement_id, value }));
   if (command.type.startsWith('submission.') && data.answers) rest.erased = true;
   // An import's record has many people. Where it is known whose rows to blank, the others' can still be undone.
   if (command === noteImportRows)
