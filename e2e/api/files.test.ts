@@ -321,7 +321,7 @@ test('an export of several pages has each row once, as it was at one instant', a
   const during = await onSnapshot(server.services, admin, SOURCES.producers, (read) =>
     writeExport({ kind: 'producers', format: 'csv' }, async (query) => {
       if (query.page?.after)
-        expect(await send(api, 'producers?consent_held=true', change)).toMatchObject({
+        expect(await send(api, 'producers?consent_held=true&similar=replace', change)).toMatchObject({
           added: 1,
           updated: 1,
         });

@@ -39,6 +39,7 @@ const NEEDS: Record<string, string[]> = {
   'corrective_action.edit': ['corrective_action.add'],
   'case.remove_step': ['case.add_step'],
   'round.drop': ['round.create', 'round.assign'],
+  'case_trigger.create': ['form.create'],
   'form.publish': ['form.create'],
   'form.retire': ['form.create', 'form.publish'],
   'form.update': ['form.create'],

@@ -222,3 +222,17 @@ test('a plot without an id that has moved a little does not double the land', as
   expect(await send('plots', ...file(5.4002, 5.4001))).toMatchObject({ added: 1, unchanged: 1 });
   expect(await api.list('plots')).toHaveLength(2);
 });
+
+test("a code that has slipped by a row does not put one member's name and number on another's account", async () => {
+  const { api, code, producerId, send } = await office();
+  const header = 'Code,Name,Mobile money';
+  expect((await send('producers', header, `${code},Yao Brou,0707070707`)).codes).toEqual([
+    'producer_differs',
+  ]);
+  expect(await send('producers', header, `${code},KONÉ Ayah,`)).toMatchObject({ codes: [], updated: 1 });
+  await send('producers?similar=replace', header, `${code},Yao Brou,`);
+  expect(await api.get(`/api/producers/${producerId}`)).toMatchObject({
+    name: 'Yao Brou',
+    mobile_money: null,
+  });
+});

@@ -36,15 +36,40 @@ export const FAIR_WORK_ACTIONS: Actions = {
   ...plain(
     'household_visit',
     'household_visits',
-    async ({ idOf, day, below }) => ({ producer_id: await idOf('producers'), date: day(-2), interviewed: true, costs: `${below(9000)}` }),
+    async ({ idOf, day, below }) => ({
+      producer_id: await idOf('producers'),
+      date: day(-2),
+      interviewed: true,
+      costs: `${below(9000)}`,
+    }),
     ({ below }) => ({ other_income: `${below(9000)}` }),
+  ),
+  ...plain(
+    'case_trigger',
+    'case_triggers',
+    async ({ idOf, below }) => ({
+      family_id: await idOf('forms'),
+      question: 'workers',
+      answer: `${below(4)}`,
+      kind: 'safety',
+    }),
+    ({ below }) => ({ answer: `${below(4)}` }),
   ),
   'case.open': [3, concern],
   'case.report': [3, concern],
-  'case.update': [2, async ({ edit, word }) => ({ ...(await edit('cases')), text: word(), severity: 'severe' })],
+  'case.update': [
+    2,
+    async ({ edit, word }) => ({ ...(await edit('cases')), text: word(), severity: 'severe' }),
+  ],
   'case.add_step': [
     4,
-    async (user) => ({ id: user.id(), ...(await ofCase(user)), kind: user.pick([...STEP_KINDS]), text: user.word(), is_clear: user.chance(70) }),
+    async (user) => ({
+      id: user.id(),
+      ...(await ofCase(user)),
+      kind: user.pick([...STEP_KINDS]),
+      text: user.word(),
+      is_clear: user.chance(70),
+    }),
   ],
   'case.remove_step': [
     1,
@@ -53,6 +78,13 @@ export const FAIR_WORK_ACTIONS: Actions = {
       return { case_id: id, step_id: one<any>(steps).id };
     },
   ],
-  'case.close': [2, async (user) => ({ ...(await ofCase(user)), outcome: user.pick([...CASE_OUTCOMES]), resolution: user.word() })],
+  'case.close': [
+    2,
+    async (user) => ({
+      ...(await ofCase(user)),
+      outcome: user.pick([...CASE_OUTCOMES]),
+      resolution: user.word(),
+    }),
+  ],
   'case.reopen': [1, ofCase],
 };

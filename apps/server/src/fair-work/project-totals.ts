@@ -1,9 +1,10 @@
-import { countForOutsiders } from '@trace/domain/fair-work/totals';
+import { countForOutsiders, SMALLEST_COUNT } from '@trace/domain/fair-work/totals';
 import type { Tables } from '@trace/domain/modules';
 import { sumsBy } from '@trace/domain/projects/plan';
 import type { ProjectTotals } from '@trace/domain/projects/shared';
 import { sql } from 'kysely';
 import type { OrgTransaction } from '../database/database.ts';
+import { readReadings } from './readings.ts';
 
 export async function readProjectTotals(tx: OrgTransaction, id: string): Promise<ProjectTotals> {
   const project = await tx
@@ -11,7 +12,7 @@ export async function readProjectTotals(tx: OrgTransaction, id: string): Promise
     .select(['name', 'goal', 'funder', 'start', 'end', 'state'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  const own = <Table extends 'participants' | 'activities' | 'resources' | 'premiums' | 'indicators'>(
+  const own = <Table extends 'participants' | 'activities' | 'resources' | 'premiums'>(
     table: Table,
   ): Promise<Tables[Table][]> =>
     sql<
@@ -35,10 +36,7 @@ export async function readProjectTotals(tx: OrgTransaction, id: string): Promise
         actual: tally === 'producers' ? (countForOutsiders(actual) ?? 0) : actual,
       };
     }),
-    indicators: (await own('indicators')).map((each) => {
-      const { name, unit, baseline, target, result } = each;
-      return { id: each.id, name, unit, baseline, target, result };
-    }),
+    indicators: await readReadings(tx, id, SMALLEST_COUNT),
     plan: sumsBy(await own('resources')).map(({ kind, unit, planned, actual }) => ({
       kind,
       unit,

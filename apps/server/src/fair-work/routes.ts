@@ -3,6 +3,7 @@ import { input } from '@trace/domain/engine/input';
 import { refuse } from '@trace/domain/engine/refusals';
 import { MANAGER_ROLES } from '@trace/domain/engine/roles';
 import { forOutsiders } from '@trace/domain/fair-work/totals';
+import { PROJECT_ROLES } from '@trace/domain/projects/records';
 import { z } from 'zod';
 import { noteRead } from '../audits/evidence.ts';
 import { filtersSchema } from '../base/scope.ts';
@@ -12,6 +13,7 @@ import type { RowKeeper } from '../sync/journal-lines.ts';
 import { narrowedTo, readAs, sectionFilter } from '../sync/parts.ts';
 import { readLivingIncome } from './living-income.ts';
 import { readProjectTotals } from './project-totals.ts';
+import { readReadings } from './readings.ts';
 import { readFairWork } from './totals.ts';
 
 export const fairWorkRoutes: Routes<RowKeeper> = (app, services) => {
@@ -40,6 +42,23 @@ export const fairWorkRoutes: Routes<RowKeeper> = (app, services) => {
       },
     },
     ({ caller, query }) => readAs(db, narrowedTo(caller, query.section), (tx) => readLivingIncome(tx, query)),
+  );
+
+  app.get(
+    '/api/projects/:id/results',
+    {
+      config: { access: ['admin', ...PROJECT_ROLES], module: 'projects', admitsSections: true },
+      schema: { summary: "A project's indicators, with the figures that forms give them", params: idParams },
+    },
+    ({ caller, params }) =>
+      readAs(db, caller, async (tx) => {
+        const project = await tx
+          .selectFrom('projects')
+          .select('id')
+          .where('id', '=', recordId(params))
+          .executeTakeFirst();
+        return { items: await readReadings(tx, project?.id ?? refuse('no_such_record')) };
+      }),
   );
 
   app.get(

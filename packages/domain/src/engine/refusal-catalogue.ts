@@ -165,6 +165,11 @@ export const CATALOGUE = {
       'This purchase seems to be recorded under another day or producer. Say whether this row corrects it.',
     ),
   ),
+  producer_differs: rule(
+    msg(
+      'This code is a producer’s with quite another name. Check the code, or say that this row corrects the name.',
+    ),
+  ),
   plot_likely_same: rule(
     msg('This producer has a plot in nearly the same place. Say whether this row redraws it.'),
   ),

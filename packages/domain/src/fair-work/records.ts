@@ -171,3 +171,17 @@ export const cases = defineRecord({
   searchable: ['text', 'contact'],
 });
 export type Case = Row<typeof cases>;
+
+/** An answer to a form that opens a case. It holds for every version of the form that has the question. */
+export const caseTriggers = defineRecord({
+  name: 'case_triggers',
+  columns: {
+    family_id: open(column.id, msg('Form'), input.id),
+    question: open(column.text, msg('Question'), input.name),
+    /** The name of a choice, or what a calculation gives. */
+    answer: open(column.text, msg('Answer'), input.name),
+    kind: open(column.oneOf(CASE_KINDS), msg('Kind'), z.enum(CASE_KINDS)),
+  },
+  readers: ['ims_manager', 'case_worker'],
+});
+export type CaseTrigger = Row<typeof caseTriggers>;

@@ -40,7 +40,7 @@ export const forms = defineRecord({
     question_count: open(column.integer),
   },
   isEvidence: true,
-  readers: FILLING_ROLES,
+  readers: [...FILLING_ROLES, 'case_worker'],
   indexes: ['family_id'],
   searchable: ['name'],
 });

@@ -231,6 +231,8 @@ export const farmActions = defineRecord({
 });
 export type FarmAction = Row<typeof farmActions>;
 
+export const MEASURES = ['mean', 'total', 'share'] as const;
+
 const figureInput = z.number().min(-1e12).max(1e12).nullish();
 
 /** What a project means to change, from where it started to where it stands. */
@@ -243,6 +245,17 @@ export const indicators = defineRecord({
     baseline: open(optional(column.real), msg('Baseline'), figureInput),
     target: open(optional(column.real), msg('Target'), figureInput),
     result: open(optional(column.real), msg('Result'), figureInput),
+    /** With a form, the baseline and the result come from its answers, and those that were typed are not used. */
+    family_id: open(optional(column.id), msg('Form'), input.id.nullish()),
+    question: open(optional(column.text), msg('Question'), input.name.nullish()),
+    measure: open(
+      withDefault(column.oneOf(MEASURES), 'mean'),
+      msg('Measured as'),
+      z.enum(MEASURES).optional(),
+    ),
+    /** For a share: the answer that counts. */
+    answer: open(optional(column.text), msg('Answer'), input.name.nullish()),
+    baseline_until: open(optional(column.day), msg('Last day of the baseline'), input.day.nullish()),
   },
   readers: PROJECT_ROLES,
   module: 'projects',

@@ -11,7 +11,7 @@ import { repeatGuard, saveChanges } from './changes.ts';
 import { customColumns, customFieldsOf, readCustom } from './custom.ts';
 import type { Importer, RowChange } from './importer.ts';
 import { readNamedProducers, unpadded } from './named-producers.ts';
-import { finder, nameKey } from './names.ts';
+import { finder, nameKey, sharesAName } from './names.ts';
 import { isErasedIn, needColumns, PRODUCER_COLUMNS, readFields } from './read-producers.ts';
 import { appliedStandards, historyFields, standingChanges } from './standings.ts';
 
@@ -49,7 +49,7 @@ export const producerImporter: Importer = {
     const ids = producers.map(({ id }) => id);
     return { producers, standings: await readAmong(stored, { table: 'standings' }, 'producer_id', ids) };
   },
-  planner({ sheet, columns, held, choices, newId }) {
+  planner({ sheet, columns, held, choices, newId, decided }) {
     needColumns(columns);
     const read = new RowReader(sheet, columns, choices);
     const [noRepeat, noSharedCard] = [repeatGuard(read, 'code'), repeatGuard(read, 'card')];
@@ -77,6 +77,10 @@ export const producerImporter: Importer = {
       const namesake = stored ? undefined : byNumber(unpadded(fields.code));
       if (namesake && nameKey(namesake.name) === nameKey(fields.name))
         read.blame('code', 'cell_code_is_number');
+      // A code column that has slipped by a row would put each member's name and number on another's account.
+      const isStranger = stored?.consent && fields.name && !sharesAName(stored.name, fields.name);
+      if (isStranger && (decided?.[row.line] ?? choices.similar) !== 'replace')
+        read.blame('name', 'producer_differs');
       const isStated = !stored && fields.consent === undefined;
       if (isStated && !isErased && !choices.consent_held)
         read.blame('consent', read.has('consent') ? 'consent_required' : 'consent_not_stated');

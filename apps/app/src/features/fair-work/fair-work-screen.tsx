@@ -2,6 +2,7 @@ import { grievanceUrl } from '@trace/domain/fair-work/grievance-url';
 import { cases, labourRules, people } from '@trace/domain/fair-work/records';
 import { labourRuleCommands } from '@trace/domain/fair-work/rules';
 import type { FairWorkTotals } from '@trace/domain/fair-work/totals';
+import { caseTriggerCommands } from '@trace/domain/fair-work/triggers';
 import { priceCommands } from '@trace/domain/money/prices';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Flag from 'lucide-react-native/icons/flag';
@@ -34,6 +35,7 @@ import { NewCaseDialog } from './case-dialogs';
 import { printPoster } from './poster';
 import { useCaseWorkers } from './queries';
 import { FairWorkFigures } from './totals';
+import { CaseTriggers } from './triggers';
 
 function PosterDialog({ onClose }: { onClose: () => void }): ReactNode {
   const [{ org, liveFacilities, facility }, { publicUrl = '' }] = [useWorkplace(), useSyncStatus()];
@@ -148,6 +150,7 @@ export function FairWorkScreen(): ReactNode {
           />
         )}
       </Card>
+      {can(caseTriggerCommands.create) && <CaseTriggers />}
       {open === 'report' && <NewCaseDialog onClose={close} />}
       {open === 'poster' && <PosterDialog onClose={close} />}
     </Screen>

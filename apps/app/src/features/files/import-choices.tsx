@@ -17,7 +17,7 @@ import type { OpenFile } from './import-file';
 import type { Plan } from './use-plan';
 
 export const asksWhatItIs = (code: string): boolean =>
-  code.endsWith('_likely_same') || code === 'purchase_differs';
+  code.endsWith('_likely_same') || code.endsWith('_differs');
 
 /** What rows must name, and a new organization does not have yet. */
 export function MissingSettings({ kind }: { kind: ImportKind }): ReactNode {

@@ -142,8 +142,8 @@ export function ImportRows({
           title={dotted(placeOf(deciding), deciding.title)}
           options={[
             { value: 'replace', label: t('It corrects the stored record') },
-            // A second purchase cannot have the same receipt number.
-            ...(deciding.problems.some(({ code }) => code === 'purchase_differs')
+            // A second record cannot have the same receipt number or code.
+            ...(deciding.problems.some(({ code }) => code.endsWith('_differs'))
               ? []
               : [{ value: 'add', label: t('It is a further one') }]),
           ]}

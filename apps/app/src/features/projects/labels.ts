@@ -109,3 +109,9 @@ export const sayLoanTerms = ({ unit_price, currency, repay_percent }: Supply): s
 
 export const sayReading = (figure: number | null, { unit }: Pick<Indicator, 'unit'>): string =>
   figure === null ? '—' : `${formatNumber(figure, 1)}\u00a0${unit ?? ''}`.trim();
+
+export const MEASURE_LABELS: Record<Indicator['measure'], string> = {
+  mean: msg('Average'),
+  total: msg('Total'),
+  share: msg('Share with one answer'),
+};

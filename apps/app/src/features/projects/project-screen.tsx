@@ -28,7 +28,7 @@ import { Indicators } from './indicators';
 import { PROJECT_LOOKS, sayDates, sayFunding } from './labels';
 import { Participants } from './participants';
 import { Plan } from './plan/plan';
-import { selectActivities, useProject } from './queries';
+import { selectActivities, useProject, useReadings } from './queries';
 import { ReachCards } from './reach';
 import { printReport } from './report';
 import { Timeline } from './timeline';
@@ -53,12 +53,16 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
       .where('reversed_on', 'is', null)
       .execute(),
   );
+  const readings = useReadings(project.id);
   const archive = useArchive(projectCommands.archive, project, project.name, () => goBack('/projects'));
   const restore = useRestore(projectCommands.restore, project, project.name);
   const archivedParts = useArchivedLink(view === 'plan' ? resources : activities, ['project_id', project.id]);
   const print = (): Promise<unknown> =>
     tryAction(() =>
-      printReport(db, org.name, project, rows ?? [], { withPlan: reads(resources), hasAllSections }),
+      printReport(db, org.name, project, rows ?? [], readings ?? [], {
+        withPlan: reads(resources),
+        hasAllSections,
+      }),
     );
   return (
     <Screen
@@ -126,7 +130,7 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
           <ReachCards activityIds={rows.map(({ id }) => id)} />
         </>
       )}
-      {view === 'results' && <Indicators projectId={project.id} />}
+      {view === 'results' && <Indicators projectId={project.id} rows={readings} />}
       {view === 'participants' && <Participants projectId={project.id} />}
       {view === 'plan' && reads(resources) && <Plan project={project} />}
       {editing === 'project' && <ProjectEditor stored={project} onClose={close} />}

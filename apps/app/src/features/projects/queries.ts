@@ -1,6 +1,7 @@
 import type { LocalDb, Tables } from '@trace/device/storage/tables';
 import { hasAnyRole } from '@trace/domain/engine/roles';
 import type { Gender } from '@trace/domain/farms/producers/records';
+import type { Reading } from '@trace/domain/projects/indicators';
 import {
   PROJECT_ROLES,
   type Activity,
@@ -11,6 +12,7 @@ import {
 } from '@trace/domain/projects/records';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { useLocal } from '~/data/queries';
+import { useOwnFigures } from '~/features/base/dashboards/last-figures';
 import { GENDER_LABELS } from '~/features/farms/producers/labels';
 import { t } from '~/i18n/t';
 import { namedOptions, type Option } from '~/ui/choice';
@@ -104,12 +106,21 @@ export const useSupplies = (): Supply[] | undefined =>
     db.selectFrom('supplies').selectAll().where('deleted_at', 'is', null).orderBy('search').execute(),
   ) ?? undefined;
 
-export const readIndicators = (db: LocalDb, projectId: string): Promise<Indicator[]> =>
-  db
-    .selectFrom('indicators')
-    .selectAll()
-    .where('project_id', '=', projectId)
-    .where('deleted_at', 'is', null)
-    .orderBy('created_at')
-    .orderBy('name')
-    .execute();
+/** A device does not hold the forms of past seasons, so the figures that forms give are the server's, as last read. */
+export function useReadings(projectId: string): (Indicator & Reading)[] | undefined {
+  const counted = useOwnFigures<{ items: Reading[] }>(`/api/projects/${projectId}/results`).data?.data.items;
+  const rows = useLocal(['indicators', projectId], (db) =>
+    db
+      .selectFrom('indicators')
+      .selectAll()
+      .where('project_id', '=', projectId)
+      .where('deleted_at', 'is', null)
+      .orderBy('created_at')
+      .orderBy('name')
+      .execute(),
+  );
+  return rows?.map((row) => {
+    const { baseline = null, result = null, answered } = counted?.find(({ id }) => id === row.id) ?? {};
+    return row.family_id ? Object.assign({}, row, { baseline, result, answered }) : row;
+  });
+}

@@ -1,4 +1,5 @@
 import type { LocalDb } from '@trace/device/storage/tables';
+import type { Reading } from '@trace/domain/projects/indicators';
 import { sumsBy, varianceOf } from '@trace/domain/projects/plan';
 import type { Project } from '@trace/domain/projects/records';
 import { sum } from '@trace/domain/values/quantity';
@@ -7,7 +8,7 @@ import { table } from '~/features/printing/table';
 import { dotted, formatDay, formatNumber, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { ACTIVITY_LOOKS, sayDates, sayMeasure, sayProgress, sayReading, sayVariance } from './labels';
-import { readIndicators, readPlan, readReach, type ActivityRow, type Reached } from './queries';
+import { readPlan, readReach, type ActivityRow, type Reached } from './queries';
 
 const STYLE = html`<style>
   table {
@@ -51,6 +52,7 @@ export async function printReport(
   orgName: string,
   project: Project,
   rows: readonly ActivityRow[],
+  readings: readonly Reading[],
   { withPlan, hasAllSections }: { withPlan: boolean; hasAllSections: boolean },
 ): Promise<void> {
   const reach = await readReach(
@@ -80,7 +82,7 @@ export async function printReport(
   );
   const results = table(
     [t('Results'), t('Baseline'), t('Result'), t('Target')],
-    (await readIndicators(db, project.id)).map((each) => [
+    readings.map((each) => [
       each.name,
       ...[each.baseline, each.result, each.target].map((figure) => sayReading(figure, each)),
     ]),

@@ -25,6 +25,7 @@ export const SOURCES: Record<string, string> = {
   commodity_id: named('commodities'),
   facility_id: FACILITIES,
   facility_ids: FACILITIES,
+  family_id: named('forms'),
   from_facility: FACILITIES,
   from_id: PRODUCERS,
   inspector_id: USERS,
