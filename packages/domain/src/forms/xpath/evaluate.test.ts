@@ -131,6 +131,7 @@ test.each([
   ['concat(selected-at(${word}, 1), count-selected(${word}), substr(${word}, 0, 2))', 'bean2co'],
   ["join('; ', ${ha})", '2; 0.5; 4'],
   ['max(${ha}) - min(${ha}, 1)', '3.5'],
+  ['max(${a}, ${blank})', ''],
   ['indexed-repeat(${ha}, ${plots}, 3)', '4'],
   ['sum(${plots}[${ha} > 1]/ha)', '6'],
   ['today()', '2027-03-09'],

@@ -44,7 +44,8 @@ const extreme = (pick: (a: number, b: number) => number): Definition => [
   1,
   Infinity,
   (args) => {
-    const numbers = answered(args).map((value) => numberOf(value));
+    // As in ODK, one blank among them makes the result blank.
+    const numbers = spread(args).map((value) => numberOf(value));
     return numbers.length > 0 ? numbers.reduce((a, b) => pick(a, b)) : NaN;
   },
 ];

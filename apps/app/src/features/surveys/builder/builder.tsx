@@ -3,7 +3,7 @@ import { compileForm } from '@trace/domain/forms/compile';
 import type { FormRecord } from '@trace/domain/forms/records';
 import { formCommands, publishForm } from '@trace/domain/forms/versions';
 import { useEffect, useState, useDeferredValue, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
 import { useArchive } from '~/forms/use-archive';
@@ -24,6 +24,7 @@ import { Text } from '~/ui/text';
 import { makeStyles, useLayout } from '~/ui/theme';
 import { languageOptions, SUBJECT_LOOKS } from '../labels';
 import { readForm } from '../queries';
+import { Scrolling, useScrolling } from '../questions/scrolling';
 import { AttachedLists, Flaws } from './flaws';
 import { Outline } from './outline';
 import { Preview } from './preview';
@@ -82,6 +83,7 @@ function Workbench({
   }, [device, id, work]);
 
   const [selected, setSelected] = useState<number>();
+  const { scroller, page, scrolling } = useScrolling();
   const [spoken, setSpoken] = useState(0);
   const [tab, setTab] = useState<'build' | 'preview'>('build');
   const [isAddingLanguage, setAddingLanguage] = useState(false);
@@ -108,58 +110,68 @@ function Workbench({
       t('{{name}} is published.', { name }),
     );
   }
-  const drop = (): Promise<void> => (setWork(undefined), writeDraft(device.db, draftName(id), {}));
+  async function drop(): Promise<void> {
+    const question = {
+      title: t('Drop changes'),
+      text: t('What has not been saved is lost.'),
+      yes: t('Drop changes'),
+    };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    setWork(undefined);
+    await writeDraft(device.db, draftName(id), {});
+  }
 
   const build = (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.build, !isWide && styles.inset]}
-    >
-      <Card>
-        <Input
-          label={t('Name')}
-          maxLength={200}
-          value={name}
-          onChangeText={(typed) => edit({ name: typed })}
-        />
-        {!record.previous_id && (
-          <Choice
-            label={t('About')}
-            options={optionsOf(SUBJECT_LOOKS)}
-            value={about}
-            onChange={(kind) => edit({ about: kind ?? about })}
+    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+      <View ref={page} collapsable={false} style={[styles.build, !isWide && styles.inset]}>
+        <Card>
+          <Input
+            label={t('Name')}
+            maxLength={200}
+            value={name}
+            onChangeText={(typed) => edit({ name: typed })}
+          />
+          {!record.previous_id && (
+            <Choice
+              label={t('About')}
+              options={optionsOf(SUBJECT_LOOKS)}
+              value={about}
+              onChange={(kind) => edit({ about: kind ?? about })}
+            />
+          )}
+          <Row wrap align="flex-end">
+            {languages.length > 1 && (
+              <Column fill style={styles.language}>
+                <Picker
+                  label={t('Language')}
+                  options={languageOptions(languages)}
+                  value={String(spoken)}
+                  onChange={(index) => setSpoken(Number(index))}
+                />
+              </Column>
+            )}
+            <Button kind="quiet" label={t('Add a language')} onPress={() => setAddingLanguage(true)} />
+          </Row>
+        </Card>
+        <AttachedLists form={form} onChange={(files) => edit({ definition: { ...definition, files } })} />
+        {/* While an item is open its own problems show under it, and nothing above it moves. */}
+        {selected === undefined && (
+          <Flaws
+            stops
+            title={t('To put right before publishing')}
+            flaws={form.problems}
+            onOpen={(flaw) => setSelected(definition.items.findLastIndex((item) => item.name === flaw.name))}
           />
         )}
-        <Row wrap align="flex-end">
-          {languages.length > 1 && (
-            <Column fill style={styles.language}>
-              <Picker
-                label={t('Language')}
-                options={languageOptions(languages)}
-                value={String(spoken)}
-                onChange={(index) => setSpoken(Number(index))}
-              />
-            </Column>
-          )}
-          <Button kind="quiet" label={t('Add a language')} onPress={() => setAddingLanguage(true)} />
-        </Row>
-      </Card>
-      <AttachedLists form={form} onChange={(files) => edit({ definition: { ...definition, files } })} />
-      {/* While an item is open its own problems show under it, and nothing above it moves. */}
-      {selected === undefined && (
-        <Flaws
-          stops
-          title={t('To put right before publishing')}
-          flaws={form.problems}
-          onOpen={(flaw) => setSelected(definition.items.findLastIndex((item) => item.name === flaw.name))}
-        />
-      )}
-      <Outline
-        {...{ form, about, selected, published }}
-        language={spoken > 0 ? (languages[spoken] ?? '') : ''}
-        onSelect={setSelected}
-        onChange={(changed) => edit({ definition: changed })}
-      />
+        <Scrolling value={scrolling}>
+          <Outline
+            {...{ form, about, selected, published }}
+            language={spoken > 0 ? (languages[spoken] ?? '') : ''}
+            onSelect={setSelected}
+            onChange={(changed) => edit({ definition: changed })}
+          />
+        </Scrolling>
+      </View>
     </ScrollView>
   );
 

@@ -27,6 +27,7 @@ import { OptionsDialog } from '~/ui/picker';
 import { Notice } from '~/ui/status';
 import { makeStyles, radius } from '~/ui/theme';
 import { PRIVACY_WORDS, TYPE_LOOKS } from '../labels';
+import { Anchor } from '../questions/scrolling';
 import type { Editing } from './editing';
 import { ItemEditor } from './item-editor';
 
@@ -112,6 +113,7 @@ export function Outline({ form, selected, onSelect, ...editing }: Props): ReactN
           isOpen && styles.open,
         ]}
       >
+        {isOpen && <Anchor to="reveal" />}
         <Row gap={0}>
           <Column fill>
             <Item

@@ -6,17 +6,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import List from 'lucide-react-native/icons/list';
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ComponentRef,
-  type ContextType,
-  type ReactNode,
-  type RefObject,
-} from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { plural, t } from '~/i18n/t';
 import { Button, IconButton, type Action } from '~/ui/button';
@@ -28,7 +18,7 @@ import { Meter, Notice } from '~/ui/status';
 import { Heading, Text } from '~/ui/text';
 import { makeStyles, radius } from '~/ui/theme';
 import { Questions, type QuestionsProps } from '../questions/questions';
-import { Scrolling, type Mark } from '../questions/scrolling';
+import { Scrolling, useScrolling } from '../questions/scrolling';
 
 type Shown = Progress & { chapter: Chapter; index: number; title: string };
 
@@ -65,34 +55,6 @@ function ChapterList({
       />
     );
   });
-}
-
-interface Scrolled {
-  scroller: RefObject<ComponentRef<typeof ScrollView> | null>;
-  page: RefObject<Mark | null>;
-  scrolling: ContextType<typeof Scrolling>;
-}
-
-/** Scrolls to the first fault after each `check`, and to whatever a question asks to have in sight. */
-function useScrolling(check: object | undefined): Scrolled {
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const page = useRef<Mark>(null);
-  const marks = useRef(new Set<Mark>());
-  const scrollToFirst = useCallback(async (views: Mark[]): Promise<void> => {
-    const within = page.current;
-    if (!within || views.length === 0) return;
-    const topOf = (view: Mark): Promise<number> =>
-      new Promise((resolve) => view.measureLayout(within, (_, top) => resolve(top)));
-    const tops = await Promise.all(views.map(topOf));
-    scroller.current?.scrollTo({ y: Math.min(...tops) - 16 });
-  }, []);
-  const mark = useCallback(
-    (view: Mark) => (marks.current.add(view), () => void marks.current.delete(view)),
-    [],
-  );
-  const reveal = useCallback((view: Mark | null) => void scrollToFirst(view ? [view] : []), [scrollToFirst]);
-  useEffect(() => void (check && scrollToFirst([...marks.current])), [check, scrollToFirst]);
-  return { scroller, page, scrolling: useMemo(() => ({ mark, reveal, check }), [mark, reveal, check]) };
 }
 
 interface Props extends Pick<QuestionsProps, 'onChange'> {

@@ -1,8 +1,7 @@
 import type { Choice, ItemType, QuestionType } from '@trace/domain/forms/definition';
 import { isSelect } from '@trace/domain/forms/definition';
 import type { Field } from '@trace/domain/forms/field';
-import { memo, use, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, useState, type ReactNode } from 'react';
 import { PhotosInput } from '~/features/photos/photos-input';
 import { msg, t } from '~/i18n/t';
 import type { Option } from '~/ui/choice';
@@ -13,7 +12,7 @@ import { answerText } from '../answer-text';
 import { Acknowledgement, OneChoice, SeveralChoices } from './choices';
 import { PlaceAnswer } from './place';
 import type { ControlProps } from './props';
-import { Scrolling } from './scrolling';
+import { Anchor } from './scrolling';
 import { SignatureInput } from './signature-input';
 import { DayAnswer, MomentAnswer, NumberAnswer, TextAnswer } from './typed';
 
@@ -97,7 +96,6 @@ const DrawnQuestion = memo(function DrawnQuestion({
 }: Drawn): ReactNode {
   const [styles, { item, label, value, isRequired }] = [useStyles(), props];
   const [isTyping, setTyping] = useState(false);
-  const mark = use(Scrolling).mark;
   const Control = CONTROLS[item.type as QuestionType];
   const isNote = item.type === 'note';
   const isTyped = [TextAnswer, NumberAnswer, MomentAnswer, DayAnswer].includes(Control);
@@ -109,7 +107,7 @@ const DrawnQuestion = memo(function DrawnQuestion({
       onBlur={() => setTyping(false)}
     >
       <Column gap={2}>
-        {insists && <View ref={mark} collapsable={false} style={styles.mark} />}
+        {insists && <Anchor to="mark" />}
         {label ? (
           <Text variant={isNote ? 'body' : 'strong'} style={!isNote && styles.label}>
             {label}
@@ -167,7 +165,6 @@ export function Question({ field, showsMissing, onAnswer }: Props): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
-  mark: { position: 'absolute' },
   label: { fontSize: 16, lineHeight: 23 },
   note: { padding: 12, borderRadius: radius.control, backgroundColor: colors.sunken },
 }));

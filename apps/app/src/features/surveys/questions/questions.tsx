@@ -10,7 +10,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { use, useCallback, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
@@ -22,7 +21,7 @@ import { makeStyles, radius } from '~/ui/theme';
 import { Touchable } from '~/ui/touchable';
 import { answerText } from '../answer-text';
 import { Question } from './question';
-import { Scrolling } from './scrolling';
+import { Anchor, Scrolling } from './scrolling';
 
 export interface QuestionsProps {
   /** The group or turn that the slots lie in, such as a filling's `root`. */
@@ -56,7 +55,7 @@ function Repeat({ group, slot, ...props }: Omit<QuestionsProps, 'slots'> & { slo
   const turns = group.fieldsOf(slot).filter(({ isRelevant }) => isRelevant);
   const isFaulty = (turn: Field): boolean => showsMissing && group.filling.faulty.some(isIn(turn));
   const [opened, setOpened] = useState<number>();
-  const { check = showsMissing, reveal } = use(Scrolling);
+  const { check = showsMissing } = use(Scrolling);
   const [checked, setChecked] = useState<unknown>();
   if (checked !== check) {
     setChecked(check);
@@ -85,7 +84,7 @@ function Repeat({ group, slot, ...props }: Omit<QuestionsProps, 'slots'> & { slo
     <Column gap={8}>
       {turns.map((turn) => (
         <Column key={turn.key} style={styles.turn}>
-          {turn.position === tapped && <View ref={reveal} collapsable={false} />}
+          {turn.position === tapped && <Anchor to="reveal" />}
           <Touchable
             aria-expanded={turn.position === open}
             onPress={() => turnTo(turn.position === open ? 0 : turn.position)}
