@@ -11,6 +11,7 @@ import {
   link,
   openLink,
   PHONE,
+  pick,
   test,
 } from './fixtures.ts';
 
@@ -125,4 +126,61 @@ test('a planned visit serves two standards offline, and asks what they share onc
   const report = page.frameLocator('iframe[name=print]');
   await expect(report.locator('.answers')).toContainText(/W2.*How many permanent workers\? 3.*No/s);
   await expect(report.locator('.signatures img')).toHaveCount(1);
+});
+
+test("a manager reads each standard apart, inspects a site, and answers a buyer's code", async ({
+  page,
+  server,
+  coop,
+  signIn,
+}) => {
+  const [fair, organic] = [
+    await publishStandard(coop.api),
+    await publishStandard(coop.api, { name: 'Organic' }),
+  ];
+  await fair.inspect(coop, await coop.addProducer('Aya Koné'), 'yes yes yes', 'certified');
+  const buyer = await server.createOrg({ type: 'trader', name: 'Lagune' });
+  const code = await publishStandard(buyer, { name: 'Supplier code', inspects: 'sites' }, [
+    'Exits are clear',
+  ]);
+  await buyer.apply('partner.add', { org_id: coop.api.orgId });
+  await coop.api.apply('partner.add', { org_id: buyer.orgId });
+  const request = { supplier_org_id: coop.api.orgId, standard_id: code.id, due: '2199-01-01' };
+  const { id } = await buyer.apply('assessment.request', { id: crypto.randomUUID(), ...request });
+  await signIn(['ims_manager']);
+
+  await page.goto('/compliance');
+  await expect(link(page, /^Certified/)).toContainText('1');
+  await page.getByRole('tab', { name: 'Organic' }).click();
+  await expect(link(page, /^Certified/)).toContainText('0');
+  await link(page, /^Registered/).click();
+  await expect(page.getByText('1 producer', { exact: true })).toBeVisible();
+  await page.goBack();
+  await link(page, /^Inspections due/).click();
+  await button(page, /^Aya Koné/).click();
+  await expect(page).toHaveURL(new RegExp(`standard=${organic.id}`));
+
+  await page.goto(`/sites/${coop.warehouseX}`);
+  await link(page, 'Inspect').click();
+  await page.getByRole('checkbox', { name: /^Organic/ }).click();
+  await button(page, 'Start inspection').click();
+  for (const requirement of ['R1', 'R2', 'R3']) await answer(page, requirement, 'Yes');
+  await button(page, 'Next').click();
+  await button(page, 'Submit for review').click();
+  await page.getByRole('radio', { name: 'Compliant' }).click();
+  await button(page, 'Approve').click();
+  await link(page, 'Open site').click();
+  await expect(page.getByText(/^Until /)).toBeVisible();
+
+  await page.goto('/');
+  await link(page, /^Self-assessments/).click();
+  await link(page, /^Lagune/).click();
+  await button(page, 'Answer').click();
+  await answer(page, 'R1', 'Yes');
+  await button(page, 'Next').click();
+  await pick(page, 'Site', 'Warehouse X');
+  await button(page, 'Send to the buyer').click();
+  await expect(button(page, 'Change the answers')).toBeVisible();
+  await expectSynced(page);
+  expect(await buyer.get(`/api/assessments/${id}`)).toMatchObject({ score: 100, site_name: 'Warehouse X' });
 });

@@ -155,7 +155,7 @@ export async function listEvidence(
   return {
     items: items.map((row) => ({
       ...present(record, row),
-      ...subjects.get(hasSite ? idOfSubject(row as Subject) : row.producer_id),
+      ...subjects.get(hasSite || name === 'certificates' ? idOfSubject(row as Subject) : row.producer_id),
     })),
     next,
   };

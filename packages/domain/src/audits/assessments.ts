@@ -93,7 +93,7 @@ export const answerAssessment = defineCommand({
     const site_name = site_id && context.need(facilities, site_id, 'site_id').name;
     updateBoth(context, assessment, {
       state: 'answered',
-      answered_on: context.today,
+      answered_on: context.actedOn,
       site_id,
       site_name,
       answers,

@@ -60,6 +60,7 @@ export function declareCertificate(
   const { family_id } =
     context
       .all(standards)
+      .filter(({ inspects }) => inspects === 'producers')
       .find(({ id, family_id, state }) => state !== 'draft' && [id, family_id].includes(standard_id)) ??
     refuse('not_found', { field: 'certificate.standard_id', id: standard_id });
   if (context.today < valid_from) refuse('certificate_not_valid', { field: 'certificate.valid_from' });

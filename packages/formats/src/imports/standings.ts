@@ -28,7 +28,9 @@ export const STATUSES = vocabulary<Status>({
 /** Each applied standard once, across its versions. */
 export const appliedStandards = ({ standards }: Held): Standard[] => [
   ...new Map(
-    standards.filter(({ applied }) => applied).map((standard) => [standard.family_id, standard]),
+    standards
+      .filter(({ applied, inspects }) => applied && inspects === 'producers')
+      .map((standard) => [standard.family_id, standard]),
   ).values(),
 ];
 

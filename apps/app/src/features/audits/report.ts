@@ -1,4 +1,5 @@
 import type { ServerApi } from '@trace/device/link/server-api';
+import type { Whose } from '@trace/domain/audits/evidence';
 import type { AuditDashboard, Reconciliation } from '@trace/domain/audits/reports';
 import type { Certificate, Standard } from '@trace/domain/standards/records';
 import { compareKeys } from '@trace/domain/values/order';
@@ -9,7 +10,7 @@ import { html, printHtml, type Html } from '~/features/printing/html';
 import { REPORT_STYLE, typed } from '~/features/printing/report-style';
 import { table } from '~/features/printing/table';
 import { FINDING_LOOKS, SEVERITY_LOOKS } from '~/features/standards/labels';
-import { familyOptions, standardName } from '~/features/standards/queries';
+import { producerFamilyOptions, standardName } from '~/features/standards/queries';
 import { dotted, formatDay, formatNumber, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { readPages } from './evidence';
@@ -61,13 +62,13 @@ const volumesOf = (volumes: (Reconciliation & { claim: string })[]): Html =>
     )}
     ${volumes.map((volume) => html`<p>${dotted(volume.claim, verdictOn(volume).text)}</p>`)}`;
 
-const certificatesOf = (held: Certificate[], standards: Standard[]): Html | false =>
+const certificatesOf = (held: (Certificate & Whose)[], standards: Standard[]): Html | false =>
   table(
     [t('Standard'), t('Certificate number'), t('Certification body'), t('Valid from'), t('Valid until')],
     held
       .sort((a, b) => compareKeys(b.valid_until, a.valid_until))
-      .map(({ standard_id, number, body, valid_from, valid_until }) => [
-        standardName(standards, standard_id) ?? '',
+      .map(({ standard_id, site_name, number, body, valid_from, valid_until }) => [
+        dotted(standardName(standards, standard_id), site_name),
         number,
         body,
         formatDay(valid_from),
@@ -88,15 +89,17 @@ export async function printAuditReport(api: ServerApi, { orgId, by, season, regi
   const [dashboard, standards, certificates] = await Promise.all([
     api.get<AuditDashboard>(withFilters(`/api/audits/${orgId}/dashboard`, { season, region })),
     readPages<Standard>(api, `/api/standards?org_id=${orgId}`),
-    readPages<Certificate>(api, `/api/certificates?org_id=${orgId}`),
+    readPages<Certificate & Whose>(api, `/api/audits/${orgId}/evidence/certificates?sort=-date`),
   ]);
   const volumes = await Promise.all(
-    [...familyOptions(standards), { value: '', label: t('Any standard') }].map(async ({ value, label }) => ({
-      claim: label,
-      ...(await api.get<Reconciliation>(
-        withFilters(`/api/audits/${orgId}/reconciliation`, { season, standard_id: value }),
-      )),
-    })),
+    [...producerFamilyOptions(standards), { value: '', label: t('Any standard') }].map(
+      async ({ value, label }) => ({
+        claim: label,
+        ...(await api.get<Reconciliation>(
+          withFilters(`/api/audits/${orgId}/reconciliation`, { season, standard_id: value }),
+        )),
+      }),
+    ),
   );
   const period = dashboard.seasons.find(({ key }) => key === season);
   const days =

@@ -19,6 +19,7 @@ export function SupplierFields({ form }: { form: Form }): ReactNode {
         .selectFrom('standards')
         .select(['family_id as value', 'name as label'])
         .where('state', '!=', 'draft')
+        .where('inspects', '=', 'producers')
         .groupBy('family_id')
         .execute(),
     ) ?? [];
