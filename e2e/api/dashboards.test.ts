@@ -134,7 +134,10 @@ test("a standard setter's rates leave small cells out of the totals too", async 
   expect(await read('region=Nawa')).toEqual({ ...(await read()), left_out: 0 });
   expect(JSON.stringify(await read())).not.toMatch(/Secret|Lone/);
   expect(await rates('region=Lone')).toEqual([null, null, null]);
-  expect((await first.request('GET', `/api/standards/${standard.id}/compliance`)).status).toBe(404);
+  // A holder reads only its own figures there, and only as a manager.
+  const compliance = `/api/standards/${standard.id}/compliance`;
+  expect(await first.get(compliance)).toMatchObject({ organizations: 1, left_out: 0 });
+  expect((await (await first.withRoles(['standard_setter'])).request('GET', compliance)).status).toBe(404);
 
   // Were its one producer counted with the others of that region, the difference would be that person's answers.
   const before = await read();

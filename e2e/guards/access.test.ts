@@ -49,13 +49,7 @@ const samples = await stage.tour(async ({ type, data, orgId }: Sample, phone) =>
   const variations = leavesOf(ABOUT_OTHERS.test(type) ? {} : data).flatMap(([path, value]) => {
     const table =
       typeof value === 'string' &&
-      TABLES.find((name) =>
-        phone
-          .storedRows(name)
-          .some(
-            ({ id, owner_id }) => id === value && !(name === 'cases' && owner_id === phone.login.user_id),
-          ),
-      );
+      TABLES.find((name) => phone.storedRows(name).some(({ id }) => id === value));
     const isNew =
       commandOfType(type)!
         .makes?.(data)
@@ -75,7 +69,13 @@ const samples = await stage.tour(async ({ type, data, orgId }: Sample, phone) =>
   // A case stays with the worker who owns it, whatever their sections.
   const namesPlacedRow = leavesOf(data).some(
     ([, value]) =>
-      PLACED.some((name) => phone.storedRows(name).some(({ id }) => id === value)) &&
+      PLACED.some((name) =>
+        phone
+          .storedRows(name)
+          .some(
+            ({ id, owner_id }) => id === value && !(name === 'cases' && owner_id === phone.login.user_id),
+          ),
+      ) &&
       !commandOfType(type)!
         .makes?.(data)
         .includes(value as string),

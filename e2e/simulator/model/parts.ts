@@ -23,8 +23,9 @@ export function modelOfPart(tables: Tables, user: any, since = '') {
   const isOwnLot = (lot: any) => Boolean(lot) && (isOwn(...lot.section_ids) || isMember(lot.producer_id));
 
   function isOwnSite(table: string, row: any) {
-    const { section_id } = find('facilities', row.facility_id);
-    if (table === 'standings' || table === 'findings') return !section_id || isOwn(section_id);
+    const section_id = find('facilities', row.facility_id)?.section_id;
+    if (table === 'standings') return !section_id || isOwn(section_id);
+    if (table === 'findings') return isOwn(section_id);
     return isOwn(section_id) || (find('inspections', row.inspection_id) ?? row).inspector_id === user.id;
   }
 

@@ -99,7 +99,8 @@ function lotClosedOn(lot: Lot, view: View): string | null {
 
 const PLACEMENTS = new Map([
   place(producers, { homes: ({ id }, view) => [sectionOf(view, id)] }),
-  ...[standings, findings].map((record) => place(record, { homes: homesOfSubject })),
+  place(standings, { homes: homesOfSubject }),
+  place(findings, { homes: (finding, view) => homesOfVisit({ ...finding, inspector_id: null }, view) }),
   place(plannedVisits, { homes: homesOfVisit }),
   place(inspections, {
     homes: homesOfVisit,
