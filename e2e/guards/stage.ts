@@ -44,6 +44,8 @@ const NEEDS: Record<string, string[]> = {
   'form.retire': ['form.create', 'form.publish'],
   'form.update': ['form.create'],
   'submission.record': ['form.create', 'form.publish'],
+  'submission.correct': ['submission.record'],
+  'submission.void': ['submission.record'],
   'submission.restore': ['submission.record', 'submission.void'],
   'standard.publish': ['standard.create', 'requirement.create'],
 };
