@@ -71,6 +71,53 @@ test('what two phones withheld beyond the loan is owed again, and so is all of i
   expect(await api.list('exceptions')).toEqual([]);
 });
 
+test('a repayment follows the corrected weight and seller of its purchase', async () => {
+  const { api, aya, addProducer, purchase, account } = await withLoan();
+  const { id: purchase_id } = await api.apply('purchase.record', purchase(aya, 1000));
+  const correct = (fields: object) =>
+    api.apply('purchase.correct', { purchase_id, reason: 'A slip', ...fields });
+  await correct({ net_kg: 10 });
+  expect([await account(), await api.list('exceptions')]).toEqual([[12_600, 54_600], []]);
+  await correct({ net_kg: 100 });
+  expect(await account()).toEqual([126_000, 6000]);
+  const yao = await addProducer('Yao');
+  await correct({ producer_id: yao });
+  expect([await account(), await account(yao)]).toEqual([
+    [0, 60_000],
+    [180_000, 0],
+  ]);
+});
+
+test('voiding a doubled purchase takes back what was refunded for it, unless that has been paid out', async () => {
+  for (const [isPaidOut, expected] of [
+    [false, [0, 6000]],
+    [true, [0, 54_000]],
+  ]) {
+    const { api, aya, purchase, account } = await withLoan();
+    const buy = () => api.apply('purchase.record', purchase(aya, 100, { paid: true, repayment: '54000' }));
+    const [, twin] = [await buy(), await buy()];
+    if (isPaidOut)
+      await api.apply('payment.record', {
+        id: newId(),
+        producer_id: aya,
+        kind: 'payment',
+        amount: '48000',
+        currency: 'XOF',
+        method: 'bank',
+      });
+    await api.apply('purchase.void', { purchase_id: twin.id, reason: 'Twice' });
+    expect(await account()).toEqual(expected);
+  }
+});
+
+test('a handout that is entered anew keeps what was repaid of it', async () => {
+  const { api, aya, activity_id, purchase, account } = await withLoan();
+  await api.apply('purchase.record', purchase(aya, 100, { paid: true, repayment: '54000' }));
+  await api.apply('attendance.remove', { activity_id, producer_id: aya });
+  await api.apply('attendance.record', { activity_id, producer_id: aya, received: 4 });
+  expect(await account()).toEqual([0, 26_000]);
+});
+
 test('a loan and its repayments follow a merge', async () => {
   const { api, aya, addProducer, buy, account } = await withLoan();
   const kept = await addProducer('Aya K.');
@@ -110,6 +157,9 @@ test("the manual's premium is a rate by grade, a quarter of which funds a projec
     await refusalOf({ amount: '5' }),
     await refusalOf({ rate_per_kg: '7', project_id: newId() }),
   ]).toEqual(['premium_repeated', 'amount_or_rate', 'not_found']);
+  expect(
+    await refusalOf({ rate_per_kg: '60.0', grade_rates: [{ grade: 'GRADE 1', rate_per_kg: '100' }] }),
+  ).toBe('premium_repeated');
 
   const funder = await server.createOrg({ type: 'trader' });
   const share = await api.apply('share.grant', {

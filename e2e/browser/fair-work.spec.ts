@@ -127,3 +127,36 @@ test('a handout becomes a loan, whose repayment shows at the scale and on the re
   await page.context().setOffline(false);
   await expect.poll(() => api.list('accounts')).toMatchObject([{ owed: '0', loan: '6000' }]);
 });
+
+test('a phone that has not heard of a loan withholds nothing, and neither does the server', async ({
+  page,
+  coop,
+  signIn,
+}) => {
+  const [{ api }, aya] = [coop, await coop.addProducer('Aya')];
+  const project_id = await api.create('project', { name: 'Soil', ...YEARS });
+  const supply_id = await api.create('supply', {
+    name: 'Fertilizer',
+    unit: 'bags',
+    unit_price: '20000',
+    repay_percent: 30,
+  });
+  const activity_id = await api.create('activity', {
+    project_id,
+    title: 'Hand out',
+    tally: 'quantity',
+    supply_id,
+    ...YEARS,
+  });
+  await signIn(['field_officer']);
+  await page.goto(`/purchases/new?producer=${aya}`);
+  await goOffline(page);
+  await api.apply('attendance.record', { activity_id, producer_id: aya, received: 3 });
+  await field(page, 'Gross weight').fill('100');
+  await field(page, 'Price per kg').fill('1800');
+  await button(page, 'Save purchase').click();
+  await expect(button(page, /^Pay the 180,000/)).toBeVisible();
+  await page.context().setOffline(false);
+  await expectSynced(page);
+  expect(await api.list('accounts')).toMatchObject([{ owed: '180000', loan: '60000' }]);
+});

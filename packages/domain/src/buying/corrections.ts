@@ -18,6 +18,7 @@ import { lots, purchases, recalls, type Purchase } from '../ledger/records.ts';
 import { addToOwed, costOf, exactly, markPaid, postEntry, signatureOf } from '../money/account.ts';
 import { isReversed, readAccount, reverseEntry } from '../money/entries.ts';
 import { payments, type Payment } from '../money/records.ts';
+import { repaymentAfterCorrection } from '../money/terms.ts';
 import { standings } from '../standings/records.ts';
 import { dayIn, middayOf } from '../values/calendar.ts';
 import { compareKeys } from '../values/order.ts';
@@ -63,12 +64,14 @@ function rebook(context: Context, was: Purchase, now: Purchase, reason: string):
   addToOwed(context, now.producer_id, now.currency, costOf(now));
   const { producer_id, currency, date } = now;
   const isMoved = was.producer_id !== producer_id || was.currency !== currency || was.date !== date;
-  for (const entry of isMoved ? bookedWith(context, was) : []) {
+  for (const entry of isMoved || !costOf(was).eq(costOf(now)) ? bookedWith(context, was) : []) {
     const { kind, method, agent_id, repays_loan } = entry;
-    const amount = was.currency === currency ? entry.amount : exactly(costOf(now), currency);
+    const cash = was.currency === currency ? entry.amount : exactly(costOf(now), currency);
+    // Cash has changed hands, but a repayment is only a part of the purchase's worth.
+    const amount = repays_loan ? repaymentAfterCorrection(context, entry, now) : cash;
+    if (!isMoved && amount === entry.amount) continue;
     reverseEntry(context, entry, reason);
-    // A loan is repaid in its own currency only.
-    if (repays_loan && was.currency !== currency) continue;
+    if (repays_loan && Number(amount) === 0) continue;
     postEntry(context, {
       producer_id,
       purchase_id: now.id,

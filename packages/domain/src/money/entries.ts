@@ -74,7 +74,7 @@ export const recordPayment = defineCommand({
   },
 });
 
-export function reverseEntry(context: Context, entry: Payment, note: string): void {
+export function reverseEntry(context: Context, entry: Payment, note: string | null): void {
   const { producer_id, kind, currency, method, purchase_id, premium_id, agent_id, repays_loan, project_id } =
     entry;
   const amount = exactly(new Big(entry.amount).neg(), currency);

@@ -3,7 +3,8 @@ import type { View } from '../engine/command.ts';
 import { storeVerdict, type Follower } from '../engine/follower.ts';
 import { decimalsOf } from '../values/money.ts';
 import { compareKeys } from '../values/order.ts';
-import { exactly, markPaid, postEntry } from './account.ts';
+import { exactly, markPaid, postEntry, total } from './account.ts';
+import { isReversed, reverseEntry } from './entries.ts';
 import { accounts, loans, payments, type Account, type Loan, type Payment } from './records.ts';
 
 type Terms = Pick<Loan, 'currency' | 'date' | 'repay_percent' | 'created_at' | 'deleted_at'>;
@@ -33,9 +34,28 @@ export function repaymentDue(cost: Big, percent: number, left: string, currency:
 export const accountOf = (view: View, producerId: string, currency: string): Account | undefined =>
   view.where(accounts, 'producer_id', producerId).find((account) => account.currency === currency);
 
+const replacesRemoved = (view: View, { producer_id, name }: Loan): boolean =>
+  view.where(loans, 'producer_id', producer_id).some((each) => each.deleted_at && each.name === name);
+
+/** What was given back as withheld beyond the loans, as long as nothing has been paid to the producer since. */
+function unpaidRefunds(view: View, producerId: string, currency: string): Payment[] {
+  const entries = view
+    .where(payments, 'producer_id', producerId)
+    .filter((each) => each.currency === currency);
+  const standing = entries.filter(
+    (each) => !each.purchase_id && !each.reverses_id && !isReversed(entries, each.id),
+  );
+  const payouts = standing.filter(({ kind }) => kind === 'payment' || kind === 'advance');
+  return standing
+    .filter(({ repays_loan, amount }) => repays_loan && Number(amount) < 0)
+    .filter((refund) => payouts.every(({ created_at }) => created_at < refund.created_at))
+    .sort((a, b) => compareKeys(a.id, b.id));
+}
+
 /**
  * Keeps what is left of each producer's loans. Whatever was withheld beyond them, as by two phones that had not
- * heard of each other or for a handout that is taken back, is owed to the producer again.
+ * heard of each other or for a handout that is taken back, is owed to the producer again. If the loan then turns
+ * out larger, since one of those purchases is voided or the handout is entered anew, that goes back to the loan.
  */
 export const followLoans: Follower = {
   follow(written, context) {
@@ -54,22 +74,29 @@ export const followLoans: Follower = {
       note(after, -1);
     }
 
+    const restored = new Set(
+      [
+        ...written
+          .of(payments)
+          .filter(({ before, after }) => !before && after.repays_loan && after.reverses_id),
+        ...written.of(loans).filter(({ before, after }) => !before && replacesRemoved(context, after)),
+      ].map(({ after }) => `${after.producer_id} ${after.currency}`),
+    );
+
     for (const [key, change] of moved) {
       const [producer_id, currency] = key.split(' ') as [string, string];
       const account =
         accountOf(context, producer_id, currency) ??
         context.insert(accounts, { producer_id, currency, owed: exactly(0, currency) });
-      const left = change.plus(account.loan);
+      const refunds = restored.has(key) && change.gt(0) ? unpaidRefunds(context, producer_id, currency) : [];
+      for (const refund of refunds) reverseEntry(context, refund, null);
+      const left = total([change, account.loan, ...refunds.map(({ amount }) => amount)]);
       storeVerdict(context, accounts, account, { loan: exactly(left.gt(0) ? left : 0, currency) });
-      if (left.gte(0)) continue;
-      postEntry(context, {
-        producer_id,
-        currency,
-        kind: 'deduction',
-        repays_loan: true,
-        amount: exactly(left, currency),
-      });
-      markPaid(context, producer_id, currency);
+      if (left.lt(0)) {
+        const amount = exactly(left, currency);
+        postEntry(context, { producer_id, currency, kind: 'deduction', repays_loan: true, amount });
+      }
+      if (left.lt(0) || refunds.length > 0) markPaid(context, producer_id, currency);
     }
   },
 };

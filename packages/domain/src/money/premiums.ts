@@ -11,6 +11,7 @@ import { awaitSettledClaims } from '../ledger/reworks.ts';
 import { standards } from '../standards/records.ts';
 import { familyNamed } from '../standards/standards.ts';
 import { isSameValue } from '../values/equality.ts';
+import { compareKeys } from '../values/order.ts';
 import { sum } from '../values/quantity.ts';
 import { fold, msg } from '../values/text.ts';
 import { needPayable, postEntry, signatureOf } from './account.ts';
@@ -24,6 +25,12 @@ export const premiumsLike = (
   { commodity_id, season }: Pick<Premium, 'commodity_id' | 'season'>,
 ): Premium[] =>
   earlier.filter((each) => !each.reversed_on && each.commodity_id === commodity_id && each.season === season);
+
+/** The same for the same rates, in whatever order and spelling they were typed. */
+const ratesOf = ({ rate_per_kg, grade_rates }: Pick<Premium, 'rate_per_kg' | 'grade_rates'>): string[] =>
+  [{ grade: '', rate_per_kg }, ...grade_rates]
+    .map((each) => `${fold(each.grade)} ${new Big(each.rate_per_kg ?? 0).toFixed()}`)
+    .sort(compareKeys);
 
 export const distributePremium = defineCommand({
   type: 'premium.distribute',
@@ -88,9 +95,7 @@ export const distributePremium = defineCommand({
       other.standard_id === terms.standard_id &&
       other.all_deliveries === terms.all_deliveries &&
       other.currency === currency &&
-      (isByRate(terms)
-        ? isSameValue([other.rate_per_kg, other.grade_rates], [terms.rate_per_kg, terms.grade_rates])
-        : new Big(amount).eq(other.amount));
+      (isByRate(terms) ? isSameValue(ratesOf(other), ratesOf(terms)) : new Big(amount).eq(other.amount));
     const twin = premiumsLike(context.all(premiums), terms).find(isTwin);
     if (twin) refuse('premium_repeated', { field: 'amount', date: twin.date });
     if (grams.size === 0 || Number(amount) === 0) {

@@ -4,7 +4,7 @@ import { refuse } from '../engine/refusals.ts';
 import type { Purchase } from '../ledger/records.ts';
 import { addToOwed, costOf, exactly, insertEntry, needPayable } from './account.ts';
 import { accountOf, repaymentDue, repayPercentOn } from './loans.ts';
-import { accounts, loans, prices } from './records.ts';
+import { accounts, loans, prices, type Payment } from './records.ts';
 
 type Deal = Pick<Purchase, 'id' | 'producer_id' | 'date' | 'net_g' | 'price_per_kg' | 'currency'> & {
   paid?: boolean;
@@ -30,6 +30,20 @@ function repaymentOf(context: Context, deal: Deal): Big {
   if (Number(left) === 0) return new Big(0);
   const percent = repayPercentOn(context.where(loans, 'producer_id', producer_id), deal);
   return new Big(repaymentDue(costOf(deal), percent, left, currency));
+}
+
+/**
+ * Works a repayment out again for a purchase whose worth, day or seller was put right. The old one is to be
+ * reversed, so the loan that it went to counts as that much larger.
+ */
+export function repaymentAfterCorrection(context: Context, old: Payment, deal: Deal): string {
+  const { producer_id, currency } = deal;
+  const isSameLoan = old.producer_id === producer_id && old.currency === currency;
+  const left = new Big(accountOf(context, producer_id, currency)?.loan ?? 0).plus(
+    isSameLoan ? old.amount : 0,
+  );
+  const percent = repayPercentOn(context.where(loans, 'producer_id', producer_id), deal);
+  return repaymentDue(costOf(deal), percent, left.toFixed(), currency);
 }
 
 /** Puts a new purchase on the producer's account. It is paid if that was done on the spot, or an advance covers it. */

@@ -81,7 +81,7 @@ export function PurchaseForm({
         net_g: toGrams(data.net_kg),
         date: data.date ?? today,
       });
-      return { ...values, repayment: due?.amount };
+      return { ...values, repayment: due?.amount ?? '0' };
     },
     draft: { name: `purchase ${producerId ?? ''}` },
     shouldSave: async (purchase) =>
