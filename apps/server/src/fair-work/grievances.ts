@@ -95,8 +95,8 @@ async function raise(
     );
 
   const earlier = await findCase(db, desk, code);
-  if (earlier?.text !== typed.text) {
-    // Someone went back to the form, and wrote something else.
+  if (earlier?.text !== typed.text || (typed.contact && typed.contact !== earlier?.contact)) {
+    // Someone went back to the form, and wrote something else or added how to reach them.
     if (earlier) code = newCode();
     const id = caseIdOf(desk.orgId, code);
     await runAsServer(

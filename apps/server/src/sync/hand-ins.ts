@@ -11,6 +11,7 @@ import {
 } from '@trace/domain/engine/protocol';
 import { refuse, statusOf } from '@trace/domain/engine/refusals';
 import { MANAGER_ROLES } from '@trace/domain/engine/roles';
+import { reportCase } from '@trace/domain/fair-work/cases';
 import { isIntent } from '@trace/domain/modules';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
@@ -29,6 +30,9 @@ import type { SyncNeeds } from './routes.ts';
 
 /** More than a season's work. It bounds what a stolen phone can leave behind. */
 const MAX_UNDECIDED_PER_USER = 50_000;
+
+/** What a stolen phone can put before the case workers. Further reports wait like other changes. */
+const MAX_REPORTS_PER_DAY = 50;
 
 const IS_HANDED_IN = sql<boolean>`status = ${sql.lit(WAITING)} and code = 'handed_in'`;
 
@@ -66,6 +70,24 @@ export async function logHandedIn(
   });
 }
 
+/** A manager must neither learn who reported a concern nor be able to stop it, so a report waits for no decision. */
+async function passReports(services: SyncNeeds, { orgId, actor }: Caller): Promise<void> {
+  const reports = await readOrg(services.db, orgId, async (tx) => {
+    const own = sql`org_id = ${orgId} and user_id = ${actor.user_id} and type = ${reportCase.type}`;
+    const { rows } = await sql<{ id: string }>`select id from changes where ${own} and ${IS_HANDED_IN}
+      order by position limit greatest(0, ${MAX_REPORTS_PER_DAY} - (
+        select count(*) from changes where ${own} and not (${IS_HANDED_IN}) and received_at > now() - interval '1 day'))`.execute(
+      tx,
+    );
+    return openSubmissions(
+      tx,
+      orgId,
+      rows.map(({ id }) => id),
+    );
+  });
+  await apply(services, orgId, reports);
+}
+
 async function handIn(services: SyncNeeds, caller: Caller, body: Push): Promise<void> {
   const [{ db, clock, journal }, { orgId, actor }] = [services, caller];
   const sender = senderOf(caller, body.device_id);
@@ -80,6 +102,7 @@ async function handIn(services: SyncNeeds, caller: Caller, body: Push): Promise<
     where org_id = ${orgId} and user_id = ${actor.user_id} and ${IS_HANDED_IN} offset ${MAX_UNDECIDED_PER_USER} limit 1`;
   if ((await readOrg(db, orgId, (tx) => beyond.execute(tx))).rows.length > 0) refuse('too_many_requests');
   await logHandedIn(services, orgId, submissionsOf(sender, body.changes, await receiptsOf(db)));
+  if (body.changes.some(({ type }) => type === reportCase.type)) await passReports(services, caller);
 }
 
 async function undecided(tx: OrgTransaction, caller: Caller): Promise<{ items: HandedIn[]; total: number }> {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { facilities, users } from '../base/organizations/records.ts';
-import { defineCommand, type Context, type View } from '../engine/command.ts';
+import { defineCommand, isSectioned, type Context, type View } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { plainCommands } from '../engine/plain.ts';
 import { inputsOf } from '../engine/record-type.ts';
@@ -58,6 +58,16 @@ function settleDetails(given: Details, context: Context, stored?: Case): Details
   };
 }
 
+/** A case that lies in no case worker's sections would be read by nobody, so one of them is made its owner. */
+export function ownerOfLastResort(view: View, producerId: string | null | undefined): string | null {
+  const section = view.get(producers, producerId)?.section_id;
+  const staff = view
+    .all(users)
+    .filter(({ roles, deleted_at }) => !deleted_at && roles.includes('case_worker'));
+  const isRead = staff.some((user) => !isSectioned(user) || (section && user.section_ids.includes(section)));
+  return isRead ? null : (staff.map(({ id }) => id).sort(compareKeys)[0] ?? null);
+}
+
 /** Only its `update` can be sent: a case is opened and closed, and never archived. */
 export const caseEdits = plainCommands({
   noun: 'case',
@@ -106,9 +116,11 @@ export const reportCase = defineCommand({
   makes: ({ id }) => [id],
   reads: (data, view) => [view.get(cases, data.id), readSubjects(data, view)],
   decide({ id, ...given }, context) {
+    const settled = settleDetails(given, context);
     context.insert(cases, {
-      ...settleDetails(given, context),
+      ...settled,
       id,
+      owner_id: ownerOfLastResort(context, settled.producer_id),
       source: 'officer',
       reporter_id: context.actor.user_id,
     });
@@ -132,6 +144,7 @@ export const raiseGrievance = defineCommand({
     context.insert(cases, {
       ...given,
       facility_id: site,
+      owner_id: ownerOfLastResort(context, null),
       kind: 'grievance',
       source: 'public',
       opened_on: context.today,
