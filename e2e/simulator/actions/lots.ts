@@ -69,7 +69,7 @@ export const LOT_ACTIONS: Actions = {
           { price_per_kg: `2.${100 + user.below(900)}`, currency: 'EUR' },
         ]),
         paid: user.chance(40),
- repayment: user.maybe(10, '1'),
+        repayment: user.maybe(10, '1'),
         date: user.maybe(20, user.day(-user.below(5))),
         receipt_no: user.maybe(10, `R${user.below(4)}`),
       };

@@ -9,7 +9,9 @@ const PERSONAL = /^(plot|inspection|corrective_action|finding|screening|person|f
 
 function erasedChanges(sent: SentChange[]) {
   const subjects = new Set(
-    sent.flatMap(({ type, data }) => (type.endsWith('.withdraw_consent') ? [data.producer_id ?? data.person_id] : [])),
+    sent.flatMap(({ type, data }) =>
+      type.endsWith('.withdraw_consent') ? [data.producer_id ?? data.person_id] : [],
+    ),
   );
   const isAboutOne = ({ data }: SentChange) => Object.values(data).some((value) => subjects.has(value));
   const personal = sent.filter(({ type }) => PERSONAL.test(type));
@@ -55,13 +57,17 @@ export async function checkOutcomes({ server, network, phones, queued, idle }: W
   }
 
   // After a restore, devices may resend in another order than before. What no longer fits is shown to its user.
-  const keepers = new Set((await server.query(`select id from users where roles ? 'admin' and roles ? 'case_worker'`)).map(({ id }) => id));
-const erased = erasedChanges([...sent.values()]);
+  const keepers = new Set(
+    (await server.query(`select id from users where roles ? 'admin' and roles ? 'case_worker'`)).map(
+      ({ id }) => id,
+    ),
+  );
+  const erased = erasedChanges([...sent.values()]);
   for (const { id } of replies.filter(({ status }) => status === 200)) {
     if (outcomes.get(id) === 200 || erased.has(id) || idle.has(id)) continue;
     // Only a case worker's device keeps these, and these restores have no journal to bring them back from.
- if (sent.get(id)?.type.startsWith('case.') && !keepers.has(sent.get(id)!.user_id)) continue;
-const wasToldSince = replies.some((reply) => reply.id === id && reply.era === era);
+    if (sent.get(id)?.type.startsWith('case.') && !keepers.has(sent.get(id)!.user_id)) continue;
+    const wasToldSince = replies.some((reply) => reply.id === id && reply.era === era);
     assert(wasToldSince || shownAsProblem.has(id), `${named(id)} was acknowledged, and is lost`);
   }
   return [...outcomes].flatMap(([id, status]) => (status === 200 && sent.get(id)) || []);

@@ -26,7 +26,10 @@ interface Entry {
 /** What each producer is owed and each agent holds. `rows` tell what an id refers to, and how a premium was split. */
 export function modelOfMoney(applied: SentChange[], stored: any[]) {
   // What a loan's rule withholds depends on what the server had by then. `checkBooks` holds it against the loans.
-  const [repayments, rows] = [stored.filter((row) => row.repays_loan), stored.filter((row) => !row.repays_loan)];
+  const [repayments, rows] = [
+    stored.filter((row) => row.repays_loan),
+    stored.filter((row) => !row.repays_loan),
+  ];
   const purchases = new Map<string, any>();
   /** By their own id or, for cash paid at the scale, by the purchase's. */
   const entries = new Map<string, Entry>();
@@ -65,7 +68,7 @@ export function modelOfMoney(applied: SentChange[], stored: any[]) {
     'purchase.record'(data, agent_id) {
       purchases.set(data.id, data);
       const withheld = minorUnits(data.repayment ?? '0', data.currency);
- if (data.paid) entries.set(data.id, { ...data, amount: costOf(data) - withheld, agent_id });
+      if (data.paid) entries.set(data.id, { ...data, amount: costOf(data) - withheld, agent_id });
     },
     'purchase.set_paid'({ id, purchase_id }) {
       if (entries.get(purchase_id)?.agent_id) return;
@@ -103,7 +106,7 @@ export function modelOfMoney(applied: SentChange[], stored: any[]) {
       entries.set(data.id, { ...data, amount: minorUnits(data.amount, data.currency), agent_id });
     },
     'payment.reverse'({ payment_id }) {
- if (!rowOf(payment_id)) return;
+      if (!rowOf(payment_id)) return;
       const key = rowOf(payment_id).purchase_id ?? payment_id;
       assert(takeBack(key, rowOf(payment_id)), `Payment ${payment_id} was taken back twice`);
     },
@@ -150,7 +153,7 @@ export function modelOfMoney(applied: SentChange[], stored: any[]) {
   const owed = [
     ...[...purchases.values()].map((purchase) => account(purchase, costOf(purchase))),
     ...[...entries.values()].map((entry) => account(entry, -entry.amount)),
- ...repayments.map((row) => account(row, -minorUnits(row.amount, row.currency))),
+    ...repayments.map((row) => account(row, -minorUnits(row.amount, row.currency))),
   ];
   return { owed, cash: cash() };
 }

@@ -72,7 +72,9 @@ export function ListScreen<Row extends { id: string }>({
     hasPanes && detail ? params.set({ open: row.id }) : router.push(href?.(row) ?? '');
   const [{ db }, { total }, readAll] = [useDevice(), table.listing, allOf(table.listing)];
   const exportAll =
-    Boolean(total) && exported !== false && (records
+    Boolean(total) &&
+    exported !== false &&
+    (records
       ? exportRecords(title, db, records, readAll, since)
       : exportRows(title, readAll, exported ?? ((row) => cellsOf(table.columns, row)), since));
 
