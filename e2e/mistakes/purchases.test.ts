@@ -255,3 +255,16 @@ test.each(['before', 'after'])(
     ]);
   },
 );
+
+test("a purchase's custom field is corrected, and its history says so without the values", async () => {
+  const { api, addProducer, purchase } = await server.cooperative();
+  for (const key of ['driver', 'bags'])
+    await api.create('custom_field', { applies_to: 'purchases', key, label: key, kind: 'text' });
+  const { id } = await api.apply(
+    'purchase.record',
+    purchase(await addProducer('Aya'), 50, { custom: { driver: 'Yao', bags: '2' } }),
+  );
+  await api.apply('purchase.correct', { purchase_id: id, custom: { driver: 'Brou' }, reason: 'A slip' });
+  expect((await api.get(`/api/purchases/${id}`)).custom).toEqual({ driver: 'Brou', bags: '2' });
+  expect(await api.list('purchase_corrections')).toMatchObject([{ was: { custom: null } }]);
+});

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { customInput } from '../base/custom-fields/records.ts';
+import { settleCustom } from '../base/custom-fields/values.ts';
 import { closeException } from '../base/exceptions/causes.ts';
 import { exceptions } from '../base/exceptions/records.ts';
 import { commodities, facilities } from '../base/organizations/records.ts';
@@ -21,6 +23,7 @@ import { payments, type Payment } from '../money/records.ts';
 import { repaymentAfterCorrection } from '../money/terms.ts';
 import { standings } from '../standings/records.ts';
 import { dayIn, middayOf } from '../values/calendar.ts';
+import { isSameValue } from '../values/equality.ts';
 import { compareKeys } from '../values/order.ts';
 import { toGrams } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
@@ -143,8 +146,14 @@ export function noteCorrection(
   fields: string[],
   reason: string,
 ): void {
-  const valuesOf = (purchase: Purchase): Record<string, string> =>
-    Object.fromEntries(fields.map((field) => [field, present(purchases, { ...purchase })[field] as string]));
+  // Custom fields may describe the producer, and these notes outlast an erasure.
+  const valuesOf = (purchase: Purchase): Record<string, string | null> =>
+    Object.fromEntries(
+      fields.map((field) => [
+        field,
+        field === 'custom' ? null : (present(purchases, { ...purchase })[field] as string),
+      ]),
+    );
   context.insert(purchaseCorrections, {
     purchase_id: now.id,
     producer_id: now.producer_id,
@@ -177,11 +186,11 @@ export const correctPurchase = defineCommand({
   writes: [purchases, purchaseCorrections],
   label: msg('Purchase corrected'),
   summary: 'Puts right the given fields of a purchase, and all that followed from them.',
-  schema: z.strictObject({ purchase_id: input.id, reason: input.note, ...correctable }),
+  schema: z.strictObject({ purchase_id: input.id, reason: input.note, ...correctable, custom: customInput }),
   roles: ['ims_manager'],
   module: 'traceability',
   reads: ({ purchase_id }, view) => readSpread(view, purchase_id),
-  decide({ purchase_id, reason, gross_kg, net_kg, ...named }, context) {
+  decide({ purchase_id, reason, gross_kg, net_kg, custom, ...named }, context) {
     const was = needPurchase(context, purchase_id);
     context.workAt(was.facility_id);
     if (named.facility_id && named.facility_id !== was.facility_id)
@@ -210,6 +219,7 @@ export const correctPurchase = defineCommand({
     const now = context.update(purchases, purchase_id, {
       ...named,
       ...weights,
+      custom: custom && settleCustom(context, 'purchases', custom, was.custom),
       ...(named.date && named.date !== was.date && factsOfNewDay(context, was, named.date)),
       ...(isNewCrop && NOTHING_ACCEPTED),
       ...(isNewSeller && factsOfNewSeller(context, was, producer_id)),
@@ -217,6 +227,7 @@ export const correctPurchase = defineCommand({
     });
     const [before, after] = [present(purchases, { ...was }), present(purchases, { ...now })];
     const fields = Object.keys(correctable).filter((field) => before[field] !== after[field]);
+    if (!isSameValue(was.custom, now.custom)) fields.push('custom');
     if (fields.length === 0) refuse('nothing_corrected');
     noteCorrection(context, was, now, fields, reason);
     rebook(context, was, now, reason);

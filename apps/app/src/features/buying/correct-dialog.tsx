@@ -1,8 +1,10 @@
 import { correctPurchase } from '@trace/domain/buying/corrections';
 import type { Purchase } from '@trace/domain/ledger/records';
+import { isSameValue } from '@trace/domain/values/equality';
 import { toKg } from '@trace/domain/values/quantity';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import { CustomInputs } from '~/features/base/custom-fields/fields';
 import { CommodityField, FacilityField, GradeField } from '~/features/base/fields';
 import { usePlotOptions } from '~/features/farms/plots/plot-options';
 import { ProducerField } from '~/features/farms/producers/producer-picker';
@@ -16,32 +18,29 @@ import { Grid } from '~/ui/layout';
 import { Text } from '~/ui/text';
 import { confirmPrice, confirmWeight } from './purchase-questions';
 
+const AS_STORED = [
+  'facility_id',
+  'producer_id',
+  'plot_id',
+  'commodity_id',
+  'grade',
+  'price_per_kg',
+  'currency',
+  'date',
+  'receipt_no',
+  'custom',
+] as const;
+
 export function CorrectDialog({ purchase, onClose }: { purchase: Purchase; onClose: () => void }): ReactNode {
   const { db } = useDevice();
-  const {
-    id,
-    facility_id,
-    producer_id,
-    plot_id,
-    commodity_id,
-    grade,
-    price_per_kg,
-    currency,
-    date,
-    receipt_no,
-  } = purchase;
+  const { id, gross_g, net_g } = purchase;
   const stored = {
-    facility_id,
-    producer_id,
-    plot_id,
-    commodity_id,
-    grade,
-    price_per_kg,
-    currency,
-    date,
-    receipt_no,
-    gross_kg: toKg(purchase.gross_g),
-    net_kg: toKg(purchase.net_g),
+    ...(Object.fromEntries(AS_STORED.map((name) => [name, purchase[name]])) as Pick<
+      Purchase,
+      (typeof AS_STORED)[number]
+    >),
+    gross_kg: toKg(gross_g),
+    net_kg: toKg(net_g),
   };
   const form = useCommandForm({
     command: correctPurchase,
@@ -49,7 +48,9 @@ export function CorrectDialog({ purchase, onClose }: { purchase: Purchase; onClo
     // Only what was changed is sent, so that another manager's correction of another field stays.
     toData: ({ purchase_id, reason, ...values }) => ({
       ...Object.fromEntries(
-        Object.entries(values).filter(([name, value]) => value !== stored[name as keyof typeof stored]),
+        Object.entries(values).filter(
+          ([name, value]) => !isSameValue(value, stored[name as keyof typeof stored]),
+        ),
       ),
       purchase_id,
       reason,
@@ -92,6 +93,7 @@ export function CorrectDialog({ purchase, onClose }: { purchase: Purchase; onClo
         <TextField form={form} name="receipt_no" label={t('Receipt number')} optional />
       </Grid>
       <FacilityField form={form} />
+      <CustomInputs form={form} host="purchases" />
       <TextField form={form} name="reason" label={t('Reason')} multiline />
     </FormDialog>
   );

@@ -45,7 +45,7 @@ export function PurchaseHistory({ purchase }: { purchase: Purchase }): ReactNode
     became?: string | number | null,
   ): string | undefined {
     const label = field === 'currency' ? t('Currency') : columnOfField([purchases], field)?.label;
-    return field === 'plot_id' || !label
+    return field === 'plot_id' || field === 'custom' || !label
       ? label && t(label)
       : `${t(label)} ${sayValue(field, was)} → ${sayValue(field, became)}`;
   }
