@@ -1,4 +1,5 @@
 import { changes, storeVerdict, type Follower } from '../engine/follower.ts';
+import { ownerOfLastResort } from './cases.ts';
 import { cases, people } from './records.ts';
 import { rulesFor } from './rules.ts';
 import { offenceOf } from './work.ts';
@@ -25,6 +26,7 @@ export const followPeople: Follower = {
       context.insert(cases, {
         kind: 'child_labour',
         source: 'register',
+        owner_id: ownerOfLastResort(context, producer_id),
         text: write.after.name,
         reporter_id: context.actor.user_id,
         opened_on: context.actedOn,

@@ -8,6 +8,7 @@ import { hasAnswer, needQuestion } from '../forms/families.ts';
 import { forms, submissions } from '../forms/records.ts';
 import { idFromName } from '../values/ids.ts';
 import { msg } from '../values/text.ts';
+import { ownerOfLastResort } from './cases.ts';
 import { cases, caseTriggers } from './records.ts';
 
 export const caseTriggerCommands = plainCommands({
@@ -78,6 +79,7 @@ export const followAnswers: Follower = {
             id: caseId,
             kind,
             source: 'form',
+            owner_id: ownerOfLastResort(context, producer_id),
             text: lines
               .join('\n')
               .slice(0, MAX_TEXT)
