@@ -54,5 +54,8 @@ export async function addMissingRecords(demo: Demo) {
   await api.apply('recall.issue', { id: newId(), lot_id, reason: 'Mould', notice: 'Do not use' });
 }
 
+/** A standard that is held only as a buyer's code has no page of its own. */
 export const firstIdOf = async (api: Client, records: string): Promise<string | undefined> =>
-  (await api.request('GET', `/api/${records}?limit=1`)).body.items?.[0]?.id;
+  (await api.request('GET', `/api/${records}?limit=10`)).body.items?.find(
+    ({ applied }: any) => applied !== false,
+  )?.id;

@@ -10,6 +10,7 @@ import type { Form } from '~/forms/use-form';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
+import { useJustNow } from '~/ui/double-tap';
 import { Item } from '~/ui/item';
 import { Column, Row } from '~/ui/layout';
 import { confirm } from '~/ui/overlays';
@@ -75,7 +76,10 @@ export function SheetScreen({
       ...stamped(current, today, position),
       replies: { ...current.replies, [id]: { ...current.replies[id], ...reply } },
     }));
+  // The button that submits comes to lie where Next was, so it rests for a moment.
+  const [hasJustTurned, setTurned] = useJustNow<boolean>();
   function goTo(chapter: number, marksGaps = false): void {
+    setTurned(true);
     setShowsGaps(marksGaps);
     change((current) => ({ ...current, chapter }));
   }
@@ -93,7 +97,7 @@ export function SheetScreen({
 
   const finish =
     firstOpen < 0
-      ? saveAction(form, submit)
+      ? { ...saveAction(form, submit), disabled: hasJustTurned }
       : { label: t('Go to the first unanswered'), onPress: () => goTo(firstOpen, true) };
   const failed = pages.flatMap((page, chapter) =>
     page.filter(({ reply }) => reply.value === 'no').map((line) => ({ ...line, chapter })),
