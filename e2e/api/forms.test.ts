@@ -183,3 +183,15 @@ test('roles, exports and an erasure follow the class of each question', async ()
     'consent_withdrawn',
   );
 });
+
+test('only a change that is sent again after a restore may say that its answers were erased', async () => {
+  const { api, addProducer } = await server.cooperative();
+  const definition = { items: [{ type: 'integer', name: 'trees', required: 'true()' }] };
+  const form_id = await api.create('form', { name: 'Trees', about: 'producer', definition });
+  await api.apply('form.publish', { id: form_id });
+  const sent = { id: newId(), form_id, producer_id: await addProducer('Aya'), erased: true };
+  expect(await api.send('submission.record', sent)).toMatchObject({
+    code: 'field_invalid',
+    details: { field: 'erased' },
+  });
+});

@@ -138,3 +138,6 @@ export const schemaVersionOf = (command: Command): number => (command.upgrades?.
 /** Whether what it says must be kept by nobody but the readers of the sealed record that it writes. */
 export const isSealed = (command: Pick<Command, 'writes'> | undefined): boolean =>
   command?.writes?.some((record) => record.isSealed) ?? false;
+
+/** Whether a change was accepted before a restore. Only such a one may say that an erasure has taken part of it. */
+export const isResent = ({ actor }: Pick<Occasion, 'actor'>): boolean => 'is_resent' in actor;

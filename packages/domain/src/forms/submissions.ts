@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readableColumns } from '../engine/clearance.ts';
-import { defineCommand, type Context, type View } from '../engine/command.ts';
+import { defineCommand, isResent, type Context, type View } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { classed } from '../engine/personal-fields.ts';
 import { refuse } from '../engine/refusals.ts';
@@ -117,7 +117,8 @@ export const recordSubmission = defineCommand({
     const subject = needSubject(about, data, context);
     if (subject.producer_id && !readableColumns(submissions, context.actor.roles).includes('producer_id'))
       refuse('role_not_allowed');
-    if (data.erased && !subject.producer_id) refuse('field_invalid', { field: 'erased' });
+    if (data.erased && !(subject.producer_id && isResent(context)))
+      refuse('field_invalid', { field: 'erased' });
     const date = data.date ?? (context.actedOn < context.today ? context.actedOn : context.today);
     if (date > context.today) refuse('date_in_future', { field: 'date' });
     const filled_at = data.filled_at ?? wallClock(new Date(data.date ?? context.actedAt), 0);
@@ -180,7 +181,8 @@ export const correctSubmission = defineCommand({
     if (!readsAllOf(form, context.actor.roles)) refuse('role_not_allowed');
     if (stored.deleted_at) refuse('archived');
     if (stored.corrected_at && !context.knew(stored)) refuse('submission_corrected_meanwhile');
-    if (data.erased && !stored.producer_id) refuse('field_invalid', { field: 'erased' });
+    if (data.erased && !(stored.producer_id && isResent(context)))
+      refuse('field_invalid', { field: 'erased' });
     needConsent(context, stored);
     const date = data.date ?? stored.date;
     if (date > context.today) refuse('date_in_future', { field: 'date' });

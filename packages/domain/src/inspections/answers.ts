@@ -74,11 +74,13 @@ export function settleAnswers(
   checklist: readonly Requirement[],
   answers: readonly Answer[],
   day: string,
+  mayBeErased = false,
 ): Answer[] {
   const given = new Map(answers.map((answer) => [answer.requirement_id, answer]));
   const missed = checklist.find(({ id }) => !given.has(id));
   if (missed) refuse('answers_incomplete', { field: 'answers', code: missed.code });
   if (answers.length !== checklist.length) refuse('answer_misplaced', { field: 'answers' });
+  if (!mayBeErased && answers.some(({ erased }) => erased)) refuse('field_invalid', { field: 'answers' });
   if (answers.every(({ erased }) => erased))
     return answers.map(({ requirement_id, value }) => ({ requirement_id, value, erased: true }));
 

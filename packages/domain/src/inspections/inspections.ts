@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineCommand, type Context } from '../engine/command.ts';
+import { defineCommand, isResent, type Context } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { FIELD_ROLES } from '../engine/roles.ts';
@@ -95,6 +95,7 @@ export const submitInspection = defineCommand({
         checklist,
         visit.answers.filter(({ requirement_id }) => own.has(requirement_id)),
         visit.date,
+        isResent(context),
       );
       placed += answers.length;
       context.insert(inspections, {

@@ -1,8 +1,9 @@
 import type { Context, View } from '../engine/command.ts';
-import { storeVerdict, type Follower } from '../engine/follower.ts';
+import { changes, storeVerdict, type Follower } from '../engine/follower.ts';
 import type { Fields } from '../engine/record-type.ts';
 import { payments, premiums } from '../money/records.ts';
 import { compareKeys } from '../values/order.ts';
+import { total } from './amounts.ts';
 import { sumsBy, type Sum } from './plan.ts';
 import {
   activities,
@@ -91,6 +92,26 @@ const canCount = (context: Context, { source }: Resource): boolean =>
   source === 'expenses' ||
   (source !== 'payments' && !context.mayLack(attendances));
 
+/**
+ * Adds one new attendance to a line. A day's roll call brings thousands, and counting the line afresh for each would
+ * take as long as all of them squared.
+ */
+function addVisit(context: Context, { rows }: Sum, visit: Attendance): void {
+  const line = rows[0] as Resource;
+  const { source, kind, activity_id, user_id } = line;
+  if ((source !== 'handouts' && source !== 'visits') || (activity_id && activity_id !== visit.activity_id))
+    return;
+  if (context.get(activities, visit.activity_id)?.deleted_at) return;
+  const isSameDay = ({ id, actor_id, date }: Attendance): boolean =>
+    date === visit.date && actor_id === user_id && id !== visit.id;
+  if (kind === 'labor' && (visit.actor_id !== user_id || fieldRecords(context, line).some(isSameDay))) return;
+
+  const [month, amount] = [visit.date.slice(0, 7), source === 'handouts' ? (visit.received ?? 0) : 1];
+  const [row] = rows.filter((each) => each.month === month).sort((a, b) => compareKeys(a.id, b.id));
+  if (row) storeVerdict(context, resources, row, { actual: total([row.actual, amount]) });
+  else if (amount > 0) context.insert(resources, { ...traitsOf(line), month, actual: amount });
+}
+
 /** Keeps the actual amounts of each plan line that takes them from the records, and sees to it that money names a real project. */
 export const followActuals: Follower = {
   follow(written, context) {
@@ -98,19 +119,27 @@ export const followActuals: Follower = {
     for (const { after } of funded)
       if (after.project_id) context.need(projects, after.project_id, 'project_id');
 
+    const linesOf = (projectId: string | null | undefined): Sum[] =>
+      sumsBy(
+        context
+          .where(resources, 'project_id', projectId)
+          .filter((row) => !row.deleted_at && row.source !== 'typed' && canCount(context, row)),
+        'name',
+      );
+    const projectOf = ({ activity_id }: Attendance): string | undefined =>
+      context.get(activities, activity_id)?.project_id;
+    const moved = written.of(activities).filter((write) => changes(write, 'project_id', 'deleted_at'));
     const touched = new Set([
       ...[...funded, ...written.of(resources)].map(({ after }) => after.project_id),
-      ...[...written.of(expenses), ...written.of(activities)].flatMap(({ before, after }) => [
+      ...[...written.of(expenses), ...moved].flatMap(({ before, after }) => [
         before?.project_id,
         after.project_id,
       ]),
-      ...written.of(attendances).map(({ after }) => context.get(activities, after.activity_id)?.project_id),
+      ...written.of(attendances).flatMap(({ before, after }) => (before ? projectOf(after) : [])),
     ]);
-    for (const projectId of touched) {
-      const counted = context
-        .where(resources, 'project_id', projectId)
-        .filter((row) => !row.deleted_at && row.source !== 'typed' && canCount(context, row));
-      for (const line of sumsBy(counted, 'name')) countLine(context, line);
-    }
+
+    for (const { before, after: visit } of written.of(attendances))
+      if (!before) for (const line of linesOf(projectOf(visit))) addVisit(context, line, visit);
+    for (const projectId of touched) for (const line of linesOf(projectId)) countLine(context, line);
   },
 };

@@ -4,6 +4,7 @@ import { formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Bars, type Bar } from '~/ui/charts/bars';
+import { exportRows } from '~/ui/exported';
 import { Facts } from '~/ui/facts';
 import { TwoColumns } from '~/ui/layout';
 import { Text } from '~/ui/text';
@@ -40,6 +41,15 @@ export function FairWorkFigures({
     return { key: name, label, color, figure, share: isComparable ? (count ?? 0) / (whole || 1) : undefined };
   }
 
+  const card = (title: string, bars: Bar[]): ReactNode => (
+    <Card
+      title={title}
+      tool={exportRows(title, bars, ({ label, figure }) => ({ [title]: label, [t('Result')]: figure }))}
+    >
+      <Bars bars={bars} />
+    </Card>
+  );
+
   return (
     <>
       <Card>
@@ -57,31 +67,23 @@ export function FairWorkFigures({
         />
       </Card>
       <TwoColumns>
-        <Card title={t('Child labour')}>
-          <Bars
-            bars={[
-              {
-                ...bar('households_covered', t('Households covered'), 'households'),
-                detail: t('Children interviewed in the last {{count}} months', { count: COVERED_MONTHS }),
-              },
-              bar('children_identified', t('Children identified'), 'children_identified', 'warn'),
-              bar('children_supported', t('Given support'), 'children_identified'),
-              bar('children_followed_up', t('Visited again'), 'children_identified'),
-              bar('children_stopped', t('Have stopped'), 'children_identified'),
-              bar('children_of_age', t('Turned 18 without stopping'), 'children_identified', 'muted'),
-            ]}
-          />
-        </Card>
-        <Card title={t('Workers')}>
-          <Bars
-            bars={[
-              bar('workers', t('Registered'), 'workers', 'muted'),
-              bar('workers_with_contract', t('With a written contract'), 'workers'),
-              bar('below_living_wage', t('Below the living wage'), 'wages_compared', 'warn'),
-              bar('below_minimum_wage', t('Below the minimum wage'), 'wages_compared', 'bad'),
-            ]}
-          />
-        </Card>
+        {card(t('Child labour'), [
+          {
+            ...bar('households_covered', t('Households covered'), 'households'),
+            detail: t('Children interviewed in the last {{count}} months', { count: COVERED_MONTHS }),
+          },
+          bar('children_identified', t('Children identified'), 'children_identified', 'warn'),
+          bar('children_supported', t('Given support'), 'children_identified'),
+          bar('children_followed_up', t('Visited again'), 'children_identified'),
+          bar('children_stopped', t('Have stopped'), 'children_identified'),
+          bar('children_of_age', t('Turned 18 without stopping'), 'children_identified', 'muted'),
+        ])}
+        {card(t('Workers'), [
+          bar('workers', t('Registered'), 'workers', 'muted'),
+          bar('workers_with_contract', t('With a written contract'), 'workers'),
+          bar('below_living_wage', t('Below the living wage'), 'wages_compared', 'warn'),
+          bar('below_minimum_wage', t('Below the minimum wage'), 'wages_compared', 'bad'),
+        ])}
       </TwoColumns>
     </>
   );

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Context, View } from '../../engine/command.ts';
+import { isResent, type Context, type View } from '../../engine/command.ts';
 import { input } from '../../engine/input.ts';
 import { refuse } from '../../engine/refusals.ts';
 import {
@@ -45,7 +45,7 @@ export function settleCustom(
     if (value === undefined || value === null) {
       const isAsked = field.required && !field.retired && (!stored || before !== undefined);
       // A change that was accepted once may have lost its custom fields to an erasure since.
-      if (isAsked && isKnown && !('is_resent' in context.actor)) refuse('field_required', blame);
+      if (isAsked && isKnown && !isResent(context)) refuse('field_required', blame);
       continue;
     }
     if (value !== before && !fits(field, value, isKnown))
