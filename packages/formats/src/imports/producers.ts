@@ -78,7 +78,11 @@ export const producerImporter: Importer = {
       if (namesake && nameKey(namesake.name) === nameKey(fields.name))
         read.blame('code', 'cell_code_is_number');
       // A code column that has slipped by a row would put each member's name and number on another's account.
-      const isStranger = stored?.consent && fields.name && !sharesAName(stored.name, fields.name);
+      const isStranger =
+        stored?.consent &&
+        fields.name &&
+        checked.problems.length === 0 &&
+        !sharesAName(stored.name, fields.name);
       if (isStranger && (decided?.[row.line] ?? choices.similar) !== 'replace')
         read.blame('name', 'producer_differs');
       const isStated = !stored && fields.consent === undefined;

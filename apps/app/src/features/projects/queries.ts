@@ -108,7 +108,6 @@ export const useSupplies = (): Supply[] | undefined =>
 
 /** A device does not hold the forms of past seasons, so the figures that forms give are the server's, as last read. */
 export function useReadings(projectId: string): (Indicator & Reading)[] | undefined {
-  const counted = useOwnFigures<{ items: Reading[] }>(`/api/projects/${projectId}/results`).data?.data.items;
   const rows = useLocal(['indicators', projectId], (db) =>
     db
       .selectFrom('indicators')
@@ -119,6 +118,9 @@ export function useReadings(projectId: string): (Indicator & Reading)[] | undefi
       .orderBy('name')
       .execute(),
   );
+  const enabled = Boolean(rows?.some(({ family_id }) => family_id));
+  const counted = useOwnFigures<{ items: Reading[] }>(`/api/projects/${projectId}/results`, { enabled }).data
+    ?.data.items;
   return rows?.map((row) => {
     const { baseline = null, result = null, answered } = counted?.find(({ id }) => id === row.id) ?? {};
     return row.family_id ? Object.assign({}, row, { baseline, result, answered }) : row;

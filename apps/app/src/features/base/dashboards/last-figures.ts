@@ -15,7 +15,7 @@ export interface Figures<Data> {
 const KEPT = 6;
 
 /** The organization's own figures, read again after each sync. Never use it for what a Share opens. */
-export function useOwnFigures<Data>(path: string): UseQueryResult<Figures<Data>> {
+export function useOwnFigures<Data>(path: string, { enabled = true } = {}): UseQueryResult<Figures<Data>> {
   const [{ api, db }, { pending }] = [useDevice(), useSyncStatus()];
   async function read(): Promise<Figures<Data>> {
     const stored = JSON.parse((await readSettings(db)).last_figures ?? '[]') as Figures<Data>[];
@@ -36,6 +36,7 @@ export function useOwnFigures<Data>(path: string): UseQueryResult<Figures<Data>>
   return useQuery({
     queryKey: ['online', path, pending],
     queryFn: read,
+    enabled,
     subscribed: useIsFocused(),
     placeholderData: (previous) => previous,
   });
