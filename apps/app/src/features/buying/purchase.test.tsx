@@ -77,7 +77,8 @@ test('an amount that is being typed into a plan is saved when the month is turne
   await fireEvent.changeText(screen.getByLabelText('Fuel, Actual'), '500');
   await fireEvent.press(screen.getByLabelText('Later'));
   const plan = phone.device.db.selectFrom('resources').select(['month', 'actual']);
-  await waitFor(async () => expect(await plan.execute()).toEqual([{ month: '2020-01', actual: 500 }]));
+  await screen.findByText(/^500\sXOF$/);
+  expect(await plan.execute()).toEqual([{ month: '2020-01', actual: 500 }]);
 });
 
 test("a day is chosen in the platform's date picker", async () => {
