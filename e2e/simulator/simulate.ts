@@ -1,3 +1,5 @@
+import { ACTIONS } from './actions/actions.ts';
+import { NEEDS } from './actions/needs.ts';
 import assert from 'node:assert/strict';
 import { rmSync } from 'node:fs';
 import { dirname } from 'node:path';
@@ -80,7 +82,37 @@ async function drain(world: World) {
   }
 }
 
-async function play(world: World) {
+const TYPES = Object.keys(ACTIONS);
+/** Each run of this many seeds features every command. */
+const SEEDS_IN_A_TURN = 100;
+const TRIES_FOR_A_FEATURE = 4;
+
+/** What leads up to a command: its own needs and, for a record that is edited or brought back, making one. */
+function stepsTo(type: string): string[] {
+  const [noun, verb] = type.split('.');
+  const before = { update: ['create'], archive: ['create'], restore: ['create', 'archive'] }[verb] ?? [];
+  const needs = NEEDS[type] ?? before.slice(-1).map((each) => `${noun}.${each}`);
+  return [...needs.filter((each) => each in ACTIONS).flatMap(stepsTo), type];
+}
+
+/** Starts the seed with its share of the commands, since chance alone would never get to the rarest. */
+async function feature(world: World, seed: number) {
+  const [home] = world.phones;
+  for (const type of TYPES.filter((_, index) => index % SEEDS_IN_A_TURN === seed % SEEDS_IN_A_TURN)) {
+    const before = world.network.replies.length;
+    const isApplied = () =>
+      world.network.replies
+        .slice(before)
+        .some(({ id, status }) => status === 200 && world.network.sent.get(id)?.type === type);
+    for (let tries = 0; tries < TRIES_FOR_A_FEATURE && !isApplied(); tries++) {
+      for (const step of stepsTo(type)) await world.act(home, [step]);
+      await world.sync(home);
+    }
+  }
+}
+
+async function play(world: World, seed: number) {
+  await feature(world, seed);
   const { dice, network, server } = world;
   const backupAt = dice.chance(33) ? dice.below(STEPS - 20) : Infinity;
   const restoreAt = backupAt + 5 + dice.below(STEPS - 5 - backupAt);
@@ -126,7 +158,7 @@ export async function openSimulator(store: { url?: string; dataDir: string }) {
       try {
         for (const { login, image } of opening.phones) world.phones.push(await world.openPhone(login, image));
         for (const phone of world.phones) phone.skewMs = world.dice.pick(SKEWS_MS);
-        await play(world);
+        await play(world, seed);
         assert.deepEqual(server.complaints, []);
         const applied = await checkOutcomes(world);
         await checkBooks(world, applied);
