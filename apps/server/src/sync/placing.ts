@@ -45,9 +45,15 @@ function rehome(row: AnyRow, homes: string[], step: number, isNew: boolean): voi
   row.homes = homes.length > 0 ? homes : null;
 }
 
+const rowsHeldOn = (view: View, id: string): Restamp[] =>
+  OF_MEMBERS.flatMap((record) => view.where(record, 'producer_id', id).map((row) => ({ record, row })));
+
+/** A record that was merged into theirs goes with them, and so does what stayed on it, such as its emptied account. */
 const rowsOfMember = (view: View, id: string): Restamp[] => [
-  ...OF_MEMBERS.flatMap((record) => view.where(record, 'producer_id', id).map((row) => ({ record, row }))),
-  ...view.where(producers, 'merged_into', id).map((row) => ({ record: producers, row })),
+  ...rowsHeldOn(view, id),
+  ...view
+    .where(producers, 'merged_into', id)
+    .flatMap((row) => [{ record: producers, row }, ...rowsHeldOn(view, row.id)]),
   ...view.all(recalls).map((row) => ({ record: recalls, row })),
 ];
 
