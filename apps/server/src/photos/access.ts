@@ -44,28 +44,22 @@ const fieldStaff: ReadRule = async ({ db, caller, key, ownerId }) =>
   hasAnyRole(caller.actor.roles, ['admin', ...FIELD_ROLES]) &&
   (!isSectioned(caller.actor) || isInOwnSections(db, caller, key));
 
-const readerOfProducers: ReadRule = async ({ db, caller, key, ownerId }) =>
-  caller.orgId === ownerId &&
-  readableColumns(producers, caller.actor.roles).includes('photo_key') &&
-  Boolean(
-    await readAs(db, caller, (tx) =>
-      tx
-        .selectFrom('producers')
-        .select('id')
-        .where('org_id', '=', ownerId)
-        .where('photo_key', '=', key)
-        .executeTakeFirst(),
-    ),
-  );
-
-const readerOfExpenses: ReadRule = async ({ db, caller, key, ownerId }) =>
-  caller.orgId === ownerId &&
-  readableColumns(expenses, caller.actor.roles).includes('photo_key') &&
-  Boolean(
-    await readAs(db, caller, (tx) =>
-      tx.selectFrom('expenses').select('id').where('photo_key', '=', key).executeTakeFirst(),
-    ),
-  );
+/** Whoever reads the `photo_key` of a record's row reads that photo. */
+const readerOf =
+  (record: typeof producers | typeof expenses): ReadRule =>
+  async ({ db, caller, key, ownerId }) =>
+    caller.orgId === ownerId &&
+    readableColumns(record, caller.actor.roles).includes('photo_key') &&
+    Boolean(
+      await readAs(db, caller, (tx) =>
+        tx
+          .selectFrom(record.name)
+          .select('id')
+          .where('org_id', '=', ownerId)
+          .where('photo_key', '=', key)
+          .executeTakeFirst(),
+      ),
+    );
 
 const auditorUnderShare: ReadRule = async ({ db, changeJournal, caller, ownerId }) => {
   const share = (await liveShares(db, caller, 'audit')).find(({ from_org_id }) => from_org_id === ownerId);
@@ -73,7 +67,12 @@ const auditorUnderShare: ReadRule = async ({ db, changeJournal, caller, ownerId 
   return Boolean(share);
 };
 
-const READ_RULES: readonly ReadRule[] = [fieldStaff, readerOfProducers, readerOfExpenses, auditorUnderShare];
+const READ_RULES: readonly ReadRule[] = [
+  fieldStaff,
+  readerOf(producers),
+  readerOf(expenses),
+  auditorUnderShare,
+];
 
 export async function mayReadPhoto(
   { db, changeJournal }: RowKeeper,

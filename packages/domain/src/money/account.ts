@@ -5,7 +5,7 @@ import type { NewRow } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
 import { purchases, type Purchase } from '../ledger/records.ts';
 import { amountFor, decimalsOf } from '../values/money.ts';
-import { accounts, payments, type Payment } from './records.ts';
+import { accounts, payments, type Account, type Payment } from './records.ts';
 
 export const total = (amounts: Iterable<Big.BigSource>): Big =>
   [...amounts].reduce<Big>((sum, amount) => sum.plus(amount), new Big(0));
@@ -42,11 +42,12 @@ export const signatureOf = ({
   actor_id: actor.user_id,
 });
 
+export const accountOf = (view: View, producerId: string, currency: string): Account | undefined =>
+  view.where(accounts, 'producer_id', producerId).find((account) => account.currency === currency);
+
 /** Returns what is owed afterwards. */
 export function addToOwed(context: Context, producer_id: string, currency: string, change: Big): Big {
-  const account = context
-    .where(accounts, 'producer_id', producer_id)
-    .find((each) => each.currency === currency);
+  const account = accountOf(context, producer_id, currency);
   const owed = change.plus(account?.owed ?? 0);
   if (account) context.update(accounts, account.id, { owed: exactly(owed, currency) });
   else context.insert(accounts, { producer_id, currency, owed: exactly(owed, currency) });

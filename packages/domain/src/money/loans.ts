@@ -3,9 +3,9 @@ import type { View } from '../engine/command.ts';
 import { storeVerdict, type Follower } from '../engine/follower.ts';
 import { decimalsOf } from '../values/money.ts';
 import { compareKeys } from '../values/order.ts';
-import { exactly, markPaid, postEntry, total } from './account.ts';
+import { accountOf, exactly, markPaid, postEntry, total } from './account.ts';
 import { isReversed, reverseEntry } from './entries.ts';
-import { accounts, loans, payments, type Account, type Loan, type Payment } from './records.ts';
+import { accounts, loans, payments, type Loan, type Payment } from './records.ts';
 
 type Terms = Pick<Loan, 'currency' | 'date' | 'repay_percent' | 'created_at' | 'deleted_at'>;
 
@@ -30,9 +30,6 @@ export function repaymentDue(cost: Big, percent: number, left: string, currency:
   const part = cost.times(percent).div(100).round(decimalsOf(currency), Big.roundDown);
   return exactly(part.lt(left) ? part : left, currency);
 }
-
-export const accountOf = (view: View, producerId: string, currency: string): Account | undefined =>
-  view.where(accounts, 'producer_id', producerId).find((account) => account.currency === currency);
 
 const replacesRemoved = (view: View, { producer_id, name }: Loan): boolean =>
   view.where(loans, 'producer_id', producer_id).some((each) => each.deleted_at && each.name === name);
