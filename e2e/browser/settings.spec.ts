@@ -14,6 +14,7 @@ import {
   pick,
   test,
 } from './fixtures.ts';
+import { scan } from './scan.ts';
 
 for (const [size, options] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
   test.describe(`on a ${size}`, () => {
@@ -52,10 +53,8 @@ for (const [size, options] of Object.entries({ phone: PHONE, desktop: DESKTOP })
       await expect(page.getByRole('img', { name: 'Sign-in QR' })).toBeVisible();
       await button(page, 'Close').click();
       await button(page, /^Awa/).click();
-      const answer = page.waitForResponse(/\/pass$/);
       await button(page, 'Show a sign-in QR').click();
-      await expect(page.getByRole('img', { name: 'Sign-in QR' })).toBeVisible();
-      await openLink(page, (await (await answer).json()).url);
+      await openLink(page, await scan(page.getByRole('img', { name: 'Sign-in QR' })));
       await expect(page.getByText('Awa').first()).toBeVisible();
     });
 

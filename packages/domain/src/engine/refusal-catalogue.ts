@@ -333,6 +333,7 @@ export const CATALOGUE = {
   yield_range_reversed: rule(msg('The highest yield cannot be below the lowest.')),
   recall_needs_one_source: rule(msg('Choose one lot, producer or plot to recall from.')),
   nothing_to_recall: rule(msg('No lot has come from here, so there is nothing to recall.')),
+  hs_code_invalid: rule(msg('An HS code has 4, 6, 8 or 10 digits, such as 1801 or 0901.11.')),
   gtin_invalid: rule(
     msg('A GTIN has 8, 12, 13 or 14 digits, and its last one checks the rest. Compare it with the barcode.'),
   ),

@@ -35,6 +35,15 @@ export function CommodityEditor(props: EditorProps<Commodity>): ReactNode {
               hint={t('So that litres can be balanced against kilograms.')}
             />
           )}
+          <TextField
+            form={form}
+            name="hs_code"
+            label={t('HS code')}
+            hint={t(
+              'The customs code, such as 1801 for cocoa beans or 1701 for sugar. It says whether the EUDR covers the goods.',
+            )}
+            optional
+          />
           <LinesField form={form} name="grades" label={t('Grades')} optional />
         </>
       )}

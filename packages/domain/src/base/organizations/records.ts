@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { column, open, optional, personal, withDefault } from '../../engine/column.ts';
-import { input, rolesInput } from '../../engine/input.ts';
+import { coded, input, rolesInput } from '../../engine/input.ts';
 import { MAX_SECTIONS_GIVEN } from '../../engine/part.ts';
 import { defineRecord, type Row } from '../../engine/record-type.ts';
 import { LOT_ROLES, ROLES } from '../../engine/roles.ts';
@@ -70,6 +70,12 @@ export const facilities = defineRecord({
 });
 export type Facility = Row<typeof facilities>;
 
+/** A heading has 4 digits, a subheading 6, and the EU's own codes up to 10. People write them with dots and spaces. */
+export const hsCodeInput = z
+  .string()
+  .overwrite((typed) => typed.replace(/[\s.]/g, ''))
+  .refine((digits) => /^(\d\d){2,5}$/.test(digits), coded('hs_code_invalid'));
+
 export const commodities = defineRecord({
   name: 'commodities',
   columns: {
@@ -83,6 +89,8 @@ export const commodities = defineRecord({
       msg('Grades'),
       z.array(input.code).max(100).optional(),
     ),
+    /** The customs code of the goods, in digits. It says whether the EU's deforestation regulation covers them. */
+    hs_code: open(optional(column.text), msg('HS code'), hsCodeInput.nullish()),
   },
   isEvidence: true,
   readers: ROLES,

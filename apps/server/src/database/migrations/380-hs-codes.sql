@@ -1,0 +1,1 @@
+alter table commodities add column hs_code text;
