@@ -228,3 +228,29 @@ test('a certificate that ends with no other in its place opens one exception', a
     { kind: 'certificate_ended', details: { number: 'NEW' } },
   ]);
 });
+
+test("a site's certificate that ends opens an exception of its own, which only that site's next one closes", async () => {
+  const { api, standard } = await certifiedGroup(server);
+  const [mill, store] = [
+    await api.create('facility', { name: 'Mill', kind: 'processing' }),
+    await api.create('facility', { name: 'Store', kind: 'warehouse' }),
+  ];
+  const certify = (facility_id: string, number: string, from: number, until: number) =>
+    api.create('certificate', {
+      standard_id: standard.id,
+      facility_id,
+      number,
+      body: 'Certifier',
+      valid_from: dayFromNow(from),
+      valid_until: dayFromNow(until),
+    });
+  await standard.certify(api, 'GROUP', -400, 400);
+  await certify(mill, 'MILL', -400, -2);
+  await flagEndedCertificates(server.services);
+  await certify(store, 'STORE', -1, 400);
+  expect(await api.list('exceptions')).toMatchObject([
+    { kind: 'site_certificate_ended', state: 'open', details: { number: 'MILL', site: 'Mill' } },
+  ]);
+  await certify(mill, 'MILL-2', -1, 400);
+  expect(await api.list('exceptions')).toMatchObject([{ state: 'resolved' }]);
+});

@@ -178,6 +178,34 @@ test('a child has stopped only after two clear follow-ups three months apart, an
   expect(await totals()).toMatchObject({ children_stopped: 0, cases_open: 1 });
 });
 
+test('stricter rules open a case for a child who is registered already, and other edits open none again', async () => {
+  const { api, aya, worker } = await withCaseWorker();
+  const register = (name: string, hours_per_week: number) =>
+    api.create('person', {
+      kind: 'household',
+      producer_id: aya,
+      name,
+      birth_year: THIS_YEAR - 15,
+      hours_per_week,
+      consent: true,
+    });
+  const [, longer] = [await register('Ama', 4), await register('Kofi', 9)];
+  expect(await worker.list('cases')).toEqual([]);
+
+  const { country } = await api.get(`/api/producers/${aya}`);
+  const id = await api.create('labour_rules', { ...presetOf(country), light_work_hours: 8 });
+  const [opened, ...more] = await worker.list('cases');
+  expect([opened, more]).toMatchObject([{ person_id: longer, source: 'register' }, []]);
+
+  await worker.apply('case.close', {
+    case_id: opened.id,
+    outcome: 'unfounded',
+    resolution: 'A typing error',
+  });
+  await api.apply('labour_rules.update', { id, base_version: 1, minimum_wage: '75000' });
+  expect(await worker.list('cases')).toHaveLength(1);
+});
+
 test('registering a working child opens one case, and erasing the child empties it', async () => {
   const { api, aya, worker, phone } = await withCaseWorker();
   const child = {

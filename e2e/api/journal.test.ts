@@ -180,6 +180,68 @@ test('an erasure reaches the journal and the notes on other records, and a resto
   }
 });
 
+test("a worker's erasure reaches the forms about a site and their author's sent work, which a restore still takes", async () => {
+  const { api } = await server.cooperative();
+  const facility_id = await api.create('facility', { name: 'Mill', kind: 'processing' });
+  const label = (words: string) => ({ '': words });
+  const items = [
+    {
+      type: 'text',
+      name: 'guide',
+      label: label('Shown round by'),
+      privacy: 'open',
+      constraint: 'string-length(.) > 4',
+    },
+    {
+      type: 'repeat',
+      name: 'staff',
+      label: label('Staff'),
+    },
+    { type: 'text', name: 'said', label: label('Said'), depth: 1 },
+  ];
+  const form_id = await api.create('form', {
+    name: 'Site',
+    about: 'site',
+    definition: { items },
+  });
+  await api.apply('form.publish', { id: form_id });
+  const person_id = await api.create('person', {
+    kind: 'worker',
+    facility_id,
+    name: 'Zéphirine Koné',
+    consent: true,
+  });
+  const phone = await openPhone(server, api, ['field_officer']);
+  const restore = await backUp();
+  await phone.run('submission.record', {
+    id: newId(),
+    form_id,
+    facility_id,
+    answers_open: { guide: 'Zéphirine Koné' },
+    answers: { staff: [{ said: 'No gloves' }, { said: 'KONE Zephirine was paid late' }] },
+  });
+  await phone.sync();
+  await api.apply('person.withdraw_consent', { person_id });
+  await phone.sync();
+
+  const [sent] = await phone.rows('outbox');
+  expect(sent.data).toMatchObject({
+    answers_open: { guide: '—' },
+    answers: { staff: [{ said: 'No gloves' }, { said: '—' }] },
+  });
+  expect(JSON.stringify(await phone.rows('submissions'))).not.toContain('phirine');
+  for (let times = 0; times < 2; times++) {
+    expect([await tablesHolding(server, 'phirine'), journalText().includes('phirine')]).toEqual([[], false]);
+    expect(await api.list('submissions')).toMatchObject([
+      {
+        answers_open: { guide: '—' },
+        answers_personal: { staff: [{ said: 'No gloves' }, { said: '— was paid late' }] },
+      },
+    ]);
+    if (times === 0) expect((await restore()).warnings).toBeUndefined();
+  }
+});
+
 test('an import comes back with its record, also when one of its people was erased', async () => {
   const { api } = await server.cooperative();
   const restore = await backUp();

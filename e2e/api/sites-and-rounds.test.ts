@@ -1,3 +1,4 @@
+import { familyOfScheme } from '@trace/domain/standards/schemes';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { certifiedGroup, dayFromNow, grant, publishStandard } from '../support/certification.ts';
 import { newId, type Client } from '../support/client.ts';
@@ -306,4 +307,35 @@ test('the server works out conditions and calculated answers again, and demands 
   ]);
   expect(await send('na', { workers: '0', contracts: '7' })).toBeFalsy();
   expect((await api.list('inspections'))[0].answers[0].values).toEqual({ workers: '0' });
+});
+
+test('a draft, or the next version of a standard in use, can name its scheme, and no later one can change it', async () => {
+  const { api, standard } = await certifiedGroup(server);
+  const familyOf = async (id: string) => (await api.get(`/api/standards/${id}`)).family_id;
+  const next = { name: 'Ours', version: '2.0' };
+  const standard_id = await api.create('standard', {
+    ...next,
+    previous_id: standard.id,
+    start_from: 'previous',
+  });
+  await api.apply('standard.update', { standard_id, ...next, scheme: 'demeter' });
+  await api.apply('standard.update', { standard_id, ...next, scheme: null });
+  expect(await familyOf(standard_id)).toBe(standard.id);
+
+  await api.apply('standard.update', { standard_id, ...next, scheme: 'fairtrade' });
+  await api.apply('standard.update', { standard_id, ...next, compliant_months: 24 });
+  await api.apply('standard.publish', { standard_id });
+  expect([await familyOf(standard.id), await familyOf(standard_id)]).toEqual([
+    standard.id,
+    familyOfScheme('fairtrade', 'segregated'),
+  ]);
+  expect(
+    await codeOf(api, 'standard.create', {
+      id: newId(),
+      name: 'Ours',
+      version: '3.0',
+      previous_id: standard_id,
+      scheme: 'demeter',
+    }),
+  ).toBe('same_in_every_version');
 });

@@ -66,6 +66,8 @@ export function modelOfPart(tables: Tables, user: any, since = '') {
     if (WITH_LOT.includes(table)) return isLotCurrent(find('lots', row.lot_id));
     if (table === 'claim_changes') return isLotCurrent(find('lots', row.id));
     if (table === 'inspections') return row.state === 'submitted' || row.date >= since;
+    if (table === 'planned_visits')
+      return row.done_on ? row.done_on >= since : !row.deleted_at || dayOf(row.deleted_at) >= since;
     if (table === 'corrective_actions')
       return ['open', 'overdue'].includes(row.state) || (row.closed_on ?? row.due) >= since;
     return (

@@ -13,6 +13,8 @@ interface Props<Row> {
   listing: Listing<Row>;
   item: (row: Row) => ItemProps;
   empty: string;
+  /** The way to its archived rows, which stands under the others. */
+  archived?: Action | false;
   /** Offers all its rows as a file. It needs a title, and a listing that holds or can read them all. */
   exported?: (row: Row) => Cells;
   /** Offers whole records instead, which can be imported again. */
@@ -26,6 +28,7 @@ export function RowsCard<Row extends { id: string }>({
   listing,
   item,
   empty,
+  archived,
   exported,
   records,
 }: Props<Row>): ReactNode {
@@ -44,6 +47,7 @@ export function RowsCard<Row extends { id: string }>({
       {hidden > 0 && (
         <Button kind="quiet" label={t('Show more ({{count}} left)', { count: hidden })} onPress={showMore} />
       )}
+      {archived && <Button kind="quiet" {...archived} />}
     </Card>
   );
 }

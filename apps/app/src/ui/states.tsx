@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { Unreachable } from '@trace/device/link/server-api';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { formatMoment } from '~/i18n/format';
 import { sayError, t } from '~/i18n/t';
 import { Button, type Action } from './button';
 import { Icon, type Glyph } from './icon';
@@ -68,6 +69,15 @@ export function Online<Result>({
     );
   }
   return query.data === undefined ? <Loading /> : children(query.data);
+}
+
+/** Stands over figures that the server gave at an earlier moment, and cannot give now. */
+export function OfflineFigures({ at }: { at: string }): ReactNode {
+  return (
+    <Notice tone="neutral">
+      {t('Offline. These are the figures of {{time}}.', { time: formatMoment(at) })}
+    </Notice>
+  );
 }
 
 const useStyles = makeStyles((colors) => ({

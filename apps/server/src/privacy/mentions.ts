@@ -2,13 +2,14 @@ import type { AnyRow } from '@trace/domain/engine/record-type';
 import { RECORDS } from '@trace/domain/modules';
 import {
   finderOf,
-  isNote,
+  mapNotes,
   mapTexts,
   notesOf,
   patternOf,
   struck,
   type Mention,
 } from '@trace/domain/privacy/mentions';
+import type { SentNote } from '@trace/domain/privacy/records';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Committer } from '../sync/batch.ts';
@@ -16,6 +17,11 @@ import { runAsServer } from '../sync/push.ts';
 import { strikeMentions } from '../sync/server-commands.ts';
 
 const IDENTIFIERS = ['name', 'mobile_money', 'national_id'];
+
+const LOGS = [
+  ['changes', 'id'],
+  ['change_personal', 'change_id'],
+] as const;
 
 /** The names and numbers that the log has had for a producer. One that another member shares may be about them. */
 async function patternsOf(db: Database, orgId: string, producerId: string): Promise<string[]> {
@@ -59,26 +65,27 @@ export async function eraseMentions(
         });
     }
   }
-  if (mentions.length > 0) await runAsServer(services, orgId, strikeMentions, { mentions });
 
-  const without = (data: object): object =>
-    Object.fromEntries(
-      Object.entries(data).map(([name, value]) => [
-        name,
-        isNote(name) ? mapTexts(value, (text) => struck(text, find(text))) : value,
-      ]),
-    );
-  for (const [table, key] of [
-    ['changes', 'id'],
-    ['change_personal', 'change_id'],
-  ] as const) {
+  const logged = [];
+  const sent_notes: SentNote[] = [];
+  for (const [table, idColumn] of LOGS) {
     const { rows } = await sql<{ id: string; data: string }>`
-      select ${sql.ref(key)} as id, data from ${sql.table(table)} where org_id = ${orgId} and data ~ ${anywhere}`.execute(
+      select ${sql.ref(idColumn)} as id, data from ${sql.table(table)} where org_id = ${orgId} and data ~ ${anywhere}`.execute(
       db,
     );
-    for (const { id, data } of rows)
-      await sql`update ${sql.table(table)} set data = ${JSON.stringify(without(JSON.parse(data) as object))}
-        where org_id = ${orgId} and ${sql.ref(key)} = ${id}`.execute(db);
+    for (const { id, data } of rows) {
+      const without = mapNotes(JSON.parse(data) as object, (text, field, key) => {
+        const ranges = find(text);
+        if (ranges.length > 0) sent_notes.push({ change_id: id, field, key });
+        return struck(text, ranges);
+      });
+      logged.push(sql`update ${sql.table(table)} set data = ${JSON.stringify(without)}
+        where org_id = ${orgId} and ${sql.ref(idColumn)} = ${id}`);
+    }
   }
-  return without;
+  // The log is rewritten last, so that after a crash the next run finds the same notes.
+  if (mentions.length + sent_notes.length > 0)
+    await runAsServer(services, orgId, strikeMentions, { mentions, erasure_id: producerId, sent_notes });
+  for (const update of logged) await update.execute(db);
+  return (data) => mapNotes(data, (text) => struck(text, find(text)));
 }

@@ -1,5 +1,5 @@
 import { closeExceptions } from '@trace/domain/base/exceptions/causes';
-import { noteCertificateEnd, renewedSince } from '@trace/domain/standards/certificates';
+import { ENDED_KINDS, noteCertificateEnd, renewedSince } from '@trace/domain/standards/certificates';
 import { CATALOGUE_ID, noteRetirement } from '@trace/domain/standards/standards';
 import { endedCertificates } from '@trace/domain/standards/validity';
 import { dayIn } from '@trace/domain/values/calendar';
@@ -28,7 +28,7 @@ export async function flagEndedCertificates(
       .selectFrom('exceptions')
       .selectAll()
       .where('org_id', '=', orgId)
-      .where('kind', '=', 'certificate_ended')
+      .where('kind', 'in', ENDED_KINDS)
       .execute();
     const ids = renewedSince(opened, own, today).map(({ id }) => id);
     if (ids.length > 0) await runAsServer(services, orgId, closeExceptions, { ids });

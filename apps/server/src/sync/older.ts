@@ -8,8 +8,8 @@ import type { Caller } from '../http/caller.ts';
 import { isCurrentIn, isHomedIn } from './parts.ts';
 import { packRows, readableBy } from './stages.ts';
 
-/** The columns by which a row is about a producer, a lot, a visit, a payment run or a premium. */
-const SUBJECTS = ['producer_id', 'lot_id', 'inspection_id', 'run_id', 'premium_id'];
+/** The columns by which a row is about a producer, a lot, a visit, a round, a payment run or a premium. */
+const SUBJECTS = ['producer_id', 'lot_id', 'inspection_id', 'round_id', 'run_id', 'premium_id'];
 
 /** Several times a lifetime of one producer's deliveries. */
 const MOST_ROWS = 20_000;

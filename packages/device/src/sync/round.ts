@@ -6,6 +6,7 @@ import { resendPhotos } from '../photos/album.ts';
 import { forgetErased } from '../privacy/erasure.ts';
 import { scrub } from '../privacy/scrub.ts';
 import { forgetSealed } from '../privacy/sealed.ts';
+import { forgetSentNotes } from '../privacy/sent-notes.ts';
 import { readSettings, writeSettings } from '../storage/settings.ts';
 import type { LocalDb } from '../storage/tables.ts';
 import { returnBorrowed } from './older.ts';
@@ -45,6 +46,7 @@ export async function syncRound(link: Link, onRows: (count: number) => void): Pr
   link.network.askedUpTo = 0;
   await returnBorrowed(link);
   await forgetErased(link);
+  await forgetSentNotes(link);
   await forgetSealed(link);
   await scrub(link.db);
   await writeSettings(link.db, { last_sync_at: link.clock.now(), lock: undefined });

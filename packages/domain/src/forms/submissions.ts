@@ -8,7 +8,7 @@ import { hasAnyRole, MANAGER_ROLES, type Role } from '../engine/roles.ts';
 import { producers } from '../farms/producers/records.ts';
 import { isSameValue } from '../values/equality.ts';
 import { photoKeySchema } from '../values/photo-key.ts';
-import { msg } from '../values/text.ts';
+import { GONE, msg } from '../values/text.ts';
 import { answersClassed, byClass, joinAnswers, type ClassedAnswers } from './classes.ts';
 import { compileForm, type Form } from './compile.ts';
 import { holdsValue } from './definition.ts';
@@ -53,6 +53,7 @@ function checkAnswers(
   form: Form,
   data: z.output<typeof answered> & { id: string },
   now: string,
+  context: Context,
 ): ClassedAnswers {
   const [rest, open = {}, commercial = {}] = [data.answers, data.answers_open, data.answers_commercial].map(
     (given = {}) => {
@@ -78,7 +79,9 @@ function checkAnswers(
     text !== '' &&
     !photoKeySchema.safeParse(text).success;
   const faulty = filling.faulty[0] ?? filling.fields.find((field) => isStrayPhoto(field, field.text()));
-  if (faulty)
+  // An erasure may have struck a name or a number from an answer since it was accepted, which its constraint would refuse.
+  const isStruck = isResent(context) && JSON.stringify([rest, open, commercial]).includes(GONE);
+  if (faulty && !isStruck)
     refuse(faulty.fault === 'missing' ? 'answer_missing' : 'answer_invalid', {
       field: 'answers',
       question: faulty.key,
@@ -124,7 +127,7 @@ export const recordSubmission = defineCommand({
     const filled_at = data.filled_at ?? wallClock(new Date(data.date ?? context.actedAt), 0);
     context.insert(submissions, {
       ...subject,
-      ...checkAnswers(compileForm(definition), data, filled_at),
+      ...checkAnswers(compileForm(definition), data, filled_at, context),
       id: data.id,
       form_id,
       family_id,
@@ -188,7 +191,7 @@ export const correctSubmission = defineCommand({
     if (date > context.today) refuse('date_in_future', { field: 'date' });
     const form_language = data.form_language ?? stored.form_language;
     context.update(submissions, data.id, {
-      ...checkAnswers(form, { ...data, form_language }, stored.filled_at),
+      ...checkAnswers(form, { ...data, form_language }, stored.filled_at, context),
       date,
       form_language,
       reason: data.reason,

@@ -4,6 +4,7 @@ import { refuse, type Problem } from '../engine/refusals.ts';
 import { wordsIn } from '../forms/definition.ts';
 import { formOfChecklist, outcomesOf, type Outcome } from '../standards/logic.ts';
 import { MAX_QUESTIONS, type Requirement } from '../standards/records.ts';
+import { GONE } from '../values/text.ts';
 import { ANSWER_VALUES, type Answer, type Inspection } from './records.ts';
 
 export const answerInput = z.strictObject({
@@ -89,7 +90,9 @@ export function settleAnswers(
   for (const [index, requirement] of checklist.entries()) {
     const [outcome, answer] = [outcomes[index] as Outcome, given.get(requirement.id) as Answer];
     const gap = gapIn(requirement, outcome, answer);
-    if (gap) refuse(gap.code, gap.details);
+    // An erasure may have struck a name or a number from a supporting answer since it was accepted.
+    const isStruck = mayBeErased && Object.values(values).some((text) => text.includes(GONE));
+    if (gap && !isStruck) refuse(gap.code, gap.details);
     if (answer.values ?? valuesOf(outcome))
       given.set(requirement.id, { ...answer, values: valuesOf(outcome) ?? null });
   }

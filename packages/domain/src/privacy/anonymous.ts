@@ -6,7 +6,7 @@ import { tidyGeometry } from '../farms/plots/tidy.ts';
 import { aliasOf } from '../farms/producers/alias.ts';
 import { noteImportRows, type NotedRow } from '../imports/commands.ts';
 import type { Answer } from '../inspections/records.ts';
-import { GONE } from './erasure.ts';
+import { GONE } from '../values/text.ts';
 
 type Data = Record<string, unknown>;
 

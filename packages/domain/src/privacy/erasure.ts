@@ -10,12 +10,9 @@ import { aliasOf } from '../farms/producers/alias.ts';
 import { producers } from '../farms/producers/records.ts';
 import { isSameValue } from '../values/equality.ts';
 import { idFromName } from '../values/ids.ts';
-import { fold, msg } from '../values/text.ts';
+import { fold, GONE, msg } from '../values/text.ts';
 import { eraseLotReasons, lotReasons } from './lot-reasons.ts';
 import { erasures } from './records.ts';
-
-/** Stands where a text cannot be null. It reads the same in every language. */
-export const GONE = '—';
 
 /** The record types whose rows are held on a producer. Erasure, on server and devices, and their export follow it. */
 export const holdingsAmong = (records: readonly RecordType[]): RecordType[] =>

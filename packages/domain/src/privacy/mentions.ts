@@ -4,35 +4,53 @@ import { isAboutPerson } from '../engine/column.ts';
 import { defineCommand, type Command } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import type { RecordType } from '../engine/record-type.ts';
+import { submissions } from '../forms/records.ts';
 import { lotEvents, shipments } from '../ledger/records.ts';
 import { isSameValue } from '../values/equality.ts';
-import { fold } from '../values/text.ts';
-import { GONE } from './erasure.ts';
+import { fold, GONE } from '../values/text.ts';
+import { erasures, sentNote } from './records.ts';
 
 /** The columns and the fields of commands that people write freely in. */
 export const isNote = (name: string): boolean =>
-  /^(\w+_)?(notes?|reason|resolution|retraction|text|evidence|response|answers|custom)$/.test(name);
+  /^(\w+_)?(notes?|reason|resolution|retraction|text|evidence|response|answers(_\w+)?|custom)$/.test(name);
+
+/** A name may be typed into these although their column is not personal. */
+const WITH_OPEN_NOTES: readonly RecordType[] = [lotEvents, shipments, submissions];
 
 export const notesOf = (record: RecordType): string[] =>
   Object.entries(record.columns)
     .filter(
-      ([name, declared]) =>
-        isNote(name) && (isAboutPerson(declared) || record === lotEvents || record === shipments),
+      ([name, declared]) => isNote(name) && (isAboutPerson(declared) || WITH_OPEN_NOTES.includes(record)),
     )
     .map(([name]) => name);
 
-/** Maps the text of a note, each comment of an inspection's answers, or each custom field. */
-export function mapTexts(value: unknown, change: (text: string, key: string) => string): unknown {
-  if (typeof value === 'string') return change(value, '');
-  if (Array.isArray(value))
-    return value.map((answer: { comment?: string }, index) =>
-      answer.comment ? { ...answer, comment: change(answer.comment, String(index)) } : answer,
-    );
+/** Maps the text of a note, each custom field, and each answer to a form or a checklist, at any depth. `key` is its path. */
+export function mapTexts(
+  value: unknown,
+  change: (text: string, key: string) => string,
+  path: readonly (string | number)[] = [],
+): unknown {
+  // The comment on a checklist's answer goes by the answer's place alone.
+  const isComment = path.length === 2 && typeof path[0] === 'number' && path[1] === 'comment';
+  if (typeof value === 'string') return change(value, isComment ? String(path[0]) : path.join('/'));
+  if (Array.isArray(value)) return value.map((each, index) => mapTexts(each, change, [...path, index]));
   if (!value || typeof value !== 'object') return value;
   return Object.fromEntries(
-    Object.entries(value).map(([key, each]) => [key, typeof each === 'string' ? change(each, key) : each]),
+    Object.entries(value).map(([key, each]) => [key, mapTexts(each, change, [...path, key])]),
   );
 }
+
+/** Maps the texts of all the notes in a change's data. */
+export const mapNotes = (
+  data: object,
+  change: (text: string, field: string, key: string) => string,
+): Record<string, unknown> =>
+  Object.fromEntries(
+    Object.entries(data).map(([field, value]) => [
+      field,
+      isNote(field) ? mapTexts(value, (text, key) => change(text, field, key)) : value,
+    ]),
+  );
 
 const variants = new Map<string, string>();
 
@@ -85,7 +103,11 @@ const mention = z.strictObject({
 });
 export type Mention = z.output<typeof mention>;
 
-const schema = z.strictObject({ mentions: z.array(mention) });
+const schema = z.strictObject({
+  mentions: z.array(mention),
+  erasure_id: input.id.optional(),
+  sent_notes: z.array(sentNote).optional(),
+});
 
 /** Sent by the server alone. It gives places and not words, which would stay in the audit log. */
 export function defineStriking(records: readonly RecordType[]): Command<typeof schema> {
@@ -96,7 +118,12 @@ export function defineStriking(records: readonly RecordType[]): Command<typeof s
     schema,
     roles: ['admin'],
     reads: ({ mentions }, view) => mentions.forEach(({ record, id }) => view.get(named(record), id)),
-    decide({ mentions }, context) {
+    decide({ mentions, erasure_id, sent_notes = [] }, context) {
+      const erasure = context.get(erasures, erasure_id);
+      const known = erasure?.sent_notes ?? [];
+      const more = sent_notes.filter((note) => !known.some((each) => isSameValue(each, note)));
+      if (erasure && more.length > 0)
+        context.update(erasures, erasure.id, { sent_notes: [...known, ...more] }, 'verdict');
       for (const { id, column, key, length, ranges, ...where } of mentions) {
         const record = named(where.record);
         const row = context.get(record, id);

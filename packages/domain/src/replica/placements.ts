@@ -101,7 +101,10 @@ const PLACEMENTS = new Map([
   place(producers, { homes: ({ id }, view) => [sectionOf(view, id)] }),
   place(standings, { homes: homesOfSubject }),
   place(findings, { homes: (finding, view) => homesOfVisit({ ...finding, inspector_id: null }, view) }),
-  place(plannedVisits, { homes: homesOfVisit }),
+  place(plannedVisits, {
+    homes: homesOfVisit,
+    closedOn: ({ done_on, deleted_at }, view) => done_on ?? (deleted_at && dayOf(view, deleted_at)),
+  }),
   place(inspections, {
     homes: homesOfVisit,
     closedOn: ({ state, date }) => (state === 'submitted' ? null : date),

@@ -12,7 +12,7 @@ import { refuse } from '../engine/refusals.ts';
 import { msg } from '../values/text.ts';
 import { certificates, standards, type Certificate } from './records.ts';
 import { needFamily } from './standards.ts';
-import { endedCertificates } from './validity.ts';
+import { endedCertificates, isSameLine } from './validity.ts';
 
 const plain = plainCommands({
   noun: 'certificate',
@@ -66,10 +66,20 @@ export const noteCertificateEnd = defineCommand({
   roles: ['admin'],
   reads: ({ id }, view) => void view.get(certificates, id),
   decide({ id }, context) {
-    const { number, valid_until, standard_id } = context.need(certificates, id, 'id');
-    openException(context, 'certificate_ended', {}, { number, valid_until, standard_id });
+    const { number, valid_until, standard_id, facility_id } = context.need(certificates, id, 'id');
+    const [details, site] = [{ number, valid_until, standard_id }, context.get(facilities, facility_id)];
+    if (!site) openException(context, 'certificate_ended', {}, details);
+    else if (!site.deleted_at)
+      openException(
+        context,
+        'site_certificate_ended',
+        {},
+        { ...details, facility_id: site.id, site: site.name },
+      );
   },
 });
+
+export const ENDED_KINDS = ['certificate_ended', 'site_certificate_ended'] as const;
 
 /** Those of the open exceptions for an ended certificate whose standard has a certificate again on the day. */
 export const renewedSince = (
@@ -79,14 +89,13 @@ export const renewedSince = (
 ): Exception[] =>
   opened.filter(
     ({ state, details }) =>
-      state === 'open' &&
-      !endedCertificates(held, day).some(({ standard_id }) => standard_id === details.standard_id),
+      state === 'open' && !endedCertificates(held, day).some((ended) => isSameLine(ended, details)),
   );
 
 export const followRenewals: Follower = {
   follow(written, context) {
     if (written.of(certificates).length === 0) return;
-    const opened = context.where(exceptions, 'kind', 'certificate_ended');
+    const opened = ENDED_KINDS.flatMap((kind) => context.where(exceptions, 'kind', kind));
     for (const exception of renewedSince(opened, context.all(certificates), context.today))
       closeException(context, exception);
   },

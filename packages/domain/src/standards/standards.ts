@@ -17,7 +17,7 @@ import {
   type Requirement,
   type Standard,
 } from './records.ts';
-import { familyOfScheme, SCHEMES } from './schemes.ts';
+import { familyOfScheme, SCHEMES, type Scheme } from './schemes.ts';
 
 /** The catalogue is kept as the books of an organization that has no members. */
 export const CATALOGUE_ID = '00000000-0000-4000-8000-00000000ca7a';
@@ -89,7 +89,23 @@ const settings = {
     .enum(SUSPENSIONS)
     .nullish()
     .describe('With `ends_claim`, a producer who is suspended under it can still sell.'),
+  scheme: z
+    .enum(SCHEMES)
+    .nullish()
+    .describe('All who name the same scheme, with the same custody, make one claim.'),
 };
+
+/** A scheme, once named, holds for all later versions. The version that first names it starts the scheme's claim. */
+function claimOf(
+  { id, custody }: Pick<Standard, 'id' | 'custody'>,
+  named: Scheme | null | undefined,
+  previous: Standard | undefined,
+): Pick<Standard, 'scheme' | 'family_id'> {
+  if (named && previous?.scheme && named !== previous.scheme)
+    refuse('same_in_every_version', { field: 'scheme' });
+  const scheme = previous?.scheme ?? named ?? null;
+  return { scheme, family_id: scheme ? familyOfScheme(scheme, custody) : (previous?.family_id ?? id) };
+}
 
 export const createStandard = defineCommand({
   type: 'standard.create',
@@ -101,10 +117,6 @@ export const createStandard = defineCommand({
     ...settings,
     previous_id: input.id.nullish(),
     custody: z.enum(CUSTODY_MODELS).nullish(),
-    scheme: z
-      .enum(SCHEMES)
-      .nullish()
-      .describe('All who name the same scheme, with the same custody, make one claim.'),
     inspects: z.enum(INSPECTED_KINDS).nullish(),
     start_from: z
       .enum(['previous', 'example'])
@@ -121,12 +133,12 @@ export const createStandard = defineCommand({
   },
   decide({ id, name, version, previous_id, compliant_months, suspension, start_from, ...given }, context) {
     const previous = previous_id ? needOwn(context, previous_id, 'previous_id') : undefined;
-    for (const field of ['custody', 'scheme', 'inspects'] as const)
+    for (const field of ['custody', 'inspects'] as const)
       if (previous && given[field] && given[field] !== previous[field])
         refuse(field === 'custody' ? 'custody_is_fixed' : 'same_in_every_version', { field });
-    const { custody, scheme, inspects } = previous ?? given;
-    const family_id = previous?.family_id ?? (scheme ? familyOfScheme(scheme, custody ?? 'segregated') : id);
-    const identity = { id, family_id, edition: version };
+    const { custody, inspects } = previous ?? given;
+    const claim = claimOf({ id, custody: custody ?? 'segregated' }, given.scheme, previous);
+    const identity = { id, ...claim, edition: version };
     checkVersionIsFree(context, identity);
     context.insert(standards, {
       ...identity,
@@ -134,7 +146,6 @@ export const createStandard = defineCommand({
       state: 'draft',
       owner_org_id: context.orgId,
       previous_id,
-      scheme,
       custody: custody ?? undefined,
       inspects: inspects ?? undefined,
       compliant_months: compliant_months ?? previous?.compliant_months,
@@ -152,14 +163,17 @@ export const updateStandard = defineCommand({
   type: 'standard.update',
   writes: [standards],
   label: msg('Standard edited'),
-  summary: "Changes a draft's name, version or validity.",
+  summary: "Changes a draft's name, version, validity or scheme.",
   schema: z.strictObject({ standard_id: input.id, ...settings }),
   roles: AUTHOR_ROLES,
   module: 'certification',
   reads: (_, view) => void view.all(standards),
-  decide({ standard_id, name, version, compliant_months, suspension }, context) {
-    checkVersionIsFree(context, { ...needDraft(context, standard_id), edition: version });
+  decide({ standard_id, name, version, compliant_months, suspension, scheme }, context) {
+    const draft = needDraft(context, standard_id);
+    const claim = scheme !== undefined && claimOf(draft, scheme, context.get(standards, draft.previous_id));
+    checkVersionIsFree(context, { ...draft, ...claim, edition: version });
     context.update(standards, standard_id, {
+      ...claim,
       name,
       edition: version,
       compliant_months: compliant_months ?? undefined,

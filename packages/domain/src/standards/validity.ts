@@ -37,8 +37,17 @@ export function missedCertificate<Held extends Validity>(
   return byEnd.findLast(({ valid_from }) => valid_from <= day) ?? byEnd[0];
 }
 
-/** For each standard whose certificate has run out by the day with no other in its place, that certificate. */
-export const endedCertificates = <Held extends Validity>(all: readonly Held[], day: string): Held[] =>
-  [...new Set(all.map(({ standard_id }) => standard_id))]
-    .flatMap((family) => missedCertificate(all, family, day) ?? [])
-    .filter(({ valid_until }) => valid_until < day);
+/** A certificate takes the place of another of the same standard and the same holder, the group or a site. */
+export const isSameLine = (a: Partial<Validity>, b: Partial<Validity>): boolean =>
+  a.standard_id === b.standard_id && (a.facility_id ?? null) === (b.facility_id ?? null);
+
+/** The certificates that have run out by the day, each the last of its standard and holder, with no other in its place. */
+export function endedCertificates<Held extends Validity>(all: readonly Held[], day: string): Held[] {
+  const byEnd = all
+    .filter(({ mistake, valid_from }) => !mistake && valid_from <= day)
+    .sort((a, b) => compareKeys(a.valid_until, b.valid_until));
+  return byEnd.filter((held) => {
+    const line = byEnd.filter((other) => isSameLine(other, held));
+    return held === line.at(-1) && held.valid_until < day && !line.some((other) => covers(other, day));
+  });
+}

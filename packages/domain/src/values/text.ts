@@ -23,3 +23,6 @@ export function hasWords(text: string, typed: string): boolean {
   const folded = searchKey(text);
   return searchWords(typed).every((word) => folded.includes(word));
 }
+
+/** What an erasure leaves of a text that cannot be null, or of a name within a text. It reads the same in every language. */
+export const GONE = '—';

@@ -8,7 +8,7 @@ import { useListed } from '~/data/listed';
 import { PlotShape } from '~/features/farms/plots/plot-shape';
 import { MapView } from '~/features/map/map-view';
 import type { MapPlot } from '~/features/map/scene';
-import { dotted, formatMoment, formatNumber, formatQuantity } from '~/i18n/format';
+import { dotted, formatNumber, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import type { Cells } from '~/ui/exported';
@@ -16,7 +16,7 @@ import { Facts } from '~/ui/facts';
 import type { ItemProps } from '~/ui/item';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
-import { Online } from '~/ui/states';
+import { Online, OfflineFigures } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { Tabs } from '~/ui/tabs';
 import { ForestData } from './forest-data';
@@ -130,9 +130,7 @@ export function PlotQualityScreen(): ReactNode {
     >
       {kept ? (
         <>
-          <Notice tone="neutral">
-            {t('Offline. These are the figures of {{time}}.', { time: formatMoment(kept.at) })}
-          </Notice>
+          <OfflineFigures at={kept.at} />
           <Worklist quality={kept} isKept />
         </>
       ) : (

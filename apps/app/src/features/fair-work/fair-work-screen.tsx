@@ -16,7 +16,7 @@ import { withFilters } from '~/data/with-filters';
 import { useWorkplace } from '~/data/workplace';
 import { useOwnFigures } from '~/features/base/dashboards/last-figures';
 import { useSectionFilter } from '~/features/base/section-filter';
-import { dotted, formatMoment } from '~/i18n/format';
+import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { namedOptions } from '~/ui/choice';
@@ -28,7 +28,7 @@ import { useListParams } from '~/ui/list-params';
 import { tryAction } from '~/ui/overlays';
 import { Picker } from '~/ui/picker';
 import { Screen } from '~/ui/screen';
-import { Online } from '~/ui/states';
+import { Online, OfflineFigures } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { NewCaseDialog } from './case-dialogs';
@@ -81,11 +81,7 @@ function OwnTotals(): ReactNode {
               <FilterChip {...filter} params={params} />
             </Row>
           )}
-          {isStored && (
-            <Notice tone="neutral">
-              {t('Offline. These are the figures of {{time}}.', { time: formatMoment(at) })}
-            </Notice>
-          )}
+          {isStored && <OfflineFigures at={at} />}
           <FairWorkFigures totals={data} />
         </>
       )}

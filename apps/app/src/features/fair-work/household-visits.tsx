@@ -3,12 +3,14 @@ import { householdVisitCommands } from '@trace/domain/fair-work/people';
 import { householdVisits, type HouseholdVisit } from '@trace/domain/fair-work/records';
 import type { Producer } from '@trace/domain/farms/producers/records';
 import { useState, type ReactNode } from 'react';
-import { useListing, useLocal } from '~/data/queries';
+import { useCalendar } from '~/data/calendar';
+import { useListing } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { DayField } from '~/forms/day-field';
 import { CheckField, NumberField, PickerField } from '~/forms/fields';
 import { RecordEditor, type EditorProps } from '~/forms/record-editor';
+import { useArchivedLink } from '~/forms/use-archive';
 import type { Form } from '~/forms/use-form';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -22,7 +24,7 @@ function VisitEditor({
 }: EditorProps<HouseholdVisit> & { producer: Producer }): ReactNode {
   const [today, currency] = [useToday(), props.stored?.currency];
   const suffix = useRules()?.(producer.country).currency;
-  const calendar = useLocal(['all seasons'], (db) => db.selectFrom('seasons').selectAll().execute()) ?? [];
+  const calendar = useCalendar();
   const periods = [
     ...new Map(
       [seasonOn(calendar, today), ...periodsOffered(calendar, today)].map((each) => [each.key, each.name]),
@@ -82,6 +84,7 @@ function VisitEditor({
 export function HouseholdVisits({ producer }: { producer: Producer }): ReactNode {
   const [open, setOpen] = useState<{ stored?: HouseholdVisit }>();
   const edits = useWorkplace().can(householdVisitCommands.create) && producer.consent;
+  const archived = useArchivedLink(householdVisits, ['producer_id', producer.id]);
   const listing = useListing(
     ['household visits', producer.id],
     (db) =>
@@ -99,6 +102,7 @@ export function HouseholdVisits({ producer }: { producer: Producer }): ReactNode
         title={t('Household visits')}
         action={edits && { label: t('Add visit'), onPress: () => setOpen({}) }}
         listing={listing}
+        archived={edits && archived}
         item={(visit) => ({
           title: formatDay(visit.date),
           detail: dotted(

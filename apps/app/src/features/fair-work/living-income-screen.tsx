@@ -14,7 +14,7 @@ import { DashboardFilters } from '~/features/base/dashboards/filters';
 import { useOwnFigures } from '~/features/base/dashboards/last-figures';
 import { useSectionFilter } from '~/features/base/section-filter';
 import { GENDER_LABELS } from '~/features/farms/producers/labels';
-import { countryName, dotted, formatMoment, formatMoney, formatNumber, formatShare } from '~/i18n/format';
+import { countryName, dotted, formatMoney, formatNumber, formatShare } from '~/i18n/format';
 import { msg, plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Bars } from '~/ui/charts/bars';
@@ -25,7 +25,7 @@ import { Item } from '~/ui/item';
 import { TwoColumns } from '~/ui/layout';
 import { useListParams } from '~/ui/list-params';
 import { Screen } from '~/ui/screen';
-import { Empty, Online } from '~/ui/states';
+import { Empty, Online, OfflineFigures } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 
@@ -175,11 +175,7 @@ export function LivingIncomeScreen(): ReactNode {
                   <FilterChip name="country" label={t('Country')} options={countries} params={params} />
                 )}
               </DashboardFilters>
-              {isStored && (
-                <Notice tone="neutral">
-                  {t('Offline. These are the figures of {{time}}.', { time: formatMoment(at) })}
-                </Notice>
-              )}
+              {isStored && <OfflineFigures at={at} />}
               {data.left_out > 0 && (
                 <Notice tone="warn">
                   {t(

@@ -8,6 +8,7 @@ import { currencyOptions } from '~/features/base/labels';
 import { NumberField, PickerField } from '~/forms/fields';
 import { LinesField } from '~/forms/list-fields';
 import { RecordEditor, type EditorProps } from '~/forms/record-editor';
+import { useArchivedLink } from '~/forms/use-archive';
 import type { Form } from '~/forms/use-form';
 import { countryName, dotted } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
@@ -89,6 +90,7 @@ function RulesEditor({ country, ...props }: EditorProps<Stored> & { country: str
 
 export function RulesScreen(): ReactNode {
   const [{ org, can }, [open, setOpen]] = [useWorkplace(), useState<string>()];
+  const archived = useArchivedLink(labourRules);
   const found = useLocal(['countries and rules'], async (db) => ({
     rules: await db.selectFrom('labour_rules').selectAll().where('deleted_at', 'is', null).execute(),
     farmed: await db.selectFrom('producers').select('country').distinct().execute(),
@@ -104,6 +106,7 @@ export function RulesScreen(): ReactNode {
       title={t('Rules by country')}
       subtitle={t('Ages, hours, deadlines, wages and living income')}
       back="/fair-work"
+      actions={[archived]}
     >
       <Card list>
         {listed.map((country) => {

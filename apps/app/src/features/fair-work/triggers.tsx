@@ -6,6 +6,7 @@ import { useFormHeads } from '~/features/surveys/queries';
 import { QuestionFields } from '~/features/surveys/question-fields';
 import { ChoiceField } from '~/forms/fields';
 import { RecordEditor, type EditorProps } from '~/forms/record-editor';
+import { useArchivedLink } from '~/forms/use-archive';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
@@ -54,6 +55,7 @@ export function CaseTriggers(): ReactNode {
         title={t('Answers that open a case')}
         action={{ label: t('Add'), onPress: () => setOpen({}) }}
         listing={listing}
+        archived={useArchivedLink(caseTriggers)}
         item={(stored) => ({
           title: t(CASE_KIND_LABELS[stored.kind]),
           detail: dotted(

@@ -10,7 +10,7 @@ import { DashboardFilters } from '~/features/base/dashboards/filters';
 import { useOwnFigures } from '~/features/base/dashboards/last-figures';
 import { useSectionFilter } from '~/features/base/section-filter';
 import { GENDER_LABELS } from '~/features/farms/producers/labels';
-import { dotted, formatMoment, formatMoney, formatNumber, formatShare } from '~/i18n/format';
+import { dotted, formatMoney, formatNumber, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Bars } from '~/ui/charts/bars';
@@ -21,8 +21,7 @@ import { FilterChip } from '~/ui/filter-chip';
 import { Column, Grid } from '~/ui/layout';
 import { useListParams } from '~/ui/list-params';
 import { Screen } from '~/ui/screen';
-import { Empty, Online } from '~/ui/states';
-import { Notice } from '~/ui/status';
+import { Empty, Online, OfflineFigures } from '~/ui/states';
 
 const money = (amount: number, { currency }: IncomeRow): string =>
   formatMoney(exactly(amount, currency), currency);
@@ -165,11 +164,7 @@ export function IncomeScreen(): ReactNode {
                 />
               )}
             </DashboardFilters>
-            {isStored && (
-              <Notice tone="neutral">
-                {t('Offline. These are the figures of {{time}}.', { time: formatMoment(at) })}
-              </Notice>
-            )}
+            {isStored && <OfflineFigures at={at} />}
             {data.rows
               .filter(({ split }) => split === 'all')
               .map((all) => (

@@ -7,7 +7,9 @@ import type { Command } from '@trace/domain/engine/command';
 import { Refusal } from '@trace/domain/engine/refusals';
 import { statementCommands } from '@trace/domain/eudr/commands';
 import { productCommands } from '@trace/domain/exchange/products';
-import { personCommands } from '@trace/domain/fair-work/people';
+import { personCommands, householdVisitCommands } from '@trace/domain/fair-work/people';
+import { labourRuleCommands } from '@trace/domain/fair-work/rules';
+import { caseTriggerCommands } from '@trace/domain/fair-work/triggers';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { roundCommands } from '@trace/domain/inspections/rounds/commands';
@@ -15,8 +17,11 @@ import { formCommands } from '@trace/domain/forms/versions';
 import { priceCommands } from '@trace/domain/money/prices';
 import { processTypeCommands } from '@trace/domain/processing/processes';
 import { activityCommands, projectCommands } from '@trace/domain/projects/commands';
+import { expenseCommands } from '@trace/domain/projects/expenses';
+import { farmActionCommands } from '@trace/domain/projects/farm-plan';
+import { indicatorCommands } from '@trace/domain/projects/indicators';
 import { resourceCommands } from '@trace/domain/projects/resources';
-import { supplyCommands } from '@trace/domain/projects/supplies';
+import { supplyCommands, supplyEntryCommands } from '@trace/domain/projects/supplies';
 import { certificateCommands } from '@trace/domain/standards/certificates';
 import { requirementCommands } from '@trace/domain/standards/requirements';
 import { hasWords } from '@trace/domain/values/text';
@@ -28,7 +33,7 @@ import { useDevice } from '~/data/device';
 import { useListed } from '~/data/listed';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { dotted, formatDay } from '~/i18n/format';
+import { countryName, dotted, formatDay } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Found } from '~/ui/found';
@@ -45,6 +50,10 @@ interface Shelf {
   /** What a row is called, and what else tells it from others, in SQL. */
   name?: string;
   detail?: string;
+  /** A column of the row's own day, which is shown before the detail. */
+  day?: string;
+  /** Words a name that is stored as a code. */
+  say?: (name: string) => string;
   /** The column that `?of=` keeps to. */
   parent?: string;
   /** Leaves out what cannot come back. */
@@ -55,6 +64,8 @@ interface Shelf {
 
 const nameOf = (table: string, column: string): string =>
   `(select name from ${table} where id = shelved.${column})`;
+
+const NOT_ERASED = 'producer_id not in (select id from erasures)';
 
 const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
   producers: {
@@ -70,7 +81,7 @@ const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
     restore: plotCommands.restore,
     name: nameOf('producers', 'producer_id'),
     detail: 'ref',
-    only: 'producer_id not in (select id from erasures)',
+    only: NOT_ERASED,
   },
   forms: { title: msg('Forms'), back: '/forms', restore: formCommands.restore },
   users: { title: msg('Users'), back: '/settings/users', restore: userCommands.restore, detail: 'email' },
@@ -134,6 +145,64 @@ const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
     detail: nameOf('producers', 'producer_id'),
     only: 'consent',
   },
+  household_visits: {
+    title: msg('Household visits'),
+    back: '/producers',
+    restore: householdVisitCommands.restore,
+    name: nameOf('producers', 'producer_id'),
+    day: 'date',
+    parent: 'producer_id',
+    only: NOT_ERASED,
+  },
+  labour_rules: {
+    title: msg('Rules by country'),
+    back: '/fair-work/rules',
+    restore: labourRuleCommands.restore,
+    name: 'country',
+    say: countryName,
+  },
+  case_triggers: {
+    title: msg('Answers that open a case'),
+    back: '/fair-work',
+    restore: caseTriggerCommands.restore,
+    name: "question || ' = ' || answer",
+    detail: nameOf('forms', 'family_id'),
+  },
+  farm_actions: {
+    title: msg('Farm plan'),
+    back: '/producers',
+    restore: farmActionCommands.restore,
+    name: 'text',
+    day: 'due',
+    detail: '(select ref from plots where id = shelved.plot_id)',
+    parent: 'producer_id',
+    only: NOT_ERASED,
+  },
+  indicators: {
+    title: msg('Results'),
+    back: '/projects',
+    restore: indicatorCommands.restore,
+    detail: nameOf('projects', 'project_id'),
+    parent: 'project_id',
+  },
+  expenses: {
+    title: msg('Expenses'),
+    back: '/projects',
+    restore: expenseCommands.restore,
+    name: 'title',
+    day: 'date',
+    detail: "amount || ' ' || currency",
+    parent: 'project_id',
+  },
+  supply_entries: {
+    title: msg('Stock of inputs'),
+    back: '/projects/inputs',
+    restore: supplyEntryCommands.restore,
+    name: nameOf('supplies', 'supply_id'),
+    day: 'date',
+    detail: `printf('%+.12g', iif(kind = 'lost', -quantity, quantity)) || coalesce(' · ' || reference, '')`,
+    parent: 'supply_id',
+  },
   supplies: { title: msg('Stock of inputs'), back: '/projects/inputs', restore: supplyCommands.restore },
   resources: {
     title: msg('Resource plan'),
@@ -149,6 +218,7 @@ interface Shelved {
   /** Of each of its rows, with commas between. */
   id: string;
   name: string;
+  day: string | null;
   detail: string | null;
   deleted_at: string;
 }
@@ -159,13 +229,22 @@ async function readShelf(
   shelf: Shelf,
   parentId: string | undefined,
 ): Promise<Shelved[]> {
-  const { name = 'name', detail = 'null', only = '1', together = 'shelved.id', parent } = shelf;
+  const {
+    name = 'name',
+    day = 'null',
+    detail = 'null',
+    only = '1',
+    together = 'shelved.id',
+    parent,
+    say,
+  } = shelf;
   const { rows } = await sql<Shelved>`
-    select group_concat(id) as id, ${sql.raw(name)} as name, ${sql.raw(detail)} as detail, deleted_at
+    select group_concat(id) as id, ${sql.raw(name)} as name, ${sql.raw(day)} as day,
+      ${sql.raw(detail)} as detail, deleted_at
     from ${sql.table(table)} shelved
     where deleted_at is not null and ${sql.raw(only)} ${parent && parentId ? sql`and ${sql.ref(parent)} = ${parentId}` : sql``}
     group by ${sql.raw(together)} order by deleted_at desc`.execute(db);
-  return rows;
+  return say ? rows.map((row) => ({ ...row, name: say(row.name) })) : rows;
 }
 
 const FEW = 10;
@@ -208,7 +287,11 @@ function ShelfPage({
           listing={listing}
           item={(row) => ({
             title: row.name,
-            detail: dotted(row.detail, t('Archived on {{day}}.', { day: formatDay(row.deleted_at) })),
+            detail: dotted(
+              row.day && formatDay(row.day),
+              row.detail,
+              t('Archived on {{day}}.', { day: formatDay(row.deleted_at) }),
+            ),
             trailing: can(shelf.restore) && (
               <Button
                 label={t('Restore')}

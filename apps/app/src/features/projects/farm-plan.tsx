@@ -11,6 +11,7 @@ import { useWorkplace } from '~/data/workplace';
 import { DayField } from '~/forms/day-field';
 import { ChoiceField, TextField } from '~/forms/fields';
 import { RecordEditor, type EditorProps } from '~/forms/record-editor';
+import { useArchivedLink } from '~/forms/use-archive';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
@@ -37,7 +38,6 @@ function ActionEditor({ plotId, ...props }: EditorProps<FarmAction> & { plotId?:
       fields={(form) => (
         <>
           <TextField form={form} name="text" label={t('What is to be done')} />
-
           <DayField form={form} name="due" label={t('Due')} />
           {props.stored && (
             <>
@@ -78,6 +78,7 @@ export function FarmPlan({ producerId, plotId }: { producerId: string; plotId?: 
     5,
   );
   const edits = can(farmActionCommands.create);
+  const archived = useArchivedLink(farmActions, ['producer_id', producerId]);
   // An action is agreed on a plot's page. The producer's lists those that there are.
   if (!reads(farmActions) || (!plotId && !listing.total)) return null;
   return (
@@ -86,6 +87,7 @@ export function FarmPlan({ producerId, plotId }: { producerId: string; plotId?: 
         title={t('Farm plan')}
         action={edits && Boolean(plotId) && { label: t('Agree an action'), onPress: () => setOpen({}) }}
         listing={listing}
+        archived={edits && archived}
         item={(action) => ({
           title: action.text,
           detail: dotted(

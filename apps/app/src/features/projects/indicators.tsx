@@ -8,6 +8,7 @@ import { QuestionFields } from '~/features/surveys/question-fields';
 import { DayField } from '~/forms/day-field';
 import { ChoiceField, NumberField, TextField } from '~/forms/fields';
 import { RecordEditor, type EditorProps } from '~/forms/record-editor';
+import { useArchivedLink } from '~/forms/use-archive';
 import type { Form } from '~/forms/use-form';
 import { formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -133,7 +134,7 @@ export function Indicators({
     useWorkplace().can(indicatorCommands.create),
     useState<{ stored?: Indicator }>(),
   ];
-
+  const archived = useArchivedLink(indicators, ['project_id', projectId]);
   const add = edits && { label: t('Add indicator'), icon: Plus, onPress: () => setOpen({}) };
   if (!rows) return <Loading />;
   return (
@@ -157,9 +158,10 @@ export function Indicators({
           />
         ))}
       </TwoColumns>
-      {rows.length > 0 && add && (
-        <Row>
-          <Button {...add} />
+      {add && (rows.length > 0 || archived) && (
+        <Row wrap>
+          {rows.length > 0 && <Button {...add} />}
+          {archived && <Button kind="quiet" {...archived} />}
         </Row>
       )}
       {open && <IndicatorEditor {...open} projectId={projectId} onClose={() => setOpen(undefined)} />}

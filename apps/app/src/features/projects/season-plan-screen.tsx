@@ -19,6 +19,7 @@ import { sum } from '@trace/domain/values/quantity';
 import { sql, type RawBuilder } from 'kysely';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState, type ReactNode } from 'react';
+import { useCalendar } from '~/data/calendar';
 import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
@@ -168,7 +169,7 @@ export function SeasonPlanScreen(): ReactNode {
   });
   const list = usePrices() ?? [];
   const { filter } = useSectionFilter(params);
-  const calendar = useLocal(['all seasons'], (db) => db.selectFrom('seasons').selectAll().execute()) ?? [];
+  const calendar = useCalendar();
   const season = periodWithKey(calendar, params.values.season ?? '') ?? seasonOn(calendar, today);
   const commodity_id = params.values.commodity ?? list[0]?.commodity_id ?? liveCommodities[0]?.id ?? '';
   const currency = priceFor(list, { commodity_id, date: season.ends })?.currency ?? org.currency;

@@ -100,6 +100,7 @@ function SupplyCard({ supply }: { supply: Supply }): ReactNode {
       .execute(),
   );
   const { rows = [], total = 0, showMore } = useListed(entries ?? undefined, 3);
+  const archived = useArchivedLink(supplyEntries, ['supply_id', supply.id]);
   const close = (): void => setOpen(undefined);
   return (
     <Card list title={supply.name} action={edits && { label: t('Add entry'), onPress: () => setOpen({}) }}>
@@ -133,6 +134,7 @@ function SupplyCard({ supply }: { supply: Supply }): ReactNode {
           onPress={showMore}
         />
       )}
+      {edits && archived && <Button kind="quiet" {...archived} />}
       {open === 'supply' ? (
         <SupplyEditor stored={supply} onClose={close} />
       ) : (

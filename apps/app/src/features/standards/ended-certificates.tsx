@@ -11,7 +11,7 @@ import { standardName, useEveryCertificate, useStandards } from './queries';
 
 /** From a month before a certificate's end until the next is recorded. `linked` leads to the certificates. */
 export function EndedCertificates({ linked }: { linked?: boolean }): ReactNode {
-  const [{ can }, standards, held = [], today] = [
+  const [{ can, liveFacilities }, standards, held = [], today] = [
     useWorkplace(),
     useStandards(),
     useEveryCertificate(),
@@ -19,8 +19,10 @@ export function EndedCertificates({ linked }: { linked?: boolean }): ReactNode {
   ];
   if (!can(certificateCommands.create)) return null;
   const ending = [monthsAfter(today, 1), today].flatMap((day) => endedCertificates(held, day));
-  return [...new Map(ending.map((last) => [last.standard_id, last])).values()].map(
-    ({ id, standard_id, valid_until }) => {
+  return [...new Map(ending.map((last) => [`${last.standard_id} ${last.facility_id}`, last])).values()].map(
+    ({ id, standard_id, facility_id, valid_until }) => {
+      const site = liveFacilities.find((each) => each.id === facility_id);
+      if (facility_id && !site) return null;
       const details = { standard: standardName(standards, standard_id), day: formatDay(valid_until) };
       const hasEnded = valid_until < today;
       return (
@@ -34,9 +36,13 @@ export function EndedCertificates({ linked }: { linked?: boolean }): ReactNode {
           }
           action={linked ? { label: t('Open certificates'), href: '/compliance/certificates' } : undefined}
         >
-          {t(
-            'Purchases after that day earn no claim under it. Record the next certificate, and those that it covers get theirs.',
-          )}
+          {site
+            ? t('It is the certificate of {{site}}. Record the next one when you have it.', {
+                site: site.name,
+              })
+            : t(
+                'Purchases after that day earn no claim under it. Record the next certificate, and those that it covers get theirs.',
+              )}
         </Notice>
       );
     },

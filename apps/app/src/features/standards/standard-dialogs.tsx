@@ -15,8 +15,9 @@ import { optionsOf } from '~/ui/choice';
 import { Notice } from '~/ui/status';
 import { CUSTODY_LABELS, EVIDENCE_LABELS, INSPECTED_LABELS, SUSPENSION_LABELS } from './labels';
 import { LogicFields } from './logic-fields';
+import { useStandards } from './queries';
 
-function StandardFields({ form }: { form: Form }): ReactNode {
+function StandardFields({ form, previous }: { form: Form; previous?: Standard }): ReactNode {
   return (
     <>
       <TextField form={form} name="name" label={t('Name')} />
@@ -37,6 +38,25 @@ function StandardFields({ form }: { form: Form }): ReactNode {
           options={optionsOf(SUSPENSION_LABELS)}
           hint={t('If it ends only this claim, the producer can still sell, also under other standards.')}
         />
+      )}
+      {!previous?.scheme && (
+        <PickerField
+          form={form}
+          name="scheme"
+          label={t('Well-known scheme')}
+          optional
+          options={SCHEMES.map((value) => ({ value, label: SCHEME_NAMES[value] }))}
+          hint={t(
+            'If this is your checklist for such a scheme, name it. Your goods then blend into one claim with those of others who hold it.',
+          )}
+        />
+      )}
+      {previous && !previous.scheme && Boolean(form.state.watch('scheme')) && (
+        <Notice tone="warn">
+          {t(
+            'This version starts a new claim. After publishing it, set the members’ statuses in bulk and record the certificate under it. Goods bought so far keep their present claim.',
+          )}
+        </Notice>
       )}
     </>
   );
@@ -90,7 +110,7 @@ export function NewStandardDialog({
       {previous && (
         <Notice>{t('A published standard cannot be edited. A new version starts as a copy of it.')}</Notice>
       )}
-      <StandardFields form={form} />
+      <StandardFields form={form} previous={previous} />
       {!previous && (
         <>
           <ChoiceField
@@ -98,16 +118,6 @@ export function NewStandardDialog({
             name="inspects"
             label={t('Written for')}
             options={optionsOf(INSPECTED_LABELS)}
-          />
-          <PickerField
-            form={form}
-            name="scheme"
-            label={t('Well-known scheme')}
-            optional
-            options={SCHEMES.map((value) => ({ value, label: SCHEME_NAMES[value] }))}
-            hint={t(
-              'If this is your checklist for such a scheme, name it. Your goods then blend into one claim with those of others who hold it.',
-            )}
           />
           <ChoiceField
             form={form}
@@ -140,15 +150,16 @@ export function EditStandardDialog({
   standard: Standard;
   onClose: () => void;
 }): ReactNode {
-  const { id: standard_id, name, edition: version, compliant_months, suspension } = standard;
+  const { id: standard_id, name, edition: version, compliant_months, suspension, scheme } = standard;
+  const previous = useStandards()?.find(({ id }) => id === standard.previous_id);
   const form = useCommandForm({
     command: updateStandard,
-    defaults: { standard_id, name, version, compliant_months, suspension },
+    defaults: { standard_id, name, version, compliant_months, suspension, scheme },
     onSaved: onClose,
   });
   return (
     <FormDialog form={form} title={t('Edit standard')} save={t('Save')} onClose={onClose}>
-      <StandardFields form={form} />
+      <StandardFields form={form} previous={previous} />
     </FormDialog>
   );
 }

@@ -30,6 +30,7 @@ const EXCEPTION_KINDS = [
   'overpaid',
   'handout_doubled',
   'certificate_ended',
+  'site_certificate_ended',
   'bought_without_certificate',
   'claims_recomputed',
   'resent_out_of_order',

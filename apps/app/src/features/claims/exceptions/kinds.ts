@@ -107,6 +107,10 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
       'Certificate {{number}} has ended, so purchases no longer earn its claim. Record the new one or, if there is none, set the members’ statuses in bulk.',
     ),
   },
+  site_certificate_ended: {
+    title: msg('Certificate ended'),
+    text: msg('Certificate {{number}} of {{site}} has ended. Record the new one under Certificates.'),
+  },
   bought_without_certificate: {
     title: msg('Bought without a certificate'),
     text: msg(

@@ -1,3 +1,4 @@
+import { useHeldSince, useOlderIfMadeBefore } from '~/data/older';
 import { Entry } from '~/features/standards/entry';
 import type { User } from '@trace/domain/base/organizations/records';
 import type { Inspection } from '@trace/domain/inspections/records';
@@ -31,6 +32,7 @@ import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { namedOptions, optionsOf } from '~/ui/choice';
+import { EarlierOf } from '~/ui/earlier';
 import { dateCell } from '~/ui/exported';
 import { Facts } from '~/ui/facts';
 import { FilterChip } from '~/ui/filter-chip';
@@ -157,6 +159,8 @@ function RoundPage({ round }: { round: Round }): ReactNode {
   );
   const countOf = (wanted: string): number => visits.filter((visit) => stateOf(visit) === wanted).length;
   const states = { open: msg('To visit'), overdue: msg('Overdue'), done: msg('Done') };
+  useOlderIfMadeBefore(round.id, round.starts);
+  const isAged = round.starts < (useHeldSince() ?? '');
   const mayPlan = can(assignVisits) && !round.deleted_at;
   return (
     <Screen
@@ -168,6 +172,7 @@ function RoundPage({ round }: { round: Round }): ReactNode {
         mayPlan && hasAllSections && { label: t('Edit'), icon: Pencil, onPress: () => setOpen('edit') },
       ]}
     >
+      {isAged && <EarlierOf subject={round.id} />}
       {visits.length === 0 ? (
         <Empty
           icon={Route}

@@ -7,6 +7,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import { useState, type ReactNode } from 'react';
+import { useHeldSince } from '~/data/older';
 import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
@@ -76,6 +77,8 @@ export function RoundsScreen(): ReactNode {
     useState(false),
     useArchivedLink(rounds),
   ];
+  // An older round's visits have left the device, so only its own page, which fetches them, can count them.
+  const since = useHeldSince() ?? '';
   const listed = useLocal(['rounds'], async (db) => {
     const all = await db
       .selectFrom('rounds')
@@ -122,12 +125,14 @@ export function RoundsScreen(): ReactNode {
               detail={sayDays(round)}
               href={`/rounds/${round.id}`}
               trailing={
-                <Column gap={4} style={{ width: 104 }}>
-                  <Text variant="small" align="right">
-                    {t('{{done}} of {{total}} done', { done: round.done, total: round.total })}
-                  </Text>
-                  <Meter share={round.done / Math.max(1, round.total)} />
-                </Column>
+                round.starts >= since && (
+                  <Column gap={4} style={{ width: 104 }}>
+                    <Text variant="small" align="right">
+                      {t('{{done}} of {{total}} done', { done: round.done, total: round.total })}
+                    </Text>
+                    <Meter share={round.done / Math.max(1, round.total)} />
+                  </Column>
+                )
               }
             />
           ))}

@@ -5,6 +5,7 @@ import { sum } from '@trace/domain/values/quantity';
 import { useLocalSearchParams } from 'expo-router';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
+import { useCalendar } from '~/data/calendar';
 import { useOlderIfMadeBefore } from '~/data/older';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
@@ -25,7 +26,7 @@ function PremiumPage({ premium }: { premium: Premium }): ReactNode {
   const { id, commodity_id, season, standard_id, amount, currency, reversed_on } = premium;
   const [{ can, commodity }, standards] = [useWorkplace(), useStandards()];
   const [isReversing, setReversing] = useState(false);
-  const seasons = useLocal(['all seasons'], (db) => db.selectFrom('seasons').selectAll().execute()) ?? [];
+  const seasons = useCalendar();
   const entries =
     useLocal(['premium entries', id], (db) =>
       db.selectFrom('payments').selectAll().where('premium_id', '=', id).execute(),

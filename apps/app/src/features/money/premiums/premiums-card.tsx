@@ -1,7 +1,8 @@
 import { periodWithKey } from '@trace/domain/base/seasons/periods';
 import { distributePremium } from '@trace/domain/money/premiums';
 import { useState, type ReactNode } from 'react';
-import { useListing, useLocal } from '~/data/queries';
+import { useCalendar } from '~/data/calendar';
+import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dotted, formatMoney, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -13,7 +14,7 @@ import { PremiumDialog } from './premium-dialog';
 export function PremiumsCard(): ReactNode {
   const { can, commodity, hasAllSections } = useWorkplace();
   const [isOpen, setOpen] = useState(false);
-  const seasons = useLocal(['all seasons'], (db) => db.selectFrom('seasons').selectAll().execute()) ?? [];
+  const seasons = useCalendar();
   const listing = useListing(
     ['premiums'],
     (db) => db.selectFrom('premiums').selectAll().orderBy('at', 'desc'),

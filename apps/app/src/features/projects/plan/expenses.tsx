@@ -8,6 +8,7 @@ import { PhotoField } from '~/features/photos/photos-input';
 import { DayField } from '~/forms/day-field';
 import { NumberField, PickerField, TextField } from '~/forms/fields';
 import { RecordEditor, type EditorProps } from '~/forms/record-editor';
+import { useArchivedLink } from '~/forms/use-archive';
 import { dotted, formatDay, formatMoney } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { dateCell, moneyCells } from '~/ui/exported';
@@ -77,13 +78,15 @@ export function Expenses({ projectId, rows }: { projectId: string; rows: readonl
         .orderBy('date', 'desc'),
     8,
   );
-  if (lines.length === 0 && !listing.total) return null;
+  const archived = useArchivedLink(expenses, ['project_id', projectId]);
+  if (lines.length === 0 && !listing.total && !archived) return null;
   return (
     <>
       <RowsCard
         title={t('Expenses')}
         action={lines.length > 0 && { label: t('Add expense'), onPress: () => setOpen({}) }}
         listing={listing}
+        archived={archived}
         exported={({ date, line, title, amount, currency, photo_key }) => ({
           [t('Date')]: dateCell(date),
           [t('Budget line')]: line,

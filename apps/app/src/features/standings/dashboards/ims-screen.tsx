@@ -16,7 +16,7 @@ import { useSectionFilter } from '~/features/base/section-filter';
 import { STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { EndedCertificates } from '~/features/standards/ended-certificates';
 import { producerFamilyOptions, useStandards } from '~/features/standards/queries';
-import { formatMoment, formatMonth, formatNumber, formatShare } from '~/i18n/format';
+import { formatMonth, formatNumber, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
@@ -27,8 +27,7 @@ import { FilterChip } from '~/ui/filter-chip';
 import { Grid, Row } from '~/ui/layout';
 import { useListParams } from '~/ui/list-params';
 import { Screen } from '~/ui/screen';
-import { Online } from '~/ui/states';
-import { Notice } from '~/ui/status';
+import { Online, OfflineFigures } from '~/ui/states';
 import { Tabs } from '~/ui/tabs';
 import { Text } from '~/ui/text';
 import type { ColorName } from '~/ui/theme';
@@ -194,11 +193,7 @@ export function ImsScreen(): ReactNode {
             <DashboardFilters choices={data} params={params}>
               {filter && <FilterChip {...filter} params={params} />}
             </DashboardFilters>
-            {isStored && (
-              <Notice tone="neutral">
-                {t('Offline. These are the figures of {{time}}.', { time: formatMoment(at) })}
-              </Notice>
-            )}
+            {isStored && <OfflineFigures at={at} />}
             <Figures data={data} standard={standard} region={region} section={section} />
           </>
         )}

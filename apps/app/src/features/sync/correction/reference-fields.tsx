@@ -1,5 +1,6 @@
 import { periodsOffered } from '@trace/domain/base/seasons/periods';
 import { useState, type ReactNode } from 'react';
+import { useCalendar } from '~/data/calendar';
 import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { FocusTarget, PickerField, useField, type FieldProps } from '~/forms/fields';
@@ -71,7 +72,6 @@ export function ReferencesField({ form, name, source, ...labels }: Props): React
 }
 
 export function SeasonField(props: FieldProps): ReactNode {
-  const seasons = useLocal(['seasons to correct'], (db) => db.selectFrom('seasons').selectAll().execute());
-  const periods = periodsOffered(seasons ?? [], useToday());
+  const periods = periodsOffered(useCalendar(), useToday());
   return <PickerField {...props} options={periods.map(({ key, name }) => ({ value: key, label: name }))} />;
 }
