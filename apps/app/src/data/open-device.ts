@@ -34,9 +34,10 @@ async function open(
   onClosed: () => void,
 ): Promise<Closable> {
   const release = await claimStorage(onBusy);
+  const api = serverApi(session);
   const device = await Device.open({
-    sqlite: await openSqlite(`${session.org_id}-${session.user_id}.db`),
-    api: serverApi(session),
+    sqlite: await openSqlite(`${session.org_id}-${session.user_id}.db`, api),
+    api,
     owner: { orgId: session.org_id, userId: session.user_id },
     clock: { newId, now: () => new Date().toISOString() },
   });

@@ -1,3 +1,4 @@
+import { failureOf } from '@trace/device/sync/status';
 import type { Session } from '@trace/domain/base/organizations/session';
 import { Refusal } from '@trace/domain/engine/refusals';
 import AppWindow from 'lucide-react-native/icons/app-window';
@@ -11,32 +12,35 @@ import { sayProblem, t } from '~/i18n/t';
 import { Pages } from '~/platform/pages';
 import { Empty, Loading } from '~/ui/states';
 import { Ground, Shell } from './shell';
-import { WithDevice } from './with-device';
+import { NeedsSync, WithDevice } from './with-device';
 
 interface Opening {
   open?: OpenDevice;
   takeOver?: () => void;
   error?: unknown;
+  retry?: () => void;
 }
 
 function useOpening(session: Session): Opening {
   const [opening, setOpening] = useState<Opening>({});
+  const [tries, setTries] = useState(0);
   useEffect(() => {
+    const retry = (): void => (setOpening({}), setTries(tries + 1));
     const opened = openDevice(session, (takeOver) => setOpening({ takeOver }));
     opened.then(
       (open) => setOpening({ open }),
-      (error: unknown) => setOpening({ error }),
+      (error: unknown) => setOpening({ error, retry }),
     );
     return () =>
       void opened.then(
         ({ close }) => close(),
         () => undefined,
       );
-  }, [session]);
+  }, [session, tries]);
   return opening;
 }
 
-function NotOpen({ takeOver, error }: Opening): ReactNode {
+function NotOpen({ takeOver, error, retry }: Opening): ReactNode {
   if (takeOver) {
     const text = t('It works in one tab at a time, to keep the records on this device safe.');
     return (
@@ -48,7 +52,11 @@ function NotOpen({ takeOver, error }: Opening): ReactNode {
       />
     );
   }
-  if (!error) return <Loading />;
+  if (!error || !retry) return <Loading />;
+  // A phone that lacks its database's key asks the server for it.
+  const failure = failureOf(error);
+  if (failure !== 'storage' && !(error instanceof Refusal && error.code === 'newer_data'))
+    return <NeedsSync failure={failure} onRetry={retry} />;
   const text =
     error instanceof Refusal
       ? sayProblem(error)

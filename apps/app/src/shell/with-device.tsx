@@ -1,4 +1,5 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import type { SyncFailure } from '@trace/device/sync/status';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { DeviceContext, useDevice, useSyncNow, useSyncStatus, type OpenDevice } from '~/data/device';
@@ -13,14 +14,12 @@ import { Empty, Loading } from '~/ui/states';
 import { newQueryClient } from './root';
 import { Ground } from './shell';
 
-function FirstSync(): ReactNode {
-  const [{ failure, isSyncing }, syncNow] = [useSyncStatus(), useSyncNow()];
-  if (!failure || isSyncing)
-    return <Loading text={t('Fetching your records, so that you can work offline…')} />;
+/** For a device that can do nothing until it has reached the server. */
+export function NeedsSync({ failure, onRetry }: { failure: SyncFailure; onRetry: () => unknown }): ReactNode {
   const action =
     failure === 'signed_out'
       ? { label: t('Sign in again'), onPress: signOut }
-      : { label: t('Try again'), onPress: syncNow };
+      : { label: t('Try again'), onPress: onRetry };
   return (
     <Empty
       icon={CloudOff}
@@ -29,6 +28,13 @@ function FirstSync(): ReactNode {
       action={action}
     />
   );
+}
+
+function FirstSync(): ReactNode {
+  const [{ failure, isSyncing }, syncNow] = [useSyncStatus(), useSyncNow()];
+  if (!failure || isSyncing)
+    return <Loading text={t('Fetching your records, so that you can work offline…')} />;
+  return <NeedsSync failure={failure} onRetry={syncNow} />;
 }
 
 function WithWorkplace({ children }: { children: ReactNode }): ReactNode {

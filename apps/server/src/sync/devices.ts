@@ -1,8 +1,9 @@
-import { randomInt } from 'node:crypto';
+import { hkdfSync, randomInt } from 'node:crypto';
 import { refuse } from '@trace/domain/engine/refusals';
 import { PREFIX_ALPHABET, SERVER_PREFIX } from '@trace/domain/ledger/label';
 import { sql } from 'kysely';
 import { inOrg, type Database } from '../database/database.ts';
+import { readSetting } from '../database/settings.ts';
 import { minutesFromNow } from '../database/time.ts';
 import type { Caller } from '../http/caller.ts';
 
@@ -59,6 +60,18 @@ export async function enrolDevice(db: Database, caller: Caller, id: string, held
         .execute();
     }
   });
+}
+
+/**
+ * The key of a user's database on a phone. It is worked out and not stored, so that a restore cannot lose it: the
+ * server's secret is in every backup.
+ */
+export async function databaseKeyOf(db: Database, { orgId, actor, isToken }: Caller): Promise<string> {
+  if (isToken) refuse('role_not_allowed');
+  const secret = (await readSetting(db, 'receipt_key')) as string;
+  return Buffer.from(hkdfSync('sha256', secret, 'database key', `${orgId} ${actor.user_id}`, 32)).toString(
+    'hex',
+  );
 }
 
 /** To the minute, so that most pulls write nothing. */

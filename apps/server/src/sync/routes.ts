@@ -25,7 +25,7 @@ import { pageLimit, pageOf } from '../http/paging.ts';
 import type { Routes } from '../http/routes.ts';
 import { outcomeOf } from './audit-log.ts';
 import type { Committer } from './batch.ts';
-import { checkOwnDevice, enrolDevice, noteSync } from './devices.ts';
+import { checkOwnDevice, databaseKeyOf, enrolDevice, noteSync } from './devices.ts';
 import { JOURNALLED, withMergedTwins, type Journal } from './journal.ts';
 import { mapStyles } from './map-styles.ts';
 import { readOlder } from './older.ts';
@@ -192,7 +192,7 @@ export const syncRoutes: Routes<SyncNeeds> = (app, services) => {
     {
       config: OWN_PART,
       schema: {
-        summary: 'The rows about one producer, lot, visit or payment run that were over before a day',
+        summary: 'The rows about one producer, lot, visit, round or payment run that were over before a day',
         querystring: z.object({
           subject: input.code.describe("The record's id, or a lot's code."),
           since: input.day,
@@ -226,6 +226,15 @@ export const syncRoutes: Routes<SyncNeeds> = (app, services) => {
       map_styles: mapStyles(services.config),
       restored_at: await readSetting(services.db, 'restored_at'),
     }),
+  );
+
+  app.get(
+    '/api/database-key',
+    {
+      config: OWN_PART,
+      schema: { summary: "The key of the signed-in user's database in the phone app. No API token gets it." },
+    },
+    async ({ caller }) => ({ key: await databaseKeyOf(services.db, caller) }),
   );
 
   app.get(
