@@ -1,13 +1,13 @@
 import { expect } from 'vitest';
 import { runCli } from './cli.ts';
-import { change, type Client } from './client.ts';
+import { change, newId, type Client } from './client.ts';
 import { furnish } from './cooperative.ts';
 
 const PAIRS = 25;
 
 /** A program that pushes batch after batch, and sends one again until it is answered, as a device does. */
 export async function startBuyer(api: Client) {
-  const coop = await furnish(api);
+  const coop = await furnish(api, ` ${newId()}`);
   const producer = await coop.addProducer('Aya', undefined, { code: coop.point });
   // Each batch buys and draws, so that half of one, or one twice, would show in the stock.
   const newBatch = () =>

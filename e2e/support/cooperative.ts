@@ -13,12 +13,12 @@ export const SQUARE = {
   ],
 };
 
-/** Gives an organization three facilities and a commodity, and short ways to trade with them. */
-export async function furnish(api: Client) {
-  const point = await api.create('facility', { name: 'Village scale', kind: 'collection_point' });
-  const warehouseX = await api.create('facility', { name: 'Warehouse X', kind: 'warehouse' });
-  const warehouseY = await api.create('facility', { name: 'Warehouse Y', kind: 'warehouse' });
-  const cocoa = await api.create('commodity', { name: 'Cocoa', unit: 'kg' });
+/** Gives an organization three facilities and a commodity, and short ways to trade with them. A second set needs a `suffix`. */
+export async function furnish(api: Client, suffix = '') {
+  const point = await api.create('facility', { name: `Village scale${suffix}`, kind: 'collection_point' });
+  const warehouseX = await api.create('facility', { name: `Warehouse X${suffix}`, kind: 'warehouse' });
+  const warehouseY = await api.create('facility', { name: `Warehouse Y${suffix}`, kind: 'warehouse' });
+  const cocoa = await api.create('commodity', { name: `Cocoa${suffix}`, unit: 'kg' });
   let producers = 0;
 
   async function addProducer(name: string, status?: string, fields: object = {}) {

@@ -55,6 +55,7 @@ export const LOT_ACTIONS: Actions = {
         40,
         user.pick(await user.all('plots', (each) => each.producer_id === producer_id)),
       );
+      const gross_kg = (Math.round(kg * 1000) + 500) / 1000;
       return {
         id: user.id(),
         lot_id: user.id(),
@@ -64,6 +65,13 @@ export const LOT_ACTIONS: Actions = {
         ...(plot && { plot_id: plot.id, commodity_id: plot.commodity_id }),
         gross_kg: kg,
         net_kg: kg,
+        ...user.pick([
+          {},
+          {},
+          {},
+          { gross_kg, weighing: { bags: [{ gross_kg }], tare_kg: 0.5 } },
+          { unit_symbol: 'lb', unit_kg: 0.5 },
+        ]),
         ...user.pick([
           { price_per_kg: `${1 + user.below(3000)}`, currency: 'XOF' },
           { price_per_kg: `2.${100 + user.below(900)}`, currency: 'EUR' },

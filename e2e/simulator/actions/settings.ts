@@ -30,7 +30,19 @@ export const SETTING_ACTIONS: Actions = {
     'commodity',
     'commodities',
     (user) => ({ ...renamed(user), unit: user.pick(['kg', 't']) }),
-    renamed,
+    async (user) => ({
+      ...renamed(user),
+      form_of: user.maybe(70, await user.idOf('commodities')) ?? null,
+      // Factors that a double holds exactly, so that the model's arithmetic has one result.
+      crop_kg_per_kg: user.pick([0.5, 1.25, 5]),
+      local_unit_id: user.pick(await user.all('local_units'))?.id,
+    }),
+  ),
+  ...plain(
+    'local_unit',
+    'local_units',
+    (user) => ({ ...renamed(user), symbol: 'qq', measures: 'weight', size: 46 }),
+    ({ pick }) => ({ size: pick([45.36, 55.2]) }),
   ),
   ...plain(
     'process_type',

@@ -11,8 +11,38 @@ export class Group {
   plots = new Map<string, any>();
   /** By commodity. */
   yields = new Map<string, any>();
-  /** In kg, by producer, commodity and season. */
+  commodities = new Map<string, any>();
+  /** In kg, by producer, commodity and season. One that an estimate in another form has replaced is null. */
+  entered = new Map<string, number | null>();
+  /** In grams, by producer, crop and season. */
   estimates = new Map<string, number>();
+
+  cropOf = (id: string): string => {
+    const parent = this.commodities.get(id)?.form_of;
+    return parent ? this.cropOf(parent) : id;
+  };
+
+  factorOf = (id: string): number => {
+    const { form_of, crop_kg_per_kg } = this.commodities.get(id) ?? {};
+    return form_of ? crop_kg_per_kg * this.factorOf(form_of) : 1;
+  };
+
+  asCrop = (harvest: string) => harvest.replace(/ (\S+) /, (_, id) => ` ${this.cropOf(id)} `);
+
+  /** The crop's own yield or, without one, the lowest of its forms'. */
+  ruleOf(id: string) {
+    const rules = [...this.yields.values()]
+      .filter((rule) => this.cropOf(rule.commodity_id) === this.cropOf(id))
+      .map((rule) => ({
+        isOwn: rule.commodity_id === this.cropOf(id),
+        perHa: (rule.yield_kg_per_ha ?? 0) * this.factorOf(rule.commodity_id),
+        tolerance: rule.tolerance_percent ?? 0,
+      }))
+      .toSorted(
+        (a, b) => Number(b.isOwn) - Number(a.isOwn) || a.perHa - b.perHa || a.tolerance - b.tolerance,
+      );
+    return rules.find(({ perHa }) => perHa) ?? rules[0] ?? { perHa: 0, tolerance: 0 };
+  }
 
   dayOf = (time: number) => new Date(time).toLocaleDateString('sv-SE', { timeZone: this.zone });
 
@@ -22,7 +52,12 @@ export class Group {
 
   note({ type, data, now }: Deed) {
     const [noun, verb] = type.split('.');
-    const table = { certificate: this.certificates, season: this.seasons, plot: this.plots }[noun];
+    const table = {
+      certificate: this.certificates,
+      season: this.seasons,
+      plot: this.plots,
+      commodity: this.commodities,
+    }[noun];
     const stored = table?.get(data.id);
     if (type === 'producer.merge') this.merge(data, now);
     if (verb === 'archive')
@@ -40,11 +75,21 @@ export class Group {
     if ((type === 'standard.publish' || type === 'standard.apply') && !this.applied.has(data.standard_id))
       this.applied.set(data.standard_id, 'published');
     if (type === 'harvest_rule.set') this.yields.set(data.commodity_id, data);
-    if (type === 'estimate.set')
-      this.estimates.set(
-        `${data.producer_id} ${data.commodity_id} ${this.seasonOf(this.dayOf(now))}`,
-        data.kg,
-      );
+    if (type === 'estimate.set') {
+      const harvest = `${data.producer_id} ${data.commodity_id} ${this.seasonOf(this.dayOf(now))}`;
+      for (const other of this.entered.keys())
+        if (this.asCrop(other) === this.asCrop(harvest)) this.entered.set(other, null);
+      this.entered.set(harvest, data.kg);
+    }
+    this.estimates.clear();
+    for (const [harvest, kg] of this.entered) {
+      if (kg === null) continue;
+      const [key, grams] = [
+        this.asCrop(harvest),
+        Math.round(Math.round(kg * 1000) * this.factorOf(harvest.split(' ')[1])),
+      ];
+      this.estimates.set(key, Math.min(grams, this.estimates.get(key) ?? Infinity));
+    }
     if (type === 'producer.withdraw_consent')
       for (const plot of this.plotsOf(data.producer_id)) plot.archived ??= now;
   }
@@ -53,7 +98,7 @@ export class Group {
   harvestOf(producerId: string, commodityId: string, day: string) {
     const covering = [...this.seasons.values()].filter(({ starts, ends }) => starts <= day && day <= ends);
     const [own, ...others] = [this.seasonOf(day), day.slice(0, 4), ...covering.map(({ id }) => id)].map(
-      (season) => `${producerId} ${commodityId} ${season}`,
+      (season) => `${producerId} ${this.cropOf(commodityId)} ${season}`,
     );
     const [smallest] = others
       .filter((harvest) => this.estimates.has(harvest))
@@ -63,14 +108,15 @@ export class Group {
 
   merge({ from_id, into_id }: any, now: number) {
     const fieldOf = ({ commodity_id, geometry, archived }: any) =>
-      !archived && JSON.stringify([commodity_id, geometry]);
+      !archived && JSON.stringify([this.cropOf(commodity_id), geometry]);
     const fields = new Set(this.plotsOf(into_id).map(fieldOf));
     for (const plot of this.plotsOf(from_id))
       if (!plot.archived && fields.has(fieldOf(plot))) Object.assign(plot, { archived: now, mistake: true });
     for (const plot of this.plotsOf(from_id)) plot.producer_id = into_id;
-    for (const [harvest, kg] of this.estimates) {
+    const held = new Set([...this.entered.keys()].map(this.asCrop));
+    for (const [harvest, kg] of this.entered) {
       const kept = harvest.replace(from_id, into_id);
-      if (!this.estimates.has(kept)) this.estimates.set(kept, kg);
+      if (!held.has(this.asCrop(kept))) this.entered.set(kept, kg);
     }
   }
 

@@ -23,12 +23,13 @@ const harvestOf = ({ group, producer_id, commodity_id, date }: any, day = date) 
   group.harvestOf(producer_id, commodity_id, day);
 
 function limitOf({ group, commodity_id }: any, harvest: string, hectares: number) {
-  const { yield_kg_per_ha, tolerance_percent = 0 } = group.yields.get(commodity_id) ?? {};
-  const estimate = group.estimates.get(harvest) ?? (yield_kg_per_ha ? hectares * yield_kg_per_ha : Infinity);
-  return group.modules.includes('payments')
-    ? Math.round(grams(estimate) * (1 + tolerance_percent / 100))
-    : Infinity;
+  const { perHa, tolerance } = group.ruleOf(commodity_id);
+  const estimate = group.estimates.get(harvest) ?? (perHa ? grams(hectares * perHa) : Infinity);
+  return group.modules.includes('payments') ? Math.round(estimate * (1 + tolerance / 100)) : Infinity;
 }
+
+const cropGrams = ({ group, commodity_id, net_kg }: any) =>
+  Math.round(grams(net_kg) * group.factorOf(commodity_id));
 
 /** `stored` rows only tell what an id refers to, which requirements are critical, and how large a boundary is. */
 export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 'plots', any[]>) {
@@ -131,7 +132,9 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
     return (
       recall.producer_id === producer_id ||
       (plot && recall.plot_id === plot_id) ||
-      (isOfAnyPlot && recall.owner === producer_id && recall.crop === commodity_id)
+      (isOfAnyPlot &&
+        recall.owner === producer_id &&
+        group.cropOf(recall.crop) === group.cropOf(commodity_id))
     );
   }
 
@@ -255,7 +258,9 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
   };
 
   function areaAt({ group, producer_id, commodity_id }: any, at: number) {
-    const all = group.plotsOf(producer_id).filter((plot: any) => plot.commodity_id === commodity_id);
+    const all = group
+      .plotsOf(producer_id)
+      .filter((plot: any) => group.cropOf(plot.commodity_id) === group.cropOf(commodity_id));
     const areas = (some: any[]) => some.map(({ id }) => stored.plots.find((plot) => plot.id === id).area_ha);
     const farmed = all.filter((plot: any) => !plot.archived || (!plot.mistake && at < plot.archived));
     const firstEnd = Math.min(...farmed.map(({ archived }: any) => archived ?? Infinity));
@@ -266,8 +271,8 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
   /** The area that counted for a purchase that is over its estimate stays, until a manager maps. */
   function countHarvests() {
     const delivered = new Map<string, number>();
-    const add = (key: string, { net_kg }: any) =>
-      delivered.set(key, (delivered.get(key) ?? 0) + grams(net_kg)).get(key)!;
+    const add = (key: string, purchase: any) =>
+      delivered.set(key, (delivered.get(key) ?? 0) + cropGrams(purchase)).get(key)!;
     const byReceipt = (a: any, b: any) => (a.receipt_no ?? '').localeCompare(b.receipt_no ?? '');
     const real = [...purchases.values()]
       .filter(({ isVoid }) => !isVoid)
@@ -279,12 +284,15 @@ export function modelOfPurchases(stored: Record<'exceptions' | 'requirements' | 
       let late = 0;
       if (purchase.isOnPaper && !purchase.byManager && arrival !== harvest) {
         const before = real.filter((other) => other.at <= purchase.now && harvestOf(other) === arrival);
-        const total = before.reduce((kg, { net_kg }) => kg + grams(net_kg), add(`late ${arrival}`, purchase));
+        const total = before.reduce((sum, other) => sum + cropGrams(other), add(`late ${arrival}`, purchase));
         late = total - limitOf(purchase, arrival, areaAt(purchase, purchase.now));
       }
       purchase.over = Math.max(
         0,
-        Math.min(grams(purchase.net_kg), Math.max(beyond, late)) - purchase.accepted,
+        Math.min(
+          grams(purchase.net_kg),
+          Math.ceil(Math.max(beyond, late) / purchase.group.factorOf(purchase.commodity_id)),
+        ) - purchase.accepted,
       );
       purchase.hectares = beyond > 0 && !purchase.group.estimates.has(harvest) ? hectares : Infinity;
     }

@@ -1,4 +1,5 @@
 import { auditsManifest } from './audits/manifest.ts';
+import { localUnits } from './base/crops/units.ts';
 import { customFields } from './base/custom-fields/records.ts';
 import { baseManifest } from './base/manifest.ts';
 import {
@@ -81,6 +82,7 @@ const SOONEST: readonly Declared[] = [
   sections,
   facilities,
   commodities,
+  localUnits,
   partners,
   revocations,
   customFields,

@@ -1,6 +1,7 @@
 import type { Device } from '@trace/device/device';
 import { readSettings, writeSettings } from '@trace/device/storage/settings';
 import type { LocalDb } from '@trace/device/storage/tables';
+import type { LocalUnit } from '@trace/domain/base/crops/units';
 import type { CustomField } from '@trace/domain/base/custom-fields/records';
 import type { Commodity, Facility, Section, User } from '@trace/domain/base/organizations/records';
 import { readableColumns } from '@trace/domain/engine/clearance';
@@ -10,13 +11,18 @@ import type { RecordType } from '@trace/domain/engine/record-type';
 import { hasAnyRole } from '@trace/domain/engine/roles';
 import { createContext, use } from 'react';
 
+/** With the local unit that it is weighed in, if any. */
+export type WeighedCommodity = Commodity & { unit_symbol: string | null; unit_kg: number | null };
+
 /** The few small records that nearly every screen needs. Archived ones are included, since old rows name them. */
 export interface WorkplaceRecords {
   org: Organization;
   user: User;
   sections: Section[];
   facilities: Facility[];
-  commodities: Commodity[];
+  commodities: WeighedCommodity[];
+  /** The live ones. */
+  localUnits: LocalUnit[];
   customFields: CustomField[];
   /** Whether the organization is of a type that works with farms, or has producers all the same. */
   hasFarms: boolean;
@@ -30,7 +36,9 @@ export interface Workplace extends WorkplaceRecords {
   /** Whether the user may read a record type, or one column of it. */
   reads: (record: RecordType, column?: string) => boolean;
   facility: (id: string | null | undefined) => Facility | undefined;
-  commodity: (id: string | null | undefined) => Commodity | undefined;
+  commodity: (id: string | null | undefined) => WeighedCommodity | undefined;
+  /** What plots are shown in, if not in hectares. */
+  areaUnit: LocalUnit | undefined;
   /** The live sections that the user works in. */
   ownSections: Section[];
   /** False for a user who was given only some. */
@@ -38,19 +46,30 @@ export interface Workplace extends WorkplaceRecords {
   liveFacilities: Facility[];
   /** The live facilities that the user may write at. */
   ownFacilities: Facility[];
-  liveCommodities: Commodity[];
+  liveCommodities: WeighedCommodity[];
 }
 
 export async function readWorkplace(db: LocalDb, userId: string): Promise<WorkplaceRecords | null> {
   const org = await db.selectFrom('organizations').selectAll().executeTakeFirst();
   const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
   if (!org || !user) return null;
+  const localUnits = await db
+    .selectFrom('local_units')
+    .selectAll()
+    .where('deleted_at', 'is', null)
+    .orderBy('search')
+    .execute();
+  const commodities = await db.selectFrom('commodities').selectAll().orderBy('search').execute();
   return {
     org,
     user,
     sections: await db.selectFrom('sections').selectAll().orderBy('search').execute(),
     facilities: await db.selectFrom('facilities').selectAll().orderBy('search').execute(),
-    commodities: await db.selectFrom('commodities').selectAll().orderBy('search').execute(),
+    commodities: commodities.map((commodity) => {
+      const unit = localUnits.find(({ id }) => id === commodity.local_unit_id);
+      return { ...commodity, unit_symbol: unit?.symbol ?? null, unit_kg: unit?.size ?? null };
+    }),
+    localUnits,
     customFields: await db.selectFrom('custom_fields').selectAll().orderBy('created_at').execute(),
     hasFarms:
       org.type === 'producer_org' ||
@@ -69,6 +88,7 @@ export function workplaceOf(records: WorkplaceRecords): Workplace {
     ...records,
     ownSections: records.sections.filter(({ id, deleted_at }) => !deleted_at && isOwn(id)),
     hasAllSections: !isSectioned(user),
+    areaUnit: records.localUnits.find(({ id }) => id === org.area_unit_id),
     can: ({ roles, module }) => hasAnyRole(user.roles, roles) && (!module || isModuleOn(org, module)),
     reads: (record, column = 'id') =>
       (!record.module || isModuleOn(org, record.module)) &&

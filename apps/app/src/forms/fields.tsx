@@ -1,3 +1,4 @@
+import type { Scale } from '@trace/domain/values/local-unit';
 import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -71,6 +72,7 @@ export function NumberField({
   exact,
   signed,
   small,
+  scale,
   onValue,
   ...props
 }: TypedProps & {
@@ -79,6 +81,8 @@ export function NumberField({
   signed?: boolean;
   /** It never reaches a thousand, so a point or comma in it is always the decimal sign. */
   small?: boolean;
+  /** For a figure that is typed in another unit than the form holds. */
+  scale?: Scale;
   onValue?: (value: unknown) => void;
 }): ReactNode {
   const [{ value, onChange, error }, ref] = useField<number | string>(form, name);
@@ -86,7 +90,9 @@ export function NumberField({
 
   function valueOf(text: string): number | string | null {
     if (text.trim() === '') return null;
-    return exact ? (readEntry(text, small) ?? text) : Number(readEntry(text, small));
+    const read = readEntry(text, small);
+    const figure = read && scale ? scale.stored(read).toFixed() : read;
+    return exact ? (figure ?? text) : Number(figure);
   }
   function change(text: string): void {
     setTyped(text);
@@ -94,7 +100,9 @@ export function NumberField({
     onValue?.(valueOf(text));
   }
   // What was typed stays as it is, half-finished too, until the form is given another value.
-  const text = Object.is(valueOf(typed), value ?? null) ? typed : formatEntry(value ?? '');
+  const inUnit = (): number | string =>
+    scale && value && Number.isFinite(Number(value)) ? scale.shown(value).toFixed() : (value ?? '');
+  const text = Object.is(valueOf(typed), value ?? null) ? typed : formatEntry(inUnit());
   // The phones' number pads have no minus sign.
   const inputMode = signed ? 'text' : whole ? 'numeric' : 'decimal';
   return (

@@ -1,4 +1,5 @@
 import { readDecimal } from '@trace/domain/values/decimal';
+import { priceScale, weightScale, type Sized } from '@trace/domain/values/local-unit';
 import { decimalsOf } from '@trace/domain/values/money';
 import { toKg, type Unit } from '@trace/domain/values/quantity';
 import { isSameYear } from 'date-fns/isSameYear';
@@ -40,7 +41,22 @@ const decimalSign = (): string => formatNumber(1.5).charAt(1);
 export const readEntry = (text: string, isSmall = false): string | undefined =>
   readDecimal(text, { decimal: decimalSign(), group: isSmall ? null : formatNumber(10_000).charAt(2) });
 
-export function formatQuantity(grams: number, unit: Unit = 'kg', locale?: string): string {
+/** What a quantity is given in: a standard unit, or one of the organization's own. */
+export type ShownUnit = Unit | Sized;
+
+/** A commodity, a lot or a purchase. */
+export interface Measured {
+  unit?: Unit;
+  unit_symbol?: string | null;
+  unit_kg?: number | null;
+}
+
+export const shownUnit = ({ unit = 'kg', unit_symbol, unit_kg }: Measured = {}): ShownUnit =>
+  unit_symbol && unit_kg ? { symbol: unit_symbol, size: unit_kg } : unit;
+
+export function formatQuantity(grams: number, unit: ShownUnit = 'kg', locale?: string): string {
+  if (typeof unit === 'object')
+    return `${formatNumber(weightScale(unit.size).shown(toKg(grams)).toNumber(), 9, locale)}\u00a0${unit.symbol}`;
   return unit === 't'
     ? `${formatNumber(toKg(grams) / 1000, 6, locale)}\u00a0t`
     : `${formatNumber(toKg(grams), 3, locale)}\u00a0${unit}`;
@@ -48,6 +64,23 @@ export function formatQuantity(grams: number, unit: Unit = 'kg', locale?: string
 
 /** Fields take kilograms also for a commodity that is shown in tonnes. */
 export const entryUnit = (unit: Unit | undefined): 'kg' | 'l' => (unit === 'l' ? 'l' : 'kg');
+
+/** In a local unit, followed by the kilograms that it comes to. */
+export const formatBothWays = (grams: number, unit: ShownUnit, locale?: string): string =>
+  formatQuantity(grams, unit, locale) +
+  (typeof unit === 'object' ? ` (${formatQuantity(grams, 'kg', locale)})` : '');
+
+/** The price of one unit, given that of a kilogram. */
+export const priceIn = (unit: ShownUnit, price_per_kg: string): string =>
+  typeof unit === 'object' ? priceScale(unit.size).shown(price_per_kg).toFixed() : price_per_kg;
+
+export const symbolOf = (unit: ShownUnit): string =>
+  typeof unit === 'object' ? unit.symbol : entryUnit(unit);
+
+export const formatArea = (hectares: number, unit: Sized | undefined): string =>
+  unit
+    ? `${number(hectares / unit.size, { minimumFractionDigits: 2, maximumFractionDigits: 2 })}\u00a0${unit.symbol}`
+    : formatHectares(hectares);
 
 export const formatHectares = (hectares: number): string =>
   `${number(hectares, { minimumFractionDigits: 2, maximumFractionDigits: 2 })}\u00a0ha`;
@@ -90,4 +123,8 @@ export const dotted = (...parts: (string | null | undefined | false)[]): string 
   parts.filter(Boolean).join(' · ');
 
 /** Rounded down, so that it never promises more than an estimate leaves. */
-export const wholeKg = (grams: number): string => formatQuantity(Math.floor(grams / 1000) * 1000);
+export function wholeKg(grams: number, unit: ShownUnit = 'kg'): string {
+  if (typeof unit !== 'object') return formatQuantity(Math.floor(grams / 1000) * 1000);
+  // The gram makes up for the rounding of a stored figure.
+  return `${formatNumber(Math.floor((grams + 1) / unit.size / 100) / 10, 1)}\u00a0${unit.symbol}`;
+}

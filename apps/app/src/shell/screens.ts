@@ -85,6 +85,7 @@ export { SeasonsScreen } from '~/features/settings/seasons-screen';
 export { SectionsScreen } from '~/features/settings/sections-screen';
 export { SettingsScreen } from '~/features/settings/settings-screen';
 export { TokensScreen } from '~/features/settings/tokens-screen';
+export { UnitsScreen } from '~/features/settings/units-screen';
 export { UsersScreen } from '~/features/settings/users-screen';
 export { CertificatesScreen } from '~/features/standards/certificates-screen';
 export { StandardScreen } from '~/features/standards/standard-screen';

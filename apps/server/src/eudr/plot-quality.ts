@@ -1,6 +1,7 @@
 import type { Reader } from '../sync/parts.ts';
 import { screeningBlocker, type Flaw, type PlotQuality } from '@trace/domain/eudr/reports';
 import { sql } from 'kysely';
+import { areOneCrop } from '../base/crops.ts';
 import { unseenOrg } from '../database/database.ts';
 import { readAs } from '../sync/parts.ts';
 import type { SentPlot } from './check-shapes.ts';
@@ -26,7 +27,7 @@ export async function readPlotQuality(services: ForestNeeds, reader: Reader): Pr
           select producer_id, sum(net_g) as grams from purchases
           where org_id = ${orgId} and deleted_at is null and plot_id is null and not exists (
             select from plots where org_id = ${orgId} and producer_id = purchases.producer_id
-              and commodity_id = purchases.commodity_id and deleted_at is null)
+              and ${areOneCrop(orgId, 'plots.commodity_id', 'purchases.commodity_id')} and deleted_at is null)
           group by producer_id
         ) bought, lateral (select * from producers where org_id = ${unseenOrg(orgId)} and id = bought.producer_id offset 0) producer`.execute(
         tx,

@@ -3,6 +3,7 @@ import { wasFarmedAt, type Plot } from '@trace/domain/farms/plots/records';
 import { originShares, type TraceNode } from '@trace/domain/ledger/trace';
 import { idFromName } from '@trace/domain/values/ids';
 import { sql, type RawBuilder } from 'kysely';
+import { areOneCrop } from '../base/crops.ts';
 import { inJson } from '../database/column-sql.ts';
 import { enterOrg, unseenOrg, type OrgTransaction } from '../database/database.ts';
 import { HAS_BOUNDARY } from '../farms/boundary.ts';
@@ -52,7 +53,7 @@ export const pseudonymFor = (buyerOrgId: string, plotId: string): string =>
 
 /**
  * The plots that purchases may have come from, as rows of `plot_id` and `harvests`. A purchase that names no plot,
- * or one that was a mistake, stands for all its producer's plots of that commodity. `lotsGrownOn` narrows them.
+ * or one that was a mistake, stands for all its producer's plots of that crop. `lotsGrownOn` narrows them.
  */
 export const plotsOfPurchases = (ownerId: string, lotIds: readonly string[]): RawBuilder<unknown> => sql`
   select plot_id, json_object_agg(lot_id, bought_at) as harvests from (
@@ -63,7 +64,7 @@ export const plotsOfPurchases = (ownerId: string, lotIds: readonly string[]): Ra
       select bought.plot_id, null as bought_at where bought.plot_id is not null
       union all
       select id, case when deleted_at is not null then ${inJson('bought.at', 'instant', 'iso')} end from plots
-      where org_id = ${unseenOrg(ownerId)} and producer_id = bought.producer_id and commodity_id = bought.commodity_id
+      where org_id = ${unseenOrg(ownerId)} and producer_id = bought.producer_id and ${areOneCrop(ownerId, 'plots.commodity_id', 'bought.commodity_id')}
         and (bought.plot_id is null
           or (id <> bought.plot_id and bought.plot_id = any(array(select id from plots where org_id = ${ownerId} and mistake))))
       offset 0

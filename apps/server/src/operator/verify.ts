@@ -24,7 +24,7 @@ const CHECKS: Record<string, string> = {
       select org_id, producer_id as id from (
         select org_id, producer_id, currency, owed * -1 as amount from accounts
         union all select org_id, producer_id, currency, case kind when 'premium' then amount else -amount end from payments
-        union all select org_id, producer_id, currency, round(price_per_kg * net_g * 0.001, coalesce(
+        union all select org_id, producer_id, currency, round(coalesce(local_amount, price_per_kg * net_g * 0.001), coalesce(
           (select scale(owed) from accounts where (org_id, producer_id, currency) = (bought.org_id, bought.producer_id, bought.currency)),
           (select scale(amount) from payments where (org_id, producer_id, currency) = (bought.org_id, bought.producer_id, bought.currency) limit 1), 0))
         from purchases bought where deleted_at is null) entries

@@ -1,5 +1,7 @@
 import { defineManifest } from '../engine/manifest.ts';
 import { organizations } from '../engine/organization.ts';
+import { followForms } from './crops/forms.ts';
+import { localUnitCommands, localUnits } from './crops/units.ts';
 import { customFieldCommands } from './custom-fields/commands.ts';
 import { customFields } from './custom-fields/records.ts';
 import { exceptions } from './exceptions/records.ts';
@@ -20,6 +22,7 @@ export const baseManifest = defineManifest({
     sections,
     facilities,
     commodities,
+    localUnits,
     partners,
     revocations,
     customFields,
@@ -31,6 +34,7 @@ export const baseManifest = defineManifest({
     ...Object.values(sectionCommands),
     ...Object.values(facilityCommands),
     ...Object.values(commodityCommands),
+    ...Object.values(localUnitCommands),
     updateOrganization,
     revokeAccess,
     addPartner,
@@ -41,4 +45,5 @@ export const baseManifest = defineManifest({
     customFieldCommands.update,
     ...Object.values(seasonCommands),
   ],
+  followers: [followForms],
 });

@@ -24,6 +24,7 @@ import { repaymentAfterCorrection } from '../money/terms.ts';
 import { standings } from '../standings/records.ts';
 import { dayIn, middayOf } from '../values/calendar.ts';
 import { isSameValue } from '../values/equality.ts';
+import { localAmountOf } from '../values/local-unit.ts';
 import { compareKeys } from '../values/order.ts';
 import { toGrams } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
@@ -203,7 +204,7 @@ export const correctPurchase = defineCommand({
     const isNewHarvest = isNewSeller || isNewCrop;
     const plot_id = named.plot_id === undefined && !isNewHarvest ? was.plot_id : (named.plot_id ?? null);
     if (plot_id && (plot_id !== was.plot_id || isNewHarvest)) {
-      const misfit = plotMisfit(context.need(plots, plot_id, 'plot_id'), {
+      const misfit = plotMisfit(context.all(commodities), context.need(plots, plot_id, 'plot_id'), {
         producer_id,
         commodity_id: commodity.id,
       });
@@ -216,9 +217,15 @@ export const correctPurchase = defineCommand({
     };
     if (weights.net_g > weights.gross_g) refuse('net_exceeds_gross', { field: 'net_kg' });
 
+    const isReweighed = weights.gross_g !== was.gross_g || weights.net_g !== was.net_g;
+    const { price_per_kg = was.price_per_kg, currency = was.currency } = named;
+
     const now = context.update(purchases, purchase_id, {
       ...named,
       ...weights,
+      local_amount: localAmountOf({ ...was, ...weights, price_per_kg, currency }),
+      // The bags no longer add up to it.
+      ...(isReweighed && { weighing: null }),
       custom: custom && settleCustom(context, 'purchases', custom, was.custom),
       ...(named.date && named.date !== was.date && factsOfNewDay(context, was, named.date)),
       ...(isNewCrop && NOTHING_ACCEPTED),

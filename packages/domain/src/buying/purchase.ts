@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { areOneCrop, type CropForm } from '../base/crops/forms.ts';
+import { unitSizeInput, unitSymbolInput } from '../base/crops/units.ts';
 import { customInput } from '../base/custom-fields/records.ts';
 import { readCustomFields, settleCustom } from '../base/custom-fields/values.ts';
 import { openException } from '../base/exceptions/open.ts';
@@ -17,10 +19,12 @@ import { producers } from '../farms/producers/records.ts';
 import { NO_CLAIM } from '../ledger/claimed.ts';
 import { createLot, lotCodeInput } from '../ledger/ledger.ts';
 import { lots, purchases, recalls, type Purchase, type Recall } from '../ledger/records.ts';
+import { weigh, weighingSchema, type Weighing } from '../ledger/weighing.ts';
 import { bookPurchase, readTerms } from '../money/terms.ts';
 import { standings } from '../standings/records.ts';
 import { overallStatus } from '../standings/standings.ts';
 import { dayIn, middayOf } from '../values/calendar.ts';
+import { localAmountOf } from '../values/local-unit.ts';
 import { quantityOf, toGrams } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
 import { guestInput, readSeller, sellerOf } from './guests.ts';
@@ -63,11 +67,23 @@ function witness(
 
 /** Why a harvest cannot have come from the plot, if it cannot. */
 export function plotMisfit(
+  forms: readonly CropForm[],
   plot: Plot,
   harvest: Pick<Purchase, 'producer_id' | 'commodity_id'>,
 ): RefusalCode | undefined {
   if (plot.producer_id !== harvest.producer_id) return 'plot_of_other_producer';
-  return plot.commodity_id === harvest.commodity_id ? undefined : 'plot_of_other_commodity';
+  return areOneCrop(forms, plot.commodity_id, harvest.commodity_id) ? undefined : 'plot_of_other_commodity';
+}
+
+/** A receipt prints both the bags and the weights, so they must agree. */
+function checkWeighing(
+  weighing: Weighing,
+  stated: { gross_kg: number; net_kg: number; unit_kg?: number | null },
+): void {
+  const weighed = weigh(weighing, stated.unit_kg);
+  for (const field of ['gross_kg', 'net_kg'] as const)
+    if (toGrams(stated[field]) !== toGrams(weighed[field]))
+      refuse('weighing_disagrees', { field, kg: weighed[field] });
 }
 
 /** A voided purchase gives its number up. */
@@ -94,6 +110,13 @@ export const recordPurchase = defineCommand({
     net_kg: input.kg,
     price_per_kg: input.money,
     currency: input.currency,
+    unit_symbol: unitSymbolInput
+      .nullish()
+      .describe('The local unit in which the receipt gives weights and price.'),
+    unit_kg: unitSizeInput
+      .nullish()
+      .describe('Its size. The amount is then the weight times the price in that unit.'),
+    weighing: weighingSchema.nullish().describe('It must come to `gross_kg` and `net_kg`.'),
     grade: input.code.nullish(),
     paid: z.boolean().optional(),
     paid_earlier: z
@@ -125,7 +148,7 @@ export const recordPurchase = defineCommand({
     view.get(lots, data.lot_id);
     view.where(lots, 'code', data.lot_code);
     view.get(facilities, data.facility_id);
-    view.get(commodities, data.commodity_id);
+    view.all(commodities);
     const sellerId = readSeller(view, data)?.id;
     view.get(plots, data.plot_id);
     readCustomFields(view);
@@ -144,6 +167,10 @@ export const recordPurchase = defineCommand({
     context.workAt(facility_id);
     if (data.net_kg > data.gross_kg) refuse('net_exceeds_gross', { field: 'net_kg' });
 
+    if (Boolean(data.unit_kg) !== Boolean(data.unit_symbol))
+      refuse('field_required', { field: data.unit_kg ? 'unit_symbol' : 'unit_kg' });
+    if (data.weighing) checkWeighing(data.weighing, data);
+
     const date = data.date ?? context.actedOn;
     if (date > context.today) refuse('date_in_future', { field: 'date' });
     needFreeReceipt(context, data.receipt_no);
@@ -154,9 +181,9 @@ export const recordPurchase = defineCommand({
     if (seller) need(context, producers, producer_id, 'producer_id', subject);
     const commodity = needLive(context, commodities, commodity_id, 'commodity_id', subject);
     const plot = plot_id ? need(context, plots, plot_id, 'plot_id', subject) : undefined;
-    const misfit = plot && plotMisfit(plot, data);
+    const misfit = plot && plotMisfit(context.all(commodities), plot, data);
     if (misfit) {
-      if (context.knew(plot)) refuse(misfit, { field: 'plot_id' });
+      if (context.knew(plot) && context.knew(commodity)) refuse(misfit, { field: 'plot_id' });
       openException(context, 'plot_reassigned', subject);
     }
 
@@ -166,6 +193,7 @@ export const recordPurchase = defineCommand({
       isSellerHeld,
     );
     const net_g = toGrams(data.net_kg);
+    const local_amount = localAmountOf({ ...data, net_g });
     const qty_g = quantityOf(commodity, net_g);
     if (qty_g === 0) refuse('field_not_positive', { field: 'net_kg' });
     // Their claims and holds are verdicts, which the followers give them.
@@ -177,6 +205,8 @@ export const recordPurchase = defineCommand({
       producer_id,
       grade,
       qty_g,
+      bags: data.weighing?.bags.length,
+      moisture: data.weighing?.moisture,
       made_by: 'purchase',
       made_at: timing.at,
       ...NO_CLAIM,
@@ -185,8 +215,9 @@ export const recordPurchase = defineCommand({
       ...data,
       ...NO_CLAIM,
       ...timing,
-      ...bookPurchase(context, { ...data, date, net_g }),
+      ...bookPurchase(context, { ...data, date, net_g, local_amount }),
       custom: settleCustom(context, 'purchases', data.custom),
+      local_amount,
       gross_g: toGrams(data.gross_kg),
       net_g,
       actor_id: context.actor.user_id,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isSameCrop } from '../base/crops/forms.ts';
 import { commodities } from '../base/organizations/records.ts';
 import { needSeason, seasonInput } from '../base/seasons/commands.ts';
 import { seasons } from '../base/seasons/records.ts';
@@ -25,7 +26,7 @@ export const setEstimate = defineCommand({
   module: 'payments',
   reads: ({ producer_id, commodity_id }, view) => [
     view.get(producers, producer_id),
-    view.get(commodities, commodity_id),
+    view.all(commodities),
     view.all(seasons),
     view.where(estimates, 'producer_id', producer_id),
   ],
@@ -33,10 +34,15 @@ export const setEstimate = defineCommand({
     context.need(producers, producer_id, 'producer_id');
     context.need(commodities, commodity_id, 'commodity_id');
     const season = needSeason(context, season_id).key;
-    const stored = context
+    const ofCrop = context
       .where(estimates, 'producer_id', producer_id)
-      .find((each) => each.commodity_id === commodity_id && each.season === season);
-    if (stored) context.update(estimates, stored.id, { harvest_g: toGrams(kg) });
+      .filter((each) => each.season === season && isSameCrop(context, commodity_id, each.commodity_id));
+    const stored = ofCrop.find((each) => each.commodity_id === commodity_id);
+    // A harvest has one estimate, in whichever form it was last given.
+    for (const other of ofCrop)
+      if (other !== stored && !other.deleted_at)
+        context.update(estimates, other.id, { deleted_at: context.now });
+    if (stored) context.update(estimates, stored.id, { harvest_g: toGrams(kg), deleted_at: null });
     else context.insert(estimates, { producer_id, commodity_id, season, harvest_g: toGrams(kg) });
   },
 });

@@ -1,5 +1,7 @@
+import { kinOf, reformed } from '../base/crops/forms.ts';
 import { closeException } from '../base/exceptions/causes.ts';
 import { exceptions } from '../base/exceptions/records.ts';
+import { commodities } from '../base/organizations/records.ts';
 import { seasons } from '../base/seasons/records.ts';
 import type { Context, View } from '../engine/command.ts';
 import {
@@ -72,10 +74,13 @@ function wideScopes(written: Written, context: Context): ReworkScope[] {
     .of(organizations)
     .some(({ before, after }) => before && hasQuotas(before) !== hasQuotas(after));
   const isRedated = written.of(seasons).some((write) => changes(write, 'starts', 'ends', 'deleted_at'));
-  if (isSwitched || (isRedated && hasQuotas(context.org))) scopes.push({ cause: 'estimate' });
-  for (const write of written.of(harvestRules))
-    if (changes(write, 'yield_kg_per_ha', 'tolerance_percent'))
-      scopes.push({ cause: 'estimate', commodity_id: write.after.commodity_id });
+  const isReformed = reformed(written).length > 0;
+  if (isSwitched || ((isRedated || isReformed) && hasQuotas(context.org))) scopes.push({ cause: 'estimate' });
+  for (const write of written.of(harvestRules)) {
+    if (!changes(write, 'yield_kg_per_ha', 'tolerance_percent')) continue;
+    const [commodity_id, ...otherForms] = kinOf(context.all(commodities), write.after.commodity_id);
+    scopes.push({ cause: 'estimate', commodity_id: otherForms.length > 0 ? null : commodity_id });
+  }
   return scopes;
 }
 
@@ -103,6 +108,13 @@ export function lotsRecalledBy(view: View, recall: Recall): string[] {
     .filter((purchase) => isOfRecalledFarm(view, recall, purchase))
     .map(({ lot_id }) => lot_id);
 }
+
+/** All that was bought from the owners of recalled plots. Which of it is held depends on the forms of their crops. */
+const lotsOfRecalledPlots = (view: View): string[] =>
+  view
+    .all(recalls)
+    .flatMap(({ plot_producer_id }) => view.where(purchases, 'producer_id', plot_producer_id))
+    .map(({ lot_id }) => lot_id);
 
 function followOwnFacts(written: Written, context: Context): void {
   const corrected = written
@@ -136,6 +148,7 @@ function followOwnFacts(written: Written, context: Context): void {
     ...[...producerIds].flatMap((id) => settleHarvests(context, context.changeId, id)),
     ...corrected.map(({ after }) => after.lot_id),
     ...added(recalls).flatMap((recall) => lotsRecalledBy(context, recall)),
+    ...(reformed(written).length > 0 ? lotsOfRecalledPlots(context) : []),
     ...written
       .of(plots)
       .filter((write) => write.before && changes(write, 'mistake', 'producer_id'))

@@ -1,3 +1,4 @@
+import { isSameCrop } from '../base/crops/forms.ts';
 import type { View } from '../engine/command.ts';
 import { plots } from '../farms/plots/records.ts';
 import { holdsOf } from '../ledger/claimed.ts';
@@ -15,7 +16,7 @@ export const isOfRecalledFarm = (view: View, recall: Recall, purchase: Source): 
   recall.producer_id === purchase.producer_id ||
   (recall.plot_id !== null && recall.plot_id === purchase.plot_id) ||
   (recall.plot_producer_id === purchase.producer_id &&
-    recall.plot_commodity_id === purchase.commodity_id &&
+    isSameCrop(view, purchase.commodity_id, recall.plot_commodity_id) &&
     isOfAnyPlot(view, purchase));
 
 /** The recalls that begin at a lot: those of the lot itself and, for a purchase's, those of its producer or plot. */

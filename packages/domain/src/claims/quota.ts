@@ -1,3 +1,5 @@
+import { areOneCrop, cropFactorAmong, cropIdAmong, type CropForm } from '../base/crops/forms.ts';
+import { commodities } from '../base/organizations/records.ts';
 import { periodWithKey, seasonOn } from '../base/seasons/periods.ts';
 import { seasons, type Season } from '../base/seasons/records.ts';
 import type { View } from '../engine/command.ts';
@@ -28,6 +30,7 @@ type Field = Pick<Plot, 'commodity_id' | 'area_ha' | 'created_at' | 'deleted_at'
 
 /** One producer's records, and the organization's rules. Plots and purchases are read only where there may be a limit. */
 export interface QuotaRecords {
+  forms: readonly CropForm[];
   seasons: readonly Season[];
   rules: readonly Row<typeof harvestRules>[];
   estimates: readonly Row<typeof estimates>[];
@@ -41,6 +44,7 @@ export const hasQuotas = ({ modules }: Pick<Organization, 'modules'>): boolean =
 
 export function quotaRecordsOf(view: View, producerId: string): QuotaRecords {
   return {
+    forms: view.all(commodities),
     seasons: view.all(seasons),
     rules: view.all(harvestRules),
     estimates: view.where(estimates, 'producer_id', producerId),
@@ -51,6 +55,46 @@ export function quotaRecordsOf(view: View, producerId: string): QuotaRecords {
 
 export const mayHaveLimit = ({ rules, estimates: entered }: QuotaRecords): boolean =>
   entered.length > 0 || rules.some((rule) => rule.yield_kg_per_ha);
+
+/** A harvest is counted in grams of its crop, in whatever forms it is estimated and sold. */
+const inCrop = ({ forms }: QuotaRecords, { commodity_id }: { commodity_id: string }, grams: number): number =>
+  Math.round(grams * cropFactorAmong(forms, commodity_id));
+
+/** Back in a form's own grams. The nudge absorbs floating-point error. */
+const inForm = (
+  { forms }: QuotaRecords,
+  { commodity_id }: { commodity_id: string },
+  crop_g: number,
+  way: 'up' | 'down',
+): number => {
+  const grams = crop_g / cropFactorAmong(forms, commodity_id);
+  return way === 'up' ? Math.ceil(grams - 1e-6) : Math.floor(grams + 1e-6);
+};
+
+type Rule = Pick<Row<typeof harvestRules>, 'commodity_id' | 'yield_kg_per_ha' | 'tolerance_percent'>;
+
+/** The rule of a commodity's crop, with the yield in kilograms of that. Where only its forms have a yield, the lowest holds. */
+export function ruleOfCrop(
+  { forms, rules }: Pick<QuotaRecords, 'forms' | 'rules'>,
+  commodityId: string,
+): Rule | undefined {
+  const cropId = cropIdAmong(forms, commodityId);
+  const rank = (rule: Rule): number =>
+    (rule.yield_kg_per_ha ? 0 : 2) + (rule.commodity_id === cropId ? 0 : 1);
+  return rules
+    .filter(({ commodity_id }) => areOneCrop(forms, commodityId, commodity_id))
+    .map((rule) => ({
+      ...rule,
+      yield_kg_per_ha:
+        rule.yield_kg_per_ha && rule.yield_kg_per_ha * cropFactorAmong(forms, rule.commodity_id),
+    }))
+    .sort(
+      (a, b) =>
+        rank(a) - rank(b) ||
+        Number(a.yield_kg_per_ha) - Number(b.yield_kg_per_ha) ||
+        a.tolerance_percent - b.tolerance_percent,
+    )[0];
+}
 
 interface Limit {
   estimate_g: number;
@@ -65,24 +109,23 @@ const FROM_NOW_ON = '9999';
 
 /**
  * The estimate that was entered for the season of a day. One for a calendar year or an archived season still holds
- * for its own days, so that setting up or tidying the seasons lifts no limit.
+ * for its own days, so that setting up or tidying the seasons lifts no limit. Of several forms' estimates, the lowest holds.
  */
 function enteredFor(
-  { estimates: entered, seasons: calendar }: QuotaRecords,
+  records: QuotaRecords,
   { commodity_id, date }: Pick<Delivery, 'commodity_id' | 'date'>,
 ): Row<typeof estimates> | undefined {
-  const candidates = entered.filter((each) => each.commodity_id === commodity_id && !each.deleted_at);
+  const { forms, seasons: calendar } = records;
+  const candidates = records.estimates
+    .filter((each) => areOneCrop(forms, commodity_id, each.commodity_id) && !each.deleted_at)
+    .map((each) => ({ ...each, harvest_g: inCrop(records, each, each.harvest_g) }))
+    .sort((a, b) => a.harvest_g - b.harvest_g || compareKeys(a.season, b.season));
   const { key } = seasonOn(calendar, date);
   const coversDay = ({ season }: Row<typeof estimates>): boolean => {
     const period = periodWithKey(calendar, season);
     return Boolean(period && period.starts <= date && date <= period.ends);
   };
-  return (
-    candidates.find(({ season }) => season === key) ??
-    candidates
-      .filter(coversDay)
-      .sort((a, b) => a.harvest_g - b.harvest_g || compareKeys(a.season, b.season))[0]
-  );
+  return candidates.find(({ season }) => season === key) ?? candidates.find(coversDay);
 }
 
 /** The hectares that a harvest may have come from. Undefined for a producer who has never had a plot of it. */
@@ -109,8 +152,9 @@ function limitOf(
     counted_ha,
   }: Pick<Delivery, 'commodity_id' | 'date'> & Partial<Delivery>,
 ): Limit | undefined {
-  const isOfCommodity = (row: { commodity_id: string }): boolean => row.commodity_id === commodity_id;
-  const rule = records.rules.find(isOfCommodity);
+  const isOfCrop = (row: { commodity_id: string }): boolean =>
+    areOneCrop(records.forms, commodity_id, row.commodity_id);
+  const rule = ruleOfCrop(records, commodity_id);
   const tolerating = (estimate_g: number, hectares: number | null): Limit => ({
     estimate_g,
     hectares,
@@ -120,7 +164,7 @@ function limitOf(
   if (entered) return tolerating(entered.harvest_g, null);
   if (!rule?.yield_kg_per_ha) return undefined;
   const hectares = Math.min(
-    farmedArea(records.plots().filter(isOfCommodity), at) || Infinity,
+    farmedArea(records.plots().filter(isOfCrop), at) || Infinity,
     counted_ha ?? Infinity,
   );
   return hectares === Infinity ? undefined : tolerating(toGrams(hectares * rule.yield_kg_per_ha), hectares);
@@ -130,14 +174,14 @@ const harvestOf = (
   records: QuotaRecords,
   { commodity_id, date }: Pick<Delivery, 'commodity_id' | 'date'>,
 ): string =>
-  `${commodity_id} ${enteredFor(records, { commodity_id, date })?.season ?? seasonOn(records.seasons, date).key}`;
+  `${cropIdAmong(records.forms, commodity_id)} ${enteredFor(records, { commodity_id, date })?.season ?? seasonOn(records.seasons, date).key}`;
 
 export interface Quota extends Limit {
   delivered_g: number;
   remaining_g: number;
 }
 
-/** What a producer has delivered of a commodity in the season of a day, and may still deliver with a claim. */
+/** What a producer has delivered of a crop in the season of a day, and may still deliver with a claim, in grams of the form asked for. */
 export function quotaFrom(
   records: QuotaRecords,
   harvest: Pick<Delivery, 'commodity_id' | 'date'>,
@@ -145,9 +189,16 @@ export function quotaFrom(
   const limit = limitOf(records, harvest);
   if (!limit) return undefined;
   const delivered_g = sum(records.purchases(), (each) =>
-    harvestOf(records, each) === harvestOf(records, harvest) ? each.net_g : 0,
+    harvestOf(records, each) === harvestOf(records, harvest) ? inCrop(records, each, each.net_g) : 0,
   );
-  return { ...limit, delivered_g, remaining_g: Math.max(0, limit.limit_g - delivered_g) };
+  const asAsked = (crop_g: number): number => inForm(records, harvest, crop_g, 'down');
+  return {
+    hectares: limit.hectares,
+    estimate_g: asAsked(limit.estimate_g),
+    limit_g: asAsked(limit.limit_g),
+    delivered_g: asAsked(delivered_g),
+    remaining_g: asAsked(Math.max(0, limit.limit_g - delivered_g)),
+  };
 }
 
 /** Paper receipts of one day share an instant, and their numbers tell their order. */
@@ -166,6 +217,17 @@ export interface Excess extends Pick<Purchase, 'over_g' | 'counted_ha'> {
 
 export const NO_EXCESS: Excess = { over_g: 0, estimate_g: 0, counted_ha: null };
 
+/** What a purchase is over by, in its own form, once its harvest has come to `delivered_g`. */
+const excessAt = (records: QuotaRecords, purchase: Delivery, delivered_g: number, limit: Limit): Excess => ({
+  over_g: Math.max(
+    0,
+    Math.min(purchase.net_g, inForm(records, purchase, delivered_g - limit.limit_g, 'up')) -
+      purchase.accepted_g,
+  ),
+  estimate_g: inForm(records, purchase, limit.estimate_g, 'down'),
+  counted_ha: limit.hectares,
+});
+
 /**
  * An officer's paper receipt of an earlier season may be of the one in which it came, and dated back to get round a
  * used-up estimate. So it must also fit into what was left of that season's, though it uses none of it up.
@@ -173,17 +235,17 @@ export const NO_EXCESS: Excess = { over_g: 0, estimate_g: 0, counted_ha: null };
 function excessOnArrival(records: QuotaRecords, all: readonly Delivery[]): Map<string, Excess> {
   const [found, datedBack] = [new Map<string, Excess>(), new Map<string, number>()];
   for (const purchase of all) {
-    const { id, commodity_id, entry, arrived_on, created_at, net_g, accepted_g } = purchase;
+    const { id, commodity_id, entry, arrived_on, created_at, net_g } = purchase;
     if (entry !== 'paper' || !arrived_on) continue;
     const arrival = { commodity_id, date: arrived_on, at: created_at };
     const [harvest, limit] = [harvestOf(records, arrival), limitOf(records, arrival)];
     if (!limit || harvest === harvestOf(records, purchase)) continue;
-    datedBack.set(harvest, (datedBack.get(harvest) ?? 0) + net_g);
+    datedBack.set(harvest, (datedBack.get(harvest) ?? 0) + inCrop(records, purchase, net_g));
     const delivered_g = sum(all, (each) =>
-      each.at <= created_at && harvestOf(records, each) === harvest ? each.net_g : 0,
+      each.at <= created_at && harvestOf(records, each) === harvest ? inCrop(records, each, each.net_g) : 0,
     );
-    const over_g = Math.min(net_g, delivered_g + (datedBack.get(harvest) ?? 0) - limit.limit_g) - accepted_g;
-    if (over_g > 0) found.set(id, { ...NO_EXCESS, over_g, estimate_g: limit.estimate_g });
+    const excess = excessAt(records, purchase, delivered_g + (datedBack.get(harvest) ?? 0), limit);
+    if (excess.over_g > 0) found.set(id, excess);
   }
   return found;
 }
@@ -195,12 +257,11 @@ export function excessOf(records: QuotaRecords): Map<string, Excess> {
   const all = [...records.purchases()].sort(oldestFirst);
   for (const purchase of all) {
     const harvest = harvestOf(records, purchase);
-    const delivered_g = (delivered.get(harvest) ?? 0) + purchase.net_g;
+    const delivered_g = (delivered.get(harvest) ?? 0) + inCrop(records, purchase, purchase.net_g);
     delivered.set(harvest, delivered_g);
     const limit = limitOf(records, purchase);
     if (!limit || delivered_g <= limit.limit_g) continue;
-    const over_g = Math.max(0, Math.min(purchase.net_g, delivered_g - limit.limit_g) - purchase.accepted_g);
-    found.set(purchase.id, { over_g, estimate_g: limit.estimate_g, counted_ha: limit.hectares });
+    found.set(purchase.id, excessAt(records, purchase, delivered_g, limit));
   }
   for (const [id, late] of excessOnArrival(records, all)) {
     const { over_g, counted_ha } = found.get(id) ?? NO_EXCESS;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { msg } from '../values/text.ts';
-import { column, open, withDefault } from './column.ts';
+import { column, open, optional, withDefault } from './column.ts';
 import { input, timeZoneInput } from './input.ts';
 import { defineRecord, type Row } from './record-type.ts';
 import { ROLES } from './roles.ts';
@@ -36,6 +36,8 @@ export const organizations = defineRecord({
     ),
     /** A device that has not reached the server for this long locks until it has. A session lasts 180 days. */
     offline_days: open(withDefault(column.integer, 90), msg('Days without a sync'), z.int().min(1).max(180)),
+    /** The local unit in which screens give the areas of plots, if not in hectares. */
+    area_unit_id: open(optional(column.id), msg('Area unit'), input.id.nullish()),
     /** What the admin has switched on. */
     modules: open(
       column.json(z.array(z.enum(MODULES))),

@@ -121,8 +121,11 @@ export const CATALOGUE = {
   cell_not_number: rule(msg('"{{value}}" is not a number.')),
   cell_not_date: rule(msg('"{{value}}" is not a date. Write it like 2026-12-31.')),
   cell_not_understood: rule(msg('"{{value}}" is not one of the values that this column takes.')),
+  cell_unit_ambiguous: rule(msg('“{{value}}” fits several of your units. Write the full name of one.')),
   cell_unit_unknown: rule(
-    msg('The unit "{{value}}" is not known. Convert the column to hectares or kilograms.'),
+    msg(
+      'The unit "{{value}}" is not known. Add it under Local units, or convert the column to hectares or kilograms.',
+    ),
   ),
   cell_currency_unclear: rule(
     msg(
@@ -237,6 +240,10 @@ export const CATALOGUE = {
   role_needs_auditing_body: rule(msg('Only an auditing body can have auditors.')),
   email_taken: rule(msg('Another user of this organization already has this email.')),
   last_admin: rule(msg('The organization needs an admin. Make someone else an admin first.')),
+  name_taken: rule(msg('Another one already has this name. Choose a name that tells them apart.')),
+  form_of_itself: rule(msg('A commodity cannot be a form of itself, or of one of its own forms.')),
+  unit_measures_other: rule(msg('A unit of weight cannot stand for an area, nor the other way round.')),
+  weighing_disagrees: rule(msg('The bags come to {{kg}} kg. Check them, the tare and the deductions.')),
   density_required: rule(msg('A commodity in litres needs its density, in kg per litre.')),
   measure_in_use: rule(
     msg('Lots of this commodity exist, so its measure cannot change. Add a new commodity.'),

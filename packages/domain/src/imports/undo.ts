@@ -1,4 +1,5 @@
 import { findings } from '../audits/records.ts';
+import { isSameCrop } from '../base/crops/forms.ts';
 import { correctPurchase } from '../buying/corrections.ts';
 import { purchaseCorrections } from '../buying/records.ts';
 import { voidPurchase } from '../buying/void.ts';
@@ -135,15 +136,15 @@ function undoProducer(view: View, row: ImportRow): RowUndo {
 }
 
 /** A purchase that names no plot rests on all of its producer's, through their estimate and the trace. */
-const restsOn = (plot: Plot, { plot_id, commodity_id }: Purchase): boolean =>
-  plot_id ? plot_id === plot.id : commodity_id === plot.commodity_id;
+const restsOn = (view: View, plot: Plot, { plot_id, commodity_id }: Purchase): boolean =>
+  plot_id ? plot_id === plot.id : isSameCrop(view, commodity_id, plot.commodity_id);
 
 function undoPlot(view: View, row: ImportRow): RowUndo {
   const stored = view.get(plots, row.record_id);
   if (!stored) return NOTHING_LEFT;
   if (row.effect === 'updated') return setBack(plots, plotCommands.update, stored, row);
   if (stored.mistake || !view.get(producers, stored.producer_id)?.consent) return NOTHING_LEFT;
-  if (boughtSince(view, stored.producer_id, stored).some((purchase) => restsOn(stored, purchase)))
+  if (boughtSince(view, stored.producer_id, stored).some((purchase) => restsOn(view, stored, purchase)))
     return keeping('undo_bought_since');
   return sending([plotCommands.archive, { id: stored.id, mistake: true }]);
 }

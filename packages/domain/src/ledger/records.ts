@@ -8,6 +8,7 @@ import { FIELD_ROLES, LOT_ROLES } from '../engine/roles.ts';
 import { UNITS } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
 import { claimsSchema } from './claimed.ts';
+import { weighingSchema } from './weighing.ts';
 
 const LOT_STATES = ['created', 'in_transit', 'received', 'consumed', 'dispatched', 'reversed'] as const;
 export type LotState = (typeof LOT_STATES)[number];
@@ -123,6 +124,12 @@ export const purchases = defineRecord({
     net_g: open(column.grams('net_kg'), msg('Net weight')),
     price_per_kg: commercial(column.decimal, msg('Price per kg')),
     currency: commercial(column.text),
+    /** The local unit that it was weighed and priced in, at the size that this had then. */
+    unit_symbol: open(optional(column.text), msg('Unit')),
+    unit_kg: open(optional(column.real), msg('Size of the unit')),
+    /** What it is worth by its weight and price in that unit. Those in kilograms are rounded, and may give a cent more or less. */
+    local_amount: commercial(optional(column.decimal)),
+    weighing: open(optional(column.json(weighingSchema)), msg('Bag by bag')),
     /** From the price list of its day, for the income dashboard. */
     reference_per_kg: commercial(optional(column.decimal)),
     grade: open(optional(column.text), msg('Grade')),

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { z } from 'zod';
 import { findings } from '../audits/records.ts';
+import { isSameCrop } from '../base/crops/forms.ts';
 import { closeException } from '../base/exceptions/causes.ts';
 import { exceptions } from '../base/exceptions/records.ts';
 import { estimates } from '../claims/records.ts';
@@ -42,7 +43,7 @@ function joinAccounts(context: Context, from: string, into: string): void {
 function joinEstimates(context: Context, from: string, into: string): void {
   const kept = context.where(estimates, 'producer_id', into);
   for (const { id, commodity_id, season } of context.where(estimates, 'producer_id', from)) {
-    if (!kept.some((each) => each.commodity_id === commodity_id && each.season === season))
+    if (!kept.some((each) => isSameCrop(context, each.commodity_id, commodity_id) && each.season === season))
       context.update(estimates, id, { producer_id: into });
   }
 }

@@ -1,3 +1,4 @@
+import { isSameCrop } from '../base/crops/forms.ts';
 import type { Context } from '../engine/command.ts';
 import { flaggedPlots } from '../eudr/mistakes.ts';
 import { plots, type Plot } from '../farms/plots/records.ts';
@@ -11,7 +12,7 @@ export function dropDoubledPlots(context: Context, from: string, into: string, r
     context.side === 'server' && Boolean(context.get(flaggedPlots, id));
   for (const twin of livePlotsOf(from)) {
     const kept = livePlotsOf(into).find(
-      (plot) => plot.commodity_id === twin.commodity_id && isSameField(plot, twin),
+      (plot) => isSameCrop(context, plot.commodity_id, twin.commodity_id) && isSameField(plot, twin),
     );
     if (!kept) continue;
     // Forest loss must stay in the EU's file, so a mapping that shows any goes only if the other shows some too.

@@ -21,12 +21,10 @@ export function needPayable(amount: string, currency: string, field = 'amount'):
     : refuse('amount_too_precise', { field, currency, decimals: decimalsOf(currency) });
 }
 
-export const costOf = ({
-  net_g,
-  price_per_kg,
-  currency,
-}: Pick<Purchase, 'net_g' | 'price_per_kg' | 'currency'>): Big =>
-  new Big(amountFor(net_g, price_per_kg, currency));
+export type Priced = Pick<Purchase, 'net_g' | 'price_per_kg' | 'currency' | 'local_amount'>;
+
+export const costOf = ({ net_g, price_per_kg, currency, local_amount }: Priced): Big =>
+  new Big(local_amount ?? amountFor(net_g, price_per_kg, currency));
 
 /** What an entry adds to the amount owed to its producer. */
 export const effectOf = ({ kind, amount }: Pick<Payment, 'kind' | 'amount'>): Big =>

@@ -2,15 +2,16 @@ import Big from 'big.js';
 import type { Context, View } from '../engine/command.ts';
 import { refuse } from '../engine/refusals.ts';
 import type { Purchase } from '../ledger/records.ts';
-import { accountOf, addToOwed, costOf, exactly, insertEntry, needPayable } from './account.ts';
+import { accountOf, addToOwed, costOf, exactly, insertEntry, needPayable, type Priced } from './account.ts';
 import { repaymentDue, repayPercentOn } from './loans.ts';
 import { accounts, loans, prices, type Payment } from './records.ts';
 
-type Deal = Pick<Purchase, 'id' | 'producer_id' | 'date' | 'net_g' | 'price_per_kg' | 'currency'> & {
-  paid?: boolean;
-  paid_earlier?: boolean;
-  repayment?: string | null;
-};
+type Deal = Priced &
+  Pick<Purchase, 'id' | 'producer_id' | 'date'> & {
+    paid?: boolean;
+    paid_earlier?: boolean;
+    repayment?: string | null;
+  };
 
 export function readTerms(view: View, producerId: string): void {
   view.all(prices);

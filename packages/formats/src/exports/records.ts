@@ -6,6 +6,7 @@ import { idOfSubject } from '@trace/domain/inspections/subjects';
 import type { Purchase } from '@trace/domain/ledger/records';
 import { costOf } from '@trace/domain/money/account';
 import { currentStandings } from '@trace/domain/standings/standings';
+import { priceScale, weightScale } from '@trace/domain/values/local-unit';
 import { toKg } from '@trace/domain/values/quantity';
 import { msg } from '@trace/domain/values/text';
 import { geoJSONToWkt } from 'betterknown';
@@ -96,13 +97,24 @@ export function plotGrid(page: Page, { hasShapes, isArchive }: Extras): Grid {
   });
 }
 
+/** For an organization with units of its own: each purchase as its receipt gave it. */
+const LOCAL_CELLS: Cells<Purchase> = {
+  local_unit: ({ unit_symbol }) => unit_symbol,
+  unit_kg: ({ unit_kg }) => unit_kg,
+  [msg('Net weight in the local unit')]: ({ unit_kg, net_g }) =>
+    unit_kg && weightScale(unit_kg).shown(toKg(net_g)).toNumber(),
+  [msg('Paid for each local unit')]: ({ unit_kg, price_per_kg }) =>
+    unit_kg && price_per_kg ? priceScale(unit_kg).shown(price_per_kg).toNumber() : null,
+};
+
 export function purchaseGrid(page: Page, { hasAmounts, isArchive }: Extras): Grid {
   const [plots, lots] = [byId(page.plots), byId(page.lots)];
   const [commodities, facilities] = [byId(page.commodities), byId(page.facilities)];
   /** The archive names only a plot that an import could give the purchase: not an erased, mistaken or reassigned one. */
   function plotOf(purchase: Purchase): Plot | undefined {
     const plot = plots.get(purchase.plot_id);
-    const isGone = plot && (plot.mistake || plotMisfit(plot, purchase) || !(plot.west || plot.south));
+    const isGone =
+      plot && (plot.mistake || plotMisfit(page.commodities, plot, purchase) || !(plot.west || plot.south));
     return isArchive && isGone ? undefined : plot;
   }
   return gridOf<Purchase>('purchases', page, page.purchases, {
@@ -120,6 +132,7 @@ export function purchaseGrid(page: Page, { hasAmounts, isArchive }: Extras): Gri
       [msg('Amount')]: (purchase: Purchase) => (purchase.price_per_kg ? costOf(purchase).toNumber() : null),
     }),
     currency: ({ currency }) => currency,
+    ...(page.local_units.length > 0 && LOCAL_CELLS),
     grade: ({ grade }) => grade,
     paid: ({ paid }) => paid,
     lot_code: ({ lot_id }) => lots.get(lot_id)?.code,

@@ -1,3 +1,4 @@
+import { cropFactorAmong, cropIdAmong } from '@trace/domain/base/crops/forms';
 import { seasonBefore, seasonOn, type Period } from '@trace/domain/base/seasons/periods';
 import { quotaFrom } from '@trace/domain/claims/quota';
 import { centreOf } from '@trace/domain/farms/plots/geometry';
@@ -76,7 +77,11 @@ export function registryTabs(
     };
     const [plots, sales] = [plotsOf.get(producer.id) ?? [], salesOf.get(producer.id) ?? []];
     const earlierSales = earlierSalesOf.get(producer.id) ?? [];
-    const crops = new Set([...plots, ...sales, ...earlierSales].map(({ commodity_id }) => commodity_id));
+    const crops = new Set(
+      [...plots, ...sales, ...earlierSales].map(({ commodity_id }) =>
+        cropIdAmong(all.commodities, commodity_id),
+      ),
+    );
     const inspection = inspectionsOf.get(producer.id)?.reduce((a, b) => (a.date > b.date ? a : b));
     add('Farm', {
       Village: producer.village,
@@ -91,9 +96,17 @@ export function registryTabs(
       'Inspection date': inspection && dayCell(inspection.date),
     });
     for (const crop of crops) {
-      const isOfCrop = ({ commodity_id }: { commodity_id: string }): boolean => commodity_id === crop;
+      const isOfCrop = ({ commodity_id }: { commodity_id: string }): boolean =>
+        cropIdAmong(all.commodities, commodity_id) === crop;
+      const cropKg = (sold: typeof sales): number =>
+        toKg(
+          sum(sold.filter(isOfCrop), ({ commodity_id, net_g }) =>
+            Math.round(net_g * cropFactorAmong(all.commodities, commodity_id)),
+          ),
+        );
       const quota = quotaFrom(
         {
+          forms: all.commodities,
           seasons: all.seasons,
           rules: all.harvest_rules,
           estimates: estimatesOf.get(producer.id) ?? [],
@@ -106,10 +119,10 @@ export function registryTabs(
       add('Crop', {
         'Harvest estimate (kg)': quota && toKg(quota.estimate_g),
         // Without sales, the harvest is not known to have been nothing.
-        'Previous harvest (kg)': toKg(sum(earlierSales.filter(isOfCrop), ({ net_g }) => net_g)) || undefined,
+        'Previous harvest (kg)': cropKg(earlierSales) || undefined,
         Crop: names.get(crop),
         'Crop area (ha)': hectares(plots.filter(isOfCrop)),
-        'Sold to the group (kg)': toKg(sum(sales.filter(isOfCrop), ({ net_g }) => net_g)),
+        'Sold to the group (kg)': cropKg(sales),
       });
     }
     for (const plot of plots) {

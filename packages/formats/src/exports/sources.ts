@@ -101,7 +101,7 @@ export const SOURCES: Record<ExportKind, Sources> = {
     related: [named('producers', 'producer_id', 'code', 'name', 'deleted_at')],
   },
   purchases: {
-    whole: ['custom_fields', 'commodities', 'facilities'],
+    whole: ['custom_fields', 'commodities', 'facilities', 'local_units'],
     ...own(
       'purchases',
       'date',
@@ -113,6 +113,9 @@ export const SOURCES: Record<ExportKind, Sources> = {
       'gross_g',
       'net_g',
       'price_per_kg',
+      'unit_symbol',
+      'unit_kg',
+      'local_amount',
       'currency',
       'grade',
       'paid',

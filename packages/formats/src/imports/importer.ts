@@ -10,6 +10,7 @@ export type HeldTable =
   | 'organizations'
   | 'facilities'
   | 'commodities'
+  | 'local_units'
   | 'custom_fields'
   | 'standards'
   | 'requirements'
@@ -29,6 +30,7 @@ export const NOTHING_HELD: Held = {
   organizations: [],
   facilities: [],
   commodities: [],
+  local_units: [],
   custom_fields: [],
   standards: [],
   requirements: [],

@@ -85,7 +85,7 @@ async function readLikePlots(
 }
 
 export const plotImporter: Importer = {
-  tables: ['organizations', 'custom_fields', 'commodities'],
+  tables: ['organizations', 'custom_fields', 'commodities', 'local_units'],
   fields: (held) => [
     ...PLOT_FIELDS,
     ARCHIVED,
@@ -116,7 +116,12 @@ export const plotImporter: Importer = {
     const producers = new Map(held.producers.map((producer) => [producer.id, producer]));
     const byCode = finder(held.producers, ({ code }) => code);
     const country = producers.get(choices.producer_id ?? '')?.country ?? held.organizations[0]?.country;
-    const reading = { ...choices, country, countryOf: (code: string) => byCode(code)?.country };
+    const reading = {
+      ...choices,
+      own_units: held.local_units,
+      country,
+      countryOf: (code: string) => byCode(code)?.country,
+    };
     const readPlot = plotReader(sheet, read, reading);
     const commodityOf = namedIn(read, 'commodity', held.commodities, choices.commodity_id);
     const customFields = customFieldsOf(held, 'plots');

@@ -7,7 +7,7 @@ import { msg } from '@trace/domain/values/text';
 import { distinct, grouped, isLive, readAmong } from '../files/stored.ts';
 import { readMoney } from '../sheets/money.ts';
 import { RowReader, vocabulary, type CheckedRow } from '../sheets/row-reader.ts';
-import { columnsOf, plain, type SheetRow } from '../sheets/sheet.ts';
+import { columnsOf, type SheetRow } from '../sheets/sheet.ts';
 import { readSpreadsheet } from '../sheets/spreadsheet.ts';
 import { PLOT_POSITION, positionOf } from './archived.ts';
 import { changeOf, repeatGuard } from './changes.ts';
@@ -24,18 +24,8 @@ import { needColumn, type Held, type Importer, type Job, type RowChange } from '
 import { readProducersMeant, unpadded } from './named-producers.ts';
 import { finder, namedIn } from './names.ts';
 import { changesTerms, correctionsOf, differencesFrom, type SaleData } from './purchase-changes.ts';
+import { figureReader } from './purchase-units.ts';
 import { PURCHASE_FIELDS } from './read-purchases.ts';
-
-const KILOGRAMS = vocabulary({ kg: 'kgs,kilo,kilos,kilogram,kilograms,kilogramme,kilogrammes,kilogramos' });
-const OTHER_MEASURE =
-  /\b(t|mt|tons?|tonnes?|toneladas?|lbs?|libras?|pounds?|qq|quintal|quintales|bags?|sacs?|sacos?|g|l)\b/i;
-
-/** A price goes with its weight's unit, so other units are refused and never converted. */
-function kilogramsIn(read: RowReader, key: string): number | undefined {
-  const unit = read.unit(key) ?? read.text('unit') ?? OTHER_MEASURE.exec(read.header(key))?.[0];
-  if (unit && !KILOGRAMS.has(plain(unit))) return read.blame(key, 'cell_unit_unknown', { value: unit });
-  return read.number(key, true);
-}
 
 const PAID = vocabulary({
   yes: 'paid,payé,payée,réglé,soldé,pagado,pagada',
@@ -100,6 +90,7 @@ function saleReader(
   const plotsOf = grouped(held.plots, ({ producer_id }) => producer_id);
   const commodityOf = namedIn(read, 'commodity', held.commodities, choices.commodity_id);
   const facilityOf = namedIn(read, 'facility', held.facilities, choices.facility_id);
+  const figuresIn = figureReader(read, held);
   const customFields = customFieldsOf(held, 'purchases');
   const currencies = { chosen: choices.currency, home: held.organizations[0]?.currency };
   const readSale = (row: SheetRow): ReadSale => {
@@ -109,10 +100,8 @@ function saleReader(
       byCode(code) ?? read.blame('producer_code', code ? 'cell_names_nothing' : 'field_required');
     const plot = producer && plotNamedIn(read, plotsOf.get(producer.id) ?? []);
     const { lot_code, receipt_no } = numbersOf(read);
-    const net_kg = kilogramsIn(read, 'net_kg');
-    const priceUnit = OTHER_MEASURE.exec(read.header('price_per_kg'))?.[0];
-    if (priceUnit) read.blame('price_per_kg', 'cell_unit_unknown', { value: priceUnit });
     const { amount: price, currency } = readMoney(read, 'price_per_kg', currencies);
+    const commodity_id = commodityOf();
     const data = {
       receipt_no,
       lot_code: held.spentCodes.has(lot_code) ? undefined : lot_code,
@@ -120,11 +109,9 @@ function saleReader(
       producer_id: producer?.id,
       plot_id: plot?.id,
       of_archived: Boolean(producer?.deleted_at ?? plot?.deleted_at) || undefined,
-      commodity_id: commodityOf(),
+      commodity_id,
       facility_id: facilityOf(),
-      net_kg,
-      gross_kg: kilogramsIn(read, 'gross_kg') ?? net_kg,
-      price_per_kg: price === undefined ? undefined : String(Number(price.toPrecision(15))),
+      ...figuresIn(commodity_id, price),
       currency,
       grade: read.text('grade'),
       paid: read.yesNo('paid', PAID) ?? choices.paid,
@@ -134,14 +121,14 @@ function saleReader(
       checked,
       data,
       title: producer?.name ?? code ?? '',
-      terms: termsOf({ ...data, net_g: toGrams(net_kg ?? 0) }),
+      terms: termsOf({ ...data, net_g: toGrams(data.net_kg ?? 0) }),
     };
   };
   return { read, readSale };
 }
 
 export const purchaseImporter: Importer = {
-  tables: ['organizations', 'custom_fields', 'commodities', 'facilities'],
+  tables: ['organizations', 'custom_fields', 'commodities', 'facilities', 'local_units'],
   fields: (held) => [...PURCHASE_FIELDS, PLOT_POSITION, ...customColumns(held, 'purchases', PURCHASE_FIELDS)],
   open: readSpreadsheet,
   guess: columnsOf,

@@ -11,7 +11,9 @@ import {
   POINT_CUTOFF_HA,
   suppliedAreaProblem,
 } from '@trace/domain/farms/plots/validity';
+import { areaScale } from '@trace/domain/values/local-unit';
 import { msg } from '@trace/domain/values/text';
+import { unitFinder, type OwnUnit } from '../sheets/local-units.ts';
 import { positionIn } from '../sheets/numbers.ts';
 import { RowReader, vocabulary, type CheckedRow, type Spelling } from '../sheets/row-reader.ts';
 import {
@@ -123,6 +125,8 @@ export interface PlotOptions extends Spelling {
   unit_ha?: number;
   /** Sizes that were given for earlier files, by unit. */
   unit_sizes?: Record<string, number>;
+  /** The organization's own, whose sizes need not be asked for. */
+  own_units?: readonly OwnUnit[];
   /** The plots are a supplier's, whose points follow the EU's format. */
   isSupplied?: boolean;
   /** Where the plots should lie, if their rows do not say. */
@@ -138,7 +142,10 @@ const COUNTS = inputsOf(plots).pick({ planting_year: true, trees: true });
 
 const LOCAL_UNITS = /^(mz|mzs|manzanas?|cuerdas?|tareas?|fanegadas?|cuadras?|alqueires?|poles?)$/;
 
-function declaredHa(read: RowReader, { unit_ha, unit_sizes }: PlotOptions): number | undefined {
+function declaredHa(
+  read: RowReader,
+  { unit_ha, unit_sizes, own_units = [] }: PlotOptions,
+): number | undefined {
   const area = read.number('area_ha', true);
   if (area === undefined) return undefined;
   const header = read.header('area_ha');
@@ -149,6 +156,11 @@ function declaredHa(read: RowReader, { unit_ha, unit_sizes }: PlotOptions): numb
     /(acres?|m2|sqm|mz|manzanas|(?<=[ _])ac)$/i.exec(header)?.[1] ??
     'ha';
   const unit = AREA_UNITS.get(plain(named));
+  const [own, ...alike] = unit || unit_ha ? [] : unitFinder(own_units, 'area')(named);
+  if (own && alike.length === 0 && area > 0) {
+    read.row.notes.push(msg('The area was converted to hectares.'));
+    return areaScale(own.size).stored(area).toNumber();
+  }
   const isLocal = LOCAL_UNITS.test(plain(named));
   if (isLocal) read.row.localUnit = plain(named).replace(/s$/, '').replace(/^mz$/, 'manzana');
   const size = unit ? HA_PER[unit] : isLocal && (unit_ha ?? unit_sizes?.[read.row.localUnit ?? '']);

@@ -4,7 +4,7 @@ import type { RowReader } from './row-reader.ts';
 const CODE = /^[A-Z]{3}$/;
 const CFA = /^(F|F?CFA|FRS?|FRANCS?(CFA)?)$/;
 const CFA_FRANCS = ['XOF', 'XAF'];
-const IN_HEADER = /\(([A-Z]{3}|F ?CFA|[A-Z]{0,2}\p{Sc})(\/kg)?\)/u;
+const IN_HEADER = /\(([A-Z]{3}|F ?CFA|[A-Z]{0,2}\p{Sc})(\/[^)]+)?\)/u;
 const PER_KG = /(\/|\b(per|par|por) )\s*(kg|kilo)$/i;
 
 const tidy = (name: string): string => name.replace(PER_KG, '').replace(/[\s.]/g, '');

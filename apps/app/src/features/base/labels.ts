@@ -54,6 +54,8 @@ export const FACILITY_KIND_LOOKS: Record<FacilityKind, { label: string; icon: Gl
   retail: { label: msg('Retail'), icon: Store },
 };
 
+export const MEASURED_LABELS = { weight: msg('Weight'), area: msg('Area') };
+
 export const UNIT_LABELS: Record<Unit, string> = { kg: msg('Kilograms'), t: msg('Tonnes'), l: msg('Litres') };
 
 const sortedCountries: Partial<Record<Language, Option[]>> = {};

@@ -14,7 +14,7 @@ import { usePrintLabels } from '~/features/ledger/lot-labels';
 import { selectLots } from '~/features/ledger/lot-rows';
 import { DraftNotice, FormFailure, NumberField, PickerField, saveAction } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
-import { formatDay, formatNumber, formatQuantity } from '~/i18n/format';
+import { formatDay, formatNumber, formatQuantity, shownUnit } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { newId } from '~/platform/ids';
 import { Card } from '~/ui/card';
@@ -137,7 +137,7 @@ function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): 
                 t('Quantity'),
                 formatQuantity(
                   sum(lots, (lot) => lot.remaining_g),
-                  commodity(lots[0].commodity_id)?.unit,
+                  shownUnit(commodity(lots[0].commodity_id)),
                 ),
               ],
             ]}

@@ -12,6 +12,7 @@ import { MoneyFields } from '~/features/money/money-fields';
 import { DayField } from '~/forms/day-field';
 import { NumberField, PickerField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
+import { pricedIn, priceLabel, weighedIn } from '~/forms/units';
 import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { Grid } from '~/ui/layout';
@@ -56,7 +57,7 @@ export function CorrectDialog({ purchase, onClose }: { purchase: Purchase; onClo
       reason,
     }),
     async shouldSave(changed) {
-      const now = { id, ...stored, ...changed };
+      const now = { ...purchase, ...stored, ...changed };
       if (changed.net_kg && !(await confirmWeight(db, now))) return false;
       return !(changed.price_per_kg ?? changed.currency) || confirmPrice(db, now);
     },
@@ -80,10 +81,10 @@ export function CorrectDialog({ purchase, onClose }: { purchase: Purchase; onClo
         <PickerField form={form} name="plot_id" label={t('Plot')} optional options={plots} />
       )}
       <Grid min={130} gap={12}>
-        <NumberField form={form} name="gross_kg" label={t('Gross weight')} suffix="kg" />
-        <NumberField form={form} name="net_kg" label={t('Net weight')} suffix="kg" />
+        <NumberField form={form} name="gross_kg" label={t('Gross weight')} {...weighedIn(purchase)} />
+        <NumberField form={form} name="net_kg" label={t('Net weight')} {...weighedIn(purchase)} />
       </Grid>
-      <MoneyFields form={form} name="price_per_kg" label={t('Price per kg')} />
+      <MoneyFields form={form} name="price_per_kg" label={priceLabel(purchase)} scale={pricedIn(purchase)} />
       <Grid min={130} gap={12}>
         <CommodityField form={form} onPick={forgetGoods} />
         <GradeField form={form} />

@@ -10,10 +10,20 @@ import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { useProducer } from '~/features/farms/producers/queries';
 import { sayAmount } from '~/features/ledger/purchase-rows';
+import { weighingRows } from '~/features/ledger/weighing-rows';
 import { SlipDialog } from '~/features/money/slip-dialog';
 import { receiptOf } from '~/features/money/slips';
 import { ReasonDialog } from '~/forms/reason-dialog';
-import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
+import { priceLabel } from '~/forms/units';
+import {
+  dotted,
+  formatBothWays,
+  formatDay,
+  formatMoney,
+  formatQuantity,
+  priceIn,
+  shownUnit,
+} from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
@@ -34,6 +44,7 @@ export function PurchaseCard({ lotId }: { lotId: string }): ReactNode {
   // The lot of a voided purchase no longer names anyone.
   const formerSeller = useProducer(purchase?.deleted_at && purchase.producer_id);
   if (!purchase?.price_per_kg) return null;
+  const unit = shownUnit(purchase);
   const close = (): void => setOpen(undefined);
   return (
     <Card title={t('Purchase')}>
@@ -43,8 +54,9 @@ export function PurchaseCard({ lotId }: { lotId: string }): ReactNode {
       <Facts
         facts={[
           [t('Producer'), formerSeller && sayProducer(formerSeller.name)],
-          [t('Net weight'), formatQuantity(purchase.net_g)],
-          [t('Price per kg'), formatMoney(purchase.price_per_kg, purchase.currency)],
+          ...weighingRows(purchase),
+          [t('Net weight'), formatBothWays(purchase.net_g, unit)],
+          [priceLabel(purchase), formatMoney(priceIn(unit, purchase.price_per_kg), purchase.currency)],
           [t('Amount'), sayAmount(purchase)],
           [
             t('Paid'),
@@ -63,7 +75,7 @@ export function PurchaseCard({ lotId }: { lotId: string }): ReactNode {
           }
         >
           {t('{{over}} is over the harvest estimate. It is bought, but earns no certified share.', {
-            over: formatQuantity(purchase.over_g),
+            over: formatQuantity(purchase.over_g, unit),
           })}
         </Notice>
       )}
@@ -83,7 +95,11 @@ export function PurchaseCard({ lotId }: { lotId: string }): ReactNode {
       {open === 'void' && (
         <ReasonDialog
           label={t('Void the purchase')}
-          subject={dotted(formatQuantity(purchase.net_g), sayAmount(purchase), formatDay(purchase.date))}
+          subject={dotted(
+            formatQuantity(purchase.net_g, unit),
+            sayAmount(purchase),
+            formatDay(purchase.date),
+          )}
           text={t(
             'For a purchase that never happened. It leaves the account, the stock and every blend, and cash booked with it goes back into the cash book. Check the weight of later lots. This cannot be undone.',
           )}
@@ -99,7 +115,7 @@ export function PurchaseCard({ lotId }: { lotId: string }): ReactNode {
           label={t('Accept the excess')}
           text={t(
             'These {{over}} get their claim, also in later lots. More than that needs your word again.',
-            { over: formatQuantity(purchase.over_g) },
+            { over: formatQuantity(purchase.over_g, unit) },
           )}
           command={acceptExcess}
           data={{ purchase_id: purchase.id }}

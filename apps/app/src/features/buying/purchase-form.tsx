@@ -2,9 +2,11 @@ import { recordPurchase } from '@trace/domain/buying/purchase';
 import { ANY_STANDARD } from '@trace/domain/claims/assess';
 import { check, input } from '@trace/domain/engine/input';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
+import type { Priced } from '@trace/domain/money/account';
+import { localAmountOf } from '@trace/domain/values/local-unit';
 import { toGrams } from '@trace/domain/values/quantity';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
@@ -27,15 +29,8 @@ import { LoanRepayment } from '~/features/money/balance-at-scale';
 import { MoneyFields } from '~/features/money/money-fields';
 import { readRepayment } from '~/features/money/queries';
 import { DayField } from '~/forms/day-field';
-import {
-  CheckField,
-  DraftNotice,
-  FormFailure,
-  NumberField,
-  PickerField,
-  saveAction,
-  TextField,
-} from '~/forms/fields';
+import { CheckField, DraftNotice, FormFailure, PickerField, saveAction, TextField } from '~/forms/fields';
+import { pricedIn, priceLabel } from '~/forms/units';
 import { useCommandForm } from '~/forms/use-command-form';
 import { sayProblem, t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
@@ -46,6 +41,17 @@ import { Text } from '~/ui/text';
 import { confirmPrice, confirmWeight } from './purchase-questions';
 import { PurchaseTerms } from './purchase-terms';
 import { SellerFields } from './seller-fields';
+import { keepWeightsAsTyped, newWeighing, weighingChoices, WeightFields, withWeights } from './weight-fields';
+
+function pricedAt(deal: {
+  net_kg: number;
+  price_per_kg: string;
+  currency: string;
+  unit_kg?: number | null;
+}): Priced {
+  const sale = { net_g: toGrams(deal.net_kg), price_per_kg: deal.price_per_kg, currency: deal.currency };
+  return { ...sale, local_amount: localAmountOf({ ...sale, unit_kg: deal.unit_kg }) };
+}
 
 export function PurchaseForm({
   producerId,
@@ -54,11 +60,15 @@ export function PurchaseForm({
   producerId?: string;
   onSaved: (lotId: string) => void;
 }): ReactNode {
-  const [device, { org, can, remembered }] = [useDevice(), useWorkplace()];
+  const [device, { org, can, remembered, commodity }] = [useDevice(), useWorkplace()];
   // The price follows from the commodity, so one that has yet to be chosen is asked for before it.
   const [usualCommodity] = useState(useUsualCommodity());
   const last = remembered.commodity_id === usualCommodity ? remembered : {};
   const [today, [isAddingProducer, setAddingProducer]] = [useToday(), useState(false)];
+  const unitOf = (id: unknown): { unit_symbol?: string | null; unit_kg?: number | null } => {
+    const { unit_symbol, unit_kg } = commodity(id as string) ?? {};
+    return unit_kg ? { unit_symbol, unit_kg } : {};
+  };
   const form = useCommandForm({
     command: recordPurchase,
     defaults: {
@@ -71,14 +81,16 @@ export function PurchaseForm({
       currency: remembered.currency ?? org.currency,
       grade: last.grade,
       paid: remembered.paid === 'yes',
+      weighing: remembered.by_bag === 'yes' ? newWeighing(remembered) : undefined,
     },
     // The server books what was withheld here, whatever it knows of the loan by then.
-    async toData(values) {
+    async toData({ unit_symbol: _symbol, unit_kg: _kg, ...typed }) {
+      const values = { ...withWeights(typed, unitOf(typed.commodity_id)), ...unitOf(typed.commodity_id) };
       const { data } = check(recordPurchase.schema, values);
       if (!data || data.repayment) return values;
       const due = await readRepayment(device.db, {
         ...data,
-        net_g: toGrams(data.net_kg),
+        ...pricedAt(data),
         date: data.date ?? today,
       });
       return { ...values, repayment: due?.amount ?? '0' };
@@ -87,7 +99,8 @@ export function PurchaseForm({
     shouldSave: async (purchase) =>
       (await confirmWeight(device.db, purchase)) &&
       confirmPrice(device.db, { ...purchase, date: purchase.date ?? today }),
-    remembers: ({ facility_id, commodity_id, price_per_kg, currency, grade, paid }) => ({
+    remembers: ({ facility_id, commodity_id, price_per_kg, currency, grade, paid, weighing }) => ({
+      ...weighingChoices(weighing),
       facility_id,
       commodity_id,
       price_per_kg,
@@ -98,31 +111,28 @@ export function PurchaseForm({
     onSaved: ({ data }) => onSaved(data.lot_id),
   });
 
-  const [producer_id, net_kg, price_per_kg, currency] = form.state.watch([
-    'producer_id',
-    'net_kg',
-    'price_per_kg',
-    'currency',
-  ]) as [string | null, number, string, string];
+  const unit = unitOf(form.state.watch('commodity_id'));
+  const { producer_id, net_kg, price_per_kg, currency } = withWeights(form.state.watch(), unit) as {
+    producer_id: string | null;
+    net_kg: number;
+    price_per_kg: string;
+    currency: string;
+  };
   const producer = useProducer(producer_id);
   const [commodityId, date] = form.state.watch(['commodity_id', 'date']) as (string | null)[];
   const [plots, verdict] = [usePlotOptions(producer_id, commodityId), useHarvestVerdict(producer_id, date)];
   const forgetPlot = (): void => form.state.setValue('plot_id', null);
-  // The net weight follows the gross until the user gives it a value of its own.
-  const isNetTyped = useRef(false);
-  const wasNetApart = net_kg !== form.state.watch('gross_kg');
-  function followGross(gross: unknown): void {
-    if (!net_kg) isNetTyped.current = false;
-    else if (wasNetApart) isNetTyped.current = true;
-    if (!isNetTyped.current) form.state.setValue('net_kg', Number.isNaN(gross) ? null : gross);
-  }
   // A grade and a plot belong to one commodity.
   function forgetGoods(): void {
     if (form.state.getValues('commodity_id') === commodityId) return;
     forgetPlot();
     form.state.setValue('grade', null);
+    keepWeightsAsTyped(form, unit, unitOf(form.state.getValues('commodity_id')));
   }
-  const isPriced = net_kg > 0 && input.money.safeParse(price_per_kg).success;
+  const priced =
+    net_kg > 0 &&
+    input.money.safeParse(price_per_kg).success &&
+    pricedAt({ net_kg, price_per_kg, currency, ...unit });
   const suspension =
     producer?.status === 'suspended' && verdict?.denials[ANY_STANDARD] === 'suspended'
       ? sayProblem({ code: 'producer_suspended', details: {} })
@@ -157,38 +167,17 @@ export function PurchaseForm({
       <Card>
         <SellerFields form={form} error={suspension} onPick={forgetPlot} />
         {producer && verdict && !suspension && <HarvestClaim status={producer.status} verdict={verdict} />}
-        <Grid min={130} gap={12}>
-          <NumberField
-            form={form}
-            name="gross_kg"
-            label={t('Gross weight')}
-            suffix="kg"
-            large
-            onValue={followGross}
-          />
-          <NumberField
-            form={form}
-            name="net_kg"
-            label={t('Net weight')}
-            suffix="kg"
-            large
-            onValue={() => (isNetTyped.current = true)}
-          />
-        </Grid>
+        <WeightFields form={form} unit={unit} />
         {!usualCommodity && <CommodityField form={form} onPick={forgetGoods} />}
-        <MoneyFields form={form} name="price_per_kg" label={t('Price per kg')} />
+        <MoneyFields form={form} name="price_per_kg" label={priceLabel(unit)} scale={pricedIn(unit)} />
         <Row justify="space-between">
           <Text color="muted">{t('Amount')}</Text>
           <Text variant="title" color="primary">
-            {isPriced ? sayAmount({ net_g: toGrams(net_kg), price_per_kg, currency }) : '—'}
+            {priced ? sayAmount(priced) : '—'}
           </Text>
         </Row>
-        <PurchaseTerms form={form} />
-        {isPriced && producer_id && (
-          <LoanRepayment
-            sale={{ producer_id, net_g: toGrams(net_kg), price_per_kg, currency, date: date ?? today }}
-          />
-        )}
+        <PurchaseTerms form={form} unit={unit} net_kg={net_kg} />
+        {priced && producer_id && <LoanRepayment sale={{ producer_id, ...priced, date: date ?? today }} />}
         <CheckField form={form} name="paid" label={t('Paid now')} hint={t('The whole amount, in cash.')} />
       </Card>
       <Card>

@@ -3,22 +3,26 @@ import { doubtWeight, isUnusualPrice, type WeightDoubt } from '@trace/domain/buy
 import { priceFor } from '@trace/domain/money/prices';
 import { toGrams, toKg } from '@trace/domain/values/quantity';
 import { confirmFigure } from '~/features/ledger/weight-questions';
-import { formatMoney, formatQuantity } from '~/i18n/format';
+import { sayPrice } from '~/forms/units';
+import { formatMoney, formatQuantity, priceIn, shownUnit, type Measured } from '~/i18n/format';
 import { t } from '~/i18n/t';
 
 const COMPARED = 50;
 
-interface Weighing {
+interface Weighing extends Measured {
   commodity_id: string;
   gross_kg: number;
   net_kg: number;
 }
 
-function sayDoubt(doubt: WeightDoubt, { gross_kg, net_kg }: Weighing): string {
+function sayDoubt(doubt: WeightDoubt, weighing: Weighing): string {
+  const say = (kg: number): string => formatQuantity(toGrams(kg), shownUnit(weighing));
   if (doubt.kind === 'tare')
-    return t('The gross weight is {{gross}} kg, which leaves a lot for the bags.', { gross: gross_kg });
-  if (!doubt.usual_kg) return t('{{net}} kg is a lot for one delivery.', { net: net_kg });
-  return t('Recent purchases weigh about {{usual}} kg.', { usual: doubt.usual_kg });
+    return t('The gross weight is {{gross}}, which leaves a lot for the bags.', {
+      gross: say(weighing.gross_kg),
+    });
+  if (!doubt.usual_kg) return t('{{net}} is a lot for one delivery.', { net: say(weighing.net_kg) });
+  return t('Recent purchases weigh about {{usual}}.', { usual: say(doubt.usual_kg) });
 }
 
 /** Asks before an unusual weight is saved. A weight that the rules refuse gets their error instead. */
@@ -38,10 +42,12 @@ export async function confirmWeight(db: LocalDb, weighing: Weighing): Promise<bo
     net_kg,
     recent.map(({ net_g }) => toKg(net_g)),
   );
-  return !doubt || confirmFigure(formatQuantity(toGrams(net_kg)), sayDoubt(doubt, weighing));
+  return (
+    !doubt || confirmFigure(formatQuantity(toGrams(net_kg), shownUnit(weighing)), sayDoubt(doubt, weighing))
+  );
 }
 
-interface Deal {
+interface Deal extends Measured {
   id: string;
   commodity_id: string;
   grade?: string | null;
@@ -70,11 +76,11 @@ export async function confirmPrice(db: LocalDb, deal: Deal): Promise<boolean> {
     (expected.currency === deal.currency &&
       !isUnusualPrice(Number(deal.price_per_kg), Number(expected.price_per_kg)));
   if (isAsExpected) return true;
-  const price = formatMoney(expected.price_per_kg, expected.currency);
+  const price = sayPrice(expected.price_per_kg, expected.currency, deal);
   return confirmFigure(
-    formatMoney(deal.price_per_kg, deal.currency),
+    formatMoney(priceIn(shownUnit(deal), deal.price_per_kg), deal.currency),
     listed
-      ? t('The listed price is {{price}} per kg.', { price })
-      : t('The last price paid was {{price}} per kg.', { price }),
+      ? t('The listed price is {{price}}.', { price })
+      : t('The last price paid was {{price}}.', { price }),
   );
 }

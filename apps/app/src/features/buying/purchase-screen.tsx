@@ -12,11 +12,11 @@ import { ClaimBadges } from '~/features/ledger/claim-badges';
 import { LotLabel } from '~/features/ledger/lot-label';
 import { PrintLabelButton } from '~/features/ledger/lot-labels';
 import { selectLots, type LotRow } from '~/features/ledger/lot-rows';
-import { sayAmount, selectPurchases, type PurchaseRow } from '~/features/ledger/purchase-rows';
+import { sayAmount, sayNet, selectPurchases, type PurchaseRow } from '~/features/ledger/purchase-rows';
 import { PayBalance } from '~/features/money/balance-at-scale';
 import { SlipDialog } from '~/features/money/slip-dialog';
 import { receiptOf } from '~/features/money/slips';
-import { dotted, formatQuantity } from '~/i18n/format';
+import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { useIsJustShown } from '~/ui/double-tap';
@@ -46,11 +46,7 @@ function PurchaseSaved({ lot, purchase, onNext }: Saved & { onNext: () => void }
     <Screen kind="form" title={t('Purchase saved')} back="/purchases" primary={next}>
       {purchase && (
         <Notice tone="good" title={sayProducer(purchase.producer) ?? ''}>
-          {dotted(
-            formatQuantity(purchase.net_g),
-            sayAmount(purchase),
-            purchase.paid ? t('Paid') : t('Not paid yet'),
-          )}
+          {dotted(sayNet(purchase), sayAmount(purchase), purchase.paid ? t('Paid') : t('Not paid yet'))}
         </Notice>
       )}
       {purchase && !purchase.seller_name && <PayBalance {...purchase} />}

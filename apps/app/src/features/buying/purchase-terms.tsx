@@ -8,7 +8,7 @@ import { OpenAdvance } from '~/features/money/balance-at-scale';
 import { usePrices } from '~/features/money/queries';
 import { useCorrection } from '~/forms/correction';
 import type { Form } from '~/forms/use-form';
-import { formatMoney } from '~/i18n/format';
+import { formatMoney, priceIn, shownUnit, type Measured } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Notice } from '~/ui/status';
 
@@ -18,13 +18,20 @@ function hasTypedPrice(state: Form['state']): boolean {
 }
 
 /** On the purchase form: fills in the listed price, and warns of the floor, the estimate and an advance. */
-export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
+export function PurchaseTerms({
+  form: { state },
+  unit,
+  net_kg,
+}: {
+  form: Form;
+  unit: Measured;
+  net_kg: number;
+}): ReactNode {
   const deal = state.watch() as {
     producer_id: string;
     commodity_id: string;
     grade: string;
     date: string | null;
-    net_kg: number;
     price_per_kg: string;
     currency: string;
     paid: boolean;
@@ -66,12 +73,12 @@ export function PurchaseTerms({ form: { state } }: { form: Form }): ReactNode {
 
   return (
     <>
-      {isHeld && deal.commodity_id && <RemainingQuota {...deal} date={date} />}
+      {isHeld && deal.commodity_id && <RemainingQuota {...deal} net_kg={net_kg} date={date} />}
       {isHeld && <OpenAdvance {...deal} />}
       {deal.price_per_kg && missedFloor && (
         <Notice tone="warn">
           {t('This is below the floor of {{floor}}. A manager is told.', {
-            floor: formatMoney(missedFloor, deal.currency),
+            floor: formatMoney(priceIn(shownUnit(unit), missedFloor), deal.currency),
           })}
         </Notice>
       )}

@@ -6,8 +6,9 @@ import { useWorkplace } from '~/data/workplace';
 import { CommodityField, useUsualCommodity } from '~/features/base/fields';
 import { NumberField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
+import { weighedIn } from '~/forms/units';
 import { useCommandForm } from '~/forms/use-command-form';
-import { wholeKg } from '~/i18n/format';
+import { shownUnit, wholeKg } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Bars } from '~/ui/charts/bars';
@@ -23,7 +24,7 @@ function EstimateDialog({
   grown?: string;
   onClose: () => void;
 }): ReactNode {
-  const usual = useUsualCommodity();
+  const [usual, { commodity }] = [useUsualCommodity(), useWorkplace()];
   const form = useCommandForm({
     command: setEstimate,
     defaults: { producer_id, commodity_id: grown ?? usual },
@@ -36,7 +37,7 @@ function EstimateDialog({
         form={form}
         name="kg"
         label={t('Expected this season')}
-        suffix="kg"
+        {...weighedIn(commodity(form.state.watch('commodity_id') as string))}
         hint={t('What was bought this season already is counted against it too.')}
       />
     </FormDialog>
@@ -44,15 +45,24 @@ function EstimateDialog({
 }
 
 export function ProducerEstimates({ producerId }: { producerId: string }): ReactNode {
-  const [records, { can, liveCommodities }, date] = [useQuotaRecords(producerId), useWorkplace(), useToday()];
+  const [records, { can, commodities, liveCommodities }, date] = [
+    useQuotaRecords(producerId),
+    useWorkplace(),
+    useToday(),
+  ];
   const [isEditing, setEditing] = useState(false);
-  const bars = liveCommodities.flatMap(({ id, name }) => {
+  // Each crop once, whatever forms it is sold in.
+  const crops = commodities.filter(
+    ({ id, crop_id }) => !crop_id && liveCommodities.some((form) => (form.crop_id ?? form.id) === id),
+  );
+  const bars = crops.flatMap((crop) => {
+    const { id, name } = crop;
     const quota = records && quotaFrom(records, { commodity_id: id, date });
     if (!quota) return [];
     const { delivered_g } = quota;
     const figure = t('{{delivered}} of {{estimate}}', {
-      delivered: wholeKg(delivered_g),
-      estimate: wholeKg(quota.estimate_g),
+      delivered: wholeKg(delivered_g, shownUnit(crop)),
+      estimate: wholeKg(quota.estimate_g, shownUnit(crop)),
     });
     const color = delivered_g > quota.limit_g ? ('bad' as const) : undefined;
     return [

@@ -20,6 +20,7 @@ async function readQuotaRecords(db: LocalDb, producerId: string): Promise<QuotaR
     .where('deleted_at', 'is', null)
     .execute();
   return {
+    forms: await db.selectFrom('commodities').select(['id', 'crop_id', 'crop_factor']).execute(),
     seasons: await db.selectFrom('seasons').selectAll().execute(),
     rules: await db.selectFrom('harvest_rules').selectAll().execute(),
     estimates: await db.selectFrom('estimates').selectAll().where('producer_id', '=', producerId).execute(),

@@ -17,8 +17,9 @@ import {
 import { MeasureFields } from '~/features/ledger/measure-fields';
 import { confirmFigure } from '~/features/ledger/weight-questions';
 import { DraftNotice, FormFailure, NumberField, saveAction, TextField } from '~/forms/fields';
+import { weighedIn } from '~/forms/units';
 import { useCommandForm } from '~/forms/use-command-form';
-import { entryUnit, formatQuantity } from '~/i18n/format';
+import { formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
 import { Card } from '~/ui/card';
@@ -81,7 +82,7 @@ export function IntakeScreen(): ReactNode {
           form={form}
           name="qty"
           label={t('Quantity')}
-          suffix={entryUnit(commodity(form.state.watch('commodity_id') as string)?.unit)}
+          {...weighedIn(commodity(form.state.watch('commodity_id') as string))}
         />
         <GradeField form={form} />
         <MeasureFields form={form} />

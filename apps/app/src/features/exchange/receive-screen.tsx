@@ -16,8 +16,9 @@ import { selectShipments, shipmentItem, type ShipmentRow } from '~/features/ledg
 import { confirmArrival, sayGain } from '~/features/ledger/weight-questions';
 import { LotScanner } from '~/features/scanning/lot-scanner';
 import { DraftNotice, FormFailure, NumberField, saveAction, TextField } from '~/forms/fields';
+import { weighedIn } from '~/forms/units';
 import { useCommandForm } from '~/forms/use-command-form';
-import { dotted, entryUnit, formatQuantity } from '~/i18n/format';
+import { dotted, formatQuantity, shownUnit } from '~/i18n/format';
 import { sayProblem, t } from '~/i18n/t';
 import { newId } from '~/platform/ids';
 import { Card } from '~/ui/card';
@@ -55,10 +56,10 @@ const isWorthKeeping = ({ lot_code, qty, bags, moisture }: FieldValues): boolean
 
 function sayWeighed(lot: LotRow | undefined, qty: number | null | undefined): string | undefined {
   if (!lot || !qty) return undefined;
-  if (toGrams(qty) > lot.remaining_g) return sayGain(lot.remaining_g, lot.unit);
+  if (toGrams(qty) > lot.remaining_g) return sayGain(lot.remaining_g, shownUnit(lot));
   return t('{{sent}} was sent, and {{weighed}} was weighed.', {
-    sent: formatQuantity(lot.remaining_g, lot.unit),
-    weighed: formatQuantity(toGrams(qty), lot.unit),
+    sent: formatQuantity(lot.remaining_g, shownUnit(lot)),
+    weighed: formatQuantity(toGrams(qty), shownUnit(lot)),
   });
 }
 
@@ -97,7 +98,7 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
     async shouldSave({ lot_id, lot_code, qty }) {
       const bought = await findShipment(device.db, lot_id ?? lot_code);
       if (sent.current?.state === 'in_transit')
-        return confirmArrival(sent.current.remaining_g, qty, sent.current.unit);
+        return confirmArrival(sent.current.remaining_g, qty, shownUnit(sent.current));
       return bought?.state !== 'sent' || confirmArrival(bought.qty_g, qty, bought.unit);
     },
     remembers: ({ facility_id }) => ({ receiving_at: facility_id }),
@@ -198,7 +199,7 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
           name="qty"
           label={t('Weight on the scale')}
           optional
-          suffix={entryUnit((lot ?? shipment)?.unit)}
+          {...weighedIn(lot ?? shipment)}
           hint={t('A loss is written off. A gain is noted, and adds nothing.')}
         />
         <MeasureFields form={form} />

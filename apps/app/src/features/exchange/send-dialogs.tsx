@@ -8,9 +8,10 @@ import { useWorkplace, usualChoice } from '~/data/workplace';
 import { sayLotQuantity, type LotRow } from '~/features/ledger/lot-rows';
 import { NumberField, PickerField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
+import { weighedIn } from '~/forms/units';
 import { useCommandForm } from '~/forms/use-command-form';
 import type { Form } from '~/forms/use-form';
-import { entryUnit, formatQuantity } from '~/i18n/format';
+import { formatQuantity, shownUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { newId } from '~/platform/ids';
 import { namedOptions } from '~/ui/choice';
@@ -29,7 +30,7 @@ function PartField({ form, lot }: { form: Form; lot: LotRow }): ReactNode {
       name="qty"
       label={t('Only part of it')}
       optional
-      suffix={entryUnit(lot.unit)}
+      {...weighedIn(lot)}
       hint={t('The part becomes a new lot, with its own label.')}
     />
   );
@@ -44,7 +45,7 @@ function showPart({ new_lot_id }: { new_lot_id?: string | null }): void {
 
 function sayLeaving(form: Form, lot: LotRow): string {
   const qty = form.state.watch('qty') as number | null | undefined;
-  return qty ? formatQuantity(toGrams(qty), lot.unit) : sayLotQuantity(lot);
+  return qty ? formatQuantity(toGrams(qty), shownUnit(lot)) : sayLotQuantity(lot);
 }
 
 export function TransferDialog({ lot, onClose }: Props): ReactNode {

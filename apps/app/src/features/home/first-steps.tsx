@@ -25,7 +25,9 @@ import { useLocal } from '~/data/queries';
 import { remember, useWorkplace } from '~/data/workplace';
 import { CommodityEditor } from '~/features/base/commodity-editor';
 import { FacilityEditor } from '~/features/base/facility-editor';
+import { PresetDialog } from '~/features/processing/preset-dialog';
 import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { Icon } from '~/ui/icon';
 import { Item, type ItemProps } from '~/ui/item';
@@ -46,7 +48,7 @@ async function readHas(db: LocalDb): Promise<Has | undefined> {
 /** The way from an empty organization to its first traced lot, as far as the user's roles go. */
 function ToFirstLot({ has }: { has: Has }): ReactNode {
   const { can, hasFarms, facilities, commodities } = useWorkplace();
-  const [adding, setAdding] = useState<'facility' | 'commodity'>();
+  const [adding, setAdding] = useState<'facility' | 'commodity' | 'preset'>();
   const close = (): void => setAdding(undefined);
   const steps: (ItemProps & { isDone: boolean })[] = [
     can(facilityCommands.create) && {
@@ -115,8 +117,17 @@ function ToFirstLot({ has }: { has: Has }): ReactNode {
               <Item key={step.title} {...step} trailing={<Icon glyph={ChevronRight} size={18} />} />
             ),
           )}
+          {commodities.length === 0 && can(commodityCommands.create) && (
+            <Button
+              kind="quiet"
+              label={t('Start from a crop')}
+              icon={Sprout}
+              onPress={() => setAdding('preset')}
+            />
+          )}
         </Card>
       )}
+      {adding === 'preset' && <PresetDialog onClose={close} />}
       {adding === 'facility' && <FacilityEditor onClose={close} />}
       {adding === 'commodity' && <CommodityEditor onClose={close} />}
     </>

@@ -18,8 +18,9 @@ import { useWorkplace } from '~/data/workplace';
 import { NumberField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { ReasonDialog, type Reasoned } from '~/forms/reason-dialog';
+import { weighedIn } from '~/forms/units';
 import { useCommandForm } from '~/forms/use-command-form';
-import { dotted, entryUnit, formatDay, formatQuantity } from '~/i18n/format';
+import { dotted, formatDay, formatQuantity, shownUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { OptionsDialog } from '~/ui/picker';
@@ -50,7 +51,7 @@ function WriteOffDialog({ lot, onClose }: Props): ReactNode {
   const form = useCommandForm({
     command: writeOffLot,
     defaults: { lot_id: lot.id },
-    shouldSave: ({ qty }) => confirmWriteOff(lot.remaining_g, qty, lot.unit),
+    shouldSave: ({ qty }) => confirmWriteOff(lot.remaining_g, qty, shownUnit(lot)),
     onSaved: onClose,
   });
   return (
@@ -59,7 +60,7 @@ function WriteOffDialog({ lot, onClose }: Props): ReactNode {
         form={form}
         name="qty"
         label={t('Quantity lost')}
-        suffix={entryUnit(lot.unit)}
+        {...weighedIn(lot)}
         hint={t('{{quantity}} left', { quantity: sayLotQuantity(lot) })}
         autoFocus
       />
@@ -72,7 +73,7 @@ function ReceiptDialog({ lot, arrival, onClose }: Props & { arrival: Arrival }):
   const form = useCommandForm({
     command: correctReceipt,
     defaults: { lot_id: lot.id },
-    shouldSave: ({ qty }) => confirmArrival(arrival.sent_g, qty, lot.unit),
+    shouldSave: ({ qty }) => confirmArrival(arrival.sent_g, qty, shownUnit(lot)),
     onSaved: onClose,
   });
   return (
@@ -86,15 +87,15 @@ function ReceiptDialog({ lot, arrival, onClose }: Props & { arrival: Arrival }):
         form={form}
         name="qty"
         label={t('Weight on the scale')}
-        suffix={entryUnit(lot.unit)}
+        {...weighedIn(lot)}
         hint={t('{{sent}} was sent, and {{weighed}} was weighed.', {
-          sent: formatQuantity(arrival.sent_g, lot.unit),
-          weighed: formatQuantity(arrival.weighed_g, lot.unit),
+          sent: formatQuantity(arrival.sent_g, shownUnit(lot)),
+          weighed: formatQuantity(arrival.weighed_g, shownUnit(lot)),
         })}
         autoFocus
       />
       {toGrams(Number(form.state.watch('qty')) || 0) > arrival.sent_g && (
-        <Notice tone="warn">{sayGain(arrival.sent_g, lot.unit)}</Notice>
+        <Notice tone="warn">{sayGain(arrival.sent_g, shownUnit(lot))}</Notice>
       )}
       <TextField form={form} name="reason" label={t('Reason')} multiline />
     </FormDialog>
@@ -135,7 +136,7 @@ export function LotCorrections({ lot, worksHere }: { lot: LotRow; worksHere: boo
   const [arrival, writeOffs] = [lastArrival(lot, events), mayPutRight ? standingWriteOffs(events) : []];
   const undone = writeOffs.find(({ id }) => id === open);
   const sayWriteOff = ({ qty_g, at, note }: LotEvent): string =>
-    dotted(formatQuantity(qty_g, lot.unit), formatDay(at), note);
+    dotted(formatQuantity(qty_g, shownUnit(lot)), formatDay(at), note);
   const options = [
     mayPutRight && arrival && { value: 'receipt', label: t('Correct the received weight'), icon: Scale },
     ...writeOffs.map((event) => ({

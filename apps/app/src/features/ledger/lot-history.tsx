@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
-import { dotted, formatMoment, formatQuantity } from '~/i18n/format';
+import { dotted, formatMoment, formatQuantity, shownUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Item } from '~/ui/item';
@@ -27,7 +27,7 @@ export function LotHistory({ lot }: { lot: LotRow }): ReactNode {
       .execute(),
   );
   const quantity = (grams: number): ReactNode => (
-    <Text variant="strong">{formatQuantity(grams, lot.unit)}</Text>
+    <Text variant="strong">{formatQuantity(grams, shownUnit(lot))}</Text>
   );
   const hasOwnFirstEvent = lot.made_by === 'transform' || lot.made_by === 'receipt';
   const deliveryId =

@@ -4,13 +4,13 @@ import { weightOf } from '@trace/domain/ledger/weight';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { useLocal } from '~/data/queries';
 import { sayProducer } from '~/features/farms/producers/labels';
-import { dotted, formatQuantity } from '~/i18n/format';
+import { dotted, formatQuantity, shownUnit, type Measured } from '~/i18n/format';
 import type { ItemProps } from '~/ui/item';
 import { Badge, type StatusLook } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { LOT_STATE_LOOKS, ON_HOLD } from './labels';
 
-export interface LotRow extends Omit<Lot & LocalColumns, 'sources'> {
+export interface LotRow extends Omit<Lot & LocalColumns, 'sources'>, Omit<Measured, 'unit'> {
   commodity: string | null;
   facility: string | null;
   producer: string | null;
@@ -36,16 +36,31 @@ const COLUMNS = [
 const PRODUCER = sql<string | null>`coalesce(producers.name, case when lots.producer_id is not null
   then (select seller_name from purchases where purchases.lot_id = lots.id) end)`.as('producer');
 
-export type LotsQuery<Row = LotRow> = SelectQueryBuilder<Tables, 'lots' | 'producers' | 'commodities', Row>;
+const LOCAL_UNIT = ['local_units.symbol as unit_symbol', 'local_units.size as unit_kg'] as const;
+
+export type LotsQuery<Row = LotRow> = SelectQueryBuilder<
+  Tables,
+  'lots' | 'producers' | 'commodities' | 'local_units',
+  Row
+>;
 
 /** Lots with the names that they are shown by. */
 export function selectLots(db: LocalDb): LotsQuery {
   return db
     .selectFrom('lots')
     .leftJoin('commodities', 'commodities.id', 'lots.commodity_id')
+    .leftJoin('local_units', (join) =>
+      join.onRef('local_units.id', '=', 'commodities.local_unit_id').on('local_units.deleted_at', 'is', null),
+    )
     .leftJoin('facilities', 'facilities.id', 'lots.facility_id')
     .leftJoin('producers', 'producers.id', 'lots.producer_id')
-    .select([...COLUMNS, 'commodities.name as commodity', 'facilities.name as facility', PRODUCER])
+    .select([
+      ...COLUMNS,
+      'commodities.name as commodity',
+      'facilities.name as facility',
+      PRODUCER,
+      ...LOCAL_UNIT,
+    ])
     .select((lot) =>
       lot
         .selectFrom('products')
@@ -68,13 +83,18 @@ const IN_A_LINE = [
   'certified_share',
 ] as const;
 
-export type LotLine = Pick<LotRow, (typeof IN_A_LINE)[number] | 'commodity' | 'producer'>;
+export type LotLine = Pick<LotRow, (typeof IN_A_LINE)[number] | 'commodity' | 'producer' | keyof Measured>;
 
 /** Only what one line shows of each lot. Reading thousands takes as long as they have columns. */
 export const selectLotLines = (query: LotsQuery): LotsQuery<LotLine> =>
   query
     .clearSelect()
-    .select([...IN_A_LINE.map((name) => `lots.${name}` as const), 'commodities.name as commodity', PRODUCER]);
+    .select([
+      ...IN_A_LINE.map((name) => `lots.${name}` as const),
+      'commodities.name as commodity',
+      PRODUCER,
+      ...LOCAL_UNIT,
+    ]);
 
 export const useLot = (id: string | null | undefined): LotRow | null | undefined =>
   useLocal(['lot', id], (db) =>
@@ -88,7 +108,7 @@ export const useLot = (id: string | null | undefined): LotRow | null | undefined
       .executeTakeFirst(),
   );
 
-export const sayLotQuantity = (lot: LotLine): string => formatQuantity(weightOf(lot), lot.unit);
+export const sayLotQuantity = (lot: LotLine): string => formatQuantity(weightOf(lot), shownUnit(lot));
 
 /** For stock, being on hold matters more than how it came. */
 export const lookOf = (lot: LotRow): StatusLook =>

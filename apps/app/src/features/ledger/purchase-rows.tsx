@@ -1,9 +1,9 @@
 import type { LocalColumns, LocalDb, Tables } from '@trace/device/storage/tables';
 import type { Purchase } from '@trace/domain/ledger/records';
-import { amountFor } from '@trace/domain/values/money';
+import { costOf, type Priced } from '@trace/domain/money/account';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { sayProducer } from '~/features/farms/producers/labels';
-import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
+import { dotted, formatDay, formatMoney, formatQuantity, shownUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import type { ItemProps } from '~/ui/item';
 import { Text } from '~/ui/text';
@@ -31,19 +31,18 @@ export function selectPurchases(
 }
 
 /** Empty for a role that reads no prices. */
-export const sayAmount = ({
-  net_g,
-  price_per_kg,
-  currency,
-}: Pick<Purchase, 'net_g' | 'price_per_kg' | 'currency'>): string =>
-  price_per_kg ? formatMoney(amountFor(net_g, price_per_kg, currency), currency) : '';
+export const sayAmount = (purchase: Priced): string =>
+  purchase.price_per_kg ? formatMoney(costOf(purchase).toFixed(), purchase.currency) : '';
+
+/** In the unit that it was bought in. */
+export const sayNet = (purchase: Purchase): string => formatQuantity(purchase.net_g, shownUnit(purchase));
 
 export const purchaseItem = (purchase: PurchaseRow): ItemProps => ({
   title: sayProducer(purchase.producer) ?? '',
   detail: dotted(formatDay(purchase.date), purchase.lot_code),
   trailing: (
     <>
-      <Text variant="strong">{formatQuantity(purchase.net_g)}</Text>
+      <Text variant="strong">{sayNet(purchase)}</Text>
       <Text variant="small">{sayAmount(purchase)}</Text>
     </>
   ),

@@ -9,7 +9,7 @@ import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { dotted, formatQuantity } from '~/i18n/format';
+import { dotted, formatQuantity, shownUnit } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { exportRows, quantityCells } from '~/ui/exported';
@@ -90,7 +90,7 @@ export function StockScreen(): ReactNode {
                     trailing={
                       <>
                         <Text variant="strong">
-                          {formatQuantity(line.total_g, commodity(line.commodity_id)?.unit)}
+                          {formatQuantity(line.total_g, shownUnit(commodity(line.commodity_id)))}
                         </Text>
                         {line.is_coming ? <Badge {...LOT_STATE_LOOKS.in_transit} /> : null}
                         {line.is_held ? <Badge {...ON_HOLD} /> : null}

@@ -1,6 +1,6 @@
 import { isUnusualArrival, isUnusualWriteOff, isUnusualYield } from '@trace/domain/ledger/unusual-loss';
-import { toGrams, type Unit } from '@trace/domain/values/quantity';
-import { formatQuantity } from '~/i18n/format';
+import { toGrams } from '@trace/domain/values/quantity';
+import { formatQuantity, type ShownUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { confirm } from '~/ui/overlays';
 
@@ -15,7 +15,7 @@ export const confirmFigure = (figure: string, text: string): Promise<boolean> =>
   });
 
 /** Goods cannot grow on the road, or a claim would cover kilograms that nobody sold. */
-export const sayGain = (sent_g: number, unit: Unit): string =>
+export const sayGain = (sent_g: number, unit: ShownUnit): string =>
   t('Only {{sent}} was sent. A higher weight is noted, but adds nothing to the stock.', {
     sent: formatQuantity(sent_g, unit),
   });
@@ -23,7 +23,7 @@ export const sayGain = (sent_g: number, unit: Unit): string =>
 export async function confirmArrival(
   sent_g: number,
   qty: number | null | undefined,
-  unit: Unit,
+  unit: ShownUnit,
 ): Promise<boolean> {
   if (!qty || !isUnusualArrival(sent_g, toGrams(qty))) return true;
   const [sent, lost_g] = [formatQuantity(sent_g, unit), sent_g - toGrams(qty)];
@@ -38,7 +38,7 @@ export async function confirmArrival(
   );
 }
 
-export const confirmWriteOff = async (stock_g: number, qty: number, unit: Unit): Promise<boolean> =>
+export const confirmWriteOff = async (stock_g: number, qty: number, unit: ShownUnit): Promise<boolean> =>
   !isUnusualWriteOff(stock_g, toGrams(qty)) ||
   confirmFigure(
     formatQuantity(toGrams(qty), unit),

@@ -1,3 +1,4 @@
+import type { Scale } from '@trace/domain/values/local-unit';
 import type { ReactNode } from 'react';
 import { currencyOptions } from '~/features/base/labels';
 import { NumberField, PickerField } from '~/forms/fields';
@@ -9,14 +10,16 @@ export function MoneyFields({
   form,
   name = 'amount',
   label = t('Amount'),
+  scale,
 }: {
   form: Form;
   name?: string;
   label?: string;
+  scale?: Scale;
 }): ReactNode {
   return (
     <Grid min={130} gap={12}>
-      <NumberField form={form} name={name} label={label} exact />
+      <NumberField form={form} name={name} label={label} scale={scale} exact />
       <PickerField form={form} name="currency" label={t('Currency')} options={currencyOptions()} />
     </Grid>
   );

@@ -11,9 +11,11 @@ import { DayField } from '~/forms/day-field';
 import { NumberField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { RecordEditor, type EditorProps } from '~/forms/record-editor';
+import { pricedIn, priceLabel, sayPrice } from '~/forms/units';
 import { useArchivedLink } from '~/forms/use-archive';
 import { useCommandForm } from '~/forms/use-command-form';
-import { dotted, formatDay, formatMoney } from '~/i18n/format';
+import type { Form } from '~/forms/use-form';
+import { dotted, formatDay, type Measured } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { dateCell, exportRows, type Cells } from '~/ui/exported';
@@ -25,6 +27,8 @@ import { MoneyFields } from './money-fields';
 import { usePrices } from './queries';
 
 function PriceEditor(props: EditorProps<Price>): ReactNode {
+  const { commodity } = useWorkplace();
+  const goodsOf = (form: Form): Measured | undefined => commodity(form.state.watch('commodity_id') as string);
   const defaults = {
     commodity_id: useUsualCommodity(),
     currency: useWorkplace().org.currency,
@@ -44,10 +48,16 @@ function PriceEditor(props: EditorProps<Price>): ReactNode {
             <GradeField form={form} />
             <DayField form={form} name="valid_from" label={t('Valid from')} />
           </Grid>
-          <MoneyFields form={form} name="price_per_kg" label={t('Price per kg')} />
+          <MoneyFields
+            form={form}
+            name="price_per_kg"
+            label={priceLabel(goodsOf(form))}
+            scale={pricedIn(goodsOf(form))}
+          />
           <NumberField
             form={form}
             name="floor_per_kg"
+            scale={pricedIn(goodsOf(form))}
             label={t('Floor price')}
             hint={t('A purchase below it is flagged.')}
             optional
@@ -56,6 +66,7 @@ function PriceEditor(props: EditorProps<Price>): ReactNode {
           <NumberField
             form={form}
             name="reference_per_kg"
+            scale={pricedIn(goodsOf(form))}
             label={t('Reference price')}
             hint={t('What the income figures compare with, such as a living-income price.')}
             optional
@@ -95,7 +106,7 @@ function RuleDialog({
         label={t('Yield per hectare')}
         suffix="kg"
         optional
-        hint={t('It gives an estimate to each producer who has plots.')}
+        hint={t('It gives an estimate to each producer who has plots, for all forms of the crop.')}
       />
       <NumberField
         form={form}
@@ -148,7 +159,7 @@ export function PricesScreen(): ReactNode {
             detail={t('From {{day}}', { day: formatDay(price.valid_from) })}
             trailing={
               <Text variant="strong">
-                {t('{{price}} per kg', { price: formatMoney(price.price_per_kg, price.currency) })}
+                {sayPrice(price.price_per_kg, price.currency, commodity(price.commodity_id))}
               </Text>
             }
             onPress={() => setOpen({ price })}
@@ -157,15 +168,19 @@ export function PricesScreen(): ReactNode {
         {list?.length === 0 && <NoItems>{t('A listed price fills in each purchase.')}</NoItems>}
       </Card>
       <Card list title={t('Yields')}>
-        {liveCommodities.map((each) => (
-          <Item
-            key={each.id}
-            title={each.name}
-            detail={sayRule(ruleOf(each.id))}
-            opens
-            onPress={() => setOpen({ commodity: each })}
-          />
-        ))}
+        {liveCommodities
+          .filter(
+            ({ id, crop_id }) => !crop_id || ruleOf(id)?.yield_kg_per_ha || commodity(crop_id)?.deleted_at,
+          )
+          .map((each) => (
+            <Item
+              key={each.id}
+              title={each.name}
+              detail={sayRule(ruleOf(each.id))}
+              opens
+              onPress={() => setOpen({ commodity: each })}
+            />
+          ))}
       </Card>
       {open?.commodity ? (
         <RuleDialog commodity={open.commodity} rule={ruleOf(open.commodity.id)} onClose={close} />

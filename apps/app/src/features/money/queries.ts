@@ -1,6 +1,6 @@
 import type { LocalDb } from '@trace/device/storage/tables';
 import type { Purchase } from '@trace/domain/ledger/records';
-import { costOf } from '@trace/domain/money/account';
+import { costOf, type Priced } from '@trace/domain/money/account';
 import { repaymentDue, repayPercentOn } from '@trace/domain/money/loans';
 import type { Price } from '@trace/domain/money/records';
 import { useLocal } from '~/data/queries';
@@ -39,7 +39,7 @@ export interface Repayment {
   left: string;
 }
 
-export type Sale = Pick<Purchase, 'producer_id' | 'date' | 'net_g' | 'price_per_kg' | 'currency'>;
+export type Sale = Priced & Pick<Purchase, 'producer_id' | 'date'>;
 
 /** What the rule of the producer's loans withholds from a purchase that is being made, if anything. */
 export async function readRepayment(db: LocalDb, sale: Sale): Promise<Repayment | undefined> {

@@ -3,11 +3,22 @@ import type { LocalDb } from '@trace/device/storage/tables';
 import { grievanceUrl } from '@trace/domain/fair-work/grievance-url';
 import { costOf, exactly } from '@trace/domain/money/account';
 import { repayPercentOn } from '@trace/domain/money/loans';
+import { toGrams } from '@trace/domain/values/quantity';
 import { toString as drawQr } from 'qrcode';
 import { Share } from 'react-native';
 import { sayProducer } from '~/features/farms/producers/labels';
+import { weighingRows } from '~/features/ledger/weighing-rows';
 import { html, printHtml } from '~/features/printing/html';
-import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
+import { priceLabel } from '~/forms/units';
+import {
+  dotted,
+  formatBothWays,
+  formatDay,
+  formatMoney,
+  formatQuantity,
+  priceIn,
+  shownUnit,
+} from '~/i18n/format';
 import { translatorFor, type Translator } from '~/i18n/t';
 import { unsigned } from './labels';
 import { readStatement, settlementOf } from './statement';
@@ -77,6 +88,14 @@ export async function receiptOf(db: LocalDb, lotId: string): Promise<Slip> {
   ];
   const isHeard = public_url && staff.some(({ roles }) => roles.includes('case_worker'));
   const { repaid, deducted, cash } = settlementOf(await readStatement(db, purchase.producer_id), purchase);
+  const unit = shownUnit(purchase);
+  const bags = purchase.weighing?.bags.map(({ gross_kg }, index): [string, string] => [
+    t('Bag {{number}}', { number: index + 1 }),
+    formatQuantity(toGrams(gross_kg), unit, locale),
+  ]);
+  const gross: Slip['rows'] = bags
+    ? [...bags, ...weighingRows(purchase, { t, locale })]
+    : [[t('Gross weight'), formatQuantity(purchase.gross_g, unit, locale)]];
   const ifAny = (label: string, amount: string): Slip['rows'] =>
     Number(amount) > 0 ? [[label, formatMoney(amount, currency, locale)]] : [];
   return {
@@ -89,9 +108,9 @@ export async function receiptOf(db: LocalDb, lotId: string): Promise<Slip> {
       [t('Date'), formatDay(purchase.date, locale)],
       [t('Lot'), purchase.code],
       [t('Commodity'), dotted(purchase.commodity, purchase.grade)],
-      [t('Gross weight'), formatQuantity(purchase.gross_g, 'kg', locale)],
-      [t('Net weight'), formatQuantity(purchase.net_g, 'kg', locale)],
-      [t('Price per kg'), formatMoney(purchase.price_per_kg, currency, locale)],
+      ...gross,
+      [t('Net weight'), formatBothWays(purchase.net_g, unit, locale)],
+      [priceLabel(purchase, t), formatMoney(priceIn(unit, purchase.price_per_kg), currency, locale)],
       [t('Amount'), formatMoney(exactly(costOf(purchase), currency), currency, locale)],
       ...ifAny(
         t('Loan repayment, at {{percent}}% of each delivery', { percent: repayPercentOn(lent, purchase) }),

@@ -5,7 +5,7 @@ import type { Purchase } from '@trace/domain/ledger/records';
 import { costOf, effectOf, exactly, total } from '@trace/domain/money/account';
 import type { Payment } from '@trace/domain/money/records';
 import { compareKeys } from '@trace/domain/values/order';
-import { dotted, formatQuantity } from '~/i18n/format';
+import { dotted, formatQuantity, shownUnit } from '~/i18n/format';
 import { msg } from '~/i18n/t';
 import { PAYMENT_KIND_LABELS } from './labels';
 
@@ -60,7 +60,7 @@ export async function readStatement(db: LocalDb, producerId: string, locale?: st
       ...purchase,
       entry: undefined,
       label: msg('Purchase'),
-      detail: formatQuantity(purchase.net_g, 'kg', locale),
+      detail: formatQuantity(purchase.net_g, shownUnit(purchase), locale),
       amount: exactly(costOf(purchase), purchase.currency),
     })),
     ...entries.map((entry) => ({

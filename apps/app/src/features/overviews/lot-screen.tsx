@@ -31,7 +31,7 @@ import { lookOf, sayLotQuantity, useLot, type LotRow } from '~/features/ledger/l
 import { sayMeasures } from '~/features/ledger/measure-fields';
 import { useAreClaimsSettled } from '~/features/ledger/settled';
 import { Downstream, Upstream } from '~/features/ledger/trace/trace-views';
-import { dotted, formatDay, formatQuantity, formatShare } from '~/i18n/format';
+import { dotted, formatBothWays, formatDay, formatQuantity, formatShare, shownUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
@@ -61,11 +61,11 @@ function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): React
       {isPhone && claims}
       <Facts
         facts={[
-          [t('Remaining'), formatQuantity(lot.remaining_g, lot.unit)],
-          [t('Started with'), formatQuantity(lot.qty_g, lot.unit)],
+          [t('Remaining'), formatBothWays(lot.remaining_g, shownUnit(lot))],
+          [t('Started with'), formatQuantity(lot.qty_g, shownUnit(lot))],
           [
             t('Last weighed'),
-            lot.last_g !== null && lot.state !== 'dispatched' && formatQuantity(lot.last_g, lot.unit),
+            lot.last_g !== null && lot.state !== 'dispatched' && formatQuantity(lot.last_g, shownUnit(lot)),
           ],
           [t('Dispatched'), lot.state === 'dispatched' && sayLotQuantity(lot)],
           [t('Certified share'), isSettled && formatShare(lot.certified_share)],

@@ -19,7 +19,7 @@ import { Photo } from '~/features/photos/photo';
 import { FarmPlan, PlotYields } from '~/features/projects/farm-plan';
 import { SubjectSubmissions } from '~/features/surveys/subject-submissions';
 import { useRestore } from '~/forms/use-archive';
-import { dotted, formatDay, formatHectares, formatNumber } from '~/i18n/format';
+import { dotted, formatArea, formatDay, formatHectares, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
@@ -30,7 +30,7 @@ import { Notice } from '~/ui/status';
 
 function PlotPage({ plot }: { plot: Plot & LocalColumns }): ReactNode {
   const custom = useCustomFacts('plots', plot.custom);
-  const [{ can, commodity }, producer] = [useWorkplace(), useProducer(plot.producer_id)];
+  const [{ can, commodity, areaUnit }, producer] = [useWorkplace(), useProducer(plot.producer_id)];
   const [neighbours, onView] = usePlotsInView(plot.id);
   const shown = useMemo(() => [{ id: plot.id, geometry: plot.geometry }], [plot]);
   const title = plot.ref ?? t('Plot');
@@ -66,7 +66,10 @@ function PlotPage({ plot }: { plot: Plot & LocalColumns }): ReactNode {
         <OutsideCountry geometry={plot.geometry} producerId={plot.producer_id} />
         <Facts
           facts={[
-            [plot.area_declared ? t('Declared area') : t('Measured area'), formatHectares(plot.area_ha)],
+            [
+              plot.area_declared ? t('Declared area') : t('Measured area'),
+              dotted(areaUnit && formatArea(plot.area_ha, areaUnit), formatHectares(plot.area_ha)),
+            ],
             [t('Commodity'), commodity(plot.commodity_id)?.name],
             [t('Planting year'), plot.planting_year],
             [t('Trees'), plot.trees !== null && formatNumber(plot.trees)],

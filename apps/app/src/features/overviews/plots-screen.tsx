@@ -15,7 +15,7 @@ import { useSectionFilter } from '~/features/base/section-filter';
 import { PlotShape } from '~/features/farms/plots/plot-shape';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { useArchivedLink } from '~/forms/use-archive';
-import { dotted, formatHectares } from '~/i18n/format';
+import { dotted, formatArea } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { namedOptions } from '~/ui/choice';
 import { Row } from '~/ui/layout';
@@ -32,7 +32,7 @@ const SORTS = {
 } as const;
 
 export function PlotsScreen(): ReactNode {
-  const [{ can, commodity, liveCommodities }, params] = [useWorkplace(), useListParams('ref')];
+  const [{ can, commodity, liveCommodities, areaUnit }, params] = [useWorkplace(), useListParams('ref')];
   const { q, commodity: commodityId } = params.values;
   const archived = useArchivedLink(plots);
   const section = useSectionFilter(params);
@@ -71,7 +71,7 @@ export function PlotsScreen(): ReactNode {
       count={(total) =>
         dotted(
           plural(total, '{{count}} plot', '{{count}} plots'),
-          !params.isFiltered && Boolean(all?.ha) && formatHectares(all?.ha ?? 0),
+          !params.isFiltered && Boolean(all?.ha) && formatArea(all?.ha ?? 0, areaUnit),
         )
       }
       primary={can(plotCommands.create) && { label: t('Map a plot'), icon: Plus, href: '/plots/editor' }}
@@ -111,7 +111,7 @@ export function PlotsScreen(): ReactNode {
           sort: 'area',
           width: 90,
           isFigure: true,
-          cell: (row) => formatHectares(row.area_ha),
+          cell: (row) => formatArea(row.area_ha, areaUnit),
         },
         { title: t('Planted'), sort: 'planted', width: 80, isFigure: true, cell: (row) => row.planting_year },
       ]}
@@ -119,7 +119,7 @@ export function PlotsScreen(): ReactNode {
         title: row.ref ?? t('Plot'),
         detail: sayProducer(row.producer),
         leading: <PlotShape geometry={row.geometry} />,
-        trailing: <Text>{formatHectares(row.area_ha)}</Text>,
+        trailing: <Text>{formatArea(row.area_ha, areaUnit)}</Text>,
       })}
       empty={{
         icon: LandPlot,

@@ -9,8 +9,8 @@ import { useWorkplace } from '~/data/workplace';
 import { useCustomFilters } from '~/features/base/custom-fields/filters';
 import { useSectionFilter } from '~/features/base/section-filter';
 import { sayProducer } from '~/features/farms/producers/labels';
-import { purchaseItem, sayAmount, selectPurchases } from '~/features/ledger/purchase-rows';
-import { formatDay, formatQuantity } from '~/i18n/format';
+import { purchaseItem, sayAmount, sayNet, selectPurchases } from '~/features/ledger/purchase-rows';
+import { formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { namedOptions } from '~/ui/choice';
 import { sortColumn, useListParams } from '~/ui/list-params';
@@ -70,7 +70,7 @@ export function PurchasesScreen(): ReactNode {
           sort: 'net',
           width: 100,
           isFigure: true,
-          cell: (row) => formatQuantity(row.net_g),
+          cell: sayNet,
         },
         { title: t('Amount'), width: 120, isFigure: true, cell: sayAmount },
         { title: t('Paid'), width: 50, cell: (row) => (row.paid ? t('Yes') : t('No')) },

@@ -9,8 +9,9 @@ import { sayProducer } from '~/features/farms/producers/labels';
 import { sayLotQuantity, type LotLine } from '~/features/ledger/lot-rows';
 import { MeasureFields } from '~/features/ledger/measure-fields';
 import { CheckField, NumberField, useField } from '~/forms/fields';
+import { weighedIn } from '~/forms/units';
 import type { Form } from '~/forms/use-form';
-import { dotted, entryUnit } from '~/i18n/format';
+import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { newId } from '~/platform/ids';
 import { Button, IconButton } from '~/ui/button';
@@ -75,7 +76,7 @@ export function InputLines({
                 form={form}
                 name={`inputs.${index}.qty`}
                 label={t('Quantity from {{code}}', { code: lot?.code })}
-                suffix={entryUnit(lot?.unit)}
+                {...weighedIn(lot)}
               />
             </View>
           </Row>
@@ -130,7 +131,7 @@ export function OutputLines({ form }: { form: Form }): ReactNode {
                 form={form}
                 name={`outputs.${index}.qty`}
                 label={t('Output quantity')}
-                suffix={entryUnit(commodity(line.commodity_id)?.unit)}
+                {...weighedIn(commodity(line.commodity_id))}
               />
               <GradeField form={form} at={`outputs.${index}.`} />
             </Grid>

@@ -1,3 +1,4 @@
+import { cropFactorAmong, kinOf } from '@trace/domain/base/crops/forms';
 import { seasonOn } from '@trace/domain/base/seasons/periods';
 import type { Plot } from '@trace/domain/farms/plots/records';
 import { farmActionCommands } from '@trace/domain/projects/farm-plan';
@@ -111,8 +112,12 @@ export function FarmPlan({ producerId, plotId }: { producerId: string; plotId?: 
 /** A purchase that names no plot is spread over the producer's plots of that crop, by their areas. */
 export function PlotYields({ plot }: { plot: Plot }): ReactNode {
   const { id, producer_id, commodity_id, area_ha } = plot;
-  const yields = useLocal(['plot yields', id, area_ha], async (db) => {
-    const ofHarvest = sql<boolean>`producer_id = ${producer_id} and commodity_id = ${commodity_id} and deleted_at is null`;
+  const { commodities } = useWorkplace();
+  const kin = kinOf(commodities, commodity_id);
+  const inFormGrown = (formId: string): number =>
+    cropFactorAmong(commodities, formId) / cropFactorAmong(commodities, commodity_id);
+  const yields = useLocal(['plot yields', id, area_ha, kin, kin.map(inFormGrown)], async (db) => {
+    const ofHarvest = sql<boolean>`producer_id = ${producer_id} and commodity_id in (${sql.join(kin)}) and deleted_at is null`;
     const calendar = await db.selectFrom('seasons').selectAll().execute();
     const farm_ha = sum(
       await db.selectFrom('plots').select('area_ha').where(ofHarvest).execute(),
@@ -121,7 +126,7 @@ export function PlotYields({ plot }: { plot: Plot }): ReactNode {
     const bySeason = new Map<string, number>();
     for (const bought of await db
       .selectFrom('purchases')
-      .select(['date', 'net_g', 'plot_id'])
+      .select(['date', 'net_g', 'plot_id', 'commodity_id'])
       .where(ofHarvest)
       .orderBy('date')
       .execute()) {
@@ -129,7 +134,8 @@ export function PlotYields({ plot }: { plot: Plot }): ReactNode {
       const { name } = seasonOn(calendar, bought.date);
       bySeason.set(
         name,
-        (bySeason.get(name) ?? 0) + toKg(bought.net_g) / (bought.plot_id ? area_ha : farm_ha),
+        (bySeason.get(name) ?? 0) +
+          (toKg(bought.net_g) * inFormGrown(bought.commodity_id)) / (bought.plot_id ? area_ha : farm_ha),
       );
     }
     return [...bySeason].filter(([, kg]) => Number.isFinite(kg));

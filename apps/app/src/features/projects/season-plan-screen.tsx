@@ -1,4 +1,5 @@
 import type { LocalDb } from '@trace/device/storage/tables';
+import { cropFactorAmong, kinOf } from '@trace/domain/base/crops/forms';
 import {
   periodsOffered,
   periodWithKey,
@@ -7,6 +8,7 @@ import {
   type Period,
 } from '@trace/domain/base/seasons/periods';
 import type { Season } from '@trace/domain/base/seasons/records';
+import { ruleOfCrop } from '@trace/domain/claims/quota';
 import { priceFor } from '@trace/domain/money/prices';
 import {
   planSeason,
@@ -72,12 +74,19 @@ async function readOutlook(
         db,
       )
     ).rows;
-  const own = sql`producer_id = producers.id and commodity_id = ${commodityId}`;
+  const forms = await db.selectFrom('commodities').selectAll().execute();
+  const rule = ruleOfCrop(
+    { forms, rules: await db.selectFrom('harvest_rules').selectAll().execute() },
+    commodityId,
+  );
+  const factor = cropFactorAmong(forms, commodityId);
+  const own = sql`producer_id = producers.id and commodity_id in (${sql.join(kinOf(forms, commodityId))})`;
   const { rows: expected } = await sql<Outlook['expected'][number]>`
     select section_id, total(coalesce(
-      (select harvest_g / 1000.0 from estimates where ${own} and season = ${season.key}),
+      (select min(harvest_g * crop_factor) / 1000.0 / ${factor} from estimates join commodities on commodities.id = commodity_id
+        where ${own} and season = ${season.key} and estimates.deleted_at is null),
       (select sum(area_ha) from plots where ${own} and deleted_at is null)
-        * (select yield_kg_per_ha from harvest_rules where commodity_id = ${commodityId}),
+        * ${rule?.yield_kg_per_ha ? rule.yield_kg_per_ha / factor : null},
       (select total(net_g) / 1000 from purchases where producer_id = producers.id and ${bought(before)}))) as kg
     from producers where deleted_at is null and status <> 'suspended' group by 1 having kg > 0`.execute(db);
   return { expected, lastSeason: await delivered(before), thisSeason: await delivered(season) };

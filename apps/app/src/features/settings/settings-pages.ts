@@ -12,6 +12,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import Ruler from 'lucide-react-native/icons/ruler';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Tag from 'lucide-react-native/icons/tag';
@@ -86,6 +87,13 @@ export const SETTINGS_PAGES = {
     },
   ],
   working: [
+    {
+      href: '/settings/units',
+      icon: Ruler,
+      title: msg('Local units'),
+      detail: msg('Quintals, bags or manzanas, at your own sizes'),
+      isFor: ({ can }) => can(updateOrganization),
+    },
     {
       href: '/settings/seasons',
       icon: CalendarRange,

@@ -1,7 +1,13 @@
 import { LANGUAGE_NAMES } from '@trace/domain/locales/languages';
 import { SCHEME_NAMES } from '@trace/domain/standards/schemes';
 import { HOST_LABELS, KIND_LABELS as CUSTOM_KIND_LABELS } from '~/features/base/custom-fields/labels';
-import { FACILITY_KIND_LOOKS, MODULE_WORDS, ROLE_LABELS, UNIT_LABELS } from '~/features/base/labels';
+import {
+  FACILITY_KIND_LOOKS,
+  MEASURED_LABELS,
+  MODULE_WORDS,
+  ROLE_LABELS,
+  UNIT_LABELS,
+} from '~/features/base/labels';
 import { SCREENING_LOOKS } from '~/features/eudr/labels';
 import {
   CASE_KIND_LABELS,
@@ -54,6 +60,11 @@ export const FIELD_LABELS: Record<string, string> = {
   is_clear: msg('The harm was not found again'),
   'case.add_step text': msg('What was done or found'),
   repayment: msg('Loan repayment'),
+  'purchase bags': msg('Bags'),
+  'purchase moisture': msg('Moisture'),
+  tare_kg: msg('Tare of a bag'),
+  dry_moisture: msg('Agreed moisture'),
+  quality_percent: msg('Deduction for defects'),
   agent_id: msg('Agent'),
   answers: msg('Answers'),
   also: msg('Standards'),
@@ -171,6 +182,7 @@ export const CHOICE_WORDS: Record<string, Parameters<typeof optionsOf>[0]> = {
   gender: GENDER_LABELS,
   kind: { ...FACILITY_KIND_LOOKS, ...PAYMENT_KIND_LABELS, ...RESOURCE_KIND_LABELS },
   language: LANGUAGE_NAMES,
+  measures: MEASURED_LABELS,
   method: METHOD_LABELS,
   modules: Object.fromEntries(Object.entries(MODULE_WORDS).map(([module, [label]]) => [module, label])),
   'project state': PROJECT_LOOKS,

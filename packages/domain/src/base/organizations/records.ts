@@ -91,6 +91,23 @@ export const commodities = defineRecord({
     ),
     /** The customs code of the goods, in digits. It says whether the EU's deforestation regulation covers them. */
     hs_code: open(optional(column.text), msg('HS code'), hsCodeInput.nullish()),
+    /** What it is made from or dried to, such as cherry for parchment. Plots and estimates of either hold for both. */
+    form_of: open(optional(column.id), msg('A form of'), input.id.nullish()),
+    crop_kg_per_kg: open(
+      optional(column.real),
+      msg('Kilograms behind one of this'),
+      z
+        .number()
+        .min(0.001)
+        .max(1000)
+        .nullish()
+        .describe('The kg of `form_of` behind 1 kg of this commodity.'),
+    ),
+    /** Where its steps of `form_of` end, and their factors multiplied. Null for a crop itself. */
+    crop_id: open(optional(column.id)),
+    crop_factor: open(withDefault(column.real, 1)),
+    /** What it is weighed and priced in on screens and receipts, if not in kilograms. */
+    local_unit_id: open(optional(column.id), msg('Weighed in'), input.id.nullish()),
   },
   isEvidence: true,
   readers: ROLES,

@@ -53,7 +53,9 @@ function isAffected(source: Source, id: string | null): RawBuilder<boolean> {
   const first = {
     lot: sql`select ${id}`,
     producer: sql`select id from lots where producer_id = ${id}`,
-    plot: sql`select lot_id from purchases where plot_id = ${id} or (plot_id is null and (producer_id, commodity_id) = (select producer_id, commodity_id from plots where id = ${id}))`,
+    plot: sql`select lot_id from purchases where plot_id = ${id} or (plot_id is null and (producer_id, commodity_id) in (
+      select producer_id, kin.id from plots join commodities form on form.id = commodity_id
+      join commodities kin on coalesce(kin.crop_id, kin.id) = coalesce(form.crop_id, form.id) where plots.id = ${id}))`,
   }[source];
   return sql`lots.state <> 'reversed' and lots.id in (${selectLotsAhead(first)})`;
 }

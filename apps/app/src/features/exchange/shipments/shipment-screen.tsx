@@ -29,8 +29,9 @@ import { confirmArrival } from '~/features/ledger/weight-questions';
 import { NumberField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { ReasonDialog } from '~/forms/reason-dialog';
+import { weighedIn } from '~/forms/units';
 import { useCommandForm } from '~/forms/use-command-form';
-import { dotted, entryUnit, formatMoment, formatQuantity } from '~/i18n/format';
+import { dotted, formatMoment, formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
 import { Card } from '~/ui/card';
@@ -59,7 +60,7 @@ function AcceptDialog({ shipment, onClose }: Props): ReactNode {
     remembers: ({ facility_id }) => ({ receiving_at: facility_id }),
     onSaved: onClose,
   });
-  const { unit } = commodity(form.state.watch('commodity_id') as string | undefined) ?? shipment;
+  const goods = commodity(form.state.watch('commodity_id') as string | undefined) ?? shipment;
   return (
     <FormDialog
       form={form}
@@ -73,7 +74,7 @@ function AcceptDialog({ shipment, onClose }: Props): ReactNode {
         name="qty"
         label={t('Weight on the scale')}
         optional
-        suffix={entryUnit(unit)}
+        {...weighedIn(goods)}
         hint={t('{{quantity}} was sent. The seller sees any difference.', {
           quantity: formatQuantity(shipment.qty_g, shipment.unit),
         })}

@@ -1,19 +1,23 @@
+import { kinOf } from '@trace/domain/base/crops/forms';
 import { useLocal } from '~/data/queries';
-import { dotted, formatHectares } from '~/i18n/format';
+import { useWorkplace } from '~/data/workplace';
+import { dotted, formatArea } from '~/i18n/format';
 import type { Option } from '~/ui/choice';
 
 export function usePlotOptions(producerId: string | null | undefined, commodityId?: string | null): Option[] {
-  const plots = useLocal(['plot options', producerId, commodityId], (db) =>
+  const { commodities, areaUnit } = useWorkplace();
+  const kin = kinOf(commodities, commodityId ?? '');
+  const plots = useLocal(['plot options', producerId, kin], (db) =>
     db
       .selectFrom('plots')
       .select(['id', 'ref', 'area_ha'])
       .where('producer_id', '=', producerId ?? '')
       .where('deleted_at', 'is', null)
-      .where('commodity_id', '=', commodityId ?? '')
+      .where('commodity_id', 'in', kin)
       .execute(),
   );
   return (plots ?? []).map(({ id, ref, area_ha }) => ({
     value: id,
-    label: dotted(ref, formatHectares(area_ha)),
+    label: dotted(ref, formatArea(area_ha, areaUnit)),
   }));
 }

@@ -7,7 +7,7 @@ import { useWorkplace } from '~/data/workplace';
 import { facilityMarkers } from '~/features/map/facility-markers';
 import { MapView } from '~/features/map/map-view';
 import type { MapPlot } from '~/features/map/scene';
-import { dotted, formatHectares } from '~/i18n/format';
+import { dotted, formatArea } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Item } from '~/ui/item';
@@ -30,6 +30,7 @@ async function readCentres(db: LocalDb): Promise<MapPlot[]> {
 }
 
 function ChosenPlot({ id }: { id: string }): ReactNode {
+  const { areaUnit } = useWorkplace();
   const plot = usePlot(id);
   const producer = useProducer(plot?.producer_id);
   return (
@@ -38,7 +39,7 @@ function ChosenPlot({ id }: { id: string }): ReactNode {
         <Card list>
           <Item
             title={plot.ref ?? t('Plot')}
-            detail={dotted(producer?.name, formatHectares(plot.area_ha))}
+            detail={dotted(producer?.name, formatArea(plot.area_ha, areaUnit))}
             leading={<PlotShape geometry={plot.geometry} />}
             href={`/plots/${id}`}
           />

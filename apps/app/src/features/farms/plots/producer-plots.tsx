@@ -3,13 +3,13 @@ import type { Producer } from '@trace/domain/farms/producers/records';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { dotted, formatHectares } from '~/i18n/format';
+import { dotted, formatArea } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
 import { PlotShape } from './plot-shape';
 
 export function ProducerPlots({ producer: { id, deleted_at } }: { producer: Producer }): ReactNode {
-  const { can, commodity } = useWorkplace();
+  const { can, commodity, areaUnit } = useWorkplace();
   const listing = useListing(
     ['producer plots', id],
     (db) =>
@@ -32,7 +32,7 @@ export function ProducerPlots({ producer: { id, deleted_at } }: { producer: Prod
       records="plots"
       item={(plot) => ({
         title: plot.ref ?? t('Plot'),
-        detail: dotted(formatHectares(plot.area_ha), commodity(plot.commodity_id)?.name),
+        detail: dotted(formatArea(plot.area_ha, areaUnit), commodity(plot.commodity_id)?.name),
         leading: <PlotShape geometry={plot.geometry} />,
         href: `/plots/${plot.id}`,
       })}

@@ -28,6 +28,7 @@ import { Text } from '~/ui/text';
 import { useLayout } from '~/ui/theme';
 import { OutsideCountry } from '../outside-country';
 import { usePlotsInView, useVillages } from '../queries';
+import { areaIn } from '~/forms/units';
 import { CoordinateEntry } from './coordinate-entry';
 import { GPS_TROUBLES } from './gps-trouble';
 import { Overlaps } from './overlaps';
@@ -58,7 +59,7 @@ const ACCURACY_LIMITS_M = [3, 5, 10, 15, 20, 30, 50];
 export function Mapper({ form, plotId }: { form: Form; plotId?: string }): ReactNode {
   useKeepAwake();
   const [device, { isWide }, { height }] = [useDevice(), useLayout(), useWindowDimensions()];
-  const { liveFacilities } = useWorkplace();
+  const { liveFacilities, areaUnit } = useWorkplace();
   const landmarks = useMemo(() => facilityMarkers(liveFacilities), [liveFacilities]);
   const method = form.state.watch('method') as Method;
   // A reopened walk waits for a tap, since its mapper may be far from the plot by then.
@@ -233,7 +234,7 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
         (isTyping || gps.trouble) && <CoordinateEntry within={form} onEnter={addAndShow} />
       )}
       {(method === 'point' || geometry.type === 'Point') && (
-        <NumberField form={form} name="area_ha" label={t('Declared area')} suffix="ha" />
+        <NumberField form={form} name="area_ha" label={t('Declared area')} {...areaIn(areaUnit)} />
       )}
       {method !== 'tap' && !gps.trouble && (
         <Picker

@@ -1,6 +1,7 @@
 import { isAccurate } from '@trace/domain/farms/plots/walk';
 import type { ReactNode } from 'react';
-import { formatHectares, formatNumber } from '~/i18n/format';
+import { useWorkplace } from '~/data/workplace';
+import { formatArea, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Column, Row } from '~/ui/layout';
 import { Text } from '~/ui/text';
@@ -35,11 +36,12 @@ export function Readings({
   sketch: SketchEditor;
   gps: Gps;
 }): ReactNode {
+  const { areaUnit } = useWorkplace();
   return (
     <Row wrap justify="space-between" gap={16}>
       <Reading
         label={t('Area')}
-        value={hectares === undefined ? undefined : formatHectares(hectares)}
+        value={hectares === undefined ? undefined : formatArea(hectares, areaUnit)}
         color="primary"
       />
       <Reading label={t('Points')} value={formatNumber(corners.length)} />
