@@ -39,7 +39,7 @@ test('parchment counts against a plot of cherry, also when it is made a form of 
   const { coop, api, parchment, producer_id, link } = await station();
   const lot = await coop.buy(producer_id, 5000, { commodity_id: parchment });
   const plotsBehind = async () => (await api.get(`/api/lots/${lot}/chain`)).plots.length;
-  const flaws = async () => (await api.get('')).flaws.map(({ kind }: any) => kind);
+  const flaws = async () => (await api.get('/api/eudr/plots')).flaws.map(({ kind }: any) => kind);
   expect([await sharesOf(coop, lot), await plotsBehind(), await flaws()]).toEqual([
     [1],
     0,

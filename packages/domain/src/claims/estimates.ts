@@ -24,7 +24,7 @@ export const setEstimate = defineCommand({
   }),
   roles: ['ims_manager'],
   module: 'payments',
-  reads: ({ producer_id, commodity_id }, view) => [
+  reads: ({ producer_id }, view) => [
     view.get(producers, producer_id),
     view.all(commodities),
     view.all(seasons),
