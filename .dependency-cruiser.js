@@ -1,5 +1,15 @@
 // Imports point one way: down these lists, which name the lowest folder first. See docs/architecture.md.
-const TRADE = ['standings', 'ledger', 'claims', 'processing', 'money', 'buying', 'exchange'];
+const TRADE = [
+  'standings',
+  'ledger',
+  'claims',
+  'processing',
+  'money',
+  'buying',
+  'exchange',
+  'goods',
+  'credits',
+];
 const REGISTER = ['base', 'farms', 'forms', 'surveys', 'standards', 'inspections'];
 
 const LAYERS = {

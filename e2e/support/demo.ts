@@ -34,9 +34,21 @@ export type Demo = Awaited<ReturnType<typeof startDemo>>;
 /** Gives the cooperative the kinds of record that the demo has only elsewhere, or not at all. */
 export async function addMissingRecords(demo: Demo) {
   const { api } = await demo.as('admin');
-  const { id: lot_id, facility_id } = (await api.list('lots')).find(
-    ({ state, remaining }) => state !== 'in_transit' && remaining > 1,
-  );
+  const {
+    id: lot_id,
+    facility_id,
+    commodity_id,
+  } = (await api.list('lots')).find(({ state, remaining }) => state !== 'in_transit' && remaining > 2);
+  const ingredients = [{ commodity_id, percent: 100 }];
+  const recipe_id = await api.create('recipe', { commodity_id, ingredients, piece_kg: 0.1, per_case: 5 });
+  await api.apply('lot.pack', {
+    lot_id: newId(),
+    facility_id,
+    recipe_id,
+    inputs: [{ lot_id, qty: 1 }],
+    pieces: 10,
+    batch: 'B1',
+  });
   const process_type_id = await api.create('process_type', { name: 'Sorting', min_yield: 0.9, max_yield: 1 });
   await api.apply('process.open', {
     id: newId(),

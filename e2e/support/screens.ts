@@ -28,6 +28,8 @@ export const ROUTES_BY_ROLE = Map.groupBy(
 export async function addressOf(demo: Pick<Demo, 'as'>, route: string, chosen: Record<string, string> = {}) {
   if (!route.includes('[')) return route;
   const { api } = await demo.as(route.startsWith('/cases') ? 'case_worker' : 'admin');
+  if (route.startsWith('/batches'))
+    return `/batches/${(await api.list('lots')).find(({ batch }) => batch).id}`;
   const records = /(\w+)\/\[id\]/.exec(
     route.replace('[org]/[id]', 'producers/[id]').replace('sites', 'facilities'),
   )?.[1];

@@ -2,6 +2,7 @@ import type { Dice } from '../dice.ts';
 import { INSPECTION_ACTIONS, STANDARD_ACTIONS } from './certification.ts';
 import { FAIR_WORK_ACTIONS } from './fair-work.ts';
 import { FORM_ACTIONS } from './forms.ts';
+import { GOODS_ACTIONS } from './goods.ts';
 import { IMPORT_ACTIONS } from './imports.ts';
 import { LOT_ACTIONS } from './lots.ts';
 import { MISTAKE_ACTIONS } from './mistakes.ts';
@@ -25,6 +26,7 @@ const THEMES = [
   IMPORT_ACTIONS,
   FAIR_WORK_ACTIONS,
   FORM_ACTIONS,
+  GOODS_ACTIONS,
 ];
 
 export const ACTIONS: Actions = Object.assign({}, LOT_ACTIONS, ...THEMES);

@@ -11,6 +11,8 @@ export const NEEDS: Record<string, string[]> = {
   'process.feed': ['purchase.record', 'purchase.record', 'purchase.record', 'process.open'],
   'process.close': ['process.open'],
   'process.cancel': ['process.open'],
+  'lot.pack': ['recipe.create'],
+  'lot.palletize': ['recipe.create', 'lot.pack'],
   'recall.release': ['recall.issue'],
   'purchase.accept_excess': ['estimate.set', 'harvest_rule.set', 'purchase.record', 'purchase.record'],
   'inspection.approve': ['inspection.submit'],

@@ -29,6 +29,8 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[])
   const [splitOff, cutOff] = [new Map<string, number>(), new Map<string, number>()];
   const [sold, voided] = [new Set<string>(), new Set<string>()];
   const weights = new Map<string, number>();
+  /** By recipe, and by the lot that was packed. A piece is one gram. */
+  const perCase = new Map<string, number>();
   let owner = '';
 
   const held = (id: string) => stock.get(id) ?? assert.fail(`Lot ${id} was used before it was made`);
@@ -61,9 +63,14 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[])
     }
   }
 
+  function splitOffFrom(source: string, id: string, amount: number) {
+    splitOff.set(source, (splitOff.get(source) ?? 0) + amount);
+    make(id, amount, [draw(source, amount)]);
+  }
+  const piecesInCase = (id: string): number => perCase.get(id) ?? piecesInCase(recipes.get(id)![0][0]);
+
   function send({ lot_id, qty, new_lot_id: id = lot_id }: any, leavesTheBooks: boolean) {
-    if (qty) splitOff.set(lot_id, (splitOff.get(lot_id) ?? 0) + grams(qty));
-    if (qty) make(id, grams(qty), [draw(lot_id, grams(qty))]);
+    if (qty) splitOffFrom(lot_id, id, grams(qty));
     const [, amount] = draw(id, leavesTheBooks ? held(id) : 0);
     onTheRoad.set(id, amount);
     if (!leavesTheBooks) return;
@@ -169,6 +176,15 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[])
         draws,
         draws.length < inputs.length && stated > totalOf(draws) ? outputs.map(fitted) : outputs,
       );
+    },
+    'recipe.create': ({ id, per_case }) => perCase.set(id, per_case),
+    'lot.pack'({ lot_id, recipe_id, inputs, pieces }) {
+      transform(drawAll(inputs), [{ lot_id, qty: pieces / 1000 }]);
+      perCase.set(lot_id, perCase.get(recipe_id)!);
+    },
+    'lot.palletize'({ lot_id, pallets }) {
+      for (const { new_lot_id, cases } of pallets)
+        splitOffFrom(lot_id, new_lot_id, cases * piecesInCase(lot_id));
     },
     'lot.reverse'({ lot_id }) {
       const { draws, outputs } = transforms.get(lot_id)!;

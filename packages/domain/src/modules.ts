@@ -28,6 +28,7 @@ import { farmsManifest } from './farms/manifest.ts';
 import { plots } from './farms/plots/records.ts';
 import { producers } from './farms/producers/records.ts';
 import { formsManifest } from './forms/manifest.ts';
+import { goodsManifest } from './goods/manifest.ts';
 import { importsManifest } from './imports/manifest.ts';
 import { inspectionsManifest } from './inspections/manifest.ts';
 import { ledgerManifest } from './ledger/manifest.ts';
@@ -60,6 +61,7 @@ const MANIFESTS = [
   moneyManifest,
   buyingManifest,
   exchangeManifest,
+  goodsManifest,
   eudrManifest,
   projectsManifest,
   fairWorkManifest,

@@ -1,4 +1,6 @@
+import type { Pack } from '@trace/domain/ledger/pieces';
 import { areaScale, priceScale, weightScale, type Scale, type Sized } from '@trace/domain/values/local-unit';
+import { toKg } from '@trace/domain/values/quantity';
 import { formatMoney, priceIn, shownUnit, symbolOf, type Measured } from '~/i18n/format';
 import { t, type Translator } from '~/i18n/t';
 
@@ -7,8 +9,9 @@ interface InUnit {
   scale?: Scale;
 }
 
-/** For a `NumberField` that holds kilograms of these goods, and is typed in what they are weighed in. */
-export function weighedIn(goods: Measured | null | undefined): InUnit {
+/** For a `NumberField` that holds kilograms of these goods, and is typed in what they are weighed or counted in. */
+export function weighedIn(goods: (Measured & { pack?: Pack | null }) | null | undefined): InUnit {
+  if (goods?.pack) return { suffix: t('pieces'), scale: weightScale(toKg(goods.pack.piece_g)) };
   const unit = shownUnit(goods ?? undefined);
   return { suffix: symbolOf(unit), scale: typeof unit === 'object' ? weightScale(unit.size) : undefined };
 }

@@ -96,7 +96,7 @@ const DESTINATIONS: readonly Destination[] = [
   },
   {
     href: '/stock',
-    covers: ['/processes', '/recalls'],
+    covers: ['/processes', '/recalls', '/batches'],
     label: msg('Stock'),
     icon: Warehouse,
     group: CHAIN,

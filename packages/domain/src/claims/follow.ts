@@ -24,7 +24,7 @@ import { certificates, type Certificate } from '../standards/records.ts';
 import { isOfGroup } from '../standards/validity.ts';
 import { standings, type Standing } from '../standings/records.ts';
 import { noteStaleLabel } from './claim-changes.ts';
-import { isOfRecalledFarm } from './holds.ts';
+import { beginsRecalledBatch, isOfRecalledFarm } from './holds.ts';
 import { hasQuotas } from './quota.ts';
 import { estimates, harvestRules } from './records.ts';
 import { settleLots } from './settle-lots.ts';
@@ -101,6 +101,10 @@ function remappedProducers(written: Written, context: Context): string[] {
 /** The lots at which a recall begins. */
 export function lotsRecalledBy(view: View, recall: Recall): string[] {
   if (recall.lot_id) return [recall.lot_id];
+  if (recall.batch)
+    return view
+      .where(lots, 'batch', recall.batch)
+      .flatMap((lot) => (lot.state !== 'reversed' && beginsRecalledBatch(recall, lot) ? lot.id : []));
   return [
     ...view.where(purchases, 'producer_id', recall.producer_id ?? recall.plot_producer_id),
     ...view.where(purchases, 'plot_id', recall.plot_id),
@@ -149,6 +153,9 @@ function followOwnFacts(written: Written, context: Context): void {
     ...corrected.map(({ after }) => after.lot_id),
     ...added(recalls).flatMap((recall) => lotsRecalledBy(context, recall)),
     ...(reformed(written).length > 0 ? lotsOfRecalledPlots(context) : []),
+    ...added(lots).flatMap((lot) =>
+      lot.batch && context.all(recalls).some((recall) => beginsRecalledBatch(recall, lot)) ? lot.id : [],
+    ),
     ...written
       .of(plots)
       .filter((write) => write.before && changes(write, 'mistake', 'producer_id'))

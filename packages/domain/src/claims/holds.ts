@@ -19,17 +19,27 @@ export const isOfRecalledFarm = (view: View, recall: Recall, purchase: Source): 
     isSameCrop(view, purchase.commodity_id, recall.plot_commodity_id) &&
     isOfAnyPlot(view, purchase));
 
-/** The recalls that begin at a lot: those of the lot itself and, for a purchase's, those of its producer or plot. */
+type Batched = Pick<Lot, 'id' | 'batch' | 'commodity_id' | 'made_by'>;
+
+/** A batch begins where it was packed or came in. A part that is split off gets its holds from there. */
+export const beginsRecalledBatch = (recall: Recall, lot: Batched): boolean =>
+  recall.batch !== null &&
+  recall.batch === lot.batch &&
+  lot.made_by !== 'split' &&
+  (recall.commodity_id ?? lot.commodity_id) === lot.commodity_id;
+
+/** The recalls that begin at a lot: those of the lot itself, of its batch and, for a purchase's, those of its producer or plot. */
 export const recallsFrom = (
   view: View,
-  lotId: string,
+  lot: Batched,
   purchase?: Source & Pick<Purchase, 'after_recall_ids'>,
 ): string[] =>
   view
     .all(recalls)
     .filter(
       (recall) =>
-        recall.lot_id === lotId ||
+        recall.lot_id === lot.id ||
+        beginsRecalledBatch(recall, lot) ||
         (purchase &&
           isOfRecalledFarm(view, recall, purchase) &&
           !purchase.after_recall_ids.includes(recall.id)),

@@ -49,7 +49,7 @@ class Settlement {
       lot.made_by === 'purchase'
         ? (this.#bought.get(lot.id) ?? books.where(purchases, 'lot_id', lot.id)[0])
         : undefined;
-    const own = recallsFrom(books, lot.id, purchase);
+    const own = recallsFrom(books, lot, purchase);
     if (lot.state === 'reversed')
       return { ...NO_CLAIM, recall_ids: lot.recall_ids, hold_ids: lot.hold_ids, news: [] };
     if (lot.made_by === 'purchase')

@@ -344,6 +344,20 @@ export const CATALOGUE = {
   gtin_invalid: rule(
     msg('A GTIN has 8, 12, 13 or 14 digits, and its last one checks the rest. Compare it with the barcode.'),
   ),
+  brand_exists: rule(msg('The brand is set up already. Edit that one.')),
+  recipe_exists: rule(msg('This finished good already has a recipe. Edit that one.')),
+  recipe_not_whole: rule(msg('The ingredients add up to {{total}}%. Make them 100%.')),
+  ingredient_listed_twice: rule(msg('This ingredient is listed twice. List it once.')),
+  ingredient_missing: rule(msg('The recipe needs {{name}}. Choose a lot of it.')),
+  not_in_recipe: rule(msg('Lot {{code}} is no ingredient of this recipe. Take it out, or edit the recipe.')),
+  batch_invalid: rule(msg('A batch number has up to 20 letters and digits, without spaces or accents.')),
+  best_before_past: rule(msg('This day has passed. Check the year.')),
+  sscc_invalid: rule(
+    msg('An SSCC has 18 digits, and its last one checks the rest. Compare it with the label.'),
+  ),
+  not_in_cases: rule(msg('Lot {{code}} is not packed in cases.')),
+  too_few_cases: rule(msg('Lot {{code}} has too few full cases: {{left}} are left for this pallet.')),
+  not_whole_pieces: rule(msg('Lot {{code}} is counted in pieces of {{kg}} kg. Give a whole number of them.')),
   product_exists: rule(msg('This commodity already has a product page. Edit that one.')),
   awaits_transfer: waits(
     msg('No transfer of this lot has arrived yet. It is received as soon as the sender syncs.'),

@@ -9,6 +9,7 @@ import { organizations } from '../engine/organization.ts';
 import { classed } from '../engine/personal-fields.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
 import { post, readLot, readNewLot } from '../ledger/ledger.ts';
+import { packedAs } from '../ledger/pieces.ts';
 import { lotEvents, recalls, reworks, shipments } from '../ledger/records.ts';
 import { awaitSettledClaims } from '../ledger/reworks.ts';
 import { portion, takePortion, withPartCode, type Portion } from '../ledger/send.ts';
@@ -70,6 +71,7 @@ function dispatch(context: Context, part: Portion, terms: Terms, delivery_id: st
     ...sent,
     lot_id: lot.id,
     lot_code: lot.code,
+    ...packedAs(lot),
     commodity_name,
     unit,
     density,

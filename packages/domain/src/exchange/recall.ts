@@ -16,11 +16,14 @@ const recallSchema = z
     lot_id: input.id.nullish(),
     producer_id: input.id.nullish(),
     plot_id: input.id.nullish(),
+    batch: input.code.toUpperCase().nullish(),
+    commodity_id: input.id.nullish().describe('With `batch`: the finished good. Any by default.'),
     reason: input.note.describe('Stays within the organization.'),
     notice: input.note.describe('Goes to every organization that holds any of the goods.'),
   })
   .refine(
-    ({ lot_id, producer_id, plot_id }) => [lot_id, producer_id, plot_id].filter(Boolean).length === 1,
+    ({ lot_id, producer_id, plot_id, batch }) =>
+      [lot_id, producer_id, plot_id, batch].filter(Boolean).length === 1,
     coded('recall_needs_one_source'),
   );
 
@@ -29,7 +32,7 @@ export const issueRecall = defineCommand({
   writes: [recalls],
   label: msg('Recall'),
   summary:
-    'Puts on hold all that came from a lot, a producer or a plot, and tells each organization that got any.',
+    'Puts on hold all that came from a lot, a batch, a producer or a plot, and tells each organization that got any.',
   schema: recallSchema,
   roles: ['ims_manager'],
   module: 'traceability',

@@ -16,6 +16,7 @@ import {
   readLot,
   readNewLot,
 } from '../ledger/ledger.ts';
+import { packedAs } from '../ledger/pieces.ts';
 import { lotAliases, lots, shipments, type Lot, type Shipment } from '../ledger/records.ts';
 import { massOf, quantityOf, toGrams } from '../values/quantity.ts';
 import { fold, msg } from '../values/text.ts';
@@ -117,6 +118,9 @@ function receiveShipment(context: Context, shipment: Shipment, receipt: Receipt)
     grade: shipment.grade,
     bags: shipment.bags,
     moisture: shipment.moisture,
+    ...packedAs(shipment),
+    // Pieces are counted by their content, which another measure would round.
+    ...(!isSameMeasure && { pack: null }),
     hold_ids: shipment.hold_ids,
     certified_share: shipment.certified_share,
     claims: shipment.claims,

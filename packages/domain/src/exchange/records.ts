@@ -4,17 +4,11 @@ import { coded, input } from '../engine/input.ts';
 import { defineRecord, type Row } from '../engine/record-type.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
 import { geometrySchema } from '../farms/plots/geometry.ts';
+import { isGtin } from '../values/gs1.ts';
 import { photoKeySchema } from '../values/photo-key.ts';
-import { sum } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
 
-/** GS1's rule: weighted 1, 3, 1… from the right, the digits add up to a multiple of 10. */
-const isGtin = (digits: string): boolean =>
-  /^(\d{8}|\d{12,14})$/.test(digits) &&
-  sum(digits.split('').reverse().entries(), ([place, digit]) => Number(digit) * (place % 2 ? 3 : 1)) % 10 ===
-    0;
-
-const gtinInput = z
+export const gtinInput = z
   .string()
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))
   .refine(isGtin, coded('gtin_invalid'));

@@ -1,19 +1,21 @@
+import { GS1_BATCH, gs1Day, isSscc } from '../values/gs1.ts';
+import type { Packed } from './pieces.ts';
+
 /** What a lot's QR holds. The id is random, so public pages cannot be found by counting. */
 export const publicPageUrl = (publicUrl: string, lotId: string): string => `${publicUrl}/t/${lotId}`;
 
-/** What GS1 allows as a batch number. */
-const GS1_BATCH = /^[\w!"%&'()*+,./:;<=>?-]{1,20}$/;
-
-interface Labelled {
+interface Labelled extends Partial<Packed> {
   id: string;
   code: string;
   gtin?: string | null;
 }
 
-const digitalLink = (publicUrl: string, { code, gtin }: Labelled): string | undefined =>
-  gtin && GS1_BATCH.test(code)
-    ? `${publicUrl}/01/${gtin.padStart(14, '0')}/10/${encodeURIComponent(code)}`
+function digitalLink(publicUrl: string, lot: Labelled): string | undefined {
+  const [gtin, batch] = [lot.pack?.gtin ?? lot.gtin, lot.batch ?? lot.code];
+  return gtin && GS1_BATCH.test(batch)
+    ? `${publicUrl}/01/${gtin.padStart(14, '0')}/10/${encodeURIComponent(batch)}`
     : undefined;
+}
 
 /** What names a lot to other systems: the GS1 Digital Link of a product's lot, or else its public page. */
 export const lotUri = (publicUrl: string, lot: Labelled): string =>
@@ -22,9 +24,12 @@ export const lotUri = (publicUrl: string, lot: Labelled): string =>
 /** What its label holds. Lot codes can be counted through, so a Digital Link opens only with the lot's id. */
 export function lotUrl(publicUrl: string, lot: Labelled): string {
   const link = digitalLink(publicUrl, lot);
-  return link ? `${link}?lot=${lot.id}` : publicPageUrl(publicUrl, lot.id);
+  const dated = lot.best_before ? `15=${gs1Day(lot.best_before)}&` : '';
+  return link ? `${link}?${dated}lot=${lot.id}` : publicPageUrl(publicUrl, lot.id);
 }
 
+/** A pallet's SSCC, as a scanner reads it from a GS1-128 barcode or as it is printed under one. */
+const PALLET = /^(?:\]C1)?\(?00\)? ?(\d{18})$/;
 const DIGITAL_LINK = /\/01\/\d{14}\/10\/((?:[^/?#%]|%[2-7][0-9a-f])+)/i;
 const LOT_ID = /(?:^|\/t\/|[?&]lot=)([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})(?:[/?#&]|$)/i;
 
@@ -34,6 +39,8 @@ export function readLabel(
 ): { lot_id: string; lot_code?: undefined } | { lot_id?: undefined; lot_code: string } {
   const id = LOT_ID.exec(text.trim())?.[1];
   const batch = DIGITAL_LINK.exec(text.trim())?.[1];
+  const sscc = PALLET.exec(text.trim())?.[1];
+  if (sscc && isSscc(sscc)) return { lot_code: sscc };
   const code = batch ? decodeURIComponent(batch) : text.trim();
   return id ? { lot_id: id.toLowerCase() } : { lot_code: code.toUpperCase() };
 }

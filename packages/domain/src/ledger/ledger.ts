@@ -9,6 +9,7 @@ import type { Fields, NewRow } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
 import { massOf, toKg } from '../values/quantity.ts';
 import { isServerCode } from './label.ts';
+import { packedLike } from './pieces.ts';
 import { claimChanges, lotEvents, lots, recalls, type Lot, type LotEvent, type Process } from './records.ts';
 
 /** The most lots that one change can name. */
@@ -178,6 +179,7 @@ export function split(
     moisture,
     by_product,
     hold_ids,
+    ...packedLike(lot),
     custom: lot.custom,
     made_by: 'split',
     sources: [{ lot_id: lot.id, mass_g: massIn(context, lot, qty_g) }],

@@ -9,6 +9,7 @@ import { UNITS } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
 import { claimsSchema } from './claimed.ts';
 import { weighingSchema } from './weighing.ts';
+import { packedColumns } from './pieces.ts';
 
 const LOT_STATES = ['created', 'in_transit', 'received', 'consumed', 'dispatched', 'reversed'] as const;
 export type LotState = (typeof LOT_STATES)[number];
@@ -81,6 +82,7 @@ export const lots = defineRecord({
     sources: open(withDefault(column.json(z.array(sourceSchema)), [])),
     ...measured,
     by_product: open(withDefault(column.boolean, false)),
+    ...packedColumns,
     /** Every recall that has reached it, and those from which it has not been released. */
     recall_ids: open(ids),
     hold_ids: open(ids),
@@ -91,7 +93,7 @@ export const lots = defineRecord({
   isEvidence: true,
   readers: LOT_ROLES,
   module: 'traceability',
-  indexes: ['code', 'producer_id', 'facility_id', 'to_facility', 'commodity_id'],
+  indexes: ['code', 'producer_id', 'facility_id', 'to_facility', 'commodity_id', 'batch'],
   searchable: ['code'],
   listedBy: 'made_at',
 });
@@ -265,6 +267,7 @@ export const shipments = defineRecord({
     received_lot_id: open(optional(column.id)),
     ...measured,
     ...delivered,
+    ...packedColumns,
     /** Why it was refused or cancelled. */
     reason: open(optional(column.text)),
     /** When the seller had a refused shipment in stock again. */
@@ -338,6 +341,9 @@ export const recalls = defineRecord({
     /** Whose the recalled plot was, and its crop. Their purchases of that crop that name no plot may have come from it. */
     plot_producer_id: open(optional(column.id)),
     plot_commodity_id: open(optional(column.id)),
+    /** A recalled batch, and the finished good that it is of. */
+    batch: open(optional(column.text), msg('Batch')),
+    commodity_id: open(optional(column.id), msg('Commodity')),
     /** When the holder had told its buyers outside the platform, whom no notice reaches. */
     buyers_told_at: open(optional(column.instant)),
     /** How many other organizations were told when it was issued. */

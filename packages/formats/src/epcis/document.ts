@@ -1,11 +1,12 @@
 import { lotUri, publicPageUrl } from '@trace/domain/ledger/label';
 import type { Origin } from '@trace/domain/ledger/origins';
+import { casesIn, piecesIn, type Packed } from '@trace/domain/ledger/pieces';
 import type { Lot, LotEvent } from '@trace/domain/ledger/records';
 import { toKg } from '@trace/domain/values/quantity';
 
 export interface HistoryLot extends Pick<
   Lot,
-  'id' | 'code' | 'qty_g' | 'unit' | 'made_by' | 'made_at' | 'facility_id' | 'sources'
+  'id' | 'code' | 'qty_g' | 'unit' | 'made_by' | 'made_at' | 'facility_id' | 'sources' | keyof Packed
 > {
   gtin: string | null;
   country?: string | null;
@@ -35,6 +36,7 @@ export interface History {
 }
 
 const CONTEXT = 'https://ref.gs1.org/standards/epcis/2.0.0/epcis-context.jsonld';
+const GS1_RESOLVER = 'https://id.gs1.org';
 
 const STEPS: Partial<Record<LotEvent['kind'], { bizStep: string; disposition?: string; action?: string }>> = {
   transfer: { bizStep: 'shipping', disposition: 'in_transit' },
@@ -58,7 +60,37 @@ export function writeEpcis({ publicUrl, orgId, lots, events, deliveries, origins
     quantity: toKg(grams),
     uom: unit === 'l' ? 'LTR' : 'KGM',
   });
-  const of = (lot: HistoryLot, grams: number): object => amount(lotUri(publicUrl, lot), grams, lot.unit);
+  // A quantity without a unit is a count.
+  const of = (lot: HistoryLot, grams: number): object =>
+    lot.pack
+      ? { epcClass: lotUri(publicUrl, lot), quantity: piecesIn(lot.pack, grams) }
+      : amount(lotUri(publicUrl, lot), grams, lot.unit);
+  const palletOf = (lot?: HistoryLot): string | undefined =>
+    lot?.pack?.sscc && `${GS1_RESOLVER}/00/${lot.pack.sscc}`;
+
+  /** The goods of a pallet: in cases where those have a GTIN and are all full, and else in pieces. */
+  function stacked(lot: HistoryLot, grams: number): object[] {
+    const { pack } = lot;
+    if (!pack?.case_gtin || casesIn(pack, grams).loose > 0) return [of(lot, grams)];
+    const epcClass = lotUri(publicUrl, { ...lot, pack: { ...pack, gtin: pack.case_gtin } });
+    return [{ epcClass, quantity: casesIn(pack, grams).cases }];
+  }
+
+  /** What an event is about: a whole pallet goes by its SSCC. */
+  function goodsOf(lot: HistoryLot, grams: number): object {
+    const pallet = palletOf(lot);
+    return pallet && grams === lot.qty_g ? { epcList: [pallet] } : { quantityList: [of(lot, grams)] };
+  }
+
+  /** Taking packed goods off a pallet, and stacking them on one. */
+  function restacking(lot: HistoryLot, here: object): object[] {
+    const [from, onto] = [palletOf(byId.get(lot.sources[0]?.lot_id ?? '')), palletOf(lot)];
+    const event = { type: 'AggregationEvent', ...here, childQuantityList: stacked(lot, lot.qty_g) };
+    return [
+      ...(from ? [{ ...event, parentID: from, action: 'DELETE', bizStep: 'unpacking' }] : []),
+      ...(onto ? [{ ...event, parentID: onto, action: 'ADD', bizStep: 'packing' }] : []),
+    ];
+  }
 
   function making(lot: HistoryLot): object[] {
     const firstMove = eventsOf.get(lot.id)?.find(({ kind }) => kind === 'transfer');
@@ -88,7 +120,32 @@ export function writeEpcis({ publicUrl, orgId, lots, events, deliveries, origins
       const quantityList = [of(lot, lot.qty_g)];
       return [{ type: 'ObjectEvent', ...here, action: 'ADD', bizStep, quantityList, ilmd, ...facts }];
     }
-    const made = { type: 'TransformationEvent', ...here, outputQuantityList: [of(lot, lot.qty_g)], ...facts };
+    // With a GTIN, all parts of a batch have one name, so splitting or selling them makes nothing new.
+    const keepsName = Boolean(lot.pack?.gtin);
+    const ilmd = lot.batch
+      ? { 'cbvmda:lotNumber': lot.batch, 'cbvmda:bestBeforeDate': lot.best_before ?? undefined }
+      : undefined;
+    const made = {
+      type: 'TransformationEvent',
+      ...here,
+      outputQuantityList: [of(lot, lot.qty_g)],
+      ilmd,
+      ...facts,
+    };
+    const restacked = lot.made_by === 'split' ? restacking(lot, { ...here, ...facts }) : [];
+    if (keepsName && lot.made_by === 'split')
+      return restacked.length > 0
+        ? restacked
+        : [
+            {
+              type: 'ObjectEvent',
+              ...here,
+              action: 'OBSERVE',
+              bizStep: 'picking',
+              ...goodsOf(lot, lot.qty_g),
+              ...facts,
+            },
+          ];
     const delivery = deliveries.get(lot.id);
     if (!delivery) {
       const inputQuantityList = lot.sources.map(({ lot_id, mass_g }) => {
@@ -101,21 +158,33 @@ export function writeEpcis({ publicUrl, orgId, lots, events, deliveries, origins
           inputQuantityList,
           bizStep: lot.made_by === 'transform' ? 'commissioning' : 'repackaging',
         },
+        ...restacked,
       ];
     }
     const sold = [amount(publicPageUrl(publicUrl, delivery.lot_id), delivery.qty_g, delivery.unit)];
     const sale = {
       type: 'ObjectEvent',
       action: 'OBSERVE',
-      quantityList: sold,
+      ...(keepsName ? goodsOf(lot, lot.qty_g) : { quantityList: sold }),
       sourceList: [{ type: 'owning_party', source: party(delivery.partner_org_id) }],
       destinationList: [{ type: 'owning_party', destination: party(orgId) }],
     };
-    return [
+    const [sent, received] = [
       { ...sale, ...when(delivery.at), ...STEPS.dispatch },
       { ...sale, ...here, ...STEPS.receive },
-      { ...made, inputQuantityList: sold, bizStep: 'repackaging' },
     ];
+    const parentID = palletOf(lot);
+    const content = {
+      type: 'AggregationEvent',
+      ...here,
+      action: 'OBSERVE',
+      ...STEPS.receive,
+      parentID,
+      childQuantityList: stacked(lot, lot.qty_g),
+    };
+    return keepsName
+      ? [sent, { ...received, ...facts }, ...(parentID ? [content] : [])]
+      : [sent, received, { ...made, inputQuantityList: sold, bizStep: 'repackaging' }];
   }
 
   function handling(lot: HistoryLot): object[] {
@@ -133,7 +202,7 @@ export function writeEpcis({ publicUrl, orgId, lots, events, deliveries, origins
         ...when(at),
         action: 'OBSERVE',
         ...STEPS[kind],
-        quantityList: [of(lot, qty_g)],
+        ...(kind === 'write_off' ? { quantityList: [of(lot, qty_g)] } : goodsOf(lot, qty_g)),
         readPoint: seenAt ? { id: place(seenAt) } : undefined,
         destinationList: destination ? [destination] : undefined,
       };

@@ -14,6 +14,7 @@ import { Empty, type EmptyProps } from '~/ui/states';
 interface Props<Row> {
   title: string;
   add: string;
+  back?: string;
   rows: readonly Row[];
   /** Set where the rows can be archived, to offer those that are. */
   record?: RecordType;
@@ -30,6 +31,7 @@ interface Props<Row> {
 export function SettingsList<Row extends { id: string }>({
   title,
   add,
+  back = '/settings',
   rows,
   record,
   item,
@@ -46,7 +48,7 @@ export function SettingsList<Row extends { id: string }>({
     <Screen
       kind="narrow"
       title={title}
-      back="/settings"
+      back={back}
       actions={[archived, rows.length > 0 && exportRows(title, rows, exported)]}
       primary={{ label: add, icon: Plus, onPress: () => open('new') }}
     >

@@ -197,7 +197,7 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
         <NumberField
           form={form}
           name="qty"
-          label={t('Weight on the scale')}
+          label={(lot ?? shipment)?.pack ? t('Pieces counted') : t('Weight on the scale')}
           optional
           {...weighedIn(lot ?? shipment)}
           hint={t('A loss is written off. A gain is noted, and adds nothing.')}

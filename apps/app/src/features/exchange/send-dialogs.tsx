@@ -6,12 +6,12 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useWorkplace, usualChoice } from '~/data/workplace';
 import { sayLotQuantity, type LotRow } from '~/features/ledger/lot-rows';
+import { sayAmount } from '~/features/ledger/pieces';
 import { NumberField, PickerField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { weighedIn } from '~/forms/units';
 import { useCommandForm } from '~/forms/use-command-form';
 import type { Form } from '~/forms/use-form';
-import { formatQuantity, shownUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { newId } from '~/platform/ids';
 import { namedOptions } from '~/ui/choice';
@@ -45,7 +45,7 @@ function showPart({ new_lot_id }: { new_lot_id?: string | null }): void {
 
 function sayLeaving(form: Form, lot: LotRow): string {
   const qty = form.state.watch('qty') as number | null | undefined;
-  return qty ? formatQuantity(toGrams(qty), shownUnit(lot)) : sayLotQuantity(lot);
+  return qty ? sayAmount(lot, toGrams(qty)) : sayLotQuantity(lot);
 }
 
 export function TransferDialog({ lot, onClose }: Props): ReactNode {

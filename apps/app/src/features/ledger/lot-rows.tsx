@@ -4,11 +4,12 @@ import { weightOf } from '@trace/domain/ledger/weight';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { useLocal } from '~/data/queries';
 import { sayProducer } from '~/features/farms/producers/labels';
-import { dotted, formatQuantity, shownUnit, type Measured } from '~/i18n/format';
+import { dotted, type Measured } from '~/i18n/format';
 import type { ItemProps } from '~/ui/item';
 import { Badge, type StatusLook } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { LOT_STATE_LOOKS, ON_HOLD } from './labels';
+import { sayAmount } from './pieces';
 
 export interface LotRow extends Omit<Lot & LocalColumns, 'sources'>, Omit<Measured, 'unit'> {
   commodity: string | null;
@@ -80,6 +81,7 @@ const IN_A_LINE = [
   'last_g',
   'unit',
   'grade',
+  'pack',
   'certified_share',
 ] as const;
 
@@ -108,7 +110,7 @@ export const useLot = (id: string | null | undefined): LotRow | null | undefined
       .executeTakeFirst(),
   );
 
-export const sayLotQuantity = (lot: LotLine): string => formatQuantity(weightOf(lot), shownUnit(lot));
+export const sayLotQuantity = (lot: LotLine): string => sayAmount(lot, weightOf(lot));
 
 /** For stock, being on hold matters more than how it came. */
 export const lookOf = (lot: LotRow): StatusLook =>

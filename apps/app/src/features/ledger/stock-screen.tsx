@@ -1,6 +1,7 @@
 import { closeDay } from '@trace/domain/buying/day-loads';
 import { intakeLot } from '@trace/domain/exchange/intake';
 import { sql } from 'kysely';
+import Boxes from 'lucide-react-native/icons/boxes';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
@@ -62,6 +63,7 @@ export function StockScreen(): ReactNode {
       }
       actions={[
         { label: t('Processes'), icon: Hourglass, href: '/processes' },
+        { label: t('Batches'), icon: Boxes, href: '/batches' },
         { label: t('Recalls'), icon: OctagonAlert, href: '/recalls' },
         can(closeDay) && { label: t('Close the day'), icon: Truck, href: '/lots/close-day' },
         exportStock,

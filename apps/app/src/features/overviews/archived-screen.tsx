@@ -12,6 +12,7 @@ import { labourRuleCommands } from '@trace/domain/fair-work/rules';
 import { caseTriggerCommands } from '@trace/domain/fair-work/triggers';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
+import { recipeCommands } from '@trace/domain/goods/recipes';
 import { roundCommands } from '@trace/domain/inspections/rounds/commands';
 import { formCommands } from '@trace/domain/forms/versions';
 import { priceCommands } from '@trace/domain/money/prices';
@@ -94,6 +95,12 @@ const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
   },
   seasons: { title: msg('Seasons'), back: '/settings/seasons', restore: seasonCommands.restore },
   products: { title: msg('Product pages'), back: '/settings/products', restore: productCommands.restore },
+  recipes: {
+    title: msg('Recipes'),
+    back: '/batches/recipes',
+    restore: recipeCommands.restore,
+    name: nameOf('commodities', 'commodity_id'),
+  },
   process_types: {
     title: msg('Kinds of process'),
     back: '/settings/processes',

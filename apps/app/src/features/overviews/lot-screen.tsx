@@ -1,3 +1,4 @@
+import { GoodsBarcodes, PackingCard } from '~/features/goods/packing-card';
 import { Found } from '~/ui/found';
 import { isInStock } from '@trace/domain/ledger/ledger';
 import { transferLot } from '@trace/domain/ledger/send';
@@ -113,6 +114,9 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
       {lot.hold_ids.length > 0 && <HoldNotices recallIds={lot.hold_ids} />}
       <ClaimChangeNotice lot={lot} onWhy={() => setView('claim')} />
       <Summary lot={lot} worksHere={worksAt(lot.facility_id)} />
+      {lot.pack && lot.state !== 'reversed' && (
+        <PackingCard lot={lot} pack={lot.pack} isMovable={isMovable} />
+      )}
       <LotFields lot={lot} mayEdit={worksAt(lot.facility_id)} />
       {lot.made_by === 'intake' && <SupplierDeclaration lotId={lot.id} />}
       {lot.made_by === 'purchase' && <PurchaseCard lotId={lot.id} />}
@@ -145,6 +149,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
         <Column gap={12} style={{ maxWidth: 420 }}>
           <LotLabel lot={lot} />
           <PrintLabelButton lot={lot} />
+          <GoodsBarcodes lot={lot} />
           <Button
             label={t('Open the public page')}
             icon={Globe}

@@ -2,6 +2,7 @@ import { selectLotsAhead } from '@trace/device/ledger/trace';
 import { matches } from '@trace/device/search';
 import type { LocalDb } from '@trace/device/storage/tables';
 import { issueRecall } from '@trace/domain/exchange/recall';
+import { searchKey } from '@trace/domain/values/text';
 import { router, useLocalSearchParams } from 'expo-router';
 import { sql, type RawBuilder } from 'kysely';
 import { useState, type ReactNode } from 'react';
@@ -9,6 +10,7 @@ import { useHeldSince } from '~/data/older';
 import { useListing, useLocal } from '~/data/queries';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { lotItem, selectLots } from '~/features/ledger/lot-rows';
+import { Whereabouts } from '~/features/ledger/whereabouts';
 import { DraftNotice, FormFailure, saveAction, TextField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { msg, plural, t } from '~/i18n/t';
@@ -23,7 +25,7 @@ import { Screen } from '~/ui/screen';
 import { Tabs } from '~/ui/tabs';
 import { Text } from '~/ui/text';
 
-const SOURCES = { lot: msg('Lot'), producer: msg('Producer'), plot: msg('Plot') };
+const SOURCES = { lot: msg('Lot'), batch: msg('Batch'), producer: msg('Producer'), plot: msg('Plot') };
 type Source = keyof typeof SOURCES;
 
 const MOST_OPTIONS = 50;
@@ -33,6 +35,11 @@ function findSources(db: LocalDb, source: Source, typed: string, chosenId: strin
     lot: [
       sql`select lots.id as value, code as label, commodities.name as detail from lots join commodities on commodities.id = commodity_id`,
       matches(typed, 'lots.search'),
+    ],
+    batch: [
+      sql`select * from (select distinct commodity_id || ' ' || batch as value, batch as label, name as detail, commodities.search
+        from lots join commodities on commodities.id = commodity_id where batch is not null)`,
+      sql`instr(lower(label) || ' ' || search, ${searchKey(typed).trim()})`,
     ],
     producer: [
       sql`select id as value, name as label, code as detail from producers`,
@@ -52,6 +59,7 @@ function findSources(db: LocalDb, source: Source, typed: string, chosenId: strin
 function isAffected(source: Source, id: string | null): RawBuilder<boolean> {
   const first = {
     lot: sql`select ${id}`,
+    batch: sql`select id from lots where commodity_id || ' ' || batch = ${id}`,
     producer: sql`select id from lots where producer_id = ${id}`,
     plot: sql`select lot_id from purchases where plot_id = ${id} or (plot_id is null and (producer_id, commodity_id) in (
       select producer_id, kin.id from plots join commodities form on form.id = commodity_id
@@ -60,17 +68,23 @@ function isAffected(source: Source, id: string | null): RawBuilder<boolean> {
   return sql`lots.state <> 'reversed' and lots.id in (${selectLotsAhead(first)})`;
 }
 
+/** A batch is chosen together with its finished good, since two of those may share a number. */
+function namingOf(source: Source, id: string | null): object {
+  const [commodity_id, batch] = id?.split(' ') ?? [];
+  return source === 'batch' ? { commodity_id, batch } : { [`${source}_id`]: id };
+}
+
 export function NewRecallScreen(): ReactNode {
-  const { lot } = useLocalSearchParams<{ lot?: string }>();
+  const { lot, batch } = useLocalSearchParams<{ lot?: string; batch?: string }>();
   const [typed, setTyped] = useState('');
   const since = useHeldSince();
   const form = useCommandForm({
     command: issueRecall,
-    draft: { name: lot ? `recall ${lot}` : 'recall' },
-    defaults: { id: useNewId(), source: 'lot', source_id: lot ?? null },
+    draft: { name: ['recall', lot ?? batch].filter(Boolean).join(' ') },
+    defaults: { id: useNewId(), source: batch ? 'batch' : 'lot', source_id: lot ?? batch ?? null },
     toData: ({ source: kind, source_id, ...values }) => ({
       ...values,
-      [`${kind as Source}_id`]: source_id as string | null,
+      ...namingOf(kind as Source, source_id as string | null),
     }),
     shouldSave: () =>
       confirm({
@@ -128,6 +142,7 @@ export function NewRecallScreen(): ReactNode {
           multiline
         />
       </Card>
+      {id && <Whereabouts of={[source, id]} among={isAffected(source, id)} />}
       {id && (
         <RowsCard
           title={plural(

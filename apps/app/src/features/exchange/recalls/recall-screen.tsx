@@ -1,3 +1,4 @@
+import { Whereabouts } from '~/features/ledger/whereabouts';
 import { Found } from '~/ui/found';
 import { releaseLots } from '@trace/domain/exchange/recall';
 import type { Recall } from '@trace/domain/ledger/records';
@@ -77,6 +78,7 @@ function RecallPage({ recall }: { recall: Recall }): ReactNode {
       <Card>
         <Facts
           facts={[
+            [t('Batch'), recall.batch],
             [t('Issued'), formatMoment(recall.at)],
             [
               t('Lots in stock on hold'),
@@ -104,6 +106,7 @@ function RecallPage({ recall }: { recall: Recall }): ReactNode {
           empty=""
         />
       )}
+      <Whereabouts of={[id]} among={names('lots.recall_ids', id)} />
       <RecalledSales recall={recall} />
       <RowsCard
         title={t('Your affected lots')}

@@ -7,7 +7,8 @@ import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { dotted, formatDay, formatQuantity } from '~/i18n/format';
+import { sayAmount } from '~/features/ledger/pieces';
+import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { dateCell, quantityCells } from '~/ui/exported';
 import { tryAction } from '~/ui/overlays';
@@ -25,6 +26,7 @@ const selectSales = (db: LocalDb, recallId: string): SelectQueryBuilder<Tables, 
       'lots.id',
       'lots.code',
       'lots.unit',
+      'lots.pack',
       'sale.qty_g',
       'sale.at',
       'sale.note',
@@ -43,7 +45,7 @@ const selectSales = (db: LocalDb, recallId: string): SelectQueryBuilder<Tables, 
     .orderBy('sale.note')
     .orderBy('sale.at') as never;
 
-type Sale = Pick<Lot, 'id' | 'code' | 'unit'> &
+type Sale = Pick<Lot, 'id' | 'code' | 'unit' | 'pack'> &
   Pick<LotEvent, 'qty_g' | 'at' | 'note' | 'reference' | 'to_org_id'> & { partner: string | null };
 
 const sayBuyer = ({ partner, note }: Sale): string => partner ?? note ?? t('A buyer without a name');
@@ -93,7 +95,7 @@ export function RecalledSales({ recall: { id, buyers_told_at } }: { recall: Reca
             formatDay(sale.at),
             sale.reference,
           ),
-          trailing: <Text variant="strong">{formatQuantity(sale.qty_g, sale.unit)}</Text>,
+          trailing: <Text variant="strong">{sayAmount(sale, sale.qty_g)}</Text>,
           href: `/lots/${sale.id}`,
         })}
         empty=""

@@ -45,6 +45,7 @@ export const SOURCES: Record<string, string> = {
   process_type_id: named('process_types'),
   producer_ids: PRODUCERS,
   project_id: named('projects'),
+  recipe_id: named('recipes', '(select name from commodities where id = commodity_id)'),
   requirement_id: named(
     'requirements',
     `code || ' ' || text`,

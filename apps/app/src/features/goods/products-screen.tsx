@@ -11,6 +11,7 @@ import { TextField } from '~/forms/fields';
 import { RecordEditor, type EditorProps } from '~/forms/record-editor';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
+import { BrandCard } from './brand-card';
 
 function ProductEditor(props: EditorProps<Product>): ReactNode {
   return (
@@ -71,6 +72,8 @@ export function ProductsScreen(): ReactNode {
         text: t('Give a commodity the name and picture that consumers see when they scan its label.'),
       }}
       editor={(props) => <ProductEditor {...props} />}
-    />
+    >
+      <BrandCard />
+    </SettingsList>
   );
 }

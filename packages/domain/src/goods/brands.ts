@@ -1,0 +1,24 @@
+import { plainCommands } from '../engine/plain.ts';
+import { inputsOf } from '../engine/record-type.ts';
+import { refuse } from '../engine/refusals.ts';
+import { orgOfPhoto } from '../values/photo-key.ts';
+import { msg } from '../values/text.ts';
+import { brands } from './records.ts';
+
+export const brandCommands = plainCommands({
+  noun: 'brand',
+  labels: { create: msg('Brand set up'), update: msg('Brand edited') },
+  record: brands,
+  roles: ['admin'],
+  module: 'traceability',
+  fields: inputsOf(brands),
+  reads: (_, view) => void view.all(brands),
+  settle(fields, context) {
+    if (context.all(brands).some(({ id, deleted_at }) => id !== fields.id && !deleted_at))
+      refuse('brand_exists');
+    // The public page shows it to anyone.
+    if (fields.photo_key && orgOfPhoto(fields.photo_key) !== context.orgId)
+      refuse('field_invalid', { field: 'photo_key' });
+    return fields;
+  },
+});
