@@ -160,3 +160,27 @@ test('a phone that has not heard of a loan withholds nothing, and neither does t
   await expectSynced(page);
   expect(await api.list('accounts')).toMatchObject([{ owed: '180000', loan: '60000' }]);
 });
+
+test('the totals still show after an erasure, and an archived household visit is restored', async ({
+  page,
+  coop,
+  signIn,
+}) => {
+  const producer_id = await coop.addProducer('Aya');
+  await coop.api.create('household_visit', { producer_id, date: '2024-03-01', interviewed: true });
+  await coop.api.apply('producer.withdraw_consent', { producer_id: await coop.addProducer('Yao') });
+  await signIn(['ims_manager']);
+  await page.goto(`/producers/${producer_id}`);
+  await button(page, /^1 Mar 2024/).click();
+  await button(dialog(page, 'Household visit'), 'Archive').click();
+  await button(dialog(page, 'Archive this visit?'), 'Archive').click();
+  await expect(page.getByText('This visit is archived.')).toBeVisible();
+  await link(page, 'Archived').click();
+  await button(page, 'Restore').click();
+  await expect(page.getByText('Nothing is archived')).toBeVisible();
+  await expectSynced(page);
+  expect(await coop.api.list('household_visits')).toHaveLength(1);
+
+  await page.goto('/fair-work');
+  await expect(page.getByText('Households covered')).toBeVisible();
+});

@@ -115,6 +115,52 @@ test.describe('on a phone', () => {
     await button(page, 'With names, for analysis').click();
     expect((await download).suggestedFilename()).toBe('Harvest survey.xlsx');
   });
+
+  test('answers with a photo arrive from a phone whose clock is ahead, also once they were refused for their day', async ({
+    page,
+    coop,
+    signIn,
+  }) => {
+    await coop.addProducer('Aya Koné');
+    const items = [{ type: 'image', name: 'dryer', label: { '': 'The dryer' } }];
+    const id = await coop.api.create('form', { name: 'Dryer', about: 'producer', definition: { items } });
+    await coop.api.apply('form.publish', { id });
+    await signIn(['field_officer']);
+    const setAhead = (days: number) => page.clock.setSystemTime(Date.now() + days * 86_400_000);
+    async function begin() {
+      await page.goto(`/forms/fill?form=${id}`);
+      await pick(page, 'Producer', 'Aya');
+      await button(page, 'Begin').click();
+      await expect(button(page, 'Add photo')).toBeVisible();
+    }
+    async function save() {
+      await button(page, 'Save answers').click();
+      await expect(page.getByText('The answers are saved.')).toBeVisible();
+    }
+
+    await setAhead(5);
+    await begin();
+    await save();
+    await expectSynced(page);
+
+    await begin();
+    await setAhead(6);
+    await page.reload();
+    await give(page, 'Add photo', 'dryer.png', await page.screenshot());
+    await expect(button(page, 'Remove photo')).toBeVisible();
+    await save();
+    await page.goto('/sync');
+    await button(page, 'Correct and send again').click();
+    await save();
+    await expectSynced(page);
+
+    const saved = await coop.api.list('submissions');
+    const key = saved.map(({ answers_personal }) => answers_personal.dryer).find(Boolean);
+    expect(saved).toHaveLength(2);
+    await expect
+      .poll(async () => (await fetch((await coop.api.get(`/api/photos/url?key=${key}`)).url)).status)
+      .toBe(200);
+  });
 });
 
 test.describe('on a desktop', () => {

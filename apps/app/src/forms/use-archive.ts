@@ -27,11 +27,9 @@ export function useArchive(
       yes: t('Archive'),
       destructive: true,
     };
-    if (
-      (await confirm(question)) &&
-      (await tryAction(() => device.run(command, { id }), t('{{name}} is archived.', { name })))
-    )
-      onDone?.();
+    // The name may be words such as “this visit”, which here begin a sentence.
+    const done = t('{{name}} is archived.', { name }).replace(/^./, (first) => first.toUpperCase());
+    if ((await confirm(question)) && (await tryAction(() => device.run(command, { id }), done))) onDone?.();
   }
   return { label: t('Archive'), icon: Archive, destructive: true, onPress: archive };
 }

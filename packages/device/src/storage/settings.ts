@@ -42,8 +42,9 @@ export interface Settings {
   indexes_suspended?: string;
 }
 
+/** A setting that was cleared is stored empty, and reads as one that was never set. */
 export async function readSettings(db: LocalDb): Promise<Settings> {
-  const rows = await db.selectFrom('settings').selectAll().execute();
+  const rows = await db.selectFrom('settings').selectAll().where('value', '<>', '').execute();
   return Object.fromEntries(rows.map(({ name, value }) => [name, value])) as unknown as Settings;
 }
 

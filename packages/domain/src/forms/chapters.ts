@@ -27,7 +27,13 @@ function divide(group: Slot, around: Words | undefined): Chapter[] {
     const standsAlone =
       holdsItems(slot.item) && (size > LONGEST || Boolean(label && (!group.parent || size > 5)));
     if (standsAlone) {
-      chapters.push(...(type === 'group' ? divide(slot, title) : [{ title: label ?? title, slots: [slot] }]));
+      // The words that lead into a group are read on its screen, and not on one of their own.
+      const isLedInto = size <= LONGEST && loose?.slots.every(({ item }) => item.type === 'note');
+      if (loose && isLedInto) Object.assign(loose, { title: label, slots: [...loose.slots, slot] });
+      else
+        chapters.push(
+          ...(type === 'group' ? divide(slot, title) : [{ title: label ?? title, slots: [slot] }]),
+        );
       loose = undefined;
       continue;
     }

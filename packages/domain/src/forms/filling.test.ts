@@ -230,3 +230,21 @@ test('a question steps into and out of groups, and expressions follow its name',
   ]).toEqual(['g0,a1,b1,c0', 'a0,g0,b0,c0', 'a0,b0,g0,c0', 'a0,g0,b1,c1', 'g0,b1,a0,c0', 'a0,g0,b1,c0']);
   expect(renamedItem(items, 0, 'z')[2].relevant).toBe("${z} = 'x'");
 });
+
+test('the words that lead into a group are on its screen', () => {
+  const label = { '': 'Land' };
+  const rows: [string][] = [
+    ['note intro'],
+    ['group land'],
+    [' decimal area'],
+    ['text name'],
+    ['group crops'],
+    [' text crop'],
+  ];
+  const form = compileForm({ items: itemsOf(rows.map(([head]) => [head, { label }])) });
+  expect(chaptersOf(form).map(({ slots }) => slots.map(({ item }) => item.name))).toEqual([
+    ['intro', 'land'],
+    ['name'],
+    ['crop'],
+  ]);
+});

@@ -107,6 +107,7 @@ export const recordSubmission = defineCommand({
   roles: FILLING_ROLES,
   writes: [submissions],
   makes: ({ id }) => [id],
+  withDay: (data, day) => ({ ...data, date: data.date ?? day }),
   reads(data, view) {
     view.get(submissions, data.id);
     view.get(forms, data.form_id);

@@ -17,12 +17,14 @@ import { useWorkplace } from '~/data/workplace';
 import { useOwnFigures } from '~/features/base/dashboards/last-figures';
 import { useSectionFilter } from '~/features/base/section-filter';
 import { dotted } from '~/i18n/format';
+import { useLanguage } from '~/i18n/language';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
-import { namedOptions } from '~/ui/choice';
+import { namedOptions, Choice } from '~/ui/choice';
 import { Dialog } from '~/ui/dialog';
 import { FilterChip } from '~/ui/filter-chip';
 import { Item } from '~/ui/item';
+import { LANGUAGE_OPTIONS } from '~/ui/language-choice';
 import { Row } from '~/ui/layout';
 import { useListParams } from '~/ui/list-params';
 import { tryAction } from '~/ui/overlays';
@@ -40,9 +42,10 @@ import { CaseTriggers } from './triggers';
 function PosterDialog({ onClose }: { onClose: () => void }): ReactNode {
   const [{ org, liveFacilities, facility }, { publicUrl = '' }] = [useWorkplace(), useSyncStatus()];
   const [site, setSite] = useState<string | null>(null);
+  const [language, setLanguage] = useState<string | null>(useLanguage());
   const print = (): Promise<boolean> =>
     tryAction(() =>
-      printPoster(grievanceUrl(publicUrl, org.id, site), dotted(org.name, facility(site)?.name)),
+      printPoster(grievanceUrl(publicUrl, org.id, site), dotted(org.name, facility(site)?.name), language),
     );
   return (
     <Dialog
@@ -62,6 +65,7 @@ function PosterDialog({ onClose }: { onClose: () => void }): ReactNode {
         value={site}
         onChange={setSite}
       />
+      <Choice label={t('Language')} options={LANGUAGE_OPTIONS} value={language} onChange={setLanguage} />
     </Dialog>
   );
 }

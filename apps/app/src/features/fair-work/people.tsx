@@ -121,7 +121,7 @@ export function PersonEditor({
         optional
         options={optionsOf(GENDER_LABELS)}
       />
-      <Grid min={130} gap={12}>
+      <Grid min={210} gap={12}>
         <NumberField form={form} name="birth_year" label={t('Birth year')} optional whole />
         <NumberField form={form} name="hours_per_week" label={t('Hours of work in a week')} optional small />
       </Grid>

@@ -1,6 +1,6 @@
 import { toString as drawQr } from 'qrcode';
 import { html, printHtml } from '~/features/printing/html';
-import { t } from '~/i18n/t';
+import { translatorFor } from '~/i18n/t';
 
 const STYLE = html`<style>
   body {
@@ -21,8 +21,9 @@ const STYLE = html`<style>
   }
 </style>`;
 
-/** An A4 sheet for a wall, in the user's language. */
-export async function printPoster(url: string, place: string): Promise<void> {
+/** An A4 sheet for a wall, in the language of those who will read it. */
+export async function printPoster(url: string, place: string, language: string | null): Promise<void> {
+  const { t } = await translatorFor(language);
   const code = { markup: await drawQr(url, { type: 'svg' }) };
   await printHtml(
     t('Raise a concern'),

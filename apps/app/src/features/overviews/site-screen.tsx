@@ -11,6 +11,7 @@ import { CertificateDialog, CertificateItem } from '~/features/standards/certifi
 import { familyOptions, useCertificates, useStandards } from '~/features/standards/queries';
 import { StandingsOf } from '~/features/standings/standings-of';
 import { SiteStatusDialog } from '~/features/standings/status-dialog';
+import { SubjectSubmissions } from '~/features/surveys/subject-submissions';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Found } from '~/ui/found';
@@ -59,6 +60,7 @@ function SitePage({ site }: { site: Facility }): ReactNode {
               </NoItems>
             )}
           </Card>
+          <SubjectSubmissions siteId={site.id} />
           <FindingsCard title={t('Findings')} findings={findings ?? []} />
         </>
       </TwoColumns>

@@ -1,11 +1,12 @@
 import { cropFactorAmong, kinOf } from '@trace/domain/base/crops/forms';
-import { seasonOn } from '@trace/domain/base/seasons/periods';
+import { seasonOn, type Period } from '@trace/domain/base/seasons/periods';
 import type { Plot } from '@trace/domain/farms/plots/records';
 import { farmActionCommands } from '@trace/domain/projects/farm-plan';
 import { farmActions, type FarmAction } from '@trace/domain/projects/records';
 import { sum, toKg } from '@trace/domain/values/quantity';
 import { sql } from 'kysely';
 import { useState, type ReactNode } from 'react';
+import { useHeldSince } from '~/data/older';
 import { useListing, useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
@@ -112,18 +113,18 @@ export function FarmPlan({ producerId, plotId }: { producerId: string; plotId?: 
 /** A purchase that names no plot is spread over the producer's plots of that crop, by their areas. */
 export function PlotYields({ plot }: { plot: Plot }): ReactNode {
   const { id, producer_id, commodity_id, area_ha } = plot;
-  const { commodities } = useWorkplace();
+  const [{ commodities }, since = ''] = [useWorkplace(), useHeldSince()];
   const kin = kinOf(commodities, commodity_id);
   const inFormGrown = (formId: string): number =>
     cropFactorAmong(commodities, formId) / cropFactorAmong(commodities, commodity_id);
-  const yields = useLocal(['plot yields', id, area_ha, kin, kin.map(inFormGrown)], async (db) => {
+  const yields = useLocal(['plot yields', id, area_ha, since, kin, kin.map(inFormGrown)], async (db) => {
     const ofHarvest = sql<boolean>`producer_id = ${producer_id} and commodity_id in (${sql.join(kin)}) and deleted_at is null`;
     const calendar = await db.selectFrom('seasons').selectAll().execute();
     const farm_ha = sum(
       await db.selectFrom('plots').select('area_ha').where(ofHarvest).execute(),
       (each) => each.area_ha,
     );
-    const bySeason = new Map<string, number>();
+    const bySeason = new Map<string, Period & { kg: number }>();
     for (const bought of await db
       .selectFrom('purchases')
       .select(['date', 'net_g', 'plot_id', 'commodity_id'])
@@ -131,23 +132,22 @@ export function PlotYields({ plot }: { plot: Plot }): ReactNode {
       .orderBy('date')
       .execute()) {
       if (bought.plot_id && bought.plot_id !== id) continue;
-      const { name } = seasonOn(calendar, bought.date);
-      bySeason.set(
-        name,
-        (bySeason.get(name) ?? 0) +
-          (toKg(bought.net_g) * inFormGrown(bought.commodity_id)) / (bought.plot_id ? area_ha : farm_ha),
-      );
+      const season = seasonOn(calendar, bought.date);
+      const kg =
+        (toKg(bought.net_g) * inFormGrown(bought.commodity_id)) / (bought.plot_id ? area_ha : farm_ha);
+      bySeason.set(season.key, { ...season, kg: kg + (bySeason.get(season.key)?.kg ?? 0) });
     }
-    return [...bySeason].filter(([, kg]) => Number.isFinite(kg));
+    // Of an earlier season, the device holds only the purchases that are still in stock.
+    return [...bySeason.values()].filter(({ kg, starts }) => Number.isFinite(kg) && starts >= since);
   });
   if (!yields?.length) return null;
-  const most = Math.max(...yields.map(([, kg]) => kg));
+  const most = Math.max(...yields.map(({ kg }) => kg));
   return (
     <Card title={t('Yield by season')}>
       <Bars
-        bars={yields.map(([season, kg]) => ({
-          key: season,
-          label: season,
+        bars={yields.map(({ key, name, starts, kg }) => ({
+          key,
+          label: /\d{4}/.test(name) ? name : dotted(name, starts.slice(0, 4)),
           share: kg / most,
           figure: t('{{kg}} kg per hectare', { kg: Math.round(kg) }),
         }))}

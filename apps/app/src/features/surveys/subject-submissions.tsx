@@ -6,25 +6,22 @@ import { t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
 import { FILLED_BY, useFormHeads } from './queries';
 
-/** The forms that were filled in about a producer or one of their plots. It shows once there is a form for them. */
+/** The forms that were filled in about a producer, one of their plots, or a site. It shows once there is a form for them. */
 export function SubjectSubmissions({
   producerId,
   plotId,
-}: {
-  producerId: string;
-  plotId?: string;
-}): ReactNode {
+  siteId,
+}: Partial<Record<'producerId' | 'plotId' | 'siteId', string>>): ReactNode {
+  const kind = siteId ? 'site' : plotId ? 'plot' : 'producer';
   const heads = useFormHeads();
-  const offered =
-    heads?.filter(({ about, state }) => state === 'published' && about === (plotId ? 'plot' : 'producer')) ??
-    [];
+  const offered = heads?.filter(({ about, state }) => state === 'published' && about === kind) ?? [];
   const listing = useListing(
-    ['submissions about', producerId, plotId],
+    ['submissions about', producerId, plotId, siteId],
     (db) =>
       db
         .selectFrom('submissions')
         .select(['id', 'form_id', 'date', FILLED_BY])
-        .where('producer_id', '=', producerId)
+        .where(siteId ? 'facility_id' : 'producer_id', '=', siteId ?? producerId ?? '')
         .$if(Boolean(plotId), (all) => all.where('plot_id', '=', plotId ?? ''))
         .where('deleted_at', 'is', null)
         .orderBy('date', 'desc'),
@@ -32,7 +29,7 @@ export function SubjectSubmissions({
   );
   if (offered.length === 0 && !listing.total) return null;
   const query = [
-    `producer=${producerId}`,
+    siteId ? `site=${siteId}` : `producer=${producerId}`,
     plotId && `plot=${plotId}`,
     offered.length === 1 && `form=${offered[0]?.id}`,
   ];

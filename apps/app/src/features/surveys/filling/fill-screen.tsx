@@ -31,7 +31,7 @@ import { SUBJECT_FIELDS } from './subject-fields';
 import { Unfinished } from './unfinished';
 
 /** `copy` names a submission whose answers it starts from, as when they were saved under the wrong producer. */
-type Params = Partial<Record<'draft' | 'form' | 'producer' | 'plot' | 'copy', string>>;
+type Params = Partial<Record<'draft' | 'form' | 'producer' | 'plot' | 'site' | 'copy', string>>;
 
 function Start({ params }: { params: Params }): ReactNode {
   const [{ db }, { org, user }, spoken] = [useDevice(), useWorkplace(), useLanguage()];
@@ -39,7 +39,11 @@ function Start({ params }: { params: Params }): ReactNode {
     ({ id, state }) => state === 'published' || (params.copy && id === params.form),
   );
   const [formId, setFormId] = useState(params.form ?? null);
-  const [subject, setSubject] = useState<Subject>({ producer_id: params.producer, plot_id: params.plot });
+  const [subject, setSubject] = useState<Subject>({
+    producer_id: params.producer,
+    plot_id: params.plot,
+    facility_id: params.site,
+  });
   const form = offered?.find(({ id }) => id === formId);
   const kind = form && SUBJECT_FIELDS[form.about];
 
@@ -134,7 +138,8 @@ export async function beginCorrection(db: LocalDb, id: string, entry?: Entry): P
     form_id: whole.form_id ?? '',
     subject,
     subjectName: name,
-    date: whole.date ?? '',
+    // The form has no field for its day, so one that a wrong clock gave is left to the server.
+    date: entry?.code === 'date_in_future' ? '' : (whole.date ?? ''),
     setting: {
       now: whole.filled_at ?? wallClock(new Date()),
       seed: id,

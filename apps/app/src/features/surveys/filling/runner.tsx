@@ -11,6 +11,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import { useToday } from '~/data/today';
 import { t } from '~/i18n/t';
 import { Dialog } from '~/ui/dialog';
 import { Input } from '~/ui/input';
@@ -29,6 +30,7 @@ export function Runner({ record, opened }: { record: FormRecord; opened: Intervi
   const [chapter, setChapter] = useState(opened.chapter);
   const [asking, setAsking] = useState<'language' | 'reason'>();
   const [reason, setReason] = useState('');
+  const today = useToday();
   const isOver = useRef(false);
   useEffect(() => {
     const { answers, setting } = filling;
@@ -43,12 +45,14 @@ export function Runner({ record, opened }: { record: FormRecord; opened: Intervi
     if (entryId) {
       await device.correct(entryId, {
         ...answers,
-        ...(isCorrection ? { reason } : { filled_at: filling.setting.now }),
+        ...(isCorrection ? { reason } : { filled_at: filling.setting.now, date: opened.date || null }),
       });
       await forget(device.db);
     } else if (isCorrection) await device.run(correctSubmission, { id, ...answers, reason }, forget);
     else {
-      const { form_id, subject, date } = opened;
+      const { form_id, subject } = opened;
+      // Today is left to the server, which knows by how much this device's clock is wrong.
+      const date = opened.date === today ? null : opened.date;
       await device.run(
         recordSubmission,
         { id, form_id, ...subject, date, filled_at: filling.setting.now, ...answers },
