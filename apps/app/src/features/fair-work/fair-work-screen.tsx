@@ -17,7 +17,7 @@ import { useWorkplace } from '~/data/workplace';
 import { useOwnFigures } from '~/features/base/dashboards/last-figures';
 import { useSectionFilter } from '~/features/base/section-filter';
 import { dotted } from '~/i18n/format';
-import { useLanguage } from '~/i18n/language';
+import { reader } from '~/i18n/language';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { namedOptions, Choice } from '~/ui/choice';
@@ -42,7 +42,7 @@ import { CaseTriggers } from './triggers';
 function PosterDialog({ onClose }: { onClose: () => void }): ReactNode {
   const [{ org, liveFacilities, facility }, { publicUrl = '' }] = [useWorkplace(), useSyncStatus()];
   const [site, setSite] = useState<string | null>(null);
-  const [language, setLanguage] = useState<string | null>(useLanguage());
+  const [language, setLanguage] = useState<string | null>(reader().language);
   const print = (): Promise<boolean> =>
     tryAction(() =>
       printPoster(grievanceUrl(publicUrl, org.id, site), dotted(org.name, facility(site)?.name), language),
