@@ -57,6 +57,7 @@ const LAYERS = {
     'privacy',
     'sign-in',
     'files',
+    'webhooks',
     'monitoring',
     'backup',
     'demo',

@@ -18,6 +18,12 @@ const environment = z.object({
     .enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug')
     .default('warn'),
 
+  WEBHOOK_PRIVATE_RANGES: z
+    .string()
+    .transform((list) => list.split(',').map((range) => range.trim()))
+    .pipe(z.array(z.union([z.cidrv4(), z.cidrv6()], 'must look like 10.1.0.0/16,fd00::/8')))
+    .default([]),
+
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@host:465').optional(),
   MAIL_FROM: z.string().default('Commodity Trace <no-reply@localhost>'),
 

@@ -7,6 +7,7 @@ import { exchangeManifest } from './exchange/manifest.ts';
 import { fairWorkManifest } from './fair-work/manifest.ts';
 import { filesManifest } from './files/manifest.ts';
 import { formsManifest } from './forms/manifest.ts';
+import { goodsManifest } from './goods/manifest.ts';
 import type { ServerManifest } from './http/manifest.ts';
 import { inspectionsManifest } from './inspections/manifest.ts';
 import { ledgerManifest } from './ledger/manifest.ts';
@@ -21,6 +22,7 @@ import { signInManifest } from './sign-in/manifest.ts';
 import { standardsManifest } from './standards/manifest.ts';
 import { standingsManifest } from './standings/manifest.ts';
 import { syncManifest } from './sync/manifest.ts';
+import { webhooksManifest } from './webhooks/manifest.ts';
 
 /** Monitoring comes first, since it times the routes that are added after it. */
 export const MANIFESTS: readonly ServerManifest<Services>[] = [
@@ -38,11 +40,13 @@ export const MANIFESTS: readonly ServerManifest<Services>[] = [
   claimsManifest,
   moneyManifest,
   exchangeManifest,
+  goodsManifest,
   auditsManifest,
   publicPageManifest,
   fairWorkManifest,
   eudrManifest,
   privacyManifest,
   filesManifest,
+  webhooksManifest,
   backupManifest,
 ];

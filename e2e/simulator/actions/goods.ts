@@ -37,6 +37,23 @@ export const GOODS_ACTIONS: Actions = {
       };
     },
   ],
+  'lot.intake_epcis': [
+    2,
+    async ({ id, idOf, kg, word, below }) => ({
+      facility_id: await idOf('facilities'),
+      supplier: 'Importer',
+      consignments: [
+        {
+          lot_id: id(),
+          commodity_id: await idOf('commodities'),
+          qty: kg(),
+          epc: word(),
+          key: `K${below(40)}`,
+          country: 'EC',
+        },
+      ],
+    }),
+  ],
   'lot.palletize': [
     4,
     async ({ id, row, below }) => ({

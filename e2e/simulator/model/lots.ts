@@ -151,6 +151,7 @@ export function modelOfLots(deeds: Deed[], bought: PurchaseModel, events: any[])
       transforms.set(lot_id, { draws: [], outputs: [[lot_id, grams(qty)]] });
       origins.set(lot_id, certificate ? { [ANY]: 1, [familyOf(certificate.standard_id)]: 1 } : {});
     },
+    'lot.intake_epcis': ({ consignments }) => consignments.forEach((line: any) => RULES['lot.intake'](line)),
     'purchase.void': ({ purchase_id }) => takeOut(purchase_id),
     'lot.write_off': ({ lot_id, qty }) =>
       losses.set(lot_id, [...(losses.get(lot_id) ?? []), draw(lot_id, grams(qty))[1]]),

@@ -1,4 +1,5 @@
 // Loaded only through `loadFormats`, so that the readers and writers are one chunk which no screen waits for.
+export { readEpcis } from '@trace/formats/epcis/read';
 export { readSupplierFile } from '@trace/formats/eudr/package';
 export { writeExport, writeGrid } from '@trace/formats/exports/run';
 export { readXlsForm } from '@trace/formats/forms/read-form';

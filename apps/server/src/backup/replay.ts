@@ -7,6 +7,7 @@ import { endSession } from '../sign-in/credentials.ts';
 import type { JournalLine } from '../sync/journal.ts';
 import { giveUp } from '../sync/open-changes.ts';
 import { apply, submissionOf } from '../sync/push.ts';
+import { endWebhook } from '../webhooks/deliver.ts';
 
 async function isErased(db: Database, orgId: string, { type, data }: Change): Promise<boolean> {
   if (!ERASING.includes(type)) return false;
@@ -25,6 +26,7 @@ export async function replayJournal(services: PhotoKeeper, lines: readonly Journ
   const orgIds = new Set((await db.selectFrom('organizations').select('id').execute()).map(({ id }) => id));
   for (const line of lines) {
     if (line.kind === 'signed_out') await endSession(db, line.credential_id);
+    if (line.kind === 'webhook_ended') await endWebhook(db, line.org_id, line.id);
     if (line.kind === 'given_up') await giveUp(db, line.org_id, line.ids, line.code);
     if (line.kind !== 'change' || !orgIds.has(line.sender.orgId)) continue;
     const { sender, change, at } = line;

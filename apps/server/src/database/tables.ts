@@ -6,6 +6,7 @@ import type { Role } from '@trace/domain/engine/roles';
 import type { Tables as RecordTables } from '@trace/domain/modules';
 import type { Generated } from 'kysely';
 import type { EudrTables } from './forest-tables.ts';
+import type { WebhookTables } from './webhook-tables.ts';
 
 /** Who sent a change, with the rights that it is decided by. */
 export type Rights = Actor & {
@@ -99,4 +100,5 @@ export type Tables = {
     agreed_at: string;
   };
   server_settings: { name: string; value: string };
-} & EudrTables;
+} & EudrTables &
+  WebhookTables;

@@ -25,7 +25,7 @@ export async function readHistory(
   const { rows } = await sql<HistoryLot>`
     select id, code, qty_g, unit, made_by, made_at, facility_id, sources, batch, best_before, pack,
       (select gtin from products where org_id = ${orgId} and commodity_id = lots.commodity_id and deleted_at is null limit 1) as gtin,
-      made_by = 'intake' and (
+      made_by = 'intake' and (declared_country is not null or
         exists (select from supplier_plots where org_id = ${orgId} and lot_id = lots.id) or
         exists (select from supplier_certificates where org_id = ${orgId} and lot_id = lots.id)) as is_declared
     from lots where org_id = ${orgId} and ${among('id')}`.execute(tx);

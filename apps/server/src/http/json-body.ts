@@ -10,11 +10,15 @@ const MAX_LIST = 100_000;
 /** Fastify's own parser, behind the limits that must hold before anything is parsed. */
 export function limitJsonBodies(app: App): void {
   const parse = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, done) => {
-    const { isTooDeep, values, longest } = extentOfJson(text);
-    if (isTooDeep)
-      done(new Refusal('bad_request', { problem: `it nests deeper than ${MAX_NESTING} levels` }));
-    else if (values > MAX_VALUES || longest > MAX_LIST) done(new Refusal('too_large'));
-    else void parse(request, text, done);
-  });
+  app.addContentTypeParser(
+    ['application/json', 'application/ld+json'],
+    { parseAs: 'string' },
+    (request, text: string, done) => {
+      const { isTooDeep, values, longest } = extentOfJson(text);
+      if (isTooDeep)
+        done(new Refusal('bad_request', { problem: `it nests deeper than ${MAX_NESTING} levels` }));
+      else if (values > MAX_VALUES || longest > MAX_LIST) done(new Refusal('too_large'));
+      else void parse(request, text, done);
+    },
+  );
 }

@@ -16,6 +16,8 @@ import { pageLimit, pageOf } from '../http/paging.ts';
 import { idParams, recordId, type App, type Routes } from '../http/routes.ts';
 import type { RowKeeper } from '../sync/journal-lines.ts';
 import { narrowedTo, readAs, sectionFilter } from '../sync/parts.ts';
+import { headOf } from '../sync/pull.ts';
+import { afterCursor, changedSince, cursorAt, dateColumnOf, inPeriod, periodFilters } from './filters.ts';
 
 /** Whose rows are read, and which of their columns. */
 interface Sight {
@@ -25,20 +27,34 @@ interface Sight {
   columns: string[];
 }
 
-async function selectRows(
+const readIn = <Result>(
   db: Database,
-  { reader, orgId, columns: names }: Sight,
+  { reader, orgId }: Sight,
+  read: (tx: OrgTransaction) => Promise<Result>,
+): Promise<Result> => (reader ? readAs(db, reader, read) : readOrg(db, orgId, read));
+
+async function selectRows(
+  tx: OrgTransaction,
+  { orgId, columns: names }: Sight,
   record: RecordType,
   conditions: RawBuilder<unknown>[],
   limit: number,
+  order = sql`id`,
 ): Promise<AnyRow[]> {
-  const columns = ['org_id', ...names].map((name) => sql.ref(name));
+  const columns = ['org_id', 'step', ...names].map((name) => sql.ref(name));
   const query = sql<AnyRow>`
     select ${sql.join(columns)} from ${sql.table(record.name)}
-    where ${sql.join([sql`org_id = ${orgId}`, ...conditions], sql` and `)} order by id limit ${limit}`;
-  const read = async (tx: OrgTransaction): Promise<AnyRow[]> => (await query.execute(tx)).rows;
-  return reader ? readAs(db, reader, read) : readOrg(db, orgId, read);
+    where ${sql.join([sql`org_id = ${orgId}`, ...conditions], sql` and `)} order by ${order} limit ${limit}`;
+  return (await query.execute(tx)).rows;
 }
+
+const selectOne = async (
+  db: Database,
+  sight: Sight,
+  record: RecordType,
+  id: string,
+): Promise<AnyRow | undefined> =>
+  (await readIn(db, sight, (tx) => selectRows(tx, sight, record, [sql`id = ${id}`], 1)))[0];
 
 const ownSight = (reader: Caller, record: RecordType): Sight => ({
   reader,
@@ -63,20 +79,13 @@ async function listSight(
 async function findRow(services: RowKeeper, caller: Caller, record: RecordType, id: string): Promise<AnyRow> {
   const { db } = services;
   const find = async (sight: Sight): Promise<AnyRow | undefined> =>
-    sight.columns.length > 0 ? (await selectRows(db, sight, record, [sql`id = ${id}`], 1))[0] : undefined;
+    sight.columns.length > 0 ? selectOne(db, sight, record, id) : undefined;
   const own = await find(ownSight(caller, record));
   if (own) return own;
   // An own lot also answers to the id that its receipt gave it.
-  const [alias] =
-    record === lots
-      ? await selectRows(
-          db,
-          { orgId: caller.orgId, columns: ['id', 'lot_id'] },
-          lotAliases,
-          [sql`id = ${id}`],
-          1,
-        )
-      : [];
+  const alias =
+    record === lots &&
+    (await selectOne(db, { orgId: caller.orgId, columns: ['id', 'lot_id'] }, lotAliases, id));
   if (alias) return findRow(services, caller, record, alias.lot_id as string);
   for (const share of await liveShares(db, caller, 'audit')) {
     const row = await find({ orgId: share.from_org_id, columns: evidenceColumns(record) });
@@ -119,6 +128,8 @@ function addRecordRoutes(app: App, services: RowKeeper, record: RecordType): voi
       .optional()
       .describe('Only these, separated by commas.'),
     section: sectionFilter,
+    ...periodFilters(record),
+    changed_since: changedSince,
     limit: pageLimit,
     after: z
       .union([input.id, z.literal('')])
@@ -134,24 +145,45 @@ function addRecordRoutes(app: App, services: RowKeeper, record: RecordType): voi
       schema: {
         summary: `List ${record.name}`,
         querystring,
-        response: { 200: z.object({ items: z.array(item), next: z.string().nullable() }) },
+        response: {
+          200: z.object({
+            items: z.array(item),
+            next: z.string().nullable(),
+            cursor: z.string().optional().describe('With `changed_since`: the one to give next time.'),
+            more: z.boolean().optional().describe('With `changed_since`: whether to ask again at once.'),
+          }),
+        },
       },
     },
-    async ({ caller, query: { limit, after, archived, org_id, ids, section, ...wanted } }) => {
+    async ({
+      caller,
+      query: { limit, after, archived, org_id, ids, section, from, until, changed_since, ...wanted },
+    }) => {
       const sight = await listSight(services, narrowedTo(caller, section), record, org_id);
-      const conditions = [sql`(deleted_at is not null) = ${archived}`];
+      const conditions = inPeriod(record, sight.orgId, from, until);
+      if (conditions.length > 0 && !sight.columns.includes(dateColumnOf(record))) refuse('role_not_allowed');
+      if (changed_since === undefined) conditions.push(sql`(deleted_at is not null) = ${archived}`);
+      else if (after) refuse('field_unknown', { field: 'after' });
       if (ids) conditions.push(sql`id = any(${ids}::uuid[])`);
       if (after) conditions.push(sql`id > ${after}`);
       for (const [name, value] of Object.entries(wanted)) {
         if (!sight.columns.includes(name)) refuse('role_not_allowed');
         conditions.push(sql`${sql.ref(name)} = ${value}`);
       }
-      const { items, next } = pageOf(
-        await selectRows(db, sight, record, conditions, limit + 1),
-        limit,
-        (row) => row.id,
-      );
-      return { items: items.map((row) => present(record, row)), next };
+      const { items, ...paging } = await readIn(db, sight, async (tx) => {
+        if (changed_since === undefined)
+          return pageOf(await selectRows(tx, sight, record, conditions, limit + 1), limit, (row) => row.id);
+        conditions.push(await afterCursor(tx, sight.orgId, changed_since));
+        const rows = await selectRows(tx, sight, record, conditions, limit + 1, sql`step, id`);
+        const more = rows.length > limit;
+        return {
+          items: rows.slice(0, limit),
+          next: null,
+          more,
+          cursor: cursorAt(await headOf(tx, sight.orgId), more ? rows[limit - 1] : undefined),
+        };
+      });
+      return { items: items.map((row) => present(record, row)), ...paging };
     },
   );
 

@@ -1,4 +1,5 @@
 import { boundedTime } from '@trace/domain/engine/clock';
+import { isSealed } from '@trace/domain/engine/command';
 import { APPLIED, isOpen, type Outcome } from '@trace/domain/engine/protocol';
 import { statusOf, type Problem } from '@trace/domain/engine/refusals';
 import { decide, prefetch, type Decision, type Intent } from '@trace/domain/engine/run';
@@ -21,6 +22,7 @@ import type { ChangeJournal } from './change-journal.ts';
 import type { ServerClock } from './clock.ts';
 import { FeedStorage, NeedsLocks } from './feed-storage.ts';
 import { lineOf, type Journalled } from './journal-lines.ts';
+import { queueWebhooks } from './outbox.ts';
 import { Overtakers } from './overtakers.ts';
 
 export interface Sender {
@@ -116,6 +118,7 @@ async function decideAll(
   const blockers = new Blockers(storage);
   const written = new Map<string, Written>();
   const journalled: Journalled[] = [];
+  const unsealed: Decision['touched'][] = [];
   const result: BatchResult = { outcomes: [], arrivals: [], announced: [], applied: [] };
 
   for (const [index, submission] of submissions.entries()) {
@@ -161,6 +164,7 @@ async function decideAll(
 
     const entry = { ...arrival, ...verdictOf(submission, decision) };
     if (!decision.problem) result.applied.push(arrival.type);
+    if (isIntent(intent) && !isSealed(intent.command)) unsealed.push(decision.touched);
     blockers.note(entry);
     logged.set(id, entry);
     written.set(id, { entry, intent: isIntent(intent) ? intent : undefined, wasOpen: earlier !== undefined });
@@ -176,6 +180,7 @@ async function decideAll(
   const noted = journalled.length > 0 ? changeJournal?.add(time, lineOf(batch, journalled)) : undefined;
   try {
     await storage.save(workspace);
+    await queueWebhooks(storage, writes, unsealed, now);
     await writeEntries(storage.tx, [...written.values()]);
   } finally {
     await noted;

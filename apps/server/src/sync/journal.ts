@@ -28,6 +28,7 @@ export type JournalLine =
   | { kind: 'given_up'; org_id: string; ids: string[]; code: 'withdrawn' | 'hand_in_rejected' }
   /** The journal of changes loses an erased member's code, whose digest keeps an old file from bringing them back. */
   | { kind: 'code_erased'; org_id: string; id: string; code_digest: string }
+  | { kind: 'webhook_ended'; org_id: string; id: string }
   | { kind: 'photos_deleted'; keys: string[] }
   /** So that a store with a backup always has a journal, and a restore can tell when it is missing. */
   | { kind: 'backed_up'; at: string };

@@ -17,6 +17,7 @@ export interface TracedLot extends Pick<
   | 'unit'
   | 'sources'
   | 'supplier'
+  | 'declared_country'
   | 'producer_id'
 > {
   facility: string;
@@ -54,7 +55,7 @@ async function readLots(
     select json_group_array(json_object(
       'id', lots.id, 'code', lots.code, 'made_by', made_by, 'state', state, 'qty_g', qty_g, 'unit', unit,
       'remaining_g', remaining_g, 'last_g', last_g,
-      'sources', json(sources), 'supplier', supplier, 'producer_id', producer_id, 'facility', facilities.name,
+      'sources', json(sources), 'supplier', supplier, 'declared_country', declared_country, 'producer_id', producer_id, 'facility', facilities.name,
       'producer_name', producers.name, 'region', producers.region, 'country', producers.country,
       'declared_countries', case when made_by = 'intake' then (select group_concat(distinct country) from supplier_plots
         where lot_id = lots.id and deleted_at is null) end,
@@ -132,7 +133,7 @@ function placeOfLot(lot: TracedLot): Place {
   const { country, region, declared_countries: countries } = lot;
   if (lot.made_by !== 'intake') return { country, region };
   const only = countries?.includes(',') ? null : countries;
-  return intakeOrigin(countries !== null, only, lot.supplier_certificate_id !== null);
+  return intakeOrigin(countries !== null, only, lot.supplier_certificate_id !== null, lot.declared_country);
 }
 
 /** The share of the traced lot that came from lots which this device does not hold. */

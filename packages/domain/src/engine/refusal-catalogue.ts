@@ -19,6 +19,10 @@ export const CATALOGUE = {
   too_large: answer(413)(msg('This is too large to send at once. Send it in smaller parts.')),
   too_many_requests: answer(429)(msg('Too many requests. Wait a minute, then try again.')),
   no_such_record: answer(404)(msg('There is no such record.')),
+  webhook_address_invalid: rule(msg('Give an address that starts with https://, without a password in it.')),
+  webhook_address_private: rule(
+    msg('Webhooks go only to public https addresses. The operator of the server can allow others.'),
+  ),
   server_error: answer(500)(msg('The server could not answer. Nothing was lost; try again.')),
 
   // Forms
@@ -344,6 +348,12 @@ export const CATALOGUE = {
   gtin_invalid: rule(
     msg('A GTIN has 8, 12, 13 or 14 digits, and its last one checks the rest. Compare it with the barcode.'),
   ),
+  not_an_epcis_document: rule(msg('This is no EPCIS 2.0 document in JSON. Ask the supplier for one.')),
+  epcis_without_goods: rule(
+    msg('The document hands over no quantity of goods. Ask the supplier for its shipping event.'),
+  ),
+  epcis_needs_weight: rule(msg('The document gives no weight for {{epc}}. Say what one piece holds.')),
+  pieces_uneven: rule(msg('This does not divide into {{pieces}} equal pieces. Check the weight.')),
   brand_exists: rule(msg('The brand is set up already. Edit that one.')),
   recipe_exists: rule(msg('This finished good already has a recipe. Edit that one.')),
   recipe_not_whole: rule(msg('The ingredients add up to {{total}}%. Make them 100%.')),

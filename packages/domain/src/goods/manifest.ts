@@ -1,5 +1,6 @@
 import { defineManifest } from '../engine/manifest.ts';
 import { brandCommands } from './brands.ts';
+import { intakeConsignments } from './consignments.ts';
 import { packLot } from './pack.ts';
 import { buildPallets, guardPieces } from './pallets.ts';
 import { recipeCommands } from './recipes.ts';
@@ -13,6 +14,7 @@ export const goodsManifest = defineManifest({
     brandCommands.update,
     packLot,
     buildPallets,
+    intakeConsignments,
   ],
   followers: [guardPieces],
 });

@@ -18,11 +18,16 @@ export type Place = Pick<Origin, 'country' | 'region' | 'supplier_declared' | 's
 
 export const UNKNOWN_ORIGIN: Place = { country: null, region: null };
 
-/** What is known of goods from outside the platform. */
-export const intakeOrigin = (hasPlots: boolean, country: string | null, hasCertificate: boolean): Place => ({
-  country,
+/** What is known of goods from outside the platform. Plots say more than the country of an EPCIS document. */
+export const intakeOrigin = (
+  hasPlots: boolean,
+  country: string | null,
+  hasCertificate: boolean,
+  documented?: string | null,
+): Place => ({
+  country: hasPlots ? country : (documented ?? country),
   region: null,
-  ...(hasPlots && { supplier_declared: true }),
+  ...((hasPlots || documented) && { supplier_declared: true }),
   ...(hasCertificate && { supplier_certified: true }),
 });
 

@@ -83,6 +83,10 @@ export const lots = defineRecord({
     ...measured,
     by_product: open(withDefault(column.boolean, false)),
     ...packedColumns,
+    /** For an intake from an EPCIS document: the handover, and what the supplier calls the goods and says of their origin. */
+    handover_id: open(optional(column.id)),
+    epc: open(optional(column.text)),
+    declared_country: open(optional(column.text)),
     /** Every recall that has reached it, and those from which it has not been released. */
     recall_ids: open(ids),
     hold_ids: open(ids),
@@ -93,7 +97,7 @@ export const lots = defineRecord({
   isEvidence: true,
   readers: LOT_ROLES,
   module: 'traceability',
-  indexes: ['code', 'producer_id', 'facility_id', 'to_facility', 'commodity_id', 'batch'],
+  indexes: ['code', 'producer_id', 'facility_id', 'to_facility', 'commodity_id', 'batch', 'handover_id'],
   searchable: ['code'],
   listedBy: 'made_at',
 });

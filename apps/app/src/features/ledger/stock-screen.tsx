@@ -2,6 +2,7 @@ import { closeDay } from '@trace/domain/buying/day-loads';
 import { intakeLot } from '@trace/domain/exchange/intake';
 import { sql } from 'kysely';
 import Boxes from 'lucide-react-native/icons/boxes';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
@@ -66,6 +67,7 @@ export function StockScreen(): ReactNode {
         { label: t('Batches'), icon: Boxes, href: '/batches' },
         { label: t('Recalls'), icon: OctagonAlert, href: '/recalls' },
         can(closeDay) && { label: t('Close the day'), icon: Truck, href: '/lots/close-day' },
+        can(intakeLot) && { label: t('EPCIS file'), icon: FileUp, href: '/stock/epcis' },
         exportStock,
       ]}
     >

@@ -32,7 +32,15 @@ import { lookOf, sayLotQuantity, useLot, type LotRow } from '~/features/ledger/l
 import { sayMeasures } from '~/features/ledger/measure-fields';
 import { useAreClaimsSettled } from '~/features/ledger/settled';
 import { Downstream, Upstream } from '~/features/ledger/trace/trace-views';
-import { dotted, formatBothWays, formatDay, formatQuantity, formatShare, shownUnit } from '~/i18n/format';
+import {
+  countryName,
+  dotted,
+  formatBothWays,
+  formatDay,
+  formatQuantity,
+  formatShare,
+  shownUnit,
+} from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
@@ -74,6 +82,7 @@ function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): React
           [t('Destination'), facility(lot.to_facility)?.name],
           [t('Producer'), sayProducer(lot.producer)],
           [t('Supplier'), lot.supplier],
+          [t('Declared origin'), lot.declared_country && countryName(lot.declared_country)],
           [t('Bags and moisture'), sayMeasures(lot)],
           [t(MAKER_LABELS[lot.made_by]), formatDay(lot.made_at)],
         ]}

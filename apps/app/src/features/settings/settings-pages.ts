@@ -19,6 +19,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import Warehouse from 'lucide-react-native/icons/warehouse';
+import Webhook from 'lucide-react-native/icons/webhook';
 import type { Workplace } from '~/data/workplace';
 import { msg } from '~/i18n/t';
 import type { Glyph } from '~/ui/icon';
@@ -144,6 +145,13 @@ export const SETTINGS_PAGES = {
       title: msg('Product pages'),
       detail: msg('What consumers see when they scan a label'),
       isFor: ({ can }) => can(processTypeCommands.create),
+    },
+    {
+      href: '/settings/webhooks',
+      icon: Webhook,
+      title: msg('Webhooks'),
+      detail: msg('Tell other programs what has changed'),
+      isFor: ({ can }) => can(updateOrganization),
     },
   ],
 } satisfies Record<string, SettingsPage[]>;
