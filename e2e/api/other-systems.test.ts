@@ -224,6 +224,7 @@ test('a document may count pieces on a pallet, use other units, and take an even
       action: 'ADD',
       parentID: pallet,
       childQuantityList: [{ epcClass: bags, quantity: 50 }],
+      childEPCs: ['urn:epc:id:sgtin:9521234.011111.1', 'urn:epc:id:sgtin:9521234.011111.2'],
     }),
     at(2, {
       type: 'AggregationEvent',
@@ -239,6 +240,7 @@ test('a document may count pieces on a pallet, use other units, and take an even
   expect((await takeIn(buyer, document, '&piece_kg=0.25')).body.consignments).toMatchObject([
     { qty: 1500, country: null },
     { qty: 10, pieces: 40, batch: 'b/7' },
+    { qty: 0.5, pieces: 2 },
   ]);
   expect(await buyer.api.get('/api/lots?batch=B/7')).toMatchObject({ items: [{ pack: { piece_g: 250 } }] });
   expect((await takeIn(buyer, { type: 'FeatureCollection' })).body.code).toBe('not_an_epcis_document');

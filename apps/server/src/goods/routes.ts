@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { input } from '@trace/domain/engine/input';
 import { refuse } from '@trace/domain/engine/refusals';
 import { LOT_ROLES } from '@trace/domain/engine/roles';
-import { intakeConsignments, lineOf } from '@trace/domain/goods/consignments';
+import { intakeConsignments } from '@trace/domain/goods/consignments';
 import { toGrams, toKg } from '@trace/domain/values/quantity';
 import { consignmentsIn } from '@trace/formats/epcis/read';
 import { z } from 'zod';
@@ -36,7 +36,7 @@ export const epcisIntakeRoutes: Routes<Committer> = (app, services) => {
         const counted = piece_kg && each.pieces && toKg(toGrams(piece_kg) * each.pieces);
         const qty =
           each.qty ?? (counted || refuse('epcis_needs_weight', { field: 'piece_kg', epc: each.epc }));
-        return { ...lineOf(each), qty, commodity_id, lot_id: randomUUID() };
+        return { ...each, qty, commodity_id, lot_id: randomUUID() };
       });
       if (dry_run) return { consignments };
       const change = {

@@ -353,6 +353,9 @@ export const CATALOGUE = {
     msg('The document hands over no quantity of goods. Ask the supplier for its shipping event.'),
   ),
   epcis_needs_weight: rule(msg('The document gives no weight for {{epc}}. Say what one piece holds.')),
+  measure_differs: rule(
+    msg('The document measures this in {{unit}}. Choose a commodity that is counted so.'),
+  ),
   pieces_uneven: rule(msg('This does not divide into {{pieces}} equal pieces. Check the weight.')),
   brand_exists: rule(msg('The brand is set up already. Edit that one.')),
   recipe_exists: rule(msg('This finished good already has a recipe. Edit that one.')),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { commodities } from '../base/organizations/records.ts';
 import { defineCommand } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { classed } from '../engine/personal-fields.ts';
@@ -18,9 +19,9 @@ export interface Consignment {
   epc: string;
   /** The same whenever a document tells of this very handover. */
   key: string;
-  /** In kg or litres, where the document gives a measure. */
+  /** Where the document gives a measure. */
   qty: number | null;
-  is_liquid: boolean;
+  unit: 'kg' | 'l' | null;
   pieces: number | null;
   country?: string | null;
   batch?: string | null;
@@ -32,6 +33,7 @@ const lineSchema = z.strictObject({
   lot_code: lotCodeInput.nullish(),
   commodity_id: input.id,
   qty: input.kg,
+  unit: z.enum(['kg', 'l']).nullish().describe("Of `qty`. It must be the commodity's."),
   epc: classed(input.text(500), 'open'),
   key: classed(input.text(600).describe('Names the handover, so that it is taken in only once.'), 'open'),
   country: input.country.nullish(),
@@ -39,9 +41,6 @@ const lineSchema = z.strictObject({
   best_before: input.day.nullish(),
   pieces: z.int().min(1).nullish().describe('For finished goods. They share `qty` equally.'),
 });
-
-/** A line of `lot.intake_epcis`, as far as the document fills it in. */
-export const lineOf = ({ is_liquid: _, ...line }: Consignment): Omit<Consignment, 'is_liquid'> => line;
 
 export const handoverId = (key: string): string => idFromName(`handover ${key}`);
 
@@ -83,6 +82,8 @@ export const intakeConsignments = defineCommand({
         .where(lots, 'handover_id', handover_id)
         .find(({ state }) => state !== 'reversed');
       if (earlier) refuse('already_received', { field, code: earlier.code });
+      if (line.unit && (line.unit === 'l') !== (context.need(commodities, commodity_id, field).unit === 'l'))
+        refuse('measure_differs', { field, unit: line.unit });
       intakeLot.decide({ ...terms, lot_id, lot_code, commodity_id, qty }, context);
       context.update(lots, lot_id, {
         handover_id,

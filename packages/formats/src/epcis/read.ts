@@ -19,6 +19,8 @@ const eventSchema = z.looseObject({
   bizStep: z.string().optional(),
   parentID: uri.optional(),
   epcList: z.array(uri).default([]),
+  childEPCs: z.array(uri).default([]),
+  outputEPCList: z.array(uri).default([]),
   quantityList: quantities,
   childQuantityList: quantities,
   inputQuantityList: quantities,
@@ -42,6 +44,8 @@ const UNIT_SIZES = new Map(
   Object.entries({ KGM: 1, GRM: 0.001, TNE: 1000, LBR: 0.453_592_37, LTR: 1, MLT: 0.001, HLT: 100 }),
 );
 
+const measureOf = (uom?: string | null): 'kg' | 'l' => (/^(LTR|MLT|HLT)$/.test(uom ?? '') ? 'l' : 'kg');
+
 /** A step may be a bare word, a URN or a web address. */
 const stepOf = ({ bizStep = '' }: Event): string => bizStep.replace(/^.*(:|BizStep-)/, '');
 
@@ -49,15 +53,35 @@ const stepOf = ({ bizStep = '' }: Event): string => bizStep.replace(/^.*(:|BizSt
 const valueOf = (fields: Record<string, unknown>, name: string): unknown =>
   Object.entries(fields).find(([key]) => key.replace(/^.*[:/#]/, '') === name)?.[1];
 
+const SERIAL = /^(urn:epc:id:sgtin:\d+\.\d+)\.|^(.*\/01\/\d+(?:\/10\/[^/]+)?)\/21\//;
+
+/** Pieces that are listed by their serial numbers, as a count of each product. */
+function counted(epcs: readonly string[]): Quantity[] {
+  const counts = new Map<string, number>();
+  for (const epc of epcs) {
+    const [, pattern, link] = SERIAL.exec(epc) ?? [];
+    const product = pattern ? `${pattern.replace(':id:', ':idpat:')}.*` : link;
+    if (product) counts.set(product, (counts.get(product) ?? 0) + 1);
+  }
+  return [...counts].map(([epcClass, quantity]) => ({ epcClass, quantity }));
+}
+
+const withSerialsCounted = (event: Event): Event => ({
+  ...event,
+  quantityList: [...event.quantityList, ...counted(event.epcList)],
+  childQuantityList: [...event.childQuantityList, ...counted(event.childEPCs)],
+  outputQuantityList: [...event.outputQuantityList, ...counted(event.outputEPCList)],
+});
+
 /** The events that stand, in the order in which they happened. One that declares an error cancels its twin. */
 function standingEvents(document: unknown): Event[] {
   const { epcisBody } = documentSchema.safeParse(document).data ?? refuse('not_an_epcis_document');
   const all = epcisBody.eventList ?? epcisBody.queryResults?.resultsBody.eventList ?? [];
-  const identityOf = ({ errorDeclaration: _, ...event }: Event): string =>
-    event.eventID ?? JSON.stringify({ ...event, recordTime: undefined });
+  const identityOf = (event: Event): string =>
+    event.eventID ?? JSON.stringify({ ...event, recordTime: undefined, errorDeclaration: undefined });
   const withdrawn = new Set(all.filter(({ errorDeclaration }) => errorDeclaration).map(identityOf));
   return [...new Map(all.map((event) => [identityOf(event), event]))]
-    .flatMap(([identity, event]) => (withdrawn.has(identity) ? [] : event))
+    .flatMap(([identity, event]) => (withdrawn.has(identity) ? [] : withSerialsCounted(event)))
     .sort((a, b) => Date.parse(a.eventTime) - Date.parse(b.eventTime));
 }
 
@@ -136,7 +160,7 @@ class Reading {
           epc,
           key: [id, new Date(event.eventTime).toISOString(), index].join(' '),
           qty: size && quantity ? Math.round(quantity * size * 1000) / 1000 : null,
-          is_liquid: /^(LTR|MLT|HLT)$/.test(uom ?? ''),
+          unit: size ? measureOf(uom) : null,
           pieces: uom ? null : (quantity ?? null),
           ...this.#facts.get(epc),
         };

@@ -1,4 +1,4 @@
-import { intakeConsignments, lineOf, type Consignment } from '@trace/domain/goods/consignments';
+import { intakeConsignments, type Consignment } from '@trace/domain/goods/consignments';
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import X from 'lucide-react-native/icons/x';
@@ -20,7 +20,7 @@ import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 
-type Line = Omit<Consignment, 'is_liquid'> & { lot_id: string; commodity_id?: string };
+type Line = Consignment & { lot_id: string; commodity_id?: string };
 
 const sayLine = ({ country, pieces, batch = null, best_before = null }: Line): string =>
   dotted(
@@ -54,7 +54,7 @@ export function EpcisScreen(): ReactNode {
       if (!file) return;
       const read = (await loadFormats()).readEpcis(await file.read());
       setFailure(undefined);
-      setLines(read.map((each) => ({ ...lineOf(each), lot_id: newId(), commodity_id })));
+      setLines(read.map((each) => ({ ...each, lot_id: newId(), commodity_id })));
     } catch (error) {
       setFailure(sayError(error));
     }
@@ -97,7 +97,7 @@ export function EpcisScreen(): ReactNode {
               form={form}
               name={`consignments.${index}.qty`}
               label={t('Quantity')}
-              suffix={entryUnit(commodity(line.commodity_id)?.unit)}
+              suffix={line.unit ?? entryUnit(commodity(line.commodity_id)?.unit)}
             />
           </Grid>
         </Card>
