@@ -91,7 +91,7 @@ test('any spoilt command gets a coded answer, and the rest of its batch goes on'
     const sender = orgId === home.orgId ? home : await stage.clientOf(orgId);
     const results = await sender.push(
       ...batch,
-      change('facility.create', { id: newId(), name: 'After', kind: 'warehouse' }),
+      change('facility.create', { id: newId(), name: `After ${newId()}`, kind: 'warehouse' }),
     );
     expect(results.pop().status).toBe(200);
     const uncoded = ({ status, code }: any) =>
