@@ -10,8 +10,8 @@ export const FAULTS: Record<string, [file: string, sound: string, faulty: string
   ],
   'a blend ignores mass': [
     'domain/src/processing/transform.ts',
-    'blendClaims(parts)',
-    'blendClaims(parts.map((part) => ({ ...part, mass_g: 1 })))',
+    'blend(parts,',
+    'blend(parts.map((part) => ({ ...part, mass_g: 1 })),',
   ],
   'a pull skips a step': [
     'server/src/sync/pull.ts',

@@ -39,6 +39,15 @@ const environment = z.object({
   POSTHOG_KEY: z.string().optional(),
   POSTHOG_HOST: web('https://eu.i.posthog.com').default('https://us.i.posthog.com'),
 
+  FOUNDING_BY_LINK: z.enum(['true', 'false'], 'must be true or false').optional(),
+  SECRETS_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
+  EUDR_TRAINING_URL: web('https://example.org/tracesnt/').default(
+    'https://acceptance.eudr.webcloud.ec.europa.eu/tracesnt/',
+  ),
+  EUDR_PRODUCTION_URL: web('https://example.org/tracesnt/').default(
+    'https://eudr.webcloud.ec.europa.eu/tracesnt/',
+  ),
+
   MAPTILER_KEY: z.string().optional(),
   MAP_STYLE_URL: url(/^https?$/, 'https://tiles.example.org/style.json').optional(),
   MAP_DOWNLOADS: z.enum(['true', 'false'], 'must be true or false').optional(),

@@ -2,14 +2,17 @@ import { auditsManifest } from './audits/manifest.ts';
 import { backupManifest } from './backup/manifest.ts';
 import { baseManifest } from './base/manifest.ts';
 import { claimsManifest } from './claims/manifest.ts';
+import { documentsManifest } from './documents/manifest.ts';
 import { eudrManifest } from './eudr/manifest.ts';
 import { exchangeManifest } from './exchange/manifest.ts';
 import { fairWorkManifest } from './fair-work/manifest.ts';
 import { filesManifest } from './files/manifest.ts';
+import { filingManifest } from './filing/manifest.ts';
 import { formsManifest } from './forms/manifest.ts';
 import { goodsManifest } from './goods/manifest.ts';
 import type { ServerManifest } from './http/manifest.ts';
 import { inspectionsManifest } from './inspections/manifest.ts';
+import { invitationsManifest } from './invitations/manifest.ts';
 import { ledgerManifest } from './ledger/manifest.ts';
 import { moneyManifest } from './money/manifest.ts';
 import { monitoringManifest } from './monitoring/manifest.ts';
@@ -19,6 +22,7 @@ import { publicPageManifest } from './public-page/manifest.ts';
 import { recordsManifest } from './records/manifest.ts';
 import type { Services } from './services.ts';
 import { signInManifest } from './sign-in/manifest.ts';
+import { sourcingManifest } from './sourcing/manifest.ts';
 import { standardsManifest } from './standards/manifest.ts';
 import { standingsManifest } from './standings/manifest.ts';
 import { syncManifest } from './sync/manifest.ts';
@@ -44,7 +48,11 @@ export const MANIFESTS: readonly ServerManifest<Services>[] = [
   auditsManifest,
   publicPageManifest,
   fairWorkManifest,
+  documentsManifest,
   eudrManifest,
+  sourcingManifest,
+  filingManifest,
+  invitationsManifest,
   privacyManifest,
   filesManifest,
   webhooksManifest,

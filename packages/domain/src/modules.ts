@@ -14,6 +14,8 @@ import { seasons } from './base/seasons/records.ts';
 import { buyingManifest } from './buying/manifest.ts';
 import { claimsManifest } from './claims/manifest.ts';
 import { estimates, harvestRules } from './claims/records.ts';
+import { documentsManifest } from './documents/manifest.ts';
+import { dueDiligenceManifest } from './due-diligence/manifest.ts';
 import { schemaVersionOf, type Command } from './engine/command.ts';
 import type { Follower } from './engine/follower.ts';
 import { check, input } from './engine/input.ts';
@@ -45,6 +47,7 @@ import { standardsManifest } from './standards/manifest.ts';
 import { certificates, standards } from './standards/records.ts';
 import { standingsManifest } from './standings/manifest.ts';
 import { standings } from './standings/records.ts';
+import { suppliersManifest } from './suppliers/manifest.ts';
 
 /** Lowest first, which is also the order in which their followers run. */
 const MANIFESTS = [
@@ -60,9 +63,12 @@ const MANIFESTS = [
   processingManifest,
   moneyManifest,
   buyingManifest,
+  suppliersManifest,
   exchangeManifest,
+  documentsManifest,
   goodsManifest,
   eudrManifest,
+  dueDiligenceManifest,
   projectsManifest,
   fairWorkManifest,
   importsManifest,

@@ -6,14 +6,18 @@ import { useWorkplace } from './workplace';
 
 export const useHasEudr = (): boolean => isModuleOn(useWorkplace().org, 'eudr');
 
-/** The server's verdict, asked for again when this device's changes have reached it. */
-export function useVerdict<Result>(path: string): UseQueryResult<Result> {
+/** The server's verdict, asked for again when this device's changes have reached it, or `edition` changes. */
+export function useVerdict<Result>(
+  path: string,
+  { edition = 0, enabled = true } = {},
+): UseQueryResult<Result> {
   const [{ api }, { pending }] = [useDevice(), useSyncStatus()];
   return useQuery({
-    queryKey: ['online', path, pending === 0],
+    queryKey: ['online', path, pending === 0, edition],
     queryFn: () => api.get<Result>(path),
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),
     gcTime: 0,
+    enabled,
   });
 }

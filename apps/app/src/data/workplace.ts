@@ -26,6 +26,7 @@ export interface WorkplaceRecords {
   customFields: CustomField[];
   /** Whether the organization is of a type that works with farms, or has producers all the same. */
   hasFarms: boolean;
+  hasSuppliers: boolean;
   /** What the user chose last time, by field. */
   remembered: Record<string, string | undefined>;
 }
@@ -75,6 +76,7 @@ export async function readWorkplace(db: LocalDb, userId: string): Promise<Workpl
       org.type === 'producer_org' ||
       org.type === 'trader' ||
       Boolean(await db.selectFrom('producers').select('id').limit(1).executeTakeFirst()),
+    hasSuppliers: Boolean(await db.selectFrom('suppliers').select('id').limit(1).executeTakeFirst()),
     remembered: JSON.parse((await readSettings(db)).remembered ?? '{}') as Record<string, string>,
   };
 }

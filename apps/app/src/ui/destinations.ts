@@ -1,5 +1,6 @@
 import { recordFinding } from '@trace/domain/audits/findings';
 import { exceptions } from '@trace/domain/base/exceptions/records';
+import { answerDiligence } from '@trace/domain/due-diligence/assessments';
 import { reportCase } from '@trace/domain/fair-work/cases';
 import { cases } from '@trace/domain/fair-work/records';
 import { plots } from '@trace/domain/farms/plots/records';
@@ -20,6 +21,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Factory from 'lucide-react-native/icons/factory';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
 import LandPlot from 'lucide-react-native/icons/land-plot';
@@ -31,6 +33,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Ship from 'lucide-react-native/icons/ship';
 import Target from 'lucide-react-native/icons/target';
+import TreePine from 'lucide-react-native/icons/tree-pine';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import Warehouse from 'lucide-react-native/icons/warehouse';
@@ -44,6 +47,8 @@ export interface Destination {
   icon: Glyph;
   /** The heading that it stands under in the sidebar. */
   group?: string;
+  /** Other words by which the search finds it, with commas between. */
+  keywords?: string;
   /** Other addresses that are reached from it. */
   covers?: readonly string[];
   isFor?: (workplace: Workplace) => boolean;
@@ -108,6 +113,24 @@ const DESTINATIONS: readonly Destination[] = [
     icon: Ship,
     group: CHAIN,
     isFor: handlesGoods,
+  },
+  {
+    href: '/suppliers',
+    covers: ['/sourcing'],
+    label: msg('Suppliers'),
+    icon: Handshake,
+    group: CHAIN,
+    isFor: (workplace) =>
+      handlesGoods(workplace) && (workplace.org.type !== 'producer_org' || workplace.hasSuppliers),
+  },
+  {
+    href: '/eudr',
+    label: msg('EUDR'),
+    keywords: msg('deforestation, due diligence, statement, forest'),
+    icon: TreePine,
+    group: CHAIN,
+    isFor: (workplace) =>
+      handlesGoods(workplace) && workplace.hasAllSections && workplace.can(answerDiligence),
   },
   // Other types of organization reach these two from Stock.
   {
@@ -197,7 +220,13 @@ const DESTINATIONS: readonly Destination[] = [
     isFor: ({ reads }) => reads(forms),
   },
   { href: '/sync', label: msg('Sync'), icon: RefreshCw, group: ORGANIZATION },
-  { href: '/settings', label: msg('Settings'), icon: Settings, group: ORGANIZATION, covers: ['/imports'] },
+  {
+    href: '/settings',
+    label: msg('Settings'),
+    icon: Settings,
+    group: ORGANIZATION,
+    covers: ['/documents', '/imports'],
+  },
 ];
 
 export const TAB_COUNT = 4;

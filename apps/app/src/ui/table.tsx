@@ -15,7 +15,7 @@ import { Text } from './text';
 import { makeStyles, radius, useLayout } from './theme';
 import { Touchable } from './touchable';
 
-interface TableColumn<Row> {
+export interface TableColumn<Row> {
   title: string;
   cell: (row: Row) => ReactNode;
   /** The least width that it needs. Spare room is shared in proportion; without room, the last columns go. */

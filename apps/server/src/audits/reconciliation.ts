@@ -24,7 +24,7 @@ export async function reconcile(
   const until = sql`((${ends}::date + 1)::timestamp at time zone ${org.time_zone})`;
   const { rows } = await sql<Claimed & Record<keyof Reconciliation, number | null>>`
     with held as not materialized (
-      select lots.id, made_at, made_by, qty_g, remaining_g, certified_share, claims, coalesce(density, 1) as weight
+      select lots.id, made_at, made_by, qty_g, remaining_g, certified_share, claims, coalesce(density, 1) * ingredient_share as weight
       from ${own('lots')} join ${own('commodities')} on commodities.id = commodity_id where certified_share > 0),
     moves as (
       select certified_share, claims, made_at as at, qty_g * weight as grams, remaining_g * weight as stock,

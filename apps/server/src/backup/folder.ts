@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { glob, readdir, readFile } from 'node:fs/promises';
 import { join, sep } from 'node:path';
+import { FILE_EXTENSIONS } from '@trace/domain/values/photo-key';
 import type { Config } from '../config.ts';
 import type { JournalLine } from '../sync/journal.ts';
 
@@ -20,7 +21,9 @@ export async function backupsIn(folder: string): Promise<string[]> {
 
 /** The keys of the photos that lie beside the backups. `suffix` is what an off-site copy adds to each name. */
 export async function photosIn(folder: string, suffix = ''): Promise<string[]> {
-  const paths = await Array.fromAsync(glob(`org/*/*.jpg${suffix}`, { cwd: join(folder, PHOTOS) }));
+  const paths = await Array.fromAsync(
+    glob(`org/*/*.{${FILE_EXTENSIONS.join()}}${suffix}`, { cwd: join(folder, PHOTOS) }),
+  );
   return paths.map((path) => path.slice(0, path.length - suffix.length).replaceAll(sep, '/'));
 }
 

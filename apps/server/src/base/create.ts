@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { foundingInput, foundOrganization } from '@trace/domain/base/organizations/founding';
-import { check } from '@trace/domain/engine/input';
+import { needChecked } from '@trace/domain/engine/input';
 import { refuse } from '@trace/domain/engine/refusals';
 import { founderRoles, type Role } from '@trace/domain/engine/roles';
 import type { Database } from '../database/database.ts';
@@ -28,8 +28,7 @@ export async function createOrganization(
   given: unknown,
   ids: { org_id: string; user_id: string } = { org_id: randomUUID(), user_id: randomUUID() },
 ): Promise<FirstAdmin> {
-  const { data, problems } = check(foundingInput, given);
-  if (problems) refuse(problems[0].code, problems[0].details);
+  const data = needChecked(foundingInput, given);
   const holder = await services.db
     .selectFrom('organizations')
     .select('id')

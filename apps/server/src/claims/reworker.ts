@@ -23,7 +23,12 @@ async function nextIds(
       : sql`select distinct producer_id as id from purchases where org_id = ${org_id} and ${isAfter('producer_id')}
           and ${commodity_id ? sql`commodity_id = ${commodity_id}` : sql`true`}
           and ${from_day ? sql`coalesce(arrived_on, date) >= ${from_day}::date` : sql`true`}`;
-  const { rows } = await sql<{ id: string }>`${ids} order by 1 limit ${ROWS_PER_STEP[stage]}`.execute(tx);
+  // A purchase or an intake stores nothing that follows from its code, until it is shipped.
+  const recoded = sql`select id from lots where org_id = ${org_id} and ${isAfter('id')}
+    and (made_by not in ('purchase', 'intake') or state = 'dispatched')`;
+  const { rows } = await sql<{
+    id: string;
+  }>`${cause === 'scope' ? recoded : ids} order by 1 limit ${ROWS_PER_STEP[stage]}`.execute(tx);
   return rows.map(({ id }) => id);
 }
 

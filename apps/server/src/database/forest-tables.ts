@@ -1,3 +1,4 @@
+import type { EuSystem } from '@trace/domain/due-diligence/records';
 import type { KeptExport } from '@trace/domain/eudr/reports';
 import type { Bounds } from '@trace/domain/farms/plots/geometry';
 import type { Generated } from 'kysely';
@@ -10,8 +11,12 @@ export interface EudrTables {
     kind: DatasetKind;
     name: string;
     extent: Bounds | null;
+    /** Null for the operator's, which hold for everyone. */
+    org_id: string | null;
+    bytes: number | null;
     added_at: Generated<string>;
   };
+  eu_accounts: { org_id: string; system: EuSystem; username: string; client_id: string; sealed_key: string };
   file_pieces: { file_id: string; position: number; bytes: Uint8Array };
   eudr_exports: Omit<KeptExport, 'at'> & {
     org_id: string;

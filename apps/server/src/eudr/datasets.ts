@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
-import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { meet } from '@trace/domain/eudr/footprint';
@@ -30,8 +30,24 @@ const covers = (outer: Bounds, inner: Bounds): boolean =>
   outer.south <= inner.south &&
   outer.north >= inner.north;
 
-export const listDatasets = ({ db }: { db: Database }): Promise<Dataset[]> =>
-  db.selectFrom('forest_datasets').selectAll().orderBy('added_at').execute();
+/** An organization's own or, without one, the operator's. */
+export const listDatasets = ({ db }: { db: Database }, orgId?: string): Promise<Dataset[]> =>
+  db
+    .selectFrom('forest_datasets')
+    .selectAll()
+    .where('org_id', 'is not distinct from', orgId ?? null)
+    .orderBy('added_at')
+    .execute();
+
+/** What an organization with data of its own reads: that, and the operator's wherever it has none of the kind. */
+export async function datasetsReadBy(services: { db: Database }, orgId: string): Promise<Dataset[]> {
+  const own = await listDatasets(services, orgId);
+  const isReplaced = ({ kind, extent }: Dataset): boolean =>
+    own.some(
+      (mine) => mine.kind === kind && mine.extent && extent && meet(inset(mine.extent), inset(extent)),
+    );
+  return [...(await listDatasets(services)).filter((dataset) => !isReplaced(dataset)), ...own];
+}
 
 async function forget(db: Database, id: string): Promise<void> {
   await db.deleteFrom('forest_datasets').where('id', '=', id).execute();
@@ -44,32 +60,34 @@ export interface ForestNeeds {
   dataDir: string;
 }
 
-export async function removeDataset({ db }: ForestNeeds, id: string): Promise<Dataset[]> {
-  if (!(await listDatasets({ db })).some((dataset) => dataset.id === id))
+export async function removeDataset({ db }: ForestNeeds, id: string, orgId?: string): Promise<Dataset[]> {
+  if (!(await listDatasets({ db }, orgId)).some((dataset) => dataset.id === id))
     throw new Error(`There is no dataset ${id}. "forest list" shows their ids.`);
   await db.transaction().execute((tx) => forget(tx, id));
-  return listDatasets({ db });
+  return listDatasets({ db }, orgId);
 }
 
 /** A raster replaces those of its kind that it covers, and protected areas those of the same name. */
 export async function addDataset(
   { db }: ForestNeeds,
   file: ForestFile & { crs?: string },
+  orgId?: string,
 ): Promise<Dataset[]> {
   const { readProtectedAreas } = await import('./forest-files.ts');
   const { kind, name, path } = file;
   const areas = kind === 'protected' && Buffer.from(JSON.stringify(await readProtectedAreas(path, file.crs)));
   const extent = kind === 'protected' ? undefined : await inWorker('checkRaster', { kind, name, path });
 
-  const replaced = (await listDatasets({ db })).filter((old) => {
+  const replaced = (await listDatasets({ db }, orgId)).filter((old) => {
     if (old.kind !== kind) return false;
     if (!extent || !old.extent) return old.name === name;
     if (!meet(inset(extent), inset(old.extent))) return false;
     if (covers(extent, inset(old.extent))) return true;
     throw new Error(
-      `${name} overlaps part of ${old.name}. Merge the two, or run "forest remove ${old.id}" first.`,
+      `${name} overlaps part of ${old.name}. Merge the two, or ${orgId ? 'remove that one' : `run "forest remove ${old.id}"`} first.`,
     );
   });
+  const { size: bytes } = await stat(path);
   const id = randomUUID();
   try {
     await storeFile(db, id, areas ? [areas] : createReadStream(path, { highWaterMark: 2 ** 20 }));
@@ -77,14 +95,14 @@ export async function addDataset(
       for (const old of replaced) await forget(tx, old.id);
       await tx
         .insertInto('forest_datasets')
-        .values({ id, kind, name, extent: extent ? json(extent) : null })
+        .values({ id, kind, name, bytes, org_id: orgId ?? null, extent: extent ? json(extent) : null })
         .execute();
     });
   } catch (error) {
     await forget(db, id);
     throw error;
   }
-  return listDatasets({ db });
+  return listDatasets({ db }, orgId);
 }
 
 /** The datasets as files. These are only copies of what the database holds, made again whenever one is missing. */
@@ -94,8 +112,9 @@ export async function unpackDatasets(
 ): Promise<ForestFile[]> {
   const folder = join(dataDir, 'forest-cache');
   await mkdir(folder, { recursive: true });
+  const all = await db.selectFrom('forest_datasets').select('id').execute();
   for (const name of await readdir(folder))
-    if (!datasets.some(({ id }) => name.startsWith(id))) await rm(join(folder, name), { force: true });
+    if (!all.some(({ id }) => name.startsWith(id))) await rm(join(folder, name), { force: true });
   for (const { id } of datasets) {
     const [path, draft] = [join(folder, id), join(folder, `${id}.${randomUUID()}`)];
     if (existsSync(path)) continue;

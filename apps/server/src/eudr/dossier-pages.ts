@@ -12,7 +12,7 @@ const font = (weight: string): string =>
   );
 
 /** A4 pages that are written from top to bottom, and turn by themselves. */
-interface Pages {
+export interface Pages {
   pdf: PDFKit.PDFDocument;
   say: (text: string, size?: number, color?: string, face?: 'regular' | 'strong') => void;
   /** `room` is what must fit under it on the same page. */

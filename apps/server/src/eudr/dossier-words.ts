@@ -1,7 +1,7 @@
 import { translatorOf, type Translator } from '@trace/domain/locales/catalogues';
 import type { Language } from '@trace/domain/locales/languages';
 
-interface Words {
+export interface Words {
   t: Translator;
   figure: (value: number, digits?: number) => string;
   kg: (value: number) => string;

@@ -1,6 +1,9 @@
 import { BLOCKER_LABELS, screeningBlocker, type StatementFields } from '@trace/domain/eudr/reports';
+import { sayIngredient } from '@trace/domain/ledger/ingredient';
 import type { Language } from '@trace/domain/locales/languages';
 import { sum } from '@trace/domain/values/quantity';
+import { writeDiligence } from './diligence-pages.ts';
+import type { Diligence } from './diligence.ts';
 import { drawMap } from './dossier-map.ts';
 import { INK, MARGIN, openPages, WIDTH } from './dossier-pages.ts';
 import { wordsIn } from './dossier-words.ts';
@@ -17,21 +20,24 @@ export function writeDossier(
   papers: Papers,
   language: Language,
   fields?: StatementFields,
+  diligence?: Diligence,
 ): Promise<Buffer> {
-  const { t, figure, kg, percent, day, countryName } = wordsIn(language);
+  const words = wordsIn(language);
+  const { t, figure, kg, percent, day, countryName } = words;
   const { lot, firstLots } = provenance;
   const [readiness, plots] = [judge(provenance), disclosedPlots(provenance)];
-  const { pdf, say, heading, table, facts, finish } = openPages(`${t('EUDR dossier')} ${lot.code}`, language);
+  const pages = openPages(`${t('EUDR dossier')} ${lot.code}`, language);
+  const { pdf, say, heading, table, facts, finish } = pages;
 
   say(`${t('EUDR dossier')} · ${papers.holder}`, 10, INK.muted);
   say(`${t('Lot')} ${lot.code}`, 22, INK.text, 'strong');
   if (readiness.ready)
-    say(t('Ready: every plot is located and clear of forest loss after 2020.'), 11, INK.good, 'strong');
+    say(t('Every plot is located and clear of forest loss after 2020.'), 11, INK.good, 'strong');
   else
     say(
       t('Not ready: {{blocked}} of {{mass}} is blocked.', {
         blocked: kg(readiness.blocked_kg),
-        mass: kg(lot.kg),
+        mass: kg(readiness.ingredient_kg),
       }),
       11,
       INK.bad,
@@ -43,6 +49,11 @@ export function writeDossier(
   facts([
     [t('Commodity'), lot.commodity],
     [t('Mass of the lot'), kg(lot.kg)],
+    [t('HS code'), lot.hs_code],
+    [
+      t('Relevant ingredient'),
+      lot.ingredient_share < 1 && `${sayIngredient(lot.ingredient, t)}, ${kg(readiness.ingredient_kg)}`,
+    ],
     [t('Supplier-declared origin'), readiness.supplier_declared_kg > 0 && kg(readiness.supplier_declared_kg)],
     [t('Activity'), fields?.activity],
     [t('HS heading'), fields?.hs_heading],
@@ -72,7 +83,7 @@ export function writeDossier(
     [299, 80, 120],
     origins
       .sort((a, b) => b.share - a.share)
-      .map(({ name, share }) => [name, percent(share), kg(share * lot.kg)]),
+      .map(({ name, share }) => [name, percent(share), kg(share * readiness.ingredient_kg)]),
     [t('Region'), t('Share of the lot'), t('Mass')],
   );
 
@@ -122,6 +133,8 @@ export function writeDossier(
       [t('Plot'), t('Producer'), t('Loss, ha'), t('Evidence')],
     );
   }
+
+  if (diligence) writeDiligence(pages, words, diligence);
 
   heading(t('Certificates'));
   facts(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { refuse } from '@trace/domain/engine/refusals';
+import { hasAnyRole, MANAGER_ROLES } from '@trace/domain/engine/roles';
 import type { KeptExport, StatementFields } from '@trace/domain/eudr/reports';
 import type { Language } from '@trace/domain/locales/languages';
 import { splitIntoStatements, writeGeolocation, type Line } from '@trace/formats/eudr/geolocation';
@@ -8,6 +9,7 @@ import { zip, type AsyncZippable } from 'fflate';
 import { readOrg, type Database } from '../database/database.ts';
 import type { Caller } from '../http/caller.ts';
 import type { ForestNeeds } from './datasets.ts';
+import { diligenceOf } from './diligence.ts';
 import { readPapers } from './papers.ts';
 import { readProvenance, type Provenance } from './provenance.ts';
 import { holderOf, judge, locate, needComplete, needReady } from './readiness.ts';
@@ -24,25 +26,31 @@ export function geolocationOf(provenance: Provenance, reader = holderOf(provenan
   return splitIntoStatements(provenance.plots.map((plot) => locate(plot, reader)));
 }
 
+/** An assessment is the managers' own work, so only their dossier has it. */
 export async function dossierOf(
-  db: Database,
+  services: ForestNeeds,
+  { actor }: Caller,
   provenance: Provenance,
   language: Language,
   fields?: StatementFields,
 ): Promise<Buffer> {
   const { writeDossier } = await import('./dossier.ts');
-  return writeDossier(provenance, await readPapers(db, provenance), language, fields);
+  const diligence = hasAnyRole(actor.roles, MANAGER_ROLES)
+    ? await diligenceOf(services.db, provenance)
+    : undefined;
+  return writeDossier(provenance, await readPapers(services.db, provenance), language, fields, diligence);
 }
 
 /** With `fields` it is all that a statement needs, and the lot must be ready. Either is kept byte for byte. */
 export async function exportLot(
   services: ForestNeeds,
-  { orgId, actor }: Caller,
+  caller: Caller,
   lotId: string,
   language: Language,
   fields?: StatementFields,
 ): Promise<KeptExport> {
   const { db } = services;
+  const { orgId, actor } = caller;
   const provenance = await readProvenance(services, orgId, lotId, {
     geometry: true,
     screening: Boolean(fields),
@@ -68,7 +76,7 @@ export async function exportLot(
       referenced_statements: filed.filter(({ upstream }) => upstream),
     };
     files['statement.json'] = Buffer.from(JSON.stringify(statement, null, 2));
-    files[`${stem}-dossier.pdf`] = await dossierOf(db, provenance, language, fields);
+    files[`${stem}-dossier.pdf`] = await dossierOf(services, caller, provenance, language, fields);
   }
 
   const [id, single] = [randomUUID(), !fields && !isSplit && files[`${stem}.geojson`]];

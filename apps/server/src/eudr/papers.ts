@@ -1,10 +1,14 @@
 import { judgeClaims } from '@trace/domain/claims/custody';
 import { refuse } from '@trace/domain/engine/refusals';
 import type { FiledStatement } from '@trace/domain/eudr/reports';
+import { byIngredient, originShares } from '@trace/domain/ledger/trace';
 import { claimName } from '@trace/domain/standards/schemes';
+import { isWhole } from '@trace/domain/standings/verification';
+import { sum } from '@trace/domain/values/quantity';
 import { sql } from 'kysely';
 import { areClaimsSettled } from '../claims/settled.ts';
 import { enterOrg, readOrg, type Database } from '../database/database.ts';
+import type { Upstream } from '../ledger/trace.ts';
 import type { Provenance } from './provenance.ts';
 
 export interface CertificateShown {
@@ -24,6 +28,16 @@ export interface Papers {
   claims: { standard: string; share: number }[];
   certificates: CertificateShown[];
   statements: FiledStatement[];
+  /** The share of the lot that is under a statement of an earlier holder. */
+  covered_share: number;
+}
+
+/** How much of a lot came through any of these. */
+function shareUnder({ root, graph }: Upstream, lotIds: ReadonlySet<string>): number {
+  if (lotIds.size === 0) return 0;
+  const open = new Map([...byIngredient(graph)].filter(([, { lotId }]) => !lotIds.has(lotId)));
+  const share = sum(originShares(open, root), ([key, part]) => (open.has(key) ? 0 : part));
+  return isWhole(share) ? 1 : share;
 }
 
 /**
@@ -50,20 +64,23 @@ export function readPapers(
     const names = new Map(standards.map((standard) => [standard.family_id, claimName(standard)]));
     const claimable = judgeClaims(lot.claims, standards).filter((claim) => claim.claimable > 0);
     const claims = claimable.map(({ name, share }) => ({ standard: name, share }));
-    const papers: Papers = { holder: org.name, claims, certificates: [], statements: [] };
+    const papers: Papers = { holder: org.name, claims, certificates: [], statements: [], covered_share: 0 };
+    const stated = new Set<string>();
 
     for (const [ownerId, nodes] of Map.groupBy(upstream.graph.values(), (node) => node.orgId)) {
       await enterOrg(tx, ownerId);
       const filed = await tx
         .selectFrom('statements')
-        .select(['lot_id', 'reference_number', 'verification_number'])
+        .select(['lot_id', 'reference_number', 'verification_number', 'is_suppliers'])
         .where('org_id', '=', ownerId)
         .where(sql<boolean>`lot_id = any(${nodes.map(({ lotId }) => lotId)}::uuid[])`)
         .where('deleted_at', 'is', null)
         .orderBy('created_at')
         .execute();
-      for (const { lot_id, ...numbers } of filed)
+      for (const { lot_id, is_suppliers, ...numbers } of filed) {
         papers.statements.push({ ...numbers, upstream: lot_id !== lot.id });
+        if (is_suppliers || ownerId !== orgId) stated.add(lot_id);
+      }
 
       const named = firstLots.filter((first) => first.orgId === ownerId && first.shares.producers > 0);
       const intakes = named.filter(({ origin }) => !origin).map(({ lotId }) => lotId);
@@ -84,6 +101,6 @@ export function readPapers(
             standard: names.get(row.standard_id) ?? '',
           });
     }
-    return papers;
+    return { ...papers, covered_share: shareUnder(upstream, stated) };
   });
 }

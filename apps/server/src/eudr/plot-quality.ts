@@ -1,13 +1,12 @@
-import type { Reader } from '../sync/parts.ts';
 import { screeningBlocker, type Flaw, type PlotQuality } from '@trace/domain/eudr/reports';
 import { sql } from 'kysely';
 import { areOneCrop } from '../base/crops.ts';
 import { unseenOrg } from '../database/database.ts';
-import { readAs } from '../sync/parts.ts';
+import { readAs, type Reader } from '../sync/parts.ts';
 import type { SentPlot } from './check-shapes.ts';
-import { listDatasets, type ForestNeeds } from './datasets.ts';
+import { datasetsReadBy, type ForestNeeds } from './datasets.ts';
 import { inWorker } from './in-worker.ts';
-import { screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './screenings.ts';
+import { screenDuePlots, screeningFor, screeningOf, type PackedScreening } from './screenings.ts';
 
 type Whose = Pick<Flaw, 'producer_id' | 'producer_name' | 'village'>;
 type OwnPlot = SentPlot & Whose & { ref: string | null; screening: PackedScreening };
@@ -19,7 +18,7 @@ export async function readPlotQuality(services: ForestNeeds, reader: Reader): Pr
   const [{ rows: plots }, { rows: plotless }] = await readAs(services.db, reader, (tx) =>
     Promise.all([
       sql<OwnPlot>`
-        select plot.id, ref, geometry::text, area_ha, west, south, east, north, producer.country, ${whose}, ${SCREENING} as screening
+        select plot.id, ref, geometry::text, area_ha, west, south, east, north, producer.country, ${whose}, ${screeningFor(orgId, orgId)} as screening
         from plots plot, lateral (select * from producers where org_id = ${unseenOrg(orgId)} and id = plot.producer_id offset 0) producer
         where plot.org_id = ${orgId} and plot.deleted_at is null`.execute(tx),
       sql<Whose & { kg: number }>`
@@ -60,7 +59,7 @@ export async function readPlotQuality(services: ForestNeeds, reader: Reader): Pr
     other_producer_name: byId.get(flaw.other_plot_id ?? '')?.producer_name,
   }));
   for (const producer of plotless) flaws.push({ kind: 'no_plot', ...producer });
-  const datasets = [...new Set((await listDatasets(services)).map(({ name }) => name))];
+  const datasets = [...new Set((await datasetsReadBy(services, orgId)).map(({ name }) => name))];
   const screened = { clear: 0, loss: 0, not_screened: 0 };
   for (const plot of plots) {
     const screening = screeningOf(plot.screening);

@@ -7,7 +7,7 @@ import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { readAs } from '../sync/parts.ts';
 import type { ForestNeeds } from './datasets.ts';
 import { readPlotQuality } from './plot-quality.ts';
-import { screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './screenings.ts';
+import { screenDuePlots, screeningFor, screeningOf, type PackedScreening } from './screenings.ts';
 
 export const plotRoutes: Routes<ForestNeeds> = (app, services) => {
   const { db } = services;
@@ -39,7 +39,7 @@ export const plotRoutes: Routes<ForestNeeds> = (app, services) => {
       const id = recordId(params);
       await screenDuePlots(services, [orgId]);
       const from = (table: string): ReturnType<typeof sql> =>
-        sql`select ${SCREENING} as packed from ${sql.table(table)} plot where org_id = ${orgId} and id = ${id}`;
+        sql`select ${screeningFor(orgId, orgId)} as packed from ${sql.table(table)} plot where org_id = ${orgId} and id = ${id}`;
       const { rows } = await readAs(db, caller, (tx) =>
         sql<{ packed: PackedScreening }>`${from('plots')} union all ${from('supplier_plots')}`.execute(tx),
       );

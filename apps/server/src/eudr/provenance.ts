@@ -2,6 +2,7 @@ import { refuse } from '@trace/domain/engine/refusals';
 import { isLeftOut } from '@trace/domain/eudr/mistakes';
 import type { Screening } from '@trace/domain/eudr/reports';
 import type { PlotGeometry } from '@trace/domain/farms/plots/geometry';
+import { relevantIn, type Relevant } from '@trace/domain/ledger/ingredient';
 import type { Lot } from '@trace/domain/ledger/records';
 import { weightOf } from '@trace/domain/ledger/weight';
 import { massOf, toKg } from '@trace/domain/values/quantity';
@@ -18,7 +19,7 @@ import {
 } from '../ledger/disclosure.ts';
 import { readUpstream, type Upstream } from '../ledger/trace.ts';
 import type { ForestNeeds } from './datasets.ts';
-import { screenDuePlots, SCREENING, screeningOf, type PackedScreening } from './screenings.ts';
+import { screenDuePlots, screeningFor, screeningOf, type PackedScreening } from './screenings.ts';
 
 /** As it is, before any disclosure. It must not leave the server. */
 export interface SourcePlot {
@@ -43,7 +44,14 @@ export interface SourcePlot {
 /** A lot, and all the ground that it came from. */
 export interface Provenance {
   orgId: string;
-  lot: Pick<Lot, 'id' | 'code' | 'state' | 'claims'> & { commodity: string; kg: number };
+  lot: Pick<Lot, 'id' | 'code' | 'state' | 'claims' | 'certified_share' | 'hold_ids'> &
+    Relevant & {
+      commodity: string;
+      hs_code: string | null;
+      kg: number;
+      /** What it started with. */
+      first_kg: number;
+    };
   upstream: Upstream;
   firstLots: FirstLot[];
   plots: SourcePlot[];
@@ -73,16 +81,18 @@ type PackedPlot = [
 async function readPlotsOf(
   tx: OrgTransaction,
   ownerId: string,
+  readerId: string,
   lots: FirstLot[],
   wanted: Wanted,
 ): Promise<SourcePlot[]> {
+  const known = screeningFor(ownerId, readerId);
   const byId = new Map(lots.map((lot) => [lot.lotId, lot]));
   const ids = (isBought: boolean): string[] =>
     lots.filter(({ origin }) => Boolean(origin) === isBought).map(({ lotId }) => lotId);
   const columns = (screening: RawBuilder<unknown>): RawBuilder<unknown> =>
-    sql`plot.id, plot.ref, plot.area_ha, ${wanted.geometry ? sql`plot.geometry` : sql`null`}, ${wanted.screening ? SCREENING : screening}`;
+    sql`plot.id, plot.ref, plot.area_ha, ${wanted.geometry ? sql`plot.geometry` : sql`null`}, ${wanted.screening ? known : screening}`;
   // Whether a mistake is left out depends on its screening.
-  const ifMistake = sql`case when plot.mistake then ${SCREENING} end`;
+  const ifMistake = sql`case when plot.mistake then ${known} end`;
   await enterOrg(tx, ownerId);
   const { rows } = await sql<{ packed: string | null }>`
     select json_agg(packed order by id)::text as packed from (
@@ -140,7 +150,7 @@ async function readWithin(
   lotId: string,
   wanted: Wanted,
 ): Promise<Provenance> {
-  const { qty_g, remaining_g, last_g, unit, density, ...lot } =
+  const { qty_g, remaining_g, last_g, unit, density, eudr_scope, ...lot } =
     (await tx
       .selectFrom('lots')
       .innerJoin('commodities', 'commodities.id', 'lots.commodity_id')
@@ -149,6 +159,13 @@ async function readWithin(
         'code',
         'state',
         'claims',
+        'certified_share',
+        'hold_ids',
+        'made_by',
+        'ingredient',
+        'ingredient_share',
+        'hs_code',
+        'eudr_scope',
         'qty_g',
         'remaining_g',
         'last_g',
@@ -163,13 +180,18 @@ async function readWithin(
   const firstLots = firstLotsOf(upstream);
   const plots: SourcePlot[][] = [];
   for (const [ownerId, lots] of Map.groupBy(firstLots, (first) => first.orgId))
-    plots.push(await readPlotsOf(tx, ownerId, lots, wanted));
+    plots.push(await readPlotsOf(tx, ownerId, orgId, lots, wanted));
   const { kept = [], mistakes = [] } = Object.groupBy(plots.flat(), (plot) =>
     isLeftOut(plot, plot.screening) ? 'mistakes' : 'kept',
   );
   return {
     orgId,
-    lot: { ...lot, kg: toKg(massOf({ unit, density }, weightOf({ qty_g, remaining_g, last_g }))) },
+    lot: {
+      ...lot,
+      ...relevantIn(lot, { eudr_scope }),
+      first_kg: toKg(massOf({ unit, density }, qty_g)),
+      kg: toKg(massOf({ unit, density }, weightOf({ qty_g, remaining_g, last_g }))),
+    },
     upstream,
     firstLots,
     plots: kept,
@@ -191,5 +213,5 @@ export async function readProvenance(
     ({ screening }) => !screening.screened_on,
   );
   const owners = [...new Set(due.map(({ ownerId }) => ownerId))];
-  return owners.length > 0 && (await screenDuePlots(services, owners)) ? read() : provenance;
+  return owners.length > 0 && (await screenDuePlots(services, owners, orgId)) ? read() : provenance;
 }

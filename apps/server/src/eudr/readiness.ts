@@ -50,12 +50,12 @@ export function locate(plot: SourcePlot, reader: Reader): LocatedPlot {
   };
 }
 
-/** Nothing is averaged: one plot that fails blocks all that may have come from it, and so the whole lot. */
-export function judge(provenance: Provenance): Readiness {
+/** By kind, the share of the lot that each first lot has blocked, and the first of the causes. */
+export type Blocks = Map<BlockerKind, { shares: Map<FirstLot, number>; causes: Map<string, Cause> }>;
+
+export function findBlocks(provenance: Provenance): Blocks {
   const { orgId, lot, firstLots, plots } = provenance;
-  const kgOf = (share: number): number =>
-    share > 0 ? Math.max(0.001, Number((share * lot.kg).toFixed(3))) : 0;
-  const blocks = new Map<BlockerKind, { shares: Map<FirstLot, number>; causes: Map<string, Cause> }>();
+  const blocks: Blocks = new Map();
   function block(kind: BlockerKind, first: FirstLot, share: number, cause?: Cause): void {
     const found = blocks.get(kind) ?? { shares: new Map(), causes: new Map() };
     blocks.set(kind, found);
@@ -68,6 +68,8 @@ export function judge(provenance: Provenance): Readiness {
     const { origin, shares, lotId } = first;
     const isOwn = first.orgId === orgId;
     if (lot.state === 'reversed') block('reversed', first, shares.region);
+    // What one product could leave out, such as the palm oil in chocolate, may be just what this one is made of.
+    if (lot.ingredient === 'mixed' && lot.ingredient_share < 1) block('mixed_crops', first, shares.region);
     if (!origin && !located.has(first)) {
       block('unknown_origin', first, shares.region, isOwn ? { name: 'Intake', lot_id: lotId } : undefined);
       continue;
@@ -80,8 +82,7 @@ export function judge(provenance: Provenance): Readiness {
       block('no_plot', first, shares.plots, cause);
     }
   }
-  const shown = disclosedPlots(provenance);
-  for (const plot of shown) {
+  for (const plot of disclosedPlots(provenance)) {
     const kind = screeningBlocker(plot.screening);
     if (!kind) continue;
     const isListed = (blocks.get(kind)?.causes.size ?? 0) < MOST_CAUSES;
@@ -93,20 +94,35 @@ export function judge(provenance: Provenance): Readiness {
     for (const first of plot.lots) block(kind, first, first.shares.plots, cause);
   }
 
-  const blockedShare = (first: FirstLot): number =>
-    Math.min(
-      first.shares.region,
-      (blocks.get('not_disclosed')?.shares.get(first) ?? 0) +
-        Math.max(
-          ...BLOCKER_KINDS.map((kind) =>
-            kind === 'not_disclosed' ? 0 : (blocks.get(kind)?.shares.get(first) ?? 0),
-          ),
+  return blocks;
+}
+
+/** Each kg once, though several blockers may touch it. */
+export const blockedShareOf = (blocks: Blocks, first: FirstLot): number =>
+  Math.min(
+    first.shares.region,
+    (blocks.get('not_disclosed')?.shares.get(first) ?? 0) +
+      Math.max(
+        ...BLOCKER_KINDS.map((kind) =>
+          kind === 'not_disclosed' ? 0 : (blocks.get(kind)?.shares.get(first) ?? 0),
         ),
-    );
+      ),
+  );
+
+/** Nothing is averaged: one plot that fails blocks all that may have come from it, and so the whole lot. */
+export function judge(provenance: Provenance): Readiness {
+  const { lot, firstLots, plots } = provenance;
+  const kgOf = (share: number): number =>
+    share > 0 ? Math.max(0.001, Number((share * lot.kg * lot.ingredient_share).toFixed(3))) : 0;
+  const blocks = findBlocks(provenance);
+  const located = new Set(plots.flatMap(({ lots }) => lots));
+  const shown = disclosedPlots(provenance);
   return {
     ready: blocks.size === 0,
     kg: lot.kg,
-    blocked_kg: blocks.size > 0 ? kgOf(sum(firstLots, blockedShare)) : 0,
+    ingredient: lot.ingredient,
+    ingredient_kg: kgOf(1),
+    blocked_kg: blocks.size > 0 ? kgOf(sum(firstLots, (first) => blockedShareOf(blocks, first))) : 0,
     supplier_declared_kg: kgOf(sum(located, ({ origin, shares }) => (origin ? 0 : shares.region))),
     blockers: BLOCKER_KINDS.flatMap((kind) => {
       const found = blocks.get(kind);

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
-import { check, input } from '@trace/domain/engine/input';
-import { Refusal, refuse } from '@trace/domain/engine/refusals';
+import { input, needChecked } from '@trace/domain/engine/input';
+import { refuse } from '@trace/domain/engine/refusals';
 import { EXPORT_ROLES } from '@trace/domain/eudr/commands';
 import {
   keptExportSchema,
@@ -23,7 +23,7 @@ import { readProvenance } from './provenance.ts';
 import { judge } from './readiness.ts';
 import { readStoredFile } from './stored-files.ts';
 
-const asFile = (reply: FastifyReply, type: string, name: string): FastifyReply =>
+export const asFile = (reply: FastifyReply, type: string, name: string): FastifyReply =>
   reply.type(type).header('content-disposition', `attachment; filename="${name}"`);
 
 export const eudrRoutes: Routes<ForestNeeds & RowKeeper> = (app, services) => {
@@ -121,7 +121,7 @@ export const eudrRoutes: Routes<ForestNeeds & RowKeeper> = (app, services) => {
         geometry: true,
         screening: true,
       });
-      const dossier = await dossierOf(db, provenance, languageOf({ headers }));
+      const dossier = await dossierOf(services, caller, provenance, languageOf({ headers }));
       return asFile(reply, 'application/pdf', `${fileStem(provenance)}-dossier.pdf`).send(dossier);
     },
   );
@@ -156,11 +156,9 @@ export const eudrRoutes: Routes<ForestNeeds & RowKeeper> = (app, services) => {
       },
     },
     async ({ caller, params: path, body, headers }) => {
-      // Checked as a command is, so that a refusal names its field.
-      const checked =
-        body?.statement === undefined ? undefined : check(statementFieldsSchema, body.statement);
-      if (checked?.problems) throw new Refusal(checked.problems[0].code, checked.problems[0].details);
-      const kept = await exportLot(services, caller, recordId(path), languageOf({ headers }), checked?.data);
+      const fields =
+        body?.statement === undefined ? undefined : needChecked(statementFieldsSchema, body.statement);
+      const kept = await exportLot(services, caller, recordId(path), languageOf({ headers }), fields);
       await journalRows(services, 'file_pieces', { file_id: kept.id });
       await journalRows(services, 'eudr_exports', { org_id: caller.orgId, id: kept.id });
       return kept;

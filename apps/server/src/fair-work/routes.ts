@@ -2,6 +2,7 @@ import { opens } from '@trace/domain/audits/shares';
 import { input } from '@trace/domain/engine/input';
 import { refuse } from '@trace/domain/engine/refusals';
 import { MANAGER_ROLES } from '@trace/domain/engine/roles';
+import { incomeForOutsiders } from '@trace/domain/fair-work/living-income';
 import { forOutsiders } from '@trace/domain/fair-work/totals';
 import { PROJECT_ROLES } from '@trace/domain/projects/records';
 import { z } from 'zod';
@@ -66,7 +67,7 @@ export const fairWorkRoutes: Routes<RowKeeper> = (app, services) => {
     {
       config: { access: ['admin', 'ims_manager', 'project_manager', 'auditor'] },
       schema: {
-        summary: "What a live Share opens of another organization's fair work, or of its project",
+        summary: "What a live Share opens of another organization's fair work, incomes or project",
         params: idParams,
       },
     },
@@ -82,6 +83,12 @@ export const fairWorkRoutes: Routes<RowKeeper> = (app, services) => {
         return refuse('no_such_record');
 
       const { from_org_id, project_id } = share;
+      if (share.scope === 'income') {
+        await noteRead(services, caller, share, 'income');
+        return readOrg(db, from_org_id, async (tx) => ({
+          income: incomeForOutsiders(await readLivingIncome(tx, {})),
+        }));
+      }
       await noteRead(services, caller, share, project_id ? 'project_totals' : 'fair_work');
       return readOrg(db, from_org_id, async (tx) =>
         project_id

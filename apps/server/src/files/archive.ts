@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { present } from '@trace/domain/engine/present';
 import type { AnyRow, RecordType } from '@trace/domain/engine/record-type';
 import { RECORDS } from '@trace/domain/modules';
+import { extensionOf, FILE_EXTENSIONS } from '@trace/domain/values/photo-key';
 import { PAGE_ROWS, slicesOf, type TableName } from '@trace/formats/files/stored';
 import { sql } from 'kysely';
 import ZipStream from 'zip-stream';
@@ -90,7 +91,7 @@ function zipOf(files: AsyncIterable<[string, Content]>): Readable {
       await new Promise<void>((resolve, reject) => {
         giveUp = reject;
         source.on('error', reject);
-        zip.entry(source, { name, store: name.endsWith('.jpg') }, (error) =>
+        zip.entry(source, { name, store: FILE_EXTENSIONS.includes(extensionOf(name)) }, (error) =>
           error ? reject(error) : resolve(),
         );
       }).finally(() => source.destroy());

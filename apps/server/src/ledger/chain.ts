@@ -1,6 +1,6 @@
 import type { ChainStop, ChainUpstream } from '@trace/domain/ledger/chain';
 import { UNKNOWN_ORIGIN } from '@trace/domain/ledger/origins';
-import { upstreamOrder } from '@trace/domain/ledger/trace';
+import { byIngredient, upstreamOrder } from '@trace/domain/ledger/trace';
 import { sum } from '@trace/domain/values/quantity';
 import type { OrgTransaction } from '../database/database.ts';
 import { firstLotsOf, readDisclosedPlots } from './disclosure.ts';
@@ -19,9 +19,10 @@ interface Way {
 
 /** Folds the lots behind one into a stop for each business, so that none of another's lots is told apart. */
 function foldChain(
-  { root, graph }: Upstream,
+  { root, graph: whole }: Upstream,
   partnerNames: Map<string, string | null>,
 ): Pick<ChainUpstream, 'stops' | 'links'> {
+  const graph = byIngredient(whole);
   const stops = new Map<string, ChainStop>();
   const links = new Map<string, ChainUpstream['links'][number] & { sales: number }>();
   function stopFor(identity: unknown, shown: Omit<ChainStop, 'id'>): ChainStop {

@@ -6,8 +6,15 @@ import { readOrg, type Database } from '../database/database.ts';
 import { outlinesOf } from '../farms/countries.ts';
 import { readDownstream } from './trace.ts';
 
-/** Of its largest piece of land: with its islands overseas, the middle of France would be in the sea. */
-function middleOf(country: string): [number, number] | undefined {
+const middles = new Map<string, [number, number] | undefined>();
+
+export function middleOf(country: string): [number, number] | undefined {
+  if (!middles.has(country)) middles.set(country, middleOfMainland(country));
+  return middles.get(country);
+}
+
+/** With its islands overseas, the middle of France would be in the sea. */
+function middleOfMainland(country: string): [number, number] | undefined {
   const [mainland] = outlinesOf(country)
     .map(({ geometry }) => geometry as Polygon | MultiPolygon)
     .flatMap((shape) => (shape.type === 'Polygon' ? [shape.coordinates] : shape.coordinates))

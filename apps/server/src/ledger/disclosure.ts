@@ -1,6 +1,6 @@
 import { DISCLOSURES, type Disclosure } from '@trace/domain/base/organizations/records';
 import { wasFarmedAt, type Plot } from '@trace/domain/farms/plots/records';
-import { originShares, type TraceNode } from '@trace/domain/ledger/trace';
+import { byIngredient, originShares, type TraceNode } from '@trace/domain/ledger/trace';
 import { idFromName } from '@trace/domain/values/ids';
 import { sql, type RawBuilder } from 'kysely';
 import { areOneCrop } from '../base/crops.ts';
@@ -24,9 +24,10 @@ type Disclosing = TraceNode<number> & Pick<UpstreamNode, 'disclose'>;
 
 /** Each origin's key, with its share at each level. A seller who discloses less ends the paths through them. */
 export function sharesByDisclosure(
-  graph: ReadonlyMap<number, Disclosing>,
+  whole: ReadonlyMap<number, Disclosing>,
   root: number,
 ): [number, FirstLot['shares']][] {
+  const graph = byIngredient(whole);
   const all = originShares(graph, root);
   function sharesAt(level: Disclosure): Map<number, number> {
     const isOpen = ({ disclose }: Disclosing): boolean => !disclose || rankOf(disclose) >= rankOf(level);

@@ -8,7 +8,15 @@ import { NEGLIGIBLE, sharesByDisclosure, type FirstLot } from './disclosure.ts';
 
 interface Packed {
   root: number | null;
-  blends: [key: number, parents: number[], weights: number[], disclose: Disclosure | null][] | null;
+  blends:
+    | [
+        key: number,
+        parents: number[],
+        weights: number[],
+        disclose: Disclosure | null,
+        counted: number[] | null,
+      ][]
+    | null;
   producers: [key: number, id: string, name: string, country: string, region: string | null][] | null;
 }
 
@@ -32,7 +40,10 @@ export async function readOrigins(tx: OrgTransaction, lotId: string): Promise<Or
   const { root, blends, producers } = JSON.parse(rows[0]?.packed ?? '{}') as Packed;
   if (!root) refuse('no_such_record');
   const graph = new Map(
-    blends?.map(([key, parents, weights, disclose]) => [key, { parents, weights, disclose }]),
+    blends?.map(([key, parents, weights, disclose, counted]) => [
+      key,
+      { parents, weights, disclose, counted },
+    ]),
   );
   const places = new Map(
     producers?.map(([key, producer_id, producer_name, country, region]) => [

@@ -18,6 +18,7 @@ interface PackedUpstream {
     orgId: string,
     stops: string[],
     lotId: string,
+    counted: number[] | null,
   ][];
   countries: Record<string, string>;
   producers: Record<string, [id: string, name: string, country: string, region: string | null]> | null;
@@ -51,12 +52,13 @@ export async function readUpstream(tx: OrgTransaction, lotId: string): Promise<U
   ) as PackedUpstream;
   if (!root) refuse('no_such_record');
   const graph = new Map<number, UpstreamNode>();
-  for (const [key, parents, weights, disclose, producer, orgId, stops, nodeLotId] of nodes) {
+  for (const [key, parents, weights, disclose, producer, orgId, stops, nodeLotId, counted] of nodes) {
     const [producer_id, producer_name, country = null, region = null] =
       (producer && producers?.[producer]) || [];
     graph.set(key, {
       parents: parents ?? [],
       weights: weights ?? [],
+      counted,
       disclose,
       orgId,
       lotId: nodeLotId,

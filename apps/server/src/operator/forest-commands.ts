@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { Argument, type Command, type Option } from 'commander';
 import { readConfig } from '../config.ts';
@@ -37,6 +38,24 @@ export function addForestCommands(
     .action(async (file: string, options: ScreenOptions) =>
       (await import('../eudr/screen-command.ts')).screenFile(file, options),
     );
+
+  program
+    .command('regulation-lists <file>')
+    .description("update the EUDR's covered HS codes and country ratings from a JSON file")
+    .addOption(dataOption())
+    .action(async (file: string, { data }: StoreOptions) => {
+      const channel = await import('./channel.ts');
+      const given: unknown = JSON.parse(await readFile(file, 'utf8'));
+      const { codes, ratings } = await channel.runTask(
+        readConfig(process.env),
+        data,
+        'setRegulationLists',
+        given,
+      );
+      console.log(
+        `Codes: ${codes.length}. Ratings: ${ratings.length}. They replace the built-in entries for every organization.`,
+      );
+    });
 
   const forest = program.command('forest').description('manage the data that plots are screened against');
   const command = (name: string, description: string): Command =>

@@ -1,7 +1,8 @@
 import { backUp, type Tally } from '../backup/backup.ts';
 import { catchUp, restore } from '../backup/restore.ts';
 import { createOrganization } from '../base/create.ts';
-import { addDataset, listDatasets, removeDataset } from '../eudr/datasets.ts';
+import { addDataset, listDatasets, removeDataset, type Dataset } from '../eudr/datasets.ts';
+import { setRegulationLists } from '../eudr/regulation-lists.ts';
 import type { Services } from '../services.ts';
 import { issueToken } from '../sign-in/credentials.ts';
 import { journalRows } from '../sync/journal-lines.ts';
@@ -30,8 +31,9 @@ export const TASKS = {
   catchUp,
   confirmClock: ({ clock }: Services): Promise<object> => clock.confirm().then(() => ({})),
   addDataset,
-  listDatasets,
+  listDatasets: (services: Services): Promise<Dataset[]> => listDatasets(services),
   removeDataset,
+  setRegulationLists,
   verify: ({ db }: Services): Promise<Verdict> => verify(db),
 };
 

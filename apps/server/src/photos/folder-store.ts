@@ -3,7 +3,13 @@ import { existsSync } from 'node:fs';
 import { glob, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, sep } from 'node:path';
 import { refuse } from '@trace/domain/engine/refusals';
-import { isJpeg, MAX_PHOTO_BYTES, PHOTO_TYPE, photoKeySchema } from '@trace/domain/values/photo-key';
+import {
+  FILE_EXTENSIONS,
+  fileKeySchema,
+  isJpeg,
+  MAX_PHOTO_BYTES,
+  PHOTO_TYPE,
+} from '@trace/domain/values/photo-key';
 import type { Database } from '../database/database.ts';
 import { openSigner, signedQuery } from './signer.ts';
 import { URL_LIFETIME_SECONDS, type PhotoStore } from './store.ts';
@@ -11,7 +17,7 @@ import { URL_LIFETIME_SECONDS, type PhotoStore } from './store.ts';
 const PATH = '/api/photos/file';
 /** Photos in a local folder, behind addresses that this server signs and answers. */
 export function openFolderStore(db: Database, folder: string): PhotoStore {
-  const fileOf = (key: string): string => join(folder, photoKeySchema.parse(key));
+  const fileOf = (key: string): string => join(folder, fileKeySchema.parse(key));
   const signer = openSigner(db);
   const address = async (action: string, key: string): Promise<string> =>
     `${PATH}?${await signer.sign(action, key, URL_LIFETIME_SECONDS)}`;
@@ -37,7 +43,8 @@ export function openFolderStore(db: Database, folder: string): PhotoStore {
     },
 
     async *list(orgId = '*') {
-      for await (const path of glob(`org/${orgId}/*.jpg`, { cwd: folder })) yield path.replaceAll(sep, '/');
+      for await (const path of glob(`org/${orgId}/*.{${FILE_EXTENSIONS.join()}}`, { cwd: folder }))
+        yield path.replaceAll(sep, '/');
     },
 
     routes(app) {

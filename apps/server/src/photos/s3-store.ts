@@ -8,7 +8,7 @@ import {
   S3ServiceException,
 } from '@aws-sdk/client-s3';
 import { getSignedUrl } from '@aws-sdk/s3-request-presigner';
-import { PHOTO_TYPE, photoKeySchema } from '@trace/domain/values/photo-key';
+import { fileKeySchema, mediaTypeOf, PHOTO_TYPE } from '@trace/domain/values/photo-key';
 import type { Config } from '../config.ts';
 import { URL_LIFETIME_SECONDS, type PhotoStore } from './store.ts';
 
@@ -59,7 +59,7 @@ export async function openS3Store({
       (await unlessMissing(client.send(new GetObjectCommand({ Bucket, Key }))))?.Body?.transformToByteArray(),
     write: async (key, Body) =>
       void (await client.send(
-        new PutObjectCommand({ Bucket, Key: photoKeySchema.parse(key), Body, ContentType: PHOTO_TYPE }),
+        new PutObjectCommand({ Bucket, Key: fileKeySchema.parse(key), Body, ContentType: mediaTypeOf(key) }),
       )),
     delete: async (Key) => void (await client.send(new DeleteObjectCommand({ Bucket, Key }))),
     async *list(orgId) {
@@ -67,7 +67,7 @@ export async function openS3Store({
         { client },
         { Bucket, Prefix: orgId ? `org/${orgId}/` : 'org/' },
       )) {
-        for (const { Key } of Contents) if (photoKeySchema.safeParse(Key).success) yield Key as string;
+        for (const { Key } of Contents) if (fileKeySchema.safeParse(Key).success) yield Key as string;
       }
     },
   };

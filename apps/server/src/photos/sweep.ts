@@ -28,7 +28,7 @@ function textsOf(orgId: string): RawBuilder<unknown>[] {
   return [
     ...RECORDS.flatMap(({ name: table, columns }) =>
       Object.keys(columns)
-        .filter((name) => /photo|answers/.test(name))
+        .filter((name) => /photo|answers|file_key/.test(name))
         .map((name) => sql`select ${sql.ref(name)}::text from ${sql.table(table)} where org_id = ${orgId}`),
     ),
     sql`select personal.data from change_personal personal
@@ -42,7 +42,7 @@ async function unusedOf(db: Database, photos: PhotoStore, orgId: string): Promis
   for (const texts of textsOf(orgId)) {
     if (unused.size === 0) break;
     const { rows } = await sql<{ text: string }>`
-      select text from (${texts}) found (text) where text like '%.jpg%'`.execute(db);
+      select text from (${texts}) found (text) where text like '%org/%'`.execute(db);
     for (const key of rows.flatMap(({ text }) => photoKeysIn(text))) unused.delete(key);
   }
   return [...unused];

@@ -91,7 +91,7 @@ export async function giveUp(
     const ended = rows.map(({ id }) => id);
     // Like any refused change they keep no personal field. An erasure needs those that name a photo to find it.
     await sql`delete from change_personal
-      where org_id = ${orgId} and change_id = any(${ended}::uuid[]) and data not like '%.jpg%'`.execute(tx);
+      where org_id = ${orgId} and change_id = any(${ended}::uuid[]) and data not like '%org/%'`.execute(tx);
     return ended;
   });
 }

@@ -2,6 +2,9 @@ import { closeExceptions } from '@trace/domain/base/exceptions/causes';
 import { foundOrganization } from '@trace/domain/base/organizations/founding';
 import { adoptMember, withholdModules } from '@trace/domain/base/organizations/hosted';
 import { noteHandInDecision } from '@trace/domain/base/organizations/revocation';
+import { updateRegulationLists } from '@trace/domain/base/organizations/scopes';
+import { signAssessment } from '@trace/domain/due-diligence/assessments';
+import { beginFiling, noteFiling, noteStatementCheck } from '@trace/domain/due-diligence/filings';
 import { isSealed, type Command } from '@trace/domain/engine/command';
 import { flagUnmatchedReceipt } from '@trace/domain/exchange/receive';
 import { raiseGrievance } from '@trace/domain/fair-work/cases';
@@ -12,6 +15,7 @@ import { COMMANDS, RECORDS } from '@trace/domain/modules';
 import { defineStriking } from '@trace/domain/privacy/mentions';
 import { noteCertificateEnd } from '@trace/domain/standards/certificates';
 import { noteRetirement } from '@trace/domain/standards/standards';
+import { acceptInvitation, createInvitation } from '@trace/domain/suppliers/invitations';
 import { sql } from 'kysely';
 
 export const strikeMentions = defineStriking(RECORDS);
@@ -19,8 +23,14 @@ export const strikeMentions = defineStriking(RECORDS);
 /** The commands that no caller can send. A restore finds them here, by their type. */
 export const SERVER_COMMANDS: ReadonlyMap<string, Command> = new Map(
   [
+    acceptInvitation,
     adoptMember,
+    beginFiling,
     closeExceptions,
+    createInvitation,
+    noteFiling,
+    noteStatementCheck,
+    signAssessment,
     flagUnmatchedReceipt,
     foundOrganization,
     markOverdue,
@@ -31,6 +41,7 @@ export const SERVER_COMMANDS: ReadonlyMap<string, Command> = new Map(
     raiseGrievance,
     stepRework,
     strikeMentions,
+    updateRegulationLists,
     withholdModules,
   ].map((command: Command) => [command.type, command]),
 );

@@ -1,6 +1,6 @@
 import { intakeOrigin, mergeOrigins, type Origin, type Place } from '@trace/domain/ledger/origins';
 import type { Lot } from '@trace/domain/ledger/records';
-import { downstreamShares, walkUpstream, type TraceNode } from '@trace/domain/ledger/trace';
+import { byIngredient, downstreamShares, walkUpstream, type TraceNode } from '@trace/domain/ledger/trace';
 import { sum } from '@trace/domain/values/quantity';
 import { sql, type RawBuilder } from 'kysely';
 import type { LocalDb } from '../storage/tables.ts';
@@ -16,6 +16,7 @@ export interface TracedLot extends Pick<
   | 'last_g'
   | 'unit'
   | 'sources'
+  | 'counted_shares'
   | 'supplier'
   | 'declared_country'
   | 'producer_id'
@@ -40,7 +41,7 @@ interface TraceLink {
 export interface LocalTrace {
   lots: Map<string, TracedLot>;
   links: TraceLink[];
-  /** Upstream, each lot's share of the traced one. Downstream, the traced one's share of each lot. */
+  /** Upstream, each lot's share of the traced one's relevant ingredient. Downstream, the traced one's share of each lot. */
   shares: Map<string, number>;
 }
 
@@ -55,7 +56,7 @@ async function readLots(
     select json_group_array(json_object(
       'id', lots.id, 'code', lots.code, 'made_by', made_by, 'state', state, 'qty_g', qty_g, 'unit', unit,
       'remaining_g', remaining_g, 'last_g', last_g,
-      'sources', json(sources), 'supplier', supplier, 'declared_country', declared_country, 'producer_id', producer_id, 'facility', facilities.name,
+      'sources', json(sources), 'counted_shares', json(counted_shares), 'supplier', supplier, 'declared_country', declared_country, 'producer_id', producer_id, 'facility', facilities.name,
       'producer_name', producers.name, 'region', producers.region, 'country', producers.country,
       'declared_countries', case when made_by = 'intake' then (select group_concat(distinct country) from supplier_plots
         where lot_id = lots.id and deleted_at is null) end,
@@ -69,11 +70,15 @@ async function readLots(
 
 function graphOf(lots: Map<string, TracedLot>): Map<string, TraceNode<string>> {
   const graph = new Map<string, TraceNode<string>>();
-  for (const { id, sources } of lots.values()) {
+  for (const { id, sources, counted_shares } of lots.values()) {
     const own = sources.filter((source) => !source.disclose);
     graph.set(id, {
       parents: own.map((source) => source.lot_id),
       weights: own.map((source) => source.mass_g),
+      counted:
+        Object.keys(counted_shares).length > 0
+          ? own.map(({ lot_id, mass_g }) => mass_g * (counted_shares[lot_id] ?? 1))
+          : null,
     });
   }
   return graph;
@@ -88,8 +93,13 @@ export async function traceUpstream(db: LocalDb, lotId: string): Promise<LocalTr
     where source.value ->> 'disclose' is null`,
   );
   const links: TraceLink[] = [];
-  const shares = walkUpstream(graphOf(lots), lotId, (from, to, share) => links.push({ from, to, share }));
-  return { lots, links: links.filter(({ from }) => lots.has(from)), shares };
+  const graph = graphOf(lots);
+  walkUpstream(graph, lotId, (from, to, share) => links.push({ from, to, share }));
+  return {
+    lots,
+    links: links.filter(({ from }) => lots.has(from)),
+    shares: walkUpstream(byIngredient(graph), lotId),
+  };
 }
 
 const STEP_AHEAD = sql`
@@ -143,10 +153,15 @@ export const shareElsewhere = ({ lots, shares }: LocalTrace): number =>
 /** Goods that came from another business count as of unknown origin here; the server can see past a partner's gate. */
 export function localOrigins({ lots, shares }: LocalTrace): Origin[] {
   return mergeOrigins(
-    [...lots.values()].filter(isOrigin).map((lot) => ({
-      share: shares.get(lot.id) ?? 0,
-      ...placeOfLot(lot),
-      ...(lot.producer_id && { producer_id: lot.producer_id, producer_name: lot.producer_name ?? undefined }),
-    })),
+    [...lots.values()]
+      .filter((lot) => isOrigin(lot) && shares.has(lot.id))
+      .map((lot) => ({
+        share: shares.get(lot.id) ?? 0,
+        ...placeOfLot(lot),
+        ...(lot.producer_id && {
+          producer_id: lot.producer_id,
+          producer_name: lot.producer_name ?? undefined,
+        }),
+      })),
   );
 }

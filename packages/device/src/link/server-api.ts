@@ -28,12 +28,12 @@ interface Reply {
 }
 
 /** JSON as it travels. */
-export interface Packed {
+export interface RequestBody {
   bytes: Uint8Array;
   headers: Record<string, string>;
 }
 
-function pack(body: object): Packed {
+export function pack(body: object): RequestBody {
   const json = strToU8(JSON.stringify(body));
   const headers = { 'content-type': 'application/json' };
   return json.length > ZIP_FROM
@@ -85,7 +85,7 @@ export class ServerApi {
     return this.sendPacked(method, path, body && pack(body));
   }
 
-  async sendPacked<Result>(method: string, path: string, body?: Packed): Promise<Result> {
+  async sendPacked<Result>(method: string, path: string, body?: RequestBody): Promise<Result> {
     return parse(await this.#ask(method, path, body, SILENCE_MS)) as Result;
   }
 
@@ -94,12 +94,17 @@ export class ServerApi {
     return (await this.#ask('GET', path)).bytes;
   }
 
+  /** A large file, which the server may take minutes to check. */
+  async upload(path: string, bytes: Uint8Array): Promise<void> {
+    await this.#ask('POST', path, { bytes, headers: { 'content-type': 'application/octet-stream' } });
+  }
+
   /** Sends bytes to a signed address, which may be another host's and so gets no token. Returns the status. */
   async putSigned({ url, headers }: SignedUpload, bytes: Uint8Array): Promise<number> {
     return (await this.#reach('PUT', url, { bytes, headers }, SILENCE_MS)).status;
   }
 
-  async #ask(method: string, path: string, body?: Packed, silenceMs?: number): Promise<Reply> {
+  async #ask(method: string, path: string, body?: RequestBody, silenceMs?: number): Promise<Reply> {
     const headers = { ...(await this.#headers()), ...body?.headers };
     const reply = await this.#reach(method, this.#address.url + path, { ...body, headers }, silenceMs);
     if (reply.status < 300) return reply;
@@ -113,7 +118,7 @@ export class ServerApi {
   async #reach(
     method: string,
     url: string,
-    { bytes, headers }: Partial<Packed>,
+    { bytes, headers }: Partial<RequestBody>,
     silenceMs?: number,
   ): Promise<Reply> {
     const abort = new AbortController();

@@ -5,7 +5,7 @@ import { answerSchema } from '../inspections/records.ts';
 import { subjectColumns } from '../inspections/subjects.ts';
 import { msg } from '../values/text.ts';
 
-export const SHARE_SCOPES = ['audit', 'standard_stats', 'fair_work', 'project'] as const;
+export const SHARE_SCOPES = ['audit', 'standard_stats', 'fair_work', 'income', 'project'] as const;
 export type ShareScope = (typeof SHARE_SCOPES)[number];
 
 /** Lets another organization read. Both hold a row, under the same id. */

@@ -9,6 +9,7 @@ import { commodityCommands, facilityCommands } from './organizations/commands.ts
 import { addPartner, removePartner, setPartnerDisclosure } from './organizations/partners.ts';
 import { commodities, facilities, partners, revocations, sections, users } from './organizations/records.ts';
 import { revokeAccess } from './organizations/revocation.ts';
+import { followScopes } from './organizations/scopes.ts';
 import { sectionCommands } from './organizations/sections.ts';
 import { updateOrganization } from './organizations/settings.ts';
 import { userCommands } from './organizations/users.ts';
@@ -45,5 +46,5 @@ export const baseManifest = defineManifest({
     customFieldCommands.update,
     ...Object.values(seasonCommands),
   ],
-  followers: [followForms],
+  followers: [followScopes, followForms],
 });

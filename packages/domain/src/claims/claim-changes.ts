@@ -31,9 +31,9 @@ export function noteStaleLabel(context: Context, made: Lot): void {
   if (!unheard.some(Boolean)) return;
   const shown = made.sources.map(({ lot_id, mass_g }, index) => ({
     ...claimedBy(unheard[index] ?? context.get(lots, lot_id) ?? NO_CLAIM),
-    mass_g,
+    mass_g: mass_g * (made.counted_shares[lot_id] ?? 1),
   }));
-  noteClaimChange(context, made, blendClaims(shown), context.now);
+  noteClaimChange(context, made, blendClaims(shown.filter(({ mass_g }) => mass_g > 0)), context.now);
 }
 
 export const noteRelabelled = defineCommand({

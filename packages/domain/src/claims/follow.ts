@@ -168,7 +168,7 @@ function followOwnFacts(written: Written, context: Context): void {
     ...written.revisited(lots),
   ];
   const reweighed = corrected
-    .filter((write) => changes(write, 'net_g', 'deleted_at'))
+    .filter((write) => changes(write, 'net_g', 'commodity_id', 'deleted_at'))
     .map(({ after }) => after.lot_id);
   if (suspects.length > 0) settleLots(context, context, new Set(suspects), reweighed);
   if (context.seenStep !== undefined) for (const lot of added(lots)) noteStaleLabel(context, lot);

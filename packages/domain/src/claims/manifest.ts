@@ -3,10 +3,11 @@ import { noteRelabelled } from './claim-changes.ts';
 import { setEstimate, setHarvestRule } from './estimates.ts';
 import { followClaims, followReleases } from './follow.ts';
 import { estimates, harvestRules } from './records.ts';
+import { followCodes } from './scope.ts';
 import { reportUpgrade } from './upgrade-report.ts';
 
 export const claimsManifest = defineManifest({
   records: [estimates, harvestRules],
   commands: [setEstimate, setHarvestRule, noteRelabelled],
-  followers: [followClaims, followReleases, reportUpgrade],
+  followers: [followCodes, followClaims, followReleases, reportUpgrade],
 });

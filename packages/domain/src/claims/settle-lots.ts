@@ -1,8 +1,10 @@
 import { exceptions } from '../base/exceptions/records.ts';
+import { commodities } from '../base/organizations/records.ts';
 import type { Books, Context, View } from '../engine/command.ts';
 import { booksOf, storeVerdict } from '../engine/follower.ts';
-import { blendClaims, claimedBy, claimKey, NO_CLAIM, type Claimed } from '../ledger/claimed.ts';
+import { claimedBy, claimKey, NO_CLAIM, type Claimed } from '../ledger/claimed.ts';
 import { walkDownstream } from '../ledger/downstream.ts';
+import { blend, partOf, relevantIn, type Blend } from '../ledger/ingredient.ts';
 import {
   lots,
   purchases,
@@ -23,7 +25,7 @@ export function passOnRecall(holder: Books, { id, notice, at }: Pick<Recall, 'id
   if (!holder.get(recalls, id)) holder.insert(recalls, { id, notice, at, direction: 'in' });
 }
 
-type LotVerdict = Claimed & Required<Reached>;
+type LotVerdict = Claimed & Partial<Blend> & Required<Reached>;
 
 /** One pass over lots whose verdicts may have changed, in the order that goods flow. */
 class Settlement {
@@ -58,15 +60,15 @@ class Settlement {
     const seller = lot.made_by === 'receipt' ? books.abroad(receivedAs(books, lot)?.partner_org_id) : books;
     const parts = lot.sources.flatMap(({ lot_id, mass_g }) => {
       const source = seller?.get(lots, lot_id);
-      return source
-        ? [{ ...claimedBy(source), ...holdsIn(source), mass_g, news: this.#news.get(lot_id) }]
+      return seller && source
+        ? [{ ...partOf(seller, source, mass_g), ...holdsIn(source), news: this.#news.get(lot_id) }]
         : [];
     });
     // An intake rests on its supplier's word, and a device cannot look past the gate. They keep what they came with.
     if (parts.length === 0) return { ...claimedBy(lot), ...judgeHolds(lot, own, [lot]) };
     return parts.length < lot.sources.length
       ? undefined
-      : { ...blendClaims(parts), ...judgeHolds(lot, own, parts) };
+      : { ...blend(parts, books.need(commodities, lot.commodity_id)), ...judgeHolds(lot, own, parts) };
   }
 
   isSettled(lot: Lot): boolean {
@@ -74,7 +76,13 @@ class Settlement {
     const isStored = Object.entries(verdict).every(([name, value]) =>
       isSameValue(lot[name as keyof Lot], value),
     );
-    return isStored && news.length === 0;
+    return isStored && news.length === 0 && (lot.state !== 'dispatched' || this.#isShippedAsItIs(lot));
+  }
+
+  #isShippedAsItIs(lot: Lot): boolean {
+    const seller = booksOf(this.#context, lot);
+    const { ingredient } = relevantIn(lot, seller.get(commodities, lot.commodity_id));
+    return shipmentsOf(seller, lot).every((sent) => sent.ingredient === ingredient);
   }
 
   /** Stores a lot's verdict, and tells its holder what has changed. A lot made by this very change has no past. */
@@ -94,14 +102,17 @@ class Settlement {
   }
 
   #settleShipments(seller: Books, lot: Lot): void {
-    for (const sent of seller.where(shipments, 'lot_id', lot.id)) {
-      if (sent.direction !== 'out' || (sent.state !== 'sent' && sent.state !== 'received')) continue;
+    for (const sent of shipmentsOf(seller, lot)) {
       // Once received, the buyer's own lot is held in its place.
       const hold_ids =
         sent.state === 'sent'
           ? [...new Set([...sent.hold_ids.filter((id) => lot.recall_ids.includes(id)), ...lot.hold_ids])]
           : sent.hold_ids;
-      const verdict = { ...claimedBy(lot), hold_ids };
+      const verdict = {
+        ...claimedBy(lot),
+        ...relevantIn(lot, seller.get(commodities, lot.commodity_id)),
+        hold_ids,
+      };
       storeVerdict(seller, shipments, sent, verdict);
       const buyer = seller.abroad(sent.partner_org_id);
       const theirs = buyer?.get(shipments, sent.id);
@@ -139,6 +150,11 @@ class Settlement {
 }
 
 const holdsIn = ({ recall_ids, hold_ids }: Lot): Holds => ({ recall_ids, hold_ids });
+
+const shipmentsOf = (seller: View, lot: Lot): Shipment[] =>
+  seller
+    .where(shipments, 'lot_id', lot.id)
+    .filter(({ direction, state }) => direction === 'out' && (state === 'sent' || state === 'received'));
 
 const receivedAs = (buyer: View, lot: Lot): Shipment | undefined =>
   buyer

@@ -1,7 +1,7 @@
 import { countries } from 'countries-list';
 import { currencies } from 'countries-list/currencies';
 import { z } from 'zod';
-import type { Problem, RefusalCode } from './refusals.ts';
+import { refuse, type Problem, type RefusalCode } from './refusals.ts';
 import { ROLES } from './roles.ts';
 
 /** A trillion grams: far above any ship's cargo, and sums of many stay exact in a double. */
@@ -113,4 +113,10 @@ export function check<Schema extends z.ZodType>(
   const result = schema.safeParse(value, context);
   if (result.success) return { data: result.data };
   return { problems: result.error.issues.map(problemOf) as [Problem, ...Problem[]] };
+}
+
+/** For a route that takes what a command would, so that its refusal too names the field. */
+export function needChecked<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
+  const { data, problems } = check(schema, value, { abortEarly: true });
+  return problems ? refuse(problems[0].code, problems[0].details) : data;
 }

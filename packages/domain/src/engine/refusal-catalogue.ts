@@ -25,6 +25,64 @@ export const CATALOGUE = {
   ),
   server_error: answer(500)(msg('The server could not answer. Nothing was lost; try again.')),
 
+  // Suppliers and documents
+  supplier_name_taken: rule(msg('Another supplier has this name. If they are one, merge them.')),
+  suppliers_are_two_partners: rule(
+    msg('These are two organizations on this server, so they cannot be merged.'),
+  ),
+  supplier_has_no_plots: rule(msg('This supplier has no plots on file. Choose its plot file.')),
+  invitation_days: rule(msg('A link lasts from today to at most {{maximum}} days from now.')),
+  invitation_ended: answer(410)(
+    msg('This link has been used, has expired or was revoked. Ask its sender for a new one.'),
+  ),
+  invitation_for_other_kind: rule(
+    msg('This link is for another kind of organization. Ask its sender for a new one.'),
+  ),
+  founding_is_off: forbidden(msg('On this server, only its operator adds organizations.')),
+  form_unfit_for_link: rule(
+    msg('A link takes a published form about suppliers, without photos, signatures or maps.'),
+  ),
+  not_a_document: rule(msg('This is not a PDF, a JPEG or a PNG. Save it as one of those.')),
+  document_too_large: answer(413)(
+    msg('A document may have at most {{maximum}} MB. Scan it at a lower resolution, or split it.'),
+  ),
+  document_has_one_subject: rule(msg('A document is kept with one record. Name only that one.')),
+  document_not_uploaded: answer(404)(
+    msg('Its file has not reached the server. Sync the device that added it.'),
+  ),
+
+  // Due diligence and filing
+  diligence_changed: rule(
+    msg('The facts or the answers have changed since you opened this. Read them again, then sign.'),
+  ),
+  diligence_incomplete: rule(msg('The risk cannot be called negligible yet. Open points: {{count}}.')),
+  assessment_not_signed: rule(msg('This assessment is a draft, so there is nothing to withdraw.')),
+  conclusion_needed: rule(msg('A statement needs a signed conclusion of negligible risk that still holds.')),
+  only_operators_file: rule(msg('Only an operator files statements. An admin sets the role under EUDR.')),
+  hs_heading_differs: rule(
+    msg('The commodity has the HS code {{code}}. Use that, or correct the commodity.'),
+  ),
+  filing_unconfirmed: rule(msg('This goes to the EU’s real system, so it must be confirmed.')),
+  already_filed: rule(msg('A statement for this lot stands, or is on its way. Amend or withdraw that one.')),
+  filing_is_final: rule(msg('A statement can be changed only while it is available, and for 72 hours.')),
+  filing_parts_changed: rule(
+    msg('The lot now needs another number of statements. Withdraw them, and file again.'),
+  ),
+  activity_is_fixed: rule(msg('The activity of a statement cannot change. Withdraw it, and file a new one.')),
+  eu_account_needed: rule(
+    msg('There is no account with this system of the EU. An admin adds one under EUDR.'),
+  ),
+  eu_account_unreadable: rule(
+    msg('The stored key cannot be read on this server. An admin must enter it again under EUDR.'),
+  ),
+  eu_refused: rule(msg('The EU’s system refused: {{problem}}')),
+  eu_unreachable: answer(502)(msg('The EU’s system did not answer. Try again later.')),
+  forest_file_needed: rule(msg('Choose the file first.')),
+  forest_data_unfit: rule(msg('This file cannot be used: {{problem}}')),
+  forest_data_too_large: answer(413)(
+    msg('A tile may have 1 GB, a file of protected areas 50 MB, and all of your forest data 4 GB.'),
+  ),
+
   // Forms
   form_frozen: rule(msg('A published form cannot be changed. Make a new version of it.')),
   form_subject_fixed: rule(msg('All versions of a form are about the same kind of subject.')),
@@ -345,6 +403,11 @@ export const CATALOGUE = {
   recall_needs_one_source: rule(msg('Choose one lot, producer or plot to recall from.')),
   nothing_to_recall: rule(msg('No lot has come from here, so there is nothing to recall.')),
   hs_code_invalid: rule(msg('An HS code has 4, 6, 8 or 10 digits, such as 1801 or 0901.11.')),
+  hs_code_in_use: rule(
+    msg(
+      'Goods are on record under the code {{code}}, which the EUDR covers. For other goods, add another commodity.',
+    ),
+  ),
   gtin_invalid: rule(
     msg('A GTIN has 8, 12, 13 or 14 digits, and its last one checks the rest. Compare it with the barcode.'),
   ),

@@ -6,7 +6,8 @@ import { plainCommands } from '../engine/plain.ts';
 import { inputsOf } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
-import { declarePlots, supplierPlotsInput } from '../exchange/declaration.ts';
+import { supplierPlotsInput } from '../exchange/declaration.ts';
+import { declareIntakePlots } from '../exchange/plots-on-file.ts';
 import { statements, supplierPlots } from '../exchange/records.ts';
 import { plots } from '../farms/plots/records.ts';
 import { lots } from '../ledger/records.ts';
@@ -33,7 +34,7 @@ export const declareSupplierPlots = defineCommand({
     context.workAt(lot.facility_id, lot_id);
     for (const { id, deleted_at } of context.where(supplierPlots, 'lot_id', lot_id))
       if (!deleted_at) context.update(supplierPlots, id, { deleted_at: context.now });
-    declarePlots(context, lot_id, declared);
+    declareIntakePlots(context, lot, declared);
   },
 });
 

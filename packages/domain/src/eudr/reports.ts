@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { coded, input } from '../engine/input.ts';
+import { eoriInput } from '../engine/organization.ts';
 import { geometrySchema } from '../farms/plots/geometry.ts';
+import { INGREDIENTS } from '../ledger/ingredient.ts';
 import { msg } from '../values/text.ts';
 
 const SCREENING_RESULTS = ['clear', 'loss', 'not_screened'] as const;
@@ -14,6 +16,7 @@ export const screeningSchema = z.object({
   datasets: z.array(z.string()),
   screened_on: z.iso.date().nullable(),
   overruled: z.boolean(),
+  by_owners_data: z.boolean().describe("Only forest data that the plot's own organization added covers it."),
 });
 export type Screening = z.output<typeof screeningSchema>;
 
@@ -23,6 +26,7 @@ export const MAX_LOTS_JUDGED = 1000;
 export const BLOCKER_LABELS = {
   reversed: msg('The lot was undone'),
   unknown_origin: msg('Unknown origin'),
+  mixed_crops: msg('Several crops are mixed'),
   not_disclosed: msg('Boundaries not disclosed'),
   no_plot: msg('No plot'),
   not_screened: msg('Not screened'),
@@ -33,7 +37,13 @@ export type BlockerKind = keyof typeof BLOCKER_LABELS;
 export const BLOCKER_KINDS = Object.keys(BLOCKER_LABELS) as BlockerKind[];
 
 /** These leave the geolocation file incomplete. The others block only the statement. */
-export const GAPS: readonly BlockerKind[] = ['reversed', 'unknown_origin', 'not_disclosed', 'no_plot'];
+export const GAPS: readonly BlockerKind[] = [
+  'reversed',
+  'unknown_origin',
+  'mixed_crops',
+  'not_disclosed',
+  'no_plot',
+];
 
 export function screeningBlocker({ result, protected_ha, overruled }: Screening): BlockerKind | undefined {
   if (result !== 'clear') return result;
@@ -51,8 +61,17 @@ const causeSchema = z.object({
 export type Cause = z.output<typeof causeSchema>;
 
 const readinessSchema = z.object({
-  ready: z.boolean(),
+  ready: z
+    .boolean()
+    .describe(
+      'Every plot behind the relevant ingredient is located and clear. A statement also needs due diligence.',
+    ),
   kg: z.number(),
+  ingredient: z
+    .enum(INGREDIENTS)
+    .nullable()
+    .describe('What is judged: the cocoa in chocolate, and not its sugar.'),
+  ingredient_kg: z.number(),
   blocked_kg: z.number().describe('Each kg once, though several blockers may touch it.'),
   supplier_declared_kg: z.number(),
   blockers: z.array(
@@ -108,11 +127,7 @@ export const statementFieldsSchema = z
       .regex(/^\d{2,6}$/),
     description: input.text(150),
     net_mass_kg: input.kg,
-    eori: z
-      .string()
-      .overwrite((typed) => typed.replace(/\s/g, '').toUpperCase())
-      .regex(/^[A-Z]{2}[A-Z0-9]{1,15}$/)
-      .nullish(),
+    eori: eoriInput.nullish(),
   })
   .refine(({ activity, eori }) => activity === 'DOMESTIC' || Boolean(eori), {
     ...coded('field_required'),

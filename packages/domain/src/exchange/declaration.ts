@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Context } from '../engine/command.ts';
+import { storeVerdict } from '../engine/follower.ts';
 import { input } from '../engine/input.ts';
 import { inputsOf } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
@@ -8,6 +9,8 @@ import { looseGeometry, tidyGeometry } from '../farms/plots/tidy.ts';
 import { geometryProblem, suppliedAreaProblem } from '../farms/plots/validity.ts';
 import { NO_CLAIM, type Claimed } from '../ledger/claimed.ts';
 import { standards } from '../standards/records.ts';
+import { withCertificates } from '../suppliers/commands.ts';
+import { suppliers, type Supplier } from '../suppliers/records.ts';
 import { photoKeySchema } from '../values/photo-key.ts';
 import { statements, supplierCertificates, supplierPlots } from './records.ts';
 
@@ -36,16 +39,20 @@ export const supplierCertificateInput = z.strictObject({
   photo_key: photoKeySchema.nullish(),
 });
 
-export const statementNumbersInput = inputsOf(statements).omit({ lot_id: true });
+export const statementNumbersInput = inputsOf(statements).omit({ lot_id: true, is_suppliers: true });
 
-export function declarePlots(context: Context, lot_id: string, plots: SupplierPlotsInput): void {
+export function declarePlots(
+  context: Context,
+  behind: { lot_id: string } | { file_id: string },
+  plots: SupplierPlotsInput,
+): void {
   plots.forEach((plot, index) => {
     const { geometry } = tidyGeometry(plot.geometry);
     const isPoint = geometry.type === 'Point';
     const problem = geometryProblem(geometry) ?? (isPoint ? suppliedAreaProblem(plot.area_ha) : undefined);
     if (problem) refuse(problem.code, { ...problem.details, field: `plots.${index}.geometry` });
     const area_ha = isPoint ? Number(plot.area_ha) : areaHa(geometry);
-    context.insert(supplierPlots, { ...plot, lot_id, geometry, area_ha });
+    context.insert(supplierPlots, { ...plot, ...behind, geometry, area_ha });
   });
 }
 
@@ -53,6 +60,7 @@ export function declarePlots(context: Context, lot_id: string, plots: SupplierPl
 export function declareCertificate(
   context: Context,
   lot_id: string,
+  supplier: Supplier,
   certificate: z.output<typeof supplierCertificateInput> | null | undefined,
 ): Claimed {
   if (!certificate) return NO_CLAIM;
@@ -66,5 +74,10 @@ export function declareCertificate(
   if (context.today < valid_from) refuse('certificate_not_valid', { field: 'certificate.valid_from' });
   if (context.today > valid_until) refuse('certificate_not_valid', { field: 'certificate.valid_until' });
   context.insert(supplierCertificates, { ...certificate, lot_id, standard_id: family_id });
+  const { number, body } = certificate;
+  const held = withCertificates(supplier.certificates, [
+    { standard_id: family_id, number, body, valid_from, valid_until },
+  ]);
+  storeVerdict(context, suppliers, supplier, { certificates: held });
   return { certified_share: 1, claims: { [family_id]: 1 } };
 }

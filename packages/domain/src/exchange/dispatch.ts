@@ -8,6 +8,7 @@ import { input } from '../engine/input.ts';
 import { organizations } from '../engine/organization.ts';
 import { classed } from '../engine/personal-fields.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
+import { relevantIn } from '../ledger/ingredient.ts';
 import { post, readLot, readNewLot } from '../ledger/ledger.ts';
 import { packedAs } from '../ledger/pieces.ts';
 import { lotEvents, recalls, reworks, shipments } from '../ledger/records.ts';
@@ -66,13 +67,16 @@ function dispatch(context: Context, part: Portion, terms: Terms, delivery_id: st
 
   const partner = needPartner(context, to_org_id, 'to_org_id');
   storeVerdict(context, partners, partner, { is_buyer: true });
-  const { name: commodity_name, unit, density } = context.need(commodities, lot.commodity_id);
+  const commodity = context.need(commodities, lot.commodity_id);
+  const { name: commodity_name, unit, density, hs_code } = commodity;
   const shipment = {
     ...sent,
     lot_id: lot.id,
     lot_code: lot.code,
     ...packedAs(lot),
     commodity_name,
+    hs_code,
+    ...relevantIn(lot, commodity),
     unit,
     density,
     grade,

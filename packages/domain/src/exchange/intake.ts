@@ -10,15 +10,17 @@ import { LOT_ROLES } from '../engine/roles.ts';
 import { createLot, lotCodeInput, measuresInput, readNewLot } from '../ledger/ledger.ts';
 import { lots } from '../ledger/records.ts';
 import { standards } from '../standards/records.ts';
+import { supplierNamed } from '../suppliers/find.ts';
+import { suppliers } from '../suppliers/records.ts';
 import { toGrams } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
 import {
   declareCertificate,
-  declarePlots,
   statementNumbersInput,
   supplierCertificateInput,
   supplierPlotsInput,
 } from './declaration.ts';
+import { declareIntakePlots, declarePlotsOnFile } from './plots-on-file.ts';
 import { statements } from './records.ts';
 
 export const intakeLot = defineCommand({
@@ -33,11 +35,15 @@ export const intakeLot = defineCommand({
     facility_id: input.id,
     commodity_id: input.id,
     qty: input.kg,
-    supplier: input.name,
+    supplier: input.name.describe('Its name finds its record, or makes one.'),
     grade: input.code.nullish(),
     ...measuresInput,
     custom: customInput,
     plots: classed(supplierPlotsInput.nullish(), 'personal'),
+    uses_plots_on_file: z
+      .boolean()
+      .nullish()
+      .describe("Without `plots`: the goods come from those on the supplier's record."),
     certificate: supplierCertificateInput.nullish(),
     statements: z.array(statementNumbersInput).max(2000).nullish(),
   }),
@@ -50,22 +56,29 @@ export const intakeLot = defineCommand({
     view.get(facilities, data.facility_id);
     view.get(commodities, data.commodity_id);
     readCustomFields(view);
+    view.all(suppliers);
     if (data.certificate) view.all(standards);
   },
-  decide({ lot_id, lot_code, qty, plots, certificate, statements: filed, ...goods }, context) {
+  decide(
+    { lot_id, lot_code, qty, plots, uses_plots_on_file, certificate, statements: filed, ...goods },
+    context,
+  ) {
     context.workAt(goods.facility_id);
     needLive(context, facilities, goods.facility_id, 'facility_id', { lot_id });
     needLive(context, commodities, goods.commodity_id, 'commodity_id', { lot_id });
-    createLot(context, {
+    const supplier = supplierNamed(context, goods.supplier);
+    const lot = createLot(context, {
       ...goods,
-      ...declareCertificate(context, lot_id, certificate),
+      supplier_id: supplier.id,
+      ...declareCertificate(context, lot_id, supplier, certificate),
       id: lot_id,
       code: lot_code,
       qty_g: toGrams(qty),
       custom: settleCustom(context, 'lots', goods.custom),
       made_by: 'intake',
     });
-    if (plots) declarePlots(context, lot_id, plots);
-    for (const numbers of filed ?? []) context.insert(statements, { ...numbers, lot_id });
+    if (plots) declareIntakePlots(context, lot, plots);
+    else if (uses_plots_on_file) declarePlotsOnFile(context, lot_id, supplier);
+    for (const numbers of filed ?? []) context.insert(statements, { ...numbers, lot_id, is_suppliers: true });
   },
 });

@@ -3,6 +3,7 @@ import { cancelSending } from './cancel.ts';
 import { correctReceipt } from './correct-receipt.ts';
 import { dispatchDelivery, dispatchLot } from './dispatch.ts';
 import { intakeLot } from './intake.ts';
+import { filePlots } from './plots-on-file.ts';
 import { productCommands } from './products.ts';
 import { countReached, issueRecall, noteBuyersTold, releaseLots } from './recall.ts';
 import { receiveLot } from './receive.ts';
@@ -13,6 +14,7 @@ export const exchangeManifest = defineManifest({
   records: [products, supplierPlots, supplierCertificates, statements],
   commands: [
     intakeLot,
+    filePlots,
     receiveLot,
     correctReceipt,
     dispatchLot,

@@ -5,8 +5,10 @@ import { needLive } from '../base/references.ts';
 import { defineCommand, type Context, type View } from '../engine/command.ts';
 import { coded, input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
+import { scopeOf } from '../engine/regulation.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
 import { NO_CLAIM } from '../ledger/claimed.ts';
+import { blend } from '../ledger/ingredient.ts';
 import {
   createLot,
   isInStock,
@@ -93,9 +95,18 @@ function receiveOwn(context: Context, lot: Lot, receipt: Receipt): void {
 
 function ownCommodity(context: Context, shipment: Shipment, { commodity_id }: Receipt): Commodity {
   if (commodity_id) return needLive(context, commodities, commodity_id, 'commodity_id');
-  const { commodity_name: name, unit, density } = shipment;
+  const { commodity_name: name, unit, density, hs_code } = shipment;
   const sameName = context.all(commodities).find((own) => !own.deleted_at && fold(own.name) === fold(name));
-  return sameName ?? context.insert(commodities, { name, unit, density });
+  return (
+    sameName ??
+    context.insert(commodities, {
+      name,
+      unit,
+      density,
+      hs_code,
+      ...scopeOf(hs_code, context.org.regulation_lists),
+    })
+  );
 }
 
 export const inSellersMeasure = (shipment: Shipment, commodity: Commodity, weighed_g: number): number =>
@@ -122,8 +133,7 @@ function receiveShipment(context: Context, shipment: Shipment, receipt: Receipt)
     // Pieces are counted by their content, which another measure would round.
     ...(!isSameMeasure && { pack: null }),
     hold_ids: shipment.hold_ids,
-    certified_share: shipment.certified_share,
-    claims: shipment.claims,
+    ...blend([{ ...shipment, mass_g }], commodity),
     made_by: 'receipt',
     supplier: context.where(partners, 'partner_org_id', shipment.partner_org_id)[0]?.name,
     sources: [{ lot_id: shipment.lot_id, mass_g, disclose: shipment.disclose }],

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { column, open, optional, personal } from '../engine/column.ts';
+import { column, open, optional, personal, withDefault } from '../engine/column.ts';
 import { coded, input } from '../engine/input.ts';
 import { defineRecord, type Row } from '../engine/record-type.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
@@ -29,11 +29,12 @@ export const products = defineRecord({
 });
 export type Product = Row<typeof products>;
 
-/** A plot behind an intake, on the word of a supplier outside the platform. */
+/** A plot on the word of a supplier outside the platform: behind an intake, or in a file that is kept for the next ones. */
 export const supplierPlots = defineRecord({
   name: 'supplier_plots',
   columns: {
-    lot_id: open(column.id),
+    lot_id: open(optional(column.id)),
+    file_id: open(optional(column.id)),
     ref: personal(column.text),
     country: open(column.text),
     producer_name: personal(optional(column.text)),
@@ -41,7 +42,7 @@ export const supplierPlots = defineRecord({
     area_ha: open(column.real),
   },
   readers: LOT_ROLES,
-  indexes: ['lot_id'],
+  indexes: ['lot_id', 'file_id'],
 });
 
 /** The certificate on which an intake's claim rests, on the word of its supplier. */
@@ -68,6 +69,12 @@ export const statements = defineRecord({
     lot_id: open(column.id, msg('Lot'), input.id),
     reference_number: open(column.text, msg('Reference number'), input.text(14).toUpperCase()),
     verification_number: open(column.text, msg('Verification number'), input.code),
+    net_mass_kg: open(optional(column.real), msg('Net mass declared'), input.kg.nullish()),
+    is_suppliers: open(
+      withDefault(column.boolean, false),
+      msg('The supplier filed it'),
+      z.boolean().optional(),
+    ),
   },
   readers: LOT_ROLES,
   indexes: ['lot_id'],

@@ -2,6 +2,7 @@ import { addYears, differenceInCalendarDays, parseISO } from 'date-fns';
 import type { Choices, Period } from '../base/seasons/periods.ts';
 import { sum } from '../values/quantity.ts';
 import type { LabourRules } from './records.ts';
+import { countForOutsiders } from './totals.ts';
 
 /** One household in one season. */
 export interface HouseholdIncome {
@@ -110,5 +111,28 @@ export function gapFigures(households: readonly (HouseholdIncome & { benchmark: 
     median_gap: median(households.map((each) => each.benchmark - netIncomeOf(each))),
     bands: [...BANDS, Infinity].map((_, band) => sum(households, (each) => Number(bandOf(each) === band))),
     parts: Object.fromEntries(PARTS.map((part) => [part, mean(part)])) as GapFigures['parts'],
+  };
+}
+
+/** In a smaller group, the median is close to one family's own income. */
+const FEWEST_HOUSEHOLDS = 20;
+
+/** A season's incomes as a buyer reads them. The median is of the benchmark, to the nearest 5%. */
+export interface SharedIncome {
+  season: string;
+  households: number | null;
+  at_benchmark: number | null;
+  median_share: number | null;
+}
+
+export function incomeForOutsiders({ season, rows }: LivingIncomeDashboard): SharedIncome {
+  const all = rows.find(({ split }) => split === 'all');
+  if (!all || all.households < FEWEST_HOUSEHOLDS)
+    return { season: season.name, households: null, at_benchmark: null, median_share: null };
+  return {
+    season: season.name,
+    households: countForOutsiders(all.households),
+    at_benchmark: countForOutsiders(all.bands.at(-1) ?? 0),
+    median_share: Math.round((all.median_income / all.median_benchmark) * 20) / 20,
   };
 }

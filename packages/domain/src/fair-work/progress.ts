@@ -1,5 +1,4 @@
-import { addDays, lightFormat, parseISO } from 'date-fns';
-import { monthsAfter } from '../values/calendar.ts';
+import { daysAfter, monthsAfter } from '../values/calendar.ts';
 import { compareKeys } from '../values/order.ts';
 import type { Case, LabourRules, Step } from './records.ts';
 import { ADULT_AGE, ageOn, offenceOf } from './work.ts';
@@ -50,8 +49,7 @@ export interface Deadline {
 /** What is still to be done, soonest first. Once a step has been taken, those that lead up to it are behind too. */
 export function deadlinesOf(course: Course, rules: LabourRules): Deadline[] {
   if (course.closed_on) return [];
-  const after = (weeks: number): string =>
-    lightFormat(addDays(parseISO(course.opened_on), weeks * 7), 'yyyy-MM-dd');
+  const after = (weeks: number): string => daysAfter(course.opened_on, weeks * 7);
   const remedy = [
     { task: 'investigation', due: after(rules.investigate_weeks) },
     { task: 'plan', due: after(rules.plan_weeks) },

@@ -59,6 +59,7 @@ export const submissions = defineRecord({
     facility_id: open(optional(column.id), msg('Site')),
     partner_org_id: open(optional(column.id), msg('Supplier')),
     supplier_name: open(optional(column.text), msg('Supplier')),
+    supplier_id: open(optional(column.id), msg('Supplier')),
     date: open(column.day, msg('Date')),
     user_id: open(optional(column.id)),
     /** The wall clock by which `today()` and `now()` were read. */
@@ -82,6 +83,7 @@ export const submissions = defineRecord({
       'facility_id',
       'partner_org_id',
       'supplier_name',
+      'supplier_id',
       'date',
       'user_id',
       'filled_at',

@@ -8,6 +8,7 @@ import { classed } from '../engine/personal-fields.ts';
 import type { Fields, NewRow } from '../engine/record-type.ts';
 import { refuse } from '../engine/refusals.ts';
 import { massOf, toKg } from '../values/quantity.ts';
+import { blend, partOf } from './ingredient.ts';
 import { isServerCode } from './label.ts';
 import { packedLike } from './pieces.ts';
 import { claimChanges, lotEvents, lots, recalls, type Lot, type LotEvent, type Process } from './records.ts';
@@ -166,14 +167,14 @@ export function split(
   qty_g: number,
   part: { id?: string | null; code?: string | null },
 ): Lot {
-  const { commodity_id, facility_id, certified_share, claims, grade, moisture, by_product, hold_ids } = lot;
+  const mass_g = massIn(context, lot, qty_g);
+  const { commodity_id, facility_id, grade, moisture, by_product, hold_ids } = lot;
   const created = createLot(context, {
     id: part.id ?? undefined,
     code: part.code,
     commodity_id,
     facility_id,
-    certified_share,
-    claims,
+    ...blend([partOf(context, lot, mass_g)], context.need(commodities, commodity_id)),
     grade,
     qty_g,
     moisture,
@@ -182,7 +183,7 @@ export function split(
     ...packedLike(lot),
     custom: lot.custom,
     made_by: 'split',
-    sources: [{ lot_id: lot.id, mass_g: massIn(context, lot, qty_g) }],
+    sources: [{ lot_id: lot.id, mass_g }],
   });
   post(context, lot.id, {
     kind: 'split',

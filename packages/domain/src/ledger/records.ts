@@ -8,8 +8,9 @@ import { FIELD_ROLES, LOT_ROLES } from '../engine/roles.ts';
 import { UNITS } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
 import { claimsSchema } from './claimed.ts';
-import { weighingSchema } from './weighing.ts';
+import { INGREDIENTS } from './ingredient.ts';
 import { packedColumns } from './pieces.ts';
+import { weighingSchema } from './weighing.ts';
 
 const LOT_STATES = ['created', 'in_transit', 'received', 'consumed', 'dispatched', 'reversed'] as const;
 export type LotState = (typeof LOT_STATES)[number];
@@ -44,6 +45,11 @@ const sourceSchema = z.object({
 });
 
 const claimed = { certified_share: open(column.real), claims: open(column.json(claimsSchema)) };
+/** What the claims are shares of. `relevantIn` reads it, since a purchase or an intake stores none. */
+const relevant = {
+  ingredient: open(optional(column.oneOf(INGREDIENTS))),
+  ingredient_share: open(withDefault(column.real, 1)),
+};
 const ids = withDefault(column.json(z.array(z.guid())), []);
 /** As last counted and measured. Moisture is in percent. */
 const measured = {
@@ -79,7 +85,11 @@ export const lots = defineRecord({
     producer_id: open(optional(column.id)),
     /** Who it came from, when that is another business. */
     supplier: open(optional(column.text), msg('Supplier')),
+    supplier_id: open(optional(column.id), msg('Supplier')),
     sources: open(withDefault(column.json(z.array(sourceSchema)), [])),
+    ...relevant,
+    /** How much counts of each source that does not count whole: none of the sugar in chocolate. */
+    counted_shares: open(withDefault(column.json(z.record(z.string(), z.number())), {})),
     ...measured,
     by_product: open(withDefault(column.boolean, false)),
     ...packedColumns,
@@ -97,7 +107,7 @@ export const lots = defineRecord({
   isEvidence: true,
   readers: LOT_ROLES,
   module: 'traceability',
-  indexes: ['code', 'producer_id', 'facility_id', 'to_facility', 'commodity_id', 'batch', 'handover_id'],
+  indexes: ['code', 'supplier_id', 'producer_id', 'facility_id', 'to_facility', 'commodity_id', 'batch', 'handover_id'],
   searchable: ['code'],
   listedBy: 'made_at',
 });
@@ -258,6 +268,8 @@ export const shipments = defineRecord({
     /** One of the buyer's facilities, if the seller named one. */
     to_facility: open(optional(column.id)),
     commodity_name: open(column.text),
+    hs_code: open(optional(column.text)),
+    ...relevant,
     unit: open(column.oneOf(UNITS)),
     density: open(optional(column.real)),
     qty_g: open(column.grams('qty')),
@@ -375,7 +387,15 @@ export const claimChanges = defineRecord({
 
 export type ClaimChange = Row<typeof claimChanges>;
 
-const REWORK_CAUSES = ['certificate', 'estimate', 'standings', 'price', 'upgrade', 'supplier'] as const;
+const REWORK_CAUSES = [
+  'certificate',
+  'estimate',
+  'standings',
+  'price',
+  'upgrade',
+  'supplier',
+  'scope',
+] as const;
 
 /**
  * Verdicts that are too many to work out again within the change that outdated them. The server goes through

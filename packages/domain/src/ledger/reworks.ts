@@ -6,7 +6,8 @@ import { refuse } from '../engine/refusals.ts';
 import { producers } from '../farms/producers/records.ts';
 import { lots, purchases, reworks, type Rework } from './records.ts';
 
-export type ReworkScope = Pick<Rework, 'cause'> & Partial<Pick<Rework, 'commodity_id' | 'from_day'>>;
+export type ReworkScope = Pick<Rework, 'cause'> &
+  Partial<Pick<Rework, 'commodity_id' | 'from_day' | 'stage'>>;
 
 /** While one of these is open, no claim of the organization may be stated. A price changes none. */
 export const unsettlesClaims = ({ state, cause }: Pick<Rework, 'state' | 'cause'>): boolean =>

@@ -4,6 +4,8 @@ import { sum } from '../values/quantity.ts';
 export interface TraceNode<Key> {
   parents: readonly Key[];
   weights: readonly number[];
+  /** Beside `weights`, the mass of the relevant ingredient that each parent brought, where that is not all of it. */
+  counted?: readonly number[] | null;
 }
 
 export type TraceGraph<Key, Node extends TraceNode<Key> = TraceNode<Key>> = ReadonlyMap<Key, Node>;
@@ -80,4 +82,17 @@ export function downstreamShares<Key>(graph: TraceGraph<Key>, source: Key): Map<
     });
   }
   return new Map(order.slice(1).map((key) => [key, Math.min(1, shares.get(key) as number)]));
+}
+
+/** The same graph by the mass of the relevant ingredient. The ways by which only additives came are cut. */
+export function byIngredient<Key, Node extends TraceNode<Key>>(
+  graph: TraceGraph<Key, Node>,
+): TraceGraph<Key, Node> {
+  const narrowed = [...graph].flatMap(([key, node]): [Key, Node][] => {
+    const { parents, counted } = node;
+    if (!counted) return [];
+    const counts = (_: unknown, index: number): boolean => (counted[index] as number) > 0;
+    return [[key, { ...node, parents: parents.filter(counts), weights: counted.filter(counts) }]];
+  });
+  return narrowed.length > 0 ? new Map([...graph, ...narrowed]) : graph;
 }

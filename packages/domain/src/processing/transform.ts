@@ -7,7 +7,8 @@ import { defineCommand, type Context, type View } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
-import { blendClaims, holdsOf } from '../ledger/claimed.ts';
+import { holdsOf } from '../ledger/claimed.ts';
+import { blend, partOf } from '../ledger/ingredient.ts';
 import {
   createLot,
   lotCodeInput,
@@ -119,8 +120,7 @@ export function makeOutputs(
 ): number {
   const parts = draws.map(({ lot_id, qty_g }) => {
     const lot = context.need(lots, lot_id);
-    const { certified_share, claims, hold_ids } = lot;
-    return { lot_id, mass_g: massIn(context, lot, qty_g), certified_share, claims, hold_ids };
+    return { ...partOf(context, lot, massIn(context, lot, qty_g)), hold_ids: lot.hold_ids };
   });
   const masses = outputs.map(({ commodity_id, lot_id, qty }, index) =>
     massOf(
@@ -134,7 +134,6 @@ export function makeOutputs(
   if (sum(masses, Number) > input_g + rounding_g) refuse('yield_too_high', { field: 'outputs.0.qty' });
 
   const inherited = {
-    ...blendClaims(parts),
     sources: parts.map(({ lot_id, mass_g }) => ({ lot_id, mass_g })),
     hold_ids: holdsOf(parts),
   };
@@ -144,6 +143,7 @@ export function makeOutputs(
     createLot(context, {
       ...goods,
       ...inherited,
+      ...blend(parts, context.need(commodities, goods.commodity_id)),
       id: lot_id,
       code: lot_code,
       facility_id,

@@ -2,6 +2,7 @@ import { findings } from '../audits/records.ts';
 import { exceptions } from '../base/exceptions/records.ts';
 import { facilities, sections } from '../base/organizations/records.ts';
 import { purchaseCorrections } from '../buying/records.ts';
+import { documents } from '../documents/records.ts';
 import type { View } from '../engine/command.ts';
 import { organizations } from '../engine/organization.ts';
 import type { Held } from '../engine/part.ts';
@@ -132,9 +133,16 @@ const PLACEMENTS = new Map([
   }),
 
   place(lots, { homes: (lot, view) => homesOfLot(view, lot), closedOn: lotClosedOn }),
-  ...[purchases, lotEvents, lotAliases, supplierPlots, supplierCertificates, statements].map((record) =>
+  ...[purchases, lotEvents, lotAliases, supplierCertificates, statements].map((record) =>
     place(record, withItsLot),
   ),
+  place(supplierPlots, {
+    ...withItsLot,
+    homes: ({ lot_id }, view) => (lot_id ? ofLot(view, lot_id) : [view.orgId]),
+  }),
+  place(documents, {
+    homes: ({ producer_id }, view) => [producer_id ? sectionOf(view, producer_id) : view.orgId],
+  }),
   place(claimChanges, { homes: ({ id }, view) => ofLot(view, id), withLot: 'id' }),
   place(shipments, {
     homes: ({ lot_id, to_facility }, view) => [

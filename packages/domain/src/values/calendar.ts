@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -45,3 +46,6 @@ export function middayOf(timeZone: string, day: string): string {
 export function monthsAfter(day: string, months: number): string {
   return lightFormat(addMonths(parseISO(day), months), 'yyyy-MM-dd');
 }
+
+export const daysAfter = (day: string, days: number): string =>
+  lightFormat(addDays(parseISO(day), days), 'yyyy-MM-dd');

@@ -9,6 +9,20 @@ const UUID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 
 export const photoKeySchema = z.string().regex(new RegExp(`^org/${UUID}/${UUID}\\.jpg$`));
 
+const MEDIA_TYPES: Record<string, string> = { jpg: PHOTO_TYPE, png: 'image/png', pdf: 'application/pdf' };
+
+/** A document's file is kept as photos are, so that backups, archives and erasure reach it. */
+export const FILE_EXTENSIONS = Object.keys(MEDIA_TYPES);
+
+export const fileKeySchema = z
+  .string()
+  .regex(new RegExp(`^org/${UUID}/${UUID}\\.(${FILE_EXTENSIONS.join('|')})$`));
+
+export const extensionOf = (name: string): string => name.slice(name.lastIndexOf('.') + 1);
+
+export const mediaTypeOf = (name: string): string =>
+  MEDIA_TYPES[extensionOf(name)] ?? 'application/octet-stream';
+
 export const photoKey = (orgId: string, id: string): string => `org/${orgId}/${id}.jpg`;
 
 export const orgOfPhoto = (key: string): string => key.split('/')[1] ?? '';
@@ -30,4 +44,4 @@ export const isJpeg = (bytes: Uint8Array): boolean =>
 
 /** The keys that a text, such as a record in JSON, names. */
 export const photoKeysIn = (text: string): string[] =>
-  text.match(/org\/[0-9a-f-]{36}\/[0-9a-f-]{36}\.jpg/g) ?? [];
+  text.match(/org\/[0-9a-f-]{36}\/[0-9a-f-]{36}\.(?:jpg|png|pdf)/g) ?? [];

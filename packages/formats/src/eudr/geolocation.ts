@@ -34,8 +34,17 @@ function featuresOf({ producer, country, place, geometry, area_ha, isDeclared }:
   return shapes.map((shape) => JSON.stringify({ type: 'Feature', properties, geometry: shape }));
 }
 
+/** A shape of a plot, as the file has it. */
+export interface Feature {
+  plot: LocatedPlot;
+  json: string;
+}
+
+export const splitIntoStatements = (plots: readonly LocatedPlot[], limits = EU_LIMITS): Line[][] =>
+  dealOut(plots, limits).map((lines) => lines.map((features) => features.map(({ json }) => json)));
+
 /** Deals the plots out to as few statements as the limits allow, and within each to commodity lines. */
-export function splitIntoStatements(plots: readonly LocatedPlot[], limits = EU_LIMITS): Line[][] {
+export function dealOut(plots: readonly LocatedPlot[], limits: typeof EU_LIMITS): Feature[][][] {
   const byProducer = new Map<string, LocatedPlot[]>();
   for (const plot of plots) {
     const known = byProducer.get(plot.producerKey);
@@ -43,8 +52,8 @@ export function splitIntoStatements(plots: readonly LocatedPlot[], limits = EU_L
     else byProducer.set(plot.producerKey, [plot]);
   }
   const encoder = new TextEncoder();
-  const statements: Line[][] = [];
-  let lines: Line[] = [];
+  const statements: Feature[][][] = [];
+  let lines: Feature[][] = [];
   let [bytes, producers] = [Infinity, 0];
   for (const own of byProducer.values()) {
     own.forEach((plot, index) => {
@@ -56,7 +65,7 @@ export function splitIntoStatements(plots: readonly LocatedPlot[], limits = EU_L
         [bytes, producers] = [0, 0];
       }
       if ((index === 0 || producers === 0) && producers++ % limits.producersPerLine === 0) lines.push([]);
-      lines[lines.length - 1]?.push(...features);
+      lines[lines.length - 1]?.push(...features.map((json) => ({ plot, json })));
       bytes += size;
     });
   }

@@ -54,7 +54,7 @@ function highestOf(pixels: Uint8Array, noData = 0): number {
   return highest;
 }
 
-export type Finding = Omit<Screening, 'screened_on' | 'overruled'>;
+export type Finding = Omit<Screening, 'screened_on' | 'overruled' | 'by_owners_data'>;
 
 export interface ScreenedShape {
   geometry: PlotGeometry;

@@ -22,6 +22,9 @@ const SCOPE_HINTS: Record<ShareScope, string> = {
   audit: msg('Producers, plots, inspections, photos and lots, without prices. Nothing can be changed.'),
   standard_stats: msg('Rates by requirement and region. No producer can be made out.'),
   fair_work: msg('Counts of households, children, cases and wages. Nothing of any single case.'),
+  income: msg(
+    'How many households reach a living income, and the median. No amounts, and nothing of any single one.',
+  ),
   project: msg('Its results, progress and spending. No producer is named.'),
 };
 
@@ -84,10 +87,9 @@ export function GrantDialog({ onClose }: { onClose: () => void }): ReactNode {
           <>
             <PickerField form={form} name="to_org_id" label={t('With')} options={recipients(items)} />
             <NotOnServer
-              isNeeded={recipients(items).length === 0}
-              meanwhile={t(
-                'Export the producers, inspections or other lists that they ask for, and send them the files.',
-              )}
+              invitees={[
+                scope === 'audit' ? 'auditor' : scope === 'standard_stats' ? 'standard_body' : 'buyer',
+              ]}
             />
           </>
         )}

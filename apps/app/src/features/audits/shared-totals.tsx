@@ -1,5 +1,6 @@
 import type { Share } from '@trace/domain/audits/records';
 import { isLive } from '@trace/domain/audits/shares';
+import type { SharedIncome } from '@trace/domain/fair-work/living-income';
 import type { SharedFairWork } from '@trace/domain/fair-work/totals';
 import type { ProjectTotals } from '@trace/domain/projects/shared';
 import { useLocalSearchParams } from 'expo-router';
@@ -20,7 +21,7 @@ import {
   sayProgress,
 } from '~/features/projects/labels';
 import { useShares } from '~/features/standards/queries';
-import { dotted, formatDay, formatNumber } from '~/i18n/format';
+import { dotted, formatDay, formatNumber, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Bars } from '~/ui/charts/bars';
@@ -30,6 +31,7 @@ import { TwoColumns } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Online } from '~/ui/states';
+import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 
 function useTotalsShared(): Share[] | undefined {
@@ -37,17 +39,23 @@ function useTotalsShared(): Share[] | undefined {
   return useShares('to_org_id')?.filter((share) => share.scope !== 'standard_stats' && isLive(share, now));
 }
 
+const sayTotals = ({ project_name, scope }: Pick<Share, 'project_name' | 'scope'>): string =>
+  project_name ?? (scope === 'income' ? t('Living income') : t('Fair work'));
+
 /** On the Home of a buyer, a funder or an auditor. */
-export function SharedTotals(): ReactNode {
-  const listing = useListed(useTotalsShared(), 5);
+export function SharedTotals({ from }: { from?: string }): ReactNode {
+  const listing = useListed(
+    useTotalsShared()?.filter(({ from_org_id }) => !from || from === from_org_id),
+    5,
+  );
   if (!listing.total) return null;
   return (
     <RowsCard
       title={t('Totals shared with you')}
       listing={listing}
-      item={({ id, from_name, project_name, expires }) => ({
+      item={({ id, from_name, project_name, scope, expires }) => ({
         icon: ChartColumn,
-        title: project_name ?? t('Fair work'),
+        title: sayTotals({ project_name, scope }),
         detail: dotted(from_name, t('Until {{day}}', { day: formatDay(expires) })),
         href: `/shared?share=${id}`,
       })}
@@ -106,16 +114,37 @@ function ProjectFigures({ totals }: { totals: ProjectTotals }): ReactNode {
   );
 }
 
+function IncomeFigures({ season, households, at_benchmark, median_share }: SharedIncome): ReactNode {
+  if (median_share === null)
+    return (
+      <Notice tone="neutral">
+        {t('There are too few households on record this season, or no benchmark is set.')}
+      </Notice>
+    );
+  return (
+    <Card title={season}>
+      <Facts
+        facts={[
+          [t('Households'), sayRounded(households)],
+          [t('At a living income or above'), sayRounded(at_benchmark)],
+          [t('Median, of a living income'), formatShare(median_share)],
+        ]}
+      />
+    </Card>
+  );
+}
+
 function TotalsPage({ share }: { share: Share }): ReactNode {
-  const totals = useOnline<{ fair_work?: SharedFairWork; project?: ProjectTotals }>(
+  const totals = useOnline<{ fair_work?: SharedFairWork; project?: ProjectTotals; income?: SharedIncome }>(
     `/api/shares/${share.id}/totals`,
   );
   return (
-    <Screen title={share.project_name ?? t('Fair work')} subtitle={share.from_name} back="/">
+    <Screen title={sayTotals(share)} subtitle={share.from_name} back="/">
       <Online query={totals}>
-        {({ fair_work, project }) => (
+        {({ fair_work, project, income }) => (
           <>
             {fair_work && <FairWorkFigures totals={fair_work} isRounded />}
+            {income && <IncomeFigures {...income} />}
             {project && <ProjectFigures totals={project} />}
             <Text variant="small">
               {t('Counts of people are rounded to fives, so that nobody can be made out.')}

@@ -1,35 +1,20 @@
+import type { Invitee } from '@trace/domain/suppliers/records';
+import Link2 from 'lucide-react-native/icons/link-2';
 import { useState, type ReactNode } from 'react';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
-import { Column, Row } from '~/ui/layout';
-import { Notice } from '~/ui/status';
+import { Column } from '~/ui/layout';
+import { Text } from '~/ui/text';
+import { InviteByLinkDialog } from './invite-by-link';
 
-interface Props {
-  /** What can be done without them. */
-  meanwhile: string;
-  /** Shows the way at once, where it is known to be needed. */
-  isNeeded?: boolean;
-}
-
-/** What to do about an organization that cannot be found. Only a server's operator adds one. */
-export function NotOnServer({ meanwhile, isNeeded }: Props): ReactNode {
-  const [isAsked, setAsked] = useState(false);
-  if (!isAsked && !isNeeded)
-    return (
-      <Row>
-        <Button label={t('They are not on this server')} onPress={() => setAsked(true)} />
-      </Row>
-    );
+/** For an organization that cannot be found. */
+export function NotOnServer({ invitees }: { invitees: readonly Invitee[] }): ReactNode {
+  const [isInviting, setInviting] = useState(false);
   return (
-    <Column gap={8}>
-      <Notice title={t('To bring them onto this server')}>
-        {t(
-          'Send whoever runs it their name, their country, what kind of organization they are, and their admin’s email. The command “org create” adds them. Their admin then signs in with that email, and you will find them here.',
-        )}
-      </Notice>
-      <Notice tone="neutral" title={t('Until then')}>
-        {meanwhile}
-      </Notice>
+    <Column gap={6} align="flex-start">
+      <Text variant="small">{t('Are they not on this server yet?')}</Text>
+      <Button label={t('Invite by link')} icon={Link2} onPress={() => setInviting(true)} />
+      {isInviting && <InviteByLinkDialog invitees={invitees} onClose={() => setInviting(false)} />}
     </Column>
   );
 }

@@ -25,6 +25,8 @@ interface Props<Row> {
   editor: (props: EditorProps<Row>) => ReactNode;
   /** Shown above the list. */
   children?: ReactNode;
+  /** Shown below it. */
+  after?: ReactNode;
 }
 
 /** A settings page for a handful of records, each edited in a dialog. `?edit=new` opens it ready to add. */
@@ -39,6 +41,7 @@ export function SettingsList<Row extends { id: string }>({
   empty,
   editor,
   children,
+  after,
 }: Props<Row>): ReactNode {
   const { edit } = useLocalSearchParams<{ edit?: string }>();
   const open = (id: string | undefined): void => router.setParams({ edit: id });
@@ -60,6 +63,7 @@ export function SettingsList<Row extends { id: string }>({
           rows.map((row) => <Item key={row.id} {...item(row)} opens onPress={() => open(row.id)} />)
         )}
       </Card>
+      {after}
       {(stored || edit === 'new') && (
         <Fragment key={edit}>{editor({ stored, onClose: () => open(undefined) })}</Fragment>
       )}

@@ -16,9 +16,12 @@ export const BLOCKER_REMEDIES: Record<BlockerKind, string> = {
   unknown_origin: msg(
     'Goods were taken in without plots. Whoever took them in must add the supplier’s plot file.',
   ),
+  mixed_crops: msg(
+    'Goods of one crop were made into a product of another, so their origins are incomplete. Check the HS codes, or undo that step.',
+  ),
   not_disclosed: msg('Ask your supplier to disclose plot boundaries for these goods.'),
   no_plot: msg('These producers’ plots of this commodity must be mapped.'),
-  not_screened: msg('No forest data covers these plots. Ask whoever runs the server to add it.'),
+  not_screened: msg('No forest data covers these plots. A manager adds it under EUDR.'),
   loss: msg('Keep these goods out of the EU, unless a manager has evidence against the finding.'),
   protected_area: msg('A manager must confirm, with evidence, that farming there is lawful.'),
 };

@@ -1,3 +1,4 @@
+import { answerDiligence } from '@trace/domain/due-diligence/assessments';
 import {
   BLOCKER_LABELS,
   MOST_CAUSES,
@@ -5,10 +6,12 @@ import {
   type LotReport,
   type Readiness,
 } from '@trace/domain/eudr/reports';
+import { sayIngredient } from '@trace/domain/ledger/ingredient';
 import { toGrams } from '@trace/domain/values/quantity';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useVerdict } from '~/data/eudr';
+import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
 import type { LotRow } from '~/features/ledger/lot-rows';
 import { dotted, formatDay, formatHectares, formatNumber, formatQuantity } from '~/i18n/format';
@@ -20,6 +23,7 @@ import { Icon } from '~/ui/icon';
 import { Item, NoItems, type ItemProps } from '~/ui/item';
 import { Online } from '~/ui/states';
 import { Notice } from '~/ui/status';
+import { LotDuty } from './diligence/conclusion';
 import { ForestData } from './forest-data';
 import { BLOCKER_REMEDIES } from './labels';
 import { LotPapers } from './lot-papers';
@@ -66,19 +70,27 @@ function Blocker({ kind, kg, causes }: Readiness['blockers'][number]): ReactNode
   );
 }
 
-function Verdict({ report }: { report: LotReport }): ReactNode {
+function Verdict({ report, duty }: { report: LotReport; duty: ReactNode }): ReactNode {
   return (
     <>
       {report.ready ? (
-        <Notice tone="good" title={t('Ready for the EU')}>
+        <Notice tone="good" title={t('Located and clear')}>
           {t('Every plot behind this lot is located and clear of forest loss after 2020.')}
         </Notice>
       ) : (
         <Notice tone="bad" title={t('Not ready for the EU')}>
           {t('{{blocked}} of {{all}} is blocked, and any part fails the whole lot.', {
             blocked: sayKg(report.blocked_kg),
-            all: sayKg(report.kg),
+            all: sayKg(report.ingredient_kg),
           })}
+        </Notice>
+      )}
+      {duty}
+      {!report.ready && report.ingredient === null && (
+        <Notice tone="neutral">
+          {t(
+            'Goods without an HS code always count. Give each commodity its code in Settings, and ingredients such as sugar stop blocking.',
+          )}
         </Notice>
       )}
       {report.blockers.map((blocker) => (
@@ -87,6 +99,11 @@ function Verdict({ report }: { report: LotReport }): ReactNode {
       <Card>
         <Facts
           facts={[
+            [
+              t('Relevant ingredient'),
+              report.ingredient_kg < report.kg &&
+                dotted(sayIngredient(report.ingredient, t), sayKg(report.ingredient_kg)),
+            ],
             [t('Plots'), formatNumber(report.plots)],
             [t('Area'), formatHectares(report.area_ha)],
             [t('Supplier-declared'), report.supplier_declared_kg > 0 && sayKg(report.supplier_declared_kg)],
@@ -105,12 +122,21 @@ function Verdict({ report }: { report: LotReport }): ReactNode {
 }
 
 export function LotEudr({ lot }: { lot: LotRow }): ReactNode {
+  const { can } = useWorkplace();
   const query = useVerdict<LotReport>(`/api/lots/${lot.id}/eudr`);
   return (
     <Online query={query}>
       {(report) => (
         <>
-          <Verdict report={report} />
+          {report.ingredient === 'exempt' ? (
+            <Notice tone="neutral" title={t('Outside the EUDR')}>
+              {t(
+                'By its HS code, the regulation does not cover these goods. They block nothing that they are blended into.',
+              )}
+            </Notice>
+          ) : (
+            <Verdict report={report} duty={can(answerDiligence) && <LotDuty lotId={lot.id} />} />
+          )}
           <LotPapers lot={lot} report={report} refresh={query.refetch} />
         </>
       )}

@@ -1,3 +1,4 @@
+import { answerDiligence } from '@trace/domain/due-diligence/assessments';
 import { GAPS, type KeptExport, type LotReport } from '@trace/domain/eudr/reports';
 import Download from 'lucide-react-native/icons/download';
 import FileCheck from 'lucide-react-native/icons/file-check';
@@ -7,6 +8,7 @@ import Send from 'lucide-react-native/icons/send';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
+import { useWorkplace } from '~/data/workplace';
 import type { LotRow } from '~/features/ledger/lot-rows';
 import { dotted, formatMoment } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -17,6 +19,7 @@ import { Item } from '~/ui/item';
 import { Column, Grid } from '~/ui/layout';
 import { tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
+import { useDiligence } from './diligence/conclusion';
 import { PrepareStatementDialog, Statements } from './statements';
 
 interface PaperProps extends Action {
@@ -49,6 +52,9 @@ interface Props {
 
 export function LotPapers({ lot, report, refresh }: Props): ReactNode {
   const [{ api }, [isPreparing, setPreparing]] = [useDevice(), useState(false)];
+  const { org, can } = useWorkplace();
+  const diligence = useDiligence(lot.id, can(answerDiligence)).data;
+  const mayPrepare = diligence?.state === 'negligible';
   const isComplete = !report.blockers.some(({ kind }) => GAPS.includes(kind));
   const incomplete = t('It needs every plot behind the lot.');
   const download = async (route: string, ending: string, type: string): Promise<void> =>
@@ -75,12 +81,12 @@ export function LotPapers({ lot, report, refresh }: Props): ReactNode {
           <Paper
             label={t('Prepare a statement')}
             about={
-              report.ready
+              mayPrepare
                 ? t('All that a due diligence statement needs.')
-                : t('It needs a lot that is ready.')
+                : t('It needs a signed conclusion of negligible risk.')
             }
             icon={FileCheck}
-            disabled={!report.ready}
+            disabled={!mayPrepare}
             make={() => setPreparing(true)}
           />
           <Paper
@@ -122,7 +128,12 @@ export function LotPapers({ lot, report, refresh }: Props): ReactNode {
       )}
       {isPreparing && (
         <PrepareStatementDialog
-          defaults={{ description: lot.commodity?.slice(0, 150), net_mass_kg: report.kg }}
+          defaults={{
+            description: lot.commodity?.slice(0, 150),
+            net_mass_kg: report.kg,
+            hs_heading: diligence?.facts.hs_code?.slice(0, 6),
+            eori: org.eori,
+          }}
           prepare={(statement) => exportLot({ statement })}
           onClose={() => setPreparing(false)}
         />

@@ -6,17 +6,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { SyncBadge } from '~/features/base/sync-badge';
-import { ChoiceField, NumberField, TextField } from '~/forms/fields';
+import { CheckField, ChoiceField, NumberField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useArchive, useArchivedLink } from '~/forms/use-archive';
 import { useRecordForm } from '~/forms/use-command-form';
 import { useForm } from '~/forms/use-form';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
+import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { optionsOf } from '~/ui/choice';
 import { Item, NoItems } from '~/ui/item';
 import { Text } from '~/ui/text';
+import { StatementCheckButton } from './desk/register';
 import { ACTIVITY_LABELS } from './labels';
 
 interface PrepareProps {
@@ -92,6 +94,15 @@ function NumbersDialog({
       </Text>
       <TextField form={form} name="reference_number" label={t('Reference number')} autoFocus />
       <TextField form={form} name="verification_number" label={t('Verification number')} />
+      <NumberField
+        form={form}
+        name="net_mass_kg"
+        label={t('Net mass declared')}
+        suffix="kg"
+        hint={t('The whole lot, if left empty.')}
+        optional
+      />
+      <CheckField form={form} name="is_suppliers" label={t('The supplier filed it')} />
     </FormDialog>
   );
 }
@@ -117,20 +128,35 @@ export function Statements({ lotId, upstream }: { lotId: string; upstream: Filed
       tool={archived && { ...archived, icon: ArchiveRestore }}
       action={{ label: t('Add numbers'), icon: Plus, onPress: () => edit({}) }}
     >
-      {own?.map((stored) => (
-        <Item
-          key={stored.id}
-          title={stored.reference_number}
-          detail={sayVerification(stored)}
-          trailing={<SyncBadge state={stored.sync_state} />}
-          onPress={() => edit({ stored })}
-        />
-      ))}
+      {own?.map((stored) =>
+        stored.is_suppliers ? (
+          <Item
+            key={stored.id}
+            title={stored.reference_number}
+            detail={dotted(sayVerification(stored), t('The supplier filed it'))}
+            trailing={
+              <>
+                <StatementCheckButton {...stored} />
+                <Button kind="quiet" label={t('Edit')} onPress={() => edit({ stored })} />
+              </>
+            }
+          />
+        ) : (
+          <Item
+            key={stored.id}
+            title={stored.reference_number}
+            detail={sayVerification(stored)}
+            trailing={<SyncBadge state={stored.sync_state} />}
+            onPress={() => edit({ stored })}
+          />
+        ),
+      )}
       {upstream.map((filed, index) => (
         <Item
           key={index}
           title={filed.reference_number}
           detail={dotted(sayVerification(filed), t('For goods that went into this lot'))}
+          trailing={<StatementCheckButton {...filed} />}
         />
       ))}
       {own?.length === 0 && upstream.length === 0 && (

@@ -16,7 +16,7 @@ import {
 } from '~/features/base/fields';
 import { MeasureFields } from '~/features/ledger/measure-fields';
 import { confirmFigure } from '~/features/ledger/weight-questions';
-import { DraftNotice, FormFailure, NumberField, saveAction, TextField } from '~/forms/fields';
+import { DraftNotice, FormFailure, NumberField, saveAction } from '~/forms/fields';
 import { weighedIn } from '~/forms/units';
 import { useCommandForm } from '~/forms/use-command-form';
 import { formatQuantity } from '~/i18n/format';
@@ -25,6 +25,7 @@ import { useNewId } from '~/platform/ids';
 import { Card } from '~/ui/card';
 import { Screen } from '~/ui/screen';
 import { SupplierFields } from './supplier-fields';
+import { SupplierNameField } from './supplier-name-field';
 
 const COMPARED = 50;
 
@@ -76,7 +77,7 @@ export function IntakeScreen(): ReactNode {
       <DraftNotice form={form} />
       <Card>
         <FacilityField form={form} />
-        <TextField form={form} name="supplier" label={t('Supplier')} />
+        <SupplierNameField form={form} />
         <CommodityField form={form} />
         <NumberField
           form={form}

@@ -1,18 +1,22 @@
 import { declareSupplierPlots } from '@trace/domain/eudr/commands';
+import { correctSupplier } from '@trace/domain/suppliers/commands';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { MapView } from '~/features/map/map-view';
 import { Photo } from '~/features/photos/photo';
+import { SupplierPlotsField } from '~/features/suppliers/supplier-plots-field';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
+import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
+import { Row } from '~/ui/layout';
 import { Text } from '~/ui/text';
-import { SupplierPlotsField } from './supplier-plots-field';
+import { CorrectSupplierDialog } from './supplier-name-field';
 
 function DeclareDialog({ lotId, onClose }: { lotId: string; onClose: () => void }): ReactNode {
   const form = useCommandForm({
@@ -32,7 +36,9 @@ function DeclareDialog({ lotId, onClose }: { lotId: string; onClose: () => void 
 
 /** What an intake's origin and claim rest on. */
 export function SupplierDeclaration({ lotId }: { lotId: string }): ReactNode {
-  const [{ can }, [isDeclaring, setDeclaring]] = [useWorkplace(), useState(false)];
+  const { can } = useWorkplace();
+  const [isDeclaring, setDeclaring] = useState(false);
+  const [isCorrecting, setCorrecting] = useState(false);
   const plots = useLocal(['supplier plots', lotId], (db) =>
     db
       .selectFrom('supplier_plots')
@@ -60,6 +66,12 @@ export function SupplierDeclaration({ lotId }: { lotId: string }): ReactNode {
       />
       {plots.length > 0 && <MapView height={220} plots={plots} />}
       {certificate?.photo_key && <Photo photoKey={certificate.photo_key} />}
+      {can(correctSupplier) && (
+        <Row>
+          <Button kind="quiet" label={t('Correct the supplier')} onPress={() => setCorrecting(true)} />
+        </Row>
+      )}
+      {isCorrecting && <CorrectSupplierDialog lotId={lotId} onClose={() => setCorrecting(false)} />}
       {isDeclaring && <DeclareDialog lotId={lotId} onClose={() => setDeclaring(false)} />}
     </Card>
   );

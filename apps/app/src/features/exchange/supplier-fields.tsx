@@ -9,7 +9,7 @@ import type { Form } from '~/forms/use-form';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Checkbox } from '~/ui/choice';
-import { SupplierPlotsField } from './supplier-plots-field';
+import { SupplierPlotsField } from '~/features/suppliers/supplier-plots-field';
 
 export function SupplierFields({ form }: { form: Form }): ReactNode {
   const hasEudr = useHasEudr();

@@ -7,6 +7,7 @@ import { recordPurchase } from '@trace/domain/buying/purchase';
 import { intakeLot } from '@trace/domain/exchange/intake';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { priceCommands } from '@trace/domain/money/prices';
+import { createInvitation } from '@trace/domain/suppliers/invitations';
 import { sql } from 'kysely';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
@@ -35,13 +36,14 @@ import { Column } from '~/ui/layout';
 import { Meter, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 
-type Has = Record<'producer' | 'lot' | 'colleague' | 'price' | 'season' | 'partner', 0 | 1>;
+type Has = Record<'producer' | 'lot' | 'colleague' | 'price' | 'season' | 'partner' | 'supplier', 0 | 1>;
 
 async function readHas(db: LocalDb): Promise<Has | undefined> {
   const { rows } = await sql<Has>`select
     exists (select 1 from producers) as producer, exists (select 1 from lots) as lot,
     (select count(*) > 1 from users) as colleague, exists (select 1 from prices) as price,
-    exists (select 1 from seasons) as season, exists (select 1 from partners) as partner`.execute(db);
+    exists (select 1 from seasons) as season, exists (select 1 from partners) as partner,
+    exists (select 1 from suppliers) as supplier`.execute(db);
   return rows[0];
 }
 
@@ -80,6 +82,14 @@ function ToFirstLot({ has }: { has: Has }): ReactNode {
         title: t('Record first purchase'),
         detail: t('It becomes a lot, with a label and a trace'),
         href: '/purchases/new',
+      },
+    !hasFarms &&
+      can(createInvitation) && {
+        isDone: Boolean(has.supplier),
+        icon: Handshake,
+        title: t('Invite a supplier'),
+        detail: t('Send a link, and they join or send their plots'),
+        href: '/suppliers',
       },
     !hasFarms &&
       can(intakeLot) && {

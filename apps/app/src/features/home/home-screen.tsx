@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
 import { SharedTotals } from '~/features/audits/shared-totals';
 import { ChangedClaims } from '~/features/claims/claim-changes';
+import { DocumentsToRenew } from '~/features/documents/documents-screen';
 import { ActiveHolds } from '~/features/exchange/recalls/active-holds';
 import { IncomingShipments, RefusedShipments } from '~/features/exchange/shipments/open-shipments';
 import { MyCases } from '~/features/fair-work/case-rows';
@@ -13,6 +14,8 @@ import { MyActivities } from '~/features/projects/activity-cards';
 import { ProjectWork } from '~/features/projects/project-work';
 import { SearchBox } from '~/features/search/search-box';
 import { PartnerInvitations } from '~/features/settings/partner-invitations';
+import { SourcingOnHome } from '~/features/sourcing/dashboard';
+import { OpenRequests } from '~/features/suppliers/requests';
 import { SyncSummary } from '~/features/sync/sync-summary';
 import { SyncWarnings } from '~/features/sync/sync-warnings';
 import { t } from '~/i18n/t';
@@ -41,6 +44,9 @@ export function HomeScreen(): ReactNode {
       <ChangedClaims />
       <MySuffixedCodes />
       <UnfinishedWalks />
+      <OpenRequests />
+      <DocumentsToRenew />
+      <SourcingOnHome />
       <Jobs />
       <MyCases />
       <MyActivities />

@@ -3,18 +3,19 @@ import { commodityCommands, facilityCommands } from '@trace/domain/base/organiza
 import { sectionCommands } from '@trace/domain/base/organizations/sections';
 import { userCommands } from '@trace/domain/base/organizations/users';
 import { seasonCommands } from '@trace/domain/base/seasons/commands';
+import { documentCommands } from '@trace/domain/documents/commands';
 import type { Command } from '@trace/domain/engine/command';
 import { Refusal } from '@trace/domain/engine/refusals';
 import { statementCommands } from '@trace/domain/eudr/commands';
 import { productCommands } from '@trace/domain/exchange/products';
-import { personCommands, householdVisitCommands } from '@trace/domain/fair-work/people';
+import { householdVisitCommands, personCommands } from '@trace/domain/fair-work/people';
 import { labourRuleCommands } from '@trace/domain/fair-work/rules';
 import { caseTriggerCommands } from '@trace/domain/fair-work/triggers';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
+import { formCommands } from '@trace/domain/forms/versions';
 import { recipeCommands } from '@trace/domain/goods/recipes';
 import { roundCommands } from '@trace/domain/inspections/rounds/commands';
-import { formCommands } from '@trace/domain/forms/versions';
 import { priceCommands } from '@trace/domain/money/prices';
 import { processTypeCommands } from '@trace/domain/processing/processes';
 import { activityCommands, projectCommands } from '@trace/domain/projects/commands';
@@ -25,6 +26,7 @@ import { resourceCommands } from '@trace/domain/projects/resources';
 import { supplyCommands, supplyEntryCommands } from '@trace/domain/projects/supplies';
 import { certificateCommands } from '@trace/domain/standards/certificates';
 import { requirementCommands } from '@trace/domain/standards/requirements';
+import { supplierCommands } from '@trace/domain/suppliers/commands';
 import { hasWords } from '@trace/domain/values/text';
 import { useLocalSearchParams } from 'expo-router';
 import { sql } from 'kysely';
@@ -128,6 +130,19 @@ const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
     name: 'code',
     detail: 'text',
     parent: 'standard_id',
+  },
+  suppliers: {
+    title: msg('Suppliers'),
+    back: '/suppliers',
+    restore: supplierCommands.restore,
+    detail: "'→ ' || " + nameOf('suppliers', 'merged_into'),
+  },
+  documents: {
+    title: msg('Documents'),
+    back: '/documents',
+    restore: documentCommands.restore,
+    name: 'coalesce(title, upper(extension))',
+    only: 'file_key is not null',
   },
   statements: {
     title: msg('Statements'),

@@ -1,5 +1,4 @@
-import { GoodsBarcodes, PackingCard } from '~/features/goods/packing-card';
-import { Found } from '~/ui/found';
+import { sayIngredient } from '@trace/domain/ledger/ingredient';
 import { isInStock } from '@trace/domain/ledger/ledger';
 import { transferLot } from '@trace/domain/ledger/send';
 import { useLocalSearchParams } from 'expo-router';
@@ -11,15 +10,18 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useHasEudr } from '~/data/eudr';
+import { useSupplier } from '~/data/suppliers';
 import { useWorkplace } from '~/data/workplace';
 import { SyncBadge } from '~/features/base/sync-badge';
 import { PurchaseCard } from '~/features/buying/purchase-card';
 import { ClaimBreakdown } from '~/features/claims/claim-breakdown';
 import { ClaimChangeNotice } from '~/features/claims/claim-changes';
+import { DocumentsCard, SellersDocuments } from '~/features/documents/documents-card';
 import { LotEudr } from '~/features/eudr/lot-eudr';
 import { DispatchDialog, TransferDialog } from '~/features/exchange/send-dialogs';
 import { SupplierDeclaration } from '~/features/exchange/supplier-declaration';
 import { sayProducer } from '~/features/farms/producers/labels';
+import { GoodsBarcodes, PackingCard } from '~/features/goods/packing-card';
 import { ClaimBadges } from '~/features/ledger/claim-badges';
 import { HoldNotices } from '~/features/ledger/hold-notices';
 import { MAKER_LABELS } from '~/features/ledger/labels';
@@ -45,17 +47,20 @@ import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
+import { Found } from '~/ui/found';
 import { Column, Row } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
 import { Tabs } from '~/ui/tabs';
 import { useLayout } from '~/ui/theme';
 
-type View = 'upstream' | 'claim' | 'downstream' | 'history' | 'eudr' | 'label';
+type View = 'upstream' | 'claim' | 'downstream' | 'history' | 'eudr' | 'documents' | 'label';
 
 function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): ReactNode {
   const [{ facility }, { isPhone }] = [useWorkplace(), useLayout()];
   const isSettled = useAreClaimsSettled();
+  const supplier = useSupplier(lot.supplier_id);
+  const ingredient = lot.ingredient_share < 1 && sayIngredient(lot.ingredient, t);
   const claims = <ClaimBadges claims={lot.claims} />;
   return (
     <Card>
@@ -77,11 +82,15 @@ function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): React
             lot.last_g !== null && lot.state !== 'dispatched' && formatQuantity(lot.last_g, shownUnit(lot)),
           ],
           [t('Dispatched'), lot.state === 'dispatched' && sayLotQuantity(lot)],
-          [t('Certified share'), isSettled && formatShare(lot.certified_share)],
+          [t('Relevant ingredient'), ingredient && dotted(ingredient, formatShare(lot.ingredient_share))],
+          [
+            ingredient ? t('Certified share of it') : t('Certified share'),
+            isSettled && formatShare(lot.certified_share),
+          ],
           [isInStock(lot) ? t('Location') : t('Last at'), lot.facility],
           [t('Destination'), facility(lot.to_facility)?.name],
           [t('Producer'), sayProducer(lot.producer)],
-          [t('Supplier'), lot.supplier],
+          [t('Supplier'), supplier?.name ?? lot.supplier],
           [t('Declared origin'), lot.declared_country && countryName(lot.declared_country)],
           [t('Bags and moisture'), sayMeasures(lot)],
           [t(MAKER_LABELS[lot.made_by]), formatDay(lot.made_at)],
@@ -95,7 +104,10 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
   const [{ can, ownFacilities }, publicPage] = [useWorkplace(), usePublicPage(lot.id)];
   const { hasAllSections } = useWorkplace();
   const eudr = useHasEudr() && hasAllSections ? [{ value: 'eudr' as const, label: t('EUDR') }] : [];
-  const [view, setView] = useState<View>(useLocalSearchParams().view === 'claim' ? 'claim' : 'upstream');
+  const asked = useLocalSearchParams().view;
+  const [view, setView] = useState<View>(
+    asked === 'claim' || (asked === 'eudr' && eudr.length > 0) ? asked : 'upstream',
+  );
   const [sending, setSending] = useState<'transfer' | 'dispatch'>();
   const worksAt = (facilityId: string | null): boolean =>
     can(transferLot) && ownFacilities.some(({ id }) => id === facilityId);
@@ -138,6 +150,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
           { value: 'claim', label: t('Claim') },
           { value: 'history', label: t('History') },
           ...eudr,
+          { value: 'documents', label: t('Documents') },
           { value: 'label', label: t('QR label') },
         ]}
       />
@@ -145,6 +158,12 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
       {view === 'downstream' && <Downstream lot={lot} />}
       {view === 'claim' && <ClaimBreakdown lot={lot} />}
       {view === 'eudr' && <LotEudr lot={lot} />}
+      {view === 'documents' && (
+        <>
+          <DocumentsCard owner={{ lot_id: lot.id }} />
+          <SellersDocuments path={`lots/${lot.id}`} />
+        </>
+      )}
       {view === 'history' && <LotHistory lot={lot} />}
       {view === 'label' && lot.state === 'reversed' && (
         <Notice tone="neutral">{t('This lot was undone. Take its labels off the goods.')}</Notice>

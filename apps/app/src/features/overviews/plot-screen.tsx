@@ -9,6 +9,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
 import { useCustomFacts } from '~/features/base/custom-fields/fields';
 import { SyncBadge } from '~/features/base/sync-badge';
+import { DocumentsCard } from '~/features/documents/documents-card';
 import { PlotScreening } from '~/features/eudr/plot-screening';
 import { ArchivePlotDialog } from '~/features/farms/plots/archive-dialog';
 import { OutsideCountry } from '~/features/farms/plots/outside-country';
@@ -83,6 +84,7 @@ function PlotPage({ plot }: { plot: Plot & LocalColumns }): ReactNode {
       <PlotScreening id={plot.id} isSynced={plot.sync_state === 'synced'} />
       <FarmPlan producerId={plot.producer_id} plotId={plot.id} />
       <PlotYields plot={plot} />
+      <DocumentsCard owner={{ plot_id: plot.id }} />
       <SubjectSubmissions producerId={plot.producer_id} plotId={plot.id} />
       {producer && (
         <Card list>

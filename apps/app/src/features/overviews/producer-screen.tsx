@@ -1,4 +1,5 @@
 import { recordPurchase } from '@trace/domain/buying/purchase';
+import { documents } from '@trace/domain/documents/records';
 import { furtherColumns } from '@trace/domain/engine/record-type';
 import { reportCase } from '@trace/domain/fair-work/cases';
 import { cases, householdVisits, people } from '@trace/domain/fair-work/records';
@@ -23,6 +24,7 @@ import { useCustomFacts } from '~/features/base/custom-fields/fields';
 import { SyncBadge } from '~/features/base/sync-badge';
 import { ProducerPurchases } from '~/features/buying/producer-purchases';
 import { ProducerEstimates } from '~/features/claims/producer-estimates';
+import { DocumentsCard } from '~/features/documents/documents-card';
 import { NewCaseDialog } from '~/features/fair-work/case-dialogs';
 import { ProducerCases } from '~/features/fair-work/case-rows';
 import { HouseholdVisits } from '~/features/fair-work/household-visits';
@@ -39,8 +41,8 @@ import { Consent } from '~/features/privacy/consent';
 import { ProducerActivities } from '~/features/projects/activity-cards';
 import { FarmPlan } from '~/features/projects/farm-plan';
 import { ProducerStandings } from '~/features/standings/standings-of';
-import { FieldValue } from '~/features/sync/field-value';
 import { SubjectSubmissions } from '~/features/surveys/subject-submissions';
+import { FieldValue } from '~/features/sync/field-value';
 import { useArchive, useRestore } from '~/forms/use-archive';
 import { countryName, dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -157,6 +159,7 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
         {reads(householdVisits) && <HouseholdVisits producer={producer} />}
         {reads(cases) && <ProducerCases producerId={id} />}
         <SubjectSubmissions producerId={id} />
+        {producer.consent && reads(documents, 'producer_id') && <DocumentsCard owner={{ producer_id: id }} />}
         <Consent producer={producer} />
       </TwoColumns>
     </Screen>

@@ -7,6 +7,7 @@ import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { FindingsCard } from '~/features/audits/findings-card';
 import { FACILITY_KIND_LOOKS } from '~/features/base/labels';
+import { DocumentsCard } from '~/features/documents/documents-card';
 import { CertificateDialog, CertificateItem } from '~/features/standards/certificates-screen';
 import { familyOptions, useCertificates, useStandards } from '~/features/standards/queries';
 import { StandingsOf } from '~/features/standings/standings-of';
@@ -61,6 +62,7 @@ function SitePage({ site }: { site: Facility }): ReactNode {
             )}
           </Card>
           <SubjectSubmissions siteId={site.id} />
+          <DocumentsCard owner={subject} />
           <FindingsCard title={t('Findings')} findings={findings ?? []} />
         </>
       </TwoColumns>

@@ -1,4 +1,5 @@
 import { listOf } from '@trace/device/storage/replica';
+import type { Relevant } from '@trace/domain/ledger/ingredient';
 import { toKg } from '@trace/domain/values/quantity';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
@@ -16,13 +17,16 @@ import type { Form } from '~/forms/use-form';
 import { BlendReadiness } from './blend-readiness';
 import { InputLines, type InputLine } from './transform-lines';
 
-type InputLots = Map<string, LotLine & Pick<LotRow, 'claims'>>;
+type InputLots = Map<string, LotLine & Pick<LotRow, 'claims' | 'made_by' | keyof Relevant>>;
 
 /** The lots that a form's `inputs` name, once they are read. */
 export function useInputLots(form: Form): InputLots | undefined {
   const ids = (form.state.watch('inputs') as InputLine[]).map(({ lot_id }) => lot_id);
   const lots = useLocal(['input lots', ids], (db) =>
-    selectLotLines(selectLots(db)).select('lots.claims').where('lots.id', 'in', listOf(ids)).execute(),
+    selectLotLines(selectLots(db))
+      .select(['lots.claims', 'lots.made_by', 'lots.ingredient', 'lots.ingredient_share'])
+      .where('lots.id', 'in', listOf(ids))
+      .execute(),
   );
   return lots ? new Map(lots.map((lot) => [lot.id, lot])) : undefined;
 }

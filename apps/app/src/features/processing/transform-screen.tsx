@@ -1,8 +1,10 @@
-import { blendClaims } from '@trace/domain/ledger/claimed';
+import { scopeOf } from '@trace/domain/engine/regulation';
+import { blend, relevantIn } from '@trace/domain/ledger/ingredient';
 import { transformLots } from '@trace/domain/processing/transform';
 import { sum } from '@trace/domain/values/quantity';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWorkplace } from '~/data/workplace';
 import { useUsualFacility } from '~/features/base/fields';
 import { useLot, type LotLine, type LotRow } from '~/features/ledger/lot-rows';
 import { confirmYield } from '~/features/ledger/weight-questions';
@@ -38,12 +40,20 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
     },
   });
   const [inputs, outputs] = form.state.watch(['inputs', 'outputs']) as [InputLine[], OutputLine[]];
+  const { commodity } = useWorkplace();
   const inputLots = useInputLots(form);
 
   const parts = inputs.flatMap(({ lot_id, qty }) => {
     const lot = inputLots?.get(lot_id);
     return lot
-      ? [{ certified_share: lot.certified_share, claims: lot.claims, mass_g: massIn(lot.commodity_id, qty) }]
+      ? [
+          {
+            ...lot,
+            ...relevantIn(lot, commodity(lot.commodity_id)),
+            lot_id,
+            mass_g: massIn(lot.commodity_id, qty),
+          },
+        ]
       : [];
   });
   const [input_g, output_g] = [
@@ -78,7 +88,14 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
             [t('In'), formatQuantity(input_g)],
             [t('Out'), formatQuantity(output_g)],
             [t('Yield'), sayYield],
-            [t('Certified share'), input_g > 0 ? formatShare(blendClaims(parts).certified_share) : '—'],
+            [
+              t('Certified share'),
+              input_g > 0
+                ? formatShare(
+                    blend(parts, commodity(outputs[0]?.commodity_id) ?? scopeOf(null, null)).certified_share,
+                  )
+                : '—',
+            ],
           ]}
         />
       </Card>

@@ -5,6 +5,8 @@ import { producers } from '@trace/domain/farms/producers/records';
 import { readLabel } from '@trace/domain/ledger/label';
 import { lots, purchases, shipments } from '@trace/domain/ledger/records';
 import { projects } from '@trace/domain/projects/records';
+import { suppliers } from '@trace/domain/suppliers/records';
+import Handshake from 'lucide-react-native/icons/handshake';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Package from 'lucide-react-native/icons/package';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -113,6 +115,25 @@ const FINDERS: readonly Finder[] = [
         title: row.ref ?? '',
         detail: dotted(row.name, formatHectares(row.area_ha)),
         href: `/plots/${row.id}`,
+      }));
+    },
+  },
+  {
+    isFor: (reads) => reads(suppliers) && reads(lots),
+    async find(db, text) {
+      const rows = await db
+        .selectFrom('suppliers')
+        .select(['id', 'name'])
+        .where(matches(text, 'suppliers.search'))
+        .where('deleted_at', 'is', null)
+        .orderBy('search')
+        .limit(SHOWN)
+        .execute();
+      return rows.map(({ id, name }) => ({
+        icon: Handshake,
+        title: name,
+        detail: t('Supplier'),
+        href: `/suppliers/${id}`,
       }));
     },
   },

@@ -35,8 +35,14 @@ function SearchDialog({ onClose }: { onClose: () => void }): ReactNode {
   async function find(text: string): Promise<Found[]> {
     const wanted = fold(text.trim());
     const screens = destinations
-      .map(({ href, icon, label }) => ({ href, icon, title: t(label) }))
-      .filter(({ title }) => wanted && fold(title).startsWith(wanted));
+      .filter(
+        ({ label, keywords }) =>
+          wanted &&
+          [t(label), label, ...(keywords ? t(keywords).split(', ') : [])].some((word) =>
+            fold(word).startsWith(wanted),
+          ),
+      )
+      .map(({ href, icon, label }) => ({ href, icon, title: t(label) }));
     return [...(await findAnything(device.db, workplace, text)), ...screens];
   }
   const found = useLocal(['anything', typed], () => find(typed), { keepPrevious: true });

@@ -7,12 +7,13 @@ import {
 import type { Partner } from '@trace/domain/base/organizations/records';
 import { input } from '@trace/domain/engine/input';
 import type { Organization } from '@trace/domain/engine/organization';
-import { Refusal } from '@trace/domain/engine/refusals';
+import { INVITEES } from '@trace/domain/suppliers/records';
 import Handshake from 'lucide-react-native/icons/handshake';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useDevice } from '~/data/device';
 import { useWorkplace } from '~/data/workplace';
+import { Invitations } from '~/features/base/invite-by-link';
 import { ORG_TYPE_LABELS } from '~/features/base/labels';
 import { NotOnServer } from '~/features/base/not-on-server';
 import { SettingsList } from '~/features/base/settings-list';
@@ -31,17 +32,15 @@ import { Text } from '~/ui/text';
 const codeSchema = z.object({ code: input.code });
 
 function InviteDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const [device, { org }, [isUnknown, setUnknown]] = [useDevice(), useWorkplace(), useState(false)];
+  const device = useDevice();
+  const { org } = useWorkplace();
   const form = useForm({
     schema: codeSchema,
     defaults: {},
     async save({ code }) {
-      const { id, name, type, country } = await device.api
-        .get<Organization>(`/api/directory/${encodeURIComponent(code)}`)
-        .catch((error: unknown) => {
-          setUnknown(error instanceof Refusal && error.code === 'no_such_organization');
-          throw error;
-        });
+      const { id, name, type, country } = await device.api.get<Organization>(
+        `/api/directory/${encodeURIComponent(code)}`,
+      );
       const text = dotted(t(ORG_TYPE_LABELS[type]), countryName(country));
       if (!(await confirm({ title: t('Invite {{name}}?', { name }), text, yes: t('Invite') }))) return;
       await device.run(addPartner, { org_id: id });
@@ -59,12 +58,7 @@ function InviteDialog({ onClose }: { onClose: () => void }): ReactNode {
         autoCorrect={false}
         autoFocus
       />
-      <NotOnServer
-        isNeeded={isUnknown}
-        meanwhile={t(
-          'Dispatch to them by typing their name as the buyer, or take their goods in as from an outside supplier. The trace then ends or starts with you.',
-        )}
-      />
+      <NotOnServer invitees={['supplier', 'buyer']} />
     </FormDialog>
   );
 }
@@ -149,6 +143,7 @@ export function PartnersScreen(): ReactNode {
       editor={({ stored, onClose }) =>
         stored ? <PartnerDialog partner={stored} onClose={onClose} /> : <InviteDialog onClose={onClose} />
       }
+      after={<Invitations invitees={INVITEES} />}
     />
   );
 }

@@ -1,17 +1,19 @@
-import Network from 'lucide-react-native/icons/network';
 import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
 import { sectionCommands } from '@trace/domain/base/organizations/sections';
 import { updateOrganization } from '@trace/domain/base/organizations/settings';
+import { documentCommands } from '@trace/domain/documents/commands';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { priceCommands } from '@trace/domain/money/prices';
 import { processTypeCommands } from '@trace/domain/processing/processes';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Blocks from 'lucide-react-native/icons/blocks';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import FileText from 'lucide-react-native/icons/file-text';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import Network from 'lucide-react-native/icons/network';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sprout from 'lucide-react-native/icons/sprout';
@@ -131,6 +133,13 @@ export const SETTINGS_PAGES = {
       title: msg('Partners'),
       detail: msg('Who you buy from and sell to'),
       isFor: ({ can }) => can(processTypeCommands.create),
+    },
+    {
+      href: '/documents',
+      icon: FileText,
+      title: msg('Documents'),
+      detail: msg('Licences, certificates and other papers, and what buyers may read'),
+      isFor: ({ can }) => can(documentCommands.create),
     },
     {
       href: '/settings/processes',

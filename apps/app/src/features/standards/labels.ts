@@ -69,12 +69,14 @@ export const SCOPE_LABELS: Record<ShareScope, string> = {
   audit: msg('Audit evidence'),
   standard_stats: msg('Compliance figures'),
   fair_work: msg('Totals of fair work'),
+  income: msg('Totals of income'),
   project: msg('Totals of a project'),
 };
 
 /** What an auditor can read, by the name that the server logs it under. */
 export const SUBJECT_LABELS: Record<string, string> = {
   fair_work: msg('Totals of fair work'),
+  income: msg('Totals of income'),
   project_totals: msg('Totals of a project'),
   producers: msg('Producers'),
   plots: msg('Plots'),

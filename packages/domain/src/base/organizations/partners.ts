@@ -17,7 +17,7 @@ export function needPartner(view: View, orgId: string, field: string): Partner {
   return partner && isActivePartner(partner) ? partner : refuse('not_a_partner', { field });
 }
 
-function notePartner(books: Books, orgId: string, fields: Partial<Fields<typeof partners>>): void {
+export function notePartner(books: Books, orgId: string, fields: Partial<Fields<typeof partners>>): void {
   const stored = partnerRow(books, orgId);
   if (stored) books.update(partners, stored.id, fields);
   else books.insert(partners, { ...fields, partner_org_id: orgId });

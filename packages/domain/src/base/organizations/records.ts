@@ -3,6 +3,7 @@ import { column, open, optional, personal, withDefault } from '../../engine/colu
 import { coded, input, rolesInput } from '../../engine/input.ts';
 import { MAX_SECTIONS_GIVEN } from '../../engine/part.ts';
 import { defineRecord, type Row } from '../../engine/record-type.ts';
+import { CROPS } from '../../engine/regulation.ts';
 import { LOT_ROLES, ROLES } from '../../engine/roles.ts';
 import { UNITS } from '../../values/quantity.ts';
 import { msg } from '../../values/text.ts';
@@ -91,6 +92,9 @@ export const commodities = defineRecord({
     ),
     /** The customs code of the goods, in digits. It says whether the EU's deforestation regulation covers them. */
     hs_code: open(optional(column.text), msg('HS code'), hsCodeInput.nullish()),
+    /** What its code makes of it. */
+    eudr_scope: open(optional(column.oneOf([...CROPS, 'exempt']))),
+    is_composite: open(withDefault(column.boolean, false)),
     /** What it is made from or dried to, such as cherry for parchment. Plots and estimates of either hold for both. */
     form_of: open(optional(column.id), msg('A form of'), input.id.nullish()),
     crop_kg_per_kg: open(

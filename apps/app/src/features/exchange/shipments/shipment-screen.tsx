@@ -1,4 +1,3 @@
-import { Found } from '~/ui/found';
 import { receiveLot } from '@trace/domain/exchange/receive';
 import { raiseDisclosure, refuseShipment } from '@trace/domain/exchange/shipments';
 import { useLocalSearchParams } from 'expo-router';
@@ -11,6 +10,7 @@ import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { CommodityField, FacilityField, useUsualFacility } from '~/features/base/fields';
+import { DocumentsCard, SellersDocuments } from '~/features/documents/documents-card';
 import { useClaimWords } from '~/features/ledger/claim-words';
 import { useDeliveryNote } from '~/features/ledger/delivery-note';
 import { HoldNotices } from '~/features/ledger/hold-notices';
@@ -36,6 +36,7 @@ import { t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
+import { Found } from '~/ui/found';
 import { Item } from '~/ui/item';
 import { Row } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
@@ -181,6 +182,8 @@ function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
           />
         </Card>
       )}
+      {shipment.direction === 'in' && <SellersDocuments path={`shipments/${shipment.id}`} />}
+      <DocumentsCard owner={{ shipment_id: shipment.id }} />
       {open === 'accept' && <AcceptDialog shipment={shipment} onClose={close} />}
       {open === 'disclose' && <DiscloseDialog shipment={shipment} onClose={close} />}
       {open === 'take_back' && <ReasonDialog {...takingBack(shipment.lot_id)} onClose={close} />}

@@ -7,6 +7,7 @@ import {
 } from '@trace/device/ledger/trace';
 import { listOf } from '@trace/device/storage/replica';
 import type { ChainUpstream, PlacesAhead } from '@trace/domain/ledger/chain';
+import { sayIngredient } from '@trace/domain/ledger/ingredient';
 import type { Origin } from '@trace/domain/ledger/origins';
 import { sql } from 'kysely';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -166,7 +167,10 @@ export function Upstream({ lot }: { lot: LotRow }): ReactNode {
       <PartElsewhere share={elsewhere} />
       {trace.links.length > 0 && <TraceDiagram rootId={lot.id} trace={trace} direction="upstream" />}
       <ShareTable
-        title={plural(origins.length, '{{count}} origin', '{{count}} origins')}
+        title={dotted(
+          plural(origins.length, '{{count}} origin', '{{count}} origins'),
+          lot.ingredient_share < 1 && sayIngredient(lot.ingredient, t),
+        )}
         rows={origins}
         empty={t('Its origins have not been synced yet.')}
       />

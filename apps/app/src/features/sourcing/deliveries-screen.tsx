@@ -1,0 +1,132 @@
+import { BLOCKER_LABELS } from '@trace/domain/eudr/reports';
+import {
+  ASSURANCE_LABELS,
+  ASSURANCES,
+  type Assurance,
+  type DeliveryFigures,
+  type SourcingFigures,
+} from '@trace/domain/sourcing/figures';
+import { sum } from '@trace/domain/values/quantity';
+import { hasWords } from '@trace/domain/values/text';
+import Package from 'lucide-react-native/icons/package';
+import type { ReactNode } from 'react';
+import { useVerdict } from '~/data/eudr';
+import { useListed } from '~/data/listed';
+import { useSuppliers } from '~/data/suppliers';
+import { withFilters } from '~/data/with-filters';
+import { dotted, formatDay, formatShare } from '~/i18n/format';
+import { msg, plural, t } from '~/i18n/t';
+import { namedOptions, optionsOf } from '~/ui/choice';
+import { dateCell } from '~/ui/exported';
+import type { ItemProps } from '~/ui/item';
+import { useListParams } from '~/ui/list-params';
+import { ListScreen } from '~/ui/list-screen';
+import { Screen } from '~/ui/screen';
+import { Online } from '~/ui/states';
+import type { TableColumn } from '~/ui/table';
+import { Text } from '~/ui/text';
+import { useSourcing } from './dashboard';
+import { figureCells, sayKg, sayOrigin, sayShares } from './words';
+
+export const deliveryItem = (row: DeliveryFigures): ItemProps => ({
+  title: dotted(row.supplier, row.code),
+  detail: dotted(formatDay(row.date), row.commodity, sayShares(row)),
+  trailing: <Text variant="strong">{sayKg(row.kg)}</Text>,
+});
+
+export const shareColumns = <Each extends Partial<SourcingFigures>>(): TableColumn<Each>[] =>
+  ASSURANCES.map((assurance) => ({
+    title: t(ASSURANCE_COLUMNS[assurance]),
+    width: 80,
+    isFigure: true,
+    cell: (row) => (row.relevant_kg ? formatShare(row[`${assurance}_share`] ?? 0) : '—'),
+  }));
+
+const ASSURANCE_COLUMNS: Record<Assurance, string> = {
+  traced: msg('Traced'),
+  mapped: msg('Mapped'),
+  clear: msg('Clear'),
+  certified: msg('Certified'),
+  verified: msg('Verified'),
+};
+
+/** The rows behind each figure of the sourcing dashboard. */
+export function DeliveriesScreen(): ReactNode {
+  const params = useListParams('');
+  const { season, supplier, country, lacks, blocker, q = '' } = params.values;
+  const choices = useSourcing({}).data?.data.choices;
+  const query = useVerdict<{ items: DeliveryFigures[] }>(
+    withFilters('/api/dashboards/sourcing/deliveries', { season, supplier, country, lacks, blocker }),
+  );
+  const rows = query.data?.items.filter((row) => hasWords(dotted(row.code, row.supplier, row.commodity), q));
+  const listing = useListed(rows, 100);
+  const sellers = useSuppliers();
+  if (query.isError)
+    return (
+      <Screen title={t('Deliveries')} back="/suppliers">
+        <Online query={query}>{() => null}</Online>
+      </Screen>
+    );
+  return (
+    <ListScreen
+      title={t('Deliveries')}
+      back="/suppliers"
+      count={(total) =>
+        dotted(
+          plural(total, '{{count}} delivery', '{{count}} deliveries'),
+          sayKg(sum(rows ?? [], ({ kg }) => kg)),
+        )
+      }
+      params={params}
+      search={t('Search by lot code')}
+      filters={[
+        { name: 'supplier', label: t('Supplier'), options: namedOptions(sellers ?? []) },
+        {
+          name: 'season',
+          label: t('Season'),
+          options: choices?.seasons.map(({ key, name }) => ({ value: key, label: name })),
+        },
+        {
+          name: 'country',
+          label: t('Origin'),
+          options: [...(choices?.countries ?? []), 'unknown'].map((value) => ({
+            value,
+            label: sayOrigin(value),
+          })),
+        },
+        {
+          name: 'lacks',
+          label: t('Falls short'),
+          options: ASSURANCES.map((value) => ({
+            value,
+            label: t('Not wholly: {{assurance}}', { assurance: t(ASSURANCE_LABELS[value]) }),
+          })),
+        },
+        { name: 'blocker', label: t('Blocked by'), options: optionsOf(BLOCKER_LABELS) },
+      ]}
+      listing={listing}
+      columns={[
+        { title: t('Supplier'), width: 170, cell: (row) => row.supplier },
+        { title: t('Lot'), width: 160, cell: (row) => row.code },
+        { title: t('Date'), width: 95, isFigure: true, cell: (row) => formatDay(row.date) },
+        { title: t('Quantity'), width: 90, isFigure: true, cell: (row) => sayKg(row.kg) },
+        ...shareColumns<DeliveryFigures>(),
+      ]}
+      exported={(row) => ({
+        [t('Supplier')]: row.supplier,
+        [t('Lot')]: row.code,
+        [t('Date')]: dateCell(row.date),
+        [t('Commodity')]: row.commodity,
+        ...figureCells(row),
+        [t('Blocked by')]: row.blockers.map(({ kind }) => t(BLOCKER_LABELS[kind])).join(', '),
+      })}
+      item={deliveryItem}
+      empty={{
+        icon: Package,
+        title: t('No deliveries yet'),
+        text: t('Goods that you receive from a partner, or take in from a supplier, show here.'),
+      }}
+      href={({ id }) => `/lots/${id}?view=eudr`}
+    />
+  );
+}
