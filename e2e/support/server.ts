@@ -45,6 +45,9 @@ export async function startServer(env: NodeJS.ProcessEnv = {}, { embedded = fals
     const app = await buildApp(services);
     const url = await app.listen({ host: '127.0.0.1', port });
     services.publicUrl ||= url;
+    // No test may reach the Commission. Unless it brings a stand-in, a filing ends at this server's own 404.
+    for (const system of ['EUDR_TRAINING_URL', 'EUDR_PRODUCTION_URL'] as const)
+      services.config[system] = env[system] ?? `${url}/api/no-eu-service/`;
     return { services, app, url };
   }
   let running = await listen(0);
