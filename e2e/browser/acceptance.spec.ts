@@ -161,6 +161,7 @@ test.describe('on a desktop', () => {
     await signIn(['facility_operator']);
     await page.goto(`/lots/${lot_id}`);
     await button(page, 'Dispatch').click();
+    await field(page.getByRole('dialog'), 'Buyer').fill('Harbour Sweets');
     await button(page.getByRole('dialog'), 'Dispatch').click();
     await expect.poll(async () => (await coop.lot(lot_id)).state).toBe('dispatched');
 

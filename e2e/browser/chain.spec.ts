@@ -80,7 +80,7 @@ test("beans go from an offline purchase to a bar's public page, and are recalled
     await page.goto('/shipments/new');
     await pick(page, 'Facility', 'Village scale');
     await chooseAllLots(page);
-    await pick(page, 'Partner', 'Morelle');
+    await pick(page, 'Buyer', 'Morelle');
     await button(page, 'Dispatch').click();
     await expect(button(page, 'Print delivery note')).toBeVisible();
     await page.context().setOffline(false);

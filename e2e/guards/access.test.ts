@@ -39,7 +39,8 @@ const PLACED = RECORDS.filter(placementOf).map(({ name }) => name);
 
 const neighbourId = stage.neighbour.login.org_id;
 /** A recall reaches wherever the goods are, and the others are not about a place. */
-const NOT_AT_A_FACILITY = /^(recall\.issue|product\.|recipe\.|brand\.|process_type\.|shipment\.refuse)/;
+const NOT_AT_A_FACILITY =
+  /^(recall\.issue|product\.|recipe\.|brand\.|process_type\.|buyer\.|contract\.|shipment\.(refuse|check_seals))/;
 /** Other organizations' ids are what these are for. An import notes a row as refused if it names none of its own records. */
 const ABOUT_OTHERS = /^(finding\.record|import\.note_rows|standard\.apply)/;
 
@@ -85,7 +86,19 @@ const samples = await stage.tour(async ({ type, data, orgId }: Sample, phone) =>
   const isOwnVisit =
     type === 'corrective_action.close' &&
     phone.storedRows('corrective_actions').find(({ id }) => id === data.id).facility_id;
-  if (namesPlacedRow && !isOwnVisit && !commandOfType(type)!.reachesGuests && type !== 'import.note_rows') {
+  // What was asked about a supplier, or at a site of no section, is everyone's.
+  const isEveryones =
+    type.startsWith('submission.') &&
+    phone
+      .storedRows('submissions')
+      .some(({ id, producer_id, lot_id }) => id === data.id && !producer_id && !lot_id);
+  if (
+    namesPlacedRow &&
+    !isOwnVisit &&
+    !isEveryones &&
+    !commandOfType(type)!.reachesGuests &&
+    type !== 'import.note_rows'
+  ) {
     const limited = await stage.clientOf(
       orgId,
       ROLES.filter((role) => role !== 'admin'),

@@ -63,6 +63,17 @@ export async function addMissingRecords(demo: Demo) {
   } = (await api.list('accounts')).find(({ owed }) => Number(owed) > 0);
   await api.apply('payment_run.open', { id: newId(), lines: [{ producer_id, amount, currency }] });
   await sendFile(api, 'producers?name=members.csv', 'Code,Name,Consent\nNEW-1,Aya Koné,yes\nNEW-2,Yao,no');
+  await api.create('contract', {
+    reference: 'C-1',
+    direction: 'out',
+    buyer_id: (await api.list('buyers'))[0].id,
+    commodity_id: (await api.list('commodities'))[0].id,
+    kg: 1000,
+    price_per_kg: '2100',
+    currency: 'XOF',
+    starts: '2027-01-01',
+    ends: '2027-12-31',
+  });
   await api.apply('recall.issue', { id: newId(), lot_id, reason: 'Mould', notice: 'Do not use' });
 }
 

@@ -1,5 +1,6 @@
 import type { Dice } from '../dice.ts';
 import { INSPECTION_ACTIONS, STANDARD_ACTIONS } from './certification.ts';
+import { CONTRACT_ACTIONS } from './contracts.ts';
 import { FAIR_WORK_ACTIONS } from './fair-work.ts';
 import { FORM_ACTIONS } from './forms.ts';
 import { GOODS_ACTIONS } from './goods.ts';
@@ -15,6 +16,7 @@ import { SETTING_ACTIONS } from './settings.ts';
 import type { Actions } from './user.ts';
 
 const THEMES = [
+  CONTRACT_ACTIONS,
   MONEY_ACTIONS,
   { ...INSPECTION_ACTIONS, ...ROUND_ACTIONS },
   STANDARD_ACTIONS,

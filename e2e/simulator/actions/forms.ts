@@ -28,6 +28,7 @@ const SUBJECTS: Record<string, (user: User) => Promise<object>> = {
   producer: async ({ idOf }) => ({ producer_id: await idOf('producers') }),
   plot: async ({ idOf }) => ({ plot_id: await idOf('plots') }),
   site: async ({ idOf }) => ({ facility_id: await idOf('facilities') }),
+  lot: async ({ idOf }) => ({ lot_id: await idOf('lots') }),
   supplier: async ({ word }) => ({ supplier_name: word() }),
 };
 

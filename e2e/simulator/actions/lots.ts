@@ -1,3 +1,4 @@
+import { sealCheck, shipping } from './contracts.ts';
 import type { Actions, User } from './user.ts';
 
 const isInStock = ({ state }: any) => state === 'created' || state === 'received';
@@ -120,7 +121,11 @@ export const LOT_ACTIONS: Actions = {
     5,
     async (user) => {
       const to_org_id = user.maybe(85, user.otherOrg());
-      return { ...portion(user, await stocked(user), to_org_id), to_org_id };
+      return {
+        ...portion(user, await stocked(user), to_org_id),
+        to_org_id,
+        ...(await shipping(user, to_org_id)),
+      };
     },
   ],
   'delivery.dispatch': [
@@ -128,7 +133,12 @@ export const LOT_ACTIONS: Actions = {
     async (user) => {
       const to_org_id = user.otherOrg();
       const lots = await neighboursOf(user, await stocked(user));
-      return { id: user.id(), to_org_id, lots: lots.map((lot) => portion(user, lot, to_org_id)) };
+      return {
+        id: user.id(),
+        to_org_id,
+        ...(await shipping(user, to_org_id)),
+        lots: lots.map((lot) => portion(user, lot, to_org_id)),
+      };
     },
   ],
   'lot.receive': [
@@ -141,6 +151,7 @@ export const LOT_ACTIONS: Actions = {
         facility_id: user.maybe(90, label.facility_id) ?? (await user.idOf('facilities')),
         qty: user.maybe(85, Math.ceil(label.kg * user.pick([1000, 970, 1020])) / 1000),
         commodity_id: await user.idOf('commodities'),
+        ...user.maybe(30, sealCheck(user)),
         new_lot_id: user.maybe(label.from_org_id === user.org_id ? 50 : 100, user.id()),
       };
     },

@@ -3,6 +3,11 @@ export const NEEDS: Record<string, string[]> = {
   'lot.receive': ['lot.dispatch'],
   'shipment.refuse': ['lot.dispatch'],
   'lot.cancel': ['lot.dispatch'],
+  'delivery.correct': ['lot.dispatch'],
+  'shipment.check_seals': ['lot.dispatch'],
+  'contract.answer': ['contract.create'],
+  'contract.update': ['contract.create'],
+  'buyer.update': ['buyer.create'],
   'exception.reopen': ['cash.record', 'exception.resolve_many'],
   'lot.reverse': ['lot.transform'],
   'lot.declare_plots': ['lot.intake'],
@@ -32,4 +37,5 @@ export const NEEDS: Record<string, string[]> = {
 };
 
 /** These are sent by whoever receives the goods. */
-export const AS_BUYER = /lot\.(receive|correct_receipt)|shipment\.refuse|assessment\.answer/;
+export const AS_BUYER =
+  /lot\.(receive|correct_receipt)|shipment\.(refuse|check_seals)|contract\.answer|assessment\.answer/;

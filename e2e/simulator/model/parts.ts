@@ -38,6 +38,8 @@ export function modelOfPart(tables: Tables, user: any, since = '') {
     if (table === 'processes') return isOwn(...row.section_ids);
     if (table === 'shipments')
       return isOwnLot(find('lots', row.lot_id)) || isOwn(find('facilities', row.to_facility)?.section_id);
+    if (table === 'outside_shipments' || (table === 'submissions' && row.lot_id))
+      return isOwnLot(find('lots', row.lot_id));
     if (table === 'exceptions' && !row.producer_id) return isOwnLot(find('lots', row.lot_id));
     if (table === 'recalls')
       return !(row.producer_id ?? row.plot_producer_id) || isMember(row.producer_id ?? row.plot_producer_id);

@@ -109,6 +109,7 @@ const DESTINATIONS: readonly Destination[] = [
   },
   {
     href: '/shipments',
+    covers: ['/contracts', '/buyers'],
     label: msg('Shipments'),
     icon: Ship,
     group: CHAIN,

@@ -11,7 +11,7 @@ async function readAnswers(
   const { project_id, family_id, question, baseline_until } = indicator;
   const { rows } = await sql<{ is_later: boolean; answer: string }>`
     select distinct on (subject, is_later) is_later, answer from (
-      select coalesce(plot_id::text, producer_id::text, facility_id::text, partner_org_id::text, supplier_name) as subject,
+      select coalesce(plot_id::text, producer_id::text, facility_id::text, partner_org_id::text, lot_id::text, supplier_name) as subject,
         date > ${baseline_until}::date as is_later, date, created_at,
         coalesce(answers_open ->> ${question}, answers_commercial ->> ${question}, answers_personal ->> ${question}) as answer
       from submissions where family_id = ${family_id} and deleted_at is null and (producer_id is null

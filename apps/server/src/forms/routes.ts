@@ -31,7 +31,7 @@ async function* pagesOf(
     const query = sql<ExportedSubmission>`
       select id, date, ${sql.join(columns.map((name) => sql.ref(name)))},
         ${lookUp('forms', 'edition', 'form_id')} as edition, ${lookUp('users', 'name', 'user_id')} as filled_by,
-        coalesce(${lookUp('producers', 'name', 'producer_id')}, ${lookUp('facilities', 'name', 'facility_id')}, supplier_name) as subject,
+        coalesce(${lookUp('producers', 'name', 'producer_id')}, ${lookUp('facilities', 'name', 'facility_id')}, ${lookUp('lots', 'code', 'lot_id')}, supplier_name) as subject,
         nullif(concat_ws(' / ', ${lookUp('producers', 'code', 'producer_id')}, ${columns.includes('answers_confidential') ? lookUp('plots', 'ref', 'plot_id') : sql`plot_id`}), '') as subject_code
       from submissions page
       where org_id = ${org} and family_id = ${familyId} and deleted_at is null ${last ? sql`and (date, id) > (${last.date}::date, ${last.id}::uuid)` : sql``}

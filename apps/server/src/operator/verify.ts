@@ -29,6 +29,14 @@ const CHECKS: Record<string, string> = {
           (select scale(amount) from payments where (org_id, producer_id, currency) = (bought.org_id, bought.producer_id, bought.currency) limit 1), 0))
         from purchases bought where deleted_at is null) entries
       group by org_id, producer_id, currency having sum(amount) <> 0) uneven using (org_id, id)`,
+  'a contract is not filled by what its shipments weigh': `
+    select contracts.reference as code from contracts left join (
+      select org_id, contract_id as id, sum(round(qty_g * coalesce(density, 1))) as shipped_g, count(*) as lots from (
+        select org_id, contract_id, least(qty_g, received_g) as qty_g, density from shipments where state in ('sent', 'received')
+        union all select org_id, contract_id, qty_g, density from outside_shipments where state = 'sent') standing
+      group by 1, 2) shipped using (org_id, id)
+    where abs(delivered_g + on_way_g - coalesce(shipped_g, 0)) > coalesce(lots, 0) / 2
+      or left_g <> greatest(0, qty_g - delivered_g - on_way_g)`,
   'the trace does not match the sources': `
     select code from lots left join trace_nodes on lot_id = id
     where key is null or jsonb_array_length(sources) <> coalesce(cardinality(array_remove(parents, null)), 0)`,

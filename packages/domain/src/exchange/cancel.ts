@@ -5,6 +5,7 @@ import { withReason } from '../ledger/corrections.ts';
 import { lastEventOf, post, readLot, restock } from '../ledger/ledger.ts';
 import { lotEvents, lots, purchases, shipments } from '../ledger/records.ts';
 import { msg } from '../values/text.ts';
+import { outsideShipments } from './outside-shipments.ts';
 import { updateBothSides } from './shipments.ts';
 
 export const cancelSending = defineCommand({
@@ -17,6 +18,7 @@ export const cancelSending = defineCommand({
   reads({ lot_id }, view) {
     readLot(view, lot_id);
     view.where(shipments, 'lot_id', lot_id);
+    view.where(outsideShipments, 'lot_id', lot_id);
   },
   decide({ lot_id, reason }, context) {
     const lot = context.need(lots, lot_id, 'lot_id');
@@ -29,6 +31,8 @@ export const cancelSending = defineCommand({
       if (shipment.state === 'refused' && !shipment.taken_back_at)
         updateBothSides(context, shipment, { taken_back_at: context.actedAt });
     }
+    for (const { id, state } of context.where(outsideShipments, 'lot_id', lot_id))
+      if (state === 'sent') context.update(outsideShipments, id, { state: 'cancelled', reason });
     const dispatch =
       lot.state === 'dispatched'
         ? lastEventOf(context.where(lotEvents, 'lot_id', lot_id), 'dispatch')

@@ -6,7 +6,8 @@ import { defineCommand, type Context, type View } from '../engine/command.ts';
 import { storeVerdict } from '../engine/follower.ts';
 import { input } from '../engine/input.ts';
 import { organizations } from '../engine/organization.ts';
-import { classed } from '../engine/personal-fields.ts';
+import { refuse } from '../engine/refusals.ts';
+
 import { LOT_ROLES } from '../engine/roles.ts';
 import { relevantIn } from '../ledger/ingredient.ts';
 import { post, readLot, readNewLot } from '../ledger/ledger.ts';
@@ -17,6 +18,10 @@ import { portion, takePortion, withPartCode, type Portion } from '../ledger/send
 import { standards } from '../standards/records.ts';
 import { introduceStandards } from '../standards/standards.ts';
 import { msg } from '../values/text.ts';
+import { buyerOf } from './buyers.ts';
+import { checkContractFits } from './contracts/follow.ts';
+import { readShipping, shippingColumnsOf, shippingInput } from './deliveries.ts';
+import { outsideShipments, shipOutside } from './outside-shipments.ts';
 
 const MAX_LOTS_PER_DELIVERY = 2000;
 
@@ -24,12 +29,13 @@ const termsSchema = z.strictObject({
   to_org_id: input.id.nullish(),
   to_facility: input.id.nullish(),
   disclose: z.enum(DISCLOSURES).nullish(),
-  buyer: classed(input.name.nullish().describe('The name of a buyer outside the platform.'), 'open'),
-  reference: input.code.nullish().describe('A waybill, vehicle or container number.'),
+  ...shippingInput.shape,
 });
 type Terms = z.output<typeof termsSchema>;
 
-function readDispatch(view: View, portions: readonly Portion[], { to_org_id, to_facility }: Terms): void {
+function readDispatch(view: View, portions: readonly Portion[], terms: Terms): void {
+  const { to_org_id, to_facility } = terms;
+  readShipping(view, terms);
   for (const { lot_id, new_lot_id, new_lot_code } of portions) {
     readLot(view, lot_id);
     readNewLot(view, new_lot_id, new_lot_code);
@@ -56,20 +62,32 @@ function dispatch(context: Context, part: Portion, terms: Terms, delivery_id: st
     moisture,
     hold_ids,
   } = lot;
+  if (to_org_id && terms.buyer_id) refuse('buyer_is_partner', { field: 'buyer_id' });
+  const outsider = to_org_id ? undefined : buyerOf(context, terms);
+  if (terms.contract_id)
+    checkContractFits(context, terms.contract_id, { to_org_id, buyer_id: outsider?.id }, lot);
   const sent = { qty_g, bags, moisture, delivery_id, reference };
   post(
     context,
     lot.id,
-    { ...sent, kind: 'dispatch', from_facility, to_org_id, drawn_g: qty_g, note: terms.buyer },
+    {
+      ...sent,
+      kind: 'dispatch',
+      from_facility,
+      to_org_id,
+      drawn_g: qty_g,
+      note: outsider?.name ?? terms.buyer,
+    },
     { state: 'dispatched' },
   );
-  if (!to_org_id) return;
+  if (!to_org_id) return shipOutside(context, lot, { ...shippingColumnsOf(terms), buyer_id: outsider?.id });
 
   const partner = needPartner(context, to_org_id, 'to_org_id');
   storeVerdict(context, partners, partner, { is_buyer: true });
   const commodity = context.need(commodities, lot.commodity_id);
   const { name: commodity_name, unit, density, hs_code } = commodity;
   const shipment = {
+    ...shippingColumnsOf(terms),
     ...sent,
     lot_id: lot.id,
     lot_code: lot.code,
@@ -113,7 +131,7 @@ const onceClaimsAreSettled = <Data>(
 
 export const dispatchLot = defineCommand({
   type: 'lot.dispatch',
-  writes: [lotEvents],
+  writes: [lotEvents, outsideShipments],
   label: msg('Dispatch'),
   summary:
     'Sends a lot out of the organization: to a partner, who can then receive it, or to any other buyer.',
@@ -130,7 +148,7 @@ export const dispatchLot = defineCommand({
 
 export const dispatchDelivery = defineCommand({
   type: 'delivery.dispatch',
-  writes: [lotEvents],
+  writes: [lotEvents, outsideShipments],
   label: msg('Dispatch'),
   summary:
     'Dispatches many lots, or parts of them, to one buyer under one delivery note: all of them or none.',

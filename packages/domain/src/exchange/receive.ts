@@ -22,6 +22,7 @@ import { packedAs } from '../ledger/pieces.ts';
 import { lotAliases, lots, shipments, type Lot, type Shipment } from '../ledger/records.ts';
 import { massOf, quantityOf, toGrams } from '../values/quantity.ts';
 import { fold, msg } from '../values/text.ts';
+import { noteSealsAtGate, sealCheckInput } from './seals.ts';
 
 const receiptSchema = z
   .strictObject({
@@ -36,6 +37,7 @@ const receiptSchema = z
       ),
     new_lot_code: lotCodeInput.nullish(),
     ...measuresInput,
+    ...sealCheckInput.shape,
     commodity_id: input.id
       .nullish()
       .describe("For a partner's lot: one's own name for the goods. Matched by name by default."),
@@ -143,11 +145,12 @@ function receiveShipment(context: Context, shipment: Shipment, receipt: Receipt)
   const received_g = inSellersMeasure(shipment, commodity, receipt.qty ? toGrams(receipt.qty) : lot.qty_g);
   context.update(shipments, shipment.id, { state: 'received', received_g, received_lot_id: lot.id });
   context.abroad(shipment.partner_org_id)?.update(shipments, shipment.id, { state: 'received', received_g });
+  noteSealsAtGate(context, shipment, receipt);
 }
 
 export const receiveLot = defineCommand({
   type: 'lot.receive',
-  writes: [lots],
+  writes: [lots, shipments],
   label: msg('Lot received'),
   summary:
     'Takes in a lot that was transferred or dispatched to this facility. It waits if the sender has not synced.',

@@ -14,7 +14,7 @@ import { FIELD_ROLES, type Role } from '../engine/roles.ts';
 import { msg } from '../values/text.ts';
 import { definitionSchema, type Answers } from './definition.ts';
 
-export const SUBJECT_KINDS = ['producer', 'plot', 'site', 'supplier'] as const;
+export const SUBJECT_KINDS = ['producer', 'plot', 'site', 'supplier', 'lot'] as const;
 export type SubjectKind = (typeof SUBJECT_KINDS)[number];
 
 export const FILLING_ROLES: readonly Role[] = [
@@ -60,6 +60,7 @@ export const submissions = defineRecord({
     partner_org_id: open(optional(column.id), msg('Supplier')),
     supplier_name: open(optional(column.text), msg('Supplier')),
     supplier_id: open(optional(column.id), msg('Supplier')),
+    lot_id: open(optional(column.id), msg('Lot')),
     date: open(column.day, msg('Date')),
     user_id: open(optional(column.id)),
     /** The wall clock by which `today()` and `now()` were read. */
@@ -84,6 +85,7 @@ export const submissions = defineRecord({
       'partner_org_id',
       'supplier_name',
       'supplier_id',
+      'lot_id',
       'date',
       'user_id',
       'filled_at',
@@ -91,7 +93,7 @@ export const submissions = defineRecord({
       'answers_open',
     ],
   },
-  indexes: ['family_id', 'producer_id', 'facility_id'],
+  indexes: ['family_id', 'producer_id', 'facility_id', 'lot_id'],
   listedBy: 'date',
 });
 export type Submission = Row<typeof submissions>;

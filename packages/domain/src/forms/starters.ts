@@ -14,6 +14,9 @@ const required = ALWAYS;
 const inner = { depth: 2 };
 const yesNo = { list: 'yes_no', required };
 const count = { required, constraint: '. >= 0' };
+const percent = { required, constraint: '. >= 0 and . <= 100' };
+const score = { required, constraint: '. >= 6 and . <= 10' };
+const inCut = (name: string): Partial<Item> => ({ calculation: `round(100 * \${${name}} div \${beans}, 1)` });
 
 const LISTS: Record<string, Record<string, string>> = {
   yes_no: { yes: msg('Yes'), no: msg('No') },
@@ -146,6 +149,50 @@ export const STARTERS = {
       ],
       ['select_one', 'other_income', msg('Is there income from outside the farm?'), yesNo],
       ['signature', 'signed', msg('Signature of whoever answered')],
+    ],
+  },
+  moisture: {
+    name: msg('Moisture and defects (example)'),
+    about: 'lot',
+    lines: [
+      ['group', 'sample', msg('The sample'), { privacy: 'open' }],
+      ['decimal', 'moisture', msg('Moisture (%)'), percent],
+      ['decimal', 'foreign_matter', msg('Foreign matter (%)'), percent],
+      ['decimal', 'defects', msg('Defects (%)'), percent],
+    ],
+  },
+  cut_test: {
+    name: msg('Cocoa cut test (example)'),
+    about: 'lot',
+    lines: [
+      ['group', 'sample', msg('The sample'), { privacy: 'open' }],
+      ['decimal', 'moisture', msg('Moisture (%)'), percent],
+      ['integer', 'beans', msg('Beans cut'), { required, default: '300', constraint: '. > 0' }],
+      ['integer', 'mouldy', msg('Mouldy beans'), count],
+      ['integer', 'slaty', msg('Slaty beans'), count],
+      [
+        'integer',
+        'damaged',
+        msg('Insect-damaged, germinated or flat beans'),
+        { required, constraint: '. >= 0 and . + ${mouldy} + ${slaty} <= ${beans}' },
+      ],
+      ['calculate', 'mouldy_percent', msg('Mouldy (%)'), inCut('mouldy')],
+      ['calculate', 'slaty_percent', msg('Slaty (%)'), inCut('slaty')],
+      ['calculate', 'damaged_percent', msg('Other defects (%)'), inCut('damaged')],
+    ],
+  },
+  cupping: {
+    name: msg('Coffee cupping (example)'),
+    about: 'lot',
+    lines: [
+      ['group', 'sample', msg('The sample'), { privacy: 'open' }],
+      ['decimal', 'moisture', msg('Moisture (%)'), percent],
+      ['decimal', 'aroma', msg('Aroma, from 6 to 10'), score],
+      ['decimal', 'flavour', msg('Flavour, from 6 to 10'), score],
+      ['decimal', 'acidity', msg('Acidity, from 6 to 10'), score],
+      ['decimal', 'body', msg('Body, from 6 to 10'), score],
+      ['decimal', 'points', msg('Total score, out of 100'), percent],
+      ['text', 'notes', msg('Tasting notes')],
     ],
   },
 } satisfies Record<string, Starter>;

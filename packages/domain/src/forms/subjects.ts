@@ -14,6 +14,7 @@ export const subjectInput = z.object({
   facility_id: input.id.nullish(),
   partner_org_id: input.id.nullish().describe('A supplier that is a partner.'),
   supplier_name: input.name.nullish().describe('Any other supplier.'),
+  lot_id: input.id.nullish().describe('For quality results.'),
 });
 
 /** Whom or what a submission is about. Its form's `about` says which fields count. */
@@ -42,6 +43,7 @@ const SUBJECTS: Record<
     context.workAt(id);
     return { facility_id: id };
   },
+  lot: ({ lot_id }) => ({ lot_id: required(lot_id, 'lot_id') }),
   supplier({ partner_org_id, supplier_name }, context) {
     if (!partner_org_id) return { supplier_name: required(supplier_name, 'supplier_name') };
     const [partner] = context.where(partners, 'partner_org_id', partner_org_id);

@@ -92,7 +92,7 @@ function checkAnswers(
 export const recordSubmission = defineCommand({
   type: 'submission.record',
   label: msg('Form filled in'),
-  summary: 'Saves the answers to a form, about a producer, a plot, a site or a supplier.',
+  summary: 'Saves the answers to a form, about a producer, a plot, a site, a supplier or a lot.',
   schema: z.strictObject({
     id: input.id,
     form_id: input.id,

@@ -11,6 +11,7 @@ import { claimsSchema } from './claimed.ts';
 import { INGREDIENTS } from './ingredient.ts';
 import { packedColumns } from './pieces.ts';
 import { weighingSchema } from './weighing.ts';
+import { sealCheckColumns, shippingColumns } from './shipping.ts';
 
 const LOT_STATES = ['created', 'in_transit', 'received', 'consumed', 'dispatched', 'reversed'] as const;
 export type LotState = (typeof LOT_STATES)[number];
@@ -284,6 +285,8 @@ export const shipments = defineRecord({
     ...measured,
     ...delivered,
     ...packedColumns,
+    ...shippingColumns,
+    ...sealCheckColumns,
     /** Why it was refused or cancelled. */
     reason: open(optional(column.text)),
     /** When the seller had a refused shipment in stock again. */
@@ -295,7 +298,7 @@ export const shipments = defineRecord({
   listedBy: 'at',
   readers: LOT_ROLES,
   module: 'traceability',
-  indexes: ['lot_id', 'lot_code'],
+  indexes: ['lot_id', 'lot_code', 'delivery_id', 'contract_id'],
 });
 export type Shipment = Row<typeof shipments>;
 

@@ -7,6 +7,7 @@ import type { View } from '../engine/command.ts';
 import { organizations } from '../engine/organization.ts';
 import type { Held } from '../engine/part.ts';
 import type { AnyRow, RecordType, Row } from '../engine/record-type.ts';
+import { outsideShipments } from '../exchange/outside-shipments.ts';
 import { statements, supplierCertificates, supplierPlots } from '../exchange/records.ts';
 import { cases } from '../fair-work/records.ts';
 import { survivorOf } from '../farms/producers/merged.ts';
@@ -119,11 +120,14 @@ const PLACEMENTS = new Map([
       state === 'open' || state === 'overdue' ? null : (closed_on ?? due),
   }),
   place(submissions, {
-    homes: ({ producer_id, facility_id }, view) => [
-      producer_id
-        ? sectionOf(view, producer_id)
-        : (view.get(facilities, facility_id)?.section_id ?? view.orgId),
-    ],
+    homes: ({ producer_id, facility_id, lot_id }, view) =>
+      lot_id
+        ? ofLot(view, lot_id)
+        : [
+            producer_id
+              ? sectionOf(view, producer_id)
+              : (view.get(facilities, facility_id)?.section_id ?? view.orgId),
+          ],
     ...dated,
   }),
   place(exceptions, {
@@ -150,6 +154,7 @@ const PLACEMENTS = new Map([
       view.get(facilities, to_facility)?.section_id,
     ],
   }),
+  place(outsideShipments, { homes: withItsLot.homes }),
   place(processes, {
     homes: ({ section_ids }) => section_ids,
     closedOn: ({ state, closed_at, opened_at }, view) =>

@@ -28,6 +28,7 @@ import { Screen } from '~/ui/screen';
 import { Loading } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { IncomingShipments } from './shipments/open-shipments';
+import { awaitsSealCheck, SealFields } from './shipments/seals';
 
 /** Anything shorter is still being typed. */
 const SHORTEST_CODE = 16;
@@ -48,7 +49,14 @@ function findShipment(db: LocalDb, scanned: string | null | undefined): Promise<
     .executeTakeFirst();
 }
 
-const UNWEIGHED = { qty: null, bags: null, moisture: null, commodity_id: null };
+const UNWEIGHED = {
+  qty: null,
+  bags: null,
+  moisture: null,
+  commodity_id: null,
+  seals_found: null,
+  seal_broken: null,
+};
 
 /** A weight without its code would go to whichever lot is scanned next, and a scan alone is quickly done again. */
 const isWorthKeeping = ({ lot_code, qty, bags, moisture }: FieldValues): boolean =>
@@ -203,6 +211,7 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
           hint={t('A loss is written off. A gain is noted, and adds nothing.')}
         />
         <MeasureFields form={form} />
+        {awaitsSealCheck(shipment) && <SealFields form={form} />}
         {isUnknown && (
           <Notice>
             {t(

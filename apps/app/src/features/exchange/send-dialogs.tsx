@@ -16,7 +16,7 @@ import { t } from '~/i18n/t';
 import { newId } from '~/platform/ids';
 import { namedOptions } from '~/ui/choice';
 import { Text } from '~/ui/text';
-import { BuyerFields } from './shipments/buyer-fields';
+import { BuyerFields, withBuyer } from './shipments/buyer-fields';
 
 interface Props {
   lot: LotRow;
@@ -88,7 +88,7 @@ export function DispatchDialog({ lot, onClose }: Props): ReactNode {
   const form = useCommandForm({
     command: dispatchLot,
     defaults: { lot_id: lot.id, from_facility: lot.facility_id },
-    toData: withPartId,
+    toData: (values) => withPartId(withBuyer(values)),
     onSaved: ({ data }) => (onClose(), showPart(data)),
   });
   return (

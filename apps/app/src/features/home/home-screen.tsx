@@ -4,6 +4,7 @@ import { useWorkplace } from '~/data/workplace';
 import { SharedTotals } from '~/features/audits/shared-totals';
 import { ChangedClaims } from '~/features/claims/claim-changes';
 import { DocumentsToRenew } from '~/features/documents/documents-screen';
+import { ContractsToAnswer } from '~/features/exchange/contracts/contracts-screen';
 import { ActiveHolds } from '~/features/exchange/recalls/active-holds';
 import { IncomingShipments, RefusedShipments } from '~/features/exchange/shipments/open-shipments';
 import { MyCases } from '~/features/fair-work/case-rows';
@@ -53,6 +54,7 @@ export function HomeScreen(): ReactNode {
       <ProjectWork />
       <IncomingShipments />
       <RefusedShipments />
+      <ContractsToAnswer />
       <OpenProcesses />
       <CertificationTiles />
       <Figures />

@@ -11,6 +11,8 @@ import type { Action } from '~/ui/button';
 import { tryAction } from '~/ui/overlays';
 import { useClaimWords } from './claim-words';
 import { sayMeasures } from './measure-fields';
+import { answersOfResult } from './quality-words';
+import { selectShipments } from './shipment-rows';
 
 const STYLE = html`<style>
   table {
@@ -56,7 +58,7 @@ export function useDeliveryNote(): (deliveryId: string) => Action {
     const lines = await db
       .selectFrom('lot_events as event')
       .innerJoin('lots', 'lots.id', 'event.lot_id')
-      .leftJoin('partners', 'partners.partner_org_id', 'event.to_org_id')
+
       .selectAll('event')
       .select([
         'lots.code',
@@ -65,13 +67,47 @@ export function useDeliveryNote(): (deliveryId: string) => Action {
         'lots.unit',
         'lots.certified_share',
         'lots.claims',
-        'partners.name as partner',
       ])
       .where('event.delivery_id', '=', deliveryId)
       .orderBy('lots.code')
       .execute();
     const [first] = lines;
     if (!first) return;
+    const shipped = await selectShipments(db)
+      .where('shipments.delivery_id', '=', deliveryId)
+      .where('shipments.direction', '=', 'out')
+      .execute();
+    const [papers] = shipped;
+    const contract = await db
+      .selectFrom('contracts')
+      .select('reference')
+      .where('id', '=', papers?.contract_id ?? '')
+      .executeTakeFirst();
+    const buyer = await db
+      .selectFrom('buyers')
+      .select('address')
+      .where('id', '=', papers?.buyer_id ?? '')
+      .executeTakeFirst();
+    const stated = [
+      [t('To'), dotted(papers?.partner ?? first.note, buyer?.address)],
+      [t('Contract'), contract?.reference],
+      [t('Waybill'), papers?.reference],
+      [t('Vehicle'), papers?.vehicle],
+      [t('Container'), papers?.container],
+      [t('Seals'), papers?.seals.join(', ')],
+      [t('Bill of lading'), papers?.bill_of_lading],
+    ].filter(([, value]) => value);
+    const qualityOf = new Map(
+      shipped.map(({ lot_id, quality }) => [
+        lot_id,
+        quality.map(
+          (result) =>
+            html`<br /><small
+                >${dotted(result.form, formatDay(result.date), ...answersOfResult(result).map((pair) => pair.join(': ')))}</small
+              >`,
+        ),
+      ]),
+    );
     const totals = [...new Set(lines.map(({ unit }) => unit))].map((unit) =>
       formatQuantity(
         sum(lines, (line) => (line.unit === unit ? line.qty_g : 0)),
@@ -85,7 +121,7 @@ export function useDeliveryNote(): (deliveryId: string) => Action {
             <td>${{ markup: await drawQr(publicPageUrl(publicUrl, line.lot_id), { type: 'svg' }) }}</td>
             <td>
               <b>${line.code}</b
-              ><br />${dotted(commodity(line.commodity_id)?.name, line.grade, sayMeasures(line))}<br />${sayClaim(line)}
+              ><br />${dotted(commodity(line.commodity_id)?.name, line.grade, sayMeasures(line))}<br />${sayClaim(line)}${qualityOf.get(line.lot_id)}
             </td>
             <td class="figure">${formatQuantity(line.qty_g, line.unit)}</td>
             <td></td>
@@ -96,9 +132,9 @@ export function useDeliveryNote(): (deliveryId: string) => Action {
       t('Delivery note'),
       html`${STYLE}
         <h1>${t('Delivery note')} ${deliveryId.slice(0, 8).toUpperCase()}</h1>
-        <p>${dotted(formatDay(first.at), first.reference)}</p>
+        <p>${formatDay(first.at)}</p>
         <p><b>${t('From')}</b> ${dotted(org.name, facility(first.from_facility)?.name)}</p>
-        <p><b>${t('To')}</b> ${first.partner ?? first.note}</p>
+        ${stated.map(([label, value]) => html`<p><b>${label}</b> ${value}</p>`)}
         <table>
           <thead>
             <tr>

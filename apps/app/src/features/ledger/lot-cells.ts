@@ -41,4 +41,8 @@ export const shipmentCells = (shipment: ShipmentRow): Cells => ({
   [t('Commodity')]: shipment.commodity_name,
   ...quantityCells(shipment.qty_g, shipment.unit),
   [t('Difference')]: shipment.received_g === null ? null : toKg(shipment.received_g - shipment.qty_g),
+  [t('Vehicle')]: shipment.vehicle,
+  [t('Container')]: shipment.container,
+  [t('Seals')]: shipment.seals.join(' '),
+  [t('Bill of lading')]: shipment.bill_of_lading,
 });

@@ -1,4 +1,5 @@
 import type { LocalDb, Tables } from '@trace/device/storage/tables';
+import { localUnitCommands } from '@trace/domain/base/crops/units';
 import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
 import { sectionCommands } from '@trace/domain/base/organizations/sections';
 import { userCommands } from '@trace/domain/base/organizations/users';
@@ -7,6 +8,8 @@ import { documentCommands } from '@trace/domain/documents/commands';
 import type { Command } from '@trace/domain/engine/command';
 import { Refusal } from '@trace/domain/engine/refusals';
 import { statementCommands } from '@trace/domain/eudr/commands';
+import { buyerCommands } from '@trace/domain/exchange/buyers';
+import { contractCommands } from '@trace/domain/exchange/contracts/commands';
 import { productCommands } from '@trace/domain/exchange/products';
 import { householdVisitCommands, personCommands } from '@trace/domain/fair-work/people';
 import { labourRuleCommands } from '@trace/domain/fair-work/rules';
@@ -94,6 +97,16 @@ const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
     title: msg('Commodities'),
     back: '/settings/commodities',
     restore: commodityCommands.restore,
+  },
+  local_units: { title: msg('Local units'), back: '/settings/units', restore: localUnitCommands.restore },
+  buyers: { title: msg('Buyers'), back: '/buyers', restore: buyerCommands.restore },
+  contracts: {
+    title: msg('Contracts'),
+    back: '/contracts',
+    restore: contractCommands.restore,
+    name: 'reference',
+    detail: 'commodity_name',
+    only: 'is_ours',
   },
   seasons: { title: msg('Seasons'), back: '/settings/seasons', restore: seasonCommands.restore },
   products: { title: msg('Product pages'), back: '/settings/products', restore: productCommands.restore },

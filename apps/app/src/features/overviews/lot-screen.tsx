@@ -18,6 +18,7 @@ import { ClaimBreakdown } from '~/features/claims/claim-breakdown';
 import { ClaimChangeNotice } from '~/features/claims/claim-changes';
 import { DocumentsCard, SellersDocuments } from '~/features/documents/documents-card';
 import { LotEudr } from '~/features/eudr/lot-eudr';
+import { LotQuality } from '~/features/exchange/quality';
 import { DispatchDialog, TransferDialog } from '~/features/exchange/send-dialogs';
 import { SupplierDeclaration } from '~/features/exchange/supplier-declaration';
 import { sayProducer } from '~/features/farms/producers/labels';
@@ -141,6 +142,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
       <LotFields lot={lot} mayEdit={worksAt(lot.facility_id)} />
       {lot.made_by === 'intake' && <SupplierDeclaration lotId={lot.id} />}
       {lot.made_by === 'purchase' && <PurchaseCard lotId={lot.id} />}
+      <LotQuality lot={lot} worksHere={worksAt(lot.facility_id)} />
       <Tabs
         value={view}
         onChange={setView}

@@ -30,7 +30,9 @@ import { useFormHeads } from './queries';
 
 function NewFormDialog({ onClose }: { onClose: () => void }): ReactNode {
   const [device, { hasFarms }] = [useDevice(), useWorkplace()];
-  const starters = Object.entries<Starter>(STARTERS).filter(([, { about }]) => hasFarms || about === 'site');
+  const starters = Object.entries<Starter>(STARTERS).filter(
+    ([, { about }]) => hasFarms || about === 'site' || about === 'lot',
+  );
   async function create(key: string | null): Promise<void> {
     const [id, starter] = [newId(), starters.find(([name]) => name === key)?.[1]];
     const about: SubjectKind = starter?.about ?? (hasFarms ? 'producer' : 'site');

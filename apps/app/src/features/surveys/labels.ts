@@ -15,6 +15,7 @@ import Info from 'lucide-react-native/icons/info';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Route from 'lucide-react-native/icons/route';
@@ -38,6 +39,7 @@ export const SUBJECT_LOOKS: Record<SubjectKind, Look> = {
   plot: { label: msg('Plot'), icon: LandPlot },
   site: { label: msg('Site'), icon: Warehouse },
   supplier: { label: msg('Supplier'), icon: Truck },
+  lot: { label: msg('Lot'), icon: Package },
 };
 
 export const FORM_LOOKS: Record<FormRecord['state'], StatusLook> = {

@@ -40,7 +40,8 @@ export const readForm = (db: LocalDb, id: string | undefined): Promise<FormRecor
 export const SUBJECT_NAME = sql<string | null>`coalesce(
   (select name from producers where id = submissions.producer_id)
     || coalesce(' · ' || (select ref from plots where id = submissions.plot_id), ''),
-  (select name from facilities where id = submissions.facility_id), supplier_name)`.as('subject');
+  (select name from facilities where id = submissions.facility_id),
+  (select code from lots where id = submissions.lot_id), supplier_name)`.as('subject');
 
 export const FILLED_BY = sql<string | null>`(select name from users where id = submissions.user_id)`.as(
   'filled_by',
@@ -70,6 +71,11 @@ export async function readKnown(db: LocalDb, given: Subject): Promise<Known> {
     .selectAll()
     .where('id', '=', given.facility_id ?? '')
     .executeTakeFirst();
-  const name = dotted(producer?.name, plot?.ref, site?.name, given.supplier_name);
+  const lot = await db
+    .selectFrom('lots')
+    .select('code')
+    .where('id', '=', given.lot_id ?? '')
+    .executeTakeFirst();
+  const name = dotted(lot?.code, producer?.name, plot?.ref, site?.name, given.supplier_name);
   return { subject, name, known: knownOf({ producer, plot, site, supplierName: given.supplier_name }) };
 }

@@ -108,7 +108,7 @@ function SubmissionDetail({ row, record }: { row: Shown; record: FormRecord }): 
     ? `/plots/${row.plot_id}`
     : row.producer_id
       ? `/producers/${row.producer_id}`
-      : undefined;
+      : row.lot_id && `/lots/${row.lot_id}`;
   return (
     <Screen
       kind="narrow"

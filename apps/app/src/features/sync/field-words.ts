@@ -9,6 +9,7 @@ import {
   UNIT_LABELS,
 } from '~/features/base/labels';
 import { SCREENING_LOOKS } from '~/features/eudr/labels';
+import { CONTRACT_SIDES } from '~/features/exchange/contracts/labels';
 import {
   CASE_KIND_LABELS,
   CASE_SEVERITY_LABELS,
@@ -60,6 +61,7 @@ export const FIELD_LABELS: Record<string, string> = {
   is_clear: msg('The harm was not found again'),
   'case.add_step text': msg('What was done or found'),
   repayment: msg('Loan repayment'),
+  agrees: msg('Agree'),
   'purchase bags': msg('Bags'),
   'purchase moisture': msg('Moisture'),
   tare_kg: msg('Tare of a bag'),
@@ -188,6 +190,7 @@ export const CHOICE_WORDS: Record<string, Parameters<typeof optionsOf>[0]> = {
   claim: { restore: msg('Restore'), withdraw: msg('Withdraw') },
   custody: CUSTODY_LABELS,
   'custom_field kind': CUSTOM_KIND_LABELS,
+  'contract direction': CONTRACT_SIDES,
   default_disclose: DISCLOSURE_LABELS,
   disclose: DISCLOSURE_LABELS,
   gender: GENDER_LABELS,

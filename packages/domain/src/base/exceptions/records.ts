@@ -20,6 +20,8 @@ const EXCEPTION_KINDS = [
   'producer_code_clash',
   'lot_code_clash',
   'receipt_unmatched',
+  'seal_broken',
+  'seal_differs',
   'yield_out_of_range',
   'moved_while_recalled',
   'claims_reworked',

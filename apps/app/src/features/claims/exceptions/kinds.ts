@@ -141,6 +141,18 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
       'The server was restored from a backup, and the premium of {{amount}} {{currency}} was shared while purchases may still have been missing. Once all devices have synced, take it back and share it again.',
     ),
   },
+  seal_broken: {
+    title: msg('Seal broken'),
+    text: msg(
+      'The delivery with lot {{code}} arrived with a seal broken or missing. The goods may have been changed on the way. Check them, and ask the carrier.',
+    ),
+  },
+  seal_differs: {
+    title: msg('Another seal than was sent'),
+    text: msg(
+      'The delivery with lot {{code}} left with the seals {{sent}}, and arrived with {{found}}. Check the goods, and ask the carrier.',
+    ),
+  },
   receipt_unmatched: {
     title: msg('Receipt without a transfer'),
     text: msg(

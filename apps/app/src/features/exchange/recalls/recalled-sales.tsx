@@ -22,6 +22,10 @@ const selectSales = (db: LocalDb, recallId: string): SelectQueryBuilder<Tables, 
     .selectFrom('lots')
     .innerJoin('lot_events as sale', 'sale.lot_id', 'lots.id')
     .leftJoin('partners', 'partners.partner_org_id', 'sale.to_org_id')
+    .leftJoin('outside_shipments as sold', (join) =>
+      join.onRef('sold.lot_id', '=', 'lots.id').on('sold.state', '=', 'sent'),
+    )
+    .leftJoin('buyers', 'buyers.id', 'sold.buyer_id')
     .select([
       'lots.id',
       'lots.code',
@@ -29,7 +33,8 @@ const selectSales = (db: LocalDb, recallId: string): SelectQueryBuilder<Tables, 
       'lots.pack',
       'sale.qty_g',
       'sale.at',
-      'sale.note',
+      sql`coalesce(buyers.name, sale.note)`.as('note'),
+      'buyers.contact',
       'sale.reference',
       'sale.to_org_id',
       'partners.name as partner',
@@ -42,11 +47,14 @@ const selectSales = (db: LocalDb, recallId: string): SelectQueryBuilder<Tables, 
       sql<number>`(select max(position) from lot_events where lot_id = lots.id and kind = 'dispatch')`,
     )
     .orderBy(sql`sale.to_org_id is not null`)
-    .orderBy('sale.note')
+    .orderBy(sql`coalesce(buyers.name, sale.note)`)
     .orderBy('sale.at') as never;
 
 type Sale = Pick<Lot, 'id' | 'code' | 'unit' | 'pack'> &
-  Pick<LotEvent, 'qty_g' | 'at' | 'note' | 'reference' | 'to_org_id'> & { partner: string | null };
+  Pick<LotEvent, 'qty_g' | 'at' | 'note' | 'reference' | 'to_org_id'> & {
+    partner: string | null;
+    contact: string | null;
+  };
 
 const sayBuyer = ({ partner, note }: Sale): string => partner ?? note ?? t('A buyer without a name');
 
@@ -82,6 +90,7 @@ export function RecalledSales({ recall: { id, buyers_told_at } }: { recall: Reca
         listing={sales}
         exported={(sale) => ({
           [t('Buyer')]: sayBuyer(sale),
+          [t('Office phone or email')]: sale.contact,
           [t('Lot')]: sale.code,
           ...quantityCells(sale.qty_g, sale.unit),
           [t('Sent')]: dateCell(sale.at),
@@ -91,6 +100,7 @@ export function RecalledSales({ recall: { id, buyers_told_at } }: { recall: Reca
           title: sayBuyer(sale),
           detail: dotted(
             !sale.to_org_id && t('Outside the platform'),
+            sale.contact,
             sale.code,
             formatDay(sale.at),
             sale.reference,

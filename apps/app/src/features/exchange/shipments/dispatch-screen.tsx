@@ -1,5 +1,6 @@
 import { dispatchDelivery } from '@trace/domain/exchange/dispatch';
 import { toGrams } from '@trace/domain/values/quantity';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useUsualFacility } from '~/features/base/fields';
@@ -10,13 +11,14 @@ import { StockFacility, StockInputs, useInputLots } from '~/features/processing/
 import type { InputLine } from '~/features/processing/transform-lines';
 import { DraftNotice, FormFailure, saveAction } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
+import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { newId, useNewId } from '~/platform/ids';
 import { Card } from '~/ui/card';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
-import { BuyerFields } from './buyer-fields';
+import { BuyerFields, withBuyer } from './buyer-fields';
 
 function Dispatched({ id }: { id: string }): ReactNode {
   const listing = useListing(['delivery', id], (db) =>
@@ -47,13 +49,18 @@ function Dispatched({ id }: { id: string }): ReactNode {
 }
 
 function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): ReactNode {
+  // A contract's page opens the form for its buyer.
+  const { contract, partner, buyer } =
+    useLocalSearchParams<Partial<Record<'contract' | 'partner' | 'buyer', string>>>();
+  const opened = { contract_id: contract, to_org_id: partner, buyer_id: buyer };
   const form = useCommandForm({
     command: dispatchDelivery,
-    draft: { name: 'delivery' },
+    draft: { name: dotted('delivery', contract) },
     defaults: {
       id,
       facility_id: useUsualFacility('processing'),
       inputs: [],
+      ...opened,
     },
     toData({ facility_id: from_facility, inputs, ...terms }) {
       // An emptied quantity must be refused, and not taken for the whole lot.
@@ -62,7 +69,7 @@ function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): Rea
           ? { lot_id, from_facility }
           : { lot_id, from_facility, qty: qty ?? 0, new_lot_id: newId() },
       );
-      return { ...terms, lots };
+      return { ...withBuyer(terms), lots };
     },
     onSaved,
   });

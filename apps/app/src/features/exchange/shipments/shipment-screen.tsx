@@ -1,12 +1,19 @@
+import { correctDelivery } from '@trace/domain/exchange/deliveries';
 import { receiveLot } from '@trace/domain/exchange/receive';
+import { checkSeals, isSealChecked } from '@trace/domain/exchange/seals';
 import { raiseDisclosure, refuseShipment } from '@trace/domain/exchange/shipments';
 import { useLocalSearchParams } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Package from 'lucide-react-native/icons/package';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageX from 'lucide-react-native/icons/package-x';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
+import { useContract } from '../contracts/queries';
+import { QualityResults } from '../quality';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { CommodityField, FacilityField, useUsualFacility } from '~/features/base/fields';
@@ -14,7 +21,7 @@ import { DocumentsCard, SellersDocuments } from '~/features/documents/documents-
 import { useClaimWords } from '~/features/ledger/claim-words';
 import { useDeliveryNote } from '~/features/ledger/delivery-note';
 import { HoldNotices } from '~/features/ledger/hold-notices';
-import { DISCLOSURE_LABELS, SHIPMENT_LOOKS } from '~/features/ledger/labels';
+import { DISCLOSURE_LABELS } from '~/features/ledger/labels';
 import { takingBack } from '~/features/ledger/lot-corrections';
 import { useLot } from '~/features/ledger/lot-rows';
 import { MeasureFields, sayMeasures } from '~/features/ledger/measure-fields';
@@ -22,6 +29,7 @@ import {
   sayDifference,
   sayPartner,
   selectShipments,
+  SHIPMENT_ROW_LOOKS,
   shipmentLook,
   type ShipmentRow,
 } from '~/features/ledger/shipment-rows';
@@ -42,6 +50,8 @@ import { Row } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
 import { DisclosureField } from './buyer-fields';
+import { PapersDialog } from './papers-dialog';
+import { awaitsSealCheck, SealFields, SealNotice, SealsDialog } from './seals';
 
 interface Props {
   shipment: ShipmentRow;
@@ -81,6 +91,7 @@ function AcceptDialog({ shipment, onClose }: Props): ReactNode {
         })}
       />
       <MeasureFields form={form} />
+      {awaitsSealCheck(shipment) && <SealFields form={form} />}
       {liveCommodities.length > 0 && (
         <CommodityField
           form={form}
@@ -105,15 +116,16 @@ function DiscloseDialog({ shipment: { id, disclose }, onClose }: Props): ReactNo
 
 function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
   const [{ can }, sayClaim, deliveryNote] = [useWorkplace(), useClaimWords(), useDeliveryNote()];
-  const [open, setOpen] = useState<'accept' | 'refuse' | 'disclose' | 'take_back'>();
+  const [open, setOpen] = useState<'accept' | 'refuse' | 'disclose' | 'take_back' | 'papers' | 'seals'>();
   const close = (): void => setOpen(undefined);
   const { id, direction, state, unit, received_g, delivery_id, taken_back_at } = shipment;
   const isOurs = direction === 'out';
   const lot = useLot(isOurs ? shipment.lot_id : shipment.received_lot_id);
+  const contract = useContract(shipment.contract_id);
   const awaitsUs = !isOurs && state === 'sent' && can(receiveLot);
   const isLive = state === 'sent' || state === 'received';
   const isOut =
-    isOurs && lot?.state === 'dispatched' && (state === 'sent' || state === 'refused') && !taken_back_at;
+    isOurs && lot?.state === 'dispatched' && state !== 'received' && state !== 'cancelled' && !taken_back_at;
   const takeBack = isOut &&
     can(receiveLot) && { label: t('Take back into stock'), icon: Undo2, onPress: () => setOpen('take_back') };
 
@@ -136,6 +148,21 @@ function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
           destructive: true,
           onPress: () => setOpen('refuse'),
         },
+        !isOurs &&
+          state !== 'cancelled' &&
+          can(checkSeals) && {
+            label: t('Check the seals'),
+            icon: ShieldCheck,
+            onPress: () => setOpen('seals'),
+          },
+        isOurs &&
+          (isLive || state === 'dispatched') &&
+          delivery_id !== null &&
+          can(correctDelivery) && {
+            label: t('Edit the papers'),
+            icon: Pencil,
+            onPress: () => setOpen('papers'),
+          },
         state !== 'refused' && takeBack,
         isOurs &&
           isLive &&
@@ -148,8 +175,9 @@ function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
       ]}
     >
       {state === 'sent' && <HoldNotices recallIds={shipment.hold_ids} />}
+      <SealNotice shipment={shipment} />
       {shipment.reason && (
-        <Notice tone="warn" title={t(SHIPMENT_LOOKS[state].label)}>
+        <Notice tone="warn" title={t(SHIPMENT_ROW_LOOKS[state].label)}>
           {shipment.reason}
         </Notice>
       )}
@@ -165,13 +193,34 @@ function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
             [t('Commodity'), dotted(shipment.commodity_name, shipment.grade)],
             [t('Claim'), sayClaim(shipment)],
             [t('Bags and moisture'), sayMeasures(shipment)],
-            [t('Origin disclosed'), t(DISCLOSURE_LABELS[shipment.disclose])],
-            [t('Waybill or vehicle'), shipment.reference],
+            [t('Origin disclosed'), shipment.partner_org_id && t(DISCLOSURE_LABELS[shipment.disclose])],
+            [t('Waybill'), shipment.reference],
+            [t('Vehicle'), shipment.vehicle],
+            [t('Container'), shipment.container],
+            [t('Bill of lading'), shipment.bill_of_lading],
+            [t('Seals'), shipment.seals.join(', ')],
+            [
+              t('Seals found'),
+              isSealChecked(shipment)
+                ? shipment.seals_found?.join(', ')
+                : state === 'received' && shipment.seals.length > 0 && t('Not checked'),
+            ],
             [t('Dispatched'), formatMoment(shipment.at)],
             [t('Back in the seller’s stock'), taken_back_at && formatMoment(taken_back_at)],
           ]}
         />
       </Card>
+      <QualityResults results={shipment.quality} />
+      {contract && (
+        <Card list>
+          <Item
+            icon={FilePenLine}
+            title={t('Contract {{reference}}', { reference: contract.reference })}
+            detail={t('{{quantity}} left', { quantity: formatQuantity(contract.left_g) })}
+            href={`/contracts/${contract.id}`}
+          />
+        </Card>
+      )}
       {lot && (
         <Card list>
           <Item
@@ -184,6 +233,8 @@ function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
       )}
       {shipment.direction === 'in' && <SellersDocuments path={`shipments/${shipment.id}`} />}
       <DocumentsCard owner={{ shipment_id: shipment.id }} />
+      {open === 'papers' && <PapersDialog shipment={shipment} onClose={close} />}
+      {open === 'seals' && <SealsDialog shipment={shipment} onClose={close} />}
       {open === 'accept' && <AcceptDialog shipment={shipment} onClose={close} />}
       {open === 'disclose' && <DiscloseDialog shipment={shipment} onClose={close} />}
       {open === 'take_back' && <ReasonDialog {...takingBack(shipment.lot_id)} onClose={close} />}

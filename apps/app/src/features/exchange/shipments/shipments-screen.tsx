@@ -2,37 +2,46 @@ import { matches } from '@trace/device/search';
 import { dispatchDelivery } from '@trace/domain/exchange/dispatch';
 import { receiveLot } from '@trace/domain/exchange/receive';
 import type { Shipment } from '@trace/domain/ledger/records';
+import { sql } from 'kysely';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import FileSignature from 'lucide-react-native/icons/file-pen-line';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Ship from 'lucide-react-native/icons/ship';
+import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { SHIPMENT_LOOKS } from '~/features/ledger/labels';
+
 import { shipmentCells } from '~/features/ledger/lot-cells';
 import {
   sayDifference,
   sayPartner,
   selectShipments,
+  SHIPMENT_ROW_LOOKS,
   shipmentItem,
   shipmentLook,
 } from '~/features/ledger/shipment-rows';
 import { formatDay, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
-import { optionsOf } from '~/ui/choice';
+import { namedOptions, optionsOf } from '~/ui/choice';
 import { sortColumn, useListParams } from '~/ui/list-params';
 import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
+import { useBuyers } from './buyer-fields';
 import { ShipmentDetail } from './shipment-screen';
 
-const SORTS = { sent: 'shipments.at', partner: 'partners.name', quantity: 'shipments.qty_g' } as const;
+const SORTS = { sent: 'shipments.at', partner: 'shipments.partner', quantity: 'shipments.qty_g' } as const;
 
 export function ShipmentsScreen(): ReactNode {
   const [{ can }, params] = [useWorkplace(), useListParams('-sent')];
-  const { q, state, direction } = params.values;
+  const { q, state, direction, buyer } = params.values;
+  const buyers = useBuyers();
   const listing = useListing(['shipments', params.key], (db) =>
     selectShipments(db)
-      .where(matches(q, 'shipments.search'))
+      .where(
+        sql<boolean>`(${matches(q, 'shipments.search')} or instr(lower(partner || ' ' || coalesce(container, '') || ' ' || coalesce(bill_of_lading, '')), lower(${q?.trim() ?? ''})))`,
+      )
+      .$if(Boolean(buyer), (select) => select.where('shipments.buyer_id', '=', buyer ?? ''))
       .$if(Boolean(state), (select) => select.where('shipments.state', '=', state as Shipment['state']))
       .$if(Boolean(direction), (select) =>
         select.where('shipments.direction', '=', direction as Shipment['direction']),
@@ -46,9 +55,13 @@ export function ShipmentsScreen(): ReactNode {
       primary={
         can(dispatchDelivery) && { label: t('Dispatch lots'), icon: ArrowUpRight, href: '/shipments/new' }
       }
-      actions={[can(receiveLot) && { label: t('Receive a lot'), icon: ScanLine, href: '/lots/receive' }]}
+      actions={[
+        can(receiveLot) && { label: t('Receive a lot'), icon: ScanLine, href: '/lots/receive' },
+        { label: t('Contracts'), icon: FileSignature, href: '/contracts' },
+        { label: t('Buyers'), icon: Store, href: '/buyers' },
+      ]}
       params={params}
-      search={t('Search by lot code')}
+      search={t('Search by lot, business or container')}
       filters={[
         {
           name: 'direction',
@@ -58,11 +71,12 @@ export function ShipmentsScreen(): ReactNode {
             { value: 'out', label: t('Outgoing') },
           ],
         },
-        { name: 'state', label: t('State'), options: optionsOf(SHIPMENT_LOOKS) },
+        buyers.length > 0 && { name: 'buyer', label: t('Buyer'), options: namedOptions(buyers) },
+        { name: 'state', label: t('State'), options: optionsOf(SHIPMENT_ROW_LOOKS) },
       ]}
       listing={listing}
       columns={[
-        { title: t('Partner'), sort: 'partner', width: 220, cell: sayPartner },
+        { title: t('Buyer or supplier'), sort: 'partner', width: 220, cell: sayPartner },
         { title: t('State'), width: 115, cell: (row) => <Badge {...shipmentLook(row)} /> },
         {
           title: t('Quantity'),
@@ -82,7 +96,7 @@ export function ShipmentsScreen(): ReactNode {
         icon: Ship,
         title: t('No shipments yet'),
         text: t(
-          'Lots that you and your partners dispatch to each other show here. An admin adds partners in Settings.',
+          'Lots that you dispatch, and those that partners dispatch to you, show here. An admin adds partners in Settings.',
         ),
       }}
       href={({ id }) => `/shipments/${id}`}

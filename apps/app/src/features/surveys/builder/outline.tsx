@@ -62,6 +62,8 @@ export function Outline({ form, selected, onSelect, ...editing }: Props): ReactN
       items.map(({ name }) => name),
       holdsItems(item) ? 'group' : 'question',
     );
+    // Results travel with the goods only if they are open, and a lot is no person.
+    if (editing.about === 'lot') item.privacy = 'open';
     item.depth = (after?.item.depth ?? 0) + Number(Boolean(isInside));
     const lists = { ...definition.lists };
     if (isSelect(item)) {

@@ -31,7 +31,7 @@ import { SUBJECT_FIELDS } from './subject-fields';
 import { Unfinished } from './unfinished';
 
 /** `copy` names a submission whose answers it starts from, as when they were saved under the wrong producer. */
-type Params = Partial<Record<'draft' | 'form' | 'producer' | 'plot' | 'site' | 'copy', string>>;
+type Params = Partial<Record<'draft' | 'form' | 'producer' | 'plot' | 'site' | 'lot' | 'copy', string>>;
 
 function Start({ params }: { params: Params }): ReactNode {
   const [{ db }, { org, user }, spoken] = [useDevice(), useWorkplace(), useLanguage()];
@@ -43,6 +43,7 @@ function Start({ params }: { params: Params }): ReactNode {
     producer_id: params.producer,
     plot_id: params.plot,
     facility_id: params.site,
+    lot_id: params.lot,
   });
   const form = offered?.find(({ id }) => id === formId);
   const kind = form && SUBJECT_FIELDS[form.about];
@@ -89,7 +90,9 @@ function Start({ params }: { params: Params }): ReactNode {
       <Card>
         <Picker
           label={t('Form')}
-          options={offered?.map((each) => ({ value: each.id, label: each.name, detail: describeForm(each) }))}
+          options={offered
+            ?.filter(({ about }) => !params.lot || about === 'lot')
+            .map((each) => ({ value: each.id, label: each.name, detail: describeForm(each) }))}
           value={formId}
           onChange={setFormId}
         />

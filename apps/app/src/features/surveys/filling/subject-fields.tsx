@@ -1,5 +1,6 @@
 import type { SubjectKind } from '@trace/domain/forms/records';
 import type { Subject } from '@trace/domain/forms/subjects';
+import { sql } from 'kysely';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
@@ -98,6 +99,36 @@ function OfSupplier({ value, onChange }: Props): ReactNode {
   );
 }
 
+/** Stock is tested, and what has just left. An older lot's form is opened from its own page. */
+const MOST_LOTS = 500;
+
+function OfLot({ value, onChange }: Props): ReactNode {
+  const options = useLocal(
+    ['lots to test', value.lot_id],
+    (db) =>
+      db
+        .selectFrom('lots')
+        .innerJoin('commodities', 'commodities.id', 'lots.commodity_id')
+        .select(['lots.id as value', 'code as label', 'commodities.name as detail'])
+        .where(
+          sql<boolean>`(state in ('created', 'received', 'in_transit', 'dispatched') or lots.id = ${value.lot_id ?? ''})`,
+        )
+        .orderBy(sql`lots.id = ${value.lot_id ?? ''}`, 'desc')
+        .orderBy('made_at', 'desc')
+        .limit(MOST_LOTS)
+        .execute(),
+    { keepPrevious: true },
+  );
+  return (
+    <Picker
+      label={t('Lot')}
+      options={options ?? undefined}
+      value={value.lot_id}
+      onChange={(lot_id) => onChange({ lot_id })}
+    />
+  );
+}
+
 /** For each kind of subject, how one is chosen, and the field that must then be set. */
 export const SUBJECT_FIELDS: Record<
   SubjectKind,
@@ -106,5 +137,6 @@ export const SUBJECT_FIELDS: Record<
   producer: { Fields: OfProducer, needed: 'producer_id' },
   plot: { Fields: OfPlot, needed: 'plot_id' },
   site: { Fields: OfSite, needed: 'facility_id' },
+  lot: { Fields: OfLot, needed: 'lot_id' },
   supplier: { Fields: OfSupplier, needed: 'supplier_name' },
 };

@@ -45,7 +45,8 @@ export function SubmissionsTable({
       .where('family_id', '=', familyId)
       .$if(search !== '', (all) =>
         all.where(sql<boolean>`(producer_id in (select id from producers where ${matches(search, 'producers.search')})
-          or facility_id in (select id from facilities where ${matches(search, 'facilities.search')}) or instr(lower(supplier_name), lower(${search})))`),
+          or facility_id in (select id from facilities where ${matches(search, 'facilities.search')}) 
+          or lot_id in (select id from lots where ${matches(search, 'lots.search')}) or instr(lower(supplier_name), lower(${search})))`),
       )
       .orderBy(sortColumn(ORDERS, sorting), sorting.direction)
       .orderBy('filled_at', 'desc'),

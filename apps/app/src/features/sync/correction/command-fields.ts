@@ -83,6 +83,8 @@ const FIXED = Object.fromEntries(
     'case_id',
     'step_id',
     'credential_id',
+    'delivery_id',
+    'contract revision',
     'entry_id',
     'event_id',
     'exception_id',

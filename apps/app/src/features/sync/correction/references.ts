@@ -23,7 +23,9 @@ export const SOURCES: Record<string, string> = {
   agent_id: USERS,
   assignee_id: USERS,
   area_unit_id: named('local_units'),
+  buyer_id: named('buyers'),
   commodity_id: named('commodities'),
+  contract_id: named('contracts', 'reference', 'commodity_name'),
   form_of: named('commodities'),
   local_unit_id: named('local_units'),
   facility_id: FACILITIES,
@@ -38,6 +40,7 @@ export const SOURCES: Record<string, string> = {
   org_id: PARTNERS,
   other_id: PRODUCERS,
   owner_id: USERS,
+  partner_org_id: PARTNERS,
   person_id: named('people'),
   plot_id: `select plots.id as value, name || coalesce(' · ' || ref, '') as label, round(area_ha, 2) || ' ha' as detail,
     producers.search || ' ' || coalesce(plots.search, '') as search, plots.deleted_at is null as is_offered
