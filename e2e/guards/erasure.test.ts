@@ -54,8 +54,11 @@ const subjects = (
       .join(' union '),
   )
 ).map(({ id }) => id);
-const aboutSomeone = [...planted].filter(([, { data }]) =>
-  subjects.some((id) => JSON.stringify(data).includes(id)),
+// One answer to several exceptions stays on those that are about nobody.
+const aboutSomeone = [...planted].filter(([, { data }]: any) =>
+  data.exception_ids
+    ? data.exception_ids.every((id: string) => subjects.includes(id))
+    : subjects.some((id) => JSON.stringify(data).includes(id)),
 );
 
 /** The inputs whose markers a text still holds. */

@@ -14,6 +14,13 @@ export const coded = (code: RefusalCode): { params: { code: RefusalCode } } => (
 // oxlint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000\p{Surrogate}]/u;
 
+/** Kept as it was given, with its spaces, and possibly empty. */
+const verbatim = (maxLength: number): z.ZodString =>
+  z
+    .string()
+    .max(maxLength)
+    .refine((value) => !UNSTORABLE.test(value), coded('field_invalid'));
+
 const text = (maxLength: number): z.ZodString =>
   z
     .string()
@@ -36,6 +43,7 @@ const decimal = z.string().regex(/^-?\d{1,15}(\.\d{1,6})?$/);
 export const input = {
   id: z.guid({ abort: true }).toLowerCase(),
   text,
+  verbatim,
   name: text(200),
   code: text(60),
   note: text(4000),

@@ -211,7 +211,7 @@ test('answers part by privacy class, fit together again, and add up by question'
 
 test.each(Object.values(STARTERS))('$name has no problems, and a chapter for each group', (starter) => {
   const form = compileForm(starterDefinition(starter));
-  expect([form.problems, chaptersOf(form).length]).toEqual([[], 2]);
+  expect([form.problems, chaptersOf(form).length]).toEqual([[], starter.about === 'lot' ? 1 : 2]);
 });
 
 test('a question steps into and out of groups, and expressions follow its name', () => {

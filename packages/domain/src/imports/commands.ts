@@ -23,7 +23,7 @@ import {
 export const IMPORTER_ROLES = [...new Set([...FIELD_ROLES, ...AUTHOR_ROLES])];
 export const MAX_NOTED_ROWS = 500;
 
-const header = classed(z.string().max(200), 'open');
+const header = classed(input.verbatim(200), 'open');
 
 export const startImport = defineCommand({
   type: 'import.start',

@@ -4,6 +4,7 @@ import { isAboutPerson } from '../engine/column.ts';
 import { defineCommand, type Command } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import type { RecordType } from '../engine/record-type.ts';
+import { outsideShipments } from '../exchange/outside-shipments.ts';
 import { submissions } from '../forms/records.ts';
 import { lotEvents, shipments } from '../ledger/records.ts';
 import { isSameValue } from '../values/equality.ts';
@@ -15,7 +16,7 @@ export const isNote = (name: string): boolean =>
   /^(\w+_)?(notes?|reason|resolution|retraction|text|evidence|response|answers(_\w+)?|custom)$/.test(name);
 
 /** A name may be typed into these although their column is not personal. */
-const WITH_OPEN_NOTES: readonly RecordType[] = [lotEvents, shipments, submissions];
+const WITH_OPEN_NOTES: readonly RecordType[] = [lotEvents, shipments, outsideShipments, submissions];
 
 export const notesOf = (record: RecordType): string[] =>
   Object.entries(record.columns)

@@ -49,8 +49,9 @@ export const activityCommands = plainCommands({
     if (fields.project_id !== stored?.project_id)
       needLive(context, projects, fields.project_id, 'project_id');
     if (fields.assignee_id) context.need(users, fields.assignee_id, 'assignee_id');
-    if (fields.supply_id && tally !== 'quantity') fields.supply_id = null;
-    if (fields.supply_id) fields.unit = context.need(supplies, fields.supply_id, 'supply_id').unit;
+    const supply = fields.supply_id && context.need(supplies, fields.supply_id, 'supply_id');
+    if (supply && tally === 'quantity') fields.unit = supply.unit;
+    else if (supply) fields.supply_id = null;
 
     const counted = tallyOf(context, { id: fields.id, tally });
     const lastTyped = stored?.tally === 'manual' ? stored.actual : stored?.typed_actual;
