@@ -7,6 +7,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import { enforceAccess } from './http/access.ts';
 import { limitRequests } from './http/allowance.ts';
 import { answerErrors } from './http/errors.ts';
+import { takeTurns } from './http/fair-turns.ts';
 import { limitJsonBodies } from './http/json-body.ts';
 import { describeApi } from './http/openapi.ts';
 import type { App, Routes } from './http/routes.ts';
@@ -65,6 +66,7 @@ export async function buildApp(services: Services): Promise<App> {
       Math.ceil(perMinute / 10),
     );
     limitRequests(api, perMinute);
+    takeTurns(api);
     for (const addRoutes of [...MANIFESTS.flatMap(({ routes = [] }) => routes), serviceRoutes])
       addRoutes(api, services);
   });

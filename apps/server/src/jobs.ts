@@ -1,5 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { onBehalfOf } from './database/turns.ts';
 import type { Job } from './http/manifest.ts';
 import { MANIFESTS } from './modules.ts';
 import type { Services } from './services.ts';
@@ -21,7 +22,7 @@ export function startJobs(
       // Jobs expire and delete things by the date, which cannot be taken back.
       const isPaused = services.clock.isDoubted();
       if (!isPaused)
-        await run(services).catch((error: Error) =>
+        await onBehalfOf('jobs', () => run(services)).catch((error: Error) =>
           services.log.error({ job: name, stack: error.stack }, 'A job failed'),
         );
       const pause = isPaused ? RECHECK_MS : everyMinutes * 60_000;

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { buildApp } from './app.ts';
 import { hasOrganizations } from './base/create.ts';
 import type { Config } from './config.ts';
+import { openAside } from './database/aside.ts';
 import { prepareDemo } from './demo/prepare.ts';
 import { drain } from './http/drain.ts';
 import { startJobs } from './jobs.ts';
@@ -31,7 +32,10 @@ export async function serve(config: Config, { host, port, dataDir, demo }: Serve
   const services = await openServices(config, dataDir, { isDemo: demo });
   running.defer(() => services.close());
   if (demo) await prepareDemo(services, say);
-  if (!config.DATABASE_URL) running.defer(await openOperatorChannel(services, dataDir));
+  if (!config.DATABASE_URL) {
+    services.aside = await openAside(services.db, dataDir);
+    running.defer(await openOperatorChannel(services, dataDir));
+  }
 
   const app = await buildApp(services);
   running.defer(() => drain(app));

@@ -6,6 +6,7 @@ import { backUpBeforeMigrating, keepingBeside } from './backup/automatic.ts';
 import { backupFolder } from './backup/folder.ts';
 import { finishUpgrade, startReworker, type Reworker } from './claims/reworker.ts';
 import type { Config } from './config.ts';
+import type { Aside } from './database/aside.ts';
 import { openDatabase } from './database/database.ts';
 import { migrate } from './database/migrate.ts';
 import { openMonitor, type Monitor } from './monitoring/monitor.ts';
@@ -23,6 +24,7 @@ import type { SyncNeeds } from './sync/routes.ts';
 /** Everything outside the process, as the configuration chooses it. A feature names only the part that it needs. */
 export interface Services extends SyncNeeds {
   dataDir: string;
+  aside: Aside;
   mailer: Mailer;
   photos: PhotoStore;
   identity: Identity;
@@ -77,6 +79,7 @@ export async function openServices(
   } as Services;
 
   if (!config.DATABASE_URL) photos.write = keepingBeside(services);
+  services.aside = (work) => work(db);
   services.onCommit = (commit) => afterCommit(services, commit);
   services.beforeAnswering = async (orgId, types) => {
     if (types.some((type) => ERASING.includes(type))) await finishErasures(services, orgId);

@@ -5,6 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'kysely';
 import { pack } from 'tar-stream';
+import type { Aside } from '../database/aside.ts';
 import { inSnapshot, type Database, type OrgTransaction } from '../database/database.ts';
 import { appliedMigrations } from '../database/migrate.ts';
 import type { PhotoStore } from '../photos/store.ts';
@@ -20,6 +21,7 @@ export interface Tally {
 
 export interface Stored {
   db: Database;
+  aside: Aside;
   photos: PhotoStore;
   journal: Journal;
 }
@@ -31,7 +33,6 @@ async function addTables(tx: OrgTransaction, add: AddEntry, more: Partial<Manife
     MANIFEST,
     JSON.stringify({
       format: 1,
-      created_at: new Date().toISOString(),
       migrations: await appliedMigrations(tx),
       ...more,
     }),
@@ -56,7 +57,7 @@ async function addTables(tx: OrgTransaction, add: AddEntry, more: Partial<Manife
 
 /** Writes all records as of one moment, and the photos. The file gets its name only when it is whole and on disk. */
 export async function backUp(
-  { db, photos, journal }: Stored,
+  { aside, photos, journal }: Stored,
   file: string,
   { photosBeside = false } = {},
 ): Promise<Tally> {
@@ -64,6 +65,7 @@ export async function backUp(
   if (statSync(file, { throwIfNoEntry: false })?.isDirectory())
     throw new Error(`${file} is a folder. Name a file.`);
   const more = {
+    created_at: new Date().toISOString(),
     journal: journal.file,
     photos_beside: photosBeside ? (await Array.fromAsync(photos.list())).length : undefined,
   };
@@ -88,7 +90,7 @@ export async function backUp(
 
   try {
     const tally = {
-      rows: await inSnapshot(db, (tx) => addTables(tx, add, more)),
+      rows: await aside((db) => inSnapshot(db, (tx) => addTables(tx, add, more))),
       photos: 0,
     };
     for await (const key of photosBeside ? [] : photos.list()) {

@@ -2,6 +2,8 @@ import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { ServerProblem, ServerStatus } from '@trace/domain/base/organizations/server-status';
 import { sql } from 'kysely';
+import { HEALTH_CHECK } from '../database/hosted.ts';
+import { onBehalfOf } from '../database/turns.ts';
 import type { Routes } from '../http/routes.ts';
 import type { ServerClock } from '../sync/clock.ts';
 import type { Backed } from './automatic.ts';
@@ -42,7 +44,7 @@ export const healthRoutes: Routes<Watched> = (app, services) => {
       },
     },
     async () => {
-      if (config.DATABASE_URL) await sql`select 1`.execute(db);
+      if (config.DATABASE_URL) await onBehalfOf(HEALTH_CHECK, () => sql`select 1`.execute(db));
       const { problems } = await status();
       return problems.length > 0 ? { status: 'degraded', problems } : { status: 'ok' };
     },

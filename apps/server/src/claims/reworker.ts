@@ -3,6 +3,7 @@ import { stepRework } from '@trace/domain/ledger/reworks';
 import { Mutex } from 'async-mutex';
 import { sql, type RawBuilder } from 'kysely';
 import { readOrg, type OrgTransaction } from '../database/database.ts';
+import { onBehalfOf } from '../database/turns.ts';
 import { eachAlone } from '../http/each-alone.ts';
 import type { BatchNeeds, Committer } from '../sync/batch.ts';
 import { runAsServer } from '../sync/push.ts';
@@ -52,7 +53,7 @@ export async function stepReworks(committer: BatchNeeds, cause?: Rework['cause']
   }
   // An upgrade that fails must stop the start. Any other rework must not hold up another organization's.
   if (cause === 'upgrade') for (const rework of due) await step(rework);
-  else await eachAlone(committer.log, due, step);
+  else await eachAlone(committer.log, due, (rework) => onBehalfOf(rework.org_id, () => step(rework)));
   return stepped > 0;
 }
 

@@ -4,6 +4,8 @@ import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { readConfig } from '../config.ts';
 import { openServices } from '../services.ts';
+import { openAside } from './aside.ts';
+import { inSnapshot } from './database.ts';
 import { openPglite } from './pglite.ts';
 
 function emptyStore() {
@@ -34,4 +36,35 @@ test('a store has one holder at a time, whose queries leave the event loop free'
   await sql`insert into migrations (name) values ('999-from-the-future.sql')`.execute(db);
   await db.destroy();
   await expect(open(dataDir)).rejects.toThrow(/newer version/);
+});
+
+test('work on the whole store sees one moment of it, while the store goes on being written', async () => {
+  const dataDir = emptyStore();
+  const db = await open(dataDir);
+  await sql`create table pairs (n int primary key)`.execute(db);
+  let [written, isDone] = [0, false];
+  const addPair = async () => {
+    await sql`insert into pairs values (${written + 1}), (${-written - 1})`.execute(db);
+    written += 1;
+  };
+  await addPair();
+  const writing = (async () => {
+    while (!isDone) await addPair();
+  })();
+
+  const aside = await openAside(db, dataDir, 0);
+  const { count, total, last } = await aside((copy) =>
+    inSnapshot(copy, async (tx) => {
+      // On the store's own connection, this would wait for ever.
+      await sql`insert into pairs values (0)`.execute(db);
+      const sums = sql<any>`select count(*), sum(n) as total, max(n) as last from pairs where n <> 0`;
+      return (await sums.execute(tx)).rows[0];
+    }),
+  );
+  isDone = true;
+  await writing;
+  await db.destroy();
+  expect({ count, total }).toEqual({ count: 2 * last, total: 0 });
+  expect(last).toBeGreaterThan(1);
+  expect(fs.existsSync(join(dataDir, 'copy'))).toBe(false);
 });

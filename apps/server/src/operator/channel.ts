@@ -7,7 +7,9 @@ import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fastify from 'fastify';
 import type { Config } from '../config.ts';
+import { CLUSTER } from '../database/embedded.ts';
 import { StoreBusy } from '../database/store-lock.ts';
+import { onBehalfOf } from '../database/turns.ts';
 import { hashOf, newSecret } from '../http/secrets.ts';
 import { openServices, type Services } from '../services.ts';
 import { perform, type TaskInput, type TaskName, type TaskResult } from './tasks.ts';
@@ -28,7 +30,7 @@ export async function openOperatorChannel(services: Services, dataDir: string): 
     '/:task',
     async ({ headers, params, body }, reply) =>
       hashOf(headers.authorization ?? '') === hashOf(secret)
-        ? perform(services, params.task, body.input)
+        ? onBehalfOf('operator', () => perform(services, params.task, body.input))
         : reply.status(401).send({ message: 'Wrong secret.' }),
   );
   const address = await channel.listen({ host: '127.0.0.1', port: 0 });
@@ -69,7 +71,7 @@ export async function runTask<Name extends TaskName>(
 ): Promise<TaskResult<Name>> {
   const readsStore = ['backUp', 'verify', 'confirmClock', 'catchUp'].includes(name);
   // A mistyped folder would otherwise be created, and give a fine backup of nothing.
-  if (readsStore && !config.DATABASE_URL && !existsSync(join(dataDir, 'postgres')))
+  if (readsStore && !config.DATABASE_URL && !existsSync(join(dataDir, CLUSTER)))
     throw new Error(`There is no store in ${dataDir}. Name its folder with --data.`);
   const deadline = Date.now() + PATIENCE_MS;
   for (;;) {

@@ -34,7 +34,7 @@ export const TASKS = {
   listDatasets: (services: Services): Promise<Dataset[]> => listDatasets(services),
   removeDataset,
   setRegulationLists,
-  verify: ({ db }: Services): Promise<Verdict> => verify(db),
+  verify: ({ aside }: Services): Promise<Verdict> => aside(verify),
 };
 
 export type TaskName = keyof typeof TASKS;

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { boundedTime } from '@trace/domain/engine/clock';
 import { isSealed } from '@trace/domain/engine/command';
 import { APPLIED, isOpen, type Outcome } from '@trace/domain/engine/protocol';
@@ -24,6 +25,7 @@ import { FeedStorage, NeedsLocks } from './feed-storage.ts';
 import { lineOf, type Journalled } from './journal-lines.ts';
 import { queueWebhooks } from './outbox.ts';
 import { Overtakers } from './overtakers.ts';
+import { asWriterOf } from './writers.ts';
 
 export interface Sender {
   orgId: string;
@@ -78,6 +80,9 @@ export interface Committer {
   onCommit(commit: Commit): void;
 }
 
+/** Deciding waits for nothing, so a long batch stops this often to let other requests be served. */
+const CHANGES_PER_BREATH = 50;
+
 function verdictOf({ arrival, actor, makes }: Submission, { problem, touched }: Decision): Verdict {
   if (!problem) {
     const own = new Set(touched.filter(({ orgId }) => orgId === arrival.org_id).map(({ id }) => id));
@@ -122,6 +127,7 @@ async function decideAll(
   const result: BatchResult = { outcomes: [], arrivals: [], announced: [], applied: [] };
 
   for (const [index, submission] of submissions.entries()) {
+    if (index % CHANGES_PER_BREATH === CHANGES_PER_BREATH - 1) await setImmediate();
     const { arrival, actor, intent, turn = index } = submission;
     const { id } = arrival;
     const earlier = logged.get(id);
@@ -198,12 +204,14 @@ async function commit(
   for (;;) {
     let workspace = undefined as Workspace | undefined;
     try {
-      const result = await services.db.transaction().execute(async (tx) => {
-        const storage = new FeedStorage(tx, orgId, [...locks]);
-        workspace = new Workspace(storage, FOLLOWERS);
-        await storage.lock(services.clock);
-        return decideAll(services, workspace, storage, submissions);
-      });
+      const result = await asWriterOf(orgId, () =>
+        services.db.transaction().execute(async (tx) => {
+          const storage = new FeedStorage(tx, orgId, [...locks]);
+          workspace = new Workspace(storage, FOLLOWERS);
+          await storage.lock(services.clock);
+          return decideAll(services, workspace, storage, submissions);
+        }),
+      );
       for (const locked of locks) services.lastWriteAt.set(locked, performance.now());
       services.onCommit({
         orgId,
