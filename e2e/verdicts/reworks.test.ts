@@ -59,3 +59,57 @@ test('a large rework runs in steps after its commit, and no claim is stated down
     .toEqual(['done', 'done']);
   expect(await sharesOf(buyer, sold)).toEqual([1]);
 }, 120_000);
+
+test('a correction under a silo that is never emptied is acknowledged first, and reaches its buyer in steps', async () => {
+  const { coop, api, standard } = await certifiedGroup(server);
+  const buyer = await server.cooperative();
+  await makePartners(api, buyer.api);
+  const [certified, other] = [await coop.addProducer('Aya'), await coop.addProducer('Yao')];
+  await api.apply('standing.set_many', {
+    standard_id: standard.id,
+    status: 'compliant',
+    reason: 'Register',
+    producers: [{ producer_id: certified }],
+  });
+  const first = [coop.purchase(certified, 1000), coop.purchase(certified, 1000)];
+  const changes = first.map((purchase) => change('purchase.record', purchase));
+  let silo = first.map(({ lot_id }): [string, number] => [lot_id, 1000]);
+  // Each pour takes the silo and 20 kg more. Together they have more sources than one change reads.
+  for (let kg = 2020; kg <= 4000; kg += 20) {
+    const bought = Array.from({ length: 20 }, () => coop.purchase(other, 1));
+    const pour = coop.transform(
+      [...silo, ...bought.map(({ lot_id }): [string, number] => [lot_id, 1])],
+      [kg],
+    );
+    changes.push(...bought.map((each) => change('purchase.record', each)), change('lot.transform', pour));
+    silo = [[pour.outputs[0].lot_id, kg]];
+  }
+  for (let from = 0; from < changes.length; from += 1000) await api.push(...changes.slice(from, from + 1000));
+  const sold = await sell(coop, buyer, silo[0][0]);
+  expect((await buyer.lot(sold)).certified_share).toBeCloseTo(0.5);
+
+  await server.services.reworker.stop();
+  for (const { id } of first)
+    await api.apply('purchase.correct', { purchase_id: id, producer_id: other, reason: 'Card' });
+  expect(await sharesOf(coop, first[0].lot_id)).toEqual([0]);
+  const opened = (await api.list('reworks')).map(({ cause, state }) => `${cause} ${state}`);
+  expect(opened.sort()).toEqual(['blend open', 'origin open']);
+  expect(await (await fetch(`${server.url}/t/${sold}`)).text()).toContain('being checked');
+  expect(await buyer.api.send('lot.dispatch', { lot_id: sold, buyer: 'Shop' })).toMatchObject({
+    status: 202,
+  });
+
+  while (await stepReworks(server.services));
+  expect(await buyer.lot(sold)).toMatchObject({ state: 'dispatched', certified_share: 0 });
+  const told = (await buyer.api.list('exceptions')).map(({ kind }) => kind);
+  expect(told.sort()).toEqual(['claims_reworked', 'origin_corrected']);
+
+  // A recall never waits.
+  await api.apply('recall.issue', {
+    id: newId(),
+    lot_id: first[0].lot_id,
+    reason: 'Mould',
+    notice: 'Do not use',
+  });
+  expect((await buyer.lot(sold)).hold_ids).toHaveLength(1);
+}, 120_000);

@@ -19,6 +19,7 @@ import { createMailer, type Mailer } from './sign-in/mailer.ts';
 import { ChangeJournal, CHANGES } from './sync/change-journal.ts';
 import { ServerClock } from './sync/clock.ts';
 import { JOURNAL_NAME, openJournal } from './sync/journal.ts';
+import { RecentWrites } from './sync/recent-writes.ts';
 import type { SyncNeeds } from './sync/routes.ts';
 
 /** Everything outside the process, as the configuration chooses it. A feature names only the part that it needs. */
@@ -73,7 +74,7 @@ export async function openServices(
     monitor,
     photos,
     isDemo,
-    lastWriteAt: new Map(),
+    recentWrites: new RecentWrites(),
     close,
     publicUrl: config.PUBLIC_URL ?? '',
   } as Services;

@@ -1,5 +1,5 @@
 import type { Rework } from '@trace/domain/ledger/records';
-import { stepRework } from '@trace/domain/ledger/reworks';
+import { goesDownstream, stepRework } from '@trace/domain/ledger/reworks';
 import { Mutex } from 'async-mutex';
 import { sql, type RawBuilder } from 'kysely';
 import { readOrg, type OrgTransaction } from '../database/database.ts';
@@ -43,7 +43,10 @@ export async function stepReworks(committer: BatchNeeds, cause?: Rework['cause']
     .execute();
   let stepped = 0;
   async function step(rework: Rework): Promise<void> {
-    const ids = await readOrg(committer.db, rework.org_id, (tx) => nextIds(tx, rework));
+    // One that goes downstream keeps its own list of lots.
+    const ids = goesDownstream(rework.cause)
+      ? []
+      : await readOrg(committer.db, rework.org_id, (tx) => nextIds(tx, rework));
     await runAsServer(committer, rework.org_id, stepRework, {
       id: rework.id,
       base_version: rework.version,

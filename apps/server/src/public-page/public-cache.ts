@@ -1,18 +1,18 @@
 import type { Language } from '@trace/domain/locales/languages';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/database.ts';
-import type { Committer } from '../sync/batch.ts';
+import { RecentWrites } from '../sync/recent-writes.ts';
 import { publicPage } from './public-page.ts';
 import { readPublicStory, type PublicStory } from './public-story.ts';
 
-/** As long as browsers may keep the page. A write by this process to the lot's holder ends it at once. */
+/** As long as browsers may keep the page. A write by this process that bears on it ends it at once. */
 export const PUBLIC_PAGE_SECONDS = 60;
 const MOST_LOTS = 2000;
 
 interface Told {
   story: PublicStory;
   holder: string;
-  /** When the reading began, on the clock of `lastWriteAt`. */
+  /** When the reading began, by `performance.now()`. */
   readAt: number;
   pages: Map<string, string>;
 }
@@ -22,7 +22,7 @@ type Served = Pick<PublicStory, 'isVoid' | 'isSettled'> & { html: string };
 /** A product's label is scanned by many people at once, and its trace is walked for one of them. */
 export function cachedPublicPages(
   db: Database,
-  lastWriteAt: Committer['lastWriteAt'],
+  recentWrites: RecentWrites,
 ): (lotId: string, language: Language) => Promise<Served | undefined> {
   const cache = new LRUCache<string, Told>({
     max: MOST_LOTS,
@@ -37,7 +37,7 @@ export function cachedPublicPages(
 
   return async (lotId, language) => {
     const known = cache.peek(lotId);
-    if (known && known.readAt <= (lastWriteAt.get(known.holder) ?? 0)) cache.delete(lotId);
+    if (known && recentWrites.concern(lotId, known.holder, known.readAt)) cache.delete(lotId);
     const told = await cache.fetch(lotId);
     if (!told) return undefined;
     const { story, pages } = told;

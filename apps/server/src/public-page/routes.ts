@@ -10,12 +10,12 @@ import { cachedPublicPages, PUBLIC_PAGE_SECONDS } from './public-cache.ts';
 import { unknownLotPage } from './public-page.ts';
 import { isProductPicture } from './public-story.ts';
 
-export interface PublicPageNeeds extends Pick<Committer, 'db' | 'lastWriteAt'> {
+export interface PublicPageNeeds extends Pick<Committer, 'db' | 'recentWrites'> {
   photos: PhotoStore;
 }
 
-export const publicPageRoutes: Routes<PublicPageNeeds> = (app, { db, photos, lastWriteAt }) => {
-  const pageOf = cachedPublicPages(db, lastWriteAt);
+export const publicPageRoutes: Routes<PublicPageNeeds> = (app, { db, photos, recentWrites }) => {
+  const pageOf = cachedPublicPages(db, recentWrites);
 
   app.get(
     '/t/pictures/org/:org/:file',

@@ -25,6 +25,7 @@ import { FeedStorage, NeedsLocks } from './feed-storage.ts';
 import { lineOf, type Journalled } from './journal-lines.ts';
 import { queueWebhooks } from './outbox.ts';
 import { Overtakers } from './overtakers.ts';
+import { RecentWrites } from './recent-writes.ts';
 import { asWriterOf } from './writers.ts';
 
 export interface Sender {
@@ -74,8 +75,7 @@ export interface Committer {
   log: Logger;
   clock: ServerClock;
   changeJournal: ChangeJournal;
-  /** When this process last committed to each organization, by `performance.now()`, for caches. */
-  lastWriteAt: Map<string, number>;
+  recentWrites: RecentWrites;
   /** Never awaited, and never a reason to fail: the changes are committed. */
   onCommit(commit: Commit): void;
 }
@@ -212,11 +212,12 @@ async function commit(
           return decideAll(services, workspace, storage, submissions);
         }),
       );
-      for (const locked of locks) services.lastWriteAt.set(locked, performance.now());
+      const writes = workspace?.writes() ?? [];
+      services.recentWrites.note(writes);
       services.onCommit({
         orgId,
         applied: result.applied,
-        tables: workspace?.writes().map(({ record }) => record.name) ?? [],
+        tables: writes.map(({ record }) => record.name),
       });
       return result;
     } catch (error) {

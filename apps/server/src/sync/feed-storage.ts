@@ -116,7 +116,7 @@ export class FeedStorage implements Storage {
     return (await beyond.execute(this.tx)).rows.length > 0;
   }
 
-  async loadLotsAhead(orgId: string, lotIds: string[]): Promise<string[]> {
+  async loadLotsAhead(orgId: string, lotIds: string[], most?: number): Promise<string[]> {
     await this.enter(orgId);
     const { rows } = await sql<{ id: string }>`
       with recursive reached (id) as (
@@ -126,7 +126,7 @@ export class FeedStorage implements Storage {
           select linked_lot_ids from lot_events
           where org_id = ${unseenOrg(orgId)} and lot_id = reached.id and kind in ('transform_in', 'split') offset 0
         ) event, jsonb_array_elements_text(linked_lot_ids) made)
-      select id from reached`.execute(this.tx);
+      select id from reached limit ${most ?? null}`.execute(this.tx);
     return rows.map(({ id }) => id);
   }
 

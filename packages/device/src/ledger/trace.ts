@@ -110,8 +110,9 @@ const STEP_AHEAD = sql`
 export const selectLotsAhead = (first: RawBuilder<unknown>): RawBuilder<{ id: string }> =>
   sql`with recursive reached (id) as (${first} union ${STEP_AHEAD}) select id from reached`;
 
-export async function lotsAhead(db: LocalDb, lotIds: string[]): Promise<string[]> {
-  const { rows } = await selectLotsAhead(sql`select value from json_each(${lotIds})`).execute(db);
+export async function lotsAhead(db: LocalDb, lotIds: string[], most = -1): Promise<string[]> {
+  const ahead = selectLotsAhead(sql`select value from json_each(${lotIds})`);
+  const { rows } = await sql<{ id: string }>`${ahead} limit ${most}`.execute(db);
   return rows.map(({ id }) => id);
 }
 

@@ -69,8 +69,8 @@ export class LocalBatch implements Storage {
     );
   }
 
-  loadLotsAhead(_: string, lotIds: string[]): Promise<string[]> {
-    return lotsAhead(this.#db, lotIds);
+  loadLotsAhead(_: string, lotIds: string[], most?: number): Promise<string[]> {
+    return lotsAhead(this.#db, lotIds, most);
   }
 
   nextLotSerial(): string {

@@ -8,15 +8,14 @@ import { needLive } from '../base/references.ts';
 import { readHarvests } from '../claims/settle-purchases.ts';
 import { knownAt } from '../claims/window.ts';
 import { defineCommand, type Context, type View } from '../engine/command.ts';
-import { booksOf } from '../engine/follower.ts';
 import { input } from '../engine/input.ts';
 import { present } from '../engine/present.ts';
 import { refuse } from '../engine/refusals.ts';
 import { plots } from '../farms/plots/records.ts';
 import { producers } from '../farms/producers/records.ts';
-import { walkDownstream } from '../ledger/downstream.ts';
+import { walkStretch } from '../ledger/downstream.ts';
 import { post } from '../ledger/ledger.ts';
-import { lots, purchases, recalls, type Purchase } from '../ledger/records.ts';
+import { lots, purchases, recalls, reworks, type Purchase } from '../ledger/records.ts';
 import { addToOwed, costOf, exactly, markPaid, postEntry, signatureOf } from '../money/account.ts';
 import { isReversed, readAccount, reverseEntry } from '../money/entries.ts';
 import { payments, type Payment } from '../money/records.ts';
@@ -31,6 +30,7 @@ import { msg } from '../values/text.ts';
 import { needFreeReceipt, plotMisfit } from './purchase.ts';
 import { purchaseCorrections } from './records.ts';
 import { reweigh, spreadOf } from './reweigh.ts';
+import { tellBuyers } from './tell-buyers.ts';
 
 /** What was known of one producer at the purchase, and what a manager accepted of their harvest, says nothing of another. */
 const factsOfNewSeller = (context: Context, was: Purchase, producerId: string): Partial<Purchase> => ({
@@ -111,19 +111,6 @@ function moveGoods(context: Context, { lot_id, facility_id }: Purchase): void {
   post(context, lot_id, event, { facility_id });
 }
 
-export function tellBuyers(context: Context, lotId: string): void {
-  for (const lot of walkDownstream(context, [lotId])) {
-    if (lot.made_by === 'receipt' && lot.org_id !== context.orgId) {
-      booksOf(context, lot).insert(exceptions, {
-        kind: 'origin_corrected',
-        change_id: context.changeId,
-        lot_id: lot.id,
-        details: {},
-      });
-    }
-  }
-}
-
 /** One that has not been voided. */
 export function needPurchase(context: Context, id: string): Purchase {
   const purchase = context.need(purchases, id, 'purchase_id');
@@ -133,7 +120,8 @@ export function needPurchase(context: Context, id: string): Purchase {
 /** All that correcting or voiding a purchase reads. An import does so to hundreds at once. */
 export function readSpread(view: View, purchaseId: string): void {
   const { lot_id, producer_id } = view.get(purchases, purchaseId) ?? {};
-  walkDownstream(view, lot_id ? [lot_id] : []);
+  walkStretch(view, lot_id ? [lot_id] : []);
+  view.where(reworks, 'state', 'open');
   view.where(purchases, 'lot_id', lot_id);
   view.where(exceptions, 'producer_id', producer_id);
   readAccount(view, producer_id);

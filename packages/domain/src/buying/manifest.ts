@@ -11,6 +11,7 @@ import {
   resolveExceptions,
   ruleOnClaim,
 } from './rulings.ts';
+import { followOrigins } from './tell-buyers.ts';
 import { voidPurchase } from './void.ts';
 
 export const buyingManifest = defineManifest({
@@ -26,5 +27,5 @@ export const buyingManifest = defineManifest({
     reopenException,
     closeDay,
   ],
-  followers: [followNamedPlots],
+  followers: [followNamedPlots, followOrigins],
 });

@@ -1,22 +1,29 @@
 import { commodities } from '../base/organizations/records.ts';
-import type { Context } from '../engine/command.ts';
+import type { Context, View } from '../engine/command.ts';
 import { booksOf } from '../engine/follower.ts';
 import { standingWriteOffs } from '../ledger/corrections.ts';
-import { walkDownstream } from '../ledger/downstream.ts';
+import { lotsNextTo } from '../ledger/downstream.ts';
 import { isInStock, post } from '../ledger/ledger.ts';
 import { lotEvents, lots, type Lot } from '../ledger/records.ts';
 import { massOf, quantityOf, sum } from '../values/quantity.ts';
 
 /** The lots that hold nothing but one lot's goods, itself included, and the first blends in which those met others. */
-export function spreadOf(context: Context, lotId: string): { unblended: Map<string, Lot>; blends: Lot[] } {
-  const [unblended, blends] = [new Map([[lotId, context.need(lots, lotId)]]), [] as Lot[]];
+export function spreadOf(view: View, lotId: string): { unblended: Map<string, Lot>; blends: Lot[] } {
+  const [unblended, blends] = [new Map<string, Lot>(), new Map<string, Lot>()];
   const isOfIt = ({ lot_id }: Lot['sources'][number]): boolean => unblended.has(lot_id);
-  for (const later of walkDownstream(context, [lotId])) {
-    if (!later.sources.some(isOfIt)) continue;
-    if (later.sources.every(isOfIt)) unblended.set(later.id, later);
-    else blends.push(later);
+  const reached: [string, View][] = [[lotId, view]];
+  // Parts that were split may meet again, so a lot is looked at once more for each source that reaches it.
+  for (const [id, holder] of reached) {
+    const lot = holder.get(lots, id);
+    if (!lot || unblended.has(id)) continue;
+    if (id !== lotId && !lot.sources.some(isOfIt)) continue;
+    if (id === lotId || lot.sources.every(isOfIt)) {
+      unblended.set(id, lot);
+      blends.delete(id);
+      reached.push(...lotsNextTo(holder, id));
+    } else blends.set(id, lot);
   }
-  return { unblended, blends };
+  return { unblended, blends: [...blends.values()] };
 }
 
 /**

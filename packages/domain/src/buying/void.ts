@@ -12,9 +12,10 @@ import { addToOwed, costOf, markPaid } from '../money/account.ts';
 import { reverseEntry } from '../money/entries.ts';
 import { quantityOf, sum } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
-import { bookedWith, needPurchase, noteCorrection, readSpread, tellBuyers } from './corrections.ts';
+import { bookedWith, needPurchase, noteCorrection, readSpread } from './corrections.ts';
 import { purchaseCorrections } from './records.ts';
 import { spreadOf } from './reweigh.ts';
+import { tellBuyers } from './tell-buyers.ts';
 
 /** Takes out of one's own lot whatever it holds, with the parts split off it, beyond the mass that truly went into it. */
 function cutTo(context: Context, lot: Lot, mass_g: number): void {

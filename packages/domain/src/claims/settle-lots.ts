@@ -1,7 +1,7 @@
 import { exceptions } from '../base/exceptions/records.ts';
 import { commodities } from '../base/organizations/records.ts';
 import type { Books, Context, View } from '../engine/command.ts';
-import { booksOf, storeVerdict } from '../engine/follower.ts';
+import { booksOf, storeVerdict, type Follower } from '../engine/follower.ts';
 import { claimedBy, claimKey, NO_CLAIM, type Claimed } from '../ledger/claimed.ts';
 import { walkDownstream } from '../ledger/downstream.ts';
 import { blend, partOf, relevantIn, type Blend } from '../ledger/ingredient.ts';
@@ -15,6 +15,7 @@ import {
   type Recall,
   type Shipment,
 } from '../ledger/records.ts';
+import { lotsOfStep, lotsToRework } from '../ledger/reworks.ts';
 import { introduceStandards } from '../standards/standards.ts';
 import { isSameValue } from '../values/equality.ts';
 import { noteClaimChange } from './claim-changes.ts';
@@ -171,12 +172,14 @@ export const settleBoughtLot = (context: Context, purchase: Purchase): Lot =>
 /**
  * Works out these lots again and, from those that change, everything downstream, in every organization.
  * `reweighed` are lots whose own verdict may stay while their part in later blends has changed.
+ * With `mayWait`, a long way downstream is left to a rework, unless a recall must go along it.
  */
 export function settleLots(
   context: Context,
   books: Books,
   suspectIds: Iterable<string>,
   reweighed: readonly string[] = [],
+  mayWait = false,
 ): void {
   const settlement = new Settlement(context, books, new Map());
   const starts = new Set(reweighed);
@@ -186,5 +189,21 @@ export function settleLots(
     if (settlement.isSettled(lot)) settlement.settle(lot);
     else starts.add(id);
   }
-  if (starts.size > 0) for (const lot of walkDownstream(books, [...starts])) settlement.settle(lot);
+  if (starts.size === 0) return;
+  const first = [...starts].flatMap((id) => books.get(lots, id) ?? []);
+  const isUrgent = !mayWait || first.some((lot) => settlement.judge(lot)?.news.length);
+  const reached = isUrgent ? walkDownstream(books, [...starts]) : lotsToRework(books, 'blend', [...starts]);
+  // A purchase's own lot never waits, so that the two always agree.
+  const bought = first.filter(({ made_by }) => made_by === 'purchase');
+  for (const lot of reached.length > 0 ? reached : bought) settlement.settle(lot);
 }
+
+/** Takes the steps of a rework that `settleLots` has opened. */
+export const followBlends: Follower = {
+  follow(written, context) {
+    const due = lotsOfStep(written, context, 'blend');
+    if (due.length === 0) return;
+    const settlement = new Settlement(context, context, new Map());
+    for (const lot of due) settlement.settle(lot);
+  },
+};

@@ -95,8 +95,8 @@ export class WorkspaceView implements View {
     return this.workspace.storage.mayLack(record);
   }
 
-  lotsAhead(lotId: string): readonly string[] {
-    return this.workspace.lotsAhead(this.orgId, lotId);
+  lotsAhead(lotId: string, most?: number): readonly string[] {
+    return this.workspace.lotsAhead(this.orgId, lotId, most);
   }
 
   abroad(orgId: string | null | undefined): View | undefined {

@@ -32,8 +32,8 @@ export interface View {
   all<R extends RecordType>(record: R): Row<R>[];
   /** Whether a table is too large to read whole within one change. */
   isLarge(record: RecordType): boolean;
-  /** A hint for reading ahead: roughly, the stored lots that contain this one. Nothing may be decided by it. */
-  lotsAhead(lotId: string): readonly string[];
+  /** A hint for reading ahead: roughly, the stored lots that contain this one, or the nearest. Nothing may be decided by it. */
+  lotsAhead(lotId: string, most?: number): readonly string[];
   /** Whether rows of the record may exist that cannot be read here, as on a device that holds only its part. */
   mayLack(record: RecordType): boolean;
   /** Another organization's records. A device holds none, so there the command does only its own half. */

@@ -1,6 +1,6 @@
 import type { Follower } from './follower.ts';
 import type { AnyRow, RecordType } from './record-type.ts';
-import { addTo, TableCache } from './table-cache.ts';
+import { TableCache } from './table-cache.ts';
 
 /** What a workspace needs from the database under it. */
 export interface Storage {
@@ -13,8 +13,8 @@ export interface Storage {
   mayLack(record: RecordType): boolean;
   /** Whether the organization has more than `count` rows of the record. */
   hasMoreThan(orgId: string, record: RecordType, count: number): Promise<boolean>;
-  /** The organization's lots that were made from any of these, however many steps later. */
-  loadLotsAhead(orgId: string, lotIds: string[]): Promise<string[]>;
+  /** The organization's lots that were made from any of these, however many steps later, or the `most` nearest. */
+  loadLotsAhead(orgId: string, lotIds: string[], most?: number): Promise<string[]>;
   /** The prefix and running number of a lot code that no other device can make. */
   nextLotSerial(): string;
 }
@@ -37,7 +37,7 @@ export class Workspace {
   readonly followers: readonly Follower[];
   readonly #caches = new Map<string, Map<RecordType, TableCache>>();
   readonly #lotsAhead = new Map<string, readonly string[]>();
-  readonly #missesAhead = new Map<string, Set<string>>();
+  readonly #missesAhead = new Map<string, { orgId: string; most?: number; lotIds: Set<string> }>();
 
   constructor(storage: Storage, followers: readonly Follower[]) {
     this.followers = followers;
@@ -52,10 +52,13 @@ export class Workspace {
     return cache;
   }
 
-  lotsAhead(orgId: string, lotId: string): readonly string[] {
-    const known = this.#lotsAhead.get(lotId);
-    if (!known) addTo(this.#missesAhead, orgId, lotId);
-    return known ?? [];
+  lotsAhead(orgId: string, lotId: string, most?: number): readonly string[] {
+    const known = this.#lotsAhead.get(`${lotId} ${most}`);
+    if (known) return known;
+    const asked = this.#missesAhead.get(`${orgId} ${most}`) ?? { orgId, most, lotIds: new Set() };
+    this.#missesAhead.set(`${orgId} ${most}`, asked);
+    asked.lotIds.add(lotId);
+    return [];
   }
 
   /** Every organization that has been read or asked for. */
@@ -83,9 +86,9 @@ export class Workspace {
           cache.size = (await this.storage.hasMoreThan(orgId, record, MOST_ROWS_AT_ONCE)) ? 'large' : 'small';
       }
     }
-    for (const [orgId, lotIds] of this.#missesAhead) {
-      const ahead = await this.storage.loadLotsAhead(orgId, [...lotIds]);
-      for (const id of lotIds) this.#lotsAhead.set(id, ahead);
+    for (const { orgId, most, lotIds } of this.#missesAhead.values()) {
+      const ahead = await this.storage.loadLotsAhead(orgId, [...lotIds], most && most + lotIds.size);
+      for (const id of lotIds) this.#lotsAhead.set(`${id} ${most}`, ahead);
     }
     this.#missesAhead.clear();
   }

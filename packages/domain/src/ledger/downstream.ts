@@ -1,19 +1,85 @@
 import type { View } from '../engine/command.ts';
+import { MOST_ROWS_AT_ONCE } from '../engine/workspace.ts';
+import { compareKeys } from '../values/order.ts';
 import { lotEvents, lots, shipments, type Lot } from './records.ts';
 import { upstreamOrder, type TraceNode } from './trace.ts';
 
 const START = 'start';
+/** A walk that may stop early reads this many lots ahead at a time. */
+const LOTS_READ_AHEAD = 120;
 
-/** Without this, each blend of a silo that is topped up all season would cost another round of loading. */
-function readAhead(view: View, lotId: string, done: Set<unknown>): void {
-  // Lots that were asked about together share one list.
-  const ahead = view.lotsAhead(lotId);
-  if (done.has(ahead)) return;
-  done.add(ahead);
-  for (const id of ahead) {
-    view.get(lots, id);
-    view.where(lotEvents, 'lot_id', id);
+/** The lots that some of a lot went straight into, each with the books of its holder. */
+export function lotsNextTo(holder: View, id: string): Map<string, View> {
+  const events = holder.where(lotEvents, 'lot_id', id);
+  const made = events.flatMap(({ kind, linked_lot_ids }) =>
+    kind === 'transform_in' || kind === 'split' ? linked_lot_ids : [],
+  );
+  const next = new Map(made.map((child) => [child, holder]));
+  for (const sent of events.some(({ to_org_id }) => to_org_id) ? holder.where(shipments, 'lot_id', id) : []) {
+    if (sent.state !== 'sent' && sent.state !== 'received') continue;
+    const buyer = holder.abroad(sent.partner_org_id);
+    const received = buyer?.get(shipments, sent.id)?.received_lot_id;
+    if (buyer && received) next.set(received, buyer);
   }
+  return next;
+}
+
+export interface Stretch {
+  /** Each after those that went into it. */
+  lots: Lot[];
+  /** The walker's own lots at which the walk stopped, and from which it must go on. */
+  rest: string[];
+  /** Whether its lots, with their sources, are more rows than one change should read. */
+  isLong: boolean;
+}
+
+function walk(view: View, lotIds: readonly string[], mostRows: number): Stretch {
+  const found = new Map<string, Lot>();
+  const next = new Map<string, TraceNode<string>>();
+  const [begun, rest, readIds, readLists] = [[] as string[], new Set<string>(), new Set<string>(), new Set()];
+  let rows = 0;
+
+  /** Without this, each blend of a silo that is topped up all season would cost another round of loading. */
+  function readAhead(holder: View, lotId: string, most?: number): void {
+    if (readIds.has(lotId)) return;
+    // Lots that were asked about together share one list.
+    const ahead = holder.lotsAhead(lotId, most);
+    if (readLists.has(ahead)) return;
+    readLists.add(ahead);
+    for (const id of ahead) {
+      readIds.add(id);
+      holder.get(lots, id);
+      holder.where(lotEvents, 'lot_id', id);
+    }
+  }
+
+  for (const first of lotIds) {
+    const holders = new Map([[first, view]]);
+    for (const [id, holder] of holders) {
+      if (next.has(id)) continue;
+      // The ids of another organization's lots must not be kept, so its part is walked to the end.
+      const mayStop = mostRows < Infinity && holder.orgId === view.orgId;
+      if (mayStop && rows > mostRows) {
+        rest.add(id);
+        continue;
+      }
+      if (id === first) begun.push(id);
+      if (mayStop) readAhead(holder, id, LOTS_READ_AHEAD);
+      else if (id === first) readAhead(holder, id);
+      const lot = holder.get(lots, id);
+      if (lot) found.set(id, lot);
+      rows += lot?.sources.length ?? 0;
+      const children = lotsNextTo(holder, id);
+      for (const [child, itsHolder] of children) {
+        if (itsHolder !== holder) readAhead(itsHolder, child);
+        holders.set(child, itsHolder);
+      }
+      next.set(id, { parents: [...children.keys()], weights: [] });
+    }
+  }
+  next.set(START, { parents: begun, weights: [] });
+  const inOrder = upstreamOrder(next, START).flatMap((id) => found.get(id) ?? []);
+  return { lots: inOrder, rest: [...rest], isLong: rows > mostRows };
 }
 
 /**
@@ -21,35 +87,15 @@ function readAhead(view: View, lotId: string, done: Set<unknown>): void {
  * it is. A device gets as far as its own gate. Gives the lots that the walk began at and all that contain any
  * of them, each after those that went into it.
  */
-export function walkDownstream(view: View, lotIds: readonly string[]): Lot[] {
-  const holders = new Map(lotIds.map((id) => [id, view]));
-  const found = new Map<string, Lot>();
-  const next = new Map<string, TraceNode<string>>([[START, { parents: [...holders.keys()], weights: [] }]]);
+export const walkDownstream = (view: View, lotIds: readonly string[]): Lot[] =>
+  walk(view, lotIds, Infinity).lots;
 
-  const readLists = new Set();
-  for (const id of lotIds) readAhead(view, id, readLists);
-  for (const [id, holder] of holders) {
-    const lot = holder.get(lots, id);
-    if (lot) found.set(id, lot);
-    const events = holder.where(lotEvents, 'lot_id', id);
-    const children = events.flatMap(({ kind, linked_lot_ids }) =>
-      kind === 'transform_in' || kind === 'split' ? linked_lot_ids : [],
-    );
-    for (const child of children) holders.set(child, holder);
-
-    for (const sent of events.some(({ to_org_id }) => to_org_id)
-      ? holder.where(shipments, 'lot_id', id)
-      : []) {
-      if (sent.state !== 'sent' && sent.state !== 'received') continue;
-      const buyer = holder.abroad(sent.partner_org_id);
-      const theirs = buyer?.get(shipments, sent.id);
-
-      if (!buyer || !theirs?.received_lot_id) continue;
-      readAhead(buyer, theirs.received_lot_id, readLists);
-      children.push(theirs.received_lot_id);
-      holders.set(theirs.received_lot_id, buyer);
-    }
-    next.set(id, { parents: children, weights: [] });
-  }
-  return upstreamOrder(next, START).flatMap((id) => found.get(id) ?? []);
+/**
+ * Like `walkDownstream`, but only as far as one change should go. It begins at the oldest lot, so that many walks down
+ * one silo catch up with each other and become one.
+ */
+export function walkStretch(view: View, lotIds: readonly string[]): Stretch {
+  const madeAt = new Map(lotIds.map((id) => [id, view.get(lots, id)?.made_at ?? '']));
+  const oldestFirst = [...madeAt].sort(([, a], [, b]) => compareKeys(a, b)).map(([id]) => id);
+  return walk(view, oldestFirst, MOST_ROWS_AT_ONCE);
 }

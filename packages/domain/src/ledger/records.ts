@@ -108,7 +108,16 @@ export const lots = defineRecord({
   isEvidence: true,
   readers: LOT_ROLES,
   module: 'traceability',
-  indexes: ['code', 'supplier_id', 'producer_id', 'facility_id', 'to_facility', 'commodity_id', 'batch', 'handover_id'],
+  indexes: [
+    'code',
+    'supplier_id',
+    'producer_id',
+    'facility_id',
+    'to_facility',
+    'commodity_id',
+    'batch',
+    'handover_id',
+  ],
   searchable: ['code'],
   listedBy: 'made_at',
 });
@@ -398,6 +407,9 @@ const REWORK_CAUSES = [
   'upgrade',
   'supplier',
   'scope',
+  // These two follow goods downstream: for the claims of the lots that contain them, and to tell their buyers.
+  'blend',
+  'origin',
 ] as const;
 
 /**
@@ -415,6 +427,8 @@ export const reworks = defineRecord({
     /** How far it has got: the table that it is going through by id, and the last row done. */
     stage: open(withDefault(column.oneOf(['producers', 'lots']), 'producers')),
     last_id: open(optional(column.id)),
+    /** For one that follows goods downstream, the lots that it has got to. */
+    lot_ids: open(ids),
   },
   readers: LOT_ROLES,
   indexes: ['state'],

@@ -1,17 +1,19 @@
 import { z } from 'zod';
 import { partners } from '../base/organizations/records.ts';
-import { defineCommand, type Books, type View } from '../engine/command.ts';
+import { defineCommand, type Books, type Context, type View } from '../engine/command.ts';
+import type { Written } from '../engine/follower.ts';
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { producers } from '../farms/producers/records.ts';
-import { lots, purchases, reworks, type Rework } from './records.ts';
+import { walkStretch } from './downstream.ts';
+import { lots, purchases, reworks, type Lot, type Rework } from './records.ts';
 
 export type ReworkScope = Pick<Rework, 'cause'> &
-  Partial<Pick<Rework, 'commodity_id' | 'from_day' | 'stage'>>;
+  Partial<Pick<Rework, 'commodity_id' | 'from_day' | 'stage' | 'lot_ids'>>;
 
-/** While one of these is open, no claim of the organization may be stated. A price changes none. */
+/** While one of these is open, no claim of the organization may be stated. A price changes none, and nor does telling buyers. */
 export const unsettlesClaims = ({ state, cause }: Pick<Rework, 'state' | 'cause'>): boolean =>
-  state === 'open' && cause !== 'price';
+  state === 'open' && cause !== 'price' && cause !== 'origin';
 
 /** Has a change wait until the claims that it would pass on are true. */
 export function awaitSettledClaims(view: View): void {
@@ -47,6 +49,35 @@ export function producersToRework(books: Books, scope: ReworkScope): string[] {
   return [];
 }
 
+type Downstream = Extract<Rework['cause'], 'blend' | 'origin'>;
+
+export const goesDownstream = (cause: Rework['cause']): cause is Downstream =>
+  cause === 'blend' || cause === 'origin';
+
+/**
+ * These lots and all that contain any of them. If they are too many, as under a silo that is never emptied, there are
+ * none, and a rework takes them up.
+ */
+export function lotsToRework(books: Books, cause: Downstream, lotIds: readonly string[]): Lot[] {
+  const stretch = walkStretch(books, lotIds);
+  if (!stretch.isLong) return stretch.lots;
+  const opened = books.where(reworks, 'state', 'open').find((rework) => rework.cause === cause);
+  if (opened) books.update(reworks, opened.id, { lot_ids: [...new Set([...opened.lot_ids, ...lotIds])] });
+  else openRework(books, { cause, lot_ids: [...lotIds] });
+  return [];
+}
+
+/** In a step of such a rework: the next of its lots. The rework moves on past them. */
+export function lotsOfStep(written: Written, context: Context, cause: Downstream): Lot[] {
+  return written.revisited(reworks).flatMap((id) => {
+    const rework = context.need(reworks, id);
+    if (rework.cause !== cause) return [];
+    const stretch = walkStretch(context, rework.lot_ids);
+    context.update(reworks, id, { lot_ids: stretch.rest });
+    return stretch.lots;
+  });
+}
+
 /** Sent by the server alone. */
 export const stepRework = defineCommand({
   type: 'rework.step',
@@ -55,9 +86,10 @@ export const stepRework = defineCommand({
   roles: ['admin'],
   reads: ({ id }, view) => void view.get(reworks, id),
   decide({ id, base_version, ids }, context) {
-    const { version, stage, cause } = context.need(reworks, id, 'id');
+    const { version, stage, cause, lot_ids } = context.need(reworks, id, 'id');
     // Another server has taken this step.
     if (version !== base_version) return;
+    if (lot_ids.length > 0) return context.revisit(reworks, id);
     for (const each of ids) context.revisit(stage === 'lots' ? lots : producers, each);
     if (ids.length > 0) return void context.update(reworks, id, { last_id: ids.at(-1) });
     // A changed purchase takes its lots along. Only new rules can change a lot whose purchases stay as they are.

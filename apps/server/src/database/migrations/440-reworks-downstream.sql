@@ -1,0 +1,1 @@
+alter table reworks add column lot_ids jsonb not null default '[]';
