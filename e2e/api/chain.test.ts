@@ -241,7 +241,7 @@ test("a buyer's page names only what may be claimed, and follows a correction of
       100,
     ),
   );
-  expect(await page(bar)).toMatch(/Fair.*75%.*By mass balance/);
+  expect(await page(bar)).toMatch(/Fair.*75%.*Mass balance/);
   expect(await page(bar)).not.toContain('Shade');
   expect(await maker.api.list('standards')).toMatchObject([{ applied: false }, { applied: false }]);
 

@@ -256,7 +256,7 @@ describe('with forest data', () => {
       'supplierDeclared',
     );
     expect(await (await fetch(`${server.url}/t/${bought}`)).text()).toMatch(
-      /Ivoire \(supplier-declared\).*75%.*Unknown origin.*For 75% of the lot/s,
+      /For 75% of its.*Ivoire<small> \(supplier-declared\).*75%.*Unknown origin/s,
     );
 
     await importer.api.apply('lot.declare_plots', {

@@ -227,7 +227,7 @@ test('the public page is light, escapes text, names nobody, and hides the share 
   await coop.api.apply('lot.receive', { lot_id, facility_id: coop.warehouseX });
   await coop.api.apply('lot.dispatch', { lot_id });
   const html = await page();
-  expect(html).toMatch(/&lt;b>Nawa.*Certified input.*100%.*Collection point.*Warehouse/s);
+  expect(html).toMatch(/Certified input.*100% of.*&lt;b>Nawa.*Collection point.*Warehouse/s);
   expect(html).not.toMatch(/Aya|Touadji|Warehouse X|1800\b|<script/);
   expect(html.length).toBeLessThan(30_000);
   expect((await fetch(`${server.url}/t/${newId()}`)).status).toBe(404);

@@ -64,7 +64,9 @@ test('two cooperatives that name one scheme make one claim in a blend', async ()
   }
   const blend = await buyer.blend(received, 100);
   expect(Object.values((await buyer.lot(blend)).claims)).toEqual([1]);
-  expect(await (await fetch(`${server.url}/t/${blend}`)).text()).toMatch(/Rainforest Alliance<\/b><b>100%/);
+  expect(await (await fetch(`${server.url}/t/${blend}`)).text()).toMatch(
+    /Rainforest Alliance cover 100%|100% of its \w+ is certified under Rainforest Alliance/,
+  );
 });
 
 test('a suspension ends only its own claim where the standard says so, and else blocks purchases', async () => {

@@ -245,9 +245,7 @@ test('a silo that once held unclaimed goods never has a share of 1', async () =>
   const { certified_share, claims } = await coop.lot(silo);
   for (const share of [certified_share, claims[standard.id]])
     expect([share > 0.999, share < 1]).toEqual([true, true]);
-  expect(await (await fetch(`${server.url}/t/${silo}`)).text()).not.toMatch(
-    /Fair Canopy|class="figure">100%/,
-  );
+  expect(await (await fetch(`${server.url}/t/${silo}`)).text()).not.toMatch(/Fair Canopy|100% of/);
 });
 
 test('a grade matches its floor and its reference price alike, also when the list comes later', async () => {

@@ -62,6 +62,10 @@ export const MONEY_ACTIONS: Actions = {
       ...user.maybe(30, { project_id: await user.idOf('projects'), project_percent: 25 }),
     }),
   ],
+  'premium.set_public': [
+    1,
+    async ({ idOf, chance }) => ({ id: await idOf('premiums'), is_public: chance(70) }),
+  ],
   'premium.reverse': [2, async ({ idOf, reason }) => ({ premium_id: await idOf('premiums'), reason })],
   'payment_run.open': [
     4,

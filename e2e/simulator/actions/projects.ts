@@ -90,6 +90,10 @@ export const PROJECT_ACTIONS: Actions = {
       actual: below(9),
     }),
   ],
+  'project.set_public': [
+    1,
+    async ({ idOf, chance }) => ({ id: await idOf('projects'), is_public: chance(70) }),
+  ],
   'project.enrol': [
     2,
     async ({ idOf }) => ({ project_id: await idOf('projects'), producer_ids: [await idOf('producers')] }),

@@ -14,6 +14,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { enterOrg, unseenOrg, type OrgTransaction } from '../database/database.ts';
 import type { FirstLot } from '../ledger/disclosure.ts';
 import { chainOf, type Upstream, type UpstreamNode } from '../ledger/trace.ts';
+import { asTravelled } from '../ledger/travelled.ts';
 
 type Part = Vouching & { share: number };
 
@@ -39,7 +40,7 @@ const readPapers = async (tx: OrgTransaction, orgId: string): Promise<Papers> =>
     .execute(),
 });
 
-const localDay = (orgId: string, instant: string): RawBuilder<string> =>
+export const localDay = (orgId: string, instant: string): RawBuilder<string> =>
   sql`(${sql.ref(instant)} at time zone (select time_zone from organizations where org_id = ${orgId}))::date`;
 
 async function readHarvests(
@@ -76,20 +77,23 @@ async function readDaysAtSites(
   return new Map(rows.map(({ site, days }) => [site, days]));
 }
 
-/**
- * Who vouches for each step behind a lot, as things stood when the goods were there. It names certification bodies,
- * and no site or organization. Without `firstLots`, the farms are left out.
- */
-export async function readVerification(
+export interface VouchedSite {
+  id: string;
+  kind: FacilityKind | undefined;
+  vouching: Vouching | undefined;
+}
+
+/** Who vouches for the farms and for each site behind a lot, as things stood when the goods were there. */
+export async function readVouchings(
   tx: OrgTransaction,
   holderId: string,
   upstream: Upstream,
   firstLots?: FirstLot[],
-): Promise<VerifiedStep[]> {
+): Promise<{ farms: VerifiedStep['verified']; sites: VouchedSite[] }> {
   const farms: Part[] = (firstLots ?? []).flatMap(({ declared, shares }) =>
     declared?.supplier_certified ? { level: 'self_declared', by: [], share: shares.region } : [],
   );
-  const sites: { kind: FacilityKind | undefined; vouching: Vouching | undefined }[] = [];
+  const sites: VouchedSite[] = [];
   for (const [orgId, nodes] of Map.groupBy(upstream.graph.values(), (node) => node.orgId)) {
     await enterOrg(tx, orgId);
     const papers = await readPapers(tx, orgId);
@@ -108,20 +112,30 @@ export async function readVerification(
         certificates: papers.certificates.filter(({ facility_id }) => facility_id === id),
         assessments: papers.assessments.filter(({ site_id }) => (site_id ?? id) === id),
       };
-      sites.push({ kind, vouching: vouchingForSite(file, days?.get(id) ?? []) });
+      sites.push({ id, kind, vouching: vouchingForSite(file, days?.get(id) ?? []) });
     }
   }
   await enterOrg(tx, holderId);
+  return { farms: addUpVouchings(farms), sites };
+}
+
+export const verifiedAt = (sites: readonly VouchedSite[]): VerifiedStep['verified'] =>
+  addUpVouchings(sites.flatMap(({ vouching }) => (vouching ? { ...vouching, share: 1 / sites.length } : [])));
+
+/** By kind of step. It names certification bodies, and no site or organization. Without `firstLots`, the farms are left out. */
+export async function readVerification(
+  tx: OrgTransaction,
+  holderId: string,
+  upstream: Upstream,
+  firstLots?: FirstLot[],
+): Promise<VerifiedStep[]> {
+  const travelled = asTravelled(upstream);
+  const { farms, sites } = await readVouchings(tx, holderId, travelled, firstLots);
   return [
-    ...(firstLots ? [{ step: 'farm' as const, verified: addUpVouchings(farms) }] : []),
-    ...chainOf(upstream).map((step) => {
-      const passed = sites.filter(({ kind }) => kind === step);
-      return {
-        step,
-        verified: addUpVouchings(
-          passed.flatMap(({ vouching }) => (vouching ? { ...vouching, share: 1 / passed.length } : [])),
-        ),
-      };
-    }),
+    ...(firstLots ? [{ step: 'farm' as const, verified: farms }] : []),
+    ...chainOf(travelled).map((step) => ({
+      step,
+      verified: verifiedAt(sites.filter(({ kind }) => kind === step)),
+    })),
   ];
 }

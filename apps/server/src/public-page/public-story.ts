@@ -1,22 +1,37 @@
 import { judgeClaims, type Claim } from '@trace/domain/claims/custody';
+import { relevantIn, type Relevant } from '@trace/domain/ledger/ingredient';
 import { byRegion, type Origin } from '@trace/domain/ledger/origins';
-import type { VerifiedStep } from '@trace/domain/standings/verification';
 import { orgOfPhoto } from '@trace/domain/values/photo-key';
 import { sum } from '@trace/domain/values/quantity';
 import { sql } from 'kysely';
-import { readVerification } from '../audits/verification.ts';
+import { readVouchings } from '../audits/verification.ts';
 import { areClaimsSettled } from '../claims/settled.ts';
 import { enterOrg, readOrg, type Database } from '../database/database.ts';
 import { firstLotsOf } from '../ledger/disclosure.ts';
 import { originsOf } from '../ledger/origins.ts';
 import { readRegionMarks } from '../ledger/region-marks.ts';
 import { readUpstream } from '../ledger/trace.ts';
+import { asTravelled } from '../ledger/travelled.ts';
+import { readImpact, type Impact } from './impact.ts';
+import { journeyOf, type Journey } from './journey.ts';
+import { readStays } from './stays.ts';
 
 /** All that the public may know of a lot. The page is given nothing else, so it can show nothing else. */
 export interface PublicStory {
   code: string;
   name: string;
-  product?: { brand: string; gtin: string | null; picture: string | null };
+  /** Without a product page, nothing says whose lot it is. */
+  product?: {
+    brand: string;
+    colour: string | null;
+    logo: string | null;
+    gtin: string | null;
+    picture: string | null;
+  };
+  batch: string | null;
+  bestBefore: string | null;
+  /** What its origins and claims are shares of. */
+  relevant: Relevant;
   /** The step that made the lot was undone, so its label stands for no goods. */
   isVoid: boolean;
   /** False while its claims may be out of date. It then states none. */
@@ -24,8 +39,8 @@ export interface PublicStory {
   regions: Origin[];
   /** Roughly where the regions lie, as longitude and latitude. */
   marks: [number, number][];
-  /** From the farm on. The farm is left out whenever the certified share is. */
-  steps: VerifiedStep[];
+  journey: Journey;
+  impact: Impact;
   /** Null while it would tell one producer's standing to whoever finds the label. */
   certifiedShare: number | null;
   /** The share whose claim rests on a certificate that an outside supplier showed. */
@@ -37,20 +52,17 @@ export interface PublicStory {
 
 const NOBODY = '00000000-0000-0000-0000-000000000000';
 
-/** Whether a brand has made this photo public, by putting it on a product page. */
+/** Whether a brand has made this photo public, as its logo or by putting it on a product page. */
 export async function isProductPicture(db: Database, key: string): Promise<boolean> {
   const orgId = orgOfPhoto(key);
-  const product = await readOrg(db, orgId, (tx) =>
-    tx
-      .selectFrom('products')
-      .select('id')
-      .where('org_id', '=', orgId)
-      .where('photo_key', '=', key)
-      .where('deleted_at', 'is', null)
-      .executeTakeFirst(),
+  const { rows } = await readOrg(db, orgId, (tx) =>
+    sql`select from (select org_id, photo_key, deleted_at from products union all select org_id, photo_key, deleted_at from brands) shown
+      where org_id = ${orgId} and photo_key = ${key} and deleted_at is null`.execute(tx),
   );
-  return product !== undefined;
+  return rows.length > 0;
 }
+
+const pictureAt = (key: string | null | undefined): string | null => (key ? `/t/pictures/${key}` : null);
 
 export function readPublicStory(
   db: Database,
@@ -77,7 +89,8 @@ export function readPublicStory(
         'lots.hold_ids',
         'lots.commodity_id',
       ])
-      .select(['commodities.name as commodity', 'organizations.name as brand'])
+      .select(['lots.batch', 'lots.best_before', 'lots.made_by', 'lots.ingredient', 'lots.ingredient_share'])
+      .select(['commodities.name as commodity', 'commodities.eudr_scope', 'organizations.name as holder'])
       .where('lots.org_id', '=', orgId)
       .where('lots.id', '=', lotId)
       .executeTakeFirstOrThrow();
@@ -88,6 +101,14 @@ export function readPublicStory(
       .where('commodity_id', '=', lot.commodity_id)
       .where('deleted_at', 'is', null)
       .executeTakeFirst();
+    const brand =
+      product &&
+      (await tx
+        .selectFrom('brands')
+        .selectAll()
+        .where('org_id', '=', orgId)
+        .where('deleted_at', 'is', null)
+        .executeTakeFirst());
     const recall = await tx
       .selectFrom('recalls')
       .select('at')
@@ -111,19 +132,28 @@ export function readPublicStory(
     const isSettled = await areClaimsSettled(tx, orgId);
     const showsShares = isSettled && (producers.size !== 1 || hasLeftItsBuyer);
     const claimable = judgeClaims(lot.claims, known).filter((claim) => claim.claimable > 0);
+    const travelled = asTravelled(upstream);
+    const stays = await readStays(tx, orgId, travelled);
+    const { farms, sites } = await readVouchings(tx, orgId, travelled, showsShares ? firstLots : undefined);
     const story = {
       code: lot.code,
       isVoid: lot.state === 'reversed',
       isSettled,
       name: product?.name ?? lot.commodity,
       product: product && {
-        brand: lot.brand,
+        brand: brand?.name ?? lot.holder,
+        colour: brand?.colour ?? null,
+        logo: pictureAt(brand?.photo_key),
         gtin: product.gtin,
-        picture: product.photo_key && `/t/pictures/${product.photo_key}`,
+        picture: pictureAt(product.photo_key),
       },
+      batch: lot.batch,
+      bestBefore: lot.best_before,
+      relevant: relevantIn(lot, lot),
       regions: byRegion(originsOf(firstLots)),
       marks: (await readRegionMarks(tx, orgId, firstLots)).map(({ position }) => position),
-      steps: await readVerification(tx, orgId, upstream, showsShares ? firstLots : undefined),
+      journey: journeyOf(travelled, stays, { farms: showsShares ? farms : undefined, sites }),
+      impact: await readImpact(tx, orgId, firstLots, stays),
       certifiedShare: showsShares ? lot.certified_share : null,
       supplierCertifiedShare: sum(firstLots, ({ declared, shares }) =>
         declared?.supplier_certified ? shares.region : 0,

@@ -53,6 +53,7 @@ export const brands = defineRecord({
         .string()
         .trim()
         .toUpperCase()
+        .overwrite((typed) => typed.replace(/^#?/, '#'))
         .regex(/^#[0-9A-F]{6}$/)
         .nullish(),
     ),

@@ -152,6 +152,8 @@ export const premiums = defineRecord({
     ...money,
     certified_g: open(column.grams('certified_kg')),
     producer_count: open(column.integer),
+    /** Whether consumers read of it, on the pages of goods from its harvest. */
+    is_public: open(withDefault(column.boolean, false), msg('Shown to consumers')),
     ...signed,
   },
   readers: FIELD_ROLES,

@@ -5,6 +5,7 @@ import { activityCommands, projectCommands, reportActivity } from './commands.ts
 import { expenseCommands } from './expenses.ts';
 import { farmActionCommands } from './farm-plan.ts';
 import { indicatorCommands } from './indicators.ts';
+import { setPremiumPublic, setProjectPublic } from './publicity.ts';
 import {
   activities,
   attendances,
@@ -50,6 +51,8 @@ export const projectsManifest = defineManifest({
     removeAttendance,
     setPlanLine,
     removePlanLine,
+    setProjectPublic,
+    setPremiumPublic,
   ],
   followers: [followSupplies, followActuals, followProjectShares],
 });

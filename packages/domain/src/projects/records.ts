@@ -38,6 +38,8 @@ export const projects = defineRecord({
       msg('State'),
       z.enum(PROJECT_STATES).optional(),
     ),
+    /** Whether consumers read of it, on the pages of goods that its participants grew. */
+    is_public: open(withDefault(column.boolean, false), msg('Shown to consumers')),
   },
   readers: PROJECT_ROLES,
   module: 'projects',

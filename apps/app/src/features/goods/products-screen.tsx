@@ -27,7 +27,7 @@ function ProductEditor(props: EditorProps<Product>): ReactNode {
             form={form}
             name="name"
             label={t('Product name')}
-            hint={t("Public, together with your organization's name.")}
+            hint={t('Public, together with your brand or, without one, your organization’s name.')}
           />
           <TextField
             form={form}

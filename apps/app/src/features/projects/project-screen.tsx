@@ -1,6 +1,8 @@
 import { activityCommands, projectCommands } from '@trace/domain/projects/commands';
+import { setProjectPublic } from '@trace/domain/projects/publicity';
 import { activities, resources, type Project } from '@trace/domain/projects/records';
 import { useLocalSearchParams } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,6 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { usePublicity } from '~/features/base/use-publicity';
 import { useArchive, useArchivedLink, useRestore } from '~/forms/use-archive';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -56,6 +59,13 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
   const readings = useReadings(project.id);
   const archive = useArchive(projectCommands.archive, project, project.name, () => goBack('/projects'));
   const restore = useRestore(projectCommands.restore, project, project.name);
+  const publicity = usePublicity(
+    setProjectPublic,
+    project,
+    t(
+      'Whoever scans goods that at least 5 of its participants grew, your buyers’ goods too, reads its name, its goal and roughly how many of them take part. Check that the name and the goal mention no person.',
+    ),
+  );
   const archivedParts = useArchivedLink(view === 'plan' ? resources : activities, ['project_id', project.id]);
   const print = (): Promise<unknown> =>
     tryAction(() =>
@@ -84,6 +94,7 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
           onPress: () => setEditing('project'),
         },
         { label: t('Print report'), icon: Printer, onPress: print },
+        !project.deleted_at && publicity,
         archivedParts && {
           ...archivedParts,
           label: view === 'plan' ? t('Removed lines') : t('Archived activities'),
@@ -95,10 +106,15 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
       {project.deleted_at && (
         <Notice tone="neutral">{t('Archived on {{day}}.', { day: formatDay(project.deleted_at) })}</Notice>
       )}
-      <Row gap={12}>
+      <Row gap={12} wrap>
         <Column>
           <Badge {...PROJECT_LOOKS[project.state]} />
         </Column>
+        {project.is_public && (
+          <Column>
+            <Badge tone="info" icon={Eye} label={t('Shown to consumers')} />
+          </Column>
+        )}
         <Column fill>
           <Text color="muted">{project.goal}</Text>
         </Column>

@@ -1,6 +1,7 @@
 import { periodWithKey } from '@trace/domain/base/seasons/periods';
 import { reversePremium } from '@trace/domain/money/premiums';
 import type { Premium } from '@trace/domain/money/records';
+import { setPremiumPublic } from '@trace/domain/projects/publicity';
 import { sum } from '@trace/domain/values/quantity';
 import { useLocalSearchParams } from 'expo-router';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -9,6 +10,7 @@ import { useCalendar } from '~/data/calendar';
 import { useOlderIfMadeBefore } from '~/data/older';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
+import { usePublicity } from '~/features/base/use-publicity';
 import { standardName, useStandards } from '~/features/standards/queries';
 import { ReasonDialog } from '~/forms/reason-dialog';
 import { dotted, formatDay, formatMoney, formatQuantity } from '~/i18n/format';
@@ -47,6 +49,13 @@ function PremiumPage({ premium }: { premium: Premium }): ReactNode {
       .where('id', '=', premium.project_id ?? '')
       .executeTakeFirst(),
   );
+  const publicity = usePublicity(
+    setPremiumPublic,
+    premium,
+    t(
+      'Whoever scans goods of this harvest that at least 5 of its producers grew, your buyers’ goods too, reads the amount that was shared out and roughly among how many. Nobody’s own share is shown.',
+    ),
+  );
   const certified_g = certified ? sum(certified.values(), Number) : premium.certified_g;
   return (
     <Screen
@@ -54,6 +63,7 @@ function PremiumPage({ premium }: { premium: Premium }): ReactNode {
       title={t('Premium')}
       subtitle={dotted(commodity(commodity_id)?.name, periodWithKey(seasons, season)?.name)}
       back="/payments"
+      actions={[!reversed_on && publicity]}
     >
       {!reversed_on && certified_g !== premium.certified_g && (
         <Notice tone="warn">
@@ -82,6 +92,7 @@ function PremiumPage({ premium }: { premium: Premium }): ReactNode {
             [t('Standard'), standard_id && standardName(standards, standard_id)],
             [t('Date'), formatDay(premium.date)],
             [t('Taken back'), reversed_on && formatDay(reversed_on)],
+            [t('Shown to consumers'), premium.is_public && !reversed_on ? t('Yes') : null],
           ]}
         />
         {can(reversePremium) && !reversed_on && (
