@@ -1,20 +1,40 @@
 import { defineConfig } from 'vitest/config';
 
+const ALL = [
+  'packages/*/src/**/*.test.ts',
+  'apps/server/src/**/*.test.ts',
+  'e2e/**/*.test.ts',
+  'scripts/**/*.test.ts',
+];
+
+/** These need the real services that .ci/hosted starts. */
+const HOSTED = process.env.TEST_S3_URL ? [] : ['e2e/hosted/**'];
+
+/** A file that changes a module, a global or the clock belongs here, and gets a process of its own. */
+const APART = [
+  'apps/server/src/**/*.test.ts',
+  'e2e/{guards,hosted,simulator,strain}/**/*.test.ts',
+  'e2e/api/{photos,stytch,upkeep}.test.ts',
+  'e2e/sync/{small-phone,weak-links}.test.ts',
+  'packages/device/src/auto-sync.test.ts',
+  'packages/domain/src/values/money.test.ts',
+];
+
+const common = {
+  testTimeout: 60_000,
+  hookTimeout: 90_000,
+  execArgv: ['--disable-warning=ExperimentalWarning'],
+};
+
 export default defineConfig({
   test: {
-    include: [
-      'packages/*/src/**/*.test.ts',
-      'apps/server/src/**/*.test.ts',
-      'e2e/**/*.test.ts',
-      'scripts/**/*.test.ts',
-    ],
-    // These need the real services that .ci/hosted starts.
-    exclude: process.env.TEST_S3_URL ? [] : ['e2e/hosted/**'],
     globalSetup: 'e2e/support/empty-store.ts',
     // By default one core is left free, which on two cores runs the files one at a time.
     maxWorkers: '100%',
-    testTimeout: 60_000,
-    hookTimeout: 90_000,
-    execArgv: ['--disable-warning=ExperimentalWarning'],
+    projects: [
+      { test: { ...common, name: 'apart', include: APART, exclude: HOSTED } },
+      // Loading the server's modules takes longer than many a file's tests, so the rest share what is loaded.
+      { test: { ...common, name: 'together', include: ALL, exclude: APART, isolate: false } },
+    ],
   },
 });

@@ -29,6 +29,9 @@ test('a new version is offered on Home, and starts without closing the tab', asy
   version = 2;
   await page.reload();
   await button(page, 'Update now').waitFor();
+  await page.waitForFunction(() => document.documentElement.dataset.stored);
+  // A sync may be under way at that moment.
+  await page.evaluate(() => void setInterval(() => void fetch('/health?at=1').catch(() => undefined), 10));
   await Promise.all([page.waitForEvent('load'), button(page, 'Update now').click()]);
   await expect(page.getByText(/^Last sync/)).toBeVisible();
   expect(await page.evaluate(async () => (await navigator.serviceWorker.ready).waiting)).toBeNull();

@@ -116,6 +116,21 @@ async function forgetOtherVersions(): Promise<void> {
   }
 }
 
+/** Where the app itself asks the server. `/sync` is also a screen, which is asked for in another mode. */
+const CALLS = ['/sync', '/sync/*', '/api/*', '/auth/*', '/health'];
+
+type Installing = ExtendableEvent & { addRoutes?: (rules: object[]) => Promise<void> };
+
+// In Chromium, a call that passes through this worker while it makes way for the next wakes it again, and holds the
+// update up for half a minute or more. So calls go round it.
+self.addEventListener('install', (event: Installing) => {
+  const rules = CALLS.map((urlPattern) => ({
+    condition: { urlPattern, requestMode: 'cors' },
+    source: 'network',
+  }));
+  event.waitUntil(Promise.resolve(event.addRoutes?.(rules)).catch(() => undefined));
+});
+
 // The first version takes over at once, so that it can fetch for the page. A later one waits until it is complete.
 self.addEventListener('install', (event) => self.registration.active && event.waitUntil(obtainAll()));
 self.addEventListener('activate', (event) =>
