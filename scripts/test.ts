@@ -1,4 +1,4 @@
 import { APP, run } from './tools.ts';
 
-run('vitest', ['run', '--exclude', 'e2e/strain/**']);
+run('vitest', ['run', '--project', 'apart', '--project', 'together']);
 run('jest', [], APP);

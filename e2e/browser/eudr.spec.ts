@@ -58,7 +58,7 @@ test("a supplier's plots are screened, overruled and exported", async ({ server,
   await page.getByRole('radio', { name: 'Clear' }).click();
   await field(page, 'Evidence').fill('Old cocoa was replanted.');
   await button(page, 'Save the decision').click();
-  await expect(page.getByText('Ready for the EU', { exact: true })).toBeVisible({ timeout: 20_000 });
+  await expect(page.getByText('Located and clear', { exact: true })).toBeVisible({ timeout: 20_000 });
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),

@@ -72,8 +72,8 @@ export async function goOffline(page: Page) {
   await page.context().setOffline(true);
 }
 
-export async function expectSynced(page: Page) {
-  await page.goto('/sync');
+export async function expectSynced(page: Page, origin = '') {
+  await page.goto(`${origin}/sync`);
   await button(page, 'Sync now').click();
   await expect(page.getByText('This device has nothing left to send.')).toBeVisible();
   await expect(button(page, 'Sync now')).toBeEnabled();

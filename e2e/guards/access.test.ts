@@ -135,6 +135,10 @@ test('only these routes are open to anyone', () => {
     '/api/photos/file',
     '/api/photos/shared',
     '/auth/admit',
+    '/auth/invitation',
+    ...['answers', 'documents', 'file', 'organization', 'plots', 'replies', 'withdrawals'].map(
+      (step) => `/auth/invitation/${step}`,
+    ),
     '/auth/link',
     '/auth/options',
     '/auth/session',

@@ -1,4 +1,14 @@
-const TEXTS = ['2027-01-01', '12.5', 'XOF', 'CI', 'a@example.org', '2027-01', '2027-01-01T00:00:00Z', 'UTC'];
+const TEXTS = [
+  '2027-01-01',
+  '12.5',
+  'XOF',
+  'CI',
+  'a@example.org',
+  '2027-01',
+  '2027-01-01T00:00:00Z',
+  'UTC',
+  '1801',
+];
 
 /** The least that a JSON schema allows, with `id` wherever it wants one. */
 function sampleOf(schema: any, id: string): any {

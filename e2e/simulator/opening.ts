@@ -1,6 +1,9 @@
-import { userCommands } from '@trace/domain/base/organizations/users';
 import assert from 'node:assert/strict';
+import { userCommands } from '@trace/domain/base/organizations/users';
+import { createInvitation } from '@trace/domain/suppliers/invitations';
 import { createOrganization } from '../../apps/server/src/base/create.ts';
+import { readDiligence, signDiligence } from '../../apps/server/src/eudr/diligence.ts';
+import { runAsServer } from '../../apps/server/src/sync/push.ts';
 import { STAFF_ROLES } from './actions/settings.ts';
 import { DAY_MS, type Phone } from './phone.ts';
 import type { Server } from './server.ts';
@@ -62,6 +65,7 @@ async function furnish({ perform }: World, admin: Phone) {
     'round.create',
     'round.assign',
     'statement.create',
+    'supplier.create',
     'user.create',
     'facility.create',
     'commodity.create',
@@ -124,6 +128,28 @@ async function enterHistory({ dice, network }: World, admin: Phone) {
   });
 }
 
+/** Only the server makes a link or takes a signature. Devices can then revoke the one and withdraw the other. */
+async function inviteAndSign({ services }: Server, { dice }: World, admin: Phone) {
+  const { org_id, user_id } = admin.login;
+  const expires = new Date(Date.now() + 30 * DAY_MS).toISOString().slice(0, 10);
+  await runAsServer(services, org_id, createInvitation, {
+    id: dice.id(),
+    invitee: 'buyer',
+    name: 'Buyer',
+    expires,
+    secret_hash: org_id,
+  });
+  const [{ id }] = await admin.rows('lots');
+  const { digest } = (await readDiligence(services, org_id, id)).report;
+  const caller = { orgId: org_id, actor: { user_id } };
+  await signDiligence(services, caller, id, {
+    conclusion: 'not_negligible',
+    signer_name: 'Admin',
+    signer_function: 'Manager',
+    seen: digest,
+  });
+}
+
 /** Sets up the three organizations once, through their own devices, so that a seed spends its time on trouble. */
 export async function prepareOpening(server: Server): Promise<Opening> {
   const world = createWorld(server, [], 0);
@@ -182,6 +208,7 @@ export async function prepareOpening(server: Server): Promise<Opening> {
   for (const admin of admins) await sync(admin);
   await world.perform(admins[2], 'finding.record', { severity: 'minor' });
   await sync(admins[2]);
+  await inviteAndSign(server, world, admins[0]);
   for (const phone of phones) await sync(phone);
   assert.deepEqual(
     world.network.replies.filter(({ code }) => code),

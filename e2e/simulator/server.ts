@@ -4,6 +4,7 @@ import { buildApp } from '../../apps/server/src/app.ts';
 import { storedTables } from '../../apps/server/src/backup/archive.ts';
 import { readConfig } from '../../apps/server/src/config.ts';
 import { openServices } from '../../apps/server/src/services.ts';
+import { NO_EU_SERVICE } from '../support/no-eu-service.ts';
 
 export class Crash extends Error {
   message = 'Simulated crash';
@@ -20,7 +21,10 @@ const WITNESS = `
 
 /** The real server, called without a socket. It can die before any statement, and go back to a backup. */
 export async function openServer({ url, dataDir }: { url?: string; dataDir: string }) {
-  const services = await openServices(readConfig({ DATABASE_URL: url, LOG_LEVEL: 'error' }), dataDir);
+  const services = await openServices(
+    readConfig({ ...NO_EU_SERVICE, DATABASE_URL: url, LOG_LEVEL: 'error' }),
+    dataDir,
+  );
   const { db } = services;
   const query = async (text: string) => (await sql.raw<any>(text).execute(db)).rows;
   await query(WITNESS);

@@ -1,6 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { NO_EU_SERVICE } from './no-eu-service.ts';
 
 const CLI = ['--disable-warning=ExperimentalWarning', 'apps/server/src/cli.ts'];
 
@@ -23,20 +23,10 @@ export function runOrgCreate(code: string, ...more: Parameters<typeof runCli>) {
   return runCli('org', 'create', '--name', code, '--code', code, ...fixed, ...more);
 }
 
-let noEuService: Promise<string> | undefined;
-
-/** No test or benchmark may reach the Commission. Unless it brings a stand-in, a filing ends at this 404. */
-async function startNoEuService() {
-  const server = createServer((_, reply) => reply.writeHead(404).end()).unref();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  return `http://127.0.0.1:${(server.address() as any).port}/`;
-}
-
 /** `serve` as a process of its own, on a free port. */
 export async function startCli(args: string[], env: NodeJS.ProcessEnv = {}) {
-  const nowhere = await (noEuService ??= startNoEuService());
   const child = spawn(process.execPath, [...CLI, 'serve', '--port', '0', ...args], {
-    env: { ...process.env, EUDR_TRAINING_URL: nowhere, EUDR_PRODUCTION_URL: nowhere, ...env },
+    env: { ...process.env, ...NO_EU_SERVICE, ...env },
   });
   const exited = once(child, 'exit');
   let output = '';

@@ -31,7 +31,7 @@ export async function addressOf(demo: Pick<Demo, 'as'>, route: string, chosen: R
   if (route.startsWith('/batches'))
     return `/batches/${(await api.list('lots')).find(({ batch }) => batch).id}`;
   const records = /(\w+)\/\[id\]/.exec(
-    route.replace('[org]/[id]', 'producers/[id]').replace('sites', 'facilities'),
+    route.replace('[org]/[id]', 'producers/[id]').replace('eudr', 'lots').replace('sites', 'facilities'),
   )?.[1];
   const id =
     records && (chosen[records] ?? (await firstIdOf(api, records === 'runs' ? 'payment_runs' : records)));

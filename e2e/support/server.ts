@@ -7,6 +7,7 @@ import { readConfig } from '../../apps/server/src/config.ts';
 import { TASKS } from '../../apps/server/src/operator/tasks.ts';
 import { openServices, type Services } from '../../apps/server/src/services.ts';
 import type { Mail } from '../../apps/server/src/sign-in/mailer.ts';
+import { NO_EU_SERVICE } from './no-eu-service.ts';
 import { Client, newId } from './client.ts';
 import { furnish } from './cooperative.ts';
 
@@ -39,15 +40,17 @@ export async function startServer(env: NodeJS.ProcessEnv = {}, { embedded = fals
 
   async function listen(port: number) {
     const caught = { delivery: 'email' as const, send: async (mail: Mail) => void inbox.push(mail) };
-    const services = await openServices(readConfig({ DATABASE_URL: store.url, ...env }), store.dataDir, {
-      mailer: env.SMTP_URL ? undefined : caught,
-    });
+    const services = await openServices(
+      readConfig({ DATABASE_URL: store.url, ...NO_EU_SERVICE, ...env }),
+      store.dataDir,
+      {
+        mailer: env.SMTP_URL ? undefined : caught,
+      },
+    );
     const app = await buildApp(services);
     const url = await app.listen({ host: '127.0.0.1', port });
     services.publicUrl ||= url;
-    // No test may reach the Commission. Unless it brings a stand-in, a filing ends at this server's own 404.
-    for (const system of ['EUDR_TRAINING_URL', 'EUDR_PRODUCTION_URL'] as const)
-      services.config[system] = env[system] ?? `${url}/api/no-eu-service/`;
+
     return { services, app, url };
   }
   let running = await listen(0);
@@ -120,7 +123,10 @@ export async function startServer(env: NodeJS.ProcessEnv = {}, { embedded = fals
     replaceStore: (fill: (services: Services) => Promise<unknown>) =>
       whileHalted(async () => {
         store = await createStore(undefined, embedded);
-        const services = await openServices(readConfig({ DATABASE_URL: store.url, ...env }), store.dataDir);
+        const services = await openServices(
+          readConfig({ DATABASE_URL: store.url, ...NO_EU_SERVICE, ...env }),
+          store.dataDir,
+        );
         await fill(services).finally(() => services.close());
       }),
 

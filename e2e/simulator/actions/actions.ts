@@ -13,6 +13,7 @@ import { REGISTRY_ACTIONS } from './registry.ts';
 import { ROUND_ACTIONS } from './rounds.ts';
 import { SECTION_ACTIONS } from './sections.ts';
 import { SETTING_ACTIONS } from './settings.ts';
+import { SUPPLIER_ACTIONS } from './suppliers.ts';
 import type { Actions } from './user.ts';
 
 const THEMES = [
@@ -28,6 +29,7 @@ const THEMES = [
   IMPORT_ACTIONS,
   FAIR_WORK_ACTIONS,
   FORM_ACTIONS,
+  SUPPLIER_ACTIONS,
   GOODS_ACTIONS,
 ];
 

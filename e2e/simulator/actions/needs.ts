@@ -12,6 +12,8 @@ export const NEEDS: Record<string, string[]> = {
   'lot.reverse': ['lot.transform'],
   'lot.declare_plots': ['lot.intake'],
   'lot.undo_write_off': ['lot.write_off'],
+  'lot.correct_supplier': ['lot.intake'],
+  'supplier.merge': ['supplier.create', 'supplier.create'],
   'import.note_rows': ['import.start'],
   'process.feed': ['purchase.record', 'purchase.record', 'purchase.record', 'process.open'],
   'process.close': ['process.open'],

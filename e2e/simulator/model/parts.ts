@@ -9,6 +9,10 @@ const WITH_LOT = [
   'statements',
 ];
 
+/** A supplier's own file of plots, and a document that is about no farmer, are for every section. */
+const isOrganizations = (table: string, row: any) =>
+  (table === 'supplier_plots' && !row.lot_id) || (table === 'documents' && !row.producer_id);
+
 const ABOUT_SITES = ['inspections', 'corrective_actions', 'standings', 'findings', 'planned_visits'];
 
 /** Says which rows a user's device holds, from the whole organization's records and without the product's code. */
@@ -32,6 +36,7 @@ export function modelOfPart(tables: Tables, user: any, since = '') {
   function isInSections(table: string, row: any): boolean {
     if (table === 'producers') return isMember(row.id);
     if (table === 'lots') return isOwnLot(row);
+    if (isOrganizations(table, row)) return true;
     if (WITH_LOT.includes(table)) return isOwnLot(find('lots', row.lot_id));
     if (table === 'claim_changes') return isOwnLot(find('lots', row.id));
     if (row.facility_id && ABOUT_SITES.includes(table)) return isOwnSite(table, row);
@@ -65,6 +70,7 @@ export function modelOfPart(tables: Tables, user: any, since = '') {
 
   function isCurrent(table: string, row: any): boolean {
     if (table === 'lots') return isLotCurrent(row);
+    if (isOrganizations(table, row)) return true;
     if (WITH_LOT.includes(table)) return isLotCurrent(find('lots', row.lot_id));
     if (table === 'claim_changes') return isLotCurrent(find('lots', row.id));
     if (table === 'inspections') return row.state === 'submitted' || row.date >= since;

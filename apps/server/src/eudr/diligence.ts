@@ -22,7 +22,6 @@ import { dayIn } from '@trace/domain/values/calendar';
 import type { z } from 'zod';
 import { readOrg, type Database } from '../database/database.ts';
 import { readLotDocuments, withoutKey } from '../documents/shared.ts';
-import type { Caller } from '../http/caller.ts';
 import type { Committer } from '../sync/batch.ts';
 import { runAsServer } from '../sync/push.ts';
 import type { ForestNeeds } from './datasets.ts';
@@ -99,7 +98,7 @@ export async function diligenceOf(db: Database, provenance: Provenance): Promise
 
 export async function signDiligence(
   services: ForestNeeds & Committer,
-  { orgId, actor }: Caller,
+  { orgId, actor }: { orgId: string; actor: { user_id: string } },
   lot_id: string,
   { seen, ...signature }: z.output<typeof signatureInput>,
 ): Promise<void> {

@@ -1,6 +1,7 @@
 import { isValidOn } from '@trace/domain/documents/validity';
 import { answerDiligence, signatureInput } from '@trace/domain/due-diligence/assessments';
 import {
+  CRITERIA,
   CRITERION_LABELS,
   LEGALITY_LABELS,
   RISK_LEVEL_LABELS,
@@ -11,8 +12,10 @@ import {
 import { countGaps, judgementsWith } from '@trace/domain/due-diligence/gaps';
 import { CONCLUSION_LABELS } from '@trace/domain/due-diligence/records';
 import type { DiligenceReport } from '@trace/domain/due-diligence/reports';
+import { input } from '@trace/domain/engine/input';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
 import { useDevice } from '~/data/device';
 import { useToday } from '~/data/today';
 import { remember, useWorkplace } from '~/data/workplace';
@@ -142,6 +145,37 @@ export function JudgementDialog({
           <DayField form={form} name={`${at}.done_on`} label={t('Done on')} optional />
         </>
       )}
+    </FormDialog>
+  );
+}
+
+/** One piece of research often answers several criteria. Those on which the records raise a concern are answered one by one. */
+export const plainCriteriaOf = ({ gaps, facts }: DiligenceReport): Criterion[] =>
+  gaps.unjudged.filter((criterion) => suggestedRisks(facts)[criterion] !== 'concern');
+
+export function RestDialog({ lotId, report, onClose }: Props): ReactNode {
+  const device = useDevice();
+  const left = plainCriteriaOf(report);
+  const form = useForm({
+    schema: z.object({ criteria: z.array(z.enum(CRITERIA)).min(1), note: input.note }),
+    defaults: { criteria: left },
+    async save({ criteria, note }) {
+      const judgements = Object.fromEntries(
+        criteria.map((criterion) => [criterion, { risk: 'negligible' as const, note }]),
+      );
+      await device.run(answerDiligence, { lot_id: lotId, judgements });
+      onClose();
+    },
+  });
+  return (
+    <FormDialog form={form} title={t('The rest is negligible')} save={t('Save')} onClose={onClose}>
+      <ChecksField
+        form={form}
+        name="criteria"
+        label={t('Criteria')}
+        options={left.map((value) => ({ value, label: t(CRITERION_LABELS[value]) }))}
+      />
+      <TextField form={form} name="note" label={t('Grounds')} multiline />
     </FormDialog>
   );
 }

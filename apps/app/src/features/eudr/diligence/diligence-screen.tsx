@@ -41,12 +41,12 @@ import { tryAction } from '~/ui/overlays';
 import { Screen } from '~/ui/screen';
 import { Online } from '~/ui/states';
 import { Badge, Notice } from '~/ui/status';
-import { EvidenceDialog, JudgementDialog, SignDialog } from './answer-dialogs';
+import { EvidenceDialog, JudgementDialog, plainCriteriaOf, RestDialog, SignDialog } from './answer-dialogs';
 import { ConclusionNotice, useDiligence } from './conclusion';
 import { Filings } from './filings';
 import { DONE, findingsIn, RISK_LOOKS, TO_DO } from './words';
 
-type Opened = { area: LegalityArea } | { criterion: Criterion } | 'sign' | 'withdraw';
+type Opened = { area: LegalityArea } | { criterion: Criterion } | 'rest' | 'sign' | 'withdraw';
 
 interface StepProps {
   report: DiligenceReport;
@@ -109,14 +109,24 @@ function Information({
   );
 }
 
-function Assessment({ report: { facts, answers, gaps }, open }: StepProps): ReactNode {
+function Assessment({ report, open }: StepProps): ReactNode {
+  const { facts, answers, gaps } = report;
   const judgements = judgementsWith(answers, facts);
   const findings = findingsIn(facts);
   const asked = criteriaFor(facts);
   const concerns = CRITERIA.filter((criterion) => judgements[criterion]?.risk === 'concern');
   return (
     <>
-      <Card list title={t('2. Risk assessment')}>
+      <Card
+        list
+        title={t('2. Risk assessment')}
+        action={
+          plainCriteriaOf(report).length > 1 && {
+            label: t('The rest is negligible'),
+            onPress: () => open('rest'),
+          }
+        }
+      >
         {asked.length < CRITERIA.length && (
           <NoItems>{t('All of it comes from low-risk countries, so only the chain needs a look.')}</NoItems>
         )}
@@ -237,6 +247,7 @@ function Steps({ lot, report }: { lot: LotRow; report: DiligenceReport }): React
         ) : (
           <JudgementDialog {...props} {...opened} />
         ))}
+      {opened === 'rest' && <RestDialog {...props} />}
       {opened === 'sign' && <SignDialog {...props} />}
       {opened === 'withdraw' && (
         <ReasonDialog
