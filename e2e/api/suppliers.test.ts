@@ -180,7 +180,9 @@ describe('links', () => {
       requests: [{ state: 'answered' }],
       form: { is_answered: true },
     });
-    expect(await api.list('submissions')).toMatchObject([{ supplier_id, answers: { members: '401' } }]);
+    expect(await api.list('submissions')).toMatchObject([
+      { supplier_id, answers_personal: { members: '401' } },
+    ]);
     await takeIn(buyer, buyer.cocoa, 50, { supplier: 'Nyame Union', uses_plots_on_file: true });
     expect(await sourcing(buyer)).toMatchObject({
       total: { clear_share: 1 },

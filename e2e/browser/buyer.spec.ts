@@ -123,7 +123,7 @@ test('from an empty store, a buyer invites a cooperative, makes a bar with sugar
     await field(page, 'Output quantity').fill('100');
     await button(page, 'Save transform').click();
     await page.getByRole('tab', { name: 'EUDR' }).click();
-    await expect(page.getByText('Located and clear')).toBeVisible({ timeout: 30_000 });
+    await expect(page.getByText('Located and clear', { exact: true })).toBeVisible({ timeout: 30_000 });
     await expect(page.getByText(/^Cocoa · 70\skg$/)).toBeVisible();
     await link(page, 'Due diligence').click();
     await page.waitForURL(/\/eudr\//);
