@@ -11,6 +11,16 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const IS_CHECKOUT = existsSync(join(ROOT, 'scripts'));
 const NODE_MAJOR = 24;
 
+/**
+ * On a machine with much memory, Node lets garbage pile up to several times what is in use. These keep the server
+ * within a few hundred megabytes.
+ */
+export const SERVER_FLAGS = [
+  '--disable-warning=ExperimentalWarning',
+  '--max-semi-space-size=16',
+  '--heap-growing-percent=50',
+];
+
 /** @type {(message: string) => never} */
 function fail(message) {
   console.error(`error: ${message}`);

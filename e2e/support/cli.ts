@@ -1,8 +1,9 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { SERVER_FLAGS } from '../../bin/launcher.js';
 import { NO_EU_SERVICE } from './no-eu-service.ts';
 
-const CLI = ['--disable-warning=ExperimentalWarning', 'apps/server/src/cli.ts'];
+const CLI = [...SERVER_FLAGS,  'apps/server/src/cli.ts'];
 
 /** Takes the arguments, and after them any variables to set. */
 export function runCli(

@@ -9,6 +9,7 @@ import { FOLLOWERS, isIntent } from '@trace/domain/modules';
 import type { Logger } from 'pino';
 import { sqlStateOf, UNIQUE_VIOLATION, type Database } from '../database/database.ts';
 import type { Rights } from '../database/tables.ts';
+import { fewAtOnce } from '../http/few-at-once.ts';
 import {
   findEntries,
   outcomeOf,
@@ -26,7 +27,6 @@ import { lineOf, type Journalled } from './journal-lines.ts';
 import { queueWebhooks } from './outbox.ts';
 import { Overtakers } from './overtakers.ts';
 import { RecentWrites } from './recent-writes.ts';
-import { asWriterOf } from './writers.ts';
 
 export interface Sender {
   orgId: string;
@@ -193,6 +193,12 @@ async function decideAll(
   }
   return result;
 }
+
+/**
+ * One batch has the organization's feed, and the next waits for it in the database. Further ones would only wait for
+ * the same lock, each on a connection that the organization's readers need.
+ */
+const asWriterOf = fewAtOnce(2);
 
 /** One transaction. Which other organizations it must lock shows only while reading, so it may start again. */
 async function commit(

@@ -1,5 +1,5 @@
 import { compact } from '@trace/domain/compact';
-import { cursorInput, formatMark, parseMark } from '@trace/domain/engine/cursor';
+import { cursorInput, formatMark, parseCursor, parseMark } from '@trace/domain/engine/cursor';
 import { input } from '@trace/domain/engine/input';
 import {
   APPLIED,
@@ -20,6 +20,7 @@ import type { Config } from '../config.ts';
 import { readOrg } from '../database/database.ts';
 import { readSetting } from '../database/settings.ts';
 import type { Caller } from '../http/caller.ts';
+import { fewAtOnce } from '../http/few-at-once.ts';
 import { languageOf } from '../http/language.ts';
 import { pageLimit, pageOf } from '../http/paging.ts';
 import type { Routes } from '../http/routes.ts';
@@ -78,6 +79,9 @@ const pullQuery = z.object({
   sent_at: pushSchema.shape.sent_at,
   compact: z.stringbool().optional().describe("The app's own layout, which may change."),
 });
+
+/** A full page takes tens of megabytes to build, and a day's training brings many new devices at once. */
+const asLongPullOf = fewAtOnce(2);
 
 const OWN_PART = { access: 'member', admitsSections: true } as const;
 
@@ -183,7 +187,11 @@ export const syncRoutes: Routes<SyncNeeds> = (app, services) => {
         const page = await pull(services, caller, query, limit);
         return query.compact ? compact(page) : page;
       }
-      return reply.type('application/json').send((await fitPage(read, query.limit, query.bytes)) as never);
+      const fit = (): Promise<string> => fitPage(read, query.limit, query.bytes);
+      const isLong = !query.since || parseCursor(query.since)?.page;
+      return reply
+        .type('application/json')
+        .send((await (isLong ? asLongPullOf(caller.orgId, fit) : fit())) as never);
     },
   );
 
