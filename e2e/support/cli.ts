@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { SERVER_FLAGS } from '../../bin/launcher.js';
 import { NO_EU_SERVICE } from './no-eu-service.ts';
 
-const CLI = [...SERVER_FLAGS,  'apps/server/src/cli.ts'];
+const CLI = [...SERVER_FLAGS, 'apps/server/src/cli.ts'];
 
 /** Takes the arguments, and after them any variables to set. */
 export function runCli(
