@@ -282,7 +282,8 @@ test('the sourcing figures equal sums worked out by hand, open their rows, and f
   });
   expect(figures.origins).toMatchObject([
     { country: 'CI', kg: 900 },
-    { country: null, kg: 600 },
+    { country: 'exempt', kg: 500 },
+    { country: null, kg: 100 },
   ]);
   expect(figures.blocked.map(({ supplier, kind, kg }: any) => `${supplier} ${kind} ${kg}`)).toEqual([
     'Kavali loss 300',

@@ -72,7 +72,8 @@ export function readFacts(
       commodity: lot.commodity,
       hs_code: lot.hs_code,
       ingredient: lot.ingredient,
-      kg: lot.kg,
+      // A statement covers the lot as it came, also what has been processed or sold since.
+      kg: lot.first_kg,
       countries: byCountry(originPartsOf(provenance)).flatMap(({ country, share }) =>
         country ? { country, share, rating: ratingOn(country, today, org.regulation_lists) } : [],
       ),

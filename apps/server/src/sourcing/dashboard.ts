@@ -30,7 +30,11 @@ import { readPlaces } from './places.ts';
 export const sourcingFilters = z.object({
   season: filtersSchema.shape.season,
   supplier: input.id.optional(),
-  country: z.string().max(7).optional().describe('Of origin, or `unknown`.'),
+  country: z
+    .string()
+    .max(7)
+    .optional()
+    .describe('Of origin, or `unknown`, or `exempt` for goods outside the EUDR that have none.'),
 });
 type SourcingFilters = z.output<typeof sourcingFilters>;
 
@@ -54,7 +58,8 @@ function linesOf(delivery: Delivery, standards: readonly ClaimedStandard[]): Lin
   const certified = claimableShare(delivery, standards);
   return (delivery.summary?.origins ?? NOTHING_KNOWN).map(({ country, share, mapped, clear }) => ({
     delivery,
-    country,
+    // Nobody needs the origin of sugar, so it is no gap among the origins.
+    country: country ?? (ingredient === 'exempt' ? 'exempt' : null),
     kg: delivery.kg * share,
     relevant_kg: ingredient === 'exempt' ? 0 : delivery.kg * share * ingredient_share,
     traced: country ? 1 : 0,

@@ -29,8 +29,8 @@ import { useSourcing } from './dashboard';
 import { figureCells, sayKg, sayOrigin, sayShares } from './words';
 
 export const deliveryItem = (row: DeliveryFigures): ItemProps => ({
-  title: dotted(row.supplier, row.code),
-  detail: dotted(formatDay(row.date), row.commodity, sayShares(row)),
+  title: row.supplier,
+  detail: dotted(formatDay(row.date), row.code, row.commodity, sayShares(row)),
   trailing: <Text variant="strong">{sayKg(row.kg)}</Text>,
 });
 
@@ -89,7 +89,7 @@ export function DeliveriesScreen(): ReactNode {
         {
           name: 'country',
           label: t('Origin'),
-          options: [...(choices?.countries ?? []), 'unknown'].map((value) => ({
+          options: [...(choices?.countries ?? []), 'unknown', 'exempt'].map((value) => ({
             value,
             label: sayOrigin(value),
           })),

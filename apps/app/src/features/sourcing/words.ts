@@ -26,8 +26,10 @@ export const ASSURANCE_ICONS: Record<Assurance, Glyph> = {
 
 export const sayKg = (kg: number): string => formatQuantity(Math.round(kg) * 1000);
 
-export const sayOrigin = (country: string | null): string =>
-  country && country !== 'unknown' ? countryName(country) : t('Unknown origin');
+export function sayOrigin(country: string | null): string {
+  if (country === 'exempt') return t('Outside the EUDR');
+  return country && country !== 'unknown' ? countryName(country) : t('Unknown origin');
+}
 
 /** The two shares that decide whether goods may enter the EU. */
 export const sayShares = ({
