@@ -24,14 +24,17 @@ async function furnish({ perform }: World, admin: Phone) {
   for (const index of [0, 1, 2])
     sections.push((await perform(admin, 'section.create', { name: `Section ${index}` })).id);
   const draft = async (terms = {}) => {
-    const plain = { previous_id: null, start_from: null, scheme: null, suspension: null };
+    const plain = { previous_id: null, start_from: null, scheme: null, suspension: null, custody: null };
     const { id } = await perform(admin, 'standard.create', { ...plain, ...terms });
     for (const code of ['R1', 'R2']) await perform(admin, 'requirement.create', { standard_id: id, code });
     return id;
   };
-  const standards = [await draft(), await draft({ scheme: 'fairtrade', suspension: 'ends_claim' })];
+  const standards = [
+    await draft({ custody: 'mass_balance' }),
+    await draft({ scheme: 'fairtrade', suspension: 'ends_claim' }),
+  ];
   for (const standard_id of standards) await perform(admin, 'standard.publish', { standard_id });
-  await draft();
+  await draft({ custody: 'mass_balance' });
 
   for (const [index, held] of [standards, [standards[0]], [standards[1]], []].entries()) {
     const { id: producer_id } = await perform(admin, 'producer.create', {

@@ -10,6 +10,7 @@ import { filesManifest } from './files/manifest.ts';
 import { filingManifest } from './filing/manifest.ts';
 import { formsManifest } from './forms/manifest.ts';
 import { goodsManifest } from './goods/manifest.ts';
+import { creditsManifest } from './credits/manifest.ts';
 import type { ServerManifest } from './http/manifest.ts';
 import { inspectionsManifest } from './inspections/manifest.ts';
 import { invitationsManifest } from './invitations/manifest.ts';
@@ -45,6 +46,7 @@ export const MANIFESTS: readonly ServerManifest<Services>[] = [
   moneyManifest,
   exchangeManifest,
   goodsManifest,
+  creditsManifest,
   auditsManifest,
   publicPageManifest,
   fairWorkManifest,

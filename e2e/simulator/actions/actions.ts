@@ -1,6 +1,7 @@
 import type { Dice } from '../dice.ts';
 import { INSPECTION_ACTIONS, STANDARD_ACTIONS } from './certification.ts';
 import { CONTRACT_ACTIONS } from './contracts.ts';
+import { CREDIT_ACTIONS } from './credits.ts';
 import { FAIR_WORK_ACTIONS } from './fair-work.ts';
 import { FORM_ACTIONS } from './forms.ts';
 import { GOODS_ACTIONS } from './goods.ts';
@@ -31,6 +32,7 @@ const THEMES = [
   FORM_ACTIONS,
   SUPPLIER_ACTIONS,
   GOODS_ACTIONS,
+  CREDIT_ACTIONS,
 ];
 
 export const ACTIONS: Actions = Object.assign({}, LOT_ACTIONS, ...THEMES);

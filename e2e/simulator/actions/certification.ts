@@ -35,7 +35,11 @@ export const STANDARD_ACTIONS: Actions = {
         await user.all('standards', (own) => own.owner_org_id === user.org_id),
       )?.id;
       const next = previous_id && user.maybe(60, { previous_id, start_from: 'previous' });
-      const terms = next || { suspension: user.maybe(50, 'ends_claim'), scheme: user.maybe(40, 'fairtrade') };
+      const terms = next || {
+        suspension: user.maybe(50, 'ends_claim'),
+        scheme: user.maybe(40, 'fairtrade'),
+        custody: user.maybe(50, 'mass_balance'),
+      };
       return { id: user.id(), name: user.word(), version: user.word(), ...terms };
     },
   ],

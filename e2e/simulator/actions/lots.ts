@@ -1,4 +1,5 @@
 import { sealCheck, shipping } from './contracts.ts';
+import { soldAs } from './credits.ts';
 import type { Actions, User } from './user.ts';
 
 const isInStock = ({ state }: any) => state === 'created' || state === 'received';
@@ -121,8 +122,11 @@ export const LOT_ACTIONS: Actions = {
     5,
     async (user) => {
       const to_org_id = user.maybe(85, user.otherOrg());
+      const lot = await stocked(user);
+      const part: any = portion(user, lot, to_org_id);
       return {
-        ...portion(user, await stocked(user), to_org_id),
+        ...part,
+        sold_as: await soldAs(user, part.qty ?? lot.remaining_g / 1000),
         to_org_id,
         ...(await shipping(user, to_org_id)),
       };

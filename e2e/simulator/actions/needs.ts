@@ -18,6 +18,7 @@ export const NEEDS: Record<string, string[]> = {
   'process.feed': ['purchase.record', 'purchase.record', 'purchase.record', 'process.open'],
   'process.close': ['process.open'],
   'process.cancel': ['process.open'],
+  'credit.correct_sale': ['credit.open', 'lot.dispatch'],
   'lot.pack': ['recipe.create'],
   'lot.palletize': ['recipe.create', 'lot.pack'],
   'recall.release': ['recall.issue'],

@@ -8,8 +8,13 @@ import { modelOfPurchases } from '../model/purchases.ts';
 import { ANY } from '../model/standings.ts';
 import type { SentChange } from '../network.ts';
 import type { World } from '../world.ts';
+import { checkCredits } from './credits.ts';
 
-const sharesOf = ({ certified_share, claims }: any): Shares => ({ [ANY]: certified_share, ...claims });
+/** What is really in the goods. `checkCredits` looks at what credits make of that. */
+function sharesOf(goods: any): Shares {
+  const { certified_share, claims } = goods.physical_claim ?? goods.held_claim ?? goods;
+  return { [ANY]: certified_share, ...claims };
+}
 
 function assertShares(found: Shares, expected: Shares, what: string) {
   for (const claim of Object.keys({ ...found, ...expected }))
@@ -56,6 +61,8 @@ export async function checkBooks({ server, network }: World, applied: SentChange
   for (const lot of lots) assertShares(sharesOf(lot), model.sharesOf(lot.id), `Lot ${lot.id}`);
   for (const shipment of await server.query(`select * from shipments where state in ('sent', 'received')`))
     assertShares(sharesOf(shipment), model.sharesOf(shipment.lot_id), `The shipment of ${shipment.lot_id}`);
+
+  await checkCredits(table);
 
   const money = modelOfMoney(followAliases(applied), [
     ...payments,

@@ -14,6 +14,7 @@ import { seasons } from './base/seasons/records.ts';
 import { buyingManifest } from './buying/manifest.ts';
 import { claimsManifest } from './claims/manifest.ts';
 import { estimates, harvestRules } from './claims/records.ts';
+import { creditsManifest } from './credits/manifest.ts';
 import { documentsManifest } from './documents/manifest.ts';
 import { dueDiligenceManifest } from './due-diligence/manifest.ts';
 import { schemaVersionOf, type Command } from './engine/command.ts';
@@ -67,6 +68,7 @@ const MANIFESTS = [
   exchangeManifest,
   documentsManifest,
   goodsManifest,
+  creditsManifest,
   eudrManifest,
   dueDiligenceManifest,
   projectsManifest,

@@ -42,6 +42,7 @@ export { FilesScreen } from '~/features/files/files-screen';
 export { ImportRecordScreen } from '~/features/files/import-record-screen';
 export { ImportScreen } from '~/features/files/import-screen';
 export { BatchScreen } from '~/features/goods/batch-screen';
+export { CreditsScreen } from '~/features/credits/credits-screen';
 export { BatchesScreen } from '~/features/goods/batches-screen';
 export { PackScreen } from '~/features/goods/pack-screen';
 export { ProductsScreen } from '~/features/goods/products-screen';

@@ -1,12 +1,15 @@
 import type { Reconciliation } from '@trace/domain/audits/reports';
 import { claimableShare } from '@trace/domain/claims/custody';
+import type { WithCredits } from '@trace/domain/credits/statement';
 import { refuse } from '@trace/domain/engine/refusals';
 import type { Claimed } from '@trace/domain/ledger/claimed';
 import { sum, toKg } from '@trace/domain/values/quantity';
 import { sql } from 'kysely';
 import { readScope } from '../base/scope.ts';
 import { areClaimsSettled } from '../claims/settled.ts';
+import { readCreditStatement } from '../credits/statement.ts';
 import type { OrgTransaction } from '../database/database.ts';
+import { HELD_CLAIM } from '../ledger/held-claim.ts';
 
 /**
  * The mass that may be sold as certified, under one standard or under any. What goes into a process or a split
@@ -16,16 +19,17 @@ export async function reconcile(
   tx: OrgTransaction,
   season?: string,
   family?: string,
-): Promise<Reconciliation> {
-  const { org, own, starts, ends } = await readScope(tx, { season });
+): Promise<WithCredits<Reconciliation>> {
+  const scope = await readScope(tx, { season });
+  const { org, own, starts, ends } = scope;
 
   if (!(await areClaimsSettled(tx, org.id))) refuse('claims_unsettled');
   const from = sql`(${starts}::date::timestamp at time zone ${org.time_zone})`;
   const until = sql`((${ends}::date + 1)::timestamp at time zone ${org.time_zone})`;
   const { rows } = await sql<Claimed & Record<keyof Reconciliation, number | null>>`
     with held as not materialized (
-      select lots.id, made_at, made_by, qty_g, remaining_g, certified_share, claims, coalesce(density, 1) * ingredient_share as weight
-      from ${own('lots')} join ${own('commodities')} on commodities.id = commodity_id where certified_share > 0),
+      select lots.id, made_at, made_by, qty_g, remaining_g, ${HELD_CLAIM}, coalesce(density, 1) * ingredient_share as weight
+      from ${own('lots')} join ${own('commodities')} on commodities.id = commodity_id where certified_share > 0 or held_claim is not null),
     moves as (
       select certified_share, claims, made_at as at, qty_g * weight as grams, remaining_g * weight as stock,
         case when made_by in ('purchase', 'intake', 'receipt') then 'in' else 'inner' end as way from held
@@ -42,7 +46,9 @@ export async function reconcile(
   const known = await tx.selectFrom('standards').selectAll().execute();
   const kgOf = (figure: keyof Reconciliation): number =>
     toKg(Math.round(sum(rows, (row) => (row[figure] ?? 0) * claimableShare(row, known, family))));
+  const credits = await readCreditStatement(tx, scope, family);
   return {
+    ...(credits && { credits }),
     opening: kgOf('opening'),
     in: kgOf('in'),
     out: kgOf('out'),

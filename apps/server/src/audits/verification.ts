@@ -13,6 +13,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import { enterOrg, unseenOrg, type OrgTransaction } from '../database/database.ts';
 import type { FirstLot } from '../ledger/disclosure.ts';
+import { HELD_CLAIM } from '../ledger/held-claim.ts';
 import { chainOf, type Upstream, type UpstreamNode } from '../ledger/trace.ts';
 import { asTravelled } from '../ledger/travelled.ts';
 
@@ -52,7 +53,7 @@ async function readHarvests(
   const { rows } = await sql<Pick<Claimed, 'claims'> & { day: string; share: number }>`
     select claims, ${localDay(orgId, 'made_at')} as day, sum(share * certified_share) as share
     from unnest(${bought.map(({ lotId }) => lotId)}::uuid[], ${bought.map(({ shares }) => shares.region)}::float8[]) as wanted (id, share),
-      lateral (select claims, made_at, certified_share from lots where org_id = ${unseenOrg(orgId)} and id = wanted.id offset 0) lot
+      lateral (select ${HELD_CLAIM}, made_at from lots where org_id = ${unseenOrg(orgId)} and id = wanted.id offset 0) lot
     where certified_share > 0 group by 1, 2`.execute(tx);
   return rows.map(({ claims, day, share }) => ({
     ...vouchingForHarvest(Object.keys(claims), certificates, day),

@@ -2,6 +2,7 @@ import { refuse } from '@trace/domain/engine/refusals';
 import { isLeftOut } from '@trace/domain/eudr/mistakes';
 import type { Screening } from '@trace/domain/eudr/reports';
 import type { PlotGeometry } from '@trace/domain/farms/plots/geometry';
+import { physicalClaimOf } from '@trace/domain/ledger/claimed';
 import { relevantIn, type Relevant } from '@trace/domain/ledger/ingredient';
 import type { Lot } from '@trace/domain/ledger/records';
 import { weightOf } from '@trace/domain/ledger/weight';
@@ -150,7 +151,7 @@ async function readWithin(
   lotId: string,
   wanted: Wanted,
 ): Promise<Provenance> {
-  const { qty_g, remaining_g, last_g, unit, density, eudr_scope, ...lot } =
+  const { qty_g, remaining_g, last_g, unit, density, eudr_scope, held_claim, physical_claim, ...lot } =
     (await tx
       .selectFrom('lots')
       .innerJoin('commodities', 'commodities.id', 'lots.commodity_id')
@@ -160,6 +161,8 @@ async function readWithin(
         'state',
         'claims',
         'certified_share',
+        'held_claim',
+        'physical_claim',
         'hold_ids',
         'made_by',
         'ingredient',
@@ -188,6 +191,8 @@ async function readWithin(
     orgId,
     lot: {
       ...lot,
+      // Credits say nothing of these goods, and the regulation asks about nothing else.
+      ...physicalClaimOf({ ...lot, held_claim, physical_claim }),
       ...relevantIn(lot, { eudr_scope }),
       first_kg: toKg(massOf({ unit, density }, qty_g)),
       kg: toKg(massOf({ unit, density }, weightOf({ qty_g, remaining_g, last_g }))),

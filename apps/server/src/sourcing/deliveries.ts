@@ -5,6 +5,7 @@ import { sum } from '@trace/domain/values/quantity';
 import { sql } from 'kysely';
 import { json, ownRows, readOrg, type Database } from '../database/database.ts';
 import type { ForestNeeds } from '../eudr/datasets.ts';
+import { HELD_CLAIM } from '../ledger/held-claim.ts';
 import { ownStampOf, readStamps, type Stamps } from './stamps.ts';
 import { summarize, type DeliverySummary } from './summary.ts';
 
@@ -40,7 +41,7 @@ async function readAll(db: Database, orgId: string): Promise<[Delivery[], Stamps
   const { rows } = await readOrg(db, orgId, (tx) =>
     sql<{ packed: string | null }>`
       select json_agg(delivery)::text as packed from (
-        select lots.id, code, made_by, ingredient, ingredient_share, certified_share, claims, eudr_scope, commodities.name as commodity,
+        select lots.id, code, made_by, ingredient, ingredient_share, ${HELD_CLAIM}, eudr_scope, commodities.name as commodity,
           (made_at at time zone (select time_zone from organizations))::date as date, qty_g * coalesce(density, 1) / 1000 as kg,
           coalesce(merged_into, supplier_id) as supplier_id, summary, stamps, ${ownStampOf(orgId)} as own_stamp
         from ${ownRows(orgId, 'lots')}

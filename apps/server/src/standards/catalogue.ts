@@ -9,7 +9,7 @@ import type { Database } from '../database/database.ts';
 export async function readCatalogue(db: Database, orgId: string, id?: string): Promise<CatalogueEntry[]> {
   const { rows } = await sql<CatalogueEntry>`
     with listed as (select * from standards where org_id = ${CATALOGUE_ID})
-    select entry.id, entry.name, edition, custody, compliant_months, scheme, inspects, suspension, family_id, owner.name as owner,
+    select entry.id, entry.name, edition, custody, credit_rules, compliant_months, scheme, inspects, suspension, family_id, owner.name as owner,
       (select count(*) from requirements
         where org_id = owner.org_id and standard_id = entry.id and deleted_at is null) as requirements,
       (select case when listed.created_at < entry.created_at then id end

@@ -1,4 +1,4 @@
-import type { Claimed } from '../ledger/claimed.ts';
+import { claimBeneathCredits, type Claimed, type Credited } from '../ledger/claimed.ts';
 import type { Custody } from '../standards/records.ts';
 import { claimName, type Scheme } from '../standards/schemes.ts';
 import { compareNames } from '../values/order.ts';
@@ -63,4 +63,19 @@ export function claimableShare(goods: Claimed, known: readonly ClaimedStandard[]
   // What is left of a share after taking its own parts away is rounding.
   const rest = goods.certified_share - lost > 1e-9 || lost === 0 ? goods.certified_share - lost : 0;
   return Math.max(rest, ...judged.map(({ claimable }) => claimable));
+}
+
+/** `share` is the part of the goods that really came from certified farms. With `credits`, as much was bought, and may be in other goods. */
+export type ClaimModel = 'segregated' | 'share' | 'credits';
+
+/** What the claim of a lot or a shipment under a standard rests on. */
+export function claimModelOf(
+  goods: Credited,
+  { family_id, custody }: Pick<ClaimedStandard, 'family_id' | 'custody'>,
+): ClaimModel {
+  if (custody === 'segregated') return 'segregated';
+  const beneath = claimBeneathCredits(goods);
+  return beneath && (goods.claims[family_id] ?? 0) - (beneath.claims[family_id] ?? 0) > 1e-9
+    ? 'credits'
+    : 'share';
 }

@@ -2,7 +2,15 @@ import { exceptions } from '../base/exceptions/records.ts';
 import { commodities } from '../base/organizations/records.ts';
 import type { Books, Context, View } from '../engine/command.ts';
 import { booksOf, storeVerdict, type Follower } from '../engine/follower.ts';
-import { claimedBy, claimKey, NO_CLAIM, type Claimed } from '../ledger/claimed.ts';
+import {
+  claimBeneathCredits,
+  claimedBy,
+  claimKey,
+  heldClaimOf,
+  NO_CLAIM,
+  type Claimed,
+  type Credited,
+} from '../ledger/claimed.ts';
 import { walkDownstream } from '../ledger/downstream.ts';
 import { blend, partOf, relevantIn, type Blend } from '../ledger/ingredient.ts';
 import {
@@ -26,7 +34,7 @@ export function passOnRecall(holder: Books, { id, notice, at }: Pick<Recall, 'id
   if (!holder.get(recalls, id)) holder.insert(recalls, { id, notice, at, direction: 'in' });
 }
 
-type LotVerdict = Claimed & Partial<Blend> & Required<Reached>;
+type LotVerdict = Credited & Partial<Blend> & Required<Reached>;
 
 /** One pass over lots whose verdicts may have changed, in the order that goods flow. */
 class Settlement {
@@ -47,6 +55,12 @@ class Settlement {
 
   /** The one place where a lot's claims and holds are worked out. Undefined where its sources are out of reach. */
   judge(lot: Lot): LotVerdict | undefined {
+    const own = this.#judgeGoods(lot);
+    // What a lot was sold as is for its seller's credit accounts to say.
+    return own && lot.held_claim ? { ...own, ...claimedBy(lot), held_claim: claimedBy(own) } : own;
+  }
+
+  #judgeGoods(lot: Lot): LotVerdict | undefined {
     const books = booksOf(this.#context, lot);
     const purchase =
       lot.made_by === 'purchase'
@@ -62,11 +76,18 @@ class Settlement {
     const parts = lot.sources.flatMap(({ lot_id, mass_g }) => {
       const source = seller?.get(lots, lot_id);
       return seller && source
-        ? [{ ...partOf(seller, source, mass_g), ...holdsIn(source), news: this.#news.get(lot_id) }]
+        ? [
+            {
+              ...partOf(seller, source, mass_g),
+              ...(lot.made_by === 'receipt' && claimAsShipped(source)),
+              ...holdsIn(source),
+              news: this.#news.get(lot_id),
+            },
+          ]
         : [];
     });
     // An intake rests on its supplier's word, and a device cannot look past the gate. They keep what they came with.
-    if (parts.length === 0) return { ...claimedBy(lot), ...judgeHolds(lot, own, [lot]) };
+    if (parts.length === 0) return { ...heldClaimOf(lot), ...judgeHolds(lot, own, [lot]) };
     return parts.length < lot.sources.length
       ? undefined
       : { ...blend(parts, books.need(commodities, lot.commodity_id)), ...judgeHolds(lot, own, parts) };
@@ -98,11 +119,11 @@ class Settlement {
       noteClaimChange(books, settled, lot, this.#context.now);
       this.#tellManager(books, lot.id, lot.code);
     }
-    if (lot.state === 'dispatched') this.#settleShipments(books, settled);
+    if (lot.state === 'dispatched') this.settleShipments(books, settled);
     return settled;
   }
 
-  #settleShipments(seller: Books, lot: Lot): void {
+  settleShipments(seller: Books, lot: Lot, isNew = false): void {
     for (const sent of shipmentsOf(seller, lot)) {
       // Once received, the buyer's own lot is held in its place.
       const hold_ids =
@@ -110,7 +131,7 @@ class Settlement {
           ? [...new Set([...sent.hold_ids.filter((id) => lot.recall_ids.includes(id)), ...lot.hold_ids])]
           : sent.hold_ids;
       const verdict = {
-        ...claimedBy(lot),
+        ...claimAsShipped(lot),
         ...relevantIn(lot, seller.get(commodities, lot.commodity_id)),
         hold_ids,
       };
@@ -125,7 +146,7 @@ class Settlement {
       );
       if (claimKey(theirs) === claimKey(lot)) continue;
       introduceStandards(seller, buyer, lot.claims);
-      if (sent.state === 'sent') this.#tellManager(buyer, undefined, sent.lot_code);
+      if (sent.state === 'sent' && !isNew) this.#tellManager(buyer, undefined, sent.lot_code);
     }
   }
 
@@ -150,6 +171,11 @@ class Settlement {
   }
 }
 
+export const claimAsShipped = (lot: Lot): Claimed & Pick<Shipment, 'physical_claim'> => ({
+  ...claimedBy(lot),
+  physical_claim: claimBeneathCredits(lot),
+});
+
 const holdsIn = ({ recall_ids, hold_ids }: Lot): Holds => ({ recall_ids, hold_ids });
 
 const shipmentsOf = (seller: View, lot: Lot): Shipment[] =>
@@ -157,7 +183,7 @@ const shipmentsOf = (seller: View, lot: Lot): Shipment[] =>
     .where(shipments, 'lot_id', lot.id)
     .filter(({ direction, state }) => direction === 'out' && (state === 'sent' || state === 'received'));
 
-const receivedAs = (buyer: View, lot: Lot): Shipment | undefined =>
+export const receivedAs = (buyer: View, lot: Lot): Shipment | undefined =>
   buyer
     .where(shipments, 'lot_id', lot.sources[0]?.lot_id)
     .find(({ received_lot_id }) => received_lot_id === lot.id);
@@ -168,6 +194,12 @@ export const settleBoughtLot = (context: Context, purchase: Purchase): Lot =>
     context.need(lots, purchase.lot_id),
     true,
   );
+
+/** Passes on the claim that credits have given a dispatched lot. A buyer who has only now been sent it has nothing to correct. */
+export function settleSoldLot(context: Context, seller: Books, lot: Lot, isNew: boolean): void {
+  if (isNew) new Settlement(context, seller, new Map()).settleShipments(seller, lot, true);
+  else settleLots(context, seller, [], [lot.id]);
+}
 
 /**
  * Works out these lots again and, from those that change, everything downstream, in every organization.

@@ -496,7 +496,20 @@ export const CATALOGUE = {
   ),
   nothing_corrected: rule(msg('This would change nothing.')),
 
+  // Mass-balance credits
+  credits_short: rule(
+    msg('The credits of this site cover only {{most}} kg of lot {{code}}. Sell less of it as certified.'),
+  ),
+  sold_as_too_much: rule(msg('No more can be sold as certified than the {{most}} kg that leave.')),
+  not_mass_balance: rule(msg('This standard is segregated, so it has no credits.')),
+  not_a_credit_sale: rule(msg('Lot {{code}} has not been dispatched since the credit accounts began.')),
+  conversion_gains: rule(msg('A kilogram cannot give more than a kilogram. Check the ratios.')),
+  conversion_backwards: rule(
+    msg('These conversions lead in a circle. Credits convert only forwards, as processing does.'),
+  ),
+
   // Certification
+
   certified_needs_inspection: rule(
     msg('Certified needs an approved inspection from the last 12 months, with no critical failure.'),
   ),

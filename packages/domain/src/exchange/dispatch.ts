@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { needPartner } from '../base/organizations/partners.ts';
 import { commodities, DISCLOSURES, facilities, partners } from '../base/organizations/records.ts';
-import { passOnRecall } from '../claims/settle-lots.ts';
+import { claimAsShipped, passOnRecall } from '../claims/settle-lots.ts';
+import { soldAs, soldAsInput } from '../claims/sold-as.ts';
 import { defineCommand, type Context, type View } from '../engine/command.ts';
 import { storeVerdict } from '../engine/follower.ts';
 import { input } from '../engine/input.ts';
 import { organizations } from '../engine/organization.ts';
 import { refuse } from '../engine/refusals.ts';
-
 import { LOT_ROLES } from '../engine/roles.ts';
 import { relevantIn } from '../ledger/ingredient.ts';
 import { post, readLot, readNewLot } from '../ledger/ledger.ts';
@@ -33,6 +33,15 @@ const termsSchema = z.strictObject({
 });
 type Terms = z.output<typeof termsSchema>;
 
+const saleSchema = portion.extend({
+  sold_as: soldAsInput
+    .nullish()
+    .describe(
+      'Draws on the mass-balance credits of the site. By default the goods pass on their own share, as far as the credits go.',
+    ),
+});
+type Sale = z.output<typeof saleSchema>;
+
 function readDispatch(view: View, portions: readonly Portion[], terms: Terms): void {
   const { to_org_id, to_facility } = terms;
   readShipping(view, terms);
@@ -49,19 +58,10 @@ function readDispatch(view: View, portions: readonly Portion[], terms: Terms): v
   buyer?.all(standards);
 }
 
-function dispatch(context: Context, part: Portion, terms: Terms, delivery_id: string): void {
+function dispatch(context: Context, part: Sale, terms: Terms, delivery_id: string): void {
   const { to_org_id, to_facility, reference } = terms;
   const lot = takePortion(context, part);
-  const {
-    remaining_g: qty_g,
-    facility_id: from_facility,
-    grade,
-    certified_share,
-    claims,
-    bags,
-    moisture,
-    hold_ids,
-  } = lot;
+  const { remaining_g: qty_g, facility_id: from_facility, grade, bags, moisture, hold_ids } = lot;
   if (to_org_id && terms.buyer_id) refuse('buyer_is_partner', { field: 'buyer_id' });
   const outsider = to_org_id ? undefined : buyerOf(context, terms);
   if (terms.contract_id)
@@ -76,6 +76,7 @@ function dispatch(context: Context, part: Portion, terms: Terms, delivery_id: st
       from_facility,
       to_org_id,
       drawn_g: qty_g,
+      sold_as: part.sold_as && soldAs(context, part.sold_as, qty_g),
       note: outsider?.name ?? terms.buyer,
     },
     { state: 'dispatched' },
@@ -98,8 +99,7 @@ function dispatch(context: Context, part: Portion, terms: Terms, delivery_id: st
     unit,
     density,
     grade,
-    certified_share,
-    claims,
+    ...claimAsShipped(lot),
     hold_ids,
     to_facility,
     disclose: terms.disclose ?? partner.default_disclose,
@@ -111,7 +111,7 @@ function dispatch(context: Context, part: Portion, terms: Terms, delivery_id: st
   if (!buyer) return;
   if (to_facility) buyer.need(facilities, to_facility, 'to_facility');
   buyer.insert(shipments, { ...shipment, id, direction: 'in', partner_org_id: context.orgId });
-  introduceStandards(context, buyer, claims);
+  introduceStandards(context, buyer, lot.claims);
   for (const recallId of hold_ids) passOnRecall(buyer, context.need(recalls, recallId));
   buyer.announce(lot.id);
   buyer.announce(lot.code);
@@ -135,15 +135,13 @@ export const dispatchLot = defineCommand({
   label: msg('Dispatch'),
   summary:
     'Sends a lot out of the organization: to a partner, who can then receive it, or to any other buyer.',
-  schema: portion.extend(termsSchema.shape),
+  schema: saleSchema.extend(termsSchema.shape),
   roles: LOT_ROLES,
   module: 'traceability',
   makes: ({ new_lot_id }) => [new_lot_id],
   withCodes: withPartCode,
   reads: (data, view) => readDispatch(view, [data], data),
-  ...onceClaimsAreSettled((data: Portion & Terms, context) =>
-    dispatch(context, data, data, context.changeId),
-  ),
+  ...onceClaimsAreSettled((data: Sale & Terms, context) => dispatch(context, data, data, context.changeId)),
 });
 
 export const dispatchDelivery = defineCommand({
@@ -152,7 +150,7 @@ export const dispatchDelivery = defineCommand({
   label: msg('Dispatch'),
   summary:
     'Dispatches many lots, or parts of them, to one buyer under one delivery note: all of them or none.',
-  schema: termsSchema.extend({ id: input.id, lots: z.array(portion).min(1).max(MAX_LOTS_PER_DELIVERY) }),
+  schema: termsSchema.extend({ id: input.id, lots: z.array(saleSchema).min(1).max(MAX_LOTS_PER_DELIVERY) }),
   roles: LOT_ROLES,
   module: 'traceability',
   makes: ({ lots }) => lots.map(({ new_lot_id }) => new_lot_id),
@@ -161,7 +159,7 @@ export const dispatchDelivery = defineCommand({
     lots: data.lots.map((part) => withPartCode(part, newLotCode)),
   }),
   reads: (data, view) => readDispatch(view, data.lots, data),
-  ...onceClaimsAreSettled((data: Terms & { id: string; lots: Portion[] }, context) => {
+  ...onceClaimsAreSettled((data: Terms & { id: string; lots: Sale[] }, context) => {
     for (const part of data.lots) dispatch(context, part, data, data.id);
   }),
 });

@@ -11,6 +11,27 @@ export interface Claimed {
   claims: Record<string, number>;
 }
 
+export const claimedSchema = z.object({ certified_share: z.number(), claims: claimsSchema });
+
+/** Goods that were sold under a mass-balance standard, by its `family_id`, and how much of them. */
+export const soldAsSchema = z.object({ standard_id: z.guid(), qty_g: z.number() });
+export type SoldAs = z.output<typeof soldAsSchema>;
+
+/** Goods whose claim may rest on credits. See the columns of `lots`. */
+export interface Credited extends Claimed {
+  held_claim?: Claimed | null;
+  physical_claim?: Claimed | null;
+}
+
+/** The claim of the goods while their holder had them, whatever they were then sold as. */
+export const heldClaimOf = (goods: Credited): Claimed => goods.held_claim ?? claimedBy(goods);
+
+/** What is really in the goods, if credits have given them another claim. */
+export const claimBeneathCredits = ({ physical_claim, held_claim }: Credited): Claimed | null =>
+  physical_claim ?? held_claim ?? null;
+
+export const physicalClaimOf = (goods: Credited): Claimed => claimBeneathCredits(goods) ?? claimedBy(goods);
+
 export const NO_CLAIM: Claimed = { certified_share: 0, claims: {} };
 
 export const claimedBy = ({ certified_share, claims }: Claimed): Claimed => ({ certified_share, claims });

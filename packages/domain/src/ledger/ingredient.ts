@@ -3,7 +3,7 @@ import type { View } from '../engine/command.ts';
 import { CROP_LABELS, CROPS, type Crop } from '../engine/regulation.ts';
 import type { Translator } from '../locales/catalogues.ts';
 import { sum } from '../values/quantity.ts';
-import { blendClaims, claimedBy, type Claimed } from './claimed.ts';
+import { blendClaims, heldClaimOf, type Claimed, type Credited } from './claimed.ts';
 import type { Lot } from './records.ts';
 
 /** `mixed` holds several of the regulation's crops, and none of them can be left out. */
@@ -36,10 +36,11 @@ export function relevantIn(
 
 export const isCovered = (kind: IngredientKind): kind is Crop | 'mixed' => kind !== null && kind !== 'exempt';
 
-export type BlendPart = Claimed & Relevant & { lot_id: string; mass_g: number };
+export type BlendPart = Omit<Credited, 'held_claim'> & Relevant & { lot_id: string; mass_g: number };
 
 /** `counted_shares` says how much counts of each part that does not count whole. */
-export type Blend = Claimed & Relevant & { counted_shares: Record<string, number> };
+export type Blend = Claimed &
+  Relevant & { physical_claim: Claimed | null; counted_shares: Record<string, number> };
 
 function partsThatCount(parts: readonly BlendPart[], product: Coded): readonly BlendPart[] {
   // Among goods that the regulation does not cover, such as cashew, nothing is an additive.
@@ -71,6 +72,9 @@ export function blend(parts: readonly BlendPart[], product: Coded): Blend {
   const massOfAll = (some: readonly BlendPart[]): number => sum(some, ({ mass_g }) => mass_g);
   return {
     ...blendClaims(weighed),
+    physical_claim: weighed.some(({ physical_claim }) => physical_claim)
+      ? blendClaims(weighed.map((part) => ({ ...(part.physical_claim ?? part), mass_g: part.mass_g })))
+      : null,
     ingredient: kindOfBlend(counted, product),
     ingredient_share: partial.length > 0 ? massOfAll(weighed) / massOfAll(parts) : 1,
     counted_shares: Object.fromEntries(
@@ -84,7 +88,8 @@ export function partOf(view: View, lot: Lot, mass_g: number): BlendPart {
   return {
     lot_id: lot.id,
     mass_g,
-    ...claimedBy(lot),
+    ...heldClaimOf(lot),
+    physical_claim: lot.physical_claim,
     ...relevantIn(lot, view.get(commodities, lot.commodity_id)),
   };
 }

@@ -7,11 +7,11 @@ import { defineRecord, type Row } from '../engine/record-type.ts';
 import { FIELD_ROLES, LOT_ROLES } from '../engine/roles.ts';
 import { UNITS } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
-import { claimsSchema } from './claimed.ts';
+import { claimedSchema, claimsSchema, soldAsSchema } from './claimed.ts';
 import { INGREDIENTS } from './ingredient.ts';
 import { packedColumns } from './pieces.ts';
-import { weighingSchema } from './weighing.ts';
 import { sealCheckColumns, shippingColumns } from './shipping.ts';
+import { weighingSchema } from './weighing.ts';
 
 const LOT_STATES = ['created', 'in_transit', 'received', 'consumed', 'dispatched', 'reversed'] as const;
 export type LotState = (typeof LOT_STATES)[number];
@@ -46,6 +46,8 @@ const sourceSchema = z.object({
 });
 
 const claimed = { certified_share: open(column.real), claims: open(column.json(claimsSchema)) };
+/** What is really in goods that were bought on mass-balance credits, or made from such. The EUDR goes by this. */
+const physical_claim = open(optional(column.json(claimedSchema)));
 /** What the claims are shares of. `relevantIn` reads it, since a purchase or an intake stores none. */
 const relevant = {
   ingredient: open(optional(column.oneOf(INGREDIENTS))),
@@ -79,6 +81,9 @@ export const lots = defineRecord({
     to_facility: open(optional(column.id), msg('Destination')),
     state: open(column.oneOf(LOT_STATES)),
     ...claimed,
+    /** For a lot that was sold with another claim than its own: that own one. Its `claims` are then what its credits cover. */
+    held_claim: open(optional(column.json(claimedSchema))),
+    physical_claim,
     grade: open(optional(column.text), msg('Grade')),
     made_by: open(column.oneOf(LOT_MAKERS)),
     made_at: open(column.instant),
@@ -164,7 +169,7 @@ export const purchases = defineRecord({
     paid_on: open(optional(column.day)),
     /** What is beyond the harvest estimate, and the claims that the purchase would have had without that. */
     over_g: open(withDefault(column.grams('over_kg'), 0)),
-    full_claim: open(optional(column.json(z.object({ certified_share: z.number(), claims: claimsSchema })))),
+    full_claim: open(optional(column.json(claimedSchema))),
     /** Why it lacks a claim: by standard and, when it has none at all, under `any`. */
     denials: open(withDefault(column.json(z.record(z.string(), z.enum(DENIALS))), {})),
     /** How much beyond the estimate a manager has accepted. */
@@ -234,6 +239,8 @@ export const lotEvents = defineRecord({
     corrects_id: open(optional(column.id)),
     ...measured,
     ...delivered,
+    /** What a dispatch asked for. The credit accounts say what it got. */
+    sold_as: open(optional(column.json(soldAsSchema))),
     note: open(optional(column.text)),
     at: open(column.instant),
     actor_id: open(optional(column.id)),
@@ -285,6 +292,7 @@ export const shipments = defineRecord({
     qty_g: open(column.grams('qty')),
     grade: open(optional(column.text)),
     ...claimed,
+    physical_claim,
     disclose: open(column.oneOf(DISCLOSURES)),
     at: open(column.instant),
     /** The weight on the buyer's scale. */
@@ -387,7 +395,7 @@ export type Recall = Row<typeof recalls>;
 export const claimChanges = defineRecord({
   name: 'claim_changes',
   columns: {
-    was: open(column.json(z.object({ certified_share: z.number(), claims: claimsSchema }))),
+    was: open(column.json(claimedSchema)),
     at: open(column.instant),
     /** Done once someone has seen to the labels, or when the claim is back at what it was. */
     state: open(withDefault(column.oneOf(['open', 'done']), 'open')),

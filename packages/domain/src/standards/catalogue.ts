@@ -7,6 +7,7 @@ export interface CatalogueEntry extends Pick<
   | 'name'
   | 'edition'
   | 'custody'
+  | 'credit_rules'
   | 'compliant_months'
   | 'scheme'
   | 'inspects'

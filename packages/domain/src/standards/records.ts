@@ -4,6 +4,7 @@ import { input } from '../engine/input.ts';
 import { defineRecord, type Row } from '../engine/record-type.ts';
 import { FIELD_ROLES, ROLES } from '../engine/roles.ts';
 import { msg } from '../values/text.ts';
+import { creditRulesSchema } from './credit-rules.ts';
 import { SCHEMES } from './schemes.ts';
 
 export const CUSTODY_MODELS = ['segregated', 'mass_balance'] as const;
@@ -33,6 +34,8 @@ export const standards = defineRecord({
     /** Whom it is written for. A site can be inspected against either kind, and a producer only against their own. */
     inspects: open(withDefault(column.oneOf(INSPECTED_KINDS), 'producers'), msg('Written for')),
     suspension: open(withDefault(column.oneOf(SUSPENSIONS), 'blocks_purchases'), msg('A suspension')),
+    /** Under mass balance. `creditRulesOf` reads it, since a scheme has rules of its own. */
+    credit_rules: open(optional(column.json(creditRulesSchema)), msg('Credit rules')),
     /** False for a copy that is held only to name the claims of goods bought in. */
     applied: open(withDefault(column.boolean, false)),
   },

@@ -150,6 +150,7 @@ export const createStandard = defineCommand({
       inspects: inspects ?? undefined,
       compliant_months: compliant_months ?? previous?.compliant_months,
       suspension: suspension ?? previous?.suspension,
+      credit_rules: previous?.credit_rules,
     });
     if (!start_from) return;
     const copied: readonly Wording[] =

@@ -1,10 +1,13 @@
 import type { ServerApi } from '@trace/device/link/server-api';
 import type { Whose } from '@trace/domain/audits/evidence';
 import type { AuditDashboard, Reconciliation } from '@trace/domain/audits/reports';
+import { CREDIT_FIGURES, type CreditStatement, type WithCredits } from '@trace/domain/credits/statement';
 import type { Certificate, Standard } from '@trace/domain/standards/records';
 import { compareKeys } from '@trace/domain/values/order';
 import { toGrams } from '@trace/domain/values/quantity';
 import { withFilters } from '~/data/with-filters';
+import { sayCreditForm } from '~/features/claims/credit-statement';
+import { CREDIT_FIGURE_WORDS, sayFigure, sayShortfall } from '~/features/credits/labels';
 import { sayProducer, STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { html, printHtml, type Html } from '~/features/printing/html';
 import { REPORT_STYLE, typed } from '~/features/printing/report-style';
@@ -62,6 +65,23 @@ const volumesOf = (volumes: (Reconciliation & { claim: string })[]): Html =>
     )}
     ${volumes.map((volume) => html`<p>${dotted(volume.claim, verdictOn(volume).text)}</p>`)}`;
 
+function creditsOf(statement: CreditStatement | undefined): Html | false {
+  if (!statement) return false;
+  const figures = CREDIT_FIGURES.filter(
+    (figure) => figure === 'closing' || statement.lines.some((line) => line[figure] !== 0),
+  );
+  return html`<h2>${t('Credits')}</h2>
+    ${table(
+      [t('Claim'), ...figures.map((figure) => t(CREDIT_FIGURE_WORDS[figure].label))],
+      statement.lines.map((line) => [
+        dotted(line.standard, line.site, sayCreditForm(line)),
+        ...figures.map((figure) => sayFigure(line, figure)),
+      ]),
+      'figures',
+    )}
+    ${statement.shortfalls.map((shortfall) => html`<p>${sayShortfall(shortfall)}</p>`)}`;
+}
+
 const certificatesOf = (held: (Certificate & Whose)[], standards: Standard[]): Html | false =>
   table(
     [t('Standard'), t('Certificate number'), t('Certification body'), t('Valid from'), t('Valid until')],
@@ -95,7 +115,7 @@ export async function printAuditReport(api: ServerApi, { orgId, by, season, regi
     [...producerFamilyOptions(standards), { value: '', label: t('Any standard') }].map(
       async ({ value, label }) => ({
         claim: label,
-        ...(await api.get<Reconciliation>(
+        ...(await api.get<WithCredits<Reconciliation>>(
           withFilters(`/api/audits/${orgId}/reconciliation`, { season, standard_id: value }),
         )),
       }),
@@ -112,7 +132,7 @@ export async function printAuditReport(api: ServerApi, { orgId, by, season, regi
       <p>${dotted(period?.name ?? season ?? t('All seasons'), days, region ?? t('All regions'))}</p>
       <p>${dotted(by, formatDay(new Date().toISOString()))}</p>
       ${certificatesOf(certificates, standards)} ${findingsOf(dashboard)} ${volumesOf(volumes)}
-      ${sampleOf(dashboard)}
+      ${creditsOf(volumes.at(-1)?.credits)} ${sampleOf(dashboard)}
       ${table([t('Auditor’s signature and date'), t('Organization’s signature and date')], [['', '']], 'signatures')}`,
   );
 }

@@ -1,9 +1,11 @@
 import type { Reconciliation } from '@trace/domain/audits/reports';
+import type { WithCredits } from '@trace/domain/credits/statement';
 import type { Standard } from '@trace/domain/standards/records';
 import { toGrams } from '@trace/domain/values/quantity';
 import { useState, type ReactNode } from 'react';
 import { useOnline } from '~/data/queries';
 import { withFilters } from '~/data/with-filters';
+import { AccountCards } from '~/features/credits/accounts';
 import { producerFamilyOptions } from '~/features/standards/queries';
 import { formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -42,7 +44,7 @@ export function Reconciled({
   season?: string;
   standard_id: string | null;
 }): ReactNode {
-  const query = useOnline<Reconciliation>(
+  const query = useOnline<WithCredits<Reconciliation>>(
     withFilters(`/api/audits/${orgId}/reconciliation`, { season, standard_id }),
   );
   return (
@@ -69,6 +71,7 @@ export function Reconciled({
               ))}
             </Card>
             <Notice tone={agrees ? 'good' : 'bad'}>{text}</Notice>
+            {volume.credits && <AccountCards statement={volume.credits} />}
           </>
         );
       }}

@@ -55,7 +55,7 @@ function PurchaseSaved({ lot, purchase, onNext }: Saved & { onNext: () => void }
           {t('The server decides their claim when this syncs. Keep these goods apart until then.')}
         </Notice>
       )}
-      <ClaimBadges claims={lot.claims} />
+      <ClaimBadges goods={lot} />
       <LotLabel lot={lot} />
       <PrintLabelButton lot={lot} />
       {showsReceipt && <SlipDialog id={lot.id} read={receiptOf} onClose={() => setShowsReceipt(false)} />}

@@ -4,6 +4,7 @@ import type { LocalDb } from '@trace/device/storage/tables';
 import { ANY_STANDARD } from '@trace/domain/claims/assess';
 import { breakDown, type Ingredient, type Part } from '@trace/domain/claims/breakdown';
 import { claimableShare } from '@trace/domain/claims/custody';
+import { heldClaimOf } from '@trace/domain/ledger/claimed';
 import { weightOf } from '@trace/domain/ledger/weight';
 import type { Standard } from '@trace/domain/standards/records';
 import { appliedFamilies } from '@trace/domain/standards/standards';
@@ -39,14 +40,22 @@ async function readIngredients(db: LocalDb, lotId: string): Promise<Named[]> {
   const firsts = await db
     .selectFrom('lots')
     .leftJoin('purchases', 'purchases.lot_id', 'lots.id')
-    .select(['lots.id', 'lots.certified_share', 'lots.claims', 'made_by', 'full_claim', 'denials'])
+    .select([
+      'lots.id',
+      'lots.certified_share',
+      'lots.claims',
+      'held_claim',
+      'made_by',
+      'full_claim',
+      'denials',
+    ])
     .where('lots.id', 'in', listOf([...traced.values()].filter(isOrigin).map(({ id }) => id)))
     .execute();
   return firsts.map(({ id, made_by, full_claim, denials, ...claimed }) => {
     const { code, producer_name, supplier } = traced.get(id) as TracedLot;
     const purchase = made_by === 'purchase' ? { full_claim, denials } : undefined;
     return {
-      ...claimed,
+      ...heldClaimOf(claimed),
       lot_id: id,
       share: shares.get(id) ?? 0,
       purchase,
@@ -103,7 +112,7 @@ function UnderStandard({
   const [opened, setOpened] = useState<Part>();
   const parts = breakDown(ingredients, standard?.family_id ?? ANY_STANDARD);
   const sayMass: SayMass = (share) => formatQuantity(Math.round(share * weightOf(lot)), lot.unit);
-  const claimable = claimableShare(lot, useStandards() ?? [], standard?.family_id);
+  const claimable = claimableShare(heldClaimOf(lot), useStandards() ?? [], standard?.family_id);
   const isLostByMixing = claimable === 0 && parts.some(({ ground }) => ground === 'claimed');
   return (
     <Card list title={standard?.name ?? t('Under any standing')}>
@@ -166,7 +175,7 @@ export function ClaimBreakdown({ lot }: { lot: LotRow }): ReactNode {
       </Notice>
     );
   if (!held || !ingredients) return <Loading />;
-  const families = new Set([...appliedFamilies(held), ...Object.keys(lot.claims)]);
+  const families = new Set([...appliedFamilies(held), ...Object.keys(heldClaimOf(lot).claims)]);
   const named = [...families].flatMap((family) => held.find(({ family_id }) => family_id === family) ?? []);
   const restsOnOwnRules =
     named.length === 0 ||
@@ -176,6 +185,13 @@ export function ClaimBreakdown({ lot }: { lot: LotRow }): ReactNode {
   const missing = 1 - sum(ingredients, ({ share }) => share);
   return (
     <>
+      {lot.held_claim && (
+        <Notice>
+          {t(
+            'This is the claim that the goods had in stock. They were sold with the one that their credits cover.',
+          )}
+        </Notice>
+      )}
       <PartElsewhere share={missing > ROUNDING ? missing : 0} />
       {[...named, ...(restsOnOwnRules ? [undefined] : [])].map((standard) => (
         <UnderStandard

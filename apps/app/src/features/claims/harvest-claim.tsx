@@ -38,7 +38,7 @@ export function HarvestClaim({
         <Badge
           {...(isDenied ? { label: msg('No claim'), tone: 'warn', icon: BadgeX } : STATUS_LOOKS[status])}
         />
-        <ClaimBadges claims={verdict.claims} />
+        <ClaimBadges goods={verdict} />
       </Row>
       {denials.has('no_certificate') && <KeepApart />}
       {[...denials]

@@ -1,6 +1,6 @@
 import { dispatchLot } from '@trace/domain/exchange/dispatch';
 import { transferLot } from '@trace/domain/ledger/send';
-import { toGrams } from '@trace/domain/values/quantity';
+import { toGrams, toKg } from '@trace/domain/values/quantity';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -17,6 +17,7 @@ import { newId } from '~/platform/ids';
 import { namedOptions } from '~/ui/choice';
 import { Text } from '~/ui/text';
 import { BuyerFields, withBuyer } from './shipments/buyer-fields';
+import { SoldAsFields, soldAsFor } from './shipments/sold-as-fields';
 
 interface Props {
   lot: LotRow;
@@ -88,7 +89,13 @@ export function DispatchDialog({ lot, onClose }: Props): ReactNode {
   const form = useCommandForm({
     command: dispatchLot,
     defaults: { lot_id: lot.id, from_facility: lot.facility_id },
-    toData: (values) => withPartId(withBuyer(values)),
+    toData: (values) =>
+      withPartId(
+        withBuyer({
+          ...values,
+          sold_as: soldAsFor(values, (values.qty as number | null) ?? toKg(lot.remaining_g)),
+        }),
+      ),
     onSaved: ({ data }) => (onClose(), showPart(data)),
   });
   return (
@@ -103,6 +110,7 @@ export function DispatchDialog({ lot, onClose }: Props): ReactNode {
       </Text>
       <BuyerFields form={form} />
       <PartField form={form} lot={lot} />
+      <SoldAsFields form={form} facilityId={lot.facility_id} lot={lot} />
     </FormDialog>
   );
 }

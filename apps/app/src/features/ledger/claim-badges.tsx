@@ -1,5 +1,5 @@
-import { claimsLostInBlend, judgeClaims, type Claim } from '@trace/domain/claims/custody';
-import type { Claimed } from '@trace/domain/ledger/claimed';
+import { claimModelOf, claimsLostInBlend, judgeClaims, type Claim } from '@trace/domain/claims/custody';
+import type { Claimed, Credited } from '@trace/domain/ledger/claimed';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BadgeX from 'lucide-react-native/icons/badge-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -9,29 +9,31 @@ import { formatShare } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import { Row } from '~/ui/layout';
 import { Badge, Notice, type StatusLook } from '~/ui/status';
+import { sayStandardClaim } from './claim-words';
 import { useAreClaimsSettled } from './settled';
 
-function lookOf({ name, share, claimable }: Claim): StatusLook {
+function lookOf(claim: Claim, goods: Credited): StatusLook {
+  const { name, share, claimable } = claim;
   const values = { name, share: formatShare(share) };
   if (claimable === 0)
     return { label: t('No claim: only {{share}} is {{name}}', values), tone: 'warn', icon: BadgeX };
   return {
-    label: share === 1 ? name : t('{{name}}, {{share}} by mass balance', values),
+    label: sayStandardClaim(claim, claimModelOf(goods, claim)),
     tone: 'good',
     icon: BadgeCheck,
   };
 }
 
 /** What a lot or a purchase may claim under each standard. */
-export function ClaimBadges({ claims }: { claims: Claimed['claims'] | null | undefined }): ReactNode {
-  const judged = judgeClaims(claims ?? {}, useStandards() ?? []);
+export function ClaimBadges({ goods }: { goods: Credited }): ReactNode {
+  const judged = judgeClaims(goods.claims ?? {}, useStandards() ?? []);
   if (!useAreClaimsSettled())
     return <Badge label={msg('Claim being checked')} tone="info" icon={Hourglass} />;
   return (
     judged.length > 0 && (
       <Row wrap>
         {judged.map((claim) => (
-          <Badge key={claim.family_id} {...lookOf(claim)} />
+          <Badge key={claim.family_id} {...lookOf(claim, goods)} />
         ))}
       </Row>
     )

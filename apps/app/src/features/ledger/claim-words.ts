@@ -1,20 +1,34 @@
-import { claimableShare, judgeClaims } from '@trace/domain/claims/custody';
-import type { Claimed } from '@trace/domain/ledger/claimed';
+import {
+  claimableShare,
+  claimModelOf,
+  judgeClaims,
+  type Claim,
+  type ClaimModel,
+} from '@trace/domain/claims/custody';
+import type { Credited } from '@trace/domain/ledger/claimed';
 import { useStandards } from '~/features/standards/queries';
 import { dotted, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { useAreClaimsSettled } from './settled';
 
-/** Words in one line what some goods may claim. A segregated standard that was mixed is not named. */
-export function useClaimWords(): (claimed: Claimed) => string {
+/** A claim that may be made. The model is left out for whole goods, unless `namesModel` or it rests on credits. */
+export function sayStandardClaim({ name, claimable }: Claim, model: ClaimModel, namesModel = false): string {
+  const values = { name, share: formatShare(claimable) };
+  if (model === 'credits') return t('{{name}}, {{share}} on mass-balance credits', values);
+  if (claimable === 1 && !namesModel) return name;
+  return model === 'segregated'
+    ? t('{{name}}, segregated', values)
+    : t('{{name}}, {{share}} by mass balance', values);
+}
+
+/** Words in one line what some goods may claim. A segregated standard that was mixed is not named. What is printed `namesModel`. */
+export function useClaimWords({ namesModel = false } = {}): (goods: Credited) => string {
   const [standards = [], isSettled] = [useStandards(), useAreClaimsSettled()];
-  return ({ certified_share, claims }) => {
+  return (goods) => {
     if (!isSettled) return t('Claim being checked');
-    const share = claimableShare({ certified_share, claims }, standards);
-    const named = judgeClaims(claims, standards).map(({ name, claimable }) =>
-      claimable === 1
-        ? name
-        : claimable > 0 && t('{{name}}, {{share}} by mass balance', { name, share: formatShare(claimable) }),
+    const share = claimableShare(goods, standards);
+    const named = judgeClaims(goods.claims, standards).map(
+      (claim) => claim.claimable > 0 && sayStandardClaim(claim, claimModelOf(goods, claim), namesModel),
     );
     return (
       dotted(...named) ||

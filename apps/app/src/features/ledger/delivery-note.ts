@@ -51,7 +51,7 @@ export function useDeliveryNote(): (deliveryId: string) => Action {
     useDevice(),
     useSyncStatus(),
     useWorkplace(),
-    useClaimWords(),
+    useClaimWords({ namesModel: true }),
   ];
 
   async function print(deliveryId: string): Promise<void> {
@@ -67,6 +67,8 @@ export function useDeliveryNote(): (deliveryId: string) => Action {
         'lots.unit',
         'lots.certified_share',
         'lots.claims',
+        'lots.held_claim',
+        'lots.physical_claim',
       ])
       .where('event.delivery_id', '=', deliveryId)
       .orderBy('lots.code')

@@ -39,6 +39,7 @@ const OUTSIDE: Record<string, string> = {
   to_facility: 'null',
   hold_ids: `'[]'`,
   claims: `coalesce(lots.claims, '{}')`,
+  physical_claim: 'coalesce(lots.physical_claim, lots.held_claim)',
 };
 
 /** What a sale outside the platform does not keep itself, its lot says. */

@@ -1,3 +1,4 @@
+import Scale from 'lucide-react-native/icons/scale';
 import { closeDay } from '@trace/domain/buying/day-loads';
 import { intakeLot } from '@trace/domain/exchange/intake';
 import { sql } from 'kysely';
@@ -29,7 +30,7 @@ export function StockScreen(): ReactNode {
   const lines = useLocal(['stock lines'], (db) =>
     db
       .selectFrom('lots')
-      .select(['commodity_id', 'grade', 'certified_share', 'claims'])
+      .select(['commodity_id', 'grade', 'certified_share', 'claims', 'physical_claim'])
       .select([
         sql<string>`coalesce(to_facility, facility_id)`.as('place'),
         sql<number>`to_facility is not null`.as('is_coming'),
@@ -38,7 +39,16 @@ export function StockScreen(): ReactNode {
         sql<number>`count(*)`.as('lot_count'),
       ])
       .where('remaining_g', '>', 0)
-      .groupBy(['place', 'is_coming', 'is_held', 'commodity_id', 'grade', 'certified_share', 'claims'])
+      .groupBy([
+        'place',
+        'is_coming',
+        'is_held',
+        'commodity_id',
+        'grade',
+        'certified_share',
+        'claims',
+        'physical_claim',
+      ])
       .orderBy('is_coming')
       .orderBy('total_g', 'desc')
       .execute(),
@@ -65,6 +75,7 @@ export function StockScreen(): ReactNode {
       actions={[
         { label: t('Processes'), icon: Hourglass, href: '/processes' },
         { label: t('Batches'), icon: Boxes, href: '/batches' },
+        { label: t('Credits'), icon: Scale, href: '/stock/credits' },
         { label: t('Recalls'), icon: OctagonAlert, href: '/recalls' },
         can(closeDay) && { label: t('Close the day'), icon: Truck, href: '/lots/close-day' },
         can(intakeLot) && { label: t('EPCIS file'), icon: FileUp, href: '/stock/epcis' },

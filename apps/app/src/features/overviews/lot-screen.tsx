@@ -16,6 +16,7 @@ import { SyncBadge } from '~/features/base/sync-badge';
 import { PurchaseCard } from '~/features/buying/purchase-card';
 import { ClaimBreakdown } from '~/features/claims/claim-breakdown';
 import { ClaimChangeNotice } from '~/features/claims/claim-changes';
+import { CreditSaleCard } from '~/features/credits/credit-sale-card';
 import { DocumentsCard, SellersDocuments } from '~/features/documents/documents-card';
 import { LotEudr } from '~/features/eudr/lot-eudr';
 import { LotQuality } from '~/features/exchange/quality';
@@ -62,7 +63,7 @@ function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): React
   const isSettled = useAreClaimsSettled();
   const supplier = useSupplier(lot.supplier_id);
   const ingredient = lot.ingredient_share < 1 && sayIngredient(lot.ingredient, t);
-  const claims = <ClaimBadges claims={lot.claims} />;
+  const claims = <ClaimBadges goods={lot} />;
   return (
     <Card>
       <Row>
@@ -139,6 +140,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
       {lot.pack && lot.state !== 'reversed' && (
         <PackingCard lot={lot} pack={lot.pack} isMovable={isMovable} />
       )}
+      <CreditSaleCard lot={lot} />
       <LotFields lot={lot} mayEdit={worksAt(lot.facility_id)} />
       {lot.made_by === 'intake' && <SupplierDeclaration lotId={lot.id} />}
       {lot.made_by === 'purchase' && <PurchaseCard lotId={lot.id} />}

@@ -11,6 +11,7 @@ import { Screen } from '~/ui/screen';
 import { Online } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { Checklist, StandardFacts } from './checklist';
+import { CreditRulesCard } from './credit-rules';
 import { titleOf } from './queries';
 import { Revisions } from './revisions';
 import { useRefresh } from './use-refresh';
@@ -56,6 +57,7 @@ export function CataloguePage({ id, held }: { id: string; held: readonly Standar
               standard={listed}
               checklist={listed.checklist}
             />
+            {listed.custody === 'mass_balance' && <CreditRulesCard standard={listed} />}
             {replaced && <Revisions previous={replaced} checklist={listed.checklist} />}
             <Checklist name={listed.name} checklist={listed.checklist} />
           </>

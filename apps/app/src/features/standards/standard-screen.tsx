@@ -29,6 +29,7 @@ import { Loading } from '~/ui/states';
 import { Badge, Notice } from '~/ui/status';
 import { CataloguePage } from './catalogue-page';
 import { Checklist, StandardFacts } from './checklist';
+import { CreditRulesCard } from './credit-rules';
 import { isHeldBy, useHeldStandards } from './held-standards';
 import { STANDARD_LOOKS } from './labels';
 import { NewVersions } from './new-versions';
@@ -150,6 +151,7 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
         first={[t('State'), <Badge key="state" {...STANDARD_LOOKS[standard.state]} />]}
         {...{ standard, checklist }}
       />
+      {standard.custody === 'mass_balance' && <CreditRulesCard {...{ standard, isEditable }} />}
       {flaws.length > 0 && (
         <Notice tone="warn" title={t('Put these right before publishing')}>
           {flaws.map(({ code, flaw }) => `${code}: ${sayFlaw(flaw, t)}`).join('\n')}

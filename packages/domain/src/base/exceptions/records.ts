@@ -25,6 +25,8 @@ const EXCEPTION_KINDS = [
   'yield_out_of_range',
   'moved_while_recalled',
   'claims_reworked',
+  'credits_short',
+  'claim_not_covered',
   'origin_corrected',
   'over_estimate',
   'price_below_floor',

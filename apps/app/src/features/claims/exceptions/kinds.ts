@@ -129,6 +129,18 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
       'The claims of lot {{code}}, and of all made from it, have changed. Check what you told your buyers.',
     ),
   },
+  credits_short: {
+    title: msg('Sold without enough credits'),
+    text: msg(
+      'No credits cover {{short_kg}} kg of lot {{code}}, which was sold as {{standard}}. Its claim is lowered. Tell a buyer outside the platform, or buy certified goods and correct the sale.',
+    ),
+  },
+  claim_not_covered: {
+    title: msg('A supplier’s credits fell short'),
+    text: msg(
+      'Your supplier’s credits do not cover {{short_kg}} kg of lot {{code}}, which was sold to you as {{standard}}. Its claim is lowered. Check your labels and what you told your buyers.',
+    ),
+  },
   resent_out_of_order: {
     title: msg('Came back in another order'),
     text: msg(

@@ -19,6 +19,7 @@ import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { BuyerFields, withBuyer } from './buyer-fields';
+import { SoldAsFields, soldAsFor } from './sold-as-fields';
 
 function Dispatched({ id }: { id: string }): ReactNode {
   const listing = useListing(['delivery', id], (db) =>
@@ -62,13 +63,17 @@ function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): Rea
       inputs: [],
       ...opened,
     },
-    toData({ facility_id: from_facility, inputs, ...terms }) {
+    toData({ facility_id: from_facility, inputs, sold_as, ...terms }) {
       // An emptied quantity must be refused, and not taken for the whole lot.
-      const lots = (inputs as InputLine[]).map(({ lot_id, qty }) =>
-        toGrams(qty ?? 0) === inputLots?.get(lot_id)?.remaining_g
-          ? { lot_id, from_facility }
-          : { lot_id, from_facility, qty: qty ?? 0, new_lot_id: newId() },
-      );
+      const lots = (inputs as InputLine[]).map(({ lot_id, qty }) => ({
+        lot_id,
+        from_facility,
+        ...(toGrams(qty ?? 0) !== inputLots?.get(lot_id)?.remaining_g && {
+          qty: qty ?? 0,
+          new_lot_id: newId(),
+        }),
+        sold_as: soldAsFor({ sold_as }, qty ?? 0),
+      }));
       return { ...withBuyer(terms), lots };
     },
     onSaved,
@@ -90,6 +95,7 @@ function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): Rea
       <StockInputs form={form} title={t('Goes out')} />
       <Card>
         <BuyerFields form={form} />
+        <SoldAsFields form={form} facilityId={form.state.watch('facility_id') as string} />
       </Card>
       <FormFailure form={form} />
     </Screen>
