@@ -74,6 +74,7 @@ export async function addMissingRecords(demo: Demo) {
     starts: '2027-01-01',
     ends: '2027-12-31',
   });
+  await api.apply('credit.open', {});
   await api.apply('recall.issue', { id: newId(), lot_id, reason: 'Mould', notice: 'Do not use' });
 }
 

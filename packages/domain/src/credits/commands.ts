@@ -15,7 +15,7 @@ import { msg } from '../values/text.ts';
 import { isEnough } from './balance.ts';
 import { routesFrom } from './conversion.ts';
 import { ingredientIn, nextPosition, openBooks, refreshEntry, saleOf } from './entries.ts';
-import { creditBooks, creditEntries } from './records.ts';
+import { creditEntries, keepsCredits } from './records.ts';
 
 export const openCredits = defineCommand({
   type: 'credit.open',
@@ -25,9 +25,9 @@ export const openCredits = defineCommand({
   schema: z.strictObject({}),
   roles: ['admin', ...LOT_ROLES],
   module: 'traceability',
-  reads: (_, view) => void view.get(creditBooks, view.orgId),
+  reads: (_, view) => void keepsCredits(view),
   decide(_, context) {
-    if (!context.get(creditBooks, context.orgId)) openBooks(context);
+    if (!keepsCredits(context)) openBooks(context);
   },
 });
 

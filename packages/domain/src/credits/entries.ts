@@ -1,6 +1,7 @@
 import { commodities } from '../base/organizations/records.ts';
 import type { Books, Context, View } from '../engine/command.ts';
 import { storeVerdict, type Write } from '../engine/follower.ts';
+import type { Row } from '../engine/record-type.ts';
 import { heldClaimOf } from '../ledger/claimed.ts';
 import { lotEvents, lots, processes, purchases, type Lot, type LotEvent } from '../ledger/records.ts';
 import { standards } from '../standards/records.ts';
@@ -89,7 +90,7 @@ export function refreshEntry(books: Books, entry: CreditEntry, isRetraced = fals
 
 /** Takes the next place in the order of the entries. */
 export function nextPosition(books: Books): number {
-  const { id, entry_count } = books.need(creditBooks, books.orgId);
+  const { id, entry_count } = books.all(creditBooks)[0] as Row<typeof creditBooks>;
   return books.update(creditBooks, id, { entry_count: entry_count + 1 }, 'verdict').entry_count;
 }
 
@@ -113,7 +114,7 @@ function enter(context: Context, lot: Lot, booking: Booking): void {
 
 /** Begins the accounts of all sites with their stock, and with what the change that opens them has just dispatched. */
 export function openBooks(context: Context, leaving: readonly LotEvent[] = []): void {
-  context.insert(creditBooks, { id: context.orgId, opened_on: context.today });
+  context.insert(creditBooks, { opened_on: context.today });
   const away = new Map(leaving.map(({ lot_id, drawn_g }) => [lot_id, drawn_g]));
   const inProcess = context
     .where(processes, 'state', 'open')

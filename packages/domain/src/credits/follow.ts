@@ -1,5 +1,5 @@
 import { commodities } from '../base/organizations/records.ts';
-import type { Books, Context, View } from '../engine/command.ts';
+import type { Books, Context } from '../engine/command.ts';
 import { booksOf, changes, type Follower, type Written } from '../engine/follower.ts';
 import { supplierPlots } from '../exchange/records.ts';
 import { producers } from '../farms/producers/records.ts';
@@ -9,10 +9,8 @@ import type { Portion } from '../ledger/send.ts';
 import { standards } from '../standards/records.ts';
 import { inOrder } from './balance.ts';
 import { bookGoods, openBooks, refreshEntry, saleOf } from './entries.ts';
-import { creditBooks, creditEntries, type CreditEntry } from './records.ts';
+import { creditEntries, keepsCredits, type CreditEntry } from './records.ts';
 import { restateSale, settleSales } from './sales.ts';
-
-const keepsCredits = (view: View): boolean => Boolean(view.get(creditBooks, view.orgId));
 
 /** The columns of a lot that its entries rest on. Any event changes what remains of it. */
 const LOT_FACTS = [

@@ -1,17 +1,20 @@
 import { z } from 'zod';
-import { open, column, optional, withDefault } from '../engine/column.ts';
+import { column, open, optional, withDefault } from '../engine/column.ts';
+import type { View } from '../engine/command.ts';
 import { defineRecord, type Row } from '../engine/record-type.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
 import { soldAsSchema } from '../ledger/claimed.ts';
 import { msg } from '../values/text.ts';
 
-/** An organization has one, under its own id, from the day on which it began to keep credit accounts. */
+/** An organization has one from the day on which it began to keep credit accounts. */
 export const creditBooks = defineRecord({
   name: 'credit_books',
   columns: { opened_on: open(column.day), entry_count: open(withDefault(column.integer, 0)) },
   readers: LOT_ROLES,
   module: 'traceability',
 });
+
+export const keepsCredits = (view: View): boolean => view.all(creditBooks).length > 0;
 
 /** `opening` is stock that was there before the accounts were, and `move` is a transfer between two sites. */
 export const ENTRY_KINDS = ['opening', 'arrival', 'move', 'loss', 'sale'] as const;
