@@ -62,13 +62,10 @@ test('offline, bars are packed, stacked, sold as wholly certified on credits, an
   await field(page, 'Batch').fill('n-1');
   await button(page, 'Take from the oldest lots').click();
   await expect(page.getByText('100%')).toBeVisible();
-  //shot pack
   await button(page, 'Save batch').click();
   await button(page, 'Build pallets').click();
-  //shot pallets
   await button(dialog(page, 'Build pallets'), 'Build pallets').click();
   await expect(button(page, 'Print pallet labels')).toBeVisible();
-  //shot batch
   await page
     .getByRole('link', { name: /Pallet/ })
     .first()
@@ -81,23 +78,21 @@ test('offline, bars are packed, stacked, sold as wholly certified on credits, an
   await button(dispatch, 'Dispatch').click();
   // 35 kg of certified cocoa are in 50 kg of bars.
   await expect(dispatch.getByText(/cover only 50 kg/)).toBeVisible();
-  //shot refused
   await dispatch.getByRole('textbox', { name: /^Certified part/ }).fill('500');
   await button(dispatch, 'Dispatch').click();
   await expect(page.getByText('Fair, 50% on mass-balance credits').first()).toBeVisible();
-  //shot sold
   await button(page, 'Open the batch')
     .or(page.getByRole('link', { name: 'Open the batch' }))
     .last()
     .click();
   await act(page, 'Recall');
   await field(page, 'Reason').fill('Nuts');
-  await field(page, 'Notice').fill('May contain nuts.');
-  //shot recall
-  await button(page, /^(Issue|Recall)/)
-    .last()
-    .click();
-  //more
+  await field(page, 'Notice to holders').fill('May contain nuts.');
+  await button(page, 'Recall').click();
+  await button(page, 'Send the recall').click();
+  await expect(page.getByText('Corner shop').last()).toBeVisible();
+  await page.goto('/stock/credits');
+  await expect(page.getByText('Fair credits at Village scale')).toBeVisible();
 
   await page.context().setOffline(false);
   await expectSynced(page);

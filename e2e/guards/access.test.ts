@@ -40,7 +40,7 @@ const PLACED = RECORDS.filter(placementOf).map(({ name }) => name);
 const neighbourId = stage.neighbour.login.org_id;
 /** A recall reaches wherever the goods are, and the others are not about a place. */
 const NOT_AT_A_FACILITY =
-  /^(recall\.issue|product\.|recipe\.|brand\.|process_type\.|buyer\.|supplier|contract\.|shipment\.(refuse|check_seals))/;
+  /^(recall\.issue|credit\.open|product\.|recipe\.|brand\.|process_type\.|buyer\.|supplier|contract\.|shipment\.(refuse|check_seals))/;
 /** Other organizations' ids are what these are for. An import notes a row as refused if it names none of its own records. */
 const ABOUT_OTHERS = /^(finding\.record|import\.note_rows|standard\.apply)/;
 

@@ -335,6 +335,36 @@ test('two phones that sell the same credits offline both stand, and the later bu
   expect([await openKinds(mill.api), await balances()]).toEqual([[], { Cocoa: 100 }]);
 });
 
+test('purchases and intakes earn credits, which follow a corrected weight, a void and an undone intake', async () => {
+  const { coop, fair, certified } = await chain();
+  const { api, point: facility_id, cocoa: commodity_id } = coop;
+  await api.apply('credit.open', {});
+  const left = async () => (await api.get('/api/credits')).lines[0]?.closing ?? 0;
+  const { id: purchase_id } = await api.apply('purchase.record', coop.purchase(certified, 100));
+  const certificate = {
+    standard_id: fair,
+    number: 'C',
+    body: 'Audits',
+    valid_from: '2020-01-01',
+    valid_until: '2040-12-31',
+  };
+  const { lot_id } = await api.apply('lot.intake', {
+    lot_id: newId(),
+    facility_id,
+    commodity_id,
+    qty: 50,
+    supplier: 'Neighbour',
+    certificate,
+  });
+  expect(await left()).toBe(150);
+  await api.apply('purchase.correct', { purchase_id, gross_kg: 80, net_kg: 80, reason: 'Misread' });
+  expect(await left()).toBe(130);
+  await api.apply('lot.reverse', { lot_id, reason: 'Twice' });
+  expect(await left()).toBe(80);
+  await api.apply('purchase.void', { purchase_id, reason: 'Twice' });
+  expect(await left()).toBe(0);
+});
+
 test('rules that gain mass or lead backwards are refused', async () => {
   const { api } = await server.cooperative();
   const standard_id = await api.create('standard', { name: 'Fair', version: '1', custody: 'mass_balance' });

@@ -3,7 +3,7 @@ import { soldAs, soldAsInput } from '../claims/sold-as.ts';
 import { defineCommand } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
-import { LOT_ROLES, MANAGER_ROLES } from '../engine/roles.ts';
+import { MANAGER_ROLES } from '../engine/roles.ts';
 import { withReason } from '../ledger/corrections.ts';
 import { readLot } from '../ledger/ledger.ts';
 import { lots } from '../ledger/records.ts';
@@ -23,7 +23,7 @@ export const openCredits = defineCommand({
   summary:
     "Begins the mass-balance accounts of all sites with today's certified stock. The first `sold_as` does so too.",
   schema: z.strictObject({}),
-  roles: ['admin', ...LOT_ROLES],
+  roles: MANAGER_ROLES,
   module: 'traceability',
   reads: (_, view) => void keepsCredits(view),
   decide(_, context) {

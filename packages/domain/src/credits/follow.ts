@@ -100,7 +100,7 @@ export const followCredits: Follower = {
     if (type.endsWith('.dispatch')) view.all(creditEntries);
   },
   follow(written, context) {
-    const wasOpen = written.of(lotEvents).length === 0 || bookOwnGoods(written, context);
+    const wasOpen = written.of(lots).length === 0 || bookOwnGoods(written, context);
     const posting = new Posting(context);
     const sales = written.of(creditEntries).filter(({ after }) => after.kind === 'sale');
     if (sales.length > 0)
