@@ -90,9 +90,9 @@ const history = fc
 /** In grams of liquor, which every later form weighs the same as. */
 const asLiquor = (form: string, amount: number) => amount * (form === '1801' ? 0.82 : 1);
 
-test('no history makes a credit: what left and what is left never exceed what was earned', () => {
+test('no history makes a credit: what left and what is left never exceed what was earned', async () => {
   let sold = 0;
-  fc.assert(
+  await fc.assert(
     fc.property(history, (entries) => {
       const covered = balance(entries, { forms: FORMS, standards });
       const { lines } = statementOf(entries, '2031-01-01');

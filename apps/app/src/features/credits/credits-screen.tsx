@@ -31,8 +31,9 @@ function Entries(): ReactNode {
       title={t('Goods behind the accounts')}
       listing={useCreditEntries()}
       item={(entry) => ({
-        title: dotted(t(ENTRY_LABELS[entry.kind]), entry.lot_code),
+        title: t(ENTRY_LABELS[entry.kind]),
         detail: dotted(
+          entry.lot_code,
           formatDay(entry.date),
           commodity(entry.commodity_id)?.name,
           facility(entry.facility_id)?.name,
@@ -75,7 +76,7 @@ export function CreditsScreen(): ReactNode {
   return (
     <Screen
       title={t('Credits')}
-      subtitle={t('What each site may still sell as certified under mass balance')}
+      subtitle={t('What may still be sold as certified')}
       back="/stock"
       primary={
         statement === null &&

@@ -108,9 +108,9 @@ export function DispatchDialog({ lot, onClose }: Props): ReactNode {
       <Text color="muted">
         {t('{{quantity}} leaves your organization and its stock.', { quantity: sayLeaving(form, lot) })}
       </Text>
-      <BuyerFields form={form} />
       <PartField form={form} lot={lot} />
       <SoldAsFields form={form} facilityId={lot.facility_id} lot={lot} />
+      <BuyerFields form={form} />
     </FormDialog>
   );
 }

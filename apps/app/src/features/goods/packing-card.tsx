@@ -56,9 +56,10 @@ export function PackingCard({
           [t('Pieces'), sayAmount(lot, lot.state === 'consumed' ? 0 : weightOf(lot))],
           [t('In cases'), lot.state !== 'consumed' && sayCases(pack, weightOf(lot))],
           [t('GTIN'), pack.gtin],
-          ['SSCC', pack.sscc],
         ]}
       />
+      {/* Its 18 digits need a whole row. Where the pallet was built, they are the lot's code. */}
+      {pack.sscc && pack.sscc !== lot.code && <Facts facts={[['SSCC', pack.sscc]]} />}
       {mayStack && (
         <Row>
           <Button label={t('Build pallets')} icon={Layers} onPress={() => setStacking(true)} />

@@ -1,5 +1,7 @@
 import { recipeCommands } from '@trace/domain/goods/recipes';
 import { recipes, type Ingredient } from '@trace/domain/goods/records';
+import { weightScale } from '@trace/domain/values/local-unit';
+import { toKg } from '@trace/domain/values/quantity';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -59,8 +61,8 @@ function RecipeFields({ form }: { form: Form }): ReactNode {
           form={form}
           name="piece_kg"
           label={t('Content of one piece')}
-          suffix={entryUnit(commodity(form.state.watch('commodity_id') as string)?.unit)}
-          small
+          suffix={commodity(form.state.watch('commodity_id') as string)?.unit === 'l' ? 'ml' : 'g'}
+          scale={weightScale(toKg(1))}
         />
         <NumberField form={form} name="shelf_months" label={t('Shelf life in months')} whole optional />
         <NumberField form={form} name="per_case" label={t('Pieces in a case')} whole optional />

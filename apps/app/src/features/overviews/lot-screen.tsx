@@ -34,6 +34,7 @@ import { LotLabel, usePublicPage } from '~/features/ledger/lot-label';
 import { PrintLabelButton } from '~/features/ledger/lot-labels';
 import { lookOf, sayLotQuantity, useLot, type LotRow } from '~/features/ledger/lot-rows';
 import { sayMeasures } from '~/features/ledger/measure-fields';
+import { sayAmount } from '~/features/ledger/pieces';
 import { useAreClaimsSettled } from '~/features/ledger/settled';
 import { Downstream, Upstream } from '~/features/ledger/trace/trace-views';
 import {
@@ -77,8 +78,11 @@ function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): React
       {isPhone && claims}
       <Facts
         facts={[
-          [t('Remaining'), formatBothWays(lot.remaining_g, shownUnit(lot))],
-          [t('Started with'), formatQuantity(lot.qty_g, shownUnit(lot))],
+          [
+            t('Remaining'),
+            lot.pack ? sayAmount(lot, lot.remaining_g) : formatBothWays(lot.remaining_g, shownUnit(lot)),
+          ],
+          [t('Started with'), sayAmount(lot, lot.qty_g)],
           [
             t('Last weighed'),
             lot.last_g !== null && lot.state !== 'dispatched' && formatQuantity(lot.last_g, shownUnit(lot)),

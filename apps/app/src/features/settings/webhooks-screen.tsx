@@ -27,6 +27,8 @@ import { Badge, Notice, type StatusLook } from '~/ui/status';
 const SUBJECTS: Record<string, string> = {
   lots: msg('Lots'),
   shipments: msg('Shipments'),
+  outside_shipments: msg('Shipments to outside buyers'),
+  contracts: msg('Contracts'),
   recalls: msg('Recalls'),
   purchases: msg('Purchases'),
   payments: msg('Payments'),
