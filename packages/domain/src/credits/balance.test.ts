@@ -48,11 +48,9 @@ test('a credit lasts through its last day, also once it has been converted', () 
   const sale = (position: number, date: string, commodity_id: string) =>
     entry(position, { kind: 'sale', date, commodity_id, amounts: { fair: 41_000 } });
   const entries = [earned, sale(2, '2028-01-10', '1804'), sale(3, '2028-01-11', '1805')];
-  expect([...balance(entries, { forms: FORMS, standards }).values()].map(({ fair }) => fair)).toEqual([
-    undefined,
-    41_000,
-    0,
-  ]);
+  expect([...balance(entries, { forms: FORMS, standards }).covered.values()].map(({ fair }) => fair)).toEqual(
+    [undefined, 41_000, 0],
+  );
   expect(
     statementOf(entries, '2028-01-11', { starts: '2028-01-01', ends: '2028-12-31' }).lines,
   ).toMatchObject([
@@ -94,7 +92,9 @@ test('no history makes a credit: what left and what is left never exceed what wa
   let sold = 0;
   await fc.assert(
     fc.property(history, (entries) => {
-      const covered = balance(entries, { forms: FORMS, standards });
+      const { covered, pools } = balance(entries, { forms: FORMS, standards });
+      const before = balance(entries.slice(0, 7), { forms: FORMS, standards }).pools;
+      expect(balance(entries.slice(7), { forms: FORMS, standards }, before).pools).toEqual(pools);
       const { lines } = statementOf(entries, '2031-01-01');
       const volume = (kind: string, gramsOf: (each: any) => number) =>
         sum(entries, (each) => (each.kind === kind ? asLiquor(each.commodity_id, gramsOf(each)) : 0));

@@ -4,7 +4,7 @@ import { monthsAfter } from '../values/calendar.ts';
 import { compareKeys } from '../values/order.ts';
 import { sum } from '../values/quantity.ts';
 import { routeOf, type CreditForm, type Route } from './conversion.ts';
-import { earns, type Amounts, type CreditEntry } from './records.ts';
+import { earns, type Amounts, type CreditEntry, type Pool } from './records.ts';
 
 export type Movement = Pick<
   CreditEntry,
@@ -25,17 +25,6 @@ export type Movement = Pick<
 export interface CreditTerms {
   forms: readonly CreditForm[];
   standards: readonly Pick<Standard, 'id' | 'credit_rules' | 'scheme'>[];
-}
-
-/** Credits that are alike in all but their age. Volume under two standards is in one pool, and so is sold once. */
-export interface Pool {
-  facility_id: string;
-  form: CreditForm;
-  families: string[];
-  /** Empty where it is not known. */
-  country: string;
-  /** As they came in. Those that are used up are dropped. */
-  parcels: { date: string; grams: number }[];
 }
 
 export type PostingCause = 'earned' | 'converted' | 'moved' | 'sold' | 'lost';
@@ -74,6 +63,9 @@ export function layersOf(amounts: Amounts): { families: string[]; grams: number 
 export const lastDayOf = (date: string, { credit_months }: CreditRules): string | undefined =>
   credit_months ? monthsAfter(date, credit_months) : undefined;
 
+const keyOf = ({ facility_id, form, country, families }: Omit<Pool, 'parcels'>): string =>
+  [facility_id, form.id, country, ...families].join();
+
 /** The credit accounts of an organization's sites, as its entries leave them. No pool ever goes below zero. */
 export class CreditAccounts {
   readonly #pools = new Map<string, Pool>();
@@ -82,7 +74,9 @@ export class CreditAccounts {
   readonly #terms: CreditTerms;
   readonly #post: Poster | undefined;
 
-  constructor(terms: CreditTerms, post?: Poster) {
+  constructor(terms: CreditTerms, { from = [], post }: { from?: readonly Pool[]; post?: Poster }) {
+    for (const pool of from)
+      this.#pools.set(keyOf(pool), { ...pool, parcels: pool.parcels.map((parcel) => ({ ...parcel })) });
     // A co-product goes to the first commodity of its code, which must be the same one on every device.
     this.#terms = { ...terms, forms: [...terms.forms].sort((a, b) => compareKeys(a.id, b.id)) };
     this.#post = post;
@@ -116,7 +110,7 @@ export class CreditAccounts {
   }
 
   #add(like: Omit<Pool, 'parcels'>, date: string, grams: number): Pool {
-    const key = [like.facility_id, like.form.id, like.country, ...like.families].join();
+    const key = keyOf(like);
     const pool = this.#pools.get(key) ?? { ...like, parcels: [] };
     this.#pools.set(key, pool);
     const last = pool.parcels.at(-1);
@@ -240,8 +234,15 @@ export const inOrder = <Entry extends Movement & { deleted_at: string | null }>(
   entries: readonly Entry[],
 ): Entry[] => entries.filter(({ deleted_at }) => !deleted_at).sort((a, b) => a.position - b.position);
 
-/** The one place where credits are given to sales. By entry, what it got. */
-export function balance(entries: readonly Movement[], terms: CreditTerms): Map<string, Amounts> {
-  const accounts = new CreditAccounts(terms);
-  return new Map(entries.map((entry) => [entry.id, accounts.book(entry)]));
+/** The one place where credits are given to sales. Gives what each entry got, and what is then left. */
+export function balance(
+  entries: readonly Movement[],
+  terms: CreditTerms,
+  from?: readonly Pool[],
+): { covered: Map<string, Amounts>; pools: Pool[] } {
+  const accounts = new CreditAccounts(terms, { from });
+  return {
+    covered: new Map(entries.map((entry) => [entry.id, accounts.book(entry)])),
+    pools: accounts.pools,
+  };
 }

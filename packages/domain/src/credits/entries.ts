@@ -1,7 +1,6 @@
 import { commodities } from '../base/organizations/records.ts';
 import type { Books, Context, View } from '../engine/command.ts';
 import { storeVerdict, type Write } from '../engine/follower.ts';
-import type { Row } from '../engine/record-type.ts';
 import { heldClaimOf } from '../ledger/claimed.ts';
 import { lotEvents, lots, processes, purchases, type Lot, type LotEvent } from '../ledger/records.ts';
 import { standards } from '../standards/records.ts';
@@ -9,7 +8,7 @@ import { dayIn } from '../values/calendar.ts';
 import { isSameValue } from '../values/equality.ts';
 import { compareKeys } from '../values/order.ts';
 import { quantityOf, sum } from '../values/quantity.ts';
-import { creditBooks, creditEntries, earns, type Amounts, type CreditEntry } from './records.ts';
+import { bookOf, creditBooks, creditEntries, earns, type Amounts, type CreditEntry } from './records.ts';
 import { reportShortfall } from './shortfalls.ts';
 import { grownIn, measuredYields } from './upstream.ts';
 import { matchesOrigins, rulingVersions } from './versions.ts';
@@ -90,7 +89,7 @@ export function refreshEntry(books: Books, entry: CreditEntry, isRetraced = fals
 
 /** Takes the next place in the order of the entries. */
 export function nextPosition(books: Books): number {
-  const { id, entry_count } = books.all(creditBooks)[0] as Row<typeof creditBooks>;
+  const { id, entry_count } = bookOf(books);
   return books.update(creditBooks, id, { entry_count: entry_count + 1 }, 'verdict').entry_count;
 }
 

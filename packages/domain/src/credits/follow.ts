@@ -10,7 +10,7 @@ import { standards } from '../standards/records.ts';
 import { inOrder } from './balance.ts';
 import { bookGoods, openBooks, refreshEntry, saleOf } from './entries.ts';
 import { creditEntries, keepsCredits, type CreditEntry } from './records.ts';
-import { restateSale, settleSales } from './sales.ts';
+import { restateSale, settleAllSales, settleOwnEntries } from './sales.ts';
 
 /** The columns of a lot that its entries rest on. Any event changes what remains of it. */
 const LOT_FACTS = [
@@ -41,7 +41,11 @@ class Posting {
   readonly unsettled = new Map<string, Books>();
   readonly #seen = new Map<string, Lot>();
 
-  constructor(context: Context) {
+  readonly #newIds: ReadonlySet<string>;
+
+  /** `newIds` are the entries that the change has made, and has stated already. */
+  constructor(context: Context, newIds: ReadonlySet<string>) {
+    this.#newIds = newIds;
     this.#context = context;
   }
 
@@ -66,7 +70,7 @@ class Posting {
       this.refresh(books, books.where(creditEntries, 'lot_id', lot.id), isRetraced);
       return () => {
         const sale = saleOf(books, lot.id);
-        if (sale) restateSale(this.#context, books, sale);
+        if (sale && !this.#newIds.has(sale.id)) restateSale(this.#context, books, sale);
       };
     });
   }
@@ -92,26 +96,25 @@ function bookOwnGoods(written: Written, context: Context): boolean {
 
 /** Keeps the credit accounts true to the goods, and each sale's claim true to its credits, down to the last buyer. */
 export const followCredits: Follower = {
-  reads(type, data, view) {
+  reads(_type, data, view) {
     if (!keepsCredits(view)) return;
     view.all(standards);
     const { lot_id, new_lot_id } = data as Partial<Portion>;
     for (const id of [lot_id, new_lot_id]) view.where(creditEntries, 'lot_id', id);
-    if (type.endsWith('.dispatch')) view.all(creditEntries);
   },
   follow(written, context) {
     const wasOpen = written.of(lots).length === 0 || bookOwnGoods(written, context);
-    const posting = new Posting(context);
-    const sales = written.of(creditEntries).filter(({ after }) => after.kind === 'sale');
-    if (sales.length > 0)
-      settleSales(
-        context,
-        context,
-        sales.filter((write) => changes(write, 'position')),
-        wasOpen,
-      );
 
-    const recoded = written.of(commodities).filter((write) => write.before && changes(write, 'hs_code'));
+    const entered = written.of(creditEntries);
+    if (entered.length > 0) settleOwnEntries(context, entered, wasOpen);
+
+    const posting = new Posting(
+      context,
+      new Set(entered.flatMap(({ before, after }) => (before ? [] : after.id))),
+    );
+    const recoded = written
+      .of(commodities)
+      .filter((write) => (write.before ? changes(write, 'hs_code') : write.after.hs_code));
     const reruled = written
       .of(standards)
       .filter((write) => write.after.custody === 'mass_balance' && changes(write, 'state'));
@@ -136,7 +139,7 @@ export const followCredits: Follower = {
       const changed = written.of(lots).filter((write) => write.before && changes(write, ...LOT_FACTS));
       restate.push(...posting.followLots(changed.map(({ after }) => after)));
       if (restate.length === 0 && posting.unsettled.size === 0) return;
-      for (const books of posting.unsettled.values()) settleSales(context, books);
+      for (const books of posting.unsettled.values()) settleAllSales(context, books);
       posting.unsettled.clear();
       for (const step of restate) step();
       restate = [];

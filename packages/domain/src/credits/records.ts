@@ -6,13 +6,34 @@ import { LOT_ROLES } from '../engine/roles.ts';
 import { soldAsSchema } from '../ledger/claimed.ts';
 import { msg } from '../values/text.ts';
 
+/** Credits that are alike in all but their age. Volume under two standards is in one pool, and so is sold once. */
+const poolSchema = z.object({
+  facility_id: z.guid(),
+  form: z.object({ id: z.string(), hs_code: z.string().nullable() }),
+  families: z.array(z.guid()),
+  /** Empty where it is not known. */
+  country: z.string(),
+  /** As they came in. Those that are used up are dropped. */
+  parcels: z.array(z.object({ date: z.iso.date(), grams: z.number() })),
+});
+export type Pool = z.output<typeof poolSchema>;
+
 /** An organization has one from the day on which it began to keep credit accounts. */
 export const creditBooks = defineRecord({
   name: 'credit_books',
-  columns: { opened_on: open(column.day), entry_count: open(withDefault(column.integer, 0)) },
+  columns: {
+    opened_on: open(column.day),
+    entry_count: open(withDefault(column.integer, 0)),
+    /** What all entries leave. A new entry is booked on these, so that a sale need not read the earlier ones. */
+    pools: open(withDefault(column.json(z.array(poolSchema)), [])),
+  },
   readers: LOT_ROLES,
   module: 'traceability',
 });
+
+/** Of an organization that `keepsCredits`. */
+export const bookOf = (view: View): Row<typeof creditBooks> =>
+  view.all(creditBooks)[0] as Row<typeof creditBooks>;
 
 export const keepsCredits = (view: View): boolean => view.all(creditBooks).length > 0;
 
@@ -28,7 +49,7 @@ export type Amounts = Record<string, number>;
 /** A share for each country. That of unknown origin is left out. */
 export type Countries = Record<string, number>;
 
-/** Goods that came to a site or left it. Balances are not stored: `balance` works them out from these. */
+/** Goods that came to a site or left it. `balance` works out from these what each sale gets. */
 export const creditEntries = defineRecord({
   name: 'credit_entries',
   columns: {

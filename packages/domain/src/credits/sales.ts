@@ -2,7 +2,7 @@ import { commodities } from '../base/organizations/records.ts';
 import { noteClaimChange } from '../claims/claim-changes.ts';
 import { settleSoldLot } from '../claims/settle-lots.ts';
 import type { Books, Context, View } from '../engine/command.ts';
-import { storeVerdict, type Write } from '../engine/follower.ts';
+import { changes, storeVerdict, type Write } from '../engine/follower.ts';
 import { refuse } from '../engine/refusals.ts';
 import { heldClaimOf, type Claimed } from '../ledger/claimed.ts';
 import { lots, type Lot } from '../ledger/records.ts';
@@ -11,7 +11,7 @@ import { isSameValue } from '../values/equality.ts';
 import { toKg } from '../values/quantity.ts';
 import { balance, inOrder, isEnough, type CreditTerms } from './balance.ts';
 import { ingredientIn, refreshEntry } from './entries.ts';
-import { creditEntries, type CreditEntry } from './records.ts';
+import { bookOf, creditBooks, creditEntries, type CreditEntry, type Pool } from './records.ts';
 import { lackingIn, reportShortfall } from './shortfalls.ts';
 import { rulingVersions } from './versions.ts';
 
@@ -59,61 +59,80 @@ function state(context: Context, books: Books, sale: CreditEntry, isNew: boolean
   settleSoldLot(context, books, stated, isNew);
 }
 
-/**
- * Fixes what new sales state. One that names a standard is refused if its sender could have known that the credits
- * are not there. Any other passes on the goods' own share, as far as the credits go that its sender knew of.
- */
-function admit(
-  context: Context,
-  entries: readonly CreditEntry[],
-  newIds: ReadonlySet<string>,
-  isInformed: boolean,
-): void {
-  const known = entries.filter(
-    (entry) => newIds.has(entry.id) || entry.kind !== 'sale' || context.knew(entry),
-  );
-  const covered = balance(known, termsOf(context));
-  for (const sale of entries.filter(({ id }) => newIds.has(id))) {
-    const got = covered.get(sale.id) ?? {};
-    const [lacking] = lackingIn({ ...sale, covered: got });
-    if (!lacking) continue;
-    if (!sale.sold_as) refreshEntry(context, context.update(creditEntries, sale.id, { stated: got }));
-    else if (isInformed) {
-      const part = (got[lacking[0]] ?? 0) / (sale.amounts[lacking[0]] as number);
-      const most = toKg(Math.floor(sale.sold_as.qty_g * part + 1e-3));
-      refuse('credits_short', { field: 'sold_as.qty', code: sale.lot_code, most });
-    }
-  }
-}
-
-/** Gives every sale of an organization its credits afresh. `placed` are the sales that this change made or restated. */
-export function settleSales(
-  context: Context,
-  books: Books,
-  placed: readonly Write<typeof creditEntries>[] = [],
-  wasOpen = true,
-): void {
-  const newIds = new Set(placed.map(({ after }) => after.id));
-  const madeIds = new Set(placed.flatMap(({ before, after }) => (before ? [] : after.id)));
-  if (newIds.size > 0) {
-    const entries = inOrder(context.all(creditEntries));
-    const hadSeenAll = wasOpen && entries.every((entry) => context.knew(entry));
-    admit(
-      context,
-      entries,
-      newIds,
-      context.side === 'device' || context.seenStep === undefined || hadSeenAll,
-    );
-  }
-  const entries = inOrder(books.all(creditEntries));
-  const covered = balance(entries, termsOf(books));
-  for (const entry of entries.filter(({ kind }) => kind === 'sale')) {
-    const sale = storeVerdict(books, creditEntries, entry, { covered: covered.get(entry.id) ?? {} });
-    if (sale !== entry || newIds.has(sale.id)) restateSale(context, books, sale, madeIds.has(sale.id));
-  }
-}
-
 export function restateSale(context: Context, books: Books, sale: CreditEntry, isNew = false): void {
   state(context, books, sale, isNew);
   if (!isNew || lackingIn(sale).length > 0) reportShortfall(context, books, sale);
+}
+
+/** The sales that would lack credits, each with what it would get. */
+function shortAmong(view: View, entries: readonly CreditEntry[], from?: readonly Pool[]): CreditEntry[] {
+  const { covered } = balance(entries, termsOf(view), from);
+  return entries
+    .map((entry) => ({ ...entry, covered: covered.get(entry.id) ?? {} }))
+    .filter((sale) => lackingIn(sale).length > 0);
+}
+
+/**
+ * For a new sale that lacks credits. One that names a standard is refused if its sender could have known, and otherwise
+ * stands as short. Any other has stated no more of the goods' own share than it gets.
+ */
+function admit(context: Context, sale: CreditEntry, isInformed: boolean): void {
+  const { id, sold_as, covered, amounts, lot_code: code } = sale;
+  if (!sold_as) return void refreshEntry(context, context.update(creditEntries, id, { stated: covered }));
+  if (!isInformed) return;
+  const part = (covered[sold_as.standard_id] ?? 0) / (amounts[sold_as.standard_id] as number);
+  refuse('credits_short', {
+    field: 'sold_as.qty',
+    code,
+    most: toKg(Math.floor(sold_as.qty_g * part + 1e-3)),
+  });
+}
+
+/** Gives credits to the sales among some entries, and stores what is left. `placed` are this change's own. */
+function settle(
+  context: Context,
+  books: Books,
+  entries: readonly CreditEntry[],
+  from?: readonly Pool[],
+  placed?: ReadonlyMap<string, Write<typeof creditEntries>>,
+): void {
+  const { covered, pools } = balance(entries, termsOf(books), from);
+  storeVerdict(books, creditBooks, bookOf(books), { pools });
+  for (const entry of entries.filter(({ kind }) => kind === 'sale')) {
+    const sale = storeVerdict(books, creditEntries, entry, { covered: covered.get(entry.id) ?? {} });
+    const write = placed?.get(sale.id);
+    if (sale !== entry || write) restateSale(context, books, sale, write && !write.before);
+  }
+}
+
+/** Gives every sale of an organization its credits afresh. */
+export const settleAllSales = (context: Context, books: Books): void =>
+  settle(context, books, inOrder(books.all(creditEntries)));
+
+/** For the entries that a change has made or altered in its own organization. `wasOpen` says that its accounts are older than it. */
+export function settleOwnEntries(
+  context: Context,
+  writes: readonly Write<typeof creditEntries>[],
+  wasOpen: boolean,
+): void {
+  const placed = new Map(
+    writes.filter((write) => changes(write, 'position')).map((write) => [write.after.id, write]),
+  );
+  const from = writes.some(({ before }) => before) ? undefined : bookOf(context).pools;
+  const read = (): CreditEntry[] =>
+    inOrder(
+      from ? writes.map(({ after }) => context.need(creditEntries, after.id)) : context.all(creditEntries),
+    );
+  const isPlaced = ({ id }: CreditEntry): boolean => placed.has(id);
+
+  let [short, isInformed] = [shortAmong(context, read(), from).filter(isPlaced), true];
+  if (short.length > 0 && context.side === 'server' && context.seenStep !== undefined) {
+    // A device stated what its own accounts allowed, and those lacked the sales that it had not heard of.
+    const all = inOrder(context.all(creditEntries));
+    const heardOf = all.filter((entry) => entry.kind !== 'sale' || context.knew(entry));
+    short = shortAmong(context, heardOf).filter(isPlaced);
+    isInformed = wasOpen && all.every((entry) => context.knew(entry));
+  }
+  for (const sale of short) admit(context, sale, isInformed);
+  settle(context, context, read(), from, placed);
 }

@@ -5,8 +5,8 @@ import { claimName } from '../standards/schemes.ts';
 import { daysAfter } from '../values/calendar.ts';
 import { compareNames } from '../values/order.ts';
 import { toKg } from '../values/quantity.ts';
-import { CreditAccounts, inOrder, lastDayOf, type Pool } from './balance.ts';
-import type { CreditEntry } from './records.ts';
+import { CreditAccounts, inOrder, lastDayOf, type Poster } from './balance.ts';
+import type { CreditEntry, Pool } from './records.ts';
 import { lackingIn } from './shortfalls.ts';
 import { rulingVersions } from './versions.ts';
 
@@ -97,15 +97,13 @@ export function creditStatement(
   const standardsOf = ({ families }: Pool): Standard[] =>
     families.flatMap((family) => ruling.get(family) ?? []);
 
-  const accounts = new CreditAccounts(
-    { forms: commodities, standards },
-    (pool, cause, grams, date, under) => {
-      for (const standard of standardsOf(pool)) {
-        const isOther = cause === 'sold' && !under?.includes(standard.family_id);
-        count(lineOf(pool, standard), isOther ? 'sold_under_other' : cause, grams, date);
-      }
-    },
-  );
+  const post: Poster = (pool, cause, grams, date, under) => {
+    for (const standard of standardsOf(pool)) {
+      const isOther = cause === 'sold' && !under?.includes(standard.family_id);
+      count(lineOf(pool, standard), isOther ? 'sold_under_other' : cause, grams, date);
+    }
+  };
+  const accounts = new CreditAccounts({ forms: commodities, standards }, { post });
   const booked = inOrder(entries);
   for (const entry of booked) accounts.book(entry);
   for (const pool of accounts.pools) {

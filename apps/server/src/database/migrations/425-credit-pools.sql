@@ -1,0 +1,1 @@
+alter table credit_books add column pools jsonb not null default '[]';
