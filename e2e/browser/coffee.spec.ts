@@ -50,7 +50,7 @@ test('offline, parchment is weighed bag by bag in quintales, and dispatched unde
   await field(page, 'Price per qq').fill('100000');
   await expect(page.getByText(/^1\.98\sqq \(89\.813\skg\)$/)).toBeVisible();
   await button(page, 'Save purchase').click();
-  await expect(page).not.toHaveURL(/purchases\/new/);
+  await expect(page).toHaveURL(/saved=/);
   await expect(page.getByText(/1\.98\sqq.*198,000\sXOF/)).toBeVisible();
 
   await page.goto('/shipments/new');

@@ -44,7 +44,7 @@ test('the page makes one claim and names its model, and explains any other figur
 
 test('a blend from all over the world, with the longest names, stays under 30 KB', () => {
   const codes = 'CI GH NG CM BR EC PE CO ID PG VN IN MX UG MG DO US CA RU CN JP AU NO GB'.split(' ');
-  const long = (name: unknown) => `${name} récolté`.padEnd(200, ' équitable');
+  const long = (name: string) => `${name} récolté`.padEnd(200, ' équitable');
   const span = ['2026-11-01', '2027-01-31'];
   const verified = [{ level: 'independent', share: 0.5, by: codes.map(long) }];
   const three = (item: object) => codes.slice(0, 3).map((country) => ({ country, growers: 1200, ...item }));
@@ -76,8 +76,8 @@ test('a blend from all over the world, with the longest names, stays under 30 KB
     expect(Buffer.byteLength(publicPage(language, heavy))).toBeLessThan(30_000);
 });
 
-test("whatever a brand's colour, its page can be read", () => {
-  fc.assert(
+test("whatever a brand's colour, its page can be read", async () => {
+  await fc.assert(
     fc.property(fc.nat(0xffffff), (number) => {
       const palette = paletteOf(`#${number.toString(16).padStart(6, '0')}`);
       const pairs = [
