@@ -379,3 +379,39 @@ test('rules that gain mass or lead backwards are refused', async () => {
   expect(await set(step('1803', '1804', { co_code: '1805', co_ratio: 0.5 }))).toBe('conversion_gains');
   expect(await set(step('1801', '1803'), step('1803', '1801'))).toBe('conversion_backwards');
 });
+
+test("a consumer's page says when its claim rests on credits, and claims none that went to other goods", async () => {
+  const { mill, certified, other, form, bring, make, sold, take } = await chain();
+  const pageOf = async (id: string) => (await fetch(`${server.url}/t/${id}`)).text();
+  const [liquor, bars] = [await form('Liquor'), await form('Bars')];
+  const [some, rest] = [await bring(certified, 30), await bring(other, 70)];
+  const blend = await make(
+    [
+      [some.lot_id, 30],
+      [rest.lot_id, 70],
+    ],
+    liquor,
+    100,
+  );
+  const recipe_id = await mill.api.create('recipe', {
+    commodity_id: bars,
+    ingredients: [{ commodity_id: liquor, percent: 100 }],
+    piece_kg: 1,
+  });
+  const run = newId();
+  await mill.api.apply('lot.pack', {
+    lot_id: run,
+    facility_id: mill.point,
+    recipe_id,
+    inputs: [{ lot_id: blend, qty: 100 }],
+    pieces: 100,
+    batch: 'B1',
+  });
+
+  const onCredits = await sold(run, 30, 30);
+  for (const id of [onCredits, await take(onCredits)])
+    expect(await pageOf(id)).toMatch(/Fair match 100%.*Mass-balance credits.*In this lot itself, 30%/);
+  expect(await pageOf(run)).toMatch(/Fair cover 30%/);
+  await sold(run, 70, 0);
+  expect(await pageOf(run)).toContain('carries no certification claim');
+});

@@ -9,6 +9,7 @@ const standard = (name: string, custody: string, claimable: number) => ({
   custody,
   claimable,
   share: claimable,
+  model: custody === 'segregated' ? custody : 'share',
 });
 
 const story = (facts: object): any => ({

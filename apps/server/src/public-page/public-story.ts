@@ -1,4 +1,3 @@
-import { judgeClaims, type Claim } from '@trace/domain/claims/custody';
 import { relevantIn, type Relevant } from '@trace/domain/ledger/ingredient';
 import { byRegion, type Origin } from '@trace/domain/ledger/origins';
 import { orgOfPhoto } from '@trace/domain/values/photo-key';
@@ -14,6 +13,7 @@ import { readUpstream } from '../ledger/trace.ts';
 import { asTravelled } from '../ledger/travelled.ts';
 import { readImpact, type Impact } from './impact.ts';
 import { journeyOf, type Journey } from './journey.ts';
+import { readPublicClaim, type PublicClaim } from './public-claim.ts';
 import { readStays } from './stays.ts';
 
 /** All that the public may know of a lot. The page is given nothing else, so it can show nothing else. */
@@ -45,7 +45,7 @@ export interface PublicStory {
   certifiedShare: number | null;
   /** The share whose claim rests on a certificate that an outside supplier showed. */
   supplierCertifiedShare: number;
-  standards: Claim[];
+  standards: PublicClaim['standards'];
   /** When it was recalled. A recall's own words could name a person, so they stay with the businesses. */
   recalledAt?: string;
 }
@@ -89,6 +89,7 @@ export function readPublicStory(
         'lots.hold_ids',
         'lots.commodity_id',
       ])
+      .select(['lots.id', 'lots.pack', 'lots.held_claim', 'lots.physical_claim'])
       .select(['lots.batch', 'lots.best_before', 'lots.made_by', 'lots.ingredient', 'lots.ingredient_share'])
       .select(['commodities.name as commodity', 'commodities.eudr_scope', 'organizations.name as holder'])
       .where('lots.org_id', '=', orgId)
@@ -131,7 +132,7 @@ export function readPublicStory(
       lot.state === 'dispatched' || [...upstream.graph.values()].some(({ disclose }) => disclose);
     const isSettled = await areClaimsSettled(tx, orgId);
     const showsShares = isSettled && (producers.size !== 1 || hasLeftItsBuyer);
-    const claimable = judgeClaims(lot.claims, known).filter((claim) => claim.claimable > 0);
+    const claim = showsShares ? await readPublicClaim(tx, orgId, lot, known) : undefined;
     const travelled = asTravelled(upstream);
     const stays = await readStays(tx, orgId, travelled);
     const { farms, sites } = await readVouchings(tx, orgId, travelled, showsShares ? firstLots : undefined);
@@ -154,11 +155,11 @@ export function readPublicStory(
       marks: (await readRegionMarks(tx, orgId, firstLots)).map(({ position }) => position),
       journey: journeyOf(travelled, stays, { farms: showsShares ? farms : undefined, sites }),
       impact: await readImpact(tx, orgId, firstLots, stays),
-      certifiedShare: showsShares ? lot.certified_share : null,
+      certifiedShare: claim?.certifiedShare ?? null,
       supplierCertifiedShare: sum(firstLots, ({ declared, shares }) =>
         declared?.supplier_certified ? shares.region : 0,
       ),
-      standards: showsShares ? claimable : [],
+      standards: claim?.standards ?? [],
       recalledAt: recall?.at,
     };
     return { holder: orgId, story };

@@ -1,4 +1,4 @@
-import type { Claim } from '@trace/domain/claims/custody';
+import type { ClaimModel } from '@trace/domain/claims/custody';
 import { msg } from '@trace/domain/values/text';
 import { html } from 'htm/preact';
 import type { VNode } from 'preact';
@@ -10,17 +10,24 @@ import { sayGoods, sayList, sayShare, shortened } from '../words.ts';
 const MOST_STANDARDS = 4;
 
 /** What a claim says, and the model of custody that it rests on, in a shopper's words. */
-const MODELS = {
+const MODELS: Record<ClaimModel, Record<'claim' | 'name' | 'meaning', string>> = {
   segregated: {
     claim: msg('{{share}} of {{goods}} is certified under {{standard}}.'),
     name: msg('Kept apart'),
     meaning: msg('From the farm on, it was never mixed with crops that are not certified.'),
   },
-  mass_balance: {
+  share: {
     claim: msg('Purchases certified under {{standard}} cover {{share}} of {{goods}}.'),
     name: msg('Mass balance'),
     meaning: msg(
       'That much was bought from certified growers. On the way, it may have been mixed with other harvests.',
+    ),
+  },
+  credits: {
+    claim: msg('Purchases certified under {{standard}} match {{share}} of {{goods}}.'),
+    name: msg('Mass-balance credits'),
+    meaning: msg(
+      'As much was bought from certified growers, and is counted for this lot alone. That harvest may be in other products, and what is in this one may come from other farms.',
     ),
   },
 };
@@ -42,7 +49,8 @@ export function claimSection(reader: Reader, story: PublicStory): VNode | false 
   if (!story.isSettled) return card(reader, 0, t('This is being checked again. Come back in a few minutes.'));
   if (certifiedShare === null) return false;
   // A share of 0% in good standing would read as a charge against growers who never sought a certificate.
-  if (certifiedShare === 0) return card(reader, 0, t('This lot carries no certification claim.'));
+  if (certifiedShare === 0 && standards.length === 0)
+    return card(reader, 0, t('This lot carries no certification claim.'));
 
   const goods = sayGoods(reader, story.relevant);
   const inGoodStanding = { goods, share: sayShare(reader, certifiedShare) };
@@ -60,12 +68,12 @@ export function claimSection(reader: Reader, story: PublicStory): VNode | false 
           Number(b.custody === 'segregated') - Number(a.custody === 'segregated'),
       )
       .slice(0, MOST_STANDARDS),
-    ({ custody, claimable }) => custody + sayShare(reader, claimable),
+    ({ model, claimable }) => model + sayShare(reader, claimable),
   )
     .values()
     .map((alike) => {
-      const { custody, claimable } = alike[0] as Claim;
-      const model = MODELS[custody];
+      const { claimable, model: kind } = alike[0] as PublicStory['standards'][number];
+      const model = MODELS[kind];
       const standard = sayList(
         reader,
         alike.map(({ name }) => shortened(name, 80)),
@@ -89,20 +97,19 @@ export function claimSection(reader: Reader, story: PublicStory): VNode | false 
       ],
     );
 
+  const inFact =
+    strongest.model === MODELS.credits
+      ? t('In this lot itself, {{share}} of {{goods}} comes from growers in good standing.', inGoodStanding)
+      : t(
+          'In all, {{share}} of {{goods}} comes from growers in good standing. That also counts harvests that this claim does not cover.',
+          inGoodStanding,
+        );
   const more = [
     ...weaker.map(({ model, sentence }) => `${sentence} (${t(model.name)})`),
-    ...(weaker.length > 0
-      ? [t('The same harvest may count under several standards, so these shares do not add up.')]
-      : []),
-    ...(inGoodStanding.share === sayShare(reader, strongest.claimable)
-      ? []
-      : [
-          t(
-            'In all, {{share}} of {{goods}} comes from growers in good standing. That also counts harvests that this claim does not cover.',
-            inGoodStanding,
-          ),
-        ]),
-  ];
+    weaker.length > 0 &&
+      t('The same harvest may count under several standards, so these shares do not add up.'),
+    certifiedShare > 0 && inGoodStanding.share !== sayShare(reader, strongest.claimable) && inFact,
+  ].filter(Boolean);
   return card(reader, strongest.claimable, strongest.sentence, [
     html`<p class="model"><b>${t(strongest.model.name)}</b> ${t(strongest.model.meaning)}</p>`,
     declared,
