@@ -78,7 +78,7 @@ const PICTURES: Record<string, Picture> = {
     role: 'admin',
     of: 'Morelle',
     onPhone: true,
-    path: best('/t', 'lots', (row) => Date.parse(String(row.made_at))),
+    path: best('/t', 'lots', (row) => Number(row.batch === 'N70-015')),
   },
 };
 

@@ -18,6 +18,11 @@ footer,
 .recall {
   padding-block: 20px;
 }
+.recall h2 {
+  font: inherit;
+  font-size: 22px;
+  font-weight: 700;
+}
 h1,
 h2,
 h3,

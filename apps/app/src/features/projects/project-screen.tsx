@@ -106,15 +106,11 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
       {project.deleted_at && (
         <Notice tone="neutral">{t('Archived on {{day}}.', { day: formatDay(project.deleted_at) })}</Notice>
       )}
-      <Row gap={12} wrap>
-        <Column>
+      <Row gap={12}>
+        <Column gap={6}>
           <Badge {...PROJECT_LOOKS[project.state]} />
+          {project.is_public && <Badge tone="info" icon={Eye} label={t('Shown to consumers')} />}
         </Column>
-        {project.is_public && (
-          <Column>
-            <Badge tone="info" icon={Eye} label={t('Shown to consumers')} />
-          </Column>
-        )}
         <Column fill>
           <Text color="muted">{project.goal}</Text>
         </Column>

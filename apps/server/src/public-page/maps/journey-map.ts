@@ -45,6 +45,13 @@ function dotsOf(rings: readonly Point[][]): string {
   return path;
 }
 
+const isAround = (ring: readonly Point[], place: Point): boolean =>
+  ([0, 1] as const).every(
+    (axis) =>
+      ring.some((corner) => corner[axis] <= place[axis]) &&
+      ring.some((corner) => corner[axis] >= place[axis]),
+  );
+
 type Arc = [from: Point, bend: Point, to: Point];
 
 /** It bows to the left of its way, as a flight's line does. */
@@ -136,6 +143,10 @@ export function journeyMap(reader: Reader, { countries, legs }: Journey): VNode 
     ]),
   );
   const { named, others } = partWorld([...pins.keys()]);
+  // A country's lands overseas were no part of the journey, so only the outline around each pin stands out.
+  const { true: visited = [], false: overseas = [] } = Object.groupBy(ringsOf(projection, named), (ring) =>
+    String(pins.values().some(({ at }) => isAround(ring, at))),
+  );
   const arcs = legs
     .flatMap((codes) => {
       const [from, to] = codes.map((code) => pins.get(code));
@@ -160,8 +171,8 @@ export function journeyMap(reader: Reader, { countries, legs }: Journey): VNode 
       <stop offset=".75" stop-opacity=".42" />
       <stop offset="1" stop-opacity="0" />
     </radialGradient>
-    <path class="dots" d=${dotsOf(ringsOf(projection, others))} />
-    <path class="dots named" d=${dotsOf(ringsOf(projection, named))} />
+    <path class="dots" d=${dotsOf([...ringsOf(projection, others), ...overseas])} />
+    <path class="dots named" d=${dotsOf(visited)} />
     <path
       class="legs"
       d=${arcs.map(([from, bend, to]) => `M${from.join(' ')}Q${bend.join(' ')} ${to.join(' ')}`).join('')}

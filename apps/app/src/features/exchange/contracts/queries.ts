@@ -1,9 +1,10 @@
 import type { LocalDb, Tables } from '@trace/device/storage/tables';
 import type { Contract } from '@trace/domain/exchange/contracts/records';
+import { toKg } from '@trace/domain/values/quantity';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { dotted, formatDay, formatQuantity, shownUnit } from '~/i18n/format';
+import { dotted, formatDay, formatNumber, formatQuantity, shownUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import type { Option } from '~/ui/choice';
 
@@ -28,7 +29,9 @@ export function useContractQuantity(): (contract: Contract, grams: number) => st
   const { commodity } = useWorkplace();
   return ({ commodity_id }, grams) => {
     const unit = shownUnit(commodity(commodity_id));
-    return formatQuantity(grams, unit === 'l' ? 'kg' : unit);
+    if (typeof unit !== 'object') return formatQuantity(grams, unit === 'l' ? 'kg' : unit);
+    // A buyer weighs in kilograms, which come to no round figure in the seller's unit.
+    return `${formatNumber(toKg(grams) / unit.size, 2)}\u00a0${unit.symbol}`;
   };
 }
 
