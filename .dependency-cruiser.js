@@ -71,7 +71,7 @@ const LAYERS = {
     'demo',
     'operator',
   ],
-  'apps/app/src': ['platform', 'i18n', 'data', 'ui', 'forms', 'features', 'shell', 'app'],
+  'apps/app/src': ['platform', 'i18n', 'data', 'ui', 'forms', 'lists', 'features', 'shell', 'app'],
   'apps/app/src/features': [
     'map',
     'photos',

@@ -229,7 +229,7 @@ const EVIDENCE =
   sections facilities commodities seasons purchases lots lot_events forms submissions`.split(/\s+/);
 /** Rows that evidence names by id, though they cannot be read. */
 // A claim's change has its lot's id.
-const NAMED_BY_EVIDENCE = ['claim_changes', 'users', 'recalls'];
+const NAMED_BY_EVIDENCE = ['claim_changes', 'users', 'recalls', 'suppliers'];
 
 test.each([
   ['another organization', () => stage.createOrg(), []],

@@ -21,6 +21,12 @@ export const SETTING_ACTIONS: Actions = {
     }),
   ],
   ...plain(
+    'saved_view',
+    'saved_views',
+    (user) => ({ ...renamed(user), list: '/purchases', query: 'by=section' }),
+    renamed,
+  ),
+  ...plain(
     'facility',
     'facilities',
     (user) => ({ ...renamed(user), kind: 'warehouse' }),

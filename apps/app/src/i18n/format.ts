@@ -101,6 +101,9 @@ export const formatMoney = (amount: string, currency: string, locale?: string): 
 export const formatDay = (iso: string, locale?: string): string =>
   dateFormat({ day: 'numeric', month: 'short', year: 'numeric' }, locale).format(parseISO(iso));
 
+export const formatShortDay = (iso: string): string =>
+  dateFormat({ day: 'numeric', month: 'short' }).format(parseISO(iso));
+
 /** With its year, unless that is the year of `now`. */
 export function formatMoment(instant: string, now: Date | string = new Date()): string {
   const moment = parseISO(instant);

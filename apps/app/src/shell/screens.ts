@@ -58,6 +58,7 @@ export { RoundsScreen } from '~/features/inspections/rounds/rounds-screen';
 export { RunnerScreen } from '~/features/inspections/runner-screen';
 export { StockScreen } from '~/features/ledger/stock-screen';
 export { CashBookScreen } from '~/features/money/cash-book-screen';
+export { PaymentEntriesScreen } from '~/features/money/entries-screen';
 export { IncomeScreen } from '~/features/money/income-screen';
 export { PaymentsScreen } from '~/features/money/payments-screen';
 export { PremiumScreen } from '~/features/money/premiums/premium-screen';

@@ -76,6 +76,18 @@ export function Choice<Value extends string>({
   );
 }
 
+export const TICK_SIZE = 22;
+
+/** The box of a checkbox, for a row that is one as a whole. */
+export function Tick({ isTicked }: { isTicked: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, isTicked && styles.ticked]}>
+      {isTicked && <Icon glyph={Check} size={15} color="onPrimary" />}
+    </View>
+  );
+}
+
 export function Checkbox({
   label,
   hint,
@@ -94,9 +106,7 @@ export function Checkbox({
         onPress={() => onChange(!value)}
         style={styles.checkRow}
       >
-        <View style={[styles.box, value && styles.ticked]}>
-          {value && <Icon glyph={Check} size={15} color="onPrimary" />}
-        </View>
+        <Tick isTicked={value} />
         <Column fill>
           <Text variant="strong">{label}</Text>
           {hint ? <Text variant="small">{hint}</Text> : null}
@@ -121,8 +131,8 @@ const useStyles = makeStyles((colors) => ({
   chosen: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
   checkRow: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 48, paddingVertical: 4 },
   box: {
-    width: 22,
-    height: 22,
+    width: TICK_SIZE,
+    height: TICK_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,

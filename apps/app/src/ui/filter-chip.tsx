@@ -20,6 +20,34 @@ export interface Filter {
 
 type Props = Filter & { params: Pick<ListParams, 'values' | 'set'> };
 
+/** A button that says what a list is set to, and stands out while that is not the usual. */
+export function Chip({
+  text,
+  label,
+  isActive,
+  onPress,
+}: {
+  text: string;
+  label: string;
+  isActive: boolean;
+  onPress: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  const { controlHeight } = useLayout();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.chip, { minHeight: controlHeight }, isActive && styles.activeChip]}
+    >
+      <Text variant="label" color={isActive ? 'primary' : 'ink'}>
+        {text}
+      </Text>
+      <Icon glyph={ChevronDown} size={16} />
+    </Touchable>
+  );
+}
+
 export function FilterButton({
   name,
   label,
@@ -28,20 +56,15 @@ export function FilterButton({
   params,
   onPress,
 }: Props & { onPress: () => void }): ReactNode {
-  const [styles, { controlHeight }] = [useStyles(), useLayout()];
   const chosen = options?.find((option) => option.value === params.values[name])?.label;
   const shown = chosen ?? none;
   return (
-    <Touchable
-      aria-label={t('Filter by {{filter}}', { filter: shown ? `${label}: ${shown}` : label })}
+    <Chip
+      text={shown ?? label}
+      label={t('Filter by {{filter}}', { filter: shown ? `${label}: ${shown}` : label })}
+      isActive={Boolean(chosen)}
       onPress={onPress}
-      style={[styles.chip, { minHeight: controlHeight }, Boolean(chosen) && styles.activeChip]}
-    >
-      <Text variant="label" color={chosen ? 'primary' : 'ink'}>
-        {shown ?? label}
-      </Text>
-      <Icon glyph={ChevronDown} size={16} />
-    </Touchable>
+    />
   );
 }
 

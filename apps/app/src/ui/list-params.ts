@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { Sorting } from './table';
 
 export interface ListParams {
-  /** `q` is the search, `sort` the order, `open` the row shown beside the list; the rest are filters. */
+  /** `q` is the search, `sort` the order, `open` the row shown beside the list, `by` the grouping and `columns` those chosen. The rest are filters. */
   values: Record<string, string | undefined>;
   set: (changes: Record<string, string | null | undefined>) => void;
   sorting: Sorting;
@@ -11,10 +11,16 @@ export interface ListParams {
   isFiltered: boolean;
 }
 
+export function filtersAmong(values: ListParams['values']): ListParams['values'] {
+  const { sort: _sort, open: _open, by: _by, columns: _columns, ...filters } = values;
+  return filters;
+}
+
 /** A list's state, kept in the address so that it survives a reload and can be shared. `-name` sorts downwards. */
 export function useListParams(defaultSort: string): ListParams {
   const values = useLocalSearchParams<Record<string, string>>();
-  const { sort = defaultSort, open: _, ...filters } = values;
+  const { sort = defaultSort } = values;
+  const filters = filtersAmong(values);
   const set: ListParams['set'] = (changes) =>
     router.setParams(
       Object.fromEntries(Object.entries(changes).map(([name, value]) => [name, value || undefined])),

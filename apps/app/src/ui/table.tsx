@@ -1,11 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
+import { sum } from '@trace/domain/values/quantity';
 import type { Value } from '@trace/formats/grids/grid';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 import type { Listing } from '~/data/queries';
 import { t } from '~/i18n/t';
+import { Tick, TICK_SIZE } from './choice';
 import type { Cells } from './exported';
 import { Icon } from './icon';
 import { Item, type ItemProps } from './item';
@@ -23,6 +25,10 @@ export interface TableColumn<Row> {
   /** Its name in the list's `sort` parameter, if it can be sorted by. */
   sort?: string;
   isFigure?: boolean;
+  /** It shows only when the user chooses it. */
+  isExtra?: boolean;
+  /** Stands for it in a choice of columns, where its place in the table may change. */
+  name?: string;
   /** What an export has in its place, so that figures stay numbers: one value, or several by their headers. */
   exported?: (row: Row) => Value | Cells;
 }
@@ -33,6 +39,12 @@ export interface Sorting {
   set: (by: string) => void;
 }
 
+export interface Selection<Row> {
+  /** By id. Undefined while the user is not selecting. */
+  rows: ReadonlyMap<string, Row> | undefined;
+  set: (rows: readonly Row[] | undefined) => void;
+}
+
 export interface TableProps<Row> {
   listing: Listing<Row>;
   columns: readonly (TableColumn<Row> | false)[];
@@ -40,8 +52,12 @@ export interface TableProps<Row> {
   item: (row: Row) => ItemProps;
   sorting?: Sorting;
   onOpen?: (row: Row) => void;
-  openId?: string;
+  isOpen?: (row: Row) => boolean;
+  selection?: Selection<Row>;
+  /** The user chose these columns, so the table scrolls sideways where it would drop some. */
+  keepsColumns?: boolean;
   empty: ReactNode;
+  footer?: ReactNode;
 }
 
 /** Below this width a table is a list. */
@@ -66,10 +82,19 @@ const cellStyle = <Row,>({ width, isFigure }: TableColumn<Row>): ViewStyle => ({
   justifyContent: isFigure ? 'flex-end' : 'flex-start',
 });
 
-function Header<Row>({ columns, sorting }: { columns: TableColumn<Row>[]; sorting?: Sorting }): ReactNode {
+function Header<Row>({
+  columns,
+  sorting,
+  isSelecting,
+}: {
+  columns: TableColumn<Row>[];
+  sorting?: Sorting;
+  isSelecting: boolean;
+}): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.header]}>
+      {isSelecting && <View style={{ width: TICK_SIZE }} />}
       {columns.map((column) => {
         const { title, sort } = column;
         const isSorted = sort !== undefined && sorting?.by === sort;
@@ -110,16 +135,35 @@ export function Table<Row extends { id: string }>({
   item,
   sorting,
   onOpen,
-  openId,
+  isOpen,
+  selection,
+  keepsColumns,
   empty,
+  footer,
 }: TableProps<Row>): ReactNode {
   const [styles, { isWide }] = [useStyles(), useLayout()];
   const [width, onLayout] = useWidth();
-  const shown = width >= COLUMNS_FROM ? fitting(columns, width) : undefined;
+  const shown = width >= COLUMNS_FROM ? fitting(columns, keepsColumns ? Infinity : width) : undefined;
+  const needed = CELL_GAP + sum(shown ?? [], (column) => column.width + CELL_GAP);
+  const selected = selection?.rows;
+
+  function toggle(row: Row): void {
+    const others = [...(selected?.values() ?? [])].filter(({ id }) => id !== row.id);
+    selection?.set(selected?.has(row.id) ? others : [...others, row]);
+  }
 
   function renderRow(row: Row): ReactNode {
     const onPress = onOpen && (() => onOpen(row));
-    if (!shown) return <Item {...item(row)} onPress={onPress} isSelected={row.id === openId} />;
+    const isTicked = Boolean(selected?.has(row.id));
+    const ticking =
+      selected && ({ role: 'checkbox', 'aria-checked': isTicked, onPress: () => toggle(row) } as const);
+    if (!shown && ticking)
+      return (
+        <Touchable {...ticking}>
+          <Item {...item(row)} href={undefined} onPress={undefined} leading={<Tick isTicked={isTicked} />} />
+        </Touchable>
+      );
+    if (!shown) return <Item {...item(row)} onPress={onPress} isSelected={isOpen?.(row)} />;
     const cells = shown.map((column, index) => {
       const content = column.cell(row);
       return (
@@ -134,8 +178,15 @@ export function Table<Row extends { id: string }>({
         </View>
       );
     });
+    if (ticking)
+      return (
+        <Touchable {...ticking} style={[styles.row, isTicked && styles.open]}>
+          <Tick isTicked={isTicked} />
+          {cells}
+        </Touchable>
+      );
     return onPress ? (
-      <Touchable onPress={onPress} style={[styles.row, row.id === openId && styles.open]}>
+      <Touchable onPress={onPress} style={[styles.row, isOpen?.(row) && styles.open]}>
         {cells}
       </Touchable>
     ) : (
@@ -146,9 +197,10 @@ export function Table<Row extends { id: string }>({
   function body(): ReactNode {
     if (!listing.rows) return <Loading />;
     if (listing.rows.length === 0) return empty;
-    return (
+    const rows = (
       <>
-        {shown && <Header columns={shown} sorting={sorting} />}
+        {' '}
+        {shown && <Header columns={shown} sorting={sorting} isSelecting={Boolean(selected)} />}
         <FlashList
           key={shown ? 'table' : 'list'}
           data={listing.rows}
@@ -158,7 +210,24 @@ export function Table<Row extends { id: string }>({
           onEndReachedThreshold={2}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
-        />
+        />{' '}
+      </>
+    );
+    return (
+      <>
+        {needed > width ? (
+          <ScrollView
+            horizontal
+            focusable
+            style={styles.fill}
+            contentContainerStyle={{ width: needed, flexDirection: 'column' }}
+          >
+            {rows}
+          </ScrollView>
+        ) : (
+          rows
+        )}
+        {footer}
       </>
     );
   }
@@ -186,4 +255,5 @@ const useStyles = makeStyles((colors) => ({
   divided: { borderBottomWidth: 1, borderColor: colors.line },
   cellText: { fontSize: 14 },
   custom: { flexShrink: 1 },
+  fill: { flex: 1 },
 }));

@@ -3,7 +3,7 @@ import { useCardStyle } from './card';
 import { Icon, type Glyph } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { makeStyles, type ColorName } from './theme';
+import { makeStyles, useLayout, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
 export interface TileProps {
@@ -18,6 +18,8 @@ export interface TileProps {
 
 export function Tile({ label, figure, detail, icon, color = 'ink', href }: TileProps): ReactNode {
   const styles = useStyles();
+  // Half of a phone's width takes no more in large letters. A longer figure is smaller, and its unit may go below.
+  const isLong = useLayout().isPhone && figure.length > 10;
   return (
     <Touchable href={href} style={[useCardStyle(), styles.tile]}>
       <Row align="flex-start">
@@ -26,8 +28,8 @@ export function Tile({ label, figure, detail, icon, color = 'ink', href }: TileP
         </Text>
         <Icon glyph={icon} color="primary" size={18} />
       </Row>
-      <Text variant="title" color={color}>
-        {figure}
+      <Text variant={isLong ? 'heading' : 'title'} color={color}>
+        {isLong ? figure.replace(/\u00a0(?=\D+$)/, ' ') : figure}
       </Text>
       {detail ? <Text variant="small">{detail}</Text> : null}
     </Touchable>

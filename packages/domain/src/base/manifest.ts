@@ -15,6 +15,7 @@ import { updateOrganization } from './organizations/settings.ts';
 import { userCommands } from './organizations/users.ts';
 import { seasonCommands } from './seasons/commands.ts';
 import { seasons } from './seasons/records.ts';
+import { savedViews, viewCommands } from './views.ts';
 
 export const baseManifest = defineManifest({
   records: [
@@ -28,6 +29,7 @@ export const baseManifest = defineManifest({
     revocations,
     customFields,
     seasons,
+    savedViews,
     exceptions,
   ],
   commands: [
@@ -45,6 +47,7 @@ export const baseManifest = defineManifest({
     customFieldCommands.create,
     customFieldCommands.update,
     ...Object.values(seasonCommands),
+    ...Object.values(viewCommands),
   ],
   followers: [followScopes, followForms],
 });

@@ -1,21 +1,21 @@
 import { buyerCommands, buyers, type Buyer } from '@trace/domain/exchange/buyers';
-import { matches } from '@trace/device/search';
 import { router } from 'expo-router';
-import { sql } from 'kysely';
 import Plus from 'lucide-react-native/icons/plus';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { countryOptions } from '~/features/base/labels';
+import { sayShipments } from '~/features/ledger/shipment-list';
 import { PickerField, TextField } from '~/forms/fields';
 import { RecordEditor, type EditorProps } from '~/forms/record-editor';
 import { useArchivedLink } from '~/forms/use-archive';
 import { countryName, dotted } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
 import { Button } from '~/ui/button';
 import { useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
+import { useBuyerList } from './buyer-list';
 import { useBuyers } from './shipments/buyer-fields';
 
 const salesOf = (id: string): string => `/shipments?buyer=${id}`;
@@ -54,27 +54,12 @@ export function BuyerEditor(props: EditorProps<Buyer>): ReactNode {
 }
 
 export function BuyersScreen(): ReactNode {
-  const [{ can }, params, [editing, setEditing]] = [
-    useWorkplace(),
-    useListParams('name'),
-    useState<string>(),
-  ];
-  const listing = useListing(['buyer records', params.key], (db) =>
-    db
-      .selectFrom('buyers')
-      .selectAll()
-      .select(
-        sql<number>`(select count(*) from outside_shipments where buyer_id = buyers.id and state = 'sent')`.as(
-          'sales',
-        ),
-      )
-      .where('deleted_at', 'is', null)
-      .where(matches(params.values.q, 'buyers.search'))
-      .orderBy('search', params.sorting.direction),
-  );
+  const { can } = useWorkplace();
+  const [editing, setEditing] = useState<string>();
+  const list = useList(useBuyerList(), useListParams('name'));
   const stored = useBuyers().find(({ id }) => id === editing);
   const mayEdit = can(buyerCommands.create);
-  const saySales = (sales: number): string => plural(sales, '{{count}} shipment', '{{count}} shipments');
+
   return (
     <>
       <ListScreen
@@ -85,9 +70,9 @@ export function BuyersScreen(): ReactNode {
         }
         primary={mayEdit && { label: t('Add buyer'), icon: Plus, onPress: () => setEditing('new') }}
         actions={[useArchivedLink(buyers)]}
-        params={params}
         search={t('Search by name')}
-        listing={listing}
+        list={list}
+
         columns={[
           { title: t('Name'), sort: 'name', width: 220, cell: ({ name }) => name },
           { title: t('Country'), width: 140, cell: ({ country }) => country && countryName(country) },
@@ -98,7 +83,7 @@ export function BuyersScreen(): ReactNode {
         item={({ name, country, contact, sales }) => ({
           icon: Store,
           title: name,
-          detail: dotted(country && countryName(country), contact, saySales(sales)),
+          detail: dotted(country && countryName(country), contact, sayShipments(sales)),
         })}
         empty={{
           icon: Store,

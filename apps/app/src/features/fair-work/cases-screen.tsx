@@ -1,34 +1,52 @@
 import { openCase } from '@trace/domain/fair-work/cases';
 import { hasWords } from '@trace/domain/values/text';
+import { sql } from 'kysely';
 import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
-import { useListed } from '~/data/listed';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
+import { facetOf } from '~/lists/list-definition';
+import { ListScreen } from '~/lists/list-screen';
+import { useRowsAtHand } from '~/lists/use-rows-at-hand';
 import { optionsOf } from '~/ui/choice';
 import { useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
 import { NewCaseDialog } from './case-dialogs';
 import { caseItem, caseTitle, NextDeadline } from './case-rows';
 import { CASE_KIND_LABELS, CASE_LOOKS, CASE_SEVERITY_LABELS } from './labels';
-import { useCases, type CaseRow } from './queries';
+import { useCases } from './queries';
 
 export function CasesScreen(): ReactNode {
-  const [{ can }, params, today, [isAdding, setAdding]] = [
-    useWorkplace(),
-    useListParams(''),
-    useToday(),
-    useState(false),
-  ];
-  const { q = '', kind, state } = params.values;
-  const isInState = (row: CaseRow): boolean =>
-    state === 'overdue' ? (row.next?.due ?? today) < today : !state || row.state === state;
-  const rows = useCases()?.filter(
-    (row) => (!kind || row.kind === kind) && isInState(row) && hasWords(row.search, q),
+  const { can } = useWorkplace();
+  const params = useListParams('');
+  const today = useToday();
+  const [isAdding, setAdding] = useState(false);
+  const rows = useCases()
+    ?.filter((row) => hasWords(row.search, params.values.q ?? ''))
+    .map((row) => ({ ...row, next_due: row.next?.due }));
+  const list = useRowsAtHand(
+    {
+      path: '/cases',
+      rows,
+      fields: ['opened_on', 'state', 'next_due', 'kind', 'severity', 'owner'],
+      dates: { column: 'opened_on' },
+      facets: [
+        facetOf('state', t('State'), 'state', {
+          options: [{ value: 'overdue', label: t('Overdue') }, ...optionsOf(CASE_LOOKS)],
+          special: { overdue: sql`next_due < ${today}` },
+        }),
+        facetOf('kind', t('Kind'), 'kind', { options: optionsOf(CASE_KIND_LABELS) }),
+        facetOf('severity', t('Severity'), 'severity', {
+          options: optionsOf(CASE_SEVERITY_LABELS),
+          isRare: true,
+        }),
+        facetOf('owner', t('Owner'), 'owner', { isRare: true }),
+      ],
+    },
+    params,
   );
 
   return (
@@ -37,17 +55,9 @@ export function CasesScreen(): ReactNode {
         title={t('Cases')}
         count={(total) => plural(total, '{{count}} case', '{{count}} cases')}
         primary={can(openCase) && { label: t('New case'), icon: Plus, onPress: () => setAdding(true) }}
-        params={params}
         search={t('Search by name or text')}
-        filters={[
-          {
-            name: 'state',
-            label: t('State'),
-            options: [{ value: 'overdue', label: t('Overdue') }, ...optionsOf(CASE_LOOKS)],
-          },
-          { name: 'kind', label: t('Kind'), options: optionsOf(CASE_KIND_LABELS) },
-        ]}
-        listing={useListed(rows, 100)}
+        list={list}
+
         exported={false}
         columns={[
           { title: t('Case'), width: 260, cell: caseTitle },

@@ -1,49 +1,33 @@
-import { matches } from '@trace/device/search';
 import { personCommands } from '@trace/domain/fair-work/people';
 import { people, type Person } from '@trace/domain/fair-work/records';
 import { fullTimeWage, wageLevelOf } from '@trace/domain/fair-work/work';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { useArchivedLink } from '~/forms/use-archive';
 import { dotted, formatNumber } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
-import { optionsOf } from '~/ui/choice';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
 import type { ItemProps } from '~/ui/item';
 import { useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
-import { PERSON_KIND_LABELS, WAGE_LOOKS } from './labels';
+import { WAGE_LOOKS } from './labels';
 import { PersonEditor, personItem } from './people';
+import { usePeopleList, type ListedPerson } from './people-list';
 import { useRules } from './queries';
 
 export function PeopleScreen(): ReactNode {
-  const [{ can, hasAllSections, facility }, params, rulesOf, today] = [
-    useWorkplace(),
-    useListParams(''),
-    useRules(),
-    useToday(),
-  ];
+  const { can, hasAllSections, facility } = useWorkplace();
+  const rulesOf = useRules();
+  const today = useToday();
   const [open, setOpen] = useState<{ stored?: Person }>();
-  const { q, kind } = params.values;
-  const listing = useListing(['people', params.key], (db) =>
-    db
-      .selectFrom('people')
-      .leftJoin('producers', 'producers.id', 'producer_id')
-      .selectAll('people')
-      .select(['producers.name as producer', 'country'])
-      .where('people.deleted_at', 'is', null)
-      .where('people.consent', '=', true)
-      .where(matches(q, 'people.search'))
-      .$if(Boolean(kind), (all) => all.where('kind', '=', kind as Person['kind']))
-      .orderBy('people.search'),
-  );
-  type Listed = NonNullable<typeof listing.rows>[number];
-  const itemOf = (row: Listed): ItemProps => personItem(row, rulesOf?.(row.country), today);
-  const placeOf = (row: Listed): string | undefined => row.producer ?? facility(row.facility_id)?.name;
-  const monthlyOf = (row: Listed): number | undefined => rulesOf && fullTimeWage(row, rulesOf(row.country));
+  const list = useList(usePeopleList(), useListParams(''));
+  const itemOf = (row: ListedPerson): ItemProps => personItem(row, rulesOf?.(row.country), today);
+  const placeOf = (row: ListedPerson): string | undefined => row.producer ?? facility(row.facility_id)?.name;
+  const monthlyOf = (row: ListedPerson): number | undefined =>
+    rulesOf && fullTimeWage(row, rulesOf(row.country));
 
   return (
     <>
@@ -56,10 +40,9 @@ export function PeopleScreen(): ReactNode {
           hasAllSections && { label: t('Add a site’s worker'), icon: Plus, onPress: () => setOpen({}) }
         }
         actions={[useArchivedLink(people)]}
-        params={params}
         search={t('Search by name')}
-        filters={[{ name: 'kind', label: t('Kind'), options: optionsOf(PERSON_KIND_LABELS) }]}
-        listing={listing}
+        list={list}
+
         columns={[
           { title: t('Name'), width: 180, cell: (row) => row.name },
           { title: t('Farm or site'), width: 180, cell: placeOf },

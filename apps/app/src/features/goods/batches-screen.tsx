@@ -1,35 +1,27 @@
 import { packLot } from '@trace/domain/goods/pack';
 import { recipeCommands } from '@trace/domain/goods/recipes';
-import { searchKey } from '@trace/domain/values/text';
-import { sql } from 'kysely';
 import Boxes from 'lucide-react-native/icons/boxes';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import type { ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { ON_HOLD } from '~/features/ledger/labels';
 import { sayPieces } from '~/features/ledger/pieces';
 import { dotted, formatDay, formatNumber } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
 import { dateCell } from '~/ui/exported';
-import { sortColumn, useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
+import { useListParams } from '~/ui/list-params';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
-import { batchHref, selectBatches, type BatchRow } from './batch-rows';
-
-const SORTS = { date: 'made_at', batch: 'batch', best: 'best_before', stock: 'in_stock' } as const;
+import { useBatchList } from './batch-list';
+import { batchHref, type BatchRow } from './batch-rows';
 
 const holdBadge = ({ on_hold }: BatchRow): ReactNode => on_hold > 0 && <Badge {...ON_HOLD} />;
 
 export function BatchesScreen(): ReactNode {
-  const [{ can }, params] = [useWorkplace(), useListParams('-date')];
-  const wanted = searchKey(params.values.q ?? '').trim();
-  const listing = useListing(['batches', params.key], (db) =>
-    selectBatches(db)
-      .where(sql<boolean>`instr(lower(lots.batch) || ' ' || commodities.search, ${wanted})`)
-      .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
-  );
+  const { can } = useWorkplace();
+  const list = useList(useBatchList(), useListParams('-date'));
   return (
     <ListScreen
       title={t('Batches')}
@@ -39,9 +31,9 @@ export function BatchesScreen(): ReactNode {
       actions={[
         can(recipeCommands.create) && { label: t('Recipes'), icon: CookingPot, href: '/batches/recipes' },
       ]}
-      params={params}
       search={t('Search by batch or product')}
-      listing={listing}
+      list={list}
+
       ages
       columns={[
         { title: t('Batch'), sort: 'batch', width: 130, cell: (row) => row.batch },

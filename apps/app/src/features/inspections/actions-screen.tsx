@@ -1,21 +1,20 @@
+import { closeCorrectiveAction } from '@trace/domain/inspections/corrective-actions';
 import type { CorrectiveAction } from '@trace/domain/inspections/records';
-import { sql } from 'kysely';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
-import { useListing } from '~/data/queries';
-import { useSectionFilter } from '~/features/base/section-filter';
+import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
-import { usePlaces } from '~/features/farms/producers/queries';
 import { ACTION_LOOKS } from '~/features/standards/labels';
-import { useStandardFilter } from '~/features/standards/standard-filter';
+import { TextField } from '~/forms/fields';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
-import { optionsOf } from '~/ui/choice';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
 import { dateCell } from '~/ui/exported';
 import { useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
-import { isInSection, matchesSubject, subjectName } from './inspection-rows';
+import { useActionList } from './inspection-lists';
 
 type State = CorrectiveAction['state'];
 
@@ -23,26 +22,9 @@ const badge = ({ state }: { state: State }): ReactNode => <Badge {...ACTION_LOOK
 
 export function ActionsScreen(): ReactNode {
   const params = useListParams('due');
-  const { q, state, region, standard } = params.values;
-  const standardFilter = useStandardFilter();
-  const section = useSectionFilter(params);
-  const listing = useListing(['corrective actions', params.key], (db) =>
-    db
-      .selectFrom('corrective_actions')
-      .leftJoin('producers', 'producers.id', 'producer_id')
-      .leftJoin('facilities', 'facilities.id', 'facility_id')
-      .select(['corrective_actions.id', 'inspection_id', 'text', 'due', 'state', subjectName.as('name')])
-      .where('state', 'in', state ? [state as State] : ['open', 'overdue'])
-      .where(matchesSubject(q))
-      .where(isInSection(params.values.section))
-      .$if(Boolean(standard), (select) =>
-        select.where(
-          sql<boolean>`inspection_id in (select id from inspections where family_id = ${standard})`,
-        ),
-      )
-      .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
-      .orderBy('due', params.sorting.direction),
-  );
+  const { state } = params.values;
+  const { can } = useWorkplace();
+  const list = useList(useActionList(), params);
   return (
     <ListScreen
       title={t('Corrective actions')}
@@ -52,16 +34,18 @@ export function ActionsScreen(): ReactNode {
           ? plural(total, '{{count}} action', '{{count}} actions')
           : t('{{count}} not done yet', { count: total })
       }
-      params={params}
       search={t('Search by name or code')}
       ages
-      filters={[
-        section.filter,
-        standardFilter,
-        { name: 'state', label: t('State'), options: optionsOf(ACTION_LOOKS) },
-        { name: 'region', label: t('Region'), options: usePlaces('region') },
+      list={list}
+      changes={[
+        can(closeCorrectiveAction) && {
+          label: t('Mark as done'),
+          icon: CircleCheck,
+          command: closeCorrectiveAction,
+          fields: (form) => <TextField form={form} name="evidence" label={t('Evidence')} multiline />,
+          dataOf: ({ id }) => ({ id }),
+        },
       ]}
-      listing={listing}
       columns={[
         { title: t('Producer or site'), width: 140, cell: (row) => sayProducer(row.name) },
         {

@@ -15,14 +15,11 @@ export type InspectionRow = Pick<
   standard: string;
 };
 
-// These three are for a query that has joined both `producers` and `facilities`.
+// These two are for a query that has joined both `producers` and `facilities`.
 export const subjectName = sql<string>`coalesce(producers.name, facilities.name, '')`;
 
 export const matchesSubject = (typed: string | undefined): RawBuilder<boolean> =>
   sql`(${matches(typed, 'producers.search')} or ${matches(typed, 'facilities.search')})`;
-
-export const isInSection = (sectionId: string | undefined): RawBuilder<boolean> =>
-  sectionId ? sql`${sectionId} in (producers.section_id, facilities.section_id)` : sql`true`;
 
 export const subjectHref = ({
   producer_id,

@@ -1,6 +1,5 @@
 import { isFarAway } from '@trace/domain/inspections/distance';
 import { submitInspection } from '@trace/domain/inspections/inspections';
-import type { Inspection } from '@trace/domain/inspections/records';
 import { assignVisits } from '@trace/domain/inspections/rounds/commands';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
@@ -9,23 +8,22 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Route from 'lucide-react-native/icons/route';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { useSectionFilter } from '~/features/base/section-filter';
 import { sayProducer } from '~/features/farms/producers/labels';
-import { usePlaces } from '~/features/farms/producers/queries';
 import { CRITICAL, formatScore, INSPECTION_LOOKS } from '~/features/standards/labels';
 import { useStandardFilter } from '~/features/standards/standard-filter';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
 import { useKeys } from '~/platform/keys';
-import { optionsOf } from '~/ui/choice';
 import { dateCell, inPercent } from '~/ui/exported';
-import { ListScreen } from '~/ui/list-screen';
+import { filtersAmong } from '~/ui/list-params';
 import { Badge } from '~/ui/status';
+import { useInspectionList } from './inspection-lists';
 import type { InspectionRow } from './inspection-rows';
 import { InspectionDetail } from './inspection-screen';
-import { selectListed, useInspectionParams } from './queue';
+import { useInspectionParams } from './queue';
 
 const stateBadge = ({ state }: InspectionRow): ReactNode => <Badge {...INSPECTION_LOOKS[state]} />;
 const criticalBadge = ({ critical_failures }: InspectionRow): ReactNode =>
@@ -33,20 +31,14 @@ const criticalBadge = ({ critical_failures }: InspectionRow): ReactNode =>
 
 export function InspectionsScreen(): ReactNode {
   const standard = useStandardFilter();
-  const [{ can, hasFarms }, params] = [useWorkplace(), useInspectionParams()];
-  const { q, state, region, open } = params.values;
-  const section = useSectionFilter(params);
-  const listing = useListing(['inspections', params.key], (db) =>
-    selectListed(db, params).$if(Boolean(state), (select) =>
-      select.where('inspections.state', '=', state as Inspection['state']),
-    ),
-  );
+  const { can, hasFarms } = useWorkplace();
+  const params = useInspectionParams();
+  const list = useList(useInspectionList(), params);
+  const { state, open } = params.values;
   const isWholeQueue =
-    state === 'submitted' && !q && !region && !params.values.section && !params.values.standard;
+    state === 'submitted' && Object.values(filtersAmong(params.values)).filter(Boolean).length === 1;
   useKeys({
-    j: open
-      ? undefined
-      : () => params.set({ open: listing.rows?.find((row) => row.state === 'submitted')?.id }),
+    j: open ? undefined : () => params.set({ open: list.rows?.find((row) => row.state === 'submitted')?.id }),
   });
   return (
     <ListScreen
@@ -67,16 +59,10 @@ export function InspectionsScreen(): ReactNode {
         { label: t('Sites'), icon: Factory, href: '/sites' },
         { label: t('Corrective actions'), icon: Wrench, href: '/inspections/actions' },
       ]}
-      params={{ ...params, isFiltered: params.isFiltered && !isWholeQueue }}
       search={t('Search by name or code')}
       ages
-      filters={[
-        section.filter,
-        standard,
-        { name: 'state', label: t('State'), options: optionsOf(INSPECTION_LOOKS) },
-        { name: 'region', label: t('Region'), options: usePlaces('region') },
-      ]}
-      listing={listing}
+      list={list}
+
       columns={[
         {
           title: t('Producer or site'),
@@ -119,6 +105,7 @@ export function InspectionsScreen(): ReactNode {
           ? {
               icon: ClipboardCheck,
               title: t('Nothing waits for review'),
+              fitsFilters: true,
               action: { label: t('Show all inspections'), onPress: () => params.set({ state: null }) },
             }
           : {

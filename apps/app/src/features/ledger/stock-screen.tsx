@@ -1,58 +1,74 @@
-import Scale from 'lucide-react-native/icons/scale';
 import { closeDay } from '@trace/domain/buying/day-loads';
 import { intakeLot } from '@trace/domain/exchange/intake';
-import { sql } from 'kysely';
 import Boxes from 'lucide-react-native/icons/boxes';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import Package from 'lucide-react-native/icons/package';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
+import Scale from 'lucide-react-native/icons/scale';
+import Ship from 'lucide-react-native/icons/ship';
 import Truck from 'lucide-react-native/icons/truck';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dotted, formatQuantity, shownUnit } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
+import { ListTile, MonthlyTrend } from '~/lists/figures';
 import { Card } from '~/ui/card';
 import { exportRows, quantityCells } from '~/ui/exported';
 import { Item } from '~/ui/item';
-import { TwoColumns } from '~/ui/layout';
+import { Grid, TwoColumns } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Empty, Loading } from '~/ui/states';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { useClaimWords } from './claim-words';
 import { LOT_STATE_LOOKS, ON_HOLD } from './labels';
+import { sayLots, useLotList } from './lot-list';
+import { sayShipments, useShipmentList } from './shipment-list';
+import { lotsOfLine, useStockLines } from './stock-lines';
+
+function StockFigures(): ReactNode {
+  const stock = useLotList();
+  const sent = useShipmentList();
+  const tile = { definition: stock, measureAt: 0, count: sayLots };
+  return (
+    <>
+      <Grid min={150} gap={12}>
+        <ListTile {...tile} icon={Package} label={t('In stock')} values={{ state: 'in_stock' }} />
+        <ListTile {...tile} icon={Truck} label={t('In transit')} values={{ state: 'in_transit' }} />
+        <ListTile {...tile} icon={OctagonAlert} label={t('On hold')} values={{ held: 'yes' }} />
+        <ListTile
+          icon={Ship}
+          label={t('Shipped this season')}
+          definition={sent}
+          values={{ period: 'this_season', direction: 'out' }}
+          measureAt={0}
+          count={sayShipments}
+        />
+      </Grid>
+      <MonthlyTrend
+        title={t('In and out')}
+        lines={[
+          { label: t('Came in'), color: 'primary', definition: stock, values: {}, measureAt: 1 },
+          {
+            label: t('Shipped'),
+            color: 'border',
+            definition: sent,
+            values: { direction: 'out' },
+            measureAt: 0,
+          },
+        ]}
+      />
+    </>
+  );
+}
 
 export function StockScreen(): ReactNode {
-  const [{ can, facilities, commodity }, sayClaim] = [useWorkplace(), useClaimWords()];
-  const lines = useLocal(['stock lines'], (db) =>
-    db
-      .selectFrom('lots')
-      .select(['commodity_id', 'grade', 'certified_share', 'claims', 'physical_claim'])
-      .select([
-        sql<string>`coalesce(to_facility, facility_id)`.as('place'),
-        sql<number>`to_facility is not null`.as('is_coming'),
-        sql<number>`hold_ids <> '[]'`.as('is_held'),
-        sql<number>`sum(remaining_g)`.as('total_g'),
-        sql<number>`count(*)`.as('lot_count'),
-      ])
-      .where('remaining_g', '>', 0)
-      .groupBy([
-        'place',
-        'is_coming',
-        'is_held',
-        'commodity_id',
-        'grade',
-        'certified_share',
-        'claims',
-        'physical_claim',
-      ])
-      .orderBy('is_coming')
-      .orderBy('total_g', 'desc')
-      .execute(),
-  );
+  const { can, facilities, commodity } = useWorkplace();
+  const sayClaim = useClaimWords();
+  const lines = useStockLines();
   const exportStock =
     Boolean(lines?.length) &&
     exportRows(t('Stock'), lines ?? [], (line) => ({
@@ -82,7 +98,7 @@ export function StockScreen(): ReactNode {
         exportStock,
       ]}
     >
-      {!lines && <Loading />}
+      {lines ? <StockFigures /> : <Loading />}
       {lines?.length === 0 && (
         <Empty
           icon={Warehouse}
@@ -101,7 +117,7 @@ export function StockScreen(): ReactNode {
                     key={JSON.stringify(line)}
                     title={dotted(commodity(line.commodity_id)?.name, line.grade)}
                     detail={dotted(sayClaim(line), plural(line.lot_count, '{{count}} lot', '{{count}} lots'))}
-                    href={`/lots?commodity=${line.commodity_id}&${line.is_coming ? 'state=in_transit' : `state=in_stock&facility=${id}`}`}
+                    href={lotsOfLine(line)}
                     trailing={
                       <>
                         <Text variant="strong">

@@ -4,6 +4,7 @@ import { commodityCommands, facilityCommands } from '@trace/domain/base/organiza
 import { sectionCommands } from '@trace/domain/base/organizations/sections';
 import { userCommands } from '@trace/domain/base/organizations/users';
 import { seasonCommands } from '@trace/domain/base/seasons/commands';
+import { viewCommands } from '@trace/domain/base/views';
 import { documentCommands } from '@trace/domain/documents/commands';
 import type { Command } from '@trace/domain/engine/command';
 import { Refusal } from '@trace/domain/engine/refusals';
@@ -89,6 +90,7 @@ const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
     detail: 'ref',
     only: NOT_ERASED,
   },
+  saved_views: { title: msg('Saved views'), back: '/', restore: viewCommands.restore },
   forms: { title: msg('Forms'), back: '/forms', restore: formCommands.restore },
   users: { title: msg('Users'), back: '/settings/users', restore: userCommands.restore, detail: 'email' },
   facilities: { title: msg('Facilities'), back: '/settings/facilities', restore: facilityCommands.restore },

@@ -1,89 +1,68 @@
-import { matches } from '@trace/device/search';
 import { receiveLot } from '@trace/domain/exchange/receive';
-import type { LotState } from '@trace/domain/ledger/records';
+import { transferLot } from '@trace/domain/ledger/send';
+import { weightOf } from '@trace/domain/ledger/weight';
 import { transformLots } from '@trace/domain/processing/transform';
-import { sql } from 'kysely';
 import Merge from 'lucide-react-native/icons/merge';
 import Package from 'lucide-react-native/icons/package';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { useCustomFilters } from '~/features/base/custom-fields/filters';
+import { useCustomColumns } from '~/features/base/custom-fields/in-lists';
 import { useSectionFilter } from '~/features/base/section-filter';
-import { LOT_STATE_LOOKS } from '~/features/ledger/labels';
+import { sayProducer } from '~/features/farms/producers/labels';
 import { useLotCells } from '~/features/ledger/lot-cells';
 import { usePrintLabels } from '~/features/ledger/lot-labels';
-import { lookOf, lotItem, sayLotQuantity, selectLots } from '~/features/ledger/lot-rows';
+import { sayLots, useLotList } from '~/features/ledger/lot-list';
+import { lookOf, lotItem, sayLotQuantity } from '~/features/ledger/lot-rows';
+import { PickerField } from '~/forms/fields';
 import { formatDay, formatShare } from '~/i18n/format';
-import { plural, t } from '~/i18n/t';
-import { namedOptions, optionsOf } from '~/ui/choice';
-import { sortColumn, useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
+import { t } from '~/i18n/t';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
+import { namedOptions } from '~/ui/choice';
+import { dateCell, quantityCells } from '~/ui/exported';
+import { useListParams } from '~/ui/list-params';
 import { Badge } from '~/ui/status';
 import { LotDetail } from './lot-screen';
 
-const SORTS = {
-  made: 'lots.made_at',
-  code: 'lots.code',
-  state: 'lots.state',
-  quantity: 'lots.remaining_g',
-  certified: 'lots.certified_share',
-} as const;
-
 export function LotsScreen(): ReactNode {
-  const [{ can, liveFacilities, liveCommodities }, params] = [useWorkplace(), useListParams('-made')];
-  const { q, state, facility, commodity } = params.values;
+  const { can, liveFacilities } = useWorkplace();
+  const params = useListParams('-made');
+  const list = useList(useLotList(), params);
   const section = useSectionFilter(params);
-  const custom = useCustomFilters('lots', params);
-  const listing = useListing(['lots', params.key], (db) =>
-    selectLots(db)
-      .where(matches(q, 'lots.search', 'producers.search'))
-      .where(custom.condition)
-      .where(
-        sql<boolean>`(${section.ofMembers('lots.producer_id')} or instr(lots.section_ids, ${params.values.section}))`,
-      )
-      .$if(Boolean(state), (select) =>
-        select.where(
-          'lots.state',
-          'in',
-          state === 'in_stock' ? ['created', 'received'] : [state as LotState],
-        ),
-      )
-      .$if(Boolean(facility), (select) => select.where('lots.facility_id', '=', facility ?? ''))
-      .$if(Boolean(commodity), (select) => select.where('lots.commodity_id', '=', commodity ?? ''))
-      .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
-  );
-
-  const [printLabels, lotCells] = [usePrintLabels(listing.read), useLotCells()];
+  const customColumns = useCustomColumns('lots');
+  const printLabels = usePrintLabels(list.read);
+  const lotCells = useLotCells();
 
   return (
     <ListScreen
       title={t('Lots')}
-      count={(total) => plural(total, '{{count}} lot', '{{count}} lots')}
+      count={sayLots}
       primary={can(receiveLot) && { label: t('Receive a lot'), icon: ScanLine, href: '/lots/receive' }}
-      actions={[
-        can(transformLots) && { label: t('Transform lots'), icon: Merge, href: '/lots/transform' },
-        Boolean(listing.total) && printLabels,
-      ]}
-      params={params}
+      actions={[can(transformLots) && { label: t('Transform lots'), icon: Merge, href: '/lots/transform' }]}
       search={t('Search by code or producer')}
       ages
-      filters={[
-        section.filter,
-        {
-          name: 'state',
-          label: t('State'),
-          options: [
-            { value: 'in_stock', label: t('In stock'), icon: Package },
-            ...optionsOf(LOT_STATE_LOOKS),
-          ],
+      list={list}
+      filters={[section.filter]}
+      rowActions={[printLabels]}
+      changes={[
+        can(transferLot) && {
+          label: t('Transfer'),
+          icon: Truck,
+          command: transferLot,
+          text: t('Each lot is sent whole.'),
+          fields: (form) => (
+            <PickerField
+              form={form}
+              name="to_facility"
+              label={t('Destination')}
+              options={namedOptions(liveFacilities)}
+            />
+          ),
+          dataOf: ({ id }) => ({ lot_id: id }),
         },
-        { name: 'facility', label: t('Facility'), options: namedOptions(liveFacilities) },
-        { name: 'commodity', label: t('Commodity'), options: namedOptions(liveCommodities) },
-        ...custom.filters,
       ]}
-      listing={listing}
       columns={[
         { title: t('Code'), sort: 'code', width: 170, cell: (lot) => lot.code },
         {
@@ -100,6 +79,7 @@ export function LotsScreen(): ReactNode {
           width: 95,
           isFigure: true,
           cell: sayLotQuantity,
+          exported: (lot) => quantityCells(weightOf(lot), lot.unit),
         },
         {
           title: t('Certified'),
@@ -108,7 +88,19 @@ export function LotsScreen(): ReactNode {
           isFigure: true,
           cell: (lot) => formatShare(lot.certified_share),
         },
-        { title: t('Made'), sort: 'made', width: 100, isFigure: true, cell: (lot) => formatDay(lot.made_at) },
+        {
+          title: t('Made'),
+          sort: 'made',
+          width: 100,
+          isFigure: true,
+          cell: (lot) => formatDay(lot.made_at),
+          exported: (lot) => dateCell(lot.made_at),
+        },
+        { title: t('Producer'), width: 160, isExtra: true, cell: (row) => sayProducer(row.producer) },
+        { title: t('Supplier'), width: 160, isExtra: true, cell: (row) => row.supplier },
+        { title: t('Grade'), width: 70, isExtra: true, cell: (row) => row.grade },
+        { title: t('Batch'), width: 100, isExtra: true, cell: (row) => row.batch },
+        ...customColumns,
       ]}
       exported={lotCells}
       item={lotItem}

@@ -1,90 +1,55 @@
-import { matches } from '@trace/device/search';
-import type { LocalDb, Tables } from '@trace/device/storage/tables';
 import { recordPayment } from '@trace/domain/money/entries';
 import { openRun } from '@trace/domain/money/runs';
-import { sql, type SelectQueryBuilder } from 'kysely';
 import Banknote from 'lucide-react-native/icons/banknote';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { allOf, useListing, useLocal } from '~/data/queries';
+import { allOf } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { useSectionFilter } from '~/features/base/section-filter';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { unsigned } from '~/features/money/labels';
+import { sayProducers, useOwedList } from '~/features/money/owed-list';
 import { NewRunDialog, planRun, type RunPlan } from '~/features/money/runs/new-run-dialog';
 import { RunOutcomeDialog } from '~/features/money/runs/outcome-dialog';
 import { importResults, type RunOutcome } from '~/features/money/runs/results';
-import { totalsOf } from '~/features/money/totals';
 import { dotted, formatMoney } from '~/i18n/format';
-import { plural, t } from '~/i18n/t';
+import { t } from '~/i18n/t';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
 import { moneyCells } from '~/ui/exported';
-import { sortColumn, useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
+import { useListParams } from '~/ui/list-params';
 import { tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
 import { ProducerDetail } from './producer-screen';
 
-const OWED = sql<number>`cast(owed as real)`;
-/** A producer has a row for each currency. */
-const ROW_ID = sql<string>`producer_id || '.' || currency`;
-const producerOf = (rowId: string): string => rowId.split('.')[0] as string;
-const SORTS = { name: 'search', village: 'village' } as const;
-
 export function OwedScreen(): ReactNode {
-  const [device, { can, org }, params] = [useDevice(), useWorkplace(), useListParams('-owed')];
+  const device = useDevice();
+  const { can, org } = useWorkplace();
+  const params = useListParams('-owed');
+  const list = useList(useOwedList(), params);
   const [plan, setPlan] = useState<RunPlan>();
   const [outcome, setOutcome] = useState<RunOutcome>();
-  const section = useSectionFilter(params);
+
   const owesUs = params.values.side === 'advances';
-  const owing = (db: LocalDb): SelectQueryBuilder<Tables, 'accounts' | 'producers', object> =>
-    db
-      .selectFrom('accounts')
-      .innerJoin('producers', 'producers.id', 'producer_id')
-      .where(OWED, owesUs ? '<' : '>', 0)
-      .where(section.ofMembers('producer_id'))
-      .where(matches(params.values.q, 'producers.search'));
-  const listing = useListing(['owed', params.key], (db) =>
-    owing(db)
-      .select([
-        ROW_ID.as('id'),
-        'producer_id',
-        'name',
-        'code',
-        'country',
-        'village',
-        'mobile_money',
-        'owed',
-        'currency',
-      ])
-      .orderBy(
-        params.sorting.by in SORTS
-          ? sql.ref(`producers.${sortColumn(SORTS, params.sorting)}`)
-          : sql`abs(${OWED})`,
-        params.sorting.direction,
-      ),
-  );
-  const totals = useLocal(['owed in all', params.key], (db) => totalsOf(owing(db), 'owed')) ?? [];
-  const sums = totals.map(({ amount, currency }) => formatMoney(unsigned(amount), currency));
+
   const amount = (row: { owed: string; currency: string }): string =>
     formatMoney(unsigned(row.owed), row.currency);
   const isManager = can(openRun);
+  const newRun = isManager &&
+    !owesUs &&
+    Boolean(list.total) && {
+      label: t('New payment run'),
+      icon: Banknote,
+      onPress: () => tryAction(async () => setPlan(await planRun(device.db, await allOf(list)()))),
+    };
 
   return (
     <>
       <ListScreen
         title={owesUs ? t('Open advances') : t('Owed to producers')}
-        count={(count) => dotted(plural(count, '{{count}} producer', '{{count}} producers'), ...sums)}
+        count={sayProducers}
         back="/payments"
-        primary={
-          isManager &&
-          !owesUs &&
-          Boolean(listing.total) && {
-            label: t('New payment run'),
-            icon: Banknote,
-            onPress: () => tryAction(async () => setPlan(await planRun(device.db, await allOf(listing)()))),
-          }
-        }
+        primary={newRun}
         actions={[
           isManager &&
             can(recordPayment) && {
@@ -93,10 +58,9 @@ export function OwedScreen(): ReactNode {
               onPress: () => tryAction(async () => setOutcome(await importResults(device, org.currency))),
             },
         ]}
-        params={params}
         search={t('Search by name or code')}
+        list={list}
         filters={[
-          section.filter,
           {
             name: 'side',
             label: t('Show'),
@@ -104,7 +68,7 @@ export function OwedScreen(): ReactNode {
             options: [{ value: 'advances', label: t('Open advances') }],
           },
         ]}
-        listing={listing}
+        selectionActions={[newRun]}
         columns={[
           { title: t('Producer'), sort: 'name', width: 190, cell: (row) => sayProducer(row.name) },
           {
@@ -129,8 +93,9 @@ export function OwedScreen(): ReactNode {
           title: t('Nothing is owed'),
           text: t('Purchases that were not paid on the spot appear here, and so do premiums.'),
         }}
-        href={({ id }) => `/producers/${producerOf(id)}`}
-        detail={(id) => <ProducerDetail id={producerOf(id)} />}
+        href={({ producer_id }) => `/producers/${producer_id}`}
+        detailId={({ producer_id }) => producer_id}
+        detail={(id) => <ProducerDetail id={id} />}
       />
       {plan && <NewRunDialog plan={plan} onClose={() => setPlan(undefined)} />}
       {outcome && <RunOutcomeDialog outcome={outcome} onClose={() => setOutcome(undefined)} />}

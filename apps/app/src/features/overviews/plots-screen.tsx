@@ -1,6 +1,6 @@
-import { matches } from '@trace/device/search';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
 import { plots } from '@trace/domain/farms/plots/records';
+import Archive from 'lucide-react-native/icons/archive';
 import FileUp from 'lucide-react-native/icons/file-up';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -8,72 +8,32 @@ import Plus from 'lucide-react-native/icons/plus';
 import TreePine from 'lucide-react-native/icons/tree-pine';
 import type { ReactNode } from 'react';
 import { useHasEudr } from '~/data/eudr';
-import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { useCustomFilters } from '~/features/base/custom-fields/filters';
-import { useSectionFilter } from '~/features/base/section-filter';
+import { useCustomColumns } from '~/features/base/custom-fields/in-lists';
 import { PlotShape } from '~/features/farms/plots/plot-shape';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { useArchivedLink } from '~/forms/use-archive';
-import { dotted, formatArea } from '~/i18n/format';
+import { formatArea, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
-import { namedOptions } from '~/ui/choice';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
+import { dateCell } from '~/ui/exported';
 import { Row } from '~/ui/layout';
-import { sortColumn, useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
+import { useListParams } from '~/ui/list-params';
 import { Text } from '~/ui/text';
+import { usePlotList } from './plot-list';
 import { PlotDetail } from './plot-screen';
 
-const SORTS = {
-  ref: 'plots.search',
-  producer: 'producers.search',
-  area: 'area_ha',
-  planted: 'planting_year',
-} as const;
-
 export function PlotsScreen(): ReactNode {
-  const [{ can, commodity, liveCommodities, areaUnit }, params] = [useWorkplace(), useListParams('ref')];
-  const { q, commodity: commodityId } = params.values;
+  const { can, commodity, areaUnit } = useWorkplace();
+  const list = useList(usePlotList(), useListParams('ref'));
   const archived = useArchivedLink(plots);
-  const section = useSectionFilter(params);
-  const custom = useCustomFilters('plots', params);
-  const listing = useListing(['plots', params.key], (db) =>
-    db
-      .selectFrom('plots')
-      .leftJoin('producers', 'producers.id', 'plots.producer_id')
-      .select([
-        'plots.id',
-        'ref',
-        'geometry',
-        'area_ha',
-        'commodity_id',
-        'planting_year',
-        'producers.name as producer',
-      ])
-      .where('plots.deleted_at', 'is', null)
-      .where(matches(q, 'plots.search', 'producers.search'))
-      .where(custom.condition)
-      .where(section.ofMembers('plots.producer_id'))
-      .$if(Boolean(commodityId), (select) => select.where('commodity_id', '=', commodityId ?? ''))
-      .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
-  );
-  const all = useLocal(['plots area'], (db) =>
-    db
-      .selectFrom('plots')
-      .select(({ fn }) => fn.sum<number | null>('area_ha').as('ha'))
-      .where('deleted_at', 'is', null)
-      .executeTakeFirst(),
-  );
+  const customColumns = useCustomColumns('plots');
 
   return (
     <ListScreen
       title={t('Plots')}
-      count={(total) =>
-        dotted(
-          plural(total, '{{count}} plot', '{{count}} plots'),
-          !params.isFiltered && Boolean(all?.ha) && formatArea(all?.ha ?? 0, areaUnit),
-        )
-      }
+      count={(total) => plural(total, '{{count}} plot', '{{count}} plots')}
       primary={can(plotCommands.create) && { label: t('Map a plot'), icon: Plus, href: '/plots/editor' }}
       actions={[
         { label: t('Show on a map'), icon: MapIcon, href: '/plots/map' },
@@ -82,14 +42,17 @@ export function PlotsScreen(): ReactNode {
         useHasEudr() && { label: t('Plot quality'), icon: TreePine, href: '/plots/quality' },
       ]}
       records="plots"
-      params={params}
       search={t('Search by plot or producer')}
-      filters={[
-        section.filter,
-        { name: 'commodity', label: t('Commodity'), options: namedOptions(liveCommodities) },
-        ...custom.filters,
+      list={list}
+      changes={[
+        can(plotCommands.archive) && {
+          label: t('Archive'),
+          icon: Archive,
+          command: plotCommands.archive,
+          text: t('They still count for the purchases made until now, and can be restored.'),
+          dataOf: ({ id }) => ({ id }),
+        },
       ]}
-      listing={listing}
       columns={[
         {
           title: t('Plot'),
@@ -112,8 +75,18 @@ export function PlotsScreen(): ReactNode {
           width: 90,
           isFigure: true,
           cell: (row) => formatArea(row.area_ha, areaUnit),
+          exported: (row) => ({ [`${t('Area')} (ha)`]: row.area_ha }),
         },
         { title: t('Planted'), sort: 'planted', width: 80, isFigure: true, cell: (row) => row.planting_year },
+        { title: t('Village'), width: 120, isExtra: true, cell: (row) => row.village },
+        {
+          title: t('Mapped on'),
+          width: 100,
+          isExtra: true,
+          cell: (row) => row.created_at && formatDay(row.created_at),
+          exported: (row) => dateCell(row.created_at),
+        },
+        ...customColumns,
       ]}
       item={(row) => ({
         title: row.ref ?? t('Plot'),

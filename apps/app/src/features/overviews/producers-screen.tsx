@@ -1,62 +1,44 @@
-import { matches } from '@trace/device/search';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
+import { producers } from '@trace/domain/farms/producers/records';
+import { moveMembers } from '@trace/domain/farms/producers/sections';
 import type { Status } from '@trace/domain/farms/producers/status';
+import { setStatus } from '@trace/domain/standings/set-status';
 import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Merge from 'lucide-react-native/icons/merge';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
-import { useCustomFilters } from '~/features/base/custom-fields/filters';
-import { holdsCard } from '~/features/farms/producers/card-holders';
-import { useSectionFilter } from '~/features/base/section-filter';
-import { sayProducer, STATUS_LOOKS } from '~/features/farms/producers/labels';
-import { usePlaces } from '~/features/farms/producers/queries';
+import { useCustomColumns } from '~/features/base/custom-fields/in-lists';
+import { GENDER_LABELS, sayProducer, STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { usePrintCards } from '~/features/printing/producer-cards';
 import { producerFamilyOptions } from '~/features/standards/queries';
-import { statusUnder, useStandardFilter } from '~/features/standards/standard-filter';
-import { dotted } from '~/i18n/format';
+import { useStandardFilter } from '~/features/standards/standard-filter';
+import { StatusFields } from '~/features/standings/status-dialog';
+import { PickerField } from '~/forms/fields';
+import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
-import { optionsOf } from '~/ui/choice';
-import { sortColumn, useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
+import { namedOptions } from '~/ui/choice';
+import { dateCell } from '~/ui/exported';
+import { useListParams } from '~/ui/list-params';
 import { Badge } from '~/ui/status';
+import { useProducerList } from './producer-list';
 import { ProducerDetail } from './producer-screen';
 
-const SORTS = {
-  name: 'search',
-  code: 'code',
-  status: 'status',
-  village: 'village',
-  region: 'region',
-  group: 'group',
-} as const;
-
 export function ProducersScreen(): ReactNode {
-  const [{ can }, params] = [useWorkplace(), useListParams('name')];
-  const { q, village, region, status, standard } = params.values;
+  const { can, reads, ownSections } = useWorkplace();
+  const params = useListParams('name');
+  const { status, standard } = params.values;
+  const list = useList(useProducerList(standard), params);
   const standardFilter = useStandardFilter(producerFamilyOptions);
-  const section = useSectionFilter(params);
-  const custom = useCustomFilters('producers', params);
-  const listing = useListing(['producers', params.key], (db) =>
-    db
-      .selectFrom('producers')
-      .select(['id', 'name', 'code', 'village', 'region', 'group', statusUnder(standard).as('status')])
-      .where('deleted_at', status === 'archived' ? 'is not' : 'is', null)
-      .where('merged_into', 'is', null)
-      .where((eb) => eb.or([matches(q, 'producers.search'), ...(q ? [holdsCard(q)] : [])]))
-      .where(custom.condition)
-      .where(section.ofMembers('producers.id'))
-      .$if(Boolean(village), (select) => select.where('village', '=', village ?? ''))
-      .$if(Boolean(region), (select) => select.where('region', '=', region ?? ''))
-      .$if(Boolean(status) && status !== 'archived', (select) =>
-        select.where(statusUnder(standard), '=', status as Status),
-      )
-      .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
-  );
-  const printCards = usePrintCards(listing.read);
+  const customColumns = useCustomColumns('producers');
+  const printCards = usePrintCards(list.read);
+  const isArchive = status === 'archived';
   const badge = (row: { status: Status | null }): ReactNode =>
     row.status && <Badge {...STATUS_LOOKS[row.status]} />;
 
@@ -68,27 +50,47 @@ export function ProducersScreen(): ReactNode {
         can(producerCommands.create) && { label: t('Add producer'), icon: Plus, href: '/producers/new' }
       }
       actions={[
-        Boolean(listing.total) && status !== 'archived' && printCards,
         can(producerCommands.create) && { label: t('Import'), icon: FileUp, href: '/import/producers' },
         can(producerCommands.create) &&
-          (listing.total ?? 0) > 1 && { label: t('Duplicates'), icon: Merge, href: '/producers/duplicates' },
+          (list.total ?? 0) > 1 && { label: t('Duplicates'), icon: Merge, href: '/producers/duplicates' },
       ]}
       records="producers"
-      params={params}
       search={t('Search by name or code')}
-      filters={[
-        section.filter,
-        { name: 'village', label: t('Village'), options: usePlaces('village') },
-        { name: 'region', label: t('Region'), options: usePlaces('region') },
-        standardFilter,
-        {
-          name: 'status',
-          label: t('Status'),
-          options: [...optionsOf(STATUS_LOOKS), { value: 'archived', icon: Archive, label: t('Archived') }],
+      list={list}
+      filters={[standardFilter]}
+      rowActions={[!isArchive && printCards]}
+      changes={[
+        !isArchive &&
+          can(moveMembers) &&
+          ownSections.length > 0 && {
+            label: t('Move to a section'),
+            icon: Users,
+            command: moveMembers,
+            fields: (form) => (
+              <PickerField
+                form={form}
+                name="section_id"
+                label={t('Section')}
+                options={namedOptions(ownSections)}
+              />
+            ),
+            dataOf: ({ id }) => ({ producer_ids: [id] }),
+          },
+        !isArchive &&
+          can(setStatus) && {
+            label: t('Set the status'),
+            icon: BadgeCheck,
+            command: setStatus,
+            fields: (form) => <StatusFields form={form} />,
+            dataOf: ({ id }) => ({ producer_id: id }),
+          },
+        can(producerCommands.archive) && {
+          label: isArchive ? t('Restore') : t('Archive'),
+          icon: isArchive ? ArchiveRestore : Archive,
+          command: isArchive ? producerCommands.restore : producerCommands.archive,
+          dataOf: ({ id }) => ({ id }),
         },
-        ...custom.filters,
       ]}
-      listing={listing}
       columns={[
         { title: t('Name'), sort: 'name', width: 190, cell: (row) => sayProducer(row.name) },
         { title: t('Code'), sort: 'code', width: 90, cell: (row) => row.code },
@@ -96,6 +98,26 @@ export function ProducersScreen(): ReactNode {
         { title: t('Village'), sort: 'village', width: 120, cell: (row) => row.village },
         { title: t('Region'), sort: 'region', width: 120, cell: (row) => row.region },
         { title: t('Section'), sort: 'group', width: 140, cell: (row) => row.group },
+        {
+          title: t('Gender'),
+          width: 90,
+          isExtra: true,
+          cell: (row) => row.gender && t(GENDER_LABELS[row.gender]),
+        },
+        reads(producers, 'mobile_money') && {
+          title: t('Mobile money number'),
+          width: 160,
+          isExtra: true,
+          cell: (row) => row.mobile_money,
+        },
+        {
+          title: t('Registered on'),
+          width: 100,
+          isExtra: true,
+          cell: (row) => row.created_at && formatDay(row.created_at),
+          exported: (row) => dateCell(row.created_at),
+        },
+        ...customColumns,
       ]}
       item={(row) => ({
         title: sayProducer(row.name),

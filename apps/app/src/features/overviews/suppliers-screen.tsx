@@ -4,12 +4,12 @@ import { createInvitation } from '@trace/domain/suppliers/invitations';
 import { suppliers, type Supplier } from '@trace/domain/suppliers/records';
 import { hasWords } from '@trace/domain/values/text';
 import { router } from 'expo-router';
+import { sql } from 'kysely';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Link2 from 'lucide-react-native/icons/link-2';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useListed } from '~/data/listed';
 import { useSuppliers } from '~/data/suppliers';
 import { useWorkplace } from '~/data/workplace';
 import { InviteByLinkDialog } from '~/features/base/invite-by-link';
@@ -20,8 +20,11 @@ import { SupplierEditor } from '~/features/suppliers/supplier-dialogs';
 import { useArchivedLink } from '~/forms/use-archive';
 import { countryName, dotted } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
+import { facetOf, yesOrNo } from '~/lists/list-definition';
+import { ListScreen } from '~/lists/list-screen';
+import { weighed } from '~/lists/measures';
+import { useRowsAtHand } from '~/lists/use-rows-at-hand';
 import { useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
 import { Text } from '~/ui/text';
 
 type Listed = Supplier & Partial<SourcingFigures>;
@@ -35,12 +38,26 @@ export function SuppliersScreen(): ReactNode {
   const [dialog, setDialog] = useState<'add' | 'invite'>();
   const hasSourcing = useHasSourcing();
   // The list is the device's own, and its figures are the server's, for as long as there are any.
-  const figures = new Map(useSourcing({}).data?.data.suppliers.map((each) => [each.id, each]));
+  const sourcing = useSourcing({ season: params.values.season }).data?.data;
+  const figures = new Map(sourcing?.suppliers.map((each) => [each.id, each]));
   const rows = useSuppliers()
     ?.filter(({ name }) => hasWords(name, params.values.q ?? ''))
     .map((supplier): Listed => ({ ...figures.get(supplier.id), ...supplier }));
   if (params.sorting.by === 'bought') rows?.sort((a, b) => (a.kg ?? 0) - (b.kg ?? 0));
   if (params.sorting.direction === 'desc') rows?.reverse();
+  const list = useRowsAtHand(
+    {
+      path: '/suppliers',
+      rows,
+      fields: ['country', 'partner_org_id', 'kg'],
+      facets: [
+        facetOf('country', t('Country'), 'country', { say: countryName }),
+        yesOrNo('partner', t('Partner'), sql`partner_org_id is not null`),
+      ],
+      measures: [weighed(t('Bought'), sql`kg * 1000`)],
+    },
+    params,
+  );
   const add = can(supplierCommands.create) && {
     label: t('Add supplier'),
     icon: Plus,
@@ -62,9 +79,15 @@ export function SuppliersScreen(): ReactNode {
           hasSourcing && { label: t('Sourcing'), icon: ChartColumn, href: '/sourcing' },
           useArchivedLink(suppliers),
         ]}
-        params={params}
         search={t('Search by name')}
-        listing={useListed(rows, 100)}
+        list={list}
+        filters={[
+          Boolean(sourcing) && {
+            name: 'season',
+            label: t('Season'),
+            options: sourcing?.choices.seasons.map(({ key, name }) => ({ value: key, label: name })),
+          },
+        ]}
         columns={[
           { title: t('Name'), sort: 'name', width: 190, cell: (row) => row.name },
           {

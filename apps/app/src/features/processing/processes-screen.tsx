@@ -1,35 +1,26 @@
-import type { Process } from '@trace/domain/ledger/records';
 import { openProcess } from '@trace/domain/processing/processes';
 import { toKg } from '@trace/domain/values/quantity';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Merge from 'lucide-react-native/icons/merge';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { PROCESS_LOOKS } from '~/features/ledger/labels';
 import { useBackToStock } from '~/features/ledger/stock-back';
 import { dotted, formatDay, formatQuantity, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
-import { optionsOf } from '~/ui/choice';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
 import { dateCell, inPercent, percentCell } from '~/ui/exported';
 import { useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
+import { useProcessList } from './process-list';
 import { ProcessDetail } from './process-screen';
 
 export function ProcessesScreen(): ReactNode {
-  const [{ can, facility }, params] = [useWorkplace(), useListParams('-opened')];
-  const { state } = params.values;
-  const listing = useListing(['processes', params.key], (db) =>
-    db
-      .selectFrom('processes')
-      .innerJoin('process_types', 'process_types.id', 'process_type_id')
-      .select(['processes.id', 'name', 'state', 'facility_id', 'input_g', 'output_g', 'opened_at'])
-      .$if(Boolean(state), (select) => select.where('state', '=', state as Process['state']))
-      .orderBy('opened_at', params.sorting.direction),
-  );
+  const { can, facility } = useWorkplace();
+  const list = useList(useProcessList(), useListParams('-opened'));
   return (
     <ListScreen
       title={t('Processes')}
@@ -37,10 +28,9 @@ export function ProcessesScreen(): ReactNode {
       count={(total) => plural(total, '{{count}} process', '{{count}} processes')}
       primary={can(openProcess) && { label: t('Start a process'), icon: Plus, href: '/processes/new' }}
       actions={[can(openProcess) && { label: t('Transform lots'), icon: Merge, href: '/lots/transform' }]}
-      params={params}
       ages
-      filters={[{ name: 'state', label: t('State'), options: optionsOf(PROCESS_LOOKS) }]}
-      listing={listing}
+      list={list}
+
       columns={[
         { title: t('Process'), width: 130, cell: (row) => row.name },
         { title: t('State'), width: 115, cell: (row) => <Badge {...PROCESS_LOOKS[row.state]} /> },

@@ -1,45 +1,53 @@
-import { matches } from '@trace/device/search';
-import { activities, type ActivityState } from '@trace/domain/projects/records';
+import { activityCommands, reportActivity } from '@trace/domain/projects/commands';
+import { activities } from '@trace/domain/projects/records';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
-import { useListing } from '~/data/queries';
+import { useWorkplace } from '~/data/workplace';
+import { PickerField } from '~/forms/fields';
 import { useArchivedLink } from '~/forms/use-archive';
-import { plural, t } from '~/i18n/t';
-import { optionsOf } from '~/ui/choice';
+import { t } from '~/i18n/t';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
 import { periodCells } from '~/ui/exported';
-import { sortColumn, useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
+import { useListParams } from '~/ui/list-params';
 import { Badge } from '~/ui/status';
 import { activityItem } from './activity-cards';
+import { sayActivities, useActivityList } from './activity-list';
 import { ACTIVITY_LOOKS, sayDates, sayProgress } from './labels';
-import { selectActivities, useAssignees } from './queries';
-
-const SORTS = { end: 'activities.end', title: 'activities.search', project: 'projects.search' } as const;
+import { useAssignees } from './queries';
 
 export function ActivitiesScreen(): ReactNode {
-  const [assignees, params] = [useAssignees(), useListParams('end')];
-  const { q, state, assignee } = params.values;
+  const { can } = useWorkplace();
+  const assignees = useAssignees();
   const archived = useArchivedLink(activities);
-  const listing = useListing(['activities', params.key], (db) =>
-    selectActivities(db)
-      .where(matches(q, 'activities.search', 'projects.search'))
-      .$if(Boolean(state), (select) => select.where('activities.state', '=', state as ActivityState))
-      .$if(Boolean(assignee), (select) => select.where('assignee_id', '=', assignee ?? ''))
-      .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
-  );
+  const list = useList(useActivityList(), useListParams('end'));
   return (
     <ListScreen
       title={t('Activities')}
       back="/projects"
-      count={(total) => plural(total, '{{count}} activity', '{{count}} activities')}
+      count={sayActivities}
       actions={[archived]}
-      params={params}
       search={t('Search by activity or project')}
-      filters={[
-        { name: 'state', label: t('State'), options: optionsOf(ACTIVITY_LOOKS) },
-        { name: 'assignee', label: t('Assignee'), options: assignees },
+      list={list}
+      changes={[
+        can(activityCommands.update) && {
+          label: t('Assign'),
+          icon: UserCheck,
+          command: activityCommands.update,
+          fields: (form) => (
+            <PickerField form={form} name="assignee_id" label={t('Assignee')} options={assignees} />
+          ),
+          dataOf: ({ id, version }) => ({ id, base_version: version, merge: true, assignee_id: null }),
+        },
+        can(reportActivity) && {
+          label: t('Mark as done'),
+          icon: CircleCheck,
+          command: reportActivity,
+          dataOf: ({ id }) => ({ id, state: 'done' }),
+        },
       ]}
-      listing={listing}
       columns={[
         { title: t('Activity'), sort: 'title', width: 190, cell: (row) => row.title },
         { title: t('State'), width: 110, cell: (row) => <Badge {...ACTIVITY_LOOKS[row.state]} /> },

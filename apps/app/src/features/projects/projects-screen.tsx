@@ -1,48 +1,30 @@
-import Sprout from 'lucide-react-native/icons/sprout';
-import { matches } from '@trace/device/search';
 import { projectCommands } from '@trace/domain/projects/commands';
 import { projects, resources, type ProjectState } from '@trace/domain/projects/records';
-import { sql } from 'kysely';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import Sprout from 'lucide-react-native/icons/sprout';
 import Target from 'lucide-react-native/icons/target';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useArchivedLink } from '~/forms/use-archive';
 import { formatNumber } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
-import { optionsOf } from '~/ui/choice';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
 import { periodCells } from '~/ui/exported';
-import { sortColumn, useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
+import { useListParams } from '~/ui/list-params';
 import { Badge } from '~/ui/status';
 import { ProjectEditor } from './editors';
 import { PROJECT_LOOKS, sayDates } from './labels';
-
-const SORTS = { start: 'start', name: 'search', state: 'state' } as const;
+import { ProjectFigures } from './project-figures';
+import { useProjectList } from './project-list';
 
 export function ProjectsScreen(): ReactNode {
-  const [{ can, reads }, params] = [useWorkplace(), useListParams('-start')];
+  const { can, reads } = useWorkplace();
   const [isAdding, setAdding] = useState(false);
-  const { q, state } = params.values;
-  const own = sql`where project_id = projects.id and deleted_at is null`;
   const archived = useArchivedLink(projects);
-  const listing = useListing(['projects', params.key], (db) =>
-    db
-      .selectFrom('projects')
-      .selectAll()
-      .select([
-        sql<number>`(select count(*) from participants ${own})`.as('participants'),
-        sql<number>`(select count(*) from activities ${own})`.as('count'),
-        sql<number>`(select total(state = 'done') from activities ${own})`.as('finished'),
-      ])
-      .where('deleted_at', 'is', null)
-      .where(matches(q, 'projects.search'))
-      .$if(Boolean(state), (select) => select.where('state', '=', state as ProjectState))
-      .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
-  );
+  const list = useList(useProjectList(), useListParams('-start'));
   const badge = (row: { state: ProjectState }): ReactNode => <Badge {...PROJECT_LOOKS[row.state]} />;
   return (
     <>
@@ -62,10 +44,9 @@ export function ProjectsScreen(): ReactNode {
           archived,
           reads(resources) && { label: t('Resources'), icon: Wallet, href: '/projects/resources' },
         ]}
-        params={params}
         search={t('Search by name or funder')}
-        filters={[{ name: 'state', label: t('State'), options: optionsOf(PROJECT_LOOKS) }]}
-        listing={listing}
+        list={list}
+        figures={<ProjectFigures />}
         columns={[
           { title: t('Project'), sort: 'name', width: 220, cell: (row) => row.name },
           { title: t('State'), sort: 'state', width: 100, cell: badge },

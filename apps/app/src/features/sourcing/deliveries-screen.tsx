@@ -6,21 +6,22 @@ import {
   type DeliveryFigures,
   type SourcingFigures,
 } from '@trace/domain/sourcing/figures';
-import { sum } from '@trace/domain/values/quantity';
 import { hasWords } from '@trace/domain/values/text';
+import { sql } from 'kysely';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { useVerdict } from '~/data/eudr';
-import { useListed } from '~/data/listed';
-import { useSuppliers } from '~/data/suppliers';
 import { withFilters } from '~/data/with-filters';
 import { dotted, formatDay, formatShare } from '~/i18n/format';
 import { msg, plural, t } from '~/i18n/t';
-import { namedOptions, optionsOf } from '~/ui/choice';
+import { facetOf } from '~/lists/list-definition';
+import { ListScreen } from '~/lists/list-screen';
+import { weighed } from '~/lists/measures';
+import { useRowsAtHand } from '~/lists/use-rows-at-hand';
+import { optionsOf } from '~/ui/choice';
 import { dateCell } from '~/ui/exported';
 import type { ItemProps } from '~/ui/item';
 import { useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
 import { Screen } from '~/ui/screen';
 import { Online } from '~/ui/states';
 import type { TableColumn } from '~/ui/table';
@@ -53,14 +54,26 @@ const ASSURANCE_COLUMNS: Record<Assurance, string> = {
 /** The rows behind each figure of the sourcing dashboard. */
 export function DeliveriesScreen(): ReactNode {
   const params = useListParams('');
-  const { season, supplier, country, lacks, blocker, q = '' } = params.values;
+  const { season, country, lacks, blocker, q = '' } = params.values;
   const choices = useSourcing({}).data?.data.choices;
   const query = useVerdict<{ items: DeliveryFigures[] }>(
-    withFilters('/api/dashboards/sourcing/deliveries', { season, supplier, country, lacks, blocker }),
+    withFilters('/api/dashboards/sourcing/deliveries', { season, country, lacks, blocker }),
   );
   const rows = query.data?.items.filter((row) => hasWords(dotted(row.code, row.supplier, row.commodity), q));
-  const listing = useListed(rows, 100);
-  const sellers = useSuppliers();
+  const list = useRowsAtHand(
+    {
+      path: '/sourcing/deliveries',
+      rows,
+      fields: ['date', 'supplier_id', 'supplier', 'commodity', 'kg'],
+      dates: { column: 'date' },
+      facets: [
+        facetOf('supplier', t('Supplier'), 'supplier_id', { named: sql`supplier` }),
+        facetOf('goods', t('Commodity'), 'commodity', { isRare: true }),
+      ],
+      measures: [weighed(t('Quantity'), sql`kg * 1000`)],
+    },
+    params,
+  );
   if (query.isError)
     return (
       <Screen title={t('Deliveries')} back="/suppliers">
@@ -71,21 +84,10 @@ export function DeliveriesScreen(): ReactNode {
     <ListScreen
       title={t('Deliveries')}
       back="/suppliers"
-      count={(total) =>
-        dotted(
-          plural(total, '{{count}} delivery', '{{count}} deliveries'),
-          sayKg(sum(rows ?? [], ({ kg }) => kg)),
-        )
-      }
-      params={params}
+      count={(total) => plural(total, '{{count}} delivery', '{{count}} deliveries')}
+
       search={t('Search by lot code')}
       filters={[
-        { name: 'supplier', label: t('Supplier'), options: namedOptions(sellers ?? []) },
-        {
-          name: 'season',
-          label: t('Season'),
-          options: choices?.seasons.map(({ key, name }) => ({ value: key, label: name })),
-        },
         {
           name: 'country',
           label: t('Origin'),
@@ -104,7 +106,7 @@ export function DeliveriesScreen(): ReactNode {
         },
         { name: 'blocker', label: t('Blocked by'), options: optionsOf(BLOCKER_LABELS) },
       ]}
-      listing={listing}
+      list={list}
       columns={[
         { title: t('Supplier'), width: 170, cell: (row) => row.supplier },
         { title: t('Lot'), width: 160, cell: (row) => row.code },

@@ -7,23 +7,14 @@ import { familyOptions, producerFamilyOptions, useStandards } from '~/features/s
 import { ChoiceField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
+import type { Form } from '~/forms/use-form';
 import { t } from '~/i18n/t';
 import { optionsOf } from '~/ui/choice';
 
-export function StatusDialog({ producer, onClose }: { producer: Producer; onClose: () => void }): ReactNode {
+export function StatusFields({ form }: { form: Form }): ReactNode {
   const families = producerFamilyOptions(useStandards());
-  const form = useCommandForm({
-    command: setStatus,
-    defaults: { producer_id: producer.id, status: producer.status },
-    onSaved: onClose,
-  });
   return (
-    <FormDialog
-      form={form}
-      title={t('Status of {{name}}', { name: producer.name })}
-      save={t('Save status')}
-      onClose={onClose}
-    >
+    <>
       {families.length > 0 && (
         <ChoiceField
           form={form}
@@ -46,6 +37,24 @@ export function StatusDialog({ producer, onClose }: { producer: Producer; onClos
         )}
       />
       <TextField form={form} name="reason" label={t('Reason')} multiline />
+    </>
+  );
+}
+
+export function StatusDialog({ producer, onClose }: { producer: Producer; onClose: () => void }): ReactNode {
+  const form = useCommandForm({
+    command: setStatus,
+    defaults: { producer_id: producer.id, status: producer.status },
+    onSaved: onClose,
+  });
+  return (
+    <FormDialog
+      form={form}
+      title={t('Status of {{name}}', { name: producer.name })}
+      save={t('Save status')}
+      onClose={onClose}
+    >
+      <StatusFields form={form} />
     </FormDialog>
   );
 }

@@ -8,12 +8,14 @@ import { Legend, type Series } from './legend';
 interface Props {
   series: readonly Series[];
   /** One value for each series. */
-  groups: readonly { label: string; values: readonly number[] }[];
+  groups: readonly { key?: string; label: string; values: readonly number[] }[];
   format: (value: number) => string;
 }
 
 const HEIGHT = 190;
-const [TOP, BOTTOM, LEFT] = [10, 24, 62];
+const [TOP, BOTTOM] = [10, 24];
+/** About what one digit of the axis takes. */
+const DIGIT_WIDTH = 7;
 const LABEL_WIDTH = 64;
 const WIDEST_BAR = 28;
 
@@ -30,7 +32,8 @@ export function Columns({ series, groups, format }: Props): ReactNode {
   const step = stepFor(highest);
   const steps = Math.ceil(highest / step);
   const yOf = (value: number): number => HEIGHT - BOTTOM - (value / (step * steps)) * (HEIGHT - TOP - BOTTOM);
-  const slot = (width - LEFT) / Math.max(1, groups.length);
+  const left = 12 + DIGIT_WIDTH * Math.max(4, format(step * steps).length);
+  const slot = (width - left) / Math.max(1, groups.length);
   const bar = Math.min(WIDEST_BAR, (slot * 0.75) / series.length);
   const words = { fill: colors.muted, fontSize: 12, fontFamily: font(400).fontFamily };
   const spoken = groups.map(
@@ -40,20 +43,20 @@ export function Columns({ series, groups, format }: Props): ReactNode {
   return (
     <Column gap={8}>
       <Column role="img" aria-label={spoken.join('; ')} onLayout={onLayout} style={{ height: HEIGHT }}>
-        {width > LEFT && (
+        {width > left && (
           <Svg width={width} height={HEIGHT}>
             {Array.from({ length: steps + 1 }, (_, index) => index * step).map((tick) => (
               <G key={tick}>
-                <Line x1={LEFT} x2={width} y1={yOf(tick)} y2={yOf(tick)} stroke={colors.line} />
-                <SvgText {...words} x={LEFT - 8} y={yOf(tick) + 4} textAnchor="end">
+                <Line x1={left} x2={width} y1={yOf(tick)} y2={yOf(tick)} stroke={colors.line} />
+                <SvgText {...words} x={left - 8} y={yOf(tick) + 4} textAnchor="end">
                   {format(tick)}
                 </SvgText>
               </G>
             ))}
-            {groups.map(({ label, values }, place) => {
-              const middle = LEFT + slot * (place + 0.5);
+            {groups.map(({ label, key = label, values }, place) => {
+              const middle = left + slot * (place + 0.5);
               return (
-                <G key={label}>
+                <G key={key}>
                   {series.map(({ color }, index) => (
                     <Rect
                       key={color}

@@ -1,5 +1,3 @@
-import { matches } from '@trace/device/search';
-import type { Exception, ExceptionKind } from '@trace/domain/base/exceptions/records';
 import { reopenException, resolveException, resolveExceptions } from '@trace/domain/buying/rulings';
 import { CLAIM_EXCEPTIONS } from '@trace/domain/claims/assess';
 import { router } from 'expo-router';
@@ -10,7 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { allOf, useListing, useLocal } from '~/data/queries';
+import { allOf, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { EXCEPTION_LOOKS } from '~/features/standards/labels';
@@ -20,33 +18,30 @@ import { NoteDialog } from '~/forms/note-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted, formatDay, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
 import { Button } from '~/ui/button';
-import { optionsOf } from '~/ui/choice';
 import { Dialog } from '~/ui/dialog';
 import { dateCell } from '~/ui/exported';
 import { Facts } from '~/ui/facts';
 import { Row } from '~/ui/layout';
-import { sortColumn, useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
+import { useListParams } from '~/ui/list-params';
 import { tryAction } from '~/ui/overlays';
 import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
+import { useExceptionList, type ListedException } from './exception-list';
 import { EXCEPTION_WORDS, sayException } from './kinds';
 
-type Listed = Exception & { producer: string | null; lot: string | null; net_g: number | null };
+const titleOf = ({ kind }: ListedException): string => t(EXCEPTION_WORDS[kind].title);
+const badge = ({ state }: ListedException): ReactNode => <Badge {...EXCEPTION_LOOKS[state]} />;
 
-const SORTS = {
-  state: 'exceptions.state',
-  kind: 'kind',
-  opened: 'exceptions.created_at',
-  producer: 'producers.search',
-  lot: 'lots.code',
-} as const;
-
-const titleOf = ({ kind }: Listed): string => t(EXCEPTION_WORDS[kind].title);
-const badge = ({ state }: Listed): ReactNode => <Badge {...EXCEPTION_LOOKS[state]} />;
-
-function ExceptionDialog({ exception, onClose }: { exception: Listed; onClose: () => void }): ReactNode {
+function ExceptionDialog({
+  exception,
+  onClose,
+}: {
+  exception: ListedException;
+  onClose: () => void;
+}): ReactNode {
   const { can, facility } = useWorkplace();
   const { id, kind, details, producer, lot, resolution, net_g, cause_gone } = exception;
   const agent = useLocal(['agent', details.agent_id], (db) =>
@@ -134,52 +129,31 @@ function ExceptionDialog({ exception, onClose }: { exception: Listed; onClose: (
 }
 
 export function ExceptionsScreen(): ReactNode {
-  const params = useListParams('state');
-  const [open, setOpen] = useState<Listed>();
-  const [{ can }, [chosenIds, setChosenIds]] = [useWorkplace(), useState<string[]>()];
-  const { q, state, kind } = params.values;
-  const listing = useListing(['exceptions', params.key], (db) =>
-    db
-      .selectFrom('exceptions')
-      .leftJoin('producers', 'producers.id', 'exceptions.producer_id')
-      .leftJoin('lots', 'lots.id', 'exceptions.lot_id')
-      .leftJoin('purchases', 'purchases.id', 'purchase_id')
-      .selectAll('exceptions')
-      .select(['producers.name as producer', 'lots.code as lot', 'purchases.net_g'])
-      .where(matches(q, 'producers.search', 'lots.search'))
-      .$if(Boolean(state), (select) => select.where('exceptions.state', '=', state as Exception['state']))
-      .$if(Boolean(kind), (select) => select.where('kind', '=', kind as ExceptionKind))
-      .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction)
-      .orderBy('exceptions.created_at', 'desc'),
-  );
-  const isOpen = (row: Listed): boolean => row.state === 'open';
+  const list = useList(useExceptionList(), useListParams('state'));
+  const [open, setOpen] = useState<ListedException>();
+  const { can } = useWorkplace();
+  const [chosenIds, setChosenIds] = useState<string[]>();
+  const isOpen = (row: ListedException): boolean => row.state === 'open';
+  const resolveListed = async (): Promise<void> =>
+    setChosenIds((await allOf(list)()).filter(isOpen).map(({ id }) => id));
   const resolveAll = can(resolveExceptions) &&
-    (listing.rows?.filter(isOpen).length ?? 0) > 1 && {
+    (list.rows?.filter(isOpen).length ?? 0) > 1 && {
       label: t('Resolve all listed'),
       icon: ListChecks,
-      onPress: async () => setChosenIds((await allOf(listing)()).filter(isOpen).map(({ id }) => id)),
+      onPress: resolveListed,
     };
   return (
     <>
-      <ListScreen<Listed>
+      <ListScreen<ListedException>
         title={t('Exceptions')}
         count={(total) => plural(total, '{{count}} exception', '{{count}} exceptions')}
         actions={[resolveAll]}
-        params={params}
         ages
         search={t('Search by code or producer')}
-        filters={[
-          { name: 'state', label: t('State'), options: optionsOf(EXCEPTION_LOOKS) },
-          {
-            name: 'kind',
-            label: t('Kind'),
-            options: Object.entries(EXCEPTION_WORDS).map(([value, { title }]) => ({
-              value,
-              label: t(title),
-            })),
-          },
+        list={list}
+        selectionActions={[
+          can(resolveExceptions) && { label: t('Resolve'), icon: ListChecks, onPress: resolveListed },
         ]}
-        listing={listing}
         columns={[
           { title: t('What happened'), sort: 'kind', width: 240, cell: titleOf },
           { title: t('State'), sort: 'state', width: 100, cell: badge },
@@ -229,10 +203,9 @@ export function ExceptionsScreen(): ReactNode {
           label={t('What was done')}
           save={t('Resolve')}
           onClose={() => setChosenIds(undefined)}
+          onSaved={() => list.selection.set(undefined)}
         >
-          <Text color="muted">
-            {t('All open ones that match the filters get this answer. No claim changes.')}
-          </Text>
+          <Text color="muted">{t('Each of them that is open gets this answer. No claim changes.')}</Text>
         </NoteDialog>
       )}
       {open && <ExceptionDialog exception={open} onClose={() => setOpen(undefined)} />}

@@ -1,6 +1,5 @@
-import { matches } from '@trace/device/search';
 import { contractCommands } from '@trace/domain/exchange/contracts/commands';
-import { contracts, type Contract } from '@trace/domain/exchange/contracts/records';
+import { contracts } from '@trace/domain/exchange/contracts/records';
 import { toKg } from '@trace/domain/values/quantity';
 import { router } from 'expo-router';
 import { sql } from 'kysely';
@@ -13,19 +12,18 @@ import { useWorkplace } from '~/data/workplace';
 import { useArchivedLink } from '~/forms/use-archive';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
-import { optionsOf } from '~/ui/choice';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
 import { dateCell, type Cells } from '~/ui/exported';
 import type { ItemProps } from '~/ui/item';
-import { sortColumn, useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
+import { useListParams } from '~/ui/list-params';
 import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
 import { ContractEditor } from './contract-editor';
+import { useContractList } from './contract-list';
 import { ContractDetail, sayParty } from './contract-screen';
 import { CONTRACT_SIDES, contractLook } from './labels';
-import { PARTY, selectContracts, useContractQuantity, type ContractRow } from './queries';
-
-const SORTS = { reference: 'search', ends: 'ends', left: 'left_g', quantity: 'qty_g' } as const;
+import { selectContracts, useContractQuantity, type ContractRow } from './queries';
 
 const cellsOf = (row: ContractRow, today: string): Cells => ({
   [t('Contract number')]: row.reference,
@@ -80,21 +78,11 @@ export function ContractsToAnswer(): ReactNode {
 }
 
 export function ContractsScreen(): ReactNode {
-  const [{ can }, params, say, today] = [
-    useWorkplace(),
-    useListParams('-ends'),
-    useContractQuantity(),
-    useToday(),
-  ];
+  const { can } = useWorkplace();
+  const say = useContractQuantity();
+  const today = useToday();
   const [isAdding, setAdding] = useState(false);
-  const { q, direction } = params.values;
-  const listing = useListing(['contracts', params.key], (db) =>
-    selectContracts(db)
-      .where('deleted_at', 'is', null)
-      .where(sql<boolean>`(${matches(q, 'contracts.search')} or instr(lower(${PARTY}), lower(${q ?? ''})))`)
-      .$if(Boolean(direction), (select) => select.where('direction', '=', direction as Contract['direction']))
-      .orderBy(sortColumn(SORTS, params.sorting), params.sorting.direction),
-  );
+  const list = useList(useContractList(), useListParams('-ends'));
   return (
     <>
       <ListScreen
@@ -109,10 +97,9 @@ export function ContractsScreen(): ReactNode {
           }
         }
         actions={[useArchivedLink(contracts)]}
-        params={params}
         search={t('Search by number or business')}
-        filters={[{ name: 'direction', label: t('Direction'), options: optionsOf(CONTRACT_SIDES) }]}
-        listing={listing}
+        list={list}
+
         columns={[
           { title: t('Contract number'), sort: 'reference', width: 150, cell: (row) => row.reference },
           { title: t('State'), width: 170, cell: (row) => <Badge {...contractLook(row, today)} /> },

@@ -3,29 +3,28 @@ import type { Recall } from '@trace/domain/ledger/records';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useBackToStock } from '~/features/ledger/stock-back';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
+import { ListScreen } from '~/lists/list-screen';
+import { useList } from '~/lists/use-list';
 import { dateCell } from '~/ui/exported';
 import { useListParams } from '~/ui/list-params';
-import { ListScreen } from '~/ui/list-screen';
+import { RECALL_LIST } from './recall-list';
 import { RecallDetail, sayIssuer } from './recall-screen';
 
 export function RecallsScreen(): ReactNode {
-  const [{ can }, params] = [useWorkplace(), useListParams('-at')];
-  const listing = useListing(['recalls', params.key], (db) =>
-    db.selectFrom('recalls').selectAll().orderBy('at', params.sorting.direction),
-  );
+  const { can } = useWorkplace();
+  const list = useList(RECALL_LIST, useListParams('-at'));
   return (
     <ListScreen<Recall>
       title={t('Recalls')}
       back={useBackToStock('/recalls')}
       count={(total) => plural(total, '{{count}} recall', '{{count}} recalls')}
       primary={can(issueRecall) && { label: t('Start a recall'), icon: OctagonAlert, href: '/recalls/new' }}
-      params={params}
-      listing={listing}
+      list={list}
+
       columns={[
         { title: t('Notice'), width: 280, cell: (row) => row.notice },
         {

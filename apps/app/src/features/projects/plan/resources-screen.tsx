@@ -24,7 +24,7 @@ import { sayAmount, sayMeasure } from '../labels';
 import { useOpenPlans } from '../queries';
 import { byLineAndMonth, planCells } from './cells';
 
-const sayUse = (sum: Sum): string =>
+export const sayUse = (sum: Sum): string =>
   t('{{actual}} of {{target}}', { actual: formatNumber(sum.actual), target: sayAmount(sum.planned, sum) });
 
 const excess = (amount: number, sum: Sum): ReactNode => (

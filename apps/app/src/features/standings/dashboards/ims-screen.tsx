@@ -46,13 +46,13 @@ const STATUS_COLORS: Record<Status, ColorName> = {
 const roundMass = (kg: number): string =>
   kg >= 1000 ? `${formatNumber(kg / 1000, 1)}\u00a0t` : `${formatNumber(kg, 1)}\u00a0kg`;
 
-function Volumes({ months }: Pick<ImsDashboard, 'months'>): ReactNode {
+function Volumes({ months, href }: Pick<ImsDashboard, 'months'> & { href: string }): ReactNode {
   const [purchased, certified] = [
     sum(months, (month) => month.purchased_kg),
     sum(months, (month) => month.certified_kg),
   ];
   return (
-    <Card title={t('Certified against purchased')} action={{ label: t('Purchases'), href: '/purchases' }}>
+    <Card title={t('Certified against purchased')} action={{ label: t('Purchases'), href }}>
       {purchased === 0 ? (
         <Text color="muted">{t('Nothing was bought in this season and region.')}</Text>
       ) : (
@@ -84,15 +84,17 @@ function Volumes({ months }: Pick<ImsDashboard, 'months'>): ReactNode {
 function Figures({
   data,
   standard,
+  season,
   region,
   section,
 }: {
   data: ImsDashboard;
+  season?: string;
   standard?: string;
   region?: string;
   section?: string;
 }): ReactNode {
-  const rows = (path: string, filters: Record<string, string> = {}): string =>
+  const rows = (path: string, filters: Record<string, string | undefined> = {}): string =>
     withFilters(path, { ...filters, standard, region, section });
   return (
     <>
@@ -102,7 +104,7 @@ function Figures({
           label={t('To review')}
           figure={formatNumber(data.awaiting_review)}
           detail={t('Submitted inspections')}
-          href={rows('/inspections', { state: 'submitted' })}
+          href={rows('/inspections', { state: 'submitted', season })}
         />
         <Tile
           icon={CalendarClock}
@@ -117,7 +119,7 @@ function Figures({
           figure={formatNumber(data.open_actions)}
           detail={t('{{count}} overdue', { count: data.overdue_actions })}
           color={data.overdue_actions > 0 ? 'bad' : 'ink'}
-          href={rows('/inspections/actions')}
+          href={rows('/inspections/actions', { season })}
         />
         <Tile
           icon={Clock}
@@ -140,7 +142,10 @@ function Figures({
             }))}
           />
         </Card>
-        <Volumes months={data.months} />
+        <Volumes
+          months={data.months}
+          href={withFilters('/purchases', { season, region, section, by: 'month' })}
+        />
       </Grid>
       {data.clusters.length > 0 && (
         <ProducerMap title={t('Where producers farm')} clusters={data.clusters} height={340} />
@@ -194,7 +199,7 @@ export function ImsScreen(): ReactNode {
               {filter && <FilterChip {...filter} params={params} />}
             </DashboardFilters>
             {isStored && <OfflineFigures at={at} />}
-            <Figures data={data} standard={standard} region={region} section={section} />
+            <Figures data={data} {...{ standard, season, region, section }} />
           </>
         )}
       </Online>
