@@ -18,7 +18,7 @@ const NODE_MAJOR = 24;
 export const SERVER_FLAGS = [
   '--disable-warning=ExperimentalWarning',
   '--max-semi-space-size=16',
-  '--heap-growing-percent=50',
+  '--heap-growing-percent=100',
 ];
 
 /** @type {(message: string) => never} */

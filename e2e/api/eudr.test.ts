@@ -301,4 +301,21 @@ describe('with forest data', () => {
       { kind: 'no_plot', kg: 30 },
     ]);
   });
+
+  test('the worklist follows each boundary that is added, moved or archived', async () => {
+    const coop = await server.cooperative();
+    const kinds = async (query = '') =>
+      (await coop.api.get(`/api/eudr/plots${query}`)).flaws.map(
+        ({ kind, producer_name }: any) => `${producer_name} ${kind}`,
+      );
+    const [aya, bea] = [await farm(coop, 'Aya', STANDING), await farm(coop, 'Bea', STANDING)];
+    expect(await kinds()).toEqual(['Bea duplicate']);
+    await farm(coop, 'Cia', STANDING);
+    expect(await kinds()).toEqual(['Bea duplicate', 'Cia duplicate']);
+    await coop.api.apply('plot.archive', { id: aya.plot_id });
+    expect(await kinds()).toEqual(['Aya no_plot', 'Cia duplicate']);
+    await coop.api.apply('plot.update', { id: bea.plot_id, base_version: 1, geometry: box(-3, 7) });
+    expect(await kinds()).toEqual(['Aya no_plot', 'Bea not_screened']);
+    expect(await kinds('?unscreened=0')).toEqual(['Aya no_plot']);
+  });
 });

@@ -8,10 +8,12 @@ import { plotRoutes } from './plot-routes.ts';
 import { spreadLists } from './regulation-lists.ts';
 import { eudrRoutes } from './routes.ts';
 import { screenDuePlots } from './screenings.ts';
+import { attendToNewPlots } from './shape-flaws.ts';
 
 export const eudrManifest: ServerManifest<ForestNeeds & Committer & RowKeeper & { publicUrl: string }> = {
   routes: [eudrRoutes, diligenceRoutes, plotRoutes, epcisRoutes],
   jobs: [
+    { name: 'new plots', everyMinutes: 0.25, run: attendToNewPlots },
     { name: 'screening', everyMinutes: 5, run: screenDuePlots },
     { name: 'regulation lists', everyMinutes: 5, run: spreadLists },
   ],

@@ -3,6 +3,7 @@ import { FIELD_ROLES } from '@trace/domain/engine/roles';
 import { EXPORT_ROLES } from '@trace/domain/eudr/commands';
 import { plotQualitySchema, screeningSchema } from '@trace/domain/eudr/reports';
 import { sql } from 'kysely';
+import { z } from 'zod';
 import { idParams, recordId, type Routes } from '../http/routes.ts';
 import { readAs } from '../sync/parts.ts';
 import type { ForestNeeds } from './datasets.ts';
@@ -18,10 +19,18 @@ export const plotRoutes: Routes<ForestNeeds> = (app, services) => {
       config: { access: ['admin', ...FIELD_ROLES], module: 'eudr', admitsSections: true },
       schema: {
         summary: "What is wrong with the organization's plots",
+        querystring: z.object({
+          unscreened: z.coerce
+            .number()
+            .int()
+            .min(0)
+            .optional()
+            .describe('Lists at most this many plots that are not screened. All by default.'),
+        }),
         response: { 200: plotQualitySchema },
       },
     },
-    ({ caller }) => readPlotQuality(services, caller),
+    ({ caller, query }) => readPlotQuality(services, caller, query.unscreened),
   );
 
   app.get(

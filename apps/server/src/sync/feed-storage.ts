@@ -92,13 +92,17 @@ export class FeedStorage implements Storage {
     this.#entered = orgId;
   }
 
-  async load(orgId: string, record: RecordType, column: string, values: string[]): Promise<AnyRow[]> {
+  async load(
+    orgId: string,
+    record: RecordType,
+    column: string,
+    values: string[],
+    names: readonly string[] = storedColumns(record),
+  ): Promise<AnyRow[]> {
     await this.enter(orgId);
     const type = allColumns(record)[column]?.kind === 'text' ? 'text' : 'uuid';
     const kinds = allColumns(record);
-    const columns = storedColumns(record).map(
-      (name) => sql`${inJson(name, kinds[name]?.kind, 'iso')} as ${sql.ref(name)}`,
-    );
+    const columns = names.map((name) => sql`${inJson(name, kinds[name]?.kind, 'iso')} as ${sql.ref(name)}`);
     // One index probe per value, whatever the statistics say: a new table has none yet.
     const { rows } = await sql<{ found: string | null }>`
       select json_agg(found)::text as found from unnest(${values}::${sql.raw(type)}[]) as wanted (value), lateral (

@@ -54,8 +54,14 @@ export class LocalBatch implements Storage {
     this.#lotSerial = Number(settings.lot_serial ?? 0);
   }
 
-  load(_: string, record: RecordType, column: string, values: string[]): Promise<AnyRow[]> {
-    return loadRows(this.#db, record, column, values);
+  load(
+    _: string,
+    record: RecordType,
+    column: string,
+    values: string[],
+    names?: readonly string[],
+  ): Promise<AnyRow[]> {
+    return loadRows(this.#db, record, column, values, names);
   }
 
   mayLack(record: RecordType): boolean {

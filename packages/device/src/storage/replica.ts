@@ -82,9 +82,11 @@ export async function loadRows(
   record: RecordType,
   column: string,
   values: string[],
+  names?: readonly string[],
 ): Promise<AnyRow[]> {
+  const columns = names ? sql.join(names.map((name) => sql.ref(name))) : sql`*`;
   return (
-    await sql<AnyRow>`select * from ${sql.table(record.name)} where ${sql.ref(column)} in ${listOf(values)}`.execute(
+    await sql<AnyRow>`select ${columns} from ${sql.table(record.name)} where ${sql.ref(column)} in ${listOf(values)}`.execute(
       db,
     )
   ).rows;

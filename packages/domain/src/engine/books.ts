@@ -83,6 +83,15 @@ export class WorkspaceView implements View {
     return value ? (this.workspace.table(this.orgId, record).where(column, value) as Row<R>[]) : [];
   }
 
+  skim<R extends RecordType, Name extends keyof Row<R> & string>(
+    record: R,
+    column: string,
+    value: string,
+    names: readonly Name[],
+  ): Pick<Row<R>, Name>[] {
+    return this.workspace.table(this.orgId, record).skim({ column, value, names }) as Row<R>[];
+  }
+
   all<R extends RecordType>(record: R): Row<R>[] {
     return this.where(record, 'org_id', this.orgId);
   }

@@ -28,6 +28,13 @@ export interface View {
     column: keyof Fields<R> & string,
     value: string | null | undefined,
   ): Row<R>[];
+  /** Like `where`, for more rows than should be read whole: each has only its id and these columns. */
+  skim<R extends RecordType, Name extends keyof Row<R> & string>(
+    record: R,
+    column: keyof Fields<R> & string,
+    value: string,
+    names: readonly Name[],
+  ): Pick<Row<R>, Name>[];
   /** For small tables only. */
   all<R extends RecordType>(record: R): Row<R>[];
   /** Whether a table is too large to read whole within one change. */

@@ -6,6 +6,14 @@ interface Index {
   loaded: Set<unknown>;
 }
 
+/** Some columns of the stored rows that hold a value. They are `rows` once storage has been consulted. */
+interface Skim {
+  column: string;
+  value: string;
+  names: readonly string[];
+  rows?: readonly AnyRow[];
+}
+
 /** The part of one table that a batch has read, with the batch's own writes laid over it. */
 export class TableCache {
   /** `null` records that a row is known not to exist. */
@@ -15,6 +23,8 @@ export class TableCache {
   readonly misses = new Map<string, Set<string>>();
   /** The stored state of each row that the batch wrote; `null` for a new one. */
   readonly before = new Map<string, AnyRow | null>();
+
+  readonly #skims = new Map<string, Skim>();
 
   /** Whether the table is large: `asked` until storage has been consulted. */
   size: 'asked' | 'small' | 'large' | undefined;
@@ -39,6 +49,21 @@ export class TableCache {
       if (row && row[column] === value) rows.push(row);
     }
     return rows;
+  }
+
+  skim(asked: Skim): AnyRow[] {
+    const key = JSON.stringify(asked);
+    const { column, value, rows = [] } = this.#skims.get(key) ?? asked;
+    if (!this.#skims.has(key)) this.#skims.set(key, asked);
+    const written = [...this.before.keys()].flatMap((id) => this.#rows.get(id) ?? []);
+    return [
+      ...rows.filter(({ id }) => !this.before.has(id)),
+      ...written.filter((row) => row[column] === value),
+    ];
+  }
+
+  get unloadedSkims(): Skim[] {
+    return this.#skims.size > 0 ? [...this.#skims.values()].filter(({ rows }) => !rows) : [];
   }
 
   /** Takes in what storage holds for these values. Rows already here are at least as new, and stay. */

@@ -7,8 +7,14 @@ export interface Storage {
   readonly orgId: string;
   /** The server numbers versions and reaches other organizations; a device does neither. */
   readonly side: 'server' | 'device';
-  /** The rows whose column holds one of the values. The column `org_id` asks for the whole table. */
-  load(orgId: string, record: RecordType, column: string, values: string[]): Promise<AnyRow[]>;
+  /** The rows whose column holds one of the values. The column `org_id` asks for the whole table. With `names`, they need only those columns. */
+  load(
+    orgId: string,
+    record: RecordType,
+    column: string,
+    values: string[],
+    names?: readonly string[],
+  ): Promise<AnyRow[]>;
   /** Whether a row that `load` does not find may exist all the same. */
   mayLack(record: RecordType): boolean;
   /** Whether the organization has more than `count` rows of the record. */
@@ -68,7 +74,8 @@ export class Workspace {
 
   get hasMisses(): boolean {
     for (const tables of this.#caches.values()) {
-      for (const cache of tables.values()) if (cache.misses.size > 0 || cache.size === 'asked') return true;
+      for (const cache of tables.values())
+        if (cache.misses.size > 0 || cache.size === 'asked' || cache.unloadedSkims.length > 0) return true;
     }
     return this.#missesAhead.size > 0;
   }
@@ -82,6 +89,14 @@ export class Workspace {
           cache.fill(column, values, await this.storage.load(orgId, record, column, values));
         }
         cache.misses.clear();
+        for (const skim of cache.unloadedSkims)
+          skim.rows = await this.storage.load(
+            orgId,
+            record,
+            skim.column,
+            [skim.value],
+            ['id', ...skim.names],
+          );
         if (cache.size === 'asked')
           cache.size = (await this.storage.hasMoreThan(orgId, record, MOST_ROWS_AT_ONCE)) ? 'large' : 'small';
       }

@@ -1,7 +1,6 @@
 import Big from 'big.js';
-import { seasonOn } from '../base/seasons/periods.ts';
+import { periodWithKey, seasonOn } from '../base/seasons/periods.ts';
 import type { Season } from '../base/seasons/records.ts';
-import type { Claimed } from '../ledger/claimed.ts';
 import type { Purchase } from '../ledger/records.ts';
 import { decimalsOf } from '../values/money.ts';
 import { sum } from '../values/quantity.ts';
@@ -33,7 +32,17 @@ export function apportion(
   );
 }
 
-export type Delivery = Claimed & Pick<Purchase, 'producer_id' | 'date' | 'net_g' | 'grade' | 'deleted_at'>;
+/** All that a premium needs to know of a purchase. */
+export const DELIVERY_COLUMNS = [
+  'producer_id',
+  'date',
+  'net_g',
+  'certified_share',
+  'claims',
+  'grade',
+  'deleted_at',
+] as const;
+export type Delivery = Pick<Purchase, (typeof DELIVERY_COLUMNS)[number]>;
 
 /** Which kilograms a premium is paid on. */
 export type Basis = Pick<Premium, 'season' | 'standard_id' | 'all_deliveries'>;
@@ -71,11 +80,16 @@ export function sharePremium(
   const { currency, season } = offer;
   const rates = new Map(offer.grade_rates.map(({ grade, rate_per_kg }) => [fold(grade), rate_per_kg]));
   const [grams, earned] = [new Map<string, number>(), new Map<string, Big>()];
+  const { starts, ends } = periodWithKey(calendar, season) ?? { starts: '', ends: '' };
+  const isInSeason = (date: string): boolean =>
+    starts <= date && date <= ends && seasonOn(calendar, date).key === season;
   for (const delivery of delivered) {
     const { producer_id, grade, date, deleted_at } = delivery;
-    const [counted, rate] = [gramsOf(delivery, offer), rates.get(fold(grade ?? '')) ?? offer.rate_per_kg];
-    if (deleted_at || counted === 0 || (isByRate(offer) && !rate) || seasonOn(calendar, date).key !== season)
-      continue;
+    const [counted, rate] = [
+      gramsOf(delivery, offer),
+      (grade && rates.get(fold(grade))) || offer.rate_per_kg,
+    ];
+    if (deleted_at || counted === 0 || (isByRate(offer) && !rate) || !isInSeason(date)) continue;
     grams.set(producer_id, (grams.get(producer_id) ?? 0) + counted);
     if (rate) earned.set(producer_id, new Big(rate).times(counted).plus(earned.get(producer_id) ?? 0));
   }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { commodities } from '../base/organizations/records.ts';
 import { needSeason, seasonInput } from '../base/seasons/commands.ts';
 import { seasons } from '../base/seasons/records.ts';
-import { defineCommand, isSectioned } from '../engine/command.ts';
+import { defineCommand, isSectioned, type View } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import { purchases } from '../ledger/records.ts';
@@ -16,7 +16,7 @@ import { sum } from '../values/quantity.ts';
 import { fold, msg } from '../values/text.ts';
 import { needPayable, postEntry, signatureOf } from './account.ts';
 import { reverseEntry } from './entries.ts';
-import { isByRate, sharePremium } from './premium-shares.ts';
+import { DELIVERY_COLUMNS, isByRate, sharePremium, type Delivery } from './premium-shares.ts';
 import { accounts, payments, premiums, type Premium } from './records.ts';
 
 /** The premiums that stand for the same deliveries. A further one may be meant, as a second instalment is. */
@@ -31,6 +31,12 @@ const ratesOf = ({ rate_per_kg, grade_rates }: Pick<Premium, 'rate_per_kg' | 'gr
   [{ grade: '', rate_per_kg }, ...grade_rates]
     .map((each) => `${fold(each.grade)} ${new Big(each.rate_per_kg ?? 0).toFixed()}`)
     .sort(compareKeys);
+
+const deliveriesOf = (view: View, commodityId: string): Delivery[] =>
+  view.skim(purchases, 'commodity_id', commodityId, DELIVERY_COLUMNS);
+
+/** Posting to thousands of accounts would stall a phone, and again at each sync until it is sent. There the premium is checked and shown, and its shares come from the server. */
+const isTooLargeHere = (view: View): boolean => !view.abroad(view.orgId) && view.isLarge(accounts);
 
 export const distributePremium = defineCommand({
   type: 'premium.distribute',
@@ -61,8 +67,10 @@ export const distributePremium = defineCommand({
     view.all(standards);
     view.get(commodities, commodity_id);
     view.all(seasons);
-    for (const { producer_id } of view.where(purchases, 'commodity_id', commodity_id))
-      view.where(accounts, 'producer_id', producer_id);
+    const delivered = deliveriesOf(view, commodity_id);
+    if (isTooLargeHere(view)) return;
+    for (const id of new Set(delivered.map(({ producer_id }) => producer_id)))
+      view.where(accounts, 'producer_id', id);
   },
   decide({ id, commodity_id, currency, season_id, ...given }, context) {
     context.need(commodities, commodity_id, 'commodity_id');
@@ -86,10 +94,12 @@ export const distributePremium = defineCommand({
     if (new Set(terms.grade_rates.map(({ grade }) => fold(grade))).size < terms.grade_rates.length)
       refuse('field_invalid', { field: 'grade_rates' });
 
+    const offer = { ...terms, amount: given.amount && needPayable(given.amount, currency) };
+
     const { amount, project_amount, grams, shares } = sharePremium(
-      context.where(purchases, 'commodity_id', commodity_id),
+      deliveriesOf(context, commodity_id),
       context.all(seasons),
-      { ...terms, amount: given.amount && needPayable(given.amount, currency) },
+      offer,
     );
     const isTwin = (other: Premium): boolean =>
       other.standard_id === terms.standard_id &&
@@ -105,6 +115,7 @@ export const distributePremium = defineCommand({
 
     const totals = { certified_g: sum(grams.values(), Number), producer_count: grams.size };
     context.insert(premiums, { id, ...terms, amount, project_amount, ...totals, ...signatureOf(context) });
+    if (isTooLargeHere(context)) return;
     for (const [producer_id, share] of shares)
       postEntry(context, { producer_id, kind: 'premium', amount: share, currency, premium_id: id });
   },

@@ -24,6 +24,9 @@ import { useKeptWorklist } from './kept-worklist';
 import { FLAW_LABELS } from './labels';
 import { sayFoundHa } from './plot-screening';
 
+/** Where a tile of forest data is missing, every plot on it is not screened, and a list of them all would help nobody. */
+const MOST_UNSCREENED = 1000;
+
 function itemOf({ kind, plot_id, geometry, ha, kg, other_producer_name: name, ...flaw }: Flaw): ItemProps {
   return {
     title: dotted(
@@ -105,6 +108,14 @@ function Worklist({
           ]}
         />
       )}
+      {view === 'forest' && datasets.length > 0 && screened.not_screened > MOST_UNSCREENED && (
+        <Notice
+          tone="info"
+          title={t('Of the plots that are not screened, {{count}} are listed.', {
+            count: formatNumber(MOST_UNSCREENED),
+          })}
+        />
+      )}
       {shapes.length > 0 && (
         <MapView key={view} height={300} plots={shapes} onPlotPress={(id) => router.push(`/plots/${id}`)} />
       )}
@@ -120,7 +131,7 @@ function Worklist({
 }
 
 export function PlotQualityScreen(): ReactNode {
-  const query = useVerdict<PlotQuality>('/api/eudr/plots');
+  const query = useVerdict<PlotQuality>(`/api/eudr/plots?unscreened=${MOST_UNSCREENED}`);
   const kept = useKeptWorklist(query.data, query.error instanceof Unreachable);
   return (
     <Screen

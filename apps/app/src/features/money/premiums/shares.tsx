@@ -1,4 +1,4 @@
-import { sharePremium, type Offer, type Sharing } from '@trace/domain/money/premium-shares';
+import { DELIVERY_COLUMNS, sharePremium, type Offer, type Sharing } from '@trace/domain/money/premium-shares';
 import type { ReactNode } from 'react';
 import { useListed } from '~/data/listed';
 import { useLocal } from '~/data/queries';
@@ -15,7 +15,7 @@ export function useSharing(commodityId: string, offer: Offer | undefined): Shari
     calendar: await db.selectFrom('seasons').selectAll().execute(),
     delivered: await db
       .selectFrom('purchases')
-      .select(['producer_id', 'date', 'net_g', 'certified_share', 'claims', 'grade', 'deleted_at'])
+      .select(DELIVERY_COLUMNS)
       .where('commodity_id', '=', commodityId)
       .execute(),
   }));
