@@ -314,7 +314,7 @@ describe('with forest data', () => {
     expect(await kinds()).toEqual(['Bea duplicate', 'Cia duplicate']);
     await coop.api.apply('plot.archive', { id: aya.plot_id });
     expect(await kinds()).toEqual(['Aya no_plot', 'Cia duplicate']);
-    await coop.api.apply('plot.update', { id: bea.plot_id, base_version: 1, geometry: box(-3, 7) });
+    await coop.api.apply('plot.update', { id: bea.plot_id, base_version: 1, geometry: box(-5, 7) });
     expect(await kinds()).toEqual(['Aya no_plot', 'Bea not_screened']);
     expect(await kinds('?unscreened=0')).toEqual(['Aya no_plot']);
   });

@@ -3,9 +3,9 @@ import { Command, InvalidArgumentError, Option } from 'commander';
 import { readConfig } from './config.ts';
 import { checkCommand } from './files/check-command.ts';
 import { addBackupCommands } from './operator/backup-commands.ts';
-import { runTask } from './operator/channel.ts';
+import { runTask } from './operator/run-task.ts';
+
 import { addForestCommands } from './operator/forest-commands.ts';
-import { serve } from './serve.ts';
 
 const DATA_DIR = 'data';
 const DEMO_DATA_DIR = 'data-demo';
@@ -33,8 +33,8 @@ program
     `the embedded store's folder (default: "${DATA_DIR}", or "${DEMO_DATA_DIR}" with --demo)`,
   )
   .option('--demo', 'fill an empty store with made-up data, and allow one-click sign-in to it', false)
-  .action(({ data, ...options }: { port: number; host: string; data?: string; demo: boolean }) =>
-    serve(readConfig(process.env), {
+  .action(async ({ data, ...options }: { port: number; host: string; data?: string; demo: boolean }) =>
+    (await import('./serve.ts')).serve(readConfig(process.env), {
       ...options,
       dataDir: data ?? (options.demo ? DEMO_DATA_DIR : DATA_DIR),
     }),

@@ -4,7 +4,7 @@ import { backupFolder } from '../backup/folder.ts';
 import { copyOffsite } from '../backup/offsite.ts';
 import { createKey } from '../backup/sealing.ts';
 import { readConfig } from '../config.ts';
-import { runTask } from './channel.ts';
+import { runTask } from './run-task.ts';
 
 interface Options {
   data: string;

@@ -5,7 +5,7 @@ import { readConfig } from '../config.ts';
 import type { DatasetKind } from '../database/forest-tables.ts';
 import type { Dataset } from '../eudr/datasets.ts';
 import type { ScreenOptions } from '../eudr/screen-command.ts';
-import type { runTask } from './channel.ts';
+import { runTask } from './run-task.ts';
 
 interface StoreOptions {
   data: string;
@@ -17,8 +17,7 @@ const onStore = async <Name extends 'addDataset' | 'listDatasets' | 'removeDatas
   task: Name,
   input: Parameters<typeof runTask<Name>>[3],
 ): Promise<void> => {
-  const channel = await import('../operator/channel.ts');
-  const datasets = (await channel.runTask(readConfig(process.env), data, task, input)) as Dataset[];
+  const datasets = (await runTask(readConfig(process.env), data, task, input)) as Dataset[];
   const lines = datasets.map(({ id, kind, name }) => [id, kind, name].join('\t'));
   console.log(json ? JSON.stringify({ datasets }) : lines.join('\n') || 'There is no forest data.');
 };
@@ -44,14 +43,8 @@ export function addForestCommands(
     .description("update the EUDR's covered HS codes and country ratings from a JSON file")
     .addOption(dataOption())
     .action(async (file: string, { data }: StoreOptions) => {
-      const channel = await import('./channel.ts');
       const given: unknown = JSON.parse(await readFile(file, 'utf8'));
-      const { codes, ratings } = await channel.runTask(
-        readConfig(process.env),
-        data,
-        'setRegulationLists',
-        given,
-      );
+      const { codes, ratings } = await runTask(readConfig(process.env), data, 'setRegulationLists', given);
       console.log(
         `Codes: ${codes.length}. Ratings: ${ratings.length}. They replace the built-in entries for every organization.`,
       );

@@ -1,4 +1,6 @@
-import { addYears, differenceInCalendarDays, parseISO } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 import type { Choices, Period } from '../base/seasons/periods.ts';
 import { sum } from '../values/quantity.ts';
 import type { LabourRules } from './records.ts';

@@ -1,4 +1,5 @@
-import { getDaysInMonth, parseISO } from 'date-fns';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parseISO } from 'date-fns/parseISO';
 import type { Period } from '../base/seasons/periods.ts';
 import { sum } from '../values/quantity.ts';
 import { monthsSpanning } from './plan.ts';

@@ -20,6 +20,11 @@ const LINE_TOLERANCE_DEGREES = 1e-7;
 
 const CROSSINGS = [TopologyValidationError.SELF_INTERSECTION, TopologyValidationError.RING_SELF_INTERSECTION];
 
+function hasThreeCorners(ring: Ring): boolean {
+  const corners = new Set<string>();
+  return ring.some((corner) => corners.add(String(corner)).size === 3);
+}
+
 /** Area cannot tell: a line has some on an ellipsoid, and a bow-tie has none on a plane. */
 function isStraight(ring: Ring): boolean {
   const [x0, y0] = ring[0] as Position;
@@ -44,7 +49,7 @@ export function geometryProblem(geometry: PlotGeometry): Problem | undefined {
   const parts = partsBeside(geometry);
   const rings = parts.flat();
   const isEmpty = parts.length === 0 || parts.some((part) => part.length === 0);
-  if (isEmpty || rings.some((ring) => new Set(ring.map(String)).size < 3)) return problem('too_few_points');
+  if (isEmpty || !rings.every(hasThreeCorners)) return problem('too_few_points');
   if (rings.some(isStraight)) return problem('straight_line');
 
   const error = new IsValidOp(shapeOf(parts)).getValidationError();
