@@ -285,7 +285,7 @@ test.each([
 test("with the application's check taken away, row-level security hides and guards every table", async () => {
   const tables = await server.query(`
     select relname as name, relrowsecurity as secured, has_table_privilege('trace_app', oid, 'insert') as insertable from pg_class
-    where relkind = 'r' and relnamespace = 'public'::regnamespace and relname <> 'spatial_ref_sys' and has_table_privilege('trace_app', oid, 'select')`);
+    where relkind in ('r', 'p') and relnamespace = 'public'::regnamespace and relname <> 'spatial_ref_sys' and has_table_privilege('trace_app', oid, 'select')`);
   expect(tables.filter(({ secured }) => !secured)).toEqual([]);
   const asNeighbour = (text: string) =>
     inOrg(server.db, neighbourId, async (tx) => (await sql.raw(text).execute(tx)).rows);

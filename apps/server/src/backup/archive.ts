@@ -34,7 +34,7 @@ export async function storedTables(tx: OrgTransaction): Promise<StoredTable[]> {
   const { rows } = await sql<StoredTable>`
     select relname as name, json_agg(attname order by attnum) as columns, json_agg(attname) filter (where attidentity <> '') as counters
     from pg_class join pg_attribute on attrelid = pg_class.oid
-    where relnamespace = 'public'::regnamespace and relkind = 'r' and relname <> 'migrations'
+    where relnamespace = 'public'::regnamespace and relkind in ('r', 'p') and not relispartition and relname <> 'migrations'
       and relowner = (select relowner from pg_class where oid = 'migrations'::regclass)
       and not exists (select from pg_depend where objid = pg_class.oid and deptype = 'e')
       and attnum > 0 and not attisdropped and attgenerated = ''
