@@ -21,4 +21,11 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, name, platform);
 };
 
+// A module then runs when it is first used, so the first screen does not wait for all the others.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (...given) => {
+  const options = await getTransformOptions(...given);
+  return { ...options, transform: { ...options.transform, inlineRequires: given[1].platform === 'web' } };
+};
+
 module.exports = config;

@@ -5,14 +5,19 @@ const GRACE_MS = 700;
 let held: Promise<void> | undefined;
 let users = 0;
 
-function acquire(onBusy: (takeOver: () => void) => void): Promise<void> {
+/** Resolves only if another tab is slow to let go, with the function that makes it. */
+let busy: Promise<() => void> | undefined;
+
+function acquire(): Promise<void> {
   const tabs = new BroadcastChannel(NAME);
   const ask = (message: 'if-idle' | 'now'): void => tabs.postMessage(message); // oxlint-disable-line unicorn/require-post-message-target-origin
-  const timer = setTimeout(() => onBusy(() => ask('now')), GRACE_MS);
+  let timer: ReturnType<typeof setTimeout>;
+  busy = new Promise((resolve) => (timer = setTimeout(() => resolve(() => ask('now')), GRACE_MS)));
   ask('if-idle');
   return new Promise((resolve) => {
     void navigator.locks.request(NAME, () => {
       clearTimeout(timer);
+      busy = undefined;
       // SQLite's worker keeps its files open for the page's life, so only a reload hands them over.
       tabs.addEventListener('message', ({ data }) => (data === 'now' || users === 0) && location.reload());
       resolve();
@@ -24,7 +29,9 @@ function acquire(onBusy: (takeOver: () => void) => void): Promise<void> {
 /** Only one tab may open the databases. Resolves when this one may, with a function to call when it is done. */
 export async function claimStorage(onBusy: (takeOver: () => void) => void): Promise<() => void> {
   users += 1;
-  await (held ??= acquire(onBusy));
+  held ??= acquire();
+  void busy?.then(onBusy);
+  await held;
   return () => void (users -= 1);
 }
 

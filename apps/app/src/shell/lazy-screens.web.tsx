@@ -1,11 +1,14 @@
 import { use, type ReactNode } from 'react';
 import { useLanguage } from '~/i18n/language';
+import { warmUpSqlite } from '~/platform/sqlite.web';
 import type * as Screens from './screens';
 
 let loading: Promise<typeof Screens> | undefined;
 
 /** The build keeps what the later parts share out of the first visit, and leaves its address in the page. */
 async function loadScreens(): Promise<typeof Screens> {
+  // If it fails, so will the real opening, which says why.
+  warmUpSqlite().catch(() => undefined);
   const src = document.querySelector<HTMLMetaElement>('meta[name=shared-script]')?.content;
   if (src)
     await new Promise((onload, onerror) => {

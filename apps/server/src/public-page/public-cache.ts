@@ -1,6 +1,9 @@
 import type { Language } from '@trace/domain/locales/languages';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/database.ts';
+import { onBehalfOf } from '../database/turns.ts';
+import { fewAtOnce } from '../http/few-at-once.ts';
 import { RecentWrites } from '../sync/recent-writes.ts';
 import { publicPage } from './public-page.ts';
 import { readPublicStory, type PublicStory } from './public-story.ts';
@@ -19,6 +22,16 @@ interface Told {
 
 type Served = Pick<PublicStory, 'isVoid' | 'isSettled'> & { html: string };
 
+const oneAtOnce = fewAtOnce(1);
+
+/** Walking a silo's trace is heavy, so one holder's labels wait for each other, and not those of anyone else. */
+async function readInTurn(db: Database, lotId: string): ReturnType<typeof readPublicStory> {
+  const { rows } = await sql<{ holder: string | null }>`select lot_holder(${lotId}) as holder`.execute(db);
+  const holder = rows[0]?.holder;
+  if (!holder) return undefined;
+  return oneAtOnce(holder, () => onBehalfOf(`labels of ${holder}`, () => readPublicStory(db, lotId)));
+}
+
 /** A product's label is scanned by many people at once, and its trace is walked for one of them. */
 export function cachedPublicPages(
   db: Database,
@@ -30,7 +43,7 @@ export function cachedPublicPages(
     ignoreFetchAbort: true,
     async fetchMethod(lotId) {
       const readAt = performance.now();
-      const found = await readPublicStory(db, lotId);
+      const found = await readInTurn(db, lotId);
       return found && { ...found, readAt, pages: new Map() };
     },
   });
