@@ -24,6 +24,7 @@ export async function createIndexes(db: LocalDb, record: RecordType): Promise<vo
  * still works without them, only slower, until it is finished.
  */
 export async function suspendIndexes(db: LocalDb): Promise<void> {
+  if ((await readSettings(db)).indexes_suspended) return;
   for (const record of RECORDS) {
     for (const name of indexesOf(record))
       await sql`drop index if exists ${sql.ref(`${record.name}_${name}`)}`.execute(db);

@@ -40,7 +40,7 @@ const AFFINITY: Partial<Record<ColumnKind, string>> = {
   real: 'real',
 };
 
-async function shapeTable(db: LocalDb, record: RecordType): Promise<void> {
+async function shapeTable(db: LocalDb, record: RecordType, isNewDevice: boolean): Promise<void> {
   const table = sql.table(record.name);
   const wanted = Object.entries(allColumns(record))
     .filter(([name]) => name !== 'id')
@@ -54,7 +54,9 @@ async function shapeTable(db: LocalDb, record: RecordType): Promise<void> {
     db,
   );
 
-  const present = await sql<{ name: string }>`select name from pragma_table_info(${record.name})`.execute(db);
+    if (isNewDevice) return;
+
+const present = await sql<{ name: string }>`select name from pragma_table_info(${record.name})`.execute(db);
   for (const { name, column, definition } of wanted) {
     if (present.rows.some((row) => row.name === name)) continue;
     await sql`alter table ${table} add column ${definition}`.execute(db);
@@ -88,12 +90,14 @@ function columnsAdded(before: Shape, after: Shape): string[] {
  * The replica's tables follow from the record declarations. When those have grown, the old rows stay
  * usable offline, and the next sync brings only those that have a value in a new column.
  */
-async function shapeReplica(db: LocalDb): Promise<void> {
+async function shapeReplica(db: LocalDb, isNewDevice: boolean): Promise<void> {
   const shape: Shape = RECORDS.map((record) => [record.name, Object.keys(record.columns), indexesOf(record)]);
   const replica_shape = JSON.stringify(shape);
   const stored = await readSettings(db);
   if (stored.replica_shape === replica_shape) return;
-  for (const record of RECORDS) await shapeTable(db, record);
+  for (const record of RECORDS) await shapeTable(db, record, isNewDevice);
+  // The first sync would only drop the indexes, and makes them at its end.
+  if (isNewDevice) await writeSettings(db, { indexes_suspended: 'yes' });
   const added = stored.cursor ? columnsAdded(JSON.parse(stored.replica_shape ?? '[]') as Shape, shape) : [];
   await writeSettings(db, {
     replica_shape,
@@ -123,6 +127,6 @@ export async function migrate(db: LocalDb, newId: () => string): Promise<void> {
     for (const statement of MIGRATIONS.slice(version).flat()) await sql.raw(statement).execute(tx);
     if (version < MIGRATIONS.length) await sql.raw(`pragma user_version = ${MIGRATIONS.length}`).execute(tx);
     if (version === 0) await writeSettings(tx, { device_id: newId() });
-    await shapeReplica(tx);
+    await shapeReplica(tx, version === 0);
   });
 }
