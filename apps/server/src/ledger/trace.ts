@@ -11,17 +11,22 @@ type Links = [key: number, parents: number[] | null, weights: number[] | null];
 
 interface PackedUpstream {
   root: number | null;
-  nodes: [
-    ...Links,
-    disclose: Disclosure | null,
-    producer: string | null,
-    orgId: string,
-    stops: string[],
-    lotId: string,
-    counted: number[] | null,
-  ][];
+  nodes:
+    | [
+        ...Links,
+        disclose: Disclosure | null,
+
+        orgId: string,
+        stops: string[],
+        lotId: string,
+        counted: number[] | null,
+      ][]
+    | null;
+  /** Those of one organization that took the same way. Each list is joined by commas. */
+  purchases: [orgId: string, stops: string[], keys: string, lotIds: string, producerIds: string][] | null;
   countries: Record<string, string>;
-  producers: Record<string, [id: string, name: string, country: string, region: string | null]> | null;
+  /** By organization. */
+  producers: Record<string, [id: string, name: string, country: string, region: string | null][]> | null;
   facilities: Record<string, FacilityKind>;
 }
 
@@ -45,30 +50,57 @@ export interface Upstream {
   graph: Map<number, UpstreamNode>;
 }
 
+const NONE: readonly number[] = [];
+
 export async function readUpstream(tx: OrgTransaction, lotId: string): Promise<Upstream> {
   const { rows } = await sql<{ packed: string }>`select trace_upstream(${lotId}) as packed`.execute(tx);
-  const { root, nodes, producers, facilities, countries } = JSON.parse(
+  const { root, nodes, purchases, producers, facilities, countries } = JSON.parse(
     rows[0]?.packed ?? '{}',
   ) as PackedUpstream;
   if (!root) refuse('no_such_record');
   const graph = new Map<number, UpstreamNode>();
-  for (const [key, parents, weights, disclose, producer, orgId, stops, nodeLotId, counted] of nodes) {
-    const [producer_id, producer_name, country = null, region = null] =
-      (producer && producers?.[producer]) || [];
+  const kindsOf = (orgId: string, stops: string[]): FacilityKind[] =>
+    stops.map((stop) => facilities[`${orgId}/${stop}`] as FacilityKind);
+  for (const [key, parents, weights, disclose, orgId, stops, nodeLotId, counted] of nodes ?? []) {
     graph.set(key, {
-      parents: parents ?? [],
-      weights: weights ?? [],
+      parents: parents ?? NONE,
+      weights: weights ?? NONE,
       counted,
       disclose,
       orgId,
       lotId: nodeLotId,
       country: countries[orgId] as string,
-      origin: producer ? { country, region, producer_id, producer_name } : undefined,
+      origin: undefined,
       siteIds: stops,
-      stops: stops.map((stop) => facilities[`${orgId}/${stop}`] as FacilityKind),
+      stops: kindsOf(orgId, stops),
     });
   }
-  const intakes = nodes.filter(([, parents, , , producer]) => !parents && !producer).map(([key]) => key);
+  for (const [orgId, ways] of Map.groupBy(purchases ?? [], ([id]) => id)) {
+    const origins = new Map(
+      producers?.[orgId]?.map(([producer_id, producer_name, country, region]) => [
+        producer_id,
+        { country, region, producer_id, producer_name },
+      ]),
+    );
+    for (const [, siteIds, keys, lotIds, producerIds] of ways) {
+      const [ids, sellers, stops] = [lotIds.split(','), producerIds.split(','), kindsOf(orgId, siteIds)];
+      keys.split(',').forEach((key, index) =>
+        graph.set(Number(key), {
+          parents: NONE,
+          weights: NONE,
+          counted: null,
+          disclose: null,
+          orgId,
+          lotId: ids[index] as string,
+          country: countries[orgId] as string,
+          origin: origins.get(sellers[index] as string),
+          siteIds,
+          stops,
+        }),
+      );
+    }
+  }
+  const intakes = nodes?.filter(([, parents]) => !parents).map(([key]) => key) ?? [];
   for (const [key, declared] of await readDeclarations(tx, intakes))
     (graph.get(key) as UpstreamNode).declared = declared;
   return { root, graph };
