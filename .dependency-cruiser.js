@@ -27,6 +27,7 @@ const LAYERS = {
     'sourcing',
     'projects',
     'fair-work',
+    'inbox',
     'merging',
     'imports',
     'replica',
@@ -65,6 +66,7 @@ const LAYERS = {
     'sign-in',
     'invitations',
     'files',
+    'inbox',
     'webhooks',
     'monitoring',
     'backup',
@@ -92,6 +94,7 @@ const LAYERS = {
     'search',
     'settings',
     'overviews',
+    'inbox',
     'home',
   ],
 };

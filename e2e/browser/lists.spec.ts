@@ -1,5 +1,18 @@
 import { dayFromNow } from '../support/certification.ts';
-import { act, button, DESKTOP, dialog, expect, field, link, PHONE, pick, test } from './fixtures.ts';
+import { newId } from '../support/client.ts';
+import {
+  act,
+  button,
+  DESKTOP,
+  dialog,
+  expect,
+  expectSynced,
+  field,
+  link,
+  PHONE,
+  pick,
+  test,
+} from './fixtures.ts';
 
 test.use(DESKTOP);
 
@@ -57,20 +70,31 @@ test('an office finds what was bought last week by section, opens the rows, and 
   await expect(button(page, /^North/)).toContainText('2 purchases');
 });
 
-test('a stock line opens just its lots, and selected rows are changed together', async ({
+test('a stock line opens just its lots, news shows in the inbox, and selected rows are changed together', async ({
   page,
   signIn,
   coop,
 }) => {
   const aya = await coop.addProducer('Aya', 'compliant');
   const yao = await coop.addProducer('Yao');
-  await coop.addProducer('Kofi');
+  const kofi = await coop.addProducer('Kofi');
   for (const producer of [aya, yao, yao]) await coop.buy(producer, 30);
   await signIn(['admin', 'ims_manager']);
 
   await page.goto('/stock');
   await link(page, /^Cocoa.*1 lot/).click();
   await expect(page.getByText('1 lot', { exact: true }).filter({ visible: true })).toBeVisible();
+
+  await coop.api.apply('recall.issue', {
+    id: newId(),
+    producer_id: kofi,
+    reason: 'Mould',
+    notice: 'Do not use',
+  });
+  await expectSynced(page);
+  await link(page, /^Inbox.*1 new/).click();
+  await expect(link(page, /^Recalls.*New.*1/)).toBeVisible();
+  await expect(link(page, 'Inbox')).toBeVisible();
 
   await page.goto('/lots');
   await button(page, 'Select rows').click();

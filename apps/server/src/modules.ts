@@ -2,6 +2,7 @@ import { auditsManifest } from './audits/manifest.ts';
 import { backupManifest } from './backup/manifest.ts';
 import { baseManifest } from './base/manifest.ts';
 import { claimsManifest } from './claims/manifest.ts';
+import { creditsManifest } from './credits/manifest.ts';
 import { documentsManifest } from './documents/manifest.ts';
 import { eudrManifest } from './eudr/manifest.ts';
 import { exchangeManifest } from './exchange/manifest.ts';
@@ -10,8 +11,8 @@ import { filesManifest } from './files/manifest.ts';
 import { filingManifest } from './filing/manifest.ts';
 import { formsManifest } from './forms/manifest.ts';
 import { goodsManifest } from './goods/manifest.ts';
-import { creditsManifest } from './credits/manifest.ts';
 import type { ServerManifest } from './http/manifest.ts';
+import { inboxManifest } from './inbox/manifest.ts';
 import { inspectionsManifest } from './inspections/manifest.ts';
 import { invitationsManifest } from './invitations/manifest.ts';
 import { ledgerManifest } from './ledger/manifest.ts';
@@ -57,6 +58,7 @@ export const MANIFESTS: readonly ServerManifest<Services>[] = [
   invitationsManifest,
   privacyManifest,
   filesManifest,
+  inboxManifest,
   webhooksManifest,
   backupManifest,
 ];

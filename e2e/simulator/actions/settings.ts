@@ -20,6 +20,7 @@ export const SETTING_ACTIONS: Actions = {
       section_ids: maybe(60, [await idOf('sections'), await idOf('sections')].slice(pick([0, 1]))) ?? [],
     }),
   ],
+  'user.set_daily_mail': [1, ({ pick }) => ({ mail_language: pick(['fr', null]) })],
   ...plain(
     'saved_view',
     'saved_views',

@@ -33,6 +33,7 @@ import { producers } from './farms/producers/records.ts';
 import { formsManifest } from './forms/manifest.ts';
 import { goodsManifest } from './goods/manifest.ts';
 import { importsManifest } from './imports/manifest.ts';
+import { inboxManifest } from './inbox/manifest.ts';
 import { inspectionsManifest } from './inspections/manifest.ts';
 import { ledgerManifest } from './ledger/manifest.ts';
 import { recalls } from './ledger/records.ts';
@@ -73,6 +74,7 @@ const MANIFESTS = [
   dueDiligenceManifest,
   projectsManifest,
   fairWorkManifest,
+  inboxManifest,
   importsManifest,
   replicaManifest,
 ] as const;

@@ -58,6 +58,8 @@ export { RoundsScreen } from '~/features/inspections/rounds/rounds-screen';
 export { RunnerScreen } from '~/features/inspections/runner-screen';
 export { StockScreen } from '~/features/ledger/stock-screen';
 export { CashBookScreen } from '~/features/money/cash-book-screen';
+export { InboxScreen } from '~/features/inbox/inbox-screen';
+export { RequestsScreen } from '~/features/suppliers/requests';
 export { PaymentEntriesScreen } from '~/features/money/entries-screen';
 export { IncomeScreen } from '~/features/money/income-screen';
 export { PaymentsScreen } from '~/features/money/payments-screen';

@@ -2,11 +2,12 @@ import { usePathname } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
+import { useNewInInbox } from '~/features/inbox/use-inbox';
 import { SearchBox } from '~/features/search/search-box';
 import { SyncSummary } from '~/features/sync/sync-summary';
 import { t } from '~/i18n/t';
 import { switchSection } from '~/platform/pages';
-import { destinationAt, useDestinations } from '~/ui/destinations';
+import { destinationAt, useDestinations, type Destination } from '~/ui/destinations';
 import { Icon } from '~/ui/icon';
 import { Column, Row } from '~/ui/layout';
 import { Logo } from '~/ui/logo';
@@ -15,17 +16,25 @@ import { makeStyles, radius, useLayout } from '~/ui/theme';
 import { Touchable } from '~/ui/touchable';
 
 export function Sidebar(): ReactNode {
-  const [styles, pathname, offered, { org, user }, { hasPanes }] = [
-    useStyles(),
-    usePathname(),
-    useDestinations(),
-    useWorkplace(),
-    useLayout(),
-  ];
+  const styles = useStyles();
+  const pathname = usePathname();
+  const offered = useDestinations();
+  const workplace = useWorkplace();
+  const { hasPanes } = useLayout();
+  const unseen = useNewInInbox();
+  const { org, user } = workplace;
   // The summary at the foot leads to Sync.
   const destinations = offered.filter(({ href }) => href !== '/sync');
   const current = destinationAt(pathname, destinations);
-  const groups = [...new Set(destinations.map(({ group }) => group))];
+  const parentOf = (destination: Destination): Destination | undefined =>
+    destinations.find(({ href }) => href === destination.under?.(workplace));
+  const opened = current && (parentOf(current) ?? current);
+  const main = destinations.filter((destination) => !parentOf(destination));
+  const withChildren = (parent: Destination): Destination[] => [
+    parent,
+    ...destinations.filter((each) => parent === opened && parentOf(each) === parent),
+  ];
+  const groups = [...new Set(main.map(({ group }) => group))];
   return (
     <View role="navigation" style={styles.sidebar}>
       <Row gap={10} style={styles.brand}>
@@ -50,8 +59,9 @@ export function Sidebar(): ReactNode {
                 {t(group)}
               </Text>
             )}
-            {destinations
+            {main
               .filter((destination) => destination.group === group)
+              .flatMap(withChildren)
               .map((destination) => {
                 const isCurrent = destination === current;
                 return (
@@ -61,12 +71,22 @@ export function Sidebar(): ReactNode {
                     aria-current={isCurrent ? 'page' : undefined}
                     highlight="forestRaised"
                     onPress={() => switchSection(destination.href)}
-                    style={[styles.link, { minHeight: hasPanes ? 30 : 44 }, isCurrent && styles.current]}
+                    style={[
+                      styles.link,
+                      { minHeight: hasPanes ? 30 : 44 },
+                      isCurrent && styles.current,
+                      parentOf(destination) && styles.child,
+                    ]}
                   >
                     <Icon glyph={destination.icon} size={18} color={isCurrent ? 'gold' : 'onForestMuted'} />
                     <Text variant={isCurrent ? 'strong' : 'body'} color="onForest" style={styles.label}>
                       {t(destination.label)}
                     </Text>
+                    {destination.href === '/inbox' && unseen > 0 && (
+                      <Text variant="label" color="gold">
+                        {t('{{count}} new', { count: unseen })}
+                      </Text>
+                    )}
                   </Touchable>
                 );
               })}
@@ -95,6 +115,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.control,
   },
   current: { backgroundColor: colors.forestRaised },
+  child: { marginLeft: 20 },
   label: { flex: 1 },
   foot: { padding: 12 },
 }));

@@ -24,6 +24,7 @@ import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
+import Inbox from 'lucide-react-native/icons/inbox';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Package from 'lucide-react-native/icons/package';
@@ -51,6 +52,8 @@ export interface Destination {
   keywords?: string;
   /** Other addresses that are reached from it. */
   covers?: readonly string[];
+  /** In the sidebar it shows under this one, and only while either is open. That keeps the menu short. */
+  under?: (workplace: Workplace) => string | false;
   isFor?: (workplace: Workplace) => boolean;
 }
 
@@ -86,6 +89,7 @@ const DESTINATIONS: readonly Destination[] = [
   { href: '/lots', label: msg('Lots'), icon: Package, group: CHAIN, isFor: handlesGoods },
   {
     href: '/plots',
+    under: () => '/producers',
     covers: ['/import/plots'],
     label: msg('Plots'),
     icon: LandPlot,
@@ -117,6 +121,7 @@ const DESTINATIONS: readonly Destination[] = [
   },
   {
     href: '/suppliers',
+    under: ({ org }) => org.type === 'producer_org' && '/shipments',
     covers: ['/sourcing'],
     label: msg('Suppliers'),
     icon: Handshake,
@@ -126,6 +131,7 @@ const DESTINATIONS: readonly Destination[] = [
   },
   {
     href: '/eudr',
+    under: ({ org }) => org.type === 'producer_org' && '/shipments',
     label: msg('EUDR'),
     keywords: msg('deforestation, due diligence, statement, forest'),
     icon: TreePine,
@@ -184,14 +190,23 @@ const DESTINATIONS: readonly Destination[] = [
   },
   {
     href: '/standards',
+    under: ({ hasFarms }) => (hasFarms ? '/compliance' : '/sites'),
     label: msg('Standards'),
     icon: BookCheck,
     group: CERTIFICATION,
     isFor: ({ can }) => can(createStandard) || can(approveInspection),
   },
-  { href: '/shares', label: msg('Auditors'), icon: Eye, group: CERTIFICATION, isFor: oversees },
+  {
+    href: '/shares',
+    under: () => '/compliance',
+    label: msg('Auditors'),
+    icon: Eye,
+    group: CERTIFICATION,
+    isFor: oversees,
+  },
   {
     href: '/exceptions',
+    under: ({ hasFarms }) => (hasFarms ? '/compliance' : '/stock'),
     label: msg('Exceptions'),
     icon: TriangleAlert,
     group: CERTIFICATION,
@@ -206,6 +221,7 @@ const DESTINATIONS: readonly Destination[] = [
   },
   {
     href: '/fair-work',
+    under: () => '/projects',
     label: msg('Fair work'),
     icon: HandHeart,
     group: ORGANIZATION,
@@ -220,6 +236,7 @@ const DESTINATIONS: readonly Destination[] = [
     group: ORGANIZATION,
     isFor: ({ reads }) => reads(forms),
   },
+  { href: '/inbox', label: msg('Inbox'), icon: Inbox, covers: ['/suppliers/requests'] },
   { href: '/sync', label: msg('Sync'), icon: RefreshCw, group: ORGANIZATION },
   {
     href: '/settings',

@@ -18,7 +18,7 @@ type ReadJson = (query: Query) => Promise<string>;
 /** With the columns that the caller may read, and no rows where that is none. */
 async function select(
   tx: OrgTransaction,
-  { orgId, actor }: Caller,
+  { orgId, actor }: Pick<Caller, 'orgId' | 'actor'>,
   { table, columns, among = {}, since, page }: Query,
   from: string = table,
 ): Promise<string> {
@@ -48,8 +48,11 @@ export interface FileNeeds extends Committer {
   photos: PhotoStore;
 }
 
-export const readLatest = ({ db }: FileNeeds, caller: Caller, query: Query): Promise<string> =>
-  readAs(db, caller, (tx) => select(tx, caller, query));
+export const readLatest = (
+  { db }: FileNeeds,
+  caller: Pick<Caller, 'orgId' | 'actor'>,
+  query: Query,
+): Promise<string> => readAs(db, caller, (tx) => select(tx, caller, query));
 
 let copies = 0;
 

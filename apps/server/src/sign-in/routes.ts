@@ -32,6 +32,7 @@ const linkRoutes: Routes<SignInNeeds> = (app, services) => {
     { config: { access: 'public' }, schema: { summary: 'The ways to sign in' } },
     async (): Promise<SignInOptions> => ({
       delivery: identity.delivery,
+      sends_mail: Boolean(services.config.SMTP_URL),
       has_sso: identity.hosted !== undefined,
       demo: await demoPersonas(services),
     }),

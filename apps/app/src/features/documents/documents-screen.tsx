@@ -68,9 +68,8 @@ function DocumentRows({
   );
 }
 
-/** The reminders, for Home. A supplier's papers are on the sourcing dashboard instead. */
-export function DocumentsToRenew(): ReactNode {
-  const due = dueForRenewal(useDocuments() ?? [], useToday()).filter(({ about }) => about !== 'supplier');
+function DocumentsToRenew(): ReactNode {
+  const due = dueForRenewal(useDocuments() ?? [], useToday());
   return due.length > 0 && <DocumentRows isDue title={t('Documents to renew')} rows={due} empty="" />;
 }
 

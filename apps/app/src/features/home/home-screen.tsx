@@ -3,20 +3,18 @@ import { ScrollView, View } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
 import { SharedTotals } from '~/features/audits/shared-totals';
 import { ChangedClaims } from '~/features/claims/claim-changes';
-import { DocumentsToRenew } from '~/features/documents/documents-screen';
-import { ContractsToAnswer } from '~/features/exchange/contracts/contracts-screen';
 import { ActiveHolds } from '~/features/exchange/recalls/active-holds';
 import { IncomingShipments, RefusedShipments } from '~/features/exchange/shipments/open-shipments';
 import { MyCases } from '~/features/fair-work/case-rows';
 import { UnfinishedWalks } from '~/features/farms/plots/unfinished-walks';
 import { MySuffixedCodes } from '~/features/farms/producers/record-notices';
+import { InboxOnHome } from '~/features/inbox/inbox-screen';
 import { OpenProcesses } from '~/features/processing/open-processes';
 import { MyActivities } from '~/features/projects/activity-cards';
 import { ProjectWork } from '~/features/projects/project-work';
 import { SearchBox } from '~/features/search/search-box';
 import { PartnerInvitations } from '~/features/settings/partner-invitations';
 import { SourcingOnHome } from '~/features/sourcing/dashboard';
-import { OpenRequests } from '~/features/suppliers/requests';
 import { SyncSummary } from '~/features/sync/sync-summary';
 import { SyncWarnings } from '~/features/sync/sync-warnings';
 import { t } from '~/i18n/t';
@@ -45,18 +43,18 @@ export function HomeScreen(): ReactNode {
       <ChangedClaims />
       <MySuffixedCodes />
       <UnfinishedWalks />
-      <OpenRequests />
-      <DocumentsToRenew />
-      <SourcingOnHome />
+
       <Jobs />
+      <InboxOnHome />
       <MyCases />
       <MyActivities />
       <ProjectWork />
       <IncomingShipments />
       <RefusedShipments />
-      <ContractsToAnswer />
+
       <OpenProcesses />
       <CertificationTiles />
+      <SourcingOnHome />
       <Figures />
       <SharedTotals />
       <FirstSteps stage="after_first_lot" />

@@ -24,8 +24,15 @@ export function useActivityList(): ListDefinition<ActivityRow> {
     dates: { column: 'activities.start', until: 'activities.end' },
     facets: [
       facetOf('state', t('State'), 'activities.state', {
-        options: [{ value: 'late', label: t('Overdue') }, ...optionsOf(ACTIVITY_LOOKS)],
-        special: { late: sql`activities.state <> 'done' and activities."end" < ${today}` },
+        options: [
+          { value: 'open', label: t('Not done yet') },
+          { value: 'late', label: t('Overdue') },
+          ...optionsOf(ACTIVITY_LOOKS),
+        ],
+        special: {
+          open: sql`activities.state <> 'done' and projects.state <> 'closed'`,
+          late: sql`activities.state <> 'done' and activities."end" < ${today}`,
+        },
       }),
       facetOf('assignee', t('Assignee'), 'assignee_id', { named: sql`users.name` }),
       facetOf('project', t('Project'), 'project_id', { named: sql`projects.name` }),

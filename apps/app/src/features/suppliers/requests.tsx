@@ -23,6 +23,7 @@ import type { Action } from '~/ui/button';
 import { optionsOf } from '~/ui/choice';
 import { toast, tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
+import { Screen } from '~/ui/screen';
 import { Badge, Notice, type StatusLook } from '~/ui/status';
 import { Text } from '~/ui/text';
 
@@ -76,7 +77,7 @@ export function AskDialog({
     >
       <Text color="muted">
         {supplier?.partner_org_id
-          ? t('They see it on their Home.')
+          ? t('They see it in their inbox.')
           : t('They see it when they open their link. Send them one if they have none.')}
       </Text>
       <PickerField form={form} name="topic" label={t('What is needed')} options={optionsOf(TOPIC_LABELS)} />
@@ -201,12 +202,16 @@ export function SupplierRequests({ supplierId }: { supplierId: string }): ReactN
   );
 }
 
-/** For Home: what buyers ask of us, and what suppliers have answered. */
-export function OpenRequests(): ReactNode {
+export function RequestsScreen(): ReactNode {
   return (
-    <>
-      <Requests title={t('Your buyers ask')} which={sql`direction = 'in' and state <> 'closed'`} />
+    <Screen kind="narrow" title={t('Requests')} back="/inbox">
+      <Requests
+        title={t('Your buyers ask')}
+        which={sql`direction = 'in' and state <> 'closed'`}
+        empty={t('No buyer is waiting for anything.')}
+      />
       <Requests title={t('Suppliers have answered')} which={sql`direction = 'out' and state = 'answered'`} />
-    </>
+      <Requests title={t('Asked of suppliers')} which={sql`direction = 'out' and state = 'asked'`} />
+    </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { MAX_SECTIONS_GIVEN } from '../../engine/part.ts';
 import { defineRecord, type Row } from '../../engine/record-type.ts';
 import { CROPS } from '../../engine/regulation.ts';
 import { LOT_ROLES, ROLES } from '../../engine/roles.ts';
+import { LANGUAGES } from '../../locales/languages.ts';
 import { UNITS } from '../../values/quantity.ts';
 import { msg } from '../../values/text.ts';
 
@@ -48,10 +49,12 @@ export const users = defineRecord({
       msg('Sections'),
       sectionIdsInput.optional(),
     ),
+    /** Set while they want their inbox by mail each morning. */
+    mail_language: open(optional(column.oneOf(LANGUAGES)), msg('Language')),
   },
   readers: [],
   glimpses: Object.fromEntries(
-    ROLES.map((role) => [role, ['name', 'roles', 'facility_ids', 'section_ids'] as const]),
+    ROLES.map((role) => [role, ['name', 'roles', 'facility_ids', 'section_ids', 'mail_language'] as const]),
   ),
 });
 export type User = Row<typeof users>;

@@ -1,7 +1,10 @@
 import { matches } from '@trace/device/search';
+import { NOTICE_DAYS } from '@trace/domain/inbox/topics';
+import { daysAfter } from '@trace/domain/values/calendar';
 import { sql } from 'kysely';
+import { useToday } from '~/data/today';
 import { t } from '~/i18n/t';
-import { facetOf, type ListDefinition } from '~/lists/list-definition';
+import { facetOf, yesOrNo, type ListDefinition } from '~/lists/list-definition';
 import { weighed } from '~/lists/measures';
 import { optionsOf } from '~/ui/choice';
 import { sortColumn } from '~/ui/list-params';
@@ -11,6 +14,7 @@ import { PARTY, selectContracts, type ContractRow } from './queries';
 const SORTS = { reference: 'search', ends: 'ends', left: 'left_g', quantity: 'qty_g' } as const;
 
 export function useContractList(): ListDefinition<ContractRow> {
+  const today = useToday();
   return {
     path: '/contracts',
     select: (db, { q }, sorting) =>
@@ -22,6 +26,12 @@ export function useContractList(): ListDefinition<ContractRow> {
     facets: [
       facetOf('direction', t('Direction'), 'direction', { options: optionsOf(CONTRACT_SIDES) }),
       { name: 'party', label: t('Buyer or supplier'), key: PARTY },
+      yesOrNo('awaited', t('Waits for your answer'), sql`state = 'proposed' and not is_ours`),
+      yesOrNo(
+        'ending',
+        t('Ends with goods still to deliver'),
+        sql`state = 'agreed' and left_g > 0 and ends <= ${daysAfter(today, NOTICE_DAYS)}`,
+      ),
       facetOf('goods', t('Commodity'), 'commodity_name', { isRare: true }),
     ],
     measures: [

@@ -2,11 +2,9 @@ import { contractCommands } from '@trace/domain/exchange/contracts/commands';
 import { contracts } from '@trace/domain/exchange/contracts/records';
 import { toKg } from '@trace/domain/values/quantity';
 import { router } from 'expo-router';
-import { sql } from 'kysely';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { useArchivedLink } from '~/forms/use-archive';
@@ -17,13 +15,12 @@ import { useList } from '~/lists/use-list';
 import { dateCell, type Cells } from '~/ui/exported';
 import type { ItemProps } from '~/ui/item';
 import { useListParams } from '~/ui/list-params';
-import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
 import { ContractEditor } from './contract-editor';
 import { useContractList } from './contract-list';
 import { ContractDetail, sayParty } from './contract-screen';
 import { CONTRACT_SIDES, contractLook } from './labels';
-import { selectContracts, useContractQuantity, type ContractRow } from './queries';
+import { useContractQuantity, type ContractRow } from './queries';
 
 const cellsOf = (row: ContractRow, today: string): Cells => ({
   [t('Contract number')]: row.reference,
@@ -53,28 +50,6 @@ function useContractItem(): (row: ContractRow) => ItemProps {
     ),
     trailing: <Badge {...contractLook(row, today)} />,
   });
-}
-
-/** For Home: what partners have proposed, and nobody has answered. */
-export function ContractsToAnswer(): ReactNode {
-  const [{ can }, item] = [useWorkplace(), useContractItem()];
-  const listing = useListing(
-    ['contracts to answer'],
-    (db) =>
-      selectContracts(db)
-        .where(sql<boolean>`not is_ours and state = 'proposed' and deleted_at is null`)
-        .orderBy('starts'),
-    5,
-  );
-  if (!listing.total || !can(contractCommands.create)) return null;
-  return (
-    <RowsCard
-      title={t('Contracts')}
-      listing={listing}
-      item={(row) => ({ ...item(row), href: `/contracts/${row.id}` })}
-      empty=""
-    />
-  );
 }
 
 export function ContractsScreen(): ReactNode {

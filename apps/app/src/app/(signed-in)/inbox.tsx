@@ -1,0 +1,3 @@
+import { screenNamed } from '~/shell/lazy-screens';
+
+export default screenNamed('InboxScreen');
