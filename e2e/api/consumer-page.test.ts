@@ -86,7 +86,7 @@ test("a bar's page is its brand's, is about its cocoa, and follows that from the
   );
   // The sugar's warehouse is no stop, a purchase is dated by its month, and a site lies where its position says.
   expect(words).toMatch(
-    /\|Farm\|Côte d’Ivoire · \w+ \d{4}.*\|Collection point\|Côte d’Ivoire · \w+ \d{4}.*\|Processing\|Belgium · \w+ \d+, \d{4}/,
+    /\|Farm\|Côte d’Ivoire, \w+ \d{4}.*\|Collection point\|Côte d’Ivoire, \w+ \d{4}.*\|Processing\|Belgium, \w+ \d+, \d{4}/,
   );
   expect(words).not.toMatch(/Unknown|Warehouse|Switzerland|Grower \d|Ghent/);
   // Goods without a product page do not say whose they are.

@@ -13,7 +13,8 @@ import { unseenOrg, type OrgTransaction } from '../database/database.ts';
 export interface PublicClaim {
   /** What really came from producers in good standing, as far as the goods were sold as such. */
   certifiedShare: number;
-  standards: (Claim & { model: ClaimModel })[];
+  /** `physical` is the share under that standard that is really in the goods, which credits do not raise. */
+  standards: (Claim & { model: ClaimModel; physical: number })[];
 }
 
 /** The claims with which parts of a lot were sold, where those were not their own. */
@@ -57,6 +58,10 @@ export async function readPublicClaim(
     ),
     standards: judgeClaims(claims, known)
       .filter(({ claimable }) => claimable > 0)
-      .map((claim) => ({ ...claim, model: claimModelOf(lot, claim) })),
+      .map((claim) => ({
+        ...claim,
+        model: claimModelOf(lot, claim),
+        physical: physicalClaimOf(lot).claims[claim.family_id] ?? 0,
+      })),
   };
 }

@@ -4,12 +4,17 @@ import { msg } from '@trace/domain/values/text';
 import type { Reader } from './frame.ts';
 import type { Span } from './journey.ts';
 
+export const LEAST_SHOWN_SHARE = 0.001;
+
 /** 99.96% must never read as the whole, nor 0.04% as nothing. */
 export const sayShare = ({ language }: Reader, share: number): string =>
-  (isWhole(share) ? 1 : Math.max(0.001, Math.min(share, 0.999))).toLocaleString(language, {
-    style: 'percent',
-    maximumFractionDigits: 1,
-  });
+  (isWhole(share) ? 1 : Math.max(LEAST_SHOWN_SHARE, Math.min(share, 1 - LEAST_SHOWN_SHARE))).toLocaleString(
+    language,
+    {
+      style: 'percent',
+      maximumFractionDigits: 1,
+    },
+  );
 
 export const sayList = ({ language }: Reader, items: readonly string[]): string =>
   new Intl.ListFormat(language).format(items);

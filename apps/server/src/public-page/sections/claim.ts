@@ -5,7 +5,7 @@ import type { VNode } from 'preact';
 import type { Reader } from '../frame.ts';
 import { icon } from '../icons.ts';
 import type { PublicStory } from '../public-story.ts';
-import { sayGoods, sayList, sayShare, shortened } from '../words.ts';
+import { LEAST_SHOWN_SHARE, sayGoods, sayList, sayShare, shortened } from '../words.ts';
 
 const MOST_STANDARDS = 4;
 
@@ -81,6 +81,7 @@ export function claimSection(reader: Reader, story: PublicStory): VNode | false 
       return {
         model,
         claimable,
+        physical: Math.min(...alike.map(({ physical }) => physical)),
         sentence: t(model.claim, { goods, standard, share: sayShare(reader, claimable) }),
       };
     });
@@ -99,8 +100,13 @@ export function claimSection(reader: Reader, story: PublicStory): VNode | false 
 
   const inFact =
     strongest.model === MODELS.credits
-      ? t('In this lot itself, {{share}} of {{goods}} comes from growers in good standing.', inGoodStanding)
-      : t(
+      ? strongest.physical > 0 &&
+        t('In this lot itself, {{share}} of {{goods}} comes from such certified growers.', {
+          goods,
+          share: sayShare(reader, strongest.physical),
+        })
+      : certifiedShare - strongest.claimable >= LEAST_SHOWN_SHARE &&
+        t(
           'In all, {{share}} of {{goods}} comes from growers in good standing. That also counts harvests that this claim does not cover.',
           inGoodStanding,
         );
@@ -108,7 +114,7 @@ export function claimSection(reader: Reader, story: PublicStory): VNode | false 
     ...weaker.map(({ model, sentence }) => `${sentence} (${t(model.name)})`),
     weaker.length > 0 &&
       t('The same harvest may count under several standards, so these shares do not add up.'),
-    certifiedShare > 0 && inGoodStanding.share !== sayShare(reader, strongest.claimable) && inFact,
+    inFact,
   ].filter(Boolean);
   return card(reader, strongest.claimable, strongest.sentence, [
     html`<p class="model"><b>${t(strongest.model.name)}</b> ${t(strongest.model.meaning)}</p>`,

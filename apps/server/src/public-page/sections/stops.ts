@@ -43,7 +43,7 @@ export function stopsSection(reader: Reader, { stops }: Journey): VNode {
             <div>
               <b>${t(STEP_NAMES[stop.step])}</b>
               <small
-                >${sayCountries(reader, stop.countries)}${stop.span && html`${' · '}<span class="dates">${saySpan(reader, stop.span)}</span>`}</small
+                >${sayCountries(reader, stop.countries)}${stop.span && html`${', '}<span class="dates">${saySpan(reader, stop.span)}</span>`}</small
               >
               ${check(reader, stop)}
             </div>
