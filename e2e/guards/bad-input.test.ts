@@ -85,7 +85,7 @@ test('any spoilt command gets a coded answer, and the rest of its batch goes on'
       );
     const places = leavesOf(data).map(([place]) => place);
     const batch = spoilings.splice(0, SPOILINGS_PER_COMMAND).map(([which, depth, replacement]) => {
-      const place = places[which % places.length];
+      const place = places[which % places.length] ?? [];
       return change(type, replaced(renewed(), place.slice(0, 1 + (depth % (2 * place.length))), replacement));
     });
     const sender = orgId === home.orgId ? home : await stage.clientOf(orgId);
