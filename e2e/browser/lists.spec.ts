@@ -61,6 +61,7 @@ test('an office finds what was bought last week by section, opens the rows, and 
   for (const name of ['Own bags', 'Receipt number']) await page.getByRole('checkbox', { name }).click();
   await open('Done');
   await page.getByRole('searchbox', { name: /receipt/ }).fill('r-18');
+  await expect(button(page, /^Aya/)).toHaveCount(1);
   await expect(button(page, /^Aya/)).toContainText(/R-18.*Yes$/);
 
   await page.setViewportSize(PHONE.viewport);
@@ -77,7 +78,7 @@ test('a stock line opens just its lots, news shows in the inbox, and selected ro
 }) => {
   const aya = await coop.addProducer('Aya', 'compliant');
   const yao = await coop.addProducer('Yao');
-  const kofi = await coop.addProducer('Kofi');
+  await coop.addProducer('Kofi');
   for (const producer of [aya, yao, yao]) await coop.buy(producer, 30);
   await signIn(['admin', 'ims_manager']);
 
@@ -87,7 +88,7 @@ test('a stock line opens just its lots, news shows in the inbox, and selected ro
 
   await coop.api.apply('recall.issue', {
     id: newId(),
-    producer_id: kofi,
+    producer_id: aya,
     reason: 'Mould',
     notice: 'Do not use',
   });

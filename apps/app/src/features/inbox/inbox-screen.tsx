@@ -1,3 +1,4 @@
+import type { SignInOptions } from '@trace/domain/base/organizations/session';
 import { sayDeadline, type InboxLine } from '@trace/domain/inbox/inbox';
 import { setDailyMail } from '@trace/domain/inbox/manifest';
 import { INBOX_PARTS } from '@trace/domain/inbox/topic';
@@ -66,7 +67,7 @@ export function InboxOnHome(): ReactNode {
 function DailyMail(): ReactNode {
   const device = useDevice();
   const { user } = useWorkplace();
-  const options = useOnline<{ sends_mail: boolean }>('/auth/options').data;
+  const options = useOnline<SignInOptions>('/auth/options').data;
   return (
     <Card>
       <Checkbox

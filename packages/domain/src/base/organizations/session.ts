@@ -39,5 +39,7 @@ export interface SignInOptions {
   /** How a requested link reaches the person. */
   delivery: 'email' | 'terminal';
   has_sso: boolean;
+  /** Whether the server itself can send mail, such as the daily one. */
+  sends_mail: boolean;
   demo: DemoPersona[];
 }
