@@ -7,7 +7,7 @@ import { pdfOf, setCode } from '../support/desk.ts';
 import { EU_ACCOUNT, startEuService } from '../support/eu-service.ts';
 import { STANDING, writeLossYears } from '../support/rasters.ts';
 import { startServer } from '../support/server.ts';
-import { button, DESKTOP, dialog, expect, expectSynced, field, link, PHONE, pick, test } from './fixtures.ts';
+import { button, DESKTOP, expect, expectSynced, field, link, PHONE, pick, test } from './fixtures.ts';
 
 test.use(DESKTOP);
 

@@ -1,4 +1,4 @@
-import type { SharedDocument } from '@trace/domain/documents/records';
+import { sharedDocumentSchema, type SharedDocument } from '@trace/domain/documents/records';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Upstream, UpstreamNode } from '../ledger/trace.ts';
@@ -6,7 +6,7 @@ import type { Upstream, UpstreamNode } from '../ledger/trace.ts';
 /** As it is stored. Its key must not leave the server. */
 export type FoundDocument = SharedDocument & { file_key: string };
 
-export const withoutKey = ({ file_key: _, ...document }: FoundDocument): SharedDocument => document;
+export const withoutKey = (found: FoundDocument): SharedDocument => sharedDocumentSchema.parse(found);
 
 /** Read past row-level security, so each caller's condition must say whose documents it means. */
 async function readWhere(db: Database, condition: RawBuilder<unknown>): Promise<FoundDocument[]> {

@@ -45,7 +45,7 @@ interface Fault {
 const textsIn = (part: unknown): string[] =>
   part instanceof Object
     ? Object.entries(part).flatMap(([name, value]) => (name === 'attributes' ? [] : textsIn(value)))
-    : [String(part ?? '')];
+    : [typeof part === 'string' ? part : ''];
 
 type Operation =
   'submitDds' | 'amendDds' | 'withdrawDds' | 'getDds' | 'getDdsByInternalReference' | 'verifyDeclaration';

@@ -1,7 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { useHeldSince } from '~/data/older';
-import { useToday } from '~/data/today';
 import { STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { producerFamilyOptions, useStandards } from '~/features/standards/queries';
 import { useStandardFilter } from '~/features/standards/standard-filter';
@@ -17,7 +16,7 @@ import { inspectHref } from './inspection-rows';
 
 /** The producers to visit: those who are due or, with `?only=lapsed`, those whose claim has lapsed. */
 export function DueScreen(): ReactNode {
-  const [params, today] = [useListParams('name'), useToday()];
+  const params = useListParams('name');
   const [standards, filter] = [useStandards(), useStandardFilter(producerFamilyOptions)];
   const { only } = params.values;
   // With several standards, a visit under one leaves a producer due under the others.

@@ -48,7 +48,8 @@ export function useSourcing(filters: Filters): UseQueryResult<Figures<SourcingDa
   const query = useOwnFigures<SourcingDashboard>(withFilters('/api/dashboards/sourcing', filters));
   const { data, refetch } = query;
   useEffect(() => {
-    const timer = data?.data.pending && !data.isStored ? setTimeout(refetch, POLL_MS) : undefined;
+    const timer =
+      data?.data.pending && !data.isStored ? setTimeout(() => void refetch(), POLL_MS) : undefined;
     return () => clearTimeout(timer);
   }, [data, refetch]);
   return query;

@@ -104,15 +104,13 @@ function AnswersDialog({
     return new Filling(compileForm(definition), {}, { now: wallClock(new Date()), seed: id, language });
   });
   const [chapter, setChapter] = useState(0);
+  const close = async (): Promise<unknown> =>
+    (Object.keys(filling.answers).length === 0 || (await mayDiscard())) && onClose();
   const finish = async (): Promise<unknown> =>
     (await tryAction(() => send('answers', answersToSend(filling)), t('The answers are saved.'))) &&
     onClose();
   return (
-    <Dialog
-      tall
-      title={name}
-      onClose={async () => (Object.keys(filling.answers).length === 0 || (await mayDiscard())) && onClose()}
-    >
+    <Dialog tall title={name} onClose={() => void close()}>
       <Chapters
         {...{ filling, chapter }}
         onChange={setFilling}

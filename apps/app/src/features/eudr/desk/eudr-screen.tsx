@@ -143,7 +143,7 @@ export function EudrScreen(): ReactNode {
             label: String(year - back),
           }))}
           value={undefined}
-          onPick={report}
+          onPick={(of) => void report(of)}
           onClose={() => setReporting(false)}
         />
       )}

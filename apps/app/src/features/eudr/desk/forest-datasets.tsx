@@ -133,7 +133,7 @@ export function ForestDatasets(): ReactNode {
               <NoItems>{t('There is none yet, so no plot can be screened.')}</NoItems>
             )}
           </Card>
-          {isAdding && <AddDialog onAdded={query.refetch} onClose={() => setAdding(false)} />}
+          {isAdding && <AddDialog onAdded={() => void query.refetch()} onClose={() => setAdding(false)} />}
         </>
       )}
     </Online>
