@@ -1,3 +1,4 @@
+import { DOCUMENT_KIND_LABELS } from '@trace/domain/documents/records';
 import { LANGUAGE_NAMES } from '@trace/domain/locales/languages';
 import { SCHEME_NAMES } from '@trace/domain/standards/schemes';
 import { HOST_LABELS, KIND_LABELS as CUSTOM_KIND_LABELS } from '~/features/base/custom-fields/labels';
@@ -8,6 +9,7 @@ import {
   ROLE_LABELS,
   UNIT_LABELS,
 } from '~/features/base/labels';
+import { EUDR_ROLE_LABELS } from '~/features/eudr/diligence/words';
 import { SCREENING_LOOKS } from '~/features/eudr/labels';
 import { CONTRACT_SIDES } from '~/features/exchange/contracts/labels';
 import {
@@ -44,6 +46,7 @@ import {
   SUPPORTING_LABELS,
   SUSPENSION_LABELS,
 } from '~/features/standards/labels';
+import { REQUEST_LOOKS, TOPIC_LABELS } from '~/features/suppliers/requests';
 import { msg } from '~/i18n/t';
 import type { optionsOf } from '~/ui/choice';
 
@@ -57,6 +60,10 @@ export const entryFor = <Value>(
 /** For the fields that stand for no column, or for one whose label would mislead. */
 export const FIELD_LABELS: Record<string, string> = {
   activity_id: msg('Activity'),
+  uses_plots_on_file: msg('The goods come from the plots on file'),
+  supplier_id: msg('Supplier'),
+  mail_language: msg('Language'),
+  'supplier_request state': msg('State'),
   'case kind': msg('Kind'),
   is_clear: msg('The harm was not found again'),
   'case.add_step text': msg('What was done or found'),
@@ -175,6 +182,11 @@ export const FIELD_LABELS: Record<string, string> = {
 /** What each value of a choice is called. */
 export const CHOICE_WORDS: Record<string, Parameters<typeof optionsOf>[0]> = {
   'activity state': ACTIVITY_LOOKS,
+  eudr_role: EUDR_ROLE_LABELS,
+  topic: TOPIC_LABELS,
+  'supplier_request state': REQUEST_LOOKS,
+  'document kind': DOCUMENT_KIND_LABELS,
+  mail_language: LANGUAGE_NAMES,
   applies_to: HOST_LABELS,
   'assessment state': ASSESSMENT_LOOKS,
   evidence: EVIDENCE_LABELS,

@@ -65,6 +65,10 @@ export const SOURCES: Record<string, string> = {
   to_facility: FACILITIES,
   to_org_id: PARTNERS,
   supply_id: named('supplies'),
+  supplier_id: named('suppliers'),
+  'supplier from_id': named('suppliers'),
+  'supplier into_id': named('suppliers'),
+  shipment_id: named('shipments', 'lot_code', 'commodity_name'),
   user_id: USERS,
 };
 
