@@ -221,13 +221,13 @@ test('the public page is light, escapes text, names nobody, and hides the share 
     50,
   );
   const page = async () => (await fetch(`${server.url}/t/${lot_id}`)).text();
-  expect(await page()).not.toContain('Certified input');
+  expect(await page()).not.toContain('Certified part');
 
   await coop.api.apply('lot.transfer', { lot_id, to_facility: coop.warehouseX });
   await coop.api.apply('lot.receive', { lot_id, facility_id: coop.warehouseX });
   await coop.api.apply('lot.dispatch', { lot_id });
   const html = await page();
-  expect(html).toMatch(/Certified input.*100% of.*&lt;b>Nawa.*Collection point.*Warehouse/s);
+  expect(html).toMatch(/Certified part.*100% of.*&lt;b>Nawa.*Collection point.*Warehouse/s);
   expect(html).not.toMatch(/Aya|Touadji|Warehouse X|1800\b|<script/);
   expect(html.length).toBeLessThan(30_000);
   expect((await fetch(`${server.url}/t/${newId()}`)).status).toBe(404);
@@ -254,7 +254,7 @@ test('the public page claims only as much tracing as there was, in the language 
   const page = async (path: string) => (await fetch(`${server.url}/t/${path}`)).text();
 
   expect(await page(bought)).toContain('Traced to its origin');
-  expect(await page(takenIn)).toMatch(/Origin not traced.*no certification claim/s);
+  expect(await page(takenIn)).toMatch(/Origin not traced.*This lot is not certified/s);
   expect(await page(blend)).toContain('Partly traced to its origin');
   expect(await page(newId())).not.toMatch(/traced/i);
   expect(await page(`${blend}?lang=fr`)).toContain('En partie tracé');

@@ -125,13 +125,13 @@ test.describe('on a desktop', () => {
       await coop.buy(await coop.addProducer('Yao'), 100),
     ];
     await signIn(['facility_operator'], { facilities: [coop.point] });
-    await link(page, 'Transform lots').click();
+    await link(page, 'Blend or process lots').click();
     await button(page, 'Choose lots').click();
     await page.getByRole('checkbox', { name: 'Select all 2' }).click();
     await button(page, /^Use 2 lots/).click();
     await field(page, 'Output quantity').fill('180');
     await expect(page.getByText('Yield', { exact: true }).locator('..')).toContainText('90%');
-    await button(page, 'Save transform').click();
+    await button(page, 'Save the result').click();
 
     await expect(page.getByText('2 origins')).toBeVisible();
     await expect(page.getByText('Certified share').locator('..')).toContainText('50%');
@@ -147,10 +147,10 @@ test.describe('on a desktop', () => {
     await coop.blend([[lot, 60]], 60);
     await signIn(['facility_operator']);
     await page.goto(`/lots/${lot}`);
-    await link(page, 'Transform').click();
+    await link(page, 'Blend or process').click();
     await page.getByRole('textbox', { name: /^Quantity from/ }).fill('50');
     await field(page, 'Output quantity').fill('45');
-    await button(page, 'Save transform').click();
+    await button(page, 'Save the result').click();
     await expect(page.getByText(/has only 40 kg left/)).toBeVisible();
   });
 

@@ -121,7 +121,7 @@ test('from an empty store, a buyer invites a cooperative, makes a bar with sugar
     await button(page, /^Use \d/).click();
     await pick(page, 'Commodity', 'Bars');
     await field(page, 'Output quantity').fill('100');
-    await button(page, 'Save transform').click();
+    await button(page, 'Save the result').click();
     await page.getByRole('tab', { name: 'EUDR' }).click();
     await expect(page.getByText('Located and clear', { exact: true })).toBeVisible({ timeout: 30_000 });
     await expect(page.getByText(/^Cocoa · 70\skg$/)).toBeVisible();

@@ -106,8 +106,8 @@ test('12: editing a published standard offers a new version, which shows what ch
   await page.goBack();
   await button(page, 'Discard draft').click();
   await button(page.getByRole('dialog'), 'Discard draft').click();
-  await expect(link(page, /^Fair Canopy 1.0/)).toBeVisible();
-  await expect(link(page, /^Fair Canopy 2.0/)).toBeHidden();
+  await expect(link(page, /^Fair Canopy, version 1.0/)).toBeVisible();
+  await expect(link(page, /^Fair Canopy, version 2.0/)).toBeHidden();
 });
 
 test("a standard goes from its author through inspection, review and audit to the author's dashboard", async ({
@@ -150,7 +150,7 @@ test("a standard goes from its author through inspection, review and audit to th
 
   await signIn(['admin', 'ims_manager']);
   await link(page, 'Standards').click();
-  await link(page, /^Shade Code 1.0/).click();
+  await link(page, /^Shade Code, version 1.0/).click();
   await expect(page.getByText('No forest is cleared')).toBeVisible();
   await button(page, 'Apply').click();
   await expect(page.getByText('Published', { exact: true }).filter({ visible: true })).toBeVisible();
@@ -216,11 +216,11 @@ test("a standard goes from its author through inspection, review and audit to th
   await radio(page, 'Compliant').click();
   await button(page, 'Approve').click();
   await link(page, 'Auditors').click();
-  await button(page, 'Grant a Share').click();
+  await button(page, 'Give access').click();
   await button(page, 'They are not on this server').click();
   await expect(page.getByText('To bring them onto this server')).toBeVisible();
   await pick(page, 'With', 'Verita');
-  await button(page, 'Grant').click();
+  await button(page, 'Let them read').click();
   await expect(button(page, 'Revoke')).toBeVisible();
   await expectSynced(page);
   await coop.buy(aya, 12);
@@ -291,7 +291,7 @@ test("a standard goes from its author through inspection, review and audit to th
   await button(page, 'Move to version 2.0').click();
   await expect(button(page, 'Move to version 2.0')).toBeHidden();
   await link(page, 'Standards').click();
-  await expect(link(page, /^Shade Code 2.0.*Published/)).toBeVisible();
+  await expect(link(page, /^Shade Code, version 2.0.*Published/)).toBeVisible();
   await expect(page.getByText(/has a new version/)).toHaveCount(0);
   for (const other of [author, officer, auditor]) await other.close();
 });

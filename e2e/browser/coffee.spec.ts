@@ -51,7 +51,7 @@ test('offline, parchment is weighed bag by bag in quintales, and dispatched unde
   await expect(page.getByText(/^1\.98\sqq \(89\.813\skg\)$/)).toBeVisible();
   await button(page, 'Save purchase').click();
   await expect(page).toHaveURL(/saved=/);
-  await expect(page.getByText(/1\.98\sqq.*198,000\sXOF/)).toBeVisible();
+  await expect(page.getByText(/1\.98\sqq.*198,000\sFCFA/)).toBeVisible();
 
   await page.goto('/shipments/new');
   await pick(page, 'Facility', 'Village scale');

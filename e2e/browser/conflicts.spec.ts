@@ -117,7 +117,7 @@ test.describe('forms save what was meant', () => {
     await field(page, 'Output quantity').last().fill('70');
     await page.getByRole('checkbox', { name: /By-product/ }).click();
     await button(page, 'Remove this output').first().click();
-    await button(page, 'Save transform').click();
+    await button(page, 'Save the result').click();
     await expect.poll(async () => (await coop.api.list('lots')).length).toBe(2);
     const { items } = await coop.api.get('/api/changes');
     expect(items.find(({ type }: any) => type === 'lot.transform').data.outputs).toMatchObject([

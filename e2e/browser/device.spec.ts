@@ -85,7 +85,7 @@ test('a conflict is shown side by side, and a refusal can be corrected', async (
   await expect(page.getByText('1 waiting to sync')).toBeVisible();
   await page.goto(`/lots/transform?lot=${lot}`);
   await field(page, 'Output quantity').fill('70');
-  await button(page, 'Save transform').click();
+  await button(page, 'Save the result').click();
   await expect(page.getByText('2 waiting to sync')).toBeVisible();
 
   await coop.api.apply('producer.update', { id, base_version: 1, village: 'Bayota' });

@@ -118,7 +118,7 @@ test('revoking one of two Shares says that the other still opens the evidence', 
   for (let count = 0; count < 2; count++) await grant(coop.api, auditor, 'audit');
   await signIn(['admin']);
   await page.goto('/shares');
-  for (const warning of [/has another Share/, /can read nothing more/]) {
+  for (const warning of [/was given access twice/, /can read nothing more/]) {
     await button(page, 'Revoke').first().click();
     await expect(page.getByText(warning)).toBeVisible();
     await button(page.getByRole('dialog'), 'Revoke').click();

@@ -96,7 +96,7 @@ test('a receipt comes back as a draft, and its weight stays with its lot', async
 
 test('lots are chosen only once their facility is', async ({ page, signIn }) => {
   await signIn(['facility_operator']);
-  await link(page, 'Transform lots').click();
+  await link(page, 'Blend or process lots').click();
   await button(page, 'Choose lots').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -47,7 +47,7 @@ test('one producer goes from an advance through offline purchases to a premium a
   await expect(field(page, 'Price per kg')).toHaveValue('1800');
   await expect(page.getByText(/^The producer owes 50,000/)).toBeVisible();
   await button(page, 'Save purchase').click();
-  await expect(button(page, /^Pay the 58,000\sXOF owed/)).toBeVisible();
+  await expect(button(page, /^Pay the 58,000\sFCFA owed/)).toBeVisible();
   await button(page, /^Pay the 58,000/).click();
   await field(page, 'Amount').fill('580,000');
   await button(page, 'Save').click();
@@ -121,7 +121,7 @@ test("a receipt is shown, printed and shared in its producer's language", async 
   await signIn(['field_officer']);
   await page.goto(`/lots/${lot}`);
   await button(page, 'Receipt').click();
-  const french = /3 févr\. 2026.*12,5\skg.*1\s800\sXOF.*22\s500\sXOF/s;
+  const french = /3 févr\. 2026.*12,5\skg.*1\s800\sFCFA.*22\s500\sFCFA/s;
   await expect(page.getByRole('dialog')).toContainText(french);
   await button(page, 'Print on a roll').click();
   await expect(page.frameLocator('iframe[name=print]').locator('body')).toContainText(french);

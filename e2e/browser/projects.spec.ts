@@ -117,7 +117,7 @@ test.describe('on a desktop', () => {
     await field(page, 'Fuel, Feb 2020').click();
     await page.keyboard.press('Control+V');
     await expect(field(page, 'Seed, Mar 2020')).toHaveValue('40');
-    await expect(page.getByRole('row', { name: /^Budget, XOF/ })).toContainText('21,578');
+    await expect(page.getByRole('row', { name: /^Budget, FCFA/ })).toContainText('21,578');
 
     await button(page, 'Print report').click();
     await expect(

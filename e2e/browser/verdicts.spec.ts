@@ -37,20 +37,22 @@ for (const [size, device] of Object.entries(SIZES)) {
       await expectSynced(page);
 
       await page.goto('/');
-      await expect(page.getByText('The claim of 1 lot has changed')).toBeVisible();
+      await expect(page.getByText('The certification of 1 lot has changed')).toBeVisible();
       await link(page, 'See which').click();
       await link(page, /900\skg/)
         .first()
         .click();
-      await expect(page.getByText(/^Was: Fair Canopy\. Now: No claim\. Print its label again/)).toBeVisible();
+      await expect(
+        page.getByText(/^Was: Fair Canopy\. Now: Not certified\. Print its label again/),
+      ).toBeVisible();
       await expect(page.getByText(/^0\skg of 900\skg may be sold as certified/)).toBeVisible();
-      await expect(button(page, /^Has the claim/)).toContainText(/400\skg/);
+      await expect(button(page, /^Certified/)).toContainText(/400\skg/);
       await button(page, /^The producer was suspended.*500\skg/).scrollIntoViewIfNeeded();
       await button(page, /^The producer was suspended.*500\skg/).click();
       await expect(page.getByRole('dialog')).toContainText(/Yao.*500\skg/s);
       await page.keyboard.press('Escape');
       await button(page, 'I have seen to it').click();
-      await expect(page.getByText('Its claim has changed')).toBeHidden();
+      await expect(page.getByText('Its certification has changed')).toBeHidden();
     });
 
     test('the purchase form warns of an open finding and of a wrong clock', async ({
@@ -75,7 +77,7 @@ for (const [size, device] of Object.entries(SIZES)) {
       await signIn(['field_officer']);
       await page.clock.setSystemTime(Date.now() - 365 * 86_400_000);
       await page.goto(`/purchases/new?producer=${producer_id}`);
-      await expect(page.getByText('No claim while a major finding is open')).toBeVisible();
+      await expect(page.getByText('Not certified while a major finding is open')).toBeVisible();
       await expect(page.getByText('This device’s clock is wrong')).toBeVisible();
       await expect(page.getByText('Certified', { exact: true })).toBeHidden();
     });
@@ -163,8 +165,8 @@ for (const [size, device] of Object.entries(SIZES)) {
 
       await page.goto(`/lots/${lot_id}?view=claim`);
       for (const [action, kg] of [
-        ['Withdraw the claim', 0],
-        ['Restore the claim', 100],
+        ['Withdraw certification', 0],
+        ['Restore certification', 100],
       ] as const) {
         await button(page, action).click();
         await field(page, 'Reason').fill('Checked the book');

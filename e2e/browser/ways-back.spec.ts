@@ -84,7 +84,7 @@ test('an odd intake, yield and shipment are questioned, and an intake is undone'
 
   await page.goto(`/lots/transform?lot=${earlier[0]}`);
   await field(page, 'Output quantity').fill('9');
-  await button(page, 'Save transform').click();
+  await button(page, 'Save the result').click();
   await expect(dialog(page, /^Is 9/)).toContainText(/100\skg went in/);
   await button(page, 'Check again').click();
 
@@ -164,7 +164,7 @@ test("offline work that clashes or is refused is put right: a plan's cell, a ble
   await expect(page.getByText(/130/).first()).toBeVisible();
   await page.goto(`/lots/transform?lot=${used}`);
   await field(page, 'Output quantity').fill('45');
-  await button(page, 'Save transform').click();
+  await button(page, 'Save the result').click();
   await expect(page).toHaveURL(/lots\/[\da-f-]{36}/);
   const made = page.url().slice(-36);
   await page.goto('/settings/seasons');

@@ -461,5 +461,5 @@ test("a consumer's page says when its claim rests on credits, and claims none th
     expect(await pageOf(id)).toMatch(/Fair match 100%.*Mass-balance credits.*In this lot itself, 30%/);
   expect(await pageOf(run)).toMatch(/Fair cover 30%/);
   await sold(run, 70, 0);
-  expect(await pageOf(run)).toContain('carries no certification claim');
+  expect(await pageOf(run)).toContain('This lot is not certified');
 });

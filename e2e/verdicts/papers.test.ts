@@ -85,7 +85,7 @@ test('papers give the weight that was shipped or received', async () => {
     (await report(coop.api, lot_id)).kg,
     (await coop.api.get(`/api/lots/${lot_id}/package.geojson`)).package.kg,
   ]).toEqual([100, 100]);
-  expect(await dossier(coop.api, lot_id)).toMatch(/Mass of the lot +100\s?kg/);
+  expect(await dossier(coop.api, lot_id)).toMatch(/Weight of the lot +100\s?kg/);
 
   const received = await sell(
     coop,

@@ -48,7 +48,7 @@ test('a large rework runs in steps after its commit, and no claim is stated down
     await stepReworks(server.services);
   }
   await stepReworks(server.services);
-  expect(await page()).toContain('carries no certification claim');
+  expect(await page()).toContain('This lot is not certified');
   expect(await buyer.lot(sold)).toMatchObject({ state: 'dispatched', certified_share: 0 });
 
   // Left to itself, the server starts on a rework at once.

@@ -3,7 +3,7 @@ import type { Command } from '@trace/domain/engine/command';
 import { input } from '@trace/domain/engine/input';
 import type { PlainCommands } from '@trace/domain/engine/plain';
 import { present } from '@trace/domain/engine/present';
-import type { CommonRow, RecordType } from '@trace/domain/engine/record-type';
+import { columnOfField, type CommonRow, type RecordType } from '@trace/domain/engine/record-type';
 import { isSameValue } from '@trace/domain/values/equality';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -51,6 +51,7 @@ export function useCommandForm<Schema extends z.ZodType>({
     ...options,
     defaults: { ...options.defaults, ...correction?.entry.data },
     schema: command.schema,
+    labelOf: (field) => columnOfField(command.writes ?? [], field)?.label,
     async save(data) {
       if (shouldSave && !(await shouldSave(data))) return;
       if (correction) {

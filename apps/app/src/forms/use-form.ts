@@ -3,7 +3,7 @@ import { Refusal, type Problem } from '@trace/domain/engine/refusals';
 import { useRef, useState } from 'react';
 import { useForm as useHookForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { sayError, sayProblem, t } from '~/i18n/t';
+import { sayError, sayProblem, sayProblemWithField, t } from '~/i18n/t';
 import type { FormDraft } from './use-draft';
 
 export interface Form {
@@ -30,6 +30,8 @@ export interface FormOptions<Schema extends z.ZodType> {
   defaults: FieldValues;
   /** For data that is not exactly the fields' values. */
   toData?: (values: FieldValues) => unknown;
+  /** Names a field that is blamed without being on screen. */
+  labelOf?: (field: string) => string | undefined;
   /** May throw a `Refusal`, which is shown beside the field that it blames. */
   save: (data: z.output<Schema>) => Promise<unknown>;
 }
@@ -42,6 +44,7 @@ export function useForm<Schema extends z.ZodType>({
   defaults,
   toData = (values) => values,
   save,
+  labelOf,
 }: FormOptions<Schema>): Form {
   const state = useHookForm({ defaultValues: defaults });
   const [shown] = useState(() => new Set<string>());
@@ -64,7 +67,7 @@ export function useForm<Schema extends z.ZodType>({
         { shouldFocus: true },
       );
     const other = problems.find((problem) => !isShown(problem));
-    if (other) setFailure(sayProblem(other));
+    if (other) setFailure(sayProblemWithField(other, labelOf?.(other.details.field ?? '')));
     else if (new Set(beside.map(({ details }) => details.field)).size > 1)
       setFailure(t('Some fields need another look.'));
   }

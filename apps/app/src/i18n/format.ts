@@ -1,6 +1,6 @@
 import { readDecimal } from '@trace/domain/values/decimal';
 import { priceScale, weightScale, type Sized } from '@trace/domain/values/local-unit';
-import { decimalsOf } from '@trace/domain/values/money';
+import { currencySign, decimalsOf } from '@trace/domain/values/money';
 import { toKg, type Unit } from '@trace/domain/values/quantity';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
@@ -95,7 +95,7 @@ export function formatShare(share: number): string {
 }
 
 export const formatMoney = (amount: string, currency: string, locale?: string): string =>
-  `${number(Number(amount), { minimumFractionDigits: decimalsOf(currency), maximumFractionDigits: 6 }, locale)}\u00a0${currency}`;
+  `${number(Number(amount), { minimumFractionDigits: decimalsOf(currency), maximumFractionDigits: 6 }, locale)}\u00a0${currencySign(currency)}`;
 
 /** Takes a day or an instant. */
 export const formatDay = (iso: string, locale?: string): string =>

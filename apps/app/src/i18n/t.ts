@@ -1,7 +1,7 @@
 import { Unreachable } from '@trace/device/link/server-api';
-import { CATALOGUE } from '@trace/domain/engine/refusal-catalogue';
-import { Refusal, type Problem } from '@trace/domain/engine/refusals';
+import { fieldToName, Refusal, sentenceOf, type Problem } from '@trace/domain/engine/refusals';
 import { languageAmong, translate } from '@trace/domain/locales/languages';
+import { currencySign } from '@trace/domain/values/money';
 import { formatNumber } from './format';
 import { reader, readerOf, type Reader } from './language';
 
@@ -40,12 +40,24 @@ export const plural = (count: number, one: string, other: string, values: Values
 export function sayProblem({ code, details }: Problem): string {
   // A bound such as the year 1900 is not a quantity, and takes no thousands separator.
   const bounds = { minimum: details.minimum?.toString(), maximum: details.maximum?.toString() };
-  return t(CATALOGUE[code].message, { ...details, ...bounds });
+  const currency = currencySign(details.currency?.toString());
+  return t(sentenceOf({ code, details }), { ...details, ...bounds, currency });
+}
+
+/** For a problem that is not shown beside its field. Without a `label`, the field goes by its name in the data. */
+export function sayProblemWithField(problem: Problem, label?: string): string {
+  const field = fieldToName(problem);
+  return field
+    ? t('{{field}}: {{problem}}', {
+        field: label ? t(label) : field.replaceAll('_', ' '),
+        problem: sayProblem(problem),
+      })
+    : sayProblem(problem);
 }
 
 /** Any failure as a sentence with a next step. Raw errors never reach a person. */
 export function sayError(error: unknown): string {
-  if (error instanceof Refusal) return sayProblem(error);
+  if (error instanceof Refusal) return sayProblemWithField(error);
   if (error instanceof Unreachable)
     return t('This needs a connection to the server. Try again when you are online.');
   return t(

@@ -7,7 +7,7 @@ import { useDevice } from '~/data/device';
 import { FormDialog } from '~/forms/form-dialog';
 import { useForm, type Form } from '~/forms/use-form';
 import { dotted } from '~/i18n/format';
-import { plural, sayProblem, t } from '~/i18n/t';
+import { plural, sayProblemWithField, t } from '~/i18n/t';
 import type { Glyph } from '~/ui/icon';
 import { toast } from '~/ui/overlays';
 import { Notice } from '~/ui/status';
@@ -57,7 +57,7 @@ export function BulkChangeDialog<Row>({
       const results = await device.runAll(intents);
       const refused = rows.flatMap((row, at) => {
         const problem = results[at]?.problem;
-        return isRefusal(problem) ? [{ row, reason: `${nameOf(row)}: ${sayProblem(problem)}` }] : [];
+        return isRefusal(problem) ? [{ row, reason: `${nameOf(row)}: ${sayProblemWithField(problem)}` }] : [];
       });
       const saved = rows.length - refused.length;
       if (saved > 0) toast(plural(saved, '{{count}} change is saved.', '{{count}} changes are saved.'));

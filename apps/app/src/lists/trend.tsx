@@ -1,4 +1,5 @@
 import { daysAfter, monthsAfter } from '@trace/domain/values/calendar';
+import { currencySign } from '@trace/domain/values/money';
 import type { ReactNode } from 'react';
 import { formatNumber, formatShortDay } from '~/i18n/format';
 import { Columns } from '~/ui/charts/columns';
@@ -47,7 +48,10 @@ export function Trend({ lines, grouping }: { lines: readonly TrendLine[]; groupi
   const isDays = grouping.name === 'day' || grouping.name === 'week';
   return (
     <Columns
-      series={lines.map(({ label, color }) => ({ label: unit ? `${label} (${unit})` : label, color }))}
+      series={lines.map(({ label, color }) => ({
+        label: unit ? `${label} (${currencySign(unit)})` : label,
+        color,
+      }))}
       groups={keys.map((key) => ({
         key,
         label: isDays ? formatShortDay(key) : sayKey(grouping, key),

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useSyncStatus } from '~/data/device';
 import { useOlder } from '~/data/older';
 import { useLocal } from '~/data/queries';
-import { sayProblem, t } from '~/i18n/t';
+import { sayProblemWithField, t } from '~/i18n/t';
 import { Screen } from './screen';
 import { Empty, Loading } from './states';
 
@@ -45,7 +45,7 @@ function Missing({ subject, id, back }: Omit<Props<never>, 'record' | 'children'
         <Empty
           icon={CircleAlert}
           title={t('The server did not accept this')}
-          text={sayProblem({ code: unaccepted.code, details: unaccepted.details ?? {} })}
+          text={sayProblemWithField({ code: unaccepted.code, details: unaccepted.details ?? {} })}
           action={{ label: t('Put it right'), href: '/sync' }}
         />
       </Screen>

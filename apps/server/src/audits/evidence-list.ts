@@ -8,7 +8,7 @@ import { evidenceColumns } from '@trace/domain/engine/clearance';
 import { input } from '@trace/domain/engine/input';
 import { present } from '@trace/domain/engine/present';
 import type { AnyRow, RecordType } from '@trace/domain/engine/record-type';
-import { refuse } from '@trace/domain/engine/refusals';
+import { refuseValue } from '@trace/domain/engine/refusals';
 import { idOfSubject, subjectColumns, type Subject } from '@trace/domain/inspections/subjects';
 import { recordNamed } from '@trace/domain/modules';
 import { sql, type RawBuilder } from 'kysely';
@@ -122,10 +122,10 @@ export async function listEvidence(
     ownRows(orgId, name),
   ];
   const hasProducer = 'producer_id' in record.columns;
-  if (producer_id && !hasProducer) refuse('field_invalid', { field: 'producer_id' });
+  if (producer_id && !hasProducer) refuseValue('producer_id', 'absent');
   const hasSite = record.columns.facility_id === subjectColumns.facility_id;
-  if (facility_id && !hasSite) refuse('field_invalid', { field: 'facility_id' });
-  const keys = `${layout.keys[sort.replace('-', '')] ?? refuse('field_invalid', { field: 'sort' })}, id`;
+  if (facility_id && !hasSite) refuseValue('facility_id', 'absent');
+  const keys = `${layout.keys[sort.replace('-', '')] ?? refuseValue('sort', 'choice', Object.keys(layout.keys))}, id`;
   const isDownwards = sort.startsWith('-');
 
   const conditions = [sql`deleted_at is null`];

@@ -81,7 +81,7 @@ export async function writeAnnualReport(
         kg(sum(some, (each) => each.facts.kg)),
       ],
     ),
-    [t('Commodity'), t('HS code'), t('Mass')],
+    [t('Commodity'), t('HS code'), t('Weight')],
   );
 
   heading(t('Countries of production'));
@@ -98,7 +98,7 @@ export async function writeAnnualReport(
         kg(sum(some, (origin) => origin.kg)),
       ],
     ),
-    [t('Country'), t('Rating'), t('Mass')],
+    [t('Country'), t('Rating'), t('Weight')],
   );
 
   heading(t('Evidence of legality'));

@@ -48,7 +48,7 @@ export function writeDossier(
   heading(t('Product'));
   facts([
     [t('Commodity'), lot.commodity],
-    [t('Mass of the lot'), kg(lot.kg)],
+    [t('Weight of the lot'), kg(lot.kg)],
     [t('HS code'), lot.hs_code],
     [
       t('Relevant ingredient'),
@@ -84,7 +84,7 @@ export function writeDossier(
     origins
       .sort((a, b) => b.share - a.share)
       .map(({ name, share }) => [name, percent(share), kg(share * readiness.ingredient_kg)]),
-    [t('Region'), t('Share of the lot'), t('Mass')],
+    [t('Region'), t('Share of the lot'), t('Weight')],
   );
 
   if (plots.length > 0) {
@@ -154,7 +154,7 @@ export function writeDossier(
       }) + (held.supplier_declared ? ` (${t('supplier-declared')})` : ''),
     ]),
   );
-  if (papers.claims.length === 0) say(t('The lot carries no claim under a standard.'));
+  if (papers.claims.length === 0) say(t('The lot is not certified under any standard.'));
 
   if (papers.statements.length > 0) {
     heading(t('Statements filed'));

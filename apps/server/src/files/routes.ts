@@ -1,6 +1,6 @@
 import { finished, Readable } from 'node:stream';
 import { input } from '@trace/domain/engine/input';
-import { refuse } from '@trace/domain/engine/refusals';
+import { refuse, refuseValue } from '@trace/domain/engine/refusals';
 import { FIELD_ROLES } from '@trace/domain/engine/roles';
 import { IMPORT_KINDS } from '@trace/domain/imports/kinds';
 import { differenceSchema } from '@trace/domain/imports/records';
@@ -81,7 +81,7 @@ function objectIn<Value>(field: string, value: z.ZodType<Value>, json = '{}'): R
   try {
     return z.record(z.string(), value).parse(JSON.parse(json));
   } catch {
-    return refuse('field_invalid', { field });
+    return refuseValue(field, 'object');
   }
 }
 

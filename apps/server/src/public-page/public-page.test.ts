@@ -40,7 +40,7 @@ test('the page makes one claim and names its model, and explains any other figur
     expect.stringMatching(/100% of its cocoa is certified under EU Organic and Fairtrade.*Kept apart/),
     expect.stringContaining('Fair Canopy'),
   ]);
-  expect(claimOf(0.9996)[0]).toMatch(/99\.9% of its cocoa.*No standard’s claim/);
+  expect(claimOf(0.9996)[0]).toMatch(/99\.9% of its cocoa.*not certified under any standard/);
 });
 
 test('a blend from all over the world, with the longest names, stays under 30 KB', () => {

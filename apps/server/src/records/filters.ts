@@ -1,7 +1,7 @@
 import { formatMark, parseMark, type Mark } from '@trace/domain/engine/cursor';
 import { input } from '@trace/domain/engine/input';
 import type { AnyRow, RecordType } from '@trace/domain/engine/record-type';
-import { refuse } from '@trace/domain/engine/refusals';
+import { refuseValue } from '@trace/domain/engine/refusals';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { OrgTransaction } from '../database/database.ts';
@@ -57,7 +57,7 @@ export async function afterCursor(
   if (cursor === '') return sql`true`;
   const [head = '', ...place] = cursor.split('~');
   const [mark, [step, id] = []] = [parseMark(head), placeSchema.safeParse(place).data];
-  if (!mark || !step) return refuse('field_invalid', { field: 'changed_since' });
+  if (!mark || !step) return refuseValue('changed_since', 'cursor');
   // A restored server has another history, so the caller is given everything again.
   return (await isInHistory(tx, orgId, mark)) ? sql`(step, id) > (${step}::bigint, ${id}::uuid)` : sql`true`;
 }

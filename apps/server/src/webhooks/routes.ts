@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { webhookInput, type Webhook } from '@trace/domain/base/webhooks';
 import { readableColumns } from '@trace/domain/engine/clearance';
 import { input } from '@trace/domain/engine/input';
-import { refuse } from '@trace/domain/engine/refusals';
+import { refuse, refuseValue } from '@trace/domain/engine/refusals';
 import { recordNamed } from '@trace/domain/modules';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -42,7 +42,7 @@ export const webhookRoutes: Routes<WebhookNeeds> = (app, services) => {
     async ({ caller: { orgId: org_id, actor }, body: { url, records } }) => {
       for (const record of records.map(recordNamed))
         if (!record || record.isSealed || readableColumns(record, actor.roles).length === 0)
-          refuse('field_invalid', { field: 'records' });
+          refuseValue('records', 'other_record');
       if (!mayBeAllowed(new URL(url), services.config.WEBHOOK_PRIVATE_RANGES))
         refuse('webhook_address_private', { field: 'url' });
       const [id, secret] = [randomUUID(), `whsec_${randomBytes(32).toString('base64')}`];

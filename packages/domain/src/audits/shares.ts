@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCommand, type Books, type Context } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { organizations } from '../engine/organization.ts';
-import { refuse } from '../engine/refusals.ts';
+import { refuse, refuseValue } from '../engine/refusals.ts';
 import { dayIn } from '../values/calendar.ts';
 import { msg } from '../values/text.ts';
 import { SHARE_SCOPES, shares, type Share, type ShareScope } from './records.ts';
@@ -24,7 +24,7 @@ export const auditedBooks = (context: Context, orgId?: string | null): Books[] =
 
 export const grantShare = defineCommand({
   type: 'share.grant',
-  label: msg('Share granted'),
+  label: msg('Access given'),
   summary: 'Lets another organization read evidence, compliance figures or totals, through a last day.',
   schema: z.strictObject({
     id: input.id,
@@ -39,8 +39,10 @@ export const grantShare = defineCommand({
   reads: ({ id }, view) => void view.get(shares, id),
   decide(data, context) {
     if (data.to_org_id === context.orgId) refuse('share_with_self', { field: 'to_org_id' });
-    if ((data.scope === 'project') !== Boolean(data.project_id))
-      refuse(data.project_id ? 'field_invalid' : 'field_required', { field: 'project_id' });
+    if ((data.scope === 'project') !== Boolean(data.project_id)) {
+      if (data.project_id) refuseValue('project_id', 'absent');
+      refuse('field_required', { field: 'project_id' });
+    }
     const reader = context.abroad(data.to_org_id);
     const { id: from_org_id, name: from_name, time_zone } = context.org;
     const to_name = reader?.need(organizations, data.to_org_id, 'to_org_id').name;
@@ -51,7 +53,7 @@ export const grantShare = defineCommand({
 
 export const revokeShare = defineCommand({
   type: 'share.revoke',
-  label: msg('Share revoked'),
+  label: msg('Access revoked'),
   summary: 'Ends a Share at once.',
   schema: z.strictObject({ id: input.id }),
   roles: ['admin'],

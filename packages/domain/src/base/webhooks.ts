@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { coded } from '../engine/input.ts';
+import { coded, expecting } from '../engine/input.ts';
 
 function isPlainAddress(text: string): boolean {
   const url = z.url({ protocol: /^https?$/ }).safeParse(text).success && new URL(text);
@@ -11,7 +11,7 @@ export const webhookInput = z.strictObject({
     .string()
     .trim()
     .max(2000)
-    .regex(/^[!-~]*$/)
+    .regex(/^[!-~]*$/, expecting('web_address'))
     .refine(isPlainAddress, coded('webhook_address_invalid')),
   records: z
     .array(z.string().regex(/^\w{1,60}$/))

@@ -4,7 +4,7 @@ import { assessHarvest, assessPurchase, type ClaimFacts } from '../claims/assess
 import { claimFactsOf, readHarvests } from '../claims/settle-purchases.ts';
 import { defineCommand, type Context } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
-import { refuse } from '../engine/refusals.ts';
+import { refuse, refuseValue } from '../engine/refusals.ts';
 import { producers } from '../farms/producers/records.ts';
 import { claimKey } from '../ledger/claimed.ts';
 import { purchases, type Purchase } from '../ledger/records.ts';
@@ -42,7 +42,7 @@ function rule(context: Context, was: Purchase, ruling: z.output<typeof rulingInp
 
 export const ruleOnClaim = defineCommand({
   type: 'purchase.rule',
-  label: msg('Ruling on a claim'),
+  label: msg('Decision on certification'),
   summary:
     "Withdraws a purchase's claim, or restores it by vouching for when it was made. Either undoes the other.",
   schema: z.strictObject({ purchase_id: input.id, claim: rulingInput, reason: input.note }),
@@ -74,12 +74,7 @@ export const resolveException = defineCommand({
       details: claim ? { ...details, remedy: claim } : details,
     });
     if (claim)
-      rule(
-        context,
-        context.get(purchases, purchase_id) ?? refuse('field_invalid', { field: 'claim' }),
-        claim,
-        resolution,
-      );
+      rule(context, context.get(purchases, purchase_id) ?? refuseValue('claim', 'absent'), claim, resolution);
   },
 });
 

@@ -3,7 +3,7 @@ import type { Context } from '../engine/command.ts';
 import { storeVerdict, type Follower } from '../engine/follower.ts';
 import { plainCommands } from '../engine/plain.ts';
 import { inputsOf, type RecordType } from '../engine/record-type.ts';
-import { refuse } from '../engine/refusals.ts';
+import { refuse, refuseValue } from '../engine/refusals.ts';
 import { FIELD_ROLES, hasAnyRole, LOT_ROLES, MANAGER_ROLES, type Role } from '../engine/roles.ts';
 import { plots } from '../farms/plots/records.ts';
 import { producers } from '../farms/producers/records.ts';
@@ -64,8 +64,7 @@ export const documentCommands = plainCommands({
     checkRights(context, { about, travels: fields.travels ?? false });
     const producer_id = context.get(plots, fields.plot_id)?.producer_id ?? fields.producer_id;
     if (context.get(producers, producer_id)?.consent === false) refuse('consent_withdrawn');
-    if (fields.file_key && orgOfPhoto(fields.file_key) !== context.orgId)
-      refuse('field_invalid', { field: 'file_key' });
+    if (fields.file_key && orgOfPhoto(fields.file_key) !== context.orgId) refuseValue('file_key', 'own_file');
     if (fields.valid_from && fields.valid_until && fields.valid_until < fields.valid_from)
       refuse('ends_before_start', { field: 'valid_until' });
     return { ...fields, about, producer_id, extension: extensionOf(fields.file_key ?? '') };

@@ -1,6 +1,7 @@
 import { countries } from 'countries-list';
 import { currencies } from 'countries-list/currencies';
 import { z } from 'zod';
+import { isExpected, type Expected } from './expected.ts';
 import { refuse, type Problem, type RefusalCode } from './refusals.ts';
 import { ROLES } from './roles.ts';
 
@@ -9,6 +10,9 @@ const MAX_KG = 1_000_000_000;
 
 /** Makes a zod check report one of the catalogue's codes. */
 export const coded = (code: RefusalCode): { params: { code: RefusalCode } } => ({ params: { code } });
+
+/** Makes a zod check report `field_invalid`, with how to write the value. */
+export const expecting = (expected: Expected): { error: Expected } => ({ error: expected });
 
 // Postgres stores neither NUL nor half a surrogate pair.
 // oxlint-disable-next-line no-control-regex
@@ -19,7 +23,7 @@ const verbatim = (maxLength: number): z.ZodString =>
   z
     .string()
     .max(maxLength)
-    .refine((value) => !UNSTORABLE.test(value), coded('field_invalid'));
+    .refine((value) => !UNSTORABLE.test(value), expecting('plain_text'));
 
 const text = (maxLength: number): z.ZodString =>
   z
@@ -27,7 +31,7 @@ const text = (maxLength: number): z.ZodString =>
     .trim()
     .min(1)
     .max(maxLength)
-    .refine((value) => !UNSTORABLE.test(value), coded('field_invalid'));
+    .refine((value) => !UNSTORABLE.test(value), expecting('plain_text'));
 
 const kg = z
   .number()
@@ -37,7 +41,7 @@ const kg = z
     coded('field_too_precise'),
   );
 
-const decimal = z.string().regex(/^-?\d{1,15}(\.\d{1,6})?$/);
+const decimal = z.string().regex(/^-?\d{1,15}(\.\d{1,6})?$/, expecting('amount'));
 
 /** The building blocks of command schemas, with the product's limits. */
 export const input = {
@@ -55,14 +59,14 @@ export const input = {
   currency: z
     .string()
     .toUpperCase()
-    .regex(/^[A-Z]{3}$/)
+    .regex(/^[A-Z]{3}$/, expecting('currency'))
     .refine((code) => Object.hasOwn(currencies, code), coded('currency_unknown')),
   country: z
     .string()
     .toUpperCase()
-    .refine((code) => Object.hasOwn(countries, code), coded('field_invalid')),
+    .refine((code) => Object.hasOwn(countries, code), expecting('country')),
   email: z.string().trim().toLowerCase().max(254).pipe(z.email()),
-  day: z.iso.date().refine((day) => day >= '1900', coded('field_invalid')),
+  day: z.iso.date().refine((day) => day >= '1900', expecting('day')),
   year: z.int().min(1900).max(2200),
   latitude: z.number().min(-90).max(90),
   longitude: z.number().min(-180).max(180),
@@ -76,9 +80,33 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-export const timeZoneInput = z.string().max(60).refine(isTimeZone, coded('field_invalid'));
+export const timeZoneInput = z.string().max(60).refine(isTimeZone, expecting('time_zone'));
 export const rolesInput = z.array(z.enum(ROLES)).min(1).max(ROLES.length);
 export const photoKeysInput = z.array(input.name).max(20);
+
+/** By zod's names for types and formats. */
+const EXPECTED_BY_NAME: Record<string, Expected> = {
+  string: 'text',
+  boolean: 'yes_no',
+  array: 'list',
+  tuple: 'list',
+  object: 'object',
+  record: 'object',
+  guid: 'id',
+  date: 'day',
+  datetime: 'instant',
+  email: 'email',
+  url: 'web_address',
+};
+
+function howToWrite(issue: z.core.$ZodIssue): { expected: Expected; choices?: string } {
+  if (isExpected(issue.message)) return { expected: issue.message };
+  if (issue.code === 'invalid_value')
+    return { expected: 'choice', choices: issue.values.map(String).join(', ') };
+  const name =
+    issue.code === 'invalid_type' ? issue.expected : issue.code === 'invalid_format' ? issue.format : '';
+  return { expected: EXPECTED_BY_NAME[name] ?? 'documented' };
+}
 
 function problemOf(issue: z.core.$ZodIssue): Problem {
   const field = issue.path.join('.');
@@ -87,12 +115,16 @@ function problemOf(issue: z.core.$ZodIssue): Problem {
     return blame('field_required');
   switch (issue.code) {
     case 'custom':
-      return blame((issue.params?.code as RefusalCode | undefined) ?? 'field_invalid');
+      return issue.params?.code
+        ? blame(issue.params.code as RefusalCode)
+        : blame('field_invalid', howToWrite(issue));
     case 'unrecognized_keys':
       return blame('field_unknown', { field: [...issue.path, issue.keys[0]?.slice(0, 60)].join('.') });
     case 'invalid_type':
       if (issue.expected === 'int') return blame('field_not_whole');
-      return blame(issue.expected === 'number' ? 'field_not_a_number' : 'field_invalid');
+      return issue.expected === 'number'
+        ? blame('field_not_a_number')
+        : blame('field_invalid', howToWrite(issue));
     case 'too_small':
       if (issue.origin !== 'number') return blame('field_required');
       return issue.inclusive
@@ -104,7 +136,7 @@ function problemOf(issue: z.core.$ZodIssue): Problem {
       return blame(issue.origin === 'array' ? 'field_too_many' : 'field_too_large', details);
     }
     default:
-      return blame('field_invalid');
+      return blame('field_invalid', howToWrite(issue));
   }
 }
 

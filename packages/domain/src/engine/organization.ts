@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { msg } from '../values/text.ts';
 import { column, open, optional, withDefault } from './column.ts';
-import { input, timeZoneInput } from './input.ts';
+import { expecting, input, timeZoneInput } from './input.ts';
 import { defineRecord, type Row } from './record-type.ts';
 import { regulationListsSchema } from './regulation.ts';
 import { ROLES } from './roles.ts';
@@ -26,7 +26,7 @@ export type EudrRole = (typeof EUDR_ROLES)[number];
 export const eoriInput = z
   .string()
   .overwrite((typed) => typed.replace(/\s/g, '').toUpperCase())
-  .regex(/^[A-Z]{2}[A-Z0-9]{1,15}$/);
+  .regex(/^[A-Z]{2}[A-Z0-9]{1,15}$/, expecting('eori'));
 
 /** An organization's own row. Its `id` is its `org_id`. */
 export const organizations = defineRecord({

@@ -278,7 +278,8 @@ export const CATALOGUE = {
 
   // Fields
   field_required: rule(msg('Fill this in.')),
-  field_invalid: rule(msg('This is not a valid value.')),
+  // A refusal that says what was `expected` takes its sentence from `HOW_TO_WRITE` instead.
+  field_invalid: rule(msg('This value cannot be used here. Change it, or leave it empty.')),
   field_unknown: rule(msg('There is no such field.')),
   field_not_a_number: rule(msg('Enter a number, without thousands separators.')),
   field_not_whole: rule(msg('Enter a whole number.')),
@@ -374,10 +375,10 @@ export const CATALOGUE = {
   ),
 
   claims_in_rework: waits(
-    msg('Claims are being worked out again after a change. This goes ahead as soon as that is done.'),
+    msg('Certification is being worked out again after a change. This goes ahead as soon as that is done.'),
   ),
   claims_unsettled: answer(409)(
-    msg('Claims are being worked out again after a change. Try again in a minute.'),
+    msg('Certification is being worked out again after a change. Try again in a minute.'),
   ),
   lot_not_on_hold: rule(msg('Lot {{code}} is not on hold.')),
   lot_not_sent: rule(
@@ -394,7 +395,7 @@ export const CATALOGUE = {
   lot_not_received: rule(msg('Lot {{code}} has not been received, so there is no receipt to correct.')),
   lot_sent_on: rule(msg('Lot {{code}} has been sent on. Take it back into stock first.')),
   not_a_write_off: rule(msg('Only a write-off can be undone. For a loss on arrival, correct the receipt.')),
-  not_a_transform: rule(msg('Lot {{code}} was not made by a transform.')),
+  not_a_transform: rule(msg('Lot {{code}} was not made by blending or processing.')),
   load_of_mixed_goods: rule(msg('A load holds one commodity. Put lot {{code}} into another load.')),
   shipment_closed: rule(msg('The shipment of lot {{code}} was already refused or cancelled.')),
   container_invalid: rule(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { coded, input } from '../engine/input.ts';
+import { coded, expecting, input } from '../engine/input.ts';
 import { eoriInput } from '../engine/organization.ts';
 import { geometrySchema } from '../farms/plots/geometry.ts';
 import { INGREDIENTS } from '../ledger/ingredient.ts';
@@ -124,7 +124,7 @@ export const statementFieldsSchema = z
     hs_heading: z
       .string()
       .overwrite((typed) => typed.replace(/[\s.]/g, ''))
-      .regex(/^\d{2,6}$/),
+      .regex(/^\d{2,6}$/, expecting('hs_heading')),
     description: input.text(150),
     net_mass_kg: input.kg,
     eori: eoriInput.nullish(),

@@ -2,7 +2,7 @@ import { commodities } from '../base/organizations/records.ts';
 import { needLive } from '../base/references.ts';
 import { plainCommands } from '../engine/plain.ts';
 import { inputsOf } from '../engine/record-type.ts';
-import { refuse } from '../engine/refusals.ts';
+import { refuse, refuseValue } from '../engine/refusals.ts';
 import { orgOfPhoto } from '../values/photo-key.ts';
 import { msg } from '../values/text.ts';
 import { products } from './records.ts';
@@ -28,7 +28,7 @@ export const productCommands = plainCommands({
       refuse('product_exists', { field: 'commodity_id' });
     // The public page shows it to anyone.
     if (fields.photo_key && orgOfPhoto(fields.photo_key) !== context.orgId)
-      refuse('field_invalid', { field: 'photo_key' });
+      refuseValue('photo_key', 'own_file');
     return fields;
   },
 });

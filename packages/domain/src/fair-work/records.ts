@@ -147,7 +147,7 @@ export const cases = defineRecord({
       msg('Severity'),
       z.enum(CASE_SEVERITIES).optional(),
     ),
-    owner_id: open(optional(column.id), msg('Owner'), input.id.nullish()),
+    owner_id: open(optional(column.id), msg('Case worker'), input.id.nullish()),
     opened_on: open(column.day, msg('Identified on'), input.day.optional()),
     /** The owner's own deadline, beside those of the country's rules. */
     due: open(optional(column.day), msg('Own deadline'), input.day.nullish()),

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { coded } from '../engine/input.ts';
+import { coded, expecting } from '../engine/input.ts';
 import type { Form, Slot } from './compile.ts';
 import { holdsValue, MAX_REPEATS, type Answers } from './definition.ts';
 import { textOf } from './xpath/values.ts';
@@ -12,7 +12,7 @@ export const storable = <Schema extends z.ZodType>(schema: Schema, maxLength: nu
     .refine((value) => JSON.stringify(value).length <= maxLength, { ...coded('form_too_large'), abort: true })
     .refine(
       (value) => !UNSTORABLE.test(JSON.stringify(value).replaceAll('\\\\', '')),
-      coded('field_invalid'),
+      expecting('plain_text'),
     );
 
 /** The repeat that a slot's answers lie in, if any. */

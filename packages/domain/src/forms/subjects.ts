@@ -3,7 +3,7 @@ import { facilities, partners } from '../base/organizations/records.ts';
 import { needLive } from '../base/references.ts';
 import type { Context, View } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
-import { refuse } from '../engine/refusals.ts';
+import { refuse, refuseValue } from '../engine/refusals.ts';
 import { plots } from '../farms/plots/records.ts';
 import { producers } from '../farms/producers/records.ts';
 import type { SubjectKind, Submission } from './records.ts';
@@ -49,7 +49,7 @@ const SUBJECTS: Record<
     const [partner] = context.where(partners, 'partner_org_id', partner_org_id);
     return partner || context.side === 'device'
       ? { partner_org_id, supplier_name: partner?.name ?? supplier_name }
-      : refuse('field_invalid', { field: 'partner_org_id' });
+      : refuseValue('partner_org_id', 'other_record');
   },
 };
 

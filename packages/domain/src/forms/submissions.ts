@@ -3,7 +3,7 @@ import { readableColumns } from '../engine/clearance.ts';
 import { defineCommand, isResent, type Context, type View } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { classed } from '../engine/personal-fields.ts';
-import { refuse } from '../engine/refusals.ts';
+import { refuse, refuseValue } from '../engine/refusals.ts';
 import { hasAnyRole, MANAGER_ROLES, type Role } from '../engine/roles.ts';
 import { producers } from '../farms/producers/records.ts';
 import { isSameValue } from '../values/equality.ts';
@@ -64,10 +64,9 @@ function checkAnswers(
     },
   );
   // These two stay in the log for good, so nothing personal may hide in them.
-  if (!isSameValue(open, answersClassed(form, open, ['open'])))
-    refuse('field_invalid', { field: 'answers_open' });
+  if (!isSameValue(open, answersClassed(form, open, ['open']))) refuseValue('answers_open', 'documented');
   if (!isSameValue(commercial, answersClassed(form, commercial, ['commercial'])))
-    refuse('field_invalid', { field: 'answers_commercial' });
+    refuseValue('answers_commercial', 'documented');
   // Without the answers that were erased, those that are left cannot be checked again.
   if (data.erased) return byClass(form, joinAnswers([open, commercial]));
 
@@ -121,8 +120,7 @@ export const recordSubmission = defineCommand({
     const subject = needSubject(about, data, context);
     if (subject.producer_id && !readableColumns(submissions, context.actor.roles).includes('producer_id'))
       refuse('role_not_allowed');
-    if (data.erased && !(subject.producer_id && isResent(context)))
-      refuse('field_invalid', { field: 'erased' });
+    if (data.erased && !(subject.producer_id && isResent(context))) refuseValue('erased', 'absent');
     const date = data.date ?? (context.actedOn < context.today ? context.actedOn : context.today);
     if (date > context.today) refuse('date_in_future', { field: 'date' });
     const filled_at = data.filled_at ?? wallClock(new Date(data.date ?? context.actedAt), 0);
@@ -185,8 +183,7 @@ export const correctSubmission = defineCommand({
     if (!readsAllOf(form, context.actor.roles)) refuse('role_not_allowed');
     if (stored.deleted_at) refuse('archived');
     if (stored.corrected_at && !context.knew(stored)) refuse('submission_corrected_meanwhile');
-    if (data.erased && !(stored.producer_id && isResent(context)))
-      refuse('field_invalid', { field: 'erased' });
+    if (data.erased && !(stored.producer_id && isResent(context))) refuseValue('erased', 'absent');
     needConsent(context, stored);
     const date = data.date ?? stored.date;
     if (date > context.today) refuse('date_in_future', { field: 'date' });

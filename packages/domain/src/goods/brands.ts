@@ -1,6 +1,6 @@
 import { plainCommands } from '../engine/plain.ts';
 import { inputsOf } from '../engine/record-type.ts';
-import { refuse } from '../engine/refusals.ts';
+import { refuse, refuseValue } from '../engine/refusals.ts';
 import { orgOfPhoto } from '../values/photo-key.ts';
 import { msg } from '../values/text.ts';
 import { brands } from './records.ts';
@@ -18,7 +18,7 @@ export const brandCommands = plainCommands({
       refuse('brand_exists');
     // The public page shows it to anyone.
     if (fields.photo_key && orgOfPhoto(fields.photo_key) !== context.orgId)
-      refuse('field_invalid', { field: 'photo_key' });
+      refuseValue('photo_key', 'own_file');
     return fields;
   },
 });

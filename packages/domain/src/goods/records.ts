@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { column, open, optional } from '../engine/column.ts';
-import { input } from '../engine/input.ts';
+import { expecting, input } from '../engine/input.ts';
 import { defineRecord, type Row } from '../engine/record-type.ts';
 import { LOT_ROLES } from '../engine/roles.ts';
 import { gtinInput } from '../exchange/records.ts';
@@ -54,7 +54,7 @@ export const brands = defineRecord({
         .trim()
         .toUpperCase()
         .overwrite((typed) => typed.replace(/^#?/, '#'))
-        .regex(/^#[0-9A-F]{6}$/)
+        .regex(/^#[0-9A-F]{6}$/, expecting('colour'))
         .nullish(),
     ),
     photo_key: open(optional(column.photo), msg('Logo'), photoKeySchema.nullish()),
@@ -64,7 +64,7 @@ export const brands = defineRecord({
       z
         .string()
         .trim()
-        .regex(/^\d{4,12}$/)
+        .regex(/^\d{4,12}$/, expecting('gs1_prefix'))
         .nullish(),
     ),
   },

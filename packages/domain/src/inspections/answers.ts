@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { coded, input, photoKeysInput } from '../engine/input.ts';
-import { refuse, type Problem } from '../engine/refusals.ts';
+import { expecting, input, photoKeysInput } from '../engine/input.ts';
+import { refuse, refuseValue, type Problem } from '../engine/refusals.ts';
 import { wordsIn } from '../forms/definition.ts';
 import { formOfChecklist, outcomesOf, type Outcome } from '../standards/logic.ts';
 import { MAX_QUESTIONS, type Requirement } from '../standards/records.ts';
@@ -14,7 +14,7 @@ export const answerInput = z.strictObject({
   photo_keys: photoKeysInput.nullish(),
   values: z
     .record(input.code, input.note)
-    .refine((values) => Object.keys(values).length <= MAX_QUESTIONS, coded('field_invalid'))
+    .refine((values) => Object.keys(values).length <= MAX_QUESTIONS, expecting('documented'))
     .nullish()
     .describe('The answers to its supporting questions, as text and by their names.'),
   erased: z
@@ -81,7 +81,7 @@ export function settleAnswers(
   const missed = checklist.find(({ id }) => !given.has(id));
   if (missed) refuse('answers_incomplete', { field: 'answers', code: missed.code });
   if (answers.length !== checklist.length) refuse('answer_misplaced', { field: 'answers' });
-  if (!mayBeErased && answers.some(({ erased }) => erased)) refuse('field_invalid', { field: 'answers' });
+  if (!mayBeErased && answers.some(({ erased }) => erased)) refuseValue('answers', 'documented');
   if (answers.every(({ erased }) => erased))
     return answers.map(({ requirement_id, value }) => ({ requirement_id, value, erased: true }));
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineCommand, isResent, type Context } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
-import { refuse } from '../engine/refusals.ts';
+import { refuse, refuseValue } from '../engine/refusals.ts';
 import { FIELD_ROLES } from '../engine/roles.ts';
 import { standards, type Standard } from '../standards/records.ts';
 import { MAX_REQUIREMENTS } from '../standards/requirements.ts';
@@ -84,7 +84,7 @@ export const submitInspection = defineCommand({
       checkStandardIsInUse(context, standard, visit);
     }
     if (new Set(served.map(({ standard }) => standard.family_id)).size < served.length)
-      refuse('field_invalid', { field: 'also' });
+      refuseValue('also', 'distinct');
     if (visit.date > context.today) refuse('date_in_future', { field: 'date' });
 
     let placed = 0;

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { z } from 'zod';
 import { defineCommand, type Context, type View } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
-import { refuse } from '../engine/refusals.ts';
+import { refuse, refuseValue } from '../engine/refusals.ts';
 import { FIELD_ROLES } from '../engine/roles.ts';
 import { producers } from '../farms/producers/records.ts';
 import { purchases } from '../ledger/records.ts';
@@ -69,7 +69,7 @@ export const recordPayment = defineCommand({
   makes: ({ id }) => [id],
   reads: ({ id, producer_id }, view) => [view.get(payments, id), readAccount(view, producer_id)],
   decide(entry, context) {
-    if (entry.repays_loan && entry.kind !== 'deduction') refuse('field_invalid', { field: 'repays_loan' });
+    if (entry.repays_loan && entry.kind !== 'deduction') refuseValue('repays_loan', 'absent');
     enterPayment(context, entry);
   },
 });

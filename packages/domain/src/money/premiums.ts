@@ -5,7 +5,7 @@ import { needSeason, seasonInput } from '../base/seasons/commands.ts';
 import { seasons } from '../base/seasons/records.ts';
 import { defineCommand, isSectioned, type View } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
-import { refuse } from '../engine/refusals.ts';
+import { refuse, refuseValue } from '../engine/refusals.ts';
 import { purchases } from '../ledger/records.ts';
 import { awaitSettledClaims } from '../ledger/reworks.ts';
 import { standards } from '../standards/records.ts';
@@ -88,11 +88,11 @@ export const distributePremium = defineCommand({
       project_percent: given.project_percent ?? null,
     };
     if (Boolean(given.amount) === isByRate(terms)) refuse('amount_or_rate', { field: 'amount' });
-    if (terms.all_deliveries && terms.standard_id) refuse('field_invalid', { field: 'standard_id' });
+    if (terms.all_deliveries && terms.standard_id) refuseValue('standard_id', 'absent');
     if (Boolean(terms.project_id) !== Boolean(terms.project_percent))
       refuse('field_required', { field: terms.project_id ? 'project_percent' : 'project_id' });
     if (new Set(terms.grade_rates.map(({ grade }) => fold(grade))).size < terms.grade_rates.length)
-      refuse('field_invalid', { field: 'grade_rates' });
+      refuseValue('grade_rates', 'distinct');
 
     const offer = { ...terms, amount: given.amount && needPayable(given.amount, currency) };
 

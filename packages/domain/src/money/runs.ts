@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineCommand, type Context, type View } from '../engine/command.ts';
 import { storeVerdict, type Follower } from '../engine/follower.ts';
 import { input } from '../engine/input.ts';
-import { refuse } from '../engine/refusals.ts';
+import { refuse, refuseValue } from '../engine/refusals.ts';
 import type { Role } from '../engine/roles.ts';
 import { producers } from '../farms/producers/records.ts';
 import { msg } from '../values/text.ts';
@@ -117,7 +117,7 @@ export const releaseRun = defineCommand({
   decide({ run_id, line_ids }, context) {
     context.need(paymentRuns, run_id, 'run_id');
     const named = line_ids?.map((id) => context.need(runLines, id, 'line_ids'));
-    if (named?.some((line) => line.run_id !== run_id)) refuse('field_invalid', { field: 'line_ids' });
+    if (named?.some((line) => line.run_id !== run_id)) refuseValue('line_ids', 'other_record');
     for (const line of named ?? context.where(runLines, 'run_id', run_id)) giveUp(context, line);
   },
 });

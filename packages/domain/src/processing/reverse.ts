@@ -37,7 +37,7 @@ function unmake(context: Context, lotId: string, note: string): void {
 
 export const reverseTransform = defineCommand({
   type: 'lot.reverse',
-  label: msg('Lot reversed'),
+  label: msg('Lot undone'),
   summary: 'Undoes the transform or the intake that made a lot, while all that it made is untouched.',
   schema: withReason,
   roles: LOT_ROLES,

@@ -192,7 +192,7 @@ function cutToFit(context: Context, draws: readonly Draw[], outputs: Outputs): O
 export const transformLots = defineCommand({
   type: 'lot.transform',
   writes: [lots],
-  label: msg('Transform'),
+  label: msg('Blend or process'),
   summary: 'Makes new lots from quantities of lots in stock: drying, processing or blending.',
   schema: z.strictObject({
     facility_id: input.id,

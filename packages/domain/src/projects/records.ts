@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { column, commercial, open, optional, personal, withDefault } from '../engine/column.ts';
-import { input } from '../engine/input.ts';
+import { expecting, input } from '../engine/input.ts';
 import { defineRecord, type Row } from '../engine/record-type.ts';
 import { FIELD_ROLES, type Role } from '../engine/roles.ts';
 import { msg } from '../values/text.ts';
@@ -108,7 +108,7 @@ export const attendances = defineRecord({
 });
 export type Attendance = Row<typeof attendances>;
 
-const monthInput = z.string().regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/);
+const monthInput = z.string().regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/, expecting('month'));
 
 /** One month of one line of a plan. Rows of the same kind, name and unit make the line. */
 export const resources = defineRecord({

@@ -8,7 +8,7 @@ import { storeVerdict } from '../engine/follower.ts';
 import { input } from '../engine/input.ts';
 import { plainCommands } from '../engine/plain.ts';
 import { inputsOf } from '../engine/record-type.ts';
-import { refuse } from '../engine/refusals.ts';
+import { refuse, refuseValue } from '../engine/refusals.ts';
 import { decimalsOf } from '../values/money.ts';
 import { fold, msg } from '../values/text.ts';
 import { SOURCES_BY_KIND } from './actuals.ts';
@@ -25,9 +25,7 @@ type Cell = { month: string } & Partial<Record<Side, number>>;
 function unitOf({ kind, unit }: LineInput, context: Context): string {
   if (kind === 'labor') return 'days';
   if (kind === 'input') return unit ?? '';
-  return (
-    input.currency.safeParse(unit ?? context.org.currency).data ?? refuse('field_invalid', { field: 'unit' })
-  );
+  return input.currency.safeParse(unit ?? context.org.currency).data ?? refuseValue('unit', 'currency');
 }
 
 function rowsOf(line: LineInput, context: Context): Resource[] {
@@ -109,7 +107,7 @@ function settleLink(
     given.activity_id &&
     context.need(activities, given.activity_id, 'activity_id').project_id !== line.project_id
   )
-    refuse('field_invalid', { field: 'activity_id' });
+    refuseValue('activity_id', 'other_record');
   if (given.user_id) context.need(users, given.user_id, 'user_id');
   return { source, activity_id, user_id: line.kind === 'labor' ? user_id : null };
 }

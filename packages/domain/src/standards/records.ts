@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { column, open, optional, withDefault } from '../engine/column.ts';
-import { input } from '../engine/input.ts';
+import { expecting, input } from '../engine/input.ts';
 import { defineRecord, type Row } from '../engine/record-type.ts';
 import { FIELD_ROLES, ROLES } from '../engine/roles.ts';
 import { msg } from '../values/text.ts';
@@ -60,7 +60,7 @@ const expression = input.text(2000);
 
 /** What an inspector finds out on the way to a requirement's answer. Expressions name it as `${name}`. */
 const supportingQuestion = z.strictObject({
-  name: input.code.regex(/^[A-Za-z]\w*$/),
+  name: input.code.regex(/^[A-Za-z]\w*$/, expecting('identifier')),
   type: z.enum(SUPPORTING_TYPES),
   label: input.text(500),
   choices: z

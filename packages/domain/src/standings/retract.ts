@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCommand } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { classed } from '../engine/personal-fields.ts';
-import { refuse } from '../engine/refusals.ts';
+import { refuse, refuseValue } from '../engine/refusals.ts';
 import { inspections } from '../inspections/records.ts';
 import { checkManagesSite } from '../inspections/subjects.ts';
 import { msg } from '../values/text.ts';
@@ -25,7 +25,7 @@ export const retractStanding = defineCommand({
     );
     checkManagesSite(context, subject);
     // Only its auditor closes a finding.
-    if (kind === 'finding') refuse('field_invalid', { field: 'standing_id' });
+    if (kind === 'finding') refuseValue('standing_id', 'other_record');
     if (set_aside === 'retracted') refuse('already_reversed');
     context.update(standings, standing_id, { set_aside: 'retracted', retraction: reason });
     // A visit on paper has no answers to review.

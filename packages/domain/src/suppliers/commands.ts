@@ -3,7 +3,7 @@ import { defineCommand } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { plainCommands } from '../engine/plain.ts';
 import { inputsOf } from '../engine/record-type.ts';
-import { refuse } from '../engine/refusals.ts';
+import { refuse, refuseValue } from '../engine/refusals.ts';
 import { LOT_ROLES, MANAGER_ROLES, type Role } from '../engine/roles.ts';
 import { lots } from '../ledger/records.ts';
 import { compareKeys } from '../values/order.ts';
@@ -60,7 +60,7 @@ export const mergeSuppliers = defineCommand({
   module: 'traceability',
   reads: (_, view) => view.all(suppliers),
   decide({ from_id, into_id }, context) {
-    if (from_id === into_id) refuse('field_invalid', { field: 'into_id' });
+    if (from_id === into_id) refuseValue('into_id', 'other_record');
     const from = needSupplier(context, from_id, 'from_id');
     const into = needSupplier(context, into_id, 'into_id');
     if (from.id === into.id) return;

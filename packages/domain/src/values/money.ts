@@ -22,3 +22,9 @@ export const decimalsOf = (currency: string): number => DECIMALS.get(currency) ?
 /** What a weight costs, exactly, with half a minor unit rounded up. */
 export const amountFor = (net_g: number, price_per_kg: string, currency: string): string =>
   new Big(price_per_kg).times(net_g).div(1000).toFixed(decimalsOf(currency), Big.roundHalfUp);
+
+export const CFA_FRANCS: readonly string[] = ['XOF', 'XAF'];
+
+/** What people call a currency. Nobody in West or Central Africa says XOF or XAF. Files and the API keep the code. */
+export const currencySign = <Code extends string | null | undefined>(currency: Code): Code | string =>
+  CFA_FRANCS.includes(currency ?? '') ? 'FCFA' : currency;

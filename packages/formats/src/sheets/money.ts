@@ -1,9 +1,8 @@
-import { decimalsOf } from '@trace/domain/values/money';
+import { CFA_FRANCS, decimalsOf } from '@trace/domain/values/money';
 import type { RowReader } from './row-reader.ts';
 
 const CODE = /^[A-Z]{3}$/;
 const CFA = /^(F|F?CFA|FRS?|FRANCS?(CFA)?)$/;
-const CFA_FRANCS = ['XOF', 'XAF'];
 const IN_HEADER = /\(([A-Z]{3}|F ?CFA|[A-Z]{0,2}\p{Sc})(\/[^)]+)?\)/u;
 const PER_KG = /(\/|\b(per|par|por) )\s*(kg|kilo)$/i;
 

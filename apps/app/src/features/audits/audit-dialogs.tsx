@@ -51,9 +51,9 @@ export function SampleDialog({ orgId, season, onClose }: Props & { season: strin
       <TextField
         form={form}
         name="seed"
-        label={t('Seed')}
+        label={t('Draw code')}
         autoCapitalize="none"
-        hint={t('The same seed draws the same producers again.')}
+        hint={t('The same code draws the same producers again.')}
       />
     </FormDialog>
   );
@@ -82,7 +82,7 @@ export function FindingDialog({
         hint={
           subject.facility_id
             ? t('While a major finding is open, traces do not show the site as verified.')
-            : t("While a major finding is open, the producer's harvests earn no claim.")
+            : t("While a major finding is open, the producer's harvests are not certified.")
         }
       />
       <TextField form={form} name="text" label={t('What you found')} multiline />

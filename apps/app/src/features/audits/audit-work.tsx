@@ -27,7 +27,7 @@ export function AuditWork(): ReactNode {
       <Empty
         icon={FileSearch}
         title={t('No evidence is shared with you yet')}
-        text={t("Ask the organization's admin to grant your body a Share.")}
+        text={t("Ask the organization's admin to give your body access.")}
       />
     );
   const findings = (open ?? []).map((finding): ListedFinding => {

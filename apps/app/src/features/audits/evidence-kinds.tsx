@@ -97,7 +97,7 @@ export const EVIDENCE_KINDS: Record<EvidenceName, EvidenceKind<never>> = {
     search: msg('Producer’s name or code'),
     item: (row) => ({
       title: formatDay(row.decided_on),
-      detail: dotted(row.reason, row.withheld && t('A major finding withholds the claim')),
+      detail: dotted(row.reason, row.withheld && t('A major finding blocks certification')),
       trailing: <Badge {...STATUS_LOOKS[row.status]} />,
     }),
     cells: standingCells,

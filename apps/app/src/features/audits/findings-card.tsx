@@ -40,7 +40,7 @@ function FindingEntry({ finding }: { finding: ListedFinding }): ReactNode {
   async function close(): Promise<void> {
     const question = {
       title: t('Close this finding?'),
-      text: t('It cannot be opened again. If it withheld a claim, the producer earns that again.'),
+      text: t('It cannot be opened again. If it blocked the producer’s certification, they get that back.'),
       yes: t('Close finding'),
     };
     if (await confirm(question))

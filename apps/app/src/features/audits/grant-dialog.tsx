@@ -65,12 +65,12 @@ export function GrantDialog({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   return (
-    <FormDialog form={form} title={t('Grant a Share')} save={t('Grant')} onClose={onClose}>
+    <FormDialog form={form} title={t('Give access')} save={t('Let them read')} onClose={onClose}>
       <Choice
         {...field}
         // Each scope goes to its own kind of organization.
         onChange={(chosen) => (field.onChange(chosen), form.state.setValue('to_org_id', null))}
-        label={t('What to share')}
+        label={t('Access to')}
         options={optionsOf(SCOPE_LABELS)}
         hint={t(SCOPE_HINTS[scope])}
       />

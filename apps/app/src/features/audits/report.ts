@@ -56,7 +56,7 @@ const sampleOf = ({ sample, sampled, findings }: AuditDashboard): Html =>
 const volumesOf = (volumes: (Reconciliation & { claim: string })[]): Html =>
   html`<h2>${t('Certified volume, in all regions')}</h2>
     ${table(
-      [t('Claim'), ...LINES.map(({ sign, label }) => sign + t(label))],
+      [t('Certification'), ...LINES.map(({ sign, label }) => sign + t(label))],
       volumes.map((volume) => [
         volume.claim,
         ...LINES.map(({ name }) => formatQuantity(toGrams(volume[name]))),
@@ -72,7 +72,7 @@ function creditsOf(statement: CreditStatement | undefined): Html | false {
   );
   return html`<h2>${t('Credits')}</h2>
     ${table(
-      [t('Claim'), ...figures.map((figure) => t(CREDIT_FIGURE_WORDS[figure].label))],
+      [t('Certification'), ...figures.map((figure) => t(CREDIT_FIGURE_WORDS[figure].label))],
       statement.lines.map((line) => [
         dotted(line.standard, line.site, sayCreditForm(line)),
         ...figures.map((figure) => sayFigure(line, figure)),

@@ -11,13 +11,13 @@ import type { StatusLook } from '~/ui/status';
 export function shareLook(share: Share, now: string): StatusLook {
   if (share.revoked_at) return { label: msg('Revoked'), tone: 'neutral', icon: Ban };
   return isLive(share, now)
-    ? { label: msg('Live'), tone: 'good', icon: Eye }
+    ? { label: msg('Active'), tone: 'good', icon: Eye }
     : { label: msg('Expired'), tone: 'neutral', icon: Clock };
 }
 
 export const shareCells = (share: Share, organization: string | null, now: string): Cells => ({
   [t('Organization')]: organization,
-  [t('What to share')]: t(SCOPE_LABELS[share.scope]),
+  [t('Access to')]: t(SCOPE_LABELS[share.scope]),
   [t('Last day')]: dateCell(share.expires),
   [t('State')]: t(shareLook(share, now).label),
 });

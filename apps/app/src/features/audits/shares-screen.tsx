@@ -63,9 +63,9 @@ export function SharesScreen(): ReactNode {
       (share) => share.id !== id && share.to_org_id === to_org_id && isLive(share, now),
     );
     const question = {
-      title: t('Revoke this Share?'),
+      title: t('Revoke this access?'),
       text: hasAnother
-        ? t('{{name}} has another Share, and can go on reading until you revoke that one too.', {
+        ? t('{{name}} was given access twice, and can go on reading until you revoke the other too.', {
             name: to_name,
           })
         : t('{{name}} can read nothing more once this device has synced.', { name: to_name }),
@@ -78,14 +78,14 @@ export function SharesScreen(): ReactNode {
     <Screen
       title={t('Auditors')}
       subtitle={t('Who may read your evidence, and what they found')}
-      primary={can(grantShare) && { label: t('Grant a Share'), icon: Plus, onPress: () => setGranting(true) }}
+      primary={can(grantShare) && { label: t('Give access'), icon: Plus, onPress: () => setGranting(true) }}
     >
       <RowsCard
-        title={t('Shares')}
+        title={t('Who has access')}
         listing={granted}
         exported={(share) => shareCells(share, share.to_name, now)}
         item={(share) => ({
-          title: share.to_name ?? t('New Share'),
+          title: share.to_name ?? t('New access'),
           detail: dotted(
             t(SCOPE_LABELS[share.scope]),
             share.project_name,
@@ -103,11 +103,11 @@ export function SharesScreen(): ReactNode {
           ),
         })}
         empty={t(
-          'Nothing is shared. A Share lets an auditing body read your evidence, or a standard setter your compliance figures, until a day that an admin chooses.',
+          'Nobody outside has access. You can let an auditing body read your evidence, or a standard setter your compliance figures, until a day that an admin chooses.',
         )}
       />
       {!can(grantShare) && Boolean(granted.total) && (
-        <Text variant="small">{t('Only an admin grants or revokes a Share.')}</Text>
+        <Text variant="small">{t('Only an admin gives or revokes access.')}</Text>
       )}
       <TwoColumns>
         <OurFindings />

@@ -39,7 +39,7 @@ export function sayDraw({
   percent,
   minimum,
 }: NonNullable<AuditDashboard['sample']>): string {
-  const drawn = t('Drawn on {{day}} from {{population}} producers, with the seed {{seed}}.', {
+  const drawn = t('Drawn on {{day}} from {{population}} producers, with the draw code {{seed}}.', {
     day: formatDay(date),
     population,
     seed,

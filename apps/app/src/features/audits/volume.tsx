@@ -25,7 +25,7 @@ export function Volume({ orgId, season }: { orgId: string; season?: string }): R
   return (
     <>
       <Choice
-        label={t('Claim')}
+        label={t('Certification')}
         options={[{ value: '', label: t('Any standard') }, ...families]}
         value={standard_id ?? ''}
         onChange={setStandard}

@@ -2,6 +2,7 @@ import type { FacilityKind } from '@trace/domain/base/organizations/records';
 import type { Module, OrgType } from '@trace/domain/engine/organization';
 import type { Role } from '@trace/domain/engine/roles';
 import type { Language } from '@trace/domain/locales/languages';
+import { currencySign } from '@trace/domain/values/money';
 import { compareNames } from '@trace/domain/values/order';
 import type { Unit } from '@trace/domain/values/quantity';
 import { fold } from '@trace/domain/values/text';
@@ -75,7 +76,10 @@ export function countryOptions(): Option[] {
 export const currencyOptions = (): Option[] =>
   [...new Set(Object.values(countries).flatMap(({ currency }) => currency))]
     .sort()
-    .map((code) => ({ value: code, label: code }));
+    .map((code) => ({
+      value: code,
+      label: currencySign(code) === code ? code : `${currencySign(code)} (${code})`,
+    }));
 
 export const sayRoles = (roles: readonly Role[]): string =>
   roles.map((role) => t(ROLE_LABELS[role])).join(', ');
@@ -87,7 +91,7 @@ export const MODULE_WORDS: Record<Module, [label: string, detail: string]> = {
   planning: [msg('Resource planning'), msg('Budgets, inputs and staff days of projects')],
   payments: [
     msg('Payments'),
-    msg('What producers are owed and paid, and the harvest estimates that limit their claims'),
+    msg('What producers are owed and paid, and the harvest estimates that limit their certified sales'),
   ],
   eudr: [msg('EUDR'), msg('Deforestation screening and geolocation files')],
 };

@@ -13,7 +13,7 @@ export const ENTRY_LOOKS = {
   queued: unsent,
   resend: unsent,
   waiting: { label: msg('Waiting'), tone: 'info', icon: Hourglass },
-  held: { label: msg('Held'), tone: 'info', icon: Hourglass },
+  held: { label: msg('Waiting'), tone: 'info', icon: Hourglass },
   refused: { label: msg('Refused'), tone: 'bad', icon: CircleX },
   conflict,
 } satisfies Partial<Record<EntryState, StatusLook>>;

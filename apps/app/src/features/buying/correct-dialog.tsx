@@ -74,7 +74,7 @@ export function CorrectDialog({ purchase, onClose }: { purchase: Purchase; onClo
   return (
     <FormDialog form={form} title={t('Correct the purchase')} save={t('Save correction')} onClose={onClose}>
       <Text color="muted">
-        {t('Accounts, origins and claims follow, also in later lots. Buyers are told.')}
+        {t('Accounts, origins and certification follow, also in later lots. Buyers are told.')}
       </Text>
       <ProducerField form={form} name="producer_id" label={t('Producer')} onPick={forgetPlot} />
       {plots.length > 0 && (

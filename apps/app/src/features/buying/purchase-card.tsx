@@ -114,7 +114,7 @@ export function PurchaseCard({ lotId }: { lotId: string }): ReactNode {
         <ReasonDialog
           label={t('Accept the excess')}
           text={t(
-            'These {{over}} get their claim, also in later lots. More than that needs your word again.',
+            'These {{over}} become certified, also in later lots. More than that needs your word again.',
             { over: formatQuantity(purchase.over_g, unit) },
           )}
           command={acceptExcess}

@@ -52,7 +52,9 @@ function PurchaseSaved({ lot, purchase, onNext }: Saved & { onNext: () => void }
       {purchase && !purchase.seller_name && <PayBalance {...purchase} />}
       {purchase?.seller_name && lot.sync_state !== 'synced' && (
         <Notice>
-          {t('The server decides their claim when this syncs. Keep these goods apart until then.')}
+          {t(
+            'The server decides whether they are certified when this syncs. Keep these goods apart until then.',
+          )}
         </Notice>
       )}
       <ClaimBadges goods={lot} />

@@ -34,7 +34,7 @@ test('a purchase is recorded offline, and ends on its label and a receipt to sha
   ]);
 
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  const french = expect.stringMatching(/Reçu.*12,5\skg.*1\s800\sXOF/s);
+  const french = expect.stringMatching(/Reçu.*12,5\skg.*1\s800\sFCFA/s);
   await fireEvent.press(screen.getByText('Receipt'));
   await fireEvent.press(await screen.findByText('Share'));
   expect(share).toHaveBeenCalledWith({ title: 'Reçu', message: french });
@@ -77,7 +77,7 @@ test('an amount that is being typed into a plan is saved when the month is turne
   await fireEvent.changeText(screen.getByLabelText('Fuel, Actual'), '500');
   await fireEvent.press(screen.getByLabelText('Later'));
   const plan = phone.device.db.selectFrom('resources').select(['month', 'actual']);
-  await screen.findByText(/^500\sXOF$/);
+  await screen.findByText(/^500\sFCFA$/);
   expect(await plan.execute()).toEqual([{ month: '2020-01', actual: 500 }]);
 });
 

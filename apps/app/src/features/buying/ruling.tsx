@@ -17,14 +17,14 @@ export function Ruling({ purchase }: { purchase: Purchase }): ReactNode {
   if (!facts || !can(ruleOnClaim)) return null;
   const words = {
     restore: {
-      label: t('Restore the claim'),
+      label: t('Restore certification'),
       text: t(
         'You vouch for when it was bought, so later news does not count against it. Every lot made from it follows.',
       ),
     },
     withdraw: {
-      label: t('Withdraw the claim'),
-      text: t('It loses its claim, and every lot made from it follows. You can restore it later.'),
+      label: t('Withdraw certification'),
+      text: t('It is no longer certified, and every lot made from it follows. You can restore that later.'),
     },
   };
   return (

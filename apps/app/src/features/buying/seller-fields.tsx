@@ -40,7 +40,9 @@ export function SellerFields({ form, error, onPick }: Props): ReactNode {
           title={t('A member of another section')}
           action={{ label: t('Choose one of yours'), onPress: () => choose(null) }}
         >
-          {t('The server decides their claim when this syncs. Keep these goods apart until then.')}
+          {t(
+            'The server decides whether they are certified when this syncs. Keep these goods apart until then.',
+          )}
         </Notice>
         {id === BY_CODE && (
           <TextField

@@ -115,7 +115,7 @@ function UnderStandard({
   const claimable = claimableShare(heldClaimOf(lot), useStandards() ?? [], standard?.family_id);
   const isLostByMixing = claimable === 0 && parts.some(({ ground }) => ground === 'claimed');
   return (
-    <Card list title={standard?.name ?? t('Under any standing')}>
+    <Card list title={standard?.name ?? t('Under any standard')}>
       <Column gap={8} style={{ padding: 16 }}>
         <Text variant="title">
           {t('{{claimable}} of {{all}} may be sold as certified', {
@@ -127,7 +127,7 @@ function UnderStandard({
         {isLostByMixing && (
           <Text color="muted">
             {t(
-              'The standard is segregated, so goods that have the claim lose it when they are mixed with others.',
+              'The standard is segregated, so certified goods are no longer certified once they are mixed with others.',
             )}
           </Text>
         )}
@@ -167,11 +167,11 @@ export function ClaimBreakdown({ lot }: { lot: LotRow }): ReactNode {
   const [held, isSettled] = [useStandards(), useAreClaimsSettled()];
   const ingredients = useLocal(['ingredients', lot.id], (db) => readIngredients(db, lot.id));
   if (lot.state === 'reversed')
-    return <Notice tone="neutral">{t('This lot was undone, so it has no claim.')}</Notice>;
+    return <Notice tone="neutral">{t('This lot was undone, so it is not certified.')}</Notice>;
   if (!isSettled)
     return (
-      <Notice title={t('Claim being checked')}>
-        {t('Claims are being worked out again after a change. Sync again in a minute.')}
+      <Notice title={t('Certification being checked')}>
+        {t('Certification is being worked out again after a change. Sync again in a minute.')}
       </Notice>
     );
   if (!held || !ingredients) return <Loading />;
@@ -188,7 +188,7 @@ export function ClaimBreakdown({ lot }: { lot: LotRow }): ReactNode {
       {lot.held_claim && (
         <Notice>
           {t(
-            'This is the claim that the goods had in stock. They were sold with the one that their credits cover.',
+            'This is the certification that the goods had in stock. They were sold with the one that their credits cover.',
           )}
         </Notice>
       )}

@@ -58,8 +58,8 @@ export function ChangedClaims(): ReactNode {
       tone="warn"
       title={plural(
         total,
-        'The claim of {{count}} lot has changed',
-        'The claims of {{count}} lots have changed',
+        'The certification of {{count}} lot has changed',
+        'The certification of {{count}} lots has changed',
       )}
       action={{ label: t('See which'), href: '/lots/claim-changes' }}
     >
@@ -82,7 +82,10 @@ export function ClaimChangeNotice({ lot, onWhy }: { lot: LotRow; onWhy: () => vo
       : t('Print its label again, and check where it is stored.');
   return (
     <Column gap={8}>
-      <Notice tone="warn" title={t('Its claim has changed')}>{`${sayChange(changed)} ${advice}`}</Notice>
+      <Notice
+        tone="warn"
+        title={t('Its certification has changed')}
+      >{`${sayChange(changed)} ${advice}`}</Notice>
       <Row wrap>
         <Button label={t('See why')} onPress={onWhy} />
         {lot.state !== 'dispatched' && <PrintLabelButton lot={lot} />}
@@ -123,7 +126,7 @@ export function ClaimChangesScreen(): ReactNode {
   return (
     <Screen
       kind="narrow"
-      title={t('Changed claims')}
+      title={t('Certification changes')}
       back="/lots"
       primary={Boolean(due.total) && print}
       actions={[Boolean(due.total) && { label: t('I have seen to them'), icon: Check, onPress: finish }]}

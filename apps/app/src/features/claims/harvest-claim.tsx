@@ -11,15 +11,15 @@ import { Badge, Notice } from '~/ui/status';
 
 export function KeepApart(): ReactNode {
   return (
-    <Notice tone="warn" title={t('No claim, as the group has no valid certificate')}>
-      {t('Keep these bags apart. A renewal can still give them their claim.')}
+    <Notice tone="warn" title={t('Not certified, as the group has no valid certificate')}>
+      {t('Keep these bags apart. A renewal can still make them certified.')}
     </Notice>
   );
 }
 
 const WARNINGS: Partial<Record<Denial, string>> = {
-  major_finding: msg('No claim while a major finding is open'),
-  lapsed: msg('No claim, as the producer’s standing has lapsed'),
+  major_finding: msg('Not certified while a major finding is open'),
+  lapsed: msg('Not certified, as the producer’s status has expired'),
 };
 
 /** On the purchase form: what the harvest will earn, where the producer's status alone would promise more. */
@@ -36,7 +36,7 @@ export function HarvestClaim({
     <>
       <Row wrap>
         <Badge
-          {...(isDenied ? { label: msg('No claim'), tone: 'warn', icon: BadgeX } : STATUS_LOOKS[status])}
+          {...(isDenied ? { label: msg('Not certified'), tone: 'warn', icon: BadgeX } : STATUS_LOOKS[status])}
         />
         <ClaimBadges goods={verdict} />
       </Row>

@@ -50,7 +50,7 @@ function CorrectionDialog({
     <FormDialog form={form} title={t('Correct the sale')} save={t('Correct the sale')} onClose={onClose}>
       <Text color="muted">
         {t(
-          'The sale is set against today’s credits, and the buyer’s claim follows. Save it unchanged to cover it with credits bought since.',
+          'The sale is set against today’s credits, and the buyer’s certification follows. Save it unchanged to cover it with credits bought since.',
         )}
       </Text>
       <SoldAsFields form={form} facilityId={sale.facility_id} lot={lot} />
@@ -87,7 +87,7 @@ export function CreditSaleCard({ lot }: { lot: LotRow }): ReactNode {
       <Facts
         facts={[
           [t('Sold as'), asked && dotted(nameOf(asked.standard_id), sayAmount(lot, asked.qty_g))],
-          [t('Claim'), sayClaim(lot)],
+          [t('Certification'), sayClaim(lot)],
           [t('Really from certified farms'), beneath && formatShare(beneath.certified_share)],
         ]}
       />

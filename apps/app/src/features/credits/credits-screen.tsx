@@ -94,8 +94,8 @@ export function CreditsScreen(): ReactNode {
         />
       )}
       {statement && !isSettled && (
-        <Notice title={t('Claim being checked')}>
-          {t('Claims are being worked out again after a change. Sync again in a minute.')}
+        <Notice title={t('Certification being checked')}>
+          {t('Certification is being worked out again after a change. Sync again in a minute.')}
         </Notice>
       )}
       {statement && isSettled && (

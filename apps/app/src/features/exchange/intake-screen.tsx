@@ -70,7 +70,7 @@ export function IntakeScreen(): ReactNode {
     <Screen
       kind="form"
       title={t('Take in from a supplier')}
-      subtitle={t('Of unknown origin and with no claim, unless the supplier declares them')}
+      subtitle={t('Of unknown origin and not certified, unless the supplier declares otherwise')}
       back="/stock"
       primary={saveAction(form, t('Take in'))}
     >

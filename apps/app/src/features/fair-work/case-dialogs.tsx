@@ -125,7 +125,7 @@ function CaseFields({ form }: { form: Form }): ReactNode {
 function OwnerFields({ form }: { form: Form }): ReactNode {
   return (
     <>
-      <PickerField form={form} name="owner_id" label={t('Owner')} optional options={useCaseWorkers()} />
+      <PickerField form={form} name="owner_id" label={t('Case worker')} optional options={useCaseWorkers()} />
       <Grid min={160} gap={12}>
         <DayField form={form} name="opened_on" label={t('Identified on')} />
         <DayField form={form} name="due" label={t('Own deadline')} optional />

@@ -146,7 +146,7 @@ function CasePage({ row }: { row: CaseRow }): ReactNode {
         <Facts
           facts={[
             [t('Severity'), t(CASE_SEVERITY_LABELS[row.severity])],
-            [t('Owner'), row.owner ?? t('No owner yet')],
+            [t('Case worker'), row.owner ?? t('No owner yet')],
             [t('Identified on'), formatDay(row.opened_on)],
             [t('Came from'), t(CASE_SOURCE_LABELS[row.source])],
             [t('Site'), facility(row.facility_id)?.name],

@@ -43,7 +43,7 @@ export function CasesScreen(): ReactNode {
           options: optionsOf(CASE_SEVERITY_LABELS),
           isRare: true,
         }),
-        facetOf('owner', t('Owner'), 'owner', { isRare: true }),
+        facetOf('owner', t('Case worker'), 'owner', { isRare: true }),
       ],
     },
     params,
@@ -64,7 +64,7 @@ export function CasesScreen(): ReactNode {
           { title: t('State'), width: 130, cell: (row) => <Badge {...CASE_LOOKS[row.state]} /> },
           { title: t('Next deadline'), width: 180, cell: (row) => <NextDeadline row={row} /> },
           { title: t('Severity'), width: 90, cell: (row) => t(CASE_SEVERITY_LABELS[row.severity]) },
-          { title: t('Owner'), width: 150, cell: (row) => row.owner },
+          { title: t('Case worker'), width: 150, cell: (row) => row.owner },
           { title: t('Identified on'), width: 110, cell: (row) => formatDay(row.opened_on) },
         ]}
         item={caseItem}

@@ -2,6 +2,7 @@ import { periodsOffered, seasonOn } from '@trace/domain/base/seasons/periods';
 import { householdVisitCommands } from '@trace/domain/fair-work/people';
 import { householdVisits, type HouseholdVisit } from '@trace/domain/fair-work/records';
 import type { Producer } from '@trace/domain/farms/producers/records';
+import { currencySign } from '@trace/domain/values/money';
 import { useState, type ReactNode } from 'react';
 import { useCalendar } from '~/data/calendar';
 import { useListing } from '~/data/queries';
@@ -31,7 +32,7 @@ function VisitEditor({
     ),
   ];
   const amount = (form: Form, name: string, label: string, hint?: string): ReactNode => (
-    <NumberField {...{ form, name, label, hint }} suffix={currency ?? suffix} optional exact />
+    <NumberField {...{ form, name, label, hint }} suffix={currencySign(currency ?? suffix)} optional exact />
   );
   return (
     <RecordEditor

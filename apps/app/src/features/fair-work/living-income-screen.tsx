@@ -6,6 +6,7 @@ import {
 } from '@trace/domain/fair-work/living-income';
 import type { Gender } from '@trace/domain/farms/producers/records';
 import { exactly } from '@trace/domain/money/account';
+import { currencySign } from '@trace/domain/values/money';
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactNode } from 'react';
 import { withFilters } from '~/data/with-filters';
@@ -25,7 +26,7 @@ import { Item } from '~/ui/item';
 import { TwoColumns } from '~/ui/layout';
 import { useListParams } from '~/ui/list-params';
 import { Screen } from '~/ui/screen';
-import { Empty, Online, OfflineFigures } from '~/ui/states';
+import { Empty, OfflineFigures, Online } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 
@@ -180,7 +181,7 @@ export function LivingIncomeScreen(): ReactNode {
                 <Notice tone="warn">
                   {t(
                     'Households left out, since they have amounts in another currency than {{currency}}: {{count}}',
-                    { currency: data.currency, count: data.left_out },
+                    { currency: currencySign(data.currency), count: data.left_out },
                   )}
                 </Notice>
               )}

@@ -4,6 +4,7 @@ import { ADULT_AGE, ageOn, fullTimeWage, wageLevelOf, type Pay } from '@trace/do
 import type { Producer } from '@trace/domain/farms/producers/records';
 import { exactly } from '@trace/domain/money/account';
 import { erasePerson } from '@trace/domain/privacy/erasure';
+import { currencySign } from '@trace/domain/values/money';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
@@ -42,7 +43,14 @@ function WageFields({ form, rules }: { form: Form; rules: LabourRules }): ReactN
         optional
         options={optionsOf(CONTRACT_LABELS)}
       />
-      <NumberField form={form} name="wage" label={t('Wage')} suffix={rules.currency} optional exact />
+      <NumberField
+        form={form}
+        name="wage"
+        label={t('Wage')}
+        suffix={currencySign(rules.currency)}
+        optional
+        exact
+      />
       {wage && (
         <ChoiceField
           form={form}

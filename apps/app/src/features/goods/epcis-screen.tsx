@@ -63,7 +63,7 @@ export function EpcisScreen(): ReactNode {
     <Screen
       kind="form"
       title={t('Take in an EPCIS document')}
-      subtitle={t('The origin rests on the supplier’s word, and the goods have no claim')}
+      subtitle={t('The origin rests on the supplier’s word, and the goods are not certified')}
       back="/stock"
       primary={{ ...saveAction(form, t('Take in')), disabled: lines.length === 0 }}
     >

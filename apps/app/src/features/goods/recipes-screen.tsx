@@ -39,7 +39,7 @@ function RecipeFields({ form }: { form: Form }): ReactNode {
             <NumberField
               form={form}
               name={`ingredients.${index}.percent`}
-              label={t('Share')}
+              label={t('Proportion')}
               suffix="%"
               small
             />

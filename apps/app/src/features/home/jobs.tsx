@@ -56,7 +56,12 @@ const JOBS = {
     href: '/stock/intake',
   },
   process: { command: openProcess, label: msg('Start a process'), icon: Hourglass, href: '/processes/new' },
-  transform: { command: transformLots, label: msg('Transform lots'), icon: Merge, href: '/lots/transform' },
+  transform: {
+    command: transformLots,
+    label: msg('Blend or process lots'),
+    icon: Merge,
+    href: '/lots/transform',
+  },
   dispatch: {
     command: dispatchDelivery,
     label: msg('Dispatch lots'),

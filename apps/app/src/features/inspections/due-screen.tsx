@@ -28,7 +28,7 @@ export function DueScreen(): ReactNode {
     last ? formatDay(last) : since ? t('Not since {{day}}', { day: formatDay(since) }) : t('Never inspected');
   return (
     <ListScreen
-      title={only ? t('Lapsed claims') : t('Inspections due')}
+      title={only ? t('Expired statuses') : t('Inspections due')}
       back="/inspections"
       count={(total) => plural(total, '{{count}} producer', '{{count}} producers')}
       search={t('Search by name or code')}

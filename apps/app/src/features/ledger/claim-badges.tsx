@@ -16,7 +16,7 @@ function lookOf(claim: Claim, goods: Credited): StatusLook {
   const { name, share, claimable } = claim;
   const values = { name, share: formatShare(share) };
   if (claimable === 0)
-    return { label: t('No claim: only {{share}} is {{name}}', values), tone: 'warn', icon: BadgeX };
+    return { label: t('Not certified: only {{share}} is {{name}}', values), tone: 'warn', icon: BadgeX };
   return {
     label: sayStandardClaim(claim, claimModelOf(goods, claim)),
     tone: 'good',
@@ -28,7 +28,7 @@ function lookOf(claim: Claim, goods: Credited): StatusLook {
 export function ClaimBadges({ goods }: { goods: Credited }): ReactNode {
   const judged = judgeClaims(goods.claims ?? {}, useStandards() ?? []);
   if (!useAreClaimsSettled())
-    return <Badge label={msg('Claim being checked')} tone="info" icon={Hourglass} />;
+    return <Badge label={msg('Certification being checked')} tone="info" icon={Hourglass} />;
   return (
     judged.length > 0 && (
       <Row wrap>
@@ -42,9 +42,9 @@ export function ClaimBadges({ goods }: { goods: Credited }): ReactNode {
 
 export function BlendWarning({ parts }: { parts: readonly Pick<Claimed, 'claims'>[] }): ReactNode {
   return claimsLostInBlend(parts, useStandards() ?? []).map(({ family_id, name }) => (
-    <Notice key={family_id} tone="warn" title={t('This blend loses the {{name}} claim', { name })}>
+    <Notice key={family_id} tone="warn" title={t('This blend loses its {{name}} certification', { name })}>
       {t(
-        'The standard is segregated, and not every input has its claim. Blend those that do on their own to keep it.',
+        'The standard is segregated, and not all of these lots are certified. Blend the certified ones on their own to keep them so.',
       )}
     </Notice>
   ));

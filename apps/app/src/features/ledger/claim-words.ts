@@ -25,14 +25,14 @@ export function sayStandardClaim({ name, claimable }: Claim, model: ClaimModel, 
 export function useClaimWords({ namesModel = false } = {}): (goods: Credited) => string {
   const [standards = [], isSettled] = [useStandards(), useAreClaimsSettled()];
   return (goods) => {
-    if (!isSettled) return t('Claim being checked');
+    if (!isSettled) return t('Certification being checked');
     const share = claimableShare(goods, standards);
     const named = judgeClaims(goods.claims, standards).map(
       (claim) => claim.claimable > 0 && sayStandardClaim(claim, claimModelOf(goods, claim), namesModel),
     );
     return (
       dotted(...named) ||
-      (share > 0 ? t('{{share}} certified', { share: formatShare(share) }) : t('No claim'))
+      (share > 0 ? t('{{share}} certified', { share: formatShare(share) }) : t('Not certified'))
     );
   };
 }

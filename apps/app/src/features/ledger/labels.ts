@@ -17,13 +17,16 @@ import { msg } from '~/i18n/t';
 import type { Glyph } from '~/ui/icon';
 import type { StatusLook } from '~/ui/status';
 
+/** To a storekeeper it is all one whether a lot was made here or arrived. */
+export const IN_STOCK: StatusLook = { label: msg('In stock'), tone: 'good', icon: Package };
+
 export const LOT_STATE_LOOKS: Record<LotState, StatusLook> = {
-  created: { label: msg('Created'), tone: 'good', icon: Package },
+  created: IN_STOCK,
   in_transit: { label: msg('In transit'), tone: 'warn', icon: Truck },
-  received: { label: msg('Received'), tone: 'good', icon: PackageCheck },
-  consumed: { label: msg('Consumed'), tone: 'neutral', icon: Merge },
+  received: IN_STOCK,
+  consumed: { label: msg('Used up'), tone: 'neutral', icon: Merge },
   dispatched: { label: msg('Dispatched'), tone: 'info', icon: ArrowUpRight },
-  reversed: { label: msg('Reversed'), tone: 'neutral', icon: Undo2 },
+  reversed: { label: msg('Undone'), tone: 'neutral', icon: Undo2 },
 };
 
 export const ON_HOLD: StatusLook = { label: msg('On hold'), tone: 'bad', icon: OctagonAlert };
@@ -57,7 +60,7 @@ export const DISCLOSURE_HINTS: Record<Disclosure, string> = {
 export const MAKER_LABELS: Record<LotMaker, string> = {
   purchase: msg('Bought'),
   intake: msg('Taken in'),
-  transform: msg('Made'),
+  transform: msg('Blended or processed'),
   split: msg('Split off'),
   receipt: msg('Received'),
 };
@@ -65,15 +68,15 @@ export const MAKER_LABELS: Record<LotMaker, string> = {
 export const EVENT_LOOKS: Record<LotEventKind, { label: string; icon: Glyph }> = {
   transfer: { label: msg('Transferred'), icon: Truck },
   receive: { label: msg('Received'), icon: PackageCheck },
-  transform_in: { label: msg('Used in a transform'), icon: Merge },
-  transform_out: { label: msg('Made in a transform'), icon: Package },
+  transform_in: { label: msg('Blended or processed'), icon: Merge },
+  transform_out: { label: msg('Made by blending or processing'), icon: Package },
   dispatch: { label: msg('Dispatched'), icon: ArrowUpRight },
   split: { label: msg('Part split off'), icon: Split },
   correction: { label: msg('Weight corrected'), icon: PackageMinus },
   write_off: { label: msg('Written off'), icon: PackageMinus },
   process_in: { label: msg('Put into a process'), icon: Hourglass },
   cancel: { label: msg('Back in stock'), icon: Undo2 },
-  reverse: { label: msg('Reversed'), icon: Undo2 },
+  reverse: { label: msg('Undone'), icon: Undo2 },
   measure: { label: msg('Counted and measured'), icon: Droplets },
   release: { label: msg('Released from a hold'), icon: LockOpen },
 };

@@ -24,7 +24,7 @@ export function useLotCells(): (lot: LotRow) => Cells {
         [t('Started with')]: toKg(lot.qty_g),
         [t('In stock')]: toKg(lot.remaining_g),
         [inPercent(t('Certified'))]: isSettled ? percentCell(lot.certified_share) : null,
-        [t('Claim')]: sayClaim(lot),
+        [t('Certification')]: sayClaim(lot),
         [t('Date')]: dateCell(lot.made_at),
       },
       fields,

@@ -124,7 +124,7 @@ export function LotCorrections({ lot, worksHere }: { lot: LotRow; worksHere: boo
         text: t('The lot is closed for good. Take the goods in again with the right details.'),
       }
     : {
-        label: t('Reverse the transform'),
+        label: t('Undo the processing'),
         text: t('Every lot that it made is closed, and its inputs are in stock again.'),
       };
   const events =

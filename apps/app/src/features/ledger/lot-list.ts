@@ -1,7 +1,6 @@
 import { matches } from '@trace/device/search';
 import type { Claimed } from '@trace/domain/ledger/claimed';
 import { sql } from 'kysely';
-import Package from 'lucide-react-native/icons/package';
 import { useCustomFacets } from '~/features/base/custom-fields/in-lists';
 import { rare, useCommonFacets } from '~/features/base/facets';
 import { ofSectionsMembers } from '~/features/base/section-filter';
@@ -11,7 +10,7 @@ import { weighed } from '~/lists/measures';
 import { optionsOf } from '~/ui/choice';
 import { sortColumn } from '~/ui/list-params';
 import { useClaimWords } from './claim-words';
-import { LOT_STATE_LOOKS, MAKER_LABELS } from './labels';
+import { IN_STOCK, LOT_STATE_LOOKS, MAKER_LABELS } from './labels';
 import { selectLots, type LotRow } from './lot-rows';
 
 const SORTS = {
@@ -32,10 +31,13 @@ export function claimWithKey(key: string): Claimed {
   return { certified_share, claims };
 }
 
+const IS_IN_STOCK = sql<boolean>`lots.state in ('created', 'received')`;
+
 export function useLotList(): ListDefinition<LotRow> {
   const common = useCommonFacets();
   const custom = useCustomFacets('lots');
   const sayClaim = useClaimWords();
+  const { in_transit, consumed, dispatched, reversed } = LOT_STATE_LOOKS;
   const cameIn = sql`iif(made_by in ('purchase', 'intake', 'receipt') and lots.state <> 'reversed', lots.qty_g, 0)`;
   return {
     path: '/lots',
@@ -49,10 +51,13 @@ export function useLotList(): ListDefinition<LotRow> {
         .orderBy(sortColumn(SORTS, sorting), sorting.direction),
     dates: { column: 'lots.made_at', isInstant: true },
     facets: [
-      facetOf('state', t('State'), 'lots.state', {
-        options: [{ value: 'in_stock', label: t('In stock'), icon: Package }, ...optionsOf(LOT_STATE_LOOKS)],
-        special: { in_stock: sql`lots.state in ('created', 'received')` },
-      }),
+      {
+        name: 'state',
+        label: t('State'),
+        key: sql<string>`iif(${IS_IN_STOCK}, 'in_stock', lots.state)`,
+        options: optionsOf({ in_stock: IN_STOCK, in_transit, consumed, dispatched, reversed }),
+        special: { in_stock: IS_IN_STOCK },
+      },
       common.facility('lots.facility_id'),
       common.commodity('lots.commodity_id'),
       { ...rare(common.facility('lots.to_facility')), name: 'destination', label: t('Destination') },
@@ -60,7 +65,7 @@ export function useLotList(): ListDefinition<LotRow> {
       facetOf('source', t('Source'), 'lots.made_by', { options: optionsOf(MAKER_LABELS), isRare: true }),
       {
         name: 'claim',
-        label: t('Claim'),
+        label: t('Certification'),
         key: CLAIM_KEY,
         say: (key) => (key.startsWith('[') ? sayClaim(claimWithKey(key)) : key),
         isRare: true,

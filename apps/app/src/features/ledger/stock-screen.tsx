@@ -75,7 +75,7 @@ export function StockScreen(): ReactNode {
       [t('Facility')]: facilities.find(({ id }) => id === line.place)?.name,
       [t('Commodity')]: commodity(line.commodity_id)?.name,
       [t('Grade')]: line.grade,
-      [t('Claim')]: sayClaim(line),
+      [t('Certification')]: sayClaim(line),
       [t('Lots')]: line.lot_count,
       ...quantityCells(line.total_g, commodity(line.commodity_id)?.unit),
       [t('In transit')]: Boolean(line.is_coming),
@@ -84,7 +84,7 @@ export function StockScreen(): ReactNode {
   return (
     <Screen
       title={t('Stock')}
-      subtitle={t('By facility, commodity, grade and claim')}
+      subtitle={t('By facility, commodity, grade and certification')}
       primary={
         can(intakeLot) && { label: t('Take in from a supplier'), icon: PackagePlus, href: '/stock/intake' }
       }

@@ -1,6 +1,7 @@
 import { FIELD_ROLES, hasAnyRole } from '@trace/domain/engine/roles';
 import { correctCash, recordCash } from '@trace/domain/money/cash-book';
 import type { CashKind, PaymentKind } from '@trace/domain/money/records';
+import { currencySign } from '@trace/domain/values/money';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useHeldSince } from '~/data/older';
@@ -63,7 +64,7 @@ function CorrectionDialog({ line, onClose }: { line: CashLine; onClose: () => vo
         name="amount"
         label={t('The right amount')}
         hint={line.kind === 'count' ? undefined : t('If it never happened, enter 0.')}
-        suffix={line.currency}
+        suffix={currencySign(line.currency)}
         exact
       />
       <TextField form={form} name="reason" label={t('Reason')} multiline />

@@ -31,6 +31,7 @@ import { supplyCommands, supplyEntryCommands } from '@trace/domain/projects/supp
 import { certificateCommands } from '@trace/domain/standards/certificates';
 import { requirementCommands } from '@trace/domain/standards/requirements';
 import { supplierCommands } from '@trace/domain/suppliers/commands';
+import { CFA_FRANCS } from '@trace/domain/values/money';
 import { hasWords } from '@trace/domain/values/text';
 import { useLocalSearchParams } from 'expo-router';
 import { sql } from 'kysely';
@@ -68,6 +69,8 @@ interface Shelf {
   /** Rows that are alike in this were archived as one, and come back as one. */
   together?: string;
 }
+
+const CURRENCY_SIGN = `iif(currency in (${CFA_FRANCS.map((code) => `'${code}'`).join()}), 'FCFA', currency)`;
 
 const nameOf = (table: string, column: string): string =>
   `(select name from ${table} where id = shelved.${column})`;
@@ -128,7 +131,7 @@ const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
     back: '/payments/prices',
     restore: priceCommands.restore,
     name: nameOf('commodities', 'commodity_id'),
-    detail: "price_per_kg || ' ' || currency || coalesce(' · ' || grade, '')",
+    detail: `price_per_kg || ' ' || ${CURRENCY_SIGN} || coalesce(' · ' || grade, '')`,
   },
   rounds: { title: msg('Rounds'), back: '/rounds', restore: roundCommands.restore, name: 'name' },
   certificates: {
@@ -228,7 +231,7 @@ const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
     restore: expenseCommands.restore,
     name: 'title',
     day: 'date',
-    detail: "amount || ' ' || currency",
+    detail: `amount || ' ' || ${CURRENCY_SIGN}`,
     parent: 'project_id',
   },
   supply_entries: {

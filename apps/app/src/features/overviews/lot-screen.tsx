@@ -134,7 +134,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
         isMovable ? { label: t('Transfer'), icon: Truck, onPress: () => setSending('transfer') } : receive
       }
       actions={[
-        isMovable && { label: t('Transform'), icon: Merge, href: `/lots/transform?lot=${lot.id}` },
+        isMovable && { label: t('Blend or process'), icon: Merge, href: `/lots/transform?lot=${lot.id}` },
         isMovable && { label: t('Dispatch'), icon: ArrowUpRight, onPress: () => setSending('dispatch') },
       ]}
     >
@@ -155,7 +155,7 @@ function LotPage({ lot }: { lot: LotRow }): ReactNode {
         options={[
           { value: 'upstream', label: t('Upstream') },
           { value: 'downstream', label: t('Downstream') },
-          { value: 'claim', label: t('Claim') },
+          { value: 'claim', label: t('Certification') },
           { value: 'history', label: t('History') },
           ...eudr,
           { value: 'documents', label: t('Documents') },

@@ -40,7 +40,9 @@ export function LotsScreen(): ReactNode {
       title={t('Lots')}
       count={sayLots}
       primary={can(receiveLot) && { label: t('Receive a lot'), icon: ScanLine, href: '/lots/receive' }}
-      actions={[can(transformLots) && { label: t('Transform lots'), icon: Merge, href: '/lots/transform' }]}
+      actions={[
+        can(transformLots) && { label: t('Blend or process lots'), icon: Merge, href: '/lots/transform' },
+      ]}
       search={t('Search by code or producer')}
       ages
       list={list}

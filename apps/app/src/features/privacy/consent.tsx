@@ -64,7 +64,7 @@ export function Consent({
     const question = {
       title: t('Erase {{name}} for good?', { name }),
       text: t(
-        'Their name, details, plot boundaries, inspection notes and photos leave the server and every device. Weights, amounts and their region stay, so that ledgers balance. This cannot be undone.',
+        'Their name, details, plot boundaries, inspection notes and photos leave the server and every device. Weights, amounts and their region stay, so that stock and accounts still add up. This cannot be undone.',
       ),
       yes: t('Erase for good'),
       destructive: true,

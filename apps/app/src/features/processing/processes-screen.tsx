@@ -27,7 +27,9 @@ export function ProcessesScreen(): ReactNode {
       back={useBackToStock('/processes')}
       count={(total) => plural(total, '{{count}} process', '{{count}} processes')}
       primary={can(openProcess) && { label: t('Start a process'), icon: Plus, href: '/processes/new' }}
-      actions={[can(openProcess) && { label: t('Transform lots'), icon: Merge, href: '/lots/transform' }]}
+      actions={[
+        can(openProcess) && { label: t('Blend or process lots'), icon: Merge, href: '/lots/transform' },
+      ]}
       ages
       list={list}
 

@@ -35,7 +35,7 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
     shouldSave: (): Promise<boolean> => confirmYield(input_g, output_g),
     remembers: ({ facility_id }) => ({ transforming_at: facility_id }),
     onSaved({ data }) {
-      toast(t('Transformed, with a yield of {{yield}}.', { yield: sayYield }));
+      toast(t('Processed, with a yield of {{yield}}.', { yield: sayYield }));
       router.replace(data.outputs.length === 1 ? `/lots/${data.outputs[0]?.lot_id}` : '/lots');
     },
   });
@@ -70,10 +70,10 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
   return (
     <Screen
       kind="form"
-      title={t('Transform lots')}
+      title={t('Blend or process lots')}
       subtitle={t('Dry, process or blend')}
       back="/lots"
-      primary={saveAction(form, t('Save transform'))}
+      primary={saveAction(form, t('Save the result'))}
     >
       <DraftNotice form={form} />
       <Card>

@@ -12,6 +12,7 @@ import type {
   SupplyEntry,
   Tally,
 } from '@trace/domain/projects/records';
+import { currencySign } from '@trace/domain/values/money';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
@@ -62,10 +63,10 @@ export const progressOf = ({ actual, target, state }: Progress): number =>
 type Measured = Pick<Resource, 'kind' | 'unit'>;
 
 export const sayAmount = (amount: number, { kind, unit }: Measured): string =>
-  `${formatNumber(amount)}\u00a0${kind === 'labor' ? t('days') : unit}`.trim();
+  `${formatNumber(amount)}\u00a0${kind === 'labor' ? t('days') : currencySign(unit)}`.trim();
 
 export const sayMeasure = ({ kind, unit }: Measured): string =>
-  kind === 'labor' || !unit ? t(KIND_LABELS[kind]) : `${t(KIND_LABELS[kind])}, ${unit}`;
+  kind === 'labor' || !unit ? t(KIND_LABELS[kind]) : `${t(KIND_LABELS[kind])}, ${currencySign(unit)}`;
 
 export const sayVariance = (variance: number): string => (variance > 0 ? '+' : '') + formatNumber(variance);
 

@@ -1,5 +1,6 @@
 import { sumsBy } from '@trace/domain/projects/plan';
 import { resources } from '@trace/domain/projects/records';
+import { currencySign } from '@trace/domain/values/money';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -58,7 +59,7 @@ export function ProjectFigures(): ReactNode {
         <Card>
           <Columns
             series={[
-              { label: `${t('Planned')} (${budget.unit})`, color: 'border' },
+              { label: `${t('Planned')} (${currencySign(budget.unit)})`, color: 'border' },
               { label: t('Actual'), color: 'primary' },
             ]}
             groups={months.map(({ month, planned, actual }) => ({

@@ -17,6 +17,7 @@ import {
   type Outlook,
   type PlannedMonth,
 } from '@trace/domain/projects/season-plan';
+import { currencySign } from '@trace/domain/values/money';
 import { sum } from '@trace/domain/values/quantity';
 import { sql, type RawBuilder } from 'kysely';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
@@ -94,7 +95,7 @@ async function readOutlook(
 
 function PlanCards({ plan, currency }: { plan: PlannedMonth[]; currency: string }): ReactNode {
   const [{ sections }, [measure, setMeasure]] = [useWorkplace(), useState<keyof Needs>('kg')];
-  const unit = { kg: 'kg', cash: currency, bags: '', storage_kg: 'kg' }[measure];
+  const unit = { kg: 'kg', cash: currencySign(currency), bags: '', storage_kg: 'kg' }[measure];
   const say = (amount: number): string => `${formatNumber(amount, 0)}\u00a0${unit}`.trim();
   const nameOf = (id: string | null): string =>
     sections.find((section) => section.id === id)?.name ?? t('No section');

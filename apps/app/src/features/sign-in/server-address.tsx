@@ -1,7 +1,7 @@
 import { ServerApi } from '@trace/device/link/server-api';
 import type { SignInOptions } from '@trace/domain/base/organizations/session';
 import { input } from '@trace/domain/engine/input';
-import { refuse } from '@trace/domain/engine/refusals';
+import { refuse, refuseValue } from '@trace/domain/engine/refusals';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -73,7 +73,7 @@ export function PasteLink(): ReactNode {
     defaults: {},
     save: async ({ link }) =>
       router.replace(
-        `/sign-in?${/\?(\S*\btoken=\S+)/.exec(link)?.[1] ?? refuse('field_invalid', { field: 'link' })}`,
+        `/sign-in?${/\?(\S*\btoken=\S+)/.exec(link)?.[1] ?? refuseValue('link', 'sign_in_link')}`,
       ),
   });
   return (

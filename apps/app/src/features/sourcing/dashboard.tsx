@@ -217,7 +217,7 @@ function ChainMap({ dashboard: { places } }: Pick<Props, 'dashboard'>): ReactNod
       <Card title={t('The whole chain')}>
         <MapView height={320} markers={markers} margin={1} />
         <Text variant="small">
-          {t('Regions of origin by mass, suppliers in the middle of their country, and your own sites.')}
+          {t('Regions of origin by weight, suppliers in the middle of their country, and your own sites.')}
         </Text>
       </Card>
     )

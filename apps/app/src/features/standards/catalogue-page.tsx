@@ -47,7 +47,7 @@ export function CataloguePage({ id, held }: { id: string; held: readonly Standar
             {replaced && (
               <Notice>
                 {t(
-                  'You apply version {{version}}. After the move, new inspections use this one, and producers keep their standings and claims.',
+                  'You apply version {{version}}. After the move, new inspections use this one, and producers keep their statuses and certification.',
                   { version: replaced.edition },
                 )}
               </Notice>

@@ -59,7 +59,7 @@ export function CertificateDialog({
   async function disown({ id, number }: Certificate): Promise<void> {
     const question = {
       title: t('Did the group never hold {{number}}?', { number }),
-      text: t('Claims are then worked out as if it had not been recorded. You can restore it.'),
+      text: t('Certification is then worked out as if it had not been recorded. You can restore it.'),
       yes: t('It was a mistake'),
       destructive: true,
     };

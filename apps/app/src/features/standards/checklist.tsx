@@ -30,7 +30,7 @@ export function StandardFacts({
           first,
           [t('Written for'), t(INSPECTED_LABELS[inspects])],
           [t('Well-known scheme'), scheme && SCHEME_NAMES[scheme]],
-          [t('Custody'), inspects === 'producers' && t(CUSTODY_LABELS[custody])],
+          [t('Chain of custody'), inspects === 'producers' && t(CUSTODY_LABELS[custody])],
           [t('A suspension'), inspects === 'producers' && t(SUSPENSION_LABELS[suspension])],
           [t('Compliant status lasts'), t('{{count}} months', { count: compliant_months })],
           [t('Requirements'), checklist.length],

@@ -41,7 +41,7 @@ export function EndedCertificates({ linked }: { linked?: boolean }): ReactNode {
                 site: site.name,
               })
             : t(
-                'Purchases after that day earn no claim under it. Record the next certificate, and those that it covers get theirs.',
+                'Purchases after that day are not certified under it. Record the next certificate, and those that it covers become certified.',
               )}
         </Notice>
       );

@@ -49,7 +49,7 @@ export function HeldStandards(): ReactNode {
             [t('Name')]: name,
             [t('Version')]: edition,
             [t('State')]: t(STANDARD_LOOKS[state].label),
-            [t('Custody')]: t(CUSTODY_LABELS[custody]),
+            [t('Chain of custody')]: t(CUSTODY_LABELS[custody]),
           })}
           item={(standard) => ({
             icon: BookCheck,

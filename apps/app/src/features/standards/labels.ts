@@ -18,7 +18,7 @@ import type { StatusLook } from '~/ui/status';
 
 const OPEN: StatusLook = { label: msg('Open'), tone: 'warn', icon: CircleDot };
 export const CRITICAL: StatusLook = { label: msg('Critical'), tone: 'bad', icon: TriangleAlert };
-export const LAPSED: StatusLook = { label: msg('Lapsed'), tone: 'warn', icon: Clock };
+export const LAPSED: StatusLook = { label: msg('Expired'), tone: 'warn', icon: Clock };
 
 export const STANDARD_LOOKS: Record<Standard['state'], StatusLook> = {
   draft: { label: msg('Draft'), tone: 'warn', icon: Pencil },
@@ -122,7 +122,7 @@ export const INSPECTED_LABELS: Record<Standard['inspects'], string> = {
 
 export const SUSPENSION_LABELS: Record<Standard['suspension'], string> = {
   blocks_purchases: msg('Blocks all purchases'),
-  ends_claim: msg('Ends only this claim'),
+  ends_claim: msg('Ends only this certification'),
 };
 
 export const EVIDENCE_LABELS: Record<NonNullable<Requirement['evidence']>, string> = {
@@ -143,7 +143,7 @@ export const RISK_LABELS: Record<Risk, string> = {
   critical_failure: msg('Critical failure'),
   overdue_action: msg('Overdue corrective action'),
   over_estimate: msg('Over the harvest estimate'),
-  lapsed: msg('Lapsed'),
+  lapsed: msg('Expired'),
   low_score: msg('Low score'),
   never_inspected: msg('Never inspected'),
 };

@@ -79,7 +79,7 @@ export const standardName = (
   family ? standards?.find(({ family_id }) => family_id === family)?.name : t('Own rules');
 
 export const titleOf = ({ name, edition }: Pick<Standard, 'name' | 'edition'>): string =>
-  `${name} ${edition}`;
+  t('{{name}}, version {{version}}', { name, version: edition });
 
 /** With the archived ones, which still say that their standard needs a certificate. */
 export const useEveryCertificate = (): Certificate[] | undefined =>

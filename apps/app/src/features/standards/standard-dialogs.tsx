@@ -36,7 +36,9 @@ function StandardFields({ form, previous }: { form: Form; previous?: Standard })
           name="suspension"
           label={t('A suspension')}
           options={optionsOf(SUSPENSION_LABELS)}
-          hint={t('If it ends only this claim, the producer can still sell, also under other standards.')}
+          hint={t(
+            'If it ends only this certification, the producer can still sell, also under other standards.',
+          )}
         />
       )}
       {!previous?.scheme && (
@@ -47,14 +49,14 @@ function StandardFields({ form, previous }: { form: Form; previous?: Standard })
           optional
           options={SCHEMES.map((value) => ({ value, label: SCHEME_NAMES[value] }))}
           hint={t(
-            'If this is your checklist for such a scheme, name it. Your goods then blend into one claim with those of others who hold it.',
+            'If this is your checklist for such a scheme, name it. Your goods then stay certified when they are blended with those of others who hold it.',
           )}
         />
       )}
       {previous && !previous.scheme && Boolean(form.state.watch('scheme')) && (
         <Notice tone="warn">
           {t(
-            'This version starts a new claim. After publishing it, set the members’ statuses in bulk and record the certificate under it. Goods bought so far keep their present claim.',
+            'This version starts a new certification. After publishing it, set the members’ statuses in bulk and record the certificate under it. Goods bought so far keep their present certification.',
           )}
         </Notice>
       )}
@@ -122,10 +124,10 @@ export function NewStandardDialog({
           <ChoiceField
             form={form}
             name="custody"
-            label={t('Custody')}
+            label={t('Chain of custody')}
             options={optionsOf(CUSTODY_LABELS)}
             hint={t(
-              'A segregated lot loses its claim when mixed. Under mass balance, its certified share keeps it.',
+              'A segregated lot is no longer certified once it is mixed. Under mass balance, its certified share stays certified.',
             )}
           />
           <ChoiceField

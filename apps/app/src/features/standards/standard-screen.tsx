@@ -57,7 +57,9 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
       await tryAction(() => device.run(publishStandard, named), t('The standard is published.'));
   }
   async function retire(): Promise<void> {
-    const text = t('No new inspection can use this version. Standings earned under it run their course.');
+    const text = t(
+      'No new inspection can use this version. Statuses earned under it last until they expire.',
+    );
     if (
       await confirm({
         title: t('Retire {{name}}?', { name: title }),

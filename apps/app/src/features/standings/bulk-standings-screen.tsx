@@ -47,7 +47,7 @@ function BulkForm({ families }: { families: Option[] }): ReactNode {
       <DraftNotice form={form} />
       <Notice>
         {t(
-          'For members who were inspected before you used the platform. Each status counts from its inspection, also for purchases that are already recorded, and lapses a year after it. A later decision stands.',
+          'For members who were inspected before you used the platform. Each status counts from its inspection, also for purchases that are already recorded, and expires a year after it. A later decision stands.',
         )}
       </Notice>
       <FormFailure form={form} />

@@ -16,19 +16,19 @@ import { Badge } from '~/ui/status';
 
 function claimOf(standing: Standing, held: readonly Certificate[], today: string): string | undefined {
   if (standing.own_claim_only && standing.producer_id)
-    return t('No claim under this standard. Purchases go on.');
+    return t('Not certified under this standard. Purchases go on.');
   if (!isGood(standing.status)) return undefined;
   if (standing.facility_id)
     return standing.withheld
       ? t('A major finding is open')
       : t('Until {{day}}', { day: formatDay(standing.valid_until) });
   if (missedCertificate(held, standing.standard_id, today))
-    return t('No claim, as the group has no valid certificate');
-  if (standing.withheld) return t('No claim while a major finding is open');
+    return t('Not certified, as the group has no valid certificate');
+  if (standing.withheld) return t('Not certified while a major finding is open');
   const day = formatDay(standing.valid_until);
   return hasLapsed(standing, today)
-    ? t('No claim since {{day}}', { day })
-    : t('Earns its claim until {{day}}', { day });
+    ? t('Not certified since {{day}}', { day })
+    : t('Sells as certified until {{day}}', { day });
 }
 
 /** Where a producer stands today under each standard. */
@@ -45,7 +45,7 @@ export function CurrentStandings({
   const current = currentStandings(history);
   if (current.length === 0) return null;
   return (
-    <Card list title={t('Standing')}>
+    <Card list title={t('Status by standard')}>
       {current.map((standing) => (
         <Item
           key={standing.id}

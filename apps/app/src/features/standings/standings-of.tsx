@@ -130,7 +130,7 @@ export function StandingsOf({
           detail: dotted(
             standard_id && standardName(standards, standard_id),
             reason,
-            withheld && t('A major finding withholds the claim'),
+            withheld && t('A major finding blocks certification'),
             kind === 'finding' && !withheld && t('The major finding was closed'),
             kind === 'visit' &&
               counts_from !== decided_on &&
@@ -149,7 +149,9 @@ export function StandingsOf({
       {retracted && (
         <ReasonDialog
           label={t('Take this decision back')}
-          text={t('It then counts for no day, and claims follow. A visit goes back to the review queue.')}
+          text={t(
+            'It then counts for no day, and certification follows. A visit goes back to the review queue.',
+          )}
           command={retractStanding}
           data={{ standing_id: retracted }}
           onClose={() => retract(undefined)}

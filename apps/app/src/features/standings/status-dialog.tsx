@@ -23,7 +23,7 @@ export function StatusFields({ form }: { form: Form }): ReactNode {
           optional
           options={families}
           hint={t(
-            'With none chosen, this applies to the standards that they have a standing under, or to your only one.',
+            'With none chosen, this applies to the standards that they have a status under, or to your only one.',
           )}
         />
       )}
@@ -33,7 +33,7 @@ export function StatusFields({ form }: { form: Form }): ReactNode {
         label={t('Status')}
         options={optionsOf(STATUS_LOOKS)}
         hint={t(
-          'Compliant and certified harvests count as certified input. A suspension blocks purchases, unless you choose a standard that ends only its own claim.',
+          'The harvests of compliant and certified producers count as certified. A suspension blocks purchases, unless you choose a standard under which it ends only that certification.',
         )}
       />
       <TextField form={form} name="reason" label={t('Reason')} multiline />

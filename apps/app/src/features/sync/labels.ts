@@ -1,7 +1,8 @@
 import type { SyncFailure } from '@trace/device/sync/status';
 import { columnOfField } from '@trace/domain/engine/record-type';
+import type { Details, RefusalCode } from '@trace/domain/engine/refusals';
 import { commandOfType, RECORDS } from '@trace/domain/modules';
-import { msg, t } from '~/i18n/t';
+import { msg, sayProblemWithField, t } from '~/i18n/t';
 import { entryFor, FIELD_LABELS } from './field-words';
 
 export const FAILURES: Record<SyncFailure, { title: string; text: string }> = {
@@ -33,3 +34,10 @@ export function labelOfField(type: string, field: string): string | undefined {
     records.map((record) => columnOfField([record], field)?.label).find(Boolean)
   );
 }
+
+/** Why a change was refused, with the label of the field that is to blame. */
+export const sayRefusal = (type: string, code: RefusalCode, details: Details | null | undefined): string =>
+  sayProblemWithField(
+    { code, details: details ?? {} },
+    labelOfField(type, details?.field?.split('.').at(-1) ?? ''),
+  );

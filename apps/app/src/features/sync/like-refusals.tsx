@@ -2,12 +2,13 @@ import type { Entry } from '@trace/device/storage/tables';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
-import { plural, sayProblem, t } from '~/i18n/t';
+import { plural, t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { Row } from '~/ui/layout';
 import { confirm, tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
+import { sayRefusal } from './labels';
 import { discardRefused } from './unaccepted-change';
 
 function Group({ entries }: { entries: readonly Entry[] }): ReactNode {
@@ -29,7 +30,7 @@ function Group({ entries }: { entries: readonly Entry[] }): ReactNode {
   }
   return (
     <Card title={plural(count, '{{count}} change was refused alike', '{{count}} changes were refused alike')}>
-      {first?.code && <Text>{sayProblem({ code: first.code, details: first.details ?? {} })}</Text>}
+      {first?.code && <Text>{sayRefusal(first.type, first.code, first.details)}</Text>}
       <Row wrap>
         <Button label={t('Send all again')} onPress={() => tryAction(sendAll)} />
         <Button label={t('Discard all')} destructive onPress={() => tryAction(discardAll)} />

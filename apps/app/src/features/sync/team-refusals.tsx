@@ -2,12 +2,12 @@ import type { Details, RefusalCode } from '@trace/domain/engine/refusals';
 import type { ReactNode } from 'react';
 import { useLocal, useOnline } from '~/data/queries';
 import { dotted, formatMoment } from '~/i18n/format';
-import { sayProblem, t } from '~/i18n/t';
+import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Item, NoItems } from '~/ui/item';
 import { Online } from '~/ui/states';
 import { readNames, subjectOf } from './entry-names';
-import { commandLabel } from './labels';
+import { commandLabel, sayRefusal } from './labels';
 
 interface Logged {
   id: string;
@@ -33,7 +33,7 @@ export function TeamRefusals(): ReactNode {
               <Item
                 key={change.id}
                 title={dotted(commandLabel(change.type), subjectOf(change.data ?? {}, names))}
-                detail={`${dotted(names[change.user_id], formatMoment(change.acted_at))}\n${sayProblem(change)}`}
+                detail={`${dotted(names[change.user_id], formatMoment(change.acted_at))}\n${sayRefusal(change.type, change.code, change.details)}`}
               />
             ))}
           {items.length === 0 && <NoItems>{t('The server has accepted every change.')}</NoItems>}

@@ -10,7 +10,7 @@ import { ENTRY_LOOKS } from '~/features/base/sync-looks';
 import { PaymentDialog } from '~/features/money/payment-dialog';
 import { Correcting, correctionDraft } from '~/forms/correction';
 import { dotted, formatMoment } from '~/i18n/format';
-import { sayProblem, t } from '~/i18n/t';
+import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { Column, Row } from '~/ui/layout';
@@ -21,7 +21,7 @@ import { ConflictChooser } from './conflict-chooser';
 import { CorrectionDialog } from './correction/correction-dialog';
 import { OWN_SCREENS } from './correction/correction-screen';
 import { subjectOf, type Names } from './entry-names';
-import { commandLabel } from './labels';
+import { commandLabel, sayRefusal } from './labels';
 
 export async function discardRefused(device: Device, entry: Entry): Promise<void> {
   await device.discard(entry.id);
@@ -64,7 +64,7 @@ export function UnacceptedChange({ entry, names }: { entry: Entry; names: Names 
         </Column>
         <Badge {...ENTRY_LOOKS[entry.state as keyof typeof ENTRY_LOOKS]} />
       </Row>
-      {entry.code && <Text>{sayProblem({ code: entry.code, details: entry.details ?? {} })}</Text>}
+      {entry.code && <Text>{sayRefusal(entry.type, entry.code, entry.details)}</Text>}
       {entry.state === 'conflict' ? (
         <ConflictChooser entry={entry} />
       ) : (

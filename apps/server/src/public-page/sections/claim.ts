@@ -34,7 +34,7 @@ const MODELS: Record<ClaimModel, Record<'claim' | 'name' | 'meaning', string>> =
 
 const card = ({ t }: Reader, share: number, sentence: string, rest?: unknown): VNode =>
   html`<section class="claim">
-    <h2>${t('Certified input')}</h2>
+    <h2>${t('Certified part')}</h2>
     <div>
       ${share > 0 && html`<i class="seal" style=${`--share:${(share * 100).toFixed(1)}%`}>${icon('check')}</i>`}
       <p class=${share > 0 ? 'figure' : undefined}>${sentence}</p>
@@ -49,8 +49,7 @@ export function claimSection(reader: Reader, story: PublicStory): VNode | false 
   if (!story.isSettled) return card(reader, 0, t('This is being checked again. Come back in a few minutes.'));
   if (certifiedShare === null) return false;
   // A share of 0% in good standing would read as a charge against growers who never sought a certificate.
-  if (certifiedShare === 0 && standards.length === 0)
-    return card(reader, 0, t('This lot carries no certification claim.'));
+  if (certifiedShare === 0 && standards.length === 0) return card(reader, 0, t('This lot is not certified.'));
 
   const goods = sayGoods(reader, story.relevant);
   const inGoodStanding = { goods, share: sayShare(reader, certifiedShare) };
@@ -92,7 +91,7 @@ export function claimSection(reader: Reader, story: PublicStory): VNode | false 
       t('{{share}} of {{goods}} comes from growers in good standing.', inGoodStanding),
       [
         html`<small
-          >${t('That was their status with their own group when it was bought. No standard’s claim is made for it.')}</small
+          >${t('That was their status with their own group when it was bought. The lot is not certified under any standard.')}</small
         >`,
         declared,
       ],
@@ -107,7 +106,7 @@ export function claimSection(reader: Reader, story: PublicStory): VNode | false 
         })
       : certifiedShare - strongest.claimable >= LEAST_SHOWN_SHARE &&
         t(
-          'In all, {{share}} of {{goods}} comes from growers in good standing. That also counts harvests that this claim does not cover.',
+          'In all, {{share}} of {{goods}} comes from growers in good standing. That also counts harvests that this certification does not cover.',
           inGoodStanding,
         );
   const more = [

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { column, open, personal, withDefault } from '../../engine/column.ts';
-import { input } from '../../engine/input.ts';
+import { expecting, input } from '../../engine/input.ts';
 import { defineRecord, type Row } from '../../engine/record-type.ts';
 import { ROLES } from '../../engine/roles.ts';
 import { msg } from '../../values/text.ts';
@@ -37,7 +37,7 @@ export const customFields = defineRecord({
       msg('Key'),
       z
         .string()
-        .regex(/^(?!constructor$)[a-z][a-z0-9_]{0,39}$/)
+        .regex(/^(?!constructor$)[a-z][a-z0-9_]{0,39}$/, expecting('identifier'))
         .optional()
         .describe('Made from the label by default.'),
     ),

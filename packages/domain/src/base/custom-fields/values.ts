@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isResent, type Context, type View } from '../../engine/command.ts';
 import { input } from '../../engine/input.ts';
-import { refuse } from '../../engine/refusals.ts';
+import { refuse, refuseValue } from '../../engine/refusals.ts';
 import {
   customFields,
   type CustomField,
@@ -17,6 +17,12 @@ function fits({ kind, choices }: CustomField, value: unknown, isKnown: boolean):
   if (kind === 'yes_no') return typeof value === 'boolean';
   if (kind === 'date') return input.day.safeParse(value).success;
   return typeof value === 'string' && (kind === 'text' || !isKnown || choices.includes(value));
+}
+
+function refuseUnfit({ kind, choices }: CustomField, name: string): never {
+  if (kind === 'number') refuse('field_not_a_number', { field: name });
+  if (kind === 'choice') refuseValue(name, 'choice', choices);
+  return refuseValue(name, kind === 'date' ? 'day' : kind);
 }
 
 /**
@@ -48,8 +54,7 @@ export function settleCustom(
       if (isAsked && isKnown && !isResent(context)) refuse('field_required', blame);
       continue;
     }
-    if (value !== before && !fits(field, value, isKnown))
-      refuse(field.kind === 'number' ? 'field_not_a_number' : 'field_invalid', blame);
+    if (value !== before && !fits(field, value, isKnown)) refuseUnfit(field, blame.field);
     values[field.key] = value;
   }
   return values;

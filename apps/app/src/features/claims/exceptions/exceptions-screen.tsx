@@ -73,7 +73,11 @@ function ExceptionDialog({
       )}
       <Row wrap>
         {kind === 'claims_recomputed' && (
-          <Button label={t('Changed claims')} icon={Package} onPress={leaveFor('/lots/claim-changes')} />
+          <Button
+            label={t('Certification changes')}
+            icon={Package}
+            onPress={leaveFor('/lots/claim-changes')}
+          />
         )}
         {producer && (
           <Button
@@ -110,7 +114,7 @@ function ExceptionDialog({
         <ChoiceField
           form={form}
           name="claim"
-          label={t("The purchase's claim")}
+          label={t("The purchase's certification")}
           optional
           options={remedies}
           hint={t('Every lot made from it is worked out again, and its holder is told.')}
@@ -205,7 +209,9 @@ export function ExceptionsScreen(): ReactNode {
           onClose={() => setChosenIds(undefined)}
           onSaved={() => list.selection.set(undefined)}
         >
-          <Text color="muted">{t('Each of them that is open gets this answer. No claim changes.')}</Text>
+          <Text color="muted">
+            {t('Each of them that is open gets this answer. No certification changes.')}
+          </Text>
         </NoteDialog>
       )}
       {open && <ExceptionDialog exception={open} onClose={() => setOpen(undefined)} />}

@@ -1,4 +1,5 @@
 import type { ExceptionKind } from '@trace/domain/base/exceptions/records';
+import { currencySign } from '@trace/domain/values/money';
 import { msg, t, type Values } from '~/i18n/t';
 
 /** What each kind is called, and what happened with the next step. `{{name}}` is filled from its details. */
@@ -6,7 +7,7 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
   bought_while_suspended: {
     title: msg('Bought from a suspended producer'),
     text: msg(
-      'The producer was suspended when this was bought, or before it was synced. The purchase stands, with no claim. Keep the goods apart from certified stock.',
+      'The producer was suspended when this was bought, or before it was synced. The purchase stands, but is not certified. Keep the goods apart from certified stock.',
     ),
   },
   visit_far_away: {
@@ -16,9 +17,9 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
     ),
   },
   claim_lowered: {
-    title: msg('Claim lowered'),
+    title: msg('Certification lowered'),
     text: msg(
-      'News about the producer came in that the officer did not have, so the lot claims less than they saw. Check where it is stored.',
+      'News about the producer came in that the officer did not have, so less of the lot is certified than they saw. Check where it is stored.',
     ),
   },
   archived_meanwhile: {
@@ -58,7 +59,7 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
   yield_out_of_range: {
     title: msg('Unusual yield'),
     text: msg(
-      '{{process}} yielded {{yield}}%, where {{min_yield}} to {{max_yield}}% is expected. Check the weights, and reverse it if they are wrong.',
+      '{{process}} yielded {{yield}}%, where {{min_yield}} to {{max_yield}}% is expected. Check the weights, and undo it if they are wrong.',
     ),
   },
   moved_while_recalled: {
@@ -74,7 +75,7 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
   over_estimate: {
     title: msg('Over the harvest estimate'),
     text: msg(
-      '{{over}} kg is beyond the estimate of {{estimate}} kg, and earns no claim. If the harvest is real, open the lot and accept the excess.',
+      '{{over}} kg is beyond the estimate of {{estimate}} kg, and is not certified. If the harvest is real, open the lot and accept the excess.',
     ),
   },
   price_below_floor: {
@@ -104,7 +105,7 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
   certificate_ended: {
     title: msg('Certificate ended'),
     text: msg(
-      'Certificate {{number}} has ended, so purchases no longer earn its claim. Record the new one or, if there is none, set the members’ statuses in bulk.',
+      'Certificate {{number}} has ended, so new purchases are not certified. Record the new one or, if there is none, set the members’ statuses in bulk.',
     ),
   },
   site_certificate_ended: {
@@ -114,31 +115,31 @@ export const EXCEPTION_WORDS: Record<ExceptionKind, { title: string; text: strin
   bought_without_certificate: {
     title: msg('Bought without a certificate'),
     text: msg(
-      'No certificate covers the day of this purchase and the day it was synced, so it lacks its claim. Recording one that does gives the claim back, and resolves this.',
+      'No certificate covers the day of this purchase and the day it was synced, so it is not certified. Recording one that does makes it certified, and resolves this.',
     ),
   },
   claims_recomputed: {
-    title: msg('The upgrade changed some claims'),
+    title: msg('The upgrade changed some certifications'),
     text: msg(
-      'Every claim, status and hold was worked out again from the records. Statuses changed: {{statuses}}. Purchases changed: {{purchases}}, which lost {{lost}} kg and gained {{gained}} kg of certified weight. Lots with another claim: {{lots}}. Lots with another hold: {{holds}}.',
+      'Every certification, status and hold was worked out again from the records. Statuses changed: {{statuses}}. Purchases changed: {{purchases}}, which lost {{lost}} kg and gained {{gained}} kg of certified weight. Lots with another certification: {{lots}}. Lots with another hold: {{holds}}.',
     ),
   },
   claims_reworked: {
-    title: msg('A supplier corrected its claims'),
+    title: msg('A supplier corrected its certification'),
     text: msg(
-      'The claims of lot {{code}}, and of all made from it, have changed. Check what you told your buyers.',
+      'The certification of lot {{code}}, and of all made from it, has changed. Check what you told your buyers.',
     ),
   },
   credits_short: {
     title: msg('Sold without enough credits'),
     text: msg(
-      'No credits cover {{short_kg}} kg of lot {{code}}, which was sold as {{standard}}. Its claim is lowered. Tell a buyer outside the platform, or buy certified goods and correct the sale.',
+      'No credits cover {{short_kg}} kg of lot {{code}}, which was sold as {{standard}}. Less of it is now certified. Tell a buyer outside the platform, or buy certified goods and correct the sale.',
     ),
   },
   claim_not_covered: {
     title: msg('A supplier’s credits fell short'),
     text: msg(
-      'Your supplier’s credits do not cover {{short_kg}} kg of lot {{code}}, which was sold to you as {{standard}}. Its claim is lowered. Check your labels and what you told your buyers.',
+      'Your supplier’s credits do not cover {{short_kg}} kg of lot {{code}}, which was sold to you as {{standard}}. Less of it is now certified. Check your labels and what you told your buyers.',
     ),
   },
   resent_out_of_order: {
@@ -181,5 +182,6 @@ export function sayException(kind: ExceptionKind, details: Values): string {
     name,
     AMOUNTS.has(name) ? Number(value) : value,
   ]);
-  return t(EXCEPTION_WORDS[kind].text, Object.fromEntries(values) as Values);
+  const currency = currencySign(details.currency?.toString());
+  return t(EXCEPTION_WORDS[kind].text, { ...(Object.fromEntries(values) as Values), currency });
 }

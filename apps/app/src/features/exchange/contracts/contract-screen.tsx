@@ -83,7 +83,7 @@ function Shipments({ contract }: { contract: ContractRow }): ReactNode {
       !standard_id || judgeClaims({ [standard_id]: claims[standard_id] ?? 0 }, standards)[0]?.claimable === 1;
     return dotted(
       (day < starts || day > ends) && t('Sent outside the window'),
-      !isClaimed && t('Lacks the full claim'),
+      !isClaimed && t('Not fully certified'),
     );
   }
   return (

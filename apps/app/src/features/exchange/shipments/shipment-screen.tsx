@@ -191,7 +191,7 @@ function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
             [t('Weight on the scale'), received_g !== null && formatQuantity(received_g, unit)],
             [t('Difference'), sayDifference(shipment)],
             [t('Commodity'), dotted(shipment.commodity_name, shipment.grade)],
-            [t('Claim'), sayClaim(shipment)],
+            [t('Certification'), sayClaim(shipment)],
             [t('Bags and moisture'), sayMeasures(shipment)],
             [t('Origin disclosed'), shipment.partner_org_id && t(DISCLOSURE_LABELS[shipment.disclose])],
             [t('Waybill'), shipment.reference],

@@ -60,7 +60,7 @@ export function SoldAsFields({
   }
   const hints: Record<string, string> = {
     [OWN]: t('The goods pass on their certified share, as far as the credits of this site go.'),
-    [NONE]: t('The goods leave with no mass-balance claim, and the credits stay for other sales.'),
+    [NONE]: t('The goods leave as not certified, and the credits stay for other sales.'),
   };
   return (
     <>

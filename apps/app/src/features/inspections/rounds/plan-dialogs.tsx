@@ -98,7 +98,7 @@ export function PlanDialog({ round, onClose }: { round: Round; onClose: () => vo
           hint={
             whom === 'risk'
               ? t(
-                  'A critical failure or a low score last time, an overdue action, a harvest over its estimate, a lapsed claim, or no inspection yet.',
+                  'A critical failure or a low score last time, an overdue action, a harvest over its estimate, an expired status, or no inspection yet.',
                 )
               : undefined
           }

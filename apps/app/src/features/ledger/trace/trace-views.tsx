@@ -76,7 +76,7 @@ function originRow(
   const place =
     dotted(region, country && countryName(country), supplier_declared && t('Supplier-declared')) ||
     t('Unknown origin');
-  const detail = supplier_certified && t("Its claim rests on the supplier's certificate");
+  const detail = supplier_certified && t("Certified on the strength of the supplier's certificate");
   if (producer_id && !producer_name && !country)
     return { id: producer_id, share, title: t('Member of another section') };
   return producer_id

@@ -1,6 +1,7 @@
 import { expenseCommands } from '@trace/domain/projects/expenses';
 import { sumsBy, type Sum } from '@trace/domain/projects/plan';
 import { expenses, type Expense, type Resource } from '@trace/domain/projects/records';
+import { currencySign } from '@trace/domain/values/money';
 import { useState, type ReactNode } from 'react';
 import { useListing } from '~/data/queries';
 import { useToday } from '~/data/today';
@@ -46,7 +47,9 @@ function ExpenseEditor({ lines, ...props }: EditorProps<Expense> & { lines: read
               form={form}
               name="amount"
               label={t('Amount')}
-              suffix={lines.find((line) => idOf(line) === form.state.watch('resource_id'))?.unit}
+              suffix={currencySign(
+                lines.find((line) => idOf(line) === form.state.watch('resource_id'))?.unit,
+              )}
               exact
             />
             <DayField form={form} name="date" label={t('Date')} />

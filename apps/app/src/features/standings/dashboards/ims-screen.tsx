@@ -123,7 +123,7 @@ function Figures({
         />
         <Tile
           icon={Clock}
-          label={t('Lapsed claims')}
+          label={t('Expired statuses')}
           figure={formatNumber(data.lapsed)}
           detail={t('Too old, or under a finding')}
           color={data.lapsed > 0 ? 'warn' : 'ink'}

@@ -19,7 +19,7 @@ export function NextStep(): ReactNode {
         title={t('First, choose a standard')}
         action={{ label: t('Choose a standard'), href: '/standards' }}
       >
-        {t('Producers are inspected against it, and their harvests then carry its claim.')}
+        {t('Producers are inspected against it, and their harvests are then certified under it.')}
       </Notice>
     );
   if (!has.producer)

@@ -62,7 +62,7 @@ function Figures({ data, params }: { data: ComplianceDashboard; params: ListPara
         icon={Eye}
         title={t('Nobody shares figures with you yet')}
         text={t(
-          'Ask each organization that applies your standard to open Auditors, and grant you a Share of its compliance figures.',
+          'Ask each organization that applies your standard to open Auditors, and give you access to its compliance figures.',
         )}
       />
     );

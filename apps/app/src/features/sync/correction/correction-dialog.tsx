@@ -8,7 +8,7 @@ import { correctionDraft } from '~/forms/correction';
 import { FormDialog } from '~/forms/form-dialog';
 import { useDraft } from '~/forms/use-draft';
 import { useForm } from '~/forms/use-form';
-import { sayProblem, t } from '~/i18n/t';
+import { sayProblemWithField, t } from '~/i18n/t';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { commandLabel } from '../labels';
@@ -47,7 +47,7 @@ function Corrector({ entry, command, opening, onClose }: Props & { opening: Entr
       save={t('Send again')}
       onClose={onClose}
     >
-      {problem && <Notice tone="warn">{sayProblem(problem)}</Notice>}
+      {problem && <Notice tone="warn">{sayProblemWithField(problem)}</Notice>}
       <Text color="muted">
         {t('Printed labels stay valid, and the changes held behind this one follow it.')}
       </Text>

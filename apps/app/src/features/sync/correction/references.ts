@@ -52,7 +52,7 @@ export const SOURCES: Record<string, string> = {
   requirement_id: named(
     'requirements',
     `code || ' ' || text`,
-    `(select name || ' ' || edition from standards where id = standard_id)`,
+    `(select name || ', v' || edition from standards where id = standard_id)`,
   ),
   resource_id: named('resources', 'name', 'month'),
   round_id: named('rounds'),
@@ -61,7 +61,7 @@ export const SOURCES: Record<string, string> = {
   supplier_org_id: PARTNERS,
   section_id: named('sections'),
   section_ids: named('sections'),
-  standard_id: named('standards', `name || ' ' || edition`),
+  standard_id: named('standards', `name || ', v' || edition`),
   to_facility: FACILITIES,
   to_org_id: PARTNERS,
   supply_id: named('supplies'),
