@@ -82,11 +82,11 @@ async function finish(
     from jsonb_to_recordset(${json(tellingFields())}) as telling (type text, fields text[], patterns text[])
     where org_id = ${org_id} and changes.type = telling.type
       and case when details ? 'code' or data like any(patterns) then ${mentionsThem} end`.execute(db);
-  // A decision on many producers at once has one reason, and no single subject.
+  // A decision on many producers at once has one reason, and no single subject. The offset keeps the search to those.
   await sql`delete from change_personal
     where org_id = ${org_id} and (change_id = any(${personal.map((row) => row.change_id)}::uuid[])
       or case when subject_id is null then exists (
-        select from changes where (org_id, id) = (change_personal.org_id, change_id) and ${mentionsThem}) end)`.execute(
+        select from changes where org_id = ${org_id} and id = change_id and ${mentionsThem} offset 0) end)`.execute(
     db,
   );
 }

@@ -50,7 +50,7 @@ export const drawSample = defineCommand({
       minimum: data.minimum ?? usual.minimum,
     };
     const tickets = audited
-      .all(producers)
+      .skim(producers, 'org_id', audited.orgId, ['id', 'code', 'deleted_at'])
       .filter((producer) => !producer.deleted_at)
       .map(({ id, code }) => ({ id, ticket: idFromName(`${data.seed} ${code}`) }))
       .sort((a, b) => (a.ticket < b.ticket ? -1 : 1));

@@ -118,11 +118,13 @@ export function openBooks(context: Context, leaving: readonly LotEvent[] = []): 
   const inProcess = context
     .where(processes, 'state', 'open')
     .flatMap(({ draws, facility_id }) => draws.map((draw) => ({ ...draw, facility_id })));
-  const stock = context.all(lots).map(({ id, remaining_g, facility_id }) => ({
-    lot_id: id,
-    qty_g: remaining_g + (away.get(id) ?? 0),
-    facility_id,
-  }));
+  const stock = context
+    .skim(lots, 'org_id', context.orgId, ['id', 'remaining_g', 'facility_id'])
+    .map(({ id, remaining_g, facility_id }) => ({
+      lot_id: id,
+      qty_g: remaining_g + (away.get(id) ?? 0),
+      facility_id,
+    }));
   const held = [...inProcess, ...stock]
     .flatMap(({ lot_id, ...booking }) => {
       const lot = booking.qty_g > 0 && context.get(lots, lot_id);

@@ -31,7 +31,7 @@ export interface View {
   /** Like `where`, for more rows than should be read whole: each has only its id and these columns. */
   skim<R extends RecordType, Name extends keyof Row<R> & string>(
     record: R,
-    column: keyof Fields<R> & string,
+    column: (keyof Fields<R> & string) | 'org_id',
     value: string,
     names: readonly Name[],
   ): Pick<Row<R>, Name>[];

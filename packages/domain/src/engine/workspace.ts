@@ -95,7 +95,7 @@ export class Workspace {
             record,
             skim.column,
             [skim.value],
-            ['id', ...skim.names],
+            [...new Set(['id', ...skim.names])],
           );
         if (cache.size === 'asked')
           cache.size = (await this.storage.hasMoreThan(orgId, record, MOST_ROWS_AT_ONCE)) ? 'large' : 'small';
