@@ -83,3 +83,7 @@ export const firstIdOf = async (api: Client, records: string): Promise<string | 
   (await api.request('GET', `/api/${records}?limit=10`)).body.items?.find(
     ({ applied }: any) => applied !== false,
   )?.id;
+
+/** Looks only among the first 1,000 lots. */
+export const firstBatchOf = async (api: Client): Promise<string> =>
+  (await api.list('lots')).find(({ batch }) => batch).id;

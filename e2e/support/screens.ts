@@ -1,7 +1,7 @@
 import { globSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { firstIdOf, type Demo } from './demo.ts';
+import { firstBatchOf, firstIdOf, type Demo } from './demo.ts';
 
 /** The address of each screen behind sign-in, from the app's own route files. `[id]` and the like are left in. */
 const ROUTES = globSync('**/[!_]*.tsx', {
@@ -28,8 +28,7 @@ export const ROUTES_BY_ROLE = Map.groupBy(
 export async function addressOf(demo: Pick<Demo, 'as'>, route: string, chosen: Record<string, string> = {}) {
   if (!route.includes('[')) return route;
   const { api } = await demo.as(route.startsWith('/cases') ? 'case_worker' : 'admin');
-  if (route.startsWith('/batches'))
-    return `/batches/${(await api.list('lots')).find(({ batch }) => batch).id}`;
+  if (route.startsWith('/batches')) return `/batches/${chosen.batches ?? (await firstBatchOf(api))}`;
   const records = /(\w+)\/\[id\]/.exec(
     route.replace('[org]/[id]', 'producers/[id]').replace('eudr', 'lots').replace('sites', 'facilities'),
   )?.[1];

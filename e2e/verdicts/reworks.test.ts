@@ -101,7 +101,7 @@ test('a correction under a silo that is never emptied is acknowledged first, and
 
   while (await stepReworks(server.services));
   expect(await buyer.lot(sold)).toMatchObject({ state: 'dispatched', certified_share: 0 });
-  const told = (await buyer.api.list('exceptions')).map(({ kind }) => kind);
+  const told: string[] = (await buyer.api.list('exceptions')).map(({ kind }) => kind);
   expect(told.sort()).toEqual(['claims_reworked', 'origin_corrected']);
 
   // A recall never waits.
