@@ -205,6 +205,32 @@ test('a phone that has been silent for too long locks until it syncs, and keeps 
   expect([phone.device.status.lock, (await api.list('purchases')).length]).toEqual([undefined, 1]);
 });
 
+test('a database that is left without its records holds no member or case, and its unsent work still arrives once', async () => {
+  const { api, addProducer, purchase } = await server.cooperative();
+  const [id, file] = [await addProducer('Affoue Koné'), newFile()];
+  const phone = await openPhone(server, api, ['field_officer', 'case_worker'], file);
+  await phone.run('case.open', { id: newId(), kind: 'safety', text: 'A broken trolley' });
+  await phone.run('purchase.record', purchase(id, 50));
+  await phone.sync();
+  await phone.run('purchase.record', purchase(id, 70));
+  await writeDraft(phone.device.db, 'note', { text: 'Half typed' });
+  const held = () =>
+    [file, `${file}-journal`].flatMap((path) => readFileSync(path, 'latin1').match(/affoue|trolley/gi) ?? []);
+  expect(held()).toEqual(expect.arrayContaining(['Affoue', 'trolley']));
+
+  await phone.device.close({ keepsRecords: false });
+  expect(held()).toEqual([]);
+
+  await phone.open();
+  await phone.sync();
+  for (const purchases of [await api.list('purchases'), await phone.rows('purchases')])
+    expect(purchases).toHaveLength(2);
+  expect(await phone.rows('producers')).toMatchObject([{ name: 'Affoue Koné' }]);
+  expect(await phone.rows('cases')).toMatchObject([{ text: 'A broken trolley' }]);
+  expect(await phone.device.db.selectFrom('drafts').select('name').execute()).toEqual([{ name: 'note' }]);
+  expect(await phone.queue()).toEqual([]);
+});
+
 test("an erasure takes a correction's reason, a conflicted edit's photo, and the name in a phone's file", async () => {
   const { api, addProducer, purchase } = await server.cooperative();
   const [id, file] = [await addProducer('Ayaba Koné'), newFile()];

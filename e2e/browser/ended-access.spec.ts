@@ -26,6 +26,16 @@ const filesHold = (page: Page, text: string) =>
     return holds(await navigator.storage.getDirectory());
   }, text);
 
+/** All files of the browser's private file system, as anyone at that computer could read them. */
+const storedBytes = (page: Page) =>
+  page.evaluate(async () => {
+    async function read(entry: any): Promise<string> {
+      if (entry.kind === 'file') return (await entry.getFile()).text();
+      return (await Promise.all((await Array.fromAsync(entry.values())).map(read))).join();
+    }
+    return read(await navigator.storage.getDirectory());
+  });
+
 for (const [size, options] of Object.entries(SIZES)) {
   test.describe(`on a ${size}`, () => {
     test.use(options);
@@ -81,7 +91,9 @@ for (const [size, options] of Object.entries(SIZES)) {
       coop,
       server,
     }) => {
-      await openLink(page, await server.linkFor(await server.addUser(coop.api, ['admin'])));
+      await coop.addProducer('Affoue Bamba');
+      const email = await server.addUser(coop.api, ['admin']);
+      await openLink(page, await server.linkFor(email));
       await page.goto('/settings/organization');
       await field(page, 'Days without a sync').fill('10');
       await button(page, 'Save organization').click();
@@ -96,6 +108,7 @@ for (const [size, options] of Object.entries(SIZES)) {
       const { token } = JSON.parse((await page.evaluate(() => localStorage.getItem('session')))!);
       const status = async () =>
         (await new Client(server.url, token).request('GET', '/api/facilities')).status;
+      expect(await storedBytes(page)).toContain('Affoue');
       await page.context().setOffline(true);
       await button(page, 'Sign out').click();
       await expect(page.getByText(/Signing in again needs a connection/)).toBeVisible();
@@ -104,6 +117,11 @@ for (const [size, options] of Object.entries(SIZES)) {
       expect(await status()).toBe(200);
       await page.context().setOffline(false);
       await expect.poll(status).toBe(401);
+
+      await expect.poll(async () => /affoue/i.test(await storedBytes(page))).toBe(false);
+      await openLink(page, await server.linkFor(email));
+      await page.goto('/producers');
+      await expect(page.getByText('Affoue Bamba')).toBeVisible();
     });
   });
 }

@@ -14,6 +14,7 @@ import { isRefusal, type Owner } from './outbox/local-batch.ts';
 import { correct, discard } from './outbox/repair.ts';
 import { forgetOldPhotos, queuePhotosOf, resendPhotos } from './photos/album.ts';
 import { uploadPhotos } from './photos/upload.ts';
+import { forgetRecords } from './privacy/signed-out.ts';
 import { migrate } from './storage/migrate.ts';
 import { readSettings, writeSettings, type Lock } from './storage/settings.ts';
 import { connect, type Sqlite } from './storage/sqlite.ts';
@@ -211,9 +212,15 @@ export class Device implements Link {
     return result;
   }
 
-  close(): Promise<void> {
+  close({ keepsRecords = true } = {}): Promise<void> {
     this.#isClosed = true;
-    return this.#syncing.runExclusive(() => this.db.destroy());
+    return this.#syncing.runExclusive(async () => {
+      try {
+        if (!keepsRecords) await forgetRecords(this.db);
+      } finally {
+        await this.db.destroy();
+      }
+    });
   }
 
   /** It holds for this run of the app even if a full disk keeps it from being stored. */

@@ -2,13 +2,13 @@ import { AutoSync } from '@trace/device/auto-sync';
 import { Device } from '@trace/device/device';
 import { reportFailures } from '@trace/device/report-failures';
 import type { Session } from '@trace/domain/base/organizations/session';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { newId } from '~/platform/ids';
 import { onConnectionChange } from '~/platform/network';
 import { openSqlite } from '~/platform/sqlite';
 import { claimStorage } from '~/platform/storage-claim';
 import type { OpenDevice } from './device';
-import { serverApi } from './session';
+import { isStillSignedIn, serverApi } from './session';
 
 type Closable = OpenDevice & { close: () => void };
 
@@ -54,7 +54,9 @@ async function open(
   function close(): void {
     autoSync.stop();
     for (const subscription of subscriptions) subscription.remove();
-    void device.close().then(release, release).then(onClosed);
+    // Whoever uses this browser next could read its file. A phone's is encrypted.
+    const keepsRecords = Platform.OS !== 'web' || isStillSignedIn(session);
+    void device.close({ keepsRecords }).then(release, release).then(onClosed);
   }
   return { device, autoSync, close };
 }

@@ -23,6 +23,11 @@ const freshTokens = new WeakMap<Session, { token: string; at: number }>();
 
 export const useSession = store.use;
 
+export function isStillSignedIn({ org_id, user_id }: Session): boolean {
+  const current = store.get();
+  return current?.org_id === org_id && current.user_id === user_id;
+}
+
 const hasEnded = (error: unknown): boolean => error instanceof Refusal && error.code === 'signed_out';
 
 async function tokenOf(session: Session): Promise<string> {
@@ -76,7 +81,7 @@ async function endLeftSessions(): Promise<void> {
 void endLeftSessions();
 onConnectionChange(() => void endLeftSessions());
 
-/** The user's database stays, with any unsent work, until they sign in again. */
+/** The user's unsent work stays in their database until they sign in again. */
 export function signOut(): void {
   const session = store.get();
   if (session) vault.write(LEFT_KEY, JSON.stringify([...leftSessions(), { url: serverUrl(), session }]));

@@ -1,10 +1,14 @@
 import { isSealed } from '@trace/domain/engine/command';
 import { COMMANDS } from '@trace/domain/modules';
 import type { Link } from '../link/link.ts';
-import { listOf } from '../storage/replica.ts';
 import { writeSettings } from '../storage/settings.ts';
+import type { LocalDb } from '../storage/tables.ts';
 
 const SEALED = COMMANDS.filter(isSealed).map(({ type }) => type);
+
+export async function deleteSentSealed(db: LocalDb): Promise<void> {
+  await db.deleteFrom('outbox').where('state', '=', 'settled').where('type', 'in', SEALED).execute();
+}
 
 /** Whoever reports a case, or has stopped being a case worker, keeps nothing of it once the server has it. */
 export async function forgetSealed(link: Link): Promise<void> {
@@ -19,10 +23,7 @@ export async function forgetSealed(link: Link): Promise<void> {
     .execute();
   if (sent.length === 0) return;
   await link.write(async (tx) => {
-    await tx
-      .deleteFrom('outbox')
-      .where('id', 'in', listOf(sent.map(({ id }) => id)))
-      .execute();
+    await deleteSentSealed(tx);
     await writeSettings(tx, { needs_scrub: 'yes' });
   });
 }

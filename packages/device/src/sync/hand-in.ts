@@ -24,7 +24,8 @@ const KEPT_SETTINGS: (keyof Settings)[] = [
  */
 export async function handIn(link: Link): Promise<boolean> {
   const { db, api } = link;
-  if ((await readSettings(db)).seen)
+  const { seen, last_sync_at } = await readSettings(db);
+  if (seen ?? last_sync_at)
     await link.write(async (tx) => {
       await clearReplica(tx);
       for (const table of ['confirmed', 'drafts', 'pages'] as const) await tx.deleteFrom(table).execute();
