@@ -56,6 +56,10 @@ test('an officer reports a working child offline, and a case worker takes it up'
   await radio(desk, 'Remedied').click();
   await button(dialog(desk, 'Close the case'), 'Close the case').click();
   await expect(desk.getByText('The child has not had 2 clear follow-ups')).toBeVisible();
+  await desk.keyboard.press('Escape');
+  await expect(dialog(desk, 'Discard what you entered?')).toBeVisible();
+  await desk.goBack();
+  await expect(desk.getByRole('dialog')).toBeHidden();
   await desk.close();
 });
 

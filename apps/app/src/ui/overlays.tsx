@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useId, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sayError, t } from '~/i18n/t';
 import { createStore } from '~/platform/store';
@@ -84,6 +84,13 @@ function Toast({ shown }: { shown: Note | null }): ReactNode {
 
 function QuestionDialog({ asked }: { asked: Asked }): ReactNode {
   const isTooSoon = useIsJustShown() && asked.interruptsSave;
+  // A browser's Back button works behind a dialog, and the question would stay over a screen that it is not about.
+  useEffect(() => {
+    if (Platform.OS !== 'web') return undefined;
+    const decline = (): void => asked.answer(false);
+    addEventListener('popstate', decline);
+    return () => removeEventListener('popstate', decline);
+  }, [asked]);
   return (
     <DialogFrame
       title={asked.title}

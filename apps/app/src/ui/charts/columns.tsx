@@ -35,6 +35,9 @@ export function Columns({ series, groups, format }: Props): ReactNode {
   const left = 12 + DIGIT_WIDTH * Math.max(4, format(step * steps).length);
   const slot = (width - left) / Math.max(1, groups.length);
   const bar = Math.min(WIDEST_BAR, (slot * 0.75) / series.length);
+  const hasLabel = (place: number, middle: number, label: string): boolean =>
+    place % Math.ceil(LABEL_WIDTH / slot) === 0 &&
+    (place === 0 || middle + (label.length * DIGIT_WIDTH) / 2 <= width);
   const words = { fill: colors.muted, fontSize: 12, fontFamily: font(400).fontFamily };
   const spoken = groups.map(
     ({ label, values }) =>
@@ -68,7 +71,7 @@ export function Columns({ series, groups, format }: Props): ReactNode {
                       fill={colors[color]}
                     />
                   ))}
-                  {place % Math.ceil(LABEL_WIDTH / slot) === 0 && (
+                  {hasLabel(place, middle, label) && (
                     <SvgText {...words} x={middle} y={HEIGHT - 6} textAnchor="middle">
                       {label}
                     </SvgText>

@@ -1,5 +1,5 @@
-import { isNumeral } from '@trace/domain/forms/xpath/values';
 import { wallClock } from '@trace/domain/forms/xpath/dates';
+import { isNumeral } from '@trace/domain/forms/xpath/values';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { DayInput } from '~/forms/day-field';
@@ -7,6 +7,7 @@ import { formatEntry, readEntry } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Input, Labelled } from '~/ui/input';
+
 import { Column, Row } from '~/ui/layout';
 import type { ControlProps } from './props';
 
@@ -23,6 +24,10 @@ function useTyped(
   };
 }
 
+/** Forms ask for codes such as -99, and the keypads for numbers have no minus on an iPhone. */
+const takesMinus = ({ constraint, hint }: ControlProps['item']): boolean =>
+  /(^|[\s=<>(:,])-\s?\d/.test(`${constraint} ${Object.values({ ...hint }).join(' ')}`);
+
 export function TextAnswer({ item, label, error, ...answer }: ControlProps): ReactNode {
   const typed = useTyped(answer, (text) => text.trim(), String);
   const looks = item.appearance ?? '';
@@ -33,7 +38,7 @@ export function TextAnswer({ item, label, error, ...answer }: ControlProps): Rea
       {...typed}
       maxLength={10_000}
       multiline={looks.includes('multiline')}
-      inputMode={looks.includes('numbers') ? 'tel' : 'text'}
+      inputMode={looks.includes('numbers') && !takesMinus(item) ? 'tel' : 'text'}
     />
   );
 }
@@ -46,13 +51,15 @@ function readNumber(typed: string): string {
 
 export function NumberAnswer({ item, label, error, ...answer }: ControlProps): ReactNode {
   const typed = useTyped(answer, readNumber, (value) => (isNumeral(value) ? formatEntry(value) : value));
-  // Forms ask for codes such as -99, and the keypads for numbers have no minus on an iPhone.
-  const takesMinus = /(^|[\s=<>(:,])-\s?\d/.test(
-    `${item.constraint} ${Object.values({ ...item.hint }).join(' ')}`,
-  );
   const keypad = item.type === 'integer' ? 'numeric' : 'decimal';
   return (
-    <Input bare {...{ label, error }} {...typed} maxLength={24} inputMode={takesMinus ? 'text' : keypad} />
+    <Input
+      bare
+      {...{ label, error }}
+      {...typed}
+      maxLength={24}
+      inputMode={takesMinus(item) ? 'text' : keypad}
+    />
   );
 }
 
