@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { harvestForm, VILLAGES } from '../support/forms.ts';
 import {
   act,
@@ -14,20 +13,7 @@ import {
   pick,
   test,
 } from './fixtures.ts';
-
-async function give(page: Page, label: string, name: string, content: Uint8Array | string) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, label).click();
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
-}
-
-async function publish(page: Page) {
-  await button(page, 'Publish').click();
-  await button(dialog(page, /^Publish/), 'Publish').click();
-  await expect(page.getByText('No answers yet')).toBeVisible();
-}
+import { give, publish, sign } from './forms.ts';
 
 test.describe('on a phone', () => {
   test.use(PHONE);
@@ -40,9 +26,9 @@ test.describe('on a phone', () => {
     await coop.addProducer('Aya Koné');
     await signIn(['admin']);
     await page.goto('/forms/import');
-    await give(page, 'Choose a file', 'harvest.xlsx', await harvestForm());
+    await give(page, button(page, 'Choose a file'), 'harvest.xlsx', await harvestForm());
     await expect(page.getByText('Row 15, song')).toBeVisible();
-    await give(page, 'Attach', 'our villages.csv', VILLAGES);
+    await give(page, button(page, 'Attach'), 'our villages.csv', VILLAGES);
     await expect(page.getByText('2 rows')).toBeVisible();
     await button(page, 'Import as a draft').click();
     await publish(page);
@@ -72,12 +58,7 @@ test.describe('on a phone', () => {
       await page.keyboard.press('Enter');
     }
     await button(page, 'Done').click();
-    await button(page, 'Sign').click();
-    await page.getByRole('img', { name: 'Signature' }).hover({ position: { x: 40, y: 150 } });
-    await page.mouse.down();
-    await page.getByRole('img', { name: 'Signature' }).hover({ position: { x: 220, y: 60 } });
-    await page.mouse.up();
-    await button(page, 'Keep signature').click();
+    await sign(page);
     await expect(button(page, 'Open: Signature').getByRole('img')).toBeVisible();
 
     await page.goto('/forms');
@@ -146,7 +127,7 @@ test.describe('on a phone', () => {
     await begin();
     await setAhead(6);
     await page.reload();
-    await give(page, 'Add photo', 'dryer.png', await page.screenshot());
+    await give(page, button(page, 'Add photo'), 'dryer.png', await page.screenshot());
     await expect(button(page, 'Remove photo')).toBeVisible();
     await save();
     await page.goto('/sync');

@@ -3,13 +3,26 @@ import { expect, test } from '@playwright/test';
 import { writeOds } from 'hucre';
 import { openNodeSqlite } from '@trace/device/storage/node-sqlite';
 import { newId } from '../support/client.ts';
-import { SQUARE } from '../support/cooperative.ts';
+
 import { harvestForm, VILLAGES } from '../support/forms.ts';
 import { startServer } from '../support/server.ts';
 import { startEngine } from './hermes.ts';
 
+/** Round a plot of 90 by 60 m, and 13 m past the start. */
+function walked({ closedWalk, extendsWalk }: any, own: (value: any) => any) {
+  const corners: number[][] = own([]);
+  for (const place of '0 0, 6 0, 90 0, 90 60, 0 60, -6 6, 0 6, 7 5, 13 -2'.split(', ')) {
+    const [east, north] = place.split(' ').map(Number);
+    const fix = own({ position: [-6.6 + east / 110_750, 5.78 + north / 110_580], accuracy_m: 4 });
+    const closed = closedWalk(corners, fix, 10);
+    if (closed) return closed;
+    if (extendsWalk(corners, fix, 10)) corners.push(fix.position);
+  }
+  throw new Error('The walk did not close.');
+}
+
 test('a field day runs without the built-ins that Hermes lacks', async () => {
-  const { Device, ServerApi, commandOfType, formats, storedIn, own, ownBytes } = startEngine();
+  const { Device, ServerApi, commandOfType, formats, storedIn, walk, own, ownBytes } = startEngine();
   const server = await startServer();
   try {
     const coop = await server.cooperative();
@@ -31,7 +44,9 @@ test('a field day runs without the built-ins that Hermes lacks', async () => {
     const run = async (type: string, data: object) => (await device.run(commandOfType(type), own(data))).data;
     expect([await device.sync(), device.status.failure]).toEqual([true, undefined]);
 
-    await run('plot.create', { id: newId(), producer_id: aya, commodity_id: coop.cocoa, geometry: SQUARE });
+    const ring = walked(walk, own);
+    const geometry = { type: 'Polygon', coordinates: [[...ring, ring[0]]] };
+    await run('plot.create', { id: newId(), producer_id: aya, commodity_id: coop.cocoa, geometry });
     const { lot_id } = await run('purchase.record', coop.purchase(aya, 50));
     await run('lot.transform', coop.transform([[lot_id, 20]], [20]));
     expect([await device.sync(), device.status.pending]).toEqual([true, 0]);
