@@ -19,7 +19,8 @@ export function startJobs(
   const stop = new AbortController();
   async function repeat({ name, everyMinutes, run }: Job<Services>): Promise<void> {
     while (!stop.signal.aborted) {
-      // Jobs expire and delete things by the date, which cannot be taken back.
+      // No job runs while the clock is in doubt. Jobs expire and delete things by the date, which cannot be
+      // taken back.
       const isPaused = services.clock.isDoubted();
       if (!isPaused)
         await onBehalfOf('jobs', () => run(services)).catch((error: Error) =>

@@ -6,7 +6,10 @@ const RETRY_DELAYS_MS = [30_000, 120_000, 600_000] as const;
 const POLL_MS = 60_000;
 /** A link that was cut while it was carrying something is usually back within moments. */
 const RESUME_MS = 1000;
-/** So many tries in a row may get nothing through before the link counts as gone. Each carries half as much. */
+/**
+ * The link counts as gone after this many tries in a row that got nothing through. Each try carries half as
+ * much as the last.
+ */
 const QUICK_TRIES = 4;
 /** Lets a burst of scans leave in one request. */
 const GATHER_MS = 300;
@@ -32,14 +35,17 @@ export class AutoSync {
     this.#unsubscribe = device.onQueued(() => this.#failures === 0 && this.#schedule(GATHER_MS));
   }
 
-  /** For the start, a regained connection and the timer. While auto-sync is off, only a locked device syncs. */
+  /**
+   * Syncs when the app starts, the connection returns or the timer fires. While auto-sync is off, only a
+   * locked device does.
+   */
   async wake(): Promise<void> {
     await this.#device.lockIfSilent();
     if (this.#device.status.isAutoSync || this.#device.status.lock) await this.now();
     else this.#schedule(POLL_MS);
   }
 
-  /** For "Sync now". */
+  /** Syncs at once, as when the user taps "Sync now". */
   async now(): Promise<void> {
     clearTimeout(this.#timer);
     const isDone = await this.#device.sync();

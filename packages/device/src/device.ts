@@ -141,7 +141,8 @@ export class Device implements Link {
         if (!this.#isEnrolled) await enrol(this);
         [this.#isEnrolled, this.#isRevoked] = [true, false];
         await syncRound(this, (count) => this.#report({ pulledRows: this.#status.pulledRows + count }));
-        // In one turn: a change saved between its reads would be reported as sent.
+        // The status is read on one connection turn, or a change that is saved between its reads would be
+        // reported as sent.
         const stored = await this.db.connection().execute(readStoredStatus);
         this.#report({ ...stored, isSyncing: false, failure: undefined });
         return true;
@@ -169,7 +170,10 @@ export class Device implements Link {
     return this.sync();
   }
 
-  /** For a device whose last sync was told that its access has ended: see `handIn`. Says whether nothing is left on it. */
+  /**
+   * Hands in the unsent work of a device whose access has ended, and says whether the device is now empty.
+   * See sync/hand-in.ts.
+   */
   handIn(): Promise<boolean> {
     return this.#syncing.runExclusive(async () => {
       // The stored lock may be of an earlier session, whose user has signed in again since.
@@ -223,7 +227,7 @@ export class Device implements Link {
     });
   }
 
-  /** It holds for this run of the app even if a full disk keeps it from being stored. */
+  /** The lock holds for this run of the app, even if a full disk keeps it from being stored. */
   async #lock(lock: Lock): Promise<void> {
     await writeSettings(this.db, { lock }).catch(() => undefined);
     this.#report({ lock });

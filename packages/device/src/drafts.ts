@@ -14,8 +14,8 @@ export async function deleteDraft(db: LocalDb, name: string): Promise<void> {
 const unwritten = new WeakMap<LocalDb, Map<string, Draft>>();
 
 /**
- * An empty draft is no draft. Taps can come faster than storage commits, so each turn writes the newest state
- * and the turns that it overtook write nothing.
+ * Stores a draft, or deletes it if it is empty. Taps can come faster than storage commits, so each write
+ * takes the newest state, and those queued behind it have nothing left to do.
  */
 export function writeDraft(db: LocalDb, name: string, draft: Draft): Promise<void> {
   const newest = unwritten.get(db) ?? new Map<string, Draft>();

@@ -29,7 +29,7 @@ export function subjectOf(data: Deed['data']): string | undefined {
 const about = (resent: Deed, later: readonly Deed[]): Deed[] =>
   later.filter(({ data }) => subjectOf(data) && subjectOf(data) === subjectOf(resent.data));
 
-/** Whether it would put back a value that a later correction had replaced. */
+/** Whether a change that is sent again would put back a value which a later correction had replaced. */
 export function isOvertaken(resent: Deed, later: readonly Deed[]): boolean {
   if (!OVERWRITING.has(resent.type)) return false;
   const subject = subjectOf(resent.data);

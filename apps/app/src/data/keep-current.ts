@@ -4,7 +4,10 @@ import { LOCAL } from './queries';
 
 /** The screen that saved is usually on its way out, and its reads would hold up the next one's. */
 const FRAME_MS = 16;
-/** Reading again after each page of a long pull would take longer than the pull, so it then rests this many times as long. */
+/**
+ * During a long pull, reading again after each page would take longer than the pull itself. So after each
+ * read, screens rest this many times as long as the read took.
+ */
 const REST_FACTOR = 5;
 
 /** Has screens read again whenever the device's records change. Returns a function that stops that. */

@@ -20,7 +20,10 @@ export function useOlder(subject: string | undefined, { enabled = true } = {}): 
   });
 }
 
-/** For a record that every device holds, while its lines age. */
+/**
+ * Fetches the older rows about a record that was made before this device's window. Every device holds such a
+ * record itself, but lets go of its lines as they age.
+ */
 export function useOlderIfMadeBefore(subject: string, day: string | undefined): void {
   const since = useHeldSince();
   useOlder(subject, { enabled: Boolean(day && since && day < since) });

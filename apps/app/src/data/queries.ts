@@ -60,7 +60,8 @@ export function useListing<Tables, From extends keyof Tables, Row>(
       keepPrevious: true,
     }) ?? undefined;
   async function count(db: LocalDb): Promise<{ total: number } | undefined> {
-    // Under a limit, SQLite keeps the subquery apart and drops the joins that only fetch names.
+    // With a limit, even of -1, SQLite does not merge the subquery into the count. It then skips the joins
+    // that only fetch names.
     const matching = select(db).clearSelect().clearOrderBy().select(sql.lit(1).as('one')).limit(-1);
     return (await sql<{ total: number }>`select count(*) as total from ${matching}`.execute(db)).rows[0];
   }

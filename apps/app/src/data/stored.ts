@@ -11,7 +11,8 @@ export const storedIn =
     let query = columns ? all.select(['id', ...columns] as 'id'[]) : all.selectAll();
     for (const [column, values] of Object.entries(among))
       query = query.where(sql<boolean>`${sql.ref(column)} in ${listOf(values as string[])}`);
-    // The plus keeps SQLite from choosing the index of dates, which would find far more rows.
+    // The plus sign keeps SQLite from using the index on dates, which would find far more rows than the other
+    // conditions.
     if (since) query = query.where(sql<boolean>`+date >= ${since}`);
     if (page)
       query = query

@@ -21,7 +21,7 @@ export interface WorkplaceRecords {
   sections: Section[];
   facilities: Facility[];
   commodities: WeighedCommodity[];
-  /** The live ones. */
+  /** The local units that are not archived. */
   localUnits: LocalUnit[];
   customFields: CustomField[];
   /** Whether the organization is of a type that works with farms, or has producers all the same. */

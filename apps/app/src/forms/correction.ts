@@ -15,6 +15,9 @@ export function useCorrection({ type }: Pick<Command, 'type'>): Correction | und
   return correction?.entry.type === type ? correction : undefined;
 }
 
-/** It names the change's subject too, which is how an erasure finds a producer's drafts. */
+/**
+ * The name of a correction's draft. It includes the ids of the change's subject, by which an erasure finds a
+ * producer's drafts.
+ */
 export const correctionDraft = ({ id, data }: Entry): string =>
   ['correction', id, data.id, data.producer_id].join(' ');

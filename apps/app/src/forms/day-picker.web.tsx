@@ -8,7 +8,10 @@ import { Text } from '~/ui/text';
 import { useColors } from '~/ui/theme';
 import type { DayInputProps } from './day-field';
 
-/** A browser gives a half-typed day as none. An optional field would save that, so the form gets this and refuses it. */
+/**
+ * A browser reports a half-typed day as empty, which an optional field would save. The form gets this
+ * impossible day instead, and refuses it.
+ */
 const UNFINISHED = '0000-00-00';
 const READ_BACK_FROM = 260;
 

@@ -79,7 +79,10 @@ export function NumberField({
   whole?: boolean;
   exact?: boolean;
   signed?: boolean;
-  /** It never reaches a thousand, so a point or comma in it is always the decimal sign. */
+  /**
+   * Set for a figure that never reaches a thousand, so that a point or a comma in it is always the decimal
+   * sign.
+   */
   small?: boolean;
   /** For a figure that is typed in another unit than the form holds. */
   scale?: Scale;
@@ -99,7 +102,7 @@ export function NumberField({
     onChange(valueOf(text));
     onValue?.(valueOf(text));
   }
-  // What was typed stays as it is, half-finished too, until the form is given another value.
+  // The field shows the text as it was typed, even half-finished, until the form is given another value.
   const inUnit = (): number | string =>
     scale && value && Number.isFinite(Number(value)) ? scale.shown(value).toFixed() : (value ?? '');
   const text = Object.is(valueOf(typed), value ?? null) ? typed : formatEntry(inUnit());

@@ -20,7 +20,10 @@ interface CommandFormOptions<Schema extends z.ZodType> extends Pick<
   'defaults' | 'toData'
 > {
   command: Command<Schema>;
-  /** Unsaved work outlives a killed app unless this is false. A `FormDialog` says so, and a screen needs a `DraftNotice`. */
+  /**
+   * Unsaved work is kept as a draft unless this is false. A `FormDialog` tells the user when it restores one,
+   * and a screen needs a `DraftNotice` to do so.
+   */
   draft?: DraftOptions | false;
   /** A last question before saving. */
   shouldSave?: (data: z.output<Schema>) => Promise<boolean>;

@@ -6,7 +6,7 @@ import { useDevice } from '~/data/device';
 import { tryAction } from '~/ui/overlays';
 
 export interface DraftOptions {
-  /** Forms that share a name share a draft, so it names the record too. */
+  /** The draft's name. It must include the record's id, since forms with the same name use the same draft. */
   name: string;
   /** Fields that must not be kept, given what the form holds now. */
   withhold?: (values: FieldValues) => readonly string[];

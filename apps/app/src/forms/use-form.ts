@@ -18,7 +18,7 @@ export interface Form {
   submit: () => void;
   /** Shows each problem beside its field, and moves to the first. */
   blame: (problems: Problem[]) => void;
-  /** Unlike `isSaving`, this is true from the first moment. */
+  /** Whether a save is under way. Unlike `isSaving`, which waits for a render, this is true at once. */
   isBusy: () => boolean;
   /** Set on a command's form. */
   draft?: FormDraft;
@@ -30,13 +30,16 @@ export interface FormOptions<Schema extends z.ZodType> {
   defaults: FieldValues;
   /** For data that is not exactly the fields' values. */
   toData?: (values: FieldValues) => unknown;
-  /** Names a field that is blamed without being on screen. */
+  /** Gives the label of a field that has a problem but is not on screen. */
   labelOf?: (field: string) => string | undefined;
   /** May throw a `Refusal`, which is shown beside the field that it blames. */
   save: (data: z.output<Schema>) => Promise<unknown>;
 }
 
-/** Most saves take less, and on a slow phone rendering the form again to say so would double their time. */
+/**
+ * The form shows that it is saving only after this long. Most saves are quicker, and on a slow phone the
+ * extra render would double their time.
+ */
 const UNNOTICED_MS = 200;
 
 export function useForm<Schema extends z.ZodType>({

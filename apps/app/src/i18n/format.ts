@@ -128,6 +128,6 @@ export const dotted = (...parts: (string | null | undefined | false)[]): string 
 /** Rounded down, so that it never promises more than an estimate leaves. */
 export function wholeKg(grams: number, unit: ShownUnit = 'kg'): string {
   if (typeof unit !== 'object') return formatQuantity(Math.floor(grams / 1000) * 1000);
-  // The gram makes up for the rounding of a stored figure.
+  // One gram is added, since a stored weight may have been rounded down by that much.
   return `${formatNumber(Math.floor((grams + 1) / unit.size / 100) / 10, 1)}\u00a0${unit.symbol}`;
 }

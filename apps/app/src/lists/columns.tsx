@@ -14,7 +14,7 @@ export interface ColumnChoice<Row> {
   all: TableColumn<Row>[];
   shown: TableColumn<Row>[];
   isOwn: boolean;
-  /** As an address holds it. */
+  /** The chosen columns, as they are written in the list's address. */
   text: string | undefined;
   set: (columns: readonly TableColumn<Row>[] | undefined) => void;
 }
@@ -27,7 +27,7 @@ export function useColumnChoice<Row>(
   const { remembered } = useWorkplace();
   const setting = `columns of ${definition.path}`;
   const text = params.values.columns ?? remembered[setting];
-  // A title changes with the language, so a column without a name goes by its place.
+  // A column without a name is identified by its position, since its title changes with the language.
   const nameOf = (column: TableColumn<Row>): string => column.name ?? String(columns.indexOf(column));
   const all = columns.filter((column) => column !== false);
   const chosen = all.filter((column) => text?.split(',').includes(nameOf(column)));

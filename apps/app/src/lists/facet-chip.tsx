@@ -32,7 +32,8 @@ function useFacetOptions(
 export function FacetButton({ onPress, ...props }: Props & { onPress: () => void }): ReactNode {
   const { name, label, isRare } = props.facet;
   const options = useFacetOptions(props, false);
-  // "Yes" or "None" alone would not say what the list is limited to.
+  // Some options get the filter's name in front, since "Yes" or "None" alone would not say what the list is
+  // limited to.
   const spelt = options?.map((option) =>
     isRare || option.value === NO_VALUE ? { ...option, label: `${label}: ${option.label}` } : option,
   );

@@ -33,7 +33,7 @@ export function ListTile({ definition, values, measureAt, count, ...tile }: Tile
     'whole',
   );
   const { count: rows = 0, totals = [] } = groups?.[0] ?? {};
-  // A tile is read at a glance, and its list has the decimals.
+  // Large figures are rounded, since a tile is read at a glance. The list that it opens has the decimals.
   const rounded = totals[0]?.map(({ unit, amount }) => ({
     unit,
     amount: amount.abs().gte(100) && !measure?.exact ? amount.round(0) : amount,

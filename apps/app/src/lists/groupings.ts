@@ -51,7 +51,8 @@ function timeGroupings(dates: ListDates, days: Days, calendar: readonly Season[]
     {
       name: 'season',
       label: t('Season'),
-      // A key starts with its first day, so that seasons sort by time. Days outside all of them go by their year.
+      // A season's key starts with its first day, so that seasons sort by time. Days outside all seasons are
+      // grouped by their year.
       key: sql`coalesce(${sql.join(inSeason, sql``)} date(${day}, 'start of year'), null)`,
       say: (key: string) => seasonOf(key).name,
       spanOf: (key: string): Days => [seasonOf(key).starts, seasonOf(key).ends],
@@ -72,7 +73,7 @@ export function groupingsOf(
   const { dates } = definition;
   return [
     ...facetsOf(definition).map((facet) => ({ ...facet, rowsOf: (key: string) => ({ [facet.name]: key }) })),
-    // A row that lasts a while belongs to no single day.
+    // Rows that last a while, such as projects, belong to no single day, so they cannot be grouped by time.
     ...(dates && !dates.until ? timeGroupings(dates, days, calendar) : []),
   ];
 }

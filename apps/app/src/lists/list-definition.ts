@@ -50,7 +50,7 @@ export type ListValues = ListParams['values'];
 export interface ListDefinition<Row> {
   /** Its address in the app. */
   path: string;
-  /** Whatever else than the address `select` depends on. */
+  /** Whatever `select` depends on besides the address. The list is read again when it changes. */
   key?: unknown;
   /** Applies the search, the order, and any filter that is no facet. */
   // oxlint-disable-next-line typescript/no-explicit-any -- Each list joins other tables, and only its rows matter from here on.

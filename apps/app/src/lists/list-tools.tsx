@@ -25,7 +25,7 @@ interface Props<Row> {
   list: List<Row>;
   /** What the search box finds by. */
   search?: string;
-  /** Those that are no facets. */
+  /** The list's own filters, beside those that come from its facets. */
   filters: readonly (Filter | false)[];
   columns: ColumnChoice<Row>;
 }
@@ -39,7 +39,8 @@ export function ListTools<Row>({ list, search, filters, columns }: Props<Row>): 
   const { definition, params, slice, selection } = list;
   // The address follows a moment later, which would make the caret jump.
   const [typed, setTyped] = useState(params.values.q ?? '');
-  // The chips move when a phone is turned, so their dialog is kept apart from them.
+  // The open filter dialog. It is kept here and not in its chip, since the chips are remounted when a phone
+  // is turned.
   const [opened, open] = useState<string>();
   const close = (): void => open(undefined);
 

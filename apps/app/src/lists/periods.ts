@@ -83,7 +83,7 @@ export function isWithin(
 ): RawBuilder<boolean> {
   const startOf = (day: string): string => (isInstant ? parseISO(day).toISOString() : day);
   const begun = from ? sql`${sql.ref(until)} >= ${startOf(from)}` : sql`true`;
-  // The day after the last that can be written has no place in the calendar.
+  // A range that ends in the year 9999 has no end, since the day after it cannot be written as a date.
   const unended = to && to < '9999' ? sql`${sql.ref(column)} < ${startOf(daysAfter(to, 1))}` : sql`true`;
   return sql`${begun} and ${unended}`;
 }

@@ -22,7 +22,8 @@ type Line = { key: string | number | null; name: string | null; count: number } 
 const SEPARATOR = ';';
 
 function amountIn(gathered: unknown, unit: string, { exact }: Measure): Big {
-  // Six decimals are finer than any stored quantity, and drop what floats add to a long sum.
+  // Rounding to six decimals removes the error that floats add to a long sum. No stored quantity is that
+  // fine.
   if (!exact) return new Big(gathered as number).round(6);
   // Weights and prices repeat, so each is worked out once.
   const times = new Map<string, number>();
@@ -79,7 +80,10 @@ export async function addUp(
 export const sayTotal = ({ say }: Measure, sums: Total = []): string =>
   sums.map(({ amount, unit }) => say(amount.toFixed(), unit)).join(' + ') || formatNumber(0);
 
-/** The units in which some groups have a measure, the one with the most first. A chart can show only that one. */
+/**
+ * The units in which these groups have a measure, the one with the largest total first. A chart shows only
+ * that first unit.
+ */
 export function unitsOf(groups: readonly Group[], measureAt: number): string[] {
   const sizes = new Map<string, number>();
   for (const { unit, amount } of groups.flatMap(({ totals }) => totals[measureAt] ?? []))

@@ -23,7 +23,10 @@ const STEPS: Record<string, (day: string) => string> = {
 /** More columns than these could not be told apart, so the chart keeps the latest. */
 const MOST_COLUMNS = 90;
 
-/** From the first key to the last with no gap, since a week without work is news too. */
+/**
+ * Every day, week or month from the first to the last. Those without rows are filled in, since a chart must
+ * show a week without work.
+ */
 function everyKey(present: readonly string[], by: string): string[] {
   const sorted = [...new Set(present)].filter((key) => key !== NO_VALUE).sort();
   const next = STEPS[by];

@@ -51,7 +51,10 @@ export function useSlice<Row>(definition: ListDefinition<Row>, values: ListValue
   };
 }
 
-/** A slice's totals: for each group of the grouping with this name or, with `whole`, as one. Nothing is read without a name. */
+/**
+ * The totals of a slice, for each group of the grouping named `by`. With `by` as "whole" they are of all rows
+ * together, and without `by` nothing is read.
+ */
 export function useGroups(
   { key, select, measures, groupings }: Slice<unknown>,
   by: string | undefined,

@@ -1,9 +1,12 @@
 import { useEffect, useState } from 'react';
 
-/** The web's Modal looks for its opener too late when one of its fields takes the focus. */
+/**
+ * Gives the focus back to the control that opened a dialog. On the web, Modal fails to do so when one of the
+ * dialog's fields takes the focus as it opens.
+ */
 export function useFocusReturn(): void {
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
-  // After the Modal has let go, and only if nothing else has taken the focus.
+  // The timeout lets Modal release the focus first. The opener gets it only if nothing else has taken it.
   useEffect(
     () => () => void setTimeout(() => document.activeElement === document.body && opener?.focus()),
     [opener],

@@ -55,7 +55,8 @@ export function watchPosition(
     }
   }
   let watching = start(requestForegroundPermissionsAsync);
-  // It only looks, since Android's own question sends the app to the background and back.
+  // On a return to the app, the permission is only checked and not asked for. Android's question itself sends
+  // the app to the background and back, so asking would loop.
   const returns = AppState.addEventListener('change', (state) => {
     if (state === 'active')
       watching = watching.then((watch) => watch ?? start(getForegroundPermissionsAsync));

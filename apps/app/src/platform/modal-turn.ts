@@ -1,4 +1,4 @@
-/** Only iOS makes a dialog wait for another to go: see the twin. */
+/** Only iOS makes a dialog wait for the previous one to close. See modal-turn.ios.ts. */
 export const useModalTurn = (): boolean => true;
 
 export const afterDialogs = (): Promise<void> => Promise.resolve();

@@ -4,7 +4,7 @@ import { loadFormats } from './load-formats';
 
 export interface StartedPreview {
   preview: Pick<Preview, keyof Preview>;
-  /** Makes a function fit to be handed to the preview. */
+  /** Wraps a callback so that the preview can call it. On the web, the preview runs in a worker. */
   callback: <Callback extends object>(callback: Callback) => Callback;
   stop: () => void;
 }

@@ -1,6 +1,9 @@
 let frame: HTMLIFrameElement | undefined;
 
-/** On the web expo-print prints the app itself, so the page gets a frame. It stays until the next, as a dialog may still be open. */
+/**
+ * On the web expo-print prints the app itself, so the page is printed from a hidden frame. The frame stays
+ * until the next print, since the print dialog may still be open.
+ */
 export function printPage(html: string): Promise<void> {
   frame?.remove();
   const page = Object.assign(document.createElement('iframe'), { name: 'print', srcdoc: html, inert: true });

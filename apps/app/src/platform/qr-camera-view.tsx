@@ -5,7 +5,10 @@ import { StyleSheet } from 'react-native';
 interface Props {
   /** Called for every frame that shows a code. */
   onCode: (text: string) => void;
-  /** Also the barcodes of other issuers' cards. A sack has such codes of its own, so lots are read without. */
+  /**
+   * Whether to read the barcodes on other issuers' cards too. It is off for lots, since a sack has barcodes
+   * of its own.
+   */
   readsBarcodes?: boolean;
   /** The camera was refused, or there is none. */
   onUnavailable: () => void;

@@ -4,7 +4,8 @@ import { afterDialogs } from './modal-turn';
 
 /** Hands a file to the user: through the share sheet on a phone, as a download on the web. */
 export async function saveFile(name: string, bytes: Uint8Array, type: string): Promise<void> {
-  // Android tells of no end to the other app's reading, so a file stays until the next one and no longer.
+  // Android does not say when the receiving app has finished reading the file. So each file stays until the
+  // next one is saved.
   const folder = new Directory(Paths.cache, 'shared');
   if (folder.exists) folder.delete();
   folder.create();

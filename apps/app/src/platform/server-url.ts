@@ -8,7 +8,10 @@ const address = createStore(vault.read(KEY) ?? '');
 export const serverUrl = address.get;
 export const useServerUrl = address.use;
 
-/** Absent on the web, where the server is the one that the page came from. */
+/**
+ * Stores the server's address. It is undefined on the web, where the server is the one that the page came
+ * from.
+ */
 export const setServerUrl: ((url: string) => void) | undefined = (url) => {
   vault.write(KEY, url);
   address.set(url);

@@ -6,7 +6,10 @@ type SqliteModule = Awaited<ReturnType<typeof initSqlite>>;
 /** A closed tab lets go of its files a moment after it has let go of the lock. */
 const OPEN_ATTEMPTS = 25;
 const RETRY_MS = 200;
-/** Each user and organization has a database, and each write a journal. */
+/**
+ * How many free files SQLite's pool keeps ready. Each user of each organization needs one for their database,
+ * and each write one for its journal.
+ */
 const SPARE_FILES = 8;
 
 export default async function initSafely(): Promise<SqliteModule> {

@@ -1,4 +1,7 @@
-/** A phone runs one copy of the app, and never clears its files unasked. The web twin has more to do. */
+/**
+ * Nothing need be claimed on a phone, which runs one copy of the app and never clears its files unasked. See
+ * storage-claim.web.ts for browsers.
+ */
 export function claimStorage(_onBusy: (takeOver: () => void) => void): Promise<() => void> {
   return Promise.resolve(() => undefined);
 }

@@ -5,7 +5,9 @@ const GRACE_MS = 700;
 let held: Promise<void> | undefined;
 let users = 0;
 
-/** Resolves only if another tab is slow to let go, with the function that makes it. */
+/**
+ * Resolves only if another tab is slow to release the databases. It gives a function that forces that tab to.
+ */
 let busy: Promise<() => void> | undefined;
 
 function acquire(): Promise<void> {
@@ -35,5 +37,8 @@ export async function claimStorage(onBusy: (takeOver: () => void) => void): Prom
   return () => void (users -= 1);
 }
 
-/** Without this promise, a browser that runs short of space may clear the site's data. */
+/**
+ * Asks the browser to keep the site's data. Unless it agrees, it may clear the data when it runs short of
+ * space.
+ */
 export const isStorageDurable = (): Promise<boolean> => navigator.storage.persist();

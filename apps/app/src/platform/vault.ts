@@ -3,7 +3,10 @@ import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItem, setItem 
 // By default iOS copies an item to the next phone with a backup, and withholds it while the screen is locked.
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-/** What the Keystore refused. It lasts while the app runs, so that the user can still sign in and send their work. */
+/**
+ * The values that the Keystore refused to store. They are kept in memory while the app runs, so that the user
+ * can still sign in and send their work.
+ */
 const unstored = new Map<string, string>();
 
 function write(key: string, value: string): void {
@@ -28,6 +31,7 @@ export const vault = {
     }
   },
   write,
-  // Deleting is asynchronous, and could take away a value that is written next.
+  // A value is forgotten by writing an empty one. Deleting is asynchronous, and could remove a value that is
+  // written right afterwards.
   forget: (key: string): void => write(key, ''),
 };

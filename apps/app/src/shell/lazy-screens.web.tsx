@@ -5,7 +5,10 @@ import type * as Screens from './screens';
 
 let loading: Promise<typeof Screens> | undefined;
 
-/** The build keeps what the later parts share out of the first visit, and leaves its address in the page. */
+/**
+ * Loads the screens behind sign-in. The build moves their common code into a script of its own, to keep it
+ * out of the first visit, and names that script in a meta tag.
+ */
 async function loadScreens(): Promise<typeof Screens> {
   // If it fails, so will the real opening, which says why.
   warmUpSqlite().catch(() => undefined);

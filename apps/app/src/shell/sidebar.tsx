@@ -23,7 +23,7 @@ export function Sidebar(): ReactNode {
   const { hasPanes } = useLayout();
   const unseen = useNewInInbox();
   const { org, user } = workplace;
-  // The summary at the foot leads to Sync.
+  // Sync has no link of its own, since the summary at the foot of the sidebar leads there.
   const destinations = offered.filter(({ href }) => href !== '/sync');
   const current = destinationAt(pathname, destinations);
   const parentOf = (destination: Destination): Destination | undefined =>

@@ -26,7 +26,9 @@ export function reportFix(longitude: number, latitude: number, accuracy = 4) {
   for (const watcher of handset.watchers) watcher({ coords: { longitude, latitude, accuracy } });
 }
 
-/** They outlast a test, as a listener that is added at import does. */
+/**
+ * The listeners are not reset between tests, since some are added only once, when their module is imported.
+ */
 export const networkListeners = new Set<(state: object) => void>();
 
 export function reportNetwork(type: 'NONE' | 'CELLULAR' | 'WIFI', isInternetReachable = type !== 'NONE') {

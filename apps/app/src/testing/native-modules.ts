@@ -166,7 +166,7 @@ jest.mock('expo-secure-store', () => {
       if (mockHandset.isKeystoreBroken) throw mockError('ERR_ENCRYPT');
       items.set(checked(key), value);
     },
-    // It runs on another queue than the two above.
+    // Natively, deleting runs on another queue than reading and writing, so it can take effect later.
     deleteItemAsync: (key) => Promise.resolve().then(() => void items.delete(checked(key))),
   };
 });

@@ -57,7 +57,7 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
   },
   header: { minHeight: 52, paddingLeft: 16, paddingRight: 6 },
-  // Where a long action leaves it less than this, the action goes under it.
+  // If a long action would leave the title less than this width, the action wraps under the title.
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingVertical: 12, paddingRight: 8 },
   body: { padding: 16 },
   underHeader: { paddingTop: 2 },

@@ -63,7 +63,10 @@ export function Choice<Value extends string>({
               onPress={() => onChange(isChosen && labels.optional ? null : option.value)}
               style={[styles.option, { minHeight: controlHeight }, isChosen && styles.chosen]}
             >
-              {/* Never the option's own icon: several statuses have a tick, and would look chosen. */}
+              {/*
+                The chosen option gets a tick, and no option shows its own icon. Several statuses have a tick
+                as their icon, and would look chosen.
+              */}
               {isChosen && <Icon glyph={Check} size={16} color="primary" />}
               <Text variant="strong" color={isChosen ? 'primary' : 'ink'}>
                 {option.label}

@@ -139,7 +139,7 @@ const DESTINATIONS: readonly Destination[] = [
     isFor: (workplace) =>
       handlesGoods(workplace) && workplace.hasAllSections && workplace.can(answerDiligence),
   },
-  // Other types of organization reach these two from Stock.
+  // Processes and Recalls are in a processor's menu. Other organizations reach them from Stock.
   {
     href: '/processes',
     label: msg('Processes'),
@@ -163,7 +163,7 @@ const DESTINATIONS: readonly Destination[] = [
     group: CERTIFICATION,
     isFor: certifies,
   },
-  // An organization with farms reaches these from Inspections.
+  // An organization with farms reaches its sites from Inspections instead.
   {
     href: '/sites',
     covers: ['/inspections', '/rounds', '/assessments'],

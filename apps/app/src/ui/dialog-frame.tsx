@@ -79,7 +79,10 @@ export function DialogFrame({
             </Row>
           )}
         </View>
-        {/* After the panel and behind it, so that the keyboard's first stop is inside the dialog. */}
+        {/*
+          The backdrop comes after the panel and is drawn behind it, so that the keyboard's first stop is
+          inside the dialog.
+        */}
         <Pressable
           aria-hidden
           tabIndex={-1}

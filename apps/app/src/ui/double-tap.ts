@@ -13,5 +13,8 @@ export function useJustNow<Value>(first?: Value): [Value | undefined, (value: Va
   return [value, setValue];
 }
 
-/** True just after mounting. A button that comes to lie where Save was must not take the second tap of a double one. */
+/**
+ * True for a moment after mounting. A button that appears where Save was uses it to ignore the second tap of
+ * a double tap.
+ */
 export const useIsJustShown = (): boolean => useJustNow(true)[0] ?? false;

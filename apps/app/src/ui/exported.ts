@@ -60,7 +60,7 @@ export const dateCell = (iso: string | null | undefined): Value =>
 export const momentCell = (instant: string): Value =>
   new Date(`${lightFormat(parseISO(instant), "yyyy-MM-dd'T'HH:mm")}Z`);
 
-/** Rounded down, since the whole would be a claim. */
+/** A share in percent. It is rounded down, since 100% would claim that all of the goods are certified. */
 export const percentCell = (share: number): number => Math.floor(share * 1e6 + 1e-3) / 1e4;
 
 export const inPercent = (header: string): string => `${header} (%)`;

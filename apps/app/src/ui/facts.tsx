@@ -15,7 +15,8 @@ export function Facts({
   const [[room, onLayout], { fontScale }] = [useWidth(), useWindowDimensions()];
   const shown = facts.filter(([, value]) => Boolean(value) || value === 0);
   const columnsIn = (least: number): number => Math.floor((room + FACT_GAP) / (least * fontScale + FACT_GAP));
-  // Narrow columns only to have two on a phone, or all in one row. Otherwise each has room for a long label.
+  // Narrow columns are used only to fit two on a phone, or all facts in one row. Otherwise each column has
+  // room for a long label.
   const narrow = Math.min(columnsIn(FACT_WIDTH), shown.length <= columnsIn(FACT_WIDTH) ? shown.length : 2);
   const columns = shown.length === 1 ? 1 : Math.max(columnsIn(ROOMY_FACT_WIDTH), narrow, 1);
   const width = room ? Math.floor((room + FACT_GAP) / columns) - FACT_GAP : FACT_WIDTH;

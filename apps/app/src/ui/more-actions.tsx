@@ -8,7 +8,10 @@ import { Dialog } from './dialog';
 import { Column } from './layout';
 import { useLayout } from './theme';
 
-/** In letters. A longer one would crowd the title. */
+/**
+ * The most letters that an action's label may have to stand in the header. A longer one would crowd the
+ * title.
+ */
 const LONGEST_LABEL = 14;
 
 /** A header's lesser actions where room is short: a single short one by its name, and otherwise behind a button. */

@@ -19,12 +19,14 @@ interface Question {
   yes: string;
   no?: string;
   destructive?: boolean;
-  /** It comes up on a tap on Save, so a double tap must not answer it. */
+  /**
+   * Set for a question that a tap on Save brings up. The second tap of a double tap must then not answer it.
+   */
   interruptsSave?: boolean;
 }
 
 interface Raised {
-  /** The layers that were open at the time. It shows in the topmost that still is. */
+  /** The layers that were open when it was raised. It is shown in the topmost of them that is still open. */
   over: readonly string[];
 }
 

@@ -31,7 +31,7 @@ interface Props {
   actions?: Actions;
   /** A `list` fills the screen and scrolls by itself. A `form` has its main action at its end. */
   kind?: keyof typeof MAX_WIDTHS;
-  /** A pane has taken half of its room. */
+  /** Set while a pane is open beside the screen, and has taken half of its width. */
   isBesidePane?: boolean;
   /** What follows a form and its main action. */
   below?: ReactNode;
@@ -51,7 +51,8 @@ export function Screen({
 }: Props): ReactNode {
   const [styles, layout, closePane] = [useStyles(), useLayout(), use(PaneContext)];
   usePageTitle(closePane ? undefined : title);
-  // The view measures itself from its parent, which starts under the status bar, and the keyboard from the screen.
+  // The view that avoids the keyboard measures itself from its parent, which starts under the status bar, but
+  // measures the keyboard from the top of the screen. It needs this offset between the two.
   const { top } = useSafeAreaInsets();
   const isRoomy = layout.isWide && !closePane;
   const others = offered(actions);

@@ -92,7 +92,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.round,
   },
   notice: { padding: 12, borderRadius: radius.control },
-  // Where the action leaves them less than this, it goes under them.
+  // If the action would leave the words less than this width, it wraps under them.
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 260, alignSelf: 'flex-start' },
   track: {
     alignSelf: 'stretch',

@@ -27,7 +27,10 @@ export interface TableColumn<Row> {
   isFigure?: boolean;
   /** It shows only when the user chooses it. */
   isExtra?: boolean;
-  /** Stands for it in a choice of columns, where its place in the table may change. */
+  /**
+   * Identifies the column in a saved choice of columns. Give it where the column's position in the table may
+   * change.
+   */
   name?: string;
   /** What an export has in its place, so that figures stay numbers: one value, or several by their headers. */
   exported?: (row: Row) => Value | Cells;

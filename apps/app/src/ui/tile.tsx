@@ -18,7 +18,8 @@ export interface TileProps {
 
 export function Tile({ label, figure, detail, icon, color = 'ink', href }: TileProps): ReactNode {
   const styles = useStyles();
-  // Half of a phone's width takes no more in large letters. A longer figure is smaller, and its unit may go below.
+  // Half of a phone's width fits ten large characters. A longer figure is set smaller, and its unit may wrap
+  // below it.
   const isLong = useLayout().isPhone && figure.length > 10;
   return (
     <Touchable href={href} style={[useCardStyle(), styles.tile]}>

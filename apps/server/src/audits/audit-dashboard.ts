@@ -5,7 +5,10 @@ import { sql } from 'kysely';
 import { readScope, type Filters } from '../base/scope.ts';
 import { enterOrg, type OrgTransaction } from '../database/database.ts';
 
-/** Starts inside the audited organization. The caller has checked the Share. */
+/**
+ * The transaction must be inside the audited organization, and the caller must have checked the auditor's
+ * access.
+ */
 export async function readAuditDashboard(
   tx: OrgTransaction,
   auditorOrgId: string,

@@ -15,7 +15,10 @@ interface Cell {
   orgId: string;
   season: string;
   region: string | null;
-  /** By answer and requirement, `flawless` for those without a "no", and `all` for the cell. */
+  /**
+   * How many inspections gave each answer to each requirement. The key `flawless` counts those without a
+   * "no", and `all` counts all of the cell.
+   */
   counts: Map<string, number>;
 }
 
@@ -30,7 +33,7 @@ interface Spread {
   lat: number;
 }
 
-/** Enough producers to find a region's middle on a coarse grid. */
+/** A region's middle is found from at most this many producers, which is enough on a coarse grid. */
 const PLACED_BY = 200;
 
 async function readFigures(
@@ -40,7 +43,8 @@ async function readFigures(
 ): Promise<{ counts: Count[]; seasons: Period[]; spreads: Spread[] }> {
   const own = tablesOf(orgId);
   const year = sql`date_part('year', date)::int::text`;
-  // Inspections with the same outcome are counted before their lists are opened.
+  // Inspections with the same failed and skipped requirements are counted together first, so that far fewer
+  // lists must be unpacked.
   const counts = await sql<Count>`
     with latest as (
       select distinct on (producer_id, season) producer_id, coalesce(seasons.name, ${year}) collate "C" as season, failed_ids, skipped_ids
@@ -108,10 +112,10 @@ function marksOf(cells: Cell[], spreads: Spread[]): ComplianceDashboard['cluster
 }
 
 /**
- * Every figure is a sum of whole cells, and a small cell is in no figure at all, totals included. So the
- * difference of any two answers is again a sum of large cells, also when an organization starts or stops sharing.
- * Seasons are those of the organizations that
- * share: with date ranges of their own choosing, a reader could cut out a single visit.
+ * The figures that a standard's author sees. Each is a sum of whole cells, and a small cell is in no figure
+ * at all, totals included. So subtracting one answer from another never reveals a small group, even when an
+ * organization starts or stops giving access. The reader can choose only the organizations' own seasons,
+ * since a date range of their own could single out one visit.
  */
 export async function readComplianceDashboard(
   db: Database,

@@ -62,7 +62,10 @@ const LAYOUTS: { [Name in EvidenceName]: Layout<Upwards<EvidenceSort<Name>>> } =
   certificates: { words: `search_key(number || ' ' || body)`, keys: { date: 'valid_until' } },
 };
 
-/** Up to this many producers are looked up by their index. Of more, a page's worth of rows turns up soon anyway. */
+/**
+ * A search that matches up to this many producers looks their rows up by index. With more matches, reading
+ * the list in order fills a page soon enough.
+ */
 const FEW_PRODUCERS = 2000;
 
 const hasAll = (text: string, words: string[]): RawBuilder<unknown> =>
@@ -145,7 +148,8 @@ export async function listEvidence(
     conditions.push(sql`(${sql.join(ways, sql` or `)})`);
   }
 
-  // Only keys that are plain columns are offered downwards.
+  // Adding `desc` at each comma is safe, since only orders whose keys are plain columns are offered
+  // downwards.
   const order = sql.raw(isDownwards ? `${keys.replaceAll(',', ' desc,')} desc` : keys);
   const { rows } = await sql<AnyRow>`
     select org_id, ${sql.join(evidenceColumns(record).map((column) => sql.ref(column)))} from ${table}

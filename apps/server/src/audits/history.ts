@@ -14,7 +14,7 @@ const REPLACING = /\.(update|correct|measure|set_custom)$/;
 function shownKeys(record: RecordType): Set<string> {
   const columns = allColumns(record);
   const fields = evidenceColumns(record).map((name) => columns[name]?.apiName ?? name);
-  // The reason for correcting a purchase may well quote its price.
+  // A purchase's reasons are not shown to an auditor, since the reason for a correction may quote the price.
   const keys = new Set(record.name === 'purchases' ? fields : [...fields, 'reason']);
   for (const key of ['id', 'lot_id', 'answers']) keys.delete(key);
   return keys;

@@ -12,8 +12,8 @@ import type { OrgTransaction } from '../database/database.ts';
 import { HELD_CLAIM } from '../ledger/held-claim.ts';
 
 /**
- * The mass that may be sold as certified, under one standard or under any. What goes into a process or a split
- * and does not come out of it with its claim is lost, as is what was written off.
+ * Reconciles the mass that may be sold as certified, under one standard or under any. Mass counts as lost if
+ * it was written off, or if it went into a process or a split and came out without its claim.
  */
 export async function reconcile(
   tx: OrgTransaction,

@@ -31,7 +31,10 @@ const managesOwn = ({ actor }: Caller): boolean => hasAnyRole(actor.roles, MANAG
 
 export const auditRoutes: Routes<RowKeeper> = (app, services) => {
   const { db } = services;
-  /** The one way into the organization that an address names: past its Share, and noted in its log. */
+  /**
+   * Reads from the organization that the address names. Every route here goes through it, so that access is
+   * checked and the reading is logged.
+   */
   async function readAudited<Result>(
     caller: Caller,
     params: { id: string },

@@ -123,7 +123,10 @@ export async function readVouchings(
 export const verifiedAt = (sites: readonly VouchedSite[]): VerifiedStep['verified'] =>
   addUpVouchings(sites.flatMap(({ vouching }) => (vouching ? { ...vouching, share: 1 / sites.length } : [])));
 
-/** By kind of step. It names certification bodies, and no site or organization. Without `firstLots`, the farms are left out. */
+/**
+ * Who vouches for each kind of step behind a lot. It names certification bodies, and no site or organization.
+ * Without `firstLots`, the farms are left out.
+ */
 export async function readVerification(
   tx: OrgTransaction,
   holderId: string,

@@ -15,9 +15,15 @@ const KEPT = 7;
 /** The store may share the volume, and must be left room to work. */
 const SPARE_BYTES = 200e6;
 
-/** With a Postgres server, whose provider makes the backups and rarely keeps them longer. */
+/**
+ * How long the journal is kept on a Postgres server. Its provider makes the backups, and rarely keeps them
+ * longer.
+ */
 const JOURNAL_DAYS = 30;
-/** A store that is only being tried out needs none. Any other needs one on its first day, when the register is imported. */
+/**
+ * A store gets its first backup once it is this old. One that is only being tried out needs none, and any
+ * other needs one on the day that its register is imported.
+ */
 const TRIAL_MS = 3_600_000;
 const DAY_MS = 86_400_000;
 
@@ -56,7 +62,10 @@ export function keepingBeside({ photos, config, dataDir }: Backed): PhotoStore['
   };
 }
 
-/** Only those that were deleted on purpose. One that the store has merely lost is what a backup is for. */
+/**
+ * Removes from the backups the photos that were deleted on purpose. A photo that the store has merely lost
+ * stays, since that is what a backup is for.
+ */
 async function dropDeletedPhotos({ photos, journal }: Backed, folder: string): Promise<void> {
   for (const key of await deletedPhotos(journal.file)) {
     const copy = join(folder, PHOTOS, key);

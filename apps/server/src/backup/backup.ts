@@ -76,7 +76,8 @@ export async function backUp(
     createGzip({ level: 3 }),
     createWriteStream(draft, { mode: 0o600, flush: true }),
   );
-  // It can fail while the store is still busy with other work, before anything waits for it.
+  // Writing can fail before anything awaits it, while the store is busy. This keeps that from ending the
+  // process, and the error is met below.
   written.catch(() => undefined);
   const add: AddEntry = (name, content) =>
     Promise.race([

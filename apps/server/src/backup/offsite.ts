@@ -11,7 +11,7 @@ import { seal, SEALED } from './sealing.ts';
 
 /** Counted, so that neither a wrong clock nor a disk that has lost its backups can empty the remote folder. */
 const KEPT = 30;
-/** The journal of changes is kept for this many of them. */
+/** The journal of changes is kept for as long as the newest this many backups need it. */
 const WITH_CHANGES = 7;
 /** Bounds the room that encrypted copies take while they wait. */
 const PHOTOS_AT_ONCE = 500;
@@ -27,7 +27,10 @@ async function rclone(...args: string[]): Promise<string> {
   }
 }
 
-/** An hour's file grows, and an erasure rewrites it. Its copy is named by when that last happened, which shows whether it is current. */
+/**
+ * The off-site names of the journal's hourly files. A file grows, and an erasure rewrites it, so its copy's
+ * name includes the time of its last change. The name then shows whether the copy is current.
+ */
 async function copiesOfChanges(folder: string): Promise<Map<string, string>> {
   const copies = new Map<string, string>();
   for (const name of await hoursIn(join(folder, CHANGES))) {

@@ -47,7 +47,10 @@ async function* linesIn({ folders, key, heads }: Journals): AsyncGenerator<[numb
   }
 }
 
-/** Where each feed of a store was put back to, although it may have been written to since: before the first step that it lacks. */
+/**
+ * For each organization, the step that its feed was put back to. The store may have been written to since, so
+ * this is the step before the first one that the journal has and the store lacks.
+ */
 export async function partingPoint(
   db: Database,
   journals: Omit<Journals, 'heads'>,
@@ -74,9 +77,15 @@ export async function partingPoint(
 
 /** What later lines say of earlier ones. */
 interface Hindsight {
-  /** The lines whose transaction failed: the next line for one of their feeds starts where they did. */
+  /**
+   * The numbers of the lines whose transaction failed. Such a line is known by the next line for the same
+   * feed, which starts at the same step.
+   */
   failed: Set<number>;
-  /** For each refused change, the last line that has it. A refusal that was decided again was never committed. */
+  /**
+   * For each refused change, the number of the last line that has it. If a later line has it again, the
+   * earlier refusal was never committed.
+   */
   lastLines: Map<string, number>;
   standIns: Map<string, unknown>;
 }
@@ -136,7 +145,8 @@ function submissionsIn(
 export async function replayChanges(services: Committer, journals: Journals): Promise<Replayed> {
   const hindsight = await readAhead(journals);
   const [heads, reached] = [new Map(journals.heads), await headsOf(services.db)];
-  // A store with a journal of its own has these lines already. Any other needs them for its next restore.
+  // The replayed changes are journalled only if this store has no journal yet. It will need them for its next
+  // restore.
   const changeJournal =
     (await hoursIn(services.changeJournal.folder)).length > 0 ? undefined : services.changeJournal;
   const [gaps, refused] = [new Set<string>(), new Set<string>()];
@@ -169,12 +179,14 @@ export async function replayChanges(services: Committer, journals: Journals): Pr
       heads.set(orgId, Math.max(head, to));
     }
     const [from = 0, to = 0] = line.feeds[line.org_id] ?? [];
-    // A backup from before an upgrade gets the upgrade's own steps from the journal, and any that it lacks now.
+    // A backup from before an upgrade first replays the upgrade's own steps from the journal. Any that are
+    // missing are taken here, before the first ordinary change.
     if (!isUpgraded && from < to && line.changes[0]?.type !== stepRework.type) {
       await finishUpgrade({ ...needs, clock: { now: () => from } });
       isUpgraded = true;
     }
-    // The store has gone on without this batch, so it comes out of order, like a device's resend.
+    // If the store has already gone past this batch, the batch comes out of order. It is then treated like
+    // changes that a device sends again.
     if (from < to && to < (reached.get(line.org_id) ?? 0))
       for (const submission of submissions) submission.actor = { ...submission.actor, is_resent: true };
     const { outcomes } = await applyBatch(needs, line.org_id, submissions);

@@ -32,7 +32,8 @@ export async function replayJournal(services: PhotoKeeper, lines: readonly Journ
     const { sender, change, at } = line;
     if (await isErased(db, sender.orgId, change)) continue;
     const submission = submissionOf(sender, change, readIntent(change), new Date(at).toISOString());
-    // Made on a step that the restore took, so it is held until a device has sent again whatever it names.
+    // The change is marked as made on a step that the restore took away. If it names a record that is
+    // missing, it is then held until a device has sent that record again.
     submission.arrival.seen_step = at;
     await apply(services, sender.orgId, [submission]);
   }

@@ -84,7 +84,10 @@ async function journalOf(
   return parseJournal([...new Set(texts.join('\n').split('\n'))].join('\n'));
 }
 
-/** Gives how many it found, those in `passed` aside. One that is damaged must not keep the records from coming back. */
+/**
+ * Restores the photos that lie beside the backups, except those in `passed`, and gives their number. A
+ * damaged photo is skipped, since it must not keep the records from coming back.
+ */
 async function restorePhotosBeside(
   { photos }: PhotoKeeper,
   folders: string[],
@@ -176,7 +179,7 @@ export async function restore(services: PhotoKeeper, given: Source | string): Pr
     heads: await headsOf(db),
   });
   await replayJournal(services, lines ?? []);
-  // The next restore may be from the same backup.
+  // Another store's journal is copied into this one's, since the next restore may be from the same backup.
   if (journal !== services.journal.file) await services.journal.add(lines ?? []);
 
   if (!lines && journal)

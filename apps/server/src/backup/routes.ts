@@ -25,7 +25,8 @@ export const healthRoutes: Routes<Watched> = (app, services) => {
   const makes_backups = !config.DATABASE_URL;
   const startedAt = performance.now();
 
-  // The embedded store lives in this process, and asking it would only queue behind its work.
+  // The embedded store is not asked whether it is alive. It runs in this process, and the question would only
+  // queue behind its work.
   async function status(): Promise<ServerStatus> {
     const last = makes_backups ? await lastBackupAt(services).catch(() => undefined) : undefined;
     const age = last ? clock.now() - last.getTime() : performance.now() - startedAt;

@@ -14,7 +14,10 @@ export interface FirstAdmin {
   roles: Role[];
 }
 
-/** A country with several zones lists them by name, which says nothing of where people live; UTC is the honest start. */
+/**
+ * A new organization's time zone. A country with several gets UTC, since the list of its zones does not say
+ * where people live.
+ */
 function timeZoneOf(country: string): string {
   const zones = new Intl.Locale(`und-${country}`).getTimeZones() ?? [];
   return zones.length === 1 ? (zones[0] as string) : 'UTC';

@@ -56,7 +56,7 @@ export async function readScope(
     own,
     inSeason: (column) =>
       season ? sql`${sql.ref(column)} between ${starts}::date and ${ends}::date` : sql`true`,
-    // A section's figures are of its members, and not of the guests who sold at its collection points.
+    // A section's figures count its own members, and not the guests who sold at its collection points.
     inRegion: (column) =>
       region || isSectioned
         ? sql`${sql.ref(column)} in (select id from ${own('producers')} where ${region ? sql`region = ${region}` : sql`true`})`

@@ -17,14 +17,15 @@ async function nextIds(
 ): Promise<string[]> {
   const isAfter = (column: string): RawBuilder<unknown> =>
     last_id ? sql`${sql.ref(column)} > ${last_id}` : sql`true`;
-  // Only an upgrade concerns producers who have sold nothing.
+  // An upgrade goes through all rows. Any other rework concerns only the producers who have sold something.
   const ids =
     cause === 'upgrade'
       ? sql`select id from ${sql.table(stage)} where org_id = ${org_id} and ${isAfter('id')}`
       : sql`select distinct producer_id as id from purchases where org_id = ${org_id} and ${isAfter('producer_id')}
           and ${commodity_id ? sql`commodity_id = ${commodity_id}` : sql`true`}
           and ${from_day ? sql`coalesce(arrived_on, date) >= ${from_day}::date` : sql`true`}`;
-  // A purchase or an intake stores nothing that follows from its code, until it is shipped.
+  // A new HS code affects only lots that were made from others, or dispatched. A purchase or an intake that
+  // is still in stock stores nothing that follows from the code.
   const recoded = sql`select id from lots where org_id = ${org_id} and ${isAfter('id')}
     and (made_by not in ('purchase', 'intake') or state = 'dispatched')`;
   const { rows } = await sql<{
@@ -43,7 +44,7 @@ export async function stepReworks(committer: BatchNeeds, cause?: Rework['cause']
     .execute();
   let stepped = 0;
   async function step(rework: Rework): Promise<void> {
-    // One that goes downstream keeps its own list of lots.
+    // A rework that follows goods downstream keeps its own list of lots, so it is given no ids.
     const ids = goesDownstream(rework.cause)
       ? []
       : await readOrg(committer.db, rework.org_id, (tx) => nextIds(tx, rework));

@@ -52,7 +52,7 @@ async function copyCluster(db: Database, from: string, to: string): Promise<bool
 export async function openAside(db: Database, dataDir: string, leastBytes = LEAST_BYTES): Promise<Aside> {
   const [folder, turn] = [join(dataDir, 'copy'), new Mutex()];
   const discard = (): Promise<void> => rm(folder, { recursive: true, force: true });
-  // One that a crash left behind would keep whoever is erased later.
+  // A copy that a crash left behind is deleted, since it would keep the data of anyone who is erased later.
   await discard();
 
   async function makeCopy(): Promise<boolean> {
@@ -71,7 +71,7 @@ export async function openAside(db: Database, dataDir: string, leastBytes = LEAS
       opened.defer(discard);
       if (!(await makeCopy())) return await work(db);
       const copy = new Kysely<Tables>({ dialect: await embeddedDialect(folder) });
-      // Kysely closes only a pool that it has used.
+      // Kysely closes only a pool that it has used, so one query is sent even if the work sends none.
       await sql`select`.execute(copy);
       opened.defer(() => copy.destroy());
       return await work(copy);

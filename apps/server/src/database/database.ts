@@ -59,13 +59,17 @@ export function readOrg<Result>(
   });
 }
 
-/** For a query that reads many rows. Told the organization, Postgres checks row-level security once and not for each. */
+/**
+ * An organization's rows of a table, for a query that reads many. With the organization named in the query,
+ * Postgres checks row-level security once and not for each row.
+ */
 export const ownRows = (orgId: string, table: string, alias = table): RawBuilder<unknown> =>
   sql`(select * from ${sql.table(table)} where org_id = ${orgId}) ${sql.id(alias)}`;
 
 /**
- * An organization's id for a lookup by key, hidden from the planner. It takes one that its statistics do not know yet
- * to have no rows, so any index would do, and each lookup could read all of that organization's rows.
+ * An organization's id for a lookup by key, in a subquery that hides its value from the planner. The planner
+ * assumes that an organization which its statistics do not know has no rows. It may then pick an index that
+ * reads all of that organization's rows for each lookup.
  */
 export const unseenOrg = (orgId: string): RawBuilder<string> => sql`(select ${orgId}::uuid)`;
 

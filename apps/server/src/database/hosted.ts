@@ -8,7 +8,9 @@ const CONNECTIONS = 10;
 /** A device gives a request up after 40 s of silence. */
 const PATIENCE_MS = 35_000;
 
-/** This party has one more connection to itself, so that a busy server is not taken for a dead one. */
+/**
+ * The health check has a database connection to itself, so that a busy server is not taken for a dead one.
+ */
 export const HEALTH_CHECK = 'health check';
 
 export function hostedDialect(connectionString: string, log: Logger): Dialect {

@@ -14,7 +14,7 @@ export const actingParty = (): string => acting.getStore() ?? 'nobody';
 const HALF_LIFE_MS = 10_000;
 /** A party whose last turn took longer than this is expected to take as long again. */
 const LONG_TURN_MS = 25;
-/** More than passes between two turns of one request. */
+/** The longest pause that is expected between two turns of one request. */
 const GAP_MS = 5;
 
 interface Party {
@@ -111,8 +111,9 @@ export class Turns {
   }
 
   /**
-   * A request takes several short turns. If a heavy party got the last connection between each two of them, the request
-   * would wait for several long turns where one is enough.
+   * Whether giving this party the last free connection would cut into another's request. A request takes
+   * several short turns. If a heavy party got the connection between each two of them, the request would wait
+   * for several long turns instead of one.
    */
   #wouldCutIn(party: Party): boolean {
     const [leaver, now] = [this.#lastLeaver, performance.now()];

@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Upstream, UpstreamNode } from '../ledger/trace.ts';
 
-/** As it is stored. Its key must not leave the server. */
+/** A document with the key of its file, which must not leave the server. */
 export type FoundDocument = SharedDocument & { file_key: string };
 
 export const withoutKey = (found: FoundDocument): SharedDocument => sharedDocumentSchema.parse(found);
@@ -51,8 +51,9 @@ export const readShipmentDocuments = (
   );
 
 /**
- * A document names its owner, and a farmer's names the farmer. So an organization's papers pass only the sellers
- * after it that disclosed names, and those about its own sources need its disclosure too.
+ * The lots whose holders' papers the buyer may read (`seen`), and those whose sources' papers it may read too
+ * (`named`). A document names its owner, so an organization's papers pass only through later sellers that
+ * disclosed names. Papers about its own sources also need its own disclosure of names.
  */
 function reachOf({ root, graph }: Upstream): { seen: UpstreamNode[]; named: Set<UpstreamNode> } {
   const seen = new Set([root]);
@@ -64,7 +65,7 @@ function reachOf({ root, graph }: Upstream): { seen: UpstreamNode[]; named: Set<
       if (!disclose || disclose === 'producers') named.add(parent);
     }
   }
-  // Within a seller's gate, all that went into the goods that it sent is its own.
+  // A lot that is not a purchase from a partner was made of its holder's own lots, so those are seen too.
   for (const key of seen) {
     const { parents, disclose } = graph.get(key) as UpstreamNode;
     if (!disclose) for (const parent of parents) seen.add(parent);

@@ -3,7 +3,10 @@ import { centreOf } from '@trace/domain/farms/plots/geometry';
 import { geoContains } from 'd3-geo';
 import { outlinesOf } from '../farms/countries.ts';
 
-/** About 5 km. The outlines are no finer, so a plot counts as inside if a cell beside its own is. */
+/**
+ * The size of a grid cell, about 5 km. Country outlines are no finer, so a plot counts as inside its country
+ * if a neighbouring cell is.
+ */
 const CELL_DEGREES = 0.05;
 const STEPS = [0, -1, 1];
 

@@ -16,7 +16,7 @@ import { byCountry, originPartsOf } from './origin-parts.ts';
 import type { Provenance } from './provenance.ts';
 import { disclosedPlots, judge } from './readiness.ts';
 
-/** The most sales on any way from a farm to the lot. An intake counts as one. */
+/** The largest number of sales on any path from a farm to the lot. An intake counts as one sale. */
 function salesBehind({ root, graph }: Upstream): number {
   const sales = new Map<number, number>();
   const counted = byIngredient(graph);

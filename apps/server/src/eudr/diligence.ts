@@ -34,7 +34,7 @@ export interface Diligence {
   org: Organization;
   provenance: Provenance;
   report: DiligenceReport;
-  /** Of the facts, with the documents that the draft cites. */
+  /** A digest of the lot's facts, including the documents that the draft cites. */
   fingerprint: Fingerprint;
   signed?: RiskAssessment;
 }
@@ -46,7 +46,7 @@ export const readDiligence = async (
 ): Promise<Diligence> =>
   diligenceOf(services.db, await readProvenance(services, orgId, lotId, { geometry: true, screening: true }));
 
-/** The provenance must have its boundaries and screenings. */
+/** Reads a lot's due diligence. The provenance must have been read with its boundaries and screenings. */
 export async function diligenceOf(db: Database, provenance: Provenance): Promise<Diligence> {
   const { orgId, lot } = provenance;
   const { org, assessments } = await readOrg(db, orgId, async (tx) => ({

@@ -41,7 +41,10 @@ export async function dossierOf(
   return writeDossier(provenance, await readPapers(services.db, provenance), language, fields, diligence);
 }
 
-/** With `fields` it is all that a statement needs, and the lot must be ready. Either is kept byte for byte. */
+/**
+ * Exports a lot's geolocation and keeps the export byte for byte. With `fields`, the export has all that a
+ * statement needs, and the lot must be ready.
+ */
 export async function exportLot(
   services: ForestNeeds,
   caller: Caller,

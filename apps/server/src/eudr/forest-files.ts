@@ -22,10 +22,16 @@ export interface ForestFile {
   path: string;
 }
 
-/** The library reads a little past what it needs. Far more than the file has means that a count in it is wrong. */
+/**
+ * The library may ask for this much past the end of a file. A request for more means that a count in the file
+ * is wrong.
+ */
 const READ_AHEAD = 65_536;
 
-/** A tile is 40,000 small reads, and each would wait longer for the thread pool than for the disk. */
+/**
+ * A source that reads synchronously. A tile takes 40,000 small reads, and each would wait longer for the
+ * thread pool than for the disk.
+ */
 function sourceOf(descriptor: number): Parameters<typeof GeoTIFF.fromSource>[0] {
   const fileSize = fstatSync(descriptor).size;
   function read({ offset, length }: { offset: number; length: number }): ArrayBuffer {

@@ -11,7 +11,10 @@ export interface OriginPart {
   clear: number;
 }
 
-/** An intake whose plots lie in several countries is dealt out by their area. */
+/**
+ * Splits a lot by first lot and country. An intake whose plots lie in several countries is divided among them
+ * by the plots' area.
+ */
 export function originPartsOf(provenance: Provenance): OriginPart[] {
   const blocks = findBlocks(provenance);
   const declaredBy = Map.groupBy(

@@ -32,7 +32,7 @@ export interface Papers {
   covered_share: number;
 }
 
-/** How much of a lot came through any of these. */
+/** The share of a lot that came through any of the given lots. */
 function shareUnder({ root, graph }: Upstream, lotIds: ReadonlySet<string>): number {
   if (lotIds.size === 0) return 0;
   const open = new Map([...byIngredient(graph)].filter(([, { lotId }]) => !lotIds.has(lotId)));

@@ -13,7 +13,7 @@ type Found = Pick<Flaw, 'kind' | 'other_plot_id' | 'ha'> & { plot_id: string };
 
 const WHOSE = sql`producer.id as producer_id, producer.name as producer_name, producer.village`;
 
-/** Plots whose screenings say the same come as one row. */
+/** The organization's plots, grouped by the result of their screening. */
 async function readScreenings(
   tx: OrgTransaction,
   orgId: string,
@@ -85,7 +85,7 @@ export async function readPlotQuality(
         for (const plot_id of ids)
           found.push({ kind, plot_id, ha: kind === 'loss' ? screening.loss_ha : screening.protected_ha });
     }
-    // With no data at all, that would be every plot.
+    // Without any forest data, no plot is listed as not screened, since that would be all of them.
     for (const plot_id of unscreened.flat().slice(0, datasets.length > 0 ? mostUnscreened : 0))
       found.push({ kind: 'not_screened', plot_id });
     return [...(await describe(tx, orgId, found)), ...(await readPlotless(tx, orgId))];

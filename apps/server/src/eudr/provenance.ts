@@ -22,7 +22,7 @@ import { readUpstream, type Upstream } from '../ledger/trace.ts';
 import type { ForestNeeds } from './datasets.ts';
 import { screenDuePlots, screeningFor, screeningOf, type PackedScreening } from './screenings.ts';
 
-/** As it is, before any disclosure. It must not leave the server. */
+/** A plot as its owner has it, before anything is withheld. It must not leave the server. */
 export interface SourcePlot {
   id: string;
   ownerId: string;
@@ -37,7 +37,7 @@ export interface SourcePlot {
   /** It was archived as never having been farmed, with a manager's `evidence` or without. */
   mistake: boolean;
   evidence: string | null;
-  /** Each is read only if it was asked for. */
+  /** The geometry and the screening are each read only if they were asked for. */
   geometry: PlotGeometry;
   screening: Screening;
 }
@@ -50,7 +50,7 @@ export interface Provenance {
       commodity: string;
       hs_code: string | null;
       kg: number;
-      /** What it started with. */
+      /** The lot's weight when it was made. */
       first_kg: number;
     };
   upstream: Upstream;
@@ -92,7 +92,7 @@ async function readPlotsOf(
     lots.filter(({ origin }) => Boolean(origin) === isBought).map(({ lotId }) => lotId);
   const columns = (screening: RawBuilder<unknown>): RawBuilder<unknown> =>
     sql`plot.id, plot.ref, plot.area_ha, ${wanted.geometry ? sql`plot.geometry` : sql`null`}, ${wanted.screening ? known : screening}`;
-  // Whether a mistake is left out depends on its screening.
+  // A mistaken plot's screening is always read, since it decides whether the plot is left out.
   const ifMistake = sql`case when plot.mistake then ${known} end`;
   await enterOrg(tx, ownerId);
   const { rows } = await sql<{ packed: string | null }>`
@@ -191,7 +191,8 @@ async function readWithin(
     orgId,
     lot: {
       ...lot,
-      // Credits say nothing of these goods, and the regulation asks about nothing else.
+      // The regulation asks about the goods themselves, so a claim that rests on credits is replaced by what
+      // is really in them.
       ...physicalClaimOf({ ...lot, held_claim, physical_claim }),
       ...relevantIn(lot, { eudr_scope }),
       first_kg: toKg(massOf({ unit, density }, qty_g)),

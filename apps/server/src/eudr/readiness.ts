@@ -50,7 +50,10 @@ export function locate(plot: SourcePlot, reader: Reader): LocatedPlot {
   };
 }
 
-/** By kind, the share of the lot that each first lot has blocked, and the first of the causes. */
+/**
+ * For each kind of blocker: how much of the lot it blocks through each first lot, and the first few of its
+ * causes.
+ */
 export type Blocks = Map<BlockerKind, { shares: Map<FirstLot, number>; causes: Map<string, Cause> }>;
 
 export function findBlocks(provenance: Provenance): Blocks {
@@ -68,7 +71,8 @@ export function findBlocks(provenance: Provenance): Blocks {
     const { origin, shares, lotId } = first;
     const isOwn = first.orgId === orgId;
     if (lot.state === 'reversed') block('reversed', first, shares.region);
-    // What one product could leave out, such as the palm oil in chocolate, may be just what this one is made of.
+    // An earlier product may have left out a second crop, such as the palm oil in chocolate. That may be just
+    // what this lot is made of, so it is blocked.
     if (lot.ingredient === 'mixed' && lot.ingredient_share < 1) block('mixed_crops', first, shares.region);
     if (!origin && !located.has(first)) {
       block('unknown_origin', first, shares.region, isOwn ? { name: 'Intake', lot_id: lotId } : undefined);
@@ -97,7 +101,10 @@ export function findBlocks(provenance: Provenance): Blocks {
   return blocks;
 }
 
-/** Each kg once, though several blockers may touch it. */
+/**
+ * The share of the lot that is blocked through one first lot. A kilogram counts once, even if several
+ * blockers apply to it.
+ */
 export const blockedShareOf = (blocks: Blocks, first: FirstLot): number =>
   Math.min(
     first.shares.region,

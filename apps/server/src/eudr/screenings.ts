@@ -13,10 +13,13 @@ const ROWS_PER_QUERY = 1000;
 /** One at a time, which bounds the memory and keeps two requests from doing the same work. */
 const turn = new Mutex();
 
-/** Whose data a screening is of: an organization's own, or under this id the operator's. */
+/**
+ * Stands in `reader_id` for a screening against the operator's data. One against an organization's own data
+ * has that organization's id.
+ */
 const OPERATOR = '00000000-0000-0000-0000-000000000000';
 
-/** Null while that reader has no data. */
+/** The present edition of a reader's forest data, or null while it has none. */
 const editionOf = (readerId: string): RawBuilder<string | null> =>
   readerId === OPERATOR ? sql`(select forest_edition())` : sql`(select forest_edition(${readerId}::uuid))`;
 
@@ -28,8 +31,9 @@ const holdsFor = (readerIds: readonly string[]): RawBuilder<unknown> => sql`
   )})`;
 
 /**
- * What `readerId` knows of the row named `plot`, as JSON for `screeningOf`. The operator's data, its own and the plot
- * owner's all count, and the worst finding holds. It is null while any of them has yet to be looked at.
+ * What `readerId` knows of the row named `plot`, as JSON for `screeningOf`. The operator's data, the reader's
+ * and the plot owner's all count, and the worst finding holds. It is null until the plot has been screened
+ * against all of them.
  */
 export function screeningFor(ownerId: string, readerId: string): RawBuilder<unknown> {
   const readerIds = [...new Set([OPERATOR, readerId, ownerId])];
@@ -87,7 +91,8 @@ async function screenWith(
     where ${orgIds ? sql`org_id = any(${orgIds}::uuid[])` : sql`true`}
       and ${HAS_BOUNDARY} and not exists (select from screenings found where ${holdsFor([reader_id])})`;
   for (;;) {
-    // Before the datasets: if they change in between, the results are of an old edition and are made again.
+    // The edition is read before the datasets. If they change in between, the results bear an old edition and
+    // are made again.
     const { rows: editions } = await sql<{
       edition: string | null;
     }>`select ${editionOf(reader_id)} as edition`.execute(db);

@@ -79,7 +79,10 @@ async function readDue(tx: OrgTransaction, orgId: string): Promise<Due> {
   return { from, to, ids, shapes: await readShapes(tx, orgId, await withNeighbours(tx, orgId, ids)) };
 }
 
-/** Says whether it did. It does not if another server has stored a check meanwhile. */
+/**
+ * Stores the flaws that a check found, and says whether it did. It stores nothing if another server has
+ * stored a check meanwhile.
+ */
 function storeFlaws(
   db: Database,
   org_id: string,
@@ -110,7 +113,8 @@ export function checkDueShapes(db: Database, orgId: string): Promise<void> {
       const due = await readOrg(db, orgId, (tx) => readDue(tx, orgId));
       if (due.from === due.to) return;
       const found = due.shapes.length > 0 ? await inWorker('checkShapes', due.shapes) : [];
-      // The outermost plots were read only as neighbours, and without all of their own.
+      // Only the flaws of the plots that were due are kept. The others were read as their neighbours, without
+      // all neighbours of their own.
       const judged = due.ids && new Set(due.ids);
       if (
         await storeFlaws(

@@ -9,7 +9,10 @@ export interface Desk {
 }
 
 export interface Grievance {
-  /** Made when the form is shown, so that sending it twice raises one grievance. */
+  /**
+   * The grievance's code. It is made when the form is shown, so that sending the form twice raises only one
+   * grievance.
+   */
   code: string;
   site?: string;
   text?: string;

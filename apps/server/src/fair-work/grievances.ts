@@ -96,7 +96,8 @@ async function raise(
 
   const earlier = await findCase(db, desk, code);
   if (earlier?.text !== typed.text || (typed.contact && typed.contact !== earlier?.contact)) {
-    // Someone went back to the form, and wrote something else or added how to reach them.
+    // The code is taken already if someone went back to the form and changed the text or the contact. That is
+    // a new grievance, with a new code.
     if (earlier) code = newCode();
     const id = caseIdOf(desk.orgId, code);
     await runAsServer(

@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
 
-/** Of the row named `plot`. An erased one is archived, has none, and lies at 0°, 0°. */
+/**
+ * True if the row named `plot` has a boundary. An erased plot has none: it is archived, and lies at 0°, 0°.
+ */
 export const HAS_BOUNDARY = sql`(plot.deleted_at is null or plot.geometry -> 'coordinates' <> '[]')`;

@@ -18,7 +18,10 @@ const READY_TO_IMPORT = [
   ['purchases', 'csv'],
 ] as const;
 const LOG_PAGE_ROWS = 1000;
-/** In between, the next page's query gets under way, and other requests are served. */
+/**
+ * After this many lines the writer pauses, so that the next page's query gets under way and other requests
+ * are served.
+ */
 const LINES_AT_ONCE = 250;
 
 type Content = AsyncIterable<Uint8Array> | Uint8Array[];
@@ -30,7 +33,8 @@ async function* linesOf<Row extends { id: string }>(
 ): AsyncGenerator<Buffer> {
   for (let rows = await readPage(); rows.length > 0;) {
     const next = readPage(rows.at(-1)?.id);
-    // Its failure is met below, unless the download has been given up by then.
+    // A failure of the next page is thrown where it is awaited below. This keeps it from ending the process
+    // if the download is given up first.
     next.catch(() => undefined);
     for (const slice of slicesOf(rows, LINES_AT_ONCE)) {
       await new Promise(setImmediate);
@@ -60,7 +64,8 @@ const logLines = ({ db }: FileNeeds, orgId: string): Content =>
 
 async function* entries(services: FileNeeds, caller: Caller): AsyncGenerator<[string, Content]> {
   await using opened = new AsyncDisposableStack();
-  // The worker makes these while the records are being written.
+  // The files for importing are started first, so that the worker makes them while the records are being
+  // written.
   const copies = [];
   for (const [kind, format] of READY_TO_IMPORT) {
     const spool = await startExport(services, caller, { kind, format, isArchive: true });

@@ -21,7 +21,7 @@ export interface Answer {
   answer: unknown;
 }
 
-/** Each is the worker's last word. An import is done with its report, in JSON. */
+/** The worker's last message about a task. For an import, `done` holds its report as JSON. */
 export type Ending =
   { crash: Error } | { done: string } | { refusal: { code: RefusalCode; details: Details } };
 

@@ -17,7 +17,10 @@ const HEAP_MB = 2048;
 const REST_MS = 30_000;
 /** A large file takes hundreds of megabytes to work on. */
 const workers = new Semaphore(3);
-/** One task of an organization at a time, so that a file sent twice meets its own rows. */
+/**
+ * An organization runs one task at a time, so that a file which is sent twice finds the rows of its first
+ * import.
+ */
 const turns = new Map<string, Mutex>();
 
 export async function apply(services: FileNeeds, caller: Caller, given: RowChange[]): Promise<Applied> {
@@ -33,7 +36,7 @@ const resting = new Map<ChildProcess, NodeJS.Timeout>();
 /** A process and not a thread: one that runs out of memory in a large allocation takes its whole process with it. */
 function startWorker(): ChildProcess {
   const worker = fork(new URL('./worker.ts', import.meta.url), {
-    // The operator's own limit comes later, and wins.
+    // The operator's own options come last, so a memory limit among them overrides this one.
     env: {
       ...process.env,
       NODE_OPTIONS: `--max-old-space-size=${HEAP_MB} ${process.env.NODE_OPTIONS ?? ''}`,

@@ -3,7 +3,7 @@ import { mkdir, open, unlink, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
 
-/** The next so many bytes of the file, or the end of a part. */
+/** A note for the reader of the spool: either that so many more bytes are ready, or that a part has ended. */
 type Mark = { length: number } | { hasNext: boolean };
 
 /**
@@ -15,7 +15,7 @@ export class Spool {
   readonly #marks = new PassThrough({ objectMode: true }).on('error', () => undefined);
   readonly #begun = Promise.withResolvers<void>();
   #position = 0;
-  /** Both fail as the writing does. */
+  /** `begun` resolves with the first bytes, and `filled` with the last. Both reject if the writing fails. */
   readonly begun: Promise<void>;
   readonly filled: Promise<void>;
   hasNextPart = true;
@@ -25,7 +25,7 @@ export class Spool {
     await mkdir(folder, { recursive: true });
     const path = join(folder, `export-${randomUUID()}`);
     const file = await open(path, 'ax+', 0o600);
-    // Without a name it lasts only while it is open, so not even a crash leaves personal data behind.
+    // An unlinked file lasts only while it is open, so not even a crash leaves personal data behind.
     await unlink(path);
     return new Spool(file, fill);
   }

@@ -28,7 +28,10 @@ export interface UndoAccount {
   rows: (Pick<ImportRow, 'line' | 'place' | 'title'> & Problem)[];
 }
 
-/** An import's own books, whatever of them the caller's roles read. */
+/**
+ * Reads an import's own records with an admin's rights, since an undo needs columns that the caller's roles
+ * may not read.
+ */
 export const booksOf =
   (services: FileNeeds, caller: Caller): Read =>
   async (query) =>

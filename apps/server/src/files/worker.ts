@@ -77,7 +77,8 @@ async function take(task: Task): Promise<void> {
   let isOver = false;
   const ask: Ask = (question) =>
     new Promise((resolve) => {
-      // What a refused task had begun must not speak up during the next one.
+      // A task that was refused may still have work under way. Its questions are dropped, or they would mix
+      // with the next task's.
       if (isOver) return;
       awaiting.push(resolve as (answer: unknown) => void);
       process.send?.(question);

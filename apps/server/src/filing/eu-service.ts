@@ -13,7 +13,9 @@ import { isWithinShared } from '../http/shared-rate-limit.ts';
 
 const WSDL = fileURLToPath(new URL('./eu-service.wsdl', import.meta.url));
 
-/** The app gives a request 40 seconds, and filing makes two calls. */
+/**
+ * The app gives a request 40 seconds. Filing makes two calls to the EU's system, and both must fit into that.
+ */
 const TIMEOUT_MS = { submitDds: 25_000, amendDds: 25_000, other: 10_000 };
 
 /** The system takes 5 calls a second from one address, which all of a server's processes may share. */
@@ -22,7 +24,7 @@ const PACE = { max: 1, windowMs: 220 };
 export const MOST_UUIDS = 100;
 
 export interface EuAccount {
-  /** Up to and with `/tracesnt/`. */
+  /** The system's address, ending in `/tracesnt/`. */
   url: string;
   username: string;
   key: string;

@@ -41,8 +41,8 @@ async function needConclusion(
 }
 
 /**
- * The same for each try at one statement, and at most 35 characters. So one that did arrive is found again, even
- * by a server that was restored and has forgotten it.
+ * Our own reference for a statement, of at most 35 characters. It is the same for each try, so a statement
+ * that did arrive is found again, even by a server that was restored and has forgotten it.
  */
 function referenceFor(code: string, lotId: string, part: number, earlier: readonly Filing[]): string {
   const ended = earlier.filter(({ state }) => state === 'rejected' || state === 'withdrawn').length;
@@ -64,7 +64,8 @@ async function send(
     isSent = true;
     await note({ state: 'submitted', uuid: await eu.submit(statement) });
   } catch (error) {
-    // With no answer, nobody knows whether it arrived. It stays as being sent, which bars another, until a lookup tells.
+    // Without an answer, nobody knows whether the statement arrived. The filing stays as `sending`, which
+    // prevents a second one, until a lookup settles it.
     if (isSent && !(error instanceof EuRefusal)) return;
     await note({ state: 'failed', message: error instanceof EuRefusal ? error.message : null });
     throw error;

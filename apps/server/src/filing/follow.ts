@@ -34,7 +34,8 @@ export async function followFilings(
     else if (now - Date.parse(filing.sent_at) > SETTLING_MS)
       await runAsServer(services, filing.org_id, noteFiling, { id: filing.id, state: 'failed' });
   }
-  // The system is reported to fail on a statement that was withdrawn, and has no more to say of one.
+  // Only filings in force are looked up. The system is reported to fail on a withdrawn statement, and has no
+  // more to say of one.
   const known = new Map(
     due.filter(isInForce).flatMap((filing) => (filing.uuid ? [[filing.uuid, filing]] : [])),
   );

@@ -24,7 +24,7 @@ export function partsOf(provenance: Provenance): StatementLine[][] {
       sum(plot.lots, (first) => first.shares.region / (plotsOf.get(first)?.length ?? 1)),
     ]),
   );
-  // The limit may be meant for the files as they are sent, which base64 makes a third larger.
+  // The EU's size limit may apply to the files as they are sent, which base64 makes a third larger.
   const limits = { ...EU_LIMITS, bytes: (EU_LIMITS.bytes * 3) / 4 };
   return dealOut([...shares.keys()], limits).map((lines) =>
     lines.map((features) => ({
@@ -62,7 +62,8 @@ export function statementOf(
       position: index + 1,
       descriptors: {
         descriptionOfGoods: goods.description,
-        // The system wants to know how far a domestic quantity is an estimate. Ours is weighed.
+        // For domestic goods the system asks how far the quantity is an estimate. Ours is weighed, so the
+        // answer is 0.
         goodsMeasure: { ...(isDomestic && { percentageEstimationOrDeviation: 0 }), netWeight: masses[index] },
       },
       hsHeading: goods.hs_heading,

@@ -16,9 +16,12 @@ declare module 'fastify' {
     access?: Access;
     /** The route is refused while the caller's organization has this module off. */
     module?: Module;
-    /** A session that an admin has ended may call it too. */
+    /** Whether a session that an admin has ended may call the route too. */
     admitsEnded?: boolean;
-    /** Someone who was given sections may call it too, since it reads through `readAs` or shows nothing of any section. */
+    /**
+     * Whether a user who is limited to some sections may call the route. It must then read through `readAs`,
+     * or show nothing that belongs to a section.
+     */
     admitsSections?: boolean;
   }
   interface FastifyRequest {
@@ -52,7 +55,8 @@ export function enforceAccess(
     try {
       request.caller = await callerWith(secret ?? refuse('signed_out'));
     } catch (error) {
-      // Only failures count and are turned away, or one caller could lock out all who share an address.
+      // Only failed sign-ins are counted and limited. Otherwise one caller could lock out everyone who uses
+      // the same network address.
       if (error instanceof Refusal && error.code === 'signed_out') await spendGuess(request.ip);
       throw error;
     }

@@ -18,7 +18,10 @@ export function allowance(points: number, seconds: number): Spend {
   };
 }
 
-/** For each credential, and for each network address on the routes that need none. Add it after the access rules. */
+/**
+ * Limits the requests of each credential or, on public routes, of each network address. It must be added
+ * after the access rules.
+ */
 export function limitRequests(app: App, perMinute: number): void {
   const spend = allowance(perMinute, 60);
   app.addHook('onRequest', (request) =>

@@ -2,7 +2,7 @@ import { Refusal } from '@trace/domain/engine/refusals';
 import { extentOfJson, MAX_NESTING } from '@trace/domain/values/json-extent';
 import type { App } from './routes.ts';
 
-/** Three to a point, which is about what 32 MB of boundaries hold. */
+/** The most values in one body. A point counts as three, and 32 MB of boundaries hold about this many. */
 const MAX_VALUES = 4_000_000;
 /** Twice the longest list that a command takes. */
 const MAX_LIST = 100_000;

@@ -8,7 +8,8 @@ export async function requireModule(db: Database, orgId: string, module: Module)
     .select(['type', 'modules', 'modules_withheld'])
     .where('org_id', '=', orgId)
     .executeTakeFirstOrThrow();
-  // The purchases that an auditing body reads are another organization's evidence.
+  // An auditing body reads purchases as another organization's evidence, so it needs the certification module
+  // for them.
   const needed = org.type === 'auditor' && module === 'traceability' ? 'certification' : module;
   if (!isModuleOn(org, needed)) refuse('module_off');
 }

@@ -9,7 +9,10 @@ import type { App } from './routes.ts';
 const jsonSchemaOf = (schema: z.ZodType): object =>
   z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
 
-/** `POST /sync` checks each change on its own, so its route's schema leaves `data` open. The document does not. */
+/**
+ * A schema for each command, for the OpenAPI document. The schema of `POST /sync` itself leaves `data` open,
+ * since each change is checked on its own.
+ */
 function commandSchemas(): Record<string, object> {
   return Object.fromEntries(
     COMMANDS.map(({ type, summary, roles, schema }) => [

@@ -10,7 +10,8 @@ interface Count {
 }
 
 async function count(db: Database, key: string, windowMs: number): Promise<Count | undefined> {
-  // A window that ends later than a new one would was opened by a clock that ran ahead.
+  // A window is also over if it ends later than a new one would, since it was then opened by a clock that ran
+  // ahead.
   const isOver = sql`counted.resets_at not between now() and excluded.resets_at + interval '1 minute'`;
   const { rows } = await sql<Count>`
     insert into rate_limits as counted values (${hashOf(key)}, 1, now() + ${windowMs}::int * interval '1 ms')
@@ -21,7 +22,7 @@ async function count(db: Database, key: string, windowMs: number): Promise<Count
   return rows[0];
 }
 
-/** Counts one more, and says whether that is still allowed. */
+/** Counts one more use of a key, and says whether it is still within the limit. */
 export const isWithinShared = async (
   db: Database,
   key: string,

@@ -67,7 +67,7 @@ async function mailOne(services: MailNeeds, user: User, now: Date): Promise<void
     if (lines.length > 0)
       await mailer.send({ to: email, ...writeMail(lines, org, mail_language, today, publicUrl) });
   } catch (error) {
-    // The next run tries again.
+    // The note that today's mail was sent is removed, so that the next run tries again.
     await sql`delete from daily_mails where org_id = ${org_id} and user_id = ${user_id}`.execute(db);
     throw error;
   }

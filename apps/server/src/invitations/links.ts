@@ -27,7 +27,10 @@ export async function needOpenLink(db: Database, token: string | undefined): Pro
     : refuse('invitation_ended');
 }
 
-/** What a link has sent is told by its ids, so its holder sees nothing else that the buyer keeps on the supplier. */
+/**
+ * The ids that a link's documents get. Its holder is shown only these, and so nothing else that the buyer
+ * keeps on the supplier.
+ */
 const documentIdsOf = (link: Link): string[] =>
   Array.from({ length: MOST_DOCUMENTS }, (_, place) => idFromName(`${link.id} document ${place}`));
 

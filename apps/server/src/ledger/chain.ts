@@ -8,7 +8,10 @@ import { originsOf } from './origins.ts';
 import { readRegionMarks } from './region-marks.ts';
 import { readUpstream, type Upstream, type UpstreamNode } from './trace.ts';
 
-/** A way by which goods reached the caller: the stop that it has got back to, and what its sellers allow. */
+/**
+ * One path back from the caller's lot: the stop that it has reached, and how much the sellers along it
+ * disclose.
+ */
 interface Way {
   stop: ChainStop;
   /** How many sales lie between that stop and the caller. */

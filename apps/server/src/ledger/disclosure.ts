@@ -9,7 +9,7 @@ import { enterOrg, unseenOrg, type OrgTransaction } from '../database/database.t
 import { HAS_BOUNDARY } from '../farms/boundary.ts';
 import type { Upstream, UpstreamNode } from './trace.ts';
 
-/** Below this, what is left of a share after taking its disclosed part away is rounding. */
+/** What is left of a share after its disclosed part is taken away counts as rounding if it is below this. */
 export const NEGLIGIBLE = 1e-9;
 
 const rankOf = (level: Disclosure): number => DISCLOSURES.indexOf(level);
@@ -53,8 +53,9 @@ export const pseudonymFor = (buyerOrgId: string, plotId: string): string =>
   idFromName(`${buyerOrgId} ${plotId}`);
 
 /**
- * The plots that purchases may have come from, as rows of `plot_id` and `harvests`. A purchase that names no plot,
- * or one that was a mistake, stands for all its producer's plots of that crop. `lotsGrownOn` narrows them.
+ * The plots that some purchases may have come from, as rows of `plot_id` and `harvests`. A purchase that
+ * names no plot, or a mistaken one, stands for all of its producer's plots of that crop. `lotsGrownOn` then
+ * drops those that were archived before it.
  */
 export const plotsOfPurchases = (ownerId: string, lotIds: readonly string[]): RawBuilder<unknown> => sql`
   select plot_id, json_object_agg(lot_id, bought_at) as harvests from (
@@ -72,10 +73,13 @@ export const plotsOfPurchases = (ownerId: string, lotIds: readonly string[]): Ra
     ) found
   ) pairs group by plot_id`;
 
-/** By lot. For an archived plot that the purchase did not name, when it was bought. */
+/**
+ * The purchases that a plot may have supplied, by lot id. The value is the time of purchase if the plot is
+ * archived and the purchase did not name it, and otherwise null.
+ */
 export type Harvests = Record<string, string | null>;
 
-/** Of the row named `plot`, for `lotsGrownOn`. */
+/** When the row named `plot` was archived, in the form that `lotsGrownOn` takes. */
 export const ARCHIVED_AT = inJson('plot.deleted_at', 'instant', 'iso');
 
 /** Archiving a plot does not take it out of goods already bought, and puts it in none bought later. */
@@ -83,7 +87,10 @@ export const lotsGrownOn = (plot: Pick<Plot, 'deleted_at' | 'mistake'>, harvests
   Object.keys(harvests).filter((lotId) => wasFarmedAt(plot, harvests[lotId] ?? ''));
 
 export interface DisclosedPlot extends Pick<Plot, 'id' | 'geometry' | 'area_ha'> {
-  /** The purchases that came from it, or that name no plot of its producer's; or the intake that declared it. */
+  /**
+   * The lots that may have come from this plot: purchases that name it, its producer's purchases that name no
+   * plot, or the intake that declared it.
+   */
   lots: FirstLot[];
 }
 

@@ -9,7 +9,10 @@ import type { FirstLot } from './disclosure.ts';
 const MOST_MARKS = 24;
 const SAMPLED_PRODUCERS = 50;
 
-/** Roughly where the largest regions of origin lie. It leaves the transaction in `orgId`. */
+/**
+ * Roughly where the largest regions of origin lie. It reads other organizations, and then switches the
+ * transaction back to `orgId`.
+ */
 export async function readRegionMarks(
   tx: OrgTransaction,
   orgId: string,

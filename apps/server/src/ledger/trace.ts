@@ -22,7 +22,10 @@ interface PackedUpstream {
         counted: number[] | null,
       ][]
     | null;
-  /** Those of one organization that took the same way. Each list is joined by commas. */
+  /**
+   * Purchases, grouped by their organization and the facilities that they passed. Each list is one text,
+   * joined by commas.
+   */
   purchases: [orgId: string, stops: string[], keys: string, lotIds: string, producerIds: string][] | null;
   countries: Record<string, string>;
   /** By organization. */
@@ -30,15 +33,15 @@ interface PackedUpstream {
   facilities: Record<string, FacilityKind>;
 }
 
-/** As it is, before any disclosure. It must not leave the server. */
+/** A lot as its holder has it, before anything is withheld. It must not leave the server. */
 export interface UpstreamNode extends TraceNode<number> {
   orgId: string;
   lotId: string;
-  /** That of its organization. */
+  /** The country of the organization that holds the lot. */
   country: string;
   disclose: Disclosure | null;
   origin?: Omit<Origin, 'share'>;
-  /** For an intake, in place of `origin`. */
+  /** Where an intake comes from on its supplier's word. An intake has no `origin`. */
   declared?: Place;
   stops: FacilityKind[];
   /** The facility of each stop. */

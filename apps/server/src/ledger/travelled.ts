@@ -19,7 +19,8 @@ export function asTravelled({ root, graph: whole }: Upstream): Upstream {
       isWhole ? node : { ...node, siteIds: node.siteIds.slice(0, count), stops: node.stops.slice(0, count) },
     );
     for (const parent of node.parents) {
-      // A partner's lot has no site in common with this one, and went all its way before it was sold.
+      // A partner's lot has no site in common with this one. All of its stops count, since it passed them
+      // before it was sold.
       const taken = (counted.get(parent)?.siteIds.lastIndexOf(node.siteIds[0] as string) ?? -1) + 1;
       stopCounts.set(parent, Math.max(stopCounts.get(parent) ?? 0, taken || Infinity));
     }

@@ -14,8 +14,8 @@ import type { RowKeeper } from '../sync/journal-lines.ts';
 import { readAs } from '../sync/parts.ts';
 
 /**
- * One ground for reading a photo. `ownerId` is the organization that took it. A record can name any key, so a
- * rule must look only at that organization's records.
+ * One rule by which a photo may be read. `ownerId` is the organization that took the photo. Any record can
+ * name any key, so a rule must look only at the owner's records.
  */
 type ReadRule = (asked: RowKeeper & { caller: Caller; key: string; ownerId: string }) => Promise<boolean>;
 

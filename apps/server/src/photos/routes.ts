@@ -22,7 +22,10 @@ import { openSigner, signedQuery } from './signer.ts';
 import type { PhotoStore } from './store.ts';
 
 const SHARED_PATH = '/api/photos/shared';
-/** The address names a body and not a person, so it must not outlast an auditor's own access by much. */
+/**
+ * How long an auditor's address for a photo lasts. It is signed for the auditing body and not for one user,
+ * so it must not outlast a user's own access by much.
+ */
 const SHARED_URL_SECONDS = 30;
 
 /** Bytes for each user. A photo from the app is about 300 kB, so a day's allowance holds a season's backlog. */
@@ -85,7 +88,8 @@ export const photoRoutes: Routes<RowKeeper & { config: Config; photos: PhotoStor
       if (orgOfPhoto(key) !== request.caller.orgId) refuse('no_access');
       if (await photos.has(key)) return { stored: true };
       const received = await receivedBytes(services.dataDir, key);
-      // A photo that goes on in parts pays for each of them.
+      // A new upload is counted against the allowances here. One that is resumed is counted part by part
+      // instead.
       if (received === 0) for (const spend of allowances) await spend(request.caller.actor.user_id, bytes);
       const { url, headers } = await photos.signUpload(key, bytes);
       return { stored: false, received, url: absolute(url, request), headers };
@@ -112,7 +116,8 @@ export const photoRoutes: Routes<RowKeeper & { config: Config; photos: PhotoStor
     },
   );
 
-  // A store's own address cannot be taken back. This one asks after the Share each time it is opened.
+  // Auditors get photos through this route, which checks their access each time. An address that the photo
+  // store has signed could not be taken back.
   app.get(
     SHARED_PATH,
     {

@@ -29,7 +29,7 @@ async function signingSecret(db: Database): Promise<string> {
 }
 
 export function openSigner(db: Database): Signer {
-  // Read on first use: the store is opened before the database is migrated or restored.
+  // The secret is read on first use, since the signer is opened before the database is migrated or restored.
   let secret: string | undefined;
   const digest = async (action: string, key: string, expires: number): Promise<Buffer> =>
     createHmac('sha256', (secret ??= await signingSecret(db)))

@@ -8,7 +8,10 @@ import type { Committer } from '../sync/batch.ts';
 import type { Journal } from '../sync/journal.ts';
 import type { PhotoStore } from './store.ts';
 
-/** A program may upload a photo before it sends the record. A device sends its own again with a corrected change. */
+/**
+ * How long an unused photo is kept. A program may upload a photo before it sends the record that names it. A
+ * device uploads its photos again when it corrects a change.
+ */
 const GRACE_MS = 7 * 86_400_000;
 
 export interface PhotoKeeper extends Committer {
@@ -16,7 +19,7 @@ export interface PhotoKeeper extends Committer {
   journal: Journal;
 }
 
-/** The journal tells the backups to let go of them too. */
+/** Deletes photos, and notes that in the journal so that the backups delete them too. */
 export async function deletePhotos({ photos, journal }: PhotoKeeper, keys: string[]): Promise<void> {
   if (keys.length > 0) await journal.add([{ kind: 'photos_deleted', keys }]);
   for (const key of keys) await photos.delete(key);

@@ -52,7 +52,8 @@ async function finish(
       where org_id = ${org_id} and type in ('plot.create', 'plot.update', 'purchase.record') and data::jsonb ->> 'id' = any(${subjects}::text[])))`,
     )
     .execute();
-  // Work from a device that had not heard of the erasure may have written rows since.
+  // The erasure is run once more, since work from a device that had not heard of it may have written rows
+  // since.
   const isPerson = await db
     .selectFrom('people')
     .select('id')
@@ -77,12 +78,14 @@ async function finish(
       : withoutMentions(data as object);
   });
   const mentionsThem = sql`data ~ ${subjects.join('|')}`;
-  // Few entries have anything telling, and looking for that first spares the long search for ids in all the rest.
+  // Few log entries have a field that could describe a person. Testing for one first spares the slow search
+  // for ids in all the rest.
   await sql`update changes set data = (data::jsonb - telling.fields)::text, details = details - 'code'
     from jsonb_to_recordset(${json(tellingFields())}) as telling (type text, fields text[], patterns text[])
     where org_id = ${org_id} and changes.type = telling.type
       and case when details ? 'code' or data like any(patterns) then ${mentionsThem} end`.execute(db);
-  // A decision on many producers at once has one reason, and no single subject. The offset keeps the search to those.
+  // A decision on many producers at once has one reason, and no single subject, so it is found by searching
+  // its data. `offset 0` keeps Postgres from running that search on other rows.
   await sql`delete from change_personal
     where org_id = ${org_id} and (change_id = any(${personal.map((row) => row.change_id)}::uuid[])
       or case when subject_id is null then exists (
@@ -103,7 +106,8 @@ export async function finishErasures(services: PhotoKeeper, ownerId?: string): P
       and exists (select from change_personal where org_id = erased.org_id and subject_id = any(held.ids))`.execute(
     services.db,
   );
-  // Whoever asked for an erasure must hear that it failed. The job goes on to the next.
+  // If someone asked for this erasure, they must hear of a failure. The job only logs one, and goes on to the
+  // next erasure.
   if (ownerId) for (const erasure of rows) await finish(services, erasure);
   else await eachAlone(services.log, rows, (erasure) => finish(services, erasure));
 }

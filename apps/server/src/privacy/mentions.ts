@@ -23,7 +23,10 @@ const LOGS = [
   ['change_personal', 'change_id'],
 ] as const;
 
-/** The names and numbers that the log has had for a producer. One that another member shares may be about them. */
+/**
+ * Patterns for the names and numbers that the log has had for a producer. One that another member also has is
+ * left out, since a mention may be of that member.
+ */
 async function patternsOf(db: Database, orgId: string, producerId: string): Promise<string[]> {
   const { rows } = await sql<{ field: string; value: string }>`
     select distinct key as field, value from change_personal, jsonb_each_text(data::jsonb)
@@ -40,7 +43,10 @@ async function patternsOf(db: Database, orgId: string, producerId: string): Prom
   return patterns;
 }
 
-/** Takes them out of the notes on the organization's other records, and out of its log. Gives what does so for a change's data. */
+/**
+ * Removes a producer's names and numbers from the notes on other records, and from the log. It returns a
+ * function that does the same to a change's data.
+ */
 export async function eraseMentions(
   services: Committer,
   orgId: string,

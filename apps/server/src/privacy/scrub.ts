@@ -4,7 +4,10 @@ import type { Config } from '../config.ts';
 import type { Database } from '../database/database.ts';
 import { readSetting, writeSetting } from '../database/settings.ts';
 
-/** A Postgres server has users in every time zone. A table of this size keeps them waiting for some seconds. */
+/**
+ * On a Postgres server, larger tables are not rewritten. It has users in every time zone, and a table of this
+ * size already keeps them waiting for some seconds.
+ */
 const MAX_SHARED_BYTES = 1e9;
 const NIGHT_HOUR = 2;
 
@@ -22,7 +25,8 @@ async function tablesOf(db: Database): Promise<{ name: string; file: string; byt
  * this writes them all anew. Requests wait for each table, so it is done at night.
  */
 export async function scrubErased({ db, config }: { db: Database; config: Config }): Promise<void> {
-  // Late work is erased by a further change, so it is those that are counted.
+  // This counts the changes that erase, and not the people erased, since work that arrives late is erased by
+  // a further change.
   const { rows } = await sql<{ count: string }>`
     select count(*)::text from changes where type = any(${ERASING}::text[])`.execute(db);
   const count = rows[0]?.count ?? '0';
@@ -35,7 +39,8 @@ export async function scrubErased({ db, config }: { db: Database; config: Config
     // Waiting behind a long query would hold up every request that came after.
     await sql`vacuum (full ${sql.lit(isRewritten)}, analyze, skip_locked) ${sql.table(name)}`.execute(db);
   }
-  // On a Postgres server these need a superuser, and its log belongs to its own backups.
+  // This is only for the embedded store. On a Postgres server these statements need a superuser, and the
+  // write-ahead log belongs to its own backups.
   if (!config.DATABASE_URL)
     for (const statement of ['vacuum full pg_statistic', 'select pg_switch_wal()', 'checkpoint'])
       await sql.raw(statement).execute(db);
@@ -43,7 +48,7 @@ export async function scrubErased({ db, config }: { db: Database; config: Config
   if (!wasSkipped) await writeSetting(db, 'scrubbed_erasures', count);
 }
 
-/** The embedded store does it after its nightly backup. */
+/** Scrubs a Postgres server at night. The embedded store is scrubbed after its nightly backup instead. */
 export async function scrubAtNight(services: { db: Database; config: Config }): Promise<void> {
   if (services.config.DATABASE_URL && new Date().getHours() === NIGHT_HOUR) await scrubErased(services);
 }

@@ -6,7 +6,10 @@ import { enterOrg, type OrgTransaction } from '../database/database.ts';
 import type { FirstLot } from '../ledger/disclosure.ts';
 import type { Stay } from './stays.ts';
 
-/** What the producers' organizations chose to show, where it reached enough of a lot's producers to tell of none. */
+/**
+ * The premiums and projects that the producers' organizations chose to show. One is shown only if it reached
+ * so many of the lot's producers that it tells nothing about any one.
+ */
 export interface Impact {
   /** `growers` are the producers behind the lot who had a part in it. Counts are rounded. */
   premiums: { country: string; amount: string; currency: string; among: number; growers: number }[];
@@ -38,7 +41,7 @@ async function readProjects(
   return rows;
 }
 
-/** Only those for the commodity and the season in which some of the goods were bought. */
+/** The public premiums for the commodities and seasons in which some of the goods were bought. */
 async function readPremiums(
   tx: OrgTransaction,
   orgId: string,
@@ -65,7 +68,7 @@ async function readPremiums(
   });
 }
 
-/** It leaves the transaction in `holderId`. */
+/** It reads the producers' organizations, and then switches the transaction back to `holderId`. */
 export async function readImpact(
   tx: OrgTransaction,
   holderId: string,

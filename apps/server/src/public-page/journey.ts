@@ -23,7 +23,7 @@ export interface Journey {
   legs: [from: string, to: string][];
 }
 
-/** With more, all sites of one kind are one stop. */
+/** A journey with more stops than this shows all sites of one kind as one stop. */
 const MOST_STOPS = 8;
 
 const distinct = (values: readonly string[]): string[] => [...new Set(values)].sort();
@@ -55,7 +55,7 @@ function legsOf({ graph }: Upstream, stays: readonly Stay[]): Journey['legs'] {
   return [...legs.values()];
 }
 
-/** For each organization, the most sales that lie between it and the lot. */
+/** For each organization, the largest number of sales between it and the lot. */
 function salesAhead({ root, graph }: Upstream): Map<string, number> {
   const ofLots = new Map<number, number>();
   const ofOrgs = new Map<string, number>();

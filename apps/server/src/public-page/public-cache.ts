@@ -8,7 +8,10 @@ import { RecentWrites } from '../sync/recent-writes.ts';
 import { publicPage } from './public-page.ts';
 import { readPublicStory, type PublicStory } from './public-story.ts';
 
-/** As long as browsers may keep the page. A write by this process that bears on it ends it at once. */
+/**
+ * How long a page is cached, here and in browsers. A write by this process that affects the page drops it
+ * from this cache at once.
+ */
 export const PUBLIC_PAGE_SECONDS = 60;
 const MOST_LOTS = 2000;
 
@@ -24,7 +27,10 @@ type Served = Pick<PublicStory, 'isVoid' | 'isSettled'> & { html: string };
 
 const oneAtOnce = fewAtOnce(1);
 
-/** Walking a silo's trace is heavy, so one holder's labels wait for each other, and not those of anyone else. */
+/**
+ * Reads one lot's story at a time for each holder. A silo's trace is slow to walk, and must not hold up other
+ * holders' labels.
+ */
 async function readInTurn(db: Database, lotId: string): ReturnType<typeof readPublicStory> {
   const { rows } = await sql<{ holder: string | null }>`select lot_holder(${lotId}) as holder`.execute(db);
   const holder = rows[0]?.holder;

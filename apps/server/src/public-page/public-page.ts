@@ -27,7 +27,8 @@ function header(reader: Reader, story: PublicStory): VNode {
   const { t } = reader;
   const { name, product, regions, journey } = story;
   const countries = [...new Set(regions.flatMap(({ country }) => country ?? []))];
-  // Beside any share of unknown or declared origin, naming countries here would say too much.
+  // The header names countries only if all of the goods were traced. With any part of unknown or declared
+  // origin, that would claim too much.
   const isTraced = regions.every(({ country, supplier_declared }) => country && !supplier_declared);
   const crop = sayIngredient(story.relevant.ingredient, t);
   const places = sayCountries(reader, countries);

@@ -30,7 +30,7 @@ export interface PublicStory {
   };
   batch: string | null;
   bestBefore: string | null;
-  /** What its origins and claims are shares of. */
+  /** The ingredient that the lot's origins and claims are shares of, such as the cocoa in chocolate. */
   relevant: Relevant;
   /** The step that made the lot was undone, so its label stands for no goods. */
   isVoid: boolean;
@@ -41,7 +41,7 @@ export interface PublicStory {
   marks: [number, number][];
   journey: Journey;
   impact: Impact;
-  /** Null while it would tell one producer's standing to whoever finds the label. */
+  /** Null if the figure would reveal one producer's standing to whoever finds the label. */
   certifiedShare: number | null;
   /** The share whose claim rests on a certificate that an outside supplier showed. */
   supplierCertifiedShare: number;

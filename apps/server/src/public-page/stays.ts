@@ -12,13 +12,16 @@ export interface Stay {
   kind: FacilityKind;
   /** By the site's position or, without one, its organization's. */
   country: string;
-  /** Set where these goods were bought from producers: what they were bought as. */
+  /** The commodity that was bought from producers at this site, or null if nothing was. */
   bought_id: string | null;
   first: string;
   last: string;
 }
 
-/** Takes the way that the goods travelled. It leaves the transaction in `holderId`. */
+/**
+ * The stays of a lot's goods, given the trace that `asTravelled` made. It reads other organizations, and then
+ * switches the transaction back to `holderId`.
+ */
 export async function readStays(tx: OrgTransaction, holderId: string, { graph }: Upstream): Promise<Stay[]> {
   const stays: Stay[] = [];
   for (const [orgId, nodes] of Map.groupBy(graph.values(), (node) => node.orgId)) {

@@ -48,7 +48,10 @@ export const changedSince = z
 const placeSchema = z.tuple([z.string().regex(/^\d{1,15}$/), z.guid()]);
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
-/** A feed's steps become visible in order, so nothing can still appear before a cursor. */
+/**
+ * True of the rows written after a cursor. A feed's steps become visible in order, so no row can still appear
+ * before it.
+ */
 export async function afterCursor(
   tx: OrgTransaction,
   orgId: string,

@@ -82,7 +82,7 @@ async function findRow(services: RowKeeper, caller: Caller, record: RecordType, 
     sight.columns.length > 0 ? selectOne(db, sight, record, id) : undefined;
   const own = await find(ownSight(caller, record));
   if (own) return own;
-  // An own lot also answers to the id that its receipt gave it.
+  // A lot is also found by the id that the receiving device gave it.
   const alias =
     record === lots &&
     (await selectOne(db, { orgId: caller.orgId, columns: ['id', 'lot_id'] }, lotAliases, id));

@@ -34,7 +34,10 @@ function within(owners: readonly string[], tokens: readonly string[]): readonly 
   return shared.length > 0 ? shared : [NOWHERE];
 }
 
-/** What a token may do today. An admin could give themselves any role, so their tokens keep theirs. */
+/**
+ * A token's rights, cut down to those that its owner has today. An admin's tokens keep their roles, since an
+ * admin could take any role.
+ */
 export const cappedBy = (owner: Rights, token: { [Key in keyof Rights]: Rights[Key] | null }): Rights => ({
   roles: (token.roles ?? []).filter((role) => hasAnyRole(owner.roles, ['admin', role])),
   facility_ids: within(owner.facility_ids, token.facility_ids ?? []),
@@ -68,7 +71,8 @@ export async function callerWith(db: Database, secret: string, now: number): Pro
 
   const rights = cappedBy(owner, found);
   if (isEnded || rights.roles.length === 0) refuse('signed_out');
-  // To the minute, so that most requests write nothing. A full disk must not stop a read.
+  // The last use is noted at most once a minute, so that most requests write nothing. A failure is ignored,
+  // since a full disk must not stop a read.
   if (!last_used_at || Date.parse(last_used_at) < now - 60_000)
     await db
       .updateTable('credentials')
@@ -79,7 +83,9 @@ export async function callerWith(db: Database, secret: string, now: number): Pro
   return { ...known, isToken: true, actor: { user_id, ...rights } };
 }
 
-/** Ties a session to the one that it was switched from. */
+/**
+ * Links a session to the one from which the user switched organization, so that both can be ended together.
+ */
 export async function joinFamily(db: Database, from: Caller, to: Caller): Promise<void> {
   const known = await db
     .selectFrom('session_families')

@@ -11,7 +11,10 @@ import type { SignInNeeds } from './identity.ts';
 import { spendOneTimeSecret } from './secrets.ts';
 import { tokenRoutes } from './token-routes.ts';
 
-/** Per route and address of the caller. A whole office may sign in from one. */
+/**
+ * The limit counts for each route and network address. It is generous, since a whole office may sign in from
+ * one address.
+ */
 export const OPEN_DOOR = { access: 'public', rateLimit: { max: 120, timeWindow: '1 minute' } } as const;
 
 /** So that one caller cannot have this server mail the world. Mistyped addresses stay far below it. */

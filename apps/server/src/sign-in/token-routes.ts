@@ -74,7 +74,8 @@ export const tokenRoutes: Routes<SignInNeeds> = (app, services) => {
     async ({ caller, params }) => {
       const credential_id = recordId(params);
       await revokeCredential(db, caller.orgId, credential_id);
-      // As a record it reaches the admins' devices, which send it again after a restore.
+      // The revocation is also stored as a record. It then reaches the admins' devices, which send it again
+      // after a restore.
       await runAsServer(services, caller.orgId, revokeAccess, { credential_id });
       await services.journal.add([{ kind: 'signed_out', credential_id }]);
       return {};

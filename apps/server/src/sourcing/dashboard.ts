@@ -47,7 +47,7 @@ interface Desk {
   calendar: Season[];
   suppliers: Map<string, Supplier>;
   all: Delivery[];
-  /** Those that the filters leave. */
+  /** The lines that match the filters. */
   lines: Line[];
 }
 
@@ -98,7 +98,10 @@ async function openDesk(
   return { org, today, calendar, suppliers: new Map(suppliers.map((each) => [each.id, each])), all, lines };
 }
 
-/** Nothing blocks goods that the regulation leaves out. A blocker's mass is of the whole delivery, whatever the filters. */
+/**
+ * What blocks a delivery, with the mass of each blocker in the whole delivery, whatever the filters. Goods
+ * outside the regulation have no blockers.
+ */
 function blockersOf(delivery: Delivery): DeliveryFigures['blockers'] {
   const { ingredient, ingredient_share } = relevantIn(delivery, delivery);
   const blockers = ingredient === 'exempt' ? [] : (delivery.summary?.blockers ?? []);

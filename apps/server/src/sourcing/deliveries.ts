@@ -25,9 +25,15 @@ export interface Delivery
   is_pending: boolean;
 }
 
-/** What a request works out itself, in purchases behind the goods. So a small buyer never sees an old figure. */
+/**
+ * How much a request works out on the spot, counted in the purchases behind the deliveries. A small buyer
+ * stays below it, and so never sees an old figure.
+ */
 const AFFORDABLE_SIZE = 3000;
-/** What any delivery costs, and the usual weight of a purchase, by which the size of a new one is guessed. */
+/**
+ * A new delivery's size is guessed from its weight: the least that any delivery counts as, and the usual
+ * weight of one purchase.
+ */
 const LEAST_SIZE = 40;
 const PURCHASE_KG = 100;
 const SLICE_MS = 3000;
@@ -36,7 +42,7 @@ const SLICE_MS = 3000;
 const waiting = new WeakMap<Database, Set<string>>();
 
 async function readAll(db: Database, orgId: string): Promise<[Delivery[], Stamps]> {
-  // First, so that a change during the work leaves its result outdated.
+  // The stamps are read first, so that a change during the work marks the result as outdated.
   const stamps = await readStamps(db, orgId);
   const { rows } = await readOrg(db, orgId, (tx) =>
     sql<{ packed: string | null }>`

@@ -32,7 +32,8 @@ async function readMissing(services: ForestNeeds, orgId: string): Promise<Forest
   );
   const own = rows.filter(({ screening }) => screeningOf(screening).result === 'not_screened');
   const counts = own.map(({ west, south }): [string, number] => [tileAt(west, south), 1]);
-  // Deliveries of one supplier mostly share their plots, so each supplier counts with its largest.
+  // Deliveries of one supplier mostly come from the same plots. So for each tile, a supplier counts with its
+  // largest delivery and not with their sum.
   for (const some of Map.groupBy(
     await readDeliveries(services, orgId),
     ({ supplier_id }) => supplier_id,
@@ -118,7 +119,8 @@ export const forestRoutes: Routes<ForestNeeds> = (api, services) => {
         const path = join(folder.path, `upload${/\.\w{1,8}$/.exec(name)?.[0] ?? ''}`);
         await receive(body, path, room);
         await addDataset(services, { kind, name, path }, orgId).catch((error: Error) =>
-          // The database's errors have a severity. The others say what is wrong with the file.
+          // An error with a severity comes from the database, and is passed on. Any other says what is wrong
+          // with the file.
           'severity' in error
             ? Promise.reject(error)
             : refuse('forest_data_unfit', { problem: error.message }),

@@ -13,7 +13,10 @@ const TELLING_TABLES = [
   'statements',
 ];
 
-/** By organization, a text that changes whenever one of those does. A day's buying changes none. */
+/**
+ * For each organization, a text that changes whenever one of `TELLING_TABLES` does. A day's buying does not
+ * change it.
+ */
 export type Stamps = Record<string, string>;
 
 /** For a buyer, and every organization that has sold to it however indirectly. */
@@ -34,7 +37,10 @@ export async function readStamps(db: Database, buyerId: string): Promise<Stamps>
   return Object.fromEntries(rows.map(({ id, stamp }) => [id, stamp]));
 }
 
-/** The buyer's own part in the row named `lots`: its forest data, what was disclosed to it, and an intake's plots. */
+/**
+ * A stamp of what the buyer itself adds to the row named `lots`: its forest data, what was disclosed to it,
+ * and an intake's plots.
+ */
 export const ownStampOf = (buyerId: string): RawBuilder<string> => sql`md5(json_build_array(
   (select forest_edition()), (select forest_edition(${buyerId}::uuid)), lots.sources -> 0 ->> 'disclose', lots.ingredient,
   case when made_by = 'intake' then array[

@@ -83,7 +83,8 @@ export async function readImsDashboard(
     tx,
   );
 
-  // The days are added up by region alone, so the figures of a section or a standard read the purchases.
+  // The stored daily sums are split only by region, so the figures of a section or a standard are read from
+  // the purchases.
   const share = family ? sql`coalesce((claims ->> ${family}::text)::float8, 0)` : sql`certified_share`;
   const days =
     isSectioned || family

@@ -77,7 +77,7 @@ function photosAmong(personal: object | undefined): object | undefined {
   return photo_keys.length > 0 ? { photo_keys } : undefined;
 }
 
-/** The first of these that a change has names whom its personal fields are about. */
+/** The fields that can say whom a change's personal data is about. The first that a change has counts. */
 const SUBJECT_FIELDS = [
   'producer_id',
   'case_id',
@@ -109,9 +109,11 @@ export async function writeEntries(tx: OrgTransaction, written: readonly Written
   const rows = written.map(({ entry, intent }) => {
     if (!intent) return entry;
     const { shared, personal } = splitPersonal(intent);
-    // What a sealed command says is needed only until it has been decided.
+    // Personal fields are kept while a change is open, and once it is applied. A sealed command's are needed
+    // only until it has been decided.
     const counts = isOpen(entry.status) || (entry.status === APPLIED && !isSealed(intent.command));
-    // An empty row has an erasure look at a reason that arrives after it.
+    // A change with a reason gets a row even if that is empty. The row has an erasure check the reason, if
+    // the change arrives after the erasure.
     const kept = (counts ? personal : photosAmong(personal)) ?? ('reason' in shared ? {} : undefined);
     if (kept) {
       personalRows.push({
@@ -123,7 +125,7 @@ export async function writeEntries(tx: OrgTransaction, written: readonly Written
     }
     return { ...entry, data: JSON.stringify(shared) };
   });
-  // Looking out for a conflict costs a second search of the index for each row.
+  // `on conflict` is added only when it is needed, since it costs a second search of the index for each row.
   const onConflict = written.some(({ wasOpen }) => wasOpen)
     ? `on conflict (org_id, id) do update set ${VERDICT_COLUMNS.map((name) => `${name} = excluded.${name}`).join()}`
     : '';

@@ -37,7 +37,9 @@ export interface Sender {
 export interface Submission {
   arrival: Arrival;
   actor: Rights;
-  /** A problem here refuses the change without deciding it. */
+  /**
+   * The command with its data or, if those could not be read, the problem for which the change is refused.
+   */
   intent: Intent | Problem;
   /** The ids that it would create, as far as they can be read. */
   makes: string[];
@@ -139,7 +141,8 @@ async function decideAll(
       );
       continue;
     }
-    // Decided with another member's rights, it could be refused for good, or slip past a manager.
+    // A change that another user sends again is not decided again. With that user's rights it could be
+    // refused for good, or get past a manager.
     if (earlier && earlier.user_id !== arrival.user_id) {
       result.outcomes.push(outcomeOf(earlier));
       continue;
@@ -174,7 +177,8 @@ async function decideAll(
     blockers.note(entry);
     logged.set(id, entry);
     written.set(id, { entry, intent: isIntent(intent) ? intent : undefined, wasOpen: earlier !== undefined });
-    // A device asks about a waiting change at every sync.
+    // A change is journalled only when its status changes, since a device asks about a waiting one at every
+    // sync.
     if (statusBefore !== entry.status) journalled.push({ entry, actor, intent, turn });
     result.outcomes.push(outcomeOf(entry));
     for (const announcement of decision.announced) result.announced.push(announcement);
@@ -195,8 +199,8 @@ async function decideAll(
 }
 
 /**
- * One batch has the organization's feed, and the next waits for it in the database. Further ones would only wait for
- * the same lock, each on a connection that the organization's readers need.
+ * At most two batches of an organization use a connection: one holds the feed's lock, and the next waits for
+ * it. More would only wait too, on connections that the organization's readers need.
  */
 const asWriterOf = fewAtOnce(2);
 

@@ -10,7 +10,7 @@ type Blocker = Pick<Entry, 'id' | 'status' | 'makes' | 'awaits'>;
 export class Blockers {
   readonly #storage: FeedStorage;
   readonly #byChange = new Map<string, Blocker>();
-  /** Record id or lot code, then the changes that may block it. */
+  /** For each record id or lot code, the changes that may block it. */
   readonly #byKey = new Map<string, Set<string>>();
   readonly #lostSteps = new Map<number, boolean>();
   #isLoaded = false;
@@ -40,7 +40,10 @@ export class Blockers {
     });
   }
 
-  /** A step that a restore took away. The device saw records that other devices have yet to send again. */
+  /**
+   * Whether a restore took this step away. A device that had seen it may name records which other devices
+   * have yet to send again.
+   */
   async #isLost(step: number | null): Promise<boolean> {
     if (!step) return false;
     const { tx, orgId } = this.#storage;
@@ -57,7 +60,7 @@ export class Blockers {
     return this.#lostSteps.get(step) as boolean;
   }
 
-  /** Only a batch with a refusal pays for this. */
+  /** Loads the changes that were not applied. Only a batch with a refusal needs them. */
   async #load(): Promise<void> {
     if (this.#isLoaded) return;
     const { tx, orgId } = this.#storage;

@@ -11,7 +11,7 @@ import type { Arrival } from './audit-log.ts';
 export const CHANGES = 'changes';
 
 export interface JournalledChange extends Omit<Arrival, 'org_id'> {
-  /** Null if it was refused, or if an erasure has put a stand-in further on. */
+  /** Null if the change was refused, or if an erasure has appended a replacement for it further on. */
   data: unknown;
   /** Its place in the line's `actors`. */
   actor: number;

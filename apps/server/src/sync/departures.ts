@@ -40,8 +40,9 @@ export interface Departures {
 }
 
 /**
- * The ids of the rows that a device must let go of, in order of table and id. Unlike the rows that it is sent, they
- * have no upper step: the next pull no longer knows the former part, and could not tell that the device had them.
+ * The ids of the rows that a device must delete, in order of table and id. Unlike the rows that it is sent,
+ * they are not limited to the pull's last step: the next pull no longer knows the device's former part, and
+ * could not tell that it had them.
  */
 export async function readDepartures(
   tx: OrgTransaction,

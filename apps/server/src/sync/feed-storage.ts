@@ -36,7 +36,10 @@ export class FeedStorage implements Storage {
   #lotSerial = 0;
   #entered: string | undefined;
 
-  /** Without `locked` it reads any organization, and must save nothing. */
+  /**
+   * `locked` are the organizations whose feeds it may write. Without it, it reads any organization and must
+   * save nothing.
+   */
   constructor(tx: OrgTransaction, orgId: string, locked?: readonly string[]) {
     this.tx = tx;
     this.orgId = orgId;
@@ -62,14 +65,18 @@ export class FeedStorage implements Storage {
       }
       this.#heads.set(orgId, feed?.step ?? 0);
     }
-    // Steps follow the server's clock when they can, so a restored copy does not reuse those it lost.
+    // A step is the server's time if that is past the last one, so that a restored store does not reuse the
+    // steps that it lost.
     const now = clock.now();
     this.#clock = clock;
     for (const [orgId, head] of this.#heads) this.#steps.set(orgId, Math.max(head + 1, now));
     await this.enter(this.orgId);
   }
 
-  /** The instant of the batch. It is that of its step, so a device's cursor tells which rows had been made by then. */
+  /**
+   * The time of the batch, which is the time of its step. A device's cursor therefore tells which rows had
+   * been made by then.
+   */
   get now(): string {
     return new Date(Math.min(this.#steps.get(this.orgId) ?? Infinity, this.#clock.now())).toISOString();
   }
@@ -163,7 +170,10 @@ export class FeedStorage implements Storage {
     await this.enter(this.orgId);
   }
 
-  /** Nothing that anyone edits has changed, so their versions stay. */
+  /**
+   * Gives rows a new step, so that they are sent to their new devices. Their versions stay, since nothing
+   * that anyone edits has changed.
+   */
   async #restamp({ name }: RecordType, restamps: readonly Restamp[], step: number): Promise<void> {
     const places = restamps.map(({ row: { org_id, id, homes, former_homes, moved_step } }) => ({
       org_id,
@@ -191,7 +201,8 @@ export class FeedStorage implements Storage {
       );
     }
     if (updated.length > 0) {
-      // As an upsert, each row is found by its key; a join could be planned as a scan of the organization.
+      // Updates are written as an upsert, which finds each row by its key. A join could be planned as a scan
+      // of the whole organization.
       const assignments = sql.join(
         names
           .filter((name) => name !== 'id' && name !== 'org_id')

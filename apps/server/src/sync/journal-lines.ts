@@ -14,7 +14,10 @@ export interface Journalled {
   turn: number;
 }
 
-/** A refused change keeps no data, and nor the member code that its refusal may quote. */
+/**
+ * The journal's line for a batch. A refused change keeps no data, nor the member code that its refusal may
+ * quote.
+ */
 export function lineOf(
   batch: Omit<BatchLine, 'actors' | 'changes'>,
   decided: readonly Journalled[],
@@ -27,7 +30,7 @@ export function lineOf(
     const refusal = counts
       ? undefined
       : { code: entry.code, details: { ...entry.details, code: undefined }, makes: entry.makes };
-    // An erasure finds the data by the id in front of it.
+    // The id must come right before the data, since that is how an erasure finds the data in the file.
     return {
       id,
       data: counts && 'data' in intent ? intent.data : null,

@@ -11,7 +11,10 @@ import type { Sender } from './batch.ts';
 
 export const JOURNAL_NAME = 'journal.jsonl';
 
-/** The commands that take a right or a person away, and those that would undo them out of order if left out. */
+/**
+ * The commands that take away a right or a person. Those that give a right back are journalled too, or a
+ * replay would take it away again.
+ */
 export const JOURNALLED: ReadonlySet<string> = new Set([
   revokeAccess.type,
   revokeShare.type,
@@ -26,14 +29,20 @@ export type JournalLine =
   | { kind: 'change'; sender: Sender; change: Change; at: number }
   | { kind: 'signed_out'; credential_id: string }
   | { kind: 'given_up'; org_id: string; ids: string[]; code: 'withdrawn' | 'hand_in_rejected' }
-  /** The journal of changes loses an erased member's code, whose digest keeps an old file from bringing them back. */
+  /**
+   * The digest of an erased member's code, which keeps an old file from importing them again. The journal of
+   * changes no longer has the code.
+   */
   | { kind: 'code_erased'; org_id: string; id: string; code_digest: string }
   | { kind: 'webhook_ended'; org_id: string; id: string }
   | { kind: 'photos_deleted'; keys: string[] }
   /** So that a store with a backup always has a journal, and a restore can tell when it is missing. */
   | { kind: 'backed_up'; at: string };
 
-/** An erasure takes a person's merged records too. A backup may be older than the merge, so each gets its own. */
+/**
+ * Adds an erasure for each record that was merged into an erased producer. A backup may be older than the
+ * merge, and would keep those records.
+ */
 export async function withMergedTwins(
   db: Database,
   orgId: string,
@@ -70,7 +79,8 @@ export const openJournal = (file: string, log: Logger): Journal => ({
       const text = lines.map((line) => `\n${JSON.stringify(line)}`).join('');
       await appendFile(file, text, { mode: 0o600, flush: true });
     } catch (error) {
-      // What it records is committed, and the caller must be told so.
+      // The failure is only logged. What the journal records is committed already, and the caller must be
+      // told so.
       log.error({ stack: (error as Error).stack }, 'The journal could not be written');
     }
   },

@@ -89,7 +89,8 @@ export async function giveUp(
       .returning('id')
       .execute();
     const ended = rows.map(({ id }) => id);
-    // Like any refused change they keep no personal field. An erasure needs those that name a photo to find it.
+    // Like any refused change, these keep no personal fields. Those that name a photo stay, since an erasure
+    // needs them to find the photo.
     await sql`delete from change_personal
       where org_id = ${orgId} and change_id = any(${ended}::uuid[]) and data not like '%org/%'`.execute(tx);
     return ended;

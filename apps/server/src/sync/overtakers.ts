@@ -10,7 +10,10 @@ import type { FeedStorage } from './feed-storage.ts';
 
 type Logged = Deed & { received_at: string };
 
-/** The changes that first came after those that are now sent again, and that a restored server got before them. */
+/**
+ * The changes that a restored server applied too early: they first came after the ones that are now being
+ * sent again.
+ */
 export class Overtakers {
   readonly #logged: readonly Logged[];
 
@@ -18,7 +21,9 @@ export class Overtakers {
     this.#logged = logged;
   }
 
-  /** It reads through the organization's log, but only for a batch with changes that a restore has lost. */
+  /**
+   * It searches the organization's log, so it does nothing unless the batch has changes that a restore lost.
+   */
   static async of(
     { tx, orgId }: FeedStorage,
     undecided: readonly { arrival: Arrival; actor: Rights; intent: object }[],

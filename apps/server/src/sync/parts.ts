@@ -14,7 +14,10 @@ import type { Caller } from '../http/caller.ts';
 /** Who asks, as far as it decides which rows they get. */
 export type Reader = Pick<Caller, 'orgId' | 'actor' | 'isToken'>;
 
-/** A token is logged under its owner, but the owner's cash box is none of a section's business. */
+/**
+ * The homes whose rows a caller reads. A token does not get its owner's own home, which holds the owner's
+ * cash box.
+ */
 export const homesOpenTo = ({ orgId, actor, isToken }: Reader, section_ids: readonly string[]): string[] => [
   ...section_ids,
   orgId,
@@ -67,7 +70,7 @@ export function isCurrentIn(record: RecordType, { since }: Part): Condition {
   const withLot = placementOf(record)?.withLot;
   if (!since || !ages(record)) return sql.lit(true);
   if (!withLot) return sql`coalesce(stored.over_on >= ${since}::date, true)`;
-  // The offset keeps it a look-up for each row, so that a page still ends where its index says.
+  // `offset 0` makes Postgres look the lot up for each row, so that it can still stop at the end of a page.
   return sql`not exists (select from lots
     where (lots.org_id, lots.id) = (stored.org_id, stored.${sql.ref(withLot)}) and lots.over_on < ${since}::date offset 0)`;
 }

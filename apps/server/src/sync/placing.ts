@@ -11,7 +11,7 @@ import { RECORDS } from '@trace/domain/modules';
 import { homesOf, placementOf } from '@trace/domain/replica/placements';
 import { heldByAllSince } from '@trace/domain/replica/window';
 
-/** A stored row that is sent again as it is, since other devices now hold it. */
+/** A stored row that has not changed, but is sent again because other devices must now hold it. */
 export interface Restamp {
   record: RecordType;
   row: AnyRow;
@@ -48,7 +48,10 @@ function rehome(row: AnyRow, homes: string[], step: number, isNew: boolean): voi
 const rowsHeldOn = (view: View, id: string): Restamp[] =>
   OF_MEMBERS.flatMap((record) => view.where(record, 'producer_id', id).map((row) => ({ record, row })));
 
-/** A record that was merged into theirs goes with them, and so does what stayed on it, such as its emptied account. */
+/**
+ * The rows that move with a member. They include any record that was merged into theirs, and what stayed on
+ * it, such as its emptied account.
+ */
 const rowsOfMember = (view: View, id: string): Restamp[] => [
   ...rowsHeldOn(view, id),
   ...view
@@ -63,8 +66,8 @@ const rowsOfLot = (view: View, id: string): Restamp[] => [
 ];
 
 /**
- * Gives one organization's written rows their homes and the day on which they were over. Returns the other rows
- * that these take with them: all of a member who has changed section, and all of a lot that has changed devices.
+ * Sets the homes of an organization's written rows, and the day on which each was over. It returns the other
+ * rows that must move with them: all rows of a member who changed section, and of a lot that changed devices.
  */
 export async function placeRows(
   workspace: Workspace,

@@ -25,7 +25,10 @@ export const ROWS_PER_PAGE = 10_000;
 /** Raise it when a release changes who reads an existing column, or rewrites rows in a migration. All then pull afresh. */
 const EDITION = 2;
 
-/** Stands in a cursor for the stage that comes before the rows: the ids of those that have left. */
+/**
+ * The name, in a cursor, of the stage before the rows. That stage sends the ids of the rows that have left
+ * the device's part.
+ */
 const GONE = 'gone-';
 
 export interface Wanted {
@@ -78,7 +81,7 @@ const digestOf = (value: unknown): string => hash('sha256', JSON.stringify(value
 /** One pull, of as many pages as it takes. */
 interface Journey extends Passage {
   readable: Readable[];
-  /** Those of the caller's missing columns that this server has. */
+  /** The columns that the caller lacks and this server has, which the pull fills. */
   filling: string[];
   aim: string;
 }
@@ -93,7 +96,7 @@ const needsFilling = ({ record, columns }: Readable, filling: readonly string[])
         : sql`true`,
     );
 
-/** Why a row that has not been written since the cursor may be wanted all the same. */
+/** The conditions under which a row is sent although it has not been written since the cursor. */
 function reasonsToGoBack(journey: Journey, source: Readable): RawBuilder<boolean>[] {
   const { record } = source;
   const { reader, from, filling } = journey;
@@ -200,7 +203,8 @@ export function pull(
       return { cursor: since, more: false, tables: [] };
     const { page } = journey.from;
     if (!(await isInHistory(tx, orgId, page?.upTo ?? journey.from))) return afresh('restored');
-    // A program that asks for no window may know nothing of `gone`, and must still lose a section that it has lost.
+    // A program that asks for no window may not read `gone`. When its sections change, it starts afresh, so
+    // that it keeps no rows of a lost section.
     const isLost =
       journey.from.scope !== scope || (page ? page.aim !== journey.aim : !recent && changesPart(journey));
     return isLost ? afresh('roles') : readPage(tx, journey, head, limit);

@@ -22,7 +22,10 @@ export const MAX_PUSH_BYTES = 32 * 1024 * 1024;
 
 const lastHolding = new WeakMap<Actor, Actor>();
 
-/** The changes of a push share one actor where they can, so that it is encoded once for their receipts and the journal. */
+/**
+ * The actor, with what their device held. The changes of a push get the same object where they can, so it is
+ * encoded only once for the receipts and the journal.
+ */
 function holding(actor: Actor, held: Held | undefined): Actor {
   if (!held) return actor;
   if (!isSameValue(lastHolding.get(actor)?.held, held)) lastHolding.set(actor, { ...actor, held });
@@ -71,7 +74,9 @@ export const senderOf = ({ orgId, actor, isToken, credentialId }: Pusher, device
   actor: isToken ? { ...actor, token_id: credentialId } : actor,
 });
 
-/** Changes as they arrive now or, those with a receipt, as they first did. */
+/**
+ * Prepares changes for a batch. One that has a receipt keeps the time and the rights of its first arrival.
+ */
 export function submissionsOf(sender: Sender, changes: readonly Change[], receipts: Receipts): Submission[] {
   const now = new Date().toISOString();
   return changes.map((change) => {

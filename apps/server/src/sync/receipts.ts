@@ -38,7 +38,8 @@ export class Receipts {
     const given = Buffer.alloc(SIGNATURE_LENGTH, receipt.slice(0, SIGNATURE_LENGTH));
     if (!timingSafeEqual(given, Buffer.from(this.#sign(arrival, stated)))) return submission;
     const [time, rights, digest] = stated.split('.') as [string, string, string];
-    // An erasure changes the data. The change then keeps its place, but not rights that its sender has lost.
+    // If an erasure has altered the data, the digest no longer matches. The change then keeps its first time,
+    // but gets its sender's present rights.
     const actor = arrival.digest.startsWith(digest)
       ? (JSON.parse(Buffer.from(rights, 'base64url').toString()) as Rights)
       : submission.actor;

@@ -2,7 +2,10 @@ import type { TableWrites } from '@trace/domain/engine/workspace';
 import { lots } from '@trace/domain/ledger/records';
 import { LRUCache } from 'lru-cache';
 
-/** A day's work at the scale and in the store writes only to these. It tells nothing new of a lot that it leaves alone. */
+/**
+ * The tables that a day's work at the scale and in the store writes to. Such a write affects only the lots
+ * that it touches.
+ */
 const ROUTINE = new Set([
   'purchases',
   'lots',
@@ -29,7 +32,7 @@ export class RecentWrites {
     }
   }
 
-  /** Whether anything that bears on the story of a lot was written from that time on. */
+  /** Whether anything that affects a lot's public page has been written since that time. */
   concern(lotId: string, holderId: string, since: number): boolean {
     return [lotId, holderId].some((id) => (this.#writtenAt.get(id) ?? -Infinity) >= since);
   }

@@ -102,7 +102,10 @@ export interface SyncNeeds extends Committer {
   beforeAnswering(orgId: string, types: readonly string[]): Promise<void>;
 }
 
-/** A program that does not say when it sent its changes has at least said when it made the last one. */
+/**
+ * The sender's clock at the time of a push. If a program does not give it, the time of its last change stands
+ * in.
+ */
 const clockOf = ({ sent_at, changes }: Push): string | undefined => sent_at ?? changes.at(-1)?.updated_at;
 
 async function receive(services: SyncNeeds, caller: Caller, body: Push): Promise<Outcome[]> {

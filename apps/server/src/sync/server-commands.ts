@@ -46,7 +46,10 @@ export const SERVER_COMMANDS: ReadonlyMap<string, Command> = new Map(
   ].map((command: Command) => [command.type, command]),
 );
 
-/** True of the entries of the audit log that anyone but the server may see. Even who reported a case is kept from them. */
+/**
+ * True of the entries of the audit log that users may see. Sealed commands are left out whole, so that nobody
+ * learns even who reported a case.
+ */
 export const IS_UNSEALED = sql<boolean>`changes.type <> all(${[...COMMANDS, ...SERVER_COMMANDS.values()]
   .filter(isSealed)
   .map(({ type }) => type)}::text[])`;

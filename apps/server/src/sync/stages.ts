@@ -42,13 +42,19 @@ const LEDGER = new Set(['lots', 'purchases', 'lot_events', 'accounts', 'payments
 interface Stage {
   name: string;
   sources: Readable[];
-  /** A user waits for this list, so once it has run over a page, its end does not wait for the next stage. */
+  /**
+   * Set for a list that the user is waiting for. If it takes several pages, its last rows are sent without
+   * waiting to fill the page from the next stage.
+   */
   isAwaited?: boolean;
   /** How many ordinary rows one of its rows counts as. */
   weight?: number;
 }
 
-/** A visit has some 90 answers. Counting it so spares reading a page that is far too large. */
+/**
+ * A visit has some 90 answers, so it counts as this many rows. That avoids reading a page that turns out far
+ * too large.
+ */
 const VISIT_WEIGHT = 20;
 
 /** A pull sends one table after another, but the ledger's together, where the last of them stands. */
@@ -98,7 +104,10 @@ export async function packRows(
   return { table, last: { step: rows[0].last_step, id: table.columns.id.at(-1) } };
 }
 
-/** Where these tables fill the page between them, if they do. A step is split only when it comes first. */
+/**
+ * The place at which the rows of these tables together fill the page, if they do. A page ends between two
+ * steps, unless its first step alone is too large.
+ */
 async function whereFull(
   tx: OrgTransaction,
   orgId: string,

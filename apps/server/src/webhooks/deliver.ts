@@ -20,7 +20,10 @@ export interface DeliveryNeeds {
 
 type Due = Message & { org_id: string; webhook_id: string; attempts: Attempt[] };
 
-/** Taking one puts it off for a while. So no other server sends it meanwhile, and a crash only delays it. */
+/**
+ * Takes the deliveries that are due, and postpones them by two minutes. So no other server sends them
+ * meanwhile, and a crash only delays them.
+ */
 async function takeDue(db: Database): Promise<Due[]> {
   const { rows } = await sql<Due>`
     update webhook_deliveries taken set due_at = now() + interval '2 minutes'

@@ -12,7 +12,7 @@ export interface Written {
 export interface Network {
   up: Pace;
   down: Pace;
-  /** How many requests have moved the sync on. One that was cut after some of them is worth taking up at once. */
+  /** How many requests have got through. A sync that was cut after making progress is tried again at once. */
   progress: number;
   /** The last position in the outbox that was answered in a round that has not finished. */
   askedUpTo: number;

@@ -4,7 +4,8 @@ import type { Clock } from '../outbox/enqueue.ts';
 const KEPT_DAYS = 90;
 export const DAY_MS = 86_400_000;
 
-// Either clock may be wrong by years. So what is sent gets the later of the two times, and it ages by the earlier.
+// Either clock may be wrong by years. So a sent change is stamped with the later of the two times, and its
+// age is measured by the earlier.
 
 export const sentAt = (clock: Clock, serverTime: string | undefined): string =>
   [clock.now(), serverTime ?? ''].sort()[1] as string;

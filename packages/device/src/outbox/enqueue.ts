@@ -42,7 +42,8 @@ export async function enqueue(
   for (const { id, uncoded, intent: first } of changes) {
     let intent = first;
     let problem = await batch.decide(intent, id, actedAt);
-    // A copy of this device, such as a phone restored from its backup, has used the code. Later ones are free.
+    // A copy of this device, such as a phone restored from its backup, may have used the code. The next codes
+    // are tried until one is free.
     while (
       problem?.code === 'lot_code_taken' &&
       !JSON.stringify(uncoded.data).includes(String(problem.details.code))

@@ -93,7 +93,7 @@ export class LocalBatch implements Storage {
     if (command.withCodes) {
       const serial = this.#lotSerial;
       await attempt(this.#workspace, this.#occasion(changeId, actedAt), (context) => {
-        // An attempt may be made again, and must then not skip a number.
+        // The serial is reset on each attempt, so that a repeated attempt skips no number.
         this.#lotSerial = serial;
         coded = command.withCodes?.(data, () => context.newLotCode());
       });

@@ -9,7 +9,10 @@ import type { Clock } from './enqueue.ts';
 import { isRefusal, type Owner } from './local-batch.ts';
 import { actedAtOf, rebase } from './rebase.ts';
 
-/** A corrected change has seen today's records, so the server would not believe that it was made on an earlier day. */
+/**
+ * Writes the day of the first attempt into a change's data. A corrected change has seen today's records, so
+ * the server would otherwise date it today.
+ */
 async function withFirstDay(
   db: LocalDb,
   { command, data }: Intent,

@@ -9,7 +9,10 @@ import type { EntryState, LocalDb } from '../storage/tables.ts';
 
 const ANSWERED = new Set<EntryState>(['settled', 'refused', 'conflict']);
 
-/** Returns false while some change about the producer has yet to be answered. */
+/**
+ * Clears one erased producer from the device. It returns false while a change about them has yet to be
+ * answered.
+ */
 async function forget(db: LocalDb, producerId: string): Promise<boolean> {
   const subjects = [
     sql`select ${producerId} as id`,
@@ -55,7 +58,7 @@ export async function forgetErased(link: Link): Promise<void> {
   if (due.length === 0) return;
   await link.write(async (db) => {
     for (const { id } of due) if (await forget(db, id)) forgotten.push(id);
-    // The dashboard's stored figures place producers on a map.
+    // The dashboard's stored figures go too, since they place producers on a map.
     await writeSettings(db, {
       forgotten: JSON.stringify(forgotten),
       last_figures: undefined,

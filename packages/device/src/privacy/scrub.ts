@@ -8,7 +8,8 @@ export async function scrub(db: LocalDb): Promise<void> {
   try {
     await sql`vacuum`.execute(db);
   } catch {
-    // It needs room for a second copy. Syncing must go on without, and the next round tries again.
+    // Vacuuming needs room for a second copy of the file. Syncing must go on if there is none, and the next
+    // round tries again.
     return;
   }
   await writeSettings(db, { needs_scrub: undefined });

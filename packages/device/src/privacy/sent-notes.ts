@@ -6,8 +6,8 @@ import { listOf } from '../storage/replica.ts';
 import { writeSettings } from '../storage/settings.ts';
 
 /**
- * Blanks the notes in this device's sent work that named someone who has been erased. The device no longer knows the
- * name, so the erasure says where they are, and the whole of each goes.
+ * Blanks the notes in this device's sent work that named someone who has been erased. The device no longer
+ * knows the name, so the erasure lists the notes, and each is blanked whole.
  */
 export async function forgetSentNotes(link: Link): Promise<void> {
   const erasures = await link.db

@@ -27,7 +27,7 @@ const first = async (file: Sqlite, sql: string): Promise<unknown> =>
 const hasTables = async (file: Sqlite): Promise<boolean> =>
   Boolean(await first(file, 'select count(*) from sqlite_master'));
 
-/** Its version and the size of each table. */
+/** A database's version and the number of rows in each table, to compare a copy with its original. */
 async function contentsOf(file: Sqlite): Promise<string> {
   const found = [await first(file, 'pragma user_version')];
   const tables = await file.execute("select name from sqlite_master where type = 'table' order by name", []);
@@ -58,7 +58,7 @@ async function convert(parts: CipherParts, name: string, key: string): Promise<v
     await copyEncrypted(parts, plain, name, key);
   } catch {
     await plain.close();
-    // A part of a copy would take up the room that is left.
+    // The unfinished copy is removed, since it would take up the room that is left.
     return (await parts.open(name + SUFFIX, raw(key))).remove();
   }
   await plain.remove();
@@ -72,8 +72,8 @@ async function isUnconverted(parts: CipherParts, name: string): Promise<boolean>
 }
 
 /**
- * As long as an unencrypted file is there, it is the database, and nothing but its conversion writes the encrypted one.
- * So the app can be ended at any moment.
+ * Opens the encrypted database, converting an earlier version's file first. As long as the unencrypted file
+ * exists it is the real database, so the app can be ended at any moment of a conversion.
  */
 export async function openEncrypted(parts: CipherParts, name: string): Promise<Sqlite> {
   const { storedKey } = parts;

@@ -12,7 +12,8 @@ export const indexesOf = ({ indexes = [], searchable, listedBy }: RecordType): s
 
 export async function createIndexes(db: LocalDb, record: RecordType): Promise<void> {
   for (const name of indexesOf(record)) {
-    // A look-up never asks for null, but a list is ordered with its nulls.
+    // An index for look-ups leaves out null, which they never ask for. One that orders a list needs the nulls
+    // too.
     const isLookUp = record.indexes?.includes(name) && 'fallback' in (record.columns[name] ?? {});
     await sql`create index if not exists ${sql.ref(`${record.name}_${name}`)} on ${sql.table(record.name)} (${sql.ref(name)})
       ${isLookUp ? sql`where ${sql.ref(name)} is not null` : sql``}`.execute(db);

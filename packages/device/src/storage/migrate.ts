@@ -74,7 +74,7 @@ const present = await sql<{ name: string }>`select name from pragma_table_info($
 
 type Shape = [table: string, columns: string[], indexes: string[]][];
 
-/** Past this many new columns, a table comes again whole, which keeps the request short. */
+/** A table with more new columns than this is pulled again whole, which keeps the request short. */
 const MOST_NAMED = 8;
 
 /** The columns that one shape has and an earlier one had not, as `table.column`. The id stands for a whole table. */
@@ -96,7 +96,7 @@ async function shapeReplica(db: LocalDb, isNewDevice: boolean): Promise<void> {
   const stored = await readSettings(db);
   if (stored.replica_shape === replica_shape) return;
   for (const record of RECORDS) await shapeTable(db, record, isNewDevice);
-  // The first sync would only drop the indexes, and makes them at its end.
+  // A new device starts without indexes. Its first sync would drop them anyway, and makes them at its end.
   if (isNewDevice) await writeSettings(db, { indexes_suspended: 'yes' });
   const added = stored.cursor ? columnsAdded(JSON.parse(stored.replica_shape ?? '[]') as Shape, shape) : [];
   await writeSettings(db, {

@@ -20,7 +20,7 @@ export interface Settings {
   prefix?: string;
   lot_serial?: string;
   public_url?: string;
-  /** As JSON. */
+  /** The addresses of the map's backgrounds, as JSON. */
   map_styles?: string;
   /** `off` while the device syncs only when asked. */
   auto_sync?: string;
@@ -33,7 +33,7 @@ export interface Settings {
   last_figures?: string;
   /** The tables and columns that the replica was last shaped for. */
   replica_shape?: string;
-  /** The server's last restore that this device has sent its photos again for. */
+  /** When the server was last restored, as far as this device has sent its photos again for that. */
   restored_at?: string;
   /** Why the device may not be used until it has synced. */
   lock?: Lock;

@@ -17,7 +17,7 @@ export type EntryState =
   | 'applied'
   /** Accepted and pulled. Kept for a while, in case the server goes back to a backup. */
   | 'settled'
-  /** Settled, and to be sent again because the server did. */
+  /** Was settled, and must be sent again because the server has gone back to a backup. */
   | 'resend'
   | 'waiting'
   | 'held'
@@ -51,7 +51,7 @@ export type Tables = { [Name in keyof RecordTables]: RecordTables[Name] & LocalC
   pages: { position: Generated<number>; page: string };
   /** Rows from before the device's window, which a screen has fetched. */
   borrowed: { record: string; id: string; borrowed_at: string };
-  /** Whose the rows were that have left the device, while a change in the outbox names them. */
+  /** The producers of rows that have left the device, kept while a change in the outbox names those rows. */
   former_rows: { id: string; producer_id: string };
   settings: { name: string; value: string };
   drafts: { name: string; data: Record<string, unknown> };

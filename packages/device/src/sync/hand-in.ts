@@ -35,7 +35,8 @@ export async function handIn(link: Link): Promise<boolean> {
   await scrub(db);
 
   await pushWithdrawals(link, PATH);
-  // Also what the server has had: it keeps only what it lacks, which after a restore is more than the queue.
+  // Changes that the server has had are handed in too, in case a restore has lost them. It keeps only those
+  // that it lacks.
   await db.updateTable('outbox').set({ state: 'resend' }).where('state', '=', 'settled').execute();
   link.network.askedUpTo = 0;
   for (let entries = await nextBatch(link); entries.length > 0; entries = await nextBatch(link)) {

@@ -21,7 +21,10 @@ async function storePage(db: LocalDb, { owner }: Link, page: Pull): Promise<void
   }
 }
 
-/** One at a time, so that a long pull takes no more memory than a short one. */
+/**
+ * Stores the pages that were set aside. It takes one at a time, so that a long pull needs no more memory than
+ * a short one.
+ */
 async function storeSetAside(db: LocalDb, link: Link): Promise<void> {
   for (const { position } of await db.selectFrom('pages').select('position').orderBy('position').execute()) {
     const { page } = await db
@@ -71,9 +74,10 @@ const isFilling = (cursor: string | undefined): boolean => !cursor || Boolean(he
 /**
  * Brings the replica up to date, or reports that the server has gone back to a backup.
  *
- * A device's very first pull shows each page as it comes. Any later one is set aside until it is complete, because an
- * accepted change is replayed until its rows have come, and over half of them it would count twice. The first pull
- * is safe from that: it ends at a step from before anything that this device could send.
+ * A device's very first pull shows each page as it comes. Later pulls set their pages aside and store them
+ * all at once. That is because an accepted change is replayed on the replica until its rows have been pulled:
+ * if only some of those rows were stored, the change would count twice. The first pull has no such risk,
+ * since it ends at a step from before anything that this device could send.
  */
 export async function pull(link: Link, onRows: (count: number) => void): Promise<'done' | 'restored'> {
   const { down } = link.network;

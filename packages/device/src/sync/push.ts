@@ -46,7 +46,8 @@ const STATE_AFTER: Record<number, EntryState> = {
 };
 
 function stateAfter(entry: Entry, { status, code }: Outcome): EntryState {
-  // The replica still has a resent change's rows, so it must not be replayed over them.
+  // A change that was sent again is settled at once. The replica still has its rows, so it must not be
+  // replayed over them.
   if (status === APPLIED && entry.state === 'resend') return 'settled';
   // An erasure has taken the person out of this change, and the server still has it as it was.
   if (code === 'change_id_reused' && entry.state === 'resend') return 'settled';
@@ -154,7 +155,8 @@ function readDue({ db, network }: Link, after: number, states = TO_SEND): Promis
       .select(sql<number>`length(data)`.as('bytes'))
       .where('state', 'in', states)
       .where('position', '>', after)
-      // The server keeps these by itself. Asking after them again at each cut could keep the rest from ever being sent.
+      // Waiting and held changes that were asked about in this round are skipped, since the server keeps
+      // them. Asking again after each cut could keep the rest from ever being sent.
       .where(sql<boolean>`not (state in ('waiting', 'held') and position <= ${network.askedUpTo})`)
       .orderBy('position')
       .limit(MAX_CHANGES_PER_PUSH)
@@ -162,7 +164,7 @@ function readDue({ db, network }: Link, after: number, states = TO_SEND): Promis
   );
 }
 
-/** As many of the first entries as the link has lately carried. */
+/** The first entries that fit into one request, going by what the link has lately carried. */
 function fitting({ network }: Link, due: Entry[]): Entry[] {
   const most = Math.min(MOST_TEXT, network.up.bytes * SHRINKAGE);
   let text = 0;
@@ -174,7 +176,8 @@ export const nextBatch = async (link: Link): Promise<Entry[]> => fitting(link, a
 /** While a batch travels, the last one's answers are stored and the next is read. */
 async function sendQueue(link: Link): Promise<void> {
   let follows = (await readSettings(link.db)).pushed || undefined;
-  // Without a mark, only asking again shows whether the server still has what it accepted.
+  // Without a mark from the last push, accepted changes are sent again too. Only that shows whether the
+  // server still has them.
   const states = follows ? TO_SEND.filter((state) => state !== 'applied') : TO_SEND;
   let due = await readDue(link, 0, states);
   let answered: [Entry[], Answer[]] = [[], []];
@@ -183,7 +186,7 @@ async function sendQueue(link: Link): Promise<void> {
     const { position } = entries.at(-1) as Entry;
     const sending = send(link, entries, follows);
     const reading = record(link, ...answered).then(() => readDue(link, position, states));
-    // Neither may outlive the round when the other fails.
+    // Both are awaited before either's failure is thrown, so that neither goes on after the round has ended.
     await Promise.allSettled([sending, reading]);
     due = await reading;
     link.network.askedUpTo = Math.max(link.network.askedUpTo, answered[0].at(-1)?.position ?? 0);

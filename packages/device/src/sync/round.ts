@@ -16,7 +16,7 @@ import { push } from './push.ts';
 export async function enrol(link: Link): Promise<void> {
   const { prefix, restored_at } = await readSettings(link.db);
   const enrolment = await link.api.post<Enrolment>('/api/devices', { device_id: link.deviceId, prefix });
-  // The cursor cannot show a restore that took nothing but photos.
+  // Photos are sent again after any restore, since the cursor cannot show one that lost nothing but photos.
   if (enrolment.restored_at && enrolment.restored_at !== restored_at) await resendPhotos(link.db);
   await writeSettings(link.db, { ...enrolment, map_styles: JSON.stringify(enrolment.map_styles) });
 }
@@ -35,7 +35,8 @@ export async function syncRound(link: Link, onRows: (count: number) => void): Pr
       await resendSettled(db);
       await resendPhotos(db);
       await db.updateTable('outbox').set({ state: 'queued' }).where('state', '=', 'applied').execute();
-      // Also those made through the API, which are in no device's queue. Only an admin's device holds any.
+      // All known revocations are sent again, including those made through the API, which are in no device's
+      // queue. Only an admin's device holds any.
       const revoked = await db.selectFrom('revocations').select('credential_id').execute();
       const again = revoked.map((data) => ({ command: revokeAccess, data }));
       await enqueue(db, link.owner, link.clock, again);

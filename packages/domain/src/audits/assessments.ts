@@ -66,7 +66,10 @@ function updateBoth(
   for (const books of [context, other]) books?.update(assessments, id, patch);
 }
 
-/** Photos stay within their organization, so words stand in for them. */
+/**
+ * A checklist for a self-assessment. Photos never leave their organization, so a comment is required in place
+ * of any evidence.
+ */
 export const asSelfAssessed = (checklist: readonly Requirement[]): Requirement[] =>
   checklist.map((requirement) => ({ ...requirement, evidence: requirement.evidence && 'comment' }));
 
@@ -118,7 +121,8 @@ export const reviewAssessment = defineCommand({
   decide({ id, state, note = null }, context) {
     const assessment = needAssessment(context, id, 'buyer_org_id');
     if (state !== 'withdrawn' && !assessment.answered_on) refuse('assessment_unanswered');
-    // The buyer has not read answers that came in after their device last heard.
+    // The buyer cannot accept answers that came in after their device last synced, since they have not read
+    // them.
     if (state === 'accepted' && !context.knew(assessment)) refuse('assessment_changed');
     updateBoth(context, assessment, { state, note });
   },

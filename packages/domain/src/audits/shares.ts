@@ -13,7 +13,7 @@ export const isLive = (share: Share, now: string): boolean =>
 export const opens = (share: Share, orgId: string, scope: ShareScope, now: string): boolean =>
   share.to_org_id === orgId && share.scope === scope && isLive(share, now);
 
-/** The books that the acting organization may audit now. A device reaches none. */
+/** The books of the organizations that the acting one may audit now. On a device there are none. */
 export const auditedBooks = (context: Context, orgId?: string | null): Books[] =>
   context
     .all(shares)

@@ -29,7 +29,10 @@ export const ofArchivedInput = z
   .optional()
   .describe('For a manager who enters the past: the producer or plot may have been archived since.');
 
-/** `needLive` that, for a manager who says that this is of the past, takes a record that was archived on that day or later. */
+/**
+ * Like `needLive`, except that a manager who says that the work is of the past may name a record that was
+ * archived on that day or later.
+ */
 export const needLiveOrPast =
   (isPast: boolean | undefined, day = ''): typeof needLive =>
   (context, record, id, field, subject) => {

@@ -32,7 +32,10 @@ import { purchaseCorrections } from './records.ts';
 import { reweigh, spreadOf } from './reweigh.ts';
 import { tellBuyers } from './tell-buyers.ts';
 
-/** What was known of one producer at the purchase, and what a manager accepted of their harvest, says nothing of another. */
+/**
+ * The facts of a purchase that goes to another producer. What was known of the first one, and what a manager
+ * accepted of their harvest, no longer applies.
+ */
 const factsOfNewSeller = (context: Context, was: Purchase, producerId: string): Partial<Purchase> => ({
   ...knownAt(was, context.where(standings, 'producer_id', producerId)),
   ...NOTHING_ACCEPTED,
@@ -71,7 +74,8 @@ function rebook(context: Context, was: Purchase, now: Purchase, reason: string):
   for (const entry of isMoved || !costOf(was).eq(costOf(now)) ? bookedWith(context, was) : []) {
     const { kind, method, agent_id, repays_loan } = entry;
     const cash = was.currency === currency ? entry.amount : exactly(costOf(now), currency);
-    // Cash has changed hands, but a repayment is only a part of the purchase's worth.
+    // Cash has changed hands, so its amount stays. A repayment is a part of the purchase's worth, so it is
+    // worked out again.
     const amount = repays_loan ? repaymentAfterCorrection(context, entry, now) : cash;
     if (!isMoved && amount === entry.amount) continue;
     reverseEntry(context, entry, reason);
@@ -103,7 +107,10 @@ function renameGoods(context: Context, { lot_id, commodity_id, grade }: Purchase
   }
 }
 
-/** Goods that have not left the scale were never at the wrong facility. Those that have gone on stay where they are. */
+/**
+ * Moves a lot to the purchase's corrected facility, if it is still where it was bought. Goods that have gone
+ * on stay where they are.
+ */
 function moveGoods(context: Context, { lot_id, facility_id }: Purchase): void {
   const { state, facility_id: from_facility, remaining_g } = context.need(lots, lot_id);
   if (state !== 'created') return;
@@ -111,7 +118,7 @@ function moveGoods(context: Context, { lot_id, facility_id }: Purchase): void {
   post(context, lot_id, event, { facility_id });
 }
 
-/** One that has not been voided. */
+/** Gives a purchase, and refuses if it is missing or voided. */
 export function needPurchase(context: Context, id: string): Purchase {
   const purchase = context.need(purchases, id, 'purchase_id');
   return purchase.deleted_at ? refuse('purchase_voided') : purchase;
@@ -135,7 +142,8 @@ export function noteCorrection(
   fields: string[],
   reason: string,
 ): void {
-  // Custom fields may describe the producer, and these notes outlast an erasure.
+  // The values of custom fields are not noted. They may describe the producer, and these notes outlast an
+  // erasure.
   const valuesOf = (purchase: Purchase): Record<string, string | null> =>
     Object.fromEntries(
       fields.map((field) => [
@@ -167,7 +175,7 @@ const correctable = {
   receipt_no: input.code.toUpperCase().nullish(),
 };
 
-/** Those that change what a buyer was told of the goods' origin. */
+/** The fields whose correction changes what a buyer was told of the goods' origin. */
 const OF_ORIGIN = new Set(['producer_id', 'plot_id', 'net_kg', 'commodity_id', 'date']);
 
 export const correctPurchase = defineCommand({
@@ -212,7 +220,7 @@ export const correctPurchase = defineCommand({
       ...named,
       ...weights,
       local_amount: localAmountOf({ ...was, ...weights, price_per_kg, currency }),
-      // The bags no longer add up to it.
+      // A corrected weight drops the list of bags, which no longer adds up to it.
       ...(isReweighed && { weighing: null }),
       custom: custom && settleCustom(context, 'purchases', custom, was.custom),
       ...(named.date && named.date !== was.date && factsOfNewDay(context, was, named.date)),

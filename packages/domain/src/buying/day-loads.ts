@@ -23,7 +23,10 @@ import { msg } from '../values/text.ts';
 const MAX_LOADS = 100;
 
 export interface Loadable extends Claimed, Pick<Lot, 'commodity_id'> {
-  /** The standards whose claim a renewed certificate would give. Mixing now would lose a segregated one for good. */
+  /**
+   * The standards whose claim the lot would get once a certificate is renewed. Mixing it now would lose a
+   * segregated claim for good.
+   */
   awaited?: readonly string[];
 }
 

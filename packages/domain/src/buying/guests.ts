@@ -35,7 +35,10 @@ export const readSeller = (view: View, { producer_id, seller_code }: Named): Pro
 /** Shorter words, such as "de" or an initial, are shared by too many people to tell anything. */
 const TELLING_LENGTH = 3;
 
-/** One slipped digit is another member's code, and would pay them. A name that has a word in common shows it was not. */
+/**
+ * Whether the name given at the scale has a word in common with the producer's. This catches a mistyped code,
+ * which may be another member's and would pay them.
+ */
 function agreesWith({ name }: Producer, given: string): boolean {
   const words = searchWords(name.replaceAll('-', ' '));
   const telling = searchWords(given.replaceAll('-', ' ')).filter((word) => word.length >= TELLING_LENGTH);
@@ -50,8 +53,8 @@ export function sellerOf(context: Context, named: Named): Producer | undefined {
   if (!seller && context.mayLack(producers))
     return seller_name ? undefined : refuse('field_required', { field: 'seller_name' });
   if (producer_id !== BY_CODE) return context.need(producers, producer_id, 'producer_id');
-  // One answer for both, so that it does not tell which codes exist.
-  // An old card has the code and the name of a record that was merged away.
+  // An unknown code and a wrong name get the same refusal, so that it does not reveal which codes exist. The
+  // name may also be that of a merged record, as on an old card.
   const records = seller ? [seller, ...holdersOf(context, seller_code ?? undefined)] : [];
   if (!records.some((record) => agreesWith(record, seller_name ?? '')))
     refuse('seller_unknown', { field: 'seller_code' });

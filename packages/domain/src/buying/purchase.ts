@@ -29,7 +29,10 @@ import { quantityOf, toGrams } from '../values/quantity.ts';
 import { msg } from '../values/text.ts';
 import { guestInput, readSeller, sellerOf } from './guests.ts';
 
-/** When a purchase was made and what was known by then, which its claims and holds are judged by from now on. */
+/**
+ * Records when a purchase was made, and what was known by then. Its claims and holds are judged by these
+ * facts from now on.
+ */
 function witness(
   context: Context,
   deal: Pick<Purchase, 'lot_id' | 'producer_id' | 'plot_id' | 'commodity_id' | 'date'>,
@@ -196,7 +199,7 @@ export const recordPurchase = defineCommand({
     const local_amount = localAmountOf({ ...data, net_g });
     const qty_g = quantityOf(commodity, net_g);
     if (qty_g === 0) refuse('field_not_positive', { field: 'net_kg' });
-    // Their claims and holds are verdicts, which the followers give them.
+    // The lot starts without claims or holds. The followers work those out.
     createLot(context, {
       id: lot_id,
       code: data.lot_code,

@@ -27,9 +27,9 @@ export function spreadOf(view: View, lotId: string): { unblended: Map<string, Lo
 }
 
 /**
- * Carries a corrected weight into the ledger. While the lot still has the stock for it, that stock changes.
- * Once it has gone into other lots their weights stand, but it counts for its true part of the first blends.
- * The reason stays with the purchase: it may speak of pay, and more people read the ledger.
+ * Carries a corrected weight into the ledger. If the lot still has enough stock, that stock changes. If it
+ * has gone into other lots, their weights stand, and only its part in the first blends changes. The reason is
+ * not copied to the ledger, since it may speak of pay and more people read the ledger.
  */
 export function reweigh(context: Context, lotId: string, was_g: number, now_g: number): void {
   const lot = context.need(lots, lotId);
@@ -46,7 +46,8 @@ export function reweigh(context: Context, lotId: string, was_g: number, now_g: n
     return;
   }
 
-  // What was entered too much is first what was written off, then what seems to be left, and only then what went on.
+  // Weight that was entered too much is taken first from what was written off, then from what is left, and
+  // only then from what has gone on.
   const lost_g = Math.min(
     Math.max(0, drawn_g),
     sum(standingWriteOffs(context.where(lotEvents, 'lot_id', lotId)), (loss) => loss.drawn_g),

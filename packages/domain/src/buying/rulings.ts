@@ -105,7 +105,7 @@ export const reopenException = defineCommand({
     const { state, cause_gone, purchase_id } = context.need(exceptions, exception_id, 'exception_id');
     if (state === 'open' || cause_gone) refuse('nothing_corrected');
     context.update(exceptions, exception_id, { state: 'open', resolution: null });
-    // Its amounts were not kept up while it was resolved.
+    // The purchase is judged again, since the exception's amounts were not updated while it was resolved.
     const purchase = context.get(purchases, purchase_id);
     if (purchase) context.revisit(producers, purchase.producer_id);
   },

@@ -9,7 +9,8 @@ import { idFromName } from '../values/ids.ts';
 function tellHolders(context: Context, reached: readonly Lot[], occasionId: string): void {
   for (const lot of reached) {
     if (lot.made_by !== 'receipt' || lot.org_id === context.orgId) continue;
-    // The steps of a rework may come to one lot by several ways.
+    // A rework may reach one lot by several paths. The exception's id is the same each time, so the buyer is
+    // told once.
     const [buyer, id] = [booksOf(context, lot), idFromName(`${occasionId} ${lot.id} origin`)];
     if (!buyer.get(exceptions, id))
       buyer.insert(exceptions, {

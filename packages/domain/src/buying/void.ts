@@ -17,7 +17,10 @@ import { purchaseCorrections } from './records.ts';
 import { spreadOf } from './reweigh.ts';
 import { tellBuyers } from './tell-buyers.ts';
 
-/** Takes out of one's own lot whatever it holds, with the parts split off it, beyond the mass that truly went into it. */
+/**
+ * Cuts one of the organization's own lots down to the mass that truly went into it. Parts that were split off
+ * it count towards that mass.
+ */
 function cutTo(context: Context, lot: Lot, mass_g: number): void {
   if (lot.org_id !== context.orgId) return;
   const passed_g = sum(context.where(lotEvents, 'lot_id', lot.id), ({ kind, drawn_g }) =>
@@ -34,7 +37,10 @@ function cutTo(context: Context, lot: Lot, mass_g: number): void {
   post(context, lot.id, event, qty_g === 0 ? { to_facility: null } : {});
 }
 
-/** What was booked of the voided goods stays in the sum of a blend's `booked_g`, which its first weight is checked against. */
+/**
+ * A blend's sources without the voided ones. Their booked weight is added to the first source's `booked_g`,
+ * since the blend's first weight is checked against the sum of those.
+ */
 function sourcesWithout({ sources }: Lot, voided: ReadonlyMap<string, Lot>): Lot['sources'] {
   const gone_g = sum(sources, ({ lot_id, mass_g, booked_g = mass_g }) => (voided.has(lot_id) ? booked_g : 0));
   return sources
@@ -57,7 +63,8 @@ function takeOutGoods(context: Context, lotId: string): void {
     const sources = sourcesWithout(blend, unblended);
     const [books, true_g] = [booksOf(context, blend), sum(sources, ({ mass_g }) => mass_g)];
     const beyondReach_g = blend.qty_g - (blend.org_id === context.orgId ? blend.remaining_g : 0);
-    // If more has gone on than truly went in, the rest was something. It stays in the blend, with no claim or origin.
+    // If more has left the blend than truly went into it, the excess was real goods of some kind. The voided
+    // source then stays in the blend, with no claim or origin.
     if (beyondReach_g <= quantityOf(books.need(commodities, blend.commodity_id), true_g))
       books.update(lots, blend.id, { sources });
     cutTo(context, blend, true_g);

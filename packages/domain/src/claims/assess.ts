@@ -50,7 +50,10 @@ const GRAVEST_FIRST: readonly Denial[] = [
 const isBadNews = ({ kind, status, withheld }: Standing): boolean =>
   withheld || (kind !== 'finding' && !isGood(status));
 
-/** A standing earns the purchase a claim only if it does so however the doubts fall. */
+/**
+ * Under each standard, why a purchase earns no claim. Where the order of events is in doubt, it earns one
+ * only if it does so in every possible order.
+ */
 function groundsOf(purchase: Timing, history: readonly Standing[]): Grounds {
   const { before, inDoubt, lastDay } = surroundingsOf(purchase, history);
   const grounds = groundsOn(before, purchase.date);
@@ -60,7 +63,8 @@ function groundsOf(purchase: Timing, history: readonly Standing[]): Grounds {
   for (const other of others) {
     const overall = overallDenial(other);
     if (overall === 'suspended') return new Map([...grounds, ...other].map(([family]) => [family, overall]));
-    // Only a standing under the organization's own rules can be gone, when one under a standard has taken its place.
+    // A standard can be missing from the other outcome only if it was the organization's own rules, which a
+    // standing under a real standard has replaced.
     for (const [family, denial] of grounds)
       grounds.set(family, denial ?? (other.has(family) ? (other.get(family) ?? null) : overall));
   }
@@ -75,7 +79,10 @@ function claimOn(grounds: Grounds, share = 1): Claimed {
   };
 }
 
-/** The history as a device had it. A decision that only later news has set aside still counted there. */
+/**
+ * The first `count` entries of a history, as a device had them. A decision that only later news has set aside
+ * still counted on that device.
+ */
 function asSeen(history: readonly Standing[], count: number): Standing[] {
   const seen = history.filter(({ position }) => position <= count);
   const wasSetAside = (entry: Standing): boolean =>
@@ -85,7 +92,7 @@ function asSeen(history: readonly Standing[], count: number): Standing[] {
   );
 }
 
-/** Whether the standings give the purchase less than its officer could count on. */
+/** Whether the standings give the purchase a lower claim than its officer could expect when buying. */
 function isLowered(purchase: Timing, history: readonly Standing[], grounds: Grounds): boolean {
   const expected =
     purchase.entry === 'live'
@@ -100,7 +107,7 @@ function isLowered(purchase: Timing, history: readonly Standing[], grounds: Grou
 export interface ClaimFacts {
   /** The whole status history of the purchase's producer. */
   history: readonly Standing[];
-  /** Archived ones too. */
+  /** All certificates, including archived ones. */
   certificates: readonly Certificate[];
 }
 

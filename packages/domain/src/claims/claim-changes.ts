@@ -8,7 +8,10 @@ import { MAX_INPUTS } from '../ledger/ledger.ts';
 import { claimChanges, lots, type Lot } from '../ledger/records.ts';
 import { msg } from '../values/text.ts';
 
-/** Tells whoever holds a lot that its claim is no longer `was`. They read the first claim that they have not dealt with. */
+/**
+ * Tells whoever holds a lot that its claim is no longer `was`. If it changes again before they have dealt
+ * with that, they still read the earliest claim.
+ */
 export function noteClaimChange(books: Books, lot: Lot, was: Claimed, at: string): void {
   if (claimKey(was) === claimKey(lot) || lot.state === 'reversed') return;
   const stored = books.get(claimChanges, lot.id);

@@ -60,7 +60,7 @@ export function claimableShare(goods: Claimed, known: readonly ClaimedStandard[]
   const judged = judgeClaims(goods.claims, known);
   if (family) return judged.find(({ family_id }) => family_id === family)?.claimable ?? 0;
   const lost = sum(judged, ({ share, claimable }) => share - claimable);
-  // What is left of a share after taking its own parts away is rounding.
+  // A remainder below 1e-9 comes from floating-point rounding, and counts as nothing.
   const rest = goods.certified_share - lost > 1e-9 || lost === 0 ? goods.certified_share - lost : 0;
   return Math.max(rest, ...judged.map(({ claimable }) => claimable));
 }

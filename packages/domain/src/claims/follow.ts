@@ -170,7 +170,8 @@ function followOwnFacts(written: Written, context: Context): void {
   const reweighed = corrected
     .filter((write) => changes(write, 'net_g', 'commodity_id', 'deleted_at'))
     .map(({ after }) => after.lot_id);
-  // The step of a rework, an upgrade and `verify` have nobody waiting, and must leave nothing undone.
+  // Work may be left to a rework only when a user is waiting. A rework's own step, an upgrade and `verify`
+  // must leave nothing undone.
   const mayWait = revisited.length + written.revisited(lots).length === 0;
   if (suspects.length > 0) settleLots(context, context, new Set(suspects), reweighed, mayWait);
   if (context.seenStep !== undefined) for (const lot of added(lots)) noteStaleLabel(context, lot);

@@ -48,14 +48,15 @@ export const recallsFrom = (
 
 export type Holds = Pick<Lot, 'recall_ids' | 'hold_ids'>;
 
-/** `news` are the recalls that have reached goods in it only now. */
+/** A lot's holds. `news` are the recalls that have only now reached some of the goods in it. */
 export interface Reached extends Holds {
   news?: readonly string[];
 }
 
 /**
- * The one place where a lot's holds are worked out. It keeps a recall while that still begins at it or has reached
- * one of its sources. A release holds for the goods that the manager knew of, so newly recalled ones undo it.
+ * The one place where a lot's holds are worked out. A lot keeps a recall as long as the recall begins at it
+ * or has reached one of its sources. A manager's release covers only the goods that they knew of, so the lot
+ * is held again if more of its goods are recalled.
  */
 export function judgeHolds(
   lot: Holds,

@@ -104,7 +104,7 @@ interface Limit {
   hectares: number | null;
 }
 
-/** After any instant at which a plot can have been archived. */
+/** A time that sorts after every real instant. It stands for a plot that is not archived. */
 const FROM_NOW_ON = '9999';
 
 /**
@@ -217,7 +217,9 @@ export interface Excess extends Pick<Purchase, 'over_g' | 'counted_ha'> {
 
 export const NO_EXCESS: Excess = { over_g: 0, estimate_g: 0, counted_ha: null };
 
-/** What a purchase is over by, in its own form, once its harvest has come to `delivered_g`. */
+/**
+ * By how much a purchase exceeds the limit, in its own commodity, once its harvest has come to `delivered_g`.
+ */
 const excessAt = (records: QuotaRecords, purchase: Delivery, delivered_g: number, limit: Limit): Excess => ({
   over_g: Math.max(
     0,
@@ -229,8 +231,9 @@ const excessAt = (records: QuotaRecords, purchase: Delivery, delivered_g: number
 });
 
 /**
- * An officer's paper receipt of an earlier season may be of the one in which it came, and dated back to get round a
- * used-up estimate. So it must also fit into what was left of that season's, though it uses none of it up.
+ * Guards against dating a purchase back to get round a used-up estimate. An officer's paper receipt of an
+ * earlier season must also fit into what was left of the estimate of the season in which it arrived. It uses
+ * up none of that estimate.
  */
 function excessOnArrival(records: QuotaRecords, all: readonly Delivery[]): Map<string, Excess> {
   const [found, datedBack] = [new Map<string, Excess>(), new Map<string, number>()];

@@ -10,7 +10,7 @@ import { settleLots } from './settle-lots.ts';
 const isRescoped = (write: Write<typeof commodities>): boolean =>
   Boolean(write.before) && changes(write, 'eudr_scope', 'is_composite');
 
-/** Once goods are on record as a covered crop, no other code can take them out from under it. */
+/** Refuses an HS code that would take a commodity out of its crop under the regulation, once it has lots. */
 function guardCode({ before, after }: Write<typeof commodities>, context: Context): void {
   if (!before || before.hs_code === after.hs_code || !isCovered(before.eudr_scope)) return;
   if (after.eudr_scope === before.eudr_scope) return;

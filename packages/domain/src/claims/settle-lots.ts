@@ -29,7 +29,9 @@ import { isSameValue } from '../values/equality.ts';
 import { noteClaimChange } from './claim-changes.ts';
 import { judgeHolds, recallsFrom, type Holds, type Reached } from './holds.ts';
 
-/** The notice alone: not who issued it, why, or who else got it. */
+/**
+ * Passes a recall on to another holder. They get only its notice: not who issued it, why, or who else got it.
+ */
 export function passOnRecall(holder: Books, { id, notice, at }: Pick<Recall, 'id' | 'notice' | 'at'>): void {
   if (!holder.get(recalls, id)) holder.insert(recalls, { id, notice, at, direction: 'in' });
 }
@@ -107,7 +109,10 @@ class Settlement {
     return shipmentsOf(seller, lot).every((sent) => sent.ingredient === ingredient);
   }
 
-  /** Stores a lot's verdict, and tells its holder what has changed. A lot made by this very change has no past. */
+  /**
+   * Stores a lot's verdict, and tells its holder what has changed. Nobody is told about a lot that this very
+   * change has made.
+   */
   settle(lot: Lot, isNew = false): Lot {
     const books = booksOf(this.#context, lot);
     const { news = [], ...verdict } = this.judge(lot) ?? {};
@@ -125,7 +130,8 @@ class Settlement {
 
   settleShipments(seller: Books, lot: Lot, isNew = false): void {
     for (const sent of shipmentsOf(seller, lot)) {
-      // Once received, the buyer's own lot is held in its place.
+      // A shipment takes new holds only while it is on its way. Once it is received, the buyer's own lot is
+      // held instead.
       const hold_ids =
         sent.state === 'sent'
           ? [...new Set([...sent.hold_ids.filter((id) => lot.recall_ids.includes(id)), ...lot.hold_ids])]
@@ -195,16 +201,19 @@ export const settleBoughtLot = (context: Context, purchase: Purchase): Lot =>
     true,
   );
 
-/** Passes on the claim that credits have given a dispatched lot. A buyer who has only now been sent it has nothing to correct. */
+/**
+ * Passes on the claim that credits have given a dispatched lot. If the dispatch is new, the buyer is not told
+ * of a change, since they never saw another claim.
+ */
 export function settleSoldLot(context: Context, seller: Books, lot: Lot, isNew: boolean): void {
   if (isNew) new Settlement(context, seller, new Map()).settleShipments(seller, lot, true);
   else settleLots(context, seller, [], [lot.id]);
 }
 
 /**
- * Works out these lots again and, from those that change, everything downstream, in every organization.
- * `reweighed` are lots whose own verdict may stay while their part in later blends has changed.
- * With `mayWait`, a long way downstream is left to a rework, unless a recall must go along it.
+ * Works out the claims and holds of these lots again and, where they change, those of every lot downstream in
+ * any organization. `reweighed` are lots whose part in later blends has changed, even if their own verdict
+ * has not. With `mayWait`, a long way downstream is left to a rework, unless a recall must travel along it.
  */
 export function settleLots(
   context: Context,

@@ -23,7 +23,10 @@ export interface Surroundings {
 const entriesBy = (history: readonly Standing[], instant: string): number =>
   Math.max(0, ...history.filter(({ created_at }) => created_at <= instant).map(({ position }) => position));
 
-/** How much of a history was known when a purchase was made and when it arrived, for one that was recorded under another. */
+/**
+ * How much of a producer's history was known when a purchase was made, and when it arrived. It is for a
+ * purchase that was first recorded under another producer.
+ */
 export function knownAt(
   { at, created_at }: Pick<Purchase, 'at' | 'created_at'>,
   history: readonly Standing[],

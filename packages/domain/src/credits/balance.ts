@@ -41,7 +41,10 @@ export type Poster = (
 /** Less than this is left over from dividing, and is no credit. */
 const DUST_G = 1e-6;
 
-/** Blends round litres to grams, so the last goods of a stock can ask for a hair more than it earned. */
+/**
+ * Whether credits cover a sale. Blends round litres to grams, so the last goods of a stock may ask for up to
+ * a gram more than it earned.
+ */
 export const isEnough = (wanted_g: number, covered_g: number): boolean =>
   wanted_g - covered_g <= Math.min(1, wanted_g * 1e-4);
 
@@ -98,7 +101,8 @@ export class CreditAccounts {
       }
       const jointly = this.#draw(entry, families, grams);
       count(families, jointly);
-      // A blend of one standard's goods with another's looks like goods under both.
+      // A blend of one standard's goods with another's looks like goods under both. So what joint credits did
+      // not cover is drawn under each standard by itself.
       if (families.length > 1)
         for (const family of families) count([family], this.#draw(entry, [family], grams - jointly));
     }
@@ -136,7 +140,10 @@ export class CreditAccounts {
     }
   }
 
-  /** Under several standards, the poorest of their routes. */
+  /**
+   * How a pool's credits convert into an entry's goods. Under several standards, the route that gives least
+   * counts.
+   */
   #routeFor(pool: Pool, entry: Movement, families: readonly string[]): Route | undefined {
     const routes = families.map((family) => {
       const measured = entry.yields[pool.form.id];
@@ -177,7 +184,8 @@ export class CreditAccounts {
       })
       // Credits that can serve more standards or more forms are kept for last.
       .sort((a, b) => a.pool.families.length - b.pool.families.length || b.route.ratio - a.route.ratio);
-    // Goods that only move or are lost state nothing, and take their credits along whatever their country.
+    // Only a sale must match countries. Goods that are moved or lost claim nothing, and take their credits
+    // along whatever their country.
     const isMatched = entry.kind === 'sale' && rules.some(({ matches_origin }) => matches_origin);
     const parts: [string | undefined, number][] = isMatched
       ? Object.entries(entry.countries ?? {})

@@ -45,7 +45,8 @@ export const correctSale = defineCommand({
     context.workAt(lot.facility_id);
     const sale = saleOf(context, lot_id) ?? refuse('not_a_credit_sale', { code: lot.code });
     const sold_as = given ? soldAs(context, given, sale.qty_g) : null;
-    // A sale that already has the credits keeps its place, so that correcting it never costs it any.
+    // If the sale already has enough credits, it keeps its place in the order. Moving it to the end could
+    // give its credits to another sale.
     const isCovered =
       sold_as && isEnough(ingredientIn(context, lot, sold_as.qty_g), sale.covered[sold_as.standard_id] ?? 0);
     const anew = { position: nextPosition(context), date: context.today, versions: {} };

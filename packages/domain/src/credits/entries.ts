@@ -99,7 +99,8 @@ type Booking = Pick<CreditEntry, 'kind' | 'qty_g'> &
 function enter(context: Context, lot: Lot, booking: Booking): void {
   const entry = context.insert(creditEntries, {
     facility_id: lot.facility_id,
-    // A device's clock may neither make a credit younger nor a sale older.
+    // A credit is dated by its lot, and a sale by the server's day. So a device's clock can make neither a
+    // credit younger nor a sale older.
     date: earns(booking) ? dayIn(context.org.time_zone, lot.made_at) : context.today,
     ...booking,
     position: nextPosition(context),
@@ -150,7 +151,8 @@ function bookReceipt(context: Context, lot: Lot, event: LotEvent, events: readon
       to_facility,
       qty_g: lot.remaining_g + lost_g,
     });
-  // Also with no loss, so that a weight that is corrected later counts before the sales since.
+  // A loss is entered even if it is zero. If the weight is corrected later, the loss then has its place
+  // before the sales made since.
   enter(context, lot, { kind: 'loss', event_id, qty_g: lost_g });
 }
 

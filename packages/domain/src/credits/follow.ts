@@ -37,13 +37,13 @@ function retracedLots(written: Written, context: Context): Lot[] {
 /** One change's work on the accounts of every organization that it reaches. */
 class Posting {
   readonly #context: Context;
-  /** Whose sales must get their credits afresh. */
+  /** The organizations whose sales must be given their credits again. */
   readonly unsettled = new Map<string, Books>();
   readonly #seen = new Map<string, Lot>();
 
   readonly #newIds: ReadonlySet<string>;
 
-  /** `newIds` are the entries that the change has made, and has stated already. */
+  /** `newIds` are the entries that this change has made. Their claims have been stated already. */
   constructor(context: Context, newIds: ReadonlySet<string>) {
     this.#newIds = newIds;
     this.#context = context;

@@ -31,7 +31,7 @@ export const creditBooks = defineRecord({
   module: 'traceability',
 });
 
-/** Of an organization that `keepsCredits`. */
+/** The credit book of an organization for which `keepsCredits` is true. */
 export const bookOf = (view: View): Row<typeof creditBooks> =>
   view.all(creditBooks)[0] as Row<typeof creditBooks>;
 
@@ -69,13 +69,19 @@ export const creditEntries = defineRecord({
     /** What the goods bring or ask for. */
     amounts: open(withDefault(figures, {})),
     sold_as: open(optional(column.json(soldAsSchema)), msg('Sold as')),
-    /** For a sale of the goods' own share that the account could not wholly cover: what its buyer was told. */
+    /**
+     * What the buyer was told, for a sale that claimed the goods' own share when the account could not wholly
+     * cover it.
+     */
     stated: open(optional(figures)),
     /** For a sale: the credits that it got. */
     covered: open(withDefault(figures, {})),
     /** For goods that leave: by family, the version whose rules held then. A later version changes no earlier sale. */
     versions: open(withDefault(column.json(z.record(z.string(), z.guid())), {})),
-    /** For goods that leave: the kilograms of them that a kilogram gave, by each commodity that they were made from. */
+    /**
+     * For goods that leave: by each commodity that they were made from, the kilograms of these goods that one
+     * kilogram of it gave.
+     */
     yields: open(withDefault(figures, {})),
     /** Where the goods were grown, and where their certified part was. Null while no standard matches origins. */
     countries: open(optional(figures)),

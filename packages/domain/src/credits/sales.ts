@@ -34,7 +34,8 @@ function claimSold(view: View, sale: CreditEntry, lot: Lot): Claimed | null {
   const most = (shares: readonly [string, number][]): number =>
     Math.max(0, ...shares.map(([, share]) => share));
   const own = Object.entries(held.claims);
-  // The volume whose credit went elsewhere has been sold there, under every standard that it had.
+  // Volume whose credit went to another sale has been sold there under every standard that it had, so it is
+  // taken off the other standards too.
   const gone = Math.max(0, most(own.filter(([family]) => balanced.has(family))) - most(sold));
   const others = own
     .filter(([family]) => !balanced.has(family))
@@ -52,7 +53,8 @@ function state(context: Context, books: Books, sale: CreditEntry, isNew: boolean
   const [held, sold] = [heldClaimOf(lot), claimSold(books, sale, lot)];
   const stated = storeVerdict(books, lots, lot, { ...(sold ?? held), held_claim: sold && held });
   if (stated === lot) return;
-  // Papers that were printed offline have the claim that the sale asked for, and packs the one that they were made with.
+  // The holder is told of a changed claim if something printed may now be wrong. Papers printed offline have
+  // the claim that the sale asked for, and packs the one that they were made with.
   const overstates =
     lot.pack && Object.entries(lot.claims).some(([family, share]) => share > (stated.claims[family] ?? 0));
   if (!isNew || overstates || lackingIn(sale).length > 0) noteClaimChange(books, stated, lot, context.now);
@@ -73,8 +75,9 @@ function shortAmong(view: View, entries: readonly CreditEntry[], from?: readonly
 }
 
 /**
- * For a new sale that lacks credits. One that names a standard is refused if its sender could have known, and otherwise
- * stands as short. Any other has stated no more of the goods' own share than it gets.
+ * Handles a new sale that lacks credits. If it names a standard, it is refused when its sender could have
+ * known, and otherwise stands with a shortfall. If it names none, its claim is lowered to what the credits
+ * cover.
  */
 function admit(context: Context, sale: CreditEntry, isInformed: boolean): void {
   const { id, sold_as, covered, amounts, lot_code: code } = sale;
@@ -88,7 +91,10 @@ function admit(context: Context, sale: CreditEntry, isInformed: boolean): void {
   });
 }
 
-/** Gives credits to the sales among some entries, and stores what is left. `placed` are this change's own. */
+/**
+ * Gives credits to the sales among some entries, and stores the pools that are left. `placed` are the entries
+ * that this change has put into the order.
+ */
 function settle(
   context: Context,
   books: Books,
@@ -109,7 +115,10 @@ function settle(
 export const settleAllSales = (context: Context, books: Books): void =>
   settle(context, books, inOrder(books.all(creditEntries)));
 
-/** For the entries that a change has made or altered in its own organization. `wasOpen` says that its accounts are older than it. */
+/**
+ * Settles the entries that a change has made or altered in its own organization. `wasOpen` says that the
+ * accounts existed before the change.
+ */
 export function settleOwnEntries(
   context: Context,
   writes: readonly Write<typeof creditEntries>[],
@@ -127,7 +136,8 @@ export function settleOwnEntries(
 
   let [short, isInformed] = [shortAmong(context, read(), from).filter(isPlaced), true];
   if (short.length > 0 && context.side === 'server' && context.seenStep !== undefined) {
-    // A device stated what its own accounts allowed, and those lacked the sales that it had not heard of.
+    // A sale from a device is judged by what that device knew. Its accounts lacked the sales that it had not
+    // heard of.
     const all = inOrder(context.all(creditEntries));
     const heardOf = all.filter((entry) => entry.kind !== 'sale' || context.knew(entry));
     short = shortAmong(context, heardOf).filter(isPlaced);

@@ -38,7 +38,8 @@ export function reportShortfall(context: Context, seller: Books, sale: CreditEnt
   const [lacking] = lackingIn(sale).sort(([, a], [, b]) => b - a);
   const sent = seller.where(shipments, 'lot_id', sale.lot_id).filter(({ direction }) => direction === 'out');
   const standard = lacking && rulingVersions(seller.all(standards)).get(lacking[0]);
-  // In the goods as they were sold, which is what both sides' papers say.
+  // The shortfall is given in kilograms of the goods as they were sold, as on both sides' papers, and not of
+  // their ingredient.
   const details = lacking && {
     code: sale.lot_code,
     standard: claimName(standard ?? { name: '' }),

@@ -122,7 +122,8 @@ export function grownIn(view: View, lot: Lot, isFresh = false): Grown {
     }));
     const whole = sources.map(({ countries, weight }) => ({ figures: countries, weight }));
     const certified = sources.map((source) =>
-      // What was sold on credits is certified from wherever the goods themselves came, as their seller had to match.
+      // Goods that were sold on credits count as certified from the countries that the goods themselves came
+      // from, since their seller had to match those.
       node.lot.made_by === 'receipt' && source.lot.held_claim
         ? { figures: source.countries, weight: source.weight }
         : {

@@ -65,7 +65,7 @@ export const documents = defineRecord({
     travels: open(withDefault(column.boolean, false), msg('Buyers may read it'), z.boolean().optional()),
   },
   readers: FIELD_ROLES,
-  // An operator handles the papers of goods. A title may name a farmer, so they know each by its kind.
+  // An operator handles the papers of goods, but does not read their titles, since a title may name a farmer.
   glimpses: {
     facility_operator: [
       'about',

@@ -102,7 +102,7 @@ export const filings = defineRecord({
     /** A lot with more producers than one statement takes is filed in parts. */
     part: open(column.integer),
     parts: open(column.integer),
-    /** Ours. The statement is found by it when the reply was lost. */
+    /** Our own reference, by which the statement is found if the reply to its filing was lost. */
     internal_reference: open(column.text),
     goods: open(column.json(declaredGoodsSchema)),
     state: open(column.oneOf(FILING_STATES)),

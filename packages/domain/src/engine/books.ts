@@ -31,7 +31,10 @@ export interface Journal {
   /** By record type, then by organization and id. */
   writes: Map<RecordType, Map<string, Write<RecordType>>>;
   revisited: Map<RecordType, Set<string>>;
-  /** Set while a command runs for an actor with sections. What its followers write is not the actor's doing. */
+  /**
+   * Checks each row that a command touches, for an actor who is limited to sections. It is unset while the
+   * followers run, since their writes are not the actor's doing.
+   */
   admit?: (record: RecordType, row: AnyRow) => void;
 }
 

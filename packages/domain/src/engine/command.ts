@@ -43,7 +43,10 @@ export interface View {
   lotsAhead(lotId: string, most?: number): readonly string[];
   /** Whether rows of the record may exist that cannot be read here, as on a device that holds only its part. */
   mayLack(record: RecordType): boolean;
-  /** Another organization's records. A device holds none, so there the command does only its own half. */
+  /**
+   * Another organization's records. A device holds none, so there a command does only its own organization's
+   * part.
+   */
   abroad(orgId: string | null | undefined): View | undefined;
 }
 
@@ -146,5 +149,8 @@ export const schemaVersionOf = (command: Command): number => (command.upgrades?.
 export const isSealed = (command: Pick<Command, 'writes'> | undefined): boolean =>
   command?.writes?.some((record) => record.isSealed) ?? false;
 
-/** Whether a change was accepted before a restore. Only such a one may say that an erasure has taken part of it. */
+/**
+ * Whether a change is being sent again after a restore. Only such a change may say that an erasure has
+ * removed part of it.
+ */
 export const isResent = ({ actor }: Pick<Occasion, 'actor'>): boolean => 'is_resent' in actor;

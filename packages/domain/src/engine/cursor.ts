@@ -12,7 +12,10 @@ export const START: Mark = { step: 0, token: '' };
 /** Within a pull of several pages: where it will end, and the last row sent. */
 export interface Page {
   upTo: Mark;
-  /** A digest of the part and the columns that the pull is bringing. It starts afresh if they change under it. */
+  /**
+   * A digest of the part and the columns that the pull is bringing. If they change meanwhile, the pull starts
+   * afresh.
+   */
   aim: string;
   table: string;
   step: number;
@@ -77,8 +80,8 @@ function readSeen(text: string): Cursor | undefined {
 }
 
 /**
- * How much a device with this cursor knew. In its first pull, each row that it has is as of the pull's end.
- * An empty or unreadable cursor knew nothing.
+ * The last step that a device with this cursor knew of. During its first pull that is the pull's end, since
+ * each row that it has is as of then. An empty or unreadable cursor gives 0.
  */
 export function stepSeenAt(text: string): number {
   const cursor = readSeen(text);

@@ -88,7 +88,7 @@ export function checkForConflict(
       ([, { version, device }]) => version > base_version && device !== context.deviceId,
     ),
   );
-  // Nothing says which fields were edited before `since`, so any may have been.
+  // Edits from before the version `since` were not noted by field, so any field may have been edited.
   const isUnknown = base_version < since;
   const current = settableIn(record, edit.current);
   const clashes = [...settableIn(record, edit.given)]

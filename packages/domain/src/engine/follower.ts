@@ -25,7 +25,7 @@ export interface Follower {
   reads?(type: string, data: unknown, view: View): void;
   /** Before the command is decided: its data, with any id that now stands for another record replaced. */
   redirect?(data: unknown, view: View, command: Command): unknown;
-  /** Whether work at a facility that is not the actor's stands all the same. */
+  /** Whether work at a facility that is not the actor's is accepted all the same. */
   excuses?(facilityId: string, context: Context): boolean;
   /** For an actor who was given sections: refuses a row that their command needs, or a section, that is not theirs. */
   admitRow?(record: RecordType, row: AnyRow, context: Context): void;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** The share of its organization's records that one device holds. */
+/** The part of its organization's records that one device holds. */
 export interface Part {
   /** None means all of them. */
   section_ids: readonly string[];
@@ -24,7 +24,7 @@ export const partSchema = z
 
 /** What a device had when its user acted. */
 export interface Held extends Part {
-  /** Its first pull was still under way, so any row may have been missing. */
+  /** Set if the device's first pull was still under way, so that any row may have been missing. */
   isFilling?: boolean;
 }
 

@@ -7,7 +7,10 @@ import { columnOfField } from './record-type.ts';
 export interface PersonalFields {
   /** Those that stand for a personal column. The audit log keeps them apart, and a refused change keeps none. */
   declared: readonly string[];
-  /** These, and all free text that no column declares harmless. An erasure takes them out of what was logged. */
+  /**
+   * The declared fields, and all free text that no column declares harmless. An erasure removes these from
+   * the log.
+   */
   telling: readonly string[];
 }
 

@@ -34,7 +34,7 @@ export interface Provenance {
   step?: number;
   /** The device that last wrote it. */
   editor?: string | null;
-  /** The version that this device's unbroken run of edits started from. */
+  /** The version from which the last editor's unbroken run of edits started. */
   editor_base?: number;
   edits?: Edits | null;
   /** For a record that belongs to sections: whose devices hold the row, and whose once did. */

@@ -55,7 +55,8 @@ export async function attempt(
           ? { problem: { code: error.code, details: error.details } }
           : { problem: { code: 'could_not_apply', details: {} }, crash: error };
     }
-    // Whatever was concluded from rows that only looked absent is void.
+    // If the attempt asked for rows that were not loaded, they looked absent. Its result is then thrown away,
+    // and it runs again with them.
     const isVoid = workspace.hasMisses;
     if (!isVoid && !failure) return journal;
     while (journal.undo.length > 0) journal.undo.pop()?.();
@@ -73,7 +74,8 @@ export function decide(
   return attempt(workspace, occasion, (context, journal) => {
     if (!hasAnyRole(occasion.actor.roles, command.roles)) refuse('role_not_allowed');
     if (command.module && !isModuleOn(context.org, command.module)) refuse('module_off');
-    // A device holds nothing but its user's part, so it has nothing to keep from them.
+    // Sections are enforced only on the server. A device holds nothing but its user's part, so it has nothing
+    // to keep from them.
     if (isSectioned(occasion.actor) && context.side === 'server' && !command.reachesGuests)
       journal.admit = (record, row) =>
         workspace.followers.forEach((each) => each.admitRow?.(record, row, context));

@@ -6,7 +6,10 @@ interface Index {
   loaded: Set<unknown>;
 }
 
-/** Some columns of the stored rows that hold a value. They are `rows` once storage has been consulted. */
+/**
+ * A read of some columns of the stored rows in which `column` has `value`. `rows` is set once storage has
+ * answered.
+ */
 interface Skim {
   column: string;
   value: string;

@@ -14,7 +14,8 @@ export const flaggedPlots = defineRecord({ name: 'flagged_plots', columns: {}, r
  */
 export const guardMistakes: Follower = {
   reads(type, data, view) {
-    // Only the server reaches abroad, and only it has the table.
+    // A device has no table of flagged plots. Asking through `otherOrganization` reads it on the server, and
+    // gives nothing on a device.
     if (type === 'plot.archive') view.abroad(view.orgId)?.get(flaggedPlots, (data as Plot).id);
   },
   follow(written, context) {

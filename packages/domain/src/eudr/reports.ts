@@ -132,7 +132,7 @@ export const statementFieldsSchema = z
   .refine(({ activity, eori }) => activity === 'DOMESTIC' || Boolean(eori), {
     ...coded('field_required'),
     path: ['eori'],
-    // Also beside the problems of other fields, so that a form shows all at once.
+    // This check runs even if other fields have problems, so that a form shows all of them at once.
     when: ({ value }) => value instanceof Object,
   });
 export type StatementFields = z.output<typeof statementFieldsSchema>;

@@ -42,7 +42,10 @@ type ShippingColumns = Omit<Shipping, 'buyer' | 'buyer_id' | 'seals' | 'share_qu
   share_quality?: boolean;
 };
 
-/** What is left out stays out, so that a correction keeps it. */
+/**
+ * The columns for what a dispatch or a correction gave. A field that was left out stays undefined, so that a
+ * correction keeps its stored value.
+ */
 export function shippingColumnsOf(given: Shipping): ShippingColumns {
   const { contract_id, reference, vehicle, container, bill_of_lading, seals, share_quality } = given;
   const papers = { contract_id, reference, vehicle, container, bill_of_lading };
@@ -91,7 +94,8 @@ export const correctDelivery = defineCommand({
     for (const shipment of toPartner) {
       if (buyer) refuse('buyer_is_partner', { field: 'buyer_id' });
       needOwn(shipment.lot_id, patch.contract_id, { to_org_id: shipment.partner_org_id });
-      // Or a seller could make any seal that was found the right one.
+      // Seals cannot be corrected once the buyer has checked them, or a seller could make any seal that was
+      // found the right one.
       if (patch.seals && isSealChecked(shipment) && !isSameValue(patch.seals, shipment.seals))
         refuse('seals_checked', { field: 'seals' });
       updateBothSides(context, shipment, patch);

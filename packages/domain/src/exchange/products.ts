@@ -26,7 +26,7 @@ export const productCommands = plainCommands({
         .some(({ id, deleted_at }) => id !== fields.id && !deleted_at)
     )
       refuse('product_exists', { field: 'commodity_id' });
-    // The public page shows it to anyone.
+    // Only the organization's own photo is taken, since the public page shows it to anyone.
     if (fields.photo_key && orgOfPhoto(fields.photo_key) !== context.orgId)
       refuseValue('photo_key', 'own_file');
     return fields;

@@ -45,7 +45,7 @@ export const resultOf = (
   answers: answersIn(compileForm(form.definition), answers_open, form_language ?? ''),
 });
 
-/** A lot whose results hold for another, and the last day whose results do. */
+/** A lot whose quality results also hold for another lot. `until` is the last day from which they do. */
 export interface Sampled {
   lot_id: string;
   until?: string;
@@ -118,7 +118,8 @@ export const followQuality: Follower = {
   follow(written, context) {
     const tested = written.of(submissions).flatMap(({ before, after: { lot_id } }) => {
       if (!lot_id) return [];
-      // Forms know nothing of lots, so whether this one exists and is the sender's to test is asked here.
+      // The forms module knows nothing of lots, so it is checked here that the lot exists and is at one of
+      // the sender's facilities.
       if (!before) context.workAt(context.need(lots, lot_id, 'lot_id').facility_id, lot_id);
       return [...withParts(context, lot_id)];
     });

@@ -72,7 +72,7 @@ export const noteBuyersTold = defineCommand({
   module: 'traceability',
   reads: ({ recall_id }, view) => void view.get(recalls, recall_id),
   decide({ recall_id }, context) {
-    // It speaks for the sales of every facility.
+    // This is said of the sales of every facility, so a user who is limited to some cannot say it.
     if (context.actor.facility_ids.length > 0) refuse('facility_not_allowed');
     if (isSectioned(context.actor)) refuse('needs_all_sections');
     context.need(recalls, recall_id, 'recall_id');

@@ -56,7 +56,8 @@ function incomingShipment(view: View, { lot_id, lot_code }: Receipt): Shipment |
     ? view.where(shipments, 'lot_id', lot_id)
     : view.where(shipments, 'lot_code', lot_code);
   const incoming = named.filter((shipment) => shipment.direction === 'in');
-  // One that was refused or cancelled may have been sent again, so its scan waits like that of an unknown lot.
+  // A refused or cancelled shipment is not matched. Its goods may have been sent again, so the scan waits
+  // like that of an unknown lot.
   return incoming.find(({ state }) => state === 'sent') ?? incoming.find(({ state }) => state === 'received');
 }
 

@@ -29,7 +29,10 @@ export const isSealChecked = ({ seals_found, seal_broken }: Sealed): boolean =>
 const numbersOf = (seals: readonly string[]): string[] =>
   [...new Set(seals.map((seal) => seal.replace(/[\s./-]/g, '')))].sort();
 
-/** Numbers can differ only from some that the seller gave. */
+/**
+ * What is wrong with a delivery's seals, if anything. Their numbers are compared only if the seller gave
+ * some.
+ */
 export function sealFault({
   seals,
   seals_found,

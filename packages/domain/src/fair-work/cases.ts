@@ -94,7 +94,8 @@ export const openCase = defineCommand({
   decide({ id, ...given }, context) {
     const { user_id } = context.actor;
     const settled = settleDetails(given, context);
-    // A token may have the role although its owner has not.
+    // The sender owns the case only if they are a case worker themselves. A token may have that role although
+    // its owner has not.
     const own = context.get(users, user_id)?.roles.includes('case_worker') ? user_id : null;
     context.insert(cases, {
       ...settled,
@@ -241,7 +242,7 @@ export const closeCase = defineCommand({
   roles: CASE_WORKERS,
   reads: readCase,
   decide({ case_id, outcome, resolution = null }, context) {
-    // The case of someone who has been erased can still be closed, though without words.
+    // The case of someone who has been erased can still be closed, but without a written resolution.
     const stored = resolution ? needCase(context, case_id) : context.need(cases, case_id, 'case_id');
     if (stored.closed_on) refuse('case_closed');
     const rules = rulesFor(context, stored.producer_id);

@@ -44,7 +44,10 @@ const working = (view: View): Person[] =>
     .all(people)
     .filter(({ birth_year, hours_per_week, deleted_at }) => birth_year && hours_per_week && !deleted_at);
 
-/** Only work that the earlier rules allowed is news. The rest has had its case, which may have been closed since. */
+/**
+ * Opens cases for the work that changed rules now forbid and the earlier ones allowed. Work that was
+ * forbidden before has had its case, which may have been closed since.
+ */
 function followRules(written: Written, context: Context): void {
   const earlier = written.of(labourRules).flatMap(({ before }) => before ?? []);
   const changed = new Set(written.of(labourRules).map(({ after }) => after.id));

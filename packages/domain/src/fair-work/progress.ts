@@ -17,7 +17,10 @@ export function stateOf(course: Pick<Course, 'steps' | 'closed_on'>): Case['stat
   return hasStep(course, 'support') ? 'supported' : 'identified';
 }
 
-/** The visitor's word is needed, and does not count against the work that the same visit found. */
+/**
+ * Whether a follow-up found all well. The visitor must say so and, for a child, the work that the same visit
+ * found must be allowed.
+ */
 export const isClear = ({ kind, birth_year }: Course, step: Step, rules: LabourRules): boolean =>
   step.is_clear === true &&
   (kind !== 'child_labour' || !offenceOf({ ...step, birth_year }, rules, step.date));

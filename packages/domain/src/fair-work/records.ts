@@ -158,7 +158,10 @@ export const cases = defineRecord({
     source: open(column.oneOf(CASE_SOURCES)),
     reporter_id: open(optional(column.id)),
     state: open(withDefault(column.oneOf(CASE_STATES), 'identified')),
-    /** Oldest first. Their words stand apart, by the step's id, so that an erasure leaves the totals true. */
+    /**
+     * The steps, oldest first. Their notes are kept apart by the step's id, so that an erasure leaves the
+     * totals true.
+     */
     steps: open(withDefault(column.json(z.array(step)), [])),
     step_notes: personal(withDefault(column.json(z.record(z.string(), z.string())), {})),
     outcome: open(optional(column.oneOf(CASE_OUTCOMES)), msg('Outcome')),

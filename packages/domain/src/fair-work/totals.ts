@@ -25,7 +25,7 @@ export interface WageTotals {
   /** Those whose wage is known and has something to be compared with. */
   wages_compared: number;
   below_minimum_wage: number;
-  /** It includes those below the minimum. */
+  /** The workers paid below the living wage, including those below the minimum wage. */
   below_living_wage: number;
 }
 
@@ -47,7 +47,7 @@ export function caseTotals(
   today: string,
 ): CaseTotals {
   const real = all.filter(({ row }) => row.outcome !== 'unfounded' && row.outcome !== 'duplicate');
-  // A child who was identified twice is one child, and is as far as the latest case says.
+  // A child with two cases counts once, with the progress of the later case.
   const children = [
     ...new Map(
       real

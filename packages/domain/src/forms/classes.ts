@@ -8,7 +8,10 @@ export const ANSWER_COLUMNS = PRIVACY_CLASSES.map((privacy) => `answers_${privac
 
 const isEmpty = (answers: Answers): boolean => Object.keys(answers).length === 0;
 
-/** Those of some classes. A repeat keeps all of its turns, so that the parts fit together again. */
+/**
+ * The answers whose questions have one of these privacy classes. A repeat keeps all of its turns, so that the
+ * parts can be joined again.
+ */
 export function answersClassed(form: Form, answers: Answers, classes: readonly Privacy[]): Answers {
   const kept: Answers = {};
   for (const [name, value] of Object.entries(answers)) {

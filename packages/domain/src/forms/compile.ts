@@ -147,7 +147,8 @@ function checkChoices(form: Form, item: Item): void {
 function prerequisites({ named }: Form, slot: Slot): Slot[] {
   const { relevant, calculation, repeat_count } = slot.formulas;
   const names = [relevant, calculation, slot.countsItself ? undefined : repeat_count].flatMap((formula) =>
-    // Another turn of a repeat may well lead back to the same question, as in a running total.
+    // An expression with `indexed-repeat` is not counted. It may rightly name its own question in another
+    // turn, as a running total does.
     formula && !formula.calls.has('indexed-repeat') ? formula.references : [],
   );
   const isLoopAllowed = (other: Slot): boolean =>
@@ -204,7 +205,7 @@ function checkOrder(form: Form): void {
   form.slots.forEach(visit);
 }
 
-/** An erasure would miss a copy of these in an open answer. */
+/** The prefills that are personal. They may not fill an open answer, where an erasure would miss them. */
 const PERSONAL_PREFILL = /^(producer\.(?!region)|plot\.(ref|boundary))/;
 
 const compiled = new WeakMap<Definition, Form>();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const MAX_ITEMS = 3000;
-/** Of groups and repeats within each other. */
+/** How deep groups and repeats may lie within each other. */
 export const MAX_NESTING = 12;
 export const MAX_CHOICES = 50_000;
 export const MAX_REPEATS = 500;
@@ -24,7 +24,10 @@ export const QUESTION_TYPES = [
   'geotrace',
   'geoshape',
 ] as const;
-/** What fills itself in. `hidden` holds only its default, and lets expressions name a row that is not asked. */
+/**
+ * The types of item that fill themselves in. `hidden` holds only its default, and lets expressions name a row
+ * that is not asked.
+ */
 export const UNSEEN_TYPES = ['calculate', 'start', 'end', 'today', 'deviceid', 'username', 'hidden'] as const;
 export const ITEM_TYPES = [...QUESTION_TYPES, ...UNSEEN_TYPES, 'note', 'group', 'repeat'] as const;
 export type QuestionType = (typeof QUESTION_TYPES)[number];

@@ -68,7 +68,7 @@ export class Field implements Host {
     const [around, isTurn] = [parent ? parent.#turnKey : '', slot.item.type === 'repeat'];
     this.key = `${around}${slot.item.name}${isTurn ? `[${position}]` : ''}`;
     this.#turnKey = isTurn ? `${this.key}/` : around;
-    // Far more than its time, since each also takes memory.
+    // A field counts as many steps of work, far more than its time, since each also takes memory.
     filling.spend(100);
   }
 
@@ -76,7 +76,8 @@ export class Field implements Host {
   fieldsOf(slot: Slot): readonly Field[] {
     this.#within ??= new Map();
     if (!this.#within.has(slot)) {
-      // Set first, for a count that looks at its own repeat.
+      // An empty list is stored first, so that a count which looks at its own repeat does not recurse for
+      // ever.
       this.#within.set(slot, []);
       const { filling, answers } = this;
       this.#within.set(
@@ -173,7 +174,10 @@ export class Field implements Host {
     );
   }
 
-  /** What was drawn, timed or typed over a calculation stays until one of the answers that it names changes. */
+  /**
+   * Whether a calculated field keeps its stored answer. A random draw, a time or a typed value stays until
+   * one of the answers that the calculation names changes.
+   */
   #keepsAnswer(): boolean {
     const { calculation, trigger } = this.slot.formulas;
     const formula = (trigger ?? calculation) as Formula;

@@ -66,7 +66,8 @@ export class Filling {
       if (!(error instanceof FormError)) throw error;
       this.failure = error.flaw;
     }
-    // Screens go on asking for labels and choices, and what they ask for has just been found affordable.
+    // The limit on work is lifted now. Screens go on asking for labels and choices, and the form has just
+    // been shown to be affordable.
     this.#steps = -Infinity;
   }
 
@@ -150,7 +151,10 @@ export class Filling {
     return this.#next(answers, now);
   }
 
-  /** The later turns move up, so nothing is compared with what stood in their place before. */
+  /**
+   * Removes one turn of a repeat. The new filling is not compared with this one, since the later turns move
+   * up into other places.
+   */
   removeTurn(key: string): Filling {
     const answers = this.#changed(key, (turn, name, index) => (turn[name] as Answers[]).splice(index, 1));
     return new Filling(this.form, answers, this.setting);

@@ -4,7 +4,7 @@ import type { Field } from './field.ts';
 import type { ListRow } from './lists.ts';
 import { passing } from './xpath/evaluate.ts';
 
-/** With one of these, a filter depends on more than the answers that it names. */
+/** A filter that calls one of these functions depends on more than the answers that it names. */
 const UNNAMED = [
   'current',
   'index',

@@ -63,7 +63,7 @@ function checkAnswers(
         : refuse('answer_unknown', { field: 'answers', question: strays[0].slice(0, 60) });
     },
   );
-  // These two stay in the log for good, so nothing personal may hide in them.
+  // Open and commercial answers stay in the log for good, so no personal answer may be sent among them.
   if (!isSameValue(open, answersClassed(form, open, ['open']))) refuseValue('answers_open', 'documented');
   if (!isSameValue(commercial, answersClassed(form, commercial, ['commercial'])))
     refuseValue('answers_commercial', 'documented');

@@ -16,7 +16,7 @@ export const brandCommands = plainCommands({
   settle(fields, context) {
     if (context.all(brands).some(({ id, deleted_at }) => id !== fields.id && !deleted_at))
       refuse('brand_exists');
-    // The public page shows it to anyone.
+    // Only the organization's own photo is taken, since the public page shows it to anyone.
     if (fields.photo_key && orgOfPhoto(fields.photo_key) !== context.orgId)
       refuseValue('photo_key', 'own_file');
     return fields;

@@ -90,7 +90,10 @@ function standingsMadeBy(context: Context, { actor_id, created_at }: Import, row
     .filter((id) => !earlier.includes(id));
 }
 
-/** The server may have refused what the importing device had accepted. Such a row keeps no cells, like any refused one. */
+/**
+ * A row of an import as it really turned out. The server may have refused what the importing device had
+ * accepted, and such a row then keeps no cells.
+ */
 function asSaved(view: View, { kind }: Import, row: NotedRow): NotedRow {
   const { line, place, effect, record_id, producer_id } = row;
   const isThere = view.get(RECORD_OF[kind], record_id) && (!producer_id || view.get(producers, producer_id));
@@ -134,7 +137,8 @@ export const noteImportRows = defineCommand({
     }
   },
   decide({ import_id, unchanged, rows: sent }, context) {
-    // It must never wait for its import, since the log could not give it back whole.
+    // This refuses and never waits for its import. The log leaves out its rows, so a waiting change could not
+    // be tried again.
     const started = context.get(imports, import_id) ?? refuse('import_not_own');
     if (started.actor_id !== context.actor.user_id) refuse('import_not_own');
     const idOf = rowIdsOf(import_id);
@@ -169,7 +173,9 @@ export const noteImportRows = defineCommand({
   },
 });
 
-/** The server's own: what an undo has done with these rows. `kept` comes with the last of them. */
+/**
+ * Sent by the server alone, to note what an undo has done with some rows. The last batch also gives `kept`.
+ */
 export const noteUndo = defineCommand({
   type: 'import.note_undo',
   label: msg('Import undone'),

@@ -14,8 +14,9 @@ import { msg } from '../values/text.ts';
 import { IMPORT_REASON } from './kinds.ts';
 
 /**
- * Its cost, less what reaches it of the account's other payments, which go to the oldest purchases first. What was
- * only stated to be paid covers no other purchase: the same file may be about to put that amount right.
+ * What is still unpaid of a purchase: its cost, less its part of the account's other payments, which go to
+ * the oldest purchases first. An amount that a file only stated as paid covers no other purchase, since the
+ * same file may be about to correct it.
  */
 function outstandingOn(context: Context, purchase: Purchase): Big {
   const { producer_id, currency } = purchase;

@@ -156,7 +156,8 @@ function setPurchaseBack(stored: Purchase, { id, differences }: ImportRow): RowU
     stored,
     differences?.filter((each) => each !== paid) ?? [],
   );
-  // Weight, price and payment make one amount, so a part of them is not set back.
+  // Weight, price and payment together make one amount. So if any of them has changed since, none is set
+  // back.
   if (isOvertaken) return keeping('undo_changed_since');
   const [purchase_id, isCorrected] = [stored.id, Object.keys(values).length > 0];
   return both(
@@ -206,7 +207,10 @@ const UNDOERS = {
   checklist: undoRequirement,
 };
 
-/** Like a command's `reads`, it holds only once the view has had every row that it asked for. */
+/**
+ * How to take one row of an import back. As with a command's `reads`, the answer is right only once the view
+ * has loaded every row that it asked for.
+ */
 export function undoOf(view: View, kind: ImportKind, row: ImportRow): RowUndo {
   if (row.effect === 'updated' && !row.cells) return keeping('undo_erased');
   return UNDOERS[kind](view, row);

@@ -97,7 +97,7 @@ export const cancelCorrectiveAction = defineCommand({
     checkManagesSite(context, action);
     if (action.state === 'cancelled') return;
     context.update(correctiveActions, id, { state: 'cancelled', cancel_reason: reason });
-    // A decision may have rested on its having been done.
+    // The standings are judged again, since a decision may have rested on this action having been done.
     context.revisit(action.producer_id ? producers : facilities, idOfSubject(action));
   },
 });

@@ -29,7 +29,7 @@ function checkStandardIsInUse(
   const wasBegun = begun_at
     ? Date.parse(begun_at) < Date.parse(standard.updated_at)
     : date < dayIn(context.org.time_zone, standard.updated_at);
-  // So does a visit that was made before the news of the retirement arrived.
+  // A visit also counts if its device had not yet heard of the retirement.
   if (standard.state === 'retired' && !wasBegun && context.knew(standard))
     refuse('standard_not_published', { field: 'standard_id' });
 }

@@ -33,7 +33,10 @@ export const inspections = defineRecord({
     at: open(column.instant),
     lat: personal(optional(column.real), msg('Latitude')),
     lng: personal(optional(column.real), msg('Longitude')),
-    /** From that position to the site or the nearest plot. It follows from those. */
+    /**
+     * The distance from the visit's position to the site or the nearest plot. It is worked out again when
+     * those change.
+     */
     distance_m: open(optional(column.integer)),
     /** How long the visit took. */
     minutes: open(optional(column.integer), msg('Duration in minutes')),

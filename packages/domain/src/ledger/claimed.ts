@@ -36,11 +36,14 @@ export const NO_CLAIM: Claimed = { certified_share: 0, claims: {} };
 
 export const claimedBy = ({ certified_share, claims }: Claimed): Claimed => ({ certified_share, claims });
 
-/** The same for goods that can be mixed without any of them losing a claim. */
+/** A key that is equal for goods which can be mixed without any of them losing a claim. */
 export const claimKey = ({ certified_share, claims }: Claimed): string =>
   JSON.stringify([certified_share, Object.entries(claims).sort(([a], [b]) => compareKeys(a, b))]);
 
-/** Each blend halves what is unclaimed in a silo, and after some fifty a double would round that away. This much always shows. */
+/**
+ * The highest share that a blend with any uncertified goods can have. If each blend in a silo halves the
+ * uncertified part, after some fifty blends a double would round it to nothing.
+ */
 const NEARLY_ALL = 1 - 1e-8;
 
 /** The average of the parts' shares by mass. It is 1 when every part's is, and never otherwise, as segregation needs. */

@@ -89,7 +89,8 @@ export const undoWriteOff = defineCommand({
     const { drawn_g } =
       standingWriteOffs(events).find(({ id }) => id === event_id) ??
       refuse('not_a_write_off', { id: event_id });
-    // The purchase may have been corrected since, for the very weight that was written off.
+    // Undoing must not give the lot more than was bought. The purchase may have been corrected since, by the
+    // very weight that was written off.
     const [bought] = context.where(purchases, 'lot_id', lot_id);
     const most_g = bought ? quantityOf(context.need(commodities, lot.commodity_id), bought.net_g) : Infinity;
     if (lot.remaining_g + drawn_g > most_g) refuse('more_than_bought');

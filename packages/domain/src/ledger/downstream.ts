@@ -57,7 +57,8 @@ function walk(view: View, lotIds: readonly string[], mostRows: number): Stretch 
     const holders = new Map([[first, view]]);
     for (const [id, holder] of holders) {
       if (next.has(id)) continue;
-      // The ids of another organization's lots must not be kept, so its part is walked to the end.
+      // The walk may stop only at the organization's own lots. A rework stores the lots at which it stopped,
+      // and must not store another organization's ids.
       const mayStop = mostRows < Infinity && holder.orgId === view.orgId;
       if (mayStop && rows > mostRows) {
         rest.add(id);

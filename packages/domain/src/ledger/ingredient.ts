@@ -50,7 +50,7 @@ function partsThatCount(parts: readonly BlendPart[], product: Coded): readonly B
       ? hasCrop
       : product.is_composite && ![null, 'mixed', product.eudr_scope].includes(ingredient);
   const counted = parts.filter((part) => !isAdditive(part));
-  // Goods that are called cocoa and hold none must answer for all that they do hold.
+  // If no part holds the crop that the goods are named for, all of the parts count.
   return counted.length > 0 ? counted : parts;
 }
 

@@ -20,7 +20,9 @@ export const followAliases: Follower = {
 
 const exceptionIdOf = (changeId: string): string => idFromName(`${changeId} worked_after_move`);
 
-/** The actor's moves that their device had not heard of. A token has rights of its own, which its owner's moves say nothing about. */
+/**
+ * The reassignments of the actor that their device had not heard of. A token with rights of its own has none.
+ */
 export function unheardMoves(
   context: Context,
   rights: 'facility_ids' | 'section_ids',

@@ -53,7 +53,8 @@ export function createLot(context: Context, lot: NewLot): Lot {
   const refuseCode = (): never => refuse('lot_code_taken', { field: 'lot_code', code: wanted ?? '' });
   if (wanted && isServerCode(context.org.code, wanted)) refuseCode();
   const isTaken = (code: string): boolean => context.where(lots, 'code', code).length > 0;
-  // A device never repeats a code, so a clash means that it was copied. Its label is printed, so the lot is kept.
+  // A device never repeats a code, so a clash means that the device was copied. The label is printed already,
+  // so the lot is kept under a suffix.
   const suffixed = (code: string): string =>
     context.seenStep === undefined ? refuseCode() : withFreeSuffix(code, isTaken);
   const code = wanted && isTaken(wanted) ? suffixed(wanted) : (wanted ?? context.newLotCode());

@@ -81,7 +81,7 @@ export const lots = defineRecord({
     to_facility: open(optional(column.id), msg('Destination')),
     state: open(column.oneOf(LOT_STATES)),
     ...claimed,
-    /** For a lot that was sold with another claim than its own: that own one. Its `claims` are then what its credits cover. */
+    /** The lot's own claim, if it was sold with another. Its `claims` are then what its credits cover. */
     held_claim: open(optional(column.json(claimedSchema))),
     physical_claim,
     grade: open(optional(column.text), msg('Grade')),
@@ -158,7 +158,10 @@ export const purchases = defineRecord({
     /** The local unit that it was weighed and priced in, at the size that this had then. */
     unit_symbol: open(optional(column.text), msg('Unit')),
     unit_kg: open(optional(column.real), msg('Size of the unit')),
-    /** What it is worth by its weight and price in that unit. Those in kilograms are rounded, and may give a cent more or less. */
+    /**
+     * What the purchase is worth by its weight and price in the local unit. The figures in kilograms are
+     * rounded, and may give a cent more or less.
+     */
     local_amount: commercial(optional(column.decimal)),
     weighing: open(optional(column.json(weighingSchema)), msg('Bag by bag')),
     /** From the price list of its day, for the income dashboard. */
@@ -175,7 +178,10 @@ export const purchases = defineRecord({
     /** How much beyond the estimate a manager has accepted. */
     accepted_g: open(withDefault(column.grams('accepted_kg'), 0)),
     excess_accepted: open(withDefault(column.boolean, false)),
-    /** While it is over an estimate that follows from plots: the area that counted. Only a manager's mapping enlarges it. */
+    /**
+     * The mapped area that counted, while the purchase is over an estimate that follows from plots. Only a
+     * manager's mapping enlarges it.
+     */
     counted_ha: open(optional(column.real)),
     /** Made at the scale, or entered later from paper: by an officer, or by a manager in the office. */
     entry: open(withDefault(column.oneOf(['live', 'paper', 'office']), 'live')),
@@ -261,7 +267,10 @@ export const lotAliases = defineRecord({
   indexes: ['lot_id'],
 });
 
-/** That a user was given other facilities or sections, and those in which they had worked until then. */
+/**
+ * A note that a user was given other facilities or sections. It holds those in which they had worked until
+ * then.
+ */
 export const reassignments = defineRecord({
   name: 'reassignments',
   columns: { user_id: open(column.id), facility_ids: open(ids), section_ids: open(ids) },
@@ -391,7 +400,7 @@ export const recalls = defineRecord({
 });
 export type Recall = Row<typeof recalls>;
 
-/** That a lot's claim is no longer what it was shown as. It has its lot's id, and tells whoever holds the goods. */
+/** A note to whoever holds a lot that its claim has changed. It has the same id as the lot. */
 export const claimChanges = defineRecord({
   name: 'claim_changes',
   columns: {
@@ -415,7 +424,8 @@ const REWORK_CAUSES = [
   'upgrade',
   'supplier',
   'scope',
-  // These two follow goods downstream: for the claims of the lots that contain them, and to tell their buyers.
+  // The last two follow goods downstream: `blend` to judge the lots that contain them, and `origin` to tell
+  // their buyers.
   'blend',
   'origin',
 ] as const;
@@ -429,7 +439,10 @@ export const reworks = defineRecord({
   columns: {
     cause: open(column.oneOf(REWORK_CAUSES)),
     state: open(withDefault(column.oneOf(['open', 'done']), 'open')),
-    /** It concerns only the purchases of this commodity, and those that arrived from this day on. */
+    /**
+     * Where these are set, the rework covers only the purchases of this commodity that arrived from this day
+     * on.
+     */
     commodity_id: open(optional(column.id)),
     from_day: open(optional(column.day)),
     /** How far it has got: the table that it is going through by id, and the last row done. */

@@ -40,8 +40,8 @@ export function openRework(books: Books, scope: ReworkScope): void {
 }
 
 /**
- * For a fact that bears on the whole organization: the producers whose purchases must be judged again now.
- * In a large organization there are none, as a rework is opened for them.
+ * The producers whose purchases must be judged again now, after a change that bears on the whole
+ * organization. For a large organization it opens a rework instead, and returns none.
  */
 export function producersToRework(books: Books, scope: ReworkScope): string[] {
   if (!books.isLarge(purchases)) return books.all(purchases).map(({ producer_id }) => producer_id);
@@ -55,8 +55,8 @@ export const goesDownstream = (cause: Rework['cause']): cause is Downstream =>
   cause === 'blend' || cause === 'origin';
 
 /**
- * These lots and all that contain any of them. If they are too many, as under a silo that is never emptied, there are
- * none, and a rework takes them up.
+ * These lots and all that contain any of them. If those are too many, as under a silo that is never emptied,
+ * it leaves them to a rework and returns none.
  */
 export function lotsToRework(books: Books, cause: Downstream, lotIds: readonly string[]): Lot[] {
   const stretch = walkStretch(books, lotIds);
@@ -67,7 +67,7 @@ export function lotsToRework(books: Books, cause: Downstream, lotIds: readonly s
   return [];
 }
 
-/** In a step of such a rework: the next of its lots. The rework moves on past them. */
+/** The lots to handle in this step of a rework that goes downstream. The rework moves on past them. */
 export function lotsOfStep(written: Written, context: Context, cause: Downstream): Lot[] {
   return written.revisited(reworks).flatMap((id) => {
     const rework = context.need(reworks, id);
@@ -92,7 +92,8 @@ export const stepRework = defineCommand({
     if (lot_ids.length > 0) return context.revisit(reworks, id);
     for (const each of ids) context.revisit(stage === 'lots' ? lots : producers, each);
     if (ids.length > 0) return void context.update(reworks, id, { last_id: ids.at(-1) });
-    // A changed purchase takes its lots along. Only new rules can change a lot whose purchases stay as they are.
+    // Judging a purchase also judges its lots. Only an upgrade goes through the lots as well, since only new
+    // rules can change a lot whose purchases stay the same.
     if (cause === 'upgrade' && stage === 'producers')
       return void context.update(reworks, id, { stage: 'lots', last_id: null });
     for (const books of [context, ...(cause === 'upgrade' ? [] : buyersDownstream(context))]) {

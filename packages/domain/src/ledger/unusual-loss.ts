@@ -7,7 +7,10 @@ const MOST_WRITTEN_OFF = 0.5;
 export const isUnusualArrival = (sent_g: number, weighed_g: number): boolean =>
   Math.abs(weighed_g - sent_g) > sent_g * MOST_DIFFERENCE;
 
-/** More than the stock gets the rules' own error instead. */
+/**
+ * Whether to ask before a write-off is saved. One of more than the stock is not asked about, since the rules
+ * refuse it.
+ */
 export const isUnusualWriteOff = (stock_g: number, lost_g: number): boolean =>
   lost_g > stock_g * MOST_WRITTEN_OFF && lost_g <= stock_g;
 

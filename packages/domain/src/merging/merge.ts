@@ -24,7 +24,7 @@ import { msg } from '../values/text.ts';
 import { joinHistories } from './histories.ts';
 import { dropDoubledPlots } from './plots.ts';
 
-/** The rows of these cannot simply be handed over. */
+/** The records whose rows must be joined with the kept producer's, and cannot simply be handed over. */
 const JOINED: readonly RecordType[] = [accounts, estimates, standings, exceptions];
 
 function moveRows(books: Books, record: RecordType, from: string, into: string): void {
@@ -48,7 +48,10 @@ function joinEstimates(context: Context, from: string, into: string): void {
   }
 }
 
-/** An overpayment's stays with its emptied account, and closes. If the joined account is overpaid, that gets its own. */
+/**
+ * Moves the exceptions to the kept producer. One about an overpayment stays with the emptied account, and
+ * closes. If the joined account is overpaid, it gets a new one.
+ */
 function joinExceptions(context: Context, from: string, into: string): void {
   for (const { id, kind } of context.where(exceptions, 'producer_id', from))
     if (kind !== 'overpaid') context.update(exceptions, id, { producer_id: into });
@@ -99,7 +102,7 @@ const schema = z.strictObject({
   reason: classed(input.note, 'personal'),
 });
 
-/** It reaches into the records of every other module, so it is made from them. */
+/** Defines the merge, given the record types of every module that holds rows on a producer. */
 export const defineMerge = (holdings: readonly RecordType[]): Command<typeof schema> =>
   defineCommand({
     type: 'producer.merge',

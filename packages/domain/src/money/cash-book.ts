@@ -85,7 +85,10 @@ function amend(context: Context, amended: CashEntry, change: Big, counted: Big |
     reportDifference(context, amended, exactly(standingOf(amended, book).change, currency));
 }
 
-/** What a later count found in the box stays true when the book changes before it, so its difference changes instead. */
+/**
+ * When the cash book changes before a count, the amount that was counted stays true. So that count's
+ * difference is adjusted instead.
+ */
 function keepNextCount(
   context: Context,
   moved: Pick<Payment, 'agent_id' | 'currency' | 'at'>,
@@ -101,7 +104,10 @@ function keepNextCount(
   if (next) amend(context, next, change.neg(), null);
 }
 
-/** For a payout that is taken back, unless it is only being booked anew with its corrected purchase. */
+/**
+ * Adjusts the next cash count when a payout is reversed. It does not if the payout is only being booked again
+ * with its corrected purchase.
+ */
 export const followPayouts: Follower = {
   follow(written, context) {
     const added = written

@@ -18,7 +18,10 @@ export function readAccount(view: View, producerId: string | undefined): void {
 export const isReversed = (entries: readonly Payment[], id: string): boolean =>
   entries.some(({ reverses_id }) => reverses_id === id);
 
-/** `sharing` are the ids of other payments that may have its reference. */
+/**
+ * Enters a payment in a producer's account. `sharing` are the ids of other payments that are allowed to have
+ * the same reference.
+ */
 export function enterPayment(
   context: Context,
   entry: NewEntry,

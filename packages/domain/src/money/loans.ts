@@ -34,7 +34,10 @@ export function repaymentDue(cost: Big, percent: number, left: string, currency:
 const replacesRemoved = (view: View, { producer_id, name }: Loan): boolean =>
   view.where(loans, 'producer_id', producer_id).some((each) => each.deleted_at && each.name === name);
 
-/** What was given back as withheld beyond the loans, as long as nothing has been paid to the producer since. */
+/**
+ * The refunds of amounts that were withheld beyond the loans, as long as nothing has been paid to the
+ * producer since.
+ */
 function unpaidRefunds(view: View, producerId: string, currency: string): Payment[] {
   const entries = view
     .where(payments, 'producer_id', producerId)
@@ -50,9 +53,10 @@ function unpaidRefunds(view: View, producerId: string, currency: string): Paymen
 }
 
 /**
- * Keeps what is left of each producer's loans. Whatever was withheld beyond them, as by two phones that had not
- * heard of each other or for a handout that is taken back, is owed to the producer again. If the loan then turns
- * out larger, since one of those purchases is voided or the handout is entered anew, that goes back to the loan.
+ * Keeps what is left of each producer's loans. More may be withheld than the loans, as when two phones have
+ * not heard of each other or a handout is taken back. The excess is then owed to the producer again. If the
+ * loan later turns out larger, because one of those purchases is voided or the handout is entered again, the
+ * excess goes back to the loan.
  */
 export const followLoans: Follower = {
   follow(written, context) {

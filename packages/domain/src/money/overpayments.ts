@@ -33,7 +33,7 @@ export const followOverpayments: Follower = {
     for (const { before, after: entry } of written.of(payments))
       if (!before && (entry.kind === 'advance' || entry.kind === 'deduction'))
         lent.set(keyOf(entry), new Big(entry.amount).plus(lent.get(keyOf(entry)) ?? 0));
-    // A merge hands over what was lent to the second record, which is no more an overpayment than it was there.
+    // A merge moves the second record's advances to the kept one. They are no overpayment there either.
     const keptFor = new Map(written.of(producers).map(({ after }) => [after.id, after.merged_into]));
     for (const { before } of written.of(accounts)) {
       const producer_id = before && keptFor.get(before.producer_id);

@@ -87,7 +87,8 @@ export const payFromRun = defineCommand({
   decide({ id, line_id, amount, reference }, context) {
     const { producer_id, currency, ...line } = context.need(runLines, line_id, 'line_id');
     const paid = { amount: amount ?? line.amount, currency, reference };
-    // A merge leaves one person with two lines in a run, and some providers give a whole run one reference.
+    // The person's other lines in this run may have the same reference. A merge can leave them two lines, and
+    // some providers give a whole run one reference.
     const sharing = context
       .where(runLines, 'producer_id', producer_id)
       .filter((other) => other.run_id === line.run_id && other.id !== line_id)

@@ -32,7 +32,10 @@ function nowhere(geometry: PlotGeometry): PlotGeometry {
   };
 }
 
-/** They say that their evidence was erased, or a checklist that demands it would refuse them. */
+/**
+ * A checklist's answers without their comments, photos and supporting answers. They are marked as erased, or
+ * a checklist that demands evidence would refuse them.
+ */
 function bareAnswers(answers: readonly Answer[]): Answer[] {
   const hadEvidence = answers.some(({ comment, photo_keys, values, erased }) =>
     [comment, photo_keys?.length, values, erased].some(Boolean),
@@ -60,7 +63,8 @@ export function anonymous(command: Command, data: Data, theirs?: ReadonlySet<str
         ? row
         : { ...row, title: undefined, cells: undefined, differences: undefined },
     );
-  // Some of the other texts that cannot be left out must be unique, such as a code or a payment's reference.
+  // Required texts get a placeholder. It is made from the record's id where there is one, since a code or a
+  // payment's reference must be unique.
   const missing = command.schema.safeParse(rest).error?.issues.map(({ path }) => String(path[0])) ?? [];
   if (command.type === 'producer.create') missing.push('name', 'code');
   for (const key of missing)

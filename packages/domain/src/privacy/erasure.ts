@@ -60,7 +60,8 @@ function erase(context: Context, holdings: readonly RecordType[], id: string): v
     consent: false,
     deleted_at: producer.deleted_at ?? now,
   });
-  // A merge moves the findings, but the auditor's log still has them under this id.
+  // After a merge the findings are under the kept record. Their auditors are still told, since their logs
+  // have the findings under this id.
   const found = context.where(findings, 'producer_id', producer.merged_into ?? id);
   const auditorIds = new Set(found.map((row) => row.auditor_org_id));
   const auditors = [...auditorIds].flatMap((orgId) => context.abroad(orgId) ?? []);
@@ -75,7 +76,7 @@ function erase(context: Context, holdings: readonly RecordType[], id: string): v
 
 const schema = z.strictObject({ producer_id: input.id });
 
-/** It reaches into the records of every other module, so it is made from them. */
+/** Defines the erasure, given the record types of every module that holds rows on a producer. */
 export const defineErasure = (holdings: readonly RecordType[]): Command<typeof schema> =>
   defineCommand({
     type: 'producer.withdraw_consent',

@@ -98,7 +98,7 @@ const mention = z.strictObject({
   id: input.id,
   column: z.string(),
   key: z.string(),
-  /** Of the text that it was found in. One that has changed since is left alone. */
+  /** The length of the text in which the mention was found. A text that has changed since is left alone. */
   length: z.int(),
   ranges: z.array(z.tuple([z.int(), z.int()])),
 });
@@ -110,7 +110,10 @@ const schema = z.strictObject({
   sent_notes: z.array(sentNote).optional(),
 });
 
-/** Sent by the server alone. It gives places and not words, which would stay in the audit log. */
+/**
+ * Sent by the server alone. It gives the positions of the words to remove and not the words, since its data
+ * stays in the audit log.
+ */
 export function defineStriking(records: readonly RecordType[]): Command<typeof schema> {
   const named = (name: string): RecordType => records.find((record) => record.name === name) as RecordType;
   return defineCommand({

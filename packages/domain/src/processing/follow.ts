@@ -36,7 +36,8 @@ export const followYieldRanges: Follower = {
       const { before, after: type } = write;
       if (!before || !changes(write, 'name', 'min_yield', 'max_yield')) continue;
       for (const exception of context.where(exceptions, 'kind', 'yield_out_of_range')) {
-        // Those of the first release have only the kind's name, and the yield in percent.
+        // Exceptions that the first release stored have only the process type's name, and the yield in
+        // percent.
         const { process_type_id, process, input_g = 100_000, ...stated } = exception.details;
         const output_g = stated.output_g ?? Math.round(Number(stated.yield) * 1000);
         if (process_type_id ? process_type_id !== type.id : process !== before.name) continue;

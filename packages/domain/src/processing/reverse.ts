@@ -19,7 +19,10 @@ export function giveBack(context: Context, facilityId: string, draws: readonly D
   }
 }
 
-/** Nothing has been done with it since it was made. What a void cut from it was never there. */
+/**
+ * Whether nothing has been done with a lot since it was made. Weight that a voided purchase took from it does
+ * not count, since it was never there.
+ */
 export const isUntouched = (
   { state, remaining_g, qty_g }: Pick<Lot, 'state' | 'remaining_g' | 'qty_g'>,
   events: readonly LotEvent[],
@@ -56,7 +59,7 @@ export const reverseTransform = defineCommand({
     const uses = lot.sources
       .flatMap((source) => context.where(lotEvents, 'lot_id', source.lot_id))
       .filter(({ kind, linked_lot_ids }) => kind === 'transform_in' && linked_lot_ids.includes(lot_id));
-    // A device in the middle of its first sync may not have them all.
+    // A device in the middle of its first sync may not have the events of all inputs yet.
     const [first] = uses;
     if (!first || uses.length < lot.sources.length) refuse('not_synced_yet');
 

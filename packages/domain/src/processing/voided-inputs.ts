@@ -3,8 +3,9 @@ import type { Context } from '../engine/command.ts';
 import { lots } from '../ledger/records.ts';
 
 /**
- * A purchase that the office voided while a device was offline was never among that device's inputs, and must not stop
- * the rest of its work. A manager is told. With no other input there is no work to keep, so all are given back.
+ * Drops from a device's inputs any purchase that the office voided while it was offline, so that the rest of
+ * its work stands. A manager is told. If all inputs were voided there is no work to keep, and they are
+ * returned as they are.
  */
 export function withoutVoided<Input extends { lot_id: string }>(
   context: Context,

@@ -97,7 +97,8 @@ export const recordAttendance = defineCommand({
     });
     lend(context, attendance, unit_price);
     const gain = { manual: 0, producers: Number(isFirst), quantity: received ?? 0 }[activity.tally];
-    // Handouts add up, but not knowingly if the device had not heard of the other, or if it is the same again.
+    // Several handouts to one producer add up. A manager is told if the device had not heard of the earlier
+    // one, or if this one is the same on the same day.
     const isDoubled = (other: Attendance): boolean =>
       !context.heardOf(other) || (other.received === received && other.date === context.actedOn);
     if (received && earlier.some((other) => other.received && isDoubled(other)))

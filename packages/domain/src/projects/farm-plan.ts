@@ -21,7 +21,7 @@ export const farmActionCommands = plainCommands({
   fields: inputsOf(farmActions),
   reads: ({ plot_id }, view) => view.get(producers, view.get(plots, plot_id)?.producer_id),
   settle(fields, context, stored) {
-    // It stays with whoever agreed to it, also once the plot is someone else's.
+    // An action stays with the producer who agreed to it, even once the plot is someone else's.
     const { producer_id } =
       stored?.plot_id === fields.plot_id ? stored : needLive(context, plots, fields.plot_id, 'plot_id');
     if (!context.need(producers, producer_id, 'plot_id').consent) refuse('consent_withdrawn');

@@ -20,7 +20,10 @@ function wasInReach(context: Context, homes: readonly string[], row?: AnyRow): b
   );
 }
 
-/** A merge into another section's record moves the member, though the record that was kept stays where it is. */
+/**
+ * Whether a member has left the actor's reach by being merged into another section's record. The record that
+ * was kept has not moved, so its own homes do not show that.
+ */
 function wasMergedAway(context: Context, row: AnyRow | undefined): boolean {
   const producerId = (row?.producer_id ?? row?.id) as string | undefined;
   return context

@@ -90,7 +90,8 @@ const dayOf = (view: View, instant: string): string =>
 /** A recalled lot stays, since someone may still have to find where its goods went. */
 function lotClosedOn(lot: Lot, view: View): string | null {
   if (lot.remaining_g > 0 || lot.hold_ids.length > 0) return null;
-  // Purchases of past seasons that are entered and sold on today are history all the same.
+  // A purchase ages by its own day. One of a past season is history, even if it was entered and sold on
+  // today.
   if (lot.made_by === 'purchase') return dayOf(view, lot.made_at);
   const moments = view.where(lotEvents, 'lot_id', lot.id).map(({ at }) => at);
   return dayOf(

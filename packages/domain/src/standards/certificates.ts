@@ -81,7 +81,9 @@ export const noteCertificateEnd = defineCommand({
 
 export const ENDED_KINDS = ['certificate_ended', 'site_certificate_ended'] as const;
 
-/** Those of the open exceptions for an ended certificate whose standard has a certificate again on the day. */
+/**
+ * The open exceptions about an ended certificate whose standard has a valid certificate again on this day.
+ */
 export const renewedSince = (
   opened: readonly Exception[],
   held: readonly Certificate[],

@@ -21,7 +21,7 @@ export const isScreening = ({ condition }: Wording, { name }: SupportingQuestion
 export const questionKey = ({ type, label, choices }: SupportingQuestion): string =>
   JSON.stringify([type, fold(label), (choices ?? []).map(({ name }) => name)]);
 
-// A question's name starts with a letter, so these meet none.
+// These names start with an underscore and a question's with a letter, so they never clash.
 const conditionName = (index: number): string => `_applies${index}`;
 const answerName = (index: number): string => `_answer${index}`;
 

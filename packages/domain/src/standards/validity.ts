@@ -16,7 +16,10 @@ export const covers = ({ valid_from, valid_until, deleted_at }: Validity, day: s
 /** Only these bear on what the producers' harvests may claim. */
 export const isOfGroup = ({ facility_id, mistake }: Validity): boolean => !facility_id && !mistake;
 
-/** The organization's own rules stand in for whichever standard it holds a certificate of. */
+/**
+ * The group's certificates under a standard. For the organization's own rules, given as null, a certificate
+ * of any standard counts.
+ */
 const ofStandard = <Held extends Validity>(all: readonly Held[], family: string | null): Held[] =>
   all.filter((held) => isOfGroup(held) && (family === null || held.standard_id === family));
 

@@ -45,7 +45,7 @@ interface Decision extends Subject {
   inspection?: Inspection;
   /** The day of a decision that was made before the platform. */
   since?: string | null;
-  /** It named no standard, so a suspension is of the producer as a whole. */
+  /** Set if the decision named no standard. A suspension is then of the producer as a whole. */
   isGeneral?: boolean;
 }
 
@@ -81,7 +81,8 @@ export function decideStanding(
     months: status === 'compliant' ? standard?.compliant_months : undefined,
     own_claim_only: status === 'suspended' && standard?.suspension === 'ends_claim' && !isGeneral,
     valid_until: counts_from,
-    // A finding that the history tells of already must not seem to reach back with the entry.
+    // A backdated entry is not marked with a finding that the history already has, or the finding would seem
+    // to date from the entry's earlier day.
     withheld: hasFinding && !(backdated && isWithheld(history, family)),
     actor_id: context.actor.user_id,
   });

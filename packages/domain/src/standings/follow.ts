@@ -25,7 +25,8 @@ export function noteFindings(books: Books, subject: Subject, now: string): void 
   const history = rowsAbout(books, standings, subject);
   const held = currentStandings(history);
   const today = dayIn(books.org.time_zone, now);
-  // Also where the producer has no standing yet, as one may be entered later with an earlier date.
+  // The finding is also noted under standards where the producer has no standing yet, since one may be
+  // entered later with an earlier date.
   const families = new Set([
     ...history.map(({ standard_id }) => standard_id),
     ...appliedFamilies(books.all(standards)),
@@ -59,7 +60,8 @@ function settleStanding(books: Books, subject: Subject): void {
   const history = file.history.map((entry) => {
     if (entry.kind === 'finding') return entry;
     const verdict = judgeEntry(file, entry);
-    // The visit for which an entry was set aside may be of a season that this device does not hold.
+    // An entry stays set aside if this device cannot see why. The visit behind that may be of a season that
+    // it does not hold.
     const isBeyondReach =
       books.mayLack(inspections) &&
       approvedUntil(file.inspections, entry.standard_id, dayOfEntry(entry)).length === 0;

@@ -16,7 +16,7 @@ export const standings = defineRecord({
     ...subjectColumns,
     /** A standard's `family_id`, or null for the organization's own rules. */
     standard_id: open(optional(column.id), msg('Standard')),
-    /** Counts the producer's entries as they arrived, which orders those of one day. */
+    /** The entry's number in the order of arrival, which orders the entries of one day. */
     position: open(column.integer),
     /** A manager's decision, the review of a visit, or the opening or closing of a major finding. */
     kind: open(withDefault(column.oneOf(['decision', 'visit', 'finding']), 'decision')),

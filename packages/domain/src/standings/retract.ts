@@ -24,7 +24,7 @@ export const retractStanding = defineCommand({
       'standing_id',
     );
     checkManagesSite(context, subject);
-    // Only its auditor closes a finding.
+    // A finding cannot be retracted here, since only its auditor closes it.
     if (kind === 'finding') refuseValue('standing_id', 'other_record');
     if (set_aside === 'retracted') refuse('already_reversed');
     context.update(standings, standing_id, { set_aside: 'retracted', retraction: reason });

@@ -43,7 +43,8 @@ export const setManyStandings = defineCommand({
     const { family_id } = standard;
     const { today } = context;
 
-    // An inspection of which only the date is known certifies nobody without the certificate that it led to.
+    // Inspections of which only the date is known certify nobody, unless the certificate that they led to is
+    // on record.
     if (status === 'certified' && !hasCertificate(context.all(certificates), family_id, today))
       refuse('certificate_needed', { field: 'standard_id' });
 
@@ -112,7 +113,7 @@ export const setStatus = defineCommand({
       refuse('archived', { field: 'producer_id' });
     if (decision.since && decision.since > context.today) refuse('date_in_future', { field: 'since' });
 
-    // Only a certificate's own dates let "certified" reach back.
+    // "Certified" cannot be backdated here. Only a certificate's own dates can do that.
     const since = decision.status === 'certified' ? undefined : decision.since;
     for (const id of standard_id ? [standard_id] : impliedStandards(context, decision))
       decideStanding(context, id ? needFamily(context, id) : undefined, {

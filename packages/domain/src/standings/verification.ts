@@ -91,7 +91,10 @@ export function vouchingForSite(file: SiteFile, days: readonly string[]): Vouchi
   );
 }
 
-/** A purchase has a standard's claim only while the group's certificate covers it, if the group has recorded one. */
+/**
+ * Who vouches for a harvest: the certification bodies whose certificates covered its day or, without any, the
+ * organization itself.
+ */
 export function vouchingForHarvest(
   families: readonly string[],
   held: readonly Certificate[],
@@ -117,5 +120,5 @@ export const addUpVouchings = (parts: readonly (Vouching & { share: number })[])
       : [];
   });
 
-/** What is left of 1 after adding shares up is rounding. */
+/** Whether a share is the whole, allowing for the rounding of floating-point sums. */
 export const isWhole = (share: number): boolean => share > 1 - 1e-9;

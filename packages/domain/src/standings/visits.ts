@@ -59,7 +59,10 @@ export function failuresOpenAt(file: SubjectFile, decision: Standing): Requireme
   });
 }
 
-/** Whether the last that had happened before a decision was bad news, which was entered only after it. */
+/**
+ * Whether a decision was made in ignorance of bad news: the last thing that had happened before it was bad,
+ * and was entered only after it.
+ */
 function overlookedBadNews(file: SubjectFile, decision: Standing): boolean {
   const last = standingIn(file)
     .filter(

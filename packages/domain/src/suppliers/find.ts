@@ -11,7 +11,7 @@ export const keptRecordOf = (view: View, supplier: Supplier): Supplier =>
 export const needSupplier = (context: Context, id: string, field = 'supplier_id'): Supplier =>
   keptRecordOf(context, context.need(suppliers, id, field));
 
-/** Goods have come from it, so one that was archived is a supplier again. */
+/** The supplier that goods have come from. One that was archived is restored. */
 function inUse(books: Books, found: Supplier): Supplier {
   const supplier = keptRecordOf(books, found);
   return supplier.deleted_at ? books.update(suppliers, supplier.id, { deleted_at: null }) : supplier;

@@ -114,7 +114,8 @@ export const acceptInvitation = defineCommand({
     notePartner(joined, context.orgId, { ...agreed, name: context.org.name });
     if (!invitation.supplier_id) return void supplierOfPartner(joined, context.orgId);
     const supplier = needSupplier(context, invitation.supplier_id);
-    // A record that stands for another partner, or a partner that has a record, is left for a manager to merge.
+    // The two are not linked if the record stands for another partner, or the partner has a record already. A
+    // manager can merge them.
     const isKnown = context.all(suppliers).some(({ partner_org_id }) => partner_org_id === org_id);
     if (supplier.partner_org_id || isKnown) return void supplierOfPartner(context, org_id);
     context.update(suppliers, supplier.id, { partner_org_id: org_id, country: supplier.country ?? country });

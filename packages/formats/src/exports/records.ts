@@ -45,7 +45,7 @@ function gridOf<Row extends { custom: CustomValues | null }>(
 
 /** Which further columns a file has. */
 export interface Extras {
-  /** The archive's, with which archived records and earlier standings can be imported. */
+  /** Adds the archive's columns, with which archived records and earlier standings can be imported. */
   isArchive?: boolean;
   hasAmounts?: boolean;
   hasShapes?: boolean;

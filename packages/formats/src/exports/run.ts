@@ -102,7 +102,10 @@ function hasPast(row: Rows[number]): boolean {
   return 'geometry' in row && !row.mistake && row.geometry.coordinates.length > 0;
 }
 
-/** Each call gives the next rows, and nothing after the last. The first always gives a list, for the headers' sake. */
+/**
+ * Gives a function that returns the next rows at each call, and nothing after the last. Its first call always
+ * returns a list, so that the headers are written.
+ */
 async function rowsInPages(
   { kind, ids, isArchive }: Export,
   read: Read,

@@ -11,7 +11,10 @@ export interface Query<Name extends TableName = TableName> {
   among?: Record<string, readonly (string | number)[]>;
   /** The earliest `date`. */
   since?: string;
-  /** The earliest day that this and the next answers must cover. A device fetches what it lacks of that first. */
+  /**
+   * The earliest day that this query and the following ones must cover. A device first fetches what it lacks
+   * from that day on.
+   */
   covering?: string;
   /** The first rows in the order of their ids. */
   page?: { after?: string; limit: number };

@@ -10,7 +10,7 @@ const ends = new Int32Array(TABLE_SIZE);
 /** Gives how many bytes it wrote. `pixels` must be all 0, since zeros are not written. */
 function unpack(packed: Uint8Array, pixels: Uint8Array): number {
   let [read, written, bits, held, width, free] = [0, 0, 0, 0, 9, FIRST_FREE];
-  // Of the last string.
+  // The length of the last string, and the range in it outside which all bytes are 0.
   let [length, first, end] = [0, 0, 0];
   while (written < pixels.length) {
     for (; held < width && read < packed.length; held += 8) bits = (bits << 8) | (packed[read++] as number);
@@ -44,7 +44,8 @@ function unpack(packed: Uint8Array, pixels: Uint8Array): number {
       length = lengths[code] as number;
       first = firsts[code] as number;
       end = ends[code] as number;
-      // Byte by byte: in a string's first use, its last byte is the one that this copy has written first.
+      // This copies byte by byte on purpose. In a string's first use, its last byte is the one that this same
+      // copy has just written.
       for (let at = first; at < end; at++) pixels[written + at] = pixels[start + at] as number;
     }
     written += length;

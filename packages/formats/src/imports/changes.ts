@@ -18,7 +18,8 @@ export function repeatGuard(read: RowReader, field: string): (key: string) => vo
 export function changeOf(read: RowReader, command: Command, data: object): RowChange {
   for (const { code, details } of check(command.schema, data).problems ?? []) {
     const field = details.field ?? '';
-    // An id is missing only where the name that stands for it was refused.
+    // A missing id is not reported if the row has a problem already. The name that stands for the id was
+    // refused, and that is the cause.
     if (!field.endsWith('_id') || read.row.problems.length === 0) read.blame(field, code, details);
   }
   return { type: command.type, data };

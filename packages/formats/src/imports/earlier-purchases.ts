@@ -114,7 +114,8 @@ export async function readEarlier(
   const knownDays = new Set(found.flat().map(dayKeyOf));
   const strays = dated.filter((sale) => !sale.lot_code && !knownDays.has(dayKeyOf(sale)));
   if (knownDays.size > 0) found.push(await readOfSameWeight(stored, strays));
-  // A correction is made after the day that it corrects.
+  // Only corrections made since the file's first day are read, since a correction is made after the day that
+  // it corrects.
   const rewritten =
     strays.length > 0
       ? await readAll(

@@ -10,7 +10,10 @@ export interface Memory {
   unit_sizes: Record<string, number>;
 }
 
-/** An import that was undone may have been so for its choices, which are therefore forgotten. */
+/**
+ * What earlier imports of this kind have settled. The choices of one that was undone are forgotten, since
+ * they may be why it was undone.
+ */
 export function recall(imports: readonly Import[], kind: ImportKind): Memory {
   const memory: Memory = { columns: new Map(), unit_sizes: {} };
   const standing = imports.filter((each) => each.kind === kind && !each.undone_at);
@@ -56,7 +59,10 @@ export function withRemembered(
   return { guess, remembered };
 }
 
-/** Where the user overruled the guess. A column that only gave way to another is not left out of later files. */
+/**
+ * The columns for which the user overruled the guess. A column that only lost its field to another is not
+ * remembered as one to leave out.
+ */
 export function choicesMade({ headers }: Sheet, guess: Columns, chosen: Columns): Import['column_choices'] {
   return Object.fromEntries(
     headers.flatMap((header, column) => {

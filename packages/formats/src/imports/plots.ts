@@ -60,7 +60,8 @@ async function readLikePlots(
   { sheet, columns, choices }: Job,
   producerIds: string[],
 ): Promise<Plot[]> {
-  // Reading the file's shapes costs more than reading as many plots.
+  // If the organization has no more plots than the file has rows, all are read. That costs less than parsing
+  // the file's shapes.
   const beyond = { table: 'plots', columns: [], page: { limit: sheet.rows.length + 1 } } as const;
   if ((await stored(beyond)).length <= sheet.rows.length) return readAll(stored, { table: 'plots' });
   const readPlot = plotReader(sheet, new RowReader(sheet, columns, choices), choices);
@@ -71,7 +72,8 @@ async function readLikePlots(
     if (bounds && Number.isFinite(bounds.west + bounds.south)) corners.set(cornerOf(bounds), bounds);
   }
   const found = [await readAmong(stored, { table: 'plots' }, 'producer_id', producerIds)];
-  // A query finds any of its wests with any of its souths. Unsorted, each could find all plots of a grid.
+  // A query matches any of its western bounds with any of its southern ones. The corners are sorted first, or
+  // each query could match all plots of a grid.
   for (const slice of slicesOf([...corners.values()].sort((a, b) => a.west - b.west))) {
     const among = {
       west: distinct(slice.map(({ west }) => west)),
@@ -204,7 +206,7 @@ export const plotImporter: Importer = {
         read.blame('shape', 'plot_exists');
       const keepsBoundary = isPoint && stored?.area_declared === false;
       if (keepsBoundary) notes.push(msg('The plot keeps its mapped boundary in place of this point.'));
-      // The point's area is then of no account, however large.
+      // The plot keeps its boundary, so a problem with the point's area does not matter.
       if (keepsBoundary && problems[0]?.details.field === 'area_ha') problems.shift();
       const isInPlace =
         stored &&

@@ -25,7 +25,7 @@ export interface Outline extends Pick<Sheet, 'headers' | 'hasShapes' | 'crs' | '
 
 export interface Summary {
   tally: Tally;
-  /** Of the refused rows, those of which a part is saved. */
+  /** How many of the refused rows were partly saved. */
   partly: number;
   hasLocalUnit: boolean;
   /** Once it has been run, if it changed anything. */
@@ -34,7 +34,7 @@ export interface Summary {
   raised: RefusalCode[];
   linesWithoutProducer: number[];
   plotCount: number;
-  /** The first of them. */
+  /** The first of the file's plots, to show on a map. */
   plots: { line: number; geometry: PlotGeometry; isRefused: boolean }[];
 }
 
@@ -75,7 +75,10 @@ export class Preview {
   readonly #newId: () => string;
   #file?: OpenImport;
   #plan?: { answers: Answers; rows: PlannedRow[] };
-  /** With what their commands refuse: in a rehearsal at first, and in earnest after `run`. */
+  /**
+   * The rows, with what their commands refuse. That comes from a rehearsal at first, and from the real import
+   * after `run`.
+   */
   #rows: PlannedRow[] = [];
 
   constructor(newId: () => string) {

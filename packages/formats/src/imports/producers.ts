@@ -69,7 +69,7 @@ export const producerImporter: Importer = {
       if (stored?.deleted_at && !isArchived) read.blame('code', 'archived');
       if (stored && !stored.deleted_at && isArchived)
         checked.notes.push(msg('The file has this as archived. Here it stays in use.'));
-      // Someone who was added under the code since then is a member like any other.
+      // An erased member's code is refused, unless the row is of someone who has been given that code since.
       const isMember = stored && nameKey(stored.name) === nameKey(fields.name);
       if (orgId && fields.code && !isMember && erased.has(codeDigest(orgId, fields.code)))
         read.blame('code', 'producer_erased');

@@ -29,7 +29,10 @@ const TERMS = [
 export const changesTerms = (differences: readonly Difference[]): boolean =>
   differences.some(({ field }) => (TERMS as readonly string[]).includes(field));
 
-/** Where the row says otherwise than the purchase. What only stands in for an empty cell says nothing. */
+/**
+ * The fields in which a row differs from the stored purchase. A default that stands in for an empty cell is
+ * no difference.
+ */
 export function differencesFrom(read: RowReader, stored: Purchase, data: SaleData): Difference[] {
   const was: Record<string, unknown> = {
     ...present(purchases, stored),
@@ -60,7 +63,7 @@ export function correctionsOf(
   const { differences = [], notes } = read.row;
   if (data.paid === false && stored.paid)
     notes.push(msg('It is recorded as paid, and stays so. To change that, reverse its payment.'));
-  // What a file said was paid follows the corrected amount.
+  // If the file says that the purchase is paid, the payment is corrected along with the amount.
   if (data.paid && stored.paid && changesTerms(differences))
     differences.push({ field: 'paid', was: true, becomes: true });
   const { paid, ...corrected } = Object.fromEntries(

@@ -175,8 +175,9 @@ export const purchaseImporter: Importer = {
       const named = byReceipt.get(receipt_no ?? '') ?? byLot.get(lot_code ?? '');
       return named?.find(isLive) ?? named?.[0];
     };
-    // Every purchase has a lot code, so a row with an unknown one is another purchase, however like.
-    // A spreadsheet drops a receipt number's zeros in front when it saves a file again.
+    // Whether a row could be this purchase. A row with an unknown lot code never is, since every purchase has
+    // a code. Receipt numbers are compared without leading zeros, which a spreadsheet drops when it saves a
+    // file again.
     const mayBe = (purchase: Purchase, { receipt_no, lot_code }: SaleData): boolean =>
       !lot_code &&
       (!receipt_no || !purchase.receipt_no || unpadded(receipt_no) === unpadded(purchase.receipt_no));
@@ -200,7 +201,9 @@ export const purchaseImporter: Importer = {
     ];
     const isOpenTo = (data: SaleData) => (each: Purchase) => !taken.has(each) && mayBe(each, data);
 
-    /** One with the row's figures, whose day or producer has since been put right in the file. */
+    /**
+     * A stored purchase with the row's figures, whose day or producer has since been corrected in the file.
+     */
     function misfiledAs(data: SaleData): Purchase | undefined {
       const figures = figuresOf({ ...data, date: undefined, net_g: toGrams(data.net_kg ?? 0) });
       return (
@@ -209,7 +212,10 @@ export const purchaseImporter: Importer = {
       );
     }
 
-    /** Of that producer's purchases on that day which no row answers for, the most like. The row may be it, put right. */
+    /**
+     * The most similar of the producer's purchases on that day that no other row has matched. The row may be
+     * that purchase, corrected.
+     */
     const similarTo = (data: SaleData): Purchase | undefined =>
       byDay
         .get(dayKeyOf({ producer_id: data.producer_id, date: data.date ?? undefined }))

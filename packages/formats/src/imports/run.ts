@@ -35,7 +35,10 @@ export function tally(rows: readonly PlannedRow[]): Tally {
   return counts;
 }
 
-/** It counts as refused, for its reasons to be seen, although its first change stands. */
+/**
+ * Whether a row's first change was saved and a later one refused. It is listed as refused, so that the
+ * reasons are seen.
+ */
 export const isPartlySaved = ({ problems }: PlannedRow): boolean => problems[0]?.code === 'row_partly_saved';
 
 /** Saves changes in order, and gives each one's refusal. */

@@ -118,7 +118,8 @@ export function standingChanges(
     const said = history.filter(
       (entry) => isUnder(entry) && entry.kind !== 'finding' && entry.status === status,
     );
-    // A file that came first without its dates can come again with them. "Certified" takes no date without a standard.
+    // A file that was first imported without dates can be imported again with them. "Certified" takes a date
+    // only under a standard.
     const isDated = since && (standard_id || status !== 'certified');
     if (isDated ? said.some((entry) => dayOfEntry(entry) === since) : status === current) return [];
     const isSuperseded =

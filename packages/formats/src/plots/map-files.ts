@@ -88,7 +88,10 @@ const USUAL_PREFIXES = {
   atom: 'http://www.w3.org/2005/Atom',
 };
 
-/** They also put a feature's attributes into its description, as a table of names and values. */
+/**
+ * Desktop GIS programs put a feature's attributes into its description, as a table of names and values. This
+ * reads them from there.
+ */
 function withTable({ properties, ...rest }: Feature): Feature {
   const html = (properties?.description as { value?: unknown } | undefined)?.value ?? properties?.description;
   if (typeof html !== 'string' || !/<tr/i.test(html)) return { ...rest, properties };

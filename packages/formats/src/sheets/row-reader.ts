@@ -111,8 +111,8 @@ export class RowReader {
   }
 
   /**
-   * With `hasUnit`, the caller answers for what `unit` gives. With `isWhole`, a separator groups thousands unless
-   * the user or the column says otherwise.
+   * With `hasUnit`, a unit beside the digits is skipped, and the caller must check it with `unit`. With
+   * `isWhole`, a separator groups thousands unless the user or the column says otherwise.
    */
   number(key: string, hasUnit = false, isWhole = false): number | undefined {
     const cell = this.#cell(key);

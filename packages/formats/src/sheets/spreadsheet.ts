@@ -48,7 +48,10 @@ const bestOf = <Candidate extends { grid: Cell[][] }>(
     .map((candidate) => ({ candidate, ...findHeader(candidate.grid, fields) }))
     .sort((a, b) => b.score - a.score)[0]?.candidate;
 
-/** A row of sums has no words beside its "Total" but units, so a member who is coded so is kept. */
+/**
+ * Whether a row is one of sums: it has "Total", and no other words but units. So a member whose code is
+ * "Total" is kept.
+ */
 function isTotal(cells: readonly Cell[]): boolean {
   const first = cells.findIndex(isFilled);
   const isWord = (cell: Cell): boolean =>
@@ -75,7 +78,8 @@ function rowsUnder(header: Cell[], grid: Cell[][], first: number): SheetRow[] {
 function sheetOf(grid: Cell[][], fields: readonly Field[]): Sheet {
   const { index, names } = findHeader(grid, fields);
   const [own = [], below = []] = grid.slice(index, index + 2);
-  // A name can look like a currency, but a record does not leave its first column empty.
+  // Currencies count as units only if the row's first column is empty. A name can look like a currency, but a
+  // record does not leave that column empty.
   const isUnit = (cell: Cell): boolean =>
     UNIT.test(String(cell)) || (!says(below[0]) && CURRENCY.test(String(cell)));
   const hasUnits = below.some(says) && below.filter(says).every(isUnit);
@@ -155,7 +159,10 @@ function joinSheets(parts: readonly (Sheet & { name: string })[], fields: readon
   return { headers, rows };
 }
 
-/** The sheet of that name or, without one, that whose header names most fields and all that name the same ones. */
+/**
+ * Reads the sheet of that name. Without a name, it reads the sheet whose header names most fields, together
+ * with all that name the same fields.
+ */
 export function readWorkbook(all: readonly Tab[], fields: readonly Field[], name?: string): Sheet {
   const tabs = all.filter(({ grid }) => grid.some((cells) => cells.some(isFilled)));
   const offered = tabs.filter((tab) => (name === undefined ? !tab.isHidden : tab.name === name));

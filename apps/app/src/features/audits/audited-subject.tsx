@@ -64,7 +64,7 @@ function AuditedInspection({ orgId, inspection }: { orgId: string; inspection: I
 interface Props {
   orgId: string;
   subject: Subject;
-  /** The dialog of a new finding is open. */
+  /** Whether the dialog for recording a finding is open. */
   isRecording: boolean;
   onRecorded: () => void;
 }

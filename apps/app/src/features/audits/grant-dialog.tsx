@@ -68,7 +68,7 @@ export function GrantDialog({ onClose }: { onClose: () => void }): ReactNode {
     <FormDialog form={form} title={t('Give access')} save={t('Let them read')} onClose={onClose}>
       <Choice
         {...field}
-        // Each scope goes to its own kind of organization.
+        // Each kind of access goes to its own kind of organization, so a new choice clears the recipient.
         onChange={(chosen) => (field.onChange(chosen), form.state.setValue('to_org_id', null))}
         label={t('Access to')}
         options={optionsOf(SCOPE_LABELS)}

@@ -18,7 +18,7 @@ import { auditedHref } from './evidence';
 import { FindingsCard } from './findings-card';
 import { findingsOn, sayDraw, tallyFindings } from './summaries';
 
-/** A sample of fewer is read at a glance. */
+/** A sample gets a search box from this many producers on. A smaller one is read at a glance. */
 const SEARCHED_FROM = 30;
 
 function Severities({ findings }: Pick<AuditDashboard, 'findings'>): ReactNode {

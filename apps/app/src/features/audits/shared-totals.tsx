@@ -42,7 +42,10 @@ function useTotalsShared(): Share[] | undefined {
 const sayTotals = ({ project_name, scope }: Pick<Share, 'project_name' | 'scope'>): string =>
   project_name ?? (scope === 'income' ? t('Living income') : t('Fair work'));
 
-/** On the Home of a buyer, a funder or an auditor. */
+/**
+ * The totals that other organizations have opened to this one, for the Home of a buyer, a funder or an
+ * auditor.
+ */
 export function SharedTotals({ from }: { from?: string }): ReactNode {
   const listing = useListed(
     useTotalsShared()?.filter(({ from_org_id }) => !from || from === from_org_id),

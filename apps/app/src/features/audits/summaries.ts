@@ -19,7 +19,7 @@ export const LINES: readonly { name: keyof Reconciliation; sign: string; label: 
     },
   ];
 
-/** Each of the five figures is rounded to a gram. */
+/** A reconciliation has five figures, each rounded to a gram, so its sum may be off by this much. */
 const ROUNDING_G = 3;
 
 export function verdictOn(volume: Reconciliation): { agrees: boolean; text: string } {

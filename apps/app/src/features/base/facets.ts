@@ -30,7 +30,7 @@ interface CommonFacets {
   section: (key?: RawBuilder<unknown>) => Facet | false;
   facility: (column: string) => Facet;
   commodity: (column: string) => Facet;
-  /** These three are for a query that has joined `producers`. */
+  /** The village, the region and the producer need a query that has joined `producers`. */
   village: Facet;
   region: Facet;
   producer: Facet;

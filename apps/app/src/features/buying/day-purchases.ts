@@ -24,7 +24,7 @@ export async function readPurchasesAt(db: LocalDb, facilityId: string | undefine
     .execute();
   return bought.map(({ denials, ...lot }) => ({
     ...lot,
-    // An operator does not read why a claim is missing.
+    // An operator's device is not told why a claim is missing, so `denials` may be empty.
     awaited: Object.keys(denials ?? {})
       .filter((family) => denials[family] === 'no_certificate')
       .sort(),

@@ -34,7 +34,7 @@ import { CorrectDialog } from './correct-dialog';
 import { PurchaseHistory } from './purchase-history';
 import { Ruling } from './ruling';
 
-/** On the page of a lot that was bought from a producer. */
+/** The purchase that made a lot, shown on that lot's page. */
 export function PurchaseCard({ lotId }: { lotId: string }): ReactNode {
   const { can } = useWorkplace();
   const [open, setOpen] = useState<'receipt' | 'correct' | 'accept' | 'void'>();

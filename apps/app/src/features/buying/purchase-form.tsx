@@ -138,7 +138,8 @@ export function PurchaseForm({
       ? sayProblem({ code: 'producer_suspended', details: {} })
       : undefined;
 
-  // In the purchase's place and not on a page of its own, so that what was weighed waits for them.
+  // A new producer's form is shown in place of the purchase, and not on a page of its own, so the weights
+  // that were typed are still there afterwards.
   function goOnWith(id?: string): void {
     setAddingProducer(false);
     if (!id) return;

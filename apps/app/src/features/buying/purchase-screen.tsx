@@ -76,8 +76,9 @@ function PurchaseSaved({ lot, purchase, onNext }: Saved & { onNext: () => void }
 }
 
 /**
- * The form, then the label. The saved lot is in the address, so that a reload does not lose the label. It gets
- * there only once the label shows, since a change of address renders the whole app.
+ * Shows the purchase form and, after saving, the lot's label. The lot's id goes into the address so that a
+ * reload keeps the label. That is done only once the label is showing, because a change of address renders
+ * the whole app again.
  */
 export function PurchaseScreen(): ReactNode {
   const { producer, saved } = useLocalSearchParams<{ producer?: string; saved?: string }>();

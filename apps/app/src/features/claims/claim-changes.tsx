@@ -49,7 +49,7 @@ function useSayChange(): (lot: Changed) => string {
   return (lot) => t('Was: {{was}}. Now: {{now}}.', { was: sayClaim(lot.was), now: sayClaim(lot) });
 }
 
-/** On Home. */
+/** A notice on Home that counts the lots whose certification has changed. */
 export function ChangedClaims(): ReactNode {
   const { total } = useDue(1);
   if (!total) return null;

@@ -20,7 +20,10 @@ import { AccountCards } from './accounts';
 import { ENTRY_LABELS, sayCredits } from './labels';
 import { useCreditEntries } from './queries';
 
-/** Volume under several standards is one volume. */
+/**
+ * The kilograms of an entry. The same goods may be certified under several standards, so this takes the
+ * largest amount and not the sum.
+ */
 const kgOf = ({ kind, amounts, covered }: CreditEntry): number =>
   toKg(Math.round(Math.max(0, ...Object.values(kind === 'sale' ? covered : amounts))));
 

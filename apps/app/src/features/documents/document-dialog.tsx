@@ -43,7 +43,8 @@ export function DocumentDialog({
   const { producer_id, plot_id, supplier_id, lot_id, shipment_id } = stored ?? owner ?? {};
   const mayRelease = Boolean(lot_id ?? shipment_id) || hasAnyRole(user.roles, MANAGER_ROLES);
 
-  // A photo waits on the device like any other, so this works without a signal.
+  // A photographed document is kept on the device until it can be sent, like any photo, so this works without
+  // a signal.
   async function photograph(): Promise<void> {
     const jpeg = await takePhoto(PHOTO_SOURCES[0] as PhotoSource);
     if (jpeg) form.state.setValue('file_key', await keepPhoto(device, jpeg), { shouldDirty: true });

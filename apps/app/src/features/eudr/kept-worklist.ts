@@ -9,8 +9,9 @@ const NAME = 'plots to map again';
 type Kept = PlotQuality & { at: string };
 
 /**
- * Keeps the plots to map again for a round without a signal, and gives those last kept. They lie among the drafts,
- * which go when a producer in them is erased. That would miss a neighbour, so neighbours are left out.
+ * Stores the list of plots to map again, for a round without a signal, and gives the list that was last
+ * stored. It is stored as a draft, which is deleted when a producer in it is erased. An erasure would not
+ * find a neighbour's name or boundary there, so those are left out.
  */
 export function useKeptWorklist(fresh: PlotQuality | undefined, isWanted: boolean): Kept | undefined {
   const { db } = useDevice();

@@ -46,7 +46,8 @@ async function confirmIntake(
     qty,
     recent.map(({ qty_g }) => toKg(qty_g)),
   );
-  // A trader's first loads may be of any size, so only a comparison gives cause to ask.
+  // A trader's first loads may be of any size, so the user is asked only when there are earlier intakes to
+  // compare with.
   if (!doubt || doubt.kind === 'tare' || !doubt.usual_kg) return true;
   const say = (kg: number): string => formatQuantity(toGrams(kg), recent[0]?.unit);
   return confirmFigure(say(qty), t('Recent intakes weigh about {{usual}}.', { usual: say(doubt.usual_kg) }));

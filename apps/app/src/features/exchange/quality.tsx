@@ -20,7 +20,7 @@ import { Facts } from '~/ui/facts';
 import { Item, NoItems } from '~/ui/item';
 
 interface Shown extends QualityResult {
-  /** Whose result it is, if not the lot's own. */
+  /** The lot or the seller that the result comes from, if it is not this lot's own. */
   source?: string;
   href?: string;
 }
@@ -53,7 +53,9 @@ export function QualityResults({
   );
 }
 
-/** Those of the lot, of the lots that it was split off, and what their seller sent along. */
+/**
+ * The quality results of a lot, of the lots that it was split off, and those that their seller sent along.
+ */
 async function readResults(db: LocalDb, lotId: string, timeZone: string): Promise<Shown[]> {
   const found: Shown[] = [];
   for (let next: Sampled | undefined = { lot_id: lotId }; next;) {
@@ -88,7 +90,7 @@ async function readResults(db: LocalDb, lotId: string, timeZone: string): Promis
   return found.sort((a, b) => compareKeys(b.date, a.date));
 }
 
-/** It shows once there is a result, or a form about lots. */
+/** A lot's quality results. The card is shown once there is a result, or a form with which to record one. */
 export function LotQuality({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): ReactNode {
   const [{ org, can }, heads] = [useWorkplace(), useFormHeads()];
   const results = useLocal(['quality', lot.id], (db) => readResults(db, lot.id, org.time_zone));

@@ -30,7 +30,7 @@ import { Notice } from '~/ui/status';
 import { IncomingShipments } from './shipments/open-shipments';
 import { awaitsSealCheck, SealFields } from './shipments/seals';
 
-/** Anything shorter is still being typed. */
+/** A lot code that is shorter than this is still being typed, and is not looked up yet. */
 const SHORTEST_CODE = 16;
 
 function findLot(db: LocalDb, scanned: string | null | undefined): Promise<LotRow | undefined> {
@@ -58,7 +58,10 @@ const UNWEIGHED = {
   seal_broken: null,
 };
 
-/** A weight without its code would go to whichever lot is scanned next, and a scan alone is quickly done again. */
+/**
+ * Whether the form is kept as a draft. A weight without its lot code is not, since it would go to whichever
+ * lot is scanned next. Nor is a scan alone, which is quickly done again.
+ */
 const isWorthKeeping = ({ lot_code, qty, bags, moisture }: FieldValues): boolean =>
   Boolean(lot_code && (qty || bags || moisture || !readLabel(lot_code as string).lot_id));
 
@@ -81,7 +84,8 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
     holdIds?: string[];
   }>();
 
-  // As it was before the receipt, which writes off what is missing.
+  // The lot as it was sent. Saving the receipt writes off any missing weight, so the stored lot no longer
+  // tells.
   const sent = useRef<LotRow>(undefined);
 
   const form = useCommandForm({
@@ -94,7 +98,8 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
       facility_id: expected?.to_facility ?? usualFacility,
       lot_code: expected?.code,
     },
-    // Goods that this device has not heard of go on under a lot of its own, so that work need not wait.
+    // If this device has not heard of the scanned lot, it makes a lot of its own for the goods, so that work
+    // need not wait for a sync.
     toData: async ({ lot_code: scanned, commodity_id, ...receipt }) => {
       const label = scanned ? readLabel(scanned as string) : {};
       const known = await findLot(device.db, scanned as string);

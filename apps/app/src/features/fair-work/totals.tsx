@@ -18,7 +18,10 @@ export const sayRounded = (count: number | null): string => {
   return count === 0 ? t('None') : t('About {{count}}', { count });
 };
 
-/** Among fewer than these, rounding would make a share misleading. */
+/**
+ * Counts are rounded for outsiders. With fewer people than this, a percentage of those counts would mislead,
+ * so none is shown.
+ */
 const LEAST_FOR_A_SHARE = 50;
 
 export function FairWorkFigures({

@@ -59,7 +59,8 @@ export function ImportChoices({ kind, file, columns, plan, choices, onChange }: 
   const set = (change: Choices): void => onChange({ ...choices, ...change });
   const lacks = (key: string): boolean => columns[key] === undefined;
   const standards = producerFamilyOptions(useStandards());
-  // A remembered size of a local unit raises nothing, and can still be changed.
+  // A local unit whose size is remembered from an earlier file raises no problem. Its question is shown all
+  // the same, so that the size can be changed.
   const raised = [
     ...(plan.summary?.raised ?? []),
     ...(plan.summary?.hasLocalUnit ? (['area_unit_unsized'] as const) : []),

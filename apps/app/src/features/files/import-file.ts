@@ -16,7 +16,7 @@ import type { PickedFile } from '~/platform/pick-file';
 import { startPreview, type StartedPreview } from '~/platform/preview';
 import { toast } from '~/ui/overlays';
 
-/** A file that has been read. Whoever opened it stops it. */
+/** A file that has been read. Whoever opened it must call `stop`, which ends its worker. */
 export interface OpenFile extends Outline, StartedPreview {
   id: string;
   name: string;

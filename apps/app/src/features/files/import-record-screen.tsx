@@ -51,7 +51,7 @@ const briefOf = ({ cells, title }: ImportRow): string[] =>
     .filter((cell) => cell && cell !== title && cell.length < 40)
     .slice(0, 5);
 
-/** They stay on the server, so that no phone has to carry them. */
+/** The rows of a past import. They are read from the server, so that no phone has to store them. */
 function SavedRows({ record }: { record: Import }): ReactNode {
   const [{ api }, workplace] = [useDevice(), useWorkplace()];
   const tabs = (['kept', 'added', 'updated', 'refused'] as const).filter((name) => record[name] > 0);

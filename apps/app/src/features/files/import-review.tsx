@@ -30,7 +30,7 @@ import { usePlan } from './use-plan';
 interface Props {
   kind: ImportKind;
   file: OpenFile;
-  /** What the address already says. */
+  /** The choices that the screen's address has made already. */
   given: Choices;
   chooseFile: Action;
   onTab: (name: string) => Promise<void>;
@@ -74,7 +74,7 @@ export function ImportReview({ kind, file, given, chooseFile, onTab }: Props): R
   const [progress, setProgress] = useState<number>();
   const [outcome, setOutcome] = useState<Summary>();
   const [isCutShort, setCutShort] = useState(false);
-  // An import goes on to its end if the user leaves the screen.
+  // An import runs to its end even if the user leaves the screen, so the file is closed only after that.
   const running = useRef(Promise.resolve());
   useEffect(() => () => void running.current.then(file.stop), [file]);
 

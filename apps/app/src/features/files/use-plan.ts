@@ -8,7 +8,7 @@ import { resultOf, type OpenFile } from './import-file';
 export interface Plan {
   summary?: Summary;
   failure?: string;
-  /** While it is, the rest tells of earlier answers. */
+  /** True while a new plan is being worked out. The other fields then still describe the earlier answers. */
   isPlanning: boolean;
 }
 

@@ -58,7 +58,10 @@ export function PackingCard({
           [t('GTIN'), pack.gtin],
         ]}
       />
-      {/* Its 18 digits need a whole row. Where the pallet was built, they are the lot's code. */}
+      {/*
+        An SSCC's 18 digits need a whole row. It is left out where it is also the lot's code, as it is for the
+        organization that built the pallet.
+      */}
       {pack.sscc && pack.sscc !== lot.code && <Facts facts={[['SSCC', pack.sscc]]} />}
       {mayStack && (
         <Row>

@@ -92,7 +92,8 @@ function DailyMail(): ReactNode {
 
 export function InboxScreen(): ReactNode {
   const inbox = useInbox();
-  // What was new stays marked for this visit, although it is noted as seen at once.
+  // Lines are recorded as seen as soon as the screen opens. This keeps them marked as new until the user
+  // leaves it.
   const [wereNew, setWereNew] = useState<string[]>([]);
   const fresh = inbox?.lines.filter(({ isNew }) => isNew).map(({ label }) => label) ?? [];
   if (fresh.some((label) => !wereNew.includes(label))) setWereNew([...wereNew, ...fresh]);

@@ -19,7 +19,8 @@ export function DueScreen(): ReactNode {
   const params = useListParams('name');
   const [standards, filter] = [useStandards(), useStandardFilter(producerFamilyOptions)];
   const { only } = params.values;
-  // With several standards, a visit under one leaves a producer due under the others.
+  // With several standards, the list is always of one of them, since a visit under one leaves a producer due
+  // under the others.
   const first = filter ? filter.options?.[0] : undefined;
   const standard = params.values.standard ?? first?.value;
   const list = useList(useDueList(standard), params);

@@ -15,7 +15,7 @@ export type InspectionRow = Pick<
   standard: string;
 };
 
-// These two are for a query that has joined both `producers` and `facilities`.
+// The subject's name and code need a query that has joined both `producers` and `facilities`.
 export const subjectName = sql<string>`coalesce(producers.name, facilities.name, '')`;
 
 export const matchesSubject = (typed: string | undefined): RawBuilder<boolean> =>

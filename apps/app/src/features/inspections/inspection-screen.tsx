@@ -67,7 +67,8 @@ function InspectionPage({ inspection }: { inspection: NamedInspection }): ReactN
   const { isWide } = useLayout();
   const review = inspection.state === 'submitted' && can(approveInspection) && (
     <Review
-      // The key lets it change places when a tablet is turned, with its dialog still open.
+      // The review moves to another place on the page when a tablet is turned. The key lets React keep its
+      // state, such as an open dialog.
       key="review"
       inspection={inspection}
       producer={sayProducer(inspection.producer)}

@@ -147,7 +147,7 @@ export function RequirementCard({ line, showsGaps, takesPhotos, onReply, onValue
 }
 
 const useStyles = makeStyles((colors) => ({
-  // As tall as its button, so that nothing moves when that goes.
+  // The head is as tall as its button, so that nothing moves when the button disappears.
   head: { minHeight: 48, marginVertical: -10, marginRight: -10 },
   text: { fontSize: 17, lineHeight: 24 },
   answer: {

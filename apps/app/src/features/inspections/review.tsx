@@ -78,7 +78,7 @@ export function Review({
   const named = { inspection_id: inspection.id };
   const form = useCommandForm({
     command: approveInspection,
-    // One key approves, so a status must never be chosen already.
+    // A single key press approves, so the draft never brings back a status that was chosen earlier.
     draft: { name: `review ${idOfSubject(inspection)} ${inspection.id}`, withhold: () => ['status'] },
     defaults: named,
     onSaved: () => (toast(t("{{name}}'s inspection is approved.", { name: producer })), onDone()),

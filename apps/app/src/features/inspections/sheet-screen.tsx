@@ -26,7 +26,7 @@ interface Props {
   title: string;
   subtitle: string;
   back: string;
-  /** Its field `visit` holds the work. */
+  /** The form whose field `visit` holds the answers so far. */
   form: Form;
   sheet: Sheet;
   /** An organization that assesses itself takes no photos or position, and its questions are of today. */
@@ -63,7 +63,8 @@ export function SheetScreen({
   const [all, place] = [pages.flat(), Math.min(visit.chapter ?? 0, pages.length)];
   const [lines, firstOpen] = [pages[place], pages.findIndex((page) => !page.every(isDone))];
 
-  // From the form, not from this render: a photo arrives well after its tap.
+  // The visit is read from the form and not from this render, because a photo arrives well after the tap that
+  // asked for it.
   const change = (edit: (current: Visit) => Visit): void =>
     field.onChange(edit(form.state.getValues('visit') as Visit));
   const onValue = (key: string, text: string): void =>
@@ -76,7 +77,8 @@ export function SheetScreen({
       ...stamped(current, today, position),
       replies: { ...current.replies, [id]: { ...current.replies[id], ...reply } },
     }));
-  // The button that submits comes to lie where Next was, so it rests for a moment.
+  // The button that submits appears where Next was. It is disabled for a moment, so that a double tap does
+  // not submit.
   const [hasJustTurned, setTurned] = useJustNow<boolean>();
   function goTo(chapter: number, marksGaps = false): void {
     setTurned(true);

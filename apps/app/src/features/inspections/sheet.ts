@@ -58,7 +58,7 @@ export function sheetOf(checklists: readonly (readonly Requirement[])[]): Sheet 
   return { pages, parts: checklists.map((checklist) => ({ checklist, form: formOfChecklist(checklist) })) };
 }
 
-/** By requirement. */
+/** What the supporting answers make of each requirement, by the requirement's id. */
 export function outcomesIn({ parts }: Sheet, values: Visit['values'], day: string): Map<string, Outcome> {
   return new Map(
     parts.flatMap(({ checklist, form }) => {

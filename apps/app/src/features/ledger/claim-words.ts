@@ -21,7 +21,10 @@ export function sayStandardClaim({ name, claimable }: Claim, model: ClaimModel, 
     : t('{{name}}, {{share}} by mass balance', values);
 }
 
-/** Words in one line what some goods may claim. A segregated standard that was mixed is not named. What is printed `namesModel`. */
+/**
+ * Gives a function that says in one line what some goods may claim. A segregated standard that was mixed is
+ * not named. Printed papers pass `namesModel`, to state the model of custody too.
+ */
 export function useClaimWords({ namesModel = false } = {}): (goods: Credited) => string {
   const [standards = [], isSettled] = [useStandards(), useAreClaimsSettled()];
   return (goods) => {

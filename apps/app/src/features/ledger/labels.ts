@@ -17,7 +17,10 @@ import { msg } from '~/i18n/t';
 import type { Glyph } from '~/ui/icon';
 import type { StatusLook } from '~/ui/status';
 
-/** To a storekeeper it is all one whether a lot was made here or arrived. */
+/**
+ * A lot that was made here and one that arrived look the same, since the difference does not matter to a
+ * storekeeper.
+ */
 export const IN_STOCK: StatusLook = { label: msg('In stock'), tone: 'good', icon: Package };
 
 export const LOT_STATE_LOOKS: Record<LotState, StatusLook> = {

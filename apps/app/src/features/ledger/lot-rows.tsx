@@ -101,7 +101,8 @@ export const selectLotLines = (query: LotsQuery): LotsQuery<LotLine> =>
 export const useLot = (id: string | null | undefined): LotRow | null | undefined =>
   useLocal(['lot', id], (db) =>
     selectLots(db)
-      // A device's stand-in for a scanned lot gives way to the lot itself, once the sender has synced.
+      // A device that scans an unknown lot makes a stand-in for it. Once the sender has synced, the
+      // stand-in's id leads to the real lot.
       .where(
         'lots.id',
         '=',
@@ -112,7 +113,7 @@ export const useLot = (id: string | null | undefined): LotRow | null | undefined
 
 export const sayLotQuantity = (lot: LotLine): string => sayAmount(lot, weightOf(lot));
 
-/** For stock, being on hold matters more than how it came. */
+/** The status to show for a lot. While a lot is in stock, a hold takes the place of its state. */
 export const lookOf = (lot: LotRow): StatusLook =>
   lot.hold_ids.length > 0 && lot.remaining_g > 0 ? ON_HOLD : LOT_STATE_LOOKS[lot.state];
 

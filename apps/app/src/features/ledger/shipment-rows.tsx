@@ -42,7 +42,10 @@ const OUTSIDE: Record<string, string> = {
   physical_claim: 'coalesce(lots.physical_claim, lots.held_claim)',
 };
 
-/** What a sale outside the platform does not keep itself, its lot says. */
+/**
+ * The SQL for one column of a sale outside the platform. A column that the sale does not have is read from
+ * its lot.
+ */
 const ofOutside = (name: string): string =>
   OUTSIDE[name] ??
   (name in outsideShipments.columns ? `sale.${name}` : name in lots.columns ? `lots.${name}` : 'null');

@@ -4,7 +4,10 @@ import type { MapEvent } from './scene';
 
 export type Drawn = Omit<CanvasProps, 'onEvent'>;
 
-/** The page says `listening` each time that it has loaded, and then knows nothing. */
+/**
+ * The page sends `listening` each time that it has loaded. It has then lost all props, and must be sent them
+ * again.
+ */
 export type PageMessage = { type: 'listening' } | { type: 'map'; data: MapEvent };
 
 export const PROPS_EVENT = 'map-props';

@@ -148,6 +148,6 @@ const useStyles = makeStyles((colors) => ({
   },
   fill: { flex: 1 },
   waiting: { pointerEvents: 'none' },
-  // Clear of the zoom buttons.
+  // The margin on the right keeps the tools clear of the zoom buttons.
   tools: { position: 'absolute', top: 10, left: 10, right: 64, pointerEvents: 'box-none' },
 }));

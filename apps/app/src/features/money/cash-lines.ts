@@ -44,7 +44,8 @@ export async function readCashInHand(db: LocalDb, agentId: string): Promise<Mone
     .where('agent_id', '=', agentId)
     .execute();
   if (boxes.length > 0) return boxes;
-  // A device that has just been upgraded has the whole book, and no boxes until its next sync.
+  // A device that has just been upgraded has no cash boxes until its next sync. It has all entries, so the
+  // sum is made from those.
   const entries = await totalsOf(db.selectFrom('cash_entries').where('agent_id', '=', agentId), 'amount');
   const payouts = await totalsOf(db.selectFrom('payments').where('agent_id', '=', agentId), 'amount');
   const currencies = new Set([...entries, ...payouts].map(({ currency }) => currency));

@@ -7,7 +7,7 @@ import { formatMoney } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { confirm } from '~/ui/overlays';
 
-/** One digit too many makes an amount this much larger. */
+/** An amount this many times the usual one is questioned, since one digit too many gives this factor. */
 const FAR = 10;
 
 const ask = (title: string, text: string): Promise<boolean> =>

@@ -35,7 +35,7 @@ export const usePrices = (): Price[] | null | undefined =>
 export interface Repayment {
   amount: string;
   percent: number;
-  /** Of the loans, before this. */
+  /** What is left of the producer's loans before this repayment. */
   left: string;
 }
 

@@ -54,7 +54,10 @@ import { Row, TwoColumns } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
 
-/** Any other field of the record follows these by itself. */
+/**
+ * The fields that this screen lays out by hand. Any other field of the record is shown after them
+ * automatically.
+ */
 const LAID_OUT = [
   'code',
   'name',

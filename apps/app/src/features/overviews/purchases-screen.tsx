@@ -112,7 +112,7 @@ export function PurchasesScreen(): ReactNode {
         title: t('No purchases yet'),
         text: t('Each purchase makes a lot with its own label.'),
       }}
-      // A purchase is shown by its lot's page.
+      // A purchase has no page of its own. It is shown on the page of the lot that it made.
       href={({ lot_id }) => `/lots/${lot_id}`}
       detailId={({ lot_id }) => lot_id}
       detail={(id) => <LotDetail id={id} />}

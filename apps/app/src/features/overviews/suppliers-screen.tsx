@@ -37,7 +37,8 @@ export function SuppliersScreen(): ReactNode {
   const params = useListParams('name');
   const [dialog, setDialog] = useState<'add' | 'invite'>();
   const hasSourcing = useHasSourcing();
-  // The list is the device's own, and its figures are the server's, for as long as there are any.
+  // The suppliers are read from the device. Their figures come from the server, and are left out when there
+  // are none at hand.
   const sourcing = useSourcing({ season: params.values.season }).data?.data;
   const figures = new Map(sourcing?.suppliers.map((each) => [each.id, each]));
   const rows = useSuppliers()

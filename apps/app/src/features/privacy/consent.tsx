@@ -37,7 +37,10 @@ export function Consent({
     const file = `producer-${code.replace(/[^\w-]/g, '_')}.json`;
     await saveFile(file, new TextEncoder().encode(JSON.stringify(held, null, 2)), 'application/json');
   }
-  /** Afterwards nobody can tell whom to pay, or whom to ask. */
+  /**
+   * Asks before erasing a producer who owes or is owed money, since afterwards nobody can tell whom to pay or
+   * to ask.
+   */
   async function mayLeaveBalance(): Promise<boolean> {
     const accounts = await device.db
       .selectFrom('accounts')

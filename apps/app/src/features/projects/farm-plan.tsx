@@ -81,7 +81,8 @@ export function FarmPlan({ producerId, plotId }: { producerId: string; plotId?: 
   );
   const edits = can(farmActionCommands.create);
   const archived = useArchivedLink(farmActions, ['producer_id', producerId]);
-  // An action is agreed on a plot's page. The producer's lists those that there are.
+  // Actions are added on a plot's page. On the producer's page the card only lists them, so it is hidden
+  // while there are none.
   if (!reads(farmActions) || (!plotId && !listing.total)) return null;
   return (
     <>

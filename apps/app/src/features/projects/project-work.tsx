@@ -68,7 +68,7 @@ function OpenProjects(): ReactNode {
   );
 }
 
-/** A project manager's Home. An admin's is full without it. */
+/** The open projects, on a project manager's Home. An admin's Home is full enough without them. */
 export function ProjectWork(): ReactNode {
   const { can, user } = useWorkplace();
   return can(projectCommands.create) && !user.roles.includes('admin') && <OpenProjects />;

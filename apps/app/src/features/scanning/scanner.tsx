@@ -13,7 +13,9 @@ const OUT_OF_SIGHT_MS = 3000;
 
 interface Props {
   onScan: (text: string) => unknown;
-  /** While the last scan is being dealt with. A code in view meanwhile counts afterwards. */
+  /**
+   * Says whether the last scan is still being handled. A code that is in view meanwhile is read afterwards.
+   */
   isPaused?: () => boolean;
   readsBarcodes?: boolean;
 }

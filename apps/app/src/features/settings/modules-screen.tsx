@@ -15,7 +15,7 @@ export function ModulesScreen(): ReactNode {
   const { id, version, modules, modules_withheld } = useWorkplace().org;
   const form = useCommandForm({
     command: updateOrganization,
-    // Switches that came back would look like the modules that are on.
+    // This form keeps no draft, since restored switches would look like the modules that are really on.
     draft: false,
     defaults: { id, base_version: version, modules },
     onSaved() {

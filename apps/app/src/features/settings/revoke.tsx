@@ -20,7 +20,7 @@ export function Revoke({
   credentialId: string;
   name: string;
   warning: string;
-  /** The server knows that it has ended in some other way. */
+  /** Set when the server says that the session or token has ended in another way than by revocation. */
   isEnded?: boolean;
 }): ReactNode {
   const [device, syncNow] = [useDevice(), useSyncNow()];

@@ -37,7 +37,8 @@ function PassDialog({ user: { id, name }, onClose }: { user: User; onClose: () =
   const pass = useQuery({
     queryKey: ['sign-in pass', id],
     queryFn: () => askAbout<{ url: string }>(device, id, 'pass'),
-    // Each request makes another pass, and one that was shown may be spent.
+    // Each request makes a new pass. So the query never repeats by itself, and never shows a cached pass,
+    // which may have been used.
     staleTime: Infinity,
     gcTime: 0,
     retry: false,

@@ -12,7 +12,7 @@ import { makeStyles, useColors, useLayout } from '~/ui/theme';
 const FARMS = 27;
 const LOADS = [70, 170, 270];
 
-/** Many farms into a few loads into one lot: the product in one picture. */
+/** A drawing of many farms that flow into a few loads, and those into one lot. */
 function Confluence(): ReactNode {
   const { gold, onForestMuted } = useColors();
   return (

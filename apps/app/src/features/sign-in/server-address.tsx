@@ -31,7 +31,7 @@ export async function connect(typed: string): Promise<void> {
   setServerUrl?.(url);
 }
 
-/** A phone's first screen. */
+/** Asks for the server's address. It is the first screen of the phone app. */
 export function ServerAddress(): ReactNode {
   const form = useForm({ schema: addressEntry, defaults: {}, save: ({ address }) => connect(address) });
   return (

@@ -79,7 +79,8 @@ function AskForLink(): ReactNode {
 export function SignInScreen(): ReactNode {
   const { token, stytch_token_type } = useLocalSearchParams<{ token?: string; stytch_token_type?: string }>();
   const open = openStep.use();
-  // A session that starts on this screen is followed by its own navigation.
+  // Only a session that was there when the screen opened counts. One that starts here does its own
+  // navigation.
   const [session] = useState(useSession());
   if (!useServerUrl()) return <ServerAddress />;
   if (token) return <OpenedLink token={token} kind={stytch_token_type} />;

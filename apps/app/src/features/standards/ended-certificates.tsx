@@ -9,7 +9,10 @@ import { t } from '~/i18n/t';
 import { Notice } from '~/ui/status';
 import { standardName, useEveryCertificate, useStandards } from './queries';
 
-/** From a month before a certificate's end until the next is recorded. `linked` leads to the certificates. */
+/**
+ * Warns from a month before a certificate ends until the next one is recorded. With `linked`, it has a link
+ * to the certificates.
+ */
 export function EndedCertificates({ linked }: { linked?: boolean }): ReactNode {
   const [{ can, liveFacilities }, standards, held = [], today] = [
     useWorkplace(),

@@ -64,7 +64,7 @@ function StandardFields({ form, previous }: { form: Form; previous?: Standard })
   );
 }
 
-/** 1.0 gives 2.0, and 2026 gives 2027. */
+/** The label to suggest for the next version: 1.0 gives 2.0, and 2026 gives 2027. */
 const versionAfter = (edition: string): string =>
   edition.replace(/\d+(\.\d+)?/, (number, minor) => `${parseInt(number, 10) + 1}${minor ? '.0' : ''}`);
 

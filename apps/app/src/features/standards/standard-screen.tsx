@@ -180,7 +180,8 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
 
 export function StandardScreen(): ReactNode {
   const [{ id }, held] = [useLocalSearchParams<{ id: string }>(), useHeldStandards()];
-  // Read by itself: `held` lags behind a draft that was just made, which the catalogue does not have either.
+  // The standard is read by its id, because `held` lags behind a draft that was just made, and the catalogue
+  // has no drafts.
   const stored = useLocal(['standard', id], (db) =>
     db
       .selectFrom('standards')

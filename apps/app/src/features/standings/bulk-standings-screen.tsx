@@ -13,7 +13,7 @@ import { goBack, Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { Members, type Chosen } from './members';
 
-/** `Chosen` as the form holds it, so that its draft keeps it. */
+/** The chosen producers as a list of pairs. A draft is stored as JSON, which cannot hold a `Map`. */
 type Entries = [producerId: string, day: string | null][];
 
 function BulkForm({ families }: { families: Option[] }): ReactNode {

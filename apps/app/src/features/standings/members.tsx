@@ -49,7 +49,7 @@ export function Members({
           .execute(),
       { keepPrevious: true },
     ) ?? [];
-  // Lifting a suspension is a decision about one person, so "all" leaves those out.
+  // "Select all" leaves out suspended producers, since lifting a suspension is a decision about one person.
   const sweep = members.filter(({ status }) => status !== 'suspended').map(({ id }) => id);
   function choose(ids: readonly string[], isChosen: boolean): void {
     const next = new Map(chosen);

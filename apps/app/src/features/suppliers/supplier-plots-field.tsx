@@ -51,7 +51,7 @@ async function readPlots(file: PickedFile, answers: Reading): Promise<Outcome> {
 }
 
 interface Chosen extends Outcome {
-  /** A draft brings back the plots without their file. */
+  /** Missing when the plots come from a draft, which does not keep the file. */
   file?: PickedFile;
   answers: Reading;
   country?: string | null;
@@ -75,7 +75,8 @@ export function SupplierPlotsField({
 }): ReactNode {
   const [last, setLast] = useState<Chosen>();
   const latest = useRef<Reading>(undefined);
-  // What shows is what will be saved, also once a draft is restored or discarded.
+  // The plots on screen are read from the form, so they are what will be saved, also after a draft is
+  // restored or discarded.
   const held = form.state.watch('plots') as Outcome['plots'] | null;
   const restored: Chosen | undefined = held ? { plots: held, raised: [], answers: {} } : undefined;
   const chosen = last && (held || last.failure) ? last : restored;

@@ -41,7 +41,8 @@ export function ImportFormScreen(): ReactNode {
       setFailure(undefined);
       const found = await (await loadFormats()).readXlsForm(await file.read(), file.name);
       const earlier = (await readForm(device.db, after))?.definition;
-      // A workbook from Kobo or ODK knows nothing of these, so the next version keeps what was set here.
+      // A workbook from Kobo or ODK has no privacy classes or prefills, so each question keeps those of the
+      // earlier version.
       const items = found.definition.items.map((item) => {
         const namesake = earlier?.items.find(({ name, type }) => name === item.name && type === item.type);
         return {

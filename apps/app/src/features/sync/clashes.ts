@@ -78,7 +78,8 @@ export function settleConflict(device: Device, entry: Entry, yielded: readonly s
   const data = JSON.parse(JSON.stringify(entry.data)) as Entry['data'];
   for (const path of yielded) set(data, path, undefined);
   if (data.custom) data.custom = JSON.parse(JSON.stringify(data.custom));
-  // From the version that was refused, so that an edit made since then is not overwritten unseen.
+  // The change is based on the version that the server reported with the conflict, so a still later edit
+  // conflicts again and is not overwritten.
   const base = 'base_version' in data && {
     id: entry.details?.id,
     base_version: entry.details?.version,

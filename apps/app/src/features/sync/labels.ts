@@ -26,7 +26,10 @@ export const FAILURES: Record<SyncFailure, { title: string; text: string }> = {
 
 export const commandLabel = (type: string): string => t(commandOfType(type)?.label ?? msg('Change'));
 
-/** A field's label, from `FIELD_LABELS`, from the column that it stands for in this command or, failing that, from one of its name. */
+/**
+ * A field's label. It comes from `FIELD_LABELS`, or else from the column that the field stands for in this
+ * command, or else from any column of that name.
+ */
 export function labelOfField(type: string, field: string): string | undefined {
   const records = [...(commandOfType(type)?.writes ?? []), ...RECORDS];
   return (

@@ -33,7 +33,7 @@ function iconOf(status: SyncStatus): Glyph {
   return unsentIn(status) > 0 ? CloudUpload : CloudCheck;
 }
 
-/** The pending count and the last sync, on the `forest` ground. */
+/** The number of unsent changes and the time of the last sync, in colours for the dark sidebar. */
 export function SyncSummary(): ReactNode {
   const [styles, status] = [useStyles(), useSyncStatus()];
   const { failure, problems } = status;

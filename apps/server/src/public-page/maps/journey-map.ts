@@ -54,7 +54,7 @@ const isAround = (ring: readonly Point[], place: Point): boolean =>
 
 type Arc = [from: Point, bend: Point, to: Point];
 
-/** It bows to the left of its way, as a flight's line does. */
+/** A curve between two points that bows to the left, as a flight's line on a map does. */
 function arcOf(from: Point, to: Point): Arc {
   const [[x1, y1], [x2, y2]] = [from, to];
   return [from, [(x1 + x2) / 2 + (y2 - y1) / 4, (y1 + y2) / 2 - (x2 - x1) / 4].map(Math.round) as Point, to];
@@ -72,7 +72,10 @@ type Box = [left: number, top: number, right: number, bottom: number];
 
 const overlap = (a: Box, b: Box): boolean => a[0] < b[2] && b[0] < a[2] && a[1] < b[3] && b[1] < a[3];
 
-/** Each goes on a free side of its pin, off the lines if it can. One that finds no room is left out, and the list of stops still has it. */
+/**
+ * Places each pin's caption on a free side, off the lines if it can. A caption that finds no room is left
+ * out, since the list of stops has it too.
+ */
 function captionsOf(pins: readonly Pin[], arcs: readonly Arc[]): VNode[] {
   const onLines = arcs.flatMap(pointsAlong).map(([x, y]): Box => [x, y, x, y]);
   const taken = pins.map(({ at: [x, y] }): Box => [x - 9, y - 9, x + 9, y + 9]);

@@ -17,7 +17,10 @@ const STEP_NAMES: Record<Stop['step'], string> = {
 
 const MOST_BODIES = 2;
 
-/** Only the strongest voucher is named, with how far it reaches. A step that nobody vouches for bears no mark. */
+/**
+ * Says who vouches for a stop. Only the strongest verifier is named, with how much it covers. A stop that
+ * nobody vouches for gets no mark.
+ */
 function check({ t }: Reader, { step, verified: [strongest] = [] }: Stop): VNode | undefined {
   if (!strongest) return undefined;
   const { level, share, by } = strongest;

@@ -166,7 +166,10 @@ export function stytchIdentity(services: SignInNeeds, builtIn: Identity): Identi
     return { credentialId: claims.member_session_id, orgId: org_id, email: null, jwt, actor };
   }
 
-  /** A removed member cannot renew their JWT, so an old one is enough to hand in a queue. */
+  /**
+   * The caller of an ended session. An expired JWT is accepted here, since a removed member cannot renew
+   * theirs and must still be able to hand in a queue.
+   */
   async function endedCaller(jwt: string): Promise<Caller> {
     const { member_id, member_session_id } = await claimsOf(jwt, lasting.session_duration_minutes * 60);
     const { org_id, ...actor } =

@@ -36,8 +36,8 @@ async function agree({ db }: SignInNeeds, agreement: Agreement): Promise<void> {
 }
 
 /**
- * The user behind a member, with the roles that count. Those are the claims', unless an admin here has changed
- * them since: a JWT is up to five minutes old, and a role taken away must go at once.
+ * The user behind a Stytch member, with their roles. The roles are those in the JWT, unless an admin has
+ * changed them here since: a JWT is up to five minutes old, and a role that is taken away must go at once.
  */
 export async function userOf(
   services: SignInNeeds,
@@ -113,7 +113,8 @@ async function stytchOrganization(
     .select('name')
     .where('id', '=', orgId)
     .executeTakeFirstOrThrow();
-  // Our id is the slug, so that a creation whose answer was lost is found again.
+  // Our id is the slug at Stytch, so an organization whose creation got no answer is found again and not made
+  // twice.
   const { organization } =
     (await ask(orAbsent(client.organizations.get({ organization_id: orgId })))) ??
     (await ask(

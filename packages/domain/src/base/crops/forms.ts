@@ -49,6 +49,6 @@ export const followForms: Follower = {
   },
 };
 
-/** The commodities that a change made forms of another crop than before, or by another factor. */
+/** The commodities that a change has made forms of another crop, or given another factor. */
 export const reformed = (written: Written): Write<typeof commodities>[] =>
   written.of(commodities).filter((write) => write.before && changes(write, 'crop_id', 'crop_factor'));

@@ -19,7 +19,10 @@ export function closeException(books: Books, exception: Exception): void {
   storeVerdict(books, exceptions, exception, { state: 'resolved', cause_gone: true });
 }
 
-/** Keeps the open exception about an amount true to it. One is opened only for news, and it closes at zero. */
+/**
+ * Keeps the open exception about an amount up to date, and closes it at zero. A new one is opened only if
+ * `isNews`.
+ */
 export function reportAmount(
   context: Context,
   open: Exception | undefined,

@@ -95,7 +95,7 @@ export const commodities = defineRecord({
     ),
     /** The customs code of the goods, in digits. It says whether the EU's deforestation regulation covers them. */
     hs_code: open(optional(column.text), msg('HS code'), hsCodeInput.nullish()),
-    /** What its code makes of it. */
+    /** The crop that its HS code puts it under, or `exempt`. */
     eudr_scope: open(optional(column.oneOf([...CROPS, 'exempt']))),
     is_composite: open(withDefault(column.boolean, false)),
     /** What it is made from or dried to, such as cherry for parchment. Plots and estimates of either hold for both. */
@@ -110,7 +110,10 @@ export const commodities = defineRecord({
         .nullish()
         .describe('The kg of `form_of` behind 1 kg of this commodity.'),
     ),
-    /** Where its steps of `form_of` end, and their factors multiplied. Null for a crop itself. */
+    /**
+     * The crop at the end of its chain of `form_of`, and the product of the factors along that chain. Null
+     * for a crop itself.
+     */
     crop_id: open(optional(column.id)),
     crop_factor: open(withDefault(column.real, 1)),
     /** What it is weighed and priced in on screens and receipts, if not in kilograms. */

@@ -6,7 +6,10 @@ import { MANAGER_ROLES, type Role } from '../../engine/roles.ts';
 import { msg, searchKey } from '../../values/text.ts';
 import { sections, type Section } from './records.ts';
 
-/** An admin could give themselves any section, so limiting one would only look safe. */
+/**
+ * Refuses to limit an admin to sections. An admin could give themselves any section, so the limit would only
+ * look safe.
+ */
 export function checkSectionsFit(roles: readonly Role[], section_ids: readonly string[] = []): void {
   if (section_ids.length > 0 && roles.includes('admin'))
     refuse('admin_has_all_sections', { field: 'section_ids' });

@@ -21,7 +21,8 @@ export function checkContractFits(
     ? contract.partner_org_id === to.to_org_id
     : contract.buyer_id === (to.buyer_id ?? '');
   if (contract.direction !== 'out' || !isTheirs) refuse('contract_of_other_buyer', details);
-  // A device that had not heard of other terms has sent the goods already.
+  // The terms are not checked if the device had not heard of their latest change, since it has sent the goods
+  // already.
   if (!context.knew(contract)) return;
   if (contract.state === 'declined') refuse('contract_declined', details);
   if (contract.commodity_id && contract.commodity_id !== lot.commodity_id)
@@ -42,7 +43,8 @@ function mirror(context: Context, contract: Contract): void {
   if (standard_id) introduceStandards(context, partner, { [standard_id]: 1 });
   const direction = contract.direction === 'out' ? 'in' : 'out';
   if (copy) {
-    // Their own name for the goods was given for the goods that it named then.
+    // The partner's own commodity was chosen for the goods that the contract named then, so it is dropped if
+    // those change.
     const commodity_id = copy.commodity_name === terms.commodity_name ? copy.commodity_id : null;
     partner.update(contracts, id, {
       ...terms,
@@ -81,7 +83,10 @@ export function filledBy(
   return { delivered_g: isDelivered ? mass_g : 0, on_way_g: state === 'sent' && !isOutside ? mass_g : 0 };
 }
 
-/** Adding and taking away needs no other shipment, of which a contract has thousands and a device only some. */
+/**
+ * Adds a shipment to its contract's totals, or takes it off. This reads no other shipment, since a contract
+ * has thousands and a device holds only some.
+ */
 function count(context: Context, shipment: Shipment | OutsideShipment | undefined, sign: 1 | -1): void {
   if (!shipment?.contract_id) return;
   const books = booksOf(context, shipment);

@@ -38,7 +38,8 @@ const plain = plainCommands({
 
     const subject = { producer_id: fields.producer_id };
     if (fields.producer_id !== stored?.producer_id) {
-      // No boundary is kept of someone who was erased.
+      // An archived producer can be given a past plot, but not one who was erased, since no boundary may be
+      // kept of them.
       const isPast = fields.of_archived && context.get(producers, fields.producer_id)?.consent;
       needLiveOrPast(isPast)(context, producers, fields.producer_id, 'producer_id', subject);
     }

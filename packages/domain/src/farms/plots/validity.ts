@@ -59,7 +59,10 @@ export function geometryProblem(geometry: PlotGeometry): Problem | undefined {
   return problem(CROSSINGS.includes(error.getErrorType()) ? 'boundary_crosses' : 'parts_misplaced', place);
 }
 
-/** A supplier's point may also be of just the cutoff: the EU's format takes that, and assumes it where no area is given. */
+/**
+ * Like `declaredAreaProblem`, but a supplier's point may have exactly the cutoff area. The EU's format allows
+ * that, and assumes it where no area is given.
+ */
 export const suppliedAreaProblem = (area_ha: number | null | undefined): Problem | undefined =>
   area_ha === POINT_CUTOFF_HA ? undefined : declaredAreaProblem(area_ha);
 

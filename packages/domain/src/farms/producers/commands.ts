@@ -76,7 +76,10 @@ const plain = plainCommands({
   },
 });
 
-/** An edit from a device that had not heard of a merge goes to the kept record. It fills gaps, and clashes with the rest. */
+/**
+ * An edit from a device that had not heard of a merge goes to the record that was kept. It fills that
+ * record's empty fields, and conflicts where they differ.
+ */
 const update: typeof plain.update = {
   ...plain.update,
   decide(edit, context) {

@@ -22,7 +22,10 @@ function sectionOfGroup(context: Context, name: string): Section {
     : context.insert(sections, { id, name });
 }
 
-/** An id decides before a name. But a device may name a section that it made itself, and the server already had. */
+/**
+ * The section that a producer should be in. Its id counts before its name, except where a device names a
+ * section that it made itself and the server already had.
+ */
 function wantedSection(
   context: Context,
   { section_id, group }: Partial<Membership>,

@@ -17,7 +17,10 @@ import {
 export interface Host extends XNode {
   readonly lists: Lists;
   document(): XNode;
-  /** `${name}`. Within a repeat it means this turn's or that of `near`, unless `turns` picks one by the repeat's name. */
+  /**
+   * The fields that `${name}` stands for. Within a repeat that is the one of this turn or of `near`, unless
+   * `turns` picks a turn by the repeat's name.
+   */
   lookUp(name: string, near: XNode, turns?: ReadonlyMap<string, number>): readonly XNode[];
   /** The position of the nearest repeat. */
   turn(): number;

@@ -47,7 +47,7 @@ export function numberOf(value: Value | undefined = ''): number {
 export const truthOf = (value: Value | undefined = ''): boolean =>
   isNodes(value) && value.length > 1 ? true : Boolean(scalarOf(value));
 
-/** Each node by itself, and anything else as it is. */
+/** Splits each set of nodes into single nodes, and leaves other values as they are. */
 export const spread = (values: readonly Value[]): Value[] =>
   values.flatMap((value): Value[] => (isNodes(value) ? value.map((node) => [node]) : [value]));
 

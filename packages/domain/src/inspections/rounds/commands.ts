@@ -26,7 +26,7 @@ export const roundCommands = plainCommands({
   fields: inputsOf(rounds),
   reads: (_, view) => void view.all(standards),
   settle(fields, context, stored) {
-    // A round reaches into every section that it has visits in.
+    // Editing a round needs all sections, since it affects every section in which the round has visits.
     if (stored && isSectioned(context.actor)) refuse('needs_all_sections');
     if (fields.ends < fields.starts) refuse('ends_before_start', { field: 'ends' });
     const families = fields.standard_ids.map((id) => needFamily(context, id).family_id);

@@ -18,7 +18,10 @@ export const standardsOfVisit = (
       held.some(({ family_id, inspects }) => family_id === id && inspects === 'producers'),
   );
 
-/** Whoever went, and late too. A visit that was rejected is to be made again. */
+/**
+ * The day by which a planned visit was made, whoever made it and even if late. A rejected inspection does not
+ * count.
+ */
 function doneOn(view: View, visit: PlannedVisit): string | null {
   const round = view.get(rounds, visit.round_id);
   if (!round) return visit.done_on;

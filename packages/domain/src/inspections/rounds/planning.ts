@@ -54,7 +54,7 @@ export function shareOut<Visit extends Candidate>(
   }
   const loads = new Map<string, number>();
   const loadOf = (id: string): number => loads.get(id) ?? 0;
-  // Those whom few can visit come first, and the others then fill up the lighter loads.
+  // Producers whom few inspectors can visit are dealt out first. The others then fill up the lighter loads.
   return [...groups.values()]
     .sort((a, b) => a.able.length - b.able.length)
     .flatMap(({ able, members }) => {

@@ -31,7 +31,7 @@ export function habitsOf(sheets: readonly Sheet[]): Habits {
   };
 }
 
-/** Of a list of inspections, the share that has the commonest answers of its standard. */
+/** The share of these inspections that have the most common set of answers under their standard. */
 function sameness(sheets: readonly Sheet[]): number {
   const counts = new Map<string, number>();
   const commonest = new Map<string, number>();

@@ -191,7 +191,8 @@ export function SignDialog({ lotId, report, onClose }: Props): ReactNode {
       signer_function: remembered.signer_function,
       conclusion: isComplete ? 'negligible' : undefined,
     },
-    // If the report has changed meanwhile, the screen behind shows the new one.
+    // The digest says which report the signer saw. If the report has changed since, the server refuses, and
+    // the screen behind shows the new one.
     toData: (values) => ({ ...values, seen: report.digest }),
     async save(signature) {
       await device.api.post(`/api/lots/${lotId}/due-diligence/signature`, signature);

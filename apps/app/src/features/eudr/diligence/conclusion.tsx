@@ -13,7 +13,8 @@ import type { Action } from '~/ui/button';
 import { Notice } from '~/ui/status';
 
 export const useDiligence = (lotId: string, enabled = true): UseQueryResult<DiligenceReport> => {
-  // A signature is the server's own change, which the device learns of only as a new row.
+  // The server signs an assessment, and the device learns of that only when the row arrives. Counting the
+  // rows' versions has the report read again at that moment.
   const signed = useLocal(['last assessed', lotId], (db) =>
     db
       .selectFrom('risk_assessments')

@@ -65,7 +65,7 @@ function FilingDialog({
     async save({ system, ...declared }) {
       const confirmed = system === 'production';
       if (confirmed && !(await confirmReal(t('File for real')))) return;
-      // Also a try that failed is on record, with its reason.
+      // The device syncs after a failure too, since the server records a failed filing with its reason.
       await (
         amended
           ? device.api.post(`/api/filings/${amended.id}/amendment`, { ...declared, confirmed })

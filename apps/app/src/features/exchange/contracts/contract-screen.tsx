@@ -75,7 +75,10 @@ function Shipments({ contract }: { contract: ContractRow }): ReactNode {
       selectShipments(db).where('shipments.contract_id', '=', contract.id).orderBy('shipments.at', 'desc'),
     20,
   );
-  /** It counts all the same. Whether to take it is for the two sides to settle. */
+  /**
+   * Says how a shipment departs from the contract's terms. Such a shipment still counts as delivered, since
+   * it is for the two sides to decide whether to take it.
+   */
   function offTerms({ at, claims, state }: ShipmentRow): string {
     if (state === 'cancelled' || state === 'refused') return '';
     const [day, { standard_id, starts, ends }] = [dayIn(org.time_zone, at), contract];

@@ -79,7 +79,8 @@ function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): Rea
     onSaved,
   });
   const inputLots = useInputLots(form);
-  // Until its lots are read, a whole lot would be taken for a part.
+  // Dispatching waits until the chosen lots have been read. Before that, a whole lot would be taken for a
+  // part of one.
   const isReady = inputLots && (form.state.watch('inputs') as InputLine[]).length > 0;
   return (
     <Screen

@@ -44,7 +44,8 @@ export function SoldAsFields({
 }): ReactNode {
   const balanced = [...rulingVersions(useStandards() ?? []).values()];
   const sold = form.state.watch('sold_as') as Partial<SoldAsInput> | null | undefined;
-  // Kept apart from the quantity, which is 0 for a moment while 0.5 is typed.
+  // Whether the user is typing a certified part. The quantity alone cannot tell, since it is 0 for a moment
+  // while 0.5 is typed.
   const [isPartTyped, setPartTyped] = useState(false);
   const chosen = sold?.qty === 0 && !isPartTyped ? NONE : (sold?.standard_id ?? OWN);
   const family = chosen === OWN || chosen === NONE ? undefined : chosen;

@@ -18,7 +18,8 @@ export function OutsideCountry({
   const [country, positions] = [useProducer(producerId)?.country, positionsOf(geometry)];
   const { data: formats } = useQuery({
     queryKey: ['formats'],
-    // A query compares what it gets, which a module does not allow.
+    // The query cache compares results, and cannot do that with a whole module, so only the one function is
+    // returned.
     queryFn: () => loadFormats().then(({ liesOutside }) => ({ liesOutside })),
     enabled: positions.length > 0,
   });

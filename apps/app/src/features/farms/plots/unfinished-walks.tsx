@@ -10,7 +10,10 @@ import { Item, type ItemProps } from '~/ui/item';
 
 const PREFIX = 'plot ';
 
-/** The editor keeps a draft for each plot that is edited, each producer who gets a new one, and one for neither. */
+/**
+ * The name of a plot editor's draft. There is one for each plot that is edited, one for each producer who is
+ * getting a new plot, and one for a new plot without a producer.
+ */
 export const plotDraftName = (plotOrProducerId = ''): string => PREFIX + plotOrProducerId;
 
 async function readUnfinished(db: LocalDb): Promise<(ItemProps & { href: string })[]> {

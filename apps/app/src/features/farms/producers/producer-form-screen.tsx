@@ -51,7 +51,8 @@ export function ProducerForm({ stored, onDone }: Props): ReactNode {
       country: org.country,
       village: remembered.village,
       region: remembered.region,
-      // That an organization has one section so far does not put everyone into it.
+      // A user who has all sections must choose one, even if there is only one so far: not every producer
+      // need belong to it.
       section_id:
         hasAllSections && !remembered.section_id
           ? undefined

@@ -69,7 +69,8 @@ export function ProducerPicker({
     if (id) props.onChange(id);
     return problem;
   }
-  // A USB scanner types the card into the search box. A new key closes the picker's dialog.
+  // A USB scanner types a card's text into the search box. Counting the cards that were read gives the picker
+  // a new key, which closes its dialog.
   async function searchOrScan(text: string): Promise<void> {
     setSearch(text);
     if (readCard(text) && !(await takeCard(text))) setCardsRead(cardsRead + 1);

@@ -14,7 +14,7 @@ import type { StatusLook } from '~/ui/status';
 
 export type VisitRow = Omit<PlannedVisit, 'due'> &
   Pick<Round, 'standard_ids'> & {
-    /** Its own, or its round's. */
+    /** The visit's own deadline or, without one, the last day of its round. */
     due: string;
     round: string;
     name: string;
@@ -25,7 +25,10 @@ export type VisitRow = Omit<PlannedVisit, 'due'> &
 
 const dueDay = sql<string>`coalesce(planned_visits.due, rounds.ends)`;
 
-/** Not taken out, and not to a producer or site that was archived before it was made. Needs both of those joined. */
+/**
+ * True of the planned visits that still count: not taken out of the round, and not to a producer or site that
+ * was archived before the visit was made. The query must have joined `producers` and `facilities`.
+ */
 export const isStanding = sql<boolean>`planned_visits.deleted_at is null
   and (done_on is not null or coalesce(producers.deleted_at, facilities.deleted_at) is null)`;
 

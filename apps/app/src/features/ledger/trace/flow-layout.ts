@@ -89,7 +89,7 @@ function bandsOf(steps: FlowLink[], boxes: Map<string, Box>, boxHeight: number):
     const [x0, x1] = [edgeAt(band, 'upper', 'lower'), edgeAt(band, 'lower', 'upper')];
     const [y0, y1] = [upper.y + boxHeight, lower.y];
     const middle = (y0 + y1) / 2;
-    // The two edges bend at different heights, so that a band keeps its body where it runs sideways.
+    // The two edges of a band bend at different heights, so that it stays wide where it runs sideways.
     const lean = Math.sign(x1 - x0) * Math.min(width / 2, 10);
     return `M${x0} ${y0}C${x0} ${middle + lean} ${x1} ${middle + lean} ${x1} ${y1}h${width}C${x1 + width} ${middle - lean} ${x0 + width} ${middle - lean} ${x0 + width} ${y0}Z`;
   });

@@ -7,7 +7,7 @@ export interface FlowLink {
 export interface FlowGroup {
   key: string;
   members: string[];
-  /** What its members have in common, unless it holds the leftovers of several kinds. */
+  /** What the group's members have in common. A group of leftovers of several kinds has none. */
   kind?: string;
   share: number;
 }
@@ -20,7 +20,7 @@ export interface Flow {
 
 interface Folding {
   root: string;
-  /** Each from the side of the root to the far side, and after every link that leads to its `from`. */
+  /** Each link leads away from the root, and comes after every link that leads to its `from`. */
   links: readonly FlowLink[];
   perRow: number;
   /** Nodes that belong in the outermost row however near they are, as origins do. */
@@ -73,7 +73,7 @@ export function foldFlow(folding: Folding): Flow {
   const rowOf = (id: string): number =>
     id !== root && isOutermost(id) ? MOST_STEPS + 1 : Math.min(depths.get(id) ?? 0, MOST_STEPS);
 
-  // Goods that pass between two lots of one row count once.
+  // Links within one row are left out, or goods that pass between two lots of that row would count twice.
   const crossing = links.filter(({ from, to }) => rowOf(from) !== rowOf(to));
   const shares = new Map([[root, 1]]);
   for (const { to, share } of crossing) shares.set(to, (shares.get(to) ?? 0) + share);

@@ -20,7 +20,10 @@ export function PartElsewhere({ share }: { share: number }): ReactNode {
   );
 }
 
-/** The same for a list of lots, none of which is older than the instant `from`. */
+/**
+ * Says that a list of lots on this device is not whole. No lot that belongs in it is older than the instant
+ * `from`.
+ */
 export function LotsElsewhere({ from }: { from: string }): ReactNode {
   return (
     <>

@@ -90,7 +90,9 @@ function originRow(
     : { id: dotted(place, detail), share, title: place, detail };
 }
 
-/** The server may not know it yet. */
+/**
+ * Whether a lot has changes that the server has not received, so that the server may not know the lot at all.
+ */
 const isUnsent = (lot: LotRow): boolean => lot.sync_state === 'pending';
 
 /** The direct buyers of a lot and of those made from it and, beyond them, only countries and kinds of facility. */

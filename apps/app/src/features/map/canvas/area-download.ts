@@ -3,7 +3,9 @@ import type { AreaDownload } from '../scene';
 import { tileUrls, type TileSource } from './area-tiles';
 import { keepForTrip } from './tile-cache';
 
-/** Some hundreds of plots around a village. A third of what the device keeps for trips. */
+/**
+ * Enough for some hundreds of plots around a village, and a third of the tiles that a device keeps for trips.
+ */
 const MAX_TILES = 4000;
 const AT_ONCE = 4;
 

@@ -10,7 +10,10 @@ import { centreShapes, hereShapes, markerShapes, outlineShapes, villageShapes } 
 import { fetchKept, parseJson } from './tile-cache';
 
 export interface CanvasProps extends Omit<Scene, 'plots'>, Setup {
-  /** As text, so that thousands are clustered again only when they have changed. */
+  /**
+   * The plots as JSON text, which is cheap to compare. Thousands of plots are then clustered again only when
+   * they have changed.
+   */
   plotsJson: string;
   /** Each new number stores the background around the plots in view. Without one, a download stops. */
   download?: number;
@@ -40,7 +43,7 @@ export default function MapCanvas(props: CanvasProps): ReactNode {
     return () => opened?.remove();
   }, []);
 
-  // A screen makes these two anew at each render, so they go by value.
+  // A screen makes new objects for the colours and the focus at each render, so they are compared as text.
   const [palette, view] = [JSON.stringify(colors), JSON.stringify(focus)];
   const painted = useRef(palette);
   useEffect(() => {

@@ -13,7 +13,8 @@ interface Host {
 }
 
 const host = window as unknown as Host;
-// Expo starts no page without these two, and only on Android can they be late.
+// Expo starts no page without these two values. Only Android can inject them too late, so missing ones mean
+// Android.
 host.$$EXPO_DOM_HOST_OS ??= 'android';
 host.$$EXPO_INITIAL_PROPS ??= { names: [], props: {} };
 

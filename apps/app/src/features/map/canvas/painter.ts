@@ -64,7 +64,7 @@ export class Painter {
       container,
       // Inline, since the SDK answers a style that fails to load by fetching another.
       style: composeStyle(colors, this.#data),
-      // It warns without a key, even when nothing is asked of MapTiler.
+      // The SDK logs a warning if it has no key, even when nothing is asked of MapTiler.
       apiKey: (isMapTiler && new URL(styleUrl as string).searchParams.get('key')) || 'unused',
       maptilerLogo: isMapTiler,
       transformRequest: throughCache,
@@ -110,12 +110,13 @@ export class Painter {
     };
     map.on('moveend', look);
     map.on('dragstart', () => (this.#shown = undefined));
-    // Points are being placed by eye.
+    // A click while sketching places a point by eye, so from then on the view must stay where it is.
     map.on('click', () => this.#sketch && (this.#shown = undefined));
     map.on('zoomstart', () => this.#isFitting || (this.#shown = undefined));
     map.on('resize', () => this.#shown && this.show(this.#shown));
     map.on('style.load', () => {
-      // What was drawn while the style loaded. The countries came with it, and never change.
+      // Draws again whatever changed while the style was loading. The countries are part of the style, and
+      // never change.
       for (const [name, features] of Object.entries(this.#data))
         if (name !== 'countries') this.draw(name as SourceName, features);
       look();
@@ -171,7 +172,7 @@ export class Painter {
   remove(): void {
     // The SDK takes the empty style of a removal for a mistake, and keeps the old one or fetches its default.
     this.#map.setStyle = MapMLGL.prototype.setStyle.bind(this.#map) as TileMap['setStyle'];
-    // It would also warn that the removed map has lost its context.
+    // The SDK would also log a warning that the removed map has lost its WebGL context.
     this.#map
       .getCanvas()
       .addEventListener('webglcontextlost', (event) => event.stopImmediatePropagation(), true);

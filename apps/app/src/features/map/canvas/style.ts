@@ -105,7 +105,8 @@ function sceneLayers(colors: Colors): LayerSpecification[] {
         'circle-stroke-width': 1.5,
       },
     },
-    // Over the markers: a collection point stands amid its plots, and would hide their count.
+    // Clusters lie over the markers. A collection point stands amid its plots, and would otherwise hide their
+    // count.
     {
       id: 'own-clusters',
       type: 'circle',
@@ -117,7 +118,7 @@ function sceneLayers(colors: Colors): LayerSpecification[] {
         ...rim,
       },
     },
-    // Before the labels, which win where the two meet.
+    // Villages come before the other labels, because the later layer wins where two labels collide.
     {
       id: 'own-villages',
       type: 'symbol',

@@ -57,7 +57,7 @@ export async function keepForTrip(url: string, signal: AbortSignal): Promise<voi
   await set(url, Date.now(), tripTimes);
 }
 
-/** The addresses that go, so that the newest `most` stay. */
+/** The addresses to delete, so that only the newest `most` stay. */
 const oldest = (times: [string, number][], most: number): string[] =>
   times
     .sort(([, a], [, b]) => b - a)
@@ -67,7 +67,7 @@ const oldest = (times: [string, number][], most: number): string[] =>
 async function dropOldest(): Promise<void> {
   const forTrips = await entries<string, number>(tripTimes);
   const isForTrip = new Set(forTrips.map(([url]) => url));
-  // Styles, glyphs and sprites are few, and every tile needs them.
+  // Only tiles are dropped. Styles, glyphs and sprites are few, and no tile can be drawn without them.
   const viewed = (await entries<string, number>(fetchTimes)).filter(
     ([url]) => /\/\d+\/\d+\/\d+/.test(url) && !isForTrip.has(url),
   );

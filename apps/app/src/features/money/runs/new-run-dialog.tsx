@@ -33,7 +33,7 @@ export interface RunPlan {
   leftOut: (Payee & { why: string })[];
 }
 
-/** Parts those who are owed into whom a run can pay, and whom it cannot. */
+/** Sorts the producers who are owed money into those whom a run can pay, and those whom it cannot. */
 export async function planRun(db: LocalDb, owed: readonly Payee[]): Promise<RunPlan> {
   const { payableNumber } = await loadFormats();
   const waiting = new Map<string, string[]>();

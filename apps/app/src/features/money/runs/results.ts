@@ -18,7 +18,10 @@ export interface RunOutcome {
   refused: { line: number | string; code?: string; problem: Problem }[];
 }
 
-/** A row that names no run is matched only to an open line of its very amount. A merge can leave a person two in one run. */
+/**
+ * The line of a payment run that a row of the provider's report is about. A row that names no run matches
+ * only an open line of exactly its amount. After a merge, one person can have two lines in a run.
+ */
 function lineFor(row: RunResult, theirs: readonly RunLine[], run: string | undefined): RunLine | undefined {
   const inCurrency = theirs.filter(({ currency }) => currency === row.currency);
   const isOfAmount = ({ amount }: RunLine): boolean => Number(amount) === Number(row.amount);
@@ -41,9 +44,10 @@ function intentFor(
     row.problems.push({ code: producer_id ? 'not_in_run' : 'payee_unknown', details: {} });
     return [];
   }
-  // The next row of this person must find their other line.
+  // The matched line moves to the end, so that this person's next row finds their other line.
   if (line) theirs.push(...theirs.splice(theirs.indexOf(line), 1));
-  // The failure may be from an older file, and must not free what a later run is about to pay.
+  // A failure frees a line only if the row names its run. Otherwise it may come from an older file, and must
+  // not free what a later run is about to pay.
   if (outcome === 'failed')
     return run && line?.state === 'open'
       ? [{ command: releaseRun, data: { run_id: line.run_id, line_ids: [line.id] } }]

@@ -41,7 +41,7 @@ import { importResults, type RunOutcome } from './results';
 type Line = RunLine &
   Pick<Producer, 'name' | 'code' | 'country' | 'mobile_money'> & {
     owed: string | null;
-    /** What all open lines ask for this producer. A merge can leave them several. */
+    /** The sum of this producer's open lines in the run. After a merge, they can have several. */
     asked: number;
   };
 

@@ -32,6 +32,6 @@ export const setAmounts = (
     cells: amounts.map((amount, index) => ({ month: months[index] as string, [side]: amount })),
   });
 
-/** Such an amount comes from the records, and cannot be typed over. */
+/** Whether a line's actual amounts are counted from the records, in which case they cannot be typed over. */
 export const isCounted = ({ rows }: Sum, side: Side): boolean =>
   side === 'actual' && rows.some(({ source }) => source !== 'typed');

@@ -40,7 +40,8 @@ export function Cell({ label, amount, onSave, onMove, onFocus, ref }: Props): Re
     if (wanted === amount || (await tryAction(() => onSave(wanted))))
       setTyped((now) => (now === typed ? undefined : now));
   }
-  // On a phone a button takes no focus, so the cell can go without ever being left.
+  // The cell also saves when it is unmounted. On a phone, tapping a button does not take the focus, so the
+  // cell can disappear without a blur event.
   const onGone = useEffectEvent(() => void (isFocused && save()));
   useEffect(() => () => onGone(), []);
   const onKeyPress: TextInputProps['onKeyPress'] = (event) => {

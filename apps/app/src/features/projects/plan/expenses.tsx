@@ -18,7 +18,8 @@ import { RowsCard } from '~/ui/rows-card';
 import { Text } from '~/ui/text';
 
 function ExpenseEditor({ lines, ...props }: EditorProps<Expense> & { lines: readonly Sum[] }): ReactNode {
-  // A line is named by any of its months.
+  // A plan line has a row for each month, and an expense may name any of them. An edit keeps the one that it
+  // named.
   const idOf = ({ rows }: Sum): string =>
     (rows.find(({ id }) => id === props.stored?.resource_id) ?? rows[0])?.id ?? '';
   return (

@@ -54,7 +54,8 @@ function reportOf(outcomes: Outcomes): string {
 export function PhoneCheckScreen(): ReactNode {
   const { db } = useDevice();
   const [outcomes, setOutcomes] = useState<Outcomes>({});
-  // The camera and the map are tried by being shown, and `end` takes what they find.
+  // The check that is under way. The camera and the map are checked by showing them, and they report to
+  // `end`.
   const [running, setRunning] = useState<{
     part: Part;
     stop: AbortController;

@@ -158,7 +158,8 @@ export function ImsScreen(): ReactNode {
   const params = useListParams('');
   const { filter } = useSectionFilter(params);
   const { season, region, section } = params.values;
-  // No figure is shown across standards, since it would hide the one that nobody holds.
+  // The figures are always of one standard. Added up across standards, they would hide one that no producer
+  // holds.
   const families = producerFamilyOptions(useStandards()).reverse();
   const standard =
     families.length > 1

@@ -23,7 +23,7 @@ export function ProducerMap({
   margin = 0.01,
 }: Props): ReactNode {
   const [picked, choose] = useState<Cluster>();
-  // A change of filters brings other figures.
+  // Other filters bring other clusters, so the picked one counts only while it is among them.
   const chosen = clusters.find((cluster) => cluster === picked);
   const markers = useMemo(
     () =>

@@ -154,7 +154,10 @@ function Workbench({
           </Row>
         </Card>
         <AttachedLists form={form} onChange={(files) => edit({ definition: { ...definition, files } })} />
-        {/* While an item is open its own problems show under it, and nothing above it moves. */}
+        {/*
+          The list of all problems is hidden while an item is open. That item shows its own, and must not move
+          while it is edited.
+        */}
         {selected === undefined && (
           <Flaws
             stops

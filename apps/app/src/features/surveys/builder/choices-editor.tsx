@@ -25,7 +25,8 @@ export function ChoicesEditor({ definition, item, language, published, set, onCh
     set({ list: name }, { lists: { ...lists, [name]: changed } });
   const namesBut = (choice?: Choice): string[] =>
     choices.filter((other) => other !== choice).map(({ name }) => name);
-  // A stored name follows its label only while nothing rests on it.
+  // Whether a choice's stored name may change with its label. It may not once it is published, or named by a
+  // condition.
   const isFree = ({ name }: Choice): boolean =>
     !language &&
     !published.has(`${list} ${name}`) &&
@@ -40,7 +41,8 @@ export function ChoicesEditor({ definition, item, language, published, set, onCh
       ),
     );
   }
-  // A list that is missing is replaced wherever it is asked for.
+  // Gives the question another list of choices. If its list was missing, every question that named that list
+  // gets the new one.
   const take = (other: string): void =>
     choices.length > 0 || !item.list
       ? set({ list: other })

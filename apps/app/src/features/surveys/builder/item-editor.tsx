@@ -123,7 +123,8 @@ export function ItemEditor({ privacy, ...editing }: Editing & { privacy: Privacy
       ),
     });
   }
-  // Expressions follow the name, so it never passes through a blank or another question's on the way.
+  // Renaming an item rewrites the expressions that name it. So a blank name, or another question's, is never
+  // applied while the user types.
   const isUsable = (name: string): boolean => name !== '' && !others.includes(name);
   function rename(name: string): void {
     setTypedName(name);

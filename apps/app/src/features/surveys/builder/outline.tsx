@@ -62,7 +62,8 @@ export function Outline({ form, selected, onSelect, ...editing }: Props): ReactN
       items.map(({ name }) => name),
       holdsItems(item) ? 'group' : 'question',
     );
-    // Results travel with the goods only if they are open, and a lot is no person.
+    // Questions about a lot are open by default: a lot is no person, and only open answers travel with the
+    // goods.
     if (editing.about === 'lot') item.privacy = 'open';
     item.depth = (after?.item.depth ?? 0) + Number(Boolean(isInside));
     const lists = { ...definition.lists };

@@ -10,7 +10,7 @@ import { Chapters } from '../filling/chapters';
 interface Props {
   form: Form;
   language?: string;
-  /** The item whose chapter it turns to. */
+  /** The index of the item that is being edited. The preview turns to its chapter. */
   selected?: number;
 }
 

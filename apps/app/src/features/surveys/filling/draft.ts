@@ -6,7 +6,7 @@ import type { Subject } from '@trace/domain/forms/subjects';
 
 /** A form that is being filled in, as the device keeps it after each answer. */
 export interface Interview {
-  /** That of the submission which it will make or, for a correction, change. */
+  /** The id of the submission that the interview will make or, for a correction, change. */
   id: string;
   form_id: string;
   subject: Subject;

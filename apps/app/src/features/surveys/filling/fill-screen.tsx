@@ -106,7 +106,7 @@ function Start({ params }: { params: Params }): ReactNode {
   );
 }
 
-/** Read once: what the form then shows is its own state, which no sync may replace. */
+/** The interview is read only once. From then on the form has its own state, which no sync may replace. */
 function Opened({ id }: { id: string }): ReactNode {
   const { db } = useDevice();
   const [found, setFound] = useState<{ opened: Interview; record: FormRecord } | null>();
@@ -141,7 +141,8 @@ export async function beginCorrection(db: LocalDb, id: string, entry?: Entry): P
     form_id: whole.form_id ?? '',
     subject,
     subjectName: name,
-    // The form has no field for its day, so one that a wrong clock gave is left to the server.
+    // A day that came from a wrong clock is dropped, and the server sets it. The form has no field in which
+    // to correct it.
     date: entry?.code === 'date_in_future' ? '' : (whole.date ?? ''),
     setting: {
       now: whole.filled_at ?? wallClock(new Date()),

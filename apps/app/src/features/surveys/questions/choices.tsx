@@ -96,7 +96,8 @@ export function OneChoice({
 export function SeveralChoices({ label, value, options, error, onChange }: ControlProps): ReactNode {
   const [typed, setTyped] = useState('');
   const [limit, setLimit] = useState(IN_SIGHT.several);
-  // A choice that an earlier answer has since ruled out goes with the next tap.
+  // A choice that an earlier answer has since ruled out is not shown, and the next tap removes it from the
+  // answer.
   const chosen = chosenIn(value).filter((name) => options.some((option) => option.value === name));
   const found = options.filter((option) => hasWords(option.label, typed));
   const shown = found.filter((option, index) => index < limit || chosen.includes(option.value));

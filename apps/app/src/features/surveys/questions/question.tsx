@@ -79,7 +79,7 @@ interface Drawn extends Omit<ControlProps, 'onChange'> {
   hint: string;
   /** The answer in words, where it cannot be changed. */
   fixed: string | undefined;
-  /** Shown even while the field is being typed in. */
+  /** Whether the error is shown even while the field is being typed in. */
   insists: boolean;
   onAnswer: (key: string, text: string) => void;
 }

@@ -61,7 +61,8 @@ function Repeat({ group, slot, ...props }: Omit<QuestionsProps, 'slots'> & { slo
     setChecked(check);
     setOpened(turns.find(isFaulty)?.position ?? opened);
   }
-  // The turn that closes above it would leave the one that opens out of sight.
+  // The turn that was last tapped open. It is scrolled into view, since closing the turn above it would move
+  // it out of sight.
   const [tapped, setTapped] = useState<number>();
   const turnTo = (position: number | undefined): void => (setOpened(position), setTapped(position));
   const open = opened ?? turns[0]?.position;

@@ -16,15 +16,17 @@ type Mark = ComponentRef<typeof View>;
 
 /** What a screen that scrolls can offer its questions. They work without it. */
 export const Scrolling = createContext<{
-  /** Is told of each question that is marked as faulty, and returns what forgets it. */
+  /** Registers the view of a question that has a fault. It returns a function that removes the view again. */
   mark?: (view: Mark) => () => void;
   /** Scrolls to a view. */
   reveal?: (view: Mark) => void;
-  /** A new object for each try to go on, at which each repeat opens its first faulty turn. */
+  /**
+   * A new object each time that the user tries to go on. Each repeat then opens its first turn with a fault.
+   */
   check?: object;
 }>({});
 
-/** An unseen place that the screen is told of, once it is there. */
+/** An invisible view that registers itself with the screen, so that the screen can scroll to it. */
 export function Anchor({ to }: { to: 'mark' | 'reveal' }): ReactNode {
   const tell = use(Scrolling)[to];
   const view = useRef<Mark>(null);

@@ -11,7 +11,10 @@ import { Input, Labelled } from '~/ui/input';
 import { Column, Row } from '~/ui/layout';
 import type { ControlProps } from './props';
 
-/** What was typed, for as long as it is what the answer was read from. */
+/**
+ * Shows the text as it was typed for as long as the stored answer was read from it. Otherwise it shows the
+ * answer itself.
+ */
 function useTyped(
   { value, onChange }: Pick<ControlProps, 'value' | 'onChange'>,
   read: (typed: string) => string,

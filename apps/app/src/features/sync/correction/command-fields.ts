@@ -25,9 +25,9 @@ export type Control =
 
 export interface CommandField {
   key: string;
-  /** Untranslated. */
+  /** The label in English. It is translated where it is shown. */
   label: string | undefined;
-  /** Undefined where there is none that fits, which a test rules out. */
+  /** Undefined if no control fits the field. A test checks that this never happens. */
   control: Control | undefined;
   isList: boolean;
   isOptional: boolean;

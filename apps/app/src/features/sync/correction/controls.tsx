@@ -41,7 +41,7 @@ const SUFFIXES: [RegExp, string][] = [
 
 interface Props {
   form: Form;
-  /** The command's. */
+  /** The type of the command. */
   type: string;
   /** The path of the field that the refusal blames. */
   blamed?: string;

@@ -24,7 +24,8 @@ interface Props {
 
 function Corrector({ entry, command, opening, onClose }: Props & { opening: Entry['data'] }): ReactNode {
   const device = useDevice();
-  // The record may move on with a sync, and the form stays as it was opened.
+  // The fields and their first values are fixed when the dialog opens, since a sync may change the record
+  // meanwhile.
   const [{ fields, opened }] = useState(() => ({ fields: fieldsOf(command), opened: opening }));
   const form = useForm({
     schema: z.looseObject({}),

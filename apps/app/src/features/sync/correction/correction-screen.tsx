@@ -35,7 +35,8 @@ export function CorrectionScreen(): ReactNode {
   const found = useLocal(['refused', id], (db) =>
     db.selectFrom('outbox').selectAll().where('id', '=', id).executeTakeFirst(),
   );
-  // Sending it again gives it another id, and its form must stay until the screen has closed.
+  // The entry is kept as it was opened. Sending it again gives it another id, and its form must stay until
+  // the screen has closed.
   const [opened, setOpened] = useState<Entry>();
   if (found && !opened) setOpened(found);
   return (

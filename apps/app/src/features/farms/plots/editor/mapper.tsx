@@ -70,7 +70,7 @@ export function Mapper({ form, plotId }: { form: Form; plotId?: string }): React
   const villages = useVillages();
   const sketch = useSketch(form, method === 'point');
   const gps = useGps((next, limit) => {
-    // A corner placed during the save would bring the saved plot back as a draft.
+    // No corner is added while the form is saving, or the saved plot would come back as a draft.
     if (!isWalking || form.isBusy()) return;
     const closed = closedWalk(sketch.latest(), next, limit);
     if (closed) finishWalk(closed);

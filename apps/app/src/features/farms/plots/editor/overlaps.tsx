@@ -6,7 +6,10 @@ import { t } from '~/i18n/t';
 import { Notice } from '~/ui/status';
 import { usePlotsWithin } from '../queries';
 
-/** Less would show as 0.00 ha, and is what two GPS walks of one hedge differ by. */
+/**
+ * A smaller overlap is ignored. It would show as 0.00 ha, and two GPS walks along one hedge differ by that
+ * much.
+ */
 const SMALLEST_HA = 0.005;
 
 /** Warns of each plot that a valid boundary lies over. It does not stop a save, as the other plot may be the wrong one. */

@@ -13,7 +13,10 @@ export interface Focus {
   release: () => void;
 }
 
-/** Where the editor's map looks. Until it is told, that is at the plot, or else the user, or else the other plots or the landmarks. */
+/**
+ * Decides what the editor's map shows. Until the user chooses, that is the plot being drawn, or else the
+ * user's position, or else the other plots or the landmarks.
+ */
 export function useFocus(
   drawn: readonly Position[],
   here: Position | undefined,

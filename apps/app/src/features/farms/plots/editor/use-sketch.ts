@@ -27,7 +27,10 @@ export interface SketchEditor {
   /** Why the last save was refused. */
   error: string | undefined;
   canUndo: boolean;
-  /** The corners as of now, which a fix that comes between two renders needs. */
+  /**
+   * Gives the corners as they are at this moment. A GPS fix can come between two renders, when `corners` is
+   * out of date.
+   */
   latest: () => Position[];
   add: (position: Position) => void;
   move: (index: number, position: Position) => void;
