@@ -111,7 +111,8 @@ test('only a live audit Share opens evidence and photos, and each reading is log
   const statuses = async (reader = auditor) =>
     new Set(await Promise.all(paths.map(async (path) => (await reader.request('GET', path)).status)));
 
-  await grant(api, body, 'audit', dayFromNow(-1));
+  const ended = await grant(api, body, 'audit');
+  await server.query(`update shares set expires = current_date - 2 where id = '${ended}'`);
   await grant(api, body, 'standard_stats');
   expect(await statuses()).toEqual(new Set([404]));
 

@@ -242,9 +242,12 @@ test("a standard goes from its author through inspection, review and audit to th
   await button(auditor, 'Record finding').click();
   await radio(auditor, 'Minor').click();
   await field(auditor, 'What you found').fill('No plan for planting shade <b>trees</b>');
+  await auditor.context().setOffline(true);
   await button(auditor, 'Save finding').click();
   await expect(auditor.getByRole('dialog')).toBeHidden();
   await expect(auditor.getByText('No plan for planting shade').filter({ visible: true })).toBeVisible();
+  await auditor.context().setOffline(false);
+  await expectSynced(auditor);
   await button(auditor, 'Back').click();
   await button(auditor, 'Print report').click();
   const report = auditor.frameLocator('iframe[name=print]');
@@ -270,7 +273,11 @@ test("a standard goes from its author through inspection, review and audit to th
   await expect(page.getByText('Revoked')).toBeVisible();
   await expectSynced(page);
   await auditor.reload();
-  await expect(auditor.getByText('There is no such record.')).toBeVisible();
+  await expect(auditor.getByText('If your access has ended')).toBeVisible();
+  await expectSynced(auditor);
+  await link(auditor, 'Home').click();
+  const { code } = await coop.api.get(`/api/producers/${aya}`);
+  await expect(auditor.getByText(code, { exact: true })).toBeVisible();
 
   await grant(coop.api, council, 'standard_stats');
   await link(author, 'Rates').click();

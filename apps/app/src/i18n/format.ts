@@ -1,7 +1,7 @@
 import { readDecimal } from '@trace/domain/values/decimal';
 import { priceScale, weightScale, type Sized } from '@trace/domain/values/local-unit';
 import { currencySign, decimalsOf } from '@trace/domain/values/money';
-import { toKg, type Unit } from '@trace/domain/values/quantity';
+import { shownShare, toKg, type Unit } from '@trace/domain/values/quantity';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { countryNameIn } from './country-names';
@@ -31,6 +31,10 @@ const number = (value: number, options: Intl.NumberFormatOptions, locale?: strin
 
 export const formatNumber = (value: number, maximumFractionDigits = 3, locale?: string): string =>
   number(value, { maximumFractionDigits }, locale);
+
+/** For a number whose meaning only its owner knows. One that may be a year takes no thousands separator. */
+export const formatNumberOrYear = (value: number, maximumFractionDigits = 6): string =>
+  /^(19|20)\d\d$/.test(String(value)) ? String(value) : formatNumber(value, maximumFractionDigits);
 
 /** For a field: no grouping, so that it reads back the same. */
 export const formatEntry = (value: number | string): string => String(value).replace('.', decimalSign());
@@ -87,10 +91,9 @@ export const formatHectares = (hectares: number): string =>
 
 /** Never rounds up to the whole or down to nothing: both would be claims. */
 export function formatShare(share: number): string {
-  const shown = share > 1e-9 && share < 1 - 1e-9 ? Math.min(Math.max(share, 0.001), 0.999) : share;
   return (
     (share > 1e-9 && share < 0.0005 ? '<' : '') +
-    number(shown, { style: 'percent', maximumFractionDigits: 1 })
+    number(shownShare(share), { style: 'percent', maximumFractionDigits: 1 })
   );
 }
 

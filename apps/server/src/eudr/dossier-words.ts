@@ -1,11 +1,12 @@
 import { translatorOf, type Translator } from '@trace/domain/locales/catalogues';
 import type { Language } from '@trace/domain/locales/languages';
+import { shownShare } from '@trace/domain/values/quantity';
 
 export interface Words {
   t: Translator;
   figure: (value: number, digits?: number) => string;
   kg: (value: number) => string;
-  /** Rounded down, so that it never claims more than there is. */
+  /** Rounded as on the screens. */
   percent: (share: number) => string;
   day: (iso: string) => string;
   countryName: (code: string) => string;
@@ -20,7 +21,7 @@ export function wordsIn(language: Language): Words {
     figure,
     kg: (value) => `${figure(value, 3)} kg`,
     percent: (share) =>
-      (Math.floor(share * 1000 + 1e-6) / 1000).toLocaleString(language, {
+      shownShare(share).toLocaleString(language, {
         style: 'percent',
         maximumFractionDigits: 1,
       }),

@@ -1,20 +1,15 @@
 import type { IngredientKind, Relevant } from '@trace/domain/ledger/ingredient';
 import { isWhole } from '@trace/domain/standings/verification';
+import { LEAST_SHOWN_SHARE, shownShare } from '@trace/domain/values/quantity';
 import { msg } from '@trace/domain/values/text';
 import type { Reader } from './frame.ts';
 import type { Span } from './journey.ts';
 
-export const LEAST_SHOWN_SHARE = 0.001;
-
-/** 99.96% must never read as the whole, nor 0.04% as nothing. */
 export const sayShare = ({ language }: Reader, share: number): string =>
-  (isWhole(share) ? 1 : Math.max(LEAST_SHOWN_SHARE, Math.min(share, 1 - LEAST_SHOWN_SHARE))).toLocaleString(
-    language,
-    {
-      style: 'percent',
-      maximumFractionDigits: 1,
-    },
-  );
+  shownShare(Math.max(LEAST_SHOWN_SHARE, Math.min(share, 1))).toLocaleString(language, {
+    style: 'percent',
+    maximumFractionDigits: 1,
+  });
 
 export const sayList = ({ language }: Reader, items: readonly string[]): string =>
   new Intl.ListFormat(language).format(items);

@@ -35,6 +35,7 @@ const linkRoutes: Routes<SignInNeeds> = (app, services) => {
     { config: { access: 'public' }, schema: { summary: 'The ways to sign in' } },
     async (): Promise<SignInOptions> => ({
       delivery: identity.delivery,
+      is_set_up: await hasOrganizations(db),
       sends_mail: Boolean(services.config.SMTP_URL),
       has_sso: identity.hosted !== undefined,
       demo: await demoPersonas(services),

@@ -159,6 +159,7 @@ async function decideAll(
       now,
       actedAt: boundedTime(arrival.acted_at, arrival.seen_step ?? undefined, arrival.received_at),
       turn,
+      isReplay: submission.turn !== undefined,
       seenStep: arrival.seen_step ?? undefined,
     };
     const decision: Decision = isIntent(intent)

@@ -102,8 +102,13 @@ export class LocalBatch implements Storage {
   }
 
   /** A change that must wait is no failure: it is shown as far as it can be, and its problem says why. */
-  async decide(intent: Intent, changeId: string, actedAt: string): Promise<Problem | undefined> {
-    const occasion = { ...this.#occasion(changeId, actedAt), turn: this.#turn++ };
+  async decide(
+    intent: Intent,
+    changeId: string,
+    actedAt: string,
+    { isReplay = false } = {},
+  ): Promise<Problem | undefined> {
+    const occasion = { ...this.#occasion(changeId, actedAt), isReplay, turn: this.#turn++ };
     const { problem } = await decide(this.#workspace, occasion, intent);
     if (problem && statusOf(problem.code) === WAITING) {
       await attempt(this.#workspace, occasion, (context) => intent.command.meanwhile?.(intent.data, context));

@@ -46,7 +46,7 @@ export async function rebase(
   const batch = await LocalBatch.open(db, owner);
   await batch.prefetch(replays.map(({ intent }) => intent));
   for (const { entry, intent } of replays) {
-    const problem = await batch.decide(intent, entry.id, actedAtOf(entry));
+    const problem = await batch.decide(intent, entry.id, actedAtOf(entry), { isReplay: true });
     if (problem) problems.set(entry.id, problem);
   }
   await batch.save();

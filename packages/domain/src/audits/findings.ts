@@ -12,26 +12,38 @@ import { msg } from '../values/text.ts';
 import { findings, SEVERITIES, shares, type Finding } from './records.ts';
 import { auditedBooks } from './shares.ts';
 
+const findingSchema = z.strictObject({
+  id: input.id,
+  audited_org_id: input.id.nullish().describe('Found from the producer or site by default.'),
+  ...subjectInputs,
+  inspection_id: input.id.nullish(),
+  standard_id: input.id.nullish(),
+  severity: z.enum(SEVERITIES),
+  text: input.note,
+});
+
+/** A device holds none of the audited records, so it takes the auditor's word until the server has checked it. */
+function showUntilSynced(
+  { audited_org_id, ...finding }: z.output<typeof findingSchema>,
+  context: Context,
+): void {
+  const auditor = { auditor_org_id: context.orgId, auditor_name: context.org.name };
+  if (audited_org_id)
+    context.insert(findings, { ...finding, ...auditor, audited_org_id, date: context.today });
+}
+
 export const recordFinding = defineCommand({
   type: 'finding.record',
   writes: [findings],
   label: msg('Audit finding'),
   summary: "An auditor's finding. While a major one is open, the producer's harvests earn no claim.",
-  schema: z.strictObject({
-    id: input.id,
-    audited_org_id: input.id.nullish().describe('Found from the producer or site by default.'),
-    ...subjectInputs,
-    inspection_id: input.id.nullish(),
-    standard_id: input.id.nullish(),
-    severity: z.enum(SEVERITIES),
-    text: input.note,
-  }),
+  schema: findingSchema,
   roles: ['auditor'],
   module: 'certification',
   makes: ({ id }) => [id],
   reads: (_, view) => void view.all(shares),
   decide(data, context) {
-    if (context.side === 'device') return;
+    if (context.side === 'device') return showUntilSynced(data, context);
     const { inspection_id, standard_id } = data;
     checkOneSubject(data);
     const audited =
@@ -50,6 +62,9 @@ export const recordFinding = defineCommand({
       ...data,
       ...subject,
       standard_id: standard_id && needFamily(audited, standard_id).family_id,
+      subject_label:
+        audited.get(producers, subject.producer_id)?.code ??
+        audited.get(facilities, subject.facility_id)?.name,
       auditor_org_id: context.orgId,
       auditor_name: context.org.name,
       audited_org_id: audited.orgId,

@@ -40,6 +40,8 @@ export const findings = defineRecord({
     auditor_name: open(column.text),
     audited_org_id: open(column.id),
     ...subjectColumns,
+    /** The producer's code or the site's name, by which the auditor tells findings apart once its access has ended. */
+    subject_label: personal(optional(column.text)),
     inspection_id: open(optional(column.id)),
     /** A standard's `family_id`, or null for all of the producer's. */
     standard_id: open(optional(column.id)),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineCommand, type Books, type Context } from '../engine/command.ts';
+import { defineCommand, isBeingEntered, type Books, type Context } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { organizations } from '../engine/organization.ts';
 import { refuse, refuseValue } from '../engine/refusals.ts';
@@ -43,6 +43,8 @@ export const grantShare = defineCommand({
       if (data.project_id) refuseValue('project_id', 'absent');
       refuse('field_required', { field: 'project_id' });
     }
+    if (data.expires < context.actedOn && isBeingEntered(context))
+      refuse('share_ends_in_past', { field: 'expires' });
     const reader = context.abroad(data.to_org_id);
     const { id: from_org_id, name: from_name, time_zone } = context.org;
     const to_name = reader?.need(organizations, data.to_org_id, 'to_org_id').name;

@@ -233,6 +233,7 @@ export class WorkspaceContext extends WorkspaceBooks implements Context {
   readonly actedAt: string;
   readonly seenStep: number | undefined;
   readonly turn: number | undefined;
+  readonly isReplay: boolean | undefined;
   readonly #revisited: Journal['revisited'];
 
   constructor(workspace: Workspace, occasion: Occasion, journal: Journal) {
@@ -244,6 +245,7 @@ export class WorkspaceContext extends WorkspaceBooks implements Context {
     this.actedAt = occasion.actedAt;
     this.seenStep = occasion.seenStep;
     this.turn = occasion.turn;
+    this.isReplay = occasion.isReplay;
     this.#revisited = journal.revisited;
   }
 

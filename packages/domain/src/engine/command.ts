@@ -81,6 +81,8 @@ export interface Occasion {
   seenStep?: number;
   /** Its place among the changes that arrived together, and so share one `now`. */
   turn?: number;
+  /** It was taken before, and is decided again: from a device's queue, or from the server's journal. */
+  isReplay?: boolean;
 }
 
 export interface Context extends Books, Occasion {
@@ -154,3 +156,10 @@ export const isSealed = (command: Pick<Command, 'writes'> | undefined): boolean 
  * removed part of it.
  */
 export const isResent = ({ actor }: Pick<Occasion, 'actor'>): boolean => 'is_resent' in actor;
+
+/**
+ * Whether whoever made the change is there to put a slip right: at a form, or waiting for the API's answer. A check
+ * against slips asks this first. Work from a queue or a backup may be older than the check, and must not be stranded.
+ */
+export const isBeingEntered = (occasion: Occasion): boolean =>
+  occasion.seenStep === undefined && !occasion.isReplay && !isResent(occasion);

@@ -19,6 +19,7 @@ export const HOW_TO_WRITE = {
   country: msg('Choose a country, or write its code of two letters, like CI.'),
   time_zone: msg('Choose a time zone, like Africa/Abidjan.'),
   email: msg('Write an email address like name@example.org.'),
+  phone: msg('Write a phone number in figures, like +225 07 01 02 03 04.'),
   web_address: msg('Write a web address like https://example.org, without spaces or accents.'),
   colour: msg('Write a colour like #7A2E1D.'),
   eori: msg('Write the country’s two letters, then up to 15 letters or digits, like FR12345678900012.'),

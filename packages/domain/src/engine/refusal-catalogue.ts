@@ -292,6 +292,12 @@ export const CATALOGUE = {
 
   // Projects
   plan_line_exists: rule(msg('The plan already has this line.')),
+  activity_outside_project: rule(
+    msg('The project runs from {{start}} to {{end}}. Keep within that, or change its dates first.'),
+  ),
+  project_cuts_activity: rule(
+    msg('The activity “{{title}}” runs from {{start}} to {{end}}. Change its dates first.'),
+  ),
   project_closed: rule(msg('This project is closed. Its manager can open it again.')),
 
   // Organizations
@@ -570,6 +576,7 @@ export const CATALOGUE = {
     msg('The producer must have been in good standing at the purchase, and be so again now.'),
   ),
   share_with_self: rule(msg('An organization cannot share with itself.')),
+  share_ends_in_past: rule(msg('This day has passed. Check the year.')),
   no_live_share: forbidden(msg('This organization does not share its evidence with you. Ask it for access.')),
   season_overlaps: rule(msg('These dates overlap the season {{name}}.')),
 

@@ -61,6 +61,7 @@ export const recordAttendance = defineCommand({
   schema: z.strictObject({
     activity_id: input.id,
     producer_id: input.id,
+    date: input.day.nullish().describe('For attendance that is copied from paper. Today by default.'),
     received: input.kg.nullish().describe("In the activity's unit."),
     unit_price: input.money
       .nullish()
@@ -77,7 +78,9 @@ export const recordAttendance = defineCommand({
     if (view.get(supplies, activity?.supply_id)) view.where(accounts, 'producer_id', producer_id);
     readProducer(view, producer_id);
   },
-  decide({ activity_id, producer_id, received, unit_price }, context) {
+  decide({ activity_id, producer_id, received, unit_price, date: given }, context) {
+    const date = given ?? context.actedOn;
+    if (date > context.today) refuse('date_in_future', { field: 'date' });
     const activity = needLive(context, activities, activity_id, 'activity_id', { producer_id });
     needLive(context, producers, producer_id, 'producer_id', { producer_id });
     const project = context.need(projects, activity.project_id);
@@ -92,7 +95,7 @@ export const recordAttendance = defineCommand({
       producer_id,
       received,
       supply_id: received ? activity.supply_id : null,
-      date: context.actedOn,
+      date,
       actor_id: context.actor.user_id,
     });
     lend(context, attendance, unit_price);
@@ -100,7 +103,7 @@ export const recordAttendance = defineCommand({
     // Several handouts to one producer add up. A manager is told if the device had not heard of the earlier
     // one, or if this one is the same on the same day.
     const isDoubled = (other: Attendance): boolean =>
-      !context.heardOf(other) || (other.received === received && other.date === context.actedOn);
+      !context.heardOf(other) || (other.received === received && other.date === date);
     if (received && earlier.some((other) => other.received && isDoubled(other)))
       openException(context, 'handout_doubled', { producer_id }, { activity: activity.title, activity_id });
     storeVerdict(context, activities, activity, {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { users } from '../base/organizations/records.ts';
 import { needLive } from '../base/references.ts';
-import { defineCommand } from '../engine/command.ts';
+import { defineCommand, isBeingEntered, type Context } from '../engine/command.ts';
 import { input } from '../engine/input.ts';
 import { plainCommands } from '../engine/plain.ts';
 import { inputsOf } from '../engine/record-type.ts';
@@ -9,14 +9,61 @@ import { refuse } from '../engine/refusals.ts';
 import { msg } from '../values/text.ts';
 import { amountInput } from './amounts.ts';
 import { tallyOf } from './attendance.ts';
-import { activities, ACTIVITY_STATES, PROJECT_ROLES, projects, supplies } from './records.ts';
+import {
+  activities,
+  ACTIVITY_STATES,
+  PROJECT_ROLES,
+  projects,
+  supplies,
+  type Activity,
+  type Project,
+} from './records.ts';
 
 const MAX_YEARS = 50;
 
-function checkDates({ start, end }: { start: string; end: string }): void {
+interface Period {
+  start: string;
+  end: string;
+}
+
+function checkDates({ start, end }: Period): void {
   if (end < start) refuse('ends_before_start', { field: 'end' });
   const maximum = Number(start.slice(0, 4)) + MAX_YEARS;
   if (Number(end.slice(0, 4)) > maximum) refuse('field_too_large', { field: 'end', maximum });
+}
+
+/** The date of `changed` that puts `activity` outside `project`. One that was so before is left alone. */
+function dateAtFault(
+  activity: Period,
+  project: Period,
+  changed: Period,
+  stored?: Period,
+): keyof Period | undefined {
+  if (activity.start < project.start && changed.start !== stored?.start) return 'start';
+  return activity.end > project.end && changed.end !== stored?.end ? 'end' : undefined;
+}
+
+function checkActivitiesStayWithin(context: Context, project: Period, stored: Project): void {
+  for (const activity of context.where(activities, 'project_id', stored.id)) {
+    const { title, start, end, deleted_at } = activity;
+    const field =
+      !deleted_at &&
+      !dateAtFault(activity, stored, activity) &&
+      dateAtFault(activity, project, project, stored);
+    if (field) refuse('project_cuts_activity', { field, title, start, end });
+  }
+}
+
+function checkFitsProject(
+  context: Context,
+  activity: Period & { project_id: string },
+  stored?: Activity,
+): void {
+  const project = context.need(projects, activity.project_id, 'project_id');
+  const isJoining = project.id !== stored?.project_id;
+  if (isJoining && project.state === 'closed') refuse('project_closed');
+  const field = dateAtFault(activity, project, activity, isJoining ? undefined : stored);
+  if (field) refuse('activity_outside_project', { field, start: project.start, end: project.end });
 }
 
 export const projectCommands = plainCommands({
@@ -26,8 +73,10 @@ export const projectCommands = plainCommands({
   roles: ['project_manager'],
   module: 'projects',
   fields: inputsOf(projects),
-  settle(fields) {
+  reads: ({ id }, view) => view.where(activities, 'project_id', id),
+  settle(fields, context, stored) {
     checkDates(fields);
+    if (stored && isBeingEntered(context)) checkActivitiesStayWithin(context, fields, stored);
     return fields;
   },
 });
@@ -48,6 +97,12 @@ export const activityCommands = plainCommands({
     checkDates(fields);
     if (fields.project_id !== stored?.project_id)
       needLive(context, projects, fields.project_id, 'project_id');
+    if (isBeingEntered(context)) {
+      checkFitsProject(context, fields, stored);
+      const isNewTarget = fields.target !== stored?.target || tally !== stored?.tally;
+      if (tally === 'producers' && isNewTarget && !Number.isInteger(fields.target ?? 0))
+        refuse('field_not_whole', { field: 'target' });
+    }
     if (fields.assignee_id) context.need(users, fields.assignee_id, 'assignee_id');
     const supply = fields.supply_id && context.need(supplies, fields.supply_id, 'supply_id');
     if (supply && tally === 'quantity') fields.unit = supply.unit;

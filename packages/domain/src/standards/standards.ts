@@ -4,7 +4,7 @@ import { input } from '../engine/input.ts';
 import { refuse } from '../engine/refusals.ts';
 import type { Role } from '../engine/roles.ts';
 import { sayFlaw } from '../forms/flaws.ts';
-import { compareKeys, compareNames } from '../values/order.ts';
+import { compareNames } from '../values/order.ts';
 import { msg } from '../values/text.ts';
 import { EXAMPLE_REQUIREMENTS, type Wording } from './example-standard.ts';
 import { flawsOfChecklist } from './logic.ts';
@@ -18,6 +18,7 @@ import {
   type Standard,
 } from './records.ts';
 import { familyOfScheme, SCHEMES, type Scheme } from './schemes.ts';
+import { latestFirst } from './version-order.ts';
 
 /** The catalogue is kept as the books of an organization that has no members. */
 export const CATALOGUE_ID = '00000000-0000-4000-8000-00000000ca7a';
@@ -50,11 +51,8 @@ export function needApplied(books: Books, id: string): Standard {
 
 /** The applied version that an id names, be it a version's own id or that of its standard's first version. */
 export function needFamily(books: Books, id: string): Standard {
-  const applied = books.all(standards).filter((standard) => standard.applied);
-  const latest = applied
-    .filter(({ family_id }) => family_id === id)
-    .sort((a, b) => compareKeys(b.created_at, a.created_at));
-  return latest[0] ?? needApplied(books, id);
+  const versions = books.all(standards).filter(({ family_id }) => family_id === id);
+  return latestFirst(versions).find(({ applied }) => applied) ?? needApplied(books, id);
 }
 
 /** What a held standard's claims are kept under, given that id or a version's. */

@@ -24,3 +24,11 @@ export function sum<Item>(items: Iterable<Item>, amount: (item: Item) => number)
   for (const item of items) total += amount(item);
   return total;
 }
+
+export const LEAST_SHOWN_SHARE = 0.001;
+
+/** For a percentage with one decimal. 99.96% must never read as the whole, nor 0.04% as nothing. */
+export const shownShare = (share: number): number =>
+  share > 1e-9 && share < 1 - 1e-9
+    ? Math.min(Math.max(share, LEAST_SHOWN_SHARE), 1 - LEAST_SHOWN_SHARE)
+    : share;

@@ -26,3 +26,7 @@ export function hasWords(text: string, typed: string): boolean {
 
 /** What an erasure leaves of a text that cannot be null, or of a name within a text. It reads the same in every language. */
 export const GONE = '—';
+
+/** Only rules out what can be nobody's number. A payment run checks each against its country's plan. */
+export const mayBePhoneNumber = (text: string): boolean =>
+  !/\p{L}/u.test(text) && text.replace(/\D/g, '').length >= 6;

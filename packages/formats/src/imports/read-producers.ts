@@ -6,7 +6,7 @@ import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { producers, type Gender } from '@trace/domain/farms/producers/records';
 import type { Status } from '@trace/domain/farms/producers/status';
 import { dayIn } from '@trace/domain/values/calendar';
-import { fold, msg } from '@trace/domain/values/text';
+import { fold, mayBePhoneNumber, msg } from '@trace/domain/values/text';
 import { COUNTRIES } from '../plots/countries.ts';
 import { PRODUCER_CODE_NAMES } from '../plots/read-plots.ts';
 import { RowReader, vocabulary, type CheckedRow, type Spelling } from '../sheets/row-reader.ts';
@@ -146,6 +146,11 @@ type ProducerFields = Partial<
 /** A program that took the number for a quantity has given it a fraction, and dropped any zero in front. */
 function phoneNumberOf(read: RowReader): string | undefined {
   const given = read.code('mobile_money');
+  // Registers say "none" in many ways, and that is no reason to refuse the producer.
+  if (given && !mayBePhoneNumber(given)) {
+    read.row.notes.push(msg('The phone number is not one, and was left out.'));
+    return undefined;
+  }
   const whole = /^(\d{6,})[.,]0$/.exec(given ?? '')?.[1];
   if (whole || read.isNumber('mobile_money'))
     read.row.notes.push(msg('The phone number was saved as a figure, so a zero in front may be lost.'));

@@ -10,6 +10,7 @@ import { useCommandForm } from '~/forms/use-command-form';
 import { t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
 import { optionsOf, type Option } from '~/ui/choice';
+import { toast } from '~/ui/overlays';
 
 interface Props {
   orgId: string;
@@ -70,7 +71,11 @@ export function FindingDialog({
   const form = useCommandForm({
     command: recordFinding,
     defaults: { id: useNewId(), audited_org_id: orgId, ...subject },
-    onSaved: () => refresh().then(onClose),
+    onSaved() {
+      onClose();
+      toast(t('The finding is saved.'));
+      void refresh();
+    },
   });
   return (
     <FormDialog form={form} title={t('Record finding')} save={t('Save finding')} onClose={onClose}>

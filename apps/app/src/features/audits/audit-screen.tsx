@@ -12,9 +12,9 @@ import { t } from '~/i18n/t';
 import { useListParams } from '~/ui/list-params';
 import { tryAction } from '~/ui/overlays';
 import { Screen } from '~/ui/screen';
-import { Online } from '~/ui/states';
 import { Tabs } from '~/ui/tabs';
 import { SampleDialog } from './audit-dialogs';
+import { Audited } from './audited';
 import { Records } from './records';
 import { printAuditReport } from './report';
 import { SampleAndFindings } from './sample';
@@ -52,7 +52,7 @@ export function AuditScreen(): ReactNode {
           { value: 'records', label: t('Records') },
         ]}
       />
-      <Online query={query}>
+      <Audited query={query}>
         {(dashboard) => {
           if (view === 'records') return <Records orgId={orgId} params={params} />;
           return view === 'volume' ? (
@@ -67,7 +67,7 @@ export function AuditScreen(): ReactNode {
             </>
           );
         }}
-      </Online>
+      </Audited>
       {isDrawing && <SampleDialog orgId={orgId} season={season} onClose={() => setDrawing(false)} />}
     </Screen>
   );

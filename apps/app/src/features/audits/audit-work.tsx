@@ -1,12 +1,14 @@
+import type { Share } from '@trace/domain/audits/records';
+import type { AuditDashboard } from '@trace/domain/audits/reports';
 import { isLive } from '@trace/domain/audits/shares';
 import Building from 'lucide-react-native/icons/building';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactNode } from 'react';
 import { useListed } from '~/data/listed';
-import { useLocal } from '~/data/queries';
+import { useLocal, useOnline } from '~/data/queries';
 import { useNow } from '~/data/today';
 import { useShares } from '~/features/standards/queries';
-import { formatDay } from '~/i18n/format';
+import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
 import { Empty } from '~/ui/states';
@@ -14,6 +16,26 @@ import { Badge } from '~/ui/status';
 import { auditedHref } from './evidence';
 import { FindingsCard, type ListedFinding } from './findings-card';
 import { shareCells, shareLook } from './share-look';
+
+interface OpenFindingsProps {
+  orgId: string;
+  findings: readonly ListedFinding[];
+  shares: readonly Share[];
+}
+
+/** Names are read through the organization's access and never stored. Without it, a finding has its producer's code. */
+function OpenFindings({ orgId, findings, shares }: OpenFindingsProps): ReactNode {
+  const now = useNow();
+  const hasAccess = shares.some((share) => isLive(share, now));
+  const named = useOnline<AuditDashboard>(`/api/audits/${orgId}/dashboard`, { enabled: hasAccess }).data
+    ?.findings;
+  const listed = findings.map((finding): ListedFinding => ({
+    ...finding,
+    producer_name: (hasAccess && named?.find(({ id }) => id === finding.id)?.producer_name) || null,
+    href: hasAccess ? auditedHref(orgId, finding) : undefined,
+  }));
+  return <FindingsCard title={dotted(t('Open findings'), shares[0]?.from_name)} findings={listed} />;
+}
 
 /** The organizations that have opened their evidence to this body, and its open findings. */
 export function AuditWork(): ReactNode {
@@ -30,15 +52,7 @@ export function AuditWork(): ReactNode {
         text={t("Ask the organization's admin to give your body access.")}
       />
     );
-  const findings = (open ?? []).map((finding): ListedFinding => {
-    const theirs = shares?.filter(({ from_org_id }) => from_org_id === finding.audited_org_id) ?? [];
-    const href = auditedHref(finding.audited_org_id, finding);
-    return {
-      ...finding,
-      organization: theirs[0]?.from_name ?? null,
-      href: theirs.some((share) => isLive(share, now)) ? href : undefined,
-    };
-  });
+
   return (
     <>
       <RowsCard
@@ -54,7 +68,14 @@ export function AuditWork(): ReactNode {
         })}
         empty=""
       />
-      <FindingsCard title={t('Open findings')} findings={findings} />
+      {[...new Set(open?.map(({ audited_org_id }) => audited_org_id))].map((orgId) => (
+        <OpenFindings
+          key={orgId}
+          orgId={orgId}
+          findings={open?.filter(({ audited_org_id }) => audited_org_id === orgId) ?? []}
+          shares={shares?.filter(({ from_org_id }) => from_org_id === orgId) ?? []}
+        />
+      ))}
     </>
   );
 }

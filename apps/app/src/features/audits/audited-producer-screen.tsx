@@ -12,8 +12,8 @@ import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
 import { TwoColumns } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
-import { Online } from '~/ui/states';
 import { Badge } from '~/ui/status';
+import { Audited } from './audited';
 import { AuditedSubject } from './audited-subject';
 import { useEvidence } from './evidence';
 import { EvidenceList } from './evidence-list';
@@ -35,7 +35,7 @@ export function AuditedProducerScreen(): ReactNode {
         producer && { label: t('History'), onPress: () => setHistoryOf({ records: 'producers', id }) },
       ]}
     >
-      <Online query={query}>
+      <Audited query={query} subject={{ producer_id: id }}>
         {({ status, region, group, consent_at }) => (
           <>
             <Card>
@@ -63,7 +63,7 @@ export function AuditedProducerScreen(): ReactNode {
             </TwoColumns>
           </>
         )}
-      </Online>
+      </Audited>
       {historyOf && <HistoryDialog orgId={orgId} {...historyOf} onClose={() => setHistoryOf(undefined)} />}
     </Screen>
   );

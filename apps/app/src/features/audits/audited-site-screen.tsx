@@ -10,7 +10,7 @@ import { Card } from '~/ui/card';
 import { Item, NoItems } from '~/ui/item';
 import { TwoColumns } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
-import { Online } from '~/ui/states';
+import { Audited } from './audited';
 import { AuditedSubject } from './audited-subject';
 import { useEvidence } from './evidence';
 import { EVIDENCE_KINDS, type EvidenceKind } from './evidence-kinds';
@@ -33,7 +33,7 @@ export function AuditedSiteScreen(): ReactNode {
       back={`/audits/${orgId}`}
       primary={site && { label: t('Record finding'), icon: Flag, onPress: () => setRecording(true) }}
     >
-      <Online query={query}>
+      <Audited query={query} subject={{ facility_id: id }}>
         {() => (
           <TwoColumns>
             <AuditedSubject
@@ -55,7 +55,7 @@ export function AuditedSiteScreen(): ReactNode {
             </>
           </TwoColumns>
         )}
-      </Online>
+      </Audited>
     </Screen>
   );
 }

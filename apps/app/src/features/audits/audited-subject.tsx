@@ -1,14 +1,13 @@
 import type { CorrectiveAction, Inspection } from '@trace/domain/inspections/records';
-import { idOfSubject, type Subject } from '@trace/domain/inspections/subjects';
+import type { Subject } from '@trace/domain/inspections/subjects';
 import type { Certificate, Requirement, Standard } from '@trace/domain/standards/records';
 import type { Standing } from '@trace/domain/standings/records';
 import { compareKeys } from '@trace/domain/values/order';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { ActionRow } from '~/features/inspections/corrective-actions';
 import { InspectionAnswers, InspectionSummary } from '~/features/inspections/inspection-report';
-import { familyOptions, isAbout, standardName, titleOf } from '~/features/standards/queries';
+import { familyOptions, standardName, titleOf } from '~/features/standards/queries';
 import { CurrentStandings } from '~/features/standings/current-standings';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -20,8 +19,8 @@ import { Notice } from '~/ui/status';
 import { Tabs } from '~/ui/tabs';
 import { Heading } from '~/ui/text';
 import { FindingDialog } from './audit-dialogs';
+import { OwnFindings } from './audited';
 import { useEvidence } from './evidence';
-import { FindingsCard } from './findings-card';
 import { HistoryDialog } from './history-dialog';
 
 function AuditedInspection({ orgId, inspection }: { orgId: string; inspection: Inspection }): ReactNode {
@@ -73,14 +72,7 @@ interface Props {
 export function AuditedSubject({ orgId, subject, isRecording, onRecorded }: Props): ReactNode {
   const { inspection: chosenId } = useLocalSearchParams<{ inspection?: string }>();
   const own = subject as Record<string, string>;
-  const findings = useLocal(['findings on', idOfSubject(subject)], (db) =>
-    db
-      .selectFrom('findings')
-      .selectAll()
-      .where(isAbout(subject, 'findings'))
-      .orderBy('date', 'desc')
-      .execute(),
-  );
+
   const standards = useEvidence<Standard>(orgId, 'standards').data;
   const certificates = useEvidence<Certificate>(orgId, 'certificates').data;
   const standings = useEvidence<Standing>(orgId, 'standings', own).data;
@@ -95,7 +87,7 @@ export function AuditedSubject({ orgId, subject, isRecording, onRecorded }: Prop
   const against = standards?.find((standard) => standard.id === chosen?.standard_id);
   return (
     <>
-      <FindingsCard title={t('Findings')} findings={findings ?? []} />
+      <OwnFindings subject={subject} />
       <CurrentStandings history={standings ?? []} {...{ standards, certificates }} />
       {found?.length === 0 && (
         <Notice tone="warn">

@@ -1,8 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ServerApi } from '@trace/device/link/server-api';
-import type { Subject } from '@trace/domain/inspections/subjects';
+import type { LocalColumns } from '@trace/device/storage/tables';
+import type { Finding } from '@trace/domain/audits/records';
+import { idOfSubject, type Subject } from '@trace/domain/inspections/subjects';
 import { useDevice } from '~/data/device';
+import { useLocal } from '~/data/queries';
 import { withFilters } from '~/data/with-filters';
+import { isAbout } from '~/features/standards/queries';
 
 export interface Page<Item> {
   items: Item[];
@@ -36,3 +40,13 @@ export function useEvidence<Item>(
     queryFn: () => readPages<Item>(api, path),
   });
 }
+
+export const useFindingsOn = (subject: Subject): (Finding & LocalColumns)[] | undefined =>
+  useLocal(['findings on', idOfSubject(subject)], (db) =>
+    db
+      .selectFrom('findings')
+      .selectAll()
+      .where(isAbout(subject, 'findings'))
+      .orderBy('date', 'desc')
+      .execute(),
+  ) ?? undefined;

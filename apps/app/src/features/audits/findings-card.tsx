@@ -1,8 +1,10 @@
+import type { SyncState } from '@trace/device/storage/tables';
 import { answerFinding, closeFinding } from '@trace/domain/audits/findings';
 import type { Finding } from '@trace/domain/audits/records';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useWorkplace } from '~/data/workplace';
+import { SyncBadge } from '~/features/base/sync-badge';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { Entry } from '~/features/standards/entry';
 import { FINDING_LOOKS, SEVERITY_LOOKS } from '~/features/standards/labels';
@@ -22,25 +24,29 @@ import { Text } from '~/ui/text';
 export interface ListedFinding extends Finding {
   producer_name?: string | null;
   site_name?: string | null;
-  /** The other party, where the list has several. */
-  organization?: string | null;
+  sync_state?: SyncState;
+
   /** The producer's page, where this user can open it. */
   href?: string;
 }
 
-const nameOf = ({ site_name, producer_name }: ListedFinding): string | undefined =>
-  site_name ?? sayProducer(producer_name ?? undefined);
+const nameOf = ({ site_name, producer_name, subject_label }: ListedFinding): string | undefined =>
+  site_name ??
+  (producer_name === undefined ? undefined : dotted(sayProducer(producer_name ?? undefined), subject_label));
 
 function FindingEntry({ finding }: { finding: ListedFinding }): ReactNode {
   const [device, { can, org }, refresh] = [useDevice(), useWorkplace(), useRefresh()];
   const [isAnswering, setAnswering] = useState(false);
   const { id, text, response, href } = finding;
   const [isOpen, isAboutUs] = [finding.state === 'open', finding.audited_org_id === org.id];
-  const title = dotted(nameOf(finding), finding.organization);
+  const title = nameOf(finding);
   async function close(): Promise<void> {
     const question = {
       title: t('Close this finding?'),
-      text: t('It cannot be opened again. If it blocked the producer’s certification, they get that back.'),
+      text: [
+        dotted(title, text),
+        t('It cannot be opened again. If it blocked the producer’s certification, they get that back.'),
+      ].join('\n\n'),
       yes: t('Close finding'),
     };
     if (await confirm(question))
@@ -52,6 +58,7 @@ function FindingEntry({ finding }: { finding: ListedFinding }): ReactNode {
       <Row wrap>
         <Badge {...SEVERITY_LOOKS[finding.severity]} />
         <Badge {...FINDING_LOOKS[finding.state]} />
+        {finding.sync_state && finding.sync_state !== 'synced' && <SyncBadge state={finding.sync_state} />}
         <Text variant="small">{formatDay(finding.date)}</Text>
       </Row>
       <Text>{text}</Text>
@@ -99,7 +106,6 @@ interface Props {
 export function FindingsCard({ title, findings, empty }: Props): ReactNode {
   if (findings.length === 0 && !empty) return null;
   const exportAll = exportRows(title, findings, (finding) => ({
-    ...(finding.organization !== undefined && { [t('Organization')]: finding.organization }),
     ...(finding.producer_name !== undefined && { [t('Producer or site')]: nameOf(finding) }),
     [t('Date')]: dateCell(finding.date),
     [t('Severity')]: t(SEVERITY_LOOKS[finding.severity].label),

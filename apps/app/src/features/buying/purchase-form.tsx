@@ -63,6 +63,8 @@ export function PurchaseForm({
   const [device, { org, can, remembered, commodity }] = [useDevice(), useWorkplace()];
   // The price follows from the commodity, so one that has yet to be chosen is asked for before it.
   const [usualCommodity] = useState(useUsualCommodity());
+  // Once the organization has changed its currency, the last one is not offered again, nor is a price in it.
+  const keepsCurrency = (remembered.org_currency ?? remembered.currency) === org.currency;
   const last = remembered.commodity_id === usualCommodity ? remembered : {};
   const [today, [isAddingProducer, setAddingProducer]] = [useToday(), useState(false)];
   const unitOf = (id: unknown): { unit_symbol?: string | null; unit_kg?: number | null } => {
@@ -77,8 +79,8 @@ export function PurchaseForm({
       producer_id: producerId,
       facility_id: useUsualFacility('buying'),
       commodity_id: usualCommodity,
-      price_per_kg: last.price_per_kg,
-      currency: remembered.currency ?? org.currency,
+      price_per_kg: keepsCurrency ? last.price_per_kg : undefined,
+      currency: keepsCurrency ? remembered.currency : org.currency,
       grade: last.grade,
       paid: remembered.paid === 'yes',
       weighing: remembered.by_bag === 'yes' ? newWeighing(remembered) : undefined,
@@ -105,6 +107,7 @@ export function PurchaseForm({
       commodity_id,
       price_per_kg,
       currency,
+      org_currency: org.currency,
       grade,
       paid: paid ? 'yes' : 'no',
     }),

@@ -109,6 +109,7 @@ export function ActivityEditor({
           form={form}
           name="target"
           label={t('Target')}
+          whole={form.state.watch('tally') === 'producers'}
           optional
           suffix={needsUnit ? undefined : (supply?.unit ?? t('producers'))}
         />

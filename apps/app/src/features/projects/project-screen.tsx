@@ -81,7 +81,8 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
       back="/projects"
       primary={
         view === 'activities' &&
-        can(activityCommands.create) && {
+        can(activityCommands.create) &&
+        project.state !== 'closed' && {
           label: t('Add activity'),
           icon: Plus,
           onPress: () => setEditing('activity'),

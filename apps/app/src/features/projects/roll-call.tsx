@@ -11,6 +11,7 @@ import { holderOf } from '~/features/farms/producers/card-holders';
 import { ProducerPicker } from '~/features/farms/producers/producer-picker';
 import { readCardHolder } from '~/features/farms/producers/queries';
 import { Scanner } from '~/features/scanning/scanner';
+import { DayInput } from '~/forms/day-field';
 import { dotted, formatMoney, readEntry } from '~/i18n/format';
 import { sayError, t } from '~/i18n/t';
 import { Button, IconButton } from '~/ui/button';
@@ -73,6 +74,7 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
   const device = useDevice();
   const [isScanning, setScanning] = useState(false);
   const [each, setEach] = useState('');
+  const [date, setDate] = useState<string | null>(null);
   const [last, setLast] = useState<{ tone: Tone; text: string }>();
   const handsOut = activity.tally === 'quantity';
   const supply = useSupplies()?.find(({ id }) => id === activity.supply_id);
@@ -106,7 +108,7 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
     if (short && !(await confirm(short))) return { tone: 'warn', text: short.text };
 
     const { unit_price, currency = '' } = supply ?? {};
-    await device.run(recordAttendance, { activity_id: activity.id, producer_id, received, unit_price });
+    await device.run(recordAttendance, { activity_id: activity.id, producer_id, received, unit_price, date });
     if (unit_price && received) {
       const amount = formatMoney(worthOf(received, unit_price, currency), currency);
       return { tone: 'good', text: t('{{name}} is recorded, with a loan of {{amount}}.', { name, amount }) };
@@ -136,6 +138,13 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
             }
           />
         )}
+        <DayInput
+          label={t('Date')}
+          optional
+          hint={t('Today, unless you are copying an earlier list from paper.')}
+          value={date}
+          onChange={setDate}
+        />
         {isScanning && <Scanner readsBarcodes onScan={(text) => show(recordCard(text))} />}
         {last && <Notice tone={last.tone}>{last.text}</Notice>}
         <Grid min={280}>

@@ -88,3 +88,9 @@ export function useSaySections(): (ids: readonly string[]) => string {
   const { sections } = useWorkplace();
   return (ids) => sections.flatMap(({ id, name }) => (ids.includes(id) ? [name] : [])).join(', ');
 }
+
+/** The same for the facilities at which they work. */
+export function useSayFacilities(): (ids: readonly string[]) => string {
+  const { facilities } = useWorkplace();
+  return (ids) => facilities.flatMap(({ id, name }) => (ids.includes(id) ? [name] : [])).join(', ');
+}

@@ -24,7 +24,7 @@ import { confirm, toast, tryAction } from '~/ui/overlays';
 import { Loading, Online } from '~/ui/states';
 import { Text } from '~/ui/text';
 import { PAPER } from '~/ui/theme';
-import { RightsFields, useSaySections } from './rights-fields';
+import { RightsFields, useSayFacilities, useSaySections } from './rights-fields';
 
 /** The server must have heard of the user first. */
 async function askAbout<Answer>(device: Device, userId: string, what: string): Promise<Answer> {
@@ -140,6 +140,7 @@ export function UsersScreen(): ReactNode {
   );
   const [passFor, setPassFor] = useState<string>();
   const saySections = useSaySections();
+  const sayFacilities = useSayFacilities();
   if (!rows) return <Loading />;
   const holder = rows.find(({ id }) => id === passFor);
   return (
@@ -148,15 +149,16 @@ export function UsersScreen(): ReactNode {
       title={t('Users')}
       add={t('Invite user')}
       rows={rows}
-      exported={({ name, email, roles, section_ids }) => ({
+      exported={({ name, email, roles, section_ids, facility_ids }) => ({
         [t('Name')]: name,
         [t('Email')]: email,
         [t('Roles')]: sayRoles(roles),
         [t('Sections')]: saySections(section_ids) || t('All sections'),
+        [t('Works at')]: sayFacilities(facility_ids) || t('All sites'),
       })}
-      item={({ name, email, roles, section_ids }) => ({
+      item={({ name, email, roles, section_ids, facility_ids }) => ({
         title: name,
-        detail: dotted(email, sayRoles(roles), saySections(section_ids)),
+        detail: dotted(email, sayRoles(roles), saySections(section_ids), sayFacilities(facility_ids)),
         icon: UserIcon,
       })}
       empty={{ icon: UserIcon, title: t('No users yet') }}

@@ -2,6 +2,7 @@ import type { LocalColumns, LocalDb } from '@trace/device/storage/tables';
 import type { Share } from '@trace/domain/audits/records';
 import { idOfSubject, type Subject } from '@trace/domain/inspections/subjects';
 import type { Certificate, Requirement, Standard } from '@trace/domain/standards/records';
+import { latestFirst } from '@trace/domain/standards/version-order';
 import type { Standing } from '@trace/domain/standings/records';
 import { sql, type RawBuilder } from 'kysely';
 import { useLocal } from '~/data/queries';
@@ -11,13 +12,8 @@ import type { Option } from '~/ui/choice';
 
 /** Every version that the organization holds, latest first. */
 export const useStandards = (): Standard[] | undefined =>
-  useLocal(['standards'], (db) =>
-    db
-      .selectFrom('standards')
-      .selectAll()
-      .where('deleted_at', 'is', null)
-      .orderBy('created_at', 'desc')
-      .execute(),
+  useLocal(['standards'], async (db) =>
+    latestFirst(await db.selectFrom('standards').selectAll().where('deleted_at', 'is', null).execute()),
   ) ?? undefined;
 
 export const useCertificates = (): Certificate[] | undefined =>

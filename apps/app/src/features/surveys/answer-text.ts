@@ -1,8 +1,8 @@
+import { fitsType } from '@trace/domain/forms/answers';
 import { REFERENCE, type Form } from '@trace/domain/forms/compile';
 import { isSelect, wordsIn, type Item } from '@trace/domain/forms/definition';
 import { chosenIn, isNumeral } from '@trace/domain/forms/xpath/values';
-import { fitsType } from '@trace/domain/forms/answers';
-import { formatDay, formatNumber } from '~/i18n/format';
+import { formatDay, formatNumber, formatNumberOrYear } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { describePlace } from './questions/place';
 
@@ -17,7 +17,7 @@ export function answerText({ lists }: Form, item: Item, value: string, language:
     case 'integer':
     case 'decimal':
       // A year has no thousands.
-      return /^(19|20)\d\d$/.test(value) ? value : formatNumber(Number(value), 6);
+      return formatNumberOrYear(Number(value));
     case 'calculate':
       return isNumeral(value) && value.includes('.') ? formatNumber(Number(value)) : value;
     case 'date':

@@ -1,11 +1,12 @@
 import type { ClaimModel } from '@trace/domain/claims/custody';
+import { LEAST_SHOWN_SHARE } from '@trace/domain/values/quantity';
 import { msg } from '@trace/domain/values/text';
 import { html } from 'htm/preact';
 import type { VNode } from 'preact';
 import type { Reader } from '../frame.ts';
 import { icon } from '../icons.ts';
 import type { PublicStory } from '../public-story.ts';
-import { LEAST_SHOWN_SHARE, sayGoods, sayList, sayShare, shortened } from '../words.ts';
+import { sayGoods, sayList, sayShare, shortened } from '../words.ts';
 
 const MOST_STANDARDS = 4;
 

@@ -36,6 +36,8 @@ export interface DemoPersona {
 }
 
 export interface SignInOptions {
+  /** The server has its first organization, so its set-up link is spent. */
+  is_set_up: boolean;
   /** How a requested link reaches the person. */
   delivery: 'email' | 'terminal';
   has_sso: boolean;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { readCustomFields, settleCustom } from '../../base/custom-fields/values.ts';
 import { commodities } from '../../base/organizations/records.ts';
 import { needLive, needLiveOrPast, ofArchivedInput } from '../../base/references.ts';
-import { defineCommand } from '../../engine/command.ts';
+import { defineCommand, isBeingEntered } from '../../engine/command.ts';
 import { storeVerdict } from '../../engine/follower.ts';
 import { input } from '../../engine/input.ts';
 import { plainCommands } from '../../engine/plain.ts';
@@ -35,6 +35,11 @@ const plain = plainCommands({
     const problem =
       geometryProblem(geometry) ?? (area_declared ? declaredAreaProblem(fields.area_ha) : undefined);
     if (problem) refuse(problem.code, problem.details);
+
+    const thisYear = Number(context.today.slice(0, 4));
+    const isNewYear = fields.planting_year !== stored?.planting_year;
+    if ((fields.planting_year ?? 0) > thisYear && isNewYear && isBeingEntered(context))
+      refuse('field_too_large', { field: 'planting_year', maximum: thisYear });
 
     const subject = { producer_id: fields.producer_id };
     if (fields.producer_id !== stored?.producer_id) {

@@ -1,17 +1,17 @@
 import { readCustomFields, settleCustom } from '../../base/custom-fields/values.ts';
 import { openException } from '../../base/exceptions/open.ts';
 import { sections } from '../../base/organizations/records.ts';
-import type { Context, View } from '../../engine/command.ts';
+import { isBeingEntered, type Context, type View } from '../../engine/command.ts';
 import { settableIn } from '../../engine/edits.ts';
 import { withFreeSuffix } from '../../engine/free-code.ts';
 import { input } from '../../engine/input.ts';
 import { classed } from '../../engine/personal-fields.ts';
 import { plainCommands } from '../../engine/plain.ts';
 import { inputsOf } from '../../engine/record-type.ts';
-import { refuse } from '../../engine/refusals.ts';
+import { refuse, refuseValue } from '../../engine/refusals.ts';
 import { FIELD_ROLES } from '../../engine/roles.ts';
 import { isSameValue } from '../../values/equality.ts';
-import { msg } from '../../values/text.ts';
+import { mayBePhoneNumber, msg } from '../../values/text.ts';
 import { producers, type Producer } from './records.ts';
 import { settleMembership } from './sections.ts';
 
@@ -49,6 +49,14 @@ const plain = plainCommands({
     if (fields.birth_year && fields.birth_year > Number(context.today.slice(0, 4))) {
       refuse('birth_year_in_future', { field: 'birth_year' });
     }
+    const { mobile_money } = fields;
+    if (
+      mobile_money &&
+      mobile_money !== stored?.mobile_money &&
+      isBeingEntered(context) &&
+      !mayBePhoneNumber(mobile_money)
+    )
+      refuseValue('mobile_money', 'phone');
     // Older stores may hold codes that differ only in case, and those producers must stay editable.
     const code = fields.code === stored?.code ? fields.code : freeCode(context, fields.id, fields.code);
     return {

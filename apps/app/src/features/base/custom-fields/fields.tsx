@@ -5,7 +5,7 @@ import { DayField } from '~/forms/day-field';
 import { NumberField, TextField, useField, type FieldProps } from '~/forms/fields';
 import { ListedField } from '~/forms/list-fields';
 import type { Form } from '~/forms/use-form';
-import { formatDay, formatNumber } from '~/i18n/format';
+import { formatDay, formatNumberOrYear } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Choice } from '~/ui/choice';
 
@@ -14,7 +14,7 @@ export const useCustomFields = (host: CustomHost): CustomField[] =>
 
 export function sayValue({ kind }: CustomField, value: CustomValues[string]): string {
   if (kind === 'yes_no') return value ? t('Yes') : t('No');
-  if (kind === 'number') return formatNumber(Number(value), 6);
+  if (kind === 'number') return formatNumberOrYear(Number(value));
   return kind === 'date' ? formatDay(String(value)) : String(value);
 }
 

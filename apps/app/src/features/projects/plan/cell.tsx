@@ -1,11 +1,14 @@
+import { amountIn } from '@trace/domain/projects/plan';
 import { useEffect, useEffectEvent, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useDevice } from '~/data/device';
 import { formatEntry, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { toast, tryAction } from '~/ui/overlays';
 import { type } from '~/ui/text';
 import { makeStyles, radius } from '~/ui/theme';
-import { readAmount } from './amounts';
+import { readAmount, setAmounts } from './amounts';
+import { keepTyped, type Place } from './unsaved-cell';
 
 export type CellInput = ComponentRef<typeof TextInput>;
 
@@ -19,8 +22,7 @@ const MOVES: Record<string, [rows: number, columns: number] | undefined> = {
 
 interface Props {
   label: string;
-  amount: number;
-  onSave: (amount: number) => Promise<unknown>;
+  place: Place;
   /** Only a cell of a grid has neighbours. */
   onMove?: (rows: number, columns: number) => void;
   onFocus?: () => void;
@@ -28,16 +30,26 @@ interface Props {
 }
 
 /** Typing replaces the amount, and leaving saves it. Text that is no amount stays, marked, until it is put right. */
-export function Cell({ label, amount, onSave, onMove, onFocus, ref }: Props): ReactNode {
+export function Cell({ label, place, onMove, onFocus, ref }: Props): ReactNode {
+  const device = useDevice();
   const styles = useStyles();
   const [typed, setTyped] = useState<string>();
   const [isFocused, setFocused] = useState(false);
+  const { line, side, month } = place;
+  const amount = amountIn(line, month, side);
   const wanted = typed === undefined ? amount : readAmount(typed);
 
+  function typeIn(text: string | undefined): void {
+    setTyped(text);
+    keepTyped(device, place, text);
+  }
   async function save(): Promise<void> {
     if (wanted === undefined)
       return toast(t('“{{text}}” is not an amount, and is not saved.', { text: typed }));
-    if (wanted === amount || (await tryAction(() => onSave(wanted))))
+    if (typed === undefined) return;
+    // Forgotten first, since by the time that the amount is saved another cell may have a draft.
+    keepTyped(device, place, undefined);
+    if (wanted === amount || (await tryAction(() => setAmounts(device, line, side, [month], [wanted]))))
       setTyped((now) => (now === typed ? undefined : now));
   }
   // The cell also saves when it is unmounted. On a phone, tapping a button does not take the focus, so the
@@ -46,7 +58,7 @@ export function Cell({ label, amount, onSave, onMove, onFocus, ref }: Props): Re
   useEffect(() => () => onGone(), []);
   const onKeyPress: TextInputProps['onKeyPress'] = (event) => {
     const { key } = event.nativeEvent;
-    if (key === 'Escape') setTyped(undefined);
+    if (key === 'Escape') typeIn(undefined);
     const move = MOVES[key];
     // While an amount is being typed, left and right move the caret.
     if (!move || !onMove || (move[1] !== 0 && typed !== undefined)) return;
@@ -61,7 +73,7 @@ export function Cell({ label, amount, onSave, onMove, onFocus, ref }: Props): Re
       ref={ref}
       aria-label={label}
       value={typed ?? (amount === 0 ? '' : shown)}
-      onChangeText={setTyped}
+      onChangeText={typeIn}
       onFocus={() => (setFocused(true), onFocus?.())}
       onBlur={() => (setFocused(false), void save())}
       onKeyPress={onKeyPress}

@@ -108,8 +108,7 @@ export function PlanGrid({ rows, months, shown, side, onOpen }: Props): ReactNod
                         <Cell
                           ref={(input) => void inputs.set(`${row} ${column}`, input)}
                           label={`${line.name}, ${formatMonth(month)}`}
-                          amount={amountIn(line, month, side)}
-                          onSave={(amount) => setAmounts(device, line, side, [month], [amount])}
+                          place={{ line, side, month }}
                           onFocus={() => (focused.current = { row, column })}
                           onMove={(down, right) => inputs.get(`${row + down} ${column + right}`)?.focus()}
                         />

@@ -1,7 +1,6 @@
 import { amountIn, sumsBy, type Sum } from '@trace/domain/projects/plan';
 import type { Resource } from '@trace/domain/projects/records';
 import type { ReactNode } from 'react';
-import { useDevice } from '~/data/device';
 import { formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
@@ -9,7 +8,7 @@ import { Column, Row } from '~/ui/layout';
 import { Text } from '~/ui/text';
 import { Touchable } from '~/ui/touchable';
 import { sayMeasure } from '../labels';
-import { isCounted, setAmounts } from './amounts';
+import { isCounted } from './amounts';
 import { Cell } from './cell';
 
 const SIDES = ['planned', 'actual'] as const;
@@ -24,7 +23,6 @@ export function PlanMonth({
   month: string;
   onOpen: (line: Sum) => void;
 }): ReactNode {
-  const device = useDevice();
   const labels = { planned: t('Planned'), actual: t('Actual') };
   return sumsBy(rows).map((measure) => (
     <Card key={measure.key + month} title={sayMeasure(measure)}>
@@ -54,12 +52,7 @@ export function PlanMonth({
                   </Text>
                 </Column>
               ) : (
-                <Cell
-                  key={side}
-                  label={`${line.name}, ${labels[side]}`}
-                  amount={amountIn(line, month, side)}
-                  onSave={(amount) => setAmounts(device, line, side, [month], [amount])}
-                />
+                <Cell key={side} label={`${line.name}, ${labels[side]}`} place={{ line, side, month }} />
               ),
             )}
           </Row>

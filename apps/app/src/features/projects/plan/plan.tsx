@@ -27,6 +27,7 @@ import { Expenses } from './expenses';
 import { PlanGrid } from './grid';
 import { LineDialog } from './line-dialog';
 import { PlanMonth } from './month';
+import { UnsavedCell } from './unsaved-cell';
 
 const CELL_WIDTH = 92;
 /** The names and the totals take the room of this many months. */
@@ -98,6 +99,7 @@ export function Plan({ project }: { project: Project }): ReactNode {
         </Card>
       ) : (
         <>
+          <UnsavedCell projectId={project.id} lines={sumsBy(rows, 'name')} />
           <Row justify="space-between" wrap>
             <Row gap={4}>
               <IconButton

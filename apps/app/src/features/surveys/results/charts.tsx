@@ -5,13 +5,13 @@ import { positionsIn } from '@trace/domain/forms/places';
 import { Tally, type Asked, type Spread } from '@trace/domain/forms/results';
 import { compareKeys } from '@trace/domain/values/order';
 import { hasWords } from '@trace/domain/values/text';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { sql } from 'kysely';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { MapView } from '~/features/map/map-view';
 import { Photo } from '~/features/photos/photo';
-import { dotted, formatMonth, formatNumber, formatShare } from '~/i18n/format';
+import { dotted, formatMonth, formatNumber, formatNumberOrYear, formatShare } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
@@ -51,7 +51,7 @@ function Histogram({ spread: { bins, least, median, mean, most } }: { spread: Sp
     [t('Highest'), most],
   ] as const;
   const groups = bins.map(({ from, step, count }) => ({
-    label: `${formatNumber(from)}${step === 1 ? '' : '+'}`,
+    label: `${formatNumberOrYear(from)}${step === 1 ? '' : '+'}`,
     values: [count],
   }));
   return (
@@ -60,7 +60,7 @@ function Histogram({ spread: { bins, least, median, mean, most } }: { spread: Sp
         {figures.map(([label, value]) => (
           <Column key={label}>
             <Text variant="small">{label}</Text>
-            <Text variant="heading">{formatNumber(value, 1)}</Text>
+            <Text variant="heading">{formatNumberOrYear(value, 1)}</Text>
           </Column>
         ))}
       </Row>
