@@ -92,6 +92,7 @@ const LAYERS = {
     'audits',
     'sign-in',
     'search',
+    'help',
     'settings',
     'overviews',
     'inbox',

@@ -25,6 +25,7 @@ const SOURCES = [
   'apps/app/*.{js,json,ts}',
   'apps/app/{src,web,public,assets}/**',
   'packages/*/src/**',
+  'docs/**/*.md',
 ];
 
 /** Files of dependencies that the app loads by address, and where it looks for them. */

@@ -5,7 +5,11 @@ const forPlatform = (platform) => {
   return {
     ...project,
     testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      ...preset.transform,
+      '\\.md$': '<rootDir>/manual-transformer.js',
+      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+    },
     // Many dependencies ship only ES modules, so all but the test tools are transformed.
     transformIgnorePatterns: ['/node_modules/(@?babel|@?jest[^/]*|react|react-reconciler)/'],
     moduleNameMapper: {

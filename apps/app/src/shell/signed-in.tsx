@@ -7,6 +7,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { OpenDevice } from '~/data/device';
 import { openDevice } from '~/data/open-device';
 import { useSession } from '~/data/session';
+import { WithHelp } from '~/features/help/help';
 import { SettingsGuard } from '~/features/settings/settings-guard';
 import { sayProblem, t } from '~/i18n/t';
 import { Pages } from '~/platform/pages';
@@ -77,9 +78,11 @@ function ForSession({ session }: { session: Session }): ReactNode {
   return (
     <WithDevice open={opening.open}>
       <Shell>
-        <SettingsGuard>
-          <Pages />
-        </SettingsGuard>
+        <WithHelp>
+          <SettingsGuard>
+            <Pages />
+          </SettingsGuard>
+        </WithHelp>
       </Shell>
     </WithDevice>
   );

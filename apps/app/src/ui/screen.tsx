@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '~/i18n/t';
 import { usePageTitle } from '~/platform/pages';
 import { Button, IconButton, offered, type Action, type Actions } from './button';
+import { HelpButton } from './help-button';
 import { Column, Row } from './layout';
 import { MoreActions } from './more-actions';
 import { Heading, Text } from './text';
@@ -88,6 +89,7 @@ export function Screen({
           </Heading>
           {subtitle ? <Text variant="small">{subtitle}</Text> : null}
         </Column>
+        {!closePane && <HelpButton />}
         {!layout.isPhone && !closePane && (
           <Row wrap style={styles.actions}>
             {isBesidePane ? <MoreActions actions={others} /> : buttons}

@@ -19,6 +19,7 @@ import { SyncSummary } from '~/features/sync/sync-summary';
 import { SyncWarnings } from '~/features/sync/sync-warnings';
 import { t } from '~/i18n/t';
 import { usePageTitle } from '~/platform/pages';
+import { HelpButton } from '~/ui/help-button';
 import { Column, Row } from '~/ui/layout';
 import { Logo } from '~/ui/logo';
 import { Screen } from '~/ui/screen';
@@ -80,6 +81,7 @@ export function HomeScreen(): ReactNode {
               {user.name}
             </Text>
           </Column>
+          <HelpButton color="onForest" />
         </Row>
         <SyncSummary />
         <SearchBox />

@@ -1,0 +1,3 @@
+import { PAGES } from './pages';
+
+export const loadPages = (): Promise<typeof PAGES> => Promise.resolve(PAGES);
