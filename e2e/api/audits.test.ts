@@ -112,7 +112,11 @@ test('only a live audit Share opens evidence and photos, and each reading is log
     new Set(await Promise.all(paths.map(async (path) => (await reader.request('GET', path)).status)));
 
   const ended = await grant(api, body, 'audit');
-  await server.query(`update shares set expires = current_date - 2 where id = '${ended}'`);
+  await server.services.db
+    .updateTable('shares')
+    .set({ expires: dayFromNow(-1) })
+    .where('id', '=', ended)
+    .execute();
   await grant(api, body, 'standard_stats');
   expect(await statuses()).toEqual(new Set([404]));
 
