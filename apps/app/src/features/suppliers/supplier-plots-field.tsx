@@ -3,9 +3,10 @@ import { MAX_SUPPLIER_PLOTS, type SupplierPlotsInput } from '@trace/domain/excha
 import type { SupplierPackage } from '@trace/formats/eudr/package';
 import type { Reading } from '@trace/formats/plots/read-plots';
 import FileUp from 'lucide-react-native/icons/file-up';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { countryOptions } from '~/features/base/labels';
 import { readingQuestions } from '~/features/base/reading-questions';
+import { FocusTarget, useField } from '~/forms/fields';
 import type { Form } from '~/forms/use-form';
 import { dotted } from '~/i18n/format';
 import { plural, sayError, sayProblem, t } from '~/i18n/t';
@@ -77,12 +78,21 @@ export function SupplierPlotsField({
   const latest = useRef<Reading>(undefined);
   // The plots on screen are read from the form, so they are what will be saved, also after a draft is
   // restored or discarded.
-  const held = form.state.watch('plots') as Outcome['plots'] | null;
+  const [{ value: held, error }, ref] = useField<Outcome['plots']>(form, 'plots');
+  const { beforeSave } = form;
+  const lacksCountry = Boolean(held?.some((plot) => !plot.country));
+  // The picker below asks for the missing country, so the form need not name each plot that lacks it.
+  useEffect(() => {
+    const handIn = (): boolean => !lacksCountry;
+    beforeSave.add(handIn);
+    return () => void beforeSave.delete(handIn);
+  }, [beforeSave, lacksCountry]);
   const restored: Chosen | undefined = held ? { plots: held, raised: [], answers: {} } : undefined;
   const chosen = last && (held || last.failure) ? last : restored;
   function choose(next: Chosen | undefined): void {
     setLast(next);
     const plots = next?.plots?.map((plot) => ({ ...plot, country: plot.country ?? next.country }));
+    form.state.clearErrors('plots');
     form.state.setValue('plots', plots, { shouldDirty: true });
   }
   async function read(file: PickedFile, answers: Reading): Promise<void> {
@@ -119,14 +129,17 @@ export function SupplierPlotsField({
       ))}
       {chosen?.failure && <Notice tone="bad">{chosen.failure}</Notice>}
       {chosen && picked && <Questions {...chosen} onAnswer={(answers) => void read(picked, answers)} />}
-      <Row wrap>
-        <Button
-          label={chosen ? t('Choose another file') : t('Choose the plot file')}
-          icon={FileUp}
-          onPress={pick}
-        />
-        {chosen && <Button kind="quiet" label={t('Remove')} onPress={remove} />}
-      </Row>
+      <FocusTarget ref={ref}>
+        <Row wrap>
+          <Button
+            label={chosen ? t('Choose another file') : t('Choose the plot file')}
+            icon={FileUp}
+            onPress={pick}
+          />
+          {chosen && <Button kind="quiet" label={t('Remove')} onPress={remove} />}
+        </Row>
+      </FocusTarget>
+      {error && !chosen?.failure && <Notice tone="bad">{held ? error : t('Choose a file first.')}</Notice>}
       {chosen?.plots?.some((plot) => !plot.country) && (
         <Picker
           label={t('Country of the plots')}

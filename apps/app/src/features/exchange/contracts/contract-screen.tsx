@@ -92,6 +92,7 @@ function Shipments({ contract }: { contract: ContractRow }): ReactNode {
   return (
     <RowsCard
       title={t('Shipments')}
+      action={{ label: t('All shipments'), href: `/shipments?direction=${contract.direction}` }}
       listing={listing}
       exported={(row) => ({ ...shipmentCells(row), [t('Details')]: offTerms(row) })}
       item={(row) => ({
