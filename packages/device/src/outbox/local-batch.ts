@@ -11,7 +11,7 @@ import { FOLLOWERS } from '@trace/domain/modules';
 import { mayLack } from '@trace/domain/replica/placements';
 import { sql } from 'kysely';
 import { lotsAhead } from '../ledger/trace.ts';
-import { loadRows, putPending } from '../storage/replica.ts';
+import { loadRows, putPending, skimRows } from '../storage/replica.ts';
 import { readSettings, writeSettings, type Settings } from '../storage/settings.ts';
 import type { LocalDb } from '../storage/tables.ts';
 
@@ -61,7 +61,8 @@ export class LocalBatch implements Storage {
     values: string[],
     names?: readonly string[],
   ): Promise<AnyRow[]> {
-    return loadRows(this.#db, record, column, values, names);
+    if (!names) return loadRows(this.#db, record, column, values);
+    return skimRows(this.#db, record, column, values, names) as Promise<AnyRow[]>;
   }
 
   mayLack(record: RecordType): boolean {

@@ -1,5 +1,6 @@
+import type { ColumnKind } from '@trace/domain/engine/column';
 import { unpackColumn, type PackedTable } from '@trace/domain/engine/packing';
-import { allColumns, type AnyRow, type RecordType } from '@trace/domain/engine/record-type';
+import { allColumns, type AnyRow, type RecordType, type Row } from '@trace/domain/engine/record-type';
 import type { TableWrites } from '@trace/domain/engine/workspace';
 import { recordNamed, RECORDS } from '@trace/domain/modules';
 import { searchKey } from '@trace/domain/values/text';
@@ -82,14 +83,38 @@ export async function loadRows(
   record: RecordType,
   column: string,
   values: string[],
-  names?: readonly string[],
 ): Promise<AnyRow[]> {
-  const columns = names ? sql.join(names.map((name) => sql.ref(name))) : sql`*`;
   return (
-    await sql<AnyRow>`select ${columns} from ${sql.table(record.name)} where ${sql.ref(column)} in ${listOf(values)}`.execute(
+    await sql<AnyRow>`select * from ${sql.table(record.name)} where ${sql.ref(column)} in ${listOf(values)}`.execute(
       db,
     )
   ).rows;
+}
+
+/** JSON text for a column's value. SQLite's own would cut a real number to 15 digits. */
+const AS_JSON: Partial<Record<ColumnKind, (column: RawBuilder<unknown>) => RawBuilder<unknown>>> = {
+  json: (column) => column,
+  real: (column) => sql`iif(${column} is null, null, quote(${column}))`,
+  boolean: (column) => sql`case ${column} when 1 then 'true' when 0 then 'false' end`,
+};
+
+/** Some columns of very many rows. They leave SQLite as one text, which in a browser is several times quicker. */
+export async function skimRows<R extends RecordType, Name extends keyof Row<R> & string>(
+  db: LocalDb,
+  record: R,
+  column: string,
+  values: string[],
+  names: readonly Name[],
+): Promise<Pick<Row<R>, Name>[]> {
+  const fields = names.map((name) => {
+    const asJson = AS_JSON[allColumns(record)[name]?.kind as ColumnKind];
+    return sql`${sql.lit(name)}, ${asJson ? sql`json(${asJson(sql.ref(name))})` : sql.ref(name)}`;
+  });
+  const { rows } = await sql<{
+    found: string;
+  }>`select json_group_array(json_object(${sql.join(fields)})) as found
+    from ${sql.table(record.name)} where ${sql.ref(column)} in ${listOf(values)}`.execute(db);
+  return JSON.parse(rows[0]?.found ?? '[]') as Row<R>[];
 }
 
 /** Stores rows from the server. Tables and columns that only a newer app knows are pulled again by that app. */

@@ -64,8 +64,9 @@ async function readOutlook(
   currency: string,
 ): Promise<Known> {
   const before = seasonBefore(calendar, season);
+  // The plus signs keep SQLite from the index of commodities, by which it would read all purchases for each producer.
   const bought = ({ starts, ends }: Pick<Period, 'starts' | 'ends'>): RawBuilder<boolean> =>
-    sql`purchases.deleted_at is null and purchases.commodity_id = ${commodityId} and date between ${starts} and ${ends}`;
+    sql`purchases.deleted_at is null and +purchases.commodity_id = ${commodityId} and +date between ${starts} and ${ends}`;
   const delivered = async (period: Pick<Period, 'starts' | 'ends'>): Promise<Delivered[]> =>
     (
       await sql<Delivered>`
@@ -81,7 +82,7 @@ async function readOutlook(
     commodityId,
   );
   const factor = cropFactorAmong(forms, commodityId);
-  const own = sql`producer_id = producers.id and commodity_id in (${sql.join(kinOf(forms, commodityId))})`;
+  const own = sql`producer_id = producers.id and +commodity_id in (${sql.join(kinOf(forms, commodityId))})`;
   const { rows: expected } = await sql<Outlook['expected'][number]>`
     select section_id, total(coalesce(
       (select min(harvest_g * crop_factor) / 1000.0 / ${factor} from estimates join commodities on commodities.id = commodity_id

@@ -1,6 +1,7 @@
+import { skimRows } from '@trace/device/storage/replica';
 import { periodWithKey } from '@trace/domain/base/seasons/periods';
 import { reversePremium } from '@trace/domain/money/premiums';
-import type { Premium } from '@trace/domain/money/records';
+import { payments, type Premium } from '@trace/domain/money/records';
 import { setPremiumPublic } from '@trace/domain/projects/publicity';
 import { sum } from '@trace/domain/values/quantity';
 import { useLocalSearchParams } from 'expo-router';
@@ -31,7 +32,7 @@ function PremiumPage({ premium }: { premium: Premium }): ReactNode {
   const seasons = useCalendar();
   const entries =
     useLocal(['premium entries', id], (db) =>
-      db.selectFrom('payments').selectAll().where('premium_id', '=', id).execute(),
+      skimRows(db, payments, 'premium_id', [id], ['id', 'producer_id', 'amount', 'reverses_id', 'note']),
     ) ?? [];
   const reversals = new Map(entries.map((entry) => [entry.reverses_id, entry]));
   const portions = entries
