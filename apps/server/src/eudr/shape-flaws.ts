@@ -111,7 +111,7 @@ export function checkDueShapes(db: Database, orgId: string): Promise<void> {
   return inTurnOf(orgId, async () => {
     for (;;) {
       const due = await readOrg(db, orgId, (tx) => readDue(tx, orgId));
-      if (due.from === due.to) return;
+      if (due.ids?.length === 0) return;
       const found = due.shapes.length > 0 ? await inWorker('checkShapes', due.shapes) : [];
       // Only the flaws of the plots that were due are kept. The others were read as their neighbours, without
       // all neighbours of their own.
