@@ -117,8 +117,8 @@ async function whereFull(
   const places = sources.map((source) => sql`(select step, id from ${rowsIn(orgId, source, stretch)})`);
   const inOrder = sql`(${sql.join(places, sql` union all `)}) places order by step, id`;
   const { rows } = await sql<Place & { first_step: number }>`
-    select step, id, (select step from ${inOrder} limit 1) as first_step
-    from ${inOrder} offset ${stretch.limit - 1} limit 1`.execute(tx);
+    select step, id, min(step) over () as first_step from (select * from ${inOrder} limit ${stretch.limit}) page
+    order by step, id offset ${stretch.limit - 1}`.execute(tx);
   const [full] = rows;
   return full && (full.step > full.first_step ? endOfStep(full.step - 1) : { step: full.step, id: full.id });
 }
