@@ -19,31 +19,16 @@ import { Text } from '~/ui/text';
 
 const MOST_SUGGESTED = 5;
 
-/** An intake's supplier, by name. Choosing a known one brings its plots and its certificate. */
-export function SupplierNameField({ form }: { form: Form }): ReactNode {
-  const today = useToday();
-  const hasEudr = useHasEudr();
+function useNamedSupplier(form: Form): { typed: string; all: Supplier[]; known?: Supplier } {
   const typed = (form.state.watch('supplier') as string | null) ?? '';
   const all = useSuppliers() ?? [];
-  const known = all.find(({ name }) => fold(name) === fold(typed.trim()));
+  return { typed, all, known: all.find(({ name }) => fold(name) === fold(typed.trim())) };
+}
+
+/** Offers the known suppliers, so that a typo does not add a second record of one. */
+export function SupplierNameField({ form }: { form: Form }): ReactNode {
+  const { typed, all, known } = useNamedSupplier(form);
   const suggested = known ? [] : all.filter(({ name }) => hasWords(name, typed)).slice(0, MOST_SUGGESTED);
-
-  // What came from one supplier's file must not stay when another is named. A restored draft keeps what it had.
-  const broughtBy = useRef<Supplier>(undefined);
-  const bring = useEffectEvent(() => {
-    const before = broughtBy.current;
-    broughtBy.current = known;
-    if (form.draft?.isRestored && !before) return;
-    const held = form.state.getValues('certificate') as CertificateOnFile | null | undefined;
-    if (!held || before?.certificates.some(({ number }) => number === held.number))
-      form.state.setValue('certificate', known?.certificates.find((each) => isValidOn(each, today)) ?? null);
-    form.state.setValue(
-      'uses_plots_on_file',
-      hasEudr && Boolean(known?.plots_id) && !form.state.getValues('plots'),
-    );
-  });
-  useEffect(() => bring(), [known?.id]);
-
   return (
     <>
       <TextField
@@ -63,6 +48,35 @@ export function SupplierNameField({ form }: { form: Form }): ReactNode {
           ))}
         </Row>
       )}
+    </>
+  );
+}
+
+/** An intake's supplier, by name. Choosing a known one brings its plots and its certificate. */
+export function SupplierWithPapersField({ form }: { form: Form }): ReactNode {
+  const today = useToday();
+  const hasEudr = useHasEudr();
+  const { known } = useNamedSupplier(form);
+
+  // What came from one supplier's file must not stay when another is named. A restored draft keeps what it had.
+  const broughtBy = useRef<Supplier>(undefined);
+  const bring = useEffectEvent(() => {
+    const before = broughtBy.current;
+    broughtBy.current = known;
+    if (form.draft?.isRestored && !before) return;
+    const held = form.state.getValues('certificate') as CertificateOnFile | null | undefined;
+    if (!held || before?.certificates.some(({ number }) => number === held.number))
+      form.state.setValue('certificate', known?.certificates.find((each) => isValidOn(each, today)) ?? null);
+    form.state.setValue(
+      'uses_plots_on_file',
+      hasEudr && Boolean(known?.plots_id) && !form.state.getValues('plots'),
+    );
+  });
+  useEffect(() => bring(), [known?.id]);
+
+  return (
+    <>
+      <SupplierNameField form={form} />
       {hasEudr && known?.plots_on && !form.state.watch('plots') && (
         <CheckField
           form={form}

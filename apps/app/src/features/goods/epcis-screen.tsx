@@ -5,8 +5,9 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useWorkplace } from '~/data/workplace';
 import { CommodityField, FacilityField, useUsualCommodity, useUsualFacility } from '~/features/base/fields';
+import { SupplierNameField } from '~/features/exchange/supplier-name-field';
 import { sayBatch, sayPieces } from '~/features/ledger/pieces';
-import { DraftNotice, FormFailure, NumberField, saveAction, TextField } from '~/forms/fields';
+import { DraftNotice, FormFailure, NumberField, saveAction } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { countryName, dotted, entryUnit } from '~/i18n/format';
 import { sayError, t } from '~/i18n/t';
@@ -70,7 +71,7 @@ export function EpcisScreen(): ReactNode {
       <DraftNotice form={form} />
       <Card>
         <FacilityField form={form} />
-        <TextField form={form} name="supplier" label={t('Supplier')} />
+        <SupplierNameField form={form} />
         {failure && <Notice tone="bad">{failure}</Notice>}
         <Button
           label={lines.length > 0 ? t('Choose another file') : t('Choose the EPCIS file')}
