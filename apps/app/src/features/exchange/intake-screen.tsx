@@ -25,7 +25,7 @@ import { useNewId } from '~/platform/ids';
 import { Card } from '~/ui/card';
 import { Screen } from '~/ui/screen';
 import { SupplierFields } from './supplier-fields';
-import { SupplierNameField } from './supplier-name-field';
+import { SupplierWithPapersField } from './supplier-name-field';
 
 const COMPARED = 50;
 
@@ -78,7 +78,7 @@ export function IntakeScreen(): ReactNode {
       <DraftNotice form={form} />
       <Card>
         <FacilityField form={form} />
-        <SupplierNameField form={form} />
+        <SupplierWithPapersField form={form} />
         <CommodityField form={form} />
         <NumberField
           form={form}
