@@ -45,7 +45,8 @@ test('from an empty store, a buyer invites a cooperative, makes a bar with sugar
   const top = page.getByRole('dialog').last();
   const synced = () => expectSynced(page, server.url);
 
-  await open(`/setup?token=${await issueOneTimeSecret(server.services.db, 'setup', 'first organization')}`);
+  const setup = `/setup?token=${await issueOneTimeSecret(server.services.db, 'setup', 'first organization')}`;
+  await open(setup);
   await pick(page, 'Type', 'Processor');
   const maker = await found(page, 'Morelle', 'MOR', 'Belgium');
   await button(page, /^Add first facility/).click();
@@ -57,6 +58,13 @@ test('from an empty store, a buyer invites a cooperative, makes a bar with sugar
   await field(page, 'Their name').fill('Kavali');
   await button(page, 'Make the link').click();
   const invitation = await field(page, 'Link').inputValue();
+
+  await test.step('the set-up link, once used, shows no form', async () => {
+    await using context = await browser.newContext(PHONE);
+    const later = await context.newPage();
+    await later.goto(server.url + setup);
+    await expect(later.getByText('This link has been used')).toBeVisible();
+  });
 
   await test.step('the cooperative joins on a phone, adds its licence, and ships', async () => {
     await using context = await browser.newContext(PHONE);

@@ -15,7 +15,7 @@ export const PROJECT_ACTIONS: Actions = {
   ...plain(
     'project',
     'projects',
-    (user) => ({ ...renamed(user), ...period(user) }),
+    (user) => ({ ...renamed(user), start: user.day(-400), end: user.day(900) }),
     ({ pick }) => ({ state: pick(['active', 'closed']) }),
   ),
   ...plain(

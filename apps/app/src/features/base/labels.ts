@@ -74,12 +74,10 @@ export function countryOptions(): Option[] {
 }
 
 export const currencyOptions = (): Option[] =>
-  [...new Set(Object.values(countries).flatMap(({ currency }) => currency))]
-    .sort()
-    .map((code) => ({
-      value: code,
-      label: currencySign(code) === code ? code : `${currencySign(code)} (${code})`,
-    }));
+  [...new Set(Object.values(countries).flatMap(({ currency }) => currency))].sort().map((code) => ({
+    value: code,
+    label: currencySign(code) === code ? code : `${currencySign(code)} (${code})`,
+  }));
 
 export const sayRoles = (roles: readonly Role[]): string =>
   roles.map((role) => t(ROLE_LABELS[role])).join(', ');

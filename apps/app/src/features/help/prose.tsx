@@ -70,7 +70,11 @@ function Block({ token }: { token: MarkedToken }): ReactNode {
   const styles = useStyles();
   switch (token.type) {
     case 'heading':
-      return <Heading level={3}>{token.text}</Heading>;
+      return (
+        <Heading level={3} variant={token.depth === 1 ? 'title' : 'heading'}>
+          {token.text}
+        </Heading>
+      );
     case 'paragraph':
     case 'text':
       return (

@@ -1,4 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
+import { userCommands } from '@trace/domain/base/organizations/users';
+import { projectCommands } from '@trace/domain/projects/commands';
+import { setPlanLine } from '@trace/domain/projects/resources';
+import { remember } from '~/data/workplace';
+import { sayValue } from '~/features/base/custom-fields/fields';
 import { offlinePhone } from '~/testing/phone';
 
 test('a year in a number field has no thousands separator', () => {
