@@ -20,6 +20,12 @@ test.use(DESKTOP);
 
 const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
+// The sidebar shows these screens only while Compliance or one of them is open.
+async function openUnderCompliance(page: Page, name: string) {
+  await link(page, 'Compliance').click();
+  await link(page, name).click();
+}
+
 test('7: a critical failure disables "Compliant", and the queue is cleared by keyboard', async ({
   page,
   coop,
@@ -36,7 +42,7 @@ test('7: a critical failure disables "Compliant", and the queue is cleared by ke
   await expect(page).toHaveURL(new RegExp(`open=${id}`));
   await radio(page, 'In conversion').click();
   await field(page, 'Note').fill('Spoke to the teacher');
-  await link(page, 'Standards').click();
+  await openUnderCompliance(page, 'Standards');
   await page.goto(`/inspections?state=submitted&open=${id}`);
   await expect(field(page, 'Note')).toHaveValue('Spoke to the teacher');
   await expect(radio(page, 'In conversion')).not.toBeChecked();
@@ -149,7 +155,7 @@ test("a standard goes from its author through inspection, review and audit to th
   await expectSynced(author);
 
   await signIn(['admin', 'ims_manager']);
-  await link(page, 'Standards').click();
+  await openUnderCompliance(page, 'Standards');
   await link(page, /^Shade Code, version 1.0/).click();
   await expect(page.getByText('No forest is cleared')).toBeVisible();
   await button(page, 'Apply').click();
@@ -215,7 +221,7 @@ test("a standard goes from its author through inspection, review and audit to th
   await page.goto(`/inspections/${submitted.id}`);
   await radio(page, 'Compliant').click();
   await button(page, 'Approve').click();
-  await link(page, 'Auditors').click();
+  await openUnderCompliance(page, 'Auditors');
   await button(page, 'Give access').click();
   await button(page, 'They are not on this server').click();
   await expect(page.getByText('To bring them onto this server')).toBeVisible();
@@ -265,7 +271,7 @@ test("a standard goes from its author through inspection, review and audit to th
   await expect(auditor.getByRole('dialog')).toContainText(/Village\s*Touadji/);
 
   await expectSynced(page);
-  await link(page, 'Auditors').click();
+  await openUnderCompliance(page, 'Auditors');
   await expect(page.getByText('No plan for planting shade')).toBeVisible();
   await expect(page.getByText('Producers · Aya Koné').first()).toBeVisible();
   await button(page, 'Revoke').click();
@@ -297,7 +303,7 @@ test("a standard goes from its author through inspection, review and audit to th
   await expect(page.getByText('Streams have a buffer · Level 1')).toBeVisible();
   await button(page, 'Move to version 2.0').click();
   await expect(button(page, 'Move to version 2.0')).toBeHidden();
-  await link(page, 'Standards').click();
+  await openUnderCompliance(page, 'Standards');
   await expect(link(page, /^Shade Code, version 2.0.*Published/)).toBeVisible();
   await expect(page.getByText(/has a new version/)).toHaveCount(0);
   for (const other of [author, officer, auditor]) await other.close();
