@@ -11,7 +11,8 @@ export function useVerdict<Result>(
   path: string,
   { edition = 0, enabled = true } = {},
 ): UseQueryResult<Result> {
-  const [{ api }, { pending }] = [useDevice(), useSyncStatus()];
+  const { api } = useDevice();
+  const { pending } = useSyncStatus();
   return useQuery({
     queryKey: ['online', path, pending === 0, edition],
     queryFn: () => api.get<Result>(path),

@@ -5,6 +5,9 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { useState } from 'react';
 import { useDevice } from './device';
 
+/** What `useLocal` gives: `undefined` until it is read, and `null` if nothing was found. */
+export type Local<Result> = Result | null | undefined;
+
 /** Queries under this key are read again whenever the device's records change. */
 export const LOCAL = 'local';
 

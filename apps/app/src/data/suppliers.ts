@@ -1,14 +1,14 @@
 import type { Supplier } from '@trace/domain/suppliers/records';
 import { sql, type RawBuilder } from 'kysely';
-import { useLocal } from './queries';
+import { useLocal, type Local } from './queries';
 
-export const useSuppliers = (): Supplier[] | null | undefined =>
+export const useSuppliers = (): Local<Supplier[]> =>
   useLocal(['suppliers'], (db) =>
     db.selectFrom('suppliers').selectAll().where('deleted_at', 'is', null).orderBy('search').execute(),
   );
 
 /** The record that stands for a supplier now, which after a merge is another. */
-export const useSupplier = (id: string | null | undefined): Supplier | null | undefined =>
+export const useSupplier = (id: string | null | undefined): Local<Supplier> =>
   useLocal(['supplier', id], (db) =>
     db
       .selectFrom('suppliers')

@@ -9,7 +9,8 @@ const MINUTE_MS = 60_000;
 
 /** A screen can stay open for days, and a sleeping phone runs no timers. */
 function watchClock(onTick: () => void): () => void {
-  const [timer, waking] = [setInterval(onTick, MINUTE_MS), AppState.addEventListener('change', onTick)];
+  const timer = setInterval(onTick, MINUTE_MS);
+  const waking = AppState.addEventListener('change', onTick);
   return () => (clearInterval(timer), waking.remove());
 }
 

@@ -19,7 +19,8 @@ import { Touchable } from '~/ui/touchable';
 import type { DayInputProps } from './day-field';
 
 export function DayPicker({ label, optional, bare, error, value, onChange }: DayInputProps): ReactNode {
-  const [control, colors] = [useControlStyle(error), useColors()];
+  const control = useControlStyle(error);
+  const colors = useColors();
   // Android brings its own dialog. iOS has only the calendar, which also reports each turn of its month wheel.
   const [marked, setMarked] = useState<Date>();
   const text = value ? formatDay(value) : undefined;

@@ -17,7 +17,8 @@ const READ_BACK_FROM = 260;
 
 export function DayPicker({ label, error, value, onChange }: DayInputProps): ReactNode {
   const [isFocused, setFocused] = useState(false);
-  const [control, colors] = [useControlStyle(error, isFocused), useColors()];
+  const control = useControlStyle(error, isFocused);
+  const colors = useColors();
   const [width, onLayout] = useWidth();
   function report({ currentTarget: field }: SyntheticEvent<HTMLInputElement>): void {
     const day = field.validity.badInput ? UNFINISHED : field.value || null;

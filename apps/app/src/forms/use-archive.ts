@@ -17,7 +17,8 @@ export function useArchive(
   name: string,
   onDone?: () => void,
 ): Action | false {
-  const [device, { can }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { can } = useWorkplace();
   if (!record || record.deleted_at || !can(command)) return false;
   const { id } = record;
   async function archive(): Promise<void> {
@@ -40,7 +41,8 @@ export function useRestore(
   record: { id: string; deleted_at: string | null } | false,
   name: string,
 ): Action | false {
-  const [device, { can }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { can } = useWorkplace();
   if (!record || !record.deleted_at || !can(command)) return false;
   const restore = (): Promise<boolean> =>
     tryAction(() => device.run(command, { id: record.id }), t('{{name}} is restored.', { name }));

@@ -49,7 +49,8 @@ export function useCommandForm<Schema extends z.ZodType>({
   onSaved,
   ...options
 }: CommandFormOptions<Schema>): Form {
-  const [device, correction] = [useDevice(), useCorrection(command)];
+  const device = useDevice();
+  const correction = useCorrection(command);
   const form = useForm({
     ...options,
     defaults: { ...options.defaults, ...correction?.entry.data },

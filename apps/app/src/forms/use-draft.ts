@@ -22,11 +22,13 @@ export interface FormDraft {
 
 /** Keeps what the user changed on the device, at each change, and lays it over the form when that opens again. */
 export function useDraft(state: UseFormReturn, options: DraftOptions | undefined): FormDraft {
-  const [{ db }, name] = [useDevice(), options?.name];
+  const { db } = useDevice();
+  const name = options?.name;
   const [isRestored, setRestored] = useState(false);
 
   const changes = useEffectEvent((): Draft => {
-    const [values, defaults] = [state.getValues(), state.formState.defaultValues];
+    const values = state.getValues();
+    const defaults = state.formState.defaultValues;
     const withheld = options?.withhold?.(values) ?? [];
     const changed = Object.entries(values).filter(
       ([field, value]) =>

@@ -1,12 +1,10 @@
 import { mayChangeView, savedViews, viewCommands, type SavedView } from '@trace/domain/base/views';
 import { router } from 'expo-router';
-import { sql } from 'kysely';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { withFilters } from '~/data/with-filters';
 import { useWorkplace } from '~/data/workplace';
 import { CheckField, TextField } from '~/forms/fields';
@@ -19,20 +17,7 @@ import { Item } from '~/ui/item';
 import { Column, Row } from '~/ui/layout';
 import type { ListParams } from '~/ui/list-params';
 import { Text } from '~/ui/text';
-
-function useSavedViews(path: string): SavedView[] | null | undefined {
-  const { user } = useWorkplace();
-  return useLocal(['saved views', path], (db) =>
-    db
-      .selectFrom('saved_views')
-      .selectAll()
-      .where('list', '=', path)
-      .where('deleted_at', 'is', null)
-      .where(sql<boolean>`(is_for_all or owner_id = ${user.id})`)
-      .orderBy('name')
-      .execute(),
-  );
-}
+import { useSavedViews } from './use-saved-views';
 
 interface Props {
   path: string;

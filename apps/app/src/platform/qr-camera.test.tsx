@@ -3,7 +3,8 @@ import { sighting } from '~/testing/handset';
 import QrCameraView from './qr-camera-view';
 
 test('every phone reads the same from a card, and nothing from a code without text', async () => {
-  const [onCode, contact] = [jest.fn(), 'MECARD:N:Kone,Aya;NOTE:0042;;'];
+  const onCode = jest.fn();
+  const contact = 'MECARD:N:Kone,Aya;NOTE:0042;;';
   await render(<QrCameraView readsBarcodes onCode={onCode} onUnavailable={jest.fn()} />);
   await waitFor(() => expect(screen.root?.type).toBe('CameraView'));
   for (const seen of [

@@ -18,7 +18,8 @@ export const newQueryClient = (): QueryClient =>
 const signedOutQueries = newQueryClient();
 
 export function Root(): ReactNode {
-  const [isReady, language] = [useStartup(), useLanguage()];
+  const isReady = useStartup();
+  const language = useLanguage();
   if (!isReady || !language) return null;
   return (
     <QueryClientProvider client={signedOutQueries}>

@@ -9,7 +9,8 @@ import { TabBar } from './tab-bar';
 
 /** The page's ground, clear of the status bar, the notch and the home bar. */
 export function Ground({ children }: { children: ReactNode }): ReactNode {
-  const [colors, { top, bottom, left, right }] = [useColors(), useSafeAreaInsets()];
+  const colors = useColors();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Column
       fill

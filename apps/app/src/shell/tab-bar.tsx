@@ -14,7 +14,9 @@ const MORE = { href: '/more', label: msg('More'), icon: Menu };
 
 /** Shown on top-level screens only: a form or a record needs the room, and has a way back. */
 export function TabBar(): ReactNode {
-  const [styles, pathname, destinations] = [useStyles(), usePathname(), useDestinations()];
+  const styles = useStyles();
+  const pathname = usePathname();
+  const destinations = useDestinations();
   if (![...destinations, MORE].some(({ href }) => href === pathname)) return null;
   const tabs =
     destinations.length > TAB_COUNT + 1 ? [...destinations.slice(0, TAB_COUNT), MORE] : destinations;

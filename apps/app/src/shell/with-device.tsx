@@ -31,7 +31,8 @@ export function NeedsSync({ failure, onRetry }: { failure: SyncFailure; onRetry:
 }
 
 function FirstSync(): ReactNode {
-  const [{ failure, isSyncing }, syncNow] = [useSyncStatus(), useSyncNow()];
+  const { failure, isSyncing } = useSyncStatus();
+  const syncNow = useSyncNow();
   if (!failure || isSyncing)
     return <Loading text={t('Fetching your records, so that you can work offline…')} />;
   return <NeedsSync failure={failure} onRetry={syncNow} />;

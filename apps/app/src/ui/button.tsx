@@ -38,7 +38,9 @@ export function Button({
   busy,
   destructive,
 }: Action & { kind?: keyof typeof KINDS }): ReactNode {
-  const [colors, styles, { controlHeight }] = [useColors(), useStyles(), useLayout()];
+  const colors = useColors();
+  const styles = useStyles();
+  const { controlHeight } = useLayout();
   const isFilled = kind === 'primary';
   const ground = destructive && isFilled ? 'bad' : KINDS[kind].ground;
   const ink = destructive && !isFilled ? 'bad' : KINDS[kind].ink;
@@ -75,7 +77,8 @@ export function IconButton({
   disabled,
   color = 'ink',
 }: Action & { icon: Glyph; color?: ColorName }): ReactNode {
-  const [styles, { controlHeight: size }] = [useStyles(), useLayout()];
+  const styles = useStyles();
+  const { controlHeight: size } = useLayout();
   return (
     <Touchable
       aria-label={label}

@@ -46,7 +46,8 @@ export function Choice<Value extends string>({
   onChange,
   ...labels
 }: ChoiceProps<Value>): ReactNode {
-  const [styles, { controlHeight }] = [useStyles(), useLayout()];
+  const styles = useStyles();
+  const { controlHeight } = useLayout();
   return (
     <Labelled {...labels}>
       <Row wrap role="radiogroup" aria-label={labels.label}>

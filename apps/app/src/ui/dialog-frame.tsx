@@ -30,7 +30,9 @@ export function DialogFrame({
   children,
   above,
 }: DialogProps & { above?: ReactNode }): ReactNode {
-  const [styles, { isWide }, insets] = [useStyles(), useLayout(), useSafeAreaInsets()];
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
   useFocusReturn();
   const isShown = useModalTurn();
   const buttons = [

@@ -1,6 +1,7 @@
-import History from 'lucide-react-native/icons/history';
 import { seasonBefore, seasonOn } from '@trace/domain/base/seasons/periods';
+import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
+import { useCalendar } from '~/data/calendar';
 import { useDevice } from '~/data/device';
 import { useHeldSince, useOlder } from '~/data/older';
 import { formatDay } from '~/i18n/format';
@@ -14,11 +15,11 @@ import { Text } from './text';
 /** For a list or a report of records that age: says where this device's begin, and fetches a season more. */
 export function EarlierSeasons({ needed }: { needed?: string }): ReactNode {
   const device = useDevice();
+  const calendar = useCalendar();
   const since = useHeldSince();
   if (!since || (needed && needed >= since)) return null;
 
   async function fetchEarlier(from: string): Promise<void> {
-    const calendar = await device.db.selectFrom('seasons').selectAll().execute();
     const day = needed ?? seasonBefore(calendar, seasonOn(calendar, from)).starts;
     if (!(await device.reachBack(day)))
       toast(t('Earlier seasons need a connection. They will come with the next sync.'));

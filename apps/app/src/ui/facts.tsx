@@ -12,7 +12,8 @@ export function Facts({
 }: {
   facts: readonly (readonly [label: string, value: ReactNode])[];
 }): ReactNode {
-  const [[room, onLayout], { fontScale }] = [useWidth(), useWindowDimensions()];
+  const [room, onLayout] = useWidth();
+  const { fontScale } = useWindowDimensions();
   const shown = facts.filter(([, value]) => Boolean(value) || value === 0);
   const columnsIn = (least: number): number => Math.floor((room + FACT_GAP) / (least * fontScale + FACT_GAP));
   // Narrow columns are used only to fit two on a phone, or all facts in one row. Otherwise each column has

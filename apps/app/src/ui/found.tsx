@@ -1,13 +1,11 @@
-import type { Entry, LocalDb } from '@trace/device/storage/tables';
-import { commandOfType } from '@trace/domain/modules';
 import { useLocalSearchParams } from 'expo-router';
-import { sql } from 'kysely';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useSyncStatus } from '~/data/device';
 import { useOlder } from '~/data/older';
 import { useLocal } from '~/data/queries';
+import { readUnaccepted } from '~/data/unaccepted';
 import { sayProblemWithField, t } from '~/i18n/t';
 import { Screen } from './screen';
 import { Empty, Loading } from './states';
@@ -20,17 +18,6 @@ interface Props<Record> {
   id?: string;
   back: string;
   children: (record: Record) => ReactNode;
-}
-
-/** The change that would have made this record. A refusal takes its rows off the device, also from under an open screen. */
-async function readUnaccepted(db: LocalDb, id = ''): Promise<Entry | undefined> {
-  const naming = await db
-    .selectFrom('outbox')
-    .selectAll()
-    .where('state', 'in', ['refused', 'held'])
-    .where(sql<boolean>`instr(data, ${id}) > 0`)
-    .execute();
-  return naming.find(({ type, data }) => commandOfType(type)?.makes?.(data).includes(id));
 }
 
 function Missing({ subject, id, back }: Omit<Props<never>, 'record' | 'children'>): ReactNode {

@@ -51,7 +51,8 @@ export function Labelled({
 
 /** The outline that text fields and pickers share. */
 export function useControlStyle(error?: string, isFocused = false): ViewProps['style'] {
-  const [styles, { controlHeight }] = [useStyles(), useLayout()];
+  const styles = useStyles();
+  const { controlHeight } = useLayout();
   return [
     styles.control,
     { minHeight: controlHeight },
@@ -81,7 +82,9 @@ export function Input({
   ...props
 }: InputProps): ReactNode {
   const [isFocused, setFocused] = useState(false);
-  const [styles, colors, control] = [useStyles(), useColors(), useControlStyle(error, isFocused)];
+  const styles = useStyles();
+  const colors = useColors();
+  const control = useControlStyle(error, isFocused);
   return (
     <Labelled {...{ label, optional, hint, error, bare }}>
       <View style={control}>

@@ -17,7 +17,9 @@ const LONGEST_LABEL = 14;
 /** A header's lesser actions where room is short: a single short one by its name, and otherwise behind a button. */
 export function MoreActions({ actions }: { actions: Action[] }): ReactNode {
   const [isOpen, setOpen] = useState(false);
-  const [{ isPhone }, { fontScale }, [only]] = [useLayout(), useWindowDimensions(), actions];
+  const { isPhone } = useLayout();
+  const { fontScale } = useWindowDimensions();
+  const [only] = actions;
   if (!only) return null;
   if (actions.length === 1 && only.label.length * fontScale <= LONGEST_LABEL)
     return (

@@ -65,7 +65,8 @@ export async function tryAction(action: () => Promise<unknown>, done?: string): 
 }
 
 function Toast({ shown }: { shown: Note | null }): ReactNode {
-  const [styles, insets] = [useStyles(), useSafeAreaInsets()];
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   useEffect(() => {
     const timer = shown && setTimeout(() => note.set(null), shown.isFailure ? 8000 : 3000);
     return () => void (timer && clearTimeout(timer));
@@ -115,7 +116,8 @@ function QuestionDialog({ asked }: { asked: Asked }): ReactNode {
  * toasts, and iOS presents a second modal only from within the first.
  */
 export function Overlays(): ReactNode {
-  const [layer, open] = [useId(), layers.use()];
+  const layer = useId();
+  const open = layers.use();
   useEffect(() => {
     layers.set([...layers.get(), layer]);
     return () => layers.set(layers.get().filter((other) => other !== layer));

@@ -140,7 +140,8 @@ export function Picker({
   placeholder,
   ...labels
 }: PickerProps): ReactNode {
-  const [styles, control] = [useStyles(), useControlStyle(labels.error)];
+  const styles = useStyles();
+  const control = useControlStyle(labels.error);
   const [isOpen, setOpen] = useState(false);
   const text = chosen ?? options?.find((option) => option.value === value)?.label;
   const shown = text ?? placeholder ?? (labels.bare ? labels.label : t('Choose…'));

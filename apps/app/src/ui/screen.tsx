@@ -50,7 +50,9 @@ export function Screen({
   below,
   children,
 }: Props): ReactNode {
-  const [styles, layout, closePane] = [useStyles(), useLayout(), use(PaneContext)];
+  const styles = useStyles();
+  const layout = useLayout();
+  const closePane = use(PaneContext);
   usePageTitle(closePane ? undefined : title);
   // The view that avoids the keyboard measures itself from its parent, which starts under the status bar, but
   // measures the keyboard from the top of the screen. It needs this offset between the two.

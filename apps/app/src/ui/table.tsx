@@ -144,7 +144,8 @@ export function Table<Row extends { id: string }>({
   empty,
   footer,
 }: TableProps<Row>): ReactNode {
-  const [styles, { isWide }] = [useStyles(), useLayout()];
+  const styles = useStyles();
+  const { isWide } = useLayout();
   const [width, onLayout] = useWidth();
   const shown = width >= COLUMNS_FROM ? fitting(columns, keepsColumns ? Infinity : width) : undefined;
   const needed = CELL_GAP + sum(shown ?? [], (column) => column.width + CELL_GAP);

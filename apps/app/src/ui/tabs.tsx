@@ -16,7 +16,8 @@ export function Tabs<Value extends string>({
   value: Value;
   onChange: (value: Value) => void;
 }): ReactNode {
-  const [styles, { isPhone }] = [useStyles(), useLayout()];
+  const styles = useStyles();
+  const { isPhone } = useLayout();
   const isCrowded = isPhone && options.length > 4;
   return (
     <View style={styles.tabs}>

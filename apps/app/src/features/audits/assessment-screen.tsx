@@ -7,7 +7,6 @@ import type { Requirement } from '@trace/domain/standards/records';
 import { msg } from '@trace/domain/values/text';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { InspectionAnswers } from '~/features/inspections/inspection-report';
@@ -31,6 +30,7 @@ import { toast } from '~/ui/overlays';
 import { Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
+import { useAssessment } from './queries';
 
 interface Props {
   assessment: Assessment;
@@ -54,7 +54,9 @@ function visitFrom({ answers }: Assessment, checklist: readonly Requirement[]): 
 }
 
 function Answering({ assessment, checklist, subtitle, onSent }: Props & { onSent: () => void }): ReactNode {
-  const [{ liveFacilities }, today, { id, site_id }] = [useWorkplace(), useToday(), assessment];
+  const { liveFacilities } = useWorkplace();
+  const today = useToday();
+  const { id, site_id } = assessment;
   const sheet = useMemo(() => sheetOf([asSelfAssessed(checklist)]), [checklist]);
   const form = useCommandForm({
     command: answerAssessment,
@@ -107,11 +109,9 @@ const REVIEWS = {
 function AssessmentPage(props: Props): ReactNode {
   const { assessment, checklist, subtitle } = props;
   const { id, state, answers, answered_on, critical_failures, note } = assessment;
-  const [{ org }, [isAnswering, setAnswering], [review, setReview]] = [
-    useWorkplace(),
-    useState(false),
-    useState<keyof typeof REVIEWS>(),
-  ];
+  const { org } = useWorkplace();
+  const [isAnswering, setAnswering] = useState(false);
+  const [review, setReview] = useState<keyof typeof REVIEWS>();
   const isBuyer = assessment.buyer_org_id === org.id;
   if (isAnswering) return <Answering {...props} onSent={() => setAnswering(false)} />;
   const deciding = (verdict: keyof typeof REVIEWS): Action | false =>
@@ -189,13 +189,9 @@ function ReviewDialog({
 
 export function AssessmentScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const assessment = useLocal(['assessment', id], (db) =>
-    db.selectFrom('assessments').selectAll().where('id', '=', id).executeTakeFirst(),
-  );
-  const [checklist = [], standard] = [
-    useChecklist(assessment?.standard_id),
-    useStandards()?.find((each) => each.id === assessment?.standard_id),
-  ];
+  const assessment = useAssessment(id);
+  const checklist = useChecklist(assessment?.standard_id) ?? [];
+  const standard = useStandards()?.find((each) => each.id === assessment?.standard_id);
   return (
     <Found record={assessment} subject={id} back="/assessments">
       {(found) => (

@@ -1,10 +1,9 @@
 import { requestAssessment } from '@trace/domain/audits/assessments';
-import { isActivePartner } from '@trace/domain/base/organizations/partners';
 import type { Assessment } from '@trace/domain/audits/records';
+import { isActivePartner } from '@trace/domain/base/organizations/partners';
 import { monthsAfter } from '@trace/domain/values/calendar';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useListing, useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { ASSESSMENT_LOOKS, formatScore } from '~/features/standards/labels';
@@ -21,12 +20,11 @@ import { TwoColumns } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Badge } from '~/ui/status';
+import { useActivePartners, useAssessments } from './queries';
 
 function RequestDialog({ onClose }: { onClose: () => void }): ReactNode {
   const offered = useStandards()?.filter(({ applied, state }) => applied && state === 'published');
-  const partners = useLocal(['active partners'], (db) =>
-    db.selectFrom('partners').selectAll().orderBy('name').execute(),
-  )?.filter(isActivePartner);
+  const partners = useActivePartners()?.filter(isActivePartner);
   const form = useCommandForm({
     command: requestAssessment,
     defaults: { id: useNewId(), due: monthsAfter(useToday(), 1) },
@@ -63,17 +61,9 @@ function AssessmentsCard({
   title: string;
   empty: string;
 }): ReactNode {
-  const [{ org }, standards] = [useWorkplace(), useStandards()];
-  const listing = useListing(
-    ['assessments', side],
-    (db) =>
-      db
-        .selectFrom('assessments')
-        .selectAll()
-        .where(`${side}_org_id`, '=', org.id)
-        .orderBy('created_at', 'desc'),
-    20,
-  );
+  const { org } = useWorkplace();
+  const standards = useStandards();
+  const listing = useAssessments(side, org.id);
   const nameOf = (row: Assessment): string => (side === 'buyer' ? row.supplier_name : row.buyer_name);
   const standardOf = (row: Assessment): string | undefined =>
     standards?.find(({ id }) => id === row.standard_id)?.name;
@@ -102,7 +92,8 @@ function AssessmentsCard({
 }
 
 export function AssessmentsScreen(): ReactNode {
-  const [{ can }, [isAsking, setAsking]] = [useWorkplace(), useState(false)];
+  const { can } = useWorkplace();
+  const [isAsking, setAsking] = useState(false);
   return (
     <Screen
       title={t('Self-assessments')}

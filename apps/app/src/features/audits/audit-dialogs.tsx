@@ -18,7 +18,8 @@ interface Props {
 }
 
 export function SampleDialog({ orgId, season, onClose }: Props & { season: string | undefined }): ReactNode {
-  const [id, refresh] = [useNewId(), useRefresh()];
+  const id = useNewId();
+  const refresh = useRefresh();
   const form = useCommandForm({
     command: drawSample,
     defaults: {

@@ -21,8 +21,11 @@ import { SampleAndFindings } from './sample';
 import { Volume } from './volume';
 
 export function AuditScreen(): ReactNode {
-  const [params, [isDrawing, setDrawing]] = [useListParams(''), useState(false)];
-  const [{ api }, { org, user }, [isPrinting, setPrinting]] = [useDevice(), useWorkplace(), useState(false)];
+  const params = useListParams('');
+  const [isDrawing, setDrawing] = useState(false);
+  const { api } = useDevice();
+  const { org, user } = useWorkplace();
+  const [isPrinting, setPrinting] = useState(false);
   const { org: orgId = '', season, region, view = 'sample' } = params.values;
   const query = useOnline<AuditDashboard>(withFilters(`/api/audits/${orgId}/dashboard`, { season, region }));
   const draw = view === 'sample' && query.isSuccess && { icon: Dices, onPress: () => setDrawing(true) };

@@ -5,7 +5,7 @@ import Building from 'lucide-react-native/icons/building';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactNode } from 'react';
 import { useListed } from '~/data/listed';
-import { useLocal, useOnline } from '~/data/queries';
+import { useOnline } from '~/data/queries';
 import { useNow } from '~/data/today';
 import { useShares } from '~/features/standards/queries';
 import { dotted, formatDay } from '~/i18n/format';
@@ -15,6 +15,7 @@ import { Empty } from '~/ui/states';
 import { Badge } from '~/ui/status';
 import { auditedHref } from './evidence';
 import { FindingsCard, type ListedFinding } from './findings-card';
+import { useOpenFindings } from './queries';
 import { shareCells, shareLook } from './share-look';
 
 interface OpenFindingsProps {
@@ -39,11 +40,10 @@ function OpenFindings({ orgId, findings, shares }: OpenFindingsProps): ReactNode
 
 /** The organizations that have opened their evidence to this body, and its open findings. */
 export function AuditWork(): ReactNode {
-  const [shares, now] = [useShares('to_org_id')?.filter(({ scope }) => scope === 'audit'), useNow()];
+  const shares = useShares('to_org_id')?.filter(({ scope }) => scope === 'audit');
+  const now = useNow();
   const listing = useListed(shares, 20);
-  const open = useLocal(['open findings'], (db) =>
-    db.selectFrom('findings').selectAll().where('state', '=', 'open').orderBy('date').execute(),
-  );
+  const open = useOpenFindings();
   if (shares?.length === 0)
     return (
       <Empty

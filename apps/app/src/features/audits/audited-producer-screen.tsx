@@ -21,7 +21,8 @@ import { HistoryDialog, type Subject } from './history-dialog';
 
 export function AuditedProducerScreen(): ReactNode {
   const { org: orgId, id } = useLocalSearchParams<{ org: string; id: string }>();
-  const [[isRecording, setRecording], [historyOf, setHistoryOf]] = [useState(false), useState<Subject>()];
+  const [isRecording, setRecording] = useState(false);
+  const [historyOf, setHistoryOf] = useState<Subject>();
   const query = useOnline<Producer>(`/api/producers/${id}`);
   const producer = query.isError ? undefined : query.data;
   const plots = useEvidence<Plot>(orgId, 'plots', { producer_id: id }).data;

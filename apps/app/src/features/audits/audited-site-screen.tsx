@@ -18,10 +18,8 @@ import { EvidenceList } from './evidence-list';
 
 export function AuditedSiteScreen(): ReactNode {
   const { org: orgId, id } = useLocalSearchParams<{ org: string; id: string }>();
-  const [query, [isRecording, setRecording]] = [
-    useOnline<Facility>(`/api/facilities/${id}`),
-    useState(false),
-  ];
+  const query = useOnline<Facility>(`/api/facilities/${id}`);
+  const [isRecording, setRecording] = useState(false);
   const site = query.isError ? undefined : query.data;
   const held = useEvidence<Certificate>(orgId, 'certificates').data?.filter(
     ({ facility_id, deleted_at }) => facility_id === id && !deleted_at,

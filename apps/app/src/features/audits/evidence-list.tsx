@@ -34,8 +34,10 @@ interface Props {
 
 /** The server searches and sorts, and gives a page at a time, since a large group has a million purchases. */
 export function EvidenceList({ orgId, records, producerId, siteId, search, sort }: Props): ReactNode {
-  const [{ api }, [openId, setOpenId]] = [useDevice(), useState<string>()];
-  const [kind, title] = [EVIDENCE_KINDS[records] as EvidenceKind<AnyRow>, t(SUBJECT_LABELS[records] ?? '')];
+  const { api } = useDevice();
+  const [openId, setOpenId] = useState<string>();
+  const kind = EVIDENCE_KINDS[records] as EvidenceKind<AnyRow>;
+  const title = t(SUBJECT_LABELS[records] ?? '');
   const path = withFilters(`/api/audits/${orgId}/evidence/${records}`, {
     sort: sort ?? EVIDENCE_SORTS[records][0],
     producer_id: producerId,

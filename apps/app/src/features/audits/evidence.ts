@@ -33,7 +33,8 @@ export function useEvidence<Item>(
   records: string,
   filters: Record<string, string> = {},
 ): UseQueryResult<Item[]> {
-  const [{ api }, path] = [useDevice(), withFilters(`/api/${records}`, { ...filters, org_id: orgId })];
+  const { api } = useDevice();
+  const path = withFilters(`/api/${records}`, { ...filters, org_id: orgId });
   return useQuery({
     queryKey: ['online', 'all', path],
     gcTime: 0,

@@ -35,7 +35,9 @@ const nameOf = ({ site_name, producer_name, subject_label }: ListedFinding): str
   (producer_name === undefined ? undefined : dotted(sayProducer(producer_name ?? undefined), subject_label));
 
 function FindingEntry({ finding }: { finding: ListedFinding }): ReactNode {
-  const [device, { can, org }, refresh] = [useDevice(), useWorkplace(), useRefresh()];
+  const device = useDevice();
+  const { can, org } = useWorkplace();
+  const refresh = useRefresh();
   const [isAnswering, setAnswering] = useState(false);
   const { id, text, response, href } = finding;
   const [isOpen, isAboutUs] = [finding.state === 'open', finding.audited_org_id === org.id];

@@ -3,7 +3,7 @@ import { grantShare } from '@trace/domain/audits/shares';
 import type { Organization } from '@trace/domain/engine/organization';
 import { monthsAfter } from '@trace/domain/values/calendar';
 import type { ReactNode } from 'react';
-import { useLocal, useOnline } from '~/data/queries';
+import { useOnline } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { NotOnServer } from '~/features/base/not-on-server';
 import { SCOPE_LABELS } from '~/features/standards/labels';
@@ -15,6 +15,7 @@ import { msg, t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
 import { Choice, namedOptions, optionsOf, type Option } from '~/ui/choice';
 import { Online } from '~/ui/states';
+import { usePartnersAndProjects } from './queries';
 
 type Body = Pick<Organization, 'id' | 'name' | 'code' | 'type'>;
 
@@ -38,18 +39,7 @@ export function GrantDialog({ onClose }: { onClose: () => void }): ReactNode {
   const [field] = useField<ShareScope>(form, 'scope');
   const scope = field.value ?? 'audit';
   const bodies = useOnline<{ items: Body[] }>('/api/oversight-bodies');
-  const own = useLocal(['partners and projects'], async (db) => ({
-    partners: await db
-      .selectFrom('partners')
-      .select(['partner_org_id', 'name'])
-      .where('deleted_at', 'is', null)
-      .execute(),
-    projects: await db
-      .selectFrom('projects')
-      .select(['id', 'name'])
-      .where('deleted_at', 'is', null)
-      .execute(),
-  }));
+  const own = usePartnersAndProjects();
 
   function recipients(all: Body[]): Option[] {
     const optionOf = ({ id, name, code }: Body): Option => ({ value: id, label: name, detail: code });

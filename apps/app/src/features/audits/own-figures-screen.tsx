@@ -18,7 +18,8 @@ import { Reconciled } from './volume';
 
 /** What an auditor and a standard's author see of an organization, for the organization itself. */
 export function OwnFiguresScreen(): ReactNode {
-  const [{ org }, params] = [useWorkplace(), useListParams('')];
+  const { org } = useWorkplace();
+  const params = useListParams('');
   const applied = useStandards()
     ?.filter((standard) => standard.applied)
     .reverse();

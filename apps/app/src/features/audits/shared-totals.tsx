@@ -160,7 +160,8 @@ function TotalsPage({ share }: { share: Share }): ReactNode {
 }
 
 export function SharedTotalsScreen(): ReactNode {
-  const [{ share: id }, live] = [useLocalSearchParams<{ share?: string }>(), useTotalsShared()];
+  const { share: id } = useLocalSearchParams<{ share?: string }>();
+  const live = useTotalsShared();
   return (
     <Found record={live && (live.find((share) => !id || share.id === id) ?? null)} back="/">
       {(share) => <TotalsPage share={share} />}

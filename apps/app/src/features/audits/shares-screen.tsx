@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useListed } from '~/data/listed';
-import { useLocal } from '~/data/queries';
 import { useNow } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { SyncBadge } from '~/features/base/sync-badge';
@@ -23,26 +22,12 @@ import { Text } from '~/ui/text';
 import { EvidenceReads } from './evidence-reads';
 import { FindingsCard } from './findings-card';
 import { GrantDialog } from './grant-dialog';
+import { useOurFindings } from './queries';
 import { shareCells, shareLook } from './share-look';
 
 function OurFindings(): ReactNode {
   const { org } = useWorkplace();
-  const findings = useLocal(['our findings'], (db) =>
-    db
-      .selectFrom('findings')
-      .leftJoin('producers', 'producers.id', 'producer_id')
-      .leftJoin('facilities', 'facilities.id', 'facility_id')
-      .selectAll('findings')
-      .select([
-        'producers.name as producer_name',
-        'facilities.name as site_name',
-        'auditor_name as organization',
-      ])
-      .where('audited_org_id', '=', org.id)
-      .orderBy('state', 'desc')
-      .orderBy('date', 'desc')
-      .execute(),
-  );
+  const findings = useOurFindings(org.id);
   return (
     findings && (
       <FindingsCard
@@ -55,9 +40,12 @@ function OurFindings(): ReactNode {
 }
 
 export function SharesScreen(): ReactNode {
-  const [device, { can, hasAllSections }, now] = [useDevice(), useWorkplace(), useNow()];
+  const device = useDevice();
+  const { can, hasAllSections } = useWorkplace();
+  const now = useNow();
   const shares = useShares('from_org_id');
-  const [granted, [isGranting, setGranting]] = [useListed(shares), useState(false)];
+  const granted = useListed(shares);
+  const [isGranting, setGranting] = useState(false);
   async function revoke({ id, to_name, to_org_id }: Share): Promise<void> {
     const hasAnother = shares?.some(
       (share) => share.id !== id && share.to_org_id === to_org_id && isLive(share, now),

@@ -9,7 +9,9 @@ import { Notice } from '~/ui/status';
 const TOLERATED_MS = 15 * 60_000;
 
 export function ClockWarning(): ReactNode {
-  const [{ heardAt }, now, today] = [useSyncStatus(), useNow(), useToday()];
+  const { heardAt } = useSyncStatus();
+  const now = useNow();
+  const today = useToday();
   if (!heardAt || Date.parse(now) > Date.parse(heardAt) - TOLERATED_MS) return null;
   return (
     <Notice tone="warn" title={t('This device’s clock is wrong')}>

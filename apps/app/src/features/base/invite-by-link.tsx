@@ -11,7 +11,6 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import { useState, type ReactNode } from 'react';
 import QRCode from 'react-native-qrcode-svg';
 import { useDevice } from '~/data/device';
-import { useListing, useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { DayField } from '~/forms/day-field';
@@ -30,6 +29,7 @@ import { confirm, tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
 import { Text } from '~/ui/text';
 import { PAPER } from '~/ui/theme';
+import { useFormsForLinks, useInvitations } from './queries';
 
 export const INVITEE_LABELS: Record<Invitee, string> = {
   supplier: msg('Supplier'),
@@ -50,14 +50,7 @@ interface Props {
 export function InviteByLinkDialog({ invitees, supplier, onClose }: Props): ReactNode {
   const device = useDevice();
   const [url, setUrl] = useState<string>();
-  const offered = useLocal(['forms for links'], (db) =>
-    db
-      .selectFrom('forms')
-      .selectAll()
-      .where('about', '=', 'supplier')
-      .where('deleted_at', 'is', null)
-      .execute(),
-  )?.filter(fitsLink);
+  const offered = useFormsForLinks()?.filter(fitsLink);
   const form = useForm({
     schema: invitationInput,
     defaults: {
@@ -134,17 +127,7 @@ export function Invitations({ invitees, supplier }: Omit<Props, 'onClose'>): Rea
   const { can, reads } = useWorkplace();
   const today = useToday();
   const [isInviting, setInviting] = useState(false);
-  const made = useListing(
-    ['invitations', invitees, supplier?.id],
-    (db) =>
-      db
-        .selectFrom('invitations')
-        .selectAll()
-        .where('invitee', 'in', invitees)
-        .$if(Boolean(supplier), (all) => all.where('supplier_id', '=', supplier?.id ?? ''))
-        .orderBy('created_at', 'desc'),
-    5,
-  );
+  const made = useInvitations(invitees, supplier);
   if (!reads(invitations)) return null;
 
   async function revoke({ id, name }: Invitation): Promise<void> {

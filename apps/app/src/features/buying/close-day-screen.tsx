@@ -59,7 +59,8 @@ function ClosedDay({ loadIds }: { loadIds: string[] }): ReactNode {
 }
 
 function CloseDayForm({ onClosed }: { onClosed: (loadIds: string[]) => void }): ReactNode {
-  const [{ liveFacilities, remembered, commodity }, sayClaim] = [useWorkplace(), useClaimWords()];
+  const { liveFacilities, remembered, commodity } = useWorkplace();
+  const sayClaim = useClaimWords();
   const form = useCommandForm({
     command: closeDay,
     draft: { name: 'close day' },

@@ -5,7 +5,6 @@ import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { useProducer } from '~/features/farms/producers/queries';
@@ -32,15 +31,14 @@ import { Row } from '~/ui/layout';
 import { Notice } from '~/ui/status';
 import { CorrectDialog } from './correct-dialog';
 import { PurchaseHistory } from './purchase-history';
+import { usePurchaseOfLot } from './queries';
 import { Ruling } from './ruling';
 
 /** The purchase that made a lot, shown on that lot's page. */
 export function PurchaseCard({ lotId }: { lotId: string }): ReactNode {
   const { can } = useWorkplace();
   const [open, setOpen] = useState<'receipt' | 'correct' | 'accept' | 'void'>();
-  const purchase = useLocal(['purchase of lot', lotId], (db) =>
-    db.selectFrom('purchases').selectAll().where('lot_id', '=', lotId).executeTakeFirst(),
-  );
+  const purchase = usePurchaseOfLot(lotId);
   // The lot of a voided purchase no longer names anyone.
   const formerSeller = useProducer(purchase?.deleted_at && purchase.producer_id);
   if (!purchase?.price_per_kg) return null;

@@ -60,13 +60,15 @@ export function PurchaseForm({
   producerId?: string;
   onSaved: (lotId: string) => void;
 }): ReactNode {
-  const [device, { org, can, remembered, commodity }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { org, can, remembered, commodity } = useWorkplace();
   // The price follows from the commodity, so one that has yet to be chosen is asked for before it.
   const [usualCommodity] = useState(useUsualCommodity());
   // Once the organization has changed its currency, the last one is not offered again, nor is a price in it.
   const keepsCurrency = (remembered.org_currency ?? remembered.currency) === org.currency;
   const last = remembered.commodity_id === usualCommodity ? remembered : {};
-  const [today, [isAddingProducer, setAddingProducer]] = [useToday(), useState(false)];
+  const today = useToday();
+  const [isAddingProducer, setAddingProducer] = useState(false);
   const unitOf = (id: unknown): { unit_symbol?: string | null; unit_kg?: number | null } => {
     const { unit_symbol, unit_kg } = commodity(id as string) ?? {};
     return unit_kg ? { unit_symbol, unit_kg } : {};
@@ -123,7 +125,8 @@ export function PurchaseForm({
   };
   const producer = useProducer(producer_id);
   const [commodityId, date] = form.state.watch(['commodity_id', 'date']) as (string | null)[];
-  const [plots, verdict] = [usePlotOptions(producer_id, commodityId), useHarvestVerdict(producer_id, date)];
+  const plots = usePlotOptions(producer_id, commodityId);
+  const verdict = useHarvestVerdict(producer_id, date);
   const forgetPlot = (): void => form.state.setValue('plot_id', null);
   // A grade and a plot belong to one commodity.
   function forgetGoods(): void {

@@ -1,34 +1,18 @@
 import { columnOfField } from '@trace/domain/engine/record-type';
 import { purchases, type Purchase } from '@trace/domain/ledger/records';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { dotted, formatDay, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Column } from '~/ui/layout';
 import { Text } from '~/ui/text';
+import { useCorrections } from './queries';
 
 /** Each correction of a purchase: when, by whom and why, and what it changed. */
 export function PurchaseHistory({ purchase }: { purchase: Purchase }): ReactNode {
   const { commodity, facility } = useWorkplace();
-  const history = useLocal(['corrections', purchase.id], async (db) => {
-    const corrections = await db
-      .selectFrom('purchase_corrections')
-      .leftJoin('users', 'users.id', 'actor_id')
-      .selectAll('purchase_corrections')
-      .select('users.name as actor')
-      .where('purchase_id', '=', purchase.id)
-      .orderBy('at')
-      .execute();
-    const ids = corrections
-      .flatMap(({ was, became }) => [was, became])
-      .map((side) => String(side.producer_id));
-    return {
-      corrections,
-      sellers: await db.selectFrom('producers').select(['id', 'name']).where('id', 'in', ids).execute(),
-    };
-  });
+  const history = useCorrections(purchase.id);
 
   function sayValue(field: string, value: string | number | null | undefined): string | undefined {
     if (value === null || value === undefined) return '—';

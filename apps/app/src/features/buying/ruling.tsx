@@ -12,7 +12,9 @@ import { Button } from '~/ui/button';
 
 /** A manager's word on one purchase's claim. It offers whichever of the two would change something. */
 export function Ruling({ purchase }: { purchase: Purchase }): ReactNode {
-  const [{ can }, facts, today] = [useWorkplace(), useClaimFacts(purchase.producer_id), useToday()];
+  const { can } = useWorkplace();
+  const facts = useClaimFacts(purchase.producer_id);
+  const today = useToday();
   const [claim, setClaim] = useState<'restore' | 'withdraw'>();
   if (!facts || !can(ruleOnClaim)) return null;
   const words = {

@@ -162,7 +162,8 @@ function BagByBag({ form, unit }: Props): ReactNode {
 
 /** A purchase's weight: all at once, or bag by bag with what is deducted. */
 export function WeightFields({ form, unit }: Props): ReactNode {
-  const [{ remembered }, isByBag] = [useWorkplace(), Boolean(form.state.watch('weighing'))];
+  const { remembered } = useWorkplace();
+  const isByBag = Boolean(form.state.watch('weighing'));
   function switchWay(): void {
     const { gross_kg, net_kg } = withWeights(form.state.getValues(), unit);
     form.state.setValue('gross_kg', gross_kg);

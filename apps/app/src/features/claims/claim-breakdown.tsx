@@ -1,8 +1,5 @@
-import { isOrigin, traceUpstream, type TracedLot } from '@trace/device/ledger/trace';
-import { listOf } from '@trace/device/storage/replica';
-import type { LocalDb } from '@trace/device/storage/tables';
 import { ANY_STANDARD } from '@trace/domain/claims/assess';
-import { breakDown, type Ingredient, type Part } from '@trace/domain/claims/breakdown';
+import { breakDown, type Part } from '@trace/domain/claims/breakdown';
 import { claimableShare } from '@trace/domain/claims/custody';
 import { heldClaimOf } from '@trace/domain/ledger/claimed';
 import { weightOf } from '@trace/domain/ledger/weight';
@@ -15,7 +12,6 @@ import BadgeX from 'lucide-react-native/icons/badge-x';
 import { useState, type ReactNode } from 'react';
 import { useListed } from '~/data/listed';
 import { useLocal } from '~/data/queries';
-import { sayProducer } from '~/features/farms/producers/labels';
 import type { LotRow } from '~/features/ledger/lot-rows';
 import { useAreClaimsSettled } from '~/features/ledger/settled';
 import { PartElsewhere } from '~/features/ledger/trace/part-elsewhere';
@@ -32,38 +28,7 @@ import { Loading } from '~/ui/states';
 import { Meter, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { GROUND_LABELS } from './labels';
-
-type Named = Ingredient & { title: string; code: string };
-
-async function readIngredients(db: LocalDb, lotId: string): Promise<Named[]> {
-  const { lots: traced, shares } = await traceUpstream(db, lotId);
-  const firsts = await db
-    .selectFrom('lots')
-    .leftJoin('purchases', 'purchases.lot_id', 'lots.id')
-    .select([
-      'lots.id',
-      'lots.certified_share',
-      'lots.claims',
-      'held_claim',
-      'made_by',
-      'full_claim',
-      'denials',
-    ])
-    .where('lots.id', 'in', listOf([...traced.values()].filter(isOrigin).map(({ id }) => id)))
-    .execute();
-  return firsts.map(({ id, made_by, full_claim, denials, ...claimed }) => {
-    const { code, producer_name, supplier } = traced.get(id) as TracedLot;
-    const purchase = made_by === 'purchase' ? { full_claim, denials } : undefined;
-    return {
-      ...heldClaimOf(claimed),
-      lot_id: id,
-      share: shares.get(id) ?? 0,
-      purchase,
-      code,
-      title: sayProducer(producer_name) ?? supplier ?? code,
-    };
-  });
-}
+import { readIngredients, type Named } from './queries';
 
 /** Shares that add up to 1 may miss it by this much. */
 const ROUNDING = 1e-9;
@@ -164,7 +129,8 @@ function UnderStandard({
 
 /** Why a lot has the claim that it has: under each standard, its kilograms by what earned or denied them the claim. */
 export function ClaimBreakdown({ lot }: { lot: LotRow }): ReactNode {
-  const [held, isSettled] = [useStandards(), useAreClaimsSettled()];
+  const held = useStandards();
+  const isSettled = useAreClaimsSettled();
   const ingredients = useLocal(['ingredients', lot.id], (db) => readIngredients(db, lot.id));
   if (lot.state === 'reversed')
     return <Notice tone="neutral">{t('This lot was undone, so it is not certified.')}</Notice>;

@@ -1,7 +1,5 @@
-import type { LocalDb } from '@trace/device/storage/tables';
 import { noteRelabelled } from '@trace/domain/claims/claim-changes';
 import { MAX_INPUTS } from '@trace/domain/ledger/ledger';
-import type { ClaimChange } from '@trace/domain/ledger/records';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
@@ -10,7 +8,7 @@ import { useWorkplace } from '~/data/workplace';
 import { useClaimWords } from '~/features/ledger/claim-words';
 import { useLotCells } from '~/features/ledger/lot-cells';
 import { PrintLabelButton, usePrintLabels } from '~/features/ledger/lot-labels';
-import { lotItem, selectLots, type LotRow, type LotsQuery } from '~/features/ledger/lot-rows';
+import { lotItem, type LotRow } from '~/features/ledger/lot-rows';
 import { dotted } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Button } from '~/ui/button';
@@ -21,23 +19,7 @@ import { confirm, tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
-
-type Changed = LotRow & Pick<ClaimChange, 'was'>;
-
-const selectChanged = (db: LocalDb): LotsQuery<Changed> =>
-  selectLots(db)
-    .where('lots.id', 'in', db.selectFrom('claim_changes').select('id'))
-    .innerJoin('claim_changes', 'claim_changes.id', 'lots.id')
-    .select('was')
-    .orderBy('claim_changes.at', 'desc')
-    .orderBy('lots.code') as never;
-
-/** The changed lots whose labels or papers are still out there, and that the user can see to. */
-const selectDue = (db: LocalDb, facilityIds: string[]): LotsQuery<Changed> =>
-  selectChanged(db)
-    .where('lots.id', 'in', db.selectFrom('claim_changes').select('id').where('state', '=', 'open'))
-    .where((lot) => lot.or([lot('remaining_g', '>', 0), lot('lots.state', '=', 'dispatched')]))
-    .where((lot) => lot.or([lot('facility_id', 'in', facilityIds), lot('to_facility', 'in', facilityIds)]));
+import { selectChanged, selectDue, type Changed } from './queries';
 
 function useDue(pageSize?: number): LocalListing<Changed> {
   const own = useWorkplace().ownFacilities.map(({ id }) => id);
@@ -70,7 +52,9 @@ export function ChangedClaims(): ReactNode {
 
 /** On a lot's page. `onWhy` shows what its claim is made of. */
 export function ClaimChangeNotice({ lot, onWhy }: { lot: LotRow; onWhy: () => void }): ReactNode {
-  const [device, { ownFacilities }, sayChange] = [useDevice(), useWorkplace(), useSayChange()];
+  const device = useDevice();
+  const { ownFacilities } = useWorkplace();
+  const sayChange = useSayChange();
   const own = ownFacilities.map(({ id }) => id);
   const changed = useLocal(['changed claim', lot.id, own], (db) =>
     selectDue(db, own).where('lots.id', '=', lot.id).executeTakeFirst(),
@@ -100,7 +84,10 @@ export function ClaimChangeNotice({ lot, onWhy }: { lot: LotRow; onWhy: () => vo
 }
 
 export function ClaimChangesScreen(): ReactNode {
-  const [device, sayChange, lotCells, due] = [useDevice(), useSayChange(), useLotCells(), useDue(25)];
+  const device = useDevice();
+  const sayChange = useSayChange();
+  const lotCells = useLotCells();
+  const due = useDue(25);
   const all = useListing(['all changed claims'], selectChanged, 10);
   const readDue = (): Promise<Changed[]> => due.read(MAX_INPUTS);
   const print = usePrintLabels(async () => (await readDue()).filter(({ remaining_g }) => remaining_g > 0));

@@ -1,11 +1,11 @@
 import { creditStatement, type CreditLine, type CreditStatement } from '@trace/domain/credits/statement';
-import { useLocal } from '~/data/queries';
+import { useLocal, type Local } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { countryName, dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 
 /** The credit accounts as this device knows them. Null while the organization keeps none. */
-export function useCreditStatement(): CreditStatement | null | undefined {
+export function useCreditStatement(): Local<CreditStatement> {
   const today = useToday();
   return useLocal(['credit statement', today], async (db) => {
     if (!(await db.selectFrom('credit_books').select('id').executeTakeFirst())) return null;

@@ -24,7 +24,8 @@ function EstimateDialog({
   grown?: string;
   onClose: () => void;
 }): ReactNode {
-  const [usual, { commodity }] = [useUsualCommodity(), useWorkplace()];
+  const usual = useUsualCommodity();
+  const { commodity } = useWorkplace();
   const form = useCommandForm({
     command: setEstimate,
     defaults: { producer_id, commodity_id: grown ?? usual },
@@ -45,11 +46,9 @@ function EstimateDialog({
 }
 
 export function ProducerEstimates({ producerId }: { producerId: string }): ReactNode {
-  const [records, { can, commodities, liveCommodities }, date] = [
-    useQuotaRecords(producerId),
-    useWorkplace(),
-    useToday(),
-  ];
+  const records = useQuotaRecords(producerId);
+  const { can, commodities, liveCommodities } = useWorkplace();
+  const date = useToday();
   const [isEditing, setEditing] = useState(false);
   // Each crop once, whatever forms it is sold in.
   const crops = commodities.filter(

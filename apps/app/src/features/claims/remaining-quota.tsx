@@ -21,7 +21,8 @@ export function RemainingQuota({
   date: string;
   net_kg: number;
 }): ReactNode {
-  const [records, { reads, commodity }] = [useQuotaRecords(producer_id), useWorkplace()];
+  const records = useQuotaRecords(producer_id);
+  const { reads, commodity } = useWorkplace();
   const quota = records && reads(estimates) && quotaFrom(records, { commodity_id, date });
   if (!quota) return null;
   const unit = shownUnit(commodity(commodity_id));

@@ -1,6 +1,6 @@
 import type { CreditEntry } from '@trace/domain/credits/records';
 import { sql } from 'kysely';
-import { useListing, useLocal, type Listing } from '~/data/queries';
+import { useListing, useLocal, type Listing, type Local } from '~/data/queries';
 
 /** Latest first, and without goods that neither bring credits nor use any. */
 export const useCreditEntries = (): Listing<CreditEntry> =>
@@ -13,7 +13,7 @@ export const useCreditEntries = (): Listing<CreditEntry> =>
       .orderBy('position', 'desc'),
   );
 
-export const useCreditSale = (lotId: string): CreditEntry | null | undefined =>
+export const useCreditSale = (lotId: string): Local<CreditEntry> =>
   useLocal(['credit sale', lotId], (db) =>
     db
       .selectFrom('credit_entries')

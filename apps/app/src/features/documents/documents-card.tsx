@@ -1,8 +1,6 @@
-import type { LocalDb, SyncState } from '@trace/device/storage/tables';
 import { documentCommands } from '@trace/domain/documents/commands';
 import { documents, type DocumentRecord, type SharedDocument } from '@trace/domain/documents/records';
 import { dueForRenewal } from '@trace/domain/documents/validity';
-import { sql } from 'kysely';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,7 +8,6 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useListed } from '~/data/listed';
 import { useLocal, useOnline } from '~/data/queries';
-import { isOfSupplier } from '~/data/suppliers';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { SyncBadge } from '~/features/base/sync-badge';
@@ -23,6 +20,7 @@ import { tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
 import { DocumentDialog, type DocumentOwner } from './document-dialog';
+import { selectOwned } from './queries';
 import { describeDocument, expiryLook, saveDocument, sayDocument } from './words';
 
 /** Opens a document to edit it or, for someone who reads only part of it, downloads it. */
@@ -37,21 +35,6 @@ export function useOpenDocument(): { open: (stored: DocumentRecord) => void; dia
         : void tryAction(() => saveDocument(api, `/api/documents/${stored.id}/file`, stored)),
     dialog: opened && <DocumentDialog stored={opened} onClose={() => setOpened(undefined)} />,
   };
-}
-
-function selectOwned(
-  db: LocalDb,
-  owner: DocumentOwner,
-): Promise<(DocumentRecord & { sync_state: SyncState })[]> {
-  const [[column, id] = ['about', 'organization']] = Object.entries(owner);
-
-  return db
-    .selectFrom('documents')
-    .selectAll()
-    .where(column === 'supplier_id' ? isOfSupplier(id ?? '') : sql<boolean>`${sql.ref(column)} = ${id}`)
-    .where('deleted_at', 'is', null)
-    .orderBy('created_at', 'desc')
-    .execute();
 }
 
 export function DocumentsCard({

@@ -1,11 +1,8 @@
-import type { DocumentRecord } from '@trace/domain/documents/records';
 import { dueForRenewal } from '@trace/domain/documents/validity';
 import { hasWords } from '@trace/domain/values/text';
-import { sql } from 'kysely';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactNode } from 'react';
 import { useListed } from '~/data/listed';
-import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -14,27 +11,8 @@ import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Badge } from '~/ui/status';
 import { DocumentsCard, useOpenDocument } from './documents-card';
+import { useDocuments, type Listed } from './queries';
 import { describeDocument, expiryLook, sayDocument } from './words';
-
-type Listed = DocumentRecord & { subject: string | null };
-
-/** Each document with the name of what it is kept with. */
-const useDocuments = (): Listed[] | null | undefined =>
-  useLocal(['all documents'], (db) =>
-    db
-      .selectFrom('documents')
-      .selectAll()
-      .select(
-        sql<string | null>`coalesce(
-          (select name from producers where id = documents.producer_id), (select name from facilities where id = documents.facility_id),
-          (select name from suppliers where id = documents.supplier_id), (select code from lots where id = documents.lot_id),
-          (select lot_code from shipments where id = documents.shipment_id))`.as('subject'),
-      )
-      .where('deleted_at', 'is', null)
-      .where(sql<boolean>`not exists (select 1 from erasures where erasures.id = documents.producer_id)`)
-      .orderBy('created_at', 'desc')
-      .execute(),
-  );
 
 function DocumentRows({
   title,

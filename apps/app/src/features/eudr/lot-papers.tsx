@@ -19,7 +19,7 @@ import { Item } from '~/ui/item';
 import { Column, Grid } from '~/ui/layout';
 import { tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
-import { useDiligence } from './diligence/conclusion';
+import { useDiligence } from './diligence/queries';
 import { PrepareStatementDialog, Statements } from './statements';
 
 interface PaperProps extends Action {
@@ -51,7 +51,8 @@ interface Props {
 }
 
 export function LotPapers({ lot, report, refresh }: Props): ReactNode {
-  const [{ api }, [isPreparing, setPreparing]] = [useDevice(), useState(false)];
+  const { api } = useDevice();
+  const [isPreparing, setPreparing] = useState(false);
   const { org, can } = useWorkplace();
   const diligence = useDiligence(lot.id, can(answerDiligence)).data;
   const mayPrepare = diligence?.state === 'negligible';

@@ -2,7 +2,6 @@ import { overruleScreening } from '@trace/domain/eudr/commands';
 import type { Screening } from '@trace/domain/eudr/reports';
 import { useState, type ReactNode } from 'react';
 import { useHasEudr, useVerdict } from '~/data/eudr';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { Photo } from '~/features/photos/photo';
 import { PhotosInput } from '~/features/photos/photos-input';
@@ -23,6 +22,7 @@ import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { ForestData } from './forest-data';
 import { SCREENING_LOOKS } from './labels';
+import { useOverrule } from './queries';
 
 /** A sliver of a pixel counts too, so it must not be rounded to nothing. */
 export const sayFoundHa = (ha: number): string =>
@@ -63,16 +63,10 @@ function OverruleDialog({
 }
 
 function Finding({ id, screening }: { id: string; screening: Screening }): ReactNode {
-  const [{ can }, [isDeciding, setDeciding]] = [useWorkplace(), useState(false)];
+  const { can } = useWorkplace();
+  const [isDeciding, setDeciding] = useState(false);
   const { result, loss_ha, protected_ha, protected_area, datasets, screened_on, overruled } = screening;
-  const decision = useLocal(['overrule', id], (db) =>
-    db
-      .selectFrom('overrules')
-      .selectAll()
-      .where('plot_id', '=', id)
-      .where('deleted_at', 'is', null)
-      .executeTakeFirst(),
-  );
+  const decision = useOverrule(id);
   return (
     <>
       <Row>

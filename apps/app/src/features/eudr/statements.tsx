@@ -4,7 +4,6 @@ import { statements, type Statement } from '@trace/domain/exchange/records';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { SyncBadge } from '~/features/base/sync-badge';
 import { CheckField, ChoiceField, NumberField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
@@ -20,6 +19,7 @@ import { Item, NoItems } from '~/ui/item';
 import { Text } from '~/ui/text';
 import { StatementCheckButton } from './desk/register';
 import { ACTIVITY_LABELS } from './labels';
+import { useStatements } from './queries';
 
 interface PrepareProps {
   defaults: Partial<StatementFields>;
@@ -113,14 +113,7 @@ const sayVerification = ({ verification_number: number }: Pick<Statement, 'verif
 export function Statements({ lotId, upstream }: { lotId: string; upstream: FiledStatement[] }): ReactNode {
   const [editing, edit] = useState<{ stored?: Statement }>();
   const archived = useArchivedLink(statements, ['lot_id', lotId]);
-  const own = useLocal(['statements', lotId], (db) =>
-    db
-      .selectFrom('statements')
-      .selectAll()
-      .where('lot_id', '=', lotId)
-      .where('deleted_at', 'is', null)
-      .execute(),
-  );
+  const own = useStatements(lotId);
   return (
     <Card
       list

@@ -16,7 +16,7 @@ import { useList } from '~/lists/use-list';
 import { Button } from '~/ui/button';
 import { useListParams } from '~/ui/list-params';
 import { useBuyerList } from './buyer-list';
-import { useBuyers } from './shipments/buyer-fields';
+import { useBuyers } from './shipments/queries';
 
 const salesOf = (id: string): string => `/shipments?buyer=${id}`;
 

@@ -1,7 +1,4 @@
-import type { LocalDb } from '@trace/device/storage/tables';
-import { doubtWeight } from '@trace/domain/buying/unusual-weight';
 import { intakeLot } from '@trace/domain/exchange/intake';
-import { toGrams, toKg } from '@trace/domain/values/quantity';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
@@ -15,46 +12,20 @@ import {
   useUsualFacility,
 } from '~/features/base/fields';
 import { MeasureFields } from '~/features/ledger/measure-fields';
-import { confirmFigure } from '~/features/ledger/weight-questions';
 import { DraftNotice, FormFailure, NumberField, saveAction } from '~/forms/fields';
 import { weighedIn } from '~/forms/units';
 import { useCommandForm } from '~/forms/use-command-form';
-import { formatQuantity } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
 import { Card } from '~/ui/card';
 import { Screen } from '~/ui/screen';
+import { confirmIntake } from './queries';
 import { SupplierFields } from './supplier-fields';
 import { SupplierWithPapersField } from './supplier-name-field';
 
-const COMPARED = 50;
-
-async function confirmIntake(
-  db: LocalDb,
-  { commodity_id, qty }: { commodity_id: string; qty: number },
-): Promise<boolean> {
-  const recent = await db
-    .selectFrom('lots')
-    .select(['qty_g', 'unit'])
-    .where('commodity_id', '=', commodity_id)
-    .where('made_by', '=', 'intake')
-    .orderBy('made_at', 'desc')
-    .limit(COMPARED)
-    .execute();
-  const doubt = doubtWeight(
-    qty,
-    qty,
-    recent.map(({ qty_g }) => toKg(qty_g)),
-  );
-  // A trader's first loads may be of any size, so the user is asked only when there are earlier intakes to
-  // compare with.
-  if (!doubt || doubt.kind === 'tare' || !doubt.usual_kg) return true;
-  const say = (kg: number): string => formatQuantity(toGrams(kg), recent[0]?.unit);
-  return confirmFigure(say(qty), t('Recent intakes weigh about {{usual}}.', { usual: say(doubt.usual_kg) }));
-}
-
 export function IntakeScreen(): ReactNode {
-  const [{ db }, { commodity }] = [useDevice(), useWorkplace()];
+  const { db } = useDevice();
+  const { commodity } = useWorkplace();
   const form = useCommandForm({
     command: intakeLot,
     draft: { name: 'intake' },

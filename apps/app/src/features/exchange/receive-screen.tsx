@@ -75,7 +75,8 @@ function sayWeighed(lot: LotRow | undefined, qty: number | null | undefined): st
 }
 
 function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
-  const [device, { ownFacilities, facility }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { ownFacilities, facility } = useWorkplace();
   const usualFacility = useUsualFacility('receiving');
   const [last, setLast] = useState<{
     tone: 'good' | 'info';
@@ -116,10 +117,8 @@ function ReceiveForm({ expected }: { expected: LotRow | null }): ReactNode {
     },
     remembers: ({ facility_id }) => ({ receiving_at: facility_id }),
     async onSaved({ data: { facility_id, lot_id, lot_code, qty }, problem }) {
-      const [own, bought] = [
-        await findLot(device.db, lot_id ?? lot_code),
-        await findShipment(device.db, lot_id ?? lot_code),
-      ];
+      const own = await findLot(device.db, lot_id ?? lot_code);
+      const bought = await findShipment(device.db, lot_id ?? lot_code);
       const code = own?.code ?? bought?.lot_code ?? lot_code;
       setLast(
         problem

@@ -2,7 +2,6 @@ import { declareSupplierPlots } from '@trace/domain/eudr/commands';
 import { correctSupplier } from '@trace/domain/suppliers/commands';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { MapView } from '~/features/map/map-view';
 import { Photo } from '~/features/photos/photo';
@@ -16,6 +15,7 @@ import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
 import { Row } from '~/ui/layout';
 import { Text } from '~/ui/text';
+import { useSupplierCertificate, useSupplierPlots } from './queries';
 import { CorrectSupplierDialog } from './supplier-name-field';
 
 function DeclareDialog({ lotId, onClose }: { lotId: string; onClose: () => void }): ReactNode {
@@ -39,17 +39,8 @@ export function SupplierDeclaration({ lotId }: { lotId: string }): ReactNode {
   const { can } = useWorkplace();
   const [isDeclaring, setDeclaring] = useState(false);
   const [isCorrecting, setCorrecting] = useState(false);
-  const plots = useLocal(['supplier plots', lotId], (db) =>
-    db
-      .selectFrom('supplier_plots')
-      .select(['id', 'geometry'])
-      .where('lot_id', '=', lotId)
-      .where('deleted_at', 'is', null)
-      .execute(),
-  );
-  const certificate = useLocal(['supplier certificate', lotId], (db) =>
-    db.selectFrom('supplier_certificates').selectAll().where('lot_id', '=', lotId).executeTakeFirst(),
-  );
+  const plots = useSupplierPlots(lotId);
+  const certificate = useSupplierCertificate(lotId);
   if (!plots || (plots.length === 0 && !certificate && !can(declareSupplierPlots))) return null;
   const declare = { label: t('Plot file'), icon: FileUp, onPress: () => setDeclaring(true) };
   return (

@@ -1,28 +1,19 @@
 import type { SupplierPackage } from '@trace/formats/eudr/package';
 import type { ReactNode } from 'react';
 import { useHasEudr } from '~/data/eudr';
-import { useLocal } from '~/data/queries';
 import { PhotoField } from '~/features/photos/photos-input';
+import { SupplierPlotsField } from '~/features/suppliers/supplier-plots-field';
 import { DayField } from '~/forms/day-field';
 import { PickerField, TextField } from '~/forms/fields';
 import type { Form } from '~/forms/use-form';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Checkbox } from '~/ui/choice';
-import { SupplierPlotsField } from '~/features/suppliers/supplier-plots-field';
+import { useStandardFamilies } from './queries';
 
 export function SupplierFields({ form }: { form: Form }): ReactNode {
   const hasEudr = useHasEudr();
-  const standards =
-    useLocal(['standard families'], (db) =>
-      db
-        .selectFrom('standards')
-        .select(['family_id as value', 'name as label'])
-        .where('state', '!=', 'draft')
-        .where('inspects', '=', 'producers')
-        .groupBy('family_id')
-        .execute(),
-    ) ?? [];
+  const standards = useStandardFamilies() ?? [];
   const hasCertificate = Boolean(form.state.watch('certificate'));
 
   function prefill(papers?: SupplierPackage): void {

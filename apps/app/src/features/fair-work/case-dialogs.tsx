@@ -4,7 +4,6 @@ import { offenceOf, type Work } from '@trace/domain/fair-work/work';
 import { producers } from '@trace/domain/farms/producers/records';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { ProducerField } from '~/features/farms/producers/producer-picker';
@@ -27,7 +26,7 @@ import {
   OUTCOME_LABELS,
   STEP_LABELS,
 } from './labels';
-import { useCaseWorkers, useRulesOf, type CaseRow } from './queries';
+import { useCaseWorkers, usePeopleToName, useRulesOf, type CaseRow } from './queries';
 
 /** A child's work, with what the country's rules make of it as it is entered. */
 function WorkFields({
@@ -57,18 +56,12 @@ function WorkFields({
 }
 
 function CaseFields({ form }: { form: Form }): ReactNode {
-  const [{ liveFacilities, reads }, today] = [useWorkplace(), useToday()];
+  const { liveFacilities, reads } = useWorkplace();
+  const today = useToday();
   const given = form.state.watch() as Partial<Case>;
   const rules = useRulesOf(given.producer_id);
   const subjectId = given.producer_id ?? given.facility_id ?? '';
-  const persons = useLocal(['people to name', subjectId], (db) =>
-    db
-      .selectFrom('people')
-      .select(['id', 'name', 'birth_year'])
-      .where((eb) => eb.or([eb('producer_id', '=', subjectId), eb('facility_id', '=', subjectId)]))
-      .where('deleted_at', 'is', null)
-      .execute(),
-  );
+  const persons = usePeopleToName(subjectId);
   const known = persons?.find(({ id }) => id === given.person_id)?.birth_year;
   const work = { ...given, birth_year: given.birth_year ?? known, date: given.opened_on ?? today };
 
@@ -142,7 +135,9 @@ export function NewCaseDialog({
   producerId?: string;
   onClose: () => void;
 }): ReactNode {
-  const [{ can, user }, today, workers] = [useWorkplace(), useToday(), useCaseWorkers()];
+  const { can, user } = useWorkplace();
+  const today = useToday();
+  const workers = useCaseWorkers();
   const opens = can(openCase);
   const form = useCommandForm({
     command: opens ? openCase : (reportCase as typeof openCase),

@@ -71,10 +71,8 @@ export function MyCases(): ReactNode {
 }
 
 export function ProducerCases({ producerId }: { producerId: string }): ReactNode {
-  const [listing, [isAdding, setAdding]] = [
-    useListed(useCases(['producer_id', producerId]), 5),
-    useState(false),
-  ];
+  const listing = useListed(useCases(['producer_id', producerId]), 5);
+  const [isAdding, setAdding] = useState(false);
   return (
     <>
       <RowsCard

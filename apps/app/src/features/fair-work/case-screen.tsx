@@ -89,7 +89,8 @@ function Steps({ row }: { row: CaseRow }): ReactNode {
 
 function ChildProgress({ row }: { row: CaseRow }): ReactNode {
   const { rules, birth_year, opened_on } = row;
-  const [run, offence] = [clearRun(row, rules), offenceOf(row, rules, opened_on)];
+  const run = clearRun(row, rules);
+  const offence = offenceOf(row, rules, opened_on);
   const last = run.at(-1);
   return (
     <Card title={t('The child’s work')}>
@@ -121,9 +122,12 @@ function ChildProgress({ row }: { row: CaseRow }): ReactNode {
 }
 
 function CasePage({ row }: { row: CaseRow }): ReactNode {
-  const [device, { facility }, today] = [useDevice(), useWorkplace(), useToday()];
+  const device = useDevice();
+  const { facility } = useWorkplace();
+  const today = useToday();
   const [open, setOpen] = useState<'step' | 'edit' | 'close'>();
-  const [producer, deadlines] = [useProducer(row.producer_id), deadlinesOf(row, row.rules)];
+  const producer = useProducer(row.producer_id);
+  const deadlines = deadlinesOf(row, row.rules);
   const close = (): void => setOpen(undefined);
   const reopen = (): Promise<boolean> => tryAction(() => device.run(reopenCase, { case_id: row.id }));
 

@@ -40,7 +40,8 @@ import { FairWorkFigures } from './totals';
 import { CaseTriggers } from './triggers';
 
 function PosterDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const [{ org, liveFacilities, facility }, { publicUrl = '' }] = [useWorkplace(), useSyncStatus()];
+  const { org, liveFacilities, facility } = useWorkplace();
+  const { publicUrl = '' } = useSyncStatus();
   const [site, setSite] = useState<string | null>(null);
   const [language, setLanguage] = useState<string | null>(reader().language);
   const print = (): Promise<boolean> =>
@@ -94,7 +95,8 @@ function OwnTotals(): ReactNode {
 }
 
 export function FairWorkScreen(): ReactNode {
-  const [{ can, reads, hasFarms }, workers] = [useWorkplace(), useCaseWorkers()];
+  const { can, reads, hasFarms } = useWorkplace();
+  const workers = useCaseWorkers();
   const [open, setOpen] = useState<'report' | 'poster'>();
   const close = (): void => setOpen(undefined);
   const isManager = can(labourRuleCommands.create);

@@ -5,7 +5,6 @@ import type { Producer } from '@trace/domain/farms/producers/records';
 import { currencySign } from '@trace/domain/values/money';
 import { useState, type ReactNode } from 'react';
 import { useCalendar } from '~/data/calendar';
-import { useListing } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { DayField } from '~/forms/day-field';
@@ -17,13 +16,14 @@ import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
 import { Text } from '~/ui/text';
-import { useRules } from './queries';
+import { useHouseholdVisits, useRules } from './queries';
 
 function VisitEditor({
   producer,
   ...props
 }: EditorProps<HouseholdVisit> & { producer: Producer }): ReactNode {
-  const [today, currency] = [useToday(), props.stored?.currency];
+  const today = useToday();
+  const currency = props.stored?.currency;
   const suffix = useRules()?.(producer.country).currency;
   const calendar = useCalendar();
   const periods = [
@@ -86,17 +86,7 @@ export function HouseholdVisits({ producer }: { producer: Producer }): ReactNode
   const [open, setOpen] = useState<{ stored?: HouseholdVisit }>();
   const edits = useWorkplace().can(householdVisitCommands.create) && producer.consent;
   const archived = useArchivedLink(householdVisits, ['producer_id', producer.id]);
-  const listing = useListing(
-    ['household visits', producer.id],
-    (db) =>
-      db
-        .selectFrom('household_visits')
-        .selectAll()
-        .where('producer_id', '=', producer.id)
-        .where('deleted_at', 'is', null)
-        .orderBy('date', 'desc'),
-    3,
-  );
+  const listing = useHouseholdVisits(producer.id);
   return (
     <>
       <RowsCard

@@ -8,7 +8,6 @@ import { currencySign } from '@trace/domain/values/money';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useListing } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { FacilityField } from '~/features/base/fields';
@@ -28,7 +27,7 @@ import { confirm, tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
 import { Badge, Notice } from '~/ui/status';
 import { CONTRACT_LABELS, PERSON_KIND_LABELS, WAGE_LOOKS, WAGE_PERIOD_LABELS } from './labels';
-import { useRules, useRulesOf } from './queries';
+import { usePeopleOf, useRules, useRulesOf } from './queries';
 
 function WageFields({ form, rules }: { form: Form; rules: LabourRules }): ReactNode {
   const { wage = null, wage_per = null, hours_per_week = null } = form.state.watch() as Partial<Pay>;
@@ -76,7 +75,8 @@ export function PersonEditor({
   at,
   onClose,
 }: EditorProps<Person> & { at?: Partial<Person> }): ReactNode {
-  const [device, { can }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { can } = useWorkplace();
   const form = useRecordForm({
     record: people,
     commands: personCommands,
@@ -86,7 +86,8 @@ export function PersonEditor({
   });
   const archive = useArchive(personCommands.archive, stored, stored?.name ?? '', onClose);
   const { kind, producer_id, birth_year } = form.state.watch() as Partial<Person>;
-  const [rules, today] = [useRulesOf(producer_id), useToday()];
+  const rules = useRulesOf(producer_id);
+  const today = useToday();
 
   async function erase({ id, name }: Person): Promise<void> {
     const question = {
@@ -166,20 +167,11 @@ export function personItem(person: Person, rules: LabourRules | undefined, today
 }
 
 export function ProducerPeople({ producer }: { producer: Producer }): ReactNode {
-  const [{ can }, rules, today] = [useWorkplace(), useRules()?.(producer.country), useToday()];
+  const { can } = useWorkplace();
+  const rules = useRules()?.(producer.country);
+  const today = useToday();
   const [open, setOpen] = useState<{ stored?: Person }>();
-  const listing = useListing(
-    ['people of', producer.id],
-    (db) =>
-      db
-        .selectFrom('people')
-        .selectAll()
-        .where('producer_id', '=', producer.id)
-        .where('deleted_at', 'is', null)
-        .orderBy('kind')
-        .orderBy('birth_year'),
-    8,
-  );
+  const listing = usePeopleOf(producer.id);
   const edits = can(personCommands.create) && producer.consent;
   return (
     <>

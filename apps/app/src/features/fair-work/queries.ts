@@ -1,9 +1,11 @@
+import type { Tables } from '@trace/device/storage/tables';
 import { deadlinesOf, type Deadline } from '@trace/domain/fair-work/progress';
-import type { Case, LabourRules } from '@trace/domain/fair-work/records';
+import { cases, people, type Case, type LabourRules } from '@trace/domain/fair-work/records';
 import { rulesIn } from '@trace/domain/fair-work/rules';
+import { producers } from '@trace/domain/farms/producers/records';
 import { compareKeys } from '@trace/domain/values/order';
 import { sql } from 'kysely';
-import { useLocal } from '~/data/queries';
+import { useListing, useLocal, type Local, type LocalListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useProducer } from '~/features/farms/producers/queries';
 import { dotted } from '~/i18n/format';
@@ -73,3 +75,58 @@ export function useCases(only?: [column: 'id' | 'producer_id', id: string]): Cas
       (a, b) => compareKeys(a.next?.due ?? 'z', b.next?.due ?? 'z') || compareKeys(b.opened_on, a.opened_on),
     );
 }
+
+export const usePeopleToName = (
+  subjectId: string,
+): Local<Pick<Tables['people'], 'id' | 'name' | 'birth_year'>[]> =>
+  useLocal(['people to name', subjectId], (db) =>
+    db
+      .selectFrom('people')
+      .select(['id', 'name', 'birth_year'])
+      .where((eb) => eb.or([eb('producer_id', '=', subjectId), eb('facility_id', '=', subjectId)]))
+      .where('deleted_at', 'is', null)
+      .execute(),
+  );
+
+export const useCaseTriggers = (): LocalListing<Tables['case_triggers']> =>
+  useListing(
+    ['case triggers'],
+    (db) => db.selectFrom('case_triggers').selectAll().where('deleted_at', 'is', null).orderBy('created_at'),
+    10,
+  );
+
+export const usePeopleOf = (producerId: string): LocalListing<Tables['people']> =>
+  useListing(
+    ['people of', producerId],
+    (db) =>
+      db
+        .selectFrom('people')
+        .selectAll()
+        .where('producer_id', '=', producerId)
+        .where('deleted_at', 'is', null)
+        .orderBy('kind')
+        .orderBy('birth_year'),
+    8,
+  );
+
+export const useCountriesAndRules = (): Local<{
+  rules: Tables['labour_rules'][];
+  farmed: { country: string }[];
+}> =>
+  useLocal(['countries and rules'], async (db) => ({
+    rules: await db.selectFrom('labour_rules').selectAll().where('deleted_at', 'is', null).execute(),
+    farmed: await db.selectFrom('producers').select('country').distinct().execute(),
+  }));
+
+export const useHouseholdVisits = (producerId: string): LocalListing<Tables['household_visits']> =>
+  useListing(
+    ['household visits', producerId],
+    (db) =>
+      db
+        .selectFrom('household_visits')
+        .selectAll()
+        .where('producer_id', '=', producerId)
+        .where('deleted_at', 'is', null)
+        .orderBy('date', 'desc'),
+    3,
+  );

@@ -2,7 +2,6 @@ import type { Row } from '@trace/domain/engine/record-type';
 import { labourRules, type LabourRules } from '@trace/domain/fair-work/records';
 import { labourRuleCommands, presetOf, rulesIn } from '@trace/domain/fair-work/rules';
 import { useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { currencyOptions } from '~/features/base/labels';
 import { NumberField, PickerField } from '~/forms/fields';
@@ -18,6 +17,7 @@ import { Column, Grid } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Loading } from '~/ui/states';
 import { Text } from '~/ui/text';
+import { useCountriesAndRules } from './queries';
 
 type Stored = Row<typeof labourRules>;
 type Name = keyof LabourRules;
@@ -89,12 +89,10 @@ function RulesEditor({ country, ...props }: EditorProps<Stored> & { country: str
 }
 
 export function RulesScreen(): ReactNode {
-  const [{ org, can }, [open, setOpen]] = [useWorkplace(), useState<string>()];
+  const { org, can } = useWorkplace();
+  const [open, setOpen] = useState<string>();
   const archived = useArchivedLink(labourRules);
-  const found = useLocal(['countries and rules'], async (db) => ({
-    rules: await db.selectFrom('labour_rules').selectAll().where('deleted_at', 'is', null).execute(),
-    farmed: await db.selectFrom('producers').select('country').distinct().execute(),
-  }));
+  const found = useCountriesAndRules();
   if (!found) return <Loading />;
   const storedFor = (country: string): Stored | undefined =>
     found.rules.find((rules) => rules.country === country);

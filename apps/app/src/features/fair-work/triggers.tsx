@@ -1,7 +1,6 @@
 import { caseTriggers, type CaseTrigger } from '@trace/domain/fair-work/records';
 import { caseTriggerCommands } from '@trace/domain/fair-work/triggers';
 import { useState, type ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useFormHeads } from '~/features/surveys/queries';
 import { QuestionFields } from '~/features/surveys/question-fields';
 import { ChoiceField } from '~/forms/fields';
@@ -13,6 +12,7 @@ import { optionsOf } from '~/ui/choice';
 import { RowsCard } from '~/ui/rows-card';
 import { Text } from '~/ui/text';
 import { CASE_KIND_LABELS } from './labels';
+import { useCaseTriggers } from './queries';
 
 function TriggerEditor(props: EditorProps<CaseTrigger>): ReactNode {
   return (
@@ -43,11 +43,7 @@ function TriggerEditor(props: EditorProps<CaseTrigger>): ReactNode {
 
 export function CaseTriggers(): ReactNode {
   const [open, setOpen] = useState<{ stored?: CaseTrigger }>();
-  const listing = useListing(
-    ['case triggers'],
-    (db) => db.selectFrom('case_triggers').selectAll().where('deleted_at', 'is', null).orderBy('created_at'),
-    10,
-  );
+  const listing = useCaseTriggers();
   const heads = useFormHeads();
   return (
     <>

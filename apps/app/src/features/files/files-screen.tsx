@@ -16,7 +16,8 @@ import { PastImports } from './past-imports';
 import { RegistryDialog } from './registry-dialog';
 
 export function FilesScreen(): ReactNode {
-  const [{ api }, { can, org, user }] = [useDevice(), useWorkplace()];
+  const { api } = useDevice();
+  const { can, org, user } = useWorkplace();
   const [isRegistryOpen, setRegistryOpen] = useState(false);
   const [isArchiving, setArchiving] = useState(false);
   const kinds = (['producers', 'plots', 'purchases'] as const).filter((kind) => can(IMPORTS[kind].command));

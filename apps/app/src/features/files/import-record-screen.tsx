@@ -24,7 +24,8 @@ import { Online } from '~/ui/states';
 import { Badge, Notice, type StatusLook } from '~/ui/status';
 import { Tabs } from '~/ui/tabs';
 import { IMPORTS } from './kinds';
-import { nameOf, readImports, type SignedImport } from './past-imports';
+import { nameOf } from './past-imports';
+import { readImports, type SignedImport } from './queries';
 import { EFFECT_LOOKS, placeOf, sayDifferences } from './row-words';
 import { UndoDialog } from './undo-dialog';
 
@@ -53,12 +54,11 @@ const briefOf = ({ cells, title }: ImportRow): string[] =>
 
 /** The rows of a past import. They are read from the server, so that no phone has to store them. */
 function SavedRows({ record }: { record: Import }): ReactNode {
-  const [{ api }, workplace] = [useDevice(), useWorkplace()];
+  const { api } = useDevice();
+  const workplace = useWorkplace();
   const tabs = (['kept', 'added', 'updated', 'refused'] as const).filter((name) => record[name] > 0);
-  const [[tab = tabs[0] ?? 'added', setTab], [pages, setPages]] = [
-    useState<keyof typeof FILTERS>(),
-    useState(1),
-  ];
+  const [tab = tabs[0] ?? 'added', setTab] = useState<keyof typeof FILTERS>();
+  const [pages, setPages] = useState(1);
   const query = useQuery({
     queryKey: ['online', 'import rows', record.id, record.version, tab, pages],
     placeholderData: keepPreviousData,
@@ -107,7 +107,9 @@ function SavedRows({ record }: { record: Import }): ReactNode {
 }
 
 function ImportRecord({ record }: { record: SignedImport }): ReactNode {
-  const [{ api }, { can, reads }, [isUndoing, setUndoing]] = [useDevice(), useWorkplace(), useState(false)];
+  const { api } = useDevice();
+  const { can, reads } = useWorkplace();
+  const [isUndoing, setUndoing] = useState(false);
   const { id, kind, undone_at, kept } = record;
   const isUndoable = record.added + record.updated > 0 && (!undone_at || kept > 0);
   async function download(): Promise<void> {

@@ -60,7 +60,8 @@ function SheetsRead({ tabs, onTab }: Pick<OpenFile, 'tabs'> & Pick<Props, 'onTab
 
 /** From the guessed columns to the outcome. Every answer is tried on the rows at once. */
 export function ImportReview({ kind, file, given, chooseFile, onTab }: Props): ReactNode {
-  const [device, { org, liveCommodities, ownFacilities, remembered }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { org, liveCommodities, ownFacilities, remembered } = useWorkplace();
   const [answers, setAnswers] = useState<Answers>({
     columns: file.guess,
     choices: {

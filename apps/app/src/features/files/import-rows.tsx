@@ -66,7 +66,8 @@ export function ImportRows({
   const [tab, setTab] = useState<keyof Tally | 'all'>(startsOnRefused ? 'refused' : 'all');
   const [most, setMost] = useState(50);
   const [assigning, setAssigning] = useState<number[]>();
-  const [[deciding, setDeciding], workplace] = [useState<ShownRow>(), useWorkplace()];
+  const [deciding, setDeciding] = useState<ShownRow>();
+  const workplace = useWorkplace();
   const [listed, setListed] = useState<ShownRow[]>();
   useEffect(() => void preview.list(tab, most).then(setListed), [preview, summary, tab, most]);
   const plots = useMemo(

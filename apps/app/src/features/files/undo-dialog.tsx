@@ -64,7 +64,9 @@ export function UndoDialog({
   record: Import;
   onClose: () => void;
 }): ReactNode {
-  const [device, queries, [isBusy, setBusy]] = [useDevice(), useQueryClient(), useState(false)];
+  const device = useDevice();
+  const queries = useQueryClient();
+  const [isBusy, setBusy] = useState(false);
   const path = `/api/imports/${id}/undo`;
   const account = useQuery({
     queryKey: ['undo', id],

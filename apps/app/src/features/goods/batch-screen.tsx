@@ -1,13 +1,11 @@
 import { issueRecall } from '@trace/domain/exchange/recall';
 import { useLocalSearchParams } from 'expo-router';
-import { sql } from 'kysely';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
-import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useLotCells } from '~/features/ledger/lot-cells';
-import { lotItem, selectLots } from '~/features/ledger/lot-rows';
+import { lotItem } from '~/features/ledger/lot-rows';
 import { Whereabouts } from '~/features/ledger/whereabouts';
 import { dotted, formatDay, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -17,24 +15,17 @@ import { Found } from '~/ui/found';
 import { tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
-import { selectBatches, type BatchRow } from './batch-rows';
+import type { BatchRow } from './batch-rows';
 import { printGoodsLabels } from './goods-labels';
 import { useGoodsLabel } from './packing-card';
+import { isOfBatch, useBatchOfLot, useLotsOfBatch, usePalletsOfBatch } from './queries';
 
 function BatchPage({ row }: { row: BatchRow }): ReactNode {
-  const [{ can }, labelOf, { batch, commodity_id }] = [useWorkplace(), useGoodsLabel(), row];
-  const among = sql<boolean>`lots.batch = ${batch} and lots.commodity_id = ${commodity_id}`;
-  const lots = useListing(
-    ['batch lots', batch, commodity_id],
-    (db) => selectLots(db).where(among).orderBy('lots.made_at').orderBy('lots.code'),
-    25,
-  );
-  const pallets = useLocal(['batch pallets', batch, commodity_id], (db) =>
-    selectLots(db)
-      .where(among)
-      .where(sql<boolean>`lots.remaining_g > 0 and lots.pack ->> 'sscc' is not null`)
-      .execute(),
-  );
+  const { can } = useWorkplace();
+  const labelOf = useGoodsLabel();
+  const { batch, commodity_id } = row;
+  const lots = useLotsOfBatch(row);
+  const pallets = usePalletsOfBatch(row);
   return (
     <Screen
       title={t('Batch {{batch}}', { batch })}
@@ -66,7 +57,7 @@ function BatchPage({ row }: { row: BatchRow }): ReactNode {
           ]}
         />
       </Card>
-      <Whereabouts of={[batch, commodity_id]} among={among} />
+      <Whereabouts of={[batch, commodity_id]} among={isOfBatch(row)} />
       <RowsCard
         title={t('Lots and pallets')}
         listing={lots}
@@ -84,13 +75,7 @@ function BatchPage({ row }: { row: BatchRow }): ReactNode {
 
 export function BatchScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const found = useLocal(['batch', id], (db) =>
-    selectBatches(db)
-      .where(
-        sql<boolean>`(lots.batch, lots.commodity_id) = (select batch, commodity_id from lots where id = ${id})`,
-      )
-      .executeTakeFirst(),
-  );
+  const found = useBatchOfLot(id);
   return (
     <Found record={found} back="/batches">
       {(row) => <BatchPage row={row} />}

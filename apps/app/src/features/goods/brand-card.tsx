@@ -60,7 +60,8 @@ function BrandEditor({ brand, onClose }: { brand: Stored; onClose: () => void })
 }
 
 export function BrandCard(): ReactNode {
-  const [brand, [isEditing, setEditing]] = [useBrand(), useState(false)];
+  const brand = useBrand();
+  const [isEditing, setEditing] = useState(false);
   if (brand === undefined) return null;
   return (
     <Card

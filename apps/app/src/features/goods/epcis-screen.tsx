@@ -31,11 +31,9 @@ const sayLine = ({ country, pieces, batch = null, best_before = null }: Line): s
   );
 
 export function EpcisScreen(): ReactNode {
-  const [{ commodity }, commodity_id, [failure, setFailure]] = [
-    useWorkplace(),
-    useUsualCommodity(),
-    useState<string>(),
-  ];
+  const { commodity } = useWorkplace();
+  const commodity_id = useUsualCommodity();
+  const [failure, setFailure] = useState<string>();
   const form = useCommandForm({
     command: intakeConsignments,
     draft: { name: 'epcis' },

@@ -30,7 +30,9 @@ import { useRecipes, type NamedRecipe } from './queries';
 import { RecipeEditor } from './recipes-screen';
 
 function PackForm({ recipes }: { recipes: NamedRecipe[] }): ReactNode {
-  const [{ db }, { can, commodity }, massIn] = [useDevice(), useWorkplace(), useMass()];
+  const { db } = useDevice();
+  const { can, commodity } = useWorkplace();
+  const massIn = useMass();
   const form = useCommandForm({
     command: packLot,
     draft: { name: 'pack' },
@@ -49,7 +51,8 @@ function PackForm({ recipes }: { recipes: NamedRecipe[] }): ReactNode {
     number | null,
     InputLine[],
   ];
-  const [recipe, inputLots] = [recipes.find(({ id }) => id === recipeId), useInputLots(form)];
+  const recipe = recipes.find(({ id }) => id === recipeId);
+  const inputLots = useInputLots(form);
   const parts = inputs.flatMap(({ lot_id, qty }) => {
     const commodity_id = inputLots?.get(lot_id)?.commodity_id;
     return commodity_id ? [{ commodity_id, mass_g: massIn(commodity_id, qty) }] : [];

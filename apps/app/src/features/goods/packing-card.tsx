@@ -28,7 +28,8 @@ import { PalletsDialog } from './pallets-dialog';
 
 /** The label of a lot's outermost packing: its pallet or, without one, its cases. */
 export function useGoodsLabel(): (lot: LotRow) => GoodsLabel {
-  const [{ publicUrl = '' }, linesOf] = [useSyncStatus(), useLabelLines()];
+  const { publicUrl = '' } = useSyncStatus();
+  const linesOf = useLabelLines();
   return (lot) => (lot.pack?.sscc ? palletLabel : caseLabel)(publicUrl, lot, linesOf(lot).claim);
 }
 
@@ -42,7 +43,8 @@ export function PackingCard({
   pack: Pack;
   isMovable: boolean;
 }): ReactNode {
-  const [{ can }, [isStacking, setStacking]] = [useWorkplace(), useState(false)];
+  const { can } = useWorkplace();
+  const [isStacking, setStacking] = useState(false);
   const mayStack = isMovable && can(buildPallets) && !pack.sscc && casesIn(pack, lot.remaining_g).cases > 0;
   return (
     <Card
@@ -80,7 +82,8 @@ export function GoodsBarcodes({ lot }: { lot: LotRow }): ReactNode {
   return (
     <>
       {label.barcodes.map((elements) => {
-        const [{ path, modules }, words] = [drawBarcode(elements), sayElements(elements)];
+        const { path, modules } = drawBarcode(elements);
+        const words = sayElements(elements);
         return (
           <View key={words} style={{ padding: 12, borderRadius: radius.card, backgroundColor: PAPER.ground }}>
             <Svg aria-hidden width="100%" height={56} viewBox={`0 0 ${modules} 1`} preserveAspectRatio="none">

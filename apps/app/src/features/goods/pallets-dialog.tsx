@@ -77,7 +77,8 @@ function PalletsForm({
 }
 
 export function PalletsDialog(props: Props): ReactNode {
-  const [brand, recipes] = [useBrand(), useRecipes()];
+  const brand = useBrand();
+  const recipes = useRecipes();
   if (brand === undefined || !recipes) return null;
   const recipe = recipes.find(({ commodity_id }) => commodity_id === props.lot.commodity_id);
   return <PalletsForm {...props} prefix={brand?.gs1_prefix} full={recipe?.cases_per_pallet} />;

@@ -2,7 +2,6 @@ import { productCommands } from '@trace/domain/exchange/products';
 import { products, type Product } from '@trace/domain/exchange/records';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { CommodityField } from '~/features/base/fields';
 import { SettingsList } from '~/features/base/settings-list';
@@ -12,6 +11,7 @@ import { RecordEditor, type EditorProps } from '~/forms/record-editor';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { BrandCard } from './brand-card';
+import { useProducts } from './queries';
 
 function ProductEditor(props: EditorProps<Product>): ReactNode {
   return (
@@ -52,9 +52,7 @@ function ProductEditor(props: EditorProps<Product>): ReactNode {
 
 export function ProductsScreen(): ReactNode {
   const { commodity } = useWorkplace();
-  const rows = useLocal(['products'], (db) =>
-    db.selectFrom('products').selectAll().where('deleted_at', 'is', null).orderBy('search').execute(),
-  );
+  const rows = useProducts();
   return (
     <SettingsList<Product>
       record={products}

@@ -20,7 +20,8 @@ import { Column, Grid, Row } from '~/ui/layout';
 import { useRecipes, type NamedRecipe } from './queries';
 
 function RecipeFields({ form }: { form: Form }): ReactNode {
-  const [{ commodity }, lines] = [useWorkplace(), form.state.watch('ingredients') as Partial<Ingredient>[]];
+  const { commodity } = useWorkplace();
+  const lines = form.state.watch('ingredients') as Partial<Ingredient>[];
   const setLines = (next: Partial<Ingredient>[]): void =>
     form.state.setValue('ingredients', next, { shouldDirty: true });
   return (

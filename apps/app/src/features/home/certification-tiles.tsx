@@ -15,7 +15,8 @@ import { Card } from '~/ui/card';
 import { Item } from '~/ui/item';
 
 function SetterWork(): ReactNode {
-  const [shares, now] = [useShares('to_org_id') ?? [], useNow()];
+  const shares = useShares('to_org_id') ?? [];
+  const now = useNow();
   const sharing = new Set(shares.filter((share) => isLive(share, now)).map(({ from_org_id }) => from_org_id));
   return (
     <>

@@ -1,4 +1,3 @@
-import type { LocalDb } from '@trace/device/storage/tables';
 import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
 import { addPartner } from '@trace/domain/base/organizations/partners';
 import { userCommands } from '@trace/domain/base/organizations/users';
@@ -8,7 +7,6 @@ import { intakeLot } from '@trace/domain/exchange/intake';
 import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { priceCommands } from '@trace/domain/money/prices';
 import { createInvitation } from '@trace/domain/suppliers/invitations';
-import { sql } from 'kysely';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -35,17 +33,7 @@ import { Item, type ItemProps } from '~/ui/item';
 import { Column } from '~/ui/layout';
 import { Meter, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
-
-type Has = Record<'producer' | 'lot' | 'colleague' | 'price' | 'season' | 'partner' | 'supplier', 0 | 1>;
-
-async function readHas(db: LocalDb): Promise<Has | undefined> {
-  const { rows } = await sql<Has>`select
-    exists (select 1 from producers) as producer, exists (select 1 from lots) as lot,
-    (select count(*) > 1 from users) as colleague, exists (select 1 from prices) as price,
-    exists (select 1 from seasons) as season, exists (select 1 from partners) as partner,
-    exists (select 1 from suppliers) as supplier`.execute(db);
-  return rows[0];
-}
+import { readHas, type Has } from './queries';
 
 /** The way from an empty organization to its first traced lot, as far as the user's roles go. */
 function ToFirstLot({ has }: { has: Has }): ReactNode {
@@ -146,7 +134,8 @@ function ToFirstLot({ has }: { has: Has }): ReactNode {
 
 /** What a season needs besides. None of it is required, so it can be put away. */
 function NextSteps({ has }: { has: Has }): ReactNode {
-  const [device, { can, hasFarms, remembered }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { can, hasFarms, remembered } = useWorkplace();
   const steps = [
     !has.colleague && {
       icon: Users,
@@ -191,7 +180,8 @@ function NextSteps({ has }: { has: Has }): ReactNode {
 
 /** Leads to the first lot at the top of Home, and on from there at its end. */
 export function FirstSteps({ stage }: { stage: 'before_first_lot' | 'after_first_lot' }): ReactNode {
-  const [{ org }, has] = [useWorkplace(), useLocal(['first steps'], readHas)];
+  const { org } = useWorkplace();
+  const has = useLocal(['first steps'], readHas);
   if (!has || org.type === 'auditor' || org.type === 'standard_body') return null;
   if (stage === 'before_first_lot') return !has.lot && <ToFirstLot has={has} />;
   return Boolean(has.lot) && <NextSteps has={has} />;

@@ -32,7 +32,9 @@ import { Jobs } from './jobs';
 import { RecentWork } from './recent-work';
 
 export function HomeScreen(): ReactNode {
-  const [styles, { org, user }, { isWide }] = [useStyles(), useWorkplace(), useLayout()];
+  const styles = useStyles();
+  const { org, user } = useWorkplace();
+  const { isWide } = useLayout();
   usePageTitle(t('Home'));
   // Each part shows itself only to the roles that it serves.
   const parts = (

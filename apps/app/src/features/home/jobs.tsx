@@ -22,7 +22,6 @@ import Truck from 'lucide-react-native/icons/truck';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useWorkplace, type Workplace } from '~/data/workplace';
 import { msg, t } from '~/i18n/t';
 import { Icon } from '~/ui/icon';
@@ -30,6 +29,7 @@ import { Grid } from '~/ui/layout';
 import { Text } from '~/ui/text';
 import { makeStyles, radius } from '~/ui/theme';
 import { Touchable } from '~/ui/touchable';
+import { useAnyProducer } from './queries';
 
 const JOBS = {
   buy: { command: recordPurchase, label: msg('Record purchase'), icon: Scale, href: '/purchases/new' },
@@ -82,10 +82,9 @@ function dailyJobs({ can, hasFarms, org, user }: Workplace, hasProducers: boolea
 }
 
 export function Jobs(): ReactNode {
-  const [styles, workplace] = [useStyles(), useWorkplace()];
-  const producer = useLocal(['any producer'], (db) =>
-    db.selectFrom('producers').select('id').limit(1).executeTakeFirst(),
-  );
+  const styles = useStyles();
+  const workplace = useWorkplace();
+  const producer = useAnyProducer();
   if (workplace.org.type === 'trader' && producer === undefined) return null;
   const jobs = dailyJobs(workplace, Boolean(producer))
     .map((name) => JOBS[name])

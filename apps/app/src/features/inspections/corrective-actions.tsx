@@ -8,7 +8,6 @@ import type { CorrectiveAction, Inspection } from '@trace/domain/inspections/rec
 import type { Requirement } from '@trace/domain/standards/records';
 import { monthsAfter } from '@trace/domain/values/calendar';
 import { useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { PhotosInput } from '~/features/photos/photos-input';
@@ -30,6 +29,7 @@ import { Column, Row } from '~/ui/layout';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { EvidencePhotos } from './evidence-photos';
+import { useActionsOf } from './queries';
 
 interface Props {
   inspection: Inspection;
@@ -106,7 +106,8 @@ function EditDialog({
 }
 
 function ActionButtons({ action }: { action: CorrectiveAction }): ReactNode {
-  const [{ can }, [open, setOpen]] = [useWorkplace(), useState<'close' | 'edit' | 'cancel'>()];
+  const { can } = useWorkplace();
+  const [open, setOpen] = useState<'close' | 'edit' | 'cancel'>();
   const close = (): void => setOpen(undefined);
   const isDue = action.state === 'open' || action.state === 'overdue';
   return (
@@ -171,14 +172,7 @@ export function InspectionActions({ inspection, checklist }: Props): ReactNode {
   const { can } = useWorkplace();
   const [open, setOpen] = useState<'new'>();
   const close = (): void => setOpen(undefined);
-  const actions = useLocal(['actions of', inspection.id], (db) =>
-    db
-      .selectFrom('corrective_actions')
-      .selectAll()
-      .where('inspection_id', '=', inspection.id)
-      .orderBy('due')
-      .execute(),
-  );
+  const actions = useActionsOf(inspection.id);
   const add = can(addCorrectiveAction) ? () => setOpen('new') : undefined;
   useKeys({ c: add });
   return (

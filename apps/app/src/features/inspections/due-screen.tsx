@@ -17,7 +17,8 @@ import { inspectHref } from './inspection-rows';
 /** The producers to visit: those who are due or, with `?only=lapsed`, those whose claim has lapsed. */
 export function DueScreen(): ReactNode {
   const params = useListParams('name');
-  const [standards, filter] = [useStandards(), useStandardFilter(producerFamilyOptions)];
+  const standards = useStandards();
+  const filter = useStandardFilter(producerFamilyOptions);
   const { only } = params.values;
   // With several standards, the list is always of one of them, since a visit under one leaves a producer due
   // under the others.

@@ -1,21 +1,21 @@
-import Factory from 'lucide-react-native/icons/factory';
-import Printer from 'lucide-react-native/icons/printer';
-import { useDevice } from '~/data/device';
-import { formatScore, INSPECTION_LOOKS } from '~/features/standards/labels';
-import { Card } from '~/ui/card';
-import { Found } from '~/ui/found';
 import type { Inspection } from '@trace/domain/inspections/records';
 import { approveInspection } from '@trace/domain/standings/review';
 import { router, useLocalSearchParams } from 'expo-router';
+import Factory from 'lucide-react-native/icons/factory';
+import Printer from 'lucide-react-native/icons/printer';
 import User from 'lucide-react-native/icons/user';
 import { use, type ReactNode } from 'react';
+import { useDevice } from '~/data/device';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
+import { formatScore, INSPECTION_LOOKS } from '~/features/standards/labels';
 import { isAbout, titleOf, useChecklist } from '~/features/standards/queries';
 import { dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { useKeys } from '~/platform/keys';
+import { Card } from '~/ui/card';
+import { Found } from '~/ui/found';
 import { Item } from '~/ui/item';
 import { tryAction } from '~/ui/overlays';
 import { PaneContext, Screen } from '~/ui/screen';
@@ -23,7 +23,8 @@ import { Badge } from '~/ui/status';
 import { useLayout } from '~/ui/theme';
 import { InspectionActions } from './corrective-actions';
 import { InspectionAnswers, InspectionSummary } from './inspection-report';
-import { selectInspections, subjectHref, subjectName } from './inspection-rows';
+import { selectInspections, subjectHref } from './inspection-rows';
+import { useInspection } from './queries';
 import { useNeighbours } from './queue';
 import { Review } from './review';
 import { printVisitReport, type NamedInspection } from './visit-report';
@@ -53,11 +54,9 @@ function SameVisit({ inspection }: { inspection: Inspection }): ReactNode {
 
 function InspectionPage({ inspection }: { inspection: NamedInspection }): ReactNode {
   const device = useDevice();
-  const [{ can, org }, isPane, checklist = []] = [
-    useWorkplace(),
-    Boolean(use(PaneContext)),
-    useChecklist(inspection.standard_id),
-  ];
+  const { can, org } = useWorkplace();
+  const isPane = Boolean(use(PaneContext));
+  const checklist = useChecklist(inspection.standard_id) ?? [];
   const { before, after } = useNeighbours(inspection.id);
   function show(id: string | undefined): void {
     if (id) router.setParams(isPane ? { open: id } : { id });
@@ -105,18 +104,7 @@ function InspectionPage({ inspection }: { inspection: NamedInspection }): ReactN
 }
 
 export function InspectionDetail({ id }: { id: string }): ReactNode {
-  const inspection = useLocal(['inspection', id], (db) =>
-    db
-      .selectFrom('inspections')
-      .leftJoin('producers', 'producers.id', 'producer_id')
-      .leftJoin('facilities', 'facilities.id', 'facility_id')
-      .innerJoin('standards', 'standards.id', 'standard_id')
-      .leftJoin('users', 'users.id', 'inspector_id')
-      .selectAll('inspections')
-      .select([subjectName.as('producer'), 'code', 'standards.name', 'edition', 'users.name as inspector'])
-      .where('inspections.id', '=', id)
-      .executeTakeFirst(),
-  );
+  const inspection = useInspection(id);
   return (
     <Found record={inspection} subject={id} back="/inspections">
       {(found) => <InspectionPage key={found.id} inspection={found} />}

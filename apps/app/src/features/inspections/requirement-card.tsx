@@ -36,7 +36,8 @@ function AnswerChoice({
   value?: AnswerValue;
   onChange: (value: AnswerValue) => void;
 }): ReactNode {
-  const [styles, colors] = [useStyles(), useColors()];
+  const styles = useStyles();
+  const colors = useColors();
   return (
     <Row role="radiogroup" aria-label={t('Answer to {{code}}', { code })} align="stretch">
       {ANSWER_VALUES.map((value) => {
@@ -69,7 +70,8 @@ function AnswerChoice({
 }
 
 export function RequirementCard({ line, showsGaps, takesPhotos, onReply, onValue }: Props): ReactNode {
-  const [styles, [isNoting, setNoting]] = [useStyles(), useState(false)];
+  const styles = useStyles();
+  const [isNoting, setNoting] = useState(false);
   const { requirement, alike, outcome, reply, asked, gap } = line;
   const code = [...new Set(alike.map((each) => each.code))].join(' · ');
   const needs = (kind: Requirement['evidence']): boolean =>

@@ -3,11 +3,9 @@ import type { Inspection } from '@trace/domain/inspections/records';
 import { idOfSubject } from '@trace/domain/inspections/subjects';
 import { approveInspection, mayBeApprovedAs, rejectInspection } from '@trace/domain/standings/review';
 import { currentStandings, dayOfEntry } from '@trace/domain/standings/standings';
-import { sql } from 'kysely';
 import { useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { STATUS_LOOKS } from '~/features/farms/producers/labels';
-import { isAbout, useStandings } from '~/features/standards/queries';
+import { useStandings } from '~/features/standards/queries';
 import { ChoiceField, FormFailure, saveAction, TextField } from '~/forms/fields';
 import { NoteDialog } from '~/forms/note-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -21,6 +19,7 @@ import { toast } from '~/ui/overlays';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { useLayout } from '~/ui/theme';
+import { useNewerVisit } from './queries';
 
 /** In the order of their number keys. */
 const VERDICTS: readonly Status[] = ['compliant', 'certified', 'in_conversion', 'suspended'];
@@ -28,17 +27,7 @@ const VERDICTS: readonly Status[] = ['compliant', 'certified', 'in_conversion', 
 /** The newest visit or decision gives the status, so the reviewer must know when this one is not it. */
 function LaterNews({ inspection }: { inspection: Inspection }): ReactNode {
   const { id, family_id, date, at } = inspection;
-  const newer = useLocal(['newer visit', id], (db) =>
-    db
-      .selectFrom('inspections')
-      .select(['id', 'date'])
-      .where(isAbout(inspection, 'inspections'))
-      .where('family_id', '=', family_id)
-      .where('state', '<>', 'rejected')
-      .where(sql<boolean>`(date, at) > (${date}, ${at})`)
-      .orderBy('date', 'desc')
-      .executeTakeFirst(),
-  );
+  const newer = useNewerVisit(id, inspection, family_id, date, at);
   const decided = currentStandings(useStandings(inspection) ?? []).find(
     (entry) => entry.standard_id === family_id && dayOfEntry(entry) > date,
   );

@@ -20,32 +20,11 @@ import { Picker } from '~/ui/picker';
 import { Screen } from '~/ui/screen';
 import { Empty, Loading } from '~/ui/states';
 import { Text } from '~/ui/text';
+import { useUnfinishedInspections } from './queries';
 import { Runner } from './runner';
-import { draftName } from './visit';
 
 function Unfinished({ standards }: { standards: readonly Standard[] }): ReactNode {
-  const drafts = useLocal(['unfinished inspections'], async (db) => {
-    const rows = await db
-      .selectFrom('drafts')
-      .select('name')
-      .where('name', 'like', draftName('%', '%'))
-      .execute();
-    const visits = rows.map(({ name }) => name.split(' ').slice(1) as [string, string]);
-    const producers = await db
-      .selectFrom('producers')
-      .select(['id', 'name'])
-      .where(
-        'id',
-        'in',
-        visits.map(([id]) => id),
-      )
-      .execute();
-    return visits.map(([id, standard]) => ({
-      id,
-      standard,
-      producer: producers.find((each) => each.id === id),
-    }));
-  });
+  const drafts = useUnfinishedInspections();
   const { facility } = useWorkplace();
   if (!drafts?.length) return null;
   return (
@@ -164,16 +143,16 @@ function Start({ standards, params }: { standards: readonly Standard[]; params: 
 
 export function RunnerScreen(): ReactNode {
   const params: Params = useLocalSearchParams();
-  const [{ facility }, standards, producer] = [useWorkplace(), useStandards(), useProducer(params.producer)];
+  const { facility } = useWorkplace();
+  const standards = useStandards();
+  const producer = useProducer(params.producer);
   const ids = params.standard?.split(',') ?? [];
   const checklists = useLocal(['checklists', params.standard], (db) =>
     Promise.all(ids.map((id) => readChecklist(db, id))),
   );
   if (!standards || !checklists || producer === undefined) return <Loading />;
-  const [site, chosen] = [
-    facility(params.site),
-    ids.flatMap((id) => standards.find((standard) => standard.id === id) ?? []),
-  ];
+  const site = facility(params.site);
+  const chosen = ids.flatMap((id) => standards.find((standard) => standard.id === id) ?? []);
   const subject = site
     ? { facility_id: site.id, name: site.name }
     : producer && { producer_id: producer.id, name: producer.name, code: producer.code };

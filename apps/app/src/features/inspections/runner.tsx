@@ -24,7 +24,8 @@ interface Props {
 }
 
 export function Runner({ subject, standards, checklists }: Props): ReactNode {
-  const [id, today] = [useNewId(), useToday()];
+  const id = useNewId();
+  const today = useToday();
   const sheet = useMemo(() => sheetOf(checklists), [checklists]);
   const form = useCommandForm({
     command: submitInspection,

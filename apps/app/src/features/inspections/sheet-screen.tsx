@@ -49,19 +49,19 @@ export function SheetScreen({
   summary,
   ...heading
 }: Props): ReactNode {
-  const [today, [isListing, setListing], [showsGaps, setShowsGaps]] = [
-    useToday(),
-    useState(false),
-    useState(false),
-  ];
+  const today = useToday();
+  const [isListing, setListing] = useState(false);
+  const [showsGaps, setShowsGaps] = useState(false);
   const [field] = useField<Visit>(form, 'visit');
   const visit = field.value ?? NOT_BEGUN;
   const position = usePosition(!visit.position && !isSelfAssessment);
   const day = (!isSelfAssessment && visit.date) || today;
   const outcomes = outcomesIn(sheet, visit.values, day);
   const pages = fillSheet(sheet, outcomes, visit.replies);
-  const [all, place] = [pages.flat(), Math.min(visit.chapter ?? 0, pages.length)];
-  const [lines, firstOpen] = [pages[place], pages.findIndex((page) => !page.every(isDone))];
+  const all = pages.flat();
+  const place = Math.min(visit.chapter ?? 0, pages.length);
+  const lines = pages[place];
+  const firstOpen = pages.findIndex((page) => !page.every(isDone));
 
   // The visit is read from the form and not from this render, because a photo arrives well after the tap that
   // asked for it.

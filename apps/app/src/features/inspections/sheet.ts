@@ -31,7 +31,8 @@ export interface Sheet {
 }
 
 export function sheetOf(checklists: readonly (readonly Requirement[])[]): Sheet {
-  const [chapters, plain] = [new Map<string | null, Line[]>(), new Map<string, Line>()];
+  const chapters = new Map<string | null, Line[]>();
+  const plain = new Map<string, Line>();
   for (const requirement of checklists.flat()) {
     const { chapter, text, standard_id, condition, calculation, questions } = requirement;
     const isPlain = !condition && !calculation && questions.length === 0;

@@ -5,7 +5,6 @@ import type { Subject } from '@trace/domain/inspections/subjects';
 import type { Requirement, Standard } from '@trace/domain/standards/records';
 import { sum } from '@trace/domain/values/quantity';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { formatDistance, formatMinutes, formatScore, sayCriticalFailures } from '~/features/standards/labels';
 import { SignatureInput } from '~/features/surveys/questions/signature-input';
@@ -14,6 +13,7 @@ import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
 import { Notice } from '~/ui/status';
 import { FarAway } from './inspection-report';
+import { usePlotBounds } from './queries';
 import { minutesOf, type Visit } from './visit';
 
 interface Props {
@@ -28,14 +28,7 @@ interface Props {
 /** What the inspector sees after the last chapter, and where the visit is signed. */
 export function VisitSummary({ subject, standards, checklists, visit, answers, onChange }: Props): ReactNode {
   const { facility } = useWorkplace();
-  const plots = useLocal(['plot bounds', subject.producer_id], (db) =>
-    db
-      .selectFrom('plots')
-      .select(['west', 'south', 'east', 'north'])
-      .where('producer_id', '=', subject.producer_id ?? '')
-      .where('deleted_at', 'is', null)
-      .execute(),
-  );
+  const plots = usePlotBounds(subject.producer_id);
   const distance_m = visit.position
     ? distanceTo(visit.position, [...(plots ?? []), ...boundsOfSite(facility(subject.facility_id))])
     : null;

@@ -26,7 +26,8 @@ export function sayStandardClaim({ name, claimable }: Claim, model: ClaimModel, 
  * not named. Printed papers pass `namesModel`, to state the model of custody too.
  */
 export function useClaimWords({ namesModel = false } = {}): (goods: Credited) => string {
-  const [standards = [], isSettled] = [useStandards(), useAreClaimsSettled()];
+  const standards = useStandards() ?? [];
+  const isSettled = useAreClaimsSettled();
   return (goods) => {
     if (!isSettled) return t('Certification being checked');
     const share = claimableShare(goods, standards);

@@ -47,12 +47,10 @@ const STYLE = html`<style>
 
 /** Gives the action that prints the note of a delivery. It travels with the goods, so it names no producer or price. */
 export function useDeliveryNote(): (deliveryId: string) => Action {
-  const [{ db }, { publicUrl = '' }, { org, facility, commodity }, sayClaim] = [
-    useDevice(),
-    useSyncStatus(),
-    useWorkplace(),
-    useClaimWords({ namesModel: true }),
-  ];
+  const { db } = useDevice();
+  const { publicUrl = '' } = useSyncStatus();
+  const { org, facility, commodity } = useWorkplace();
+  const sayClaim = useClaimWords({ namesModel: true });
 
   async function print(deliveryId: string): Promise<void> {
     const lines = await db

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { t } from '~/i18n/t';
 import { Notice } from '~/ui/status';
+import { useHolds } from './queries';
 
 export function HoldNotices({ recallIds }: { recallIds: string[] }): ReactNode {
-  const recalls = useLocal(['holds', recallIds], (db) =>
-    db.selectFrom('recalls').select(['id', 'notice']).where('id', 'in', recallIds).execute(),
-  );
+  const recalls = useHolds(recallIds);
   if (recallIds.length === 0) return null;
   if (recalls?.length === 0)
     return (

@@ -7,7 +7,8 @@ import { sayBatch } from './pieces';
 
 /** What a label says under its code. It travels with the goods, so it tells neither a producer's name nor their standing. */
 export function useLabelLines(): (lot: LotRow) => { goods: string; claim: string | null; source: string } {
-  const [{ org }, sayClaim] = [useWorkplace(), useClaimWords({ namesModel: true })];
+  const { org } = useWorkplace();
+  const sayClaim = useClaimWords({ namesModel: true });
   return (lot) => ({
     goods: dotted(lot.commodity, lot.grade, sayLotQuantity(lot)),
     claim:

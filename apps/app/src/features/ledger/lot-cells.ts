@@ -10,7 +10,9 @@ import { useAreClaimsSettled } from './settled';
 import { shipmentLook, type ShipmentRow } from './shipment-rows';
 
 export function useLotCells(): (lot: LotRow) => Cells {
-  const [fields, sayClaim, isSettled] = [useCustomFields('lots'), useClaimWords(), useAreClaimsSettled()];
+  const fields = useCustomFields('lots');
+  const sayClaim = useClaimWords();
+  const isSettled = useAreClaimsSettled();
   return (lot) =>
     withCustom(
       {

@@ -32,7 +32,8 @@ const sayPlainUse = (count: number): string => plural(count, 'Use {{count}} lot'
 /** Picks many lots at once: one by one, or all that a search finds. */
 export function LotChooser({ among, chosen, onChoose, sayUse = sayPlainUse, onClose }: Props): ReactNode {
   const stock = useLocal(['lots on offer'], (db) => selectLotLines(among(db)).execute());
-  const [styles, lots] = [useStyles(), stock ?? []];
+  const styles = useStyles();
+  const lots = stock ?? [];
   const [ids, setIds] = useState(new Set(chosen));
   const [typed, setTyped] = useState('');
   const found = typed

@@ -13,7 +13,6 @@ import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Scale from 'lucide-react-native/icons/scale';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { NumberField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
@@ -27,6 +26,7 @@ import { OptionsDialog } from '~/ui/picker';
 import { Notice } from '~/ui/status';
 import { sayLotQuantity, type LotRow } from './lot-rows';
 import { MeasureFields } from './measure-fields';
+import { useEventsToCorrect } from './queries';
 import { confirmArrival, confirmWriteOff, sayGain } from './weight-questions';
 
 interface Props {
@@ -127,13 +127,11 @@ export function LotCorrections({ lot, worksHere }: { lot: LotRow; worksHere: boo
         label: t('Undo the processing'),
         text: t('Every lot that it made is closed, and its inputs are in stock again.'),
       };
-  const events =
-    useLocal(['events to correct', lot.id], (db) =>
-      db.selectFrom('lot_events').selectAll().where('lot_id', '=', lot.id).orderBy('position').execute(),
-    ) ?? [];
+  const events = useEventsToCorrect(lot.id) ?? [];
   const isReversible = (isIntake || lot.made_by === 'transform') && isUntouched(lot, events);
   const mayPutRight = worksHere && !isSent && lot.state !== 'reversed';
-  const [arrival, writeOffs] = [lastArrival(lot, events), mayPutRight ? standingWriteOffs(events) : []];
+  const arrival = lastArrival(lot, events);
+  const writeOffs = mayPutRight ? standingWriteOffs(events) : [];
   const undone = writeOffs.find(({ id }) => id === open);
   const sayWriteOff = ({ qty_g, at, note }: LotEvent): string =>
     dotted(formatQuantity(qty_g, shownUnit(lot)), formatDay(at), note);

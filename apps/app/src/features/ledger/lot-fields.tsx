@@ -1,7 +1,6 @@
 import { setLotCustom } from '@trace/domain/ledger/custom';
 import type { Lot } from '@trace/domain/ledger/records';
 import { useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { CustomInputs, useCustomFacts, useCustomFields } from '~/features/base/custom-fields/fields';
 import { FormDialog } from '~/forms/form-dialog';
 import { useCommandForm } from '~/forms/use-command-form';
@@ -9,6 +8,7 @@ import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
 import { Text } from '~/ui/text';
+import { usePurchaseFields } from './queries';
 
 function Editor({ lot, onClose }: { lot: Pick<Lot, 'id' | 'custom'>; onClose: () => void }): ReactNode {
   const form = useCommandForm({
@@ -32,9 +32,7 @@ export function LotFields({
   mayEdit: boolean;
 }): ReactNode {
   const [isEditing, setEditing] = useState(false);
-  const purchase = useLocal(['purchase fields', lot.id], (db) =>
-    db.selectFrom('purchases').select('custom').where('lot_id', '=', lot.id).executeTakeFirst(),
-  );
+  const purchase = usePurchaseFields(lot.id);
   const facts = [...useCustomFacts('purchases', purchase?.custom), ...useCustomFacts('lots', lot.custom)];
   const isEditable = useCustomFields('lots').some(({ retired }) => !retired) && mayEdit;
   if (facts.length === 0 && !isEditable) return null;

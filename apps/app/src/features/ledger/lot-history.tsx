@@ -1,6 +1,5 @@
 import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { dotted, formatMoment, formatQuantity, shownUnit } from '~/i18n/format';
@@ -12,20 +11,12 @@ import { useDeliveryNote } from './delivery-note';
 import { EVENT_LOOKS, MAKER_LABELS } from './labels';
 import type { LotRow } from './lot-rows';
 import { sayMeasures } from './measure-fields';
+import { useLotEvents } from './queries';
 
 export function LotHistory({ lot }: { lot: LotRow }): ReactNode {
-  const [{ facility }, deliveryNote] = [useWorkplace(), useDeliveryNote()];
-  const events = useLocal(['lot events', lot.id], (db) =>
-    db
-      .selectFrom('lot_events')
-      .leftJoin('users', 'users.id', 'actor_id')
-      .leftJoin('partners', 'partners.partner_org_id', 'to_org_id')
-      .selectAll('lot_events')
-      .select(['users.name as actor', 'partners.name as partner'])
-      .where('lot_id', '=', lot.id)
-      .orderBy('position')
-      .execute(),
-  );
+  const { facility } = useWorkplace();
+  const deliveryNote = useDeliveryNote();
+  const events = useLotEvents(lot.id);
   const quantity = (grams: number): ReactNode => (
     <Text variant="strong">{formatQuantity(grams, shownUnit(lot))}</Text>
   );

@@ -12,7 +12,8 @@ import type { LotRow } from './lot-rows';
 export const usePublicPage = (lotId: string): string => publicPageUrl(useSyncStatus().publicUrl ?? '', lotId);
 
 export function LotLabel({ lot }: { lot: LotRow }): ReactNode {
-  const [styles, { goods, claim, source }] = [useStyles(), useLabelLines()(lot)];
+  const styles = useStyles();
+  const { goods, claim, source } = useLabelLines()(lot);
   return (
     <View style={styles.label}>
       <View role="img" aria-label={t('QR label of lot {{code}}', { code: lot.code })}>

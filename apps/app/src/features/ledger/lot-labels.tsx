@@ -16,7 +16,8 @@ export function usePrintLabels(
   read: (limit: number) => Promise<readonly LotRow[]>,
   label = t('Print labels'),
 ): Action {
-  const [{ publicUrl = '' }, linesOf] = [useSyncStatus(), useLabelLines()];
+  const { publicUrl = '' } = useSyncStatus();
+  const linesOf = useLabelLines();
   async function print(): Promise<void> {
     const warning = {
       title: t('These labels will not open on other phones'),

@@ -2,7 +2,7 @@ import type { LocalColumns, LocalDb, Tables } from '@trace/device/storage/tables
 import { lots, type Lot } from '@trace/domain/ledger/records';
 import { weightOf } from '@trace/domain/ledger/weight';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { useLocal } from '~/data/queries';
+import { useLocal, type Local } from '~/data/queries';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { dotted, type Measured } from '~/i18n/format';
 import type { ItemProps } from '~/ui/item';
@@ -98,7 +98,7 @@ export const selectLotLines = (query: LotsQuery): LotsQuery<LotLine> =>
       ...LOCAL_UNIT,
     ]);
 
-export const useLot = (id: string | null | undefined): LotRow | null | undefined =>
+export const useLot = (id: string | null | undefined): Local<LotRow> =>
   useLocal(['lot', id], (db) =>
     selectLots(db)
       // A device that scans an unknown lot makes a stand-in for it. Once the sender has synced, the

@@ -1,7 +1,7 @@
 import type { Claimed } from '@trace/domain/ledger/claimed';
 import type { Lot } from '@trace/domain/ledger/records';
 import { sql } from 'kysely';
-import { useLocal } from '~/data/queries';
+import { useLocal, type Local } from '~/data/queries';
 import { withFilters } from '~/data/with-filters';
 import { NO_VALUE } from '~/lists/list-definition';
 import { CLAIM_KEY } from './lot-list';
@@ -16,7 +16,7 @@ export interface StockLine extends Claimed, Pick<Lot, 'commodity_id' | 'grade'> 
   lot_count: number;
 }
 
-export const useStockLines = (): StockLine[] | null | undefined =>
+export const useStockLines = (): Local<StockLine[]> =>
   useLocal(['stock lines'], (db) =>
     db
       .selectFrom('lots')

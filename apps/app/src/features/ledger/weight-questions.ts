@@ -26,7 +26,8 @@ export async function confirmArrival(
   unit: ShownUnit,
 ): Promise<boolean> {
   if (!qty || !isUnusualArrival(sent_g, toGrams(qty))) return true;
-  const [sent, lost_g] = [formatQuantity(sent_g, unit), sent_g - toGrams(qty)];
+  const sent = formatQuantity(sent_g, unit);
+  const lost_g = sent_g - toGrams(qty);
   return confirmFigure(
     formatQuantity(toGrams(qty), unit),
     lost_g > 0

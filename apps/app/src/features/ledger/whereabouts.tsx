@@ -1,6 +1,5 @@
-import type { LocalDb } from '@trace/device/storage/tables';
 import { sum } from '@trace/domain/values/quantity';
-import { sql, type RawBuilder } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import Store from 'lucide-react-native/icons/store';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactNode } from 'react';
@@ -11,33 +10,7 @@ import { t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
 import { Text } from '~/ui/text';
 import { sayBatch, sayPieces } from './pieces';
-
-interface Holding {
-  id: string;
-  holder: string | null;
-  place: 'stock' | 'transit' | 'partner' | 'outside';
-  batch: string;
-  pieces: number;
-}
-
-/** Pieces by holder and batch: the stock of each own facility, and what each buyer got by dispatches that stand. */
-async function readHoldings(db: LocalDb, among: RawBuilder<boolean>): Promise<Holding[]> {
-  const { rows } = await sql<Holding>`
-    select place || coalesce(holder_id, '') || batch as id, holder, place, batch, sum(grams / piece_g) as pieces from (
-      select facilities.id as holder_id, facilities.name as holder, iif(to_facility is null, 'stock', 'transit') as place,
-        batch, remaining_g as grams, pack ->> 'piece_g' as piece_g
-      from lots join facilities on facilities.id = coalesce(to_facility, facility_id)
-      where pack is not null and remaining_g > 0 and ${among}
-      union all
-      select coalesce(sale.to_org_id, lower(sale.note)), coalesce(partners.name, sale.note),
-        iif(sale.to_org_id is null, 'outside', 'partner'), lots.batch, sale.qty_g, lots.pack ->> 'piece_g'
-      from lots join lot_events as sale on sale.lot_id = lots.id
-        and sale.position = (select max(position) from lot_events where lot_id = lots.id and kind = 'dispatch')
-      left join partners on partners.partner_org_id = sale.to_org_id
-      where lots.pack is not null and lots.state = 'dispatched' and ${among}
-    ) group by place, holder_id, batch order by place, holder, batch`.execute(db);
-  return rows;
-}
+import { readHoldings, type Holding } from './queries';
 
 const sayHolder = ({ holder }: Holding): string => holder ?? t('A buyer without a name');
 

@@ -50,7 +50,9 @@ export function MapView({
   plots,
   ...scene
 }: Props): ReactNode {
-  const [styles, colors, { markers }] = [useStyles(), useColors(), scene];
+  const styles = useStyles();
+  const colors = useColors();
+  const { markers } = scene;
   const backgrounds = useLocal(
     ['map styles'],
     async (db) => JSON.parse((await readSettings(db)).map_styles || '{}') as MapStyles,

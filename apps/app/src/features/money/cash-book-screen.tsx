@@ -28,6 +28,7 @@ import { readCashInHand, selectCashLines, type CashLine } from './cash-lines';
 import { isAmountMeant, isCountMeant } from './doubts';
 import { CASH_KIND_LABELS, PAYMENT_KIND_LABELS, unsigned } from './labels';
 import { MoneyFields } from './money-fields';
+import { readRecentTopUps, useAgents } from './queries';
 
 function describe({ is_payout, kind, name, counted, currency, amends_id }: CashLine): {
   title: string;
@@ -92,12 +93,7 @@ function CashDialog({
     },
     async shouldSave(entry) {
       if (entry.kind === 'count') return isCountMeant(entry, await readCashInHand(db, agent_id));
-      const recent = db
-        .selectFrom('cash_entries')
-        .select('amount')
-        .where('currency', '=', entry.currency)
-        .where('kind', '=', 'top_up');
-      return isAmountMeant(entry, await recent.orderBy('at', 'desc').limit(50).execute());
+      return isAmountMeant(entry, await readRecentTopUps(db, entry.currency));
     },
     onSaved: onClose,
   });
@@ -123,10 +119,7 @@ export function CashBookScreen(): ReactNode {
   const since = useHeldSince();
   const [isOpen, setOpen] = useState(false);
   const [corrected, setCorrected] = useState<CashLine>();
-  const staff =
-    useLocal(['agents'], (db) =>
-      db.selectFrom('users').select(['id', 'name', 'roles']).orderBy('search').execute(),
-    ) ?? [];
+  const staff = useAgents() ?? [];
   const listing = useListing(['cash book', agentId], (db) => selectCashLines(db, agentId), 20);
   const inHand = useLocal(['cash in hand', agentId], (db) => readCashInHand(db, agentId));
   return (

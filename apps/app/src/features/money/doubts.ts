@@ -46,10 +46,8 @@ export async function isPaymentMeant(
     .selectAll()
     .where('producer_id', '=', producer_id)
     .execute();
-  const [owed, waiting] = [
-    accounts.find((each) => each.currency === currency)?.owed ?? '0',
-    inOpenRuns(lines, currency),
-  ];
+  const owed = accounts.find((each) => each.currency === currency)?.owed ?? '0';
+  const waiting = inOpenRuns(lines, currency);
   if (waiting.plus(amount).lte(owed)) return true;
   const title = t('Is {{amount}} right?', { amount: formatMoney(amount, currency) });
   return waiting.gt(0)

@@ -3,7 +3,6 @@ import { exactly } from '@trace/domain/money/account';
 import type { IncomeDashboard, IncomeRow } from '@trace/domain/money/income';
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { withFilters } from '~/data/with-filters';
 import { useWorkplace } from '~/data/workplace';
 import { DashboardFilters } from '~/features/base/dashboards/filters';
@@ -21,7 +20,8 @@ import { FilterChip } from '~/ui/filter-chip';
 import { Column, Grid } from '~/ui/layout';
 import { useListParams } from '~/ui/list-params';
 import { Screen } from '~/ui/screen';
-import { Empty, Online, OfflineFigures } from '~/ui/states';
+import { Empty, OfflineFigures, Online } from '~/ui/states';
+import { useProjectNames } from './queries';
 
 const money = (amount: number, { currency }: IncomeRow): string =>
   formatMoney(exactly(amount, currency), currency);
@@ -128,16 +128,14 @@ function InCurrency({ all, rows }: { all: IncomeRow; rows: IncomeRow[] }): React
 }
 
 export function IncomeScreen(): ReactNode {
-  const [{ commodity: commodityOf, liveCommodities }, params] = [useWorkplace(), useListParams('')];
+  const { commodity: commodityOf, liveCommodities } = useWorkplace();
+  const params = useListParams('');
   const { filter } = useSectionFilter(params);
   const { season, region, section, commodity, project } = params.values;
   const figures = useOwnFigures<IncomeDashboard>(
     withFilters('/api/dashboards/income', { season, region, section, commodity, project }),
   );
-  const projects =
-    useLocal(['project names'], (db) =>
-      db.selectFrom('projects').select(['id', 'name']).where('deleted_at', 'is', null).execute(),
-    ) ?? [];
+  const projects = useProjectNames() ?? [];
   return (
     <Screen
       title={t('Income')}

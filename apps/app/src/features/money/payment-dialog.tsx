@@ -1,7 +1,6 @@
 import { recordPayment } from '@trace/domain/money/entries';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { CheckField, ChoiceField, PickerField, TextField } from '~/forms/fields';
 import { FormDialog } from '~/forms/form-dialog';
@@ -12,7 +11,7 @@ import { namedOptions, optionsOf } from '~/ui/choice';
 import { isPaymentMeant } from './doubts';
 import { METHOD_LABELS, PAYMENT_KIND_LABELS } from './labels';
 import { MoneyFields } from './money-fields';
-import { useBalances, type Balance } from './queries';
+import { useBalances, useOpenProjectNames, type Balance } from './queries';
 
 /** Opens on paying what is `due`, and otherwise on an advance. */
 export function PaymentDialog({
@@ -24,7 +23,8 @@ export function PaymentDialog({
   due?: Balance;
   onClose: () => void;
 }): ReactNode {
-  const [{ db }, { org }] = [useDevice(), useWorkplace()];
+  const { db } = useDevice();
+  const { org } = useWorkplace();
   const form = useCommandForm({
     command: recordPayment,
     defaults: {
@@ -41,14 +41,7 @@ export function PaymentDialog({
     onSaved: onClose,
   });
   const hasLoan = useBalances(producer_id)?.some(({ loan }) => Number(loan) > 0);
-  const funds = useLocal(['open project names'], () =>
-    db
-      .selectFrom('projects')
-      .select(['id', 'name'])
-      .where('deleted_at', 'is', null)
-      .where('state', '=', 'active')
-      .execute(),
-  );
+  const funds = useOpenProjectNames(db);
   return (
     <FormDialog form={form} title={t('Pay, advance or deduct')} save={t('Save')} onClose={onClose}>
       <ChoiceField

@@ -3,7 +3,6 @@ import { setHarvestRule } from '@trace/domain/claims/estimates';
 import { priceCommands } from '@trace/domain/money/prices';
 import { prices, type Price } from '@trace/domain/money/records';
 import { useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { CommodityField, GradeField, useUsualCommodity } from '~/features/base/fields';
@@ -24,7 +23,7 @@ import { Grid } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Text } from '~/ui/text';
 import { MoneyFields } from './money-fields';
-import { usePrices } from './queries';
+import { useHarvestRules, usePrices } from './queries';
 
 function PriceEditor(props: EditorProps<Price>): ReactNode {
   const { commodity } = useWorkplace();
@@ -120,8 +119,9 @@ function RuleDialog({
 }
 
 export function PricesScreen(): ReactNode {
-  const [{ commodity, liveCommodities }, list] = [useWorkplace(), usePrices()];
-  const rules = useLocal(['harvest rules'], (db) => db.selectFrom('harvest_rules').selectAll().execute());
+  const { commodity, liveCommodities } = useWorkplace();
+  const list = usePrices();
+  const rules = useHarvestRules();
   const [open, setOpen] = useState<{ price?: Price; commodity?: Commodity }>();
   const ruleOf = (id: string): Rule | undefined => rules?.find(({ commodity_id }) => commodity_id === id);
   const close = (): void => setOpen(undefined);

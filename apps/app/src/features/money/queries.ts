@@ -1,9 +1,9 @@
-import type { LocalDb } from '@trace/device/storage/tables';
+import type { LocalDb, Tables } from '@trace/device/storage/tables';
 import type { Purchase } from '@trace/domain/ledger/records';
 import { costOf, type Priced } from '@trace/domain/money/account';
 import { repaymentDue, repayPercentOn } from '@trace/domain/money/loans';
-import type { Price } from '@trace/domain/money/records';
-import { useLocal } from '~/data/queries';
+import { prices, type Price } from '@trace/domain/money/records';
+import { useLocal, type Local } from '~/data/queries';
 
 export interface Balance {
   /** Negative while the producer owes. */
@@ -13,7 +13,7 @@ export interface Balance {
   loan: string;
 }
 
-export const useBalances = (producerId: string | null | undefined): Balance[] | null | undefined =>
+export const useBalances = (producerId: string | null | undefined): Local<Balance[]> =>
   useLocal(['accounts', producerId], (db) =>
     db
       .selectFrom('accounts')
@@ -22,7 +22,7 @@ export const useBalances = (producerId: string | null | undefined): Balance[] | 
       .execute(),
   );
 
-export const usePrices = (): Price[] | null | undefined =>
+export const usePrices = (): Local<Price[]> =>
   useLocal(['prices'], (db) =>
     db
       .selectFrom('prices')
@@ -59,3 +59,36 @@ export async function readRepayment(db: LocalDb, sale: Sale): Promise<Repayment 
     ? { amount: repaymentDue(costOf(sale), percent, account.loan, currency), percent, left: account.loan }
     : undefined;
 }
+
+export const useOpenProjectNames = (db: LocalDb): Local<{ id: string; name: string }[]> =>
+  useLocal(['open project names'], () =>
+    db
+      .selectFrom('projects')
+      .select(['id', 'name'])
+      .where('deleted_at', 'is', null)
+      .where('state', '=', 'active')
+      .execute(),
+  );
+
+export const useAgents = (): Local<Pick<Tables['users'], 'id' | 'name' | 'roles'>[]> =>
+  useLocal(['agents'], (db) =>
+    db.selectFrom('users').select(['id', 'name', 'roles']).orderBy('search').execute(),
+  );
+
+export const useProjectNames = (): Local<{ id: string; name: string }[]> =>
+  useLocal(['project names'], (db) =>
+    db.selectFrom('projects').select(['id', 'name']).where('deleted_at', 'is', null).execute(),
+  );
+
+export const useHarvestRules = (): Local<Tables['harvest_rules'][]> =>
+  useLocal(['harvest rules'], (db) => db.selectFrom('harvest_rules').selectAll().execute());
+
+export const readRecentTopUps = (db: LocalDb, currency: string): Promise<{ amount: string }[]> =>
+  db
+    .selectFrom('cash_entries')
+    .select('amount')
+    .where('currency', '=', currency)
+    .where('kind', '=', 'top_up')
+    .orderBy('at', 'desc')
+    .limit(50)
+    .execute();

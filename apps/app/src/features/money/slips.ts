@@ -82,10 +82,8 @@ export async function receiptOf(db: LocalDb, lotId: string): Promise<Slip> {
     .selectAll()
     .where('producer_id', '=', purchase.producer_id)
     .execute();
-  const [{ public_url }, staff] = [
-    await readSettings(db),
-    await db.selectFrom('users').select('roles').where('deleted_at', 'is', null).execute(),
-  ];
+  const { public_url } = await readSettings(db);
+  const staff = await db.selectFrom('users').select('roles').where('deleted_at', 'is', null).execute();
   const isHeard = public_url && staff.some(({ roles }) => roles.includes('case_worker'));
   const { repaid, deducted, cash } = settlementOf(await readStatement(db, purchase.producer_id), purchase);
   const unit = shownUnit(purchase);

@@ -1,4 +1,4 @@
-import type { LocalDb, Tables } from '@trace/device/storage/tables';
+import type { Tables } from '@trace/device/storage/tables';
 import { localUnitCommands } from '@trace/domain/base/crops/units';
 import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
 import { sectionCommands } from '@trace/domain/base/organizations/sections';
@@ -6,7 +6,6 @@ import { userCommands } from '@trace/domain/base/organizations/users';
 import { seasonCommands } from '@trace/domain/base/seasons/commands';
 import { viewCommands } from '@trace/domain/base/views';
 import { documentCommands } from '@trace/domain/documents/commands';
-import type { Command } from '@trace/domain/engine/command';
 import { Refusal } from '@trace/domain/engine/refusals';
 import { statementCommands } from '@trace/domain/eudr/commands';
 import { buyerCommands } from '@trace/domain/exchange/buyers';
@@ -34,7 +33,6 @@ import { supplierCommands } from '@trace/domain/suppliers/commands';
 import { CFA_FRANCS } from '@trace/domain/values/money';
 import { hasWords } from '@trace/domain/values/text';
 import { useLocalSearchParams } from 'expo-router';
-import { sql } from 'kysely';
 import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
@@ -50,25 +48,7 @@ import { tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
-
-interface Shelf {
-  title: string;
-  back: string;
-  restore: Command;
-  /** What a row is called, and what else tells it from others, in SQL. */
-  name?: string;
-  detail?: string;
-  /** A column of the row's own day, which is shown before the detail. */
-  day?: string;
-  /** Words a name that is stored as a code. */
-  say?: (name: string) => string;
-  /** The column that `?of=` keeps to. */
-  parent?: string;
-  /** Leaves out what cannot come back. */
-  only?: string;
-  /** Rows that are alike in this were archived as one, and come back as one. */
-  together?: string;
-}
+import { readShelf, type Shelf, type Shelved } from './queries';
 
 const CURRENCY_SIGN = `iif(currency in (${CFA_FRANCS.map((code) => `'${code}'`).join()}), 'FCFA', currency)`;
 
@@ -254,39 +234,6 @@ const SHELVES: Partial<Record<keyof Tables, Shelf>> = {
   },
 };
 
-interface Shelved {
-  /** Of each of its rows, with commas between. */
-  id: string;
-  name: string;
-  day: string | null;
-  detail: string | null;
-  deleted_at: string;
-}
-
-async function readShelf(
-  db: LocalDb,
-  table: string,
-  shelf: Shelf,
-  parentId: string | undefined,
-): Promise<Shelved[]> {
-  const {
-    name = 'name',
-    day = 'null',
-    detail = 'null',
-    only = '1',
-    together = 'shelved.id',
-    parent,
-    say,
-  } = shelf;
-  const { rows } = await sql<Shelved>`
-    select group_concat(id) as id, ${sql.raw(name)} as name, ${sql.raw(day)} as day,
-      ${sql.raw(detail)} as detail, deleted_at
-    from ${sql.table(table)} shelved
-    where deleted_at is not null and ${sql.raw(only)} ${parent && parentId ? sql`and ${sql.ref(parent)} = ${parentId}` : sql``}
-    group by ${sql.raw(together)} order by deleted_at desc`.execute(db);
-  return say ? rows.map((row) => ({ ...row, name: say(row.name) })) : rows;
-}
-
 const FEW = 10;
 
 function ShelfPage({
@@ -298,7 +245,9 @@ function ShelfPage({
   shelf: Shelf;
   parentId?: string;
 }): ReactNode {
-  const [device, { can }, [search, setSearch]] = [useDevice(), useWorkplace(), useState('')];
+  const device = useDevice();
+  const { can } = useWorkplace();
+  const [search, setSearch] = useState('');
   const rows = useLocal(['archived', table, parentId], (db) => readShelf(db, table, shelf, parentId));
   const listing = useListed(
     rows?.filter(({ name, detail }) => hasWords(dotted(name, detail), search)),

@@ -60,7 +60,8 @@ import { useLayout } from '~/ui/theme';
 type View = 'upstream' | 'claim' | 'downstream' | 'history' | 'eudr' | 'documents' | 'label';
 
 function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): ReactNode {
-  const [{ facility }, { isPhone }] = [useWorkplace(), useLayout()];
+  const { facility } = useWorkplace();
+  const { isPhone } = useLayout();
   const isSettled = useAreClaimsSettled();
   const supplier = useSupplier(lot.supplier_id);
   const ingredient = lot.ingredient_share < 1 && sayIngredient(lot.ingredient, t);
@@ -107,7 +108,8 @@ function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): React
 }
 
 function LotPage({ lot }: { lot: LotRow }): ReactNode {
-  const [{ can, ownFacilities }, publicPage] = [useWorkplace(), usePublicPage(lot.id)];
+  const { can, ownFacilities } = useWorkplace();
+  const publicPage = usePublicPage(lot.id);
   const { hasAllSections } = useWorkplace();
   const eudr = useHasEudr() && hasAllSections ? [{ value: 'eudr' as const, label: t('EUDR') }] : [];
   const asked = useLocalSearchParams().view;

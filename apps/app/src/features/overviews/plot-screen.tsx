@@ -31,7 +31,8 @@ import { Notice } from '~/ui/status';
 
 function PlotPage({ plot }: { plot: Plot & LocalColumns }): ReactNode {
   const custom = useCustomFacts('plots', plot.custom);
-  const [{ can, commodity, areaUnit }, producer] = [useWorkplace(), useProducer(plot.producer_id)];
+  const { can, commodity, areaUnit } = useWorkplace();
+  const producer = useProducer(plot.producer_id);
   const [neighbours, onView] = usePlotsInView(plot.id);
   const shown = useMemo(() => [{ id: plot.id, geometry: plot.geometry }], [plot]);
   const title = plot.ref ?? t('Plot');

@@ -81,7 +81,8 @@ function Profile({ producer }: { producer: LocalProducer }): ReactNode {
   const printCard = usePrintCards(async () => [producer], t('Print card'));
   const archive = useArchive(producerCommands.archive, producer, producer.name);
   const restore = useRestore(producerCommands.restore, producer.consent && producer, producer.name);
-  const [[isMerging, setMerging], [isReporting, setReporting]] = [useState(false), useState(false)];
+  const [isMerging, setMerging] = useState(false);
+  const [isReporting, setReporting] = useState(false);
   return (
     <Screen
       title={sayProducer(producer.name)}

@@ -3,7 +3,6 @@ import { certificateCommands } from '@trace/domain/standards/certificates';
 import type { Certificate } from '@trace/domain/standards/records';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { FindingsCard } from '~/features/audits/findings-card';
 import { FACILITY_KIND_LOOKS } from '~/features/base/labels';
@@ -19,19 +18,14 @@ import { Found } from '~/ui/found';
 import { NoItems } from '~/ui/item';
 import { TwoColumns } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
+import { useSiteFindings } from './queries';
 
 function SitePage({ site }: { site: Facility }): ReactNode {
-  const [{ can }, families] = [useWorkplace(), familyOptions(useStandards())];
+  const { can } = useWorkplace();
+  const families = familyOptions(useStandards());
   const [open, setOpen] = useState<{ stored?: Certificate }>();
   const held = useCertificates()?.filter(({ facility_id }) => facility_id === site.id);
-  const findings = useLocal(['findings on', site.id], (db) =>
-    db
-      .selectFrom('findings')
-      .selectAll()
-      .where('facility_id', '=', site.id)
-      .orderBy('date', 'desc')
-      .execute(),
-  );
+  const findings = useSiteFindings(site.id);
   const mayCertify = can(certificateCommands.create) && families.length > 0;
   const subject = { facility_id: site.id };
   return (
@@ -79,7 +73,8 @@ function SitePage({ site }: { site: Facility }): ReactNode {
 }
 
 export function SiteScreen(): ReactNode {
-  const [{ id }, { facility }] = [useLocalSearchParams<{ id: string }>(), useWorkplace()];
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { facility } = useWorkplace();
   return (
     <Found record={facility(id) ?? null} subject={id} back="/sites">
       {(site) => <SitePage key={site.id} site={site} />}

@@ -1,17 +1,15 @@
-import { Found } from '~/ui/found';
 import { filePlots } from '@trace/domain/exchange/plots-on-file';
 import { lots } from '@trace/domain/ledger/records';
 import { mergeSuppliers, supplierCommands } from '@trace/domain/suppliers/commands';
 import type { Supplier } from '@trace/domain/suppliers/records';
 import { useLocalSearchParams } from 'expo-router';
-import { sql } from 'kysely';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useHasEudr } from '~/data/eudr';
-import { useListing, useLocal } from '~/data/queries';
+import { useListing } from '~/data/queries';
 import { isOfSupplier, useSupplier } from '~/data/suppliers';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
@@ -31,26 +29,21 @@ import { countryName, dotted, formatDay, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
+import { Found } from '~/ui/found';
 import { Item } from '~/ui/item';
 import { TwoColumns } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
+import { usePlotsOnFile, useSubmissionsOfSupplier } from './queries';
 import { sayStanding } from './suppliers-screen';
 
 function PlotsOnFile({ supplier }: { supplier: Supplier }): ReactNode {
   const { can } = useWorkplace();
   const [isFiling, setFiling] = useState(false);
   const { plots_id, plot_count, plots_on } = supplier;
-  const filed = useLocal(['plots on file', plots_id], (db) =>
-    db
-      .selectFrom('supplier_plots')
-      .select(['id', 'geometry'])
-      .where(sql<boolean>`${plots_id} in (lot_id, file_id)`)
-      .where('deleted_at', 'is', null)
-      .execute(),
-  );
+  const filed = usePlotsOnFile(plots_id);
   return (
     <Card
       title={t('Plots on file')}
@@ -90,17 +83,7 @@ function Deliveries({ id }: { id: string }): ReactNode {
 
 function FormsAbout({ id }: { id: string }): ReactNode {
   const heads = useFormHeads();
-  const listing = useListing(
-    ['submissions of supplier', id],
-    (db) =>
-      db
-        .selectFrom('submissions')
-        .select(['id', 'form_id', 'date'])
-        .where(isOfSupplier(id))
-        .where('deleted_at', 'is', null)
-        .orderBy('date', 'desc'),
-    5,
-  );
+  const listing = useSubmissionsOfSupplier(id);
   return (
     Boolean(listing.total) && (
       <RowsCard

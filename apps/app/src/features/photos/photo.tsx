@@ -36,7 +36,8 @@ export function Photo({
   size?: number;
   label?: string;
 }): ReactNode {
-  const [styles, { db, api }] = [useStyles(), useDevice()];
+  const styles = useStyles();
+  const { db, api } = useDevice();
   const [isOpen, setOpen] = useState(false);
   const [failedAt, setFailedAt] = useState<number>();
   const {

@@ -20,7 +20,8 @@ interface Props extends Partial<LabelProps> {
 }
 
 export function PhotosInput({ value, onChange, max = 10, label, error, ...labels }: Props): ReactNode {
-  const [device, keys] = [useDevice(), value ?? []];
+  const device = useDevice();
+  const keys = value ?? [];
   const [failure, setFailure] = useState<string>();
 
   async function add(source: PhotoSource): Promise<void> {

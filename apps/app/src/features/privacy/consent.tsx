@@ -4,7 +4,6 @@ import Download from 'lucide-react-native/icons/download';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactNode } from 'react';
 import { useDevice, useSyncNow } from '~/data/device';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { unsigned } from '~/features/money/labels';
 import { dotted, formatDay, formatMoney } from '~/i18n/format';
@@ -15,17 +14,17 @@ import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
 import { Row } from '~/ui/layout';
 import { confirm, tryAction } from '~/ui/overlays';
+import { readAccounts, useConsentRecords } from './queries';
 
 export function Consent({
   producer: { id, name, code, consent_at, consent_by },
 }: {
   producer: Producer;
 }): ReactNode {
-  const [device, { can }, syncNow] = [useDevice(), useWorkplace(), useSyncNow()];
-  const known = useLocal(['consent', id], async (db) => ({
-    users: await db.selectFrom('users').select(['id', 'name']).execute(),
-    erasure: await db.selectFrom('erasures').selectAll().where('id', '=', id).executeTakeFirst(),
-  }));
+  const device = useDevice();
+  const { can } = useWorkplace();
+  const syncNow = useSyncNow();
+  const known = useConsentRecords(id);
   if (!known || !consent_at) return null;
   const { users, erasure } = known;
   const say = (at: string, userId: string | null): string =>
@@ -42,11 +41,7 @@ export function Consent({
    * to ask.
    */
   async function mayLeaveBalance(): Promise<boolean> {
-    const accounts = await device.db
-      .selectFrom('accounts')
-      .selectAll()
-      .where('producer_id', '=', id)
-      .execute();
+    const accounts = await readAccounts(device.db, id);
     const balances = accounts
       .filter(({ owed }) => Number(owed) !== 0)
       .map(

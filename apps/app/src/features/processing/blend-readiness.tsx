@@ -10,7 +10,8 @@ const MOST_NAMED = 5;
 
 /** Warns before goods that could enter the EU are mixed with goods that cannot. */
 export function BlendReadiness({ lotIds }: { lotIds: string[] }): ReactNode {
-  const [{ api }, isAsked] = [useDevice(), useHasEudr() && lotIds.length > 1];
+  const { api } = useDevice();
+  const isAsked = useHasEudr() && lotIds.length > 1;
   const isTooMany = lotIds.length > MAX_LOTS_JUDGED;
   const { data, isError } = useQuery({
     queryKey: ['online', 'readiness', lotIds],

@@ -1,6 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { ON_HOLD } from '~/features/ledger/labels';
 import { dotted, formatDay, formatQuantity } from '~/i18n/format';
@@ -8,23 +7,13 @@ import { t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
+import { useOpenProcesses } from './queries';
 
 /** The goods in an open process are in no stock list, so Home keeps them in sight. */
 export function OpenProcesses(): ReactNode {
   const { facility, ownFacilities } = useWorkplace();
   const own = ownFacilities.map(({ id }) => id);
-  const listing = useListing(
-    ['open processes', own],
-    (db) =>
-      db
-        .selectFrom('processes')
-        .innerJoin('process_types', 'process_types.id', 'process_type_id')
-        .select(['processes.id', 'name', 'facility_id', 'input_g', 'opened_at', 'hold_ids'])
-        .where('state', '=', 'open')
-        .where('facility_id', 'in', own)
-        .orderBy('opened_at'),
-    5,
-  );
+  const listing = useOpenProcesses(own);
   if (!listing.total) return null;
   return (
     <RowsCard

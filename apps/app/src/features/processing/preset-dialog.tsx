@@ -1,4 +1,4 @@
-import { PRESETS, presetChanges, type Preset } from '@trace/domain/processing/presets';
+import { presetChanges, PRESETS, type Preset } from '@trace/domain/processing/presets';
 import { processTypeCommands } from '@trace/domain/processing/processes';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
@@ -11,6 +11,7 @@ import { Dialog } from '~/ui/dialog';
 import { Column } from '~/ui/layout';
 import { tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
+import { readProcessNames } from './queries';
 
 function Line({ name, detail }: { name: string; detail: string }): ReactNode {
   return (
@@ -47,8 +48,10 @@ function Contents({ preset: { goods, processes } }: { preset: Preset }): ReactNo
 
 /** Adds a crop's usual forms, codes and processes in one go. What is there already stays as it is. */
 export function PresetDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const [device, { can, liveCommodities }] = [useDevice(), useWorkplace()];
-  const [[crop, setCrop], [isBusy, setBusy]] = [useState<keyof typeof PRESETS | null>(null), useState(false)];
+  const device = useDevice();
+  const { can, liveCommodities } = useWorkplace();
+  const [crop, setCrop] = useState<keyof typeof PRESETS | null>(null);
+  const [isBusy, setBusy] = useState(false);
   const chosen: Preset | null = crop && PRESETS[crop];
   const preset = chosen && (can(processTypeCommands.create) ? chosen : { ...chosen, processes: [] });
   async function add(): Promise<void> {
@@ -56,11 +59,7 @@ export function PresetDialog({ onClose }: { onClose: () => void }): ReactNode {
     setBusy(true);
     const isAdded = await tryAction(
       async () => {
-        const processes = await device.db
-          .selectFrom('process_types')
-          .select(['id', 'name'])
-          .where('deleted_at', 'is', null)
-          .execute();
+        const processes = await readProcessNames(device.db);
         await device.runAll(presetChanges(preset, { commodities: liveCommodities, processes }, newId, t));
       },
       t('{{name}} is set up.', { name: t(preset.name) }),

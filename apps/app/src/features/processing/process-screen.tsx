@@ -1,21 +1,17 @@
-import { Found } from '~/ui/found';
-import { listOf } from '@trace/device/storage/replica';
 import type { Process, ProcessType } from '@trace/domain/ledger/records';
 import { cancelProcess, closeProcess, feedProcess } from '@trace/domain/processing/processes';
 import { isExpectedYield } from '@trace/domain/processing/transform';
 import { useLocalSearchParams } from 'expo-router';
-import { sql } from 'kysely';
 import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
-import { useListing, useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { HoldNotices } from '~/features/ledger/hold-notices';
 import { PROCESS_LOOKS } from '~/features/ledger/labels';
 import { useLotCells } from '~/features/ledger/lot-cells';
-import { lotItem, selectLots, useLot, type LotRow } from '~/features/ledger/lot-rows';
+import { lotItem, useLot, type LotRow } from '~/features/ledger/lot-rows';
 import { LotsElsewhere } from '~/features/ledger/trace/part-elsewhere';
 import { confirmYield } from '~/features/ledger/weight-questions';
 import { FormDialog } from '~/forms/form-dialog';
@@ -27,12 +23,14 @@ import { useNewId } from '~/platform/ids';
 import { Card } from '~/ui/card';
 import { quantityCells } from '~/ui/exported';
 import { Facts } from '~/ui/facts';
+import { Found } from '~/ui/found';
 import { Row } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { sayExpectedYield } from './process-types';
+import { useLotsAmong, useProcess, useProcessClaims } from './queries';
 import { StockInputs } from './stock-inputs';
 import { OutputLines, useMainOutput } from './transform-lines';
 
@@ -42,13 +40,7 @@ interface Props {
 }
 
 function FeedDialog({ process, onClose }: Props): ReactNode {
-  const inside = useLocal(['process claims', process.id], (db) =>
-    db
-      .selectFrom('lots')
-      .select(['id', 'claims'])
-      .where(sql<boolean>`id in ${listOf(process.draws.map(({ lot_id }) => lot_id))}`)
-      .execute(),
-  );
+  const inside = useProcessClaims(process);
   const form = useCommandForm({
     command: feedProcess,
     defaults: { id: process.id, inputs: [] },
@@ -97,14 +89,8 @@ function ProcessPage({ process, type }: { process: Process; type: ProcessType })
   const close = (): void => setOpen(undefined);
   const { id, state, draws, input_g, output_g } = process;
   const drawn = new Map(draws.map(({ lot_id, qty_g }) => [lot_id, qty_g]));
-  const inputs = useListing(
-    ['process inputs', id, draws.length],
-    (db) => selectLots(db).where(sql<boolean>`lots.id in ${listOf([...drawn.keys()])}`),
-    10,
-  );
-  const outputs = useListing(['process outputs', id, state], (db) =>
-    selectLots(db).where(sql<boolean>`lots.id in ${listOf(process.output_lot_ids)}`),
-  );
+  const inputs = useLotsAmong([...drawn.keys()], 10);
+  const outputs = useLotsAmong(process.output_lot_ids);
   const lotCells = useLotCells();
   const first = useLot(draws[0]?.lot_id);
   const isOpen = state === 'open' && can(closeProcess);
@@ -192,15 +178,7 @@ function ProcessPage({ process, type }: { process: Process; type: ProcessType })
 }
 
 export function ProcessDetail({ id }: { id: string }): ReactNode {
-  const found = useLocal(['process', id], async (db) => {
-    const process = await db.selectFrom('processes').selectAll().where('id', '=', id).executeTakeFirst();
-    const type = await db
-      .selectFrom('process_types')
-      .selectAll()
-      .where('id', '=', process?.process_type_id ?? '')
-      .executeTakeFirst();
-    return process && type && { process, type };
-  });
+  const found = useProcess(id);
   return (
     <Found record={found} subject={id} back="/processes">
       {(both) => <ProcessPage key={id} {...both} />}

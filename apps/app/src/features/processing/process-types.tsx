@@ -2,7 +2,6 @@ import { processTypes, type ProcessType } from '@trace/domain/ledger/records';
 import { processTypeCommands } from '@trace/domain/processing/processes';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { SettingsList } from '~/features/base/settings-list';
 import { NumberField, TextField } from '~/forms/fields';
@@ -12,11 +11,7 @@ import type { Form } from '~/forms/use-form';
 import { formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Grid } from '~/ui/layout';
-
-const useProcessTypes = (): ProcessType[] | undefined =>
-  useLocal(['process types'], (db) =>
-    db.selectFrom('process_types').selectAll().where('deleted_at', 'is', null).orderBy('search').execute(),
-  ) ?? undefined;
+import { useProcessTypes } from './queries';
 
 export const sayExpectedYield = ({ min_yield, max_yield }: ProcessType): string =>
   t('A yield of {{lowest}}% to {{highest}}% is expected', {
@@ -25,7 +20,8 @@ export const sayExpectedYield = ({ min_yield, max_yield }: ProcessType): string 
   });
 
 export function ProcessTypeField({ form, optional }: { form: Form; optional?: boolean }): ReactNode {
-  const [types, { can }] = [useProcessTypes(), useWorkplace()];
+  const types = useProcessTypes();
+  const { can } = useWorkplace();
   if (optional && types?.length === 0) return null;
   const chosen = types?.find(({ id }) => id === form.state.watch('process_type_id'));
   return (

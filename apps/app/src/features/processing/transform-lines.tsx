@@ -104,12 +104,14 @@ export function useMass(): (commodityId: string | null | undefined, qty: number 
 
 /** The grams of a form's `outputs` that count in its yield. */
 export function useMainOutput(form: Form): number {
-  const [massIn, lines] = [useMass(), form.state.watch('outputs') as OutputLine[]];
+  const massIn = useMass();
+  const lines = form.state.watch('outputs') as OutputLine[];
   return sum(lines, (line) => (line.by_product ? 0 : massIn(line.commodity_id, line.qty)));
 }
 
 export function OutputLines({ form }: { form: Form }): ReactNode {
-  const [{ commodity }, lines] = [useWorkplace(), form.state.watch('outputs') as OutputLine[]];
+  const { commodity } = useWorkplace();
+  const lines = form.state.watch('outputs') as OutputLine[];
   const add = (): void =>
     form.state.setValue('outputs', [...lines, { lot_id: newId(), commodity_id: lines[0]?.commodity_id }]);
   const remove = (line: OutputLine): void =>

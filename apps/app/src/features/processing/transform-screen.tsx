@@ -23,7 +23,8 @@ import { allOf, StockFacility, StockInputs, useInputLots } from './stock-inputs'
 import { OutputLines, useMainOutput, useMass, type InputLine, type OutputLine } from './transform-lines';
 
 function TransformForm({ first }: { first: LotRow | null }): ReactNode {
-  const [massIn, usualFacility] = [useMass(), useUsualFacility('processing')];
+  const massIn = useMass();
+  const usualFacility = useUsualFacility('processing');
   const form = useCommandForm({
     command: transformLots,
     draft: { name: `transform ${first?.id ?? ''}` },
@@ -56,10 +57,8 @@ function TransformForm({ first }: { first: LotRow | null }): ReactNode {
         ]
       : [];
   });
-  const [input_g, output_g] = [
-    sum(parts, (part) => part.mass_g),
-    sum(outputs, (line) => massIn(line.commodity_id, line.qty)),
-  ];
+  const input_g = sum(parts, (part) => part.mass_g);
+  const output_g = sum(outputs, (line) => massIn(line.commodity_id, line.qty));
   const main_g = useMainOutput(form);
   const sayYield = input_g > 0 && main_g > 0 ? formatShare(main_g / input_g) : '—';
 

@@ -9,7 +9,7 @@ import type { ItemProps } from '~/ui/item';
 import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
 import { ACTIVITY_LOOKS, sayProgress } from './labels';
-import { selectActivities, type ActivityRow } from './queries';
+import { selectActivities, useProducerActivities, type ActivityRow } from './queries';
 
 export const activityItem = (row: ActivityRow): ItemProps => ({
   title: row.title,
@@ -37,20 +37,7 @@ export function MyActivities(): ReactNode {
 /** What a producer has attended and received, also in projects that have since been archived. */
 export function ProducerActivities({ producerId }: { producerId: string }): ReactNode {
   const { reads } = useWorkplace();
-  const listing = useListing(
-    ['producer activities', producerId],
-    (db) =>
-      db
-        .selectFrom('attendances')
-        .innerJoin('activities', 'activities.id', 'activity_id')
-        .innerJoin('projects', 'projects.id', 'project_id')
-        .select(['attendances.id', 'activity_id', 'title', 'projects.name', 'date', 'received', 'unit'])
-        .where('producer_id', '=', producerId)
-        .where('attendances.deleted_at', 'is', null)
-        .where('activities.deleted_at', 'is', null)
-        .orderBy('date', 'desc'),
-    5,
-  );
+  const listing = useProducerActivities(producerId);
   if (!reads(activities) || !listing.total) return null;
   return (
     <RowsCard

@@ -1,4 +1,3 @@
-import { Found } from '~/ui/found';
 import { recordAttendance, removeAttendance } from '@trace/domain/projects/attendance';
 import { activityCommands, reportActivity } from '@trace/domain/projects/commands';
 import { useLocalSearchParams } from 'expo-router';
@@ -7,7 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useListing, useLocal } from '~/data/queries';
+import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { useArchive } from '~/forms/use-archive';
@@ -16,6 +15,7 @@ import { t } from '~/i18n/t';
 import { IconButton } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { dateCell } from '~/ui/exported';
+import { Found } from '~/ui/found';
 import { Row } from '~/ui/layout';
 import { confirm, tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
@@ -24,24 +24,14 @@ import { Badge, Meter } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { ActivityEditor, ProgressDialog } from './editors';
 import { ACTIVITY_LOOKS, progressOf, sayDates, sayProgress } from './labels';
-import { selectActivities, type ActivityRow } from './queries';
+import { selectActivities, useAttendees, type ActivityRow } from './queries';
 import { ReachCards } from './reach';
 import { RollCall } from './roll-call';
 
 function Attendees({ activity }: { activity: ActivityRow }): ReactNode {
-  const [device, { can, hasAllSections }] = [useDevice(), useWorkplace()];
-  const listing = useListing(
-    ['attendees', activity.id],
-    (db) =>
-      db
-        .selectFrom('attendances')
-        .innerJoin('producers', 'producers.id', 'producer_id')
-        .select(['attendances.id', 'producer_id', 'name', 'code', 'date', 'received'])
-        .where('activity_id', '=', activity.id)
-        .where('attendances.deleted_at', 'is', null)
-        .orderBy('attendances.created_at', 'desc'),
-    20,
-  );
+  const device = useDevice();
+  const { can, hasAllSections } = useWorkplace();
+  const listing = useAttendees(activity.id);
   async function remove(producer_id: string, title: string): Promise<void> {
     const text = t('All that is recorded of them at this activity no longer counts.');
     if (await confirm({ title, text, yes: t('Remove'), destructive: true }))

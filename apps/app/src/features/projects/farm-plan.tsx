@@ -1,13 +1,9 @@
 import { cropFactorAmong, kinOf } from '@trace/domain/base/crops/forms';
-import { seasonOn, type Period } from '@trace/domain/base/seasons/periods';
 import type { Plot } from '@trace/domain/farms/plots/records';
 import { farmActionCommands } from '@trace/domain/projects/farm-plan';
 import { farmActions, type FarmAction } from '@trace/domain/projects/records';
-import { sum, toKg } from '@trace/domain/values/quantity';
-import { sql } from 'kysely';
 import { useState, type ReactNode } from 'react';
 import { useHeldSince } from '~/data/older';
-import { useListing, useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { DayField } from '~/forms/day-field';
@@ -23,6 +19,8 @@ import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { FARM_ACTION_LOOKS } from './labels';
+import { usePlotYields } from './plot-yields';
+import { useFarmPlan } from './queries';
 
 function ActionEditor({ plotId, ...props }: EditorProps<FarmAction> & { plotId?: string }): ReactNode {
   return (
@@ -60,25 +58,10 @@ function ActionEditor({ plotId, ...props }: EditorProps<FarmAction> & { plotId?:
 
 /** What a producer has agreed to do, on one plot or on all of theirs. */
 export function FarmPlan({ producerId, plotId }: { producerId: string; plotId?: string }): ReactNode {
-  const [{ can, reads }, today, [open, setOpen]] = [
-    useWorkplace(),
-    useToday(),
-    useState<{ stored?: FarmAction }>(),
-  ];
-  const listing = useListing(
-    ['farm plan', producerId, plotId],
-    (db) =>
-      db
-        .selectFrom('farm_actions')
-        .leftJoin('plots', 'plots.id', 'plot_id')
-        .selectAll('farm_actions')
-        .select('ref')
-        .where(plotId ? 'plot_id' : 'farm_actions.producer_id', '=', plotId ?? producerId)
-        .where('farm_actions.deleted_at', 'is', null)
-        .orderBy('state')
-        .orderBy('due'),
-    5,
-  );
+  const { can, reads } = useWorkplace();
+  const today = useToday();
+  const [open, setOpen] = useState<{ stored?: FarmAction }>();
+  const listing = useFarmPlan(producerId, plotId);
   const edits = can(farmActionCommands.create);
   const archived = useArchivedLink(farmActions, ['producer_id', producerId]);
   // Actions are added on a plot's page. On the producer's page the card only lists them, so it is hidden
@@ -114,33 +97,12 @@ export function FarmPlan({ producerId, plotId }: { producerId: string; plotId?: 
 /** A purchase that names no plot is spread over the producer's plots of that crop, by their areas. */
 export function PlotYields({ plot }: { plot: Plot }): ReactNode {
   const { id, producer_id, commodity_id, area_ha } = plot;
-  const [{ commodities }, since = ''] = [useWorkplace(), useHeldSince()];
+  const { commodities } = useWorkplace();
+  const since = useHeldSince() ?? '';
   const kin = kinOf(commodities, commodity_id);
   const inFormGrown = (formId: string): number =>
     cropFactorAmong(commodities, formId) / cropFactorAmong(commodities, commodity_id);
-  const yields = useLocal(['plot yields', id, area_ha, since, kin, kin.map(inFormGrown)], async (db) => {
-    const ofHarvest = sql<boolean>`producer_id = ${producer_id} and commodity_id in (${sql.join(kin)}) and deleted_at is null`;
-    const calendar = await db.selectFrom('seasons').selectAll().execute();
-    const farm_ha = sum(
-      await db.selectFrom('plots').select('area_ha').where(ofHarvest).execute(),
-      (each) => each.area_ha,
-    );
-    const bySeason = new Map<string, Period & { kg: number }>();
-    for (const bought of await db
-      .selectFrom('purchases')
-      .select(['date', 'net_g', 'plot_id', 'commodity_id'])
-      .where(ofHarvest)
-      .orderBy('date')
-      .execute()) {
-      if (bought.plot_id && bought.plot_id !== id) continue;
-      const season = seasonOn(calendar, bought.date);
-      const kg =
-        (toKg(bought.net_g) * inFormGrown(bought.commodity_id)) / (bought.plot_id ? area_ha : farm_ha);
-      bySeason.set(season.key, { ...season, kg: kg + (bySeason.get(season.key)?.kg ?? 0) });
-    }
-    // Of an earlier season, the device holds only the purchases that are still in stock.
-    return [...bySeason.values()].filter(({ kg, starts }) => Number.isFinite(kg) && starts >= since);
-  });
+  const yields = usePlotYields(id, area_ha, since, kin, inFormGrown, producer_id);
   if (!yields?.length) return null;
   const most = Math.max(...yields.map(({ kg }) => kg));
   return (

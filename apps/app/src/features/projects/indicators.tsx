@@ -130,10 +130,8 @@ export function Indicators({
   projectId: string;
   rows: ReturnType<typeof useReadings>;
 }): ReactNode {
-  const [edits, [open, setOpen]] = [
-    useWorkplace().can(indicatorCommands.create),
-    useState<{ stored?: Indicator }>(),
-  ];
+  const edits = useWorkplace().can(indicatorCommands.create);
+  const [open, setOpen] = useState<{ stored?: Indicator }>();
   const archived = useArchivedLink(indicators, ['project_id', projectId]);
   const add = edits && { label: t('Add indicator'), icon: Plus, onPress: () => setOpen({}) };
   if (!rows) return <Loading />;

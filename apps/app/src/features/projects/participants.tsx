@@ -2,7 +2,6 @@ import { enrolProducers, unenrolProducer } from '@trace/domain/projects/attendan
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { ProducerPicker } from '~/features/farms/producers/producer-picker';
@@ -15,30 +14,17 @@ import { Grid } from '~/ui/layout';
 import { tryAction } from '~/ui/overlays';
 import { Picker } from '~/ui/picker';
 import { RowsCard } from '~/ui/rows-card';
+import { readProducersOfVillage, useParticipants } from './queries';
 
 export function Participants({ projectId: project_id }: { projectId: string }): ReactNode {
-  const [device, { can }, villages] = [useDevice(), useWorkplace(), usePlaces('village')];
-  const listing = useListing(
-    ['participants', project_id],
-    (db) =>
-      db
-        .selectFrom('participants')
-        .innerJoin('producers', 'producers.id', 'producer_id')
-        .select(['producers.id', 'name', 'code', 'village'])
-        .where('project_id', '=', project_id)
-        .where('participants.deleted_at', 'is', null)
-        .orderBy('producers.search'),
-    20,
-  );
+  const device = useDevice();
+  const { can } = useWorkplace();
+  const villages = usePlaces('village');
+  const listing = useParticipants(project_id);
   const enrol = (producer_ids: string[]): Promise<unknown> =>
     device.run(enrolProducers, { project_id, producer_ids });
   async function enrolVillage(village: string): Promise<void> {
-    const rows = await device.db
-      .selectFrom('producers')
-      .select('id')
-      .where('village', '=', village)
-      .where('deleted_at', 'is', null)
-      .execute();
+    const rows = await readProducersOfVillage(device.db, village);
     await enrol(rows.map(({ id }) => id));
   }
   return (

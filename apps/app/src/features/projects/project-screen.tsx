@@ -31,31 +31,22 @@ import { Indicators } from './indicators';
 import { PROJECT_LOOKS, sayDates, sayFunding } from './labels';
 import { Participants } from './participants';
 import { Plan } from './plan/plan';
-import { selectActivities, useProject, useReadings } from './queries';
+import { selectActivities, useProject, useProjectFunding, useReadings } from './queries';
 import { ReachCards } from './reach';
 import { printReport } from './report';
 import { Timeline } from './timeline';
 
 function ProjectPage({ project }: { project: Project }): ReactNode {
-  const [{ db }, { org, can, reads, hasAllSections }, params] = [
-    useDevice(),
-    useWorkplace(),
-    useListParams(''),
-  ];
+  const { db } = useDevice();
+  const { org, can, reads, hasAllSections } = useWorkplace();
+  const params = useListParams('');
   const [editing, setEditing] = useState<'project' | 'activity'>();
   const close = (): void => setEditing(undefined);
   const view = params.values.view ?? 'activities';
   const rows = useLocal(['project activities', project.id], () =>
     selectActivities(db).where('project_id', '=', project.id).orderBy('activities.start').execute(),
   );
-  const funding = useLocal(['project funding', project.id], () =>
-    db
-      .selectFrom('premiums')
-      .select(['project_amount as amount', 'currency'])
-      .where('project_id', '=', project.id)
-      .where('reversed_on', 'is', null)
-      .execute(),
-  );
+  const funding = useProjectFunding(project.id);
   const readings = useReadings(project.id);
   const archive = useArchive(projectCommands.archive, project, project.name, () => goBack('/projects'));
   const restore = useRestore(projectCommands.restore, project, project.name);

@@ -4,7 +4,6 @@ import Target from 'lucide-react-native/icons/target';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dotted, formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -13,21 +12,11 @@ import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
 import { Tile } from '~/ui/tile';
 import { PROJECT_LOOKS, sayDates } from './labels';
-import { useOpenPlans } from './queries';
+import { useOpenPlans, useOpenProjects } from './queries';
 
 function OpenProjects(): ReactNode {
   const plans = useOpenPlans() ?? [];
-  const listing = useListing(
-    ['open projects'],
-    (db) =>
-      db
-        .selectFrom('projects')
-        .selectAll()
-        .where('deleted_at', 'is', null)
-        .where('state', '<>', 'closed')
-        .orderBy('end'),
-    5,
-  );
+  const listing = useOpenProjects();
   const tiles = [
     { icon: Wallet, label: t('Overspent budgets'), count: overspent(plans).length },
     {

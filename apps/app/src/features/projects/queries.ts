@@ -3,7 +3,10 @@ import { hasAnyRole } from '@trace/domain/engine/roles';
 import type { Gender } from '@trace/domain/farms/producers/records';
 import type { Reading } from '@trace/domain/projects/indicators';
 import {
+  activities,
   PROJECT_ROLES,
+  resources,
+  supplies,
   type Activity,
   type Indicator,
   type Project,
@@ -11,13 +14,13 @@ import {
   type Supply,
 } from '@trace/domain/projects/records';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { useLocal } from '~/data/queries';
+import { useListing, useLocal, type Local, type LocalListing } from '~/data/queries';
 import { useOwnFigures } from '~/features/base/dashboards/last-figures';
 import { GENDER_LABELS } from '~/features/farms/producers/labels';
 import { t } from '~/i18n/t';
 import { namedOptions, type Option } from '~/ui/choice';
 
-export const useProject = (id: string): Project | null | undefined =>
+export const useProject = (id: string): Local<Project> =>
   useLocal(['project', id], (db) =>
     db.selectFrom('projects').selectAll().where('id', '=', id).executeTakeFirst(),
   );
@@ -126,3 +129,157 @@ export function useReadings(projectId: string): (Indicator & Reading)[] | undefi
     return row.family_id ? Object.assign({}, row, { baseline, result, answered }) : row;
   });
 }
+
+export const useProducerActivities = (
+  producerId: string,
+): LocalListing<
+  Pick<Tables['attendances'], 'date' | 'received' | 'activity_id' | 'id'> & {
+    title: string;
+    unit: string | null;
+    name: string;
+  }
+> =>
+  useListing(
+    ['producer activities', producerId],
+    (db) =>
+      db
+        .selectFrom('attendances')
+        .innerJoin('activities', 'activities.id', 'activity_id')
+        .innerJoin('projects', 'projects.id', 'project_id')
+        .select(['attendances.id', 'activity_id', 'title', 'projects.name', 'date', 'received', 'unit'])
+        .where('producer_id', '=', producerId)
+        .where('attendances.deleted_at', 'is', null)
+        .where('activities.deleted_at', 'is', null)
+        .orderBy('date', 'desc'),
+    5,
+  );
+
+export const useOpenProjects = (): LocalListing<Tables['projects']> =>
+  useListing(
+    ['open projects'],
+    (db) =>
+      db
+        .selectFrom('projects')
+        .selectAll()
+        .where('deleted_at', 'is', null)
+        .where('state', '<>', 'closed')
+        .orderBy('end'),
+    5,
+  );
+
+export const useFarmPlan = (
+  producerId: string,
+  plotId: string | undefined,
+): LocalListing<Tables['farm_actions'] & { ref: string | null }> =>
+  useListing(
+    ['farm plan', producerId, plotId],
+    (db) =>
+      db
+        .selectFrom('farm_actions')
+        .leftJoin('plots', 'plots.id', 'plot_id')
+        .selectAll('farm_actions')
+        .select('ref')
+        .where(plotId ? 'plot_id' : 'farm_actions.producer_id', '=', plotId ?? producerId)
+        .where('farm_actions.deleted_at', 'is', null)
+        .orderBy('state')
+        .orderBy('due'),
+    5,
+  );
+
+export const useExpectedProducers = (
+  activity: Activity,
+): LocalListing<Pick<Tables['producers'], 'code' | 'name' | 'village' | 'id'>> =>
+  useListing(
+    ['expected at', activity.id],
+    (db) =>
+      db
+        .selectFrom('participants')
+        .innerJoin('producers', 'producers.id', 'producer_id')
+        .select(['producers.id', 'name', 'code', 'village'])
+        .where('project_id', '=', activity.project_id)
+        .where('participants.deleted_at', 'is', null)
+        .where('producers.deleted_at', 'is', null)
+        .where('producer_id', 'not in', (inner) =>
+          inner
+            .selectFrom('attendances')
+            .select('attendances.producer_id')
+            .where('activity_id', '=', activity.id)
+            .where('attendances.deleted_at', 'is', null),
+        )
+        .orderBy('producers.search'),
+    5,
+  );
+
+export const useAttendees = (
+  activityId: string,
+): LocalListing<
+  Pick<Tables['attendances'], 'date' | 'producer_id' | 'received' | 'id'> & { code: string; name: string }
+> =>
+  useListing(
+    ['attendees', activityId],
+    (db) =>
+      db
+        .selectFrom('attendances')
+        .innerJoin('producers', 'producers.id', 'producer_id')
+        .select(['attendances.id', 'producer_id', 'name', 'code', 'date', 'received'])
+        .where('activity_id', '=', activityId)
+        .where('attendances.deleted_at', 'is', null)
+        .orderBy('attendances.created_at', 'desc'),
+    20,
+  );
+
+export const useParticipants = (
+  project_id: string,
+): LocalListing<Pick<Tables['producers'], 'code' | 'name' | 'village' | 'id'>> =>
+  useListing(
+    ['participants', project_id],
+    (db) =>
+      db
+        .selectFrom('participants')
+        .innerJoin('producers', 'producers.id', 'producer_id')
+        .select(['producers.id', 'name', 'code', 'village'])
+        .where('project_id', '=', project_id)
+        .where('participants.deleted_at', 'is', null)
+        .orderBy('producers.search'),
+    20,
+  );
+
+export const useProjectFunding = (projectId: string): Local<{ currency: string; amount: string }[]> =>
+  useLocal(['project funding', projectId], (db) =>
+    db
+      .selectFrom('premiums')
+      .select(['project_amount as amount', 'currency'])
+      .where('project_id', '=', projectId)
+      .where('reversed_on', 'is', null)
+      .execute(),
+  );
+
+export const useSupplyEntries = (supplyId: string): Local<Tables['supply_entries'][]> =>
+  useLocal(['supply entries', supplyId], (db) =>
+    db
+      .selectFrom('supply_entries')
+      .selectAll()
+      .where('supply_id', '=', supplyId)
+      .where('deleted_at', 'is', null)
+      .orderBy('date', 'desc')
+      .execute(),
+  );
+
+export const hasAttended = async (db: LocalDb, producerId: string, activityId: string): Promise<boolean> =>
+  Boolean(
+    await db
+      .selectFrom('attendances')
+      .select('id')
+      .where('producer_id', '=', producerId)
+      .where('activity_id', '=', activityId)
+      .where('deleted_at', 'is', null)
+      .executeTakeFirst(),
+  );
+
+export const readProducersOfVillage = (db: LocalDb, village: string): Promise<{ id: string }[]> =>
+  db
+    .selectFrom('producers')
+    .select('id')
+    .where('village', '=', village)
+    .where('deleted_at', 'is', null)
+    .execute();

@@ -6,7 +6,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useListing } from '~/data/queries';
 import { holderOf } from '~/features/farms/producers/card-holders';
 import { ProducerPicker } from '~/features/farms/producers/producer-picker';
 import { readCardHolder } from '~/features/farms/producers/queries';
@@ -23,30 +22,11 @@ import { RowsCard } from '~/ui/rows-card';
 import { Notice } from '~/ui/status';
 import type { Tone } from '~/ui/theme';
 import { sayLoanTerms, sayStock } from './labels';
-import { useSupplies } from './queries';
+import { hasAttended, useExpectedProducers, useSupplies } from './queries';
 
 /** The project's participants who are not recorded yet, to tick off from a paper list. */
 function Expected({ activity, onPick }: { activity: Activity; onPick: (id: string) => void }): ReactNode {
-  const listing = useListing(
-    ['expected at', activity.id],
-    (db) =>
-      db
-        .selectFrom('participants')
-        .innerJoin('producers', 'producers.id', 'producer_id')
-        .select(['producers.id', 'name', 'code', 'village'])
-        .where('project_id', '=', activity.project_id)
-        .where('participants.deleted_at', 'is', null)
-        .where('producers.deleted_at', 'is', null)
-        .where('producer_id', 'not in', (inner) =>
-          inner
-            .selectFrom('attendances')
-            .select('attendances.producer_id')
-            .where('activity_id', '=', activity.id)
-            .where('attendances.deleted_at', 'is', null),
-        )
-        .orderBy('producers.search'),
-    5,
-  );
+  const listing = useExpectedProducers(activity);
   if (!listing.total) return null;
   return (
     <RowsCard
@@ -85,13 +65,7 @@ export function RollCall({ activity }: { activity: Activity }): ReactNode {
       return { tone: 'bad', text: t('Enter first how much each producer receives.') };
     const { db } = device;
     const { id: producer_id, name } = (await readCardHolder(db, named)) ?? refuse('not_found');
-    const earlier = await db
-      .selectFrom('attendances')
-      .select('id')
-      .where('producer_id', '=', producer_id)
-      .where('activity_id', '=', activity.id)
-      .where('deleted_at', 'is', null)
-      .executeTakeFirst();
+    const earlier = await hasAttended(db, producer_id, activity.id);
     const again = {
       title: t('Hand out again?'),
       text: t('{{name}} is already recorded.', { name }),

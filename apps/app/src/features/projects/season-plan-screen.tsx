@@ -1,25 +1,8 @@
-import type { LocalDb } from '@trace/device/storage/tables';
-import { cropFactorAmong, kinOf } from '@trace/domain/base/crops/forms';
-import {
-  periodsOffered,
-  periodWithKey,
-  seasonBefore,
-  seasonOn,
-  type Period,
-} from '@trace/domain/base/seasons/periods';
-import type { Season } from '@trace/domain/base/seasons/records';
-import { ruleOfCrop } from '@trace/domain/claims/quota';
+import { periodsOffered, periodWithKey, seasonBefore, seasonOn } from '@trace/domain/base/seasons/periods';
 import { priceFor } from '@trace/domain/money/prices';
-import {
-  planSeason,
-  type Delivered,
-  type Needs,
-  type Outlook,
-  type PlannedMonth,
-} from '@trace/domain/projects/season-plan';
+import { planSeason, type Needs, type PlannedMonth } from '@trace/domain/projects/season-plan';
 import { currencySign } from '@trace/domain/values/money';
 import { sum } from '@trace/domain/values/quantity';
-import { sql, type RawBuilder } from 'kysely';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState, type ReactNode } from 'react';
 import { useCalendar } from '~/data/calendar';
@@ -46,6 +29,7 @@ import { useListParams } from '~/ui/list-params';
 import { Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
 import { Text } from '~/ui/text';
+import { readOutlook } from './season-outlook';
 
 const MEASURES: Record<keyof Needs, string> = {
   kg: msg('Volume'),
@@ -54,48 +38,9 @@ const MEASURES: Record<keyof Needs, string> = {
   storage_kg: msg('Storage'),
 };
 
-type Known = Pick<Outlook, 'expected' | 'lastSeason' | 'thisSeason'>;
-
-async function readOutlook(
-  db: LocalDb,
-  calendar: Season[],
-  season: Period,
-  commodityId: string,
-  currency: string,
-): Promise<Known> {
-  const before = seasonBefore(calendar, season);
-  // The plus signs keep SQLite from the index of commodities, by which it would read all purchases for each producer.
-  const bought = ({ starts, ends }: Pick<Period, 'starts' | 'ends'>): RawBuilder<boolean> =>
-    sql`purchases.deleted_at is null and +purchases.commodity_id = ${commodityId} and +date between ${starts} and ${ends}`;
-  const delivered = async (period: Pick<Period, 'starts' | 'ends'>): Promise<Delivered[]> =>
-    (
-      await sql<Delivered>`
-        select section_id, substr(date, 1, 7) as month, total(net_g) / 1000 as kg,
-          total(net_g * price_per_kg * (currency = ${currency})) / 1000 as cost
-        from purchases join producers on producers.id = producer_id where ${bought(period)} group by 1, 2`.execute(
-        db,
-      )
-    ).rows;
-  const forms = await db.selectFrom('commodities').selectAll().execute();
-  const rule = ruleOfCrop(
-    { forms, rules: await db.selectFrom('harvest_rules').selectAll().execute() },
-    commodityId,
-  );
-  const factor = cropFactorAmong(forms, commodityId);
-  const own = sql`producer_id = producers.id and +commodity_id in (${sql.join(kinOf(forms, commodityId))})`;
-  const { rows: expected } = await sql<Outlook['expected'][number]>`
-    select section_id, total(coalesce(
-      (select min(harvest_g * crop_factor) / 1000.0 / ${factor} from estimates join commodities on commodities.id = commodity_id
-        where ${own} and season = ${season.key} and estimates.deleted_at is null),
-      (select sum(area_ha) from plots where ${own} and deleted_at is null)
-        * ${rule?.yield_kg_per_ha ? rule.yield_kg_per_ha / factor : null},
-      (select total(net_g) / 1000 from purchases where producer_id = producers.id and ${bought(before)}))) as kg
-    from producers where deleted_at is null and status <> 'suspended' group by 1 having kg > 0`.execute(db);
-  return { expected, lastSeason: await delivered(before), thisSeason: await delivered(season) };
-}
-
 function PlanCards({ plan, currency }: { plan: PlannedMonth[]; currency: string }): ReactNode {
-  const [{ sections }, [measure, setMeasure]] = [useWorkplace(), useState<keyof Needs>('kg')];
+  const { sections } = useWorkplace();
+  const [measure, setMeasure] = useState<keyof Needs>('kg');
   const unit = { kg: 'kg', cash: currencySign(currency), bags: '', storage_kg: 'kg' }[measure];
   const say = (amount: number): string => `${formatNumber(amount, 0)}\u00a0${unit}`.trim();
   const nameOf = (id: string | null): string =>
@@ -106,7 +51,8 @@ function PlanCards({ plan, currency }: { plan: PlannedMonth[]; currency: string 
   // A store is emptied and filled again, so it needs the room of its fullest month.
   const whole = (rows: PlannedMonth[], side: 'planned' | 'actual'): number =>
     measure === 'storage_kg' ? Math.max(...byMonth(rows, side)) : sum(byMonth(rows, side), Number);
-  const [planned, actual] = [byMonth(plan, 'planned'), byMonth(plan, 'actual')];
+  const planned = byMonth(plan, 'planned');
+  const actual = byMonth(plan, 'actual');
 
   const cellsOf = (row: PlannedMonth): Cells => ({
     [t('Section')]: nameOf(row.section_id),
@@ -153,7 +99,8 @@ function PlanCards({ plan, currency }: { plan: PlannedMonth[]; currency: string 
         <Bars
           bars={[...new Set(plan.map(({ section_id }) => section_id))].map((id) => {
             const rows = plan.filter(({ section_id }) => section_id === id);
-            const [done, due] = [whole(rows, 'actual'), whole(rows, 'planned')];
+            const done = whole(rows, 'actual');
+            const due = whole(rows, 'planned');
             return {
               key: id ?? '',
               label: nameOf(id),
@@ -168,12 +115,10 @@ function PlanCards({ plan, currency }: { plan: PlannedMonth[]; currency: string 
 }
 
 export function SeasonPlanScreen(): ReactNode {
-  const [device, { org, liveCommodities, commodity, remembered }, params, today] = [
-    useDevice(),
-    useWorkplace(),
-    useListParams(''),
-    useToday(),
-  ];
+  const device = useDevice();
+  const { org, liveCommodities, commodity, remembered } = useWorkplace();
+  const params = useListParams('');
+  const today = useToday();
   const [typed, setTyped] = useState({
     bag_kg: remembered.bag_kg ?? '65',
     store_days: remembered.store_days ?? '14',
@@ -198,10 +143,8 @@ export function SeasonPlanScreen(): ReactNode {
     return Number(listed?.price_per_kg ?? (sum(past, ({ cost }) => cost) / sum(past, ({ kg }) => kg) || 0));
   }
 
-  const [bag_kg, store_days] = [
-    Number(readEntry(typed.bag_kg, true)),
-    Number(readEntry(typed.store_days, true)),
-  ];
+  const bag_kg = Number(readEntry(typed.bag_kg, true));
+  const store_days = Number(readEntry(typed.store_days, true));
   const plan =
     known && bag_kg > 0 && store_days > 0
       ? planSeason({ ...known, season, priceIn, bag_kg, store_days })

@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useState, type ReactNode } from 'react';
 import { useListed } from '~/data/listed';
-import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { currencyOptions } from '~/features/base/labels';
@@ -23,7 +22,7 @@ import { Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
 import { Text } from '~/ui/text';
 import { sayLoanTerms, sayStock, sayVariance, SUPPLY_ENTRY_LABELS } from './labels';
-import { useSupplies } from './queries';
+import { useSupplies, useSupplyEntries } from './queries';
 
 function SupplyEditor(props: EditorProps<Supply>): ReactNode {
   return (
@@ -90,15 +89,7 @@ function EntryEditor({ supply, ...props }: EditorProps<SupplyEntry> & { supply: 
 function SupplyCard({ supply }: { supply: Supply }): ReactNode {
   const edits = useWorkplace().can(supplyCommands.update);
   const [open, setOpen] = useState<'supply' | { stored?: SupplyEntry }>();
-  const entries = useLocal(['supply entries', supply.id], (db) =>
-    db
-      .selectFrom('supply_entries')
-      .selectAll()
-      .where('supply_id', '=', supply.id)
-      .where('deleted_at', 'is', null)
-      .orderBy('date', 'desc')
-      .execute(),
-  );
+  const entries = useSupplyEntries(supply.id);
   const { rows = [], total = 0, showMore } = useListed(entries ?? undefined, 3);
   const archived = useArchivedLink(supplyEntries, ['supply_id', supply.id]);
   const close = (): void => setOpen(undefined);
@@ -145,7 +136,8 @@ function SupplyCard({ supply }: { supply: Supply }): ReactNode {
 }
 
 export function SuppliesScreen(): ReactNode {
-  const [all, [isAdding, setAdding]] = [useSupplies(), useState(false)];
+  const all = useSupplies();
+  const [isAdding, setAdding] = useState(false);
   const add = useWorkplace().can(supplyCommands.create) && {
     label: t('Add input'),
     icon: Plus,

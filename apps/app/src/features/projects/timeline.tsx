@@ -17,9 +17,11 @@ const percent = (share: number): DimensionValue => `${share * 100}%`;
 
 /** Each activity as a bar over its dates, filled as far as it has come towards its target. */
 export function Timeline({ project, rows }: { project: Project; rows: readonly ActivityRow[] }): ReactNode {
-  const [styles, today] = [useStyles(), useToday()];
+  const styles = useStyles();
+  const today = useToday();
   const days = [project, ...rows].flatMap(({ start, end }) => [start, end]).sort();
-  const [first, last] = [days[0] as string, days.at(-1) as string];
+  const first = days[0] as string;
+  const last = days.at(-1) as string;
   const span = Date.parse(last) - Date.parse(first) + DAY_MS;
   const placeOf = (day: string): number => (Date.parse(day) - Date.parse(first)) / span;
   const isRunning = first <= today && today <= last;

@@ -24,12 +24,10 @@ import { Touchable } from '~/ui/touchable';
 import { findAnything, hasAnythingToFind, type Found } from './find-anything';
 
 function SearchDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const [styles, device, workplace, destinations] = [
-    useStyles(),
-    useDevice(),
-    useWorkplace(),
-    useDestinations(),
-  ];
+  const styles = useStyles();
+  const device = useDevice();
+  const workplace = useWorkplace();
+  const destinations = useDestinations();
   const [typed, setTyped] = useState('');
   const since = useHeldSince();
   async function find(text: string): Promise<Found[]> {
@@ -96,7 +94,9 @@ function SearchDialog({ onClose }: { onClose: () => void }): ReactNode {
 
 /** Looks like a field on the dark band, and opens the search. */
 export function SearchBox(): ReactNode {
-  const [styles, { controlHeight, isWide }, workplace] = [useStyles(), useLayout(), useWorkplace()];
+  const styles = useStyles();
+  const { controlHeight, isWide } = useLayout();
+  const workplace = useWorkplace();
   const [isOpen, setOpen] = useState(false);
   useKeys({ '/': () => setOpen(true) });
   // An auditor's and a standard setter's records are other organizations', and are not on the device.

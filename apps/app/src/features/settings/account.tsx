@@ -35,7 +35,8 @@ const sayUnsent = ({ pending, pendingPhotos }: SyncStatus): string =>
     .join(' ');
 
 export function Account(): ReactNode {
-  const [device, { org, user }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { org, user } = useWorkplace();
   const others =
     useOnline<{ organizations: Membership[] }>('/auth/organizations').data?.organizations.filter(
       ({ org_id }) => org_id !== org.id,

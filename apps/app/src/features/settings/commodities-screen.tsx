@@ -11,10 +11,8 @@ import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 
 export function CommoditiesScreen(): ReactNode {
-  const [{ liveCommodities, commodity, localUnits }, [isStarting, setStarting]] = [
-    useWorkplace(),
-    useState(false),
-  ];
+  const { liveCommodities, commodity, localUnits } = useWorkplace();
+  const [isStarting, setStarting] = useState(false);
   return (
     <SettingsList
       record={commodities}

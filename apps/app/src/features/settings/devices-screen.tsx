@@ -2,7 +2,7 @@ import type { EnrolledDevice } from '@trace/domain/base/organizations/revocation
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useLocal, useOnline } from '~/data/queries';
+import { useOnline } from '~/data/queries';
 import { dotted, formatMoment } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
@@ -11,11 +11,13 @@ import { Item } from '~/ui/item';
 import { Screen } from '~/ui/screen';
 import { Online } from '~/ui/states';
 import { Text } from '~/ui/text';
+import { useUserNames } from './queries';
 import { Revoke } from './revoke';
 
 export function DevicesScreen(): ReactNode {
-  const [{ deviceId }, query] = [useDevice(), useOnline<{ items: EnrolledDevice[] }>('/api/devices')];
-  const users = useLocal(['user names'], (db) => db.selectFrom('users').select(['id', 'name']).execute());
+  const { deviceId } = useDevice();
+  const query = useOnline<{ items: EnrolledDevice[] }>('/api/devices');
+  const users = useUserNames();
   const warning = t(
     'When it is next online, it hands in its unsent work for a manager to decide on, deletes its records and locks.',
   );

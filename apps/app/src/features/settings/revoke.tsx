@@ -4,11 +4,11 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useDevice, useSyncNow } from '~/data/device';
-import { useLocal } from '~/data/queries';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { confirm, tryAction } from '~/ui/overlays';
 import { Badge } from '~/ui/status';
+import { useRevocation } from './queries';
 
 /** The button that ends a session or a token, and afterwards whether the server has heard. */
 export function Revoke({
@@ -23,14 +23,9 @@ export function Revoke({
   /** Set when the server says that the session or token has ended in another way than by revocation. */
   isEnded?: boolean;
 }): ReactNode {
-  const [device, syncNow] = [useDevice(), useSyncNow()];
-  const revoked = useLocal(['revocation', credential_id], (db) =>
-    db
-      .selectFrom('revocations')
-      .select('sync_state')
-      .where('credential_id', '=', credential_id)
-      .executeTakeFirst(),
-  );
+  const device = useDevice();
+  const syncNow = useSyncNow();
+  const revoked = useRevocation(credential_id);
   async function revoke(): Promise<void> {
     const question = {
       title: t('Revoke {{name}}?', { name }),

@@ -2,7 +2,6 @@ import { seasonCommands } from '@trace/domain/base/seasons/commands';
 import { seasons, type Season } from '@trace/domain/base/seasons/records';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { SettingsList } from '~/features/base/settings-list';
 import { DayField } from '~/forms/day-field';
 import { TextField } from '~/forms/fields';
@@ -11,6 +10,7 @@ import { formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { periodCells } from '~/ui/exported';
 import { Loading } from '~/ui/states';
+import { useSeasonSettings } from './queries';
 
 function SeasonEditor(props: EditorProps<Season>): ReactNode {
   return (
@@ -37,9 +37,7 @@ function SeasonEditor(props: EditorProps<Season>): ReactNode {
 }
 
 export function SeasonsScreen(): ReactNode {
-  const rows = useLocal(['season settings'], (db) =>
-    db.selectFrom('seasons').selectAll().where('deleted_at', 'is', null).orderBy('starts', 'desc').execute(),
-  );
+  const rows = useSeasonSettings();
   if (!rows) return <Loading />;
   return (
     <SettingsList

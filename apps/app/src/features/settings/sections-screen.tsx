@@ -1,10 +1,7 @@
-import Network from 'lucide-react-native/icons/network';
-import type { LocalDb } from '@trace/device/storage/tables';
-import { sections, type Section, type User } from '@trace/domain/base/organizations/records';
+import { sections, type Section } from '@trace/domain/base/organizations/records';
 import { sectionCommands } from '@trace/domain/base/organizations/sections';
 import { moveMembers } from '@trace/domain/farms/producers/sections';
-import { hasWords } from '@trace/domain/values/text';
-import { sql } from 'kysely';
+import Network from 'lucide-react-native/icons/network';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
@@ -24,6 +21,7 @@ import { Row } from '~/ui/layout';
 import { toast } from '~/ui/overlays';
 import { Loading } from '~/ui/states';
 import { Notice } from '~/ui/status';
+import { readSectionFacts, useMembersElsewhere } from './queries';
 
 /** More than a screenful; past that, typing is quicker than scrolling. */
 const SHOWN = 30;
@@ -39,23 +37,7 @@ function AddMembersDialog({ section, onClose }: { section: Section; onClose: () 
     },
   });
   const chosen = form.state.watch('producer_ids') as string[];
-  const others =
-    useLocal(
-      ['members elsewhere', section.id, search],
-      (db) =>
-        db
-          .selectFrom('producers')
-          .select(['id', 'name', 'code', 'village', 'group'])
-          .where('deleted_at', 'is', null)
-          .where(sql<boolean>`section_id is not ${section.id}`)
-          .execute()
-          .then((rows) =>
-            rows.filter(({ name, code, village, group }) =>
-              hasWords(dotted(name, code, village, group), search),
-            ),
-          ),
-      { keepPrevious: true },
-    ) ?? [];
+  const others = useMembersElsewhere(section.id, search) ?? [];
   const chooseAll = (): void =>
     form.state.setValue('producer_ids', [...new Set([...chosen, ...others.map(({ id }) => id)])]);
   return (
@@ -92,24 +74,6 @@ function AddMembersDialog({ section, onClose }: { section: Section; onClose: () 
       />
     </FormDialog>
   );
-}
-
-async function readSectionFacts(db: LocalDb): Promise<{ members: Record<string, number>; officers: User[] }> {
-  const counts = await db
-    .selectFrom('producers')
-    .select(({ fn }) => ['section_id', fn.countAll<number>().as('count')])
-    .where('deleted_at', 'is', null)
-    .groupBy('section_id')
-    .execute();
-  return {
-    members: Object.fromEntries(counts.map(({ section_id, count }) => [section_id ?? '', count])),
-    officers: await db
-      .selectFrom('users')
-      .selectAll()
-      .where('deleted_at', 'is', null)
-      .orderBy('name')
-      .execute(),
-  };
 }
 
 export function SectionsScreen(): ReactNode {

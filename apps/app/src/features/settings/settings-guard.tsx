@@ -16,7 +16,8 @@ const GUARDED: Pick<SettingsPage, 'href' | 'isFor'>[] = [
 
 /** A page that Settings does not offer to a user does not open by its address either. */
 export function SettingsGuard({ children }: { children: ReactNode }): ReactNode {
-  const [path, workplace] = [usePathname(), useWorkplace()];
+  const path = usePathname();
+  const workplace = useWorkplace();
   if (GUARDED.find(({ href }) => href === path)?.isFor(workplace) ?? true) return children;
   return (
     <Empty

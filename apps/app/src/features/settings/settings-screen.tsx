@@ -48,7 +48,8 @@ function Pages({
 }
 
 export function SettingsScreen(): ReactNode {
-  const [{ org, can }, server] = [useWorkplace(), useServerStatus()];
+  const { org, can } = useWorkplace();
+  const server = useServerStatus();
   return (
     <Screen title={t('Settings')}>
       <TwoColumns>

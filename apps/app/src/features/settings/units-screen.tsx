@@ -84,7 +84,8 @@ function UnitEditor(props: EditorProps<LocalUnit>): ReactNode {
 }
 
 export function UnitsScreen(): ReactNode {
-  const [device, { org, localUnits: rows, liveCommodities, areaUnit }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { org, localUnits: rows, liveCommodities, areaUnit } = useWorkplace();
   const areas = rows.filter(({ measures }) => measures === 'area');
   const showAreasIn = (id: string | null): void =>
     void tryAction(() =>

@@ -7,7 +7,7 @@ import UserIcon from 'lucide-react-native/icons/user';
 import { useState, type ReactNode } from 'react';
 import QRCode from 'react-native-qrcode-svg';
 import { useDevice } from '~/data/device';
-import { useLocal, useOnline } from '~/data/queries';
+import { useOnline } from '~/data/queries';
 import { sayRoles } from '~/features/base/labels';
 import { SettingsList } from '~/features/base/settings-list';
 import { TextField } from '~/forms/fields';
@@ -24,6 +24,7 @@ import { confirm, toast, tryAction } from '~/ui/overlays';
 import { Loading, Online } from '~/ui/states';
 import { Text } from '~/ui/text';
 import { PAPER } from '~/ui/theme';
+import { useLiveUsers } from './queries';
 import { RightsFields, useSayFacilities, useSaySections } from './rights-fields';
 
 /** The server must have heard of the user first. */
@@ -135,9 +136,7 @@ function UserEditor({
 }
 
 export function UsersScreen(): ReactNode {
-  const rows = useLocal(['users'], (db) =>
-    db.selectFrom('users').selectAll().where('deleted_at', 'is', null).orderBy('search').execute(),
-  );
+  const rows = useLiveUsers();
   const [passFor, setPassFor] = useState<string>();
   const saySections = useSaySections();
   const sayFacilities = useSayFacilities();

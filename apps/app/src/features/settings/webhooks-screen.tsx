@@ -102,10 +102,8 @@ function DeliveryLog({
   webhook: Webhook;
   onClose: () => void;
 }): ReactNode {
-  const [{ api }, query] = [
-    useDevice(),
-    useOnline<{ items: Delivery[] }>(`/api/webhooks/${id}/deliveries?limit=50`),
-  ];
+  const { api } = useDevice();
+  const query = useOnline<{ items: Delivery[] }>(`/api/webhooks/${id}/deliveries?limit=50`);
   async function end(): Promise<void> {
     const question = {
       title: t('End this webhook?'),
@@ -152,7 +150,8 @@ function DeliveryLog({
 
 export function WebhooksScreen(): ReactNode {
   const query = useOnline<{ items: Webhook[] }>('/api/webhooks');
-  const [[open, setOpen], [secret, setSecret]] = [useState<Webhook | 'new'>(), useState<string>()];
+  const [open, setOpen] = useState<Webhook | 'new'>();
+  const [secret, setSecret] = useState<string>();
   const close = (): void => (setOpen(undefined), void query.refetch());
   return (
     <Screen

@@ -7,7 +7,8 @@ import { Empty } from '~/ui/states';
 
 /** Stands in place of the whole app while the device is locked. */
 export function LockedScreen(): ReactNode {
-  const [{ lock, failure, isSyncing, pending, pendingPhotos }, syncNow] = [useSyncStatus(), useSyncNow()];
+  const { lock, failure, isSyncing, pending, pendingPhotos } = useSyncStatus();
+  const syncNow = useSyncNow();
   const retry = { label: t('Try again'), onPress: syncNow, busy: isSyncing };
   const signIn = { label: t('Sign in again'), onPress: signOut };
   if (lock === 'silent')

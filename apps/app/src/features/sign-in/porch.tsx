@@ -25,7 +25,9 @@ function Confluence(): ReactNode {
       preserveAspectRatio="xMinYMid meet"
     >
       {Array.from({ length: FARMS }, (_, farm) => {
-        const [x, y, load] = [8 + ((farm * 37) % 64), 8 + farm * 12.4, LOADS[Math.floor(farm / 9)] as number];
+        const x = 8 + ((farm * 37) % 64);
+        const y = 8 + farm * 12.4;
+        const load = LOADS[Math.floor(farm / 9)] as number;
         return (
           <G key={farm} opacity={farm === 6 ? 1 : 0.45}>
             <Path
@@ -62,7 +64,9 @@ export function Porch({
   text?: string;
   children: ReactNode;
 }): ReactNode {
-  const [styles, { isWide }, insets] = [useStyles(), useLayout(), useSafeAreaInsets()];
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
   usePageTitle(title);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, isWide && styles.sideBySide]}>

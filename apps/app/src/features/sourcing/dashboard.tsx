@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { hasAnyRole, MANAGER_ROLES } from '@trace/domain/engine/roles';
 import { BLOCKER_LABELS } from '@trace/domain/eudr/reports';
-import { lots } from '@trace/domain/ledger/records';
 import {
   ASSURANCE_LABELS,
   ASSURANCES,
@@ -14,7 +13,6 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useListed } from '~/data/listed';
-import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { withFilters } from '~/data/with-filters';
 import { useWorkplace } from '~/data/workplace';
@@ -37,6 +35,7 @@ import { OfflineFigures, Online } from '~/ui/states';
 import { Badge, Meter, Notice } from '~/ui/status';
 import { Heading, Text } from '~/ui/text';
 import { Tile } from '~/ui/tile';
+import { useHasSourcing } from './queries';
 import { ASSURANCE_ICONS, figureCells, sayKg, sayOrigin, sayShares, TOPIC_FOR } from './words';
 
 type Filters = Partial<Record<'season' | 'supplier' | 'country' | 'lacks' | 'blocker', string>>;
@@ -282,15 +281,6 @@ export function SourcingFiguresView(): ReactNode {
       }}
     </Online>
   );
-}
-
-/** Whether the user's organization has bought from a business, and they may read the figures of that. */
-export function useHasSourcing(): boolean {
-  const { reads, hasAllSections } = useWorkplace();
-  const any = useLocal(['any delivery'], (db) =>
-    db.selectFrom('lots').select('id').where('supplier_id', 'is not', null).limit(1).executeTakeFirst(),
-  );
-  return Boolean(any) && hasAllSections && reads(lots);
 }
 
 /** A buyer's Home. A producer organization reaches the same figures from Suppliers. */

@@ -18,8 +18,11 @@ import { useRefresh } from './use-refresh';
 
 /** A standard that the organization does not apply yet, to be read before it does. */
 export function CataloguePage({ id, held }: { id: string; held: readonly Standard[] }): ReactNode {
-  const [device, { can }, refresh] = [useDevice(), useWorkplace(), useRefresh()];
-  const [query, [isApplying, setApplying]] = [useOnline<Listed>(`/api/catalogue/${id}`), useState(false)];
+  const device = useDevice();
+  const { can } = useWorkplace();
+  const refresh = useRefresh();
+  const query = useOnline<Listed>(`/api/catalogue/${id}`);
+  const [isApplying, setApplying] = useState(false);
   const replaced = held.find((standard) => standard.id === query.data?.replaces_id);
   async function apply(): Promise<void> {
     setApplying(true);

@@ -55,7 +55,8 @@ export function CertificateDialog({
     onSaved: onClose,
   });
   const archive = useArchive(certificateCommands.archive, stored, stored?.number ?? '', onClose);
-  const [device, { liveFacilities }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { liveFacilities } = useWorkplace();
   async function disown({ id, number }: Certificate): Promise<void> {
     const question = {
       title: t('Did the group never hold {{number}}?', { number }),
@@ -107,7 +108,9 @@ export function CertificateItem({
   stored: Certificate;
   onPress?: () => void;
 }): ReactNode {
-  const [{ facility }, standards, today] = [useWorkplace(), useStandards(), useToday()];
+  const { facility } = useWorkplace();
+  const standards = useStandards();
+  const today = useToday();
   return (
     <Item
       icon={Award}
@@ -127,7 +130,8 @@ export function CertificateItem({
 }
 
 export function CertificatesScreen(): ReactNode {
-  const [{ can, facility }, standards] = [useWorkplace(), useStandards()];
+  const { can, facility } = useWorkplace();
+  const standards = useStandards();
   const [open, setOpen] = useState<{ stored?: Certificate }>();
   const families = familyOptions(standards);
   const held = useCertificates();

@@ -14,12 +14,10 @@ import { standardName, useEveryCertificate, useStandards } from './queries';
  * to the certificates.
  */
 export function EndedCertificates({ linked }: { linked?: boolean }): ReactNode {
-  const [{ can, liveFacilities }, standards, held = [], today] = [
-    useWorkplace(),
-    useStandards(),
-    useEveryCertificate(),
-    useToday(),
-  ];
+  const { can, liveFacilities } = useWorkplace();
+  const standards = useStandards();
+  const held = useEveryCertificate() ?? [];
+  const today = useToday();
   if (!can(certificateCommands.create)) return null;
   const ending = [monthsAfter(today, 1), today].flatMap((day) => endedCertificates(held, day));
   return [...new Map(ending.map((last) => [`${last.standard_id} ${last.facility_id}`, last])).values()].map(

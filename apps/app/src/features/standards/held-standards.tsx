@@ -25,7 +25,8 @@ export function useHeldStandards(): Standard[] | undefined {
 }
 
 export function HeldStandards(): ReactNode {
-  const [{ can, org }, [isWriting, setWriting]] = [useWorkplace(), useState(false)];
+  const { can, org } = useWorkplace();
+  const [isWriting, setWriting] = useState(false);
   const listing = useListed(useHeldStandards(), 20);
   const writeFirst = { label: t('Write the first standard'), onPress: () => setWriting(true) };
   return (

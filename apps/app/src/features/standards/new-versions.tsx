@@ -12,7 +12,8 @@ import { useChecklist, useStandards } from './queries';
 import { sayRevisions } from './revisions';
 
 function NewVersion({ entry: { id, name, edition, replaces_id } }: { entry: CatalogueEntry }): ReactNode {
-  const [before, after] = [useChecklist(replaces_id), useOnline<CataloguePage>(`/api/catalogue/${id}`).data];
+  const before = useChecklist(replaces_id);
+  const after = useOnline<CataloguePage>(`/api/catalogue/${id}`).data;
   return (
     <Notice
       title={t('{{name}} has a new version, {{version}}', { name, version: edition })}
@@ -25,7 +26,8 @@ function NewVersion({ entry: { id, name, edition, replaces_id } }: { entry: Cata
 
 /** For each applied standard, its latest version until that is applied too. Only the server knows of one. */
 export function NewVersions({ family }: { family?: string }): ReactNode {
-  const [{ can, org }, held = []] = [useWorkplace(), useStandards()];
+  const { can, org } = useWorkplace();
+  const held = useStandards() ?? [];
   const applied = held.filter((standard) => standard.applied && standard.owner_org_id !== org.id);
   const isConcerned = applied.length > 0 && (can(applyStandard) || can(approveInspection));
   const { data } = useCatalogue(isConcerned);

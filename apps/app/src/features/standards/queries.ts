@@ -1,11 +1,16 @@
-import type { LocalColumns, LocalDb } from '@trace/device/storage/tables';
+import type { LocalColumns, LocalDb, Tables } from '@trace/device/storage/tables';
 import type { Share } from '@trace/domain/audits/records';
 import { idOfSubject, type Subject } from '@trace/domain/inspections/subjects';
-import type { Certificate, Requirement, Standard } from '@trace/domain/standards/records';
+import {
+  requirements,
+  type Certificate,
+  type Requirement,
+  type Standard,
+} from '@trace/domain/standards/records';
 import { latestFirst } from '@trace/domain/standards/version-order';
 import type { Standing } from '@trace/domain/standings/records';
 import { sql, type RawBuilder } from 'kysely';
-import { useLocal } from '~/data/queries';
+import { useLocal, type Local } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { t } from '~/i18n/t';
 import type { Option } from '~/ui/choice';
@@ -80,3 +85,13 @@ export const titleOf = ({ name, edition }: Pick<Standard, 'name' | 'edition'>): 
 /** With the archived ones, which still say that their standard needs a certificate. */
 export const useEveryCertificate = (): Certificate[] | undefined =>
   useLocal(['every certificate'], (db) => db.selectFrom('certificates').selectAll().execute()) ?? undefined;
+
+export const useStandard = (id: string): Local<Tables['standards']> =>
+  useLocal(['standard', id], (db) =>
+    db
+      .selectFrom('standards')
+      .selectAll()
+      .where('id', '=', id)
+      .where('deleted_at', 'is', null)
+      .executeTakeFirst(),
+  );

@@ -18,7 +18,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useArchivedLink } from '~/forms/use-archive';
 import { t } from '~/i18n/t';
@@ -33,14 +32,16 @@ import { CreditRulesCard } from './credit-rules';
 import { isHeldBy, useHeldStandards } from './held-standards';
 import { STANDARD_LOOKS } from './labels';
 import { NewVersions } from './new-versions';
-import { titleOf, useChecklist } from './queries';
+import { titleOf, useChecklist, useStandard } from './queries';
 import { Revisions } from './revisions';
 import { EditStandardDialog, NewStandardDialog, RequirementDialog } from './standard-dialogs';
 
 function StandardPage({ standard, others }: { standard: Standard; others: readonly Standard[] }): ReactNode {
   const previous = others.find(({ id, applied }) => id === standard.previous_id && applied);
   const next = others.find(({ previous_id, state }) => previous_id === standard.id && state === 'draft');
-  const [device, { can, org }, checklist = []] = [useDevice(), useWorkplace(), useChecklist(standard.id)];
+  const device = useDevice();
+  const { can, org } = useWorkplace();
+  const checklist = useChecklist(standard.id) ?? [];
   const [open, setOpen] = useState<'version' | 'details' | 'requirement' | Requirement>();
   const close = (): void => setOpen(undefined);
   const isAuthor = can(createStandard) && standard.owner_org_id === org.id;
@@ -179,17 +180,11 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
 }
 
 export function StandardScreen(): ReactNode {
-  const [{ id }, held] = [useLocalSearchParams<{ id: string }>(), useHeldStandards()];
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const held = useHeldStandards();
   // The standard is read by its id, because `held` lags behind a draft that was just made, and the catalogue
   // has no drafts.
-  const stored = useLocal(['standard', id], (db) =>
-    db
-      .selectFrom('standards')
-      .selectAll()
-      .where('id', '=', id)
-      .where('deleted_at', 'is', null)
-      .executeTakeFirst(),
-  );
+  const stored = useStandard(id);
   const { org } = useWorkplace();
   if (!held || stored === undefined) return <Loading />;
   return stored && isHeldBy(stored, org.id) ? (

@@ -10,7 +10,8 @@ import { NewVersions } from './new-versions';
 import { NewStandardDialog } from './standard-dialogs';
 
 export function StandardsScreen(): ReactNode {
-  const [{ can, org }, [isAdding, setAdding]] = [useWorkplace(), useState(false)];
+  const { can, org } = useWorkplace();
+  const [isAdding, setAdding] = useState(false);
   return (
     <Screen
       title={t('Standards')}

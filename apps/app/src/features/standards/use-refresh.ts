@@ -3,7 +3,8 @@ import { useSyncNow } from '~/data/device';
 
 /** For a change that only the server can carry out: syncs at once, and reads again what the server showed. */
 export function useRefresh(): () => Promise<void> {
-  const [syncNow, queries] = [useSyncNow(), useQueryClient()];
+  const syncNow = useSyncNow();
+  const queries = useQueryClient();
   return async () => {
     await syncNow();
     await queries.invalidateQueries({ queryKey: ['online'] });

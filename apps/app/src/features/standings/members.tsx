@@ -1,8 +1,5 @@
-import { matches } from '@trace/device/search';
-import { MAX_BULK_STANDINGS } from '@trace/domain/standings/set-status';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLocal } from '~/data/queries';
 import { useSectionFilter } from '~/features/base/section-filter';
 import { STATUS_LOOKS } from '~/features/farms/producers/labels';
 import { usePlaces } from '~/features/farms/producers/queries';
@@ -17,6 +14,7 @@ import { SearchInput } from '~/ui/input';
 import { Column, Row } from '~/ui/layout';
 import { useListParams } from '~/ui/list-params';
 import { Text } from '~/ui/text';
+import { useBulkMembers } from './queries';
 
 const SHOWN = 30;
 
@@ -30,25 +28,11 @@ export function Members({
   chosen: Chosen;
   onChange: (chosen: Chosen) => void;
 }): ReactNode {
-  const [params, [search, setSearch]] = [useListParams('name'), useState('')];
+  const params = useListParams('name');
+  const [search, setSearch] = useState('');
   const { village } = params.values;
   const section = useSectionFilter(params);
-  const members =
-    useLocal(
-      ['bulk members', search, params.key],
-      (db) =>
-        db
-          .selectFrom('producers')
-          .select(['id', 'name', 'code', 'status'])
-          .where('deleted_at', 'is', null)
-          .where(matches(search, 'producers.search'))
-          .where(section.ofMembers('producers.id'))
-          .$if(Boolean(village), (select) => select.where('village', '=', village ?? ''))
-          .orderBy('search')
-          .limit(MAX_BULK_STANDINGS)
-          .execute(),
-      { keepPrevious: true },
-    ) ?? [];
+  const members = useBulkMembers(search, params.key, section, village) ?? [];
   // "Select all" leaves out suspended producers, since lifting a suspension is a decision about one person.
   const sweep = members.filter(({ status }) => status !== 'suspended').map(({ id }) => id);
   function choose(ids: readonly string[], isChosen: boolean): void {

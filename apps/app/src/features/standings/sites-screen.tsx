@@ -5,7 +5,6 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Factory from 'lucide-react-native/icons/factory';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { FACILITY_KIND_LOOKS } from '~/features/base/labels';
@@ -19,23 +18,13 @@ import { Item } from '~/ui/item';
 import { Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
 import { Badge } from '~/ui/status';
+import { useSites } from './queries';
 
 export function SitesScreen(): ReactNode {
-  const [{ can, hasFarms, liveFacilities, hasAllSections, ownSections }, standards, today] = [
-    useWorkplace(),
-    useStandards(),
-    useToday(),
-  ];
-  const known = useLocal(['sites'], async (db) => ({
-    history: await db.selectFrom('standings').selectAll().where('facility_id', '>', '').execute(),
-    visits: await db
-      .selectFrom('inspections')
-      .select(['facility_id', 'date'])
-      .where('facility_id', '>', '')
-      .where('state', '<>', 'rejected')
-      .orderBy('date', 'desc')
-      .execute(),
-  }));
+  const { can, hasFarms, liveFacilities, hasAllSections, ownSections } = useWorkplace();
+  const standards = useStandards();
+  const today = useToday();
+  const known = useSites();
   const sites = liveFacilities.filter(
     ({ section_id }) => hasAllSections || !section_id || ownSections.some(({ id }) => id === section_id),
   );

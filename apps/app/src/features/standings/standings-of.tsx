@@ -25,6 +25,7 @@ import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
 import { CurrentStandings } from './current-standings';
 import { StatusDialog } from './status-dialog';
+import { useStandingHistory } from './queries';
 
 const SET_ASIDE_LABELS: Record<SetAside, string> = {
   critical_failure: msg('Does not count: a critical failure was still open'),
@@ -68,33 +69,11 @@ export function StandingsOf({
   isArchived,
   dialog,
 }: Props & { dialog: (onClose: () => void) => ReactNode }): ReactNode {
-  const [{ can, org }, standards] = [useWorkplace(), useStandards()];
+  const { can, org } = useWorkplace();
+  const standards = useStandards();
   const [isDeciding, setDeciding] = useState(false);
   const [retracted, retract] = useState<string>();
-  const history = useListing(
-    ['standings', idOfSubject(subject)],
-    (db) =>
-      db
-        .selectFrom('standings')
-        .leftJoin('users', 'users.id', 'standings.actor_id')
-        .select([
-          'standings.id',
-          'standard_id',
-          'status',
-          'reason',
-          'withheld',
-          'decided_on',
-          'kind',
-          'counts_from',
-          'set_aside',
-          'retraction',
-          'users.name as actor',
-        ])
-        .where(isAbout(subject, 'standings'))
-        .orderBy('counts_from', 'desc')
-        .orderBy('position', 'desc'),
-    5,
-  );
+  const history = useStandingHistory(subject);
   return (
     <>
       <CurrentStandings

@@ -8,7 +8,6 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useListing } from '~/data/queries';
 import { isOfSupplier, useSupplier } from '~/data/suppliers';
 import { useWorkplace } from '~/data/workplace';
 import { DayField } from '~/forms/day-field';
@@ -26,6 +25,7 @@ import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Badge, Notice, type StatusLook } from '~/ui/status';
 import { Text } from '~/ui/text';
+import { useRequests } from './queries';
 
 export const TOPIC_LABELS: Record<RequestTopic, string> = {
   plots: msg('Plots that are missing'),
@@ -153,18 +153,7 @@ interface Props {
 
 function Requests({ title, which, empty, action }: Props): ReactNode {
   const [opened, open] = useState<SupplierRequest>();
-  const listing = useListing(
-    ['requests', title, which.toOperationNode()],
-    (db) =>
-      db
-        .selectFrom('supplier_requests')
-        .selectAll()
-        .select(sql<string | null>`(select name from suppliers where id = supplier_id)`.as('supplier'))
-        .where(which)
-        .orderBy(sql`state = 'closed'`)
-        .orderBy('created_at', 'desc'),
-    5,
-  );
+  const listing = useRequests(title, which);
   const Opened = opened?.direction === 'in' ? AnswerDialog : ReviewDialog;
   return (
     <>

@@ -35,12 +35,13 @@ import { Builder } from './builder/builder';
 import { Preview } from './builder/preview';
 import { Unfinished } from './filling/unfinished';
 import { describeForm, FORM_LOOKS, SUBJECT_LOOKS } from './labels';
-import { readForm, useFormHeads } from './queries';
+import { readForm, useFormHeads, useFormVersions, useSubmissionCount } from './queries';
 import { Charts } from './results/charts';
 import { SubmissionsTable } from './results/submissions-table';
 
 function ExportDialog({ record, onClose }: { record: FormRecord; onClose: () => void }): ReactNode {
-  const [{ api }, syncNow] = [useDevice(), useSyncNow()];
+  const { api } = useDevice();
+  const syncNow = useSyncNow();
   const [busy, setBusy] = useState<string>();
   async function download(query: string): Promise<void> {
     setBusy(query);
@@ -73,42 +74,23 @@ function ExportDialog({ record, onClose }: { record: FormRecord; onClose: () => 
 }
 
 function Results({ record }: { record: FormRecord }): ReactNode {
-  const [device, { can, reads }, params, { isWide }] = [
-    useDevice(),
-    useWorkplace(),
-    useListParams('-date'),
-    useLayout(),
-  ];
+  const device = useDevice();
+  const { can, reads } = useWorkplace();
+  const params = useListParams('-date');
+  const { isWide } = useLayout();
   const { id, family_id, name, about, definition, state } = record;
   const [isExporting, setExporting] = useState(false);
   const heads = useFormHeads()?.filter((head) => head.family_id === family_id) ?? [];
-  const versions = useLocal(['form versions', family_id], (db) =>
-    db
-      .selectFrom('forms')
-      .select('definition')
-      .where('family_id', '=', family_id)
-      .where('state', '!=', 'draft')
-      .orderBy('edition', 'desc')
-      .execute(),
-  );
-  const counted = useLocal(['submission count', family_id], (db) =>
-    db
-      .selectFrom('submissions')
-      .select(({ fn }) => fn.countAll<number>().as('total'))
-      .where('family_id', '=', family_id)
-      .where('deleted_at', 'is', null)
-      .executeTakeFirst(),
-  );
+  const versions = useFormVersions(family_id);
+  const counted = useSubmissionCount(family_id);
   const everything = useMemo(
     () => askedIn((versions ?? []).map((version) => compileForm(version.definition))),
     [versions],
   );
   const asked = everything.filter(({ slot }) => reads(submissions, `answers_${slot.privacy}`));
-  const [builds, draft, live] = [
-    can(formCommands.create),
-    heads.find((head) => head.state === 'draft'),
-    heads.find((head) => head.state === 'published'),
-  ];
+  const builds = can(formCommands.create);
+  const draft = heads.find((head) => head.state === 'draft');
+  const live = heads.find((head) => head.state === 'published');
 
   async function editNext(): Promise<void> {
     const next = draft?.id ?? newId();
@@ -214,7 +196,8 @@ function Results({ record }: { record: FormRecord }): ReactNode {
 
 /** A draft opens in the builder, and any other version on its form's results. */
 export function FormScreen(): ReactNode {
-  const [{ id }, { can }] = [useLocalSearchParams<{ id: string }>(), useWorkplace()];
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { can } = useWorkplace();
   const record = useLocal(['form', id], (db) => readForm(db, id));
   return (
     <Found record={record} back="/forms">

@@ -1,6 +1,6 @@
 import type { Definition } from '@trace/domain/forms/definition';
 import { forms, submissions, type SubjectKind } from '@trace/domain/forms/records';
-import { STARTERS, starterDefinition, type Starter } from '@trace/domain/forms/starters';
+import { starterDefinition, STARTERS, type Starter } from '@trace/domain/forms/starters';
 import { formCommands } from '@trace/domain/forms/versions';
 import { compareNames } from '@trace/domain/values/order';
 import { router } from 'expo-router';
@@ -11,7 +11,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useArchivedLink } from '~/forms/use-archive';
 import { dotted } from '~/i18n/format';
@@ -26,15 +25,17 @@ import { Empty, Loading } from '~/ui/states';
 import { Badge } from '~/ui/status';
 import { Unfinished } from './filling/unfinished';
 import { describeForm, FORM_LOOKS, SUBJECT_LOOKS } from './labels';
-import { useFormHeads } from './queries';
+import { useFormHeads, useSubmissionCounts } from './queries';
 
 function NewFormDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const [device, { hasFarms }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { hasFarms } = useWorkplace();
   const starters = Object.entries<Starter>(STARTERS).filter(
     ([, { about }]) => hasFarms || about === 'site' || about === 'lot',
   );
   async function create(key: string | null): Promise<void> {
-    const [id, starter] = [newId(), starters.find(([name]) => name === key)?.[1]];
+    const id = newId();
+    const starter = starters.find(([name]) => name === key)?.[1];
     const about: SubjectKind = starter?.about ?? (hasFarms ? 'producer' : 'site');
     const definition: Definition = starter ? starterDefinition(starter, t) : { items: [] };
     await device.run(formCommands.create, {
@@ -62,16 +63,11 @@ function NewFormDialog({ onClose }: { onClose: () => void }): ReactNode {
 }
 
 export function FormsScreen(): ReactNode {
-  const [{ can, reads }, heads, archived] = [useWorkplace(), useFormHeads(), useArchivedLink(forms)];
+  const { can, reads } = useWorkplace();
+  const heads = useFormHeads();
+  const archived = useArchivedLink(forms);
   const [isAdding, setAdding] = useState(false);
-  const counts = useLocal(['submission counts'], (db) =>
-    db
-      .selectFrom('submissions')
-      .select(({ fn }) => ['family_id', fn.countAll<number>().as('count')])
-      .where('deleted_at', 'is', null)
-      .groupBy('family_id')
-      .execute(),
-  );
+  const counts = useSubmissionCounts();
   if (!heads) return <Loading />;
   const builds = can(formCommands.create);
   // Each form once: as it is being filled in, or else as it last stood.

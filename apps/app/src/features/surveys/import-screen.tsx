@@ -25,7 +25,9 @@ import { languageOptions, SUBJECT_LOOKS } from './labels';
 import { readForm, useFormHeads } from './queries';
 
 export function ImportFormScreen(): ReactNode {
-  const [device, { hasFarms }, id] = [useDevice(), useWorkplace(), useNewId()];
+  const device = useDevice();
+  const { hasFarms } = useWorkplace();
+  const id = useNewId();
   const { after } = useLocalSearchParams<{ after?: string }>();
   const previous = useFormHeads()?.find((form) => form.id === after);
   const [read, setRead] = useState<ReadForm>();

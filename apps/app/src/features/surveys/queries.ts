@@ -1,9 +1,10 @@
-import type { LocalDb } from '@trace/device/storage/tables';
+import type { LocalDb, Tables } from '@trace/device/storage/tables';
+import type { Definition } from '@trace/domain/forms/definition';
 import { knownOf } from '@trace/domain/forms/known';
-import type { FormRecord } from '@trace/domain/forms/records';
+import { forms, submissions, type FormRecord } from '@trace/domain/forms/records';
 import type { Subject } from '@trace/domain/forms/subjects';
 import { sql } from 'kysely';
-import { useLocal } from '~/data/queries';
+import { useListing, useLocal, type Local, type LocalListing } from '~/data/queries';
 import { dotted } from '~/i18n/format';
 
 export type FormHead = Omit<FormRecord, 'definition' | 'org_id' | 'created_at' | 'deleted_at'>;
@@ -79,3 +80,69 @@ export async function readKnown(db: LocalDb, given: Subject): Promise<Known> {
   const name = dotted(lot?.code, producer?.name, plot?.ref, site?.name, given.supplier_name);
   return { subject, name, known: knownOf({ producer, plot, site, supplierName: given.supplier_name }) };
 }
+
+export const useSubmissionsAbout = (
+  producerId: string | undefined,
+  plotId: string | undefined,
+  siteId: string | undefined,
+): LocalListing<Pick<Tables['submissions'], 'id' | 'date' | 'form_id'> & { filled_by: string | null }> =>
+  useListing(
+    ['submissions about', producerId, plotId, siteId],
+    (db) =>
+      db
+        .selectFrom('submissions')
+        .select(['id', 'form_id', 'date', FILLED_BY])
+        .where(siteId ? 'facility_id' : 'producer_id', '=', siteId ?? producerId ?? '')
+        .$if(Boolean(plotId), (all) => all.where('plot_id', '=', plotId ?? ''))
+        .where('deleted_at', 'is', null)
+        .orderBy('date', 'desc'),
+    5,
+  );
+
+export const useFormVersions = (family_id: string): Local<{ definition: Definition }[]> =>
+  useLocal(['form versions', family_id], (db) =>
+    db
+      .selectFrom('forms')
+      .select('definition')
+      .where('family_id', '=', family_id)
+      .where('state', '!=', 'draft')
+      .orderBy('edition', 'desc')
+      .execute(),
+  );
+
+export const useSubmissionCount = (family_id: string): Local<{ total: number }> =>
+  useLocal(['submission count', family_id], (db) =>
+    db
+      .selectFrom('submissions')
+      .select(({ fn }) => fn.countAll<number>().as('total'))
+      .where('family_id', '=', family_id)
+      .where('deleted_at', 'is', null)
+      .executeTakeFirst(),
+  );
+
+export const useSubmissionCounts = (): Local<{ family_id: string; count: number }[]> =>
+  useLocal(['submission counts'], (db) =>
+    db
+      .selectFrom('submissions')
+      .select(({ fn }) => ['family_id', fn.countAll<number>().as('count')])
+      .where('deleted_at', 'is', null)
+      .groupBy('family_id')
+      .execute(),
+  );
+
+export const useSubmission = (
+  id: string,
+): Local<{
+  row: Tables['submissions'] & { filled_by: string | null; subject: string | null };
+  record: FormRecord;
+}> =>
+  useLocal(['submission', id], async (db) => {
+    const row = await db
+      .selectFrom('submissions')
+      .selectAll()
+      .select([SUBJECT_NAME, FILLED_BY])
+      .where('id', '=', id)
+      .executeTakeFirst();
+    const record = await readForm(db, row?.form_id);
+    return row && record && { row, record };
+  });

@@ -1,10 +1,9 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
-import { FILLED_BY, useFormHeads } from './queries';
+import { useFormHeads, useSubmissionsAbout } from './queries';
 
 /** The forms that were filled in about a producer, one of their plots, or a site. It shows once there is a form for them. */
 export function SubjectSubmissions({
@@ -15,18 +14,7 @@ export function SubjectSubmissions({
   const kind = siteId ? 'site' : plotId ? 'plot' : 'producer';
   const heads = useFormHeads();
   const offered = heads?.filter(({ about, state }) => state === 'published' && about === kind) ?? [];
-  const listing = useListing(
-    ['submissions about', producerId, plotId, siteId],
-    (db) =>
-      db
-        .selectFrom('submissions')
-        .select(['id', 'form_id', 'date', FILLED_BY])
-        .where(siteId ? 'facility_id' : 'producer_id', '=', siteId ?? producerId ?? '')
-        .$if(Boolean(plotId), (all) => all.where('plot_id', '=', plotId ?? ''))
-        .where('deleted_at', 'is', null)
-        .orderBy('date', 'desc'),
-    5,
-  );
+  const listing = useSubmissionsAbout(producerId, plotId, siteId);
   if (offered.length === 0 && !listing.total) return null;
   const query = [
     siteId ? `site=${siteId}` : `producer=${producerId}`,

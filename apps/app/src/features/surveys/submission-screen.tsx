@@ -1,6 +1,6 @@
+import { chaptersOf } from '@trace/domain/forms/chapters';
 import { answersOf, turnsIn } from '@trace/domain/forms/classes';
 import { compileForm, REFERENCE, type Form, type Slot } from '@trace/domain/forms/compile';
-import { chaptersOf } from '@trace/domain/forms/chapters';
 import { isQuestion, own, wordsIn, type Answers, type Words } from '@trace/domain/forms/definition';
 import type { FormRecord, Submission } from '@trace/domain/forms/records';
 import { mayChange, readsAllOf, restoreSubmission, voidSubmission } from '@trace/domain/forms/submissions';
@@ -11,7 +11,6 @@ import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { Photo } from '~/features/photos/photo';
 import { ReasonDialog } from '~/forms/reason-dialog';
@@ -29,9 +28,9 @@ import { Text } from '~/ui/text';
 import { makeStyles } from '~/ui/theme';
 import { answerText } from './answer-text';
 import { interviewHref } from './filling/draft';
-import { beginCorrection } from './filling/fill-screen';
+import { beginCorrection } from './filling/queries';
 import { describeForm, SUBJECT_LOOKS } from './labels';
-import { FILLED_BY, readForm, SUBJECT_NAME } from './queries';
+import { useSubmission } from './queries';
 
 /** The answers as they were stored, and not worked out again: a reader may lack some that others rest on. */
 function GivenAnswers({
@@ -70,7 +69,8 @@ function GivenAnswers({
           </Column>
         );
       });
-    const [text, label] = [textIn(known, item.name), say(item.label, known) || item.name];
+    const text = textIn(known, item.name);
+    const label = say(item.label, known) || item.name;
     if (!text || !(isQuestion(item) || (item.type === 'calculate' && item.label))) return [];
     return [
       <Column key={item.name} gap={2}>
@@ -98,9 +98,12 @@ function GivenAnswers({
 type Shown = Submission & { subject: string | null; filled_by: string | null };
 
 function SubmissionDetail({ row, record }: { row: Shown; record: FormRecord }): ReactNode {
-  const [{ db }, { user }, form] = [useDevice(), useWorkplace(), compileForm(record.definition)];
+  const { db } = useDevice();
+  const { user } = useWorkplace();
+  const form = compileForm(record.definition);
   const [isVoiding, setVoiding] = useState(false);
-  const [isOwn, readsAll] = [mayChange(user.roles, user.id, row), readsAllOf(form, user.roles)];
+  const isOwn = mayChange(user.roles, user.id, row);
+  const readsAll = readsAllOf(form, user.roles);
   const restore = useRestore(restoreSubmission, isOwn && row, record.name);
   const correct = (): Promise<void> =>
     beginCorrection(db, row.id).then(() => router.push(interviewHref(row.id)));
@@ -184,16 +187,7 @@ function SubmissionDetail({ row, record }: { row: Shown; record: FormRecord }): 
 
 export function SubmissionScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const found = useLocal(['submission', id], async (db) => {
-    const row = await db
-      .selectFrom('submissions')
-      .selectAll()
-      .select([SUBJECT_NAME, FILLED_BY])
-      .where('id', '=', id)
-      .executeTakeFirst();
-    const record = await readForm(db, row?.form_id);
-    return row && record && { row, record };
-  });
+  const found = useSubmission(id);
   return (
     <Found record={found} subject={id} back="/forms">
       {(props) => <SubmissionDetail {...props} />}

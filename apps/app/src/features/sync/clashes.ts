@@ -42,7 +42,8 @@ function planClashes({ type, data, details }: Entry): Omit<Clash, 'by'>[] {
 /** Gives nothing if the record is not on this device. */
 export async function readConflict(db: LocalDb, entry: Entry): Promise<Conflict | undefined> {
   const { type, data, details } = entry;
-  const [paths, editors] = [listIn(details?.clashes), listIn(details?.by)];
+  const paths = listIn(details?.clashes);
+  const editors = listIn(details?.by);
   const record = recordNamed(String(details?.record));
   const [row] = record ? await loadRows(db, record, 'id', [String(details?.id)]) : [];
   if (!record || !row) return undefined;

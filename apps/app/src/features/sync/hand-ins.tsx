@@ -112,7 +112,8 @@ function SendersChanges({
 
 /** For managers: what revoked devices and deactivated users had not sent yet. */
 export function HandIns({ onDecided }: { onDecided: () => void }): ReactNode {
-  const [query, syncNow] = [useHandIns(), useSyncNow()];
+  const query = useHandIns();
+  const syncNow = useSyncNow();
   const items = query.data?.items ?? [];
   const stored = useLocal(['hand-in names', query.dataUpdatedAt], (db) => readNames(db, items), {
     keepPrevious: true,

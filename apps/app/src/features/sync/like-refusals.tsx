@@ -1,7 +1,6 @@
 import type { Entry } from '@trace/device/storage/tables';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useLocal } from '~/data/queries';
 import { plural, t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
@@ -9,10 +8,13 @@ import { Row } from '~/ui/layout';
 import { confirm, tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
 import { sayRefusal } from './labels';
+import { useAllRefused } from './queries';
 import { discardRefused } from './unaccepted-change';
 
 function Group({ entries }: { entries: readonly Entry[] }): ReactNode {
-  const [device, [first], count] = [useDevice(), entries, entries.length];
+  const device = useDevice();
+  const [first] = entries;
+  const count = entries.length;
   async function sendAll(): Promise<void> {
     const outcomes = await Promise.allSettled(entries.map(({ id }) => device.correct(id)));
     const failure = outcomes.find((outcome) => outcome.status === 'rejected');
@@ -41,10 +43,7 @@ function Group({ entries }: { entries: readonly Entry[] }): ReactNode {
 
 /** Changes that were refused for one reason, such as a role that has been given back since, are settled together. */
 export function LikeRefusals(): ReactNode {
-  const refused =
-    useLocal(['refused'], (db) =>
-      db.selectFrom('outbox').selectAll().where('state', '=', 'refused').orderBy('position').execute(),
-    ) ?? [];
+  const refused = useAllRefused() ?? [];
   return [...new Set(refused.map(({ code }) => code))].map((code) => {
     const entries = refused.filter((entry) => entry.code === code);
     return entries.length > 1 && <Group key={code} entries={entries} />;

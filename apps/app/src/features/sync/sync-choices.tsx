@@ -9,7 +9,9 @@ import { Notice } from '~/ui/status';
 
 /** What costs mobile data: the photos that wait, and whether the device syncs by itself. */
 export function SyncChoices(): ReactNode {
-  const [device, { isAutoSync, pendingPhotos }, syncNow] = [useDevice(), useSyncStatus(), useSyncNow()];
+  const device = useDevice();
+  const { isAutoSync, pendingPhotos } = useSyncStatus();
+  const syncNow = useSyncNow();
   async function turn(isOn: boolean): Promise<void> {
     await device.write((db) => writeSettings(db, { auto_sync: isOn ? 'on' : 'off' }));
     if (isOn) await syncNow();

@@ -2,7 +2,7 @@ import { hasAnyRole } from '@trace/domain/engine/roles';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactNode } from 'react';
 import { useSyncNow, useSyncStatus } from '~/data/device';
-import { useListing, useLocal } from '~/data/queries';
+import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dotted, formatMoment } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -15,6 +15,7 @@ import { HandIns } from './hand-ins';
 import { Holdings } from './holdings';
 import { commandLabel, FAILURES } from './labels';
 import { LikeRefusals } from './like-refusals';
+import { useQueue, useUnacceptedChanges } from './queries';
 import { SyncChoices } from './sync-choices';
 import { sayLastSync, sayPending, sayPhotos } from './sync-summary';
 import { SyncWarnings } from './sync-warnings';
@@ -22,23 +23,11 @@ import { TeamRefusals } from './team-refusals';
 import { UnacceptedChange } from './unaccepted-change';
 
 export function SyncScreen(): ReactNode {
-  const [status, syncNow, { user, hasAllSections }] = [useSyncStatus(), useSyncNow(), useWorkplace()];
-  const queue = useListing(
-    ['queue'],
-    (db) =>
-      db.selectFrom('outbox').selectAll().where('state', 'in', ['queued', 'resend']).orderBy('position'),
-    20,
-  );
-  const unaccepted = useListing(
-    ['unaccepted'],
-    (db) =>
-      db
-        .selectFrom('outbox')
-        .selectAll()
-        .where('state', 'in', ['refused', 'conflict', 'waiting', 'held'])
-        .orderBy('position'),
-    20,
-  );
+  const status = useSyncStatus();
+  const syncNow = useSyncNow();
+  const { user, hasAllSections } = useWorkplace();
+  const queue = useQueue();
+  const unaccepted = useUnacceptedChanges();
   const shown = [...(queue.rows ?? []), ...(unaccepted.rows ?? [])];
   const names =
     useLocal(['entry names', shown.map(({ id }) => id)], (db) => readNames(db, shown), {

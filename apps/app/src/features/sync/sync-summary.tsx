@@ -35,7 +35,8 @@ function iconOf(status: SyncStatus): Glyph {
 
 /** The number of unsent changes and the time of the last sync, in colours for the dark sidebar. */
 export function SyncSummary(): ReactNode {
-  const [styles, status] = [useStyles(), useSyncStatus()];
+  const styles = useStyles();
+  const status = useSyncStatus();
   const { failure, problems } = status;
   const trouble = dotted(
     failure && t(FAILURES[failure].title),

@@ -27,7 +27,8 @@ function stepFor(highest: number): number {
 
 /** Amounts over time, with the series side by side. */
 export function Columns({ series, groups, format }: Props): ReactNode {
-  const [colors, [width, onLayout]] = [useColors(), useWidth()];
+  const colors = useColors();
+  const [width, onLayout] = useWidth();
   const highest = Math.max(1, ...groups.flatMap((group) => group.values));
   const step = stepFor(highest);
   const steps = Math.ceil(highest / step);

@@ -23,7 +23,8 @@ const GAP = 2;
 
 /** Parts of a whole. The key beside it carries every figure, so the drawing is hidden from screen readers. */
 export function Donut({ slices, caption }: { slices: readonly Slice[]; caption: string }): ReactNode {
-  const [colors, { controlHeight }] = [useColors(), useLayout()];
+  const colors = useColors();
+  const { controlHeight } = useLayout();
   const total = sum(slices, (slice) => slice.value);
   const drawn = slices.filter((slice) => slice.value > 0);
   const ring = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: 'none', strokeWidth: STROKE };

@@ -16,7 +16,8 @@ const KEPT = 6;
 
 /** The organization's own figures, read again after each sync. Never use it for what a Share opens. */
 export function useOwnFigures<Data>(path: string, { enabled = true } = {}): UseQueryResult<Figures<Data>> {
-  const [{ api, db }, { pending }] = [useDevice(), useSyncStatus()];
+  const { api, db } = useDevice();
+  const { pending } = useSyncStatus();
   async function read(): Promise<Figures<Data>> {
     const stored = JSON.parse((await readSettings(db)).last_figures ?? '[]') as Figures<Data>[];
     try {

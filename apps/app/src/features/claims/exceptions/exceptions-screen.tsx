@@ -8,7 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { allOf, useLocal } from '~/data/queries';
+import { allOf } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { EXCEPTION_LOOKS } from '~/features/standards/labels';
@@ -31,6 +31,7 @@ import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { useExceptionList, type ListedException } from './exception-list';
 import { EXCEPTION_WORDS, sayException } from './kinds';
+import { useAgentName } from './queries';
 
 const titleOf = ({ kind }: ListedException): string => t(EXCEPTION_WORDS[kind].title);
 const badge = ({ state }: ListedException): ReactNode => <Badge {...EXCEPTION_LOOKS[state]} />;
@@ -44,9 +45,7 @@ function ExceptionDialog({
 }): ReactNode {
   const { can, facility } = useWorkplace();
   const { id, kind, details, producer, lot, resolution, net_g, cause_gone } = exception;
-  const agent = useLocal(['agent', details.agent_id], (db) =>
-    db.selectFrom('users').select('name').where('id', '=', String(details.agent_id)).executeTakeFirst(),
-  );
+  const agent = useAgentName(details.agent_id);
   const form = useCommandForm({
     command: resolveException,
     defaults: { exception_id: id },

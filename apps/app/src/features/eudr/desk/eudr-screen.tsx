@@ -1,14 +1,11 @@
-import type { FilingState } from '@trace/domain/due-diligence/records';
 import { router, useLocalSearchParams } from 'expo-router';
-import { sql } from 'kysely';
 import FileText from 'lucide-react-native/icons/file-text';
 import Package from 'lucide-react-native/icons/package';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useListing } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
-import { sayLotQuantity, selectLots, type LotRow } from '~/features/ledger/lot-rows';
+import { sayLotQuantity, type LotRow } from '~/features/ledger/lot-rows';
 import { dotted, formatDay } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import { saveFile } from '~/platform/save-file';
@@ -22,6 +19,7 @@ import { Badge, Notice } from '~/ui/status';
 import { Tabs } from '~/ui/tabs';
 import { EUDR_ROLE_LABELS, FILING_LOOKS } from '../diligence/words';
 import { ForestDatasets } from './forest-datasets';
+import { useAssessedLots, useLotsToAssess } from './queries';
 import { Register } from './register';
 import { EudrSetup } from './setup';
 
@@ -35,41 +33,8 @@ type View = keyof typeof VIEWS;
 
 /** The lots on which work has begun, and those in stock that could be next. Whether a conclusion still holds shows on its page. */
 function LotsToAssess(): ReactNode {
-  const begun = useListing(
-    ['assessed lots'],
-    (db) =>
-      selectLots(db)
-        .select(
-          sql<
-            string | null
-          >`(select max(signed_on) from risk_assessments where lot_id = lots.id and state = 'signed')`.as(
-            'signed_on',
-          ),
-        )
-        .select(
-          sql<FilingState | null>`(select state from filings where lot_id = lots.id and system = 'production' order by sent_at desc limit 1)`.as(
-            'filed',
-          ),
-        )
-        .where('lots.id', 'in', db.selectFrom('risk_assessments').select('lot_id'))
-        .orderBy('lots.made_at', 'desc'),
-    10,
-  );
-  const waiting = useListing(
-    ['lots to assess'],
-    (db) =>
-      selectLots(db)
-        .where('lots.remaining_g', '>', 0)
-        .where('lots.made_by', '!=', 'purchase')
-        .where('lots.id', 'not in', db.selectFrom('risk_assessments').select('lot_id'))
-        .where(
-          'lots.commodity_id',
-          'not in',
-          db.selectFrom('commodities').select('id').where('eudr_scope', '=', 'exempt'),
-        )
-        .orderBy('lots.made_at', 'desc'),
-    10,
-  );
+  const begun = useAssessedLots();
+  const waiting = useLotsToAssess();
   const itemOf = (lot: LotRow, more?: string): ItemProps => ({
     icon: Package,
     title: lot.code,

@@ -8,7 +8,6 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useVerdict } from '~/data/eudr';
 import { useListed } from '~/data/listed';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dotted, formatDay, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -21,6 +20,7 @@ import { Online } from '~/ui/states';
 import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { CHECK_LOOKS, SYSTEM_LABELS } from '../diligence/words';
+import { useStatementCheck } from './queries';
 
 type Numbers = Pick<Statement, 'reference_number' | 'verification_number'>;
 
@@ -29,15 +29,7 @@ export function StatementCheckButton({ reference_number, verification_number }: 
   const device = useDevice();
   const { can } = useWorkplace();
   const [isBusy, setBusy] = useState(false);
-  const last = useLocal(['statement check', reference_number, verification_number], (db) =>
-    db
-      .selectFrom('statement_checks')
-      .selectAll()
-      .where('reference_number', '=', reference_number)
-      .where('verification_number', '=', verification_number)
-      .orderBy('checked_at', 'desc')
-      .executeTakeFirst(),
-  );
+  const last = useStatementCheck(reference_number, verification_number);
 
   async function verify(): Promise<void> {
     setBusy(true);

@@ -1,29 +1,13 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { LAPSE_LABELS, lastDayOf } from '@trace/domain/due-diligence/facts';
 import { CONCLUSION_LABELS } from '@trace/domain/due-diligence/records';
 import type { DiligenceReport } from '@trace/domain/due-diligence/reports';
-import { sql } from 'kysely';
 import type { ReactNode } from 'react';
-import { useVerdict } from '~/data/eudr';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { formatDay, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import type { Action } from '~/ui/button';
 import { Notice } from '~/ui/status';
-
-export const useDiligence = (lotId: string, enabled = true): UseQueryResult<DiligenceReport> => {
-  // The server signs an assessment, and the device learns of that only when the row arrives. Counting the
-  // rows' versions has the report read again at that moment.
-  const signed = useLocal(['last assessed', lotId], (db) =>
-    db
-      .selectFrom('risk_assessments')
-      .select(sql<number>`total(version)`.as('edits'))
-      .where('lot_id', '=', lotId)
-      .executeTakeFirst(),
-  );
-  return useVerdict(`/api/lots/${lotId}/due-diligence`, { edition: signed?.edits, enabled });
-};
+import { useDiligence } from './queries';
 
 /** Where a lot's due diligence stands, in one notice. */
 export function ConclusionNotice({

@@ -5,20 +5,12 @@ import {
   CRITERION_LABELS,
   LEGALITY_AREAS,
   LEGALITY_LABELS,
-  suggestedRisks,
   type Criterion,
   type LegalityArea,
 } from '@trace/domain/due-diligence/criteria';
-import type { DiligenceFacts } from '@trace/domain/due-diligence/facts';
-import {
-  countGaps,
-  judgementsWith,
-  NO_ANSWERS,
-  type DiligenceAnswers,
-} from '@trace/domain/due-diligence/gaps';
+import { countGaps, judgementsWith } from '@trace/domain/due-diligence/gaps';
 import type { DiligenceReport } from '@trace/domain/due-diligence/reports';
 import { sayIngredient } from '@trace/domain/ledger/ingredient';
-import { isSameValue } from '@trace/domain/values/equality';
 import { toGrams } from '@trace/domain/values/quantity';
 import { useLocalSearchParams } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
@@ -26,7 +18,6 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useLocal } from '~/data/queries';
 import { sayDocument } from '~/features/documents/words';
 import { useLot, type LotRow } from '~/features/ledger/lot-rows';
 import { ReasonDialog } from '~/forms/reason-dialog';
@@ -42,8 +33,9 @@ import { Screen } from '~/ui/screen';
 import { Online } from '~/ui/states';
 import { Badge, Notice } from '~/ui/status';
 import { EvidenceDialog, JudgementDialog, plainCriteriaOf, RestDialog, SignDialog } from './answer-dialogs';
-import { ConclusionNotice, useDiligence } from './conclusion';
+import { ConclusionNotice } from './conclusion';
 import { Filings } from './filings';
+import { useDiligence, useEarlierAnswers } from './queries';
 import { DONE, findingsIn, RISK_LOOKS, TO_DO } from './words';
 
 type Opened = { area: LegalityArea } | { criterion: Criterion } | 'rest' | 'sign' | 'withdraw';
@@ -164,37 +156,6 @@ function Assessment({ report, open }: StepProps): ReactNode {
       </Card>
     </>
   );
-}
-
-/** The answers that were last signed for goods from the same suppliers and countries, with the documents that these goods have too. */
-function useEarlierAnswers({
-  facts,
-  documents: known,
-  answers,
-}: DiligenceReport): DiligenceAnswers | undefined {
-  const signed = useLocal(['signed assessments'], (db) =>
-    db
-      .selectFrom('risk_assessments')
-      .selectAll()
-      .where('state', '=', 'signed')
-      .orderBy('signed_at', 'desc')
-      .limit(100)
-      .execute(),
-  );
-  const sourcesOf = (each: DiligenceFacts | null): string =>
-    JSON.stringify([each?.suppliers, each?.countries.map(({ country }) => country).sort()]);
-  const earlier = signed?.find((each) => sourcesOf(each.facts) === sourcesOf(facts));
-  if (!earlier || !isSameValue(answers, NO_ANSWERS)) return undefined;
-  const suggested = suggestedRisks(facts);
-  const legality = Object.entries(earlier.legality).map(([area, { document_ids, note }]) => [
-    area,
-    { note, document_ids: document_ids.filter((id) => known.some((each) => each.id === id)) },
-  ]);
-  // What the records say of these goods is never replaced by what was said of others.
-  const judgements = Object.entries(earlier.judgements).filter(
-    ([criterion]) => !Object.hasOwn(suggested, criterion),
-  );
-  return { legality: Object.fromEntries(legality), judgements: Object.fromEntries(judgements) };
 }
 
 function Steps({ lot, report }: { lot: LotRow; report: DiligenceReport }): ReactNode {

@@ -8,7 +8,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useLocal, useOnline } from '~/data/queries';
+import { useOnline } from '~/data/queries';
 import { useNow } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import type { LotRow } from '~/features/ledger/lot-rows';
@@ -26,6 +26,7 @@ import { confirm, tryAction } from '~/ui/overlays';
 import { Badge, Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { ACTIVITY_LABELS } from '../labels';
+import { useFilings } from './queries';
 import { FILING_LOOKS, SYSTEM_LABELS } from './words';
 
 interface Props {
@@ -207,10 +208,7 @@ function FiledDialog({
 export function Filings({ lot, report }: Props): ReactNode {
   const { org } = useWorkplace();
   const [opened, open] = useState<{ id?: string; isWriting?: boolean }>();
-  const filed =
-    useLocal(['filings', lot.id], (db) =>
-      db.selectFrom('filings').selectAll().where('lot_id', '=', lot.id).orderBy('sent_at', 'desc').execute(),
-    ) ?? [];
+  const filed = useFilings(lot.id) ?? [];
   const mayFile = report.state === 'negligible';
   if (!mayFile && filed.length === 0) return null;
   const filing = filed.find(({ id }) => id === opened?.id);

@@ -19,17 +19,17 @@ import { Grid } from '~/ui/layout';
 import { Picker } from '~/ui/picker';
 import { Notice } from '~/ui/status';
 import { BuyerEditor } from '../buyers-screen';
-import { useBuyers, usePartners } from '../shipments/buyer-fields';
+import { useBuyers, usePartners } from '../shipments/queries';
 import { CONTRACT_SIDES } from './labels';
 
 const NEW = 'new';
 
 function PartyField({ form }: { form: Form }): ReactNode {
-  const [{ can }, partners, buyers] = [useWorkplace(), usePartners().filter(isActivePartner), useBuyers()];
-  const [[partner, focus], [isAdding, setAdding]] = [
-    useField<string>(form, 'partner_org_id'),
-    useState(false),
-  ];
+  const { can } = useWorkplace();
+  const partners = usePartners().filter(isActivePartner);
+  const buyers = useBuyers();
+  const [partner, focus] = useField<string>(form, 'partner_org_id');
+  const [isAdding, setAdding] = useState(false);
   const isSale = form.state.watch('direction') === 'out';
   const outsiders = [
     ...buyers.map(({ id, name }) => ({ value: id, label: name, detail: t('Outside the platform') })),

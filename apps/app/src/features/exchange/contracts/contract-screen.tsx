@@ -68,7 +68,8 @@ function AgreeDialog({ contract, onClose }: { contract: ContractRow; onClose: ()
 }
 
 function Shipments({ contract }: { contract: ContractRow }): ReactNode {
-  const [{ org }, standards = []] = [useWorkplace(), useStandards()];
+  const { org } = useWorkplace();
+  const standards = useStandards() ?? [];
   const listing = useListing(
     ['contract shipments', contract.id],
     (db) =>
@@ -81,7 +82,8 @@ function Shipments({ contract }: { contract: ContractRow }): ReactNode {
    */
   function offTerms({ at, claims, state }: ShipmentRow): string {
     if (state === 'cancelled' || state === 'refused') return '';
-    const [day, { standard_id, starts, ends }] = [dayIn(org.time_zone, at), contract];
+    const day = dayIn(org.time_zone, at);
+    const { standard_id, starts, ends } = contract;
     const isClaimed =
       !standard_id || judgeClaims({ [standard_id]: claims[standard_id] ?? 0 }, standards)[0]?.claimable === 1;
     return dotted(
@@ -118,11 +120,9 @@ function Shipments({ contract }: { contract: ContractRow }): ReactNode {
 
 function Terms({ contract }: { contract: ContractRow }): ReactNode {
   const { price_per_kg, premium_per_kg, currency, qty_g, delivered_g } = contract;
-  const [goods, say, standards] = [
-    useWorkplace().commodity(contract.commodity_id),
-    useContractQuantity(),
-    useStandards(),
-  ];
+  const goods = useWorkplace().commodity(contract.commodity_id);
+  const say = useContractQuantity();
+  const standards = useStandards();
   const worth = (net_g: number, rate: string | null): string | null =>
     rate &&
     formatMoney(
@@ -151,7 +151,10 @@ function Terms({ contract }: { contract: ContractRow }): ReactNode {
 }
 
 function ContractPage({ contract }: { contract: ContractRow }): ReactNode {
-  const [device, { can }, say, today] = [useDevice(), useWorkplace(), useContractQuantity(), useToday()];
+  const device = useDevice();
+  const { can } = useWorkplace();
+  const say = useContractQuantity();
+  const today = useToday();
   const [open, setOpen] = useState<'edit' | 'agree'>();
   const close = (): void => setOpen(undefined);
   const {

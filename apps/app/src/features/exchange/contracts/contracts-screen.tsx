@@ -40,7 +40,8 @@ const cellsOf = (row: ContractRow, today: string): Cells => ({
 });
 
 function useContractItem(): (row: ContractRow) => ItemProps {
-  const [say, today] = [useContractQuantity(), useToday()];
+  const say = useContractQuantity();
+  const today = useToday();
   return (row) => ({
     title: sayParty(row),
     detail: dotted(

@@ -2,7 +2,7 @@ import type { LocalDb, Tables } from '@trace/device/storage/tables';
 import type { Contract } from '@trace/domain/exchange/contracts/records';
 import { toKg } from '@trace/domain/values/quantity';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { useLocal } from '~/data/queries';
+import { useLocal, type Local } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dotted, formatDay, formatNumber, formatQuantity, shownUnit } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -17,7 +17,7 @@ export const PARTY = sql<string | null>`coalesce(
 export const selectContracts = (db: LocalDb): SelectQueryBuilder<Tables, 'contracts', ContractRow> =>
   db.selectFrom('contracts').selectAll().select(PARTY.as('party')) as never;
 
-export const useContract = (id: string | null | undefined): ContractRow | null | undefined =>
+export const useContract = (id: string | null | undefined): Local<ContractRow> =>
   useLocal(['contract', id], (db) =>
     selectContracts(db)
       .where('id', '=', id ?? '')

@@ -1,22 +1,16 @@
-import { selectLotsAhead } from '@trace/device/ledger/trace';
-import { matches } from '@trace/device/search';
-import type { LocalDb } from '@trace/device/storage/tables';
 import { issueRecall } from '@trace/domain/exchange/recall';
-import { searchKey } from '@trace/domain/values/text';
 import { router, useLocalSearchParams } from 'expo-router';
-import { sql, type RawBuilder } from 'kysely';
 import { useState, type ReactNode } from 'react';
 import { useHeldSince } from '~/data/older';
 import { useListing, useLocal } from '~/data/queries';
-import { sayProducer } from '~/features/farms/producers/labels';
 import { lotItem, selectLots } from '~/features/ledger/lot-rows';
 import { Whereabouts } from '~/features/ledger/whereabouts';
 import { DraftNotice, FormFailure, saveAction, TextField } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
-import { msg, plural, t } from '~/i18n/t';
+import { plural, t } from '~/i18n/t';
 import { useNewId } from '~/platform/ids';
 import { Card } from '~/ui/card';
-import { optionsOf, type Option } from '~/ui/choice';
+import { optionsOf } from '~/ui/choice';
 import { EarlierSeasons } from '~/ui/earlier';
 import { confirm } from '~/ui/overlays';
 import { Picker } from '~/ui/picker';
@@ -24,49 +18,7 @@ import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Tabs } from '~/ui/tabs';
 import { Text } from '~/ui/text';
-
-const SOURCES = { lot: msg('Lot'), batch: msg('Batch'), producer: msg('Producer'), plot: msg('Plot') };
-type Source = keyof typeof SOURCES;
-
-const MOST_OPTIONS = 50;
-
-function findSources(db: LocalDb, source: Source, typed: string, chosenId: string | null): Promise<Option[]> {
-  const [rows, found] = {
-    lot: [
-      sql`select lots.id as value, code as label, commodities.name as detail from lots join commodities on commodities.id = commodity_id`,
-      matches(typed, 'lots.search'),
-    ],
-    batch: [
-      sql`select * from (select distinct commodity_id || ' ' || batch as value, batch as label, name as detail, commodities.search
-        from lots join commodities on commodities.id = commodity_id where batch is not null)`,
-      sql`instr(lower(label) || ' ' || search, ${searchKey(typed).trim()})`,
-    ],
-    producer: [
-      sql`select id as value, name as label, code as detail from producers`,
-      matches(typed, 'producers.search'),
-    ],
-    plot: [
-      sql`select plots.id as value, name || coalesce(' · ' || ref, '') as label, code || ' · ' || round(area_ha, 2) || ' ha' as detail from plots join producers on producers.id = producer_id`,
-      matches(typed, 'producers.search', 'plots.search'),
-    ],
-  }[source];
-  return sql<Option>`${rows} where ${found} order by value = ${chosenId} desc, label limit ${MOST_OPTIONS}`
-    .execute(db)
-    .then((result) => result.rows.map((option) => ({ ...option, label: sayProducer(option.label) })));
-}
-
-/** What the recall will reach within the organization. */
-function isAffected(source: Source, id: string | null): RawBuilder<boolean> {
-  const first = {
-    lot: sql`select ${id}`,
-    batch: sql`select id from lots where commodity_id || ' ' || batch = ${id}`,
-    producer: sql`select id from lots where producer_id = ${id}`,
-    plot: sql`select lot_id from purchases where plot_id = ${id} or (plot_id is null and (producer_id, commodity_id) in (
-      select producer_id, kin.id from plots join commodities form on form.id = commodity_id
-      join commodities kin on coalesce(kin.crop_id, kin.id) = coalesce(form.crop_id, form.id) where plots.id = ${id}))`,
-  }[source];
-  return sql`lots.state <> 'reversed' and lots.id in (${selectLotsAhead(first)})`;
-}
+import { findSources, isAffected, SOURCES, type Source } from './queries';
 
 /** A batch is chosen together with its finished good, since two of those may share a number. */
 function namingOf(source: Source, id: string | null): object {

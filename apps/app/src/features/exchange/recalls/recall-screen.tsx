@@ -1,27 +1,27 @@
-import { Whereabouts } from '~/features/ledger/whereabouts';
-import { Found } from '~/ui/found';
 import { releaseLots } from '@trace/domain/exchange/recall';
 import type { Recall } from '@trace/domain/ledger/records';
 import { useLocalSearchParams } from 'expo-router';
-import { sql, type RawBuilder } from 'kysely';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactNode } from 'react';
-import { useListing, useLocal } from '~/data/queries';
+import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { shipmentCells, useLotCells } from '~/features/ledger/lot-cells';
 import { LotChooser } from '~/features/ledger/lot-chooser';
 import { lotItem, selectLots } from '~/features/ledger/lot-rows';
-import { selectShipments, shipmentItem } from '~/features/ledger/shipment-rows';
+import { shipmentItem } from '~/features/ledger/shipment-rows';
+import { Whereabouts } from '~/features/ledger/whereabouts';
 import { ReasonDialog } from '~/forms/reason-dialog';
 import { formatMoment, formatNumber, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Facts } from '~/ui/facts';
+import { Found } from '~/ui/found';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
+import { names, useHeldLots, useHeldProcesses, useRecall, useRecalledShipments } from './queries';
 import { RecalledSales } from './recalled-sales';
 
 export const sayIssuer = ({ direction }: Recall): string =>
@@ -29,9 +29,6 @@ export const sayIssuer = ({ direction }: Recall): string =>
 
 const sayRelease = (count: number): string =>
   plural(count, 'Release {{count}} lot', 'Release {{count}} lots');
-
-const names = (column: string, recallId: string): RawBuilder<boolean> =>
-  sql`instr(${sql.ref(column)}, ${recallId}) > 0`;
 
 function RecallPage({ recall }: { recall: Recall }): ReactNode {
   const { id, reached } = recall;
@@ -42,28 +39,9 @@ function RecallPage({ recall }: { recall: Recall }): ReactNode {
     (db) => selectLots(db).where(names('lots.recall_ids', id)).orderBy('lots.remaining_g', 'desc'),
     25,
   );
-  const held =
-    useLocal(['held lots', id], (db) =>
-      db.selectFrom('lots').select('remaining_g').where(names('hold_ids', id)).execute(),
-    ) ?? [];
-  const shipped = useListing(
-    ['recalled shipments', id],
-    (db) =>
-      selectShipments(db).where((where) =>
-        where.or([
-          names('shipments.hold_ids', id),
-          where('shipments.lot_id', 'in', db.selectFrom('lots').select('id').where(names('recall_ids', id))),
-        ]),
-      ),
-    10,
-  );
-  const running = useListing(['held processes', id], (db) =>
-    db
-      .selectFrom('processes')
-      .innerJoin('process_types', 'process_types.id', 'process_type_id')
-      .select(['processes.id', 'name', 'input_g'])
-      .where(names('hold_ids', id)),
-  );
+  const held = useHeldLots(id) ?? [];
+  const shipped = useRecalledShipments(id);
+  const running = useHeldProcesses(id);
   const lotCells = useLotCells();
   const mayRelease = useWorkplace().can(releaseLots) && held.length > 0;
 
@@ -149,9 +127,7 @@ function RecallPage({ recall }: { recall: Recall }): ReactNode {
 }
 
 export function RecallDetail({ id }: { id: string }): ReactNode {
-  const found = useLocal(['recall', id], (db) =>
-    db.selectFrom('recalls').selectAll().where('id', '=', id).executeTakeFirst(),
-  );
+  const found = useRecall(id);
   return (
     <Found record={found} back="/recalls">
       {(recall) => <RecallPage key={id} recall={recall} />}

@@ -1,8 +1,5 @@
-import type { LocalDb } from '@trace/device/storage/tables';
 import { noteBuyersTold } from '@trace/domain/exchange/recall';
-import type { Lot, LotEvent, Recall } from '@trace/domain/ledger/records';
-import type { Tables } from '@trace/domain/modules';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Recall } from '@trace/domain/ledger/records';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useListing } from '~/data/queries';
@@ -15,52 +12,14 @@ import { tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
-
-/** Each dispatch of recalled goods that stands. One that was cancelled is followed by a later event. */
-const selectSales = (db: LocalDb, recallId: string): SelectQueryBuilder<Tables, 'lots', Sale> =>
-  db
-    .selectFrom('lots')
-    .innerJoin('lot_events as sale', 'sale.lot_id', 'lots.id')
-    .leftJoin('partners', 'partners.partner_org_id', 'sale.to_org_id')
-    .leftJoin('outside_shipments as sold', (join) =>
-      join.onRef('sold.lot_id', '=', 'lots.id').on('sold.state', '=', 'sent'),
-    )
-    .leftJoin('buyers', 'buyers.id', 'sold.buyer_id')
-    .select([
-      'lots.id',
-      'lots.code',
-      'lots.unit',
-      'lots.pack',
-      'sale.qty_g',
-      'sale.at',
-      sql`coalesce(buyers.name, sale.note)`.as('note'),
-      'buyers.contact',
-      'sale.reference',
-      'sale.to_org_id',
-      'partners.name as partner',
-    ])
-    .where('lots.state', '=', 'dispatched')
-    .where(sql<boolean>`instr(lots.recall_ids, ${recallId}) > 0`)
-    .where(
-      'sale.position',
-      '=',
-      sql<number>`(select max(position) from lot_events where lot_id = lots.id and kind = 'dispatch')`,
-    )
-    .orderBy(sql`sale.to_org_id is not null`)
-    .orderBy(sql`coalesce(buyers.name, sale.note)`)
-    .orderBy('sale.at') as never;
-
-type Sale = Pick<Lot, 'id' | 'code' | 'unit' | 'pack'> &
-  Pick<LotEvent, 'qty_g' | 'at' | 'note' | 'reference' | 'to_org_id'> & {
-    partner: string | null;
-    contact: string | null;
-  };
+import { selectSales, type Sale } from './queries';
 
 const sayBuyer = ({ partner, note }: Sale): string => partner ?? note ?? t('A buyer without a name');
 
 /** Who bought recalled goods. Partners get the notice by themselves, and the others must be told. */
 export function RecalledSales({ recall: { id, buyers_told_at } }: { recall: Recall }): ReactNode {
-  const [device, { can, user }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { can, user } = useWorkplace();
   const sales = useListing(['recalled sales', id], (db) => selectSales(db, id), 10);
   if (!sales.total) return null;
   const done = {

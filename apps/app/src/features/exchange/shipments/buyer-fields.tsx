@@ -1,12 +1,8 @@
 import { isActivePartner } from '@trace/domain/base/organizations/partners';
 import { DISCLOSURES, type Disclosure, type Partner } from '@trace/domain/base/organizations/records';
 import { refuse } from '@trace/domain/engine/refusals';
-import type { Buyer } from '@trace/domain/exchange/buyers';
 import { useState, type ReactNode } from 'react';
-
 import type { FieldValues } from 'react-hook-form';
-import { useContractOptions } from '../contracts/queries';
-import { useLocal } from '~/data/queries';
 import { DISCLOSURE_HINTS, DISCLOSURE_LABELS } from '~/features/ledger/labels';
 import { CheckField, ChoiceField, FocusTarget, PickerField, TextField, useField } from '~/forms/fields';
 import { LinesField } from '~/forms/list-fields';
@@ -17,14 +13,8 @@ import { optionsOf } from '~/ui/choice';
 import { Input } from '~/ui/input';
 import { Column, Grid } from '~/ui/layout';
 import { Picker } from '~/ui/picker';
-
-export const usePartners = (): Partner[] =>
-  useLocal(['partners'], (db) => db.selectFrom('partners').selectAll().orderBy('name').execute()) ?? [];
-
-export const useBuyers = (): Buyer[] =>
-  useLocal(['buyers to choose'], (db) =>
-    db.selectFrom('buyers').selectAll().where('deleted_at', 'is', null).orderBy('search').execute(),
-  ) ?? [];
+import { useContractOptions } from '../contracts/queries';
+import { useBuyers, usePartners } from './queries';
 
 export function DisclosureField({
   form,
@@ -57,7 +47,8 @@ const NEW = 'new';
 
 /** One of `partners`, a buyer outside the platform, or the name of a new one. */
 export function BuyerField({ form, partners = [] }: { form: Form; partners?: Partner[] }): ReactNode {
-  const [buyers, [named, focus]] = [useBuyers(), useField<string>(form, 'buyer')];
+  const buyers = useBuyers();
+  const [named, focus] = useField<string>(form, 'buyer');
   const [orgId, buyerId] = form.state.watch(['to_org_id', 'buyer_id']) as (string | null | undefined)[];
   const [isAdding, setAdding] = useState(false);
   const options = [

@@ -2,11 +2,10 @@ import { dispatchDelivery } from '@trace/domain/exchange/dispatch';
 import { toGrams } from '@trace/domain/values/quantity';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useUsualFacility } from '~/features/base/fields';
 import { useDeliveryNote } from '~/features/ledger/delivery-note';
 import { usePrintLabels } from '~/features/ledger/lot-labels';
-import { lotItem, selectLots } from '~/features/ledger/lot-rows';
+import { lotItem } from '~/features/ledger/lot-rows';
 import { StockFacility, StockInputs, useInputLots } from '~/features/processing/stock-inputs';
 import type { InputLine } from '~/features/processing/transform-lines';
 import { DraftNotice, FormFailure, saveAction } from '~/forms/fields';
@@ -19,16 +18,11 @@ import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
 import { BuyerFields, withBuyer } from './buyer-fields';
+import { useDeliveryLots } from './queries';
 import { SoldAsFields, soldAsFor } from './sold-as-fields';
 
 function Dispatched({ id }: { id: string }): ReactNode {
-  const listing = useListing(['delivery', id], (db) =>
-    selectLots(db).where(
-      'lots.id',
-      'in',
-      db.selectFrom('lot_events').select('lot_id').where('delivery_id', '=', id),
-    ),
-  );
+  const listing = useDeliveryLots(id);
   return (
     <Screen
       kind="form"
@@ -104,6 +98,7 @@ function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): Rea
 }
 
 export function DispatchScreen(): ReactNode {
-  const [id, [isSaved, setSaved]] = [useNewId(), useState(false)];
+  const id = useNewId();
+  const [isSaved, setSaved] = useState(false);
   return isSaved ? <Dispatched id={id} /> : <DispatchForm id={id} onSaved={() => setSaved(true)} />;
 }

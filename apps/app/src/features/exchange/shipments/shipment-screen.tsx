@@ -59,7 +59,8 @@ interface Props {
 }
 
 function AcceptDialog({ shipment, onClose }: Props): ReactNode {
-  const [{ commodity, liveCommodities }, usualFacility] = [useWorkplace(), useUsualFacility('receiving')];
+  const { commodity, liveCommodities } = useWorkplace();
+  const usualFacility = useUsualFacility('receiving');
   const form = useCommandForm({
     command: receiveLot,
     defaults: {
@@ -115,7 +116,9 @@ function DiscloseDialog({ shipment: { id, disclose }, onClose }: Props): ReactNo
 }
 
 function ShipmentPage({ shipment }: { shipment: ShipmentRow }): ReactNode {
-  const [{ can }, sayClaim, deliveryNote] = [useWorkplace(), useClaimWords(), useDeliveryNote()];
+  const { can } = useWorkplace();
+  const sayClaim = useClaimWords();
+  const deliveryNote = useDeliveryNote();
   const [open, setOpen] = useState<'accept' | 'refuse' | 'disclose' | 'take_back' | 'papers' | 'seals'>();
   const close = (): void => setOpen(undefined);
   const { id, direction, state, unit, received_g, delivery_id, taken_back_at } = shipment;

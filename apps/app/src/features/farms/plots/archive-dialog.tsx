@@ -15,7 +15,8 @@ import { Notice } from '~/ui/status';
 
 /** Asks why a plot goes, since that decides whether what was bought already came from it. */
 export function ArchivePlotDialog({ plot, onClose }: { plot: Plot; onClose: () => void }): ReactNode {
-  const [{ user }, hasEudr] = [useWorkplace(), useHasEudr()];
+  const { user } = useWorkplace();
+  const hasEudr = useHasEudr();
   const found = useOnline<Screening>(`/api/eudr/plots/${plot.id}`, { enabled: hasEudr }).data;
   const hasLoss = Boolean(found && isFlagged(found));
   const isManager = user.roles.includes('ims_manager');

@@ -15,7 +15,8 @@ export function OutsideCountry({
   geometry: PlotGeometry;
   producerId?: string;
 }): ReactNode {
-  const [country, positions] = [useProducer(producerId)?.country, positionsOf(geometry)];
+  const country = useProducer(producerId)?.country;
+  const positions = positionsOf(geometry);
   const { data: formats } = useQuery({
     queryKey: ['formats'],
     // The query cache compares results, and cannot do that with a whole module, so only the one function is

@@ -1,12 +1,9 @@
-import type { LocalDb } from '@trace/device/storage/tables';
-import { centreOf } from '@trace/domain/farms/plots/geometry';
 import List from 'lucide-react-native/icons/list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { facilityMarkers } from '~/features/map/facility-markers';
 import { MapView } from '~/features/map/map-view';
-import type { MapPlot } from '~/features/map/scene';
 import { dotted, formatArea } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
@@ -17,17 +14,7 @@ import { Loading } from '~/ui/states';
 import { useLayout } from '~/ui/theme';
 import { useProducer } from '../producers/queries';
 import { PlotShape } from './plot-shape';
-import { usePlot, usePlotsInView, useVillages } from './queries';
-
-/** Centres only: all boundaries together can run to millions of points. */
-async function readCentres(db: LocalDb): Promise<MapPlot[]> {
-  const rows = await db
-    .selectFrom('plots')
-    .select(['id', 'west', 'south', 'east', 'north'])
-    .where('deleted_at', 'is', null)
-    .execute();
-  return rows.map((row) => ({ id: row.id, geometry: { type: 'Point', coordinates: centreOf(row) } }));
-}
+import { readCentres, usePlot, usePlotsInView, useVillages } from './queries';
 
 function ChosenPlot({ id }: { id: string }): ReactNode {
   const { areaUnit } = useWorkplace();
@@ -50,7 +37,8 @@ function ChosenPlot({ id }: { id: string }): ReactNode {
 }
 
 export function PlotsMapScreen(): ReactNode {
-  const [{ liveFacilities }, { isWide }] = [useWorkplace(), useLayout()];
+  const { liveFacilities } = useWorkplace();
+  const { isWide } = useLayout();
   const centres = useLocal(['plot centres'], readCentres);
   const [outlines, onView] = usePlotsInView();
   const villages = useVillages();

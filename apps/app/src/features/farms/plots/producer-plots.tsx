@@ -1,26 +1,16 @@
 import { plotCommands } from '@trace/domain/farms/plots/commands';
 import type { Producer } from '@trace/domain/farms/producers/records';
 import type { ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dotted, formatArea } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
 import { PlotShape } from './plot-shape';
+import { useProducerPlots } from './queries';
 
 export function ProducerPlots({ producer: { id, deleted_at } }: { producer: Producer }): ReactNode {
   const { can, commodity, areaUnit } = useWorkplace();
-  const listing = useListing(
-    ['producer plots', id],
-    (db) =>
-      db
-        .selectFrom('plots')
-        .selectAll()
-        .where('producer_id', '=', id)
-        .where('deleted_at', 'is', null)
-        .orderBy('ref'),
-    5,
-  );
+  const listing = useProducerPlots(id);
   return (
     <RowsCard
       title={t('Plots')}

@@ -1,17 +1,26 @@
-import type { LocalColumns } from '@trace/device/storage/tables';
-import type { Bounds, Position } from '@trace/domain/farms/plots/geometry';
+import type { LocalColumns, LocalDb, Tables } from '@trace/device/storage/tables';
+import {
+  centreOf,
+  positionsOf,
+  type Bounds,
+  type PlotGeometry,
+  type Position,
+} from '@trace/domain/farms/plots/geometry';
 import type { Plot } from '@trace/domain/farms/plots/records';
 import { sql } from 'kysely';
 import { useState } from 'react';
-import { useLocal } from '~/data/queries';
-import { NEAR_ZOOM, type Scene } from '~/features/map/scene';
+import { useListing, useLocal, type Local, type LocalListing } from '~/data/queries';
+import { NEAR_ZOOM, type MapPlot, type Scene } from '~/features/map/scene';
+import { dotted } from '~/i18n/format';
+import { plural, t } from '~/i18n/t';
+import type { ItemProps } from '~/ui/item';
 
 /** More than fit side by side in one view from near. */
 const MAX_OUTLINES = 4000;
 
 type Neighbour = Pick<Plot, 'id' | 'ref' | 'geometry'> & { producer: string | null };
 
-export const usePlot = (id: string | undefined): (Plot & LocalColumns) | null | undefined =>
+export const usePlot = (id: string | undefined): Local<Plot & LocalColumns> =>
   useLocal(['plot', id], (db) =>
     db
       .selectFrom('plots')
@@ -71,3 +80,54 @@ export function usePlotsInView(
   const [view, setView] = useState<Bounds>();
   return [usePlotsWithin(view, exceptId), (bounds, zoom) => setView(zoom >= NEAR_ZOOM ? bounds : undefined)];
 }
+
+export const PREFIX = 'plot ';
+
+export async function readUnfinished(db: LocalDb): Promise<(ItemProps & { href: string })[]> {
+  const drafts = await db.selectFrom('drafts').selectAll().where('name', 'like', `${PREFIX}%`).execute();
+  const items = [];
+  for (const { name, data } of drafts) {
+    const points = data.geometry ? positionsOf(data.geometry as PlotGeometry).length : 0;
+    if (points === 0) continue;
+    const id = name.slice(PREFIX.length);
+    const plot = await db
+      .selectFrom('plots')
+      .select(['ref', 'producer_id'])
+      .where('id', '=', id)
+      .executeTakeFirst();
+    const producer = await db
+      .selectFrom('producers')
+      .select('name')
+      .where('id', '=', (data.producer_id as string | undefined) ?? plot?.producer_id ?? id)
+      .executeTakeFirst();
+    items.push({
+      title: producer?.name || t('New plot'),
+      detail: dotted(plot?.ref, plural(points, '{{count}} point', '{{count}} points')),
+      href: `/plots/editor${id && `?${plot ? 'id' : 'producer'}=${id}`}`,
+    });
+  }
+  return items;
+}
+
+/** Centres only: all boundaries together can run to millions of points. */
+export async function readCentres(db: LocalDb): Promise<MapPlot[]> {
+  const rows = await db
+    .selectFrom('plots')
+    .select(['id', 'west', 'south', 'east', 'north'])
+    .where('deleted_at', 'is', null)
+    .execute();
+  return rows.map((row) => ({ id: row.id, geometry: { type: 'Point', coordinates: centreOf(row) } }));
+}
+
+export const useProducerPlots = (id: string): LocalListing<Tables['plots']> =>
+  useListing(
+    ['producer plots', id],
+    (db) =>
+      db
+        .selectFrom('plots')
+        .selectAll()
+        .where('producer_id', '=', id)
+        .where('deleted_at', 'is', null)
+        .orderBy('ref'),
+    5,
+  );

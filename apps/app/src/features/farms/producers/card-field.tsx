@@ -6,20 +6,14 @@ import { TextField } from '~/forms/fields';
 import type { Form } from '~/forms/use-form';
 import { t } from '~/i18n/t';
 import { Column, Row } from '~/ui/layout';
-import { holdsCard } from './card-holders';
+import { readOtherHolder } from './card-holders';
 
 /** A card that the producer has already, so that nobody need print them one. */
 export function CardField({ form, producerId = '' }: { form: Form; producerId?: string }): ReactNode {
   const { db } = useDevice();
   async function take(text: string): Promise<string | undefined> {
     if (readCard(text)) return t("This is one of this app's own cards, which needs no adding.");
-    const other = await db
-      .selectFrom('producers')
-      .select(['name', 'code'])
-      .where(holdsCard(text))
-      .where('id', '<>', producerId)
-      .where('deleted_at', 'is', null)
-      .executeTakeFirst();
+    const other = await readOtherHolder(db, text, producerId);
     if (other) return t('{{name}} ({{code}}) is already registered.', other);
     form.state.setValue('card', cardNumber(text), { shouldDirty: true });
     return undefined;

@@ -8,7 +8,8 @@ import { t } from '~/i18n/t';
  * scanned for them, or by a barcode of their national id or member code. A merged record's card leads to the one kept.
  */
 export function holdsCard(text: string): RawBuilder<boolean> {
-  const [id, number] = [readCard(text), cardNumber(text)];
+  const id = readCard(text);
+  const number = cardNumber(text);
   const isNamed = id
     ? sql`id = ${id}`
     : sql`card = ${number} or national_id = ${number} or code_key = ${number.toUpperCase()}`;
@@ -40,3 +41,17 @@ export async function holderOf(
         : t("No producer has this card. Add it on the producer's form."),
   };
 }
+
+/** A live producer, other than this one, whom a scanned card stands for. */
+export const readOtherHolder = (
+  db: LocalDb,
+  text: string,
+  producerId: string,
+): Promise<{ name: string; code: string } | undefined> =>
+  db
+    .selectFrom('producers')
+    .select(['name', 'code'])
+    .where(holdsCard(text))
+    .where('id', '<>', producerId)
+    .where('deleted_at', 'is', null)
+    .executeTakeFirst();

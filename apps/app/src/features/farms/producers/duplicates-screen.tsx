@@ -19,8 +19,10 @@ import { readLikelyPairs, saySigns, type Compared, type Pair } from './twins';
 const sayRecord = ({ name, code }: Compared): string => dotted(name, code);
 
 export function DuplicatesScreen(): ReactNode {
-  const [{ can }, [open, setOpen]] = [useWorkplace(), useState<Pair>()];
-  const [device, [showsApart, setShowsApart]] = [useDevice(), useState(false)];
+  const { can } = useWorkplace();
+  const [open, setOpen] = useState<Pair>();
+  const device = useDevice();
+  const [showsApart, setShowsApart] = useState(false);
   const pairs = useLocal(['likely duplicates'], readLikelyPairs);
   const listing = useListed(
     pairs?.filter(({ isApart }) => showsApart || !isApart),

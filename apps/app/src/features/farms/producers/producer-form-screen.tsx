@@ -41,7 +41,8 @@ interface Props {
 }
 
 export function ProducerForm({ stored, onDone }: Props): ReactNode {
-  const [{ db }, { org, remembered, ownSections, hasAllSections }] = [useDevice(), useWorkplace()];
+  const { db } = useDevice();
+  const { org, remembered, ownSections, hasAllSections } = useWorkplace();
   const back = stored ? `/producers/${stored.id}` : '/producers';
   const recordForm = useRecordForm({
     record: producers,

@@ -1,9 +1,6 @@
-import { matches, startsWith } from '@trace/device/search';
 import { readCard } from '@trace/domain/farms/producers/card';
-import { sql } from 'kysely';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useLocal } from '~/data/queries';
 import { ScanButton } from '~/features/scanning/scanner';
 import { FocusTarget, useField, type FieldProps } from '~/forms/fields';
 import { dotted } from '~/i18n/format';
@@ -11,34 +8,12 @@ import { t } from '~/i18n/t';
 import type { LabelProps } from '~/ui/input';
 import { Picker, type PickerProps } from '~/ui/picker';
 import { Badge } from '~/ui/status';
-import { holderOf, holdsCard } from './card-holders';
+import { holderOf } from './card-holders';
 import { sayProducer, STATUS_LOOKS } from './labels';
-import { useProducer } from './queries';
-
-/** More than a screenful; past that, typing is quicker than scrolling. */
-const SHOWN = 50;
+import { useMatchingProducers, useProducer } from './queries';
 
 export function useProducerOptions(search: string): Pick<PickerProps, 'options' | 'searched'> {
-  const answer = useLocal(
-    ['producer options', search],
-    async (db) => ({
-      searched: search,
-      rows: await db
-        .selectFrom('producers')
-        .select(['id', 'name', 'code', 'village', 'status'])
-        .where('deleted_at', 'is', null)
-        // The code on an old card finds the record that it was merged into.
-        .where(
-          sql<boolean>`(${matches(search, 'producers.search')} or ${holdsCard(search)} or id in (
-          select merged_into from producers twin where merged_into is not null and ${matches(search, 'twin.search')}))`,
-        )
-        .$if(search !== '', (found) => found.orderBy(startsWith(search, 'producers.search'), 'desc'))
-        .orderBy('search')
-        .limit(SHOWN)
-        .execute(),
-    }),
-    { keepPrevious: true },
-  );
+  const answer = useMatchingProducers(search);
   const options = answer?.rows.map(({ id, name, code, village, status }) => ({
     value: id,
     label: name,
@@ -61,7 +36,8 @@ export function ProducerPicker({
 }): ReactNode {
   const [search, setSearch] = useState('');
   const [cardsRead, setCardsRead] = useState(0);
-  const [{ db }, chosen] = [useDevice(), useProducer(props.value)];
+  const { db } = useDevice();
+  const chosen = useProducer(props.value);
 
   /** Returns why the card will not do, if it will not. */
   async function takeCard(text: string): Promise<string | undefined> {

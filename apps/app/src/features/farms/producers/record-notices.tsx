@@ -2,17 +2,18 @@ import { producerCommands } from '@trace/domain/farms/producers/commands';
 import type { Producer } from '@trace/domain/farms/producers/records';
 import type { ReactNode } from 'react';
 import { useDevice } from '~/data/device';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { tryAction } from '~/ui/overlays';
 import { Notice } from '~/ui/status';
 import { sayProducer } from './labels';
+import { useMergedRecords, useSuffixedCodes } from './queries';
 
 /** Says that a producer's code got a suffix, until someone edits them or has taken note. */
 export function SuffixNotice({ producer }: { producer: Producer }): ReactNode {
-  const [device, { can }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { can } = useWorkplace();
   const { id, version, name, code, wanted_code, deleted_at } = producer;
   if (!wanted_code || deleted_at || !can(producerCommands.update)) return null;
   const takeNote = (): Promise<boolean> =>
@@ -34,23 +35,12 @@ export function SuffixNotice({ producer }: { producer: Producer }): ReactNode {
 /** On Home, for whoever registered them. */
 export function MySuffixedCodes(): ReactNode {
   const { user } = useWorkplace();
-  const suffixed = useLocal(['suffixed codes', user.id], (db) =>
-    db
-      .selectFrom('producers')
-      .selectAll()
-      .where('wanted_code', 'is not', null)
-      .where('consent_by', '=', user.id)
-      .where('deleted_at', 'is', null)
-      .limit(3)
-      .execute(),
-  );
+  const suffixed = useSuffixedCodes(user.id);
   return suffixed?.map((producer) => <SuffixNotice key={producer.id} producer={producer} />);
 }
 
 export function MergedRecords({ producerId }: { producerId: string }): ReactNode {
-  const twins = useLocal(['merged into', producerId], (db) =>
-    db.selectFrom('producers').selectAll().where('merged_into', '=', producerId).execute(),
-  );
+  const twins = useMergedRecords(producerId);
   return twins?.map(({ id, name, code, merge_reason, deleted_at }) => (
     <Notice key={id} tone="neutral">
       {dotted(

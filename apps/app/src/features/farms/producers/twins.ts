@@ -68,7 +68,8 @@ async function readSharingPlots(db: LocalDb): Promise<[string, string][]> {
     .execute();
   const shapes = new Map(rows.map((row) => [row.id, row]));
   return alike.flatMap(([one, other]): [string, string][] => {
-    const [a, b] = [shapes.get(one.id), shapes.get(other.id)];
+    const a = shapes.get(one.id);
+    const b = shapes.get(other.id);
     return a && b && isSameField(a, b) ? [[one.producer_id, other.producer_id]] : [];
   });
 }

@@ -3,11 +3,9 @@ import { boundsOfSite } from '@trace/domain/inspections/distance';
 import { standardsOfVisit } from '@trace/domain/inspections/rounds/follow';
 import { compareNames } from '@trace/domain/values/order';
 import { router } from 'expo-router';
-import { sql } from 'kysely';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useListed } from '~/data/listed';
-import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { inspectHref } from '~/features/inspections/inspection-rows';
@@ -28,7 +26,7 @@ import { Empty } from '~/ui/states';
 import { Badge } from '~/ui/status';
 import { Tabs } from '~/ui/tabs';
 import { Text } from '~/ui/text';
-import { useMyVisits, lookOfVisit, type VisitRow } from './queries';
+import { lookOfVisit, useMyVisits, usePlotsToVisit, type VisitRow } from './queries';
 
 /** A producer is shown at the first of their plots. */
 function VisitsMap({
@@ -38,17 +36,9 @@ function VisitsMap({
   visits: readonly VisitRow[];
   onOpen: (visit: VisitRow) => void;
 }): ReactNode {
-  const [{ facility, user }, here] = [useWorkplace(), usePosition(true)];
-  const plots = useLocal(['plots to visit'], (db) =>
-    db
-      .selectFrom('plots')
-      .select(['producer_id', 'west', 'south', 'east', 'north'])
-      .where('deleted_at', 'is', null)
-      .where(
-        sql<boolean>`producer_id in (select producer_id from planned_visits where inspector_id = ${user.id} and done_on is null)`,
-      )
-      .execute(),
-  );
+  const { facility, user } = useWorkplace();
+  const here = usePosition(true);
+  const plots = usePlotsToVisit(user.id);
   const [chosenId, choose] = useState<string>();
   const markers = useMemo(() => {
     const plotOf = new Map(plots?.map((plot) => [plot.producer_id, plot]));
@@ -57,7 +47,8 @@ function VisitsMap({
       return place ? { id, label: name, position: centreOf(place), onPress: () => choose(id) } : [];
     });
   }, [visits, plots, facility]);
-  const [chosen, unmapped] = [visits.find(({ id }) => id === chosenId), visits.length - markers.length];
+  const chosen = visits.find(({ id }) => id === chosenId);
+  const unmapped = visits.length - markers.length;
   return (
     <>
       <MapView markers={markers} here={here} height={420} margin={0.005} label={t('My visits')} />
@@ -83,7 +74,10 @@ function VisitsMap({
 }
 
 export function MyVisitsScreen(): ReactNode {
-  const [all, standards, today, params] = [useMyVisits(), useStandards(), useToday(), useListParams('')];
+  const all = useMyVisits();
+  const standards = useStandards();
+  const today = useToday();
+  const params = useListParams('');
   const { view = 'list', village } = params.values;
   const visits = useMemo(() => all?.filter((visit) => !village || visit.village === village), [all, village]);
   const listing = useListed(visits, 50);

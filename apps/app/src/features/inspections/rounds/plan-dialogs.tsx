@@ -37,12 +37,10 @@ const WHOM = {
 
 /** Plans many visits at once, and shows how they fall to the inspectors before anything is saved. */
 export function PlanDialog({ round, onClose }: { round: Round; onClose: () => void }): ReactNode {
-  const [{ ownSections, hasAllSections }, today, users, standards] = [
-    useWorkplace(),
-    useToday(),
-    useUsers(),
-    useStandards(),
-  ];
+  const { ownSections, hasAllSections } = useWorkplace();
+  const today = useToday();
+  const users = useUsers();
+  const standards = useStandards();
   const forProducers = { standard_ids: standardsOfVisit(round, {}, standards ?? []) };
   const form = useCommandForm({
     command: assignVisits,
@@ -161,7 +159,9 @@ export function ReassignDialog({
   visits: readonly VisitRow[];
   onClose: () => void;
 }): ReactNode {
-  const [device, users, [first]] = [useDevice(), useUsers(), visits];
+  const device = useDevice();
+  const users = useUsers();
+  const [first] = visits;
   const form = useCommandForm({
     command: assignVisits,
     defaults: { inspector_id: first?.inspector_id },

@@ -1,12 +1,12 @@
-import Clock from 'lucide-react-native/icons/clock';
-import type { LocalDb } from '@trace/device/storage/tables';
+import type { LocalDb, Tables } from '@trace/device/storage/tables';
 import type { User } from '@trace/domain/base/organizations/records';
 import { dueIfBefore } from '@trace/domain/inspections/inspections';
 import { gravestRisk, type Candidate, type TrackRecord } from '@trace/domain/inspections/rounds/planning';
-import type { PlannedVisit, Round } from '@trace/domain/inspections/rounds/records';
+import { rounds, type PlannedVisit, type Round } from '@trace/domain/inspections/rounds/records';
 import { msg } from '@trace/domain/values/text';
 import { sql, type RawBuilder } from 'kysely';
-import { useLocal } from '~/data/queries';
+import Clock from 'lucide-react-native/icons/clock';
+import { useLocal, type Local } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { subjectName } from '~/features/inspections/inspection-rows';
 import { ACTION_LOOKS } from '~/features/standards/labels';
@@ -119,3 +119,73 @@ export async function readCandidates(
     isDue: (last_visit ?? '') < dueIfBefore(round.ends),
   }));
 }
+
+export const usePlotsToVisit = (
+  userId: string,
+): Local<Pick<Tables['plots'], 'producer_id' | 'west' | 'south' | 'east' | 'north'>[]> =>
+  useLocal(['plots to visit'], (db) =>
+    db
+      .selectFrom('plots')
+      .select(['producer_id', 'west', 'south', 'east', 'north'])
+      .where('deleted_at', 'is', null)
+      .where(
+        sql<boolean>`producer_id in (select producer_id from planned_visits where inspector_id = ${userId} and done_on is null)`,
+      )
+      .execute(),
+  );
+
+export const useRounds = (): Local<(Tables['rounds'] & { done: number; total: number })[]> =>
+  useLocal(['rounds'], async (db) => {
+    const all = await db
+      .selectFrom('rounds')
+      .selectAll()
+      .where('deleted_at', 'is', null)
+      .orderBy('ends', 'desc')
+      .execute();
+    const { rows } = await sql<{ round_id: string; done: number; total: number }>`
+      select round_id, count(done_on) as done, count(*) as total from planned_visits
+      left join producers on producers.id = producer_id left join facilities on facilities.id = facility_id
+      where ${isStanding} group by round_id`.execute(db);
+    return all.map((round) => ({
+      ...round,
+      done: 0,
+      total: 0,
+      ...rows.find(({ round_id }) => round_id === round.id),
+    }));
+  });
+
+export const useInspectionsInRound = (
+  round: Round,
+  lastDay: string,
+): Local<
+  Pick<
+    Tables['inspections'],
+    'standard_id' | 'inspector_id' | 'distance_m' | 'minutes' | 'failed_ids' | 'skipped_ids' | 'answer_count'
+  >[]
+> =>
+  useLocal(['inspections in', round.id, lastDay], (db) =>
+    db
+      .selectFrom('inspections')
+      .select([
+        'inspector_id',
+        'standard_id',
+        'failed_ids',
+        'skipped_ids',
+        'answer_count',
+        'minutes',
+        'distance_m',
+      ])
+      .where('family_id', 'in', round.standard_ids)
+      .where('date', '>=', round.starts)
+      .where('date', '<=', lastDay)
+      .where('answer_count', '>', 0)
+      .where(
+        sql<boolean>`coalesce(producer_id, facility_id) in (select coalesce(producer_id, facility_id) from planned_visits where round_id = ${round.id})`,
+      )
+      .execute(),
+  );
+
+export const useRound = (id: string): Local<Tables['rounds']> =>
+  useLocal(['round', id], (db) =>
+    db.selectFrom('rounds').selectAll().where('id', '=', id).executeTakeFirst(),
+  );

@@ -1,5 +1,3 @@
-import { useHeldSince, useOlderIfMadeBefore } from '~/data/older';
-import { Entry } from '~/features/standards/entry';
 import type { User } from '@trace/domain/base/organizations/records';
 import type { Inspection } from '@trace/domain/inspections/records';
 import { assignVisits } from '@trace/domain/inspections/rounds/commands';
@@ -20,11 +18,13 @@ import Route from 'lucide-react-native/icons/route';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useListed } from '~/data/listed';
+import { useHeldSince, useOlderIfMadeBefore } from '~/data/older';
 import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { subjectHref } from '~/features/inspections/inspection-rows';
+import { Entry } from '~/features/standards/entry';
 import { formatMinutes, RISK_LABELS } from '~/features/standards/labels';
 import { standardName, useStandards } from '~/features/standards/queries';
 import { dotted, formatDay, formatNumber, formatShare } from '~/i18n/format';
@@ -45,7 +45,7 @@ import { Empty } from '~/ui/states';
 import { Badge, Meter } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { PlanDialog, ReassignDialog } from './plan-dialogs';
-import { lookOfVisit, readVisits, useUsers, type VisitRow } from './queries';
+import { lookOfVisit, readVisits, useInspectionsInRound, useRound, useUsers, type VisitRow } from './queries';
 import { RoundDialog, sayDays } from './rounds-screen';
 
 const ODDITY_LABELS: Record<Oddity, string> = {
@@ -70,9 +70,11 @@ function InspectorEntry({
   made: Made[];
   onReassign?: () => void;
 }): ReactNode {
-  const [today, own] = [useToday(), made.filter(({ inspector_id }) => inspector_id === user.id)];
+  const today = useToday();
+  const own = made.filter(({ inspector_id }) => inspector_id === user.id);
   const left = visits.filter(({ done_on }) => !done_on);
-  const [done, overdue] = [visits.length - left.length, left.filter(({ due }) => due < today).length];
+  const done = visits.length - left.length;
+  const overdue = left.filter(({ due }) => due < today).length;
   const { minutes, no_share } = habitsOf(own);
   return (
     <Entry>
@@ -106,13 +108,11 @@ function InspectorEntry({
 }
 
 function RoundPage({ round }: { round: Round }): ReactNode {
-  const [{ can, hasAllSections }, standards, users, today, params] = [
-    useWorkplace(),
-    useStandards(),
-    useUsers(),
-    useToday(),
-    useListParams(''),
-  ];
+  const { can, hasAllSections } = useWorkplace();
+  const standards = useStandards();
+  const users = useUsers();
+  const today = useToday();
+  const params = useListParams('');
   const [open, setOpen] = useState<'plan' | 'edit' | { title: string; visits: VisitRow[] }>();
   const close = (): void => setOpen(undefined);
   const visits = useLocal(['visits of', round.id], (db) => readVisits(db, sql`round_id = ${round.id}`)) ?? [];
@@ -121,28 +121,7 @@ function RoundPage({ round }: { round: Round }): ReactNode {
     round.ends,
   );
   // Rejected inspections count too, since they are the likeliest to be odd.
-  const made =
-    useLocal(['inspections in', round.id, lastDay], (db) =>
-      db
-        .selectFrom('inspections')
-        .select([
-          'inspector_id',
-          'standard_id',
-          'failed_ids',
-          'skipped_ids',
-          'answer_count',
-          'minutes',
-          'distance_m',
-        ])
-        .where('family_id', 'in', round.standard_ids)
-        .where('date', '>=', round.starts)
-        .where('date', '<=', lastDay)
-        .where('answer_count', '>', 0)
-        .where(
-          sql<boolean>`coalesce(producer_id, facility_id) in (select coalesce(producer_id, facility_id) from planned_visits where round_id = ${round.id})`,
-        )
-        .execute(),
-    ) ?? [];
+  const made = useInspectionsInRound(round, lastDay) ?? [];
   const inspectors = users.filter(({ id }) =>
     [...visits, ...made].some(({ inspector_id }) => inspector_id === id),
   );
@@ -265,9 +244,7 @@ function RoundPage({ round }: { round: Round }): ReactNode {
 
 export function RoundScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const round = useLocal(['round', id], (db) =>
-    db.selectFrom('rounds').selectAll().where('id', '=', id).executeTakeFirst(),
-  );
+  const round = useRound(id);
   return (
     <Found record={round} subject={id} back="/rounds">
       {(found) => <RoundPage key={id} round={found} />}

@@ -2,13 +2,11 @@ import { roundCommands } from '@trace/domain/inspections/rounds/commands';
 import { rounds, type Round } from '@trace/domain/inspections/rounds/records';
 import { monthsAfter } from '@trace/domain/values/calendar';
 import { router } from 'expo-router';
-import { sql } from 'kysely';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import { useState, type ReactNode } from 'react';
 import { useHeldSince } from '~/data/older';
-import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { familyOptions, useStandards } from '~/features/standards/queries';
@@ -27,10 +25,11 @@ import { Screen } from '~/ui/screen';
 import { Empty } from '~/ui/states';
 import { Meter } from '~/ui/status';
 import { Text } from '~/ui/text';
-import { isStanding } from './queries';
+import { useRounds } from './queries';
 
 export function RoundDialog({ stored, onClose }: { stored?: Round; onClose: () => void }): ReactNode {
-  const [families, today] = [familyOptions(useStandards()), useToday()];
+  const families = familyOptions(useStandards());
+  const today = useToday();
   const form = useRecordForm({
     record: rounds,
     commands: roundCommands,
@@ -72,31 +71,12 @@ export const sayDays = ({ starts, ends }: Round): string =>
   t('{{from}} to {{until}}', { from: formatDay(starts), until: formatDay(ends) });
 
 export function RoundsScreen(): ReactNode {
-  const [{ can }, [isAdding, setAdding], archived] = [
-    useWorkplace(),
-    useState(false),
-    useArchivedLink(rounds),
-  ];
+  const { can } = useWorkplace();
+  const [isAdding, setAdding] = useState(false);
+  const archived = useArchivedLink(rounds);
   // An older round's visits have left the device, so only its own page, which fetches them, can count them.
   const since = useHeldSince() ?? '';
-  const listed = useLocal(['rounds'], async (db) => {
-    const all = await db
-      .selectFrom('rounds')
-      .selectAll()
-      .where('deleted_at', 'is', null)
-      .orderBy('ends', 'desc')
-      .execute();
-    const { rows } = await sql<{ round_id: string; done: number; total: number }>`
-      select round_id, count(done_on) as done, count(*) as total from planned_visits
-      left join producers on producers.id = producer_id left join facilities on facilities.id = facility_id
-      where ${isStanding} group by round_id`.execute(db);
-    return all.map((round) => ({
-      ...round,
-      done: 0,
-      total: 0,
-      ...rows.find(({ round_id }) => round_id === round.id),
-    }));
-  });
+  const listed = useRounds();
   return (
     <Screen
       title={t('Rounds')}

@@ -31,7 +31,8 @@ export function ChainDiagram({
   const stopOf = (id: string): ChainStop => byId.get(id) as ChainStop;
 
   function look({ members, kind, share }: FlowGroup): GroupLook {
-    const [stop, figure] = [stopOf(members[0] as string), formatShare(share)];
+    const stop = stopOf(members[0] as string);
+    const figure = formatShare(share);
     if (stop.kind === 'own')
       return {
         title: org.name,

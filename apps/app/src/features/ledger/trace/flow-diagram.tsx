@@ -31,7 +31,8 @@ function Drawing({
   look,
   rootAt,
 }: Omit<Props, 'fold'> & { flow: Flow; width: number }): ReactNode {
-  const [styles, { primary }] = [useStyles(), useColors()];
+  const styles = useStyles();
+  const { primary } = useColors();
   const boxHeight = BOX_HEIGHT * useWindowDimensions().fontScale;
   const { boxes, bands, height } = layOutFlow(flow, { width, boxHeight, rootAt });
   return (
@@ -42,10 +43,8 @@ function Drawing({
         ))}
       </Svg>
       {(rootAt === 'top' ? flow.rows : [...flow.rows].reverse()).flat().map((group) => {
-        const [{ x, y, width: boxWidth }, { title, detail, figure, onPress }] = [
-          boxes.get(group.key) as Box,
-          look(group),
-        ];
+        const { x, y, width: boxWidth } = boxes.get(group.key) as Box;
+        const { title, detail, figure, onPress } = look(group);
         const isRoot = group === flow.rows[0]?.[0];
         const style = [
           styles.box,

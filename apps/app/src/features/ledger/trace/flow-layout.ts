@@ -86,7 +86,8 @@ function bandsOf(steps: FlowLink[], boxes: Map<string, Box>, boxHeight: number):
   }
   return bands.map((band) => {
     const { upper, lower, width } = band;
-    const [x0, x1] = [edgeAt(band, 'upper', 'lower'), edgeAt(band, 'lower', 'upper')];
+    const x0 = edgeAt(band, 'upper', 'lower');
+    const x1 = edgeAt(band, 'lower', 'upper');
     const [y0, y1] = [upper.y + boxHeight, lower.y];
     const middle = (y0 + y1) / 2;
     // The two edges of a band bend at different heights, so that it stays wide where it runs sideways.
@@ -101,7 +102,8 @@ export function layOutFlow(
   frame: Frame,
 ): { boxes: Map<string, Box>; bands: string[]; height: number } {
   const { rows, steps } = withLanes(flow);
-  const [boxes, { boxHeight }] = [place(rows, steps, frame), frame];
+  const boxes = place(rows, steps, frame);
+  const { boxHeight } = frame;
   const lanes = rows
     .flat()
     .filter(({ lane }) => lane)

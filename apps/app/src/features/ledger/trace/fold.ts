@@ -89,7 +89,8 @@ export function foldFlow(folding: Folding): Flow {
   const keys = new Map(rows.flat().flatMap(({ key, members }) => members.map((id) => [id, key] as const)));
   const merged = new Map<string, FlowLink>();
   for (const link of crossing) {
-    const [from, to] = [keys.get(link.from) as string, keys.get(link.to) as string];
+    const from = keys.get(link.from) as string;
+    const to = keys.get(link.to) as string;
     merged.set(`${from} ${to}`, { from, to, share: link.share + (merged.get(`${from} ${to}`)?.share ?? 0) });
   }
   return { rows, links: [...merged.values()] };

@@ -5,16 +5,14 @@ import {
   traceDownstream,
   traceUpstream,
 } from '@trace/device/ledger/trace';
-import { listOf } from '@trace/device/storage/replica';
 import type { ChainUpstream, PlacesAhead } from '@trace/domain/ledger/chain';
 import { sayIngredient } from '@trace/domain/ledger/ingredient';
 import type { Origin } from '@trace/domain/ledger/origins';
-import { sql } from 'kysely';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useListed } from '~/data/listed';
-import { useListing, useLocal, useOnline } from '~/data/queries';
+import { useLocal, useOnline } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { FACILITY_KIND_LOOKS } from '~/features/base/labels';
 import { sayProducer } from '~/features/farms/producers/labels';
@@ -33,7 +31,8 @@ import { Heading, Text } from '~/ui/text';
 import { LOT_STATE_LOOKS } from '../labels';
 import { shipmentCells } from '../lot-cells';
 import type { LotRow } from '../lot-rows';
-import { selectShipments, shipmentItem } from '../shipment-rows';
+import { useSalesOf } from '../queries';
+import { shipmentItem } from '../shipment-rows';
 import { ChainDiagram, OriginMap } from './chain-views';
 import { DestinationMap } from './destination-map';
 import { LotsElsewhere, PartElsewhere } from './part-elsewhere';
@@ -97,14 +96,7 @@ const isUnsent = (lot: LotRow): boolean => lot.sync_state === 'pending';
 
 /** The direct buyers of a lot and of those made from it and, beyond them, only countries and kinds of facility. */
 function Buyers({ lotId, lotIds }: { lotId: string; lotIds: string[] }): ReactNode {
-  const sold = useListing(
-    ['buyers', lotId, lotIds.length],
-    (db) =>
-      selectShipments(db)
-        .where(sql<boolean>`shipments.lot_id in ${listOf(lotIds)}`)
-        .orderBy('shipments.at'),
-    10,
-  );
+  const sold = useSalesOf(lotId, lotIds);
   const isReceived = sold.rows?.some(({ state }) => state === 'received') ?? false;
   const ahead = useOnline<{ places: PlacesAhead }>(`/api/lots/${lotId}/downstream`, { enabled: isReceived });
   if (!sold.total) return null;

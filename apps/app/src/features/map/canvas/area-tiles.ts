@@ -25,7 +25,8 @@ export function tileUrls(source: TileSource, places: readonly Position[], pixelR
     const seen = new Set<number>();
     for (const [lng, lat] of places) {
       const radians = (lat * Math.PI) / 180;
-      const [east, south] = [(lng + 180) / 360, (1 - Math.asinh(Math.tan(radians)) / Math.PI) / 2];
+      const east = (lng + 180) / 360;
+      const south = (1 - Math.asinh(Math.tan(radians)) / Math.PI) / 2;
       const margin = MARGIN_M / (EQUATOR_M * Math.cos(radians));
       for (let column = Math.floor((east - margin) * across); column <= (east + margin) * across; column++)
         for (let y = Math.floor((south - margin) * across); y <= (south + margin) * across; y++) {

@@ -44,7 +44,8 @@ export default function MapCanvas(props: CanvasProps): ReactNode {
   }, []);
 
   // A screen makes new objects for the colours and the focus at each render, so they are compared as text.
-  const [palette, view] = [JSON.stringify(colors), JSON.stringify(focus)];
+  const palette = JSON.stringify(colors);
+  const view = JSON.stringify(focus);
   const painted = useRef(palette);
   useEffect(() => {
     let isCurrent = true;

@@ -80,10 +80,8 @@ export function gridShapes({ west, south, east, north }: Bounds): Feature[] {
   const across = step / Math.cos((Math.round((south + north) / 2) * Math.PI) / 180);
   const ticks = (middle: number, size: number): number[] =>
     Array.from({ length: 41 }, (_, index) => (Math.round(middle / size) + index - 20) * size);
-  const [xs, ys] = [
-    ticks((west + east) / 2, across),
-    ticks((south + north) / 2, step).filter((lat) => Math.abs(lat) < 85),
-  ];
+  const xs = ticks((west + east) / 2, across);
+  const ys = ticks((south + north) / 2, step).filter((lat) => Math.abs(lat) < 85);
   if (!(step > 0) || ys.length === 0) return [];
   const coordinates = [
     ...xs.map((x) => [

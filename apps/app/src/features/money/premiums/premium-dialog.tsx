@@ -6,7 +6,6 @@ import { isByRate } from '@trace/domain/money/premium-shares';
 import { distributePremium, premiumsLike } from '@trace/domain/money/premiums';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useLocal } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
 import { CommodityField, useUsualCommodity } from '~/features/base/fields';
@@ -24,7 +23,8 @@ import { Grid } from '~/ui/layout';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { MoneyFields } from '../money-fields';
-import { SharesCard, useSharing } from './shares';
+import { useAllPremiums, useFundableProjects, useSharing } from './queries';
+import { SharesCard } from './shares';
 
 const ALL = 'all';
 const ANY_CLAIM = 'any';
@@ -60,7 +60,7 @@ function Preview({ values }: { values: FieldValues }): ReactNode {
       ? { ...data, ...terms, standard_id, all_deliveries, rate_per_kg, grade_rates, project_percent }
       : undefined;
   const sharing = useSharing(terms.commodity_id ?? '', offer);
-  const all = useLocal(['all premiums'], (db) => db.selectFrom('premiums').selectAll().execute()) ?? [];
+  const all = useAllPremiums() ?? [];
   return (
     <>
       {premiumsLike(all, terms).map((earlier) => (
@@ -97,11 +97,11 @@ function Preview({ values }: { values: FieldValues }): ReactNode {
 }
 
 export function PremiumDialog({ seasons, onClose }: { seasons: Season[]; onClose: () => void }): ReactNode {
-  const [{ org, commodity }, today] = [useWorkplace(), useToday()];
-  const [current, families] = [seasonOn(seasons, today), producerFamilyOptions(useStandards())];
-  const funded = useLocal(['project names'], (db) =>
-    db.selectFrom('projects').select(['id', 'name']).where('deleted_at', 'is', null).execute(),
-  );
+  const { org, commodity } = useWorkplace();
+  const today = useToday();
+  const current = seasonOn(seasons, today);
+  const families = producerFamilyOptions(useStandards());
+  const funded = useFundableProjects();
   // With several standards, one must be named, or one scheme's premium would go to the members of another.
   const bases = [
     ...(families.length > 0 ? families : [{ value: ANY_CLAIM, label: t('Certified deliveries') }]),

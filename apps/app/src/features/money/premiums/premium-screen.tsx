@@ -1,4 +1,3 @@
-import { skimRows } from '@trace/device/storage/replica';
 import { periodWithKey } from '@trace/domain/base/seasons/periods';
 import { reversePremium } from '@trace/domain/money/premiums';
 import { payments, type Premium } from '@trace/domain/money/records';
@@ -9,7 +8,6 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useCalendar } from '~/data/calendar';
 import { useOlderIfMadeBefore } from '~/data/older';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { usePublicity } from '~/features/base/use-publicity';
 import { standardName, useStandards } from '~/features/standards/queries';
@@ -23,17 +21,16 @@ import { Found } from '~/ui/found';
 import { Row } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
-import { SharesCard, useSharing } from './shares';
+import { useFundedProject, usePremium, usePremiumEntries, useSharing } from './queries';
+import { SharesCard } from './shares';
 
 function PremiumPage({ premium }: { premium: Premium }): ReactNode {
   const { id, commodity_id, season, standard_id, amount, currency, reversed_on } = premium;
-  const [{ can, commodity }, standards] = [useWorkplace(), useStandards()];
+  const { can, commodity } = useWorkplace();
+  const standards = useStandards();
   const [isReversing, setReversing] = useState(false);
   const seasons = useCalendar();
-  const entries =
-    useLocal(['premium entries', id], (db) =>
-      skimRows(db, payments, 'premium_id', [id], ['id', 'producer_id', 'amount', 'reverses_id', 'note']),
-    ) ?? [];
+  const entries = usePremiumEntries(id) ?? [];
   const reversals = new Map(entries.map((entry) => [entry.reverses_id, entry]));
   const portions = entries
     .filter(({ reverses_id }) => !reverses_id)
@@ -43,13 +40,7 @@ function PremiumPage({ premium }: { premium: Premium }): ReactNode {
       detail: reversals.has(share.id) ? dotted(t('Taken back'), reversals.get(share.id)?.note) : undefined,
     }));
   const certified = useSharing(commodity_id, premium)?.grams;
-  const project = useLocal(['funded project', premium.project_id], (db) =>
-    db
-      .selectFrom('projects')
-      .select('name')
-      .where('id', '=', premium.project_id ?? '')
-      .executeTakeFirst(),
-  );
+  const project = useFundedProject(premium.project_id);
   const publicity = usePublicity(
     setPremiumPublic,
     premium,
@@ -123,9 +114,7 @@ function PremiumPage({ premium }: { premium: Premium }): ReactNode {
 
 export function PremiumScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const found = useLocal(['premium', id], (db) =>
-    db.selectFrom('premiums').selectAll().where('id', '=', id).executeTakeFirst(),
-  );
+  const found = usePremium(id);
   useOlderIfMadeBefore(id, found?.date);
   return (
     <Found record={found} back="/payments">

@@ -2,7 +2,6 @@ import { periodWithKey } from '@trace/domain/base/seasons/periods';
 import { distributePremium } from '@trace/domain/money/premiums';
 import { useState, type ReactNode } from 'react';
 import { useCalendar } from '~/data/calendar';
-import { useListing } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { dotted, formatMoney, formatQuantity } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
@@ -10,16 +9,13 @@ import { dateCell, moneyCells, quantityCells } from '~/ui/exported';
 import { RowsCard } from '~/ui/rows-card';
 import { Text } from '~/ui/text';
 import { PremiumDialog } from './premium-dialog';
+import { usePremiums } from './queries';
 
 export function PremiumsCard(): ReactNode {
   const { can, commodity, hasAllSections } = useWorkplace();
   const [isOpen, setOpen] = useState(false);
   const seasons = useCalendar();
-  const listing = useListing(
-    ['premiums'],
-    (db) => db.selectFrom('premiums').selectAll().orderBy('at', 'desc'),
-    5,
-  );
+  const listing = usePremiums();
   return (
     <>
       <RowsCard

@@ -1,4 +1,3 @@
-import type { LocalDb } from '@trace/device/storage/tables';
 import { exactly, total } from '@trace/domain/money/account';
 import type { Money } from '@trace/domain/money/cash-boxes';
 import { openRun } from '@trace/domain/money/runs';
@@ -10,53 +9,12 @@ import { sayProducer } from '~/features/farms/producers/labels';
 import { dotted, formatMoney } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { newId } from '~/platform/ids';
-import { loadFormats } from '~/platform/load-formats';
 import { Dialog } from '~/ui/dialog';
 import { moneyCells } from '~/ui/exported';
 import { tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
 import { Text } from '~/ui/text';
-
-interface Payee {
-  id: string;
-  producer_id: string;
-  name: string;
-  code: string;
-  country: string;
-  mobile_money: string | null;
-  owed: string;
-  currency: string;
-}
-
-export interface RunPlan {
-  lines: { producer_id: string; amount: string; currency: string }[];
-  leftOut: (Payee & { why: string })[];
-}
-
-/** Sorts the producers who are owed money into those whom a run can pay, and those whom it cannot. */
-export async function planRun(db: LocalDb, owed: readonly Payee[]): Promise<RunPlan> {
-  const { payableNumber } = await loadFormats();
-  const waiting = new Map<string, string[]>();
-  for (const line of await db
-    .selectFrom('payment_run_lines')
-    .selectAll()
-    .where('state', '=', 'open')
-    .execute()) {
-    const key = line.producer_id + line.currency;
-    waiting.set(key, [...(waiting.get(key) ?? []), line.amount]);
-  }
-  const plan: RunPlan = { lines: [], leftOut: [] };
-  for (const payee of owed) {
-    const { producer_id, currency, mobile_money, country } = payee;
-    const rest = total([payee.owed]).minus(total(waiting.get(producer_id + currency) ?? []));
-    if (rest.lte(0)) plan.leftOut.push({ ...payee, why: t('Already in an open run') });
-    else if (!mobile_money) plan.leftOut.push({ ...payee, why: t('No mobile money number') });
-    else if (!payableNumber(mobile_money, country))
-      plan.leftOut.push({ ...payee, why: t('{{number}} is not a mobile number', { number: mobile_money }) });
-    else plan.lines.push({ producer_id, currency, amount: exactly(rest, currency) });
-  }
-  return plan;
-}
+import type { RunPlan } from './queries';
 
 export const sayTotals = (lines: readonly Money[]): string[] =>
   [...new Set(lines.map(({ currency }) => currency))].map((currency) =>
@@ -76,7 +34,9 @@ export function NewRunDialog({
   plan: RunPlan;
   onClose: () => void;
 }): ReactNode {
-  const [device, syncNow, listing] = [useDevice(), useSyncNow(), useListed(leftOut, 5)];
+  const device = useDevice();
+  const syncNow = useSyncNow();
+  const listing = useListed(leftOut, 5);
   const [id] = useState(newId);
   async function start(): Promise<void> {
     if (!(await tryAction(() => device.run(openRun, { id, lines })))) return;

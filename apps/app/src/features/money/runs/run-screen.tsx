@@ -1,18 +1,15 @@
-import { Found } from '~/ui/found';
 import type { LocalColumns } from '@trace/device/storage/tables';
 import { refuse } from '@trace/domain/engine/refusals';
 import type { Producer } from '@trace/domain/farms/producers/records';
 import type { PaymentRun, RunLine } from '@trace/domain/money/records';
 import { payFromRun, releaseRun, runCode } from '@trace/domain/money/runs';
 import { useLocalSearchParams } from 'expo-router';
-import { sql } from 'kysely';
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
 import { useListed } from '~/data/listed';
 import { useOlderIfMadeBefore } from '~/data/older';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { sayProducer } from '~/features/farms/producers/labels';
 import { TextField } from '~/forms/fields';
@@ -28,6 +25,7 @@ import { Button } from '~/ui/button';
 import { Card } from '~/ui/card';
 import { optionsOf } from '~/ui/choice';
 import { Facts } from '~/ui/facts';
+import { Found } from '~/ui/found';
 import { Row } from '~/ui/layout';
 import { tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
@@ -36,6 +34,7 @@ import { Badge, Notice } from '~/ui/status';
 import { LINE_LOOKS, RUN_LOOKS } from './looks';
 import { sayTotals } from './new-run-dialog';
 import { RunOutcomeDialog } from './outcome-dialog';
+import { useRun, useRunLines } from './queries';
 import { importResults, type RunOutcome } from './results';
 
 type Line = RunLine &
@@ -92,31 +91,15 @@ function LineDialog({ line, onClose }: { line: Line; onClose: () => void }): Rea
 }
 
 function RunPage({ run }: { run: PaymentRun & LocalColumns }): ReactNode {
-  const [device, { can, org }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { can, org } = useWorkplace();
   const [shown, show] = useState<Line | 'closing'>();
   const [outcome, setOutcome] = useState<RunOutcome>();
-  const lines = useLocal(['run lines', run.id], (db) =>
-    db
-      .selectFrom('payment_run_lines as line')
-      .innerJoin('producers', 'producers.id', 'line.producer_id')
-      .leftJoin('accounts', (join) =>
-        join
-          .onRef('accounts.producer_id', '=', 'line.producer_id')
-          .onRef('accounts.currency', '=', 'line.currency'),
-      )
-      .selectAll('line')
-      .select(['name', 'code', 'country', 'mobile_money', 'owed'])
-      .select(
-        sql<number>`(select round(total(amount), 6) from payment_run_lines
-        where producer_id = line.producer_id and currency = line.currency and state = 'open')`.as('asked'),
-      )
-      .where('run_id', '=', run.id)
-      .orderBy('producers.search')
-      .execute(),
-  );
+  const lines = useRunLines(run.id);
   const listing = useListed(lines ?? undefined, 25);
   const inState = (state: Line['state']): Line[] => lines?.filter((line) => line.state === state) ?? [];
-  const [open, isPayer] = [inState('open'), can(payFromRun)];
+  const open = inState('open');
+  const isPayer = can(payFromRun);
   // Until the server has the run, another manager may have made one for the same amounts.
   const isConfirmed = run.sync_state === 'synced';
   return (
@@ -203,9 +186,7 @@ function RunPage({ run }: { run: PaymentRun & LocalColumns }): ReactNode {
 
 export function PaymentRunScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const found = useLocal(['run', id], (db) =>
-    db.selectFrom('payment_runs').selectAll().where('id', '=', id).executeTakeFirst(),
-  );
+  const found = useRun(id);
   useOlderIfMadeBefore(id, found?.date);
   return (
     <Found record={found} back="/payments">

@@ -1,18 +1,14 @@
 import { runCode } from '@trace/domain/money/runs';
 import type { ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { dotted, formatDay } from '~/i18n/format';
 import { plural, t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
 import { Badge } from '~/ui/status';
 import { RUN_LOOKS } from './looks';
+import { usePaymentRuns } from './queries';
 
 export function RunsCard(): ReactNode {
-  const listing = useListing(
-    ['payment runs'],
-    (db) => db.selectFrom('payment_runs').selectAll().orderBy('state', 'desc').orderBy('at', 'desc'),
-    5,
-  );
+  const listing = usePaymentRuns();
   if (!listing.total) return null;
   return (
     <RowsCard

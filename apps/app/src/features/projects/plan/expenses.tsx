@@ -3,7 +3,6 @@ import { sumsBy, type Sum } from '@trace/domain/projects/plan';
 import { expenses, type Expense, type Resource } from '@trace/domain/projects/records';
 import { currencySign } from '@trace/domain/values/money';
 import { useState, type ReactNode } from 'react';
-import { useListing } from '~/data/queries';
 import { useToday } from '~/data/today';
 import { PhotoField } from '~/features/photos/photos-input';
 import { DayField } from '~/forms/day-field';
@@ -16,6 +15,7 @@ import { dateCell, moneyCells } from '~/ui/exported';
 import { Grid } from '~/ui/layout';
 import { RowsCard } from '~/ui/rows-card';
 import { Text } from '~/ui/text';
+import { useExpenses } from './queries';
 
 function ExpenseEditor({ lines, ...props }: EditorProps<Expense> & { lines: readonly Sum[] }): ReactNode {
   // A plan line has a row for each month, and an expense may name any of them. An edit keeps the one that it
@@ -69,19 +69,7 @@ export function Expenses({ projectId, rows }: { projectId: string; rows: readonl
     rows.filter(({ source }) => source === 'expenses'),
     'name',
   );
-  const listing = useListing(
-    ['expenses', projectId],
-    (db) =>
-      db
-        .selectFrom('expenses')
-        .innerJoin('resources', 'resources.id', 'resource_id')
-        .selectAll('expenses')
-        .select('name as line')
-        .where('expenses.project_id', '=', projectId)
-        .where('expenses.deleted_at', 'is', null)
-        .orderBy('date', 'desc'),
-    8,
-  );
+  const listing = useExpenses(projectId);
   const archived = useArchivedLink(expenses, ['project_id', projectId]);
   if (lines.length === 0 && !listing.total && !archived) return null;
   return (

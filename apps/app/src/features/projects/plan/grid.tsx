@@ -24,7 +24,8 @@ interface Props {
 }
 
 export function PlanGrid({ rows, months, shown, side, onOpen }: Props): ReactNode {
-  const [styles, device] = [useStyles(), useDevice()];
+  const styles = useStyles();
+  const device = useDevice();
   const [inputs] = useState(() => new Map<string, CellInput | null>());
   const focused = useRef({ row: 0, column: 0 });
   const lines = sumsBy(rows, 'name');

@@ -14,7 +14,6 @@ import { decimalsOf } from '@trace/domain/values/money';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useDevice } from '~/data/device';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { currencyOptions } from '~/features/base/labels';
 import { ChoiceField, NumberField, PickerField, TextField } from '~/forms/fields';
@@ -27,8 +26,8 @@ import { namedOptions, optionsOf } from '~/ui/choice';
 import { Grid } from '~/ui/layout';
 import { confirm, tryAction } from '~/ui/overlays';
 import { KIND_LABELS, LINE_SOURCE_LABELS } from '../labels';
-import { selectActivities } from '../queries';
 import { lineOf } from './amounts';
+import { useStaffAndActivities } from './queries';
 
 const entry = z.object({
   kind: z.enum(RESOURCE_KINDS),
@@ -53,17 +52,10 @@ interface Props {
 }
 
 export function LineDialog({ projectId, months, lines, line, onClose }: Props): ReactNode {
-  const [device, { org }] = [useDevice(), useWorkplace()];
+  const device = useDevice();
+  const { org } = useWorkplace();
   const { source = 'typed', user_id, activity_id } = line?.rows[0] ?? {};
-  const choices = useLocal(['staff and activities', projectId], async (db) => ({
-    staff: await db
-      .selectFrom('users')
-      .select(['id', 'name'])
-      .where('deleted_at', 'is', null)
-      .orderBy('name')
-      .execute(),
-    activities: await selectActivities(db).where('project_id', '=', projectId).execute(),
-  }));
+  const choices = useStaffAndActivities(projectId);
   const form = useForm({
     schema: entry,
     defaults: {

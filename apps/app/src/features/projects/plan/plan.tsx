@@ -69,7 +69,8 @@ function Chart({ rows, months }: { rows: readonly Resource[]; months: readonly s
 }
 
 export function Plan({ project }: { project: Project }): ReactNode {
-  const [{ isWide }, [width, onLayout]] = [useLayout(), useWidth()];
+  const { isWide } = useLayout();
+  const [width, onLayout] = useWidth();
   const rows = useLocal(['plan', project.id], (db) => readPlan(db, project.id));
   const [side, setSide] = useState<Side>('planned');
   const [opened, setOpened] = useState<{ line?: Sum }>();

@@ -39,7 +39,8 @@ const useSums = (sums: readonly Sum[]): Listing<Sum & { id: string }> =>
 
 export function ResourcesScreen(): ReactNode {
   const rows = useOpenPlans();
-  const [spent, booked] = [useSums(overspent(rows ?? [])), useSums(overbooked(rows ?? []))];
+  const spent = useSums(overspent(rows ?? []));
+  const booked = useSums(overbooked(rows ?? []));
   if (!rows) return <Loading />;
   const names = new Map(rows.map(({ project_id, project }) => [project_id, project]));
   const planOf = ({ project_id }: Sum): string => `/projects/${project_id}?view=plan`;

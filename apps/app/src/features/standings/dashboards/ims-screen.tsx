@@ -47,10 +47,8 @@ const roundMass = (kg: number): string =>
   kg >= 1000 ? `${formatNumber(kg / 1000, 1)}\u00a0t` : `${formatNumber(kg, 1)}\u00a0kg`;
 
 function Volumes({ months, href }: Pick<ImsDashboard, 'months'> & { href: string }): ReactNode {
-  const [purchased, certified] = [
-    sum(months, (month) => month.purchased_kg),
-    sum(months, (month) => month.certified_kg),
-  ];
+  const purchased = sum(months, (month) => month.purchased_kg);
+  const certified = sum(months, (month) => month.certified_kg);
   return (
     <Card title={t('Certified against purchased')} action={{ label: t('Purchases'), href }}>
       {purchased === 0 ? (

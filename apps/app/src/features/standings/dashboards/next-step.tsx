@@ -1,13 +1,8 @@
-import { sql } from 'kysely';
 import type { ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
 import { t } from '~/i18n/t';
 import { Notice } from '~/ui/status';
-
-const whatExists = sql<Record<'standard' | 'producer' | 'start', number>>`select
-  exists (select 1 from standards where applied) as standard,
-  exists (select 1 from producers) as producer,
-  exists (select 1 from inspections) or exists (select 1 from standings) as start`;
+import { whatExists } from './queries';
 
 /** Leads a new group to its first standings, and then goes. */
 export function NextStep(): ReactNode {

@@ -108,7 +108,8 @@ function Figures({ data, params }: { data: ComplianceDashboard; params: ListPara
 }
 
 export function RatesScreen(): ReactNode {
-  const [{ org }, params] = [useWorkplace(), useListParams('')];
+  const { org } = useWorkplace();
+  const params = useListParams('');
   const own = useStandards()?.filter(
     ({ owner_org_id, state }) => owner_org_id === org.id && state !== 'draft',
   );

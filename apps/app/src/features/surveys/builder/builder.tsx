@@ -73,7 +73,10 @@ function Workbench({
   kept: Work | undefined;
   published: ReadonlySet<string>;
 }): ReactNode {
-  const [device, styles, { hasPanes, isWide }, { id }] = [useDevice(), useStyles(), useLayout(), record];
+  const device = useDevice();
+  const styles = useStyles();
+  const { hasPanes, isWide } = useLayout();
+  const { id } = record;
   const [work, setWork] = useState(kept);
   const { name, about, definition } = work ?? record;
   const edit = (patch: Partial<Work>): void =>
@@ -87,7 +90,8 @@ function Workbench({
   const [spoken, setSpoken] = useState(0);
   const [tab, setTab] = useState<'build' | 'preview'>('build');
   const [isAddingLanguage, setAddingLanguage] = useState(false);
-  const [form, { languages = [''] }] = [compileForm(definition), definition];
+  const form = compileForm(definition);
+  const { languages = [''] } = definition;
   const previewed = {
     form: useDeferredValue(form),
     selected: useDeferredValue(selected),

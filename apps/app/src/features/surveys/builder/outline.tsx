@@ -42,7 +42,9 @@ interface Props extends Pick<Editing, 'about' | 'language' | 'published' | 'onCh
 
 /** A form's items in their order, with the editor of one of them open under it. */
 export function Outline({ form, selected, onSelect, ...editing }: Props): ReactNode {
-  const [styles, { definition, slots }, { language, onChange }] = [useStyles(), form, editing];
+  const styles = useStyles();
+  const { definition, slots } = form;
+  const { language, onChange } = editing;
   const { items } = definition;
   const [isAdding, setAdding] = useState(false);
   const [toggled, setToggled] = useState<readonly string[]>([]);
@@ -95,7 +97,8 @@ export function Outline({ form, selected, onSelect, ...editing }: Props): ReactN
   function line(slot: Slot, index: number): ReactNode {
     const { item, lineage, privacy } = slot;
     if (lineage.slice(0, -1).some(isFolded)) return null;
-    const [isOpen, title] = [slot === chosen, wordsIn(item.label, language).slice(0, 140) || item.name];
+    const isOpen = slot === chosen;
+    const title = wordsIn(item.label, language).slice(0, 140) || item.name;
     const set: Editing['set'] = (patch, rest) =>
       onChange({
         ...definition,

@@ -68,7 +68,8 @@ interface Props extends Pick<QuestionsProps, 'onChange'> {
 
 /** A form, a chapter at a time. It fills the room that it is given. */
 export function Chapters({ filling, chapter, onChapter, onChange, finish }: Props): ReactNode {
-  const [styles, [width, onLayout]] = [useStyles(), useWidth()];
+  const styles = useStyles();
+  const [width, onLayout] = useWidth();
   const chapters = useMemo(() => chaptersOf(filling.form), [filling.form]);
   const shown = chapters
     .map((each, index) => ({ ...progressOf(filling, each), chapter: each, index }))
@@ -84,7 +85,9 @@ export function Chapters({ filling, chapter, onChapter, onChange, finish }: Prop
 
   if (!current) return <Notice tone="neutral">{t('The form has no questions.')}</Notice>;
   const place = shown.indexOf(current);
-  const [before, after, group] = [shown[place - 1], shown[place + 1], groupOf(filling, current.chapter)];
+  const before = shown[place - 1];
+  const after = shown[place + 1];
+  const group = groupOf(filling, current.chapter);
   const isChecked = check?.chapter === current.index;
   function goOn({ index }: Shown): void {
     const stop = (after ? [shown[place] as Shown] : shown).find(({ faulty }) => faulty.length > 0);

@@ -1,17 +1,12 @@
 import { readSettings } from '@trace/device/storage/settings';
-import type { Entry, LocalDb } from '@trace/device/storage/tables';
-import { answersOf, joinAnswers } from '@trace/domain/forms/classes';
-import type { Answers } from '@trace/domain/forms/definition';
+import { answersOf } from '@trace/domain/forms/classes';
 import type { FormRecord } from '@trace/domain/forms/records';
-import { subjectInput, type Subject } from '@trace/domain/forms/subjects';
-import { correctSubmission, type recordSubmission } from '@trace/domain/forms/submissions';
+import type { Subject } from '@trace/domain/forms/subjects';
 import { wallClock } from '@trace/domain/forms/xpath/dates';
 import { dayIn } from '@trace/domain/values/calendar';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import type { z } from 'zod';
 import { useDevice } from '~/data/device';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { useLanguage } from '~/i18n/language';
 import { t } from '~/i18n/t';
@@ -26,6 +21,7 @@ import { Text } from '~/ui/text';
 import { describeForm } from '../labels';
 import { readForm, readKnown, useFormHeads } from '../queries';
 import { keepInterview, readInterviews, type Interview } from './draft';
+import { readSubmission, useRefusedAnswers } from './queries';
 import { Runner } from './runner';
 import { SUBJECT_FIELDS } from './subject-fields';
 import { Unfinished } from './unfinished';
@@ -34,7 +30,9 @@ import { Unfinished } from './unfinished';
 type Params = Partial<Record<'draft' | 'form' | 'producer' | 'plot' | 'site' | 'lot' | 'copy', string>>;
 
 function Start({ params }: { params: Params }): ReactNode {
-  const [{ db }, { org, user }, spoken] = [useDevice(), useWorkplace(), useLanguage()];
+  const { db } = useDevice();
+  const { org, user } = useWorkplace();
+  const spoken = useLanguage();
   const offered = useFormHeads()?.filter(
     ({ id, state }) => state === 'published' || (params.copy && id === params.form),
   );
@@ -49,13 +47,10 @@ function Start({ params }: { params: Params }): ReactNode {
   const kind = form && SUBJECT_FIELDS[form.about];
 
   async function begin(): Promise<void> {
-    const [id, { definition, id: form_id }] = [newId(), (await readForm(db, form?.id)) as FormRecord];
+    const id = newId();
+    const { definition, id: form_id } = (await readForm(db, form?.id)) as FormRecord;
     const { name, known, ...found } = await readKnown(db, subject);
-    const copied = await db
-      .selectFrom('submissions')
-      .selectAll()
-      .where('id', '=', params.copy ?? '')
-      .executeTakeFirst();
+    const copied = await readSubmission(db, params.copy ?? '');
     const language = definition.languages?.find((each) => each.includes(`(${spoken})`));
     await keepInterview(db, {
       id,
@@ -129,45 +124,11 @@ export function FillScreen(): ReactNode {
   return params.draft ? <Opened key={params.draft} id={params.draft} /> : <Start params={params} />;
 }
 
-/** Makes the draft that corrects a submission or a refused change, unless one was begun. */
-export async function beginCorrection(db: LocalDb, id: string, entry?: Entry): Promise<void> {
-  if ((await readInterviews(db, id)).length > 0) return;
-  const stored = await db.selectFrom('submissions').selectAll().where('id', '=', id).executeTakeFirst();
-  const sent = entry?.data as z.output<typeof recordSubmission.schema> | undefined;
-  const whole = { ...stored, ...sent };
-  const { subject, name } = await readKnown(db, subjectInput.parse(whole));
-  await keepInterview(db, {
-    id,
-    form_id: whole.form_id ?? '',
-    subject,
-    subjectName: name,
-    // A day that came from a wrong clock is dropped, and the server sets it. The form has no field in which
-    // to correct it.
-    date: entry?.code === 'date_in_future' ? '' : (whole.date ?? ''),
-    setting: {
-      now: whole.filled_at ?? wallClock(new Date()),
-      seed: id,
-      language: whole.form_language ?? undefined,
-      isFinished: true,
-    },
-    answers: sent
-      ? joinAnswers([sent.answers, sent.answers_open, sent.answers_commercial] as Answers[])
-      : answersOf(stored ?? {}),
-    chapter: 0,
-    isCorrection: !entry || entry.type === correctSubmission.type,
-    entryId: entry?.id,
-  });
-}
-
 /** The form of a refused submission, on the answers that were sent. */
 export function RefusedAnswers(): ReactNode {
   const { entry: entryId = '' } = useLocalSearchParams<{ entry?: string }>();
   const [id, setId] = useState<string>();
-  const found = useLocal(['refused answers', entryId], async (db) => {
-    const entry = await db.selectFrom('outbox').selectAll().where('id', '=', entryId).executeTakeFirst();
-    if (entry && !id) await beginCorrection(db, entry.data.id as string, entry);
-    return entry?.data.id as string | undefined;
-  });
+  const found = useRefusedAnswers(entryId, id);
   if (found && !id) setId(found);
   return id ? <Opened id={id} /> : <Loading />;
 }

@@ -23,7 +23,8 @@ import { Chapters } from './chapters';
 import { draftName, keepInterview, type Interview } from './draft';
 
 export function Runner({ record, opened }: { record: FormRecord; opened: Interview }): ReactNode {
-  const [device, { id, isCorrection, entryId }] = [useDevice(), opened];
+  const device = useDevice();
+  const { id, isCorrection, entryId } = opened;
   const [filling, setFilling] = useState(
     () => new Filling(compileForm(record.definition), opened.answers, opened.setting),
   );

@@ -1,8 +1,6 @@
 import type { SubjectKind } from '@trace/domain/forms/records';
 import type { Subject } from '@trace/domain/forms/subjects';
-import { sql } from 'kysely';
 import type { ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { useWorkplace } from '~/data/workplace';
 import { ProducerPicker } from '~/features/farms/producers/producer-picker';
 import { dotted, formatHectares } from '~/i18n/format';
@@ -10,6 +8,7 @@ import { t } from '~/i18n/t';
 import { namedOptions } from '~/ui/choice';
 import { Input } from '~/ui/input';
 import { Picker } from '~/ui/picker';
+import { useLotsToTest, usePartnersToAskAbout, usePlotsToAskAbout } from './queries';
 
 interface Props {
   value: Subject;
@@ -25,14 +24,7 @@ const OfProducer = ({ value, onChange }: Props): ReactNode => (
 );
 
 function OfPlot({ value, onChange }: Props): ReactNode {
-  const plots = useLocal(['plots to ask about', value.producer_id], (db) =>
-    db
-      .selectFrom('plots')
-      .select(['id', 'ref', 'area_ha'])
-      .where('producer_id', '=', value.producer_id ?? '')
-      .where('deleted_at', 'is', null)
-      .execute(),
-  );
+  const plots = usePlotsToAskAbout(value.producer_id);
   const options = plots?.map(({ id, ref, area_ha }) => ({
     value: id,
     label: dotted(ref, formatHectares(area_ha)),
@@ -65,9 +57,7 @@ function OfSite({ value, onChange }: Props): ReactNode {
 }
 
 function OfSupplier({ value, onChange }: Props): ReactNode {
-  const partners = useLocal(['partners to ask about'], (db) =>
-    db.selectFrom('partners').select(['partner_org_id', 'name']).where('deleted_at', 'is', null).execute(),
-  );
+  const partners = usePartnersToAskAbout();
   const options = (partners ?? []).flatMap(({ partner_org_id, name }) =>
     name ? { value: partner_org_id, label: name } : [],
   );
@@ -99,26 +89,8 @@ function OfSupplier({ value, onChange }: Props): ReactNode {
   );
 }
 
-/** Stock is tested, and what has just left. An older lot's form is opened from its own page. */
-const MOST_LOTS = 500;
-
 function OfLot({ value, onChange }: Props): ReactNode {
-  const options = useLocal(
-    ['lots to test', value.lot_id],
-    (db) =>
-      db
-        .selectFrom('lots')
-        .innerJoin('commodities', 'commodities.id', 'lots.commodity_id')
-        .select(['lots.id as value', 'code as label', 'commodities.name as detail'])
-        .where(
-          sql<boolean>`(state in ('created', 'received', 'in_transit', 'dispatched') or lots.id = ${value.lot_id ?? ''})`,
-        )
-        .orderBy(sql`lots.id = ${value.lot_id ?? ''}`, 'desc')
-        .orderBy('made_at', 'desc')
-        .limit(MOST_LOTS)
-        .execute(),
-    { keepPrevious: true },
-  );
+  const options = useLotsToTest(value.lot_id);
   return (
     <Picker
       label={t('Lot')}

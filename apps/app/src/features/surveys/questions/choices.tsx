@@ -29,7 +29,8 @@ function Options({
   isSeveral: boolean;
   onPress: (value: string) => void;
 }): ReactNode {
-  const [styles, { controlHeight }] = [useStyles(), useLayout()];
+  const styles = useStyles();
+  const { controlHeight } = useLayout();
   const basis = options.every((option) => option.label.length <= 12) ? '40%' : '100%';
   return (
     <Row wrap align="stretch" role={isSeveral ? 'group' : 'radiogroup'} aria-label={label}>

@@ -51,7 +51,8 @@ function PlaceDialog({
   onChange,
   onClose,
 }: ControlProps & { onClose: () => void }): ReactNode {
-  const [corners, isPoint] = [cornersOf(item, value), item.type === 'geopoint'];
+  const corners = cornersOf(item, value);
+  const isPoint = item.type === 'geopoint';
   const [isWalking, setWalking] = useState(false);
   const [typed, setTyped] = useState('');
   const [focus, setFocus] = useState(() => corners[0] && around(corners));

@@ -1,5 +1,4 @@
-import type { Choice, ItemType, QuestionType } from '@trace/domain/forms/definition';
-import { isSelect } from '@trace/domain/forms/definition';
+import { isSelect, type Choice, type ItemType, type QuestionType } from '@trace/domain/forms/definition';
 import type { Field } from '@trace/domain/forms/field';
 import { memo, useState, type ReactNode } from 'react';
 import { PhotosInput } from '~/features/photos/photos-input';
@@ -94,7 +93,8 @@ const DrawnQuestion = memo(function DrawnQuestion({
   onAnswer,
   ...props
 }: Drawn): ReactNode {
-  const [styles, { item, label, value, isRequired }] = [useStyles(), props];
+  const styles = useStyles();
+  const { item, label, value, isRequired } = props;
   const [isTyping, setTyping] = useState(false);
   const Control = CONTROLS[item.type as QuestionType];
   const isNote = item.type === 'note';
@@ -149,7 +149,8 @@ interface Props {
 /** One question or note, with its control and what is wrong with its answer. */
 export function Question({ field, showsMissing, onAnswer }: Props): ReactNode {
   const { item, filling, key, isRequired } = field;
-  const [value, isFixed] = [field.text(), item.type === 'note' || field.isReadOnly];
+  const value = field.text();
+  const isFixed = item.type === 'note' || field.isReadOnly;
   return (
     <DrawnQuestion
       {...{ item, value, isRequired, onAnswer }}

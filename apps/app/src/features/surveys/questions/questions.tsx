@@ -51,7 +51,8 @@ function summaryOf(turn: Field): string {
 
 /** One turn is open at a time, so a household of twenty is as quick as one of two. */
 function Repeat({ group, slot, ...props }: Omit<QuestionsProps, 'slots'> & { slot: Slot }): ReactNode {
-  const [styles, { showsMissing, onChange }] = [useStyles(), props];
+  const styles = useStyles();
+  const { showsMissing, onChange } = props;
   const turns = group.fieldsOf(slot).filter(({ isRelevant }) => isRelevant);
   const isFaulty = (turn: Field): boolean => showsMissing && group.filling.faulty.some(isIn(turn));
   const [opened, setOpened] = useState<number>();

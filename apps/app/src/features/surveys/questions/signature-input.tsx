@@ -24,7 +24,9 @@ function SignaturePad({
   onSigned: (key: string) => void;
   onClose: () => void;
 }): ReactNode {
-  const [styles, device, [width, onLayout]] = [useStyles(), useDevice(), useWidth()];
+  const styles = useStyles();
+  const device = useDevice();
+  const [width, onLayout] = useWidth();
   const [path, setPath] = useState('');
   const pad = useRef<ComponentRef<typeof View>>(null);
   function draw({ nativeEvent: { locationX, locationY } }: GestureResponderEvent, isStart: boolean): void {

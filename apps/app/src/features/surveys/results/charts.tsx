@@ -1,11 +1,8 @@
-import type { LocalDb } from '@trace/device/storage/tables';
-import { ANSWER_COLUMNS, answersOf } from '@trace/domain/forms/classes';
 import { isQuestion, isSelect, wordsIn } from '@trace/domain/forms/definition';
 import { positionsIn } from '@trace/domain/forms/places';
 import { Tally, type Asked, type Spread } from '@trace/domain/forms/results';
 import { compareKeys } from '@trace/domain/values/order';
 import { hasWords } from '@trace/domain/values/text';
-import { sql } from 'kysely';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactNode } from 'react';
 import { useLocal } from '~/data/queries';
@@ -22,26 +19,10 @@ import { Column, Row, useWidth } from '~/ui/layout';
 import { Empty, Loading } from '~/ui/states';
 import { Heading, Text } from '~/ui/text';
 import { answerText, plainLabel } from '../answer-text';
+import { readTallies } from './queries';
 
-const [PAGE, CARDS, BARS] = [1000, 18, 8];
-
-async function readTallies(db: LocalDb, familyId: string, asked: readonly Asked[]): Promise<Tally[]> {
-  const tallies = asked.map((each) => new Tally(each));
-  for (let after: number | undefined = 0; after !== undefined;) {
-    const rows = await db
-      .selectFrom('submissions')
-      .select([...ANSWER_COLUMNS, sql<number>`rowid`.as('place')])
-      .where('family_id', '=', familyId)
-      .where('deleted_at', 'is', null)
-      .where(sql<boolean>`rowid > ${after as number}`)
-      .orderBy(sql`rowid`)
-      .limit(PAGE)
-      .execute();
-    for (const answers of rows.map(answersOf)) for (const tally of tallies) tally.add(answers);
-    after = (rows[PAGE - 1] as { place: number } | undefined)?.place;
-  }
-  return tallies;
-}
+const CARDS = 18;
+const BARS = 8;
 
 function Histogram({ spread: { bins, least, median, mean, most } }: { spread: Spread }): ReactNode {
   const figures = [
@@ -74,7 +55,8 @@ function Histogram({ spread: { bins, least, median, mean, most } }: { spread: Sp
 }
 
 function Shares({ tally: { asked, counts, answered } }: { tally: Tally }): ReactNode {
-  const [{ item }, [limit, setLimit]] = [asked.slot, useState(BARS)];
+  const { item } = asked.slot;
+  const [limit, setLimit] = useState(BARS);
   const isInTime = item.type.startsWith('date') || item.type === 'time';
   const unchosen = isSelect(item)
     ? asked.form.lists
@@ -108,7 +90,9 @@ function Shares({ tally: { asked, counts, answered } }: { tally: Tally }): React
 }
 
 function Chart({ tally }: { tally: Tally }): ReactNode {
-  const [{ type }, { spread }, keys] = [tally.asked.slot.item, tally, [...tally.counts.keys()]];
+  const { type } = tally.asked.slot.item;
+  const { spread } = tally;
+  const keys = [...tally.counts.keys()];
   if (spread) return <Histogram spread={spread} />;
   if (type === 'image' || type === 'signature')
     return (

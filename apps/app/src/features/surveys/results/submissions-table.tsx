@@ -2,27 +2,22 @@ import { answersOf } from '@trace/domain/forms/classes';
 import { isQuestion, own } from '@trace/domain/forms/definition';
 import type { Asked } from '@trace/domain/forms/results';
 import { router } from 'expo-router';
-import { sql } from 'kysely';
 import Ban from 'lucide-react-native/icons/ban';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState, type ReactNode } from 'react';
-import { matches } from '@trace/device/search';
-import { useListing } from '~/data/queries';
 import { dotted, formatDay } from '~/i18n/format';
 import { msg, t } from '~/i18n/t';
 import { SearchInput } from '~/ui/input';
 import { Column } from '~/ui/layout';
-import { sortColumn, type ListParams } from '~/ui/list-params';
+import type { ListParams } from '~/ui/list-params';
 import { Empty } from '~/ui/states';
 import { Badge, type StatusLook } from '~/ui/status';
 import { Table } from '~/ui/table';
 import { useLayout } from '~/ui/theme';
 import { answerText, plainLabel } from '../answer-text';
-import { FILLED_BY, SUBJECT_NAME } from '../queries';
+import { useSubmissions } from './queries';
 
 export const VOID: StatusLook = { label: msg('Void'), tone: 'neutral', icon: Ban };
-
-const ORDERS = { date: 'date', subject: 'subject', by: 'filled_by' } as const;
 
 /** With as many of the first questions as there is room for. The export has them all. */
 export function SubmissionsTable({
@@ -36,21 +31,9 @@ export function SubmissionsTable({
   subject: string;
   params: ListParams;
 }): ReactNode {
-  const [{ isWide }, [search, setSearch]] = [useLayout(), useState('')];
-  const listing = useListing(['submissions', familyId, search, sorting.by, sorting.direction], (db) =>
-    db
-      .selectFrom('submissions')
-      .selectAll()
-      .select([SUBJECT_NAME, FILLED_BY])
-      .where('family_id', '=', familyId)
-      .$if(search !== '', (all) =>
-        all.where(sql<boolean>`(producer_id in (select id from producers where ${matches(search, 'producers.search')})
-          or facility_id in (select id from facilities where ${matches(search, 'facilities.search')}) 
-          or lot_id in (select id from lots where ${matches(search, 'lots.search')}) or instr(lower(supplier_name), lower(${search})))`),
-      )
-      .orderBy(sortColumn(ORDERS, sorting), sorting.direction)
-      .orderBy('filled_at', 'desc'),
-  );
+  const { isWide } = useLayout();
+  const [search, setSearch] = useState('');
+  const listing = useSubmissions(familyId, search, sorting);
   type Row = NonNullable<typeof listing.rows>[number];
   const questions = asked.filter(({ path, slot }) => path.length === 0 && isQuestion(slot.item)).slice(0, 10);
   const answerColumn = ({

@@ -1,4 +1,3 @@
-import { Found } from '~/ui/found';
 import type { Entry } from '@trace/device/storage/tables';
 import { recordPurchase } from '@trace/domain/buying/purchase';
 import { plotCommands } from '@trace/domain/farms/plots/commands';
@@ -6,13 +5,14 @@ import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { correctSubmission, recordSubmission } from '@trace/domain/forms/submissions';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useLocal } from '~/data/queries';
 import { PurchaseForm } from '~/features/buying/purchase-form';
 import { PlotEditorScreen } from '~/features/farms/plots/editor/plot-editor-screen';
 import { ProducerForm } from '~/features/farms/producers/producer-form-screen';
 import { RefusedAnswers } from '~/features/surveys/filling/fill-screen';
 import { Correcting } from '~/forms/correction';
+import { Found } from '~/ui/found';
 import { goBack } from '~/ui/screen';
+import { useRefusedChange } from './queries';
 
 const done = (): void => goBack('/sync');
 
@@ -32,9 +32,7 @@ function OwnScreen({ entry }: { entry: Entry }): ReactNode {
 
 export function CorrectionScreen(): ReactNode {
   const { entry: id = '' } = useLocalSearchParams<{ entry?: string }>();
-  const found = useLocal(['refused', id], (db) =>
-    db.selectFrom('outbox').selectAll().where('id', '=', id).executeTakeFirst(),
-  );
+  const found = useRefusedChange(id);
   // The entry is kept as it was opened. Sending it again gives it another id, and its form must stay until
   // the screen has closed.
   const [opened, setOpened] = useState<Entry>();

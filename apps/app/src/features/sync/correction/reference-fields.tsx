@@ -12,7 +12,8 @@ import { useFirstLines } from './use-first-lines';
 
 function RecordPicker({ source, ...props }: Omit<PickerProps, 'options'> & { source: string }): ReactNode {
   // Nothing is searched until the picker opens, since a change can name hundreds of records.
-  const [[typed, setTyped], { value }] = [useState<string>(), props];
+  const [typed, setTyped] = useState<string>();
+  const { value } = props;
   const found = useLocal(
     ['references', source, typed],
     async (db) =>

@@ -58,7 +58,9 @@ const ACCURACY_LIMITS_M = [3, 5, 10, 15, 20, 30, 50];
 /** The map and the tools that fill a plot form's `geometry`, by the form's `method`. */
 export function Mapper({ form, plotId }: { form: Form; plotId?: string }): ReactNode {
   useKeepAwake();
-  const [device, { isWide }, { height }] = [useDevice(), useLayout(), useWindowDimensions()];
+  const device = useDevice();
+  const { isWide } = useLayout();
+  const { height } = useWindowDimensions();
   const { liveFacilities, areaUnit } = useWorkplace();
   const landmarks = useMemo(() => facilityMarkers(liveFacilities), [liveFacilities]);
   const method = form.state.watch('method') as Method;

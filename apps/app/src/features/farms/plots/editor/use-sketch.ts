@@ -56,7 +56,8 @@ export function useSketch(form: Form, isPoint: boolean): SketchEditor {
   }, [drawn]);
 
   function shapeOf(corners: Position[]): PlotGeometry {
-    const [last, before] = [corners.at(-1), current()];
+    const last = corners.at(-1);
+    const before = current();
     if (!last) return NO_BOUNDARY;
     if (isPoint) return { type: 'Point', coordinates: last };
     return {
