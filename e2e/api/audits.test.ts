@@ -89,7 +89,7 @@ test('a major finding withholds claims, also of an offline purchase, which a man
   expect((await coop.lot(blend)).claims).toEqual({ [standard.id]: 1 });
 });
 
-test('only a live audit Share opens evidence and photos, and each reading is logged', async () => {
+test('only a live audit grant opens evidence and photos, and each reading is logged', async () => {
   const { coop, api, standard } = await certifiedGroup(server);
   const body = await server.createOrg({ type: 'auditor' });
   const auditor = await body.withRoles(['auditor']);

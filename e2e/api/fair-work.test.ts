@@ -287,7 +287,7 @@ test('a grievance is raised without an account, once however often it is sent, a
   expect((await fetch(`${server.url}/g/${(await server.createOrg()).orgId}`)).status).toBe(404);
 });
 
-test('a buyer gets rounded totals under a Share, and nothing once it is revoked', async () => {
+test('a buyer gets rounded totals under a grant, and nothing once it is revoked', async () => {
   const { api, aya, worker, point } = await withCaseWorker();
   await api.create('labour_rules', { ...presetOf('CI'), minimum_wage: '75000', living_wage: '120000' });
   for (const wage of ['2500', '3000', '3000', '3000', '3000', '3000', '5000'])

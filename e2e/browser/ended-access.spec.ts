@@ -126,7 +126,7 @@ for (const [size, options] of Object.entries(SIZES)) {
   });
 }
 
-test('revoking one of two Shares says that the other still opens the evidence', async ({
+test('revoking one of two grants says that the other still opens the evidence', async ({
   page,
   coop,
   server,

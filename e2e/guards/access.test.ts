@@ -238,9 +238,9 @@ test.each([
     () => stage.createOrg().then(async (partner) => (await makePartners(home, partner), partner)),
     [],
   ],
-  ['an auditor with a live Share', () => auditorWith(), EVIDENCE],
-  ['an auditor with an expired Share', () => auditorWith('expires = current_date - 2'), []],
-  ['an auditor with a revoked Share', () => auditorWith('revoked_at = now()'), []],
+  ['an auditor with a live grant', () => auditorWith(), EVIDENCE],
+  ['an auditor with an expired grant', () => auditorWith('expires = current_date - 2'), []],
+  ['an auditor with a revoked grant', () => auditorWith('revoked_at = now()'), []],
 ])('%s reads only what was opened to it, and changes nothing', async (_, create, opened: string[]) => {
   const outsider = await create();
   const before = await stateOf(TABLES.filter((name) => name !== 'partners' && name !== 'shares'));
@@ -276,7 +276,7 @@ test.each([
   ).toEqual(opened.toSorted());
   expect(seen).not.toContain('"price_per_kg":"');
 
-  // Recording a finding is what a live Share is for.
+  // Recording a finding is what a live grant is for.
   const tried = samples.filter(({ type }) => !(opened.length > 0 && type === 'finding.record'));
   await outsider.push(...tried.map(({ type, data }) => change(type, data)));
   expect(await stateOf(before.map(({ name }) => name))).toEqual(before);

@@ -11,7 +11,7 @@ import { takeTurns } from './http/fair-turns.ts';
 import { limitJsonBodies } from './http/json-body.ts';
 import { describeApi } from './http/openapi.ts';
 import type { App, Routes } from './http/routes.ts';
-import { sharedRateLimit } from './http/shared-rate-limit.ts';
+import { serverRateLimit } from './http/server-rate-limit.ts';
 import { serveWebApp } from './http/web-app.ts';
 import { MANIFESTS } from './modules.ts';
 import type { Services } from './services.ts';
@@ -52,7 +52,7 @@ export async function buildApp(services: Services): Promise<App> {
     encodings: ['br', 'gzip'],
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
   });
-  await app.register(rateLimit, { global: false, store: sharedRateLimit(services.db) });
+  await app.register(rateLimit, { global: false, store: serverRateLimit(services.db) });
   await describeApi(app);
   await serveWebApp(app);
 

@@ -35,12 +35,12 @@ test('a record about a plot names its producer too, and an erasure has a blank f
   }
 });
 
-test('a role is given no glimpse of a column that it is not cleared for', () => {
+test('a role is given no part of a record with a column that it is not cleared for', () => {
   for (const record of RECORDS as readonly RecordType[]) {
     for (const role of ROLES) {
       const cleared = readableColumns({ ...record, readers: [role] }, [role]);
       // Colleagues see each other's names.
-      const beyond = record.glimpses?.[role]?.filter(
+      const beyond = record.partialReaders?.[role]?.filter(
         (name) => !cleared.includes(name) && record.name !== 'users',
       );
       expect(beyond ?? []).toEqual([]);

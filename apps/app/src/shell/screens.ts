@@ -6,8 +6,8 @@ export { AuditedProducerScreen } from '~/features/audits/audited-producer-screen
 export { AuditedSiteScreen } from '~/features/audits/audited-site-screen';
 export { AuditsScreen } from '~/features/audits/audits-screen';
 export { OwnFiguresScreen } from '~/features/audits/own-figures-screen';
-export { SharedTotalsScreen } from '~/features/audits/shared-totals';
-export { SharesScreen } from '~/features/audits/shares-screen';
+export { GrantedTotalsScreen } from '~/features/audits/granted-totals';
+export { GrantsScreen } from '~/features/audits/grants-screen';
 export { CloseDayScreen } from '~/features/buying/close-day-screen';
 export { PurchaseScreen } from '~/features/buying/purchase-screen';
 export { ClaimChangesScreen } from '~/features/claims/claim-changes';

@@ -8,7 +8,7 @@ import { readScope, tablesOf, type Filters } from '../base/scope.ts';
 import { readOrg, type Database, type OrgTransaction } from '../database/database.ts';
 import { onGrid } from '../farms/grid.ts';
 import type { Caller } from '../http/caller.ts';
-import { liveShares } from './evidence.ts';
+import { liveGrants } from './evidence.ts';
 
 /** One organization's producers of one region in one season. Outside its seasons, the season is the calendar year. */
 interface Cell {
@@ -126,7 +126,7 @@ export async function readComplianceDashboard(
   const checklist = await readOrg(db, caller.orgId, (tx) => readChecklist(tx, standardId));
 
   const shared = [];
-  for (const { from_org_id } of await liveShares(db, caller, 'standard_stats'))
+  for (const { from_org_id } of await liveGrants(db, caller, 'standard_stats'))
     shared.push(await readOrg(db, from_org_id, (tx) => readFigures(tx, from_org_id, standardId)));
   const [cells, periods] = [
     cellsOf(shared.flatMap(({ counts }) => counts)),

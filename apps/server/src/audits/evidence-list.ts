@@ -105,7 +105,7 @@ async function subjectsOf(tx: OrgTransaction, rows: AnyRow[]): Promise<Map<unkno
   return new Map(named.map(({ id, ...whose }) => [id, whose]));
 }
 
-/** One page of a whole list that is searched and sorted. The caller has checked the Share. */
+/** One page of a whole list that is searched and sorted. The caller has checked the grant. */
 export async function listEvidence(
   tx: OrgTransaction,
   orgId: string,

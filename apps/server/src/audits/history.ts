@@ -10,7 +10,7 @@ type Logged = Omit<HistoryEntry, 'changes'> & { data: Data };
 /** Commands whose values take the place of earlier ones. A sale's `qty` does not replace its lot's. */
 const REPLACING = /\.(update|correct|measure|set_custom)$/;
 
-/** The keys of a change's data that say something of the record and that a Share opens, so never a price. */
+/** The keys of a change's data that say something of the record and that a grant opens, so never a price. */
 function shownKeys(record: RecordType): Set<string> {
   const columns = allColumns(record);
   const fields = evidenceColumns(record).map((name) => columns[name]?.apiName ?? name);

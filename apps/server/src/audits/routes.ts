@@ -139,7 +139,7 @@ export const auditRoutes: Routes<RowKeeper> = (app, services) => {
     '/api/oversight-bodies',
     {
       config: { access: ['admin'], module: 'certification' },
-      schema: { summary: 'The auditing and standard bodies that a Share can go to' },
+      schema: { summary: 'The auditing and standard bodies that a access grant can go to' },
     },
     async () => ({
       items: await db

@@ -1,5 +1,5 @@
 import { DOCUMENT_ROLES, mayHandle } from '@trace/domain/documents/commands';
-import { MAX_DOCUMENT_BYTES, sharedDocumentSchema } from '@trace/domain/documents/records';
+import { MAX_DOCUMENT_BYTES, travellingDocumentSchema } from '@trace/domain/documents/records';
 import { refuse } from '@trace/domain/engine/refusals';
 import { z } from 'zod';
 import { readOrg, type Database } from '../database/database.ts';
@@ -15,7 +15,7 @@ import {
   readShipmentDocuments,
   withoutKey,
   type FoundDocument,
-} from './shared.ts';
+} from './travelling.ts';
 
 /** The records by which another organization's documents come to the caller. */
 const WAYS = ['lots', 'shipments', 'suppliers'] as const;
@@ -85,7 +85,7 @@ export const documentRoutes: Routes<{ db: Database; photos: PhotoStore }> = (app
           summary:
             'The documents that sellers let travel with it. For a lot, also the own ones that bear on it.',
           params: idParams,
-          response: { 200: z.object({ items: z.array(sharedDocumentSchema) }) },
+          response: { 200: z.object({ items: z.array(travellingDocumentSchema) }) },
         },
       },
       async ({ caller, params }) => ({

@@ -19,7 +19,7 @@ export function checkShapes(sent: SentPlot[]): ShapeFlaw[] {
     geometry: JSON.parse(plot.geometry) as CheckedPlot['geometry'],
   }));
   const cells = new Map<string, boolean>();
-  function isAbroad(plot: (typeof plots)[number]): boolean {
+  function isOutsideCountry(plot: (typeof plots)[number]): boolean {
     const [x = 0, y = 0] = centreOf(plot).map((degrees) => Math.round(degrees / CELL_DEGREES));
     const key = `${plot.country} ${x} ${y}`;
     if (!cells.has(key)) {
@@ -33,8 +33,8 @@ export function checkShapes(sent: SentPlot[]): ShapeFlaw[] {
     }
     return cells.get(key) as boolean;
   }
-  const abroad = plots
-    .filter(isAbroad)
+  const outside = plots
+    .filter(isOutsideCountry)
     .map(({ id }): ShapeFlaw => ({ kind: 'outside_country', plot_id: id }));
-  return [...abroad, ...findShapeFlaws(plots)];
+  return [...outside, ...findShapeFlaws(plots)];
 }

@@ -10,7 +10,7 @@ import { compareKeys } from '@trace/domain/values/order';
 import { sql } from 'kysely';
 import { areClaimsSettled } from '../claims/settled.ts';
 import { enterOrg, readOrg, unseenOrg, type Database, type OrgTransaction } from '../database/database.ts';
-import type { FoundDocument } from '../documents/shared.ts';
+import type { FoundDocument } from '../documents/travelling.ts';
 import type { Upstream, UpstreamNode } from '../ledger/trace.ts';
 import { byCountry, originPartsOf } from './origin-parts.ts';
 import type { Provenance } from './provenance.ts';

@@ -21,7 +21,7 @@ import { isCoveredOn } from '@trace/domain/engine/regulation';
 import { dayIn } from '@trace/domain/values/calendar';
 import type { z } from 'zod';
 import { readOrg, type Database } from '../database/database.ts';
-import { readLotDocuments, withoutKey } from '../documents/shared.ts';
+import { readLotDocuments, withoutKey } from '../documents/travelling.ts';
 import type { Committer } from '../sync/batch.ts';
 import { runAsServer } from '../sync/push.ts';
 import type { ForestNeeds } from './datasets.ts';

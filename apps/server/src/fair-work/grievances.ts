@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { readOrg, type Database } from '../database/database.ts';
 import { languageOf } from '../http/language.ts';
 import type { App, Routes } from '../http/routes.ts';
-import { isWithinShared } from '../http/shared-rate-limit.ts';
+import { isWithinServerLimit } from '../http/server-rate-limit.ts';
 import { readerOf, type Reader } from '../public-page/frame.ts';
 import type { Committer } from '../sync/batch.ts';
 import { runAsServer } from '../sync/push.ts';
@@ -86,8 +86,8 @@ async function raise(
   if (check(raiseGrievance.schema, { ...typed, id: desk.orgId }).problems)
     return again(422, t('Write what happened, in at most 4,000 characters.'));
   const isAllowed =
-    (await isWithinShared(db, `grievance from ${address}`, LIMITS.fromAddress)) &&
-    (await isWithinShared(db, `grievance for ${desk.orgId}`, LIMITS.forOrganization));
+    (await isWithinServerLimit(db, `grievance from ${address}`, LIMITS.fromAddress)) &&
+    (await isWithinServerLimit(db, `grievance for ${desk.orgId}`, LIMITS.forOrganization));
   if (!isAllowed)
     return again(
       429,
@@ -119,7 +119,7 @@ async function lookUp(
   address: string,
 ): Promise<Answer> {
   const { t } = reader;
-  if (!(await isWithinShared(db, `grievance lookup ${address}`, LIMITS.lookups)))
+  if (!(await isWithinServerLimit(db, `grievance lookup ${address}`, LIMITS.lookups)))
     return [429, noAnswerPage(reader, desk, t('Too many codes were tried. Try again in an hour.'))];
   const found = await findCase(db, desk, readCode(sent.code));
   return found

@@ -1,7 +1,7 @@
 import { countForOutsiders, SMALLEST_COUNT } from '@trace/domain/fair-work/totals';
 import type { Tables } from '@trace/domain/modules';
 import { sumsBy } from '@trace/domain/projects/plan';
-import type { ProjectTotals } from '@trace/domain/projects/shared';
+import type { ProjectTotals } from '@trace/domain/projects/granted-totals';
 import { sql } from 'kysely';
 import type { OrgTransaction } from '../database/database.ts';
 import { readReadings } from './readings.ts';

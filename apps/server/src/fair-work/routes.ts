@@ -1,4 +1,4 @@
-import { opens } from '@trace/domain/audits/shares';
+import { opens } from '@trace/domain/audits/grants';
 import { input } from '@trace/domain/engine/input';
 import { refuse } from '@trace/domain/engine/refusals';
 import { MANAGER_ROLES } from '@trace/domain/engine/roles';
@@ -67,29 +67,29 @@ export const fairWorkRoutes: Routes<RowKeeper> = (app, services) => {
     {
       config: { access: ['admin', 'ims_manager', 'project_manager', 'auditor'] },
       schema: {
-        summary: "What a live Share opens of another organization's fair work, incomes or project",
+        summary: "What a live access grant opens of another organization's fair work, incomes or project",
         params: idParams,
       },
     },
     async ({ caller, params }) => {
-      const share = await readOrg(db, caller.orgId, (tx) =>
+      const grant = await readOrg(db, caller.orgId, (tx) =>
         tx.selectFrom('shares').selectAll().where('id', '=', recordId(params)).executeTakeFirst(),
       );
       if (
-        !share ||
-        share.scope === 'standard_stats' ||
-        !opens(share, caller.orgId, share.scope, new Date().toISOString())
+        !grant ||
+        grant.scope === 'standard_stats' ||
+        !opens(grant, caller.orgId, grant.scope, new Date().toISOString())
       )
         return refuse('no_such_record');
 
-      const { from_org_id, project_id } = share;
-      if (share.scope === 'income') {
-        await noteRead(services, caller, share, 'income');
+      const { from_org_id, project_id } = grant;
+      if (grant.scope === 'income') {
+        await noteRead(services, caller, grant, 'income');
         return readOrg(db, from_org_id, async (tx) => ({
           income: incomeForOutsiders(await readLivingIncome(tx, {})),
         }));
       }
-      await noteRead(services, caller, share, project_id ? 'project_totals' : 'fair_work');
+      await noteRead(services, caller, grant, project_id ? 'project_totals' : 'fair_work');
       return readOrg(db, from_org_id, async (tx) =>
         project_id
           ? { project: await readProjectTotals(tx, project_id) }

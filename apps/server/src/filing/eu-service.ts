@@ -9,7 +9,7 @@ import {
 import { refuse } from '@trace/domain/engine/refusals';
 import { z } from 'zod';
 import type { Database } from '../database/database.ts';
-import { isWithinShared } from '../http/shared-rate-limit.ts';
+import { isWithinServerLimit } from '../http/server-rate-limit.ts';
 
 const WSDL = fileURLToPath(new URL('./eu-service.wsdl', import.meta.url));
 
@@ -75,7 +75,7 @@ async function call(
   client.setSecurity(
     new WSSecurity(account.username, account.key, { passwordType: 'PasswordDigest', hasNonce: true }),
   );
-  while (!(await isWithinShared(db, 'calls to the EU', PACE))) await sleep(PACE.windowMs / 2);
+  while (!(await isWithinServerLimit(db, 'calls to the EU', PACE))) await sleep(PACE.windowMs / 2);
   const timeout =
     operation === 'submitDds' || operation === 'amendDds' ? TIMEOUT_MS[operation] : TIMEOUT_MS.other;
   try {

@@ -13,7 +13,7 @@ import { z } from 'zod';
 import { createOrganization } from '../base/create.ts';
 import type { Routes } from '../http/routes.ts';
 import { hashOf, newSecret } from '../http/secrets.ts';
-import { isWithinShared } from '../http/shared-rate-limit.ts';
+import { isWithinServerLimit } from '../http/server-rate-limit.ts';
 import { startSession } from '../sign-in/credentials.ts';
 import type { SignInNeeds } from '../sign-in/identity.ts';
 import { runAsServer } from '../sync/push.ts';
@@ -43,7 +43,7 @@ export const invitationRoutes: Routes<SignInNeeds> = (app, services) => {
     },
     async ({ caller: { orgId }, body }) => {
       const invitation = needChecked(invitationInput, body);
-      if (!(await isWithinShared(db, `links of ${orgId}`, LINKS)))
+      if (!(await isWithinServerLimit(db, `links of ${orgId}`, LINKS)))
         refuse('too_many_requests', { retry_after: 3600 });
       const token = newSecret('join');
       await runAsServer(services, orgId, createInvitation, { ...invitation, secret_hash: hashOf(token) });

@@ -7,7 +7,7 @@ import { RECORDS } from '@trace/domain/modules';
 import { expenses } from '@trace/domain/projects/records';
 import { orgOfPhoto } from '@trace/domain/values/photo-key';
 import { sql } from 'kysely';
-import { liveShares, noteRead } from '../audits/evidence.ts';
+import { liveGrants, noteRead } from '../audits/evidence.ts';
 import { ownRows, type Database } from '../database/database.ts';
 import type { Caller } from '../http/caller.ts';
 import type { RowKeeper } from '../sync/journal-lines.ts';
@@ -61,17 +61,17 @@ const readerOf =
       ),
     );
 
-const auditorUnderShare: ReadRule = async ({ db, changeJournal, caller, ownerId }) => {
-  const share = (await liveShares(db, caller, 'audit')).find(({ from_org_id }) => from_org_id === ownerId);
-  if (share) await noteRead({ db, changeJournal }, caller, share, 'photos');
-  return Boolean(share);
+const auditorUnderGrant: ReadRule = async ({ db, changeJournal, caller, ownerId }) => {
+  const grant = (await liveGrants(db, caller, 'audit')).find(({ from_org_id }) => from_org_id === ownerId);
+  if (grant) await noteRead({ db, changeJournal }, caller, grant, 'photos');
+  return Boolean(grant);
 };
 
 const READ_RULES: readonly ReadRule[] = [
   fieldStaff,
   readerOf(producers),
   readerOf(expenses),
-  auditorUnderShare,
+  auditorUnderGrant,
 ];
 
 export async function mayReadPhoto(

@@ -11,7 +11,7 @@ import {
 } from '@trace/domain/values/photo-key';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { sharesOpenTo } from '../audits/evidence.ts';
+import { grantsOpenTo } from '../audits/evidence.ts';
 import type { Config } from '../config.ts';
 import { allowance } from '../http/allowance.ts';
 import type { Routes } from '../http/routes.ts';
@@ -21,12 +21,12 @@ import { receivedBytes, receivePart } from './parts.ts';
 import { openSigner, signedQuery } from './signer.ts';
 import type { PhotoStore } from './store.ts';
 
-const SHARED_PATH = '/api/photos/shared';
+const GRANTED_PATH = '/api/photos/shared';
 /**
  * How long an auditor's address for a photo lasts. It is signed for the auditing body and not for one user,
  * so it must not outlast a user's own access by much.
  */
-const SHARED_URL_SECONDS = 30;
+const GRANTED_URL_SECONDS = 30;
 
 /** Bytes for each user. A photo from the app is about 300 kB, so a day's allowance holds a season's backlog. */
 const UPLOADS = { minute: 50e6, day: 2e9 };
@@ -111,7 +111,7 @@ export const photoRoutes: Routes<RowKeeper & { config: Config; photos: PhotoStor
       const url =
         orgOfPhoto(key) === orgId
           ? await photos.signDownload(key)
-          : `${SHARED_PATH}?reader=${orgId}&${await signer.sign(`GET by ${orgId}`, key, SHARED_URL_SECONDS)}`;
+          : `${GRANTED_PATH}?reader=${orgId}&${await signer.sign(`GET by ${orgId}`, key, GRANTED_URL_SECONDS)}`;
       return { url: absolute(url, request) };
     },
   );
@@ -119,18 +119,18 @@ export const photoRoutes: Routes<RowKeeper & { config: Config; photos: PhotoStor
   // Auditors get photos through this route, which checks their access each time. An address that the photo
   // store has signed could not be taken back.
   app.get(
-    SHARED_PATH,
+    GRANTED_PATH,
     {
       config: { access: 'public' },
       schema: {
-        summary: 'Gives a photo at its signed address, while the Share that opened it is live',
+        summary: 'Gives a photo at its signed address, while the access grant that opened it is live',
         querystring: signedQuery.extend({ reader: input.id }),
       },
     },
     async ({ query }, reply) => {
       await signer.verify(`GET by ${query.reader}`, query);
-      const shares = await sharesOpenTo(db, query.reader, 'audit');
-      if (!shares.some(({ from_org_id }) => from_org_id === orgOfPhoto(query.key))) refuse('no_such_record');
+      const grants = await grantsOpenTo(db, query.reader, 'audit');
+      if (!grants.some(({ from_org_id }) => from_org_id === orgOfPhoto(query.key))) refuse('no_such_record');
       const jpeg = (await photos.read(query.key)) ?? refuse('no_such_record');
       return reply.type(PHOTO_TYPE).header('cache-control', 'no-store').send(jpeg);
     },

@@ -8,7 +8,7 @@ import { readSetting, writeSetting } from '../database/settings.ts';
  * On a Postgres server, larger tables are not rewritten. It has users in every time zone, and a table of this
  * size already keeps them waiting for some seconds.
  */
-const MAX_SHARED_BYTES = 1e9;
+const MAX_HOSTED_BYTES = 1e9;
 const NIGHT_HOUR = 2;
 
 async function tablesOf(db: Database): Promise<{ name: string; file: string; bytes: number }[]> {
@@ -34,7 +34,7 @@ export async function scrubErased({ db, config }: { db: Database; config: Config
 
   const oldFiles = new Set<string>();
   for (const { name, file, bytes } of await tablesOf(db)) {
-    const isRewritten = !config.DATABASE_URL || bytes < MAX_SHARED_BYTES;
+    const isRewritten = !config.DATABASE_URL || bytes < MAX_HOSTED_BYTES;
     if (isRewritten) oldFiles.add(file);
     // Waiting behind a long query would hold up every request that came after.
     await sql`vacuum (full ${sql.lit(isRewritten)}, analyze, skip_locked) ${sql.table(name)}`.execute(db);

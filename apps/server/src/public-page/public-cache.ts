@@ -15,7 +15,7 @@ import { readPublicStory, type PublicStory } from './public-story.ts';
 export const PUBLIC_PAGE_SECONDS = 60;
 const MOST_LOTS = 2000;
 
-interface Told {
+interface CachedStory {
   story: PublicStory;
   holder: string;
   /** When the reading began, by `performance.now()`. */
@@ -43,7 +43,7 @@ export function cachedPublicPages(
   db: Database,
   recentWrites: RecentWrites,
 ): (lotId: string, language: Language) => Promise<Served | undefined> {
-  const cache = new LRUCache<string, Told>({
+  const cache = new LRUCache<string, CachedStory>({
     max: MOST_LOTS,
     ttl: PUBLIC_PAGE_SECONDS * 1000,
     ignoreFetchAbort: true,

@@ -1,4 +1,3 @@
-import type { Reader } from '../sync/parts.ts';
 import { evidenceColumns, readableColumns } from '@trace/domain/engine/clearance';
 import { input } from '@trace/domain/engine/input';
 import { present, presentedSchema } from '@trace/domain/engine/present';
@@ -9,18 +8,18 @@ import { lotAliases, lots } from '@trace/domain/ledger/records';
 import { RECORDS } from '@trace/domain/modules';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
-import { liveShares, noteRead, openEvidence } from '../audits/evidence.ts';
+import { liveGrants, noteRead, openEvidence } from '../audits/evidence.ts';
 import { readOrg, type Database, type OrgTransaction } from '../database/database.ts';
 import type { Caller } from '../http/caller.ts';
 import { pageLimit, pageOf } from '../http/paging.ts';
 import { idParams, recordId, type App, type Routes } from '../http/routes.ts';
 import type { RowKeeper } from '../sync/journal-lines.ts';
-import { narrowedTo, readAs, sectionFilter } from '../sync/parts.ts';
+import { narrowedTo, readAs, sectionFilter, type Reader } from '../sync/parts.ts';
 import { headOf } from '../sync/pull.ts';
 import { afterCursor, changedSince, cursorAt, dateColumnOf, inPeriod, periodFilters } from './filters.ts';
 
 /** Whose rows are read, and which of their columns. */
-interface Sight {
+interface RowAccess {
   /** Set for the caller's own organization, where their sections count. */
   reader?: Reader;
   orgId: string;
@@ -29,13 +28,13 @@ interface Sight {
 
 const readIn = <Result>(
   db: Database,
-  { reader, orgId }: Sight,
+  { reader, orgId }: RowAccess,
   read: (tx: OrgTransaction) => Promise<Result>,
 ): Promise<Result> => (reader ? readAs(db, reader, read) : readOrg(db, orgId, read));
 
 async function selectRows(
   tx: OrgTransaction,
-  { orgId, columns: names }: Sight,
+  { orgId, columns: names }: RowAccess,
   record: RecordType,
   conditions: RawBuilder<unknown>[],
   limit: number,
@@ -50,47 +49,47 @@ async function selectRows(
 
 const selectOne = async (
   db: Database,
-  sight: Sight,
+  access: RowAccess,
   record: RecordType,
   id: string,
 ): Promise<AnyRow | undefined> =>
-  (await readIn(db, sight, (tx) => selectRows(tx, sight, record, [sql`id = ${id}`], 1)))[0];
+  (await readIn(db, access, (tx) => selectRows(tx, access, record, [sql`id = ${id}`], 1)))[0];
 
-const ownSight = (reader: Caller, record: RecordType): Sight => ({
+const ownAccess = (reader: Caller, record: RecordType): RowAccess => ({
   reader,
   orgId: reader.orgId,
   columns: readableColumns(record, reader.actor.roles),
 });
 
-async function listSight(
+async function listAccess(
   services: RowKeeper,
   caller: Caller,
   record: RecordType,
   orgId = caller.orgId,
-): Promise<Sight> {
+): Promise<RowAccess> {
   const isOwn = orgId === caller.orgId;
-  const sight = isOwn ? ownSight(caller, record) : { orgId, columns: evidenceColumns(record) };
-  if (sight.columns.length === 0) refuse(isOwn ? 'role_not_allowed' : 'no_such_record');
+  const access = isOwn ? ownAccess(caller, record) : { orgId, columns: evidenceColumns(record) };
+  if (access.columns.length === 0) refuse(isOwn ? 'role_not_allowed' : 'no_such_record');
   if (!isOwn) await openEvidence(services, caller, orgId, record.name);
-  return sight;
+  return access;
 }
 
 /** The caller's own record or, for an auditor, that of an organization whose Share is live. */
 async function findRow(services: RowKeeper, caller: Caller, record: RecordType, id: string): Promise<AnyRow> {
   const { db } = services;
-  const find = async (sight: Sight): Promise<AnyRow | undefined> =>
-    sight.columns.length > 0 ? selectOne(db, sight, record, id) : undefined;
-  const own = await find(ownSight(caller, record));
+  const find = async (access: RowAccess): Promise<AnyRow | undefined> =>
+    access.columns.length > 0 ? selectOne(db, access, record, id) : undefined;
+  const own = await find(ownAccess(caller, record));
   if (own) return own;
   // A lot is also found by the id that the receiving device gave it.
   const alias =
     record === lots &&
     (await selectOne(db, { orgId: caller.orgId, columns: ['id', 'lot_id'] }, lotAliases, id));
   if (alias) return findRow(services, caller, record, alias.lot_id as string);
-  for (const share of await liveShares(db, caller, 'audit')) {
-    const row = await find({ orgId: share.from_org_id, columns: evidenceColumns(record) });
+  for (const grant of await liveGrants(db, caller, 'audit')) {
+    const row = await find({ orgId: grant.from_org_id, columns: evidenceColumns(record) });
     if (!row) continue;
-    await noteRead(services, caller, share, record.name, id);
+    await noteRead(services, caller, grant, record.name, id);
     return row;
   }
   return refuse('no_such_record');
@@ -106,7 +105,7 @@ function addRecordRoutes(app: App, services: RowKeeper, record: RecordType): voi
       (role) => readableColumns(record, [role]).length > 0 || (role === 'auditor' && isEvidence),
     ),
   };
-  // An auditor's rows lack what a Share withholds.
+  // An auditor's rows lack what a grant withholds.
   const { shape } = presentedSchema(record);
   const withheld = Object.keys(record.columns).filter(
     (name) => isEvidence && !evidenceColumns(record).includes(name),
@@ -159,28 +158,28 @@ function addRecordRoutes(app: App, services: RowKeeper, record: RecordType): voi
       caller,
       query: { limit, after, archived, org_id, ids, section, from, until, changed_since, ...wanted },
     }) => {
-      const sight = await listSight(services, narrowedTo(caller, section), record, org_id);
-      const conditions = inPeriod(record, sight.orgId, from, until);
-      if (conditions.length > 0 && !sight.columns.includes(dateColumnOf(record))) refuse('role_not_allowed');
+      const access = await listAccess(services, narrowedTo(caller, section), record, org_id);
+      const conditions = inPeriod(record, access.orgId, from, until);
+      if (conditions.length > 0 && !access.columns.includes(dateColumnOf(record))) refuse('role_not_allowed');
       if (changed_since === undefined) conditions.push(sql`(deleted_at is not null) = ${archived}`);
       else if (after) refuse('field_unknown', { field: 'after' });
       if (ids) conditions.push(sql`id = any(${ids}::uuid[])`);
       if (after) conditions.push(sql`id > ${after}`);
       for (const [name, value] of Object.entries(wanted)) {
-        if (!sight.columns.includes(name)) refuse('role_not_allowed');
+        if (!access.columns.includes(name)) refuse('role_not_allowed');
         conditions.push(sql`${sql.ref(name)} = ${value}`);
       }
-      const { items, ...paging } = await readIn(db, sight, async (tx) => {
+      const { items, ...paging } = await readIn(db, access, async (tx) => {
         if (changed_since === undefined)
-          return pageOf(await selectRows(tx, sight, record, conditions, limit + 1), limit, (row) => row.id);
-        conditions.push(await afterCursor(tx, sight.orgId, changed_since));
-        const rows = await selectRows(tx, sight, record, conditions, limit + 1, sql`step, id`);
+          return pageOf(await selectRows(tx, access, record, conditions, limit + 1), limit, (row) => row.id);
+        conditions.push(await afterCursor(tx, access.orgId, changed_since));
+        const rows = await selectRows(tx, access, record, conditions, limit + 1, sql`step, id`);
         const more = rows.length > limit;
         return {
           items: rows.slice(0, limit),
           next: null,
           more,
-          cursor: cursorAt(await headOf(tx, sight.orgId), more ? rows[limit - 1] : undefined),
+          cursor: cursorAt(await headOf(tx, access.orgId), more ? rows[limit - 1] : undefined),
         };
       });
       return { items: items.map((row) => present(record, row)), ...paging };

@@ -4,7 +4,7 @@ import { refuse } from '@trace/domain/engine/refusals';
 import { z } from 'zod';
 import { createOrganization, hasOrganizations } from '../base/create.ts';
 import type { Routes } from '../http/routes.ts';
-import { isWithinShared } from '../http/shared-rate-limit.ts';
+import { isWithinServerLimit } from '../http/server-rate-limit.ts';
 import { joinFamily, startSession } from './credentials.ts';
 import { demoPersonas } from './demo-personas.ts';
 import type { SignInNeeds } from './identity.ts';
@@ -53,7 +53,7 @@ const linkRoutes: Routes<SignInNeeds> = (app, services) => {
         .where('email', '=', body.email)
         .executeTakeFirst();
       // A refusal would tell the caller who is a stranger, so the mail is only left unsent.
-      const isMuted = !user && !(await isWithinShared(db, `strangers ${ip}`, LINKS_FOR_STRANGERS));
+      const isMuted = !user && !(await isWithinServerLimit(db, `strangers ${ip}`, LINKS_FOR_STRANGERS));
       await identity.sendLink({ ...body, isMuted });
       return reply.status(202).send({});
     },

@@ -5,7 +5,7 @@ import { daysAfter } from '@trace/domain/values/calendar';
 import { compareKeys } from '@trace/domain/values/order';
 import { sql } from 'kysely';
 import { readOrg, type Database } from '../database/database.ts';
-import { readSellersDocuments } from '../documents/shared.ts';
+import { readSellersDocuments } from '../documents/travelling.ts';
 
 /** Time enough for a supplier to renew a certificate. */
 const NOTICE_DAYS = 60;

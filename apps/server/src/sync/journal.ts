@@ -1,6 +1,6 @@
 import { appendFile, mkdir } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { revokeShare } from '@trace/domain/audits/shares';
+import { revokeGrant } from '@trace/domain/audits/grants';
 import { revokeAccess } from '@trace/domain/base/organizations/revocation';
 import type { Change } from '@trace/domain/engine/protocol';
 import { ERASING, withdrawConsent } from '@trace/domain/modules';
@@ -17,7 +17,7 @@ export const JOURNAL_NAME = 'journal.jsonl';
  */
 export const JOURNALLED: ReadonlySet<string> = new Set([
   revokeAccess.type,
-  revokeShare.type,
+  revokeGrant.type,
   ...ERASING,
   'user.update',
   'user.archive',

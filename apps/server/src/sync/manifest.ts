@@ -1,6 +1,6 @@
 import { vacuumGrownTables } from '../database/upkeep.ts';
 import type { ServerManifest } from '../http/manifest.ts';
-import { forgetOldCounts } from '../http/shared-rate-limit.ts';
+import { forgetOldCounts } from '../http/server-rate-limit.ts';
 import { handInRoutes } from './hand-ins.ts';
 import { syncRoutes, type SyncNeeds } from './routes.ts';
 

@@ -39,7 +39,7 @@ export const requestAssessment = defineCommand({
     const standard = needApplied(context, data.standard_id);
     if (standard.state === 'retired' && context.knew(standard))
       refuse('standard_not_published', { field: 'standard_id' });
-    const supplier = context.abroad(data.supplier_org_id);
+    const supplier = context.otherOrganization(data.supplier_org_id);
     if (supplier && !supplier.get(standards, standard.id))
       supplier.insert(standards, { ...standard, applied: false });
     if (supplier) copyChecklist(context, supplier, standard.id);
@@ -62,7 +62,7 @@ function updateBoth(
   { id, buyer_org_id, supplier_org_id }: Assessment,
   patch: Partial<Fields<typeof assessments>>,
 ): void {
-  const other = context.abroad(buyer_org_id === context.orgId ? supplier_org_id : buyer_org_id);
+  const other = context.otherOrganization(buyer_org_id === context.orgId ? supplier_org_id : buyer_org_id);
   for (const books of [context, other]) books?.update(assessments, id, patch);
 }
 

@@ -9,8 +9,8 @@ import { inspections } from '../inspections/records.ts';
 import { checkOneSubject, idOfSubject, subjectInputs, subjectOf } from '../inspections/subjects.ts';
 import { needFamily } from '../standards/standards.ts';
 import { msg } from '../values/text.ts';
-import { findings, SEVERITIES, shares, type Finding } from './records.ts';
-import { auditedBooks } from './shares.ts';
+import { findings, SEVERITIES, grants, type Finding } from './records.ts';
+import { auditedBooks } from './grants.ts';
 
 const findingSchema = z.strictObject({
   id: input.id,
@@ -41,7 +41,7 @@ export const recordFinding = defineCommand({
   roles: ['auditor'],
   module: 'certification',
   makes: ({ id }) => [id],
-  reads: (_, view) => void view.all(shares),
+  reads: (_, view) => void view.all(grants),
   decide(data, context) {
     if (context.side === 'device') return showUntilSynced(data, context);
     const { inspection_id, standard_id } = data;
@@ -89,7 +89,8 @@ export const answerFinding = defineCommand({
   reads: ({ id }, view) => void view.get(findings, id),
   decide({ id, response }, context) {
     const { auditor_org_id } = needFinding(context, id, 'audited_org_id');
-    for (const books of [context, context.abroad(auditor_org_id)]) books?.update(findings, id, { response });
+    for (const books of [context, context.otherOrganization(auditor_org_id)])
+      books?.update(findings, id, { response });
   },
 });
 
@@ -97,14 +98,14 @@ export const closeFinding = defineCommand({
   type: 'finding.close',
   label: msg('Finding closed'),
   summary:
-    'Closes a finding. It needs no live Share, so that an ended audit leaves no producer withheld for good.',
+    'Closes a finding. It needs no live access grant, so that an ended audit leaves no producer withheld for good.',
   schema: z.strictObject({ id: input.id }),
   roles: ['auditor'],
   reads: ({ id }, view) => void view.get(findings, id),
   decide({ id }, context) {
     const { audited_org_id, state } = needFinding(context, id, 'auditor_org_id');
     if (state === 'closed') return;
-    const audited = context.abroad(audited_org_id);
+    const audited = context.otherOrganization(audited_org_id);
     for (const books of [context, audited])
       books?.update(findings, id, { state: 'closed', closed_on: context.today });
   },

@@ -1,15 +1,15 @@
 import { defineManifest } from '../engine/manifest.ts';
 import { answerAssessment, requestAssessment, reviewAssessment } from './assessments.ts';
 import { answerFinding, closeFinding, recordFinding } from './findings.ts';
-import { assessments, findings, samples, shares } from './records.ts';
+import { assessments, findings, samples, grants } from './records.ts';
 import { drawSample } from './samples.ts';
-import { grantShare, revokeShare } from './shares.ts';
+import { giveGrant, revokeGrant } from './grants.ts';
 
 export const auditsManifest = defineManifest({
-  records: [shares, findings, samples, assessments],
+  records: [grants, findings, samples, assessments],
   commands: [
-    grantShare,
-    revokeShare,
+    giveGrant,
+    revokeGrant,
     drawSample,
     recordFinding,
     answerFinding,

@@ -5,18 +5,21 @@ import { answerSchema } from '../inspections/records.ts';
 import { subjectColumns } from '../inspections/subjects.ts';
 import { msg } from '../values/text.ts';
 
-export const SHARE_SCOPES = ['audit', 'standard_stats', 'fair_work', 'income', 'project'] as const;
-export type ShareScope = (typeof SHARE_SCOPES)[number];
+export const GRANT_SCOPES = ['audit', 'standard_stats', 'fair_work', 'income', 'project'] as const;
+export type GrantScope = (typeof GRANT_SCOPES)[number];
 
-/** Lets another organization read. Both hold a row, under the same id. */
-export const shares = defineRecord({
+/**
+ * Lets another organization read. Both hold a row, under the same id. The table and the API call it a share, a word
+ * that the code keeps for a part of a whole.
+ */
+export const grants = defineRecord({
   name: 'shares',
   columns: {
     from_org_id: open(column.id),
     from_name: open(column.text),
     to_org_id: open(column.id),
     to_name: open(optional(column.text)),
-    scope: open(column.oneOf(SHARE_SCOPES)),
+    scope: open(column.oneOf(GRANT_SCOPES)),
     /** For the scope `project`. */
     project_id: open(optional(column.id), msg('Project')),
     project_name: open(optional(column.text)),
@@ -28,7 +31,7 @@ export const shares = defineRecord({
   readers: ['ims_manager', 'project_manager', 'auditor', 'standard_setter'],
   module: 'certification',
 });
-export type Share = Row<typeof shares>;
+export type Grant = Row<typeof grants>;
 
 export const SEVERITIES = ['minor', 'major'] as const;
 

@@ -5,8 +5,8 @@ import { refuse } from '../engine/refusals.ts';
 import { producers } from '../farms/producers/records.ts';
 import { idFromName } from '../values/ids.ts';
 import { msg } from '../values/text.ts';
-import { SAMPLE_RULES, samples, shares, type Sample } from './records.ts';
-import { auditedBooks } from './shares.ts';
+import { SAMPLE_RULES, samples, grants, type Sample } from './records.ts';
+import { auditedBooks } from './grants.ts';
 
 /** The EU organic rule. */
 export const USUAL_PERCENT_RULE = { percent: 5, minimum: 10 };
@@ -39,7 +39,7 @@ export const drawSample = defineCommand({
   roles: ['auditor'],
   module: 'certification',
   makes: ({ id }) => [id],
-  reads: (_, view) => void view.all(shares),
+  reads: (_, view) => void view.all(grants),
   decide(data, context) {
     if (context.side === 'device') return;
     const audited = auditedBooks(context, data.audited_org_id)[0] ?? refuse('no_live_share');

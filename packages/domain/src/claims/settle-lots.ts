@@ -74,7 +74,8 @@ class Settlement {
     if (lot.made_by === 'purchase')
       return purchase && { ...claimedBy(purchase), ...judgeHolds(lot, own, []) };
 
-    const seller = lot.made_by === 'receipt' ? books.abroad(receivedAs(books, lot)?.partner_org_id) : books;
+    const seller =
+      lot.made_by === 'receipt' ? books.otherOrganization(receivedAs(books, lot)?.partner_org_id) : books;
     const parts = lot.sources.flatMap(({ lot_id, mass_g }) => {
       const source = seller?.get(lots, lot_id);
       return seller && source
@@ -142,7 +143,7 @@ class Settlement {
         hold_ids,
       };
       storeVerdict(seller, shipments, sent, verdict);
-      const buyer = seller.abroad(sent.partner_org_id);
+      const buyer = seller.otherOrganization(sent.partner_org_id);
       const theirs = buyer?.get(shipments, sent.id);
       if (!buyer || !theirs) continue;
       storeVerdict(buyer, shipments, theirs, verdict);

@@ -78,7 +78,7 @@ export function refreshEntry(books: Books, entry: CreditEntry, isRetraced = fals
   const needsOrigins = (earns(entry) || entry.kind === 'sale') && matchesOrigins(books);
   const isTraced = needsOrigins && (isRetraced || !entry.countries || !isSameValue(amounts, entry.amounts));
   // A device cannot look past the gate, and keeps what the server found.
-  const canTrace = !entry.countries || Boolean(books.abroad(books.orgId));
+  const canTrace = !entry.countries || Boolean(books.otherOrganization(books.orgId));
   return storeVerdict(books, creditEntries, entry, {
     amounts,
     versions,

@@ -55,7 +55,7 @@ export function reportShortfall(context: Context, seller: Books, sale: CreditEnt
     } as const);
   keepException(seller, context.changeId, idFromName(`credits ${sale.id}`), own);
   for (const partnerId of new Set(sent.map(({ partner_org_id }) => partner_org_id))) {
-    const buyer = seller.abroad(partnerId);
+    const buyer = seller.otherOrganization(partnerId);
     const theirs =
       details && standing?.partner_org_id === partnerId
         ? ({ kind: 'claim_not_covered', lot_id: null, details } as const)

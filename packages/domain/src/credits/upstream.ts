@@ -101,7 +101,9 @@ export function grownIn(view: View, lot: Lot, isFresh = false): Grown {
   }
   function sourcesIn(holder: View, each: Lot): View | undefined {
     if (booked(holder, each)) return undefined;
-    return each.made_by === 'receipt' ? holder.abroad(receivedAs(holder, each)?.partner_org_id) : holder;
+    return each.made_by === 'receipt'
+      ? holder.otherOrganization(receivedAs(holder, each)?.partner_org_id)
+      : holder;
   }
 
   const known = new Map<string, Grown & { lot: Lot }>();

@@ -66,7 +66,7 @@ export const documents = defineRecord({
   },
   readers: FIELD_ROLES,
   // An operator handles the papers of goods, but does not read their titles, since a title may name a farmer.
-  glimpses: {
+  partialReaders: {
     facility_operator: [
       'about',
       'facility_id',
@@ -86,7 +86,7 @@ export const documents = defineRecord({
 export type DocumentRecord = Row<typeof documents>;
 
 /** A document as a buyer of the goods sees it. */
-export const sharedDocumentSchema = z.object({
+export const travellingDocumentSchema = z.object({
   id: z.guid(),
   org_id: z.guid(),
   owner: z.string(),
@@ -97,7 +97,7 @@ export const sharedDocumentSchema = z.object({
   valid_until: z.iso.date().nullable(),
   extension: z.string(),
 });
-export type SharedDocument = z.output<typeof sharedDocumentSchema>;
+export type TravellingDocument = z.output<typeof travellingDocumentSchema>;
 
 /** What a supplier without an account says of a document. */
 export const paperInput = inputsOf(documents).pick({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { SharedDocument } from '../documents/records.ts';
+import type { TravellingDocument } from '../documents/records.ts';
 import { input } from '../engine/input.ts';
 import type { DiligenceFacts, Lapse } from './facts.ts';
 import type { DiligenceAnswers, Gaps } from './gaps.ts';
@@ -19,7 +19,7 @@ export interface DiligenceReport {
   is_covered: boolean;
   facts: DiligenceFacts;
   /** The lot's own documents, and those that came with its goods. */
-  documents: SharedDocument[];
+  documents: TravellingDocument[];
   answers: DiligenceAnswers;
   gaps: Gaps;
   state: DiligenceState;

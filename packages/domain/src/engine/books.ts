@@ -111,7 +111,7 @@ export class WorkspaceView implements View {
     return this.workspace.lotsAhead(this.orgId, lotId, most);
   }
 
-  abroad(orgId: string | null | undefined): View | undefined {
+  otherOrganization(orgId: string | null | undefined): View | undefined {
     return this.reaches(orgId) ? new WorkspaceView(this.workspace, orgId) : undefined;
   }
 
@@ -195,7 +195,7 @@ class WorkspaceBooks extends WorkspaceView implements Books {
     this.#journal.announced.push({ orgId: this.orgId, key });
   }
 
-  override abroad(orgId: string | null | undefined): Books | undefined {
+  override otherOrganization(orgId: string | null | undefined): Books | undefined {
     return this.reaches(orgId)
       ? new WorkspaceBooks(this.workspace, orgId, this.#occasion, this.#journal)
       : undefined;

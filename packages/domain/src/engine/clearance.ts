@@ -27,7 +27,7 @@ export function readableColumns(record: RecordType, roles: readonly Role[]): str
     roles.flatMap((role) =>
       (role === 'admin' && !record.isSealed) || record.readers.includes(role)
         ? clearedFor(record, role)
-        : (record.glimpses?.[role] ?? []),
+        : (record.partialReaders?.[role] ?? []),
     ),
   );
   return readable.size > 0
@@ -35,6 +35,6 @@ export function readableColumns(record: RecordType, roles: readonly Role[]): str
     : [];
 }
 
-/** What an `audit` Share opens of another organization's records. */
+/** What an `audit` grant opens of another organization's records. */
 export const evidenceColumns = (record: RecordType): string[] =>
   record.isEvidence ? clearedFor(record, 'auditor') : [];

@@ -47,7 +47,7 @@ export interface View {
    * Another organization's records. A device holds none, so there a command does only its own organization's
    * part.
    */
-  abroad(orgId: string | null | undefined): View | undefined;
+  otherOrganization(orgId: string | null | undefined): View | undefined;
 }
 
 export interface Books extends View {
@@ -65,7 +65,7 @@ export interface Books extends View {
   ): Row<R>;
   /** Has the server try again the changes that wait for this id or code. Inserting announces the new id. */
   announce(key: string): void;
-  abroad(orgId: string | null | undefined): Books | undefined;
+  otherOrganization(orgId: string | null | undefined): Books | undefined;
 }
 
 /** Who sent a change, when, and how much they had heard by then. */

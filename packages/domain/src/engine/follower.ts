@@ -44,7 +44,7 @@ export const archives = <R extends RecordType>({ before, after }: Write<R>): boo
 
 /** The books in which a row is kept, be they one's own or another organization's. */
 export const booksOf = (own: Books, { org_id }: { org_id: string }): Books =>
-  (org_id === own.orgId ? undefined : own.abroad(org_id)) ?? own;
+  (org_id === own.orgId ? undefined : own.otherOrganization(org_id)) ?? own;
 
 /** Stores a verdict, unless the row has it already. Gives the row as it now is. */
 export function storeVerdict<R extends RecordType>(

@@ -22,7 +22,7 @@ export function present(record: RecordType, row: Record<string, unknown>): Recor
 export function presentedSchema(record: RecordType): z.ZodObject {
   const fields = Object.entries(allColumns(record)).map(([name, { schema, apiName }]) => [
     apiName ?? name,
-    record.glimpses && !(name in COMMON_COLUMNS) ? schema.optional() : schema,
+    record.partialReaders && !(name in COMMON_COLUMNS) ? schema.optional() : schema,
   ]);
   return z.object({ org_id: z.guid(), ...Object.fromEntries(fields) });
 }

@@ -58,10 +58,10 @@ export interface RecordType<Name extends string = string, Own extends Columns = 
   staysOnServer?: boolean;
   /** Only its `readers` learn of it: not an admin, and no log, export or archive. */
   isSealed?: boolean;
-  /** An auditor with a Share reads it. */
+  /** An auditor with a grant reads it. */
   isEvidence?: boolean;
   /** Roles that read only the columns listed. */
-  glimpses?: Partial<Record<Role, readonly string[]>>;
+  partialReaders?: Partial<Record<Role, readonly string[]>>;
   /** Columns that commands and screens look rows up by. Devices index them; the server's migration must. */
   indexes?: readonly string[];
   /** Columns that a list's search box matches, ignoring case and accents. */
@@ -72,7 +72,7 @@ export interface RecordType<Name extends string = string, Own extends Columns = 
 
 export function defineRecord<const Name extends string, Own extends Columns>(
   record: RecordType<Name, Own> & {
-    glimpses?: Partial<Record<Role, readonly NoInfer<keyof Own>[]>>;
+    partialReaders?: Partial<Record<Role, readonly NoInfer<keyof Own>[]>>;
     indexes?: readonly NoInfer<keyof Own>[];
     searchable?: readonly NoInfer<keyof Own>[];
   },

@@ -16,7 +16,7 @@ export const guardMistakes: Follower = {
   reads(type, data, view) {
     // A device has no table of flagged plots. Asking through `otherOrganization` reads it on the server, and
     // gives nothing on a device.
-    if (type === 'plot.archive') view.abroad(view.orgId)?.get(flaggedPlots, (data as Plot).id);
+    if (type === 'plot.archive') view.otherOrganization(view.orgId)?.get(flaggedPlots, (data as Plot).id);
   },
   follow(written, context) {
     if (context.side === 'device') return;

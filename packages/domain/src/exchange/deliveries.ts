@@ -68,7 +68,7 @@ export const correctDelivery = defineCommand({
     readShipping(view, data);
     for (const { id, lot_id, partner_org_id } of view.where(shipments, 'delivery_id', data.delivery_id)) {
       view.get(lots, lot_id);
-      view.abroad(partner_org_id)?.get(shipments, id);
+      view.otherOrganization(partner_org_id)?.get(shipments, id);
     }
     for (const { lot_id } of view.where(outsideShipments, 'delivery_id', data.delivery_id))
       view.get(lots, lot_id);

@@ -52,7 +52,7 @@ function readDispatch(view: View, portions: readonly Portion[], terms: Terms): v
   view.where(reworks, 'state', 'open');
   if (view.where(partners, 'partner_org_id', to_org_id).length === 0) return;
   view.all(standards);
-  const buyer = view.abroad(to_org_id);
+  const buyer = view.otherOrganization(to_org_id);
   buyer?.get(organizations, to_org_id);
   buyer?.get(facilities, to_facility);
   buyer?.all(standards);
@@ -107,7 +107,7 @@ function dispatch(context: Context, part: Sale, terms: Terms, delivery_id: strin
   };
   const { id } = context.insert(shipments, { ...shipment, direction: 'out', partner_org_id: to_org_id });
 
-  const buyer = context.abroad(to_org_id);
+  const buyer = context.otherOrganization(to_org_id);
   if (!buyer) return;
   if (to_facility) buyer.need(facilities, to_facility, 'to_facility');
   buyer.insert(shipments, { ...shipment, id, direction: 'in', partner_org_id: context.orgId });

@@ -107,7 +107,7 @@ function settleQuality(context: Context, lotId: string): void {
     const { quality } = storeVerdict(context, shipments, shipment, {
       quality: qualityOf(shipment.share_quality),
     });
-    const buyer = context.abroad(shipment.partner_org_id);
+    const buyer = context.otherOrganization(shipment.partner_org_id);
     const theirs = buyer?.get(shipments, shipment.id);
     if (buyer && theirs) storeVerdict(buyer, shipments, theirs, { quality });
   }

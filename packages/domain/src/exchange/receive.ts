@@ -145,7 +145,9 @@ function receiveShipment(context: Context, shipment: Shipment, receipt: Receipt)
 
   const received_g = inSellersMeasure(shipment, commodity, receipt.qty ? toGrams(receipt.qty) : lot.qty_g);
   context.update(shipments, shipment.id, { state: 'received', received_g, received_lot_id: lot.id });
-  context.abroad(shipment.partner_org_id)?.update(shipments, shipment.id, { state: 'received', received_g });
+  context
+    .otherOrganization(shipment.partner_org_id)
+    ?.update(shipments, shipment.id, { state: 'received', received_g });
   noteSealsAtGate(context, shipment, receipt);
 }
 
@@ -169,7 +171,7 @@ export const receiveLot = defineCommand({
     readNewLot(view, receipt.new_lot_id, receipt.new_lot_code);
     const shipment = incomingShipment(view, receipt);
     view.where(partners, 'partner_org_id', shipment?.partner_org_id);
-    view.abroad(shipment?.partner_org_id)?.get(shipments, shipment?.id);
+    view.otherOrganization(shipment?.partner_org_id)?.get(shipments, shipment?.id);
   },
   decide(receipt, context) {
     context.workAt(receipt.facility_id);

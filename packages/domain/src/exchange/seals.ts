@@ -52,7 +52,7 @@ export function deliveredWith(view: View, shipment: Shipment): Shipment[] {
     .filter(
       ({ direction, partner_org_id }) => direction === 'in' && partner_org_id === shipment.partner_org_id,
     );
-  for (const { id } of all) view.abroad(shipment.partner_org_id)?.get(shipments, id);
+  for (const { id } of all) view.otherOrganization(shipment.partner_org_id)?.get(shipments, id);
   return all;
 }
 
@@ -82,7 +82,7 @@ function noteSeals(context: Context, shipment: Shipment, found: Omit<Sealed, 'se
   for (const each of deliveredWith(context, shipment)) updateBothSides(context, each, found);
   const checked = context.need(shipments, shipment.id);
   report(context, context.changeId, checked, checked.received_lot_id);
-  const seller = context.abroad(shipment.partner_org_id);
+  const seller = context.otherOrganization(shipment.partner_org_id);
   if (seller) report(seller, context.changeId, checked, checked.lot_id);
 }
 

@@ -15,7 +15,7 @@ export function updateBothSides(
   patch: Partial<Fields<typeof shipments>>,
 ): Shipment | undefined {
   context.update(shipments, id, patch);
-  return context.abroad(partner_org_id)?.update(shipments, id, patch);
+  return context.otherOrganization(partner_org_id)?.update(shipments, id, patch);
 }
 
 function needShipment(context: Context, id: string, direction: Shipment['direction']): Shipment {
@@ -34,7 +34,8 @@ export const refuseShipment = defineCommand({
   schema: z.strictObject({ id: input.id, reason: input.note }),
   roles: LOT_ROLES,
   module: 'traceability',
-  reads: ({ id }, view) => void view.abroad(view.get(shipments, id)?.partner_org_id)?.get(shipments, id),
+  reads: ({ id }, view) =>
+    void view.otherOrganization(view.get(shipments, id)?.partner_org_id)?.get(shipments, id),
   decide({ id, reason }, context) {
     const shipment = needShipment(context, id, 'in');
     if (shipment.state === 'received') refuse('already_received', { code: shipment.lot_code });
@@ -50,14 +51,15 @@ export const raiseDisclosure = defineCommand({
   schema: z.strictObject({ id: input.id, disclose: z.enum(DISCLOSURES) }),
   roles: ['admin', ...LOT_ROLES],
   module: 'traceability',
-  reads: ({ id }, view) => void view.abroad(view.get(shipments, id)?.partner_org_id)?.get(shipments, id),
+  reads: ({ id }, view) =>
+    void view.otherOrganization(view.get(shipments, id)?.partner_org_id)?.get(shipments, id),
   decide({ id, disclose }, context) {
     const shipment = needShipment(context, id, 'out');
     context.workAt(context.need(lots, shipment.lot_id).facility_id);
     if (DISCLOSURES.indexOf(disclose) < DISCLOSURES.indexOf(shipment.disclose))
       refuse('disclosure_not_raised', { field: 'disclose' });
     const theirs = updateBothSides(context, shipment, { disclose });
-    const buyer = context.abroad(shipment.partner_org_id);
+    const buyer = context.otherOrganization(shipment.partner_org_id);
     const received = buyer?.get(lots, theirs?.received_lot_id);
     if (received)
       buyer?.update(lots, received.id, {

@@ -120,14 +120,14 @@ export function gapFigures(households: readonly (HouseholdIncome & { benchmark: 
 const FEWEST_HOUSEHOLDS = 20;
 
 /** A season's incomes as a buyer reads them. The median is of the benchmark, to the nearest 5%. */
-export interface SharedIncome {
+export interface GrantedIncome {
   season: string;
   households: number | null;
   at_benchmark: number | null;
   median_share: number | null;
 }
 
-export function incomeForOutsiders({ season, rows }: LivingIncomeDashboard): SharedIncome {
+export function incomeForOutsiders({ season, rows }: LivingIncomeDashboard): GrantedIncome {
   const all = rows.find(({ split }) => split === 'all');
   if (!all || all.households < FEWEST_HOUSEHOLDS)
     return { season: season.name, households: null, at_benchmark: null, median_share: null };

@@ -35,7 +35,7 @@ export interface FairWorkTotals extends CaseTotals, WageTotals {
 }
 
 /** Null stands for a count that is too small to be told. */
-export type SharedFairWork = Record<keyof FairWorkTotals, number | null>;
+export type GrantedFairWork = Record<keyof FairWorkTotals, number | null>;
 
 export interface Judged<Each> {
   row: Each;
@@ -84,7 +84,7 @@ export function wageTotals(workers: readonly Judged<Pay & Pick<Person, 'contract
 export const countForOutsiders = (count: number): number | null =>
   count > 0 && count < SMALLEST_COUNT ? null : Math.round(count / SMALLEST_COUNT) * SMALLEST_COUNT;
 
-export const forOutsiders = (totals: FairWorkTotals): SharedFairWork =>
+export const forOutsiders = (totals: FairWorkTotals): GrantedFairWork =>
   Object.fromEntries(
     Object.entries<number>({ ...totals }).map(([name, count]) => [name, countForOutsiders(count)]),
-  ) as SharedFairWork;
+  ) as GrantedFairWork;

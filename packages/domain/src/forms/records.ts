@@ -77,7 +77,7 @@ export const submissions = defineRecord({
   },
   isEvidence: true,
   readers: [...FIELD_ROLES, 'project_manager'],
-  glimpses: {
+  partialReaders: {
     facility_operator: [
       'form_id',
       'family_id',

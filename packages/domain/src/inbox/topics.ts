@@ -1,6 +1,6 @@
 import { recordFinding } from '../audits/findings.ts';
-import { assessments, findings, shares } from '../audits/records.ts';
-import { grantShare } from '../audits/shares.ts';
+import { assessments, findings, grants } from '../audits/records.ts';
+import { giveGrant } from '../audits/grants.ts';
 import { exceptions } from '../base/exceptions/records.ts';
 import { addPartner } from '../base/organizations/partners.ts';
 import { partners } from '../base/organizations/records.ts';
@@ -270,9 +270,9 @@ const EXPIRING: Omit<Topic, 'part'>[] = [
     label:
       side === 'from_org_id' ? msg('Access that you have given') : msg('Your access to records for an audit'),
     href: side === 'from_org_id' ? '/shares' : '/audits',
-    concerns: side === 'from_org_id' ? grantShare : recordFinding,
+    concerns: side === 'from_org_id' ? giveGrant : recordFinding,
     find: async (reader: InboxReader) =>
-      (await reader.read(shares, { [side]: [reader.org.id] }))
+      (await reader.read(grants, { [side]: [reader.org.id] }))
         .filter(
           ({ revoked_at, expires }) =>
             !revoked_at && reader.today <= expires && expires <= daysAfter(reader.today, NEWS_DAYS),

@@ -17,7 +17,7 @@ export function lotsNextTo(holder: View, id: string): Map<string, View> {
   const next = new Map(made.map((child) => [child, holder]));
   for (const sent of events.some(({ to_org_id }) => to_org_id) ? holder.where(shipments, 'lot_id', id) : []) {
     if (sent.state !== 'sent' && sent.state !== 'received') continue;
-    const buyer = holder.abroad(sent.partner_org_id);
+    const buyer = holder.otherOrganization(sent.partner_org_id);
     const received = buyer?.get(shipments, sent.id)?.received_lot_id;
     if (buyer && received) next.set(received, buyer);
   }

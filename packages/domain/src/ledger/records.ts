@@ -208,7 +208,7 @@ export const purchases = defineRecord({
   isEvidence: true,
   readers: FIELD_ROLES,
   module: 'traceability',
-  glimpses: {
+  partialReaders: {
     facility_operator: [
       'lot_id',
       'facility_id',

@@ -26,7 +26,7 @@ function buyersDownstream(seller: Books): Books[] {
   const reached = new Map([[seller.orgId, seller]]);
   for (const books of reached.values()) {
     for (const { partner_org_id: id, is_buyer } of books.all(partners)) {
-      const buyer = is_buyer && !reached.has(id) && seller.abroad(id);
+      const buyer = is_buyer && !reached.has(id) && seller.otherOrganization(id);
       if (buyer) reached.set(id, buyer);
     }
   }

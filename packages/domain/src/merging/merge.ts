@@ -145,7 +145,7 @@ export const defineMerge = (holdings: readonly RecordType[]): Command<typeof sch
       for (const orgId of new Set(
         context.where(findings, 'producer_id', from).map((row) => row.auditor_org_id),
       )) {
-        const auditor = context.abroad(orgId);
+        const auditor = context.otherOrganization(orgId);
         if (auditor) moveRows(auditor, findings, from, into);
       }
       for (const record of holdings) if (!JOINED.includes(record)) moveRows(context, record, from, into);

@@ -36,7 +36,7 @@ const deliveriesOf = (view: View, commodityId: string): Delivery[] =>
   view.skim(purchases, 'commodity_id', commodityId, DELIVERY_COLUMNS);
 
 /** Posting to thousands of accounts would stall a phone, and again at each sync until it is sent. There the premium is checked and shown, and its shares come from the server. */
-const isTooLargeHere = (view: View): boolean => !view.abroad(view.orgId) && view.isLarge(accounts);
+const isTooLargeHere = (view: View): boolean => !view.otherOrganization(view.orgId) && view.isLarge(accounts);
 
 export const distributePremium = defineCommand({
   type: 'premium.distribute',

@@ -157,7 +157,7 @@ export const premiums = defineRecord({
     ...signed,
   },
   readers: FIELD_ROLES,
-  glimpses: { project_manager: ['project_id', 'project_amount', 'currency', 'date', 'reversed_on'] },
+  partialReaders: { project_manager: ['project_id', 'project_amount', 'currency', 'date', 'reversed_on'] },
   module: 'payments',
 });
 

@@ -64,7 +64,7 @@ function erase(context: Context, holdings: readonly RecordType[], id: string): v
   // have the findings under this id.
   const found = context.where(findings, 'producer_id', producer.merged_into ?? id);
   const auditorIds = new Set(found.map((row) => row.auditor_org_id));
-  const auditors = [...auditorIds].flatMap((orgId) => context.abroad(orgId) ?? []);
+  const auditors = [...auditorIds].flatMap((orgId) => context.otherOrganization(orgId) ?? []);
   for (const record of holdings) blankRows(context, record, id, now);
   eraseLotReasons(context, id, GONE);
   for (const books of auditors) blankRows(books, findings, id, now);

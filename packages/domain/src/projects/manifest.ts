@@ -19,7 +19,7 @@ import {
   supplyEntries,
 } from './records.ts';
 import { removePlanLine, resourceCommands, setPlanLine } from './resources.ts';
-import { followProjectShares } from './shared.ts';
+import { followProjectGrants } from './granted-totals.ts';
 import { followSupplies, supplyCommands, supplyEntryCommands } from './supplies.ts';
 
 export const projectsManifest = defineManifest({
@@ -54,5 +54,5 @@ export const projectsManifest = defineManifest({
     setProjectPublic,
     setPremiumPublic,
   ],
-  followers: [followSupplies, followActuals, followProjectShares],
+  followers: [followSupplies, followActuals, followProjectGrants],
 });

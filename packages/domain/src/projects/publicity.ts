@@ -8,7 +8,7 @@ import { projects } from './records.ts';
 const schema = z.strictObject({ id: input.id, is_public: z.boolean() });
 export type PublicityCommand = Command<typeof schema>;
 
-/** What leaves the organization is an admin's choice, as it is with a Share. */
+/** What leaves the organization is an admin's choice, as it is with a grant. */
 const definePublicity = (
   record: typeof projects | typeof premiums,
   words: { type: string; label: string; summary: string },

@@ -206,7 +206,7 @@ export const discardStandard = defineCommand({
 });
 
 const catalogueFor = (context: Context): Books | undefined =>
-  context.org.type === 'standard_body' ? context.abroad(CATALOGUE_ID) : undefined;
+  context.org.type === 'standard_body' ? context.otherOrganization(CATALOGUE_ID) : undefined;
 
 export const publishStandard = defineCommand({
   type: 'standard.publish',
@@ -260,13 +260,13 @@ export const applyStandard = defineCommand({
   decide({ standard_id }, context) {
     const held = context.get(standards, standard_id);
     if (held?.state === 'draft') refuse('standard_not_published', { field: 'standard_id' });
-    const catalogue = held?.applied ? undefined : context.abroad(CATALOGUE_ID);
+    const catalogue = held?.applied ? undefined : context.otherOrganization(CATALOGUE_ID);
     if (!catalogue) return;
     const listed = catalogue.need(standards, standard_id, 'standard_id');
     if (listed.state !== 'published') refuse('standard_not_published', { field: 'standard_id' });
     if (held) context.update(standards, standard_id, { applied: true });
     else context.insert(standards, { ...listed, applied: true });
-    copyChecklist(context.abroad(listed.owner_org_id) as Books, context, standard_id);
+    copyChecklist(context.otherOrganization(listed.owner_org_id) as Books, context, standard_id);
     context.announce(standard_id);
   },
 });

@@ -31,7 +31,7 @@ export function supplierOfPartner(books: Books, orgId: string): Supplier {
   return books.insert(suppliers, {
     id: idFromName(`supplier ${books.orgId} ${orgId}`),
     name: books.where(partners, 'partner_org_id', orgId)[0]?.name ?? '',
-    country: books.abroad(orgId)?.org.country,
+    country: books.otherOrganization(orgId)?.org.country,
     partner_org_id: orgId,
   });
 }

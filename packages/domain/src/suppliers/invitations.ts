@@ -103,7 +103,7 @@ export const acceptInvitation = defineCommand({
     const invitation = context.need(invitations, id, 'id');
     if (!isOpenOn(invitation, context.today)) refuse('invitation_ended');
     if (org_id === context.orgId) refuse('partner_is_self');
-    const joined = context.abroad(org_id) ?? refuse('no_such_organization');
+    const joined = context.otherOrganization(org_id) ?? refuse('no_such_organization');
     const { name, code, type, country } = joined.org;
     if (!INVITEE_TYPES[invitation.invitee].includes(type)) refuse('invitation_for_other_kind');
     context.update(invitations, id, { joined_org_id: org_id, joined_name: name, joined_code: code });

@@ -15,7 +15,7 @@ export function passOnRequest(buyer: Books, request: SupplierRequest, partner_or
   const { id, buyer_name, topic, text, due, state, answer } = buyer.update(supplierRequests, request.id, {
     partner_org_id,
   });
-  buyer.abroad(partner_org_id)?.insert(supplierRequests, {
+  buyer.otherOrganization(partner_org_id)?.insert(supplierRequests, {
     id,
     buyer_name,
     topic,
@@ -33,7 +33,8 @@ function updateBoth(
   { id, partner_org_id }: SupplierRequest,
   patch: Partial<SupplierRequest>,
 ): void {
-  for (const books of [context, context.abroad(partner_org_id)]) books?.update(supplierRequests, id, patch);
+  for (const books of [context, context.otherOrganization(partner_org_id)])
+    books?.update(supplierRequests, id, patch);
 }
 
 export const askSupplier = defineCommand({

@@ -37,5 +37,5 @@ const partsOf = (name: string): string[] => fold(name).match(/[\p{L}\p{N}]+/gu) 
 const START = 3;
 
 /** Whether two names have a part that starts alike, as they still do once one is respelt, shortened or reordered. */
-export const sharesAName = (one: string, other: string): boolean =>
+export const hasANameInCommon = (one: string, other: string): boolean =>
   partsOf(one).some((part) => partsOf(other).some((each) => each.slice(0, START) === part.slice(0, START)));

@@ -11,7 +11,7 @@ import { repeatGuard, saveChanges } from './changes.ts';
 import { customColumns, customFieldsOf, readCustom } from './custom.ts';
 import type { Importer, RowChange } from './importer.ts';
 import { readNamedProducers, unpadded } from './named-producers.ts';
-import { finder, nameKey, sharesAName } from './names.ts';
+import { finder, nameKey, hasANameInCommon } from './names.ts';
 import { isErasedIn, needColumns, PRODUCER_COLUMNS, readFields } from './read-producers.ts';
 import { appliedStandards, historyFields, standingChanges } from './standings.ts';
 
@@ -82,7 +82,7 @@ export const producerImporter: Importer = {
         stored?.consent &&
         fields.name &&
         checked.problems.length === 0 &&
-        !sharesAName(stored.name, fields.name);
+        !hasANameInCommon(stored.name, fields.name);
       if (isStranger && (decided?.[row.line] ?? choices.similar) !== 'replace')
         read.blame('name', 'producer_differs');
       const isStated = !stored && fields.consent === undefined;

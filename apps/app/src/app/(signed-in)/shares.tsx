@@ -1,3 +1,3 @@
 import { screenNamed } from '~/shell/lazy-screens';
 
-export default screenNamed('SharesScreen');
+export default screenNamed('GrantsScreen');

@@ -1,13 +1,13 @@
-import type { Share } from '@trace/domain/audits/records';
+import type { Grant } from '@trace/domain/audits/records';
 import type { AuditDashboard } from '@trace/domain/audits/reports';
-import { isLive } from '@trace/domain/audits/shares';
+import { isLive } from '@trace/domain/audits/grants';
 import Building from 'lucide-react-native/icons/building';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactNode } from 'react';
 import { useListed } from '~/data/listed';
 import { useOnline } from '~/data/queries';
 import { useNow } from '~/data/today';
-import { useShares } from '~/features/standards/queries';
+import { useGrants } from '~/features/standards/queries';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { RowsCard } from '~/ui/rows-card';
@@ -16,18 +16,18 @@ import { Badge } from '~/ui/status';
 import { auditedHref } from './evidence';
 import { FindingsCard, type ListedFinding } from './findings-card';
 import { useOpenFindings } from './queries';
-import { shareCells, shareLook } from './share-look';
+import { grantCells, grantLook } from './grant-look';
 
 interface OpenFindingsProps {
   orgId: string;
   findings: readonly ListedFinding[];
-  shares: readonly Share[];
+  grants: readonly Grant[];
 }
 
 /** Names are read through the organization's access and never stored. Without it, a finding has its producer's code. */
-function OpenFindings({ orgId, findings, shares }: OpenFindingsProps): ReactNode {
+function OpenFindings({ orgId, findings, grants }: OpenFindingsProps): ReactNode {
   const now = useNow();
-  const hasAccess = shares.some((share) => isLive(share, now));
+  const hasAccess = grants.some((grant) => isLive(grant, now));
   const named = useOnline<AuditDashboard>(`/api/audits/${orgId}/dashboard`, { enabled: hasAccess }).data
     ?.findings;
   const listed = findings.map((finding): ListedFinding => ({
@@ -35,16 +35,16 @@ function OpenFindings({ orgId, findings, shares }: OpenFindingsProps): ReactNode
     producer_name: (hasAccess && named?.find(({ id }) => id === finding.id)?.producer_name) || null,
     href: hasAccess ? auditedHref(orgId, finding) : undefined,
   }));
-  return <FindingsCard title={dotted(t('Open findings'), shares[0]?.from_name)} findings={listed} />;
+  return <FindingsCard title={dotted(t('Open findings'), grants[0]?.from_name)} findings={listed} />;
 }
 
 /** The organizations that have opened their evidence to this body, and its open findings. */
 export function AuditWork(): ReactNode {
-  const shares = useShares('to_org_id')?.filter(({ scope }) => scope === 'audit');
+  const grants = useGrants('to_org_id')?.filter(({ scope }) => scope === 'audit');
   const now = useNow();
-  const listing = useListed(shares, 20);
+  const listing = useListed(grants, 20);
   const open = useOpenFindings();
-  if (shares?.length === 0)
+  if (grants?.length === 0)
     return (
       <Empty
         icon={FileSearch}
@@ -58,13 +58,13 @@ export function AuditWork(): ReactNode {
       <RowsCard
         title={t('Organizations')}
         listing={listing}
-        exported={(share) => shareCells(share, share.from_name, now)}
-        item={(share) => ({
+        exported={(grant) => grantCells(grant, grant.from_name, now)}
+        item={(grant) => ({
           icon: Building,
-          title: share.from_name,
-          detail: t('Until {{day}}', { day: formatDay(share.expires) }),
-          trailing: <Badge {...shareLook(share, now)} />,
-          href: isLive(share, now) ? `/audits/${share.from_org_id}` : undefined,
+          title: grant.from_name,
+          detail: t('Until {{day}}', { day: formatDay(grant.expires) }),
+          trailing: <Badge {...grantLook(grant, now)} />,
+          href: isLive(grant, now) ? `/audits/${grant.from_org_id}` : undefined,
         })}
         empty=""
       />
@@ -73,7 +73,7 @@ export function AuditWork(): ReactNode {
           key={orgId}
           orgId={orgId}
           findings={open?.filter(({ audited_org_id }) => audited_org_id === orgId) ?? []}
-          shares={shares?.filter(({ from_org_id }) => from_org_id === orgId) ?? []}
+          grants={grants?.filter(({ from_org_id }) => from_org_id === orgId) ?? []}
         />
       ))}
     </>

@@ -27,7 +27,7 @@ export async function readPages<Item>(api: ServerApi, path: string): Promise<Ite
   return all;
 }
 
-/** All of an audited organization's records that match, read through its Share and never stored. */
+/** All of an audited organization's records that match, read through its grant and never stored. */
 export function useEvidence<Item>(
   orgId: string,
   records: string,

@@ -1,5 +1,5 @@
-import type { ShareScope } from '@trace/domain/audits/records';
-import { grantShare } from '@trace/domain/audits/shares';
+import type { GrantScope } from '@trace/domain/audits/records';
+import { giveGrant } from '@trace/domain/audits/grants';
 import type { Organization } from '@trace/domain/engine/organization';
 import { monthsAfter } from '@trace/domain/values/calendar';
 import type { ReactNode } from 'react';
@@ -19,7 +19,7 @@ import { usePartnersAndProjects } from './queries';
 
 type Body = Pick<Organization, 'id' | 'name' | 'code' | 'type'>;
 
-const SCOPE_HINTS: Record<ShareScope, string> = {
+const SCOPE_HINTS: Record<GrantScope, string> = {
   audit: msg('Producers, plots, inspections, photos and lots, without prices. Nothing can be changed.'),
   standard_stats: msg('Rates by requirement and region. No producer can be made out.'),
   fair_work: msg('Counts of households, children, cases and wages. Nothing of any single case.'),
@@ -31,12 +31,12 @@ const SCOPE_HINTS: Record<ShareScope, string> = {
 
 export function GrantDialog({ onClose }: { onClose: () => void }): ReactNode {
   const form = useCommandForm({
-    command: grantShare,
+    command: giveGrant,
     defaults: { id: useNewId(), scope: 'audit', expires: monthsAfter(useToday(), 3) },
     toData: (values) => (values.scope === 'project' ? values : { ...values, project_id: undefined }),
     onSaved: onClose,
   });
-  const [field] = useField<ShareScope>(form, 'scope');
+  const [field] = useField<GrantScope>(form, 'scope');
   const scope = field.value ?? 'audit';
   const bodies = useOnline<{ items: Body[] }>('/api/oversight-bodies');
   const own = usePartnersAndProjects();

@@ -1,5 +1,5 @@
 import { documentCommands } from '@trace/domain/documents/commands';
-import { documents, type DocumentRecord, type SharedDocument } from '@trace/domain/documents/records';
+import { documents, type DocumentRecord, type TravellingDocument } from '@trace/domain/documents/records';
 import { dueForRenewal } from '@trace/domain/documents/validity';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -92,7 +92,7 @@ export function DocumentsCard({
 export function SellersDocuments({ path }: { path: string }): ReactNode {
   const { api } = useDevice();
   const { org, hasAllSections, reads } = useWorkplace();
-  const found = useOnline<{ items: SharedDocument[] }>(`/api/${path}/documents`, {
+  const found = useOnline<{ items: TravellingDocument[] }>(`/api/${path}/documents`, {
     enabled: hasAllSections && reads(documents),
   });
   const listing = useListed(found.data?.items.filter(({ org_id }) => org_id !== org.id));

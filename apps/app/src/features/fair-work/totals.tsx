@@ -1,4 +1,4 @@
-import { COVERED_MONTHS, SMALLEST_COUNT, type SharedFairWork } from '@trace/domain/fair-work/totals';
+import { COVERED_MONTHS, SMALLEST_COUNT, type GrantedFairWork } from '@trace/domain/fair-work/totals';
 import type { ReactNode } from 'react';
 import { formatNumber } from '~/i18n/format';
 import { t } from '~/i18n/t';
@@ -10,7 +10,7 @@ import { TwoColumns } from '~/ui/layout';
 import { Text } from '~/ui/text';
 import type { ColorName } from '~/ui/theme';
 
-type Name = keyof SharedFairWork;
+type Name = keyof GrantedFairWork;
 
 /** An outsider's counts are rounded, and null stands for one that is too small to be told. */
 export const sayRounded = (count: number | null): string => {
@@ -28,7 +28,7 @@ export function FairWorkFigures({
   totals,
   isRounded,
 }: {
-  totals: SharedFairWork;
+  totals: GrantedFairWork;
   isRounded?: boolean;
 }): ReactNode {
   const sayCount = (count: number | null): string =>

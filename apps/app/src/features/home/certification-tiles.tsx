@@ -1,5 +1,5 @@
 import { recordFinding } from '@trace/domain/audits/findings';
-import { isLive } from '@trace/domain/audits/shares';
+import { isLive } from '@trace/domain/audits/grants';
 import { createStandard } from '@trace/domain/standards/standards';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import type { ReactNode } from 'react';
@@ -9,15 +9,15 @@ import { AuditWork } from '~/features/audits/audit-work';
 import { EndedCertificates } from '~/features/standards/ended-certificates';
 import { HeldStandards } from '~/features/standards/held-standards';
 import { NewVersions } from '~/features/standards/new-versions';
-import { useShares } from '~/features/standards/queries';
+import { useGrants } from '~/features/standards/queries';
 import { plural, t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Item } from '~/ui/item';
 
 function SetterWork(): ReactNode {
-  const shares = useShares('to_org_id') ?? [];
+  const grants = useGrants('to_org_id') ?? [];
   const now = useNow();
-  const sharing = new Set(shares.filter((share) => isLive(share, now)).map(({ from_org_id }) => from_org_id));
+  const sharing = new Set(grants.filter((grant) => isLive(grant, now)).map(({ from_org_id }) => from_org_id));
   return (
     <>
       <HeldStandards />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useWorkplace } from '~/data/workplace';
-import { SharedTotals } from '~/features/audits/shared-totals';
+import { GrantedTotals } from '~/features/audits/granted-totals';
 import { ChangedClaims } from '~/features/claims/claim-changes';
 import { ActiveHolds } from '~/features/exchange/recalls/active-holds';
 import { IncomingShipments, RefusedShipments } from '~/features/exchange/shipments/open-shipments';
@@ -59,7 +59,7 @@ export function HomeScreen(): ReactNode {
       <CertificationTiles />
       <SourcingOnHome />
       <Figures />
-      <SharedTotals />
+      <GrantedTotals />
       <FirstSteps stage="after_first_lot" />
       <RecentWork />
     </>

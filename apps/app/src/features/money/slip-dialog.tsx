@@ -9,9 +9,9 @@ import { Dialog } from '~/ui/dialog';
 import { Column, Row } from '~/ui/layout';
 import { tryAction } from '~/ui/overlays';
 import { Text } from '~/ui/text';
-import { printSlip, shareSlip, type Slip } from './slips';
+import { printSlip, sendSlip, type Slip } from './slips';
 
-const CAN_SHARE = Platform.OS !== 'web' || 'share' in navigator;
+const CAN_SEND = Platform.OS !== 'web' || 'share' in navigator;
 
 /** Shows a receipt or statement as the producer will get it. */
 export function SlipDialog({
@@ -44,10 +44,10 @@ export function SlipDialog({
         onPress: () => tryAction(() => printSlip(slip, 'roll')),
       }}
       actions={[
-        CAN_SHARE && {
+        CAN_SEND && {
           label: t('Share'),
           icon: Share2,
-          onPress: () => tryAction(() => shareSlip(slip)),
+          onPress: () => tryAction(() => sendSlip(slip)),
         },
         { label: t('Print on A4'), onPress: () => tryAction(() => printSlip(slip, 'a4')) },
       ]}

@@ -197,7 +197,7 @@ export async function printSlip(
   );
 }
 
-export async function shareSlip({ title, heading, rows, totals, grievances }: Slip): Promise<void> {
+export async function sendSlip({ title, heading, rows, totals, grievances }: Slip): Promise<void> {
   const last = grievances ? [[grievances.caption, grievances.url]] : [];
   await Share.share({
     title,

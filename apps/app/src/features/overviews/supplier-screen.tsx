@@ -13,7 +13,7 @@ import { useListing } from '~/data/queries';
 import { isOfSupplier, useSupplier } from '~/data/suppliers';
 import { useToday } from '~/data/today';
 import { useWorkplace } from '~/data/workplace';
-import { SharedTotals } from '~/features/audits/shared-totals';
+import { GrantedTotals } from '~/features/audits/granted-totals';
 import { Invitations } from '~/features/base/invite-by-link';
 import { DocumentsCard, SellersDocuments } from '~/features/documents/documents-card';
 import { expiryLook } from '~/features/documents/words';
@@ -156,7 +156,7 @@ function SupplierPage({ supplier }: { supplier: Supplier }): ReactNode {
           <SupplierRequests supplierId={id} />
           {reads(lots) && <Deliveries id={id} />}
           {partner_org_id ? (
-            <SharedTotals from={partner_org_id} />
+            <GrantedTotals from={partner_org_id} />
           ) : (
             <Invitations invitees={['supplier']} supplier={supplier} />
           )}

@@ -10,7 +10,7 @@ import { Button } from '~/ui/button';
 import { optionsOf } from '~/ui/choice';
 import { LanguageChoice } from '~/ui/language-choice';
 import { askToSignIn, enter } from './enter';
-import { Porch } from './porch';
+import { SignInFrame } from './sign-in-frame';
 
 interface Props {
   /** The route that spends the token. */
@@ -28,7 +28,7 @@ export function FoundingForm({ path, token, types, name, children }: Props): Rea
     save: async (organization) => enter(await askToSignIn<Session>(path, { token, organization })),
   });
   return (
-    <Porch title={t('Create your organization')} text={t('You become its admin, with every role.')}>
+    <SignInFrame title={t('Create your organization')} text={t('You become its admin, with every role.')}>
       <TextField form={form} name="name" label={t('Organization name')} />
       <TextField
         form={form}
@@ -60,6 +60,6 @@ export function FoundingForm({ path, token, types, name, children }: Props): Rea
       <Button kind="primary" {...saveAction(form, t('Create organization'))} />
       {children}
       <LanguageChoice />
-    </Porch>
+    </SignInFrame>
   );
 }

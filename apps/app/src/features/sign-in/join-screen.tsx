@@ -18,7 +18,7 @@ import { tryAction } from '~/ui/overlays';
 import { Online } from '~/ui/states';
 import { Text } from '~/ui/text';
 import { FoundingForm } from './founding-form';
-import { Porch } from './porch';
+import { SignInFrame } from './sign-in-frame';
 
 function Joining({
   token,
@@ -63,16 +63,16 @@ function Joining({
     );
   if (way === 'send' && desk)
     return (
-      <Porch
+      <SignInFrame
         title={t('Send to {{name}}', { name: invited_by })}
         text={t('You can come back with the same link until {{day}}.', { day: formatDay(expires) })}
       >
         <LinkDesk desk={desk} send={send} />
         {back}
-      </Porch>
+      </SignInFrame>
     );
   return (
-    <Porch title={title} text={t('This link is for {{name}}.', { name })}>
+    <SignInFrame title={title} text={t('This link is for {{name}}.', { name })}>
       <Card list>
         {may_found && (
           <Item
@@ -111,7 +111,7 @@ function Joining({
         <Text variant="small">{t('On this server, only its operator adds organizations.')}</Text>
       )}
       <LanguageChoice />
-    </Porch>
+    </SignInFrame>
   );
 }
 
@@ -124,9 +124,9 @@ export function JoinScreen(): ReactNode {
   });
   if (link.data) return <Joining token={token} link={link.data} refresh={link.refetch} />;
   return (
-    <Porch title={t('Invitation')}>
+    <SignInFrame title={t('Invitation')}>
       <Online query={link}>{() => null}</Online>
       {link.isError && <Button label={t('Sign in')} href="/sign-in" />}
-    </Porch>
+    </SignInFrame>
   );
 }

@@ -7,7 +7,7 @@ import { Button } from '~/ui/button';
 import { Loading } from '~/ui/states';
 import { askToSignIn, openStep, proceed } from './enter';
 import { storedVerifier } from './pkce';
-import { Porch } from './porch';
+import { SignInFrame } from './sign-in-frame';
 
 function startAnew(): void {
   openStep.set(null);
@@ -22,14 +22,14 @@ export function SignInFailure({ error, retry }: { error: Error; retry: () => unk
   }[code as string];
   const canRetry = code === 'sign_in_unavailable' || code === 'too_many_requests';
   return (
-    <Porch title={sayError(error)} text={advice}>
+    <SignInFrame title={sayError(error)} text={advice}>
       <Button
         kind="primary"
         {...(canRetry
           ? { label: t('Try again'), onPress: retry }
           : { label: t('Get a new link'), onPress: startAnew })}
       />
-    </Porch>
+    </SignInFrame>
   );
 }
 
@@ -46,8 +46,8 @@ export function OpenedLink({ token, kind }: { token: string; kind?: string }): R
   return error ? (
     <SignInFailure error={error} retry={refetch} />
   ) : (
-    <Porch title={t('Signing you in…')}>
+    <SignInFrame title={t('Signing you in…')}>
       <Loading />
-    </Porch>
+    </SignInFrame>
   );
 }

@@ -10,7 +10,7 @@ import { useForm } from '~/forms/use-form';
 import { t } from '~/i18n/t';
 import { setServerUrl, useServerUrl } from '~/platform/server-url';
 import { Button } from '~/ui/button';
-import { Porch } from './porch';
+import { SignInFrame } from './sign-in-frame';
 import { ScanPass } from './scan-pass';
 
 const ADDRESS = /^(https?:\/\/)?([^\s/?#@]+)(?:[/?#]|$)/i;
@@ -35,7 +35,7 @@ export async function connect(typed: string): Promise<void> {
 export function ServerAddress(): ReactNode {
   const form = useForm({ schema: addressEntry, defaults: {}, save: ({ address }) => connect(address) });
   return (
-    <Porch
+    <SignInFrame
       title={t('Connect to your organization')}
       text={t('Enter the address at which your organization opens Commodity Trace in a browser.')}
     >
@@ -49,7 +49,7 @@ export function ServerAddress(): ReactNode {
       <FormFailure form={form} />
       <Button kind="primary" {...saveAction(form, t('Connect'))} />
       <ScanPass connect={connect} />
-    </Porch>
+    </SignInFrame>
   );
 }
 

@@ -8,7 +8,7 @@ import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { Loading } from '~/ui/states';
 import { FoundingForm } from './founding-form';
-import { Porch } from './porch';
+import { SignInFrame } from './sign-in-frame';
 
 export function SetupScreen(): ReactNode {
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
@@ -21,12 +21,12 @@ export function SetupScreen(): ReactNode {
   if (options.isPending) return <Loading />;
   if (options.data?.is_set_up)
     return (
-      <Porch
+      <SignInFrame
         title={t('This link has been used')}
         text={t('This server is set up already. Sign in, or ask its admin to add you.')}
       >
         <Button kind="primary" label={t('Sign in')} href="/sign-in" />
-      </Porch>
+      </SignInFrame>
     );
   return <FoundingForm path="/auth/setup" token={token} types={ORG_TYPES} />;
 }

@@ -16,7 +16,7 @@ import { DemoPersonas } from './demo-personas';
 import { askToSignIn, openStep } from './enter';
 import { OpenedLink } from './opened-link';
 import { returnHere } from './pkce';
-import { Porch } from './porch';
+import { SignInFrame } from './sign-in-frame';
 import { ScanPass } from './scan-pass';
 import { ChangeServer, connect, PasteLink, ServerAddress } from './server-address';
 import { ChooseOrganization, SecondFactor, SingleSignOn } from './steps';
@@ -49,14 +49,14 @@ function AskForLink(): ReactNode {
         })
       : t('A link is on its way to {{email}}. Open it on this device within an hour.', { email: sentTo });
     return (
-      <Porch title={byTerminal ? t('Your link is ready') : t('Check your email')} text={text}>
+      <SignInFrame title={byTerminal ? t('Your link is ready') : t('Check your email')} text={text}>
         <PasteLink />
         <Button label={t('Use another email')} onPress={() => setSentTo(undefined)} />
-      </Porch>
+      </SignInFrame>
     );
   }
   return (
-    <Porch title={t('Sign in')} text={t('We send you a link. There is no password.')}>
+    <SignInFrame title={t('Sign in')} text={t('We send you a link. There is no password.')}>
       <TextField
         form={form}
         name="email"
@@ -72,7 +72,7 @@ function AskForLink(): ReactNode {
       <ChangeServer />
       <LanguageChoice />
       {options && options.demo.length > 0 && <DemoPersonas personas={options.demo} />}
-    </Porch>
+    </SignInFrame>
   );
 }
 

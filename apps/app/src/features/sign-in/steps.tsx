@@ -10,7 +10,7 @@ import { Button } from '~/ui/button';
 import { askToSignIn, openStep, proceed, startSso } from './enter';
 import { SignInFailure } from './opened-link';
 import { OrganizationList } from './organization-list';
-import { Porch } from './porch';
+import { SignInFrame } from './sign-in-frame';
 
 export function ChooseOrganization({
   ticket,
@@ -22,9 +22,9 @@ export function ChooseOrganization({
   });
   if (error) return <SignInFailure error={error} retry={reset} />;
   return (
-    <Porch title={t('Choose an organization')} text={t('You can switch later, in Settings.')}>
+    <SignInFrame title={t('Choose an organization')} text={t('You can switch later, in Settings.')}>
       <OrganizationList organizations={organizations} onPick={mutate} />
-    </Porch>
+    </SignInFrame>
   );
 }
 
@@ -35,7 +35,7 @@ export function SecondFactor(step: Extract<SignInStep, { step: 'code' }>): React
     save: async ({ code }) => proceed(await askToSignIn('/auth/code', { ...step, code })),
   });
   return (
-    <Porch
+    <SignInFrame
       title={t('Enter your code')}
       text={
         step.method === 'sms'
@@ -54,7 +54,7 @@ export function SecondFactor(step: Extract<SignInStep, { step: 'code' }>): React
       <FormFailure form={form} />
       <Button kind="primary" {...saveAction(form, t('Sign in'))} />
       <Button kind="quiet" label={t('Cancel')} onPress={() => openStep.set(null)} />
-    </Porch>
+    </SignInFrame>
   );
 }
 
@@ -65,7 +65,10 @@ export function SingleSignOn({ onBack }: { onBack: () => void }): ReactNode {
     save: ({ org_code }) => startSso(org_code),
   });
   return (
-    <Porch title={t('Single sign-on')} text={t("You continue on your organization's own sign-in page.")}>
+    <SignInFrame
+      title={t('Single sign-on')}
+      text={t("You continue on your organization's own sign-in page.")}
+    >
       <TextField
         form={form}
         name="org_code"
@@ -77,6 +80,6 @@ export function SingleSignOn({ onBack }: { onBack: () => void }): ReactNode {
       <FormFailure form={form} />
       <Button kind="primary" {...saveAction(form, t('Continue'))} />
       <Button kind="quiet" label={t('Use an email link instead')} onPress={onBack} />
-    </Porch>
+    </SignInFrame>
   );
 }

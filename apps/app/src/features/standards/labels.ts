@@ -1,4 +1,4 @@
-import type { Assessment, Finding, ShareScope } from '@trace/domain/audits/records';
+import type { Assessment, Finding, GrantScope } from '@trace/domain/audits/records';
 import type { Exception } from '@trace/domain/base/exceptions/records';
 import type { AnswerValue, CorrectiveAction, Inspection } from '@trace/domain/inspections/records';
 import type { Risk } from '@trace/domain/inspections/rounds/records';
@@ -65,7 +65,7 @@ export const EXCEPTION_LOOKS: Record<Exception['state'], StatusLook> = {
   resolved: { label: msg('Resolved'), tone: 'good', icon: Check },
 };
 
-export const SCOPE_LABELS: Record<ShareScope, string> = {
+export const SCOPE_LABELS: Record<GrantScope, string> = {
   audit: msg('Audit evidence'),
   standard_stats: msg('Compliance figures'),
   fair_work: msg('Totals of fair work'),

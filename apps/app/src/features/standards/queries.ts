@@ -1,5 +1,5 @@
 import type { LocalColumns, LocalDb, Tables } from '@trace/device/storage/tables';
-import type { Share } from '@trace/domain/audits/records';
+import type { Grant } from '@trace/domain/audits/records';
 import { idOfSubject, type Subject } from '@trace/domain/inspections/subjects';
 import {
   requirements,
@@ -53,8 +53,8 @@ export const useStandings = (subject: Subject): Standing[] | undefined =>
     db.selectFrom('standings').selectAll().where(isAbout(subject, 'standings')).execute(),
   ) ?? undefined;
 
-/** The Shares that the organization has granted, or been granted. */
-export function useShares(side: 'from_org_id' | 'to_org_id'): (Share & LocalColumns)[] | undefined {
+/** The grants that the organization has granted, or been granted. */
+export function useGrants(side: 'from_org_id' | 'to_org_id'): (Grant & LocalColumns)[] | undefined {
   const { org } = useWorkplace();
   return (
     useLocal(['shares', side], (db) =>

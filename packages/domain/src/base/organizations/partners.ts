@@ -31,12 +31,12 @@ export const addPartner = defineCommand({
   roles: ['admin'],
   reads({ org_id }, view) {
     partnerRow(view, org_id);
-    const other = view.abroad(org_id);
+    const other = view.otherOrganization(org_id);
     if (other?.get(organizations, org_id)) partnerRow(other, view.orgId);
   },
   decide({ org_id }, context) {
     if (org_id === context.orgId) refuse('partner_is_self', { field: 'org_id' });
-    const other = context.abroad(org_id);
+    const other = context.otherOrganization(org_id);
     notePartner(context, org_id, { added_by_us: true, name: other?.org.name });
     if (other) notePartner(other, context.orgId, { added_by_them: true, name: context.org.name });
   },
@@ -53,7 +53,7 @@ export const removePartner = defineCommand({
     if (!partnerRow(context, org_id)) refuse('not_a_partner', { field: 'org_id' });
     const ended = { added_by_us: false, added_by_them: false };
     notePartner(context, org_id, ended);
-    const other = context.abroad(org_id);
+    const other = context.otherOrganization(org_id);
     if (other) notePartner(other, context.orgId, ended);
   },
 });

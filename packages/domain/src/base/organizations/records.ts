@@ -53,7 +53,7 @@ export const users = defineRecord({
     mail_language: open(optional(column.oneOf(LANGUAGES)), msg('Language')),
   },
   readers: [],
-  glimpses: Object.fromEntries(
+  partialReaders: Object.fromEntries(
     ROLES.map((role) => [role, ['name', 'roles', 'facility_ids', 'section_ids', 'mail_language'] as const]),
   ),
 });

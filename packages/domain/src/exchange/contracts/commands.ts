@@ -100,7 +100,7 @@ export const answerContract = defineCommand({
   module: 'traceability',
   reads: ({ id }, view) => [
     view.all(commodities),
-    view.abroad(view.get(contracts, id)?.partner_org_id)?.get(contracts, id),
+    view.otherOrganization(view.get(contracts, id)?.partner_org_id)?.get(contracts, id),
   ],
   decide({ id, revision, agrees, commodity_id }, context) {
     const contract = context.need(contracts, id, 'id');
@@ -110,6 +110,6 @@ export const answerContract = defineCommand({
     if (commodity_id) needLive(context, commodities, commodity_id, 'commodity_id');
     const state = agrees ? 'agreed' : 'declined';
     context.update(contracts, id, { state, commodity_id });
-    context.abroad(contract.partner_org_id)?.update(contracts, id, { state }, 'verdict');
+    context.otherOrganization(contract.partner_org_id)?.update(contracts, id, { state }, 'verdict');
   },
 });

@@ -32,7 +32,7 @@ export function checkContractFits(
 /** Gives the partner their copy, and keeps it the same. */
 function mirror(context: Context, contract: Contract): void {
   const { id, partner_org_id, standard_id, state, revision, deleted_at, qty_g } = contract;
-  const partner = context.abroad(partner_org_id);
+  const partner = context.otherOrganization(partner_org_id);
   if (!partner) return;
   const terms = Object.fromEntries(TERMS.map((name) => [name, contract[name]])) as Pick<
     Contract,

@@ -51,7 +51,7 @@ export const contracts = defineRecord({
   name: 'contracts',
   columns,
   readers: ['ims_manager'],
-  glimpses: { field_officer: UNPRICED, facility_operator: UNPRICED },
+  partialReaders: { field_officer: UNPRICED, facility_operator: UNPRICED },
   module: 'traceability',
   searchable: ['reference'],
   listedBy: 'ends',

@@ -18,7 +18,7 @@ export interface Twins {
 export const PHONE_DIGITS = 8;
 
 /** A number or a placeholder that more people share, such as an agent's phone, says nothing about any of them. */
-const MOST_SHARING = 5;
+const MOST_ALIKE = 5;
 
 /** The same whatever the order of the words, their accents, and doubled letters. */
 const wordsOf = (text: string | null | undefined): string =>
@@ -37,10 +37,10 @@ export const keysOf = (person: Person): Record<Exclude<Sign, 'plot'>, string> =>
   phone: (person.mobile_money ?? '').replace(/\D/g, '').slice(-PHONE_DIGITS),
 });
 
-/** The pairs that may be one person, the likeliest first. `sharingPlots` are those who have mapped the same field. */
+/** The pairs that may be one person, the likeliest first. `onSameField` are those who have mapped the same field. */
 export function likelyTwins(
   people: readonly Person[],
-  sharingPlots: readonly [string, string][] = [],
+  onSameField: readonly [string, string][] = [],
 ): Twins[] {
   const groups = new Map<string, { sign: Sign; ids: string[] }>();
   for (const person of people) {
@@ -52,9 +52,9 @@ export function likelyTwins(
   const pairs = new Map<string, Twins>();
   for (const { sign, ids } of [
     ...groups.values(),
-    ...sharingPlots.map((ids) => ({ sign: 'plot' as const, ids })),
+    ...onSameField.map((ids) => ({ sign: 'plot' as const, ids })),
   ]) {
-    if (ids.length > MOST_SHARING) continue;
+    if (ids.length > MOST_ALIKE) continue;
     for (const one of ids) {
       for (const other of ids.filter((id) => id > one)) {
         const signs = [sign, ...(pairs.get(one + other)?.signs ?? [])];

@@ -68,7 +68,7 @@ export const producers = defineRecord({
   },
   isEvidence: true,
   readers: [...FIELD_ROLES, 'project_manager', 'case_worker'],
-  glimpses: { facility_operator: ['code', 'name', 'region', 'country', 'section_id'] },
+  partialReaders: { facility_operator: ['code', 'name', 'region', 'country', 'section_id'] },
   indexes: ['code', 'code_key', 'wanted_code', 'merged_into', 'card', 'national_id', 'section_id'],
   searchable: ['name', 'code'],
 });

@@ -39,7 +39,7 @@ export interface Candidate extends Subject {
  * Shares visits evenly among the inspectors who may make them. Each takes a run of neighbours, so that few villages
  * are split. Whoever no inspector may visit is left out.
  */
-export function shareOut<Visit extends Candidate>(
+export function dealOut<Visit extends Candidate>(
   candidates: readonly Visit[],
   inspectors: readonly User[],
 ): (Visit & { inspector_id: string })[] {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { shareOut } from './planning.ts';
+import { dealOut } from './planning.ts';
 import { odditiesOf } from './standing-out.ts';
 
 const officer = (id: string, ...section_ids: string[]): any => ({
@@ -20,7 +20,7 @@ const sheets = (minutes: number, failures: string[], distance_m = 20) =>
   }));
 
 test('visits are shared evenly and by village, among those who work in the section', () => {
-  const plan = shareOut(
+  const plan = dealOut(
     [...members('north', 'abab'), ...members('south', 'cc'), ...members('west', 'd')],
     [officer('awa', 'north'), officer('yao', 'north', 'south')],
   );

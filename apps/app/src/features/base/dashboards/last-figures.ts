@@ -14,7 +14,7 @@ export interface Figures<Data> {
 
 const KEPT = 6;
 
-/** The organization's own figures, read again after each sync. Never use it for what a Share opens. */
+/** The organization's own figures, read again after each sync. Never use it for what a grant opens. */
 export function useOwnFigures<Data>(path: string, { enabled = true } = {}): UseQueryResult<Figures<Data>> {
   const { api, db } = useDevice();
   const { pending } = useSyncStatus();

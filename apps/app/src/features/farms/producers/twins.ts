@@ -57,7 +57,7 @@ export async function findTwinsOf(
     );
 }
 
-async function readSharingPlots(db: LocalDb): Promise<[string, string][]> {
+async function readOnSameField(db: LocalDb): Promise<[string, string][]> {
   const live = db.selectFrom('plots').where('deleted_at', 'is', null);
   const alike = plotsAlike(
     await live.select(['id', 'producer_id', 'west', 'south', 'east', 'north']).execute(),
@@ -90,7 +90,7 @@ export async function readLikelyPairs(db: LocalDb): Promise<Pair[]> {
     .where('deleted_at', 'is', null)
     .execute();
   const byId = new Map(people.map((person) => [person.id, person]));
-  return likelyTwins(people, await readSharingPlots(db)).flatMap(({ ids, signs }) => {
+  return likelyTwins(people, await readOnSameField(db)).flatMap(({ ids, signs }) => {
     const [older, newer] = ids
       .flatMap((id) => byId.get(id) ?? [])
       .sort((a, b) => compareKeys(a.created_at, b.created_at));

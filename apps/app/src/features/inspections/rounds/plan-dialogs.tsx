@@ -5,7 +5,7 @@ import {
   mayVisit,
 } from '@trace/domain/inspections/rounds/commands';
 import { standardsOfVisit } from '@trace/domain/inspections/rounds/follow';
-import { shareOut } from '@trace/domain/inspections/rounds/planning';
+import { dealOut } from '@trace/domain/inspections/rounds/planning';
 import type { Round } from '@trace/domain/inspections/rounds/records';
 import { msg } from '@trace/domain/values/text';
 import type { ReactNode } from 'react';
@@ -72,7 +72,7 @@ export function PlanDialog({ round, onClose }: { round: Round; onClose: () => vo
       (within.length === 0 || within.includes(section_id ?? '')) &&
       (whom === 'due' ? isDue : whom !== 'risk' || risk),
   );
-  const shared = shareOut(
+  const shared = dealOut(
     wanted,
     users.filter(({ id }) => inspectors.includes(id)),
   );

@@ -50,7 +50,7 @@ export function ChoicesEditor({ definition, item, language, published, set, onCh
           ...definition,
           items: definition.items.map((each) => (each.list === list ? { ...each, list: other } : each)),
         });
-  const sharers = definition.items.filter((other) => other.list === list).length;
+  const otherUsers = definition.items.filter((other) => other.list === list).length;
   const options = Object.entries(lists).map(([value, each]) => ({
     value,
     label:
@@ -64,7 +64,7 @@ export function ChoicesEditor({ definition, item, language, published, set, onCh
   return (
     <Labelled
       label={t('Choices')}
-      hint={sharers > 1 ? t('Other questions share these choices, and change with them.') : undefined}
+      hint={otherUsers > 1 ? t('Other questions share these choices, and change with them.') : undefined}
     >
       {choices.slice(0, limit).map((choice, index) => (
         <Row key={index} gap={0}>
@@ -103,7 +103,7 @@ export function ChoicesEditor({ definition, item, language, published, set, onCh
           )}
         />
       </Row>
-      {(options.length > 1 || sharers > 1) && (
+      {(options.length > 1 || otherUsers > 1) && (
         <Picker
           bare
           label={t('Use other choices')}

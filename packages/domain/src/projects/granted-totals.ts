@@ -1,5 +1,5 @@
 import type { Reading } from './indicators.ts';
-import { shares } from '../audits/records.ts';
+import { grants } from '../audits/records.ts';
 import { booksOf, storeVerdict, type Follower } from '../engine/follower.ts';
 import type { Amounts } from './plan.ts';
 import { projects, type Activity, type Project, type Resource } from './records.ts';
@@ -16,13 +16,13 @@ export interface ProjectTotals {
   premiums: { amount: string; currency: string }[];
 }
 
-/** Gives both rows of a project's Share its name, and refuses a Share of a project that is not one's own. */
-export const followProjectShares: Follower = {
+/** Gives both rows of a project's grant its name, and refuses a grant of a project that is not one's own. */
+export const followProjectGrants: Follower = {
   follow(written, context) {
-    for (const { before, after: share } of written.of(shares)) {
-      if (before || !share.project_id) continue;
-      const project_name = context.need(projects, share.project_id, 'project_id').name;
-      storeVerdict(booksOf(context, share), shares, share, { project_name });
+    for (const { before, after: grant } of written.of(grants)) {
+      if (before || !grant.project_id) continue;
+      const project_name = context.need(projects, grant.project_id, 'project_id').name;
+      storeVerdict(booksOf(context, grant), grants, grant, { project_name });
     }
   },
 };

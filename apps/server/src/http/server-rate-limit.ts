@@ -23,14 +23,14 @@ async function count(db: Database, key: string, windowMs: number): Promise<Count
 }
 
 /** Counts one more use of a key, and says whether it is still within the limit. */
-export const isWithinShared = async (
+export const isWithinServerLimit = async (
   db: Database,
   key: string,
   { max, windowMs }: { max: number; windowMs: number },
 ): Promise<boolean> => ((await count(db, key, windowMs))?.current ?? 0) <= max;
 
 /** Counts in the database, so that any number of server processes enforce one limit. Addresses are kept hashed. */
-export function sharedRateLimit(db: Database): FastifyRateLimitStoreCtor {
+export function serverRateLimit(db: Database): FastifyRateLimitStoreCtor {
   return class Store implements FastifyRateLimitStore {
     #route = '';
 

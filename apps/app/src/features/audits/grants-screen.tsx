@@ -1,5 +1,5 @@
-import type { Share } from '@trace/domain/audits/records';
-import { grantShare, isLive, revokeShare } from '@trace/domain/audits/shares';
+import type { Grant } from '@trace/domain/audits/records';
+import { giveGrant, isLive, revokeGrant } from '@trace/domain/audits/grants';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '~/data/device';
@@ -9,7 +9,7 @@ import { useWorkplace } from '~/data/workplace';
 import { SyncBadge } from '~/features/base/sync-badge';
 import { subjectHref } from '~/features/inspections/inspection-rows';
 import { SCOPE_LABELS } from '~/features/standards/labels';
-import { useShares } from '~/features/standards/queries';
+import { useGrants } from '~/features/standards/queries';
 import { dotted, formatDay } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
@@ -23,7 +23,7 @@ import { EvidenceReads } from './evidence-reads';
 import { FindingsCard } from './findings-card';
 import { GrantDialog } from './grant-dialog';
 import { useOurFindings } from './queries';
-import { shareCells, shareLook } from './share-look';
+import { grantCells, grantLook } from './grant-look';
 
 function OurFindings(): ReactNode {
   const { org } = useWorkplace();
@@ -39,16 +39,16 @@ function OurFindings(): ReactNode {
   );
 }
 
-export function SharesScreen(): ReactNode {
+export function GrantsScreen(): ReactNode {
   const device = useDevice();
   const { can, hasAllSections } = useWorkplace();
   const now = useNow();
-  const shares = useShares('from_org_id');
-  const granted = useListed(shares);
+  const grants = useGrants('from_org_id');
+  const granted = useListed(grants);
   const [isGranting, setGranting] = useState(false);
-  async function revoke({ id, to_name, to_org_id }: Share): Promise<void> {
-    const hasAnother = shares?.some(
-      (share) => share.id !== id && share.to_org_id === to_org_id && isLive(share, now),
+  async function revoke({ id, to_name, to_org_id }: Grant): Promise<void> {
+    const hasAnother = grants?.some(
+      (grant) => grant.id !== id && grant.to_org_id === to_org_id && isLive(grant, now),
     );
     const question = {
       title: t('Revoke this access?'),
@@ -60,32 +60,32 @@ export function SharesScreen(): ReactNode {
       yes: t('Revoke'),
       destructive: true,
     };
-    if (await confirm(question)) await tryAction(() => device.run(revokeShare, { id }));
+    if (await confirm(question)) await tryAction(() => device.run(revokeGrant, { id }));
   }
   return (
     <Screen
       title={t('Auditors')}
       subtitle={t('Who may read your evidence, and what they found')}
-      primary={can(grantShare) && { label: t('Give access'), icon: Plus, onPress: () => setGranting(true) }}
+      primary={can(giveGrant) && { label: t('Give access'), icon: Plus, onPress: () => setGranting(true) }}
     >
       <RowsCard
         title={t('Who has access')}
         listing={granted}
-        exported={(share) => shareCells(share, share.to_name, now)}
-        item={(share) => ({
-          title: share.to_name ?? t('New access'),
+        exported={(grant) => grantCells(grant, grant.to_name, now)}
+        item={(grant) => ({
+          title: grant.to_name ?? t('New access'),
           detail: dotted(
-            t(SCOPE_LABELS[share.scope]),
-            share.project_name,
-            t('Until {{day}}', { day: formatDay(share.expires) }),
+            t(SCOPE_LABELS[grant.scope]),
+            grant.project_name,
+            t('Until {{day}}', { day: formatDay(grant.expires) }),
           ),
           trailing: (
             <Row>
-              <SyncBadge state={share.sync_state} />
-              {isLive(share, now) && can(revokeShare) ? (
-                <Button kind="quiet" label={t('Revoke')} destructive onPress={() => revoke(share)} />
+              <SyncBadge state={grant.sync_state} />
+              {isLive(grant, now) && can(revokeGrant) ? (
+                <Button kind="quiet" label={t('Revoke')} destructive onPress={() => revoke(grant)} />
               ) : (
-                <Badge {...shareLook(share, now)} />
+                <Badge {...grantLook(grant, now)} />
               )}
             </Row>
           ),
@@ -94,7 +94,7 @@ export function SharesScreen(): ReactNode {
           'Nobody outside has access. You can let an auditing body read your evidence, or a standard setter your compliance figures, until a day that an admin chooses.',
         )}
       />
-      {!can(grantShare) && Boolean(granted.total) && (
+      {!can(giveGrant) && Boolean(granted.total) && (
         <Text variant="small">{t('Only an admin gives or revokes access.')}</Text>
       )}
       <TwoColumns>

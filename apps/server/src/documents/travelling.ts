@@ -1,12 +1,12 @@
-import { sharedDocumentSchema, type SharedDocument } from '@trace/domain/documents/records';
+import { travellingDocumentSchema, type TravellingDocument } from '@trace/domain/documents/records';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Upstream, UpstreamNode } from '../ledger/trace.ts';
 
 /** A document with the key of its file, which must not leave the server. */
-export type FoundDocument = SharedDocument & { file_key: string };
+export type FoundDocument = TravellingDocument & { file_key: string };
 
-export const withoutKey = (found: FoundDocument): SharedDocument => sharedDocumentSchema.parse(found);
+export const withoutKey = (found: FoundDocument): TravellingDocument => travellingDocumentSchema.parse(found);
 
 /** Read past row-level security, so each caller's condition must say whose documents it means. */
 async function readWhere(db: Database, condition: RawBuilder<unknown>): Promise<FoundDocument[]> {

@@ -1,8 +1,8 @@
-import type { Share } from '@trace/domain/audits/records';
-import { isLive } from '@trace/domain/audits/shares';
-import type { SharedIncome } from '@trace/domain/fair-work/living-income';
-import type { SharedFairWork } from '@trace/domain/fair-work/totals';
-import type { ProjectTotals } from '@trace/domain/projects/shared';
+import type { Grant } from '@trace/domain/audits/records';
+import { isLive } from '@trace/domain/audits/grants';
+import type { GrantedIncome } from '@trace/domain/fair-work/living-income';
+import type { GrantedFairWork } from '@trace/domain/fair-work/totals';
+import type { ProjectTotals } from '@trace/domain/projects/granted-totals';
 import { useLocalSearchParams } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
@@ -20,7 +20,7 @@ import {
   sayMeasure,
   sayProgress,
 } from '~/features/projects/labels';
-import { useShares } from '~/features/standards/queries';
+import { useGrants } from '~/features/standards/queries';
 import { dotted, formatDay, formatNumber, formatShare } from '~/i18n/format';
 import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
@@ -34,21 +34,21 @@ import { Online } from '~/ui/states';
 import { Notice } from '~/ui/status';
 import { Text } from '~/ui/text';
 
-function useTotalsShared(): Share[] | undefined {
+function useGrantedTotals(): Grant[] | undefined {
   const now = useNow();
-  return useShares('to_org_id')?.filter((share) => share.scope !== 'standard_stats' && isLive(share, now));
+  return useGrants('to_org_id')?.filter((grant) => grant.scope !== 'standard_stats' && isLive(grant, now));
 }
 
-const sayTotals = ({ project_name, scope }: Pick<Share, 'project_name' | 'scope'>): string =>
+const sayTotals = ({ project_name, scope }: Pick<Grant, 'project_name' | 'scope'>): string =>
   project_name ?? (scope === 'income' ? t('Living income') : t('Fair work'));
 
 /**
  * The totals that other organizations have opened to this one, for the Home of a buyer, a funder or an
  * auditor.
  */
-export function SharedTotals({ from }: { from?: string }): ReactNode {
+export function GrantedTotals({ from }: { from?: string }): ReactNode {
   const listing = useListed(
-    useTotalsShared()?.filter(({ from_org_id }) => !from || from === from_org_id),
+    useGrantedTotals()?.filter(({ from_org_id }) => !from || from === from_org_id),
     5,
   );
   if (!listing.total) return null;
@@ -117,7 +117,7 @@ function ProjectFigures({ totals }: { totals: ProjectTotals }): ReactNode {
   );
 }
 
-function IncomeFigures({ season, households, at_benchmark, median_share }: SharedIncome): ReactNode {
+function IncomeFigures({ season, households, at_benchmark, median_share }: GrantedIncome): ReactNode {
   if (median_share === null)
     return (
       <Notice tone="neutral">
@@ -137,12 +137,12 @@ function IncomeFigures({ season, households, at_benchmark, median_share }: Share
   );
 }
 
-function TotalsPage({ share }: { share: Share }): ReactNode {
-  const totals = useOnline<{ fair_work?: SharedFairWork; project?: ProjectTotals; income?: SharedIncome }>(
-    `/api/shares/${share.id}/totals`,
+function TotalsPage({ grant }: { grant: Grant }): ReactNode {
+  const totals = useOnline<{ fair_work?: GrantedFairWork; project?: ProjectTotals; income?: GrantedIncome }>(
+    `/api/shares/${grant.id}/totals`,
   );
   return (
-    <Screen title={sayTotals(share)} subtitle={share.from_name} back="/">
+    <Screen title={sayTotals(grant)} subtitle={grant.from_name} back="/">
       <Online query={totals}>
         {({ fair_work, project, income }) => (
           <>
@@ -159,12 +159,12 @@ function TotalsPage({ share }: { share: Share }): ReactNode {
   );
 }
 
-export function SharedTotalsScreen(): ReactNode {
+export function GrantedTotalsScreen(): ReactNode {
   const { share: id } = useLocalSearchParams<{ share?: string }>();
-  const live = useTotalsShared();
+  const live = useGrantedTotals();
   return (
-    <Found record={live && (live.find((share) => !id || share.id === id) ?? null)} back="/">
-      {(share) => <TotalsPage share={share} />}
+    <Found record={live && (live.find((grant) => !id || grant.id === id) ?? null)} back="/">
+      {(grant) => <TotalsPage grant={grant} />}
     </Found>
   );
 }

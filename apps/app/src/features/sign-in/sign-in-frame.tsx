@@ -55,7 +55,7 @@ function Confluence(): ReactNode {
 }
 
 /** The frame of the screens before sign-in. */
-export function Porch({
+export function SignInFrame({
   title,
   text,
   children,
