@@ -111,6 +111,8 @@ for (const [size, device] of Object.entries(SIZES)) {
       await expect(page.getByText('This purchase was voided, and counts for nothing.')).toBeVisible();
       await page.goto('/purchases');
       await expect(page.getByText('1 purchase', { exact: true })).toBeVisible();
+      await page.goto('/lots');
+      await expect(page.getByRole('group', { name: 'Totals' })).toContainText(/Came in\s*49\skg/);
       await expectSynced(page);
       expect(await coop.api.list('accounts')).toMatchObject([{ owed: '88200' }]);
     });

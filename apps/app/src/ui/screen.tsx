@@ -107,7 +107,12 @@ export function Screen({
           {children}
         </Column>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[frame, styles.content]}>
+        <ScrollView
+          // On a small or zoomed screen a page of mere text overflows, and the keyboard must be able to scroll it.
+          focusable={layout.isPhone && kind !== 'form'}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[frame, styles.content]}
+        >
           {closePane && (main || buttons.length > 0) && (
             <Row wrap>
               {main}

@@ -151,7 +151,7 @@ function AssessmentPage(props: Props): ReactNode {
       {answered_on ? (
         <InspectionAnswers inspection={{ answers, answer_count: checklist.length }} checklist={checklist} />
       ) : (
-        <Checklist name={subtitle} checklist={checklist} />
+        <Checklist isPlain name={subtitle} checklist={checklist} />
       )}
       {review && <ReviewDialog id={id} state={review} onClose={() => setReview(undefined)} />}
     </Screen>

@@ -23,7 +23,7 @@ export function useLotCells(): (lot: LotRow) => Cells {
         [t('Facility')]: lot.facility,
         [t('Producer')]: sayProducer(lot.producer),
         ...quantityCells(weightOf(lot), lot.unit),
-        [t('Started with')]: toKg(lot.qty_g),
+        [t('Started with')]: toKg(lot.started_g),
         [t('In stock')]: toKg(lot.remaining_g),
         [inPercent(t('Certified'))]: isSettled ? percentCell(lot.certified_share) : null,
         [t('Certification')]: sayClaim(lot),

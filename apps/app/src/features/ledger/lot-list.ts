@@ -11,7 +11,7 @@ import { optionsOf } from '~/ui/choice';
 import { sortColumn } from '~/ui/list-params';
 import { useClaimWords } from './claim-words';
 import { IN_STOCK, LOT_STATE_LOOKS, MAKER_LABELS } from './labels';
-import { selectLots, type LotRow } from './lot-rows';
+import { selectLots, STARTED_G, type LotRow } from './lot-rows';
 
 const SORTS = {
   made: 'lots.made_at',
@@ -38,7 +38,7 @@ export function useLotList(): ListDefinition<LotRow> {
   const custom = useCustomFacets('lots');
   const sayClaim = useClaimWords();
   const { in_transit, consumed, dispatched, reversed } = LOT_STATE_LOOKS;
-  const cameIn = sql`iif(made_by in ('purchase', 'intake', 'receipt') and lots.state <> 'reversed', lots.qty_g, 0)`;
+  const cameIn = sql`iif(made_by in ('purchase', 'intake', 'receipt') and lots.state <> 'reversed', ${STARTED_G}, 0)`;
   return {
     path: '/lots',
     select: (db, { q, section }, sorting) =>

@@ -16,6 +16,7 @@ export interface LotRow extends Omit<Lot & LocalColumns, 'sources'>, Omit<Measur
   facility: string | null;
   producer: string | null;
   gtin: string | null;
+  started_g: number;
 }
 
 const COLUMNS = [
@@ -36,6 +37,11 @@ const COLUMNS = [
 /** A member of another section is not on this device, and goes by the name that they gave at the scale. */
 const PRODUCER = sql<string | null>`coalesce(producers.name, case when lots.producer_id is not null
   then (select seller_name from purchases where purchases.lot_id = lots.id) end)`.as('producer');
+
+/** A lot keeps the quantity that was first entered. A corrected weight is on its purchase, as a mass. */
+export const STARTED_G = sql<number>`coalesce(iif(lots.made_by = 'purchase',
+  (select cast(net_g / iif(lots.unit = 'l', coalesce(commodities.density, 1), 1) + 1e-6 as integer) from purchases where purchases.lot_id = lots.id),
+  null), lots.qty_g)`;
 
 const LOCAL_UNIT = ['local_units.symbol as unit_symbol', 'local_units.size as unit_kg'] as const;
 
@@ -60,6 +66,7 @@ export function selectLots(db: LocalDb): LotsQuery {
       'commodities.name as commodity',
       'facilities.name as facility',
       PRODUCER,
+      STARTED_G.as('started_g'),
       ...LOCAL_UNIT,
     ])
     .select((lot) =>

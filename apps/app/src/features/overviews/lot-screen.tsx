@@ -83,7 +83,7 @@ function Summary({ lot, worksHere }: { lot: LotRow; worksHere: boolean }): React
             t('Remaining'),
             lot.pack ? sayAmount(lot, lot.remaining_g) : formatBothWays(lot.remaining_g, shownUnit(lot)),
           ],
-          [t('Started with'), sayAmount(lot, lot.qty_g)],
+          [t('Started with'), sayAmount(lot, lot.started_g)],
           [
             t('Last weighed'),
             lot.last_g !== null && lot.state !== 'dispatched' && formatQuantity(lot.last_g, shownUnit(lot)),

@@ -57,12 +57,21 @@ export const detailsOf = ({
     evidence && dotted(t('Required evidence'), t(EVIDENCE_LABELS[evidence])),
   ].flatMap((line) => line ?? []);
 
+const withoutFormulas = (wording: Wording): Wording => ({
+  ...wording,
+  questions: [],
+  condition: null,
+  calculation: null,
+});
+
 interface Props<Entry> {
   name: string;
   checklist: readonly Entry[];
   action?: Action | false;
   /** The buttons beside a requirement. */
   tools?: (requirement: Entry, index: number) => ReactNode;
+  /** For those who only answer the requirements, and have no use for the formulas behind them. */
+  isPlain?: boolean;
 }
 
 export function Checklist<Entry extends Wording>({
@@ -70,6 +79,7 @@ export function Checklist<Entry extends Wording>({
   checklist,
   action,
   tools,
+  isPlain,
 }: Props<Entry>): ReactNode {
   const exportAll = exportRows(name, checklist, ({ code, text, critical, level, chapter, guidance }) => ({
     [t('Code')]: code,
@@ -98,7 +108,7 @@ export function Checklist<Entry extends Wording>({
               {requirement.critical && <Badge {...CRITICAL} />}
             </Row>
             <Text>{requirement.text}</Text>
-            {detailsOf(requirement).map((line) => (
+            {detailsOf(isPlain ? withoutFormulas(requirement) : requirement).map((line) => (
               <Text key={line} variant="small">
                 {line}
               </Text>

@@ -88,11 +88,13 @@ export function ImportFormScreen(): ReactNode {
       {failure ? <Notice tone="bad">{failure}</Notice> : null}
       {isReading && <Loading />}
       {!read && !isReading && (
-        <Empty
-          icon={FileSpreadsheet}
-          title={t('Bring a form from Kobo, ODK or SurveyCTO')}
-          text={t('Choose its workbook as it is. You will see what it holds before anything is saved.')}
-        />
+        <Card>
+          <Empty
+            icon={FileSpreadsheet}
+            title={t('Bring a form from Kobo, ODK or SurveyCTO')}
+            text={t('Choose its workbook as it is. You will see what it holds before anything is saved.')}
+          />
+        </Card>
       )}
       {read && form && !isReading && (
         <>
