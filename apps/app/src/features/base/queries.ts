@@ -1,5 +1,5 @@
 import type { Tables } from '@trace/device/storage/tables';
-import { invitations, type Invitee } from '@trace/domain/suppliers/records';
+import { type Invitee } from '@trace/domain/suppliers/records';
 import { useListing, useLocal, type Local, type LocalListing } from '~/data/queries';
 
 export const useFormsForLinks = (): Local<Tables['forms'][]> =>

@@ -1,5 +1,4 @@
 import type { Tables } from '@trace/device/storage/tables';
-import { purchases } from '@trace/domain/ledger/records';
 import { useLocal, type Local } from '~/data/queries';
 
 export const useCorrections = (

@@ -1,5 +1,5 @@
 import type { LocalDb, SyncState } from '@trace/device/storage/tables';
-import { documents, type DocumentRecord } from '@trace/domain/documents/records';
+import { type DocumentRecord } from '@trace/domain/documents/records';
 import { sql } from 'kysely';
 import { useLocal, type Local } from '~/data/queries';
 import { isOfSupplier } from '~/data/suppliers';

@@ -1,5 +1,4 @@
 import type { Tables } from '@trace/device/storage/tables';
-import { statements } from '@trace/domain/exchange/records';
 import { useLocal, type Local } from '~/data/queries';
 
 export const useOverrule = (id: string): Local<Tables['overrules']> =>

@@ -1,8 +1,7 @@
 import type { Tables } from '@trace/device/storage/tables';
 import { deadlinesOf, type Deadline } from '@trace/domain/fair-work/progress';
-import { cases, people, type Case, type LabourRules } from '@trace/domain/fair-work/records';
+import { type Case, type LabourRules } from '@trace/domain/fair-work/records';
 import { rulesIn } from '@trace/domain/fair-work/rules';
-import { producers } from '@trace/domain/farms/producers/records';
 import { compareKeys } from '@trace/domain/values/order';
 import { sql } from 'kysely';
 import { useListing, useLocal, type Local, type LocalListing } from '~/data/queries';

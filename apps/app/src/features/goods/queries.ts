@@ -1,5 +1,4 @@
 import type { Tables } from '@trace/device/storage/tables';
-import { products } from '@trace/domain/exchange/records';
 import type { Brand, Recipe } from '@trace/domain/goods/records';
 import { sql, type RawBuilder } from 'kysely';
 import { useListing, useLocal, type Local, type LocalListing } from '~/data/queries';

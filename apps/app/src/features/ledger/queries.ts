@@ -1,7 +1,6 @@
 import { listOf } from '@trace/device/storage/replica';
 import type { LocalDb, Tables } from '@trace/device/storage/tables';
 import type { CustomValues } from '@trace/domain/base/custom-fields/records';
-import { sum } from '@trace/domain/values/quantity';
 import { sql, type RawBuilder } from 'kysely';
 import { useListing, useLocal, type Local, type LocalListing } from '~/data/queries';
 import { selectShipments, type ShipmentRow } from './shipment-rows';

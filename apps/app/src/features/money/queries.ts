@@ -2,7 +2,7 @@ import type { LocalDb, Tables } from '@trace/device/storage/tables';
 import type { Purchase } from '@trace/domain/ledger/records';
 import { costOf, type Priced } from '@trace/domain/money/account';
 import { repaymentDue, repayPercentOn } from '@trace/domain/money/loans';
-import { prices, type Price } from '@trace/domain/money/records';
+import { type Price } from '@trace/domain/money/records';
 import { useLocal, type Local } from '~/data/queries';
 
 export interface Balance {

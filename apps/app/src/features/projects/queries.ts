@@ -3,10 +3,7 @@ import { hasAnyRole } from '@trace/domain/engine/roles';
 import type { Gender } from '@trace/domain/farms/producers/records';
 import type { Reading } from '@trace/domain/projects/indicators';
 import {
-  activities,
   PROJECT_ROLES,
-  resources,
-  supplies,
   type Activity,
   type Indicator,
   type Project,

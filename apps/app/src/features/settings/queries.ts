@@ -1,6 +1,5 @@
 import type { LocalDb, SyncState, Tables } from '@trace/device/storage/tables';
-import { users, type User } from '@trace/domain/base/organizations/records';
-import { seasons } from '@trace/domain/base/seasons/records';
+import { type User } from '@trace/domain/base/organizations/records';
 import { hasWords } from '@trace/domain/values/text';
 import { sql } from 'kysely';
 import { useLocal, type Local } from '~/data/queries';

@@ -1,12 +1,7 @@
 import type { LocalColumns, LocalDb, Tables } from '@trace/device/storage/tables';
 import type { Grant } from '@trace/domain/audits/records';
 import { idOfSubject, type Subject } from '@trace/domain/inspections/subjects';
-import {
-  requirements,
-  type Certificate,
-  type Requirement,
-  type Standard,
-} from '@trace/domain/standards/records';
+import { type Certificate, type Requirement, type Standard } from '@trace/domain/standards/records';
 import { latestFirst } from '@trace/domain/standards/version-order';
 import type { Standing } from '@trace/domain/standings/records';
 import { sql, type RawBuilder } from 'kysely';

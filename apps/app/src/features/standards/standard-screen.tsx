@@ -41,7 +41,8 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
   const next = others.find(({ previous_id, state }) => previous_id === standard.id && state === 'draft');
   const device = useDevice();
   const { can, org } = useWorkplace();
-  const checklist = useChecklist(standard.id) ?? [];
+  const read = useChecklist(standard.id);
+  const checklist = read ?? [];
   const [open, setOpen] = useState<'version' | 'details' | 'requirement' | Requirement>();
   const close = (): void => setOpen(undefined);
   const isAuthor = can(createStandard) && standard.owner_org_id === org.id;
@@ -115,7 +116,7 @@ function StandardPage({ standard, others }: { standard: Standard; others: readon
     );
   };
 
-  const flaws = useMemo(() => (isEditable ? flawsOfChecklist(checklist) : []), [isEditable, checklist]);
+  const flaws = useMemo(() => (isEditable && read ? flawsOfChecklist(read) : []), [isEditable, read]);
   const removed = useArchivedLink(requirements, ['standard_id', standard.id]);
   return (
     <Screen

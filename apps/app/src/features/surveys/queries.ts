@@ -1,7 +1,7 @@
 import type { LocalDb, Tables } from '@trace/device/storage/tables';
 import type { Definition } from '@trace/domain/forms/definition';
 import { knownOf } from '@trace/domain/forms/known';
-import { forms, submissions, type FormRecord } from '@trace/domain/forms/records';
+import { type FormRecord } from '@trace/domain/forms/records';
 import type { Subject } from '@trace/domain/forms/subjects';
 import { sql } from 'kysely';
 import { useListing, useLocal, type Local, type LocalListing } from '~/data/queries';

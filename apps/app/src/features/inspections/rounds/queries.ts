@@ -2,7 +2,7 @@ import type { LocalDb, Tables } from '@trace/device/storage/tables';
 import type { User } from '@trace/domain/base/organizations/records';
 import { dueIfBefore } from '@trace/domain/inspections/inspections';
 import { gravestRisk, type Candidate, type TrackRecord } from '@trace/domain/inspections/rounds/planning';
-import { rounds, type PlannedVisit, type Round } from '@trace/domain/inspections/rounds/records';
+import { type PlannedVisit, type Round } from '@trace/domain/inspections/rounds/records';
 import { msg } from '@trace/domain/values/text';
 import { sql, type RawBuilder } from 'kysely';
 import Clock from 'lucide-react-native/icons/clock';

@@ -1,6 +1,6 @@
 import { periodWithKey } from '@trace/domain/base/seasons/periods';
 import { reversePremium } from '@trace/domain/money/premiums';
-import { payments, type Premium } from '@trace/domain/money/records';
+import { type Premium } from '@trace/domain/money/records';
 import { setPremiumPublic } from '@trace/domain/projects/publicity';
 import { sum } from '@trace/domain/values/quantity';
 import { useLocalSearchParams } from 'expo-router';

@@ -1,5 +1,4 @@
 import type { Tables } from '@trace/device/storage/tables';
-import { expenses } from '@trace/domain/projects/records';
 import { useListing, useLocal, type Local, type LocalListing } from '~/data/queries';
 import { selectActivities, type ActivityRow } from '../queries';
 
