@@ -23,7 +23,8 @@ function withMarkers(type: string, given: any) {
   // A group is the name of a section, which is everyone's in it.
   for (const field of personalFields(command).telling.filter((name) => name !== 'group')) {
     for (const [path, value] of leavesOf(data[field] ?? '', [field])) {
-      const marker = `MARK${planted.size}Z`;
+      // A phone number needs six digits.
+      const marker = `MARK${String(planted.size).padStart(field === 'mobile_money' ? 6 : 0, '0')}Z`;
       const marked = replaced(data, path, marker);
       if (typeof value !== 'string' || !command.schema.safeParse(marked).success) continue;
       planted.set(marker, { place: `${type} ${field}`, data: given });

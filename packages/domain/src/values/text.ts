@@ -28,5 +28,4 @@ export function hasWords(text: string, typed: string): boolean {
 export const GONE = '—';
 
 /** Only rules out what can be nobody's number. A payment run checks each against its country's plan. */
-export const mayBePhoneNumber = (text: string): boolean =>
-  !/\p{L}/u.test(text) && text.replace(/\D/g, '').length >= 6;
+export const mayBePhoneNumber = (text: string): boolean => text.replace(/\D/g, '').length >= 6;
