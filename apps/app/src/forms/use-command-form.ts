@@ -78,7 +78,7 @@ export function useCommandForm<Schema extends z.ZodType>({
     options.draft === undefined ? draftAbout(command as Command, options.defaults) : undefined,
   );
   const draft = useDraft(
-    form.state,
+    form,
     correction ? { ...options.draft, name: correctionDraft(correction.entry) } : options.draft || usual,
   );
   const showRefusal = useEffectEvent(() => {

@@ -1,9 +1,10 @@
 import { deleteDraft, readDraft, writeDraft, type Draft } from '@trace/device/drafts';
 import type { LocalDb } from '@trace/device/storage/tables';
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useDevice } from '~/data/device';
 import { tryAction } from '~/ui/overlays';
+import type { Form } from './use-form';
 
 export interface DraftOptions {
   /** The draft's name. It must include the record's id, since forms with the same name use the same draft. */
@@ -21,11 +22,15 @@ export interface FormDraft {
 }
 
 /** Keeps what the user changed on the device, at each change, and lays it over the form when that opens again. */
-export function useDraft(state: UseFormReturn, options: DraftOptions | undefined): FormDraft {
+export function useDraft(
+  { state, isBusy }: Pick<Form, 'state' | 'isBusy'>,
+  options: DraftOptions | undefined,
+): FormDraft {
   const { db } = useDevice();
   const name = options?.name;
   const [isRestored, setRestored] = useState(false);
 
+  const isBeingSaved = useEffectEvent(isBusy);
   const changes = useEffectEvent((): Draft => {
     const values = state.getValues();
     const defaults = state.formState.defaultValues;
@@ -47,6 +52,8 @@ export function useDraft(state: UseFormReturn, options: DraftOptions | undefined
     let isOpen = true;
     let kept: string | undefined;
     function keep(): void {
+      // The write would queue behind the save that deletes the draft, and the next form would open with this one's values.
+      if (isBeingSaved()) return;
       const draft = changes();
       if (kept === undefined || kept === JSON.stringify(draft)) return;
       kept = JSON.stringify(draft);

@@ -100,7 +100,7 @@ export function LineDialog({ projectId, months, lines, line, onClose }: Props): 
       onClose();
     },
   });
-  const draft = useDraft(form.state, { name: `plan line ${projectId} ${line?.key ?? ''}` });
+  const draft = useDraft(form, { name: `plan line ${projectId} ${line?.key ?? ''}` });
   async function remove(removed: Sum): Promise<void> {
     const question = {
       title: t('Remove {{name}}', { name: removed.name }),

@@ -36,7 +36,7 @@ function Corrector({ entry, command, opening, onClose }: Props & { opening: Entr
       onClose();
     },
   });
-  const draft = useDraft(form.state, { name: correctionDraft(entry) });
+  const draft = useDraft(form, { name: correctionDraft(entry) });
   const problem = entry.code && { code: entry.code, details: entry.details ?? {} };
   const blamed = entry.details?.field;
   const pointOut = useEffectEvent(() => problem && form.shown.has(blamed ?? '') && form.blame([problem]));
