@@ -37,15 +37,15 @@ export const FAULTS: Record<string, [file: string, sound: string, faulty: string
   ],
   'a purchase loses more than its excess': [
     'domain/src/claims/quota.ts',
-    'delivered_g - limit.limit_g) - purchase.accepted_g',
-    'delivered_g) - purchase.accepted_g',
+    "delivered_g - limit.limit_g, 'up'",
+    "delivered_g, 'up'",
   ],
   'a recall passes over a purchase that arrives after it': [
     'domain/src/claims/holds.ts',
     '!purchase.after_recall_ids.includes(recall.id)',
     '!purchase.after_recall_ids.includes(recall.id) && (purchase as any).created_at < recall.created_at',
   ],
-  "a premium's last units go to nobody": ['domain/src/money/premiums.ts', 'BigInt(rank < left)', '0n'],
+  "a premium's last units go to nobody": ['domain/src/money/premium-shares.ts', 'BigInt(rank < left)', '0n'],
 };
 
 /** Changes the file as this process loads it. The checkout stays as it is. */
