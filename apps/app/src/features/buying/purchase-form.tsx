@@ -38,7 +38,7 @@ import { Card } from '~/ui/card';
 import { Grid, Row } from '~/ui/layout';
 import { Screen } from '~/ui/screen';
 import { Text } from '~/ui/text';
-import { confirmPrice, confirmWeight } from './purchase-questions';
+import { confirmNotRepeated, confirmPrice, confirmWeight } from './purchase-questions';
 import { PurchaseTerms } from './purchase-terms';
 import { SellerFields } from './seller-fields';
 import { keepWeightsAsTyped, newWeighing, weighingChoices, WeightFields, withWeights } from './weight-fields';
@@ -100,9 +100,14 @@ export function PurchaseForm({
       return { ...values, repayment: due?.amount ?? '0' };
     },
     draft: { name: `purchase ${producerId ?? ''}` },
-    shouldSave: async (purchase) =>
-      (await confirmWeight(device.db, purchase)) &&
-      confirmPrice(device.db, { ...purchase, date: purchase.date ?? today }),
+    async shouldSave(purchase) {
+      const dated = { ...purchase, date: purchase.date ?? today };
+      return (
+        (await confirmNotRepeated(device.db, dated)) &&
+        (await confirmWeight(device.db, dated)) &&
+        confirmPrice(device.db, dated)
+      );
+    },
     remembers: ({ facility_id, commodity_id, price_per_kg, currency, grade, paid, weighing }) => ({
       ...weighingChoices(weighing),
       facility_id,

@@ -1,4 +1,5 @@
 import type { LocalDb } from '@trace/device/storage/tables';
+import { BY_CODE } from '@trace/domain/buying/guests';
 import { doubtWeight, isUnusualPrice, type WeightDoubt } from '@trace/domain/buying/unusual-weight';
 import { priceFor } from '@trace/domain/money/prices';
 import { toGrams, toKg } from '@trace/domain/values/quantity';
@@ -6,6 +7,7 @@ import { confirmFigure } from '~/features/ledger/weight-questions';
 import { sayPrice } from '~/forms/units';
 import { formatMoney, formatQuantity, priceIn, shownUnit, type Measured } from '~/i18n/format';
 import { t } from '~/i18n/t';
+import { confirm } from '~/ui/overlays';
 
 const COMPARED = 50;
 
@@ -82,5 +84,44 @@ export async function confirmPrice(db: LocalDb, deal: Deal): Promise<boolean> {
     listed
       ? t('The listed price is {{price}}.', { price })
       : t('The last price paid was {{price}}.', { price }),
+  );
+}
+
+interface Sale extends Weighing {
+  id: string;
+  producer_id: string;
+  date: string;
+  receipt_no?: string | null;
+}
+
+/** Asks before a producer's delivery is saved a second time. Two receipt numbers stand for two deliveries. */
+export async function confirmNotRepeated(db: LocalDb, sale: Sale): Promise<boolean> {
+  // Members of other sections all stand under one id until the server has found them.
+  if (sale.producer_id === BY_CODE) return true;
+  const alike = await db
+    .selectFrom('purchases')
+    .select(['id', 'commodity_id', 'date', 'receipt_no'])
+    .where('producer_id', '=', sale.producer_id)
+    .where('net_g', '=', toGrams(sale.net_kg))
+    .where('deleted_at', 'is', null)
+    .execute();
+  const isRepeated = alike.some(
+    ({ id, commodity_id, date, receipt_no }) =>
+      id !== sale.id &&
+      commodity_id === sale.commodity_id &&
+      date === sale.date &&
+      !(receipt_no && sale.receipt_no),
+  );
+  return (
+    !isRepeated ||
+    confirm({
+      title: t('Is this a second delivery?'),
+      text: t('A purchase of {{weight}} from this producer is already saved for this day.', {
+        weight: formatQuantity(toGrams(sale.net_kg), shownUnit(sale)),
+      }),
+      yes: t('Yes, save it'),
+      no: t('Check again'),
+      interruptsSave: true,
+    })
   );
 }

@@ -54,3 +54,26 @@ test('an amount that was being typed in a plan is offered again after a restart'
   await fireEvent.press(await screen.findByText('Save the amount'));
   expect(await screen.findByText(/^500\sFCFA$/)).toBeOnTheScreen();
 });
+
+test('a delivery that is entered a second time is questioned', async () => {
+  const phone = await offlinePhone();
+  const facility_id = await phone.add(facilityCommands.create, { name: 'Scale', kind: 'collection_point' });
+  const commodity_id = await phone.add(commodityCommands.create, { name: 'Cocoa', unit: 'kg' });
+  const producer_id = await phone.add(producerCommands.create, { name: 'Aya', code: '1', consent: true });
+  await phone.add(recordPurchase, {
+    lot_id: newId(),
+    producer_id,
+    facility_id,
+    commodity_id,
+    gross_kg: 48,
+    net_kg: 48,
+    price_per_kg: '1800',
+    currency: 'XOF',
+  });
+  await phone.start(`/purchases/new?producer=${producer_id}`);
+  await fireEvent.changeText(await screen.findByLabelText('Gross weight'), '48');
+  await fireEvent.changeText(screen.getByLabelText('Price per kg'), '1800');
+  await fireEvent.press(screen.getByText('Save purchase'));
+  expect(await screen.findByText('Is this a second delivery?')).toBeOnTheScreen();
+  expect(await phone.device.db.selectFrom('purchases').select('id').execute()).toHaveLength(1);
+});

@@ -1,5 +1,5 @@
 import { dispatchDelivery } from '@trace/domain/exchange/dispatch';
-import { toGrams } from '@trace/domain/values/quantity';
+import { sum, toGrams } from '@trace/domain/values/quantity';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useUsualFacility } from '~/features/base/fields';
@@ -7,7 +7,7 @@ import { useDeliveryNote } from '~/features/ledger/delivery-note';
 import { usePrintLabels } from '~/features/ledger/lot-labels';
 import { lotItem } from '~/features/ledger/lot-rows';
 import { StockFacility, StockInputs, useInputLots } from '~/features/processing/stock-inputs';
-import type { InputLine } from '~/features/processing/transform-lines';
+import { useMass, type InputLine } from '~/features/processing/transform-lines';
 import { DraftNotice, FormFailure, saveAction } from '~/forms/fields';
 import { useCommandForm } from '~/forms/use-command-form';
 import { dotted } from '~/i18n/format';
@@ -17,6 +17,7 @@ import { Card } from '~/ui/card';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { Notice } from '~/ui/status';
+import { useOverdeliveryQuestion } from '../contracts/overdelivery';
 import { BuyerFields, withBuyer } from './buyer-fields';
 import { useDeliveryLots } from './queries';
 import { SoldAsFields, soldAsFor } from './sold-as-fields';
@@ -70,9 +71,17 @@ function DispatchForm({ id, onSaved }: { id: string; onSaved: () => void }): Rea
       }));
       return { ...withBuyer(terms), lots };
     },
+    shouldSave: (): Promise<boolean> =>
+      confirmMass(
+        sum(form.state.getValues('inputs') as InputLine[], ({ lot_id, qty }) =>
+          massIn(inputLots?.get(lot_id)?.commodity_id, qty),
+        ),
+      ),
     onSaved,
   });
   const inputLots = useInputLots(form);
+  const massIn = useMass();
+  const confirmMass = useOverdeliveryQuestion(form.state.watch('contract_id') as string | undefined);
   // Dispatching waits until the chosen lots have been read. Before that, a whole lot would be taken for a
   // part of one.
   const isReady = inputLots && (form.state.watch('inputs') as InputLine[]).length > 0;
