@@ -10,7 +10,7 @@ if (needsWebApp && !step(node, ['scripts/build-web.ts'], env)) process.exit(1);
 // npm runs scripts in the checkout, but the paths that the user typed start from where they stand.
 const cwd = env.npm_package_name === 'commodity-trace' ? env.INIT_CWD : undefined;
 const flags = [
-    ...SERVER_FLAGS,
+  ...SERVER_FLAGS,
   ...(IS_CHECKOUT ? [] : ['--import', new URL('installed.js', import.meta.url).href]),
 ];
 handOver(node, [...flags, join(ROOT, 'apps/server/src/cli.ts'), ...args], {

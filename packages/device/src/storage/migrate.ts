@@ -54,9 +54,9 @@ async function shapeTable(db: LocalDb, record: RecordType, isNewDevice: boolean)
     db,
   );
 
-    if (isNewDevice) return;
+  if (isNewDevice) return;
 
-const present = await sql<{ name: string }>`select name from pragma_table_info(${record.name})`.execute(db);
+  const present = await sql<{ name: string }>`select name from pragma_table_info(${record.name})`.execute(db);
   for (const { name, column, definition } of wanted) {
     if (present.rows.some((row) => row.name === name)) continue;
     await sql`alter table ${table} add column ${definition}`.execute(db);
