@@ -60,13 +60,13 @@ export const useInspection = (
   );
 
 export const usePlotBounds = (
-  subjectProducerId: string | null | undefined,
+  producerId: string | null | undefined,
 ): Local<Pick<Tables['plots'], 'west' | 'south' | 'east' | 'north'>[]> =>
-  useLocal(['plot bounds', subjectProducerId], (db) =>
+  useLocal(['plot bounds', producerId], (db) =>
     db
       .selectFrom('plots')
       .select(['west', 'south', 'east', 'north'])
-      .where('producer_id', '=', subjectProducerId ?? '')
+      .where('producer_id', '=', producerId ?? '')
       .where('deleted_at', 'is', null)
       .execute(),
   );

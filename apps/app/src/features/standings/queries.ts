@@ -8,40 +8,15 @@ import { isAbout } from '~/features/standards/queries';
 
 export const useStandingHistory = (
   subject: Subject,
-): LocalListing<
-  Pick<
-    Tables['standings'],
-    | 'kind'
-    | 'standard_id'
-    | 'status'
-    | 'reason'
-    | 'decided_on'
-    | 'counts_from'
-    | 'set_aside'
-    | 'retraction'
-    | 'withheld'
-    | 'id'
-  > & { actor: string | null }
-> =>
+): LocalListing<Tables['standings'] & { actor: string | null }> =>
   useListing(
     ['standings', idOfSubject(subject)],
     (db) =>
       db
         .selectFrom('standings')
         .leftJoin('users', 'users.id', 'standings.actor_id')
-        .select([
-          'standings.id',
-          'standard_id',
-          'status',
-          'reason',
-          'withheld',
-          'decided_on',
-          'kind',
-          'counts_from',
-          'set_aside',
-          'retraction',
-          'users.name as actor',
-        ])
+        .selectAll('standings')
+        .select('users.name as actor')
         .where(isAbout(subject, 'standings'))
         .orderBy('counts_from', 'desc')
         .orderBy('position', 'desc'),

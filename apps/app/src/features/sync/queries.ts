@@ -1,42 +1,12 @@
-import type { Tables } from '@trace/device/storage/tables';
+import type { Entry } from '@trace/device/storage/tables';
 import { useListing, useLocal, type Local, type LocalListing } from '~/data/queries';
 
-export const useAllRefused = (): Local<
-  (Pick<
-    Tables['outbox'],
-    | 'id'
-    | 'type'
-    | 'code'
-    | 'state'
-    | 'details'
-    | 'receipt'
-    | 'schema_version'
-    | 'data'
-    | 'acted_at'
-    | 'seen'
-    | 'answered_at'
-  > & { position: number })[]
-> =>
+export const useAllRefused = (): Local<Entry[]> =>
   useLocal(['refused'], (db) =>
     db.selectFrom('outbox').selectAll().where('state', '=', 'refused').orderBy('position').execute(),
   );
 
-export const useQueue = (): LocalListing<
-  Pick<
-    Tables['outbox'],
-    | 'id'
-    | 'type'
-    | 'code'
-    | 'state'
-    | 'details'
-    | 'receipt'
-    | 'schema_version'
-    | 'data'
-    | 'acted_at'
-    | 'seen'
-    | 'answered_at'
-  > & { position: number }
-> =>
+export const useQueue = (): LocalListing<Entry> =>
   useListing(
     ['queue'],
     (db) =>
@@ -44,22 +14,7 @@ export const useQueue = (): LocalListing<
     20,
   );
 
-export const useUnacceptedChanges = (): LocalListing<
-  Pick<
-    Tables['outbox'],
-    | 'id'
-    | 'type'
-    | 'code'
-    | 'state'
-    | 'details'
-    | 'receipt'
-    | 'schema_version'
-    | 'data'
-    | 'acted_at'
-    | 'seen'
-    | 'answered_at'
-  > & { position: number }
-> =>
+export const useUnacceptedChanges = (): LocalListing<Entry> =>
   useListing(
     ['unaccepted'],
     (db) =>

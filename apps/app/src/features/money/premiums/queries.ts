@@ -47,12 +47,12 @@ export const usePremiumEntries = (
 ): Local<Pick<Tables['payments'], (typeof ENTRY_COLUMNS)[number]>[]> =>
   useLocal(['premium entries', id], (db) => skimRows(db, payments, 'premium_id', [id], ENTRY_COLUMNS));
 
-export const useFundedProject = (premiumProjectId: string | null): Local<{ name: string }> =>
-  useLocal(['funded project', premiumProjectId], (db) =>
+export const useFundedProject = (projectId: string | null): Local<{ name: string }> =>
+  useLocal(['funded project', projectId], (db) =>
     db
       .selectFrom('projects')
       .select('name')
-      .where('id', '=', premiumProjectId ?? '')
+      .where('id', '=', projectId ?? '')
       .executeTakeFirst(),
   );
 

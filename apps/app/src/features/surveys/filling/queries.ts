@@ -14,13 +14,13 @@ import { keepInterview, readInterviews } from './draft';
 const MOST_LOTS = 500;
 
 export const usePlotsToAskAbout = (
-  valueProducerId: string | null | undefined,
+  producerId: string | null | undefined,
 ): Local<Pick<Tables['plots'], 'id' | 'ref' | 'area_ha'>[]> =>
-  useLocal(['plots to ask about', valueProducerId], (db) =>
+  useLocal(['plots to ask about', producerId], (db) =>
     db
       .selectFrom('plots')
       .select(['id', 'ref', 'area_ha'])
-      .where('producer_id', '=', valueProducerId ?? '')
+      .where('producer_id', '=', producerId ?? '')
       .where('deleted_at', 'is', null)
       .execute(),
   );
@@ -31,19 +31,19 @@ export const usePartnersToAskAbout = (): Local<{ name: string | null; partner_or
   );
 
 export const useLotsToTest = (
-  valueLotId: string | null | undefined,
+  lotId: string | null | undefined,
 ): Local<{ value: string; label: string; detail: string }[]> =>
   useLocal(
-    ['lots to test', valueLotId],
+    ['lots to test', lotId],
     (db) =>
       db
         .selectFrom('lots')
         .innerJoin('commodities', 'commodities.id', 'lots.commodity_id')
         .select(['lots.id as value', 'code as label', 'commodities.name as detail'])
         .where(
-          sql<boolean>`(state in ('created', 'received', 'in_transit', 'dispatched') or lots.id = ${valueLotId ?? ''})`,
+          sql<boolean>`(state in ('created', 'received', 'in_transit', 'dispatched') or lots.id = ${lotId ?? ''})`,
         )
-        .orderBy(sql`lots.id = ${valueLotId ?? ''}`, 'desc')
+        .orderBy(sql`lots.id = ${lotId ?? ''}`, 'desc')
         .orderBy('made_at', 'desc')
         .limit(MOST_LOTS)
         .execute(),
