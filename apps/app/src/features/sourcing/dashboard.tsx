@@ -21,9 +21,10 @@ import { useOwnFigures, type Figures } from '~/features/base/dashboards/last-fig
 import { expiryLook, sayDocument } from '~/features/documents/words';
 import { BLOCKER_REMEDIES } from '~/features/eudr/labels';
 import { MapView } from '~/features/map/map-view';
+import { PendingDeliveries } from '~/features/suppliers/pending-deliveries';
 import { AskDialog } from '~/features/suppliers/requests';
 import { dotted, formatDay, formatShare } from '~/i18n/format';
-import { plural, t } from '~/i18n/t';
+import { t } from '~/i18n/t';
 import { Card } from '~/ui/card';
 import { Dialog } from '~/ui/dialog';
 import { FilterChip } from '~/ui/filter-chip';
@@ -32,7 +33,7 @@ import { useListParams } from '~/ui/list-params';
 import { RowsCard } from '~/ui/rows-card';
 import { Screen } from '~/ui/screen';
 import { OfflineFigures, Online } from '~/ui/states';
-import { Badge, Meter, Notice } from '~/ui/status';
+import { Badge, Meter } from '~/ui/status';
 import { Heading, Text } from '~/ui/text';
 import { Tile } from '~/ui/tile';
 import { useHasSourcing } from './queries';
@@ -65,15 +66,7 @@ export function SourcingTiles({ dashboard: { total, pending }, filters }: Props)
   const exempt_kg = total.kg - total.relevant_kg;
   return (
     <>
-      {pending > 0 && (
-        <Notice tone="neutral">
-          {plural(
-            pending,
-            'The figures of {{count}} delivery are being worked out.',
-            'The figures of {{count}} deliveries are being worked out.',
-          )}
-        </Notice>
-      )}
+      <PendingDeliveries count={pending} />
       <Grid min={150} gap={12}>
         <Tile
           icon={Scale}

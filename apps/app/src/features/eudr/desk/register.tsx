@@ -9,15 +9,16 @@ import { useDevice } from '~/data/device';
 import { useVerdict } from '~/data/eudr';
 import { useListed } from '~/data/listed';
 import { useWorkplace } from '~/data/workplace';
+import { PendingDeliveries } from '~/features/suppliers/pending-deliveries';
 import { dotted, formatDay, formatQuantity } from '~/i18n/format';
-import { plural, t } from '~/i18n/t';
+import { t } from '~/i18n/t';
 import { Button } from '~/ui/button';
 import { dateCell } from '~/ui/exported';
 import { SearchInput } from '~/ui/input';
 import { tryAction } from '~/ui/overlays';
 import { RowsCard } from '~/ui/rows-card';
 import { Online } from '~/ui/states';
-import { Badge, Notice } from '~/ui/status';
+import { Badge } from '~/ui/status';
 import { Text } from '~/ui/text';
 import { CHECK_LOOKS, SYSTEM_LABELS } from '../diligence/words';
 import { useStatementCheck } from './queries';
@@ -103,15 +104,7 @@ export function Register(): ReactNode {
         );
         return (
           <>
-            {pending > 0 && (
-              <Notice tone="neutral">
-                {plural(
-                  pending,
-                  'The figures of {{count}} delivery are being worked out.',
-                  'The figures of {{count}} deliveries are being worked out.',
-                )}
-              </Notice>
-            )}
+            <PendingDeliveries count={pending} />
             {items.length > 0 && <SearchInput label={t('Search')} value={typed} onChangeText={setTyped} />}
             <Lines
               title={t('Your statements')}
