@@ -1,6 +1,7 @@
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import pg from 'pg';
 import { buildApp } from '../../apps/server/src/app.ts';
 import { readConfig } from '../../apps/server/src/config.ts';
@@ -10,6 +11,14 @@ import type { Mail } from '../../apps/server/src/sign-in/mailer.ts';
 import { NO_EU_SERVICE } from './no-eu-service.ts';
 import { Client, newId } from './client.ts';
 import { furnish } from './cooperative.ts';
+
+/**
+ * V8 shares the machine code of a WebAssembly module among threads for as long as one of them holds it. Holding the
+ * embedded store's here spares each further server the seconds of compiling it again.
+ */
+export const compiledStore = await WebAssembly.compile(
+  readFileSync(join(dirname(createRequire(import.meta.url).resolve('@electric-sql/pglite')), 'pglite.wasm')),
+);
 
 async function onPostgres(statement: string) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);

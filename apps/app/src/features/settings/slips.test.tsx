@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { commodityCommands, facilityCommands } from '@trace/domain/base/organizations/commands';
 import { userCommands } from '@trace/domain/base/organizations/users';
+import { recordPurchase } from '@trace/domain/buying/purchase';
+import { producerCommands } from '@trace/domain/farms/producers/commands';
 import { projectCommands } from '@trace/domain/projects/commands';
 import { setPlanLine } from '@trace/domain/projects/resources';
 import { remember } from '~/data/workplace';
@@ -61,7 +63,7 @@ test('a delivery that is entered a second time is questioned', async () => {
   const commodity_id = await phone.add(commodityCommands.create, { name: 'Cocoa', unit: 'kg' });
   const producer_id = await phone.add(producerCommands.create, { name: 'Aya', code: '1', consent: true });
   await phone.add(recordPurchase, {
-    lot_id: newId(),
+    lot_id: crypto.randomUUID(),
     producer_id,
     facility_id,
     commodity_id,
