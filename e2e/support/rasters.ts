@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 
-function lzw(pixels: Uint8Array) {
+export function lzw(pixels: Uint8Array) {
   const [out, table] = [[] as number[], new Map<number, number>()];
   let [bits, held, width, free] = [0, 0, 9, 258];
   function put(code: number) {

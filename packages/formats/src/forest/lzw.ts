@@ -1,67 +1,114 @@
+// Hansen's tiles unpack to 1.6 GB, and a plot needs a few bytes of each row that it lies on. A library's decoder
+// unpacks whole rows, which makes screening many times slower. Here a block is only indexed: each LZW code stands for
+// a string of pixels, and a string is spelt out when one of its pixels is asked for.
 import { BaseDecoder } from 'geotiff';
+import type { Block } from './block.ts';
 
-const [CLEAR, END, FIRST_FREE, TABLE_SIZE] = [256, 257, 258, 4096];
-/** For each code: where its string last stood, its length, and the part of it outside which all bytes are 0. */
-const starts = new Int32Array(TABLE_SIZE);
-const lengths = new Int32Array(TABLE_SIZE);
-const firsts = new Int32Array(TABLE_SIZE);
-const ends = new Int32Array(TABLE_SIZE);
+const CLEAR = 256;
+const END = 257;
+const FIRST_FREE = 258;
+const TABLE_SIZE = 4096;
+/** The bits of a code. */
+const NARROWEST = 9;
+const WIDEST = 12;
 
-/** Gives how many bytes it wrote. `pixels` must be all 0, since zeros are not written. */
-function unpack(packed: Uint8Array, pixels: Uint8Array): number {
-  let [read, written, bits, held, width, free] = [0, 0, 0, 0, 9, FIRST_FREE];
-  // The length of the last string, and the range in it outside which all bytes are 0.
-  let [length, first, end] = [0, 0, 0];
-  while (written < pixels.length) {
-    for (; held < width && read < packed.length; held += 8) bits = (bits << 8) | (packed[read++] as number);
-    if (held < width) throw new Error('A block is cut off.');
-    held -= width;
-    const code = (bits >>> held) & ((1 << width) - 1);
-    if (code === END) break;
-    if (code === CLEAR) {
-      [width, free, length] = [9, FIRST_FREE, 0];
-      continue;
-    }
-    // The new entry is the last string and the first byte of this one, which may be that very entry.
-    if (length > 0 && free < TABLE_SIZE) {
-      const start = written - length;
-      const added = code < CLEAR ? code : pixels[code === free ? start : (starts[code] as number)];
-      starts[free] = start;
-      lengths[free] = length + 1;
-      firsts[free] = end > 0 ? first : length;
-      ends[free] = added ? length + 1 : end;
-      free += 1;
-      if (free === (1 << width) - 1 && width < 12) width += 1;
-    }
-    if (code >= free) throw new Error('A block is damaged.');
-    if (code < CLEAR) {
-      pixels[written] = code;
-      length = 1;
-      first = 0;
-      end = code > 0 ? 1 : 0;
-    } else {
-      const start = starts[code] as number;
-      length = lengths[code] as number;
-      first = firsts[code] as number;
-      end = ends[code] as number;
-      // This copies byte by byte on purpose. In a string's first use, its last byte is the one that this same
-      // copy has just written.
-      for (let at = first; at < end; at++) pixels[written + at] = pixels[start + at] as number;
-    }
-    written += length;
-  }
-  if (written > pixels.length) throw new Error('A block is damaged.');
-  return written;
+/** For each code in the table: the length of its string, and its first pixel. */
+const tableLengths = new Int32Array(TABLE_SIZE).fill(1);
+const tableFirsts = Uint8Array.from({ length: TABLE_SIZE }, (_, code) => code);
+
+/** The strings of a block, in their order. */
+interface Strings {
+  count: number;
+  /** Where in the block each one ends. */
+  ends: Int32Array;
+  firsts: Uint8Array;
+  /** A string of several pixels is an earlier one, its stem, and then the first pixel of the string after that stem. */
+  stems: Int32Array;
 }
 
-/**
- * Hansen's tiles are 1.6 GB of LZW, and nearly all of it zeros. The library's decoder builds an array for each code,
- * which makes screening many times slower. This one copies each string from where it last stood, without its outer zeros.
- */
+function listStrings(packed: Uint8Array, size: number): Strings {
+  const most = Math.min(size, Math.ceil((packed.length * 8) / NARROWEST));
+  const room = new ArrayBuffer(most * 9);
+  const ends = new Int32Array(room, 0, most);
+  const stems = new Int32Array(room, most * 4, most);
+  const firsts = new Uint8Array(room, most * 8, most);
+  const view = new DataView(packed.buffer, packed.byteOffset, packed.length);
+  let count = 0;
+  let countAtClear = 0;
+  let written = 0;
+  let bit = 0;
+  let width = NARROWEST;
+  let free = FIRST_FREE;
+  while (written < size) {
+    if (bit + width > packed.length * 8) throw new Error('A block is cut off.');
+    const at = bit >>> 3;
+    const word = at + 4 <= packed.length ? view.getInt32(at) : lastWord(packed, at);
+    const code = (word << (bit & 7)) >>> (32 - width);
+    bit += width;
+    if (code === END) break;
+    if (code === CLEAR) {
+      countAtClear = count;
+      width = NARROWEST;
+      free = FIRST_FREE;
+      continue;
+    }
+    if (code >= free) throw new Error('A block is damaged.');
+    const length = tableLengths[code] as number;
+    const first = tableFirsts[code] as number;
+    written += length;
+    ends[count] = written;
+    firsts[count] = first;
+    stems[count++] = countAtClear + code - FIRST_FREE;
+    if (free === TABLE_SIZE) continue;
+    // The next code may be this very entry. Its last pixel is not known yet, but only its length and first one are kept.
+    tableLengths[free] = length + 1;
+    tableFirsts[free++] = first;
+    if (free === 1 << width && width < WIDEST) width += 1;
+  }
+  if (written > size) throw new Error('A block is damaged.');
+  return { count, ends, firsts, stems };
+}
+
+/** The block's last bytes, padded to four. */
+const lastWord = (packed: Uint8Array, at: number): number =>
+  ((packed[at] ?? 0) << 24) | ((packed[at + 1] ?? 0) << 16) | ((packed[at + 2] ?? 0) << 8);
+
+function spell({ count, ends, firsts, stems }: Strings, start: number, end: number): Uint8Array {
+  const pixels = new Uint8Array(end - start);
+  let string = 0;
+  for (let after = count; string < after;) {
+    const middle = (string + after) >>> 1;
+    if ((ends[middle] as number) > start) after = middle;
+    else string = middle + 1;
+  }
+  for (let from = (ends[string - 1] ?? 0) - start; from < pixels.length && string < count; string++) {
+    const to = (ends[string] as number) - start;
+    // From its last pixel backwards, since each stem is one pixel shorter.
+    for (let at = to - 1, stem = string; at > from && at >= 0; at--) {
+      stem = stems[stem] as number;
+      if (at < pixels.length) pixels[at] = firsts[stem + 1] as number;
+    }
+    if (from >= 0) pixels[from] = firsts[string] as number;
+    from = to;
+  }
+  return pixels;
+}
+
+/** Throws if the block is damaged, or has more than `size` pixels. */
+export function lzwBlock(packed: ArrayBufferLike, size: number): Block {
+  const strings = listStrings(new Uint8Array(packed), size);
+  return {
+    length: strings.ends[strings.count - 1] ?? 0,
+    bytes: strings.ends.buffer.byteLength,
+    values: strings.firsts.subarray(0, strings.count),
+    read: (from, to) => spell(strings, from, to),
+  };
+}
+
+/** Unpacks a whole block, for a raster whose bytes are differences or hold several pixels each. */
 export class LzwDecoder extends BaseDecoder {
-  override decodeBlock(buffer: ArrayBufferLike): ArrayBufferLike {
-    const pixels = new Uint8Array(this.parameters.tileWidth * this.parameters.tileHeight);
-    const written = unpack(new Uint8Array(buffer), pixels);
-    return written < pixels.length ? pixels.buffer.slice(0, written) : pixels.buffer;
+  override decodeBlock(packed: ArrayBufferLike): ArrayBufferLike {
+    const block = lzwBlock(packed, this.parameters.tileWidth * this.parameters.tileHeight);
+    return block.read(0, block.length).buffer;
   }
 }

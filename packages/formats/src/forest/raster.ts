@@ -1,7 +1,8 @@
 import type { Bounds } from '@trace/domain/farms/plots/geometry';
 import { getDecoder, type GeoTIFF } from 'geotiff';
 import { LRUCache } from 'lru-cache';
-import { LzwDecoder } from './lzw.ts';
+import { plainBlock, type Block } from './block.ts';
+import { lzwBlock, LzwDecoder } from './lzw.ts';
 
 /** A north-up grid of bytes in WGS84 degrees, read a block at a time. */
 export interface Raster extends Bounds {
@@ -13,7 +14,7 @@ export interface Raster extends Bounds {
   /** The pixels of a row, from one column up to but not including another. */
   readRow(row: number, from: number, to: number): Promise<Uint8Array>;
   /** Decodes every block in turn. Those at the edges may be padded. */
-  blocks(): AsyncGenerator<Uint8Array>;
+  blocks(): AsyncGenerator<Block>;
 }
 
 /** Part of a raster cannot be decoded. The rest of it may be sound. */
@@ -22,10 +23,10 @@ export class DamagedBlock extends Error {}
 const [LZW, GEOGRAPHIC, WGS84, PIXEL_IS_POINT] = [5, 2, 4326, 2];
 
 /** Shared by all rasters. Plots are read from north to south, so a row of blocks across a whole tile is enough. */
-const cache = new LRUCache<string, Uint8Array>({
+const cache = new LRUCache<string, Block>({
   max: 512,
   maxSize: 64 * 2 ** 20,
-  sizeCalculation: ({ length }) => length,
+  sizeCalculation: ({ bytes }) => bytes,
 });
 let opened = 0;
 
@@ -55,13 +56,27 @@ export async function openRaster(tiff: GeoTIFF, name: string): Promise<Raster> {
   for (const tag of ['StripOffsets', 'StripByteCounts', 'TileOffsets', 'TileByteCounts'] as const)
     await tags.loadValue(tag);
 
-  async function decode(across: number, down: number): Promise<Uint8Array> {
-    const block = await image.getTileOrStrip(across, down, 0, decoder).catch(() => undefined);
-    if (!block || block.data.byteLength < tileWidth * Math.min(tileHeight, height - down * tileHeight))
+  const isPlainLzw = compression === LZW && layout.predictor === 1 && image.getBitsPerSample() === 8;
+
+  async function fetchBlock(across: number, down: number): Promise<Block> {
+    let indexed: Block | undefined;
+    async function index(packed: ArrayBufferLike): Promise<ArrayBufferLike> {
+      indexed = lzwBlock(packed, tileWidth * tileHeight);
+      return packed;
+    }
+    // The library itself fills a block that a sparse file leaves out, and then calls no decoder.
+    const chosen = isPlainLzw ? ({ decode: index } as typeof decoder) : decoder;
+    const { data } = await image.getTileOrStrip(across, down, 0, chosen);
+    return indexed ?? plainBlock(new Uint8Array(data));
+  }
+
+  async function decode(across: number, down: number): Promise<Block> {
+    const block = await fetchBlock(across, down).catch(() => undefined);
+    if (!block || block.length < tileWidth * Math.min(tileHeight, height - down * tileHeight))
       throw new DamagedBlock(
         `${name} is damaged or cut off at row ${down * tileHeight + 1} of ${height}. Fetch it again.`,
       );
-    return new Uint8Array(block.data);
+    return block;
   }
 
   async function readRow(row: number, from: number, to: number): Promise<Uint8Array> {
@@ -73,12 +88,12 @@ export async function openRaster(tiff: GeoTIFF, name: string): Promise<Raster> {
       if (!block) cache.set(key, (block = await decode(across, down)));
       const count = Math.min(to, (across + 1) * tileWidth) - column;
       const start = (row % tileHeight) * tileWidth + (column % tileWidth);
-      pixels.set(block.subarray(start, start + count), column - from);
+      pixels.set(block.read(start, start + count), column - from);
       column += count;
     }
     return pixels;
   }
-  async function* blocks(): AsyncGenerator<Uint8Array> {
+  async function* blocks(): AsyncGenerator<Block> {
     for (let down = 0; down * tileHeight < height; down++)
       for (let across = 0; across * tileWidth < width; across++) yield await decode(across, down);
   }

@@ -41,7 +41,7 @@ function checkLossYear(name: string, year: number, thisYear: number): void {
 export async function checkRaster(raster: Raster, kind: 'loss' | 'forest'): Promise<void> {
   const [{ name, noData }, thisYear] = [raster, new Date().getFullYear()];
   for await (const block of raster.blocks()) {
-    if (kind === 'loss') checkLossYear(name, highestOf(block, noData), thisYear);
+    if (kind === 'loss') checkLossYear(name, highestOf(block.values, noData), thisYear);
   }
 }
 

@@ -9,6 +9,7 @@ import {
   type Position,
   type Ring,
 } from './geometry.ts';
+import { isPlainOutline } from './outline.ts';
 import { shapeOf } from './topology.ts';
 
 /** A day's walk with a fix every few seconds stays well below this. */
@@ -28,9 +29,11 @@ function hasThreeCorners(ring: Ring): boolean {
 /** Area cannot tell: a line has some on an ellipsoid, and a bow-tie has none on a plane. */
 function isStraight(ring: Ring): boolean {
   const [x0, y0] = ring[0] as Position;
-  const offsets = ring.map(([x, y]): Position => [x - x0, y - y0]);
-  const [dx, dy] = offsets.reduce((far, next) => (Math.hypot(...next) > Math.hypot(...far) ? next : far));
-  return offsets.every(([x, y]) => Math.abs(x * dy - y * dx) < LINE_TOLERANCE_DEGREES * Math.hypot(dx, dy));
+  const reachOf = (corner: Position): number => (corner[0] - x0) ** 2 + (corner[1] - y0) ** 2;
+  const farthest = ring.reduce((far, next) => (reachOf(next) > reachOf(far) ? next : far));
+  const [dx, dy] = [farthest[0] - x0, farthest[1] - y0];
+  const tolerance = LINE_TOLERANCE_DEGREES * Math.hypot(dx, dy);
+  return ring.every(([x, y]) => Math.abs((x - x0) * dy - (y - y0) * dx) < tolerance);
 }
 
 const problem = (code: Problem['code'], details = {}): Problem => ({
@@ -51,6 +54,7 @@ export function geometryProblem(geometry: PlotGeometry): Problem | undefined {
   const isEmpty = parts.length === 0 || parts.some((part) => part.length === 0);
   if (isEmpty || !rings.every(hasThreeCorners)) return problem('too_few_points');
   if (rings.some(isStraight)) return problem('straight_line');
+  if (rings.length === 1 && rings.every(isPlainOutline)) return undefined;
 
   const error = new IsValidOp(shapeOf(parts)).getValidationError();
   if (!error) return undefined;
