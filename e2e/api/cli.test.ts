@@ -20,9 +20,13 @@ test('a store from its first start, through a crash, to a refused demo', async (
         admin_email: 'b@example.org',
       },
     });
+  const stateOf = async (given: string) =>
+    (await new Client(first.url).ok('POST', '/auth/setup/link', { token: given })).state;
+  expect([await stateOf(token), await stateOf(token.slice(0, -1))]).toEqual(['open', 'expired']);
   expect([(await setUp('!')).body.code, (await setUp('ONE')).status, (await setUp('TWO')).body.code]).toEqual(
     ['org_code_invalid', 200, 'link_expired'],
   );
+  expect(await stateOf(token)).toBe('used');
 
   const created = JSON.parse((await createOrg('KAV')).stdout);
   expect(await createOrg('KAV')).toMatchObject({

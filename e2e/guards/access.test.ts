@@ -143,6 +143,7 @@ test('only these routes are open to anyone', () => {
     '/auth/options',
     '/auth/session',
     '/auth/setup',
+    '/auth/setup/link',
     '/g/{org}',
     '/g/{org}/answer',
     '/health',

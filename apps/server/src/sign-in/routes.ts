@@ -1,4 +1,4 @@
-import type { SignInOptions } from '@trace/domain/base/organizations/session';
+import type { SetupLink, SignInOptions } from '@trace/domain/base/organizations/session';
 import { input } from '@trace/domain/engine/input';
 import { refuse } from '@trace/domain/engine/refusals';
 import { z } from 'zod';
@@ -8,7 +8,7 @@ import { isWithinServerLimit } from '../http/server-rate-limit.ts';
 import { joinFamily, startSession } from './credentials.ts';
 import { demoPersonas } from './demo-personas.ts';
 import type { SignInNeeds } from './identity.ts';
-import { spendOneTimeSecret } from './secrets.ts';
+import { isLiveSecret, spendOneTimeSecret } from './secrets.ts';
 import { tokenRoutes } from './token-routes.ts';
 
 /**
@@ -35,7 +35,6 @@ const linkRoutes: Routes<SignInNeeds> = (app, services) => {
     { config: { access: 'public' }, schema: { summary: 'The ways to sign in' } },
     async (): Promise<SignInOptions> => ({
       delivery: identity.delivery,
-      is_set_up: await hasOrganizations(db),
       sends_mail: Boolean(services.config.SMTP_URL),
       has_sso: identity.hosted !== undefined,
       demo: await demoPersonas(services),
@@ -77,6 +76,18 @@ const linkRoutes: Routes<SignInNeeds> = (app, services) => {
       schema: { summary: 'Choose the organization', body: z.object({ ticket: secret, org_id: input.id }) },
     },
     ({ body }) => identity.enter(body.ticket, body.org_id),
+  );
+
+  app.post(
+    '/auth/setup/link',
+    {
+      config,
+      schema: { summary: 'Whether a set-up link still works', body: z.object({ token: secret }) },
+    },
+    async ({ body }): Promise<SetupLink> => {
+      if (await hasOrganizations(db)) return { state: 'used' };
+      return { state: (await isLiveSecret(db, 'setup', body.token)) ? 'open' : 'expired' };
+    },
   );
 
   app.post(

@@ -1,4 +1,5 @@
 import { refuse } from '@trace/domain/engine/refusals';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database.ts';
 import { minutesFromNow } from '../database/time.ts';
 import { hashOf, newSecret } from '../http/secrets.ts';
@@ -20,6 +21,16 @@ export async function issueOneTimeSecret(db: Database, purpose: Purpose, subject
   return secret;
 }
 
+function isLive(purpose: Purpose, secret: string): RawBuilder<boolean> {
+  return sql`secret_hash = ${hashOf(secret)} and purpose = ${purpose}
+    and used_at is null and expires_at > ${new Date().toISOString()}`;
+}
+
+export async function isLiveSecret(db: Database, purpose: Purpose, secret: string): Promise<boolean> {
+  const live = db.selectFrom('one_time_secrets').select('purpose').where(isLive(purpose, secret));
+  return (await live.executeTakeFirst()) !== undefined;
+}
+
 /** Spends a secret on `redeem`, which gets its subject. If `redeem` refuses, the secret can be tried again. */
 export async function spendOneTimeSecret<Result>(
   db: Database,
@@ -27,20 +38,17 @@ export async function spendOneTimeSecret<Result>(
   secret: string,
   redeem: (subject: string) => Promise<Result>,
 ): Promise<Result> {
-  const now = new Date().toISOString();
-  const update = db.updateTable('one_time_secrets').where('secret_hash', '=', hashOf(secret));
+  const update = db.updateTable('one_time_secrets');
   const spent = await update
-    .set({ used_at: now })
-    .where('purpose', '=', purpose)
-    .where('used_at', 'is', null)
-    .where('expires_at', '>', now)
+    .set({ used_at: new Date().toISOString() })
+    .where(isLive(purpose, secret))
     .returning('subject')
     .executeTakeFirst();
   if (!spent) refuse('link_expired');
   try {
     return await redeem(spent.subject);
   } catch (error) {
-    await update.set({ used_at: null }).execute();
+    await update.set({ used_at: null }).where('secret_hash', '=', hashOf(secret)).execute();
     throw error;
   }
 }

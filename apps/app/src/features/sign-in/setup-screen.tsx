@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { SignInOptions } from '@trace/domain/base/organizations/session';
+import type { SetupLink } from '@trace/domain/base/organizations/session';
 import { ORG_TYPES } from '@trace/domain/engine/organization';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -12,14 +12,21 @@ import { SignInFrame } from './sign-in-frame';
 
 export function SetupScreen(): ReactNode {
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
-  const options = useQuery({
+  const link = useQuery({
     queryKey: ['set-up', token],
-    queryFn: () => serverApi().get<SignInOptions>('/auth/options'),
+    queryFn: () => serverApi().post<SetupLink>('/auth/setup/link', { token }),
     gcTime: 0,
     staleTime: Infinity,
   });
-  if (options.isPending) return <Loading />;
-  if (options.data?.is_set_up)
+  if (link.isPending) return <Loading />;
+  if (link.data?.state === 'expired')
+    return (
+      <SignInFrame
+        title={t('This link no longer works')}
+        text={t('A set-up link lasts one day. Start the server again, and it prints a new one.')}
+      />
+    );
+  if (link.data?.state === 'used')
     return (
       <SignInFrame
         title={t('This link has been used')}

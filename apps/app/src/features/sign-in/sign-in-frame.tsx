@@ -62,7 +62,7 @@ export function SignInFrame({
 }: {
   title: string;
   text?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }): ReactNode {
   const styles = useStyles();
   const { isWide } = useLayout();

@@ -35,9 +35,12 @@ export interface DemoPersona {
   roles: Role[];
 }
 
+/** The link that an empty server prints is `used` once the server has its first organization. */
+export interface SetupLink {
+  state: 'open' | 'used' | 'expired';
+}
+
 export interface SignInOptions {
-  /** The server has its first organization, so its set-up link is spent. */
-  is_set_up: boolean;
   /** How a requested link reaches the person. */
   delivery: 'email' | 'terminal';
   has_sso: boolean;
