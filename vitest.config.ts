@@ -15,14 +15,20 @@ const LEFT_OUT = process.env.TEST_S3_URL
   ? ['e2e/{simulator/*,guards/readers*,strain/full-disk*,sync/weak-links*,verdicts/any-order*}']
   : ['e2e/hosted/**'];
 
-const STRAIN = ['e2e/strain/*.test.ts'];
+/** These take half a minute or more each, and so are no part of `npm test`. */
+const STRAIN = [
+  'e2e/strain/*.test.ts',
+  'e2e/api/{journal,restores}.test.ts',
+  'e2e/sync/weak-links.test.ts',
+  'e2e/verdicts/any-order.test.ts',
+];
 
 /** A file that changes a module, a global or the clock belongs here, and gets a process of its own. */
 const APART = [
   'apps/server/src/**/*.test.ts',
   'e2e/{guards,hosted,simulator}/**/*.test.ts',
   'e2e/api/{photos,stytch,upkeep}.test.ts',
-  'e2e/sync/{small-phone,weak-links}.test.ts',
+  'e2e/sync/small-phone.test.ts',
   'packages/device/src/auto-sync.test.ts',
   'packages/domain/src/values/money.test.ts',
 ];

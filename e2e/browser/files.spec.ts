@@ -138,7 +138,8 @@ test('lists export figures as numbers and days as dates, with custom fields', as
   };
   for (const [list, cells] of Object.entries(lists)) {
     await page.goto(list);
-    await button(page, /^Export($|:)/)
+    // A run has two lists, and either may be on screen first.
+    await button(page, list.startsWith('/processes/') ? 'Export: Comes out' : /^Export($|:)/)
       .first()
       .click();
     const [{ data }] = await readXlsxFile(new Uint8Array(await download(page, 'Excel (XLSX)')).buffer);

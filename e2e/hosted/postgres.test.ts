@@ -32,8 +32,9 @@ test('plots have an indexed PostGIS geometry', async () => {
 test('after an erasure, the tables that held the person get new files, once', async () => {
   const { api, addProducer } = await server.cooperative();
   await api.apply('producer.withdraw_consent', { producer_id: await addProducer('Aya') });
-  const query = sql<{ file: number }>`select pg_relation_filenode(name)::int as file
-    from unnest('{producers, changes, change_personal}'::regclass[]) name`;
+  const query = sql<{ file: number }>`select pg_relation_filenode(coalesce(part.relid, name))::int as file
+    from unnest('{producers, changes, change_personal}'::regclass[]) name
+    left join pg_partition_tree(name) part on part.isleaf order by coalesce(part.relid, name)`;
   const files = async () => (await query.execute(server.services.db)).rows.map(({ file }) => file);
   const before = await files();
   // A table that autovacuum is at is left for the next run.

@@ -48,7 +48,7 @@ async function runSeeds(due: number[], onResult: (result: Result) => void, fault
 async function passesEverySeed() {
   const logged = options.log && existsSync(options.log) ? readFileSync(options.log, 'utf8') : '';
   const passedBefore = new Set(logged.match(/^\d+(?= passed)/gm)?.map(Number));
-  const unseen = new Set(COMMANDS.map(({ type }) => type));
+  const times = new Map<string, number>(COMMANDS.map(({ type }) => [type, 0]));
   const tally = { ran: 0, passed: 0, applied: 0 };
 
   await runSeeds(
@@ -57,7 +57,7 @@ async function passesEverySeed() {
       tally.ran += 1;
       tally.passed += Number(!failure);
       tally.applied += applied.length;
-      for (const type of applied) unseen.delete(type);
+      for (const type of applied) times.set(type, (times.get(type) ?? 0) + 1);
       if (failure) console.error(`Seed ${seed}: ${failure}`);
       if (options.log)
         appendFileSync(
@@ -67,12 +67,15 @@ async function passesEverySeed() {
     },
   );
 
+  const unseen = [...times.keys()].filter((type) => times.get(type) === 0);
+  const rarest = [...times].toSorted(([, a], [, b]) => a - b).slice(0, 10);
   console.log(`${tally.passed} of ${tally.ran} seeds passed in ${Math.round(performance.now() / 1000)} s.`);
   console.log(
-    `They applied ${tally.applied} changes, of ${COMMANDS.length - unseen.size} of the ${COMMANDS.length} commands.`,
+    `They applied ${tally.applied} changes, of ${COMMANDS.length - unseen.length} of the ${COMMANDS.length} commands.`,
   );
-  const isIncomplete = tally.ran >= SEEDS_FOR_EVERY_COMMAND && unseen.size > 0;
-  if (isIncomplete) console.error(`Never applied: ${[...unseen].join(' ')}`);
+  console.log(`The rarest: ${rarest.map(([type, count]) => `${type} ${count}`).join(', ')}`);
+  const isIncomplete = tally.ran >= SEEDS_FOR_EVERY_COMMAND && unseen.length > 0;
+  if (isIncomplete) console.error(`Never applied: ${unseen.join(' ')}`);
   return tally.passed === tally.ran && !isIncomplete;
 }
 

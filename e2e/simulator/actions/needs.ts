@@ -21,6 +21,8 @@ export const NEEDS: Record<string, string[]> = {
   'credit.correct_sale': ['credit.open', 'lot.dispatch'],
   'lot.pack': ['recipe.create'],
   'lot.palletize': ['recipe.create', 'lot.pack'],
+  'premium.set_public': ['premium.distribute'],
+  'premium.reverse': ['premium.distribute'],
   'recall.release': ['recall.issue'],
   'purchase.accept_excess': ['estimate.set', 'harvest_rule.set', 'purchase.record', 'purchase.record'],
   'inspection.approve': ['inspection.submit'],
