@@ -307,6 +307,18 @@ test('a claim that is lowered upstream reaches the buyer and theirs, until the s
   ).toEqual([]);
 });
 
+test('a buyer who refuses goods that lack credits is no longer warned of them, but their seller is', async () => {
+  const { coop, mill, shop, silo, sold } = await chain();
+  const { lot_id, purchase_id } = await silo();
+  await sold(lot_id, 300, 300);
+  await coop.api.apply('purchase.rule', { purchase_id, claim: 'withdraw', reason: 'Audit' });
+  expect(await openKinds(shop.api)).toContain('claim_not_covered');
+  const [{ id }] = await shop.api.list('shipments');
+  await shop.api.apply('shipment.refuse', { id, reason: 'Not certified' });
+  expect(await openKinds(shop.api)).not.toContain('claim_not_covered');
+  expect(await openKinds(mill.api)).toContain('credits_short');
+});
+
 test('two phones that sell the same credits offline both stand, and the later buyer is told', async () => {
   const { mill, shop, fair, silo, sale, balances } = await chain();
   const { lot_id } = await silo();

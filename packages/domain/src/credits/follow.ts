@@ -4,7 +4,7 @@ import { booksOf, changes, type Follower, type Written } from '../engine/followe
 import { supplierPlots } from '../exchange/records.ts';
 import { producers } from '../farms/producers/records.ts';
 import { walkDownstream } from '../ledger/downstream.ts';
-import { lotEvents, lots, purchases, type Lot } from '../ledger/records.ts';
+import { lotEvents, lots, purchases, shipments, type Lot } from '../ledger/records.ts';
 import type { Portion } from '../ledger/send.ts';
 import { standards } from '../standards/records.ts';
 import { inOrder } from './balance.ts';
@@ -130,9 +130,15 @@ export const followCredits: Follower = {
       .of(purchases)
       .filter(({ before }) => before)
       .flatMap(({ after }) => booksOf(context, after).get(lots, after.lot_id) ?? []);
+    // A buyer who turns goods away is no longer concerned by the credits that they lack.
+    const refused = written
+      .of(shipments)
+      .filter((write) => write.after.direction === 'out' && write.before && changes(write, 'state'))
+      .filter(({ before, after }) => [before?.state, after.state].includes('refused'))
+      .flatMap(({ after }) => booksOf(context, after).get(lots, after.lot_id) ?? []);
     let restate = [
       ...posting.followLots(retracedLots(written, context), true),
-      ...posting.followLots([...revisited, ...reweighed]),
+      ...posting.followLots([...revisited, ...reweighed, ...refused]),
     ];
     // A sale that loses credits lowers what its buyer earned, and so on. Goods only flow forwards, so this ends.
     for (;;) {
