@@ -3,6 +3,7 @@ import { BY_CODE } from '@trace/domain/buying/guests';
 import { doubtWeight, isUnusualPrice, type WeightDoubt } from '@trace/domain/buying/unusual-weight';
 import { priceFor } from '@trace/domain/money/prices';
 import { toGrams, toKg } from '@trace/domain/values/quantity';
+import { sql, type RawBuilder } from 'kysely';
 import { confirmFigure } from '~/features/ledger/weight-questions';
 import { sayPrice } from '~/forms/units';
 import { formatMoney, formatQuantity, priceIn, shownUnit, type Measured } from '~/i18n/format';
@@ -10,6 +11,12 @@ import { t } from '~/i18n/t';
 import { confirm } from '~/ui/overlays';
 
 const COMPARED = 50;
+
+/**
+ * The plus keeps SQLite from using the index of commodities, with which it would sort all of a commodity's purchases to
+ * find the latest. It then reads backwards through the index of times, and stops when it has enough.
+ */
+const isOf = (commodityId: string): RawBuilder<boolean> => sql`+commodity_id = ${commodityId}`;
 
 interface Weighing extends Measured {
   commodity_id: string;
@@ -34,7 +41,7 @@ export async function confirmWeight(db: LocalDb, weighing: Weighing): Promise<bo
   const recent = await db
     .selectFrom('purchases')
     .select('net_g')
-    .where('commodity_id', '=', commodity_id)
+    .where(isOf(commodity_id))
     .where('deleted_at', 'is', null)
     .orderBy('at', 'desc')
     .limit(COMPARED)
@@ -66,7 +73,7 @@ export async function confirmPrice(db: LocalDb, deal: Deal): Promise<boolean> {
     (await db
       .selectFrom('purchases')
       .select(['price_per_kg', 'currency'])
-      .where('commodity_id', '=', deal.commodity_id)
+      .where(isOf(deal.commodity_id))
       .where('currency', '=', deal.currency)
       .where('deleted_at', 'is', null)
       .where('id', '<>', deal.id)
