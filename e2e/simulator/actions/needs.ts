@@ -38,6 +38,8 @@ export const NEEDS: Record<string, string[]> = {
   'submission.correct': ['submission.record'],
   'submission.void': ['submission.record'],
   'submission.restore': ['submission.record', 'submission.void'],
+  // One new standard in five is kept by mass balance.
+  'standard.set_credit_rules': Array(5).fill('standard.create'),
   'standard.publish': ['standard.create', 'requirement.create'],
 };
 
