@@ -1,10 +1,10 @@
 import { MOST_ROWS_AT_ONCE } from '@trace/domain/engine/workspace';
 import { expect, test } from 'vitest';
 import { startReworker, stepReworks } from '../../apps/server/src/claims/reworker.ts';
-import { certifiedGroup, dayFromNow } from '../support/certification.ts';
+import { certifiedGroup, dayFromNow, publishStandard } from '../support/certification.ts';
 import { change, newId } from '../support/client.ts';
 import { makePartners, sell } from '../support/cooperative.ts';
-import { sharesOf, verifiedServer } from '../support/verdicts.ts';
+import { openKinds, sharesOf, verifiedServer } from '../support/verdicts.ts';
 
 const server = await verifiedServer();
 
@@ -58,6 +58,72 @@ test('a large rework runs in steps after its commit, and no claim is stated down
     .poll(async () => (await api.list('reworks')).map(({ state }) => state), { timeout: 50_000 })
     .toEqual(['done', 'done']);
   expect(await sharesOf(buyer, sold)).toEqual([1]);
+}, 120_000);
+
+test('credit accounts are settled once, at the end of a rework, and no sale seems short on the way', async () => {
+  const [coop, buyer] = [await server.cooperative(), await server.cooperative()];
+  const { api } = coop;
+  const standard = await publishStandard(api, { custody: 'mass_balance' });
+  await makePartners(api, buyer.api);
+  await api.apply('credit.open', {});
+  const members = Array.from({ length: 250 }, () => newId());
+  await api.push(
+    ...members.map((id) => change('producer.create', { id, code: id, name: 'Aya', consent: true })),
+  );
+  await api.apply('standing.set_many', {
+    standard_id: standard.id,
+    status: 'compliant',
+    reason: 'Register',
+    producers: members.map((producer_id) => ({ producer_id })),
+  });
+  const bought = Array.from({ length: MOST_ROWS_AT_ONCE + 1 }, (_, index) =>
+    coop.purchase(members[index % members.length], 10),
+  );
+  for (let from = 0; from < bought.length; from += 1000)
+    await api.push(...bought.slice(from, from + 1000).map((purchase) => change('purchase.record', purchase)));
+  const load = async (from: number) =>
+    coop.blend(
+      bought.slice(from, from + 250).map(({ lot_id }) => [lot_id, 10]),
+      2500,
+    );
+  const asHeld = await sell(coop, buyer, await load(0));
+  const onCredits = await sell(coop, buyer, await load(250), {
+    sold_as: { standard_id: standard.id, qty: 1250 },
+  });
+  const pools = async () =>
+    (
+      await server.services.db
+        .selectFrom('credit_books')
+        .select('pools')
+        .where('org_id', '=', api.orgId)
+        .execute()
+    )[0];
+  const shortfalls = async () =>
+    (
+      await server.services.db
+        .selectFrom('exceptions')
+        .select('state')
+        .where('org_id', '=', api.orgId)
+        .where('kind', '=', 'credits_short')
+        .execute()
+    ).map(({ state }) => state);
+
+  await server.services.reworker.stop();
+  const before = await pools();
+  const id = await standard.certify(api, 'OLD', -400, -5);
+  await stepReworks(server.services);
+  expect(await pools()).toEqual(before);
+  while (await stepReworks(server.services));
+  expect([await sharesOf(buyer, asHeld, onCredits), await shortfalls()]).toEqual([[0, 0], ['open']]);
+
+  await api.apply('certificate.update', { id, base_version: 1, valid_until: dayFromNow(300) });
+  while (await stepReworks(server.services));
+  expect([await sharesOf(buyer, asHeld, onCredits), await shortfalls()]).toEqual([[1, 0.5], ['resolved']]);
+  expect([await pools(), await openKinds(buyer.api)]).toEqual([
+    before,
+    expect.not.arrayContaining(['claim_not_covered']),
+  ]);
+  server.services.reworker = startReworker(server.services);
 }, 120_000);
 
 test('a correction under a silo that is never emptied is acknowledged first, and reaches its buyer in steps', async () => {

@@ -4,13 +4,15 @@ import { booksOf, changes, type Follower, type Written } from '../engine/followe
 import { supplierPlots } from '../exchange/records.ts';
 import { producers } from '../farms/producers/records.ts';
 import { walkDownstream } from '../ledger/downstream.ts';
-import { lotEvents, lots, purchases, shipments, type Lot } from '../ledger/records.ts';
+import { lotEvents, lots, purchases, reworks, shipments, type Lot } from '../ledger/records.ts';
+import { unsettlesClaims } from '../ledger/reworks.ts';
 import type { Portion } from '../ledger/send.ts';
 import { standards } from '../standards/records.ts';
 import { inOrder } from './balance.ts';
 import { bookGoods, openBooks, refreshEntry, saleOf } from './entries.ts';
 import { creditEntries, keepsCredits, type CreditEntry } from './records.ts';
 import { restateSale, settleAllSales, settleOwnEntries } from './sales.ts';
+import { lackingIn } from './shortfalls.ts';
 
 /** The columns of a lot that its entries rest on. Any event changes what remains of it. */
 const LOT_FACTS = [
@@ -42,11 +44,21 @@ class Posting {
   readonly #seen = new Map<string, Lot>();
 
   readonly #newIds: ReadonlySet<string>;
+  readonly #isReworking: boolean;
 
   /** `newIds` are the entries that this change has made. Their claims have been stated already. */
-  constructor(context: Context, newIds: ReadonlySet<string>) {
+  constructor(context: Context, newIds: ReadonlySet<string>, isReworking: boolean) {
     this.#newIds = newIds;
     this.#context = context;
+    this.#isReworking = isReworking;
+  }
+
+  /**
+   * Settling reads every entry of the accounts, which is too much for each step of a rework. Nothing can be sold
+   * until the rework ends, so its last step settles them once.
+   */
+  canWait(books: Books): boolean {
+    return this.#isReworking && books.where(reworks, 'state', 'open').some(unsettlesClaims);
   }
 
   booksKeptBy(row: { org_id: string }): Books | undefined {
@@ -70,10 +82,21 @@ class Posting {
       this.refresh(books, books.where(creditEntries, 'lot_id', lot.id), isRetraced);
       return () => {
         const sale = saleOf(books, lot.id);
-        if (sale && !this.#newIds.has(sale.id)) restateSale(this.#context, books, sale);
+        if (!sale || this.#newIds.has(sale.id)) return;
+        // Until the accounts are settled, a sale may only seem to lack credits.
+        if (lackingIn(sale).length === 0 || !this.canWait(books)) restateSale(this.#context, books, sale);
       };
     });
   }
+}
+
+/** Settles the accounts that waited for a rework, and gives the lots of the sales that it could not state. */
+function endRework(posting: Posting, books: Books): Lot[] {
+  if (posting.canWait(books)) return [];
+  posting.unsettled.set(books.orgId, books);
+  return books
+    .all(creditEntries)
+    .flatMap((entry) => (lackingIn(entry).length > 0 && books.get(lots, entry.lot_id)) || []);
 }
 
 /** Books a change's own goods, and gives whether the accounts were open before it. */
@@ -108,10 +131,16 @@ export const followCredits: Follower = {
     const entered = written.of(creditEntries);
     if (entered.length > 0) settleOwnEntries(context, entered, wasOpen);
 
+    const stepped = written.of(reworks).filter(({ before }) => before && unsettlesClaims(before));
     const posting = new Posting(
       context,
       new Set(entered.flatMap(({ before, after }) => (before ? [] : after.id))),
+      stepped.length > 0,
     );
+    const unstated = stepped.flatMap(({ after }) => {
+      const books = after.state === 'done' && posting.booksKeptBy(after);
+      return books ? endRework(posting, books) : [];
+    });
     const recoded = written
       .of(commodities)
       .filter((write) => (write.before ? changes(write, 'hs_code') : write.after.hs_code));
@@ -121,7 +150,8 @@ export const followCredits: Follower = {
     for (const { after } of [...recoded, ...reruled]) {
       const books = posting.booksKeptBy(after);
       if (!books) continue;
-      posting.refresh(books, inOrder(books.all(creditEntries)));
+      // A code decides only which credits cover which goods. A standard also decides what each entry holds.
+      if ('custody' in after) posting.refresh(books, inOrder(books.all(creditEntries)));
       posting.unsettled.set(books.orgId, books);
     }
     const revisited = written.revisited(lots).flatMap((id) => context.get(lots, id) ?? []);
@@ -138,14 +168,15 @@ export const followCredits: Follower = {
       .flatMap(({ after }) => booksOf(context, after).get(lots, after.lot_id) ?? []);
     let restate = [
       ...posting.followLots(retracedLots(written, context), true),
-      ...posting.followLots([...revisited, ...reweighed, ...refused]),
+      ...posting.followLots([...revisited, ...reweighed, ...refused, ...unstated]),
     ];
     // A sale that loses credits lowers what its buyer earned, and so on. Goods only flow forwards, so this ends.
     for (;;) {
       const changed = written.of(lots).filter((write) => write.before && changes(write, ...LOT_FACTS));
       restate.push(...posting.followLots(changed.map(({ after }) => after)));
       if (restate.length === 0 && posting.unsettled.size === 0) return;
-      for (const books of posting.unsettled.values()) settleAllSales(context, books);
+      for (const books of posting.unsettled.values())
+        if (!posting.canWait(books)) settleAllSales(context, books);
       posting.unsettled.clear();
       for (const step of restate) step();
       restate = [];
