@@ -75,6 +75,7 @@ test('offline, bars are packed, stacked, sold as wholly certified on credits, an
   const dispatch = dialog(page, /^Dispatch/);
   await field(dispatch, 'Buyer').fill('Corner shop');
   await dispatch.getByRole('radio', { name: 'Fair' }).click();
+  await expect(dispatch.getByText(/^Credits at this site: .* kg/)).toBeVisible();
   await button(dispatch, 'Dispatch').click();
   // 35 kg of certified cocoa are in 50 kg of bars.
   await expect(dispatch.getByText(/cover only 50 kg/)).toBeVisible();

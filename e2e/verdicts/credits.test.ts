@@ -1,8 +1,10 @@
 import { readProvenance } from '../../apps/server/src/eudr/provenance.ts';
+import { creditStatement } from '@trace/domain/credits/statement';
 import { sum } from '@trace/domain/values/quantity';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { businesses } from '../support/businesses.ts';
+import { dayFromNow } from '../support/certification.ts';
 import { newId } from '../support/client.ts';
 import { sell, type Cooperative } from '../support/cooperative.ts';
 import { openPhone } from '../support/phone.ts';
@@ -380,7 +382,7 @@ test('purchases and intakes earn credits, which follow a corrected weight, a voi
 });
 
 test('through any mix of sales, losses, cancellations and rulings, buyers are told of no more than stays certified', async () => {
-  const { coop, mill, shop, fair, certified, other, bring, tried } = await chain();
+  const { coop, mill, shop, fair, certified, other, bring, tried, balances } = await chain();
   await mill.api.apply('credit.open', {});
   const goods = [await bring(certified, 300), await bring(certified, 200), await bring(other, 2500)];
   const lot_id = await mill.blend(
@@ -423,6 +425,22 @@ test('through any mix of sales, losses, cancellations and rulings, buyers are to
     most = Math.max(most, shortfalls.length);
   }
   expect(most).toBeGreaterThan(1);
+
+  // The dispatch form reads what is left from the stored pools, which a new name must not put out of date.
+  await bring(certified, 40);
+  const { version } = await mill.api.get(`/api/commodities/${mill.cocoa}`);
+  await mill.api.apply('commodity.update', { id: mill.cocoa, base_version: version, name: 'Beans' });
+  const own = (table: any): Promise<any[]> =>
+    server.services.db.selectFrom(table).selectAll().where('org_id', '=', mill.api.orgId).execute();
+  const [[{ pools }], standards, commodities, facilities] = await Promise.all(
+    ['credit_books', 'standards', 'commodities', 'facilities'].map(own),
+  );
+  const { lines } = creditStatement(
+    { from: pools, entries: [], standards, commodities, facilities },
+    dayFromNow(0),
+  );
+  expect({ [lines[0].form]: lines[0].closing }).toEqual(await balances());
+  expect(Object.keys(pools[0].form).sort()).toEqual(['hs_code', 'id']);
 });
 
 test('rules that gain mass or lead backwards are refused', async () => {

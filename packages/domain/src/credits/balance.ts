@@ -81,7 +81,9 @@ export class CreditAccounts {
     for (const pool of from)
       this.#pools.set(keyOf(pool), { ...pool, parcels: pool.parcels.map((parcel) => ({ ...parcel })) });
     // A co-product goes to the first commodity of its code, which must be the same one on every device.
-    this.#terms = { ...terms, forms: [...terms.forms].sort((a, b) => compareKeys(a.id, b.id)) };
+    const forms = [...terms.forms].sort((a, b) => compareKeys(a.id, b.id));
+    // Pools are stored with their form, and must not go out of date when a commodity is renamed.
+    this.#terms = { ...terms, forms: forms.map(({ id, hs_code }) => ({ id, hs_code })) };
     this.#post = post;
   }
 

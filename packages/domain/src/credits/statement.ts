@@ -56,6 +56,8 @@ export interface CreditStatement {
 export type WithCredits<Report> = Report & { credits?: CreditStatement };
 
 export interface CreditFacts {
+  /** What earlier entries left, where those are not given. */
+  from?: readonly Pool[];
   entries: readonly CreditEntry[];
   standards: readonly Standard[];
   commodities: readonly Pick<Commodity, 'id' | 'name' | 'hs_code'>[];
@@ -66,7 +68,7 @@ const OUTGOING: readonly CreditFigure[] = ['sold', 'sold_under_other', 'lost', '
 
 /** The accounts over some days, or over all time, for their holder and their auditor alike. */
 export function creditStatement(
-  { entries, standards, commodities, facilities }: CreditFacts,
+  { from = [], entries, standards, commodities, facilities }: CreditFacts,
   today: string,
   { starts, ends }: { starts: string; ends: string } = { starts: '', ends: today },
 ): CreditStatement {
@@ -103,7 +105,10 @@ export function creditStatement(
       count(lineOf(pool, standard), isOther ? 'sold_under_other' : cause, grams, date);
     }
   };
-  const accounts = new CreditAccounts({ forms: commodities, standards }, { post });
+  for (const pool of from)
+    for (const standard of standardsOf(pool))
+      for (const { date, grams } of pool.parcels) count(lineOf(pool, standard), 'opening', grams, date);
+  const accounts = new CreditAccounts({ forms: commodities, standards }, { from, post });
   const booked = inOrder(entries);
   for (const entry of booked) accounts.book(entry);
   for (const pool of accounts.pools) {

@@ -4,13 +4,19 @@ import { useToday } from '~/data/today';
 import { countryName, dotted } from '~/i18n/format';
 import { t } from '~/i18n/t';
 
-/** The credit accounts as this device knows them. Null while the organization keeps none. */
-export function useCreditStatement(): Local<CreditStatement> {
+/**
+ * The credit accounts as this device knows them. Null while the organization keeps none. For `'balances'` it reads
+ * no entry, of which there is one for each purchase, and gives only what is left today.
+ */
+export function useCreditStatement(detail: 'balances' | 'movements'): Local<CreditStatement> {
   const today = useToday();
-  return useLocal(['credit statement', today], async (db) => {
-    if (!(await db.selectFrom('credit_books').select('id').executeTakeFirst())) return null;
+  return useLocal(['credit statement', today, detail], async (db) => {
+    const book = await db.selectFrom('credit_books').selectAll().executeTakeFirst();
+    if (!book) return null;
     const facts = {
-      entries: await db.selectFrom('credit_entries').selectAll().execute(),
+      ...(detail === 'balances'
+        ? { from: book.pools, entries: [] }
+        : { entries: await db.selectFrom('credit_entries').selectAll().execute() }),
       standards: await db.selectFrom('standards').selectAll().execute(),
       commodities: await db.selectFrom('commodities').select(['id', 'name', 'hs_code']).execute(),
       facilities: await db.selectFrom('facilities').select(['id', 'name']).execute(),

@@ -64,7 +64,7 @@ function Entries(): ReactNode {
 export function CreditsScreen(): ReactNode {
   const device = useDevice();
   const { can } = useWorkplace();
-  const statement = useCreditStatement();
+  const statement = useCreditStatement('movements');
   const isSettled = useAreClaimsSettled();
   async function openAccounts(): Promise<void> {
     const question = {

@@ -21,7 +21,7 @@ export const soldAsFor = ({ sold_as }: FieldValues, goodsKg: number): Partial<So
   sold_as ? { ...sold_as, qty: (sold_as as Partial<SoldAsInput>).qty ?? goodsKg } : null;
 
 function useCreditsHint(family: string | undefined, facilityId: string): string | undefined {
-  const statement = useCreditStatement();
+  const statement = useCreditStatement('balances');
   if (!family || statement === undefined) return undefined;
   if (!statement) return t('This opens your credit accounts, with the certified goods that are in stock.');
   const left = statement.lines
