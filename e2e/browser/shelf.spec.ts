@@ -53,6 +53,7 @@ test('offline, bars are packed, stacked, sold as wholly certified on credits, an
     cases_per_pallet: 50,
     shelf_months: 18,
   });
+  await api.apply('credit.open', {});
   await signIn(['ims_manager']);
   await goOffline(page);
 
@@ -75,7 +76,7 @@ test('offline, bars are packed, stacked, sold as wholly certified on credits, an
   const dispatch = dialog(page, /^Dispatch/);
   await field(dispatch, 'Buyer').fill('Corner shop');
   await dispatch.getByRole('radio', { name: 'Fair' }).click();
-  await expect(dispatch.getByText(/^Credits at this site: .* kg/)).toBeVisible();
+  await expect(dispatch.getByText(/^Credits at this site: Cocoa 35\skg/)).toBeVisible();
   await button(dispatch, 'Dispatch').click();
   // 35 kg of certified cocoa are in 50 kg of bars.
   await expect(dispatch.getByText(/cover only 50 kg/)).toBeVisible();
