@@ -99,6 +99,7 @@ test('offline, bars are packed, stacked, sold as wholly certified on credits, an
   await page.context().setOffline(false);
   await expectSynced(page);
   expect((await api.get('/api/credits')).lines).toMatchObject([
-    { standard_id: fair, earned: 35, sold: 35, closing: 0 },
+    { standard_id: fair, earned: 35, converted: -35, closing: 0 },
+    { standard_id: fair, converted: 35, sold: 35, closing: 0 },
   ]);
 });
