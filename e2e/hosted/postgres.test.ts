@@ -39,7 +39,10 @@ test('after an erasure, the tables that held the person get new files, once', as
   const before = await files();
   // A table that autovacuum is at is left for the next run.
   await expect
-    .poll(() => scrubErased(server.services).then(() => readSetting(server.services.db, 'scrubbed_erasures')))
+    .poll(
+      () => scrubErased(server.services).then(() => readSetting(server.services.db, 'scrubbed_erasures')),
+      { timeout: 40_000 },
+    )
     .toBeDefined();
   const after = await files();
   expect(after.filter((file) => before.includes(file))).toEqual([]);
