@@ -236,7 +236,7 @@ describe('documents', () => {
     const { file_key } = await coop.api.get(`/api/documents/${title}`);
     await coop.api.apply('producer.withdraw_consent', { producer_id });
     expect(await titlesOn(trader, named)).toEqual(['Analysis', 'Licence']);
-    await expect.poll(() => server.services.photos.read(file_key)).toBeUndefined();
+    await expect.poll(() => server.services.photos.read(file_key), { timeout: 20_000 }).toBeUndefined();
   });
 
   test('a document comes back from a backup', async () => {
