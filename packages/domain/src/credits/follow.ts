@@ -5,7 +5,7 @@ import { supplierPlots } from '../exchange/records.ts';
 import { producers } from '../farms/producers/records.ts';
 import { walkDownstream } from '../ledger/downstream.ts';
 import { lotEvents, lots, purchases, reworks, shipments, type Lot } from '../ledger/records.ts';
-import { unsettlesClaims } from '../ledger/reworks.ts';
+import { unsettlesClaims, unsettlingRework } from '../ledger/reworks.ts';
 import type { Portion } from '../ledger/send.ts';
 import { standards } from '../standards/records.ts';
 import { inOrder } from './balance.ts';
@@ -58,7 +58,7 @@ class Posting {
    * until the rework ends, so its last step settles them once.
    */
   canWait(books: Books): boolean {
-    return this.#isReworking && books.where(reworks, 'state', 'open').some(unsettlesClaims);
+    return this.#isReworking && unsettlingRework(books) !== undefined;
   }
 
   booksKeptBy(row: { org_id: string }): Books | undefined {

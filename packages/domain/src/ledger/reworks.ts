@@ -15,9 +15,12 @@ export type ReworkScope = Pick<Rework, 'cause'> &
 export const unsettlesClaims = ({ state, cause }: Pick<Rework, 'state' | 'cause'>): boolean =>
   state === 'open' && cause !== 'price' && cause !== 'origin';
 
+export const unsettlingRework = (view: View): Rework | undefined =>
+  view.where(reworks, 'state', 'open').find(unsettlesClaims);
+
 /** Has a change wait until the claims that it would pass on are true. */
 export function awaitSettledClaims(view: View): void {
-  const unsettled = view.where(reworks, 'state', 'open').find(unsettlesClaims);
+  const unsettled = unsettlingRework(view);
   if (unsettled) refuse('claims_in_rework', { id: unsettled.id });
 }
 
